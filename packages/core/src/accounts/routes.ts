@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { defineRoute } from '../api';
+import { languageSchema } from '../text';
+import { displayNameSchema, emailSchema, userSchema } from './user';
+
+export const signInCodeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/);
+
+const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(256) });
+
+const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const authRoutes = {
+  createCode: defineRoute({
+    method: 'POST',
+    path: '/auth/codes',
+    summary: 'Send a sign-in code by e-mail',
+    access: 'public',
+    body: z.object({ email: emailSchema, language: languageSchema.optional() }),
+    successStatuses: [202],
+  }),
+  createSession: defineRoute({
+    method: 'POST',
+    path: '/auth/sessions',
+    summary: 'Exchange a sign-in code for tokens',
+    access: 'public',
+    body: z.object({
+      email: emailSchema,
+      code: signInCodeSchema,
+      language: languageSchema.optional(),
+    }),
+    response: sessionSchema,
+    successStatuses: [201],
+  }),
+  refreshSession: defineRoute({
+    method: 'POST',
+    path: '/auth/sessions/refresh',
+    summary: 'Rotate a refresh token',
+    access: 'public',
+    body: refreshTokenBodySchema,
+    response: sessionSchema,
+  }),
+  revokeSession: defineRoute({
+    method: 'POST',
+    path: '/auth/sessions/revoke',
+    summary: 'End the session of a refresh token',
+    access: 'public',
+    body: refreshTokenBodySchema,
+  }),
+};
+
+export const accountRoutes = {
+  getAccount: defineRoute({
+    method: 'GET',
+    path: '/account',
+    summary: 'Get the profile of the caller',
+    access: 'member',
+    response: z.object({ user: userSchema }),
+  }),
+  updateAccount: defineRoute({
+    method: 'PATCH',
+    path: '/account',
+    summary: 'Change the profile of the caller',
+    access: 'member',
+    body: z.object({ displayName: displayNameSchema, language: languageSchema }).partial(),
+    response: z.object({ user: userSchema }),
+  }),
+  exportAccount: defineRoute({
+    method: 'GET',
+    path: '/account/export',
+    summary: 'Export everything stored about the caller',
+    access: 'member',
+    response: z.record(z.string(), z.unknown()),
+  }),
+  deleteAccount: defineRoute({
+    method: 'DELETE',
+    path: '/account',
+    summary: 'Delete the account of the caller and anonymize their reports',
+    access: 'member',
+  }),
+};

@@ -1,0 +1,2 @@
+export * from './parking-zone';
+export * from './routes';

@@ -1,0 +1,3 @@
+export * from './road-event';
+export * from './routes';
+export * from './validity';

@@ -1,0 +1,6 @@
+import { defineFeedRoute } from '../feeds';
+import { roadEventSchema } from './road-event';
+
+export const roadEventRoutes = {
+  listChanges: defineFeedRoute('road-events', 'public', roadEventSchema),
+};

@@ -1,0 +1,5 @@
+export interface Clock {
+  getTimeMs(): number;
+}
+
+export const systemClock: Clock = { getTimeMs: () => Date.now() };

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+export const HUNGARY_TIME_ZONE = 'Europe/Budapest';
+
+/** An ISO 8601 instant. Offsets are accepted, so compare timestamps with `Date.parse`. */
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+export function formatTimestamp(timestampMs: number): string {
+  return new Date(timestampMs).toISOString();
+}
