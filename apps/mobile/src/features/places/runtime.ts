@@ -1,0 +1,1 @@
+export { placeTable } from './place-table';

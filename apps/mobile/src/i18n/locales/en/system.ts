@@ -1,0 +1,8 @@
+export const system = {
+  channels: {
+    parking: 'Parking reminders',
+    road: 'Road alerts',
+    promotion: 'Promotions',
+    moderation: 'Your submissions',
+  },
+};

@@ -1,0 +1,3 @@
+import type { business as en } from '../en/business';
+
+export const business: typeof en = {};

@@ -1,0 +1,3 @@
+import type { drive as en } from '../en/drive';
+
+export const drive: typeof en = {};

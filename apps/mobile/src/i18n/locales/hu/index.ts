@@ -1,0 +1,12 @@
+export { account } from './account';
+export { business } from './business';
+export { common } from './common';
+export { discover } from './discover';
+export { drive } from './drive';
+export { map } from './map';
+export { parking } from './parking';
+export { places } from './places';
+export { promotions } from './promotions';
+export { roadEvents } from './road-events';
+export { system } from './system';
+export { wallet } from './wallet';

@@ -1,0 +1,3 @@
+import type { parking as en } from '../en/parking';
+
+export const parking: typeof en = {};

@@ -1,0 +1,3 @@
+import type { promotions as en } from '../en/promotions';
+
+export const promotions: typeof en = {};

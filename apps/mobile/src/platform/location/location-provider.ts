@@ -1,0 +1,20 @@
+import type { LocationFix } from '@guide/core/geo';
+import type { PermissionStatus } from '../permission-status';
+import type { Unsubscribe } from '../subscription';
+
+export type LocationPermission = PermissionStatus | 'approximate';
+
+export interface LocationProvider {
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /** Delivers fixes only while the app is in the foreground. */
+  watchLocation(listener: (fix: LocationFix) => void): Promise<Unsubscribe>;
+  /**
+   * Starts updates that continue in the background, with `notification` on Android. The entry point
+   * passes their batches to `runtime.drive.handleFixes`. Rejects unless the app is in the foreground.
+   */
+  startDriveUpdates(notification: { title: string; body: string }): Promise<void>;
+  stopDriveUpdates(): Promise<void>;
+  /** The registration outlives the process. */
+  hasDriveUpdates(): Promise<boolean>;
+}

@@ -1,0 +1,32 @@
+import type { PermissionStatus } from '../permission-status';
+import type { Unsubscribe } from '../subscription';
+
+export type NotificationChannel = 'parking' | 'road' | 'promotion' | 'moderation';
+
+export interface LocalNotification {
+  /** Replaces a scheduled or visible notification with the same id. */
+  id: string;
+  channel: NotificationChannel;
+  title: string;
+  body: string;
+  /** The app route that the notification and its action open. */
+  path: string;
+  /** The label of an action button. */
+  actionLabel?: string;
+  /** Omitted: shown at once. The system discards a notification whose time has passed. */
+  triggerTimeMs?: number;
+}
+
+export interface NotificationScheduler {
+  configureChannels(channelNames: Record<NotificationChannel, string>): Promise<void>;
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** `unknown` on Android 12 and later, unless a linked native module can read the permission. */
+  getExactAlarmPermission(): Promise<'granted' | 'denied' | 'unknown'>;
+  openExactAlarmSettings(): Promise<void>;
+  scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** Cancels the scheduled and dismisses the visible notifications whose id starts with `idPrefix`. */
+  cancelNotifications(idPrefix: string): Promise<void>;
+  /** Also reports, once, the notification that launched the app. Push messages are included. */
+  addResponseListener(listener: (path: string) => void): Unsubscribe;
+}

@@ -1,0 +1,39 @@
+import type { ApiClientOptions } from '@guide/core/api';
+import type { Clock } from '@guide/core/time';
+import type { AlertPlayer } from './audio/alert-player';
+import type { DatabaseDriver } from './database/database-driver';
+import type { BundledDataset } from './dataset/bundled-dataset';
+import type { DeviceState } from './device/device-state';
+import type { DocumentExchange } from './documents/document-exchange';
+import type { LinkOpener } from './links/link-opener';
+import type { LocationProvider } from './location/location-provider';
+import type { NotificationScheduler } from './notifications/notification-scheduler';
+import type { PushGateway } from './notifications/push-gateway';
+import type { PhotoPicker } from './photos/photo-picker';
+import type { ScreenController } from './screen/screen-controller';
+import type { SecureStorage } from './secure-storage/secure-storage';
+import type { SmsGateway } from './sms/sms-gateway';
+
+/** Everything that the runtime needs from a device. Each entry point passes its own set. */
+export interface PlatformServices {
+  /** The server's origin. */
+  apiUrl: string;
+  fetch: ApiClientOptions['fetch'];
+  clock: Clock;
+  createUuid: () => string;
+  /** Receives the errors of work that no caller awaits. */
+  reportError: (error: unknown) => void;
+  audio: AlertPlayer;
+  databases: DatabaseDriver;
+  dataset: BundledDataset;
+  device: DeviceState;
+  documents: DocumentExchange;
+  links: LinkOpener;
+  location: LocationProvider;
+  notifications: NotificationScheduler;
+  photos: PhotoPicker;
+  push: PushGateway;
+  screen: ScreenController;
+  secureStorage: SecureStorage;
+  sms: SmsGateway;
+}

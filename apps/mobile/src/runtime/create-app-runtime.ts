@@ -1,0 +1,32 @@
+import type { PlatformServices } from '../platform/platform-services';
+import { createRuntimeContext, type RuntimeContext } from './runtime-context';
+
+async function createFeatureServices(context: RuntimeContext) {
+  return {};
+}
+
+export type AppRuntime = RuntimeContext &
+  Awaited<ReturnType<typeof createFeatureServices>> & { dispose(): Promise<void> };
+
+/**
+ * Starts everything that works without a React tree. It waits for local storage only, never for the
+ * network or the street file.
+ */
+export async function createAppRuntime(platform: PlatformServices): Promise<AppRuntime> {
+  const disposers: (() => void | Promise<void>)[] = [];
+
+  async function dispose(): Promise<void> {
+    for (const runDisposer of disposers.splice(0).reverse()) await runDisposer();
+  }
+
+  try {
+    const context = await createRuntimeContext(platform, (disposer) => disposers.push(disposer));
+    const services = await createFeatureServices(context);
+    context.sync.startPolling();
+    disposers.push(() => context.sync.stopPolling());
+    return { ...context, ...services, dispose };
+  } catch (error) {
+    await dispose();
+    throw error;
+  }
+}

@@ -1,0 +1,61 @@
+import type { LocationFix } from '@guide/core/geo';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocationPermission } from '../platform/location/location-provider';
+import type { PlatformServices } from '../platform/platform-services';
+import type { Unsubscribe } from '../platform/subscription';
+import { createSerialQueue } from '../storage/serial-queue';
+import type { RuntimeContext } from './runtime-context';
+
+export interface LocationState {
+  permission: LocationPermission;
+  /** `null` without precise permission, and from each return to the foreground until a new fix. */
+  fix: LocationFix | null;
+}
+
+/** The position for screens. Drive mode has its own updates, which continue in the background. */
+export interface LocationTracker {
+  store: StoreApi<LocationState>;
+  requestPermission(): Promise<LocationPermission>;
+}
+
+export async function startLocationTracker(
+  { device, location, reportError }: PlatformServices,
+  addDisposer: RuntimeContext['addDisposer'],
+): Promise<LocationTracker> {
+  const initialPermission = await location.getPermission();
+  const store = createStore<LocationState>(() => ({ permission: initialPermission, fix: null }));
+  const enqueueTask = createSerialQueue();
+  let stopWatching: Unsubscribe | null = null;
+
+  function updateWatcher(isEnabled: boolean): Promise<void> {
+    return enqueueTask(async () => {
+      // The user can change the permission in the system settings at any time.
+      const permission = await location.getPermission();
+      store.setState({ permission });
+      if (isEnabled && permission === 'granted') {
+        stopWatching ??= await location.watchLocation((fix) => store.setState({ fix }));
+      } else {
+        stopWatching?.();
+        stopWatching = null;
+        store.setState({ fix: null });
+      }
+    });
+  }
+
+  function handleForegroundChange(isInForeground: boolean): void {
+    updateWatcher(isInForeground).catch(reportError);
+  }
+
+  handleForegroundChange(device.isInForeground());
+  addDisposer(() => updateWatcher(false));
+  addDisposer(device.addForegroundListener(handleForegroundChange));
+
+  return {
+    store,
+    async requestPermission() {
+      const permission = await location.requestPermission();
+      await updateWatcher(device.isInForeground()).catch(reportError);
+      return permission;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { ApiClient } from '@guide/core/api';
+import { MINUTE_MS } from '@guide/core/time';
+import type { PlatformServices } from '../platform/platform-services';
+import { openPublicDatabase } from '../storage/public-database';
+import { openFeedReplica, openInMemoryFeedReplica } from '../sync/feed-replica';
+import type { SyncScheduler } from '../sync/sync-scheduler';
+import { PUBLIC_FEEDS } from './public-feeds';
+
+const REFERENCE_DATA_INTERVAL_MS = 5 * MINUTE_MS;
+
+export type PublicData = Awaited<ReturnType<typeof openPublicData>>;
+
+export async function openPublicData(
+  platform: PlatformServices,
+  api: ApiClient,
+  sync: SyncScheduler,
+) {
+  const manifest = await platform.dataset.readManifest();
+  const { database, roadEvents, ...referenceFeeds } = await openPublicDatabase(
+    platform,
+    manifest.bundleId,
+    async (database) => {
+      const context = { api, database, platform };
+      return {
+        database,
+        roadEvents: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.roadEvents),
+        places: await openFeedReplica(context, PUBLIC_FEEDS.places),
+        parkingZones: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.parkingZones),
+        swappedDays: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.swappedDays),
+      };
+    },
+  );
+
+  sync.registerTask({ intervalMs: 0, synchronize: roadEvents.synchronize });
+  for (const { synchronize } of Object.values(referenceFeeds)) {
+    sync.registerTask({ intervalMs: REFERENCE_DATA_INTERVAL_MS, synchronize });
+  }
+  return { manifest, database, roadEvents, ...referenceFeeds };
+}

@@ -1,0 +1,23 @@
+import type { SwappedDay } from '@guide/core/calendar';
+import { parkingRoutes, type ParkingZone } from '@guide/core/parking';
+import { placeRoutes } from '@guide/core/places';
+import { roadEventRoutes, type RoadEvent } from '@guide/core/road-events';
+import { placeTable } from '../features/places/runtime';
+import { defineJsonFeedTable } from '../sync/json-feed-table';
+
+/** The feeds that the app replicates in full, so that no request reveals the user's position. */
+export const PUBLIC_FEEDS = {
+  places: { route: placeRoutes.listChanges, table: placeTable },
+  roadEvents: {
+    route: roadEventRoutes.listChanges,
+    table: defineJsonFeedTable<RoadEvent>('road_events'),
+  },
+  parkingZones: {
+    route: parkingRoutes.listZoneChanges,
+    table: defineJsonFeedTable<ParkingZone>('parking_zones'),
+  },
+  swappedDays: {
+    route: parkingRoutes.listSwappedDayChanges,
+    table: defineJsonFeedTable<SwappedDay>('swapped_days'),
+  },
+};

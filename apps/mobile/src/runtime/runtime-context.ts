@@ -1,0 +1,65 @@
+import type { ApiClient } from '@guide/core/api';
+import type { i18n as I18n } from 'i18next';
+import type { PlatformServices } from '../platform/platform-services';
+import type { Database } from '../storage/database';
+import { openPersistentStore, type PersistentStore } from '../storage/persistent-store';
+import { openUserDatabase } from '../storage/user-database';
+import { createConnectivityMonitor, type ConnectivityMonitor } from '../sync/connectivity-monitor';
+import { openOutbox, type Outbox } from '../sync/outbox';
+import { openSessionManager, type SessionManager } from '../sync/session-manager';
+import { createSyncScheduler, type SyncScheduler } from '../sync/sync-scheduler';
+import { startLocalization } from './localization';
+import { startLocationTracker, type LocationTracker } from './location-tracker';
+import { openPublicData, type PublicData } from './public-data';
+import { settingsSchema, type Settings } from './settings';
+
+/** The infrastructure on which each feature builds its service. */
+export interface RuntimeContext {
+  platform: PlatformServices;
+  userDatabase: Database;
+  publicData: PublicData;
+  settings: PersistentStore<Settings>;
+  i18n: I18n;
+  connectivity: ConnectivityMonitor;
+  session: SessionManager;
+  api: ApiClient;
+  sync: SyncScheduler;
+  outbox: Outbox;
+  location: LocationTracker;
+  /** Registers a cleanup function. They run in reverse order when the runtime is disposed. */
+  addDisposer: (dispose: () => void | Promise<void>) => void;
+}
+
+export async function createRuntimeContext(
+  platform: PlatformServices,
+  addDisposer: RuntimeContext['addDisposer'],
+): Promise<RuntimeContext> {
+  const userDatabase = await openUserDatabase(platform.databases);
+  addDisposer(() => userDatabase.close());
+  const settings = await openPersistentStore(userDatabase, 'settings', settingsSchema);
+  const connectivity = createConnectivityMonitor(platform.fetch);
+  const sync = createSyncScheduler(platform);
+  const session = await openSessionManager({
+    userDatabase,
+    secureStorage: platform.secureStorage,
+    sync,
+    clientOptions: { baseUrl: platform.apiUrl, fetch: connectivity.fetch },
+  });
+  const publicData = await openPublicData(platform, session.api, sync);
+  addDisposer(() => publicData.database.close());
+
+  return {
+    platform,
+    userDatabase,
+    publicData,
+    settings,
+    i18n: await startLocalization(platform, settings.store, addDisposer),
+    connectivity,
+    session,
+    api: session.api,
+    sync,
+    outbox: await openOutbox({ userDatabase, session, sync }),
+    location: await startLocationTracker(platform, addDisposer),
+    addDisposer,
+  };
+}

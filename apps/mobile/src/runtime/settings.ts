@@ -1,0 +1,11 @@
+import { ROAD_EVENT_TYPES, roadEventTypeSchema } from '@guide/core/road-events';
+import { languageSchema } from '@guide/core/text';
+import { z } from 'zod';
+
+/** The device settings that several features read. A feature stores its own settings itself. */
+export const settingsSchema = z.object({
+  /** `null` follows the device. */
+  language: languageSchema.nullable().default(null),
+  alertedRoadEventTypes: z.array(roadEventTypeSchema).default([...ROAD_EVENT_TYPES]),
+});
+export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,10 @@
+import type { DatabaseDriver } from '../platform/database/database-driver';
+import { createDatabase, type Database } from './database';
+import { migrateKeyValueTable } from './key-value-table';
+
+/** Opens the database of data that cannot be fetched again. Nothing ever deletes or replaces it. */
+export async function openUserDatabase(driver: DatabaseDriver): Promise<Database> {
+  const database = createDatabase(await driver.openConnection('user.db'));
+  await migrateKeyValueTable(database);
+  return database;
+}

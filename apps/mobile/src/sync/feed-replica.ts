@@ -1,0 +1,107 @@
+import type { ApiClient } from '@guide/core/api';
+import {
+  fetchFeedChanges,
+  mergeFeedChanges,
+  type FeedChanges,
+  type PublicFeedRoute,
+} from '@guide/core/feeds';
+import { SECOND_MS } from '@guide/core/time';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PlatformServices } from '../platform/platform-services';
+import type { Database } from '../storage/database';
+import { createSerialQueue } from '../storage/serial-queue';
+import { applyFeedChanges, readFeedState, type FeedState, type FeedTable } from './feed-table';
+import type { JsonFeedTable } from './json-feed-table';
+
+/** Android suspends timers in the background, so a stalled request does not time out by itself. */
+const STALLED_REQUEST_AGE_MS = 40 * SECOND_MS;
+
+export interface FeedReplica<TState extends FeedState = FeedState> {
+  store: StoreApi<TState>;
+  /** Concurrent calls share one request. Rejects with `NetworkError` when offline. */
+  synchronize: () => Promise<void>;
+}
+
+export type InMemoryFeedReplica<TRecord> = FeedReplica<FeedState & { records: readonly TRecord[] }>;
+
+export interface FeedReplicaContext {
+  api: ApiClient;
+  database: Database;
+  platform: Pick<PlatformServices, 'clock' | 'reportError'>;
+}
+
+function createSynchronizer<TRecord extends { id: string }>(
+  { api, platform: { clock } }: FeedReplicaContext,
+  route: PublicFeedRoute<TRecord>,
+  getState: () => FeedState,
+  applyChanges: (changes: FeedChanges<TRecord>, nextState: FeedState) => Promise<void>,
+): () => Promise<void> {
+  const enqueueTask = createSerialQueue();
+  let activeRequest: { startedAtMs: number; result: Promise<void> } | null = null;
+
+  async function fetchAndApplyChanges(): Promise<void> {
+    const baseState = getState();
+    const changes = await fetchFeedChanges(baseState, (query) => api.request(route, { query }));
+    await enqueueTask(async () => {
+      // A later request has superseded this one.
+      if (getState() !== baseState) return;
+      const { epoch, revision } = changes;
+      await applyChanges(changes, { epoch, revision, syncedAtMs: clock.getTimeMs() });
+    });
+  }
+
+  return () => {
+    const timeMs = clock.getTimeMs();
+    if (!activeRequest || Math.abs(timeMs - activeRequest.startedAtMs) > STALLED_REQUEST_AGE_MS) {
+      const result = fetchAndApplyChanges().finally(() => {
+        if (activeRequest?.result === result) activeRequest = null;
+      });
+      activeRequest = { startedAtMs: timeMs, result };
+    }
+    return activeRequest.result;
+  };
+}
+
+/** Opens a feed that is read with SQL. Its `store` changes after each committed synchronization. */
+export async function openFeedReplica<TRecord extends { id: string }>(
+  context: FeedReplicaContext,
+  { route, table }: { route: PublicFeedRoute<TRecord>; table: FeedTable<TRecord> },
+): Promise<FeedReplica> {
+  const initialState = await readFeedState(context.database, table.name);
+  const store = createStore(() => initialState);
+  const synchronize = createSynchronizer(context, route, store.getState, async (changes, state) => {
+    await context.database.runTransaction((transaction) =>
+      applyFeedChanges(transaction, table, changes, state.syncedAtMs),
+    );
+    store.setState(state);
+  });
+  return { store, synchronize };
+}
+
+/** Opens a feed whose records are in its `store`. `records` keeps its identity until one changes. */
+export async function openInMemoryFeedReplica<TRecord extends { id: string }>(
+  context: FeedReplicaContext,
+  { route, table }: { route: PublicFeedRoute<TRecord>; table: JsonFeedTable<TRecord> },
+): Promise<InMemoryFeedReplica<TRecord>> {
+  const { database, platform } = context;
+  const feedState = await readFeedState(database, table.name);
+  const records: readonly TRecord[] = await table.readRecords(database);
+  const store = createStore(() => ({ ...feedState, records }));
+
+  // A full disk must not stop alerts. After a failed write only memory advances; the table keeps
+  // its older, consistent cursor and is updated from there after the next launch.
+  let isTableCurrent = true;
+  const synchronize = createSynchronizer(context, route, store.getState, async (changes, state) => {
+    store.setState({ ...state, records: mergeFeedChanges(store.getState().records, changes) });
+    if (!isTableCurrent) return;
+    try {
+      await database.runTransaction((transaction) =>
+        applyFeedChanges(transaction, table, changes, state.syncedAtMs),
+      );
+    } catch (error) {
+      isTableCurrent = false;
+      platform.reportError(error);
+    }
+  });
+  return { store, synchronize };
+}

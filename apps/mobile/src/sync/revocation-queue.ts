@@ -1,0 +1,47 @@
+import { authRoutes } from '@guide/core/accounts';
+import type { ApiClient } from '@guide/core/api';
+import { HOUR_MS } from '@guide/core/time';
+import { z } from 'zod';
+import type { SecureStorage } from '../platform/secure-storage/secure-storage';
+import { createSerialQueue } from '../storage/serial-queue';
+import type { SyncScheduler } from './sync-scheduler';
+
+const STORAGE_KEY = 'pending-revocations';
+
+/**
+ * Keeps the refresh token of an ended session until the server has revoked it, which also removes
+ * the device's push registration. The outbox cannot: it sends only for a signed-in member.
+ */
+export function createRevocationQueue(
+  secureStorage: SecureStorage,
+  api: ApiClient,
+  sync: SyncScheduler,
+) {
+  const enqueueUpdate = createSerialQueue();
+
+  async function readTokens(): Promise<string[]> {
+    return z
+      .array(z.string())
+      .parse(JSON.parse((await secureStorage.getItem(STORAGE_KEY)) ?? '[]'));
+  }
+
+  function updateTokens(getNextTokens: (tokens: string[]) => string[]): Promise<void> {
+    return enqueueUpdate(async () =>
+      secureStorage.setItem(STORAGE_KEY, JSON.stringify(getNextTokens(await readTokens()))),
+    );
+  }
+
+  sync.registerTask({
+    intervalMs: HOUR_MS,
+    async synchronize() {
+      for (const refreshToken of await readTokens()) {
+        await api.request(authRoutes.revokeSession, { body: { refreshToken } });
+        await updateTokens((tokens) => tokens.filter((token) => token !== refreshToken));
+      }
+    },
+  });
+
+  return {
+    addToken: (refreshToken: string) => updateTokens((tokens) => [...tokens, refreshToken]),
+  };
+}

@@ -1,0 +1,102 @@
+import { ApiError, NetworkError } from '@guide/core/api';
+import { SECOND_MS } from '@guide/core/time';
+import type { PlatformServices } from '../platform/platform-services';
+import type { Unsubscribe } from '../platform/subscription';
+
+export const POLL_INTERVAL_MS = 15 * SECOND_MS;
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+
+export interface SyncTask {
+  /** The minimum time between two polls; 0 runs the task at every poll. */
+  intervalMs: number;
+  synchronize: () => Promise<void>;
+}
+
+/** No method rejects: a transient error waits for the next poll, and any other is reported. */
+export interface SyncScheduler {
+  registerTask(task: SyncTask): void;
+  /** Runs one function now. It does nothing before `startPolling` and after `stopPolling`. */
+  runTask(synchronize: () => Promise<void>): Promise<void>;
+  /** Runs every registered task now. */
+  runAllTasks(): Promise<void>;
+  /** Runs all tasks now, on each return to the foreground and on each reconnection. */
+  startPolling(): void;
+  /** Resolves when the running tasks have settled. */
+  stopPolling(): Promise<void>;
+}
+
+/** Returns whether the same request can succeed later. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return error instanceof NetworkError;
+  return error.problem.status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(error.problem.status);
+}
+
+export function createSyncScheduler({
+  clock,
+  device,
+  reportError,
+}: Pick<PlatformServices, 'clock' | 'device' | 'reportError'>): SyncScheduler {
+  const registrations: (SyncTask & { succeededAtMs: number; activeRunCount: number })[] = [];
+  const activeRuns = new Set<Promise<void>>();
+  let subscriptions: Unsubscribe[] | null = null;
+
+  async function runTask(synchronize: () => Promise<void>): Promise<void> {
+    if (!subscriptions) return;
+    const run = synchronize().catch((error: unknown) => {
+      if (!isTransientError(error)) reportError(error);
+    });
+    activeRuns.add(run);
+    await run;
+    activeRuns.delete(run);
+  }
+
+  async function runRegistration(registration: (typeof registrations)[number]): Promise<void> {
+    registration.activeRunCount += 1;
+    await runTask(async () => {
+      await registration.synchronize();
+      registration.succeededAtMs = clock.getTimeMs();
+    });
+    registration.activeRunCount -= 1;
+  }
+
+  async function runAllTasks(): Promise<void> {
+    await Promise.all(registrations.map(runRegistration));
+  }
+
+  function runDueTasks(): void {
+    if (!device.isInForeground()) return;
+    for (const registration of registrations) {
+      // The absolute value covers a clock that was set back.
+      const elapsedMs = Math.abs(clock.getTimeMs() - registration.succeededAtMs);
+      if (registration.activeRunCount === 0 && elapsedMs >= registration.intervalMs) {
+        void runRegistration(registration);
+      }
+    }
+  }
+
+  function handleAvailabilityChange(isAvailable: boolean): void {
+    if (isAvailable) void runAllTasks();
+  }
+
+  return {
+    registerTask(task) {
+      registrations.push({ ...task, succeededAtMs: -Infinity, activeRunCount: 0 });
+    },
+    runTask,
+    runAllTasks,
+    startPolling() {
+      const intervalId = setInterval(runDueTasks, POLL_INTERVAL_MS);
+      subscriptions = [
+        () => clearInterval(intervalId),
+        device.addForegroundListener(handleAvailabilityChange),
+        device.addConnectivityListener(handleAvailabilityChange),
+      ];
+      void runAllTasks();
+    },
+    async stopPolling() {
+      subscriptions?.forEach((unsubscribe) => unsubscribe());
+      subscriptions = null;
+      await Promise.all(activeRuns);
+    },
+  };
+}
