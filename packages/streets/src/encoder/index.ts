@@ -1,0 +1,2 @@
+export type { RoadClass } from '../format/road-class';
+export type { Road, SettlementLookup } from './road';

@@ -1,0 +1,54 @@
+import type { Coordinates } from '@guide/core/geo';
+import type { RoadEvent, RoadEventType } from '@guide/core/road-events';
+import type { Street } from '../street-lookup';
+
+export interface AlertSettings {
+  isBuiltUpModeEnabled: boolean;
+  /** The event types that alert. */
+  alertTypes: readonly RoadEventType[];
+}
+
+export interface SpeedLimit {
+  speedKmh: number;
+  /** The default of built-up mode, as opposed to a recorded limit. */
+  isAssumed: boolean;
+}
+
+export interface UpcomingEvent {
+  event: RoadEvent;
+  /** Along the road, or in a straight line for an event that the forward cone found. */
+  distanceMeters: number;
+  /** The event's own street, else that of the road at the event. Empty when neither is known. */
+  streetName: string;
+  /** The limit that applies at the event. */
+  speedLimit: SpeedLimit | null;
+}
+
+export interface DriveState {
+  /** The time of the latest accepted fix. */
+  timestampMs: number;
+  /** On the road when `isMatched`, else as measured. */
+  position: Coordinates;
+  isMatched: boolean;
+  /** `null` until it is measured or can be derived from two fixes. */
+  speedKmh: number | null;
+  /** Keeps its last value while the car stands. */
+  headingDegrees: number | null;
+  /** The last matched street. */
+  street: Street | null;
+  /** The limit at `nextEvent` if it states one, else the road's, else that of built-up mode. */
+  speedLimit: SpeedLimit | null;
+  isBuiltUpMode: boolean;
+  /** The nearest announced event that is still ahead. */
+  nextEvent: UpcomingEvent | null;
+  /** The street file is missing or unreadable here, so alerts use the forward cone. */
+  isStreetDataUnavailable: boolean;
+}
+
+export interface DriveUpdate {
+  state: DriveState;
+  /** The events to announce now, nearest first. Each appears once per pass. */
+  alerts: UpcomingEvent[];
+  /** The announced events that the car has just driven past. */
+  passedEvents: RoadEvent[];
+}
