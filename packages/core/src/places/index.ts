@@ -1,2 +1,3 @@
+export * from './listing';
 export * from './place';
 export * from './routes';

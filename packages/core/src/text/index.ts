@@ -1,2 +1,3 @@
 export * from './language';
+export * from './reason';
 export * from './search-key';

@@ -1,0 +1,3 @@
+export * from './card-program';
+export * from './card-request';
+export * from './routes';

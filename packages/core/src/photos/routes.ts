@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { defineRoute, formatRouteUrl } from '../api';
+
+export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+const MAX_PHOTO_BASE64_LENGTH = Math.ceil(MAX_PHOTO_BYTES / 3) * 4;
+
+/** The longer side of each stored variant. */
+export const PHOTO_SIZE_PIXELS = { full: 1600, thumbnail: 320 };
+
+const photoVariantSchema = z.enum(['full', 'thumbnail']);
+export type PhotoVariant = z.infer<typeof photoVariantSchema>;
+
+const variantParamsSchema = z.object({ id: z.uuid(), variant: photoVariantSchema });
+
+export const photoRoutes = {
+  /** Problem codes: `invalid_image`, `photo_limit_reached`. */
+  uploadPhoto: defineRoute({
+    method: 'PUT',
+    path: '/photos/:id',
+    summary: 'Upload a JPEG, PNG or WebP image for a listing or a card programme',
+    access: 'member',
+    params: z.object({ id: z.uuid() }),
+    body: z.object({ imageBase64: z.string().min(1).max(MAX_PHOTO_BASE64_LENGTH) }),
+    maxBodyBytes: MAX_PHOTO_BASE64_LENGTH + 1024,
+  }),
+  getPhoto: defineRoute({
+    method: 'GET',
+    path: '/photos/:id/:variant',
+    summary: 'Get a published photo',
+    access: 'public',
+    params: variantParamsSchema,
+    responseMediaType: 'image/jpeg',
+  }),
+  getPhotoPreview: defineRoute({
+    method: 'GET',
+    path: '/photos/:id/:variant/preview',
+    summary: 'Get a photo that may be unpublished, as its author or a moderator',
+    access: 'member',
+    params: variantParamsSchema,
+    response: z.object({ dataUri: z.string() }),
+  }),
+};
+
+/** Returns the address of a published photo. */
+export function formatPhotoUrl(baseUrl: string, id: string, variant: PhotoVariant): string {
+  return formatRouteUrl(baseUrl, photoRoutes.getPhoto, { params: { id, variant } });
+}

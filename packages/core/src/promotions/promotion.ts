@@ -1,0 +1,41 @@
+import { tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+import { discountPercentSchema } from '../places';
+import { HUNGARY_TIME_ZONE } from '../time';
+
+export const PROMOTION_CATEGORIES = [
+  'fashion',
+  'groceries',
+  'dining',
+  'health',
+  'home',
+  'electronics',
+  'sport',
+  'automotive',
+  'leisure',
+  'services',
+] as const;
+export const promotionCategorySchema = z.enum(PROMOTION_CATEGORIES);
+export type PromotionCategory = z.infer<typeof promotionCategorySchema>;
+
+export const promotionContentSchema = z.object({
+  title: z.string().trim().min(1).max(100),
+  description: z.string().trim().max(500),
+  category: promotionCategorySchema,
+  discountPercent: discountPercentSchema.optional(),
+  /** The last valid day, in Europe/Budapest. */
+  validTo: z.iso.date(),
+});
+export type PromotionContent = z.infer<typeof promotionContentSchema>;
+
+export const promotionSchema = promotionContentSchema.extend({
+  id: z.string(),
+  placeId: z.string(),
+});
+export type Promotion = z.infer<typeof promotionSchema>;
+
+export function isPromotionActive({ validTo }: { validTo: string }, timeMs: number): boolean {
+  return timeMs < addDays(parseISO(validTo, { in: tz(HUNGARY_TIME_ZONE) }), 1).getTime();
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { defineRoute } from '../api';
+import { defineFeedRoute } from '../feeds';
+import { reasonSchema } from '../text';
+import { promotionSchema } from './promotion';
+
+const promotionParamsSchema = z.object({ id: z.uuid() });
+
+export const promotionRoutes = {
+  listChanges: defineFeedRoute('promotions', 'public', promotionSchema),
+  endPromotion: defineRoute({
+    method: 'DELETE',
+    path: '/promotions/:id',
+    summary: "End a live promotion of the caller's listing",
+    access: 'member',
+    params: promotionParamsSchema,
+  }),
+  listPromotions: defineRoute({
+    method: 'GET',
+    path: '/moderation/promotions',
+    summary: 'List the live promotions',
+    access: 'moderator',
+    response: z.object({ promotions: z.array(promotionSchema.extend({ placeName: z.string() })) }),
+  }),
+  removePromotion: defineRoute({
+    method: 'PUT',
+    path: '/moderation/promotions/:id/removal',
+    summary: 'Remove a live promotion',
+    access: 'moderator',
+    params: promotionParamsSchema,
+    body: z.object({ reason: reasonSchema }),
+  }),
+};
