@@ -1,2 +1,3 @@
 export * from './parking-zone';
 export * from './routes';
+export * from './sms-message';

@@ -1,13 +1,27 @@
-export interface SmsMessage {
-  phoneNumber: string;
-  text: string;
+import type { SmsAttempt, SmsMessage, SmsResult } from '@guide/core/parking';
+import type { Unsubscribe } from '../subscription';
+
+export interface ScheduledSms extends SmsMessage {
+  id: string;
+  dueAtMs: number;
+  /** The gateway shows it when the send fails, since the app may not be running then. */
+  failureNotification: { title: string; body: string };
 }
 
-/** Android's composer always reports `unknown`. */
-export type SmsResult = 'sent' | 'cancelled' | 'unknown';
-
 export interface SmsGateway {
-  canSendUnattended: boolean;
-  /** Rejects when the device cannot send SMS or the send fails. */
+  /** False for a system composer, in which the user sends each message. */
+  readonly canSendUnattended: boolean;
+  /** Rejects when the device cannot send SMS or the send fails. Calls must not overlap. */
   sendMessage(message: SmsMessage): Promise<SmsResult>;
+  /**
+   * Replaces the one scheduled message, which outlives the process. Resolves to `false` without
+   * `canSendUnattended` or a required permission.
+   */
+  scheduleMessage(message: ScheduledSms): Promise<boolean>;
+  /** Has no effect once the send was attempted, so call `getScheduledAttempt` afterwards. */
+  cancelScheduledMessage(): Promise<void>;
+  /** Resolves to `null` unless the send of message `id` was attempted. */
+  getScheduledAttempt(id: string): Promise<SmsAttempt | null>;
+  /** Reports the completion of each scheduled send while the app is running. */
+  addAttemptListener(listener: () => void): Unsubscribe;
 }
