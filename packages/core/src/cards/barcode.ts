@@ -1,0 +1,143 @@
+import { z } from 'zod';
+
+/** The names are those of expo-camera. `itf14` is Interleaved 2 of 5 of any length. */
+export const BARCODE_SYMBOLOGIES = [
+  'ean13',
+  'code128',
+  'qr',
+  'aztec',
+  'codabar',
+  'code39',
+  'code93',
+  'datamatrix',
+  'ean8',
+  'itf14',
+  'pdf417',
+  'upc_a',
+  'upc_e',
+] as const;
+export type BarcodeSymbology = (typeof BARCODE_SYMBOLOGIES)[number];
+
+/** `other` is a number without a barcode. */
+export const barcodeFormatSchema = z.enum([...BARCODE_SYMBOLOGIES, 'other']);
+export type BarcodeFormat = z.infer<typeof barcodeFormatSchema>;
+
+const MAX_VALUE_LENGTH = 4000;
+
+export const barcodeSchema = z.object({
+  barcodeFormat: barcodeFormatSchema,
+  /** Never trimmed or reformatted: the till expects these exact characters. */
+  barcodeValue: z.string().min(1).max(MAX_VALUE_LENGTH),
+  /** The character set of a two-dimensional symbol. Absent means UTF-8. */
+  barcodeEncoding: z.literal('ISO-8859-1').optional(),
+});
+export type Barcode = z.infer<typeof barcodeSchema>;
+
+export type BarcodeIssue =
+  | 'empty'
+  | 'tooLong'
+  | 'invalidCharacters'
+  | 'digitsOnly'
+  | 'digitCount'
+  | 'oddDigitCount'
+  | 'checkDigit';
+
+/** Includes the check digit. */
+export const FIXED_DIGIT_COUNTS: Partial<Record<BarcodeFormat, number>> = {
+  ean13: 13,
+  ean8: 8,
+  upc_a: 12,
+  upc_e: 8,
+};
+
+const MAX_LINEAR_LENGTH = 80;
+/** Sizes that fit the largest symbol whatever the content. */
+const MAX_MATRIX_BYTES = { qr: 2300, aztec: 1500, datamatrix: 1500, pdf417: 800 };
+
+/** A UPC-E check digit is that of the UPC-A number which it abbreviates. */
+function expandUpcE(digits: string): string {
+  const modeDigit = Number(digits[6]);
+  const checkDigit = digits.slice(7);
+  if (modeDigit <= 2)
+    return `${digits.slice(0, 3)}${modeDigit}0000${digits.slice(3, 6)}${checkDigit}`;
+  if (modeDigit >= 5) return `${digits.slice(0, 6)}0000${modeDigit}${checkDigit}`;
+  return `${digits.slice(0, modeDigit + 1)}00000${digits.slice(modeDigit + 1, 6)}${checkDigit}`;
+}
+
+function hasValidCheckDigit(digits: string): boolean {
+  const weightedSum = [...digits]
+    .reverse()
+    .reduce((sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 1 : 3), 0);
+  return weightedSum % 10 === 0;
+}
+
+function findRetailIssue(format: BarcodeFormat, value: string): BarcodeIssue | null {
+  if (!/^\d+$/.test(value)) return 'digitsOnly';
+  if (value.length !== FIXED_DIGIT_COUNTS[format]) return 'digitCount';
+  if (format === 'upc_e' && !/^[01]/.test(value)) return 'invalidCharacters';
+  return hasValidCheckDigit(format === 'upc_e' ? expandUpcE(value) : value) ? null : 'checkDigit';
+}
+
+function findLinearIssue(value: string, pattern: RegExp): BarcodeIssue | null {
+  if (!pattern.test(value)) return 'invalidCharacters';
+  return value.length > MAX_LINEAR_LENGTH ? 'tooLong' : null;
+}
+
+/** Returns why the format cannot hold exactly this value, or `null` if it can. */
+export function findBarcodeIssue({ barcodeFormat, barcodeValue }: Barcode): BarcodeIssue | null {
+  if (barcodeValue === '') return 'empty';
+  switch (barcodeFormat) {
+    case 'ean13':
+    case 'ean8':
+    case 'upc_a':
+    case 'upc_e':
+      return findRetailIssue(barcodeFormat, barcodeValue);
+    case 'itf14':
+      if (!/^\d+$/.test(barcodeValue)) return 'digitsOnly';
+      if (barcodeValue.length > MAX_LINEAR_LENGTH) return 'tooLong';
+      return barcodeValue.length % 2 === 0 ? null : 'oddDigitCount';
+    case 'codabar':
+      return findLinearIssue(barcodeValue, /^([A-D][\d$:/.+-]+[A-D]|[\d$:/.+-]+)$/i);
+    case 'code39':
+    case 'code93':
+      return findLinearIssue(barcodeValue, /^[^\u0080-\uffff]+$/);
+    case 'code128':
+      return findLinearIssue(barcodeValue, /^[^\u0100-\uffff]+$/);
+    case 'qr':
+    case 'aztec':
+    case 'datamatrix':
+    case 'pdf417':
+      return new TextEncoder().encode(barcodeValue).length > MAX_MATRIX_BYTES[barcodeFormat]
+        ? 'tooLong'
+        : null;
+    case 'other':
+      return barcodeValue.length > MAX_VALUE_LENGTH ? 'tooLong' : null;
+  }
+}
+
+/** Returns the most likely format of a number that was typed in from a card. */
+export function suggestBarcodeFormat(barcodeValue: string): BarcodeFormat {
+  const candidates = ['ean13', 'upc_a', 'ean8', 'code128', 'qr'] as const;
+  return (
+    candidates.find((barcodeFormat) => !findBarcodeIssue({ barcodeFormat, barcodeValue })) ??
+    'code128'
+  );
+}
+
+/** A result as expo-camera reports it. */
+export interface BarcodeScan {
+  type: string;
+  /** On Android this is a display value, which can omit parts of the content. */
+  data: string;
+  raw?: string | null;
+}
+
+/** A value that cannot be drawn again in its format is kept as a number. */
+export function normalizeBarcodeScan({ type, data, raw }: BarcodeScan): Barcode {
+  const barcodeFormat = barcodeFormatSchema.catch('other').parse(type);
+  const value = raw ?? data;
+  // iOS reports UPC-A as EAN-13, and removes the leading zero of any EAN-13.
+  const barcodeValue = barcodeFormat === 'ean13' && value.length === 12 ? `0${value}` : value;
+  const barcode = { barcodeFormat, barcodeValue };
+  return findBarcodeIssue(barcode) ? { barcodeFormat: 'other', barcodeValue: value } : barcode;
+}

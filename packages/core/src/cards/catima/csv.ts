@@ -1,0 +1,89 @@
+import Papa from 'papaparse';
+import { CARD_LIMITS, type CardContent } from '../card';
+import {
+  CARD_COLUMNS,
+  formatCardRecord,
+  parseCardRecord,
+  type CardRecord,
+  type CatimaCard,
+} from './card-record';
+import { CardImportError } from './import-error';
+
+const FORMAT_VERSION = 2;
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new CardImportError('notUtf8', 'The file is neither a ZIP archive nor UTF-8 text', {
+      cause,
+    });
+  }
+}
+
+const normalizeHeader = (row: string[]) => row.map((cell) => cell.trim().toLowerCase());
+
+function hasColumns(row: string[], columnNames: string[]): boolean {
+  const header = normalizeHeader(row);
+  return columnNames.every((columnName) => header.includes(columnName));
+}
+
+function createRowError(rowIndex: number, reason: string): CardImportError {
+  const rowNumber = rowIndex + 1;
+  return new CardImportError('invalidRow', `Row ${rowNumber}: ${reason}`, { rowNumber });
+}
+
+/**
+ * Version 1 is the card table alone. Version 2 is the version number, then the tables of groups,
+ * cards and group memberships. Tables are found by their headers, since a note can hold blank lines.
+ */
+export function parseCatimaCsv(bytes: Uint8Array): CatimaCard[] {
+  if (bytes.length > CARD_LIMITS.maxCsvBytes) {
+    throw new CardImportError('oversized', `The CSV exceeds ${CARD_LIMITS.maxCsvBytes} bytes`);
+  }
+  const text = decodeText(bytes);
+  // The tables differ in width, which defeats the parser's own delimiter detection.
+  const delimiter = /store[" ]*([,;\t])/i.exec(text)?.[1] ?? ',';
+  const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter });
+
+  const version = Number(rows[0]?.[0]);
+  const headerIndex = rows.findIndex((row) => hasColumns(row, ['store', 'cardid']));
+  if (headerIndex === -1) {
+    throw new CardImportError('notCatima', 'No table has the columns store and cardid');
+  }
+  if (version > FORMAT_VERSION) {
+    throw new CardImportError('unsupportedVersion', `Expected version 1 or 2, received ${version}`);
+  }
+  if (errors[0]) throw createRowError(errors[0].row ?? headerIndex, errors[0].message);
+
+  const header = normalizeHeader(rows[headerIndex] ?? []);
+  const cards: CatimaCard[] = [];
+  for (const [rowIndex, row] of rows.entries()) {
+    if (rowIndex <= headerIndex || row.every((cell) => cell.trim() === '')) continue;
+    if (normalizeHeader(row.slice(0, 2)).join() === 'cardid,groupid') break;
+    if (row.length !== header.length) {
+      throw createRowError(rowIndex, `expected ${header.length} fields, received ${row.length}`);
+    }
+    const record = Object.fromEntries(
+      CARD_COLUMNS.map((columnName) => [columnName, row[header.indexOf(columnName)] ?? '']),
+    ) as CardRecord;
+    cards.push(parseCardRecord(record, rowIndex + 1));
+  }
+  return cards;
+}
+
+/** Numbers the cards from 1. */
+export function formatCatimaCsv(cards: readonly CardContent[]): string {
+  const records = cards.map((content, index) => formatCardRecord(content, index + 1));
+  const rows = [
+    [FORMAT_VERSION],
+    [],
+    ['_id'],
+    [],
+    [...CARD_COLUMNS],
+    ...records.map((record) => CARD_COLUMNS.map((columnName) => record[columnName])),
+    [],
+    ['cardId', 'groupId'],
+  ];
+  return `${Papa.unparse<(string | number)[]>(rows)}\r\n`;
+}

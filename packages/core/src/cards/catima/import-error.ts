@@ -1,0 +1,29 @@
+export type CardImportErrorCode =
+  | 'encrypted'
+  | 'corrupt'
+  | 'oversized'
+  | 'notCatima'
+  | 'notUtf8'
+  | 'unsupportedVersion'
+  | 'invalidRow'
+  | 'invalidField';
+
+interface CardImportErrorOptions extends ErrorOptions {
+  /** Counted from 1, as a spreadsheet shows it. */
+  rowNumber?: number;
+  columnName?: string;
+}
+
+export class CardImportError extends Error {
+  override readonly name = 'CardImportError';
+  readonly code: CardImportErrorCode;
+  readonly rowNumber?: number;
+  readonly columnName?: string;
+
+  constructor(code: CardImportErrorCode, message: string, options: CardImportErrorOptions = {}) {
+    super(message, options);
+    this.code = code;
+    this.rowNumber = options.rowNumber;
+    this.columnName = options.columnName;
+  }
+}

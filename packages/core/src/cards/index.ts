@@ -1,0 +1,5 @@
+export * from './barcode';
+export * from './card';
+export * from './merge';
+export * from './routes';
+export * from './shop-matching';

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { defineRoute } from '../api';
+import { defineFeedRoute } from '../feeds';
+import { timestampSchema } from '../time';
+import { CARD_LIMITS, cardVersionSchema } from './card';
+
+const MAX_PHOTO_BASE64_LENGTH = Math.ceil(CARD_LIMITS.maxPhotoBytes / 3) * 4;
+
+const photoParamsSchema = z.object({ id: cardVersionSchema.shape.id, photoId: z.uuid() });
+
+export const cardRoutes = {
+  /** Tombstones are among the upserts, since a device merges them by version like any edit. */
+  listChanges: defineFeedRoute('cards', 'member', cardVersionSchema),
+  uploadVersion: defineRoute({
+    method: 'POST',
+    path: '/cards/versions',
+    summary: 'Offer a version of a card and receive the version that won',
+    access: 'member',
+    body: z.object({ version: cardVersionSchema, sentAt: timestampSchema.optional() }),
+    response: z.object({ version: cardVersionSchema, isPhotoMissing: z.boolean() }),
+    maxBodyBytes: 128 * 1024,
+  }),
+  uploadPhoto: defineRoute({
+    method: 'PUT',
+    path: '/cards/:id/photos/:photoId',
+    summary: 'Store the photo that a card of the caller refers to',
+    access: 'member',
+    params: photoParamsSchema,
+    body: z.object({ imageBase64: z.string().min(1).max(MAX_PHOTO_BASE64_LENGTH) }),
+    maxBodyBytes: MAX_PHOTO_BASE64_LENGTH + 1024,
+  }),
+  getPhoto: defineRoute({
+    method: 'GET',
+    path: '/cards/:id/photos/:photoId',
+    summary: 'Get the photo of a card of the caller',
+    access: 'member',
+    params: photoParamsSchema,
+    responseMediaType: 'image/jpeg',
+  }),
+};
