@@ -3,16 +3,21 @@ import type { Unsubscribe } from '../subscription';
 
 export type NotificationChannel = 'parking' | 'road' | 'promotion' | 'moderation';
 
+/** `unknown` on Android 12 and later, unless a linked native module can read the permission. */
+export type ExactAlarmPermission = 'granted' | 'denied' | 'unknown';
+
 export interface LocalNotification {
   /** Replaces a scheduled or visible notification with the same id. */
   id: string;
   channel: NotificationChannel;
   title: string;
   body: string;
-  /** The app route that the notification and its action open. */
+  /** The app route that the notification opens. */
   path: string;
   /** The label of an action button. */
   actionLabel?: string;
+  /** The app route that the action button opens. Omitted: `path`. */
+  actionPath?: string;
   /** Omitted: shown at once. The system discards a notification whose time has passed. */
   triggerTimeMs?: number;
 }
@@ -21,8 +26,7 @@ export interface NotificationScheduler {
   configureChannels(channelNames: Record<NotificationChannel, string>): Promise<void>;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** `unknown` on Android 12 and later, unless a linked native module can read the permission. */
-  getExactAlarmPermission(): Promise<'granted' | 'denied' | 'unknown'>;
+  getExactAlarmPermission(): Promise<ExactAlarmPermission>;
   openExactAlarmSettings(): Promise<void>;
   scheduleNotification(notification: LocalNotification): Promise<void>;
   /** Cancels the scheduled and dismisses the visible notifications whose id starts with `idPrefix`. */

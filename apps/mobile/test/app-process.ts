@@ -1,0 +1,57 @@
+import type { DatabaseConnection } from '../src/platform/database/database-driver';
+import type { PlatformServices } from '../src/platform/platform-services';
+
+/**
+ * Gives one launch of the app its view of `deviceServices`. After `kill`, as after the death of a
+ * process, no call reaches the device, no pending call settles, no listener runs, and SQLite rolls
+ * back open transactions.
+ */
+export function createAppProcess(deviceServices: PlatformServices) {
+  const connections: DatabaseConnection[] = [];
+  const subscriptions: (() => void)[] = [];
+  const suspendForever = () => new Promise<never>(() => undefined);
+  let isKilled = false;
+
+  function trackSubscription<TResult>(result: TResult): TResult {
+    if (typeof result === 'function') subscriptions.push(result as () => void);
+    return result;
+  }
+
+  function bindService<TService extends object>(service: TService): TService {
+    return new Proxy(service, {
+      get(target, key) {
+        const member: unknown = Reflect.get(target, key);
+        if (typeof member === 'object' && member !== null) return bindService(member);
+        if (typeof member !== 'function') return member;
+        return (...parameters: unknown[]) => {
+          if (isKilled) return suspendForever();
+          const result: unknown = member.apply(target, parameters);
+          if (!(result instanceof Promise)) return trackSubscription(result);
+          return result.then(trackSubscription).finally(() => isKilled && suspendForever());
+        };
+      },
+    });
+  }
+
+  async function openConnection(databaseName: string): Promise<DatabaseConnection> {
+    const connection = await deviceServices.databases.openConnection(databaseName);
+    connections.push(connection);
+    // Tests simulate no power loss, so they need not wait for the disk. A damaged file fails later.
+    await connection.executeScript('PRAGMA synchronous = OFF').catch(() => undefined);
+    return bindService(connection);
+  }
+
+  const platformServices: PlatformServices = {
+    ...bindService({ ...deviceServices, databases: { openConnection } }),
+    clock: deviceServices.clock,
+  };
+
+  return {
+    platformServices,
+    async kill(): Promise<void> {
+      isKilled = true;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      await Promise.all(connections.map((connection) => connection.close()));
+    },
+  };
+}
