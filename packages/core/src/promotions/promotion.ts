@@ -1,9 +1,6 @@
-import { tz } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { discountPercentSchema } from '../places';
-import { HUNGARY_TIME_ZONE } from '../time';
+import { DAY_MS, toLocalTimeMs } from '../time';
 
 export const PROMOTION_CATEGORIES = [
   'fashion',
@@ -37,5 +34,5 @@ export const promotionSchema = promotionContentSchema.extend({
 export type Promotion = z.infer<typeof promotionSchema>;
 
 export function isPromotionActive({ validTo }: { validTo: string }, timeMs: number): boolean {
-  return timeMs < addDays(parseISO(validTo, { in: tz(HUNGARY_TIME_ZONE) }), 1).getTime();
+  return toLocalTimeMs(timeMs) < Date.parse(validTo) + DAY_MS;
 }

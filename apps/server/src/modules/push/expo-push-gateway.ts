@@ -1,0 +1,137 @@
+import { setTimeout } from 'node:timers/promises';
+import { SECOND_MS } from '@guide/core/time';
+import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
+import pRetry from 'p-retry';
+import { Pool } from 'undici';
+import {
+  isRepeatable,
+  type PushFailure,
+  type PushGateway,
+  type PushMessage,
+  type PushReceipt,
+  type PushTicket,
+} from './push-gateway';
+
+export const EXPO_PUSH_ORIGIN = 'https://exp.host';
+
+/** Expo accepts 600 messages per second. The remainder is reserved for the other channels. */
+const MAX_PROMOTIONS_PER_SECOND = 500;
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const MAX_RETRY_COUNT = 2;
+const RATE_EXCEEDED_ERROR_CODE = 'MessageRateExceeded';
+
+interface ExpoPushOptions {
+  origin: string;
+  /** Required when the Expo project has enhanced push security. */
+  accessToken?: string;
+  /** The delay before the first retry. It doubles with each further one. */
+  retryDelayMs?: number;
+  waitForDuration?: (durationMs: number) => Promise<unknown>;
+}
+
+function toExpoMessage(message: PushMessage): ExpoPushMessage {
+  return {
+    to: message.pushToken,
+    title: message.title,
+    body: message.body,
+    data: { path: message.path },
+    channelId: message.channel,
+    collapseId: message.collapseId,
+    tag: message.collapseId,
+    ttl: message.ttlSeconds,
+    priority: message.channel === 'promotion' ? 'normal' : 'high',
+    sound: message.channel === 'promotion' ? null : 'default',
+  };
+}
+
+function toFailure({ details }: ExpoPushErrorReceipt): PushFailure {
+  return details?.error === 'DeviceNotRegistered'
+    ? { status: 'unregistered' }
+    : { status: 'failed', errorCode: details?.error ?? 'Unknown' };
+}
+
+/** Accepts network errors and 5xx responses. The SDK retries 429 itself. */
+function isTransientError(error: Error): boolean {
+  return !('statusCode' in error) || Number(error.statusCode) >= 500;
+}
+
+export function createExpoPushGateway({
+  origin,
+  accessToken,
+  retryDelayMs = SECOND_MS,
+  waitForDuration = setTimeout,
+}: ExpoPushOptions): PushGateway {
+  const expo = new Expo({
+    accessToken,
+    retryMinTimeout: retryDelayMs,
+    httpAgent: new Pool(origin, {
+      headersTimeout: REQUEST_TIMEOUT_MS,
+      bodyTimeout: REQUEST_TIMEOUT_MS,
+    }),
+  });
+
+  function retryRequest<TResult>(sendRequest: () => Promise<TResult>, maxRetryCount: number) {
+    return pRetry(sendRequest, {
+      retries: maxRetryCount,
+      minTimeout: retryDelayMs,
+      shouldRetry: ({ error }) => isTransientError(error),
+    });
+  }
+
+  async function sendChunk(
+    messages: readonly PushMessage[],
+    retryCount = 0,
+  ): Promise<PushTicket[]> {
+    const expoTickets = await retryRequest(
+      () => expo.sendPushNotificationsAsync(messages.map(toExpoMessage)),
+      messages.every(isRepeatable) ? MAX_RETRY_COUNT : 0,
+    );
+    const tickets = expoTickets.map<PushTicket>((ticket) =>
+      ticket.status === 'ok' ? { status: 'accepted', ticketId: ticket.id } : toFailure(ticket),
+    );
+
+    const isRateLimited = (ticket?: PushTicket) =>
+      ticket?.status === 'failed' && ticket.errorCode === RATE_EXCEEDED_ERROR_CODE;
+    const rateLimitedMessages = messages.filter((_, index) => isRateLimited(tickets[index]));
+    if (rateLimitedMessages.length === 0 || retryCount === MAX_RETRY_COUNT) return tickets;
+
+    await waitForDuration(retryDelayMs * 2 ** retryCount);
+    const retryTickets = await sendChunk(rateLimitedMessages, retryCount + 1);
+    return tickets.map((ticket) => (isRateLimited(ticket) && retryTickets.shift()) || ticket);
+  }
+
+  return {
+    async sendMessages(messages) {
+      const tickets: PushTicket[] = [];
+      for (let index = 0; index < messages.length; index += Expo.pushNotificationChunkSizeLimit) {
+        const chunk = messages.slice(index, index + Expo.pushNotificationChunkSizeLimit);
+        const promotionCount = chunk.filter(({ channel }) => channel === 'promotion').length;
+        // One promotion chunk is in flight across all instances, so a minimum duration per chunk
+        // limits the rate of the whole deployment.
+        const [chunkTickets] = await Promise.all([
+          sendChunk(chunk),
+          waitForDuration((promotionCount * SECOND_MS) / MAX_PROMOTIONS_PER_SECOND),
+        ]);
+        tickets.push(...chunkTickets);
+      }
+      return tickets;
+    },
+
+    async getReceipts(ticketIds) {
+      const receipts = new Map<string, PushReceipt>();
+      for (const chunk of expo.chunkPushNotificationReceiptIds([...ticketIds])) {
+        const expoReceipts = await retryRequest(
+          () => expo.getPushNotificationReceiptsAsync(chunk),
+          MAX_RETRY_COUNT,
+        );
+        for (const [ticketId, receipt] of Object.entries(expoReceipts)) {
+          receipts.set(
+            ticketId,
+            receipt.status === 'ok' ? { status: 'delivered' } : toFailure(receipt),
+          );
+        }
+      }
+      return receipts;
+    },
+  };
+}
