@@ -1,3 +1,69 @@
 import type { common as en } from '../en/common';
 
-export const common: typeof en = {};
+export const common: typeof en = {
+  tabs: {
+    map: 'Térkép',
+    parking: 'Parkolás',
+    cards: 'Kártyák',
+    discover: 'Felfedezés',
+    account: 'Fiók',
+  },
+  actions: {
+    back: 'Vissza',
+    cancel: 'Mégse',
+    clear: 'Mező törlése',
+    close: 'Bezárás',
+    delete: 'Törlés',
+    done: 'Kész',
+    edit: 'Szerkesztés',
+    openSettings: 'Beállítások megnyitása',
+    retry: 'Újra',
+    save: 'Mentés',
+    signIn: 'Bejelentkezés',
+    undo: 'Visszavonás',
+  },
+  states: { loading: 'Betöltés', offline: 'Nincs kapcsolat', failed: 'Hiba történt' },
+  errors: {
+    network: 'A szerver nem érhető el. Ellenőrizd a kapcsolatot, és próbáld újra.',
+    unauthorized: 'A folytatáshoz jelentkezz be.',
+    forbidden: 'Ehhez nincs jogosultságod.',
+    notFound: 'Ez már nem érhető el.',
+    rateLimited: 'Túl sok próbálkozás. Próbáld újra később.',
+    unknown: 'Ez nem sikerült. Próbáld újra.',
+    screen: 'Ezt a képernyőt nem sikerült megjeleníteni. A kártyáid és a parkolásod megmaradtak.',
+  },
+  validation: {
+    required: 'Töltsd ki ezt a mezőt.',
+    tooShort: 'Ez túl rövid.',
+    tooLong: 'Ez túl hosszú.',
+    invalid: 'Ellenőrizd ezt az értéket.',
+  },
+  discard: {
+    title: 'Elveted a módosításokat?',
+    message: 'Amit beírtál, még nincs elmentve.',
+    confirm: 'Elvetés',
+    cancel: 'Folytatom',
+  },
+  dateTime: {
+    choose: 'Válassz',
+    day: 'Nap',
+    hour: 'Óra',
+    minute: 'Perc',
+    previousMonth: 'Előző hónap',
+    nextMonth: 'Következő hónap',
+    invalidTime: '00:00 és 23:59 közötti időt adj meg.',
+    tooEarly: 'Ennél későbbi időpontot válassz: {{limit}}.',
+    tooLate: 'A legkésőbbi választható időpont: {{limit}}.',
+  },
+  map: {
+    attribution: '© OpenStreetMap-közreműködők',
+    unavailable: 'A térkép nem érhető el.',
+    pickerHint: 'A jelölő áthelyezéséhez húzd a térképet, vagy koppints rá.',
+    useMyPosition: 'Saját helyzetem használata',
+  },
+  notFound: {
+    title: 'Nem található',
+    message: 'Ez a hivatkozás nem vezet sehová',
+    openMap: 'Térkép megnyitása',
+  },
+};

@@ -1,0 +1,45 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import {
+  ConfirmDialogProvider,
+  FONT_FAMILIES,
+  NavigationThemeProvider,
+  ToastProvider,
+  useTheme,
+} from '../ui';
+
+export { ErrorBoundary } from '../ui';
+
+/** Puts the tabs below a screen that a link or a notification opens, so that it has a way back. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <NavigationThemeProvider>
+      <StatusBar style="auto" />
+      <ToastProvider>
+        <ConfirmDialogProvider>
+          <Stack
+            screenOptions={{
+              title: '',
+              headerBackTitle: t('actions.back'),
+              headerBackButtonDisplayMode: 'minimal',
+              headerShadowVisible: false,
+              headerTintColor: colors.primary,
+              headerTitleStyle: {
+                color: colors.text,
+                fontFamily: FONT_FAMILIES.bold,
+                fontSize: 19,
+              },
+            }}
+          >
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          </Stack>
+        </ConfirmDialogProvider>
+      </ToastProvider>
+    </NavigationThemeProvider>
+  );
+}

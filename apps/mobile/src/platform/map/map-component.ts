@@ -1,0 +1,73 @@
+import type { BoundingBox, Coordinates, MultiPolygon } from '@guide/core/geo';
+import type { LegendKind } from '@guide/core/map-style';
+import type { ComponentType, Ref } from 'react';
+
+export interface MapCamera {
+  center: Coordinates;
+  /** The world is `512 * 2 ** zoom` dp wide: 6 shows Hungary, 11 a city and 16 a few blocks. */
+  zoom: number;
+  /** The compass direction that points up. North by default. */
+  headingDegrees?: number;
+}
+
+export interface MapRegion {
+  center: Coordinates;
+  zoom: number;
+  bounds: BoundingBox;
+}
+
+export interface MapMarker extends Coordinates {
+  id: string;
+  kind: LegendKind;
+  /** The accessible name. */
+  label: string;
+  /** `stale` is grey. `pending` is translucent. */
+  appearance?: 'stale' | 'pending';
+}
+
+export interface MapCluster extends Coordinates {
+  id: string;
+  count: number;
+  /** The accessible name. */
+  label: string;
+}
+
+export interface MapPolygon {
+  id: string;
+  geometry: MultiPolygon;
+  isSelected?: boolean;
+}
+
+export interface MapUserPosition extends Coordinates {
+  /** Draws an arrow instead of a dot. */
+  headingDegrees?: number | null;
+}
+
+export interface MapHandle {
+  moveCamera(camera: MapCamera): void;
+}
+
+export interface MapComponentProps {
+  ref?: Ref<MapHandle>;
+  /** The accessible name. */
+  label: string;
+  /** The initial camera. The map also moves to it whenever one of its values changes. */
+  camera: MapCamera;
+  /** Moves linearly between cameras a second apart, with the centre in the lower part of the view. */
+  isFollowing?: boolean;
+  /** Whether the user can pan and zoom. */
+  isInteractive: boolean;
+  isDark: boolean;
+  markers?: readonly MapMarker[];
+  clusters?: readonly MapCluster[];
+  polygons?: readonly MapPolygon[];
+  userPosition?: MapUserPosition | null;
+  onPress?: (coordinates: Coordinates) => void;
+  onMarkerPress?: (marker: MapMarker) => void;
+  onClusterPress?: (cluster: MapCluster) => void;
+  /** Called after the first layout and whenever a movement ends. */
+  onRegionChange?: (region: MapRegion) => void;
+}
+
+/** A map that fills its parent. Each entry point passes its own. */
+export type MapComponent = ComponentType<MapComponentProps>;

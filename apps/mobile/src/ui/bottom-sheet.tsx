@@ -1,0 +1,68 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmDialogProvider } from './confirm-dialog';
+import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { createThemedStyles, RADIUS, SPACING } from './theme';
+
+interface BottomSheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Full-bleed, as in `Screen`. Mounted only while the sheet is open. */
+  children: ReactNode;
+}
+
+export function BottomSheet({ isOpen, title, onClose, footer, children }: BottomSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+  return (
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={[styles.overlay, { paddingTop: insets.top + SPACING.lg }]}
+    >
+      {/* iOS presents a second modal only from inside the first. */}
+      <ConfirmDialogProvider>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}>
+          <View style={styles.header}>
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('actions.close')} color="textMuted" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </ConfirmDialogProvider>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  title: { flex: 1 },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+}));

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './text';
+import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET } from './theme';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+/** Puts a label above an input, and its hint or error below. */
+export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  const styles = useFieldStyles();
+  return (
+    <View style={styles.field}>
+      <Text variant="caption" weight="medium" color="textMuted">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text role="alert" variant="caption" weight="medium" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export const useFieldStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: SPACING.xs },
+  input: {
+    minHeight: TOUCH_TARGET.regular,
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  focusedInput: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalidInput: { borderColor: colors.danger, outlineColor: colors.danger },
+}));

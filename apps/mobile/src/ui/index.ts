@@ -1,0 +1,41 @@
+export { Badge } from './badge';
+export { Banner } from './banner';
+export { BottomSheet } from './bottom-sheet';
+export { Button } from './button';
+export { Chip, ChipRow } from './chip';
+export { ConfirmDialogProvider, useConfirm } from './confirm-dialog';
+export { DateTimeField } from './date-time/date-time-field';
+export { ErrorBoundary } from './error-boundary';
+export { Field } from './field';
+export { FONT_FAMILIES, useAppFonts } from './fonts';
+export { FormTextField } from './form-text-field';
+export { Icon } from './icon';
+export { IconButton } from './icon-button';
+export { LegendKey } from './legend-key';
+export { ListRow } from './list-row';
+export { LocationPicker } from './map/location-picker';
+export { MapComponentContext, MapView, useIsMapAvailable } from './map/map-view';
+export { NavigationThemeProvider } from './navigation-theme';
+export { Screen } from './screen';
+export { SearchField } from './search-field';
+export { Section, SectionHeading } from './section';
+export { SegmentedControl } from './segmented-control';
+export { Shield } from './shield';
+export { EmptyState, ErrorState, LoadingState } from './states';
+export { SwitchRow } from './switch-row';
+export { Text } from './text';
+export { TextField } from './text-field';
+export {
+  createThemedStyles,
+  FLOATING_SHADOW,
+  PRESSED_STYLE,
+  RADIUS,
+  SPACING,
+  ThemeProvider,
+  TOUCH_TARGET,
+  useTheme,
+  type Tone,
+} from './theme';
+export { ToastProvider, useToast } from './toast';
+export { useAsyncAction } from './use-async-action';
+export { useDiscardGuard } from './use-discard-guard';

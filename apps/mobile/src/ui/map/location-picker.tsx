@@ -1,0 +1,100 @@
+import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import { LEGEND_COLORS, type LegendKind } from '@guide/core/map-style';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../hooks/use-runtime';
+import type { MapPolygon, MapRegion } from '../../platform/map/map-component';
+import { Field, type FieldProps } from '../field';
+import { IconButton } from '../icon-button';
+import { LegendKey } from '../legend-key';
+import { RADIUS, SPACING } from '../theme';
+import { MapView, useIsMapAvailable } from './map-view';
+
+const INITIAL_ZOOM = 16;
+const PIN_SIZE = 40;
+const STEM_HEIGHT = 14;
+
+interface LocationPickerProps extends FieldProps {
+  value: Coordinates;
+  onChange: (coordinates: Coordinates) => void;
+  /** The symbol on the pin. */
+  kind: LegendKind;
+  polygons?: readonly MapPolygon[];
+  height?: number;
+}
+
+/** A map with a pin at its centre. Dragging or tapping the map moves the pin. */
+export function LocationPicker({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  kind,
+  polygons,
+  height = 220,
+}: LocationPickerProps) {
+  const { t } = useTranslation();
+  const fix = useStore(useRuntime().location.store, (state) => state.fix);
+  const isMapAvailable = useIsMapAvailable();
+  const [zoom, setZoom] = useState(INITIAL_ZOOM);
+  const userPosition = fix && { lat: fix.lat, lon: fix.lon };
+
+  function handleRegionChange(region: MapRegion): void {
+    setZoom(region.zoom);
+    // A map rounds its centre to a pixel, which is about a metre at the initial zoom.
+    const toleranceMeters = 2 ** (INITIAL_ZOOM - region.zoom);
+    if (getDistanceMeters(region.center, value) > toleranceMeters) onChange(region.center);
+  }
+
+  const defaultHint = isMapAvailable
+    ? t('map.pickerHint')
+    : `${value.lat.toFixed(5)}, ${value.lon.toFixed(5)}`;
+
+  return (
+    <Field label={label} hint={hint ?? defaultHint} error={error}>
+      <View style={[styles.frame, { height }]}>
+        <MapView
+          label={label}
+          camera={{ center: value, zoom }}
+          polygons={polygons}
+          userPosition={userPosition}
+          onPress={onChange}
+          onRegionChange={handleRegionChange}
+        />
+        {isMapAvailable && (
+          <View style={styles.pin}>
+            <LegendKey kind={kind} size={PIN_SIZE} isOutlined />
+            <View style={[styles.stem, { backgroundColor: LEGEND_COLORS[kind] }]} />
+          </View>
+        )}
+        {userPosition && (
+          <IconButton
+            icon={LocateFixed}
+            label={t('map.useMyPosition')}
+            isFloating
+            onPress={() => onChange(userPosition)}
+            style={styles.locateButton}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: RADIUS.control },
+  pin: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '50%',
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  stem: { width: 3, height: STEM_HEIGHT, marginTop: -2, borderRadius: 2 },
+  locateButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

@@ -1,0 +1,71 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { TEXT_STYLES } from './text';
+import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET, useTheme } from './theme';
+
+const MAX_QUERY_LENGTH = 100;
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        keyboardAppearance={colorScheme}
+        value={value}
+        onChangeText={onChangeText}
+        maxLength={MAX_QUERY_LENGTH}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[TEXT_STYLES.body, styles.input]}
+      />
+      <View style={styles.icon}>
+        <Icon icon={Search} color="textMuted" size={20} />
+      </View>
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          label={t('actions.clear')}
+          color="textMuted"
+          onPress={() => onChangeText('')}
+          style={styles.clearButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { justifyContent: 'center' },
+  input: {
+    minHeight: TOUCH_TARGET.regular,
+    paddingLeft: 44,
+    paddingRight: TOUCH_TARGET.regular,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    outlineColor: colors.primary,
+  },
+  icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0 },
+}));

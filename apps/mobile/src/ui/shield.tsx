@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { RADIUS, SPACING, useTheme, type ColorName } from './theme';
+
+interface ShieldProps {
+  /** A zone code, a plate or a road number. */
+  label: string;
+  variant?: 'caption' | 'body' | 'heading' | 'title';
+  color?: ColorName;
+}
+
+export function Shield({ label, variant = 'body', color = 'text' }: ShieldProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.shield, { borderColor: colors[color] }]}>
+      <Text variant={variant} weight="bold" color={color} align="center" isTabular>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shield: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+  },
+});

@@ -1,0 +1,55 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { FONT_FAMILIES } from './fonts';
+import { useTheme, type ColorName } from './theme';
+
+export const TEXT_STYLES = StyleSheet.create({
+  display: { fontFamily: FONT_FAMILIES.bold, fontSize: 40, lineHeight: 44 },
+  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 26, lineHeight: 32 },
+  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 19, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
+  caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
+  section: {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 1.2,
+    textTransform: 'uppercase',
+  },
+});
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  color?: ColorName;
+  weight?: keyof typeof FONT_FAMILIES;
+  align?: 'center' | 'right';
+  /** Gives all digits one width, so that figures align and counters do not shift. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        align && { textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

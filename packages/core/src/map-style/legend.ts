@@ -1,0 +1,27 @@
+import type { PlaceCategory } from '../places';
+import type { RoadEventType } from '../road-events';
+
+/** The prefix tells a police station from a police check. `car` is the user's parked car. */
+export type LegendKind = `place:${PlaceCategory}` | `event:${RoadEventType}` | 'car';
+
+/** The same in both themes. Each has a contrast of at least 4.5 with white. */
+export const LEGEND_COLORS: Record<LegendKind, string> = {
+  'place:atm': '#0B7285',
+  'place:tobacco': '#7A5230',
+  'place:pharmacy': '#1B7F45',
+  'place:police': '#27408B',
+  'place:shop': '#B0306F',
+  'place:carpark': '#1668C7',
+  'place:attraction': '#7443B6',
+  'place:cycling': '#5E7410',
+  'event:speedcam': '#C0201E',
+  'event:superSpeedcam': '#7E1037',
+  'event:police': '#1F4FC4',
+  'event:authorityCheck': '#5B3FA0',
+  'event:accident': '#B85200',
+  'event:closure': '#3A4540',
+  car: '#14603C',
+};
+
+/** Replaces the legend colour of a road event that may be out of date. */
+export const STALE_LEGEND_COLOR = '#6B7671';
