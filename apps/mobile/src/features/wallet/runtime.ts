@@ -1,0 +1,1 @@
+export { createWalletService } from './service/wallet-service';

@@ -1,0 +1,91 @@
+import type { CardContent, LocalCard } from '@guide/core/cards';
+import { createSearchKey } from '@guide/core/text';
+import type { WalletScope } from './wallet-schema';
+
+export interface WalletCard extends CardContent {
+  id: string;
+}
+
+interface CardRow {
+  id: string;
+  version_id: string;
+  ancestor_ids: string;
+  updated_at: string;
+  content: string | null;
+  is_acknowledged: number;
+  is_own_edit: number;
+}
+
+function parseCardRow(row: CardRow): LocalCard {
+  return {
+    version: {
+      id: row.id,
+      versionId: row.version_id,
+      ancestorIds: JSON.parse(row.ancestor_ids) as string[],
+      updatedAt: row.updated_at,
+      content: JSON.parse(row.content ?? 'null') as CardContent | null,
+    },
+    isAcknowledged: row.is_acknowledged === 1,
+    isOwnEdit: row.is_own_edit === 1,
+  };
+}
+
+/** Lists favourites first, then by name. Without `maxCardCount` it lists every card. */
+export async function listCards(
+  { sql, ownerId }: WalletScope,
+  maxCardCount = -1,
+): Promise<WalletCard[]> {
+  // One JSON text crosses into JavaScript faster than a row per card.
+  const [row] = await sql.selectRows<{ cards: string }>(
+    `SELECT json_group_array(json_set(content, '$.id', id)) AS cards FROM (
+       SELECT id, content FROM cards WHERE owner_id = ? AND content IS NOT NULL
+       ORDER BY sort_key, id LIMIT ?
+     )`,
+    [ownerId, maxCardCount],
+  );
+  return JSON.parse(row?.cards ?? '[]') as WalletCard[];
+}
+
+/** Includes tombstones. */
+export async function readLocalCards({
+  sql,
+  ownerId,
+}: WalletScope): Promise<Map<string, LocalCard>> {
+  const rows = await sql.selectRows<CardRow>('SELECT * FROM cards WHERE owner_id = ?', [ownerId]);
+  return new Map(rows.map((row) => [row.id, parseCardRow(row)]));
+}
+
+export async function readLocalCard(
+  { sql, ownerId }: WalletScope,
+  cardId: string,
+): Promise<LocalCard | null> {
+  const [row] = await sql.selectRows<CardRow>('SELECT * FROM cards WHERE owner_id = ? AND id = ?', [
+    ownerId,
+    cardId,
+  ]);
+  return row ? parseCardRow(row) : null;
+}
+
+export function writeLocalCard(
+  { sql, ownerId }: WalletScope,
+  { version, isAcknowledged, isOwnEdit }: LocalCard,
+): Promise<void> {
+  const { content } = version;
+  return sql.runStatement(
+    `REPLACE INTO cards (
+       owner_id, id, version_id, ancestor_ids, updated_at, content, sort_key, is_acknowledged,
+       is_own_edit
+     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      ownerId,
+      version.id,
+      version.versionId,
+      JSON.stringify(version.ancestorIds),
+      version.updatedAt,
+      content && JSON.stringify(content),
+      content && `${content.isFavorite ? 0 : 1}${createSearchKey(content.name)}`,
+      Number(isAcknowledged),
+      Number(isOwnEdit),
+    ],
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  CARD_LIMITS,
+  CardImportError,
+  createCatimaArchive,
+  parseCatimaExport,
+  type CardContent,
+  type CatimaDetails,
+  type ImportedCard,
+} from '@guide/core/cards';
+import { formatTimestamp } from '@guide/core/time';
+import { fromByteArray, toByteArray } from 'base64-js';
+import type { RuntimeContext } from '../../../runtime/runtime-context';
+import type { CardSync } from './card-sync';
+import { listCards } from './card-table';
+import { readPhoto } from './photo-table';
+import type { WalletStore } from './wallet-store';
+import { assertCapacity, writeCardEdit } from './write-card-edit';
+
+export interface CardImportResult {
+  addedCount: number;
+  /** Cards that the wallet already held. */
+  duplicateCount: number;
+  numberOnlyCardNames: string[];
+  skippedPhotoCardNames: string[];
+}
+
+function createIdentityKey({ name, barcodeFormat, barcodeValue }: CardContent): string {
+  return JSON.stringify([name, barcodeFormat, barcodeValue]);
+}
+
+const listNames = (cards: ImportedCard[]) => cards.map((card) => card.content.name);
+
+export function createCardTransfer(
+  { platform, i18n }: RuntimeContext,
+  { getScope }: WalletStore,
+  { runTransaction }: CardSync,
+) {
+  function appendDetails(
+    note: string,
+    { balance, validFromMs, expiresAtMs }: CatimaDetails,
+  ): string {
+    const lines = [
+      note,
+      balance && i18n.t('wallet:transfer.balance', { balance }),
+      validFromMs && i18n.t('wallet:transfer.validFrom', { date: new Date(validFromMs) }),
+      expiresAtMs && i18n.t('wallet:transfer.expires', { date: new Date(expiresAtMs) }),
+    ];
+    return lines.filter(Boolean).join('\n').slice(0, CARD_LIMITS.maxNoteLength);
+  }
+
+  /**
+   * Adds all new cards of a file that the user picks, or none. Resolves to `null` when the user
+   * cancels; rejects with `CardImportError` or `CardLimitError`.
+   */
+  async function importCards(): Promise<CardImportResult | null> {
+    const document = await platform.documents.pickDocument();
+    if (!document) return null;
+    if (document.sizeBytes > CARD_LIMITS.maxArchiveBytes) {
+      throw new CardImportError(
+        'oversized',
+        `The file exceeds ${CARD_LIMITS.maxArchiveBytes} bytes`,
+      );
+    }
+    const importedCards = parseCatimaExport(await document.readBytes());
+
+    return runTransaction(async (transaction) => {
+      const existingKeys = new Set((await listCards(transaction)).map(createIdentityKey));
+      const newCards = importedCards.filter(
+        (card) => !existingKeys.has(createIdentityKey(card.content)),
+      );
+      await assertCapacity(transaction, newCards.length);
+      for (const { content, details, photo } of newCards) {
+        await writeCardEdit(platform, transaction, platform.createUuid(), {
+          ...content,
+          note: appendDetails(content.note, details),
+          photoBase64: photo && fromByteArray(photo),
+        });
+      }
+      return {
+        addedCount: newCards.length,
+        duplicateCount: importedCards.length - newCards.length,
+        numberOnlyCardNames: listNames(newCards.filter((card) => card.isBarcodeUnsupported)),
+        skippedPhotoCardNames: listNames(newCards.filter((card) => card.hasSkippedPhoto)),
+      };
+    });
+  }
+
+  async function exportCards(): Promise<void> {
+    const scope = getScope();
+    const cards = [];
+    for (const content of await listCards(scope)) {
+      const photoBase64 = await readPhoto(scope, content.photoId);
+      cards.push({ content, photo: photoBase64 === null ? undefined : toByteArray(photoBase64) });
+    }
+    await platform.documents.shareDocument({
+      fileName: `cards-${formatTimestamp(platform.clock.getTimeMs()).slice(0, 10)}.zip`,
+      mediaType: 'application/zip',
+      bytes: createCatimaArchive(cards),
+    });
+  }
+
+  return { importCards, exportCards };
+}
