@@ -1,1 +1,3 @@
+export * from './day-type';
+export * from './public-holidays';
 export * from './swapped-day';

@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import { dayTypeSchema } from '../calendar';
 import { multiPolygonSchema } from '../geo';
 
 const minuteOfDaySchema = z.int().min(0).max(1440);
 
 /** A daily interval in Europe/Budapest, from `startMinute` up to but excluding `endMinute`. */
 export const paidPeriodSchema = z.object({
-  /** `saturday` is one that is neither worked nor a holiday; `restDay` is any other day off. */
-  dayType: z.enum(['workingDay', 'saturday', 'restDay']),
+  dayType: dayTypeSchema,
   startMinute: minuteOfDaySchema,
   endMinute: minuteOfDaySchema,
 });
@@ -34,3 +34,13 @@ export const parkingZoneSchema = z.object({
 export type ParkingZone = z.infer<typeof parkingZoneSchema>;
 
 export const NATIONAL_SMS_NUMBER_TEMPLATE = '+36{carrier}763{code}';
+
+/** The part of a zone that decides the cost and the end of a session. */
+export const tariffSchema = parkingZoneSchema.pick({
+  tariffPerHour: true,
+  maxMinutes: true,
+  billingIncrementMinutes: true,
+  minimumMinutes: true,
+  paidPeriods: true,
+});
+export type Tariff = z.infer<typeof tariffSchema>;
