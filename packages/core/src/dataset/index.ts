@@ -1,1 +1,4 @@
+export * from './coverage';
+export * from './dataset-files';
 export * from './manifest';
+export * from './routes';
