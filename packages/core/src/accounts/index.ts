@@ -1,2 +1,3 @@
+export * from './member-routes';
 export * from './routes';
 export * from './user';

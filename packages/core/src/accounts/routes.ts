@@ -8,6 +8,14 @@ export const signInCodeSchema = z
   .trim()
   .regex(/^\d{6}$/);
 
+const signInCredentialsSchema = z.object({
+  email: emailSchema,
+  code: signInCodeSchema,
+  /** The language of a new account. */
+  language: languageSchema.optional(),
+});
+export type SignInCredentials = z.infer<typeof signInCredentialsSchema>;
+
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(256) });
 
 const sessionSchema = z.object({
@@ -31,11 +39,7 @@ export const authRoutes = {
     path: '/auth/sessions',
     summary: 'Exchange a sign-in code for tokens',
     access: 'public',
-    body: z.object({
-      email: emailSchema,
-      code: signInCodeSchema,
-      language: languageSchema.optional(),
-    }),
+    body: signInCredentialsSchema,
     response: sessionSchema,
     successStatuses: [201],
   }),
@@ -53,6 +57,32 @@ export const authRoutes = {
     summary: 'End the session of a refresh token',
     access: 'public',
     body: refreshTokenBodySchema,
+  }),
+};
+
+/** The website's session, which lives in an HttpOnly cookie. */
+export const browserSessionRoutes = {
+  createSession: defineRoute({
+    method: 'POST',
+    path: '/auth/browser-session',
+    summary: 'Exchange a sign-in code for a session cookie',
+    access: 'public',
+    body: signInCredentialsSchema,
+    response: z.object({ user: userSchema }),
+    successStatuses: [201],
+  }),
+  getSession: defineRoute({
+    method: 'GET',
+    path: '/auth/browser-session',
+    summary: 'Get the member of the session cookie, or null for a guest',
+    access: 'public',
+    response: z.object({ user: userSchema.nullable() }),
+  }),
+  deleteSession: defineRoute({
+    method: 'DELETE',
+    path: '/auth/browser-session',
+    summary: 'End the session of the cookie',
+    access: 'public',
   }),
 };
 

@@ -15,5 +15,7 @@ export const userSchema = z.object({
   role: userRoleSchema,
   language: languageSchema,
   createdAt: timestampSchema,
+  /** Present while the member is suspended. */
+  suspensionReason: z.string().optional(),
 });
 export type User = z.infer<typeof userSchema>;

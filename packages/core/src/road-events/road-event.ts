@@ -13,6 +13,17 @@ export const ROAD_EVENT_TYPES = [
 export const roadEventTypeSchema = z.enum(ROAD_EVENT_TYPES);
 export type RoadEventType = z.infer<typeof roadEventTypeSchema>;
 
+export function isCameraType(type: RoadEventType): boolean {
+  return type === 'speedcam' || type === 'superSpeedcam';
+}
+
+/** App Store rule 1.4.4 forbids publishing sobriety checkpoints, which such a note could identify. */
+export function isNotePublic(type: RoadEventType): boolean {
+  return type !== 'police' && type !== 'authorityCheck';
+}
+
+export const roadEventIdSchema = z.string().min(1).max(200);
+
 /** A road event as the public sees it: the reporter is never included. */
 export const roadEventSchema = z.object({
   id: z.string(),

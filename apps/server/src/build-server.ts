@@ -1,0 +1,74 @@
+import { systemClock, type Clock } from '@guide/core/time';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { closeDatabase, openDatabase } from './database';
+import { createPublicFeedServer } from './feeds/public-feed-server';
+import { createHttpApp, registerRequestHooks } from './http/create-http-app';
+import { recordRouteTable, type RouteTableEntry } from './http/route-table';
+import { createRouter } from './http/router';
+import { serveWebsite } from './http/serve-website';
+import { registerJobWorker } from './jobs/job-worker';
+import { createLogger } from './logger';
+import { PUBLIC_FEEDS, SERVER_MODULES } from './module-list';
+import { authenticateRequest } from './modules/accounts';
+import type { ServerContext, ServerGateways } from './server-module';
+import type { Settings } from './settings';
+
+export interface ServerOptions {
+  settings: Settings;
+  gateways: ServerGateways;
+  clock?: Clock;
+  logger?: Logger;
+  /** The website's build. Without it, only the API is served. */
+  websiteDirectory?: string;
+  /** Other origins whose pages may call the API with a bearer token. */
+  corsOrigin?: RegExp;
+  shouldRunJobs?: boolean;
+}
+
+export interface Server {
+  /** `app.close()` drains requests and jobs, then closes the database pool. */
+  app: FastifyInstance;
+  context: ServerContext;
+  routeTable: readonly RouteTableEntry[];
+  /** Loads committed feed changes now instead of within the next second. */
+  refreshFeeds: () => Promise<void>;
+}
+
+/** Assembles a server on a migrated database. The caller starts it with `app.listen()`. */
+export async function buildServer({
+  settings,
+  gateways,
+  clock = systemClock,
+  logger = createLogger(settings.logLevel),
+  websiteDirectory,
+  corsOrigin,
+  shouldRunJobs = true,
+}: ServerOptions): Promise<Server> {
+  const database = openDatabase(settings.databaseUrl, {
+    poolSize: settings.databasePoolSize,
+    logger,
+  });
+  const context = { settings, database, clock, logger, gateways, modules: SERVER_MODULES };
+  const app = await createHttpApp(context);
+  // Fastify runs `onClose` hooks in reverse order, so the pool closes last.
+  app.addHook('onClose', () => closeDatabase(database));
+  const routeTable = recordRouteTable(app);
+
+  // Polls are most of the traffic, so they stay outside the scope that has per-request hooks.
+  const { registerFeedRoutes, refreshFeeds } = createPublicFeedServer(PUBLIC_FEEDS, context);
+  registerFeedRoutes(app);
+
+  await app.register(async (scope) => {
+    await registerRequestHooks(scope, settings, corsOrigin);
+    const router = createRouter(scope, context, {
+      authenticateRequest: (request) => authenticateRequest(request, context),
+      afterWrite: refreshFeeds,
+    });
+    for (const module of SERVER_MODULES) await module.registerRoutes?.(router, context);
+    if (websiteDirectory !== undefined) await serveWebsite(scope, websiteDirectory);
+  });
+  if (shouldRunJobs) registerJobWorker(app, context);
+
+  return { app, context, routeTable, refreshFeeds };
+}

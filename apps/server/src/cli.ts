@@ -1,0 +1,14 @@
+import { Command } from 'commander';
+import { resetFeedsCommand } from './feeds/reset-feeds-command';
+import { setRoleCommand } from './modules/accounts';
+import { runCommand } from './run-command';
+
+const COMMANDS = [
+  // Each has an npm script of the same name.
+  setRoleCommand,
+  resetFeedsCommand,
+];
+
+const program = new Command('npm run');
+for (const command of COMMANDS) program.addCommand(command);
+await runCommand(() => program.parseAsync());

@@ -1,0 +1,20 @@
+import { boolean, customType, doublePrecision, text } from 'drizzle-orm/pg-core';
+
+/** An instant, read and written as the ISO 8601 string that the API uses. */
+export const isoTimestamp = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+export const coordinateColumns = {
+  lat: doublePrecision().notNull(),
+  lon: doublePrecision().notNull(),
+};
+
+/** For a table that receives imported records. */
+export const importColumns = {
+  /** The import that may update and retire the row. Null for a row that a person created. */
+  sourceName: text(),
+  /** A person changed or removed the row, so a later import leaves it as it is. */
+  isEdited: boolean().notNull().default(false),
+};

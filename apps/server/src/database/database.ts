@@ -1,0 +1,82 @@
+import { SECOND_MS } from '@guide/core/time';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 20 * SECOND_MS;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** The parameter type of a function that works both inside and outside a transaction. */
+export type SqlExecutor = Database | Transaction;
+
+/** Connections open on demand. A dropped one fails its current query and is then replaced. */
+export function openDatabase(
+  databaseUrl: string,
+  { poolSize = 2, logger }: { poolSize?: number; logger?: Logger } = {},
+): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An `error` event without a listener would end the process. The pool's covers idle clients only.
+  const logError = (err: Error) => logger?.warn({ err }, 'Database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+
+  const database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle does not release its client when BEGIN fails, so dropped connections would exhaust the pool.
+  database.transaction = async (task, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(task, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
+}
+
+export function closeDatabase(database: Database): Promise<void> {
+  return database.$client.end();
+}
+
+/** Opens a database for the duration of `task`. */
+export async function withDatabase<TResult>(
+  databaseUrl: string,
+  task: (database: Database) => Promise<TResult>,
+): Promise<TResult> {
+  const database = openDatabase(databaseUrl);
+  try {
+    return await task(database);
+  } finally {
+    await closeDatabase(database);
+  }
+}
+
+/** Runs `task` in one process at a time. The lock occupies one connection of the pool. */
+export async function withAdvisoryLock<TResult>(
+  database: Database,
+  lockName: string,
+  task: () => Promise<TResult>,
+): Promise<TResult> {
+  const client = await database.$client.connect();
+  try {
+    await client.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
+    return await task();
+  } finally {
+    // Destroying the connection releases the lock.
+    client.release(true);
+  }
+}
+
+/** Runs read-only queries that all see the same committed state. */
+export function withSnapshot<TResult>(
+  database: Database,
+  task: (transaction: Transaction) => Promise<TResult>,
+): Promise<TResult> {
+  return database.transaction(task, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+}

@@ -1,0 +1,4 @@
+export * from './batches';
+export * from './columns';
+export * from './database';
+export * from './migrate-database';

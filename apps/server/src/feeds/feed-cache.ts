@@ -1,0 +1,62 @@
+import type { FeedQuery } from '@guide/core/feeds';
+import { LRUCache } from 'lru-cache';
+import type { Database } from '../database';
+import { isCursorUnknown, isResetRequired } from './feed-log';
+import { EMPTY_FEED_STATE, loadFeedState, serializeFeedPage } from './feed-state';
+import { encodePage, type ContentEncoding, type EncodedPage } from './page-encoding';
+
+const PAGE_SIZE = 5000;
+const MAX_CACHED_JSON_LENGTH = 64 * 1024 * 1024;
+
+/** One instance's copy of a public feed, with the encoded pages of its current revision. */
+export interface FeedCache {
+  /** Resolves once the copy includes everything that was committed before the call. */
+  refreshState(): Promise<void>;
+  /** Returns a page that needs neither a query nor compression, if there is one. */
+  findPage(query: FeedQuery, encoding: ContentEncoding): Promise<EncodedPage> | undefined;
+  loadPage(query: FeedQuery, encoding: ContentEncoding): Promise<EncodedPage>;
+}
+
+export function createFeedCache(database: Database, feedName: string): FeedCache {
+  const pagesByKey = new LRUCache<string, Promise<EncodedPage>>({
+    maxSize: MAX_CACHED_JSON_LENGTH,
+  });
+  let state = EMPTY_FEED_STATE;
+  let lastRefresh: Promise<unknown> = Promise.resolve();
+  let queuedRefresh: Promise<void> | undefined;
+
+  const getStartRevision = (query: FeedQuery) =>
+    isResetRequired(query, state.head) ? 0 : query.sinceRevision;
+  const getPageKey = (query: FeedQuery, encoding: ContentEncoding) =>
+    `${encoding}:${getStartRevision(query)}`;
+
+  // A running refresh may have read the head before the caller's commit, so callers share the next one.
+  function refreshState(): Promise<void> {
+    queuedRefresh ??= lastRefresh.then(async () => {
+      queuedRefresh = undefined;
+      const nextState = await loadFeedState(database, feedName, state);
+      if (nextState !== state) pagesByKey.clear();
+      state = nextState;
+    });
+    lastRefresh = Promise.allSettled([queuedRefresh]);
+    return queuedRefresh;
+  }
+
+  return {
+    refreshState,
+    findPage: (query, encoding) =>
+      isCursorUnknown(query, state.head) ? undefined : pagesByKey.get(getPageKey(query, encoding)),
+    async loadPage(query, encoding) {
+      // The cursor may come from an instance that is ahead of this one, which is no reason to reset.
+      if (isCursorUnknown(query, state.head)) await refreshState();
+      const pageKey = getPageKey(query, encoding);
+      let page = pagesByKey.get(pageKey);
+      if (!page) {
+        const json = serializeFeedPage(state, getStartRevision(query), PAGE_SIZE);
+        page = encodePage(json, encoding);
+        pagesByKey.set(pageKey, page, { size: json.length });
+      }
+      return page;
+    },
+  };
+}

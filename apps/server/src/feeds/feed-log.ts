@@ -1,0 +1,99 @@
+import type { FeedCursor, FeedQuery } from '@guide/core/feeds';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { SqlExecutor, Transaction } from '../database';
+import { feedEntries, feedHeads, feedResets } from './tables';
+
+export interface FeedHead extends FeedCursor {
+  prunedRevision: number;
+}
+
+export type FeedEntry = Omit<typeof feedEntries.$inferSelect, 'feedKey'>;
+
+/**
+ * A stored epoch would be restored with the backup, so it is derived from what a restore changes:
+ * the cluster and object ids after `pg_restore`, and the WAL timeline after a point-in-time recovery
+ * or a failover.
+ */
+const EPOCH_SQL = sql`left(md5(concat_ws(':',
+  (SELECT system_identifier FROM pg_control_system()),
+  left(pg_walfile_name(pg_current_wal_lsn()), 8),
+  (SELECT oid FROM pg_database WHERE datname = current_database()),
+  'feed_heads'::regclass::oid,
+  (SELECT string_agg(id::text, ',' ORDER BY id) FROM ${feedResets})
+)), 12)`;
+
+export async function readFeedHead(executor: SqlExecutor, feedKey: string): Promise<FeedHead> {
+  const { rows } = await executor.execute<Pick<FeedHead, keyof FeedHead>>(sql`
+    SELECT ${EPOCH_SQL} AS epoch,
+      coalesce(max(revision), 0)::float8 AS revision,
+      coalesce(max(pruned_revision), 0)::float8 AS "prunedRevision"
+    FROM ${feedHeads} WHERE feed_key = ${feedKey}`);
+  // An aggregate without GROUP BY returns exactly one row.
+  return rows[0]!;
+}
+
+/** Selects the entries after `sinceRevision`, in revision order. */
+export function selectFeedEntries(executor: SqlExecutor, feedKey: string, sinceRevision: number) {
+  const { recordId, revision, recordJson } = feedEntries;
+  return executor
+    .select({ recordId, revision, recordJson })
+    .from(feedEntries)
+    .where(and(eq(feedEntries.feedKey, feedKey), gt(revision, sinceRevision)))
+    .orderBy(revision);
+}
+
+/**
+ * Locks the feed until the transaction ends, and returns its revision. Writers therefore commit in
+ * revision order, and a reader's cursor never passes a change that commits later.
+ */
+export async function lockFeedHead(
+  transaction: Transaction,
+  feedKey: string,
+  userId?: string,
+): Promise<number> {
+  const [head] = await transaction
+    .insert(feedHeads)
+    .values({ feedKey, userId })
+    .onConflictDoUpdate({
+      target: feedHeads.feedKey,
+      set: { revision: sql`${feedHeads.revision}` },
+    })
+    .returning({ revision: feedHeads.revision });
+  return head!.revision;
+}
+
+/** `headRevision` is the result of `lockFeedHead`. Record ids must be distinct. */
+export async function appendFeedEntries(
+  transaction: Transaction,
+  feedKey: string,
+  headRevision: number,
+  entries: readonly Omit<FeedEntry, 'revision'>[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  await transaction.execute(sql`
+    INSERT INTO ${feedEntries} (feed_key, record_id, record_json, revision)
+    SELECT ${feedKey}, record_id, record_json, ${headRevision} + ordinality
+    FROM unnest(
+      ${sql.param(entries.map((entry) => entry.recordId))}::text[],
+      ${sql.param(entries.map((entry) => entry.recordJson))}::text[]
+    ) WITH ORDINALITY AS entry (record_id, record_json)
+    ON CONFLICT (feed_key, record_id)
+    DO UPDATE SET record_json = excluded.record_json, revision = excluded.revision`);
+  await transaction
+    .update(feedHeads)
+    .set({ revision: headRevision + entries.length })
+    .where(eq(feedHeads.feedKey, feedKey));
+}
+
+/** Whether the cursor comes from another epoch, or from a revision that `head` has not reached. */
+export function isCursorUnknown({ epoch, sinceRevision }: FeedQuery, head: FeedHead): boolean {
+  return (epoch !== undefined && epoch !== head.epoch) || sinceRevision > head.revision;
+}
+
+export function isResetRequired(query: FeedQuery, head: FeedHead): boolean {
+  return (
+    query.sinceRevision === 0 ||
+    query.sinceRevision < head.prunedRevision ||
+    isCursorUnknown(query, head)
+  );
+}

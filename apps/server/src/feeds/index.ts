@@ -1,0 +1,2 @@
+export * from './public-feed';
+export * from './user-feed';

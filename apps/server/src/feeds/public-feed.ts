@@ -1,0 +1,111 @@
+import type { FeedChanges, PublicFeedRoute } from '@guide/core/feeds';
+import { and, desc, eq, isNull, lte } from 'drizzle-orm';
+import {
+  isAnyOf,
+  splitIntoBatches,
+  withSnapshot,
+  type Database,
+  type Transaction,
+} from '../database';
+import { defineCronJob } from '../jobs';
+import { appendFeedEntries, lockFeedHead, readFeedHead, selectFeedEntries } from './feed-log';
+import { feedEntries, feedHeads } from './tables';
+
+/** A change feed that is the same for every client. */
+export interface PublicFeed<TRecord extends { id: string } = { id: string }> {
+  /** Stored with each entry, so it never changes. */
+  name: string;
+  route: PublicFeedRoute<TRecord>;
+  /** Returns those of `ids` that the public may see now. Receives at most 1,000 ids. */
+  loadRecords(transaction: Transaction, ids: string[]): Promise<TRecord[]>;
+  /** Older tombstones are pruned, and a client that missed one is reset. The default keeps all. */
+  maxTombstoneCount?: number;
+}
+
+/**
+ * Serializes the writers of `feed` until the transaction ends. Call it before the first write to
+ * the feed's tables, so that all writers take their locks in the same order.
+ */
+export async function lockFeed(transaction: Transaction, feed: PublicFeed): Promise<void> {
+  await lockFeedHead(transaction, feed.name);
+}
+
+/**
+ * Publishes the current state of `ids`, after they were written in `transaction`. An id for which
+ * `loadRecords` returns nothing gets a tombstone. An unchanged record keeps its revision.
+ */
+export async function publishFeedChanges(
+  transaction: Transaction,
+  feed: PublicFeed,
+  ids: readonly string[],
+): Promise<void> {
+  const recordsSchema = feed.route.response.shape.upserts;
+  for (const batchIds of splitIntoBatches([...new Set(ids)])) {
+    const headRevision = await lockFeedHead(transaction, feed.name);
+    // One invalid record would make every client reject its page, so it fails the write instead.
+    const records = recordsSchema.parse(await feed.loadRecords(transaction, batchIds));
+    const jsonById = new Map(records.map((record) => [record.id, JSON.stringify(record)]));
+    const publishedEntries = await transaction
+      .select()
+      .from(feedEntries)
+      .where(and(eq(feedEntries.feedKey, feed.name), isAnyOf(feedEntries.recordId, batchIds)));
+    const publishedJsonById = new Map(
+      publishedEntries.map((entry) => [entry.recordId, entry.recordJson]),
+    );
+    const changedEntries = batchIds
+      .map((recordId) => ({ recordId, recordJson: jsonById.get(recordId) ?? null }))
+      .filter(
+        ({ recordId, recordJson }) => recordJson !== (publishedJsonById.get(recordId) ?? null),
+      );
+    await appendFeedEntries(transaction, feed.name, headRevision, changedEntries);
+  }
+}
+
+/** Returns every record of `feed`, with the cursor from which a client continues. */
+export function readFeedSnapshot<TRecord extends { id: string }>(
+  database: Database,
+  feed: PublicFeed<TRecord>,
+): Promise<FeedChanges<TRecord>> {
+  return withSnapshot(database, async (transaction) => {
+    const { epoch, revision } = await readFeedHead(transaction, feed.name);
+    const entries = await selectFeedEntries(transaction, feed.name, 0);
+    const upserts = entries.flatMap(({ recordJson }) =>
+      recordJson === null ? [] : [JSON.parse(recordJson) as TRecord],
+    );
+    return { epoch, revision, isReset: true, upserts, deletedIds: [] };
+  });
+}
+
+export async function pruneTombstones(
+  database: Database,
+  { name, maxTombstoneCount }: PublicFeed,
+): Promise<void> {
+  if (maxTombstoneCount === undefined) return;
+  const isTombstone = and(eq(feedEntries.feedKey, name), isNull(feedEntries.recordJson));
+  await database.transaction(async (transaction) => {
+    await lockFeedHead(transaction, name);
+    const [newestExcessEntry] = await transaction
+      .select({ revision: feedEntries.revision })
+      .from(feedEntries)
+      .where(isTombstone)
+      .orderBy(desc(feedEntries.revision))
+      .offset(maxTombstoneCount)
+      .limit(1);
+    if (!newestExcessEntry) return;
+    const prunedRevision = newestExcessEntry.revision;
+    await transaction
+      .delete(feedEntries)
+      .where(and(isTombstone, lte(feedEntries.revision, prunedRevision)));
+    await transaction.update(feedHeads).set({ prunedRevision }).where(eq(feedHeads.feedKey, name));
+  });
+}
+
+export const pruneFeedsJob = defineCronJob(
+  'prune-feeds',
+  '*/15 * * * *',
+  async ({ database, modules }) => {
+    for (const feed of modules.flatMap((module) => module.publicFeeds ?? [])) {
+      await pruneTombstones(database, feed);
+    }
+  },
+);

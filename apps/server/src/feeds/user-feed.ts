@@ -1,0 +1,66 @@
+import type { FeedPage, FeedQuery } from '@guide/core/feeds';
+import { withSnapshot, type Database, type Transaction } from '../database';
+import {
+  appendFeedEntries,
+  isResetRequired,
+  lockFeedHead,
+  readFeedHead,
+  selectFeedEntries,
+} from './feed-log';
+
+const PAGE_SIZE = 200;
+
+/** One member's private change feed. It stores ids only, so its records can stay encrypted. */
+export interface UserFeed {
+  name: string;
+  userId: string;
+}
+
+function getFeedKey({ name, userId }: UserFeed): string {
+  return `${name}/${userId}`;
+}
+
+/** Serializes the member's writers until the transaction ends. Call it before reading what to change. */
+export async function lockUserFeed(transaction: Transaction, feed: UserFeed): Promise<void> {
+  await lockFeedHead(transaction, getFeedKey(feed), feed.userId);
+}
+
+/** Gives each of `ids` a new revision, after it was written or deleted in `transaction`. */
+export async function publishUserFeedChanges(
+  transaction: Transaction,
+  feed: UserFeed,
+  ids: readonly string[],
+): Promise<void> {
+  const headRevision = await lockFeedHead(transaction, getFeedKey(feed), feed.userId);
+  const entries = [...new Set(ids)].map((recordId) => ({ recordId, recordJson: null }));
+  await appendFeedEntries(transaction, getFeedKey(feed), headRevision, entries);
+}
+
+/** A changed id for which `loadRecords` returns nothing is listed as deleted, in a reset too. */
+export function readUserFeedPage<TRecord extends { id: string }>(
+  database: Database,
+  feed: UserFeed,
+  query: FeedQuery,
+  loadRecords: (transaction: Transaction, ids: string[]) => Promise<TRecord[]>,
+): Promise<FeedPage<TRecord>> {
+  return withSnapshot(database, async (transaction) => {
+    const head = await readFeedHead(transaction, getFeedKey(feed));
+    const isReset = isResetRequired(query, head);
+    const sinceRevision = isReset ? 0 : query.sinceRevision;
+    const entries = await selectFeedEntries(transaction, getFeedKey(feed), sinceRevision).limit(
+      PAGE_SIZE,
+    );
+    const ids = entries.map((entry) => entry.recordId);
+    const upserts = ids.length === 0 ? [] : await loadRecords(transaction, ids);
+    const upsertIds = new Set(upserts.map((record) => record.id));
+    const revision = entries.at(-1)?.revision ?? head.revision;
+    return {
+      epoch: head.epoch,
+      revision,
+      isReset,
+      upserts,
+      deletedIds: ids.filter((id) => !upsertIds.has(id)),
+      hasMore: revision < head.revision,
+    };
+  });
+}

@@ -1,0 +1,2 @@
+export { ProblemError } from './problems';
+export type { Caller, Router } from './router';

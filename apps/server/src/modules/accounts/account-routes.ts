@@ -1,0 +1,49 @@
+import { accountRoutes, userSchema } from '@guide/core/accounts';
+import { formatTimestamp, HOUR_MS } from '@guide/core/time';
+import { eq } from 'drizzle-orm';
+import { anonymizeAuditTarget } from '../../audit';
+import type { Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { users } from './tables';
+
+export function registerAccountRoutes(router: Router, context: ServerContext): void {
+  const { database, clock, modules } = context;
+
+  router.registerRoute(accountRoutes.getAccount, async ({ caller }) => ({ user: caller }));
+
+  router.registerRoute(
+    accountRoutes.updateAccount,
+    async ({ caller, body }) => {
+      if (Object.keys(body).length > 0)
+        await database.update(users).set(body).where(eq(users.id, caller.id));
+      return { user: { ...caller, ...body } };
+    },
+    { allowsSuspendedCaller: true },
+  );
+
+  router.registerRoute(
+    accountRoutes.exportAccount,
+    async ({ caller }) => {
+      const sections = {
+        exportedAt: formatTimestamp(clock.getTimeMs()),
+        user: userSchema.parse(caller),
+      };
+      for (const module of modules)
+        Object.assign(sections, await module.exportAccountData?.(caller.id, context));
+      return sections;
+    },
+    { rateLimit: { maxCount: 10, windowMs: HOUR_MS } },
+  );
+
+  router.registerRoute(
+    accountRoutes.deleteAccount,
+    ({ caller }) =>
+      database.transaction(async (transaction) => {
+        for (const module of modules)
+          await module.deleteAccountData?.(transaction, caller.id, context);
+        await anonymizeAuditTarget(transaction, caller.id);
+        await transaction.delete(users).where(eq(users.id, caller.id));
+      }),
+    { allowsSuspendedCaller: true },
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  authRoutes,
+  browserSessionRoutes,
+  type SignInCredentials,
+  type User,
+} from '@guide/core/accounts';
+import { HOUR_MS } from '@guide/core/time';
+import { ProblemError, type Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { findCaller } from './authenticate-request';
+import { assertSameOrigin, clearSessionCookie, setSessionCookie } from './session-cookie';
+import {
+  createAppSession,
+  createBrowserSession,
+  deleteSession,
+  refreshAppSession,
+} from './sessions';
+import { consumeSignInCode, sendSignInCode } from './sign-in-codes';
+import { verifyRefreshToken } from './tokens';
+import { findOrCreateUser } from './users';
+
+// Generous, because a mobile carrier puts many subscribers behind one address.
+const CODE_LIMIT_PER_CLIENT = { maxCount: 100, windowMs: HOUR_MS };
+const SIGN_IN_LIMIT_PER_CLIENT = { maxCount: 300, windowMs: HOUR_MS };
+
+export function registerAuthRoutes(router: Router, context: ServerContext): void {
+  const { database, clock, settings } = context;
+
+  async function signInUser({ email, code, language }: SignInCredentials): Promise<User> {
+    await consumeSignInCode(email, code, context);
+    return findOrCreateUser(database, { email, language }, clock);
+  }
+
+  router.registerRoute(
+    authRoutes.createCode,
+    ({ body }) => sendSignInCode(body.email, body.language ?? 'hu', context),
+    { rateLimit: CODE_LIMIT_PER_CLIENT },
+  );
+
+  router.registerRoute(
+    authRoutes.createSession,
+    async ({ body }) => createAppSession(await signInUser(body), context),
+    { rateLimit: SIGN_IN_LIMIT_PER_CLIENT },
+  );
+
+  router.registerRoute(authRoutes.refreshSession, async ({ body }) => {
+    const session = await refreshAppSession(body.refreshToken, context);
+    if (!session)
+      throw new ProblemError(
+        401,
+        'invalid-refresh-token',
+        'refreshToken is invalid, expired or reused',
+      );
+    return session;
+  });
+
+  router.registerRoute(authRoutes.revokeSession, async ({ body }) => {
+    const claims = verifyRefreshToken(body.refreshToken, settings.tokenSecret);
+    if (claims) await deleteSession(database, claims.sessionId);
+  });
+
+  router.registerRoute(
+    browserSessionRoutes.createSession,
+    async ({ body, request, reply }) => {
+      assertSameOrigin(request, settings);
+      const user = await signInUser(body);
+      setSessionCookie(reply, await createBrowserSession(user, context), settings);
+      return { user };
+    },
+    { rateLimit: SIGN_IN_LIMIT_PER_CLIENT },
+  );
+
+  router.registerRoute(browserSessionRoutes.getSession, async ({ request }) => ({
+    user: await findCaller(request, context),
+  }));
+
+  router.registerRoute(browserSessionRoutes.deleteSession, async ({ request, reply }) => {
+    const caller = await findCaller(request, context);
+    if (caller) await deleteSession(database, caller.sessionId);
+    clearSessionCookie(reply, settings);
+  });
+}

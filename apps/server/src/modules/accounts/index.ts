@@ -1,0 +1,36 @@
+import { formatTimestamp } from '@guide/core/time';
+import { lte } from 'drizzle-orm';
+import { defineCronJob } from '../../jobs';
+import type { ServerModule } from '../../server-module';
+import { registerAccountRoutes } from './account-routes';
+import { registerAuthRoutes } from './auth-routes';
+import { registerMemberRoutes } from './member-routes';
+import { listSessions } from './sessions';
+import { sessions, signInCodes } from './tables';
+
+export { authenticateRequest } from './authenticate-request';
+export { createAppSession } from './sessions';
+export { setRoleCommand } from './set-role-command';
+export { findOrCreateUser } from './users';
+
+const pruneCredentialsJob = defineCronJob(
+  'prune-credentials',
+  '17 * * * *',
+  async ({ database, clock }) => {
+    const now = formatTimestamp(clock.getTimeMs());
+    await database.delete(sessions).where(lte(sessions.expiresAt, now));
+    await database.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
+  },
+);
+
+export const accountsModule: ServerModule = {
+  registerRoutes(router, context) {
+    registerAuthRoutes(router, context);
+    registerAccountRoutes(router, context);
+    registerMemberRoutes(router, context);
+  },
+  jobs: [pruneCredentialsJob],
+  exportAccountData: async (userId, { database }) => ({
+    sessions: await listSessions(database, userId),
+  }),
+};

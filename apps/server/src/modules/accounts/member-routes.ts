@@ -1,0 +1,79 @@
+import { memberRoutes, type User } from '@guide/core/accounts';
+import { formatTimestamp } from '@guide/core/time';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { recordAuditEntry } from '../../audit';
+import { ProblemError, type Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { users } from './tables';
+import { convertToUser } from './users';
+
+const MAX_LISTED_MEMBER_COUNT = 100;
+
+/** A `null` reason lifts the suspension. */
+function setSuspension(
+  { userId, actorId, reason }: { userId: string; actorId: string; reason: string | null },
+  context: ServerContext,
+): Promise<User> {
+  const { database, clock } = context;
+  const isSuspension = reason !== null;
+  return database.transaction(async (transaction) => {
+    const [user] = await transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update');
+    if (!user) throw new ProblemError(404, 'not-found', `Member ${userId} does not exist`);
+    if (isSuspension && user.role === 'moderator') {
+      throw new ProblemError(409, 'member-is-moderator', 'A moderator cannot be suspended');
+    }
+    if (isSuspension === (user.suspendedAt !== null)) {
+      throw new ProblemError(
+        409,
+        'already-decided',
+        `Member ${userId} is already in the requested state`,
+      );
+    }
+
+    const changes = {
+      suspendedAt: isSuspension ? formatTimestamp(clock.getTimeMs()) : null,
+      suspensionReason: reason,
+    };
+    await transaction.update(users).set(changes).where(eq(users.id, userId));
+    if (isSuspension) {
+      for (const module of context.modules)
+        await module.withdrawContributions?.(transaction, { userId, reason }, context);
+    }
+    const action = isSuspension ? 'member.suspend' : 'member.reinstate';
+    await recordAuditEntry(transaction, { actorId, action, targetId: userId, reason }, clock);
+    return convertToUser({ ...user, ...changes });
+  });
+}
+
+export function registerMemberRoutes(router: Router, context: ServerContext): void {
+  router.registerRoute(memberRoutes.listMembers, async ({ query: { search = '', status } }) => {
+    const searchedText = sql`lower(concat_ws(' ', ${users.id}, ${users.email}, ${users.displayName}))`;
+    const rows = await context.database
+      .select()
+      .from(users)
+      .where(
+        and(
+          sql`strpos(${searchedText}, lower(${search})) > 0`,
+          status && isNotNull(users.suspendedAt),
+        ),
+      )
+      .orderBy(desc(users.createdAt))
+      .limit(MAX_LISTED_MEMBER_COUNT);
+    return { members: rows.map(convertToUser) };
+  });
+
+  router.registerRoute(memberRoutes.suspendMember, async ({ params, body, caller }) => ({
+    member: await setSuspension(
+      { userId: params.id, actorId: caller.id, reason: body.reason },
+      context,
+    ),
+  }));
+
+  router.registerRoute(memberRoutes.reinstateMember, async ({ params, caller }) => ({
+    member: await setSuspension({ userId: params.id, actorId: caller.id, reason: null }, context),
+  }));
+}

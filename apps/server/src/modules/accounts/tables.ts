@@ -1,0 +1,42 @@
+import type { UserRole } from '@guide/core/accounts';
+import type { Language } from '@guide/core/text';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../../database/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** Lower case. */
+  email: text().notNull().unique(),
+  displayName: text().notNull().default(''),
+  role: text().$type<UserRole>().notNull().default('member'),
+  language: text().$type<Language>().notNull().default('hu'),
+  createdAt: isoTimestamp().notNull(),
+  suspendedAt: isoTimestamp(),
+  suspensionReason: text(),
+});
+
+/** One signed-in device or browser. Signing out deletes the row. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Counts rotations. Tokens are derived from the id and the generation, so none is stored. */
+    generation: integer().notNull().default(0),
+    /** An access token of this generation was used, which proves that the client received it. */
+    isGenerationUsed: boolean().notNull().default(true),
+    rotatedAt: isoTimestamp().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The latest sign-in code of an address. Both are stored as keyed hashes. */
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: isoTimestamp().notNull(),
+});

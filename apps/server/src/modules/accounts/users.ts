@@ -1,0 +1,27 @@
+import type { User } from '@guide/core/accounts';
+import { formatTimestamp, type Clock } from '@guide/core/time';
+import type { SqlExecutor } from '../../database';
+import { users } from './tables';
+
+export function convertToUser({
+  suspendedAt,
+  suspensionReason,
+  ...profile
+}: typeof users.$inferSelect): User {
+  return { ...profile, suspensionReason: suspensionReason ?? undefined };
+}
+
+/** The members of `profile` other than `email` apply only to a new account. */
+export async function findOrCreateUser(
+  executor: SqlExecutor,
+  profile: Pick<typeof users.$inferInsert, 'email' | 'displayName' | 'role' | 'language'>,
+  clock: Clock,
+): Promise<User> {
+  const [row] = await executor
+    .insert(users)
+    .values({ ...profile, createdAt: formatTimestamp(clock.getTimeMs()) })
+    // Unlike DO NOTHING, an update that changes nothing returns the existing row.
+    .onConflictDoUpdate({ target: users.email, set: { email: profile.email } })
+    .returning();
+  return convertToUser(row!);
+}

@@ -1,0 +1,42 @@
+import { isNotePublic, roadEventRoutes, type RoadEvent } from '@guide/core/road-events';
+import { and, eq } from 'drizzle-orm';
+import { isAnyOf } from '../../database';
+import type { PublicFeed } from '../../feeds';
+import { roadEvents } from './tables';
+
+export function convertToRoadEvent(row: typeof roadEvents.$inferSelect): RoadEvent {
+  return {
+    id: row.id,
+    type: row.type,
+    lat: row.lat,
+    lon: row.lon,
+    street: row.street,
+    settlement: row.settlement ?? undefined,
+    heading: row.heading ?? undefined,
+    speedLimit: row.speedLimit ?? undefined,
+    note: isNotePublic(row.type) ? (row.note ?? undefined) : undefined,
+    isFixed: row.isFixed,
+    isReviewed: row.isReviewed,
+    createdAt: row.createdAt,
+    validFrom: row.validFrom,
+    validTo: row.validTo ?? undefined,
+    lastConfirmedAt: row.lastConfirmedAt ?? undefined,
+    confirmations: row.confirmations,
+    goneVotes: row.goneVotes,
+    status: row.status,
+  };
+}
+
+export const roadEventFeed: PublicFeed<RoadEvent> = {
+  name: 'road-events',
+  route: roadEventRoutes.listChanges,
+  // A client that missed more than this downloads less with a snapshot.
+  maxTombstoneCount: 10_000,
+  async loadRecords(transaction, ids) {
+    const rows = await transaction
+      .select()
+      .from(roadEvents)
+      .where(and(isAnyOf(roadEvents.id, ids), eq(roadEvents.status, 'active')));
+    return rows.map(convertToRoadEvent);
+  },
+};

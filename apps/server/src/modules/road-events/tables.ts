@@ -1,0 +1,90 @@
+import type { RoadEvent, RoadEventType, VoteType } from '@guide/core/road-events';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { coordinateColumns, importColumns, isoTimestamp } from '../../database/columns';
+import { users } from '../accounts/tables';
+
+export const roadEvents = pgTable(
+  'road_events',
+  {
+    id: text().primaryKey(),
+    type: text().$type<RoadEventType>().notNull(),
+    ...coordinateColumns,
+    street: text().notNull(),
+    settlement: text(),
+    heading: doublePrecision(),
+    speedLimit: integer(),
+    note: text(),
+    isFixed: boolean().notNull().default(false),
+    isReviewed: boolean().notNull().default(false),
+    reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdAt: isoTimestamp().notNull(),
+    validFrom: isoTimestamp().notNull(),
+    /** Never before `validFrom`. Null for a reviewed fixed camera that still stands. */
+    validTo: isoTimestamp(),
+    /** The end that the reporter gave a closure, which may need approval. */
+    requestedValidTo: isoTimestamp(),
+    lastConfirmedAt: isoTimestamp(),
+    confirmations: integer().notNull().default(0),
+    goneVotes: integer().notNull().default(0),
+    /** The feed holds the `active` rows, planned ones included. A job expires them each minute. */
+    status: text().$type<RoadEvent['status']>().notNull().default('active'),
+    removalReason: text(),
+    ...importColumns,
+  },
+  (table) => [
+    index().on(table.reporterId),
+    index().on(table.createdAt),
+    index()
+      .on(table.sourceName)
+      .where(sql`source_name IS NOT NULL`),
+    index('road_events_active_index')
+      .on(table.validTo)
+      .where(sql`status = 'active'`),
+    index('road_events_validity_index').using('gist', sql`tstzrange(valid_from, valid_to)`),
+  ],
+);
+
+/** Every accepted report, duplicates included: the idempotency record and the hourly limit's count. */
+export const roadEventReports = pgTable(
+  'road_event_reports',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    id: text().notNull(),
+    eventId: text()
+      .notNull()
+      .references(() => roadEvents.id, { onDelete: 'cascade' }),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index().on(table.userId, table.createdAt),
+  ],
+);
+
+export const roadEventVotes = pgTable(
+  'road_event_votes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    eventId: text()
+      .notNull()
+      .references(() => roadEvents.id, { onDelete: 'cascade' }),
+    /** The vote of a deleted account still counts. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    voteType: text().$type<VoteType>().notNull(),
+    observedAt: isoTimestamp().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.eventId, table.userId), index().on(table.userId)],
+);

@@ -1,0 +1,15 @@
+import { systemRoutes } from '@guide/core/system';
+import { sql } from 'drizzle-orm';
+import type { Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+
+export function registerSystemRoutes(router: Router, { database }: ServerContext): void {
+  router.registerRoute(systemRoutes.getHealth, async () => {
+    await database.execute(sql`SELECT 1`);
+    return { status: 'ok' as const };
+  });
+
+  router.registerRoute(systemRoutes.getOpenApiDocument, async ({ request }) => ({
+    ...request.server.swagger(),
+  }));
+}

@@ -1,0 +1,44 @@
+import type { Clock } from '@guide/core/time';
+import type { Logger } from 'pino';
+import type { Database, Transaction } from './database';
+import type { PublicFeed } from './feeds';
+import type { Router } from './http';
+import type { Job } from './jobs';
+import type { MailGateway } from './mail/mail-gateway';
+import type { Settings } from './settings';
+
+/** The external services. Each entry point passes its own implementations. */
+export interface ServerGateways {
+  mail: MailGateway;
+}
+
+export interface ServerContext {
+  settings: Settings;
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  gateways: ServerGateways;
+  modules: readonly ServerModule[];
+}
+
+/** What a directory of `modules/` contributes to the server. */
+export interface ServerModule {
+  registerRoutes?(router: Router, context: ServerContext): void | Promise<void>;
+  /** Each is served from memory at its route. */
+  publicFeeds?: readonly PublicFeed[];
+  jobs?: readonly Job[];
+  /** Returns this module's sections of the member's data export. */
+  exportAccountData?(userId: string, context: ServerContext): Promise<Record<string, unknown>>;
+  /** Runs before the `users` row is deleted, for whatever its foreign keys do not erase. */
+  deleteAccountData?(
+    transaction: Transaction,
+    userId: string,
+    context: ServerContext,
+  ): Promise<void>;
+  /** Runs when a moderator suspends the member. */
+  withdrawContributions?(
+    transaction: Transaction,
+    suspension: { userId: string; reason: string },
+    context: ServerContext,
+  ): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export * from './test-clock';
+export * from './test-database';
+export * from './test-server';
