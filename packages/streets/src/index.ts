@@ -1,3 +1,7 @@
 export * from './byte-source';
+export * from './engine/alert-engine';
+export { areAlertsPaused } from './engine/alert-rules';
 export type * from './engine/drive-state';
+export { StreetFileError } from './format/street-file-error';
+export { openStreetNetwork, type StreetNetwork } from './network/street-network';
 export type * from './street-lookup';

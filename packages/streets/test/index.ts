@@ -1,1 +1,3 @@
 export * from './fake-street-lookup';
+export * from './test-drive';
+export * from './test-network';

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@guide/core/geo';
 import type { RoadClass } from '../format/road-class';
 
-/** A drivable way. Two roads are connected wherever they share a vertex, to 7 decimal places. */
+/** A drivable way. Two roads are connected wherever they share a vertex. */
 export interface Road {
   /** GeoJSON positions, `[lon, lat]`. A one-way road is driven in this order. */
   coordinates: readonly (readonly number[])[];

@@ -1,0 +1,176 @@
+import type { LocationFix } from '@guide/core/geo';
+import { isRoadEventActive, type RoadEvent } from '@guide/core/road-events';
+import { SECOND_MS, type Clock } from '@guide/core/time';
+import { describeStreet, type StreetNetwork } from '../network/street-network';
+import { getEventLimit, getLeadMeters, getNormalLeadMeters, getRoadLimit } from './alert-rules';
+import type { AlertSettings, DriveState, DriveUpdate, UpcomingEvent } from './drive-state';
+import { createEventDetector, type Detection } from './event-detector';
+import { createEventIndex } from './event-index';
+import { normalizeFixes } from './fix-validation';
+import { createPassTracker } from './pass-tracker';
+import { createVehicleTracker, type VehicleState } from './vehicle-tracker';
+
+const MAX_FIX_AGE_MS = 10 * SECOND_MS;
+/** Keeps an announced event in range when the position estimate steps back. */
+const RANGE_MARGIN_METERS = 50;
+/** At the full lead an alert can wait for near certainty. Closer in, waiting costs more. */
+const FULL_LEAD_PROBABILITY = 0.95;
+const SHORT_LEAD_PROBABILITY = 0.8;
+const SHORT_LEAD_RATIO = 0.75;
+
+export interface AlertEngineOptions {
+  /** Without a network, every alert uses the forward cone. */
+  network: StreetNetwork | null;
+  settings: AlertSettings;
+  /** Detects stale fixes and slow lookups. Without it, the output depends on the inputs alone. */
+  clock?: Clock;
+}
+
+/** Follows one drive. It starts no timer, and does no I/O beyond reading the street file. */
+export interface AlertEngine {
+  /** Replaces the events, in constant time. Their validity is checked at the time of each fix. */
+  setEvents(events: readonly RoadEvent[]): void;
+  setSettings(settings: AlertSettings): void;
+  /**
+   * Takes a batch in any order, and returns `null` when it holds no new usable fix. Only the newest
+   * fix can alert: the car has already left the positions of the others.
+   */
+  processFixes(fixes: readonly LocationFix[]): DriveUpdate | null;
+}
+
+export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
+  const { network, clock } = options;
+  const detectEvents = createEventDetector(network?.graph);
+  const passTracker = createPassTracker();
+  let trackVehicle = createVehicleTracker(network?.graph, clock);
+  let { settings } = options;
+  let eventIndex = createEventIndex([]);
+  let lastFixTimeMs = -Infinity;
+
+  function getAgeMs(timestampMs: number): number {
+    return clock ? clock.getTimeMs() - timestampMs : 0;
+  }
+
+  /** Without this, one fix dated in the future would make every later one look out of order. */
+  function recoverFromClockJump({ timestampMs }: LocationFix): void {
+    const isCurrent = clock !== undefined && Math.abs(getAgeMs(timestampMs)) <= MAX_FIX_AGE_MS;
+    if (isCurrent && lastFixTimeMs - timestampMs > 2 * MAX_FIX_AGE_MS) {
+      trackVehicle = createVehicleTracker(network?.graph, clock);
+      lastFixTimeMs = -Infinity;
+    }
+  }
+
+  function findEventsAhead(vehicle: VehicleState): Detection[] {
+    const leadMeters = getNormalLeadMeters(vehicle.speedKmh ?? 0);
+    const rangeMeters =
+      Math.max(leadMeters, passTracker.getMaxDistanceMeters()) + RANGE_MARGIN_METERS;
+    const events = eventIndex
+      .findEventsNear(vehicle.position, rangeMeters)
+      .filter(
+        (event) =>
+          settings.alertTypes.includes(event.type) && isRoadEventActive(event, vehicle.timestampMs),
+      );
+    return detectEvents(vehicle, events, rangeMeters).sort(
+      (first, second) => first.distanceMeters - second.distanceMeters,
+    );
+  }
+
+  function processFix(fix: LocationFix, isNewest: boolean): DriveUpdate {
+    const vehicle = trackVehicle(fix);
+    const isBuiltUpMode = settings.isBuiltUpModeEnabled && vehicle.isInBuiltUpArea;
+    const detections = findEventsAhead(vehicle);
+    // Between losing the road and starting the cone nothing is detected, which ends no pass.
+    const isDetecting = vehicle.match !== null || vehicle.isOffRoad;
+    const passedEvents = isDetecting ? passTracker.updatePasses(detections, vehicle.position) : [];
+
+    const canAlert = isNewest && getAgeMs(fix.timestampMs) <= MAX_FIX_AGE_MS;
+    const alerts: UpcomingEvent[] = [];
+    for (const detection of detections) {
+      if (!canAlert || passTracker.isAnnounced(detection.event)) continue;
+      const upcomingEvent = describeUpcomingEvent(detection, isBuiltUpMode);
+      const leadMeters = getLeadMeters(
+        vehicle.speedKmh ?? 0,
+        upcomingEvent.speedLimit,
+        isBuiltUpMode,
+      );
+      if (!isAlertDue(detection, leadMeters)) continue;
+      passTracker.startPass(detection, vehicle.position);
+      alerts.push(upcomingEvent);
+    }
+
+    const nextDetection = detections.find((detection) => passTracker.isApproaching(detection));
+    return {
+      state: describeDriveState(vehicle, nextDetection, isBuiltUpMode),
+      alerts,
+      passedEvents,
+    };
+  }
+
+  return {
+    setEvents(events) {
+      eventIndex = createEventIndex(events);
+    },
+
+    setSettings(newSettings) {
+      settings = newSettings;
+    },
+
+    processFixes(fixes) {
+      const orderedFixes = normalizeFixes(fixes);
+      const newestFix = orderedFixes.at(-1);
+      if (!newestFix) return null;
+      recoverFromClockJump(newestFix);
+
+      let update: DriveUpdate | null = null;
+      const passedEvents: RoadEvent[] = [];
+      for (const fix of orderedFixes) {
+        if (fix.timestampMs <= lastFixTimeMs) continue;
+        lastFixTimeMs = fix.timestampMs;
+        update = processFix(fix, fix.timestampMs === newestFix.timestampMs);
+        passedEvents.push(...update.passedEvents);
+      }
+      return update && { ...update, passedEvents };
+    },
+  };
+}
+
+function isAlertDue({ distanceMeters, probability }: Detection, leadMeters: number): boolean {
+  if (distanceMeters > leadMeters) return false;
+  const isLeadShort = distanceMeters < SHORT_LEAD_RATIO * leadMeters;
+  return probability >= (isLeadShort ? SHORT_LEAD_PROBABILITY : FULL_LEAD_PROBABILITY);
+}
+
+function describeUpcomingEvent(
+  { event, distanceMeters, edge }: Detection,
+  isBuiltUpMode: boolean,
+): UpcomingEvent {
+  const roadLimit = getRoadLimit(edge?.limitKmh, isBuiltUpMode);
+  return {
+    event,
+    distanceMeters,
+    streetName: event.street || (edge ? describeStreet(edge).name : ''),
+    speedLimit: getEventLimit(event, roadLimit) ?? roadLimit,
+  };
+}
+
+function describeDriveState(
+  vehicle: VehicleState,
+  nextDetection: Detection | undefined,
+  isBuiltUpMode: boolean,
+): DriveState {
+  const { lastEdge } = vehicle;
+  // The previous street stays on screen off the mapped roads, but its limit does not apply there.
+  const roadLimit = getRoadLimit(vehicle.isOffRoad ? undefined : lastEdge?.limitKmh, isBuiltUpMode);
+  return {
+    timestampMs: vehicle.timestampMs,
+    position: vehicle.position,
+    isMatched: vehicle.match !== null,
+    speedKmh: vehicle.speedKmh,
+    headingDegrees: vehicle.headingDegrees,
+    street: lastEdge ? describeStreet(lastEdge) : null,
+    speedLimit: (nextDetection && getEventLimit(nextDetection.event, roadLimit)) ?? roadLimit,
+    isBuiltUpMode,
+    nextEvent: nextDetection ? describeUpcomingEvent(nextDetection, isBuiltUpMode) : null,
+    isStreetDataUnavailable: vehicle.isStreetDataUnavailable,
+  };
+}

@@ -1,0 +1,46 @@
+import { getBoundingBox, type BoundingBox, type Coordinates } from '@guide/core/geo';
+import type { RoadEvent } from '@guide/core/road-events';
+
+/** The car drives about this far between two scans of all events. */
+const SCAN_MARGIN_METERS = 1000;
+
+interface EventIndex {
+  /** Returns the events in the bounding box of the circle. */
+  findEventsNear(position: Coordinates, radiusMeters: number): RoadEvent[];
+}
+
+/**
+ * Keeps the events around the car. The list is replaced every few seconds, and a scan costs far
+ * less than building a spatial tree that would answer only a handful of queries.
+ */
+export function createEventIndex(events: readonly RoadEvent[]): EventIndex {
+  let scannedBox: BoundingBox | undefined;
+  let scannedEvents: RoadEvent[] = [];
+
+  return {
+    findEventsNear(position, radiusMeters) {
+      const box = getBoundingBox(position, radiusMeters);
+      if (!scannedBox || !containsBox(scannedBox, box)) {
+        scannedBox = getBoundingBox(position, radiusMeters + SCAN_MARGIN_METERS);
+        scannedEvents = filterEventsInBox(events, scannedBox);
+      }
+      return filterEventsInBox(scannedEvents, box);
+    },
+  };
+}
+
+function filterEventsInBox(events: readonly RoadEvent[], box: BoundingBox): RoadEvent[] {
+  const { minLat, minLon, maxLat, maxLon } = box;
+  return events.filter(
+    ({ lat, lon }) => lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon,
+  );
+}
+
+function containsBox(outer: BoundingBox, inner: BoundingBox): boolean {
+  return (
+    outer.minLat <= inner.minLat &&
+    outer.maxLat >= inner.maxLat &&
+    outer.minLon <= inner.minLon &&
+    outer.maxLon >= inner.maxLon
+  );
+}

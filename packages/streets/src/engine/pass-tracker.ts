@@ -1,0 +1,80 @@
+import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import type { RoadEvent } from '@guide/core/road-events';
+import type { Detection } from './event-detector';
+
+/** An announced event counts as ahead down to this probability, far below that of an alert. */
+const MIN_AHEAD_PROBABILITY = 0.3;
+/** A pass ends this far from where its event was last ahead. No jitter moves a car that far. */
+const PASS_END_METERS = 80;
+/** The car went past an event, rather than turning off before it, if that was no longer a path. */
+const MAX_DETOUR_METERS = 25;
+
+interface Pass {
+  /** The latest detection, and where the car was then. */
+  detection: Detection;
+  position: Coordinates;
+  isPassed: boolean;
+}
+
+/** Remembers each announced event until its pass is over, so that it alerts once per pass. */
+interface PassTracker {
+  isAnnounced(event: RoadEvent): boolean;
+  startPass(detection: Detection, position: Coordinates): void;
+  /** Returns the events that the car went past since the previous call. */
+  updatePasses(detections: Detection[], position: Coordinates): RoadEvent[];
+  /** Whether `detection` is of an announced event that the car is still approaching. */
+  isApproaching(detection: Detection): boolean;
+  /** Returns the distance to the farthest announced event. It exceeds the lead after braking. */
+  getMaxDistanceMeters(): number;
+}
+
+export function createPassTracker(): PassTracker {
+  const passByEventId = new Map<string, Pass>();
+
+  function isApproaching({ event, probability }: Detection): boolean {
+    return probability >= MIN_AHEAD_PROBABILITY && passByEventId.get(event.id)?.isPassed === false;
+  }
+
+  return {
+    isApproaching,
+    isAnnounced: (event) => passByEventId.has(event.id),
+
+    startPass(detection, position) {
+      passByEventId.set(detection.event.id, { detection, position, isPassed: false });
+    },
+
+    updatePasses(detections, position) {
+      const passedEvents: RoadEvent[] = [];
+      for (const [eventId, pass] of passByEventId) {
+        const detection = detections.find(({ event }) => event.id === eventId);
+        if (detection && isApproaching(detection)) {
+          pass.detection = detection;
+          pass.position = position;
+          continue;
+        }
+        if (!pass.isPassed && hasDrivenPast(pass, position)) {
+          pass.isPassed = true;
+          passedEvents.push(pass.detection.event);
+        }
+        if (getDistanceMeters(pass.position, position) > PASS_END_METERS)
+          passByEventId.delete(eventId);
+      }
+      return passedEvents;
+    },
+
+    getMaxDistanceMeters() {
+      return Math.max(
+        0,
+        ...Array.from(passByEventId.values(), (pass) => pass.detection.distanceMeters),
+      );
+    },
+  };
+}
+
+function hasDrivenPast(pass: Pass, position: Coordinates): boolean {
+  const { event } = pass.detection;
+  const drivenMeters = getDistanceMeters(pass.position, position);
+  const toEventMeters = getDistanceMeters(pass.position, event);
+  const detourMeters = toEventMeters + getDistanceMeters(event, position) - drivenMeters;
+  return drivenMeters >= toEventMeters && detourMeters <= MAX_DETOUR_METERS;
+}

@@ -1,0 +1,78 @@
+import type { Coordinates, LocationFix } from '@guide/core/geo';
+import { SECOND_MS, type Clock } from '@guide/core/time';
+import { catchStreetFileError } from '../format/street-file-error';
+import { createMapMatcher, type RoadMatch } from '../matching/map-matcher';
+import { createFixObserver } from '../matching/observation';
+import type { Edge } from '../network/edge';
+import type { RoadGraph } from '../network/road-graph';
+import { KMH_PER_MPS } from './alert-rules';
+
+const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
+const OFF_ROAD_DELAY_MS = 10 * SECOND_MS;
+const BUILT_UP_MAX_SPEED_KMH = 60;
+const BUILT_UP_DELAY_MS = 30 * SECOND_MS;
+
+export interface VehicleState {
+  timestampMs: number;
+  position: Coordinates;
+  speedKmh: number | null;
+  headingDegrees: number | null;
+  match: RoadMatch | null;
+  /** The edge of the latest match that arrived in time. */
+  lastEdge: Edge | undefined;
+  /** The car has left the mapped roads, as opposed to a few fixes having missed them. */
+  isOffRoad: boolean;
+  isInBuiltUpArea: boolean;
+  isStreetDataUnavailable: boolean;
+}
+
+/** The returned function takes fixes in strictly ascending order of time. */
+export function createVehicleTracker(
+  graph: RoadGraph | undefined,
+  clock: Clock | undefined,
+): (fix: LocationFix) => VehicleState {
+  const observeFix = createFixObserver();
+  const matcher = graph && createMapMatcher(graph);
+  let lastEdge: Edge | undefined;
+  let lastMatchTimeMs: number | undefined;
+  let slowSinceMs: number | undefined;
+  let headingDegrees: number | null = null;
+  let isInBuiltUpArea = false;
+
+  return (fix) => {
+    const { timestampMs } = fix;
+    const observation = observeFix(fix);
+    const lookupStartMs = clock?.getTimeMs() ?? 0;
+    const match = matcher && catchStreetFileError(() => matcher.matchObservation(observation));
+    const isLookupLate = (clock?.getTimeMs() ?? 0) - lookupStartMs > LOOKUP_TIMEOUT_MS;
+    const isStreetDataUnavailable = match === undefined;
+
+    const speedKmh =
+      observation.speedMps === null
+        ? null
+        : (fix.speedMps ?? match?.speedMps ?? observation.speedMps) * KMH_PER_MPS;
+    const isSlow = (speedKmh ?? 0) < BUILT_UP_MAX_SPEED_KMH;
+    slowSinceMs = isSlow ? (slowSinceMs ?? timestampMs) : undefined;
+    if (observation.headingDegrees !== null) {
+      headingDegrees = match?.bearingDegrees ?? observation.headingDegrees;
+    }
+    if (match || lastMatchTimeMs === undefined) lastMatchTimeMs = timestampMs;
+    if (match && !isLookupLate) {
+      lastEdge = match.edge;
+      const slowDurationMs = timestampMs - (slowSinceMs ?? timestampMs);
+      isInBuiltUpArea = lastEdge.road.isBuiltUp && slowDurationMs >= BUILT_UP_DELAY_MS;
+    }
+
+    return {
+      timestampMs,
+      position: match?.position ?? { lat: fix.lat, lon: fix.lon },
+      speedKmh,
+      headingDegrees,
+      match: match ?? null,
+      lastEdge,
+      isOffRoad: isStreetDataUnavailable || timestampMs - lastMatchTimeMs >= OFF_ROAD_DELAY_MS,
+      isInBuiltUpArea,
+      isStreetDataUnavailable,
+    };
+  };
+}

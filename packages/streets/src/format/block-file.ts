@@ -1,0 +1,116 @@
+import type { ByteSource } from '../byte-source';
+import { ByteWriter } from './byte-writer';
+import { StreetFileError } from './street-file-error';
+
+/** "STRT" as a little-endian word. */
+const SIGNATURE = 0x54525453;
+const FORMAT_VERSION = 1;
+const WORD_BYTES = 4;
+/** Signature, format version, file length and root block offset. */
+const FILE_HEADER_BYTES = 4 * WORD_BYTES;
+/** Payload length and checksum. */
+const BLOCK_HEADER_BYTES = 2 * WORD_BYTES;
+
+export interface BlockFileWriter {
+  /** Returns the block's offset, which is never 0. */
+  appendBlock(payload: Uint8Array): number;
+  /** Appends the root block, from which all others are reached, and returns the file. */
+  finishFile(rootPayload: Uint8Array): Uint8Array;
+}
+
+interface BlockFileReader {
+  rootPayload: Uint8Array;
+  readBlock(offset: number): Uint8Array;
+}
+
+export function createBlockFileWriter(): BlockFileWriter {
+  const writer = new ByteWriter();
+  writer.writeBytes(new Uint8Array(FILE_HEADER_BYTES));
+
+  function appendBlock(payload: Uint8Array): number {
+    const offset = writer.length;
+    writer.writeBytes(encodeWords([payload.length, computeChecksum(payload)]));
+    writer.writeBytes(payload);
+    return offset;
+  }
+
+  return {
+    appendBlock,
+    finishFile(rootPayload) {
+      const rootOffset = appendBlock(rootPayload);
+      const bytes = writer.copyBytes();
+      bytes.set(encodeWords([SIGNATURE, FORMAT_VERSION, bytes.length, rootOffset]));
+      return bytes;
+    },
+  };
+}
+
+/** Verifies the header and the root block, which ends the file and so reveals a truncation. */
+export function openBlockFile(source: ByteSource): BlockFileReader {
+  const [signature, version, fileLength = 0, rootOffset = 0] = decodeWords(
+    readExactBytes(source, 0, FILE_HEADER_BYTES),
+  );
+  if (signature !== SIGNATURE) throw new StreetFileError('not a street file: unknown signature');
+  if (version !== FORMAT_VERSION) {
+    throw new StreetFileError(
+      `street file has format version ${version}, expected ${FORMAT_VERSION}: rebuild the dataset`,
+    );
+  }
+
+  function readBlock(offset: number): Uint8Array {
+    const payloadOffset = offset + BLOCK_HEADER_BYTES;
+    if (payloadOffset > fileLength) throw createBlockError(offset, 'starts past the end');
+    const [length = 0, checksum] = decodeWords(readExactBytes(source, offset, BLOCK_HEADER_BYTES));
+    if (payloadOffset + length > fileLength) throw createBlockError(offset, 'runs past the end');
+    const payload = readExactBytes(source, payloadOffset, length);
+    if (computeChecksum(payload) !== checksum) throw createBlockError(offset, 'fails its checksum');
+    return payload;
+  }
+
+  const rootPayload = readBlock(rootOffset);
+  if (rootOffset + BLOCK_HEADER_BYTES + rootPayload.length !== fileLength) {
+    throw createBlockError(rootOffset, 'is not the root block');
+  }
+  return { rootPayload, readBlock };
+}
+
+function createBlockError(offset: number, fault: string): StreetFileError {
+  return new StreetFileError(`street file is damaged: the block at offset ${offset} ${fault}`);
+}
+
+function readExactBytes(source: ByteSource, offset: number, length: number): Uint8Array {
+  let bytes: Uint8Array;
+  try {
+    bytes = source.readBytes(offset, length);
+  } catch (cause) {
+    throw new StreetFileError(`street file is unreadable at offset ${offset}`, { cause });
+  }
+  if (bytes.length < length) {
+    throw new StreetFileError(
+      `street file is truncated: expected ${length} bytes at offset ${offset}, received ${bytes.length}`,
+    );
+  }
+  return bytes;
+}
+
+function encodeWords(words: number[]): Uint8Array {
+  const view = new DataView(new ArrayBuffer(words.length * WORD_BYTES));
+  words.forEach((word, index) => view.setUint32(index * WORD_BYTES, word, true));
+  return new Uint8Array(view.buffer);
+}
+
+function decodeWords(bytes: Uint8Array): number[] {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  return Array.from({ length: bytes.length / WORD_BYTES }, (_, index) =>
+    view.getUint32(index * WORD_BYTES, true),
+  );
+}
+
+/** 32-bit FNV-1a. */
+function computeChecksum(bytes: Uint8Array): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < bytes.length; index++) {
+    hash = Math.imul(hash ^ bytes[index]!, 0x01000193);
+  }
+  return hash >>> 0;
+}

@@ -1,0 +1,14 @@
+/** The street file is damaged, unreadable or of another format version. */
+export class StreetFileError extends Error {
+  override name = 'StreetFileError';
+}
+
+/** Returns `undefined` when `readValue` fails on the street file. Other errors propagate. */
+export function catchStreetFileError<Value>(readValue: () => Value): Value | undefined {
+  try {
+    return readValue();
+  } catch (error) {
+    if (error instanceof StreetFileError) return undefined;
+    throw error;
+  }
+}

@@ -1,0 +1,47 @@
+import { getHeadingDifferenceDegrees } from '@guide/core/geo';
+import type { ByteSource } from '../byte-source';
+import type { Street, StreetLookup } from '../street-lookup';
+import type { Edge, EdgeProjection } from './edge';
+import { createRoadGraph, type RoadGraph } from './road-graph';
+import { openStreetFile } from './street-file-reader';
+
+const DEFAULT_RADIUS_METERS = 100;
+/** A named street this much farther away describes a position better than an unnamed driveway. */
+const UNNAMED_PENALTY_METERS = 100;
+const HEADING_PENALTY_METERS_PER_DEGREE = 0.4;
+
+export interface StreetNetwork extends StreetLookup {
+  graph: RoadGraph;
+}
+
+/**
+ * Reads only the header and the root directory. Tiles are read on demand, into bounded caches.
+ * @throws {StreetFileError} here or from a later lookup, when the part that it reads is damaged.
+ */
+export function openStreetNetwork(source: ByteSource): StreetNetwork {
+  const graph = createRoadGraph(openStreetFile(source));
+  return {
+    graph,
+    findStreet(query, radiusMeters = DEFAULT_RADIUS_METERS) {
+      const [best] = graph
+        .findNearbyEdges(query, radiusMeters)
+        .sort((first, second) => getCost(first, query.heading) - getCost(second, query.heading));
+      return best ? describeStreet(best.edge) : null;
+    },
+  };
+}
+
+export function describeStreet({ name, roadNumber, settlement }: Edge): Street {
+  return { name: name ?? roadNumber?.replace(/; */g, ', ') ?? '', roadNumber, settlement };
+}
+
+function getCost({ edge, segment, distanceMeters }: EdgeProjection, heading?: number): number {
+  const isUnnamed = edge.name === undefined && edge.roadNumber === undefined;
+  const headingErrorDegrees =
+    heading === undefined ? 0 : getHeadingDifferenceDegrees(heading, segment.bearingDegrees);
+  return (
+    distanceMeters +
+    (isUnnamed ? UNNAMED_PENALTY_METERS : 0) +
+    headingErrorDegrees * HEADING_PENALTY_METERS_PER_DEGREE
+  );
+}
