@@ -115,13 +115,10 @@ export function findBarcodeIssue({ barcodeFormat, barcodeValue }: Barcode): Barc
   }
 }
 
-/** Returns the most likely format of a number that was typed in from a card. */
+/** Any 13 digits suggest EAN-13, so that its check digit exposes a typing mistake. */
 export function suggestBarcodeFormat(barcodeValue: string): BarcodeFormat {
-  const candidates = ['ean13', 'upc_a', 'ean8', 'code128', 'qr'] as const;
-  return (
-    candidates.find((barcodeFormat) => !findBarcodeIssue({ barcodeFormat, barcodeValue })) ??
-    'code128'
-  );
+  if (/^\d{13}$/.test(barcodeValue.replace(/\s/g, ''))) return 'ean13';
+  return /^[ -~]{0,40}$/.test(barcodeValue) ? 'code128' : 'qr';
 }
 
 /** A result as expo-camera reports it. */

@@ -1,0 +1,1 @@
+export { CardConflictsScreen as default } from '../../features/wallet';

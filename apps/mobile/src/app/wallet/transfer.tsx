@@ -1,0 +1,1 @@
+export { CardTransferScreen as default } from '../../features/wallet';

@@ -1,0 +1,45 @@
+import type { CardContent } from '@guide/core/cards';
+import { Image } from 'expo-image';
+import BarcodeIcon from 'lucide-react-native/icons/barcode';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow, RADIUS } from '../../../ui';
+import { useCardPhoto } from '../hooks/use-card-photo';
+import { selectTextColor } from './card-colors';
+import { createPhotoSource } from './card-photo';
+
+interface CardRowProps extends Pick<
+  ComponentProps<typeof ListRow>,
+  'subtitle' | 'trailing' | 'onPress'
+> {
+  card: CardContent;
+}
+
+export function CardRow({ card, ...rowProps }: CardRowProps) {
+  const photoBase64 = useCardPhoto(card.photoId);
+  const thumbnail = (
+    <View aria-hidden style={[styles.thumbnail, { backgroundColor: card.color }]}>
+      {photoBase64 ? (
+        <Image
+          source={createPhotoSource(photoBase64)}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <BarcodeIcon color={selectTextColor(card.color)} />
+      )}
+    </View>
+  );
+  return <ListRow title={card.name} leading={thumbnail} {...rowProps} />;
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 57,
+    height: 36,
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+  },
+});

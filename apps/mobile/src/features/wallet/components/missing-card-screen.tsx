@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { EmptyState, LoadingState, Screen } from '../../../ui';
+
+export function MissingCardScreen() {
+  const { t } = useTranslation('wallet');
+  const isComplete = useStore(useRuntime().wallet.store, (state) => state.isComplete);
+  return (
+    <Screen title={t('card.title')}>
+      {isComplete ? (
+        <EmptyState
+          icon={WalletCards}
+          title={t('card.missing')}
+          action={{ label: t('card.showAll'), onPress: () => router.dismissTo('/cards') }}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { CardContent } from '@guide/core/cards';
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Badge, Button, EmptyState, Screen, Section, Text, useAsyncAction } from '../../ui';
+import { getFormatName } from './barcode/format-names';
+import { CardRow } from './components/card-row';
+import { useWalletCards } from './hooks/use-wallet-cards';
+import type { CardConflict } from './service/conflict-table';
+
+export function CardConflictsScreen() {
+  const { t } = useTranslation('wallet');
+  const conflicts = useStore(useRuntime().wallet.store, (state) => state.conflicts);
+  return (
+    <Screen title={t('conflicts.title')}>
+      {conflicts.map((conflict) => (
+        <ConflictSection key={conflict.id} conflict={conflict} />
+      ))}
+      {conflicts.length === 0 && (
+        <EmptyState
+          icon={CircleCheck}
+          title={t('conflicts.empty')}
+          action={{ label: t('card.showAll'), onPress: () => router.dismissTo('/cards') }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ConflictSection({ conflict }: { conflict: CardConflict }) {
+  const { t } = useTranslation('wallet');
+  const { wallet } = useRuntime();
+  const currentCard = useWalletCards().find(({ id }) => id === conflict.cardId);
+  const resolve = useAsyncAction(wallet.resolveConflict);
+  return (
+    <>
+      <Section title={conflict.content.name}>
+        <Text color="textMuted">{t(currentCard ? 'conflicts.edited' : 'conflicts.deleted')}</Text>
+      </Section>
+      <VersionRow label={t('conflicts.ownVersion')} card={conflict.content} />
+      {currentCard && <VersionRow label={t('conflicts.currentVersion')} card={currentCard} />}
+      <Section>
+        <Button
+          label={t('conflicts.restore')}
+          onPress={() => resolve.run(conflict.id, 'restore')}
+        />
+        {currentCard && (
+          <Button
+            variant="secondary"
+            label={t('conflicts.duplicate')}
+            onPress={() => resolve.run(conflict.id, 'duplicate')}
+          />
+        )}
+        <Button
+          variant="dangerText"
+          label={t('conflicts.discard')}
+          onPress={() => resolve.run(conflict.id, 'discard')}
+        />
+      </Section>
+    </>
+  );
+}
+
+function VersionRow({ label, card }: { label: string; card: CardContent }) {
+  const { t } = useTranslation('wallet');
+  const details = [
+    card.barcodeValue,
+    getFormatName(t, card.barcodeFormat),
+    card.isFavorite && t('grid.favorite'),
+    card.note,
+  ];
+  return (
+    <CardRow
+      card={card}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={<Badge label={label} />}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { CARD_COLORS } from '@guide/core/cards';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  createThemedStyles,
+  PRESSED_STYLE,
+  RADIUS,
+  Section,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../../ui';
+import { selectTextColor } from '../components/card-colors';
+
+const COLOR_NAMES = Object.keys(CARD_COLORS) as (keyof typeof CARD_COLORS)[];
+
+export function ColorField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (color: string) => void;
+}) {
+  const { t } = useTranslation('wallet');
+  const styles = useStyles();
+  return (
+    <Section title={t('form.color')}>
+      <View role="radiogroup" aria-label={t('form.color')} style={styles.swatches}>
+        {COLOR_NAMES.map((colorName) => {
+          const color = CARD_COLORS[colorName];
+          return (
+            <Pressable
+              key={colorName}
+              role="radio"
+              aria-label={t(`colors.${colorName}`)}
+              aria-checked={color === value}
+              onPress={() => onChange(color)}
+              style={({ pressed }) => [
+                styles.swatch,
+                { backgroundColor: color },
+                pressed && PRESSED_STYLE,
+              ]}
+            >
+              {color === value && <Check aria-hidden color={selectTextColor(color)} />}
+            </Pressable>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  swatch: {
+    // Five to a row.
+    flexBasis: '17%',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: TOUCH_TARGET.regular,
+    borderRadius: RADIUS.control,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { useAsyncAction, useToast } from '../../../ui';
+import { MissingCardScreen } from '../components/missing-card-screen';
+import { useWalletCards } from '../hooks/use-wallet-cards';
+import type { WalletCard } from '../service/card-table';
+import { CardForm } from './card-form';
+import { cardFormSchema, type CardFormValues } from './card-form-schema';
+
+export function EditCardScreen({ cardId }: { cardId: string }) {
+  const card = useWalletCards().find(({ id }) => id === cardId);
+  return card ? <EditCardForm card={card} /> : <MissingCardScreen />;
+}
+
+function EditCardForm({ card }: { card: WalletCard }) {
+  const { t } = useTranslation(['wallet', 'common']);
+  const { wallet } = useRuntime();
+  const showToast = useToast();
+  const undo = useAsyncAction(() => wallet.undoDeletion());
+  const [initialValues] = useState<CardFormValues>(card);
+
+  /** Saves only the changed fields, which keeps what another device changed in the meantime. */
+  async function saveChanges(values: CardFormValues): Promise<void> {
+    const changedKeys = cardFormSchema
+      .keyof()
+      .options.filter((key) => values[key] !== initialValues[key]);
+    if (changedKeys.length === 0) return;
+    await wallet.updateCard(
+      card.id,
+      Object.fromEntries(changedKeys.map((key) => [key, values[key]])),
+    );
+  }
+
+  async function deleteCard(): Promise<void> {
+    await wallet.deleteCard(card.id);
+    showToast({
+      message: t('form.deleted', { name: card.name }),
+      action: { label: t('common:actions.undo'), onPress: undo.run },
+    });
+  }
+
+  return (
+    <CardForm
+      title={t('form.editTitle')}
+      initialValues={initialValues}
+      onSave={saveChanges}
+      onDelete={deleteCard}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { normalizeBarcodeScan, type Barcode } from '@guide/core/cards';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBarcodeScanner, type ScannerFailure } from '../../../platform/scanner/barcode-scanner';
+import { Button, IconButton, RADIUS, Screen, Section, Text } from '../../../ui';
+
+interface ScanScreenProps {
+  onScan: (barcode: Barcode) => void;
+  /** Receives the failure when the user did not choose manual entry. */
+  onManualEntry: (failure?: ScannerFailure) => void;
+}
+
+export function ScanScreen({ onScan, onManualEntry }: ScanScreenProps) {
+  const { t } = useTranslation('wallet');
+  const BarcodeScanner = useBarcodeScanner();
+  const [isTorchEnabled, setIsTorchEnabled] = useState(false);
+  return (
+    <Screen
+      title={t('scan.title')}
+      isScrollable={false}
+      headerActions={
+        <IconButton
+          icon={isTorchEnabled ? FlashlightOff : Flashlight}
+          label={t(isTorchEnabled ? 'scan.torchOff' : 'scan.torchOn')}
+          onPress={() => setIsTorchEnabled(!isTorchEnabled)}
+        />
+      }
+      footer={
+        <Button
+          variant="secondary"
+          icon={Keyboard}
+          label={t('scan.manualEntry')}
+          onPress={onManualEntry}
+        />
+      }
+    >
+      <View style={styles.camera}>
+        <BarcodeScanner
+          isTorchEnabled={isTorchEnabled}
+          onScan={(scan) => {
+            // A symbol with binary content arrives without text.
+            if (scan.raw ?? scan.data) onScan(normalizeBarcodeScan(scan));
+          }}
+          onFailure={onManualEntry}
+        />
+        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          <View style={styles.viewfinder} />
+        </View>
+      </View>
+      <Section>
+        <Text align="center" color="textMuted">
+          {t('scan.hint')}
+        </Text>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  camera: { flex: 1, overflow: 'hidden', backgroundColor: '#000000' },
+  overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  viewfinder: {
+    width: '82%',
+    aspectRatio: 1.3,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 3,
+    borderColor: '#FFFFFF',
+  },
+});

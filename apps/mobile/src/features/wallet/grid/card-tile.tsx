@@ -1,0 +1,97 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Badge, createThemedStyles, PRESSED_STYLE, RADIUS, SPACING, Text } from '../../../ui';
+import { selectTextColor } from '../components/card-colors';
+import { createPhotoSource } from '../components/card-photo';
+import { useCardPhoto } from '../hooks/use-card-photo';
+import { useSyncBadge } from '../hooks/use-sync-badge';
+import type { WalletCard } from '../service/card-table';
+
+const ICON_SIZE = 18;
+
+interface CardTileProps {
+  card: WalletCard;
+  isNearby: boolean;
+}
+
+export const CardTile = memo(function CardTile({ card, isNearby }: CardTileProps) {
+  const { t } = useTranslation('wallet');
+  const styles = useStyles();
+  const syncBadge = useSyncBadge(card.id);
+  const photoBase64 = useCardPhoto(card.photoId);
+  const color = selectTextColor(card.color);
+  const lastDigits = /\d{4}$/.exec(card.printedNumber ?? card.barcodeValue)?.[0];
+  const labels = [
+    card.name,
+    isNearby && t('grid.nearby'),
+    card.isFavorite && t('grid.favorite'),
+    syncBadge.label,
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={labels.filter(Boolean).join(', ')}
+      onPress={() => router.push(`/wallet/${card.id}`)}
+      style={({ pressed }) => [
+        styles.tile,
+        { backgroundColor: card.color },
+        pressed && PRESSED_STYLE,
+      ]}
+    >
+      {photoBase64 ? (
+        <Image
+          accessibilityLabel=""
+          source={createPhotoSource(photoBase64)}
+          recyclingKey={card.photoId}
+          cachePolicy="memory"
+          style={styles.fill}
+        />
+      ) : (
+        <Text variant="heading" numberOfLines={2} style={[styles.name, { color }]}>
+          {card.name}
+        </Text>
+      )}
+      <View style={styles.footer}>
+        <View style={styles.fill}>
+          {isNearby ? (
+            <Badge label={t('grid.nearby')} icon={MapPin} tone="success" />
+          ) : (
+            <Text variant="caption" weight="medium" isTabular numberOfLines={1} style={{ color }}>
+              {photoBase64 ? card.name : lastDigits && `•• ${lastDigits}`}
+            </Text>
+          )}
+        </View>
+        {card.isFavorite && <Star aria-hidden color={color} fill={color} size={ICON_SIZE} />}
+        <syncBadge.icon aria-hidden color={color} size={ICON_SIZE} />
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    minHeight: 108,
+    margin: SPACING.xs,
+    overflow: 'hidden',
+    borderRadius: RADIUS.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  fill: { flex: 1 },
+  name: { marginHorizontal: SPACING.md, marginTop: SPACING.md },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+}));

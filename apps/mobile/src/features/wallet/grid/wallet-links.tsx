@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { ListRow } from '../../../ui';
+
+export function WalletLinks() {
+  const { t } = useTranslation('wallet');
+  const isGuest = useStore(useRuntime().session.store, ({ user }) => user === null);
+  return (
+    <>
+      {isGuest && (
+        <ListRow
+          icon={CloudUpload}
+          title={t('grid.backUp')}
+          subtitle={t('grid.backUpHint')}
+          onPress={() => router.push('/sign-in')}
+        />
+      )}
+      <ListRow
+        icon={BadgePercent}
+        title={t('request.open')}
+        subtitle={t('request.openHint')}
+        onPress={() => router.push('/card-request')}
+      />
+    </>
+  );
+}

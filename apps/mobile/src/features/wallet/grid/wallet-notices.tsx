@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Banner, Section, useAsyncAction } from '../../../ui';
+
+/** Shows the synchronization problems that need the user's decision. */
+export function WalletNotices() {
+  const { t } = useTranslation(['wallet', 'common']);
+  const { wallet } = useRuntime();
+  const hasConflicts = useStore(wallet.store, ({ conflicts }) => conflicts.length > 0);
+  const rejectionCode = useStore(
+    wallet.uploads,
+    ({ entries }) => entries.find((entry) => entry.rejectionCode)?.rejectionCode,
+  );
+  const retry = useAsyncAction(wallet.retryRejectedUploads);
+
+  if (!hasConflicts && !rejectionCode) return null;
+  return (
+    <Section>
+      {hasConflicts && (
+        <Banner
+          tone="warning"
+          message={t('conflicts.notice')}
+          action={{ label: t('conflicts.review'), onPress: () => router.push('/wallet/conflicts') }}
+        />
+      )}
+      {rejectionCode ? (
+        <Banner
+          tone="danger"
+          message={t(
+            rejectionCode === 'wallet_full' ? 'errors.cloudFull' : 'errors.uploadRejected',
+          )}
+          action={{ label: t('common:actions.retry'), onPress: retry.run }}
+        />
+      ) : null}
+    </Section>
+  );
+}

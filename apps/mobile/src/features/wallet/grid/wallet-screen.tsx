@@ -1,0 +1,97 @@
+import { createSearchKey } from '@guide/core/text';
+import { FlashList } from '@shopify/flash-list';
+import { router, useFocusEffect } from 'expo-router';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRuntime } from '../../../hooks/use-runtime';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  SearchField,
+  Section,
+  SPACING,
+  useAsyncAction,
+} from '../../../ui';
+import { useOrderedCards } from '../hooks/use-ordered-cards';
+import type { WalletCard } from '../service/card-table';
+import { CardTile } from './card-tile';
+import { WalletLinks } from './wallet-links';
+import { WalletNotices } from './wallet-notices';
+
+function searchCards(cards: readonly WalletCard[], query: string): readonly WalletCard[] {
+  const queryKey = createSearchKey(query);
+  if (queryKey === '') return cards;
+  return cards.filter(({ name, note, barcodeValue, printedNumber = barcodeValue }) =>
+    createSearchKey(`${name} ${note} ${printedNumber}`).includes(queryKey),
+  );
+}
+
+export function WalletScreen() {
+  const { t } = useTranslation(['wallet', 'common']);
+  const { wallet } = useRuntime();
+  const { cards, nearbyCards } = useOrderedCards();
+  const [query, setQuery] = useState('');
+  const matchingCards = useMemo(() => searchCards(cards, query), [cards, query]);
+  const refresh = useAsyncAction(wallet.synchronize);
+  useFocusEffect(useCallback(() => void wallet.synchronize(), [wallet]));
+
+  return (
+    <Screen
+      title={t('common:tabs.cards')}
+      isScrollable={false}
+      headerActions={
+        <IconButton
+          icon={ArrowDownUp}
+          label={t('transfer.title')}
+          onPress={() => router.push('/wallet/transfer')}
+        />
+      }
+      footer={
+        <Button icon={Plus} label={t('grid.add')} onPress={() => router.push('/wallet/add')} />
+      }
+    >
+      {cards.length > 0 && (
+        <Section>
+          <SearchField label={t('grid.search')} value={query} onChangeText={setQuery} />
+        </Section>
+      )}
+      <FlashList
+        data={matchingCards}
+        numColumns={2}
+        keyExtractor={(card) => card.id}
+        renderItem={({ item }) => <CardTile card={item} isNearby={nearbyCards.has(item)} />}
+        // A card that moves to the front must appear there, not above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshing={refresh.isRunning}
+        onRefresh={refresh.run}
+        contentContainerStyle={styles.grid}
+        ListHeaderComponent={WalletNotices}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={WalletLinks}
+        ListFooterComponentStyle={styles.footer}
+        ListEmptyComponent={
+          cards.length > 0 ? (
+            <EmptyState icon={SearchX} title={t('grid.noMatch')} message={t('grid.noMatchHint')} />
+          ) : (
+            <EmptyState icon={WalletCards} title={t('grid.empty')} message={t('grid.emptyHint')} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: SPACING.md },
+  header: { marginHorizontal: -SPACING.md },
+  footer: { marginHorizontal: -SPACING.md, paddingVertical: SPACING.md },
+});

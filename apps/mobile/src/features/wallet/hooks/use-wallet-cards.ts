@@ -1,0 +1,19 @@
+import { createShopCardMatcher } from '@guide/core/cards';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+
+/** Returns the first page of cards at once, and all of them after the first render. */
+export function useWalletCards() {
+  const { wallet, platform } = useRuntime();
+  useEffect(() => {
+    wallet.loadAllCards().catch(platform.reportError);
+  }, [wallet, platform]);
+  return useStore(wallet.store, (state) => state.cards);
+}
+
+/** Returns a function that lists the user's cards for a shop. */
+export function useShopCardMatcher() {
+  const cards = useWalletCards();
+  return useMemo(() => createShopCardMatcher(cards), [cards]);
+}

@@ -1,0 +1,85 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Banner, Button, Screen, Section, Text, useAsyncAction } from '../../ui';
+import { getWalletErrorMessage } from './error-message';
+import { useWalletCards } from './hooks/use-wallet-cards';
+import type { CardImportResult } from './service/card-transfer';
+
+export function CardTransferScreen() {
+  const { t } = useTranslation('wallet');
+  const { wallet } = useRuntime();
+  const hasCards = useWalletCards().length > 0;
+  const [outcome, setOutcome] = useState<{
+    result?: CardImportResult | null;
+    errorMessage?: string;
+  }>({});
+
+  const cardExport = useAsyncAction(wallet.exportCards);
+  const cardImport = useAsyncAction(async () => {
+    setOutcome({});
+    try {
+      setOutcome({ result: await wallet.importCards() });
+    } catch (error) {
+      const errorMessage = getWalletErrorMessage(t, error);
+      if (errorMessage === undefined) throw error;
+      setOutcome({ errorMessage });
+    }
+  });
+
+  return (
+    <Screen title={t('transfer.title')}>
+      <Section title={t('transfer.importHeading')}>
+        <Text>{t('transfer.importHint')}</Text>
+        <Button
+          icon={FileDown}
+          label={t('transfer.import')}
+          isLoading={cardImport.isRunning}
+          onPress={cardImport.run}
+        />
+        {outcome.result && <ImportSummary result={outcome.result} />}
+        {outcome.errorMessage !== undefined && (
+          <Banner tone="danger" title={t('transfer.failed')} message={outcome.errorMessage} />
+        )}
+      </Section>
+      <Section title={t('transfer.exportHeading')}>
+        <Text>{t('transfer.exportHint')}</Text>
+        <Button
+          variant="secondary"
+          icon={Share}
+          label={t('transfer.export')}
+          isDisabled={!hasCards}
+          isLoading={cardExport.isRunning}
+          onPress={cardExport.run}
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+function ImportSummary({ result }: { result: CardImportResult }) {
+  const { t } = useTranslation('wallet');
+  const { addedCount, duplicateCount, numberOnlyCardNames, skippedPhotoCardNames } = result;
+  return (
+    <>
+      <Banner tone="success" message={t('transfer.added', { count: addedCount })} />
+      {duplicateCount > 0 && (
+        <Banner message={t('transfer.duplicates', { count: duplicateCount })} />
+      )}
+      {numberOnlyCardNames.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('transfer.numberOnly', { names: numberOnlyCardNames.join(', ') })}
+        />
+      )}
+      {skippedPhotoCardNames.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('transfer.skippedPhotos', { names: skippedPhotoCardNames.join(', ') })}
+        />
+      )}
+    </>
+  );
+}
