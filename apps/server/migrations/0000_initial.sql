@@ -68,7 +68,8 @@ CREATE TABLE "road_event_votes" (
 	"event_id" text NOT NULL,
 	"user_id" uuid,
 	"vote_type" text NOT NULL,
-	"observed_at" timestamp with time zone NOT NULL
+	"observed_at" timestamp with time zone NOT NULL,
+	"confirmed_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "road_events" (
@@ -118,10 +119,11 @@ CREATE UNIQUE INDEX "feed_entries_feed_key_revision_index" ON "feed_entries" USI
 CREATE INDEX "feed_heads_user_id_index" ON "feed_heads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "road_event_reports_user_id_created_at_index" ON "road_event_reports" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "road_event_reports_event_id_index" ON "road_event_reports" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "road_event_votes_event_id_user_id_index" ON "road_event_votes" USING btree ("event_id","user_id");--> statement-breakpoint
 CREATE INDEX "road_event_votes_user_id_index" ON "road_event_votes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "road_events_reporter_id_index" ON "road_events" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "road_events_created_at_index" ON "road_events" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "road_events_source_name_index" ON "road_events" USING btree ("source_name") WHERE source_name IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "road_events_active_index" ON "road_events" USING btree ("valid_to") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "road_events_validity_index" ON "road_events" USING gist (tstzrange(valid_from, valid_to));
+CREATE INDEX "road_events_validity_index" ON "road_events" USING gist (tstzrange(least(valid_from, valid_to), valid_to));

@@ -20,7 +20,7 @@ export const memberRoutes = {
   suspendMember: defineRoute({
     method: 'POST',
     path: '/moderation/members/:id/suspension',
-    summary: 'Suspend a member and withdraw their live reports and votes',
+    summary: 'Suspend a member and withdraw their unreviewed reports and their votes',
     access: 'moderator',
     params: memberParamsSchema,
     body: z.object({ reason: reasonSchema }),

@@ -1,4 +1,7 @@
+export * from './duplicates';
+export * from './moderation-routes';
 export * from './report';
 export * from './road-event';
 export * from './routes';
 export * from './validity';
+export * from './votes';

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { coordinatesSchema, headingSchema } from '../geo';
-import { timestampSchema } from '../time';
+import { DAY_MS, timestampSchema } from '../time';
 import { roadEventIdSchema, roadEventTypeSchema } from './road-event';
 
 export const MAX_REPORTS_PER_HOUR = 10;
 export const MAX_ROAD_EVENT_NOTE_LENGTH = 280;
+/** How far in the past or the future a reported event may start. */
+export const MAX_START_OFFSET_MS = 366 * DAY_MS;
+const MAX_CLOSURE_DURATION_MS = 5 * 366 * DAY_MS;
 
 /** km/h. */
 export const speedLimitSchema = z.int().min(5).max(130);
@@ -55,4 +58,12 @@ export function getObservationTimeMs(
   if (observedAt === undefined) return nowMs;
   const clockOffsetMs = sentAt === undefined ? 0 : nowMs - Date.parse(sentAt);
   return Math.min(nowMs, Date.parse(observedAt) + clockOffsetMs);
+}
+
+export function isReportStartValid(validFromMs: number, nowMs: number): boolean {
+  return Math.abs(validFromMs - nowMs) <= MAX_START_OFFSET_MS;
+}
+
+export function isClosureEndValid(validFromMs: number, validToMs: number): boolean {
+  return validFromMs < validToMs && validToMs - validFromMs <= MAX_CLOSURE_DURATION_MS;
 }

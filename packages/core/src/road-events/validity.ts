@@ -10,7 +10,6 @@ const LIFETIMES_MS: Record<Exclude<RoadEventType, 'closure'>, number> = {
 };
 const MAX_UNREVIEWED_CLOSURE_MS = 7 * DAY_MS;
 const STALE_AGE_MS = 2 * HOUR_MS;
-const GONE_MAJORITY = 3;
 
 export interface ExpiryInput extends Pick<
   RoadEvent,
@@ -57,13 +56,6 @@ export function getExpiryTimeMs(event: ExpiryInput): number | null {
 /** Whether approval would extend the event: an unreviewed fixed camera, or closure of over 7 days. */
 export function isApprovalRequired(event: ExpiryInput): boolean {
   return getExpiryTimeMs(event) !== getExpiryTimeMs({ ...event, isReviewed: true });
-}
-
-export function hasGoneMajority({
-  confirmations,
-  goneVotes,
-}: Pick<RoadEvent, 'confirmations' | 'goneVotes'>): boolean {
-  return goneVotes - confirmations >= GONE_MAJORITY;
 }
 
 /**

@@ -14,6 +14,9 @@ import {
 import { coordinateColumns, importColumns, isoTimestamp } from '../../database/columns';
 import { users } from '../accounts/tables';
 
+/** Queries must use this exact expression to use its index. It is empty if the end precedes the start. */
+export const VALIDITY_RANGE = sql`tstzrange(least(valid_from, valid_to), valid_to)`;
+
 export const roadEvents = pgTable(
   'road_events',
   {
@@ -30,7 +33,7 @@ export const roadEvents = pgTable(
     reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: isoTimestamp().notNull(),
     validFrom: isoTimestamp().notNull(),
-    /** Never before `validFrom`. Null for a reviewed fixed camera that still stands. */
+    /** Null for a reviewed fixed camera that still stands. */
     validTo: isoTimestamp(),
     /** The end that the reporter gave a closure, which may need approval. */
     requestedValidTo: isoTimestamp(),
@@ -51,7 +54,7 @@ export const roadEvents = pgTable(
     index('road_events_active_index')
       .on(table.validTo)
       .where(sql`status = 'active'`),
-    index('road_events_validity_index').using('gist', sql`tstzrange(valid_from, valid_to)`),
+    index('road_events_validity_index').using('gist', VALIDITY_RANGE),
   ],
 );
 
@@ -71,6 +74,7 @@ export const roadEventReports = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
     index().on(table.userId, table.createdAt),
+    index().on(table.eventId),
   ],
 );
 
@@ -85,6 +89,8 @@ export const roadEventVotes = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     voteType: text().$type<VoteType>().notNull(),
     observedAt: isoTimestamp().notNull(),
+    /** The first confirmation, which is kept when the vote changes. */
+    confirmedAt: isoTimestamp(),
   },
   (table) => [uniqueIndex().on(table.eventId, table.userId), index().on(table.userId)],
 );
