@@ -21,7 +21,7 @@ export interface CardUpload {
 }
 
 /**
- * The server's rule. Returns the version to store, or `null` when `storedVersion` stays.
+ * The server's rule. Returns the version that wins: `storedVersion` itself, or a new one to store.
  *
  * The timestamp is corrected by the device's clock offset and clamped to the present. An edit of
  * the stored version always follows it; of two concurrent edits, the later one wins.
@@ -30,15 +30,16 @@ export function resolveCardUpload(
   storedVersion: CardVersion | null,
   { version, sentAt }: CardUpload,
   serverTimeMs: number,
-): CardVersion | null {
+): CardVersion {
   const clockOffsetMs = sentAt === undefined ? 0 : serverTimeMs - Date.parse(sentAt);
   const correctedAtMs = Date.parse(version.updatedAt) + clockOffsetMs;
   const updatedAtMs = Math.max(0, Math.min(correctedAtMs, serverTimeMs));
   if (!storedVersion) return { ...version, updatedAt: formatTimestamp(updatedAtMs) };
-  if (isSameOrDescendant(storedVersion, version)) return null;
+  if (isSameOrDescendant(storedVersion, version)) return storedVersion;
 
   const storedAtMs = Date.parse(storedVersion.updatedAt);
-  if (updatedAtMs <= storedAtMs && !isSameOrDescendant(version, storedVersion)) return null;
+  if (updatedAtMs <= storedAtMs && !isSameOrDescendant(version, storedVersion))
+    return storedVersion;
   return { ...version, updatedAt: formatTimestamp(Math.max(updatedAtMs, storedAtMs + 1)) };
 }
 

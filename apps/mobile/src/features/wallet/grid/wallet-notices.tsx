@@ -29,7 +29,7 @@ export function WalletNotices() {
         <Banner
           tone="danger"
           message={t(
-            rejectionCode === 'wallet_full' ? 'errors.cloudFull' : 'errors.uploadRejected',
+            rejectionCode === 'wallet-full' ? 'errors.cloudFull' : 'errors.uploadRejected',
           )}
           action={{ label: t('common:actions.retry'), onPress: retry.run }}
         />

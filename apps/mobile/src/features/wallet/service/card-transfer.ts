@@ -7,6 +7,8 @@ import {
   type CatimaDetails,
   type ImportedCard,
 } from '@guide/core/cards';
+import { getFormatter } from '@guide/core/format';
+import { selectLanguage } from '@guide/core/text';
 import { formatTimestamp } from '@guide/core/time';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
@@ -39,11 +41,12 @@ export function createCardTransfer(
     note: string,
     { balance, validFromMs, expiresAtMs }: CatimaDetails,
   ): string {
+    const { formatDate } = getFormatter(selectLanguage([i18n.language]));
     const lines = [
       note,
       balance && i18n.t('wallet:transfer.balance', { balance }),
-      validFromMs && i18n.t('wallet:transfer.validFrom', { date: new Date(validFromMs) }),
-      expiresAtMs && i18n.t('wallet:transfer.expires', { date: new Date(expiresAtMs) }),
+      validFromMs && i18n.t('wallet:transfer.validFrom', { date: formatDate(validFromMs) }),
+      expiresAtMs && i18n.t('wallet:transfer.expires', { date: formatDate(expiresAtMs) }),
     ];
     return lines.filter(Boolean).join('\n').slice(0, CARD_LIMITS.maxNoteLength);
   }
