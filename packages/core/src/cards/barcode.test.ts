@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { findBarcodeIssue, normalizeBarcodeScan, suggestBarcodeFormat } from './barcode';
+
+test.each([
+  ['ean13', '5991234567894', null],
+  ['ean13', '5991234567895', 'checkDigit'],
+  ['ean13', '599123456789', 'digitCount'],
+  ['ean13', '5 991234 567894', 'digitsOnly'],
+  ['ean8', '96385074', null],
+  ['upc_a', '036000291452', null],
+  ['upc_e', '04252614', null],
+  ['upc_e', '01234531', null],
+  ['upc_e', '01234543', null],
+  ['upc_e', '01234565', null],
+  ['upc_e', '04252615', 'checkDigit'],
+  ['itf14', '001234', null],
+  ['itf14', '12345', 'oddDigitCount'],
+  ['codabar', 'A0012B', null],
+  ['codabar', 'A0012', 'invalidCharacters'],
+  ['code39', 'd0340000000093', null],
+  ['code128', 'tűrő', 'invalidCharacters'],
+  ['code128', '1'.repeat(81), 'tooLong'],
+  ['pdf417', 'ő'.repeat(401), 'tooLong'],
+  ['other', '', 'empty'],
+] as const)('validation case %#: %s', (barcodeFormat, barcodeValue, expectedIssue) => {
+  expect(findBarcodeIssue({ barcodeFormat, barcodeValue })).toBe(expectedIssue);
+});
+
+test.each([
+  ['UPC-A on iOS', { type: 'ean13', data: '036000291452' }, 'ean13', '0036000291452'],
+  ['UPC-A on Android', { type: 'upc_a', data: '036000291452' }, 'upc_a', '036000291452'],
+  ['a display value on Android', { type: 'qr', data: '123', raw: 'tel:123' }, 'qr', 'tel:123'],
+  ['an unknown symbology', { type: 'maxicode', data: '007' }, 'other', '007'],
+  ['a value that cannot be drawn', { type: 'itf14', data: '007' }, 'other', '007'],
+])('normalizes %s', (_, scan, barcodeFormat, barcodeValue) => {
+  expect(normalizeBarcodeScan(scan)).toEqual({ barcodeFormat, barcodeValue });
+});
+
+test.each([
+  ['5991234567895', 'ean13'],
+  ['0012-AB', 'code128'],
+  ['Tűrő', 'qr'],
+])('suggests for %s the format %s', (value, expectedFormat) => {
+  expect(suggestBarcodeFormat(value)).toBe(expectedFormat);
+});
