@@ -55,6 +55,120 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "card_programs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"color" text NOT NULL,
+	"logo_photo_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "card_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"postal_address" text NOT NULL,
+	"status" text DEFAULT 'requested' NOT NULL,
+	"reason" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "submissions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"author_id" uuid,
+	"type" text NOT NULL,
+	"subject_id" text,
+	"content" jsonb NOT NULL,
+	"title" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"is_withdrawn" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid,
+	"full" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text PRIMARY KEY NOT NULL,
+	"category" text NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"address" text NOT NULL,
+	"source" text NOT NULL,
+	"brand" text,
+	"description" text,
+	"phone" text,
+	"website" text,
+	"email" text,
+	"hours" text,
+	"photos" uuid[],
+	"discount_text" text,
+	"discount_percent" double precision,
+	"accepted_card_program_ids" uuid[],
+	"car_park" jsonb,
+	"event" jsonb,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"owner_id" uuid,
+	"status" text DEFAULT 'live' NOT NULL,
+	"removal_reason" text,
+	"edited_at" timestamp with time zone,
+	"source_name" text,
+	"is_edited" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "promotion_broadcasts" (
+	"promotion_id" uuid PRIMARY KEY NOT NULL,
+	"last_device_id" uuid DEFAULT '00000000-0000-0000-0000-000000000000' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "promotions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"place_id" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"category" text NOT NULL,
+	"discount_percent" double precision,
+	"valid_to" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"push_token" text NOT NULL,
+	CONSTRAINT "devices_sessionId_unique" UNIQUE("session_id"),
+	CONSTRAINT "devices_pushToken_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"promo_categories" text[] NOT NULL,
+	"road_types" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"device_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "queued_pushes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"content" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "road_event_reports" (
 	"user_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -108,6 +222,18 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" 
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_feed_key_feed_heads_feed_key_fk" FOREIGN KEY ("feed_key") REFERENCES "public"."feed_heads"("feed_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_heads" ADD CONSTRAINT "feed_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_programs" ADD CONSTRAINT "card_programs_logo_photo_id_photos_id_fk" FOREIGN KEY ("logo_photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_requests" ADD CONSTRAINT "card_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotions" ADD CONSTRAINT "promotions_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotions" ADD CONSTRAINT "promotions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queued_pushes" ADD CONSTRAINT "queued_pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "road_event_reports" ADD CONSTRAINT "road_event_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "road_event_reports" ADD CONSTRAINT "road_event_reports_event_id_road_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."road_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "road_event_votes" ADD CONSTRAINT "road_event_votes_event_id_road_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."road_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -118,6 +244,20 @@ CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("ta
 CREATE UNIQUE INDEX "feed_entries_feed_key_revision_index" ON "feed_entries" USING btree ("feed_key","revision");--> statement-breakpoint
 CREATE INDEX "feed_heads_user_id_index" ON "feed_heads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "card_requests_user_id_index" ON "card_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "card_requests_status_created_at_index" ON "card_requests" USING btree ("status","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "card_requests_open_index" ON "card_requests" USING btree ("user_id") WHERE status = 'requested';--> statement-breakpoint
+CREATE INDEX "submissions_author_id_index" ON "submissions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "submissions_subject_id_index" ON "submissions" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "submissions_sequence_index" ON "submissions" USING btree ("sequence") WHERE status = 'pending' AND NOT is_withdrawn;--> statement-breakpoint
+CREATE INDEX "photos_author_id_index" ON "photos" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "places_owner_id_index" ON "places" USING btree ("owner_id") WHERE owner_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "places_photos_index" ON "places" USING gin ("photos") WHERE photos IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "promotions_place_id_index" ON "promotions" USING btree ("place_id");--> statement-breakpoint
+CREATE INDEX "promotions_author_id_index" ON "promotions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_tickets_device_id_index" ON "push_tickets" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "queued_pushes_user_id_index" ON "queued_pushes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "road_event_reports_user_id_created_at_index" ON "road_event_reports" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "road_event_reports_event_id_index" ON "road_event_reports" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "road_event_votes_event_id_user_id_index" ON "road_event_votes" USING btree ("event_id","user_id");--> statement-breakpoint

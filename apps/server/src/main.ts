@@ -3,6 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import { buildServer } from './build-server';
 import { migrateDatabase } from './database';
 import { createSmtpMailGateway } from './mail/smtp-mail-gateway';
+import { createExpoPushGateway, EXPO_PUSH_ORIGIN } from './modules/push/expo-push-gateway';
 import { WEBSITE_DIRECTORY } from './paths';
 import { runCommand } from './run-command';
 import { parseSettings } from './settings';
@@ -16,6 +17,10 @@ await runCommand(async () => {
     settings,
     gateways: {
       mail: createSmtpMailGateway(settings),
+      push: createExpoPushGateway({
+        origin: EXPO_PUSH_ORIGIN,
+        accessToken: settings.expoAccessToken,
+      }),
     },
     websiteDirectory: WEBSITE_DIRECTORY,
   });

@@ -1,4 +1,10 @@
 import { accountsModule } from './modules/accounts';
+import { clubModule } from './modules/club';
+import { moderationModule } from './modules/moderation';
+import { photosModule } from './modules/photos';
+import { placesModule } from './modules/places';
+import { promotionsModule } from './modules/promotions';
+import { pushModule } from './modules/push';
 import { roadEventsModule } from './modules/road-events';
 import { systemModule } from './modules/system';
 import type { ServerModule } from './server-module';
@@ -8,6 +14,12 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   systemModule,
   accountsModule,
   roadEventsModule,
+  placesModule,
+  photosModule,
+  promotionsModule,
+  clubModule,
+  pushModule,
+  moderationModule,
 ];
 
 export const PUBLIC_FEEDS = SERVER_MODULES.flatMap((module) => module.publicFeeds ?? []);

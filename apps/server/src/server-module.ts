@@ -5,11 +5,13 @@ import type { PublicFeed } from './feeds';
 import type { Router } from './http';
 import type { Job } from './jobs';
 import type { MailGateway } from './mail/mail-gateway';
+import type { PushGateway } from './modules/push/push-gateway';
 import type { Settings } from './settings';
 
 /** The external services. Each entry point passes its own implementations. */
 export interface ServerGateways {
   mail: MailGateway;
+  push: PushGateway;
 }
 
 export interface ServerContext {

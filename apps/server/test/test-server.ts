@@ -4,6 +4,10 @@ import { createApiClient, type ApiClient } from '@guide/core/api';
 import type { Clock } from '@guide/core/time';
 import { createLocalSettings, LOOPBACK_ORIGIN_PATTERN } from '../dev/local-settings';
 import { startMailInbox, type MailInbox } from '../dev/mail-inbox';
+import {
+  createRecordingPushGateway,
+  type RecordingPushGateway,
+} from '../dev/recording-push-gateway';
 import { buildServer, type Server, type ServerOptions } from '../src/build-server';
 import type { Database } from '../src/database';
 import { createSmtpMailGateway } from '../src/mail/smtp-mail-gateway';
@@ -25,6 +29,7 @@ export interface TestServer<TClock extends Clock = TestClock> extends Server {
   databaseUrl: string;
   clock: TClock;
   inbox: MailInbox;
+  push: RecordingPushGateway;
   /** Acts as a guest. */
   api: ApiClient;
   createMember(
@@ -54,6 +59,7 @@ export async function startTestServer<TClock extends Clock = TestClock>(
 ): Promise<TestServer<TClock>> {
   const ownDatabase = options.databaseUrl === undefined ? await createTestDatabase() : undefined;
   const inbox = await startMailInbox();
+  const push = createRecordingPushGateway();
   const clock = (options.clock ?? createTestClock()) as TClock;
   const settings = createLocalSettings({
     DATABASE_URL: options.databaseUrl ?? ownDatabase?.url,
@@ -69,6 +75,7 @@ export async function startTestServer<TClock extends Clock = TestClock>(
     corsOrigin: LOOPBACK_ORIGIN_PATTERN,
     gateways: {
       mail: createSmtpMailGateway(settings),
+      push,
       ...options.gateways,
     },
   });
@@ -97,6 +104,7 @@ export async function startTestServer<TClock extends Clock = TestClock>(
     databaseUrl: settings.databaseUrl,
     clock,
     inbox,
+    push,
     api,
     createMemberApi,
     async createMember(profile) {

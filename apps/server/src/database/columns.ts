@@ -6,6 +6,8 @@ export const isoTimestamp = customType<{ data: string; driverData: string }>({
   fromDriver: (value) => new Date(value).toISOString(),
 });
 
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
 export const coordinateColumns = {
   lat: doublePrecision().notNull(),
   lon: doublePrecision().notNull(),

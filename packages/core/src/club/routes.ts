@@ -30,7 +30,7 @@ export const cardProgramRoutes = {
 };
 
 export const cardRequestRoutes = {
-  /** Problem code: `card_request_open`. */
+  /** Problem code: `card-request-open`. */
   createRequest: defineRoute({
     method: 'POST',
     path: '/card-requests',
@@ -57,7 +57,7 @@ export const cardRequestRoutes = {
       totalCount: z.int(),
     }),
   }),
-  /** Problem code: `already_decided`. */
+  /** Problem code: `already-decided`. */
   decideRequest: defineRoute({
     method: 'POST',
     path: '/moderation/card-requests/:id/decision',

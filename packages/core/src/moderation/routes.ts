@@ -4,15 +4,16 @@ import { defineRoute } from '../api';
 import { placeSchema } from '../places';
 import { roadEventSchema } from '../road-events';
 import { reasonSchema } from '../text';
-import { QUEUE_ITEM_TYPES, submissionContentSchema, submissionSchema } from './submission';
+import { timestampSchema } from '../time';
+import { SUBMISSION_TYPES, submissionContentSchema, submissionSchema } from './submission';
 
 const submissionParamsSchema = z.object({ id: z.uuid() });
 
 export const submissionRoutes = {
   /**
    * A new revision or claim replaces the caller's previous pending or rejected one for that place.
-   * Problem codes: `not_found`, `not_owner`, `already_owner`, `advertising_not_allowed`,
-   * `already_ended`, `unknown_photo`, `unknown_card_program`, `submission_limit_reached`.
+   * Problem codes: `not-found`, `not-owner`, `already-owner`, `advertising-not-allowed`,
+   * `already-ended`, `unknown-photo`, `unknown-card-program`, `submission-limit-reached`.
    */
   createSubmission: defineRoute({
     method: 'POST',
@@ -34,7 +35,7 @@ export const submissionRoutes = {
     access: 'member',
     response: z.object({ submissions: z.array(submissionSchema) }),
   }),
-  /** Problem code: `already_decided`. */
+  /** Problem code: `already-decided`. */
   withdrawSubmission: defineRoute({
     method: 'DELETE',
     path: '/submissions/:id',
@@ -44,7 +45,7 @@ export const submissionRoutes = {
   }),
 };
 
-const queueItemTypeSchema = z.enum(QUEUE_ITEM_TYPES);
+const submissionTypeSchema = z.enum(SUBMISSION_TYPES);
 
 const queueItemSchema = submissionSchema.extend({
   author: userSchema.pick({ id: true, email: true, displayName: true }).optional(),
@@ -66,13 +67,13 @@ export const moderationRoutes = {
     path: '/moderation/queue',
     summary: 'List the oldest pending items and count all of them by type',
     access: 'moderator',
-    query: z.object({ type: queueItemTypeSchema.optional() }),
+    query: z.object({ type: submissionTypeSchema.optional() }),
     response: z.object({
       items: z.array(queueItemSchema),
-      counts: z.partialRecord(queueItemTypeSchema, z.int()),
+      counts: z.partialRecord(submissionTypeSchema, z.int()),
     }),
   }),
-  /** Problem code: `already_decided`. */
+  /** Problem code: `already-decided`. */
   decideItem: defineRoute({
     method: 'POST',
     path: '/moderation/queue/:id/decision',
@@ -80,5 +81,27 @@ export const moderationRoutes = {
     access: 'moderator',
     params: submissionParamsSchema,
     body: decisionSchema,
+  }),
+  listAuditEntries: defineRoute({
+    method: 'GET',
+    path: '/moderation/audit-entries',
+    summary: 'List the actions of moderators, newest first',
+    access: 'moderator',
+    query: z.object({ beforeId: z.coerce.number<number>().int().positive().optional() }),
+    response: z.object({
+      entries: z.array(
+        z.object({
+          id: z.int(),
+          /** Null for a command line action, and after the actor's account is deleted. */
+          actorEmail: z.string().nullable(),
+          action: z.string(),
+          targetId: z.string(),
+          reason: z.string().nullable(),
+          details: z.record(z.string(), z.unknown()).nullable(),
+          createdAt: timestampSchema,
+        }),
+      ),
+      hasMore: z.boolean(),
+    }),
   }),
 };

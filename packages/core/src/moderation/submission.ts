@@ -50,12 +50,11 @@ export const submissionContentSchema = z.discriminatedUnion('type', [
 ]);
 export type SubmissionContent = z.infer<typeof submissionContentSchema>;
 
-/**
- * What the server records about a road event. `goneCamera` is a fixed camera with a majority of
- * "gone" votes. `roadReport` is never pending: it tells the reporter why a report was removed.
- */
+/** The server opens these. `goneCamera` is a fixed camera with a majority of "gone" votes. */
+export const ROAD_REVIEW_TYPES = ['fixedCamera', 'goneCamera', 'longClosure'] as const;
+
 const roadReviewContentSchema = z.object({
-  type: z.enum(['fixedCamera', 'longClosure', 'goneCamera', 'roadReport']),
+  type: z.enum(ROAD_REVIEW_TYPES),
   roadEventId: z.string(),
 });
 export type RoadReviewContent = z.infer<typeof roadReviewContentSchema>;
@@ -76,7 +75,7 @@ export const submissionSchema = z.object({
 export type Submission = z.infer<typeof submissionSchema>;
 export type SubmissionType = Submission['content']['type'];
 
-export const QUEUE_ITEM_TYPES = [
+export const SUBMISSION_TYPES = [
   'listing',
   'revision',
   'claim',
@@ -84,8 +83,5 @@ export const QUEUE_ITEM_TYPES = [
   'place',
   'event',
   'wrongInfo',
-  'fixedCamera',
-  'goneCamera',
-  'longClosure',
+  ...ROAD_REVIEW_TYPES,
 ] as const satisfies SubmissionType[];
-export type QueueItemType = (typeof QUEUE_ITEM_TYPES)[number];

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { defineRoute } from '../api';
 import { notificationPreferencesSchema } from './preferences';
 
-const deviceParamsSchema = z.object({ id: z.uuid() });
-
 export const notificationRoutes = {
   getPreferences: defineRoute({
     method: 'GET',
@@ -19,20 +17,13 @@ export const notificationRoutes = {
     access: 'member',
     body: notificationPreferencesSchema,
   }),
+  /** The registration ends with the caller's session, so signing out removes it. */
   registerDevice: defineRoute({
     method: 'PUT',
     path: '/devices/:id',
     summary: "Register an installation for the caller's push messages",
     access: 'member',
-    params: deviceParamsSchema,
+    params: z.object({ id: z.uuid() }),
     body: z.object({ pushToken: z.string().min(1).max(256) }),
-  }),
-  /** Public, since a phone that signed out offline calls it later. The random id is the secret. */
-  unregisterDevice: defineRoute({
-    method: 'DELETE',
-    path: '/devices/:id',
-    summary: 'Stop the push messages to an installation',
-    access: 'public',
-    params: deviceParamsSchema,
   }),
 };

@@ -13,7 +13,7 @@ export type PhotoVariant = z.infer<typeof photoVariantSchema>;
 const variantParamsSchema = z.object({ id: z.uuid(), variant: photoVariantSchema });
 
 export const photoRoutes = {
-  /** Problem codes: `invalid_image`, `photo_limit_reached`. */
+  /** Problem codes: `invalid-image`, `photo-limit-reached`. */
   uploadPhoto: defineRoute({
     method: 'PUT',
     path: '/photos/:id',

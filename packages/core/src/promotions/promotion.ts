@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { discountPercentSchema } from '../places';
-import { DAY_MS, toLocalTimeMs } from '../time';
+import { DAY_MS, fromLocalTimeMs } from '../time';
 
 export const PROMOTION_CATEGORIES = [
   'fashion',
@@ -33,6 +33,10 @@ export const promotionSchema = promotionContentSchema.extend({
 });
 export type Promotion = z.infer<typeof promotionSchema>;
 
-export function isPromotionActive({ validTo }: { validTo: string }, timeMs: number): boolean {
-  return toLocalTimeMs(timeMs) < Date.parse(validTo) + DAY_MS;
+export function getPromotionEndMs({ validTo }: Pick<Promotion, 'validTo'>): number {
+  return fromLocalTimeMs(Date.parse(validTo) + DAY_MS);
+}
+
+export function isPromotionActive(promotion: Pick<Promotion, 'validTo'>, timeMs: number): boolean {
+  return timeMs < getPromotionEndMs(promotion);
 }

@@ -23,6 +23,8 @@ async function startPushService() {
     failures: [] as (number | 'disconnect')[],
     /** Each entry fails one message. */
     ticketErrorsByToken: new Map<string, string[]>(),
+    /** Tokens of another Expo project. */
+    foreignTokens: new Set<string>(),
     receiptsByTicketId: new Map<string, object>(),
   };
   const server = createServer(async (request, response) => {
@@ -42,7 +44,13 @@ async function startPushService() {
       const receipts = ids.map((id) => [id, service.receiptsByTicketId.get(id)]);
       return sendJson(200, { data: Object.fromEntries(receipts) });
     }
-    const tickets = (body as { to: string }[]).map(({ to }) => {
+    const pushTokens = (body as { to: string }[]).map(({ to }) => to);
+    if (pushTokens.length > 1 && pushTokens.some((to) => service.foreignTokens.has(to))) {
+      return sendJson(400, {
+        errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Mixed' }],
+      });
+    }
+    const tickets = pushTokens.map((to) => {
       const error = service.ticketErrorsByToken.get(to)?.shift();
       return error ? createErrorResult(error) : { status: 'ok', id: `ticket-${to}` };
     });
@@ -136,6 +144,15 @@ describe('createExpoPushGateway', () => {
       { status: 'failed', errorCode: 'InvalidCredentials' },
     ]);
     expect(service.sendRequests[1]).toMatchObject([{ to: 'token-1' }]);
+  });
+
+  it('isolates a token of another project, which would fail the whole chunk', async () => {
+    const { service, gateway } = await startPushService();
+    service.foreignTokens.add('token-2');
+
+    expect(await gateway.sendMessages(createMessages(5))).toMatchObject(
+      [0, 1, 2, 3, 4].map((index) => ({ ticketId: `ticket-token-${index}` })),
+    );
   });
 
   it('returns the receipts that are ready', async () => {

@@ -29,7 +29,7 @@ interface ExpoPushOptions {
   waitForDuration?: (durationMs: number) => Promise<unknown>;
 }
 
-function toExpoMessage(message: PushMessage): ExpoPushMessage {
+function convertToExpoMessage(message: PushMessage): ExpoPushMessage {
   return {
     to: message.pushToken,
     title: message.title,
@@ -44,7 +44,7 @@ function toExpoMessage(message: PushMessage): ExpoPushMessage {
   };
 }
 
-function toFailure({ details }: ExpoPushErrorReceipt): PushFailure {
+function convertToFailure({ details }: ExpoPushErrorReceipt): PushFailure {
   return details?.error === 'DeviceNotRegistered'
     ? { status: 'unregistered' }
     : { status: 'failed', errorCode: details?.error ?? 'Unknown' };
@@ -53,6 +53,11 @@ function toFailure({ details }: ExpoPushErrorReceipt): PushFailure {
 /** Accepts network errors and 5xx responses. The SDK retries 429 itself. */
 function isTransientError(error: Error): boolean {
   return !('statusCode' in error) || Number(error.statusCode) >= 500;
+}
+
+/** Expo refuses a whole request that holds one token of another project. */
+function isMixedProjectError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'PUSH_TOO_MANY_EXPERIENCE_IDS';
 }
 
 export function createExpoPushGateway({
@@ -78,18 +83,30 @@ export function createExpoPushGateway({
     });
   }
 
+  async function requestTickets(messages: readonly PushMessage[]): Promise<PushTicket[]> {
+    try {
+      const tickets = await retryRequest(
+        () => expo.sendPushNotificationsAsync(messages.map(convertToExpoMessage)),
+        messages.every(isRepeatable) ? MAX_RETRY_COUNT : 0,
+      );
+      return tickets.map((ticket) =>
+        ticket.status === 'ok'
+          ? { status: 'accepted', ticketId: ticket.id }
+          : convertToFailure(ticket),
+      );
+    } catch (error) {
+      if (!isMixedProjectError(error) || messages.length === 1) throw error;
+      const middleIndex = Math.floor(messages.length / 2);
+      const firstTickets = await requestTickets(messages.slice(0, middleIndex));
+      return firstTickets.concat(await requestTickets(messages.slice(middleIndex)));
+    }
+  }
+
   async function sendChunk(
     messages: readonly PushMessage[],
     retryCount = 0,
   ): Promise<PushTicket[]> {
-    const expoTickets = await retryRequest(
-      () => expo.sendPushNotificationsAsync(messages.map(toExpoMessage)),
-      messages.every(isRepeatable) ? MAX_RETRY_COUNT : 0,
-    );
-    const tickets = expoTickets.map<PushTicket>((ticket) =>
-      ticket.status === 'ok' ? { status: 'accepted', ticketId: ticket.id } : toFailure(ticket),
-    );
-
+    const tickets = await requestTickets(messages);
     const isRateLimited = (ticket?: PushTicket) =>
       ticket?.status === 'failed' && ticket.errorCode === RATE_EXCEEDED_ERROR_CODE;
     const rateLimitedMessages = messages.filter((_, index) => isRateLimited(tickets[index]));
@@ -127,7 +144,7 @@ export function createExpoPushGateway({
         for (const [ticketId, receipt] of Object.entries(expoReceipts)) {
           receipts.set(
             ticketId,
-            receipt.status === 'ok' ? { status: 'delivered' } : toFailure(receipt),
+            receipt.status === 'ok' ? { status: 'delivered' } : convertToFailure(receipt),
           );
         }
       }

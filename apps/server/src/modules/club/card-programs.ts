@@ -1,0 +1,84 @@
+import { cardProgramRoutes, type CardProgram } from '@guide/core/club';
+import { eq } from 'drizzle-orm';
+import { recordAuditEntry } from '../../audit';
+import { isAnyOf, type Transaction } from '../../database';
+import { lockFeed, publishFeedChanges, type PublicFeed } from '../../feeds';
+import { ProblemError, type Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { photos } from '../photos/tables';
+import { removeAcceptedProgram } from '../places';
+import { cardPrograms } from './tables';
+
+export const cardProgramFeed: PublicFeed<CardProgram> = {
+  name: 'card-programs',
+  route: cardProgramRoutes.listChanges,
+  async loadRecords(transaction, ids) {
+    const rows = await transaction.select().from(cardPrograms).where(isAnyOf(cardPrograms.id, ids));
+    return rows.map((row) => ({ ...row, logoPhotoId: row.logoPhotoId ?? undefined }));
+  },
+};
+
+export async function saveCardProgram(
+  transaction: Transaction,
+  program: CardProgram,
+): Promise<void> {
+  const { logoPhotoId = null } = program;
+  await lockFeed(transaction, cardProgramFeed);
+  if (logoPhotoId && (await transaction.$count(photos, eq(photos.id, logoPhotoId))) === 0) {
+    throw new ProblemError(422, 'unknown-photo', `logoPhotoId ${logoPhotoId} does not exist`);
+  }
+  const rows = await transaction
+    .insert(cardPrograms)
+    .values(program)
+    .onConflictDoUpdate({ target: cardPrograms.id, set: { ...program, logoPhotoId } })
+    .returning({ id: cardPrograms.id });
+  await publishFeedChanges(
+    transaction,
+    cardProgramFeed,
+    rows.map(({ id }) => id),
+  );
+}
+
+export function registerCardProgramRoutes(
+  router: Router,
+  { database, clock }: ServerContext,
+): void {
+  router.registerRoute(cardProgramRoutes.saveProgram, ({ params: { id }, body, caller }) =>
+    database.transaction(async (transaction) => {
+      await saveCardProgram(transaction, { id, ...body });
+      await recordAuditEntry(
+        transaction,
+        {
+          actorId: caller.id,
+          action: 'card-program.save',
+          targetId: id,
+          details: { name: body.name },
+        },
+        clock,
+      );
+    }),
+  );
+
+  router.registerRoute(cardProgramRoutes.deleteProgram, ({ params: { id }, caller }) =>
+    database.transaction(async (transaction) => {
+      await lockFeed(transaction, cardProgramFeed);
+      const [program] = await transaction
+        .delete(cardPrograms)
+        .where(eq(cardPrograms.id, id))
+        .returning();
+      if (!program) throw new ProblemError(404, 'not-found', `Card programme ${id} does not exist`);
+      await publishFeedChanges(transaction, cardProgramFeed, [program.id]);
+      await removeAcceptedProgram(transaction, id);
+      await recordAuditEntry(
+        transaction,
+        {
+          actorId: caller.id,
+          action: 'card-program.delete',
+          targetId: id,
+          details: { name: program.name },
+        },
+        clock,
+      );
+    }),
+  );
+}

@@ -1,0 +1,36 @@
+import type { CardRequest } from '@guide/core/club';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../../database/columns';
+import { users } from '../accounts/tables';
+import { photos } from '../photos/tables';
+
+export const cardPrograms = pgTable('card_programs', {
+  id: uuid().primaryKey(),
+  name: text().notNull(),
+  description: text().notNull(),
+  color: text().notNull(),
+  logoPhotoId: uuid().references(() => photos.id),
+});
+
+export const cardRequests = pgTable(
+  'card_requests',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    postalAddress: text().notNull(),
+    status: text().$type<CardRequest['status']>().notNull().default('requested'),
+    reason: text(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index().on(table.status, table.createdAt),
+    uniqueIndex('card_requests_open_index')
+      .on(table.userId)
+      .where(sql`status = 'requested'`),
+  ],
+);

@@ -1,0 +1,37 @@
+import { and, eq } from 'drizzle-orm';
+import { anonymizeAuditTarget } from '../../audit';
+import type { ServerModule } from '../../server-module';
+import { IS_ROAD_REVIEW } from './road-reviews';
+import { registerSubmissionRoutes } from './routes';
+import { convertToSubmission } from './submissions';
+import { IS_PENDING, submissions } from './tables';
+
+export { assertListingReferences, checkContent } from './check-content';
+export { notifyAuthor } from './notify-author';
+export { recordRemoval, recordRestoration } from './removals';
+export { closeRoadReviews, openRoadReview } from './road-reviews';
+export { convertToSubmission, createSubmission } from './submissions';
+
+export const moderationModule: ServerModule = {
+  registerRoutes: registerSubmissionRoutes,
+  async exportAccountData(userId, { database }) {
+    const rows = await database.select().from(submissions).where(eq(submissions.authorId, userId));
+    return { submissions: rows.map(convertToSubmission) };
+  },
+  async deleteAccountData(transaction, userId) {
+    const isOwn = eq(submissions.authorId, userId);
+    // Road reports outlive their reporter, so their reviews stay in the queue.
+    await transaction
+      .update(submissions)
+      .set({ authorId: null })
+      .where(and(isOwn, IS_ROAD_REVIEW, IS_PENDING));
+    const rows = await transaction.select({ id: submissions.id }).from(submissions).where(isOwn);
+    for (const { id } of rows) await anonymizeAuditTarget(transaction, id);
+  },
+  async withdrawContributions(transaction, { userId, reason }) {
+    await transaction
+      .update(submissions)
+      .set({ status: 'rejected', reason })
+      .where(and(eq(submissions.authorId, userId), IS_PENDING));
+  },
+};

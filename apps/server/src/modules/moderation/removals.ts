@@ -1,0 +1,40 @@
+import type { Clock } from '@guide/core/time';
+import { and, eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Transaction } from '../../database';
+import { notifyAuthor } from './notify-author';
+import { submissions } from './tables';
+
+/** Updates the submission that created the record `id`, if any. A `null` reason restores it. */
+async function setRemovalReason(transaction: Transaction, id: string, reason: string | null) {
+  if (!z.uuid().safeParse(id).success) return undefined;
+  const isRemoval = reason !== null;
+  const [submission] = await transaction
+    .update(submissions)
+    .set({ status: isRemoval ? 'removed' : 'approved', reason })
+    .where(and(eq(submissions.id, id), eq(submissions.status, isRemoval ? 'approved' : 'removed')))
+    .returning({ authorId: submissions.authorId });
+  return submission;
+}
+
+/** Tells the owner of a place or promotion, or else the member who submitted it, why it was removed. */
+export async function recordRemoval(
+  transaction: Transaction,
+  {
+    id,
+    title,
+    reason,
+    ownerId,
+  }: { id: string; title: string; reason: string; ownerId: string | null },
+  clock: Clock,
+): Promise<void> {
+  const submission = await setRemovalReason(transaction, id, reason);
+  const userId = ownerId ?? submission?.authorId;
+  const path = ownerId ? '/business' : undefined;
+  if (userId)
+    await notifyAuthor(transaction, { userId, status: 'removed', title, reason, path }, clock);
+}
+
+export async function recordRestoration(transaction: Transaction, id: string): Promise<void> {
+  await setRemovalReason(transaction, id, null);
+}

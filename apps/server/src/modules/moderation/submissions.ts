@@ -1,0 +1,102 @@
+import type { Submission, SubmissionContent } from '@guide/core/moderation';
+import { formatTimestamp, type Clock } from '@guide/core/time';
+import { and, desc, eq, not, type SQL } from 'drizzle-orm';
+import type { SqlExecutor, Transaction } from '../../database';
+import { ProblemError } from '../../http';
+import { users } from '../accounts/tables';
+import { places } from '../places/tables';
+import { checkContent } from './check-content';
+import { IS_PENDING, IS_UNPUBLISHED, submissions } from './tables';
+
+const MAX_PENDING_SUBMISSION_COUNT = 30;
+const MAX_LISTED_SUBMISSION_COUNT = 300;
+
+interface NewSubmission {
+  id: string;
+  authorId: string;
+  content: SubmissionContent;
+  replacesId?: string;
+}
+
+export function convertToSubmission(row: typeof submissions.$inferSelect): Submission {
+  const { id, content, title, status, reason, createdAt } = row;
+  return { id, content, title, status, reason: reason ?? undefined, createdAt };
+}
+
+export async function listOwnSubmissions(
+  executor: SqlExecutor,
+  authorId: string,
+): Promise<Submission[]> {
+  const rows = await executor
+    .select()
+    .from(submissions)
+    .where(and(eq(submissions.authorId, authorId), not(submissions.isWithdrawn)))
+    .orderBy(desc(submissions.sequence))
+    .limit(MAX_LISTED_SUBMISSION_COUNT);
+  return rows.map(convertToSubmission);
+}
+
+/** Withdraws those of the author's pending and rejected submissions that match `condition`. */
+export async function withdrawSubmissions(
+  executor: SqlExecutor,
+  authorId: string,
+  condition: SQL | undefined,
+): Promise<void> {
+  await executor
+    .update(submissions)
+    .set({ isWithdrawn: true })
+    .where(and(eq(submissions.authorId, authorId), IS_UNPUBLISHED, condition));
+}
+
+/** A repeated `id` resolves to the stored submission and changes nothing. */
+export async function createSubmission(
+  transaction: Transaction,
+  { id, authorId, content, replacesId }: NewSubmission,
+  clock: Clock,
+): Promise<Submission> {
+  // The lock serializes one member's requests, which makes retries and the limit exact.
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, authorId))
+    .for('no key update');
+  const [storedRow] = await transaction.select().from(submissions).where(eq(submissions.id, id));
+  if (storedRow?.authorId === authorId) return convertToSubmission(storedRow);
+
+  const { title } = await checkContent(transaction, { authorId, content }, clock);
+  if (replacesId) await withdrawSubmissions(transaction, authorId, eq(submissions.id, replacesId));
+  if (content.type === 'revision' || content.type === 'claim') {
+    const isPredecessor = and(
+      eq(submissions.type, content.type),
+      eq(submissions.subjectId, content.placeId),
+    );
+    await withdrawSubmissions(transaction, authorId, isPredecessor);
+  }
+  const pendingCount = await transaction.$count(
+    submissions,
+    and(eq(submissions.authorId, authorId), IS_PENDING),
+  );
+  if (pendingCount >= MAX_PENDING_SUBMISSION_COUNT) {
+    const detail = `A member can have at most ${MAX_PENDING_SUBMISSION_COUNT} pending submissions`;
+    throw new ProblemError(409, 'submission-limit-reached', detail);
+  }
+
+  const [row] = await transaction
+    .insert(submissions)
+    .values({
+      id,
+      authorId,
+      type: content.type,
+      subjectId: 'placeId' in content ? content.placeId : null,
+      content,
+      title,
+      createdAt: formatTimestamp(clock.getTimeMs()),
+    })
+    .onConflictDoNothing()
+    .returning();
+  // An approval creates a place with the id of the submission.
+  if (!row || (await transaction.$count(places, eq(places.id, row.id))) > 0) {
+    throw new ProblemError(409, 'id-in-use', `Submission id ${id} is in use`);
+  }
+  return convertToSubmission(row);
+}

@@ -1,0 +1,40 @@
+import { DAY_MS, formatTimestamp } from '@guide/core/time';
+import { and, eq, lte, not } from 'drizzle-orm';
+import { defineCronJob } from '../../jobs';
+import type { ServerModule } from '../../server-module';
+import { IS_ATTACHED, IS_SUBMITTED } from './photo-references';
+import { registerPhotoRoutes } from './routes';
+import { photos } from './tables';
+
+/** A phone may lose its connection between the upload and the submission that uses it. */
+const UNUSED_PHOTO_LIFETIME_MS = 7 * DAY_MS;
+
+export const prunePhotosJob = defineCronJob(
+  'prune-photos',
+  '37 2 * * *',
+  async ({ database, clock }) => {
+    const isExpired = lte(
+      photos.createdAt,
+      formatTimestamp(clock.getTimeMs() - UNUSED_PHOTO_LIFETIME_MS),
+    );
+    await database.delete(photos).where(and(isExpired, not(IS_ATTACHED), not(IS_SUBMITTED)));
+  },
+);
+
+export const photosModule: ServerModule = {
+  registerRoutes: registerPhotoRoutes,
+  jobs: [prunePhotosJob],
+  async exportAccountData(userId, { database }) {
+    const rows = await database
+      .select({ id: photos.id, full: photos.full })
+      .from(photos)
+      .where(eq(photos.authorId, userId));
+    return {
+      listingPhotos: rows.map(({ id, full }) => ({ id, jpegBase64: full.toString('base64') })),
+    };
+  },
+  /** Runs after the places module has detached the photos of the member's own listings. */
+  async deleteAccountData(transaction, userId) {
+    await transaction.delete(photos).where(and(eq(photos.authorId, userId), not(IS_ATTACHED)));
+  },
+};

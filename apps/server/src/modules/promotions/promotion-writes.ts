@@ -1,0 +1,59 @@
+import { formatTimestamp, toLocalTimeMs, type Clock } from '@guide/core/time';
+import { lt, type SQL } from 'drizzle-orm';
+import { isAnyOf, type Transaction } from '../../database';
+import { lockFeed, publishFeedChanges } from '../../feeds';
+import { defineCronJob } from '../../jobs';
+import { startBroadcast } from './broadcast';
+import { promotionFeed } from './promotion-feed';
+import { promotions } from './tables';
+
+/** Publishes a promotion and announces it to the subscribers of its category. */
+export async function createPromotion(
+  transaction: Transaction,
+  promotion: typeof promotions.$inferInsert,
+  clock: Clock,
+): Promise<void> {
+  await lockFeed(transaction, promotionFeed);
+  await transaction.insert(promotions).values(promotion);
+  await publishFeedChanges(transaction, promotionFeed, [promotion.id]);
+  await startBroadcast(transaction, promotion.id, clock);
+}
+
+export async function deletePromotions(transaction: Transaction, condition: SQL | undefined) {
+  await lockFeed(transaction, promotionFeed);
+  const rows = await transaction.delete(promotions).where(condition).returning();
+  await publishFeedChanges(
+    transaction,
+    promotionFeed,
+    rows.map(({ id }) => id),
+  );
+  return rows;
+}
+
+/** Shows or hides the promotions of places whose status or category may have changed. */
+export async function republishPromotions(
+  transaction: Transaction,
+  placeIds: readonly string[],
+): Promise<void> {
+  await lockFeed(transaction, promotionFeed);
+  const rows = await transaction
+    .select({ id: promotions.id })
+    .from(promotions)
+    .where(isAnyOf(promotions.placeId, placeIds));
+  await publishFeedChanges(
+    transaction,
+    promotionFeed,
+    rows.map(({ id }) => id),
+  );
+}
+
+export const expirePromotionsJob = defineCronJob(
+  'expire-promotions',
+  '0 * * * *',
+  async ({ database, clock }) => {
+    const localDate = formatTimestamp(toLocalTimeMs(clock.getTimeMs())).slice(0, 10);
+    await database.transaction((transaction) =>
+      deletePromotions(transaction, lt(promotions.validTo, localDate)),
+    );
+  },
+);

@@ -1,0 +1,37 @@
+import type { PromotionCategory } from '@guide/core/promotions';
+import { date, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../../database/columns';
+import { users } from '../accounts/tables';
+import { places } from '../places/tables';
+
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
+export const promotions = pgTable(
+  'promotions',
+  {
+    id: uuid().primaryKey(),
+    placeId: text()
+      .notNull()
+      .references(() => places.id),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    description: text().notNull(),
+    category: text().$type<PromotionCategory>().notNull(),
+    discountPercent: doublePrecision(),
+    validTo: date().notNull(),
+  },
+  (table) => [index().on(table.placeId), index().on(table.authorId)],
+);
+
+/**
+ * The progress of each unfinished announcement. It has no foreign key, so that ending a promotion
+ * never waits for a chunk in flight.
+ */
+export const promotionBroadcasts = pgTable('promotion_broadcasts', {
+  promotionId: uuid().primaryKey(),
+  /** Every subscriber up to this device has been sent the message. */
+  lastDeviceId: uuid().notNull().default(NIL_UUID),
+  createdAt: isoTimestamp().notNull(),
+});

@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+import type { ServerModule } from '../../server-module';
+import { requeuePushesJob, sendQueuedPushJob } from './push-queue';
+import { readReceiptsJob } from './read-receipts-job';
+import { findPreferences, registerPushRoutes } from './routes';
+import { devices } from './tables';
+
+export { enqueuePush } from './push-queue';
+export { listSubscribers, sendPush, sendPushToDevice, type PushContent } from './send-push';
+
+export const pushModule: ServerModule = {
+  registerRoutes: registerPushRoutes,
+  jobs: [sendQueuedPushJob, requeuePushesJob, readReceiptsJob],
+  exportAccountData: async (userId, { database }) => ({
+    notificationPreferences: await findPreferences(database, userId),
+    devices: await database
+      .select({ id: devices.id, pushToken: devices.pushToken })
+      .from(devices)
+      .where(eq(devices.userId, userId)),
+  }),
+};

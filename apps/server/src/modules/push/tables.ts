@@ -1,0 +1,58 @@
+import type { PromotionCategory } from '@guide/core/promotions';
+import type { RoadEventType } from '@guide/core/road-events';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../../database/columns';
+import { sessions, users } from '../accounts/tables';
+import type { PushContent } from './send-push';
+
+export const notificationPreferences = pgTable('notification_preferences', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  promoCategories: text().array().$type<PromotionCategory[]>().notNull(),
+  roadTypes: text().array().$type<RoadEventType[]>().notNull(),
+});
+
+export const devices = pgTable(
+  'devices',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** A phone that signs out stops receiving the member's messages. */
+    sessionId: uuid()
+      .notNull()
+      .unique()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    pushToken: text().notNull().unique(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Messages to send. They are not job payloads, which account deletion would not erase. */
+export const queuedPushes = pgTable(
+  'queued_pushes',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    content: jsonb().$type<PushContent>().notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Accepted messages whose receipt has not been read. */
+export const pushTickets = pgTable(
+  'push_tickets',
+  {
+    id: text().primaryKey(),
+    deviceId: uuid()
+      .notNull()
+      .references(() => devices.id, { onDelete: 'cascade' }),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [index().on(table.deviceId)],
+);
