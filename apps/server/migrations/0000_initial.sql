@@ -87,6 +87,46 @@ CREATE TABLE "submissions" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "parking_sessions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
+	"record" jsonb NOT NULL,
+	"sent_push_due_at" timestamp with time zone,
+	CONSTRAINT "parking_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "parking_zones" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	"city" text NOT NULL,
+	"polygon" jsonb NOT NULL,
+	"sms_number" text NOT NULL,
+	"tariff_per_hour" double precision NOT NULL,
+	"max_minutes" integer,
+	"billing_increment_minutes" integer,
+	"minimum_minutes" integer,
+	"paid_periods" jsonb,
+	"data_date" date,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"is_removed" boolean DEFAULT false NOT NULL,
+	"source_name" text,
+	"is_edited" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "swapped_days" (
+	"id" date PRIMARY KEY NOT NULL,
+	"is_working_day" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"plate" text NOT NULL,
+	"label" text NOT NULL,
+	CONSTRAINT "vehicles_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"author_id" uuid,
@@ -225,6 +265,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "card_programs" ADD CONSTRAINT "card_programs_logo_photo_id_photos_id_fk" FOREIGN KEY ("logo_photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_requests" ADD CONSTRAINT "card_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parking_sessions" ADD CONSTRAINT "parking_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -250,6 +292,7 @@ CREATE UNIQUE INDEX "card_requests_open_index" ON "card_requests" USING btree ("
 CREATE INDEX "submissions_author_id_index" ON "submissions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "submissions_subject_id_index" ON "submissions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "submissions_sequence_index" ON "submissions" USING btree ("sequence") WHERE status = 'pending' AND NOT is_withdrawn;--> statement-breakpoint
+CREATE UNIQUE INDEX "vehicles_user_id_plate_index" ON "vehicles" USING btree ("user_id","plate");--> statement-breakpoint
 CREATE INDEX "photos_author_id_index" ON "photos" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "places_owner_id_index" ON "places" USING btree ("owner_id") WHERE owner_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "places_photos_index" ON "places" USING gin ("photos") WHERE photos IS NOT NULL;--> statement-breakpoint

@@ -5,6 +5,7 @@ import { photosModule } from './modules/photos';
 import { placesModule } from './modules/places';
 import { promotionsModule } from './modules/promotions';
 import { pushModule } from './modules/push';
+import { parkingModule } from './modules/parking';
 import { roadEventsModule } from './modules/road-events';
 import { systemModule } from './modules/system';
 import type { ServerModule } from './server-module';
@@ -13,6 +14,7 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   // Account hooks run in this order.
   systemModule,
   accountsModule,
+  parkingModule,
   roadEventsModule,
   placesModule,
   photosModule,

@@ -75,7 +75,7 @@ export function planReminders(
   if (session.plannedEndAt === null || session.isClosed) return zoneReminders;
   const endMs = Date.parse(session.plannedEndAt);
 
-  if (session.isStopAutomatic) {
+  if (session.isStopAutomatic && session.state !== 'stopping') {
     // The app may not be running when STOP is sent, so no later reminder assumes either result.
     const check = createReminder('automaticStopCheck', endMs, AUTOMATIC_STOP_CHECK_DELAY_MINUTES);
     if (!isRunning(session)) return [check];

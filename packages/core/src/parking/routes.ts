@@ -7,7 +7,8 @@ import { parkingZoneSchema } from './parking-zone';
 import { vehicleSchema } from './vehicle';
 import { parkingZoneInputSchema } from './zone-input';
 
-const idParamsSchema = z.object({ id: z.uuid() });
+// PostgreSQL returns UUIDs in lower case.
+const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 const dateParamsSchema = swappedDaySchema.pick({ id: true });
 const vehicleListSchema = z.object({ vehicles: z.array(vehicleSchema) });
 

@@ -138,8 +138,8 @@ function getSessionChange(
       return completeMessage(session, event.wasSent, { ...context, timeMs });
     }
     case 'stopRequested':
-      // A start that was reported as failed can still have reached the operator.
-      if (state !== 'active' && state !== 'failed') return null;
+      // A start that is unverified, or reported as failed, can still have reached the operator.
+      if (state === 'stopping' || state === 'ended') return null;
       return { ...beginStop(session, context.timeMs), isStopAutomatic: false };
     case 'automaticStopChanged':
       if (state !== 'sending' && state !== 'active') return null;

@@ -3,6 +3,7 @@ import { multiPolygonSchema } from '../geo';
 import { paidPeriodSchema } from './parking-zone';
 import { resolveSmsNumber } from './sms-message';
 
+export const MAX_ZONE_CODE_LENGTH = 12;
 const MAX_POSITION_COUNT = 20_000;
 const MINUTES_PER_DAY = 1440;
 const PHONE_NUMBER_PATTERN = /^\+?\d{3,15}$/;
@@ -13,7 +14,8 @@ export const parkingZoneInputSchema = z
     code: z
       .string()
       .trim()
-      .regex(/^[A-Za-z0-9]{1,12}$/, 'code must have 1 to 12 letters or digits'),
+      .max(MAX_ZONE_CODE_LENGTH)
+      .regex(/^[A-Za-z0-9]+$/, 'code must consist of letters and digits'),
     city: z.string().trim().min(1).max(100),
     polygon: multiPolygonSchema
       .refine(

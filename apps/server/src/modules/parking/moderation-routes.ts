@@ -1,0 +1,113 @@
+import { parkingModerationRoutes as routes } from '@guide/core/parking';
+import { formatTimestamp, toLocalTimeMs } from '@guide/core/time';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
+import { recordAuditEntry } from '../../audit';
+import type { Transaction } from '../../database';
+import { lockFeed, publishFeedChanges, type PublicFeed } from '../../feeds';
+import { ProblemError, type Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { convertToParkingZone, parkingZoneFeed, swappedDayFeed } from './feeds';
+import { parkingZones, swappedDays } from './tables';
+
+/** Drizzle leaves a column unchanged for `undefined`, but a replacement must clear it. */
+const CLEARED_ZONE_COLUMNS = {
+  maxMinutes: null,
+  billingIncrementMinutes: null,
+  minimumMinutes: null,
+  paidPeriods: null,
+};
+
+/** Writes, publishes and audits the record `entry.targetId`. No written row is a 404. */
+function moderateRecord<TRow>(
+  { database, clock }: ServerContext,
+  feed: PublicFeed,
+  entry: Parameters<typeof recordAuditEntry>[1],
+  writeRow: (transaction: Transaction) => Promise<TRow[]>,
+): Promise<TRow> {
+  return database.transaction(async (transaction) => {
+    await lockFeed(transaction, feed);
+    const [row] = await writeRow(transaction);
+    if (!row) throw new ProblemError(404, 'not-found', `${feed.name} has no id ${entry.targetId}`);
+    await publishFeedChanges(transaction, feed, [entry.targetId]);
+    await recordAuditEntry(transaction, entry, clock);
+    return row;
+  });
+}
+
+export function registerZoneRoutes(router: Router, context: ServerContext): void {
+  const { database, clock } = context;
+
+  router.registerRoute(routes.listZones, async ({ query: { search, offset, limit } }) => {
+    const searchedText = sql`lower(concat_ws(' ', ${parkingZones.code}, ${parkingZones.city}))`;
+    const isListed = and(
+      not(parkingZones.isRemoved),
+      sql`strpos(${searchedText}, lower(${search})) > 0`,
+    );
+    const rows = await database
+      .select()
+      .from(parkingZones)
+      .where(isListed)
+      .orderBy(parkingZones.code, parkingZones.id)
+      .offset(offset)
+      .limit(limit);
+    return {
+      zones: rows.map(convertToParkingZone),
+      totalCount: await database.$count(parkingZones, isListed),
+    };
+  });
+
+  router.registerRoute(routes.saveZone, async ({ params: { id }, body, caller }) => {
+    const { polygon, ...details } = body;
+    const values = {
+      ...CLEARED_ZONE_COLUMNS,
+      ...body,
+      dataDate: formatTimestamp(toLocalTimeMs(clock.getTimeMs())).slice(0, 10),
+      isEdited: true,
+      isRemoved: false,
+    };
+    const entry = { actorId: caller.id, action: 'parking-zone.save', targetId: id, details };
+    const row = await moderateRecord(context, parkingZoneFeed, entry, (transaction) =>
+      transaction
+        .insert(parkingZones)
+        .values({ id, ...values })
+        .onConflictDoUpdate({ target: parkingZones.id, set: values })
+        .returning(),
+    );
+    return { zone: convertToParkingZone(row) };
+  });
+
+  router.registerRoute(routes.removeZone, async ({ params: { id }, caller }) => {
+    const entry = { actorId: caller.id, action: 'parking-zone.remove', targetId: id };
+    await moderateRecord(context, parkingZoneFeed, entry, (transaction) =>
+      transaction
+        .update(parkingZones)
+        .set({ isRemoved: true, isEdited: true })
+        .where(and(eq(parkingZones.id, id), not(parkingZones.isRemoved)))
+        .returning({ id: parkingZones.id }),
+    );
+  });
+}
+
+export function registerSwappedDayRoutes(router: Router, context: ServerContext): void {
+  router.registerRoute(routes.listSwappedDays, async () => ({
+    swappedDays: await context.database.select().from(swappedDays).orderBy(desc(swappedDays.id)),
+  }));
+
+  router.registerRoute(routes.saveSwappedDay, async ({ params: { id }, body, caller }) => {
+    const entry = { actorId: caller.id, action: 'swapped-day.save', targetId: id, details: body };
+    await moderateRecord(context, swappedDayFeed, entry, (transaction) =>
+      transaction
+        .insert(swappedDays)
+        .values({ id, ...body })
+        .onConflictDoUpdate({ target: swappedDays.id, set: body })
+        .returning(),
+    );
+  });
+
+  router.registerRoute(routes.removeSwappedDay, async ({ params: { id }, caller }) => {
+    const entry = { actorId: caller.id, action: 'swapped-day.remove', targetId: id };
+    await moderateRecord(context, swappedDayFeed, entry, (transaction) =>
+      transaction.delete(swappedDays).where(eq(swappedDays.id, id)).returning(),
+    );
+  });
+}

@@ -1,0 +1,70 @@
+import type { MultiPolygon } from '@guide/core/geo';
+import type { PaidPeriod, ParkingRecord } from '@guide/core/parking';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { importColumns, isoTimestamp } from '../../database/columns';
+import { users } from '../accounts/tables';
+
+/** Ids come from clients, so each is unique only among one member's rows. */
+const memberKeyColumns = {
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  id: uuid().notNull(),
+};
+
+export const parkingZones = pgTable('parking_zones', {
+  id: uuid().primaryKey(),
+  code: text().notNull(),
+  city: text().notNull(),
+  /** GeoJSON instead of a geometry, because only phones query it. */
+  polygon: jsonb().$type<MultiPolygon>().notNull(),
+  smsNumber: text().notNull(),
+  tariffPerHour: doublePrecision().notNull(),
+  maxMinutes: integer(),
+  billingIncrementMinutes: integer(),
+  minimumMinutes: integer(),
+  paidPeriods: jsonb().$type<PaidPeriod[]>(),
+  dataDate: date(),
+  isSample: boolean().notNull().default(false),
+  /** The row is kept, so that the next import does not bring it back. */
+  isRemoved: boolean().notNull().default(false),
+  ...importColumns,
+});
+
+export const swappedDays = pgTable('swapped_days', {
+  id: date().primaryKey(),
+  isWorkingDay: boolean().notNull(),
+});
+
+export const vehicles = pgTable(
+  'vehicles',
+  { ...memberKeyColumns, plate: text().notNull(), label: text().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    uniqueIndex().on(table.userId, table.plate),
+  ],
+);
+
+export const parkingSessions = pgTable(
+  'parking_sessions',
+  {
+    ...memberKeyColumns,
+    deviceId: uuid().notNull(),
+    /** The phone is the source of truth, and the server only keeps its latest version. */
+    record: jsonb().$type<ParkingRecord>().notNull(),
+    /** The due time of the latest parking-end push that was sent. */
+    sentPushDueAt: isoTimestamp(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
