@@ -34,6 +34,8 @@ interface HandlerOptions {
   rateLimit?: RateLimit;
   /** A suspended member can only read, except where a write affects nobody else. */
   allowsSuspendedCaller?: boolean;
+  /** Accepts NUL characters, for a handler that stores the request's text only as bytes. */
+  allowsUnstorableText?: boolean;
 }
 
 export interface Router {
@@ -84,7 +86,8 @@ export function createRouter(
         async handler(request, reply) {
           const values = { params: request.params, query: request.query, body: request.body };
           for (const name of ['params', 'query', 'body'] as const) {
-            if (route[name]) assertStorableText(values[name], name);
+            if (route[name] && !options.allowsUnstorableText)
+              assertStorableText(values[name], name);
           }
           const caller = callersByRequest.get(request);
           if (options.rateLimit) {
