@@ -1,0 +1,171 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@guide/core/accounts';
+import { MINUTE_MS } from '@guide/core/time';
+import { startTestServer } from '@guide/server/test';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { createTestDevice, type TestDevice } from '../../../../test/test-device';
+import {
+  createCardContent,
+  signInDevice,
+  synchronizeDevices,
+} from '../../../../test/wallet/wallet-test-support';
+
+const PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg==';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+const createEmail = () => `${randomUUID()}@example.com`;
+const listNames = async (device: TestDevice) =>
+  (await device.runtime.wallet.loadAllCards()).map((card) => card.name);
+
+/** `getServer` selects the instance that currently answers at the app's address. */
+async function launchDevice(email?: string, getServer = () => server): Promise<TestDevice> {
+  const device = createTestDevice({
+    apiUrl: server.url,
+    clock: server.clock,
+    fetch: (url, init) => fetch(url.replace(server.url, getServer().url), init),
+  });
+  await device.launchApp();
+  if (email) await signInAndSynchronize(device, email, getServer());
+  return device;
+}
+
+async function signInAndSynchronize(
+  device: TestDevice,
+  email: string,
+  targetServer = server,
+): Promise<void> {
+  server.clock.advanceTime(MINUTE_MS);
+  await signInDevice(device, targetServer, email);
+  await synchronizeDevices(device);
+}
+
+async function addCard(device: TestDevice, name: string, photoBase64?: string): Promise<string> {
+  const cardId = await device.runtime.wallet.addCard({
+    ...createCardContent({ name }),
+    photoBase64,
+  });
+  await synchronizeDevices(device);
+  return cardId;
+}
+
+test('unsynced cards stay hidden after sign-out until their owner returns', async () => {
+  const [ownerEmail, otherEmail] = [createEmail(), createEmail()];
+  const device = await launchDevice(ownerEmail);
+  device.network.setMode('offline');
+  await addCard(device, 'Unsynced');
+  await device.runtime.session.signOut();
+  await addCard(device, 'Guest');
+  expect(await listNames(device)).toEqual(['Guest']);
+
+  device.network.setMode('online');
+  await signInAndSynchronize(device, otherEmail);
+  await device.runtime.session.signOut();
+  await signInAndSynchronize(device, ownerEmail);
+
+  expect(await listNames(await launchDevice(otherEmail))).toEqual(['Guest']);
+  expect(await listNames(await launchDevice(ownerEmail))).toEqual(['Unsynced']);
+});
+
+test.each([
+  ['discard', ['Later']],
+  ['restore', ['Earlier']],
+  ['duplicate', ['Earlier', 'Later']],
+] as const)(
+  'resolving a conflict with %s leaves %j on both devices',
+  async (resolution, expectedNames) => {
+    const email = createEmail();
+    const phone = await launchDevice(email);
+    const cardId = await addCard(phone, 'Original');
+    const tablet = await launchDevice(email);
+    const { wallet } = phone.runtime;
+    phone.network.setMode('offline');
+    await wallet.updateCard(cardId, { name: 'Earlier', photoBase64: PNG_BASE64 });
+    server.clock.advanceTime(MINUTE_MS);
+    await tablet.runtime.wallet.updateCard(cardId, { name: 'Later' });
+    phone.network.setMode('online');
+    await synchronizeDevices(phone, tablet);
+
+    expect(await listNames(phone)).toEqual(['Later']);
+    const [conflict] = wallet.store.getState().conflicts;
+    expect(await wallet.readPhoto(conflict!.content.photoId!)).toBe(PNG_BASE64);
+    await wallet.resolveConflict(conflict!.id, resolution);
+    await synchronizeDevices(phone, tablet);
+
+    expect(wallet.store.getState().conflicts).toEqual([]);
+    for (const device of [phone, tablet]) expect(await listNames(device)).toEqual(expectedNames);
+  },
+);
+
+test('a rejected photo blocks neither its card nor later ones', async () => {
+  const email = createEmail();
+  const device = await launchDevice(email);
+  const id = await addCard(device, 'First', Buffer.from('Not an image').toString('base64'));
+  await addCard(device, 'Second');
+
+  expect(device.runtime.wallet.uploads.getState().entries).toMatchObject([
+    { id, rejectionCode: expect.any(String) },
+  ]);
+  expect(await listNames(await launchDevice(email))).toEqual(['First', 'Second']);
+});
+
+test.each([
+  ['in the app', (device: TestDevice) => device.runtime.session.deleteAccount()],
+  [
+    'elsewhere',
+    (device: TestDevice) => device.runtime.api.request(accountRoutes.deleteAccount, {}),
+  ],
+])(
+  'the cards of an account deleted %s do not return with its address',
+  async (_, deleteAccount) => {
+    const email = createEmail();
+    const device = await launchDevice(email);
+    await addCard(device, 'Deleted', PNG_BASE64);
+
+    await deleteAccount(device);
+    await signInAndSynchronize(device, email);
+
+    expect(
+      await device.runtime.userDatabase.selectRows(
+        'SELECT id FROM cards UNION SELECT id FROM card_photos',
+      ),
+    ).toEqual([]);
+  },
+);
+
+test('restoring an older backup loses no card, edit, deletion or photo that a phone holds', async () => {
+  let activeServer = server;
+  const [email, newMemberEmail] = [createEmail(), createEmail()];
+  const device = await launchDevice(email, () => activeServer);
+  const editedCardId = await addCard(device, 'Original');
+  const deletedCardId = await addCard(device, 'Deleted');
+  const backup = execFileSync('pg_dump', [
+    '--data-only',
+    '--table=(users|sessions|cards|card_photos|feed_*)',
+    server.databaseUrl,
+  ]);
+
+  await device.runtime.wallet.updateCard(editedCardId, { name: 'Edited' });
+  await device.runtime.wallet.deleteCard(deletedCardId);
+  await addCard(device, 'Added', PNG_BASE64);
+  const newMemberDevice = await launchDevice(newMemberEmail, () => activeServer);
+  await addCard(newMemberDevice, 'Newer than the backup');
+
+  const restoredServer = await startTestServer({ clock: server.clock });
+  onTestFinished(() => restoredServer.close());
+  execFileSync('psql', ['--set=ON_ERROR_STOP=1', restoredServer.databaseUrl], { input: backup });
+  activeServer = restoredServer;
+  await synchronizeDevices(device, newMemberDevice);
+  await signInAndSynchronize(newMemberDevice, newMemberEmail, restoredServer);
+
+  const { wallet } = (await launchDevice(email, () => activeServer)).runtime;
+  const cards = await wallet.loadAllCards();
+  expect(cards.map((card) => card.name)).toEqual(['Added', 'Edited']);
+  expect(await wallet.readPhoto(cards[0]!.photoId!)).not.toBeNull();
+  expect(await listNames(await launchDevice(newMemberEmail, () => activeServer))).toEqual([
+    'Newer than the backup',
+  ]);
+});

@@ -1,0 +1,127 @@
+import { CARD_LIMITS, createCatimaArchive } from '@guide/core/cards';
+import { expect, test } from 'vitest';
+import { createTestDevice, type TestDevice } from '../../../../test/test-device';
+import { createCardContent } from '../../../../test/wallet/wallet-test-support';
+import { CardLimitError } from './write-card-edit';
+
+const CSV_HEADER = '_id,store,note,expiry,balance,balancetype,cardid,barcodetype\n';
+const PHOTO_BASE64 = Buffer.from('photo').toString('base64');
+
+function importFile(device: TestDevice, content: string | Uint8Array) {
+  device.documents.store.setState({
+    selectedDocument: { fileName: 'cards', bytes: Buffer.from(content) },
+  });
+  return device.runtime.wallet.importCards();
+}
+
+function createArchive(cardCount: number): Uint8Array {
+  return createCatimaArchive(
+    Array.from({ length: cardCount }, (_, index) => ({
+      content: createCardContent({ name: `Shop ${index}` }),
+    })),
+  );
+}
+
+test('cards survive a restart, favourites first and then by name', async () => {
+  const device = createTestDevice();
+  const { wallet } = await device.launchApp();
+  const cards = [
+    createCardContent({ name: 'Zöldség', isFavorite: true }),
+    createCardContent({ name: 'alma', barcodeFormat: 'qr', barcodeValue: ' 0\u0000\u001d"ő\n' }),
+    createCardContent({ name: 'Áruház' }),
+    createCardContent({ name: 'Bolt' }),
+  ];
+  for (const card of cards.toReversed()) await wallet.addCard(card);
+
+  expect((await device.launchApp()).wallet.store.getState().cards).toMatchObject(cards);
+});
+
+test('a launch reads one page of a large wallet, and the rest on demand', async () => {
+  const device = createTestDevice();
+  await device.launchApp();
+  await importFile(device, createArchive(50));
+
+  const { wallet } = await device.launchApp();
+  const firstPage = wallet.store.getState().cards;
+  const cards = await wallet.loadAllCards();
+
+  expect(cards).toHaveLength(50);
+  expect(firstPage).toEqual(cards.slice(0, 16));
+});
+
+test('undo restores a deleted card with its photo', async () => {
+  const { wallet } = await createTestDevice().launchApp();
+  const id = await wallet.addCard({ ...createCardContent(), photoBase64: PHOTO_BASE64 });
+  const [card] = await wallet.loadAllCards();
+
+  await wallet.deleteCard(id);
+  expect(await wallet.loadAllCards()).toEqual([]);
+  expect(await wallet.readPhoto(card!.photoId!)).toBeNull();
+
+  await wallet.undoDeletion();
+  const [restoredCard] = await wallet.loadAllCards();
+  expect(restoredCard).toMatchObject({ ...createCardContent(), id });
+  expect(await wallet.readPhoto(restoredCard!.photoId!)).toBe(PHOTO_BASE64);
+});
+
+test('an offline export restores every card and photo on another phone', async () => {
+  const [oldDevice, newDevice] = [createTestDevice(), createTestDevice()];
+  const { wallet: oldWallet } = await oldDevice.launchApp();
+  await oldWallet.addCard({ ...createCardContent(), photoBase64: PHOTO_BASE64 });
+  await oldWallet.exportCards();
+
+  const { wallet } = await newDevice.launchApp();
+  await importFile(newDevice, oldDevice.documents.store.getState().sharedDocuments[0]!.bytes);
+
+  const cards = await wallet.loadAllCards();
+  expect(cards).toMatchObject([createCardContent()]);
+  expect(await wallet.readPhoto(cards[0]!.photoId!)).toBe(PHOTO_BASE64);
+});
+
+test('an import names undrawable cards, keeps details in the note and is idempotent', async () => {
+  const device = createTestDevice();
+  const { wallet } = await device.launchApp();
+  const csv = `${CSV_HEADER}1,Gift,Birthday,1798718400000,5000,HUF,007,CODE_39\n2,Parcel,,,0,,42,MAXICODE`;
+
+  expect(await importFile(device, csv)).toMatchObject({
+    addedCount: 2,
+    numberOnlyCardNames: ['Parcel'],
+  });
+  expect(await importFile(device, csv)).toMatchObject({ addedCount: 0, duplicateCount: 2 });
+  expect(await wallet.loadAllCards()).toMatchObject([
+    { note: 'Birthday\nBalance: 5000 HUF\nExpires: 31 Dec 2026' },
+    { barcodeFormat: 'other', barcodeValue: '42' },
+  ]);
+});
+
+test('an import with a bad row or too many cards adds none', async () => {
+  const device = createTestDevice();
+  const { wallet } = await device.launchApp();
+
+  await expect(importFile(device, `${CSV_HEADER}1,Valid,,,,,1,\n2,Invalid,,,,,,`)).rejects.toThrow(
+    'Row 3',
+  );
+  await expect(importFile(device, createArchive(CARD_LIMITS.maxCardCount + 1))).rejects.toThrow(
+    CardLimitError,
+  );
+  expect(await wallet.loadAllCards()).toEqual([]);
+});
+
+test('on a full disk a write fails and every stored card stays intact', async () => {
+  const device = createTestDevice();
+  const { wallet, userDatabase } = await device.launchApp();
+  const id = await wallet.addCard({ ...createCardContent(), photoBase64: PHOTO_BASE64 });
+  const cards = await wallet.loadAllCards();
+  // SQLite raises the limit to the current size of the file.
+  await userDatabase.executeScript('PRAGMA max_page_count = 1');
+
+  await expect(
+    wallet.updateCard(id, { name: 'New', photoBase64: 'A'.repeat(100_000) }),
+  ).rejects.toThrow('full');
+  await expect(importFile(device, createArchive(200))).rejects.toThrow('full');
+
+  expect(wallet.store.getState().cards).toEqual(cards);
+  const { wallet: reopenedWallet } = await device.launchApp();
+  expect(await reopenedWallet.loadAllCards()).toEqual(cards);
+  expect(await reopenedWallet.readPhoto(cards[0]!.photoId!)).toBe(PHOTO_BASE64);
+});
