@@ -73,6 +73,31 @@ CREATE TABLE "card_requests" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "base_map_features" (
+	"layer" text NOT NULL,
+	"kind" text NOT NULL,
+	"name" text,
+	"ref" text,
+	"population" integer,
+	"min_zoom" smallint NOT NULL,
+	"max_zoom" smallint NOT NULL,
+	"geometry" geometry NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "loaded_dataset" (
+	"manifest" jsonb NOT NULL,
+	"coverage" geometry NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"name" text NOT NULL,
+	"search_key" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"population" integer NOT NULL,
+	"boundary" geometry NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "submissions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "submissions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -289,6 +314,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "card_requests_user_id_index" ON "card_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "card_requests_status_created_at_index" ON "card_requests" USING btree ("status","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "card_requests_open_index" ON "card_requests" USING btree ("user_id") WHERE status = 'requested';--> statement-breakpoint
+CREATE INDEX "base_map_features_geometry_index" ON "base_map_features" USING gist ("geometry");--> statement-breakpoint
+CREATE INDEX "base_map_features_overview_index" ON "base_map_features" USING gist ("geometry") WHERE min_zoom < 12;--> statement-breakpoint
+CREATE INDEX "settlements_boundary_index" ON "settlements" USING gist ("boundary");--> statement-breakpoint
 CREATE INDEX "submissions_author_id_index" ON "submissions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "submissions_subject_id_index" ON "submissions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "submissions_sequence_index" ON "submissions" USING btree ("sequence") WHERE status = 'pending' AND NOT is_withdrawn;--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { accountsModule } from './modules/accounts';
 import { clubModule } from './modules/club';
+import { datasetModule } from './modules/dataset';
 import { moderationModule } from './modules/moderation';
 import { photosModule } from './modules/photos';
 import { placesModule } from './modules/places';
@@ -13,6 +14,7 @@ import type { ServerModule } from './server-module';
 export const SERVER_MODULES: readonly ServerModule[] = [
   // Account hooks run in this order.
   systemModule,
+  datasetModule,
   accountsModule,
   parkingModule,
   roadEventsModule,

@@ -1,0 +1,8 @@
+import type { ServerModule } from '../../server-module';
+import { registerRoutes } from './routes';
+
+export { findCoverage, findLoadedManifest, findNearestStreet, isCoveredByDataset } from './queries';
+export { readDataset, readDatasetManifest } from './read-dataset';
+export { replaceGeography } from './replace-geography';
+
+export const datasetModule: ServerModule = { registerRoutes };

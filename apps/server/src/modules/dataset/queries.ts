@@ -1,0 +1,84 @@
+import type { Settlement } from '@guide/core/dataset';
+import { RADIANS_PER_DEGREE, type Coordinates, type MultiPolygon } from '@guide/core/geo';
+import { createSearchKey } from '@guide/core/text';
+import { desc, sql } from 'drizzle-orm';
+import type { SqlExecutor } from '../../database';
+import { baseMapFeatures, loadedDataset, settlements } from './tables';
+
+const STREET_RADIUS_METERS = 60;
+const MAX_SETTLEMENT_RESULT_COUNT = 10;
+
+function createPoint({ lat, lon }: Coordinates) {
+  return sql`ST_SetSRID(ST_MakePoint(${lon}, ${lat}), 4326)`;
+}
+
+export async function findLoadedManifest(executor: SqlExecutor) {
+  const [row] = await executor.select({ manifest: loadedDataset.manifest }).from(loadedDataset);
+  return row?.manifest;
+}
+
+export async function findCoverage(executor: SqlExecutor): Promise<MultiPolygon | undefined> {
+  const [row] = await executor
+    .select({ coverage: sql<MultiPolygon>`ST_AsGeoJSON(${loadedDataset.coverage})::json` })
+    .from(loadedDataset);
+  return row?.coverage;
+}
+
+/** Nothing is covered until a dataset is loaded. */
+export async function isCoveredByDataset(
+  executor: SqlExecutor,
+  position: Coordinates,
+): Promise<boolean> {
+  const isCovered = sql`ST_Intersects(${loadedDataset.coverage}, ${createPoint(position)})`;
+  return (await executor.$count(loadedDataset, isCovered)) > 0;
+}
+
+/** `street` is the nearest road's name or number, and empty when no such road is near. */
+export async function findNearestStreet(
+  executor: SqlExecutor,
+  position: Coordinates,
+): Promise<{ street: string; settlement?: string }> {
+  const point = createPoint(position);
+  const projectedPoint = sql`ST_Transform(${point}, 3857)`;
+  const projectedRadius = STREET_RADIUS_METERS / Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const { rows } = await executor.execute<{ street: string | null; settlement: string | null }>(sql`
+    SELECT (
+      SELECT coalesce(name, split_part(ref, ';', 1)) FROM ${baseMapFeatures}
+      WHERE layer = 'roads' AND coalesce(name, ref) IS NOT NULL
+        AND ST_DWithin(geometry, ${projectedPoint}, ${projectedRadius})
+      ORDER BY ST_Distance(geometry, ${projectedPoint}) LIMIT 1
+    ) AS street, (
+      SELECT name FROM ${settlements} WHERE ST_Intersects(boundary, ${point}) LIMIT 1
+    ) AS settlement`);
+  return { street: rows[0]?.street ?? '', settlement: rows[0]?.settlement ?? undefined };
+}
+
+/** Orders an exact match first, then prefixes, then by population. */
+export function searchSettlements(
+  executor: SqlExecutor,
+  searchText: string,
+): Promise<Settlement[]> {
+  const { name, searchKey, lat, lon, population, boundary } = settlements;
+  const queryKey = createSearchKey(searchText);
+  return executor
+    .select({
+      name,
+      lat,
+      lon,
+      bounds: {
+        minLat: sql<number>`ST_YMin(${boundary})`,
+        minLon: sql<number>`ST_XMin(${boundary})`,
+        maxLat: sql<number>`ST_YMax(${boundary})`,
+        maxLon: sql<number>`ST_XMax(${boundary})`,
+      },
+    })
+    .from(settlements)
+    .where(sql`strpos(${searchKey}, ${queryKey}) > 0`)
+    .orderBy(
+      desc(sql`${searchKey} = ${queryKey}`),
+      desc(sql`starts_with(${searchKey}, ${queryKey})`),
+      desc(population),
+      name,
+    )
+    .limit(MAX_SETTLEMENT_RESULT_COUNT);
+}

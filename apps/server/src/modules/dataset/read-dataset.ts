@@ -1,0 +1,88 @@
+import { open, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import {
+  DATASET_FILE_NAMES,
+  datasetManifestSchema,
+  parseJsonFile,
+  sourceParkingZoneSchema,
+  sourcePlaceSchema,
+  sourceSettlementSchema,
+  sourceSpeedCameraSchema,
+  type DatasetManifest,
+} from '@guide/core/dataset';
+import type { z } from 'zod';
+import { OperatorError } from '../../operator-error';
+
+const BASE_MAP_BATCH_SIZE = 5000;
+
+export type Dataset = Awaited<ReturnType<typeof readDataset>>;
+
+function createDatasetError(problem: string): OperatorError {
+  return new OperatorError(`${problem}\nExpected a directory as data:build writes it.`);
+}
+
+async function readDatasetFile<TContent>(
+  directory: string,
+  fileName: string,
+  schema: z.ZodType<TContent>,
+) {
+  const filePath = path.join(directory, fileName);
+  try {
+    return parseJsonFile(filePath, await readFile(filePath, 'utf8'), schema);
+  } catch (error) {
+    throw createDatasetError((error as Error).message);
+  }
+}
+
+/** Yields JSON arrays of features. They stay text, because PostGIS parses them. */
+async function* readBaseMapBatches(
+  filePath: string,
+  expectedCount: number,
+): AsyncGenerator<string> {
+  const file = await open(filePath).catch((error: Error) => {
+    throw createDatasetError(error.message);
+  });
+  let lines: string[] = [];
+  let featureCount = 0;
+  try {
+    for await (const line of file.readLines()) {
+      if (!line.endsWith('}')) break;
+      if (lines.length === BASE_MAP_BATCH_SIZE) {
+        yield `[${lines.join(',')}]`;
+        lines = [];
+      }
+      lines.push(line);
+      featureCount++;
+    }
+  } finally {
+    await file.close();
+  }
+  if (featureCount !== expectedCount) {
+    throw createDatasetError(
+      `${filePath} has ${featureCount} features, expected ${expectedCount}.`,
+    );
+  }
+  yield `[${lines.join(',')}]`;
+}
+
+export function readDatasetManifest(directory: string): Promise<DatasetManifest> {
+  return readDatasetFile(directory, DATASET_FILE_NAMES.manifest, datasetManifestSchema);
+}
+
+export async function readDataset(directory: string) {
+  const readRecords = <TRecord>(fileName: string, schema: z.ZodType<TRecord>) =>
+    readDatasetFile(directory, fileName, schema.array());
+  const manifest = await readDatasetManifest(directory);
+  return {
+    manifest,
+    places: await readRecords(DATASET_FILE_NAMES.places, sourcePlaceSchema),
+    speedCameras: await readRecords(DATASET_FILE_NAMES.speedCameras, sourceSpeedCameraSchema),
+    parkingZones: await readRecords(DATASET_FILE_NAMES.parkingZones, sourceParkingZoneSchema),
+    settlements: await readRecords(DATASET_FILE_NAMES.settlements, sourceSettlementSchema),
+    readBaseMapBatches: () =>
+      readBaseMapBatches(
+        path.join(directory, DATASET_FILE_NAMES.baseMap),
+        manifest.counts.baseMapFeatures,
+      ),
+  };
+}

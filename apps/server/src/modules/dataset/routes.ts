@@ -1,0 +1,21 @@
+import { datasetRoutes } from '@guide/core/dataset';
+import { ProblemError, type Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { findLoadedManifest, searchSettlements } from './queries';
+
+const CACHE_CONTROL = 'public, max-age=300';
+
+export function registerRoutes(router: Router, { database }: ServerContext): void {
+  router.registerRoute(datasetRoutes.getDescription, async ({ reply }) => {
+    const manifest = await findLoadedManifest(database);
+    if (!manifest) throw new ProblemError(404, 'dataset-not-loaded', 'No dataset is loaded');
+    reply.header('cache-control', CACHE_CONTROL);
+    return manifest;
+  });
+
+  router.registerRoute(datasetRoutes.searchSettlements, async ({ query, reply }) => {
+    const settlements = await searchSettlements(database, query.searchText);
+    reply.header('cache-control', CACHE_CONTROL);
+    return { settlements };
+  });
+}
