@@ -1,3 +1,5 @@
+export * from './get-problem-code';
+export * from './road-event-client';
 export * from './test-clock';
 export * from './test-database';
 export * from './test-server';

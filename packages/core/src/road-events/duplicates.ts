@@ -1,8 +1,11 @@
 import { getDistanceMeters, getHeadingDifferenceDegrees } from '../geo';
+import { SECOND_MS } from '../time';
 import type { RoadEvent } from './road-event';
 
 export const DUPLICATE_RADIUS_METERS = 100;
 const MAX_DUPLICATE_HEADING_DIFFERENCE_DEGREES = 45;
+/** An event that another instance has just created must not look planned. */
+const CLOCK_SKEW_TOLERANCE_MS = 5 * SECOND_MS;
 
 type ComparedEvent = Pick<
   RoadEvent,
@@ -27,7 +30,8 @@ export function findDuplicateEvent<TEvent extends ComparedEvent>(
   events: readonly TEvent[],
   nowMs: number,
 ): TEvent | undefined {
-  const isPlanned = (event: ComparedEvent) => Date.parse(event.validFrom) > nowMs;
+  const isPlanned = (event: ComparedEvent) =>
+    Date.parse(event.validFrom) > nowMs + CLOCK_SKEW_TOLERANCE_MS;
   return events
     .filter(
       (event) =>

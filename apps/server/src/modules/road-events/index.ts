@@ -1,8 +1,20 @@
 import type { ServerModule } from '../../server-module';
+import { accountHooks } from './account-hooks';
+import { expireEventsJob } from './expire-events-job';
+import { registerModerationRoutes } from './moderation-routes';
 import { roadEventFeed } from './road-event-feed';
+import { registerRoadEventRoutes } from './routes';
 
-export { roadEventFeed };
+export { createEventRow, locateEvent, saveEvent, withEventLock } from './event-store';
+export { applyRoadReview } from './reviews';
+export { convertToRoadEvent, roadEventFeed } from './road-event-feed';
 
 export const roadEventsModule: ServerModule = {
+  registerRoutes(router, context) {
+    registerRoadEventRoutes(router, context);
+    registerModerationRoutes(router, context);
+  },
   publicFeeds: [roadEventFeed],
+  jobs: [expireEventsJob],
+  ...accountHooks,
 };

@@ -2,9 +2,9 @@ import { isNotePublic, roadEventRoutes, type RoadEvent } from '@guide/core/road-
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../database';
 import type { PublicFeed } from '../../feeds';
-import { roadEvents } from './tables';
+import { roadEvents, type RoadEventRow } from './tables';
 
-export function convertToRoadEvent(row: typeof roadEvents.$inferSelect): RoadEvent {
+export function convertToRoadEvent(row: RoadEventRow): RoadEvent {
   return {
     id: row.id,
     type: row.type,
@@ -24,6 +24,16 @@ export function convertToRoadEvent(row: typeof roadEvents.$inferSelect): RoadEve
     confirmations: row.confirmations,
     goneVotes: row.goneVotes,
     status: row.status,
+  };
+}
+
+/** Adds what only the reporter and moderators may see. */
+export function convertToPrivateRoadEvent(row: RoadEventRow) {
+  return {
+    ...convertToRoadEvent(row),
+    note: row.note ?? undefined,
+    requestedValidTo: row.requestedValidTo ?? undefined,
+    removalReason: row.removalReason ?? undefined,
   };
 }
 

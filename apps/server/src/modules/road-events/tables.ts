@@ -58,6 +58,8 @@ export const roadEvents = pgTable(
   ],
 );
 
+export type RoadEventRow = typeof roadEvents.$inferSelect;
+
 /** Every accepted report, duplicates included: the idempotency record and the hourly limit's count. */
 export const roadEventReports = pgTable(
   'road_event_reports',

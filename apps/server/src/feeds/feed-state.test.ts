@@ -1,0 +1,65 @@
+import { fetchFeedChanges, mergeFeedChanges } from '@guide/core/feeds';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { isResetRequired, type FeedEntry } from './feed-log';
+import { serializeFeedPage } from './feed-state';
+
+const changesArbitrary = fc.array(
+  fc.record({ id: fc.nat(15).map(String), isDeleted: fc.boolean() }),
+  { maxLength: 40, size: 'max' },
+);
+
+function keepLatestEntries(log: FeedEntry[]): FeedEntry[] {
+  return log.filter(
+    (entry) => entry === log.findLast((other) => other.recordId === entry.recordId),
+  );
+}
+
+function listRecords(log: FeedEntry[]): { id: string }[] {
+  return keepLatestEntries(log).flatMap((entry) =>
+    entry.recordJson ? JSON.parse(entry.recordJson) : [],
+  );
+}
+
+test('a client converges from any cursor, with any page size and pruned revision', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      changesArbitrary,
+      fc.nat(),
+      fc.nat(),
+      fc.integer({ min: 1, max: 5 }),
+      async (changes, cursorSeed, prunedSeed, pageSize) => {
+        const log = changes.map(({ id, isDeleted }, index) => ({
+          recordId: id,
+          revision: index + 1,
+          recordJson: isDeleted ? null : JSON.stringify({ id, index }),
+        }));
+        const head = {
+          epoch: 'epoch',
+          revision: log.length,
+          prunedRevision: prunedSeed % (log.length + 1),
+        };
+        const entries = keepLatestEntries(log).filter(
+          (entry) => entry.recordJson !== null || entry.revision > head.prunedRevision,
+        );
+        const cursor = { epoch: 'epoch', revision: cursorSeed % (log.length + 1) };
+
+        const feedChanges = await fetchFeedChanges(cursor, async (query) =>
+          JSON.parse(
+            serializeFeedPage(
+              { head, entries },
+              isResetRequired(query, head) ? 0 : query.sinceRevision,
+              pageSize,
+            ),
+          ),
+        );
+
+        expect(feedChanges.revision).toBe(head.revision);
+        expect(mergeFeedChanges(listRecords(log.slice(0, cursor.revision)), feedChanges)).toEqual(
+          listRecords(log),
+        );
+      },
+    ),
+    { numRuns: 300 },
+  );
+});

@@ -1,0 +1,86 @@
+import { DAY_MS, formatTimestamp } from '@guide/core/time';
+import { and, eq, gt, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { lockFeed, publishFeedChanges } from '../../feeds';
+import type { ServerModule } from '../../server-module';
+import { closeRoadReviews } from '../moderation';
+import { getEvent, saveEvent } from './event-store';
+import { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
+import { roadEvents, roadEventVotes } from './tables';
+
+/** A withdrawn vote of this age can still bring back a closure that it helped to end. */
+const VOTE_WITHDRAWAL_PERIOD_MS = 7 * DAY_MS;
+
+export const accountHooks: ServerModule = {
+  async exportAccountData(userId, { database }) {
+    const { eventId, voteType, observedAt } = roadEventVotes;
+    const events = await database
+      .select()
+      .from(roadEvents)
+      .where(eq(roadEvents.reporterId, userId));
+    return {
+      roadEvents: events.map(convertToPrivateRoadEvent),
+      roadEventVotes: await database
+        .select({ eventId, voteType, observedAt })
+        .from(roadEventVotes)
+        .where(eq(roadEventVotes.userId, userId)),
+    };
+  },
+
+  // The events stay. Their notes go, since free text can identify its author.
+  async deleteAccountData(transaction, userId) {
+    await lockFeed(transaction, roadEventFeed);
+    const events = await transaction
+      .update(roadEvents)
+      .set({ note: null, removalReason: null })
+      .where(
+        and(
+          eq(roadEvents.reporterId, userId),
+          or(isNotNull(roadEvents.note), isNotNull(roadEvents.removalReason)),
+        ),
+      )
+      .returning({ id: roadEvents.id });
+    await publishFeedChanges(
+      transaction,
+      roadEventFeed,
+      events.map((event) => event.id),
+    );
+  },
+
+  async withdrawContributions(transaction, { userId, reason }, { clock }) {
+    await lockFeed(transaction, roadEventFeed);
+    const removedEvents = await transaction
+      .update(roadEvents)
+      .set({ status: 'removed', removalReason: reason })
+      .where(
+        and(
+          eq(roadEvents.reporterId, userId),
+          eq(roadEvents.isReviewed, false),
+          ne(roadEvents.status, 'removed'),
+        ),
+      )
+      .returning({ id: roadEvents.id });
+    const removedIds = removedEvents.map((event) => event.id);
+    await publishFeedChanges(transaction, roadEventFeed, removedIds);
+    await closeRoadReviews(transaction, removedIds);
+
+    const activeEventIds = transaction
+      .select({ id: roadEvents.id })
+      .from(roadEvents)
+      .where(eq(roadEvents.status, 'active'));
+    const isRecent = gt(
+      roadEventVotes.observedAt,
+      formatTimestamp(clock.getTimeMs() - VOTE_WITHDRAWAL_PERIOD_MS),
+    );
+    const votes = await transaction
+      .delete(roadEventVotes)
+      .where(
+        and(
+          eq(roadEventVotes.userId, userId),
+          or(isRecent, inArray(roadEventVotes.eventId, activeEventIds)),
+        ),
+      )
+      .returning();
+    for (const { eventId } of votes)
+      await saveEvent(transaction, await getEvent(transaction, eventId), clock);
+  },
+};

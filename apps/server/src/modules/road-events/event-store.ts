@@ -1,0 +1,122 @@
+import type { Coordinates } from '@guide/core/geo';
+import { tallyVotes } from '@guide/core/road-events';
+import type { Clock } from '@guide/core/time';
+import { eq } from 'drizzle-orm';
+import type { Database, SqlExecutor, Transaction } from '../../database';
+import { lockFeed, publishFeedChanges } from '../../feeds';
+import { ProblemError } from '../../http';
+import { findNearestStreet, isCoveredByDataset } from '../dataset';
+import { roadEventFeed } from './road-event-feed';
+import { roadEvents, roadEventVotes, type RoadEventRow } from './tables';
+
+/**
+ * Runs a write under the feed's lock. It serializes all writers on all instances, which is also what
+ * makes the duplicate rule, the hourly limit and the vote counts exact.
+ */
+export function withEventLock<TResult>(
+  database: Database,
+  task: (transaction: Transaction) => Promise<TResult>,
+): Promise<TResult> {
+  return database.transaction(async (transaction) => {
+    await lockFeed(transaction, roadEventFeed);
+    return task(transaction);
+  });
+}
+
+export function createEventNotFoundError(eventId: string): ProblemError {
+  return new ProblemError(404, 'not-found', `Road event ${eventId} does not exist`);
+}
+
+export async function findEvent(
+  executor: SqlExecutor,
+  eventId: string,
+): Promise<RoadEventRow | undefined> {
+  const [event] = await executor.select().from(roadEvents).where(eq(roadEvents.id, eventId));
+  return event;
+}
+
+export async function getEvent(executor: SqlExecutor, eventId: string): Promise<RoadEventRow> {
+  const event = await findEvent(executor, eventId);
+  if (!event) throw createEventNotFoundError(eventId);
+  return event;
+}
+
+/** To the public, a removed event does not exist. */
+export async function getPublicEvent(
+  executor: SqlExecutor,
+  eventId: string,
+): Promise<RoadEventRow> {
+  const event = await getEvent(executor, eventId);
+  if (event.status === 'removed') throw createEventNotFoundError(eventId);
+  return event;
+}
+
+/** Names the street from the server's own data, since phones speak it aloud. */
+export async function locateEvent(executor: SqlExecutor, { lat, lon }: Coordinates) {
+  if (!(await isCoveredByDataset(executor, { lat, lon }))) {
+    throw new ProblemError(
+      422,
+      'outside-coverage',
+      'lat and lon are outside the coverage of the dataset',
+    );
+  }
+  const { street = '', settlement = null } =
+    (await findNearestStreet(executor, { lat, lon })) ?? {};
+  return { lat, lon, street, settlement };
+}
+
+export function formatEventTitle({ street, settlement, lat, lon }: RoadEventRow): string {
+  return [street, settlement].filter(Boolean).join(', ') || `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
+/** Stores `event` with the counts, end and status that follow from its votes, and publishes it. */
+export async function saveEvent(
+  transaction: Transaction,
+  event: RoadEventRow,
+  clock: Clock,
+): Promise<RoadEventRow> {
+  const votes = await transaction
+    .select()
+    .from(roadEventVotes)
+    .where(eq(roadEventVotes.eventId, event.id));
+  const row = { ...event, ...tallyVotes(event, votes) };
+  // Only a moderator or an import ends a reviewed fixed camera.
+  if (event.isFixed && event.isReviewed) row.validTo = event.validTo;
+  if (row.status !== 'removed') {
+    row.status =
+      row.validTo !== null && Date.parse(row.validTo) <= clock.getTimeMs() ? 'expired' : 'active';
+  }
+  await transaction
+    .insert(roadEvents)
+    .values(row)
+    .onConflictDoUpdate({ target: roadEvents.id, set: row });
+  await publishFeedChanges(transaction, roadEventFeed, [row.id]);
+  return row;
+}
+
+/** Completes a new event for `saveEvent`. */
+export function createEventRow(
+  values: Pick<RoadEventRow, 'id' | 'type' | 'lat' | 'lon' | 'street' | 'createdAt'> &
+    Partial<RoadEventRow>,
+): RoadEventRow {
+  return {
+    settlement: null,
+    heading: null,
+    speedLimit: null,
+    note: null,
+    isFixed: false,
+    isReviewed: false,
+    reporterId: null,
+    validFrom: values.createdAt,
+    validTo: null,
+    requestedValidTo: null,
+    lastConfirmedAt: null,
+    confirmations: 0,
+    goneVotes: 0,
+    status: 'active',
+    removalReason: null,
+    sourceName: null,
+    isEdited: false,
+    ...values,
+  };
+}

@@ -1,0 +1,77 @@
+import {
+  roadEventModerationRoutes as routes,
+  type ModeratedRoadEvent,
+  type RoadEventFilter,
+} from '@guide/core/road-events';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../database';
+import type { Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { users } from '../accounts/tables';
+import { createEventNotFoundError } from './event-store';
+import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions';
+import { convertToPrivateRoadEvent } from './road-event-feed';
+import { roadEvents } from './tables';
+
+const PAGE_SIZE = 50;
+
+function matchFilter({ status, type, kind, reporterId, search }: RoadEventFilter): SQL | undefined {
+  const searchedText = sql`lower(concat_ws(' ', ${roadEvents.street}, ${roadEvents.settlement}))`;
+  return and(
+    status && eq(roadEvents.status, status),
+    type && eq(roadEvents.type, type),
+    kind && eq(roadEvents.isFixed, kind === 'fixed'),
+    reporterId ? eq(roadEvents.reporterId, reporterId) : undefined,
+    search ? sql`strpos(${searchedText}, lower(${search})) > 0` : undefined,
+  );
+}
+
+async function listEvents(
+  database: Database,
+  condition: SQL | undefined,
+  offset = 0,
+): Promise<{ events: ModeratedRoadEvent[]; hasMore: boolean }> {
+  const rows = await database
+    .select({ event: roadEvents, reporter: users })
+    .from(roadEvents)
+    .leftJoin(users, eq(users.id, roadEvents.reporterId))
+    .where(condition)
+    .orderBy(desc(roadEvents.createdAt), roadEvents.id)
+    .offset(offset)
+    .limit(PAGE_SIZE + 1);
+  const events = rows
+    .slice(0, PAGE_SIZE)
+    .map(({ event, reporter }) => ({ ...convertToPrivateRoadEvent(event), reporter }));
+  return { events, hasMore: rows.length > PAGE_SIZE };
+}
+
+export function registerModerationRoutes(router: Router, context: ServerContext): void {
+  const { database } = context;
+
+  async function getEventResponse(eventId: string) {
+    const [event] = (await listEvents(database, eq(roadEvents.id, eventId))).events;
+    if (!event) throw createEventNotFoundError(eventId);
+    return { event };
+  }
+
+  router.registerRoute(routes.listEvents, ({ query }) =>
+    listEvents(database, matchFilter(query), query.offset),
+  );
+
+  router.registerRoute(routes.getEvent, ({ params }) => getEventResponse(params.id));
+
+  router.registerRoute(routes.removeEvent, async ({ params, body, caller }) => {
+    await removeEvent({ actorId: caller.id, targetId: params.id, ...body }, context);
+    return getEventResponse(params.id);
+  });
+
+  router.registerRoute(routes.restoreEvent, async ({ params, body, caller }) => {
+    await restoreEvent({ actorId: caller.id, targetId: params.id, ...body }, context);
+    return getEventResponse(params.id);
+  });
+
+  router.registerRoute(routes.saveFixedCamera, async ({ params, body, caller }) => {
+    await saveFixedCamera({ actorId: caller.id, targetId: params.id }, body, context);
+    return getEventResponse(params.id);
+  });
+}

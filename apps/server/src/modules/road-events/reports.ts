@@ -1,0 +1,171 @@
+import { getBoundingBox } from '@guide/core/geo';
+import {
+  DUPLICATE_RADIUS_METERS,
+  findDuplicateEvent,
+  getObservationTimeMs,
+  isCameraType,
+  isClosureEndValid,
+  isReportStartValid,
+  MAX_REPORTS_PER_HOUR,
+  tallyVotes,
+  type RoadEventReport,
+} from '@guide/core/road-events';
+import { formatTimestamp, HOUR_MS, SECOND_MS, type Clock } from '@guide/core/time';
+import { and, between, desc, eq, gt, ne, sql } from 'drizzle-orm';
+import type { SqlExecutor, Transaction } from '../../database';
+import { ProblemError } from '../../http';
+import type { ServerContext } from '../../server-module';
+import {
+  createEventRow,
+  findEvent,
+  getEvent,
+  locateEvent,
+  saveEvent,
+  withEventLock,
+} from './event-store';
+import { requestApprovalIfRequired } from './reviews';
+import { convertToRoadEvent } from './road-event-feed';
+import { roadEventReports, roadEvents, VALIDITY_RANGE, type RoadEventRow } from './tables';
+import { recordVote } from './votes';
+
+function getReportedPeriod(report: RoadEventReport, nowMs: number) {
+  const validFromMs =
+    report.validFrom === undefined
+      ? getObservationTimeMs(report, nowMs)
+      : Date.parse(report.validFrom);
+  if (!isReportStartValid(validFromMs, nowMs)) {
+    throw new ProblemError(422, 'invalid-period', 'The event must start within one year of now');
+  }
+  const validFrom = formatTimestamp(validFromMs);
+  if (report.type !== 'closure') return { validFrom };
+
+  const validToMs = Date.parse(report.validTo ?? validFrom);
+  if (!isClosureEndValid(validFromMs, validToMs)) {
+    throw new ProblemError(
+      422,
+      'invalid-period',
+      `validTo must be within five years after ${validFrom}`,
+    );
+  }
+  return { validFrom, requestedValidTo: formatTimestamp(validToMs) };
+}
+
+/** Returns the event that `report` becomes unless it is a duplicate. */
+async function draftEvent(
+  executor: SqlExecutor,
+  report: RoadEventReport,
+  reporterId: string,
+  nowMs: number,
+): Promise<RoadEventRow> {
+  const event = createEventRow({
+    id: report.id,
+    type: report.type,
+    heading: report.heading ?? null,
+    speedLimit: report.speedLimit ?? null,
+    note: report.note || null,
+    isFixed: isCameraType(report.type) && report.isFixed === true,
+    reporterId,
+    createdAt: formatTimestamp(nowMs),
+    ...getReportedPeriod(report, nowMs),
+    ...(await locateEvent(executor, report)),
+  });
+  return { ...event, ...tallyVotes(event, []) };
+}
+
+async function assertBelowHourlyLimit(
+  transaction: Transaction,
+  userId: string,
+  nowMs: number,
+): Promise<void> {
+  const [oldestCountedReport] = await transaction
+    .select()
+    .from(roadEventReports)
+    .where(
+      and(
+        eq(roadEventReports.userId, userId),
+        gt(roadEventReports.createdAt, formatTimestamp(nowMs - HOUR_MS)),
+      ),
+    )
+    .orderBy(desc(roadEventReports.createdAt))
+    .offset(MAX_REPORTS_PER_HOUR - 1)
+    .limit(1);
+  if (!oldestCountedReport) return;
+  throw new ProblemError(
+    429,
+    'report-limit-reached',
+    `A member can send at most ${MAX_REPORTS_PER_HOUR} reports per hour`,
+    {
+      retryAfterSeconds: Math.ceil(
+        (Date.parse(oldestCountedReport.createdAt) + HOUR_MS - nowMs) / SECOND_MS,
+      ),
+    },
+  );
+}
+
+async function findDuplicateRow(
+  transaction: Transaction,
+  draft: RoadEventRow,
+  nowMs: number,
+): Promise<RoadEventRow | undefined> {
+  const { minLat, maxLat, minLon, maxLon } = getBoundingBox(draft, DUPLICATE_RADIUS_METERS);
+  const candidates = await transaction
+    .select()
+    .from(roadEvents)
+    .where(
+      and(
+        sql`${VALIDITY_RANGE} && tstzrange(${draft.validFrom}, ${draft.validTo})`,
+        between(roadEvents.lat, minLat, maxLat),
+        between(roadEvents.lon, minLon, maxLon),
+        ne(roadEvents.status, 'removed'),
+      ),
+    );
+  const duplicate = findDuplicateEvent(
+    convertToRoadEvent(draft),
+    candidates.map(convertToRoadEvent),
+    nowMs,
+  );
+  return candidates.find((candidate) => candidate.id === duplicate?.id);
+}
+
+async function insertEvent(
+  transaction: Transaction,
+  draft: RoadEventRow,
+  clock: Clock,
+): Promise<RoadEventRow> {
+  if (await findEvent(transaction, draft.id)) {
+    throw new ProblemError(409, 'id-conflict', `id ${draft.id} belongs to another event`);
+  }
+  const event = await saveEvent(transaction, draft, clock);
+  await requestApprovalIfRequired(transaction, event, clock);
+  return event;
+}
+
+/** Creates an event, confirms the one that `report` duplicates, or repeats the result of a retry. */
+export async function submitReport(
+  report: RoadEventReport,
+  userId: string,
+  { database, clock }: ServerContext,
+): Promise<{ event: RoadEventRow; isNew: boolean }> {
+  const draft = await draftEvent(database, report, userId, clock.getTimeMs());
+
+  return withEventLock(database, async (transaction) => {
+    const [earlierReport] = await transaction
+      .select()
+      .from(roadEventReports)
+      .where(and(eq(roadEventReports.userId, userId), eq(roadEventReports.id, report.id)));
+    if (earlierReport)
+      return { event: await getEvent(transaction, earlierReport.eventId), isNew: false };
+
+    const nowMs = clock.getTimeMs();
+    await assertBelowHourlyLimit(transaction, userId, nowMs);
+    const duplicate = await findDuplicateRow(transaction, draft, nowMs);
+    const observedAt = formatTimestamp(Math.min(nowMs, Date.parse(draft.validFrom)));
+    const event = duplicate
+      ? await recordVote(transaction, duplicate, { userId, voteType: 'confirm', observedAt }, clock)
+      : await insertEvent(transaction, draft, clock);
+    await transaction
+      .insert(roadEventReports)
+      .values({ userId, id: report.id, eventId: event.id, createdAt: draft.createdAt });
+    return { event, isNew: !duplicate };
+  });
+}

@@ -1,0 +1,47 @@
+import type { RoadReviewContent } from '@guide/core/moderation';
+import { isApprovalRequired } from '@guide/core/road-events';
+import { formatTimestamp, type Clock } from '@guide/core/time';
+import { and, eq } from 'drizzle-orm';
+import type { Transaction } from '../../database';
+import { openRoadReview } from '../moderation';
+import { formatEventTitle, getEvent, saveEvent } from './event-store';
+import { roadEventVotes, type RoadEventRow } from './tables';
+
+export async function requestApprovalIfRequired(
+  transaction: Transaction,
+  event: RoadEventRow,
+  clock: Clock,
+): Promise<void> {
+  if (!isApprovalRequired(event)) return;
+  const type = event.isFixed ? 'fixedCamera' : 'longClosure';
+  await openRoadReview(
+    transaction,
+    { type, roadEventId: event.id, authorId: event.reporterId, title: formatEventTitle(event) },
+    clock,
+  );
+}
+
+/**
+ * Applies a moderator's decision. A rejected camera or closure stays unreviewed, and therefore keeps
+ * its short lifetime. The caller holds the feed's lock.
+ */
+export async function applyRoadReview(
+  transaction: Transaction,
+  { type, roadEventId, isApproved }: RoadReviewContent & { isApproved: boolean },
+  clock: Clock,
+): Promise<void> {
+  const event = await getEvent(transaction, roadEventId);
+  if (type !== 'goneCamera') {
+    if (isApproved)
+      await saveEvent(transaction, { ...event, isReviewed: true, validTo: null }, clock);
+  } else if (isApproved) {
+    const validTo = formatTimestamp(clock.getTimeMs());
+    await saveEvent(transaction, { ...event, isReviewed: true, isEdited: true, validTo }, clock);
+  } else {
+    // Otherwise the next single vote would reopen the review.
+    await transaction
+      .delete(roadEventVotes)
+      .where(and(eq(roadEventVotes.eventId, event.id), eq(roadEventVotes.voteType, 'gone')));
+    await saveEvent(transaction, event, clock);
+  }
+}
