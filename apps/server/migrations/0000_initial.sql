@@ -55,6 +55,24 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "card_photos" (
+	"user_id" uuid NOT NULL,
+	"card_id" uuid NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"encrypted_image" "bytea" NOT NULL,
+	CONSTRAINT "card_photos_user_id_card_id_pk" PRIMARY KEY("user_id","card_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version_id" uuid NOT NULL,
+	"ancestor_ids" uuid[] NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"encrypted_content" "bytea",
+	CONSTRAINT "cards_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "card_programs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -287,6 +305,8 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" 
 ALTER TABLE "feed_entries" ADD CONSTRAINT "feed_entries_feed_key_feed_heads_feed_key_fk" FOREIGN KEY ("feed_key") REFERENCES "public"."feed_heads"("feed_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_heads" ADD CONSTRAINT "feed_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_photos" ADD CONSTRAINT "card_photos_user_id_card_id_cards_user_id_id_fk" FOREIGN KEY ("user_id","card_id") REFERENCES "public"."cards"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_programs" ADD CONSTRAINT "card_programs_logo_photo_id_photos_id_fk" FOREIGN KEY ("logo_photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_requests" ADD CONSTRAINT "card_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

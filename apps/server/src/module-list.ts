@@ -1,4 +1,5 @@
 import { accountsModule } from './modules/accounts';
+import { cardsModule } from './modules/cards';
 import { clubModule } from './modules/club';
 import { datasetModule } from './modules/dataset';
 import { moderationModule } from './modules/moderation';
@@ -16,6 +17,7 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   systemModule,
   datasetModule,
   accountsModule,
+  cardsModule,
   parkingModule,
   roadEventsModule,
   placesModule,

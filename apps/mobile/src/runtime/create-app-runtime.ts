@@ -1,8 +1,11 @@
+import { createWalletService } from '../features/wallet/runtime';
 import type { PlatformServices } from '../platform/platform-services';
 import { createRuntimeContext, type RuntimeContext } from './runtime-context';
 
 async function createFeatureServices(context: RuntimeContext) {
-  return {};
+  return {
+    wallet: await createWalletService(context),
+  };
 }
 
 export type AppRuntime = RuntimeContext &

@@ -12,8 +12,6 @@ export const CARD_LIMITS = {
   maxNoteLength: 4000,
   maxAncestorCount: 32,
   maxPhotoBytes: 8 * MEBIBYTE,
-  /** The longer side of a stored photo. */
-  maxPhotoSizePixels: 1280,
   maxAccountPhotoBytes: 200 * MEBIBYTE,
   /** Applies to an imported file, and again to its extracted content. */
   maxArchiveBytes: 256 * MEBIBYTE,

@@ -6,6 +6,8 @@ import { IS_ATTACHED, IS_SUBMITTED } from './photo-references';
 import { registerPhotoRoutes } from './routes';
 import { photos } from './tables';
 
+export { encodePhoto } from './encode-photo';
+
 /** A phone may lose its connection between the upload and the submission that uses it. */
 const UNUSED_PHOTO_LIFETIME_MS = 7 * DAY_MS;
 

@@ -41,7 +41,7 @@ export function CardRequestForm({ onCreated, onAlreadyOpen, children }: CardRequ
         });
         onCreated(request);
       } catch (error) {
-        if (!(error instanceof ApiError) || error.problem.code !== 'card_request_open') throw error;
+        if (!(error instanceof ApiError) || error.problem.code !== 'card-request-open') throw error;
         onAlreadyOpen();
       }
     }),

@@ -1,4 +1,4 @@
-import { CARD_LIMITS } from '@guide/core/cards';
+import { PHOTO_SIZE_PIXELS } from '@guide/core/photos';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ export function PhotoField({ photoBase64, onChange }: PhotoFieldProps) {
   const showToast = useToast();
   const openSettings = useAsyncAction(() => links.openAppSettings());
   const pick = useAsyncAction(async (source: 'camera' | 'library') => {
-    const result = await photos.pickPhoto(source, CARD_LIMITS.maxPhotoSizePixels);
+    const result = await photos.pickPhoto(source, PHOTO_SIZE_PIXELS.full);
     if (result.status === 'picked') onChange(result.jpegBase64);
     if (result.status === 'denied') {
       showToast({

@@ -1,0 +1,30 @@
+import { cardContentSchema, type CardContent } from '@guide/core/cards';
+import { formatTimestamp } from '@guide/core/time';
+import type { Transaction } from '../../database';
+import type { ServerContext } from '../../server-module';
+import { storeCardUpload } from './card-store';
+
+interface IssuedCard extends Pick<
+  CardContent,
+  'name' | 'barcodeFormat' | 'barcodeValue' | 'color' | 'cardProgramId'
+> {
+  userId: string;
+  id: string;
+}
+
+/** Adds a club card to a member's wallet. A repeated call with the same `id` changes nothing. */
+export async function addIssuedCard(
+  context: ServerContext,
+  transaction: Transaction,
+  { userId, id, ...card }: IssuedCard,
+): Promise<void> {
+  await storeCardUpload(context, transaction, userId, {
+    version: {
+      id,
+      versionId: id,
+      ancestorIds: [],
+      updatedAt: formatTimestamp(context.clock.getTimeMs()),
+      content: cardContentSchema.parse({ ...card, note: '', isFavorite: false }),
+    },
+  });
+}

@@ -1,0 +1,37 @@
+import { foreignKey, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { bytea, isoTimestamp } from '../../database/columns';
+import { users } from '../accounts/tables';
+
+/** The key includes the member, so that no card id reaches or collides with another account. */
+export const cards = pgTable(
+  'cards',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
+    versionId: uuid().notNull(),
+    ancestorIds: uuid().array().notNull(),
+    updatedAt: isoTimestamp().notNull(),
+    /** Null for a tombstone, which stays so that a long-offline phone cannot revive the card. */
+    encryptedContent: bytea(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
+
+export const cardPhotos = pgTable(
+  'card_photos',
+  {
+    userId: uuid().notNull(),
+    cardId: uuid().notNull(),
+    photoId: uuid().notNull(),
+    encryptedImage: bytea().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.cardId] }),
+    foreignKey({
+      columns: [table.userId, table.cardId],
+      foreignColumns: [cards.userId, cards.id],
+    }).onDelete('cascade'),
+  ],
+);
