@@ -27,6 +27,8 @@ export async function openPublicData(
         places: await openFeedReplica(context, PUBLIC_FEEDS.places),
         parkingZones: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.parkingZones),
         swappedDays: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.swappedDays),
+        promotions: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.promotions),
+        cardPrograms: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.cardPrograms),
       };
     },
   );

@@ -1,6 +1,8 @@
 import type { SwappedDay } from '@guide/core/calendar';
+import { cardProgramRoutes, type CardProgram } from '@guide/core/club';
 import { parkingRoutes, type ParkingZone } from '@guide/core/parking';
 import { placeRoutes } from '@guide/core/places';
+import { promotionRoutes, type Promotion } from '@guide/core/promotions';
 import { roadEventRoutes, type RoadEvent } from '@guide/core/road-events';
 import { placeTable } from '../features/places/runtime';
 import { defineJsonFeedTable } from '../sync/json-feed-table';
@@ -19,5 +21,13 @@ export const PUBLIC_FEEDS = {
   swappedDays: {
     route: parkingRoutes.listSwappedDayChanges,
     table: defineJsonFeedTable<SwappedDay>('swapped_days'),
+  },
+  promotions: {
+    route: promotionRoutes.listChanges,
+    table: defineJsonFeedTable<Promotion>('promotions'),
+  },
+  cardPrograms: {
+    route: cardProgramRoutes.listChanges,
+    table: defineJsonFeedTable<CardProgram>('card_programs'),
   },
 };
