@@ -1,0 +1,14 @@
+import type { DatasetManifest, SourceParkingZone, SourcePlace } from '@guide/core/dataset';
+import type { OsmFeature } from './osm-feature';
+
+export interface DatasetSource
+  extends Pick<DatasetManifest, 'dataDate' | 'isSample' | 'attribution'> {
+  /** The file that error messages name. */
+  filePath: string;
+  /** Yields every point before the first line. */
+  readFeatures(): AsyncIterable<OsmFeature>;
+  /** In addition to the places among the features. */
+  places?: SourcePlace[];
+  parkingZones?: SourceParkingZone[];
+  demoDrivePath?: string;
+}

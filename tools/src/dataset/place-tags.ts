@@ -1,0 +1,133 @@
+import type { SourcePlace } from '@guide/core/dataset';
+import type { CarPark, PlaceCategory } from '@guide/core/places';
+import { getCenter } from './geometry';
+import { getCarAccess, parseCountTag, type OsmFeature, type OsmTags } from './osm-feature';
+
+/** The first matching rule gives the category. A rule without `values` matches any value. */
+const CATEGORY_RULES: { key: string; values?: string[]; category: PlaceCategory }[] = [
+  { key: 'amenity', values: ['atm'], category: 'atm' },
+  { key: 'amenity', values: ['pharmacy'], category: 'pharmacy' },
+  { key: 'amenity', values: ['police'], category: 'police' },
+  { key: 'amenity', values: ['parking'], category: 'carpark' },
+  { key: 'amenity', values: ['bicycle_rental', 'bicycle_repair_station'], category: 'cycling' },
+  { key: 'shop', values: ['bicycle'], category: 'cycling' },
+  { key: 'shop', values: ['tobacco'], category: 'tobacco' },
+  {
+    key: 'tourism',
+    values: ['attraction', 'museum', 'gallery', 'viewpoint', 'zoo', 'aquarium', 'theme_park'],
+    category: 'attraction',
+  },
+  { key: 'historic', values: ['castle', 'ruins', 'monument'], category: 'attraction' },
+  { key: 'amenity', values: ['theatre', 'public_bath'], category: 'attraction' },
+  { key: 'amenity', values: ['fuel', 'marketplace'], category: 'shop' },
+  { key: 'shop', category: 'shop' },
+];
+const PUBLIC_ACCESS_VALUES = new Set(['yes', 'public', 'permissive', 'designated']);
+const VISITOR_ACCESS_VALUES = new Set(['customers', 'destination', 'unknown']);
+/** Spaces along a street belong to its parking zone, whatever their own `fee` tag says. */
+const STREET_PARKING_TYPES = new Set(['street_side', 'lane', 'on_kerb', 'half_on_kerb', 'shoulder']);
+const HOURLY_CHARGE_PATTERN = /^(\d[\d ]{0,6})(?:HUF|Ft) ?\/ ?(?:1 ?)?(?:h|hour|óra)$/i;
+
+export const PLACE_FILTERS = [
+  'atm=yes',
+  ...CATEGORY_RULES.map(({ key, values }) => (values ? `${key}=${values.join(',')}` : key)),
+];
+
+function findCategory(tags: OsmTags): PlaceCategory | undefined {
+  const category = CATEGORY_RULES.find(({ key, values }) => {
+    const value = tags[key];
+    return value !== undefined && (values?.includes(value) ?? true);
+  })?.category;
+  switch (category) {
+    case 'carpark': {
+      const access = getCarAccess(tags);
+      const isOpen = PUBLIC_ACCESS_VALUES.has(access) || VISITOR_ACCESS_VALUES.has(access);
+      return isOpen && !STREET_PARKING_TYPES.has(tags.parking ?? '') ? category : undefined;
+    }
+    case 'shop':
+      return (tags.name ?? tags.brand) && tags.shop !== 'vacant' ? category : undefined;
+    case 'attraction':
+      return tags.name ? category : undefined;
+    default:
+      return category;
+  }
+}
+
+function findTariffPerHour(tags: OsmTags): number | undefined {
+  if (tags['charge:conditional']) return undefined;
+  if (tags.charge) {
+    const amount = HOURLY_CHARGE_PATTERN.exec(tags.charge)?.[1];
+    return amount === undefined ? undefined : Number(amount.replaceAll(' ', ''));
+  }
+  const isFreeForEveryone =
+    tags.fee === 'no' && !tags['fee:conditional'] && PUBLIC_ACCESS_VALUES.has(getCarAccess(tags));
+  return isFreeForEveryone ? 0 : undefined;
+}
+
+function extractCarPark(tags: OsmTags): CarPark {
+  const tariffPerHour = findTariffPerHour(tags);
+  const isParkAndRide = tags.park_ride ? tags.park_ride !== 'no' : tags.name?.includes('P+R');
+  return {
+    tariffPerHour,
+    tariffNote: tariffPerHour === undefined ? tags.charge : undefined,
+    isParkAndRide: isParkAndRide || undefined,
+    capacity: parseCountTag(tags.capacity),
+  };
+}
+
+function formatAddress(tags: OsmTags): string {
+  const street = tags['addr:street'] ?? tags['addr:place'];
+  if (!street) return tags['addr:full'] ?? '';
+  return [
+    [tags['addr:postcode'], tags['addr:city']],
+    [street, tags['addr:housenumber']],
+  ]
+    .map((words) => words.filter(Boolean).join(' '))
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** A tag can list several values, separated by semicolons. A button opens only one. */
+function findContact(tags: OsmTags, key: string): string | undefined {
+  return (tags[key] ?? tags[`contact:${key}`])?.split(';')[0]?.trim() || undefined;
+}
+
+function findWebsite(tags: OsmTags): string | undefined {
+  const website = findContact(tags, 'website');
+  if (!website) return undefined;
+  const url = /^https?:\/\//i.test(website) ? website : `https://${website}`;
+  return URL.canParse(url) ? url : undefined;
+}
+
+/** Returns the feature's own place, and a second one for a cash machine on its premises. */
+export function extractPlaces({ id, tags, geometry }: OsmFeature): SourcePlace[] {
+  const category = findCategory(tags);
+  const hasSeparateAtm = tags.atm === 'yes' && category !== 'atm';
+  if (geometry.type === 'LineString' || (!category && !hasSeparateAtm)) return [];
+
+  const commonFields = {
+    name: tags.name ?? tags.brand ?? (category === 'atm' ? tags.operator : undefined) ?? '',
+    ...getCenter(geometry),
+    address: formatAddress(tags),
+  };
+  const places: SourcePlace[] = [];
+  if (category) {
+    places.push({
+      ...commonFields,
+      category,
+      sourceId: id,
+      brand: tags.brand,
+      phone: findContact(tags, 'phone') ?? findContact(tags, 'mobile'),
+      website: findWebsite(tags),
+      email: findContact(tags, 'email'),
+      hours: tags.opening_hours,
+      carPark: category === 'carpark' ? extractCarPark(tags) : undefined,
+    });
+  }
+  // The hours of a bank do not apply to its machine.
+  if (hasSeparateAtm) {
+    const hours = tags['opening_hours:atm'];
+    places.push({ ...commonFields, category: 'atm', sourceId: `${id}/atm`, hours });
+  }
+  return places;
+}
