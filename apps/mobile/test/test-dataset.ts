@@ -7,7 +7,7 @@ import { PUBLIC_FEEDS } from '../src/runtime/public-feeds';
 import { writePublicSnapshot } from '../src/runtime/write-public-snapshot';
 import { createDatabase } from '../src/storage/database';
 import type { FeedTable } from '../src/sync/feed-table';
-import { createBetterSqliteDriver } from './better-sqlite-driver';
+import { createBetterSqliteDriver } from '../src/platform/database/better-sqlite-driver';
 
 type PublicFeeds = typeof PUBLIC_FEEDS;
 

@@ -8,7 +8,7 @@ import { expect, onTestFinished } from 'vitest';
 import { createSimulatedDevice } from '../dev/stand-ins/simulated-device';
 import { createAppRuntime, type AppRuntime } from '../src/runtime/create-app-runtime';
 import { createAppProcess } from './app-process';
-import { createBetterSqliteDriver } from './better-sqlite-driver';
+import { createBetterSqliteDriver } from '../src/platform/database/better-sqlite-driver';
 import { createTestDataset, type TestBundle } from './test-dataset';
 
 /** 10:00 on a working Tuesday in Budapest. */

@@ -1,10 +1,13 @@
 import { Command } from 'commander';
 import { resetFeedsCommand } from './feeds/reset-feeds-command';
 import { setRoleCommand } from './modules/accounts';
+import { importCommand, loadCommand } from './modules/imports';
 import { runCommand } from './run-command';
 
 const COMMANDS = [
   // Each has an npm script of the same name.
+  loadCommand,
+  importCommand,
   setRoleCommand,
   resetFeedsCommand,
 ];

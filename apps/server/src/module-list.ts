@@ -2,6 +2,7 @@ import { accountsModule } from './modules/accounts';
 import { cardsModule } from './modules/cards';
 import { clubModule } from './modules/club';
 import { datasetModule } from './modules/dataset';
+import { importsModule } from './modules/imports';
 import { moderationModule } from './modules/moderation';
 import { photosModule } from './modules/photos';
 import { placesModule } from './modules/places';
@@ -10,12 +11,15 @@ import { pushModule } from './modules/push';
 import { parkingModule } from './modules/parking';
 import { roadEventsModule } from './modules/road-events';
 import { systemModule } from './modules/system';
+import { tilesModule } from './modules/tiles';
 import type { ServerModule } from './server-module';
 
 export const SERVER_MODULES: readonly ServerModule[] = [
   // Account hooks run in this order.
   systemModule,
   datasetModule,
+  tilesModule,
+  importsModule,
   accountsModule,
   cardsModule,
   parkingModule,

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import BetterSqlite from 'better-sqlite3';
-import type { DatabaseDriver, SqlValue } from '../src/platform/database/database-driver';
+import type { DatabaseDriver, SqlValue } from './database-driver';
 
-/** Opens SQLite databases under Node, as files in `directory`. */
+/** Opens SQLite databases as files in `directory` under Node, for `data:bundle` and tests. */
 export function createBetterSqliteDriver(directory: string): DatabaseDriver {
   return {
     async openConnection(databaseName) {

@@ -1,0 +1,13 @@
+// `@guide/server/data`: what the data tools and benchmarks use without a running server.
+
+// The modules' routes rely on this plugin's additions to Fastify's types.
+import type {} from '@fastify/swagger';
+
+export { withDatabase, withMigratedDatabase, type Database } from './database';
+export { readFeedSnapshot } from './feeds';
+export { PUBLIC_FEEDS } from './module-list';
+export { findLoadedManifest, readDataset, readDatasetManifest } from './modules/dataset';
+export { loadDataset } from './modules/imports';
+export { OperatorError } from './operator-error';
+export { runCommand } from './run-command';
+export { parseDatabaseUrl } from './settings';

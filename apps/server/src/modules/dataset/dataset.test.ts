@@ -1,0 +1,83 @@
+import { datasetRoutes, getTileUrlTemplate } from '@guide/core/dataset';
+import { getDatasetDirectory } from '@guide/tools/test';
+import { VectorTile } from '@mapbox/vector-tile';
+import { PbfReader } from 'pbf';
+import { afterAll, describe, expect, it } from 'vitest';
+import positions from '../../../../../data/positions.json';
+import { startTestServer } from '../../../test';
+import { loadDataset } from '../imports';
+import { findNearestStreet, isCoveredByDataset } from './queries';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+const { api, database, clock } = server;
+await loadDataset(database, await getDatasetDirectory('sample'), { clock, allowSample: true });
+
+it('describes the dataset', async () => {
+  expect(await api.request(datasetRoutes.getDescription, {})).toMatchObject({
+    isSample: true,
+    bounds: { minLat: expect.closeTo(47.47), maxLon: expect.closeTo(19.09) },
+  });
+});
+
+it.each([
+  [' BÚDA', ['Budapest']],
+  ['pest', ['Budapest']],
+  ['%', []],
+])('searches settlements for %j', async (searchText, expectedNames) => {
+  const { settlements } = await api.request(datasetRoutes.searchSettlements, {
+    query: { searchText },
+  });
+  expect(settlements.map(({ name }) => name)).toEqual(expectedNames);
+});
+
+it('covers the country only', async () => {
+  expect(await isCoveredByDataset(database, positions.farFromPlaces)).toBe(true);
+  expect(await isCoveredByDataset(database, positions.outsideCoverage)).toBe(false);
+});
+
+it('names the nearest street and its settlement', async () => {
+  expect(await findNearestStreet(database, positions.twoWayCamera)).toEqual({
+    street: positions.twoWayCamera.street,
+    settlement: 'Budapest',
+  });
+  expect(await findNearestStreet(database, positions.outsideCoverage)).toEqual({ street: '' });
+});
+
+describe('tiles', () => {
+  const fetchTile = (address: string) =>
+    fetch(getTileUrlTemplate(server.url).replace('{z}/{x}/{y}', address));
+
+  async function listPropertyValues(address: string, layerName: string, propertyName: string) {
+    const bytes = await (await fetchTile(address)).arrayBuffer();
+    const layer = new VectorTile(new PbfReader(bytes)).layers[layerName]!;
+    return new Set(
+      Array.from(
+        { length: layer.length },
+        (_, index) => layer.feature(index).properties[propertyName],
+      ),
+    );
+  }
+
+  it('holds named streets, water and land use at the highest zoom level', async () => {
+    expect(await listPropertyValues('14/9059/5728', 'roads', 'name')).toContain('Hajós utca');
+    expect(await listPropertyValues('14/9058/5729', 'water', 'kind')).toContain('water');
+    expect(await listPropertyValues('14/9058/5729', 'landuse', 'kind')).toContain('park');
+  });
+
+  it('holds only major features at a low zoom level', async () => {
+    expect(await listPropertyValues('7/70/44', 'roads', 'kind')).toEqual(new Set(['primary']));
+    expect(await listPropertyValues('7/70/44', 'settlements', 'name')).toEqual(
+      new Set(['Budapest']),
+    );
+    expect(await listPropertyValues('0/0/0', 'boundaries', 'kind')).toEqual(new Set(['country']));
+  });
+
+  it.each([
+    ['14/0/0', 204],
+    ['15/0/0', 400],
+    ['2/4/0', 400],
+  ])('answers %s with %i', async (address, expectedStatus) => {
+    expect((await fetchTile(address)).status).toBe(expectedStatus);
+  });
+});

@@ -1,0 +1,130 @@
+import { createReadStream } from 'node:fs';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import {
+  IMPORT_RECORD_TYPES,
+  MAX_IMPORT_FILE_BYTES,
+  type ChangeCounts,
+  type ImportRecordType,
+} from '@guide/core/dataset';
+import type { BoundingBox } from '@guide/core/geo';
+import { formatTimestamp, systemClock } from '@guide/core/time';
+import { Argument, Command } from 'commander';
+import { withMigratedDatabase } from '../../database';
+import { OperatorError } from '../../operator-error';
+import { parseDatabaseUrl } from '../../settings';
+import {
+  getRecordPosition,
+  NO_RECORDS_MESSAGE,
+  parseImportFile,
+  planFileImport,
+  type ImportRecord,
+} from './import-file';
+import { loadDataset } from './load-dataset';
+import { ImportFileError } from './parsing/errors';
+import { checkRecords, type ParseResult } from './parsing/parse-result';
+
+const HUNGARY_BOUNDS: BoundingBox = { minLat: 45.7, minLon: 16.1, maxLat: 48.6, maxLon: 22.9 };
+
+interface ImportOptions {
+  encoding?: string;
+  source?: string;
+  dryRun?: boolean;
+  force?: boolean;
+}
+
+function formatChanges(changes: ChangeCounts): string {
+  return `${changes.createdCount} created, ${changes.updatedCount} updated, ${changes.unchangedCount} unchanged, ${changes.retiredCount} retired, ${changes.preservedCount} left as edited`;
+}
+
+async function readImportBytes(filePath: string): Promise<Buffer> {
+  // `end` is inclusive, so an oversized file yields one byte more than the limit.
+  const bytes = await buffer(createReadStream(filePath, { end: MAX_IMPORT_FILE_BYTES })).catch(
+    (cause: Error) => {
+      throw new ImportFileError(cause.message, { cause });
+    },
+  );
+  if (bytes.length <= MAX_IMPORT_FILE_BYTES) return bytes;
+  throw new ImportFileError(`The file is larger than ${MAX_IMPORT_FILE_BYTES} bytes.`);
+}
+
+/** Prints the issues of `result`, and throws if it has no record. */
+function reportIssues({ entries, issues }: ParseResult<ImportRecord>): void {
+  for (const { location, severity, message } of issues)
+    console.error(`${location}: ${severity}: ${message}`);
+  if (entries.length === 0) throw new ImportFileError(NO_RECORDS_MESSAGE);
+}
+
+/** Without a database the coverage is unknown, so a position abroad is only a warning. */
+function printDryRun(parsedFile: ParseResult<ImportRecord>): void {
+  const { minLat, minLon, maxLat, maxLon } = HUNGARY_BOUNDS;
+  const result = checkRecords(parsedFile, ({ record }) => {
+    const { lat, lon } = getRecordPosition(record);
+    if (lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon) return null;
+    return {
+      severity: 'warning',
+      message: `lat ${lat}, lon ${lon} is outside Hungary; a Hungarian dataset refuses it`,
+    };
+  });
+  reportIssues(result);
+  for (const { record } of result.entries) console.log(JSON.stringify(record));
+}
+
+async function runImport(
+  recordType: ImportRecordType,
+  filePath: string,
+  options: ImportOptions,
+): Promise<void> {
+  const file = { bytes: await readImportBytes(filePath), encoding: options.encoding };
+  const parsedFile = await parseImportFile(recordType, file);
+  if (options.dryRun) return printDryRun(parsedFile);
+
+  const source = { recordType, sourceName: options.source ?? path.parse(filePath).name };
+  const changes = await withMigratedDatabase(parseDatabaseUrl(process.env), (database) =>
+    database.transaction(async (transaction) => {
+      const plan = await planFileImport(transaction, source, parsedFile);
+      reportIssues(plan);
+      if (plan.refusalReason && !options.force) {
+        throw new OperatorError(`${plan.refusalReason} Pass --force to import it.`);
+      }
+      await plan.apply(formatTimestamp(systemClock.getTimeMs()));
+      return plan.changes;
+    }),
+  );
+  console.log(`Imported ${recordType} from "${source.sourceName}": ${formatChanges(changes)}.`);
+}
+
+export const importCommand = new Command('data:import')
+  .description('import records from a file into DATABASE_URL')
+  .addArgument(new Argument('<record-type>').choices(IMPORT_RECORD_TYPES))
+  .argument('<file>')
+  .option('--encoding <name>', 'the encoding of a text file, such as windows-1250 (default: utf-8)')
+  .option(
+    '--source <name>',
+    'the source whose records the file replaces (default: the file name without its extension)',
+  )
+  .option('--dry-run', 'print the parsed records as JSON Lines, without a database')
+  .option('--force', "retire over 10% of the source's records, or retire despite invalid rows")
+  .action(async (recordType: ImportRecordType, filePath: string, options: ImportOptions) => {
+    try {
+      await runImport(recordType, filePath, options);
+    } catch (error) {
+      throw error instanceof ImportFileError
+        ? new OperatorError(`${filePath}: ${error.message}`)
+        : error;
+    }
+  });
+
+export const loadCommand = new Command('data:load')
+  .description('migrate DATABASE_URL, then load a dataset into it')
+  .argument('<directory>', 'a directory that data:build wrote')
+  .option('--allow-sample', 'accept the sample dataset')
+  .option('--force', "retire over 10% of the previous dataset's records")
+  .action(async (directory: string, options: { allowSample?: boolean; force?: boolean }) => {
+    const changes = await withMigratedDatabase(parseDatabaseUrl(process.env), (database) =>
+      loadDataset(database, directory, { ...options, clock: systemClock }),
+    );
+    console.log(`Places: ${formatChanges(changes.places)}.`);
+    console.log(`Speed cameras: ${formatChanges(changes.speedCameras)}.`);
+    console.log(`Parking zones: ${formatChanges(changes.parkingZones)}.`);
+  });

@@ -1,0 +1,90 @@
+import {
+  isWithinCoverage,
+  type ImportRecordType,
+  type SourceParkingZone,
+  type SourcePlace,
+  type SourceSpeedCamera,
+} from '@guide/core/dataset';
+import type { Coordinates } from '@guide/core/geo';
+import type { Transaction } from '../../database';
+import { findCoverage } from '../dataset';
+import { planImport, type ImportPlan, type ImportTarget } from './import-plan';
+import { parkingZoneTarget, placeTarget, speedCameraTarget } from './import-targets';
+import { skipKnownCameras } from './known-cameras';
+import type { ImportFile } from './parsing/decode-text';
+import { parseParkingZones } from './parsing/parse-parking-zones';
+import { parseCarParks, parsePlaces } from './parsing/parse-places';
+import { checkRecords, type ParseResult } from './parsing/parse-result';
+import { parseSpeedCameras } from './parsing/parse-speed-cameras';
+
+export type ImportRecord = SourcePlace | SourceSpeedCamera | SourceParkingZone;
+
+interface Importer<TRecord> {
+  target: ImportTarget<TRecord>;
+  parseFile(file: ImportFile): Promise<ParseResult<TRecord>>;
+  skipKnownRecords?(
+    transaction: Transaction,
+    result: ParseResult<TRecord>,
+    sourceName: string,
+  ): Promise<ParseResult<TRecord>>;
+}
+
+const IMPORTERS: Record<ImportRecordType, Importer<ImportRecord>> = {
+  'parking-zones': { target: parkingZoneTarget, parseFile: parseParkingZones },
+  'car-parks': { target: placeTarget, parseFile: parseCarParks },
+  places: { target: placeTarget, parseFile: parsePlaces },
+  'speed-cameras': {
+    target: speedCameraTarget,
+    parseFile: parseSpeedCameras,
+    skipKnownRecords: skipKnownCameras,
+  },
+};
+
+export const NO_RECORDS_MESSAGE = 'The file has no record that can be imported.';
+
+export function getRecordPosition(record: ImportRecord): Coordinates {
+  if (!('polygon' in record)) return record;
+  const [lon = 0, lat = 0] = record.polygon.coordinates.flat(3);
+  return { lat, lon };
+}
+
+/** Needs no database. Rejects with `ImportFileError` if the file as a whole is unreadable. */
+export function parseImportFile(
+  recordType: ImportRecordType,
+  file: ImportFile,
+): Promise<ParseResult<ImportRecord>> {
+  return IMPORTERS[recordType].parseFile(file);
+}
+
+/** Applies the checks that need the database to a parsed file, and plans its import. */
+export async function planFileImport(
+  transaction: Transaction,
+  source: { recordType: ImportRecordType; sourceName: string },
+  parsedFile: ParseResult<ImportRecord>,
+): Promise<ImportPlan & ParseResult<ImportRecord>> {
+  const importer = IMPORTERS[source.recordType];
+  const sourceName = `${source.recordType}/${source.sourceName}`;
+  const coverage = await findCoverage(transaction);
+  const coveredResult = checkRecords(parsedFile, ({ record }) => {
+    const { lat, lon } = getRecordPosition(record);
+    if (!coverage || isWithinCoverage(coverage, { lat, lon })) return null;
+    return {
+      severity: 'error',
+      message: `lat ${lat}, lon ${lon} is outside the dataset's coverage`,
+    };
+  });
+  const { entries, issues } =
+    (await importer.skipKnownRecords?.(transaction, coveredResult, sourceName)) ?? coveredResult;
+
+  const records = entries.map(({ record }) => record);
+  const plan = await planImport(transaction, importer.target, records, {
+    sourceName,
+    isSample: false,
+  });
+  const { retiredCount } = plan.changes;
+  // A typing error in a row must not delete the record that the row described before.
+  if (retiredCount > 0 && issues.some(({ severity }) => severity === 'error')) {
+    plan.refusalReason ??= `This would retire ${retiredCount} records, which may be the file's invalid rows.`;
+  }
+  return { ...plan, entries, issues };
+}

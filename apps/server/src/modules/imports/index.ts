@@ -1,0 +1,9 @@
+import type { ServerModule } from '../../server-module';
+import { registerRoutes } from './routes';
+
+export { importCommand, loadCommand } from './commands';
+export { planImport } from './import-plan';
+export { parkingZoneTarget, placeTarget } from './import-targets';
+export { loadDataset } from './load-dataset';
+
+export const importsModule: ServerModule = { registerRoutes };

@@ -1,0 +1,78 @@
+import { expect, it } from 'vitest';
+import { parseParkingZones } from './parse-parking-zones';
+
+const OPEN_RING = [
+  [19, 47],
+  [19.1, 47],
+  [19.1, 47.1],
+];
+const RING = [...OPEN_RING, [19, 47]];
+const NATIONAL_RECORD = {
+  zoneid: '0601',
+  telepules: 'Győr',
+  fee: 440,
+  timetable: 'Ma: 08:00 - 18:00',
+  geometry: OPEN_RING.map(([lon, lat]) => ({ lat: String(lat), long: String(lon) })),
+};
+const ZONE = {
+  code: '0601',
+  city: 'Győr',
+  smsNumber: '+36{carrier}763{code}',
+  tariffPerHour: 440,
+  polygon: { type: 'MultiPolygon', coordinates: [[RING]] },
+};
+
+function createFeature(properties: object) {
+  const coordinates = [RING.map((position) => [...position, 100])];
+  return { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates } };
+}
+
+function parseDocument(document: unknown) {
+  return parseParkingZones({ bytes: Buffer.from(JSON.stringify(document)) });
+}
+
+it.each([
+  ['a national collection', { type: 'ZoneCollection', zones: [NATIONAL_RECORD] }],
+  ['a national array', [NATIONAL_RECORD]],
+  [
+    'GeoJSON',
+    {
+      features: [
+        createFeature({ Zónakód: '0601', CITY: 'Győr', óradíj: '440 Ft', maxMinutes: null }),
+      ],
+    },
+  ],
+])('reads %s without inventing paid periods', async (_description, document) => {
+  expect(await parseDocument(document)).toEqual({
+    entries: [{ location: 'record 1', record: ZONE }],
+    issues: [],
+  });
+});
+
+it("reads a zone's own number and rules", async () => {
+  const rules = {
+    code: 'A',
+    smsNumber: '+12025550101',
+    maxMinutes: 180,
+    billingIncrementMinutes: 1,
+    paidPeriods: [{ dayType: 'workingDay', startMinute: 480, endMinute: 1080 }],
+  };
+  const { entries } = await parseDocument(createFeature({ city: 'Győr', fee: 440, ...rules }));
+  expect(entries[0]?.record).toEqual({ ...ZONE, ...rules });
+});
+
+it('merges the polygons of a code, and refuses what could cause a wrong payment', async () => {
+  const { entries, issues } = await parseDocument([
+    NATIONAL_RECORD,
+    NATIONAL_RECORD,
+    { ...NATIONAL_RECORD, zoneid: 601 },
+    { ...NATIONAL_RECORD, fee: '' },
+    { ...NATIONAL_RECORD, fee: 600 },
+  ]);
+  expect(entries.map(({ record }) => record.polygon.coordinates)).toEqual([[[RING], [RING]]]);
+  expect(issues).toMatchObject([
+    { location: 'record 3', message: expect.stringContaining('leading zeros') },
+    { location: 'record 4', message: expect.stringContaining('tariffPerHour') },
+    { location: 'record 5', message: 'zone 0601 has another tariff in record 1' },
+  ]);
+});

@@ -1,0 +1,125 @@
+import {
+  getSpeedCameraKey,
+  sourceSpeedCameraSchema,
+  type SourceSpeedCamera,
+} from '@guide/core/dataset';
+import { z } from 'zod';
+import {
+  COORDINATE_HEADERS,
+  createEnumParser,
+  parseCoordinates,
+  parseDegrees,
+  parseQuantity,
+  parseSpeedKmh,
+} from './cell-values';
+import type { ImportFile } from './decode-text';
+import { InvalidRecordError, UnsupportedRecordError } from './errors';
+import { removeDuplicates, type ParseResult } from './parse-result';
+import { parseTable } from './parse-table';
+import { defineTableFormat } from './table-format';
+
+const IGO_FIXED_TYPE = 1;
+const IGO_SECTION_TYPE = 4;
+const IGO_UNSUPPORTED_TYPE_NAMES = new Map<number | undefined, string>([
+  [2, 'traffic light camera'],
+  [3, 'traffic light camera'],
+  [5, 'mobile camera'],
+]);
+const IGO_DIRECTION_TYPES = { all: 0, one: 1, both: 2 };
+
+const cameraSchema = sourceSpeedCameraSchema.extend({
+  street: z.string().max(200),
+  settlement: z.string().max(100).optional(),
+  speedLimit: z.int().min(5).max(200).optional(),
+});
+
+const parseCameraType = createEnumParser<SourceSpeedCamera['type']>({
+  speedcam: [
+    'traffipax',
+    'fix traffipax',
+    'trafibox',
+    'sebességmérő',
+    'fix',
+    'fixed',
+    'speed camera',
+  ],
+  superSpeedcam: ['VÉDA', 'szupertraffipax', 'KKEP', 'super', 'super speed camera'],
+});
+
+function parseHeading(field: string, text: string | undefined): number | undefined {
+  const degrees = parseDegrees(field, text);
+  return degrees === 360 ? 0 : degrees;
+}
+
+function parseIgoHeading(cells: { DirType?: string; Direction?: string }): number | undefined {
+  const directionType = parseQuantity('DirType', cells.DirType);
+  if (directionType === IGO_DIRECTION_TYPES.all || directionType === IGO_DIRECTION_TYPES.both) {
+    return undefined;
+  }
+  if (directionType !== IGO_DIRECTION_TYPES.one) {
+    throw new InvalidRecordError(`DirType must be 0, 1 or 2, received ${directionType}`);
+  }
+  // The last column may be followed by a `//` comment.
+  const heading = parseHeading('Direction', cells.Direction?.split('//')[0]);
+  if (heading === undefined) throw new InvalidRecordError('Direction is empty, but DirType is 1');
+  return heading;
+}
+
+const IGO_FORMAT = defineTableFormat({
+  headers: { X: [], Y: [], TYPE: [], SPEED: [], DirType: [], Direction: [] },
+  requiredFields: ['X', 'Y', 'TYPE', 'DirType'],
+  parseRow(cells) {
+    const type = parseQuantity('TYPE', cells.TYPE);
+    if (type !== IGO_FIXED_TYPE && type !== IGO_SECTION_TYPE) {
+      const typeName = IGO_UNSUPPORTED_TYPE_NAMES.get(type) ?? 'unknown';
+      throw new UnsupportedRecordError(
+        `TYPE ${type} (${typeName}) is unsupported; only 1 (fixed) and 4 (section) are imported`,
+      );
+    }
+    return cameraSchema.parse({
+      type: 'speedcam',
+      lat: parseDegrees('Y', cells.Y),
+      lon: parseDegrees('X', cells.X),
+      street: '',
+      heading: parseIgoHeading(cells),
+      speedLimit: parseSpeedKmh('SPEED', cells.SPEED) || undefined,
+    });
+  },
+});
+
+const CAMERA_LIST_FORMAT = defineTableFormat({
+  headers: {
+    ...COORDINATE_HEADERS,
+    type: ['típus'],
+    street: ['utca', 'kilométer-szelvény/utca', 'helyszín', 'cím', 'address', 'location'],
+    roadNumber: ['útszám', 'út', 'road'],
+    settlement: ['település', 'település neve', 'város', 'city'],
+    heading: ['irány', 'haladási irány', 'direction'],
+    speedLimit: [
+      'sebességhatár',
+      'sebességkorlátozás',
+      'megengedett sebesség',
+      'sebesség',
+      'limit',
+      'speed',
+      'maxspeed',
+    ],
+  },
+  requiredFields: ['lat', 'lon'],
+  parseRow: (cells) =>
+    cameraSchema.parse({
+      type: parseCameraType('type', cells.type) ?? 'speedcam',
+      ...parseCoordinates(cells),
+      street: [cells.roadNumber, cells.street].filter(Boolean).join(' '),
+      settlement: cells.settlement,
+      heading: parseHeading('heading', cells.heading),
+      speedLimit: parseSpeedKmh('speedLimit', cells.speedLimit) || undefined,
+    }),
+});
+
+export async function parseSpeedCameras(file: ImportFile): Promise<ParseResult<SourceSpeedCamera>> {
+  return removeDuplicates(
+    await parseTable(file, [IGO_FORMAT, CAMERA_LIST_FORMAT]),
+    getSpeedCameraKey,
+  );
+}

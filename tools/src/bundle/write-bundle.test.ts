@@ -1,0 +1,55 @@
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { placeRoutes } from '@guide/core/places';
+import { createBetterSqliteDriver } from '@guide/mobile/src/platform/database/better-sqlite-driver';
+import { PUBLIC_FEEDS } from '@guide/mobile/src/runtime/public-feeds';
+import { createDatabase } from '@guide/mobile/src/storage/database';
+import { readFeedState } from '@guide/mobile/src/sync/feed-table';
+import { loadDataset } from '@guide/server/data';
+import { createTestDatabase, startTestServer } from '@guide/server/test';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { getDatasetDirectory } from '../../test/cached-datasets';
+import { writeBundle } from './write-bundle';
+
+const datasetDirectory = await getDatasetDirectory('sample');
+const outputDirectory = await mkdtemp(path.join(tmpdir(), 'bundle-'));
+const server = await startTestServer();
+afterAll(() => Promise.all([server.close(), rm(outputDirectory, { recursive: true })]));
+await loadDataset(server.database, datasetDirectory, { clock: server.clock, allowSample: true });
+const options = {
+  datasetDirectory,
+  outputDirectory,
+  databaseUrl: server.context.settings.databaseUrl,
+};
+const manifest = await writeBundle({ ...options, allowSample: true });
+
+it('writes a snapshot from which the first sync is empty', async () => {
+  expect(await readdir(outputDirectory)).toEqual(['manifest.json', 'public.db', 'streets.bin']);
+  const database = createDatabase(
+    await createBetterSqliteDriver(outputDirectory).openConnection('public.db'),
+  );
+  onTestFinished(() => database.close());
+
+  expect(await PUBLIC_FEEDS.parkingZones.table.readRecords(database)).toContainEqual(
+    expect.objectContaining({ code: 'Z1', isSample: true }),
+  );
+  const { epoch, revision } = await readFeedState(database, PUBLIC_FEEDS.places.table.name);
+  const page = await server.api.request(placeRoutes.listChanges, {
+    query: { epoch, sinceRevision: revision },
+  });
+  expect(page).toMatchObject({ isReset: false, upserts: [], deletedIds: [] });
+});
+
+it('refuses a sample, and a database without the dataset, and keeps the previous bundle', async () => {
+  const emptyDatabase = await createTestDatabase();
+  onTestFinished(() => emptyDatabase.drop());
+
+  await expect(writeBundle(options)).rejects.toThrow('--allow-sample');
+  await expect(
+    writeBundle({ ...options, allowSample: true, databaseUrl: emptyDatabase.url }),
+  ).rejects.toThrow('data:load');
+  expect(JSON.parse(await readFile(path.join(outputDirectory, 'manifest.json'), 'utf8'))).toEqual(
+    manifest,
+  );
+});

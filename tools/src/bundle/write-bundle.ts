@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { isDeepStrictEqual } from 'node:util';
+import { DATASET_FILE_NAMES, type BundleManifest } from '@guide/core/dataset';
+import type { PublicFeedRoute } from '@guide/core/feeds';
+import { writePublicSnapshot } from '@guide/mobile/src/runtime/write-public-snapshot';
+import { createDatabase } from '@guide/mobile/src/storage/database';
+import { createBetterSqliteDriver } from '@guide/mobile/src/platform/database/better-sqlite-driver';
+import {
+  findLoadedManifest,
+  OperatorError,
+  PUBLIC_FEEDS,
+  readDatasetManifest,
+  readFeedSnapshot,
+  withDatabase,
+  type Database,
+} from '@guide/server/data';
+import { createBufferSource, openStreetNetwork } from '@guide/streets';
+import { replaceDirectory } from '../replace-directory';
+
+const APP_BUNDLE_DIRECTORY = fileURLToPath(
+  new URL('../../../apps/mobile/assets/dataset', import.meta.url),
+);
+const BUNDLE_FILE_NAMES = {
+  manifest: 'manifest.json',
+  streets: 'streets.bin',
+  database: 'public.db',
+};
+
+interface BundleOptions {
+  datasetDirectory: string;
+  /** The database into which that dataset was loaded. */
+  databaseUrl: string;
+  /** Omitted: the app's assets. */
+  outputDirectory?: string;
+  allowSample?: boolean;
+}
+
+function createSampleError(problem: string): OperatorError {
+  return new OperatorError(
+    `${problem}, which a store build must not ship. Pass --allow-sample to bundle it.`,
+  );
+}
+
+async function readStreetFile(datasetDirectory: string): Promise<Uint8Array> {
+  const filePath = path.join(datasetDirectory, DATASET_FILE_NAMES.streets);
+  try {
+    const bytes = await readFile(filePath);
+    openStreetNetwork(createBufferSource(bytes));
+    return bytes;
+  } catch (cause) {
+    throw new OperatorError(`Cannot read ${filePath}: ${(cause as Error).message}`, { cause });
+  }
+}
+
+async function readSnapshot(
+  database: Database,
+  route: PublicFeedRoute<unknown>,
+  allowSample: boolean,
+) {
+  const feed = PUBLIC_FEEDS.find((candidate) => candidate.route.path === route.path);
+  if (!feed) throw new Error(`The server has no feed for ${route.path}`);
+  const snapshot = await readFeedSnapshot(database, feed);
+  if (!allowSample && snapshot.upserts.some((record) => 'isSample' in record && record.isSample)) {
+    throw createSampleError(`The feed ${feed.name} holds sample content`);
+  }
+  return snapshot;
+}
+
+/** Writes the data that the app ships with. On failure the previous bundle stays whole. */
+export async function writeBundle({
+  datasetDirectory,
+  databaseUrl,
+  outputDirectory = APP_BUNDLE_DIRECTORY,
+  allowSample = false,
+}: BundleOptions): Promise<BundleManifest> {
+  const { coverage, ...datasetManifest } = await readDatasetManifest(datasetDirectory);
+  const { dataDate, isSample, attribution } = datasetManifest;
+  if (isSample && !allowSample) throw createSampleError(`${datasetDirectory} is a sample`);
+  const streetFile = await readStreetFile(datasetDirectory);
+  const manifest: BundleManifest = {
+    bundleId: randomUUID(),
+    createdAt: new Date().toISOString(),
+    dataDate,
+    isSample,
+    attribution,
+    coverage,
+  };
+
+  await withDatabase(databaseUrl, async (database) => {
+    if (!isDeepStrictEqual(await findLoadedManifest(database), datasetManifest)) {
+      throw new OperatorError(
+        `The database does not hold ${datasetDirectory}. Run data:load first.`,
+      );
+    }
+    await replaceDirectory(outputDirectory, Object.values(BUNDLE_FILE_NAMES), async (directory) => {
+      const connection = await createBetterSqliteDriver(directory).openConnection(
+        BUNDLE_FILE_NAMES.database,
+      );
+      const publicDatabase = createDatabase(connection);
+      try {
+        await writePublicSnapshot(publicDatabase, manifest, (route) =>
+          readSnapshot(database, route, allowSample),
+        );
+        await connection.executeScript('VACUUM');
+      } finally {
+        await publicDatabase.close();
+      }
+      await writeFile(path.join(directory, BUNDLE_FILE_NAMES.streets), streetFile);
+      await writeFile(path.join(directory, BUNDLE_FILE_NAMES.manifest), JSON.stringify(manifest));
+    });
+  });
+  return manifest;
+}
