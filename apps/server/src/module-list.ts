@@ -4,6 +4,7 @@ import { clubModule } from './modules/club';
 import { datasetModule } from './modules/dataset';
 import { importsModule } from './modules/imports';
 import { moderationModule } from './modules/moderation';
+import { moderationQueueModule } from './modules/moderation-queue';
 import { photosModule } from './modules/photos';
 import { placesModule } from './modules/places';
 import { promotionsModule } from './modules/promotions';
@@ -30,6 +31,7 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   clubModule,
   pushModule,
   moderationModule,
+  moderationQueueModule,
 ];
 
 export const PUBLIC_FEEDS = SERVER_MODULES.flatMap((module) => module.publicFeeds ?? []);

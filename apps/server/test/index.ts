@@ -1,4 +1,6 @@
+export * from './business-fixtures';
 export * from './get-problem-code';
+export * from './interrupted-broadcast';
 export * from './road-event-client';
 export * from './test-clock';
 export * from './test-database';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { userSchema } from '../accounts';
 import { defineRoute } from '../api';
 import { placeSchema } from '../places';
-import { roadEventSchema } from '../road-events';
+import { moderatedRoadEventSchema } from '../road-events';
 import { reasonSchema } from '../text';
 import { timestampSchema } from '../time';
 import { SUBMISSION_TYPES, submissionContentSchema, submissionSchema } from './submission';
@@ -51,7 +51,7 @@ const queueItemSchema = submissionSchema.extend({
   author: userSchema.pick({ id: true, email: true, displayName: true }).optional(),
   /** The current state of the place or road event that the item refers to. */
   place: placeSchema.optional(),
-  roadEvent: roadEventSchema.optional(),
+  roadEvent: moderatedRoadEventSchema.omit({ reporter: true }).optional(),
 });
 export type QueueItem = z.infer<typeof queueItemSchema>;
 

@@ -7,7 +7,7 @@ import { registerRoadEventRoutes } from './routes';
 
 export { createEventRow, locateEvent, saveEvent, withEventLock } from './event-store';
 export { applyRoadReview } from './reviews';
-export { convertToRoadEvent, roadEventFeed } from './road-event-feed';
+export { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
 
 export const roadEventsModule: ServerModule = {
   registerRoutes(router, context) {

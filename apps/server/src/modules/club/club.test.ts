@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { cardRoutes } from '@guide/core/cards';
+import { cardProgramRoutes, cardRequestRoutes, type CardRequestDecision } from '@guide/core/club';
+import { formatPhotoUrl } from '@guide/core/photos';
+import { placeRoutes } from '@guide/core/places';
+import { afterAll, describe, expect, it } from 'vitest';
+import {
+  findPublicRecord,
+  getProblemCode,
+  publishListing,
+  registerDevice,
+  startTestServer,
+  uploadPhoto,
+  type TestMember,
+} from '../../../test';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+const moderator = await server.createMember({ role: 'moderator' });
+
+async function createProgram(logoPhotoId?: string): Promise<string> {
+  const id = randomUUID();
+  const body = { name: 'Útitárs Klub', description: '', color: '#14603C', logoPhotoId };
+  await moderator.api.request(cardProgramRoutes.saveProgram, { params: { id }, body });
+  return id;
+}
+
+async function requestCard(member: TestMember, id: string = randomUUID()): Promise<string> {
+  const body = { id, name: 'Test Member', postalAddress: '1051 Budapest, Fő utca 1.' };
+  return (await member.api.request(cardRequestRoutes.createRequest, { body })).request.id;
+}
+
+function decideRequest(id: string, body: CardRequestDecision): Promise<void> {
+  return moderator.api.request(cardRequestRoutes.decideRequest, { params: { id }, body });
+}
+
+describe('card programmes', () => {
+  it('publishes a programme with its logo, and takes a deleted one off the listings', async () => {
+    const logoPhotoId = await uploadPhoto(moderator);
+    const id = await createProgram(logoPhotoId);
+    const owner = await server.createMember();
+    const placeId = await publishListing(owner, moderator, { acceptedCardProgramIds: [id] });
+    expect(await findPublicRecord(server, cardProgramRoutes.listChanges, id)).toMatchObject({
+      logoPhotoId,
+    });
+    expect((await fetch(formatPhotoUrl(server.url, logoPhotoId, 'thumbnail'))).status).toBe(200);
+
+    await moderator.api.request(cardProgramRoutes.deleteProgram, { params: { id } });
+
+    expect(await findPublicRecord(server, placeRoutes.listChanges, placeId)).not.toHaveProperty(
+      'acceptedCardProgramIds',
+    );
+    expect(
+      await getProblemCode(publishListing(owner, moderator, { acceptedCardProgramIds: [id] })),
+    ).toBe('unknown-card-program');
+  });
+});
+
+describe('card requests', () => {
+  it('allows one open request per member, and another after a rejection', async () => {
+    const member = await server.createMember();
+    const id = await requestCard(member);
+    expect(await requestCard(member, id)).toBe(id);
+    expect(await getProblemCode(requestCard(member))).toBe('card-request-open');
+
+    await decideRequest(id, { status: 'rejected', reason: 'Incomplete address' });
+    await requestCard(member);
+
+    expect(await member.api.request(cardRequestRoutes.listOwnRequests, {})).toMatchObject({
+      requests: [{ status: 'requested' }, { status: 'rejected', reason: 'Incomplete address' }],
+    });
+  });
+
+  it('adds a sent card to the wallet once and notifies the member', async () => {
+    const member = await server.createMember({ language: 'hu' });
+    const { pushToken } = await registerDevice(member);
+    const id = await requestCard(member);
+    const decision = {
+      status: 'sent',
+      cardProgramId: await createProgram(),
+      cardNumber: '00421337',
+    } as const;
+
+    const problemCodes = await Promise.all(
+      [decideRequest(id, decision), decideRequest(id, decision)].map(getProblemCode),
+    );
+    await server.runDueJobs();
+
+    expect(problemCodes.filter(Boolean)).toEqual(['already-decided']);
+    const { upserts } = await member.api.request(cardRoutes.listChanges, {
+      query: { sinceRevision: 0 },
+    });
+    expect(upserts).toMatchObject([
+      { content: { name: 'Útitárs Klub', barcodeValue: '00421337' } },
+    ]);
+    expect(server.push.messages).toMatchObject([
+      { pushToken, title: 'Postáztuk a kedvezménykártyádat', path: '/cards' },
+    ]);
+  });
+});

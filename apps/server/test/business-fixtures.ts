@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { fetchFeedChanges, type PublicFeedRoute } from '@guide/core/feeds';
+import { moderationRoutes, submissionRoutes, type SubmissionContent } from '@guide/core/moderation';
+import { notificationRoutes } from '@guide/core/notifications';
+import { photoRoutes } from '@guide/core/photos';
+import { extractListing, type Listing } from '@guide/core/places';
+import type { PromotionCategory, PromotionContent } from '@guide/core/promotions';
+import sharp from 'sharp';
+import type { TestMember } from './test-server';
+
+type Client = Pick<TestMember, 'api'>;
+
+export function createListing(overrides: Partial<Listing> = {}): Listing {
+  return extractListing({
+    category: 'shop',
+    name: 'Fűzfa Divat',
+    address: 'Váci utca 1, Budapest',
+    lat: 47.4965,
+    lon: 19.0515,
+    ...overrides,
+  });
+}
+
+export function createPromotionContent(
+  placeId: string,
+  overrides: Partial<PromotionContent> = {},
+): SubmissionContent {
+  const promotion = {
+    title: 'Tavaszi vásár',
+    description: '',
+    category: 'fashion',
+    validTo: '2099-01-01',
+  } as const;
+  return { type: 'promotion', placeId, promotion: { ...promotion, ...overrides } };
+}
+
+/** Resolves to the id of the pending submission. */
+export async function submitContent(author: Client, content: SubmissionContent): Promise<string> {
+  const id = randomUUID();
+  await author.api.request(submissionRoutes.createSubmission, { body: { id, content } });
+  return id;
+}
+
+export function approveSubmission(moderator: Client, id: string): Promise<void> {
+  return moderator.api.request(moderationRoutes.decideItem, {
+    params: { id },
+    body: { status: 'approved' },
+  });
+}
+
+export function rejectSubmission(moderator: Client, id: string, reason: string): Promise<void> {
+  return moderator.api.request(moderationRoutes.decideItem, {
+    params: { id },
+    body: { status: 'rejected', reason },
+  });
+}
+
+/** Submits and approves `content`. Resolves to the id of the submission and of what it created. */
+export async function publishContent(
+  author: Client,
+  moderator: Client,
+  content: SubmissionContent,
+): Promise<string> {
+  const id = await submitContent(author, content);
+  await approveSubmission(moderator, id);
+  return id;
+}
+
+export function publishListing(
+  owner: Client,
+  moderator: Client,
+  overrides: Partial<Listing> = {},
+): Promise<string> {
+  return publishContent(owner, moderator, { type: 'listing', listing: createListing(overrides) });
+}
+
+export function createImage(width = 64, height = 48) {
+  return sharp({ create: { width, height, channels: 3, background: 'teal' } });
+}
+
+export async function uploadPhoto(author: Client, bytes?: Buffer): Promise<string> {
+  const id = randomUUID();
+  const imageBase64 = (bytes ?? (await createImage().jpeg().toBuffer())).toString('base64');
+  await author.api.request(photoRoutes.uploadPhoto, { params: { id }, body: { imageBase64 } });
+  return id;
+}
+
+export async function registerDevice(
+  member: Client,
+  {
+    id = randomUUID(),
+    pushToken = `ExponentPushToken[${id}]`,
+  }: { id?: string; pushToken?: string } = {},
+) {
+  await member.api.request(notificationRoutes.registerDevice, {
+    params: { id },
+    body: { pushToken },
+  });
+  return { id, pushToken };
+}
+
+export function savePromotionCategories(
+  member: Client,
+  promoCategories: PromotionCategory[],
+): Promise<void> {
+  return member.api.request(notificationRoutes.savePreferences, {
+    body: { promoCategories, roadTypes: [] },
+  });
+}
+
+/** Reads one record of a feed as a guest sees it. */
+export async function findPublicRecord<TRecord extends { id: string }>(
+  guest: Client,
+  route: PublicFeedRoute<TRecord>,
+  id: string,
+): Promise<TRecord | undefined> {
+  const { upserts } = await fetchFeedChanges<TRecord>(null, (query) =>
+    guest.api.request(route, { query }),
+  );
+  return upserts.find((record) => record.id === id);
+}

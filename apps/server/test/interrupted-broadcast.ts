@@ -1,0 +1,100 @@
+import { EventEmitter, once } from 'node:events';
+import { sql } from 'drizzle-orm';
+import { createRecordingPushGateway } from '../dev/recording-push-gateway';
+import type { Database } from '../src/database';
+import { broadcastJob } from '../src/modules/promotions/broadcast';
+import { sendPushToDevice } from '../src/modules/push';
+import type { PushGateway, PushMessage } from '../src/modules/push/push-gateway';
+import {
+  createPromotionContent,
+  publishContent,
+  publishListing,
+  registerDevice,
+} from './business-fixtures';
+import { startTestServer } from './test-server';
+
+async function insertSubscribers(database: Database, deviceCount: number): Promise<void> {
+  await database.execute(sql`
+    WITH new_users AS (
+      INSERT INTO users (email, created_at)
+      SELECT 'subscriber-' || index || '@example.com', now() FROM generate_series(1, ${deviceCount}) AS index
+      RETURNING id
+    ), new_preferences AS (
+      INSERT INTO notification_preferences (user_id, promo_categories, road_types)
+      SELECT id, '{fashion}', '{}' FROM new_users
+    ), new_sessions AS (
+      INSERT INTO sessions (user_id, rotated_at, expires_at)
+      SELECT id, now(), 'infinity' FROM new_users
+      RETURNING id, user_id
+    )
+    INSERT INTO devices (id, user_id, session_id, push_token)
+    SELECT gen_random_uuid(), user_id, id, 'token-' || id FROM new_sessions`);
+  await database.execute(sql`ANALYZE users, devices, notification_preferences`);
+}
+
+/** Closes the connection that holds the broadcast lock, as the death of its process would. */
+async function terminateBroadcastConnection(database: Database): Promise<void> {
+  await database.execute(sql`
+    SELECT pg_terminate_backend(pid, 10000) FROM pg_locks JOIN pg_database ON pg_database.oid = database
+    WHERE locktype = 'advisory' AND datname = current_database()`);
+}
+
+/**
+ * Announces a promotion to `deviceCount` devices and resolves to every message sent. Halfway, the
+ * worker hangs after the gateway has accepted a chunk. A parking warning is sent meanwhile. The
+ * worker then loses its connection, and the next scheduled run takes over.
+ */
+export async function runInterruptedBroadcast(deviceCount: number): Promise<PushMessage[]> {
+  const recorder = createRecordingPushGateway();
+  const workerEvents = new EventEmitter();
+  const push: PushGateway = {
+    ...recorder,
+    async sendMessages(messages) {
+      const tickets = await recorder.sendMessages(messages);
+      const isHalfway = recorder.messages.length >= deviceCount / 2;
+      if (isHalfway && workerEvents.emit('blocked')) await once(workerEvents, 'released');
+      return tickets;
+    },
+  };
+  const server = await startTestServer({ gateways: { push } });
+  try {
+    const [owner, driver] = [await server.createMember(), await server.createMember()];
+    const moderator = await server.createMember({ role: 'moderator' });
+    const { id: deviceId } = await registerDevice(driver);
+    await insertSubscribers(server.database, deviceCount);
+    await publishContent(
+      owner,
+      moderator,
+      createPromotionContent(await publishListing(owner, moderator)),
+    );
+
+    const blockedWorker = server.runDueJobs();
+    await once(workerEvents, 'blocked');
+    const text = { title: 'Parking ends soon', body: 'Z1' };
+    await sendPushToDevice(
+      {
+        userId: driver.user.id,
+        deviceId,
+        channel: 'parking',
+        path: '/parking',
+        collapseId: 'parking',
+        ttlSeconds: 300,
+        texts: { hu: text, en: text },
+      },
+      server.context,
+    );
+    // A scheduled run must not send while the first worker holds the lock.
+    await broadcastJob.runJob({}, server.context);
+
+    await terminateBroadcastConnection(server.database);
+    await broadcastJob.runJob({}, server.context);
+    await server.runDueJobs();
+    const messages = [...recorder.messages];
+
+    workerEvents.emit('released');
+    await blockedWorker;
+    return messages;
+  } finally {
+    await server.close();
+  }
+}
