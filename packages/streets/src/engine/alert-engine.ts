@@ -15,7 +15,7 @@ const MAX_FIX_AGE_MS = 10 * SECOND_MS;
 const RANGE_MARGIN_METERS = 50;
 /** At the full lead an alert can wait for near certainty. Closer in, waiting costs more. */
 const FULL_LEAD_PROBABILITY = 0.95;
-const SHORT_LEAD_PROBABILITY = 0.8;
+const SHORT_LEAD_PROBABILITY = 0.85;
 const SHORT_LEAD_RATIO = 0.75;
 
 export interface AlertEngineOptions {
@@ -61,7 +61,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   }
 
   function findEventsAhead(vehicle: VehicleState): Detection[] {
-    const leadMeters = getNormalLeadMeters(vehicle.speedKmh ?? 0);
+    const leadMeters = getNormalLeadMeters(vehicle.leadSpeedKmh);
     const rangeMeters =
       Math.max(leadMeters, passTracker.getMaxDistanceMeters()) + RANGE_MARGIN_METERS;
     const events = eventIndex
@@ -89,7 +89,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
       if (!canAlert || passTracker.isAnnounced(detection.event)) continue;
       const upcomingEvent = describeUpcomingEvent(detection, isBuiltUpMode);
       const leadMeters = getLeadMeters(
-        vehicle.speedKmh ?? 0,
+        vehicle.leadSpeedKmh,
         upcomingEvent.speedLimit,
         isBuiltUpMode,
       );

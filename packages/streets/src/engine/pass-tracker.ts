@@ -4,7 +4,7 @@ import type { Detection } from './event-detector';
 
 /** An announced event counts as ahead down to this probability, far below that of an alert. */
 const MIN_AHEAD_PROBABILITY = 0.3;
-/** A pass ends this far from where its event was last ahead. No jitter moves a car that far. */
+/** A pass ends this far beyond the closest approach to its event. No jitter moves a car that far. */
 const PASS_END_METERS = 80;
 /** The car went past an event, rather than turning off before it, if that was no longer a path. */
 const MAX_DETOUR_METERS = 25;
@@ -13,6 +13,8 @@ interface Pass {
   /** The latest detection, and where the car was then. */
   detection: Detection;
   position: Coordinates;
+  /** The closest approach in a straight line, since the latest detection. */
+  minDistanceMeters: number;
   isPassed: boolean;
 }
 
@@ -40,7 +42,7 @@ export function createPassTracker(): PassTracker {
     isAnnounced: (event) => passByEventId.has(event.id),
 
     startPass(detection, position) {
-      passByEventId.set(detection.event.id, { detection, position, isPassed: false });
+      passByEventId.set(detection.event.id, createPass(detection, position));
     },
 
     updatePasses(detections, position) {
@@ -48,16 +50,18 @@ export function createPassTracker(): PassTracker {
       for (const [eventId, pass] of passByEventId) {
         const detection = detections.find(({ event }) => event.id === eventId);
         if (detection && isApproaching(detection)) {
-          pass.detection = detection;
-          pass.position = position;
+          passByEventId.set(eventId, createPass(detection, position));
           continue;
         }
         if (!pass.isPassed && hasDrivenPast(pass, position)) {
           pass.isPassed = true;
           passedEvents.push(pass.detection.event);
         }
-        if (getDistanceMeters(pass.position, position) > PASS_END_METERS)
+        const distanceMeters = getDistanceMeters(position, pass.detection.event);
+        pass.minDistanceMeters = Math.min(pass.minDistanceMeters, distanceMeters);
+        if (distanceMeters > pass.minDistanceMeters + PASS_END_METERS) {
           passByEventId.delete(eventId);
+        }
       }
       return passedEvents;
     },
@@ -69,6 +73,11 @@ export function createPassTracker(): PassTracker {
       );
     },
   };
+}
+
+function createPass(detection: Detection, position: Coordinates): Pass {
+  const minDistanceMeters = getDistanceMeters(position, detection.event);
+  return { detection, position, minDistanceMeters, isPassed: false };
 }
 
 function hasDrivenPast(pass: Pass, position: Coordinates): boolean {

@@ -9,6 +9,7 @@ import { KMH_PER_MPS } from './alert-rules';
 
 const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
 const OFF_ROAD_DELAY_MS = 10 * SECOND_MS;
+const SPEED_MARGIN_SIGMAS = 0.5;
 const BUILT_UP_MAX_SPEED_KMH = 60;
 const BUILT_UP_DELAY_MS = 30 * SECOND_MS;
 
@@ -16,6 +17,8 @@ export interface VehicleState {
   timestampMs: number;
   position: Coordinates;
   speedKmh: number | null;
+  /** The speed that sets the lead. An estimated speed errs high, so that its alert is not late. */
+  leadSpeedKmh: number;
   headingDegrees: number | null;
   match: RoadMatch | null;
   /** The edge of the latest match that arrived in time. */
@@ -51,6 +54,8 @@ export function createVehicleTracker(
       observation.speedMps === null
         ? null
         : (fix.speedMps ?? match?.speedMps ?? observation.speedMps) * KMH_PER_MPS;
+    const speedMarginMps =
+      fix.speedMps === null && match ? SPEED_MARGIN_SIGMAS * match.speedSigmaMps : 0;
     const isSlow = (speedKmh ?? 0) < BUILT_UP_MAX_SPEED_KMH;
     slowSinceMs = isSlow ? (slowSinceMs ?? timestampMs) : undefined;
     if (observation.headingDegrees !== null) {
@@ -67,6 +72,7 @@ export function createVehicleTracker(
       timestampMs,
       position: match?.position ?? { lat: fix.lat, lon: fix.lon },
       speedKmh,
+      leadSpeedKmh: (speedKmh ?? 0) + speedMarginMps * KMH_PER_MPS,
       headingDegrees,
       match: match ?? null,
       lastEdge,

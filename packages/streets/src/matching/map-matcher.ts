@@ -17,12 +17,16 @@ const RADIUS_SIGMAS = 4;
 const MAX_HEADING_ERROR_DEGREES = 60;
 /** A match outlasts fixes that contradict it for this long, which bridges a multipath burst. */
 const MISMATCH_GRACE_MS = 4000;
+const MIN_SELECTED_PROBABILITY = 0.015;
+/** How much a hypothesis just past a junction counts for the edge that leads there. */
+const SUCCESSOR_SUPPORT = 0.95;
 
 export interface RoadMatch {
   edge: Edge;
   position: Coordinates;
   bearingDegrees: number;
   speedMps: number;
+  speedSigmaMps: number;
   /** Every road that the car may be on, most likely first. */
   hypotheses: readonly Hypothesis[];
 }
@@ -67,39 +71,61 @@ export function createMapMatcher(graph: RoadGraph): MapMatcher {
       const radiusMeters =
         BASE_RADIUS_METERS + RADIUS_SIGMAS * Math.sqrt(biasVariance + jitterVariance);
       updateHypotheses(observation, radiusMeters);
-      const match = selectMatch(hypotheses);
-      if (match && agreesWithObservation(match, observation, radiusMeters)) {
+      const [mostLikely] = hypotheses;
+      if (!mostLikely) return null;
+      if (agreesWithObservation(mostLikely, observation, radiusMeters)) {
         agreementTimeMs = fix.timestampMs;
       }
-      if (fix.timestampMs - agreementTimeMs <= MISMATCH_GRACE_MS) return match;
-      hypotheses = [];
-      return null;
+      if (fix.timestampMs - agreementTimeMs > MISMATCH_GRACE_MS) {
+        hypotheses = [];
+        return null;
+      }
+      const { edge, segment, estimate } = findBestSupported(graph, hypotheses) ?? mostLikely;
+      return {
+        edge,
+        position: getCoordinatesAt(edge, estimate.offsetMeters),
+        bearingDegrees: segment.bearingDegrees,
+        speedMps: Math.max(0, mostLikely.estimate.speedMps),
+        speedSigmaMps: mostLikely.estimate.speedSigmaMps,
+        hypotheses,
+      };
     },
   };
 }
 
-function selectMatch(hypotheses: Hypothesis[]): RoadMatch | null {
-  const [best] = hypotheses;
-  if (!best) return null;
-  const { edge, segment, estimate } = best;
-  return {
-    edge,
-    position: getCoordinatesAt(edge, estimate.offsetMeters),
-    bearingDegrees: segment.bearingDegrees,
-    speedMps: Math.max(0, estimate.speedMps),
-    hypotheses,
-  };
+/**
+ * Returns the best hypothesis on the edge that is most likely part of the driven route. While a
+ * turn is in doubt, that is the edge before the junction.
+ */
+function findBestSupported(graph: RoadGraph, hypotheses: Hypothesis[]): Hypothesis | undefined {
+  let best: Hypothesis | undefined;
+  let bestSupport = 0;
+  for (const candidate of hypotheses) {
+    if (candidate.weight < MIN_SELECTED_PROBABILITY) break;
+    const { exits } = graph.getJunction(candidate.edge);
+    let support = 0;
+    for (const { edge, weight } of hypotheses) {
+      if (edge.key === candidate.edge.key) support += weight;
+      else if (exits.some((exit) => exit.edge.key === edge.key))
+        support += SUCCESSOR_SUPPORT * weight;
+    }
+    if (support > bestSupport) {
+      best = candidate;
+      bestSupport = support;
+    }
+  }
+  return best;
 }
 
 function agreesWithObservation(
-  match: RoadMatch,
+  { edge, segment, estimate }: Hypothesis,
   { fix, headingDegrees }: Observation,
   radiusMeters: number,
 ): boolean {
   return (
-    getDistanceMeters(match.position, fix) <= radiusMeters &&
+    getDistanceMeters(getCoordinatesAt(edge, estimate.offsetMeters), fix) <= radiusMeters &&
     (headingDegrees === null ||
-      getHeadingDifferenceDegrees(headingDegrees, match.bearingDegrees) <=
+      getHeadingDifferenceDegrees(headingDegrees, segment.bearingDegrees) <=
         MAX_HEADING_ERROR_DEGREES)
   );
 }

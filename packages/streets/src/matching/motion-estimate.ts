@@ -59,6 +59,10 @@ export class MotionEstimate {
     return this.mean[SPEED]!;
   }
 
+  get speedSigmaMps(): number {
+    return Math.sqrt(this.covariance[SPEED * SIZE + SPEED]!);
+  }
+
   clone(): MotionEstimate {
     return new MotionEstimate(this.mean.slice(), this.covariance.slice());
   }

@@ -1,7 +1,8 @@
 import type { LocationFix } from '@guide/core/geo';
+import { SECOND_MS } from '@guide/core/time';
 import { getBearingDegrees, getDisplacement, getLengthMeters } from '../geometry';
 
-const DEFAULT_ACCURACY_METERS = 9;
+const DEFAULT_ACCURACY_METERS = 6;
 /** Lanes and map errors keep even a perfect fix this far from the mapped centre line. */
 const MIN_ACCURACY_METERS = 5;
 /** Accuracy is the radius that holds 68% of the fixes, which is 1.5 standard deviations per axis. */
@@ -9,8 +10,7 @@ const SIGMAS_PER_ACCURACY = 1.5;
 const ACCURACY_SMOOTHING = 0.2;
 const INITIAL_JITTER_VARIANCE = 9;
 const MIN_JITTER_VARIANCE = 1;
-const JITTER_SMOOTHING = 0.05;
-const JITTER_SCALE = 1;
+const JITTER_SMOOTHING = 0.03;
 /** Caps the effect of one outlier on the jitter estimate, as a multiple of that estimate. */
 const MAX_JITTER_SAMPLE_RATIO = 5;
 /** Over a longer span, a deviation from uniform motion is driving rather than jitter. */
@@ -19,11 +19,14 @@ const MAX_JITTER_SPAN_MS = 3000;
 const VELOCITY_WINDOW_MS = 4000;
 const MIN_HEADING_SPEED_MPS = 1;
 const MIN_HEADING_BASELINE_METERS = 12;
+/** Some receivers pause while the car stands. Such a gap hides only a few seconds of driving. */
+const MAX_PAUSE_DISTANCE_METERS = 30;
+const MAX_PAUSE_SECONDS = 4;
 
 /** A fix, with what the recent fixes reveal about its error and the car's motion. */
 export interface Observation {
   fix: LocationFix;
-  /** Since the previous fix. Infinite for the first. */
+  /** Since the previous fix, less a pause without movement. Infinite for the first fix. */
   elapsedSeconds: number;
   /** The variance per axis of the error that consecutive fixes share, in square meters. */
   biasVariance: number;
@@ -66,20 +69,27 @@ export function createFixObserver(): (fix: LocationFix) => Observation {
     const excessVariance = Math.max(0, accuracyMeters ** 2 - (2 * smoothedAccuracyMeters) ** 2);
     smoothedAccuracyMeters += ACCURACY_SMOOTHING * (accuracyMeters - smoothedAccuracyMeters);
 
-    const elapsedMs = fix.timestampMs - (recentFixes.at(-1)?.timestampMs ?? -Infinity);
+    const elapsedSeconds = getElapsedSeconds(recentFixes.at(-1), fix);
     const windowStartMs = fix.timestampMs - VELOCITY_WINDOW_MS;
     while (recentFixes[1] && recentFixes[1].timestampMs <= windowStartMs) recentFixes.shift();
     const { speedMps, headingDegrees } = resolveVelocity(recentFixes[0], fix);
     recentFixes.push(fix);
     return {
       fix,
-      elapsedSeconds: elapsedMs / 1000,
+      elapsedSeconds,
       biasVariance: (smoothedAccuracyMeters / SIGMAS_PER_ACCURACY) ** 2,
-      jitterVariance: JITTER_SCALE * jitterVariance + excessVariance,
+      jitterVariance: jitterVariance + excessVariance,
       speedMps,
       headingDegrees,
     };
   };
+}
+
+function getElapsedSeconds(previousFix: LocationFix | undefined, fix: LocationFix): number {
+  if (!previousFix) return Infinity;
+  const seconds = (fix.timestampMs - previousFix.timestampMs) / SECOND_MS;
+  const isPause = getLengthMeters(getDisplacement(previousFix, fix)) < MAX_PAUSE_DISTANCE_METERS;
+  return isPause ? Math.min(seconds, MAX_PAUSE_SECONDS) : seconds;
 }
 
 /** Estimates the variance per axis from how far `middle` is from uniform motion between the others. */
@@ -99,7 +109,7 @@ function resolveVelocity(earlierFix: LocationFix | undefined, fix: LocationFix) 
   if (earlierFix) {
     const displacement = getDisplacement(earlierFix, fix);
     const distanceMeters = getLengthMeters(displacement);
-    speedMps ??= (1000 * distanceMeters) / (fix.timestampMs - earlierFix.timestampMs);
+    speedMps ??= (SECOND_MS * distanceMeters) / (fix.timestampMs - earlierFix.timestampMs);
     if (distanceMeters >= MIN_HEADING_BASELINE_METERS) {
       headingDegrees ??= getBearingDegrees(displacement);
     }

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@guide/core/geo';
+import { getHeadingDifferenceDegrees, RADIANS_PER_DEGREE } from '@guide/core/geo';
 import type { Edge, Segment } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 import { applyObservation } from './emission-model';
@@ -8,7 +8,7 @@ import { getNormalProbability } from './normal-distribution';
 import type { Observation } from './observation';
 
 /** The standard deviation of the change in speed over one second. */
-const ACCELERATION_SIGMA_MPS = 1.3;
+const ACCELERATION_SIGMA_MPS = 1.7;
 /** The driven path is longer or shorter than the mapped line by about this fraction. */
 const PATH_LENGTH_ERROR_RATIO = 0.03;
 const MIN_DISTANCE_VARIANCE = 0.05;
@@ -24,6 +24,8 @@ const MIN_BRANCH_WEIGHT = 1e-8;
 const U_TURN_PROBABILITY = 0.002;
 const MAX_U_TURN_SPEED_MPS = 7;
 const SEED_OFFSET_SIGMA_METERS = 30;
+/** The relative weight of a seed that runs against the recent direction of travel. */
+const OPPOSED_SEED_WEIGHT = 0.05;
 /** A car spreads a change of direction over about this distance. */
 const TURN_LENGTH_METERS = 25;
 const MAX_LATERAL_ACCELERATION_MPS2 = 5;
@@ -60,7 +62,7 @@ export function seedHypotheses(
   radiusMeters: number,
   weight: number,
 ): Hypothesis[] {
-  const { fix, speedMps, biasVariance } = observation;
+  const { fix, speedMps, headingDegrees, biasVariance } = observation;
   const speedSigmaMps = fix.speedMps === null ? DERIVED_SPEED_SIGMA_MPS : MEASURED_SPEED_SIGMA_MPS;
   return graph.findNearbyEdges(fix, radiusMeters).map(({ edge, segment, offsetMeters }) => {
     const estimate = MotionEstimate.create({
@@ -70,7 +72,15 @@ export function seedHypotheses(
       speedVariance: speedSigmaMps ** 2,
       biasVariance,
     });
-    const candidate = { edge, segment, estimate, weight };
+    const isOpposed =
+      headingDegrees !== null &&
+      getHeadingDifferenceDegrees(headingDegrees, segment.bearingDegrees) > 90;
+    const candidate = {
+      edge,
+      segment,
+      estimate,
+      weight: weight * (isOpposed ? OPPOSED_SEED_WEIGHT : 1),
+    };
     evaluateCandidate(candidate, observation);
     return candidate;
   });

@@ -4,12 +4,17 @@ import { getBearingDegrees, getDisplacement } from '../geometry';
 import { getCoordinatesAt, getReverseKey, haveCommonRoadNumber, type Edge } from './edge';
 
 /** Turn angles are measured over this distance, since the segment at a node can be very short. */
-const TURN_BASELINE_METERS = 15;
-const MAX_CONTINUATION_TURN_DEGREES = 35;
-const MAX_SAME_ROAD_TURN_DEGREES = 60;
-const MIN_FORK_MARGIN_DEGREES = 15;
-const CONTINUATION_WEIGHT = 6;
-const CLASS_STEP_WEIGHT = 0.7;
+const TURN_BASELINE_METERS = 5;
+const MAX_CONTINUATION_TURN_DEGREES = 48;
+/** Keeping the name or number makes up for this much of a turn. */
+const SAME_ROAD_BONUS_DEGREES = 40;
+/** Each step down to a less important road counts as this much of a turn. */
+const RANK_STEP_PENALTY_DEGREES = 8;
+const MIN_FORK_MARGIN_DEGREES = 2;
+
+// Factors of an exit's prior probability.
+const CONTINUATION_WEIGHT = 2;
+const RANK_STEP_WEIGHT = 0.7;
 const SERVICE_ROAD_WEIGHT = 0.2;
 const HAIRPIN_TURN_DEGREES = 135;
 const HAIRPIN_WEIGHT = 0.3;
@@ -38,7 +43,7 @@ export function createJunction(entry: Edge, outgoingEdges: Edge[]): Junction {
     edge,
     turnDegrees: getHeadingDifferenceDegrees(entryBearing, getChordBearing(edge, 0)),
   }));
-  turns.sort((first, second) => first.turnDegrees - second.turnDegrees);
+
   const continuation = findContinuation(entry, turns);
   const weights = turns.map((turn) => getExitWeight(entry, turn, continuation));
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
@@ -55,32 +60,34 @@ function getChordBearing(edge: Edge, startOffsetMeters: number): number {
   return getBearingDegrees(getDisplacement(start, end));
 }
 
-/** `turns` is in ascending order of angle. */
 function findContinuation(entry: Edge, turns: Turn[]): Edge | undefined {
   if (turns.length === 1) return turns[0]?.edge;
-  const sameRoadTurns = turns.filter(
-    ({ edge, turnDegrees }) => turnDegrees <= MAX_SAME_ROAD_TURN_DEGREES && isSameRoad(entry, edge),
-  );
-  const [straightest, runnerUp] = sameRoadTurns.length > 0 ? sameRoadTurns : turns;
-  if (straightest === undefined) return undefined;
-  if (sameRoadTurns.length === 0 && straightest.turnDegrees > MAX_CONTINUATION_TURN_DEGREES) {
-    return undefined;
-  }
-  const marginDegrees = (runnerUp?.turnDegrees ?? Infinity) - straightest.turnDegrees;
-  return marginDegrees >= MIN_FORK_MARGIN_DEGREES ? straightest.edge : undefined;
+  const [best, runnerUp] = turns
+    .flatMap(({ edge, turnDegrees }) => {
+      const perceivedDegrees =
+        turnDegrees - (isSameRoad(entry, edge) ? SAME_ROAD_BONUS_DEGREES : 0);
+      if (perceivedDegrees > MAX_CONTINUATION_TURN_DEGREES) return [];
+      const rankStepCount = Math.max(0, getRank(edge) - getRank(entry));
+      return { edge, cost: perceivedDegrees + rankStepCount * RANK_STEP_PENALTY_DEGREES };
+    })
+    .sort((first, second) => first.cost - second.cost);
+  const isEvenFork = best && runnerUp && runnerUp.cost - best.cost < MIN_FORK_MARGIN_DEGREES;
+  return isEvenFork ? undefined : best?.edge;
+}
+
+/** A more important road has a lower rank. */
+function getRank({ road }: Edge): number {
+  return ROAD_CLASSES.indexOf(road.roadClass) + Number(road.isLink);
 }
 
 function isSameRoad(entry: Edge, exit: Edge): boolean {
-  if (entry.road.isLink !== exit.road.isLink) return false;
   return (
     haveCommonRoadNumber(entry, exit) || (entry.name !== undefined && entry.name === exit.name)
   );
 }
 
 function getExitWeight(entry: Edge, { edge, turnDegrees }: Turn, continuation?: Edge): number {
-  const classStepCount =
-    ROAD_CLASSES.indexOf(edge.road.roadClass) - ROAD_CLASSES.indexOf(entry.road.roadClass);
-  let weight = CLASS_STEP_WEIGHT ** classStepCount;
+  let weight = RANK_STEP_WEIGHT ** (getRank(edge) - getRank(entry));
   if (edge === continuation) weight *= CONTINUATION_WEIGHT;
   if (edge.road.roadClass === 'service') weight *= SERVICE_ROAD_WEIGHT;
   if (turnDegrees > HAIRPIN_TURN_DEGREES) weight *= HAIRPIN_WEIGHT;
