@@ -51,6 +51,11 @@ export function createFakeLocationProvider(clock: Clock, device: DeviceState) {
       if (lastFix) listener({ ...lastFix, timestampMs: clock.getTimeMs() });
       return () => void watchers.delete(listener);
     },
+    // The test device calls the result when it kills the process.
+    defineDriveTask(task): Unsubscribe {
+      driveTasks.add(task);
+      return () => void driveTasks.delete(task);
+    },
     async startDriveUpdates(driveNotification) {
       assertPermission();
       if (!device.isInForeground()) throw new Error('Drive updates must start in the foreground');
@@ -63,11 +68,6 @@ export function createFakeLocationProvider(clock: Clock, device: DeviceState) {
   return {
     ...provider,
     store,
-    /** The counterpart of the background task that the production entry defines. */
-    defineDriveTask(task: DriveTask): Unsubscribe {
-      driveTasks.add(task);
-      return () => void driveTasks.delete(task);
-    },
     /** Delivers one batch of fixes, and resolves when the drive task has handled it. */
     async emitFixes(...inputs: FixInput[]): Promise<void> {
       const fixes = inputs.map((input) => ({

@@ -10,8 +10,13 @@ export interface LocationProvider {
   /** Delivers fixes only while the app is in the foreground. */
   watchLocation(listener: (fix: LocationFix) => void): Promise<Unsubscribe>;
   /**
-   * Starts updates that continue in the background, with `notification` on Android. The entry point
-   * passes their batches to `runtime.drive.handleFixes`. Rejects unless the app is in the foreground.
+   * Sets the receiver of drive updates. Call it while the entry point loads: the system can start
+   * the process for one batch, without any screen.
+   */
+  defineDriveTask(handleFixes: (fixes: LocationFix[]) => Promise<void>): void;
+  /**
+   * Starts updates that continue in the background, with `notification` on Android. Rejects unless
+   * the app is in the foreground.
    */
   startDriveUpdates(notification: { title: string; body: string }): Promise<void>;
   stopDriveUpdates(): Promise<void>;

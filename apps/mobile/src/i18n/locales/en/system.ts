@@ -5,4 +5,10 @@ export const system = {
     promotion: 'Promotions',
     moderation: 'Your submissions',
   },
+  startupError: {
+    title: 'The app could not start',
+    message:
+      'Nothing was deleted. Check that your phone has free storage, then try again. If you are parked, you can stop by replying STOP in your messaging app.',
+    retry: 'Try again',
+  },
 };

@@ -7,4 +7,10 @@ export const system: typeof en = {
     promotion: 'Akciók',
     moderation: 'Beküldéseid',
   },
+  startupError: {
+    title: 'Az alkalmazás nem indult el',
+    message:
+      'Semmit sem töröltünk. Nézd meg, van-e szabad tárhely a telefonodon, majd próbáld újra. Ha éppen parkolsz, az SMS-alkalmazásodból STOP válasszal leállíthatod.',
+    retry: 'Újrapróbálom',
+  },
 };

@@ -1,0 +1,24 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { DocumentExchange } from '../../src/platform/documents/document-exchange';
+
+/** Picks with the browser's file chooser, and shares by downloading. */
+export function createBrowserDocumentExchange(): DocumentExchange {
+  return {
+    async pickDocument() {
+      const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+      if (!file) return null;
+      return {
+        fileName: file.name,
+        sizeBytes: file.size,
+        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      };
+    },
+    async shareDocument({ fileName, mediaType, bytes }) {
+      const link = document.createElement('a');
+      link.download = fileName;
+      link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mediaType }));
+      link.click();
+      URL.revokeObjectURL(link.href);
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import type { Coordinates } from '@guide/core/geo';
+import { SECOND_MS, systemClock } from '@guide/core/time';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PermissionStatus } from '../../src/platform/permission-status';
+import { createSimulatedDevice } from '../stand-ins/simulated-device';
+import { createDrivePlayer } from './drive-player';
+
+const STATIONARY_FIX_INTERVAL_MS = 5 * SECOND_MS;
+
+/** The contents of `settings.json` in the public directory. */
+export interface SimulatorSettings {
+  apiUrl: string;
+  /** Positions that the panel offers. A new device starts at the first. */
+  positions: (Coordinates & { label: string })[];
+}
+
+export type BrowserSimulator = ReturnType<typeof createBrowserSimulator>;
+
+declare global {
+  interface Window {
+    /** Lets the workbench and browser tests control the device on which this page's app runs. */
+    simulator?: BrowserSimulator;
+  }
+}
+
+export const SIMULATOR_READY_MESSAGE = 'simulator-ready';
+
+/** A reload restarts the app but not the device, so `store` is restored, except for `resetState`. */
+function persistStore<TState>(
+  name: string,
+  store: StoreApi<TState>,
+  resetState: Partial<TState> = {},
+): void {
+  const key = `simulator.${name}`;
+  const storedState = JSON.parse(localStorage.getItem(key) ?? '{}') as Partial<TState>;
+  store.subscribe((state) => localStorage.setItem(key, JSON.stringify(state)));
+  store.setState({ ...storedState, ...resetState });
+}
+
+export function createBrowserSimulator(settings: SimulatorSettings) {
+  const simulatedDevice = createSimulatedDevice({
+    baseClock: systemClock,
+    baseFetch: (url, init) => fetch(url, init),
+    localeTags: navigator.languages,
+  });
+  const { services, network } = simulatedDevice;
+  const sensorStore = createStore<{ hasGpsSignal: boolean; cameraPermission: PermissionStatus }>(
+    () => ({ hasGpsSignal: true, cameraPermission: 'granted' }),
+  );
+  const stores = {
+    audio: services.audio.store,
+    clock: services.clock.store,
+    device: services.device.store,
+    links: services.links.store,
+    location: services.location.store,
+    network: network.store,
+    notifications: services.notifications.store,
+    push: services.push.store,
+    screen: services.screen.store,
+    secureStorage: services.secureStorage.store,
+    sensors: sensorStore,
+    sms: services.sms.store,
+  };
+  const resetStates: Record<string, object> = {
+    device: { isInForeground: true },
+    screen: stores.screen.getInitialState(),
+    sms: { draft: null },
+  };
+  for (const [name, store] of Object.entries(stores)) {
+    persistStore(name, store as StoreApi<object>, resetStates[name]);
+  }
+
+  /** A receiver keeps reporting while the device stands still. */
+  function emitStationaryFix(): void {
+    const { lastFix } = stores.location.getState();
+    const position = lastFix ?? settings.positions[0];
+    const ageMs = Math.abs(services.clock.getTimeMs() - (lastFix?.timestampMs ?? 0));
+    if (!position || !sensorStore.getState().hasGpsSignal) return;
+    if (ageMs < STATIONARY_FIX_INTERVAL_MS || drivePlayer.store.getState().progress !== null)
+      return;
+    void services.location.emitFixes({ lat: position.lat, lon: position.lon });
+  }
+
+  const drivePlayer = createDrivePlayer(simulatedDevice);
+  for (const runTick of [emitStationaryFix, simulatedDevice.runDueAlarms]) {
+    runTick();
+    setInterval(runTick, SECOND_MS);
+  }
+
+  return { settings, services, stores, drivePlayer, advanceClock: simulatedDevice.advanceClock };
+}

@@ -1,0 +1,52 @@
+import { registerRootComponent } from 'expo';
+import { AppRoot } from '../../src/app-root';
+import { createExpoDatabaseDriver } from '../../src/platform/database/expo-database-driver';
+import { createExpoPhotoPicker } from '../../src/platform/photos/expo-photo-picker';
+import { createRuntimeLoader } from '../../src/runtime/runtime-loader';
+import { createBrowserBarcodeScanner } from '../scanner/browser-barcode-scanner';
+import { createBrowserDataset } from './browser-dataset';
+import { createBrowserDocumentExchange } from './browser-document-exchange';
+import {
+  createBrowserSimulator,
+  SIMULATOR_READY_MESSAGE,
+  type SimulatorSettings,
+} from './browser-simulator';
+import { fetchPublicFile } from './public-files';
+import { SmsComposer } from './sms-composer';
+
+/** Runs the app on a simulated device, with real SQLite and the real server. */
+export async function startBrowserApp(): Promise<void> {
+  const settings = (await (await fetchPublicFile('settings.json')).json()) as SimulatorSettings;
+  const simulator = createBrowserSimulator(settings);
+  const getCameraPermission = () => simulator.stores.sensors.getState().cameraPermission;
+  const photoPicker = createExpoPhotoPicker();
+
+  const runtimeLoader = createRuntimeLoader({
+    ...simulator.services,
+    apiUrl: settings.apiUrl,
+    reportError: (error) => window.reportError(error),
+    databases: createExpoDatabaseDriver(),
+    dataset: createBrowserDataset(),
+    documents: createBrowserDocumentExchange(),
+    photos: {
+      pickPhoto: async (source, maxSizePixels) =>
+        source === 'camera' && getCameraPermission() === 'denied'
+          ? { status: 'denied' }
+          : photoPicker.pickPhoto(source, maxSizePixels),
+    },
+  });
+  const scannerComponent = createBrowserBarcodeScanner(async () => getCameraPermission());
+
+  window.simulator = simulator;
+  window.parent.postMessage(SIMULATOR_READY_MESSAGE);
+  registerRootComponent(() => (
+    <>
+      <AppRoot
+        runtimeLoader={runtimeLoader}
+        mapComponent={null}
+        scannerComponent={scannerComponent}
+      />
+      <SmsComposer gateway={simulator.services.sms} />
+    </>
+  ));
+}

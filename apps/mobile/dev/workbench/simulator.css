@@ -1,0 +1,249 @@
+.simulator {
+  --background: #ffffff;
+  --surface: #f1f5f1;
+  --border: #d3dcd5;
+  --text: #14211a;
+  --text-muted: #52625a;
+  --primary: #14603c;
+  --on-primary: #ffffff;
+  --danger: #c0201e;
+  color-scheme: light dark;
+  accent-color: var(--primary);
+  background: var(--background);
+  color: var(--text);
+  font:
+    14px/20px FiraSans_400Regular,
+    system-ui,
+    sans-serif;
+  font-variant-numeric: tabular-nums;
+
+  @media (prefers-color-scheme: dark) {
+    --background: #0f1613;
+    --surface: #19231e;
+    --border: #2e3c35;
+    --text: #eaf1ec;
+    --text-muted: #a0b1a7;
+    --primary: #6fd19c;
+    --on-primary: #06210f;
+    --danger: #ff8a80;
+  }
+
+  h1,
+  h2,
+  p,
+  ul {
+    margin: 0;
+    padding: 0;
+    list-style: none;
+  }
+  h1,
+  h2,
+  strong,
+  .primary {
+    font-family: FiraSans_700Bold, system-ui, sans-serif;
+    font-weight: normal;
+  }
+  h1 {
+    margin-bottom: 16px;
+    font-size: 26px;
+    line-height: 32px;
+  }
+  h2 {
+    margin-bottom: 4px;
+    color: var(--primary);
+    font-size: 12px;
+    letter-spacing: 1px;
+    text-transform: uppercase;
+  }
+  section + section {
+    margin-top: 20px;
+  }
+  [role='alert'] {
+    color: var(--danger);
+  }
+
+  button,
+  .button,
+  select,
+  input[type='number'] {
+    box-sizing: border-box;
+    padding: 4px 10px;
+    border: 1px solid var(--border);
+    border-radius: 6px;
+    background: var(--background);
+    color: inherit;
+    font: inherit;
+  }
+  button,
+  .button {
+    flex: auto;
+    text-align: center;
+    cursor: pointer;
+  }
+  button:hover,
+  .button:hover,
+  .button:focus-within {
+    border-color: var(--primary);
+  }
+  select {
+    width: 164px;
+  }
+  input[type='number'] {
+    flex: 2;
+    width: 0;
+  }
+  input[type='checkbox'] {
+    width: 18px;
+    height: 18px;
+  }
+  input[type='file'] {
+    position: absolute;
+    width: 0;
+    opacity: 0;
+  }
+  progress {
+    display: block;
+    width: 100%;
+  }
+
+  .primary {
+    border-color: var(--primary);
+    background: var(--primary);
+    color: var(--on-primary);
+  }
+  .hint {
+    color: var(--text-muted);
+    font-size: 13px;
+  }
+  .actions {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 8px;
+    margin: 8px 0 4px;
+  }
+  .row {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    min-height: 36px;
+    border-bottom: 1px solid var(--border);
+
+    .actions {
+      gap: 4px;
+      margin: 0;
+    }
+  }
+  .notification {
+    display: grid;
+    margin: 8px 0;
+    padding: 8px 12px;
+    border-radius: 6px;
+    background: var(--surface);
+  }
+  .log-entry {
+    display: grid;
+    grid-template-columns: auto 1fr auto;
+    align-items: start;
+    gap: 4px 8px;
+    padding: 8px 0;
+    border-bottom: 1px solid var(--border);
+
+    p {
+      grid-column: 1 / -1;
+      overflow-wrap: anywhere;
+    }
+  }
+  .log-kind {
+    padding: 0 6px;
+    border-radius: 4px;
+    background: #52625a;
+    color: #ffffff;
+    font-size: 12px;
+
+    &[data-kind='Speech'] {
+      background: #c0201e;
+    }
+    &[data-kind='SMS'] {
+      background: #14603c;
+    }
+    &[data-kind='Link'] {
+      background: #1d5a9e;
+    }
+  }
+}
+
+.workbench {
+  display: flex;
+  flex: 1;
+  min-width: 0;
+
+  .stage {
+    display: grid;
+    flex: 1 0 auto;
+    place-items: center;
+    padding: 0 24px;
+    background: var(--surface);
+  }
+  .phone {
+    width: 390px;
+    height: min(844px, 100vh - 56px);
+    border: 12px solid #05100a;
+    border-radius: 32px;
+    outline: 1px solid var(--border);
+    background: var(--background);
+  }
+  .landscape {
+    width: 844px;
+    height: 390px;
+  }
+  .panel {
+    display: grid;
+    flex: 0 1 720px;
+    grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
+    align-content: start;
+    gap: 20px 32px;
+    padding: 24px;
+    overflow-y: auto;
+    border-left: 1px solid var(--border);
+  }
+
+  @media (max-width: 800px) {
+    .stage {
+      padding: 0;
+    }
+    .phone {
+      width: 100vw;
+      height: 100vh;
+      border: none;
+      border-radius: 0;
+    }
+    .panel {
+      display: none;
+    }
+  }
+}
+
+.sms-composer {
+  box-sizing: border-box;
+  width: 100%;
+  max-width: none;
+  margin: auto 0 0;
+  padding: 16px;
+  border: none;
+  border-radius: 12px 12px 0 0;
+  font-size: 16px;
+
+  &::backdrop {
+    background: rgb(0 0 0 / 50%);
+  }
+  .sms-text {
+    width: fit-content;
+    margin: 32px 0 16px auto;
+    padding: 8px 16px;
+    border-radius: 12px;
+    background: var(--surface);
+  }
+  button {
+    min-height: 48px;
+  }
+}

@@ -1,0 +1,69 @@
+import { FiraSans_400Regular } from '@expo-google-fonts/fira-sans/400Regular';
+import { FiraSans_700Bold } from '@expo-google-fonts/fira-sans/700Bold';
+import { useFonts } from 'expo-font';
+import { useEffect, useRef, useState } from 'react';
+import { SIMULATOR_READY_MESSAGE, type BrowserSimulator } from '../browser/browser-simulator';
+import { ActivityLog } from './activity-log';
+import { Choice, Section } from './controls';
+import { DeviceControls } from './device-controls';
+import { DriveControls } from './drive-controls';
+import { NotificationTray } from './notification-tray';
+import { PositionControls } from './position-controls';
+import './simulator.css';
+
+/** Shows the app in a phone frame, beside the controls and logs of its simulated device. */
+export function Workbench() {
+  useFonts({ FiraSans_400Regular, FiraSans_700Bold });
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [simulator, setSimulator] = useState<BrowserSimulator>();
+  const [orientation, setOrientation] = useState<'portrait' | 'landscape'>('portrait');
+
+  useEffect(() => {
+    function handleMessage({ data }: MessageEvent): void {
+      if (data === SIMULATOR_READY_MESSAGE)
+        setSimulator(frameRef.current?.contentWindow?.simulator);
+    }
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
+  }, []);
+
+  return (
+    <div className="simulator workbench">
+      <main className="stage">
+        <iframe
+          ref={frameRef}
+          className={`phone ${orientation}`}
+          title="Phone"
+          src={window.location.href}
+        />
+      </main>
+      {simulator && (
+        <aside className="panel" aria-label="Simulator">
+          <div>
+            <h1>Simulator</h1>
+            <DriveControls simulator={simulator} />
+            <PositionControls simulator={simulator} />
+            <DeviceControls simulator={simulator} />
+          </div>
+          <div>
+            <Section title="Phone">
+              <Choice
+                label="Orientation"
+                options={{ portrait: 'Portrait', landscape: 'Landscape' }}
+                value={orientation}
+                onChange={setOrientation}
+              />
+              <div className="actions">
+                <button onClick={() => frameRef.current?.contentWindow?.location.replace('/')}>
+                  Kill and restart the app
+                </button>
+              </div>
+            </Section>
+            <NotificationTray simulator={simulator} />
+            <ActivityLog simulator={simulator} />
+          </div>
+        </aside>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,89 @@
+// Writes the icons, the splash image and the alert tone to assets/. The output is committed.
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import { WaveFile } from 'wavefile';
+import { TONE_FILE } from '../src/platform/audio/tone-and-speech-output';
+
+const ASSET_DIRECTORY = path.join(__dirname, '../assets');
+const GREEN = '#14603C';
+const RED = '#C0201E';
+const WHITE = '#FFFFFF';
+const SAMPLE_RATE_HZ = 8000;
+const NOTE_FREQUENCIES_HZ = [880, 1320];
+
+// All shapes are centred on the origin of a canvas that is 1024 units wide.
+const PIN_PATH = 'M0 372C-70 290-272 120-272-84a272 272 0 0 1 544 0C272 120 70 290 0 372Z';
+/** The letter P, whose bowl surrounds a camera lens. */
+const LETTER_PATH = 'M-112-246H22a122 122 0 0 1 0 244H-36V116H-112Z';
+const LENS_CENTER = 'cx="22" cy="-124"';
+
+const ATLAS_SHEET = `
+  <g fill="none" stroke="${WHITE}">
+    <path stroke-opacity="0.1" stroke-width="18" d="M-800-300 800-470M-800 56 800-146M-418-800-262 800M302-800 458 800"/>
+  </g>
+  <path fill="none" stroke="#FBDD7E" stroke-width="52" d="M-820 610-540 470C-260 330-120 400 60 372S380 250 540 130L820-80"/>`;
+
+const EMBLEM = `
+  <path d="${PIN_PATH}" fill="${WHITE}"/>
+  <path d="${LETTER_PATH}" fill="${GREEN}"/>
+  <circle ${LENS_CENTER} r="62" fill="${WHITE}"/>
+  <circle ${LENS_CENTER} r="42" fill="${RED}"/>
+  <circle cx="36" cy="-138" r="11" fill="${WHITE}"/>`;
+
+/** Android draws only the alpha channel of notification icons and themed icons. */
+const MONOCHROME_EMBLEM = `
+  <g fill="${WHITE}">
+    <path d="${PIN_PATH}${LETTER_PATH}" fill-rule="evenodd"/>
+    <circle ${LENS_CENTER} r="54"/>
+  </g>`;
+
+/** A launcher's mask is guaranteed to keep only the central 61% of an adaptive icon. */
+const ADAPTIVE_SCALE = 0.68;
+
+const IMAGES = [
+  { fileName: 'icon.png', shapes: ATLAS_SHEET + EMBLEM, isOpaque: true },
+  { fileName: 'adaptive-icon.png', shapes: EMBLEM, scale: ADAPTIVE_SCALE },
+  {
+    fileName: 'adaptive-icon-background.png',
+    shapes: ATLAS_SHEET,
+    scale: ADAPTIVE_SCALE,
+    isOpaque: true,
+  },
+  { fileName: 'monochrome-icon.png', shapes: MONOCHROME_EMBLEM, scale: ADAPTIVE_SCALE },
+  { fileName: 'notification-icon.png', shapes: MONOCHROME_EMBLEM, scale: 1.28, sizePixels: 96 },
+];
+
+async function writeImages(): Promise<void> {
+  for (const { fileName, shapes, scale = 1, sizePixels = 1024, isOpaque = false } of IMAGES) {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">
+      <g transform="scale(${scale})">${shapes}</g>
+    </svg>`;
+    await sharp(Buffer.from(svg))
+      .resize(sizePixels)
+      .flatten(isOpaque && { background: GREEN })
+      .png({ compressionLevel: 9 })
+      .toFile(path.join(ASSET_DIRECTORY, fileName));
+  }
+}
+
+/** Returns the amplitude, from -1 to 1, of two rising notes that are followed by silence. */
+function getToneAmplitude(timeSeconds: number): number {
+  const notePosition = (timeSeconds / TONE_FILE.toneSeconds) * NOTE_FREQUENCIES_HZ.length;
+  const frequencyHz = NOTE_FREQUENCIES_HZ[Math.floor(notePosition)];
+  if (frequencyHz === undefined) return 0;
+  const envelope = Math.sqrt(Math.sin(Math.PI * (notePosition % 1)));
+  return 0.8 * envelope * Math.sin(2 * Math.PI * frequencyHz * timeSeconds);
+}
+
+async function writeAlertTone(): Promise<void> {
+  const samples = Int16Array.from(
+    { length: TONE_FILE.durationSeconds * SAMPLE_RATE_HZ },
+    (_, index) => getToneAmplitude(index / SAMPLE_RATE_HZ) * 0x7fff,
+  );
+  const waveFile = new WaveFile();
+  waveFile.fromScratch(1, SAMPLE_RATE_HZ, '16', samples);
+  await writeFile(path.join(ASSET_DIRECTORY, 'alert-tone.wav'), waveFile.toBuffer());
+}
+
+void Promise.all([writeImages(), writeAlertTone()]);

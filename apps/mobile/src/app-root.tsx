@@ -1,0 +1,66 @@
+import { selectLanguage } from '@guide/core/text';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { ExpoRoot } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppRuntimeContext } from './hooks/use-runtime';
+import type { MapComponent } from './platform/map/map-component';
+import {
+  BarcodeScannerContext,
+  type BarcodeScannerComponent,
+} from './platform/scanner/barcode-scanner';
+import type { RuntimeLoader } from './runtime/runtime-loader';
+import { NotificationRouter } from './shell/notification-router';
+import { StartupErrorScreen } from './shell/startup-error-screen';
+import { useStartup } from './shell/use-startup';
+import { MapComponentContext, ThemeProvider, useAppFonts } from './ui';
+
+const routeContext = require.context('./app');
+
+interface AppRootProps {
+  runtimeLoader: RuntimeLoader;
+  /** `null` when this build cannot show a map. */
+  mapComponent: MapComponent | null;
+  scannerComponent: BarcodeScannerComponent;
+}
+
+/** The app as every entry point renders it. The splash screen stays until the runtime has started. */
+export function AppRoot({ runtimeLoader, mapComponent, scannerComponent }: AppRootProps) {
+  const startup = useStartup(runtimeLoader);
+  const areFontsLoaded = useAppFonts();
+  const isLoading = startup.status === 'starting' || !areFontsLoaded;
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  if (startup.status === 'failed') {
+    const language = selectLanguage(runtimeLoader.platform.device.getLocaleTags());
+    return (
+      <ThemeProvider>
+        <StartupErrorScreen error={startup.error} language={language} onRetry={startup.retry} />
+      </ThemeProvider>
+    );
+  }
+
+  return (
+    <AppRuntimeContext value={startup.runtime}>
+      <I18nextProvider i18n={startup.runtime.i18n}>
+        <QueryClientProvider client={startup.queryClient}>
+          <MapComponentContext value={mapComponent}>
+            <BarcodeScannerContext value={scannerComponent}>
+              <ThemeProvider>
+                <GestureHandlerRootView>
+                  <ExpoRoot context={routeContext} wrapper={NotificationRouter} />
+                </GestureHandlerRootView>
+              </ThemeProvider>
+            </BarcodeScannerContext>
+          </MapComponentContext>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </AppRuntimeContext>
+  );
+}

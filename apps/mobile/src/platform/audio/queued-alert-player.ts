@@ -1,0 +1,44 @@
+import type { Language } from '@guide/core/text';
+import { createSerialQueue } from '../../storage/serial-queue';
+import type { AlertPlayer, AnnouncementResult } from './alert-player';
+
+/** Plays one announcement. It must settle soon after `signal` aborts. */
+export type AnnouncementOutput = (
+  text: string,
+  language: Language,
+  signal: AbortSignal,
+) => Promise<AnnouncementResult>;
+
+interface QueuedAlertPlayerOptions extends Pick<AlertPlayer, 'vibrateDevice'> {
+  output: AnnouncementOutput;
+  reportError: (error: unknown) => void;
+}
+
+export function createQueuedAlertPlayer({
+  output,
+  vibrateDevice,
+  reportError,
+}: QueuedAlertPlayerOptions): AlertPlayer {
+  const enqueueTask = createSerialQueue();
+  const abortControllers = new Set<AbortController>();
+
+  return {
+    playAnnouncement(text, language) {
+      const abortController = new AbortController();
+      const { signal } = abortController;
+      abortControllers.add(abortController);
+      return enqueueTask(async () => {
+        try {
+          return signal.aborted ? 'suppressed' : await output(text, language, signal);
+        } catch (error) {
+          reportError(error);
+          return 'failed';
+        } finally {
+          abortControllers.delete(abortController);
+        }
+      });
+    },
+    stopAnnouncements: async () => abortControllers.forEach((controller) => controller.abort()),
+    vibrateDevice,
+  };
+}

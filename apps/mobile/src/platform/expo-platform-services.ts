@@ -1,0 +1,52 @@
+import { systemClock } from '@guide/core/time';
+import { randomUUID } from 'expo-crypto';
+import { fetch } from 'expo/fetch';
+import { createExpoAlertPlayer } from './audio/expo-alert-player';
+import { createExpoDatabaseDriver } from './database/expo-database-driver';
+import { createExpoBundledDataset, type DatasetAssets } from './dataset/expo-bundled-dataset';
+import { createExpoDeviceState } from './device/expo-device-state';
+import { createExpoDocumentExchange } from './documents/expo-document-exchange';
+import { createExpoLinkOpener } from './links/expo-link-opener';
+import { createExpoLocationProvider } from './location/expo-location-provider';
+import { createExpoNotificationScheduler } from './notifications/expo-notification-scheduler';
+import { createExpoPushGateway } from './notifications/expo-push-gateway';
+import { createExpoPhotoPicker } from './photos/expo-photo-picker';
+import type { PlatformServices } from './platform-services';
+import { createExpoScreenController } from './screen/expo-screen-controller';
+import { createExpoSecureStorage } from './secure-storage/expo-secure-storage';
+import { createExpoSmsGateway } from './sms/expo-sms-gateway';
+
+/** The members of `extra` in app.config.ts that the services read. */
+export interface BuildSettings {
+  apiUrl: string;
+  eas?: { projectId?: string };
+}
+
+/** Creates the services of a real phone. */
+export function createExpoPlatformServices(
+  settings: BuildSettings,
+  datasetAssets: DatasetAssets,
+): PlatformServices {
+  const reportError = (error: unknown) => console.error(error);
+  return {
+    apiUrl: settings.apiUrl,
+    // React Native's own fetch settles through a timer, which Android suspends in the background.
+    fetch,
+    clock: systemClock,
+    createUuid: randomUUID,
+    reportError,
+    audio: createExpoAlertPlayer(reportError),
+    databases: createExpoDatabaseDriver(),
+    dataset: createExpoBundledDataset(datasetAssets),
+    device: createExpoDeviceState(),
+    documents: createExpoDocumentExchange(),
+    links: createExpoLinkOpener(),
+    location: createExpoLocationProvider(),
+    notifications: createExpoNotificationScheduler(),
+    photos: createExpoPhotoPicker(),
+    push: createExpoPushGateway(settings.eas?.projectId),
+    screen: createExpoScreenController(),
+    secureStorage: createExpoSecureStorage(),
+    sms: createExpoSmsGateway(),
+  };
+}

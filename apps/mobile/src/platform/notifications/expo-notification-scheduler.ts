@@ -1,0 +1,144 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { readNotificationPath } from './notification-path';
+import type { NotificationChannel, NotificationScheduler } from './notification-scheduler';
+
+const ACTION_ID = 'action';
+/** Android 12 introduced the exact alarm permission. */
+const EXACT_ALARM_API_LEVEL = 31;
+
+const { AndroidImportance } = Notifications;
+
+// Android ignores changes to these options once a device has created the channel.
+const CHANNEL_OPTIONS: Record<
+  NotificationChannel,
+  Omit<Notifications.NotificationChannelInput, 'name'>
+> = {
+  parking: { importance: AndroidImportance.HIGH, enableVibrate: true },
+  // The alert player makes the sound of a road alert.
+  road: { importance: AndroidImportance.HIGH, sound: null },
+  promotion: { importance: AndroidImportance.DEFAULT },
+  moderation: { importance: AndroidImportance.DEFAULT },
+};
+
+/** A button belongs to a category, so each label needs its own. Resolves to its identifier. */
+async function registerActionCategory(buttonTitle: string): Promise<string> {
+  const identifier = encodeURIComponent(buttonTitle).replace(/\W/g, '_');
+  await Notifications.setNotificationCategoryAsync(identifier, [
+    // A killed app would otherwise miss the response.
+    { identifier: ACTION_ID, buttonTitle, options: { opensAppToForeground: true } },
+  ]);
+  return identifier;
+}
+
+/** Android 13 reports `denied` before its first prompt too. */
+function convertPermission({ status, canAskAgain }: Notifications.NotificationPermissionsStatus) {
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** expo-notifications cannot read the exact alarm permission; an optional native module can. */
+export function createExpoNotificationScheduler(
+  canScheduleExactAlarms?: () => boolean,
+): NotificationScheduler {
+  // Without a handler, nothing appears while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  let handledResponseKey: string | undefined;
+
+  return {
+    async configureChannels(channelNames) {
+      if (Platform.OS !== 'android') return;
+      for (const channel of Object.keys(CHANNEL_OPTIONS) as NotificationChannel[]) {
+        await Notifications.setNotificationChannelAsync(channel, {
+          ...CHANNEL_OPTIONS[channel],
+          name: channelNames[channel],
+        });
+      }
+    },
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    requestPermission: async () =>
+      (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied',
+    async getExactAlarmPermission() {
+      if (Platform.OS !== 'android' || Platform.Version < EXACT_ALARM_API_LEVEL) return 'granted';
+      if (!canScheduleExactAlarms) return 'unknown';
+      return canScheduleExactAlarms() ? 'granted' : 'denied';
+    },
+    openExactAlarmSettings: () =>
+      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+    async scheduleNotification({
+      id,
+      channel,
+      title,
+      body,
+      path,
+      actionLabel,
+      actionPath = path,
+      triggerTimeMs,
+    }) {
+      const categoryIdentifier = actionLabel && (await registerActionCategory(actionLabel));
+      // Android discards a past date, but iOS rejects it.
+      if (triggerTimeMs !== undefined && triggerTimeMs <= Date.now()) {
+        return Notifications.cancelScheduledNotificationAsync(id);
+      }
+      const { importance, sound } = CHANNEL_OPTIONS[channel];
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: {
+          title,
+          body,
+          data: { path, actionPath },
+          sound: sound !== null,
+          interruptionLevel: importance === AndroidImportance.HIGH ? 'timeSensitive' : 'active',
+          ...(categoryIdentifier && { categoryIdentifier }),
+        },
+        trigger:
+          triggerTimeMs === undefined
+            ? { channelId: channel }
+            : {
+                channelId: channel,
+                type: Notifications.SchedulableTriggerInputTypes.DATE,
+                date: triggerTimeMs,
+              },
+      });
+    },
+    async cancelNotifications(idPrefix) {
+      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+        if (identifier.startsWith(idPrefix))
+          await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
+      for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+        if (request.identifier.startsWith(idPrefix))
+          await Notifications.dismissNotificationAsync(request.identifier);
+      }
+    },
+    addResponseListener(listener) {
+      function handleResponse({
+        notification,
+        actionIdentifier,
+      }: Notifications.NotificationResponse): void {
+        // The response that launched the app can arrive both as the last response and as an event.
+        const responseKey = `${notification.request.identifier} ${notification.date} ${actionIdentifier}`;
+        if (responseKey === handledResponseKey) return;
+        handledResponseKey = responseKey;
+        Notifications.clearLastNotificationResponse();
+        // Android keeps a notification visible after a tap on its button.
+        void Notifications.dismissNotificationAsync(notification.request.identifier);
+        const target = actionIdentifier === ACTION_ID ? 'action' : 'body';
+        const path = readNotificationPath(notification.request.content.data, target);
+        if (path !== null) listener(path);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}
