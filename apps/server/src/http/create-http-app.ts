@@ -4,7 +4,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@guide/core/time';
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { createRateLimitError, getClientKey } from '../rate-limits';
@@ -13,6 +13,16 @@ import { ProblemError, sendProblem } from './problems';
 
 /** A route raises it with `maxBodyBytes`. */
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** Node closes only the connections that are idle when shutdown starts. The rest would delay it. */
+function closeConnectionsOnceIdle(app: FastifyInstance): void {
+  let timer: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
+}
 
 /** Creates the root instance. It has no per-request hooks: `registerRequestHooks` adds those. */
 export async function createHttpApp({
@@ -24,13 +34,14 @@ export async function createHttpApp({
 }): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: logger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies ?? false,
     bodyLimit: DEFAULT_MAX_BODY_BYTES,
     requestTimeout: 2 * MINUTE_MS,
     routerOptions: { maxParamLength: 512 },
     frameworkErrors: sendProblem,
   });
+  closeConnectionsOnceIdle(app);
   app.setValidatorCompiler(validatorCompiler);
   // Parsing drops undeclared members, so a handler cannot leak a column by returning a whole row.
   app.setSerializerCompiler<z.ZodType>(

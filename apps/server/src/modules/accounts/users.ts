@@ -8,7 +8,7 @@ export function convertToUser({
   suspensionReason,
   ...profile
 }: typeof users.$inferSelect): User {
-  return { ...profile, suspensionReason: suspensionReason ?? undefined };
+  return suspensionReason === null ? profile : { ...profile, suspensionReason };
 }
 
 /** The members of `profile` other than `email` apply only to a new account. */
