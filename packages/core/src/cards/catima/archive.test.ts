@@ -88,6 +88,7 @@ test('an export has the three tables of version 2, and no formula in a name or n
 });
 
 test.each([
+  ['spaces after commas', 'store, note, cardid, barcodetype\nBolt,"a, b", 007, CODE_128'],
   ['version 1', `${HEADER}1,Bolt,"a, b",007,CODE_128\n`],
   [
     'a byte order mark and CRLF',

@@ -43,8 +43,12 @@ export function parseCatimaCsv(bytes: Uint8Array): CatimaCard[] {
   }
   const text = decodeText(bytes);
   // The tables differ in width, which defeats the parser's own delimiter detection.
-  const delimiter = /store[" ]*([,;\t])/i.exec(text)?.[1] ?? ',';
-  const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter });
+  const [, delimiter = ',', padding] = /(?:store|cardid)[" ]*([,;\t])( ?)/i.exec(text) ?? [];
+  const { data: rows, errors } = Papa.parse<string[]>(text, {
+    delimiter,
+    // A leading space belongs to a value, unless the header is padded too.
+    transform: (cell) => (padding ? cell.trimStart() : cell),
+  });
 
   const version = Number(rows[0]?.[0]);
   const headerIndex = rows.findIndex((row) => hasColumns(row, ['store', 'cardid']));
@@ -60,7 +64,7 @@ export function parseCatimaCsv(bytes: Uint8Array): CatimaCard[] {
   const cards: CatimaCard[] = [];
   for (const [rowIndex, row] of rows.entries()) {
     if (rowIndex <= headerIndex || row.every((cell) => cell.trim() === '')) continue;
-    if (normalizeHeader(row.slice(0, 2)).join() === 'cardid,groupid') break;
+    if (hasColumns(row, ['cardid', 'groupid'])) break;
     if (row.length !== header.length) {
       throw createRowError(rowIndex, `expected ${header.length} fields, received ${row.length}`);
     }

@@ -1,10 +1,10 @@
-import { gzipSync, unzipSync } from 'fflate';
+import CRC32 from 'crc-32';
+import { unzipSync } from 'fflate';
 import { CARD_LIMITS } from '../card';
 import { CardImportError } from './import-error';
 
 const MAX_ENTRY_COUNT = 10 * CARD_LIMITS.maxCardCount;
 const MAX_DIRECTORY_BYTES = 200 * MAX_ENTRY_COUNT;
-const GZIP_TRAILER_BYTES = 8;
 const DIRECTORY_HEADER = { signature: 0x02014b50, flagsOffset: 8, checksumOffset: 16, length: 46 };
 
 /** fflate reports neither of these fields, and returns damaged content without an error. */
@@ -21,12 +21,6 @@ function readDirectoryHeaders(archive: Uint8Array): { isEncrypted: boolean; chec
     });
   }
   return headers;
-}
-
-/** fflate exposes its CRC-32 only in the trailer of a gzip stream. */
-function computeChecksum(bytes: Uint8Array): number {
-  const trailer = gzipSync(bytes, { level: 0 }).slice(-GZIP_TRAILER_BYTES);
-  return new DataView(trailer.buffer).getInt32(0, true);
 }
 
 export function isZipArchive(bytes: Uint8Array): boolean {
@@ -56,7 +50,7 @@ export function extractZip(archive: Uint8Array, namePattern: RegExp): Map<string
     });
     return new Map(
       Object.entries(files).map(([path, bytes]) => {
-        if (!checksums.has(computeChecksum(bytes))) throw new Error(`${path} has a wrong checksum`);
+        if (!checksums.has(CRC32.buf(bytes))) throw new Error(`${path} has a wrong checksum`);
         return [getBaseName(path), bytes];
       }),
     );
