@@ -1,0 +1,2 @@
+export * from './opening-hours';
+export * from './weekly-schedule';
