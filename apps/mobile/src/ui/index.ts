@@ -36,6 +36,7 @@ export {
   useTheme,
   type Tone,
 } from './theme';
+export { TileButton } from './tile-button';
 export { ToastProvider, useToast } from './toast';
 export { useAsyncAction } from './use-async-action';
 export { useDiscardGuard } from './use-discard-guard';

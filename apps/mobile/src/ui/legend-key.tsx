@@ -1,5 +1,11 @@
-import { LEGEND_COLORS, STALE_LEGEND_COLOR, type LegendKind } from '@guide/core/map-style';
-import type { LucideIcon } from 'lucide-react-native';
+import {
+  getLegendKeyGeometry,
+  LEGEND_COLORS,
+  LEGEND_GLYPH_COLOR,
+  LEGEND_ICON_NAMES,
+  STALE_LEGEND_COLOR,
+  type LegendKind,
+} from '@guide/core/map-style';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
 import Camera from 'lucide-react-native/icons/camera';
@@ -17,24 +23,22 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
-const GLYPH_COLOR = '#FFFFFF';
-
-const LEGEND_ICONS: Record<LegendKind, LucideIcon> = {
-  'place:atm': Banknote,
-  'place:tobacco': Cigarette,
-  'place:pharmacy': Cross,
-  'place:police': Shield,
-  'place:shop': ShoppingBag,
-  'place:carpark': SquareParking,
-  'place:attraction': Landmark,
-  'place:cycling': Bike,
-  'event:speedcam': Camera,
-  'event:superSpeedcam': Cctv,
-  'event:police': Siren,
-  'event:authorityCheck': ClipboardCheck,
-  'event:accident': TriangleAlert,
-  'event:closure': Construction,
-  car: CarFront,
+const ICONS = {
+  Banknote,
+  Bike,
+  Camera,
+  CarFront,
+  Cctv,
+  Cigarette,
+  ClipboardCheck,
+  Construction,
+  Cross,
+  Landmark,
+  Shield,
+  ShoppingBag,
+  Siren,
+  SquareParking,
+  TriangleAlert,
 };
 
 interface LegendKeyProps {
@@ -47,7 +51,8 @@ interface LegendKeyProps {
 
 /** A decorative symbol: square for a place, round for a road event. */
 export function LegendKey({ kind, size = 36, isStale, isOutlined }: LegendKeyProps) {
-  const Glyph = LEGEND_ICONS[kind];
+  const Glyph = ICONS[LEGEND_ICON_NAMES[kind]];
+  const { cornerRadius, outlineWidth, glyphSize } = getLegendKeyGeometry(kind, size);
   return (
     <View
       aria-hidden
@@ -56,17 +61,17 @@ export function LegendKey({ kind, size = 36, isStale, isOutlined }: LegendKeyPro
         {
           width: size,
           height: size,
-          borderRadius: kind.startsWith('event:') ? size / 2 : size / 6,
-          borderWidth: isOutlined ? size / 16 : 0,
+          borderRadius: cornerRadius,
+          borderWidth: isOutlined ? outlineWidth : 0,
           backgroundColor: isStale ? STALE_LEGEND_COLOR : LEGEND_COLORS[kind],
         },
       ]}
     >
-      <Glyph color={GLYPH_COLOR} size={Math.round(size * 0.58)} />
+      <Glyph color={LEGEND_GLYPH_COLOR} size={glyphSize} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  key: { alignItems: 'center', justifyContent: 'center', borderColor: GLYPH_COLOR },
+  key: { alignItems: 'center', justifyContent: 'center', borderColor: LEGEND_GLYPH_COLOR },
 });

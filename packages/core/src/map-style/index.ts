@@ -1,1 +1,3 @@
+export * from './create-map-style';
 export * from './legend';
+export * from './map-colors';

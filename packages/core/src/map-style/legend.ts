@@ -25,3 +25,33 @@ export const LEGEND_COLORS: Record<LegendKind, string> = {
 
 /** Replaces the legend colour of a road event that may be out of date. */
 export const STALE_LEGEND_COLOR = '#6B7671';
+
+/** Lucide component names. */
+export const LEGEND_ICON_NAMES = {
+  'place:atm': 'Banknote',
+  'place:tobacco': 'Cigarette',
+  'place:pharmacy': 'Cross',
+  'place:police': 'Shield',
+  'place:shop': 'ShoppingBag',
+  'place:carpark': 'SquareParking',
+  'place:attraction': 'Landmark',
+  'place:cycling': 'Bike',
+  'event:speedcam': 'Camera',
+  'event:superSpeedcam': 'Cctv',
+  'event:police': 'Siren',
+  'event:authorityCheck': 'ClipboardCheck',
+  'event:accident': 'TriangleAlert',
+  'event:closure': 'Construction',
+  car: 'CarFront',
+} as const satisfies Record<LegendKind, string>;
+
+export const LEGEND_GLYPH_COLOR = '#FFFFFF';
+
+/** Returns the proportions of a key: round for a road event, like a sign, and otherwise square. */
+export function getLegendKeyGeometry(kind: LegendKind, size: number) {
+  return {
+    cornerRadius: kind.startsWith('event:') ? size / 2 : size / 6,
+    outlineWidth: size / 16,
+    glyphSize: Math.round(size * 0.58),
+  };
+}

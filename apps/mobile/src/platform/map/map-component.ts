@@ -39,7 +39,7 @@ export interface MapPolygon {
 }
 
 export interface MapUserPosition extends Coordinates {
-  /** Draws an arrow instead of a dot. */
+  /** While the map follows the user, a heading draws an upward arrow instead of a dot. */
   headingDegrees?: number | null;
 }
 
@@ -51,13 +51,12 @@ export interface MapComponentProps {
   ref?: Ref<MapHandle>;
   /** The accessible name. */
   label: string;
-  /** The initial camera. The map also moves to it whenever one of its values changes. */
-  camera: MapCamera;
+  initialCamera: MapCamera;
   /** Moves linearly between cameras a second apart, with the centre in the lower part of the view. */
   isFollowing?: boolean;
   /** Whether the user can pan and zoom. */
   isInteractive: boolean;
-  isDark: boolean;
+  colorScheme: 'light' | 'dark';
   markers?: readonly MapMarker[];
   clusters?: readonly MapCluster[];
   polygons?: readonly MapPolygon[];

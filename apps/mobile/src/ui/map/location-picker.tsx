@@ -1,4 +1,4 @@
-import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import type { Coordinates } from '@guide/core/geo';
 import { LEGEND_COLORS, type LegendKind } from '@guide/core/map-style';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { MapPolygon, MapRegion } from '../../platform/map/map-component';
+import { isSameCamera } from '../../platform/map/map-geometry';
 import { Field, type FieldProps } from '../field';
 import { IconButton } from '../icon-button';
 import { LegendKey } from '../legend-key';
@@ -45,9 +46,7 @@ export function LocationPicker({
 
   function handleRegionChange(region: MapRegion): void {
     setZoom(region.zoom);
-    // A map rounds its centre to a pixel, which is about a metre at the initial zoom.
-    const toleranceMeters = 2 ** (INITIAL_ZOOM - region.zoom);
-    if (getDistanceMeters(region.center, value) > toleranceMeters) onChange(region.center);
+    if (!isSameCamera(region, { center: value, zoom: region.zoom })) onChange(region.center);
   }
 
   const defaultHint = isMapAvailable

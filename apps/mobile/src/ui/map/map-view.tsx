@@ -1,8 +1,22 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { createContext, useContext } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { MapComponent, MapComponentProps } from '../../platform/map/map-component';
+import type {
+  MapCamera,
+  MapComponent,
+  MapComponentProps,
+  MapHandle,
+  MapRegion,
+} from '../../platform/map/map-component';
+import { isSameCamera } from '../../platform/map/map-geometry';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, SPACING, useTheme } from '../theme';
@@ -14,18 +28,56 @@ export function useIsMapAvailable(): boolean {
   return useContext(MapComponentContext) !== null;
 }
 
-interface MapViewProps extends Omit<MapComponentProps, 'isDark' | 'isInteractive'> {
+interface MapViewProps extends Omit<
+  MapComponentProps,
+  'initialCamera' | 'colorScheme' | 'isInteractive'
+> {
+  /** The map starts at this camera and moves to it whenever one of its values changes. */
+  camera: MapCamera;
   isInteractive?: boolean;
   /** Sets the size. Without it the map fills a flex parent. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** The entry point's map in the current theme, with the attribution of the data drawn on it. */
-export function MapView({ style, isInteractive = true, ...mapProps }: MapViewProps) {
+export function MapView({
+  ref,
+  camera,
+  onRegionChange,
+  style,
+  isInteractive = true,
+  ...mapProps
+}: MapViewProps) {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
   const styles = useStyles();
   const PlatformMap = useContext(MapComponentContext);
+  const mapRef = useRef<MapHandle>(null);
+  const currentCameraRef = useRef(camera);
+
+  function moveCamera(nextCamera: MapCamera): void {
+    currentCameraRef.current = nextCamera;
+    mapRef.current?.moveCamera(nextCamera);
+  }
+
+  function handleRegionChange(region: MapRegion): void {
+    currentCameraRef.current = {
+      ...currentCameraRef.current,
+      center: region.center,
+      zoom: region.zoom,
+    };
+    onRegionChange?.(region);
+  }
+
+  // A parent that passes the reported region back as `camera` must not interrupt the next gesture.
+  const applyCamera = useEffectEvent(() => {
+    if (!isSameCamera(camera, currentCameraRef.current)) moveCamera(camera);
+  });
+  useEffect(
+    () => applyCamera(),
+    [camera.center.lat, camera.center.lon, camera.zoom, camera.headingDegrees],
+  );
+  useImperativeHandle(ref, () => ({ moveCamera }));
 
   if (!PlatformMap) {
     return (
@@ -39,7 +91,14 @@ export function MapView({ style, isInteractive = true, ...mapProps }: MapViewPro
   }
   return (
     <View style={[styles.frame, style ?? styles.fill]}>
-      <PlatformMap {...mapProps} isInteractive={isInteractive} isDark={colorScheme === 'dark'} />
+      <PlatformMap
+        {...mapProps}
+        isInteractive={isInteractive}
+        ref={mapRef}
+        initialCamera={camera}
+        colorScheme={colorScheme}
+        onRegionChange={handleRegionChange}
+      />
       <Text color="textMuted" maxFontSizeMultiplier={1.2} style={styles.attribution}>
         {t('map.attribution')}
       </Text>

@@ -1,0 +1,29 @@
+import { getDistanceMeters, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@guide/core/geo';
+import type { MapCamera } from './map-component';
+
+export const MIN_MAP_ZOOM = 4;
+export const MAX_MAP_ZOOM = 19;
+
+export const MOVE_DURATION_MS = 400;
+export const FOLLOW_DURATION_MS = 1000;
+/** Leaves 70% of the view for the road ahead. */
+export const FOLLOW_TOP_PADDING_RATIO = 0.4;
+
+const WORLD_WIDTH_AT_ZOOM_0 = 512;
+
+export function getLonDegreesPerDp(zoom: number): number {
+  return 360 / (WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom);
+}
+
+export function getMetersPerDp({ center, zoom }: MapCamera): number {
+  return getLonDegreesPerDp(zoom) * METERS_PER_DEGREE * Math.cos(center.lat * RADIANS_PER_DEGREE);
+}
+
+/** Allows for a map's rounding to whole pixels. */
+export function isSameCamera(first: MapCamera, second: MapCamera): boolean {
+  return (
+    getDistanceMeters(first.center, second.center) < getMetersPerDp(first) &&
+    Math.abs(first.zoom - second.zoom) < 0.01 &&
+    first.headingDegrees === second.headingDegrees
+  );
+}

@@ -1,0 +1,105 @@
+import Constants from 'expo-constants';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import MapView from 'react-native-maps';
+import { GOOGLE_MAP_STYLES } from './google-map-style';
+import type { MapCamera, MapComponent, MapComponentProps } from './map-component';
+import { FOLLOW_DURATION_MS, FOLLOW_TOP_PADDING_RATIO, MOVE_DURATION_MS } from './map-geometry';
+import {
+  fromLatLng,
+  fromNativeRegion,
+  toNativeCamera,
+  toNativeRegion,
+  type ViewSize,
+} from './native-camera';
+import { NativeOverlays } from './native-overlays';
+
+/** Returns the platform's default map. Google Maps crashes on mount in a build without a key. */
+export function getNativeMap(): MapComponent | null {
+  const hasGoogleMapsKey = Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+  return Platform.OS === 'android' && !hasGoogleMapsKey ? null : NativeMap;
+}
+
+function NativeMap({ ref, ...props }: MapComponentProps) {
+  const { label, initialCamera, colorScheme, isFollowing, isInteractive, onPress, onRegionChange } =
+    props;
+  const mapRef = useRef<MapView>(null);
+  const requestedCameraRef = useRef(initialCamera);
+  const [size, setSize] = useState<ViewSize | null>(null);
+  const [isReady, setIsReady] = useState(false);
+
+  function reportRequestedRegion(viewSize: ViewSize): void {
+    onRegionChange?.(
+      fromNativeRegion(toNativeRegion(requestedCameraRef.current, viewSize), viewSize),
+    );
+  }
+
+  function showRequestedCamera(viewSize: ViewSize): void {
+    const camera = requestedCameraRef.current;
+    // A region gives both providers the same scale, but it has no heading.
+    if (isFollowing || camera.headingDegrees !== undefined) {
+      mapRef.current?.animateCamera(toNativeCamera(camera, viewSize), {
+        duration: FOLLOW_DURATION_MS,
+      });
+    } else {
+      mapRef.current?.animateToRegion(toNativeRegion(camera, viewSize), MOVE_DURATION_MS);
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveCamera(camera) {
+      requestedCameraRef.current = camera;
+      if (!size) return;
+      if (isReady) showRequestedCamera(size);
+      else reportRequestedRegion(size);
+    },
+  }));
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width === 0 || layout.height === 0) return;
+    setSize(layout);
+    // Apple Maps reports no region until it has started to render.
+    if (!isReady) reportRequestedRegion(layout);
+  }
+
+  return (
+    <View style={[styles.fill, !isInteractive && styles.inert]} onLayout={handleLayout}>
+      {size && (
+        <MapView
+          ref={mapRef}
+          style={styles.fill}
+          accessibilityLabel={label}
+          initialRegion={toNativeRegion(initialCamera, size)}
+          // Android applies padding only to a map that is ready.
+          mapPadding={
+            isFollowing && isReady
+              ? { top: size.height * FOLLOW_TOP_PADDING_RATIO, right: 0, bottom: 0, left: 0 }
+              : undefined
+          }
+          userInterfaceStyle={colorScheme}
+          customMapStyle={GOOGLE_MAP_STYLES[colorScheme]}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          showsCompass={false}
+          showsIndoors={false}
+          showsPointsOfInterests={false}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          onMapReady={() => {
+            setIsReady(true);
+            showRequestedCamera(size);
+          }}
+          onRegionChangeComplete={(region) => onRegionChange?.(fromNativeRegion(region, size))}
+          onPress={({ nativeEvent }) => {
+            if (nativeEvent.action !== 'marker-press')
+              onPress?.(fromLatLng(nativeEvent.coordinate));
+          }}
+        >
+          <NativeOverlays {...props} />
+        </MapView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, inert: { pointerEvents: 'none' } });

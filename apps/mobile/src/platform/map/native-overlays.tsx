@@ -1,0 +1,107 @@
+import type { Coordinates } from '@guide/core/geo';
+import { MAP_COLORS } from '@guide/core/map-style';
+import { Marker, Polygon, type MapMarkerProps } from 'react-native-maps';
+import { MARKER_IMAGES } from '../../../assets/markers';
+import type { MapComponentProps, MapPolygon } from './map-component';
+import {
+  getMarkerLayout,
+  getPolygonAppearance,
+  PENDING_MARKER_OPACITY,
+  USER_POSITION_Z_INDEX,
+} from './marker-appearance';
+import {
+  getClusterImageName,
+  getMarkerImageName,
+  getUserPositionImageName,
+} from './marker-image-names';
+import { toLatLng } from './native-camera';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+interface ImageMarkerProps extends Omit<MapMarkerProps, 'coordinate'> {
+  position: Coordinates;
+  imageName: string;
+}
+
+/** Markers with React children are slow or cropped on Android, so each is a bundled image. */
+function ImageMarker({ position, imageName, ...markerProps }: ImageMarkerProps) {
+  return (
+    <Marker
+      coordinate={toLatLng(position)}
+      image={MARKER_IMAGES[imageName]}
+      anchor={CENTER_ANCHOR}
+      tracksViewChanges={false}
+      stopPropagation
+      {...markerProps}
+    />
+  );
+}
+
+function MultiPolygon({ polygon, color }: { polygon: MapPolygon; color: string }) {
+  const { fillOpacity, lineWidth } = getPolygonAppearance(polygon);
+  const alphaHex = Math.round(fillOpacity * 255)
+    .toString(16)
+    .padStart(2, '0');
+  return polygon.geometry.coordinates.map((rings, index) => {
+    const [outline = [], ...holes] = rings.map((ring) =>
+      ring.map(([lon, lat]) => toLatLng({ lat, lon })),
+    );
+    return (
+      <Polygon
+        key={index}
+        coordinates={outline}
+        holes={holes}
+        fillColor={`${color}${alphaHex}`}
+        strokeColor={color}
+        strokeWidth={lineWidth}
+      />
+    );
+  });
+}
+
+export function NativeOverlays({
+  colorScheme,
+  isFollowing,
+  markers,
+  clusters,
+  polygons,
+  userPosition,
+  onMarkerPress,
+  onClusterPress,
+}: MapComponentProps) {
+  return (
+    <>
+      {polygons?.map((polygon) => (
+        <MultiPolygon key={polygon.id} polygon={polygon} color={MAP_COLORS[colorScheme].zone} />
+      ))}
+      {clusters?.map((cluster) => (
+        <ImageMarker
+          key={cluster.id}
+          position={cluster}
+          imageName={getClusterImageName(cluster.count)}
+          accessibilityLabel={cluster.label}
+          onPress={() => onClusterPress?.(cluster)}
+        />
+      ))}
+      {markers?.map((marker) => (
+        <ImageMarker
+          key={marker.id}
+          position={marker}
+          imageName={getMarkerImageName(marker)}
+          opacity={marker.appearance === 'pending' ? PENDING_MARKER_OPACITY : 1}
+          zIndex={getMarkerLayout(marker).zIndex}
+          accessibilityLabel={marker.label}
+          onPress={() => onMarkerPress?.(marker)}
+        />
+      ))}
+      {userPosition && (
+        <ImageMarker
+          position={userPosition}
+          imageName={getUserPositionImageName(userPosition, isFollowing)}
+          zIndex={USER_POSITION_Z_INDEX}
+          tappable={false}
+        />
+      )}
+    </>
+  );
+}
