@@ -1,9 +1,11 @@
+import { createPlacesService } from '../features/places/runtime';
 import { createWalletService } from '../features/wallet/runtime';
 import type { PlatformServices } from '../platform/platform-services';
 import { createRuntimeContext, type RuntimeContext } from './runtime-context';
 
 async function createFeatureServices(context: RuntimeContext) {
   return {
+    places: await createPlacesService(context),
     wallet: await createWalletService(context),
   };
 }

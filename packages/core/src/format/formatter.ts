@@ -40,6 +40,8 @@ export interface Formatter {
   formatDateTime: (timestampMs: number) => string;
   /** `March 2027` */
   formatMonth: (timestampMs: number) => string;
+  /** `Mar` */
+  formatShortMonth: (timestampMs: number) => string;
   /** `Monday` */
   formatWeekday: (timestampMs: number) => string;
   /** `Mon` */
@@ -105,6 +107,7 @@ function createFormatter(language: Language): Formatter {
     formatShortDate: createDateFormat({ month: 'short', day: 'numeric' }),
     formatDateTime: (timestampMs) => `${formatDate(timestampMs)} ${formatTime(timestampMs)}`,
     formatMonth: createDateFormat({ year: 'numeric', month: 'long' }),
+    formatShortMonth: createDateFormat({ month: 'short' }),
     formatWeekday: createDateFormat({ weekday: 'long' }),
     formatShortWeekday: createDateFormat({ weekday: 'short' }),
   };

@@ -1,1 +1,2 @@
-export { placeTable } from './place-table';
+export { createPlacesService, type PlacesService } from './places-service';
+export { placeTable } from './storage/place-table';

@@ -1,1 +1,22 @@
-export const discover = {};
+export const discover = {
+  title: 'Discover',
+  nearby: 'Nearby',
+  leisure: 'Out and about',
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
+  carParks: {
+    order: 'Sort by',
+    nearest: 'Nearest',
+    cheapest: 'Cheapest',
+    showMap: 'Show map',
+    showList: 'Show list',
+  },
+  attraction: { feed: 'Events', places: 'Sights', showPlaces: 'Show sights' },
+  cycling: { feed: 'Events and notices', places: 'Places', showPlaces: 'Show cycling places' },
+  feed: {
+    notices: 'Notices',
+    ongoing: 'On now',
+    upcoming: 'Coming up',
+    empty: 'No upcoming events',
+  },
+};

@@ -1,1 +1,31 @@
-export const map = {};
+export const map = {
+  label: 'Map of places',
+  nearby: 'Nearby',
+  report: 'Report',
+  park: 'Park',
+  driveMode: 'Drive mode',
+  centerOnUser: 'Show my position',
+  showList: 'Show list',
+  placesHere: 'Places here',
+  sampleData: 'Sample data',
+  offline: 'Offline',
+  layers: {
+    roadEvents: 'Road events',
+    atm: 'ATMs',
+    tobacco: 'Tobacco shops',
+    pharmacy: 'Pharmacies',
+    police: 'Police',
+    shop: 'Shops',
+    carpark: 'Car parks',
+    attraction: 'Attractions',
+    cycling: 'Cycling',
+  },
+  location: {
+    undetermined:
+      'Camera alerts and parking zone detection need your location. It stays on this phone.',
+    denied: 'Location access is off, so camera alerts and parking zone detection are disabled.',
+    approximate:
+      'Your location is only approximate, so camera alerts and parking zone detection are disabled. Turn on precise location.',
+    allow: 'Allow location',
+  },
+};

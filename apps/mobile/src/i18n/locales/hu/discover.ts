@@ -1,3 +1,24 @@
 import type { discover as en } from '../en/discover';
 
-export const discover: typeof en = {};
+export const discover: typeof en = {
+  title: 'Felfedezés',
+  nearby: 'A közelben',
+  leisure: 'Szabadidő',
+  eventCount_one: '{{count}} program',
+  eventCount_other: '{{count}} program',
+  carParks: {
+    order: 'Rendezés',
+    nearest: 'Legközelebbi',
+    cheapest: 'Legolcsóbb',
+    showMap: 'Térképnézet',
+    showList: 'Listanézet',
+  },
+  attraction: { feed: 'Programok', places: 'Látnivalók', showPlaces: 'Látnivalók mutatása' },
+  cycling: { feed: 'Programok, hírek', places: 'Helyek', showPlaces: 'Kerékpáros helyek mutatása' },
+  feed: {
+    notices: 'Közlemények',
+    ongoing: 'Most zajlik',
+    upcoming: 'Hamarosan',
+    empty: 'Nincs közelgő program',
+  },
+};

@@ -1,3 +1,34 @@
 import type { map as en } from '../en/map';
 
-export const map: typeof en = {};
+export const map: typeof en = {
+  label: 'Helyek térképe',
+  nearby: 'A közelben',
+  report: 'Bejelentés',
+  park: 'Parkolás',
+  driveMode: 'Vezetési mód',
+  centerOnUser: 'Saját helyzetem mutatása',
+  showList: 'Lista',
+  placesHere: 'Helyek itt',
+  sampleData: 'Mintaadatok',
+  offline: 'Nincs kapcsolat',
+  layers: {
+    roadEvents: 'Útinfó',
+    atm: 'ATM',
+    tobacco: 'Dohánybolt',
+    pharmacy: 'Gyógyszertár',
+    police: 'Rendőrség',
+    shop: 'Üzlet',
+    carpark: 'Parkoló',
+    attraction: 'Látnivaló',
+    cycling: 'Kerékpár',
+  },
+  location: {
+    undetermined:
+      'A traffipaxjelzéshez és a parkolási zóna felismeréséhez kell a helyzeted. Az adat a telefonodon marad.',
+    denied:
+      'A helyhozzáférés ki van kapcsolva, ezért a traffipaxjelzés és a zónafelismerés nem működik.',
+    approximate:
+      'A helyzeted csak hozzávetőleges, ezért a traffipaxjelzés és a zónafelismerés nem működik. Kapcsold be a pontos helymeghatározást.',
+    allow: 'Helyhozzáférés engedélyezése',
+  },
+};

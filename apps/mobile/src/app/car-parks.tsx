@@ -1,0 +1,1 @@
+export { CarParkFinderScreen as default } from '../features/discover';

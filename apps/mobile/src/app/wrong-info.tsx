@@ -1,0 +1,1 @@
+export { WrongInfoScreen as default } from '../features/places';

@@ -1,0 +1,50 @@
+import type { PlaceCategory } from '@guide/core/places';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/use-formatter';
+import { Screen, Section, SectionHeading } from '../../ui';
+import { CategoryRow, SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
+
+const NEARBY_CATEGORIES = ['carpark', 'pharmacy', 'atm', 'shop', 'tobacco', 'police'] as const;
+const LEISURE_CATEGORIES = ['attraction', 'cycling'] as const;
+
+export function DiscoverScreen() {
+  const { t } = useTranslation('discover');
+  const { data: events = [] } = useEvents();
+  return (
+    <Screen title={t('title')}>
+      <Section>
+        <SearchButton />
+      </Section>
+      <SectionHeading title={t('nearby')} />
+      {NEARBY_CATEGORIES.map((category) => (
+        <NearbyCategoryRow key={category} category={category} />
+      ))}
+      <SectionHeading title={t('leisure')} />
+      {LEISURE_CATEGORIES.map((category) => {
+        const count = events.filter(({ event }) => event.kind === category).length;
+        return (
+          <CategoryRow
+            key={category}
+            category={category}
+            value={count > 0 ? t('eventCount', { count }) : undefined}
+          />
+        );
+      })}
+    </Screen>
+  );
+}
+
+/** Shows the distance to the first place of the category's list. */
+function NearbyCategoryRow({ category }: { category: PlaceCategory }) {
+  const { formatDistance } = useFormatter();
+  const { origin, isUserPosition } = useSearchOrigin();
+  const { data: [nearest] = [] } = usePlaceQuery(['nearest', category, origin], (places) =>
+    places.findPlaces({ category, origin, radiusMeters: Infinity, limit: 1 }),
+  );
+  return (
+    <CategoryRow
+      category={category}
+      value={nearest && isUserPosition ? formatDistance(nearest.distanceMeters) : undefined}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { MINUTE_MS } from '@guide/core/time';
+import { FlashList } from '@shopify/flash-list';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useTranslation } from 'react-i18next';
+import { useCurrentTimeMs } from '../../hooks/use-current-time';
+import { EmptyState, ErrorState, LoadingState, SectionHeading } from '../../ui';
+import { useEvents, type EventPlace } from '../places';
+import { EventRow, NoticeRow } from './event-rows';
+
+export type LeisureCategory = 'attraction' | 'cycling';
+
+const SECTIONS = ['notices', 'ongoing', 'upcoming'] as const;
+
+function getSection({ event }: EventPlace, timeMs: number): (typeof SECTIONS)[number] {
+  if (event.kind === 'org_notice') return 'notices';
+  return Date.parse(event.startAt) <= timeMs ? 'ongoing' : 'upcoming';
+}
+
+interface EventFeedProps {
+  category: LeisureCategory;
+  onShowPlaces: () => void;
+}
+
+export function EventFeed({ category, onShowPlaces }: EventFeedProps) {
+  const { t } = useTranslation('discover');
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const query = useEvents();
+  if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (!query.data) return <LoadingState />;
+
+  // Notices come from cycling organisations.
+  const events = query.data.filter(
+    ({ event }) => (event.kind === 'attraction') === (category === 'attraction'),
+  );
+  const items = SECTIONS.flatMap((section) =>
+    events
+      .filter((place) => getSection(place, timeMs) === section)
+      .map((place, index) => ({ place, section, isFirstInSection: index === 0 })),
+  );
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarDays}
+        title={t('feed.empty')}
+        action={{ label: t(`${category}.showPlaces`), onPress: onShowPlaces }}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ place }) => place.id}
+      getItemType={({ section }) => section}
+      renderItem={({ item: { place, section, isFirstInSection } }) => (
+        <>
+          {isFirstInSection && <SectionHeading title={t(`feed.${section}`)} />}
+          {section === 'notices' ? (
+            <NoticeRow place={place} />
+          ) : (
+            <EventRow place={place} timeMs={timeMs} />
+          )}
+        </>
+      )}
+    />
+  );
+}

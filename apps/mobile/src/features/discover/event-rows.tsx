@@ -1,0 +1,80 @@
+import { getDistanceMeters } from '@guide/core/geo';
+import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/core/map-style';
+import { toLocalTimeMs } from '@guide/core/time';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { View } from 'react-native';
+import { useFormatter } from '../../hooks/use-formatter';
+import { createThemedStyles, Icon, ListRow, RADIUS, Text } from '../../ui';
+import {
+  formatEventPeriod,
+  openPlace,
+  usePlaceAddress,
+  useSearchOrigin,
+  type EventPlace,
+} from '../places';
+
+export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number }) {
+  const formatter = useFormatter();
+  const styles = useStyles();
+  const address = usePlaceAddress(place);
+  const { origin, isUserPosition } = useSearchOrigin();
+  const nextDayMs = Math.max(timeMs, Date.parse(place.event.startAt));
+  return (
+    <ListRow
+      title={place.name}
+      subtitle={address}
+      leading={
+        <View
+          aria-hidden
+          style={[styles.tile, { backgroundColor: LEGEND_COLORS[`place:${place.category}`] }]}
+        >
+          <Text variant="section" allowFontScaling={false} style={styles.tileText}>
+            {formatter.formatShortMonth(nextDayMs)}
+          </Text>
+          <Text variant="heading" allowFontScaling={false} style={styles.tileText}>
+            {new Date(toLocalTimeMs(nextDayMs)).getUTCDate()}
+          </Text>
+        </View>
+      }
+      value={
+        isUserPosition ? formatter.formatDistance(getDistanceMeters(origin, place)) : undefined
+      }
+      onPress={() => openPlace(place.id)}
+    >
+      <Text variant="caption" weight="medium" color="primary">
+        {formatEventPeriod(place.event, formatter)}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function NoticeRow({ place }: { place: EventPlace }) {
+  const styles = useStyles();
+  return (
+    <ListRow
+      title={place.name}
+      leading={
+        <View style={[styles.tile, styles.noticeTile]}>
+          <Icon icon={Megaphone} color="warning" />
+        </View>
+      }
+      onPress={() => openPlace(place.id)}
+    >
+      <Text variant="caption" color="textMuted" numberOfLines={3}>
+        {place.description}
+      </Text>
+    </ListRow>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    width: 48,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  tileText: { color: LEGEND_GLYPH_COLOR, letterSpacing: 0 },
+  noticeTile: { backgroundColor: colors.warningSurface },
+}));

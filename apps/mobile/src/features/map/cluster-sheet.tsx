@@ -1,0 +1,45 @@
+import type { PlaceCategory } from '@guide/core/places';
+import { MINUTE_MS } from '@guide/core/time';
+import { useTranslation } from 'react-i18next';
+import { useCurrentTimeMs } from '../../hooks/use-current-time';
+import type { MapCluster } from '../../platform/map/map-component';
+import { BottomSheet } from '../../ui';
+import { openPlace, PlaceRow, usePlaceQuery } from '../places';
+
+/** Covers a cluster at the zoom level where it stops expanding. */
+const CLUSTER_RADIUS_METERS = 30;
+const MAX_ROW_COUNT = 100;
+
+interface ClusterSheetProps {
+  cluster: MapCluster;
+  categories: readonly PlaceCategory[];
+  onClose: () => void;
+}
+
+/** Lists the places that zooming cannot separate, such as the shops of one building. */
+export function ClusterSheet({ cluster, categories, onClose }: ClusterSheetProps) {
+  const { t } = useTranslation('map');
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const { data: results } = usePlaceQuery(['cluster', cluster.id, categories], (places) =>
+    places.findPlaces({
+      origin: cluster,
+      radiusMeters: CLUSTER_RADIUS_METERS,
+      limit: MAX_ROW_COUNT,
+      eventsEndAfterMs: timeMs,
+      predicate: ({ category }) => categories.includes(category),
+    }),
+  );
+
+  function handlePress(placeId: string): void {
+    onClose();
+    openPlace(placeId);
+  }
+
+  return (
+    <BottomSheet isOpen={results !== undefined} title={t('placesHere')} onClose={onClose}>
+      {results?.map(({ place }) => (
+        <PlaceRow key={place.id} place={place} timeMs={timeMs} onPress={handlePress} />
+      ))}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Coordinates } from '@guide/core/geo';
+import Supercluster from 'supercluster';
+import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
+
+/** One item, or `count` items at their centroid. */
+export interface WeightedPoint<TItem> extends Coordinates {
+  count: number;
+  /** Present when `count` is 1. */
+  item?: TItem;
+}
+
+/** Clustering is too slow for thousands of points, so those that share a grid cell merge first. */
+function mergeByGridCell<TItem>(
+  points: readonly WeightedPoint<TItem>[],
+  cellDegrees: number,
+): WeightedPoint<TItem>[] {
+  const columnCount = Math.ceil(360 / cellDegrees);
+  const pointsByCell = new Map<number, WeightedPoint<TItem>>();
+  for (const point of points) {
+    const cellIndex =
+      Math.floor(point.lat / cellDegrees) * columnCount + Math.floor(point.lon / cellDegrees);
+    const other = pointsByCell.get(cellIndex);
+    pointsByCell.set(cellIndex, other ? mergePoints(other, point) : point);
+  }
+  return [...pointsByCell.values()];
+}
+
+function mergePoints<TItem>(
+  first: WeightedPoint<TItem>,
+  second: WeightedPoint<TItem>,
+): WeightedPoint<TItem> {
+  const count = first.count + second.count;
+  return {
+    lat: (first.lat * first.count + second.lat * second.count) / count,
+    lon: (first.lon * first.count + second.lon * second.count) / count,
+    count,
+  };
+}
+
+/** Merges the points that lie within `radiusDp` of each other at the integer `zoom`. */
+export function clusterPoints<TItem>(
+  points: readonly WeightedPoint<TItem>[],
+  zoom: number,
+  radiusDp: number,
+): WeightedPoint<TItem>[] {
+  type Properties = { point: WeightedPoint<TItem> };
+  const features = mergeByGridCell(points, (getLonDegreesPerDp(zoom) * radiusDp) / 2)
+    // The algorithm is greedy. Starting from the largest points keeps clusters in place on a pan.
+    .sort((first, second) => second.count - first.count || first.lat - second.lat)
+    .map((point) => ({
+      type: 'Feature' as const,
+      geometry: { type: 'Point' as const, coordinates: [point.lon, point.lat] },
+      properties: { point },
+    }));
+
+  return new Supercluster<Properties, Properties>({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: radiusDp,
+    map: ({ point }) => ({ point }),
+    reduce(cluster, { point }) {
+      cluster.point = mergePoints(cluster.point, point);
+    },
+  })
+    .load(features)
+    .getClusters([-180, -90, 180, 90], zoom)
+    .map(({ properties }) => properties.point);
+}

@@ -1,0 +1,26 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Badge, SPACING } from '../../../ui';
+
+/** Says when the data on screen is fictional or not being updated. */
+export function DataStatus() {
+  const { t } = useTranslation('map');
+  const { connectivity, publicData } = useRuntime();
+  const isOffline = useStore(connectivity.store, (state) => state.isOffline);
+  return (
+    <View role="status" style={styles.row}>
+      {publicData.manifest.isSample && (
+        <Badge tone="warning" icon={FlaskConical} label={t('sampleData')} />
+      )}
+      {isOffline && <Badge tone="warning" icon={CloudOff} label={t('offline')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, maxWidth: '100%' },
+});

@@ -1,0 +1,121 @@
+import { PLACE_CATEGORIES, type PlaceCategory } from '@guide/core/places';
+import List from 'lucide-react-native/icons/list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  FLOATING_SHADOW,
+  Screen,
+  Section,
+  SPACING,
+  useIsMapAvailable,
+} from '../../../ui';
+import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
+import { PlaceMap } from '../place-map';
+import { DataStatus } from './data-status';
+import { HomeActions } from './home-actions';
+import { LocationBanner } from './location-banner';
+
+type MapLayer = PlaceCategory | 'roadEvents';
+
+const MAP_LAYERS: MapLayer[] = [
+  'roadEvents',
+  'carpark',
+  'pharmacy',
+  'atm',
+  'shop',
+  'tobacco',
+  'police',
+  'attraction',
+  'cycling',
+];
+
+export function HomeScreen() {
+  return useIsMapAvailable() ? <HomeMap /> : <HomeList />;
+}
+
+function HomeMap() {
+  const { t } = useTranslation('map');
+  const insets = useSafeAreaInsets();
+  const [selectedLayers, setSelectedLayers] = useState<MapLayer[]>([]);
+  const visibleLayers = selectedLayers.length === 0 ? MAP_LAYERS : selectedLayers;
+  const categories = useMemo(
+    () => PLACE_CATEGORIES.filter((category) => visibleLayers.includes(category)),
+    [visibleLayers],
+  );
+  const onlyCategory = categories.length === 1 ? categories[0] : undefined;
+
+  function toggleLayer(layer: MapLayer): void {
+    setSelectedLayers((layers) =>
+      layers.includes(layer) ? layers.filter((other) => other !== layer) : [...layers, layer],
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { top: insets.top + SPACING.md }]}>
+        <View style={styles.inset}>
+          <SearchButton isFloating />
+        </View>
+        <ChipRow>
+          {MAP_LAYERS.map((layer) => (
+            <Chip
+              key={layer}
+              label={t(`layers.${layer}`)}
+              legendKind={layer === 'roadEvents' ? 'event:speedcam' : `place:${layer}`}
+              isSelected={selectedLayers.includes(layer)}
+              isFloating
+              onPress={() => toggleLayer(layer)}
+            />
+          ))}
+        </ChipRow>
+        <LocationBanner style={[styles.inset, FLOATING_SHADOW]} />
+      </View>
+      <PlaceMap
+        categories={categories}
+        status={
+          <>
+            <DataStatus />
+            {onlyCategory && (
+              <Button
+                label={t('showList')}
+                icon={List}
+                variant="secondary"
+                onPress={() => openCategory(onlyCategory)}
+                style={FLOATING_SHADOW}
+              />
+            )}
+          </>
+        }
+      >
+        <HomeActions isFloating />
+      </PlaceMap>
+    </View>
+  );
+}
+
+/** Replaces the map in a build that cannot show one. */
+function HomeList() {
+  const { t } = useTranslation('map');
+  const search = usePlaceSearch();
+  return (
+    <Screen title={t('nearby')} isScrollable={false} footer={<HomeActions />}>
+      <Section>
+        <SearchButton />
+        <LocationBanner />
+        <DataStatus />
+      </Section>
+      <PlaceList search={search} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  inset: { marginHorizontal: SPACING.lg },
+});

@@ -1,0 +1,78 @@
+import { formatPhotoUrl } from '@guide/core/photos';
+import type { Place } from '@guide/core/places';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { createThemedStyles, MapView, useIsMapAvailable } from '../../../ui';
+import { getPlaceName } from '../place-labels';
+
+const PHOTO_HEIGHT = 220;
+const PHOTO_GAP = 2;
+/** Shows the edge of the next photo. */
+const GALLERY_PHOTO_WIDTH_RATIO = 0.86;
+
+/** The place's photos, or its position on a map when none can be shown. */
+export function PlaceCover({ place }: { place: Place }) {
+  const { t } = useTranslation('places');
+  const { apiUrl } = useRuntime().platform;
+  const styles = useStyles();
+  const isMapAvailable = useIsMapAvailable();
+  const [width, setWidth] = useState(0);
+  const [failedIds, setFailedIds] = useState<string[]>([]);
+  const photoIds = place.photos?.filter((id) => !failedIds.includes(id)) ?? [];
+
+  if (photoIds.length === 0) {
+    const center = { lat: place.lat, lon: place.lon };
+    return (
+      isMapAvailable && (
+        <MapView
+          label={t('detail.map')}
+          camera={{ center, zoom: 15.5 }}
+          markers={[
+            {
+              ...center,
+              id: place.id,
+              kind: `place:${place.category}`,
+              label: getPlaceName(place, t),
+            },
+          ]}
+          isInteractive={false}
+          style={styles.map}
+        />
+      )
+    );
+  }
+
+  const photoWidth = photoIds.length > 1 ? width * GALLERY_PHOTO_WIDTH_RATIO : width;
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={photoWidth + PHOTO_GAP}
+      decelerationRate="fast"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.gallery}
+      contentContainerStyle={styles.photos}
+    >
+      {photoIds.map((id, index) => (
+        <Image
+          key={id}
+          source={formatPhotoUrl(apiUrl, id, 'full')}
+          accessibilityLabel={t('detail.photo', { number: index + 1, total: photoIds.length })}
+          accessible
+          onError={() => setFailedIds((previous) => [...previous, id])}
+          style={{ width: photoWidth, height: PHOTO_HEIGHT }}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  map: { height: 168 },
+  gallery: { flexGrow: 0, height: PHOTO_HEIGHT, backgroundColor: colors.surface },
+  photos: { gap: PHOTO_GAP },
+}));

@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { EmptyState, ErrorState, LoadingState, Screen } from '../../../ui';
+import { usePlaceQuery } from '../hooks/use-place-query';
+import { PlaceDetail, type PlaceDetailSlots } from './place-detail';
+
+export function PlaceScreen(slots: PlaceDetailSlots) {
+  const { t } = useTranslation('places');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { publicData } = useRuntime();
+  const query = usePlaceQuery(['place', id], async (places) => {
+    const place = await places.getPlace(id);
+    if (place) return place;
+    // A notification or a link can name a place that is newer than the replica.
+    await publicData.places.synchronize();
+    return places.getPlace(id);
+  });
+
+  if (query.data) return <PlaceDetail place={query.data} {...slots} />;
+  return (
+    <Screen title={t('detail.title')}>
+      {query.isPending && <LoadingState />}
+      {query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
+      {query.isSuccess && (
+        <EmptyState
+          icon={MapPinOff}
+          title={t('detail.missing')}
+          message={t('detail.missingHint')}
+        />
+      )}
+    </Screen>
+  );
+}

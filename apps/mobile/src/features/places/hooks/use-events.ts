@@ -1,0 +1,9 @@
+import { MINUTE_MS } from '@guide/core/time';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { usePlaceQuery } from './use-place-query';
+
+/** Reads the events and notices that have not ended, by their start. */
+export function useEvents() {
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  return usePlaceQuery(['events', timeMs], (places) => places.listEvents());
+}

@@ -1,0 +1,33 @@
+import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import { useEffect, useState } from 'react';
+import { useRuntime } from '../../../hooks/use-runtime';
+import type { LocationState } from '../../../runtime/location-tracker';
+
+export const BUDAPEST_CENTER: Coordinates = { lat: 47.4979, lon: 19.0547 };
+
+/** Smaller movements would only make rows swap under the user's finger. */
+const MIN_MOVEMENT_METERS = 25;
+
+function getNextPosition(
+  previous: Coordinates | null,
+  { permission, fix }: LocationState,
+): Coordinates | null {
+  if (permission !== 'granted') return null;
+  if (!fix || (previous && getDistanceMeters(previous, fix) < MIN_MOVEMENT_METERS)) return previous;
+  return { lat: fix.lat, lon: fix.lon };
+}
+
+/** Returns the point from which lists measure: the user's position, or else the capital's centre. */
+export function useSearchOrigin(): { origin: Coordinates; isUserPosition: boolean } {
+  const { store } = useRuntime().location;
+  const [position, setPosition] = useState(() => getNextPosition(null, store.getState()));
+
+  useEffect(() => {
+    const updatePosition = () =>
+      setPosition((previous) => getNextPosition(previous, store.getState()));
+    updatePosition();
+    return store.subscribe(updatePosition);
+  }, [store]);
+
+  return { origin: position ?? BUDAPEST_CENTER, isUserPosition: position !== null };
+}

@@ -1,0 +1,18 @@
+export { PlaceScreen } from './detail/place-screen';
+export { WrongInfoScreen } from './detail/wrong-info-screen';
+export { useEvents } from './hooks/use-events';
+export { usePlaceAddress } from './hooks/use-place-address';
+export { usePlaceQuery } from './hooks/use-place-query';
+export { BUDAPEST_CENTER, useSearchOrigin } from './hooks/use-search-origin';
+export { CategoryList } from './list/category-list';
+export { CategoryRow } from './list/category-row';
+export { CategoryScreen } from './list/category-screen';
+export { PlaceFilterChips } from './list/place-filter-chips';
+export { PlaceList } from './list/place-list';
+export { PlaceRow } from './list/place-row';
+export { SearchButton } from './list/search-button';
+export { SearchScreen } from './list/search-screen';
+export { usePlaceSearch, type PlaceSearch } from './list/use-place-search';
+export { formatEventPeriod, getPlaceName } from './place-labels';
+export { openCategory, openPlace } from './place-routes';
+export type { EventPlace } from './storage/read-places';

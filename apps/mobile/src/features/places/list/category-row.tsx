@@ -1,0 +1,16 @@
+import type { PlaceCategory } from '@guide/core/places';
+import { useTranslation } from 'react-i18next';
+import { LegendKey, ListRow } from '../../../ui';
+import { openCategory } from '../place-routes';
+
+export function CategoryRow({ category, value }: { category: PlaceCategory; value?: string }) {
+  const { t } = useTranslation('places');
+  return (
+    <ListRow
+      title={t(`categories.${category}.plural`)}
+      leading={<LegendKey kind={`place:${category}`} />}
+      value={value}
+      onPress={() => openCategory(category)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { Place } from '@guide/core/places';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { LegendKey, ListRow, SPACING, Text } from '../../../ui';
+import { usePlaceAddress } from '../hooks/use-place-address';
+import { OpeningStatusText } from '../opening-status-text';
+import { getPricePerHour } from '../place-attributes';
+import { PlaceBadges } from '../place-badges';
+import { formatEventPeriod, formatPricePerHour, getPlaceName } from '../place-labels';
+import { openPlace } from '../place-routes';
+
+interface PlaceRowProps {
+  place: Place;
+  distanceMeters?: number;
+  timeMs: number;
+  /** Replaces opening the place. */
+  onPress?: (placeId: string) => void;
+}
+
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  distanceMeters,
+  timeMs,
+  onPress = openPlace,
+}: PlaceRowProps) {
+  const { t } = useTranslation('places');
+  const formatter = useFormatter();
+  const address = usePlaceAddress(place);
+  const price = getPricePerHour(place);
+  return (
+    <ListRow
+      title={getPlaceName(place, t)}
+      subtitle={address}
+      leading={<LegendKey kind={`place:${place.category}`} />}
+      value={distanceMeters === undefined ? undefined : formatter.formatDistance(distanceMeters)}
+      onPress={() => onPress(place.id)}
+    >
+      <View style={styles.facts}>
+        {place.event && (
+          <Text variant="caption" weight="medium" color="primary">
+            {formatEventPeriod(place.event, formatter)}
+          </Text>
+        )}
+        {place.category === 'carpark' && (
+          <Text
+            variant="caption"
+            {...(price === undefined ? { color: 'textMuted' } : { weight: 'bold' })}
+          >
+            {formatPricePerHour(price, t, formatter)}
+          </Text>
+        )}
+        <OpeningStatusText place={place} timeMs={timeMs} variant="caption" />
+        <PlaceBadges place={place} />
+      </View>
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+});

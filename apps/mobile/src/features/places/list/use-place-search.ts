@@ -1,0 +1,78 @@
+import type { Place } from '@guide/core/places';
+import { MINUTE_MS } from '@guide/core/time';
+import { useState } from 'react';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { useShopCardMatcher, useWalletCards } from '../../wallet';
+import { getOpeningHours } from '../opening-hours-cache';
+import type { PlaceQuery } from '../storage/find-places';
+
+export type PlaceFilter = 'openNow' | 'discount' | 'parkAndRide' | 'ownCards';
+
+/** What the user is looking for, apart from where. */
+export interface PlaceSearch {
+  searchText: string;
+  setSearchText: (text: string) => void;
+  activeFilters: readonly PlaceFilter[];
+  toggleFilter: (filter: PlaceFilter) => void;
+  /** Whether any text or filter narrows the results. */
+  isNarrowed: boolean;
+  reset: () => void;
+  timeMs: number;
+  criteria: Omit<PlaceQuery, 'origin' | 'radiusMeters' | 'limit'>;
+  /** Identifies `criteria`, including the values that its predicate reads. */
+  queryKey: readonly unknown[];
+}
+
+export function usePlaceSearch({
+  category,
+  order,
+}: Pick<PlaceQuery, 'category' | 'order'> = {}): PlaceSearch {
+  const [searchText, setSearchText] = useState('');
+  const [activeFilters, setActiveFilters] = useState<readonly PlaceFilter[]>([]);
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const cards = useWalletCards();
+  const findCards = useShopCardMatcher();
+  const isActive = (filter: PlaceFilter) => activeFilters.includes(filter);
+
+  const matchesPlace = (place: Place) =>
+    (!isActive('ownCards') || findCards(place).length > 0) &&
+    (!isActive('openNow') || getOpeningHours(place)?.isOpen(timeMs) === true);
+
+  return {
+    searchText,
+    setSearchText,
+    activeFilters,
+    toggleFilter: (filter) =>
+      setActiveFilters(
+        isActive(filter)
+          ? activeFilters.filter((other) => other !== filter)
+          : [...activeFilters, filter],
+      ),
+    isNarrowed: searchText.trim() !== '' || activeFilters.length > 0,
+    reset() {
+      setSearchText('');
+      setActiveFilters([]);
+    },
+    timeMs,
+    criteria: {
+      category,
+      order,
+      searchText,
+      eventsEndAfterMs: category ? undefined : timeMs,
+      flags: {
+        hasHours: isActive('openNow') || undefined,
+        hasDiscount: isActive('discount') || undefined,
+        isParkAndRide: isActive('parkAndRide') || undefined,
+      },
+      predicate: isActive('openNow') || isActive('ownCards') ? matchesPlace : undefined,
+    },
+    queryKey: [
+      category,
+      order,
+      searchText,
+      activeFilters,
+      timeMs,
+      isActive('ownCards') && cards.map(({ name, cardProgramId }) => [name, cardProgramId]),
+    ],
+  };
+}

@@ -1,0 +1,25 @@
+import type { Place } from '@guide/core/places';
+import Tag from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/use-formatter';
+import { Badge } from '../../ui';
+import { hasDiscount } from './place-attributes';
+
+export function PlaceBadges({ place }: { place: Place }) {
+  const { t } = useTranslation('places');
+  const { formatNumber } = useFormatter();
+  const { discountPercent } = place;
+  const discountLabel =
+    discountPercent === undefined
+      ? t('discount.title')
+      : t('discount.percent', {
+          percent: formatNumber(discountPercent, Number.isInteger(discountPercent) ? 0 : 1),
+        });
+  return (
+    <>
+      {hasDiscount(place) && <Badge tone="success" icon={Tag} label={discountLabel} />}
+      {place.carPark?.isParkAndRide && <Badge label={t('filters.parkAndRide')} />}
+      {place.isSample && <Badge label={t('sample')} />}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Formatter } from '@guide/core/format';
+import type { EventItem, Place } from '@guide/core/places';
+import type { TFunction } from 'i18next';
+
+export function getPlaceType({ category, event }: Place, t: TFunction<'places'>): string {
+  return event ? t(`eventKinds.${event.kind}`) : t(`categories.${category}.singular`);
+}
+
+/** An unnamed place is called by its brand, or else by its type. */
+export function getPlaceName(place: Place, t: TFunction<'places'>): string {
+  return place.name || place.brand || getPlaceType(place, t);
+}
+
+export function formatPricePerHour(
+  forints: number | undefined,
+  t: TFunction<'places'>,
+  { formatPrice }: Formatter,
+): string {
+  if (forints === undefined) return t('carPark.unknownTariff');
+  return forints === 0
+    ? t('carPark.free')
+    : t('carPark.pricePerHour', { price: formatPrice(forints) });
+}
+
+export function formatEventPeriod({ startAt, endAt }: EventItem, formatter: Formatter): string {
+  const { formatDate, formatDateTime, formatTime } = formatter;
+  const startMs = Date.parse(startAt);
+  const endMs = Date.parse(endAt);
+  return formatDate(startMs) === formatDate(endMs)
+    ? `${formatDateTime(startMs)}–${formatTime(endMs)}`
+    : `${formatDateTime(startMs)} – ${formatDateTime(endMs)}`;
+}

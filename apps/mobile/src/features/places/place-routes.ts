@@ -1,0 +1,17 @@
+import type { PlaceCategory } from '@guide/core/places';
+import { router } from 'expo-router';
+
+/** The categories that have a screen of their own instead of the plain list. */
+const CATEGORY_PATHS: Partial<Record<PlaceCategory, string>> = {
+  carpark: '/car-parks',
+  attraction: '/attractions',
+  cycling: '/cycling',
+};
+
+export function openCategory(category: PlaceCategory): void {
+  router.push(CATEGORY_PATHS[category] ?? `/categories/${category}`);
+}
+
+export function openPlace(id: string): void {
+  router.push({ pathname: '/places/[id]', params: { id } });
+}

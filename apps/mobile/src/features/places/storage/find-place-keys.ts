@@ -1,0 +1,163 @@
+import {
+  getBoundingBox,
+  METERS_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  type Coordinates,
+} from '@guide/core/geo';
+import { PLACE_CATEGORIES, type PlaceCategory } from '@guide/core/places';
+import type { SqlValue } from '../../../platform/database/database-driver';
+import type { SqlExecutor } from '../../../storage/database';
+import {
+  BAND_SHIFT,
+  createRange,
+  toGridPoint,
+  X_UNITS_PER_DEGREE,
+  Y_UNITS_PER_DEGREE,
+} from './place-grid';
+import { getSearchWords } from './search-words';
+
+const INITIAL_RADIUS_METERS = 1500;
+/** Beyond this a search circle covers the country, and the bands no longer narrow the scan. */
+const MAX_BANDED_RADIUS_METERS = 600_000;
+/** A word prefix with more index entries than this is found sooner by scanning outwards. */
+const MAX_WORD_MATCH_COUNT = 4000;
+const LAST_CHARACTER = '\uffff';
+
+export interface PlaceKeyQuery {
+  origin: Coordinates;
+  /** May be `Infinity`. */
+  radiusMeters: number;
+  limit: number;
+  /** Without it every category matches. */
+  category?: PlaceCategory;
+  /** Each word must begin a word of the name, brand or address. */
+  searchText?: string;
+  /** Includes the events that end after this time. Without it no event matches. */
+  eventsEndAfterMs?: number;
+  /** A flag that is `undefined` matches both values. */
+  flags?: Partial<Record<keyof typeof FLAG_COLUMNS, boolean>>;
+  /** `price` puts unknown prices last, and equal prices in order of distance. */
+  order?: 'distance' | 'price';
+}
+
+const FLAG_COLUMNS = {
+  hasDiscount: 'has_discount',
+  hasHours: 'has_hours',
+  isBareCarPark: 'is_bare_car_park',
+  isParkAndRide: 'is_park_and_ride',
+};
+
+type SqlCondition = [sql: string, ...parameters: SqlValue[]];
+
+function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondition[] {
+  const { category, eventsEndAfterMs, flags = {} } = query;
+  const categories = category ? [category] : PLACE_CATEGORIES;
+  const conditions: SqlCondition[] = [
+    [`category IN (${categories.map(() => '?').join()})`, ...categories],
+    eventsEndAfterMs === undefined
+      ? ['end_ms IS NULL']
+      : ['(end_ms IS NULL OR end_ms > ?)', eventsEndAfterMs],
+  ];
+  for (const [flag, value] of Object.entries(flags) as [
+    keyof typeof flags,
+    boolean | undefined,
+  ][]) {
+    if (value !== undefined) conditions.push([`${FLAG_COLUMNS[flag]} = ?`, Number(value)]);
+  }
+  // In the JSON array, a quotation mark precedes each word.
+  for (const word of words) conditions.push(['instr(words, ?)', `"${word}`]);
+  return conditions;
+}
+
+function createAreaCondition(origin: Coordinates, radiusMeters: number): SqlCondition {
+  if (radiusMeters > MAX_BANDED_RADIUS_METERS) return ['TRUE'];
+  const { minLat, minLon, maxLat, maxLon } = getBoundingBox(origin, radiusMeters);
+  const min = toGridPoint({ lat: minLat, lon: minLon });
+  const max = toGridPoint({ lat: maxLat, lon: maxLon });
+  const bands = createRange(min.y >> BAND_SHIFT, max.y >> BAND_SHIFT);
+  return [`band IN (${bands.join()}) AND x BETWEEN ? AND ?`, min.x, max.x];
+}
+
+/**
+ * Returns the squared distance from `origin` in units of `y`. It is the haversine formula for small
+ * angles, with the cosine of the place's latitude extrapolated from the origin's.
+ */
+function formatSquaredDistanceSql(origin: Coordinates): string {
+  const { x, y } = toGridPoint(origin);
+  const latRadians = origin.lat * RADIANS_PER_DEGREE;
+  const scale = Math.cos(latRadians) * (Y_UNITS_PER_DEGREE / X_UNITS_PER_DEGREE) ** 2;
+  const xWeight = scale * Math.cos(latRadians);
+  const xWeightSlope = (-scale * Math.sin(latRadians) * RADIANS_PER_DEGREE) / Y_UNITS_PER_DEGREE;
+  return `(y - ${y}) * (y - ${y}) + (x - ${x}) * (x - ${x}) * (${xWeight} + (y - ${y}) * ${xWeightSlope})`;
+}
+
+/** Returns the word that begins the fewest index entries, if reading all of them is cheap. */
+async function findSelectiveWord(executor: SqlExecutor, words: string[]): Promise<string | null> {
+  if (words.length === 0) return null;
+  const [row] = await executor.selectRows<{ prefix: string; matchCount: number }>(
+    `SELECT value AS prefix, (
+       SELECT count(*) FROM (
+         SELECT 1 FROM place_words WHERE word >= value AND word < value || ? LIMIT ${MAX_WORD_MATCH_COUNT})
+     ) AS matchCount
+     FROM json_each(?) ORDER BY matchCount LIMIT 1`,
+    [LAST_CHARACTER, JSON.stringify(words)],
+  );
+  return row && row.matchCount < MAX_WORD_MATCH_COUNT ? row.prefix : null;
+}
+
+/** Returns the keys of the first `limit` matching places, in the requested order. */
+export async function findPlaceKeys(
+  executor: SqlExecutor,
+  query: PlaceKeyQuery,
+): Promise<number[]> {
+  const { origin, limit, order } = query;
+  const words = getSearchWords(query.searchText ?? '');
+  const filterConditions = createFilterConditions(query, words);
+  const squaredDistanceSql = formatSquaredDistanceSql(origin);
+
+  async function selectKeys(
+    indexSql: string,
+    indexCondition: SqlCondition,
+    radiusMeters: number,
+  ): Promise<number[]> {
+    const conditions = [indexCondition, ...filterConditions];
+    if (Number.isFinite(radiusMeters)) {
+      const radiusUnits = (radiusMeters / METERS_PER_DEGREE) * Y_UNITS_PER_DEGREE;
+      conditions.push(['squared_distance <= ?', radiusUnits ** 2]);
+    }
+    const [row] = await executor.selectRows<{ keys: string }>(
+      `SELECT json_group_array(key) AS keys FROM (
+         SELECT key, ${squaredDistanceSql} AS squared_distance FROM places ${indexSql}
+         WHERE ${conditions.map(([sql]) => sql).join(' AND ')}
+         ORDER BY ${order === 'price' ? 'price NULLS LAST,' : ''} squared_distance, key
+         LIMIT ${limit})`,
+      conditions.flatMap(([, ...parameters]) => parameters),
+    );
+    return JSON.parse(row?.keys ?? '[]') as number[];
+  }
+
+  const selectKeysWithin = (radiusMeters: number) =>
+    selectKeys(
+      'INDEXED BY places_by_position',
+      createAreaCondition(origin, radiusMeters),
+      radiusMeters,
+    );
+
+  const word = await findSelectiveWord(executor, words);
+  if (word !== null) {
+    const wordSql = 'key IN (SELECT key FROM place_words WHERE word >= ? AND word < ?)';
+    return selectKeys('NOT INDEXED', [wordSql, word, word + LAST_CHARACTER], query.radiusMeters);
+  }
+  if (order === 'price') return selectKeysWithin(query.radiusMeters);
+
+  // A circle that holds `limit` matches holds the nearest ones. Its density predicts the next size.
+  let radiusMeters = Math.min(INITIAL_RADIUS_METERS, query.radiusMeters);
+  for (;;) {
+    const keys = await selectKeysWithin(radiusMeters);
+    if (keys.length === limit || radiusMeters >= query.radiusMeters) return keys;
+    radiusMeters *= 1.3 * Math.min(4, Math.sqrt(limit / keys.length));
+    if (radiusMeters > Math.min(query.radiusMeters, MAX_BANDED_RADIUS_METERS)) {
+      radiusMeters = query.radiusMeters;
+    }
+  }
+}
