@@ -18,12 +18,6 @@ const ROAD_CLASS_BY_HIGHWAY = new Map<string, RoadClass>([
   ['living_street', 'livingStreet'],
   ['service', 'service'],
 ]);
-const EXCLUDED_SERVICE_TYPES = new Set([
-  'driveway',
-  'parking_aisle',
-  'drive-through',
-  'emergency_access',
-]);
 const IMPLICIT_LIMITS_KMH = new Map([
   ['HU:living_street', 20],
   ['HU:urban', 50],
@@ -53,9 +47,7 @@ function isTagSet(value: string | undefined): boolean {
 export function extractRoad(tags: OsmTags, coordinates: readonly Position[]): Road | null {
   const { highway = '', oneway, junction } = tags;
   const roadClass = ROAD_CLASS_BY_HIGHWAY.get(highway);
-  if (!roadClass || isClosedToCars(tags) || EXCLUDED_SERVICE_TYPES.has(tags.service ?? '')) {
-    return null;
-  }
+  if (!roadClass || isClosedToCars(tags)) return null;
   const isRoundabout = junction === 'roundabout' || junction === 'circular';
   const isReversed = oneway === '-1' || oneway === 'reverse';
   const forwardLimitKmh = parseSpeedLimitKmh(tags['maxspeed:forward'] ?? tags.maxspeed);

@@ -38,7 +38,6 @@ describe('extractRoad', () => {
     { highway: 'footway' },
     { highway: 'residential', access: 'private' },
     { highway: 'residential', motor_vehicle: 'no' },
-    { highway: 'service', service: 'driveway' },
   ])('omits %o', (tags) => {
     expect(extractRoad(tags, NORTHWARD)).toBeNull();
   });
@@ -76,7 +75,11 @@ describe('extractPlaces', () => {
         website: 'example.com',
       }),
     );
-    expect(place).toMatchObject({ address: 'Győr, Fő utca 2', phone: '+1 202 555 0111', website: 'https://example.com' });
+    expect(place).toMatchObject({
+      address: 'Győr, Fő utca 2',
+      phone: '+1 202 555 0111',
+      website: 'https://example.com',
+    });
   });
 
   it.each<OsmTags>([
@@ -96,9 +99,14 @@ describe('extractPlaces', () => {
     [{ fee: 'no', 'fee:conditional': 'yes @ (Mo-Fr)' }, {}],
     [{ charge: '1 200 HUF/hour' }, { tariffPerHour: 1200 }],
     [{ charge: '500 HUF/day' }, { tariffNote: '500 HUF/day' }],
-    [{ park_ride: 'metro', capacity: '80' }, { isParkAndRide: true, capacity: 80 }],
+    [
+      { park_ride: 'metro', capacity: '80' },
+      { isParkAndRide: true, capacity: 80 },
+    ],
   ])('reads the car park tags %o as %o', (tags, expected) => {
-    expect(extractPlaces(createNode({ amenity: 'parking', ...tags }))[0]?.carPark).toEqual(expected);
+    expect(extractPlaces(createNode({ amenity: 'parking', ...tags }))[0]?.carPark).toEqual(
+      expected,
+    );
   });
 });
 
@@ -107,7 +115,14 @@ describe('camera heading', () => {
     ['a one-way road', [['yes', EASTWARD]], 90],
     ['a reversed one-way road', [['-1', NORTHWARD]], 180],
     ['a two-way road', [['no', EASTWARD]], undefined],
-    ['a crossing of one-way roads', [['yes', EASTWARD], ['yes', NORTHWARD]], undefined],
+    [
+      'a crossing of one-way roads',
+      [
+        ['yes', EASTWARD],
+        ['yes', NORTHWARD],
+      ],
+      undefined,
+    ],
     ['no road', [], undefined],
   ])('on %s ignores the direction tag', (_description, roads, expectedHeading) => {
     const collector = createCameraCollector();
@@ -115,6 +130,8 @@ describe('camera heading', () => {
     for (const [oneway, coordinates] of roads) {
       collector.addRoad(extractRoad({ highway: 'primary', oneway }, coordinates)!);
     }
-    expect(collector.listCameras({ findStreet: () => null })).toMatchObject([{ heading: expectedHeading }]);
+    expect(collector.listCameras({ findStreet: () => null })).toMatchObject([
+      { heading: expectedHeading },
+    ]);
   });
 });
