@@ -135,6 +135,7 @@ CREATE TABLE "parking_sessions" (
 	"id" uuid NOT NULL,
 	"device_id" uuid NOT NULL,
 	"record" jsonb NOT NULL,
+	"push_key" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"sent_push_due_at" timestamp with time zone,
 	CONSTRAINT "parking_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -340,6 +341,7 @@ CREATE INDEX "settlements_boundary_index" ON "settlements" USING gist ("boundary
 CREATE INDEX "submissions_author_id_index" ON "submissions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "submissions_subject_id_index" ON "submissions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "submissions_sequence_index" ON "submissions" USING btree ("sequence") WHERE status = 'pending' AND NOT is_withdrawn;--> statement-breakpoint
+CREATE UNIQUE INDEX "parking_sessions_push_key_index" ON "parking_sessions" USING btree ("push_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_user_id_plate_index" ON "vehicles" USING btree ("user_id","plate");--> statement-breakpoint
 CREATE INDEX "photos_author_id_index" ON "photos" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "places_owner_id_index" ON "places" USING btree ("owner_id") WHERE owner_id IS NOT NULL;--> statement-breakpoint

@@ -14,7 +14,7 @@ import { createExpoPhotoPicker } from './photos/expo-photo-picker';
 import type { PlatformServices } from './platform-services';
 import { createExpoScreenController } from './screen/expo-screen-controller';
 import { createExpoSecureStorage } from './secure-storage/expo-secure-storage';
-import { createExpoSmsGateway } from './sms/expo-sms-gateway';
+import { createExpoSmsGateway, findDirectSmsModule } from './sms/expo-sms-gateway';
 
 /** The members of `extra` in app.config.ts that the services read. */
 export interface BuildSettings {
@@ -28,6 +28,7 @@ export function createExpoPlatformServices(
   datasetAssets: DatasetAssets,
 ): PlatformServices {
   const reportError = (error: unknown) => console.error(error);
+  const directSms = findDirectSmsModule();
   return {
     apiUrl: settings.apiUrl,
     // React Native's own fetch settles through a timer, which Android suspends in the background.
@@ -42,11 +43,13 @@ export function createExpoPlatformServices(
     documents: createExpoDocumentExchange(),
     links: createExpoLinkOpener(),
     location: createExpoLocationProvider(),
-    notifications: createExpoNotificationScheduler(),
+    notifications: createExpoNotificationScheduler(
+      directSms ? () => directSms.canScheduleExactAlarms() : undefined,
+    ),
     photos: createExpoPhotoPicker(),
     push: createExpoPushGateway(settings.eas?.projectId),
     screen: createExpoScreenController(),
     secureStorage: createExpoSecureStorage(),
-    sms: createExpoSmsGateway(),
+    sms: createExpoSmsGateway(directSms),
   };
 }

@@ -1,4 +1,5 @@
 import { createPlacesService } from '../features/places/runtime';
+import { createParkingService } from '../features/parking/runtime';
 import { createWalletService } from '../features/wallet/runtime';
 import type { PlatformServices } from '../platform/platform-services';
 import { createRuntimeContext, type RuntimeContext } from './runtime-context';
@@ -6,6 +7,7 @@ import { createRuntimeContext, type RuntimeContext } from './runtime-context';
 async function createFeatureServices(context: RuntimeContext) {
   return {
     places: await createPlacesService(context),
+    parking: await createParkingService(context),
     wallet: await createWalletService(context),
   };
 }

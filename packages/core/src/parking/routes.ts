@@ -9,7 +9,9 @@ import { parkingZoneInputSchema } from './zone-input';
 
 // PostgreSQL returns UUIDs in lower case.
 const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
-const dateParamsSchema = swappedDaySchema.pick({ id: true });
+const dateParamsSchema = z.object({
+  id: z.iso.date().startsWith('20', 'id must be a date from 2000 to 2099'),
+});
 const vehicleListSchema = z.object({ vehicles: z.array(vehicleSchema) });
 
 export const parkingUploadSchema = z.object({

@@ -18,13 +18,19 @@ export const vehicleChangeSchema = z.object({
 });
 export type VehicleChange = z.infer<typeof vehicleChangeSchema>;
 
-/** Returns the changed list, sorted by plate. A saved vehicle replaces any other with its plate. */
+/**
+ * Returns the changed list, sorted by plate. A saved vehicle replaces any other with its plate, and
+ * takes that one's label if it has none.
+ */
 export function applyVehicleChange(
   vehicles: readonly Vehicle[],
   { id, vehicle }: VehicleChange,
 ): Vehicle[] {
-  return vehicles
-    .filter((other) => other.id !== id && other.plate !== vehicle?.plate)
-    .concat(vehicle ? { ...vehicle, id } : [])
+  const otherVehicles = vehicles.filter((other) => other.id !== id);
+  if (!vehicle) return otherVehicles;
+  const duplicate = otherVehicles.find(({ plate }) => plate === vehicle.plate);
+  return otherVehicles
+    .filter((other) => other !== duplicate)
+    .concat({ id, plate: vehicle.plate, label: vehicle.label || (duplicate?.label ?? '') })
     .sort((first, second) => (first.plate < second.plate ? -1 : 1));
 }

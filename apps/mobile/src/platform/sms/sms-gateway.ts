@@ -11,7 +11,7 @@ export interface ScheduledSms extends SmsMessage {
 export interface SmsGateway {
   /** False for a system composer, in which the user sends each message. */
   readonly canSendUnattended: boolean;
-  /** Rejects when the device cannot send SMS or the send fails. Calls must not overlap. */
+  /** A rejection, as on a device without SMS, equals `failed`. Calls must not overlap. */
   sendMessage(message: SmsMessage): Promise<SmsResult>;
   /**
    * Replaces the one scheduled message, which outlives the process. Resolves to `false` without

@@ -63,8 +63,10 @@ export const parkingSessions = pgTable(
     deviceId: uuid().notNull(),
     /** The phone is the source of truth, and the server only keeps its latest version. */
     record: jsonb().$type<ParkingRecord>().notNull(),
+    /** Identifies the row in the job queue, which would keep a member's id after their deletion. */
+    pushKey: uuid().notNull().defaultRandom(),
     /** The due time of the latest parking-end push that was sent. */
     sentPushDueAt: isoTimestamp(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+  (table) => [primaryKey({ columns: [table.userId, table.id] }), uniqueIndex().on(table.pushKey)],
 );

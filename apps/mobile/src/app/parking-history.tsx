@@ -1,0 +1,1 @@
+export { ParkingHistoryScreen as default } from '../features/parking';

@@ -1,0 +1,79 @@
+import type { Coordinates } from '@guide/core/geo';
+import { composeStopMessage, type ParkingSession } from '@guide/core/parking';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Button, Section, useAsyncAction } from '../../../ui';
+import { MessagePreview } from '../components/message-preview';
+import { ParkingTab } from '../components/parking-tab';
+import { ReminderWarning } from '../components/reminder-warning';
+import { useIsSendingMessage } from '../use-parking-state';
+import { CarDetails } from './car-details';
+import { SessionNotices } from './session-notices';
+import { SessionSummary } from './session-summary';
+import { SessionTimes } from './session-times';
+import { useParkingStop } from './use-parking-stop';
+import { useSessionStatus } from './use-session-status';
+
+interface SessionProps {
+  session: ParkingSession;
+}
+
+export function ActiveParkingScreen({ session }: SessionProps) {
+  const { t } = useTranslation('parking');
+  return (
+    <ParkingTab
+      title={t(session.state === 'active' ? 'active.title' : 'title')}
+      footer={<SessionActions session={session} />}
+    >
+      <SessionDetails session={session} />
+      <CarDetails session={session} />
+    </ParkingTab>
+  );
+}
+
+/** Separate from the screen, so that the clock does not re-render the map every second. */
+function SessionDetails({ session }: SessionProps) {
+  const status = useSessionStatus(session);
+  const isSendingMessage = useIsSendingMessage();
+  const isFailed = session.state === 'failed';
+  return (
+    <>
+      <Section>
+        <SessionSummary session={session} status={status} />
+        {!isSendingMessage && <SessionNotices session={session} status={status} />}
+        {!isFailed && <ReminderWarning />}
+      </Section>
+      {!isFailed && <SessionTimes session={session} status={status} />}
+    </>
+  );
+}
+
+function SessionActions({ session }: SessionProps) {
+  const { t } = useTranslation('parking');
+  const { links } = useRuntime().platform;
+  const isSendingMessage = useIsSendingMessage();
+  const stop = useParkingStop();
+  const navigation = useAsyncAction((car: Coordinates) => links.openNavigation(car, 'walking'));
+  const { carPosition } = session;
+  return (
+    <>
+      {carPosition && (
+        <Button
+          label={t('active.navigate')}
+          icon={Navigation}
+          variant="secondary"
+          onPress={() => navigation.run(carPosition)}
+        />
+      )}
+      <Button
+        label={t('active.stop')}
+        variant="danger"
+        isDisabled={session.state === 'stopping' || isSendingMessage}
+        isLoading={isSendingMessage}
+        onPress={() => stop.run(session)}
+      />
+      <MessagePreview message={composeStopMessage(session)} />
+    </>
+  );
+}

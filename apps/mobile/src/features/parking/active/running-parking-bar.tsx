@@ -1,0 +1,82 @@
+import type { Coordinates } from '@guide/core/geo';
+import { formatPlate, type ParkingSession } from '@guide/core/parking';
+import { useRouter } from 'expo-router';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useFormatter } from '../../../hooks/use-formatter';
+import {
+  Badge,
+  createThemedStyles,
+  FLOATING_SHADOW,
+  IconButton,
+  LegendKey,
+  PRESSED_STYLE,
+  RADIUS,
+  SPACING,
+  Text,
+} from '../../../ui';
+import { useUnresolvedSession } from '../use-parking-state';
+import { useSessionStatus } from './use-session-status';
+
+/** Floats over the home map while a session is unresolved. */
+export function RunningParkingBar({ onShowCar }: { onShowCar: (position: Coordinates) => void }) {
+  const { t } = useTranslation('parking');
+  const router = useRouter();
+  const styles = useStyles();
+  const session = useUnresolvedSession();
+  if (!session) return null;
+  const { carPosition } = session;
+
+  return (
+    <View style={styles.bar}>
+      <Pressable
+        role="button"
+        onPress={() => router.navigate('/parking')}
+        style={({ pressed }) => [styles.link, pressed && PRESSED_STYLE]}
+      >
+        <LegendKey kind="car" />
+        <SessionLines session={session} />
+      </Pressable>
+      {carPosition && (
+        <IconButton icon={MapPinned} label={t('car.show')} onPress={() => onShowCar(carPosition)} />
+      )}
+    </View>
+  );
+}
+
+function SessionLines({ session }: { session: ParkingSession }) {
+  const { t } = useTranslation('parking');
+  const { formatDuration, formatPrice } = useFormatter();
+  const styles = useStyles();
+  const { name, tone, elapsedMs, costEstimate } = useSessionStatus(session);
+  const figures = name === 'failed' ? [] : [formatDuration(elapsedMs), formatPrice(costEstimate)];
+  return (
+    <View style={styles.lines}>
+      <Text weight="bold" isTabular>
+        {[formatPlate(session.plate), ...figures].join(' · ')}
+      </Text>
+      <Badge label={t(`status.${name}`)} tone={tone} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.background,
+    ...FLOATING_SHADOW,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  lines: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,81 @@
+import { composeStartMessage, composeStopMessage, type ParkingSession } from '@guide/core/parking';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Banner, Button, useAsyncAction, useConfirm } from '../../../ui';
+import { QuestionPanel } from '../components/question-panel';
+import { useDeadlineFormat } from '../use-deadline-format';
+import type { SessionStatus } from './use-session-status';
+
+interface SessionProps {
+  session: ParkingSession;
+}
+
+/** States what the app does not know about the session, and what the driver has to do. */
+export function SessionNotices({ session, status }: SessionProps & { status: SessionStatus }) {
+  const { t } = useTranslation('parking');
+  const formatDeadline = useDeadlineFormat();
+  const { name, operatorEnd } = status;
+
+  if (name === 'sending' || name === 'stopping') return <MessageQuestion session={session} />;
+  if (name === 'failed') return <FailureNotice />;
+  if (name === 'overdue' && session.plannedEndAt !== null) {
+    const time = formatDeadline(Date.parse(session.plannedEndAt));
+    return <Banner tone="danger" message={t('active.overdue', { time })} />;
+  }
+  if (name === 'probablyEnded' && operatorEnd) {
+    const time = formatDeadline(operatorEnd.timeMs);
+    return (
+      <Banner tone="danger" message={t(`active.probablyEnded.${operatorEnd.reason}`, { time })} />
+    );
+  }
+  if (session.isStartConfirmed) return null;
+  return (
+    <QuestionPanel
+      title={t('startReply.title')}
+      message={t('startReply.message')}
+      answers={[
+        { label: t('startReply.received'), event: { type: 'startReplyReceived' } },
+        { label: t('startReply.missing'), event: { type: 'startReplyMissing' } },
+      ]}
+    />
+  );
+}
+
+function MessageQuestion({ session }: SessionProps) {
+  const { t } = useTranslation('parking');
+  const isStart = session.state === 'sending';
+  const { text, phoneNumber } = (isStart ? composeStartMessage : composeStopMessage)(session);
+  return (
+    <QuestionPanel
+      title={t(isStart ? 'verify.startTitle' : 'verify.stopTitle')}
+      message={t('verify.message', { text, phoneNumber })}
+      answers={[
+        { label: t('verify.sent'), event: { type: 'messageVerified', wasSent: true } },
+        { label: t('verify.notSent'), event: { type: 'messageVerified', wasSent: false } },
+      ]}
+    />
+  );
+}
+
+function FailureNotice() {
+  const { t } = useTranslation('parking');
+  const { updateSession } = useRuntime().parking;
+  const requestConfirmation = useConfirm();
+  const confirmReply = useAsyncAction(() => updateSession({ type: 'startReplyReceived' }));
+  const discard = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('failed.discardTitle'),
+      message: t('failed.discardMessage'),
+      confirmLabel: t('failed.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await updateSession({ type: 'discarded' });
+  });
+  return (
+    <>
+      <Banner tone="danger" message={t('failed.message')} />
+      <Button label={t('failed.startOver')} variant="secondary" onPress={discard.run} />
+      <Button label={t('failed.replyReceived')} variant="text" onPress={confirmReply.run} />
+    </>
+  );
+}

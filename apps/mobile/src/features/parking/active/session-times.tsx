@@ -1,0 +1,96 @@
+import type { ParkingSession } from '@guide/core/parking';
+import { formatTimestamp } from '@guide/core/time';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { BottomSheet, Button, Icon, ListRow, Section, Text, useAsyncAction } from '../../../ui';
+import {
+  OPEN_PLAN,
+  PlannedEndFields,
+  resolvePlan,
+  type PlanInput,
+} from '../components/planned-end-fields';
+import { useDeadlineFormat } from '../use-deadline-format';
+import type { SessionStatus } from './use-session-status';
+
+interface SessionTimesProps {
+  session: ParkingSession;
+  status: SessionStatus;
+}
+
+export function SessionTimes({ session, status }: SessionTimesProps) {
+  const { t } = useTranslation('parking');
+  const formatDeadline = useDeadlineFormat();
+  const [isEditing, setIsEditing] = useState(false);
+  const { plannedEndAt, isStopAutomatic } = session;
+  const canEdit = session.state === 'active';
+
+  return (
+    <>
+      <ListRow title={t('active.startedAt')} value={formatDeadline(Date.parse(session.startAt))} />
+      <ListRow
+        title={t('plan.title')}
+        subtitle={t(isStopAutomatic ? 'plan.automaticStopShort' : 'plan.manualStopShort')}
+        value={plannedEndAt ? formatDeadline(Date.parse(plannedEndAt)) : t('plan.open')}
+        trailing={canEdit && <Icon icon={Pencil} color="primary" size={18} />}
+        onPress={canEdit ? () => setIsEditing(true) : undefined}
+      />
+      {status.operatorEnd && (
+        <ListRow
+          title={t(`active.${status.operatorEnd.reason}`)}
+          value={formatDeadline(status.operatorEnd.timeMs)}
+        />
+      )}
+      {isEditing && canEdit && (
+        <PlannedEndSheet session={session} status={status} onClose={() => setIsEditing(false)} />
+      )}
+    </>
+  );
+}
+
+function PlannedEndSheet({
+  session,
+  status,
+  onClose,
+}: SessionTimesProps & { onClose: () => void }) {
+  const { t } = useTranslation(['parking', 'common']);
+  const { formatTime } = useFormatter();
+  const formatDeadline = useDeadlineFormat();
+  const { parking } = useRuntime();
+  const [planInput, setPlanInput] = useState((): PlanInput => {
+    const endMs = session.plannedEndAt ? Date.parse(session.plannedEndAt) : -Infinity;
+    return endMs > status.timeMs
+      ? { choice: 'endTime', endTimeText: formatTime(endMs) }
+      : OPEN_PLAN;
+  });
+  const plan = resolvePlan(planInput, status.timeMs);
+  const save = useAsyncAction(async () => {
+    const plannedEndAt = plan?.endMs ? formatTimestamp(plan.endMs) : null;
+    await parking.updateSession({ type: 'plannedEndChanged', plannedEndAt });
+    onClose();
+  });
+
+  return (
+    <BottomSheet
+      isOpen
+      title={t('plan.change')}
+      onClose={onClose}
+      footer={<Button label={t('common:actions.save')} isDisabled={!plan} onPress={save.run} />}
+    >
+      <Section>
+        <Text color="textMuted">{t('plan.fromNow')}</Text>
+        <PlannedEndFields
+          value={planInput}
+          onChange={setPlanInput}
+          timeMs={status.timeMs}
+          operatorEnd={status.operatorEnd}
+        />
+        {plan?.endMs ? (
+          <Text weight="medium">{t('plan.until', { time: formatDeadline(plan.endMs) })}</Text>
+        ) : null}
+      </Section>
+    </BottomSheet>
+  );
+}

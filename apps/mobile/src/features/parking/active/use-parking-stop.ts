@@ -1,0 +1,90 @@
+import { formatPlate, isRunning, type ParkingSession } from '@guide/core/parking';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { useAsyncAction, useConfirm, useToast } from '../../../ui';
+import { useIsSendingMessage, useUnresolvedSession } from '../use-parking-state';
+
+function useStopConfirmation(): (session: ParkingSession) => Promise<boolean> {
+  const { t } = useTranslation('parking');
+  const requestConfirmation = useConfirm();
+  return ({ plate, zoneCode }) =>
+    requestConfirmation({
+      title: t('active.stopQuestion'),
+      message: t('active.stopQuestionMessage', { plate: formatPlate(plate), zoneCode }),
+      confirmLabel: t('active.sendStop'),
+      cancelLabel: t('active.keepParking'),
+      isDestructive: true,
+    });
+}
+
+/** A composer is its own confirmation. Without one, a stray tap would leave the car unpaid. */
+export function useParkingStop() {
+  const { t } = useTranslation('parking');
+  const { parking, platform } = useRuntime();
+  const confirmStop = useStopConfirmation();
+  const showToast = useToast();
+  return useAsyncAction(async (session: ParkingSession) => {
+    if (platform.sms.canSendUnattended && !(await confirmStop(session))) return;
+    await parking.stopSession(session.id);
+    if (parking.store.getState().session?.state === session.state) {
+      showToast({ message: t('active.stopNotSent'), isError: true });
+    }
+  });
+}
+
+/** Handles `/parking?stop=<session id>`, which a reminder opens. */
+export function useStopLink(): void {
+  const { stop: sessionId } = useLocalSearchParams<{ stop?: string }>();
+  const router = useRouter();
+  const session = useUnresolvedSession();
+  const isSendingMessage = useIsSendingMessage();
+  const stop = useParkingStop();
+
+  const handleLink = useEffectEvent(() => {
+    router.setParams({ stop: undefined });
+    if (session && session.id === sessionId && session.state !== 'stopping') stop.run(session);
+  });
+
+  useEffect(() => {
+    // Android reports the result of an earlier composer only once the app is back in front.
+    if (sessionId && !isSendingMessage) handleLink();
+  }, [sessionId, isSendingMessage]);
+}
+
+/**
+ * Returns a function that asks a driver who is leaving whether to stop the running session. It
+ * resolves when nothing is left to answer, at once if no session runs.
+ */
+export function useParkingStopOffer(): () => Promise<void> {
+  const { t } = useTranslation('parking');
+  const { parking } = useRuntime();
+  const confirmStop = useStopConfirmation();
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+  const getSession = () => parking.store.getState().session;
+
+  async function verifyPendingStop(): Promise<void> {
+    if (getSession()?.state !== 'stopping') return;
+    const wasSent = await requestConfirmation({
+      title: t('verify.stopTitle'),
+      confirmLabel: t('verify.sent'),
+      cancelLabel: t('verify.notSent'),
+    });
+    await parking.updateSession({ type: 'messageVerified', wasSent });
+  }
+
+  return async () => {
+    await verifyPendingStop();
+    const session = getSession();
+    if (!session || !isRunning(session) || !(await confirmStop(session))) return;
+    await parking.stopSession(session.id);
+    await verifyPendingStop();
+    const isEnded = getSession()?.state === 'ended';
+    showToast({
+      message: t(isEnded ? 'active.stopSent' : 'active.stopNotSent'),
+      isError: !isEnded,
+    });
+  };
+}

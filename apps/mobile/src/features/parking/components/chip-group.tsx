@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip, SPACING } from '../../../ui';
+
+interface ChipGroupProps<TValue> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: TValue; label: string }[];
+  value: TValue;
+  onChange: (value: TValue) => void;
+}
+
+/** Radio chips that wrap, so that no option is hidden beyond the edge of the screen. */
+export function ChipGroup<TValue>({ label, options, value, onChange }: ChipGroupProps<TValue>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginVertical: -SPACING.xs,
+  },
+});

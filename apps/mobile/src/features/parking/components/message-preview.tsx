@@ -1,0 +1,12 @@
+import type { SmsMessage } from '@guide/core/parking';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../../ui';
+
+export function MessagePreview({ message: { text, phoneNumber } }: { message: SmsMessage }) {
+  const { t } = useTranslation('parking');
+  return (
+    <Text variant="caption" color="textMuted" align="center" isTabular>
+      {t('start.message', { text, phoneNumber })}
+    </Text>
+  );
+}

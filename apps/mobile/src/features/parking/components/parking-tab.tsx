@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+import CarFront from 'lucide-react-native/icons/car-front';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, Screen, SectionHeading } from '../../../ui';
+
+const LINKS = [
+  { titleKey: 'carParks', icon: SquareParking, path: '/car-parks' },
+  { titleKey: 'history.title', icon: ReceiptText, path: '/parking-history' },
+  { titleKey: 'vehicles.title', icon: CarFront, path: '/vehicles' },
+] as const;
+
+interface ParkingTabProps {
+  title: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame that Start and Active parking share. */
+export function ParkingTab({ title, footer, children }: ParkingTabProps) {
+  const { t } = useTranslation('parking');
+  const router = useRouter();
+  return (
+    <Screen title={title} footer={footer}>
+      {children}
+      <SectionHeading title={t('more')} />
+      {LINKS.map(({ titleKey, icon, path }) => (
+        <ListRow key={path} title={t(titleKey)} icon={icon} onPress={() => router.push(path)} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { parseEndTimeMs, type OperatorEnd } from '@guide/core/parking';
+import { MINUTE_MS } from '@guide/core/time';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { Banner, TextField } from '../../../ui';
+import { useDeadlineFormat } from '../use-deadline-format';
+import { ChipGroup } from './chip-group';
+
+const DURATIONS_MINUTES = [20, 30, 60, 120, 180];
+
+export interface PlanInput {
+  /** A number is a duration in minutes. */
+  choice: 'open' | 'endTime' | number;
+  endTimeText: string;
+}
+
+export const OPEN_PLAN: PlanInput = { choice: 'open', endTimeText: '' };
+
+/** Returns `null` for an end time that cannot be read. An open plan has no `endMs`. */
+export function resolvePlan(
+  { choice, endTimeText }: PlanInput,
+  timeMs: number,
+): { endMs: number | null } | null {
+  if (choice === 'open') return { endMs: null };
+  const endMs =
+    choice === 'endTime' ? parseEndTimeMs(endTimeText, timeMs) : timeMs + choice * MINUTE_MS;
+  return endMs === null ? null : { endMs };
+}
+
+interface PlannedEndFieldsProps {
+  value: PlanInput;
+  onChange: (value: PlanInput) => void;
+  timeMs: number;
+  operatorEnd: OperatorEnd | null;
+}
+
+export function PlannedEndFields({ value, onChange, timeMs, operatorEnd }: PlannedEndFieldsProps) {
+  const { t } = useTranslation(['parking', 'common']);
+  const { formatDuration } = useFormatter();
+  const formatDeadline = useDeadlineFormat();
+  const plan = resolvePlan(value, timeMs);
+  const exceedsLimit =
+    operatorEnd?.reason === 'timeLimit' && (plan?.endMs ?? -Infinity) > operatorEnd.timeMs;
+
+  return (
+    <>
+      <ChipGroup<PlanInput['choice']>
+        label={t('plan.title')}
+        value={value.choice}
+        onChange={(choice) => onChange({ ...value, choice })}
+        options={[
+          { value: 'open', label: t('plan.open') },
+          ...DURATIONS_MINUTES.map((minutes) => ({
+            value: minutes,
+            label: formatDuration(minutes * MINUTE_MS),
+          })),
+          { value: 'endTime', label: t('plan.endTime') },
+        ]}
+      />
+      {value.choice === 'endTime' && (
+        <TextField
+          label={t('plan.endTimeLabel')}
+          value={value.endTimeText}
+          onChangeText={(endTimeText) => onChange({ ...value, endTimeText })}
+          inputMode="numeric"
+          maxLength={5}
+          selectTextOnFocus
+          hint={t('plan.endTimeHint')}
+          error={!plan && value.endTimeText ? t('common:dateTime.invalidTime') : undefined}
+        />
+      )}
+      {exceedsLimit && (
+        <Banner
+          tone="warning"
+          message={t('plan.pastLimit', { time: formatDeadline(operatorEnd.timeMs) })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  formatPlate,
+  isStandardPlate,
+  MAX_PLATE_INPUT_LENGTH,
+  parsePlate,
+} from '@guide/core/parking';
+import { useTranslation } from 'react-i18next';
+import { Section, SwitchRow } from '../../../ui';
+import { CodeField } from './code-field';
+
+export interface PlateInput {
+  text: string;
+  isSpecial: boolean;
+}
+
+export function createPlateInput(plate: string | undefined): PlateInput {
+  if (plate === undefined) return { text: '', isSpecial: false };
+  return { text: formatPlate(plate), isSpecial: !isStandardPlate(plate) };
+}
+
+interface PlateFieldsProps {
+  value: PlateInput;
+  onChange: (value: PlateInput) => void;
+  /** Shown for a plate whose format is valid. */
+  error?: string;
+}
+
+export function PlateFields({ value, onChange, error }: PlateFieldsProps) {
+  const { t } = useTranslation('parking');
+  const isInvalid = value.text !== '' && parsePlate(value.text, value) === null;
+  const formatError = t(value.isSpecial ? 'plate.invalidSpecial' : 'plate.invalid');
+  return (
+    <>
+      <Section>
+        <CodeField
+          label={t('plate.label')}
+          value={value.text}
+          onChangeText={(text) => onChange({ ...value, text })}
+          maxLength={MAX_PLATE_INPUT_LENGTH}
+          hint={value.isSpecial ? t('plate.specialWarning') : undefined}
+          error={isInvalid ? formatError : error}
+        />
+      </Section>
+      <SwitchRow
+        title={t('plate.special')}
+        subtitle={t('plate.specialHint')}
+        value={value.isSpecial}
+        onChange={(isSpecial) => onChange({ ...value, isSpecial })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Banner, useAsyncAction } from '../../../ui';
+
+/** Warns when the system would drop or delay the reminders. */
+export function ReminderWarning() {
+  const { t } = useTranslation(['parking', 'common']);
+  const { parking, platform } = useRuntime();
+  const { notifications, exactAlarms } = useStore(parking.permissionStore);
+  const { hasOpenedAlarmSettings } = useStore(parking.preferences.store);
+  const isBlocked = notifications === 'denied';
+  const openSettings = useAsyncAction(async () => {
+    if (isBlocked) return platform.links.openAppSettings();
+    await platform.notifications.openExactAlarmSettings();
+    await parking.preferences.updateState({ hasOpenedAlarmSettings: true });
+  });
+
+  const canBeLate =
+    exactAlarms === 'denied' || (exactAlarms === 'unknown' && !hasOpenedAlarmSettings);
+  if (!isBlocked && !canBeLate) return null;
+
+  const alarmMessageKey = exactAlarms === 'denied' ? 'alarmsDenied' : 'alarmsUnknown';
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title={t(`permissions.${isBlocked ? 'notificationsTitle' : 'alarmsTitle'}`)}
+      message={t(`permissions.${isBlocked ? 'notificationsMessage' : alarmMessageKey}`)}
+      action={{ label: t('common:actions.openSettings'), onPress: openSettings.run }}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { formatCsv } from '@guide/core/csv';
+import type { ParkingRecord } from '@guide/core/parking';
+import { selectLanguage } from '@guide/core/text';
+import { formatTimestamp, toLocalTimeMs } from '@guide/core/time';
+import type { i18n as I18n } from 'i18next';
+
+/** Returns YYYY-MM-DD HH:MM:SS, which spreadsheets read as a date in every locale. */
+function formatLocalTime(timestamp: string): string {
+  return formatTimestamp(toLocalTimeMs(Date.parse(timestamp)))
+    .slice(0, 19)
+    .replace('T', ' ');
+}
+
+export function formatHistoryCsv(records: readonly ParkingRecord[], i18n: I18n): string {
+  const t = i18n.getFixedT(null, 'parking', 'history');
+  const headers = t('columns', { returnObjects: true });
+  const columns = Object.keys(headers) as (keyof typeof headers)[];
+  const rows = records.map((record) => ({
+    ...record,
+    startAt: formatLocalTime(record.startAt),
+    endAt: record.endAt && formatLocalTime(record.endAt),
+    state: t(`states.${record.state}`),
+    isStartConfirmed: t(record.isStartConfirmed ? 'yes' : 'no'),
+  }));
+  return formatCsv(
+    [headers, ...rows].map((row) => columns.map((column) => row[column])),
+    selectLanguage([i18n.language]),
+  );
+}

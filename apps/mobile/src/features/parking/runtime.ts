@@ -1,0 +1,1 @@
+export { createParkingService } from './service/parking-service';

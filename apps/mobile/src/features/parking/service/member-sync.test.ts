@@ -1,0 +1,108 @@
+import { accountRoutes, authRoutes } from '@guide/core/accounts';
+import { createTestRequest } from '@guide/core/test/parking-fixtures';
+import { MINUTE_MS } from '@guide/core/time';
+import { startTestServer } from '@guide/server/test';
+import { afterAll, describe, expect, it } from 'vitest';
+import { createTestDevice, type TestDevice } from '../../../../test/test-device';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+async function launchDevice(): Promise<TestDevice> {
+  const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
+  await device.launchApp();
+  return device;
+}
+
+async function signIn({ runtime }: TestDevice, email: string): Promise<void> {
+  server.clock.advanceTime(MINUTE_MS);
+  await server.api.request(authRoutes.createCode, { body: { email } });
+  await runtime.session.signIn({ email, code: await server.inbox.readSignInCode(email) });
+  await runtime.sync.runAllTasks();
+}
+
+const listVehicles = ({ runtime }: TestDevice) =>
+  runtime.parking.vehicles.store.getState().vehicles;
+const createVehicle = (plate: string, label = '') => ({ id: crypto.randomUUID(), plate, label });
+
+describe('vehicles', () => {
+  it("merges each guest's vehicles into the account, and hides them after signing out", async () => {
+    const [firstDevice, secondDevice] = [await launchDevice(), await launchDevice()];
+    await firstDevice.runtime.parking.vehicles.saveVehicle(createVehicle('ABC123', 'Van'));
+    await signIn(firstDevice, 'merge@example.com');
+    await secondDevice.runtime.parking.vehicles.saveVehicle(createVehicle('ABC123'));
+    await secondDevice.runtime.parking.vehicles.saveVehicle(createVehicle('XYZ789'));
+    await signIn(secondDevice, 'merge@example.com');
+    await firstDevice.runtime.sync.runAllTasks();
+
+    expect(listVehicles(firstDevice)).toMatchObject([
+      { plate: 'ABC123', label: 'Van' },
+      { plate: 'XYZ789' },
+    ]);
+    expect(listVehicles(secondDevice)).toEqual(listVehicles(firstDevice));
+
+    await firstDevice.runtime.session.signOut();
+    expect(listVehicles(firstDevice)).toEqual([]);
+    await signIn(firstDevice, 'another@example.com');
+    expect(listVehicles(firstDevice)).toEqual([]);
+  });
+
+  it('keeps offline changes across a restart, and uploads them later', async () => {
+    const device = await launchDevice();
+    const [oldVehicle, newVehicle] = [createVehicle('OLD111'), createVehicle('NEW222')];
+    await device.runtime.parking.vehicles.saveVehicle(oldVehicle);
+    await signIn(device, 'offline@example.com');
+
+    device.network.setMode('offline');
+    await device.runtime.parking.vehicles.deleteVehicle(oldVehicle.id);
+    await device.runtime.parking.vehicles.saveVehicle(newVehicle);
+    const { api, sync } = await device.launchApp();
+    expect(listVehicles(device)).toEqual([newVehicle]);
+
+    device.network.setMode('online');
+    await sync.runAllTasks();
+    expect((await api.request(accountRoutes.exportAccount, {})).vehicles).toEqual([newVehicle]);
+  });
+});
+
+describe('sessions', () => {
+  it("uploads a session without the car's position or note", async () => {
+    const requestBodies: unknown[] = [];
+    const device = createTestDevice({
+      apiUrl: server.url,
+      clock: server.clock,
+      fetch(url, init) {
+        requestBodies.push(init.body);
+        return fetch(url, init);
+      },
+    });
+    const { parking, sync, api } = await device.launchApp();
+    await signIn(device, 'upload@example.com');
+    const carPosition = { lat: 47.123456, lon: 19.654321 };
+    await parking.startSession(createTestRequest({ carPosition }));
+    await parking.updateSession({ type: 'carChanged', carPosition, carNote: 'Bakery' });
+    await sync.runAllTasks();
+
+    const { parkingSessions } = await api.request(accountRoutes.exportAccount, {});
+    expect(parkingSessions).toMatchObject([{ plate: 'ABC123', state: 'active' }]);
+    expect(requestBodies.join()).not.toMatch(/47\.123456|19\.654321|Bakery/);
+  });
+
+  it.each(['signOut', 'deleteAccount'] as const)(
+    'keeps the running session after %s, and shows no earlier one',
+    async (methodName) => {
+      const device = await launchDevice();
+      await signIn(device, `${methodName.toLowerCase()}@example.com`);
+      const { parking, session, sync } = device.runtime;
+      await parking.startSession(createTestRequest({ plate: 'OLD111' }));
+      await parking.stopSession(parking.store.getState().session!.id);
+      await parking.startSession(createTestRequest({ plate: 'NEW222' }));
+      await sync.runAllTasks();
+
+      await session[methodName]();
+      expect(await (await device.launchApp()).parking.listSessions()).toMatchObject([
+        { plate: 'NEW222', state: 'active' },
+      ]);
+    },
+  );
+});

@@ -1,0 +1,192 @@
+import { getSessionProgress } from '@guide/core/parking';
+import { createTestRequest } from '@guide/core/test/parking-fixtures';
+import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
+import { describe, expect, it, vi } from 'vitest';
+import type { SmsGatewayMode } from '../../../../dev/stand-ins/fake-sms-gateway';
+import { createTestDevice, type TestDevice } from '../../../../test/test-device';
+import { formatHistoryCsv } from '../history/history-csv';
+
+const getSession = (device: TestDevice) => device.runtime.parking.store.getState().session!;
+const listSentTexts = (device: TestDevice) =>
+  device.sms.store.getState().sentMessages.map(({ text }) => text);
+const listNotificationTitles = (device: TestDevice) =>
+  device.notifications.store.getState().delivered.map(({ title }) => title);
+const formatTimeAfter = (device: TestDevice, minutes: number) =>
+  formatTimestamp(device.clock.getTimeMs() + minutes * MINUTE_MS);
+
+/** Awaits `operation`, acting as the user in the composer if the gateway has one. */
+async function completeSend(
+  device: TestDevice,
+  operation: Promise<void>,
+  action: 'send' | 'cancel' = 'send',
+) {
+  const { mode } = device.sms.store.getState();
+  if (mode !== 'unattended')
+    await vi.waitFor(() => device.sms.closeComposer(action), { interval: 1 });
+  await operation;
+  if (mode === 'androidComposer') {
+    const wasSent = action === 'send';
+    await device.runtime.parking.updateSession({ type: 'messageVerified', wasSent });
+  }
+}
+
+async function startPlannedSession(mode: SmsGatewayMode): Promise<TestDevice> {
+  const device = createTestDevice();
+  device.sms.store.setState({ mode });
+  const { parking } = await device.launchApp();
+  const request = createTestRequest({ plannedEndAt: formatTimeAfter(device, 20) });
+  await completeSend(device, parking.startSession(request));
+  return device;
+}
+
+function stopSession(device: TestDevice, action?: 'send' | 'cancel') {
+  return completeSend(device, device.runtime.parking.stopSession(getSession(device).id), action);
+}
+
+describe('with a gateway that sends unattended', () => {
+  it('warns at 15 minutes and sends STOP at 20 while the app is not running @acceptance-3', async () => {
+    const device = await startPlannedSession('unattended');
+    const { plannedEndAt } = getSession(device);
+    await device.killApp();
+
+    device.advanceClock(15 * MINUTE_MS - 1);
+    expect(listNotificationTitles(device)).toEqual([]);
+    device.advanceClock(1);
+    expect(listNotificationTitles(device)).toEqual(['Parking ends in 5 minutes']);
+    device.advanceClock(5 * MINUTE_MS - 1);
+    expect(listSentTexts(device)).toEqual(['ABC123']);
+    device.advanceClock(1);
+    expect(listSentTexts(device)).toEqual(['ABC123', 'STOP']);
+
+    device.advanceClock(60 * MINUTE_MS);
+    await (await device.launchApp()).parking.refreshSession();
+    expect(getSession(device)).toMatchObject({
+      state: 'ended',
+      endAt: plannedEndAt,
+      costEstimate: 300,
+    });
+  });
+
+  it('keeps the session active and keeps reminding when the STOP fails', async () => {
+    const device = await startPlannedSession('unattended');
+    device.sms.store.setState({ hasService: false });
+    device.advanceClock(20 * MINUTE_MS);
+    await device.runtime.parking.refreshSession();
+    device.advanceClock(5 * MINUTE_MS);
+
+    expect(getSession(device)).toMatchObject({ state: 'active', isStopAutomatic: false });
+    expect(listNotificationTitles(device).slice(1)).toEqual([
+      'STOP could not be sent',
+      'Parking is overdue',
+    ]);
+  });
+
+  it('hands the STOP back to the user when the system has lost the alarm', async () => {
+    const device = await startPlannedSession('unattended');
+    device.sms.store.setState({ scheduledMessage: null });
+    device.advanceClock(22 * MINUTE_MS);
+    await device.runtime.parking.refreshSession();
+    expect(getSession(device)).toMatchObject({ state: 'active', isStopAutomatic: false });
+  });
+
+  it('moves the STOP and its warning with the planned end, without an SMS', async () => {
+    const device = await startPlannedSession('unattended');
+    const plannedEndAt = formatTimeAfter(device, 60);
+    await device.runtime.parking.updateSession({ type: 'plannedEndChanged', plannedEndAt });
+
+    device.advanceClock(54 * MINUTE_MS);
+    expect([listSentTexts(device), listNotificationTitles(device)]).toEqual([['ABC123'], []]);
+    device.advanceClock(6 * MINUTE_MS);
+    await expect.poll(() => getSession(device).state).toBe('ended');
+  });
+
+  it('lets nothing of a stopped session affect the next one', async () => {
+    const device = await startPlannedSession('unattended');
+    const firstSessionId = getSession(device).id;
+    await stopSession(device);
+    await device.runtime.parking.startSession(createTestRequest({ plate: 'XYZ789' }));
+
+    device.advanceClock(200 * MINUTE_MS);
+    await device.runtime.parking.stopSession(firstSessionId);
+    expect(listSentTexts(device)).toEqual(['ABC123', 'STOP', 'XYZ789']);
+    expect(listNotificationTitles(device)).toEqual([]);
+  });
+
+  it('sends one SMS for a double tap on Start', async () => {
+    const device = createTestDevice();
+    const { parking } = await device.launchApp();
+    await Promise.allSettled([1, 2].map(() => parking.startSession(createTestRequest())));
+    expect(listSentTexts(device)).toEqual(['ABC123']);
+  });
+});
+
+describe.each(['iosComposer', 'androidComposer'] as const)('with the %s', (mode) => {
+  it('warns at 15 minutes, opens STOP at 20 and is overdue until it is sent @acceptance-3', async () => {
+    const device = await startPlannedSession(mode);
+    const stopPath = `/parking?stop=${getSession(device).id}`;
+
+    device.advanceClock(15 * MINUTE_MS);
+    expect(listNotificationTitles(device)).toEqual(['Parking ends in 5 minutes']);
+    device.advanceClock(5 * MINUTE_MS);
+    expect(device.notifications.store.getState().delivered).toMatchObject([
+      { path: '/parking', actionPath: stopPath },
+      { title: 'Time to stop parking', path: stopPath },
+    ]);
+
+    device.advanceClock(11 * MINUTE_MS);
+    await stopSession(device, 'cancel');
+    const context = { timeMs: device.clock.getTimeMs(), swappedDays: [] };
+    expect(getSession(device).state).toBe('active');
+    expect(getSessionProgress(getSession(device), context).phase).toBe('overdue');
+
+    await stopSession(device);
+    expect(getSession(device)).toMatchObject({ state: 'ended', costEstimate: 450 });
+    expect(device.notifications.store.getState()).toMatchObject({ scheduled: [], visible: [] });
+  });
+
+  it('reminds a driver who never returns from the composer', async () => {
+    const device = createTestDevice();
+    device.sms.store.setState({ mode });
+    device.notifications.store.setState({ permission: 'undetermined' });
+    const { parking } = await device.launchApp();
+    void parking.startSession(createTestRequest({ plannedEndAt: formatTimeAfter(device, 20) }));
+    await vi.waitUntil(() => device.sms.store.getState().draft, { interval: 1 });
+    await device.killApp();
+
+    device.advanceClock(15 * MINUTE_MS);
+    expect(listNotificationTitles(device)).toEqual(['Parking ends in 5 minutes']);
+    expect((await device.launchApp()).parking.store.getState()).toMatchObject({
+      session: { state: 'sending' },
+      isSendingMessage: false,
+    });
+  });
+});
+
+describe('when the database cannot be written', () => {
+  it('sends STOP, but no start SMS', async () => {
+    const device = await startPlannedSession('unattended');
+    await device.runtime.userDatabase.executeScript('PRAGMA query_only = ON');
+
+    await stopSession(device);
+    await expect(device.runtime.parking.startSession(createTestRequest())).rejects.toThrow();
+    expect(listSentTexts(device)).toEqual(['ABC123', 'STOP']);
+    expect(device.reportedErrors.splice(0)).not.toEqual([]);
+
+    await device.runtime.userDatabase.executeScript('PRAGMA query_only = OFF');
+    await device.runtime.parking.refreshSession();
+    expect(await device.runtime.parking.listSessions()).toMatchObject([{ state: 'ended' }]);
+  });
+});
+
+describe('formatHistoryCsv', () => {
+  it('lists sessions in Hungarian time, with the phone number as text', async () => {
+    const device = await startPlannedSession('unattended');
+    device.advanceClock(16 * MINUTE_MS);
+    await stopSession(device);
+    const { parking, i18n } = device.runtime;
+
+    expect(formatHistoryCsv(await parking.listSessions(), i18n).split('\r\n')[1]).toBe(
+      `"2026-03-10 10:00:00","2026-03-10 10:16:00","ABC123","Z1","Budapest","'+12025550101","Ended","no",300`,
+    );
+  });
+});

@@ -1,0 +1,60 @@
+import { carrierSchema, MAX_VEHICLE_COUNT, type ParkingRequest } from '@guide/core/parking';
+import { z } from 'zod';
+import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { openPersistentStore } from '../../../storage/persistent-store';
+import { createReminderPermissions } from './reminder-permissions';
+import { createSessionController } from './session-controller';
+import { openSessionRepository } from './session-repository';
+import { createVehicleService } from './vehicle-service';
+
+const preferencesSchema = z.object({
+  /** Belongs to the SIM, so it is not synchronized. */
+  carrier: carrierSchema.nullable().default(null),
+  /** Hides the hint about a permission that the default Android build cannot read. */
+  hasOpenedAlarmSettings: z.boolean().default(false),
+});
+
+export async function createParkingService(context: RuntimeContext) {
+  const { platform, userDatabase, i18n, addDisposer } = context;
+  const preferences = await openPersistentStore(userDatabase, 'parking', preferencesSchema);
+  const vehicles = await createVehicleService(context);
+  const repository = await openSessionRepository(context);
+  const controller = await createSessionController(context, repository);
+  const permissions = createReminderPermissions(platform);
+
+  function requestRefresh(): void {
+    permissions.refreshPermissions().catch(platform.reportError);
+    controller.refreshSession().catch(platform.reportError);
+  }
+
+  async function saveNewPlate(plate: string): Promise<void> {
+    const savedPlates = vehicles.store.getState().vehicles.map((vehicle) => vehicle.plate);
+    if (savedPlates.includes(plate) || savedPlates.length >= MAX_VEHICLE_COUNT) return;
+    await vehicles.saveVehicle({ id: platform.createUuid(), plate, label: '' });
+  }
+
+  requestRefresh();
+  addDisposer(platform.sms.addAttemptListener(requestRefresh));
+  // Android does not make existing alarms exact when the user grants that in the settings.
+  addDisposer(
+    platform.device.addForegroundListener((isInForeground) => {
+      if (isInForeground) requestRefresh();
+    }),
+  );
+  i18n.on('languageChanged', requestRefresh);
+  addDisposer(() => void i18n.off('languageChanged', requestRefresh));
+
+  return {
+    ...controller,
+    preferences,
+    vehicles,
+    permissionStore: permissions.store,
+    listSessions: () => repository.listSessions(),
+    async startSession(request: ParkingRequest): Promise<void> {
+      // Before the composer opens, since the user may not return to the app from there.
+      await permissions.requestPermission().catch(platform.reportError);
+      await saveNewPlate(request.plate).catch(platform.reportError);
+      await controller.startSession(request);
+    },
+  };
+}

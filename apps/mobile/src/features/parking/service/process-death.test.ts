@@ -1,0 +1,136 @@
+import { isRunning, isUnresolved } from '@guide/core/parking';
+import { createTestRequest } from '@guide/core/test/parking-fixtures';
+import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { SMS_GATEWAY_MODES } from '../../../../dev/stand-ins/fake-sms-gateway';
+import { createTestDevice, type TestDevice } from '../../../../test/test-device';
+
+/** More than the longest operation takes, so that a kill can hit any of its steps. */
+const MAX_MICROTASK_COUNT = 500;
+
+const stepArbitrary = fc.record({
+  action: fc.constantFrom('stop', 'stop', 'changePlan', 'checkReply', 'none'),
+  plannedMinutes: fc.option(fc.integer({ min: 1, max: 60 })),
+  composerAction: fc.constantFrom('send', 'send', 'cancel'),
+  hasService: fc.constantFrom(true, true, true, false),
+  killAfterMicrotaskCount: fc.option(fc.noBias(fc.nat(MAX_MICROTASK_COUNT)), { freq: 4 }),
+  clockJumpMinutes: fc.oneof(fc.integer({ min: -5, max: 40 }), fc.integer({ min: -1e5, max: 1e5 })),
+});
+type Step = typeof stepArbitrary extends fc.Arbitrary<infer TStep> ? TStep : never;
+
+/** The operator's view: the last message decides whether a plate is being billed. */
+function getBilledPlate(device: TestDevice): string | null {
+  const text = device.sms.store.getState().sentMessages.at(-1)?.text ?? 'STOP';
+  return text === 'STOP' ? null : text;
+}
+
+/** Acts as a driver who answers every question truthfully. */
+async function performAction(device: TestDevice, step: Step, newPlate: string): Promise<void> {
+  const { parking } = device.runtime;
+  const { session } = parking.store.getState();
+  const isBilled = getBilledPlate(device) !== null;
+  const plannedEndAt =
+    step.plannedMinutes === null
+      ? null
+      : formatTimestamp(device.clock.getTimeMs() + step.plannedMinutes * MINUTE_MS);
+
+  if (!session || !isUnresolved(session)) {
+    return parking.startSession(createTestRequest({ plate: newPlate, plannedEndAt }));
+  }
+  if (step.action === 'none') return;
+  if (session.state === 'stopping') {
+    return parking.updateSession({ type: 'messageVerified', wasSent: !isBilled });
+  }
+  if (step.action === 'stop') return parking.stopSession(session.id);
+  if (session.state === 'sending') {
+    return parking.updateSession({ type: 'messageVerified', wasSent: isBilled });
+  }
+  if (step.action === 'changePlan') {
+    return parking.updateSession({ type: 'plannedEndChanged', plannedEndAt });
+  }
+  if (isBilled) return parking.updateSession({ type: 'startReplyReceived' });
+  return parking.updateSession({
+    type: session.state === 'failed' ? 'discarded' : 'startReplyMissing',
+  });
+}
+
+/** SQLite and the stand-ins are synchronous, so an operation advances by microtasks alone. */
+async function runStep(device: TestDevice, step: Step, newPlate: string): Promise<void> {
+  const closeOpenComposer = () =>
+    device.sms.store.getState().draft && device.sms.closeComposer(step.composerAction);
+  device.sms.store.setState({ hasService: step.hasService });
+
+  let outcome: unknown = 'pending';
+  performAction(device, step, newPlate).then(
+    () => (outcome = 'completed'),
+    (error: unknown) => (outcome = error),
+  );
+  for (let index = 0; index < (step.killAfterMicrotaskCount ?? MAX_MICROTASK_COUNT); index += 1) {
+    closeOpenComposer();
+    await Promise.resolve();
+  }
+  const isKilled = step.killAfterMicrotaskCount !== null;
+  if (isKilled) await device.killApp();
+  else expect(outcome).toBe('completed');
+
+  closeOpenComposer();
+  device.advanceClock(step.clockJumpMinutes * MINUTE_MS);
+  if (isKilled) await device.launchApp();
+  await device.runtime.parking.refreshSession();
+}
+
+async function assertInvariants(device: TestDevice, knownSessionIds: Set<string>): Promise<void> {
+  const sessions = await device.runtime.parking.listSessions();
+  const { session } = device.runtime.parking.store.getState();
+  const { sentMessages, scheduledMessage } = device.sms.store.getState();
+  const sentPlates = sentMessages.map(({ text }) => text).filter((text) => text !== 'STOP');
+  const billedPlate = getBilledPlate(device);
+
+  sessions.forEach(({ id }) => knownSessionIds.add(id));
+  expect(sessions, 'no session is lost').toHaveLength(knownSessionIds.size);
+  expect(sessions.map(({ plate }) => plate)).toEqual(expect.arrayContaining(sentPlates));
+  expect(sentPlates, 'no start SMS is sent twice').toEqual([...new Set(sentPlates)]);
+  expect(sessions.filter(isUnresolved).length).toBeLessThanOrEqual(1);
+
+  if (billedPlate !== null) {
+    expect(session?.plate).toBe(billedPlate);
+    expect(isRunning(session!), 'a billed session shows as running').toBe(true);
+    if (Date.parse(session!.plannedEndAt ?? '') > device.clock.getTimeMs()) {
+      expect(device.notifications.store.getState().scheduled).not.toEqual([]);
+    }
+  }
+  if (scheduledMessage?.attempt === null) {
+    expect(scheduledMessage.id, 'a pending STOP belongs to the current plan').toBe(
+      `${session?.id}/${session?.plannedEndAt}`,
+    );
+  }
+}
+
+it.each(SMS_GATEWAY_MODES)(
+  'keeps its invariants through kills, SMS results and clock jumps with the %s gateway',
+  async (mode) => {
+    const recoveredStates = new Set<string | undefined>();
+    const stepsArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLength: 30, size: 'max' });
+    await fc.assert(
+      fc.asyncProperty(stepsArbitrary, async (steps) => {
+        const device = createTestDevice();
+        const knownSessionIds = new Set<string>();
+        device.sms.store.setState({ mode });
+        await (await device.launchApp()).parking.refreshSession();
+        for (const [index, step] of steps.entries()) {
+          await runStep(device, step, `ABC${100 + index}`);
+          await assertInvariants(device, knownSessionIds);
+          if (step.killAfterMicrotaskCount !== null) {
+            recoveredStates.add(device.runtime.parking.store.getState().session?.state);
+          }
+        }
+        await device.killApp();
+      }),
+      { numRuns: 20 },
+    );
+    expect([...recoveredStates]).toEqual(
+      expect.arrayContaining(['sending', 'active', 'stopping', 'ended', 'failed']),
+    );
+  },
+);

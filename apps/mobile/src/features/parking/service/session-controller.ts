@@ -1,0 +1,144 @@
+import {
+  composeStartMessage,
+  composeStopMessage,
+  createSession,
+  isUnresolved,
+  transitionSession,
+  type ParkingRequest,
+  type ParkingSession,
+  type SessionEvent,
+  type SmsMessage,
+  type UserSessionEvent,
+} from '@guide/core/parking';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { createSerialQueue } from '../../../storage/serial-queue';
+import { createAutomaticStop } from './automatic-stop';
+import { updateReminders } from './reminder-notifications';
+import type { SessionRepository } from './session-repository';
+
+interface SessionState {
+  /** The latest session, resolved or not. */
+  session: ParkingSession | null;
+  /** When false in `sending` or `stopping`, only the user knows whether the message went out. */
+  isSendingMessage: boolean;
+}
+
+export interface SessionController {
+  store: StoreApi<SessionState>;
+  /** Rejects, and sends nothing, if a session is unresolved or the new one cannot be stored. */
+  startSession: (request: ParkingRequest) => Promise<void>;
+  /** Does nothing unless `sessionId` is the current session and it can be stopped. */
+  stopSession: (sessionId: string) => Promise<void>;
+  updateSession: (event: UserSessionEvent) => Promise<void>;
+  /** Applies what happened while the app was not running, and renews the system's alarms. */
+  refreshSession: () => Promise<void>;
+}
+
+/** Runs the side effects of the state machine: storage first, then alarms, then the SMS. */
+export async function createSessionController(
+  context: RuntimeContext,
+  repository: SessionRepository,
+): Promise<SessionController> {
+  const { clock, sms, createUuid, reportError } = context.platform;
+  const [storedSession = null] = await repository.listSessions(1);
+  let session = storedSession;
+  let savedSession = storedSession;
+  let isSendingMessage = false;
+  const store = createStore<SessionState>(() => ({ session, isSendingMessage }));
+  const automaticStop = createAutomaticStop(context);
+  const enqueueTask = createSerialQueue();
+
+  async function saveChanges(): Promise<void> {
+    if (session && session !== savedSession) await repository.saveSession(session);
+    savedSession = session;
+  }
+
+  /** Resolves to whether `event` changed the session. */
+  async function applyEvent(event: SessionEvent): Promise<boolean> {
+    const previousSession = session;
+    session &&= transitionSession(session, event, {
+      timeMs: clock.getTimeMs(),
+      swappedDays: context.publicData.swappedDays.store.getState().records,
+    });
+    // A full disk must not prevent a STOP. The next event tries the write again.
+    await saveChanges().catch(reportError);
+    return session !== previousSession;
+  }
+
+  async function applyStopAttempt(): Promise<void> {
+    const attempt = session && (await automaticStop.findAttempt(session));
+    if (attempt) await applyEvent({ type: 'automaticStopAttempted', attempt });
+  }
+
+  /** Cancelling first decides the race between the user and the alarm. */
+  async function applyUserEvent(event: SessionEvent): Promise<boolean> {
+    await automaticStop.cancelStop();
+    await applyStopAttempt();
+    return applyEvent(event);
+  }
+
+  /** Runs `changeSession` exclusively, then updates the alarms and `store` to match. */
+  function runTransition<TResult>(changeSession: () => Promise<TResult>): Promise<TResult> {
+    return enqueueTask(async () => {
+      const result = await changeSession();
+      if (session) {
+        const isStopAutomatic = await automaticStop.updateSchedule(session);
+        await applyEvent({ type: 'automaticStopChanged', isStopAutomatic });
+      }
+      store.setState({ session, isSendingMessage });
+      await updateReminders(context, session).catch(reportError);
+      return result;
+    });
+  }
+
+  /** The queue is free while the composer is open, which can be for as long as the user likes. */
+  async function sendMessage(prepareMessage: () => Promise<SmsMessage | null>): Promise<void> {
+    const message = await runTransition(async () => {
+      const preparedMessage = await prepareMessage();
+      isSendingMessage ||= preparedMessage !== null;
+      return preparedMessage;
+    });
+    if (!message) return;
+    const result = await sms.sendMessage(message).catch(() => 'failed' as const);
+    await runTransition(() => {
+      isSendingMessage = false;
+      return applyEvent({ type: 'messageCompleted', result }).then(applyStopAttempt);
+    });
+  }
+
+  context.session.addUserListener(() =>
+    runTransition(async () => {
+      const canReplace = !session || (!isUnresolved(session) && session === savedSession);
+      if (!canReplace) return applyStopAttempt();
+      [session = null] = await repository.listSessions(1);
+      savedSession = session;
+    }),
+  );
+
+  return {
+    store,
+    startSession: (request) =>
+      sendMessage(async () => {
+        if (isSendingMessage || (session && isUnresolved(session))) {
+          throw new Error(`Cannot start a session while session ${session?.id} is unresolved`);
+        }
+        await saveChanges();
+        const newSession = createSession(createUuid(), request, clock.getTimeMs());
+        await repository.saveSession(newSession);
+        session = savedSession = newSession;
+        return composeStartMessage(newSession);
+      }),
+    stopSession: (sessionId) =>
+      sendMessage(async () => {
+        if (session?.id !== sessionId || isSendingMessage) return null;
+        const message = composeStopMessage(session);
+        return (await applyUserEvent({ type: 'stopRequested' })) ? message : null;
+      }),
+    updateSession: (event) =>
+      runTransition(async () => {
+        if (!isSendingMessage || event.type === 'carChanged') await applyUserEvent(event);
+      }),
+    refreshSession: () => runTransition(applyStopAttempt),
+  };
+}

@@ -1,0 +1,89 @@
+import { composeStartMessage, estimateCost, type ParkingZone } from '@guide/core/parking';
+import { formatTimestamp } from '@guide/core/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Button, SPACING, Text, useAsyncAction } from '../../../ui';
+import { MessagePreview } from '../components/message-preview';
+import { resolvePlan, type PlanInput } from '../components/planned-end-fields';
+import { useDeadlineFormat } from '../use-deadline-format';
+import { useSwappedDays } from '../use-parking-state';
+
+interface StartFooterProps {
+  zone: ParkingZone | null;
+  plate: string | null;
+  smsNumber: string | null;
+  planInput: PlanInput;
+  timeMs: number;
+}
+
+function findMissingInput({ zone, plate, smsNumber }: StartFooterProps) {
+  if (!zone) return 'zone';
+  if (!plate) return 'plate';
+  return smsNumber ? 'endTime' : 'carrier';
+}
+
+export function StartFooter(props: StartFooterProps) {
+  const { zone, plate, smsNumber, planInput, timeMs } = props;
+  const { t } = useTranslation('parking');
+  const { formatPrice } = useFormatter();
+  const formatDeadline = useDeadlineFormat();
+  const swappedDays = useSwappedDays();
+  const { parking, location, platform } = useRuntime();
+  const plan = resolvePlan(planInput, timeMs);
+  const request = zone && plate && smsNumber && plan ? { zone, plate, smsNumber } : null;
+
+  const start = useAsyncAction(
+    async () => {
+      if (!request) return;
+      // `timeMs` is only as recent as the last render.
+      const endMs = resolvePlan(planInput, platform.clock.getTimeMs())?.endMs;
+      await parking.startSession({
+        ...request,
+        plannedEndAt: endMs ? formatTimestamp(endMs) : null,
+        carPosition: location.store.getState().fix,
+      });
+    },
+    () => t('start.failed'),
+  );
+
+  return (
+    <>
+      {zone && plan?.endMs ? (
+        <View style={styles.estimate}>
+          <Text weight="medium">{t('plan.until', { time: formatDeadline(plan.endMs) })}</Text>
+          <Text weight="bold" isTabular>
+            {t('start.estimatedCost', {
+              cost: formatPrice(
+                estimateCost(zone, { startMs: timeMs, endMs: plan.endMs }, swappedDays),
+              ),
+            })}
+          </Text>
+        </View>
+      ) : null}
+      <Button
+        label={t('start.action')}
+        isDisabled={!request}
+        isLoading={start.isRunning}
+        onPress={start.run}
+      />
+      {request ? (
+        <MessagePreview message={composeStartMessage(request)} />
+      ) : (
+        <Text variant="caption" color="textMuted" align="center">
+          {t(`start.missing.${findMissingInput(props)}`)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  estimate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+  },
+});

@@ -1,0 +1,71 @@
+import { findOperatorEnd, requiresCarrier, resolveSmsNumber } from '@guide/core/parking';
+import { SECOND_MS } from '@guide/core/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Banner, Section } from '../../../ui';
+import { ParkingTab } from '../components/parking-tab';
+import { OPEN_PLAN, PlannedEndFields } from '../components/planned-end-fields';
+import { ReminderWarning } from '../components/reminder-warning';
+import { useSwappedDays } from '../use-parking-state';
+import { CarrierField } from './carrier-field';
+import { StartFooter } from './start-footer';
+import { StopReplyQuestion } from './stop-reply-question';
+import { TariffDetails } from './tariff-details';
+import { usePlateSelection } from './use-plate-selection';
+import { useZoneSelection } from './use-zone-selection';
+import { VehicleFields } from './vehicle-fields';
+import { ZoneFields } from './zone-fields';
+import { ZoneMap } from './zone-map';
+
+const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
+
+export function StartParkingScreen() {
+  const { t } = useTranslation('parking');
+  const { parking, platform } = useRuntime();
+  const timeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
+  const swappedDays = useSwappedDays();
+  const carrier = useStore(parking.preferences.store, (state) => state.carrier);
+  const zoneSelection = useZoneSelection();
+  const plateSelection = usePlateSelection();
+  const [planInput, setPlanInput] = useState(OPEN_PLAN);
+  const { zone } = zoneSelection;
+
+  return (
+    <ParkingTab
+      title={t('title')}
+      footer={
+        <StartFooter
+          zone={zone}
+          plate={plateSelection.plate}
+          smsNumber={zone && resolveSmsNumber(zone, carrier)}
+          planInput={planInput}
+          timeMs={timeMs}
+        />
+      }
+    >
+      <StopReplyQuestion timeMs={timeMs} />
+      <ZoneMap selection={zoneSelection} />
+      <ZoneFields selection={zoneSelection} />
+      {zone && <TariffDetails zone={zone} timeMs={timeMs} />}
+      <VehicleFields selection={plateSelection} />
+      {zone && requiresCarrier(zone) && <CarrierField carrier={carrier} />}
+      <Section title={t('plan.title')}>
+        <PlannedEndFields
+          value={planInput}
+          onChange={setPlanInput}
+          timeMs={timeMs}
+          operatorEnd={zone && findOperatorEnd(zone, timeMs, swappedDays)}
+        />
+        {planInput.choice !== 'open' && (
+          <Banner
+            message={t(platform.sms.canSendUnattended ? 'plan.automaticStop' : 'plan.manualStop')}
+          />
+        )}
+        <ReminderWarning />
+      </Section>
+    </ParkingTab>
+  );
+}

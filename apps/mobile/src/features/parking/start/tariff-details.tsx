@@ -1,0 +1,59 @@
+import { findPaidInterval, type PaidPeriod, type ParkingZone } from '@guide/core/parking';
+import { MINUTE_MS } from '@guide/core/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { Banner, Section, SPACING, Text } from '../../../ui';
+import { useDeadlineFormat } from '../use-deadline-format';
+import { useSwappedDays } from '../use-parking-state';
+
+function formatMinuteOfDay(minuteOfDay: number): string {
+  return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
+}
+
+export function TariffDetails({ zone, timeMs }: { zone: ParkingZone; timeMs: number }) {
+  const { t } = useTranslation('parking');
+  const { formatDate, formatDuration } = useFormatter();
+  const formatDeadline = useDeadlineFormat();
+  const paidInterval = findPaidInterval(zone, timeMs, useSwappedDays());
+
+  const formatPeriod = ({ dayType, startMinute, endMinute }: PaidPeriod) =>
+    `${t(`tariff.dayTypes.${dayType}`)} ${formatMinuteOfDay(startMinute)}–${formatMinuteOfDay(endMinute)}`;
+  const dataDate = zone.dataDate && formatDate(Date.parse(zone.dataDate));
+  const facts = [
+    { label: t('tariff.paidHours'), value: zone.paidPeriods?.map(formatPeriod).join('\n') },
+    {
+      label: t('tariff.maximum'),
+      value: zone.maxMinutes && formatDuration(zone.maxMinutes * MINUTE_MS),
+    },
+    { label: t('tariff.dataDate'), value: zone.isSample ? t('tariff.sample') : dataDate },
+  ];
+
+  return (
+    <Section>
+      <View style={styles.facts}>
+        {facts.map(({ label, value }) => (
+          <View key={label} style={styles.fact}>
+            <Text variant="caption" color="textMuted" style={styles.cell}>
+              {label}
+            </Text>
+            <Text variant="caption" weight="medium" align="right" isTabular style={styles.cell}>
+              {value || t('tariff.unknown')}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {paidInterval.startMs > timeMs && (
+        <Banner
+          message={t('tariff.outsidePaidHours', { time: formatDeadline(paidInterval.startMs) })}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: SPACING.xs },
+  fact: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
+  cell: { flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import { formatPlate, type Vehicle } from '@guide/core/parking';
+import { useTranslation } from 'react-i18next';
+import { Section, SectionHeading } from '../../../ui';
+import { ChipGroup } from '../components/chip-group';
+import { PlateFields } from '../components/plate-fields';
+import type { PlateSelection } from './use-plate-selection';
+
+function formatVehicle({ plate, label }: Vehicle): string {
+  return label ? `${formatPlate(plate)} · ${label}` : formatPlate(plate);
+}
+
+export function VehicleFields({ selection }: { selection: PlateSelection }) {
+  const { t } = useTranslation('parking');
+  const { vehicles, savedPlate, selectSavedPlate, input, changeInput } = selection;
+  return (
+    <>
+      <SectionHeading title={t('start.vehicle')} />
+      {vehicles.length > 0 && (
+        <Section>
+          <ChipGroup
+            label={t('start.vehicle')}
+            options={[
+              ...vehicles.map((vehicle) => ({
+                value: vehicle.plate,
+                label: formatVehicle(vehicle),
+              })),
+              { value: null, label: t('start.otherPlate') },
+            ]}
+            value={savedPlate}
+            onChange={selectSavedPlate}
+          />
+        </Section>
+      )}
+      {savedPlate === null && <PlateFields value={input} onChange={changeInput} />}
+    </>
+  );
+}

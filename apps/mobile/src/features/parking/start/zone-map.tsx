@@ -1,0 +1,47 @@
+import { getBoundingBox, type Coordinates } from '@guide/core/geo';
+import type { ParkingZone } from '@guide/core/parking';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MapView, SPACING, useIsMapAvailable } from '../../../ui';
+import { BUDAPEST_CENTER } from '../../places';
+import type { ZoneSelection } from './use-zone-selection';
+
+const ZOOM = 14;
+const VISIBLE_RADIUS_METERS = 1500;
+
+function getFirstVertex(zone: ParkingZone | null): Coordinates | null {
+  const position = zone?.polygon.coordinates[0]?.[0]?.[0];
+  return position ? { lon: position[0], lat: position[1] } : null;
+}
+
+export function ZoneMap({ selection: { index, fix, zone } }: { selection: ZoneSelection }) {
+  const { t } = useTranslation('parking');
+  const isMapAvailable = useIsMapAvailable();
+  const { lat, lon } = fix ?? getFirstVertex(zone) ?? BUDAPEST_CENTER;
+  const polygons = useMemo(
+    () =>
+      index
+        .listZonesInBox(getBoundingBox({ lat, lon }, VISIBLE_RADIUS_METERS))
+        .map(({ id, code, polygon }) => ({
+          id,
+          geometry: polygon,
+          isSelected: code === zone?.code,
+        })),
+    [index, lat, lon, zone],
+  );
+
+  if (!isMapAvailable) return null;
+  return (
+    <MapView
+      label={t('start.map')}
+      camera={{ center: { lat, lon }, zoom: ZOOM }}
+      isInteractive={false}
+      polygons={polygons}
+      userPosition={fix && { lat, lon }}
+      style={styles.map}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 140, marginBottom: SPACING.sm } });

@@ -1,0 +1,25 @@
+import type { SwappedDay } from '@guide/core/calendar';
+import { isUnresolved, type ParkingSession, type Vehicle } from '@guide/core/parking';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../hooks/use-runtime';
+
+export function useLatestSession(): ParkingSession | null {
+  return useStore(useRuntime().parking.store, (state) => state.session);
+}
+
+export function useUnresolvedSession(): ParkingSession | null {
+  const session = useLatestSession();
+  return session && isUnresolved(session) ? session : null;
+}
+
+export function useIsSendingMessage(): boolean {
+  return useStore(useRuntime().parking.store, (state) => state.isSendingMessage);
+}
+
+export function useVehicles(): Vehicle[] {
+  return useStore(useRuntime().parking.vehicles.store, (state) => state.vehicles);
+}
+
+export function useSwappedDays(): readonly SwappedDay[] {
+  return useStore(useRuntime().publicData.swappedDays.store, (state) => state.records);
+}

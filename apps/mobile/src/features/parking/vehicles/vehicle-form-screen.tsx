@@ -1,0 +1,100 @@
+import {
+  formatPlate,
+  MAX_VEHICLE_LABEL_LENGTH,
+  parsePlate,
+  type Vehicle,
+} from '@guide/core/parking';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import {
+  Button,
+  IconButton,
+  Screen,
+  Section,
+  TextField,
+  useAsyncAction,
+  useDiscardGuard,
+  useToast,
+} from '../../../ui';
+import { createPlateInput, PlateFields } from '../components/plate-fields';
+import { useVehicles } from '../use-parking-state';
+
+/** Edits the vehicle in the `id` parameter, or else adds one. */
+export function VehicleFormScreen() {
+  const { t } = useTranslation(['parking', 'common']);
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const router = useRouter();
+  const showToast = useToast();
+  const { parking, platform } = useRuntime();
+  const vehicles = useVehicles();
+  const [vehicle] = useState(() => vehicles.find((other) => other.id === id));
+  const initialInput = createPlateInput(vehicle?.plate);
+  const initialLabel = vehicle?.label ?? '';
+  const [input, setInput] = useState(initialInput);
+  const [label, setLabel] = useState(initialLabel);
+  const [vehicleId] = useState(() => vehicle?.id ?? platform.createUuid());
+  const disableGuard = useDiscardGuard(input.text !== initialInput.text || label !== initialLabel);
+
+  const plate = parsePlate(input.text, input);
+  const isDuplicate = vehicles.some((other) => other.plate === plate && other.id !== vehicleId);
+
+  function closeScreen(): void {
+    disableGuard();
+    router.back();
+  }
+
+  const save = useAsyncAction(async (validPlate: string) => {
+    await parking.vehicles.saveVehicle({ id: vehicleId, plate: validPlate, label: label.trim() });
+    closeScreen();
+  });
+  const restore = useAsyncAction(parking.vehicles.saveVehicle);
+  const deletion = useAsyncAction(async (deletedVehicle: Vehicle) => {
+    await parking.vehicles.deleteVehicle(deletedVehicle.id);
+    closeScreen();
+    showToast({
+      message: t('vehicles.deleted', { plate: formatPlate(deletedVehicle.plate) }),
+      action: { label: t('common:actions.undo'), onPress: () => restore.run(deletedVehicle) },
+    });
+  });
+
+  return (
+    <Screen
+      title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')}
+      headerActions={
+        vehicle && (
+          <IconButton
+            icon={Trash}
+            label={t('common:actions.delete')}
+            color="danger"
+            onPress={() => deletion.run(vehicle)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isDisabled={plate === null || isDuplicate}
+          onPress={() => plate && save.run(plate)}
+        />
+      }
+    >
+      <PlateFields
+        value={input}
+        onChange={setInput}
+        error={isDuplicate ? t('vehicles.duplicate') : undefined}
+      />
+      <Section>
+        <TextField
+          label={t('vehicles.name')}
+          placeholder={t('vehicles.namePlaceholder')}
+          value={label}
+          onChangeText={setLabel}
+          maxLength={MAX_VEHICLE_LABEL_LENGTH}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { notificationRoutes } from '@guide/core/notifications';
+import {
+  MAX_VEHICLE_COUNT,
+  parkingRoutes,
+  vehicleRoutes,
+  type ParkingRecord,
+} from '@guide/core/parking';
+import { createTestSession } from '@guide/core/test/parking-fixtures';
+import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
+import { afterAll, describe, expect, it } from 'vitest';
+import { startTestServer } from '../../../test';
+import { parkingSessions } from './tables';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+const formatTimeAfter = (minutes: number) =>
+  formatTimestamp(server.clock.getTimeMs() + minutes * MINUTE_MS);
+
+async function runJobsAfter(minutes: number): Promise<void> {
+  server.clock.advanceTime(minutes * MINUTE_MS);
+  await server.runDueJobs();
+}
+
+/** Uploads a 20-minute session of a new member who has two devices. */
+async function startMemberSession() {
+  const { api, user } = await server.createMember({ language: 'hu' });
+  const secondSignIn = await server.createMember({ email: user.email });
+  const [deviceId, otherDeviceId] = [randomUUID(), randomUUID()];
+  for (const [client, id] of [
+    [api, deviceId],
+    [secondSignIn.api, otherDeviceId],
+  ] as const) {
+    const body = { pushToken: `ExponentPushToken[${id}]` };
+    await client.request(notificationRoutes.registerDevice, { params: { id }, body });
+  }
+  const session = createTestSession(server.clock.getTimeMs(), {
+    plannedEndAt: formatTimeAfter(20),
+  });
+  const uploadRecord = (changes: Partial<ParkingRecord>) =>
+    api.request(parkingRoutes.saveSession, {
+      body: { deviceId, record: { ...session, ...changes } },
+    });
+  const listPushes = () => server.push.messages.filter(({ path }) => path.includes(session.id));
+  await uploadRecord({});
+  return { api, deviceId, session, uploadRecord, listPushes };
+}
+
+describe('sessions', () => {
+  it('keeps the highest version, and nothing that belongs on the device', async () => {
+    const { api, uploadRecord } = await startMemberSession();
+    await uploadRecord({ version: 5, state: 'ended' });
+    await uploadRecord({ version: 4, state: 'stopping' });
+
+    const { records } = await api.request(parkingRoutes.listSessions, { query: {} });
+    expect(records).toMatchObject([{ version: 5, state: 'ended' }]);
+    const rows = await server.database.select().from(parkingSessions);
+    expect(JSON.stringify(rows)).not.toContain('carPosition');
+  });
+
+  it('does not let another member read or change a session with the same id', async () => {
+    const { api, session } = await startMemberSession();
+    const other = await server.createMember();
+    expect((await other.api.request(parkingRoutes.listSessions, { query: {} })).records).toEqual(
+      [],
+    );
+
+    const record = { ...session, version: 9, state: 'ended' as const };
+    await other.api.request(parkingRoutes.saveSession, {
+      body: { deviceId: randomUUID(), record },
+    });
+    const { records } = await api.request(parkingRoutes.listSessions, { query: {} });
+    expect(records).toMatchObject([{ state: 'active' }]);
+  });
+
+  it('lists a long history in pages', async () => {
+    const { api, user } = await server.createMember();
+    const records = Array.from({ length: 501 }, () => createTestSession(server.clock.getTimeMs()));
+    await server.database
+      .insert(parkingSessions)
+      .values(
+        records.map((record) => ({ userId: user.id, id: record.id, deviceId: record.id, record })),
+      );
+
+    const firstPage = await api.request(parkingRoutes.listSessions, { query: {} });
+    const query = { afterId: firstPage.records.at(-1)?.id };
+    const lastPage = await api.request(parkingRoutes.listSessions, { query });
+    expect([firstPage.hasMore, lastPage.hasMore]).toEqual([true, false]);
+    expect([...firstPage.records, ...lastPage.records].map(({ id }) => id)).toEqual(
+      records.map(({ id }) => id).sort(),
+    );
+  });
+});
+
+describe('the parking-end push', () => {
+  it("goes once to the starting device, in the member's language, after the local reminders", async () => {
+    const { deviceId, uploadRecord, listPushes } = await startMemberSession();
+    await runJobsAfter(21);
+    expect(listPushes()).toEqual([]);
+
+    await runJobsAfter(1);
+    await uploadRecord({ version: 2, isStartConfirmed: true });
+    await runJobsAfter(1);
+    expect(listPushes()).toMatchObject([
+      { pushToken: `ExponentPushToken[${deviceId}]`, title: 'Leállítottad a parkolást?' },
+    ]);
+  });
+
+  it('follows a changed planned end', async () => {
+    const { uploadRecord, listPushes } = await startMemberSession();
+    await uploadRecord({ version: 2, plannedEndAt: formatTimeAfter(40) });
+    await runJobsAfter(22);
+    expect(listPushes()).toHaveLength(0);
+    await runJobsAfter(20);
+    expect(listPushes()).toHaveLength(1);
+  });
+
+  it.each<Partial<ParkingRecord>>([{ state: 'ended' }, { isStopAutomatic: true }])(
+    'is cancelled by %j',
+    async (changes) => {
+      const { uploadRecord, listPushes } = await startMemberSession();
+      await uploadRecord({ version: 2, ...changes });
+      await runJobsAfter(22);
+      expect(listPushes()).toEqual([]);
+    },
+  );
+
+  it('is dropped when the worker is too late', async () => {
+    const { listPushes } = await startMemberSession();
+    await runJobsAfter(60);
+    expect(listPushes()).toEqual([]);
+  });
+});
+
+describe('vehicles', () => {
+  it('holds the limit under parallel requests, and normalizes plates', async () => {
+    const { api } = await server.createMember();
+    const results = await Promise.allSettled(
+      Array.from({ length: MAX_VEHICLE_COUNT + 1 }, (_, index) =>
+        api.request(vehicleRoutes.saveVehicle, {
+          params: { id: randomUUID() },
+          body: { plate: `abc-${100 + index}`, label: '' },
+        }),
+      ),
+    );
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { problem: { code: 'vehicle-limit' } } },
+    ]);
+    const { vehicles } = await api.request(vehicleRoutes.listVehicles, {});
+    expect(vehicles.filter(({ plate }) => /^ABC\d{3}$/.test(plate))).toHaveLength(
+      MAX_VEHICLE_COUNT,
+    );
+  });
+});

@@ -1,0 +1,63 @@
+import { parkingModerationRoutes as routes, parkingRoutes } from '@guide/core/parking';
+import { createTestZone } from '@guide/core/test/parking-fixtures';
+import { eq } from 'drizzle-orm';
+import { afterAll, expect, it } from 'vitest';
+import { startTestServer } from '../../../test';
+import { auditEntries } from '../../audit/tables';
+
+const SNAPSHOT_INPUT = { query: { sinceRevision: 0 } };
+
+const server = await startTestServer();
+const { api } = await server.createMember({ role: 'moderator' });
+afterAll(() => server.close());
+
+async function listAuditActions(targetId: string): Promise<string[]> {
+  const entries = await server.database
+    .select()
+    .from(auditEntries)
+    .where(eq(auditEntries.targetId, targetId))
+    .orderBy(auditEntries.id);
+  return entries.map(({ action }) => action);
+}
+
+it('publishes and audits the creation, replacement and removal of a zone', async () => {
+  const { id, ...body } = createTestZone({ code: '0601', city: 'Győr' });
+  const params = { id };
+  const readFeed = () => server.api.request(parkingRoutes.listZoneChanges, SNAPSHOT_INPUT);
+  const countZones = async (search: string) =>
+    (await api.request(routes.listZones, { query: { search } })).totalCount;
+
+  await api.request(routes.saveZone, { params, body: { ...body, maxMinutes: 180 } });
+  await api.request(routes.saveZone, { params, body });
+  expect((await readFeed()).upserts).toEqual([{ id, ...body, dataDate: '2027-03-10' }]);
+  expect(await Promise.all(['győr', '060', '%'].map(countZones))).toEqual([1, 1, 0]);
+
+  await api.request(routes.removeZone, { params });
+  await expect(api.request(routes.removeZone, { params })).rejects.toThrow('404');
+  expect((await readFeed()).upserts).toEqual([]);
+  expect(await countZones('')).toBe(0);
+  expect(await listAuditActions(id)).toEqual([
+    'parking-zone.save',
+    'parking-zone.save',
+    'parking-zone.remove',
+  ]);
+});
+
+it('publishes and audits a swapped day and its removal', async () => {
+  const params = { id: '2027-12-11' };
+  const swappedDays = [{ ...params, isWorkingDay: true }];
+  const readFeed = () => server.api.request(parkingRoutes.listSwappedDayChanges, SNAPSHOT_INPUT);
+
+  await api.request(routes.saveSwappedDay, { params, body: { isWorkingDay: true } });
+  expect((await readFeed()).upserts).toEqual(swappedDays);
+  expect(await api.request(routes.listSwappedDays, {})).toEqual({ swappedDays });
+
+  await api.request(routes.removeSwappedDay, { params });
+  expect((await readFeed()).upserts).toEqual([]);
+  expect(await listAuditActions(params.id)).toEqual(['swapped-day.save', 'swapped-day.remove']);
+});
+
+it.each(['2027-02-30', '0000-01-01'])('refuses the date %s', async (id) => {
+  const input = { params: { id }, body: { isWorkingDay: true } };
+  await expect(api.request(routes.saveSwappedDay, input)).rejects.toThrow('400');
+});
