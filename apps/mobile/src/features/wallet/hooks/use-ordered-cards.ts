@@ -1,7 +1,54 @@
-import { useMemo } from 'react';
-import { useWalletCards } from './use-wallet-cards';
+import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import type { Place } from '@guide/core/places';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { useRuntime } from '../../../hooks/use-runtime';
+import type { LocationState } from '../../../runtime/location-tracker';
+import { useShopCardMatcher, useWalletCards } from './use-wallet-cards';
 
+/** Covers a hypermarket, and the error of a fix taken indoors. */
+const NEARBY_RADIUS_METERS = 150;
+const MAX_NEARBY_PLACE_COUNT = 200;
+/** Smaller movements would only make cards swap under the user's finger. */
+const MIN_MOVEMENT_METERS = 40;
+
+function useNearbyPlaces(): readonly Place[] {
+  const { location, places, platform } = useRuntime();
+  const [nearbyPlaces, setNearbyPlaces] = useState<readonly Place[]>([]);
+
+  useFocusEffect(
+    useCallback(() => {
+      let origin: Coordinates | null = null;
+
+      async function updatePlaces({ fix }: LocationState): Promise<void> {
+        if (fix && origin && getDistanceMeters(origin, fix) < MIN_MOVEMENT_METERS) return;
+        origin = fix;
+        const results = fix
+          ? await places.findPlaces({
+              origin: fix,
+              radiusMeters: NEARBY_RADIUS_METERS,
+              limit: MAX_NEARBY_PLACE_COUNT,
+            })
+          : [];
+        if (origin === fix) setNearbyPlaces(results.map((result) => result.place));
+      }
+
+      const handleLocation = (state: LocationState) =>
+        void updatePlaces(state).catch(platform.reportError);
+      handleLocation(location.store.getState());
+      return location.store.subscribe(handleLocation);
+    }, [location, places, platform]),
+  );
+  return nearbyPlaces;
+}
+
+/** Puts the cards of nearby shops first, that of the nearest shop before the others. */
 export function useOrderedCards() {
   const cards = useWalletCards();
-  return useMemo(() => ({ cards, nearbyCards: new Set<(typeof cards)[number]>() }), [cards]);
+  const matchCards = useShopCardMatcher();
+  const nearbyPlaces = useNearbyPlaces();
+  return useMemo(() => {
+    const nearbyCards = new Set(nearbyPlaces.flatMap(matchCards));
+    return { cards: [...new Set([...nearbyCards, ...cards])], nearbyCards };
+  }, [cards, matchCards, nearbyPlaces]);
 }
