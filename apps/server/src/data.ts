@@ -7,7 +7,7 @@ export { withDatabase, withMigratedDatabase, type Database } from './database';
 export { readFeedSnapshot } from './feeds';
 export { PUBLIC_FEEDS } from './module-list';
 export { findLoadedManifest, readDataset, readDatasetManifest } from './modules/dataset';
-export { loadDataset } from './modules/imports';
+export { loadDataset, parseParkingZones } from './modules/imports';
 export { OperatorError } from './operator-error';
 export { runCommand } from './run-command';
 export { parseDatabaseUrl } from './settings';

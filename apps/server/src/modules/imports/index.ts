@@ -5,5 +5,6 @@ export { importCommand, loadCommand } from './commands';
 export { planImport } from './import-plan';
 export { parkingZoneTarget, placeTarget } from './import-targets';
 export { loadDataset } from './load-dataset';
+export { parseParkingZones } from './parsing/parse-parking-zones';
 
 export const importsModule: ServerModule = { registerRoutes };
