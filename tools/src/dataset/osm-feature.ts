@@ -30,20 +30,7 @@ export function parseCountTag(value: string | undefined): number | undefined {
   return value !== undefined && /^\d{1,9}$/.test(value) ? Number(value) : undefined;
 }
 
-const RESTRICTED_ACCESS_VALUES = new Set([
-  'no',
-  'private',
-  'agricultural',
-  'forestry',
-  'military',
-  'emergency',
-]);
-
 /** Returns the access value that applies to a car: the most specific key wins. */
 export function getCarAccess(tags: OsmTags): string {
   return tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access ?? 'yes';
-}
-
-export function isClosedToCars(tags: OsmTags): boolean {
-  return RESTRICTED_ACCESS_VALUES.has(getCarAccess(tags));
 }

@@ -1,5 +1,5 @@
 import type { Road, RoadClass } from '@guide/streets/encoder';
-import { isClosedToCars, type OsmTags, type Position } from './osm-feature';
+import { getCarAccess, type OsmTags, type Position } from './osm-feature';
 
 const ROAD_CLASS_BY_HIGHWAY = new Map<string, RoadClass>([
   ['motorway', 'motorway'],
@@ -18,6 +18,8 @@ const ROAD_CLASS_BY_HIGHWAY = new Map<string, RoadClass>([
   ['living_street', 'livingStreet'],
   ['service', 'service'],
 ]);
+/** `no` is not among them: it often marks roadworks, which end before the dataset is replaced. */
+const PRIVATE_ACCESS_VALUES = new Set(['private', 'agricultural', 'forestry', 'military']);
 const IMPLICIT_LIMITS_KMH = new Map([
   ['HU:living_street', 20],
   ['HU:urban', 50],
@@ -47,7 +49,7 @@ function isTagSet(value: string | undefined): boolean {
 export function extractRoad(tags: OsmTags, coordinates: readonly Position[]): Road | null {
   const { highway = '', oneway, junction } = tags;
   const roadClass = ROAD_CLASS_BY_HIGHWAY.get(highway);
-  if (!roadClass || isClosedToCars(tags)) return null;
+  if (!roadClass || PRIVATE_ACCESS_VALUES.has(getCarAccess(tags))) return null;
   const isRoundabout = junction === 'roundabout' || junction === 'circular';
   const isReversed = oneway === '-1' || oneway === 'reverse';
   const forwardLimitKmh = parseSpeedLimitKmh(tags['maxspeed:forward'] ?? tags.maxspeed);

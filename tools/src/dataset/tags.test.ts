@@ -20,7 +20,7 @@ describe('extractRoad', () => {
     [{ highway: 'primary', junction: 'roundabout' }, true],
     [{ highway: 'motorway' }, true],
     [{ highway: 'motorway', oneway: 'no' }, false],
-    [{ highway: 'service', access: 'no', motorcar: 'yes' }, false],
+    [{ highway: 'service', access: 'private', motorcar: 'yes' }, false],
   ])('reads %o with isOneWay %s', (tags, isOneWay) => {
     expect(extractRoad(tags, NORTHWARD)).toMatchObject({ isOneWay, coordinates: NORTHWARD });
   });
@@ -37,7 +37,7 @@ describe('extractRoad', () => {
   it.each<OsmTags>([
     { highway: 'footway' },
     { highway: 'residential', access: 'private' },
-    { highway: 'residential', motor_vehicle: 'no' },
+    { highway: 'residential', motor_vehicle: 'forestry' },
   ])('omits %o', (tags) => {
     expect(extractRoad(tags, NORTHWARD)).toBeNull();
   });

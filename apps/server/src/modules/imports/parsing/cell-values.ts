@@ -2,13 +2,12 @@ import type { Coordinates } from '@guide/core/geo';
 import { InvalidRecordError, quoteValue } from './errors';
 import { createLabelKey } from './table-format';
 
-const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?$/;
+const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?(e[+-]?\d{1,2})?$/i;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,]\d{3})+$/;
 const GROUPED_DECIMAL_PATTERN = /^[1-9]\d{0,2}(?:(\.)\d{3},|(,)\d{3}\.)\d{1,2}$/;
 const FORINT_PATTERN =
   /^(?:ft|huf)|(?:[.,]-)?(?:ft\.?|huf|forint)(?:\/(?:óra|ora|h|hour))?$|[.,]-$/i;
 const FREE_LABELS = ['ingyenes', 'dijmentes', 'free'];
-const UNKNOWN_VALUE_PATTERN = /^([-–—?]|n\/?a|n\.a\.|null|nincs adat)$/i;
 
 export const COORDINATE_HEADERS = {
   lat: [
@@ -39,7 +38,7 @@ function createCellParser<TValue>(
   convert: (text: string) => TValue | undefined,
 ): CellParser<TValue> {
   return (field, text) => {
-    if (text === undefined || UNKNOWN_VALUE_PATTERN.test(text)) return undefined;
+    if (text === undefined) return undefined;
     const value = convert(text);
     if (value !== undefined) return value;
     throw new InvalidRecordError(`${field} must be ${expectation}, received ${quoteValue(text)}`);

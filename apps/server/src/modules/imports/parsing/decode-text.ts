@@ -9,6 +9,14 @@ export interface ImportFile {
 const ENCODING_REMEDY =
   'Name its encoding with --encoding. Hungarian Excel saves CSV as windows-1250, and "Unicode text" as utf-16le.';
 
+/** Composes accents, and turns each run of white space or control characters into one space. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
 export function decodeText({ bytes, encoding = 'utf-8' }: ImportFile): string {
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(bytes);

@@ -7,7 +7,7 @@ import {
 } from '@guide/core/parking';
 import { z } from 'zod';
 import { parseDegrees, parseQuantity, parseTariff } from './cell-values';
-import { decodeText, type ImportFile } from './decode-text';
+import { decodeText, normalizeText, type ImportFile } from './decode-text';
 import { ImportFileError, InvalidRecordError, quoteValue } from './errors';
 import {
   checkRecords,
@@ -47,13 +47,13 @@ const featureSchema = z.object({
 const nationalRecordSchema = z.looseObject({
   geometry: z.array(z.object({ lat: scalarTextSchema, long: scalarTextSchema })),
 });
-const featureTypeSchema = z.looseObject({ type: z.literal('Feature') });
+const uncheckedFeatureSchema = z.looseObject({ properties: propertiesSchema.nullable() });
 const itemsSchema = z.array(z.unknown());
 const documentSchema = z.union([
   itemsSchema,
   z.object({ zones: itemsSchema }).transform(({ zones }) => zones),
   z.object({ features: itemsSchema }).transform(({ features }) => features),
-  featureTypeSchema.transform((feature) => [feature]),
+  uncheckedFeatureSchema.transform((feature) => [feature]),
 ]);
 
 type UncheckedRing = (number | undefined)[][];
@@ -79,10 +79,8 @@ function parseZone(
       .find((candidate) => candidate !== '');
     if (value === undefined) return undefined;
     const text = scalarTextSchema.safeParse(value).data;
-    if (text === undefined || text.includes('\0')) {
-      throw new InvalidRecordError(`${field} must be a number, or text without NUL characters`);
-    }
-    return text.trim().normalize('NFC');
+    if (text === undefined) throw new InvalidRecordError(`${field} must be text or a number`);
+    return normalizeText(text);
   }
 
   const code = findText('code') ?? '';
@@ -113,7 +111,7 @@ function parseZone(
 }
 
 function parseItem(item: unknown): SourceParkingZone {
-  if (featureTypeSchema.safeParse(item).success) {
+  if (uncheckedFeatureSchema.safeParse(item).success) {
     const { properties, geometry } = featureSchema.parse(item);
     return parseZone(properties, geometry.coordinates);
   }

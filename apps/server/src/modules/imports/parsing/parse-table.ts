@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { decodeText, type ImportFile } from './decode-text';
+import { decodeText, normalizeText, type ImportFile } from './decode-text';
 import { ImportFileError, InvalidRecordError, quoteValue } from './errors';
 import { collectRecord, MAX_RECORD_COUNT, type ParseResult } from './parse-result';
 import { readWorkbook, type Sheet } from './read-workbook';
@@ -12,18 +12,19 @@ import {
 } from './table-format';
 
 const DELIMITERS = [';', ',', '\t', '|'];
+const PLACEHOLDER_PATTERN = /^([-–—?]|n\/?a|n\.a\.|null|nincs adat)$/i;
 const ZIP_SIGNATURE = '504b0304';
 const LEGACY_WORKBOOK_SIGNATURE = 'd0cf11e0';
 
 /** The delimiter is the one that yields a header: decimal commas mislead a frequency count. */
 function readDelimitedText(text: string, formats: readonly TableFormat<unknown>[]): Sheet[] {
-  const normalizedText = text.replace(/\r*\n|\r/g, '\n');
+  const unixText = text.replace(/\r*\n|\r/g, '\n');
   const delimiter = DELIMITERS.find((candidate) => {
     const options = { delimiter: candidate, preview: MAX_HEADER_ROW_NUMBER };
-    return findHeader(Papa.parse<string[]>(normalizedText, options).data, formats);
+    return findHeader(Papa.parse<string[]>(unixText, options).data, formats);
   });
   if (!delimiter) return [];
-  const { data, errors } = Papa.parse<string[]>(normalizedText, { delimiter });
+  const { data, errors } = Papa.parse<string[]>(unixText, { delimiter });
   // After a stray quote the row boundaries are unknown.
   if (errors[0]) throw new ImportFileError(`row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);
   return [{ rows: data }];
@@ -49,10 +50,8 @@ function parseRow<TRecord>({ format, columns }: TableHeader<TRecord>, row: strin
   }
   const cells: Record<string, string> = {};
   for (const [columnIndex, { field }] of columns.entries()) {
-    const text = row[columnIndex]?.trim().normalize('NFC');
-    if (!field || !text) continue;
-    if (text.includes('\0')) throw new InvalidRecordError(`${field} contains a NUL character`);
-    cells[field] = text;
+    const text = normalizeText(row[columnIndex] ?? '');
+    if (field && text && !PLACEHOLDER_PATTERN.test(text)) cells[field] = text;
   }
   const emptyField = format.requiredFields.find((field) => !cells[field]);
   if (emptyField) throw new InvalidRecordError(`${emptyField} is empty`);
