@@ -1,6 +1,6 @@
 export * from './byte-source';
 export * from './engine/alert-engine';
-export { areAlertsPaused } from './engine/alert-rules';
+export { areAlertsPaused, FIX_TIMEOUT_MS } from './engine/alert-rules';
 export type * from './engine/drive-state';
 export { StreetFileError } from './format/street-file-error';
 export { openStreetNetwork, type StreetNetwork } from './network/street-network';

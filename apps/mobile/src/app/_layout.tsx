@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
+import { useExpiredSessionPrompt } from '../features/account';
 import {
   ConfirmDialogProvider,
   FONT_FAMILIES,
@@ -17,6 +18,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useExpiredSessionPrompt();
   return (
     <NavigationThemeProvider>
       <StatusBar style="auto" />

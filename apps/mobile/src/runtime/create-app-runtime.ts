@@ -1,3 +1,6 @@
+import { createAccountService } from '../features/account/runtime';
+import { createDriveService } from '../features/drive/runtime';
+import { createRoadEventService } from '../features/road-events/runtime';
 import { createPlacesService } from '../features/places/runtime';
 import { createParkingService } from '../features/parking/runtime';
 import { createWalletService } from '../features/wallet/runtime';
@@ -5,7 +8,11 @@ import type { PlatformServices } from '../platform/platform-services';
 import { createRuntimeContext, type RuntimeContext } from './runtime-context';
 
 async function createFeatureServices(context: RuntimeContext) {
+  const roadEvents = await createRoadEventService(context);
   return {
+    account: await createAccountService(context),
+    roadEvents,
+    drive: await createDriveService(context, roadEvents),
     places: await createPlacesService(context),
     parking: await createParkingService(context),
     wallet: await createWalletService(context),

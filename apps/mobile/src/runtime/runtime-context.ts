@@ -1,4 +1,5 @@
 import type { ApiClient } from '@guide/core/api';
+import { openStreetNetwork, type StreetNetwork } from '@guide/streets';
 import type { i18n as I18n } from 'i18next';
 import type { PlatformServices } from '../platform/platform-services';
 import type { Database } from '../storage/database';
@@ -8,6 +9,7 @@ import { createConnectivityMonitor, type ConnectivityMonitor } from '../sync/con
 import { openOutbox, type Outbox } from '../sync/outbox';
 import { openSessionManager, type SessionManager } from '../sync/session-manager';
 import { createSyncScheduler, type SyncScheduler } from '../sync/sync-scheduler';
+import { createLazyLoader } from './lazy-loader';
 import { startLocalization } from './localization';
 import { startLocationTracker, type LocationTracker } from './location-tracker';
 import { openPublicData, type PublicData } from './public-data';
@@ -26,6 +28,8 @@ export interface RuntimeContext {
   sync: SyncScheduler;
   outbox: Outbox;
   location: LocationTracker;
+  /** Opens the street file on first use. */
+  loadStreetNetwork: () => Promise<StreetNetwork>;
   /** Registers a cleanup function. They run in reverse order when the runtime is disposed. */
   addDisposer: (dispose: () => void | Promise<void>) => void;
 }
@@ -60,6 +64,9 @@ export async function createRuntimeContext(
     sync,
     outbox: await openOutbox({ userDatabase, session, sync }),
     location: await startLocationTracker(platform, addDisposer),
+    loadStreetNetwork: createLazyLoader(async () =>
+      openStreetNetwork(await platform.dataset.openStreetFile()),
+    ),
     addDisposer,
   };
 }

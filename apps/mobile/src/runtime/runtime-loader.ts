@@ -1,5 +1,6 @@
 import type { PlatformServices } from '../platform/platform-services';
 import { createAppRuntime, type AppRuntime } from './create-app-runtime';
+import { createLazyLoader } from './lazy-loader';
 
 export interface RuntimeLoader {
   platform: PlatformServices;
@@ -9,15 +10,9 @@ export interface RuntimeLoader {
 
 /** Lets the screens and the background task share a runtime, whichever of them starts first. */
 export function createRuntimeLoader(platform: PlatformServices): RuntimeLoader {
-  let pendingRuntime: Promise<AppRuntime> | null = null;
-  return {
-    platform,
-    loadRuntime() {
-      pendingRuntime ??= createAppRuntime(platform).catch((error: unknown) => {
-        pendingRuntime = null;
-        throw error;
-      });
-      return pendingRuntime;
-    },
-  };
+  const loadRuntime = createLazyLoader(() => createAppRuntime(platform));
+  platform.location.defineDriveTask(async (fixes) =>
+    (await loadRuntime()).drive.handleFixes(fixes),
+  );
+  return { platform, loadRuntime };
 }

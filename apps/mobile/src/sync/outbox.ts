@@ -40,9 +40,15 @@ interface NewOutboxEntry<TPayload> {
   payload: TPayload;
 }
 
-export interface OutboxQueue<TPayload> {
+interface OutboxState<TPayload> {
   /** The entries of the signed-in member, oldest first. */
-  store: StoreApi<{ entries: OutboxEntry<TPayload>[] }>;
+  entries: OutboxEntry<TPayload>[];
+  /** The problem code with which the server postponed the latest upload. */
+  retryCode: string | null;
+}
+
+export interface OutboxQueue<TPayload> {
+  store: StoreApi<OutboxState<TPayload>>;
   /** Stores `entry`, replacing one with the same id, and starts an upload. */
   addEntry(entry: NewOutboxEntry<TPayload>): Promise<void>;
   /** Commits the caller's own writes atomically with the entries that `task` adds. */
@@ -79,7 +85,7 @@ async function openQueue<TPayload>(
   { userDatabase, session, sync }: OutboxContext,
   operation: OutboxOperation<TPayload>,
 ): Promise<OutboxQueue<TPayload>> {
-  const store = createStore(() => ({ entries: [] as OutboxEntry<TPayload>[] }));
+  const store = createStore<OutboxState<TPayload>>(() => ({ entries: [], retryCode: null }));
   const enqueueUpload = createSerialQueue();
   const parsePayload = (json: string) => operation.payloadSchema.parse(JSON.parse(json));
 
@@ -130,9 +136,14 @@ async function openQueue<TPayload>(
   function uploadEntries(): Promise<void> {
     return enqueueUpload(async () => {
       let uploadCount = 0;
+      let retryCode = null;
       try {
         while (await uploadOldestEntry()) uploadCount += 1;
+      } catch (error) {
+        if (error instanceof ApiError) retryCode = error.problem.code;
+        throw error;
       } finally {
+        if (retryCode !== store.getState().retryCode) store.setState({ retryCode });
         if (uploadCount > 0) await reloadEntries();
       }
     });

@@ -48,3 +48,7 @@ export function getBoundingBox(center: Coordinates, radiusMeters: number): Bound
     maxLon: center.lon + lonDelta,
   };
 }
+
+export function containsCoordinates(box: BoundingBox, { lat, lon }: Coordinates): boolean {
+  return lat >= box.minLat && lat <= box.maxLat && lon >= box.minLon && lon <= box.maxLon;
+}

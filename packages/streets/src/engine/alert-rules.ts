@@ -10,7 +10,7 @@ const MIN_LEAD_METERS = 150;
 const BUILT_UP_LEAD_METERS = 100;
 const BUILT_UP_LIMIT_KMH = 50;
 const MAX_HEADING_DIFFERENCE_DEGREES = 45;
-const FIX_TIMEOUT_MS = 30 * SECOND_MS;
+export const FIX_TIMEOUT_MS = 30 * SECOND_MS;
 
 export function areAlertsPaused(lastFixTimeMs: number, timeMs: number): boolean {
   return timeMs - lastFixTimeMs >= FIX_TIMEOUT_MS;

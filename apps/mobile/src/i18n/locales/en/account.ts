@@ -1,1 +1,50 @@
-export const account = {};
+export const account = {
+  guestIntroduction:
+    'Alerts, parking and cards work without an account. Sign in to report road events and to keep your cards when you change phones.',
+  sections: { items: 'My things', data: 'Data and privacy' },
+  vehicles: 'Vehicles',
+  parkingHistory: 'Parking history',
+  cardRequest: 'Request a discount card',
+  displayName: 'Display name',
+  displayNameHint: 'Only moderators see it.',
+  addDisplayName: 'Add a display name',
+  suspended: 'Your account is suspended',
+  language: { title: 'Language', device: 'Device' },
+  terms: 'Terms of use',
+  privacy: 'Privacy notice',
+  exportData: 'Export my data',
+  mapData: 'Map data of {{date}}. {{attribution}}',
+  sampleData: 'This build contains fictional sample data.',
+  signIn: {
+    title: 'Sign in',
+    required: 'Sign in to continue',
+    introduction:
+      'We will e-mail you a six-digit code. If you are new here, this creates your account.',
+    expired: 'Your session has ended. Sign in again to see your cards.',
+    email: 'E-mail address',
+    invalidEmail: 'Enter an address such as name@example.com.',
+    consent: 'By signing in you accept the terms of use.',
+    sendCode: 'Send code',
+    codeSent: 'We sent a code to {{email}}. It is valid for 10 minutes.',
+    code: 'Sign-in code',
+    malformedCode: 'The code has six digits.',
+    wrongCode: 'This code is wrong or has expired. Check it, or request a new one.',
+    mailUnavailable: 'We cannot send e-mail right now. Try again in a few minutes.',
+    resendCode: 'Send a new code',
+    codeResent: 'A new code is on its way.',
+    changeEmail: 'Use another address',
+  },
+  signOut: {
+    action: 'Sign out',
+    question: 'Sign out?',
+    consequence: 'Your cards are hidden until you sign in again. Running parking continues.',
+  },
+  deletion: {
+    action: 'Delete account',
+    question: 'Delete your account?',
+    consequence:
+      'Your cards, vehicles, parking history and preferences are deleted for good. Your road reports remain without your name. Export your data first if you want to keep it.',
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted.',
+  },
+};

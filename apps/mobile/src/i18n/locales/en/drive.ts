@@ -1,1 +1,66 @@
-export const drive = {};
+export const drive = {
+  title: 'Drive mode',
+  map: 'The road ahead',
+  stop: 'End drive mode',
+  minimize: 'Back to the map, with alerts on',
+  speed: 'Speed',
+  nextAlert: 'Next alert',
+  unnamedRoad: 'Unnamed road',
+  builtUpArea: 'Built-up area',
+  voiceOff: 'Voice off',
+  dataAge: 'Data: {{age}}',
+  gps: { searching: 'Searching for GPS', active: 'GPS OK', lost: 'No GPS' },
+  limit: {
+    label: 'Speed limit {{speedKmh}}',
+    assumedLabel: 'Assumed speed limit {{speedKmh}}',
+    assumed: 'assumed',
+  },
+  paused: {
+    title: 'Alerts paused',
+    message: 'Your position is not arriving. Alerts resume when it does.',
+  },
+  noStreetData: 'The street data cannot be read here, so alerts are less precise.',
+  startFailed: 'Drive mode could not start. Check that location services are on.',
+  location: {
+    title: 'Alerts need your precise location',
+    message: 'Your position is matched to the road on this phone and is not sent anywhere.',
+    allow: 'Allow location',
+  },
+  notification: { title: 'Drive mode is on', body: 'Watching the road ahead.' },
+  votePrompt: '{{typeName}}: still there?',
+  quickReport: {
+    title: 'What did you see?',
+    hint: 'Reported where you tapped, in your direction. A closure is shown for {{hourCount}} hours.',
+  },
+  speech: {
+    alert: '{{typeName}} in {{distanceMeters}} metres.',
+    alertOnStreet: '{{typeName}} in {{distanceMeters}} metres, {{streetName}}.',
+    limit: 'Speed limit {{speedKmh}}.',
+    overspeed: 'Watch your speed.',
+    soundTest: 'This is how alerts sound.',
+  },
+  settings: {
+    title: 'Drive settings',
+    isVoiceEnabled: {
+      title: 'Voice',
+      hint: 'Speaks each alert on the current audio output, hands-free kits included.',
+    },
+    isBuiltUpModeEnabled: {
+      title: 'Built-up area auto mode',
+      hint: 'In towns, alerts come 100 m ahead unless you are over the limit.',
+    },
+    isOverspeedWarningEnabled: {
+      title: 'Overspeed warning',
+      hint: 'Warns once when you stay over the speed limit for a few seconds.',
+    },
+    nightMode: 'Night mode',
+    nightModes: { auto: 'Auto', on: 'On', off: 'Off' },
+    soundTest: 'Sound test',
+    soundTestResults: {
+      spoken: 'Heard nothing? Raise the media volume, and set the car stereo to Bluetooth.',
+      tone: 'Only the tone could play. End any call, and check that a voice is installed for your language.',
+      suppressed: 'A call or another app is using the audio. Alerts still vibrate and notify.',
+      failed: 'The sound could not play. Alerts still vibrate and notify.',
+    },
+  },
+};

@@ -1,3 +1,51 @@
 import type { account as en } from '../en/account';
 
-export const account: typeof en = {};
+export const account: typeof en = {
+  guestIntroduction:
+    'A figyelmeztetések, a parkolás és a kártyák fiók nélkül is működnek. Belépés után bejelentést küldhetsz, és a kártyáid telefoncsere után is megmaradnak.',
+  sections: { items: 'Saját dolgaim', data: 'Adatok és adatvédelem' },
+  vehicles: 'Járművek',
+  parkingHistory: 'Parkolási előzmények',
+  cardRequest: 'Kedvezménykártya igénylése',
+  displayName: 'Megjelenő név',
+  displayNameHint: 'Csak a moderátorok látják.',
+  addDisplayName: 'Add meg a neved',
+  suspended: 'A fiókodat felfüggesztettük',
+  language: { title: 'Nyelv', device: 'Készülék' },
+  terms: 'Felhasználási feltételek',
+  privacy: 'Adatkezelési tájékoztató',
+  exportData: 'Adataim exportálása',
+  mapData: 'Térképadatok: {{date}} {{attribution}}',
+  sampleData: 'Ez a változat kitalált mintaadatokat tartalmaz.',
+  signIn: {
+    title: 'Belépés',
+    required: 'A folytatáshoz lépj be',
+    introduction: 'E-mailben küldünk egy hatjegyű kódot. Ha még nincs fiókod, ezzel létre is jön.',
+    expired: 'A munkameneted lejárt. Lépj be újra, hogy lásd a kártyáidat.',
+    email: 'E-mail-cím',
+    invalidEmail: 'Ilyen címet adj meg: nev@example.com.',
+    consent: 'A belépéssel elfogadod a felhasználási feltételeket.',
+    sendCode: 'Kód küldése',
+    codeSent: 'Elküldtük a kódot erre a címre: {{email}}. 10 percig érvényes.',
+    code: 'Belépési kód',
+    malformedCode: 'A kód hat számjegyből áll.',
+    wrongCode: 'A kód hibás vagy lejárt. Ellenőrizd, vagy kérj újat.',
+    mailUnavailable: 'Most nem tudunk e-mailt küldeni. Próbáld újra néhány perc múlva.',
+    resendCode: 'Új kódot kérek',
+    codeResent: 'Elküldtük az új kódot.',
+    changeEmail: 'Másik címet adok meg',
+  },
+  signOut: {
+    action: 'Kijelentkezés',
+    question: 'Kijelentkezel?',
+    consequence: 'A kártyáid a következő belépésig nem látszanak. A futó parkolás folytatódik.',
+  },
+  deletion: {
+    action: 'Fiók törlése',
+    question: 'Törlöd a fiókodat?',
+    consequence:
+      'A kártyáid, járműveid, parkolási előzményeid és beállításaid végleg törlődnek. A bejelentéseid név nélkül megmaradnak. Ha megtartanád az adataidat, előbb exportáld őket.',
+    confirm: 'Végleges törlés',
+    done: 'A fiókodat töröltük.',
+  },
+};

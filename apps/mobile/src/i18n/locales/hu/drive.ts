@@ -1,3 +1,73 @@
 import type { drive as en } from '../en/drive';
 
-export const drive: typeof en = {};
+export const drive: typeof en = {
+  title: 'Vezetés mód',
+  map: 'Az előtted lévő út',
+  stop: 'Vezetés mód befejezése',
+  minimize: 'Vissza a térképre, a figyelmeztetés bekapcsolva marad',
+  speed: 'Sebesség',
+  nextAlert: 'Következő figyelmeztetés',
+  unnamedRoad: 'Névtelen út',
+  builtUpArea: 'Lakott terület',
+  voiceOff: 'Némítva',
+  dataAge: 'Adatok: {{age}}',
+  gps: { searching: 'GPS keresése', active: 'GPS OK', lost: 'Nincs GPS' },
+  limit: {
+    label: 'Sebességhatár: {{speedKmh}}',
+    assumedLabel: 'Feltételezett sebességhatár: {{speedKmh}}',
+    assumed: 'feltételezett',
+  },
+  paused: {
+    title: 'A figyelmeztetések szünetelnek',
+    message: 'Nem érkezik helyadat. Amint újra van, folytatjuk.',
+  },
+  noStreetData: 'Az utcaadatok itt nem olvashatók, ezért a figyelmeztetések pontatlanabbak.',
+  startFailed: 'A vezetés mód nem indult el. Ellenőrizd, be van-e kapcsolva a helymeghatározás.',
+  location: {
+    title: 'A figyelmeztetésekhez pontos helyadat kell',
+    message: 'A helyzetedet a telefon illeszti az útra, nem küldjük el sehová.',
+    allow: 'Helyadatok engedélyezése',
+  },
+  notification: {
+    title: 'A vezetés mód be van kapcsolva',
+    body: 'Figyeljük az előtted lévő utat.',
+  },
+  votePrompt: '{{typeName}}: még ott van?',
+  quickReport: {
+    title: 'Mit láttál?',
+    hint: 'A koppintás helyére, a te irányodba jelentjük. A lezárás {{hourCount}} órán át látszik.',
+  },
+  speech: {
+    alert: '{{typeName}} {{distanceMeters}} méterre.',
+    alertOnStreet: '{{typeName}} {{distanceMeters}} méterre, {{streetName}}.',
+    // A full stop after a number would make the voice read it as an ordinal.
+    limit: 'A sebességhatár {{speedKmh}}!',
+    overspeed: 'Figyelj a sebességre!',
+    soundTest: 'Így szólnak a figyelmeztetések.',
+  },
+  settings: {
+    title: 'Vezetési beállítások',
+    isVoiceEnabled: {
+      title: 'Hangos bemondás',
+      hint: 'Az aktuális hangkimeneten szól, autós kihangosítón is.',
+    },
+    isBuiltUpModeEnabled: {
+      title: 'Automatikus lakott terület mód',
+      hint: 'Településen 100 méterrel előbb szól, ha nem léped túl a sebességhatárt.',
+    },
+    isOverspeedWarningEnabled: {
+      title: 'Gyorshajtásjelzés',
+      hint: 'Egyszer szól, ha néhány másodpercig a sebességhatár felett haladsz.',
+    },
+    nightMode: 'Éjszakai mód',
+    nightModes: { auto: 'Auto', on: 'Be', off: 'Ki' },
+    soundTest: 'Hangpróba',
+    soundTestResults: {
+      spoken: 'Nem hallottad? Emeld a média hangerejét, és állítsd az autórádiót Bluetoothra.',
+      tone: 'Csak a jelzőhang szólt. Fejezd be a hívást, és ellenőrizd, van-e telepítve magyar beszédhang.',
+      suppressed:
+        'Egy hívás vagy másik alkalmazás foglalja a hangot. Rezgést és értesítést így is kapsz.',
+      failed: 'A hangot nem sikerült lejátszani. Rezgést és értesítést így is kapsz.',
+    },
+  },
+};

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import CarFront from 'lucide-react-native/icons/car-front';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useRuntime } from '../../hooks/use-runtime';
+import { useUser } from '../../hooks/use-user';
+import { Button, ListRow, Screen, Section, SectionHeading, Text } from '../../ui';
+import { LanguageControl } from './language-control';
+import { LegalLinks } from './legal-links';
+import { MemberActions } from './member-actions';
+import { ProfileSection } from './profile-section';
+
+export function AccountScreen() {
+  const { t } = useTranslation(['account', 'common']);
+  const { formatDate } = useFormatter();
+  const { manifest } = useRuntime().publicData;
+  const user = useUser();
+
+  return (
+    <Screen title={t('common:tabs.account')}>
+      {user ? (
+        <ProfileSection user={user} />
+      ) : (
+        <Section>
+          <Text color="textMuted">{t('guestIntroduction')}</Text>
+          <Button label={t('common:actions.signIn')} onPress={() => router.push('/sign-in')} />
+        </Section>
+      )}
+
+      <SectionHeading title={t('sections.items')} />
+      <ListRow icon={CarFront} title={t('vehicles')} onPress={() => router.push('/vehicles')} />
+      <ListRow
+        icon={ReceiptText}
+        title={t('parkingHistory')}
+        onPress={() => router.push('/parking-history')}
+      />
+      <ListRow
+        icon={BadgePercent}
+        title={t('cardRequest')}
+        onPress={() => router.push('/card-request')}
+      />
+
+      <Section title={t('language.title')}>
+        <LanguageControl />
+      </Section>
+
+      <SectionHeading title={t('sections.data')} />
+      <LegalLinks />
+      {user && <MemberActions />}
+
+      <Section>
+        <Text variant="caption" color="textMuted">
+          {manifest.isSample
+            ? t('sampleData')
+            : t('mapData', {
+                date: formatDate(Date.parse(manifest.dataDate)),
+                attribution: manifest.attribution,
+              })}
+        </Text>
+      </Section>
+    </Screen>
+  );
+}

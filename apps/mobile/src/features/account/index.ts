@@ -1,0 +1,4 @@
+export { AccountScreen } from './account-screen';
+export { MemberGate } from './member-gate';
+export { SignInScreen } from './sign-in/sign-in-screen';
+export { useExpiredSessionPrompt } from './use-expired-session-prompt';

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../hooks/use-user';
+import { EmptyState, Screen } from '../../ui';
+
+interface MemberGateProps {
+  /** The title of the screen that a member would see. */
+  title: string;
+  icon: LucideIcon;
+  /** Tells a guest what signing in enables. */
+  message: string;
+  children: ReactNode;
+}
+
+/** Shows a sign-in prompt to a guest. `children` are remounted when the member changes. */
+export function MemberGate({ title, icon, message, children }: MemberGateProps) {
+  const { t } = useTranslation(['account', 'common']);
+  const user = useUser();
+  if (user) return <Fragment key={user.id}>{children}</Fragment>;
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon={icon}
+        title={t('signIn.required')}
+        message={message}
+        action={{ label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') }}
+      />
+    </Screen>
+  );
+}

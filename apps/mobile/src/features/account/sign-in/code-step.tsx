@@ -1,0 +1,83 @@
+import { authRoutes } from '@guide/core/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import {
+  Button,
+  FormTextField,
+  Screen,
+  Section,
+  Text,
+  useAsyncAction,
+  useToast,
+} from '../../../ui';
+import { SignInError } from './sign-in-error';
+
+const formSchema = authRoutes.createSession.body.pick({ code: true });
+
+interface CodeStepProps {
+  email: string;
+  onChangeEmail: () => void;
+  onSignedIn: () => void;
+}
+
+export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
+  const { t } = useTranslation(['account', 'common']);
+  const { account } = useRuntime();
+  const showToast = useToast();
+  const {
+    control,
+    handleSubmit,
+    reset: resetForm,
+  } = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
+  const sessionRequest = useMutation({
+    networkMode: 'always',
+    mutationFn: (code: string) => account.signIn(email, code),
+  });
+  // A callback passed to `mutate` is dropped if the user has left the screen meanwhile.
+  const submitForm = () =>
+    void handleSubmit(({ code }) => sessionRequest.mutate(code, { onSuccess: onSignedIn }))();
+  const resendAction = useAsyncAction(async () => {
+    await account.requestSignInCode(email);
+    sessionRequest.reset();
+    resetForm();
+    showToast({ message: t('signIn.codeResent') });
+  });
+
+  return (
+    <Screen
+      title={t('signIn.title')}
+      footer={
+        <Button
+          label={t('common:actions.signIn')}
+          isLoading={sessionRequest.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Section>
+        <Text color="textMuted">{t('signIn.codeSent', { email })}</Text>
+        <FormTextField
+          control={control}
+          name="code"
+          label={t('signIn.code')}
+          invalidMessage={t('signIn.malformedCode')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          onSubmitEditing={submitForm}
+        />
+        <SignInError error={sessionRequest.error} onRetry={submitForm} />
+        <Button
+          variant="secondary"
+          label={t('signIn.resendCode')}
+          isLoading={resendAction.isRunning}
+          onPress={resendAction.run}
+        />
+        <Button variant="text" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+      </Section>
+    </Screen>
+  );
+}

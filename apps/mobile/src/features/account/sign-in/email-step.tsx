@@ -1,0 +1,65 @@
+import { authRoutes } from '@guide/core/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Banner, Button, FormTextField, Screen, Section, Text } from '../../../ui';
+import { LegalLinks } from '../legal-links';
+import { SignInError } from './sign-in-error';
+
+const formSchema = authRoutes.createCode.body.pick({ email: true });
+
+interface EmailStepProps {
+  initialEmail: string;
+  isSessionExpired: boolean;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailStepProps) {
+  const { t } = useTranslation('account');
+  const { account } = useRuntime();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const codeRequest = useMutation({
+    networkMode: 'always',
+    mutationFn: account.requestSignInCode,
+    onSuccess: (_, email) => onCodeSent(email),
+  });
+  const submitForm = () => void handleSubmit(({ email }) => codeRequest.mutate(email))();
+
+  return (
+    <Screen
+      title={t('signIn.title')}
+      footer={
+        <Button
+          label={t('signIn.sendCode')}
+          isLoading={codeRequest.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Section>
+        {isSessionExpired && <Banner tone="warning" message={t('signIn.expired')} />}
+        <Text color="textMuted">{t('signIn.introduction')}</Text>
+        <FormTextField
+          control={control}
+          name="email"
+          label={t('signIn.email')}
+          hint={t('signIn.consent')}
+          invalidMessage={t('signIn.invalidEmail')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          onSubmitEditing={submitForm}
+        />
+        <SignInError error={codeRequest.error} onRetry={submitForm} />
+      </Section>
+      <LegalLinks />
+    </Screen>
+  );
+}

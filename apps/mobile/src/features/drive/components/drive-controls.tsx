@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import Power from 'lucide-react-native/icons/power';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { createThemedStyles, IconButton, SPACING, useAsyncAction } from '../../../ui';
+import { DriveSettingsSheet } from './drive-settings-sheet';
+import { QuickReportButton } from './quick-report-button';
+
+export function DriveControls() {
+  const { t } = useTranslation('drive');
+  const styles = useStyles();
+  const { drive } = useRuntime();
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const { run: stopDrive } = useAsyncAction(async () => {
+    await drive.stopDrive();
+    router.dismissTo('/');
+  });
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={Power}
+        size="drive"
+        color="danger"
+        label={t('stop')}
+        onPress={stopDrive}
+        style={styles.outlined}
+      />
+      <QuickReportButton />
+      <IconButton
+        icon={SlidersHorizontal}
+        size="drive"
+        label={t('settings.title')}
+        onPress={() => setIsSettingsOpen(true)}
+        style={styles.outlined}
+      />
+      {isSettingsOpen && <DriveSettingsSheet onClose={() => setIsSettingsOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  outlined: { borderWidth: 1, borderColor: colors.border },
+}));

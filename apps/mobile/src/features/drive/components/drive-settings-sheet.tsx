@@ -1,0 +1,73 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import type { AnnouncementResult } from '../../../platform/audio/alert-player';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  Section,
+  SegmentedControl,
+  SwitchRow,
+  useAsyncAction,
+} from '../../../ui';
+import { NIGHT_MODES, type DriveSettings } from '../service/drive-settings';
+
+const SWITCH_NAMES = [
+  'isVoiceEnabled',
+  'isBuiltUpModeEnabled',
+  'isOverspeedWarningEnabled',
+] as const;
+
+export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('drive');
+  const { drive } = useRuntime();
+  const settings = useStore(drive.settings.store);
+  const [testResult, setTestResult] = useState<AnnouncementResult>();
+  const { run: updateSettings } = useAsyncAction((change: Partial<DriveSettings>) =>
+    drive.settings.updateState(change),
+  );
+  const soundTest = useAsyncAction(async () => setTestResult(await drive.playSoundTest()));
+
+  return (
+    <BottomSheet isOpen title={t('settings.title')} onClose={onClose}>
+      {SWITCH_NAMES.map((name) => (
+        <SwitchRow
+          key={name}
+          title={t(`settings.${name}.title`)}
+          subtitle={t(`settings.${name}.hint`)}
+          value={settings[name]}
+          onChange={(value) => updateSettings({ [name]: value })}
+        />
+      ))}
+      <Section title={t('settings.nightMode')}>
+        <SegmentedControl
+          size="drive"
+          label={t('settings.nightMode')}
+          options={NIGHT_MODES.map((value) => ({
+            value,
+            label: t(`settings.nightModes.${value}`),
+          }))}
+          value={settings.nightMode}
+          onChange={(nightMode) => updateSettings({ nightMode })}
+        />
+        {testResult && (
+          <Banner
+            tone={testResult === 'spoken' ? 'neutral' : 'warning'}
+            message={t(`settings.soundTestResults.${testResult}`)}
+          />
+        )}
+        <Button
+          variant="secondary"
+          size="drive"
+          icon={Volume2}
+          label={t('settings.soundTest')}
+          isLoading={soundTest.isRunning}
+          onPress={soundTest.run}
+        />
+      </Section>
+    </BottomSheet>
+  );
+}

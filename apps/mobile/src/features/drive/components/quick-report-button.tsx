@@ -1,0 +1,81 @@
+import type { RoadEventReport, RoadEventType } from '@guide/core/road-events';
+import { formatTimestamp, HOUR_MS } from '@guide/core/time';
+import { router } from 'expo-router';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { useUser } from '../../../hooks/use-user';
+import { BottomSheet, Button, Section, SPACING, Text } from '../../../ui';
+import { EventTypeGrid, useReportSubmission } from '../../road-events';
+import { useLiveDriveState } from '../use-live-drive-state';
+
+/** A closure needs an end, which a driver cannot enter at the wheel. */
+const CLOSURE_DURATION_HOURS = 3;
+
+type Observation = Pick<RoadEventReport, 'lat' | 'lon' | 'heading' | 'observedAt'>;
+
+/** Reports in two taps. The first records the position and heading, since the car moves on. */
+export function QuickReportButton() {
+  const { t } = useTranslation(['drive', 'roadEvents']);
+  const { clock } = useRuntime().platform;
+  const user = useUser();
+  const { driveState } = useLiveDriveState();
+  const [observation, setObservation] = useState<Observation | null>(null);
+  const submission = useReportSubmission();
+
+  function startReport(): void {
+    if (!user) router.push('/sign-in');
+    else if (driveState) {
+      const {
+        position: { lat, lon },
+        headingDegrees,
+      } = driveState;
+      setObservation({
+        lat,
+        lon,
+        heading: headingDegrees === null ? undefined : Math.round(headingDegrees) % 360,
+        observedAt: formatTimestamp(clock.getTimeMs()),
+      });
+    }
+  }
+
+  function submitReport(type: RoadEventType): void {
+    if (!observation) return;
+    const closureEndMs = clock.getTimeMs() + CLOSURE_DURATION_HOURS * HOUR_MS;
+    submission.run({
+      ...observation,
+      type,
+      validTo: type === 'closure' ? formatTimestamp(closureEndMs) : undefined,
+    });
+    setObservation(null);
+  }
+
+  return (
+    <>
+      <Button
+        icon={Megaphone}
+        size="drive"
+        label={t('roadEvents:report.title')}
+        isDisabled={user !== null && !driveState}
+        onPress={startReport}
+        style={styles.button}
+      />
+      <BottomSheet
+        isOpen={observation !== null}
+        title={t('quickReport.title')}
+        onClose={() => setObservation(null)}
+      >
+        <Section>
+          <EventTypeGrid onSelect={submitReport} />
+          <Text variant="caption" color="textMuted" align="center">
+            {t('quickReport.hint', { hourCount: CLOSURE_DURATION_HOURS })}
+          </Text>
+        </Section>
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: SPACING.xs } });

@@ -1,0 +1,60 @@
+import type { VoteType } from '@guide/core/road-events';
+import { SECOND_MS } from '@guide/core/time';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { useUser } from '../../../hooks/use-user';
+import {
+  createThemedStyles,
+  FLOATING_SHADOW,
+  LegendKey,
+  RADIUS,
+  SPACING,
+  Text,
+  useAsyncAction,
+} from '../../../ui';
+import { VoteButtons } from '../../road-events';
+
+const PROMPT_DURATION_MS = 15 * SECOND_MS;
+
+/** Asks a member about the reported event that the car has just passed. */
+export function VotePrompt() {
+  const { t } = useTranslation(['drive', 'roadEvents']);
+  const styles = useStyles();
+  const { drive, roadEvents } = useRuntime();
+  const user = useUser();
+  const timeMs = useCurrentTimeMs(SECOND_MS);
+  const passedReport = useStore(drive.store, (state) => state.passedReport);
+  const { run: submitVote } = useAsyncAction(async (eventId: string, voteType: VoteType) => {
+    await roadEvents.submitVote(eventId, voteType);
+    drive.dismissPassedReport();
+  });
+  if (!user || !passedReport || timeMs - passedReport.passedAtMs > PROMPT_DURATION_MS) return null;
+
+  const { id, type } = passedReport.event;
+  return (
+    <View style={styles.card}>
+      <View style={styles.titleRow}>
+        <LegendKey kind={`event:${type}`} />
+        <Text variant="heading" style={styles.title}>
+          {t('votePrompt', { typeName: t(`roadEvents:types.${type}`) })}
+        </Text>
+      </View>
+      <VoteButtons size="drive" onVote={(voteType) => submitVote(id, voteType)} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+    ...FLOATING_SHADOW,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+}));

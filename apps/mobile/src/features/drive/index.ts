@@ -1,0 +1,2 @@
+export { DriveScreen } from './drive-screen';
+export { useIsDriveActive } from './use-is-drive-active';

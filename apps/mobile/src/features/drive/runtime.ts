@@ -1,0 +1,1 @@
+export { createDriveService } from './service/drive-service';

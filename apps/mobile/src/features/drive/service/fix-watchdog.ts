@@ -1,0 +1,43 @@
+import { SECOND_MS } from '@guide/core/time';
+import { FIX_TIMEOUT_MS } from '@guide/streets';
+import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { createSerialQueue } from '../../../storage/serial-queue';
+
+const NOTIFICATION_ID = 'drive-paused';
+const RESCHEDULE_INTERVAL_MS = 5 * SECOND_MS;
+
+/**
+ * Keeps an "alerts paused" notification scheduled just ahead of the latest fix. The system delivers
+ * it when fixes stop, even if timers are suspended or the process has been killed.
+ */
+export function createFixWatchdog({ i18n, platform }: RuntimeContext) {
+  const { clock, notifications, reportError } = platform;
+  const enqueueTask = createSerialQueue();
+  let scheduledAtMs = -Infinity;
+
+  return {
+    async postponeWarning(): Promise<void> {
+      const timeMs = clock.getTimeMs();
+      if (Math.abs(timeMs - scheduledAtMs) < RESCHEDULE_INTERVAL_MS) return;
+      scheduledAtMs = timeMs;
+      await enqueueTask(async () => {
+        // This also dismisses a warning that was delivered in a tunnel.
+        await notifications.cancelNotifications(NOTIFICATION_ID);
+        await notifications.scheduleNotification({
+          id: NOTIFICATION_ID,
+          channel: 'road',
+          title: i18n.t('drive:paused.title'),
+          body: i18n.t('drive:paused.message'),
+          path: '/drive',
+          triggerTimeMs: timeMs + RESCHEDULE_INTERVAL_MS + FIX_TIMEOUT_MS,
+        });
+      }).catch(reportError);
+    },
+    cancelWarning(): Promise<void> {
+      scheduledAtMs = -Infinity;
+      return enqueueTask(() => notifications.cancelNotifications(NOTIFICATION_ID)).catch(
+        reportError,
+      );
+    },
+  };
+}

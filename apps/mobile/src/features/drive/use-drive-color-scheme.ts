@@ -1,0 +1,16 @@
+import { isNight } from '@guide/core/daylight';
+import { BUDAPEST_CENTER } from '@guide/core/geo';
+import { MINUTE_MS } from '@guide/core/time';
+import { useStore } from 'zustand';
+import { useCurrentTimeMs } from '../../hooks/use-current-time';
+import { useRuntime } from '../../hooks/use-runtime';
+
+export function useDriveColorScheme(): 'light' | 'dark' {
+  const { drive } = useRuntime();
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const nightMode = useStore(drive.settings.store, (state) => state.nightMode);
+  const isSunDown = useStore(drive.store, ({ driveState }) =>
+    isNight(driveState?.position ?? BUDAPEST_CENTER, timeMs),
+  );
+  return nightMode === 'on' || (nightMode === 'auto' && isSunDown) ? 'dark' : 'light';
+}

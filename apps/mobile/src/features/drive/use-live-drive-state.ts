@@ -1,0 +1,21 @@
+import { SECOND_MS } from '@guide/core/time';
+import { areAlertsPaused, type DriveState } from '@guide/streets';
+import { useStore } from 'zustand';
+import { useCurrentTimeMs } from '../../hooks/use-current-time';
+import { useRuntime } from '../../hooks/use-runtime';
+
+interface LiveDriveState {
+  gpsStatus: 'searching' | 'active' | 'lost';
+  /** `null` unless `gpsStatus` is `active`, so that no old speed or distance looks current. */
+  driveState: DriveState | null;
+  timeMs: number;
+}
+
+export function useLiveDriveState(): LiveDriveState {
+  const { startedAtMs, driveState } = useStore(useRuntime().drive.store);
+  const timeMs = useCurrentTimeMs(SECOND_MS);
+  if (areAlertsPaused(driveState?.timestampMs ?? startedAtMs ?? timeMs, timeMs)) {
+    return { gpsStatus: 'lost', driveState: null, timeMs };
+  }
+  return { gpsStatus: driveState ? 'active' : 'searching', driveState, timeMs };
+}

@@ -1,0 +1,105 @@
+import { isCameraType, isRoadEventActive, isRoadEventStale } from '@guide/core/road-events';
+import { SECOND_MS } from '@guide/core/time';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { useStreet } from '../../../hooks/use-street';
+import {
+  Badge,
+  IconButton,
+  LegendKey,
+  MapView,
+  Screen,
+  Section,
+  SPACING,
+  Text,
+  useAsyncAction,
+} from '../../../ui';
+import type { LocalRoadEvent } from '../event-overlay';
+import { RoadEventFacts } from './road-event-facts';
+import { VotePanel } from './vote-panel';
+
+function getBadgeName(event: LocalRoadEvent, timeMs: number, syncedAtMs: number) {
+  if (event.isPending) return 'pending';
+  if (isRoadEventActive(event, timeMs))
+    return isRoadEventStale(event, timeMs, syncedAtMs) ? 'stale' : 'active';
+  return event.status === 'active' && Date.parse(event.validFrom) > timeMs ? 'planned' : 'ended';
+}
+
+export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {
+  const { t } = useTranslation('roadEvents');
+  const { platform, publicData } = useRuntime();
+  const timeMs = useCurrentTimeMs(10 * SECOND_MS);
+  const syncedAtMs = useStore(publicData.roadEvents.store, (state) => state.syncedAtMs);
+  const nearestStreet = useStreet(event.street ? null : event);
+
+  const typeName = t(`types.${event.type}`);
+  const locationName =
+    [event.street || nearestStreet?.name, event.settlement ?? nearestStreet?.settlement]
+      .filter(Boolean)
+      .join(', ') || t('detail.unnamedRoad');
+  const badgeName = getBadgeName(event, timeMs, syncedAtMs);
+  const kind = `event:${event.type}` as const;
+  const { run: shareEvent } = useAsyncAction(() =>
+    platform.links.shareText(
+      `${typeName}: ${locationName}\n${platform.apiUrl}/road-events/${encodeURIComponent(event.id)}`,
+    ),
+  );
+
+  return (
+    <Screen
+      title={t('detail.title')}
+      headerActions={
+        !event.isPending && (
+          <IconButton icon={Share2} label={t('detail.share')} onPress={shareEvent} />
+        )
+      }
+      footer={(badgeName === 'active' || badgeName === 'stale') && <VotePanel eventId={event.id} />}
+    >
+      <MapView
+        label={locationName}
+        camera={{ center: event, zoom: 15 }}
+        isInteractive={false}
+        markers={[{ id: event.id, lat: event.lat, lon: event.lon, kind, label: typeName }]}
+        style={styles.map}
+      />
+      <Section style={styles.summary}>
+        <View style={styles.titleRow}>
+          <LegendKey
+            kind={kind}
+            size={48}
+            isStale={badgeName === 'stale' || badgeName === 'ended'}
+          />
+          <View style={styles.titles}>
+            <Text role="heading" aria-level={2} variant="title">
+              {typeName}
+            </Text>
+            <Text color="textMuted">{locationName}</Text>
+          </View>
+        </View>
+        <View style={styles.badges}>
+          <Badge
+            label={t(`badges.${badgeName}`)}
+            tone={badgeName === 'active' ? 'success' : 'warning'}
+          />
+          {isCameraType(event.type) && (
+            <Badge label={t(event.isFixed ? 'badges.fixed' : 'badges.mobile')} />
+          )}
+        </View>
+        {event.note ? <Text>{event.note}</Text> : null}
+      </Section>
+      <RoadEventFacts event={event} timeMs={timeMs} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 180 },
+  summary: { paddingTop: SPACING.lg },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

@@ -1,0 +1,45 @@
+import type { RoadEvent } from '@guide/core/road-events';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { ListRow } from '../../../ui';
+import { getCompassDirection } from '../compass-directions';
+
+export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: number }) {
+  const { t } = useTranslation('roadEvents');
+  const { formatAge, formatDateTime } = useFormatter();
+  const { heading, speedLimit, lastConfirmedAt, validTo } = event;
+  const startTimeMs = Date.parse(event.validFrom);
+  return (
+    <>
+      {startTimeMs > timeMs ? (
+        <ListRow title={t('fields.start')} value={formatDateTime(startTimeMs)} />
+      ) : (
+        <ListRow title={t('fields.reported')} value={formatAge(timeMs - startTimeMs)} />
+      )}
+      <ListRow
+        title={t('fields.confirmations')}
+        subtitle={
+          lastConfirmedAt &&
+          t('fields.lastConfirmed', { age: formatAge(timeMs - Date.parse(lastConfirmedAt)) })
+        }
+        value={String(event.confirmations)}
+      />
+      <ListRow title={t('fields.goneVotes')} value={String(event.goneVotes)} />
+      <ListRow
+        title={t('fields.direction')}
+        value={t(
+          `directions.${heading === undefined ? 'both' : getCompassDirection(heading).name}`,
+        )}
+      />
+      {speedLimit !== undefined && (
+        <ListRow title={t('fields.speedLimit')} value={`${speedLimit} km/h`} />
+      )}
+      {validTo !== undefined && (
+        <ListRow
+          title={t(event.type === 'closure' ? 'fields.closedUntil' : 'fields.expiry')}
+          value={formatDateTime(Date.parse(validTo))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { roadEventRoutes } from '@guide/core/road-events';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { ErrorState, LoadingState, Screen } from '../../../ui';
+import { RoadEventDetails } from './road-event-details';
+
+export function RoadEventScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation('roadEvents');
+  const { api, roadEvents } = useRuntime();
+  const localEvent = useStore(roadEvents.store, ({ events }) =>
+    events.find(({ id }) => id === eventId),
+  );
+  // A shared link can name an event that has ended, or one that is newer than the local copy.
+  const { data, error, refetch } = useQuery({
+    queryKey: ['road-event', eventId],
+    queryFn: () => api.request(roadEventRoutes.getEvent, { params: { id: eventId } }),
+    enabled: !localEvent,
+  });
+
+  const event = localEvent ?? (error ? undefined : data?.event);
+  if (event) return <RoadEventDetails event={event} />;
+  return (
+    <Screen title={t('detail.title')}>
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+    </Screen>
+  );
+}

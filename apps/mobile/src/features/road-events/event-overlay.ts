@@ -1,0 +1,70 @@
+import {
+  findDuplicateEvent,
+  isCameraType,
+  tallyVotes,
+  type RoadEvent,
+  type RoadEventReport,
+} from '@guide/core/road-events';
+import { formatTimestamp } from '@guide/core/time';
+
+export interface LocalRoadEvent extends RoadEvent {
+  /** A report that the server has not acknowledged. */
+  isPending?: boolean;
+}
+
+function createPendingEvent(report: RoadEventReport, timeMs: number): LocalRoadEvent {
+  const { id, type, lat, lon, heading, speedLimit, note } = report;
+  const validFrom = report.observedAt ?? formatTimestamp(timeMs);
+  const expiryFields = {
+    type,
+    validFrom,
+    isFixed: isCameraType(type) && report.isFixed === true,
+    isReviewed: false,
+  };
+  const { validTo, confirmations, goneVotes } = tallyVotes(
+    { ...expiryFields, requestedValidTo: report.validTo },
+    [],
+  );
+  return {
+    ...expiryFields,
+    id,
+    lat,
+    lon,
+    heading,
+    speedLimit,
+    note,
+    street: '',
+    createdAt: validFrom,
+    validTo: validTo ?? undefined,
+    confirmations,
+    goneVotes,
+    status: 'active',
+    isPending: true,
+  };
+}
+
+interface EventSources {
+  feedEvents: readonly RoadEvent[];
+  /** The server's responses to this device's writes, which are newer than the feed. */
+  acknowledgedEvents: readonly RoadEvent[];
+  pendingReports: readonly RoadEventReport[];
+}
+
+/** Returns the events as they will be once the feed contains this device's writes. */
+export function overlayLocalWrites(
+  { feedEvents, acknowledgedEvents, pendingReports }: EventSources,
+  timeMs: number,
+): readonly LocalRoadEvent[] {
+  if (acknowledgedEvents.length + pendingReports.length === 0) return feedEvents;
+
+  const eventsById = new Map(
+    [...feedEvents, ...acknowledgedEvents].map((event) => [event.id, event]),
+  );
+  for (const report of pendingReports) {
+    const event = createPendingEvent(report, timeMs);
+    const isKnown =
+      eventsById.has(event.id) || findDuplicateEvent(event, [...eventsById.values()], timeMs);
+    if (!isKnown) eventsById.set(event.id, event);
+  }
+  return [...eventsById.values()];
+}

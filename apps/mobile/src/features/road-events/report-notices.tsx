@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Banner, useAsyncAction } from '../../ui';
+
+function getRejectionKey(problemCode: string) {
+  switch (problemCode) {
+    case 'outside-coverage':
+      return 'rejections.outsideCoverage';
+    case 'invalid-period':
+      return 'rejections.invalidPeriod';
+    case 'account-suspended':
+      return 'rejections.suspended';
+    default:
+      return 'rejections.other';
+  }
+}
+
+/** Explains why a report, uploaded after its form had closed, is refused or delayed. */
+export function ReportNotices() {
+  const { t } = useTranslation(['roadEvents', 'common']);
+  const { roadEvents } = useRuntime();
+  const { entries, retryCode } = useStore(roadEvents.reportStore);
+  const { run: discardReport } = useAsyncAction(roadEvents.discardReport);
+  const rejectedEntry = entries.find((entry) => entry.rejectionCode !== null);
+
+  if (rejectedEntry?.rejectionCode) {
+    return (
+      <Banner
+        tone="danger"
+        title={t('rejections.title', { type: t(`types.${rejectedEntry.payload.type}`) })}
+        message={t(getRejectionKey(rejectedEntry.rejectionCode))}
+        action={{
+          label: t('common:actions.close'),
+          onPress: () => discardReport(rejectedEntry.id),
+        }}
+      />
+    );
+  }
+  return (
+    retryCode === 'report-limit-reached' && (
+      <Banner tone="warning" message={t('rejections.limitReached')} />
+    )
+  );
+}

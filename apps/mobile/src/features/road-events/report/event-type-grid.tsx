@@ -1,0 +1,68 @@
+import { ROAD_EVENT_TYPES, type RoadEventType } from '@guide/core/road-events';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import {
+  createThemedStyles,
+  LegendKey,
+  PRESSED_STYLE,
+  RADIUS,
+  SPACING,
+  Text,
+  TOUCH_TARGET,
+} from '../../../ui';
+
+interface EventTypeGridProps {
+  /** With it the grid is a radio group; without it each type is a button. */
+  selectedType?: RoadEventType | null;
+  onSelect: (type: RoadEventType) => void;
+}
+
+export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
+  const { t } = useTranslation('roadEvents');
+  const styles = useStyles();
+  const isRadioGroup = selectedType !== undefined;
+  return (
+    <View
+      role={isRadioGroup ? 'radiogroup' : 'group'}
+      aria-label={t('report.type')}
+      style={styles.grid}
+    >
+      {ROAD_EVENT_TYPES.map((type) => (
+        <Pressable
+          key={type}
+          role={isRadioGroup ? 'radio' : 'button'}
+          aria-checked={isRadioGroup ? type === selectedType : undefined}
+          onPress={() => onSelect(type)}
+          style={({ pressed }) => [
+            styles.tile,
+            type === selectedType && styles.selectedTile,
+            pressed && PRESSED_STYLE,
+          ]}
+        >
+          <LegendKey kind={`event:${type}`} />
+          <Text weight="medium" align="center">
+            {t(`types.${type}`)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexBasis: 150,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    minHeight: TOUCH_TARGET.drive,
+    paddingVertical: SPACING.sm,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  selectedTile: { borderColor: colors.primary, backgroundColor: colors.primarySurface },
+}));

@@ -1,0 +1,116 @@
+import { isWithinCoverage } from '@guide/core/dataset';
+import {
+  roadEventReportSchema,
+  roadEventRoutes,
+  roadEventVoteSchema,
+  type RoadEvent,
+  type RoadEventReport,
+  type VoteType,
+} from '@guide/core/road-events';
+import { formatTimestamp, SECOND_MS } from '@guide/core/time';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { RuntimeContext } from '../../runtime/runtime-context';
+import { overlayLocalWrites } from './event-overlay';
+
+/** Server memory and a CDN can serve a feed page that predates a write for this long. */
+const MAX_FEED_DELAY_MS = 10 * SECOND_MS;
+
+const queuedVoteSchema = roadEventVoteSchema.extend({ eventId: z.string() });
+
+export type ReportInput = Omit<RoadEventReport, 'id' | 'sentAt' | 'validFrom'>;
+export type RoadEventService = Awaited<ReturnType<typeof createRoadEventService>>;
+
+export class OutsideCoverageError extends Error {
+  override readonly name = 'OutsideCoverageError';
+}
+
+export async function createRoadEventService({
+  outbox,
+  platform,
+  publicData,
+  session,
+}: RuntimeContext) {
+  const { clock } = platform;
+  const feedStore = publicData.roadEvents.store;
+  const getTimestamp = () => formatTimestamp(clock.getTimeMs());
+  let acknowledgements: { event: RoadEvent; timeMs: number }[] = [];
+
+  const reports = await outbox.openQueue({
+    type: 'road-event-report',
+    payloadSchema: roadEventReportSchema,
+    async sendPayload(report, { api }) {
+      const { event } = await api.request(roadEventRoutes.createReport, {
+        body: { ...report, sentAt: getTimestamp() },
+      });
+      acknowledgements.push({ event, timeMs: clock.getTimeMs() });
+    },
+  });
+
+  const votes = await outbox.openQueue({
+    type: 'road-event-vote',
+    payloadSchema: queuedVoteSchema,
+    async sendPayload({ eventId, ...vote }, { api }) {
+      const { event } = await api.request(roadEventRoutes.setVote, {
+        params: { id: eventId },
+        body: { ...vote, sentAt: getTimestamp() },
+      });
+      acknowledgements.push({ event, timeMs: clock.getTimeMs() });
+    },
+  });
+
+  function computeState() {
+    const sources = {
+      feedEvents: feedStore.getState().records,
+      acknowledgedEvents: acknowledgements.map(({ event }) => event),
+      pendingReports: reports.store
+        .getState()
+        .entries.flatMap((entry) => (entry.rejectionCode === null ? entry.payload : [])),
+    };
+    return { events: overlayLocalWrites(sources, clock.getTimeMs()) };
+  }
+
+  const store = createStore(computeState);
+  const updateState = () => store.setState(computeState());
+  reports.store.subscribe(updateState);
+  votes.store.subscribe(updateState);
+  feedStore.subscribe(({ syncedAtMs }) => {
+    acknowledgements = acknowledgements.filter(
+      ({ timeMs }) => Math.abs(syncedAtMs - timeMs) < MAX_FEED_DELAY_MS,
+    );
+    updateState();
+  });
+
+  function getMemberId(): string {
+    const userId = session.getUserId();
+    if (userId === null) throw new Error('Reports and votes require a signed-in member');
+    return userId;
+  }
+
+  return {
+    /** All known events, expired and planned ones included: filter with `isRoadEventActive`. */
+    store,
+    reportStore: reports.store,
+    voteStore: votes.store,
+    /** Stores the report for upload. A duplicate of a known event will count as its confirmation. */
+    async submitReport(input: ReportInput): Promise<{ isDuplicate: boolean }> {
+      if (!isWithinCoverage(publicData.manifest.coverage, input)) {
+        throw new OutsideCoverageError('lat and lon must lie within the coverage of the dataset');
+      }
+      const id = platform.createUuid();
+      await reports.addEntry({
+        userId: getMemberId(),
+        id,
+        payload: { observedAt: getTimestamp(), ...input, id },
+      });
+      return { isDuplicate: !store.getState().events.some((event) => event.id === id) };
+    },
+    discardReport: (id: string) => reports.removeEntry(id),
+    submitVote: async (eventId: string, voteType: VoteType) =>
+      votes.addEntry({
+        userId: getMemberId(),
+        id: eventId,
+        payload: { eventId, voteType, observedAt: getTimestamp() },
+      }),
+  };
+}

@@ -1,0 +1,1 @@
+export { createRoadEventService, type RoadEventService } from './road-event-service';
