@@ -2,7 +2,7 @@ import { getBoundingBox, getDistanceMeters, offsetCoordinates } from '@guide/cor
 import { PLACE_CATEGORIES, type Place } from '@guide/core/places';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createBetterSqliteDriver } from '../../../../test/better-sqlite-driver';
+import { createBetterSqliteDriver } from '../../../platform/database/better-sqlite-driver';
 import { createTestPlace, TEST_ORIGIN } from '../../../../test/test-places';
 import type { SqlExecutor } from '../../../storage/database';
 import { findPlaces, type PlaceQuery } from './find-places';
