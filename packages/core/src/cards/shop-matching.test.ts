@@ -10,12 +10,14 @@ test.each([
   ['BENU Gyógyszertár', { name: 'Gyógyszertár' }, false],
   ['Klubkártya', { name: '' }, false],
 ])('card %j at shop %j matches: %s', (name, shop, isMatch) => {
-  expect(createShopCardMatcher([{ name }])(shop)).toHaveLength(isMatch ? 1 : 0);
+  expect(createShopCardMatcher([{ name }], [])(shop)).toHaveLength(isMatch ? 1 : 0);
 });
 
-test('a club card matches the shops that accept its programme', () => {
-  const card = { name: 'Renamed card', cardProgramId: 'club' };
-  const matchCards = createShopCardMatcher([card]);
-  expect(matchCards({ name: 'Shop', acceptedCardProgramIds: ['club'] })).toEqual([card]);
-  expect(matchCards({ name: 'Shop', acceptedCardProgramIds: ['other'] })).toEqual([]);
-});
+test.each([{ name: 'Renamed card', cardProgramId: 'club' }, { name: 'Útitárs' }])(
+  'the club card %j matches the shops that accept its programme',
+  (card) => {
+    const matchCards = createShopCardMatcher([card], [{ id: 'club', name: 'Útitárs Klub' }]);
+    expect(matchCards({ name: 'Shop', acceptedCardProgramIds: ['club'] })).toEqual([card]);
+    expect(matchCards({ name: 'Shop', acceptedCardProgramIds: ['other'] })).toEqual([]);
+  },
+);

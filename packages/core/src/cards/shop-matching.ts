@@ -1,3 +1,4 @@
+import type { CardProgram } from '../club';
 import type { Place } from '../places';
 import { createSearchKey } from '../text';
 import type { CardContent } from './card';
@@ -22,14 +23,18 @@ function createMatchKey(name: string): string | null {
 
 /**
  * Returns a function that lists the cards for a shop: those of a programme that it accepts, and
- * those whose name contains its name or brand, or is contained in it.
+ * those whose name contains, or is contained in, its name, its brand or such a programme's name.
  */
 export function createShopCardMatcher<TCard extends MatchableCard>(
   cards: readonly TCard[],
+  programs: readonly Pick<CardProgram, 'id' | 'name'>[],
 ): (shop: MatchableShop) => TCard[] {
   const cardKeys = cards.map((card) => createMatchKey(card.name));
   return ({ name, brand = '', acceptedCardProgramIds = [] }) => {
-    const shopKeys = [name, brand].flatMap((text) => createMatchKey(text) ?? []);
+    const programNames = programs
+      .filter(({ id }) => acceptedCardProgramIds.includes(id))
+      .map((program) => program.name);
+    const shopKeys = [name, brand, ...programNames].flatMap((text) => createMatchKey(text) ?? []);
     return cards.filter(({ cardProgramId }, index) => {
       if (cardProgramId && acceptedCardProgramIds.includes(cardProgramId)) return true;
       const cardKey = cardKeys[index];

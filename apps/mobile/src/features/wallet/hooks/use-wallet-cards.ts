@@ -15,5 +15,6 @@ export function useWalletCards() {
 /** Returns a function that lists the user's cards for a shop. */
 export function useShopCardMatcher() {
   const cards = useWalletCards();
-  return useMemo(() => createShopCardMatcher(cards), [cards]);
+  const programs = useStore(useRuntime().publicData.cardPrograms.store, (state) => state.records);
+  return useMemo(() => createShopCardMatcher(cards, programs), [cards, programs]);
 }
