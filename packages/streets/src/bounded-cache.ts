@@ -14,7 +14,7 @@ export function createBoundedCache<Key, Value>(capacity: number): BoundedCache<K
     getOrCreate(key, createValue) {
       const cachedValue = currentGeneration.get(key);
       if (cachedValue !== undefined) return cachedValue;
-      const value = previousGeneration.get(key) ?? createValue();
+      const value = previousGeneration.has(key) ? previousGeneration.get(key)! : createValue();
       if (currentGeneration.size >= capacity) {
         previousGeneration = currentGeneration;
         currentGeneration = new Map();

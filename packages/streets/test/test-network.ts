@@ -4,6 +4,8 @@ import { createStreetFileEncoder, type Road, type SettlementLookup } from '../sr
 
 /** Meters east and north of the test origin. */
 export type Point = readonly [east: number, north: number];
+/** Points, or their short form: `'0,0 0,500'`. */
+export type Path = readonly Point[] | string;
 
 /** A tile corner, so that the roads of most tests span several tiles. */
 const TEST_ORIGIN: Coordinates = { lat: 47.5, lon: 19.05 };
@@ -12,8 +14,16 @@ export function convertToCoordinates([east, north]: Point): Coordinates {
   return offsetCoordinates(offsetCoordinates(TEST_ORIGIN, 90, east), 0, north);
 }
 
-export function createTestRoad(points: readonly Point[], attributes: Partial<Road> = {}): Road {
-  const coordinates = points.map(convertToCoordinates).map(({ lat, lon }) => [lon, lat]);
+export function convertPath(path: Path): Coordinates[] {
+  if (typeof path !== 'string') return path.map(convertToCoordinates);
+  return path.split(' ').map((pair) => {
+    const [east = NaN, north = NaN] = pair.split(',').map(Number);
+    return convertToCoordinates([east, north]);
+  });
+}
+
+export function createTestRoad(path: Path, attributes: Partial<Road> = {}): Road {
+  const coordinates = convertPath(path).map(({ lat, lon }) => [lon, lat]);
   return { coordinates, roadClass: 'secondary', ...attributes };
 }
 

@@ -2,7 +2,13 @@ import type { LocationFix } from '@guide/core/geo';
 import { isRoadEventActive, type RoadEvent } from '@guide/core/road-events';
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import { describeStreet, type StreetNetwork } from '../network/street-network';
-import { getEventLimit, getLeadMeters, getNormalLeadMeters, getRoadLimit } from './alert-rules';
+import {
+  getEventLimit,
+  getLeadMeters,
+  getNormalLeadMeters,
+  getRoadLimit,
+  KMH_PER_MPS,
+} from './alert-rules';
 import type { AlertSettings, DriveState, DriveUpdate, UpcomingEvent } from './drive-state';
 import { createEventDetector, type Detection } from './event-detector';
 import { createEventIndex } from './event-index';
@@ -60,44 +66,57 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     }
   }
 
-  function findEventsAhead(vehicle: VehicleState): Detection[] {
+  function isAlertable(event: RoadEvent, timeMs: number): boolean {
+    return settings.alertTypes.includes(event.type) && isRoadEventActive(event, timeMs);
+  }
+
+  /** Returns the events ahead, nearest first, and those that the car has just passed. */
+  function trackEvents(vehicle: VehicleState) {
+    const { position, timestampMs } = vehicle;
+    // Between losing the road and starting the cone nothing is detected, which ends no pass.
+    if (!vehicle.match && !vehicle.isOffRoad) return { detections: [], passedEvents: [] };
+
     const leadMeters = getNormalLeadMeters(vehicle.leadSpeedKmh);
     const rangeMeters =
       Math.max(leadMeters, passTracker.getMaxDistanceMeters()) + RANGE_MARGIN_METERS;
     const events = eventIndex
-      .findEventsNear(vehicle.position, rangeMeters)
-      .filter(
-        (event) =>
-          settings.alertTypes.includes(event.type) && isRoadEventActive(event, vehicle.timestampMs),
-      );
-    return detectEvents(vehicle, events, rangeMeters).sort(
-      (first, second) => first.distanceMeters - second.distanceMeters,
-    );
+      .findEventsNear(position, rangeMeters)
+      .filter((event) => isAlertable(event, timestampMs));
+    const detections = detectEvents(vehicle, events, rangeMeters);
+    const passedIds = passTracker.updatePasses(detections, position);
+    return {
+      detections: detections.sort((first, second) => first.distanceMeters - second.distanceMeters),
+      passedEvents: events.filter(({ id }) => passedIds.includes(id)),
+    };
+  }
+
+  function announceDueEvents(
+    vehicle: VehicleState,
+    detections: Detection[],
+    isBuiltUpMode: boolean,
+  ): UpcomingEvent[] {
+    const ageMs = getAgeMs(vehicle.timestampMs);
+    if (ageMs > MAX_FIX_AGE_MS || vehicle.isDirectionInDoubt) return [];
+    const drivenSinceFixMeters = (vehicle.leadSpeedKmh / KMH_PER_MPS) * (ageMs / SECOND_MS);
+
+    const alerts: UpcomingEvent[] = [];
+    for (const detection of detections) {
+      if (passTracker.isAnnounced(detection.event)) continue;
+      if (detection.distanceMeters <= drivenSinceFixMeters) continue;
+      const upcomingEvent = describeUpcomingEvent(detection, isBuiltUpMode);
+      if (isAlertDue(detection, getLeadMeters(vehicle, upcomingEvent.speedLimit, isBuiltUpMode))) {
+        passTracker.startPass(detection, vehicle.position);
+        alerts.push(upcomingEvent);
+      }
+    }
+    return alerts;
   }
 
   function processFix(fix: LocationFix, isNewest: boolean): DriveUpdate {
     const vehicle = trackVehicle(fix);
     const isBuiltUpMode = settings.isBuiltUpModeEnabled && vehicle.isInBuiltUpArea;
-    const detections = findEventsAhead(vehicle);
-    // Between losing the road and starting the cone nothing is detected, which ends no pass.
-    const isDetecting = vehicle.match !== null || vehicle.isOffRoad;
-    const passedEvents = isDetecting ? passTracker.updatePasses(detections, vehicle.position) : [];
-
-    const canAlert = isNewest && getAgeMs(fix.timestampMs) <= MAX_FIX_AGE_MS;
-    const alerts: UpcomingEvent[] = [];
-    for (const detection of detections) {
-      if (!canAlert || passTracker.isAnnounced(detection.event)) continue;
-      const upcomingEvent = describeUpcomingEvent(detection, isBuiltUpMode);
-      const leadMeters = getLeadMeters(
-        vehicle.leadSpeedKmh,
-        upcomingEvent.speedLimit,
-        isBuiltUpMode,
-      );
-      if (!isAlertDue(detection, leadMeters)) continue;
-      passTracker.startPass(detection, vehicle.position);
-      alerts.push(upcomingEvent);
-    }
-
+    const { detections, passedEvents } = trackEvents(vehicle);
+    const alerts = isNewest ? announceDueEvents(vehicle, detections, isBuiltUpMode) : [];
     const nextDetection = detections.find((detection) => passTracker.isApproaching(detection));
     return {
       state: describeDriveState(vehicle, nextDetection, isBuiltUpMode),

@@ -2,6 +2,7 @@ import { getHeadingDifferenceDegrees } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
 import { SECOND_MS } from '@guide/core/time';
 import type { SpeedLimit } from './drive-state';
+import type { VehicleState } from './vehicle-tracker';
 
 export const KMH_PER_MPS = 3.6;
 
@@ -30,12 +31,12 @@ export function getNormalLeadMeters(speedKmh: number): number {
 
 /** A driver above the limit keeps the normal lead in built-up mode, to have room to slow down. */
 export function getLeadMeters(
-  speedKmh: number,
+  { speedKmh, leadSpeedKmh }: VehicleState,
   limitAtEvent: SpeedLimit | null,
   isBuiltUpMode: boolean,
 ): number {
-  const isSpeeding = limitAtEvent !== null && Math.round(speedKmh) > limitAtEvent.speedKmh;
-  return isBuiltUpMode && !isSpeeding ? BUILT_UP_LEAD_METERS : getNormalLeadMeters(speedKmh);
+  const isSpeeding = limitAtEvent !== null && Math.round(speedKmh ?? 0) > limitAtEvent.speedKmh;
+  return isBuiltUpMode && !isSpeeding ? BUILT_UP_LEAD_METERS : getNormalLeadMeters(leadSpeedKmh);
 }
 
 export function getRoadLimit(

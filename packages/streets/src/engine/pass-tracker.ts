@@ -6,7 +6,7 @@ import type { Detection } from './event-detector';
 const MIN_AHEAD_PROBABILITY = 0.3;
 /** A pass ends this far beyond the closest approach to its event. No jitter moves a car that far. */
 const PASS_END_METERS = 80;
-/** The car went past an event, rather than turning off before it, if that was no longer a path. */
+/** A car that drove past an event, and did not turn off before it, has it this near its path. */
 const MAX_DETOUR_METERS = 25;
 
 interface Pass {
@@ -22,8 +22,8 @@ interface Pass {
 interface PassTracker {
   isAnnounced(event: RoadEvent): boolean;
   startPass(detection: Detection, position: Coordinates): void;
-  /** Returns the events that the car went past since the previous call. */
-  updatePasses(detections: Detection[], position: Coordinates): RoadEvent[];
+  /** Returns the ids of the events that the car went past since the previous call. */
+  updatePasses(detections: Detection[], position: Coordinates): string[];
   /** Whether `detection` is of an announced event that the car is still approaching. */
   isApproaching(detection: Detection): boolean;
   /** Returns the distance to the farthest announced event. It exceeds the lead after braking. */
@@ -46,7 +46,7 @@ export function createPassTracker(): PassTracker {
     },
 
     updatePasses(detections, position) {
-      const passedEvents: RoadEvent[] = [];
+      const passedIds: string[] = [];
       for (const [eventId, pass] of passByEventId) {
         const detection = detections.find(({ event }) => event.id === eventId);
         if (detection && isApproaching(detection)) {
@@ -55,7 +55,7 @@ export function createPassTracker(): PassTracker {
         }
         if (!pass.isPassed && hasDrivenPast(pass, position)) {
           pass.isPassed = true;
-          passedEvents.push(pass.detection.event);
+          passedIds.push(eventId);
         }
         const distanceMeters = getDistanceMeters(position, pass.detection.event);
         pass.minDistanceMeters = Math.min(pass.minDistanceMeters, distanceMeters);
@@ -63,7 +63,7 @@ export function createPassTracker(): PassTracker {
           passByEventId.delete(eventId);
         }
       }
-      return passedEvents;
+      return passedIds;
     },
 
     getMaxDistanceMeters() {

@@ -1,8 +1,8 @@
-import type { Coordinates, LocationFix } from '@guide/core/geo';
+import { getHeadingDifferenceDegrees, type Coordinates, type LocationFix } from '@guide/core/geo';
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import { catchStreetFileError } from '../format/street-file-error';
 import { createMapMatcher, type RoadMatch } from '../matching/map-matcher';
-import { createFixObserver } from '../matching/observation';
+import { createFixObserver, type Observation } from '../matching/observation';
 import type { Edge } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 import { KMH_PER_MPS } from './alert-rules';
@@ -10,6 +10,7 @@ import { KMH_PER_MPS } from './alert-rules';
 const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
 const OFF_ROAD_DELAY_MS = 10 * SECOND_MS;
 const SPEED_MARGIN_SIGMAS = 0.5;
+const MIN_REVERSAL_DEGREES = 135;
 const BUILT_UP_MAX_SPEED_KMH = 60;
 const BUILT_UP_DELAY_MS = 30 * SECOND_MS;
 
@@ -25,6 +26,8 @@ export interface VehicleState {
   lastEdge: Edge | undefined;
   /** The car has left the mapped roads, as opposed to a few fixes having missed them. */
   isOffRoad: boolean;
+  /** The match has turned around, but drift at a standstill would look the same so far. */
+  isDirectionInDoubt: boolean;
   isInBuiltUpArea: boolean;
   isStreetDataUnavailable: boolean;
 }
@@ -46,19 +49,17 @@ export function createVehicleTracker(
     const { timestampMs } = fix;
     const observation = observeFix(fix);
     const lookupStartMs = clock?.getTimeMs() ?? 0;
-    const match = matcher && catchStreetFileError(() => matcher.matchObservation(observation));
+    const lookupResult =
+      matcher && catchStreetFileError(() => matcher.matchObservation(observation));
     const isLookupLate = (clock?.getTimeMs() ?? 0) - lookupStartMs > LOOKUP_TIMEOUT_MS;
-    const isStreetDataUnavailable = match === undefined;
+    const isStreetDataUnavailable = lookupResult === undefined;
+    const match = lookupResult ?? null;
+    const isDirectionInDoubt = match !== null && isUnconfirmedReversal(observation, match);
 
-    const speedKmh =
-      observation.speedMps === null
-        ? null
-        : (fix.speedMps ?? match?.speedMps ?? observation.speedMps) * KMH_PER_MPS;
-    const speedMarginMps =
-      fix.speedMps === null && match ? SPEED_MARGIN_SIGMAS * match.speedSigmaMps : 0;
+    const { speedKmh, leadSpeedKmh } = resolveSpeeds(observation, match);
     const isSlow = (speedKmh ?? 0) < BUILT_UP_MAX_SPEED_KMH;
     slowSinceMs = isSlow ? (slowSinceMs ?? timestampMs) : undefined;
-    if (observation.headingDegrees !== null) {
+    if (observation.headingDegrees !== null && !isDirectionInDoubt) {
       headingDegrees = match?.bearingDegrees ?? observation.headingDegrees;
     }
     if (match || lastMatchTimeMs === undefined) lastMatchTimeMs = timestampMs;
@@ -72,13 +73,35 @@ export function createVehicleTracker(
       timestampMs,
       position: match?.position ?? { lat: fix.lat, lon: fix.lon },
       speedKmh,
-      leadSpeedKmh: (speedKmh ?? 0) + speedMarginMps * KMH_PER_MPS,
+      leadSpeedKmh,
       headingDegrees,
-      match: match ?? null,
+      match,
       lastEdge,
       isOffRoad: isStreetDataUnavailable || timestampMs - lastMatchTimeMs >= OFF_ROAD_DELAY_MS,
+      isDirectionInDoubt,
       isInBuiltUpArea,
       isStreetDataUnavailable,
     };
   };
+}
+
+function resolveSpeeds({ fix, speedMps }: Observation, match: RoadMatch | null) {
+  if (fix.speedMps === null && speedMps !== null && match) {
+    return {
+      speedKmh: KMH_PER_MPS * match.speedMps,
+      leadSpeedKmh: KMH_PER_MPS * (match.speedMps + SPEED_MARGIN_SIGMAS * match.speedSigmaMps),
+    };
+  }
+  const speedKmh = speedMps === null ? null : KMH_PER_MPS * speedMps;
+  return { speedKmh, leadSpeedKmh: speedKmh ?? 0 };
+}
+
+function isUnconfirmedReversal(
+  { fix, coarseHeadingDegrees }: Observation,
+  match: RoadMatch,
+): boolean {
+  if (fix.headingDegrees !== null || coarseHeadingDegrees === null) return false;
+  return (
+    getHeadingDifferenceDegrees(coarseHeadingDegrees, match.bearingDegrees) > MIN_REVERSAL_DEGREES
+  );
 }

@@ -3,7 +3,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 /** The customary range error of a consumer receiver, which turns `hdop` into meters. */
 const METERS_PER_HDOP = 5;
-const TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(Z|[+-]\d\d:\d\d)?$/;
+const TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(Z|[+-]\d\d:?\d\d)?$/;
 const REPEATED_ELEMENTS = new Set(['trk', 'trkseg', 'trkpt']);
 
 /** GPX 1.1 has no speed or course of its own, so each logger names them in its extensions. */
@@ -31,7 +31,16 @@ export function parseGpx(text: string): LocationFix[] {
     .flatMap((track) => getChildren(track, 'trkseg'))
     .flatMap((segment) => getChildren(segment, 'trkpt'));
   if (points.length === 0) throw new GpxError('the document has no track points (<trkpt>)');
-  return points.map((point, index) => parseTrackPoint(point, `track point ${index + 1}`));
+  const fixes = points.map((point, index) => parseTrackPoint(point, `track point ${index + 1}`));
+
+  // Some loggers write 0 throughout for a value that they do not measure.
+  const hasSpeed = fixes.some((fix) => fix.speedMps);
+  const hasHeading = fixes.some((fix) => fix.headingDegrees);
+  return fixes.map((fix) => ({
+    ...fix,
+    speedMps: hasSpeed ? fix.speedMps : null,
+    headingDegrees: hasHeading ? fix.headingDegrees : null,
+  }));
 }
 
 function parseXml(text: string): XmlElement {
@@ -47,7 +56,11 @@ function parseXml(text: string): XmlElement {
     processEntities: false,
     isArray: (name) => REPEATED_ELEMENTS.has(name),
   });
-  return parser.parse(text) as XmlElement;
+  try {
+    return parser.parse(text) as XmlElement;
+  } catch (cause) {
+    throw new GpxError(`invalid XML: ${(cause as Error).message}`, { cause });
+  }
 }
 
 function parseTrackPoint(point: XmlElement, label: string): LocationFix {

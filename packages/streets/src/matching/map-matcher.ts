@@ -9,7 +9,7 @@ import { advanceHypothesis, seedHypotheses } from './transition-model';
 const MAX_GAP_SECONDS = 12;
 /** Fresh hypotheses let the filter recover from a wrong road or a connection that the map lacks. */
 const RESEED_INTERVAL_MS = 5000;
-const RESEED_PROBABILITY = 1e-4;
+const RESEED_PROBABILITY = 2e-6;
 /** A drop in the likelihood of a fix to this fraction of the previous one reseeds at once. */
 const RESEED_LIKELIHOOD_RATIO = 0.01;
 const BASE_RADIUS_METERS = 15;

@@ -19,6 +19,7 @@ const MAX_JITTER_SPAN_MS = 3000;
 const VELOCITY_WINDOW_MS = 4000;
 const MIN_HEADING_SPEED_MPS = 1;
 const MIN_HEADING_BASELINE_METERS = 12;
+const COARSE_BASELINE_ACCURACY_RATIO = 4;
 /** Some receivers pause while the car stands. Such a gap hides only a few seconds of driving. */
 const MAX_PAUSE_DISTANCE_METERS = 30;
 const MAX_PAUSE_SECONDS = 4;
@@ -36,6 +37,8 @@ export interface Observation {
   speedMps: number | null;
   /** As measured, else derived. `null` while the car stands. */
   headingDegrees: number | null;
+  /** The direction of the latest displacement that was too long to be an error. */
+  coarseHeadingDegrees: number | null;
 }
 
 /** The returned function takes fixes in strictly ascending order of time. */
@@ -43,6 +46,16 @@ export function createFixObserver(): (fix: LocationFix) => Observation {
   const recentFixes: LocationFix[] = [];
   let smoothedAccuracyMeters: number | undefined;
   let jitterVariance = INITIAL_JITTER_VARIANCE;
+  let coarseOriginFix: LocationFix | undefined;
+  let coarseHeadingDegrees: number | null = null;
+
+  function updateCoarseHeading(fix: LocationFix, accuracyMeters: number): void {
+    coarseOriginFix ??= fix;
+    const displacement = getDisplacement(coarseOriginFix, fix);
+    if (getLengthMeters(displacement) < COARSE_BASELINE_ACCURACY_RATIO * accuracyMeters) return;
+    coarseHeadingDegrees = getBearingDegrees(displacement);
+    coarseOriginFix = fix;
+  }
 
   function updateJitter(fix: LocationFix): void {
     const first = recentFixes.at(-2);
@@ -68,6 +81,7 @@ export function createFixObserver(): (fix: LocationFix) => Observation {
     // A fix that is far less accurate than the last ones does not share their error.
     const excessVariance = Math.max(0, accuracyMeters ** 2 - (2 * smoothedAccuracyMeters) ** 2);
     smoothedAccuracyMeters += ACCURACY_SMOOTHING * (accuracyMeters - smoothedAccuracyMeters);
+    updateCoarseHeading(fix, smoothedAccuracyMeters);
 
     const elapsedSeconds = getElapsedSeconds(recentFixes.at(-1), fix);
     const windowStartMs = fix.timestampMs - VELOCITY_WINDOW_MS;
@@ -81,6 +95,7 @@ export function createFixObserver(): (fix: LocationFix) => Observation {
       jitterVariance: jitterVariance + excessVariance,
       speedMps,
       headingDegrees,
+      coarseHeadingDegrees,
     };
   };
 }

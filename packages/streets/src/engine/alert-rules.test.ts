@@ -1,0 +1,128 @@
+import type { RoadEvent } from '@guide/core/road-events';
+import { describe, expect, it } from 'vitest';
+import {
+  createTestEvent,
+  createTestNetwork,
+  createTestRoad,
+  runDrive,
+  simulateDrive,
+} from '../../test';
+import type { Road } from '../encoder';
+import { areAlertsPaused, KMH_PER_MPS } from './alert-rules';
+
+interface Scenario {
+  speedKmh?: number;
+  path?: string;
+  road?: Partial<Road>;
+  event?: Partial<RoadEvent>;
+  isBuiltUp?: boolean;
+  isBuiltUpModeEnabled?: boolean;
+}
+
+function runScenario({
+  speedKmh = 45,
+  path = '0,0 0,2000',
+  road,
+  event,
+  isBuiltUp = true,
+  isBuiltUpModeEnabled = true,
+}: Scenario) {
+  const settlementLookup = { findSettlementName: () => 'Eger', isBuiltUp: () => isBuiltUp };
+  return runDrive({
+    network: createTestNetwork(
+      [createTestRoad('0,0 0,2000', { name: 'Main', ...road })],
+      settlementLookup,
+    ),
+    events: [createTestEvent([0, 1500], event)],
+    fixes: simulateDrive(path, { speedKmh }),
+    isBuiltUpModeEnabled,
+  });
+}
+
+describe('the lead', () => {
+  it.each<[string, number, Scenario & { speedKmh: number }]>([
+    ['30 s of travel', 1083, { speedKmh: 130 }],
+    ['the minimum', 150, { speedKmh: 10, isBuiltUp: false }],
+    ['built-up mode', 100, { speedKmh: 45 }],
+    ['built-up mode at the limit', 100, { speedKmh: 50 }],
+    ['built-up mode switched off', 375, { speedKmh: 45, isBuiltUpModeEnabled: false }],
+    ["a settlement's farmland", 375, { speedKmh: 45, isBuiltUp: false }],
+    ['a queue on an urban motorway', 375, { speedKmh: 45, road: { roadClass: 'motorway' } }],
+    ['speeding over the assumed limit', 450, { speedKmh: 54 }],
+    ["speeding over the road's limit", 375, { speedKmh: 45, road: { forwardLimitKmh: 30 } }],
+    ["speeding over the event's limit", 375, { speedKmh: 45, event: { speedLimit: 30 } }],
+    ['keeping to a higher limit', 100, { speedKmh: 54, event: { speedLimit: 70 } }],
+    [
+      'an unreviewed higher limit',
+      450,
+      { speedKmh: 54, event: { speedLimit: 70, isReviewed: false } },
+    ],
+  ])('for %s is %d m', (_description, leadMeters, scenario) => {
+    const { alerts } = runScenario(scenario);
+    expect(alerts).toHaveLength(1);
+    expect(alerts[0]?.distanceMeters).toBeLessThanOrEqual(leadMeters + 1);
+    expect(alerts[0]?.distanceMeters).toBeGreaterThan(
+      leadMeters - scenario.speedKmh / KMH_PER_MPS - 1,
+    );
+  });
+});
+
+describe('built-up mode', () => {
+  it('starts after 30 s under 60 km/h', () => {
+    expect(runScenario({ speedKmh: 59 }).states.findIndex((state) => state.isBuiltUpMode)).toBe(30);
+    expect(runScenario({ speedKmh: 61 }).states.some((state) => state.isBuiltUpMode)).toBe(false);
+  });
+
+  it.each([true, false])(
+    'stays %s, with the previous street, while there is no match',
+    (isBuiltUp) => {
+      const { states } = runScenario({ isBuiltUp, path: '0,0 0,600 1000,600' });
+      expect(states.at(-1)).toMatchObject({
+        isMatched: false,
+        isBuiltUpMode: isBuiltUp,
+        street: { name: 'Main', settlement: 'Eger' },
+      });
+    },
+  );
+});
+
+describe('the limit at an event', () => {
+  const road = { forwardLimitKmh: 70, backwardLimitKmh: 40 };
+
+  it.each<[string, Scenario, number, boolean]>([
+    ["a reviewed event's", { road, event: { speedLimit: 90 } }, 90, false],
+    [
+      "an unreviewed event's if lower",
+      { road, event: { speedLimit: 30, isReviewed: false } },
+      30,
+      false,
+    ],
+    [
+      "the road's over a higher unreviewed one",
+      { road, event: { speedLimit: 90, isReviewed: false } },
+      70,
+      false,
+    ],
+    ["the road's in the direction of travel", { road, path: '0,2000 0,0' }, 40, false],
+    ['assumed in built-up mode', {}, 50, true],
+    [
+      'assumed over a higher unreviewed one',
+      { event: { speedLimit: 90, isReviewed: false } },
+      50,
+      true,
+    ],
+  ])('is %s', (_description, scenario, speedKmh, isAssumed) => {
+    const { alerts, states } = runScenario(scenario);
+    expect(alerts[0]?.speedLimit).toEqual({ speedKmh, isAssumed });
+    expect(states.find((state) => state.nextEvent)?.speedLimit).toEqual({ speedKmh, isAssumed });
+  });
+
+  it('is unknown on an open road with no recorded limit', () => {
+    expect(runScenario({ isBuiltUp: false }).alerts).toMatchObject([{ speedLimit: null }]);
+  });
+});
+
+it('reports alerts as paused after 30 s without a fix', () => {
+  expect(areAlertsPaused(1000, 30_999)).toBe(false);
+  expect(areAlertsPaused(1000, 31_000)).toBe(true);
+});

@@ -1,0 +1,41 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, it } from 'vitest';
+import { getDatasetDirectory, getTestDataPath } from '../../test/cached-datasets';
+import { runReplayCommand } from '../../test/replay-command';
+
+/** The bounds are the figures in docs/alerts.md, with room for about one more failure each. */
+const SUITES = [
+  { suite: 'city', dataset: 'budapest', maxFalsePer100Km: 0.15, maxWrongRoadPercent: 0.15 },
+  { suite: 'country', dataset: 'hungary', maxFalsePer100Km: 0.1, maxWrongRoadPercent: 0.05 },
+  { suite: 'recorded', dataset: 'recorded', maxFalsePer100Km: 0.6, maxWrongRoadPercent: 0.85 },
+] as const;
+
+it.each(SUITES)(
+  'keeps its accuracy on the $suite drives',
+  async ({ suite, dataset, ...bounds }) => {
+    const suiteDirectory = getTestDataPath(`drives/${suite}`);
+    const traceFiles = (await readdir(suiteDirectory))
+      .filter((name) => name.endsWith('.gpx'))
+      .map((name) => path.join(suiteDirectory, name));
+    const options = [
+      '--dataset-directory',
+      await getDatasetDirectory(dataset),
+      '--built-up-mode=off',
+    ];
+
+    const { stdout } = await runReplayCommand([...options, ...traceFiles]).pipe(process.execPath, [
+      getTestDataPath('../tools/score-drives.mjs'),
+      suiteDirectory,
+    ]);
+    console.info(suite, stdout);
+    const score = JSON.parse(stdout);
+
+    expect(score.missedPercent).toBeLessThanOrEqual(0.2);
+    expect(score.onTimePercent).toBeGreaterThanOrEqual(99.6);
+    expect(score.falseAlertsPer100Km).toBeLessThanOrEqual(bounds.maxFalsePer100Km);
+    expect(score.wrongRoadPercent).toBeLessThanOrEqual(bounds.maxWrongRoadPercent);
+    expect(Math.abs(score.medianLeadRatio - 1)).toBeLessThanOrEqual(0.05);
+    expect(Math.abs(score.medianLagMeters)).toBeLessThanOrEqual(1.5);
+  },
+);

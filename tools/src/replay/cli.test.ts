@@ -1,0 +1,79 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import {
+  convertToCoordinates,
+  createTestRoad,
+  encodeTestRoads,
+  simulateDrive,
+} from '@guide/streets/test';
+import { expect, it, onTestFinished } from 'vitest';
+import { runReplayCommand } from '../../test/replay-command';
+import { readEventsFile, readStreetNetwork } from './replay-files';
+
+const ROAD_PATH = '0,0 0,900';
+const FIXES = simulateDrive(ROAD_PATH);
+const STREET_FILE = encodeTestRoads([createTestRoad(ROAD_PATH, { name: 'Fő utca' })]);
+const TRACK_POINTS = FIXES.map(
+  ({ lat, lon, timestampMs }) =>
+    `<trkpt lat="${lat}" lon="${lon}"><time>${new Date(timestampMs).toISOString()}</time></trkpt>`,
+);
+const EVENT = { id: 'e1', type: 'police', ...convertToCoordinates([0, 800]), heading: null };
+
+async function writeInputFiles(overrides: Record<string, string | Uint8Array> = {}) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'replay-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const files = {
+    'streets.bin': STREET_FILE,
+    'drive.gpx': `<gpx><trk><trkseg>${TRACK_POINTS.join('')}</trkseg></trk></gpx>`,
+    'drive.events.json': JSON.stringify([EVENT]),
+    ...overrides,
+  };
+  for (const [name, content] of Object.entries(files)) {
+    await writeFile(path.join(directory, name), content);
+  }
+  return { directory, traceFile: path.join(directory, 'drive.gpx') };
+}
+
+it('prints a match for each fix, and the alerts for the events beside the trace', async () => {
+  const { directory, traceFile } = await writeInputFiles();
+  const { stdout } = await runReplayCommand(['--dataset-directory', directory, traceFile]);
+  const records = stdout.split('\n').map((line) => JSON.parse(line));
+
+  expect(records).toHaveLength(FIXES.length + 1);
+  expect(records[0]).toMatchObject({
+    type: 'match',
+    trace: 'drive.gpx',
+    time: '2027-01-01T08:00:00Z',
+    lon: 19.05,
+  });
+  expect(records.filter(({ type }) => type === 'alert')).toMatchObject([
+    { eventId: 'e1', street: 'Fő utca' },
+  ]);
+});
+
+it('fails with one line that names a malformed trace', async () => {
+  const { directory, traceFile } = await writeInputFiles({ 'drive.gpx': '<kml></kml>' });
+  await expect(
+    runReplayCommand(['--dataset-directory', directory, traceFile]),
+  ).rejects.toMatchObject({
+    exitCode: 1,
+    stderr: `${traceFile}: the root element must be <gpx>`,
+  });
+});
+
+it('names the file and field of an invalid event', async () => {
+  const { directory } = await writeInputFiles({
+    'bad.json': JSON.stringify([{ ...EVENT, lat: 91 }]),
+  });
+  await expect(readEventsFile(path.join(directory, 'bad.json'))).rejects.toThrow(
+    /bad\.json.*0\.lat/,
+  );
+});
+
+it('names a truncated street file', async () => {
+  const { directory } = await writeInputFiles({ 'streets.bin': STREET_FILE.subarray(0, -1) });
+  await expect(readStreetNetwork(directory)).rejects.toThrow(
+    /streets\.bin: street file is truncated/,
+  );
+});

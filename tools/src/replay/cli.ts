@@ -1,0 +1,40 @@
+import path from 'node:path';
+import { Command, Option } from 'commander';
+import {
+  getDefaultEventsFile,
+  readEventsFile,
+  readStreetNetwork,
+  readTraceFile,
+} from './replay-files';
+import { replayTrace } from './replay-trace';
+
+const program = new Command('trace:replay')
+  .description("run GPX tracks through the app's alert engine and print JSON Lines")
+  .argument('<trace.gpx...>', 'GPX 1.0 or 1.1 files')
+  .requiredOption('--dataset-directory <directory>', 'the output of data:build')
+  .option('--events-file <file>', 'a JSON array of road events (default: X.events.json for X.gpx)')
+  .addOption(new Option('--built-up-mode <mode>').choices(['on', 'off']).default('on'))
+  .parse();
+const options = program.opts<{
+  datasetDirectory: string;
+  eventsFile?: string;
+  builtUpMode: 'on' | 'off';
+}>();
+
+try {
+  const network = await readStreetNetwork(options.datasetDirectory);
+  for (const traceFile of program.args) {
+    const records = replayTrace({
+      traceName: path.basename(traceFile),
+      fixes: await readTraceFile(traceFile),
+      events: await readEventsFile(options.eventsFile ?? getDefaultEventsFile(traceFile)),
+      network,
+      isBuiltUpModeEnabled: options.builtUpMode === 'on',
+    });
+    for (const record of records) console.log(JSON.stringify(record));
+  }
+} catch (error) {
+  // Exiting here would cut off the records that a pipe has not accepted yet.
+  console.error((error as Error).message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,57 @@
+import type { LocationFix } from '@guide/core/geo';
+import { ROAD_EVENT_TYPES, type RoadEvent } from '@guide/core/road-events';
+import { createAlertEngine, type StreetNetwork } from '@guide/streets';
+
+interface ReplayInput {
+  traceName: string;
+  fixes: LocationFix[];
+  events: RoadEvent[];
+  network: StreetNetwork;
+  isBuiltUpModeEnabled: boolean;
+}
+
+/** Feeds a new engine one fix at a time, and yields a record for each match and each alert. */
+export function* replayTrace(input: ReplayInput) {
+  const { traceName, fixes, events, network, isBuiltUpModeEnabled } = input;
+  const settings = { isBuiltUpModeEnabled, alertTypes: ROAD_EVENT_TYPES };
+  const engine = createAlertEngine({ network, settings });
+  engine.setEvents(events);
+
+  for (const fix of fixes) {
+    const update = engine.processFixes([fix]);
+    if (!update) continue;
+    const { state, alerts } = update;
+    const origin = { trace: traceName, time: formatTime(fix.timestampMs) };
+    // The app carries on with the forward cone, but a measurement must not pass that off as a match.
+    if (state.isStreetDataUnavailable) {
+      throw new Error(
+        `the street file is damaged near lat=${fix.lat} lon=${fix.lon}: rebuild the dataset`,
+      );
+    }
+    if (state.isMatched) {
+      yield {
+        type: 'match',
+        ...origin,
+        ...state.position,
+        street: state.street?.name,
+        speedLimitKmh: state.speedLimit?.speedKmh,
+        isBuiltUpMode: state.isBuiltUpMode,
+      };
+    }
+    for (const { event, streetName, distanceMeters, speedLimit } of alerts) {
+      yield {
+        type: 'alert',
+        ...origin,
+        eventId: event.id,
+        eventType: event.type,
+        street: streetName,
+        distanceMeters: Math.round(distanceMeters),
+        speedLimitKmh: speedLimit?.speedKmh,
+      };
+    }
+  }
+}
+
+function formatTime(timestampMs: number): string {
+  return new Date(timestampMs).toISOString().replace('.000Z', 'Z');
+}
