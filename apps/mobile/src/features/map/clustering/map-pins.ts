@@ -19,7 +19,7 @@ export interface MapPins {
   clusters: (Coordinates & { count: number })[];
 }
 
-function getPaddedBounds({ bounds, zoom }: MapRegion): BoundingBox {
+export function getPaddedBounds({ bounds, zoom }: MapRegion): BoundingBox {
   const marginDegrees = getLonDegreesPerDp(zoom) * VIEW_MARGIN_DP;
   return {
     minLat: bounds.minLat - marginDegrees,

@@ -5,11 +5,15 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, FLOATING_SHADOW, SPACING, TileButton } from '../../../ui';
+import { useIsDriveActive } from '../../drive';
+import { RunningParkingBar } from '../../parking';
 
 export function HomeActions({ isFloating }: { isFloating?: boolean }) {
   const { t } = useTranslation('map');
+  const isDriveActive = useIsDriveActive();
   return (
     <>
+      <RunningParkingBar />
       <View style={styles.row}>
         <TileButton
           label={t('report')}
@@ -25,7 +29,7 @@ export function HomeActions({ isFloating }: { isFloating?: boolean }) {
           onPress={() => router.navigate('/parking')}
         />
         <Button
-          label={t('driveMode')}
+          label={t(isDriveActive ? 'resumeDrive' : 'driveMode')}
           icon={Navigation2}
           onPress={() => router.push('/drive')}
           style={[styles.mainAction, isFloating && FLOATING_SHADOW]}

@@ -15,6 +15,7 @@ import {
   useIsMapAvailable,
 } from '../../../ui';
 import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
+import { ReportNotices } from '../../road-events';
 import { PlaceMap } from '../place-map';
 import { DataStatus } from './data-status';
 import { HomeActions } from './home-actions';
@@ -73,10 +74,14 @@ function HomeMap() {
             />
           ))}
         </ChipRow>
-        <LocationBanner style={[styles.inset, FLOATING_SHADOW]} />
+        <View style={styles.inset}>
+          <LocationBanner style={FLOATING_SHADOW} />
+          <ReportNotices />
+        </View>
       </View>
       <PlaceMap
         categories={categories}
+        showsRoadEvents={visibleLayers.includes('roadEvents')}
         status={
           <>
             <DataStatus />
@@ -107,6 +112,7 @@ function HomeList() {
       <Section>
         <SearchButton />
         <LocationBanner />
+        <ReportNotices />
         <DataStatus />
       </Section>
       <PlaceList search={search} />
@@ -117,5 +123,5 @@ function HomeList() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  inset: { marginHorizontal: SPACING.lg },
+  inset: { gap: SPACING.sm, marginHorizontal: SPACING.lg },
 });

@@ -4,11 +4,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
-  EmptyState,
   FormTextField,
   Screen,
   Section,
@@ -16,21 +14,16 @@ import {
   useDiscardGuard,
   useToast,
 } from '../../../ui';
+import { MemberGate } from '../../account';
 import { useQueuedWrongInfo } from './use-queued-wrong-info';
 
 export function WrongInfoScreen() {
-  const { t } = useTranslation(['places', 'common']);
+  const { t } = useTranslation('places');
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
-  const isSignedIn = useStore(useRuntime().session.store, (state) => state.user !== null);
-  if (isSignedIn) return <WrongInfoForm placeId={placeId} />;
   return (
-    <Screen title={t('wrongInfo.title')}>
-      <EmptyState
-        icon={Flag}
-        title={t('wrongInfo.signIn')}
-        action={{ label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') }}
-      />
-    </Screen>
+    <MemberGate title={t('wrongInfo.title')} icon={Flag} message={t('wrongInfo.signIn')}>
+      <WrongInfoForm placeId={placeId} />
+    </MemberGate>
   );
 }
 

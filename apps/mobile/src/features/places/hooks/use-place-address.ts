@@ -1,5 +1,14 @@
 import type { Place } from '@guide/core/places';
+import { useTranslation } from 'react-i18next';
+import { useStreet } from '../../../hooks/use-street';
 
+/** Returns the address, or else the nearest street and its settlement, or else an empty text. */
 export function usePlaceAddress(place: Place): string {
-  return place.address;
+  const { t } = useTranslation('places');
+  const street = useStreet(place.address === '' ? place : null);
+  if (!street) return place.address;
+  const streetName = street.name || street.roadNumber;
+  return [streetName && t('nearStreet', { street: streetName }), street.settlement]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -4,6 +4,7 @@ export const map = {
   report: 'Report',
   park: 'Park',
   driveMode: 'Drive mode',
+  resumeDrive: 'Drive mode is on',
   centerOnUser: 'Show my position',
   showList: 'Show list',
   placesHere: 'Places here',

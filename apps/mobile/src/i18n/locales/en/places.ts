@@ -20,6 +20,7 @@ export const places = {
   eventKinds: { attraction: 'Event', cycling: 'Cycling event', org_notice: 'Cycling notice' },
   cluster: 'Group of {{count}} pins',
   sample: 'Sample',
+  nearStreet: 'Near {{street}}',
   search: { title: 'Search', everywhere: 'Search places', inCategory: 'Search by name or address' },
   filters: { openNow: 'Open now', discount: 'Discount', parkAndRide: 'P+R', ownCards: 'My cards' },
   list: {
@@ -72,7 +73,7 @@ export const places = {
   },
   wrongInfo: {
     title: 'Report wrong info',
-    signIn: 'Sign in to report wrong info',
+    signIn: 'Members can tell the moderators what is wrong with a place.',
     message: 'What is wrong?',
     hint: 'For example, the right opening hours, or that the place has closed.',
     send: 'Send report',

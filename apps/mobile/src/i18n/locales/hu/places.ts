@@ -42,6 +42,7 @@ export const places: typeof en = {
   },
   cluster: '{{count}} jelölő csoportja',
   sample: 'Minta',
+  nearStreet: '{{street}} közelében',
   search: {
     title: 'Keresés',
     everywhere: 'Helyek keresése',
@@ -103,7 +104,7 @@ export const places: typeof en = {
   },
   wrongInfo: {
     title: 'Hibás adat jelzése',
-    signIn: 'A hiba jelzéséhez jelentkezz be',
+    signIn: 'A tagok jelezhetik a moderátoroknak, ha egy hely adatai hibásak.',
     message: 'Mi a hiba?',
     hint: 'Például a helyes nyitvatartás, vagy hogy a hely bezárt.',
     send: 'Jelzés küldése',
