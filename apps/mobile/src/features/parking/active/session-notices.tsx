@@ -6,42 +6,46 @@ import { QuestionPanel } from '../components/question-panel';
 import { useDeadlineFormat } from '../use-deadline-format';
 import type { SessionStatus } from './use-session-status';
 
-interface SessionProps {
+interface SessionNoticesProps {
   session: ParkingSession;
+  status: SessionStatus;
 }
 
 /** States what the app does not know about the session, and what the driver has to do. */
-export function SessionNotices({ session, status }: SessionProps & { status: SessionStatus }) {
+export function SessionNotices({ session, status }: SessionNoticesProps) {
   const { t } = useTranslation('parking');
-  const formatDeadline = useDeadlineFormat();
-  const { name, operatorEnd } = status;
-
-  if (name === 'sending' || name === 'stopping') return <MessageQuestion session={session} />;
-  if (name === 'failed') return <FailureNotice />;
-  if (name === 'overdue' && session.plannedEndAt !== null) {
-    const time = formatDeadline(Date.parse(session.plannedEndAt));
-    return <Banner tone="danger" message={t('active.overdue', { time })} />;
-  }
-  if (name === 'probablyEnded' && operatorEnd) {
-    const time = formatDeadline(operatorEnd.timeMs);
-    return (
-      <Banner tone="danger" message={t(`active.probablyEnded.${operatorEnd.reason}`, { time })} />
-    );
-  }
-  if (session.isStartConfirmed) return null;
+  if (session.state === 'failed') return <FailureNotice />;
+  if (session.state !== 'active') return <MessageQuestion session={session} />;
   return (
-    <QuestionPanel
-      title={t('startReply.title')}
-      message={t('startReply.message')}
-      answers={[
-        { label: t('startReply.received'), event: { type: 'startReplyReceived' } },
-        { label: t('startReply.missing'), event: { type: 'startReplyMissing' } },
-      ]}
-    />
+    <>
+      <DeadlineBanner session={session} status={status} />
+      {!session.isStartConfirmed && (
+        <QuestionPanel
+          title={t('startReply.title')}
+          message={t('startReply.message')}
+          answers={[
+            { label: t('startReply.received'), event: { type: 'startReplyReceived' } },
+            { label: t('startReply.missing'), event: { type: 'startReplyMissing' } },
+          ]}
+        />
+      )}
+    </>
   );
 }
 
-function MessageQuestion({ session }: SessionProps) {
+function DeadlineBanner({ session, status: { phase, operatorEnd } }: SessionNoticesProps) {
+  const { t } = useTranslation('parking');
+  const formatDeadline = useDeadlineFormat();
+  if (phase === 'overdue' && session.plannedEndAt !== null) {
+    const time = formatDeadline(Date.parse(session.plannedEndAt));
+    return <Banner tone="danger" message={t('active.overdue', { time })} />;
+  }
+  if (phase !== 'probablyEnded' || !operatorEnd) return null;
+  const time = formatDeadline(operatorEnd.timeMs);
+  return <Banner tone="danger" message={t(`active.probablyEnded.${operatorEnd.reason}`, { time })} />;
+}
+
+function MessageQuestion({ session }: { session: ParkingSession }) {
   const { t } = useTranslation('parking');
   const isStart = session.state === 'sending';
   const { text, phoneNumber } = (isStart ? composeStartMessage : composeStopMessage)(session);
