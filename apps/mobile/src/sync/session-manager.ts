@@ -96,6 +96,16 @@ export async function openSessionManager({
     void sync.runAllTasks();
   }
 
+  function getAccessToken(userId: string | null): Promise<string | null> {
+    return enqueueTransition(async () => {
+      if (userId === null || userId !== getUserId()) return null;
+      const tokens = await readTokens(userId);
+      // A backup restored to a new phone contains the database but not the tokens.
+      if (!tokens) await changeUser({ user: null, isExpired: true });
+      return tokens?.accessToken ?? null;
+    });
+  }
+
   async function refreshAccessToken(
     userId: string | null,
     rejectedToken: string,
@@ -128,7 +138,7 @@ export async function openSessionManager({
     return createApiClient({
       ...clientOptions,
       tokenProvider: {
-        getAccessToken: async () => (await readTokens(userId))?.accessToken ?? null,
+        getAccessToken: () => getAccessToken(userId),
         refreshAccessToken: (rejectedToken) =>
           enqueueRefresh(() => refreshAccessToken(userId, rejectedToken)),
       },

@@ -1,0 +1,170 @@
+import type { RoadEvent } from '@guide/core/road-events';
+import {
+  createTestEvent,
+  createTestRoad,
+  encodeTestRoads,
+  simulateDrive,
+} from '@guide/streets/test';
+import { expect, test } from 'vitest';
+import type { TestBundle } from '../../../../test/test-dataset';
+import { createTestDevice, type TestDevice } from '../../../../test/test-device';
+
+const road = createTestRoad(
+  [
+    [0, 0],
+    [0, 3000],
+  ],
+  { name: 'Minta út' },
+);
+const streetFile = encodeTestRoads([road]);
+const createCamera = (overrides?: Partial<RoadEvent>) =>
+  createTestEvent([0, 1000], { heading: 0, speedLimit: 70, ...overrides });
+
+async function startDrive(bundle: TestBundle = {}, localeTags = ['en']): Promise<TestDevice> {
+  const device = createTestDevice({
+    bundle: { streetFile, roadEvents: [createCamera()], ...bundle },
+    localeTags,
+  });
+  await (await device.launchApp()).drive.startDrive();
+  device.device.setForeground(false);
+  return device;
+}
+
+function driveBetween(
+  device: TestDevice,
+  startMeters: number,
+  endMeters: number,
+  speedKmh = 54,
+): Promise<void> {
+  return device.playDrive(
+    simulateDrive(
+      [
+        [0, startMeters],
+        [0, endMeters],
+      ],
+      { speedKmh },
+    ),
+  );
+}
+
+const getSpokenTexts = (device: TestDevice) =>
+  device.audio.store.getState().announcements.map(({ text }) => text);
+const getNotificationTitles = (device: TestDevice) =>
+  device.notifications.store.getState().delivered.map(({ title }) => title);
+
+test('a camera ahead is announced once in the background', async () => {
+  const device = await startDrive();
+  await driveBetween(device, 300, 1300);
+  expect(getSpokenTexts(device)).toEqual(['Speed camera in 450 metres, Minta út. Speed limit 70.']);
+  expect(getNotificationTitles(device)).toEqual(['Speed camera']);
+  expect(device.notifications.store.getState().visible).toEqual([]);
+});
+
+test('a super speed camera has its own phrase, in the language of the device', async () => {
+  const device = await startDrive({ roadEvents: [createCamera({ type: 'superSpeedcam' })] }, [
+    'hu-HU',
+  ]);
+  await driveBetween(device, 300, 700);
+  expect(device.audio.store.getState().announcements).toMatchObject([
+    { text: 'Szupertraffipax 450 méterre, Minta út. A sebességhatár 70!', language: 'hu' },
+  ]);
+});
+
+test('an assumed limit is shown but not spoken', async () => {
+  const device = await startDrive({
+    streetFile: encodeTestRoads([road], {
+      findSettlementName: () => 'Mintafalva',
+      isBuiltUp: () => true,
+    }),
+    roadEvents: [createCamera({ speedLimit: undefined })],
+  });
+  await driveBetween(device, 0, 950, 36);
+  expect(device.runtime.drive.store.getState().driveState?.speedLimit).toEqual({
+    speedKmh: 50,
+    isAssumed: true,
+  });
+  expect(getSpokenTexts(device)).toEqual([
+    expect.stringMatching(/^Speed camera in (90|100) metres, Minta út\.$/),
+  ]);
+});
+
+test('an alert vibrates and notifies when a call suppresses the audio', async () => {
+  const device = await startDrive();
+  device.audio.store.setState({ result: 'suppressed' });
+  await driveBetween(device, 300, 700);
+  expect(device.audio.store.getState().vibrationCount).toBe(1);
+  expect(getNotificationTitles(device)).toEqual(['Speed camera']);
+});
+
+test('settings changed during a drive apply at once', async () => {
+  const device = await startDrive({
+    roadEvents: [createCamera(), createTestEvent([0, 2000], { id: 'second' })],
+  });
+  await driveBetween(device, 300, 450);
+
+  await device.runtime.drive.settings.updateState({ isVoiceEnabled: false });
+  await driveBetween(device, 450, 1200);
+  await device.runtime.settings.updateState({ alertedRoadEventTypes: ['accident'] });
+  await driveBetween(device, 1200, 2100);
+
+  expect(getSpokenTexts(device)).toEqual([]);
+  expect(getNotificationTitles(device)).toEqual(['Speed camera']);
+});
+
+test('a process that the system restarts in the background keeps alerting', async () => {
+  const device = await startDrive();
+  await device.launchApp();
+  await driveBetween(device, 300, 700);
+  expect(getSpokenTexts(device)).toHaveLength(1);
+});
+
+test('the driver is warned when fixes stop, even after the process was killed', async () => {
+  const device = await startDrive();
+  await driveBetween(device, 0, 200);
+  await device.killApp();
+
+  device.advanceClock(29_000);
+  expect(getNotificationTitles(device)).toEqual([]);
+  device.advanceClock(6_000);
+  expect(getNotificationTitles(device)).toEqual(['Alerts paused']);
+});
+
+test('stopping ends the updates, the alerts and the warning', async () => {
+  const device = await startDrive();
+  await device.runtime.drive.stopDrive();
+  await driveBetween(device, 300, 1300);
+  expect(await device.location.hasDriveUpdates()).toBe(false);
+  expect([...getSpokenTexts(device), ...getNotificationTitles(device)]).toEqual([]);
+});
+
+test('a damaged street file is reported and alerts continue', async () => {
+  const device = await startDrive({ streetFile: new Uint8Array(100) });
+  await driveBetween(device, 200, 900);
+  expect(getSpokenTexts(device)).toHaveLength(1);
+  expect(device.reportedErrors.splice(0)).toMatchObject([{ name: 'StreetFileError' }]);
+});
+
+test.each([
+  { isEnabled: true, expectedTexts: ['Watch your speed. Speed limit 70.'] },
+  { isEnabled: false, expectedTexts: [] },
+])('overspeed with the warning enabled=$isEnabled', async ({ isEnabled, expectedTexts }) => {
+  const device = await startDrive();
+  await device.runtime.drive.settings.updateState({ isOverspeedWarningEnabled: isEnabled });
+  await driveBetween(device, 0, 950, 90);
+  expect(getSpokenTexts(device).slice(1)).toEqual(expectedTexts);
+});
+
+test('only a reported event asks for a vote after the pass', async () => {
+  const report = createTestEvent([0, 1500], {
+    id: 'report',
+    type: 'police',
+    isFixed: false,
+    isReviewed: false,
+  });
+  const device = await startDrive({ roadEvents: [createCamera(), report] });
+
+  await driveBetween(device, 300, 1200);
+  expect(device.runtime.drive.store.getState().passedReport).toBeNull();
+  await driveBetween(device, 1200, 1700);
+  expect(device.runtime.drive.store.getState().passedReport?.event.id).toBe('report');
+});

@@ -1,0 +1,144 @@
+import { offsetCoordinates } from '@guide/core/geo';
+import { isRoadEventActive } from '@guide/core/road-events';
+import { formatTimestamp, HOUR_MS, MINUTE_MS } from '@guide/core/time';
+import { loadDataset } from '@guide/server/data';
+import { createRoadEventClient, startTestServer } from '@guide/server/test';
+import { getDatasetDirectory } from '@guide/tools/test';
+import { afterAll, expect, test } from 'vitest';
+import { signInDevice } from '../../../test/sign-in-device';
+import { createTestDevice, type TestDevice } from '../../../test/test-device';
+import { OutsideCoverageError } from './road-event-service';
+
+const datasetDirectory = await getDatasetDirectory('sample');
+const server = await startTestServer({ environment: { DATASET_DIRECTORY: datasetDirectory } });
+await loadDataset(server.database, datasetDirectory, { clock: server.clock, allowSample: true });
+const client = createRoadEventClient(server);
+afterAll(() => server.close());
+
+async function createMemberDevice(): Promise<TestDevice> {
+  const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
+  await device.launchApp();
+  await signInDevice(device, server);
+  await device.runtime.sync.runAllTasks();
+  return device;
+}
+
+function findEvents(device: TestDevice, { lat, lon }: { lat: number; lon: number }) {
+  return device.runtime.roadEvents.store
+    .getState()
+    .events.filter((event) => event.lat === lat && event.lon === lon);
+}
+
+test('an offline report survives a restart and keeps its time despite a wrong device clock', async () => {
+  const device = await createMemberDevice();
+  const position = client.createPosition();
+  const observedAt = client.getTimestamp();
+  device.network.setMode('offline');
+  device.advanceClock(5 * HOUR_MS);
+  await device.runtime.roadEvents.submitReport({ type: 'accident', ...position });
+
+  await device.launchApp();
+  expect(findEvents(device, position)).toMatchObject([{ isPending: true }]);
+
+  server.clock.advanceTime(30 * MINUTE_MS);
+  device.network.setMode('online');
+  await device.runtime.sync.runAllTasks();
+  expect(findEvents(device, position)).toMatchObject([{ validFrom: observedAt }]);
+  expect(findEvents(device, position)[0]).not.toHaveProperty('isPending');
+});
+
+test('a pending report expires on an offline phone', async () => {
+  const device = await createMemberDevice();
+  const position = client.createPosition();
+  device.network.setMode('offline');
+  await device.runtime.roadEvents.submitReport({ type: 'police', ...position });
+
+  const [event] = findEvents(device, position);
+
+  expect(isRoadEventActive(event!, device.clock.getTimeMs() + 119 * MINUTE_MS)).toBe(true);
+  expect(isRoadEventActive(event!, device.clock.getTimeMs() + 120 * MINUTE_MS)).toBe(false);
+});
+
+test('a report whose response was lost creates one event', async () => {
+  const device = await createMemberDevice();
+  const position = client.createPosition();
+  device.network.setMode('lost-responses');
+  await device.runtime.roadEvents.submitReport({ type: 'police', ...position });
+  await device.runtime.sync.runAllTasks();
+
+  device.network.setMode('online');
+  await device.runtime.sync.runAllTasks();
+
+  expect(findEvents(device, position)).toMatchObject([{ confirmations: 0 }]);
+  expect(device.runtime.roadEvents.reportStore.getState().entries).toEqual([]);
+});
+
+test('a duplicate confirms the known event and adds no pin', async () => {
+  const event = await client.sendReport();
+  const device = await createMemberDevice();
+  const position = offsetCoordinates(event, 90, 50);
+
+  const result = await device.runtime.roadEvents.submitReport({ type: 'police', ...position });
+  await device.runtime.sync.runAllTasks();
+
+  expect(result).toEqual({ isDuplicate: true });
+  expect(findEvents(device, position)).toEqual([]);
+  expect(findEvents(device, event)).toMatchObject([{ confirmations: 1 }]);
+});
+
+test('a rejected report keeps its cause and does not block later ones', async () => {
+  const device = await createMemberDevice();
+  const { roadEvents, sync } = device.runtime;
+  const [rejectedPosition, position] = [client.createPosition(), client.createPosition()];
+
+  await roadEvents.submitReport({
+    type: 'closure',
+    ...rejectedPosition,
+    validTo: formatTimestamp(0),
+  });
+  await roadEvents.submitReport({ type: 'police', ...position });
+  await sync.runAllTasks();
+
+  expect(roadEvents.reportStore.getState().entries).toMatchObject([
+    { rejectionCode: 'invalid-period' },
+  ]);
+  expect(findEvents(device, rejectedPosition)).toEqual([]);
+  expect(findEvents(device, position)).toHaveLength(1);
+});
+
+test('a report over the hourly limit is sent in the next hour', async () => {
+  const { roadEvents, sync } = (await createMemberDevice()).runtime;
+  for (let reportCount = 0; reportCount < 11; reportCount += 1) {
+    await roadEvents.submitReport({ type: 'accident', ...client.createPosition() });
+  }
+  await sync.runAllTasks();
+  expect(roadEvents.reportStore.getState()).toMatchObject({
+    entries: [{ rejectionCode: null }],
+    retryCode: 'report-limit-reached',
+  });
+
+  server.clock.advanceTime(61 * MINUTE_MS);
+  await sync.runAllTasks();
+
+  expect(roadEvents.reportStore.getState()).toEqual({ entries: [], retryCode: null });
+});
+
+test('a report outside the coverage is refused at once', async () => {
+  const { roadEvents } = (await createMemberDevice()).runtime;
+  await expect(roadEvents.submitReport({ type: 'police', lat: 52.5, lon: 13.4 })).rejects.toThrow(
+    OutsideCoverageError,
+  );
+});
+
+test('drive mode receives a new report in the background, from fixes alone', async () => {
+  const device = await createMemberDevice();
+  await device.runtime.drive.startDrive();
+  device.device.setForeground(false);
+  const event = await client.sendReport();
+
+  device.advanceClock(15_000);
+  await device.location.emitFixes({ lat: 47.4, lon: 19 });
+
+  expect(findEvents(device, event)).toHaveLength(1);
+  expect(device.reportedErrors.splice(0)).toEqual([new Error('The test bundle has no streetFile')]);
+});
