@@ -14,6 +14,7 @@ export { Icon } from './icon';
 export { IconButton } from './icon-button';
 export { LegendKey } from './legend-key';
 export { ListRow } from './list-row';
+export { LocationBanner } from './map/location-banner';
 export { LocationPicker } from './map/location-picker';
 export { MapComponentContext, MapView, useIsMapAvailable } from './map/map-view';
 export { NavigationThemeProvider } from './navigation-theme';

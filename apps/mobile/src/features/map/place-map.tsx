@@ -1,4 +1,4 @@
-import type { Coordinates } from '@guide/core/geo';
+import { BUDAPEST_CENTER, type Coordinates } from '@guide/core/geo';
 import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useRef, useState, type ReactNode } from 'react';
@@ -14,32 +14,32 @@ import type {
   MapRegion,
 } from '../../platform/map/map-component';
 import { IconButton, MapView, SPACING } from '../../ui';
-import { BUDAPEST_CENTER, openPlace } from '../places';
+import { openPlace } from '../places';
 import { ClusterSheet } from './cluster-sheet';
 import { STREET_ZOOM } from './clustering/map-pins';
 import { useMapPins, type MapContent } from './use-map-pins';
 
 // Clusters change at integer zoom levels, so each camera lies safely above one.
 const CAPITAL_CAMERA: MapCamera = { center: BUDAPEST_CENTER, zoom: 12.1 };
-const USER_ZOOM = STREET_ZOOM + 0.1;
+const POSITION_ZOOM = STREET_ZOOM + 0.1;
 const MAX_EXPANSION_ZOOM = 17.1;
 
 interface PlaceMapProps extends MapContent {
   /** Floats beside the button that centres the map. */
   status?: ReactNode;
   /** Floats at the bottom. */
-  children?: ReactNode;
+  renderFooter?: (showPosition: (position: Coordinates) => void) => ReactNode;
 }
 
 /** Starts at the capital and moves to the first fix. Later fixes leave the camera to the user. */
 function useStartCamera(fix: Coordinates | null): MapCamera {
   const [firstFix, setFirstFix] = useState(fix);
   if (fix && !firstFix) setFirstFix(fix);
-  return firstFix ? createUserCamera(firstFix) : CAPITAL_CAMERA;
+  return firstFix ? createStreetCamera(firstFix) : CAPITAL_CAMERA;
 }
 
-function createUserCamera({ lat, lon }: Coordinates): MapCamera {
-  return { center: { lat, lon }, zoom: USER_ZOOM };
+function createStreetCamera({ lat, lon }: Coordinates): MapCamera {
+  return { center: { lat, lon }, zoom: POSITION_ZOOM };
 }
 
 function openMarker({ id, kind }: MapMarker): void {
@@ -49,7 +49,7 @@ function openMarker({ id, kind }: MapMarker): void {
 }
 
 /** A map of the user's position and the clustered places around it. */
-export function PlaceMap({ status, children, ...content }: PlaceMapProps) {
+export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
   const { t } = useTranslation('map');
   const fix = useStore(useRuntime().location.store, (state) => state.fix);
   const camera = useStartCamera(fix);
@@ -57,6 +57,10 @@ export function PlaceMap({ status, children, ...content }: PlaceMapProps) {
   const [region, setRegion] = useState<MapRegion | null>(null);
   const [openCluster, setOpenCluster] = useState<MapCluster | null>(null);
   const pins = useMapPins(region, content);
+
+  function showPosition(position: Coordinates): void {
+    mapRef.current?.moveCamera(createStreetCamera(position));
+  }
 
   function handleClusterPress(cluster: MapCluster): void {
     if (!region) return;
@@ -90,16 +94,16 @@ export function PlaceMap({ status, children, ...content }: PlaceMapProps) {
               icon={LocateFixed}
               label={t('centerOnUser')}
               isFloating
-              onPress={() => mapRef.current?.moveCamera(createUserCamera(fix))}
+              onPress={() => showPosition(fix)}
             />
           )}
         </View>
-        {children}
+        {renderFooter?.(showPosition)}
       </View>
       {openCluster && (
         <ClusterSheet
           cluster={openCluster}
-          categories={props.categories}
+          categories={content.categories}
           onClose={() => setOpenCluster(null)}
         />
       )}

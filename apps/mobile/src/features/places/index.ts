@@ -1,9 +1,10 @@
+export { BUDAPEST_CENTER } from '@guide/core/geo';
 export { PlaceScreen } from './detail/place-screen';
 export { WrongInfoScreen } from './detail/wrong-info-screen';
 export { useEvents } from './hooks/use-events';
 export { usePlaceAddress } from './hooks/use-place-address';
 export { usePlaceQuery } from './hooks/use-place-query';
-export { BUDAPEST_CENTER, useSearchOrigin } from './hooks/use-search-origin';
+export { useSearchOrigin } from './hooks/use-search-origin';
 export { CategoryList } from './list/category-list';
 export { CategoryRow } from './list/category-row';
 export { CategoryScreen } from './list/category-screen';

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@guide/core/geo';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
@@ -8,12 +9,17 @@ import { Button, FLOATING_SHADOW, SPACING, TileButton } from '../../../ui';
 import { useIsDriveActive } from '../../drive';
 import { RunningParkingBar } from '../../parking';
 
-export function HomeActions({ isFloating }: { isFloating?: boolean }) {
+interface HomeActionsProps {
+  isFloating?: boolean;
+  onShowCar: (position: Coordinates) => void;
+}
+
+export function HomeActions({ isFloating, onShowCar }: HomeActionsProps) {
   const { t } = useTranslation('map');
   const isDriveActive = useIsDriveActive();
   return (
     <>
-      <RunningParkingBar />
+      <RunningParkingBar onShowCar={onShowCar} />
       <View style={styles.row}>
         <TileButton
           label={t('report')}

@@ -1,17 +1,21 @@
+import type { Coordinates } from '@guide/core/geo';
 import { PLACE_CATEGORIES, type PlaceCategory } from '@guide/core/places';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
   Chip,
   ChipRow,
   FLOATING_SHADOW,
+  LocationBanner,
   Screen,
   Section,
   SPACING,
+  useAsyncAction,
   useIsMapAvailable,
 } from '../../../ui';
 import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
@@ -19,7 +23,6 @@ import { ReportNotices } from '../../road-events';
 import { PlaceMap } from '../place-map';
 import { DataStatus } from './data-status';
 import { HomeActions } from './home-actions';
-import { LocationBanner } from './location-banner';
 
 type MapLayer = PlaceCategory | 'roadEvents';
 
@@ -96,9 +99,8 @@ function HomeMap() {
             )}
           </>
         }
-      >
-        <HomeActions isFloating />
-      </PlaceMap>
+        renderFooter={(showPosition) => <HomeActions isFloating onShowCar={showPosition} />}
+      />
     </View>
   );
 }
@@ -106,9 +108,17 @@ function HomeMap() {
 /** Replaces the map in a build that cannot show one. */
 function HomeList() {
   const { t } = useTranslation('map');
+  const { links } = useRuntime().platform;
   const search = usePlaceSearch();
+  const { run: navigateToCar } = useAsyncAction((position: Coordinates) =>
+    links.openNavigation(position, 'walking'),
+  );
   return (
-    <Screen title={t('nearby')} isScrollable={false} footer={<HomeActions />}>
+    <Screen
+      title={t('nearby')}
+      isScrollable={false}
+      footer={<HomeActions onShowCar={navigateToCar} />}
+    >
       <Section>
         <SearchButton />
         <LocationBanner />

@@ -1,9 +1,7 @@
-import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import { BUDAPEST_CENTER, getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../../hooks/use-runtime';
 import type { LocationState } from '../../../runtime/location-tracker';
-
-export const BUDAPEST_CENTER: Coordinates = { lat: 47.4979, lon: 19.0547 };
 
 /** Smaller movements would only make rows swap under the user's finger. */
 const MIN_MOVEMENT_METERS = 25;

@@ -3,8 +3,9 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
-import { Banner, useAsyncAction } from '../../../ui';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Banner } from '../banner';
+import { useAsyncAction } from '../use-async-action';
 
 /** Explains what is unavailable without precise location, and how to allow it. */
 export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }) {
