@@ -6,15 +6,22 @@ import { expect, it } from 'vitest';
 import { SMS_GATEWAY_MODES } from '../../../../dev/stand-ins/fake-sms-gateway';
 import { createTestDevice, type TestDevice } from '../../../../test/test-device';
 
-/** More than the longest operation takes, so that a kill can hit any of its steps. */
-const MAX_MICROTASK_COUNT = 500;
+const MAX_OPERATION_MICROTASK_COUNT = 10_000;
+
+/** Half of the kills aim at the short interval between an SMS and the write of its result. */
+const killArbitrary = fc.noBias(
+  fc.oneof(
+    fc.record({ origin: fc.constant('operationStart'), microtaskCount: fc.nat(200) }),
+    fc.record({ origin: fc.constant('sms'), microtaskCount: fc.nat(30) }),
+  ),
+);
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom('stop', 'stop', 'changePlan', 'checkReply', 'none'),
   plannedMinutes: fc.option(fc.integer({ min: 1, max: 60 })),
   composerAction: fc.constantFrom('send', 'send', 'cancel'),
   hasService: fc.constantFrom(true, true, true, false),
-  killAfterMicrotaskCount: fc.option(fc.noBias(fc.nat(MAX_MICROTASK_COUNT)), { freq: 4 }),
+  kill: fc.option(killArbitrary, { freq: 4 }),
   clockJumpMinutes: fc.oneof(fc.integer({ min: -5, max: 40 }), fc.integer({ min: -1e5, max: 1e5 })),
 });
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer TStep> ? TStep : never;
@@ -56,27 +63,38 @@ async function performAction(device: TestDevice, step: Step, newPlate: string): 
 }
 
 /** SQLite and the stand-ins are synchronous, so an operation advances by microtasks alone. */
+async function runMicrotasks(maxCount: number, shouldStop = () => false): Promise<void> {
+  for (let index = 0; index < maxCount && !shouldStop(); index += 1) await Promise.resolve();
+}
+
 async function runStep(device: TestDevice, step: Step, newPlate: string): Promise<void> {
-  const closeOpenComposer = () =>
-    device.sms.store.getState().draft && device.sms.closeComposer(step.composerAction);
+  const { kill } = step;
+  const isComposerOpen = () => device.sms.store.getState().draft !== null;
+  const closeComposer = () => isComposerOpen() && device.sms.closeComposer(step.composerAction);
+  const countSentMessages = () => device.sms.store.getState().sentMessages.length;
+  const initialMessageCount = countSentMessages();
   device.sms.store.setState({ hasService: step.hasService });
 
-  let outcome: unknown = 'pending';
-  performAction(device, step, newPlate).then(
-    () => (outcome = 'completed'),
-    (error: unknown) => (outcome = error),
-  );
-  for (let index = 0; index < (step.killAfterMicrotaskCount ?? MAX_MICROTASK_COUNT); index += 1) {
-    closeOpenComposer();
-    await Promise.resolve();
+  let isSettled = false;
+  const operation = performAction(device, step, newPlate);
+  void Promise.allSettled([operation]).then(() => (isSettled = true));
+  if (kill?.origin !== 'operationStart') {
+    await runMicrotasks(
+      MAX_OPERATION_MICROTASK_COUNT,
+      () => isSettled || isComposerOpen() || countSentMessages() > initialMessageCount,
+    );
+    closeComposer();
   }
-  const isKilled = step.killAfterMicrotaskCount !== null;
-  if (isKilled) await device.killApp();
-  else expect(outcome).toBe('completed');
 
-  closeOpenComposer();
+  if (kill) {
+    await runMicrotasks(kill.microtaskCount);
+    await device.killApp();
+    closeComposer();
+  } else {
+    await operation;
+  }
   device.advanceClock(step.clockJumpMinutes * MINUTE_MS);
-  if (isKilled) await device.launchApp();
+  if (kill) await device.launchApp();
   await device.runtime.parking.refreshSession();
 }
 
@@ -121,7 +139,7 @@ it.each(SMS_GATEWAY_MODES)(
         for (const [index, step] of steps.entries()) {
           await runStep(device, step, `ABC${100 + index}`);
           await assertInvariants(device, knownSessionIds);
-          if (step.killAfterMicrotaskCount !== null) {
+          if (step.kill) {
             recoveredStates.add(device.runtime.parking.store.getState().session?.state);
           }
         }
