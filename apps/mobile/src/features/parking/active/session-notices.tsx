@@ -42,7 +42,9 @@ function DeadlineBanner({ session, status: { phase, operatorEnd } }: SessionNoti
   }
   if (phase !== 'probablyEnded' || !operatorEnd) return null;
   const time = formatDeadline(operatorEnd.timeMs);
-  return <Banner tone="danger" message={t(`active.probablyEnded.${operatorEnd.reason}`, { time })} />;
+  return (
+    <Banner tone="danger" message={t(`active.probablyEnded.${operatorEnd.reason}`, { time })} />
+  );
 }
 
 function MessageQuestion({ session }: { session: ParkingSession }) {
