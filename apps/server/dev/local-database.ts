@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { hash } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
@@ -42,8 +41,6 @@ export async function hasDatabase(
   return rowCount === 1;
 }
 
-/** Changes whenever a migration is added or edited. */
-export function getMigrationsHash(): string {
-  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
-  return hash('sha256', migrations.map((migration) => migration.hash).join()).slice(0, 12);
+export function listMigrationHashes(): string[] {
+  return readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(({ hash }) => hash);
 }

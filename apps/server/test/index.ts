@@ -1,4 +1,5 @@
 export * from './business-fixtures';
+export * from './load-sample-dataset';
 export * from './get-problem-code';
 export * from './interrupted-broadcast';
 export * from './road-event-client';

@@ -5,7 +5,7 @@ import { registerModerationRoutes } from './moderation-routes';
 import { roadEventFeed } from './road-event-feed';
 import { registerRoadEventRoutes } from './routes';
 
-export { createEventRow, locateEvent, saveEvent, withEventLock } from './event-store';
+export { createEventRow, saveEvent, withEventLock } from './event-store';
 export { applyRoadReview } from './reviews';
 export { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
 

@@ -1,0 +1,36 @@
+import { hash } from 'node:crypto';
+import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'drizzle-orm';
+import { findLoadedManifest, readDatasetManifest } from '../src/modules/dataset';
+import { loadDataset } from '../src/modules/imports';
+import type { ServerContext } from '../src/server-module';
+import {
+  getLocalDatabaseUrl,
+  hasDatabase,
+  listMigrationHashes,
+  withMaintenanceDatabase,
+} from './local-database';
+
+/** Creates the dataset's own database if it is missing, and returns its URL. */
+export async function createDevDatabase(datasetDirectory: string): Promise<string> {
+  // A regenerated first migration cannot be applied to an existing database, whereas a later one can.
+  const identity = [path.resolve(datasetDirectory), listMigrationHashes()[0]].join();
+  const name = `guide_dev_${hash('sha256', identity).slice(0, 12)}`;
+  await withMaintenanceDatabase(async (database) => {
+    if (!(await hasDatabase(database, name)))
+      await database.execute(sql`CREATE DATABASE ${sql.identifier(name)}`);
+  });
+  return getLocalDatabaseUrl(name);
+}
+
+/** The sample is loaded every time: it is small, and an edit of it may leave the manifest unchanged. */
+export async function loadDatasetIfChanged(
+  datasetDirectory: string,
+  { database, clock }: ServerContext,
+): Promise<void> {
+  const { coverage, ...manifest } = await readDatasetManifest(datasetDirectory);
+  if (manifest.isSample || !isDeepStrictEqual(manifest, await findLoadedManifest(database))) {
+    await loadDataset(database, datasetDirectory, { clock, allowSample: true });
+  }
+}

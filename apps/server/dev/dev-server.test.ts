@@ -1,0 +1,33 @@
+import { isRoadEventActive, ROAD_EVENT_TYPES } from '@guide/core/road-events';
+import { getDatasetDirectory } from '@guide/tools/test';
+import { expect, onTestFinished, test } from 'vitest';
+import { readFeedSnapshot } from '../src/feeds';
+import { PUBLIC_FEEDS } from '../src/module-list';
+import { roadEventFeed } from '../src/modules/road-events';
+import { createTestClock, createTestDatabase } from '../test';
+import { startDevServer, type DevServer } from './dev-server';
+
+test('the demo content has every event type, and a restart changes no feed', async () => {
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
+  const clock = createTestClock();
+  const options = {
+    datasetDirectory: await getDatasetDirectory('sample'),
+    databaseUrl: database.url,
+    clock,
+  };
+  const readFeeds = ({ context }: DevServer) =>
+    Promise.all(PUBLIC_FEEDS.map((feed) => readFeedSnapshot(context.database, feed)));
+  const firstServer = await startDevServer(options);
+  const firstFeeds = await readFeeds(firstServer);
+  await firstServer.close();
+
+  const server = await startDevServer({ ...options, inboxPort: 0 });
+  onTestFinished(() => server.close());
+
+  const { upserts } = await readFeedSnapshot(server.context.database, roadEventFeed);
+  const activeEvents = upserts.filter((event) => isRoadEventActive(event, clock.getTimeMs()));
+  expect(new Set(activeEvents.map((event) => event.type))).toEqual(new Set(ROAD_EVENT_TYPES));
+  expect(await readFeeds(server)).toEqual(firstFeeds);
+  expect(await (await fetch(server.inbox.webUrl!)).text()).toContain('MailDev');
+});

@@ -1,0 +1,77 @@
+import { buildServer, type Server, type ServerOptions } from '../src/build-server';
+import { migrateDatabase } from '../src/database';
+import { createSmtpMailGateway } from '../src/mail/smtp-mail-gateway';
+import { seedDemoContent } from './demo/seed-demo-content';
+import { createDevDatabase, loadDatasetIfChanged } from './dev-database';
+import { createLocalSettings, LOOPBACK_ORIGIN_PATTERN } from './local-settings';
+import { startMailInbox, type MailInbox } from './mail-inbox';
+import { createRecordingPushGateway, type RecordingPushGateway } from './recording-push-gateway';
+
+interface DevServerOptions extends Pick<ServerOptions, 'clock' | 'websiteDirectory'> {
+  datasetDirectory: string;
+  /** An existing database. The default is the dataset's own, on the local server. */
+  databaseUrl?: string;
+  /** The port of the inbox's web page. 0 selects a free port, and the default serves no page. */
+  inboxPort?: number;
+  /** Settings such as `HOST`, `PORT` and `PUBLIC_URL`, by the names of their environment variables. */
+  environment?: Record<string, string | undefined>;
+}
+
+export interface DevServer extends Server {
+  url: string;
+  databaseUrl: string;
+  inbox: MailInbox;
+  push: RecordingPushGateway;
+  close(): Promise<void>;
+}
+
+/** Starts the real server on a database with the dataset and the demo content. Mail and pushes stay local. */
+export async function startDevServer({
+  datasetDirectory,
+  inboxPort,
+  environment,
+  ...options
+}: DevServerOptions): Promise<DevServer> {
+  const databaseUrl = options.databaseUrl ?? (await createDevDatabase(datasetDirectory));
+  await migrateDatabase(databaseUrl);
+  const inbox = await startMailInbox({ webPort: inboxPort });
+  const push = createRecordingPushGateway();
+  let server: Server | undefined;
+
+  async function close(): Promise<void> {
+    server?.app.server.closeAllConnections();
+    await server?.app.close();
+    await inbox.close();
+  }
+
+  try {
+    const settings = createLocalSettings({
+      ...environment,
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: inbox.smtpUrl,
+    });
+    server = await buildServer({
+      ...options,
+      settings,
+      gateways: { mail: createSmtpMailGateway(settings), push },
+      corsOrigin: LOOPBACK_ORIGIN_PATTERN,
+    });
+    // The simulator panel polls this route to deliver pushes to the app.
+    server.app.get(
+      '/dev/push-messages',
+      { schema: { hide: true } },
+      async ({ headers: { origin = '' } }, reply) => {
+        if (LOOPBACK_ORIGIN_PATTERN.test(origin))
+          reply.header('access-control-allow-origin', origin);
+        return push.messages;
+      },
+    );
+    await loadDatasetIfChanged(datasetDirectory, server.context);
+    await seedDemoContent(server.context);
+    const url = await server.app.listen({ host: settings.host, port: settings.port });
+    return { ...server, url, databaseUrl, inbox, push, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,3 @@
+export { runCommand } from '../src/run-command';
+export { DEMO_EMAILS } from './demo/demo-users';
+export { startDevServer, type DevServer } from './dev-server';

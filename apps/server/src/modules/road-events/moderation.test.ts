@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import { memberRoutes } from '@guide/core/accounts';
+import type { RoadReviewContent } from '@guide/core/moderation';
+import {
+  roadEventModerationRoutes as routes,
+  roadEventRoutes,
+  type RoadEvent,
+} from '@guide/core/road-events';
+import { DAY_MS, HOUR_MS } from '@guide/core/time';
+import { eq } from 'drizzle-orm';
+import { afterAll, expect, test } from 'vitest';
+import {
+  createRoadEventClient,
+  getProblemCode,
+  loadSampleDataset,
+  startTestServer,
+} from '../../../test';
+import { auditEntries } from '../../audit/tables';
+import { submissions } from '../moderation/tables';
+import { withEventLock } from './event-store';
+import { applyRoadReview } from './reviews';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+await loadSampleDataset(server);
+const moderator = await server.createMember({ role: 'moderator' });
+const { createPosition, getTimestamp, sendReport, sendVote, getEvent, findInFeed, isInHistory } =
+  createRoadEventClient(server);
+
+/** Decides the event's only review, after checking its type. */
+async function decideReview(
+  { id }: RoadEvent,
+  type: RoadReviewContent['type'],
+  isApproved: boolean,
+): Promise<void> {
+  expect(
+    await server.database.select().from(submissions).where(eq(submissions.subjectId, id)),
+  ).toMatchObject([{ type }]);
+  await withEventLock(server.database, (transaction) =>
+    applyRoadReview(transaction, { type, roadEventId: id, isApproved }, server.clock),
+  );
+}
+
+async function createCameraWithGoneMajority(): Promise<RoadEvent> {
+  const { event } = await moderator.api.request(routes.saveFixedCamera, {
+    params: { id: randomUUID() },
+    body: { type: 'speedcam', ...createPosition() },
+  });
+  for (let index = 0; index < 4; index += 1) await sendVote(event, { voteType: 'gone' });
+  server.clock.advanceTime(HOUR_MS);
+  return event;
+}
+
+test('a reported fixed camera lasts 2 hours until it is approved', async () => {
+  const event = await sendReport({ type: 'speedcam', isFixed: true });
+  expect(event).toMatchObject({ isReviewed: false, validTo: getTimestamp(2 * HOUR_MS) });
+  server.clock.advanceTime(DAY_MS);
+
+  await decideReview(event, 'fixedCamera', true);
+
+  expect(await findInFeed(event)).toEqual({ ...event, isReviewed: true, validTo: undefined });
+});
+
+test.each([
+  { isApproved: true, expectedDayCount: 30 },
+  { isApproved: false, expectedDayCount: 7 },
+])(
+  'a 30-day closure lasts $expectedDayCount days when isApproved is $isApproved',
+  async ({ isApproved, expectedDayCount }) => {
+    const event = await sendReport({ type: 'closure', validTo: getTimestamp(30 * DAY_MS) });
+    await decideReview(event, 'longClosure', isApproved);
+
+    expect(await findInFeed(event)).toMatchObject({
+      validTo: getTimestamp(expectedDayCount * DAY_MS),
+    });
+  },
+);
+
+test('a gone majority ends a fixed camera only when a moderator agrees', async () => {
+  const event = await createCameraWithGoneMajority();
+  expect(await findInFeed(event)).toMatchObject({ goneVotes: 4 });
+
+  await decideReview(event, 'goneCamera', true);
+
+  expect(await findInFeed(event)).toBeUndefined();
+  expect(await isInHistory(event, getTimestamp(-1))).toBe(true);
+});
+
+test('a rejected gone majority loses its votes', async () => {
+  const event = await createCameraWithGoneMajority();
+  await decideReview(event, 'goneCamera', false);
+
+  expect(await findInFeed(event)).toMatchObject({ goneVotes: 0 });
+});
+
+test('a moderator edits fixed cameras, and no other event', async () => {
+  const camera = await sendReport({ type: 'speedcam', isFixed: true });
+  const body = { type: 'superSpeedcam', ...createPosition(), heading: 90, speedLimit: 70 } as const;
+  const saveCamera = ({ id }: RoadEvent) =>
+    moderator.api.request(routes.saveFixedCamera, { params: { id }, body });
+  await saveCamera(camera);
+
+  expect(await findInFeed(camera)).toEqual({
+    ...camera,
+    ...body,
+    isReviewed: true,
+    validTo: undefined,
+  });
+  expect(await getProblemCode(saveCamera(await sendReport()))).toBe('not-fixed-camera');
+});
+
+test('a removal happens once, shows its reason to the reporter, and can be undone', async () => {
+  const member = await server.createMember();
+  const event = await sendReport({ note: 'Szondáztatás' }, member);
+  const input = { params: { id: event.id }, body: { reason: 'False report' } };
+
+  const problemCodes = await Promise.all(
+    [1, 2].map(() => getProblemCode(moderator.api.request(routes.removeEvent, input))),
+  );
+
+  expect(problemCodes.sort()).toEqual(['already-decided', null]);
+  expect(await findInFeed(event)).toBeUndefined();
+  expect(await isInHistory(event, getTimestamp())).toBe(false);
+  expect(await getProblemCode(getEvent(event))).toBe('not-found');
+  expect(await member.api.request(roadEventRoutes.listOwnEvents, {})).toMatchObject({
+    events: [{ removalReason: 'False report' }],
+  });
+  expect(
+    await moderator.api.request(routes.listEvents, {
+      query: { status: 'removed', reporterId: member.user.id },
+    }),
+  ).toMatchObject({
+    events: [{ note: 'Szondáztatás', reporter: { email: member.user.email } }],
+  });
+
+  await moderator.api.request(routes.restoreEvent, input);
+  expect(await findInFeed(event)).toEqual(event);
+  expect(
+    await server.database
+      .select()
+      .from(auditEntries)
+      .where(eq(auditEntries.targetId, event.id))
+      .orderBy(auditEntries.id),
+  ).toMatchObject([
+    { action: 'road-event.remove', actorId: moderator.user.id, reason: 'False report' },
+    { action: 'road-event.restore' },
+  ]);
+});
+
+test('a suspension withdraws reports and votes, and blocks new ones until it is lifted', async () => {
+  const member = await server.createMember();
+  const [ownEvent, otherEvent] = [await sendReport({}, member), await sendReport()];
+  for (const voter of [undefined, undefined, member])
+    await sendVote(otherEvent, { voteType: 'gone' }, voter);
+  const params = { id: member.user.id };
+
+  await moderator.api.request(memberRoutes.suspendMember, { params, body: { reason: 'Spam' } });
+
+  expect(await findInFeed(ownEvent)).toBeUndefined();
+  expect(await findInFeed(otherEvent)).toMatchObject({ goneVotes: 2 });
+  expect(await getProblemCode(sendReport({}, member))).toBe('account-suspended');
+  await moderator.api.request(memberRoutes.reinstateMember, { params });
+  expect(await getProblemCode(sendReport({}, member))).toBeNull();
+});
