@@ -1,6 +1,4 @@
-import { authRoutes } from '@guide/core/accounts';
 import type { CardContent } from '@guide/core/cards';
-import type { TestServer } from '@guide/server/test';
 import type { TestDevice } from '../test-device';
 
 export function createCardContent(overrides: Partial<CardContent> = {}): CardContent {
@@ -20,13 +18,4 @@ export async function synchronizeDevices(...devices: TestDevice[]): Promise<void
   for (let round = 0; round < 2; round += 1) {
     await Promise.all(devices.map((device) => device.runtime.sync.runAllTasks()));
   }
-}
-
-export async function signInDevice(
-  device: TestDevice,
-  server: TestServer,
-  email: string,
-): Promise<void> {
-  await server.api.request(authRoutes.createCode, { body: { email } });
-  await device.runtime.session.signIn({ email, code: await server.inbox.readSignInCode(email) });
 }

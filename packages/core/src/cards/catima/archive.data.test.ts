@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
+import { getTestDataPath } from '@guide/tools/test';
 import { expect, test } from 'vitest';
 import { createCatimaArchive, parseCatimaExport } from './archive';
 
 function importSample(fileName: string) {
-  const dataDirectory = process.env.TEST_DATA_DIRECTORY ?? '../shared/data';
-  return parseCatimaExport(readFileSync(path.join(dataDirectory, 'imports/catima', fileName)));
+  return parseCatimaExport(readFileSync(getTestDataPath(`imports/catima/${fileName}`)));
 }
 
 test.each([

@@ -1,15 +1,13 @@
 import { cardRequestRoutes, type CardRequest } from '@guide/core/club';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useUser } from '../../../hooks/use-user';
 import {
   Badge,
   Banner,
-  EmptyState,
   ErrorState,
   ListRow,
   LoadingState,
@@ -19,6 +17,7 @@ import {
   Text,
   type Tone,
 } from '../../../ui';
+import { MemberGate } from '../../account';
 import { CardRequestForm } from './card-request-form';
 
 const STATUS_TONES: Record<CardRequest['status'], Tone> = {
@@ -28,26 +27,19 @@ const STATUS_TONES: Record<CardRequest['status'], Tone> = {
 };
 
 export function CardRequestScreen() {
-  const { t } = useTranslation(['wallet', 'common']);
-  const userId = useStore(useRuntime().session.store, ({ user }) => user?.id);
-  if (userId !== undefined) return <MemberCardRequests key={userId} userId={userId} />;
+  const { t } = useTranslation('wallet');
   return (
-    <Screen title={t('request.title')}>
-      <EmptyState
-        icon={BadgePercent}
-        title={t('request.signIn')}
-        message={t('request.introduction')}
-        action={{ label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') }}
-      />
-    </Screen>
+    <MemberGate title={t('request.title')} icon={BadgePercent} message={t('request.introduction')}>
+      <MemberCardRequests />
+    </MemberGate>
   );
 }
 
-function MemberCardRequests({ userId }: { userId: string }) {
+function MemberCardRequests() {
   const { t } = useTranslation('wallet');
   const { api } = useRuntime();
   const queryClient = useQueryClient();
-  const queryKey = ['card-requests', userId];
+  const queryKey = ['card-requests', useUser()?.id];
   const {
     data: requests,
     error,

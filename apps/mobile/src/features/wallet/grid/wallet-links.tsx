@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
+import { useUser } from '../../../hooks/use-user';
 import { ListRow } from '../../../ui';
 
 export function WalletLinks() {
   const { t } = useTranslation('wallet');
-  const isGuest = useStore(useRuntime().session.store, ({ user }) => user === null);
+  const isGuest = useUser() === null;
   return (
     <>
       {isGuest && (

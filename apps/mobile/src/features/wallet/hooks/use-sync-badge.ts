@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useUser } from '../../../hooks/use-user';
 import type { Tone } from '../../../ui';
 
 const SYNC_BADGES = {
@@ -18,8 +19,8 @@ const SYNC_BADGES = {
 } satisfies Record<string, { icon: LucideIcon; tone: Tone }>;
 
 function useSyncState(cardId: string): keyof typeof SYNC_BADGES {
-  const { wallet, session } = useRuntime();
-  const isGuest = useStore(session.store, ({ user }) => user === null);
+  const { wallet } = useRuntime();
+  const isGuest = useUser() === null;
   const hasConflict = useStore(wallet.store, ({ conflicts }) =>
     conflicts.some((conflict) => conflict.cardId === cardId),
   );

@@ -4,12 +4,9 @@ import { accountRoutes } from '@guide/core/accounts';
 import { MINUTE_MS } from '@guide/core/time';
 import { startTestServer } from '@guide/server/test';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { signInDevice } from '../../../../test/sign-in-device';
 import { createTestDevice, type TestDevice } from '../../../../test/test-device';
-import {
-  createCardContent,
-  signInDevice,
-  synchronizeDevices,
-} from '../../../../test/wallet/wallet-test-support';
+import { createCardContent, synchronizeDevices } from '../../../../test/wallet/wallet-test-support';
 
 const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg==';

@@ -139,7 +139,6 @@ export const wallet = {
     open: 'Request a discount card',
     openHint: 'Join the club and pay less at partner shops.',
     title: 'Discount card',
-    signIn: 'Sign in to request a card',
     introduction:
       'We post the club card to you and add it to your wallet. Show it wherever you see its logo.',
     name: 'Full name',

@@ -144,7 +144,6 @@ export const wallet: typeof en = {
     open: 'Kedvezménykártya igénylése',
     openHint: 'Lépj be a klubba, és fizess kevesebbet a partnerüzletekben.',
     title: 'Kedvezménykártya',
-    signIn: 'Az igényléshez jelentkezz be',
     introduction:
       'A klubkártyát postán küldjük, és a tárcádba is betesszük. Mutasd fel mindenhol, ahol a logóját látod.',
     name: 'Teljes név',
