@@ -1,4 +1,3 @@
-export { BUDAPEST_CENTER } from '@guide/core/geo';
 export { PlaceScreen } from './detail/place-screen';
 export { WrongInfoScreen } from './detail/wrong-info-screen';
 export { useEvents } from './hooks/use-events';

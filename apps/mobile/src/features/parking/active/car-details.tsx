@@ -1,3 +1,4 @@
+import { BUDAPEST_CENTER } from '@guide/core/geo';
 import { MAX_CAR_NOTE_LENGTH, type ParkingSession } from '@guide/core/parking';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
@@ -17,7 +18,6 @@ import {
   TextField,
   useAsyncAction,
 } from '../../../ui';
-import { BUDAPEST_CENTER } from '../../places';
 import { useParkedCarMarker } from './use-parked-car-marker';
 
 const CAR_ZOOM = 16;

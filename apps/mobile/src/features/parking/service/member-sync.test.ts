@@ -1,8 +1,8 @@
-import { accountRoutes, authRoutes } from '@guide/core/accounts';
+import { accountRoutes } from '@guide/core/accounts';
 import { createTestRequest } from '@guide/core/test/parking-fixtures';
-import { MINUTE_MS } from '@guide/core/time';
 import { startTestServer } from '@guide/server/test';
 import { afterAll, describe, expect, it } from 'vitest';
+import { signInDevice } from '../../../../test/sign-in-device';
 import { createTestDevice, type TestDevice } from '../../../../test/test-device';
 
 const server = await startTestServer();
@@ -14,11 +14,9 @@ async function launchDevice(): Promise<TestDevice> {
   return device;
 }
 
-async function signIn({ runtime }: TestDevice, email: string): Promise<void> {
-  server.clock.advanceTime(MINUTE_MS);
-  await server.api.request(authRoutes.createCode, { body: { email } });
-  await runtime.session.signIn({ email, code: await server.inbox.readSignInCode(email) });
-  await runtime.sync.runAllTasks();
+async function signInAndSync(device: TestDevice, email: string): Promise<void> {
+  await signInDevice(device, server, email);
+  await device.runtime.sync.runAllTasks();
 }
 
 const listVehicles = ({ runtime }: TestDevice) =>
@@ -29,10 +27,10 @@ describe('vehicles', () => {
   it("merges each guest's vehicles into the account, and hides them after signing out", async () => {
     const [firstDevice, secondDevice] = [await launchDevice(), await launchDevice()];
     await firstDevice.runtime.parking.vehicles.saveVehicle(createVehicle('ABC123', 'Van'));
-    await signIn(firstDevice, 'merge@example.com');
+    await signInAndSync(firstDevice, 'merge@example.com');
     await secondDevice.runtime.parking.vehicles.saveVehicle(createVehicle('ABC123'));
     await secondDevice.runtime.parking.vehicles.saveVehicle(createVehicle('XYZ789'));
-    await signIn(secondDevice, 'merge@example.com');
+    await signInAndSync(secondDevice, 'merge@example.com');
     await firstDevice.runtime.sync.runAllTasks();
 
     expect(listVehicles(firstDevice)).toMatchObject([
@@ -43,7 +41,7 @@ describe('vehicles', () => {
 
     await firstDevice.runtime.session.signOut();
     expect(listVehicles(firstDevice)).toEqual([]);
-    await signIn(firstDevice, 'another@example.com');
+    await signInAndSync(firstDevice, 'another@example.com');
     expect(listVehicles(firstDevice)).toEqual([]);
   });
 
@@ -51,7 +49,7 @@ describe('vehicles', () => {
     const device = await launchDevice();
     const [oldVehicle, newVehicle] = [createVehicle('OLD111'), createVehicle('NEW222')];
     await device.runtime.parking.vehicles.saveVehicle(oldVehicle);
-    await signIn(device, 'offline@example.com');
+    await signInAndSync(device, 'offline@example.com');
 
     device.network.setMode('offline');
     await device.runtime.parking.vehicles.deleteVehicle(oldVehicle.id);
@@ -77,7 +75,7 @@ describe('sessions', () => {
       },
     });
     const { parking, sync, api } = await device.launchApp();
-    await signIn(device, 'upload@example.com');
+    await signInAndSync(device, 'upload@example.com');
     const carPosition = { lat: 47.123456, lon: 19.654321 };
     await parking.startSession(createTestRequest({ carPosition }));
     await parking.updateSession({ type: 'carChanged', carPosition, carNote: 'Bakery' });
@@ -92,7 +90,7 @@ describe('sessions', () => {
     'keeps the running session after %s, and shows no earlier one',
     async (methodName) => {
       const device = await launchDevice();
-      await signIn(device, `${methodName.toLowerCase()}@example.com`);
+      await signInAndSync(device, `${methodName.toLowerCase()}@example.com`);
       const { parking, session, sync } = device.runtime;
       await parking.startSession(createTestRequest({ plate: 'OLD111' }));
       await parking.stopSession(parking.store.getState().session!.id);

@@ -11,7 +11,7 @@ const MAX_OPERATION_MICROTASK_COUNT = 10_000;
 /** Half of the kills aim at the short interval between an SMS and the write of its result. */
 const killArbitrary = fc.noBias(
   fc.oneof(
-    fc.record({ origin: fc.constant('operationStart'), microtaskCount: fc.nat(200) }),
+    fc.record({ origin: fc.constant('operationStart'), microtaskCount: fc.nat(250) }),
     fc.record({ origin: fc.constant('sms'), microtaskCount: fc.nat(30) }),
   ),
 );

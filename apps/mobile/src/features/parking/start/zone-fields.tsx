@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Banner, Section, SPACING, Text } from '../../../ui';
+import { Banner, LocationBanner, Section, SPACING, Text } from '../../../ui';
 import { ChipGroup } from '../components/chip-group';
 import { CodeField } from '../components/code-field';
 import type { ZoneSelection } from './use-zone-selection';
@@ -26,6 +26,7 @@ export function ZoneFields({ selection }: { selection: ZoneSelection }) {
 
   return (
     <Section>
+      <LocationBanner />
       <View style={styles.field}>
         <View style={styles.columns}>
           <View style={styles.code}>

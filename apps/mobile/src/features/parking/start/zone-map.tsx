@@ -1,10 +1,9 @@
-import { getBoundingBox, type Coordinates } from '@guide/core/geo';
+import { BUDAPEST_CENTER, getBoundingBox, type Coordinates } from '@guide/core/geo';
 import type { ParkingZone } from '@guide/core/parking';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MapView, SPACING, useIsMapAvailable } from '../../../ui';
-import { BUDAPEST_CENTER } from '../../places';
 import type { ZoneSelection } from './use-zone-selection';
 
 const ZOOM = 14;
