@@ -4,7 +4,7 @@ import path from 'node:path';
 import { execa } from 'execa';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import createAppConfig from './app.config';
-import withOptionalModules from './optional-modules/with-optional-modules';
+import withOptionalModules from './optional-modules/with-optional-modules.cjs';
 
 const SETTINGS_GRADLE = "expoAutolinking.useExpoModules()\n\ninclude ':app'\n";
 

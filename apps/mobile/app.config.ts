@@ -170,7 +170,7 @@ export default function createAppConfig({
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_API_KEY }],
-      ['./optional-modules/with-optional-modules.js', settings.OPTIONAL_MODULES],
+      ['./optional-modules/with-optional-modules.cjs', settings.OPTIONAL_MODULES],
     ],
   };
 }

@@ -7,6 +7,7 @@ import {
   createExpoPlatformServices,
   type BuildSettings,
 } from './src/platform/expo-platform-services';
+import { getNativeMap } from './src/platform/map/native-map';
 import { ExpoBarcodeScanner } from './src/platform/scanner/expo-barcode-scanner';
 import { createRuntimeLoader } from './src/runtime/runtime-loader';
 
@@ -25,7 +26,7 @@ void preventAutoHideAsync();
 registerRootComponent(() => (
   <AppRoot
     runtimeLoader={runtimeLoader}
-    mapComponent={null}
+    mapComponent={getNativeMap()}
     scannerComponent={ExpoBarcodeScanner}
   />
 ));

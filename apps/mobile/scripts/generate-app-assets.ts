@@ -2,10 +2,10 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { WaveFile } from 'wavefile';
+import wavefile from 'wavefile';
 import { TONE_FILE } from '../src/platform/audio/tone-and-speech-output';
 
-const ASSET_DIRECTORY = path.join(__dirname, '../assets');
+const ASSET_DIRECTORY = path.join(import.meta.dirname, '../assets');
 const GREEN = '#14603C';
 const RED = '#C0201E';
 const WHITE = '#FFFFFF';
@@ -81,9 +81,9 @@ async function writeAlertTone(): Promise<void> {
     { length: TONE_FILE.durationSeconds * SAMPLE_RATE_HZ },
     (_, index) => getToneAmplitude(index / SAMPLE_RATE_HZ) * 0x7fff,
   );
-  const waveFile = new WaveFile();
+  const waveFile = new wavefile.WaveFile();
   waveFile.fromScratch(1, SAMPLE_RATE_HZ, '16', samples);
   await writeFile(path.join(ASSET_DIRECTORY, 'alert-tone.wav'), waveFile.toBuffer());
 }
 
-void Promise.all([writeImages(), writeAlertTone()]);
+await Promise.all([writeImages(), writeAlertTone()]);

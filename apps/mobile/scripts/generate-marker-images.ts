@@ -23,7 +23,7 @@ import {
 } from '../src/platform/map/marker-appearance';
 import { getClusterImageName, getMarkerImageName } from '../src/platform/map/marker-image-names';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/markers');
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/markers');
 const FONT_FILE = require.resolve('@expo-google-fonts/fira-sans/700Bold/FiraSans_700Bold.ttf');
 const BASE_DPI = 72;
 const SCALES = [1, 3];

@@ -6,7 +6,8 @@ import type { ApiClientOptions } from '@guide/core/api';
 import type { Clock } from '@guide/core/time';
 import { expect, onTestFinished } from 'vitest';
 import { createSimulatedDevice } from '../dev/stand-ins/simulated-device';
-import { createAppRuntime, type AppRuntime } from '../src/runtime/create-app-runtime';
+import type { AppRuntime } from '../src/runtime/create-app-runtime';
+import { createRuntimeLoader } from '../src/runtime/runtime-loader';
 import { createAppProcess } from './app-process';
 import { createBetterSqliteDriver } from '../src/platform/database/better-sqlite-driver';
 import { createTestDataset, type TestBundle } from './test-dataset';
@@ -66,7 +67,7 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
       dataset: createTestDataset(databaseDirectory, bundle, installedAtMs),
       reportError: (error) => void reportedErrors.push(error),
     });
-    runtime = await createAppRuntime(appProcess.platformServices);
+    runtime = await createRuntimeLoader(appProcess.platformServices).loadRuntime();
     return runtime;
   }
 

@@ -2,17 +2,14 @@ import type { Coordinates } from '@guide/core/geo';
 import { SECOND_MS, systemClock } from '@guide/core/time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PermissionStatus } from '../../src/platform/permission-status';
+import type { RuntimeLoader } from '../../src/runtime/runtime-loader';
 import { createSimulatedDevice } from '../stand-ins/simulated-device';
 import { createDrivePlayer } from './drive-player';
+import { receivePushMessages } from './receive-push-messages';
+import type { SimulatorSettings } from './simulator-settings';
 
 const STATIONARY_FIX_INTERVAL_MS = 5 * SECOND_MS;
-
-/** The contents of `settings.json` in the public directory. */
-export interface SimulatorSettings {
-  apiUrl: string;
-  /** Positions that the panel offers. A new device starts at the first. */
-  positions: (Coordinates & { label: string })[];
-}
+const PUSH_POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 export type BrowserSimulator = ReturnType<typeof createBrowserSimulator>;
 
@@ -20,6 +17,8 @@ declare global {
   interface Window {
     /** Lets the workbench and browser tests control the device on which this page's app runs. */
     simulator?: BrowserSimulator;
+    /** Lets browser tests prepare a state, such as a session, that they do not test. */
+    runtimeLoader?: RuntimeLoader;
   }
 }
 
@@ -86,6 +85,12 @@ export function createBrowserSimulator(settings: SimulatorSettings) {
     runTick();
     setInterval(runTick, SECOND_MS);
   }
+
+  async function pollPushMessages(): Promise<void> {
+    await receivePushMessages(simulatedDevice, settings.pushMessagesUrl);
+    setTimeout(() => void pollPushMessages(), PUSH_POLL_INTERVAL_MS);
+  }
+  void pollPushMessages();
 
   return { settings, services, stores, drivePlayer, advanceClock: simulatedDevice.advanceClock };
 }

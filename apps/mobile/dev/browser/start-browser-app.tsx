@@ -3,15 +3,13 @@ import { AppRoot } from '../../src/app-root';
 import { createExpoDatabaseDriver } from '../../src/platform/database/expo-database-driver';
 import { createExpoPhotoPicker } from '../../src/platform/photos/expo-photo-picker';
 import { createRuntimeLoader } from '../../src/runtime/runtime-loader';
+import { createMapLibreMap } from '../map/maplibre-map';
 import { createBrowserBarcodeScanner } from '../scanner/browser-barcode-scanner';
 import { createBrowserDataset } from './browser-dataset';
 import { createBrowserDocumentExchange } from './browser-document-exchange';
-import {
-  createBrowserSimulator,
-  SIMULATOR_READY_MESSAGE,
-  type SimulatorSettings,
-} from './browser-simulator';
+import { createBrowserSimulator, SIMULATOR_READY_MESSAGE } from './browser-simulator';
 import { fetchPublicFile } from './public-files';
+import type { SimulatorSettings } from './simulator-settings';
 import { SmsComposer } from './sms-composer';
 
 /** Runs the app on a simulated device, with real SQLite and the real server. */
@@ -35,15 +33,17 @@ export async function startBrowserApp(): Promise<void> {
           : photoPicker.pickPhoto(source, maxSizePixels),
     },
   });
+  const mapComponent = createMapLibreMap(settings.apiUrl);
   const scannerComponent = createBrowserBarcodeScanner(async () => getCameraPermission());
 
   window.simulator = simulator;
+  window.runtimeLoader = runtimeLoader;
   window.parent.postMessage(SIMULATOR_READY_MESSAGE);
   registerRootComponent(() => (
     <>
       <AppRoot
         runtimeLoader={runtimeLoader}
-        mapComponent={null}
+        mapComponent={mapComponent}
         scannerComponent={scannerComponent}
       />
       <SmsComposer gateway={simulator.services.sms} />

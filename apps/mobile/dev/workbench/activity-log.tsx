@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
+import { PUSH_ID_PREFIX } from '../browser/receive-push-messages';
 import { formatClockTime, Section, StoreSwitch, type PanelProps } from './controls';
 
 const MAX_ENTRY_COUNT = 100;
@@ -25,7 +26,7 @@ function useLogEntries({ stores }: PanelProps['simulator']) {
       text,
     })),
     ...delivered.map(({ id, triggerTimeMs, title, body }) => ({
-      kind: id.startsWith('push-') ? 'Push' : 'Notification',
+      kind: id.startsWith(PUSH_ID_PREFIX) ? 'Push' : 'Notification',
       timeMs: triggerTimeMs,
       title,
       text: body,

@@ -1,0 +1,78 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { createAppDriver, type AppDriver } from './support/app-driver';
+import { startBackend, type Backend, type BackendOptions } from './support/backend';
+import { DESKTOP_OPTIONS } from './support/browser-options';
+
+export { expect };
+export { DEMO_DRIVE, POSITIONS } from './support/sample-data';
+export type { AppDriver };
+export type TestOptions = BackendOptions;
+
+interface TestFixtures {
+  backend: Backend;
+  /** The real server, with a database and an SMTP inbox for this test alone. */
+  server: Backend['server'];
+  /** The uncaught and the reported errors of every page. The test fails unless it ends empty. */
+  pageErrors: string[];
+  /** Opens a page in a new browser profile. */
+  createPage: (options?: BrowserContextOptions) => Promise<Page>;
+  /** The app in `page`. It starts with `app.launch()`. */
+  app: AppDriver;
+  /** Installs the app on another device, or anew. */
+  createApp: () => Promise<AppDriver>;
+  /** Opens the website in a new browser profile, by default at desktop size. */
+  openWebsite: (path?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = base.extend<TestOptions & TestFixtures>({
+  datasetName: ['sample', { option: true }],
+  backend: async ({ datasetName }, use) => {
+    const backend = await startBackend({ datasetName });
+    await use(backend);
+    await backend.close();
+  },
+  server: ({ backend }, use) => use(backend.server),
+  // The dependency on `backend` closes the pages before their server.
+  pageErrors: async ({ backend }, use) => {
+    const pageErrors: string[] = [];
+    await use(pageErrors);
+    expect(pageErrors, `Errors in the clients of ${backend.server.url}`).toEqual([]);
+  },
+  createPage: async ({ browser, pageErrors }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', (event) =>
+        pageErrors.push(event.error().stack || event.error().message),
+      );
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+  page: async ({ createPage }, use) => use(await createPage()),
+  app: ({ page, backend }, use) => use(createAppDriver(page, backend)),
+  createApp: ({ createPage, backend }, use) =>
+    use(async () => createAppDriver(await createPage(), backend)),
+  openWebsite: ({ createPage, server }, use) =>
+    use(async (path = '/', options) => {
+      const page = await createPage({ ...DESKTOP_OPTIONS, baseURL: server.url, ...options });
+      await page.goto(path);
+      return page;
+    }),
+});
+
+export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect(seriousViolations).toEqual([]);
+}

@@ -1,0 +1,31 @@
+import { MINUTE_MS, SECOND_MS } from '@guide/core/time';
+import { defineConfig } from '@playwright/test';
+import type { TestOptions } from './fixtures';
+import { findChromium, PHONE_OPTIONS } from './support/browser-options';
+
+const DATA_TEST_PATTERN = '**/*.data.spec.ts';
+
+export default defineConfig<TestOptions>({
+  globalSetup: './support/build-clients.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 2 * MINUTE_MS,
+  expect: { timeout: 20 * SECOND_MS },
+  use: {
+    ...PHONE_OPTIONS,
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 20 * SECOND_MS,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'default', testMatch: '**/*.spec.ts', testIgnore: DATA_TEST_PATTERN },
+    {
+      name: 'data',
+      testMatch: DATA_TEST_PATTERN,
+      timeout: 5 * MINUTE_MS,
+      use: { datasetName: 'budapest' },
+    },
+  ],
+});

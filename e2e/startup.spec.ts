@@ -1,0 +1,37 @@
+import { expect, test } from './fixtures';
+
+test('a failed start shows its cause, and a retry opens the app', async ({
+  app,
+  page,
+  pageErrors,
+}) => {
+  await page.route('**/dataset/public.db', (route) => route.abort(), { times: 1 });
+  await app.launch('/discover');
+  await expect(page.getByRole('heading', { name: 'The app could not start' })).toBeVisible();
+  await expect(page.getByText('Failed to fetch')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
+  expect(pageErrors.splice(0)).toEqual([expect.stringContaining('Failed to fetch')]);
+});
+
+test('a tapped push message opens its screen', async ({ app, page, server }) => {
+  await app.launch('/discover');
+  await server.push.sendMessages([
+    {
+      pushToken: (await app.getState('push')).pushToken!,
+      channel: 'moderation',
+      title: 'Your card has been sent',
+      body: 'It is in your wallet.',
+      path: '/cards',
+      collapseId: 'card-request',
+      ttlSeconds: 60,
+    },
+  ]);
+  await expect.poll(async () => (await app.getState('notifications')).visible).toHaveLength(1);
+
+  await app.openNotification('push-card-request');
+
+  await expect(page.getByRole('heading', { name: 'Cards', exact: true })).toBeVisible();
+});

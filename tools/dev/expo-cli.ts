@@ -1,0 +1,29 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { execa } from 'execa';
+
+export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+/** The Expo project of the production entry. */
+export const APP_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile');
+/** The Expo project of the dev entry. */
+export const SIMULATOR_DIRECTORY = path.join(APP_DIRECTORY, 'dev');
+
+/** Runs the Expo CLI without prompts, and without contacting Expo's services. */
+export function runExpo(
+  projectDirectory: string,
+  cliArguments: string[],
+  environment: Record<string, string> = {},
+) {
+  return execa('expo', cliArguments, {
+    cwd: projectDirectory,
+    preferLocal: true,
+    stdin: 'ignore',
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      ...environment,
+    },
+  });
+}
