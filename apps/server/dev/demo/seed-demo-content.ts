@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../src/server-module';
+import { seedDemoCards } from './demo-cards';
 import { seedDemoRoadEvents } from './demo-road-events';
 import { seedDemoUsers, type DemoUsers } from './demo-users';
 
@@ -7,6 +8,7 @@ type DemoSeed = (context: ServerContext, users: DemoUsers) => Promise<void>;
 
 const DEMO_SEEDS: DemoSeed[] = [
   // In the order in which they run.
+  seedDemoCards,
   seedDemoRoadEvents,
 ];
 

@@ -1,0 +1,94 @@
+import { expect, test } from '../fixtures';
+import { decodeScreen, getButton, importCards } from './wallet-page';
+
+/** ZXing reports UPC as the equivalent 13-digit number. */
+const BARCODES = [
+  { catimaFormat: 'AZTEC', format: 'Aztec', value: '0042-Tűrő' },
+  { catimaFormat: 'CODABAR', format: 'Codabar', value: 'A0012345678B' },
+  { catimaFormat: 'CODE_128', format: 'Code128', value: 'd0340000000093' },
+  { catimaFormat: 'CODE_39', format: 'Code39', value: '007-AB' },
+  { catimaFormat: 'CODE_93', format: 'Code93', value: '0012ab' },
+  { catimaFormat: 'DATA_MATRIX', format: 'DataMatrix', value: '0012\u001d34\u001e\u0004' },
+  { catimaFormat: 'EAN_13', format: 'EAN13', value: '5991234567894' },
+  { catimaFormat: 'EAN_8', format: 'EAN8', value: '00123457' },
+  { catimaFormat: 'ITF', format: 'ITF', value: '0012345678' },
+  { catimaFormat: 'PDF_417', format: 'PDF417', value: '0012 Kőrösi Pékség' },
+  { catimaFormat: 'QR_CODE', format: 'QRCode', value: 'Árvíztűrő tükörfúrógép' },
+  { catimaFormat: 'UPC_A', format: 'EAN13', value: '036000291452', text: '0036000291452' },
+  { catimaFormat: 'UPC_E', format: 'UPCE', value: '04252614', text: '0042100005264' },
+];
+
+test('an independent decoder reads all 13 formats from the dark screen', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.launch('/cards', { network: { mode: 'offline' } });
+  await importCards(
+    page,
+    BARCODES.map(({ catimaFormat, value }) => [catimaFormat, value, catimaFormat]),
+  );
+  await page.getByRole('button', { name: /^AZTEC/ }).click();
+
+  for (const [index, { format, value, text = value }] of BARCODES.entries()) {
+    if (index > 0) await getButton(page, 'Next card').click();
+    await expect.poll(() => decodeScreen(page)).toEqual([{ format, text }]);
+  }
+});
+
+test('scans survive synchronization and are redrawn on another phone', async ({
+  app,
+  page,
+  createApp,
+}) => {
+  const scans = [
+    { name: 'UPC-A on iOS', text: '0036000291452' },
+    { name: 'QR on Android', text: 'MECARD:N:Tűrő Ödön;;' },
+  ];
+  await app.launch('/cards');
+  await app.signIn('member@example.com');
+  for (const { name } of scans) {
+    await getButton(page, 'Add card').click();
+    await getButton(page, `Simulate ${name}`).click();
+    await page.getByLabel('Name', { exact: true }).fill(name);
+    await getButton(page, 'Save').click();
+    await expect(getButton(page, `${name}, Synced`)).toBeVisible();
+  }
+
+  const otherApp = await createApp();
+  await otherApp.launch('/cards');
+  await otherApp.signIn('member@example.com');
+  for (const { name, text } of scans) {
+    await getButton(otherApp.page, `${name}, Synced`).click();
+    await expect.poll(() => decodeScreen(otherApp.page)).toMatchObject([{ text }]);
+    await otherApp.page.goBack();
+  }
+});
+
+test('the production scanner reads a card from a video stream, with a local decoder', async ({
+  app,
+  page,
+}) => {
+  const hostnames = new Set<string>();
+  page.on('request', (request) => hostnames.add(new URL(request.url()).hostname));
+  await app.launch('/wallet/add');
+  await getButton(page, 'Simulate EAN-13').click();
+  const picture = await page.getByRole('img', { name: 'Barcode' }).screenshot();
+  await page.getByLabel('Card number').fill('');
+  await page.evaluate(
+    async (imageUrl) => {
+      const image = Object.assign(new Image(), { src: imageUrl });
+      await image.decode();
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width: image.width,
+        height: image.height,
+      });
+      setInterval(() => canvas.getContext('2d')!.drawImage(image, 0, 0), 100);
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    },
+    `data:image/png;base64,${picture.toString('base64')}`,
+  );
+
+  await getButton(page, 'Scan a card').click();
+  await getButton(page, 'Use the webcam').click();
+
+  await expect(page.getByLabel('Card number')).toHaveValue('5991234567894');
+  expect([...hostnames].filter(Boolean)).toEqual(['127.0.0.1']);
+});

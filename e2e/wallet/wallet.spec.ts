@@ -1,0 +1,163 @@
+import { readFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { parseCatimaExport } from '@guide/core/cards';
+import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/club';
+import sharp from 'sharp';
+import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
+import { chooseFile, decodeScreen, getButton, importCards } from './wallet-page';
+
+const EMAIL = 'member@example.com';
+const KOSAR_SHOP_POSITION = { lat: 47.50582, lon: 19.05957 };
+
+test('a card added offline syncs at sign-in and returns after a reinstall @acceptance-8', async ({
+  app,
+  page,
+  createApp,
+}) => {
+  await app.launch('/cards', {
+    network: { mode: 'offline' },
+    sensors: { cameraPermission: 'denied' },
+  });
+  await getButton(page, 'Add card').click();
+  await expect(page.getByText('not allowed to use the camera')).toBeVisible();
+  await page.getByLabel('Name', { exact: true }).fill('Kőrösi');
+  await page.getByLabel('Card number').fill('5991234567895');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('The check digit does not match')).toBeVisible();
+  await page.getByLabel('Card number').fill('5991234567894');
+  const buffer = await sharp({
+    create: { width: 640, height: 400, channels: 3, background: 'teal' },
+  })
+    .png()
+    .toBuffer();
+  await chooseFile(page, 'Choose photo', { name: 'card.png', mimeType: 'image/png', buffer });
+  await expect(page.getByRole('img', { name: 'Front photo' })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Kőrösi, On this phone only')).toBeVisible();
+
+  await app.setNetwork('online');
+  await app.signIn(EMAIL);
+  await expect(getButton(page, 'Kőrösi, Synced')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await page.close();
+
+  const reinstalledApp = await createApp();
+  await reinstalledApp.launch('/cards');
+  await expect(reinstalledApp.page.getByText('Leave the plastic at home')).toBeVisible();
+  await reinstalledApp.signIn(EMAIL);
+  await getButton(reinstalledApp.page, 'Kőrösi, Synced').click();
+  await expect
+    .poll(() => decodeScreen(reinstalledApp.page))
+    .toMatchObject([{ text: '5991234567894' }]);
+  await expect(reinstalledApp.page.getByRole('img', { name: 'Front photo' })).toHaveJSProperty(
+    'naturalWidth',
+    640,
+  );
+});
+
+test('a nearby shop’s card comes first, and its screen is bright only while in view', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/cards', { network: { mode: 'offline' }, position: KOSAR_SHOP_POSITION });
+  await importCards(page, [
+    ['Aranyhal', '1111', 'CODE_128'],
+    ['Kosar Plus', '2222', 'CODE_128'],
+  ]);
+  await getButton(page, 'Kosar Plus, Nearby, On this phone only').click();
+  await expect(page.getByText('1 / 2')).toBeVisible();
+  const expectBrightScreen = (isBright: boolean) =>
+    expect
+      .poll(() => app.getState('screen'))
+      .toMatchObject({ isMaximumBrightness: isBright, keepAwakeTags: isBright ? ['card'] : [] });
+  await expectBrightScreen(true);
+  await expectNoSeriousAxeViolations(page);
+
+  await page.mouse.move(330, 220);
+  await page.mouse.down();
+  await page.mouse.move(60, 220, { steps: 8 });
+  await page.mouse.up();
+  await expect.poll(() => decodeScreen(page)).toMatchObject([{ text: '1111' }]);
+
+  for (const isInForeground of [false, true]) {
+    await app.setForeground(isInForeground);
+    await expectBrightScreen(isInForeground);
+  }
+  await page.goBack();
+  await expectBrightScreen(false);
+
+  await app.launch('/categories/shop');
+  await page.getByRole('button', { name: /^Kosár ABC/ }).click();
+  await page.getByRole('button', { name: /^Kosar Plus/ }).click();
+  await expect.poll(() => decodeScreen(page)).toMatchObject([{ text: '2222' }]);
+});
+
+test('a card is found, edited, deleted, restored and exported', async ({ app, page }) => {
+  await app.launch('/cards', { network: { mode: 'offline' } });
+  await importCards(page, [
+    ['Aranyhal', '1111', 'CODE_128'],
+    ['Zöldséges', '2222', 'QR_CODE'],
+  ]);
+  await page.getByRole('searchbox').fill('zold');
+  await expect(page.getByRole('button', { name: /^Aranyhal/ })).toBeHidden();
+  await page.getByRole('button', { name: /^Zöldséges/ }).click();
+  await getButton(page, 'Add to favourites').click();
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Note').fill('Double points');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Delete card').click();
+  await expect(page.getByText('No matching card')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect(getButton(page, 'Zöldséges, Favourite, On this phone only')).toBeVisible();
+
+  await getButton(page, 'Import and export').click();
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Export cards').click();
+  const archive = await readFile(await (await download).path());
+  expect(parseCatimaExport(archive).map((card) => card.content)).toMatchObject([
+    { name: 'Zöldséges', note: 'Double points' },
+    { name: 'Aranyhal' },
+  ]);
+
+  await chooseFile(page, 'Choose a file', {
+    name: 'cards.zip',
+    mimeType: 'application/zip',
+    buffer: archive.subarray(0, 100),
+  });
+  await expect(page.getByRole('alert')).toContainText('damaged or incomplete');
+});
+
+test('a requested discount card arrives in the wallet once it is sent', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.launch('/cards');
+  await app.signIn(EMAIL);
+  await page.getByRole('button', { name: /^Request a discount card/ }).click();
+  await page.getByLabel('Full name').fill('Minta Ödön');
+  await page.getByLabel('Postal address').fill('1051 Budapest, Minta utca 1.');
+  await getButton(page, 'Send request').click();
+  await expect(page.getByText('Requested', { exact: true })).toBeVisible();
+  await expect(getButton(page, 'Send request')).toBeHidden();
+
+  const { api } = await server.createMember({ role: 'moderator' });
+  const cardProgramId = randomUUID();
+  await api.request(cardProgramRoutes.saveProgram, {
+    params: { id: cardProgramId },
+    body: { name: 'Útitárs', description: '', color: '#1A56A8' },
+  });
+  const { requests } = await api.request(cardRequestRoutes.listRequests, {
+    query: { status: 'requested' },
+  });
+  await api.request(cardRequestRoutes.decideRequest, {
+    params: { id: requests[0]!.id },
+    body: { status: 'sent', cardProgramId, cardNumber: '000123' },
+  });
+
+  await page.goBack();
+  await getButton(page, 'Útitárs, Synced').click();
+  await expect.poll(() => decodeScreen(page)).toMatchObject([{ text: '000123' }]);
+});
