@@ -1,9 +1,11 @@
 import { EventEmitter, once } from 'node:events';
+import { getEndPushTimeMs, parkingRoutes } from '@guide/core/parking';
+import { formatTimestamp } from '@guide/core/time';
 import { sql } from 'drizzle-orm';
 import { createRecordingPushGateway } from '../dev/recording-push-gateway';
 import type { Database } from '../src/database';
+import { createLogger } from '../src/logger';
 import { broadcastJob } from '../src/modules/promotions/broadcast';
-import { sendPushToDevice } from '../src/modules/push';
 import type { PushGateway, PushMessage } from '../src/modules/push/push-gateway';
 import {
   createPromotionContent,
@@ -11,6 +13,7 @@ import {
   publishListing,
   registerDevice,
 } from './business-fixtures';
+import { createActiveParkingRecord } from './parking-record';
 import { startTestServer } from './test-server';
 
 async function insertSubscribers(database: Database, deviceCount: number): Promise<void> {
@@ -56,7 +59,8 @@ export async function runInterruptedBroadcast(deviceCount: number): Promise<Push
       return tickets;
     },
   };
-  const server = await startTestServer({ gateways: { push } });
+  const server = await startTestServer({ gateways: { push }, logger: createLogger('silent') });
+  let blockedWorker: Promise<void> | undefined;
   try {
     const [owner, driver] = [await server.createMember(), await server.createMember()];
     const moderator = await server.createMember({ role: 'moderator' });
@@ -68,33 +72,22 @@ export async function runInterruptedBroadcast(deviceCount: number): Promise<Push
       createPromotionContent(await publishListing(owner, moderator)),
     );
 
-    const blockedWorker = server.runDueJobs();
+    blockedWorker = server.runDueJobs();
     await once(workerEvents, 'blocked');
-    const text = { title: 'Parking ends soon', body: 'Z1' };
-    await sendPushToDevice(
-      {
-        userId: driver.user.id,
-        deviceId,
-        channel: 'parking',
-        path: '/parking',
-        collapseId: 'parking',
-        ttlSeconds: 300,
-        texts: { hu: text, en: text },
-      },
-      server.context,
-    );
+    const record = createActiveParkingRecord(server.clock.getTimeMs());
+    await driver.api.request(parkingRoutes.saveSession, { body: { deviceId, record } });
+    server.clock.setTime(formatTimestamp(getEndPushTimeMs(record) ?? Number.NaN));
+    await server.runDueJobs();
     // A scheduled run must not send while the first worker holds the lock.
     await broadcastJob.runJob({}, server.context);
 
     await terminateBroadcastConnection(server.database);
     await broadcastJob.runJob({}, server.context);
     await server.runDueJobs();
-    const messages = [...recorder.messages];
-
+    return [...recorder.messages];
+  } finally {
     workerEvents.emit('released');
     await blockedWorker;
-    return messages;
-  } finally {
     await server.close();
   }
 }

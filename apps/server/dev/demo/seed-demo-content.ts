@@ -1,6 +1,9 @@
 import type { ServerContext } from '../../src/server-module';
 import { seedDemoCards } from './demo-cards';
+import { seedDemoEvents } from './demo-events';
 import { seedDemoRoadEvents } from './demo-road-events';
+import { seedDemoShops } from './demo-shops';
+import { seedDemoSubmissions } from './demo-submissions';
 import { seedDemoUsers, type DemoUsers } from './demo-users';
 
 /** Runs at every start and on any dataset, so it must be idempotent. */
@@ -10,6 +13,9 @@ const DEMO_SEEDS: DemoSeed[] = [
   // In the order in which they run.
   seedDemoCards,
   seedDemoRoadEvents,
+  seedDemoShops,
+  seedDemoEvents,
+  seedDemoSubmissions,
 ];
 
 export async function seedDemoContent(context: ServerContext): Promise<void> {

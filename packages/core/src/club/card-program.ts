@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { createSearchKey } from '../text';
 
 export const cardProgramContentSchema = z.object({
   name: z.string().trim().min(1).max(60),
@@ -12,15 +11,3 @@ export type CardProgramContent = z.infer<typeof cardProgramContentSchema>;
 /** A kind of discount card that listings can accept. */
 export const cardProgramSchema = cardProgramContentSchema.extend({ id: z.string() });
 export type CardProgram = z.infer<typeof cardProgramSchema>;
-
-/** Returns the programmes whose name occurs, as whole words, in the name of a wallet card. */
-export function findProgramsByCardNames(
-  programs: readonly CardProgram[],
-  cardNames: readonly string[],
-): CardProgram[] {
-  const cardKeys = cardNames.map((name) => ` ${createSearchKey(name)} `);
-  return programs.filter((program) => {
-    const programKey = ` ${createSearchKey(program.name)} `;
-    return cardKeys.some((cardKey) => cardKey.includes(programKey));
-  });
-}

@@ -1,7 +1,5 @@
 import type { ServerModule } from '../../server-module';
 import { registerQueueRoutes } from './routes';
 
-export { decideSubmission } from './decide-submission';
-
 /** Separate from `moderation`, which the modules that a decision changes depend on. */
 export const moderationQueueModule: ServerModule = { registerRoutes: registerQueueRoutes };

@@ -5,7 +5,7 @@ import { listOwnPlaces, registerPlaceRoutes } from './routes';
 
 export { applyPlaceSubmission } from './apply-submission';
 export { convertToPlace, placeFeed } from './place-feed';
-export { createPlace, removeAcceptedProgram } from './place-writes';
+export { createPlace, removeAcceptedProgram, updatePlace } from './place-writes';
 
 export const placesModule: ServerModule = {
   registerRoutes: registerPlaceRoutes,

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { accountRoutes, authRoutes, memberRoutes } from '@guide/core/accounts';
+import { cardRequestRoutes } from '@guide/core/club';
+import { moderationRoutes } from '@guide/core/moderation';
+import { placeModerationRoutes, placeRoutes } from '@guide/core/places';
+import { roadEventRoutes } from '@guide/core/road-events';
+import { sql } from 'drizzle-orm';
+import { afterAll, describe, expect, it } from 'vitest';
+import { photos } from '../src/modules/photos/tables';
+import {
+  createListing,
+  findPublicRecord,
+  publishContent,
+  rejectSubmission,
+} from './business-fixtures';
+import { loadSampleDataset } from './load-sample-dataset';
+import { PERSONAL_DATA, prepareMemberActivity } from './member-activity';
+import { startTestServer, type TestMember } from './test-server';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+await loadSampleDataset(server);
+const moderator = await server.createMember({ role: 'moderator' });
+
+/** Lists the tables of every schema in which a row contains one of `values`, as text or as bytes. */
+async function findTablesContaining(values: string[]): Promise<string[]> {
+  const patterns = values.flatMap((value) => [
+    `%${value}%`,
+    `%${Buffer.from(value).toString('hex')}%`,
+  ]);
+  const { rows: tables } = await server.database.execute<{ name: string }>(sql`
+    SELECT relid::regclass::text AS name FROM pg_stat_user_tables WHERE relname <> 'spatial_ref_sys'`);
+  const tableNames = [];
+  for (const { name } of tables) {
+    const { rowCount } = await server.database.execute(
+      sql`SELECT FROM ${sql.raw(name)} AS table_row WHERE table_row::text ILIKE any(${sql.param(patterns)})`,
+    );
+    if (rowCount) tableNames.push(name);
+  }
+  return tableNames;
+}
+
+async function claimAndEditPlace(owner: TestMember): Promise<string> {
+  const { email, phone, postalAddress } = PERSONAL_DATA;
+  const placeId = randomUUID();
+  await moderator.api.request(placeModerationRoutes.savePlace, {
+    params: { id: placeId },
+    body: createListing(),
+  });
+  await publishContent(owner, moderator, { type: 'claim', placeId, evidence: postalAddress });
+  await publishContent(owner, moderator, {
+    type: 'revision',
+    placeId,
+    listing: createListing({ email, phone }),
+  });
+  return placeId;
+}
+
+describe('account deletion', () => {
+  it('leaves nothing that identifies the member in any table, and keeps their reports', async () => {
+    const { member, ids, shopId, writes } = await prepareMemberActivity(server, moderator);
+    for (const { sendRequest } of writes) await sendRequest(member.api);
+    const claimedPlaceId = await claimAndEditPlace(member);
+    const reason = `Dear ${PERSONAL_DATA.displayName}`;
+    await rejectSubmission(moderator, ids.revision, reason);
+    await moderator.api.request(cardRequestRoutes.decideRequest, {
+      params: { id: ids.cardRequest },
+      body: { status: 'rejected', reason },
+    });
+    await server.api.request(authRoutes.createCode, { body: { email: PERSONAL_DATA.email } });
+    const identifiers = [member.user.id, ids.device, ...Object.values(PERSONAL_DATA)];
+    expect(await findTablesContaining(identifiers)).toEqual(
+      expect.arrayContaining([
+        'audit_entries',
+        'cards',
+        'feed_entries',
+        'parking_sessions',
+        'places',
+        'queued_pushes',
+        'road_events',
+      ]),
+    );
+
+    await member.api.request(accountRoutes.deleteAccount, {});
+
+    expect(await findTablesContaining(identifiers)).toEqual([]);
+    expect(await server.database.$count(photos)).toBe(0);
+    expect(await findPublicRecord(server, placeRoutes.listChanges, shopId)).toBeUndefined();
+    expect(
+      await findPublicRecord(server, placeRoutes.listChanges, claimedPlaceId),
+    ).not.toHaveProperty('hasOwner');
+    expect(await findPublicRecord(server, roadEventRoutes.listChanges, ids.report)).toMatchObject({
+      status: 'active',
+    });
+    const { items } = await moderator.api.request(moderationRoutes.listQueue, { query: {} });
+    expect(items).toMatchObject([{ roadEvent: { id: ids.report } }]);
+  });
+
+  it('erases a suspension from the audit log', async () => {
+    const { user, api } = await server.createMember();
+    await moderator.api.request(memberRoutes.suspendMember, {
+      params: { id: user.id },
+      body: { reason: `Spam from ${user.email}` },
+    });
+
+    await api.request(accountRoutes.deleteAccount, {});
+
+    expect(await findTablesContaining([user.id, user.email])).toEqual([]);
+  });
+});
