@@ -8,14 +8,14 @@ import type { ServerContext } from '../src/server-module';
 import {
   getLocalDatabaseUrl,
   hasDatabase,
-  listMigrationHashes,
+  listMigrationIds,
   withMaintenanceDatabase,
 } from './local-database';
 
 /** Creates the dataset's own database if it is missing, and returns its URL. */
 export async function createDevDatabase(datasetDirectory: string): Promise<string> {
   // A regenerated first migration cannot be applied to an existing database, whereas a later one can.
-  const identity = [path.resolve(datasetDirectory), listMigrationHashes()[0]].join();
+  const identity = [path.resolve(datasetDirectory), listMigrationIds()[0]].join();
   const name = `guide_dev_${hash('sha256', identity).slice(0, 12)}`;
   await withMaintenanceDatabase(async (database) => {
     if (!(await hasDatabase(database, name)))

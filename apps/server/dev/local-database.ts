@@ -41,6 +41,8 @@ export async function hasDatabase(
   return rowCount === 1;
 }
 
-export function listMigrationHashes(): string[] {
-  return readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(({ hash }) => hash);
+/** Drizzle identifies an applied migration by its timestamp, so an id includes that and the content. */
+export function listMigrationIds(): string[] {
+  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
+  return migrations.map(({ folderMillis, hash }) => `${folderMillis}-${hash}`);
 }

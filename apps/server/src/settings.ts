@@ -28,6 +28,7 @@ const settingsSchema = databaseEnvironmentSchema
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     MAP_STYLE_URL: httpUrlSchema.optional(),
+    OPERATOR_CONTACT: z.string().optional(),
     EXPO_ACCESS_TOKEN: z.string().optional(),
     TRUSTED_PROXIES: z
       .string()
@@ -55,6 +56,7 @@ const settingsSchema = databaseEnvironmentSchema
     host: variables.HOST,
     port: variables.PORT,
     mapStyleUrl: variables.MAP_STYLE_URL,
+    operatorContact: variables.OPERATOR_CONTACT,
     expoAccessToken: variables.EXPO_ACCESS_TOKEN,
     trustedProxies: variables.TRUSTED_PROXIES,
     maxRequestsPerMinute: variables.MAX_REQUESTS_PER_MINUTE,

@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import {
   getLocalDatabaseUrl,
-  listMigrationHashes,
+  listMigrationIds,
   hasDatabase,
   withMaintenanceDatabase,
 } from '../dev/local-database';
@@ -34,7 +34,7 @@ export async function copyDatabase(templateName: string): Promise<TestDatabase> 
 }
 
 async function prepareTemplate(): Promise<string> {
-  const templateName = `guide_template_${hash('sha256', listMigrationHashes().join()).slice(0, 12)}`;
+  const templateName = `guide_template_${hash('sha256', listMigrationIds().join()).slice(0, 12)}`;
   await withMaintenanceDatabase((database) =>
     withAdvisoryLock(database, templateName, async () => {
       if (await hasDatabase(database, templateName)) return;

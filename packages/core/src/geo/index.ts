@@ -1,2 +1,3 @@
+export * from './compass';
 export * from './coordinates';
 export * from './geodesy';

@@ -9,6 +9,13 @@ export const systemRoutes = {
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   }),
+  getWebsiteSettings: defineRoute({
+    method: 'GET',
+    path: '/website-settings',
+    summary: 'Get the settings that the website needs',
+    access: 'public',
+    response: z.object({ mapStyleUrl: z.string(), operatorContact: z.string() }).partial(),
+  }),
   getOpenApiDocument: defineRoute({
     method: 'GET',
     path: '/openapi.json',

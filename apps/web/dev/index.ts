@@ -1,0 +1,29 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { API_PREFIX } from '@guide/core/api';
+import { build, createServer } from 'vite';
+
+const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+
+/** Makes the production build, and returns its directory. */
+export async function buildWebsite(): Promise<string> {
+  await build({ root: ROOT_DIRECTORY, logLevel: 'warn' });
+  return path.join(ROOT_DIRECTORY, 'dist');
+}
+
+/** Serves the sources with hot reloading on loopback, and forwards API requests to `apiUrl`. */
+export async function startWebsiteDevServer({ apiUrl, port }: { apiUrl: string; port?: number }) {
+  const server = await createServer({
+    root: ROOT_DIRECTORY,
+    logLevel: 'warn',
+    clearScreen: false,
+    server: {
+      host: '127.0.0.1',
+      port,
+      // The server compares `Origin` with `Host`, so the proxy must keep the latter.
+      proxy: { [API_PREFIX]: { target: apiUrl, changeOrigin: false } },
+    },
+  });
+  await server.listen();
+  return { url: new URL(server.resolvedUrls!.local[0]!).origin, close: () => server.close() };
+}

@@ -1,0 +1,26 @@
+import { ApiError } from '@guide/core/api';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { getProblemCode } from './api-client';
+import { setSessionUser } from './shared-queries';
+
+export function createQueryClient(): QueryClient {
+  function onError(error: Error): void {
+    if (getProblemCode(error) === 'unauthorized') setSessionUser(queryClient, null);
+  }
+
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
+    // By default, a request made offline would wait silently instead of showing its error.
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: (failureCount, error) =>
+          failureCount < 1 && !(error instanceof ApiError && error.problem.status < 500),
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  return queryClient;
+}

@@ -1,0 +1,2 @@
+export { AccountPage } from './account-page';
+export { RequireSignIn, useUser } from './session';

@@ -1,0 +1,41 @@
+import { getCompassPoint } from '@guide/core/geo';
+import type { RoadEvent } from '@guide/core/road-events';
+import { Box, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/use-language';
+import classes from '../road-events.module.css';
+
+function Fact({ label, value }: { label: string; value: string | number | undefined }) {
+  if (value === undefined) return null;
+  return (
+    <div className={classes.fact}>
+      <Text component="dt" c="dimmed">
+        {label}
+      </Text>
+      <Text component="dd" fw={500} ta="right">
+        {value}
+      </Text>
+    </div>
+  );
+}
+
+export function EventFacts({ event }: { event: RoadEvent }) {
+  const { t } = useTranslation('roadEvents');
+  const { formatDateTime } = useFormatter();
+  const formatInstant = (timestamp?: string) => timestamp && formatDateTime(Date.parse(timestamp));
+  const direction = event.heading === undefined ? 'both' : getCompassPoint(event.heading);
+  return (
+    <Box component="dl" m={0}>
+      <Fact label={t('fields.direction')} value={t(`directions.${direction}`)} />
+      <Fact label={t('fields.speedLimit')} value={event.speedLimit && `${event.speedLimit} km/h`} />
+      <Fact
+        label={t(event.isFixed ? 'fields.knownSince' : 'fields.start')}
+        value={formatInstant(event.validFrom)}
+      />
+      <Fact label={t('fields.expiry')} value={formatInstant(event.validTo)} />
+      <Fact label={t('fields.lastConfirmed')} value={formatInstant(event.lastConfirmedAt)} />
+      <Fact label={t('fields.confirmations')} value={event.confirmations} />
+      <Fact label={t('fields.goneVotes')} value={event.goneVotes} />
+    </Box>
+  );
+}

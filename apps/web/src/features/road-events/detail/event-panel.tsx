@@ -1,0 +1,107 @@
+import {
+  isCameraType,
+  isRoadEventActive,
+  isRoadEventStale,
+  type RoadEvent,
+} from '@guide/core/road-events';
+import { Badge, Box, Group, Stack, Text, Title } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useParams } from 'react-router';
+import { useFormatter } from '../../../i18n/use-language';
+import { MapMarker, STREET_ZOOM, useMap } from '../../../map';
+import { LegendKey, QueryState } from '../../../ui';
+import { BackLink, Panel } from '../panel';
+import { createEventQuery } from '../queries';
+import { useCurrentTimeMs } from '../use-current-time';
+import { useEventLocation } from '../use-event-location';
+import { getEventTimeMs } from '../use-road-map';
+import { EventFacts } from './event-facts';
+import { ShareButtons } from './share-buttons';
+import { VoteSection } from './vote-section';
+
+/** Moves the map to the event, and back to the previous view when the panel closes. */
+function useEventCamera({ lat, lon }: RoadEvent): void {
+  const map = useMap();
+  useEffect(() => {
+    if (!map) return;
+    const previousCamera = { center: map.getCenter(), zoom: map.getZoom() };
+    map.easeTo({ center: { lat, lon }, zoom: Math.max(previousCamera.zoom, STREET_ZOOM) });
+    return () => void map.jumpTo(previousCamera);
+  }, [map, lat, lon]);
+}
+
+function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdatedAtMs: number }) {
+  const { t } = useTranslation('roadEvents');
+  const { formatAge } = useFormatter();
+  const nowMs = getEventTimeMs(event, useCurrentTimeMs(dataUpdatedAtMs));
+  const ageMs = nowMs - Date.parse(event.validFrom);
+  const isActive = isRoadEventActive(event, nowMs);
+  const hasEnded = !isActive && ageMs >= 0;
+  const isStale = isActive && isRoadEventStale(event, nowMs, dataUpdatedAtMs);
+  const legendKey = (
+    <LegendKey kind={`event:${event.type}`} size={48} isStale={isStale || hasEnded} />
+  );
+  useEventCamera(event);
+
+  return (
+    <>
+      <MapMarker position={event} isRaised>
+        {legendKey}
+      </MapMarker>
+      <Group wrap="nowrap" gap="sm">
+        {legendKey}
+        <Box miw={0}>
+          <Title>{t(`types.${event.type}`)}</Title>
+          <Text c="dimmed">{useEventLocation(event)}</Text>
+        </Box>
+      </Group>
+      <Group gap="xs">
+        {isActive ? (
+          <Badge>{t('badges.active')}</Badge>
+        ) : (
+          <Badge color="neutral">{t(hasEnded ? 'badges.ended' : 'badges.planned')}</Badge>
+        )}
+        {isStale && <Badge color="warning">{t('badges.stale')}</Badge>}
+        {isCameraType(event.type) && (
+          <Badge color="neutral">{t(event.isFixed ? 'badges.fixed' : 'badges.mobile')}</Badge>
+        )}
+        {isActive && !event.isFixed && (
+          <Text size="sm" c="dimmed" ml="auto">
+            {formatAge(ageMs)}
+          </Text>
+        )}
+      </Group>
+      {event.note && <Text>{event.note}</Text>}
+      <EventFacts event={event} />
+      {isActive && <VoteSection eventId={event.id} />}
+      <ShareButtons eventId={event.id} />
+    </>
+  );
+}
+
+export function EventPanel() {
+  const { t } = useTranslation('roadEvents');
+  const { id = '' } = useParams();
+  const query = useQuery(createEventQuery(id));
+  return (
+    <Panel title={query.data ? t(`types.${query.data.type}`) : t('title')}>
+      <BackLink />
+      <Stack p="md" pt="xs">
+        <QueryState query={query}>
+          {(event) =>
+            event ? (
+              <EventDetail key={id} event={event} dataUpdatedAtMs={query.dataUpdatedAt} />
+            ) : (
+              <>
+                <Title>{t('detail.notFound')}</Title>
+                <Text>{t('detail.notFoundHint')}</Text>
+              </>
+            )
+          }
+        </QueryState>
+      </Stack>
+    </Panel>
+  );
+}

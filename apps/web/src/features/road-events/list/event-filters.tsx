@@ -1,0 +1,44 @@
+import { Checkbox, SegmentedControl } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField, formatLocalDateTime } from '../../../ui';
+import { TypeOptions } from '../type-options';
+import { useRoadMap } from '../use-road-map';
+
+export function EventFilters() {
+  const { t } = useTranslation(['roadEvents', 'common']);
+  const { filter, setFilter, isLive, isFilterValid, nowMs } = useRoadMap();
+  return (
+    <>
+      <SegmentedControl
+        aria-label={t('filter.time')}
+        size="md"
+        value={isLive ? 'live' : 'chosen'}
+        data={[
+          { value: 'live', label: t('filter.live') },
+          { value: 'chosen', label: t('filter.chosenTime') },
+        ]}
+        onChange={(value) =>
+          setFilter({
+            ...filter,
+            localDateTime: value === 'live' ? null : formatLocalDateTime(nowMs),
+          })
+        }
+      />
+      {filter.localDateTime !== null && (
+        <DateTimeField
+          label={t('filter.dateTime')}
+          value={filter.localDateTime}
+          error={!isFilterValid && t('common:validation.dateTime')}
+          onChange={(event) => setFilter({ ...filter, localDateTime: event.currentTarget.value })}
+        />
+      )}
+      <Checkbox.Group
+        label={t('filter.types')}
+        value={filter.types}
+        onChange={(types) => setFilter({ ...filter, types })}
+      >
+        <TypeOptions option={Checkbox.Card} />
+      </Checkbox.Group>
+    </>
+  );
+}

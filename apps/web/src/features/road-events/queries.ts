@@ -1,0 +1,71 @@
+import { fetchFeedChanges, mergeFeedChanges, type FeedCursor } from '@guide/core/feeds';
+import { roadEventRoutes, type RoadEvent } from '@guide/core/road-events';
+import { formatTimestamp, SECOND_MS } from '@guide/core/time';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import { api, getProblemCode } from '../../api';
+
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
+const EVENT_LISTS_KEY = ['public', 'road-event-lists'];
+
+export interface EventList {
+  events: readonly RoadEvent[];
+  cursor?: FeedCursor;
+  isTruncated?: boolean;
+}
+
+async function followFeed(previousList: EventList | undefined): Promise<EventList> {
+  const changes = await fetchFeedChanges(previousList?.cursor ?? null, (query) =>
+    api.request(roadEventRoutes.listChanges, { query }),
+  );
+  const { epoch, revision } = changes;
+  return {
+    events: mergeFeedChanges(previousList?.events ?? [], changes),
+    cursor: { epoch, revision },
+  };
+}
+
+/** The events of an instant, or for `null` the live feed, which includes planned events. */
+export function createEventListQuery(activeAtMs: number | null) {
+  return queryOptions<EventList>({
+    queryKey: [...EVENT_LISTS_KEY, activeAtMs],
+    queryFn: ({ client, queryKey }) =>
+      activeAtMs === null
+        ? followFeed(client.getQueryData(queryKey))
+        : api.request(roadEventRoutes.listEvents, {
+            query: { activeAt: formatTimestamp(activeAtMs) },
+          }),
+    refetchInterval: activeAtMs === null && POLL_INTERVAL_MS,
+  });
+}
+
+/** The data is `null` for an unknown event, and becomes so when a moderator removes it. */
+export function createEventQuery(id: string) {
+  return queryOptions({
+    queryKey: ['public', 'road-event', id],
+    async queryFn() {
+      try {
+        return (await api.request(roadEventRoutes.getEvent, { params: { id } })).event;
+      } catch (error) {
+        if (getProblemCode(error) === 'not-found') return null;
+        throw error;
+      }
+    },
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}
+
+export function createVoteQuery(id: string) {
+  return queryOptions({
+    queryKey: ['road-event-vote', id],
+    queryFn: () => api.request(roadEventRoutes.getVote, { params: { id } }),
+  });
+}
+
+/** Shows the result of a report or a vote everywhere. */
+export async function applyEventChange(queryClient: QueryClient, event: RoadEvent): Promise<void> {
+  queryClient.setQueryData(createEventQuery(event.id).queryKey, event);
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: EVENT_LISTS_KEY }),
+    queryClient.invalidateQueries(createVoteQuery(event.id)),
+  ]);
+}

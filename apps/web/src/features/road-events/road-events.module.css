@@ -1,0 +1,110 @@
+.map {
+  height: 45dvh;
+  min-height: 15rem;
+  border-bottom: var(--hairline);
+}
+
+.panel {
+  display: flex;
+  flex-direction: column;
+}
+
+.panel > * {
+  flex-shrink: 0;
+}
+
+@media (width >= 48em) {
+  .layout {
+    display: grid;
+    grid-template: 'panel map' calc(100dvh - var(--header-height)) / 26rem minmax(0, 1fr);
+  }
+
+  .map {
+    grid-area: map;
+    height: auto;
+    border-bottom: none;
+  }
+
+  .panel {
+    position: relative;
+    grid-area: panel;
+    overflow-y: auto;
+    border-right: var(--hairline);
+  }
+}
+
+/* The panel precedes the map in the document, so a keyboard reaches it before the pins. */
+@media (width < 48em) {
+  .layout {
+    display: flex;
+    flex-direction: column-reverse;
+  }
+}
+
+.mainAction {
+  position: sticky;
+  bottom: 0;
+  z-index: 1;
+  padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+  border-top: var(--hairline);
+  background: var(--mantine-color-body);
+}
+
+.list {
+  margin: 0 0 -1px;
+  padding: 0;
+  border-top: var(--hairline);
+  list-style: none;
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: var(--mantine-spacing-sm);
+  padding: var(--mantine-spacing-xs) var(--mantine-spacing-md);
+  border-bottom: var(--hairline);
+  color: inherit;
+  text-decoration: none;
+  outline-offset: -2px;
+}
+
+.row:hover,
+.typeOption:hover {
+  background: var(--mantine-color-default-hover);
+}
+
+.typeOption {
+  display: flex;
+  align-items: center;
+  gap: var(--mantine-spacing-xs);
+  min-height: 2.75rem;
+  padding: 4px var(--mantine-spacing-xs);
+  border: var(--hairline);
+  font-size: var(--mantine-font-size-sm);
+  line-height: 1.15;
+}
+
+.typeOption[data-checked] {
+  border-color: var(--mantine-color-primary-filled);
+  background: var(--mantine-color-primary-light);
+  box-shadow: inset 0 0 0 1px var(--mantine-color-primary-filled);
+}
+
+.fact {
+  display: flex;
+  justify-content: space-between;
+  gap: var(--mantine-spacing-md);
+  padding: var(--mantine-spacing-xs) 0;
+  border-bottom: var(--hairline);
+}
+
+.cluster {
+  min-width: 2.5rem;
+  height: 2.5rem;
+  padding: 0 6px;
+  border: 3px solid var(--mantine-color-danger-filled);
+  border-radius: 1.25rem;
+  background: var(--mantine-color-body);
+  font-weight: 700;
+  text-align: center;
+}

@@ -1,0 +1,12 @@
+import { SECOND_MS } from '@guide/core/time';
+import { useInterval } from '@mantine/hooks';
+import { useState } from 'react';
+
+const TICK_INTERVAL_MS = 10 * SECOND_MS;
+
+/** Never earlier than `dataUpdatedAtMs`, so that a new event does not look planned until the next tick. */
+export function useCurrentTimeMs(dataUpdatedAtMs: number): number {
+  const [timeMs, setTimeMs] = useState(Date.now);
+  useInterval(() => setTimeMs(Date.now()), TICK_INTERVAL_MS, { autoInvoke: true });
+  return Math.max(timeMs, dataUpdatedAtMs);
+}

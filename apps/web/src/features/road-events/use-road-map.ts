@@ -1,0 +1,73 @@
+import {
+  isRoadEventActive,
+  isRoadEventStale,
+  ROAD_EVENT_TYPES,
+  type RoadEvent,
+} from '@guide/core/road-events';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { createSearchParams, useOutletContext, useSearchParams } from 'react-router';
+import { parseLocalDateTime } from '../../ui';
+import { createEventListQuery } from './queries';
+import { useCurrentTimeMs } from './use-current-time';
+
+interface EventFilter {
+  /** Empty means every type. */
+  types: string[];
+  /** The value of the date and time field, or `null` for the live map. */
+  localDateTime: string | null;
+}
+
+export interface ShownEvent extends RoadEvent {
+  isStale: boolean;
+}
+
+function parseEventFilter(searchParams: URLSearchParams): EventFilter {
+  return {
+    types: ROAD_EVENT_TYPES.filter((type) => searchParams.getAll('type').includes(type)),
+    localDateTime: searchParams.get('at'),
+  };
+}
+
+export function formatEventFilter({ types, localDateTime }: EventFilter): string {
+  return createSearchParams({ type: types, at: localDateTime ?? [] }).toString();
+}
+
+/** Owns the filter and its events. The layout calls it, so both survive a change of panel. */
+export function useRoadMapState() {
+  const [searchParams] = useSearchParams();
+  const [filter, setFilter] = useState(() => parseEventFilter(searchParams));
+  const isLive = filter.localDateTime === null;
+  const activeAtMs = parseLocalDateTime(filter.localDateTime ?? '');
+  const isFilterValid = isLive || activeAtMs !== null;
+  const query = useQuery({ ...createEventListQuery(activeAtMs), enabled: isFilterValid });
+  const { data, dataUpdatedAt } = query;
+  const nowMs = useCurrentTimeMs(dataUpdatedAt);
+
+  const events = useMemo((): ShownEvent[] => {
+    if (!data || !isFilterValid) return [];
+    return data.events
+      .filter((event) => filter.types.length === 0 || filter.types.includes(event.type))
+      .filter((event) => !isLive || isRoadEventActive(event, getEventTimeMs(event, nowMs)))
+      .map((event) => ({
+        ...event,
+        isStale: isLive && isRoadEventStale(event, nowMs, dataUpdatedAt),
+      }))
+      .sort(
+        (first, second) =>
+          Number(first.isFixed) - Number(second.isFixed) ||
+          Date.parse(second.validFrom) - Date.parse(first.validFrom),
+      );
+  }, [data, dataUpdatedAt, filter.types, isFilterValid, isLive, nowMs]);
+
+  return { filter, setFilter, isLive, isFilterValid, query, events, nowMs };
+}
+
+export function useRoadMap() {
+  return useOutletContext<ReturnType<typeof useRoadMapState>>();
+}
+
+/** Corrects a visitor's slow clock: it cannot be earlier than the creation of an existing event. */
+export function getEventTimeMs(event: RoadEvent, nowMs: number): number {
+  return Math.max(nowMs, Date.parse(event.createdAt));
+}

@@ -1,0 +1,31 @@
+import { selectLanguage, type Language } from '@guide/core/text';
+import { readLocalStorageValue } from '@mantine/hooks';
+import { createInstance, type i18n as I18n } from 'i18next';
+import * as en from './locales/en';
+import * as hu from './locales/hu';
+import { LANGUAGE_STORAGE_KEY } from './use-language';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+/** Starts in the visitor's stored language, or else in the browser's. */
+export async function createI18n(): Promise<I18n> {
+  const storedLanguage = String(
+    readLocalStorageValue({ key: LANGUAGE_STORAGE_KEY, defaultValue: '' }),
+  );
+  const i18n = createInstance();
+  i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
+  await i18n.init({
+    lng: selectLanguage([storedLanguage, ...navigator.languages]),
+    defaultNS: 'common',
+    resources: { en, hu } satisfies Record<Language, typeof en>,
+    // React escapes text.
+    interpolation: { escapeValue: false },
+    showSupportNotice: false,
+  });
+  return i18n;
+}

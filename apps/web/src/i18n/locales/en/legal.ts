@@ -1,0 +1,92 @@
+export const legal = {
+  operator: 'Operator and contact',
+  privacy: {
+    introduction:
+      'The map, the alerts, parking and the card wallet work without an account. This page lists what the app and the website store, and where.',
+    sections: [
+      {
+        heading: 'What stays on your device',
+        items: [
+          'Your position and your route. Alerts, nearby places and the parking zone are worked out on the phone. A position reaches us only as part of something that you submit.',
+          'Where your car is parked.',
+          'While you are a guest: your cards, vehicles, parking history and settings.',
+        ],
+      },
+      {
+        heading: 'What we store about members',
+        items: [
+          'Your e-mail address, display name, language and role, the times of your sessions, and the reason of any suspension.',
+          'Your road reports and votes, with their place, time and note.',
+          'Your cards and their photos, encrypted.',
+          'Your vehicles’ plates, and your parking history with zone, times and cost.',
+          'Your notification preferences, and the push token of each signed-in phone.',
+          'The name and postal address in a discount card request.',
+          'The places, events, shop listings, promotions, photos and corrections that you submit, and the moderators’ decisions. Photos lose their location and camera data on upload.',
+        ],
+      },
+      {
+        heading: 'Who sees it',
+        items: [
+          'Road reports are public, and stay in the map’s history. Only moderators see who sent one, and the notes of police and authority checks.',
+          'Other submissions become public when a moderator approves them.',
+          'Our mail provider delivers sign-in codes. Expo, Apple and Google deliver push notifications.',
+          'The map provider, which is Apple or Google in the app, learns which area you view. A parking SMS goes from your phone through your carrier to the parking operator.',
+          'There are no advertising or analytics trackers. Promotions arrive only in the categories that you switch on.',
+        ],
+      },
+      {
+        heading: 'Cookies and logs',
+        items: [
+          'The website sets one cookie when you sign in. It lasts 30 days. Your browser also remembers your language and theme.',
+          'To limit abuse, we keep keyed hashes of e-mail and IP addresses for about a day. The application’s logs hold no addresses, codes, plates or card numbers.',
+        ],
+      },
+      {
+        heading: 'Export and deletion',
+        items: [
+          'On the Account page, here or in the app, you can download your data, correct your profile and delete your account.',
+          'Deletion takes effect at once. Your road reports and votes stay, without their notes and with no link to you. Approved places stay on the map.',
+          'You can complain to the Hungarian data protection authority, NAIH.',
+        ],
+      },
+    ],
+  },
+  terms: {
+    introduction:
+      'The service is an aid for drivers, built on community reports and open data. Any of it can be missing, wrong or out of date.',
+    sections: [
+      {
+        heading: 'Driving',
+        items: [
+          'Road signs and traffic rules always come first. No alert does not mean that the road is clear.',
+          'Do not hold your phone while driving.',
+          'Camera warnings are illegal in some countries. Check the local law before you use the app abroad.',
+        ],
+      },
+      {
+        heading: 'Parking',
+        items: [
+          'The app prepares the SMS. Your carrier and the parking operator charge for it, and only the operator’s reply proves payment.',
+          'Check the zone code and the tariff on the sign. Costs in the app are estimates.',
+          'You are responsible for stopping your parking.',
+        ],
+      },
+      {
+        heading: 'What you submit',
+        items: [
+          'Report only what you believe to be true, at most 10 times an hour.',
+          'Leave out other people’s personal data, and upload only photos that you have the right to use.',
+          'You allow us to show your submissions to other users, also after you delete your account.',
+          'Moderators can reject or remove content and suspend an account. They always give a reason.',
+        ],
+      },
+      {
+        heading: 'Shops and map data',
+        items: [
+          'Each shop is responsible for its own discounts and promotions.',
+          'Map data is © OpenStreetMap contributors, under the Open Database License.',
+        ],
+      },
+    ],
+  },
+};

@@ -1,0 +1,94 @@
+import type { legal as en } from '../en/legal';
+
+export const legal: typeof en = {
+  operator: 'Üzemeltető és kapcsolat',
+  privacy: {
+    introduction:
+      'A térkép, a figyelmeztetések, a parkolás és a kártyatárca fiók nélkül is működik. Itt soroljuk fel, mit és hol tárol az alkalmazás és a weboldal.',
+    sections: [
+      {
+        heading: 'Ami az eszközödön marad',
+        items: [
+          'A helyzeted és az útvonalad. A figyelmeztetéseket, a közeli helyeket és a parkolási zónát a telefon számítja ki. Helyadat csak azzal együtt jut el hozzánk, amit te küldesz be.',
+          'Az, hogy hol parkol az autód.',
+          'Amíg vendég vagy: a kártyáid, járműveid, parkolási előzményeid és beállításaid.',
+        ],
+      },
+      {
+        heading: 'Amit a tagokról tárolunk',
+        items: [
+          'Az e-mail-címedet, megjelenített nevedet, nyelvedet és szerepkörödet, a munkameneteid időpontjait és az esetleges felfüggesztés indokát.',
+          'A közúti bejelentéseidet és szavazataidat, helyszínnel, időponttal és megjegyzéssel.',
+          'A kártyáidat és a fotóikat, titkosítva.',
+          'A járműveid rendszámát és a parkolási előzményeidet, zónával, időpontokkal és díjjal.',
+          'Az értesítési beállításaidat és a bejelentkezett telefonok értesítési azonosítóját.',
+          'A kedvezménykártya igénylésekor megadott nevet és postacímet.',
+          'Az általad beküldött helyeket, eseményeket, üzleteket, akciókat, fotókat és javításokat, valamint a moderátorok döntéseit. A fotókból feltöltéskor töröljük a hely- és kameraadatokat.',
+        ],
+      },
+      {
+        heading: 'Ki látja',
+        items: [
+          'A közúti bejelentések nyilvánosak, és megmaradnak a térkép előzményeiben. A beküldőt, valamint a rendőri és hatósági ellenőrzések megjegyzéseit csak a moderátorok látják.',
+          'A többi beküldött tartalom moderátori jóváhagyás után lesz nyilvános.',
+          'A belépési kódokat a levelezési szolgáltatónk, az értesítéseket az Expo, az Apple és a Google kézbesíti.',
+          'A térképszolgáltató – az alkalmazásban az Apple vagy a Google – látja, melyik területet nézed. A parkolási SMS a telefonodról, a mobilszolgáltatódon át jut el a parkolás üzemeltetőjéhez.',
+          'Nem használunk hirdetési vagy analitikai követőket. Akciókról csak az általad bekapcsolt kategóriákban értesítünk.',
+        ],
+      },
+      {
+        heading: 'Sütik és naplók',
+        items: [
+          'A weboldal bejelentkezéskor egyetlen sütit helyez el, amely 30 napig él. A böngésződ a nyelvet és a témát is megjegyzi.',
+          'A visszaélések korlátozásához nagyjából egy napig őrizzük az e-mail- és IP-címek kulcsolt lenyomatát. Az alkalmazás naplóiba nem kerül cím, kód, rendszám vagy kártyaszám.',
+        ],
+      },
+      {
+        heading: 'Letöltés és törlés',
+        items: [
+          'A Fiók oldalon – itt vagy az alkalmazásban – letöltheted az adataidat, javíthatod a profilodat, és törölheted a fiókodat.',
+          'A törlés azonnali. A közúti bejelentéseid és szavazataid megjegyzés nélkül, hozzád nem köthetően megmaradnak. A jóváhagyott helyek a térképen maradnak.',
+          'Panasszal a Nemzeti Adatvédelmi és Információszabadság Hatósághoz (NAIH) fordulhatsz.',
+        ],
+      },
+    ],
+  },
+  terms: {
+    introduction:
+      'A szolgáltatás közösségi bejelentésekre és nyílt adatokra épülő segítség autósoknak. Bármelyik adat lehet hiányos, téves vagy elavult.',
+    sections: [
+      {
+        heading: 'Vezetés',
+        items: [
+          'Mindig a táblák és a KRESZ az irányadók. Ha nincs figyelmeztetés, az nem jelenti, hogy szabad az út.',
+          'Vezetés közben ne vedd kézbe a telefont.',
+          'A traffipaxjelzés egyes országokban tilos. Külföldi használat előtt nézz utána a helyi szabályoknak.',
+        ],
+      },
+      {
+        heading: 'Parkolás',
+        items: [
+          'Az alkalmazás előkészíti az SMS-t. A díjat a mobilszolgáltatód és a parkolás üzemeltetője számítja fel, a fizetést pedig csak az üzemeltető válasza igazolja.',
+          'A zónakódot és a díjat ellenőrizd a táblán. Az alkalmazásban látható összeg becslés.',
+          'A parkolás leállításáért te felelsz.',
+        ],
+      },
+      {
+        heading: 'Amit beküldesz',
+        items: [
+          'Csak azt jelentsd be, amit igaznak tartasz, óránként legfeljebb 10 alkalommal.',
+          'Mások személyes adatait hagyd ki, és csak olyan fotót tölts fel, amelyet jogosan használsz.',
+          'Hozzájárulsz, hogy a beküldött tartalmat a fiókod törlése után is megmutassuk a többi felhasználónak.',
+          'A moderátorok elutasíthatnak vagy eltávolíthatnak tartalmat, és felfüggeszthetnek fiókot. Ezt mindig megindokolják.',
+        ],
+      },
+      {
+        heading: 'Üzletek és térképadatok',
+        items: [
+          'A kedvezményeiért és akcióiért minden üzlet maga felel.',
+          'Térképadatok: © OpenStreetMap-közreműködők, az Open Database License feltételei szerint.',
+        ],
+      },
+    ],
+  },
+};

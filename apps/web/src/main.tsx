@@ -1,0 +1,32 @@
+import './theme/global.css';
+import { MantineProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { I18nextProvider } from 'react-i18next';
+import { createBrowserRouter } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
+import { createQueryClient } from './api';
+import { createI18n } from './i18n/create-i18n';
+import { ROUTES } from './routes';
+import { resolveCssVariables, THEME } from './theme/theme';
+
+const i18n = await createI18n();
+
+createRoot(document.getElementById('root')!).render(
+  <StrictMode>
+    <I18nextProvider i18n={i18n}>
+      <QueryClientProvider client={createQueryClient()}>
+        <MantineProvider
+          theme={THEME}
+          cssVariablesResolver={resolveCssVariables}
+          defaultColorScheme="auto"
+        >
+          <Notifications />
+          <RouterProvider router={createBrowserRouter(ROUTES)} />
+        </MantineProvider>
+      </QueryClientProvider>
+    </I18nextProvider>
+  </StrictMode>,
+);

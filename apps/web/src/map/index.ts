@@ -1,0 +1,4 @@
+export { BaseMap } from './base-map';
+export { convertToLngLatBounds, MapContext, STREET_ZOOM, useMap, useViewport } from './map-context';
+export { MapMarker } from './map-marker';
+export { MovablePin } from './movable-pin';

@@ -1,0 +1,33 @@
+import type { RouteObject } from 'react-router';
+import { AccountPage } from './features/account';
+import { PrivacyPage, TermsPage } from './features/legal';
+import { CrashPage, NotFoundPage } from './layout/error-pages';
+import { SiteLayout } from './layout/site-layout';
+import { LoadingState } from './ui';
+
+const loadRoadEvents = () => import('./features/road-events');
+
+const PAGE_ROUTES: RouteObject[] = [
+  {
+    lazy: { Component: async () => (await loadRoadEvents()).RoadMapLayout },
+    children: [
+      { index: true, lazy: { Component: async () => (await loadRoadEvents()).EventListPanel } },
+      {
+        path: 'road-events/:id',
+        lazy: { Component: async () => (await loadRoadEvents()).EventPanel },
+      },
+      { path: 'report', lazy: { Component: async () => (await loadRoadEvents()).ReportPanel } },
+    ],
+  },
+  { path: 'account', Component: AccountPage },
+  { path: 'privacy', Component: PrivacyPage },
+  { path: 'terms', Component: TermsPage },
+  { path: '*', Component: NotFoundPage },
+];
+
+export const ROUTES: RouteObject[] = [
+  {
+    Component: SiteLayout,
+    children: [{ ErrorBoundary: CrashPage, HydrateFallback: LoadingState, children: PAGE_ROUTES }],
+  },
+];

@@ -1,0 +1,68 @@
+import {
+  getLegendKeyGeometry,
+  LEGEND_COLORS,
+  LEGEND_GLYPH_COLOR,
+  LEGEND_ICON_NAMES,
+  STALE_LEGEND_COLOR,
+  type LegendKind,
+} from '@guide/core/map-style';
+import { Center } from '@mantine/core';
+import {
+  Banknote,
+  Bike,
+  Camera,
+  CarFront,
+  Cctv,
+  Cigarette,
+  ClipboardCheck,
+  Construction,
+  Cross,
+  Landmark,
+  Shield,
+  ShoppingBag,
+  Siren,
+  SquareParking,
+  TriangleAlert,
+} from 'lucide-react';
+
+const ICONS = {
+  Banknote,
+  Bike,
+  Camera,
+  CarFront,
+  Cctv,
+  Cigarette,
+  ClipboardCheck,
+  Construction,
+  Cross,
+  Landmark,
+  Shield,
+  ShoppingBag,
+  Siren,
+  SquareParking,
+  TriangleAlert,
+};
+
+interface LegendKeyProps {
+  kind: LegendKind;
+  size?: number;
+  isStale?: boolean;
+}
+
+/** The coloured symbol of a category. It is decorative, so a text or a label must accompany it. */
+export function LegendKey({ kind, size = 36, isStale = false }: LegendKeyProps) {
+  const { cornerRadius, glyphSize } = getLegendKeyGeometry(kind, size);
+  const Icon = ICONS[LEGEND_ICON_NAMES[kind]];
+  return (
+    <Center
+      component="span"
+      flex="none"
+      w={size}
+      h={size}
+      bdrs={cornerRadius}
+      bg={isStale ? STALE_LEGEND_COLOR : LEGEND_COLORS[kind]}
+    >
+      <Icon size={glyphSize} color={LEGEND_GLYPH_COLOR} />
+    </Center>
+  );
+}

@@ -1,0 +1,45 @@
+import { Anchor, Container, Group, Stack, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+
+export function usePageTitle(title: string): void {
+  const { t } = useTranslation();
+  useDocumentTitle(`${title} · ${t('appName')}`);
+}
+
+export function SiteFooter() {
+  const { t } = useTranslation();
+  return (
+    <Group component="footer" mt="auto" p="md" gap="lg" style={{ borderTop: 'var(--hairline)' }}>
+      {(['privacy', 'terms'] as const).map((name) => (
+        <Anchor key={name} component={Link} to={`/${name}`} size="sm" c="dimmed">
+          {t(`navigation.${name}`)}
+        </Anchor>
+      ))}
+    </Group>
+  );
+}
+
+/** A page of one column. */
+export function Page({ title, children }: { title: string; children: ReactNode }) {
+  usePageTitle(title);
+  return (
+    <Container size="42rem" p={0}>
+      <Stack px="md" py="xl" gap="lg">
+        <Title>{title}</Title>
+        {children}
+      </Stack>
+      <SiteFooter />
+    </Container>
+  );
+}
+
+export function SectionHeading({ children }: { children: ReactNode }) {
+  return (
+    <Title order={2} c="primary" fz="xs" lh="1rem" lts="0.08em" tt="uppercase">
+      {children}
+    </Title>
+  );
+}

@@ -1,0 +1,51 @@
+import { NetworkError } from '@guide/core/api';
+import { Alert, Button, Center, Group, Loader } from '@mantine/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { CircleAlert } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getProblemCode } from '../api';
+
+export function LoadingState() {
+  const { t } = useTranslation();
+  return (
+    <Center p="xl" role="status" aria-label={t('loading')}>
+      <Loader size="sm" />
+    </Center>
+  );
+}
+
+/** Explains a failed request by its problem code. Renders nothing without an error. */
+export function ErrorAlert({ error, onRetry }: { error: Error | null; onRetry?: () => unknown }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  const messagesByCode: Record<string, string> = t('problems', { returnObjects: true });
+  const fallbackMessage = t(error instanceof NetworkError ? 'errors.network' : 'errors.unknown');
+  return (
+    <Alert color="danger" icon={<CircleAlert />}>
+      <Group justify="space-between" gap="xs">
+        {messagesByCode[getProblemCode(error) ?? ''] ?? fallbackMessage}
+        {onRetry && (
+          <Button variant="default" size="xs" onClick={() => onRetry()}>
+            {t('actions.retry')}
+          </Button>
+        )}
+      </Group>
+    </Alert>
+  );
+}
+
+interface QueryStateProps<TData> {
+  query: UseQueryResult<TData>;
+  children: (data: TData) => ReactNode;
+}
+
+/** Shows the loading or error state of `query` until it has data. */
+export function QueryState<TData>({ query, children }: QueryStateProps<TData>) {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? (
+    <ErrorAlert error={query.error} onRetry={query.refetch} />
+  ) : (
+    <LoadingState />
+  );
+}
