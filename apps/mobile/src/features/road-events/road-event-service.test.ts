@@ -1,17 +1,14 @@
 import { offsetCoordinates } from '@guide/core/geo';
 import { isRoadEventActive } from '@guide/core/road-events';
 import { formatTimestamp, HOUR_MS, MINUTE_MS } from '@guide/core/time';
-import { loadDataset } from '@guide/server/data';
-import { createRoadEventClient, startTestServer } from '@guide/server/test';
-import { getDatasetDirectory } from '@guide/tools/test';
+import { createRoadEventClient, loadSampleDataset, startTestServer } from '@guide/server/test';
 import { afterAll, expect, test } from 'vitest';
 import { signInDevice } from '../../../test/sign-in-device';
 import { createTestDevice, type TestDevice } from '../../../test/test-device';
 import { OutsideCoverageError } from './road-event-service';
 
-const datasetDirectory = await getDatasetDirectory('sample');
-const server = await startTestServer({ environment: { DATASET_DIRECTORY: datasetDirectory } });
-await loadDataset(server.database, datasetDirectory, { clock: server.clock, allowSample: true });
+const server = await startTestServer();
+await loadSampleDataset(server);
 const client = createRoadEventClient(server);
 afterAll(() => server.close());
 
@@ -75,6 +72,7 @@ test('a report whose response was lost creates one event', async () => {
 
 test('a duplicate confirms the known event and adds no pin', async () => {
   const event = await client.sendReport();
+  await server.refreshFeeds();
   const device = await createMemberDevice();
   const position = offsetCoordinates(event, 90, 50);
 
@@ -135,6 +133,7 @@ test('drive mode receives a new report in the background, from fixes alone', asy
   await device.runtime.drive.startDrive();
   device.device.setForeground(false);
   const event = await client.sendReport();
+  await server.refreshFeeds();
 
   device.advanceClock(15_000);
   await device.location.emitFixes({ lat: 47.4, lon: 19 });

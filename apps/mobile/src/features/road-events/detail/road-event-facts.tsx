@@ -1,8 +1,8 @@
+import { getCompassPoint } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { ListRow } from '../../../ui';
-import { getCompassDirection } from '../compass-directions';
 
 export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: number }) {
   const { t } = useTranslation('roadEvents');
@@ -27,9 +27,7 @@ export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: nu
       <ListRow title={t('fields.goneVotes')} value={String(event.goneVotes)} />
       <ListRow
         title={t('fields.direction')}
-        value={t(
-          `directions.${heading === undefined ? 'both' : getCompassDirection(heading).name}`,
-        )}
+        value={t(`directions.${heading === undefined ? 'both' : getCompassPoint(heading)}`)}
       />
       {speedLimit !== undefined && (
         <ListRow title={t('fields.speedLimit')} value={`${speedLimit} km/h`} />

@@ -1,32 +1,7 @@
+import { ROAD_EVENT_TERMS } from '@guide/core/road-events';
+
 export const roadEvents = {
-  types: {
-    speedcam: 'Speed camera',
-    superSpeedcam: 'Super speed camera',
-    police: 'Police check',
-    authorityCheck: 'Authority check',
-    accident: 'Accident',
-    closure: 'Road closure',
-  },
-  badges: {
-    active: 'Active',
-    pending: 'Pending',
-    stale: 'May be out of date',
-    planned: 'Planned',
-    ended: 'Ended',
-    fixed: 'Fixed',
-    mobile: 'Mobile',
-  },
-  directions: {
-    both: 'Both directions',
-    north: 'Northbound',
-    northEast: 'North-east',
-    east: 'Eastbound',
-    southEast: 'South-east',
-    south: 'Southbound',
-    southWest: 'South-west',
-    west: 'Westbound',
-    northWest: 'North-west',
-  },
+  ...ROAD_EVENT_TERMS.en,
   fields: {
     location: 'Location',
     direction: 'Affected traffic',

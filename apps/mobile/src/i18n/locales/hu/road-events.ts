@@ -1,34 +1,8 @@
+import { ROAD_EVENT_TERMS } from '@guide/core/road-events';
 import type { roadEvents as en } from '../en/road-events';
 
 export const roadEvents: typeof en = {
-  types: {
-    speedcam: 'Traffipax',
-    superSpeedcam: 'Szupertraffipax',
-    police: 'Rendőri ellenőrzés',
-    authorityCheck: 'Hatósági ellenőrzés',
-    accident: 'Baleset',
-    closure: 'Útlezárás',
-  },
-  badges: {
-    active: 'Aktív',
-    pending: 'Küldésre vár',
-    stale: 'Lehet, hogy elavult',
-    planned: 'Tervezett',
-    ended: 'Véget ért',
-    fixed: 'Telepített',
-    mobile: 'Mobil',
-  },
-  directions: {
-    both: 'Mindkét irány',
-    north: 'Észak felé',
-    northEast: 'Északkelet felé',
-    east: 'Kelet felé',
-    southEast: 'Délkelet felé',
-    south: 'Dél felé',
-    southWest: 'Délnyugat felé',
-    west: 'Nyugat felé',
-    northWest: 'Északnyugat felé',
-  },
+  ...ROAD_EVENT_TERMS.hu,
   fields: {
     location: 'Helyszín',
     direction: 'Érintett forgalom',

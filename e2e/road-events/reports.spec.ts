@@ -1,0 +1,110 @@
+import { getDistanceMeters, getHeadingDifferenceDegrees, offsetCoordinates } from '@guide/core/geo';
+import { roadEventRoutes } from '@guide/core/road-events';
+import { createRoadEventClient } from '@guide/server/test';
+import { createStraightDrive, startDriveMode } from '../drive/drive-page';
+import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
+
+test('@acceptance-4 a guest signs in to report, and an offline report survives a restart', async ({
+  app,
+  page,
+  server,
+}) => {
+  const email = 'driver@example.com';
+  await app.launch('/', { position: POSITIONS.outsideZones });
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await expect(page.getByText('Sign in to continue')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByLabel('E-mail address').fill(email);
+  await app.setNetwork('offline');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+  await app.setNetwork('online');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByLabel('Sign-in code').waitFor();
+  await page.getByLabel('Sign-in code').fill(await server.inbox.readSignInCode(email));
+  await page.getByRole('button', { name: 'Sign in' }).click();
+
+  await page.getByRole('radio', { name: 'Speed camera', exact: true }).click();
+  await page.getByRole('radio', { name: 'Eastbound' }).click();
+  await page.getByRole('radio', { name: '40' }).click();
+  await page.getByLabel('Note').fill('Grey van');
+  await expectNoSeriousAxeViolations(page);
+  await app.setNetwork('offline');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  const pendingPin = page.getByRole('button', { name: 'Speed camera, Pending' });
+  await expect(pendingPin).toBeVisible();
+
+  await app.launch('/');
+  await pendingPin.click();
+  await app.setNetwork('online');
+  await expect(page.getByText('You reported this.')).toBeVisible();
+  for (const text of ['Rákóczi út, Budapest', 'Grey van', 'Eastbound', '40 km/h']) {
+    await expect(page.getByText(text)).toBeVisible();
+  }
+});
+
+test('@acceptance-5 a report 50 m from the same event confirms it', async ({
+  app,
+  page,
+  server,
+}) => {
+  const client = createRoadEventClient(server);
+  const event = await client.sendReport({
+    type: 'police',
+    ...offsetCoordinates(POSITIONS.outsideZones, 70, 50),
+  });
+  await app.launch('/', { position: POSITIONS.outsideZones });
+  await app.signIn('driver@example.com');
+
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await page.getByRole('radio', { name: 'Police check' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  await expect.poll(async () => (await client.getEvent(event)).confirmations).toBe(1);
+  const pins = page.getByRole('button', { name: /^Police check/ });
+  await expect(pins).toHaveCount(1);
+  await pins.click();
+  await expect(page.getByText('Your vote: Still there')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByRole('button', { name: 'Gone', exact: true }).click();
+  await expect.poll(() => client.getEvent(event)).toMatchObject({ confirmations: 0, goneVotes: 1 });
+  await page.getByRole('button', { name: 'Share' }).click();
+  expect(JSON.stringify(await app.getState('links'))).toContain(
+    `${server.url}/road-events/${event.id}`,
+  );
+});
+
+test('drive mode takes a vote in one tap, and a report in two at the position of the first', async ({
+  app,
+  page,
+  server,
+}) => {
+  const client = createRoadEventClient(server);
+  const member = await server.createMember();
+  const headingDegrees = POSITIONS.twoWayCamera.roadBearing;
+  const event = await client.sendReport({
+    type: 'police',
+    ...offsetCoordinates(POSITIONS.twoWayCamera, headingDegrees, 200),
+  });
+  const fixes = createStraightDrive(event, headingDegrees, [-150, 120]);
+  await app.launch('/', { position: fixes[0] });
+  await app.signIn(member.user.email);
+  await startDriveMode(app);
+  await app.playDrive(fixes);
+
+  await page.getByRole('button', { name: 'Still there' }).click();
+  await expect.poll(async () => (await client.getEvent(event)).confirmations).toBe(1);
+
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await app.playDrive(createStraightDrive(event, headingDegrees, [120, 220]));
+  await page.getByRole('button', { name: 'Road closure' }).click();
+
+  const listOwnEvents = async () =>
+    (await member.api.request(roadEventRoutes.listOwnEvents, {})).events;
+  await expect.poll(listOwnEvents).toMatchObject([{ type: 'closure' }]);
+  const [closure] = await listOwnEvents();
+  expect(getDistanceMeters(closure!, fixes.at(-1)!)).toBeLessThan(20);
+  expect(getHeadingDifferenceDegrees(closure!.heading!, headingDegrees)).toBeLessThan(10);
+});
