@@ -26,7 +26,8 @@ const OSM_FILES = {
 export function getTestDataPath(relativePath: string): string {
   const dataDirectory = process.env.TEST_DATA_DIRECTORY ?? '../shared/data';
   const dataPath = path.resolve(REPOSITORY_DIRECTORY, dataDirectory, relativePath);
-  if (!existsSync(dataPath)) throw new Error(`${dataPath} does not exist. Set TEST_DATA_DIRECTORY.`);
+  if (!existsSync(dataPath))
+    throw new Error(`${dataPath} does not exist. Set TEST_DATA_DIRECTORY.`);
   return dataPath;
 }
 
@@ -42,7 +43,9 @@ async function hashInputs(osmFile: string | undefined): Promise<string> {
 }
 
 /** Returns a built dataset, which tests share and must not change. It is rebuilt when an input changes. */
-export async function getDatasetDirectory(name: 'sample' | keyof typeof OSM_FILES): Promise<string> {
+export async function getDatasetDirectory(
+  name: 'sample' | keyof typeof OSM_FILES,
+): Promise<string> {
   const osmFile = name === 'sample' ? undefined : getTestDataPath(OSM_FILES[name]);
   const directory = path.join(CACHE_DIRECTORY, `${name}-${await hashInputs(osmFile)}`);
   if (existsSync(directory)) return directory;

@@ -21,12 +21,11 @@ const ROAD_KIND_BY_CLASS: Record<RoadClass, BaseMapKinds['roads']> = {
   service: 'service',
 };
 
-export const BASE_MAP_FILTERS = [
-  'a/natural=water',
-  'a/waterway=riverbank',
-  'a/leisure=park',
-  `a/landuse=${BUILT_UP_LAND_USES.join(',')}`,
-  `n/place=${[...SETTLEMENT_KIND_BY_PLACE.keys()].join(',')}`,
+export const BASE_MAP_AREA_TAGS = [
+  'natural=water',
+  'waterway=riverbank',
+  'leisure=park',
+  `landuse=${BUILT_UP_LAND_USES.join(',')}`,
 ];
 
 export function classifyRoad({ roadClass, name, roadNumber }: Road): BaseMapProperties {

@@ -59,7 +59,9 @@ it.each([
   expect(places.filter(({ category }) => category === 'pharmacy')).toHaveLength(pharmacyCount);
   expect(places.filter(({ category }) => category === 'tobacco')).toHaveLength(tobaccoShopCount);
   expect(new Set(places.map(({ sourceId }) => sourceId)).size).toBe(places.length);
-  expect(settlements.find((settlement) => settlement.name === 'Budapest')?.population).toBeGreaterThan(1e6);
+  expect(
+    settlements.find((settlement) => settlement.name === 'Budapest')?.population,
+  ).toBeGreaterThan(1e6);
   expect(isWithinCoverage(manifest.coverage, positions.insideZoneZ1)).toBe(true);
   expect(isWithinCoverage(manifest.coverage, positions.outsideCoverage)).toBe(false);
   expect((await stat(path.join(directory, 'streets.bin'))).size).toBeLessThan(25e6);

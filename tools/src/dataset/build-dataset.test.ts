@@ -33,12 +33,16 @@ it('has a demo drive that alerts once and ends in zone Z1', async () => {
     network: openStreetNetwork(createBufferSource(streetFile)),
     settings: { isBuiltUpModeEnabled: true, alertTypes: ['speedcam'] },
   });
-  engine.setEvents(sample.speedCameras.map((camera) => createTestEvent([0, 0], { ...camera, id: camera.street })));
+  engine.setEvents(
+    sample.speedCameras.map((camera) => createTestEvent([0, 0], { ...camera, id: camera.street })),
+  );
 
   const alerts = fixes.flatMap((fix) => engine.processFixes([fix])?.alerts ?? []);
 
   expect(alerts.map((alert) => alert.event.id)).toEqual([positions.twoWayCamera.street]);
-  const zones = sample.parkingZones.filter(({ polygon }) => isWithinCoverage(polygon, fixes.at(-1)!));
+  const zones = sample.parkingZones.filter(({ polygon }) =>
+    isWithinCoverage(polygon, fixes.at(-1)!),
+  );
   expect(zones.map((zone) => zone.code)).toEqual(['Z1']);
 });
 

@@ -1,21 +1,13 @@
 import { DATASET_FILE_NAMES, type DatasetManifest } from '@guide/core/dataset';
 import { replaceDirectory } from '../replace-directory';
-import { BASE_MAP_FILTERS } from './base-map-tags';
-import { CAMERA_FILTERS } from './camera-collector';
+import { BASE_MAP_AREA_TAGS } from './base-map-tags';
 import { openOsmSource } from './osm-source';
-import { PLACE_FILTERS } from './place-tags';
-import { REGION_FILTERS } from './region-collector';
-import { ROAD_FILTERS } from './road-tags';
+import { PLACE_AREA_TAGS } from './place-tags';
+import { REGION_AREA_TAGS } from './region-collector';
 import { openSampleSource } from './sample-source';
 import { writeDataset } from './write-dataset';
 
-const OSM_FILTERS = [
-  ...ROAD_FILTERS,
-  ...PLACE_FILTERS,
-  ...CAMERA_FILTERS,
-  ...REGION_FILTERS,
-  ...BASE_MAP_FILTERS,
-];
+const AREA_TAGS = [...PLACE_AREA_TAGS, ...REGION_AREA_TAGS, ...BASE_MAP_AREA_TAGS];
 
 interface BuildOptions {
   /** Omitted: the sample in `data/`. */
@@ -38,7 +30,7 @@ export function buildDataset({
       const source =
         osmFile === undefined
           ? await openSampleSource()
-          : await openOsmSource(osmFile, OSM_FILTERS, temporaryDirectory);
+          : await openOsmSource(osmFile, AREA_TAGS, temporaryDirectory);
       return writeDataset(source, stagingDirectory, reportProgress);
     },
   );

@@ -11,8 +11,6 @@ const MAX_HEADING_SPREAD_DEGREES = 45;
 /** VÉDA is Hungary's network of high-capability cameras; KKEP is the official name of a unit. */
 const SUPER_CAMERA_PATTERN = /\b(v[eé]da|kkep)\b/i;
 
-export const CAMERA_FILTERS = ['n/highway=speed_camera'];
-
 interface CameraNode extends Coordinates {
   id: string;
   tags: OsmTags;
@@ -22,14 +20,19 @@ interface CameraNode extends Coordinates {
 
 type RoadVertex = Road['coordinates'][number];
 
-function getSegmentHeading([fromLon = 0, fromLat = 0]: RoadVertex, [toLon = 0, toLat = 0]: RoadVertex): number {
+function getSegmentHeading(
+  [fromLon = 0, fromLat = 0]: RoadVertex,
+  [toLon = 0, toLat = 0]: RoadVertex,
+): number {
   const eastDegrees = (toLon - fromLon) * Math.cos(fromLat * RADIANS_PER_DEGREE);
   return Math.round(Math.atan2(eastDegrees, toLat - fromLat) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
 function listTrafficHeadings({ coordinates, isOneWay }: Road, vertexIndex: number): number[] {
   const vertices = coordinates.slice(Math.max(0, vertexIndex - 1), vertexIndex + 2);
-  const headings = vertices.slice(1).map((vertex, index) => getSegmentHeading(vertices[index]!, vertex));
+  const headings = vertices
+    .slice(1)
+    .map((vertex, index) => getSegmentHeading(vertices[index]!, vertex));
   return isOneWay ? headings : headings.flatMap((heading) => [heading, heading + 180]);
 }
 

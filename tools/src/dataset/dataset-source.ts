@@ -1,8 +1,10 @@
 import type { DatasetManifest, SourceParkingZone, SourcePlace } from '@guide/core/dataset';
 import type { OsmFeature } from './osm-feature';
 
-export interface DatasetSource
-  extends Pick<DatasetManifest, 'dataDate' | 'isSample' | 'attribution'> {
+export interface DatasetSource extends Pick<
+  DatasetManifest,
+  'dataDate' | 'isSample' | 'attribution'
+> {
   /** The file that error messages name. */
   filePath: string;
   /** Yields every point before the first line. */

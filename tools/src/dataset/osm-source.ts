@@ -1,67 +1,80 @@
 import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { execa, ExecaError } from 'execa';
+import { execa, type Result } from 'execa';
 import type { DatasetSource } from './dataset-source';
 import { parseOsmFeature } from './osm-feature';
 
-/** Buildings and paths, most of a full extract, are dropped before geometries are assembled. */
-function createFilterArguments(filterExpressions: readonly string[], osmFile: string, outputPath: string) {
-  return ['tags-filter', '--remove-tags', '--output', outputPath, path.resolve(osmFile), ...filterExpressions];
-}
+type OsmiumResult = Pick<Result, 'failed' | 'code' | 'shortMessage'> & { stderr?: string };
 
-/** A closed way is a line if it is a road, and an area otherwise. */
-const EXPORT_CONFIG = {
-  attributes: { type: true, id: true },
-  format_options: { print_record_separator: false },
-  linear_tags: ['highway'],
-  area_tags: null,
-};
-
-function createReadError(osmFile: string, error: unknown): unknown {
-  if (!(error instanceof ExecaError)) return error;
+function assertSuccess(
+  osmFile: string,
+  { failed, code, stderr, shortMessage }: OsmiumResult,
+): void {
+  if (!failed) return;
   const cause =
-    error.code === 'ENOENT'
-      ? 'osmium is not on PATH. Install osmium-tool.'
-      : String(error.stderr).trim() || error.shortMessage;
-  return new Error(`Cannot read ${osmFile} as an OpenStreetMap extract: ${cause}`);
+    code === 'ENOENT' ? 'osmium is not on PATH. Install osmium-tool.' : stderr || shortMessage;
+  throw new Error(`Cannot read ${osmFile} as an OpenStreetMap extract: ${cause}`);
 }
 
+async function readDataDate(osmFile: string): Promise<string> {
+  const result = await execa(
+    'osmium',
+    ['fileinfo', '--get=header.option.osmosis_replication_timestamp', path.resolve(osmFile)],
+    { reject: false },
+  );
+  assertSuccess(osmFile, result);
+  const timestamp = result.stdout || (await stat(osmFile)).mtime.toISOString();
+  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+}
+
+/**
+ * Only a closed way with one of `areaTags` (`key` or `key=value,value`) becomes an area, which
+ * skips the buildings that make up most of an extract. `osmium tags-filter` would do so too, but its
+ * id bitmaps take 1.8 GB.
+ */
 export async function openOsmSource(
   osmFile: string,
-  filterExpressions: readonly string[],
+  areaTags: readonly string[],
   temporaryDirectory: string,
 ): Promise<DatasetSource> {
-  const filteredPath = path.join(temporaryDirectory, 'filtered.osm.pbf');
   const configPath = path.join(temporaryDirectory, 'export-config.json');
-  const rethrowReadError = (error: unknown): never => {
-    throw createReadError(osmFile, error);
-  };
-
-  const { mtime } = await stat(osmFile);
-  await execa('osmium', createFilterArguments(filterExpressions, osmFile, filteredPath)).catch(rethrowReadError);
-  const { stdout: timestamp } = await execa('osmium', [
-    'fileinfo',
-    '--get=header.option.osmosis_replication_timestamp',
+  await writeFile(
+    configPath,
+    JSON.stringify({
+      attributes: { type: true, id: true },
+      format_options: { print_record_separator: false },
+      linear_tags: ['highway'],
+      area_tags: areaTags,
+    }),
+  );
+  const exportArguments = [
+    'export',
+    `--config=${configPath}`,
+    '--output-format=geojsonseq',
+    '--index-type=sparse_file_array',
     path.resolve(osmFile),
-  ]).catch(rethrowReadError);
-  await writeFile(configPath, JSON.stringify(EXPORT_CONFIG));
+  ];
 
   return {
     filePath: osmFile,
-    dataDate: (timestamp || mtime.toISOString()).slice(0, 'YYYY-MM-DD'.length),
+    dataDate: await readDataDate(osmFile),
     isSample: false,
     attribution: '© OpenStreetMap contributors',
     async *readFeatures() {
-      const subprocess = execa(
-        'osmium',
-        ['export', '--config', configPath, '--output-format=geojsonseq', filteredPath],
-        { buffer: { stdout: false }, reject: false },
-      );
+      const subprocess = execa('osmium', exportArguments, {
+        buffer: { stdout: false },
+        reject: false,
+      });
       try {
-        for await (const line of createInterface(subprocess.stdout)) yield parseOsmFeature(line);
-        const result = await subprocess;
-        if (result.failed) rethrowReadError(result);
+        // A failing osmium ends in the middle of a line, so the last one waits for the exit status.
+        let pendingLine = '';
+        for await (const line of createInterface(subprocess.stdout)) {
+          if (pendingLine) yield parseOsmFeature(pendingLine);
+          pendingLine = line;
+        }
+        assertSuccess(osmFile, await subprocess);
+        if (pendingLine) yield parseOsmFeature(pendingLine);
       } finally {
         subprocess.kill();
       }

@@ -25,10 +25,16 @@ const CATEGORY_RULES: { key: string; values?: string[]; category: PlaceCategory 
 const PUBLIC_ACCESS_VALUES = new Set(['yes', 'public', 'permissive', 'designated']);
 const VISITOR_ACCESS_VALUES = new Set(['customers', 'destination', 'unknown']);
 /** Spaces along a street belong to its parking zone, whatever their own `fee` tag says. */
-const STREET_PARKING_TYPES = new Set(['street_side', 'lane', 'on_kerb', 'half_on_kerb', 'shoulder']);
+const STREET_PARKING_TYPES = new Set([
+  'street_side',
+  'lane',
+  'on_kerb',
+  'half_on_kerb',
+  'shoulder',
+]);
 const HOURLY_CHARGE_PATTERN = /^(\d[\d ]{0,6})(?:HUF|Ft) ?\/ ?(?:1 ?)?(?:h|hour|óra)$/i;
 
-export const PLACE_FILTERS = [
+export const PLACE_AREA_TAGS = [
   'atm=yes',
   ...CATEGORY_RULES.map(({ key, values }) => (values ? `${key}=${values.join(',')}` : key)),
 ];

@@ -16,7 +16,7 @@ const COVERAGE_TOLERANCE_DEGREES = 0.001;
 const BUILT_UP_MARGIN_METERS = 40;
 const MARGIN_HEADINGS_DEGREES = [0, 90, 180, 270];
 
-export const REGION_FILTERS = [`a/admin_level=${COUNTRY_ADMIN_LEVEL},${SETTLEMENT_ADMIN_LEVEL}`];
+export const REGION_AREA_TAGS = [`admin_level=${COUNTRY_ADMIN_LEVEL},${SETTLEMENT_ADMIN_LEVEL}`];
 
 /** Collects countries, settlements and built-up areas. */
 export function createRegionCollector() {
@@ -69,7 +69,11 @@ export function createRegionCollector() {
           .filter(([area, center]) => area?.name === center.name),
       );
       return settlementAreas.map((area) => ({
-        ...(centerByArea.get(area) ?? { name: area.name, ...getCenter(area.boundary), population: 0 }),
+        ...(centerByArea.get(area) ?? {
+          name: area.name,
+          ...getCenter(area.boundary),
+          population: 0,
+        }),
         boundary: simplifyArea(area.boundary, BOUNDARY_TOLERANCE_DEGREES),
       }));
     },

@@ -30,8 +30,6 @@ const IMPLICIT_LIMITS_KMH = new Map([
 const KMH_PER_MPH = 1.609344;
 const MAX_LIMIT_KMH = 200;
 
-export const ROAD_FILTERS = [`w/highway=${[...ROAD_CLASS_BY_HIGHWAY.keys()].join(',')}`];
-
 /** Returns `undefined` for a value that is not one definite limit, such as `signals` or `50;70`. */
 export function parseSpeedLimitKmh(value: string | undefined): number | undefined {
   if (value === undefined) return undefined;

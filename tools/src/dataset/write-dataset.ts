@@ -73,7 +73,9 @@ export async function writeDataset(
 
   reportProgress(`Encoding ${roadCount} roads`);
   const streetFile = encoder.encode(regionCollector.createSettlementLookup());
-  const speedCameras = cameraCollector.listCameras(openStreetNetwork(createBufferSource(streetFile)));
+  const speedCameras = cameraCollector.listCameras(
+    openStreetNetwork(createBufferSource(streetFile)),
+  );
   const settlements = regionCollector.listSettlements();
   const manifest: DatasetManifest = {
     formatVersion: DATASET_FORMAT_VERSION,
