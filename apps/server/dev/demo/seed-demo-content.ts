@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../src/server-module';
 import { seedDemoCards } from './demo-cards';
 import { seedDemoEvents } from './demo-events';
+import { seedDemoParking } from './demo-parking';
 import { seedDemoRoadEvents } from './demo-road-events';
 import { seedDemoShops } from './demo-shops';
 import { seedDemoSubmissions } from './demo-submissions';
@@ -16,6 +17,7 @@ const DEMO_SEEDS: DemoSeed[] = [
   seedDemoShops,
   seedDemoEvents,
   seedDemoSubmissions,
+  seedDemoParking,
 ];
 
 export async function seedDemoContent(context: ServerContext): Promise<void> {

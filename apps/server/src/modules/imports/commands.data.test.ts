@@ -2,13 +2,13 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { getDatasetDirectory, getTestDataPath } from '@guide/tools/test';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { createTestDatabase } from '../../../test';
+import { copyDatabase } from '../../../test';
 
 const ZONES_FILE = getTestDataPath('imports/parking-zones-2018.json');
 const CAMERA_LIST_FILE = getTestDataPath('imports/speed-cameras-windows-1250.csv');
 const IGO_FILE = getTestDataPath('imports/speedcam.txt');
 
-const testDatabase = await createTestDatabase();
+const testDatabase = await copyDatabase('template1');
 afterAll(() => testDatabase.drop());
 
 function runScript(scriptName: string, scriptArguments: string[], databaseUrl = testDatabase.url) {
