@@ -53,10 +53,11 @@ it('imports the published camera list, and names its three bad rows', async () =
 
   const scriptArguments = ['speed-cameras', CAMERA_LIST_FILE, '--encoding', 'windows-1250'];
   const { records } = await runDryRun(...scriptArguments);
-  expect(records).toHaveLength(319);
+  expect(records).toHaveLength(318);
   expect(records.map((camera) => camera.settlement)).toContain('Győr');
 
   const { stderr } = await runScript('data:import', scriptArguments);
+  expect(stderr).toContain('row 130: skipped: duplicate of row 129');
   expect(stderr.match(/row \d+(?=: error)/g)).toEqual(['row 30', 'row 102', 'row 103']);
 });
 

@@ -11,7 +11,7 @@ import {
   parseYesOrNo,
 } from './cell-values';
 import type { ImportFile } from './decode-text';
-import { UnsupportedRecordError } from './errors';
+import { InvalidRecordError, UnsupportedRecordError } from './errors';
 import { removeDuplicates, type ParseResult } from './parse-result';
 import { parseTable } from './parse-table';
 import { defineTableFormat } from './table-format';
@@ -106,6 +106,9 @@ const CAR_PARK_FORMAT = defineTableFormat({
     const category = parseCategory('category', cells.category) ?? 'carpark';
     if (category !== 'carpark')
       throw new UnsupportedRecordError(`category ${category} is not a car park`);
+    // Otherwise any list of coordinates would pass as car parks.
+    if (!cells.name && !cells.address)
+      throw new InvalidRecordError('name and address are both empty');
     return parsePlace(cells, category);
   },
 });

@@ -68,6 +68,11 @@ describe('delimited text', () => {
     expect(entries[0]?.record.name).toBe('Fűtőház');
   });
 
+  it('does not read a bare list of coordinates as car parks', async () => {
+    const { issues } = await parseCarParks(createFile('lat,lon', '47.5,19.05'));
+    expect(issues).toMatchObject([{ message: 'name and address are both empty' }]);
+  });
+
   it('names each bad row with its cause and keeps the others', async () => {
     const { entries, issues } = await parsePlaces(
       createFile(
