@@ -33,8 +33,9 @@ interface TestFixtures {
 
 export const test = base.extend<TestOptions & TestFixtures>({
   datasetName: ['sample', { option: true }],
-  backend: async ({ datasetName }, use) => {
-    const backend = await startBackend({ datasetName });
+  hasDemoContent: [false, { option: true }],
+  backend: async ({ datasetName, hasDemoContent }, use) => {
+    const backend = await startBackend({ datasetName, hasDemoContent });
     await use(backend);
     await backend.close();
   },

@@ -20,7 +20,7 @@ const program = new Command('screenshot')
 const { outputDirectory, email, datasetName, width, height } = program.opts();
 
 await buildApp();
-const backend = await startBackend({ datasetName });
+const backend = await startBackend({ datasetName, hasDemoContent: true });
 const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   const page = await browser.newPage({ ...PHONE_OPTIONS, viewport: { width, height } });

@@ -9,6 +9,7 @@ import {
 } from './src/platform/expo-platform-services';
 import { getNativeMap } from './src/platform/map/native-map';
 import { ExpoBarcodeScanner } from './src/platform/scanner/expo-barcode-scanner';
+import { routeContext } from './src/route-context';
 import { createRuntimeLoader } from './src/runtime/runtime-loader';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- The files exist only after data:bundle. */
@@ -26,6 +27,7 @@ void preventAutoHideAsync();
 registerRootComponent(() => (
   <AppRoot
     runtimeLoader={runtimeLoader}
+    routeContext={routeContext}
     mapComponent={getNativeMap()}
     scannerComponent={ExpoBarcodeScanner}
   />

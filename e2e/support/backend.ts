@@ -5,6 +5,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { systemClock } from '@guide/core/time';
 import { loadDataset } from '@guide/server/data';
+import { seedDemoContent } from '@guide/server/dev';
 import { startTestServer } from '@guide/server/test';
 import { writePublicDirectory } from '@guide/tools/dev';
 import { getDatasetDirectory } from '@guide/tools/test';
@@ -13,12 +14,14 @@ import { APP_BUILD_DIRECTORY, WEBSITE_BUILD_DIRECTORY } from './build-clients';
 
 export interface BackendOptions {
   datasetName: Parameters<typeof getDatasetDirectory>[0];
+  /** Adds what `npm run dev` seeds: the demo members, shops and events, and zone Z1. */
+  hasDemoContent: boolean;
 }
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /** Starts the real server on a database of its own, and a host for the app's web export. */
-export async function startBackend({ datasetName }: BackendOptions) {
+export async function startBackend({ datasetName, hasDemoContent }: BackendOptions) {
   const datasetDirectory = await getDatasetDirectory(datasetName);
   const server = await startTestServer({
     clock: systemClock,
@@ -26,6 +29,7 @@ export async function startBackend({ datasetName }: BackendOptions) {
     websiteDirectory: existsSync(WEBSITE_BUILD_DIRECTORY) ? WEBSITE_BUILD_DIRECTORY : undefined,
   });
   await loadDataset(server.database, datasetDirectory, { clock: systemClock, allowSample: true });
+  if (hasDemoContent) await seedDemoContent(server.context);
   await server.refreshFeeds();
 
   const publicDirectory = await mkdtemp(path.join(tmpdir(), 'guide-public-'));

@@ -2,7 +2,7 @@ import { selectLanguage } from '@guide/core/text';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, type ComponentProps } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppRuntimeContext } from './hooks/use-runtime';
@@ -17,17 +17,21 @@ import { StartupErrorScreen } from './shell/startup-error-screen';
 import { useStartup } from './shell/use-startup';
 import { MapComponentContext, ThemeProvider, useAppFonts } from './ui';
 
-const routeContext = require.context('./app');
-
 interface AppRootProps {
   runtimeLoader: RuntimeLoader;
+  routeContext: ComponentProps<typeof ExpoRoot>['context'];
   /** `null` when this build cannot show a map. */
   mapComponent: MapComponent | null;
   scannerComponent: BarcodeScannerComponent;
 }
 
 /** The app as every entry point renders it. The splash screen stays until the runtime has started. */
-export function AppRoot({ runtimeLoader, mapComponent, scannerComponent }: AppRootProps) {
+export function AppRoot({
+  runtimeLoader,
+  routeContext,
+  mapComponent,
+  scannerComponent,
+}: AppRootProps) {
   const startup = useStartup(runtimeLoader);
   const areFontsLoaded = useAppFonts();
   const isLoading = startup.status === 'starting' || !areFontsLoaded;

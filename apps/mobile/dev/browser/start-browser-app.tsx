@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '../../src/app-root';
 import { createExpoDatabaseDriver } from '../../src/platform/database/expo-database-driver';
 import { createExpoPhotoPicker } from '../../src/platform/photos/expo-photo-picker';
+import { routeContext } from '../../src/route-context';
 import { createRuntimeLoader } from '../../src/runtime/runtime-loader';
 import { createMapLibreMap } from '../map/maplibre-map';
 import { createBrowserBarcodeScanner } from '../scanner/browser-barcode-scanner';
@@ -43,6 +44,7 @@ export async function startBrowserApp(): Promise<void> {
     <>
       <AppRoot
         runtimeLoader={runtimeLoader}
+        routeContext={routeContext}
         mapComponent={mapComponent}
         scannerComponent={scannerComponent}
       />

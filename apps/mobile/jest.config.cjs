@@ -1,0 +1,29 @@
+const PLATFORMS = ['android', 'ios'];
+/** Prefixes of the packages that are published only as ES modules, Flow or TypeScript. */
+const TRANSFORMED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@shopify/flash-list',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'lucide-react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 180_000,
+  projects: PLATFORMS.map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    roots: ['src'],
+    testMatch: ['**/*.test.tsx'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/babel-preset',
+    ],
+  })),
+};
