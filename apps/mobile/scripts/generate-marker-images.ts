@@ -1,5 +1,6 @@
 // Draws the markers of the phone's map from the legend. Run it after a change to the legend.
 import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import {
   getLegendKeyGeometry,
@@ -24,7 +25,9 @@ import {
 import { getClusterImageName, getMarkerImageName } from '../src/platform/map/marker-image-names';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/markers');
-const FONT_FILE = require.resolve('@expo-google-fonts/fira-sans/700Bold/FiraSans_700Bold.ttf');
+const FONT_FILE = createRequire(import.meta.url).resolve(
+  '@expo-google-fonts/fira-sans/700Bold/FiraSans_700Bold.ttf',
+);
 const BASE_DPI = 72;
 const SCALES = [1, 3];
 
@@ -129,4 +132,4 @@ async function generateMarkerImages(): Promise<void> {
   await writeFile(path.join(OUTPUT_DIRECTORY, 'index.ts'), formatIndexModule(images));
 }
 
-void generateMarkerImages();
+await generateMarkerImages();
