@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatPlate, parsePlate } from './plate';
+import { formatPlate, isStandardPlatePrefix, parsePlate } from './plate';
 
 describe('parsePlate', () => {
   it.each([
@@ -34,6 +34,13 @@ describe('parsePlate', () => {
         expect(parsePlate(formatPlate(plate), { isSpecial: true })).toBe(plate);
       }),
     );
+  });
+});
+
+describe('isStandardPlatePrefix', () => {
+  it('tells unfinished input from input that is already wrong', () => {
+    const inputs = ['a', 'AA AB-1', '12', 'AB1', 'ABC1234'];
+    expect(inputs.filter(isStandardPlatePrefix)).toEqual(['a', 'AA AB-1']);
   });
 });
 

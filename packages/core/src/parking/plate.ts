@@ -6,6 +6,7 @@ export const MAX_PLATE_INPUT_LENGTH = 20;
 /** White space, the soft hyphen, zero-width characters, and every dash and minus sign. */
 const SEPARATOR_PATTERN = /[\s\u00ad\u200b\u2010-\u2015\u2212\ufe58\ufe63\uff0d-]/g;
 const STANDARD_PLATE_PATTERN = /^[A-Z]{3,4}\d{3}$/;
+const STANDARD_PLATE_PREFIX_PATTERN = /^(?:[A-Z]{0,2}|[A-Z]{3,4}\d{0,3})$/;
 /** No comma, since the operator reads it as a field separator. */
 const SPECIAL_PLATE_PATTERN = /^[A-Z0-9]{3,10}$/;
 
@@ -24,6 +25,11 @@ export const plateSchema = z
 
 export function isStandardPlate(plate: string): boolean {
   return STANDARD_PLATE_PATTERN.test(plate);
+}
+
+/** Returns whether further typing can turn `input` into a standard plate. */
+export function isStandardPlatePrefix(input: string): boolean {
+  return STANDARD_PLATE_PREFIX_PATTERN.test(normalizePlate(input));
 }
 
 /**

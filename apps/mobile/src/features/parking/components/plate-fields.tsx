@@ -1,9 +1,11 @@
 import {
   formatPlate,
   isStandardPlate,
+  isStandardPlatePrefix,
   MAX_PLATE_INPUT_LENGTH,
   parsePlate,
 } from '@guide/core/parking';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, SwitchRow } from '../../../ui';
 import { CodeField } from './code-field';
@@ -27,7 +29,9 @@ interface PlateFieldsProps {
 
 export function PlateFields({ value, onChange, error }: PlateFieldsProps) {
   const { t } = useTranslation('parking');
-  const isInvalid = value.text !== '' && parsePlate(value.text, value) === null;
+  const [isFocused, setIsFocused] = useState(false);
+  const isUnfinished = isFocused ? isStandardPlatePrefix(value.text) : value.text === '';
+  const isInvalid = !isUnfinished && parsePlate(value.text, value) === null;
   const formatError = t(value.isSpecial ? 'plate.invalidSpecial' : 'plate.invalid');
   return (
     <>
@@ -36,6 +40,8 @@ export function PlateFields({ value, onChange, error }: PlateFieldsProps) {
           label={t('plate.label')}
           value={value.text}
           onChangeText={(text) => onChange({ ...value, text })}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           maxLength={MAX_PLATE_INPUT_LENGTH}
           hint={value.isSpecial ? t('plate.specialWarning') : undefined}
           error={isInvalid ? formatError : error}

@@ -60,6 +60,11 @@ export function StartFooter(props: StartFooterProps) {
               ),
             })}
           </Text>
+          {!platform.sms.canSendUnattended && (
+            <Text variant="caption" color="warning" style={styles.notice}>
+              {t('plan.manualStopFooter')}
+            </Text>
+          )}
         </View>
       ) : null}
       <Button
@@ -86,4 +91,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.lg,
   },
+  notice: { width: '100%' },
 });

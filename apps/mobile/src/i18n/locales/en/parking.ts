@@ -63,6 +63,7 @@ export const parking = {
     manualStop:
       'This phone cannot send STOP by itself. You get a reminder 5 minutes before the end and at the end, and you pay until you send STOP.',
     automaticStopShort: 'STOP is sent automatically',
+    manualStopFooter: 'It does not stop by itself: you send STOP.',
     manualStopShort: 'You pay until you send STOP',
     pastLimit: "The zone's time limit ends parking earlier, at {{time}}.",
   },

@@ -65,6 +65,7 @@ export const parking: typeof en = {
     manualStop:
       'Ez a telefon nem tudja magától elküldeni a STOP-ot. A vége előtt 5 perccel és a végén szólunk, a díj pedig a STOP elküldéséig nő.',
     automaticStopShort: 'A STOP automatikusan elmegy',
+    manualStopFooter: 'Nem áll le magától: a STOP-ot te küldöd.',
     manualStopShort: 'A STOP elküldéséig fizetsz',
     pastLimit: 'A zóna időkorlátja miatt a parkolás korábban véget ér: {{time}}.',
   },
@@ -81,7 +82,7 @@ export const parking: typeof en = {
     sending: 'Az indító SMS bizonytalan',
     unconfirmed: 'Válaszra vár',
     active: 'A parkolás fut',
-    overdue: 'Időtúllépés',
+    overdue: 'Lejárt a tervezett idő',
     probablyEnded: 'Valószínűleg véget ért',
     stopping: 'A STOP bizonytalan',
     failed: 'A parkolás nem indult el',
