@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { roadEventRoutes } from '@guide/core/road-events';
+import { DAY_MS, formatTimestamp, fromLocalTimeMs, SECOND_MS } from '@guide/core/time';
+import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
+import { PHONE_OPTIONS } from '../support/browser-options';
+import { getEventFact, getEventRows, signInOnWebsite } from './website-page';
+
+test('a visitor sees a new report arrive, filters the map, and votes', async ({
+  server,
+  openWebsite,
+}) => {
+  const page = await openWebsite('/terms', { reducedMotion: 'reduce' });
+  await page.clock.install();
+  await page.goto('/');
+  await expect(getEventRows(page).first()).toContainText('camera');
+
+  const { api } = await server.createMember();
+  const note = '<b>Two lanes</b> are closed';
+  await api.request(roadEventRoutes.createReport, {
+    body: { id: randomUUID(), type: 'accident', note, ...POSITIONS.outsideZones },
+  });
+  await page.clock.fastForward(15 * SECOND_MS);
+  await page.getByRole('checkbox', { name: 'Accident' }).click();
+  await expect(getEventRows(page)).toHaveText([/Accident.*Rákóczi út/]);
+  await expect(page).toHaveURL('/?type=accident');
+  await expectNoSeriousAxeViolations(page);
+
+  await getEventRows(page).click();
+  await expect(page.getByText(note)).toBeVisible();
+  await page.getByRole('button', { name: 'Sign in to vote' }).click();
+  await signInOnWebsite(page, server, 'voter@example.com');
+  await page.getByRole('button', { name: 'Still there' }).click();
+  await expect(getEventFact(page, 'Confirmations')).toHaveText('1');
+  await page.getByRole('button', { name: 'Gone' }).click();
+  await expect(page.getByRole('button', { name: 'Gone', pressed: true })).toBeVisible();
+  await expect(getEventFact(page, 'Confirmations')).toHaveText('0');
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByRole('link', { name: 'All events' }).click();
+  await expect(async () => {
+    await page.getByRole('button', { name: 'Zoom in' }).click();
+    expect(await getEventRows(page).count()).toBe(0);
+  }).toPass({ intervals: [0] });
+  await page.getByPlaceholder('Search for a settlement').fill('budap');
+  await page.getByRole('option', { name: 'Budapest', exact: true }).click();
+  await expect(getEventRows(page)).toHaveCount(1);
+});
+
+test('a planned closure appears only in its period, in Budapest time from any time zone', async ({
+  server,
+  openWebsite,
+}) => {
+  const date = formatTimestamp(Date.now() + 30 * DAY_MS).slice(0, 10);
+  const page = await openWebsite('/report', {
+    ...PHONE_OPTIONS,
+    timezoneId: 'America/New_York',
+    colorScheme: 'dark',
+    reducedMotion: 'reduce',
+  });
+  await signInOnWebsite(page, server, 'planner@example.com');
+  const submitButton = page.getByRole('button', { name: 'Send report' });
+
+  await page.getByRole('radio', { name: 'Road closure' }).click();
+  await submitButton.click();
+  await expect(page.getByText('Choose where it is.')).toBeVisible();
+  await page.getByRole('region', { name: 'Map of road events' }).click();
+  await page.getByText('Past or planned').click();
+  await page.getByLabel('Start').fill(`${date}T08:30`);
+  await page.getByLabel('Closed until').fill(`${date}T08:00`);
+  await submitButton.click();
+  await expect(page.getByText('Choose a time after the start')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+
+  await page.getByLabel('Closed until').fill(`${date}T16:45`);
+  await page.getByRole('link', { name: 'All events' }).click();
+  await page
+    .getByRole('dialog', { name: 'Leave this page?' })
+    .getByRole('button', { name: 'Cancel' })
+    .click();
+  await page.context().setOffline(true);
+  await submitButton.click();
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  await page.context().setOffline(false);
+  await submitButton.click();
+  await expect(page.getByText('Planned', { exact: true })).toBeVisible();
+
+  const activeAt = formatTimestamp(fromLocalTimeMs(Date.parse(`${date}T08:30Z`)));
+  const { events } = await server.api.request(roadEventRoutes.listEvents, { query: { activeAt } });
+  expect(events[0]).toMatchObject({ type: 'closure', validFrom: activeAt });
+
+  await page.getByRole('link', { name: 'All events' }).click();
+  await page.getByRole('checkbox', { name: 'Road closure' }).click();
+  await expect(page.getByText('No event matches.')).toBeVisible();
+  await page.getByText('Past or planned').click();
+  await page.getByLabel('Date and time').fill(`${date}T16:44`);
+  await expect(getEventRows(page)).toHaveText([/Road closure.*08:30/]);
+  await page.getByLabel('Date and time').fill(`${date}T16:45`);
+  await expect(page.getByText('No event matches.')).toBeVisible();
+});
+
+test('a past event is recorded at the time that the map shows', async ({ server, openWebsite }) => {
+  const date = formatTimestamp(Date.now() - 30 * DAY_MS).slice(0, 10);
+  const page = await openWebsite(`/?at=${date}T12:15`, { reducedMotion: 'reduce' });
+  await page.getByRole('link', { name: 'Report an event' }).click();
+  await signInOnWebsite(page, server, 'witness@example.com');
+  await page.getByRole('radio', { name: 'Police check' }).click();
+  await page.getByRole('button', { name: 'Map centre' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  await expect(page.getByText('Ended', { exact: true })).toBeVisible();
+  await expect(getEventFact(page, 'Shown until')).toContainText('14:15');
+  await page.getByRole('link', { name: 'All events' }).click();
+  await expect(getEventRows(page)).toHaveText([/Police check.*12:15/]);
+});
