@@ -1,5 +1,5 @@
 import { getDistanceMeters, getHeadingDifferenceDegrees, type Coordinates } from '@guide/core/geo';
-import type { Edge, EdgePosition } from '../src/network/edge';
+import { getReverseKey, type Edge, type EdgePosition } from '../src/network/edge';
 import type { RoadGraph } from '../src/network/road-graph';
 
 const NODE_RADIUS_METERS = 0.05;
@@ -15,6 +15,8 @@ export function traceStraightestRoute(
   { beforeMeters, afterMeters }: { beforeMeters: number; afterMeters: number },
 ): Coordinates[] {
   const edges = [origin.edge];
+  const isOnRoute = (edge: Edge) =>
+    edges.some(({ key }) => key === edge.key || key === getReverseKey(edge));
 
   function findStraightestEdge(
     node: Coordinates,
@@ -23,9 +25,7 @@ export function traceStraightestRoute(
     return graph
       .findNearbyEdges(node, NODE_RADIUS_METERS)
       .map(({ edge }) => edge)
-      .filter(
-        (edge) => getTurn(edge) <= MAX_TURN_DEGREES && !edges.some(({ key }) => key === edge.key),
-      )
+      .filter((edge) => getTurn(edge) <= MAX_TURN_DEGREES && !isOnRoute(edge))
       .sort((first, second) => getTurn(first) - getTurn(second))[0];
   }
 

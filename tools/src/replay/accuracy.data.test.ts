@@ -6,9 +6,9 @@ import { runReplayCommand } from '../../test/replay-command';
 
 /** The bounds are the figures in docs/alerts.md, with room for about one more failure each. */
 const SUITES = [
-  { suite: 'city', dataset: 'budapest', maxFalsePer100Km: 0.15, maxWrongRoadPercent: 0.15 },
-  { suite: 'country', dataset: 'hungary', maxFalsePer100Km: 0.1, maxWrongRoadPercent: 0.05 },
-  { suite: 'recorded', dataset: 'recorded', maxFalsePer100Km: 0.6, maxWrongRoadPercent: 0.85 },
+  { suite: 'city', dataset: 'budapest', maxFalsePer100Km: 0.15, maxWrongRoadPercent: 0.1 },
+  { suite: 'country', dataset: 'hungary', maxFalsePer100Km: 0.1, maxWrongRoadPercent: 0.02 },
+  { suite: 'recorded', dataset: 'recorded', maxFalsePer100Km: 0.6, maxWrongRoadPercent: 0.8 },
 ] as const;
 
 it.each(SUITES)(

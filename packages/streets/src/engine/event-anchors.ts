@@ -1,7 +1,8 @@
-import { getHeadingDifferenceDegrees } from '@guide/core/geo';
+import { getDistanceMeters, getHeadingDifferenceDegrees, type Coordinates } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
 import {
   getCoordinatesAt,
+  getRank,
   haveCommonRoadNumber,
   type Edge,
   type EdgePosition,
@@ -11,8 +12,12 @@ import type { RoadGraph } from '../network/road-graph';
 import { affectsDirection } from './alert-rules';
 
 const MAX_ROAD_DISTANCE_METERS = 40;
-/** Roads that are equally near within this margin meet at the event, which then lies on each. */
-const JUNCTION_TOLERANCE_METERS = 1;
+/** An event this near a junction lies on every road that meets there. */
+const JUNCTION_RADIUS_METERS = 12;
+/** Roads within this margin of the nearest one are equally near. */
+const TIE_MARGIN_METERS = 1;
+/** A camera beside a main road is often nearer to a service road, so the margin grows with rank. */
+const RANK_STEP_MARGIN_METERS = 1.5;
 const MAX_CARRIAGEWAY_GAP_METERS = 35;
 const MIN_OPPOSITE_ANGLE_DEGREES = 150;
 
@@ -28,11 +33,31 @@ export function findEventAnchors(graph: RoadGraph, event: RoadEvent): EdgePositi
   );
   const [nearest] = aligned;
   if (!nearest) return [];
+  const junction = findJunctionAt(event, nearest.edge);
   const anchors = aligned.filter(
-    ({ distanceMeters }) => distanceMeters <= nearest.distanceMeters + JUNCTION_TOLERANCE_METERS,
+    (projection) =>
+      isEquallyNear(projection, nearest) || (junction && touchesNode(projection.edge, junction)),
   );
   if (event.heading !== undefined) return anchors;
   return [...anchors, ...anchors.flatMap((anchor) => findOppositeCarriageway(graph, anchor) ?? [])];
+}
+
+function isEquallyNear(projection: EdgeProjection, nearest: EdgeProjection): boolean {
+  const rankStepCount = Math.max(0, getRank(nearest.edge) - getRank(projection.edge));
+  const marginMeters = TIE_MARGIN_METERS + rankStepCount * RANK_STEP_MARGIN_METERS;
+  return projection.distanceMeters <= nearest.distanceMeters + marginMeters;
+}
+
+function listNodes({ segments }: Edge): Coordinates[] {
+  return [segments[0]!.start, segments.at(-1)!.end];
+}
+
+function findJunctionAt(event: RoadEvent, edge: Edge): Coordinates | undefined {
+  return listNodes(edge).find((node) => getDistanceMeters(event, node) <= JUNCTION_RADIUS_METERS);
+}
+
+function touchesNode(edge: Edge, node: Coordinates): boolean {
+  return listNodes(edge).some(({ lat, lon }) => lat === node.lat && lon === node.lon);
 }
 
 function findOppositeCarriageway(

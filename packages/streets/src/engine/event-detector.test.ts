@@ -74,6 +74,11 @@ describe('other roads', () => {
     expect(new Set(states.map((state) => state.speedLimit?.speedKmh))).toEqual(new Set([70]));
   });
 
+  it('alerts on a main road for a camera that stands slightly nearer to its service road', () => {
+    const roads = [MAIN_ROAD, createTestRoad('14,0 14,2000', { roadClass: 'service' })];
+    expect(drivePastEvent(roads, createTestEvent([9, 1100]), NORTHBOUND).alerts).toHaveLength(1);
+  });
+
   it('alerts for a side street as soon as the car has turned into it', () => {
     const roads = [MAIN_ROAD, createTestRoad('0,1000 500,1000', { name: 'Side' })];
     const { alerts } = drivePastEvent(roads, createTestEvent([200, 1000]), '0,0 0,1000 500,1000');
@@ -82,10 +87,10 @@ describe('other roads', () => {
   });
 
   it.each([NORTHBOUND, '600,1000 0,1000 0,0'])(
-    'alerts along %s for an event on the junction',
+    'alerts along %s for a camera on the corner of a side street',
     (path) => {
       const roads = [MAIN_ROAD, createTestRoad('0,1000 600,1000')];
-      expect(drivePastEvent(roads, createTestEvent([0, 1000]), path).alerts).toHaveLength(1);
+      expect(drivePastEvent(roads, createTestEvent([7, 1002]), path).alerts).toHaveLength(1);
     },
   );
 });

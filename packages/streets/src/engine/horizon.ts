@@ -1,6 +1,9 @@
 import type { Edge, EdgePosition } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 
+/** An event at a junction has anchors on consecutive edges, which the car passes as one. */
+const SAME_PASS_METERS = 30;
+
 /** By edge key, the distance from the car to the start of each edge ahead. Negative for its own. */
 export type Horizon = Map<number, number>;
 
@@ -22,14 +25,18 @@ export function buildHorizon(
   return horizon;
 }
 
-/** Returns the nearest of `anchors` that lies ahead on `horizon`. */
+/** Returns where `horizon` next passes an event. `anchors` lists those nearest to the event first. */
 export function findAnchorAhead(horizon: Horizon, anchors: EdgePosition[]) {
-  let nearest: { edge: Edge; distanceMeters: number } | undefined;
+  const passes: { edge: Edge; distanceMeters: number }[] = [];
   for (const { edge, offsetMeters } of anchors) {
-    const distanceMeters = (horizon.get(edge.key) ?? -Infinity) + offsetMeters;
-    if (distanceMeters > 0 && distanceMeters < (nearest?.distanceMeters ?? Infinity)) {
-      nearest = { edge, distanceMeters };
+    const edgeStartMeters = horizon.get(edge.key);
+    if (edgeStartMeters === undefined) continue;
+    const distanceMeters = edgeStartMeters + offsetMeters;
+    if (passes.every((pass) => Math.abs(pass.distanceMeters - distanceMeters) > SAME_PASS_METERS)) {
+      passes.push({ edge, distanceMeters });
     }
   }
-  return nearest;
+  return passes
+    .sort((first, second) => first.distanceMeters - second.distanceMeters)
+    .find(({ distanceMeters }) => distanceMeters > 0);
 }

@@ -2,7 +2,7 @@ import { getHeadingDifferenceDegrees, type Coordinates, type LocationFix } from 
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import { catchStreetFileError } from '../format/street-file-error';
 import { createMapMatcher, type RoadMatch } from '../matching/map-matcher';
-import { createFixObserver, type Observation } from '../matching/observation';
+import { createFixObserver, MIN_MOVING_SPEED_MPS, type Observation } from '../matching/observation';
 import type { Edge } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 import { KMH_PER_MPS } from './alert-rules';
@@ -86,7 +86,8 @@ export function createVehicleTracker(
 }
 
 function resolveSpeeds({ fix, speedMps }: Observation, match: RoadMatch | null) {
-  if (fix.speedMps === null && speedMps !== null && match) {
+  // The filter's speed is smoother than the derived one, but it never settles at zero.
+  if (match && fix.speedMps === null && (speedMps ?? 0) >= MIN_MOVING_SPEED_MPS) {
     return {
       speedKmh: KMH_PER_MPS * match.speedMps,
       leadSpeedKmh: KMH_PER_MPS * (match.speedMps + SPEED_MARGIN_SIGMAS * match.speedSigmaMps),

@@ -123,3 +123,9 @@ it('holds its position and heading at a red light despite the drift', () => {
     expect(getDistanceMeters(state.position, exactFixes[118]!)).toBeLessThan(12);
   }
 });
+
+it('reports zero speed at a standstill when the receiver reports none', () => {
+  const fixes = removeVelocity(insertStop(simulateDrive('0,0 0,200', { speedKmh: 18 }), 20, 30));
+  const { states } = runDrive({ network: createTestNetwork([MAIN_ROAD]), fixes });
+  expect(states[40]).toMatchObject({ speedKmh: 0, headingDegrees: 0 });
+});

@@ -17,7 +17,7 @@ const MAX_JITTER_SAMPLE_RATIO = 5;
 const MAX_JITTER_SPAN_MS = 3000;
 /** Speed and heading are derived over this period when the receiver reports none. */
 const VELOCITY_WINDOW_MS = 4000;
-const MIN_HEADING_SPEED_MPS = 1;
+export const MIN_MOVING_SPEED_MPS = 1;
 const MIN_HEADING_BASELINE_METERS = 12;
 const COARSE_BASELINE_ACCURACY_RATIO = 4;
 /** Some receivers pause while the car stands. Such a gap hides only a few seconds of driving. */
@@ -129,6 +129,6 @@ function resolveVelocity(earlierFix: LocationFix | undefined, fix: LocationFix) 
       headingDegrees ??= getBearingDegrees(displacement);
     }
   }
-  const isStanding = speedMps !== null && speedMps < MIN_HEADING_SPEED_MPS;
+  const isStanding = speedMps !== null && speedMps < MIN_MOVING_SPEED_MPS;
   return { speedMps, headingDegrees: isStanding ? null : headingDegrees };
 }

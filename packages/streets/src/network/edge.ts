@@ -1,5 +1,6 @@
 import type { Coordinates } from '@guide/core/geo';
 import { UNITS_PER_DEGREE } from '../format/grid';
+import { ROAD_CLASSES } from '../format/road-class';
 import type { RoadRecord } from '../format/road-record';
 import type { StoredEdge } from '../format/tile-codec';
 import {
@@ -53,6 +54,11 @@ export function getEdgeKey(storedEdge: StoredEdge, isReversed: boolean): number 
 
 export function getReverseKey(edge: Edge): number {
   return edge.key ^ 1;
+}
+
+/** A more important road has a lower rank. */
+export function getRank({ road }: Edge): number {
+  return ROAD_CLASSES.indexOf(road.roadClass) + Number(road.isLink);
 }
 
 export function createEdge(
@@ -115,11 +121,7 @@ export function getCoordinatesAt(edge: Edge, offsetMeters: number): Coordinates 
   };
 }
 
-export function projectOntoSegment(
-  edge: Edge,
-  segment: Segment,
-  position: Coordinates,
-): EdgeProjection {
+function projectOntoSegment(edge: Edge, segment: Segment, position: Coordinates): EdgeProjection {
   const { east, north } = getDisplacement(segment.start, position);
   const { direction, lengthMeters } = segment;
   const alongMeters = clamp(east * direction.east + north * direction.north, 0, lengthMeters);

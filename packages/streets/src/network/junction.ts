@@ -1,9 +1,8 @@
 import { getHeadingDifferenceDegrees } from '@guide/core/geo';
-import { ROAD_CLASSES } from '../format/road-class';
 import { getBearingDegrees, getDisplacement } from '../geometry';
-import { getCoordinatesAt, getReverseKey, haveCommonRoadNumber, type Edge } from './edge';
+import { getCoordinatesAt, getRank, getReverseKey, haveCommonRoadNumber, type Edge } from './edge';
 
-/** Turn angles are measured over this distance, since the segment at a node can be very short. */
+/** Turn angles are measured over this distance, since a very short segment has no reliable bearing. */
 const TURN_BASELINE_METERS = 5;
 const MAX_CONTINUATION_TURN_DEGREES = 48;
 /** Keeping the name or number makes up for this much of a turn. */
@@ -73,11 +72,6 @@ function findContinuation(entry: Edge, turns: Turn[]): Edge | undefined {
     .sort((first, second) => first.cost - second.cost);
   const isEvenFork = best && runnerUp && runnerUp.cost - best.cost < MIN_FORK_MARGIN_DEGREES;
   return isEvenFork ? undefined : best?.edge;
-}
-
-/** A more important road has a lower rank. */
-function getRank({ road }: Edge): number {
-  return ROAD_CLASSES.indexOf(road.roadClass) + Number(road.isLink);
 }
 
 function isSameRoad(entry: Edge, exit: Edge): boolean {
