@@ -5,6 +5,7 @@ import { getCoordinatesAt, getRank, getReverseKey, haveCommonRoadNumber, type Ed
 /** Turn angles are measured over this distance, since a very short segment has no reliable bearing. */
 const TURN_BASELINE_METERS = 5;
 const MAX_CONTINUATION_TURN_DEGREES = 48;
+const HAIRPIN_TURN_DEGREES = 135;
 /** Keeping the name or number makes up for this much of a turn. */
 const SAME_ROAD_BONUS_DEGREES = 40;
 /** Each step down to a less important road counts as this much of a turn. */
@@ -15,7 +16,6 @@ const MIN_FORK_MARGIN_DEGREES = 2;
 const CONTINUATION_WEIGHT = 2;
 const RANK_STEP_WEIGHT = 0.7;
 const SERVICE_ROAD_WEIGHT = 0.2;
-const HAIRPIN_TURN_DEGREES = 135;
 const HAIRPIN_WEIGHT = 0.3;
 
 interface Turn {
@@ -60,7 +60,9 @@ function getChordBearing(edge: Edge, startOffsetMeters: number): number {
 }
 
 function findContinuation(entry: Edge, turns: Turn[]): Edge | undefined {
-  if (turns.length === 1) return turns[0]?.edge;
+  // Where the map ends on a divided road, the only exit is a U-turn onto the other carriageway.
+  if (turns.length === 1)
+    return turns.find((turn) => turn.turnDegrees <= HAIRPIN_TURN_DEGREES)?.edge;
   const [best, runnerUp] = turns
     .flatMap(({ edge, turnDegrees }) => {
       const perceivedDegrees =
