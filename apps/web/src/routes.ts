@@ -19,6 +19,10 @@ const PAGE_ROUTES: RouteObject[] = [
       { path: 'report', lazy: { Component: async () => (await loadRoadEvents()).ReportPanel } },
     ],
   },
+  {
+    path: 'back-office/*',
+    lazy: { Component: async () => (await import('./features/back-office')).BackOffice },
+  },
   { path: 'account', Component: AccountPage },
   { path: 'privacy', Component: PrivacyPage },
   { path: 'terms', Component: TermsPage },

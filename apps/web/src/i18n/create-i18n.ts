@@ -2,13 +2,15 @@ import { selectLanguage, type Language } from '@guide/core/text';
 import { readLocalStorageValue } from '@mantine/hooks';
 import { createInstance, type i18n as I18n } from 'i18next';
 import * as en from './locales/en';
+import type { backOffice } from './locales/en/back-office';
 import * as hu from './locales/hu';
 import { LANGUAGE_STORAGE_KEY } from './use-language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    /** The back office adds its namespace when it loads. */
+    resources: typeof en & { backOffice: typeof backOffice };
   }
 }
 

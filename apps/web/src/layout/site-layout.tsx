@@ -8,7 +8,7 @@ import {
   useMantineColorScheme,
 } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
-import { CircleUserRound, Moon, Sun, type LucideIcon } from 'lucide-react';
+import { CircleUserRound, Moon, ShieldCheck, Sun, type LucideIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, NavLink, Outlet, ScrollRestoration } from 'react-router';
 import { useUser } from '../features/account';
@@ -92,6 +92,9 @@ export function SiteLayout() {
         <LanguageButton />
         <ColorSchemeButton />
         <Group component="nav" gap={0} wrap="nowrap">
+          {user?.role === 'moderator' && (
+            <HeaderLink to="/back-office" icon={ShieldCheck} label={t('navigation.backOffice')} />
+          )}
           <HeaderLink
             to="/account"
             icon={CircleUserRound}

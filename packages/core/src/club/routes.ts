@@ -12,6 +12,13 @@ const idParamsSchema = z.object({ id: z.uuid() });
 
 export const cardProgramRoutes = {
   listChanges: defineFeedRoute('card-programs', 'public', cardProgramSchema),
+  listPrograms: defineRoute({
+    method: 'GET',
+    path: '/moderation/card-programs',
+    summary: 'List the card programmes by name, without the caching of the feed',
+    access: 'moderator',
+    response: z.object({ programs: z.array(cardProgramSchema) }),
+  }),
   saveProgram: defineRoute({
     method: 'PUT',
     path: '/moderation/card-programs/:id',

@@ -9,12 +9,16 @@ import { photos } from '../photos/tables';
 import { removeAcceptedProgram } from '../places';
 import { cardPrograms } from './tables';
 
+function convertToCardProgram(row: typeof cardPrograms.$inferSelect): CardProgram {
+  return { ...row, logoPhotoId: row.logoPhotoId ?? undefined };
+}
+
 export const cardProgramFeed: PublicFeed<CardProgram> = {
   name: 'card-programs',
   route: cardProgramRoutes.listChanges,
   async loadRecords(transaction, ids) {
     const rows = await transaction.select().from(cardPrograms).where(isAnyOf(cardPrograms.id, ids));
-    return rows.map((row) => ({ ...row, logoPhotoId: row.logoPhotoId ?? undefined }));
+    return rows.map(convertToCardProgram);
   },
 };
 
@@ -43,6 +47,11 @@ export function registerCardProgramRoutes(
   router: Router,
   { database, clock }: ServerContext,
 ): void {
+  router.registerRoute(cardProgramRoutes.listPrograms, async () => {
+    const rows = await database.select().from(cardPrograms).orderBy(cardPrograms.name);
+    return { programs: rows.map(convertToCardProgram) };
+  });
+
   router.registerRoute(cardProgramRoutes.saveProgram, ({ params: { id }, body, caller }) =>
     database.transaction(async (transaction) => {
       await saveCardProgram(transaction, { id, ...body });

@@ -1,6 +1,11 @@
 export const common = {
   appName: 'Traffic Guide',
-  navigation: { account: 'Account', privacy: 'Privacy', terms: 'Terms of use' },
+  navigation: {
+    account: 'Account',
+    backOffice: 'Back office',
+    privacy: 'Privacy',
+    terms: 'Terms of use',
+  },
   colorSchemes: { light: 'Light theme', dark: 'Dark theme' },
   actions: { cancel: 'Cancel', retry: 'Retry', save: 'Save', signIn: 'Sign in' },
   loading: 'Loading',

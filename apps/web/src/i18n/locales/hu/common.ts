@@ -2,7 +2,12 @@ import type { common as en } from '../en/common';
 
 export const common: typeof en = {
   appName: 'Traffi Kalauz',
-  navigation: { account: 'Fiók', privacy: 'Adatvédelem', terms: 'Felhasználási feltételek' },
+  navigation: {
+    account: 'Fiók',
+    backOffice: 'Moderálás',
+    privacy: 'Adatvédelem',
+    terms: 'Felhasználási feltételek',
+  },
   colorSchemes: { light: 'Világos téma', dark: 'Sötét téma' },
   actions: { cancel: 'Mégse', retry: 'Újra', save: 'Mentés', signIn: 'Bejelentkezés' },
   loading: 'Betöltés',

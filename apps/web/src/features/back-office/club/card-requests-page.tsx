@@ -1,0 +1,165 @@
+import {
+  cardRequestRoutes,
+  issuedCardSchema,
+  type CardProgram,
+  type CardRequest,
+  type CardRequestDecision,
+} from '@guide/core/club';
+import { CSV_MEDIA_TYPE, formatCsv } from '@guide/core/csv';
+import { Alert, Button, Group, Text } from '@mantine/core';
+import { Download } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../../api';
+import { useFormatter, useLanguage } from '../../../i18n/use-language';
+import { QueryState } from '../../../ui';
+import { FormDialog, ReasonButton, SelectField, TextField } from '../form';
+import {
+  DataTable,
+  DialogButton,
+  FilterSelect,
+  SectionPage,
+  useCardPrograms,
+  useRouteQuery,
+} from '../shared';
+
+function downloadCsv(fileName: string, csv: string): void {
+  const link = document.createElement('a');
+  link.download = fileName;
+  link.href = URL.createObjectURL(new Blob([csv], { type: CSV_MEDIA_TYPE }));
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+function RequestActions({
+  request: { id, name },
+  programs,
+}: {
+  request: CardRequest;
+  programs: CardProgram[];
+}) {
+  const { t } = useTranslation('backOffice');
+  const sendDecision = (body: CardRequestDecision) =>
+    api.request(cardRequestRoutes.decideRequest, { params: { id }, body });
+  return (
+    <>
+      <DialogButton label={t('cardRequests.markSent')} disabled={programs.length === 0}>
+        {(onClose) => (
+          <FormDialog
+            title={name}
+            schema={issuedCardSchema}
+            defaultValues={{ cardProgramId: programs[0]?.id, cardNumber: '' }}
+            submitLabel={t('cardRequests.markSent')}
+            sendRequest={(card) => sendDecision({ status: 'sent', ...card })}
+            onClose={onClose}
+          >
+            {(control) => (
+              <>
+                <TextField
+                  control={control}
+                  name="cardNumber"
+                  label={t('cardRequests.cardNumber')}
+                  description={t('cardRequests.cardNumberHint')}
+                />
+                <SelectField
+                  control={control}
+                  name="cardProgramId"
+                  label={t('cardRequests.program')}
+                  labelsByValue={Object.fromEntries(
+                    programs.map((program) => [program.id, program.name]),
+                  )}
+                />
+              </>
+            )}
+          </FormDialog>
+        )}
+      </DialogButton>
+      <ReasonButton
+        label={t('queue.decisions.default.reject')}
+        subject={name}
+        sendRequest={({ reason }) => sendDecision({ status: 'rejected', reason })}
+      />
+    </>
+  );
+}
+
+export function CardRequestsPage() {
+  const { t } = useTranslation('backOffice');
+  const language = useLanguage();
+  const { formatDateTime } = useFormatter();
+  const [decidedStatus, setDecidedStatus] = useState<CardRequestDecision['status']>();
+  const status = decidedStatus ?? 'requested';
+  const query = useRouteQuery(cardRequestRoutes.listRequests, { query: { status } });
+  const programs = useCardPrograms().data?.programs;
+  const columns: {
+    header: string;
+    renderCell: (request: CardRequest & { email: string }) => string;
+  }[] = [
+    { header: t('fields.name'), renderCell: ({ name }) => name },
+    { header: t('cardRequests.postalAddress'), renderCell: ({ postalAddress }) => postalAddress },
+    { header: t('fields.email'), renderCell: ({ email }) => email },
+    {
+      header: t('fields.createdAt'),
+      renderCell: ({ createdAt }) => formatDateTime(Date.parse(createdAt)),
+    },
+  ];
+
+  function exportRequests(): void {
+    const rows = (query.data?.requests ?? []).map((request) =>
+      columns.map(({ renderCell }) => renderCell(request)),
+    );
+    const csv = formatCsv([columns.map(({ header }) => header), ...rows], language);
+    downloadCsv(`card-requests-${status}.csv`, csv);
+  }
+
+  return (
+    <SectionPage
+      title={t('cardRequests.title')}
+      actions={
+        <Button
+          size="sm"
+          leftSection={<Download size={18} />}
+          disabled={!query.data?.requests.length}
+          onClick={exportRequests}
+        >
+          {t('cardRequests.export')}
+        </Button>
+      }
+    >
+      <Group>
+        <FilterSelect
+          label={t('fields.status')}
+          defaultLabel={t('cardRequests.open')}
+          labelsByValue={t('cardRequests.statuses', { returnObjects: true })}
+          value={decidedStatus}
+          onChange={setDecidedStatus}
+        />
+      </Group>
+      {programs?.length === 0 && <Alert color="warning">{t('cardRequests.noProgram')}</Alert>}
+      <QueryState query={query}>
+        {({ requests, totalCount }) => (
+          <>
+            <DataTable
+              rows={requests}
+              columns={
+                status === 'rejected'
+                  ? [...columns, { header: t('fields.reason'), renderCell: ({ reason }) => reason }]
+                  : columns
+              }
+              renderActions={(request) =>
+                request.status === 'requested' && (
+                  <RequestActions request={request} programs={programs ?? []} />
+                )
+              }
+            />
+            {totalCount > requests.length && (
+              <Text c="dimmed">
+                {t('cardRequests.truncated', { shownCount: requests.length, totalCount })}
+              </Text>
+            )}
+          </>
+        )}
+      </QueryState>
+    </SectionPage>
+  );
+}

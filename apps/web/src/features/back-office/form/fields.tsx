@@ -1,0 +1,109 @@
+import { formatTimestamp } from '@guide/core/time';
+import {
+  Checkbox,
+  NativeSelect,
+  NumberInput,
+  Textarea,
+  TextInput,
+  type NumberInputProps,
+  type TextInputProps,
+} from '@mantine/core';
+import { useState } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField, formatLocalDateTime, parseLocalDateTime } from '../../../ui';
+import { listOptions } from '../shared';
+
+interface FieldProps<TValues extends FieldValues> {
+  control: Control<TValues>;
+  name: FieldPath<TValues>;
+  label: string;
+  description?: string;
+  /** Replaces the generic message for any violated rule. */
+  invalidMessage?: string;
+}
+
+/** Returns the props that bind an input to the form, followed by the caller's other props. */
+function useInputProps<TValues extends FieldValues, TProps>({
+  control,
+  name,
+  invalidMessage,
+  ...inputProps
+}: FieldProps<TValues> & TProps) {
+  const { t } = useTranslation('backOffice');
+  const { field, fieldState } = useController({ control, name });
+
+  function getErrorMessage(): string | undefined {
+    if (!fieldState.error) return undefined;
+    if (String(field.value ?? '').trim() === '') return t('validation.required');
+    if (invalidMessage) return invalidMessage;
+    if (typeof field.value === 'number') return t('validation.outOfRange');
+    return t(fieldState.error.type === 'too_big' ? 'validation.tooLong' : 'validation.invalid');
+  }
+
+  return { ...field, error: getErrorMessage(), ...inputProps };
+}
+
+export function TextField<TValues extends FieldValues>(
+  props: FieldProps<TValues> & Pick<TextInputProps, 'type' | 'placeholder'>,
+) {
+  const { value, ...inputProps } = useInputProps(props);
+  return <TextInput value={value ?? ''} {...inputProps} />;
+}
+
+export function TextareaField<TValues extends FieldValues>(props: FieldProps<TValues>) {
+  return <Textarea autosize minRows={3} {...useInputProps(props)} />;
+}
+
+function parseNumber(draft: string | number): number | null {
+  const value = Number.parseFloat(String(draft));
+  return Number.isNaN(value) ? null : value;
+}
+
+export function NumberField<TValues extends FieldValues>(
+  props: FieldProps<TValues> & Pick<NumberInputProps, 'placeholder'>,
+) {
+  const { value, onChange, ...inputProps } = useInputProps(props);
+  // Text such as "47.0" must survive a render, although its number is 47.
+  const [draft, setDraft] = useState<string | number>('');
+  return (
+    <NumberInput
+      hideControls
+      allowedDecimalSeparators={['.', ',']}
+      value={parseNumber(draft) === (value ?? null) ? draft : (value ?? '')}
+      onChange={(newDraft) => {
+        setDraft(newDraft);
+        onChange(parseNumber(newDraft));
+      }}
+      {...inputProps}
+    />
+  );
+}
+
+export function SelectField<TValues extends FieldValues>({
+  labelsByValue,
+  ...props
+}: FieldProps<TValues> & { labelsByValue: Record<string, string> }) {
+  return <NativeSelect data={listOptions(labelsByValue)} {...useInputProps(props)} />;
+}
+
+export function CheckboxField<TValues extends FieldValues>(props: FieldProps<TValues>) {
+  const { value, ...inputProps } = useInputProps(props);
+  return <Checkbox size="md" checked={Boolean(value)} {...inputProps} />;
+}
+
+/** Edits an ISO 8601 instant as Hungarian time. */
+export function TimestampField<TValues extends FieldValues>(props: FieldProps<TValues>) {
+  const { value, onChange, ...inputProps } = useInputProps(props);
+  const [initialValue] = useState(() => (value ? formatLocalDateTime(Date.parse(value)) : ''));
+  return (
+    <DateTimeField
+      defaultValue={initialValue}
+      onChange={(event) => {
+        const timestampMs = parseLocalDateTime(event.currentTarget.value);
+        onChange(timestampMs === null ? '' : formatTimestamp(timestampMs));
+      }}
+      {...inputProps}
+    />
+  );
+}

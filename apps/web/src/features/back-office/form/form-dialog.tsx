@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import {
+  FormProvider,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { ConfirmDialog, DiscardGuard, ErrorAlert } from '../../../ui';
+import classes from '../back-office.module.css';
+import { useAction } from '../shared';
+
+interface FormDialogProps<TValues extends FieldValues> {
+  title: string;
+  schema: z.ZodType<TValues, TValues>;
+  defaultValues: NoInfer<DefaultValues<TValues>>;
+  sendRequest: (values: TValues) => Promise<unknown>;
+  /** The default is "Save". */
+  submitLabel?: string;
+  submitColor?: string;
+  isWide?: boolean;
+  onClose: () => void;
+  children: (control: Control<TValues>) => ReactNode;
+}
+
+/** A cleared field holds `null`, because react-hook-form replaces `undefined` with the default. */
+function omitNullValues<TValues>(values: TValues): TValues {
+  return JSON.parse(JSON.stringify(values, (_, value: unknown) => value ?? undefined)) as TValues;
+}
+
+/** Validates by the route's own schema, and keeps the values when the request fails. */
+export function FormDialog<TValues extends FieldValues>({
+  title,
+  schema,
+  defaultValues,
+  sendRequest,
+  submitLabel,
+  submitColor,
+  isWide = false,
+  onClose,
+  children,
+}: FormDialogProps<TValues>) {
+  const { t } = useTranslation(['common', 'backOffice']);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const action = useAction(sendRequest);
+  const form = useForm<TValues>({
+    defaultValues,
+    resolver: (values, context, options) =>
+      zodResolver(schema)(omitNullValues(values), context, options),
+  });
+  const { isDirty } = form.formState;
+  const submitForm = form.handleSubmit((values) => action.mutate(values, { onSuccess: onClose }));
+  const requestClose = () => (isDirty ? setIsConfirmingClose(true) : onClose());
+
+  return (
+    <>
+      <Modal
+        opened
+        title={<b>{title}</b>}
+        size={isWide ? '64rem' : 'md'}
+        withCloseButton={false}
+        closeOnEscape={!isConfirmingClose}
+        onClose={requestClose}
+      >
+        <FormProvider {...form}>
+          <form noValidate onSubmit={(event) => void submitForm(event)}>
+            <Stack>
+              {children(form.control)}
+              <Stack gap="xs" className={classes.dialogFooter}>
+                <ErrorAlert error={action.error} />
+                <Group justify="flex-end" gap="xs">
+                  <Button variant="default" onClick={requestClose}>
+                    {t('actions.cancel')}
+                  </Button>
+                  <Button type="submit" color={submitColor} loading={action.isPending}>
+                    {submitLabel ?? t('actions.save')}
+                  </Button>
+                </Group>
+              </Stack>
+            </Stack>
+          </form>
+        </FormProvider>
+      </Modal>
+      <DiscardGuard isDirty={isDirty} />
+      <ConfirmDialog
+        isOpen={isConfirmingClose}
+        title={t('backOffice:discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('backOffice:discard.confirm')}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingClose(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+export {
+  CheckboxField,
+  NumberField,
+  SelectField,
+  TextareaField,
+  TextField,
+  TimestampField,
+} from './fields';
+export { FormDialog } from './form-dialog';
+export { PhotosInput } from './photos-input';
+export { PositionFields, roundDegrees } from './position-fields';
+export { ReasonButton } from './reason-button';
+export { useRecordId } from './use-record-id';

@@ -1,0 +1,63 @@
+import { coordinatesSchema, type Coordinates } from '@guide/core/geo';
+import type { LegendKind } from '@guide/core/map-style';
+import { SimpleGrid, Text } from '@mantine/core';
+import { useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MovablePin, useMap } from '../../../map';
+import { HeadingArrow, MapFrame } from '../shared';
+import { NumberField } from './fields';
+
+/** Six decimal places are about 10 cm. */
+export function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(6));
+}
+
+/** Moves the map only for typed coordinates that lie outside the view. */
+function PinFollower({ position: { lat, lon } }: { position: Coordinates }) {
+  const map = useMap();
+  useEffect(() => {
+    if (map && !map.getBounds().contains({ lat, lon })) map.jumpTo({ center: { lat, lon } });
+  }, [map, lat, lon]);
+  return null;
+}
+
+/** Edits `lat` and `lon` of the surrounding form, on the map or as numbers. */
+export function PositionFields({
+  kind,
+  headingDegrees,
+}: {
+  kind: LegendKind;
+  headingDegrees?: number;
+}) {
+  const { t } = useTranslation('backOffice');
+  const { control, setValue } = useFormContext<Coordinates>();
+  const position = coordinatesSchema.safeParse(useWatch({ control })).data;
+
+  function setPosition(newPosition: Coordinates): void {
+    for (const name of ['lat', 'lon'] as const) {
+      setValue(name, roundDegrees(newPosition[name]), { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  return (
+    <>
+      <div>
+        <MapFrame initialCenter={position}>
+          <MovablePin kind={kind} value={position} onChange={setPosition} />
+          {position && <PinFollower position={position} />}
+          {position && typeof headingDegrees === 'number' && (
+            <HeadingArrow position={position} headingDegrees={headingDegrees} />
+          )}
+        </MapFrame>
+        <Text size="sm" c="dimmed" mt={4}>
+          {t('fields.positionHint')}
+        </Text>
+      </div>
+      <SimpleGrid cols={2}>
+        <NumberField control={control} name="lat" label={t('fields.lat')} />
+        <NumberField control={control} name="lon" label={t('fields.lon')} />
+      </SimpleGrid>
+    </>
+  );
+}

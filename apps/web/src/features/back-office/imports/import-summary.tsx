@@ -1,0 +1,113 @@
+import type { RouteResponse } from '@guide/core/api';
+import type { ChangeCounts, ImportResult, importRoutes } from '@guide/core/dataset';
+import { Badge, Group, Text, Title } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/use-language';
+import { SectionHeading } from '../../../ui';
+import { DataTable } from '../shared';
+
+const SEVERITY_COLORS = { error: 'danger', warning: 'warning', skipped: 'neutral' };
+
+type PreviewRecord = RouteResponse<typeof importRoutes.previewImport>['records'][number];
+
+export function ImportSummary({
+  title,
+  result: { changes, issues, issueCount },
+}: {
+  title: string;
+  result: ImportResult;
+}) {
+  const { t } = useTranslation('backOffice');
+  const { formatNumber } = useFormatter();
+  return (
+    <>
+      <Title order={2}>{title}</Title>
+      <Group component="dl" gap="xl" m={0}>
+        {(Object.keys(changes) as (keyof ChangeCounts)[]).map((name) => (
+          <div key={name}>
+            <Text component="dt" size="sm" c="dimmed">
+              {t(`imports.counts.${name}`)}
+            </Text>
+            <Text component="dd" fz="h1" fw={700} m={0}>
+              {formatNumber(changes[name])}
+            </Text>
+          </div>
+        ))}
+      </Group>
+      {issueCount > 0 && (
+        <>
+          <SectionHeading>
+            {t('imports.issues', { shownCount: issues.length, issueCount })}
+          </SectionHeading>
+          <DataTable
+            rows={issues}
+            columns={[
+              {
+                header: t('imports.location'),
+                renderCell: ({ location }) => <span lang="en">{location}</span>,
+              },
+              {
+                header: t('fields.status'),
+                renderCell: ({ severity }) => (
+                  <Badge color={SEVERITY_COLORS[severity]}>
+                    {t(`imports.severities.${severity}`)}
+                  </Badge>
+                ),
+              },
+              {
+                header: t('imports.cause'),
+                renderCell: ({ message }) => <span lang="en">{message}</span>,
+              },
+            ]}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+export function RecordPreview({ records }: { records: PreviewRecord[] }) {
+  const { t } = useTranslation(['backOffice', 'roadEvents']);
+  const { formatPrice } = useFormatter();
+  const formatTariff = (forints?: number) =>
+    forints === undefined ? undefined : t('perHour', { price: formatPrice(forints) });
+
+  function describeRecord(record: PreviewRecord) {
+    if ('polygon' in record)
+      return {
+        name: record.code,
+        address: record.city,
+        detail: formatTariff(record.tariffPerHour),
+      };
+    const position = `${record.lat}, ${record.lon}`;
+    if ('category' in record) {
+      const detail =
+        formatTariff(record.carPark?.tariffPerHour) ?? t(`places.categories.${record.category}`);
+      return { name: record.name, address: record.address, position, detail };
+    }
+    return {
+      name: t(`roadEvents:types.${record.type}`),
+      address: record.street,
+      position,
+      detail: record.speedLimit && `${record.speedLimit} km/h`,
+    };
+  }
+
+  return (
+    <>
+      <SectionHeading>{t('imports.firstRecords')}</SectionHeading>
+      <DataTable
+        rows={records.map(describeRecord)}
+        columns={[
+          { header: t('fields.name'), renderCell: ({ name }) => name || t('unnamed') },
+          {
+            header: t('fields.position'),
+            renderCell: ({ address }) => address,
+            renderDetail: ({ position }) => position,
+          },
+          { header: t('imports.detail'), isNumeric: true, renderCell: ({ detail }) => detail },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { QueueItem } from '@guide/core/moderation';
+import { extractListing } from '@guide/core/places';
+import { Group, Table, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/use-language';
+import { Photo, useCardPrograms } from '../shared';
+import { listItemFacts, listListingFacts, type FactName, type Facts } from './list-facts';
+
+function FactValue({ name, facts }: { name: FactName; facts: Facts }) {
+  const { t } = useTranslation('backOffice');
+  const value = facts[name];
+  if (!value) return '–';
+  if (name !== 'photos') return value;
+  return (
+    <Group gap="xs">
+      {value.split(' ').map((id) => (
+        <Photo key={id} id={id} variant="full" label={t('fields.photos')} mah={180} />
+      ))}
+    </Group>
+  );
+}
+
+/** A revision shows its changed fields, before and after. Any other item shows its filled ones. */
+export function ItemFacts({ item }: { item: QueueItem }) {
+  const { t } = useTranslation(['backOffice', 'roadEvents']);
+  const context = {
+    t,
+    formatter: useFormatter(),
+    programs: useCardPrograms().data?.programs ?? [],
+  };
+  const facts = listItemFacts(item, context);
+  const previousFacts =
+    item.content.type === 'revision' &&
+    item.place &&
+    listListingFacts(extractListing(item.place), context);
+  const names = (Object.keys(facts) as FactName[]).filter((name) =>
+    previousFacts ? facts[name] !== previousFacts[name] : facts[name],
+  );
+
+  if (names.length === 0) return <Text c="dimmed">{t('queue.noChanges')}</Text>;
+  return (
+    <Table layout="fixed" style={{ whiteSpace: 'pre-wrap' }}>
+      {previousFacts && (
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th w="28%">{t('queue.field')}</Table.Th>
+            <Table.Th>{t('queue.before')}</Table.Th>
+            <Table.Th>{t('queue.after')}</Table.Th>
+          </Table.Tr>
+        </Table.Thead>
+      )}
+      <Table.Tbody>
+        {names.map((name) => (
+          <Table.Tr key={name}>
+            <Table.Th scope="row" w="28%" fw={400} c="dimmed">
+              {t(`fields.${name}`)}
+            </Table.Th>
+            {previousFacts && (
+              <Table.Td bg="var(--mantine-color-danger-light)">
+                <FactValue name={name} facts={previousFacts} />
+              </Table.Td>
+            )}
+            <Table.Td bg={previousFacts ? 'var(--mantine-color-primary-light)' : undefined}>
+              <FactValue name={name} facts={facts} />
+            </Table.Td>
+          </Table.Tr>
+        ))}
+      </Table.Tbody>
+    </Table>
+  );
+}

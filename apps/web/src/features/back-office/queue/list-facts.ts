@@ -1,0 +1,102 @@
+import type { CardProgram } from '@guide/core/club';
+import type { Formatter } from '@guide/core/format';
+import { getCompassPoint, type Coordinates } from '@guide/core/geo';
+import type { QueueItem } from '@guide/core/moderation';
+import { extractListing, type Listing } from '@guide/core/places';
+import type { TFunction } from 'i18next';
+import type { backOffice } from '../../../i18n/locales/en/back-office';
+
+export type FactName = keyof typeof backOffice.fields;
+
+/** Display text by field. `photos` holds ids, separated by spaces. */
+export type Facts = Partial<Record<FactName, string>>;
+
+interface FactContext {
+  t: TFunction<['backOffice', 'roadEvents']>;
+  formatter: Formatter;
+  programs: CardProgram[];
+}
+
+const formatPosition = ({ lat, lon }: Coordinates) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+const formatPercent = (percent?: number) => (percent === undefined ? '' : `${percent}%`);
+
+export function listListingFacts(listing: Listing, { t, programs }: FactContext): Facts {
+  const { name, address, description, phone, website, email, hours, discountText } = listing;
+  const acceptedPrograms = programs.filter(({ id }) => listing.acceptedCardProgramIds.includes(id));
+  return {
+    name,
+    category: t(`places.categories.${listing.category}`),
+    address,
+    position: formatPosition(listing),
+    description,
+    phone,
+    website,
+    email,
+    hours,
+    discountPercent: formatPercent(listing.discountPercent),
+    discountText,
+    acceptedCards: acceptedPrograms.map((program) => program.name).join(', '),
+    photos: listing.photos.join(' '),
+  };
+}
+
+function listRoadEventFacts(
+  event: NonNullable<QueueItem['roadEvent']>,
+  { t, formatter }: FactContext,
+): Facts {
+  const { heading, speedLimit, requestedValidTo } = event;
+  return {
+    type: t(`roadEvents:types.${event.type}`),
+    position: formatPosition(event),
+    direction: t(
+      `roadEvents:directions.${heading === undefined ? 'both' : getCompassPoint(heading)}`,
+    ),
+    speedLimit: speedLimit?.toString(),
+    startAt: formatter.formatDateTime(Date.parse(event.validFrom)),
+    endAt: requestedValidTo && formatter.formatDateTime(Date.parse(requestedValidTo)),
+    note: event.note,
+    votes: t('roadEvents.votes', {
+      confirmations: event.confirmations,
+      goneVotes: event.goneVotes,
+    }),
+  };
+}
+
+/** Lists everything that an approval of `item` would publish, or that the decision rests on. */
+export function listItemFacts(
+  { content, place, roadEvent }: QueueItem,
+  context: FactContext,
+): Facts {
+  const { t, formatter } = context;
+  const placeFacts = place && listListingFacts(extractListing(place), context);
+  switch (content.type) {
+    case 'listing':
+    case 'revision':
+      return listListingFacts(content.listing, context);
+    case 'place':
+      return listListingFacts(extractListing(content.place), context);
+    case 'event':
+      return {
+        ...listListingFacts(
+          extractListing({ ...content.event, category: content.event.kind }),
+          context,
+        ),
+        startAt: formatter.formatDateTime(Date.parse(content.event.startAt)),
+        endAt: formatter.formatDateTime(Date.parse(content.event.endAt)),
+      };
+    case 'claim':
+      return { evidence: content.evidence, ...placeFacts };
+    case 'wrongInfo':
+      return { message: content.message, ...placeFacts };
+    case 'promotion':
+      return {
+        shop: place?.name,
+        description: content.promotion.description,
+        category: t(`promotions.categories.${content.promotion.category}`),
+        discountPercent: formatPercent(content.promotion.discountPercent),
+        validTo: formatter.formatDate(Date.parse(content.promotion.validTo)),
+      };
+    default:
+      return roadEvent ? listRoadEventFacts(roadEvent, context) : {};
+  }
+}

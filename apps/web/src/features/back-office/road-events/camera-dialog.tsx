@@ -1,0 +1,85 @@
+import {
+  fixedCameraSchema,
+  roadEventModerationRoutes,
+  type FixedCamera,
+  type RoadEvent,
+} from '@guide/core/road-events';
+import { Stack } from '@mantine/core';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../../api';
+import classes from '../back-office.module.css';
+import {
+  FormDialog,
+  NumberField,
+  PositionFields,
+  SelectField,
+  TextareaField,
+  useRecordId,
+} from '../form';
+
+function CameraFields({ control }: { control: Control<FixedCamera> }) {
+  const { t } = useTranslation(['backOffice', 'roadEvents']);
+  const [type, heading] = useWatch({ control, name: ['type', 'heading'] });
+  const { speedcam, superSpeedcam } = t('roadEvents:types', { returnObjects: true });
+  return (
+    <div className={classes.columns}>
+      <Stack>
+        <SelectField
+          control={control}
+          name="type"
+          label={t('fields.type')}
+          labelsByValue={{ speedcam, superSpeedcam }}
+        />
+        <NumberField
+          control={control}
+          name="heading"
+          label={t('fields.heading')}
+          description={t('fields.headingHint')}
+        />
+        <NumberField
+          control={control}
+          name="speedLimit"
+          label={t('fields.speedLimit')}
+          placeholder={t('unknown')}
+        />
+        <TextareaField
+          control={control}
+          name="note"
+          label={t('fields.note')}
+          description={t('roadEvents:report.publicNoteHint')}
+        />
+      </Stack>
+      <Stack>
+        <PositionFields kind={`event:${type}`} headingDegrees={heading} />
+      </Stack>
+    </div>
+  );
+}
+
+export function CameraDialog({ camera, onClose }: { camera?: RoadEvent; onClose: () => void }) {
+  const { t } = useTranslation('backOffice');
+  const params = { id: useRecordId(camera) };
+  const { type, lat, lon, heading, speedLimit, note = '' } = camera ?? {};
+  return (
+    <FormDialog
+      isWide
+      title={t(camera ? 'roadEvents.editCamera' : 'roadEvents.createCamera')}
+      schema={fixedCameraSchema}
+      defaultValues={{
+        type: type === 'superSpeedcam' ? type : 'speedcam',
+        lat,
+        lon,
+        heading,
+        speedLimit,
+        note,
+      }}
+      sendRequest={(body) =>
+        api.request(roadEventModerationRoutes.saveFixedCamera, { params, body })
+      }
+      onClose={onClose}
+    >
+      {(control) => <CameraFields control={control} />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,82 @@
+import { Box, Group, Table, Text, VisuallyHidden } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface Column<TRow> {
+  header: string;
+  renderCell: (row: TRow) => ReactNode;
+  /** A second, muted line. */
+  renderDetail?: (row: TRow) => ReactNode;
+  isNumeric?: boolean;
+}
+
+interface DataTableProps<TRow> {
+  rows: readonly TRow[];
+  columns: Column<TRow>[];
+  /** Precedes the first cell. */
+  renderIcon?: (row: TRow) => ReactNode;
+  renderActions?: (row: TRow) => ReactNode;
+}
+
+export function DataTable<TRow extends object>({
+  rows,
+  columns,
+  renderIcon,
+  renderActions,
+}: DataTableProps<TRow>) {
+  const { t } = useTranslation('backOffice');
+  if (rows.length === 0)
+    return (
+      <Text c="dimmed" py="lg">
+        {t('table.empty')}
+      </Text>
+    );
+  return (
+    <Table.ScrollContainer minWidth={640} type="native" tabIndex={0} pos="relative">
+      <Table verticalSpacing="xs" highlightOnHover>
+        <Table.Thead>
+          <Table.Tr>
+            {columns.map(({ header, isNumeric }) => (
+              <Table.Th key={header} ta={isNumeric ? 'right' : undefined}>
+                {header}
+              </Table.Th>
+            ))}
+            {renderActions && (
+              <Table.Th>
+                <VisuallyHidden>{t('table.actions')}</VisuallyHidden>
+              </Table.Th>
+            )}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map((row, index) => (
+            <Table.Tr key={'id' in row ? String(row.id) : index}>
+              {columns.map(({ header, renderCell, renderDetail, isNumeric }, columnIndex) => (
+                <Table.Td key={header} ta={isNumeric ? 'right' : undefined} maw="24rem">
+                  <Group gap="sm" wrap="nowrap">
+                    {columnIndex === 0 && renderIcon?.(row)}
+                    <Box flex={1} miw={0}>
+                      {renderCell(row)}
+                      {renderDetail && (
+                        <Text size="xs" c="dimmed">
+                          {renderDetail(row)}
+                        </Text>
+                      )}
+                    </Box>
+                  </Group>
+                </Table.Td>
+              ))}
+              {renderActions && (
+                <Table.Td w={0}>
+                  <Group gap="xs" justify="flex-end" wrap="nowrap">
+                    {renderActions(row)}
+                  </Group>
+                </Table.Td>
+              )}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Table.ScrollContainer>
+  );
+}

@@ -1,0 +1,11 @@
+export { ActionButton } from './action-button';
+export { DataTable } from './data-table';
+export { DeleteButton, DialogButton, type DialogButtonProps } from './dialog-button';
+export { FilterSelect, listOptions, OffsetPager, Pager, SearchInput } from './filters';
+export { HeadingArrow, MapFocus, MapFrame } from './map-parts';
+export { MemberLink } from './member-link';
+export { Photo } from './photo';
+export { useAction, useCardPrograms, useRouteQuery } from './queries';
+export { readBase64 } from './read-base64';
+export { SectionPage } from './section-page';
+export { useShortcut } from './use-shortcut';

@@ -1,0 +1,44 @@
+import type { Coordinates } from '@guide/core/geo';
+import { useEffect, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BaseMap, MapMarker, useMap } from '../../../map';
+import classes from '../back-office.module.css';
+
+export function MapFrame(props: Omit<ComponentProps<typeof BaseMap>, 'label'>) {
+  const { t } = useTranslation('backOffice');
+  return (
+    <div className={classes.mapFrame}>
+      <BaseMap label={t('fields.map')} {...props} />
+    </div>
+  );
+}
+
+/** Centres the map on `position` whenever that changes. */
+export function MapFocus({ position: { lat, lon } }: { position: Coordinates }) {
+  const map = useMap();
+  useEffect(() => {
+    map?.jumpTo({ center: { lat, lon } });
+  }, [map, lat, lon]);
+  return null;
+}
+
+/** Points from a pin in the direction of the affected traffic. */
+export function HeadingArrow({
+  position,
+  headingDegrees,
+}: {
+  position: Coordinates;
+  headingDegrees: number;
+}) {
+  return (
+    <MapMarker position={position}>
+      <svg width={104} height={104} viewBox="-52 -52 104 104" aria-hidden>
+        <path
+          d="M0-50 14-30h-28z"
+          fill="var(--mantine-color-text)"
+          transform={`rotate(${headingDegrees})`}
+        />
+      </svg>
+    </MapMarker>
+  );
+}

@@ -1,0 +1,57 @@
+import type { RouteDefinition, RouteInput, RouteResponse } from '@guide/core/api';
+import { cardProgramRoutes } from '@guide/core/club';
+import { notifications } from '@mantine/notifications';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { api, getProblemCode } from '../../../api';
+
+const QUERY_SCOPE = 'back-office';
+
+export function useRouteQuery<TRoute extends RouteDefinition>(
+  route: TRoute,
+  input: RouteInput<TRoute>,
+  options?: Pick<UseQueryOptions<RouteResponse<TRoute>>, 'refetchInterval'>,
+) {
+  return useQuery<RouteResponse<TRoute>>({
+    queryKey: [QUERY_SCOPE, route.path, input],
+    queryFn: () => api.request(route, input),
+    placeholderData: keepPreviousData,
+    // A list must not shift under a moderator who checks something in another window.
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
+    ...options,
+  });
+}
+
+export function useCardPrograms() {
+  return useRouteQuery(cardProgramRoutes.listPrograms, {});
+}
+
+/** A write that stays pending until the visible lists show its result. */
+export function useAction<TInput = void, TResult = unknown>(
+  sendRequest: (input: TInput) => Promise<TResult>,
+  successMessage?: string,
+) {
+  const { t } = useTranslation('backOffice');
+  const queryClient = useQueryClient();
+  const refetchLists = () => queryClient.invalidateQueries({ queryKey: [QUERY_SCOPE] });
+  return useMutation({
+    mutationFn: sendRequest,
+    async onSuccess() {
+      await refetchLists();
+      notifications.clean();
+      notifications.show({ message: successMessage ?? t('saved') });
+    },
+    async onError(error) {
+      if (getProblemCode(error) !== 'already-decided') return;
+      await refetchLists();
+      notifications.show({ color: 'warning', message: t('problems.already-decided') });
+    },
+  });
+}
