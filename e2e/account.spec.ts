@@ -23,7 +23,7 @@ test('a member edits, exports and deletes their account', async ({ app, page, se
 
   await page.getByRole('button', { name: 'Fiók törlése' }).click();
   await page.getByRole('button', { name: 'Végleges törlés' }).click();
-  await expect(page.getByRole('button', { name: 'Belépés' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Bejelentkezés' })).toBeVisible();
   await expect(getAccount()).rejects.toThrow('401');
 });
 

@@ -26,7 +26,10 @@ export function VotePrompt() {
   const { drive, roadEvents } = useRuntime();
   const user = useUser();
   const timeMs = useCurrentTimeMs(SECOND_MS);
-  const passedReport = useStore(drive.store, (state) => state.passedReport);
+  // An alert needs the driver's attention and the screen space.
+  const passedReport = useStore(drive.store, (state) =>
+    state.driveState?.nextEvent ? null : state.passedReport,
+  );
   const { run: submitVote } = useAsyncAction(async (eventId: string, voteType: VoteType) => {
     await roadEvents.submitVote(eventId, voteType);
     drive.dismissPassedReport();

@@ -2,7 +2,7 @@ import type { account as en } from '../en/account';
 
 export const account: typeof en = {
   guestIntroduction:
-    'A figyelmeztetések, a parkolás és a kártyák fiók nélkül is működnek. Belépés után bejelentést küldhetsz, és a kártyáid telefoncsere után is megmaradnak.',
+    'A figyelmeztetések, a parkolás és a kártyák fiók nélkül is működnek. Bejelentkezés után bejelentést küldhetsz, és a kártyáid telefoncsere után is megmaradnak.',
   sections: { items: 'Saját dolgaim', data: 'Adatok és adatvédelem' },
   vehicles: 'Járművek',
   parkingHistory: 'Parkolási előzmények',
@@ -18,16 +18,16 @@ export const account: typeof en = {
   mapData: 'Térképadatok: {{date}} {{attribution}}',
   sampleData: 'Ez a változat kitalált mintaadatokat tartalmaz.',
   signIn: {
-    title: 'Belépés',
-    required: 'A folytatáshoz lépj be',
+    title: 'Bejelentkezés',
+    required: 'A folytatáshoz jelentkezz be',
     introduction: 'E-mailben küldünk egy hatjegyű kódot. Ha még nincs fiókod, ezzel létre is jön.',
-    expired: 'A munkameneted lejárt. Lépj be újra, hogy lásd a kártyáidat.',
+    expired: 'A munkameneted lejárt. Jelentkezz be újra, hogy lásd a kártyáidat.',
     email: 'E-mail-cím',
     invalidEmail: 'Ilyen címet adj meg: nev@example.com.',
-    consent: 'A belépéssel elfogadod a felhasználási feltételeket.',
+    consent: 'A bejelentkezéssel elfogadod a felhasználási feltételeket.',
     sendCode: 'Kód küldése',
     codeSent: 'Elküldtük a kódot erre a címre: {{email}}. 10 percig érvényes.',
-    code: 'Belépési kód',
+    code: 'Bejelentkezési kód',
     malformedCode: 'A kód hat számjegyből áll.',
     wrongCode: 'A kód hibás vagy lejárt. Ellenőrizd, vagy kérj újat.',
     mailUnavailable: 'Most nem tudunk e-mailt küldeni. Próbáld újra néhány perc múlva.',
@@ -38,7 +38,8 @@ export const account: typeof en = {
   signOut: {
     action: 'Kijelentkezés',
     question: 'Kijelentkezel?',
-    consequence: 'A kártyáid a következő belépésig nem látszanak. A futó parkolás folytatódik.',
+    consequence:
+      'A kártyáid a következő bejelentkezésig nem látszanak. A futó parkolás folytatódik.',
   },
   deletion: {
     action: 'Fiók törlése',

@@ -1,9 +1,9 @@
 import type { drive as en } from '../en/drive';
 
 export const drive: typeof en = {
-  title: 'Vezetés mód',
+  title: 'Vezetési mód',
   map: 'Az előtted lévő út',
-  stop: 'Vezetés mód befejezése',
+  stop: 'Vezetési mód befejezése',
   minimize: 'Vissza a térképre, a figyelmeztetés bekapcsolva marad',
   speed: 'Sebesség',
   nextAlert: 'Következő figyelmeztetés',
@@ -22,14 +22,14 @@ export const drive: typeof en = {
     message: 'Nem érkezik helyadat. Amint újra van, folytatjuk.',
   },
   noStreetData: 'Az utcaadatok itt nem olvashatók, ezért a figyelmeztetések pontatlanabbak.',
-  startFailed: 'A vezetés mód nem indult el. Ellenőrizd, be van-e kapcsolva a helymeghatározás.',
+  startFailed: 'A vezetési mód nem indult el. Ellenőrizd, be van-e kapcsolva a helymeghatározás.',
   location: {
     title: 'A figyelmeztetésekhez pontos helyadat kell',
     message: 'A helyzetedet a telefon illeszti az útra, nem küldjük el sehová.',
     allow: 'Helyadatok engedélyezése',
   },
   notification: {
-    title: 'A vezetés mód be van kapcsolva',
+    title: 'A vezetési mód be van kapcsolva',
     body: 'Figyeljük az előtted lévő utat.',
   },
   votePrompt: '{{typeName}}: még ott van?',
