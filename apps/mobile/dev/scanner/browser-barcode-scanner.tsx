@@ -1,6 +1,7 @@
 import type { BarcodeScan } from '@guide/core/cards';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, StyleSheet, View } from 'react-native';
+import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 import type { PermissionStatus } from '../../src/platform/permission-status';
 import type { BarcodeScannerComponent } from '../../src/platform/scanner/barcode-scanner';
 import { ExpoBarcodeScanner } from '../../src/platform/scanner/expo-barcode-scanner';
@@ -17,7 +18,7 @@ const SAMPLE_SCANS: Record<string, BarcodeScan> = {
 /** expo-camera would otherwise request its decoder from a CDN. */
 async function configureLocalDecoder(): Promise<void> {
   const { prepareZXingModule } = await import('barcode-detector');
-  prepareZXingModule({ overrides: { locateFile: () => '/vendor/zxing/zxing_reader.wasm' } });
+  prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
 }
 
 /** Offers sample scans, and the production adapter on the computer's webcam. */

@@ -1,14 +1,15 @@
 import { router, Stack } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
-import StarOff from 'lucide-react-native/icons/star-off';
-import { useState } from 'react';
+import { forwardRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Badge, IconButton, Screen, Section, Text, useAsyncAction } from '../../../ui';
+import { isLongLinearBarcode } from '../barcode/encode-barcode';
 import { CardFace } from '../components/card-face';
 import { CardPhoto } from '../components/card-photo';
 import { MissingCardScreen } from '../components/missing-card-screen';
@@ -19,16 +20,21 @@ import type { WalletCard } from '../service/card-table';
 import { SwipeArea } from './swipe-area';
 import { useCheckoutDisplay } from './use-checkout-display';
 
+const FilledStar: LucideIcon = forwardRef((props, ref) => (
+  <Star {...props} ref={ref} fill={props.color} />
+));
+
 export function CardScreen({ initialCardId }: { initialCardId: string }) {
   const { t } = useTranslation(['wallet', 'common']);
   const { wallet } = useRuntime();
   const { cards } = useOrderedCards();
   const [cardId, setCardId] = useState(initialCardId);
   const update = useAsyncAction(wallet.updateCard);
-  useCheckoutDisplay();
 
   const index = cards.findIndex(({ id }) => id === cardId);
   const card = cards[index];
+  // Turning the phone towards the till must not crop a square symbol, so only long ones rotate.
+  useCheckoutDisplay(card !== undefined && isLongLinearBarcode(card));
   if (!card) return <MissingCardScreen />;
 
   const hasPrevious = index > 0;
@@ -42,7 +48,7 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
       headerActions={
         <>
           <IconButton
-            icon={card.isFavorite ? StarOff : Star}
+            icon={card.isFavorite ? FilledStar : Star}
             label={t(card.isFavorite ? 'card.removeFavorite' : 'card.addFavorite')}
             onPress={() => update.run(cardId, { isFavorite: !card.isFavorite })}
           />

@@ -5,17 +5,16 @@ import { useRuntime } from '../../../hooks/use-runtime';
 const KEEP_AWAKE_TAG = 'card';
 
 /**
- * Keeps the focused screen awake at maximum brightness, and lets it rotate for long barcodes. iOS
- * keeps a changed brightness outside the app, so going to the background restores it too.
+ * Keeps the focused screen awake at maximum brightness. iOS keeps a changed brightness outside
+ * the app, so going to the background restores it too.
  */
-export function useCheckoutDisplay(): void {
+export function useCheckoutDisplay(isLandscapeAllowed: boolean): void {
   const { device, screen, reportError } = useRuntime().platform;
   useFocusEffect(
     useCallback(() => {
       function setEnabled(isEnabled: boolean): void {
         screen.setMaximumBrightness(isEnabled).catch(reportError);
         screen.setKeepAwake(KEEP_AWAKE_TAG, isEnabled).catch(reportError);
-        screen.setLandscapeAllowed(isEnabled).catch(reportError);
       }
       setEnabled(device.isInForeground());
       const unsubscribe = device.addForegroundListener(setEnabled);
@@ -24,5 +23,12 @@ export function useCheckoutDisplay(): void {
         setEnabled(false);
       };
     }, [device, screen, reportError]),
+  );
+  useFocusEffect(
+    useCallback(() => {
+      if (!isLandscapeAllowed) return;
+      screen.setLandscapeAllowed(true).catch(reportError);
+      return () => void screen.setLandscapeAllowed(false).catch(reportError);
+    }, [isLandscapeAllowed, screen, reportError]),
   );
 }

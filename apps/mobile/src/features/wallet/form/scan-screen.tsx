@@ -69,5 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     borderWidth: 3,
     borderColor: '#FFFFFF',
+    // Dims everything outside the frame.
+    boxShadow: '0 0 0 1000px rgba(0, 0, 0, 0.5)',
   },
 });

@@ -1,7 +1,7 @@
 import { createSearchKey } from '@guide/core/text';
 import { FlashList } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ImportIcon from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
@@ -48,7 +48,7 @@ export function WalletScreen() {
       isScrollable={false}
       headerActions={
         <IconButton
-          icon={ArrowDownUp}
+          icon={ImportIcon}
           label={t('transfer.title')}
           onPress={() => router.push('/wallet/transfer')}
         />
