@@ -1,15 +1,8 @@
-import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { API_PREFIX } from '@guide/core/api';
-import { build, createServer } from 'vite';
+import { createServer } from 'vite';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-
-/** Makes the production build, and returns its directory. */
-export async function buildWebsite(): Promise<string> {
-  await build({ root: ROOT_DIRECTORY, logLevel: 'warn' });
-  return path.join(ROOT_DIRECTORY, 'dist');
-}
 
 /** Serves the sources with hot reloading on loopback, and forwards API requests to `apiUrl`. */
 export async function startWebsiteDevServer({ apiUrl, port }: { apiUrl: string; port?: number }) {

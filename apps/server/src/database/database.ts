@@ -4,6 +4,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 20 * SECOND_MS;
+/** Frees the feed locks of an instance that froze or lost its network mid-transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60 * SECOND_MS;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -21,6 +23,7 @@ export function openDatabase(
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // An `error` event without a listener would end the process. The pool's covers idle clients only.
   const logError = (err: Error) => logger?.warn({ err }, 'Database connection lost');

@@ -14,6 +14,8 @@ function registerFeedRoute(app: FastifyInstance, feed: PublicFeed, cache: FeedCa
   const checkRateLimit = app.createRateLimit();
   app.route({
     ...createRouteOptions(feed.route),
+    // Polls are not logged, so they need no logger of their own.
+    childLoggerFactory: (logger) => logger,
     async handler(request, reply) {
       const query = request.query as FeedQuery;
       const encoding = selectContentEncoding(request.headers['accept-encoding']);

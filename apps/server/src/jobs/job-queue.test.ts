@@ -1,9 +1,13 @@
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
-import { afterAll, expect, test } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { fastify } from 'fastify';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { startTestServer } from '../../test';
 import { runDueJobs } from '../../test/run-due-jobs';
+import { createLogger } from '../logger';
 import { cancelJob, defineJob, enqueueJob } from './job-queue';
+import { registerJobWorker } from './job-worker';
 
 const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
 afterAll(() => server.close());
@@ -21,7 +25,7 @@ function createRecordingJob({ failureCount = 0 } = {}) {
     await runDueJobs({ ...server.context, modules: [{ jobs: [job] }] });
     return attemptedValues;
   }
-  return { job, runJobs };
+  return { job, runJobs, attemptedValues };
 }
 
 test('a job runs only if its transaction commits', async () => {
@@ -62,4 +66,29 @@ test('a failed job is retried until it succeeds', async () => {
   expect(await runJobs()).toHaveLength(1);
   expect(await runJobs()).toHaveLength(2);
   expect(await runJobs()).toHaveLength(2);
+});
+
+test('the worker recovers from an outage that begins during a job', async () => {
+  const { database } = server;
+  const job = defineJob({
+    name: 'start-outage',
+    payloadSchema: z.unknown(),
+    async runJob() {
+      await database.execute(sql`ALTER SCHEMA graphile_worker RENAME TO unavailable`);
+    },
+  });
+  const { job: laterJob, attemptedValues } = createRecordingJob();
+  let log = '';
+  const logger = createLogger('warn', { write: (line) => (log += line) });
+  const app = fastify();
+  registerJobWorker(app, { ...server.context, logger, modules: [{ jobs: [job, laterJob] }] });
+  onTestFinished(() => app.close());
+  await enqueueJob(database, job, {});
+  await app.ready();
+
+  await expect.poll(() => log, { timeout: 20_000 }).toContain('Runner stopping');
+  await database.execute(sql`ALTER SCHEMA unavailable RENAME TO graphile_worker`);
+  await enqueueJob(database, laterJob, { value: 'later' });
+
+  await expect.poll(() => attemptedValues, { timeout: 20_000 }).toEqual(['later']);
 });
