@@ -8,6 +8,7 @@ import {
   createTestRoad,
   encodeTestRoads,
   feedFixes,
+  removeVelocity,
   runDrive,
   simulateDrive,
 } from '../../test';
@@ -63,6 +64,15 @@ describe('batches', () => {
     expect(
       engine.processFixes([fixes[79]!, fixes[50]!, { ...fixes[80]!, accuracyMeters: 2000 }]),
     ).toBeNull();
+  });
+
+  it('derives no speed, and so no long lead, from a jump in position', () => {
+    const jump = removeVelocity([
+      fixes[0]!,
+      { ...fixes[200]!, timestampMs: fixes[1]!.timestampMs },
+    ]);
+    const drive = runDrive({ network: null, events: [createTestEvent([0, 8000])], fixes: jump });
+    expect(drive).toMatchObject({ alerts: [], states: [{ speedKmh: null }, { speedKmh: null }] });
   });
 
   it('returns a finite state for arbitrary measurements, and recovers from them', () => {

@@ -173,11 +173,11 @@ describe('a divided road', () => {
 });
 
 describe('the forward cone', () => {
-  it('starts 10 s after the last match, so that an unmapped road is not silent', () => {
+  it('starts after 10 s without a match, so that an unmapped road is not silent', () => {
     const roads = [createTestRoad('0,0 0,500'), createTestRoad('-300,900 300,900')];
     const { states, alerts } = drivePastEvent(roads, createTestEvent([0, 900]), NORTHBOUND);
-    const lastMatchIndex = states.findIndex((state) => !state.isMatched) - 1;
-    expect(states.findIndex((state) => state.nextEvent)).toBe(lastMatchIndex + 10);
+    const unmatchedIndex = states.findIndex((state) => !state.isMatched);
+    expect(states.findIndex((state) => state.nextEvent)).toBe(unmatchedIndex + 10);
     expect(alerts).toHaveLength(1);
   });
 

@@ -1,8 +1,8 @@
 import type { LocationFix } from '@guide/core/geo';
+import { MAX_SPEED_MPS } from '../matching/observation';
 
 /** A coarser fix comes from cell towers or an approximate permission, and selects no street. */
 const MAX_ACCURACY_METERS = 100;
-const MAX_SPEED_MPS = 100;
 /** Tiles get too narrow to search near the poles, where there are no roads. */
 const MAX_LATITUDE_DEGREES = 85;
 

@@ -40,7 +40,7 @@ export function createVehicleTracker(
   const observeFix = createFixObserver();
   const matcher = graph && createMapMatcher(graph);
   let lastEdge: Edge | undefined;
-  let lastMatchTimeMs: number | undefined;
+  let unmatchedSinceMs: number | undefined;
   let slowSinceMs: number | undefined;
   let headingDegrees: number | null = null;
   let isInBuiltUpArea = false;
@@ -62,7 +62,8 @@ export function createVehicleTracker(
     if (observation.headingDegrees !== null && !isDirectionInDoubt) {
       headingDegrees = match?.bearingDegrees ?? observation.headingDegrees;
     }
-    if (match || lastMatchTimeMs === undefined) lastMatchTimeMs = timestampMs;
+    unmatchedSinceMs = match ? undefined : (unmatchedSinceMs ?? timestampMs);
+    const unmatchedDurationMs = timestampMs - (unmatchedSinceMs ?? timestampMs);
     if (match && !isLookupLate) {
       lastEdge = match.edge;
       const slowDurationMs = timestampMs - (slowSinceMs ?? timestampMs);
@@ -77,7 +78,7 @@ export function createVehicleTracker(
       headingDegrees,
       match,
       lastEdge,
-      isOffRoad: isStreetDataUnavailable || timestampMs - lastMatchTimeMs >= OFF_ROAD_DELAY_MS,
+      isOffRoad: isStreetDataUnavailable || unmatchedDurationMs >= OFF_ROAD_DELAY_MS,
       isDirectionInDoubt,
       isInBuiltUpArea,
       isStreetDataUnavailable,

@@ -3,7 +3,7 @@ import { getDisplacement } from '../geometry';
 import type { Segment } from '../network/edge';
 import type { Hypothesis } from './hypothesis';
 import { getNormalDensity } from './normal-distribution';
-import type { Observation } from './observation';
+import { MAX_SPEED_MPS, type Observation } from './observation';
 
 /** Reflected signals move the position abruptly, and back a few seconds later. */
 const BIAS_JUMP_PROBABILITY = 0.005;
@@ -21,7 +21,6 @@ const MANEUVER_SIGMA_DEGREES = 25;
 const HEADING_OUTLIER_PROBABILITY = 0.003;
 /** Slightly negative, so that the estimate of a standing car can average zero. */
 const MIN_SPEED_MPS = -1;
-const MAX_SPEED_MPS = 100;
 /** The relative chance that a receiver delivers a fix in a tunnel. */
 const TUNNEL_FIX_PROBABILITY = 0.5;
 

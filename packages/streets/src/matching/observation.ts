@@ -18,6 +18,7 @@ const MAX_JITTER_SPAN_MS = 3000;
 /** Speed and heading are derived over this period when the receiver reports none. */
 const VELOCITY_WINDOW_MS = 4000;
 export const MIN_MOVING_SPEED_MPS = 1;
+export const MAX_SPEED_MPS = 90;
 const MIN_HEADING_BASELINE_METERS = 12;
 const COARSE_BASELINE_ACCURACY_RATIO = 4;
 /** Some receivers pause while the car stands. Such a gap hides only a few seconds of driving. */
@@ -120,15 +121,19 @@ function sampleJitterVariance(first: LocationFix, middle: LocationFix, last: Loc
 }
 
 function resolveVelocity(earlierFix: LocationFix | undefined, fix: LocationFix) {
-  let { speedMps, headingDegrees } = fix;
-  if (earlierFix) {
-    const displacement = getDisplacement(earlierFix, fix);
-    const distanceMeters = getLengthMeters(displacement);
-    speedMps ??= (SECOND_MS * distanceMeters) / (fix.timestampMs - earlierFix.timestampMs);
-    if (distanceMeters >= MIN_HEADING_BASELINE_METERS) {
-      headingDegrees ??= getBearingDegrees(displacement);
-    }
-  }
+  const derived = earlierFix && deriveVelocity(earlierFix, fix);
+  const speedMps = fix.speedMps ?? derived?.speedMps ?? null;
+  const headingDegrees = fix.headingDegrees ?? derived?.headingDegrees ?? null;
   const isStanding = speedMps !== null && speedMps < MIN_MOVING_SPEED_MPS;
   return { speedMps, headingDegrees: isStanding ? null : headingDegrees };
+}
+
+/** Returns `undefined` for a jump that no car can make. */
+function deriveVelocity(earlierFix: LocationFix, fix: LocationFix) {
+  const displacement = getDisplacement(earlierFix, fix);
+  const distanceMeters = getLengthMeters(displacement);
+  const speedMps = (SECOND_MS * distanceMeters) / (fix.timestampMs - earlierFix.timestampMs);
+  if (speedMps > MAX_SPEED_MPS) return undefined;
+  const hasHeading = distanceMeters >= MIN_HEADING_BASELINE_METERS;
+  return { speedMps, headingDegrees: hasHeading ? getBearingDegrees(displacement) : null };
 }
