@@ -108,14 +108,19 @@ export function savePromotionCategories(
   });
 }
 
-/** Reads one record of a feed as a guest sees it. */
+/** Reads a feed as a guest sees it. */
+export async function listPublicRecords<TRecord extends { id: string }>(
+  guest: Client,
+  route: PublicFeedRoute<TRecord>,
+): Promise<TRecord[]> {
+  return (await fetchFeedChanges<TRecord>(null, (query) => guest.api.request(route, { query })))
+    .upserts;
+}
+
 export async function findPublicRecord<TRecord extends { id: string }>(
   guest: Client,
   route: PublicFeedRoute<TRecord>,
   id: string,
 ): Promise<TRecord | undefined> {
-  const { upserts } = await fetchFeedChanges<TRecord>(null, (query) =>
-    guest.api.request(route, { query }),
-  );
-  return upserts.find((record) => record.id === id);
+  return (await listPublicRecords(guest, route)).find((record) => record.id === id);
 }

@@ -24,7 +24,8 @@ export async function createI18n(): Promise<I18n> {
   await i18n.init({
     lng: selectLanguage([storedLanguage, ...navigator.languages]),
     defaultNS: 'common',
-    resources: { en, hu } satisfies Record<Language, typeof en>,
+    // A module object is frozen, so a copy receives the namespaces that load later.
+    resources: { en: { ...en }, hu: { ...hu } } satisfies Record<Language, typeof en>,
     // React escapes text.
     interpolation: { escapeValue: false },
     showSupportNotice: false,
