@@ -32,9 +32,9 @@ export function HeadingArrow({
 }) {
   return (
     <MapMarker position={position}>
-      <svg width={104} height={104} viewBox="-52 -52 104 104" aria-hidden>
+      <svg width={128} height={128} viewBox="-64 -64 128 128" aria-hidden>
         <path
-          d="M0-50 14-30h-28z"
+          d="M0-62 11-42H4V0h-8v-42h-7z"
           fill="var(--mantine-color-text)"
           transform={`rotate(${headingDegrees})`}
         />

@@ -1,0 +1,139 @@
+import type { PublicFeedRoute } from '@guide/core/feeds';
+import { parkingRoutes } from '@guide/core/parking';
+import { placeRoutes } from '@guide/core/places';
+import { roadEventRoutes } from '@guide/core/road-events';
+import { listPublicRecords } from '@guide/server/test';
+import type { Page } from '@playwright/test';
+import { expect, expectNoSeriousAxeViolations } from '../fixtures';
+import type { Backend } from '../support/backend';
+import {
+  clickButton,
+  clickRowButton,
+  fillDialog,
+  getRow,
+  openSection,
+  submitDialog,
+  test,
+} from './back-office-page';
+
+function clickMap(page: Page, x: number, y: number): Promise<void> {
+  return page.getByRole('region', { name: 'Map of the location' }).click({ position: { x, y } });
+}
+
+async function expectPublicRecord<TRecord extends { id: string }>(
+  server: Backend['server'],
+  route: PublicFeedRoute<TRecord>,
+  expectedFields: Record<string, unknown>,
+): Promise<void> {
+  expect(await listPublicRecords(server, route)).toContainEqual(
+    expect.objectContaining(expectedFields),
+  );
+}
+
+test('a moderator creates a camera, a cycling notice, a zone and a swapped day', async ({
+  openBackOffice,
+  server,
+}) => {
+  const page = await openBackOffice({ timezoneId: 'America/New_York' });
+
+  await openSection(page, 'Road events');
+  await clickButton(page, 'New fixed camera');
+  await clickMap(page, 240, 170);
+  await page.getByRole('dialog').getByLabel('Type').selectOption('Super speed camera');
+  await submitDialog(page, { 'Heading (degrees)': '135', 'Speed limit (km/h)': '70' });
+  await expectPublicRecord(server, roadEventRoutes.listChanges, {
+    type: 'superSpeedcam',
+    heading: 135,
+    speedLimit: 70,
+    isFixed: true,
+  });
+
+  await openSection(page, 'Places');
+  await clickButton(page, 'New cycling notice');
+  await page.getByLabel('Longitude').pressSequentially('19,05');
+  await fillDialog(page, {
+    Name: 'Terelés',
+    Latitude: '47.5',
+    Start: '2099-07-01T08:00',
+    End: '2099-06-01T08:00',
+  });
+  await clickButton(page, 'Save');
+  await expect(page.getByText('The end must be after the start.')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await submitDialog(page, { End: '2099-07-02T08:00' });
+  await expectPublicRecord(server, placeRoutes.listChanges, {
+    lon: 19.05,
+    event: {
+      kind: 'org_notice',
+      startAt: '2099-07-01T06:00:00.000Z',
+      endAt: '2099-07-02T06:00:00.000Z',
+    },
+  });
+
+  await openSection(page, 'Parking zones');
+  await clickButton(page, 'New zone');
+  await clickMap(page, 100, 80);
+  await clickMap(page, 300, 100);
+  await clickMap(page, 200, 260);
+  await clickButton(page, 'Add a period');
+  await expectNoSeriousAxeViolations(page);
+  await submitDialog(page, {
+    'Zone code': '0042',
+    City: 'Budapest',
+    'SMS number': '+1 202 555 0142',
+    'Tariff (Ft/h)': '450',
+    End: '00:00',
+  });
+  await expectPublicRecord(server, parkingRoutes.listZoneChanges, {
+    code: '0042',
+    tariffPerHour: 450,
+    paidPeriods: [{ dayType: 'workingDay', startMinute: 480, endMinute: 1440 }],
+  });
+
+  await openSection(page, 'Swapped days');
+  await clickButton(page, 'New swapped day');
+  await submitDialog(page, { Date: '2099-12-12' });
+  await expectPublicRecord(server, parkingRoutes.listSwappedDayChanges, {
+    id: '2099-12-12',
+    isWorkingDay: true,
+  });
+});
+
+test('a moderator previews and imports car parks, then edits a tariff', async ({
+  openBackOffice,
+  server,
+}) => {
+  const page = await openBackOffice();
+  const findCarPark = async () =>
+    (await listPublicRecords(server, placeRoutes.listChanges)).find(
+      ({ name }) => name === 'Őrház parkoló',
+    );
+  const csv =
+    'name,lat,lon,tariff,capacity\nŐrház parkoló,47.51,19.06,500,80\nBroken,north,19.06,500,1';
+
+  await openSection(page, 'Import');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByLabel('File', { exact: true }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'car-parks.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await clickButton(page, 'Preview');
+  await expect(getRow(page, 'Őrház parkoló')).toContainText('500 Ft/h');
+  await expect(getRow(page, 'row 3')).toContainText('Invalid');
+  await expectNoSeriousAxeViolations(page);
+  expect(await findCarPark()).toBeUndefined();
+  await clickButton(page, 'Import');
+  await expect(page.getByRole('heading', { name: 'Import completed' })).toBeVisible();
+
+  await openSection(page, 'Places');
+  await page.getByRole('searchbox').fill('orhaz');
+  await clickRowButton(page, 'Őrház parkoló', 'Edit');
+  await fillDialog(page, { 'Tariff (Ft/h)': '650', Spaces: '' });
+  await page.context().setOffline(true);
+  await clickButton(page, 'Save');
+  await expect(page.getByText('The server cannot be reached.')).toBeVisible();
+  await page.context().setOffline(false);
+  await submitDialog(page);
+
+  expect((await findCarPark())?.carPark).toEqual({ tariffPerHour: 650 });
+});

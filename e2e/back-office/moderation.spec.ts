@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { cardRoutes } from '@guide/core/cards';
+import { cardRequestRoutes } from '@guide/core/club';
+import { moderationRoutes } from '@guide/core/moderation';
+import { placeRoutes } from '@guide/core/places';
+import { approveSubmission, createImage, createRoadEventClient } from '@guide/server/test';
+import { expect, expectNoSeriousAxeViolations } from '../fixtures';
+import { signInOnWebsite } from '../website/website-page';
+import {
+  clickButton,
+  clickRowButton,
+  getRow,
+  openSection,
+  submitDialog,
+  test,
+} from './back-office-page';
+
+test.describe('with the demo content', () => {
+  test.use({ hasDemoContent: true });
+
+  test('a moderator works through the queue by keyboard', async ({ openBackOffice, server }) => {
+    const page = await openBackOffice();
+    const item = page.getByRole('region', { name: 'Selected item' });
+    const findPlace = async (name: string) => {
+      const { upserts } = await server.api.request(placeRoutes.listChanges, {
+        query: { sinceRevision: 0 },
+      });
+      return upserts.find((place) => place.name === name);
+    };
+    await expect(page.getByRole('button', { name: 'All 10' })).toBeVisible();
+    await expect(item.getByRole('region', { name: 'Map of the location' })).toBeVisible();
+
+    await page.keyboard.press('j');
+    await expect(getRow(page, 'Discount').getByRole('cell')).toHaveText(['15%', '20%']);
+    await expectNoSeriousAxeViolations(page);
+    expect(await findPlace('Zacc Kávézó')).toMatchObject({ discountPercent: 15 });
+    await page.keyboard.press('a');
+    await expect(item.getByRole('heading')).toHaveText('Sálak és sapkák hete');
+    expect(await findPlace('Zacc Kávézó')).toMatchObject({ discountPercent: 20 });
+
+    await page.keyboard.press('r');
+    await page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
+    await expect(page.getByText('Fill this in.')).toBeVisible();
+    // A shortcut does nothing while a dialog is open.
+    await page.getByRole('button', { name: 'Cancel' }).press('a');
+    await submitDialog(page, { Reason: 'The terms are missing' }, 'Reject');
+    await expect(item.getByRole('heading')).toHaveText('Boglárka Virágbolt');
+
+    const otherModerator = await server.createMember({ role: 'moderator' });
+    const { items } = await otherModerator.api.request(moderationRoutes.listQueue, {
+      query: { type: 'claim' },
+    });
+    for (const { id } of items) await approveSubmission(otherModerator, id);
+    await page.keyboard.press('a');
+    await expect(page.getByText('Someone has already decided')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'All 7' })).toBeVisible();
+
+    await page.getByRole('button', { name: 'Wrong info 1' }).click();
+    await expect(item.getByRole('heading')).toHaveText('Kaptató Túrabolt');
+    await page.keyboard.press('e');
+    await submitDialog(page, { 'Opening hours': 'Mo-Sa 09:00-14:00' });
+    await clickButton(page, 'Mark as corrected');
+    await expect(page.getByText('Nothing is waiting.')).toBeVisible();
+    expect(await findPlace('Kaptató Túrabolt')).toMatchObject({
+      hours: 'Mo-Sa 09:00-14:00',
+      discountPercent: 5,
+      hasOwner: true,
+    });
+
+    await openSection(page, 'Audit log');
+    await expect(getRow(page, 'Submission rejected')).toContainText('The terms are missing');
+    await clickButton(page, 'Magyar');
+    await expect(getRow(page, 'Beküldés jóváhagyva')).toHaveCount(3);
+  });
+});
+
+test('a moderator removes a report, suspends its author and sends a card', async ({
+  openBackOffice,
+  server,
+}) => {
+  const roadEvents = createRoadEventClient(server);
+  const member = await server.createMember({ email: 'reporter@example.com' });
+  const event = await roadEvents.sendReport({ note: 'Private note' }, member);
+  await member.api.request(cardRequestRoutes.createRequest, {
+    body: { id: randomUUID(), name: '=Kőrösi Űrsula', postalAddress: '1051 Budapest, Fő utca 1.' },
+  });
+  const page = await openBackOffice({ colorScheme: 'dark' });
+
+  await openSection(page, 'Road events');
+  await clickRowButton(page, 'Private note', 'Remove');
+  await submitDialog(page, { Reason: 'False report' }, 'Remove');
+  expect(await roadEvents.findInFeed(event)).toBeUndefined();
+  await clickRowButton(page, 'False report', 'Restore');
+  await submitDialog(page, { Reason: 'Confirmed by phone' }, 'Restore');
+  expect(await roadEvents.findInFeed(event)).toBeDefined();
+
+  await page.getByRole('link', { name: member.user.email }).click();
+  await clickRowButton(page, member.user.email, 'Suspend');
+  await submitDialog(page, { Reason: 'Repeated false reports' }, 'Suspend');
+  expect(await roadEvents.findInFeed(event)).toBeUndefined();
+
+  await openSection(page, 'Card programmes');
+  await clickButton(page, 'New programme');
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Add a picture');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: await createImage().png().toBuffer(),
+  });
+  await expect(page.getByRole('img', { name: 'Logo' })).toBeVisible();
+  await submitDialog(page, { Name: 'Teszt Klub' });
+
+  await openSection(page, 'Card requests');
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Export CSV');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    `"'=Kőrösi Űrsula","1051 Budapest, Fő utca 1."`,
+  );
+  await expectNoSeriousAxeViolations(page);
+  await clickButton(page, 'Mark as sent');
+  await submitDialog(page, { 'Card number': '00420042' }, 'Mark as sent');
+  const { upserts } = await member.api.request(cardRoutes.listChanges, {
+    query: { sinceRevision: 0 },
+  });
+  expect(upserts).toMatchObject([{ content: { name: 'Teszt Klub', barcodeValue: '00420042' } }]);
+});
+
+test('the public pages load no back office code, and a member cannot enter', async ({
+  openWebsite,
+  server,
+}) => {
+  const page = await openWebsite('/account');
+  const hasBackOfficeCode = () =>
+    page.evaluate(async () => {
+      const urls = performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .filter((url) => url.endsWith('.js'));
+      const sources = await Promise.all(urls.map(async (url) => (await fetch(url)).text()));
+      return sources.some((source) => source.includes('Audit log'));
+    });
+  await signInOnWebsite(page, server, 'member@example.com');
+  expect(await hasBackOfficeCode()).toBe(false);
+
+  await page.goto('/back-office');
+
+  await expect(page.getByText('The back office is for moderators.')).toBeVisible();
+  expect(await hasBackOfficeCode()).toBe(true);
+});
