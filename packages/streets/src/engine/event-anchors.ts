@@ -43,9 +43,15 @@ export function findEventAnchors(graph: RoadGraph, event: RoadEvent): EdgePositi
 }
 
 function isEquallyNear(projection: EdgeProjection, nearest: EdgeProjection): boolean {
-  const rankStepCount = Math.max(0, getRank(nearest.edge) - getRank(projection.edge));
+  const rankStepCount = areOnSameLevel(nearest.edge, projection.edge)
+    ? Math.max(0, getRank(nearest.edge) - getRank(projection.edge))
+    : 0;
   const marginMeters = TIE_MARGIN_METERS + rankStepCount * RANK_STEP_MARGIN_METERS;
   return projection.distanceMeters <= nearest.distanceMeters + marginMeters;
+}
+
+function areOnSameLevel({ road: first }: Edge, { road: second }: Edge): boolean {
+  return first.isBridge === second.isBridge && first.isTunnel === second.isTunnel;
 }
 
 function listNodes({ segments }: Edge): Coordinates[] {

@@ -79,6 +79,14 @@ describe('other roads', () => {
     expect(drivePastEvent(roads, createTestEvent([9, 1100]), NORTHBOUND).alerts).toHaveLength(1);
   });
 
+  it('is silent on a motorway bridge for a camera on the street below', () => {
+    const roads = [
+      createTestRoad(NORTHBOUND, { roadClass: 'motorway', isBridge: true }),
+      createTestRoad('-200,1100 300,1100', { roadClass: 'residential' }),
+    ];
+    expect(drivePastEvent(roads, createTestEvent([6, 1100]), NORTHBOUND).alerts).toEqual([]);
+  });
+
   it('alerts for a side street as soon as the car has turned into it', () => {
     const roads = [MAIN_ROAD, createTestRoad('0,1000 500,1000', { name: 'Side' })];
     const { alerts } = drivePastEvent(roads, createTestEvent([200, 1000]), '0,0 0,1000 500,1000');

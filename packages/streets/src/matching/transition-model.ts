@@ -1,5 +1,4 @@
 import { getHeadingDifferenceDegrees, RADIANS_PER_DEGREE } from '@guide/core/geo';
-import type { Edge, Segment } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 import { applyObservation } from './emission-model';
 import type { Hypothesis } from './hypothesis';
