@@ -1,5 +1,6 @@
 import { createAccountService } from '../features/account/runtime';
 import { createDriveService } from '../features/drive/runtime';
+import { startPushRegistration } from '../features/notification-preferences/runtime';
 import { createRoadEventService } from '../features/road-events/runtime';
 import { createPlacesService } from '../features/places/runtime';
 import { createParkingService } from '../features/parking/runtime';
@@ -8,6 +9,7 @@ import type { PlatformServices } from '../platform/platform-services';
 import { createRuntimeContext, type RuntimeContext } from './runtime-context';
 
 async function createFeatureServices(context: RuntimeContext) {
+  await startPushRegistration(context);
   const roadEvents = await createRoadEventService(context);
   return {
     account: await createAccountService(context),

@@ -1,0 +1,49 @@
+import { NetworkError } from '@guide/core/api';
+import { notificationRoutes } from '@guide/core/notifications';
+import { DAY_MS } from '@guide/core/time';
+import type { RuntimeContext } from '../../runtime/runtime-context';
+import { loadDeviceId } from '../../storage/device-id';
+
+/** Keeps this device registered for the push messages of the signed-in member. */
+export async function startPushRegistration({
+  platform,
+  session,
+  sync,
+  userDatabase,
+}: RuntimeContext): Promise<void> {
+  const deviceId = await loadDeviceId(userDatabase, platform.createUuid);
+  let sessionSequence = 0;
+  let registeredKey: string | null = null;
+
+  /**
+   * The server deletes a registration with its session, and when the push service refuses its
+   * token, as it can without the permission. A token can also rotate, hence the daily renewal.
+   */
+  async function getRegistrationKey(): Promise<string> {
+    const dayIndex = Math.floor(platform.clock.getTimeMs() / DAY_MS);
+    return [sessionSequence, dayIndex, await platform.notifications.getPermission()].join();
+  }
+
+  async function registerDevice(): Promise<void> {
+    const userId = session.getUserId();
+    if (userId === null) return;
+    const key = await getRegistrationKey();
+    if (key === registeredKey) return;
+
+    const pushToken = await platform.push.getPushToken().catch((cause: unknown) => {
+      throw new NetworkError('The push service issued no token', { cause });
+    });
+    if (pushToken !== null) {
+      await session.createUserApi(userId).request(notificationRoutes.registerDevice, {
+        params: { id: deviceId },
+        body: { pushToken },
+      });
+    }
+    registeredKey = key;
+  }
+
+  session.addUserListener(async () => {
+    sessionSequence += 1;
+  });
+  sync.registerTask({ intervalMs: 0, synchronize: registerDevice });
+}

@@ -1,0 +1,1 @@
+export { startPushRegistration } from './push-registration';
