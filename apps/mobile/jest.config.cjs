@@ -19,6 +19,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     roots: ['src'],
+    setupFilesAfterEnv: ['./test/register-native-modules.ts'],
     testMatch: ['**/*.test.tsx'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [

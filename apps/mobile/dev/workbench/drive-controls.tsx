@@ -54,7 +54,7 @@ export function DriveControls({ simulator: { drivePlayer, stores } }: PanelProps
       {errorMessage && <p role="alert">{errorMessage}</p>}
       <Choice<string>
         label="Playback rate"
-        options={{ 1: 'Real time', 2: '2×', 4: '4×', 16: '16×' }}
+        options={{ 1: 'Real time', 2: '2×', 4: '4×', 16: '16×', Infinity: 'Instant' }}
         value={String(playbackRate)}
         onChange={(value) => drivePlayer.store.setState({ playbackRate: Number(value) })}
       />

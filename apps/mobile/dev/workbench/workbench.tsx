@@ -8,6 +8,7 @@ import { Choice, Section } from './controls';
 import { DeviceControls } from './device-controls';
 import { DriveControls } from './drive-controls';
 import { NotificationTray } from './notification-tray';
+import { PermissionControls } from './permission-controls';
 import { PositionControls } from './position-controls';
 import './simulator.css';
 
@@ -59,6 +60,7 @@ export function Workbench() {
                 </button>
               </div>
             </Section>
+            <PermissionControls simulator={simulator} />
             <NotificationTray simulator={simulator} />
             <ActivityLog simulator={simulator} />
           </div>

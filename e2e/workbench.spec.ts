@@ -1,0 +1,22 @@
+import { expect, test } from './fixtures';
+
+test.use({ viewport: { width: 1280, height: 860 } });
+
+test('a newcomer plays the demo drive, gets the alert and parks in Z1', async ({ app, page }) => {
+  await app.launch();
+  const phone = page.getByTitle('Phone').contentFrame();
+  const activity = page.getByRole('region', { name: 'Activity' }).getByRole('listitem');
+
+  await phone.getByRole('button', { name: 'Drive mode' }).click();
+  await expect(page.getByText('Drive mode is on.')).toBeVisible();
+  await page.getByLabel('Playback rate').selectOption('Instant');
+  await page.getByRole('button', { name: 'Play the demo drive' }).click();
+  await expect(activity.filter({ hasText: 'Speech' })).toContainText('Andrássy út');
+
+  await page.getByRole('button', { name: 'Kill and restart the app' }).click();
+  await phone.getByRole('button', { name: 'Park', exact: true }).click();
+  await phone.getByRole('textbox', { name: /plate/i }).fill('ABC-123');
+  await phone.getByRole('button', { name: /^Start/ }).click();
+
+  await expect(activity.filter({ hasText: '+12025550101' })).toContainText('ABC123');
+});
