@@ -29,6 +29,8 @@ const FONT_FILE = createRequire(import.meta.url).resolve(
   '@expo-google-fonts/fira-sans/700Bold/FiraSans_700Bold.ttf',
 );
 const BASE_DPI = 72;
+/** A marker's image is its touch target, so each has a transparent margin up to this size. */
+const IMAGE_SIZE = 44;
 const SCALES = [1, 3];
 
 interface MarkerImage {
@@ -49,7 +51,9 @@ function createShapeSvg(
 ): string {
   const { size, cornerRadius, outlineWidth, fill, outline } = shape;
   const inset = outlineWidth / 2;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}">
+  const origin = (size - IMAGE_SIZE) / 2;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE}" height="${IMAGE_SIZE}"
+    viewBox="${origin} ${origin} ${IMAGE_SIZE} ${IMAGE_SIZE}">
     <rect x="${inset}" y="${inset}" width="${size - outlineWidth}" height="${size - outlineWidth}"
       rx="${cornerRadius}" fill="${fill}" stroke="${outline}" stroke-width="${outlineWidth}"/>
     ${content}

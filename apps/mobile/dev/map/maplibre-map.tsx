@@ -102,6 +102,10 @@ function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverU
   });
   const reportPress = useEffectEvent((lngLat: LngLat) => props.onPress?.(toCoordinates(lngLat)));
 
+  const updatePadding = useEffectEvent((instance: MapLibre) => {
+    if (isFollowing) instance.jumpTo(toCameraOptions(initialCamera));
+  });
+
   const createMap = useEffectEvent((container: HTMLElement) => {
     const instance = new MapLibre({
       container,
@@ -115,6 +119,7 @@ function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverU
     });
     instance.touchZoomRotate.disableRotation();
     instance.on('moveend', () => queueMicrotask(() => reportRegion(instance)));
+    instance.on('resize', () => updatePadding(instance));
     instance.on('click', ({ lngLat, originalEvent }) => {
       if (originalEvent.target === instance.getCanvas()) reportPress(lngLat);
     });

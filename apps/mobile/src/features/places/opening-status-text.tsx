@@ -6,8 +6,8 @@ import { useFormatter } from '../../hooks/use-formatter';
 import { Text } from '../../ui';
 import { getOpeningHours } from './opening-hours-cache';
 
-/** A closing time this near needs no weekday, even after midnight. */
-const NEAR_CLOSING_MS = 20 * HOUR_MS;
+/** A time this near needs no weekday, even after midnight. */
+const NEAR_CHANGE_MS = { open: 20 * HOUR_MS, closed: 12 * HOUR_MS };
 
 interface OpeningStatusTextProps {
   place: Place;
@@ -22,12 +22,12 @@ export function OpeningStatusText({ place, timeMs, variant }: OpeningStatusTextP
   const status = useMemo(() => getOpeningHours(place)?.getStatus(timeMs), [place, timeMs]);
   if (!status || status.state === 'unknown') return null;
   const { state, changeMs } = status;
+  const nearChangeMs = NEAR_CHANGE_MS[state];
 
   function formatChange(timestampMs: number): string {
     const getDayIndex = (value: number) => Math.floor(toLocalTimeMs(value) / DAY_MS);
     const isNear =
-      getDayIndex(timestampMs) === getDayIndex(timeMs) ||
-      (state === 'open' && timestampMs - timeMs < NEAR_CLOSING_MS);
+      getDayIndex(timestampMs) === getDayIndex(timeMs) || timestampMs - timeMs < nearChangeMs;
     return isNear
       ? formatTime(timestampMs)
       : `${formatWeekday(timestampMs)} ${formatTime(timestampMs)}`;
@@ -35,9 +35,16 @@ export function OpeningStatusText({ place, timeMs, variant }: OpeningStatusTextP
 
   return (
     <Text variant={variant} weight="medium" color={state === 'open' ? 'primary' : 'danger'}>
-      {changeMs === null
-        ? t(`hours.${state}`)
-        : t(`hours.${state}Until`, { time: formatChange(changeMs) })}
+      {state === 'closed' && t('hours.closed')}
+      {state === 'closed' && changeMs !== null && (
+        <Text variant={variant} color="textMuted">
+          {` · ${t('hours.opensAt', { time: formatChange(changeMs) })}`}
+        </Text>
+      )}
+      {state === 'open' &&
+        (changeMs === null
+          ? t('hours.alwaysOpen')
+          : t('hours.openUntil', { time: formatChange(changeMs) }))}
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import { getDistanceMeters, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@guide/core/geo';
-import type { MapCamera } from './map-component';
+import type { MapCamera, MapRegion } from './map-component';
 
 export const MIN_MAP_ZOOM = 4;
 export const MAX_MAP_ZOOM = 19;
@@ -11,12 +11,34 @@ export const FOLLOW_TOP_PADDING_RATIO = 0.4;
 
 const WORLD_WIDTH_AT_ZOOM_0 = 512;
 
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
 export function getLonDegreesPerDp(zoom: number): number {
   return 360 / (WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom);
 }
 
 export function getMetersPerDp({ center, zoom }: MapCamera): number {
   return getLonDegreesPerDp(zoom) * METERS_PER_DEGREE * Math.cos(center.lat * RADIANS_PER_DEGREE);
+}
+
+/** Returns what a north-up view shows, using the scale at its centre. */
+export function getVisibleRegion({ center, zoom }: MapCamera, size: ViewSize): MapRegion {
+  const lonDelta = (size.width / 2) * getLonDegreesPerDp(zoom);
+  const latDelta = ((size.height / 2) * getMetersPerDp({ center, zoom })) / METERS_PER_DEGREE;
+  const { lat, lon } = center;
+  return {
+    center,
+    zoom,
+    bounds: {
+      minLat: lat - latDelta,
+      minLon: lon - lonDelta,
+      maxLat: lat + latDelta,
+      maxLon: lon + lonDelta,
+    },
+  };
 }
 
 /** Allows for a map's rounding to whole pixels. */

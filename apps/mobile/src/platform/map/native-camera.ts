@@ -1,14 +1,14 @@
 import { RADIANS_PER_DEGREE, type Coordinates } from '@guide/core/geo';
 import type { Camera, LatLng, Region } from 'react-native-maps';
 import type { MapCamera, MapRegion } from './map-component';
-import { getLonDegreesPerDp, getMetersPerDp } from './map-geometry';
+import {
+  getLonDegreesPerDp,
+  getMetersPerDp,
+  getVisibleRegion,
+  type ViewSize,
+} from './map-geometry';
 
 const APPLE_MAPS_FIELD_OF_VIEW_DEGREES = 30;
-
-export interface ViewSize {
-  width: number;
-  height: number;
-}
 
 export function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
@@ -18,27 +18,20 @@ export function fromLatLng({ latitude, longitude }: LatLng): Coordinates {
   return { lat: latitude, lon: longitude };
 }
 
-export function toNativeRegion({ center, zoom }: MapCamera, size: ViewSize): Region {
-  const lonDegreesPerDp = getLonDegreesPerDp(zoom);
+export function toNativeRegion(camera: MapCamera, size: ViewSize): Region {
+  const { minLat, minLon, maxLat, maxLon } = getVisibleRegion(camera, size).bounds;
   return {
-    ...toLatLng(center),
-    latitudeDelta: size.height * lonDegreesPerDp * Math.cos(center.lat * RADIANS_PER_DEGREE),
-    longitudeDelta: size.width * lonDegreesPerDp,
+    ...toLatLng(camera.center),
+    latitudeDelta: maxLat - minLat,
+    longitudeDelta: maxLon - minLon,
   };
 }
 
 export function fromNativeRegion(region: Region, size: ViewSize): MapRegion {
-  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
-  return {
-    center: fromLatLng(region),
-    zoom: Math.log2((getLonDegreesPerDp(0) * size.width) / longitudeDelta),
-    bounds: {
-      minLat: latitude - latitudeDelta / 2,
-      minLon: longitude - longitudeDelta / 2,
-      maxLat: latitude + latitudeDelta / 2,
-      maxLon: longitude + longitudeDelta / 2,
-    },
-  };
+  // Android reports a negative span when the view includes the antimeridian.
+  const lonSpan = region.longitudeDelta > 0 ? region.longitudeDelta : region.longitudeDelta + 360;
+  const zoom = Math.log2((getLonDegreesPerDp(0) * size.width) / lonSpan);
+  return getVisibleRegion({ center: fromLatLng(region), zoom: Math.max(0, zoom) }, size);
 }
 
 /** Google Maps reads `zoom`, for a world of 256 dp. Apple Maps reads `altitude`. */

@@ -4,14 +4,14 @@ import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native
 import MapView from 'react-native-maps';
 import { GOOGLE_MAP_STYLES } from './google-map-style';
 import type { MapCamera, MapComponent, MapComponentProps } from './map-component';
-import { FOLLOW_DURATION_MS, FOLLOW_TOP_PADDING_RATIO, MOVE_DURATION_MS } from './map-geometry';
 import {
-  fromLatLng,
-  fromNativeRegion,
-  toNativeCamera,
-  toNativeRegion,
+  FOLLOW_DURATION_MS,
+  FOLLOW_TOP_PADDING_RATIO,
+  getVisibleRegion,
+  MOVE_DURATION_MS,
   type ViewSize,
-} from './native-camera';
+} from './map-geometry';
+import { fromLatLng, fromNativeRegion, toNativeCamera, toNativeRegion } from './native-camera';
 import { NativeOverlays } from './native-overlays';
 
 /** Returns the platform's default map. Google Maps crashes on mount in a build without a key. */
@@ -29,9 +29,7 @@ function NativeMap({ ref, ...props }: MapComponentProps) {
   const [isReady, setIsReady] = useState(false);
 
   function reportRequestedRegion(viewSize: ViewSize): void {
-    onRegionChange?.(
-      fromNativeRegion(toNativeRegion(requestedCameraRef.current, viewSize), viewSize),
-    );
+    onRegionChange?.(getVisibleRegion(requestedCameraRef.current, viewSize));
   }
 
   function showRequestedCamera(viewSize: ViewSize): void {
@@ -60,6 +58,7 @@ function NativeMap({ ref, ...props }: MapComponentProps) {
     setSize(layout);
     // Apple Maps reports no region until it has started to render.
     if (!isReady) reportRequestedRegion(layout);
+    else if (isFollowing) showRequestedCamera(layout);
   }
 
   return (

@@ -8,7 +8,7 @@ import { clusterPoints, type WeightedPoint } from './cluster-points';
 /** From this zoom on, only pins that would overlap merge. */
 export const STREET_ZOOM = 15;
 /** From this zoom on, road events stay out of clusters. */
-const UNCLUSTERED_EVENT_ZOOM = 11;
+const UNCLUSTERED_EVENT_ZOOM = 12;
 const CLUSTER_RADIUS_DP = { street: 34, overview: 72 };
 /** Pins just outside the view are ready when a pan reveals them. */
 const VIEW_MARGIN_DP = 48;

@@ -19,9 +19,7 @@ export function HoursSection({ place, timeMs }: { place: Place; timeMs: number }
   return (
     <Section title={t('hours.title')} style={styles.section}>
       {schedule && hasOpenDay ? (
-        schedule.map((day, index) => (
-          <DayRow key={day.dayStartMs} day={day} isToday={index === 0} />
-        ))
+        <ScheduleRows schedule={schedule} />
       ) : (
         <Text color={place.hours ? 'text' : 'textMuted'}>{place.hours || t('hours.unknown')}</Text>
       )}
@@ -29,10 +27,29 @@ export function HoursSection({ place, timeMs }: { place: Place; timeMs: number }
   );
 }
 
-function DayRow({ day, isToday }: { day: DaySchedule; isToday: boolean }) {
+function ScheduleRows({ schedule }: { schedule: DaySchedule[] }) {
   const { t } = useTranslation('places');
   const { formatWeekday } = useFormatter();
-  const weight = isToday ? 'bold' : 'regular';
+  const isUniform =
+    new Set(schedule.map(({ dayStartMs, ...day }) => JSON.stringify(day))).size === 1;
+  return (isUniform ? schedule.slice(0, 1) : schedule).map((day, index) => (
+    <DayRow
+      key={day.dayStartMs}
+      day={day}
+      label={isUniform ? t('hours.everyDay') : formatWeekday(day.dayStartMs)}
+      weight={index === 0 && !isUniform ? 'bold' : 'regular'}
+    />
+  ));
+}
+
+interface DayRowProps {
+  day: DaySchedule;
+  label: string;
+  weight: 'bold' | 'regular';
+}
+
+function DayRow({ day, label, weight }: DayRowProps) {
+  const { t } = useTranslation('places');
   const isClosed = day.periods.length === 0;
 
   function formatPeriod({ startTime, endTime, isUncertain, comment }: OpeningPeriod): string {
@@ -42,9 +59,7 @@ function DayRow({ day, isToday }: { day: DaySchedule; isToday: boolean }) {
 
   return (
     <View accessible style={styles.day}>
-      <Text weight={weight} style={styles.weekday}>
-        {formatWeekday(day.dayStartMs)}
-      </Text>
+      <Text weight={weight}>{label.charAt(0).toUpperCase() + label.slice(1)}</Text>
       {day.isPublicHoliday && <Badge tone="warning" label={t('hours.publicHoliday')} />}
       <Text
         weight={weight}
@@ -62,6 +77,5 @@ function DayRow({ day, isToday }: { day: DaySchedule; isToday: boolean }) {
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   day: { flexDirection: 'row', gap: SPACING.sm },
-  weekday: { textTransform: 'capitalize' },
   periods: { flex: 1 },
 });

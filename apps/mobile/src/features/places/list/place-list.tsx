@@ -26,10 +26,16 @@ const WIDER_RADII_KM = [25, 50, 100, Infinity];
 interface PlaceListProps {
   search: PlaceSearch;
   initialRadiusKm?: number;
+  /** For a screen that offers another result itself. */
+  isEmptyStateHidden?: boolean;
 }
 
 /** The results of `search` around the user, in pages, within a radius that the user can widen. */
-export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: PlaceListProps) {
+export function PlaceList({
+  search,
+  initialRadiusKm = DEFAULT_RADIUS_KM,
+  isEmptyStateHidden,
+}: PlaceListProps) {
   const { t } = useTranslation('places');
   const { origin, isUserPosition } = useSearchOrigin();
   const [radiusKm, setRadiusKm] = useState(initialRadiusKm);
@@ -65,6 +71,7 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
   const originNote = isUserPosition ? undefined : t('list.measuredFromCapital');
 
   if (results.length === 0) {
+    if (isEmptyStateHidden) return null;
     return widenAction ? (
       <EmptyState
         icon={Radar}

@@ -32,9 +32,22 @@ export const PlaceRow = memo(function PlaceRow({
   return (
     <ListRow
       title={getPlaceName(place, t)}
-      subtitle={address}
+      subtitle={[place.isSample && t('sample'), address].filter(Boolean).join(' · ')}
       leading={<LegendKey kind={`place:${place.category}`} />}
-      value={distanceMeters === undefined ? undefined : formatter.formatDistance(distanceMeters)}
+      trailing={
+        <View style={styles.figures}>
+          {price !== undefined && (
+            <Text weight="bold" isTabular>
+              {formatPricePerHour(price, t, formatter)}
+            </Text>
+          )}
+          {distanceMeters !== undefined && (
+            <Text isTabular color={price === undefined ? 'text' : 'textMuted'}>
+              {formatter.formatDistance(distanceMeters)}
+            </Text>
+          )}
+        </View>
+      }
       onPress={() => onPress(place.id)}
     >
       <View style={styles.facts}>
@@ -43,12 +56,9 @@ export const PlaceRow = memo(function PlaceRow({
             {formatEventPeriod(place.event, formatter)}
           </Text>
         )}
-        {place.category === 'carpark' && (
-          <Text
-            variant="caption"
-            {...(price === undefined ? { color: 'textMuted' } : { weight: 'bold' })}
-          >
-            {formatPricePerHour(price, t, formatter)}
+        {place.category === 'carpark' && price === undefined && (
+          <Text variant="caption" color="textMuted">
+            {t('carPark.unknownTariff')}
           </Text>
         )}
         <OpeningStatusText place={place} timeMs={timeMs} variant="caption" />
@@ -59,6 +69,7 @@ export const PlaceRow = memo(function PlaceRow({
 });
 
 const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end' },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -37,7 +37,11 @@ export function SearchScreen() {
       </ChipRow>
       {matchingCategory && <CategoryRow category={matchingCategory} />}
       {search.isNarrowed ? (
-        <PlaceList search={search} initialRadiusKm={Infinity} />
+        <PlaceList
+          search={search}
+          initialRadiusKm={Infinity}
+          isEmptyStateHidden={Boolean(matchingCategory)}
+        />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           {PLACE_CATEGORIES.map((category) => (

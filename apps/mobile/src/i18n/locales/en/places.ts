@@ -34,10 +34,11 @@ export const places = {
   },
   hours: {
     title: 'Opening hours',
-    open: 'Open 24 hours',
+    everyDay: 'Every day',
+    alwaysOpen: 'Open 24 hours',
     openUntil: 'Open until {{time}}',
     closed: 'Closed',
-    closedUntil: 'Closed · opens {{time}}',
+    opensAt: 'opens {{time}}',
     uncertain: 'may be open',
     unknown: 'Not known',
     publicHoliday: 'Holiday',

@@ -65,10 +65,11 @@ export const places: typeof en = {
   },
   hours: {
     title: 'Nyitvatartás',
-    open: 'Éjjel-nappal nyitva',
+    everyDay: 'Minden nap',
+    alwaysOpen: 'Éjjel-nappal nyitva',
     openUntil: 'Nyitva {{time}}-ig',
     closed: 'Zárva',
-    closedUntil: 'Zárva · nyitás: {{time}}',
+    opensAt: 'nyitás: {{time}}',
     uncertain: 'nem biztos',
     unknown: 'Nem ismert',
     publicHoliday: 'Ünnep',
