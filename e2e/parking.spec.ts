@@ -98,6 +98,12 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
     await expectSentTexts(app, ['ABC123', 'STOP', 'ABC123']);
   });
 
+  await test.step('Stop asks first, since no composer does', async () => {
+    await pressButton(app, 'Stop parking');
+    await pressButton(app, 'Keep parking');
+    await expectSentTexts(app, ['ABC123', 'STOP', 'ABC123']);
+  });
+
   await test.step('the history exports both sessions', async () => {
     await pressButton(app, 'Parking history');
     const download = page.waitForEvent('download');
@@ -145,11 +151,12 @@ for (const mode of ['iosComposer', 'androidComposer'] as const) {
     if (mode === 'iosComposer') await app.openNotification(notification.id);
     else await app.launch(notification.path);
     await completeMessage('STOP', 'Cancel');
-    await app.advanceClock(11 * MINUTE_MS);
     await expect(page.getByText('Overdue', { exact: true })).toBeVisible();
+    await app.advanceClock(11 * MINUTE_MS);
     await expect(page.getByText('450 Ft')).toBeVisible();
 
-    await pressButton(app, 'Stop parking');
+    const overdueReminder = (await app.getState('notifications')).visible.at(-1)!;
+    await app.openNotification(overdueReminder.id, 'action');
     await completeMessage('STOP', 'Send');
     await expect(page.getByRole('group', { name: 'Parking stopped' })).toBeVisible();
     await expectSentTexts(app, ['ABC123', 'STOP']);

@@ -1,5 +1,5 @@
 import { formatPlate, isRunning, type ParkingSession } from '@guide/core/parking';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -37,13 +37,14 @@ export function useParkingStop() {
 /** Handles `/parking?stop=<session id>`, which a reminder opens. */
 export function useStopLink(): void {
   const { stop: sessionId } = useLocalSearchParams<{ stop?: string }>();
-  const router = useRouter();
+  // The global router rejects calls during the first render of a cold start.
+  const navigation = useNavigation<{ setParams(params: { stop: undefined }): void }>();
   const session = useUnresolvedSession();
   const isSendingMessage = useIsSendingMessage();
   const stop = useParkingStop();
 
   const handleLink = useEffectEvent(() => {
-    router.setParams({ stop: undefined });
+    navigation.setParams({ stop: undefined });
     if (session && session.id === sessionId && session.state !== 'stopping') stop.run(session);
   });
 
