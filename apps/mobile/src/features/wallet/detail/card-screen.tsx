@@ -1,10 +1,10 @@
 import { router, Stack } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIcon, LucideProps } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
-import { forwardRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -20,9 +20,9 @@ import type { WalletCard } from '../service/card-table';
 import { SwipeArea } from './swipe-area';
 import { useCheckoutDisplay } from './use-checkout-display';
 
-const FilledStar: LucideIcon = forwardRef((props, ref) => (
-  <Star {...props} ref={ref} fill={props.color} />
-));
+function FilledStar(props: LucideProps) {
+  return <Star {...props} fill={props.color} />;
+}
 
 export function CardScreen({ initialCardId }: { initialCardId: string }) {
   const { t } = useTranslation(['wallet', 'common']);
@@ -48,7 +48,7 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
       headerActions={
         <>
           <IconButton
-            icon={card.isFavorite ? FilledStar : Star}
+            icon={card.isFavorite ? (FilledStar as LucideIcon) : Star}
             label={t(card.isFavorite ? 'card.removeFavorite' : 'card.addFavorite')}
             onPress={() => update.run(cardId, { isFavorite: !card.isFavorite })}
           />
