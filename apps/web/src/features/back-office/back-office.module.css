@@ -11,6 +11,10 @@
   align-items: start;
 }
 
+.workspace table {
+  --table-border-color: var(--mantine-color-default-border);
+}
+
 .navigation {
   display: flex;
   overflow-x: auto;
@@ -35,6 +39,7 @@
 
 .mapFrame {
   height: 22rem;
+  margin-block: 4px;
   overflow: hidden;
   border: var(--hairline);
   border-radius: var(--mantine-radius-sm);

@@ -119,7 +119,7 @@ export function CardRequestsPage() {
         <Button
           size="sm"
           leftSection={<Download size={18} />}
-          disabled={!query.data?.requests.length}
+          disabled={query.isPlaceholderData || !query.data?.requests.length}
           onClick={exportRequests}
         >
           {t('cardRequests.export')}

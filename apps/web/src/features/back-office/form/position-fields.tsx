@@ -50,7 +50,7 @@ export function PositionFields({
             <HeadingArrow position={position} headingDegrees={headingDegrees} />
           )}
         </MapFrame>
-        <Text size="sm" c="dimmed" mt={4}>
+        <Text size="sm" c="dimmed">
           {t('fields.positionHint')}
         </Text>
       </div>

@@ -22,7 +22,7 @@ const formatPercent = (percent?: number) => (percent === undefined ? '' : `${per
 
 export function listListingFacts(listing: Listing, { t, programs }: FactContext): Facts {
   const { name, address, description, phone, website, email, hours, discountText } = listing;
-  const acceptedPrograms = programs.filter(({ id }) => listing.acceptedCardProgramIds.includes(id));
+  const getProgramName = (id: string) => programs.find((program) => program.id === id)?.name ?? id;
   return {
     name,
     category: t(`places.categories.${listing.category}`),
@@ -35,7 +35,7 @@ export function listListingFacts(listing: Listing, { t, programs }: FactContext)
     hours,
     discountPercent: formatPercent(listing.discountPercent),
     discountText,
-    acceptedCards: acceptedPrograms.map((program) => program.name).join(', '),
+    acceptedCards: listing.acceptedCardProgramIds.map(getProgramName).sort().join(', '),
     photos: listing.photos.join(' '),
   };
 }
