@@ -41,7 +41,11 @@ test('a visitor sees a new report arrive, filters the map, and votes', async ({
     await page.getByRole('button', { name: 'Zoom in' }).click();
     expect(await getEventRows(page).count()).toBe(0);
   }).toPass({ intervals: [0] });
-  await page.getByPlaceholder('Search for a settlement').fill('budap');
+  const searchField = page.getByPlaceholder('Search for a settlement');
+  await searchField.fill('xyz');
+  await expect(page.getByText('No settlement has that name.')).toBeVisible();
+  await expect(searchField).toHaveValue('xyz');
+  await searchField.fill('budap');
   await page.getByRole('option', { name: 'Budapest', exact: true }).click();
   await expect(getEventRows(page)).toHaveCount(1);
 });
@@ -103,6 +107,9 @@ test('a past event is recorded at the time that the map shows', async ({ server,
   const page = await openWebsite(`/?at=${date}T12:15`, { reducedMotion: 'reduce' });
   await page.getByRole('link', { name: 'Report an event' }).click();
   await signInOnWebsite(page, server, 'witness@example.com');
+  // An untouched form closes without a question.
+  await page.getByRole('link', { name: 'All events' }).click();
+  await page.getByRole('link', { name: 'Report an event' }).click();
   await page.getByRole('radio', { name: 'Police check' }).click();
   await page.getByRole('button', { name: 'Map centre' }).click();
   await page.getByRole('button', { name: 'Send report' }).click();

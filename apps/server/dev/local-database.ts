@@ -15,7 +15,7 @@ function getMaintenanceDatabaseUrl(): string {
     host: PGHOST ?? (existsSync(DEBIAN_SOCKET_DIRECTORY) ? DEBIAN_SOCKET_DIRECTORY : '/tmp'),
     user: PGUSER ?? userInfo().username,
   });
-  return `postgresql:///${PGDATABASE ?? 'postgres'}?${parameters}`;
+  return `postgresql:///${PGDATABASE ?? 'postgres'}?${parameters.toString()}`;
 }
 
 /** Returns the URL of another database on the same server. */

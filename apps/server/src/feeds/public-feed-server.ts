@@ -52,7 +52,7 @@ export function createPublicFeedServer(
 
   function registerFeedRoutes(app: FastifyInstance): void {
     for (const { feed, cache } of cachedFeeds) registerFeedRoute(app, feed, cache);
-    let refreshTimer: NodeJS.Timeout | undefined;
+    let refreshTimer: ReturnType<typeof setInterval> | undefined;
     app.addHook('onReady', async () => {
       await refreshCaches();
       refreshTimer = setInterval(() => void refreshFeeds(), REFRESH_INTERVAL_MS);

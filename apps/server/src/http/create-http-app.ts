@@ -17,7 +17,7 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** Node closes only the connections that are idle when shutdown starts. The rest would delay it. */
 function closeConnectionsOnceIdle(app: FastifyInstance): void {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
   app.addHook('preClose', async () => {
     timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
   });

@@ -1,6 +1,3 @@
-@import '@fontsource/fira-sans/400.css';
-@import '@fontsource/fira-sans/500.css';
-@import '@fontsource/fira-sans/700.css';
 @import '@mantine/core/styles.layer.css';
 @import '@mantine/notifications/styles.layer.css';
 

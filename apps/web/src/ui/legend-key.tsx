@@ -7,41 +7,7 @@ import {
   type LegendKind,
 } from '@guide/core/map-style';
 import { Center } from '@mantine/core';
-import {
-  Banknote,
-  Bike,
-  Camera,
-  CarFront,
-  Cctv,
-  Cigarette,
-  ClipboardCheck,
-  Construction,
-  Cross,
-  Landmark,
-  Shield,
-  ShoppingBag,
-  Siren,
-  SquareParking,
-  TriangleAlert,
-} from 'lucide-react';
-
-const ICONS = {
-  Banknote,
-  Bike,
-  Camera,
-  CarFront,
-  Cctv,
-  Cigarette,
-  ClipboardCheck,
-  Construction,
-  Cross,
-  Landmark,
-  Shield,
-  ShoppingBag,
-  Siren,
-  SquareParking,
-  TriangleAlert,
-};
+import * as legendIcons from './legend-icons';
 
 interface LegendKeyProps {
   kind: LegendKind;
@@ -52,7 +18,7 @@ interface LegendKeyProps {
 /** The coloured symbol of a category. It is decorative, so a text or a label must accompany it. */
 export function LegendKey({ kind, size = 36, isStale = false }: LegendKeyProps) {
   const { cornerRadius, glyphSize } = getLegendKeyGeometry(kind, size);
-  const Icon = ICONS[LEGEND_ICON_NAMES[kind]];
+  const Icon = legendIcons[LEGEND_ICON_NAMES[kind]];
   return (
     <Center
       component="span"

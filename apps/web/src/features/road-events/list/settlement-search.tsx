@@ -1,5 +1,5 @@
 import { datasetRoutes } from '@guide/core/dataset';
-import { Select } from '@mantine/core';
+import { Autocomplete } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Search } from 'lucide-react';
@@ -16,43 +16,33 @@ export function SettlementSearch() {
   const map = useMap();
   const [typedText, setTypedText] = useState('');
   const [searchText] = useDebouncedValue(typedText.trim(), SEARCH_DEBOUNCE_MS);
-  const { data, status } = useQuery({
+  const { data, isError } = useQuery({
     queryKey: ['public', 'settlements', searchText],
     queryFn: () => api.request(datasetRoutes.searchSettlements, { query: { searchText } }),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
-  const options = data?.settlements.map(({ name, lat, lon, bounds }) => ({
-    value: `${name},${lat},${lon}`,
-    label: name,
-    bounds,
-  }));
-  const emptyMessages = {
-    pending: t('common:loading'),
-    error: t('common:errors.network'),
-    success: t('filter.noSettlement'),
-  };
+  const hasNoMatch = searchText !== '' && data?.settlements.length === 0;
 
-  function showSettlement(value: string): void {
-    const bounds = options?.find((option) => option.value === value)?.bounds;
+  function showSettlement(name: string): void {
+    const bounds = data?.settlements.find((settlement) => settlement.name === name)?.bounds;
     if (bounds) map?.fitBounds(convertToLngLatBounds(bounds));
   }
 
   return (
-    <Select
+    <Autocomplete
       aria-label={t('filter.settlement')}
       placeholder={t('filter.settlement')}
       leftSection={<Search size={18} />}
-      searchable
       maxLength={100}
       disabled={!map}
-      data={options}
+      data={[...new Set(data?.settlements.map(({ name }) => name))]}
       // The server has filtered already, and it ignores accents.
       filter={(input) => input.options}
-      allowDeselect={false}
-      withCheckIcon={false}
-      nothingFoundMessage={emptyMessages[status]}
-      onSearchChange={setTypedText}
+      selectFirstOptionOnChange
+      error={isError ? t('common:errors.network') : hasNoMatch && t('filter.noSettlement')}
+      value={typedText}
+      onChange={setTypedText}
       onOptionSubmit={showSettlement}
     />
   );

@@ -24,6 +24,7 @@ function createDefaultValues(shownDateTime: string | null): Partial<ReportFormVa
   return {
     id: crypto.randomUUID(),
     type: 'speedcam',
+    position: undefined,
     heading: '',
     speedLimit: '',
     isFixed: false,
