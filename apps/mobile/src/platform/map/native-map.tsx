@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import MapView from 'react-native-maps';
 import { GOOGLE_MAP_STYLES } from './google-map-style';
-import type { MapCamera, MapComponent, MapComponentProps } from './map-component';
+import type { MapComponent, MapComponentProps } from './map-component';
 import {
   FOLLOW_DURATION_MS,
   FOLLOW_TOP_PADDING_RATIO,
