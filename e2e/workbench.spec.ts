@@ -12,6 +12,7 @@ test('a newcomer plays the demo drive, gets the alert and parks in Z1', async ({
   await page.getByLabel('Playback rate').selectOption('Instant');
   await page.getByRole('button', { name: 'Play the demo drive' }).click();
   await expect(activity.filter({ hasText: 'Speech' })).toContainText('Andrássy út');
+  await expect(page.getByRole('button', { name: 'Stop the drive' })).toBeHidden();
 
   await page.getByRole('button', { name: 'Kill and restart the app' }).click();
   await phone.getByRole('button', { name: 'Park', exact: true }).click();

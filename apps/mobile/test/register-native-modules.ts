@@ -14,6 +14,7 @@ const categoriesById = new Map<string, object>();
 
 Object.assign(globalThis.expo.modules, {
   ExpoAudio: { AudioPlayer, AudioRecorder },
+  ExpoNetwork: {},
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
   ExpoNotificationCategoriesModule: {

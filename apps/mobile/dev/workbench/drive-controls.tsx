@@ -22,7 +22,7 @@ export function DriveControls({ simulator: { drivePlayer, stores } }: PanelProps
     <Section title="Drive">
       <p className="hint">
         {isDriveModeOn
-          ? 'Drive mode is on. The demo drive passes a camera; park where it ends.'
+          ? 'Drive mode is on. The demo drive passes a camera; it ends in parking zone Z1.'
           : 'Tap Drive mode in the app, then play the demo drive to get a camera alert.'}
       </p>
       <div className="actions">
