@@ -109,6 +109,17 @@ test('a moderator edits fixed cameras, and no other event', async () => {
   expect(await getProblemCode(saveCamera(await sendReport()))).toBe('not-fixed-camera');
 });
 
+test('a rejection also applies to a camera that a moderator has edited', async () => {
+  const camera = await sendReport({ type: 'speedcam', isFixed: true });
+  await moderator.api.request(routes.saveFixedCamera, {
+    params: { id: camera.id },
+    body: { type: 'speedcam', ...createPosition() },
+  });
+  await decideReview(camera, 'fixedCamera', false);
+
+  expect(await findInFeed(camera)).toMatchObject({ isReviewed: false, validTo: camera.validTo });
+});
+
 test('a removal happens once, shows its reason to the reporter, and can be undone', async () => {
   const member = await server.createMember();
   const event = await sendReport({ note: 'Szondáztatás' }, member);

@@ -22,7 +22,7 @@ export async function requestApprovalIfRequired(
 }
 
 /**
- * Applies a moderator's decision. A rejected camera or closure stays unreviewed, and therefore keeps
+ * Applies a moderator's decision. A rejected camera or closure ends up unreviewed, and therefore has
  * its short lifetime. The caller holds the feed's lock.
  */
 export async function applyRoadReview(
@@ -32,8 +32,7 @@ export async function applyRoadReview(
 ): Promise<void> {
   const event = await getEvent(transaction, roadEventId);
   if (type !== 'goneCamera') {
-    if (isApproved)
-      await saveEvent(transaction, { ...event, isReviewed: true, validTo: null }, clock);
+    await saveEvent(transaction, { ...event, isReviewed: isApproved, validTo: null }, clock);
   } else if (isApproved) {
     const validTo = formatTimestamp(clock.getTimeMs());
     await saveEvent(transaction, { ...event, isReviewed: true, isEdited: true, validTo }, clock);
