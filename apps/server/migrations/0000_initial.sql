@@ -237,7 +237,9 @@ CREATE TABLE "devices" (
 CREATE TABLE "notification_preferences" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"promo_categories" text[] NOT NULL,
-	"road_types" text[] NOT NULL
+	"road_types" text[] NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"opt_outs" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "push_tickets" (

@@ -99,13 +99,17 @@ export async function registerDevice(
   return { id, pushToken };
 }
 
-export function savePromotionCategories(
+export async function savePromotionCategories(
   member: Client,
   promoCategories: PromotionCategory[],
 ): Promise<void> {
-  return member.api.request(notificationRoutes.savePreferences, {
-    body: { promoCategories, roadTypes: [] },
-  });
+  const stored = await member.api.request(notificationRoutes.getPreferences, {});
+  for (const topic of new Set([...stored.promoCategories, ...promoCategories])) {
+    const isEnabled = promoCategories.includes(topic);
+    await member.api.request(notificationRoutes.changePreference, {
+      body: { topic, isEnabled, deviceId: randomUUID(), baseRevision: stored.revision },
+    });
+  }
 }
 
 /** Reads a feed as a guest sees it. */

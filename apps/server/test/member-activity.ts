@@ -89,8 +89,8 @@ export async function prepareMemberActivity(server: TestServer, moderator: TestM
       params: { id: ids.device },
       body: { pushToken },
     }),
-    prepareRequest(notificationRoutes.savePreferences, {
-      body: { promoCategories: ['sport'], roadTypes: [] },
+    prepareRequest(notificationRoutes.changePreference, {
+      body: { topic: 'sport', isEnabled: true, deviceId: ids.device, baseRevision: 0 },
     }),
     prepareRequest(vehicleRoutes.saveVehicle, {
       params: { id: ids.vehicle },

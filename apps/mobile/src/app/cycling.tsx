@@ -1,5 +1,6 @@
 import { LeisureScreen } from '../features/discover';
+import { AddPlaceButton } from '../features/submissions';
 
 export default function CyclingRoute() {
-  return <LeisureScreen category="cycling" />;
+  return <LeisureScreen category="cycling" footer={<AddPlaceButton category="cycling" />} />;
 }

@@ -1,9 +1,13 @@
 import { createAccountService } from '../features/account/runtime';
 import { createDriveService } from '../features/drive/runtime';
-import { startPushRegistration } from '../features/notification-preferences/runtime';
+import {
+  createPreferenceService,
+  startPushRegistration,
+} from '../features/notification-preferences/runtime';
 import { createRoadEventService } from '../features/road-events/runtime';
 import { createPlacesService } from '../features/places/runtime';
 import { createParkingService } from '../features/parking/runtime';
+import { createSubmissionService } from '../features/submissions/runtime';
 import { createWalletService } from '../features/wallet/runtime';
 import type { PlatformServices } from '../platform/platform-services';
 import { createRuntimeContext, type RuntimeContext } from './runtime-context';
@@ -15,8 +19,10 @@ async function createFeatureServices(context: RuntimeContext) {
     account: await createAccountService(context),
     roadEvents,
     drive: await createDriveService(context, roadEvents),
-    places: await createPlacesService(context),
+    places: createPlacesService(context),
     parking: await createParkingService(context),
+    notificationPreferences: await createPreferenceService(context),
+    submissions: await createSubmissionService(context),
     wallet: await createWalletService(context),
   };
 }

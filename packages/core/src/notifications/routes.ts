@@ -1,21 +1,23 @@
 import { z } from 'zod';
 import { defineRoute } from '../api';
-import { notificationPreferencesSchema } from './preferences';
+import { notificationPreferencesSchema, preferenceChangeSchema } from './preferences';
 
 export const notificationRoutes = {
   getPreferences: defineRoute({
     method: 'GET',
     path: '/account/notification-preferences',
-    summary: 'Get the notification preferences of the caller, or null if none were saved',
+    summary: 'Get the notification preferences of the caller',
     access: 'member',
-    response: z.object({ preferences: notificationPreferencesSchema.nullable() }),
+    response: notificationPreferencesSchema,
   }),
-  savePreferences: defineRoute({
-    method: 'PUT',
+  /** The response shows whether an opt-in was applied: a newer opt-out overrides it. */
+  changePreference: defineRoute({
+    method: 'PATCH',
     path: '/account/notification-preferences',
-    summary: 'Replace the notification preferences of the caller',
+    summary: 'Turn one promotion category or road event type on or off for the caller',
     access: 'member',
-    body: notificationPreferencesSchema,
+    body: preferenceChangeSchema,
+    response: notificationPreferencesSchema,
   }),
   /** The registration ends with the caller's session, so signing out removes it. */
   registerDevice: defineRoute({

@@ -1,2 +1,3 @@
 export * from './promotion';
 export * from './routes';
+export * from './terms';

@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import Bell from 'lucide-react-native/icons/bell';
 import CarFront from 'lucide-react-native/icons/car-front';
+import Inbox from 'lucide-react-native/icons/inbox';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useRuntime } from '../../hooks/use-runtime';
@@ -13,7 +16,7 @@ import { MemberActions } from './member-actions';
 import { ProfileSection } from './profile-section';
 
 export function AccountScreen() {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'business', 'common', 'notifications', 'submissions']);
   const { formatDate } = useFormatter();
   const { manifest } = useRuntime().publicData;
   const user = useUser();
@@ -41,6 +44,17 @@ export function AccountScreen() {
         title={t('cardRequest')}
         onPress={() => router.push('/card-request')}
       />
+      <ListRow
+        icon={Bell}
+        title={t('notifications:title')}
+        onPress={() => router.push('/notification-preferences')}
+      />
+      <ListRow
+        icon={Inbox}
+        title={t('submissions:title')}
+        onPress={() => router.push('/submissions')}
+      />
+      <ListRow icon={Store} title={t('business:title')} onPress={() => router.push('/business')} />
 
       <Section title={t('language.title')}>
         <LanguageControl />

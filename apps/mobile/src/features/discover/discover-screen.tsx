@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Screen, Section, SectionHeading } from '../../ui';
 import { CategoryRow, SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
+import { PromotionsLink } from '../promotions';
+import { AddPlaceButton } from '../submissions';
 
 const NEARBY_CATEGORIES = ['carpark', 'pharmacy', 'atm', 'shop', 'tobacco', 'police'] as const;
 const LEISURE_CATEGORIES = ['attraction', 'cycling'] as const;
@@ -15,6 +17,7 @@ export function DiscoverScreen() {
       <Section>
         <SearchButton />
       </Section>
+      <PromotionsLink />
       <SectionHeading title={t('nearby')} />
       {NEARBY_CATEGORIES.map((category) => (
         <NearbyCategoryRow key={category} category={category} />
@@ -30,6 +33,9 @@ export function DiscoverScreen() {
           />
         );
       })}
+      <Section>
+        <AddPlaceButton />
+      </Section>
     </Screen>
   );
 }

@@ -1,1 +1,2 @@
+export { createPreferenceService } from './preference-service';
 export { startPushRegistration } from './push-registration';

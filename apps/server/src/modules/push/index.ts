@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { ServerModule } from '../../server-module';
 import { requeuePushesJob, sendQueuedPushJob } from './push-queue';
 import { readReceiptsJob } from './read-receipts-job';
-import { findPreferences, registerPushRoutes } from './routes';
+import { getPreferences } from './preferences';
+import { registerPushRoutes } from './routes';
 import { devices } from './tables';
 
 export { enqueuePush } from './push-queue';
@@ -12,7 +13,7 @@ export const pushModule: ServerModule = {
   registerRoutes: registerPushRoutes,
   jobs: [sendQueuedPushJob, requeuePushesJob, readReceiptsJob],
   exportAccountData: async (userId, { database }) => ({
-    notificationPreferences: await findPreferences(database, userId),
+    notificationPreferences: await getPreferences(database, userId),
     devices: await database
       .select({ id: devices.id, pushToken: devices.pushToken })
       .from(devices)

@@ -1,35 +1,22 @@
-import { notificationRoutes, type NotificationPreferences } from '@guide/core/notifications';
+import { notificationRoutes } from '@guide/core/notifications';
 import { and, eq, or, sql } from 'drizzle-orm';
-import type { Database } from '../../database';
 import type { Router } from '../../http';
 import type { ServerContext } from '../../server-module';
-import { devices, notificationPreferences } from './tables';
-
-export async function findPreferences(
-  database: Database,
-  userId: string,
-): Promise<NotificationPreferences | null> {
-  const { promoCategories, roadTypes } = notificationPreferences;
-  const [preferences] = await database
-    .select({ promoCategories, roadTypes })
-    .from(notificationPreferences)
-    .where(eq(notificationPreferences.userId, userId));
-  return preferences ?? null;
-}
+import { changePreference, getPreferences } from './preferences';
+import { devices } from './tables';
 
 export function registerPushRoutes(router: Router, { database }: ServerContext): void {
-  router.registerRoute(notificationRoutes.getPreferences, async ({ caller }) => ({
-    preferences: await findPreferences(database, caller.id),
-  }));
+  router.registerRoute(notificationRoutes.getPreferences, ({ caller }) =>
+    getPreferences(database, caller.id),
+  );
 
   router.registerRoute(
-    notificationRoutes.savePreferences,
-    async ({ body, caller }) => {
-      await database
-        .insert(notificationPreferences)
-        .values({ userId: caller.id, ...body })
-        .onConflictDoUpdate({ target: notificationPreferences.userId, set: body });
-    },
+    notificationRoutes.changePreference,
+    ({ body, caller }) =>
+      database.transaction(async (transaction) => {
+        await changePreference(transaction, caller.id, body);
+        return getPreferences(transaction, caller.id);
+      }),
     { allowsSuspendedCaller: true },
   );
 

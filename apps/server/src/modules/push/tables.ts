@@ -1,6 +1,7 @@
+import type { NotificationTopic } from '@guide/core/notifications';
 import type { PromotionCategory } from '@guide/core/promotions';
 import type { RoadEventType } from '@guide/core/road-events';
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../../database/columns';
 import { sessions, users } from '../accounts/tables';
 import type { PushContent } from './send-push';
@@ -11,6 +12,12 @@ export const notificationPreferences = pgTable('notification_preferences', {
     .references(() => users.id, { onDelete: 'cascade' }),
   promoCategories: text().array().$type<PromotionCategory[]>().notNull(),
   roadTypes: text().array().$type<RoadEventType[]>().notNull(),
+  revision: integer().notNull().default(0),
+  /** The latest opt-out from each topic. */
+  optOuts: jsonb()
+    .$type<Partial<Record<NotificationTopic, { revision: number; deviceId: string }>>>()
+    .notNull()
+    .default({}),
 });
 
 export const devices = pgTable(

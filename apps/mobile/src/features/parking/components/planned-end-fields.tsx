@@ -2,9 +2,8 @@ import { parseEndTimeMs, type OperatorEnd } from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { Banner, TextField } from '../../../ui';
+import { Banner, ChipGroup, TextField } from '../../../ui';
 import { useDeadlineFormat } from '../use-deadline-format';
-import { ChipGroup } from './chip-group';
 
 const DURATIONS_MINUTES = [20, 30, 60, 120, 180];
 

@@ -1,7 +1,6 @@
 import { formatPlate, type Vehicle } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
-import { Section, SectionHeading } from '../../../ui';
-import { ChipGroup } from '../components/chip-group';
+import { ChipGroup, Section, SectionHeading } from '../../../ui';
 import { PlateFields } from '../components/plate-fields';
 import type { PlateSelection } from './use-plate-selection';
 

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Banner, LocationBanner, Section, SPACING, Text } from '../../../ui';
-import { ChipGroup } from '../components/chip-group';
+import { Banner, ChipGroup, LocationBanner, Section, SPACING, Text } from '../../../ui';
 import { CodeField } from '../components/code-field';
 import type { ZoneSelection } from './use-zone-selection';
 

@@ -29,18 +29,23 @@ export function WrongInfoScreen() {
 
 function WrongInfoForm({ placeId }: { placeId: string }) {
   const { t } = useTranslation('places');
-  const { places } = useRuntime();
+  const { places, submissions } = useRuntime();
   const showToast = useToast();
   const queuedEntry = useQueuedWrongInfo(placeId);
+  const queuedContent = queuedEntry?.payload.content;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(wrongInfoSchema),
-    defaultValues: { message: queuedEntry?.payload.message ?? '' },
+    defaultValues: { message: queuedContent?.type === 'wrongInfo' ? queuedContent.message : '' },
   });
   const disableGuard = useDiscardGuard(formState.isDirty);
 
   const submission = useAsyncAction(
     handleSubmit(async ({ message }) => {
-      await places.reportWrongInfo(placeId, message);
+      await submissions.submitDraft({
+        content: { type: 'wrongInfo', placeId, message },
+        title: (await places.getPlace(placeId))?.name ?? '',
+        replacesId: queuedEntry?.id,
+      });
       disableGuard();
       router.back();
       showToast({ message: t('wrongInfo.thanks') });

@@ -53,6 +53,11 @@ export const common = {
     tooEarly: 'Choose a time after {{limit}}.',
     tooLate: 'Choose a time no later than {{limit}}.',
   },
+  photo: {
+    take: 'Take photo',
+    choose: 'Choose photo',
+    denied: 'The app has no permission for this.',
+  },
   map: {
     attribution: '© OpenStreetMap contributors',
     unavailable: 'The map is not available.',

@@ -1,1 +1,20 @@
-export const promotions = {};
+import { PROMOTION_CATEGORY_NAMES } from '@guide/core/promotions';
+
+export const promotions = {
+  title: 'Promotions',
+  categories: PROMOTION_CATEGORY_NAMES.en,
+  offerCount_one: '{{count}} offer',
+  offerCount_other: '{{count}} offers',
+  search: 'Search promotions and shops',
+  filters: { preferred: 'For you', all: 'All' },
+  validTo: 'Until {{date}}',
+  preferences: 'Choose categories',
+  optIn: 'Get notified of new promotions',
+  noMatch: 'No matching promotions',
+  showAll: 'Show all categories',
+  empty: {
+    title: 'No promotions right now',
+    message: 'Offers appear here as soon as shops publish them.',
+    offline: 'New offers appear here once you are online.',
+  },
+};

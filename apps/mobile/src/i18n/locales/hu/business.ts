@@ -1,3 +1,101 @@
 import type { business as en } from '../en/business';
 
-export const business: typeof en = {};
+export const business: typeof en = {
+  title: 'Vállalkozásom',
+  signIn: 'Jelentkezz be, hogy felvehesd az üzletedet, és kezelhesd az adatait és az akcióit.',
+  sections: { shops: 'Üzletek', unpublished: 'Nem nyilvános' },
+  empty: {
+    title: 'Tedd fel az üzleted a térképre',
+    message:
+      'Mutasd meg a nyitvatartást, a fotókat és a kedvezményeket, és hirdess akciókat. Lehet, hogy az üzleted már fent van: először keress rá.',
+  },
+  tobaccoRule:
+    'A dohányreklámot törvény tiltja, ezért a dohánybolt fotók, kedvezmények, kártyák és akciók nélkül jelenik meg.',
+  shop: {
+    title: 'Üzlet kezelése',
+    live: 'Nyilvános',
+    changes: 'Még nem látható módosítások',
+    notOwned: 'Ezt az üzletet nem te kezeled',
+    removedHint:
+      'A vásárlók nem látják ezt az üzletet. Akkor szerkesztheted újra, ha egy moderátor visszaállítja.',
+  },
+  listing: {
+    create: 'Új üzlet felvétele',
+    createTitle: 'Új üzlet',
+    createHint: 'Csak a név és a cím kötelező. Az üzlet moderátori jóváhagyás után jelenik meg.',
+    editTitle: 'Adatok szerkesztése',
+    editHint:
+      'A vásárlók a mostani adatokat látják, amíg egy moderátor jóvá nem hagyja a módosítást.',
+    address: 'Cím',
+  },
+  contacts: {
+    title: 'Elérhetőségek',
+    phone: { label: 'Telefon', invalid: 'Így add meg: +36 1 234 5678.' },
+    website: { label: 'Weboldal', invalid: 'Így add meg: www.example.com.' },
+    email: { label: 'E-mail', invalid: 'Így add meg: bolt@example.com.' },
+  },
+  hours: {
+    title: 'Nyitvatartás',
+    editDays: 'Megadás naponként',
+    dayHint: 'A módosításhoz koppints egy napra.',
+    editText: 'Megadás szöveggel',
+    clear: 'Törlés',
+    text: 'Nyitvatartás a saját szavaiddal',
+    textHint:
+      'Szezonális vagy változó nyitvatartáshoz. Szabad szöveggel az üzlet nem jelenik meg a most nyitva tartók között.',
+    days: 'Napok',
+    publicHolidays: 'Ünnepnapok',
+    unknown: 'Nincs megadva',
+    modes: { open: 'Nyitva', wholeDay: 'Egész nap', closed: 'Zárva' },
+    startTime: 'Nyitás',
+    endTime: 'Zárás',
+    addPeriod: 'Szünet utáni idősáv',
+    removePeriod: 'Idősáv törlése',
+    invalid: 'Két különböző időpontot adj meg, például 8:30 és 17:00.',
+  },
+  photos: {
+    title: 'Fotók',
+    hint: 'Legfeljebb {{maxCount}} fotó. Az első lesz a borítókép.',
+    photo: '{{number}}. fotó',
+    cover: 'Borítókép',
+    makeCover: '{{number}}. fotó beállítása borítóképnek',
+    remove: '{{number}}. fotó törlése',
+  },
+  percent: {
+    label: 'Kedvezmény %-ban (nem kötelező)',
+    invalid: '0-nál nagyobb számot adj meg, legfeljebb 100-at.',
+  },
+  discount: {
+    title: 'Állandó kedvezmény',
+    terms: 'Feltételek (nem kötelező)',
+    termsHint: 'Kinek jár, és mire érvényes.',
+  },
+  claim: {
+    find: 'Üzletem megkeresése',
+    notListed: 'Ha az üzleted még nincs fent, vedd fel.',
+    prompt: 'A te vállalkozásod?',
+    title: 'Üzlet átvétele',
+    evidenceTitle: 'Jogosultság igazolása',
+    introduction: 'Miután egy moderátor ellenőrizte, hogy a tiéd, szerkesztheted az adatlapot.',
+    hasOwner: 'Ezt az adatlapot már kezeli valaki. Ha jóváhagyjuk a kérésed, te veszed át.',
+    evidence: 'Hogyan ellenőrizhetjük, hogy a tiéd?',
+    evidenceHint:
+      'Például a beosztásod, az adószám és az üzlet telefonszáma. Csak a moderátorok látják.',
+  },
+  promotion: {
+    title: 'Akció',
+    create: 'Új akció',
+    empty:
+      'Most nem fut akció. Az akció megjelenik a listában és az oldaladon, a kategória követői pedig értesítést kapnak róla.',
+    headline: 'Megnevezés',
+    headlineHint: 'Ezt látják a vásárlók az értesítésben.',
+    categoryHint: 'Csak a kategória követői kapnak értesítést.',
+    categoryRequired: 'Válassz kategóriát.',
+    validTo: 'Utolsó nap',
+    validToRequired: 'Válaszd ki az utolsó napot.',
+    terms: 'Részletek és feltételek (nem kötelező)',
+    end: 'Akció lezárása',
+    endQuestion: 'Lezárod most az akciót?',
+    endMessage: '„{{title}}” eltűnik az akciók közül és az oldaladról.',
+  },
+};

@@ -55,6 +55,7 @@ export const common: typeof en = {
     tooEarly: 'Ennél későbbi időpontot válassz: {{limit}}.',
     tooLate: 'A legkésőbbi választható időpont: {{limit}}.',
   },
+  photo: { take: 'Fotózás', choose: 'Galéria', denied: 'Az alkalmazásnak nincs ehhez engedélye.' },
   map: {
     attribution: '© OpenStreetMap-közreműködők',
     unavailable: 'A térkép nem érhető el.',

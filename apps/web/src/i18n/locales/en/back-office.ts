@@ -1,3 +1,5 @@
+import { PROMOTION_CATEGORY_NAMES } from '@guide/core/promotions';
+
 export const backOffice = {
   title: 'Back office',
   moderatorsOnly: 'The back office is for moderators. Sign in with a moderator’s address.',
@@ -162,18 +164,7 @@ export const backOffice = {
   promotions: {
     title: 'Promotions',
     description: 'The live promotions. Removing one also stops its unsent notifications.',
-    categories: {
-      fashion: 'Fashion',
-      groceries: 'Groceries',
-      dining: 'Food and drink',
-      health: 'Health and beauty',
-      home: 'Home and garden',
-      electronics: 'Electronics',
-      sport: 'Sport',
-      automotive: 'Cars',
-      leisure: 'Leisure',
-      services: 'Services',
-    },
+    categories: PROMOTION_CATEGORY_NAMES.en,
   },
   zones: {
     title: 'Parking zones',

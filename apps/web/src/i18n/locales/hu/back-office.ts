@@ -1,3 +1,4 @@
+import { PROMOTION_CATEGORY_NAMES } from '@guide/core/promotions';
 import type { backOffice as en } from '../en/back-office';
 
 export const backOffice: typeof en = {
@@ -170,18 +171,7 @@ export const backOffice: typeof en = {
     title: 'Akciók',
     description:
       'A futó akciók. Ha eltávolítasz egyet, a még ki nem küldött értesítései sem mennek ki.',
-    categories: {
-      fashion: 'Divat',
-      groceries: 'Élelmiszer',
-      dining: 'Vendéglátás',
-      health: 'Egészség és szépség',
-      home: 'Otthon és kert',
-      electronics: 'Elektronika',
-      sport: 'Sport',
-      automotive: 'Autó',
-      leisure: 'Szabadidő',
-      services: 'Szolgáltatások',
-    },
+    categories: PROMOTION_CATEGORY_NAMES.hu,
   },
   zones: {
     title: 'Parkolási zónák',

@@ -1,10 +1,12 @@
+import type { LegendKind } from '@guide/core/map-style';
 import { StyleSheet, View } from 'react-native';
-import { Chip, SPACING } from '../../../ui';
+import { Chip } from './chip';
+import { SPACING } from './theme';
 
 interface ChipGroupProps<TValue> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: TValue; label: string }[];
+  options: readonly { value: TValue; label: string; legendKind?: LegendKind }[];
   value: TValue;
   onChange: (value: TValue) => void;
 }
@@ -18,6 +20,7 @@ export function ChipGroup<TValue>({ label, options, value, onChange }: ChipGroup
           key={option.label}
           role="radio"
           label={option.label}
+          legendKind={option.legendKind}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -1,0 +1,1 @@
+export { FindShopScreen as default } from '../../features/business';

@@ -1,0 +1,1 @@
+export { SubmissionsScreen as default } from '../../features/submissions';

@@ -1,0 +1,92 @@
+import { claimSchema } from '@guide/core/moderation';
+import type { Place } from '@guide/core/places';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Store from 'lucide-react-native/icons/store';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  EmptyState,
+  FormTextField,
+  LegendKey,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+} from '../../../ui';
+import { MemberGate } from '../../account';
+import { getPlaceName, usePlaceAddress, usePlaceQuery } from '../../places';
+import {
+  QueryStatus,
+  SubmissionForm,
+  SubmissionLoader,
+  type OwnSubmission,
+} from '../../submissions';
+
+export function ClaimScreen() {
+  const { t } = useTranslation(['business', 'places']);
+  const { placeId } = useLocalSearchParams<{ placeId: string }>();
+  const query = usePlaceQuery(['local-place', placeId], (places) => places.getPlace(placeId));
+  const { data: place } = query;
+  const title = t('claim.title');
+  return (
+    <MemberGate title={title} icon={Store} message={t('signIn')}>
+      {place ? (
+        <SubmissionLoader title={title}>
+          {(original) => <ClaimForm place={place} original={original} />}
+        </SubmissionLoader>
+      ) : (
+        <Screen title={title}>
+          <QueryStatus
+            queries={[query]}
+            hasContent={false}
+            emptyState={<EmptyState icon={MapPinOff} title={t('places:detail.missing')} />}
+          />
+        </Screen>
+      )}
+    </MemberGate>
+  );
+}
+
+function ClaimForm({ place, original }: { place: Place; original: OwnSubmission | null }) {
+  const { t } = useTranslation(['places', 'business']);
+  const address = usePlaceAddress(place);
+  const name = getPlaceName(place, t);
+  const form = useForm({
+    resolver: zodResolver(claimSchema),
+    defaultValues: {
+      evidence: original?.content.type === 'claim' ? original.content.evidence : '',
+    },
+  });
+  return (
+    <SubmissionForm
+      title={t('business:claim.title')}
+      form={form}
+      createDraft={({ evidence }) => ({
+        content: { type: 'claim', placeId: place.id, evidence },
+        title: name,
+        replacesId: original?.id,
+      })}
+      statusHref="/business"
+    >
+      <ListRow
+        title={name}
+        subtitle={address}
+        leading={<LegendKey kind={`place:${place.category}`} />}
+      />
+      <Section title={t('business:claim.evidenceTitle')}>
+        <Text color="textMuted">{t('business:claim.introduction')}</Text>
+        {place.hasOwner && <Banner tone="warning" message={t('business:claim.hasOwner')} />}
+        <FormTextField
+          control={form.control}
+          name="evidence"
+          label={t('business:claim.evidence')}
+          hint={t('business:claim.evidenceHint')}
+          multiline
+        />
+      </Section>
+    </SubmissionForm>
+  );
+}

@@ -1,0 +1,82 @@
+import { MINUTE_MS } from '@guide/core/time';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { EmptyState, ErrorState, LoadingState, Screen, SearchField, Section } from '../../../ui';
+import { PlaceRow, usePlaceQuery, useSearchOrigin } from '../../places';
+import { isClaimable } from '../business-categories';
+import { getClaimHref } from '../business-paths';
+
+const MAX_RESULT_COUNT = 50;
+
+function openClaim(placeId: string): void {
+  router.push(getClaimHref(placeId));
+}
+
+export function FindShopScreen() {
+  const { t } = useTranslation(['business', 'places']);
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const { origin, isUserPosition } = useSearchOrigin();
+  const [searchText, setSearchText] = useState('');
+  const query = usePlaceQuery(['claimable', origin, searchText], (places, signal) =>
+    places.findPlaces({
+      origin,
+      searchText,
+      radiusMeters: Infinity,
+      limit: MAX_RESULT_COUNT,
+      predicate: isClaimable,
+      signal,
+    }),
+  );
+
+  function renderResults() {
+    if (query.isError)
+      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    if (!query.data) return <LoadingState />;
+    if (query.data.length === 0) {
+      return (
+        <EmptyState
+          icon={SearchX}
+          title={t('places:list.nothingFound')}
+          message={t('claim.notListed')}
+          action={{
+            label: t('listing.create'),
+            onPress: () => router.replace('/business/listing'),
+          }}
+        />
+      );
+    }
+    return (
+      <FlashList
+        data={query.data}
+        keyExtractor={({ place }) => place.id}
+        renderItem={({ item: { place, distanceMeters } }) => (
+          <PlaceRow
+            place={place}
+            distanceMeters={isUserPosition ? distanceMeters : undefined}
+            timeMs={timeMs}
+            onPress={openClaim}
+          />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('claim.find')} isScrollable={false}>
+      <Section>
+        <SearchField
+          label={t('places:search.inCategory')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </Section>
+      {renderResults()}
+    </Screen>
+  );
+}

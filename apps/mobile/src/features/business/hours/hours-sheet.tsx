@@ -1,0 +1,184 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  BottomSheet,
+  Button,
+  Chip,
+  Field,
+  IconButton,
+  Section,
+  SegmentedControl,
+  SPACING,
+  Text,
+  TextField,
+} from '../../../ui';
+import { useDayName } from './use-day-name';
+import {
+  DAYS,
+  parsePeriod,
+  parseTime,
+  type Day,
+  type Period,
+  type WeeklyHours,
+} from './weekly-hours';
+
+const MAX_PERIOD_COUNT = 3;
+const DEFAULT_PERIOD: Period = { startTime: '09:00', endTime: '17:00' };
+const WHOLE_DAY: Period = { startTime: '00:00', endTime: '24:00' };
+const MODES = ['open', 'wholeDay', 'closed'] as const;
+
+function getMode([firstPeriod]: Period[]): (typeof MODES)[number] {
+  if (!firstPeriod) return 'closed';
+  const { startTime, endTime } = firstPeriod;
+  return startTime === WHOLE_DAY.startTime && endTime === WHOLE_DAY.endTime ? 'wholeDay' : 'open';
+}
+
+export interface HoursSelection {
+  days: readonly Day[];
+  periods?: Period[];
+}
+
+interface HoursSheetProps {
+  initialSelection: HoursSelection;
+  /** Receives the hours of the selected days only. */
+  onConfirm: (change: WeeklyHours) => void;
+  onClose: () => void;
+}
+
+export function HoursSheet({ initialSelection, onConfirm, onClose }: HoursSheetProps) {
+  const { t } = useTranslation(['business', 'common']);
+  const getDayName = useDayName();
+  const initialPeriods = initialSelection.periods ?? [DEFAULT_PERIOD];
+  const [days, setDays] = useState(initialSelection.days);
+  const [mode, setMode] = useState(getMode(initialPeriods));
+  const [typedPeriods, setTypedPeriods] = useState(
+    mode === 'open' ? initialPeriods : [DEFAULT_PERIOD],
+  );
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const periods = {
+    open: typedPeriods.map(({ startTime, endTime }) => parsePeriod(startTime, endTime)),
+    wholeDay: [WHOLE_DAY],
+    closed: [],
+  }[mode];
+  const validPeriods = periods.filter((period) => period !== null);
+  const isValid = validPeriods.length === periods.length;
+
+  function confirmHours(): void {
+    setIsSubmitted(true);
+    if (isValid) onConfirm(Object.fromEntries(days.map((day) => [day, validPeriods])));
+  }
+
+  return (
+    <BottomSheet
+      isOpen
+      title={t('hours.title')}
+      onClose={onClose}
+      footer={
+        <>
+          {isSubmitted && !isValid && (
+            <Text role="alert" variant="caption" weight="medium" color="danger">
+              {t('hours.invalid')}
+            </Text>
+          )}
+          <Button
+            label={t('common:actions.done')}
+            isDisabled={days.length === 0}
+            onPress={confirmHours}
+          />
+        </>
+      }
+    >
+      <Section>
+        <Field label={t('hours.days')}>
+          <View style={styles.days}>
+            {DAYS.map((day) => (
+              <Chip
+                key={day}
+                label={getDayName(day)}
+                isSelected={days.includes(day)}
+                onPress={() =>
+                  setDays(
+                    days.includes(day) ? days.filter((other) => other !== day) : [...days, day],
+                  )
+                }
+              />
+            ))}
+          </View>
+        </Field>
+        <SegmentedControl
+          label={t('hours.title')}
+          options={MODES.map((value) => ({ value, label: t(`hours.modes.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+        {mode === 'open' && <PeriodFields periods={typedPeriods} onChange={setTypedPeriods} />}
+      </Section>
+    </BottomSheet>
+  );
+}
+
+interface PeriodFieldsProps {
+  /** The times are as typed, so they may be invalid. */
+  periods: Period[];
+  onChange: (periods: Period[]) => void;
+}
+
+function PeriodFields({ periods, onChange }: PeriodFieldsProps) {
+  const { t } = useTranslation('business');
+  const changeTime = (periodIndex: number, name: keyof Period, text: string) =>
+    onChange(
+      periods.map((period, index) =>
+        index === periodIndex ? { ...period, [name]: text } : period,
+      ),
+    );
+
+  return (
+    <>
+      {periods.map((period, periodIndex) => (
+        <View key={periodIndex} style={styles.period}>
+          {(['startTime', 'endTime'] as const).map((name) => (
+            <View key={name} style={styles.time}>
+              <TextField
+                label={t(`hours.${name}`)}
+                value={period[name]}
+                onChangeText={(text) => changeTime(periodIndex, name, text)}
+                onBlur={() =>
+                  changeTime(periodIndex, name, parseTime(period[name]) ?? period[name])
+                }
+                inputMode="decimal"
+                maxLength={5}
+                selectTextOnFocus
+              />
+            </View>
+          ))}
+          {periods.length > 1 && (
+            <IconButton
+              icon={X}
+              label={t('hours.removePeriod')}
+              color="textMuted"
+              onPress={() => onChange(periods.filter((other) => other !== period))}
+            />
+          )}
+        </View>
+      ))}
+      {periods.length < MAX_PERIOD_COUNT && (
+        <Button
+          variant="text"
+          icon={Plus}
+          label={t('hours.addPeriod')}
+          onPress={() => onChange([...periods, { startTime: '', endTime: '' }])}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  period: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  time: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+export const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'] as const;
+/** `PH` stands for public holidays. */
+export const DAYS = [...WEEKDAYS, 'PH'] as const;
+export type Day = (typeof DAYS)[number];
+
+/** Both times are `HH:MM`. A period whose end is before its start ends on the next day. */
+export interface Period {
+  startTime: string;
+  endTime: string;
+}
+
+/** An empty list is a closed day. So is a missing weekday, while a missing `PH` is unknown. */
+export type WeeklyHours = Partial<Record<Day, Period[]>>;
+
+const END_OF_DAY = '24:00';
+
+/** Reads a typed time such as `9`, `930`, `9:30` or `9.30`, or returns `null`. */
+export function parseTime(text: string): string | null {
+  const [, hour, minute = '00'] = /^(\d{1,2})(?:[:.,]?([0-5]\d))?$/.exec(text.trim()) ?? [];
+  const time = hour && `${hour.padStart(2, '0')}:${minute}`;
+  return time && time <= END_OF_DAY ? time : null;
+}
+
+/** Reads two typed times, or returns `null` unless they enclose some time. */
+export function parsePeriod(startText: string, endText: string): Period | null {
+  const startTime = parseTime(startText);
+  const endTime = parseTime(endText)?.replace('00:00', END_OF_DAY);
+  if (!startTime || !endTime || startTime === endTime || startTime === END_OF_DAY) return null;
+  return { startTime, endTime };
+}
+
+function parseDayRange(text: string): Day[] | null {
+  if (text === 'PH') return ['PH'];
+  const [firstIndex = -1, lastIndex = firstIndex, ...rest] = text
+    .split('-')
+    .map((name) => WEEKDAYS.findIndex((day) => day === name));
+  if (firstIndex < 0 || lastIndex < firstIndex || rest.length > 0) return null;
+  return WEEKDAYS.slice(firstIndex, lastIndex + 1);
+}
+
+function parsePeriods(text: string): Period[] | null {
+  if (text === 'off' || text === 'closed') return [];
+  const periods = text.split(/, ?/).map((periodText) => {
+    const [, startText = '', endText = ''] = /^(\d?\d:\d\d)-(\d?\d:\d\d)$/.exec(periodText) ?? [];
+    return parsePeriod(startText, endText);
+  });
+  return periods.every((period) => period !== null) ? periods : null;
+}
+
+/**
+ * Reads `opening_hours` text that repeats every week. Returns `null` for anything else, such as
+ * seasons or comments, which the editor would lose.
+ */
+export function parseWeeklyHours(text: string): WeeklyHours | null {
+  if (text === '24/7') return parseWeeklyHours(`Mo-Su,PH 00:00-${END_OF_DAY}`);
+  const hours: WeeklyHours = {};
+  for (const ruleGroup of text.split(';')) {
+    // A rule after a semicolon replaces the hours of its days, and one after a comma adds to them.
+    for (const [ruleIndex, rule] of ruleGroup.split(/(?<=\d), ?(?=[A-Z])/).entries()) {
+      const [, daysText = '', periodsText = ''] = /^(\S+) (.+)$/.exec(rule.trim()) ?? [];
+      const dayRanges = daysText.split(',').map(parseDayRange);
+      const periods = parsePeriods(periodsText);
+      if (!periods || !dayRanges.every((days) => days !== null)) return null;
+      for (const day of dayRanges.flat()) {
+        if (ruleIndex > 0 && (hours[day] || day === 'PH')) return null;
+        hours[day] = periods;
+      }
+    }
+  }
+  return hours;
+}
+
+function formatPeriods(periods: Period[]): string {
+  return periods.map(({ startTime, endTime }) => `${startTime}-${endTime}`).join(',');
+}
+
+/** Writes `opening_hours` text, with one rule for each run of days that have the same hours. */
+export function formatWeeklyHours(hours: WeeklyHours): string {
+  const periodTexts = WEEKDAYS.map((day) => formatPeriods(hours[day] ?? []));
+  const rules: string[] = [];
+  let firstIndex = 0;
+  for (const [index, periodText] of periodTexts.entries()) {
+    if (periodText === periodTexts[index + 1]) continue;
+    const dayRange = [...new Set([WEEKDAYS[firstIndex], WEEKDAYS[index]])].join('-');
+    if (periodText) rules.push(`${dayRange} ${periodText}`);
+    firstIndex = index + 1;
+  }
+
+  // After a semicolon, the next day's rule would cut off a period that runs past midnight.
+  const hasOvernightPeriod = WEEKDAYS.some((day) =>
+    hours[day]?.some(({ startTime, endTime }) => endTime < startTime),
+  );
+  const weekText = rules.join(hasOvernightPeriod ? ', ' : '; ');
+  const holidayText = hours.PH && `PH ${formatPeriods(hours.PH) || 'off'}`;
+  if (!weekText && !hours.PH?.length) return '';
+  return [weekText, holidayText].filter(Boolean).join('; ');
+}

@@ -1,0 +1,27 @@
+import { isAdvertisingAllowed, listingSchema, type Listing } from '@guide/core/places';
+import { z } from 'zod';
+import { parsePercentText, type WithPercentText } from '../percent-text';
+
+export type ListingFormValues = WithPercentText<Listing>;
+
+const NO_ADVERTISING: Partial<Listing> = {
+  photos: [],
+  discountText: '',
+  discountPercent: undefined,
+  acceptedCardProgramIds: [],
+};
+
+/** Owners type a website as it stands on their shopfront, without a scheme. */
+function addDefaultScheme(website: string): string {
+  return /^[^\s:/]+\.[^\s:]+$/.test(website) ? `https://${website}` : website;
+}
+
+/** The form keeps the values that a tobacco shop hides, so a wrong tap on the category loses nothing. */
+export const listingFormSchema = z
+  .transform((values: ListingFormValues): Listing => ({
+    ...values,
+    website: addDefaultScheme(values.website.trim()),
+    discountPercent: parsePercentText(values.discountPercent),
+    ...(!isAdvertisingAllowed(values.category) && NO_ADVERTISING),
+  }))
+  .pipe(listingSchema);

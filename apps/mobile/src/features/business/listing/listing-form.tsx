@@ -1,0 +1,109 @@
+import { isAdvertisingAllowed, type Listing } from '@guide/core/places';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Banner, FormTextField, Section, Text } from '../../../ui';
+import {
+  CategoryField,
+  LocationFields,
+  SubmissionForm,
+  type SubmissionDraft,
+} from '../../submissions';
+import { BUSINESS_CATEGORIES } from '../business-categories';
+import { HoursField } from '../hours/hours-field';
+import { PercentField } from '../percent-field';
+import { convertPercentToText } from '../percent-text';
+import { getShopHref } from '../business-paths';
+import { AcceptedCardsField } from './accepted-cards-field';
+import { ContactFields } from './contact-fields';
+import { listingFormSchema } from './listing-form-schema';
+import { PhotosField } from './photos-field';
+
+interface ListingFormProps {
+  initialListing: Listing;
+  /** The live place that the form revises. Omitted for a new shop. */
+  placeId?: string;
+  replacesId?: string;
+}
+
+export function ListingForm({ initialListing, placeId, replacesId }: ListingFormProps) {
+  const { t } = useTranslation(['business', 'submissions']);
+  const programs = useStore(useRuntime().publicData.cardPrograms.store, (state) => state.records);
+  const [pickedPhotosById, setPickedPhotosById] = useState<Record<string, string>>({});
+  const form = useForm({
+    resolver: zodResolver(listingFormSchema),
+    defaultValues: convertPercentToText(initialListing),
+  });
+  const { control } = form;
+  const category = useWatch({ control, name: 'category' });
+
+  function createDraft(values: Listing): SubmissionDraft {
+    // A deleted programme has no switch, so the owner could not remove it.
+    const acceptedCardProgramIds = values.acceptedCardProgramIds.filter((id) =>
+      programs.some((program) => program.id === id),
+    );
+    const listing = { ...values, acceptedCardProgramIds };
+    return {
+      content: placeId ? { type: 'revision', placeId, listing } : { type: 'listing', listing },
+      title: listing.name,
+      replacesId,
+      pickedPhotosById,
+    };
+  }
+
+  return (
+    <SubmissionForm
+      title={t(placeId ? 'listing.editTitle' : 'listing.createTitle')}
+      form={form}
+      createDraft={createDraft}
+      statusHref={placeId ? getShopHref(placeId) : '/business'}
+    >
+      <Section>
+        <Text variant="caption" color="textMuted">
+          {t(placeId ? 'listing.editHint' : 'listing.createHint')}
+        </Text>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('submissions:form.name')}
+          autoCapitalize="words"
+        />
+        <CategoryField categories={BUSINESS_CATEGORIES} />
+        {!isAdvertisingAllowed(category) && <Banner message={t('tobaccoRule')} />}
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('submissions:form.description')}
+          multiline
+        />
+      </Section>
+      <LocationFields category={category} addressLabel={t('listing.address')} />
+      <ContactFields />
+      <HoursField />
+      {isAdvertisingAllowed(category) && (
+        <>
+          <PhotosField
+            pickedPhotosById={pickedPhotosById}
+            onPick={(id, jpegBase64) =>
+              setPickedPhotosById((previous) => ({ ...previous, [id]: jpegBase64 }))
+            }
+          />
+          <Section title={t('discount.title')}>
+            <PercentField />
+            <FormTextField
+              control={control}
+              name="discountText"
+              label={t('discount.terms')}
+              hint={t('discount.termsHint')}
+              multiline
+            />
+          </Section>
+          <AcceptedCardsField programs={programs} />
+        </>
+      )}
+    </SubmissionForm>
+  );
+}

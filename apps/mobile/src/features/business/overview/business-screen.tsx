@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Store from 'lucide-react-native/icons/store';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Screen, SectionHeading } from '../../../ui';
+import { MemberGate } from '../../account';
+import { QueryStatus, SubmissionList, useOwnSubmissions } from '../../submissions';
+import { useOwnPlaces } from '../own-places';
+import { getShopHref } from '../business-paths';
+import { isOpenBusinessSubmission } from './open-submissions';
+import { ShopRow } from './shop-row';
+
+export function BusinessScreen() {
+  const { t } = useTranslation('business');
+  return (
+    <MemberGate title={t('title')} icon={Store} message={t('signIn')}>
+      <BusinessOverview />
+    </MemberGate>
+  );
+}
+
+function BusinessOverview() {
+  const { t } = useTranslation('business');
+  const placeQuery = useOwnPlaces();
+  const { submissions, query } = useOwnSubmissions();
+  const shops = placeQuery.data ?? [];
+  const openSubmissions = submissions.filter(isOpenBusinessSubmission);
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            icon={Search}
+            label={t('claim.find')}
+            onPress={() => router.push('/business/find')}
+          />
+          <Button
+            icon={Plus}
+            label={t('listing.create')}
+            onPress={() => router.push('/business/listing')}
+          />
+        </>
+      }
+    >
+      <QueryStatus
+        queries={[placeQuery, query]}
+        hasContent={shops.length + openSubmissions.length > 0}
+        emptyState={
+          <EmptyState icon={Store} title={t('empty.title')} message={t('empty.message')} />
+        }
+      />
+      {shops.length > 0 && <SectionHeading title={t('sections.shops')} />}
+      {shops.map((shop) => (
+        <ShopRow
+          key={shop.place.id}
+          {...shop}
+          onPress={() => router.push(getShopHref(shop.place.id))}
+        />
+      ))}
+      <SubmissionList title={t('sections.unpublished')} submissions={openSubmissions} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { placeRoutes, type ManagedPlace } from '@guide/core/places';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Screen } from '../../ui';
+import { QueryStatus, usePolledQuery } from '../submissions';
+
+export function useOwnPlaces() {
+  return usePolledQuery(
+    ['own-places'],
+    async (api) => (await api.request(placeRoutes.listOwnPlaces, {})).places,
+  );
+}
+
+interface OwnPlaceLoaderProps {
+  placeId: string;
+  children: (managedPlace: ManagedPlace) => ReactNode;
+}
+
+export function OwnPlaceLoader({ placeId, children }: OwnPlaceLoaderProps) {
+  const { t } = useTranslation('business');
+  const query = useOwnPlaces();
+  const managedPlace = query.data?.find(({ place }) => place.id === placeId);
+  if (managedPlace) return children(managedPlace);
+  return (
+    <Screen title={t('title')}>
+      <QueryStatus
+        queries={[query]}
+        hasContent={false}
+        emptyState={<EmptyState icon={Store} title={t('shop.notOwned')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+/** Returns `undefined` for an empty text, and `NaN`, which schemas refuse, for one that is no number. */
+export function parsePercentText(text: string): number | undefined {
+  if (text.trim() === '') return undefined;
+  const [, digits] = /^\s*(\d+(?:[.,]\d+)?)\s*%?\s*$/.exec(text) ?? [];
+  return Number(digits?.replace(',', '.'));
+}
+
+/** The values of a form in which `discountPercent` is typed as text. */
+export type WithPercentText<TValues> = Omit<TValues, 'discountPercent'> & {
+  discountPercent: string;
+};
+
+export function convertPercentToText<TValues extends { discountPercent?: number }>(
+  values: TValues,
+): WithPercentText<TValues> {
+  return { ...values, discountPercent: String(values.discountPercent ?? '') };
+}

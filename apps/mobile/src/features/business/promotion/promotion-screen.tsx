@@ -1,0 +1,110 @@
+import {
+  PROMOTION_CATEGORIES,
+  promotionContentSchema,
+  type PromotionContent,
+} from '@guide/core/promotions';
+import { formatTimestamp, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '@guide/core/time';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import Tag from 'lucide-react-native/icons/tag';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { ChipGroup, DateTimeField, Field, FormTextField, Section } from '../../../ui';
+import { MemberGate } from '../../account';
+import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
+import { PercentField } from '../percent-field';
+import { convertPercentToText, parsePercentText, type WithPercentText } from '../percent-text';
+import { getShopHref } from '../business-paths';
+
+const promotionFormSchema = z
+  .transform((values: WithPercentText<PromotionContent>): PromotionContent => ({
+    ...values,
+    discountPercent: parsePercentText(values.discountPercent),
+  }))
+  .pipe(promotionContentSchema);
+
+/** The category decides who is notified, so it has no default. */
+const EMPTY_VALUES = { title: '', description: '', discountPercent: '', validTo: '' };
+
+export function PromotionScreen() {
+  const { t } = useTranslation('business');
+  return (
+    <MemberGate title={t('promotion.title')} icon={Tag} message={t('signIn')}>
+      <SubmissionLoader title={t('promotion.title')}>
+        {(original) => <PromotionForm original={original} />}
+      </SubmissionLoader>
+    </MemberGate>
+  );
+}
+
+function PromotionForm({ original }: { original: OwnSubmission | null }) {
+  const { t } = useTranslation(['business', 'promotions', 'submissions']);
+  const { placeId } = useLocalSearchParams<{ placeId: string }>();
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const form = useForm<WithPercentText<PromotionContent>, unknown, PromotionContent>({
+    resolver: zodResolver(promotionFormSchema),
+    defaultValues:
+      original?.content.type === 'promotion'
+        ? convertPercentToText(original.content.promotion)
+        : EMPTY_VALUES,
+  });
+  const { control } = form;
+  const category = useController({ control, name: 'category' });
+  const validTo = useController({ control, name: 'validTo' });
+
+  return (
+    <SubmissionForm
+      title={t('promotion.title')}
+      form={form}
+      createDraft={(promotion) => ({
+        content: { type: 'promotion', placeId, promotion },
+        title: promotion.title,
+        replacesId: original?.id,
+      })}
+      statusHref={getShopHref(placeId)}
+    >
+      <Section>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('promotion.headline')}
+          hint={t('promotion.headlineHint')}
+        />
+        <Field
+          label={t('submissions:form.category')}
+          hint={t('promotion.categoryHint')}
+          error={category.fieldState.error && t('promotion.categoryRequired')}
+        >
+          <ChipGroup
+            label={t('submissions:form.category')}
+            options={PROMOTION_CATEGORIES.map((value) => ({
+              value,
+              label: t(`promotions:categories.${value}`),
+            }))}
+            value={category.field.value}
+            onChange={category.field.onChange}
+          />
+        </Field>
+        <DateTimeField
+          mode="date"
+          label={t('promotion.validTo')}
+          error={validTo.fieldState.error && t('promotion.validToRequired')}
+          valueMs={validTo.field.value ? fromLocalTimeMs(Date.parse(validTo.field.value)) : null}
+          minMs={timeMs}
+          onChange={(dayStartMs) =>
+            validTo.field.onChange(formatTimestamp(toLocalTimeMs(dayStartMs)).slice(0, 10))
+          }
+        />
+        <PercentField />
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('promotion.terms')}
+          multiline
+        />
+      </Section>
+    </SubmissionForm>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Place } from '@guide/core/places';
+import { promotionRoutes, type Promotion } from '@guide/core/promotions';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { IconButton, Section, SectionHeading, Text, useAsyncAction, useConfirm } from '../../../ui';
+import { PromotionRow, usePlacePromotions } from '../../promotions';
+import { SubmissionList, type OwnSubmission } from '../../submissions';
+
+interface ShopPromotionsProps {
+  place: Place;
+  /** The shop's promotions that are not live. */
+  submissions: OwnSubmission[];
+}
+
+export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
+  const { t } = useTranslation(['business', 'promotions']);
+  const { api, publicData, sync } = useRuntime();
+  const requestConfirmation = useConfirm();
+  // The public feed is cached, so it can list an ended promotion for some seconds longer.
+  const [endedIds, setEndedIds] = useState<string[]>([]);
+  const promotions = usePlacePromotions(place).filter(({ id }) => !endedIds.includes(id));
+
+  const endPromotion = useAsyncAction(async ({ id, title }: Promotion) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('promotion.endQuestion'),
+      message: t('promotion.endMessage', { title }),
+      confirmLabel: t('promotion.end'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await api.request(promotionRoutes.endPromotion, { params: { id } });
+    setEndedIds((previous) => [...previous, id]);
+    void sync.runTask(publicData.promotions.synchronize);
+  });
+
+  return (
+    <>
+      <SectionHeading title={t('promotions:title')} />
+      <SubmissionList submissions={submissions} />
+      {promotions.map((promotion) => (
+        <PromotionRow
+          key={promotion.id}
+          promotion={promotion}
+          action={
+            <IconButton
+              icon={CircleX}
+              label={`${t('promotion.end')}: ${promotion.title}`}
+              color="danger"
+              onPress={() => endPromotion.run(promotion)}
+            />
+          }
+        />
+      ))}
+      {promotions.length + submissions.length === 0 && (
+        <Section>
+          <Text color="textMuted">{t('promotion.empty')}</Text>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { NotificationPreferencesScreen } from './notification-preferences-screen';

@@ -1,0 +1,150 @@
+import { notificationRoutes, type NotificationTopic } from '@guide/core/notifications';
+import { createListing, publishContent, startTestServer } from '@guide/server/test';
+import { afterAll, describe, expect, it } from 'vitest';
+import { signInDevice } from '../../../test/sign-in-device';
+import { createTestDevice, type TestDevice } from '../../../test/test-device';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+async function signInAndSync(device: TestDevice, email?: string): Promise<string> {
+  const signedInEmail = await signInDevice(device, server, email);
+  await device.runtime.sync.runAllTasks();
+  return signedInEmail;
+}
+
+async function launchDevice(): Promise<TestDevice> {
+  const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
+  await device.launchApp();
+  return device;
+}
+
+async function launchMemberDevices(): Promise<[TestDevice, TestDevice]> {
+  const devices = await Promise.all([launchDevice(), launchDevice()]);
+  await signInAndSync(devices[1], await signInAndSync(devices[0]));
+  return devices;
+}
+
+async function setTopic({ runtime }: TestDevice, topic: NotificationTopic, isEnabled: boolean) {
+  await runtime.notificationPreferences.setTopicEnabled(topic, isEnabled);
+  await runtime.sync.runAllTasks();
+}
+
+async function reconnectDevice(device: TestDevice): Promise<void> {
+  device.network.setMode('online');
+  await device.runtime.sync.runAllTasks();
+  await device.runtime.notificationPreferences.synchronize();
+}
+
+const getState = ({ runtime }: TestDevice) => runtime.notificationPreferences.store.getState();
+const getRoadTypes = ({ runtime }: TestDevice) =>
+  runtime.settings.store.getState().alertedRoadEventTypes;
+const fetchPreferences = ({ runtime }: TestDevice) =>
+  runtime.api.request(notificationRoutes.getPreferences, {});
+
+describe('an opt-out', () => {
+  it('survives a failed upload, a restart and a download', async () => {
+    const device = await launchDevice();
+    await signInAndSync(device);
+    await setTopic(device, 'fashion', true);
+    device.network.setMode('offline');
+    await setTopic(device, 'fashion', false);
+    await device.launchApp();
+    expect(getState(device)).toEqual({ promoCategories: [], hasUnsentChanges: true });
+
+    await reconnectDevice(device);
+
+    expect(getState(device)).toEqual({ promoCategories: [], hasUnsentChanges: false });
+    expect(await fetchPreferences(device)).toMatchObject({ promoCategories: [] });
+  });
+
+  it('is kept when a stale device changes another category', async () => {
+    const [device, staleDevice] = await launchMemberDevices();
+    await setTopic(staleDevice, 'fashion', true);
+    await setTopic(device, 'fashion', false);
+
+    await setTopic(staleDevice, 'sport', true);
+
+    expect(await fetchPreferences(device)).toMatchObject({ promoCategories: ['sport'] });
+  });
+
+  it.each(['offline', 'lost-responses'] as const)(
+    'overrides the earlier opt-in of a device in mode %s',
+    async (mode) => {
+      const [device, staleDevice] = await launchMemberDevices();
+      staleDevice.network.setMode(mode);
+      await setTopic(staleDevice, 'fashion', true);
+      await setTopic(device, 'fashion', false);
+
+      await reconnectDevice(staleDevice);
+
+      expect(getState(staleDevice).promoCategories).toEqual([]);
+      expect(await fetchPreferences(device)).toMatchObject({ promoCategories: [] });
+
+      await setTopic(staleDevice, 'fashion', true);
+      expect(await fetchPreferences(device)).toMatchObject({ promoCategories: ['fashion'] });
+    },
+  );
+
+  it('can be undone on its own device before the response arrives', async () => {
+    const device = await launchDevice();
+    await signInAndSync(device);
+    device.network.setMode('lost-responses');
+    await setTopic(device, 'fashion', false);
+    await setTopic(device, 'fashion', true);
+
+    await reconnectDevice(device);
+
+    expect(await fetchPreferences(device)).toMatchObject({ promoCategories: ['fashion'] });
+  });
+});
+
+it("gives a new account the guest's road alerts, and its other devices too", async () => {
+  const [device, otherDevice] = [await launchDevice(), await launchDevice()];
+  await setTopic(device, 'police', false);
+  const expectedTypes = getRoadTypes(device);
+  expect(expectedTypes).toHaveLength(5);
+
+  const email = await signInAndSync(device);
+  await reconnectDevice(device);
+  await signInAndSync(otherDevice, email);
+
+  expect([getRoadTypes(device), getRoadTypes(otherDevice)]).toEqual([expectedTypes, expectedTypes]);
+});
+
+it("passes no opt-in on to the device's next member", async () => {
+  const device = await launchDevice();
+  await signInAndSync(device);
+  await setTopic(device, 'fashion', true);
+
+  await device.runtime.session.signOut();
+  await signInAndSync(device);
+
+  expect(getState(device).promoCategories).toEqual([]);
+  expect(await fetchPreferences(device)).toMatchObject({ promoCategories: [] });
+});
+
+it('receives push messages during each session and none between them', async () => {
+  const moderator = await server.createMember({ role: 'moderator' });
+  const member = await server.createMember();
+  const device = await launchDevice();
+
+  async function approveListing(name: string): Promise<void> {
+    await device.runtime.sync.runAllTasks();
+    await publishContent(member, moderator, { type: 'listing', listing: createListing({ name }) });
+    await server.runDueJobs();
+  }
+
+  await signInDevice(device, server, member.user.email);
+  await approveListing('First session');
+  await device.runtime.session.signOut();
+  await approveListing('Signed out');
+  await signInDevice(device, server, member.user.email);
+  await approveListing('Second session');
+
+  const { pushToken } = device.push.store.getState();
+  expect(server.push.messages).toMatchObject([
+    { pushToken, body: 'First session' },
+    { pushToken, body: 'Second session' },
+  ]);
+});

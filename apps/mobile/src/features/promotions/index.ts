@@ -1,0 +1,6 @@
+export { PlacePromotions } from './place-promotions';
+export { PromotionKey } from './promotion-key';
+export { PromotionRow } from './promotion-row';
+export { PromotionsLink } from './promotions-link';
+export { PromotionsScreen } from './promotions-screen';
+export { usePlacePromotions } from './use-promotions';

@@ -1,0 +1,51 @@
+import { getPromotionEndMs, type PromotionContent } from '@guide/core/promotions';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/use-formatter';
+import { ListRow, Text } from '../../ui';
+import { PromotionKey } from './promotion-key';
+
+interface PromotionRowProps {
+  promotion: PromotionContent;
+  subtitle?: string;
+  /** A control at the end of a row that has no `onPress`. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function PromotionRow({ promotion, subtitle, action, onPress }: PromotionRowProps) {
+  const { t } = useTranslation('promotions');
+  const { formatDate, formatNumber } = useFormatter();
+  const { title, description, category, discountPercent } = promotion;
+  return (
+    <ListRow
+      title={title}
+      leading={<PromotionKey category={category} />}
+      trailing={
+        <>
+          {discountPercent !== undefined && (
+            <Text variant="heading" color="primary" isTabular>
+              −{formatNumber(discountPercent, Number.isInteger(discountPercent) ? 0 : 1)}%
+            </Text>
+          )}
+          {action}
+        </>
+      }
+      onPress={onPress}
+    >
+      {subtitle ? (
+        <Text variant="caption" weight="medium">
+          {subtitle}
+        </Text>
+      ) : null}
+      {description ? (
+        <Text variant="caption" color="textMuted" numberOfLines={onPress ? 2 : undefined}>
+          {description}
+        </Text>
+      ) : null}
+      <Text variant="caption" weight="medium" color="primary">
+        {t('validTo', { date: formatDate(getPromotionEndMs(promotion) - 1) })}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../ui';
+import { PromotionKey } from './promotion-key';
+import { useActivePromotions } from './use-promotions';
+
+export function PromotionsLink() {
+  const { t } = useTranslation('promotions');
+  const count = useActivePromotions().length;
+  return (
+    <ListRow
+      title={t('title')}
+      leading={<PromotionKey />}
+      value={count > 0 ? t('offerCount', { count }) : undefined}
+      onPress={() => router.push('/promotions')}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Button, Screen, Text, useAsyncAction, useDiscardGuard } from '../../../ui';
+import type { SubmissionDraft } from '../service/submission-service';
+
+interface SubmissionFormProps<TValues extends FieldValues, TOutput> {
+  title: string;
+  form: UseFormReturn<TValues, unknown, TOutput>;
+  createDraft: (values: TOutput) => SubmissionDraft;
+  /** The screen that shows the status of the submission. */
+  statusHref: Href;
+  children: ReactNode;
+}
+
+/** The screen of a form whose result goes to moderation. */
+export function SubmissionForm<TValues extends FieldValues, TOutput>({
+  title,
+  form,
+  createDraft,
+  statusHref,
+  children,
+}: SubmissionFormProps<TValues, TOutput>) {
+  const { t } = useTranslation('submissions');
+  const { platform, submissions } = useRuntime();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const disableGuard = useDiscardGuard(isDirty);
+
+  const submission = useAsyncAction(
+    form.handleSubmit(async (values) => {
+      await submissions.submitDraft(createDraft(values));
+      disableGuard();
+      router.dismissTo(statusHref);
+      // The moderator's decision arrives as a notification.
+      if ((await platform.notifications.getPermission()) === 'undetermined') {
+        await platform.notifications.requestPermission();
+      }
+    }),
+  );
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && (
+            <Text variant="caption" weight="medium" color="danger" align="center">
+              {t('form.invalid')}
+            </Text>
+          )}
+          <Button
+            label={t('form.submit')}
+            isLoading={submission.isRunning}
+            onPress={submission.run}
+          />
+        </>
+      }
+    >
+      <FormProvider {...form}>{children}</FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { RouteResponse } from '@guide/core/api';
+import { isRoadEventActive, type roadEventRoutes } from '@guide/core/road-events';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { Badge, LegendKey, ListRow } from '../../../ui';
+import { SubmissionStatus } from './submission-status';
+
+type OwnRoadEvent = RouteResponse<typeof roadEventRoutes.listOwnEvents>['events'][number];
+
+function getPhase(event: OwnRoadEvent, timeMs: number) {
+  if (isRoadEventActive(event, timeMs)) return 'active';
+  return event.status === 'active' && Date.parse(event.validFrom) > timeMs ? 'planned' : 'ended';
+}
+
+export function RoadReportRow({ event, timeMs }: { event: OwnRoadEvent; timeMs: number }) {
+  const { t } = useTranslation('roadEvents');
+  const { formatDateTime } = useFormatter();
+  const { id, type, street, validFrom, status, removalReason } = event;
+  const phase = getPhase(event, timeMs);
+  const openEvent = () => router.push({ pathname: '/road-events/[id]', params: { id } });
+  return (
+    <ListRow
+      title={t(`types.${type}`)}
+      subtitle={[street, formatDateTime(Date.parse(validFrom))].filter(Boolean).join(' · ')}
+      leading={<LegendKey kind={`event:${type}`} isStale={phase === 'ended'} />}
+      onPress={status === 'removed' ? undefined : openEvent}
+    >
+      {status === 'removed' ? (
+        <SubmissionStatus status={status} reason={removalReason} />
+      ) : (
+        <Badge tone={phase === 'active' ? 'success' : 'neutral'} label={t(`badges.${phase}`)} />
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Href } from 'expo-router';
+import { isUnpublished, type OwnSubmission } from '../own-submission';
+
+const EDITOR_PATHS: Partial<Record<OwnSubmission['content']['type'], string>> = {
+  place: '/submissions/add',
+  event: '/submissions/add',
+  listing: '/business/listing',
+  revision: '/business/listing',
+  claim: '/business/claim',
+  promotion: '/business/promotion',
+};
+
+/** Returns the form in which the author corrects `submission`, if there is one. */
+export function getEditorHref(submission: OwnSubmission): Href | null {
+  const { id, content } = submission;
+  const pathname = EDITOR_PATHS[content.type];
+  if (!pathname || !isUnpublished(submission)) return null;
+  return {
+    pathname,
+    params: { submissionId: id, ...('placeId' in content && { placeId: content.placeId }) },
+  };
+}
+
+/** Returns the public page that `submission` created or refers to, if there is one. */
+export function getSubjectHref({ id, content, status }: OwnSubmission): Href | null {
+  if ('placeId' in content) return { pathname: '/places/[id]', params: { id: content.placeId } };
+  if (status !== 'approved') return null;
+  return 'roadEventId' in content
+    ? { pathname: '/road-events/[id]', params: { id: content.roadEventId } }
+    : { pathname: '/places/[id]', params: { id } };
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, SPACING, Text, type Tone } from '../../../ui';
+import type { OwnSubmission } from '../own-submission';
+
+const STATUS_TONES: Record<OwnSubmission['status'], Tone> = {
+  queued: 'neutral',
+  pending: 'warning',
+  approved: 'success',
+  refused: 'danger',
+  rejected: 'danger',
+  removed: 'danger',
+};
+
+/** The status, with the moderator's reason or the server's. */
+export function SubmissionStatus({
+  status,
+  reason,
+  rejectionCode,
+}: Pick<OwnSubmission, 'status' | 'reason' | 'rejectionCode'>) {
+  const { t } = useTranslation('submissions');
+  const messagesByCode: Record<string, string> = t('problems', { returnObjects: true });
+  const explanation = rejectionCode
+    ? (messagesByCode[rejectionCode] ?? t('unknownProblem'))
+    : reason && t('reason', { reason });
+  return (
+    <View style={styles.status}>
+      <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+      {explanation ? <Text variant="caption">{explanation}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ status: { gap: SPACING.xs, marginTop: 2 } });

@@ -1,0 +1,1 @@
+export { createSubmissionService } from './service/submission-service';

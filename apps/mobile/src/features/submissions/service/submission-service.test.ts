@@ -1,0 +1,112 @@
+import { submissionRoutes } from '@guide/core/moderation';
+import type { Listing } from '@guide/core/places';
+import { createImage, createListing, rejectSubmission, startTestServer } from '@guide/server/test';
+import { afterAll, expect, it } from 'vitest';
+import { signInDevice } from '../../../../test/sign-in-device';
+import { createTestDevice } from '../../../../test/test-device';
+import { mergeSubmissions } from '../own-submission';
+import type { SubmissionDraft } from './submission-service';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+const photoBase64 = (await createImage().jpeg().toBuffer()).toString('base64');
+
+async function createAuthor() {
+  const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
+  await device.launchApp();
+  const { api, user } = await server.createMember();
+  await signInDevice(device, server, user.email);
+  return {
+    device,
+    async submitListing(overrides: Partial<Listing>, options: Partial<SubmissionDraft> = {}) {
+      const listing = createListing(overrides);
+      await device.runtime.submissions.submitDraft({
+        content: { type: 'listing', listing },
+        title: listing.name,
+        ...options,
+      });
+    },
+    /** Uploads what can be uploaded, and returns the list that the author then sees. */
+    async listSubmissions() {
+      await device.runtime.sync.runAllTasks();
+      const { submissions } = await api.request(submissionRoutes.listSubmissions, {});
+      return mergeSubmissions(submissions, device.runtime.submissions.store.getState().entries);
+    },
+    listStoredPhotos: () =>
+      device.runtime.userDatabase.selectRows('SELECT id FROM submission_photos'),
+  };
+}
+
+it('keeps an offline listing and its photo across a restart, and uploads both', async () => {
+  const { device, submitListing, listSubmissions, listStoredPhotos } = await createAuthor();
+  const photoId = crypto.randomUUID();
+  device.network.setMode('offline');
+  await submitListing({ photos: [photoId] }, { pickedPhotosById: { [photoId]: photoBase64 } });
+  await device.launchApp();
+  expect(await listSubmissions()).toMatchObject([{ status: 'queued' }]);
+  expect(await device.runtime.submissions.loadPhotoPreview(photoId)).toContain(photoBase64);
+
+  device.network.setMode('online');
+
+  expect(await listSubmissions()).toMatchObject([
+    { status: 'pending', content: { listing: { photos: [photoId] } } },
+  ]);
+  expect(await listStoredPhotos()).toEqual([]);
+  expect(await device.runtime.submissions.loadPhotoPreview(photoId)).toMatch(/^data:image\/jpeg/);
+});
+
+it.each(['offline', 'lost-responses'] as const)(
+  'leaves one submission after an edit in mode %s',
+  async (mode) => {
+    const { device, submitListing, listSubmissions } = await createAuthor();
+    device.network.setMode(mode);
+    await submitListing({ name: 'Original' });
+    const [original] = await listSubmissions();
+    await submitListing({ name: 'Edited' }, { replacesId: original?.id });
+    expect(await listSubmissions()).toMatchObject([{ title: 'Edited', status: 'queued' }]);
+
+    device.network.setMode('online');
+
+    expect(await listSubmissions()).toMatchObject([{ title: 'Edited', status: 'pending' }]);
+  },
+);
+
+it('keeps a refused correction with its photos until it is corrected in turn', async () => {
+  const { submitListing, listSubmissions, listStoredPhotos } = await createAuthor();
+  await submitListing({ name: 'Rejected' });
+  const [rejected] = await listSubmissions();
+  await rejectSubmission(
+    await server.createMember({ role: 'moderator' }),
+    rejected!.id,
+    'Add a photo',
+  );
+  const [invalidId, validId] = [crypto.randomUUID(), crypto.randomUUID()];
+  await submitListing(
+    { name: 'Refused', photos: [invalidId, validId] },
+    { replacesId: rejected?.id, pickedPhotosById: { [invalidId]: 'AAAA', [validId]: photoBase64 } },
+  );
+  const submissions = await listSubmissions();
+  expect(submissions).toMatchObject([
+    { status: 'refused', rejectionCode: 'invalid-image' },
+    { status: 'rejected', reason: 'Add a photo' },
+  ]);
+
+  await submitListing({ name: 'Corrected', photos: [validId] }, { replacesId: submissions[0]?.id });
+
+  expect(await listSubmissions()).toMatchObject([{ title: 'Corrected', status: 'pending' }]);
+  expect(await listStoredPhotos()).toEqual([]);
+});
+
+it('withdraws a queued submission offline, together with the version that it replaced', async () => {
+  const { device, submitListing, listSubmissions, listStoredPhotos } = await createAuthor();
+  const photoId = crypto.randomUUID();
+  device.network.setMode('offline');
+  await submitListing({ photos: [photoId] }, { pickedPhotosById: { [photoId]: photoBase64 } });
+  await submitListing({ photos: [photoId] }, { replacesId: (await listSubmissions())[0]?.id });
+
+  await device.runtime.submissions.withdrawSubmission((await listSubmissions())[0]!.id);
+  device.network.setMode('online');
+
+  expect(await listSubmissions()).toEqual([]);
+  expect(await listStoredPhotos()).toEqual([]);
+});

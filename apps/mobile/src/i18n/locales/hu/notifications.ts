@@ -1,0 +1,24 @@
+import type { notifications as en } from '../en/notifications';
+
+export const notifications: typeof en = {
+  title: 'Értesítési beállítások',
+  denied: {
+    title: 'Az értesítések le vannak tiltva',
+    message:
+      'A választásaid megmaradnak, de a telefon addig nem mutat értesítést, amíg nem engedélyezed a beállításaiban.',
+  },
+  undetermined: {
+    message: 'Az értesítések megjelenítéséhez az engedélyedre van szükség.',
+    action: 'Értesítések engedélyezése',
+  },
+  road: {
+    title: 'Közúti figyelmeztetések',
+    hint: 'Vezetés közben ezekre figyelmeztetünk. A térképen minden típus látszik.',
+  },
+  promotionHint:
+    'Csak azokban a kategóriákban szólunk az új akciókról, amelyeket bekapcsolsz. Más reklámot nem küldünk.',
+  promotionGuestHint:
+    'Jelentkezz be, és szólunk az új akciókról az általad választott kategóriákban. Más reklámot nem küldünk.',
+  unsent:
+    'Elmentettük a telefonon. Az akciós értesítések akkor módosulnak, amikor a szerver elérhető.',
+};

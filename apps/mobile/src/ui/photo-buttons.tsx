@@ -1,0 +1,52 @@
+import { PHOTO_SIZE_PIXELS } from '@guide/core/photos';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../hooks/use-runtime';
+import { Button } from './button';
+import { SPACING } from './theme';
+import { useToast } from './toast';
+import { useAsyncAction } from './use-async-action';
+
+/** Takes a photo, or chooses one from the library. */
+export function PhotoButtons({ onPick }: { onPick: (jpegBase64: string) => void }) {
+  const { t } = useTranslation();
+  const { photos, links } = useRuntime().platform;
+  const showToast = useToast();
+  const openSettings = useAsyncAction(() => links.openAppSettings());
+  const pick = useAsyncAction(async (source: 'camera' | 'library') => {
+    const result = await photos.pickPhoto(source, PHOTO_SIZE_PIXELS.full);
+    if (result.status === 'picked') onPick(result.jpegBase64);
+    if (result.status === 'denied') {
+      showToast({
+        message: t('photo.denied'),
+        action: { label: t('actions.openSettings'), onPress: openSettings.run },
+      });
+    }
+  });
+
+  return (
+    <View style={styles.buttons}>
+      <Button
+        variant="secondary"
+        icon={Camera}
+        label={t('photo.take')}
+        onPress={() => pick.run('camera')}
+        style={styles.button}
+      />
+      <Button
+        variant="secondary"
+        icon={Images}
+        label={t('photo.choose')}
+        onPress={() => pick.run('library')}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});
