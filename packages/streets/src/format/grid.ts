@@ -18,7 +18,7 @@ export function convertToUnits(degrees: number): number {
 }
 
 /** Returns the tile row of a latitude, or the tile column of a longitude. */
-export function getTileIndex(degrees: number): number {
+function getTileIndex(degrees: number): number {
   return Math.floor(convertToUnits(degrees) / UNITS_PER_TILE);
 }
 

@@ -9,14 +9,17 @@ import { advanceHypothesis, seedHypotheses } from './transition-model';
 const MAX_GAP_SECONDS = 12;
 /** Fresh hypotheses let the filter recover from a wrong road or a connection that the map lacks. */
 const RESEED_INTERVAL_MS = 5000;
+/** Low enough that a multipath burst onto another street counts as an error, not as a move. */
 const RESEED_PROBABILITY = 2e-6;
 /** A drop in the likelihood of a fix to this fraction of the previous one reseeds at once. */
 const RESEED_LIKELIHOOD_RATIO = 0.01;
+/** A road can explain a fix within this radius plus `RADIUS_SIGMAS` times the position error. */
 const BASE_RADIUS_METERS = 15;
 const RADIUS_SIGMAS = 4;
 const MAX_HEADING_ERROR_DEGREES = 60;
 /** A match outlasts fixes that contradict it for this long, which bridges a multipath burst. */
 const MISMATCH_GRACE_MS = 4000;
+/** A less likely hypothesis is never reported as the match. */
 const MIN_SELECTED_PROBABILITY = 0.015;
 /** How much a hypothesis just past a junction counts for the edge that leads there. */
 const SUCCESSOR_SUPPORT = 0.95;
@@ -31,7 +34,7 @@ export interface RoadMatch {
   hypotheses: readonly Hypothesis[];
 }
 
-export interface MapMatcher {
+interface MapMatcher {
   /** Returns `null` when the car is not on a mapped road. */
   matchObservation(observation: Observation): RoadMatch | null;
 }
@@ -105,9 +108,9 @@ function findBestSupported(graph: RoadGraph, hypotheses: Hypothesis[]): Hypothes
     const { exits } = graph.getJunction(candidate.edge);
     let support = 0;
     for (const { edge, weight } of hypotheses) {
+      const isSuccessor = exits.some((exit) => exit.edge.key === edge.key);
       if (edge.key === candidate.edge.key) support += weight;
-      else if (exits.some((exit) => exit.edge.key === edge.key))
-        support += SUCCESSOR_SUPPORT * weight;
+      else if (isSuccessor) support += SUCCESSOR_SUPPORT * weight;
     }
     if (support > bestSupport) {
       best = candidate;

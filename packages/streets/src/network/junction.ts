@@ -4,12 +4,14 @@ import { getCoordinatesAt, getRank, getReverseKey, haveCommonRoadNumber, type Ed
 
 /** Turn angles are measured over this distance, since a very short segment has no reliable bearing. */
 const TURN_BASELINE_METERS = 5;
-const MAX_CONTINUATION_TURN_DEGREES = 48;
+const MAX_CONTINUATION_TURN_DEGREES = 55;
+/** Under a right angle, since a side street often has the name of the street that it leaves. */
+const MAX_SAME_ROAD_TURN_DEGREES = 85;
 const HAIRPIN_TURN_DEGREES = 135;
 /** Keeping the name or number makes up for this much of a turn. */
 const SAME_ROAD_BONUS_DEGREES = 40;
 /** Each step down to a less important road counts as this much of a turn. */
-const RANK_STEP_PENALTY_DEGREES = 8;
+const RANK_STEP_PENALTY_DEGREES = 10;
 const MIN_FORK_MARGIN_DEGREES = 2;
 
 // Factors of an exit's prior probability.
@@ -61,15 +63,17 @@ function getChordBearing(edge: Edge, startOffsetMeters: number): number {
 
 function findContinuation(entry: Edge, turns: Turn[]): Edge | undefined {
   // Where the map ends on a divided road, the only exit is a U-turn onto the other carriageway.
-  if (turns.length === 1)
+  if (turns.length === 1) {
     return turns.find((turn) => turn.turnDegrees <= HAIRPIN_TURN_DEGREES)?.edge;
+  }
   const [best, runnerUp] = turns
     .flatMap(({ edge, turnDegrees }) => {
-      const perceivedDegrees =
-        turnDegrees - (isSameRoad(entry, edge) ? SAME_ROAD_BONUS_DEGREES : 0);
-      if (perceivedDegrees > MAX_CONTINUATION_TURN_DEGREES) return [];
+      const keepsRoad = isSameRoad(entry, edge);
+      const maxTurnDegrees = keepsRoad ? MAX_SAME_ROAD_TURN_DEGREES : MAX_CONTINUATION_TURN_DEGREES;
+      if (turnDegrees > maxTurnDegrees) return [];
+      const bonusDegrees = keepsRoad ? SAME_ROAD_BONUS_DEGREES : 0;
       const rankStepCount = Math.max(0, getRank(edge) - getRank(entry));
-      return { edge, cost: perceivedDegrees + rankStepCount * RANK_STEP_PENALTY_DEGREES };
+      return { edge, cost: turnDegrees - bonusDegrees + rankStepCount * RANK_STEP_PENALTY_DEGREES };
     })
     .sort((first, second) => first.cost - second.cost);
   const isEvenFork = best && runnerUp && runnerUp.cost - best.cost < MIN_FORK_MARGIN_DEGREES;
