@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmDialogProvider } from './confirm-dialog';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { Text } from './text';
@@ -38,7 +39,7 @@ export function BottomSheet({ isOpen, title, onClose, footer, children }: Bottom
             </Text>
             <IconButton icon={X} label={t('actions.close')} color="textMuted" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          <FormScrollView>{children}</FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </ConfirmDialogProvider>
@@ -55,6 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   header: {
     flexDirection: 'row',

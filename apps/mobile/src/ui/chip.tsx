@@ -7,7 +7,7 @@ import { LegendKey } from './legend-key';
 import { Text } from './text';
 import {
   createThemedStyles,
-  FLOATING_SHADOW,
+  getFloatingStyle,
   PRESSED_STYLE,
   RADIUS,
   SPACING,
@@ -54,7 +54,7 @@ export function Chip({
       >
         {legendKind && <LegendKey kind={legendKind} size={26} isOutlined={isSelected} />}
         {icon && <Icon icon={icon} color={color} size={16} />}
-        <Text weight="medium" color={color} style={styles.label}>
+        <Text weight="medium" color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -81,6 +81,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   touchTarget: {
     minWidth: TOUCH_TARGET.regular,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET.regular,
     justifyContent: 'center',
   },
@@ -97,9 +98,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   chipWithKey: { paddingLeft: 5 },
-  floating: { borderColor: colors.background, ...FLOATING_SHADOW },
+  floating: { borderColor: colors.floating, ...getFloatingStyle(colors) },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { fontSize: 14, lineHeight: 20 },
+  label: { flexShrink: 1, fontSize: 14, lineHeight: 20 },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET } from './theme';
@@ -11,16 +11,22 @@ export interface FieldProps {
 }
 
 /** Puts a label above an input, and its hint or error below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  ref,
+  label,
+  hint,
+  error,
+  children,
+}: FieldProps & { ref?: Ref<View>; children: ReactNode }) {
   const styles = useFieldStyles();
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <Text variant="caption" weight="medium" color="textMuted">
         {label}
       </Text>
       {children}
       {error ? (
-        <Text role="alert" variant="caption" weight="medium" color="danger">
+        <Text role="alert" aria-live="polite" variant="caption" weight="medium" color="danger">
           {error}
         </Text>
       ) : null}

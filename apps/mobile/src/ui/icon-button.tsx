@@ -1,7 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
-import { createThemedStyles, FLOATING_SHADOW, RADIUS, TOUCH_TARGET, type ColorName } from './theme';
+import {
+  createThemedStyles,
+  getFloatingStyle,
+  RADIUS,
+  TOUCH_TARGET,
+  type ColorName,
+} from './theme';
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -48,6 +54,6 @@ export function IconButton({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
-  floating: { backgroundColor: colors.background, ...FLOATING_SHADOW },
-  pressed: { backgroundColor: colors.border },
+  floating: getFloatingStyle(colors),
+  pressed: { backgroundColor: colors.pressed },
 }));

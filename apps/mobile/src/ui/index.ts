@@ -27,11 +27,13 @@ export { SegmentedControl } from './segmented-control';
 export { Shield } from './shield';
 export { EmptyState, ErrorState, LoadingState } from './states';
 export { SwitchRow } from './switch-row';
+export { TabIcon } from './tab-icon';
 export { Text } from './text';
 export { TextField } from './text-field';
 export {
   createThemedStyles,
   FLOATING_SHADOW,
+  getFloatingStyle,
   PRESSED_STYLE,
   RADIUS,
   SPACING,

@@ -14,6 +14,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A figure, aligned right. */
   value?: string;
+  /** A second figure, below `value`. */
+  secondaryValue?: string;
   /** Replaces the chevron. A row with `onPress` must not contain another control. */
   trailing?: ReactNode;
   /** Further lines below the subtitle. */
@@ -28,6 +30,7 @@ export function ListRow({
   icon,
   leading,
   value,
+  secondaryValue,
   trailing,
   children,
   isDestructive,
@@ -38,22 +41,31 @@ export function ListRow({
   const content = (
     <View style={styles.row}>
       {leading ?? (icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />)}
-      <View style={styles.texts}>
-        <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
+            {title}
           </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {value ? (
+          <View style={styles.values}>
+            <Text isTabular align="right" weight={secondaryValue ? 'bold' : 'regular'}>
+              {value}
+            </Text>
+            {secondaryValue ? (
+              <Text isTabular align="right" color="textMuted">
+                {secondaryValue}
+              </Text>
+            ) : null}
+          </View>
         ) : null}
-        {children}
       </View>
-      {value ? (
-        <Text isTabular align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing ?? (hasChevron && <Icon icon={ChevronRight} color="outline" size={20} />)}
     </View>
   );
@@ -81,7 +93,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%' },
+  // A value that would leave the texts less than their basis, as with large text, moves below them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  values: { maxWidth: '100%' },
   pressed: { backgroundColor: colors.surface },
 }));

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { createThemedStyles } from './theme';
+import { ModalToastOutlet } from './toast';
 
 interface OverlayProps {
   /** The accessible name. */
@@ -34,6 +35,7 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
+      <ModalToastOutlet />
     </Modal>
   );
 }

@@ -2,8 +2,9 @@ import { Stack } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './form-scroll-view';
 import { Text } from './text';
 import { createThemedStyles, SPACING } from './theme';
 
@@ -38,7 +39,8 @@ export function Screen({
     <KeyboardAvoidingView
       // Android draws edge to edge, so its window does not shrink for the keyboard either.
       behavior="padding"
-      keyboardVerticalOffset={isTab ? 0 : headerHeight}
+      // The keyboard covers the bottom inset, which the content already leaves free.
+      keyboardVerticalOffset={isTab ? 0 : headerHeight - bottomInset}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {isTab ? (
@@ -59,12 +61,9 @@ export function Screen({
         />
       )}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: contentInset + SPACING.lg }]}
-        >
+        <FormScrollView contentStyle={{ paddingBottom: contentInset + SPACING.lg }}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
       )}
@@ -78,7 +77,6 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  content: { flexGrow: 1 },
   titleBar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { TEXT_STYLES } from './text';
+import { MAX_FONT_SCALES, TEXT_STYLES } from './text';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET, useTheme } from './theme';
 
 const MAX_QUERY_LENGTH = 100;
@@ -33,6 +33,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

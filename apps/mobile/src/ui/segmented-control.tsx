@@ -36,7 +36,12 @@ export function SegmentedControl<const TValue>({
               pressed && PRESSED_STYLE,
             ]}
           >
-            <Text weight="medium" align="center" color={isSelected ? 'primary' : 'textMuted'}>
+            <Text
+              weight="medium"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+              color={isSelected ? 'primary' : 'textMuted'}
+            >
               {option.label}
             </Text>
           </Pressable>

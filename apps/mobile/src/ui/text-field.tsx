@@ -1,7 +1,8 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useContext, useRef, useState, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, type View } from 'react-native';
 import { Field, useFieldStyles, type FieldProps } from './field';
-import { TEXT_STYLES } from './text';
+import { FocusedFieldContext } from './form-scroll-view';
+import { MAX_FONT_SCALES, TEXT_STYLES } from './text';
 import { useTheme } from './theme';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -20,20 +21,25 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={fieldRef} label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         cursorColor={colors.primary}
         onFocus={(event) => {
           setIsFocused(true);
+          setFocusedField?.(fieldRef.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          setFocusedField?.(null);
           onBlur?.(event);
         }}
         style={[

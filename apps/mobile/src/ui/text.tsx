@@ -17,6 +17,16 @@ export const TEXT_STYLES = StyleSheet.create({
   },
 });
 
+/** The limits of the phone's text size setting. As in the system's own styles, large text grows less. */
+export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
+  display: 1.2,
+  title: 1.4,
+  heading: 1.7,
+  body: 2,
+  caption: 2,
+  section: 2,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
   color?: ColorName;
@@ -38,7 +48,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

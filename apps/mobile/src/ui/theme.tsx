@@ -30,6 +30,10 @@ export const FLOATING_SHADOW = {
 } as const;
 export const PRESSED_STYLE = { opacity: 0.7 } as const;
 
+export function getFloatingStyle(colors: Theme['colors']): ViewStyle {
+  return { backgroundColor: colors.floating, ...FLOATING_SHADOW };
+}
+
 export type Tone = 'neutral' | 'success' | 'warning' | 'danger';
 
 export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {

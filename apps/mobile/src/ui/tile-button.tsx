@@ -3,7 +3,7 @@ import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import type { Action } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
-import { createThemedStyles, FLOATING_SHADOW, RADIUS, SPACING, type ColorName } from './theme';
+import { createThemedStyles, getFloatingStyle, RADIUS, SPACING, type ColorName } from './theme';
 
 interface TileButtonProps extends Action {
   icon: LucideIcon;
@@ -59,6 +59,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
-  floating: { backgroundColor: colors.background, ...FLOATING_SHADOW },
-  pressed: { backgroundColor: colors.border },
+  floating: getFloatingStyle(colors),
+  pressed: { backgroundColor: colors.pressed },
 }));

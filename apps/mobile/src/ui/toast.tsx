@@ -1,5 +1,14 @@
 import { SECOND_MS } from '@guide/core/time';
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './button';
@@ -17,8 +26,19 @@ interface ToastOptions {
 
 const ToastContext = createContext<((options: ToastOptions) => void) | null>(null);
 
+interface ToastOutlets {
+  toastElement: ReactNode;
+  /** The open modals, from bottom to top. */
+  outletIds: string[];
+  setOutletIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const ToastOutletsContext = createContext<ToastOutlets | null>(null);
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const toastElement = toast && <Toast {...toast} onDismiss={() => setToast(null)} />;
 
   useEffect(() => {
     if (!toast) return;
@@ -30,10 +50,27 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <ToastOutletsContext value={{ toastElement, outletIds, setOutletIds }}>
+        {children}
+      </ToastOutletsContext>
+      {outletIds.length === 0 && toastElement}
     </ToastContext>
   );
+}
+
+/** A modal is a window above the provider's own toast, so the topmost modal shows it instead. */
+export function ModalToastOutlet() {
+  const outletId = useId();
+  const outlets = useContext(ToastOutletsContext);
+  if (!outlets) throw new Error('ModalToastOutlet requires a ToastProvider');
+  const { toastElement, outletIds, setOutletIds } = outlets;
+
+  useEffect(() => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  return outletIds.at(-1) === outletId ? toastElement : null;
 }
 
 /** Returns a function that shows a toast, replacing the current one. */
@@ -53,7 +90,8 @@ function Toast({ message, action, isError, onDismiss }: ToastOptions & { onDismi
       role={isError ? 'alert' : 'status'}
       style={[
         styles.toast,
-        { top: insets.top + SPACING.sm, backgroundColor: isError ? colors.danger : colors.text },
+        { top: insets.top, left: insets.left, right: insets.right },
+        { backgroundColor: isError ? colors.danger : colors.text },
       ]}
     >
       <View style={styles.message}>
@@ -80,8 +118,7 @@ function Toast({ message, action, isError, onDismiss }: ToastOptions & { onDismi
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
+    margin: SPACING.sm,
     flexDirection: 'row',
     minHeight: TOUCH_TARGET.regular,
     borderRadius: RADIUS.control,
@@ -95,5 +132,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     pointerEvents: 'none',
   },
-  action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  action: { maxWidth: '50%', justifyContent: 'center', paddingHorizontal: SPACING.lg },
 });

@@ -3,6 +3,10 @@ export type ColorScheme = 'light' | 'dark';
 const LIGHT_COLORS = {
   background: '#FFFFFF',
   surface: '#F1F5F1',
+  /** The ground of a control over a map. In the dark theme it is lighter than the map. */
+  floating: '#FFFFFF',
+  /** The ground of a pressed control. */
+  pressed: '#DCE4DE',
   border: '#D3DCD5',
   /** The outline of an input, which needs a contrast of 3. */
   outline: '#7F8F86',
@@ -24,6 +28,8 @@ export type ColorName = keyof typeof LIGHT_COLORS;
 const DARK_COLORS: Record<ColorName, string> = {
   background: '#0F1613',
   surface: '#19231E',
+  floating: '#28362F',
+  pressed: '#37473E',
   border: '#2E3C35',
   outline: '#64766C',
   text: '#EAF1EC',

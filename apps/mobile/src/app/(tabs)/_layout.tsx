@@ -6,9 +6,9 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FONT_FAMILIES, Icon, useTheme } from '../../ui';
+import { FONT_FAMILIES, TabIcon, useTheme } from '../../ui';
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT = 62;
 
 const TABS = [
   { name: 'index', titleKey: 'tabs.map', icon: MapIcon },
@@ -29,7 +29,7 @@ export default function TabLayout() {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 18 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
     >
@@ -39,9 +39,7 @@ export default function TabLayout() {
           name={name}
           options={{
             title: t(titleKey),
-            tabBarIcon: ({ focused }) => (
-              <Icon icon={icon} color={focused ? 'primary' : 'textMuted'} size={24} />
-            ),
+            tabBarIcon: ({ focused }) => <TabIcon icon={icon} isSelected={focused} />,
           }}
         />
       ))}

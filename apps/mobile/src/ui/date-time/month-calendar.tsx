@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
 import { IconButton } from '../icon-button';
 import { Text } from '../text';
-import { createThemedStyles, RADIUS, SPACING } from '../theme';
+import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET } from '../theme';
 
 const DAYS_PER_WEEK = 7;
 
@@ -88,6 +88,7 @@ export function MonthCalendar({ selectedDayMs, minDayMs, maxDayMs, onSelect }: M
             variant="caption"
             color="textMuted"
             align="center"
+            maxFontSizeMultiplier={1.3}
             style={styles.column}
           >
             {formatShortWeekday(fromLocalTimeMs(dayMs))}
@@ -106,7 +107,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: SPACING.xs },
   column: { width: '14.28%' },
   day: {
-    minHeight: 44,
+    minHeight: TOUCH_TARGET.regular,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -27,12 +27,14 @@ export function HomeActions({ isFloating, onShowCar }: HomeActionsProps) {
           color="danger"
           isFloating={isFloating}
           onPress={() => router.push('/report')}
+          style={styles.tile}
         />
         <TileButton
           label={t('park')}
           icon={SquareParking}
           isFloating={isFloating}
           onPress={() => router.navigate('/parking')}
+          style={styles.tile}
         />
         <Button
           label={t(isDriveActive ? 'resumeDrive' : 'driveMode')}
@@ -46,6 +48,8 @@ export function HomeActions({ isFloating, onShowCar }: HomeActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  mainAction: { flex: 1, paddingHorizontal: SPACING.sm },
+  // With large text the main action takes a line of its own, and the tiles share the first.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: { flexGrow: 1 },
+  mainAction: { flexGrow: 8, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import {
   createThemedStyles,
-  FLOATING_SHADOW,
+  getFloatingStyle,
   Icon,
   RADIUS,
   SPACING,
@@ -42,6 +42,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
-  floating: { backgroundColor: colors.background, ...FLOATING_SHADOW },
-  pressed: { backgroundColor: colors.border },
+  floating: getFloatingStyle(colors),
+  pressed: { backgroundColor: colors.pressed },
 }));

@@ -6,7 +6,7 @@ export const map: typeof en = {
   report: 'Bejelentés',
   park: 'Parkolás',
   driveMode: 'Vezetési mód',
-  resumeDrive: 'Vezetési mód aktív',
+  resumeDrive: 'Vezetés aktív',
   centerOnUser: 'Saját helyzetem mutatása',
   showList: 'Lista',
   placesHere: 'Helyek itt',
