@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useExpiredSessionPrompt } from '../features/account';
+import { useSubmissionCacheUpdates } from '../features/submissions';
 import {
   ConfirmDialogProvider,
   FONT_FAMILIES,
@@ -19,6 +20,7 @@ export default function RootLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   useExpiredSessionPrompt();
+  useSubmissionCacheUpdates();
   return (
     <NavigationThemeProvider>
       <StatusBar style="auto" />

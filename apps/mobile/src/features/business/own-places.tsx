@@ -2,13 +2,15 @@ import { placeRoutes, type ManagedPlace } from '@guide/core/places';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePolledQuery } from '../../hooks/use-polled-query';
 import { EmptyState, Screen } from '../../ui';
-import { QueryStatus, usePolledQuery } from '../submissions';
+import { QueryStatus } from '../submissions';
 
-export function useOwnPlaces() {
+export function useOwnPlaces(options?: { refetchInterval: false }) {
   return usePolledQuery(
     ['own-places'],
     async (api) => (await api.request(placeRoutes.listOwnPlaces, {})).places,
+    options,
   );
 }
 

@@ -112,19 +112,28 @@ it("gives a new account the guest's road alerts, and its other devices too", asy
   expect([getRoadTypes(device), getRoadTypes(otherDevice)]).toEqual([expectedTypes, expectedTypes]);
 });
 
-it("passes no opt-in on to the device's next member", async () => {
+it("passes none of a member's choices on to the device's next user", async () => {
   const device = await launchDevice();
+  await setTopic(device, 'closure', false);
+  const guestRoadTypes = getRoadTypes(device);
   await signInAndSync(device);
   await setTopic(device, 'fashion', true);
+  await setTopic(device, 'speedcam', false);
 
   await device.runtime.session.signOut();
+  await expect.poll(() => getRoadTypes(device)).toEqual(guestRoadTypes);
+  await device.launchApp();
   await signInAndSync(device);
+  await reconnectDevice(device);
 
   expect(getState(device).promoCategories).toEqual([]);
-  expect(await fetchPreferences(device)).toMatchObject({ promoCategories: [] });
+  expect(await fetchPreferences(device)).toMatchObject({
+    promoCategories: [],
+    roadTypes: guestRoadTypes,
+  });
 });
 
-it('receives push messages during each session and none between them', async () => {
+it('receives push messages during each session and none after an offline sign-out', async () => {
   const moderator = await server.createMember({ role: 'moderator' });
   const member = await server.createMember();
   const device = await launchDevice();
@@ -137,7 +146,10 @@ it('receives push messages during each session and none between them', async () 
 
   await signInDevice(device, server, member.user.email);
   await approveListing('First session');
+  device.network.setMode('offline');
   await device.runtime.session.signOut();
+  await device.launchApp();
+  device.network.setMode('online');
   await approveListing('Signed out');
   await signInDevice(device, server, member.user.email);
   await approveListing('Second session');

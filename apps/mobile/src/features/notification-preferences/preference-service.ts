@@ -26,6 +26,9 @@ const snapshotSchema = z.object({
   preferences: notificationPreferencesSchema.default(DEFAULT_NOTIFICATION_PREFERENCES),
 });
 
+/** Stored apart, so that the alerts that a member turns off stay on for the device's next user. */
+const guestStateSchema = snapshotSchema.pick({ preferences: true });
+
 interface PreferenceState {
   /** Empty for a guest. The road event types are in `settings.alertedRoadEventTypes`. */
   promoCategories: readonly PromotionCategory[];
@@ -44,6 +47,7 @@ export async function createPreferenceService(context: RuntimeContext) {
     'notification-preferences',
     snapshotSchema,
   );
+  const guest = await openPersistentStore(userDatabase, 'guest-preferences', guestStateSchema);
   const store = createStore<PreferenceState>(() => ({
     promoCategories: [],
     hasUnsentChanges: false,
@@ -59,18 +63,16 @@ export async function createPreferenceService(context: RuntimeContext) {
 
   function getPreferences(): NotificationPreferences {
     const { userId, preferences } = snapshot.store.getState();
-    const { alertedRoadEventTypes } = settings.store.getState();
     const basePreferences =
       userId !== null && userId === session.getUserId()
         ? preferences
-        : { ...DEFAULT_NOTIFICATION_PREFERENCES, roadTypes: alertedRoadEventTypes };
+        : guest.store.getState().preferences;
     const changes = queue.store.getState().entries.map(({ payload }) => payload);
     return changes.reduce(applyPreferenceChange, basePreferences);
   }
 
-  async function publishPreferences(
-    { promoCategories, roadTypes } = getPreferences(),
-  ): Promise<void> {
+  async function publishPreferences(): Promise<void> {
+    const { promoCategories, roadTypes } = getPreferences();
     store.setState({
       promoCategories,
       hasUnsentChanges: queue.store.getState().entries.length > 0,
@@ -87,6 +89,15 @@ export async function createPreferenceService(context: RuntimeContext) {
   ): Promise<void> {
     const payload = { topic, isEnabled, deviceId, baseRevision: getPreferences().revision };
     return queue.addEntry({ userId, id: topic, payload });
+  }
+
+  function changeGuestRoadType(topic: NotificationTopic, isEnabled: boolean): Promise<void> {
+    return guest.updateState(({ preferences }) => ({
+      preferences: {
+        ...applyPreferenceChange(preferences, { topic, isEnabled }),
+        promoCategories: [],
+      },
+    }));
   }
 
   function storeSnapshot(userId: string, preferences: NotificationPreferences): Promise<void> {
@@ -141,8 +152,9 @@ export async function createPreferenceService(context: RuntimeContext) {
     setTopicEnabled: (topic: NotificationTopic, isEnabled: boolean): Promise<void> =>
       enqueueTask(async () => {
         const userId = session.getUserId();
-        if (userId !== null) await queueChange(userId, topic, isEnabled);
-        await publishPreferences(applyPreferenceChange(getPreferences(), { topic, isEnabled }));
+        if (userId === null) await changeGuestRoadType(topic, isEnabled);
+        else await queueChange(userId, topic, isEnabled);
+        await publishPreferences();
       }),
   };
 }

@@ -1,6 +1,7 @@
 import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import type { Place } from '@guide/core/places';
 import {
+  getPromotionEndMs,
   PROMOTION_CATEGORY_NAMES,
   type Promotion,
   type PromotionCategory,
@@ -11,7 +12,22 @@ export interface FeedItem {
   promotion: Promotion;
   place: Place;
   distanceMeters: number;
-  searchKey: string;
+  endMs: number;
+}
+
+// Normalizing text is the main cost of a large feed, so it waits for the first search.
+const searchKeyCache = new WeakMap<Promotion, { place: Place; searchKey: string }>();
+
+function getSearchKey({ promotion, place }: FeedItem): string {
+  const cached = searchKeyCache.get(promotion);
+  if (cached?.place === place) return cached.searchKey;
+  const { title, description, category } = promotion;
+  const categoryNames = Object.values(PROMOTION_CATEGORY_NAMES).map((names) => names[category]);
+  const searchKey = createSearchKey(
+    [title, description, place.name, place.address, ...categoryNames].join(' '),
+  );
+  searchKeyCache.set(promotion, { place, searchKey });
+  return searchKey;
 }
 
 /** Joins promotions with their shops, nearest first. One whose shop is unknown is left out. */
@@ -25,17 +41,11 @@ export function createFeedItems(
     .flatMap((promotion) => {
       const place = placesById.get(promotion.placeId);
       if (!place) return [];
-      const { title, description, category } = promotion;
-      const categoryNames = Object.values(PROMOTION_CATEGORY_NAMES).map((names) => names[category]);
-      const searchKey = createSearchKey(
-        [title, description, place.name, place.address, ...categoryNames].join(' '),
-      );
-      return { promotion, place, searchKey, distanceMeters: getDistanceMeters(origin, place) };
+      const distanceMeters = getDistanceMeters(origin, place);
+      return { promotion, place, distanceMeters, endMs: getPromotionEndMs(promotion) };
     })
     .sort(
-      (first, second) =>
-        first.distanceMeters - second.distanceMeters ||
-        Date.parse(first.promotion.validTo) - Date.parse(second.promotion.validTo),
+      (first, second) => first.distanceMeters - second.distanceMeters || first.endMs - second.endMs,
     );
 }
 
@@ -45,9 +55,10 @@ export function filterFeedItems(
   categories: readonly PromotionCategory[],
   searchText: string,
 ): FeedItem[] {
-  const words = createSearchKey(searchText).split(' ');
+  const words = createSearchKey(searchText).split(' ').filter(Boolean);
   return items.filter(
-    ({ promotion, searchKey }) =>
-      categories.includes(promotion.category) && words.every((word) => searchKey.includes(word)),
+    (item) =>
+      categories.includes(item.promotion.category) &&
+      words.every((word) => getSearchKey(item).includes(word)),
   );
 }

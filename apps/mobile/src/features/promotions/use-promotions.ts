@@ -1,38 +1,41 @@
 import type { Place } from '@guide/core/places';
 import { isPromotionActive, type Promotion } from '@guide/core/promotions';
 import { MINUTE_MS } from '@guide/core/time';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
+import { usePolledQuery } from '../../hooks/use-polled-query';
 import { useRuntime } from '../../hooks/use-runtime';
 
-export function useActivePromotions(): Promotion[] {
+/** Includes ended promotions, which stay in the replica while the device is offline. */
+export function useStoredPromotions(): readonly Promotion[] {
+  return useStore(useRuntime().publicData.promotions.store, (state) => state.records);
+}
+
+export function useActivePromotions(placeId?: string): Promotion[] {
   const timeMs = useCurrentTimeMs(MINUTE_MS);
-  const records = useStore(useRuntime().publicData.promotions.store, (state) => state.records);
+  const promotions = useStoredPromotions();
   return useMemo(
-    () => records.filter((promotion) => isPromotionActive(promotion, timeMs)),
-    [records, timeMs],
+    () =>
+      promotions
+        .filter((promotion) => placeId === undefined || promotion.placeId === placeId)
+        .filter((promotion) => isPromotionActive(promotion, timeMs)),
+    [placeId, promotions, timeMs],
   );
 }
 
-/** Returns a function that updates the promotions and their shops ahead of the next poll. */
-export function usePromotionRefresh(): () => Promise<void> {
-  const { publicData, sync } = useRuntime();
-  return useCallback(async () => {
-    const feeds = [publicData.promotions, publicData.places];
-    await Promise.all(feeds.map(({ synchronize }) => sync.runTask(synchronize)));
-  }, [publicData, sync]);
+/** Keeps the replicas of the promotions and their shops current while the screen is in front. */
+export function usePromotionPolling(isEnabled = true) {
+  const { promotions, places } = useRuntime().publicData;
+  return usePolledQuery(
+    ['promotion-replicas'],
+    () => Promise.all([promotions.synchronize(), places.synchronize()]).then(() => null),
+    { enabled: isEnabled },
+  );
 }
 
-export function usePlacePromotions({ id, hasOwner }: Place): Promotion[] {
-  const refreshPromotions = usePromotionRefresh();
-  const ownedPlaceId = hasOwner ? id : null;
+export function usePlacePromotions({ id, hasOwner = false }: Place): Promotion[] {
   // A push message can announce a promotion that is newer than the replica.
-  useFocusEffect(
-    useCallback(() => {
-      if (ownedPlaceId !== null) void refreshPromotions();
-    }, [ownedPlaceId, refreshPromotions]),
-  );
-  return useActivePromotions().filter(({ placeId }) => placeId === id);
+  usePromotionPolling(hasOwner);
+  return useActivePromotions(id);
 }

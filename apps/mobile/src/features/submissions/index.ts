@@ -1,5 +1,5 @@
 export { CategoryField } from './form/category-field';
-export { LocationFields } from './form/location-fields';
+export { LocationFields, useInitialPin } from './form/location-fields';
 export { SubmissionForm } from './form/submission-form';
 export { SubmissionLoader } from './form/submission-loader';
 export { QueryStatus } from './list/query-status';
@@ -9,6 +9,5 @@ export { SubmissionsScreen } from './list/submissions-screen';
 export type { OwnSubmission } from './own-submission';
 export { AddPlaceButton } from './proposal/add-place-button';
 export { ProposalScreen } from './proposal/proposal-screen';
-export { usePolledQuery } from './use-polled-query';
-export { useOwnSubmissions } from './use-own-submissions';
+export { useOwnSubmissions, useSubmissionCacheUpdates } from './use-own-submissions';
 export type { SubmissionDraft } from './service/submission-service';

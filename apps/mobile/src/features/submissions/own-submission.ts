@@ -1,6 +1,5 @@
 import type { Submission } from '@guide/core/moderation';
-import type { OutboxEntry } from '../../sync/outbox';
-import type { QueuedSubmission } from './service/submission-service';
+import type { SubmissionQueueState } from './service/queued-submission';
 
 /** A submission as its author sees it, whether or not the server has it. */
 export interface OwnSubmission extends Omit<Submission, 'status'> {
@@ -15,17 +14,35 @@ export function isUnpublished({ status, content }: OwnSubmission): boolean {
   return status !== 'approved' && status !== 'removed' && !('roadEventId' in content);
 }
 
-/** Lists the queued and the stored submissions, newest first, without those that a queued one replaces. */
+/** A write that the server has applied to the member's submissions. */
+export interface SubmissionChange {
+  storedSubmission?: Submission;
+  supersededIds: readonly string[];
+}
+
+/** An approval that precedes the replacement or the withdrawal stands. */
+function isSuperseded(submission: OwnSubmission, supersededIds: readonly string[]): boolean {
+  return supersededIds.includes(submission.id) && isUnpublished(submission);
+}
+
+/** Returns the list that the server has after `change`. */
+export function applySubmissionChange(
+  submissions: readonly Submission[],
+  { storedSubmission, supersededIds }: SubmissionChange,
+): Submission[] {
+  const otherSubmissions = submissions.filter(
+    (submission) =>
+      submission.id !== storedSubmission?.id && !isSuperseded(submission, supersededIds),
+  );
+  return storedSubmission ? [storedSubmission, ...otherSubmissions] : otherSubmissions;
+}
+
+/** Lists the queued and the stored submissions, newest first, without the superseded ones. */
 export function mergeSubmissions(
   storedSubmissions: readonly Submission[],
-  entries: readonly OutboxEntry<QueuedSubmission>[],
+  { entries, supersededIds }: SubmissionQueueState,
 ): OwnSubmission[] {
   const storedIds = new Set(storedSubmissions.map(({ id }) => id));
-  const replacedIds = new Set(
-    entries
-      .filter(({ rejectionCode }) => rejectionCode === null)
-      .map(({ payload }) => payload.replacesId),
-  );
   const queuedSubmissions = entries
     .filter(({ id }) => !storedIds.has(id))
     .map(({ payload, rejectionCode }): OwnSubmission => ({
@@ -34,5 +51,7 @@ export function mergeSubmissions(
       status: rejectionCode === null ? 'queued' : 'refused',
     }))
     .reverse();
-  return [...queuedSubmissions, ...storedSubmissions].filter(({ id }) => !replacedIds.has(id));
+  return [...queuedSubmissions, ...storedSubmissions].filter(
+    (submission) => !isSuperseded(submission, supersededIds),
+  );
 }

@@ -1,41 +1,54 @@
-import { submissionRoutes } from '@guide/core/moderation';
-import { useQueryClient } from '@tanstack/react-query';
+import { submissionRoutes, type Submission } from '@guide/core/moderation';
+import { matchQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { usePolledQuery } from '../../hooks/use-polled-query';
 import { useRuntime } from '../../hooks/use-runtime';
-import { mergeSubmissions } from './own-submission';
-import { usePolledQuery } from './use-polled-query';
+import { applySubmissionChange, mergeSubmissions } from './own-submission';
 
-export const SUBMISSIONS_QUERY_KEY = ['own-submissions'];
+const queryKey = ['own-submissions'];
+
+/**
+ * Writes each acknowledged submission and withdrawal to the cached list, which would otherwise miss
+ * it until a later request succeeds. The root layout calls it, since uploads end on any screen.
+ */
+export function useSubmissionCacheUpdates(): void {
+  const { submissions: service } = useRuntime();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      service.addChangeListener(async (change) => {
+        // A request that is already running may have been answered before the change.
+        await queryClient.cancelQueries({ queryKey });
+        queryClient.setQueryData<Submission[]>(queryKey, (submissions = []) =>
+          applySubmissionChange(submissions, change),
+        );
+        void queryClient.invalidateQueries({ queryKey });
+      }),
+    [queryClient, service],
+  );
+}
 
 /** `submissions` includes the queued ones even when `query` has no data. */
 export function useOwnSubmissions() {
   const { publicData, submissions: service, sync } = useRuntime();
   const queryClient = useQueryClient();
-  const entries = useStore(service.store, (state) => state.entries);
-  const query = usePolledQuery(SUBMISSIONS_QUERY_KEY, (api) =>
-    api.request(submissionRoutes.listSubmissions, {}),
+  const queueState = useStore(service.store);
+  const query = usePolledQuery(
+    queryKey,
+    async (api) => (await api.request(submissionRoutes.listSubmissions, {})).submissions,
   );
 
-  useEffect(
-    () =>
-      service.addUploadListener(async () => {
-        // A request that is already running may have been answered before the upload.
-        await queryClient.cancelQueries({ queryKey: SUBMISSIONS_QUERY_KEY });
-        await queryClient.invalidateQueries({ queryKey: SUBMISSIONS_QUERY_KEY });
-      }),
-    [queryClient, service],
-  );
-
-  // An author who sees an approval expects to see its result, which the replicas poll less often.
-  const approvedCount = query.data?.submissions.filter(
-    ({ status }) => status === 'approved',
-  ).length;
+  // An author who sees an approval expects to see its result without waiting for another poll.
+  const approvedCount = query.data?.filter(({ status }) => status === 'approved').length;
   useEffect(() => {
     if (!approvedCount) return;
     void sync.runTask(publicData.places.synchronize);
-    void sync.runTask(publicData.promotions.synchronize);
-  }, [approvedCount, publicData, sync]);
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: (otherQuery) => !matchQuery({ queryKey }, otherQuery) },
+      { cancelRefetch: false },
+    );
+  }, [approvedCount, publicData, queryClient, sync]);
 
-  return { query, submissions: mergeSubmissions(query.data?.submissions ?? [], entries) };
+  return { query, submissions: mergeSubmissions(query.data ?? [], queueState) };
 }

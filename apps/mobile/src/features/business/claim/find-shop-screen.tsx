@@ -2,21 +2,29 @@ import { MINUTE_MS } from '@guide/core/time';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { EmptyState, ErrorState, LoadingState, Screen, SearchField, Section } from '../../../ui';
+import { MemberGate } from '../../account';
 import { PlaceRow, usePlaceQuery, useSearchOrigin } from '../../places';
 import { isClaimable } from '../business-categories';
-import { getClaimHref } from '../business-paths';
+import { getClaimHref, getShopHref } from '../business-paths';
+import { useOwnPlaces } from '../own-places';
 
 const MAX_RESULT_COUNT = 50;
 
-function openClaim(placeId: string): void {
-  router.push(getClaimHref(placeId));
+export function FindShopScreen() {
+  const { t } = useTranslation('business');
+  return (
+    <MemberGate title={t('claim.find')} icon={Store} message={t('signIn')}>
+      <ShopSearch />
+    </MemberGate>
+  );
 }
 
-export function FindShopScreen() {
+function ShopSearch() {
   const { t } = useTranslation(['business', 'places']);
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const { origin, isUserPosition } = useSearchOrigin();
@@ -31,10 +39,17 @@ export function FindShopScreen() {
       signal,
     }),
   );
+  const { data: ownShops } = useOwnPlaces({ refetchInterval: false });
+
+  function openShop(placeId: string): void {
+    const isOwned = ownShops?.some(({ place }) => place.id === placeId);
+    router.push(isOwned ? getShopHref(placeId) : getClaimHref(placeId));
+  }
 
   function renderResults() {
-    if (query.isError)
+    if (query.isError) {
       return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    }
     if (!query.data) return <LoadingState />;
     if (query.data.length === 0) {
       return (
@@ -58,7 +73,7 @@ export function FindShopScreen() {
             place={place}
             distanceMeters={isUserPosition ? distanceMeters : undefined}
             timeMs={timeMs}
-            onPress={openClaim}
+            onPress={openShop}
           />
         )}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -16,7 +16,7 @@ export function OwnershipRow({ place }: { place: Place }) {
 
 function OwnedPlaceRow({ place }: { place: Place }) {
   const { t } = useTranslation('business');
-  const { data: shops, isPending } = useOwnPlaces();
+  const { data: shops, isPending } = useOwnPlaces({ refetchInterval: false });
   if (isPending) return null;
   if (!shops?.some((shop) => shop.place.id === place.id)) return <ClaimRow place={place} />;
   return (

@@ -60,6 +60,7 @@ export function ListingForm({ initialListing, placeId, replacesId }: ListingForm
       form={form}
       createDraft={createDraft}
       statusHref={placeId ? getShopHref(placeId) : '/business'}
+      requiresChange={Boolean(placeId) && !replacesId}
     >
       <Section>
         <Text variant="caption" color="textMuted">

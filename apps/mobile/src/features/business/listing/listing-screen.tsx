@@ -3,8 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { MemberGate } from '../../account';
-import { useSearchOrigin } from '../../places';
-import { SubmissionLoader, type OwnSubmission } from '../../submissions';
+import { SubmissionLoader, useInitialPin, type OwnSubmission } from '../../submissions';
 import { OwnPlaceLoader } from '../own-places';
 import { ListingForm } from './listing-form';
 
@@ -12,7 +11,7 @@ import { ListingForm } from './listing-form';
 export function ListingScreen() {
   const { t } = useTranslation('business');
   const { placeId } = useLocalSearchParams<{ placeId?: string }>();
-  const { origin } = useSearchOrigin();
+  const initialPin = useInitialPin();
 
   function renderForm(original: OwnSubmission | null) {
     if (original && 'listing' in original.content) {
@@ -24,8 +23,9 @@ export function ListingScreen() {
         />
       );
     }
-    if (!placeId)
-      return <ListingForm initialListing={extractListing({ category: 'shop', ...origin })} />;
+    if (!placeId) {
+      return <ListingForm initialListing={extractListing({ category: 'shop', ...initialPin })} />;
+    }
     return (
       <OwnPlaceLoader placeId={placeId}>
         {({ place }) => <ListingForm initialListing={extractListing(place)} placeId={placeId} />}

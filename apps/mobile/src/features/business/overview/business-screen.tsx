@@ -5,11 +5,11 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen, SectionHeading } from '../../../ui';
 import { MemberGate } from '../../account';
-import { QueryStatus, SubmissionList, useOwnSubmissions } from '../../submissions';
+import { QueryStatus, SubmissionList } from '../../submissions';
 import { useOwnPlaces } from '../own-places';
 import { getShopHref } from '../business-paths';
-import { isOpenBusinessSubmission } from './open-submissions';
 import { ShopRow } from './shop-row';
+import { useOpenSubmissions } from './use-open-submissions';
 
 export function BusinessScreen() {
   const { t } = useTranslation('business');
@@ -23,9 +23,8 @@ export function BusinessScreen() {
 function BusinessOverview() {
   const { t } = useTranslation('business');
   const placeQuery = useOwnPlaces();
-  const { submissions, query } = useOwnSubmissions();
+  const { openSubmissions, query } = useOpenSubmissions();
   const shops = placeQuery.data ?? [];
-  const openSubmissions = submissions.filter(isOpenBusinessSubmission);
   return (
     <Screen
       title={t('title')}

@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ListRow, Screen, Section } from '../../../ui';
 import { MemberGate } from '../../account';
 import { openPlace } from '../../places';
-import { QueryStatus, SubmissionList, useOwnSubmissions } from '../../submissions';
+import { QueryStatus, SubmissionList } from '../../submissions';
 import { OwnPlaceLoader } from '../own-places';
 import { ShopPromotions } from '../promotion/shop-promotions';
-import { isOpenBusinessSubmission } from './open-submissions';
 import { ShopRow } from './shop-row';
+import { useOpenSubmissions } from './use-open-submissions';
 
 export function ShopScreen() {
   const { t } = useTranslation('business');
@@ -39,12 +39,10 @@ export function ShopScreen() {
 
 function LiveShop({ shop }: { shop: ManagedPlace }) {
   const { t } = useTranslation(['business', 'submissions']);
-  const { submissions, query } = useOwnSubmissions();
+  const { openSubmissions, query } = useOpenSubmissions();
   const { id: placeId, category } = shop.place;
   const listOpenSubmissions = (type: 'revision' | 'promotion') =>
-    submissions
-      .filter(isOpenBusinessSubmission)
-      .filter(({ content }) => content.type === type && content.placeId === placeId);
+    openSubmissions.filter(({ content }) => content.type === type && content.placeId === placeId);
   const revisions = listOpenSubmissions('revision');
 
   /** A new revision replaces the previous one, so the form continues from that one. */

@@ -1,29 +1,18 @@
-import {
-  PROMOTION_CATEGORIES,
-  promotionContentSchema,
-  type PromotionContent,
-} from '@guide/core/promotions';
+import { PROMOTION_CATEGORIES, type PromotionContent } from '@guide/core/promotions';
 import { formatTimestamp, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '@guide/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import Tag from 'lucide-react-native/icons/tag';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { ChipGroup, DateTimeField, Field, FormTextField, Section } from '../../../ui';
 import { MemberGate } from '../../account';
 import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
 import { PercentField } from '../percent-field';
-import { convertPercentToText, parsePercentText, type WithPercentText } from '../percent-text';
+import { convertPercentToText, type WithPercentText } from '../percent-text';
 import { getShopHref } from '../business-paths';
-
-const promotionFormSchema = z
-  .transform((values: WithPercentText<PromotionContent>): PromotionContent => ({
-    ...values,
-    discountPercent: parsePercentText(values.discountPercent),
-  }))
-  .pipe(promotionContentSchema);
+import { createPromotionFormSchema } from './promotion-form-schema';
 
 /** The category decides who is notified, so it has no default. */
 const EMPTY_VALUES = { title: '', description: '', discountPercent: '', validTo: '' };
@@ -44,7 +33,7 @@ function PromotionForm({ original }: { original: OwnSubmission | null }) {
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const form = useForm<WithPercentText<PromotionContent>, unknown, PromotionContent>({
-    resolver: zodResolver(promotionFormSchema),
+    resolver: zodResolver(createPromotionFormSchema(timeMs)),
     defaultValues:
       original?.content.type === 'promotion'
         ? convertPercentToText(original.content.promotion)

@@ -1,9 +1,16 @@
-import type { Coordinates } from '@guide/core/geo';
+import { BUDAPEST_CENTER, type Coordinates } from '@guide/core/geo';
 import type { PlaceCategory } from '@guide/core/places';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStreet } from '../../../hooks/use-street';
 import { FormTextField, LocationPicker, Section } from '../../../ui';
+import { useSearchOrigin } from '../../places';
+
+/** Without the user's position the coordinates are `NaN`, which schemas refuse until the pin is set. */
+export function useInitialPin(): Coordinates {
+  const { origin, isUserPosition } = useSearchOrigin();
+  return isUserPosition ? origin : { lat: NaN, lon: NaN };
+}
 
 interface LocationFieldsProps {
   category: PlaceCategory;
@@ -15,13 +22,19 @@ export function LocationFields({ category, addressLabel }: LocationFieldsProps) 
   const { t } = useTranslation('submissions');
   const { control, setValue } = useFormContext<Coordinates & { address: string }>();
   const [lat, lon] = useWatch({ control, name: ['lat', 'lon'] });
-  const street = useStreet({ lat, lon });
+  const { error } = useController({ control, name: 'lat' }).fieldState;
+  const isPinSet = !Number.isNaN(lat);
+  const pin = isPinSet ? { lat, lon } : BUDAPEST_CENTER;
+  const street = useStreet(pin);
   const streetName =
-    street && [street.name || street.roadNumber, street.settlement].filter(Boolean).join(', ');
+    isPinSet &&
+    street &&
+    [street.name || street.roadNumber, street.settlement].filter(Boolean).join(', ');
 
   function movePin(position: Coordinates): void {
-    setValue('lat', position.lat, { shouldDirty: true });
-    setValue('lon', position.lon, { shouldDirty: true });
+    for (const name of ['lon', 'lat'] as const) {
+      setValue(name, position[name], { shouldDirty: true, shouldValidate: true });
+    }
   }
 
   return (
@@ -29,7 +42,8 @@ export function LocationFields({ category, addressLabel }: LocationFieldsProps) 
       <LocationPicker
         label={t('form.pin')}
         kind={`place:${category}`}
-        value={{ lat, lon }}
+        error={error && t('form.pinRequired')}
+        value={pin}
         onChange={movePin}
       />
       <FormTextField

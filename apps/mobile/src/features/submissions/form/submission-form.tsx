@@ -12,6 +12,8 @@ interface SubmissionFormProps<TValues extends FieldValues, TOutput> {
   createDraft: (values: TOutput) => SubmissionDraft;
   /** The screen that shows the status of the submission. */
   statusHref: Href;
+  /** The initial values are already published, so sending them again would change nothing. */
+  requiresChange?: boolean;
   children: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
   form,
   createDraft,
   statusHref,
+  requiresChange,
   children,
 }: SubmissionFormProps<TValues, TOutput>) {
   const { t } = useTranslation('submissions');
@@ -52,6 +55,7 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
           )}
           <Button
             label={t('form.submit')}
+            isDisabled={requiresChange && !isDirty}
             isLoading={submission.isRunning}
             onPress={submission.run}
           />

@@ -1,12 +1,10 @@
-import type { RouteResponse } from '@guide/core/api';
-import { isRoadEventActive, type roadEventRoutes } from '@guide/core/road-events';
+import { isRoadEventActive } from '@guide/core/road-events';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { Badge, LegendKey, ListRow } from '../../../ui';
 import { SubmissionStatus } from './submission-status';
-
-type OwnRoadEvent = RouteResponse<typeof roadEventRoutes.listOwnEvents>['events'][number];
+import type { OwnRoadEvent } from './use-own-road-events';
 
 function getPhase(event: OwnRoadEvent, timeMs: number) {
   if (isRoadEventActive(event, timeMs)) return 'active';
@@ -16,7 +14,7 @@ function getPhase(event: OwnRoadEvent, timeMs: number) {
 export function RoadReportRow({ event, timeMs }: { event: OwnRoadEvent; timeMs: number }) {
   const { t } = useTranslation('roadEvents');
   const { formatDateTime } = useFormatter();
-  const { id, type, street, validFrom, status, removalReason } = event;
+  const { id, type, street, validFrom, status, removalReason, isPending } = event;
   const phase = getPhase(event, timeMs);
   const openEvent = () => router.push({ pathname: '/road-events/[id]', params: { id } });
   return (
@@ -26,8 +24,8 @@ export function RoadReportRow({ event, timeMs }: { event: OwnRoadEvent; timeMs: 
       leading={<LegendKey kind={`event:${type}`} isStale={phase === 'ended'} />}
       onPress={status === 'removed' ? undefined : openEvent}
     >
-      {status === 'removed' ? (
-        <SubmissionStatus status={status} reason={removalReason} />
+      {isPending || status === 'removed' ? (
+        <SubmissionStatus status={isPending ? 'queued' : 'removed'} reason={removalReason} />
       ) : (
         <Badge tone={phase === 'active' ? 'success' : 'neutral'} label={t(`badges.${phase}`)} />
       )}

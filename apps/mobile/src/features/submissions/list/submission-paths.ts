@@ -22,9 +22,13 @@ export function getEditorHref(submission: OwnSubmission): Href | null {
 }
 
 /** Returns the public page that `submission` created or refers to, if there is one. */
-export function getSubjectHref({ id, content, status }: OwnSubmission): Href | null {
+export function getSubjectHref(
+  { id, content, status }: OwnSubmission,
+  timeMs: number,
+): Href | null {
   if ('placeId' in content) return { pathname: '/places/[id]', params: { id: content.placeId } };
   if (status !== 'approved') return null;
+  if (content.type === 'event' && Date.parse(content.event.endAt) <= timeMs) return null;
   return 'roadEventId' in content
     ? { pathname: '/road-events/[id]', params: { id: content.roadEventId } }
     : { pathname: '/places/[id]', params: { id } };

@@ -1,9 +1,12 @@
 import { ApiError } from '@guide/core/api';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { MINUTE_MS } from '@guide/core/time';
+import { useMutation } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Banner,
@@ -15,28 +18,20 @@ import {
   useConfirm,
 } from '../../../ui';
 import { isUnpublished, type OwnSubmission } from '../own-submission';
-import { SUBMISSIONS_QUERY_KEY } from '../use-own-submissions';
 import { getEditorHref, getSubjectHref } from './submission-paths';
 import { SubmissionStatus } from './submission-status';
+import { SubmissionSummary } from './submission-summary';
 
-function listSummaryTexts(content: OwnSubmission['content']): string[] {
-  switch (content.type) {
-    case 'place':
-      return [content.place.address, content.place.description];
-    case 'event':
-      return [content.event.address, content.event.description];
-    case 'listing':
-    case 'revision':
-      return [content.listing.address, content.listing.description];
-    case 'claim':
-      return [content.evidence];
-    case 'wrongInfo':
-      return [content.message];
-    case 'promotion':
-      return [content.promotion.description];
-    default:
-      return [];
-  }
+/** The sheet follows its submission's status, and closes when that leaves `submissions`. */
+export function useSubmissionSheet(submissions: readonly OwnSubmission[]) {
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const submission = submissions.find(({ id }) => id === selectedId);
+  return {
+    openSheet: (id: string) => setSelectedId(id),
+    sheet: submission && (
+      <SubmissionSheet submission={submission} onClose={() => setSelectedId(null)} />
+    ),
+  };
 }
 
 interface SubmissionSheetProps {
@@ -44,12 +39,11 @@ interface SubmissionSheetProps {
   onClose: () => void;
 }
 
-export function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
+function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
   const { t } = useTranslation(['submissions', 'common']);
   const { content, status, title } = submission;
   const editorHref = getEditorHref(submission);
-  const subjectHref = getSubjectHref(submission);
-  const summary = listSummaryTexts(content).filter(Boolean).join('\n');
+  const subjectHref = getSubjectHref(submission, useCurrentTimeMs(MINUTE_MS));
   const isWaiting = status === 'pending' || status === 'queued';
 
   function openRoute(href: Href): void {
@@ -95,8 +89,8 @@ export function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
             {t(`statusHints.${status}`)}
           </Text>
         )}
-        {summary ? <Text selectable>{summary}</Text> : null}
       </Section>
+      <SubmissionSummary content={content} />
     </BottomSheet>
   );
 }
@@ -104,12 +98,10 @@ export function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
 function WithdrawButton({ id, label }: { id: string; label: string }) {
   const { t } = useTranslation(['submissions', 'common']);
   const { submissions } = useRuntime();
-  const queryClient = useQueryClient();
   const requestConfirmation = useConfirm();
   // A toast would lie below the sheet, so the error is shown in place.
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => submissions.withdrawSubmission(id),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: SUBMISSIONS_QUERY_KEY }),
   });
   const isDecided = error instanceof ApiError && error.problem.code === 'already-decided';
 

@@ -1,16 +1,34 @@
-import { roadEventRoutes } from '@guide/core/road-events';
 import { MINUTE_MS } from '@guide/core/time';
+import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { EmptyState, Screen, SectionHeading } from '../../../ui';
 import { MemberGate } from '../../account';
+import type { OwnSubmission } from '../own-submission';
 import { AddPlaceButton } from '../proposal/add-place-button';
 import { useOwnSubmissions } from '../use-own-submissions';
-import { usePolledQuery } from '../use-polled-query';
 import { QueryStatus } from './query-status';
 import { RoadReportRow } from './road-report-row';
-import { SubmissionList } from './submission-list';
+import { SubmissionRow } from './submission-row';
+import { useSubmissionSheet } from './submission-sheet';
+import { useOwnRoadEvents, type OwnRoadEvent } from './use-own-road-events';
+
+/** A string is a section heading. */
+type ListItem = string | OwnSubmission | OwnRoadEvent;
+
+function createSectionItems(title: string, items: ListItem[]): ListItem[] {
+  return items.length > 0 ? [title, ...items] : [];
+}
+
+function getItemType(item: ListItem): string {
+  if (typeof item === 'string') return 'heading';
+  return 'content' in item ? 'submission' : 'road-event';
+}
+
+function getItemKey(item: ListItem): string {
+  return typeof item === 'string' ? item : `${getItemType(item)}:${item.id}`;
+}
 
 export function SubmissionsScreen() {
   const { t } = useTranslation('submissions');
@@ -25,24 +43,42 @@ function MemberSubmissions() {
   const { t } = useTranslation('submissions');
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const { submissions, query } = useOwnSubmissions();
-  const reportQuery = usePolledQuery(['own-road-events'], (api) =>
-    api.request(roadEventRoutes.listOwnEvents, {}),
-  );
-  const reports = reportQuery.data?.events ?? [];
+  const { events, query: eventQuery } = useOwnRoadEvents();
+  const { sheet, openSheet } = useSubmissionSheet(submissions);
+  const items = [
+    ...createSectionItems(t('sections.moderated'), submissions),
+    ...createSectionItems(t('sections.roadReports'), events),
+  ];
+
+  function renderItem({ item }: { item: ListItem }) {
+    if (typeof item === 'string') return <SectionHeading title={item} />;
+    if ('content' in item) return <SubmissionRow submission={item} onSelect={openSheet} />;
+    return <RoadReportRow event={item} timeMs={timeMs} />;
+  }
+
   return (
-    <Screen title={t('title')} footer={<AddPlaceButton variant="primary" />}>
+    <Screen
+      title={t('title')}
+      isScrollable={items.length === 0}
+      footer={<AddPlaceButton variant="primary" />}
+    >
       <QueryStatus
-        queries={[query, reportQuery]}
-        hasContent={submissions.length + reports.length > 0}
+        queries={[query, eventQuery]}
+        hasContent={items.length > 0}
         emptyState={
           <EmptyState icon={Inbox} title={t('empty.title')} message={t('empty.message')} />
         }
       />
-      <SubmissionList title={t('sections.moderated')} submissions={submissions} />
-      {reports.length > 0 && <SectionHeading title={t('sections.roadReports')} />}
-      {reports.map((event) => (
-        <RoadReportRow key={event.id} event={event} timeMs={timeMs} />
-      ))}
+      {items.length > 0 && (
+        <FlashList
+          data={items}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+      {sheet}
     </Screen>
   );
 }

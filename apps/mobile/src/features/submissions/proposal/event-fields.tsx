@@ -1,16 +1,14 @@
 import { eventProposalSchema } from '@guide/core/moderation';
-import { formatTimestamp, HOUR_MS, MINUTE_MS } from '@guide/core/time';
+import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { ChipGroup, DateTimeField, Field } from '../../../ui';
 import type { ProposalFormValues } from './proposal-form-values';
 
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 
-export function EventFields() {
+export function EventFields({ timeMs }: { timeMs: number }) {
   const { t } = useTranslation('submissions');
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
   const kind = useController<ProposalFormValues, 'kind'>({ name: 'kind' });
   const start = useController<ProposalFormValues, 'startAt'>({ name: 'startAt' });
   const end = useController<ProposalFormValues, 'endAt'>({ name: 'endAt' });

@@ -12,19 +12,25 @@ import { z } from 'zod';
 export type ProposalFormValues = { type: 'place' | 'event' } & z.input<typeof placeProposalSchema> &
   z.input<typeof eventProposalSchema>;
 
-export const proposalFormSchema = z
-  .transform((values: ProposalFormValues): unknown => values)
-  .pipe(
-    z.discriminatedUnion('type', [
-      placeProposalSchema.extend({ type: z.literal('place') }),
-      eventProposalSchema.safeExtend({ type: z.literal('event') }),
-    ]),
-  )
-  .transform((proposal): SubmissionContent =>
-    proposal.type === 'place'
-      ? { type: 'place', place: placeProposalSchema.parse(proposal) }
-      : { type: 'event', event: eventProposalSchema.parse(proposal) },
+export function createProposalFormSchema(timeMs: number) {
+  const endAt = eventProposalSchema.shape.endAt.refine(
+    (timestamp) => Date.parse(timestamp) > timeMs,
+    'endAt must be in the future',
   );
+  return z
+    .transform((values: ProposalFormValues): unknown => values)
+    .pipe(
+      z.discriminatedUnion('type', [
+        placeProposalSchema.extend({ type: z.literal('place') }),
+        eventProposalSchema.safeExtend({ type: z.literal('event'), endAt }),
+      ]),
+    )
+    .transform((proposal): SubmissionContent =>
+      proposal.type === 'place'
+        ? { type: 'place', place: placeProposalSchema.parse(proposal) }
+        : { type: 'event', event: eventProposalSchema.parse(proposal) },
+    );
+}
 
 export function createProposalFormValues(
   category: PlaceCategory,

@@ -1,19 +1,20 @@
 import { PLACE_CATEGORIES, placeCategorySchema } from '@guide/core/places';
+import { MINUTE_MS } from '@guide/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { FormTextField, Section, SegmentedControl } from '../../../ui';
 import { MemberGate } from '../../account';
-import { useSearchOrigin } from '../../places';
 import { CategoryField } from '../form/category-field';
-import { LocationFields } from '../form/location-fields';
+import { LocationFields, useInitialPin } from '../form/location-fields';
 import { SubmissionForm } from '../form/submission-form';
 import { SubmissionLoader } from '../form/submission-loader';
 import type { OwnSubmission } from '../own-submission';
 import { EventFields } from './event-fields';
-import { createProposalFormValues, proposalFormSchema } from './proposal-form-values';
+import { createProposalFormSchema, createProposalFormValues } from './proposal-form-values';
 
 /** Every category, starting with those that members add most. */
 const CATEGORIES = [...new Set(['attraction', 'cycling', ...PLACE_CATEGORIES] as const)];
@@ -34,10 +35,11 @@ function ProposalForm({ original }: { original: OwnSubmission | null }) {
   const initialCategory = placeCategorySchema
     .catch('attraction')
     .parse(useLocalSearchParams().category);
-  const { origin } = useSearchOrigin();
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const initialPin = useInitialPin();
   const form = useForm({
-    resolver: zodResolver(proposalFormSchema),
-    defaultValues: createProposalFormValues(initialCategory, origin, original?.content),
+    resolver: zodResolver(createProposalFormSchema(timeMs)),
+    defaultValues: createProposalFormValues(initialCategory, initialPin, original?.content),
   });
   const { control } = form;
   const [type, category, kind] = useWatch({ control, name: ['type', 'category', 'kind'] });
@@ -67,7 +69,11 @@ function ProposalForm({ original }: { original: OwnSubmission | null }) {
           }}
         />
         <FormTextField control={control} name="name" label={t('form.name')} />
-        {type === 'place' ? <CategoryField categories={CATEGORIES} /> : <EventFields />}
+        {type === 'place' ? (
+          <CategoryField categories={CATEGORIES} />
+        ) : (
+          <EventFields timeMs={timeMs} />
+        )}
         <FormTextField
           control={control}
           name="description"

@@ -18,6 +18,7 @@ async function createAuthor() {
   await signInDevice(device, server, user.email);
   return {
     device,
+    email: user.email,
     async submitListing(overrides: Partial<Listing>, options: Partial<SubmissionDraft> = {}) {
       const listing = createListing(overrides);
       await device.runtime.submissions.submitDraft({
@@ -30,7 +31,7 @@ async function createAuthor() {
     async listSubmissions() {
       await device.runtime.sync.runAllTasks();
       const { submissions } = await api.request(submissionRoutes.listSubmissions, {});
-      return mergeSubmissions(submissions, device.runtime.submissions.store.getState().entries);
+      return mergeSubmissions(submissions, device.runtime.submissions.store.getState());
     },
     listStoredPhotos: () =>
       device.runtime.userDatabase.selectRows('SELECT id FROM submission_photos'),
@@ -97,16 +98,56 @@ it('keeps a refused correction with its photos until it is corrected in turn', a
   expect(await listStoredPhotos()).toEqual([]);
 });
 
-it('withdraws a queued submission offline, together with the version that it replaced', async () => {
+it.each(['offline', 'lost-responses'] as const)(
+  'withdraws every queued version of a submission in mode %s',
+  async (mode) => {
+    const { device, submitListing, listSubmissions } = await createAuthor();
+    device.network.setMode(mode);
+    await submitListing({});
+    await submitListing({}, { replacesId: (await listSubmissions())[0]?.id });
+
+    await device.runtime.submissions.withdrawSubmission((await listSubmissions())[0]!.id);
+    await device.launchApp();
+    expect(await listSubmissions()).toEqual([]);
+    device.network.setMode('online');
+
+    expect(await listSubmissions()).toEqual([]);
+    expect(device.runtime.submissions.store.getState()).toEqual({ entries: [], supersededIds: [] });
+  },
+);
+
+it('withdraws a queued edit with its photos and the pending submission that it replaces', async () => {
   const { device, submitListing, listSubmissions, listStoredPhotos } = await createAuthor();
+  await submitListing({});
+  const [original] = await listSubmissions();
   const photoId = crypto.randomUUID();
   device.network.setMode('offline');
-  await submitListing({ photos: [photoId] }, { pickedPhotosById: { [photoId]: photoBase64 } });
-  await submitListing({ photos: [photoId] }, { replacesId: (await listSubmissions())[0]?.id });
+  await submitListing(
+    { photos: [photoId] },
+    { replacesId: original?.id, pickedPhotosById: { [photoId]: photoBase64 } },
+  );
 
   await device.runtime.submissions.withdrawSubmission((await listSubmissions())[0]!.id);
   device.network.setMode('online');
 
   expect(await listSubmissions()).toEqual([]);
   expect(await listStoredPhotos()).toEqual([]);
+});
+
+it("hides a queued submission from the device's next member, and sends it for its author", async () => {
+  const { device, email, submitListing, listSubmissions } = await createAuthor();
+  device.network.setMode('offline');
+  await submitListing({});
+  await device.runtime.session.signOut();
+  device.network.setMode('online');
+  await signInDevice(device, server);
+
+  expect(await listSubmissions()).toEqual([]);
+  expect(await device.runtime.api.request(submissionRoutes.listSubmissions, {})).toEqual({
+    submissions: [],
+  });
+
+  await device.runtime.session.signOut();
+  await signInDevice(device, server, email);
+  expect(await listSubmissions()).toMatchObject([{ status: 'pending' }]);
 });

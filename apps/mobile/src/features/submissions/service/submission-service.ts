@@ -1,12 +1,13 @@
-import type { ApiClient } from '@guide/core/api';
-import { submissionRoutes, submissionSchema, type SubmissionContent } from '@guide/core/moderation';
+import { ApiError, type ApiClient } from '@guide/core/api';
+import { submissionRoutes, type Submission, type SubmissionContent } from '@guide/core/moderation';
 import { photoRoutes } from '@guide/core/photos';
 import { formatTimestamp } from '@guide/core/time';
-import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../../platform/subscription';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import type { OutboxQueue } from '../../../sync/outbox';
 import { isTransientError } from '../../../sync/sync-scheduler';
+import type { SubmissionChange } from '../own-submission';
 import {
   deletePhotos,
   deleteUserPhotos,
@@ -14,11 +15,12 @@ import {
   readPhoto,
   writePhoto,
 } from './photo-table';
-
-const queuedSubmissionSchema = submissionRoutes.createSubmission.body.extend(
-  submissionSchema.pick({ title: true, createdAt: true }).shape,
-);
-export type QueuedSubmission = z.infer<typeof queuedSubmissionSchema>;
+import {
+  computeQueueState,
+  listSupersededIds,
+  queuedSubmissionSchema,
+  type QueuedSubmission,
+} from './queued-submission';
 
 export interface SubmissionDraft extends Pick<
   QueuedSubmission,
@@ -27,6 +29,8 @@ export interface SubmissionDraft extends Pick<
   /** The JPEG data, in base64, of the listing's photos that were picked in the form. */
   pickedPhotosById?: Readonly<Record<string, string>>;
 }
+
+type ChangeListener = (change: SubmissionChange) => Promise<void>;
 
 function listPhotoIds(content: SubmissionContent): string[] {
   return 'listing' in content ? content.listing.photos : [];
@@ -41,27 +45,23 @@ export async function createSubmissionService({
   userDatabase,
 }: RuntimeContext) {
   await migratePhotoTable(userDatabase);
-  const uploadListeners = new Set<() => Promise<void>>();
+  const changeListeners = new Set<ChangeListener>();
   // On a poor connection, each attempt continues where the previous one failed.
   const uploadedPhotoIds = new Set<string>();
 
   const queue: OutboxQueue<QueuedSubmission> = await outbox.openQueue({
     type: 'submission',
     payloadSchema: queuedSubmissionSchema,
-    async sendPayload({ id, content, replacesId }, sender) {
-      for (const photoId of listPhotoIds(content)) await uploadPhoto(sender.api, photoId);
-      await sender.api
-        .request(submissionRoutes.createSubmission, { body: { id, content, replacesId } })
-        .catch((error: unknown) => {
-          // The server deletes photos that stay unattached, so a correction uploads them again.
-          if (!isTransientError(error)) uploadedPhotoIds.clear();
-          throw error;
-        });
-      await deletePhotos(userDatabase, listPhotoIds(content));
-      await discardEntry(replacesId);
-      await Promise.all([...uploadListeners].map((listener) => listener()));
+    async sendPayload(payload, sender) {
+      const change: SubmissionChange = { supersededIds: listSupersededIds(payload) };
+      if (payload.isWithdrawn) await sendWithdrawals(sender.api, change.supersededIds);
+      else change.storedSubmission = await sendSubmission(sender.api, payload);
+      await deletePhotos(userDatabase, listPhotoIds(payload.content));
+      await publishChange(sender.userId, change);
     },
   });
+  const store = createStore(() => computeQueueState(queue.store.getState().entries));
+  queue.store.subscribe(({ entries }) => store.setState(computeQueueState(entries)));
 
   async function uploadPhoto(senderApi: ApiClient, id: string): Promise<void> {
     const imageBase64 = uploadedPhotoIds.has(id) ? null : await readPhoto(userDatabase, id);
@@ -70,13 +70,57 @@ export async function createSubmissionService({
     uploadedPhotoIds.add(id);
   }
 
+  async function sendSubmission(
+    senderApi: ApiClient,
+    { id, content, replacesId }: QueuedSubmission,
+  ): Promise<Submission> {
+    for (const photoId of listPhotoIds(content)) await uploadPhoto(senderApi, photoId);
+    const { submission } = await senderApi
+      .request(submissionRoutes.createSubmission, { body: { id, content, replacesId } })
+      .catch((error: unknown) => {
+        // The server deletes photos that stay unattached, so a correction uploads them again.
+        if (!isTransientError(error)) uploadedPhotoIds.clear();
+        throw error;
+      });
+    await discardVersions(replacesId);
+    return submission;
+  }
+
+  async function sendWithdrawals(senderApi: ApiClient, ids: readonly string[]): Promise<void> {
+    for (const id of ids) {
+      await senderApi
+        .request(submissionRoutes.withdrawSubmission, { params: { id } })
+        .catch((error: unknown) => {
+          // After a refusal, the submission either never arrived or is listed with its decision.
+          if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+        });
+    }
+  }
+
+  async function publishChange(userId: string | null, change: SubmissionChange): Promise<void> {
+    if (userId !== session.getUserId()) return;
+    await Promise.all([...changeListeners].map((listener) => listener(change)));
+  }
+
+  function getMemberId(): string {
+    const userId = session.getUserId();
+    if (userId === null) throw new Error('Submissions require a signed-in member');
+    return userId;
+  }
+
   function findEntry(id: string | undefined) {
-    return queue.store.getState().entries.find((entry) => entry.id === id);
+    return store.getState().entries.find((entry) => entry.id === id);
+  }
+
+  /** Lists the queued submission `id` and the queued versions that it replaces, oldest first. */
+  function listQueuedVersions(id: string | undefined): QueuedSubmission[] {
+    const payload = findEntry(id)?.payload;
+    return payload ? [...listQueuedVersions(payload.replacesId), payload] : [];
   }
 
   /** Deletes those photos of `content` that no queued submission uses. */
   function releasePhotos(content: SubmissionContent): Promise<void> {
-    const usedIds = queue.store
+    const usedIds = store
       .getState()
       .entries.flatMap(({ payload }) => listPhotoIds(payload.content));
     return deletePhotos(
@@ -85,25 +129,20 @@ export async function createSubmissionService({
     );
   }
 
-  /** Removes an entry and the queued versions that it replaces. */
-  async function discardEntry(id: string | undefined): Promise<void> {
-    const entry = findEntry(id);
-    if (!entry) return;
-    await discardEntry(entry.payload.replacesId);
-    await queue.removeEntry(entry.id);
-    await releasePhotos(entry.payload.content);
+  async function discardVersions(id: string | undefined): Promise<void> {
+    for (const version of listQueuedVersions(id)) {
+      await queue.removeEntry(version.id);
+      await releasePhotos(version.content);
+    }
   }
 
   session.addDeletionListener((userId) => deleteUserPhotos(userDatabase, userId));
 
   return {
-    /** The member's submissions that wait for a connection or that the server refused. */
-    store: queue.store,
+    store,
 
     async submitDraft({ pickedPhotosById = {}, ...draft }: SubmissionDraft): Promise<void> {
-      const userId = session.getUserId();
-      if (userId === null) throw new Error('submitDraft requires a signed-in member');
-
+      const userId = getMemberId();
       // The server has not stored a refused entry, so its correction overwrites it. A waiting entry
       // may have arrived without a response, so it is sent and then replaced like any other.
       const original = findEntry(draft.replacesId);
@@ -125,10 +164,23 @@ export async function createSubmissionService({
     },
 
     /** Needs a connection unless the submission is still on the device. */
-    withdrawSubmission: (id: string): Promise<void> =>
-      findEntry(id)
-        ? discardEntry(id)
-        : api.request(submissionRoutes.withdrawSubmission, { params: { id } }),
+    async withdrawSubmission(id: string): Promise<void> {
+      const userId = getMemberId();
+      const entry = findEntry(id);
+      if (!entry) {
+        await api.request(submissionRoutes.withdrawSubmission, { params: { id } });
+        await publishChange(userId, { supersededIds: [id] });
+      } else if (entry.rejectionCode !== null) {
+        await discardVersions(id);
+      } else {
+        const versions = listQueuedVersions(id);
+        await queue.runTransaction(async (_, addEntry) => {
+          for (const version of versions) {
+            await addEntry({ userId, id: version.id, payload: { ...version, isWithdrawn: true } });
+          }
+        });
+      }
+    },
 
     /** Resolves to the data URI of a queued, pending or published photo. */
     async loadPhotoPreview(id: string): Promise<string> {
@@ -138,10 +190,10 @@ export async function createSubmissionService({
       return (await api.request(photoRoutes.getPhotoPreview, { params })).dataUri;
     },
 
-    /** Awaited after the server has stored a submission, before its entry leaves `store`. */
-    addUploadListener(listener: () => Promise<void>): Unsubscribe {
-      uploadListeners.add(listener);
-      return () => void uploadListeners.delete(listener);
+    /** Awaited after the server has applied a write of the member, before its entry leaves `store`. */
+    addChangeListener(listener: ChangeListener): Unsubscribe {
+      changeListeners.add(listener);
+      return () => void changeListeners.delete(listener);
     },
   };
 }

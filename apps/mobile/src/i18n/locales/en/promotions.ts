@@ -15,6 +15,5 @@ export const promotions = {
   empty: {
     title: 'No promotions right now',
     message: 'Offers appear here as soon as shops publish them.',
-    offline: 'New offers appear here once you are online.',
   },
 };

@@ -35,6 +35,8 @@ export const submissions = {
   problems: {
     'account-suspended': 'Your account is suspended.',
     'advertising-not-allowed': 'A tobacco shop cannot have promotions.',
+    'already-decided':
+      'The earlier version was published in the meantime, so it cannot be changed.',
     'already-ended': 'Its end has passed. Choose a later date.',
     'already-owner': 'You already manage this shop.',
     'invalid-image': 'One of the photos cannot be used. Replace it.',
@@ -60,6 +62,7 @@ export const submissions = {
     description: 'Description (optional)',
     location: 'Location',
     pin: 'Position on the map',
+    pinRequired: 'Move the map until the pin marks the spot.',
     pinStreet: 'The pin is near {{street}}.',
     addressHint: 'Street, number and town',
     invalid: 'Check the marked fields.',
@@ -74,6 +77,6 @@ export const submissions = {
     start: 'Starts',
     end: 'Ends',
     startRequired: 'Choose when it starts.',
-    endInvalid: 'Choose an end after the start.',
+    endInvalid: 'Choose an end that is after the start and has not passed.',
   },
 };

@@ -16,6 +16,5 @@ export const promotions: typeof en = {
   empty: {
     title: 'Most nincs akció',
     message: 'Az ajánlatok itt jelennek meg, amint az üzletek közzéteszik őket.',
-    offline: 'Az új ajánlatok akkor jelennek meg, amikor újra lesz internet.',
   },
 };

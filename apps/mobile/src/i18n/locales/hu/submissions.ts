@@ -38,6 +38,7 @@ export const submissions: typeof en = {
   problems: {
     'account-suspended': 'A fiókod fel van függesztve.',
     'advertising-not-allowed': 'Dohánybolt nem hirdethet akciót.',
+    'already-decided': 'Az előző változat időközben megjelent, ezért már nem módosítható.',
     'already-ended': 'A vége már elmúlt. Válassz későbbi időpontot.',
     'already-owner': 'Ezt az üzletet már te kezeled.',
     'invalid-image': 'Az egyik fotó nem használható. Cseréld ki.',
@@ -66,6 +67,7 @@ export const submissions: typeof en = {
     description: 'Leírás (nem kötelező)',
     location: 'Helyszín',
     pin: 'Helye a térképen',
+    pinRequired: 'Mozgasd a térképet úgy, hogy a jelölő a helyszínre mutasson.',
     pinStreet: 'A jelölő itt áll: {{street}}.',
     addressHint: 'Település, utca, házszám',
     invalid: 'Ellenőrizd a megjelölt mezőket.',
@@ -80,6 +82,6 @@ export const submissions: typeof en = {
     start: 'Kezdete',
     end: 'Vége',
     startRequired: 'Add meg, mikor kezdődik.',
-    endInvalid: 'A vége legyen később, mint a kezdete.',
+    endInvalid: 'A vége a kezdés utáni, jövőbeli időpont legyen.',
   },
 };

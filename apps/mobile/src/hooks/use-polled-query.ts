@@ -1,13 +1,14 @@
 import type { ApiClient } from '@guide/core/api';
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useRuntime } from '../../hooks/use-runtime';
-import { POLL_INTERVAL_MS } from '../../sync/sync-scheduler';
+import { POLL_INTERVAL_MS } from '../sync/sync-scheduler';
+import { useRuntime } from './use-runtime';
 
 /** Reads data that a moderator can change at any time, and polls it while the screen is in front. */
 export function usePolledQuery<TData>(
   queryKey: QueryKey,
   fetchData: (api: ApiClient) => Promise<TData>,
+  options?: Pick<UseQueryOptions<TData>, 'enabled' | 'refetchInterval'>,
 ) {
   const { api } = useRuntime();
   const isFocused = useIsFocused();
@@ -16,5 +17,6 @@ export function usePolledQuery<TData>(
     queryFn: () => fetchData(api),
     refetchInterval: POLL_INTERVAL_MS,
     subscribed: isFocused,
+    ...options,
   });
 }

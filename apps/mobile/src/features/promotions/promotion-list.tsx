@@ -1,0 +1,106 @@
+import { PROMOTION_CATEGORIES, type PromotionCategory } from '@guide/core/promotions';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/use-formatter';
+import { Chip, ChipRow, EmptyState, SearchField, Section, useAsyncAction } from '../../ui';
+import { openPlace } from '../places';
+import { filterFeedItems, type FeedItem } from './promotion-feed';
+import { PromotionRow } from './promotion-row';
+
+type FeedFilter = 'preferred' | 'all' | PromotionCategory;
+
+interface PromotionListProps {
+  items: FeedItem[];
+  preferredCategories: readonly PromotionCategory[];
+  showsDistance: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function PromotionList({
+  items,
+  preferredCategories,
+  showsDistance,
+  onRefresh,
+}: PromotionListProps) {
+  const { t } = useTranslation('promotions');
+  const [searchText, setSearchText] = useState('');
+  const [selectedFilter, setSelectedFilter] = useState<FeedFilter>('preferred');
+  const { formatDistance } = useFormatter();
+  const refresh = useAsyncAction(onRefresh);
+
+  const allOption = {
+    filter: 'all',
+    label: t('filters.all'),
+    categories: PROMOTION_CATEGORIES,
+  } as const;
+  const options = [
+    {
+      filter: 'preferred',
+      label: t('filters.preferred'),
+      categories: preferredCategories,
+    } as const,
+    allOption,
+    ...PROMOTION_CATEGORIES.filter((category) =>
+      items.some(({ promotion }) => promotion.category === category),
+    ).map((category) => ({
+      filter: category,
+      label: t(`categories.${category}`),
+      categories: [category],
+    })),
+  ].filter(({ categories }) => categories.length > 0);
+  const selectedOption = options.find(({ filter }) => filter === selectedFilter) ?? allOption;
+  const visibleItems = filterFeedItems(items, selectedOption.categories, searchText);
+
+  /** Keeps the search text if it matches in another category. */
+  function widenSearch(): void {
+    setSelectedFilter('all');
+    if (filterFeedItems(items, PROMOTION_CATEGORIES, searchText).length === 0) setSearchText('');
+  }
+
+  return (
+    <>
+      <Section>
+        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+      </Section>
+      <ChipRow>
+        {options.map(({ filter, label }) => (
+          <Chip
+            key={filter}
+            role="radio"
+            label={label}
+            isSelected={filter === selectedOption.filter}
+            onPress={() => setSelectedFilter(filter)}
+          />
+        ))}
+      </ChipRow>
+      {visibleItems.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          title={t('noMatch')}
+          action={{ label: t('showAll'), onPress: widenSearch }}
+        />
+      ) : (
+        <FlashList
+          key={selectedOption.filter}
+          data={visibleItems}
+          keyExtractor={({ promotion }) => promotion.id}
+          renderItem={({ item: { promotion, place, distanceMeters } }) => (
+            <PromotionRow
+              promotion={promotion}
+              subtitle={
+                showsDistance ? `${place.name} · ${formatDistance(distanceMeters)}` : place.name
+              }
+              onPress={() => openPlace(place.id)}
+            />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          refreshing={refresh.isRunning}
+          onRefresh={refresh.run}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { LegendKey, ListRow } from '../../../ui';
+import { usePlaceQuery } from '../../places';
+import { PromotionKey } from '../../promotions';
+import type { OwnSubmission } from '../own-submission';
+import { SubmissionStatus } from './submission-status';
+
+interface SubmissionRowProps {
+  submission: OwnSubmission;
+  onSelect: (id: string) => void;
+}
+
+export function SubmissionRow({ submission, onSelect }: SubmissionRowProps) {
+  const { t } = useTranslation('submissions');
+  const { formatDate } = useFormatter();
+  const { id, title, content, createdAt } = submission;
+  const typeName = t(`types.${content.type}`);
+  return (
+    <ListRow
+      title={title || typeName}
+      subtitle={`${typeName} · ${formatDate(Date.parse(createdAt))}`}
+      leading={<SubmissionKey content={content} />}
+      onPress={() => onSelect(id)}
+    >
+      <SubmissionStatus {...submission} />
+    </ListRow>
+  );
+}
+
+function SubmissionKey({ content }: Pick<OwnSubmission, 'content'>) {
+  switch (content.type) {
+    case 'place':
+      return <LegendKey kind={`place:${content.place.category}`} />;
+    case 'event':
+      return <LegendKey kind={`place:${content.event.kind}`} />;
+    case 'listing':
+    case 'revision':
+      return <LegendKey kind={`place:${content.listing.category}`} />;
+    case 'claim':
+    case 'wrongInfo':
+      return <PlaceKey placeId={content.placeId} />;
+    case 'promotion':
+      return <PromotionKey category={content.promotion.category} />;
+    case 'fixedCamera':
+    case 'goneCamera':
+      return <LegendKey kind="event:speedcam" />;
+    case 'longClosure':
+      return <LegendKey kind="event:closure" />;
+  }
+}
+
+function PlaceKey({ placeId }: { placeId: string }) {
+  const { data: place } = usePlaceQuery(['local-place', placeId], (places) =>
+    places.getPlace(placeId),
+  );
+  return <LegendKey kind={`place:${place?.category ?? 'shop'}`} isStale={!place} />;
+}

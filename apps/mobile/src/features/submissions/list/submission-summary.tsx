@@ -1,0 +1,37 @@
+import type { Formatter } from '@guide/core/format';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { Section, Text } from '../../../ui';
+import { formatEventPeriod } from '../../places';
+import { PromotionRow } from '../../promotions';
+import type { OwnSubmission } from '../own-submission';
+
+function listSummaryTexts(content: OwnSubmission['content'], formatter: Formatter): string[] {
+  switch (content.type) {
+    case 'place':
+      return [content.place.address, content.place.description];
+    case 'event': {
+      const { address, description } = content.event;
+      return [formatEventPeriod(content.event, formatter), address, description];
+    }
+    case 'listing':
+    case 'revision':
+      return [content.listing.address, content.listing.description];
+    case 'claim':
+      return [content.evidence];
+    case 'wrongInfo':
+      return [content.message];
+    default:
+      return [];
+  }
+}
+
+export function SubmissionSummary({ content }: Pick<OwnSubmission, 'content'>) {
+  const text = listSummaryTexts(content, useFormatter()).filter(Boolean).join('\n');
+  if (content.type === 'promotion') return <PromotionRow promotion={content.promotion} />;
+  if (!text) return null;
+  return (
+    <Section>
+      <Text selectable>{text}</Text>
+    </Section>
+  );
+}

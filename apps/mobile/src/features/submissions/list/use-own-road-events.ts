@@ -1,0 +1,29 @@
+import type { RouteResponse } from '@guide/core/api';
+import { roadEventRoutes } from '@guide/core/road-events';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { usePolledQuery } from '../../../hooks/use-polled-query';
+import { useRuntime } from '../../../hooks/use-runtime';
+
+export type OwnRoadEvent = RouteResponse<typeof roadEventRoutes.listOwnEvents>['events'][number] & {
+  /** The report has not reached the server. */
+  isPending?: boolean;
+};
+
+/** Lists the member's road reports, newest first, including those that wait for a connection. */
+export function useOwnRoadEvents() {
+  const { store, reportStore } = useRuntime().roadEvents;
+  const localEvents = useStore(store, (state) => state.events);
+  const query = usePolledQuery(
+    ['own-road-events'],
+    async (api) => (await api.request(roadEventRoutes.listOwnEvents, {})).events,
+  );
+  const { data: storedEvents = [], refetch } = query;
+  useEffect(() => reportStore.subscribe(() => void refetch()), [refetch, reportStore]);
+
+  const queuedEvents = localEvents
+    .filter(({ id, isPending }) => isPending && !storedEvents.some((event) => event.id === id))
+    .reverse();
+  const events: OwnRoadEvent[] = [...queuedEvents, ...storedEvents];
+  return { query, events };
+}

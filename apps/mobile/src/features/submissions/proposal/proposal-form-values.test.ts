@@ -1,0 +1,31 @@
+import { expect, it } from 'vitest';
+import {
+  createProposalFormSchema,
+  createProposalFormValues,
+  type ProposalFormValues,
+} from './proposal-form-values';
+
+const schema = createProposalFormSchema(Date.parse('2027-05-01T12:00:00Z'));
+
+function listInvalidFields(values: Partial<ProposalFormValues>) {
+  const { error } = schema.safeParse({
+    ...createProposalFormValues('cycling', { lat: 47.5, lon: 19 }),
+    name: 'Esti kör',
+    ...values,
+  });
+  return [...new Set(error?.issues.flatMap(({ path }) => path))];
+}
+
+it.each([
+  ['is running', '2027-05-01T10:00:00Z', '2027-05-01T14:00:00Z', []],
+  ['has ended', '2027-05-01T10:00:00Z', '2027-05-01T11:00:00Z', ['endAt']],
+  ['ends before its start', '2027-05-02T10:00:00Z', '2027-05-01T14:00:00Z', ['endAt']],
+  ['has no dates', '', '', ['startAt', 'endAt']],
+])('checks an event that %s', (_, startAt, endAt, expectedFields) => {
+  expect(listInvalidFields({ type: 'event', startAt, endAt })).toEqual(expectedFields);
+  expect(listInvalidFields({ type: 'place', startAt, endAt })).toEqual([]);
+});
+
+it('refuses a pin that was never set', () => {
+  expect(listInvalidFields({ lat: NaN, lon: NaN })).toEqual(['lat', 'lon']);
+});
