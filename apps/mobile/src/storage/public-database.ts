@@ -1,37 +1,63 @@
 import type { PlatformServices } from '../platform/platform-services';
 import { createDatabase, type Database } from './database';
-import { readValue } from './key-value-table';
+import { deleteValue, readValue } from './key-value-table';
 
 const DATABASE_NAME = 'public.db';
 export const BUNDLE_ID_KEY = 'bundle-id';
+
+/** The text of SQLITE_CORRUPT. The drivers have no error code in common. */
+const CORRUPTION_MESSAGE = 'database disk image is malformed';
+
+/** A launch reads few pages. Damage that a later query finds makes the next one replace the file. */
+function invalidateOnCorruption(database: Database): Database {
+  async function handleError(error: unknown): Promise<never> {
+    if (String(error).includes(CORRUPTION_MESSAGE)) await deleteValue(database, BUNDLE_ID_KEY);
+    throw error;
+  }
+  return {
+    ...database,
+    selectRows: <TRow>(...query: Parameters<Database['selectRows']>) =>
+      database.selectRows<TRow>(...query).catch(handleError),
+    runTransaction: (task) => database.runTransaction(task).catch(handleError),
+  };
+}
 
 /**
  * Opens the database of public data and passes it to `loadContents`. It has no migrations: a copy
  * that is missing, damaged or from another app version is replaced by the bundled one.
  */
 export async function openPublicDatabase<TContents>(
-  { databases, dataset }: Pick<PlatformServices, 'databases' | 'dataset'>,
+  platform: Pick<PlatformServices, 'databases' | 'dataset' | 'reportError'>,
   bundleId: string,
   loadContents: (database: Database) => Promise<TContents>,
 ): Promise<TContents> {
-  async function openInstalledDatabase(): Promise<TContents> {
-    const database = createDatabase(await databases.openConnection(DATABASE_NAME));
+  async function openInstalledDatabase(expectedBundleId?: string): Promise<TContents> {
+    const database = createDatabase(await platform.databases.openConnection(DATABASE_NAME));
     try {
       const installedBundleId = await readValue(database, BUNDLE_ID_KEY);
-      if (installedBundleId !== bundleId) {
-        throw new Error(`${DATABASE_NAME} has bundleId ${installedBundleId}, expected ${bundleId}`);
+      if (expectedBundleId !== undefined && installedBundleId !== expectedBundleId) {
+        throw new Error(
+          `${DATABASE_NAME} has bundleId ${installedBundleId}, expected ${expectedBundleId}`,
+        );
       }
-      return await loadContents(database);
+      return await loadContents(invalidateOnCorruption(database));
     } catch (error) {
       await database.close();
       throw error;
     }
   }
 
-  try {
-    return await openInstalledDatabase();
-  } catch {
-    await dataset.installPublicDatabase(DATABASE_NAME);
-    return openInstalledDatabase();
+  async function replaceDatabase(): Promise<TContents> {
+    try {
+      await platform.dataset.installPublicDatabase(DATABASE_NAME);
+    } catch (installError) {
+      // An update on a full disk must not lock the user out of their cards and parking session.
+      const contents = await openInstalledDatabase().catch(() => Promise.reject(installError));
+      platform.reportError(installError);
+      return contents;
+    }
+    return openInstalledDatabase(bundleId);
   }
+
+  return openInstalledDatabase(bundleId).catch(replaceDatabase);
 }

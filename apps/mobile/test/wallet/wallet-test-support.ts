@@ -1,6 +1,10 @@
 import type { CardContent } from '@guide/core/cards';
 import type { TestDevice } from '../test-device';
 
+/** One pixel. */
+export const PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg==';
+
 export function createCardContent(overrides: Partial<CardContent> = {}): CardContent {
   return {
     name: 'Kőrösi Pékség',
@@ -13,9 +17,9 @@ export function createCardContent(overrides: Partial<CardContent> = {}): CardCon
   };
 }
 
-/** The second round sends what the first one queued, and fetches what other devices sent in it. */
+/** A feed read can queue a card, whose upload can queue a photo, hence three rounds. */
 export async function synchronizeDevices(...devices: TestDevice[]): Promise<void> {
-  for (let round = 0; round < 2; round += 1) {
+  for (let round = 0; round < 3; round += 1) {
     await Promise.all(devices.map((device) => device.runtime.sync.runAllTasks()));
   }
 }

@@ -31,6 +31,12 @@ export const CARD_COLORS = {
   black: '#22282B',
 } as const;
 
+/** Cycles through the palette, so that cards without a chosen colour still differ in the grid. */
+export function selectDefaultCardColor(index: number): string {
+  const colors = Object.values(CARD_COLORS);
+  return colors[index % colors.length] ?? CARD_COLORS.green;
+}
+
 export const cardContentSchema = barcodeSchema.extend({
   name: z.string().trim().min(1).max(CARD_LIMITS.maxNameLength),
   /** The number on the card, where it differs from the encoded value. */

@@ -8,6 +8,7 @@ export function getWalletErrorMessage(t: TFunction<'wallet'>, error: unknown): s
     return t('errors.walletFull', { limit: CARD_LIMITS.maxCardCount });
   if (!(error instanceof CardImportError)) return undefined;
   return t(`importErrors.${error.code}`, {
+    limit: CARD_LIMITS.maxCardCount,
     rowNumber: error.rowNumber,
     columnName: error.columnName,
     archiveMegabytes: CARD_LIMITS.maxArchiveBytes / 2 ** 20,

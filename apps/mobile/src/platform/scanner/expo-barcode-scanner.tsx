@@ -1,6 +1,6 @@
-import { BARCODE_SYMBOLOGIES } from '@guide/core/cards';
+import { BARCODE_SYMBOLOGIES, type BarcodeScan } from '@guide/core/cards';
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BarcodeScannerProps } from './barcode-scanner';
 
@@ -9,6 +9,7 @@ const SCANNER_SETTINGS = { barcodeTypes: [...BARCODE_SYMBOLOGIES] };
 export function ExpoBarcodeScanner({ isTorchEnabled, onScan, onFailure }: BarcodeScannerProps) {
   const [permission, requestPermission] = useCameraPermissions({ get: false });
   const reportFailure = useEffectEvent(onFailure);
+  const scannedKeysRef = useRef(new Set<string>());
 
   useEffect(() => {
     requestPermission().then(
@@ -19,6 +20,13 @@ export function ExpoBarcodeScanner({ isTorchEnabled, onScan, onFailure }: Barcod
     );
   }, [requestPermission]);
 
+  /** One frame can misread a format without a check digit, so a second one must agree. */
+  function confirmScan(scan: BarcodeScan): void {
+    const key = `${scan.type}:${scan.data}`;
+    if (scannedKeysRef.current.has(key)) onScan(scan);
+    scannedKeysRef.current.add(key);
+  }
+
   if (!permission?.granted) return null;
   return (
     <CameraView
@@ -26,7 +34,7 @@ export function ExpoBarcodeScanner({ isTorchEnabled, onScan, onFailure }: Barcod
       facing="back"
       enableTorch={isTorchEnabled}
       barcodeScannerSettings={SCANNER_SETTINGS}
-      onBarcodeScanned={onScan}
+      onBarcodeScanned={confirmScan}
       onMountError={() => onFailure('unavailable')}
     />
   );

@@ -42,6 +42,10 @@ const EXPORTED_CARDS: CardContent[] = [
   },
   { ...DEFAULTS, name: 'Library', barcodeFormat: 'other', barcodeValue: '007', color: '#F5C518' },
 ];
+const ARCHIVE = createCatimaArchive(
+  EXPORTED_CARDS.map((content) => ({ content, photo: strToU8(content.name) })),
+);
+const CSV_BYTES = unzipSync(ARCHIVE)['catima.csv']!;
 const HEADER = '_id,store,note,cardid,barcodetype\n';
 
 function parseOrGetError(bytes: Uint8Array) {
@@ -53,10 +57,15 @@ function parseOrGetError(bytes: Uint8Array) {
   }
 }
 
-test('opens an export of the first release', () => {
-  const cards = parseCatimaExport(readFixture('export-1.zip'));
-  expect(cards.map((card) => card.content)).toEqual(EXPORTED_CARDS);
-  expect(cards[0]?.photo?.subarray(0, 2)).toEqual(Uint8Array.of(0xff, 0xd8));
+// zip4j, which Catima uses, wrote this file and encrypted-aes.zip. Sizes follow each entry's data.
+test('opens a streamed archive', () => {
+  expect(parseCatimaExport(readFixture('streamed.zip'))).toMatchObject([
+    { content: { name: 'Kőrösi' }, photo: expect.any(Uint8Array), hasSkippedPhoto: false },
+  ]);
+});
+
+test('an export keeps every field of a card', () => {
+  expect(parseCatimaExport(ARCHIVE).map((card) => card.content)).toEqual(EXPORTED_CARDS);
 });
 
 test('an export imports as the same cards and photos', () => {
@@ -81,14 +90,22 @@ test('an export imports as the same cards and photos', () => {
 });
 
 test('an export has the three tables of version 2, and no formula in a name or note', () => {
-  const files = unzipSync(createCatimaArchive(EXPORTED_CARDS.map((content) => ({ content }))));
-  const csv = strFromU8(files['catima.csv']!);
+  const csv = strFromU8(CSV_BYTES);
   expect(csv).toMatch(/^2\r\n\r\n_id\r\n\r\n_id,store,.*\r\n\r\ncardId,groupId\r\n$/s);
   expect(csv).toContain(`,'=1+1,"'-10%`);
 });
 
 test.each([
   ['spaces after commas', 'store, note, cardid, barcodetype\nBolt,"a, b", 007, CODE_128'],
+  ['mixed line breaks', 'store,note,barcodetype,cardid\nBolt,"a, b",CODE_128,007\r\n\r'],
+  [
+    'a delimiter in a group name',
+    `2\n\n_id\nDrug store; other\n\n${HEADER}1,Bolt,"a, b",007,CODE_128`,
+  ],
+  [
+    'an invalid colour, star and date',
+    'store,note,cardid,barcodetype,headercolor,starstatus,expiry\nBolt,"a, b",007,CODE_128,red,yes,soon',
+  ],
   ['version 1', `${HEADER}1,Bolt,"a, b",007,CODE_128\n`],
   [
     'a byte order mark and CRLF',
@@ -110,6 +127,24 @@ test('a barcode that cannot be drawn is kept as a number and flagged', () => {
   expect(cards.map((card) => card.isBarcodeUnsupported)).toEqual([true, true, false]);
 });
 
+test.each([
+  ['EAN_13', '599123456789', '5991234567894'],
+  ['EAN_8', '0012345', '00123457'],
+  ['UPC_A', '03600029145', '036000291452'],
+  ['UPC_E', '0425261', '04252614'],
+])(
+  '%s without a check digit keeps the bars that Catima drew',
+  (formatName, printedNumber, barcodeValue) => {
+    expect(
+      parseCatimaExport(strToU8(`${HEADER}1,A,,${printedNumber},${formatName}`)),
+    ).toMatchObject([{ content: { barcodeValue, printedNumber }, isBarcodeUnsupported: false }]);
+  },
+);
+
+test('an export declares UTF-8 only for a value that needs it', () => {
+  expect(strFromU8(CSV_BYTES).match(/\w*,UTF-8/g)).toEqual(['QR_CODE,UTF-8']);
+});
+
 function createArchiveWithDeclaredSize(originalSize: number): Uint8Array {
   const archive = Buffer.from(zipSync({ 'catima.csv': strToU8(HEADER) }, { level: 0 }));
   archive.writeUInt32LE(originalSize, archive.indexOf('PK\x01\x02') + 24);
@@ -117,8 +152,18 @@ function createArchiveWithDeclaredSize(originalSize: number): Uint8Array {
 }
 
 test.each([
-  ['an encrypted archive', readFixture('encrypted.zip'), { code: 'encrypted' }],
-  ['a truncated archive', readFixture('export-1.zip').subarray(0, 200), { code: 'corrupt' }],
+  ['an archive encrypted with AES', readFixture('encrypted-aes.zip'), { code: 'encrypted' }],
+  [
+    'an archive encrypted with ZipCrypto',
+    readFixture('encrypted-zipcrypto.zip'),
+    { code: 'encrypted' },
+  ],
+  [
+    'too many cards',
+    strToU8(HEADER + '1,A,,1,\n'.repeat(CARD_LIMITS.maxCardCount + 1)),
+    { code: 'tooManyCards' },
+  ],
+  ['a truncated archive', ARCHIVE.subarray(0, 200), { code: 'corrupt' }],
   [
     'an oversized archive',
     createArchiveWithDeclaredSize(CARD_LIMITS.maxArchiveBytes + 1),
@@ -140,18 +185,35 @@ test.each([
   expect(parseOrGetError(bytes)).toMatchObject(expectedError);
 });
 
-function createMutations(original: Uint8Array) {
-  const mutation = fc.tuple(fc.noBias(fc.nat(original.length - 1)), fc.nat(255));
-  return fc.array(mutation, { minLength: 1, maxLength: 3 }).map((mutations) => {
-    const bytes = original.slice();
-    for (const [index, value] of mutations) bytes[index] = value;
-    return bytes;
+/** Overwrites, inserts and removes bytes, or truncates the file. */
+function createMutations(original: Uint8Array): fc.Arbitrary<Uint8Array> {
+  const index = fc.noBias(fc.nat(original.length - 1));
+  const byte = fc.oneof(fc.nat(255), fc.constantFrom(0xff, ...strToU8('\0",;\r\n')));
+  const splice = fc.oneof(
+    { weight: 6, arbitrary: fc.tuple(index, fc.constant(1), fc.tuple(byte)) },
+    { weight: 2, arbitrary: fc.tuple(index, fc.nat(8), fc.array(byte, { maxLength: 8 })) },
+    { weight: 1, arbitrary: fc.tuple(index, fc.constant(Infinity), fc.constant([])) },
+  );
+  return fc.array(splice, { minLength: 1, maxLength: 3 }).map((splices) => {
+    const bytes = [...original];
+    for (const [start, deleteCount, items] of splices) bytes.splice(start, deleteCount, ...items);
+    return Uint8Array.from(bytes);
   });
 }
 
+test('a damaged encrypted archive gives a clear error', () => {
+  fc.assert(
+    fc.property(
+      createMutations(readFixture('encrypted-aes.zip')),
+      (bytes) => parseOrGetError(bytes) instanceof CardImportError,
+    ),
+    { numRuns: 1000 },
+  );
+});
+
 test('a damaged archive gives a clear error or the original cards, never other cards', () => {
   fc.assert(
-    fc.property(createMutations(readFixture('export-1.zip')), (bytes) => {
+    fc.property(createMutations(ARCHIVE), (bytes) => {
       const result = parseOrGetError(bytes);
       if (Array.isArray(result)) expect(result.map((card) => card.content)).toEqual(EXPORTED_CARDS);
     }),
@@ -161,7 +223,7 @@ test('a damaged archive gives a clear error or the original cards, never other c
 
 test('a damaged CSV gives a clear error or valid cards', () => {
   fc.assert(
-    fc.property(createMutations(unzipSync(readFixture('export-1.zip'))['catima.csv']!), (bytes) => {
+    fc.property(createMutations(CSV_BYTES), (bytes) => {
       const result = parseOrGetError(bytes);
       return (
         !Array.isArray(result) ||

@@ -1,5 +1,11 @@
-import { BARCODE_SYMBOLOGIES, findBarcodeIssue, type BarcodeFormat } from '../barcode';
-import { CARD_COLORS, cardContentSchema, type CardContent } from '../card';
+import {
+  BARCODE_SYMBOLOGIES,
+  findBarcodeIssue,
+  FIXED_DIGIT_COUNTS,
+  type Barcode,
+  type BarcodeFormat,
+} from '../barcode';
+import { cardContentSchema, selectDefaultCardColor, type CardContent } from '../card';
 import { CardImportError } from './import-error';
 
 /** Catima's columns, and `cardprogramid`, which it ignores. */
@@ -41,16 +47,13 @@ const CATIMA_FORMAT_NAMES: Record<BarcodeFormat, string> = {
   other: '',
 };
 
-const COLUMNS_BY_FIELD: Record<string, ColumnName> = {
-  name: 'store',
-  note: 'note',
-  cardProgramId: 'cardprogramid',
-};
+const LATIN_1 = 'ISO-8859-1';
 
 /** Values for which a card has no field of its own. */
 export interface CatimaDetails {
-  validFromMs?: number;
-  expiresAtMs?: number;
+  /** Epoch milliseconds, or the field's text if it is not an integer. So is `expiry`. */
+  validFrom?: number | string;
+  expiry?: number | string;
   /** The amount, followed by its currency code unless it counts points. */
   balance?: string;
 }
@@ -71,6 +74,35 @@ const unescapeFormula = (text: string) => text.replace(/^'(?='*[=+\-@\t\r])/, ''
 /** What a spreadsheet leaves of a long number, such as 5.99877E+12. The lost digits are unknown. */
 const ROUNDED_NUMBER_PATTERN = /^\d[.,]\d+E\+\d+$/;
 
+const isAscii = (text: string) => !/[\u0080-\uffff]/.test(text);
+
+function parseIntegerOrText(field: string): number | string | undefined {
+  const text = field.trim();
+  return /^-?\d{1,14}$/.test(text) ? Number(text) : text || undefined;
+}
+
+/** Returns `undefined` unless `field` is an ARGB integer. */
+function parseColor(field: string): string | undefined {
+  const argb = parseIntegerOrText(field);
+  if (typeof argb !== 'number') return undefined;
+  return `#${(argb & 0xffffff).toString(16).padStart(6, '0').toUpperCase()}`;
+}
+
+/** Returns the barcode that Catima draws for `value`, or `undefined` if this app cannot draw it. */
+function findDrawnBarcode(formatName: string, value: string): Barcode | undefined {
+  const barcodeFormat = BARCODE_SYMBOLOGIES.find(
+    (symbology) => CATIMA_FORMAT_NAMES[symbology] === formatName,
+  );
+  if (!barcodeFormat) return undefined;
+  // Catima's encoder, ZXing, appends the check digit to an EAN or UPC value that is one digit short.
+  const suffixes =
+    value.length + 1 === FIXED_DIGIT_COUNTS[barcodeFormat] ? [...'0123456789'] : [''];
+  return suffixes
+    .map((suffix) => ({ barcodeFormat, barcodeValue: value + suffix }))
+    .find((barcode) => !findBarcodeIssue(barcode));
+}
+
+/** Only the name, note and number can make a record invalid: a bad colour or date loses no card. */
 export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCard {
   function rejectField(columnName: ColumnName, reason: string): never {
     throw new CardImportError('invalidField', `Row ${rowNumber}, column ${columnName}: ${reason}`, {
@@ -79,46 +111,38 @@ export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCa
     });
   }
 
-  function parseInteger(columnName: ColumnName): number | undefined {
-    const text = record[columnName].trim();
-    if (text === '') return undefined;
-    return /^-?\d{1,15}$/.test(text)
-      ? Number(text)
-      : rejectField(columnName, 'expected an integer');
-  }
-
   const valueColumn = record.barcodeid === '' ? 'cardid' : 'barcodeid';
-  const barcodeValue = record[valueColumn];
-  if (ROUNDED_NUMBER_PATTERN.test(barcodeValue)) rejectField(valueColumn, 'the number is rounded');
+  const value = record[valueColumn];
+  if (ROUNDED_NUMBER_PATTERN.test(value)) rejectField(valueColumn, 'the number is rounded');
 
   const formatName = record.barcodetype.trim().toUpperCase();
-  const symbology = BARCODE_SYMBOLOGIES.find(
-    (barcodeFormat) =>
-      CATIMA_FORMAT_NAMES[barcodeFormat] === formatName &&
-      !findBarcodeIssue({ barcodeFormat, barcodeValue }),
-  );
+  const drawnBarcode = findDrawnBarcode(formatName, value);
+  const barcode = drawnBarcode ?? { barcodeFormat: 'other', barcodeValue: value };
   const isLatin1 =
-    record.barcodeencoding.trim().toUpperCase() === 'ISO-8859-1' &&
-    !/[\u0100-\uffff]/.test(barcodeValue);
-  const argbColor = parseInteger('headercolor');
+    record.barcodeencoding.trim().toUpperCase() === LATIN_1 &&
+    !isAscii(value) &&
+    !/[\u0100-\uffff]/.test(value);
 
   const result = cardContentSchema.safeParse({
     name: unescapeFormula(record.store),
-    barcodeFormat: symbology ?? 'other',
-    barcodeValue,
-    ...(isLatin1 && { barcodeEncoding: 'ISO-8859-1' }),
-    ...(record.cardid && record.cardid !== barcodeValue && { printedNumber: record.cardid }),
-    color:
-      argbColor === undefined
-        ? CARD_COLORS.green
-        : `#${(argbColor & 0xffffff).toString(16).padStart(6, '0').toUpperCase()}`,
+    ...barcode,
+    ...(isLatin1 && { barcodeEncoding: LATIN_1 }),
+    ...(record.cardid &&
+      record.cardid !== barcode.barcodeValue && { printedNumber: record.cardid }),
+    color: parseColor(record.headercolor) ?? selectDefaultCardColor(record.store.length),
     note: unescapeFormula(record.note),
-    isFavorite: parseInteger('starstatus') === 1,
+    isFavorite: Number(record.starstatus) === 1,
     ...(record.cardprogramid && { cardProgramId: record.cardprogramid }),
   });
   if (!result.success) {
     const [issue] = result.error.issues;
-    rejectField(COLUMNS_BY_FIELD[String(issue?.path[0])] ?? 'cardid', String(issue?.message));
+    const columnsByField: Record<string, ColumnName> = {
+      name: 'store',
+      note: 'note',
+      printedNumber: 'cardid',
+      cardProgramId: 'cardprogramid',
+    };
+    rejectField(columnsByField[String(issue?.path[0])] ?? valueColumn, String(issue?.message));
   }
 
   const hasBalance = Number(record.balance) !== 0;
@@ -126,11 +150,11 @@ export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCa
     catimaId: record._id.trim(),
     content: result.data,
     details: {
-      validFromMs: parseInteger('validfrom'),
-      expiresAtMs: parseInteger('expiry'),
+      validFrom: parseIntegerOrText(record.validfrom),
+      expiry: parseIntegerOrText(record.expiry),
       balance: hasBalance ? `${record.balance} ${record.balancetype}`.trim() : undefined,
     },
-    isBarcodeUnsupported: formatName !== '' && !symbology,
+    isBarcodeUnsupported: formatName !== '' && !drawnBarcode,
   };
 }
 
@@ -147,7 +171,8 @@ export function formatCardRecord(content: CardContent, catimaId: number): CardRe
     cardid: content.printedNumber ?? content.barcodeValue,
     barcodeid: content.printedNumber === undefined ? '' : content.barcodeValue,
     barcodetype: CATIMA_FORMAT_NAMES[content.barcodeFormat],
-    barcodeencoding: content.barcodeEncoding ?? 'UTF-8',
+    // Catima marks a UTF-8 symbol with an ECI segment, which some tills reject.
+    barcodeencoding: isAscii(content.barcodeValue) ? LATIN_1 : (content.barcodeEncoding ?? 'UTF-8'),
     // Opaque ARGB as a signed 32-bit integer.
     headercolor: String(0xff000000 | Number.parseInt(content.color.slice(1), 16)),
     starstatus: content.isFavorite ? '1' : '0',

@@ -21,6 +21,20 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
+function parseRows(text: string): Papa.ParseResult<string[]> {
+  // The parser accepts one kind of line break. Those within quotes belong to a value.
+  const csv = text.replace(/("[^"]*")|\r\n?/g, (_, quotedField?: string) => quotedField ?? '\n');
+  // The tables differ in width, which defeats the parser's own delimiter detection.
+  const [, separator = ','] =
+    /([,;\t] ?)"?cardid\b/i.exec(csv) ?? /\bcardid[" ]*([,;\t] ?)/i.exec(csv) ?? [];
+  return Papa.parse<string[]>(csv, {
+    delimiter: separator[0],
+    newline: '\n',
+    // A leading space belongs to a value, unless the header is padded too.
+    transform: (cell) => (separator.endsWith(' ') ? cell.trimStart() : cell),
+  });
+}
+
 const normalizeHeader = (row: string[]) => row.map((cell) => cell.trim().toLowerCase());
 
 function hasColumns(row: string[], columnNames: string[]): boolean {
@@ -41,14 +55,7 @@ export function parseCatimaCsv(bytes: Uint8Array): CatimaCard[] {
   if (bytes.length > CARD_LIMITS.maxCsvBytes) {
     throw new CardImportError('oversized', `The CSV exceeds ${CARD_LIMITS.maxCsvBytes} bytes`);
   }
-  const text = decodeText(bytes);
-  // The tables differ in width, which defeats the parser's own delimiter detection.
-  const [, delimiter = ',', padding] = /(?:store|cardid)[" ]*([,;\t])( ?)/i.exec(text) ?? [];
-  const { data: rows, errors } = Papa.parse<string[]>(text, {
-    delimiter,
-    // A leading space belongs to a value, unless the header is padded too.
-    transform: (cell) => (padding ? cell.trimStart() : cell),
-  });
+  const { data: rows, errors } = parseRows(decodeText(bytes));
 
   const version = Number(rows[0]?.[0]);
   const headerIndex = rows.findIndex((row) => hasColumns(row, ['store', 'cardid']));
@@ -67,6 +74,12 @@ export function parseCatimaCsv(bytes: Uint8Array): CatimaCard[] {
     if (hasColumns(row, ['cardid', 'groupid'])) break;
     if (row.length !== header.length) {
       throw createRowError(rowIndex, `expected ${header.length} fields, received ${row.length}`);
+    }
+    if (cards.length === CARD_LIMITS.maxCardCount) {
+      throw new CardImportError(
+        'tooManyCards',
+        `The file holds more than ${CARD_LIMITS.maxCardCount} cards`,
+      );
     }
     const record = Object.fromEntries(
       CARD_COLUMNS.map((columnName) => [columnName, row[header.indexOf(columnName)] ?? '']),

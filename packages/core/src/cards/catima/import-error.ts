@@ -2,6 +2,7 @@ export type CardImportErrorCode =
   | 'encrypted'
   | 'corrupt'
   | 'oversized'
+  | 'tooManyCards'
   | 'notCatima'
   | 'notUtf8'
   | 'unsupportedVersion'

@@ -1,19 +1,18 @@
-import { ApiError, type ApiClient } from '@guide/core/api';
+import type { ApiClient } from '@guide/core/api';
 import { cardRoutes } from '@guide/core/cards';
 import { fetchFeedChanges } from '@guide/core/feeds';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
-import { fromByteArray } from 'base64-js';
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { createSerialQueue } from '../../../storage/serial-queue';
 import { listCards, readLocalCard } from './card-table';
 import { applyCardChanges, applyUploadResult } from './merge-server-versions';
 import { readCursor, registerOwner } from './owner-table';
-import { deleteUnreferencedPhotos, listMissingPhotos, readPhoto, writePhoto } from './photo-table';
+import { startPhotoSync } from './photo-sync';
+import { deleteUnreferencedPhotos } from './photo-table';
 import { GUEST_OWNER_ID, transferWallet, type WalletScope } from './wallet-schema';
 import type { WalletStore } from './wallet-store';
-
-const JPEG_MARKER_PREFIX = 0xff;
 
 export interface WalletTransaction extends WalletScope {
   /** Does nothing for a guest. */
@@ -22,13 +21,12 @@ export interface WalletTransaction extends WalletScope {
 
 export type CardSync = Awaited<ReturnType<typeof startCardSync>>;
 
-export async function startCardSync(
-  { userDatabase, session, outbox, sync, platform }: RuntimeContext,
-  { store, getScope, reloadCards }: WalletStore,
-) {
-  // Uploads and feed reads take turns, so a response is never older than what is already stored.
+export async function startCardSync(context: RuntimeContext, walletStore: WalletStore) {
+  const { userDatabase, session, outbox, sync, platform } = context;
+  const { getScope, reloadCards } = walletStore;
+  const photoSync = await startPhotoSync(context, walletStore);
+  // Uploads and feed reads are serialized, so a response is never older than what is already stored.
   const enqueueRequest = createSerialQueue();
-  const enqueuePhotoDownload = createSerialQueue();
 
   /** An outbox entry names only the card, so repeated offline edits cost one upload. */
   async function uploadCard(api: ApiClient, ownerId: string, cardId: string): Promise<void> {
@@ -47,13 +45,8 @@ export async function startCardSync(
     );
     if (version.versionId !== localCard.version.versionId) await reloadCards();
 
-    const photoId = isPhotoMissing ? version.content?.photoId : undefined;
-    const imageBase64 = await readPhoto(scope, photoId);
-    if (photoId === undefined || imageBase64 === null) return;
-    await api.request(cardRoutes.uploadPhoto, {
-      params: { id: cardId, photoId },
-      body: { imageBase64 },
-    });
+    const missingPhotoId = isPhotoMissing ? version.content?.photoId : undefined;
+    await photoSync.replaceUpload(ownerId, cardId, missingPhotoId);
   }
 
   const uploads = await outbox.openQueue({
@@ -104,23 +97,6 @@ export async function startCardSync(
     );
   }
 
-  async function downloadPhotos(api: ApiClient, scope: WalletScope): Promise<void> {
-    for (const params of await listMissingPhotos(scope)) {
-      const bytes = await api
-        .requestBytes(cardRoutes.getPhoto, { params })
-        .catch((error: unknown) => {
-          // The device that took the photo has not uploaded it yet.
-          if (error instanceof ApiError && error.problem.status === 404) return null;
-          throw error;
-        });
-      if (session.getUserId() !== scope.ownerId) return;
-      // A captive portal answers with a page of its own.
-      if (bytes?.[0] !== JPEG_MARKER_PREFIX) continue;
-      await writePhoto(scope, params.photoId, fromByteArray(bytes));
-      store.setState((state) => ({ downloadedPhotoCount: state.downloadedPhotoCount + 1 }));
-    }
-  }
-
   async function synchronize(): Promise<void> {
     const scope = getScope();
     if (scope.ownerId === GUEST_OWNER_ID) return;
@@ -128,7 +104,15 @@ export async function startCardSync(
     await adoptGuestCards();
     const api = session.createUserApi(scope.ownerId);
     await enqueueRequest(() => downloadChanges(api, scope));
-    await enqueuePhotoDownload(() => downloadPhotos(api, scope));
+    await photoSync.downloadPhotos(api, scope);
+  }
+
+  const getUploadState = () => ({
+    entries: [...uploads.store.getState().entries, ...photoSync.uploads.getState().entries],
+  });
+  const uploadStore = createStore(getUploadState);
+  for (const queueStore of [uploads.store, photoSync.uploads]) {
+    queueStore.subscribe(() => uploadStore.setState(getUploadState()));
   }
 
   session.addUserListener(async () => {
@@ -136,5 +120,5 @@ export async function startCardSync(
     await reloadCards();
   });
   sync.registerTask({ intervalMs: MINUTE_MS, synchronize });
-  return { uploads: uploads.store, runTransaction, synchronize };
+  return { uploads: uploadStore, runTransaction, synchronize };
 }

@@ -37,16 +37,17 @@ export function createCardTransfer(
   { getScope }: WalletStore,
   { runTransaction }: CardSync,
 ) {
-  function appendDetails(
-    note: string,
-    { balance, validFromMs, expiresAtMs }: CatimaDetails,
-  ): string {
-    const { formatDate } = getFormatter(selectLanguage([i18n.language]));
+  function formatDetailDate(date: number | string): string {
+    if (typeof date === 'string') return date;
+    return getFormatter(selectLanguage([i18n.language])).formatDate(date);
+  }
+
+  function appendDetails(note: string, { balance, validFrom, expiry }: CatimaDetails): string {
     const lines = [
       note,
       balance && i18n.t('wallet:transfer.balance', { balance }),
-      validFromMs && i18n.t('wallet:transfer.validFrom', { date: formatDate(validFromMs) }),
-      expiresAtMs && i18n.t('wallet:transfer.expires', { date: formatDate(expiresAtMs) }),
+      validFrom && i18n.t('wallet:transfer.validFrom', { date: formatDetailDate(validFrom) }),
+      expiry && i18n.t('wallet:transfer.expires', { date: formatDetailDate(expiry) }),
     ];
     return lines.filter(Boolean).join('\n').slice(0, CARD_LIMITS.maxNoteLength);
   }

@@ -38,7 +38,7 @@ export async function createWalletService(context: RuntimeContext) {
   return {
     ...createCardTransfer(context, walletStore, cardSync),
     store,
-    /** The outbox entries, whose ids are card ids. */
+    /** The outbox entries of cards, then those of photos. Their ids are card ids. */
     uploads,
     synchronize: () => sync.runTask(cardSync.synchronize),
     retryRejectedUploads: () => runTransaction(enqueueRejectedUploads),

@@ -116,6 +116,7 @@ export const wallet = {
     corrupt: 'The file is damaged or incomplete. Export or copy it again.',
     oversized:
       'The file is too large. The limit is {{archiveMegabytes}} MB for an unpacked ZIP and {{csvMegabytes}} MB for a CSV.',
+    tooManyCards: 'The file has more than {{limit}} cards, which is the most that a wallet holds.',
     notCatima: 'This is not a Catima export. Choose the ZIP or CSV file that Catima saved.',
     notUtf8:
       'This is neither a ZIP nor a UTF-8 CSV file. Choose the original export, or save it as “CSV UTF-8”.',

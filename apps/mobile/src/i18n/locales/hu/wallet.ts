@@ -121,6 +121,7 @@ export const wallet: typeof en = {
     corrupt: 'A fájl sérült vagy hiányos. Exportáld vagy másold át újra.',
     oversized:
       'A fájl túl nagy. A ZIP kicsomagolva legfeljebb {{archiveMegabytes}} MB, a CSV legfeljebb {{csvMegabytes}} MB lehet.',
+    tooManyCards: 'A fájlban túl sok kártya van. A tárcába legfeljebb {{limit}} fér.',
     notCatima: 'Ez nem Catima-export. Válaszd a Catima által mentett ZIP- vagy CSV-fájlt.',
     notUtf8:
       'Ez nem ZIP-fájl, és nem is UTF-8 kódolású CSV. Válaszd az eredeti exportot, vagy mentsd „CSV UTF-8” formátumban.',

@@ -1,0 +1,60 @@
+import { ApiError, type ApiClient } from '@guide/core/api';
+import { cardRoutes } from '@guide/core/cards';
+import { fromByteArray } from 'base64-js';
+import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { createSerialQueue } from '../../../storage/serial-queue';
+import { listMissingPhotos, readPhoto, writePhoto } from './photo-table';
+import type { WalletScope } from './wallet-schema';
+import type { WalletStore } from './wallet-store';
+
+const JPEG_MARKER_PREFIX = 0xff;
+
+/** Photos have their own queue: one that times out on a slow connection must not delay any card. */
+export async function startPhotoSync(
+  { userDatabase, session, outbox }: RuntimeContext,
+  { store }: WalletStore,
+) {
+  const enqueueDownload = createSerialQueue();
+  const uploads = await outbox.openQueue({
+    type: 'card-photo',
+    payloadSchema: cardRoutes.uploadPhoto.params,
+    async sendPayload(params, { api, userId }) {
+      const imageBase64 = await readPhoto({ sql: userDatabase, ownerId: userId }, params.photoId);
+      if (imageBase64 === null) return;
+      await api.request(cardRoutes.uploadPhoto, { params, body: { imageBase64 } });
+    },
+  });
+
+  /** Replaces the card's photo upload. Without `photoId` it removes a waiting or rejected one. */
+  async function replaceUpload(userId: string, id: string, photoId?: string): Promise<void> {
+    if (photoId !== undefined) {
+      await uploads.addEntry({ userId, id, payload: { id, photoId } });
+    } else if (uploads.store.getState().entries.some((entry) => entry.id === id)) {
+      await uploads.removeEntry(id);
+    }
+  }
+
+  async function downloadPhotos(api: ApiClient, scope: WalletScope): Promise<void> {
+    for (const params of await listMissingPhotos(scope)) {
+      const bytes = await api
+        .requestBytes(cardRoutes.getPhoto, { params })
+        .catch((error: unknown) => {
+          // The device that took the photo has not uploaded it yet.
+          if (error instanceof ApiError && error.problem.status === 404) return null;
+          throw error;
+        });
+      if (session.getUserId() !== scope.ownerId) return;
+      // A captive portal answers with a page of its own.
+      if (bytes?.[0] !== JPEG_MARKER_PREFIX) continue;
+      await writePhoto(scope, params.photoId, fromByteArray(bytes));
+      store.setState((state) => ({ downloadedPhotoCount: state.downloadedPhotoCount + 1 }));
+    }
+  }
+
+  return {
+    uploads: uploads.store,
+    replaceUpload,
+    downloadPhotos: (api: ApiClient, scope: WalletScope) =>
+      enqueueDownload(() => downloadPhotos(api, scope)),
+  };
+}
