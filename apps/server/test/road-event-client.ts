@@ -7,7 +7,7 @@ import {
   type RoadEventReport,
   type RoadEventVote,
 } from '@guide/core/road-events';
-import { formatTimestamp } from '@guide/core/time';
+import { formatTimestamp, type Clock } from '@guide/core/time';
 import type { TestMember, TestServer } from './test-server';
 
 type Actor = Pick<TestMember, 'api'>;
@@ -15,14 +15,18 @@ type Actor = Pick<TestMember, 'api'>;
 /** Inside the sample's coverage, and far from its cameras. */
 const FIRST_POSITION = { lat: 47.45, lon: 19.15 };
 const POSITION_SPACING_METERS = 400;
+const GRID_SIZE = 15;
 
 /** Shorthands for the road event routes. An omitted member is a new one. */
-export function createRoadEventClient(server: TestServer) {
+export function createRoadEventClient(server: TestServer<Clock>) {
   let positionCount = 0;
 
-  /** Returns a position where no earlier one of this client can be a duplicate. */
+  /** Returns the next position of a grid, too far from the others for a duplicate. */
   function createPosition(): Coordinates {
-    const [rowIndex, columnIndex] = [Math.floor(positionCount / 15), positionCount % 15];
+    const [rowIndex, columnIndex] = [
+      Math.floor(positionCount / GRID_SIZE) % GRID_SIZE,
+      positionCount % GRID_SIZE,
+    ];
     positionCount += 1;
     const rowStart = offsetCoordinates(FIRST_POSITION, 0, rowIndex * POSITION_SPACING_METERS);
     return offsetCoordinates(rowStart, 90, columnIndex * POSITION_SPACING_METERS);

@@ -12,7 +12,7 @@ import type { Settings } from '../settings';
 import { ProblemError, sendProblem } from './problems';
 
 /** A route raises it with `maxBodyBytes`. */
-const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+export const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** Node closes only the connections that are idle when shutdown starts. The rest would delay it. */

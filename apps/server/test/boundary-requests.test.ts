@@ -1,0 +1,90 @@
+import { once } from 'node:events';
+import { request, type IncomingMessage } from 'node:http';
+import { formatRouteUrl, problemSchema, type RouteDefinition } from '@guide/core/api';
+import { afterAll, describe, expect, test } from 'vitest';
+import { z } from 'zod';
+import { DEFAULT_MAX_BODY_BYTES } from '../src/http/create-http-app';
+import { createLogger } from '../src/logger';
+import { applyMutation, listMutations, type Mutation } from './boundary-values';
+import { loadSampleDataset } from './load-sample-dataset';
+import { listSampleRequests } from './sample-requests';
+import type { SampleInput } from './sample-requests/request-sample';
+import { startTestServer } from './test-server';
+
+/** The samples' e-mail and postal addresses, access and push tokens, plate and card number. */
+const PERSONAL_DATA_PATTERN = /@example\.com|Minta utca|eyJ|PushToken|ABC123|\b0012345\b/;
+
+const logLines: string[] = [];
+const server = await startTestServer({
+  logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+});
+afterAll(() => server.close());
+await loadSampleDataset(server);
+const samples = await listSampleRequests(server);
+
+function listRouteMutations(route: RouteDefinition, input: SampleInput): Mutation[] {
+  return (['params', 'query', 'body'] as const).flatMap((name) => {
+    const schema = route[name];
+    if (!schema) return [];
+    const jsonSchema = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
+    // A URL always has a parameter object, so only its members vary.
+    return listMutations(jsonSchema, input[name], [name]).filter(
+      ({ path }) => name === 'body' || path.length > 1,
+    );
+  });
+}
+
+describe('a valid request succeeds, and no boundary value causes a server error', () => {
+  test.each(samples)('$route.method $route.path', async ({ route, prepareRequest }) => {
+    const firstRequest = await prepareRequest();
+    const firstResponse = await firstRequest.sendRequest(firstRequest.input);
+    expect(firstResponse.ok, await firstResponse.text()).toBe(true);
+
+    for (const mutation of listRouteMutations(route, firstRequest.input)) {
+      const { body } = applyMutation(firstRequest.input, mutation);
+      const isBodyInvalid = route.body?.safeParse(body).success === false;
+      // Only a request that may reach the handler needs records of its own.
+      const { input, sendRequest } =
+        isBodyInvalid || route.method === 'GET' ? firstRequest : await prepareRequest();
+      const response = await sendRequest(applyMutation(input, mutation));
+      const text = await response.text();
+
+      const description = `${mutation.path.join('.')} = ${JSON.stringify(mutation.value)?.slice(0, 60)}`;
+      expect.soft(response.status, description).toBeLessThan(500);
+      if (isBodyInvalid) expect.soft(response.status, description).toBe(400);
+      if (!response.ok)
+        expect.soft(problemSchema.safeParse(JSON.parse(text)).error, description).toBeUndefined();
+    }
+  });
+});
+
+describe('an oversized body is refused before it arrives', () => {
+  const bodySamples = samples.filter(({ route }) => route.body);
+  test.each(bodySamples)('$route.method $route.path', async ({ route, prepareRequest }) => {
+    const { input } = await prepareRequest();
+    const { accessToken } = await server.createMember({ role: 'moderator' });
+    const upload = request(formatRouteUrl(server.url, route, input), {
+      method: route.method,
+      headers: {
+        authorization: `Bearer ${accessToken}`,
+        'content-type': 'application/json',
+        'content-length': (route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES) + 1,
+      },
+    });
+    upload.flushHeaders();
+    const [response] = (await once(upload, 'response')) as [IncomingMessage];
+    upload.destroy();
+    expect(response.statusCode).toBe(413);
+  });
+});
+
+test('every route still succeeds, and logs no address, token, plate or card number', async () => {
+  for (const { route, prepareRequest } of samples) {
+    const { input, sendRequest } = await prepareRequest();
+    expect.soft((await sendRequest(input)).status, route.path).toBeLessThan(300);
+  }
+  const requestLines = logLines.filter((line) => line.includes('"reqId"'));
+  expect(requestLines.length).toBeGreaterThan(samples.length);
+  expect(requestLines.filter((line) => line.includes('127.0.0.1'))).toEqual([]);
+  expect(logLines.filter((line) => PERSONAL_DATA_PATTERN.test(line))).toEqual([]);
+});

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { moderationRoutes, submissionRoutes, type SubmissionContent } from '@guide/core/moderation';
+import { photoRoutes } from '@guide/core/photos';
+import { placeModerationRoutes } from '@guide/core/places';
+import { promotionRoutes } from '@guide/core/promotions';
+import { DAY_MS } from '@guide/core/time';
+import {
+  createImage,
+  createListing,
+  createPromotionContent,
+  publishContent,
+  publishListing,
+  submitContent,
+  uploadPhoto,
+} from '../business-fixtures';
+import { defineSample, REASON, type SampleContext } from './request-sample';
+
+export async function createImageBody() {
+  return { imageBase64: (await createImage().jpeg().toBuffer()).toString('base64') };
+}
+
+function publishShop({ member, moderator }: SampleContext): Promise<string> {
+  return publishListing(member, moderator);
+}
+
+async function publishPromotion(context: SampleContext): Promise<string> {
+  const content = createPromotionContent(await publishShop(context));
+  return publishContent(context.member, context.moderator, content);
+}
+
+function defineSubmissionSample(
+  createContent: (context: SampleContext) => Promise<SubmissionContent>,
+) {
+  return defineSample(submissionRoutes.createSubmission, async (context) => ({
+    body: { id: randomUUID(), content: await createContent(context) },
+  }));
+}
+
+export const BUSINESS_SAMPLES = [
+  defineSubmissionSample(async (context) => ({
+    type: 'revision',
+    placeId: await publishShop(context),
+    listing: createListing({ name: 'Új név' }),
+  })),
+  defineSubmissionSample(async (context) => createPromotionContent(await publishShop(context))),
+  defineSubmissionSample(async ({ roadEvents: { getTimestamp } }) => ({
+    type: 'event',
+    event: {
+      ...createListing(),
+      kind: 'cycling',
+      startAt: getTimestamp(),
+      endAt: getTimestamp(DAY_MS),
+    },
+  })),
+  defineSample(submissionRoutes.withdrawSubmission, async ({ member }) => ({
+    params: { id: await submitContent(member, { type: 'listing', listing: createListing() }) },
+  })),
+  defineSample(moderationRoutes.decideItem, async ({ member }) => ({
+    params: { id: await submitContent(member, { type: 'listing', listing: createListing() }) },
+    body: { status: 'approved' as const },
+  })),
+  defineSample(photoRoutes.uploadPhoto, async () => ({
+    params: { id: randomUUID() },
+    body: await createImageBody(),
+  })),
+  defineSample(photoRoutes.getPhotoPreview, async ({ member }) => ({
+    params: { id: await uploadPhoto(member), variant: 'full' as const },
+  })),
+  defineSample(photoRoutes.getPhoto, async ({ member, moderator }) => {
+    const id = await uploadPhoto(member);
+    await publishListing(member, moderator, { photos: [id] });
+    return { params: { id, variant: 'full' as const } };
+  }),
+  defineSample(placeModerationRoutes.searchPlaces, () => ({ query: { search: 'patika' } })),
+  defineSample(placeModerationRoutes.savePlace, () => ({
+    params: { id: randomUUID() },
+    body: { ...createListing({ category: 'carpark' }), carPark: { tariffPerHour: 600 } },
+  })),
+  defineSample(placeModerationRoutes.removePlace, async (context) => ({
+    params: { id: await publishShop(context) },
+    body: REASON,
+  })),
+  defineSample(placeModerationRoutes.restorePlace, async (context) => {
+    const params = { id: await publishShop(context) };
+    await context.moderator.api.request(placeModerationRoutes.removePlace, {
+      params,
+      body: REASON,
+    });
+    return { params };
+  }),
+  defineSample(promotionRoutes.endPromotion, async (context) => ({
+    params: { id: await publishPromotion(context) },
+  })),
+  defineSample(promotionRoutes.removePromotion, async (context) => ({
+    params: { id: await publishPromotion(context) },
+    body: REASON,
+  })),
+];

@@ -1,0 +1,22 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { datasetRoutes, importRoutes } from '@guide/core/dataset';
+import { defineSample } from './request-sample';
+
+const CAR_PARK_CSV = 'Név;Szélesség;Hosszúság;Óradíj\nMinta parkoló;47,5;19,05;600 Ft';
+
+function createUploadInput() {
+  const fileBase64 = Buffer.from(CAR_PARK_CSV).toString('base64');
+  return {
+    body: { recordType: 'car-parks' as const, sourceName: `${randomUUID()}.csv`, fileBase64 },
+  };
+}
+
+export const DATASET_SAMPLES = [
+  defineSample(datasetRoutes.searchSettlements, () => ({ query: { searchText: 'buda' } })),
+  // One of the tiles of Budapest, so that repeated requests seldom hit a cache.
+  defineSample(datasetRoutes.getTile, () => ({
+    params: { zoom: 14, x: randomInt(9054, 9066), y: randomInt(5724, 5736) },
+  })),
+  defineSample(importRoutes.previewImport, createUploadInput),
+  defineSample(importRoutes.applyImport, createUploadInput),
+];

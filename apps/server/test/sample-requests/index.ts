@@ -1,0 +1,68 @@
+import { formatRouteUrl, type RouteDefinition } from '@guide/core/api';
+import { rateLimitWindows } from '../../src/rate-limits/tables';
+import { createRoadEventClient } from '../road-event-client';
+import type { TestServer } from '../test-server';
+import { ACCOUNT_SAMPLES } from './account-samples';
+import { BUSINESS_SAMPLES } from './business-samples';
+import { CARD_SAMPLES } from './card-samples';
+import { DATASET_SAMPLES } from './dataset-samples';
+import { PARKING_SAMPLES } from './parking-samples';
+import type { RequestSample, SampleInput } from './request-sample';
+import { ROAD_EVENT_SAMPLES } from './road-event-samples';
+
+const SAMPLES = [
+  ...ACCOUNT_SAMPLES,
+  ...BUSINESS_SAMPLES,
+  ...CARD_SAMPLES,
+  ...DATASET_SAMPLES,
+  ...PARKING_SAMPLES,
+  ...ROAD_EVENT_SAMPLES,
+];
+
+export interface SampleRequest {
+  route: RouteDefinition;
+  /** Creates a caller and the records for one successful request. */
+  prepareRequest: () => Promise<{
+    input: SampleInput;
+    sendRequest: (input: SampleInput) => Promise<Response>;
+  }>;
+}
+
+/** A route without a listed sample is a feed, or requires no input. */
+function getSamples(route: RouteDefinition): RequestSample[] {
+  const samples = SAMPLES.filter((sample) => sample.route === route);
+  const query: SampleInput['query'] = route.path.endsWith('/changes') ? { sinceRevision: 0 } : {};
+  return samples.length > 0 ? samples : [{ route, createInput: () => ({ query }) }];
+}
+
+/** Returns at least one request for every route of `server`, which must have a dataset. */
+export async function listSampleRequests(server: TestServer): Promise<SampleRequest[]> {
+  const moderator = await server.createMember({ role: 'moderator' });
+  const roadEvents = createRoadEventClient(server);
+  const samples = server.routeTable.flatMap(({ definition }) =>
+    definition ? getSamples(definition) : [],
+  );
+
+  return samples.map(({ route, createInput }) => ({
+    route,
+    async prepareRequest() {
+      // All requests come from one client address.
+      await server.database.delete(rateLimitWindows);
+      const member = await server.createMember();
+      const { accessToken } = route.access === 'moderator' ? moderator : member;
+      return {
+        input: await createInput({ server, member, moderator, roadEvents }),
+        sendRequest: (input) =>
+          fetch(formatRouteUrl(server.url, route, input), {
+            method: route.method,
+            headers: {
+              origin: server.url,
+              ...(route.access !== 'public' && { authorization: `Bearer ${accessToken}` }),
+              ...(input.body !== undefined && { 'content-type': 'application/json' }),
+            },
+            body: JSON.stringify(input.body),
+          }),
+      };
+    },
+  }));
+}

@@ -1,0 +1,34 @@
+import type { RouteDefinition, RouteInput } from '@guide/core/api';
+import type { createRoadEventClient } from '../road-event-client';
+import type { TestMember, TestServer } from '../test-server';
+
+export interface SampleContext {
+  server: TestServer;
+  /** New for each request, so that no limit applies. */
+  member: TestMember;
+  moderator: TestMember;
+  roadEvents: ReturnType<typeof createRoadEventClient>;
+}
+
+export interface SampleInput {
+  params?: Record<string, string | number>;
+  query?: Record<string, string | number>;
+  body?: unknown;
+}
+
+/** Creates what a route needs, and an input with which it succeeds. */
+export interface RequestSample {
+  route: RouteDefinition;
+  createInput(context: SampleContext): SampleInput | Promise<SampleInput>;
+}
+
+export function defineSample<TRoute extends RouteDefinition>(
+  route: TRoute,
+  createInput: (
+    context: SampleContext,
+  ) => NoInfer<RouteInput<TRoute> | Promise<RouteInput<TRoute>>>,
+): RequestSample {
+  return { route, createInput } as RequestSample;
+}
+
+export const REASON = { reason: 'Téves adat' };
