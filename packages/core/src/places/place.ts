@@ -42,6 +42,8 @@ export const placeSchema = z.object({
   address: z.string(),
   source: z.enum(['provider', 'user', 'business']),
   brand: z.string().optional(),
+  /** Further words by which search finds the place: other names, its street and its settlement. */
+  searchTerms: z.string().optional(),
   description: z.string().optional(),
   phone: z.string().optional(),
   website: z.string().optional(),
