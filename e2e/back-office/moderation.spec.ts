@@ -5,6 +5,7 @@ import { cardRequestRoutes } from '@guide/core/club';
 import { moderationRoutes } from '@guide/core/moderation';
 import { placeRoutes } from '@guide/core/places';
 import { approveSubmission, createImage, createRoadEventClient } from '@guide/server/test';
+import type { Page } from '@playwright/test';
 import { expect, expectNoSeriousAxeViolations } from '../fixtures';
 import { signInOnWebsite } from '../website/website-page';
 import {
@@ -15,6 +16,11 @@ import {
   submitDialog,
   test,
 } from './back-office-page';
+
+async function approveByKeyboard(page: Page): Promise<void> {
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  await page.keyboard.press('a');
+}
 
 test.describe('with the demo content', () => {
   test.use({ hasDemoContent: true });
@@ -35,7 +41,7 @@ test.describe('with the demo content', () => {
     await expect(getRow(page, 'Discount').getByRole('cell')).toHaveText(['15%', '20%']);
     await expectNoSeriousAxeViolations(page);
     expect(await findPlace('Zacc Kávézó')).toMatchObject({ discountPercent: 15 });
-    await page.keyboard.press('a');
+    await approveByKeyboard(page);
     await expect(item.getByRole('heading')).toHaveText('Sálak és sapkák hete');
     expect(await findPlace('Zacc Kávézó')).toMatchObject({ discountPercent: 20 });
 
@@ -52,7 +58,7 @@ test.describe('with the demo content', () => {
       query: { type: 'claim' },
     });
     for (const { id } of items) await approveSubmission(otherModerator, id);
-    await page.keyboard.press('a');
+    await approveByKeyboard(page);
     await expect(page.getByText('Someone has already decided')).toBeVisible();
     await expect(page.getByRole('button', { name: 'All 7' })).toBeVisible();
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { extractListing, placeModerationRoutes, type PlaceContent } from '@guide/core/places';
+import { placeModerationRoutes } from '@guide/core/moderation';
+import { extractListing, type PlaceContent } from '@guide/core/places';
 import type { Locator, Page } from '@playwright/test';
 import { expect, POSITIONS, type AppDriver } from '../fixtures';
 import type { Backend } from '../support/backend';

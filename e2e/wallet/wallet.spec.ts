@@ -150,7 +150,7 @@ test('a requested discount card arrives in the wallet once it is sent', async ({
     body: { name: 'Útitárs', description: '', color: '#1A56A8' },
   });
   const { requests } = await api.request(cardRequestRoutes.listRequests, {
-    query: { status: 'requested' },
+    query: {},
   });
   await api.request(cardRequestRoutes.decideRequest, {
     params: { id: requests[0]!.id },

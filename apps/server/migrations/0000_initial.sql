@@ -123,6 +123,7 @@ CREATE TABLE "submissions" (
 	"type" text NOT NULL,
 	"subject_id" text,
 	"content" jsonb NOT NULL,
+	"changed_fields" text[],
 	"title" text NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"reason" text,
@@ -201,11 +202,14 @@ CREATE TABLE "places" (
 	"event" jsonb,
 	"is_sample" boolean DEFAULT false NOT NULL,
 	"owner_id" uuid,
+	"unclaimed_texts" jsonb,
 	"status" text DEFAULT 'live' NOT NULL,
 	"removal_reason" text,
 	"edited_at" timestamp with time zone,
+	"is_edited_by_moderator" boolean DEFAULT false NOT NULL,
 	"source_name" text,
-	"is_edited" boolean DEFAULT false NOT NULL
+	"is_edited" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "places_tobacco_advertising_check" CHECK (category <> 'tobacco' OR num_nonnulls(nullif(photos, '{}'), nullif(discount_text, ''), discount_percent, nullif(accepted_card_program_ids, '{}')) = 0)
 );
 --> statement-breakpoint
 CREATE TABLE "promotion_broadcasts" (

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes, authRoutes, memberRoutes } from '@guide/core/accounts';
 import { cardRequestRoutes } from '@guide/core/club';
-import { moderationRoutes } from '@guide/core/moderation';
-import { placeModerationRoutes, placeRoutes } from '@guide/core/places';
+import { moderationRoutes, placeModerationRoutes } from '@guide/core/moderation';
+import { placeRoutes } from '@guide/core/places';
 import { roadEventRoutes } from '@guide/core/road-events';
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -12,6 +12,7 @@ import {
   findPublicRecord,
   publishContent,
   rejectSubmission,
+  submitContent,
 } from './business-fixtures';
 import { loadSampleDataset } from './load-sample-dataset';
 import { PERSONAL_DATA, prepareMemberActivity } from './member-activity';
@@ -41,7 +42,7 @@ async function findTablesContaining(values: string[]): Promise<string[]> {
 }
 
 async function claimAndEditPlace(owner: TestMember): Promise<string> {
-  const { email, phone, postalAddress } = PERSONAL_DATA;
+  const { displayName, email, phone, postalAddress } = PERSONAL_DATA;
   const placeId = randomUUID();
   await moderator.api.request(placeModerationRoutes.savePlace, {
     params: { id: placeId },
@@ -51,7 +52,13 @@ async function claimAndEditPlace(owner: TestMember): Promise<string> {
   await publishContent(owner, moderator, {
     type: 'revision',
     placeId,
-    listing: createListing({ email, phone }),
+    listing: createListing({
+      name: displayName,
+      address: postalAddress,
+      hours: phone,
+      email,
+      phone,
+    }),
   });
   return placeId;
 }
@@ -63,6 +70,10 @@ describe('account deletion', () => {
     const claimedPlaceId = await claimAndEditPlace(member);
     const reason = `Dear ${PERSONAL_DATA.displayName}`;
     await rejectSubmission(moderator, ids.revision, reason);
+    const report = { type: 'wrongInfo', placeId: shopId, message: 'It has moved.' } as const;
+    await publishContent(await server.createMember(), moderator, report);
+    await server.runDueJobs();
+    await submitContent(await server.createMember(), report);
     await moderator.api.request(cardRequestRoutes.decideRequest, {
       params: { id: ids.cardRequest },
       body: { status: 'rejected', reason },

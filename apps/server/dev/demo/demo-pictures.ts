@@ -6,10 +6,11 @@ const SYMBOL_PATHS = {
   cup: 'M3 8h14v1h2a3 3 0 0 1 0 7h-2a5 4 0 0 1-5 4H8a5 5 0 0 1-5-5zm14 3v3h2a1.5 1.5 0 0 0 0-3zM6 2h2v4H6zm6 0h2v4h-2z',
   mountain: 'M1 21 9 4l5 10 3-4 6 11z',
   flower: 'M6 3l3 3 3-4 3 4 3-3v6a6 6 0 0 1-5 6v4l6-3-2 5-4 1h-2l-4-1-2-5 6 3v-4a6 6 0 0 1-5-6z',
+  bread: 'M2 15a10 8 0 0 1 20 0v4H2zm5-4 1 4h1.5l-1-4zm4.25-1v5h1.5v-5zM15.5 11l-1 4H16l1-4z',
   star: 'M12 1l3.3 7 7.7 1-5.6 5.3 1.4 7.7-6.8-3.7L5.2 22l1.4-7.7L1 9l7.7-1z',
 };
 
-export interface PictureStyle {
+interface PictureStyle {
   color: string;
   symbol: keyof typeof SYMBOL_PATHS;
 }

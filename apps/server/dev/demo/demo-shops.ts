@@ -1,17 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
+import { DAY_MS, formatTimestamp } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import type { Transaction } from '../../src/database';
 import { saveCardProgram } from '../../src/modules/club/card-programs';
 import { cardPrograms } from '../../src/modules/club/tables';
-import { encodePhoto } from '../../src/modules/photos/encode-photo';
-import { photos } from '../../src/modules/photos/tables';
 import { createPlace } from '../../src/modules/places';
 import { places } from '../../src/modules/places/tables';
 import { republishPromotions } from '../../src/modules/promotions';
 import { promotions } from '../../src/modules/promotions/tables';
 import type { ServerContext } from '../../src/server-module';
 import { createDemoId } from './demo-id';
+import { insertDemoPhoto } from './demo-photo';
 import { drawLogo, drawShelves, drawStorefront } from './demo-pictures';
 import type { DemoUsers } from './demo-users';
 
@@ -131,18 +128,6 @@ const DEMO_SHOPS = [
   },
 ] as const;
 
-async function insertPhoto(
-  transaction: Transaction,
-  picture: Buffer,
-  clock: Clock,
-): Promise<string> {
-  const id = randomUUID();
-  await transaction
-    .insert(photos)
-    .values({ id, ...(await encodePhoto(picture)), createdAt: formatTimestamp(clock.getTimeMs()) });
-  return id;
-}
-
 /** Adds what is missing, so that a developer's edits survive a restart. */
 export function seedDemoShops(
   { database, clock }: ServerContext,
@@ -151,11 +136,8 @@ export function seedDemoShops(
   return database.transaction(async (transaction) => {
     for (const { symbol, ...program } of DEMO_PROGRAMS) {
       if ((await transaction.$count(cardPrograms, eq(cardPrograms.id, program.id))) > 0) continue;
-      const logoPhotoId = await insertPhoto(
-        transaction,
-        await drawLogo({ symbol, color: program.color }),
-        clock,
-      );
+      const logo = await drawLogo({ symbol, color: program.color });
+      const logoPhotoId = await insertDemoPhoto(transaction, { bytes: logo }, clock);
       await saveCardProgram(transaction, { ...program, logoPhotoId });
     }
 
@@ -174,8 +156,8 @@ export function seedDemoShops(
             website: 'https://example.com',
             email: 'shop@example.com',
             photos: [
-              await insertPhoto(transaction, await drawStorefront(style), clock),
-              await insertPhoto(transaction, await drawShelves(style), clock),
+              await insertDemoPhoto(transaction, { bytes: await drawStorefront(style) }, clock),
+              await insertDemoPhoto(transaction, { bytes: await drawShelves(style) }, clock),
             ],
             acceptedCardProgramIds: [...programIds],
             isSample: true,

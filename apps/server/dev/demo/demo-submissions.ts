@@ -3,14 +3,18 @@ import { extractListing } from '@guide/core/places';
 import { DAY_MS, formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { ProblemError } from '../../src/http';
+import { cardRequests } from '../../src/modules/club/tables';
 import { findNearestStreet } from '../../src/modules/dataset';
 import { createSubmission, openRoadReview } from '../../src/modules/moderation';
+import { submissions } from '../../src/modules/moderation/tables';
 import { convertToPlace } from '../../src/modules/places';
 import { places } from '../../src/modules/places/tables';
 import { createEventRow, saveEvent, withEventLock } from '../../src/modules/road-events';
 import { roadEvents, roadEventVotes } from '../../src/modules/road-events/tables';
 import type { ServerContext } from '../../src/server-module';
 import { createDemoId } from './demo-id';
+import { insertDemoPhoto } from './demo-photo';
+import { drawStorefront } from './demo-pictures';
 import { DEMO_SHOP_IDS } from './demo-shops';
 import type { DemoUsers } from './demo-users';
 
@@ -61,10 +65,11 @@ function createMemberContents(nowMs: number): SubmissionContent[] {
   ];
 }
 
-async function createOwnerContents({
-  database,
-  clock,
-}: ServerContext): Promise<SubmissionContent[]> {
+async function createOwnerContents(
+  { database, clock }: ServerContext,
+  authorId: string,
+): Promise<SubmissionContent[]> {
+  const bytes = await drawStorefront({ color: '#A8621A', symbol: 'bread' });
   const cafeRows = await database.select().from(places).where(eq(places.id, DEMO_SHOP_IDS.cafe));
   return [
     {
@@ -77,6 +82,8 @@ async function createOwnerContents({
         address: 'Budapest, Király utca 12.',
         hours: 'Mo-Sa 06:00-18:00',
         description: 'Kovászos kenyerek és péksütemények.',
+        website: 'https://example.com',
+        photos: [await insertDemoPhoto(database, { bytes, authorId }, clock)],
       }),
     },
     ...cafeRows.map((row): SubmissionContent => ({
@@ -138,7 +145,7 @@ function seedRoadReviews({ database, clock }: ServerContext, reporterId: string)
   });
 }
 
-/** Puts one item of each type in the moderation queue. A decided item does not return. */
+/** Gives the moderator a card request and one queue item of each type. A decided one does not return. */
 export async function seedDemoSubmissions(
   context: ServerContext,
   { member, owner }: DemoUsers,
@@ -159,7 +166,18 @@ export async function seedDemoSubmissions(
     }
   }
 
-  await submitContents(owner.id, await createOwnerContents(context));
+  if ((await database.$count(submissions, eq(submissions.authorId, owner.id))) === 0)
+    await submitContents(owner.id, await createOwnerContents(context, owner.id));
   await submitContents(member.id, createMemberContents(clock.getTimeMs()));
   await seedRoadReviews(context, owner.id);
+  await database
+    .insert(cardRequests)
+    .values({
+      id: createDemoId('card-request'),
+      userId: owner.id,
+      name: owner.displayName,
+      postalAddress: '1051 Budapest, Minta utca 1.',
+      createdAt: formatTimestamp(clock.getTimeMs()),
+    })
+    .onConflictDoNothing();
 }

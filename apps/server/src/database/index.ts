@@ -2,3 +2,4 @@ export * from './batches';
 export * from './columns';
 export * from './database';
 export * from './migrate-database';
+export * from './text-search';

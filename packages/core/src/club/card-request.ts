@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { reasonSchema } from '../text';
 import { timestampSchema } from '../time';
 
-export const CARD_REQUEST_STATUSES = ['requested', 'sent', 'rejected'] as const;
+const CARD_REQUEST_STATUSES = ['requested', 'sent', 'rejected'] as const;
 
 export const cardRequestContentSchema = z.object({
   name: z.string().trim().min(1).max(100),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../api';
 import { defineFeedRoute } from '../feeds';
+import { pageQuerySchema } from '../paging';
 import { cardProgramContentSchema, cardProgramSchema } from './card-program';
 import {
   cardRequestContentSchema,
@@ -36,6 +37,15 @@ export const cardProgramRoutes = {
   }),
 };
 
+const requestFilterSchema = pageQuerySchema.extend({
+  /** Omitted: the open requests. */
+  status: cardRequestSchema.shape.status.exclude(['requested']).optional(),
+});
+export type CardRequestFilter = z.infer<typeof requestFilterSchema>;
+
+const moderatedRequestSchema = cardRequestSchema.extend({ email: z.string() });
+export type ModeratedCardRequest = z.infer<typeof moderatedRequestSchema>;
+
 export const cardRequestRoutes = {
   /** Problem code: `card-request-open`. */
   createRequest: defineRoute({
@@ -56,13 +66,19 @@ export const cardRequestRoutes = {
   listRequests: defineRoute({
     method: 'GET',
     path: '/moderation/card-requests',
-    summary: 'List the oldest open, or the newest decided, card requests',
+    summary: 'Search the open card requests, oldest first, or the decided ones, newest first',
     access: 'moderator',
-    query: cardRequestSchema.pick({ status: true }),
-    response: z.object({
-      requests: z.array(cardRequestSchema.extend({ email: z.string() })),
-      totalCount: z.int(),
-    }),
+    query: requestFilterSchema,
+    response: z.object({ requests: z.array(moderatedRequestSchema), totalCount: z.int() }),
+  }),
+  /** A write, because an export of postal addresses is audited. */
+  exportRequests: defineRoute({
+    method: 'POST',
+    path: '/moderation/card-requests/exports',
+    summary: 'Get every matching card request',
+    access: 'moderator',
+    body: requestFilterSchema.omit({ offset: true }),
+    response: z.object({ requests: z.array(moderatedRequestSchema) }),
   }),
   /** Problem code: `already-decided`. */
   decideRequest: defineRoute({

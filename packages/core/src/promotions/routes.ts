@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../api';
 import { defineFeedRoute } from '../feeds';
+import { pageQuerySchema } from '../paging';
 import { reasonSchema } from '../text';
 import { promotionSchema } from './promotion';
 
@@ -18,10 +19,15 @@ export const promotionRoutes = {
   listPromotions: defineRoute({
     method: 'GET',
     path: '/moderation/promotions',
-    summary: 'List the live promotions',
+    summary: 'Search the live promotions by text or shop, those that end soonest first',
     access: 'moderator',
-    response: z.object({ promotions: z.array(promotionSchema.extend({ placeName: z.string() })) }),
+    query: pageQuerySchema,
+    response: z.object({
+      promotions: z.array(promotionSchema.extend({ placeName: z.string() })),
+      totalCount: z.int(),
+    }),
   }),
+  /** Problem code: `already-decided`. */
   removePromotion: defineRoute({
     method: 'PUT',
     path: '/moderation/promotions/:id/removal',

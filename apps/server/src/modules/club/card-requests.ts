@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { cardRequestRoutes, type CardRequest, type CardRequestDecision } from '@guide/core/club';
+import {
+  cardRequestRoutes,
+  type CardRequest,
+  type CardRequestDecision,
+  type CardRequestFilter,
+  type ModeratedCardRequest,
+} from '@guide/core/club';
+import { PAGE_SIZE } from '@guide/core/paging';
 import { formatTimestamp } from '@guide/core/time';
-import { and, asc, desc, eq } from 'drizzle-orm';
+import { and, asc, count, desc, eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
-import type { SqlExecutor, Transaction } from '../../database';
+import { matchSearchWords, type SqlExecutor, type Transaction } from '../../database';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
 import { addIssuedCard } from '../cards';
 import { enqueuePush, type PushContent } from '../push';
 import { cardPrograms, cardRequests } from './tables';
-
-const MAX_LISTED_REQUEST_COUNT = 500;
 
 function convertToCardRequest({
   userId,
@@ -31,6 +36,31 @@ export async function listOwnRequests(
     .where(eq(cardRequests.userId, userId))
     .orderBy(desc(eq(cardRequests.status, 'requested')), desc(cardRequests.createdAt));
   return rows.map(convertToCardRequest);
+}
+
+const IS_REQUESTER = eq(users.id, cardRequests.userId);
+
+function matchFilter({ status, search }: CardRequestFilter) {
+  return and(
+    eq(cardRequests.status, status ?? 'requested'),
+    matchSearchWords(search, [cardRequests.name, cardRequests.postalAddress, users.email]),
+  );
+}
+
+/** Lists every match, or the page that starts at `filter.offset`. */
+async function listRequests(
+  executor: SqlExecutor,
+  filter: CardRequestFilter,
+): Promise<ModeratedCardRequest[]> {
+  const { status, offset } = filter;
+  const query = executor
+    .select({ request: cardRequests, email: users.email })
+    .from(cardRequests)
+    .innerJoin(users, IS_REQUESTER)
+    .where(matchFilter(filter))
+    .orderBy((status ? desc : asc)(cardRequests.createdAt), cardRequests.id);
+  const rows = await (offset === undefined ? query : query.offset(offset).limit(PAGE_SIZE));
+  return rows.map(({ request, email }) => ({ ...convertToCardRequest(request), email }));
 }
 
 function createDecisionPush(decision: CardRequestDecision): Pick<PushContent, 'path' | 'texts'> {
@@ -130,20 +160,31 @@ export function registerCardRequestRoutes(router: Router, context: ServerContext
     requests: await listOwnRequests(database, caller.id),
   }));
 
-  router.registerRoute(cardRequestRoutes.listRequests, async ({ query: { status } }) => {
-    const hasStatus = eq(cardRequests.status, status);
-    const rows = await database
-      .select({ request: cardRequests, email: users.email })
+  router.registerRoute(cardRequestRoutes.listRequests, async ({ query }) => {
+    const [matches] = await database
+      .select({ totalCount: count() })
       .from(cardRequests)
-      .innerJoin(users, eq(users.id, cardRequests.userId))
-      .where(hasStatus)
-      .orderBy(status === 'requested' ? asc(cardRequests.createdAt) : desc(cardRequests.createdAt))
-      .limit(MAX_LISTED_REQUEST_COUNT);
+      .innerJoin(users, IS_REQUESTER)
+      .where(matchFilter(query));
     return {
-      requests: rows.map(({ request, email }) => ({ ...convertToCardRequest(request), email })),
-      totalCount: await database.$count(cardRequests, hasStatus),
+      requests: await listRequests(database, { offset: 0, ...query }),
+      totalCount: matches?.totalCount ?? 0,
     };
   });
+
+  router.registerRoute(cardRequestRoutes.exportRequests, ({ body, caller }) =>
+    database.transaction(async (transaction) => {
+      const requests = await listRequests(transaction, body);
+      const entry = {
+        actorId: caller.id,
+        action: 'card-request.export',
+        targetId: body.status ?? 'requested',
+        details: { rowCount: requests.length },
+      };
+      await recordAuditEntry(transaction, entry, clock);
+      return { requests };
+    }),
+  );
 
   router.registerRoute(cardRequestRoutes.decideRequest, ({ params, body, caller }) =>
     database.transaction(async (transaction) => {

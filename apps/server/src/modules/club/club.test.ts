@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cardRoutes } from '@guide/core/cards';
 import { cardProgramRoutes, cardRequestRoutes, type CardRequestDecision } from '@guide/core/club';
+import { PAGE_SIZE } from '@guide/core/paging';
 import { formatPhotoUrl } from '@guide/core/photos';
 import { placeRoutes } from '@guide/core/places';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -69,6 +70,26 @@ describe('card requests', () => {
     expect(await member.api.request(cardRequestRoutes.listOwnRequests, {})).toMatchObject({
       requests: [{ status: 'requested' }, { status: 'rejected', reason: 'Incomplete address' }],
     });
+  });
+
+  it('lists one page of the matching requests, and exports them all', async () => {
+    const requestCount = PAGE_SIZE + 1;
+    await Promise.all(
+      Array.from({ length: requestCount }, async (_, index) =>
+        requestCard(await server.createMember({ email: `bulk-${index}@example.com` })),
+      ),
+    );
+    const filter = { search: 'bulk fo utca' };
+
+    const lastPage = await moderator.api.request(cardRequestRoutes.listRequests, {
+      query: { ...filter, offset: PAGE_SIZE },
+    });
+    const { requests } = await moderator.api.request(cardRequestRoutes.exportRequests, {
+      body: filter,
+    });
+
+    expect(requests).toHaveLength(requestCount);
+    expect(lastPage).toEqual({ requests: requests.slice(PAGE_SIZE), totalCount: requestCount });
   });
 
   it('adds a sent card to the wallet once and notifies the member', async () => {

@@ -1,36 +1,53 @@
-import type { Decision, Submission } from '@guide/core/moderation';
+import type { Decision, QueueItem, SubmissionType } from '@guide/core/moderation';
 import type { Clock } from '@guide/core/time';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
 import type { Transaction } from '../../database';
 import { lockFeed } from '../../feeds';
 import { ProblemError } from '../../http';
-import { checkContent, notifyAuthor } from '../moderation';
-import { IS_PENDING, submissions } from '../moderation/tables';
+import { checkContent, lockAuthor, notifyAuthor } from '../moderation';
+import { submissions } from '../moderation/tables';
 import { applyPlaceSubmission, placeFeed } from '../places';
 import { createPromotion } from '../promotions';
 import { applyRoadReview, roadEventFeed } from '../road-events';
+import { listQueueItems } from './queue-items';
 
-const BUSINESS_TYPES = ['listing', 'revision', 'claim', 'promotion'];
+const BUSINESS_TYPES: SubmissionType[] = ['listing', 'revision', 'claim', 'promotion'];
+
+/** Takes the locks in the order that the other writers use: feed, author, submission. */
+async function lockPendingItem(transaction: Transaction, id: string): Promise<QueueItem> {
+  const isItem = eq(submissions.id, id);
+  const [submission] = await transaction.select().from(submissions).where(isItem);
+  if (submission && 'roadEventId' in submission.content) {
+    await lockFeed(transaction, roadEventFeed);
+  } else if (submission?.authorId) {
+    await lockFeed(transaction, placeFeed);
+    await lockAuthor(transaction, submission.authorId);
+  }
+  await transaction.select({ id: submissions.id }).from(submissions).where(isItem).for('update');
+
+  const [item] = await listQueueItems(transaction, isItem);
+  if (!item) throw new ProblemError(409, 'already-decided', `Submission ${id} is not pending`);
+  return item;
+}
 
 async function applyDecision(
   transaction: Transaction,
-  { id, authorId, content }: Pick<Submission, 'id' | 'content'> & { authorId: string | null },
+  { id, author, content }: QueueItem,
   isApproved: boolean,
   clock: Clock,
 ): Promise<void> {
   if ('roadEventId' in content)
     return applyRoadReview(transaction, { ...content, isApproved }, clock);
-  if (!isApproved || authorId === null) return;
+  // A report publishes nothing: the moderator has corrected or removed its place.
+  if (!isApproved || !author || content.type === 'wrongInfo') return;
 
+  const authorId = author.id;
   await checkContent(transaction, { authorId, content }, clock);
   if (content.type !== 'promotion')
     return applyPlaceSubmission(transaction, { id, authorId, content }, clock);
-  return createPromotion(
-    transaction,
-    { ...content.promotion, id, authorId, placeId: content.placeId },
-    clock,
-  );
+  const { promotion, placeId } = content;
+  return createPromotion(transaction, { ...promotion, id, authorId, placeId }, clock);
 }
 
 /** Of several concurrent decisions on one submission, all but the first reject with a 409 problem. */
@@ -39,31 +56,24 @@ export async function decideSubmission(
   { id, actorId, decision }: { id: string; actorId: string; decision: Decision },
   clock: Clock,
 ): Promise<void> {
-  const [submission] = await transaction.select().from(submissions).where(eq(submissions.id, id));
-  if (!submission) throw new ProblemError(404, 'not-found', `Submission ${id} does not exist`);
-  const { type, content, title, authorId } = submission;
+  const item = await lockPendingItem(transaction, id);
+  const { content, title, author, version } = item;
   const { status } = decision;
   const isApproved = status === 'approved';
-  const reason = decision.status === 'rejected' ? decision.reason : undefined;
+  if (isApproved && (decision.expectedVersion ?? version) !== version)
+    throw new ProblemError(409, 'item-changed', `expectedVersion of submission ${id} is outdated`);
+  const reason = isApproved ? undefined : decision.reason;
 
-  // Other writers lock the feed before the submission too.
-  await lockFeed(transaction, 'roadEventId' in content ? roadEventFeed : placeFeed);
-  const { rowCount } = await transaction
-    .update(submissions)
-    .set({ status, reason })
-    .where(and(eq(submissions.id, id), IS_PENDING));
-  if (rowCount === 0)
-    throw new ProblemError(409, 'already-decided', `Submission ${id} is no longer pending`);
-
-  await applyDecision(transaction, submission, isApproved, clock);
-  if (authorId !== null) {
-    const path = BUSINESS_TYPES.includes(type) ? '/business' : undefined;
-    await notifyAuthor(transaction, { userId: authorId, status, title, reason, path }, clock);
+  await transaction.update(submissions).set({ status, reason }).where(eq(submissions.id, id));
+  await applyDecision(transaction, item, isApproved, clock);
+  if (author) {
+    const path = BUSINESS_TYPES.includes(content.type) ? '/business' : undefined;
+    await notifyAuthor(transaction, { userId: author.id, status, title, reason, path }, clock);
   }
   const action = isApproved ? 'submission.approve' : 'submission.reject';
   await recordAuditEntry(
     transaction,
-    { actorId, action, targetId: submission.id, reason, details: { type, name: title } },
+    { actorId, action, targetId: item.id, reason, details: { type: content.type, name: title } },
     clock,
   );
 }

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes, memberRoutes } from '@guide/core/accounts';
-import { moderationRoutes, submissionRoutes, type SubmissionContent } from '@guide/core/moderation';
-import { placeModerationRoutes, placeRoutes, type Listing } from '@guide/core/places';
+import {
+  auditRoutes,
+  moderationRoutes,
+  placeModerationRoutes,
+  submissionRoutes,
+  type SubmissionContent,
+} from '@guide/core/moderation';
+import { placeRoutes, type Listing } from '@guide/core/places';
 import { promotionRoutes } from '@guide/core/promotions';
 import { DAY_MS, formatTimestamp } from '@guide/core/time';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -95,7 +101,7 @@ describe('submissions', () => {
     );
 
     expect(problemCodes.filter(Boolean)).toEqual(['already-decided', 'already-decided']);
-    const { entries } = await moderator.api.request(moderationRoutes.listAuditEntries, {
+    const { entries } = await moderator.api.request(auditRoutes.listEntries, {
       query: {},
     });
     expect(entries.filter(({ targetId }) => targetId === id)).toHaveLength(1);
@@ -243,20 +249,5 @@ describe('listings', () => {
       { status: 'approved' },
       { status: 'approved' },
     ]);
-  });
-
-  it('lets a moderator create a car park and find it without accents', async () => {
-    const id = randomUUID();
-    const body = {
-      ...createListing({ category: 'carpark', name: 'Őrmező P+R' }),
-      carPark: { tariffPerHour: 400 },
-    };
-    await moderator.api.request(placeModerationRoutes.savePlace, { params: { id }, body });
-
-    const { places } = await moderator.api.request(placeModerationRoutes.searchPlaces, {
-      query: { search: 'vaci ORMEZO' },
-    });
-
-    expect(places).toMatchObject([{ place: { id, carPark: { tariffPerHour: 400 } } }]);
   });
 });

@@ -20,7 +20,7 @@ export async function assertListingReferences(
     photos,
     and(isAnyOf(photos.id, newPhotoIds), eq(photos.authorId, authorId)),
   );
-  if (photoCount !== newPhotoIds.length) {
+  if (photoCount !== newPhotoIds.length || new Set(listing.photos).size !== listing.photos.length) {
     throw new ProblemError(
       422,
       'unknown-photo',
@@ -41,7 +41,12 @@ export async function assertListingReferences(
   }
 }
 
-async function getLivePlace(transaction: Transaction, id: string) {
+export function assertEventNotEnded({ endAt }: { endAt: string }, clock: Clock): void {
+  if (Date.parse(endAt) <= clock.getTimeMs())
+    throw new ProblemError(422, 'already-ended', `endAt ${endAt} is in the past`);
+}
+
+export async function getLivePlace(transaction: Transaction, id: string) {
   const [place] = await transaction
     .select()
     .from(places)
@@ -70,9 +75,7 @@ export async function checkContent(
     case 'place':
       return { title: content.place.name };
     case 'event':
-      if (Date.parse(content.event.endAt) <= clock.getTimeMs()) {
-        throw new ProblemError(422, 'already-ended', `endAt ${content.event.endAt} is in the past`);
-      }
+      assertEventNotEnded(content.event, clock);
       return { title: content.event.name };
     case 'listing':
       await assertListingReferences(transaction, content.listing, { authorId });
@@ -94,11 +97,8 @@ export async function checkContent(
     case 'promotion': {
       const { category } = await getOwnedPlace(transaction, content.placeId, authorId);
       if (!isAdvertisingAllowed(category)) {
-        throw new ProblemError(
-          422,
-          'advertising-not-allowed',
-          `Category ${category} cannot have promotions`,
-        );
+        const detail = `Category ${category} cannot have promotions`;
+        throw new ProblemError(422, 'advertising-not-allowed', detail);
       }
       if (!isPromotionActive(content.promotion, clock.getTimeMs())) {
         throw new ProblemError(

@@ -6,11 +6,13 @@ import { registerSubmissionRoutes } from './routes';
 import { convertToSubmission } from './submissions';
 import { IS_PENDING, submissions } from './tables';
 
-export { assertListingReferences, checkContent } from './check-content';
+export { assertEventNotEnded, assertListingReferences, checkContent } from './check-content';
+export { computeVersion } from './content-version';
 export { notifyAuthor } from './notify-author';
-export { recordRemoval, recordRestoration } from './removals';
+export { listChangedFields, rebaseContent } from './rebase-content';
+export { recordErasure, recordRemoval, recordRestoration } from './removals';
 export { closeRoadReviews, openRoadReview } from './road-reviews';
-export { convertToSubmission, createSubmission } from './submissions';
+export { convertToSubmission, createSubmission, lockAuthor } from './submissions';
 
 export const moderationModule: ServerModule = {
   registerRoutes: registerSubmissionRoutes,

@@ -1,6 +1,7 @@
 import type { Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { anonymizeAuditTarget } from '../../audit';
 import type { Transaction } from '../../database';
 import { notifyAuthor } from './notify-author';
 import { submissions } from './tables';
@@ -37,4 +38,14 @@ export async function recordRemoval(
 
 export async function recordRestoration(transaction: Transaction, id: string): Promise<void> {
   await setRemovalReason(transaction, id, null);
+}
+
+/** Withdraws every member's submissions about a deleted place, and erases its name from them. */
+export async function recordErasure(transaction: Transaction, placeId: string): Promise<void> {
+  const rows = await transaction
+    .update(submissions)
+    .set({ title: '', isWithdrawn: true })
+    .where(eq(submissions.subjectId, placeId))
+    .returning({ id: submissions.id });
+  for (const { id } of rows) await anonymizeAuditTarget(transaction, id);
 }

@@ -1,12 +1,14 @@
 import type { Submission, SubmissionContent } from '@guide/core/moderation';
+import { extractListing } from '@guide/core/places';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, desc, eq, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, not, type SQL } from 'drizzle-orm';
 import type { SqlExecutor, Transaction } from '../../database';
 import { ProblemError } from '../../http';
 import { users } from '../accounts/tables';
-import { places } from '../places/tables';
-import { checkContent } from './check-content';
-import { IS_PENDING, IS_UNPUBLISHED, submissions } from './tables';
+import { convertToPlace, places } from '../places/tables';
+import { checkContent, getLivePlace } from './check-content';
+import { listChangedFields } from './rebase-content';
+import { IS_PENDING, IS_UNPUBLISHED, submissions, type SubmissionRow } from './tables';
 
 const MAX_PENDING_SUBMISSION_COUNT = 30;
 const MAX_LISTED_SUBMISSION_COUNT = 300;
@@ -18,7 +20,7 @@ interface NewSubmission {
   replacesId?: string;
 }
 
-export function convertToSubmission(row: typeof submissions.$inferSelect): Submission {
+export function convertToSubmission(row: SubmissionRow): Submission {
   const { id, content, title, status, reason, createdAt } = row;
   return { id, content, title, status, reason: reason ?? undefined, createdAt };
 }
@@ -48,21 +50,51 @@ export async function withdrawSubmissions(
     .where(and(eq(submissions.authorId, authorId), IS_UNPUBLISHED, condition));
 }
 
-/** A repeated `id` resolves to the stored submission and changes nothing. */
-export async function createSubmission(
-  transaction: Transaction,
-  { id, authorId, content, replacesId }: NewSubmission,
-  clock: Clock,
-): Promise<Submission> {
-  // The lock serializes one member's requests, which makes retries and the limit exact.
+/** Serializes the writers of one member's submissions until the transaction ends. */
+export async function lockAuthor(transaction: Transaction, authorId: string): Promise<void> {
   await transaction
     .select({ id: users.id })
     .from(users)
     .where(eq(users.id, authorId))
     .for('no key update');
+}
+
+/** A correction that arrives after the approval of its original must not publish a second copy. */
+async function resolveCorrection(
+  transaction: Transaction,
+  { authorId, content, replacesId }: NewSubmission,
+): Promise<SubmissionContent> {
+  if (!replacesId) return content;
+  const isPublishedOriginal = and(
+    eq(submissions.id, replacesId),
+    eq(submissions.authorId, authorId),
+    inArray(submissions.type, ['listing', 'place', 'event', 'promotion']),
+    eq(submissions.status, 'approved'),
+  );
+  if ((await transaction.$count(submissions, isPublishedOriginal)) === 0) return content;
+  if (content.type === 'listing') return { ...content, type: 'revision', placeId: replacesId };
+  throw new ProblemError(409, 'already-decided', `replacesId ${replacesId} is already published`);
+}
+
+async function listRevisedFields(transaction: Transaction, content: SubmissionContent) {
+  if (content.type !== 'revision') return null;
+  const place = convertToPlace(await getLivePlace(transaction, content.placeId));
+  return listChangedFields(extractListing(place), content.listing);
+}
+
+/** A repeated `id` resolves to the stored submission and changes nothing. */
+export async function createSubmission(
+  transaction: Transaction,
+  submission: NewSubmission,
+  clock: Clock,
+): Promise<Submission> {
+  const { id, authorId, replacesId } = submission;
+  // The lock makes retries and the limit exact.
+  await lockAuthor(transaction, authorId);
   const [storedRow] = await transaction.select().from(submissions).where(eq(submissions.id, id));
   if (storedRow?.authorId === authorId) return convertToSubmission(storedRow);
 
+  const content = await resolveCorrection(transaction, submission);
   const { title } = await checkContent(transaction, { authorId, content }, clock);
   if (replacesId) await withdrawSubmissions(transaction, authorId, eq(submissions.id, replacesId));
   if (content.type === 'revision' || content.type === 'claim') {
@@ -89,6 +121,7 @@ export async function createSubmission(
       type: content.type,
       subjectId: 'placeId' in content ? content.placeId : null,
       content,
+      changedFields: await listRevisedFields(transaction, content),
       title,
       createdAt: formatTimestamp(clock.getTimeMs()),
     })

@@ -1,4 +1,5 @@
 import type { Submission, SubmissionType } from '@guide/core/moderation';
+import type { Listing } from '@guide/core/places';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../../database/columns';
@@ -16,6 +17,8 @@ export const submissions = pgTable(
     /** The existing place or road event that `content` refers to. */
     subjectId: text(),
     content: jsonb().$type<Submission['content']>().notNull(),
+    /** The fields in which a revision differed from the live listing when it arrived. */
+    changedFields: text().array().$type<(keyof Listing)[]>(),
     title: text().notNull(),
     status: text().$type<Submission['status']>().notNull().default('pending'),
     reason: text(),
@@ -31,6 +34,8 @@ export const submissions = pgTable(
       .where(sql`status = 'pending' AND NOT is_withdrawn`),
   ],
 );
+
+export type SubmissionRow = typeof submissions.$inferSelect;
 
 export const IS_PENDING = sql`(${submissions.status} = 'pending' AND NOT ${submissions.isWithdrawn})`;
 

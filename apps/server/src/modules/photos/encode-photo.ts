@@ -3,15 +3,19 @@ import sharp from 'sharp';
 import { ProblemError } from '../../http';
 
 const MAX_INPUT_PIXEL_COUNT = 40_000_000;
-const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+/** The first bytes of a JPEG, PNG or WebP file, in hexadecimal. */
+const ACCEPTED_SIGNATURE_PATTERN = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+const SIGNATURE_BYTE_COUNT = 12;
 
 /** Returns upright JPEG variants without metadata. Rejects with a 422 problem for bad input. */
 export async function encodePhoto(input: Buffer): Promise<Record<PhotoVariant, Buffer>> {
   try {
-    const image = sharp(input, { limitInputPixels: MAX_INPUT_PIXEL_COUNT, autoOrient: true });
-    const { format } = await image.metadata();
-    if (!ACCEPTED_FORMATS.includes(format)) throw new TypeError(`Unsupported format ${format}`);
+    // sharp would parse any format that it knows, SVG included, just to name it.
+    const signature = input.toString('hex', 0, SIGNATURE_BYTE_COUNT);
+    if (!ACCEPTED_SIGNATURE_PATTERN.test(signature))
+      throw new TypeError(`Unsupported file signature ${signature}`);
 
+    const image = sharp(input, { limitInputPixels: MAX_INPUT_PIXEL_COUNT, autoOrient: true });
     const encodeVariant = (sizePixels: number) =>
       image
         .clone()

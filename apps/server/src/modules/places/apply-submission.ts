@@ -3,14 +3,13 @@ import type { Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database';
 import { users } from '../accounts/tables';
-import { deletePromotions } from '../promotions';
-import { promotions } from '../promotions/tables';
+import { transferPlace } from './ownership';
 import { createPlace, updatePlace } from './place-writes';
 
 interface PlaceSubmission {
   id: string;
   authorId: string;
-  content: Exclude<SubmissionContent, { type: 'promotion' }>;
+  content: Exclude<SubmissionContent, { type: 'promotion' | 'wrongInfo' }>;
 }
 
 async function grantBusinessRole(transaction: Transaction, userId: string): Promise<void> {
@@ -45,19 +44,12 @@ export async function applyPlaceSubmission(
         clock,
       );
       return grantBusinessRole(transaction, authorId);
-    case 'revision':
-      return updatePlace(
-        transaction,
-        { id: content.placeId, discountPercent: null, ...content.listing },
-        clock,
-      );
+    case 'revision': {
+      const { discountPercent = null, ...listing } = content.listing;
+      return updatePlace(transaction, { ...listing, id: content.placeId, discountPercent }, clock);
+    }
     case 'claim':
-      await updatePlace(transaction, { id: content.placeId, ownerId: authorId }, clock);
-      // The offers of a previous owner do not bind the new one.
-      await deletePromotions(transaction, eq(promotions.placeId, content.placeId));
+      await transferPlace(transaction, { id: content.placeId, ownerId: authorId }, clock);
       return grantBusinessRole(transaction, authorId);
-    case 'wrongInfo':
-      // The moderator makes the correction in the place editor.
-      return;
   }
 }

@@ -1,14 +1,20 @@
 import type { ServerModule } from '../../server-module';
+import { registerEditRoutes } from './edit-routes';
+import { listOwnPlaces, registerListRoutes } from './list-routes';
+import { releaseOwnedPlaces } from './ownership';
 import { placeFeed } from './place-feed';
-import { releaseOwnedPlaces, retireEventsJob } from './place-writes';
-import { listOwnPlaces, registerPlaceRoutes } from './routes';
+import { retireEventsJob } from './place-writes';
 
 export { applyPlaceSubmission } from './apply-submission';
-export { convertToPlace, placeFeed } from './place-feed';
-export { createPlace, removeAcceptedProgram, updatePlace } from './place-writes';
+export { placeFeed } from './place-feed';
+export { createPlace, getPlaceVersion, removeAcceptedProgram, updatePlace } from './place-writes';
+export { convertToPlace } from './tables';
 
 export const placesModule: ServerModule = {
-  registerRoutes: registerPlaceRoutes,
+  registerRoutes(router, context) {
+    registerListRoutes(router, context);
+    registerEditRoutes(router, context);
+  },
   publicFeeds: [placeFeed],
   jobs: [retireEventsJob],
   exportAccountData: async (userId, { database }) => ({

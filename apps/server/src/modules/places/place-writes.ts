@@ -1,18 +1,29 @@
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, arrayContains, eq, isNotNull, sql } from 'drizzle-orm';
-import { anonymizeAuditTarget } from '../../audit';
-import { isAnyOf, type Transaction } from '../../database';
+import { isAnyOf, type SqlExecutor, type Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
 import { defineCronJob } from '../../jobs';
-import { deletePromotions, republishPromotions } from '../promotions';
-import { promotions } from '../promotions/tables';
+import { computeVersion } from '../moderation';
+import { republishPromotions } from '../promotions';
 import { placeFeed } from './place-feed';
-import { places } from './tables';
+import { convertToPlace, places, type PlaceRow } from './tables';
 
 type NewPlace = typeof places.$inferInsert;
 
+export async function findPlace(executor: SqlExecutor, id: string): Promise<PlaceRow | undefined> {
+  const [row] = await executor.select().from(places).where(eq(places.id, id));
+  return row;
+}
+
+export function getPlaceVersion(row: PlaceRow): string {
+  return computeVersion([convertToPlace(row), row.status, row.ownerId]);
+}
+
 /** A promotion is public only while its place may advertise, so both feeds change together. */
-async function publishPlaces(transaction: Transaction, rows: { id: string }[]): Promise<void> {
+export async function publishPlaces(
+  transaction: Transaction,
+  rows: { id: string }[],
+): Promise<void> {
   const ids = rows.map(({ id }) => id);
   await publishFeedChanges(transaction, placeFeed, ids);
   await republishPromotions(transaction, ids);
@@ -61,41 +72,6 @@ export async function removeAcceptedProgram(
   await publishPlaces(transaction, rows);
 }
 
-/**
- * Deletes the listings and promotions that a member created. A listing that they claimed stays,
- * without the fields that may identify them and the offers that nobody maintains any more.
- */
-export async function releaseOwnedPlaces(transaction: Transaction, userId: string): Promise<void> {
-  await lockFeed(transaction, placeFeed);
-  await deletePromotions(transaction, eq(promotions.authorId, userId));
-  const deletedRows = await transaction
-    .delete(places)
-    .where(and(eq(places.ownerId, userId), eq(places.source, 'business')))
-    .returning({ id: places.id });
-  const releasedRows = await transaction
-    .update(places)
-    .set({
-      ownerId: null,
-      description: null,
-      phone: null,
-      website: null,
-      email: null,
-      photos: null,
-      discountText: null,
-      discountPercent: null,
-      acceptedCardProgramIds: null,
-      removalReason: null,
-      // The next import restores its own data, unless a moderator removed the place.
-      isEdited: eq(places.status, 'removed'),
-    })
-    .where(eq(places.ownerId, userId))
-    .returning({ id: places.id });
-
-  const rows = [...deletedRows, ...releasedRows];
-  for (const { id } of rows) await anonymizeAuditTarget(transaction, id);
-  await publishPlaces(transaction, rows);
-}
-
 export const retireEventsJob = defineCronJob(
   'retire-events',
   '*/10 * * * *',
@@ -106,6 +82,7 @@ export const retireEventsJob = defineCronJob(
         .select({ id: places.id, event: places.event })
         .from(places)
         .where(and(eq(places.status, 'live'), isNotNull(places.event)));
+      // PostgreSQL cannot parse every UTC offset that `endAt` may have.
       const endedIds = eventRows
         .filter(({ event }) => event && Date.parse(event.endAt) <= clock.getTimeMs())
         .map(({ id }) => id);

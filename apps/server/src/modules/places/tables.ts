@@ -1,8 +1,23 @@
-import type { CarPark, EventItem, Place, PlaceCategory } from '@guide/core/places';
+import type { CarPark, EventItem, Listing, Place, PlaceCategory } from '@guide/core/places';
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { coordinateColumns, importColumns, isoTimestamp } from '../../database/columns';
 import { users } from '../accounts/tables';
+
+/** The texts into which an owner may put their own name or contacts. */
+export type OwnerTexts = Pick<
+  Listing,
+  'name' | 'address' | 'description' | 'phone' | 'website' | 'email' | 'hours'
+>;
 
 /** Published listings only. Content that awaits a decision is in `submissions`. */
 export const places = pgTable(
@@ -28,11 +43,15 @@ export const places = pgTable(
     event: jsonb().$type<EventItem>(),
     isSample: boolean().notNull().default(false),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The texts before the first claim. They return when the owner deletes their account. */
+    unclaimedTexts: jsonb().$type<OwnerTexts>(),
     /** `removed`: by a moderator. `retired`: an ended event, or a record that its import dropped. */
     status: text().$type<'live' | 'removed' | 'retired'>().notNull().default('live'),
     removalReason: text(),
     /** The last change by a person. */
     editedAt: isoTimestamp(),
+    /** Unlike an owner's, a moderator's edit keeps `isEdited` set after the owner has left. */
+    isEditedByModerator: boolean().notNull().default(false),
     ...importColumns,
   },
   (table) => [
@@ -42,5 +61,41 @@ export const places = pgTable(
     index()
       .using('gin', table.photos)
       .where(sql`photos IS NOT NULL`),
+    check(
+      'places_tobacco_advertising_check',
+      sql`category <> 'tobacco' OR num_nonnulls(nullif(photos, '{}'), nullif(discount_text, ''), discount_percent, nullif(accepted_card_program_ids, '{}')) = 0`,
+    ),
   ],
 );
+
+export type PlaceRow = typeof places.$inferSelect;
+
+function omitEmpty<TValue extends { length: number }>(value: TValue | null): TValue | undefined {
+  return value?.length ? value : undefined;
+}
+
+export function convertToPlace(row: PlaceRow): Place {
+  return {
+    id: row.id,
+    category: row.category,
+    name: row.name,
+    lat: row.lat,
+    lon: row.lon,
+    address: row.address,
+    source: row.source,
+    brand: omitEmpty(row.brand),
+    description: omitEmpty(row.description),
+    phone: omitEmpty(row.phone),
+    website: omitEmpty(row.website),
+    email: omitEmpty(row.email),
+    hours: omitEmpty(row.hours),
+    photos: omitEmpty(row.photos),
+    discountText: omitEmpty(row.discountText),
+    discountPercent: row.discountPercent ?? undefined,
+    acceptedCardProgramIds: omitEmpty(row.acceptedCardProgramIds),
+    carPark: row.category === 'carpark' ? (row.carPark ?? undefined) : undefined,
+    event: row.event ?? undefined,
+    hasOwner: row.ownerId !== null || undefined,
+    isSample: row.isSample || undefined,
+  };
+}

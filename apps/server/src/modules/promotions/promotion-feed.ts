@@ -1,6 +1,7 @@
+import { PAGE_SIZE } from '@guide/core/paging';
 import { isAdvertisingAllowed, PLACE_CATEGORIES } from '@guide/core/places';
 import { promotionRoutes, type Promotion } from '@guide/core/promotions';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { isAnyOf, type SqlExecutor } from '../../database';
 import type { PublicFeed } from '../../feeds';
 import { places } from '../places/tables';
@@ -10,21 +11,37 @@ const ADVERTISING_CATEGORIES = PLACE_CATEGORIES.filter(isAdvertisingAllowed);
 
 export type LivePromotion = Promotion & { placeName: string };
 
-/** Lists the promotions whose place is live and may advertise. */
+const IS_PLACE = eq(places.id, promotions.placeId);
+/** A promotion is live while its place is live and may advertise. */
+const IS_LIVE = and(eq(places.status, 'live'), isAnyOf(places.category, ADVERTISING_CATEGORIES));
+
+/** Lists every match, or the page that starts at `offset`. `condition` can refer to `places`. */
 export async function listLivePromotions(
   executor: SqlExecutor,
-  condition?: SQL,
+  condition: SQL | undefined,
+  offset?: number,
 ): Promise<LivePromotion[]> {
   const { authorId, ...publicColumns } = getTableColumns(promotions);
-  const rows = await executor
+  const query = executor
     .select({ ...publicColumns, placeName: places.name })
     .from(promotions)
-    .innerJoin(places, eq(places.id, promotions.placeId))
-    .where(
-      and(eq(places.status, 'live'), isAnyOf(places.category, ADVERTISING_CATEGORIES), condition),
-    )
-    .orderBy(promotions.validTo);
+    .innerJoin(places, IS_PLACE)
+    .where(and(IS_LIVE, condition))
+    .orderBy(promotions.validTo, promotions.id);
+  const rows = await (offset === undefined ? query : query.offset(offset).limit(PAGE_SIZE));
   return rows.map((row) => ({ ...row, discountPercent: row.discountPercent ?? undefined }));
+}
+
+export async function countLivePromotions(
+  executor: SqlExecutor,
+  condition: SQL | undefined,
+): Promise<number> {
+  const [row] = await executor
+    .select({ totalCount: count() })
+    .from(promotions)
+    .innerJoin(places, IS_PLACE)
+    .where(and(IS_LIVE, condition));
+  return row?.totalCount ?? 0;
 }
 
 export const promotionFeed: PublicFeed<Promotion> = {

@@ -81,6 +81,17 @@ describe('promotions', () => {
     expect(submissions[0]).toMatchObject({ status: 'removed', reason: 'Misleading' });
   });
 
+  it('lets a moderator find a promotion by its text and shop', async () => {
+    const id = await publishPromotion({ category: 'services', title: 'Ingyenes felhajtás' });
+
+    const query = { search: 'felhajtas fuzfa' };
+
+    expect(await moderator.api.request(promotionRoutes.listPromotions, { query })).toMatchObject({
+      promotions: [{ id, placeName: 'Fűzfa Divat' }],
+      totalCount: 1,
+    });
+  });
+
   it('expires at the end of validTo in Budapest', async () => {
     const id = await publishPromotion({ category: 'leisure', validTo: '2027-03-11' });
     const findPromotionAt = async (timestamp: string) => {

@@ -1,10 +1,12 @@
 import { promotionRoutes } from '@guide/core/promotions';
 import { and, eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
+import { matchSearchWords } from '../../database';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { recordRemoval } from '../moderation';
-import { listLivePromotions } from './promotion-feed';
+import { places } from '../places/tables';
+import { countLivePromotions, listLivePromotions } from './promotion-feed';
 import { deletePromotions } from './promotion-writes';
 import { promotions } from './tables';
 
@@ -24,16 +26,28 @@ export function registerPromotionRoutes(router: Router, { database, clock }: Ser
     { allowsSuspendedCaller: true },
   );
 
-  router.registerRoute(promotionRoutes.listPromotions, async () => ({
-    promotions: await listLivePromotions(database),
-  }));
+  router.registerRoute(
+    promotionRoutes.listPromotions,
+    async ({ query: { search, offset = 0 } }) => {
+      const isMatch = matchSearchWords(search, [
+        promotions.title,
+        promotions.description,
+        places.name,
+      ]);
+      return {
+        promotions: await listLivePromotions(database, isMatch, offset),
+        totalCount: await countLivePromotions(database, isMatch),
+      };
+    },
+  );
 
   router.registerRoute(
     promotionRoutes.removePromotion,
     ({ params: { id }, body: { reason }, caller }) =>
       database.transaction(async (transaction) => {
         const [promotion] = await deletePromotions(transaction, eq(promotions.id, id));
-        if (!promotion) throw new ProblemError(404, 'not-found', `Promotion ${id} does not exist`);
+        if (!promotion)
+          throw new ProblemError(409, 'already-decided', `Promotion ${id} is not live`);
         const { title, authorId } = promotion;
         await recordRemoval(transaction, { id, title, reason, ownerId: authorId }, clock);
         await recordAuditEntry(

@@ -23,6 +23,8 @@ async function startPushService() {
     failures: [] as (number | 'disconnect')[],
     /** Each entry fails one message. */
     ticketErrorsByToken: new Map<string, string[]>(),
+    /** Each fails the validation of any request that holds it. */
+    invalidTokens: new Set<string>(),
     /** Tokens of another Expo project. */
     foreignTokens: new Set<string>(),
     receiptsByTicketId: new Map<string, object>(),
@@ -45,6 +47,8 @@ async function startPushService() {
       return sendJson(200, { data: Object.fromEntries(receipts) });
     }
     const pushTokens = (body as { to: string }[]).map(({ to }) => to);
+    if (pushTokens.some((to) => service.invalidTokens.has(to)))
+      return sendJson(400, { errors: [{ code: 'VALIDATION_ERROR', message: 'Invalid' }] });
     if (pushTokens.length > 1 && pushTokens.some((to) => service.foreignTokens.has(to))) {
       return sendJson(400, {
         errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Mixed' }],
@@ -121,7 +125,8 @@ describe('createExpoPushGateway', () => {
   });
 
   it.each([
-    { failure: 400, channel: 'promotion' },
+    { failure: 401, channel: 'promotion' },
+    { failure: 503, channel: 'parking' },
     { failure: 'disconnect', channel: 'parking' },
   ] as const)('does not repeat a $channel message after $failure', async ({ failure, channel }) => {
     const { service, gateway } = await startPushService();
@@ -153,6 +158,17 @@ describe('createExpoPushGateway', () => {
     expect(await gateway.sendMessages(createMessages(5))).toMatchObject(
       [0, 1, 2, 3, 4].map((index) => ({ ticketId: `ticket-token-${index}` })),
     );
+  });
+
+  it('fails only the message for which the service refuses a whole chunk', async () => {
+    const { service, gateway } = await startPushService();
+    service.invalidTokens.add('token-1');
+
+    expect(await gateway.sendMessages(createMessages(3))).toEqual([
+      { status: 'accepted', ticketId: 'ticket-token-0' },
+      { status: 'failed', errorCode: 'VALIDATION_ERROR' },
+      { status: 'accepted', ticketId: 'ticket-token-2' },
+    ]);
   });
 
   it('returns the receipts that are ready', async () => {

@@ -50,14 +50,16 @@ function convertToFailure({ details }: ExpoPushErrorReceipt): PushFailure {
     : { status: 'failed', errorCode: details?.error ?? 'Unknown' };
 }
 
-/** Accepts network errors and 5xx responses. The SDK retries 429 itself. */
+/** Accepts network errors and 5xx responses. The SDK retries a send after a 429 itself. */
 function isTransientError(error: Error): boolean {
   return !('statusCode' in error) || Number(error.statusCode) >= 500;
 }
 
-/** Expo refuses a whole request that holds one token of another project. */
-function isMixedProjectError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'PUSH_TOO_MANY_EXPERIENCE_IDS';
+/** Expo answers 400 to a whole request for one invalid message, or one token of another project. */
+function isContentError(error: unknown): error is Error & { code: unknown } {
+  return (
+    error instanceof Error && 'code' in error && 'statusCode' in error && error.statusCode === 400
+  );
 }
 
 export function createExpoPushGateway({
@@ -95,7 +97,9 @@ export function createExpoPushGateway({
           : convertToFailure(ticket),
       );
     } catch (error) {
-      if (!isMixedProjectError(error) || messages.length === 1) throw error;
+      if (!isContentError(error)) throw error;
+      // No retry can succeed, so the refused message is isolated. It would block all later chunks.
+      if (messages.length === 1) return [{ status: 'failed', errorCode: String(error.code) }];
       const middleIndex = Math.floor(messages.length / 2);
       const firstTickets = await requestTickets(messages.slice(0, middleIndex));
       return firstTickets.concat(await requestTickets(messages.slice(middleIndex)));

@@ -36,7 +36,8 @@ export async function changePreference(
     .values({ userId, ...DEFAULT_NOTIFICATION_PREFERENCES })
     .onConflictDoUpdate({ target: notificationPreferences.userId, set: { userId } })
     .returning();
-  const { optOuts, ...preferences } = row!;
+  if (!row) throw new Error('The upsert of notificationPreferences returned no row');
+  const { optOuts, ...preferences } = row;
   const optOut = optOuts[topic];
   if (isEnabled && optOut && optOut.revision > baseRevision && optOut.deviceId !== deviceId) return;
 

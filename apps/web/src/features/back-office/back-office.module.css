@@ -27,8 +27,21 @@
   min-height: 44px;
 }
 
+.typeFilter {
+  display: flex;
+  gap: var(--mantine-spacing-xs);
+  /* Leaves room for the focus ring. */
+  margin: -4px;
+  padding: 4px;
+  overflow-x: auto;
+}
+
+.typeFilter > * {
+  flex: none;
+}
+
 .queueList {
-  max-height: 14rem;
+  max-height: 9rem;
   overflow-y: auto;
   border-block: var(--hairline);
 }
@@ -76,6 +89,75 @@
   background: var(--mantine-color-body);
 }
 
+.dataTable td {
+  max-width: 24rem;
+  overflow-wrap: anywhere;
+}
+
+.rowActions > div {
+  display: flex;
+  gap: var(--mantine-spacing-xs);
+}
+
+/* On a phone, each row becomes a block of labelled values above its actions. */
+@media (width < 48em) {
+  .dataTable thead {
+    display: none;
+  }
+
+  .dataTable tr {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: var(--mantine-spacing-xs);
+    padding-block: var(--mantine-spacing-sm);
+  }
+
+  .dataTable td {
+    max-width: none;
+    padding: 0;
+  }
+
+  .dataTable td:not([data-label]) {
+    grid-column: 1 / -1;
+  }
+
+  .dataTable td[data-label]::before {
+    content: attr(data-label);
+    color: var(--mantine-color-dimmed);
+    font-size: var(--mantine-font-size-xs);
+  }
+
+  .rowActions > div {
+    flex-wrap: wrap;
+  }
+
+  .rowActions :is(a, button) {
+    min-height: 44px;
+  }
+}
+
+@media (min-width: 48em) {
+  .dataTable td[data-label] {
+    min-width: 9rem;
+  }
+
+  .dataTable [data-numeric] {
+    text-align: right;
+  }
+
+  .rowActions {
+    width: 0;
+  }
+
+  .rowActions > div {
+    justify-content: flex-end;
+  }
+
+  .rowActions > div > * {
+    flex: none;
+  }
+}
+
 @media (min-width: 62em) {
   .workspace {
     grid-template-columns: 14rem minmax(0, 1fr);
@@ -94,7 +176,11 @@
   }
 
   .queueList {
-    max-height: 40rem;
+    max-height: max(20rem, 100dvh - 22rem);
+  }
+
+  .typeFilter {
+    flex-wrap: wrap;
   }
 
   .columns {

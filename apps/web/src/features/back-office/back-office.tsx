@@ -1,3 +1,4 @@
+import { cardRequestRoutes } from '@guide/core/club';
 import { LANGUAGES } from '@guide/core/text';
 import { Badge, NavLink as MantineNavLink, Text } from '@mantine/core';
 import type { i18n as I18n } from 'i18next';
@@ -14,14 +15,15 @@ import {
   Upload,
   Users,
 } from 'lucide-react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, Route, Routes } from 'react-router';
+import { NavLink, Route, Routes, useLocation } from 'react-router';
 import { backOffice as en } from '../../i18n/locales/en/back-office';
 import { backOffice as hu } from '../../i18n/locales/hu/back-office';
 import { NotFoundPage } from '../../layout/error-pages';
 import { Page } from '../../ui';
 import { RequireSignIn, useUser } from '../account';
-import { AuditLogPage } from './audit-log-page';
+import { AuditLogPage } from './audit-log/audit-log-page';
 import classes from './back-office.module.css';
 import { CardProgramsPage } from './club/card-programs-page';
 import { CardRequestsPage } from './club/card-requests-page';
@@ -32,8 +34,9 @@ import { ZonesPage } from './parking/zones-page';
 import { PlacesPage } from './places/places-page';
 import { PromotionsPage } from './places/promotions-page';
 import { QueuePage } from './queue/queue-page';
-import { countItems, useQueue } from './queue/use-queue';
+import { useQueue } from './queue/use-queue';
 import { RoadEventsPage } from './road-events/road-events-page';
+import { useRouteQuery } from './shared';
 
 const SECTIONS = [
   { name: 'queue', path: '', Icon: Inbox, Component: QueuePage },
@@ -48,6 +51,7 @@ const SECTIONS = [
   { name: 'members', path: '/members', Icon: Users, Component: MembersPage },
   { name: 'auditLog', path: '/audit-log', Icon: ScrollText, Component: AuditLogPage },
 ] as const;
+type SectionName = (typeof SECTIONS)[number]['name'];
 
 /** The texts are part of this chunk, so that visitors of the public pages do not download them. */
 function addTranslations(i18n: I18n): void {
@@ -61,10 +65,21 @@ function addTranslations(i18n: I18n): void {
 
 function Workspace() {
   const { t } = useTranslation('backOffice');
-  const pendingCount = countItems(useQueue().data?.counts ?? {});
+  const { pathname } = useLocation();
+  const navigationRef = useRef<HTMLElement>(null);
+  const openCounts: Partial<Record<SectionName, number>> = {
+    queue: useQueue({}).data?.totalCount,
+    cardRequests: useRouteQuery(cardRequestRoutes.listRequests, { query: {} }).data?.totalCount,
+  };
+  useEffect(() => {
+    navigationRef.current
+      ?.querySelector('[aria-current]')
+      ?.scrollIntoView({ block: 'nearest', inline: 'center' });
+  }, [pathname]);
+
   return (
     <div className={classes.workspace}>
-      <nav aria-label={t('title')} className={classes.navigation}>
+      <nav ref={navigationRef} aria-label={t('title')} className={classes.navigation}>
         {SECTIONS.map(({ name, path, Icon }) => (
           <MantineNavLink
             key={name}
@@ -74,7 +89,7 @@ function Workspace() {
             label={t(`${name}.title`)}
             leftSection={<Icon size={18} />}
             rightSection={
-              name === 'queue' && pendingCount > 0 && <Badge variant="filled">{pendingCount}</Badge>
+              Boolean(openCounts[name]) && <Badge variant="filled">{openCounts[name]}</Badge>
             }
           />
         ))}

@@ -57,15 +57,15 @@ export function MembersPage() {
     query: { search: searchParams.get('memberId') ?? search, status },
   });
 
-  function applySearch(text: string): void {
-    setSearch(text);
+  function applySearch(changes: { search: string }): void {
+    setSearch(changes.search);
     setSearchParams({}, { replace: true });
   }
 
   return (
     <SectionPage title={t('members.title')} description={t('members.description')}>
       <Group>
-        <SearchInput label={t('members.search')} onChange={applySearch} />
+        <SearchInput label={t('members.search')} value={search} onChange={applySearch} />
         <FilterSelect
           label={t('fields.status')}
           labelsByValue={{ suspended: t('members.suspended') }}

@@ -4,22 +4,27 @@ import {
   type CardProgram,
   type CardRequest,
   type CardRequestDecision,
+  type ModeratedCardRequest,
 } from '@guide/core/club';
 import { CSV_MEDIA_TYPE, formatCsv } from '@guide/core/csv';
-import { Alert, Button, Group, Text } from '@mantine/core';
+import { Alert, Anchor, Button, Group } from '@mantine/core';
 import { Download } from 'lucide-react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { api } from '../../../api';
 import { useFormatter, useLanguage } from '../../../i18n/use-language';
-import { QueryState } from '../../../ui';
+import { ErrorAlert, QueryState } from '../../../ui';
 import { FormDialog, ReasonButton, SelectField, TextField } from '../form';
 import {
   DataTable,
   DialogButton,
   FilterSelect,
+  Pager,
+  SearchInput,
   SectionPage,
+  useAction,
   useCardPrograms,
+  useListFilter,
   useRouteQuery,
 } from '../shared';
 
@@ -87,13 +92,13 @@ export function CardRequestsPage() {
   const { t } = useTranslation('backOffice');
   const language = useLanguage();
   const { formatDateTime } = useFormatter();
-  const [decidedStatus, setDecidedStatus] = useState<CardRequestDecision['status']>();
-  const status = decidedStatus ?? 'requested';
-  const query = useRouteQuery(cardRequestRoutes.listRequests, { query: { status } });
+  const [filter, updateFilter] = useListFilter(cardRequestRoutes.listRequests);
+  const { status, search } = filter;
+  const query = useRouteQuery(cardRequestRoutes.listRequests, { query: filter });
   const programs = useCardPrograms().data?.programs;
   const columns: {
     header: string;
-    renderCell: (request: CardRequest & { email: string }) => string;
+    renderCell: (request: ModeratedCardRequest) => string;
   }[] = [
     { header: t('fields.name'), renderCell: ({ name }) => name },
     { header: t('cardRequests.postalAddress'), renderCell: ({ postalAddress }) => postalAddress },
@@ -104,13 +109,14 @@ export function CardRequestsPage() {
     },
   ];
 
-  function exportRequests(): void {
-    const rows = (query.data?.requests ?? []).map((request) =>
-      columns.map(({ renderCell }) => renderCell(request)),
-    );
+  const csvExport = useAction(async () => {
+    const { requests } = await api.request(cardRequestRoutes.exportRequests, {
+      body: { status, search },
+    });
+    const rows = requests.map((request) => columns.map(({ renderCell }) => renderCell(request)));
     const csv = formatCsv([columns.map(({ header }) => header), ...rows], language);
-    downloadCsv(`card-requests-${status}.csv`, csv);
-  }
+    downloadCsv(`card-requests-${status ?? 'open'}.csv`, csv);
+  }, t('cardRequests.exported'));
 
   return (
     <SectionPage
@@ -120,22 +126,37 @@ export function CardRequestsPage() {
           size="sm"
           leftSection={<Download size={18} />}
           disabled={query.isPlaceholderData || !query.data?.requests.length}
-          onClick={exportRequests}
+          loading={csvExport.isPending}
+          onClick={() => csvExport.mutate()}
         >
           {t('cardRequests.export')}
         </Button>
       }
     >
+      <ErrorAlert error={csvExport.error} />
       <Group>
+        <SearchInput label={t('cardRequests.search')} value={search} onChange={updateFilter} />
         <FilterSelect
           label={t('fields.status')}
           defaultLabel={t('cardRequests.open')}
           labelsByValue={t('cardRequests.statuses', { returnObjects: true })}
-          value={decidedStatus}
-          onChange={setDecidedStatus}
+          value={status}
+          onChange={(newStatus) => updateFilter({ status: newStatus })}
         />
       </Group>
-      {programs?.length === 0 && <Alert color="warning">{t('cardRequests.noProgram')}</Alert>}
+      {programs?.length === 0 && (
+        <Alert color="warning">
+          <Anchor
+            component={Link}
+            to="/back-office/card-programs"
+            inherit
+            c="inherit"
+            underline="always"
+          >
+            {t('cardRequests.noProgram')}
+          </Anchor>
+        </Alert>
+      )}
       <QueryState query={query}>
         {({ requests, totalCount }) => (
           <>
@@ -152,11 +173,12 @@ export function CardRequestsPage() {
                 )
               }
             />
-            {totalCount > requests.length && (
-              <Text c="dimmed">
-                {t('cardRequests.truncated', { shownCount: requests.length, totalCount })}
-              </Text>
-            )}
+            <Pager
+              offset={filter.offset}
+              rowCount={requests.length}
+              totalCount={totalCount}
+              onChange={updateFilter}
+            />
           </>
         )}
       </QueryState>

@@ -92,16 +92,23 @@ export function CheckboxField<TValues extends FieldValues>(props: FieldProps<TVa
   return <Checkbox size="md" checked={Boolean(value)} {...inputProps} />;
 }
 
+function parseTimestamp(draft: string): string {
+  const timestampMs = parseLocalDateTime(draft);
+  return timestampMs === null ? '' : formatTimestamp(timestampMs);
+}
+
 /** Edits an ISO 8601 instant as Hungarian time. */
 export function TimestampField<TValues extends FieldValues>(props: FieldProps<TValues>) {
   const { value, onChange, ...inputProps } = useInputProps(props);
-  const [initialValue] = useState(() => (value ? formatLocalDateTime(Date.parse(value)) : ''));
+  const [draft, setDraft] = useState('');
   return (
     <DateTimeField
-      defaultValue={initialValue}
-      onChange={(event) => {
-        const timestampMs = parseLocalDateTime(event.currentTarget.value);
-        onChange(timestampMs === null ? '' : formatTimestamp(timestampMs));
+      value={
+        !value || parseTimestamp(draft) === value ? draft : formatLocalDateTime(Date.parse(value))
+      }
+      onChange={({ currentTarget }) => {
+        setDraft(currentTarget.value);
+        onChange(parseTimestamp(currentTarget.value));
       }}
       {...inputProps}
     />

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Group, Modal, Stack, useMatches } from '@mantine/core';
+import { getHotkeyHandler } from '@mantine/hooks';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import {
   FormProvider,
@@ -18,7 +20,10 @@ interface FormDialogProps<TValues extends FieldValues> {
   title: string;
   schema: z.ZodType<TValues, TValues>;
   defaultValues: NoInfer<DefaultValues<TValues>>;
+  /** The stored record. When it changes, the fields that were not edited follow it. */
+  storedValues?: NoInfer<TValues>;
   sendRequest: (values: TValues) => Promise<unknown>;
+  successMessage?: string;
   /** The default is "Save". */
   submitLabel?: string;
   submitColor?: string;
@@ -37,7 +42,9 @@ export function FormDialog<TValues extends FieldValues>({
   title,
   schema,
   defaultValues,
+  storedValues,
   sendRequest,
+  successMessage,
   submitLabel,
   submitColor,
   isWide = false,
@@ -46,14 +53,21 @@ export function FormDialog<TValues extends FieldValues>({
 }: FormDialogProps<TValues>) {
   const { t } = useTranslation(['common', 'backOffice']);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const action = useAction(sendRequest);
+  const action = useAction(sendRequest, successMessage);
+  // Includes a photo upload, whose result a save must not miss.
+  const isWriting = useIsMutating() > 0;
+  const isPhone = useMatches({ base: true, sm: false }, { getInitialValueInEffect: false });
   const form = useForm<TValues>({
     defaultValues,
+    values: storedValues,
+    resetOptions: { keepDirtyValues: true },
     resolver: (values, context, options) =>
       zodResolver(schema)(omitNullValues(values), context, options),
   });
-  const { isDirty } = form.formState;
-  const submitForm = form.handleSubmit((values) => action.mutate(values, { onSuccess: onClose }));
+  const isDirty = form.formState.isDirty || Object.keys(form.formState.dirtyFields).length > 0;
+  const submitForm = form.handleSubmit(
+    (values) => isWriting || action.mutate(values, { onSuccess: onClose }),
+  );
   const requestClose = () => (isDirty ? setIsConfirmingClose(true) : onClose());
 
   return (
@@ -62,12 +76,17 @@ export function FormDialog<TValues extends FieldValues>({
         opened
         title={<b>{title}</b>}
         size={isWide ? '64rem' : 'md'}
+        fullScreen={isWide && isPhone}
         withCloseButton={false}
         closeOnEscape={!isConfirmingClose}
         onClose={requestClose}
       >
         <FormProvider {...form}>
-          <form noValidate onSubmit={(event) => void submitForm(event)}>
+          <form
+            noValidate
+            onSubmit={(event) => void submitForm(event)}
+            onKeyDown={getHotkeyHandler([['mod+Enter', () => void submitForm()]])}
+          >
             <Stack>
               {children(form.control)}
               <Stack gap="xs" className={classes.dialogFooter}>
@@ -76,7 +95,7 @@ export function FormDialog<TValues extends FieldValues>({
                   <Button variant="default" onClick={requestClose}>
                     {t('actions.cancel')}
                   </Button>
-                  <Button type="submit" color={submitColor} loading={action.isPending}>
+                  <Button type="submit" color={submitColor} loading={isWriting}>
                     {submitLabel ?? t('actions.save')}
                   </Button>
                 </Group>

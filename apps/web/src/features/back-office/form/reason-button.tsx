@@ -1,4 +1,6 @@
 import { reasonSchema } from '@guide/core/text';
+import { Button, Stack } from '@mantine/core';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DialogButton, type DialogButtonProps } from '../shared';
@@ -7,11 +9,42 @@ import { FormDialog } from './form-dialog';
 
 const reasonFormSchema = z.object({ reason: reasonSchema });
 
+function ReasonSuggestions({ suggestions }: { suggestions: string[] }) {
+  const { getValues, setValue, setFocus } = useFormContext<z.infer<typeof reasonFormSchema>>();
+
+  function applySuggestion(reason: string): void {
+    const text = `${getValues('reason')} ${reason}`.trim();
+    setValue('reason', text, { shouldDirty: true, shouldValidate: true });
+    setFocus('reason');
+  }
+
+  return (
+    <Stack gap="xs">
+      {suggestions.map((reason) => (
+        <Button
+          key={reason}
+          variant="default"
+          size="sm"
+          px="sm"
+          fw={400}
+          justify="flex-start"
+          onClick={() => applySuggestion(reason)}
+        >
+          {reason}
+        </Button>
+      ))}
+    </Stack>
+  );
+}
+
 interface ReasonButtonProps extends Omit<DialogButtonProps, 'children'> {
   /** The name of what the action applies to. */
   subject: string;
   /** The default says that the author sees the reason. */
   hint?: string;
+  /** Sentences that one click appends to the reason. */
+  suggestions?: string[];
+  successMessage?: string;
   sendRequest: (body: { reason: string }) => Promise<unknown>;
 }
 
@@ -20,6 +53,8 @@ export function ReasonButton({
   label,
   subject,
   hint,
+  suggestions,
+  successMessage,
   color = 'danger',
   sendRequest,
   ...buttonProps
@@ -34,16 +69,20 @@ export function ReasonButton({
           defaultValues={{ reason: '' }}
           submitLabel={label}
           submitColor={color}
+          successMessage={successMessage}
           sendRequest={sendRequest}
           onClose={onClose}
         >
           {(control) => (
-            <TextareaField
-              control={control}
-              name="reason"
-              label={t('fields.reason')}
-              description={hint ?? t('fields.reasonHint')}
-            />
+            <>
+              <TextareaField
+                control={control}
+                name="reason"
+                label={t('fields.reason')}
+                description={hint ?? t('fields.reasonHint')}
+              />
+              {suggestions && <ReasonSuggestions suggestions={suggestions} />}
+            </>
           )}
         </FormDialog>
       )}

@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { api, getProblemCode } from '../../../api';
 import { ErrorAlert } from '../../../ui';
 import { FilterSelect, listOptions, readBase64, SectionPage, useAction } from '../shared';
-import { ImportSummary, RecordPreview } from './import-summary';
+import { ImportSummary, IssueList, RecordPreview } from './import-summary';
 
 const ENCODINGS = {
   'windows-1250': 'Windows-1250',
@@ -29,6 +29,11 @@ interface ImportOptions {
   file: File | null;
   sourceName: string;
   encoding?: keyof typeof ENCODINGS;
+}
+
+/** Matches the default of `data:import`, so that either replaces the other's import of a file. */
+function getSourceName(file: File | null): string {
+  return file?.name.replace(/\.[^.]+$/, '') ?? '';
 }
 
 async function requestPreview({ file, ...options }: ImportOptions & { file: File }) {
@@ -54,11 +59,17 @@ function ImportConfirmation({ preview }: { preview: Awaited<ReturnType<typeof re
     () => api.request(importRoutes.applyImport, { body: { ...preview.body, force } }),
     t('imports.completed'),
   );
-  if (action.data) return <ImportSummary title={t('imports.completed')} result={action.data} />;
+  if (action.data) {
+    return (
+      <>
+        <ImportSummary title={t('imports.completed')} changes={action.data.changes} />
+        <IssueList result={action.data} />
+      </>
+    );
+  }
   return (
     <>
-      <ImportSummary title={t('imports.preview')} result={preview} />
-      <RecordPreview records={preview.records} />
+      <ImportSummary title={t('imports.preview')} changes={preview.changes} />
       {preview.requiresForce && (
         <Checkbox
           size="md"
@@ -77,6 +88,8 @@ function ImportConfirmation({ preview }: { preview: Awaited<ReturnType<typeof re
           {t('imports.apply')}
         </Button>
       </Group>
+      <IssueList result={preview} />
+      <RecordPreview records={preview.records} />
     </>
   );
 }
@@ -114,7 +127,9 @@ export function ImportPage() {
           placeholder={t('imports.chooseFile')}
           value={file}
           error={file && !hasValidSize && t('imports.invalidSize')}
-          onChange={(newFile) => updateOptions({ file: newFile, sourceName: newFile?.name ?? '' })}
+          onChange={(newFile) =>
+            updateOptions({ file: newFile, sourceName: getSourceName(newFile) })
+          }
         />
         <FilterSelect
           label={t('imports.encoding')}

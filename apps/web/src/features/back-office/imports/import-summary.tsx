@@ -1,22 +1,18 @@
 import type { RouteResponse } from '@guide/core/api';
 import type { ChangeCounts, ImportResult, importRoutes } from '@guide/core/dataset';
+import { PAGE_SIZE } from '@guide/core/paging';
 import { Badge, Group, Text, Title } from '@mantine/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { SectionHeading } from '../../../ui';
-import { DataTable } from '../shared';
+import { DataTable, Pager } from '../shared';
 
 const SEVERITY_COLORS = { error: 'danger', warning: 'warning', skipped: 'neutral' };
 
 type PreviewRecord = RouteResponse<typeof importRoutes.previewImport>['records'][number];
 
-export function ImportSummary({
-  title,
-  result: { changes, issues, issueCount },
-}: {
-  title: string;
-  result: ImportResult;
-}) {
+export function ImportSummary({ title, changes }: { title: string; changes: ChangeCounts }) {
   const { t } = useTranslation('backOffice');
   const { formatNumber } = useFormatter();
   return (
@@ -34,34 +30,40 @@ export function ImportSummary({
           </div>
         ))}
       </Group>
-      {issueCount > 0 && (
-        <>
-          <SectionHeading>
-            {t('imports.issues', { shownCount: issues.length, issueCount })}
-          </SectionHeading>
-          <DataTable
-            rows={issues}
-            columns={[
-              {
-                header: t('imports.location'),
-                renderCell: ({ location }) => <span lang="en">{location}</span>,
-              },
-              {
-                header: t('fields.status'),
-                renderCell: ({ severity }) => (
-                  <Badge color={SEVERITY_COLORS[severity]}>
-                    {t(`imports.severities.${severity}`)}
-                  </Badge>
-                ),
-              },
-              {
-                header: t('imports.cause'),
-                renderCell: ({ message }) => <span lang="en">{message}</span>,
-              },
-            ]}
-          />
-        </>
-      )}
+    </>
+  );
+}
+
+export function IssueList({ result: { issues, issueCount } }: { result: ImportResult }) {
+  const { t } = useTranslation('backOffice');
+  const [{ offset }, setPage] = useState({ offset: 0 });
+  const rows = issues.slice(offset, offset + PAGE_SIZE);
+  if (issueCount === 0) return null;
+  return (
+    <>
+      <SectionHeading>
+        {t('imports.issues', { shownCount: issues.length, issueCount })}
+      </SectionHeading>
+      <DataTable
+        rows={rows}
+        columns={[
+          {
+            header: t('imports.location'),
+            renderCell: ({ location }) => <span lang="en">{location}</span>,
+          },
+          {
+            header: t('fields.status'),
+            renderCell: ({ severity }) => (
+              <Badge color={SEVERITY_COLORS[severity]}>{t(`imports.severities.${severity}`)}</Badge>
+            ),
+          },
+          {
+            header: t('imports.cause'),
+            renderCell: ({ message }) => <span lang="en">{message}</span>,
+          },
+        ]}
+      />
+      <Pager offset={offset} rowCount={rows.length} totalCount={issues.length} onChange={setPage} />
     </>
   );
 }

@@ -1,7 +1,9 @@
-import { parkingModerationRoutes as routes } from '@guide/core/parking';
+import {
+  NATIONAL_SMS_NUMBER_TEMPLATE,
+  parkingModerationRoutes as routes,
+} from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
 import { Group } from '@mantine/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
@@ -10,9 +12,10 @@ import {
   DataTable,
   DeleteButton,
   DialogButton,
-  OffsetPager,
+  Pager,
   SearchInput,
   SectionPage,
+  useListFilter,
   useRouteQuery,
 } from '../shared';
 import { ZoneDialog } from './zone-dialog';
@@ -20,7 +23,7 @@ import { ZoneDialog } from './zone-dialog';
 export function ZonesPage() {
   const { t } = useTranslation('backOffice');
   const { formatPrice, formatDuration, formatDate } = useFormatter();
-  const [{ search, offset }, setFilter] = useState({ search: '', offset: 0 });
+  const [filter, updateFilter] = useListFilter(routes.listZones);
   return (
     <SectionPage
       title={t('zones.title')}
@@ -31,12 +34,9 @@ export function ZonesPage() {
       }
     >
       <Group>
-        <SearchInput
-          label={t('zones.search')}
-          onChange={(text) => setFilter({ search: text, offset: 0 })}
-        />
+        <SearchInput label={t('zones.search')} value={filter.search} onChange={updateFilter} />
       </Group>
-      <QueryState query={useRouteQuery(routes.listZones, { query: { search, offset } })}>
+      <QueryState query={useRouteQuery(routes.listZones, { query: filter })}>
         {({ zones, totalCount }) => (
           <>
             <DataTable
@@ -47,7 +47,13 @@ export function ZonesPage() {
                   renderCell: ({ code }) => <b>{code}</b>,
                   renderDetail: ({ city }) => city,
                 },
-                { header: t('zones.smsNumber'), renderCell: ({ smsNumber }) => smsNumber },
+                {
+                  header: t('zones.smsNumber'),
+                  renderCell: ({ smsNumber }) =>
+                    smsNumber === NATIONAL_SMS_NUMBER_TEMPLATE
+                      ? t('zones.nationalNumber')
+                      : smsNumber,
+                },
                 {
                   header: t('zones.dataDate'),
                   renderCell: ({ dataDate }) => dataDate && formatDate(Date.parse(dataDate)),
@@ -75,10 +81,11 @@ export function ZonesPage() {
                 </>
               )}
             />
-            <OffsetPager
-              offset={offset}
-              hasMore={offset + zones.length < totalCount}
-              onChange={(newOffset) => setFilter({ search, offset: newOffset })}
+            <Pager
+              offset={filter.offset}
+              rowCount={zones.length}
+              totalCount={totalCount}
+              onChange={updateFilter}
             />
           </>
         )}

@@ -1,205 +1,90 @@
+import { placeModerationRoutes as routes } from '@guide/core/moderation';
 import {
   extractListing,
-  isAdvertisingAllowed,
-  MAX_LISTING_PHOTO_COUNT,
   placeContentSchema,
-  placeModerationRoutes,
   type Place,
   type PlaceContent,
 } from '@guide/core/places';
-import { Alert, Checkbox, Group, SimpleGrid, Stack } from '@mantine/core';
-import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { api } from '../../../api';
-import { SectionHeading } from '../../../ui';
-import classes from '../back-office.module.css';
-import {
-  CheckboxField,
-  FormDialog,
-  NumberField,
-  PhotosInput,
-  PositionFields,
-  SelectField,
-  TextareaField,
-  TextField,
-  TimestampField,
-  useRecordId,
-} from '../form';
-import { useCardPrograms } from '../shared';
+import { Modal } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { api, getProblemCode } from '../../../api';
+import { ErrorAlert, LoadingState } from '../../../ui';
+import { FormDialog, useRecordId } from '../form';
+import { PlaceFields } from './place-fields';
 
-interface FieldsProps {
-  control: Control<PlaceContent>;
-}
-
-function EventFields({ control }: FieldsProps) {
-  const { t } = useTranslation('backOffice');
-  return (
-    <SimpleGrid cols={{ base: 1, sm: 2 }}>
-      <TimestampField control={control} name="event.startAt" label={t('fields.startAt')} />
-      <TimestampField
-        control={control}
-        name="event.endAt"
-        label={t('fields.endAt')}
-        invalidMessage={t('validation.period')}
-      />
-    </SimpleGrid>
-  );
-}
-
-function TariffFields({ control }: FieldsProps) {
-  const { t } = useTranslation('backOffice');
-  return (
-    <>
-      <SectionHeading>{t('places.categories.carpark')}</SectionHeading>
-      <SimpleGrid cols={2}>
-        <NumberField
-          control={control}
-          name="carPark.tariffPerHour"
-          label={t('fields.tariffPerHour')}
-          placeholder={t('unknown')}
-        />
-        <NumberField
-          control={control}
-          name="carPark.capacity"
-          label={t('fields.capacity')}
-          placeholder={t('unknown')}
-        />
-      </SimpleGrid>
-      <TextField control={control} name="carPark.tariffNote" label={t('fields.tariffNote')} />
-      <CheckboxField
-        control={control}
-        name="carPark.isParkAndRide"
-        label={t('fields.isParkAndRide')}
-      />
-    </>
-  );
-}
-
-function ContactFields({ control }: FieldsProps) {
-  const { t } = useTranslation('backOffice');
-  return (
-    <>
-      <SectionHeading>{t('places.contacts')}</SectionHeading>
-      <SimpleGrid cols={2}>
-        <TextField control={control} name="phone" type="tel" label={t('fields.phone')} />
-        <TextField control={control} name="email" type="email" label={t('fields.email')} />
-      </SimpleGrid>
-      <TextField
-        control={control}
-        name="website"
-        type="url"
-        label={t('fields.website')}
-        invalidMessage={t('validation.website')}
-      />
-      <TextField
-        control={control}
-        name="hours"
-        label={t('fields.hours')}
-        description={t('fields.hoursHint')}
-      />
-    </>
-  );
-}
-
-function OfferFields({ control }: FieldsProps) {
-  const { t } = useTranslation('backOffice');
-  const programs = useCardPrograms().data?.programs ?? [];
-  const photos = useController({ control, name: 'photos' });
-  const programIds = useController({ control, name: 'acceptedCardProgramIds' });
-  const restriction = isAdvertisingAllowed(useWatch({ control, name: 'category' }))
-    ? undefined
-    : t('problems.advertising-not-allowed');
-  return (
-    <>
-      <SectionHeading>{t('places.offers')}</SectionHeading>
-      {restriction && <Alert color="warning">{restriction}</Alert>}
-      <PhotosInput
-        label={t('fields.photos')}
-        photoIds={photos.field.value}
-        maxCount={MAX_LISTING_PHOTO_COUNT}
-        error={photos.fieldState.error && restriction}
-        onChange={photos.field.onChange}
-      />
-      <NumberField
-        control={control}
-        name="discountPercent"
-        label={`${t('fields.discountPercent')} (%)`}
-        invalidMessage={restriction}
-      />
-      <TextField
-        control={control}
-        name="discountText"
-        label={t('fields.discountText')}
-        invalidMessage={restriction}
-      />
-      {programs.length > 0 && (
-        <Checkbox.Group
-          size="md"
-          label={t('fields.acceptedCards')}
-          error={programIds.fieldState.error && restriction}
-          {...programIds.field}
-        >
-          <Group my="xs">
-            {programs.map(({ id, name }) => (
-              <Checkbox key={id} value={id} label={name} />
-            ))}
-          </Group>
-        </Checkbox.Group>
-      )}
-    </>
-  );
-}
-
-function PlaceFields({ control, isEvent }: FieldsProps & { isEvent: boolean }) {
-  const { t } = useTranslation('backOffice');
-  const category = useWatch({ control, name: 'category' });
-  return (
-    <div className={classes.columns}>
-      <Stack>
-        <TextField control={control} name="name" label={t('fields.name')} />
-        {isEvent ? (
-          <EventFields control={control} />
-        ) : (
-          <SelectField
-            control={control}
-            name="category"
-            label={t('fields.category')}
-            labelsByValue={t('places.categories', { returnObjects: true })}
-          />
-        )}
-        <TextField control={control} name="address" label={t('fields.address')} />
-        <TextareaField control={control} name="description" label={t('fields.description')} />
-        {category === 'carpark' && <TariffFields control={control} />}
-        <ContactFields control={control} />
-      </Stack>
-      <Stack>
-        <PositionFields kind={`place:${category}`} />
-        <OfferFields control={control} />
-      </Stack>
-    </div>
-  );
-}
-
-interface PlaceDialogProps {
+interface DialogProps {
   title: string;
-  /** An existing place, or the initial values of a new one. */
-  place: Pick<Place, 'category'> & Partial<Place>;
   onClose: () => void;
 }
 
-export function PlaceDialog({ title, place, onClose }: PlaceDialogProps) {
-  const params = { id: useRecordId(place) };
-  const { lat, lon, carPark, event } = place;
+type PlaceTemplate = Pick<Place, 'category' | 'event'>;
+
+/** Only an import may leave a place unnamed. */
+const newPlaceSchema = placeContentSchema.safeExtend({
+  name: placeContentSchema.shape.name.min(1),
+});
+
+export function NewPlaceDialog({
+  template: { category, event },
+  ...dialogProps
+}: DialogProps & { template: PlaceTemplate }) {
+  const params = { id: useRecordId(undefined) };
+  const { lat, lon, ...emptyListing } = extractListing({ category, lat: 0, lon: 0 });
   return (
     <FormDialog
+      {...dialogProps}
       isWide
-      title={title}
-      schema={placeContentSchema}
-      defaultValues={{ ...extractListing({ lat: 0, lon: 0, ...place }), lat, lon, carPark, event }}
-      sendRequest={(body) => api.request(placeModerationRoutes.savePlace, { params, body })}
-      onClose={onClose}
+      schema={newPlaceSchema}
+      defaultValues={{ ...emptyListing, event }}
+      sendRequest={(body) => api.request(routes.savePlace, { params, body })}
     >
       {(control) => <PlaceFields control={control} isEvent={event !== undefined} />}
+    </FormDialog>
+  );
+}
+
+/** Starts from the stored place. After a concurrent change, it merges that into the form. */
+export function EditPlaceDialog({ id, ...dialogProps }: DialogProps & { id: string }) {
+  const params = { id };
+  const { data, error, refetch } = useQuery({
+    queryKey: ['edited-place', id],
+    queryFn: () => api.request(routes.getPlace, { params }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  if (!data) {
+    return (
+      <Modal {...dialogProps} opened withCloseButton={false}>
+        {error ? <ErrorAlert error={error} onRetry={refetch} /> : <LoadingState />}
+      </Modal>
+    );
+  }
+
+  const { place, version } = data;
+  const storedValues = { ...extractListing(place), carPark: place.carPark, event: place.event };
+
+  async function savePlace(content: PlaceContent): Promise<void> {
+    try {
+      await api.request(routes.savePlace, {
+        params,
+        body: { ...content, expectedVersion: version },
+      });
+    } catch (saveError) {
+      if (getProblemCode(saveError) === 'record-changed') await refetch();
+      throw saveError;
+    }
+  }
+
+  return (
+    <FormDialog
+      {...dialogProps}
+      isWide
+      schema={placeContentSchema}
+      defaultValues={storedValues}
+      storedValues={storedValues}
+      sendRequest={savePlace}
+    >
+      {(control) => <PlaceFields control={control} isEvent={place.event !== undefined} />}
     </FormDialog>
   );
 }

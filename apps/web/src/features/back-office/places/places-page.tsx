@@ -1,26 +1,23 @@
-import {
-  placeModerationRoutes as routes,
-  type ManagedPlace,
-  type Place,
-  type PlaceCategory,
-} from '@guide/core/places';
-import { Group, Text } from '@mantine/core';
-import { useState } from 'react';
+import { placeModerationRoutes as routes, type ModeratedPlace } from '@guide/core/moderation';
+import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
 import { LegendKey, QueryState } from '../../../ui';
-import { ReasonButton } from '../form';
 import {
   ActionButton,
   DataTable,
   DialogButton,
   FilterSelect,
+  MemberLink,
+  Pager,
   SearchInput,
   SectionPage,
+  useListFilter,
   useRouteQuery,
 } from '../shared';
-import { PlaceDialog } from './place-dialog';
+import { EditPlaceButton, RemovePlaceButton } from './place-buttons';
+import { NewPlaceDialog } from './place-dialog';
 
 const EMPTY_PERIOD = { startAt: '', endAt: '' };
 
@@ -40,48 +37,38 @@ const TEMPLATES = [
   { name: 'place', place: { category: 'shop' } },
 ] as const;
 
-function PlaceActions({ place, status }: ManagedPlace) {
+function PlaceActions({ place, status }: ModeratedPlace) {
   const { t } = useTranslation('backOffice');
-  const params = { id: place.id };
-  const name = place.name || t('unnamed');
   if (status === 'removed') {
     return (
       <ActionButton
         label={t('actions.restore')}
-        sendRequest={() => api.request(routes.restorePlace, { params })}
+        sendRequest={() => api.request(routes.restorePlace, { params: { id: place.id } })}
       />
     );
   }
   return (
     <>
-      <DialogButton label={t('actions.edit')}>
-        {(onClose) => <PlaceDialog title={name} place={place} onClose={onClose} />}
-      </DialogButton>
-      <ReasonButton
-        label={t('actions.remove')}
-        subject={name}
-        sendRequest={(body) => api.request(routes.removePlace, { params, body })}
-      />
+      <EditPlaceButton place={place} />
+      <RemovePlaceButton place={place} />
     </>
   );
 }
 
-function PlaceDetail({ event, carPark, hasOwner }: Place) {
+function PlaceDetail({ place: { event, carPark }, owner }: ModeratedPlace) {
   const { t } = useTranslation('backOffice');
   const { formatDateTime, formatPrice } = useFormatter();
   if (event)
     return `${formatDateTime(Date.parse(event.startAt))} – ${formatDateTime(Date.parse(event.endAt))}`;
   if (carPark?.tariffPerHour !== undefined)
     return t('perHour', { price: formatPrice(carPark.tariffPerHour) });
-  return hasOwner && t('places.hasOwner');
+  return owner && <MemberLink member={owner} />;
 }
 
 export function PlacesPage() {
   const { t } = useTranslation('backOffice');
-  const [search, setSearch] = useState('');
-  const [category, setCategory] = useState<PlaceCategory>();
-  const [status, setStatus] = useState<'removed'>();
-  const query = useRouteQuery(routes.searchPlaces, { query: { search, category, status } });
+  const [filter, updateFilter] = useListFilter(routes.searchPlaces);
+  const query = useRouteQuery(routes.searchPlaces, { query: filter });
 
   return (
     <SectionPage
@@ -93,29 +80,32 @@ export function PlacesPage() {
           variant={name === 'place' ? 'filled' : 'default'}
         >
           {(onClose) => (
-            <PlaceDialog title={t(`places.create.${name}`)} place={place} onClose={onClose} />
+            <NewPlaceDialog title={t(`places.create.${name}`)} template={place} onClose={onClose} />
           )}
         </DialogButton>
       ))}
     >
       <Group>
-        <SearchInput label={t('places.search')} onChange={setSearch} />
+        <SearchInput label={t('places.search')} value={filter.search} onChange={updateFilter} />
         <FilterSelect
           label={t('fields.category')}
-          labelsByValue={t('places.categories', { returnObjects: true })}
-          value={category}
-          onChange={setCategory}
+          labelsByValue={{
+            ...t('places.categories', { returnObjects: true }),
+            event: t('places.events'),
+          }}
+          value={filter.category}
+          onChange={(category) => updateFilter({ category })}
         />
         <FilterSelect
           label={t('fields.status')}
           defaultLabel={t('places.live')}
           labelsByValue={{ removed: t('places.removed') }}
-          value={status}
-          onChange={setStatus}
+          value={filter.status}
+          onChange={(status) => updateFilter({ status })}
         />
       </Group>
       <QueryState query={query}>
-        {({ places, hasMore }) => (
+        {({ places, totalCount }) => (
           <>
             <DataTable
               rows={places.map((row) => ({ ...row, id: row.place.id }))}
@@ -123,7 +113,7 @@ export function PlacesPage() {
               columns={[
                 {
                   header: t('fields.name'),
-                  renderCell: ({ place }) => place.name || t('unnamed'),
+                  renderCell: ({ place }) => place.name || (place.brand ?? t('unnamed')),
                   renderDetail: ({ place }) => place.address,
                 },
                 {
@@ -132,13 +122,17 @@ export function PlacesPage() {
                     place.event
                       ? t(`places.eventKinds.${place.event.kind}`)
                       : t(`places.categories.${place.category}`),
-                  renderDetail: ({ place, removalReason }) =>
-                    removalReason ?? <PlaceDetail {...place} />,
+                  renderDetail: (row) => row.removalReason ?? <PlaceDetail {...row} />,
                 },
               ]}
               renderActions={(row) => <PlaceActions {...row} />}
             />
-            {hasMore && <Text c="dimmed">{t('table.truncated')}</Text>}
+            <Pager
+              offset={filter.offset}
+              rowCount={places.length}
+              totalCount={totalCount}
+              onChange={updateFilter}
+            />
           </>
         )}
       </QueryState>

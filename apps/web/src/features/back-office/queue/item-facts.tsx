@@ -1,20 +1,29 @@
 import type { QueueItem } from '@guide/core/moderation';
 import { extractListing } from '@guide/core/places';
-import { Group, Table, Text } from '@mantine/core';
+import { Anchor, Group, Table, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
-import { Photo, useCardPrograms } from '../shared';
+import { useCardPrograms, ZoomablePhoto } from '../shared';
 import { listItemFacts, listListingFacts, type FactName, type Facts } from './list-facts';
+
+const WEB_URL_PATTERN = /^https?:\/\//i;
 
 function FactValue({ name, facts }: { name: FactName; facts: Facts }) {
   const { t } = useTranslation('backOffice');
   const value = facts[name];
   if (!value) return '–';
+  if (name === 'website' && WEB_URL_PATTERN.test(value)) {
+    return (
+      <Anchor href={value} target="_blank" rel="noreferrer" inherit underline="always">
+        {value}
+      </Anchor>
+    );
+  }
   if (name !== 'photos') return value;
   return (
     <Group gap="xs">
-      {value.split(' ').map((id) => (
-        <Photo key={id} id={id} variant="full" label={t('fields.photos')} mah={180} />
+      {value.split(' ').map((id, index) => (
+        <ZoomablePhoto key={id} id={id} label={t('photoNumber', { number: index + 1 })} />
       ))}
     </Group>
   );

@@ -1,72 +1,25 @@
 import { getDistanceMeters } from '@guide/core/geo';
-import { moderationRoutes, type Decision, type QueueItem } from '@guide/core/moderation';
-import { Alert, Button, Group, Stack, Text, Title } from '@mantine/core';
+import type { QueueItem } from '@guide/core/moderation';
+import { isAdvertisingAllowed } from '@guide/core/places';
+import { Alert, Stack, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
 import { MapMarker } from '../../../map';
-import { ErrorAlert, LegendKey } from '../../../ui';
-import { ReasonButton } from '../form';
-import { PlaceDialog } from '../places/place-dialog';
-import { CameraDialog } from '../road-events/camera-dialog';
-import {
-  DialogButton,
-  HeadingArrow,
-  MapFocus,
-  MapFrame,
-  MemberLink,
-  useAction,
-  useShortcut,
-} from '../shared';
+import { LegendKey } from '../../../ui';
+import { HeadingArrow, MapFocus, MapFrame, MemberLink } from '../shared';
+import { ItemActions } from './item-actions';
 import { ItemFacts } from './item-facts';
 import { getItemPin } from './item-pin';
-import { SHORTCUT_KEYS } from './shortcut-keys';
 
-function ItemActions({ item: { id, content, title, place, roadEvent } }: { item: QueueItem }) {
-  const { t } = useTranslation('backOffice');
-  const subject = title || t('unnamed');
-  const wording =
-    content.type === 'wrongInfo' || content.type === 'goneCamera' ? content.type : 'default';
-  const sendDecision = (body: Decision) =>
-    api.request(moderationRoutes.decideItem, { params: { id }, body });
-  const approval = useAction(
-    () => sendDecision({ status: 'approved' }),
-    t('queue.approved', { subject }),
-  );
-  const approveItem = () => approval.isPending || approval.mutate();
-  useShortcut(SHORTCUT_KEYS.approve, approveItem);
-
-  return (
-    <>
-      <Group gap="xs">
-        <Button
-          aria-keyshortcuts={SHORTCUT_KEYS.approve}
-          loading={approval.isPending}
-          onClick={approveItem}
-        >
-          {t(`queue.decisions.${wording}.approve`)}
-        </Button>
-        <ReasonButton
-          label={t(`queue.decisions.${wording}.reject`)}
-          subject={subject}
-          size="md"
-          shortcutKey={SHORTCUT_KEYS.reject}
-          sendRequest={({ reason }) => sendDecision({ status: 'rejected', reason })}
-        />
-        {content.type === 'wrongInfo' && place && (
-          <DialogButton label={t('actions.edit')} size="md" shortcutKey={SHORTCUT_KEYS.edit}>
-            {(onClose) => <PlaceDialog title={subject} place={place} onClose={onClose} />}
-          </DialogButton>
-        )}
-        {roadEvent?.isFixed && (
-          <DialogButton label={t('actions.edit')} size="md" shortcutKey={SHORTCUT_KEYS.edit}>
-            {(onClose) => <CameraDialog camera={roadEvent} onClose={onClose} />}
-          </DialogButton>
-        )}
-      </Group>
-      <ErrorAlert error={approval.error} />
-    </>
-  );
+function findWarning({ content, place }: QueueItem) {
+  if (!place) return undefined;
+  if (!place.isLive) return 'notLive';
+  if (content.type === 'claim' && place.hasOwner) return 'hasOwner';
+  const liftsAdvertisingBan =
+    content.type === 'revision' &&
+    !isAdvertisingAllowed(place.category) &&
+    isAdvertisingAllowed(content.listing.category);
+  return liftsAdvertisingBan ? 'liftsAdvertisingBan' : undefined;
 }
 
 function ItemMap({ item }: { item: QueueItem }) {
@@ -94,7 +47,8 @@ function ItemMap({ item }: { item: QueueItem }) {
 export function ItemPanel({ item }: { item: QueueItem }) {
   const { t } = useTranslation('backOffice');
   const { formatDateTime } = useFormatter();
-  const { content, author, place } = item;
+  const { content, author } = item;
+  const warning = findWarning(item);
   return (
     <Stack component="section" aria-label={t('queue.selectedItem')}>
       <div>
@@ -112,9 +66,7 @@ export function ItemPanel({ item }: { item: QueueItem }) {
         </Text>
       </div>
       <ItemActions key={item.id} item={item} />
-      {content.type === 'claim' && place?.hasOwner && (
-        <Alert color="warning">{t('queue.hasOwner')}</Alert>
-      )}
+      {warning && <Alert color="warning">{t(`queue.warnings.${warning}`)}</Alert>}
       <ItemFacts item={item} />
       <ItemMap item={item} />
     </Stack>

@@ -20,9 +20,18 @@ interface FactContext {
 const formatPosition = ({ lat, lon }: Coordinates) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 const formatPercent = (percent?: number) => (percent === undefined ? '' : `${percent}%`);
 
+/** Translates the keywords of the `opening_hours` syntax, and keeps all other text for review. */
+function translateHours(hours: string, t: FactContext['t']): string {
+  const termsByKeyword: Record<string, string> = t('hoursTerms', { returnObjects: true });
+  const translateWord = (word: string) =>
+    (Object.hasOwn(termsByKeyword, word) && termsByKeyword[word]) || word;
+  return hours.replace(/\p{L}+/gu, translateWord).replace(/;\s*/g, '\n');
+}
+
 export function listListingFacts(listing: Listing, { t, programs }: FactContext): Facts {
   const { name, address, description, phone, website, email, hours, discountText } = listing;
-  const getProgramName = (id: string) => programs.find((program) => program.id === id)?.name ?? id;
+  const getProgramName = (id: string) =>
+    programs.find((program) => program.id === id)?.name ?? t('unknown');
   return {
     name,
     category: t(`places.categories.${listing.category}`),
@@ -32,7 +41,7 @@ export function listListingFacts(listing: Listing, { t, programs }: FactContext)
     phone,
     website,
     email,
-    hours,
+    hours: translateHours(hours, t),
     discountPercent: formatPercent(listing.discountPercent),
     discountText,
     acceptedCards: listing.acceptedCardProgramIds.map(getProgramName).sort().join(', '),

@@ -1,57 +1,83 @@
-import { SUBMISSION_TYPES, type QueueItem, type SubmissionType } from '@guide/core/moderation';
-import { Button, Group, Kbd, NavLink, Text } from '@mantine/core';
-import { useEffect, useRef, useState } from 'react';
+import {
+  moderationRoutes,
+  SUBMISSION_TYPES,
+  type QueueItem,
+  type SubmissionType,
+} from '@guide/core/moderation';
+import { Button, Group, Kbd, NavLink, Stack, Text } from '@mantine/core';
+import { CircleCheckBig } from 'lucide-react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LegendKey, QueryState } from '../../../ui';
 import classes from '../back-office.module.css';
-import { SectionPage, useShortcut } from '../shared';
+import { Pager, SearchInput, SectionPage, useListFilter } from '../shared';
 import { ItemPanel } from './item-panel';
 import { getItemPin } from './item-pin';
 import { SHORTCUT_KEYS } from './shortcut-keys';
-import { countItems, useQueue } from './use-queue';
+import { useItemSelection } from './use-item-selection';
+import { useQueue } from './use-queue';
 
-function ItemBrowser({ items }: { items: QueueItem[] }) {
+interface ItemListProps {
+  items: QueueItem[];
+  selectedId: string;
+  onSelect: (index: number) => void;
+}
+
+function ItemList({ items, selectedId, onSelect }: ItemListProps) {
   const { t } = useTranslation('backOffice');
-  // After a decision the same index selects the next item.
-  const [requestedIndex, setRequestedIndex] = useState(0);
-  const selectedIndex = Math.max(0, Math.min(requestedIndex, items.length - 1));
-  const selectedItem = items[selectedIndex];
   const selectedRef = useRef<HTMLButtonElement>(null);
-  useShortcut(SHORTCUT_KEYS.next, () => setRequestedIndex(selectedIndex + 1));
-  useShortcut(SHORTCUT_KEYS.previous, () => setRequestedIndex(selectedIndex - 1));
   useEffect(() => {
     selectedRef.current?.scrollIntoView({ block: 'nearest' });
-  }, [selectedIndex]);
+  }, [selectedId]);
 
-  if (!selectedItem)
-    return (
-      <Text c="dimmed" py="lg">
-        {t('queue.empty')}
-      </Text>
-    );
   return (
-    <div className={classes.queue}>
-      <div className={classes.queueList}>
-        {items.map((item, index) => {
-          const pin = getItemPin(item);
-          const isSelected = item === selectedItem;
-          return (
-            <NavLink
-              key={item.id}
-              ref={isSelected ? selectedRef : undefined}
-              component="button"
-              noWrap
-              active={isSelected}
-              aria-current={isSelected}
-              label={item.title || t('unnamed')}
-              description={t(`queue.types.${item.content.type}`)}
-              leftSection={pin && <LegendKey kind={pin.kind} />}
-              onClick={() => setRequestedIndex(index)}
-            />
-          );
-        })}
-      </div>
-      <ItemPanel item={selectedItem} />
+    <div className={classes.queueList}>
+      {items.map((item, index) => {
+        const pin = getItemPin(item);
+        const isSelected = item.id === selectedId;
+        return (
+          <NavLink
+            key={item.id}
+            ref={isSelected ? selectedRef : undefined}
+            component="button"
+            noWrap
+            active={isSelected}
+            aria-current={isSelected}
+            label={item.title || t('unnamed')}
+            description={t(`queue.types.${item.content.type}`)}
+            leftSection={pin && <LegendKey kind={pin.kind} />}
+            onClick={() => onSelect(index)}
+          />
+        );
+      })}
+    </div>
+  );
+}
+
+interface TypeFilterProps {
+  counts: Partial<Record<SubmissionType, number>>;
+  value: SubmissionType | undefined;
+  onChange: (type: SubmissionType | undefined) => void;
+}
+
+function TypeFilter({ counts, value, onChange }: TypeFilterProps) {
+  const { t } = useTranslation('backOffice');
+  const totalCount = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  return (
+    <div role="group" aria-label={t('fields.type')} className={classes.typeFilter}>
+      {[undefined, ...SUBMISSION_TYPES].map((type) => (
+        <Button
+          key={type ?? 'all'}
+          size="sm"
+          px="sm"
+          variant={type === value ? 'filled' : 'default'}
+          aria-pressed={type === value}
+          rightSection={<b>{type ? (counts[type] ?? 0) : totalCount}</b>}
+          onClick={() => onChange(type)}
+        >
+          {type ? t(`queue.types.${type}`) : t('table.all')}
+        </Button>
+      ))}
     </div>
   );
 }
@@ -67,27 +93,54 @@ function ShortcutLegend() {
 
 export function QueuePage() {
   const { t } = useTranslation('backOffice');
-  const [selectedType, setSelectedType] = useState<SubmissionType>();
+  const [filter, updateFilter] = useListFilter(moderationRoutes.listQueue);
+  const query = useQueue(filter);
+  const [selectedItem, selectIndex] = useItemSelection(query.data?.items ?? []);
+
+  function changeFilter(changes: typeof filter): void {
+    selectIndex(0);
+    updateFilter(changes);
+  }
+
   return (
     <SectionPage title={t('queue.title')} actions={<ShortcutLegend />}>
-      <QueryState query={useQueue(selectedType)}>
-        {({ items, counts }) => (
+      <QueryState query={query}>
+        {({ items, totalCount, counts }) => (
           <>
-            <Group gap="xs" role="group" aria-label={t('fields.type')}>
-              {[undefined, ...SUBMISSION_TYPES].map((type) => (
-                <Button
-                  key={type ?? 'all'}
-                  size="xs"
-                  variant={type === selectedType ? 'filled' : 'default'}
-                  aria-pressed={type === selectedType}
-                  rightSection={<b>{type ? (counts[type] ?? 0) : countItems(counts)}</b>}
-                  onClick={() => setSelectedType(type)}
-                >
-                  {type ? t(`queue.types.${type}`) : t('table.all')}
-                </Button>
-              ))}
-            </Group>
-            <ItemBrowser key={selectedType} items={items} />
+            <TypeFilter
+              counts={counts}
+              value={filter.type}
+              onChange={(type) => changeFilter({ type })}
+            />
+            <div className={classes.queue}>
+              <Stack gap="xs">
+                <Group>
+                  <SearchInput
+                    isCompact
+                    label={t('queue.search')}
+                    value={filter.search}
+                    onChange={changeFilter}
+                  />
+                </Group>
+                {selectedItem && (
+                  <ItemList items={items} selectedId={selectedItem.id} onSelect={selectIndex} />
+                )}
+                <Pager
+                  offset={filter.offset}
+                  rowCount={items.length}
+                  totalCount={totalCount}
+                  onChange={changeFilter}
+                />
+              </Stack>
+              {selectedItem ? (
+                <ItemPanel item={selectedItem} />
+              ) : (
+                <Stack align="center" ta="center" py="xl" c="dimmed">
+                  <CircleCheckBig size={40} />
+                  {t(filter.search || totalCount > 0 ? 'table.empty' : 'queue.empty')}
+                </Stack>
+              )}
+            </div>
           </>
         )}
       </QueryState>

@@ -1,21 +1,18 @@
-import { moderationRoutes, type SubmissionType } from '@guide/core/moderation';
+import type { RouteInput } from '@guide/core/api';
+import { moderationRoutes } from '@guide/core/moderation';
 import { SECOND_MS } from '@guide/core/time';
 import { useRouteQuery } from '../shared';
 
 const EMPTY_QUEUE_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Polls only while empty: the item under the approval key must change only by the moderator's action. */
-export function useQueue(type?: SubmissionType) {
+export function useQueue(query: RouteInput<typeof moderationRoutes.listQueue>['query']) {
   return useRouteQuery(
     moderationRoutes.listQueue,
-    { query: { type } },
+    { query },
     {
       refetchInterval: ({ state }) =>
         state.data?.items.length === 0 && EMPTY_QUEUE_POLL_INTERVAL_MS,
     },
   );
-}
-
-export function countItems(counts: Partial<Record<SubmissionType, number>>): number {
-  return Object.values(counts).reduce((totalCount, count) => totalCount + count, 0);
 }

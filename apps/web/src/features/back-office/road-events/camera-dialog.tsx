@@ -4,8 +4,8 @@ import {
   type FixedCamera,
   type RoadEvent,
 } from '@guide/core/road-events';
-import { Stack } from '@mantine/core';
-import { useWatch, type Control } from 'react-hook-form';
+import { AngleSlider, Group, Stack } from '@mantine/core';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import classes from '../back-office.module.css';
@@ -17,6 +17,30 @@ import {
   TextareaField,
   useRecordId,
 } from '../form';
+
+function HeadingField({ control }: { control: Control<FixedCamera> }) {
+  const { t } = useTranslation('backOffice');
+  const { field } = useController({ control, name: 'heading' });
+  return (
+    <Group wrap="nowrap" align="flex-end">
+      <NumberField
+        control={control}
+        name="heading"
+        label={t('fields.heading')}
+        description={t('fields.headingHint')}
+      />
+      <AngleSlider
+        aria-label={t('fields.direction')}
+        flex="none"
+        size={88}
+        thumbSize={typeof field.value === 'number' ? 44 : 0}
+        withLabel={false}
+        value={field.value ?? 0}
+        onChange={field.onChange}
+      />
+    </Group>
+  );
+}
 
 function CameraFields({ control }: { control: Control<FixedCamera> }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
@@ -31,12 +55,7 @@ function CameraFields({ control }: { control: Control<FixedCamera> }) {
           label={t('fields.type')}
           labelsByValue={{ speedcam, superSpeedcam }}
         />
-        <NumberField
-          control={control}
-          name="heading"
-          label={t('fields.heading')}
-          description={t('fields.headingHint')}
-        />
+        <HeadingField control={control} />
         <NumberField
           control={control}
           name="speedLimit"

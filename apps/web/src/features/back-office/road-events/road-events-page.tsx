@@ -1,13 +1,11 @@
 import {
   roadEventModerationRoutes as routes,
   type ModeratedRoadEvent,
-  type RoadEventFilter,
 } from '@guide/core/road-events';
-import { Badge, Button, Group } from '@mantine/core';
+import { Anchor, Badge, Button, Group } from '@mantine/core';
 import { X } from 'lucide-react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSearchParams } from 'react-router';
+import { Link } from 'react-router';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
 import { LegendKey, QueryState } from '../../../ui';
@@ -17,9 +15,10 @@ import {
   DialogButton,
   FilterSelect,
   MemberLink,
-  OffsetPager,
+  Pager,
   SearchInput,
   SectionPage,
+  useListFilter,
   useRouteQuery,
 } from '../shared';
 import { CameraDialog } from './camera-dialog';
@@ -36,7 +35,7 @@ function EventActions({ event }: { event: ModeratedRoadEvent }) {
         label={t('actions.restore')}
         subject={subject}
         color="primary"
-        hint={t('roadEvents.restoreHint')}
+        hint={t('fields.auditReasonHint')}
         sendRequest={(body) => api.request(routes.restoreEvent, { params, body })}
       />
     );
@@ -57,6 +56,18 @@ function EventActions({ event }: { event: ModeratedRoadEvent }) {
   );
 }
 
+/** Links to the event on the public map, which has no page for a removed one. */
+function EventStreet({ id, street, status }: ModeratedRoadEvent) {
+  const { t } = useTranslation('roadEvents');
+  const name = street || t('unnamedRoad');
+  if (status === 'removed') return name;
+  return (
+    <Anchor component={Link} to={`/road-events/${id}`} inherit underline="always">
+      {name}
+    </Anchor>
+  );
+}
+
 function EventTable({ events }: { events: ModeratedRoadEvent[] }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
   const { formatDateTime } = useFormatter();
@@ -72,7 +83,7 @@ function EventTable({ events }: { events: ModeratedRoadEvent[] }) {
         },
         {
           header: t('fields.position'),
-          renderCell: ({ street }) => street || t('roadEvents:unnamedRoad'),
+          renderCell: (event) => <EventStreet {...event} />,
           renderDetail: ({ settlement }) => settlement,
         },
         {
@@ -96,12 +107,8 @@ function EventTable({ events }: { events: ModeratedRoadEvent[] }) {
 
 export function RoadEventsPage() {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
-  const [searchParams, setSearchParams] = useSearchParams();
-  const reporterId = searchParams.get('reporterId') ?? undefined;
-  const [filter, setFilter] = useState<RoadEventFilter>({});
-  const updateFilter = (changes: RoadEventFilter) =>
-    setFilter({ ...filter, offset: 0, ...changes });
-  const query = useRouteQuery(routes.listEvents, { query: { ...filter, reporterId } });
+  const [filter, updateFilter] = useListFilter(routes.listEvents);
+  const query = useRouteQuery(routes.listEvents, { query: filter });
 
   return (
     <SectionPage
@@ -113,10 +120,7 @@ export function RoadEventsPage() {
       }
     >
       <Group align="flex-end">
-        <SearchInput
-          label={t('roadEvents.search')}
-          onChange={(search) => updateFilter({ search })}
-        />
+        <SearchInput label={t('roadEvents.search')} value={filter.search} onChange={updateFilter} />
         <FilterSelect
           label={t('fields.type')}
           labelsByValue={t('roadEvents:types', { returnObjects: true })}
@@ -135,8 +139,12 @@ export function RoadEventsPage() {
           value={filter.status}
           onChange={(status) => updateFilter({ status })}
         />
-        {reporterId && (
-          <Button variant="light" leftSection={<X size={18} />} onClick={() => setSearchParams({})}>
+        {filter.reporterId && (
+          <Button
+            variant="light"
+            leftSection={<X size={18} />}
+            onClick={() => updateFilter({ reporterId: undefined })}
+          >
             {t('roadEvents.clearReporter')}
           </Button>
         )}
@@ -145,10 +153,11 @@ export function RoadEventsPage() {
         {({ events, hasMore }) => (
           <>
             <EventTable events={events} />
-            <OffsetPager
-              offset={filter.offset ?? 0}
+            <Pager
+              offset={filter.offset}
+              rowCount={events.length}
               hasMore={hasMore}
-              onChange={(offset) => updateFilter({ offset })}
+              onChange={updateFilter}
             />
           </>
         )}

@@ -1,6 +1,7 @@
 import { Box, Group, Table, Text, VisuallyHidden } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import classes from '../back-office.module.css';
 
 interface Column<TRow> {
   header: string;
@@ -32,51 +33,51 @@ export function DataTable<TRow extends object>({
       </Text>
     );
   return (
-    <Table.ScrollContainer minWidth={640} type="native" tabIndex={0} pos="relative">
-      <Table verticalSpacing="xs" highlightOnHover>
-        <Table.Thead>
-          <Table.Tr>
-            {columns.map(({ header, isNumeric }) => (
-              <Table.Th key={header} ta={isNumeric ? 'right' : undefined}>
-                {header}
-              </Table.Th>
+    <Table verticalSpacing="xs" highlightOnHover className={classes.dataTable}>
+      <Table.Thead>
+        <Table.Tr>
+          {columns.map(({ header, isNumeric }) => (
+            <Table.Th key={header} data-numeric={isNumeric}>
+              {header}
+            </Table.Th>
+          ))}
+          {renderActions && (
+            <Table.Th>
+              <VisuallyHidden>{t('table.actions')}</VisuallyHidden>
+            </Table.Th>
+          )}
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {rows.map((row, index) => (
+          <Table.Tr key={'id' in row ? String(row.id) : index}>
+            {columns.map(({ header, renderCell, renderDetail, isNumeric }, columnIndex) => (
+              <Table.Td
+                key={header}
+                data-numeric={isNumeric}
+                data-label={columnIndex > 0 ? header : undefined}
+              >
+                <Group gap="sm" wrap="nowrap">
+                  {columnIndex === 0 && renderIcon?.(row)}
+                  <Box flex={1} miw={0} fw={columnIndex === 0 ? 500 : undefined}>
+                    {renderCell(row)}
+                    {renderDetail && (
+                      <Text size="sm" c="dimmed">
+                        {renderDetail(row)}
+                      </Text>
+                    )}
+                  </Box>
+                </Group>
+              </Table.Td>
             ))}
             {renderActions && (
-              <Table.Th>
-                <VisuallyHidden>{t('table.actions')}</VisuallyHidden>
-              </Table.Th>
+              <Table.Td className={classes.rowActions}>
+                <div>{renderActions(row)}</div>
+              </Table.Td>
             )}
           </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {rows.map((row, index) => (
-            <Table.Tr key={'id' in row ? String(row.id) : index}>
-              {columns.map(({ header, renderCell, renderDetail, isNumeric }, columnIndex) => (
-                <Table.Td key={header} ta={isNumeric ? 'right' : undefined} maw="24rem">
-                  <Group gap="sm" wrap="nowrap">
-                    {columnIndex === 0 && renderIcon?.(row)}
-                    <Box flex={1} miw={0}>
-                      {renderCell(row)}
-                      {renderDetail && (
-                        <Text size="xs" c="dimmed">
-                          {renderDetail(row)}
-                        </Text>
-                      )}
-                    </Box>
-                  </Group>
-                </Table.Td>
-              ))}
-              {renderActions && (
-                <Table.Td w={0}>
-                  <Group gap="xs" justify="flex-end" wrap="nowrap">
-                    {renderActions(row)}
-                  </Group>
-                </Table.Td>
-              )}
-            </Table.Tr>
-          ))}
-        </Table.Tbody>
-      </Table>
-    </Table.ScrollContainer>
+        ))}
+      </Table.Tbody>
+    </Table>
   );
 }

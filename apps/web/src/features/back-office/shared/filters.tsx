@@ -1,31 +1,40 @@
-import { Button, Group, NativeSelect, TextInput } from '@mantine/core';
+import { NativeSelect, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 const SEARCH_DELAY_MS = 250;
-const PAGE_SIZE = 50;
 
 export function listOptions(labelsByValue: Record<string, string>) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 }
 
-export function SearchInput({
-  label,
-  onChange,
-}: {
+interface SearchInputProps {
   label: string;
-  onChange: (text: string) => void;
-}) {
+  value: string | undefined;
+  onChange: (changes: { search: string }) => void;
+  /** Shows the label as a placeholder. */
+  isCompact?: boolean;
+}
+
+export function SearchInput({ label, value = '', onChange, isCompact }: SearchInputProps) {
+  const inputRef = useRef<HTMLInputElement>(null);
   const reportChange = useDebouncedCallback(onChange, SEARCH_DELAY_MS);
+  useEffect(() => {
+    // While the moderator types, `value` lags behind the input.
+    if (inputRef.current && inputRef.current !== document.activeElement)
+      inputRef.current.value = value;
+  }, [value]);
   return (
     <TextInput
+      ref={inputRef}
       type="search"
-      label={label}
+      {...(isCompact ? { 'aria-label': label, placeholder: label } : { label })}
       maxLength={100}
-      flex="1 1 16rem"
+      flex="100 1 16rem"
       leftSection={<Search size={18} />}
-      onChange={(event) => reportChange(event.currentTarget.value)}
+      onChange={(event) => reportChange({ search: event.currentTarget.value })}
     />
   );
 }
@@ -50,42 +59,10 @@ export function FilterSelect<TValue extends string>({
   return (
     <NativeSelect
       label={label}
+      flex="1 1 auto"
       data={listOptions({ '': defaultLabel ?? t('table.all'), ...labelsByValue })}
       value={value ?? ''}
       onChange={(event) => onChange((event.currentTarget.value as TValue) || undefined)}
     />
-  );
-}
-
-/** For routes that return 50 rows from an offset. */
-export function OffsetPager({
-  offset,
-  hasMore,
-  onChange,
-}: {
-  offset: number;
-  hasMore: boolean;
-  onChange: (offset: number) => void;
-}) {
-  return (
-    <Pager
-      onPrevious={offset > 0 ? () => onChange(offset - PAGE_SIZE) : undefined}
-      onNext={hasMore ? () => onChange(offset + PAGE_SIZE) : undefined}
-    />
-  );
-}
-
-export function Pager({ onPrevious, onNext }: { onPrevious?: () => void; onNext?: () => void }) {
-  const { t } = useTranslation('backOffice');
-  if (!onPrevious && !onNext) return null;
-  return (
-    <Group justify="flex-end" gap="xs">
-      <Button variant="default" disabled={!onPrevious} onClick={onPrevious}>
-        {t('table.previous')}
-      </Button>
-      <Button variant="default" disabled={!onNext} onClick={onNext}>
-        {t('table.next')}
-      </Button>
-    </Group>
   );
 }

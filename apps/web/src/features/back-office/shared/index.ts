@@ -1,11 +1,13 @@
 export { ActionButton } from './action-button';
 export { DataTable } from './data-table';
 export { DeleteButton, DialogButton, type DialogButtonProps } from './dialog-button';
-export { FilterSelect, listOptions, OffsetPager, Pager, SearchInput } from './filters';
+export { FilterSelect, listOptions, SearchInput } from './filters';
 export { HeadingArrow, MapFocus, MapFrame } from './map-parts';
 export { MemberLink } from './member-link';
-export { Photo } from './photo';
+export { Pager } from './pager';
+export { Photo, ZoomablePhoto } from './photo';
 export { useAction, useCardPrograms, useRouteQuery } from './queries';
 export { readBase64 } from './read-base64';
 export { SectionPage } from './section-page';
+export { useListFilter } from './use-list-filter';
 export { useShortcut } from './use-shortcut';

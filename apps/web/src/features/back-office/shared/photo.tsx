@@ -1,6 +1,8 @@
 import { photoRoutes, type PhotoVariant } from '@guide/core/photos';
-import { Image, type ImageProps } from '@mantine/core';
+import { Image, Modal, UnstyledButton, type ImageProps } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { QueryState } from '../../../ui';
 
@@ -31,5 +33,27 @@ export function Photo({ id, label, variant = 'thumbnail', ...imageProps }: Photo
         />
       )}
     </QueryState>
+  );
+}
+
+/** A thumbnail that opens the photo at full size. */
+export function ZoomablePhoto({ id, label }: Pick<PhotoProps, 'id' | 'label'>) {
+  const { t } = useTranslation('backOffice');
+  const [isOpen, { open, close }] = useDisclosure();
+  return (
+    <>
+      <UnstyledButton style={{ cursor: 'zoom-in' }} onClick={open}>
+        <Photo id={id} label={label} mah={120} />
+      </UnstyledButton>
+      <Modal
+        opened={isOpen}
+        title={<b>{label}</b>}
+        size="auto"
+        closeButtonProps={{ 'aria-label': t('actions.close'), size: 'xl' }}
+        onClose={close}
+      >
+        <Photo id={id} label={label} variant="full" mah="75dvh" />
+      </Modal>
+    </>
   );
 }

@@ -49,9 +49,12 @@ export function useAction<TInput = void, TResult = unknown>(
       notifications.show({ message: successMessage ?? t('saved') });
     },
     async onError(error) {
-      if (getProblemCode(error) !== 'already-decided') return;
+      const problemCode = getProblemCode(error);
+      if (problemCode !== 'already-decided' && problemCode !== 'item-changed') return;
       await refetchLists();
-      notifications.show({ color: 'warning', message: t('problems.already-decided') });
+      // The row that would show this error has just left its list.
+      if (problemCode === 'already-decided')
+        notifications.show({ color: 'warning', message: t('problems.already-decided') });
     },
   });
 }

@@ -1,0 +1,57 @@
+import type { QueueItem } from '@guide/core/moderation';
+import { PAGE_SIZE } from '@guide/core/paging';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { SqlExecutor } from '../../database';
+import { users } from '../accounts/tables';
+import { cardPrograms } from '../club/tables';
+import { computeVersion, convertToSubmission, rebaseContent } from '../moderation';
+import { IS_PENDING, submissions } from '../moderation/tables';
+import { convertToPlace, getPlaceVersion } from '../places';
+import { places } from '../places/tables';
+import { convertToPrivateRoadEvent } from '../road-events';
+import { roadEvents, type RoadEventRow } from '../road-events/tables';
+
+/** Leaves out the votes, which keep arriving while a moderator reads the item. */
+function getRoadEventVersion(event: RoadEventRow): string {
+  const { type, lat, lon, heading, speedLimit, note, requestedValidTo } = event;
+  return computeVersion([type, lat, lon, heading, speedLimit, note, requestedValidTo]);
+}
+
+/** Lists one page of pending items, oldest first. `condition` can refer to the author in `users`. */
+export async function listQueueItems(
+  executor: SqlExecutor,
+  condition: SQL | undefined,
+  offset = 0,
+): Promise<QueueItem[]> {
+  const rows = await executor
+    .select({ submission: submissions, author: users, placeRow: places, eventRow: roadEvents })
+    .from(submissions)
+    .leftJoin(users, eq(users.id, submissions.authorId))
+    .leftJoin(places, eq(places.id, submissions.subjectId))
+    .leftJoin(roadEvents, eq(roadEvents.id, submissions.subjectId))
+    .where(and(IS_PENDING, condition))
+    .orderBy(submissions.sequence)
+    .offset(offset)
+    .limit(PAGE_SIZE);
+  const programs = await executor.select({ id: cardPrograms.id }).from(cardPrograms);
+  const programIds = programs.map(({ id }) => id);
+
+  return rows.map(({ submission, author, placeRow, eventRow }) => {
+    const place = placeRow
+      ? { ...convertToPlace(placeRow), isLive: placeRow.status === 'live' }
+      : undefined;
+    const content = rebaseContent(submission, place, programIds);
+    return {
+      ...convertToSubmission(submission),
+      content,
+      author: author ?? undefined,
+      place,
+      roadEvent: eventRow ? convertToPrivateRoadEvent(eventRow) : undefined,
+      version: computeVersion([
+        content,
+        placeRow && getPlaceVersion(placeRow),
+        eventRow && getRoadEventVersion(eventRow),
+      ]),
+    };
+  });
+}

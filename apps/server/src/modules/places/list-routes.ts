@@ -1,0 +1,61 @@
+import { placeModerationRoutes } from '@guide/core/moderation';
+import { PAGE_SIZE } from '@guide/core/paging';
+import { placeRoutes, type ManagedPlace } from '@guide/core/places';
+import { and, count, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { matchSearchWords, type Database } from '../../database';
+import type { Router } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { users } from '../accounts/tables';
+import { convertToPlace, places, type PlaceRow } from './tables';
+
+function convertToManagedPlace(row: PlaceRow): ManagedPlace {
+  return {
+    place: convertToPlace(row),
+    status: row.status === 'live' ? 'live' : 'removed',
+    removalReason: row.removalReason ?? undefined,
+  };
+}
+
+export async function listOwnPlaces(database: Database, userId: string): Promise<ManagedPlace[]> {
+  const rows = await database
+    .select()
+    .from(places)
+    .where(and(eq(places.ownerId, userId), ne(places.status, 'retired')))
+    .orderBy(places.name);
+  return rows.map(convertToManagedPlace);
+}
+
+export function registerListRoutes(router: Router, { database }: ServerContext): void {
+  router.registerRoute(placeRoutes.listOwnPlaces, async ({ caller }) => ({
+    places: await listOwnPlaces(database, caller.id),
+  }));
+
+  router.registerRoute(placeModerationRoutes.searchPlaces, async ({ query }) => {
+    const { search, category, status = 'live', offset = 0 } = query;
+    const isOwner = eq(users.id, places.ownerId);
+    const isMatch = and(
+      eq(places.status, status),
+      category && (category === 'event' ? isNotNull(places.event) : eq(places.category, category)),
+      matchSearchWords(search, [places.name, places.brand, places.address, users.email]),
+    );
+    const [rows, [matches]] = await Promise.all([
+      database
+        .select({ place: places, owner: { id: users.id, email: users.email } })
+        .from(places)
+        .leftJoin(users, isOwner)
+        .where(isMatch)
+        .orderBy(
+          sql`${places.editedAt} DESC NULLS LAST`,
+          sql`nullif(${places.name}, '')`,
+          places.id,
+        )
+        .offset(offset)
+        .limit(PAGE_SIZE),
+      database.select({ totalCount: count() }).from(places).leftJoin(users, isOwner).where(isMatch),
+    ]);
+    return {
+      places: rows.map(({ place, owner }) => ({ ...convertToManagedPlace(place), owner })),
+      totalCount: matches?.totalCount ?? 0,
+    };
+  });
+}

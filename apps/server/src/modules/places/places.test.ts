@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@guide/core/accounts';
+import type { RouteInput } from '@guide/core/api';
+import type { SourcePlace } from '@guide/core/dataset';
+import { placeModerationRoutes as routes } from '@guide/core/moderation';
+import { PAGE_SIZE } from '@guide/core/paging';
+import { placeRoutes, type Listing } from '@guide/core/places';
+import { formatTimestamp } from '@guide/core/time';
+import fc from 'fast-check';
+import { afterAll, assert, describe, expect, it } from 'vitest';
+import {
+  createListing,
+  findPublicRecord,
+  getProblemCode,
+  publishContent,
+  startTestServer,
+  submitContent,
+} from '../../../test';
+import { placeTarget, planImport } from '../imports';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+const moderator = await server.createMember({ role: 'moderator' });
+
+const findPlace = (id: string) => findPublicRecord(server, placeRoutes.listChanges, id);
+
+function savePlace(id: string, body: RouteInput<typeof routes.savePlace>['body']): Promise<void> {
+  return moderator.api.request(routes.savePlace, { params: { id }, body });
+}
+
+function searchPlaces(search: string, offset = 0) {
+  return moderator.api.request(routes.searchPlaces, { query: { search, offset } });
+}
+
+/** Imports one place per entry of `records`, all named after the source. Resolves to an id. */
+async function importPlaces(sourceName: string, records: Partial<SourcePlace>[]): Promise<string> {
+  const places = records.map((record, index): SourcePlace => ({
+    sourceId: `${sourceName}/${index}`,
+    category: 'shop',
+    name: sourceName,
+    address: '',
+    lat: 47.5,
+    lon: 19.05,
+    ...record,
+  }));
+  await server.database.transaction(async (transaction) => {
+    const plan = await planImport(transaction, placeTarget, places, {
+      sourceName,
+      isSample: false,
+    });
+    await plan.apply(formatTimestamp(server.clock.getTimeMs()));
+  });
+  await server.refreshFeeds();
+  const [match] = (await searchPlaces(sourceName)).places;
+  assert(match);
+  return match.place.id;
+}
+
+async function claimAndRevise(placeId: string, changes: Partial<Listing>) {
+  const owner = await server.createMember();
+  await publishContent(owner, moderator, { type: 'claim', placeId, evidence: 'Tax number 123' });
+  await publishContent(owner, moderator, {
+    type: 'revision',
+    placeId,
+    listing: createListing(changes),
+  });
+  return owner;
+}
+
+describe('the place search', () => {
+  it('ignores case, accents and word order', async () => {
+    const id = randomUUID();
+    const carPark = { tariffPerHour: 400 };
+    await savePlace(id, { ...createListing({ category: 'carpark', name: 'Őrmező P+R' }), carPark });
+
+    expect(await searchPlaces('vaci p+r ORMEZO')).toMatchObject({
+      places: [{ place: { id, carPark } }],
+      totalCount: 1,
+    });
+  });
+
+  it('treats pattern characters as text', async () => {
+    const id = randomUUID();
+    const unit = fc.constantFrom(...'\\^$.*+?()[]{}|%_-:#\'"aŐ');
+    await fc.assert(
+      fc.asyncProperty(fc.string({ unit, minLength: 1 }), async (text) => {
+        await savePlace(id, createListing({ name: `${text}qq` }));
+        expect((await searchPlaces(`${text}qq`)).places).toMatchObject([{ place: { id } }]);
+      }),
+      { numRuns: 20, examples: [['***=']] },
+    );
+    expect((await searchPlaces('.*.*.*')).places).toEqual([]);
+  });
+
+  it('pages through equally named places without a gap or a repeat', async () => {
+    const placeCount = PAGE_SIZE + 10;
+    await importPlaces(
+      'chain',
+      Array.from({ length: placeCount }, () => ({})),
+    );
+
+    const pages = [await searchPlaces('chain'), await searchPlaces('chain', PAGE_SIZE)];
+
+    expect(pages.map(({ totalCount }) => totalCount)).toEqual([placeCount, placeCount]);
+    const ids = pages.flatMap(({ places }) => places.map(({ place }) => place.id));
+    expect(new Set(ids).size).toBe(placeCount);
+  });
+});
+
+describe("a moderator's edit", () => {
+  it('does not overwrite a change that the moderator has not seen', async () => {
+    const id = await importPlaces('bakery', [{}]);
+    const { version } = await moderator.api.request(routes.getPlace, { params: { id } });
+    await claimAndRevise(id, { hours: '24/7' });
+
+    const save = savePlace(id, { ...createListing(), expectedVersion: version });
+
+    expect(await getProblemCode(save)).toBe('record-changed');
+    expect(await findPlace(id)).toMatchObject({ hours: '24/7' });
+  });
+
+  it.each([
+    { website: 'javascript:alert(1)' },
+    { website: 'intent://scan/#Intent;end' },
+    { website: 'data:text/html,text' },
+    { email: 'shop@example.com?bcc=other@example.com' },
+    { phone: '*#06#' },
+  ])("refuses the link %o, as an owner's listing does", async (link) => {
+    const listing = createListing(link);
+    const requests = [
+      savePlace(randomUUID(), listing),
+      submitContent(moderator, { type: 'listing', listing }),
+    ];
+    expect(await Promise.all(requests.map(getProblemCode))).toEqual(
+      Array(2).fill('invalid-request'),
+    );
+  });
+});
+
+describe('an import', () => {
+  it("keeps an owner's edit until that owner deletes their account", async () => {
+    const id = await importPlaces('florist', [{ phone: '+36 1 555 0101' }]);
+    const owner = await claimAndRevise(id, { name: 'Own florist', phone: '+36 30 555 0102' });
+
+    await importPlaces('florist', [{ phone: '+36 1 555 0103' }]);
+    expect(await findPlace(id)).toMatchObject({ name: 'Own florist', phone: '+36 30 555 0102' });
+
+    await owner.api.request(accountRoutes.deleteAccount, {});
+    expect(await findPlace(id)).toMatchObject({ name: 'florist', phone: '+36 1 555 0101' });
+    await importPlaces('florist', [{ phone: '+36 1 555 0103' }]);
+    expect(await findPlace(id)).toMatchObject({ phone: '+36 1 555 0103' });
+  });
+
+  it("keeps a moderator's edit, also after an owner has come and gone", async () => {
+    const id = await importPlaces('kiosk', [{}]);
+    const correction = { name: 'kiosk', category: 'tobacco' } as const;
+    await savePlace(id, createListing(correction));
+    await (await claimAndRevise(id, correction)).api.request(accountRoutes.deleteAccount, {});
+
+    await importPlaces('kiosk', [{ discountPercent: 5 }]);
+
+    const { category, discountPercent } = (await findPlace(id)) ?? {};
+    expect({ category, discountPercent }).toEqual({ category: 'tobacco' });
+  });
+
+  it('cannot store a discount of a tobacco shop, whatever its parser accepts', async () => {
+    await expect(
+      importPlaces('tobacconist', [{ category: 'tobacco', discountPercent: 5 }]),
+    ).rejects.toMatchObject({ cause: { constraint: 'places_tobacco_advertising_check' } });
+  });
+});
