@@ -18,10 +18,20 @@ describe('resolveSmsNumber', () => {
 });
 
 describe('parkingZoneInputSchema', () => {
+  it.each(['+36 30 763 0601', '06 (70) 763-0601', '763-0601', '+3630763{code}'])(
+    'makes the national number %s work for each carrier',
+    (smsNumber) => {
+      const zone = parkingZoneInputSchema.parse(createTestZone({ code: '0601', smsNumber }));
+      expect(resolveSmsNumber(zone, '20')).toBe('+36207630601');
+    },
+  );
+
   it.each<Partial<ParkingZone>>([
     { smsNumber: '+12025550101;+12025550102' },
     { smsNumber: '+36{prefix}763' },
     { smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE, code: 'Z1' },
+    { smsNumber: '+36 30 763 0602', code: '0601' },
+    { code: '601', smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE },
     { code: '06 01' },
     { tariffPerHour: -1 },
     { paidPeriods: [] },

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from './durations';
-import { HUNGARY_TIME_ZONE } from './timestamps';
+import { formatTimestamp, HUNGARY_TIME_ZONE } from './timestamps';
 
 const MAX_CACHED_OFFSET_COUNT = 10_000;
 
@@ -32,6 +32,11 @@ function getUtcOffsetMs(timestampMs: number): number {
  */
 export function toLocalTimeMs(timestampMs: number): number {
   return timestampMs + getUtcOffsetMs(timestampMs);
+}
+
+/** Returns the date in Hungary as YYYY-MM-DD. */
+export function formatLocalDate(timestampMs: number): string {
+  return formatTimestamp(toLocalTimeMs(timestampMs)).slice(0, 10);
 }
 
 /**

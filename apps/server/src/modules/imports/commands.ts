@@ -7,7 +7,6 @@ import {
   type ChangeCounts,
   type ImportRecordType,
 } from '@guide/core/dataset';
-import type { BoundingBox } from '@guide/core/geo';
 import { formatTimestamp, systemClock } from '@guide/core/time';
 import { Argument, Command } from 'commander';
 import { withMigratedDatabase } from '../../database';
@@ -23,8 +22,7 @@ import {
 import { loadDataset } from './load-dataset';
 import { ImportFileError } from './parsing/errors';
 import { checkRecords, type ParseResult } from './parsing/parse-result';
-
-const HUNGARY_BOUNDS: BoundingBox = { minLat: 45.7, minLon: 16.1, maxLat: 48.6, maxLon: 22.9 };
+import { isWithinHungaryBounds } from './parsing/positions';
 
 interface ImportOptions {
   encoding?: string;
@@ -57,10 +55,9 @@ function reportIssues({ entries, issues }: ParseResult<ImportRecord>): void {
 
 /** Without a database the coverage is unknown, so a position abroad is only a warning. */
 function printDryRun(parsedFile: ParseResult<ImportRecord>): void {
-  const { minLat, minLon, maxLat, maxLon } = HUNGARY_BOUNDS;
   const result = checkRecords(parsedFile, ({ record }) => {
     const { lat, lon } = getRecordPosition(record);
-    if (lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon) return null;
+    if (isWithinHungaryBounds({ lat, lon })) return null;
     return {
       severity: 'warning',
       message: `lat ${lat}, lon ${lon} is outside Hungary; a Hungarian dataset refuses it`,

@@ -6,6 +6,7 @@ import {
   type SourcePlace,
   type SourceSpeedCamera,
 } from '@guide/core/dataset';
+import { formatLocalDate } from '@guide/core/time';
 import { eq, not, sql } from 'drizzle-orm';
 import { parkingZoneFeed } from '../parking';
 import { parkingZones } from '../parking/tables';
@@ -69,7 +70,7 @@ export const speedCameraTarget: ImportTarget<SourceSpeedCamera, typeof roadEvent
   }),
 };
 
-const getDataDate = (timestamp: string) => timestamp.slice(0, 'YYYY-MM-DD'.length);
+const getDataDate = (timestamp: string) => formatLocalDate(Date.parse(timestamp));
 
 export const parkingZoneTarget: ImportTarget<SourceParkingZone, typeof parkingZones> = {
   table: parkingZones,

@@ -35,7 +35,7 @@ async function countPublishedPlaces(name: string): Promise<number> {
 }
 
 it('previews without writing, then imports once however often it is sent', async () => {
-  const body = createUpload('first', [...createCarParkLines('First', 2), 'First,19,47']);
+  const body = createUpload('first', [...createCarParkLines('First', 2), 'First,48.2,16.4']);
 
   expect(await api.request(importRoutes.previewImport, { body })).toMatchObject({
     changes: { createdCount: 2 },

@@ -1,39 +1,40 @@
-import type { Coordinates } from '@guide/core/geo';
 import { InvalidRecordError, quoteValue } from './errors';
-import { createLabelKey } from './table-format';
+import { addUnits, createFieldIndex, createLabelKey } from './table-format';
 
 const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?(e[+-]?\d{1,2})?$/i;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,]\d{3})+$/;
 const GROUPED_DECIMAL_PATTERN = /^[1-9]\d{0,2}(?:(\.)\d{3},|(,)\d{3}\.)\d{1,2}$/;
 const FORINT_PATTERN =
-  /^(?:ft|huf)|(?:[.,]-)?(?:ft\.?|huf|forint)(?:\/(?:óra|ora|h|hour))?$|[.,]-$/i;
-const FREE_LABELS = ['ingyenes', 'dijmentes', 'free'];
+  /^(?:ft|huf)|(?:[.,]- ?)?(?:ft\.?|huf|forint)(?: ?\/ ?(?:[óo](?:ra)?|h(?:our)?))?$|[.,]-$/i;
+const FREE_LABELS = ['ingyenes', 'ingyen', 'dijmentes', 'free'];
+/** A smaller tariff is in euros, or is a `1.200` that a spreadsheet has stored as 1.2. */
+const MIN_PAID_TARIFF = 10;
 
-export const COORDINATE_HEADERS = {
-  lat: [
-    'szélesség',
-    'latitude',
-    'földrajzi szélesség',
-    'szélességi fok',
-    'GPS szélesség',
-    'GPS koordináta szélesség',
+export const TARIFF_LABELS = addUnits(
+  [
+    'óradíj',
+    'díj',
+    'parkolási díj',
+    'várakozási díj',
+    'óránkénti díj',
+    'díjtétel',
+    'díjszabás',
+    'tarifa',
+    'ár',
+    'tariff',
+    'tariff per hour',
+    'hourly rate',
+    'price per hour',
+    'price',
+    'fee',
   ],
-  lon: [
-    'hosszúság',
-    'longitude',
-    'lng',
-    'long',
-    'földrajzi hosszúság',
-    'hosszúsági fok',
-    'GPS hosszúság',
-    'GPS koordináta hosszúság',
-  ],
-};
+  ['Ft', 'HUF', 'óra', 'h', 'Ft/óra', 'Ft/h', 'Ft/hour', 'HUF/óra', 'HUF/h', 'HUF/hour'],
+).concat('Ft/óra');
 
 type CellParser<TValue> = (field: string, text: string | undefined) => TValue | undefined;
 
 /** `convert` returns `undefined` for a text that is not `expectation`. */
-function createCellParser<TValue>(
+export function createCellParser<TValue>(
   expectation: string,
   convert: (text: string) => TValue | undefined,
 ): CellParser<TValue> {
@@ -45,7 +46,7 @@ function createCellParser<TValue>(
   };
 }
 
-function convertDecimal(text: string): number | undefined {
+export function convertDecimal(text: string): number | undefined {
   const digits = text.trim().replace('−', '-');
   return DECIMAL_PATTERN.test(digits) ? Number(digits.replace(',', '.')) : undefined;
 }
@@ -57,42 +58,37 @@ function convertQuantity(text: string): number | undefined {
   return convertDecimal(GROUPED_DECIMAL_PATTERN.test(digits) ? digits.replace(/[.,]/, '') : digits);
 }
 
-export const parseDegrees = createCellParser('decimal degrees', (text) =>
-  convertDecimal(text.replace(/°$/, '')),
-);
-
 export const parseQuantity = createCellParser('a number such as 1200 or 1 200', convertQuantity);
 
 export const parseSpeedKmh = createCellParser('a speed in km/h', (text) =>
   convertDecimal(text.replace(/km\/(h|ó|óra)$/i, '')),
 );
 
-export const parseTariff = createCellParser('forints per hour such as 1200 or 1 200 Ft', (text) => {
-  if (FREE_LABELS.includes(createLabelKey(text))) return 0;
-  const amount = text.replace(FORINT_PATTERN, '').trim();
-  // An amount of forints has no third decimal, so `1.200 Ft` is unambiguous.
-  const isGroupedAmount = amount !== text && GROUPED_PATTERN.test(amount);
-  return convertQuantity(isGroupedAmount ? amount.replace(/[.,]/g, '') : amount);
-});
+export const parseTariff = createCellParser(
+  'forints per hour such as 1200 or 1 200 Ft (a bare 1.200 or 1.2 is ambiguous)',
+  (text) => {
+    if (FREE_LABELS.includes(createLabelKey(text))) return 0;
+    const amount = text.replace(FORINT_PATTERN, '').trim();
+    // An amount of forints has no third decimal, so `1.200 Ft` is unambiguous.
+    const isGroupedAmount = amount !== text && GROUPED_PATTERN.test(amount);
+    const tariff = convertQuantity(isGroupedAmount ? amount.replace(/[.,]/g, '') : amount);
+    return tariff && tariff < MIN_PAID_TARIFF ? undefined : tariff;
+  },
+);
 
 export const parsePercent = createCellParser('a percentage such as 15%', (text) => {
   const value = convertDecimal(text.replace(/%$/, ''));
-  // A spreadsheet stores a cell that shows 15% as 0.15.
-  const isFraction = value !== undefined && value < 1 && !text.endsWith('%');
-  return isFraction ? Number((value * 100).toFixed(2)) : value;
+  // A spreadsheet stores a cell that shows 15% as 0.15, so a bare 1 is either 1% or 100%.
+  if (value === undefined || value > 1 || text.endsWith('%')) return value;
+  return value === 1 ? undefined : Number((value * 100).toFixed(2));
 });
 
 /** Returns a parser that accepts each key of `labelsByValue`, and its labels. */
 export function createEnumParser<TValue extends string>(
   labelsByValue: Record<TValue, readonly string[]>,
 ): CellParser<TValue> {
-  const values = Object.keys(labelsByValue) as TValue[];
-  const valueByKey = new Map(
-    values.flatMap((value) =>
-      [value, ...labelsByValue[value]].map((label) => [createLabelKey(label), value] as const),
-    ),
-  );
-  return createCellParser(`one of ${values.join(', ')}`, (text) =>
+  const valueByKey = createFieldIndex(labelsByValue);
+  return createCellParser(`one of ${Object.keys(labelsByValue).join(', ')}`, (text) =>
     valueByKey.get(createLabelKey(text)),
   );
 }
@@ -101,7 +97,3 @@ export const parseYesOrNo = createEnumParser({
   yes: ['igen', 'i', 'y', 'x', '1', 'true', 'igaz'],
   no: ['nem', 'n', '0', 'false', 'hamis'],
 });
-
-export function parseCoordinates(cells: { lat?: string; lon?: string }): Partial<Coordinates> {
-  return { lat: parseDegrees('lat', cells.lat), lon: parseDegrees('lon', cells.lon) };
-}

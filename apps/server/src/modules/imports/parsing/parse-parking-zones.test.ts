@@ -38,8 +38,28 @@ it.each([
     'GeoJSON',
     {
       features: [
-        createFeature({ Zónakód: '0601', CITY: 'Győr', óradíj: '440 Ft', maxMinutes: null }),
+        createFeature({
+          Zóna: 'A',
+          Zónakód: '0601',
+          'SMS-szám': '+36 30 763 0601',
+          CITY: 'Győr',
+          óradíj: '440 Ft',
+          maxMinutes: null,
+        }),
       ],
+    },
+  ],
+  [
+    'a collection from KML',
+    {
+      properties: { code: '0601', city: 'Győr', fee: 440 },
+      geometry: {
+        type: 'GeometryCollection',
+        geometries: [
+          { type: 'Point', coordinates: [19, 47] },
+          { type: 'Polygon', coordinates: [RING] },
+        ],
+      },
     },
   ],
 ])('reads %s without inventing paid periods', async (_description, document) => {
@@ -74,5 +94,20 @@ it('merges the polygons of a code, and refuses what could cause a wrong payment'
     { location: 'record 3', message: expect.stringContaining('leading zeros') },
     { location: 'record 4', message: expect.stringContaining('tariffPerHour') },
     { location: 'record 5', message: 'zone 0601 has another tariff in record 1' },
+  ]);
+});
+
+it.each([
+  ['swapped', { type: 'Polygon', coordinates: [RING.map(([lon, lat]) => [lat, lon])] }],
+  ['EOV', { type: 'Polygon', coordinates: [RING.map(() => [650_000, 240_000])] }],
+  ['vertex lat 0, lon 0', { type: 'Polygon', coordinates: [[...OPEN_RING, [0, 0]]] }],
+  ['at most 20000 positions', { type: 'Polygon', coordinates: Array(200_000).fill(0) }],
+  ['"LineString" has no polygon', { type: 'LineString', coordinates: RING }],
+  ['geometry is missing', null],
+])('names the cause "%s"', async (expectedCause, geometry) => {
+  const properties = { code: '0601', city: 'Győr', fee: 440, max_ido: 3 };
+  expect((await parseDocument({ properties, geometry })).issues).toMatchObject([
+    { severity: 'warning', message: 'ignored properties: "max_ido"' },
+    { severity: 'error', message: expect.stringContaining(expectedCause) },
   ]);
 });

@@ -6,9 +6,10 @@ import {
   tariffSchema,
 } from '@guide/core/parking';
 import { z } from 'zod';
-import { parseDegrees, parseQuantity, parseTariff } from './cell-values';
+import { parseQuantity, parseTariff, TARIFF_LABELS } from './cell-values';
 import { decodeText, normalizeText, type ImportFile } from './decode-text';
 import { ImportFileError, InvalidRecordError, quoteValue } from './errors';
+import { detectFileType } from './file-type';
 import {
   checkRecords,
   collectRecord,
@@ -16,111 +17,90 @@ import {
   type LocatedRecord,
   type ParseResult,
 } from './parse-result';
-import { createLabelKey } from './table-format';
+import { createFieldIndex, createLabelKey } from './table-format';
+import { parseZoneGeometry, scalarTextSchema } from './zone-geometry';
 
-const NATIONAL_CODE_PATTERN = /^\d{4}$/;
+const EXPECTED_FORMAT =
+  'Expected a GeoJSON FeatureCollection, or the national operator\'s records as an array or in "zones".';
+const MAX_LISTED_PROPERTY_COUNT = 20;
 
-/** The accepted property names. The national operator's are `zoneid`, `telepules` and `fee`. */
-const PROPERTY_NAMES = {
-  code: ['zoneid', 'zone code', 'zone', 'kód', 'zónakód', 'zóna'],
+/** The national operator's names are `zoneid`, `telepules` and `fee`. */
+const FIELD_BY_KEY = createFieldIndex({
+  code: ['zoneid', 'zone code', 'kód', 'zónakód', 'zóna kódja', 'zónaszám'],
+  // Beside a code, this is the zone's name or tariff class.
+  zone: ['zóna'],
   city: ['település', 'város'],
   smsNumber: ['SMS-szám'],
-  tariffPerHour: ['fee', 'tariff', 'óradíj', 'díj'],
-  maxMinutes: [],
+  tariffPerHour: TARIFF_LABELS,
+  maxMinutes: ['max. perc', 'időkorlát (perc)', 'max. várakozási idő (perc)'],
   billingIncrementMinutes: [],
   minimumMinutes: [],
-};
+  paidPeriods: [],
+});
+const UNUSED_NATIONAL_PROPERTIES = [
+  'color',
+  'description',
+  'distance',
+  'id',
+  'service_na',
+  'timetable',
+];
 
-const scalarTextSchema = z.union([z.string(), z.number()]).transform(String);
 const propertiesSchema = z.record(z.string(), z.unknown());
-const ringsSchema = z.array(z.array(z.array(z.number())));
-const featureSchema = z.object({
-  properties: propertiesSchema,
-  geometry: z.discriminatedUnion('type', [
-    z.object({
-      type: z.literal('Polygon'),
-      coordinates: ringsSchema.transform((rings) => [rings]),
-    }),
-    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(ringsSchema) }),
-  ]),
-});
-const nationalRecordSchema = z.looseObject({
-  geometry: z.array(z.object({ lat: scalarTextSchema, long: scalarTextSchema })),
-});
-const uncheckedFeatureSchema = z.looseObject({ properties: propertiesSchema.nullable() });
-const itemsSchema = z.array(z.unknown());
+const featureSchema = z.looseObject({ properties: propertiesSchema.nullable() });
+const itemsSchema = z.custom<unknown[]>(Array.isArray);
 const documentSchema = z.union([
   itemsSchema,
   z.object({ zones: itemsSchema }).transform(({ zones }) => zones),
   z.object({ features: itemsSchema }).transform(({ features }) => features),
-  uncheckedFeatureSchema.transform((feature) => [feature]),
+  featureSchema.transform((feature) => [feature]),
 ]);
 
-type UncheckedRing = (number | undefined)[][];
-
-/** Drops elevations, and closes a ring that the source left open. */
-function normalizeRing(ring: UncheckedRing): UncheckedRing {
-  const positions = ring.map((position) => position.slice(0, 2));
-  return isDeepStrictEqual(positions[0], positions.at(-1))
-    ? positions
-    : [...positions, ...positions.slice(0, 1)];
+/** Returns the values by field, and adds the name of each other property to `ignoredNames`. */
+function readFields(properties: Record<string, unknown>, ignoredNames: Set<string>) {
+  const valueByField = new Map<string, unknown>();
+  for (const [name, value] of Object.entries(properties)) {
+    const field = FIELD_BY_KEY.get(createLabelKey(name));
+    if (!field && !UNUSED_NATIONAL_PROPERTIES.includes(name)) ignoredNames.add(name);
+    if (!field || value === null || value === '') continue;
+    if (valueByField.has(field) && valueByField.get(field) !== value) {
+      throw new InvalidRecordError(`${quoteValue(name)} and another property both give ${field}`);
+    }
+    valueByField.set(field, value);
+  }
+  return valueByField;
 }
 
-function parseZone(
-  properties: Record<string, unknown>,
-  polygons: UncheckedRing[][],
-): SourceParkingZone {
-  const valueByKey = new Map(
-    Object.entries(properties).map(([name, value]) => [createLabelKey(name), value]),
+function parseZone(item: unknown, ignoredNames: Set<string>): SourceParkingZone {
+  const { geometry, ...ownProperties } = propertiesSchema.parse(item);
+  const feature = featureSchema.safeParse(item).data;
+  const valueByField = readFields(
+    feature ? (feature.properties ?? {}) : ownProperties,
+    ignoredNames,
   );
-  function findText(field: keyof typeof PROPERTY_NAMES): string | undefined {
-    const value = [field, ...PROPERTY_NAMES[field]]
-      .map((name) => valueByKey.get(createLabelKey(name)) ?? '')
-      .find((candidate) => candidate !== '');
-    if (value === undefined) return undefined;
-    const text = scalarTextSchema.safeParse(value).data;
+
+  function findText(field: string): string | undefined {
+    if (!valueByField.has(field)) return undefined;
+    const text = scalarTextSchema.safeParse(valueByField.get(field)).data;
     if (text === undefined) throw new InvalidRecordError(`${field} must be text or a number`);
     return normalizeText(text);
   }
+  const findQuantity = (field: string) => parseQuantity(field, findText(field));
 
-  const code = findText('code') ?? '';
-  const smsNumber = findText('smsNumber') ?? NATIONAL_SMS_NUMBER_TEMPLATE;
-  // The code is part of the phone number, so a lost leading zero would send the SMS elsewhere.
-  if (smsNumber === NATIONAL_SMS_NUMBER_TEMPLATE && !NATIONAL_CODE_PATTERN.test(code)) {
-    throw new InvalidRecordError(
-      `code must have four digits, leading zeros included, unless the zone has its own smsNumber, received ${quoteValue(code)}`,
-    );
-  }
-  return parkingZoneInputSchema.parse({
-    code,
+  const zone = parkingZoneInputSchema.parse({
+    code: findText('code') ?? findText('zone'),
     city: findText('city'),
-    smsNumber,
+    smsNumber: findText('smsNumber') ?? NATIONAL_SMS_NUMBER_TEMPLATE,
     tariffPerHour: parseTariff('tariffPerHour', findText('tariffPerHour')),
-    maxMinutes: parseQuantity('maxMinutes', findText('maxMinutes')),
-    billingIncrementMinutes: parseQuantity(
-      'billingIncrementMinutes',
-      findText('billingIncrementMinutes'),
-    ),
-    minimumMinutes: parseQuantity('minimumMinutes', findText('minimumMinutes')),
-    paidPeriods: valueByKey.get(createLabelKey('paidPeriods')) ?? undefined,
-    polygon: {
-      type: 'MultiPolygon',
-      coordinates: polygons.map((rings) => rings.map(normalizeRing)),
-    },
+    maxMinutes: findQuantity('maxMinutes'),
+    billingIncrementMinutes: findQuantity('billingIncrementMinutes'),
+    minimumMinutes: findQuantity('minimumMinutes'),
+    paidPeriods: valueByField.get('paidPeriods'),
+    polygon: parseZoneGeometry(geometry),
   });
-}
-
-function parseItem(item: unknown): SourceParkingZone {
-  if (uncheckedFeatureSchema.safeParse(item).success) {
-    const { properties, geometry } = featureSchema.parse(item);
-    return parseZone(properties, geometry.coordinates);
-  }
-  const { geometry, ...properties } = nationalRecordSchema.parse(item);
-  const ring = geometry.map(({ lat, long }) => [
-    parseDegrees('long', long),
-    parseDegrees('lat', lat),
-  ]);
-  return parseZone(properties, [[ring]]);
+  // The number is part of the zone's key, which must not depend on whether a file spells it out.
+  const isNational = zone.smsNumber === NATIONAL_SMS_NUMBER_TEMPLATE.replace('{code}', zone.code);
+  return isNational ? { ...zone, smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE } : zone;
 }
 
 /** Sources list each polygon of a zone as a record of its own. */
@@ -145,19 +125,21 @@ function mergeZoneParts(result: ParseResult<SourceParkingZone>): ParseResult<Sou
 }
 
 function readItems(file: ImportFile): unknown[] {
+  if (detectFileType(file.bytes) !== 'text') {
+    throw new ImportFileError(`The file is a workbook or an archive. ${EXPECTED_FORMAT}`);
+  }
   const text = decodeText(file);
   let document: unknown;
   try {
     document = JSON.parse(text);
   } catch (cause) {
-    throw new ImportFileError(`The file is not valid JSON: ${(cause as Error).message}`, { cause });
-  }
-  const items = documentSchema.safeParse(document).data;
-  if (!items) {
     throw new ImportFileError(
-      'Expected a GeoJSON FeatureCollection, or the national operator\'s records as an array or in "zones".',
+      `The file is not valid JSON: ${(cause as Error).message}. ${EXPECTED_FORMAT}`,
+      { cause },
     );
   }
+  const items = documentSchema.safeParse(document).data;
+  if (!items) throw new ImportFileError(EXPECTED_FORMAT);
   if (items.length > MAX_RECORD_COUNT) {
     throw new ImportFileError(`The file has more than ${MAX_RECORD_COUNT} records.`);
   }
@@ -166,8 +148,14 @@ function readItems(file: ImportFile): unknown[] {
 
 export async function parseParkingZones(file: ImportFile): Promise<ParseResult<SourceParkingZone>> {
   const result: ParseResult<SourceParkingZone> = { entries: [], issues: [] };
+  const ignoredNames = new Set<string>();
   for (const [index, item] of readItems(file).entries()) {
-    collectRecord(result, `record ${index + 1}`, () => parseItem(item));
+    collectRecord(result, `record ${index + 1}`, () => parseZone(item, ignoredNames));
+  }
+  if (ignoredNames.size > 0) {
+    const names = [...ignoredNames].slice(0, MAX_LISTED_PROPERTY_COUNT).map(quoteValue);
+    const message = `ignored properties: ${names.join(', ')}`;
+    result.issues.unshift({ severity: 'warning', location: 'file', message });
   }
   return mergeZoneParts(result);
 }

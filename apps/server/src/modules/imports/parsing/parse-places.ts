@@ -1,49 +1,52 @@
 import { getPlaceKey, type SourcePlace } from '@guide/core/dataset';
 import { extractListing, placeContentSchema, type PlaceCategory } from '@guide/core/places';
-import { coordinatesSchema } from '@guide/core/geo';
 import {
-  COORDINATE_HEADERS,
   createEnumParser,
-  parseCoordinates,
   parsePercent,
   parseQuantity,
   parseTariff,
   parseYesOrNo,
+  TARIFF_LABELS,
 } from './cell-values';
 import type { ImportFile } from './decode-text';
 import { InvalidRecordError, UnsupportedRecordError } from './errors';
 import { removeDuplicates, type ParseResult } from './parse-result';
 import { parseTable } from './parse-table';
-import { defineTableFormat } from './table-format';
+import { parsePosition, POSITION_FIELD_SETS, POSITION_HEADERS } from './positions';
+import { addUnits, defineTableFormat } from './table-format';
 
 const HEADERS = {
-  ...COORDINATE_HEADERS,
+  ...POSITION_HEADERS,
   category: ['kategória'],
-  name: ['név', 'megnevezés', 'parkoló', 'parkoló neve', 'car park'],
-  address: ['cím'],
-  city: ['település', 'település neve', 'város', 'settlement'],
+  name: [
+    'név',
+    'megnevezés',
+    'elnevezés',
+    'parkoló',
+    'parkoló neve',
+    'parkoló megnevezése',
+    'létesítmény neve',
+    'üzlet neve',
+    'car park',
+  ],
+  address: ['cím', 'parkoló címe'],
+  street: ['utca', 'utca, házszám', 'közterület'],
+  houseNumber: ['házszám'],
+  city: ['település', 'település neve', 'város', 'helység', 'settlement'],
   brand: ['márka'],
   description: ['leírás'],
-  phone: ['telefon', 'telefonszám', 'telephone', 'phone number'],
+  phone: ['telefon', 'telefonszám', 'tel.', 'telephone', 'phone number'],
   website: ['honlap', 'weboldal', 'web', 'url'],
   email: ['e-mail cím'],
-  hours: ['nyitvatartás', 'nyitvatartási idő', 'opening hours'],
-  discountPercent: ['kedvezmény', 'kedvezmény %', 'discount', 'discount %'],
+  hours: ['nyitvatartás', 'nyitvatartási idő', 'üzemidő', 'opening hours'],
+  discountPercent: addUnits(['kedvezmény', 'kedvezmény mértéke', 'discount'], ['%']),
   discountText: ['kedvezmény leírása'],
-  tariffPerHour: [
-    'óradíj',
-    'díj',
-    'parkolási díj',
-    'tarifa',
-    'ár',
-    'tariff',
-    'hourly rate',
-    'price per hour',
-    'price',
-    'fee',
-  ],
+  tariffPerHour: TARIFF_LABELS,
   tariffNote: ['díj megjegyzés', 'megjegyzés', 'note'],
-  capacity: ['férőhely', 'férőhelyek', 'férőhelyek száma', 'kapacitás', 'spaces'],
+  capacity: addUnits(
+    ['férőhely', 'férőhelyek', 'férőhelyek száma', 'férőhelyszám', 'kapacitás', 'spaces'],
+    ['db'],
+  ),
   parkAndRide: ['P+R'],
 };
 type Cells = Partial<Record<keyof typeof HEADERS, string>>;
@@ -59,14 +62,18 @@ const parseCategory = createEnumParser<PlaceCategory>({
   cycling: ['kerékpár', 'kerékpáros'],
 });
 
+function formatAddress({ city, address, street, houseNumber }: Cells): string {
+  const text = address ?? [street, houseNumber].filter(Boolean).join(' ');
+  return city && !text.includes(`${city},`) ? [city, text].filter(Boolean).join(', ') : text;
+}
+
 function parsePlace(cells: Cells, category: PlaceCategory): SourcePlace {
-  const { name = '', city, address = '', website } = cells;
+  const { name = '', website } = cells;
   const place: SourcePlace = {
     category,
     name,
-    ...coordinatesSchema.parse(parseCoordinates(cells)),
-    address:
-      city && !address.includes(`${city},`) ? [city, address].filter(Boolean).join(', ') : address,
+    ...parsePosition(cells),
+    address: formatAddress(cells),
     brand: cells.brand,
     description: cells.description,
     phone: cells.phone,
@@ -91,7 +98,7 @@ function parsePlace(cells: Cells, category: PlaceCategory): SourcePlace {
 
 const PLACE_FORMAT = defineTableFormat({
   headers: HEADERS,
-  requiredFields: ['category', 'lat', 'lon'],
+  requiredFieldSets: POSITION_FIELD_SETS.map((fields) => ['category', ...fields] as const),
   parseRow: (cells) =>
     parsePlace(
       cells,
@@ -101,13 +108,13 @@ const PLACE_FORMAT = defineTableFormat({
 
 const CAR_PARK_FORMAT = defineTableFormat({
   headers: HEADERS,
-  requiredFields: ['lat', 'lon'],
+  requiredFieldSets: POSITION_FIELD_SETS,
   parseRow(cells) {
     const category = parseCategory('category', cells.category) ?? 'carpark';
     if (category !== 'carpark')
       throw new UnsupportedRecordError(`category ${category} is not a car park`);
     // Otherwise any list of coordinates would pass as car parks.
-    if (!cells.name && !cells.address)
+    if (!cells.name && !cells.address && !cells.street)
       throw new InvalidRecordError('name and address are both empty');
     return parsePlace(cells, category);
   },

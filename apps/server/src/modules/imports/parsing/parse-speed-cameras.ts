@@ -5,10 +5,9 @@ import {
 } from '@guide/core/dataset';
 import { z } from 'zod';
 import {
-  COORDINATE_HEADERS,
+  convertDecimal,
+  createCellParser,
   createEnumParser,
-  parseCoordinates,
-  parseDegrees,
   parseQuantity,
   parseSpeedKmh,
 } from './cell-values';
@@ -16,7 +15,8 @@ import type { ImportFile } from './decode-text';
 import { InvalidRecordError, UnsupportedRecordError } from './errors';
 import { removeDuplicates, type ParseResult } from './parse-result';
 import { parseTable } from './parse-table';
-import { defineTableFormat } from './table-format';
+import { parsePosition, POSITION_FIELD_SETS, POSITION_HEADERS } from './positions';
+import { addUnits, defineTableFormat } from './table-format';
 
 const IGO_FIXED_TYPE = 1;
 const IGO_SECTION_TYPE = 4;
@@ -26,6 +26,18 @@ const IGO_UNSUPPORTED_TYPE_NAMES = new Map<number | undefined, string>([
   [5, 'mobile camera'],
 ]);
 const IGO_DIRECTION_TYPES = { all: 0, one: 1, both: 2 };
+/** Clockwise from north. `E` is absent: it is east in English, and north without its accent. */
+const COMPASS_LABELS = [
+  ['é', 'észak', 'north'],
+  ['ék', 'északkelet', 'northeast'],
+  ['k', 'kelet', 'east'],
+  ['dk', 'délkelet', 'southeast'],
+  ['d', 'dél', 'south'],
+  ['dny', 'délnyugat', 'southwest'],
+  ['ny', 'nyugat', 'west'],
+  ['ény', 'északnyugat', 'northwest'],
+];
+const BOTH_DIRECTIONS_PATTERN = /^(mindkét|mindkettő|kétirányú|both)/i;
 
 const cameraSchema = sourceSpeedCameraSchema.extend({
   street: z.string().max(200),
@@ -46,10 +58,15 @@ const parseCameraType = createEnumParser<SourceSpeedCamera['type']>({
   superSpeedcam: ['VÉDA', 'szupertraffipax', 'KKEP', 'super', 'super speed camera'],
 });
 
-function parseHeading(field: string, text: string | undefined): number | undefined {
-  const degrees = parseDegrees(field, text);
-  return degrees === 360 ? 0 : degrees;
-}
+const parseHeading = createCellParser(
+  'degrees, a compass point such as ÉK or northeast, or empty for both directions',
+  (text) => {
+    const compassIndex = COMPASS_LABELS.findIndex((labels) => labels.includes(text.toLowerCase()));
+    if (compassIndex >= 0) return (compassIndex * 360) / COMPASS_LABELS.length;
+    const degrees = convertDecimal(text.replace(/°$/, ''));
+    return degrees === 360 ? 0 : degrees;
+  },
+);
 
 function parseIgoHeading(cells: { DirType?: string; Direction?: string }): number | undefined {
   const directionType = parseQuantity('DirType', cells.DirType);
@@ -59,15 +76,15 @@ function parseIgoHeading(cells: { DirType?: string; Direction?: string }): numbe
   if (directionType !== IGO_DIRECTION_TYPES.one) {
     throw new InvalidRecordError(`DirType must be 0, 1 or 2, received ${directionType}`);
   }
-  // The last column may be followed by a `//` comment.
-  const heading = parseHeading('Direction', cells.Direction?.split('//')[0]);
+  const heading = parseHeading('Direction', cells.Direction);
   if (heading === undefined) throw new InvalidRecordError('Direction is empty, but DirType is 1');
   return heading;
 }
 
 const IGO_FORMAT = defineTableFormat({
   headers: { X: [], Y: [], TYPE: [], SPEED: [], DirType: [], Direction: [] },
-  requiredFields: ['X', 'Y', 'TYPE', 'DirType'],
+  requiredFieldSets: [['X', 'Y', 'TYPE', 'DirType']],
+  commentMarker: '//',
   parseRow(cells) {
     const type = parseQuantity('TYPE', cells.TYPE);
     if (type !== IGO_FIXED_TYPE && type !== IGO_SECTION_TYPE) {
@@ -78,8 +95,7 @@ const IGO_FORMAT = defineTableFormat({
     }
     return cameraSchema.parse({
       type: 'speedcam',
-      lat: parseDegrees('Y', cells.Y),
-      lon: parseDegrees('X', cells.X),
+      ...parsePosition({ x: cells.X, y: cells.Y }),
       street: '',
       heading: parseIgoHeading(cells),
       speedLimit: parseSpeedKmh('SPEED', cells.SPEED) || undefined,
@@ -89,30 +105,36 @@ const IGO_FORMAT = defineTableFormat({
 
 const CAMERA_LIST_FORMAT = defineTableFormat({
   headers: {
-    ...COORDINATE_HEADERS,
+    ...POSITION_HEADERS,
     type: ['típus'],
     street: ['utca', 'kilométer-szelvény/utca', 'helyszín', 'cím', 'address', 'location'],
     roadNumber: ['útszám', 'út', 'road'],
     settlement: ['település', 'település neve', 'város', 'city'],
-    heading: ['irány', 'haladási irány', 'direction'],
-    speedLimit: [
-      'sebességhatár',
-      'sebességkorlátozás',
-      'megengedett sebesség',
-      'sebesség',
-      'limit',
-      'speed',
-      'maxspeed',
-    ],
+    heading: addUnits(['irány', 'haladási irány', 'irányszög', 'direction'], ['fok']),
+    speedLimit: addUnits(
+      [
+        'sebességhatár',
+        'sebességkorlátozás',
+        'megengedett sebesség',
+        'sebesség',
+        'limit',
+        'speed',
+        'speed limit',
+        'maxspeed',
+      ],
+      ['km/h', 'km/óra'],
+    ),
   },
-  requiredFields: ['lat', 'lon'],
+  requiredFieldSets: POSITION_FIELD_SETS,
   parseRow: (cells) =>
     cameraSchema.parse({
       type: parseCameraType('type', cells.type) ?? 'speedcam',
-      ...parseCoordinates(cells),
+      ...parsePosition(cells),
       street: [cells.roadNumber, cells.street].filter(Boolean).join(' '),
       settlement: cells.settlement,
-      heading: parseHeading('heading', cells.heading),
+      heading: BOTH_DIRECTIONS_PATTERN.test(cells.heading ?? '')
+        ? undefined
+        : parseHeading('heading', cells.heading),
       speedLimit: parseSpeedKmh('speedLimit', cells.speedLimit) || undefined,
     }),
 });

@@ -1,107 +1,133 @@
-import Papa from 'papaparse';
 import { decodeText, normalizeText, type ImportFile } from './decode-text';
 import { ImportFileError, InvalidRecordError, quoteValue } from './errors';
+import { detectFileType } from './file-type';
+import { findHeader, MAX_HEADER_ROW_NUMBER, type TableHeader } from './find-header';
 import { collectRecord, MAX_RECORD_COUNT, type ParseResult } from './parse-result';
-import { readWorkbook, type Sheet } from './read-workbook';
-import {
-  describeRequiredColumns,
-  findHeader,
-  MAX_HEADER_ROW_NUMBER,
-  type TableFormat,
-  type TableHeader,
-} from './table-format';
+import { readDelimitedText } from './read-delimited-text';
+import { readWorkbook } from './read-workbook';
+import { isBlankCell, type Cell, type Sheet } from './sheet';
+import { describeRequiredColumns, type TableFormat } from './table-format';
 
-const DELIMITERS = [';', ',', '\t', '|'];
-const PLACEHOLDER_PATTERN = /^([-–—?]|n\/?a|n\.a\.|null|nincs adat)$/i;
-const ZIP_SIGNATURE = '504b0304';
-const LEGACY_WORKBOOK_SIGNATURE = 'd0cf11e0';
+const PLACEHOLDER_PATTERN = /^([-–—?]|n\/?a|n\. ?a\.|null|nincs adat)$/i;
 
-/** The delimiter is the one that yields a header: decimal commas mislead a frequency count. */
-function readDelimitedText(text: string, formats: readonly TableFormat<unknown>[]): Sheet[] {
-  const unixText = text.replace(/\r*\n|\r/g, '\n');
-  const delimiter = DELIMITERS.find((candidate) => {
-    const options = { delimiter: candidate, preview: MAX_HEADER_ROW_NUMBER };
-    return findHeader(Papa.parse<string[]>(unixText, options).data, formats);
-  });
-  if (!delimiter) return [];
-  const { data, errors } = Papa.parse<string[]>(unixText, { delimiter });
-  // After a stray quote the row boundaries are unknown.
-  if (errors[0]) throw new ImportFileError(`row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);
-  return [{ rows: data }];
+interface DataRow {
+  rowIndex: number;
+  row: Cell[];
 }
 
 async function readSheets(file: ImportFile, formats: readonly TableFormat<unknown>[]) {
-  const signature = Buffer.from(file.bytes.subarray(0, 4)).toString('hex');
-  if (signature === LEGACY_WORKBOOK_SIGNATURE) {
+  const fileType = detectFileType(file.bytes);
+  if (fileType === 'compoundFile') {
     throw new ImportFileError(
       'The file is an XLS or encrypted workbook. Save it as XLSX without a password.',
     );
   }
-  return signature === ZIP_SIGNATURE
+  return fileType === 'zip'
     ? readWorkbook(file.bytes)
     : readDelimitedText(decodeText(file), formats);
 }
 
-function parseRow<TRecord>({ format, columns }: TableHeader<TRecord>, row: string[]): TRecord {
+function removeComment(row: Cell[], marker: string): Cell[] {
+  const index = row.findIndex((cell) => String(cell).includes(marker));
+  if (index < 0) return row;
+  const [text = ''] = String(row[index]).split(marker, 1);
+  return row.slice(0, index).concat(isBlankCell(text) ? [] : text);
+}
+
+/** Leaves out empty rows, and the repetitions of the header in a list that was laid out in pages. */
+function listDataRows({ rows }: Sheet, header: TableHeader<unknown>): DataRow[] {
+  const { commentMarker } = header.format;
+  const headerRow = rows[header.rowIndex] ?? [];
+  return rows.flatMap((fullRow, rowIndex) => {
+    const row = commentMarker ? removeComment(fullRow, commentMarker) : fullRow;
+    const isData =
+      rowIndex > header.rowIndex &&
+      row.some((cell, index) => !isBlankCell(cell) && cell !== headerRow[index]);
+    return isData ? { rowIndex, row } : [];
+  });
+}
+
+function parseRow<TRecord>(header: TableHeader<TRecord>, row: Cell[]): TRecord {
+  const { format, requiredFields, columns } = header;
   if (row.length > columns.length) {
     throw new InvalidRecordError(
       `has ${row.length} columns, but the header has ${columns.length}; quote a value that contains the separator`,
     );
   }
   const cells: Record<string, string> = {};
-  for (const [columnIndex, { field }] of columns.entries()) {
-    const text = normalizeText(row[columnIndex] ?? '');
-    if (field && text && !PLACEHOLDER_PATTERN.test(text)) cells[field] = text;
+  for (const [columnIndex, cell] of row.entries()) {
+    const field = columns[columnIndex]?.field;
+    if (!field) continue;
+    if (cell instanceof Date) {
+      throw new InvalidRecordError(
+        `${field} is a date or time; format the cell as text and retype it`,
+      );
+    }
+    const text = normalizeText(cell);
+    if (text && !PLACEHOLDER_PATTERN.test(text)) cells[field] = text;
   }
-  const emptyField = format.requiredFields.find((field) => !cells[field]);
+  const emptyField = requiredFields.find((field) => !cells[field]);
   if (emptyField) throw new InvalidRecordError(`${emptyField} is empty`);
   return format.parseRow(cells);
 }
 
+function listIgnoredColumns({ columns }: TableHeader<unknown>, dataRows: DataRow[]): string[] {
+  return columns.flatMap(({ label, field }, index) => {
+    if (field) return [];
+    if (label) return quoteValue(label);
+    return dataRows.every(({ row }) => isBlankCell(row[index])) ? [] : `${index + 1} (no header)`;
+  });
+}
+
 function collectSheet<TRecord>(
   result: ParseResult<TRecord>,
-  sheet: Sheet,
+  { name }: Sheet,
   header: TableHeader<TRecord>,
-) {
+  dataRows: DataRow[],
+): void {
   const getLocation = (rowIndex: number) =>
-    `${sheet.name ? `sheet ${quoteValue(sheet.name)}, ` : ''}row ${rowIndex + 1}`;
-  const ignoredColumns = header.columns.filter(({ label, field }) => !field && label.trim());
+    `${name ? `sheet ${quoteValue(name)}, ` : ''}row ${rowIndex + 1}`;
+  const ignoredColumns = listIgnoredColumns(header, dataRows);
   if (ignoredColumns.length > 0) {
     result.issues.push({
       severity: 'warning',
       location: getLocation(header.rowIndex),
-      message: `ignored columns: ${ignoredColumns.map(({ label }) => quoteValue(label)).join(', ')}`,
+      message: `ignored columns: ${ignoredColumns.join(', ')}`,
     });
   }
-  for (const [rowIndex, row] of sheet.rows.entries()) {
-    if (rowIndex <= header.rowIndex || row.every((text) => !text.trim())) continue;
-    if (result.entries.length + result.issues.length >= MAX_RECORD_COUNT) {
-      throw new ImportFileError(`The file has more than ${MAX_RECORD_COUNT} rows.`);
-    }
+  for (const { rowIndex, row } of dataRows) {
     collectRecord(result, getLocation(rowIndex), () => parseRow(header, row));
   }
 }
 
-/** Parses delimited text, or every sheet of an XLSX workbook, by the first format that fits. */
+/** Parses delimited text, or each visible sheet of an XLSX workbook, by the first format that fits. */
 export async function parseTable<TRecord>(
   file: ImportFile,
   formats: readonly TableFormat<TRecord>[],
 ): Promise<ParseResult<TRecord>> {
-  const sheets = await readSheets(file, formats);
-  const headers = sheets.map(({ rows }) => findHeader(rows, formats));
-  if (!headers.some(Boolean)) {
+  const tables = (await readSheets(file, formats)).map((sheet) => {
+    const header = sheet.isHidden ? undefined : findHeader(sheet.rows, formats);
+    return { sheet, header, dataRows: header ? listDataRows(sheet, header) : [] };
+  });
+  if (!tables.some(({ header }) => header)) {
     throw new ImportFileError(
-      `No header in the first ${MAX_HEADER_ROW_NUMBER} rows. Expected CSV or XLSX with the columns ${formats.map(describeRequiredColumns).join('; or ')}.`,
+      `No header in the first ${MAX_HEADER_ROW_NUMBER} rows has the required columns. Expected CSV or XLSX with ${formats.map(describeRequiredColumns).join('; or ')}.`,
     );
   }
+  if (tables.reduce((sum, { dataRows }) => sum + dataRows.length, 0) > MAX_RECORD_COUNT) {
+    throw new ImportFileError(`The file has more than ${MAX_RECORD_COUNT} rows.`);
+  }
+
   const result: ParseResult<TRecord> = { entries: [], issues: [] };
-  for (const [sheetIndex, sheet] of sheets.entries()) {
-    const header = headers[sheetIndex];
+  for (const { sheet, header, dataRows } of tables) {
     if (header) {
-      collectSheet(result, sheet, header);
+      collectSheet(result, sheet, header, dataRows);
     } else if (sheet.rows.length > 0) {
-      const location = `sheet ${quoteValue(sheet.name ?? '')}`;
-      result.issues.push({ severity: 'warning', location, message: 'ignored: it has no header' });
+      result.issues.push({
+        severity: 'warning',
+        location: `sheet ${quoteValue(sheet.name ?? '')}`,
+        message: `ignored: it ${sheet.isHidden ? 'is hidden' : 'lacks the required columns'}`,
+      });
     }
   }
   return result;

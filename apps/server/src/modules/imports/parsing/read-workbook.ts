@@ -1,17 +1,13 @@
-import { unzipSync, zipSync } from 'fflate';
+import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { ImportFileError } from './errors';
+import type { Sheet } from './sheet';
+import { fillMergedCells, parseColumnNumber, readSheetLayouts } from './sheet-layout';
 
 const MAX_EXPANDED_BYTES = 64 * 1024 * 1024;
 const MAX_CELL_COUNT = 5_000_000;
 /** The address of each row, and of each cell that has content. */
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row|c(?![^<>]*\/>))\s[^<>]*?\br=["']([A-Z]*)(\d+)["']/g;
-
-export interface Sheet {
-  /** Absent for a text file, and for a workbook's only sheet. */
-  name?: string;
-  rows: string[][];
-}
 
 /** The reader allocates the whole rectangle up to a sheet's last cell, however sparse it is. */
 function countAllocatedCells(xmlBytes: Uint8Array): number {
@@ -24,17 +20,12 @@ function countAllocatedCells(xmlBytes: Uint8Array): number {
     rowCount = Math.max(rowCount, Number(digits));
     if (!letters) continue;
     filledRowCount = Math.max(filledRowCount, Number(digits));
-    const columnNumber = [...letters].reduce(
-      (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
-      0,
-    );
-    columnCount = Math.max(columnCount, columnNumber);
+    columnCount = Math.max(columnCount, parseColumnNumber(letters));
   }
   return rowCount + filledRowCount * columnCount;
 }
 
-/** Returns an uncompressed copy, so that the reader gets exactly the bytes that were measured. */
-function expandArchive(bytes: Uint8Array): Uint8Array {
+function expandArchive(bytes: Uint8Array): Unzipped {
   let expandedBytes = 0;
   const entries = unzipSync(bytes, {
     filter({ name, size, originalSize }) {
@@ -50,19 +41,33 @@ function expandArchive(bytes: Uint8Array): Uint8Array {
   if (cellCount > MAX_CELL_COUNT) {
     throw new RangeError(`its sheets span more than ${MAX_CELL_COUNT} cells`);
   }
-  return zipSync(entries, { level: 0 });
+  return entries;
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(Buffer.from(expandArchive(bytes)));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheets.length > 1 ? sheet : undefined,
-      rows: data.map((cells) => cells.map((cell) => String(cell ?? ''))),
-    }));
-  } catch (cause) {
-    throw new ImportFileError(`Cannot read the file as XLSX: ${(cause as Error).message}`, {
-      cause,
+    const entries = expandArchive(bytes);
+    const layouts = readSheetLayouts(entries);
+    if (layouts.length === 0) throw new RangeError('the archive has no worksheet');
+    // An uncompressed copy gives the reader exactly the bytes that were measured.
+    const allSheets = await readXlsxFile(Buffer.from(zipSync(entries, { level: 0 })));
+    // Despite its type, `data` is undefined for a chart sheet.
+    const sheets = allSheets.filter(({ data }) => Array.isArray(data));
+    return sheets.map(({ sheet, data }, index) => {
+      const rows = data.map((cells) =>
+        cells.map((cell) => (cell instanceof Date ? cell : String(cell ?? ''))),
+      );
+      fillMergedCells(rows, layouts[index]?.mergedRanges ?? []);
+      return {
+        name: sheets.length > 1 ? sheet : undefined,
+        isHidden: layouts[index]?.isHidden,
+        rows,
+      };
     });
+  } catch (cause) {
+    // The reader fails with a TypeError where an expected part or attribute is absent.
+    const reason =
+      cause instanceof TypeError ? 'a part is missing or damaged' : (cause as Error).message;
+    throw new ImportFileError(`Cannot read the file as XLSX: ${reason}`, { cause });
   }
 }

@@ -1,14 +1,15 @@
 import { createSearchKey } from '@guide/core/text';
-import { ImportFileError, quoteValue } from './errors';
 
-/** Title rows and empty rows may precede the header. */
-export const MAX_HEADER_ROW_NUMBER = 50;
-const UNIT_SUFFIX_PATTERN = /(ft|huf)(ora|h|hour)?$|kmh$|wgs84$/;
+/** Exceeds every known label, and bounds the work on a huge cell. */
+const MAX_LABEL_LENGTH = 200;
 
 export interface TableFormat<TRecord, TField extends string = string> {
   /** The accepted headers of each field, besides the field's own name. */
   headers: Record<TField, readonly string[]>;
-  requiredFields: readonly NoInfer<TField>[];
+  /** A table needs every field of one of these sets. The first that it has must not be empty. */
+  requiredFieldSets: readonly (readonly NoInfer<TField>[])[];
+  /** Starts a comment that runs to the end of the row. */
+  commentMarker?: string;
   /** An empty cell is absent from `cells`. */
   parseRow(cells: Partial<Record<NoInfer<TField>, string>>): TRecord;
 }
@@ -19,65 +20,32 @@ export function defineTableFormat<TRecord, TField extends string>(
   return format;
 }
 
-export interface TableHeader<TRecord> {
-  format: TableFormat<TRecord>;
-  rowIndex: number;
-  columns: { label: string; field: string | undefined }[];
-}
-
 /** Removes case, accents, spaces and punctuation. */
 export function createLabelKey(label: string): string {
-  return createSearchKey(label).replace(/[^a-z0-9%]/g, '');
+  return createSearchKey(label.trim().slice(0, MAX_LABEL_LENGTH)).replace(/[^a-z0-9%€]/g, '');
 }
 
-function createFieldIndex({ headers }: TableFormat<unknown>): Map<string, string> {
+/** Maps the key of each field's name, and of each of its labels, to that field. */
+export function createFieldIndex<TField extends string>(
+  labelsByField: Record<TField, readonly string[]>,
+): Map<string, TField> {
   return new Map(
-    Object.entries(headers).flatMap(([field, labels]) =>
-      [field, ...labels].map((label) => [createLabelKey(label), field] as const),
+    (Object.keys(labelsByField) as TField[]).flatMap((field) =>
+      [field, ...labelsByField[field]].map((label) => [createLabelKey(label), field] as const),
     ),
   );
 }
 
-function assertUniqueFields({ columns }: TableHeader<unknown>): void {
-  const labelByField = new Map<string, string>();
-  for (const { label, field } of columns) {
-    if (!field) continue;
-    const firstLabel = labelByField.get(field);
-    if (firstLabel) {
-      throw new ImportFileError(
-        `The columns ${quoteValue(firstLabel)} and ${quoteValue(label)} both give ${field}. Remove or rename one.`,
-      );
-    }
-    labelByField.set(field, label);
-  }
+/** Returns each label alone and with each unit. A header with any other unit is not recognized. */
+export function addUnits(labels: readonly string[], units: readonly string[]): string[] {
+  return labels.flatMap((label) => [label, ...units.map((unit) => `${label} ${unit}`)]);
 }
 
-/** Returns the first row that names every required field of one of `formats`. */
-export function findHeader<TRecord>(
-  rows: readonly string[][],
-  formats: readonly TableFormat<TRecord>[],
-): TableHeader<TRecord> | undefined {
-  for (const format of formats) {
-    const fieldByKey = createFieldIndex(format);
-    for (const [rowIndex, labels] of rows.slice(0, MAX_HEADER_ROW_NUMBER).entries()) {
-      const columns = labels.map((label) => ({
-        label,
-        field: fieldByKey.get(createLabelKey(label).replace(UNIT_SUFFIX_PATTERN, '')),
-      }));
-      if (
-        format.requiredFields.every((field) => columns.some((column) => column.field === field))
-      ) {
-        const header = { format, rowIndex, columns };
-        assertUniqueFields(header);
-        return header;
-      }
-    }
-  }
-  return undefined;
-}
-
-export function describeRequiredColumns({ headers, requiredFields }: TableFormat<unknown>): string {
-  return requiredFields
+export function describeRequiredColumns({
+  headers,
+  requiredFieldSets,
+}: TableFormat<unknown>): string {
+  return (requiredFieldSets[0] ?? [])
     .map((field) => [field, ...(headers[field] ?? []).slice(0, 1)].join(' or '))
     .join(', ');
 }

@@ -1,0 +1,129 @@
+import { coordinatesSchema, type BoundingBox, type Coordinates } from '@guide/core/geo';
+import { convertDecimal, createCellParser } from './cell-values';
+import { InvalidRecordError } from './errors';
+import { addUnits } from './table-format';
+
+const HUNGARY_BOUNDS: BoundingBox = { minLat: 45.7, minLon: 16.1, maxLat: 48.6, maxLon: 22.9 };
+/** The smallest EOV northing in Hungary is above this many metres. */
+const MIN_PROJECTED_VALUE = 30_000;
+const SEXAGESIMAL_PATTERN =
+  /^(\d{1,3}) ?[°º˚] ?([0-5]?\d(?:[.,]\d+)?) ?(?:['′’](?: ?([0-5]?\d(?:[.,]\d+)?) ?(?:["″”]|['’]{2})?)?)?$/;
+/** In order of preference, since a comma can also be decimal and a space can follow a `°`. */
+const PAIR_SEPARATORS = [/; ?|, /, / /, /,/, /(?<=[NÉ]) (?=\d)/, / (?=[EK])/];
+
+const DEGREE_UNITS = ['fok', 'WGS84'];
+
+export const POSITION_HEADERS = {
+  lat: addUnits(
+    [
+      'szélesség',
+      'lat',
+      'latitude',
+      'földrajzi szélesség',
+      'északi szélesség',
+      'szélességi',
+      'GPS szélesség',
+      'GPS koordináta szélesség',
+      'GPS lat',
+      'GPS N',
+      'WGS84 szélesség',
+      'WGS84 lat',
+    ],
+    DEGREE_UNITS,
+  ),
+  lon: addUnits(
+    [
+      'hosszúság',
+      'lon',
+      'longitude',
+      'lng',
+      'long',
+      'földrajzi hosszúság',
+      'keleti hosszúság',
+      'hosszúsági',
+      'GPS hosszúság',
+      'GPS koordináta hosszúság',
+      'GPS lon',
+      'GPS E',
+      'WGS84 hosszúság',
+      'WGS84 lon',
+    ],
+    DEGREE_UNITS,
+  ),
+  coordinates: addUnits(
+    ['koordináták', 'koordináta', 'GPS', 'GPS koordináta', 'GPS koordináták'],
+    DEGREE_UNITS,
+  ),
+  // EOV columns are recognized so that their rows are refused with the cause.
+  x: ['EOV Y'],
+  y: ['EOV X'],
+};
+type PositionField = keyof typeof POSITION_HEADERS;
+
+export const POSITION_FIELD_SETS: PositionField[][] = [['lat', 'lon'], ['coordinates'], ['x', 'y']];
+
+export function isWithinHungaryBounds({ lat, lon }: Coordinates): boolean {
+  const { minLat, minLon, maxLat, maxLon } = HUNGARY_BOUNDS;
+  return lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon;
+}
+
+/** `hemispherePattern` matches the letter of the positive hemisphere, in English or Hungarian. */
+function convertAngle(text: string, hemispherePattern: RegExp): number | undefined {
+  const angle = text.replace(hemispherePattern, '').trim();
+  const match = SEXAGESIMAL_PATTERN.exec(angle);
+  if (!match) return convertDecimal(angle.replace(/°$/, ''));
+  const [degrees = 0, minutes = 0, seconds = 0] = match
+    .slice(1)
+    .map((part: string | undefined) => convertDecimal(part ?? ''));
+  return Number((degrees + minutes / 60 + seconds / 3600).toFixed(7));
+}
+
+const convertLatitude = (text: string) => convertAngle(text, /^[NÉ]|[NÉ]$/);
+const convertLongitude = (text: string) => convertAngle(text, /^[EK]|[EK]$/);
+
+const parseLatitude = createCellParser(`WGS 84 degrees such as 47.5 or 47°30'0"N`, convertLatitude);
+const parseLongitude = createCellParser(
+  `WGS 84 degrees such as 19.05 or 19°3'0"E`,
+  convertLongitude,
+);
+
+const parsePair = createCellParser('a latitude and a longitude such as 47.5, 19.05', (text) => {
+  // `47,5` is one number.
+  if (convertDecimal(text) !== undefined) return undefined;
+  for (const separator of PAIR_SEPARATORS) {
+    const [latText = '', lonText = '', excessText] = text.split(separator, 3);
+    const [lat, lon] = [convertLatitude(latText), convertLongitude(lonText)];
+    if (lat !== undefined && lon !== undefined && excessText === undefined) return { lat, lon };
+  }
+  return undefined;
+});
+
+/** Throws for the mistakes that have a known remedy, and for a value out of range. */
+export function validatePosition({ lat = NaN, lon = NaN }: Partial<Coordinates>): Coordinates {
+  if (isWithinHungaryBounds({ lat, lon })) return { lat, lon };
+  if (Math.min(lat, lon) > MIN_PROJECTED_VALUE) {
+    throw new InvalidRecordError(
+      `lat ${lat}, lon ${lon} are not degrees: they are projected, as EOV is, or lack the decimal point; export them as WGS 84 (EPSG:4326)`,
+    );
+  }
+  if (isWithinHungaryBounds({ lat: lon, lon: lat })) {
+    throw new InvalidRecordError(`lat ${lat} and lon ${lon} are swapped`);
+  }
+  return coordinatesSchema.parse({ lat, lon });
+}
+
+/** Reads the first of `POSITION_FIELD_SETS` that `cells` has. */
+export function parsePosition(cells: Partial<Record<PositionField, string>>): Coordinates {
+  if (cells.lat !== undefined && cells.lon !== undefined) {
+    return validatePosition({
+      lat: parseLatitude('lat', cells.lat),
+      lon: parseLongitude('lon', cells.lon),
+    });
+  }
+  return validatePosition(
+    parsePair('coordinates', cells.coordinates) ?? {
+      lat: parseLatitude('y', cells.y),
+      lon: parseLongitude('x', cells.x),
+    },
+  );
+}
