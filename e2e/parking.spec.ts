@@ -23,6 +23,12 @@ async function listNotificationTitles(app: AppDriver): Promise<string[]> {
   return (await app.getState('notifications')).delivered.map(({ title }) => title);
 }
 
+function setDatabaseReadOnly({ page }: AppDriver, isReadOnly: boolean): Promise<void> {
+  return page.evaluate(async (sql) => {
+    await (await window.runtimeLoader?.loadRuntime())?.userDatabase.executeScript(sql);
+  }, `PRAGMA query_only = ${isReadOnly}`);
+}
+
 /** Freezes the clock, so that only `advanceClock` moves it. Timers keep running. */
 async function startTwentyMinuteSession(
   app: AppDriver,
@@ -108,8 +114,9 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
     await pressButton(app, 'Parking history');
     const download = page.waitForEvent('download');
     await pressButton(app, 'Export as CSV');
+    await expectNoSeriousAxeViolations(page);
     const csv = await readFile(await (await download).path(), 'utf8');
-    expect(csv).toMatch(/"ABC123","Z1".*"Running".*\r\n.*"ABC123","Z1".*"Ended","yes",300/);
+    expect(csv).toMatch(/"ABC123","Z1".*"Not stopped".*\r\n.*"ABC123","Z1".*"Ended","yes",300/);
   });
 });
 
@@ -126,7 +133,14 @@ test('a gateway that sends unattended stops at the planned end @acceptance-3', a
   await expectSentTexts(app, ['ABC123']);
   await app.advanceClock(1);
   await expectSentTexts(app, ['ABC123', 'STOP']);
-  await expect(page.getByRole('group', { name: 'Parking stopped' })).toContainText('300 Ft');
+  await expect(page.getByRole('group', { name: 'Wait for the reply to STOP' })).toContainText(
+    '300 Ft',
+  );
+
+  await pressButton(app, 'No reply');
+  await expect(page.getByText('No reply to STOP')).toBeVisible();
+  await pressButton(app, 'The reply has arrived');
+  await expect(page.getByRole('button', { name: 'Start parking' })).toBeVisible();
 });
 
 for (const mode of ['iosComposer', 'androidComposer'] as const) {
@@ -158,7 +172,7 @@ for (const mode of ['iosComposer', 'androidComposer'] as const) {
     const overdueReminder = (await app.getState('notifications')).visible.at(-1)!;
     await app.openNotification(overdueReminder.id, 'action');
     await completeMessage('STOP', 'Send');
-    await expect(page.getByRole('group', { name: 'Parking stopped' })).toBeVisible();
+    await expect(page.getByRole('group', { name: 'Wait for the reply to STOP' })).toBeVisible();
     await expectSentTexts(app, ['ABC123', 'STOP']);
   });
 }
@@ -189,8 +203,54 @@ test('the driver settles the zone at a boundary, outside the zones and without l
   await app.setPosition(POSITIONS.nearBoundaryOfZ1AndZ2);
   await page.getByRole('radio', { name: 'Zone Z2' }).click();
   await expect(page.getByText('SMS “BA123XY” to +12025550102')).toBeVisible();
+  await expect(page.getByText('Check that the sign says Z2.')).toBeInViewport();
 
   await app.setPosition(POSITIONS.insideZoneZ1);
   await pressButton(app, 'Use zone Z1');
   await expect(zoneCode).toHaveValue('Z1');
+
+  await test.step('a typed code does not follow the car', async () => {
+    await zoneCode.fill('Z2');
+    await app.setPosition(POSITIONS.outsideZones);
+    await expect(zoneCode).toBeEmpty();
+  });
+});
+
+test('the app promises no STOP or reminder that the phone would not deliver', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/parking', {
+    position: POSITIONS.insideZoneZ1,
+    notifications: {
+      permission: 'undetermined',
+      promptResult: 'undetermined',
+      exactAlarmPermission: 'denied',
+    },
+  });
+  await pressButton(app, 'Vehicles');
+  await pressButton(app, 'Add vehicle');
+  await page.getByRole('textbox', { name: 'Licence plate' }).fill('ABC-123');
+  await expectNoSeriousAxeViolations(page);
+  await pressButton(app, 'Save');
+  await expect(page.getByRole('button', { name: 'ABC-123' })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await page.goBack();
+
+  await page.getByRole('radio', { name: '20 min' }).click();
+  await expect(page.getByText('It does not stop by itself')).toBeVisible();
+  await pressButton(app, 'Start parking');
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+
+  await test.step('with a full disk, Stop explains how to send the SMS', async () => {
+    await pressButton(app, 'Reply received');
+    await expect(page.getByText('Parking is active')).toBeVisible();
+    await setDatabaseReadOnly(app, true);
+    await pressButton(app, 'Stop parking');
+    await pressButton(app, 'Send STOP');
+    await expect(page.getByText(`text STOP to ${Z1_NUMBER} yourself`)).toBeVisible();
+    await setDatabaseReadOnly(app, false);
+    await pressButton(app, /Retry|Try again/);
+    await expectSentTexts(app, ['ABC123', 'STOP']);
+  });
 });

@@ -22,8 +22,8 @@ describe('isPublicHoliday', () => {
 
 describe('getDayType', () => {
   const swappedDays = [
-    { id: '2026-12-12', isWorkingDay: true },
-    { id: '2026-12-24', isWorkingDay: false },
+    { id: '2027-12-11', isWorkingDay: true },
+    { id: '2026-08-08', isWorkingDay: false },
   ];
 
   it.each([
@@ -33,6 +33,8 @@ describe('getDayType', () => {
     ['a holiday on a Saturday', '2026-12-26', 'restDay'],
     ['a swapped Saturday', '2026-12-12', 'workingDay'],
     ['a swapped Thursday', '2026-12-24', 'restDay'],
+    ['an entered working Saturday', '2027-12-11', 'workingDay'],
+    ['a built-in date that was overridden', '2026-08-08', 'restDay'],
   ])('classifies %s', (_, isoDate, expectedDayType) => {
     expect(getDayType(isoDate, swappedDays)).toBe(expectedDayType);
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isPublicHoliday } from './public-holidays';
-import type { SwappedDay } from './swapped-day';
+import { findSwappedDay, type SwappedDay } from './swapped-day';
 
 /** `saturday` is one that is neither worked nor a holiday; `restDay` is any other day off. */
 export const dayTypeSchema = z.enum(['workingDay', 'saturday', 'restDay']);
@@ -10,9 +10,15 @@ const SUNDAY = 0;
 const SATURDAY = 6;
 
 export function getDayType(isoDate: string, swappedDays: readonly SwappedDay[]): DayType {
-  const swappedDay = swappedDays.find(({ id }) => id === isoDate);
+  const swappedDay = findSwappedDay(isoDate, swappedDays);
   if (swappedDay) return swappedDay.isWorkingDay ? 'workingDay' : 'restDay';
   const weekday = new Date(isoDate).getUTCDay();
   if (weekday === SUNDAY || isPublicHoliday(isoDate)) return 'restDay';
   return weekday === SATURDAY ? 'saturday' : 'workingDay';
+}
+
+/** Returns whether `isoDate` is a Saturday in a year whose swapped days nobody has entered. */
+export function isUnverifiedSaturday(isoDate: string, swappedDays: readonly SwappedDay[]): boolean {
+  const year = isoDate.slice(0, 4);
+  return getDayType(isoDate, swappedDays) === 'saturday' && !findSwappedDay(year, swappedDays);
 }

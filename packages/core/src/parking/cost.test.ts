@@ -111,8 +111,21 @@ describe('findOperatorEnd', () => {
     });
   });
 
-  it('expects no end when the periods and the limit are unknown', () => {
-    expect(findOperatorEnd({ tariffPerHour: 600 }, 0, [])).toBeNull();
+  it('treats a Saturday as a working day until the swapped days of its year are known', () => {
+    const tariff = { ...WORKING_DAY_TARIFF, maxMinutes: 180 };
+    const startMs = Date.parse('2027-01-09T10:00+01:00');
+    const swappedDays = [{ id: '2027-12-11', isWorkingDay: true }];
+    expect(findOperatorEnd(tariff, startMs, []).timeMs).toBe(Date.parse('2027-01-09T13:00+01:00'));
+    expect(findOperatorEnd(tariff, startMs, swappedDays).timeMs).toBe(
+      Date.parse('2027-01-11T11:00+01:00'),
+    );
+  });
+
+  it('assumes the usual limit when the periods and the limit are unknown', () => {
+    expect(findOperatorEnd({ tariffPerHour: 600 }, 0, [])).toEqual({
+      timeMs: 180 * MINUTE_MS,
+      reason: 'usualLimit',
+    });
   });
 });
 

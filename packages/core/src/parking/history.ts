@@ -1,4 +1,4 @@
-import { formatTimestamp, toLocalTimeMs } from '../time';
+import { formatLocalDate } from '../time';
 import type { ParkingRecord } from './parking-session';
 
 export interface ParkingMonth {
@@ -24,7 +24,7 @@ export function mergeParkingRecords(records: readonly ParkingRecord[]): ParkingR
 export function groupRecordsByMonth(records: readonly ParkingRecord[]): ParkingMonth[] {
   const groupsByMonth = new Map<string, ParkingMonth>();
   for (const record of records) {
-    const month = formatTimestamp(toLocalTimeMs(Date.parse(record.startAt))).slice(0, 7);
+    const month = formatLocalDate(Date.parse(record.startAt)).slice(0, 7);
     const group = groupsByMonth.get(month) ?? { month, totalCost: 0, records: [] };
     group.totalCost += record.costEstimate;
     group.records.push(record);

@@ -13,3 +13,4 @@ export * from './sms-message';
 export * from './vehicle';
 export * from './zone-index';
 export * from './zone-input';
+export * from './zone-selection';

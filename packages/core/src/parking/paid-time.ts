@@ -1,9 +1,19 @@
-import { getDayType, type SwappedDay } from '../calendar';
-import { DAY_MS, formatTimestamp, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '../time';
+import { getDayType, isUnverifiedSaturday, type SwappedDay } from '../calendar';
+import {
+  DAY_MS,
+  formatLocalDate,
+  formatTimestamp,
+  fromLocalTimeMs,
+  HOUR_MS,
+  MINUTE_MS,
+  toLocalTimeMs,
+} from '../time';
 import type { PaidPeriod, Tariff } from './parking-zone';
 
 /** Longer than any gap between two days of one type. */
 const SEARCH_WINDOW_MS = 28 * DAY_MS;
+/** The limit in Budapest's classes A to C. The national operator's data states none. */
+const USUAL_LIMIT_MS = 3 * HOUR_MS;
 
 export interface TimeInterval {
   startMs: number;
@@ -13,7 +23,8 @@ export interface TimeInterval {
 /** When and why the operator ends a session by itself, if the zone data is current. */
 export interface OperatorEnd {
   timeMs: number;
-  reason: 'timeLimit' | 'paidPeriodEnd';
+  /** `usualLimit` is an assumption for a zone whose data gives no end. */
+  reason: 'timeLimit' | 'paidPeriodEnd' | 'usualLimit';
 }
 
 /** Yields the paid parts of `range` in order. Periods that touch or overlap are merged. */
@@ -59,14 +70,27 @@ export function findPaidInterval(
 }
 
 /** A session that starts outside the paid hours buys time from the start of the next ones. */
+function findBilledInterval(
+  tariff: Tariff,
+  startMs: number,
+  swappedDays: readonly SwappedDay[],
+): TimeInterval {
+  const interval = findPaidInterval(tariff, startMs, swappedDays);
+  const startDate = formatLocalDate(startMs);
+  if (interval.startMs === startMs || !isUnverifiedSaturday(startDate, swappedDays))
+    return interval;
+  // The driver may know that this is a working day, and a warning on Monday would then be too late.
+  return findPaidInterval(tariff, startMs, [{ id: startDate, isWorkingDay: true }, ...swappedDays]);
+}
+
 export function findOperatorEnd(
   tariff: Tariff,
   startMs: number,
   swappedDays: readonly SwappedDay[],
-): OperatorEnd | null {
-  const paidInterval = findPaidInterval(tariff, startMs, swappedDays);
-  const limitMs = paidInterval.startMs + (tariff.maxMinutes ?? Infinity) * MINUTE_MS;
-  if (limitMs < paidInterval.endMs) return { timeMs: limitMs, reason: 'timeLimit' };
-  if (paidInterval.endMs === Infinity) return null;
-  return { timeMs: paidInterval.endMs, reason: 'paidPeriodEnd' };
+): OperatorEnd {
+  const interval = findBilledInterval(tariff, startMs, swappedDays);
+  const limitMs = interval.startMs + (tariff.maxMinutes ?? Infinity) * MINUTE_MS;
+  if (limitMs < interval.endMs) return { timeMs: limitMs, reason: 'timeLimit' };
+  if (interval.endMs < Infinity) return { timeMs: interval.endMs, reason: 'paidPeriodEnd' };
+  return { timeMs: interval.startMs + USUAL_LIMIT_MS, reason: 'usualLimit' };
 }

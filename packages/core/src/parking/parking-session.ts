@@ -40,6 +40,8 @@ export const parkingSessionSchema = parkingRecordSchema.extend({
   pendingStop: z
     .object({ requestedAt: timestampSchema, previousState: z.enum(PARKING_STATES) })
     .nullable(),
+  /** The time of a sent STOP that got no reply. The car may be billed, or no longer paid for. */
+  unansweredStopAt: timestampSchema.nullable().default(null),
   /** The user has confirmed the reply to STOP, or has discarded the failed session. */
   isClosed: z.boolean(),
 });

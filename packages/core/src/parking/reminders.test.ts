@@ -24,7 +24,7 @@ function formatPlan(session: ParkingSession): string {
 describe('planReminders', () => {
   it('warns before the planned end, and repeats until STOP is sent', () => {
     expect(formatPlan(createPlannedSession(20))).toBe(
-      'endWarning 15, end 20, overdue 25, overdue 35, overdue 50, overdue 80, overdue 140',
+      'endWarning 15, end 20, overdue 25, overdue 35, overdue 50, overdue 80, overdue 140, usualLimitWarning 165',
     );
   });
 
@@ -44,9 +44,19 @@ describe('planReminders', () => {
     const session = createPlannedSession(null, {
       paidPeriods: [{ dayType: 'workingDay', startMinute: 480, endMinute: 1080 }],
     });
-    expect(planReminders(session, [])).toMatchObject([
+    const expectedPlan = [
       { type: 'paidPeriodWarning', triggerTimeMs: Date.parse('2027-01-11T07:45+01:00') },
-    ]);
+    ];
+    const planAfterStop = (endAt: string) =>
+      planReminders({ ...session, state: 'ended', endAt }, []);
+
+    expect(planReminders(session, [])).toMatchObject(expectedPlan);
+    expect(planAfterStop('2027-01-08T19:00+01:00')).toMatchObject(expectedPlan);
+    expect(planAfterStop('2027-01-08T17:30+01:00')).toEqual([]);
+  });
+
+  it('warns before the usual limit in a zone whose data gives no end', () => {
+    expect(formatPlan(createPlannedSession(null))).toBe('usualLimitWarning 165');
   });
 
   it('never delivers one warning twice', () => {

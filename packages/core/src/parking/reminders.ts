@@ -19,6 +19,7 @@ const SINGLE_REMINDER_TYPES = [
   'automaticStopCheck',
   'limitWarning',
   'limitReached',
+  'usualLimitWarning',
   'paidPeriodWarning',
 ] as const;
 type ReminderType = (typeof SINGLE_REMINDER_TYPES)[number] | 'overdue';
@@ -49,11 +50,21 @@ function createReminder(
 }
 
 function planZoneReminders(
-  { tariff, startAt }: ParkingSession,
+  session: ParkingSession,
   swappedDays: readonly SwappedDay[],
 ): Reminder[] {
+  const { tariff, startAt, endAt } = session;
   const operatorEnd = findOperatorEnd(tariff, Date.parse(startAt), swappedDays);
-  if (!operatorEnd) return [];
+  // The app advises a STOP after the paid hours, so that one does not mean that the car has left.
+  const wasStoppedAfterPaidHours =
+    operatorEnd.reason === 'paidPeriodEnd' &&
+    endAt !== null &&
+    Date.parse(endAt) >= operatorEnd.timeMs;
+  if (!isRunning(session) && !wasStoppedAfterPaidHours) return [];
+
+  if (operatorEnd.reason === 'usualLimit') {
+    return [createReminder('usualLimitWarning', operatorEnd.timeMs, -LIMIT_WARNING_LEAD_MINUTES)];
+  }
   if (operatorEnd.reason === 'paidPeriodEnd') {
     // The session does not resume in the morning, when the car may still be there.
     const { startMs } = findPaidInterval(tariff, operatorEnd.timeMs, swappedDays);
@@ -71,14 +82,14 @@ export function planReminders(
   session: ParkingSession,
   swappedDays: readonly SwappedDay[],
 ): Reminder[] {
-  const zoneReminders = isRunning(session) ? planZoneReminders(session, swappedDays) : [];
+  const zoneReminders = planZoneReminders(session, swappedDays);
   if (session.plannedEndAt === null || session.isClosed) return zoneReminders;
   const endMs = Date.parse(session.plannedEndAt);
 
   if (session.isStopAutomatic && session.state !== 'stopping') {
     // The app may not be running when STOP is sent, so no later reminder assumes either result.
     const check = createReminder('automaticStopCheck', endMs, AUTOMATIC_STOP_CHECK_DELAY_MINUTES);
-    if (!isRunning(session)) return [check];
+    if (!isRunning(session)) return [...zoneReminders, check];
     return [
       ...zoneReminders.filter(({ deadlineMs }) => deadlineMs < endMs),
       createReminder('automaticStopWarning', endMs, -END_WARNING_LEAD_MINUTES),
@@ -86,7 +97,7 @@ export function planReminders(
     ];
   }
 
-  if (!isRunning(session)) return [];
+  if (!isRunning(session)) return zoneReminders;
   const endReminders = [
     createReminder('endWarning', endMs, -END_WARNING_LEAD_MINUTES),
     createReminder('end', endMs, 0),

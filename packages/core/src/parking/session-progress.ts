@@ -14,7 +14,7 @@ export interface SessionProgress {
   phase: 'onTime' | 'overdue' | 'probablyEnded';
   elapsedMs: number;
   costEstimate: number;
-  operatorEnd: OperatorEnd | null;
+  operatorEnd: OperatorEnd;
 }
 
 export function getSessionProgress(
@@ -27,7 +27,7 @@ export function getSessionProgress(
   const operatorEnd = findOperatorEnd(tariff, startMs, swappedDays);
 
   let phase: SessionProgress['phase'] = 'onTime';
-  if (operatorEnd && timeMs >= operatorEnd.timeMs) phase = 'probablyEnded';
+  if (timeMs >= operatorEnd.timeMs) phase = 'probablyEnded';
   else if (plannedEndAt !== null && timeMs >= Date.parse(plannedEndAt)) phase = 'overdue';
 
   return {

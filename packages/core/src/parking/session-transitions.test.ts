@@ -18,6 +18,11 @@ const EVENTS = {
   discard: { type: 'discarded' },
   startReply: { type: 'startReplyReceived' },
   noStartReply: { type: 'startReplyMissing' },
+  stopReply: { type: 'stopReplyReceived' },
+  automaticStop: {
+    type: 'automaticStopAttempted',
+    attempt: { result: 'sent', attemptedAtMs: START_MS },
+  },
   noStopReply: { type: 'stopReplyMissing' },
 } satisfies Record<string, SessionEvent>;
 
@@ -36,6 +41,9 @@ describe('transitionSession', () => {
     [['sent', 'stop', 'cancelled'], 'active'],
     [['sent', 'stop', 'unknown'], 'stopping'],
     [['sent', 'stop', 'sent', 'noStopReply'], 'active'],
+    [['sent', 'stopReply'], 'active'],
+    [['sent', 'automaticStop'], 'ended'],
+    [['sent', 'automaticStop', 'noStopReply', 'automaticStop'], 'active'],
     [['sent', 'noStartReply'], 'failed'],
     [['sent', 'discard'], 'active'],
     [['failed', 'startReply'], 'active'],
@@ -50,6 +58,17 @@ describe('transitionSession', () => {
     const session = createTestSession(START_MS, {}, [EVENTS.failed]);
     expect(isUnresolved(session)).toBe(true);
     expect(isUnresolved(transitionSession(session, EVENTS.discard, createContext(0)))).toBe(false);
+  });
+
+  it('remembers an unanswered STOP, and ends at its time if the reply comes late', () => {
+    const events = [EVENTS.sent, EVENTS.stop, EVENTS.sent, EVENTS.noStopReply];
+    const session = createTestSession(START_MS, {}, events);
+    expect(session.unansweredStopAt).toBe(formatTimestamp(START_MS));
+    expect(transitionSession(session, EVENTS.stopReply, createContext(HOUR_MS))).toMatchObject({
+      state: 'ended',
+      endAt: formatTimestamp(START_MS),
+      isClosed: true,
+    });
   });
 
   it('dates a STOP that is verified later at its request', () => {

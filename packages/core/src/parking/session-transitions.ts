@@ -55,6 +55,7 @@ export function createSession(id: string, request: ParkingRequest, timeMs: numbe
     isStopAutomatic: false,
     carNote: '',
     pendingStop: null,
+    unansweredStopAt: null,
     isClosed: false,
   } satisfies ParkingSession);
 }
@@ -87,6 +88,15 @@ function beginStop({ state, pendingStop }: ParkingSession, timeMs: number) {
   } satisfies SessionChange;
 }
 
+function endSession(session: ParkingSession, context: SessionContext): SessionChange {
+  return {
+    state: 'ended',
+    pendingStop: null,
+    endAt: formatTimestamp(Math.max(context.timeMs, Date.parse(session.startAt))),
+    costEstimate: getSessionProgress(session, context).costEstimate,
+  };
+}
+
 /** Applies the result of the pending start or stop message, sent at `context.timeMs`. */
 function completeMessage(
   session: ParkingSession,
@@ -100,12 +110,7 @@ function completeMessage(
   if (!wasSent) {
     return { state: session.pendingStop.previousState, pendingStop: null, isStopAutomatic: false };
   }
-  return {
-    state: 'ended',
-    pendingStop: null,
-    endAt: formatTimestamp(Math.max(context.timeMs, Date.parse(session.startAt))),
-    costEstimate: getSessionProgress(session, context).costEstimate,
-  };
+  return endSession(session, context);
 }
 
 function applyStopAttempt(
@@ -113,7 +118,9 @@ function applyStopAttempt(
   { result, attemptedAtMs }: SmsAttempt,
   { swappedDays }: SessionContext,
 ): SessionChange {
-  if (!isRunning(session) || !session.isStopAutomatic) return null;
+  // A sent STOP counts even if its schedule was not stored, or the user reported it as unsent.
+  const isNewStop = result === 'sent' && session.unansweredStopAt === null;
+  if (!isRunning(session) || !(session.isStopAutomatic || isNewStop)) return null;
   const stopChange = beginStop(session, attemptedAtMs);
   if (result === 'unknown') return session.state === 'stopping' ? null : stopChange;
   return completeMessage({ ...session, ...stopChange }, result === 'sent', {
@@ -127,7 +134,7 @@ function getSessionChange(
   event: SessionEvent,
   context: SessionContext,
 ): SessionChange {
-  const { state, pendingStop } = session;
+  const { state, pendingStop, unansweredStopAt } = session;
   switch (event.type) {
     case 'messageCompleted':
       if (event.result === 'unknown') return null;
@@ -154,10 +161,21 @@ function getSessionChange(
       if (state !== 'active' || session.isStartConfirmed) return null;
       return { state: 'failed', isStopAutomatic: false };
     case 'stopReplyReceived':
-      return state === 'ended' ? { isClosed: true } : null;
+      if (state === 'ended') return { isClosed: true };
+      if (state !== 'active' || unansweredStopAt === null) return null;
+      return {
+        ...endSession(session, { ...context, timeMs: Date.parse(unansweredStopAt) }),
+        isClosed: true,
+      };
     case 'stopReplyMissing':
       if (state !== 'ended') return null;
-      return { state: 'active', endAt: null, costEstimate: 0, isStopAutomatic: false };
+      return {
+        state: 'active',
+        unansweredStopAt: session.endAt,
+        endAt: null,
+        costEstimate: 0,
+        isStopAutomatic: false,
+      };
     case 'discarded':
       return state === 'failed' ? { isClosed: true } : null;
     case 'plannedEndChanged':

@@ -46,8 +46,9 @@ function getBoundaryDistanceMeters(rings: Rings, { lat, lon }: Coordinates): num
   let minSquaredDistance = Infinity;
   for (const ring of rings) {
     for (let index = 1; index < ring.length; index += 1) {
-      const start = ring[index - 1]!;
-      const end = ring[index]!;
+      const start = ring[index - 1];
+      const end = ring[index];
+      if (!start || !end) break;
       const startX = (start[0] - lon) * lonScale;
       const startY = start[1] - lat;
       const edgeX = (end[0] - start[0]) * lonScale;
@@ -104,7 +105,9 @@ function createPolygonSearch(
   for (const { box } of polygons) tree.add(box.minLon, box.minLat, box.maxLon, box.maxLat);
   tree.finish();
   return (box) =>
-    tree.search(box.minLon, box.minLat, box.maxLon, box.maxLat).map((index) => polygons[index]!);
+    tree
+      .search(box.minLon, box.minLat, box.maxLon, box.maxLat)
+      .flatMap((index) => polygons[index] ?? []);
 }
 
 export function createZoneIndex(zones: readonly ParkingZone[]): ZoneIndex {

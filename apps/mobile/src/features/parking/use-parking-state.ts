@@ -23,3 +23,10 @@ export function useVehicles(): Vehicle[] {
 export function useSwappedDays(): readonly SwappedDay[] {
   return useStore(useRuntime().publicData.swappedDays.store, (state) => state.records);
 }
+
+/** The scheduled STOP needs an exact alarm, which Android 14 denies by default. */
+export function useCanStopAutomatically(): boolean {
+  const { parking, platform } = useRuntime();
+  const exactAlarms = useStore(parking.permissionStore, (state) => state.exactAlarms);
+  return platform.sms.canSendUnattended && exactAlarms !== 'denied';
+}

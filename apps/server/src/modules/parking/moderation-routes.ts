@@ -1,5 +1,5 @@
 import { parkingModerationRoutes as routes } from '@guide/core/parking';
-import { formatTimestamp, toLocalTimeMs } from '@guide/core/time';
+import { formatLocalDate } from '@guide/core/time';
 import { and, desc, eq, not, sql } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
 import type { Transaction } from '../../database';
@@ -61,7 +61,7 @@ export function registerZoneRoutes(router: Router, context: ServerContext): void
     const values = {
       ...CLEARED_ZONE_COLUMNS,
       ...body,
-      dataDate: formatTimestamp(toLocalTimeMs(clock.getTimeMs())).slice(0, 10),
+      dataDate: formatLocalDate(clock.getTimeMs()),
       isEdited: true,
       isRemoved: false,
     };

@@ -42,7 +42,7 @@ function SessionDetails({ session }: SessionProps) {
       <Section>
         <SessionSummary session={session} status={status} />
         {!isSendingMessage && <SessionNotices session={session} status={status} />}
-        {!isFailed && <ReminderWarning />}
+        {!isFailed && <ReminderWarning hasPrompted />}
       </Section>
       {!isFailed && <SessionTimes session={session} status={status} />}
     </>

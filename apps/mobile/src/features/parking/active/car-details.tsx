@@ -1,4 +1,4 @@
-import { BUDAPEST_CENTER, getDistanceMeters } from '@guide/core/geo';
+import { BUDAPEST_CENTER } from '@guide/core/geo';
 import { MAX_CAR_NOTE_LENGTH, type ParkingSession } from '@guide/core/parking';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
@@ -21,15 +21,12 @@ import {
 import { useParkedCarMarker } from './use-parked-car-marker';
 
 const CAR_ZOOM = 16;
-/** Nearer than this, the user's dot would cover the car's marker. */
-const MIN_USER_DISTANCE_METERS = 20;
 
 export function CarDetails({ session }: { session: ParkingSession }) {
   const { t } = useTranslation('parking');
   const fix = useStore(useRuntime().location.store, (state) => state.fix);
   const marker = useParkedCarMarker();
   const [isEditing, setIsEditing] = useState(false);
-  const isAwayFromCar = fix && marker && getDistanceMeters(fix, marker) > MIN_USER_DISTANCE_METERS;
   const editLabel = t(marker ? 'car.edit' : 'car.noPosition');
 
   return (
@@ -41,7 +38,7 @@ export function CarDetails({ session }: { session: ParkingSession }) {
           camera={{ center: marker, zoom: CAR_ZOOM }}
           isInteractive={false}
           markers={[marker]}
-          userPosition={isAwayFromCar ? { lat: fix.lat, lon: fix.lon } : null}
+          userPosition={fix && { lat: fix.lat, lon: fix.lon }}
           style={styles.map}
         />
       )}

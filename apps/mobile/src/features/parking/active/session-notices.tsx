@@ -16,6 +16,15 @@ export function SessionNotices({ session, status }: SessionNoticesProps) {
   const { t } = useTranslation('parking');
   if (session.state === 'failed') return <FailureNotice />;
   if (session.state !== 'active') return <MessageQuestion session={session} />;
+  if (session.unansweredStopAt !== null) {
+    return (
+      <QuestionPanel
+        title={t('unansweredStop.title')}
+        message={t('unansweredStop.message')}
+        answers={[{ label: t('unansweredStop.received'), event: { type: 'stopReplyReceived' } }]}
+      />
+    );
+  }
   return (
     <>
       <DeadlineBanner session={session} status={status} />
@@ -40,7 +49,7 @@ function DeadlineBanner({ session, status: { phase, operatorEnd } }: SessionNoti
     const time = formatDeadline(Date.parse(session.plannedEndAt));
     return <Banner tone="danger" message={t('active.overdue', { time })} />;
   }
-  if (phase !== 'probablyEnded' || !operatorEnd) return null;
+  if (phase !== 'probablyEnded') return null;
   const time = formatDeadline(operatorEnd.timeMs);
   return (
     <Banner tone="danger" message={t(`active.probablyEnded.${operatorEnd.reason}`, { time })} />

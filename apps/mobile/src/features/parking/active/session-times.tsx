@@ -37,12 +37,10 @@ export function SessionTimes({ session, status }: SessionTimesProps) {
         trailing={canEdit && <Icon icon={Pencil} color="primary" size={18} />}
         onPress={canEdit ? () => setIsEditing(true) : undefined}
       />
-      {status.operatorEnd && (
-        <ListRow
-          title={t(`active.${status.operatorEnd.reason}`)}
-          value={formatDeadline(status.operatorEnd.timeMs)}
-        />
-      )}
+      <ListRow
+        title={t(`active.${status.operatorEnd.reason}`)}
+        value={formatDeadline(status.operatorEnd.timeMs)}
+      />
       {isEditing && canEdit && (
         <PlannedEndSheet session={session} status={status} onClose={() => setIsEditing(false)} />
       )}

@@ -19,15 +19,36 @@ function useStopConfirmation(): (session: ParkingSession) => Promise<boolean> {
     });
 }
 
+/** Returns a function that sends STOP, or explains how to if the request cannot be stored. */
+function useStopRequest(): (session: ParkingSession) => Promise<void> {
+  const { t } = useTranslation(['parking', 'common']);
+  const { parking } = useRuntime();
+  const requestConfirmation = useConfirm();
+
+  return async function requestStop(session): Promise<void> {
+    try {
+      await parking.stopSession(session.id);
+    } catch {
+      const shouldRetry = await requestConfirmation({
+        title: t('active.stopNotStoredTitle'),
+        message: t('active.stopNotStoredMessage', { phoneNumber: session.smsNumber }),
+        confirmLabel: t('common:actions.retry'),
+      });
+      if (shouldRetry) await requestStop(session);
+    }
+  };
+}
+
 /** A composer is its own confirmation. Without one, a stray tap would leave the car unpaid. */
 export function useParkingStop() {
   const { t } = useTranslation('parking');
   const { parking, platform } = useRuntime();
   const confirmStop = useStopConfirmation();
+  const requestStop = useStopRequest();
   const showToast = useToast();
   return useAsyncAction(async (session: ParkingSession) => {
     if (platform.sms.canSendUnattended && !(await confirmStop(session))) return;
-    await parking.stopSession(session.id);
+    await requestStop(session);
     if (parking.store.getState().session?.state === session.state) {
       showToast({ message: t('active.stopNotSent'), isError: true });
     }
@@ -64,6 +85,7 @@ export function useParkingStopOffer(): () => Promise<void> {
   const confirmStop = useStopConfirmation();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const requestStop = useStopRequest();
   const getSession = () => parking.store.getState().session;
 
   async function verifyPendingStop(): Promise<void> {
@@ -80,7 +102,7 @@ export function useParkingStopOffer(): () => Promise<void> {
     await verifyPendingStop();
     const session = getSession();
     if (!session || !isRunning(session) || !(await confirmStop(session))) return;
-    await parking.stopSession(session.id);
+    await requestStop(session);
     await verifyPendingStop();
     const isEnded = getSession()?.state === 'ended';
     showToast({

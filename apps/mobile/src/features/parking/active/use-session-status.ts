@@ -10,7 +10,9 @@ const STATUS_TONES = {
   active: 'success',
   overdue: 'danger',
   probablyEnded: 'danger',
+  possiblyEnded: 'danger',
   stopping: 'warning',
+  stopUnanswered: 'danger',
   failed: 'danger',
 } satisfies Record<string, Tone>;
 
@@ -21,10 +23,12 @@ export interface SessionStatus extends SessionProgress {
 }
 
 function getStatusName(
-  { state, isStartConfirmed }: ParkingSession,
-  { phase }: SessionProgress,
+  { state, isStartConfirmed, unansweredStopAt }: ParkingSession,
+  { phase, operatorEnd }: SessionProgress,
 ): SessionStatus['name'] {
   if (state === 'sending' || state === 'stopping' || state === 'failed') return state;
+  if (unansweredStopAt !== null) return 'stopUnanswered';
+  if (phase === 'probablyEnded' && operatorEnd.reason === 'usualLimit') return 'possiblyEnded';
   if (phase !== 'onTime') return phase;
   return isStartConfirmed ? 'active' : 'unconfirmed';
 }

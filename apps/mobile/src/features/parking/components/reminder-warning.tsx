@@ -5,12 +5,13 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { Banner, useAsyncAction } from '../../../ui';
 
 /** Warns when the system would drop or delay the reminders. */
-export function ReminderWarning() {
+export function ReminderWarning({ hasPrompted = false }: { hasPrompted?: boolean }) {
   const { t } = useTranslation(['parking', 'common']);
   const { parking, platform } = useRuntime();
   const { notifications, exactAlarms } = useStore(parking.permissionStore);
   const { hasOpenedAlarmSettings } = useStore(parking.preferences.store);
-  const isBlocked = notifications === 'denied';
+  // After one refusal Android can prompt again, so the permission is still undetermined.
+  const isBlocked = hasPrompted ? notifications !== 'granted' : notifications === 'denied';
   const openSettings = useAsyncAction(async () => {
     if (isBlocked) return platform.links.openAppSettings();
     await platform.notifications.openExactAlarmSettings();

@@ -25,7 +25,8 @@ export function RecordRow({ record }: { record: ParkingRecord }) {
   const shield = <Shield label={record.zoneCode} color="primary" />;
 
   if (record.endAt === null) {
-    const tone = record.state === 'failed' ? 'danger' : 'success';
+    // A record does not show that the car is still paid for, so none is green.
+    const tone = record.state === 'failed' ? 'danger' : 'warning';
     return (
       <ListRow leading={shield} title={startText} subtitle={description}>
         <Badge label={t(`history.states.${record.state}`)} tone={tone} />

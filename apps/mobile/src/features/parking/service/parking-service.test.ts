@@ -106,7 +106,7 @@ describe('with a gateway that sends unattended', () => {
     await stopSession(device);
     await device.runtime.parking.startSession(createTestRequest({ plate: 'XYZ789' }));
 
-    device.advanceClock(200 * MINUTE_MS);
+    device.advanceClock(160 * MINUTE_MS);
     await device.runtime.parking.stopSession(firstSessionId);
     expect(listSentTexts(device)).toEqual(['ABC123', 'STOP', 'XYZ789']);
     expect(listNotificationTitles(device)).toEqual([]);
@@ -163,18 +163,36 @@ describe.each(['iosComposer', 'androidComposer'] as const)('with the %s', (mode)
 });
 
 describe('when the database cannot be written', () => {
-  it('sends STOP, but no start SMS', async () => {
+  const setReadOnly = (device: TestDevice, isReadOnly: boolean) =>
+    device.runtime.userDatabase.executeScript(`PRAGMA query_only = ${isReadOnly}`);
+
+  it('sends neither a STOP nor a start SMS', async () => {
     const device = await startPlannedSession('unattended');
-    await device.runtime.userDatabase.executeScript('PRAGMA query_only = ON');
+    await setReadOnly(device, true);
+    await expect(stopSession(device)).rejects.toThrow('readonly');
+    expect(listSentTexts(device)).toEqual(['ABC123']);
 
+    await setReadOnly(device, false);
     await stopSession(device);
-    await expect(device.runtime.parking.startSession(createTestRequest())).rejects.toThrow();
+    await setReadOnly(device, true);
+    await expect(device.runtime.parking.startSession(createTestRequest())).rejects.toThrow(
+      'readonly',
+    );
     expect(listSentTexts(device)).toEqual(['ABC123', 'STOP']);
-    expect(device.reportedErrors.splice(0)).not.toEqual([]);
+  });
 
-    await device.runtime.userDatabase.executeScript('PRAGMA query_only = OFF');
-    await device.runtime.parking.refreshSession();
-    expect(await device.runtime.parking.listSessions()).toMatchObject([{ state: 'ended' }]);
+  it('refuses a later planned end, which a restart would undo, and keeps the scheduled STOP', async () => {
+    const device = await startPlannedSession('unattended');
+    const { plannedEndAt } = getSession(device);
+    await setReadOnly(device, true);
+    const event = { type: 'plannedEndChanged', plannedEndAt: formatTimeAfter(device, 60) } as const;
+    await expect(device.runtime.parking.updateSession(event)).rejects.toThrow('readonly');
+    expect(getSession(device)).toMatchObject({ plannedEndAt, isStopAutomatic: true });
+
+    await device.killApp();
+    device.advanceClock(20 * MINUTE_MS);
+    await (await device.launchApp()).parking.refreshSession();
+    expect(getSession(device)).toMatchObject({ state: 'ended', endAt: plannedEndAt });
   });
 });
 

@@ -21,6 +21,7 @@ const stepArbitrary = fc.record({
   plannedMinutes: fc.option(fc.integer({ min: 1, max: 60 })),
   composerAction: fc.constantFrom('send', 'send', 'cancel'),
   hasService: fc.constantFrom(true, true, true, false),
+  diskFullFrom: fc.constantFrom(null, null, null, null, 'operationStart', 'sms'),
   kill: fc.option(killArbitrary, { freq: 4 }),
   clockJumpMinutes: fc.oneof(fc.integer({ min: -5, max: 40 }), fc.integer({ min: -1e5, max: 1e5 })),
 });
@@ -67,6 +68,13 @@ async function runMicrotasks(maxCount: number, shouldStop = () => false): Promis
   for (let index = 0; index < maxCount && !shouldStop(); index += 1) await Promise.resolve();
 }
 
+const setDiskFull = (device: TestDevice, isFull: boolean) =>
+  device.runtime.userDatabase.executeScript(`PRAGMA query_only = ${isFull}`);
+
+function assertWriteError(error: unknown): void {
+  expect(error).toMatchObject({ code: 'SQLITE_READONLY' });
+}
+
 async function runStep(device: TestDevice, step: Step, newPlate: string): Promise<void> {
   const { kill } = step;
   const isComposerOpen = () => device.sms.store.getState().draft !== null;
@@ -74,6 +82,11 @@ async function runStep(device: TestDevice, step: Step, newPlate: string): Promis
   const countSentMessages = () => device.sms.store.getState().sentMessages.length;
   const initialMessageCount = countSentMessages();
   device.sms.store.setState({ hasService: step.hasService });
+  if (step.diskFullFrom === 'operationStart') await setDiskFull(device, true);
+  const unsubscribe = device.sms.store.subscribe((state, previousState) => {
+    const hasSentMessage = state.sentMessages !== previousState.sentMessages;
+    if (hasSentMessage && step.diskFullFrom === 'sms') void setDiskFull(device, true);
+  });
 
   let isSettled = false;
   const operation = performAction(device, step, newPlate);
@@ -88,14 +101,19 @@ async function runStep(device: TestDevice, step: Step, newPlate: string): Promis
 
   if (kill) {
     await runMicrotasks(kill.microtaskCount);
+    unsubscribe();
     await device.killApp();
     closeComposer();
   } else {
-    await operation;
+    await operation.catch(assertWriteError);
+    unsubscribe();
+    // A restart discards whatever the app could not store.
+    if (step.diskFullFrom) await device.killApp();
   }
   device.advanceClock(step.clockJumpMinutes * MINUTE_MS);
-  if (kill) await device.launchApp();
+  if (kill || step.diskFullFrom) await device.launchApp();
   await device.runtime.parking.refreshSession();
+  device.reportedErrors.splice(0).forEach(assertWriteError);
 }
 
 async function assertInvariants(device: TestDevice, knownSessionIds: Set<string>): Promise<void> {
@@ -117,6 +135,8 @@ async function assertInvariants(device: TestDevice, knownSessionIds: Set<string>
     if (Date.parse(session!.plannedEndAt ?? '') > device.clock.getTimeMs()) {
       expect(device.notifications.store.getState().scheduled).not.toEqual([]);
     }
+  } else {
+    expect(session?.state, 'a stopped session does not show as paid').not.toBe('active');
   }
   if (scheduledMessage?.attempt === null) {
     expect(scheduledMessage.id, 'a pending STOP belongs to the current plan').toBe(
@@ -126,7 +146,7 @@ async function assertInvariants(device: TestDevice, knownSessionIds: Set<string>
 }
 
 it.each(SMS_GATEWAY_MODES)(
-  'keeps its invariants through kills, SMS results and clock jumps with the %s gateway',
+  'keeps its invariants through kills, a full disk, SMS results and clock jumps with the %s gateway',
   async (mode) => {
     const recoveredStates = new Set<string | undefined>();
     const stepsArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLength: 30, size: 'max' });

@@ -1,6 +1,7 @@
 import { getFormatter } from '@guide/core/format';
 import {
   formatPlate,
+  isRunning,
   planReminders,
   REMINDER_KEYS,
   type ParkingSession,
@@ -32,10 +33,11 @@ function createNotification(
     body: i18n.t(`parking:reminders.${type}.body`, values),
     path: type === 'end' || type === 'overdue' ? stopPath : PARKING_PATH,
     triggerTimeMs,
-    ...(type !== 'automaticStopCheck' && {
-      actionLabel: i18n.t('parking:active.stop'),
-      actionPath: stopPath,
-    }),
+    ...(isRunning(session) &&
+      type !== 'automaticStopCheck' && {
+        actionLabel: i18n.t('parking:active.stop'),
+        actionPath: stopPath,
+      }),
   };
 }
 

@@ -28,8 +28,12 @@ export interface SessionController {
   store: StoreApi<SessionState>;
   /** Rejects, and sends nothing, if a session is unresolved or the new one cannot be stored. */
   startSession: (request: ParkingRequest) => Promise<void>;
-  /** Does nothing unless `sessionId` is the current session and it can be stopped. */
+  /**
+   * Does nothing unless `sessionId` is the current session and it can be stopped. Rejects, and sends
+   * nothing, if the request cannot be stored.
+   */
   stopSession: (sessionId: string) => Promise<void>;
+  /** Rejects, and changes nothing, if the change cannot be stored. */
   updateSession: (event: UserSessionEvent) => Promise<void>;
   /** Applies what happened while the app was not running, and renews the system's alarms. */
   refreshSession: () => Promise<void>;
@@ -54,42 +58,46 @@ export async function createSessionController(
     savedSession = session;
   }
 
-  /** Resolves to whether `event` changed the session. */
-  async function applyEvent(event: SessionEvent): Promise<boolean> {
-    const previousSession = session;
-    session &&= transitionSession(session, event, {
-      timeMs: clock.getTimeMs(),
-      swappedDays: context.publicData.swappedDays.store.getState().records,
-    });
-    // A full disk must not prevent a STOP. The next event tries the write again.
+  function getNextSession(event: SessionEvent): ParkingSession | null {
+    const swappedDays = context.publicData.swappedDays.store.getState().records;
+    return session && transitionSession(session, event, { timeMs: clock.getTimeMs(), swappedDays });
+  }
+
+  /** The event has happened even if it cannot be stored. The next one tries the write again. */
+  async function applyGatewayEvent(event: SessionEvent): Promise<void> {
+    session = getNextSession(event);
     await saveChanges().catch(reportError);
-    return session !== previousSession;
   }
 
   async function applyStopAttempt(): Promise<void> {
     const attempt = session && (await automaticStop.findAttempt(session));
-    if (attempt) await applyEvent({ type: 'automaticStopAttempted', attempt });
+    if (attempt) await applyGatewayEvent({ type: 'automaticStopAttempted', attempt });
   }
 
-  /** Cancelling first decides the race between the user and the alarm. */
+  /** Resolves to whether `event` changed the session, which it does only once it is stored. */
   async function applyUserEvent(event: SessionEvent): Promise<boolean> {
+    // Cancelling first decides the race between the user and the alarm.
     await automaticStop.cancelStop();
     await applyStopAttempt();
-    return applyEvent(event);
+    const nextSession = getNextSession(event);
+    if (!nextSession || nextSession === session) return false;
+    await repository.saveSession(nextSession);
+    session = savedSession = nextSession;
+    return true;
+  }
+
+  async function publishSession(): Promise<void> {
+    if (session) {
+      const isStopAutomatic = await automaticStop.updateSchedule(session);
+      await applyGatewayEvent({ type: 'automaticStopChanged', isStopAutomatic });
+    }
+    store.setState({ session, isSendingMessage });
+    await updateReminders(context, session).catch(reportError);
   }
 
   /** Runs `changeSession` exclusively, then updates the alarms and `store` to match. */
   function runTransition<TResult>(changeSession: () => Promise<TResult>): Promise<TResult> {
-    return enqueueTask(async () => {
-      const result = await changeSession();
-      if (session) {
-        const isStopAutomatic = await automaticStop.updateSchedule(session);
-        await applyEvent({ type: 'automaticStopChanged', isStopAutomatic });
-      }
-      store.setState({ session, isSendingMessage });
-      await updateReminders(context, session).catch(reportError);
-      return result;
-    });
+    return enqueueTask(() => changeSession().finally(publishSession));
   }
 
   /** The queue is free while the composer is open, which can be for as long as the user likes. */
@@ -103,7 +111,7 @@ export async function createSessionController(
     const result = await sms.sendMessage(message).catch(() => 'failed' as const);
     await runTransition(() => {
       isSendingMessage = false;
-      return applyEvent({ type: 'messageCompleted', result }).then(applyStopAttempt);
+      return applyGatewayEvent({ type: 'messageCompleted', result }).then(applyStopAttempt);
     });
   }
 

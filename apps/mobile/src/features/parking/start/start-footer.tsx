@@ -1,4 +1,4 @@
-import { composeStartMessage, estimateCost, type ParkingZone } from '@guide/core/parking';
+import { composeStartMessage, estimateCost } from '@guide/core/parking';
 import { formatTimestamp } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,29 +8,32 @@ import { Button, SPACING, Text, useAsyncAction } from '../../../ui';
 import { MessagePreview } from '../components/message-preview';
 import { resolvePlan, type PlanInput } from '../components/planned-end-fields';
 import { useDeadlineFormat } from '../use-deadline-format';
-import { useSwappedDays } from '../use-parking-state';
+import { useCanStopAutomatically, useSwappedDays } from '../use-parking-state';
+import type { ZoneSelection } from './use-zone-selection';
 
 interface StartFooterProps {
-  zone: ParkingZone | null;
+  zoneSelection: ZoneSelection;
   plate: string | null;
   smsNumber: string | null;
   planInput: PlanInput;
   timeMs: number;
 }
 
-function findMissingInput({ zone, plate, smsNumber }: StartFooterProps) {
-  if (!zone) return 'zone';
+function findMissingInput({ zoneSelection, plate, smsNumber }: StartFooterProps) {
+  if (!zoneSelection.zone) return 'zone';
   if (!plate) return 'plate';
   return smsNumber ? 'endTime' : 'carrier';
 }
 
 export function StartFooter(props: StartFooterProps) {
-  const { zone, plate, smsNumber, planInput, timeMs } = props;
+  const { plate, smsNumber, planInput, timeMs } = props;
+  const { zone, fix, hasAlternatives } = props.zoneSelection;
   const { t } = useTranslation('parking');
   const { formatPrice } = useFormatter();
   const formatDeadline = useDeadlineFormat();
   const swappedDays = useSwappedDays();
-  const { parking, location, platform } = useRuntime();
+  const canStopAutomatically = useCanStopAutomatically();
+  const { parking, platform } = useRuntime();
   const plan = resolvePlan(planInput, timeMs);
   const request = zone && plate && smsNumber && plan ? { zone, plate, smsNumber } : null;
 
@@ -42,7 +45,7 @@ export function StartFooter(props: StartFooterProps) {
       await parking.startSession({
         ...request,
         plannedEndAt: endMs ? formatTimestamp(endMs) : null,
-        carPosition: location.store.getState().fix,
+        carPosition: fix,
       });
     },
     () => t('start.failed'),
@@ -60,13 +63,18 @@ export function StartFooter(props: StartFooterProps) {
               ),
             })}
           </Text>
-          {!platform.sms.canSendUnattended && (
+          {!canStopAutomatically && (
             <Text variant="caption" color="warning" style={styles.notice}>
               {t('plan.manualStopFooter')}
             </Text>
           )}
         </View>
       ) : null}
+      {zone && hasAlternatives && (
+        <Text variant="caption" color="warning" weight="bold">
+          {t('start.verifyZone', { zoneCode: zone.code })}
+        </Text>
+      )}
       <Button
         label={t('start.action')}
         isDisabled={!request}

@@ -9,11 +9,11 @@ import { Banner, Section } from '../../../ui';
 import { ParkingTab } from '../components/parking-tab';
 import { OPEN_PLAN, PlannedEndFields } from '../components/planned-end-fields';
 import { ReminderWarning } from '../components/reminder-warning';
-import { useSwappedDays } from '../use-parking-state';
+import { useCanStopAutomatically, useSwappedDays } from '../use-parking-state';
 import { CarrierField } from './carrier-field';
 import { StartFooter } from './start-footer';
 import { StopReplyQuestion } from './stop-reply-question';
-import { TariffDetails } from './tariff-details';
+import { PaidHoursNotice, TariffDetails } from './tariff-details';
 import { usePlateSelection } from './use-plate-selection';
 import { useZoneSelection } from './use-zone-selection';
 import { VehicleFields } from './vehicle-fields';
@@ -24,11 +24,12 @@ const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 
 export function StartParkingScreen() {
   const { t } = useTranslation('parking');
-  const { parking, platform } = useRuntime();
+  const { parking } = useRuntime();
+  const canStopAutomatically = useCanStopAutomatically();
   const timeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
   const swappedDays = useSwappedDays();
   const carrier = useStore(parking.preferences.store, (state) => state.carrier);
-  const zoneSelection = useZoneSelection();
+  const zoneSelection = useZoneSelection(timeMs);
   const plateSelection = usePlateSelection();
   const [planInput, setPlanInput] = useState(OPEN_PLAN);
   const { zone } = zoneSelection;
@@ -38,7 +39,7 @@ export function StartParkingScreen() {
       title={t('title')}
       footer={
         <StartFooter
-          zone={zone}
+          zoneSelection={zoneSelection}
           plate={plateSelection.plate}
           smsNumber={zone && resolveSmsNumber(zone, carrier)}
           planInput={planInput}
@@ -49,9 +50,10 @@ export function StartParkingScreen() {
       <StopReplyQuestion timeMs={timeMs} />
       <ZoneMap selection={zoneSelection} />
       <ZoneFields selection={zoneSelection} />
-      {zone && <TariffDetails zone={zone} timeMs={timeMs} />}
+      {zone && <PaidHoursNotice zone={zone} timeMs={timeMs} />}
       <VehicleFields selection={plateSelection} />
       {zone && requiresCarrier(zone) && <CarrierField carrier={carrier} />}
+      {zone && <TariffDetails zone={zone} />}
       <Section title={t('plan.title')}>
         <PlannedEndFields
           value={planInput}
@@ -60,9 +62,7 @@ export function StartParkingScreen() {
           operatorEnd={zone && findOperatorEnd(zone, timeMs, swappedDays)}
         />
         {planInput.choice !== 'open' && (
-          <Banner
-            message={t(platform.sms.canSendUnattended ? 'plan.automaticStop' : 'plan.manualStop')}
-          />
+          <Banner message={t(canStopAutomatically ? 'plan.automaticStop' : 'plan.manualStop')} />
         )}
         <ReminderWarning />
       </Section>

@@ -1,5 +1,6 @@
+import { isUnverifiedSaturday } from '@guide/core/calendar';
 import { findPaidInterval, type PaidPeriod, type ParkingZone } from '@guide/core/parking';
-import { MINUTE_MS } from '@guide/core/time';
+import { formatLocalDate, MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
@@ -11,11 +12,27 @@ function formatMinuteOfDay(minuteOfDay: number): string {
   return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
 }
 
-export function TariffDetails({ zone, timeMs }: { zone: ParkingZone; timeMs: number }) {
+/** Appears outside the zone's paid hours, and never calls parking free. */
+export function PaidHoursNotice({ zone, timeMs }: { zone: ParkingZone; timeMs: number }) {
+  const { t } = useTranslation('parking');
+  const swappedDays = useSwappedDays();
+  const formatDeadline = useDeadlineFormat();
+  const { startMs } = findPaidInterval(zone, timeMs, swappedDays);
+  if (startMs <= timeMs) return null;
+  return (
+    <Section>
+      {isUnverifiedSaturday(formatLocalDate(timeMs), swappedDays) ? (
+        <Banner tone="warning" message={t('tariff.unverifiedSaturday')} />
+      ) : (
+        <Banner message={t('tariff.outsidePaidHours', { time: formatDeadline(startMs) })} />
+      )}
+    </Section>
+  );
+}
+
+export function TariffDetails({ zone }: { zone: ParkingZone }) {
   const { t } = useTranslation('parking');
   const { formatDate, formatDuration } = useFormatter();
-  const formatDeadline = useDeadlineFormat();
-  const paidInterval = findPaidInterval(zone, timeMs, useSwappedDays());
 
   const formatPeriod = ({ dayType, startMinute, endMinute }: PaidPeriod) =>
     `${t(`tariff.dayTypes.${dayType}`)} ${formatMinuteOfDay(startMinute)}–${formatMinuteOfDay(endMinute)}`;
@@ -30,7 +47,7 @@ export function TariffDetails({ zone, timeMs }: { zone: ParkingZone; timeMs: num
   ];
 
   return (
-    <Section>
+    <Section title={t('tariff.title')}>
       <View style={styles.facts}>
         {facts.map(({ label, value }) => (
           <View key={label} style={styles.fact}>
@@ -43,11 +60,6 @@ export function TariffDetails({ zone, timeMs }: { zone: ParkingZone; timeMs: num
           </View>
         ))}
       </View>
-      {paidInterval.startMs > timeMs && (
-        <Banner
-          message={t('tariff.outsidePaidHours', { time: formatDeadline(paidInterval.startMs) })}
-        />
-      )}
     </Section>
   );
 }

@@ -1,52 +1,67 @@
-import { getDistanceMeters, type LocationFix } from '@guide/core/geo';
-import { createZoneIndex, type ZoneDetection } from '@guide/core/parking';
+import type { LocationFix } from '@guide/core/geo';
+import {
+  createZoneIndex,
+  getAccuracyMeters,
+  isManualEntryCurrent,
+  selectZoneFix,
+  type ManualZoneEntry,
+  type ZoneDetection,
+} from '@guide/core/parking';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 
-const UNKNOWN_ACCURACY_METERS = 30;
 const NO_DETECTION: ZoneDetection = { zone: null, neighbors: [] };
 
-function getAccuracyMeters(fix: LocationFix): number {
-  return fix.accuracyMeters ?? UNKNOWN_ACCURACY_METERS;
-}
-
-function isJitter(previous: LocationFix, next: LocationFix): boolean {
-  const accuracyMeters = getAccuracyMeters(next);
-  const isMuchMoreAccurate = accuracyMeters < getAccuracyMeters(previous) / 2;
-  return !isMuchMoreAccurate && getDistanceMeters(previous, next) < accuracyMeters;
-}
-
-/** At a boundary, jitter would change the zone between the user's check and their tap on Start. */
-function useStableFix(): LocationFix | null {
+function useZoneFix(timeMs: number): LocationFix | null {
   const { store } = useRuntime().location;
-  const [fix, setFix] = useState(store.getState().fix);
+  const [fix, setFix] = useState(() => selectZoneFix(null, store.getState().fix, timeMs));
   useEffect(() => {
     function updateFix(): void {
-      const next = store.getState().fix;
-      setFix((previous) => (previous && next && isJitter(previous, next) ? previous : next));
+      const latestFix = store.getState().fix;
+      setFix((previous) => selectZoneFix(previous, latestFix, timeMs));
     }
     updateFix();
     return store.subscribe(updateFix);
-  }, [store]);
+  }, [store, timeMs]);
   return fix;
 }
 
 export type ZoneSelection = ReturnType<typeof useZoneSelection>;
 
-/** The code follows the detected zone until the user enters one. */
-export function useZoneSelection() {
-  const zones = useStore(useRuntime().publicData.parkingZones.store, (state) => state.records);
-  const fix = useStableFix();
-  const [manualCode, setManualCode] = useState<string | null>(null);
+/** The code follows the detected zone, unless the user has just entered one at this spot. */
+export function useZoneSelection(timeMs: number) {
+  const { publicData, platform } = useRuntime();
+  const zones = useStore(publicData.parkingZones.store, (state) => state.records);
+  const fix = useZoneFix(timeMs);
+  const [manualEntry, setManualEntry] = useState<ManualZoneEntry | null>(null);
 
   const index = useMemo(() => createZoneIndex(zones), [zones]);
   const detection = useMemo(
     () => (fix ? index.detectZone(fix, getAccuracyMeters(fix)) : NO_DETECTION),
     [index, fix],
   );
-  const code = manualCode ?? detection.zone?.code ?? '';
+  const code =
+    manualEntry && isManualEntryCurrent(manualEntry, fix, timeMs)
+      ? manualEntry.code
+      : (detection.zone?.code ?? '');
   const zone = useMemo(() => index.findZoneByCode(code, fix), [index, code, fix]);
 
-  return { index, fix, detection, code, zone, setManualCode };
+  return {
+    index,
+    fix,
+    detection,
+    code,
+    zone,
+    /** The position allows or suggests another zone. */
+    hasAlternatives:
+      detection.neighbors.length > 0 ||
+      (detection.zone !== null && detection.zone.code !== zone?.code),
+    setManualCode: (manualCode: string | null) =>
+      setManualEntry(
+        manualCode === null
+          ? null
+          : { code: manualCode, position: fix, enteredAtMs: platform.clock.getTimeMs() },
+      ),
+  };
 }

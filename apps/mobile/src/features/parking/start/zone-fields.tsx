@@ -39,7 +39,7 @@ export function ZoneFields({ selection }: { selection: ZoneSelection }) {
           </View>
           {zone && (
             <View style={styles.tariff}>
-              <Text variant="title" align="right" isTabular>
+              <Text variant="heading" align="right" isTabular>
                 {t('tariff.perHour', { price: formatPrice(zone.tariffPerHour) })}
               </Text>
               <Text variant="caption" color="textMuted" align="right">

@@ -43,4 +43,4 @@ export function ZoneMap({ selection: { index, fix, zone } }: { selection: ZoneSe
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 140, marginBottom: SPACING.sm } });
+const styles = StyleSheet.create({ map: { height: 128, marginBottom: SPACING.sm } });

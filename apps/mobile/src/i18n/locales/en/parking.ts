@@ -25,6 +25,7 @@ export const parking = {
     zoneUnknown: 'We do not know this zone. Check the code, or pay as the sign says.',
     neighborsTitle: 'Check the sign',
     neighborsMessage: 'You are near a zone boundary. Paying in the wrong zone can cost a fine.',
+    verifyZone: 'Check that the sign says {{zoneCode}}.',
     vehicle: 'Vehicle',
     otherPlate: 'Other plate',
     carrier: 'Your mobile carrier',
@@ -40,13 +41,16 @@ export const parking = {
     failed: 'Parking could not be saved, so no SMS was sent. Pay as the sign says.',
   },
   tariff: {
+    title: 'Zone rules',
     perHour: '{{price}}/h',
     paidHours: 'Paid hours',
     maximum: 'Maximum stay',
     unknown: 'Check the sign',
-    dataDate: 'Zone data',
+    dataDate: 'Data entered',
     sample: 'Sample, fictional number',
     dayTypes: { workingDay: 'Working days', saturday: 'Saturdays', restDay: 'Sundays, holidays' },
+    unverifiedSaturday:
+      'Some Saturdays are working days, and we do not know if this is one. If it is, the working day hours apply.',
     outsidePaidHours:
       'By our data the next paid period starts at {{time}}, and an SMS sent now may buy time from then. Check the sign.',
   },
@@ -81,7 +85,9 @@ export const parking = {
     active: 'Parking is active',
     overdue: 'Overdue',
     probablyEnded: 'Probably ended',
+    possiblyEnded: 'May have ended',
     stopping: 'STOP not confirmed',
+    stopUnanswered: 'No reply to STOP',
     failed: 'Parking did not start',
   },
   active: {
@@ -91,6 +97,7 @@ export const parking = {
     startedAt: 'Started',
     timeLimit: 'Time limit',
     paidPeriodEnd: 'Paid hours end',
+    usualLimit: 'Possible time limit',
     stop: 'Stop parking',
     navigate: 'Navigate to car',
     overdue: 'The planned end was {{time}}. You pay until you send STOP.',
@@ -99,12 +106,17 @@ export const parking = {
         'The time limit passed at {{time}}, so the car is probably no longer paid for. Our data may be out of date: send STOP to be sure.',
       paidPeriodEnd:
         'The paid hours ended at {{time}}, and parking does not resume by itself. Our data may be out of date: send STOP to be sure.',
+      usualLimit:
+        "Many zones end parking after 3 hours ({{time}}), and we do not know the limit here. Check the operator's messages or the sign, and send STOP when you leave.",
     },
     stopQuestion: 'Stop parking?',
     stopQuestionMessage: 'Parking for {{plate}} in zone {{zoneCode}} has not been stopped.',
     sendStop: 'Send STOP',
     stopSent: 'STOP sent. Check that the operator replies.',
     stopNotSent: 'STOP was not sent, so parking has not been stopped.',
+    stopNotStoredTitle: 'STOP was not sent',
+    stopNotStoredMessage:
+      "The app cannot save, probably because the phone's storage is full. Free some space and try again, or text STOP to {{phoneNumber}} yourself.",
     keepParking: 'Keep parking',
   },
   verify: {
@@ -121,11 +133,16 @@ export const parking = {
     missing: 'None, or refused',
   },
   stopReply: {
-    title: 'Parking stopped',
+    title: 'Wait for the reply to STOP',
     message:
-      '{{plate}}, {{duration}}, about {{cost}}. Check that the operator has replied to STOP.',
+      '{{plate}}, {{duration}}, about {{cost}}. Only the reply proves that parking has stopped.',
     received: 'Reply received',
     missing: 'No reply',
+  },
+  unansweredStop: {
+    title: 'Parking may or may not be running',
+    message: 'The car may no longer be paid for, or you may still be billed. Send STOP again.',
+    received: 'The reply has arrived',
   },
   failed: {
     message:
@@ -158,7 +175,7 @@ export const parking = {
     no: 'no',
     states: {
       sending: 'Starting',
-      active: 'Running',
+      active: 'Not stopped',
       stopping: 'Stopping',
       ended: 'Ended',
       failed: 'Did not start',
@@ -213,7 +230,7 @@ export const parking = {
     },
     automaticStopFailed: {
       title: 'STOP could not be sent',
-      body: 'Your parking is still running. Open the app to stop it.',
+      body: 'Your parking may still be running. Open the app to stop it.',
     },
     limitWarning: {
       title: 'Parking time limit at {{time}}',
@@ -222,6 +239,10 @@ export const parking = {
     limitReached: {
       title: 'Parking has probably ended',
       body: '{{plate}} has reached the time limit of zone {{zoneCode}}. Staying can cost a fine.',
+    },
+    usualLimitWarning: {
+      title: 'Parking may end at {{time}}',
+      body: 'Many zones allow 3 hours. Check the limit for {{plate}}, or send STOP if you have left.',
     },
     paidPeriodWarning: {
       title: 'Paid hours start at {{time}}',

@@ -27,6 +27,7 @@ export const parking: typeof en = {
     zoneUnknown: 'Ezt a zónát nem ismerjük. Ellenőrizd a kódot, vagy fizess a tábla szerint.',
     neighborsTitle: 'Nézd meg a táblát',
     neighborsMessage: 'Zónahatár közelében vagy. Ha rossz zónára fizetsz, pótdíjat kaphatsz.',
+    verifyZone: 'Ellenőrizd, hogy a táblán is ez áll: {{zoneCode}}.',
     vehicle: 'Jármű',
     otherPlate: 'Másik rendszám',
     carrier: 'A mobilszolgáltatód',
@@ -42,13 +43,16 @@ export const parking: typeof en = {
     failed: 'A parkolást nem sikerült menteni, ezért nem ment SMS. Fizess a tábla szerint.',
   },
   tariff: {
+    title: 'A zóna szabályai',
     perHour: '{{price}}/óra',
     paidHours: 'Fizetős időszak',
     maximum: 'Leghosszabb várakozás',
     unknown: 'Nézd meg a táblát',
-    dataDate: 'Zónaadatok',
+    dataDate: 'Adatok rögzítve',
     sample: 'Minta, kitalált számmal',
     dayTypes: { workingDay: 'Munkanap', saturday: 'Szombat', restDay: 'Vasárnap, ünnep' },
+    unverifiedSaturday:
+      'Nem tudjuk, hogy ez a szombat munkanap-e. Ha igen, a munkanapi fizetős időszak érvényes.',
     outsidePaidHours:
       'Adataink szerint a következő fizetős időszak kezdete: {{time}}. A most küldött SMS onnantól indíthat parkolást. Nézd meg a táblát.',
   },
@@ -84,7 +88,9 @@ export const parking: typeof en = {
     active: 'A parkolás fut',
     overdue: 'Lejárt a tervezett idő',
     probablyEnded: 'Valószínűleg véget ért',
+    possiblyEnded: 'Lehet, hogy véget ért',
     stopping: 'A STOP bizonytalan',
+    stopUnanswered: 'Nincs válasz a STOP-ra',
     failed: 'A parkolás nem indult el',
   },
   active: {
@@ -94,6 +100,7 @@ export const parking: typeof en = {
     startedAt: 'Kezdés',
     timeLimit: 'Időkorlát',
     paidPeriodEnd: 'A fizetős időszak vége',
+    usualLimit: 'Lehetséges időkorlát',
     stop: 'Parkolás leállítása',
     navigate: 'Navigálás az autóhoz',
     overdue: 'A tervezett befejezés {{time}} volt. A STOP elküldéséig fizetsz.',
@@ -102,12 +109,17 @@ export const parking: typeof en = {
         'Az időkorlát lejárt ({{time}}), így valószínűleg már nincs érvényes parkolásod. Az adataink elavulhattak: a biztonság kedvéért küldj STOP-ot.',
       paidPeriodEnd:
         'A fizetős időszak véget ért ({{time}}), és a parkolás nem indul újra magától. Az adataink elavulhattak: a biztonság kedvéért küldj STOP-ot.',
+      usualLimit:
+        'Sok zónában 3 óra után véget ér a parkolás ({{time}}), az itteni korlátot nem ismerjük. Nézd meg a válasz-SMS-t vagy a táblát, és távozáskor küldj STOP-ot.',
     },
     stopQuestion: 'Leállítod a parkolást?',
     stopQuestionMessage: 'Még nincs leállítva ez a parkolás: {{plate}}, {{zoneCode}} zóna.',
     sendStop: 'STOP küldése',
     stopSent: 'A STOP elment. Ellenőrizd, hogy jön-e válasz.',
     stopNotSent: 'A STOP nem ment el, a parkolás nincs leállítva.',
+    stopNotStoredTitle: 'A STOP nem ment el',
+    stopNotStoredMessage:
+      'Az app nem tud menteni, valószínűleg megtelt a telefon tárhelye. Szabadíts fel helyet, és próbáld újra, vagy küldd el te a STOP szót erre a számra: {{phoneNumber}}.',
     keepParking: 'Fusson tovább',
   },
   verify: {
@@ -124,10 +136,17 @@ export const parking: typeof en = {
     missing: 'Nincs, vagy elutasító',
   },
   stopReply: {
-    title: 'Parkolás leállítva',
-    message: '{{plate}}, {{duration}}, kb. {{cost}}. Ellenőrizd, hogy jött-e válasz a STOP-ra.',
+    title: 'Várd meg a választ a STOP-ra',
+    message:
+      '{{plate}}, {{duration}}, kb. {{cost}}. Csak a válasz igazolja, hogy a parkolás leállt.',
     received: 'Megjött',
     missing: 'Nem jött válasz',
+  },
+  unansweredStop: {
+    title: 'Nem tudni, fut-e még a parkolás',
+    message:
+      'Lehet, hogy már nem érvényes, de az is, hogy még számlázzák. Küldd el újra a STOP-ot.',
+    received: 'Közben megjött a válasz',
   },
   failed: {
     message:
@@ -160,7 +179,7 @@ export const parking: typeof en = {
     no: 'nem',
     states: {
       sending: 'Indítás alatt',
-      active: 'Fut',
+      active: 'Nincs leállítva',
       stopping: 'Leállítás alatt',
       ended: 'Véget ért',
       failed: 'Nem indult el',
@@ -216,7 +235,7 @@ export const parking: typeof en = {
     },
     automaticStopFailed: {
       title: 'Nem sikerült elküldeni a STOP-ot',
-      body: 'A parkolásod még fut. Nyisd meg az appot, és állítsd le.',
+      body: 'A parkolásod még futhat. Nyisd meg az appot, és állítsd le.',
     },
     limitWarning: {
       title: '{{time}}-kor lejár az időkorlát',
@@ -225,6 +244,10 @@ export const parking: typeof en = {
     limitReached: {
       title: 'A parkolás valószínűleg véget ért',
       body: '{{plate}}, {{zoneCode}} zóna: lejárt az időkorlát. Ha maradsz, pótdíjat kaphatsz.',
+    },
+    usualLimitWarning: {
+      title: '{{time}}-kor lejárhat a parkolás',
+      body: '{{plate}}: sok zónában 3 óra a korlát. Ellenőrizd, vagy küldj STOP-ot, ha már eljöttél.',
     },
     paidPeriodWarning: {
       title: '{{time}}-tól ismét fizetni kell',
