@@ -1,5 +1,5 @@
 import { formatTimestamp, SECOND_MS } from '@guide/core/time';
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import { ProblemError } from '../http/problems';
 import { defineCronJob } from '../jobs';
@@ -28,19 +28,23 @@ export function createRateLimitError(retryAfterMs: number): ProblemError {
   );
 }
 
-/** Counts one request in the fixed window of `key`, and rejects with a 429 problem past the limit. */
-export async function consumeRateLimit(
+function hashKey(key: string, { tokenSecret }: ServerContext['settings']): string {
+  return createKeyedHash(tokenSecret, 'rate-limit', key);
+}
+
+/** Counts one request in the fixed window of `key`, and returns the state of that window. */
+export async function countRequest(
   key: string,
-  { maxCount, windowMs }: RateLimit,
+  windowMs: number,
   { database, clock, settings }: ServerContext,
-): Promise<void> {
+): Promise<{ requestCount: number; remainingMs: number }> {
   const nowMs = clock.getTimeMs();
   const { keyHash, requestCount, endsAt } = rateLimitWindows;
   const hasEnded = lte(endsAt, formatTimestamp(nowMs));
   const [window] = await database
     .insert(rateLimitWindows)
     .values({
-      keyHash: createKeyedHash(settings.tokenSecret, 'rate-limit', key),
+      keyHash: hashKey(key, settings),
       requestCount: 1,
       endsAt: formatTimestamp(nowMs + windowMs),
     })
@@ -52,9 +56,29 @@ export async function consumeRateLimit(
       },
     })
     .returning();
-  if (window && window.requestCount > maxCount) {
-    throw createRateLimitError(Date.parse(window.endsAt) - nowMs);
-  }
+  if (!window) throw new Error('The upsert into rate_limit_windows returned no row');
+  return { requestCount: window.requestCount, remainingMs: Date.parse(window.endsAt) - nowMs };
+}
+
+/** Counts one request, and rejects with a 429 problem past the limit. */
+export async function consumeRateLimit(
+  key: string,
+  { maxCount, windowMs }: RateLimit,
+  context: ServerContext,
+): Promise<void> {
+  const { requestCount, remainingMs } = await countRequest(key, windowMs, context);
+  if (requestCount > maxCount) throw createRateLimitError(remainingMs);
+}
+
+/** Takes back the count of a request that failed through no fault of its sender. */
+export async function refundRequest(
+  key: string,
+  { database, settings }: ServerContext,
+): Promise<void> {
+  await database
+    .update(rateLimitWindows)
+    .set({ requestCount: sql`greatest(${rateLimitWindows.requestCount} - 1, 0)` })
+    .where(eq(rateLimitWindows.keyHash, hashKey(key, settings)));
 }
 
 export const pruneRateLimitsJob = defineCronJob(

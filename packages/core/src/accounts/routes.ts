@@ -3,10 +3,14 @@ import { defineRoute } from '../api';
 import { languageSchema } from '../text';
 import { displayNameSchema, emailSchema, userSchema } from './user';
 
+export const SHORT_CODE_DIGIT_COUNT = 6;
+/** For an address that has been sent so many codes that a short one might be guessed. */
+export const LONG_CODE_DIGIT_COUNT = 12;
+
 export const signInCodeSchema = z
   .string()
   .trim()
-  .regex(/^\d{6}$/);
+  .regex(new RegExp(`^([0-9]{${SHORT_CODE_DIGIT_COUNT}}|[0-9]{${LONG_CODE_DIGIT_COUNT}})$`));
 
 const signInCredentialsSchema = z.object({
   email: emailSchema,

@@ -1,11 +1,7 @@
-import {
-  authRoutes,
-  browserSessionRoutes,
-  type SignInCredentials,
-  type User,
-} from '@guide/core/accounts';
+import { authRoutes, browserSessionRoutes } from '@guide/core/accounts';
 import { HOUR_MS } from '@guide/core/time';
 import { ProblemError, type Router } from '../../http';
+import { getClientKey } from '../../rate-limits';
 import type { ServerContext } from '../../server-module';
 import { findCaller } from './authenticate-request';
 import { assertSameOrigin, clearSessionCookie, setSessionCookie } from './session-cookie';
@@ -15,31 +11,28 @@ import {
   deleteSession,
   refreshAppSession,
 } from './sessions';
-import { consumeSignInCode, sendSignInCode } from './sign-in-codes';
+import { signInUser } from './sign-in';
+import { sendSignInCode } from './sign-in-codes';
 import { verifyRefreshToken } from './tokens';
-import { findOrCreateUser } from './users';
 
 // Generous, because a mobile carrier puts many subscribers behind one address.
 const CODE_LIMIT_PER_CLIENT = { maxCount: 100, windowMs: HOUR_MS };
 const SIGN_IN_LIMIT_PER_CLIENT = { maxCount: 300, windowMs: HOUR_MS };
 
 export function registerAuthRoutes(router: Router, context: ServerContext): void {
-  const { database, clock, settings } = context;
-
-  async function signInUser({ email, code, language }: SignInCredentials): Promise<User> {
-    await consumeSignInCode(email, code, context);
-    return findOrCreateUser(database, { email, language }, clock);
-  }
+  const { database, settings } = context;
 
   router.registerRoute(
     authRoutes.createCode,
-    ({ body }) => sendSignInCode(body.email, body.language ?? 'hu', context),
+    ({ body: { email, language = 'hu' }, request }) =>
+      sendSignInCode({ email, clientKey: getClientKey(request.ip) }, language, context),
     { rateLimit: CODE_LIMIT_PER_CLIENT },
   );
 
   router.registerRoute(
     authRoutes.createSession,
-    async ({ body }) => createAppSession(await signInUser(body), context),
+    async ({ body, request }) =>
+      createAppSession(await signInUser(body, getClientKey(request.ip), context), context),
     { rateLimit: SIGN_IN_LIMIT_PER_CLIENT },
   );
 
@@ -63,7 +56,7 @@ export function registerAuthRoutes(router: Router, context: ServerContext): void
     browserSessionRoutes.createSession,
     async ({ body, request, reply }) => {
       assertSameOrigin(request, settings);
-      const user = await signInUser(body);
+      const user = await signInUser(body, getClientKey(request.ip), context);
       setSessionCookie(reply, await createBrowserSession(user, context), settings);
       return { user };
     },

@@ -6,7 +6,7 @@ import { registerAccountRoutes } from './account-routes';
 import { registerAuthRoutes } from './auth-routes';
 import { registerMemberRoutes } from './member-routes';
 import { listSessions } from './sessions';
-import { sessions, signInCodes } from './tables';
+import { sessions, signInCodes, suspendedMailboxes } from './tables';
 
 export { authenticateRequest } from './authenticate-request';
 export { createAppSession } from './sessions';
@@ -18,8 +18,8 @@ const pruneCredentialsJob = defineCronJob(
   '17 * * * *',
   async ({ database, clock }) => {
     const now = formatTimestamp(clock.getTimeMs());
-    await database.delete(sessions).where(lte(sessions.expiresAt, now));
-    await database.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
+    for (const table of [sessions, signInCodes, suspendedMailboxes])
+      await database.delete(table).where(lte(table.expiresAt, now));
   },
 );
 

@@ -4,6 +4,7 @@ import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
+import { setMailboxSuspension } from './suspended-mailboxes';
 import { users } from './tables';
 import { convertToUser } from './users';
 
@@ -39,6 +40,11 @@ function setSuspension(
       suspensionReason: reason,
     };
     await transaction.update(users).set(changes).where(eq(users.id, userId));
+    await setMailboxSuspension(
+      transaction,
+      { email: user.email, isSuspended: isSuspension },
+      context,
+    );
     if (isSuspension) {
       for (const module of context.modules)
         await module.withdrawContributions?.(transaction, { userId, reason }, context);

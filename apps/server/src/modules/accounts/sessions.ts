@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Session, User } from '@guide/core/accounts';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
@@ -25,15 +26,14 @@ async function insertSession(
   { database, clock }: ServerContext,
 ): Promise<SessionClaims> {
   const nowMs = clock.getTimeMs();
-  const [claims] = await database
-    .insert(sessions)
-    .values({
-      userId,
-      rotatedAt: formatTimestamp(nowMs),
-      expiresAt: formatTimestamp(nowMs + lifetimeMs),
-    })
-    .returning({ sessionId: sessions.id, generation: sessions.generation });
-  return claims!;
+  const sessionId = randomUUID();
+  await database.insert(sessions).values({
+    id: sessionId,
+    userId,
+    rotatedAt: formatTimestamp(nowMs),
+    expiresAt: formatTimestamp(nowMs + lifetimeMs),
+  });
+  return { sessionId, generation: 0 };
 }
 
 async function issueTokens(

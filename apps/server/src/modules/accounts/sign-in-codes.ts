@@ -1,88 +1,149 @@
 import { randomInt } from 'node:crypto';
+import { LONG_CODE_DIGIT_COUNT, SHORT_CODE_DIGIT_COUNT } from '@guide/core/accounts';
 import type { Language } from '@guide/core/text';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../database';
 import { ProblemError } from '../../http';
 import { areHashesEqual, createKeyedHash } from '../../keyed-hash';
-import { consumeRateLimit } from '../../rate-limits';
+import { consumeRateLimit, countRequest, refundRequest } from '../../rate-limits';
 import type { ServerContext } from '../../server-module';
 import { composeSignInMail } from './sign-in-mail';
 import { signInCodes } from './tables';
 
-const CODE_DIGIT_COUNT = 6;
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
-/** The daily limit bounds guessing to 100 of the million codes per address. */
-const CODE_LIMITS_PER_ADDRESS = [
+/** Lets a phone change networks after its request. The other attempts are reserved for the requester. */
+const MAX_OTHER_CLIENT_ATTEMPT_COUNT = 2;
+const CODE_LIMITS_PER_ADDRESS_AND_CLIENT = [
   { maxCount: 5, windowMs: 15 * MINUTE_MS },
   { maxCount: 20, windowMs: DAY_MS },
 ];
+/** Protects the mailbox from a flood. It takes 10 clients to reach. */
+const CODE_LIMIT_PER_ADDRESS = { maxCount: 50, windowMs: 15 * MINUTE_MS };
+/**
+ * Bounds guessing to 100 of the million short codes per address and day. Later codes are long
+ * instead of refused, since a refusal would let anyone lock the owner out.
+ */
+const MAX_DAILY_SHORT_CODE_COUNT = 20;
 
-function hashCredentials(email: string, code: string, { settings }: ServerContext) {
+interface CodeRequester {
+  email: string;
+  /** The result of `getClientKey`. */
+  clientKey: string;
+}
+
+function hashCredentials(
+  { email, clientKey }: CodeRequester,
+  code: string,
+  { settings: { tokenSecret } }: ServerContext,
+) {
   return {
-    emailHash: createKeyedHash(settings.tokenSecret, 'sign-in-email', email),
-    codeHash: createKeyedHash(settings.tokenSecret, 'sign-in-code', email, code),
+    emailHash: createKeyedHash(tokenSecret, 'sign-in-email', email),
+    clientHash: createKeyedHash(tokenSecret, 'sign-in-client', email, clientKey),
+    codeHash: createKeyedHash(tokenSecret, 'sign-in-code', email, code),
   };
 }
 
-/** Replaces any earlier code. It never reads `users`, so it cannot reveal who has an account. */
+/** Counts a code against the limits of its address, and rejects with a 429 problem past one. */
+async function reserveCode({ email, clientKey }: CodeRequester, context: ServerContext) {
+  const addressKey = `sign-in-code ${email}`;
+  const dailyKey = `${addressKey} daily`;
+  // The client's own limits come first, so that its refused requests use up nothing shared.
+  const limits = [
+    ...CODE_LIMITS_PER_ADDRESS_AND_CLIENT.map((limit) => ({
+      key: `${addressKey} ${clientKey} ${limit.windowMs}`,
+      limit,
+    })),
+    { key: addressKey, limit: CODE_LIMIT_PER_ADDRESS },
+  ];
+  for (const { key, limit } of limits) await consumeRateLimit(key, limit, context);
+  const { requestCount } = await countRequest(dailyKey, DAY_MS, context);
+  return {
+    digitCount:
+      requestCount > MAX_DAILY_SHORT_CODE_COUNT ? LONG_CODE_DIGIT_COUNT : SHORT_CODE_DIGIT_COUNT,
+    countedKeys: [...limits.map(({ key }) => key), dailyKey],
+  };
+}
+
+/**
+ * Replaces this client's earlier code once the mail is accepted; a failed mail counts for nothing.
+ * It never reads `users`, so it cannot reveal who has an account.
+ */
 export async function sendSignInCode(
-  email: string,
+  requester: CodeRequester,
   language: Language,
   context: ServerContext,
 ): Promise<void> {
-  for (const limit of CODE_LIMITS_PER_ADDRESS) {
-    await consumeRateLimit(`sign-in-code ${limit.windowMs} ${email}`, limit, context);
+  const { digitCount, countedKeys } = await reserveCode(requester, context);
+  const code = String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
+
+  // Sent within the request: a queued job would store the code in clear and hide a failure.
+  try {
+    await context.gateways.mail.sendMail({
+      to: requester.email,
+      ...composeSignInMail(language, code, CODE_LIFETIME_MINUTES),
+    });
+  } catch (cause) {
+    for (const key of countedKeys) await refundRequest(key, context);
+    throw new ProblemError(503, 'mail-unavailable', 'The mail server did not accept the message', {
+      cause,
+    });
   }
-  const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
+
   const row = {
-    ...hashCredentials(email, code, context),
+    ...hashCredentials(requester, code, context),
     attemptCount: 0,
     expiresAt: formatTimestamp(context.clock.getTimeMs() + CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await context.database
     .insert(signInCodes)
     .values(row)
-    .onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
-
-  // Sent within the request: a queued job would store the code in clear and hide a failure.
-  try {
-    await context.gateways.mail.sendMail({
-      to: email,
-      ...composeSignInMail(language, code, CODE_LIFETIME_MINUTES),
-    });
-  } catch (cause) {
-    throw new ProblemError(503, 'mail-unavailable', 'The mail server did not accept the message', {
-      cause,
-    });
-  }
+    .onConflictDoUpdate({ target: [signInCodes.emailHash, signInCodes.clientHash], set: row });
 }
 
-/** Uses up one attempt, and the code itself when it matches. Every failure gets the same problem. */
+/**
+ * Uses up one attempt of each code that this client may try, and all codes of the address when one
+ * matches. Every failure gets the same problem.
+ */
 export async function consumeSignInCode(
-  email: string,
+  requester: CodeRequester,
   code: string,
   context: ServerContext,
 ): Promise<void> {
-  const { emailHash, codeHash } = hashCredentials(email, code, context);
+  const { emailHash, clientHash, codeHash } = hashCredentials(requester, code, context);
   const hasEmail = eq(signInCodes.emailHash, emailHash);
-  const now = formatTimestamp(context.clock.getTimeMs());
+  const matchRows = (rows: { clientHash: string }[]) =>
+    and(
+      hasEmail,
+      isAnyOf(
+        signInCodes.clientHash,
+        rows.map((row) => row.clientHash),
+      ),
+    );
 
   const isAccepted = await context.database.transaction(async (transaction) => {
-    const [row] = await transaction
+    // The order gives concurrent attempts one locking order.
+    const rows = await transaction
+      .select()
+      .from(signInCodes)
+      .where(and(hasEmail, gt(signInCodes.expiresAt, formatTimestamp(context.clock.getTimeMs()))))
+      .orderBy(signInCodes.clientHash)
+      .for('update');
+    const attemptedRows = rows.filter(
+      (row) =>
+        row.attemptCount <
+        (row.clientHash === clientHash ? MAX_ATTEMPT_COUNT : MAX_OTHER_CLIENT_ATTEMPT_COUNT),
+    );
+    if (attemptedRows.some((row) => areHashesEqual(row.codeHash, codeHash))) {
+      await transaction.delete(signInCodes).where(matchRows(rows));
+      return true;
+    }
+    await transaction
       .update(signInCodes)
       .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-      .where(
-        and(
-          hasEmail,
-          lt(signInCodes.attemptCount, MAX_ATTEMPT_COUNT),
-          gt(signInCodes.expiresAt, now),
-        ),
-      )
-      .returning();
-    if (!row || !areHashesEqual(row.codeHash, codeHash)) return false;
-    await transaction.delete(signInCodes).where(hasEmail);
-    return true;
+      .where(matchRows(attemptedRows));
+    return false;
   });
   // Thrown after the commit, since a rollback would return the attempt.
   if (!isAccepted)

@@ -1,6 +1,6 @@
 import type { UserRole } from '@guide/core/accounts';
 import type { Language } from '@guide/core/text';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../../database/columns';
 
 export const users = pgTable('users', {
@@ -33,10 +33,21 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-/** The latest sign-in code of an address. Both are stored as keyed hashes. */
-export const signInCodes = pgTable('sign_in_codes', {
-  emailHash: text().primaryKey(),
-  codeHash: text().notNull(),
-  attemptCount: integer().notNull(),
+/** The latest code that a client requested for an address. All three are stored as keyed hashes. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    emailHash: text().notNull(),
+    clientHash: text().notNull(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.emailHash, table.clientHash] })],
+);
+
+/** Outlives a suspended account, so it refers to no member and holds only a keyed hash. */
+export const suspendedMailboxes = pgTable('suspended_mailboxes', {
+  mailboxHash: text().primaryKey(),
   expiresAt: isoTimestamp().notNull(),
 });

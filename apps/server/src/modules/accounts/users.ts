@@ -14,7 +14,7 @@ export function convertToUser({
 /** The members of `profile` other than `email` apply only to a new account. */
 export async function findOrCreateUser(
   executor: SqlExecutor,
-  profile: Pick<typeof users.$inferInsert, 'email' | 'displayName' | 'role' | 'language'>,
+  profile: Omit<typeof users.$inferInsert, 'id' | 'createdAt'>,
   clock: Clock,
 ): Promise<User> {
   const [row] = await executor
@@ -23,5 +23,6 @@ export async function findOrCreateUser(
     // Unlike DO NOTHING, an update that changes nothing returns the existing row.
     .onConflictDoUpdate({ target: users.email, set: { email: profile.email } })
     .returning();
-  return convertToUser(row!);
+  if (!row) throw new Error('The upsert into users returned no row');
+  return convertToUser(row);
 }
