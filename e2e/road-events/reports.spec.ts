@@ -1,3 +1,4 @@
+import { accountRoutes, memberRoutes } from '@guide/core/accounts';
 import { getDistanceMeters, getHeadingDifferenceDegrees, offsetCoordinates } from '@guide/core/geo';
 import { roadEventRoutes } from '@guide/core/road-events';
 import { createRoadEventClient } from '@guide/server/test';
@@ -22,6 +23,7 @@ test('@acceptance-4 a guest signs in to report, and an offline report survives a
   await app.setNetwork('online');
   await page.getByRole('button', { name: 'Retry' }).click();
   await page.getByLabel('Sign-in code').waitFor();
+  await expectNoSeriousAxeViolations(page);
   await page.getByLabel('Sign-in code').fill(await server.inbox.readSignInCode(email));
   await page.getByRole('button', { name: 'Sign in' }).click();
 
@@ -38,7 +40,8 @@ test('@acceptance-4 a guest signs in to report, and an offline report survives a
   await app.launch('/');
   await pendingPin.click();
   await app.setNetwork('online');
-  await expect(page.getByText('You reported this.')).toBeVisible();
+  await expect(page.getByText('You reported this')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Still there' })).toBeDisabled();
   for (const text of ['Rákóczi út, Budapest', 'Grey van', 'Eastbound', '40 km/h']) {
     await expect(page.getByText(text)).toBeVisible();
   }
@@ -76,6 +79,61 @@ test('@acceptance-5 a report 50 m from the same event confirms it', async ({
   );
 });
 
+test('a draft outlives its session, and its pending pin leads to the event that it duplicates', async ({
+  app,
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await app.launch('/report', { position: POSITIONS.outsideZones });
+  await app.signIn(member.user.email);
+  await page.getByRole('radio', { name: 'Accident' }).click();
+  await page.getByLabel('Note').fill('Two cars');
+
+  await member.api.request(accountRoutes.deleteAccount, {});
+  await app.synchronize();
+  await expect(page.getByText('Sign in to continue')).toBeVisible();
+  await app.signIn(member.user.email);
+  await expect(page.getByLabel('Note')).toHaveValue('Two cars');
+
+  await app.synchronize();
+  await app.setNetwork('offline');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await page.getByRole('button', { name: 'Accident, Pending' }).click();
+  await createRoadEventClient(server).sendReport({
+    type: 'accident',
+    note: 'The first report',
+    ...offsetCoordinates(POSITIONS.outsideZones, 70, 50),
+  });
+  await app.setNetwork('online');
+
+  await expect(page.getByText('The first report')).toBeVisible();
+  await expect(page.getByText('Your vote: Still there')).toBeVisible();
+});
+
+test('a refused report is shown with its cause', async ({ app, page, server }) => {
+  const [{ user }, moderator] = [
+    await server.createMember(),
+    await server.createMember({ role: 'moderator' }),
+  ];
+  await app.launch('/report', { position: POSITIONS.outsideZones });
+  await moderator.api.request(memberRoutes.suspendMember, {
+    params: { id: user.id },
+    body: { reason: 'False reports' },
+  });
+  await app.signIn(user.email);
+  await expect(page.getByRole('alert')).toContainText('False reports');
+
+  await page.getByRole('radio', { name: 'Accident' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  const notice = page.getByRole('alert').filter({ hasText: 'Report not accepted: Accident' });
+  await expect(notice).toContainText('Your account is suspended.');
+  await expect(page.getByRole('button', { name: /^Accident/ })).toHaveCount(0);
+  await notice.getByRole('button', { name: 'Close' }).click();
+  await expect(notice).toBeHidden();
+});
+
 test('drive mode takes a vote in one tap, and a report in two at the position of the first', async ({
   app,
   page,
@@ -104,7 +162,9 @@ test('drive mode takes a vote in one tap, and a report in two at the position of
   const listOwnEvents = async () =>
     (await member.api.request(roadEventRoutes.listOwnEvents, {})).events;
   await expect.poll(listOwnEvents).toMatchObject([{ type: 'closure' }]);
-  const [closure] = await listOwnEvents();
-  expect(getDistanceMeters(closure!, fixes.at(-1)!)).toBeLessThan(20);
-  expect(getHeadingDifferenceDegrees(closure!.heading!, headingDegrees)).toBeLessThan(10);
+  for (const { heading = NaN, ...position } of await listOwnEvents()) {
+    const firstTapPosition = offsetCoordinates(event, headingDegrees, 120);
+    expect(getDistanceMeters(position, firstTapPosition)).toBeLessThan(30);
+    expect(getHeadingDifferenceDegrees(heading, headingDegrees)).toBeLessThan(10);
+  }
 });

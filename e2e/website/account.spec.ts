@@ -10,6 +10,11 @@ test('a member keeps a cookie session, exports their data and deletes the accoun
   const page = await openWebsite('/account', { reducedMotion: 'reduce' });
   await signInOnWebsite(page, server, email);
   await page.getByLabel('Display name').fill('Őrs');
+  await page.getByRole('link', { name: 'Privacy' }).click();
+  await page
+    .getByRole('dialog', { name: 'Leave this page?' })
+    .getByRole('button', { name: 'Cancel' })
+    .click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Your profile is saved.')).toBeVisible();
 

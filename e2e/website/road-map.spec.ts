@@ -119,3 +119,24 @@ test('a past event is recorded at the time that the map shows', async ({ server,
   await page.getByRole('link', { name: 'All events' }).click();
   await expect(getEventRows(page)).toHaveText([/Police check.*12:15/]);
 });
+
+test('the time picker keeps Budapest time across both daylight-saving changes', async ({
+  openWebsite,
+}) => {
+  const page = await openWebsite('/?at=2026-01-01T00:00', { timezoneId: 'America/New_York' });
+  for (const [localDateTime, activeAt] of [
+    // New York skips this hour.
+    ['2026-03-08T02:30', '2026-03-08T01:30:00.000Z'],
+    ['2026-03-29T01:59', '2026-03-29T00:59:00.000Z'],
+    ['2026-03-29T03:00', '2026-03-29T01:00:00.000Z'],
+    ['2026-10-25T02:30', '2026-10-25T00:30:00.000Z'],
+    ['2026-10-25T03:00', '2026-10-25T02:00:00.000Z'],
+  ] as const) {
+    const request = page.waitForRequest(
+      (request) => new URL(request.url()).searchParams.get('activeAt') === activeAt,
+    );
+    await page.getByLabel('Date and time').fill(localDateTime);
+    await request;
+    await expect(page).toHaveURL(({ searchParams }) => searchParams.get('at') === localDateTime);
+  }
+});

@@ -37,9 +37,16 @@ CREATE TABLE "sessions" (
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
-	"email_hash" text PRIMARY KEY NOT NULL,
+	"email_hash" text NOT NULL,
+	"client_hash" text NOT NULL,
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_email_hash_client_hash_pk" PRIMARY KEY("email_hash","client_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "suspended_mailboxes" (
+	"mailbox_hash" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -273,7 +280,8 @@ CREATE TABLE "road_event_votes" (
 	"user_id" uuid,
 	"vote_type" text NOT NULL,
 	"observed_at" timestamp with time zone NOT NULL,
-	"confirmed_at" timestamp with time zone
+	"confirmed_at" timestamp with time zone,
+	"reported_valid_to" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "road_events" (

@@ -18,5 +18,7 @@ export async function startWebsiteDevServer({ apiUrl, port }: { apiUrl: string; 
     },
   });
   await server.listen();
-  return { url: new URL(server.resolvedUrls!.local[0]!).origin, close: () => server.close() };
+  const url = server.resolvedUrls?.local[0];
+  if (!url) throw new Error('The Vite server reported no local URL');
+  return { url: new URL(url).origin, close: () => server.close() };
 }

@@ -15,9 +15,11 @@ import { createI18n } from './i18n/create-i18n';
 import { ROUTES } from './routes';
 import { resolveCssVariables, THEME } from './theme/theme';
 
+const rootElement = document.getElementById('root');
+if (!rootElement) throw new Error('index.html has no element with the id "root"');
 const i18n = await createI18n();
 
-createRoot(document.getElementById('root')!).render(
+createRoot(rootElement).render(
   <StrictMode>
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={createQueryClient()}>

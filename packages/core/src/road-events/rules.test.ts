@@ -4,7 +4,12 @@ import { offsetCoordinates } from '../geo';
 import { DAY_MS, formatTimestamp, HOUR_MS } from '../time';
 import { findDuplicateEvent } from './duplicates';
 import { getObservationTimeMs } from './report';
-import { getExpiryTimeMs, isApprovalRequired, isRoadEventStale } from './validity';
+import {
+  getExpiryTimeMs,
+  getRoadEventPhase,
+  isApprovalRequired,
+  isRoadEventStale,
+} from './validity';
 import { tallyVotes } from './votes';
 
 const NOW_MS = Date.parse('2027-03-10T09:00:00Z');
@@ -87,10 +92,9 @@ test('a tally ignores the order of the votes, and never ends before the start', 
     fc.property(fc.array(voteArbitrary), (votes) => {
       const tally = tallyVotes(EVENT, votes);
       expect(tallyVotes(EVENT, votes.toReversed())).toEqual(tally);
-      expect(Date.parse(tally.validTo!)).toBeGreaterThanOrEqual(NOW_MS);
-      expect(Date.parse(tally.validTo!) <= NOW_MS + HOUR_MS).toBe(
-        tally.goneVotes - tally.confirmations >= 3,
-      );
+      const endTimeMs = Date.parse(tally.validTo ?? '');
+      expect(endTimeMs).toBeGreaterThanOrEqual(NOW_MS);
+      expect(endTimeMs <= NOW_MS + HOUR_MS).toBe(tally.goneVotes - tally.confirmations >= 3);
     }),
   );
 });
@@ -110,6 +114,16 @@ test('a pin turns grey after 2 hours without a confirmation, or for a lasting ev
       [laterMs, NOW_MS, null].map((syncTimeMs) => isRoadEventStale(event, laterMs, syncTimeMs)),
     ).toEqual([false, true, true]);
   }
+});
+
+test.each([
+  ['a report of the present on a slow clock', 0, -HOUR_MS, 'active'],
+  ['a planned event on a slow clock', -1, -HOUR_MS, 'planned'],
+  ['a planned event at its start', -DAY_MS, 0, 'active'],
+  ['an event at its end', 0, 2 * HOUR_MS, 'ended'],
+])('getRoadEventPhase classifies %s', (_, creationOffsetMs, clockOffsetMs, expectedPhase) => {
+  const event = { ...EVENT, status: 'active', createdAt: getTimestamp(creationOffsetMs) } as const;
+  expect(getRoadEventPhase(event, NOW_MS + clockOffsetMs)).toBe(expectedPhase);
 });
 
 test('an observation time is independent of the clock offset, and never in the future', () => {

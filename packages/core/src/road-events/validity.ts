@@ -31,6 +31,19 @@ export function isRoadEventActive(
   );
 }
 
+/**
+ * Classifies an event by a client's clock. A clock that is behind the event's creation is slow, and
+ * must not make a report of the present look planned.
+ */
+export function getRoadEventPhase(
+  event: Pick<RoadEvent, 'status' | 'createdAt' | 'validFrom' | 'validTo'>,
+  clientTimeMs: number,
+): 'planned' | 'active' | 'ended' {
+  const timeMs = Math.max(clientTimeMs, Date.parse(event.createdAt));
+  if (isRoadEventActive(event, timeMs)) return 'active';
+  return event.status === 'active' && timeMs < Date.parse(event.validFrom) ? 'planned' : 'ended';
+}
+
 /** Returns the start or the latest confirmation, whichever is later. */
 export function getLastSeenTimeMs({
   validFrom,

@@ -10,6 +10,8 @@ interface CastVote {
   observedAt: string;
   /** The member's first confirmation. Changing a vote back and forth does not renew it. */
   confirmedAt: string | null;
+  /** The end that the member's duplicate report of a closure would have had on its own. */
+  reportedValidTo?: string | null;
 }
 
 export function hasGoneMajority({
@@ -31,17 +33,21 @@ export function tallyVotes(
   event: Omit<ExpiryInput, 'lastConfirmedAt'>,
   votes: readonly CastVote[],
 ) {
-  const confirmationTimes = votes.flatMap((vote) =>
-    vote.voteType === 'confirm' ? (vote.confirmedAt ?? vote.observedAt) : [],
-  );
+  const confirmVotes = votes.filter((vote) => vote.voteType === 'confirm');
+  const confirmationTimes = confirmVotes.map((vote) => vote.confirmedAt ?? vote.observedAt);
   const goneTimes = votes.flatMap((vote) => (vote.voteType === 'gone' ? vote.observedAt : []));
   const counts = { confirmations: confirmationTimes.length, goneVotes: goneTimes.length };
   const lastConfirmedAt =
     counts.confirmations > 0 ? formatTimestamp(getLatestTimeMs(confirmationTimes)) : null;
 
   let endTimeMs = getExpiryTimeMs({ ...event, lastConfirmedAt });
-  if (endTimeMs !== null && !event.isFixed && hasGoneMajority(counts)) {
-    endTimeMs = Math.min(endTimeMs, getLatestTimeMs([event.validFrom, ...goneTimes]));
+  if (endTimeMs !== null && !event.isFixed) {
+    endTimeMs = Math.max(
+      endTimeMs,
+      getLatestTimeMs(confirmVotes.flatMap((vote) => vote.reportedValidTo ?? [])),
+    );
+    if (hasGoneMajority(counts))
+      endTimeMs = Math.min(endTimeMs, getLatestTimeMs([event.validFrom, ...goneTimes]));
   }
   return {
     ...counts,

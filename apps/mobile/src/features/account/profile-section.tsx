@@ -5,14 +5,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
-import { Banner, Button, Icon, ListRow, Section, TextField, useAsyncAction } from '../../ui';
+import { Button, Icon, ListRow, Section, TextField, useAsyncAction } from '../../ui';
+import { SuspensionBanner } from './suspension-banner';
 
 export function ProfileSection({ user }: { user: User }) {
   const { t } = useTranslation(['account', 'common']);
   const { account } = useRuntime();
   const pendingName = useStore(
     account.pendingProfileStore,
-    ({ entries }) => entries.find(({ id }) => id === 'displayName')?.payload.displayName,
+    ({ entries }) =>
+      entries.find(({ id, rejectionCode }) => id === 'displayName' && rejectionCode === null)
+        ?.payload.displayName,
   );
   const displayName = pendingName ?? user.displayName;
   const [draftName, setDraftName] = useState<string | null>(null);
@@ -55,11 +58,7 @@ export function ProfileSection({ user }: { user: User }) {
           />
         </Section>
       )}
-      {user.suspensionReason !== undefined && (
-        <Section>
-          <Banner tone="danger" title={t('suspended')} message={user.suspensionReason} />
-        </Section>
-      )}
+      <SuspensionBanner />
     </>
   );
 }

@@ -50,21 +50,30 @@ interface EventSources {
   pendingReports: readonly RoadEventReport[];
 }
 
+interface EventOverlay {
+  events: readonly LocalRoadEvent[];
+  /** For each pending report that is a duplicate, the event that it will confirm. */
+  eventIdsByReportId: ReadonlyMap<string, string>;
+}
+
 /** Returns the events as they will be once the feed contains this device's writes. */
 export function overlayLocalWrites(
   { feedEvents, acknowledgedEvents, pendingReports }: EventSources,
   timeMs: number,
-): readonly LocalRoadEvent[] {
-  if (acknowledgedEvents.length + pendingReports.length === 0) return feedEvents;
+): EventOverlay {
+  const eventIdsByReportId = new Map<string, string>();
+  if (acknowledgedEvents.length + pendingReports.length === 0)
+    return { events: feedEvents, eventIdsByReportId };
 
   const eventsById = new Map(
     [...feedEvents, ...acknowledgedEvents].map((event) => [event.id, event]),
   );
   for (const report of pendingReports) {
+    if (eventsById.has(report.id)) continue;
     const event = createPendingEvent(report, timeMs);
-    const isKnown =
-      eventsById.has(event.id) || findDuplicateEvent(event, [...eventsById.values()], timeMs);
-    if (!isKnown) eventsById.set(event.id, event);
+    const duplicate = findDuplicateEvent(event, [...eventsById.values()], timeMs);
+    if (duplicate) eventIdsByReportId.set(report.id, duplicate.id);
+    else eventsById.set(event.id, event);
   }
-  return [...eventsById.values()];
+  return { events: [...eventsById.values()], eventIdsByReportId };
 }

@@ -2,19 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Banner, useAsyncAction } from '../../ui';
-
-function getRejectionKey(problemCode: string) {
-  switch (problemCode) {
-    case 'outside-coverage':
-      return 'rejections.outsideCoverage';
-    case 'invalid-period':
-      return 'rejections.invalidPeriod';
-    case 'account-suspended':
-      return 'rejections.suspended';
-    default:
-      return 'rejections.other';
-  }
-}
+import { getRejectionKey } from './rejection-key';
 
 /** Explains why a report, uploaded after its form had closed, is refused or delayed. */
 export function ReportNotices() {

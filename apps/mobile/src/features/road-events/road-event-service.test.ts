@@ -1,5 +1,5 @@
 import { offsetCoordinates } from '@guide/core/geo';
-import { isRoadEventActive } from '@guide/core/road-events';
+import { getRoadEventPhase } from '@guide/core/road-events';
 import { formatTimestamp, HOUR_MS, MINUTE_MS } from '@guide/core/time';
 import { createRoadEventClient, loadSampleDataset, startTestServer } from '@guide/server/test';
 import { afterAll, expect, test } from 'vitest';
@@ -50,10 +50,13 @@ test('a pending report expires on an offline phone', async () => {
   device.network.setMode('offline');
   await device.runtime.roadEvents.submitReport({ type: 'police', ...position });
 
-  const [event] = findEvents(device, position);
+  const getPhases = (delayMs: number) =>
+    findEvents(device, position).map((event) =>
+      getRoadEventPhase(event, device.clock.getTimeMs() + delayMs),
+    );
 
-  expect(isRoadEventActive(event!, device.clock.getTimeMs() + 119 * MINUTE_MS)).toBe(true);
-  expect(isRoadEventActive(event!, device.clock.getTimeMs() + 120 * MINUTE_MS)).toBe(false);
+  expect(getPhases(119 * MINUTE_MS)).toEqual(['active']);
+  expect(getPhases(120 * MINUTE_MS)).toEqual(['ended']);
 });
 
 test('a report whose response was lost creates one event', async () => {
@@ -82,6 +85,29 @@ test('a duplicate confirms the known event and adds no pin', async () => {
   expect(result).toEqual({ isDuplicate: true });
   expect(findEvents(device, position)).toEqual([]);
   expect(findEvents(device, event)).toMatchObject([{ confirmations: 1 }]);
+});
+
+test('a pending pin gives way to the event that the server merges it into', async () => {
+  const device = await createMemberDevice();
+  const { roadEvents, sync } = device.runtime;
+  device.network.setMode('offline');
+  const event = await client.sendReport();
+  const position = offsetCoordinates(event, 90, 50);
+  await roadEvents.submitReport({ type: 'police', ...position });
+  const [pendingEvent] = findEvents(device, position);
+  const pinCounts = new Set<number>();
+  roadEvents.store.subscribe(() =>
+    pinCounts.add(findEvents(device, position).length + findEvents(device, event).length),
+  );
+
+  device.network.setMode('online');
+  await sync.runAllTasks();
+
+  expect(pinCounts).toEqual(new Set([1]));
+  expect(findEvents(device, event)).toMatchObject([{ confirmations: 1 }]);
+  expect([...roadEvents.store.getState().eventIdsByReportId]).toEqual([
+    [pendingEvent?.id, event.id],
+  ]);
 });
 
 test('a rejected report keeps its cause and does not block later ones', async () => {

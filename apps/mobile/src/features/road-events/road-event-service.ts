@@ -35,6 +35,8 @@ export async function createRoadEventService({
   const feedStore = publicData.roadEvents.store;
   const getTimestamp = () => formatTimestamp(clock.getTimeMs());
   let acknowledgements: { event: RoadEvent; timeMs: number }[] = [];
+  /** The pairs of report id and event id that the server has answered with since the launch. */
+  const acknowledgedIds = new Map<string, string>();
 
   const reports = await outbox.openQueue({
     type: 'road-event-report',
@@ -44,6 +46,7 @@ export async function createRoadEventService({
         body: { ...report, sentAt: getTimestamp() },
       });
       acknowledgements.push({ event, timeMs: clock.getTimeMs() });
+      acknowledgedIds.set(report.id, event.id);
     },
   });
 
@@ -59,6 +62,10 @@ export async function createRoadEventService({
     },
   });
 
+  // A refused vote matters only on the screen where it was cast.
+  for (const { id, rejectionCode } of votes.store.getState().entries)
+    if (rejectionCode !== null) votes.removeEntry(id).catch(platform.reportError);
+
   function computeState() {
     const sources = {
       feedEvents: feedStore.getState().records,
@@ -67,7 +74,8 @@ export async function createRoadEventService({
         .getState()
         .entries.flatMap((entry) => (entry.rejectionCode === null ? entry.payload : [])),
     };
-    return { events: overlayLocalWrites(sources, clock.getTimeMs()) };
+    const { events, eventIdsByReportId } = overlayLocalWrites(sources, clock.getTimeMs());
+    return { events, eventIdsByReportId: new Map([...eventIdsByReportId, ...acknowledgedIds]) };
   }
 
   const store = createStore(computeState);

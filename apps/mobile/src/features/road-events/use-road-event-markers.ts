@@ -1,5 +1,5 @@
 import { containsCoordinates, type BoundingBox } from '@guide/core/geo';
-import { isRoadEventActive, isRoadEventStale } from '@guide/core/road-events';
+import { getRoadEventPhase, isRoadEventStale } from '@guide/core/road-events';
 import { SECOND_MS } from '@guide/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,17 +11,18 @@ import type { MapMarker } from '../../platform/map/map-component';
 /** Returns a marker for each active event within `bounds`. Its `id` is the event's. */
 export function useRoadEventMarkers(bounds: BoundingBox | null | undefined): MapMarker[] {
   const { t } = useTranslation('roadEvents');
-  const { platform, publicData, roadEvents } = useRuntime();
+  const { publicData, roadEvents } = useRuntime();
   const events = useStore(roadEvents.store, (state) => state.events);
   const syncedAtMs = useStore(publicData.roadEvents.store, (state) => state.syncedAtMs);
-  const tickTimeMs = useCurrentTimeMs(10 * SECOND_MS);
+  const timeMs = useCurrentTimeMs(10 * SECOND_MS);
 
   return useMemo(() => {
     if (!bounds) return [];
-    // A report made since the last tick would otherwise count as planned.
-    const timeMs = Math.max(tickTimeMs, platform.clock.getTimeMs());
     return events
-      .filter((event) => containsCoordinates(bounds, event) && isRoadEventActive(event, timeMs))
+      .filter(
+        (event) =>
+          containsCoordinates(bounds, event) && getRoadEventPhase(event, timeMs) === 'active',
+      )
       .map((event): MapMarker => {
         const settledAppearance = isRoadEventStale(event, timeMs, syncedAtMs) ? 'stale' : undefined;
         const appearance = event.isPending ? 'pending' : settledAppearance;
@@ -39,5 +40,5 @@ export function useRoadEventMarkers(bounds: BoundingBox | null | undefined): Map
           appearance,
         };
       });
-  }, [bounds, events, platform, syncedAtMs, t, tickTimeMs]);
+  }, [bounds, events, syncedAtMs, t, timeMs]);
 }

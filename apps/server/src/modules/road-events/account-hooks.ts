@@ -1,5 +1,6 @@
-import { DAY_MS, formatTimestamp } from '@guide/core/time';
-import { and, eq, gt, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
+import { and, eq, gt, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
 import type { ServerModule } from '../../server-module';
 import { closeRoadReviews } from '../moderation';
@@ -9,6 +10,22 @@ import { roadEvents, roadEventVotes } from './tables';
 
 /** A withdrawn vote of this age can still bring back a closure that it helped to end. */
 const VOTE_WITHDRAWAL_PERIOD_MS = 7 * DAY_MS;
+const IS_ON_ACTIVE_EVENT = sql`${roadEventVotes.eventId} IN (SELECT id FROM ${roadEvents} WHERE status = 'active')`;
+
+/** Deletes the member's votes that match `condition`, and recounts their events. */
+async function withdrawVotes(
+  transaction: Transaction,
+  userId: string,
+  condition: SQL | undefined,
+  clock: Clock,
+): Promise<void> {
+  const votes = await transaction
+    .delete(roadEventVotes)
+    .where(and(eq(roadEventVotes.userId, userId), condition))
+    .returning();
+  for (const { eventId } of votes)
+    await saveEvent(transaction, await getEvent(transaction, eventId), clock);
+}
 
 export const accountHooks: ServerModule = {
   async exportAccountData(userId, { database }) {
@@ -27,8 +44,10 @@ export const accountHooks: ServerModule = {
   },
 
   // The events stay. Their notes go, since free text can identify its author.
-  async deleteAccountData(transaction, userId) {
+  async deleteAccountData(transaction, userId, { clock }) {
     await lockFeed(transaction, roadEventFeed);
+    // Otherwise one person could vote, delete the account and register again, up to a majority.
+    await withdrawVotes(transaction, userId, IS_ON_ACTIVE_EVENT, clock);
     const events = await transaction
       .update(roadEvents)
       .set({ note: null, removalReason: null })
@@ -63,24 +82,10 @@ export const accountHooks: ServerModule = {
     await publishFeedChanges(transaction, roadEventFeed, removedIds);
     await closeRoadReviews(transaction, removedIds);
 
-    const activeEventIds = transaction
-      .select({ id: roadEvents.id })
-      .from(roadEvents)
-      .where(eq(roadEvents.status, 'active'));
     const isRecent = gt(
       roadEventVotes.observedAt,
       formatTimestamp(clock.getTimeMs() - VOTE_WITHDRAWAL_PERIOD_MS),
     );
-    const votes = await transaction
-      .delete(roadEventVotes)
-      .where(
-        and(
-          eq(roadEventVotes.userId, userId),
-          or(isRecent, inArray(roadEventVotes.eventId, activeEventIds)),
-        ),
-      )
-      .returning();
-    for (const { eventId } of votes)
-      await saveEvent(transaction, await getEvent(transaction, eventId), clock);
+    await withdrawVotes(transaction, userId, or(isRecent, IS_ON_ACTIVE_EVENT), clock);
   },
 };

@@ -1,10 +1,11 @@
 import type { Coordinates } from '@guide/core/geo';
 import { tallyVotes } from '@guide/core/road-events';
 import type { Clock } from '@guide/core/time';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Database, SqlExecutor, Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
 import { ProblemError } from '../../http';
+import { users } from '../accounts/tables';
 import { findNearestStreet, isCoveredByDataset } from '../dataset';
 import { roadEventFeed } from './road-event-feed';
 import { roadEvents, roadEventVotes, type RoadEventRow } from './tables';
@@ -19,6 +20,23 @@ export function withEventLock<TResult>(
 ): Promise<TResult> {
   return database.transaction(async (transaction) => {
     await lockFeed(transaction, roadEventFeed);
+    return task(transaction);
+  });
+}
+
+/**
+ * Runs a member's write under the lock. A suspension or deletion can commit while the request waits
+ * for it, and would not have withdrawn that write, so the account is read again.
+ */
+export function withMemberEventLock<TResult>(
+  database: Database,
+  userId: string,
+  task: (transaction: Transaction) => Promise<TResult>,
+): Promise<TResult> {
+  return withEventLock(database, async (transaction) => {
+    const isActiveMember = and(eq(users.id, userId), isNull(users.suspendedAt));
+    if ((await transaction.$count(users, isActiveMember)) === 0)
+      throw new ProblemError(403, 'account-suspended', 'The account is suspended or deleted');
     return task(transaction);
   });
 }
@@ -52,7 +70,10 @@ export async function getPublicEvent(
 }
 
 /** Names the street from the server's own data, since phones speak it aloud. */
-export async function locateEvent(executor: SqlExecutor, { lat, lon }: Coordinates) {
+export async function locateEvent(
+  executor: SqlExecutor,
+  { lat, lon, heading }: Coordinates & { heading?: number },
+) {
   if (!(await isCoveredByDataset(executor, { lat, lon }))) {
     throw new ProblemError(
       422,
@@ -60,8 +81,7 @@ export async function locateEvent(executor: SqlExecutor, { lat, lon }: Coordinat
       'lat and lon are outside the coverage of the dataset',
     );
   }
-  const { street = '', settlement = null } =
-    (await findNearestStreet(executor, { lat, lon })) ?? {};
+  const { street, settlement = null } = await findNearestStreet(executor, { lat, lon, heading });
   return { lat, lon, street, settlement };
 }
 

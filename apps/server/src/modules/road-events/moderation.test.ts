@@ -18,6 +18,7 @@ import {
 import { auditEntries } from '../../audit/tables';
 import { submissions } from '../moderation/tables';
 import { withEventLock } from './event-store';
+import { submitReport } from './reports';
 import { applyRoadReview } from './reviews';
 
 const server = await startTestServer();
@@ -172,4 +173,17 @@ test('a suspension withdraws reports and votes, and blocks new ones until it is 
   expect(await getProblemCode(sendReport({}, member))).toBe('account-suspended');
   await moderator.api.request(memberRoutes.reinstateMember, { params });
   expect(await getProblemCode(sendReport({}, member))).toBeNull();
+});
+
+test('a report that passed the access check before a suspension is refused', async () => {
+  const { user } = await server.createMember();
+  await moderator.api.request(memberRoutes.suspendMember, {
+    params: { id: user.id },
+    body: { reason: 'Spam' },
+  });
+  const report = { id: randomUUID(), type: 'police', ...createPosition() } as const;
+
+  await expect(submitReport(report, user.id, server.context)).rejects.toMatchObject({
+    code: 'account-suspended',
+  });
 });

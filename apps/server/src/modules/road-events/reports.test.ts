@@ -13,10 +13,13 @@ import {
   getProblemCode,
   loadSampleDataset,
   startTestServer,
+  type TestMember,
 } from '../../../test';
 import { expireEventsJob } from './expire-events-job';
 import { convertToRoadEvent } from './road-event-feed';
 import { roadEvents } from './tables';
+
+const JUNCTION = { lat: 47.5053, lon: 19.0633 };
 
 const server = await startTestServer();
 await loadSampleDataset(server);
@@ -54,7 +57,7 @@ describe('a report', () => {
     async (type) => {
       const event = await sendReport({ type, note: 'Szondáztatás' });
 
-      expect([event.note, (await getEvent(event)).note, (await findInFeed(event))!.note]).toEqual([
+      expect([event.note, (await getEvent(event)).note, (await findInFeed(event))?.note]).toEqual([
         undefined,
         undefined,
         undefined,
@@ -101,6 +104,50 @@ describe('a report', () => {
       id: event.id,
       validTo: getTimestamp(2 * HOUR_MS),
     });
+  });
+
+  test('extends the closure that it duplicates, by no more than a closure of its own would last', async () => {
+    const [member, position] = [await server.createMember(), createPosition()];
+    const reportClosure = (durationMs: number, reporter?: TestMember) =>
+      sendReport({ type: 'closure', ...position, validTo: getTimestamp(durationMs) }, reporter);
+    const event = await reportClosure(3 * HOUR_MS);
+    await sendVote(event, { voteType: 'confirm' }, member);
+
+    expect(await reportClosure(HOUR_MS)).toMatchObject({ id: event.id, validTo: event.validTo });
+    expect(await reportClosure(30 * DAY_MS, member)).toMatchObject({
+      confirmations: 2,
+      validTo: getTimestamp(7 * DAY_MS),
+    });
+    expect(await sendVote(event, { voteType: 'gone' }, member)).toMatchObject({
+      validTo: event.validTo,
+    });
+  });
+
+  test('of a closure can be retried after the closure has ended', async () => {
+    const member = await server.createMember();
+    const report = {
+      id: randomUUID(),
+      type: 'closure',
+      ...createPosition(),
+      validTo: getTimestamp(MINUTE_MS),
+    } as const;
+    const event = await sendReport(report, member);
+    server.clock.advanceTime(2 * MINUTE_MS);
+
+    expect(await sendReport(report, member)).toEqual(event);
+  });
+
+  test.each([
+    [45, 'Andrássy út'],
+    [225, 'Andrássy út'],
+    [135, 'Teréz körút'],
+    [undefined, 'Teréz körút'],
+  ])('10 m from a junction with heading %s is on %s', async (heading, street) => {
+    // Ends the event of the previous case.
+    server.clock.advanceTime(2 * HOUR_MS);
+    const position = offsetCoordinates(JUNCTION, 315, 10);
+
+    expect(await sendReport({ ...position, heading })).toMatchObject({ street, confirmations: 0 });
   });
 
   test('made offline keeps its observation time, corrected for the clock offset', async () => {
@@ -168,42 +215,6 @@ describe('a report', () => {
   });
 });
 
-describe('votes', () => {
-  test('count once per member, and a changed vote does not renew the event', async () => {
-    const [event, member] = [await sendReport(), await server.createMember()];
-    await sendVote(event, { voteType: 'confirm' }, member);
-    server.clock.advanceTime(HOUR_MS);
-
-    expect(await sendVote(event, { voteType: 'gone' }, member)).toMatchObject({
-      confirmations: 0,
-      goneVotes: 1,
-    });
-    expect(await sendVote(event, { voteType: 'confirm' }, member)).toMatchObject({
-      confirmations: 1,
-      goneVotes: 0,
-      validTo: event.validTo,
-    });
-    expect(await member.api.request(roadEventRoutes.getVote, { params: { id: event.id } })).toEqual(
-      { voteType: 'confirm', isReporter: false },
-    );
-  });
-
-  test('end an event at a gone majority of 3, and the deciding vote can be retried', async () => {
-    const [event, lastVoter] = [await sendReport(), await server.createMember()];
-    for (const voteType of ['confirm', 'gone', 'gone', 'gone'] as const)
-      await sendVote(event, { voteType });
-    expect(await findInFeed(event)).toMatchObject({ goneVotes: 3 });
-    server.clock.advanceTime(MINUTE_MS);
-
-    const endedEvent = await sendVote(event, { voteType: 'gone' }, lastVoter);
-
-    expect(endedEvent).toMatchObject({ status: 'expired', validTo: getTimestamp() });
-    expect(await findInFeed(event)).toBeUndefined();
-    expect(await sendVote(event, { voteType: 'gone' }, lastVoter)).toEqual(endedEvent);
-    expect(await getProblemCode(sendVote(event, { voteType: 'confirm' }))).toBe('event-not-active');
-  });
-});
-
 describe('on two instances at once', () => {
   const selectServer = (index: number) => (index % 2 ? server : secondServer);
   const createMembers = (memberCount: number) =>
@@ -217,8 +228,10 @@ describe('on two instances at once', () => {
       (await createMembers(20)).map((member) => sendReport(position, member)),
     );
 
-    expect(new Set(events.map((event) => event.id)).size).toBe(1);
-    expect(await findInFeed(events[0]!)).toMatchObject({ confirmations: 19 });
+    const eventIds = [...new Set(events.map((event) => event.id))];
+    expect(await Promise.all(eventIds.map((id) => findInFeed({ id })))).toMatchObject([
+      { confirmations: 19 },
+    ]);
   });
 
   test('30 parallel reports of one member give exactly 10, and a retry still succeeds', async () => {

@@ -21,7 +21,7 @@ import {
   getEvent,
   locateEvent,
   saveEvent,
-  withEventLock,
+  withMemberEventLock,
 } from './event-store';
 import { requestApprovalIfRequired } from './reviews';
 import { convertToRoadEvent } from './road-event-feed';
@@ -51,12 +51,12 @@ function getReportedPeriod(report: RoadEventReport, nowMs: number) {
 }
 
 /** Returns the event that `report` becomes unless it is a duplicate. */
-async function draftEvent(
-  executor: SqlExecutor,
+function draftEvent(
   report: RoadEventReport,
+  location: Pick<RoadEventRow, 'lat' | 'lon' | 'street' | 'settlement'>,
   reporterId: string,
   nowMs: number,
-): Promise<RoadEventRow> {
+): RoadEventRow {
   const event = createEventRow({
     id: report.id,
     type: report.type,
@@ -67,7 +67,7 @@ async function draftEvent(
     reporterId,
     createdAt: formatTimestamp(nowMs),
     ...getReportedPeriod(report, nowMs),
-    ...(await locateEvent(executor, report)),
+    ...location,
   });
   return { ...event, ...tallyVotes(event, []) };
 }
@@ -146,9 +146,10 @@ export async function submitReport(
   userId: string,
   { database, clock }: ServerContext,
 ): Promise<{ event: RoadEventRow; isNew: boolean }> {
-  const draft = await draftEvent(database, report, userId, clock.getTimeMs());
+  const receivedAtMs = clock.getTimeMs();
+  const location = await locateEvent(database, report);
 
-  return withEventLock(database, async (transaction) => {
+  return withMemberEventLock(database, userId, async (transaction) => {
     const [earlierReport] = await transaction
       .select()
       .from(roadEventReports)
@@ -156,12 +157,18 @@ export async function submitReport(
     if (earlierReport)
       return { event: await getEvent(transaction, earlierReport.eventId), isNew: false };
 
+    const draft = draftEvent(report, location, userId, receivedAtMs);
     const nowMs = clock.getTimeMs();
     await assertBelowHourlyLimit(transaction, userId, nowMs);
     const duplicate = await findDuplicateRow(transaction, draft, nowMs);
-    const observedAt = formatTimestamp(Math.min(nowMs, Date.parse(draft.validFrom)));
+    const confirmation = {
+      userId,
+      voteType: 'confirm',
+      observedAt: formatTimestamp(Math.min(nowMs, Date.parse(draft.validFrom))),
+      reportedValidTo: draft.type === 'closure' ? draft.validTo : null,
+    } as const;
     const event = duplicate
-      ? await recordVote(transaction, duplicate, { userId, voteType: 'confirm', observedAt }, clock)
+      ? await recordVote(transaction, duplicate, confirmation, clock)
       : await insertEvent(transaction, draft, clock);
     await transaction
       .insert(roadEventReports)

@@ -7,7 +7,7 @@ import { getPublicEvent } from './event-store';
 import { convertToPrivateRoadEvent, convertToRoadEvent } from './road-event-feed';
 import { submitReport } from './reports';
 import { roadEvents, VALIDITY_RANGE } from './tables';
-import { findVoteType, submitVote } from './votes';
+import { findVote, submitVote } from './votes';
 
 const MAX_HISTORY_EVENT_COUNT = 10_000;
 const MAX_OWN_EVENT_COUNT = 100;
@@ -56,10 +56,8 @@ export function registerRoadEventRoutes(router: Router, context: ServerContext):
 
   router.registerRoute(roadEventRoutes.getVote, async ({ params, caller }) => {
     const event = await getPublicEvent(database, params.id);
-    return {
-      voteType: await findVoteType(database, { eventId: event.id, userId: caller.id }),
-      isReporter: event.reporterId === caller.id,
-    };
+    const vote = await findVote(database, { eventId: event.id, userId: caller.id });
+    return { voteType: vote?.voteType ?? null, isReporter: event.reporterId === caller.id };
   });
 
   router.registerRoute(roadEventRoutes.listOwnEvents, async ({ caller }) => {

@@ -87,12 +87,14 @@ export const roadEventVotes = pgTable(
     eventId: text()
       .notNull()
       .references(() => roadEvents.id, { onDelete: 'cascade' }),
-    /** The vote of a deleted account still counts. */
+    /** Null once the account is deleted. Only its votes on past events stay. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     voteType: text().$type<VoteType>().notNull(),
     observedAt: isoTimestamp().notNull(),
     /** The first confirmation, which is kept when the vote changes. */
     confirmedAt: isoTimestamp(),
+    /** The end that the member's duplicate report gave a closure. */
+    reportedValidTo: isoTimestamp(),
   },
   (table) => [uniqueIndex().on(table.eventId, table.userId), index().on(table.userId)],
 );

@@ -11,7 +11,7 @@ import type { SqlExecutor, Transaction } from '../../database';
 import { ProblemError } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { openRoadReview } from '../moderation';
-import { formatEventTitle, getPublicEvent, saveEvent, withEventLock } from './event-store';
+import { formatEventTitle, getPublicEvent, saveEvent, withMemberEventLock } from './event-store';
 import { convertToRoadEvent } from './road-event-feed';
 import { roadEventVotes, type RoadEventRow } from './tables';
 
@@ -20,24 +20,33 @@ interface VoteKey {
   userId: string;
 }
 
+interface NewVote {
+  userId: string;
+  voteType: VoteType;
+  observedAt: string;
+  reportedValidTo?: string | null;
+}
+
 function matchVote({ eventId, userId }: VoteKey) {
   return and(eq(roadEventVotes.eventId, eventId), eq(roadEventVotes.userId, userId));
 }
 
-export async function findVoteType(executor: SqlExecutor, key: VoteKey): Promise<VoteType | null> {
+export async function findVote(executor: SqlExecutor, key: VoteKey) {
   const [vote] = await executor.select().from(roadEventVotes).where(matchVote(key));
-  return vote?.voteType ?? null;
+  return vote;
 }
 
-/** Sets the member's one vote. Repeating it changes nothing. */
+/** Sets the member's one vote. Repeating it changes nothing, and it extends an event only once. */
 export async function recordVote(
   transaction: Transaction,
   event: RoadEventRow,
-  { userId, voteType, observedAt }: { userId: string; voteType: VoteType; observedAt: string },
+  { userId, voteType, observedAt, reportedValidTo = null }: NewVote,
   clock: Clock,
 ): Promise<RoadEventRow> {
   const key = { eventId: event.id, userId };
-  if ((await findVoteType(transaction, key)) === voteType) return event;
+  const storedVote = await findVote(transaction, key);
+  const addsReportedEnd = reportedValidTo !== null && !storedVote?.reportedValidTo;
+  if (storedVote?.voteType === voteType && !addsReportedEnd) return event;
 
   if (voteType === 'confirm' && userId === event.reporterId) {
     // A reporter cannot vouch for their own report, but can take back a `gone`.
@@ -50,6 +59,7 @@ export async function recordVote(
         voteType,
         observedAt,
         confirmedAt: voteType === 'confirm' ? observedAt : null,
+        reportedValidTo,
       })
       .onConflictDoUpdate({
         target: [roadEventVotes.eventId, roadEventVotes.userId],
@@ -57,6 +67,7 @@ export async function recordVote(
           voteType,
           observedAt,
           confirmedAt: sql`coalesce(${roadEventVotes.confirmedAt}, excluded.confirmed_at)`,
+          reportedValidTo: sql`coalesce(${roadEventVotes.reportedValidTo}, excluded.reported_valid_to)`,
         },
       });
   }
@@ -79,7 +90,7 @@ export function submitVote(
   { database, clock }: ServerContext,
 ): Promise<RoadEventRow> {
   const observedAtMs = getObservationTimeMs(vote, clock.getTimeMs());
-  return withEventLock(database, async (transaction) => {
+  return withMemberEventLock(database, userId, async (transaction) => {
     const event = await getPublicEvent(transaction, eventId);
     if (isRoadEventActive({ ...convertToRoadEvent(event), status: 'active' }, observedAtMs)) {
       return recordVote(
@@ -90,7 +101,8 @@ export function submitVote(
       );
     }
     // The retry of the vote that ended the event must succeed too.
-    if ((await findVoteType(transaction, { eventId, userId })) === vote.voteType) return event;
+    if ((await findVote(transaction, { eventId, userId }))?.voteType === vote.voteType)
+      return event;
     throw new ProblemError(
       409,
       'event-not-active',

@@ -12,7 +12,7 @@ export function AccountPage() {
       <RequireSignIn prompt={t('signIn.prompt')}>
         {(user) => (
           <>
-            <ProfileSection user={user} />
+            <ProfileSection key={user.id} user={user} />
             <OwnReportsSection />
             <AccountDataSection />
           </>

@@ -9,18 +9,22 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { api, setSessionUser } from '../../api';
 import { LANGUAGE_NAMES } from '../../i18n/use-language';
-import { ErrorAlert, SectionHeading } from '../../ui';
+import { DiscardGuard, ErrorAlert, SectionHeading } from '../../ui';
 
 const profileSchema = accountRoutes.updateAccount.body;
 
 export function ProfileSection({ user }: { user: User }) {
   const { t } = useTranslation(['account', 'common']);
   const queryClient = useQueryClient();
-  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: user });
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { displayName: user.displayName, language: user.language },
+  });
   const update = useMutation({
     mutationFn: (body: z.infer<typeof profileSchema>) =>
       api.request(accountRoutes.updateAccount, { body }),
-    onSuccess(response) {
+    onSuccess(response, profile) {
+      form.reset(profile);
       setSessionUser(queryClient, response.user);
       notifications.show({ message: t('profile.saved') });
     },
@@ -33,6 +37,7 @@ export function ProfileSection({ user }: { user: User }) {
 
   return (
     <Stack component="form" onSubmit={(event) => void submitForm(event)}>
+      <DiscardGuard isDirty={form.formState.isDirty} />
       {user.suspensionReason && (
         <Alert color="warning" title={t('common:problems.account-suspended')}>
           {user.suspensionReason}

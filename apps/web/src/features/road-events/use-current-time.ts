@@ -4,9 +4,8 @@ import { useState } from 'react';
 
 const TICK_INTERVAL_MS = 10 * SECOND_MS;
 
-/** Never earlier than `dataUpdatedAtMs`, so that a new event does not look planned until the next tick. */
-export function useCurrentTimeMs(dataUpdatedAtMs: number): number {
+export function useCurrentTimeMs(): number {
   const [timeMs, setTimeMs] = useState(Date.now);
   useInterval(() => setTimeMs(Date.now()), TICK_INTERVAL_MS, { autoInvoke: true });
-  return Math.max(timeMs, dataUpdatedAtMs);
+  return timeMs;
 }

@@ -1,5 +1,5 @@
 import {
-  isRoadEventActive,
+  getRoadEventPhase,
   isRoadEventStale,
   ROAD_EVENT_TYPES,
   type RoadEvent,
@@ -42,13 +42,13 @@ export function useRoadMapState() {
   const isFilterValid = isLive || activeAtMs !== null;
   const query = useQuery({ ...createEventListQuery(activeAtMs), enabled: isFilterValid });
   const { data, dataUpdatedAt } = query;
-  const nowMs = useCurrentTimeMs(dataUpdatedAt);
+  const nowMs = useCurrentTimeMs();
 
   const events = useMemo((): ShownEvent[] => {
     if (!data || !isFilterValid) return [];
     return data.events
       .filter((event) => filter.types.length === 0 || filter.types.includes(event.type))
-      .filter((event) => !isLive || isRoadEventActive(event, getEventTimeMs(event, nowMs)))
+      .filter((event) => !isLive || getRoadEventPhase(event, nowMs) === 'active')
       .map((event) => ({
         ...event,
         isStale: isLive && isRoadEventStale(event, nowMs, dataUpdatedAt),
@@ -65,9 +65,4 @@ export function useRoadMapState() {
 
 export function useRoadMap() {
   return useOutletContext<ReturnType<typeof useRoadMapState>>();
-}
-
-/** Corrects a visitor's slow clock: it cannot be earlier than the creation of an existing event. */
-export function getEventTimeMs(event: RoadEvent, nowMs: number): number {
-  return Math.max(nowMs, Date.parse(event.createdAt));
 }

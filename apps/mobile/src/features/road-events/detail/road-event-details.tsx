@@ -1,4 +1,4 @@
-import { isCameraType, isRoadEventActive, isRoadEventStale } from '@guide/core/road-events';
+import { getRoadEventPhase, isCameraType, isRoadEventStale } from '@guide/core/road-events';
 import { SECOND_MS } from '@guide/core/time';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
@@ -24,9 +24,8 @@ import { VotePanel } from './vote-panel';
 
 function getBadgeName(event: LocalRoadEvent, timeMs: number, syncedAtMs: number) {
   if (event.isPending) return 'pending';
-  if (isRoadEventActive(event, timeMs))
-    return isRoadEventStale(event, timeMs, syncedAtMs) ? 'stale' : 'active';
-  return event.status === 'active' && Date.parse(event.validFrom) > timeMs ? 'planned' : 'ended';
+  const phase = getRoadEventPhase(event, timeMs);
+  return phase === 'active' && isRoadEventStale(event, timeMs, syncedAtMs) ? 'stale' : phase;
 }
 
 export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {

@@ -1,5 +1,5 @@
 import { getCompassPoint } from '@guide/core/geo';
-import type { RoadEvent } from '@guide/core/road-events';
+import { getRoadEventPhase, type RoadEvent } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { ListRow } from '../../../ui';
@@ -11,7 +11,7 @@ export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: nu
   const startTimeMs = Date.parse(event.validFrom);
   return (
     <>
-      {startTimeMs > timeMs ? (
+      {getRoadEventPhase(event, timeMs) === 'planned' ? (
         <ListRow title={t('fields.start')} value={formatDateTime(startTimeMs)} />
       ) : (
         <ListRow title={t('fields.reported')} value={formatAge(timeMs - startTimeMs)} />

@@ -6,9 +6,14 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { ErrorState, LoadingState, Screen } from '../../../ui';
 import { RoadEventDetails } from './road-event-details';
 
-export function RoadEventScreen({ eventId }: { eventId: string }) {
+export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
   const { t } = useTranslation('roadEvents');
   const { api, roadEvents } = useRuntime();
+  // A pending report can turn out to be a duplicate while its screen is open.
+  const eventId = useStore(
+    roadEvents.store,
+    ({ eventIdsByReportId }) => eventIdsByReportId.get(requestedId) ?? requestedId,
+  );
   const localEvent = useStore(roadEvents.store, ({ events }) =>
     events.find(({ id }) => id === eventId),
   );
@@ -17,6 +22,7 @@ export function RoadEventScreen({ eventId }: { eventId: string }) {
     queryKey: ['road-event', eventId],
     queryFn: () => api.request(roadEventRoutes.getEvent, { params: { id: eventId } }),
     enabled: !localEvent,
+    meta: { isPublic: true },
   });
 
   const event = localEvent ?? (error ? undefined : data?.event);

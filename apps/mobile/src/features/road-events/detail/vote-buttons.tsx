@@ -13,11 +13,12 @@ const VOTE_OPTIONS = [
 
 interface VoteButtonsProps {
   selectedVote?: VoteType | null;
+  disabledVote?: VoteType;
   size?: 'drive';
   onVote: (voteType: VoteType) => void;
 }
 
-export function VoteButtons({ selectedVote, size, onVote }: VoteButtonsProps) {
+export function VoteButtons({ selectedVote, disabledVote, size, onVote }: VoteButtonsProps) {
   const { t } = useTranslation('roadEvents');
   return (
     <View style={styles.row}>
@@ -28,6 +29,7 @@ export function VoteButtons({ selectedVote, size, onVote }: VoteButtonsProps) {
           icon={voteType === selectedVote ? Check : icon}
           variant={voteType === selectedVote ? 'primary' : 'secondary'}
           size={size}
+          isDisabled={voteType === disabledVote}
           onPress={() => onVote(voteType)}
           style={styles.button}
         />

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useUser } from '../../../hooks/use-user';
 import { Text, useAsyncAction } from '../../../ui';
+import { getRejectionKey } from '../rejection-key';
 import { VoteButtons } from './vote-buttons';
 
 export function VotePanel({ eventId }: { eventId: string }) {
@@ -32,15 +33,16 @@ function MemberVotePanel({ eventId, userId }: { eventId: string; userId: string 
     setSubmittedVote(voteType);
   });
 
-  const isRejected = Boolean(queuedEntry?.rejectionCode);
-  const ownVote = isRejected
-    ? null
-    : (submittedVote ?? queuedEntry?.payload.voteType ?? storedVote?.voteType);
+  const rejectionCode = queuedEntry?.rejectionCode;
+  const isReporter = storedVote?.isReporter === true;
+  const latestVote = submittedVote ?? queuedEntry?.payload.voteType ?? storedVote?.voteType;
+  // A reporter's confirmation only takes back their `gone`.
+  const ownVote = rejectionCode || (isReporter && latestVote === 'confirm') ? null : latestVote;
 
   function getCaption(): string {
-    if (isRejected) return t('votes.rejected');
+    if (rejectionCode) return `${t('votes.rejected')} ${t(getRejectionKey(rejectionCode))}`;
     if (ownVote) return t('votes.ownVote', { vote: t(`votes.${ownVote}`) });
-    return t(storedVote?.isReporter ? 'votes.ownReport' : 'votes.question');
+    return t(isReporter ? 'votes.ownReport' : 'votes.question');
   }
 
   return (
@@ -48,12 +50,16 @@ function MemberVotePanel({ eventId, userId }: { eventId: string; userId: string 
       <Text
         role="status"
         variant="caption"
-        color={isRejected ? 'danger' : 'textMuted'}
+        color={rejectionCode ? 'danger' : 'textMuted'}
         align="center"
       >
         {getCaption()}
       </Text>
-      <VoteButtons selectedVote={ownVote} onVote={submitVote} />
+      <VoteButtons
+        selectedVote={ownVote}
+        disabledVote={isReporter && !ownVote ? 'confirm' : undefined}
+        onVote={submitVote}
+      />
     </>
   );
 }

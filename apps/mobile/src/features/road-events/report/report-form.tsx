@@ -1,16 +1,6 @@
-import { BUDAPEST_CENTER, type Coordinates } from '@guide/core/geo';
-import {
-  isCameraType,
-  isClosureEndValid,
-  isNotePublic,
-  MAX_ROAD_EVENT_NOTE_LENGTH,
-  type RoadEventType,
-} from '@guide/core/road-events';
-import { formatTimestamp } from '@guide/core/time';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { BUDAPEST_CENTER } from '@guide/core/geo';
+import { isCameraType, isNotePublic, MAX_ROAD_EVENT_NOTE_LENGTH } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
@@ -20,62 +10,24 @@ import {
   Section,
   Text,
   TextField,
-  useDiscardGuard,
 } from '../../../ui';
-import type { ReportInput } from '../road-event-service';
+import { SuspensionBanner } from '../../account';
 import { CameraFields } from './camera-fields';
 import { DirectionField } from './direction-field';
 import { EventTypeGrid } from './event-type-grid';
+import { parseDraft, type ReportDraft } from './report-draft';
 import { useReportSubmission } from './use-report-submission';
 
-interface ReportDraft extends Pick<ReportInput, 'heading' | 'speedLimit' | 'isFixed'> {
-  type: RoadEventType | null;
-  position: Coordinates | null;
-  endTimeMs: number | null;
-  note: string;
+interface ReportFormProps {
+  draft: ReportDraft;
+  onChange: (change: Partial<ReportDraft>) => void;
+  onSubmitted: () => void;
 }
 
-/** Returns the report, or the name of the first field that still needs a value. */
-function parseDraft(
-  { type, position, heading, note, endTimeMs, ...cameraValues }: ReportDraft,
-  timeMs: number,
-) {
-  if (!type) return 'type';
-  if (!position) return 'position';
-  const report: ReportInput = {
-    type,
-    lat: position.lat,
-    lon: position.lon,
-    heading,
-    note: note.trim() || undefined,
-  };
-  if (isCameraType(type)) return { ...report, ...cameraValues };
-  if (type !== 'closure') return report;
-  if (endTimeMs === null || !isClosureEndValid(timeMs, endTimeMs)) return 'endTime';
-  return { ...report, validTo: formatTimestamp(endTimeMs) };
-}
-
-export function ReportForm() {
+export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
   const { t } = useTranslation('roadEvents');
-  const { location, platform } = useRuntime();
-  const [draft, setDraft] = useState<ReportDraft>({
-    type: null,
-    position: null,
-    endTimeMs: null,
-    note: '',
-  });
-  const updateDraft = (change: Partial<ReportDraft>) =>
-    setDraft((current) => ({ ...current, ...change }));
-
-  // Only the first fix is taken: the car moves on while a passenger fills in the form.
-  const firstFix = useStore(location.store, (state) => (draft.position ? null : state.fix));
-  if (firstFix) updateDraft({ position: firstFix });
-
-  const disableDiscardGuard = useDiscardGuard(draft.note.trim() !== '');
-  const submission = useReportSubmission(() => {
-    disableDiscardGuard();
-    router.dismissTo('/');
-  });
+  const { platform } = useRuntime();
+  const submission = useReportSubmission(onSubmitted);
   const timeMs = platform.clock.getTimeMs();
   const result = parseDraft(draft, timeMs);
   const isIncomplete = typeof result === 'string';
@@ -99,26 +51,27 @@ export function ReportForm() {
         </>
       }
     >
+      <SuspensionBanner />
       <Section>
-        <EventTypeGrid selectedType={draft.type} onSelect={(type) => updateDraft({ type })} />
+        <EventTypeGrid selectedType={draft.type} onSelect={(type) => onChange({ type })} />
         {draft.type === 'closure' && (
           <DateTimeField
             label={t('fields.closedUntil')}
             valueMs={draft.endTimeMs}
             minMs={timeMs}
-            onChange={(endTimeMs) => updateDraft({ endTimeMs })}
+            onChange={(endTimeMs) => onChange({ endTimeMs })}
           />
         )}
         <LocationPicker
           label={t('fields.location')}
           kind={`event:${draft.type ?? 'accident'}`}
           value={draft.position ?? BUDAPEST_CENTER}
-          onChange={(position) => updateDraft({ position })}
+          onChange={(position) => onChange({ position })}
         />
       </Section>
-      <DirectionField heading={draft.heading} onChange={(heading) => updateDraft({ heading })} />
+      <DirectionField heading={draft.heading} onChange={(heading) => onChange({ heading })} />
       {draft.type && isCameraType(draft.type) && (
-        <CameraFields values={draft} onChange={updateDraft} />
+        <CameraFields values={draft} onChange={onChange} />
       )}
       <Section>
         <TextField
@@ -129,7 +82,7 @@ export function ReportForm() {
               : 'report.publicNoteHint',
           )}
           value={draft.note}
-          onChangeText={(note) => updateDraft({ note })}
+          onChangeText={(note) => onChange({ note })}
           maxLength={MAX_ROAD_EVENT_NOTE_LENGTH}
           multiline
         />

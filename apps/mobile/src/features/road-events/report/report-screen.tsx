@@ -1,13 +1,36 @@
+import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { useDiscardGuard } from '../../../ui';
 import { MemberGate } from '../../account';
+import { EMPTY_DRAFT, type ReportDraft } from './report-draft';
 import { ReportForm } from './report-form';
 
+/** The draft is outside `MemberGate`, so it survives a session that ends mid-report. */
 export function ReportScreen() {
   const { t } = useTranslation('roadEvents');
+  const { location } = useRuntime();
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const updateDraft = (change: Partial<ReportDraft>) =>
+    setDraft((current) => ({ ...current, ...change }));
+
+  // Only the first fix is taken: the car moves on while a passenger fills in the form.
+  const firstFix = useStore(location.store, (state) => (draft.position ? null : state.fix));
+  if (firstFix) updateDraft({ position: firstFix });
+
+  const disableDiscardGuard = useDiscardGuard(draft.note.trim() !== '' || draft.endTimeMs !== null);
+
+  function returnToMap(): void {
+    disableDiscardGuard();
+    router.dismissTo('/');
+  }
+
   return (
     <MemberGate title={t('report.title')} icon={Megaphone} message={t('report.signIn')}>
-      <ReportForm />
+      <ReportForm draft={draft} onChange={updateDraft} onSubmitted={returnToMap} />
     </MemberGate>
   );
 }

@@ -18,8 +18,7 @@ export const account = {
   signIn: {
     title: 'Sign in',
     required: 'Sign in to continue',
-    introduction:
-      'We will e-mail you a six-digit code. If you are new here, this creates your account.',
+    introduction: 'We will e-mail you a code. If you are new here, this creates your account.',
     expired: 'Your session has ended. Sign in again to see your cards.',
     email: 'E-mail address',
     invalidEmail: 'Enter an address such as name@example.com.',
@@ -27,7 +26,7 @@ export const account = {
     sendCode: 'Send code',
     codeSent: 'We sent a code to {{email}}. It is valid for 10 minutes.',
     code: 'Sign-in code',
-    malformedCode: 'The code has six digits.',
+    malformedCode: 'Enter all the digits from the e-mail.',
     wrongCode: 'This code is wrong or has expired. Check it, or request a new one.',
     mailUnavailable: 'We cannot send e-mail right now. Try again in a few minutes.',
     resendCode: 'Send a new code',

@@ -39,6 +39,7 @@ export const roadEvents = {
     outsideCoverage: 'Reports are accepted only within the area that this app covers.',
     invalidPeriod: 'Its start or end time is not valid.',
     suspended: 'Your account is suspended.',
+    eventEnded: 'The event has ended.',
     other: 'The server refused it.',
     limitReached: 'You can send 10 reports an hour. The rest will be sent later.',
   },
@@ -48,7 +49,7 @@ export const roadEvents = {
     confirm: 'Still there',
     gone: 'Gone',
     ownVote: 'Your vote: {{vote}}',
-    ownReport: 'You reported this.',
+    ownReport: 'You reported this, so only others can confirm it.',
     rejected: 'Your vote was not accepted.',
   },
 };

@@ -41,6 +41,7 @@ export const roadEvents: typeof en = {
     outsideCoverage: 'Csak az alkalmazás által lefedett területről fogadunk bejelentést.',
     invalidPeriod: 'A kezdete vagy a vége érvénytelen.',
     suspended: 'A fiókodat felfüggesztettük.',
+    eventEnded: 'Az esemény már véget ért.',
     other: 'A szerver nem fogadta el.',
     limitReached: 'Óránként 10 bejelentést küldhetsz. A többit később küldjük el.',
   },
@@ -50,7 +51,7 @@ export const roadEvents: typeof en = {
     confirm: 'Ott van',
     gone: 'Már nincs',
     ownVote: 'A szavazatod: {{vote}}',
-    ownReport: 'Ezt te jelentetted be.',
+    ownReport: 'Ezt te jelentetted be, így csak mások erősíthetik meg.',
     rejected: 'A szavazatodat nem fogadtuk el.',
   },
 };

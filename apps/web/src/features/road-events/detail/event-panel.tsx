@@ -1,6 +1,6 @@
 import {
+  getRoadEventPhase,
   isCameraType,
-  isRoadEventActive,
   isRoadEventStale,
   type RoadEvent,
 } from '@guide/core/road-events';
@@ -16,7 +16,6 @@ import { BackLink, Panel } from '../panel';
 import { createEventQuery } from '../queries';
 import { useCurrentTimeMs } from '../use-current-time';
 import { useEventLocation } from '../use-event-location';
-import { getEventTimeMs } from '../use-road-map';
 import { EventFacts } from './event-facts';
 import { ShareButtons } from './share-buttons';
 import { VoteSection } from './vote-section';
@@ -35,13 +34,12 @@ function useEventCamera({ lat, lon }: RoadEvent): void {
 function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdatedAtMs: number }) {
   const { t } = useTranslation('roadEvents');
   const { formatAge } = useFormatter();
-  const nowMs = getEventTimeMs(event, useCurrentTimeMs(dataUpdatedAtMs));
-  const ageMs = nowMs - Date.parse(event.validFrom);
-  const isActive = isRoadEventActive(event, nowMs);
-  const hasEnded = !isActive && ageMs >= 0;
+  const nowMs = useCurrentTimeMs();
+  const phase = getRoadEventPhase(event, nowMs);
+  const isActive = phase === 'active';
   const isStale = isActive && isRoadEventStale(event, nowMs, dataUpdatedAtMs);
   const legendKey = (
-    <LegendKey kind={`event:${event.type}`} size={48} isStale={isStale || hasEnded} />
+    <LegendKey kind={`event:${event.type}`} size={48} isStale={isStale || phase === 'ended'} />
   );
   useEventCamera(event);
 
@@ -58,18 +56,14 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
         </Box>
       </Group>
       <Group gap="xs">
-        {isActive ? (
-          <Badge>{t('badges.active')}</Badge>
-        ) : (
-          <Badge color="neutral">{t(hasEnded ? 'badges.ended' : 'badges.planned')}</Badge>
-        )}
+        <Badge color={isActive ? 'primary' : 'neutral'}>{t(`badges.${phase}`)}</Badge>
         {isStale && <Badge color="warning">{t('badges.stale')}</Badge>}
         {isCameraType(event.type) && (
           <Badge color="neutral">{t(event.isFixed ? 'badges.fixed' : 'badges.mobile')}</Badge>
         )}
         {isActive && !event.isFixed && (
           <Text size="sm" c="dimmed" ml="auto">
-            {formatAge(ageMs)}
+            {formatAge(nowMs - Date.parse(event.validFrom))}
           </Text>
         )}
       </Group>

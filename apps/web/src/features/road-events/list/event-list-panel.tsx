@@ -2,24 +2,25 @@ import { Alert, Button, Stack, Title } from '@mantine/core';
 import { Plus } from 'lucide-react';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, useNavigate } from 'react-router';
+import { Link, useSearchParams } from 'react-router';
+import { SettlementSearch } from '../../../map';
 import { ErrorAlert, LoadingState } from '../../../ui';
 import { Panel } from '../panel';
 import { formatEventFilter, useRoadMap } from '../use-road-map';
 import { EventFilters } from './event-filters';
 import { EventList } from './event-list';
-import { SettlementSearch } from './settlement-search';
 
 export function EventListPanel() {
   const { t } = useTranslation('roadEvents');
-  const navigate = useNavigate();
+  const [searchParams, setSearchParams] = useSearchParams();
   const { filter, isFilterValid, query } = useRoadMap();
   const search = formatEventFilter(filter);
 
   // The URL follows the filter, so that a view can be reloaded and shared.
   useEffect(() => {
-    void navigate({ search }, { replace: true, preventScrollReset: true });
-  }, [navigate, search]);
+    if (searchParams.toString() !== search)
+      setSearchParams(search, { replace: true, preventScrollReset: true });
+  }, [search, searchParams, setSearchParams]);
 
   return (
     <Panel

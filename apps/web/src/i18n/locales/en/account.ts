@@ -9,7 +9,7 @@ export const account = {
       'By signing in you accept the <terms>terms of use</terms>. See <privacy>what we store</privacy>.',
     codeSent: 'We sent a code to {{email}}. It is valid for 10 minutes.',
     code: 'Sign-in code',
-    invalidCode: 'Enter the 6 digits from the e-mail.',
+    invalidCode: 'Enter all the digits from the e-mail.',
     resendCode: 'Send a new code',
     codeResent: 'We sent a new code.',
     changeEmail: 'Change address',

@@ -39,6 +39,8 @@ export const common = {
     attribution: '© OpenStreetMap contributors',
     sample: 'Sample data',
     unavailable: 'This browser cannot show the map.',
+    searchSettlement: 'Search for a settlement',
+    noSettlement: 'No settlement has that name.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
   },

@@ -45,7 +45,8 @@ export const legal = {
         heading: 'Export and deletion',
         items: [
           'On the Account page, here or in the app, you can download your data, correct your profile and delete your account.',
-          'Deletion takes effect at once. Your road reports and votes stay, without their notes and with no link to you. Approved places stay on the map.',
+          'Deletion takes effect at once. Your road reports and your votes on past events stay, without notes and with no link to you. Approved places stay on the map.',
+          'After a suspension we keep a keyed hash of the e-mail address for a year, also if the account is deleted. It serves only to apply the suspension to a new account.',
           'You can complain to the Hungarian data protection authority, NAIH.',
         ],
       },

@@ -22,8 +22,6 @@ export const roadEvents = {
     goneVotes: '“Gone” votes',
   },
   filter: {
-    settlement: 'Search for a settlement',
-    noSettlement: 'No settlement has that name.',
     time: 'Time',
     live: 'Live',
     chosenTime: 'Past or planned',

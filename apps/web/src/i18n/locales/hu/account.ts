@@ -12,7 +12,7 @@ export const account: typeof en = {
       'A bejelentkezéssel elfogadod a <terms>felhasználási feltételeket</terms>. Nézd meg, <privacy>mit tárolunk</privacy>.',
     codeSent: 'Elküldtük a kódot ide: {{email}}. A kód 10 percig érvényes.',
     code: 'Belépési kód',
-    invalidCode: 'Írd be az e-mailben kapott 6 számjegyet.',
+    invalidCode: 'Írd be az e-mailben kapott kód minden számjegyét.',
     resendCode: 'Új kód küldése',
     codeResent: 'Új kódot küldtünk.',
     changeEmail: 'Másik cím',

@@ -36,6 +36,8 @@ export const common: typeof en = {
     attribution: '© OpenStreetMap-közreműködők',
     sample: 'Mintaadatok',
     unavailable: 'Ez a böngésző nem tudja megjeleníteni a térképet.',
+    searchSettlement: 'Település keresése',
+    noSettlement: 'Nincs ilyen nevű település.',
     zoomIn: 'Nagyítás',
     zoomOut: 'Kicsinyítés',
   },

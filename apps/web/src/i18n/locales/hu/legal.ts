@@ -47,7 +47,8 @@ export const legal: typeof en = {
         heading: 'Letöltés és törlés',
         items: [
           'A Fiók oldalon – itt vagy az alkalmazásban – letöltheted az adataidat, javíthatod a profilodat, és törölheted a fiókodat.',
-          'A törlés azonnali. A közúti bejelentéseid és szavazataid megjegyzés nélkül, hozzád nem köthetően megmaradnak. A jóváhagyott helyek a térképen maradnak.',
+          'A törlés azonnali. A közúti bejelentéseid és a már véget ért eseményekre leadott szavazataid megjegyzés nélkül, hozzád nem köthetően megmaradnak. A jóváhagyott helyek a térképen maradnak.',
+          'Felfüggesztés után egy évig megőrizzük az e-mail-cím kulcsolt lenyomatát, akkor is, ha a fiókot törlik. Ez csak arra szolgál, hogy a felfüggesztés az új fiókra is érvényes legyen.',
           'Panasszal a Nemzeti Adatvédelmi és Információszabadság Hatósághoz (NAIH) fordulhatsz.',
         ],
       },

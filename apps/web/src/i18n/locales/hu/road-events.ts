@@ -23,8 +23,6 @@ export const roadEvents: typeof en = {
     goneVotes: '„Már nincs” szavazatok',
   },
   filter: {
-    settlement: 'Település keresése',
-    noSettlement: 'Nincs ilyen nevű település.',
     time: 'Időpont',
     live: 'Élő',
     chosenTime: 'Korábbi vagy tervezett',

@@ -5,14 +5,14 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Search } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../api';
-import { convertToLngLatBounds, useMap } from '../../../map';
+import { api } from '../api';
+import { convertToLngLatBounds, useMap } from './map-context';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
 /** Moves the map to the chosen settlement. */
 export function SettlementSearch() {
-  const { t } = useTranslation(['roadEvents', 'common']);
+  const { t } = useTranslation();
   const map = useMap();
   const [typedText, setTypedText] = useState('');
   const [searchText] = useDebouncedValue(typedText.trim(), SEARCH_DEBOUNCE_MS);
@@ -31,8 +31,9 @@ export function SettlementSearch() {
 
   return (
     <Autocomplete
-      aria-label={t('filter.settlement')}
-      placeholder={t('filter.settlement')}
+      aria-label={t('map.searchSettlement')}
+      placeholder={t('map.searchSettlement')}
+      size="md"
       leftSection={<Search size={18} />}
       maxLength={100}
       disabled={!map}
@@ -40,7 +41,7 @@ export function SettlementSearch() {
       // The server has filtered already, and it ignores accents.
       filter={(input) => input.options}
       selectFirstOptionOnChange
-      error={isError ? t('common:errors.network') : hasNoMatch && t('filter.noSettlement')}
+      error={isError ? t('errors.network') : hasNoMatch && t('map.noSettlement')}
       value={typedText}
       onChange={setTypedText}
       onOptionSubmit={showSettlement}

@@ -1,0 +1,26 @@
+import { expect, test } from '../fixtures';
+
+/** A translation, and a translation key, which only the back office's components use. */
+const BACK_OFFICE_TEXTS = ['The back office is for moderators', 'auditLog.'];
+
+test("the public pages load none of the back office's code", async ({ createPage, server }) => {
+  const page = await createPage({ baseURL: server.url });
+  const scriptUrls = new Set<string>();
+  page.on('request', (request) => request.url().endsWith('.js') && scriptUrls.add(request.url()));
+
+  async function listLoadedTexts(): Promise<string[]> {
+    const scripts = await Promise.all(
+      [...scriptUrls].map(async (url) => (await fetch(url)).text()),
+    );
+    return BACK_OFFICE_TEXTS.filter((text) => scripts.some((script) => script.includes(text)));
+  }
+
+  for (const path of ['/', '/report', '/road-events/unknown', '/account', '/privacy']) {
+    await page.goto(path);
+    await page.getByRole('heading', { level: 1 }).waitFor();
+  }
+  expect(await listLoadedTexts()).toEqual([]);
+
+  await page.goto('/back-office');
+  await expect.poll(listLoadedTexts).toEqual(BACK_OFFICE_TEXTS);
+});
