@@ -1,6 +1,7 @@
 import {
   ActionIcon,
   Anchor,
+  Box,
   Button,
   Group,
   Text,
@@ -8,7 +9,7 @@ import {
   useMantineColorScheme,
 } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
-import { CircleUserRound, Moon, ShieldCheck, Sun, type LucideIcon } from 'lucide-react';
+import { CircleUserRound, MapIcon, Moon, ShieldCheck, Sun, type LucideIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, NavLink, Outlet, ScrollRestoration } from 'react-router';
 import { useUser } from '../features/account';
@@ -92,6 +93,9 @@ export function SiteLayout() {
         <LanguageButton />
         <ColorSchemeButton />
         <Group component="nav" gap={0} wrap="nowrap">
+          <Box visibleFrom="sm">
+            <HeaderLink to="/" icon={MapIcon} label={t('navigation.map')} />
+          </Box>
           {user?.role === 'moderator' && (
             <HeaderLink to="/back-office" icon={ShieldCheck} label={t('navigation.backOffice')} />
           )}

@@ -1,4 +1,4 @@
-import { Anchor, Container, Group, Stack, Title } from '@mantine/core';
+import { Anchor, Group, Stack, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +12,9 @@ export function usePageTitle(title: string): void {
 export function SiteFooter() {
   const { t } = useTranslation();
   return (
-    <Group component="footer" mt="auto" p="md" gap="lg" style={{ borderTop: 'var(--hairline)' }}>
+    <Group component="footer" mt="auto" px="md" gap="lg" style={{ borderTop: 'var(--hairline)' }}>
       {(['privacy', 'terms'] as const).map((name) => (
-        <Anchor key={name} component={Link} to={`/${name}`} size="sm" c="dimmed">
+        <Anchor key={name} component={Link} to={`/${name}`} py="sm" size="sm" c="dimmed">
           {t(`navigation.${name}`)}
         </Anchor>
       ))}
@@ -26,13 +26,13 @@ export function SiteFooter() {
 export function Page({ title, children }: { title: string; children: ReactNode }) {
   usePageTitle(title);
   return (
-    <Container size="42rem" p={0}>
-      <Stack px="md" py="xl" gap="lg">
+    <Stack gap={0} mih="calc(100dvh - var(--header-height))">
+      <Stack w="100%" maw="42rem" mx="auto" px="md" py="xl" gap="lg">
         <Title>{title}</Title>
         {children}
       </Stack>
       <SiteFooter />
-    </Container>
+    </Stack>
   );
 }
 

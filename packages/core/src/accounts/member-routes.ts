@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../api';
+import { pageQuerySchema } from '../paging';
 import { reasonSchema } from '../text';
 import { userSchema } from './user';
 
@@ -10,12 +11,13 @@ export const memberRoutes = {
   listMembers: defineRoute({
     method: 'GET',
     path: '/moderation/members',
-    summary: 'List the newest 100 members whose id, address or name contains a text',
+    summary: 'List a page of members, newest first, searched by address and name',
     access: 'moderator',
-    query: z
-      .object({ search: z.string().trim().max(254), status: z.literal('suspended') })
-      .partial(),
-    response: z.object({ members: z.array(userSchema) }),
+    query: pageQuerySchema.extend({
+      memberId: z.uuid().optional(),
+      status: z.literal('suspended').optional(),
+    }),
+    response: z.object({ members: z.array(userSchema), totalCount: z.int() }),
   }),
   suspendMember: defineRoute({
     method: 'POST',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts';
 import { defineRoute } from '../api';
+import { pageQuerySchema } from '../paging';
 import { reasonSchema } from '../text';
 import { timestampSchema } from '../time';
 import { roadEventReportFieldsSchema } from './report';
@@ -21,15 +22,12 @@ export const fixedCameraSchema = roadEventReportFieldsSchema
   .extend({ type: roadEventTypeSchema.extract(['speedcam', 'superSpeedcam']) });
 export type FixedCamera = z.infer<typeof fixedCameraSchema>;
 
-const eventFilterSchema = z
-  .object({
+const eventFilterSchema = pageQuerySchema
+  .extend({
     status: roadEventSchema.shape.status,
     type: roadEventTypeSchema,
     kind: z.enum(['fixed', 'temporary']),
     reporterId: z.uuid(),
-    /** Part of the street or settlement name. */
-    search: z.string().trim().max(100),
-    offset: z.coerce.number<number>().int().min(0).max(100_000),
   })
   .partial();
 export type RoadEventFilter = z.infer<typeof eventFilterSchema>;
@@ -41,7 +39,7 @@ export const roadEventModerationRoutes = {
   listEvents: defineRoute({
     method: 'GET',
     path: '/moderation/road-events',
-    summary: 'List 50 road events, newest first, removed ones included',
+    summary: 'List a page of all road events, newest first, searched by street and settlement',
     access: 'moderator',
     query: eventFilterSchema,
     response: z.object({ events: z.array(moderatedRoadEventSchema), hasMore: z.boolean() }),

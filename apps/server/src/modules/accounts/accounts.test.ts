@@ -1,5 +1,6 @@
 import { accountRoutes, authRoutes, memberRoutes, type Session } from '@guide/core/accounts';
 import { API_PREFIX } from '@guide/core/api';
+import { PAGE_SIZE } from '@guide/core/paging';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { getProblemCode, startTestServer } from '../../../test';
@@ -136,7 +137,29 @@ describe('accounts', () => {
     onTestFinished(() => void vi.unstubAllEnvs());
     await setRoleCommand.parseAsync([user.email, 'moderator'], { from: 'user' });
 
-    expect(await listMembers()).toEqual({ members: [{ ...user, role: 'moderator' }] });
+    expect(await listMembers()).toEqual({
+      members: [{ ...user, role: 'moderator' }],
+      totalCount: 1,
+    });
+  });
+
+  test('are listed in pages, and found by id or by a name without its accents', async () => {
+    const { api } = await server.createMember({ role: 'moderator' });
+    const { user } = await server.createMember({ displayName: 'Szűcs Ödön' });
+    server.clock.advanceTime(MINUTE_MS);
+    await Promise.all(
+      Array.from({ length: PAGE_SIZE }, () => server.createMember({ displayName: 'Szűcs Éva' })),
+    );
+
+    expect(
+      await api.request(memberRoutes.listMembers, {
+        query: { search: 'szucs', offset: PAGE_SIZE },
+      }),
+    ).toEqual({ members: [user], totalCount: PAGE_SIZE + 1 });
+    expect(await api.request(memberRoutes.listMembers, { query: { memberId: user.id } })).toEqual({
+      members: [user],
+      totalCount: 1,
+    });
   });
 
   test('show the reason of a suspension, and can still be deleted', async () => {

@@ -1,14 +1,14 @@
 import { memberRoutes, type User } from '@guide/core/accounts';
+import { PAGE_SIZE } from '@guide/core/paging';
 import { formatTimestamp } from '@guide/core/time';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
+import { matchSearchWords } from '../../database';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { setMailboxSuspension } from './suspended-mailboxes';
 import { users } from './tables';
 import { convertToUser } from './users';
-
-const MAX_LISTED_MEMBER_COUNT = 100;
 
 /** A `null` reason lifts the suspension. */
 function setSuspension(
@@ -56,20 +56,25 @@ function setSuspension(
 }
 
 export function registerMemberRoutes(router: Router, context: ServerContext): void {
-  router.registerRoute(memberRoutes.listMembers, async ({ query: { search = '', status } }) => {
-    const searchedText = sql`lower(concat_ws(' ', ${users.id}, ${users.email}, ${users.displayName}))`;
-    const rows = await context.database
-      .select()
-      .from(users)
-      .where(
-        and(
-          sql`strpos(${searchedText}, lower(${search})) > 0`,
-          status && isNotNull(users.suspendedAt),
-        ),
-      )
-      .orderBy(desc(users.createdAt))
-      .limit(MAX_LISTED_MEMBER_COUNT);
-    return { members: rows.map(convertToUser) };
+  const { database } = context;
+
+  router.registerRoute(memberRoutes.listMembers, async ({ query }) => {
+    const isMatch = and(
+      query.memberId === undefined ? undefined : eq(users.id, query.memberId),
+      query.status && isNotNull(users.suspendedAt),
+      matchSearchWords(query.search, [users.email, users.displayName]),
+    );
+    const [rows, totalCount] = await Promise.all([
+      database
+        .select()
+        .from(users)
+        .where(isMatch)
+        .orderBy(desc(users.createdAt), users.id)
+        .offset(query.offset ?? 0)
+        .limit(PAGE_SIZE),
+      database.$count(users, isMatch),
+    ]);
+    return { members: rows.map(convertToUser), totalCount };
   });
 
   router.registerRoute(memberRoutes.suspendMember, async ({ params, body, caller }) => ({

@@ -1,5 +1,6 @@
 import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq, gt, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { auditEntries } from '../../audit/tables';
 import type { Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
 import type { ServerModule } from '../../server-module';
@@ -43,7 +44,7 @@ export const accountHooks: ServerModule = {
     };
   },
 
-  // The events stay. Their notes go, since free text can identify its author.
+  // The events stay. Notes and moderators' reasons are erased, since free text can identify a member.
   async deleteAccountData(transaction, userId, { clock }) {
     await lockFeed(transaction, roadEventFeed);
     // Otherwise one person could vote, delete the account and register again, up to a majority.
@@ -63,6 +64,14 @@ export const accountHooks: ServerModule = {
       roadEventFeed,
       events.map((event) => event.id),
     );
+    const reportedEventIds = transaction
+      .select({ id: roadEvents.id })
+      .from(roadEvents)
+      .where(eq(roadEvents.reporterId, userId));
+    await transaction
+      .update(auditEntries)
+      .set({ reason: null })
+      .where(inArray(auditEntries.targetId, reportedEventIds));
   },
 
   async withdrawContributions(transaction, { userId, reason }, { clock }) {

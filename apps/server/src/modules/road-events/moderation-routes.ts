@@ -1,10 +1,11 @@
+import { PAGE_SIZE } from '@guide/core/paging';
 import {
   roadEventModerationRoutes as routes,
   type ModeratedRoadEvent,
   type RoadEventFilter,
 } from '@guide/core/road-events';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../../database';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { matchSearchWords, type Database } from '../../database';
 import type { Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
@@ -13,16 +14,13 @@ import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions'
 import { convertToPrivateRoadEvent } from './road-event-feed';
 import { roadEvents } from './tables';
 
-const PAGE_SIZE = 50;
-
 function matchFilter({ status, type, kind, reporterId, search }: RoadEventFilter): SQL | undefined {
-  const searchedText = sql`lower(concat_ws(' ', ${roadEvents.street}, ${roadEvents.settlement}))`;
   return and(
     status && eq(roadEvents.status, status),
     type && eq(roadEvents.type, type),
     kind && eq(roadEvents.isFixed, kind === 'fixed'),
     reporterId ? eq(roadEvents.reporterId, reporterId) : undefined,
-    search ? sql`strpos(${searchedText}, lower(${search})) > 0` : undefined,
+    matchSearchWords(search, [roadEvents.street, roadEvents.settlement]),
   );
 }
 

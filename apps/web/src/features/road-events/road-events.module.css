@@ -41,6 +41,12 @@
   }
 }
 
+/* Keeps a focused field and its error clear of the main action. */
+:root:has(.mainAction),
+.panel {
+  scroll-padding-bottom: 7rem;
+}
+
 .mainAction {
   position: sticky;
   bottom: 0;

@@ -25,17 +25,25 @@ export function EventFacts({ event }: { event: RoadEvent }) {
   const formatInstant = (timestamp?: string) => timestamp && formatDateTime(Date.parse(timestamp));
   const direction = event.heading === undefined ? 'both' : getCompassPoint(event.heading);
   return (
-    <Box component="dl" m={0}>
-      <Fact label={t('fields.direction')} value={t(`directions.${direction}`)} />
-      <Fact label={t('fields.speedLimit')} value={event.speedLimit && `${event.speedLimit} km/h`} />
-      <Fact
-        label={t(event.isFixed ? 'fields.knownSince' : 'fields.start')}
-        value={formatInstant(event.validFrom)}
-      />
-      <Fact label={t('fields.expiry')} value={formatInstant(event.validTo)} />
-      <Fact label={t('fields.lastConfirmed')} value={formatInstant(event.lastConfirmedAt)} />
-      <Fact label={t('fields.confirmations')} value={event.confirmations} />
-      <Fact label={t('fields.goneVotes')} value={event.goneVotes} />
-    </Box>
+    <div>
+      <Box component="dl" m={0}>
+        <Fact label={t('fields.direction')} value={t(`directions.${direction}`)} />
+        <Fact
+          label={t('fields.speedLimit')}
+          value={event.speedLimit && `${event.speedLimit} km/h`}
+        />
+        <Fact
+          label={t(event.isFixed ? 'fields.knownSince' : 'fields.start')}
+          value={formatInstant(event.validFrom)}
+        />
+        <Fact label={t('fields.expiry')} value={formatInstant(event.validTo)} />
+        <Fact label={t('fields.lastConfirmed')} value={formatInstant(event.lastConfirmedAt)} />
+        <Fact label={t('fields.confirmations')} value={event.confirmations} />
+        <Fact label={t('fields.goneVotes')} value={event.goneVotes} />
+      </Box>
+      <Text size="sm" c="dimmed" mt="xs">
+        {t('detail.timeZone')}
+      </Text>
+    </div>
   );
 }

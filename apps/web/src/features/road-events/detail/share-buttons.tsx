@@ -1,4 +1,4 @@
-import { Button, Group, TextInput } from '@mantine/core';
+import { Button, Stack, TextInput } from '@mantine/core';
 import { useClipboard } from '@mantine/hooks';
 import { Check, Link2, Smartphone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +13,9 @@ export function ShareButtons({ eventId }: { eventId: string }) {
   const url = `${window.location.origin}/${path}`;
   return (
     <>
-      <Group gap="xs">
+      <Stack gap="xs">
         <Button
-          variant="subtle"
-          px="xs"
+          variant="default"
           leftSection={clipboard.copied ? <Check size={18} /> : <Link2 size={18} />}
           onClick={() => clipboard.copy(url)}
         >
@@ -26,13 +25,12 @@ export function ShareButtons({ eventId }: { eventId: string }) {
           component="a"
           href={`${APP_URL_SCHEME}://${path}`}
           hiddenFrom="sm"
-          variant="subtle"
-          px="xs"
+          variant="default"
           leftSection={<Smartphone size={18} />}
         >
           {t('detail.openInApp')}
         </Button>
-      </Group>
+      </Stack>
       {clipboard.error && <TextInput label={t('detail.copyLink')} value={url} readOnly />}
     </>
   );

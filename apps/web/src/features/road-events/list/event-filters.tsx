@@ -33,6 +33,7 @@ export function EventFilters() {
         />
       )}
       <Checkbox.Group
+        size="md"
         label={t('filter.types')}
         value={filter.types}
         onChange={(types) => setFilter({ ...filter, types })}

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Traffic Guide',
   navigation: {
+    map: 'Map',
     account: 'Account',
     backOffice: 'Back office',
     privacy: 'Privacy',

@@ -37,6 +37,7 @@ export const roadEvents = {
     truncated: 'There are too many events at this time, so only the latest are shown.',
   },
   detail: {
+    timeZone: 'Times are Budapest time.',
     copyLink: 'Copy link',
     linkCopied: 'Link copied',
     openInApp: 'Open in the app',

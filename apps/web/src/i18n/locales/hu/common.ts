@@ -3,6 +3,7 @@ import type { common as en } from '../en/common';
 export const common: typeof en = {
   appName: 'Traffi Kalauz',
   navigation: {
+    map: 'Térkép',
     account: 'Fiók',
     backOffice: 'Moderálás',
     privacy: 'Adatvédelem',

@@ -38,6 +38,7 @@ export const roadEvents: typeof en = {
     truncated: 'Ekkor túl sok az esemény, ezért csak a legújabbak látszanak.',
   },
   detail: {
+    timeZone: 'Az időpontok budapesti idő szerint értendők.',
     copyLink: 'Link másolása',
     linkCopied: 'Link kimásolva',
     openInApp: 'Megnyitás az appban',
