@@ -13,6 +13,7 @@ import {
 test('a shop reaches a customer after approval, and its edit stays hidden until approved', async ({
   app: owner,
   page,
+  server,
   createApp,
   openBackOffice,
 }) => {
@@ -30,6 +31,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await openQueueItem(title);
     await clickButton(backOffice, 'Approve');
     await expect(backOffice.getByText('Nothing is waiting.')).toBeVisible();
+    await server.refreshFeeds();
   }
 
   await test.step('the owner creates the shop offline', async () => {
@@ -119,9 +121,11 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await getButton(page, /Rejected.*Add a phone number/).click();
     await getButton(page, 'Correct and resend').click();
     await fillFields(page, { Phone: '+1 202 555 0142' });
+    await expect(getVisibleText(page, 'Reason: Add a phone number')).toBeVisible();
     await getButton(page, 'Send for review').click();
     await expect(getButton(page, 'Shop changes')).toContainText('Pending');
 
+    await server.refreshFeeds();
     await customer.synchronize();
     await expect(getVisibleText(customer.page, 'Minden ruhára')).toBeVisible();
     await expect(getVisibleText(customer.page, 'Csak kabátokra')).toBeHidden();
@@ -134,6 +138,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await clickButton(page, 'End promotion');
     await expect(getVisibleText(page, 'Nothing is running')).toBeVisible();
 
+    await server.refreshFeeds();
     await customer.synchronize();
     await expect(getVisibleText(customer.page, 'Csak kabátokra')).toBeVisible();
     await expect(getVisibleText(customer.page, 'Tavaszi vásár')).toBeHidden();

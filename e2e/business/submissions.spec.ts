@@ -19,6 +19,7 @@ async function approveItems(server: Backend['server'], type: 'event' | 'claim'):
   const moderator = await server.createMember({ role: 'moderator' });
   const { items } = await moderator.api.request(moderationRoutes.listQueue, { query: { type } });
   for (const { id } of items) await approveSubmission(moderator, id);
+  await server.refreshFeeds();
 }
 
 async function withdrawSubmission(page: Page): Promise<void> {
@@ -56,6 +57,7 @@ test('a submitted attraction is pending for its author and not public @acceptanc
       route.request().method() === 'GET' ? route.abort() : route.continue(),
     );
     await row.click();
+    await expect(page.getByRole('dialog')).toContainText('Only you and the moderators');
     await expectNoSeriousAxeViolations(page);
     await getButton(page, 'Edit').click();
     await fillFields(page, { Name: 'Rejtett kilátó és kert' });

@@ -8,6 +8,7 @@ import { Chip, ChipRow, EmptyState, SearchField, Section, useAsyncAction } from 
 import { openPlace } from '../places';
 import { filterFeedItems, type FeedItem } from './promotion-feed';
 import { PromotionRow } from './promotion-row';
+import { ShopThumbnail } from './shop-thumbnail';
 
 type FeedFilter = 'preferred' | 'all' | PromotionCategory;
 
@@ -89,6 +90,7 @@ export function PromotionList({
           renderItem={({ item: { promotion, place, distanceMeters } }) => (
             <PromotionRow
               promotion={promotion}
+              leading={<ShopThumbnail place={place} promotion={promotion} />}
               subtitle={
                 showsDistance ? `${place.name} · ${formatDistance(distanceMeters)}` : place.name
               }

@@ -1,6 +1,7 @@
 import { getPromotionEndMs, type PromotionContent } from '@guide/core/promotions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
 import { ListRow, Text } from '../../ui';
 import { PromotionKey } from './promotion-key';
@@ -8,28 +9,39 @@ import { PromotionKey } from './promotion-key';
 interface PromotionRowProps {
   promotion: PromotionContent;
   subtitle?: string;
+  /** Replaces the symbol of the category. */
+  leading?: ReactNode;
+  /** Shown below the texts. */
+  badge?: ReactNode;
   /** A control at the end of a row that has no `onPress`. */
   action?: ReactNode;
   onPress?: () => void;
 }
 
-export function PromotionRow({ promotion, subtitle, action, onPress }: PromotionRowProps) {
+export function PromotionRow({
+  promotion,
+  subtitle,
+  leading,
+  badge,
+  action,
+  onPress,
+}: PromotionRowProps) {
   const { t } = useTranslation('promotions');
   const { formatDate, formatNumber } = useFormatter();
   const { title, description, category, discountPercent } = promotion;
   return (
     <ListRow
       title={title}
-      leading={<PromotionKey category={category} />}
+      leading={leading ?? <PromotionKey category={category} />}
       trailing={
-        <>
+        <View style={styles.trailing}>
           {discountPercent !== undefined && (
             <Text variant="heading" color="primary" isTabular>
               −{formatNumber(discountPercent, Number.isInteger(discountPercent) ? 0 : 1)}%
             </Text>
           )}
           {action}
-        </>
+        </View>
       }
       onPress={onPress}
     >
@@ -46,6 +58,9 @@ export function PromotionRow({ promotion, subtitle, action, onPress }: Promotion
       <Text variant="caption" weight="medium" color="primary">
         {t('validTo', { date: formatDate(getPromotionEndMs(promotion) - 1) })}
       </Text>
+      {badge}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ trailing: { alignItems: 'center' } });

@@ -64,10 +64,10 @@ function ClaimForm({ place, original }: { place: Place; original: OwnSubmission 
     <SubmissionForm
       title={t('business:claim.title')}
       form={form}
+      original={original}
       createDraft={({ evidence }) => ({
         content: { type: 'claim', placeId: place.id, evidence },
         title: name,
-        replacesId: original?.id,
       })}
       statusHref="/business"
     >

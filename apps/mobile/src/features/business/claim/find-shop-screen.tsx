@@ -35,7 +35,9 @@ function ShopSearch() {
       searchText,
       radiusMeters: Infinity,
       limit: MAX_RESULT_COUNT,
-      predicate: isClaimable,
+      // Car parks outnumber the shops nearby, so they appear only in a search.
+      predicate: (place) =>
+        isClaimable(place) && (searchText !== '' || place.category !== 'carpark'),
       signal,
     }),
   );

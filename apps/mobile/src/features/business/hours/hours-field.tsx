@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, FormTextField, ListRow, Section, SectionHeading, Text } from '../../../ui';
+import {
+  Button,
+  FormTextField,
+  ListRow,
+  Section,
+  SectionHeading,
+  Text,
+  useToast,
+} from '../../../ui';
 import { HoursSheet, type HoursSelection } from './hours-sheet';
 import { useDayName } from './use-day-name';
 import {
@@ -18,7 +26,8 @@ const WORKING_DAYS: HoursSelection = { days: ['Mo', 'Tu', 'We', 'Th', 'Fr'] };
 
 /** Binds `hours` of the enclosing form: day by day, or as text when a week cannot express them. */
 export function HoursField() {
-  const { t } = useTranslation('business');
+  const { t } = useTranslation(['business', 'common']);
+  const showToast = useToast();
   const { control, setValue } = useFormContext<{ hours: string }>();
   const text = useWatch({ control, name: 'hours' });
   const hours = parseWeeklyHours(text);
@@ -29,6 +38,14 @@ export function HoursField() {
     setValue('hours', formatWeeklyHours(nextHours), { shouldDirty: true, shouldValidate: true });
     setIsTextMode(false);
     setSelection(null);
+  }
+
+  function clearHours(previousHours: WeeklyHours): void {
+    saveHours({});
+    showToast({
+      message: t('hours.cleared'),
+      action: { label: t('common:actions.undo'), onPress: () => saveHours(previousHours) },
+    });
   }
 
   return (
@@ -50,7 +67,7 @@ export function HoursField() {
               label={t('hours.editText')}
               onPress={() => setIsTextMode(true)}
             />
-            <Button variant="text" label={t('hours.clear')} onPress={() => saveHours({})} />
+            <Button variant="text" label={t('hours.clear')} onPress={() => clearHours(hours)} />
           </Section>
         </>
       ) : (

@@ -1,15 +1,15 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CardProgram } from '@guide/core/club';
-import { SectionHeading, SwitchRow } from '../../../ui';
+import { Banner, Section, SectionHeading, SwitchRow } from '../../../ui';
 import type { ListingFormValues } from './listing-form-schema';
 
 export function AcceptedCardsField({ programs }: { programs: readonly CardProgram[] }) {
-  const { t } = useTranslation('places');
-  const { value: acceptedIds, onChange } = useController<
-    ListingFormValues,
-    'acceptedCardProgramIds'
-  >({ name: 'acceptedCardProgramIds' }).field;
+  const { t } = useTranslation(['places', 'business']);
+  const { field, fieldState } = useController<ListingFormValues, 'acceptedCardProgramIds'>({
+    name: 'acceptedCardProgramIds',
+  });
+  const { value: acceptedIds, onChange } = field;
   if (programs.length === 0) return null;
   return (
     <>
@@ -27,6 +27,11 @@ export function AcceptedCardsField({ programs }: { programs: readonly CardProgra
           }
         />
       ))}
+      {fieldState.error && (
+        <Section>
+          <Banner tone="danger" message={t('business:discount.tooManyCards')} />
+        </Section>
+      )}
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
   CategoryField,
   LocationFields,
   SubmissionForm,
+  type OwnSubmission,
   type SubmissionDraft,
 } from '../../submissions';
 import { BUSINESS_CATEGORIES } from '../business-categories';
@@ -26,10 +27,10 @@ interface ListingFormProps {
   initialListing: Listing;
   /** The live place that the form revises. Omitted for a new shop. */
   placeId?: string;
-  replacesId?: string;
+  original?: OwnSubmission | null;
 }
 
-export function ListingForm({ initialListing, placeId, replacesId }: ListingFormProps) {
+export function ListingForm({ initialListing, placeId, original = null }: ListingFormProps) {
   const { t } = useTranslation(['business', 'submissions']);
   const programs = useStore(useRuntime().publicData.cardPrograms.store, (state) => state.records);
   const [pickedPhotosById, setPickedPhotosById] = useState<Record<string, string>>({});
@@ -49,7 +50,6 @@ export function ListingForm({ initialListing, placeId, replacesId }: ListingForm
     return {
       content: placeId ? { type: 'revision', placeId, listing } : { type: 'listing', listing },
       title: listing.name,
-      replacesId,
       pickedPhotosById,
     };
   }
@@ -58,9 +58,10 @@ export function ListingForm({ initialListing, placeId, replacesId }: ListingForm
     <SubmissionForm
       title={t(placeId ? 'listing.editTitle' : 'listing.createTitle')}
       form={form}
+      original={original}
       createDraft={createDraft}
       statusHref={placeId ? getShopHref(placeId) : '/business'}
-      requiresChange={Boolean(placeId) && !replacesId}
+      requiresChange={Boolean(placeId) && !original}
     >
       <Section>
         <Text variant="caption" color="textMuted">

@@ -19,7 +19,7 @@ export function ListingScreen() {
         <ListingForm
           initialListing={original.content.listing}
           placeId={placeId}
-          replacesId={original.id}
+          original={original}
         />
       );
     }

@@ -51,6 +51,7 @@ function BusinessOverview() {
           <EmptyState icon={Store} title={t('empty.title')} message={t('empty.message')} />
         }
       />
+      <SubmissionList title={t('sections.unpublished')} submissions={openSubmissions} />
       {shops.length > 0 && <SectionHeading title={t('sections.shops')} />}
       {shops.map((shop) => (
         <ShopRow
@@ -59,7 +60,6 @@ function BusinessOverview() {
           onPress={() => router.push(getShopHref(shop.place.id))}
         />
       ))}
-      <SubmissionList title={t('sections.unpublished')} submissions={openSubmissions} />
     </Screen>
   );
 }

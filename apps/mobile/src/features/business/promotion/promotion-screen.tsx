@@ -47,10 +47,10 @@ function PromotionForm({ original }: { original: OwnSubmission | null }) {
     <SubmissionForm
       title={t('promotion.title')}
       form={form}
+      original={original}
       createDraft={(promotion) => ({
         content: { type: 'promotion', placeId, promotion },
         title: promotion.title,
-        replacesId: original?.id,
       })}
       statusHref={getShopHref(placeId)}
     >

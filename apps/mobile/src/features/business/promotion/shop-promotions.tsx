@@ -4,7 +4,15 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { IconButton, Section, SectionHeading, Text, useAsyncAction, useConfirm } from '../../../ui';
+import {
+  Badge,
+  IconButton,
+  Section,
+  SectionHeading,
+  Text,
+  useAsyncAction,
+  useConfirm,
+} from '../../../ui';
 import { PromotionRow, usePlacePromotions } from '../../promotions';
 import { SubmissionList, type OwnSubmission } from '../../submissions';
 
@@ -43,6 +51,7 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
         <PromotionRow
           key={promotion.id}
           promotion={promotion}
+          badge={<Badge tone="success" label={t('shop.live')} />}
           action={
             <IconButton
               icon={CircleX}

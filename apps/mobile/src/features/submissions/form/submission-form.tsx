@@ -3,12 +3,16 @@ import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Button, Screen, Text, useAsyncAction, useDiscardGuard } from '../../../ui';
+import { Button, Screen, Section, Text, useAsyncAction, useDiscardGuard } from '../../../ui';
+import { SubmissionStatus } from '../list/submission-status';
+import type { OwnSubmission } from '../own-submission';
 import type { SubmissionDraft } from '../service/submission-service';
 
 interface SubmissionFormProps<TValues extends FieldValues, TOutput> {
   title: string;
   form: UseFormReturn<TValues, unknown, TOutput>;
+  /** The submission that the form corrects and replaces. */
+  original: OwnSubmission | null;
   createDraft: (values: TOutput) => SubmissionDraft;
   /** The screen that shows the status of the submission. */
   statusHref: Href;
@@ -21,6 +25,7 @@ interface SubmissionFormProps<TValues extends FieldValues, TOutput> {
 export function SubmissionForm<TValues extends FieldValues, TOutput>({
   title,
   form,
+  original,
   createDraft,
   statusHref,
   requiresChange,
@@ -33,7 +38,7 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
 
   const submission = useAsyncAction(
     form.handleSubmit(async (values) => {
-      await submissions.submitDraft(createDraft(values));
+      await submissions.submitDraft({ ...createDraft(values), replacesId: original?.id });
       disableGuard();
       router.dismissTo(statusHref);
       // The moderator's decision arrives as a notification.
@@ -62,6 +67,11 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
         </>
       }
     >
+      {original && (
+        <Section>
+          <SubmissionStatus {...original} />
+        </Section>
+      )}
       <FormProvider {...form}>{children}</FormProvider>
     </Screen>
   );

@@ -26,8 +26,9 @@ export function getSubjectHref(
   { id, content, status }: OwnSubmission,
   timeMs: number,
 ): Href | null {
+  const isAboutPublicPlace = content.type === 'claim' || content.type === 'wrongInfo';
+  if (status !== 'approved' && !isAboutPublicPlace) return null;
   if ('placeId' in content) return { pathname: '/places/[id]', params: { id: content.placeId } };
-  if (status !== 'approved') return null;
   if (content.type === 'event' && Date.parse(content.event.endAt) <= timeMs) return null;
   return 'roadEventId' in content
     ? { pathname: '/road-events/[id]', params: { id: content.roadEventId } }

@@ -54,7 +54,7 @@ function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
   return (
     <BottomSheet
       isOpen
-      title={title || t(`types.${content.type}`)}
+      title={(content.type !== 'promotion' && title) || t(`types.${content.type}`)}
       onClose={onClose}
       footer={
         <>

@@ -48,11 +48,8 @@ function ProposalForm({ original }: { original: OwnSubmission | null }) {
     <SubmissionForm
       title={t('proposal.title')}
       form={form}
-      createDraft={(content) => ({
-        content,
-        title: form.getValues('name'),
-        replacesId: original?.id,
-      })}
+      original={original}
+      createDraft={(content) => ({ content, title: form.getValues('name') })}
       statusHref="/submissions"
     >
       <Section>

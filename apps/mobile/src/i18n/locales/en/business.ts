@@ -38,6 +38,7 @@ export const business = {
     dayHint: 'Tap a day to change its hours.',
     editText: 'Write as text',
     clear: 'Clear hours',
+    cleared: 'Opening hours cleared.',
     text: 'Hours in your own words',
     textHint:
       'For seasonal or irregular hours. With free text, the shop is not listed under “Open now”.',
@@ -64,6 +65,7 @@ export const business = {
     title: 'Standing discount',
     terms: 'Discount terms (optional)',
     termsHint: 'Who gets it, and on what.',
+    tooManyCards: 'Too many cards are selected. Turn some of them off.',
   },
   claim: {
     find: 'Find your shop',
@@ -87,7 +89,7 @@ export const business = {
     categoryHint: 'Only customers who follow this category are notified.',
     categoryRequired: 'Choose a category.',
     validTo: 'Last day',
-    validToRequired: 'Choose the last day.',
+    validToRequired: 'Choose today or a later day.',
     terms: 'Details and terms (optional)',
     end: 'End promotion',
     endQuestion: 'End this promotion now?',

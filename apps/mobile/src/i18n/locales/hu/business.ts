@@ -40,6 +40,7 @@ export const business: typeof en = {
     dayHint: 'A módosításhoz koppints egy napra.',
     editText: 'Megadás szöveggel',
     clear: 'Törlés',
+    cleared: 'Nyitvatartás törölve.',
     text: 'Nyitvatartás a saját szavaiddal',
     textHint:
       'Szezonális vagy változó nyitvatartáshoz. Szabad szöveggel az üzlet nem jelenik meg a most nyitva tartók között.',
@@ -69,6 +70,7 @@ export const business: typeof en = {
     title: 'Állandó kedvezmény',
     terms: 'Feltételek (nem kötelező)',
     termsHint: 'Kinek jár, és mire érvényes.',
+    tooManyCards: 'Túl sok kártyát jelöltél meg. Kapcsolj ki néhányat.',
   },
   claim: {
     find: 'Üzletem megkeresése',
@@ -92,10 +94,10 @@ export const business: typeof en = {
     categoryHint: 'Csak a kategória követői kapnak értesítést.',
     categoryRequired: 'Válassz kategóriát.',
     validTo: 'Utolsó nap',
-    validToRequired: 'Válaszd ki az utolsó napot.',
+    validToRequired: 'Válaszd a mai vagy egy későbbi napot.',
     terms: 'Részletek és feltételek (nem kötelező)',
     end: 'Akció lezárása',
     endQuestion: 'Lezárod most az akciót?',
-    endMessage: '„{{title}}” eltűnik az akciók közül és az oldaladról.',
+    endMessage: 'Eltűnik az akciók közül és az oldaladról: „{{title}}”.',
   },
 };

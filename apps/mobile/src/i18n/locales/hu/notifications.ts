@@ -5,7 +5,7 @@ export const notifications: typeof en = {
   denied: {
     title: 'Az értesítések le vannak tiltva',
     message:
-      'A választásaid megmaradnak, de a telefon addig nem mutat értesítést, amíg nem engedélyezed a beállításaiban.',
+      'Amit itt beállítasz, megmarad, de értesítést csak akkor kapsz, ha a telefon beállításaiban engedélyezed.',
   },
   undetermined: {
     message: 'Az értesítések megjelenítéséhez az engedélyedre van szükség.',

@@ -10,7 +10,7 @@ export const promotions: typeof en = {
   filters: { preferred: 'Neked', all: 'Összes' },
   validTo: 'Utolsó nap: {{date}}',
   preferences: 'Kategóriák kiválasztása',
-  optIn: 'Értesítést kérek az új akciókról',
+  optIn: 'Értesítést kérek',
   noMatch: 'Nincs ilyen akció',
   showAll: 'Minden kategória mutatása',
   empty: {

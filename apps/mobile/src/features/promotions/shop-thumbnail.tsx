@@ -1,0 +1,38 @@
+import { formatPhotoUrl } from '@guide/core/photos';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../hooks/use-runtime';
+import { createThemedStyles, RADIUS } from '../../ui';
+import type { FeedItem } from './promotion-feed';
+import { PromotionKey } from './promotion-key';
+
+/** The shop's cover photo. The category's symbol shows while there is none, or it cannot load. */
+export function ShopThumbnail({ place, promotion }: Pick<FeedItem, 'place' | 'promotion'>) {
+  const styles = useStyles();
+  const { apiUrl } = useRuntime().platform;
+  const photoId = place.photos?.[0];
+  return (
+    <View aria-hidden style={styles.frame}>
+      <PromotionKey category={promotion.category} />
+      {photoId && (
+        <Image
+          source={formatPhotoUrl(apiUrl, photoId, 'thumbnail')}
+          recyclingKey={photoId}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+}));
