@@ -2,7 +2,13 @@ import type { PublicFeedRoute } from '@guide/core/feeds';
 import { parkingRoutes } from '@guide/core/parking';
 import { placeRoutes } from '@guide/core/places';
 import { roadEventRoutes } from '@guide/core/road-events';
-import { listPublicRecords } from '@guide/server/test';
+import {
+  createListing,
+  findPublicRecord,
+  listPublicRecords,
+  publishContent,
+  publishListing,
+} from '@guide/server/test';
 import type { Page } from '@playwright/test';
 import { expect, expectNoSeriousAxeViolations } from '../fixtures';
 import type { Backend } from '../support/backend';
@@ -136,4 +142,34 @@ test('a moderator previews and imports car parks, then edits a tariff', async ({
   await submitDialog(page);
 
   expect((await findCarPark())?.carPark).toEqual({ tariffPerHour: 650 });
+});
+
+test("a place edit is merged with an owner's concurrent change", async ({
+  openBackOffice,
+  server,
+}) => {
+  const owner = await server.createMember();
+  const otherModerator = await server.createMember({ role: 'moderator' });
+  const placeId = await publishListing(owner, otherModerator, { discountPercent: 5 });
+  const page = await openBackOffice();
+  await openSection(page, 'Places');
+  await clickRowButton(page, 'Fűzfa Divat', 'Edit');
+  await fillDialog(page, { 'Opening hours': 'Mo-Su 08:00-12:00' });
+  await expect(page.getByText('08:00–12:00')).toHaveCount(7);
+  await page.keyboard.press('Escape');
+  const confirmation = page.getByRole('dialog', { name: 'Discard your changes?' });
+  await confirmation.getByRole('button', { name: 'Cancel' }).click();
+  await expect(confirmation).toBeHidden();
+
+  const listing = createListing({ phone: '+36 1 555 0100' });
+  await publishContent(owner, otherModerator, { type: 'revision', placeId, listing });
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Someone changed this meanwhile.')).toBeVisible();
+  await expect(page.getByLabel('Phone')).toHaveValue(listing.phone);
+  await expect(page.getByLabel('Discount (%)')).toHaveValue('');
+  await submitDialog(page);
+
+  const place = await findPublicRecord(server, placeRoutes.listChanges, placeId);
+  expect(place).toMatchObject({ phone: listing.phone, hours: 'Mo-Su 08:00-12:00' });
+  expect(place).not.toHaveProperty('discountPercent');
 });

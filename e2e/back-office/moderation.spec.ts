@@ -79,6 +79,32 @@ test.describe('with the demo content', () => {
     await clickButton(page, 'Magyar');
     await expect(getRow(page, 'Beküldés jóváhagyva')).toHaveCount(3);
   });
+
+  test('every section fits a phone, and a list keeps its page after a reload', async ({
+    openBackOffice,
+  }) => {
+    const page = await openBackOffice({
+      viewport: { width: 360, height: 640 },
+      colorScheme: 'dark',
+    });
+    const navigation = page.getByRole('navigation', { name: 'Back office' });
+    await expect(navigation).toBeVisible();
+
+    for (const link of await navigation.getByRole('link', { includeHidden: true }).all()) {
+      await clickButton(page, 'Menu');
+      await link.click();
+      await expect(link).toHaveAttribute('aria-current', 'page');
+      await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
+      expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
+      await expectNoSeriousAxeViolations(page);
+    }
+
+    await page.goto('/back-office/places?category=carpark');
+    await clickButton(page, 'Next page');
+    await expect(page).toHaveURL(/offset=50/);
+    await page.reload();
+    await expect(page.getByText(/^51–100 of 5\d\d$/)).toBeVisible();
+  });
 });
 
 test('a moderator removes a report, suspends its author and sends a card', async ({

@@ -196,6 +196,7 @@ CREATE TABLE "places" (
 	"address" text NOT NULL,
 	"source" text NOT NULL,
 	"brand" text,
+	"search_terms" text,
 	"description" text,
 	"phone" text,
 	"website" text,

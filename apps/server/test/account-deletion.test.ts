@@ -3,7 +3,7 @@ import { accountRoutes, authRoutes, memberRoutes } from '@guide/core/accounts';
 import { cardRequestRoutes } from '@guide/core/club';
 import { moderationRoutes, placeModerationRoutes } from '@guide/core/moderation';
 import { placeRoutes } from '@guide/core/places';
-import { roadEventRoutes } from '@guide/core/road-events';
+import { roadEventModerationRoutes, roadEventRoutes } from '@guide/core/road-events';
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { photos } from '../src/modules/photos/tables';
@@ -16,6 +16,7 @@ import {
 } from './business-fixtures';
 import { loadSampleDataset } from './load-sample-dataset';
 import { PERSONAL_DATA, prepareMemberActivity } from './member-activity';
+import { createRoadEventClient } from './road-event-client';
 import { startTestServer, type TestMember } from './test-server';
 
 const server = await startTestServer();
@@ -107,8 +108,14 @@ describe('account deletion', () => {
     expect(items).toMatchObject([{ roadEvent: { id: ids.report } }]);
   });
 
-  it('erases a suspension from the audit log', async () => {
-    const { user, api } = await server.createMember();
+  it('erases the reasons of a removed report and a suspension from the audit log', async () => {
+    const member = await server.createMember();
+    const { user, api } = member;
+    const event = await createRoadEventClient(server).sendReport({ type: 'accident' }, member);
+    await moderator.api.request(roadEventModerationRoutes.removeEvent, {
+      params: { id: event.id },
+      body: { reason: `False report by ${user.email}` },
+    });
     await moderator.api.request(memberRoutes.suspendMember, {
       params: { id: user.id },
       body: { reason: `Spam from ${user.email}` },

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { moderationRoutes, submissionRoutes, type SubmissionContent } from '@guide/core/moderation';
+import { cardRequestRoutes } from '@guide/core/club';
+import {
+  auditRoutes,
+  moderationRoutes,
+  placeModerationRoutes,
+  submissionRoutes,
+  type SubmissionContent,
+} from '@guide/core/moderation';
 import { photoRoutes } from '@guide/core/photos';
-import { placeModerationRoutes } from '@guide/core/places';
 import { promotionRoutes } from '@guide/core/promotions';
 import { DAY_MS } from '@guide/core/time';
 import {
@@ -72,6 +78,13 @@ export const BUSINESS_SAMPLES = [
     return { params: { id, variant: 'full' as const } };
   }),
   defineSample(placeModerationRoutes.searchPlaces, () => ({ query: { search: 'patika' } })),
+  defineSample(moderationRoutes.listQueue, () => ({ query: { search: 'divat', offset: 0 } })),
+  defineSample(auditRoutes.listEntries, () => ({ query: { search: 'divat', offset: 0 } })),
+  defineSample(promotionRoutes.listPromotions, () => ({ query: { search: 'divat', offset: 0 } })),
+  defineSample(cardRequestRoutes.exportRequests, () => ({ body: { search: 'utca' } })),
+  defineSample(placeModerationRoutes.getPlace, async (context) => ({
+    params: { id: await publishShop(context) },
+  })),
   defineSample(placeModerationRoutes.savePlace, () => ({
     params: { id: randomUUID() },
     body: { ...createListing({ category: 'carpark' }), carPark: { tariffPerHour: 600 } },

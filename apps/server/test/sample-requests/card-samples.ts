@@ -60,7 +60,7 @@ export const CARD_SAMPLES = [
   defineSample(cardRequestRoutes.createRequest, () => ({
     body: { id: randomUUID(), ...REQUEST_CONTENT },
   })),
-  defineSample(cardRequestRoutes.listRequests, () => ({ query: { status: 'requested' as const } })),
+  defineSample(cardRequestRoutes.listRequests, () => ({ query: { status: 'sent' as const } })),
   defineSample(cardRequestRoutes.decideRequest, async (context) => {
     const id = randomUUID();
     await context.member.api.request(cardRequestRoutes.createRequest, {

@@ -36,7 +36,13 @@ export function registerListRoutes(router: Router, { database }: ServerContext):
     const isMatch = and(
       eq(places.status, status),
       category && (category === 'event' ? isNotNull(places.event) : eq(places.category, category)),
-      matchSearchWords(search, [places.name, places.brand, places.address, users.email]),
+      matchSearchWords(search, [
+        places.name,
+        places.brand,
+        places.address,
+        places.searchTerms,
+        users.email,
+      ]),
     );
     const [rows, [matches]] = await Promise.all([
       database

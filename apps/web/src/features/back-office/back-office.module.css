@@ -16,15 +16,35 @@
 }
 
 .navigation {
-  display: flex;
-  overflow-x: auto;
   border-bottom: var(--hairline);
 }
 
-.navigation > a {
-  flex: none;
-  width: auto;
+.navigation :is(a, button) {
   min-height: 44px;
+  padding-inline: var(--mantine-spacing-md);
+  outline-offset: -2px;
+}
+
+.itemDetails {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--mantine-spacing-md);
+  align-items: flex-start;
+}
+
+.itemDetails > * {
+  flex: 3 1 24rem;
+  min-width: 0;
+}
+
+.itemDetails > .mapFrame {
+  flex: 2 1 17rem;
+}
+
+.mapSearch {
+  position: absolute;
+  inset: var(--mantine-spacing-sm) 4.25rem auto var(--mantine-spacing-sm);
+  z-index: 2;
 }
 
 .typeFilter {
@@ -138,7 +158,7 @@
 
 @media (min-width: 48em) {
   .dataTable td[data-label] {
-    min-width: 9rem;
+    min-width: 7rem;
   }
 
   .dataTable [data-numeric] {
@@ -158,6 +178,12 @@
   }
 }
 
+@media (width < 62em) {
+  .sectionLinks[data-expanded='false'] {
+    display: none;
+  }
+}
+
 @media (min-width: 62em) {
   .workspace {
     grid-template-columns: 14rem minmax(0, 1fr);
@@ -165,14 +191,18 @@
   }
 
   .navigation {
-    flex-direction: column;
-    padding-block: var(--mantine-spacing-sm);
     border-right: var(--hairline);
     border-bottom: none;
   }
 
+  .sectionLinks {
+    position: sticky;
+    top: 0;
+    padding-block: var(--mantine-spacing-sm);
+  }
+
   .queue {
-    grid-template-columns: 18rem minmax(0, 1fr);
+    grid-template-columns: 15rem minmax(0, 1fr);
   }
 
   .queueList {

@@ -1,8 +1,8 @@
 import { memberRoutes, type User } from '@guide/core/accounts';
 import { Badge, Button, Group } from '@mantine/core';
-import { useState } from 'react';
+import { X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Link, useSearchParams } from 'react-router';
+import { Link } from 'react-router';
 import { api } from '../../api';
 import { useFormatter } from '../../i18n/use-language';
 import { QueryState } from '../../ui';
@@ -11,8 +11,10 @@ import {
   ActionButton,
   DataTable,
   FilterSelect,
+  Pager,
   SearchInput,
   SectionPage,
+  useListFilter,
   useRouteQuery,
 } from './shared';
 
@@ -21,6 +23,24 @@ function MemberActions({ member: { id, email, role, suspensionReason } }: { memb
   const params = { id };
   return (
     <>
+      {role === 'business' && (
+        <Button
+          component={Link}
+          to={`/back-office/places?search=${encodeURIComponent(email)}`}
+          variant="light"
+          size="sm"
+        >
+          {t('members.shops')}
+        </Button>
+      )}
+      <Button
+        component={Link}
+        to={`/back-office/road-events?reporterId=${id}`}
+        variant="light"
+        size="sm"
+      >
+        {t('members.reports')}
+      </Button>
       {suspensionReason !== undefined && (
         <ActionButton
           label={t('members.reinstate')}
@@ -35,14 +55,6 @@ function MemberActions({ member: { id, email, role, suspensionReason } }: { memb
           sendRequest={(body) => api.request(memberRoutes.suspendMember, { params, body })}
         />
       )}
-      <Button
-        component={Link}
-        to={`/back-office/road-events?reporterId=${id}`}
-        variant="light"
-        size="sm"
-      >
-        {t('members.reports')}
-      </Button>
     </>
   );
 }
@@ -50,56 +62,68 @@ function MemberActions({ member: { id, email, role, suspensionReason } }: { memb
 export function MembersPage() {
   const { t } = useTranslation('backOffice');
   const { formatDate } = useFormatter();
-  const [searchParams, setSearchParams] = useSearchParams();
-  const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<'suspended'>();
-  const query = useRouteQuery(memberRoutes.listMembers, {
-    query: { search: searchParams.get('memberId') ?? search, status },
-  });
-
-  function applySearch(changes: { search: string }): void {
-    setSearch(changes.search);
-    setSearchParams({}, { replace: true });
-  }
+  const [filter, updateFilter] = useListFilter(memberRoutes.listMembers);
+  const query = useRouteQuery(memberRoutes.listMembers, { query: filter });
 
   return (
-    <SectionPage title={t('members.title')} description={t('members.description')}>
-      <Group>
-        <SearchInput label={t('members.search')} value={search} onChange={applySearch} />
+    <SectionPage title={t('members.title')}>
+      <Group align="flex-end">
+        <SearchInput
+          label={t('members.search')}
+          value={filter.search}
+          onChange={({ search }) => updateFilter({ search, memberId: undefined })}
+        />
         <FilterSelect
           label={t('fields.status')}
           labelsByValue={{ suspended: t('members.suspended') }}
-          value={status}
-          onChange={setStatus}
+          value={filter.status}
+          onChange={(status) => updateFilter({ status, memberId: undefined })}
         />
+        {filter.memberId && (
+          <Button
+            variant="light"
+            leftSection={<X size={18} />}
+            onClick={() => updateFilter({ memberId: undefined })}
+          >
+            {t('members.showAll')}
+          </Button>
+        )}
       </Group>
       <QueryState query={query}>
-        {({ members }) => (
-          <DataTable
-            rows={members}
-            columns={[
-              {
-                header: t('fields.email'),
-                renderCell: ({ email }) => email,
-                renderDetail: ({ displayName }) => displayName,
-              },
-              {
-                header: t('fields.status'),
-                renderCell: ({ role, suspensionReason }) =>
-                  suspensionReason ? (
-                    <Badge color="danger">{t('members.suspended')}</Badge>
-                  ) : (
-                    t(`members.roles.${role}`)
-                  ),
-                renderDetail: ({ suspensionReason }) => suspensionReason,
-              },
-              {
-                header: t('members.joined'),
-                renderCell: ({ createdAt }) => formatDate(Date.parse(createdAt)),
-              },
-            ]}
-            renderActions={(member) => <MemberActions member={member} />}
-          />
+        {({ members, totalCount }) => (
+          <>
+            <DataTable
+              rows={members}
+              columns={[
+                {
+                  header: t('fields.email'),
+                  renderCell: ({ email }) => email,
+                  renderDetail: ({ displayName }) => displayName,
+                },
+                {
+                  header: t('fields.status'),
+                  renderCell: ({ role, suspensionReason }) =>
+                    suspensionReason ? (
+                      <Badge color="danger">{t('members.suspended')}</Badge>
+                    ) : (
+                      t(`members.roles.${role}`)
+                    ),
+                  renderDetail: ({ suspensionReason }) => suspensionReason,
+                },
+                {
+                  header: t('members.joined'),
+                  renderCell: ({ createdAt }) => formatDate(Date.parse(createdAt)),
+                },
+              ]}
+              renderActions={(member) => <MemberActions member={member} />}
+            />
+            <Pager
+              offset={filter.offset}
+              rowCount={members.length}
+              totalCount={totalCount}
+              onChange={updateFilter}
+            />
+          </>
         )}
       </QueryState>
     </SectionPage>

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MovablePin, useMap } from '../../../map';
-import { HeadingArrow, MapFrame } from '../shared';
+import { HeadingArrow, MapFrame, MapSearch } from '../shared';
 import { NumberField } from './fields';
 
 /** Six decimal places are about 10 cm. */
@@ -44,6 +44,7 @@ export function PositionFields({
     <>
       <div>
         <MapFrame initialCenter={position}>
+          <MapSearch />
           <MovablePin kind={kind} value={position} onChange={setPosition} />
           {position && <PinFollower position={position} />}
           {position && typeof headingDegrees === 'number' && (

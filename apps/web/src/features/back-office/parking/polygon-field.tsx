@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { MapFrame } from '../shared';
+import { MapFrame, MapSearch } from '../shared';
 import { createPolygons, listVertices, PolygonEditor, type Polygons } from './polygon-editor';
 
 const geometrySchema = z.union([
@@ -58,6 +58,7 @@ export function PolygonField({ control }: { control: Control<ParkingZoneInput> }
         error={fieldState.error && t('zones.invalidBoundary')}
       >
         <MapFrame>
+          {isDrawing && <MapSearch />}
           {/* A new key fits the view to pasted geometry. */}
           <PolygonEditor
             key={geometryJson}

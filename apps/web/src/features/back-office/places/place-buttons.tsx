@@ -10,11 +10,22 @@ interface PlaceButtonProps extends Partial<Omit<DialogButtonProps, 'children'>> 
   place: Pick<Place, 'id' | 'name'>;
 }
 
-export function EditPlaceButton({ place: { id, name }, ...buttonProps }: PlaceButtonProps) {
+export function EditPlaceButton({
+  place: { id, name },
+  reportText,
+  ...buttonProps
+}: PlaceButtonProps & { reportText?: string }) {
   const { t } = useTranslation('backOffice');
   return (
     <DialogButton label={t('actions.edit')} {...buttonProps}>
-      {(onClose) => <EditPlaceDialog id={id} title={name || t('unnamed')} onClose={onClose} />}
+      {(onClose) => (
+        <EditPlaceDialog
+          id={id}
+          reportText={reportText}
+          title={name || t('unnamed')}
+          onClose={onClose}
+        />
+      )}
     </DialogButton>
   );
 }

@@ -7,9 +7,11 @@ import {
 } from '@guide/core/places';
 import { Modal } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { api, getProblemCode } from '../../../api';
 import { ErrorAlert, LoadingState } from '../../../ui';
 import { FormDialog, useRecordId } from '../form';
+import { MemberText } from '../shared';
 import { PlaceFields } from './place-fields';
 
 interface DialogProps {
@@ -43,8 +45,15 @@ export function NewPlaceDialog({
   );
 }
 
+interface EditDialogProps extends DialogProps {
+  id: string;
+  /** The wrong-info report that the edit answers. */
+  reportText?: string;
+}
+
 /** Starts from the stored place. After a concurrent change, it merges that into the form. */
-export function EditPlaceDialog({ id, ...dialogProps }: DialogProps & { id: string }) {
+export function EditPlaceDialog({ id, reportText, ...dialogProps }: EditDialogProps) {
+  const { t } = useTranslation('backOffice');
   const params = { id };
   const { data, error, refetch } = useQuery({
     queryKey: ['edited-place', id],
@@ -84,7 +93,12 @@ export function EditPlaceDialog({ id, ...dialogProps }: DialogProps & { id: stri
       storedValues={storedValues}
       sendRequest={savePlace}
     >
-      {(control) => <PlaceFields control={control} isEvent={place.event !== undefined} />}
+      {(control) => (
+        <>
+          {reportText && <MemberText label={t('fields.message')} text={reportText} />}
+          <PlaceFields control={control} isEvent={place.event !== undefined} />
+        </>
+      )}
     </FormDialog>
   );
 }

@@ -80,7 +80,7 @@ function ContactFields({ control }: FieldsProps) {
   return (
     <>
       <SectionHeading>{t('places.contacts')}</SectionHeading>
-      <SimpleGrid cols={2}>
+      <SimpleGrid cols={{ base: 1, sm: 2 }}>
         <TextField control={control} name="phone" type="tel" label={t('fields.phone')} />
         <TextField control={control} name="email" type="email" label={t('fields.email')} />
       </SimpleGrid>

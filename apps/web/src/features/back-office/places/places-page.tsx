@@ -114,7 +114,7 @@ export function PlacesPage() {
                 {
                   header: t('fields.name'),
                   renderCell: ({ place }) => place.name || (place.brand ?? t('unnamed')),
-                  renderDetail: ({ place }) => place.address,
+                  renderDetail: ({ place }) => place.address || place.searchTerms,
                 },
                 {
                   header: t('fields.category'),

@@ -29,6 +29,7 @@ export function ItemActions({ item }: { item: QueueItem }) {
   const isReport = content.type === 'wrongInfo';
   const wording =
     content.type === 'wrongInfo' || content.type === 'goneCamera' ? content.type : 'default';
+  const isApprovalDestructive = content.type === 'goneCamera';
   const sendDecision = (body: Decision) =>
     api.request(moderationRoutes.decideItem, { params: { id }, body });
   const approval = useAction(
@@ -44,6 +45,7 @@ export function ItemActions({ item }: { item: QueueItem }) {
     <>
       <Group gap="xs">
         <Button
+          color={isApprovalDestructive ? 'danger' : 'primary'}
           aria-keyshortcuts={SHORTCUT_KEYS.approve}
           aria-disabled={!isReady}
           disabled={!isApprovable}
@@ -56,6 +58,7 @@ export function ItemActions({ item }: { item: QueueItem }) {
           label={t(`queue.decisions.${wording}.reject`)}
           subject={subject}
           size="md"
+          color={isApprovalDestructive ? 'primary' : 'danger'}
           shortcutKey={SHORTCUT_KEYS.reject}
           hint={author ? undefined : t('fields.auditReasonHint')}
           suggestions={
@@ -67,7 +70,12 @@ export function ItemActions({ item }: { item: QueueItem }) {
         />
         {isReport && place?.isLive && (
           <>
-            <EditPlaceButton place={place} size="md" shortcutKey={SHORTCUT_KEYS.edit} />
+            <EditPlaceButton
+              place={place}
+              reportText={content.message}
+              size="md"
+              shortcutKey={SHORTCUT_KEYS.edit}
+            />
             <RemovePlaceButton place={place} label={t('queue.removePlace')} size="md" />
           </>
         )}

@@ -6,6 +6,8 @@ import { useFormatter } from '../../../i18n/use-language';
 import { useCardPrograms, ZoomablePhoto } from '../shared';
 import { listItemFacts, listListingFacts, type FactName, type Facts } from './list-facts';
 
+/** The heading and the map show these. */
+const REDUNDANT_FACTS: FactName[] = ['name', 'position'];
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
 function FactValue({ name, facts }: { name: FactName; facts: Facts }) {
@@ -43,7 +45,9 @@ export function ItemFacts({ item }: { item: QueueItem }) {
     item.place &&
     listListingFacts(extractListing(item.place), context);
   const names = (Object.keys(facts) as FactName[]).filter((name) =>
-    previousFacts ? facts[name] !== previousFacts[name] : facts[name],
+    previousFacts
+      ? facts[name] !== previousFacts[name]
+      : facts[name] && !REDUNDANT_FACTS.includes(name),
   );
 
   if (names.length === 0) return <Text c="dimmed">{t('queue.noChanges')}</Text>;
@@ -52,7 +56,7 @@ export function ItemFacts({ item }: { item: QueueItem }) {
       {previousFacts && (
         <Table.Thead>
           <Table.Tr>
-            <Table.Th w="28%">{t('queue.field')}</Table.Th>
+            <Table.Th w="32%">{t('queue.field')}</Table.Th>
             <Table.Th>{t('queue.before')}</Table.Th>
             <Table.Th>{t('queue.after')}</Table.Th>
           </Table.Tr>
@@ -61,7 +65,7 @@ export function ItemFacts({ item }: { item: QueueItem }) {
       <Table.Tbody>
         {names.map((name) => (
           <Table.Tr key={name}>
-            <Table.Th scope="row" w="28%" fw={400} c="dimmed">
+            <Table.Th scope="row" w="32%" fw={400} c="dimmed">
               {t(`fields.${name}`)}
             </Table.Th>
             {previousFacts && (

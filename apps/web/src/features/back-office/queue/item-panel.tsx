@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { MapMarker } from '../../../map';
 import { LegendKey } from '../../../ui';
-import { HeadingArrow, MapFocus, MapFrame, MemberLink } from '../shared';
+import classes from '../back-office.module.css';
+import { HeadingArrow, MapFocus, MapFrame, MemberLink, MemberText } from '../shared';
 import { ItemActions } from './item-actions';
 import { ItemFacts } from './item-facts';
 import { getItemPin } from './item-pin';
@@ -67,8 +68,18 @@ export function ItemPanel({ item }: { item: QueueItem }) {
       </div>
       <ItemActions key={item.id} item={item} />
       {warning && <Alert color="warning">{t(`queue.warnings.${warning}`)}</Alert>}
-      <ItemFacts item={item} />
-      <ItemMap item={item} />
+      {content.type === 'claim' && (
+        <MemberText label={t('fields.evidence')} text={content.evidence} />
+      )}
+      {content.type === 'wrongInfo' && (
+        <MemberText label={t('fields.message')} text={content.message} />
+      )}
+      <div className={classes.itemDetails}>
+        <div>
+          <ItemFacts item={item} />
+        </div>
+        <ItemMap item={item} />
+      </div>
     </Stack>
   );
 }

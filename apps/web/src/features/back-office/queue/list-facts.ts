@@ -56,7 +56,6 @@ function listRoadEventFacts(
   const { heading, speedLimit, requestedValidTo } = event;
   return {
     type: t(`roadEvents:types.${event.type}`),
-    position: formatPosition(event),
     direction: t(
       `roadEvents:directions.${heading === undefined ? 'both' : getCompassPoint(heading)}`,
     ),
@@ -77,7 +76,6 @@ export function listItemFacts(
   context: FactContext,
 ): Facts {
   const { t, formatter } = context;
-  const placeFacts = place && listListingFacts(extractListing(place), context);
   switch (content.type) {
     case 'listing':
     case 'revision':
@@ -94,9 +92,8 @@ export function listItemFacts(
         endAt: formatter.formatDateTime(Date.parse(content.event.endAt)),
       };
     case 'claim':
-      return { evidence: content.evidence, ...placeFacts };
     case 'wrongInfo':
-      return { message: content.message, ...placeFacts };
+      return place ? listListingFacts(extractListing(place), context) : {};
     case 'promotion':
       return {
         shop: place?.name,

@@ -79,7 +79,10 @@ function EventTable({ events }: { events: ModeratedRoadEvent[] }) {
         {
           header: t('fields.type'),
           renderCell: ({ type }) => t(`roadEvents:types.${type}`),
-          renderDetail: ({ note }) => note,
+          renderDetail: ({ isFixed, speedLimit, note }) =>
+            [isFixed && t('roadEvents.kinds.fixed'), speedLimit && `${speedLimit} km/h`, note]
+              .filter(Boolean)
+              .join(' · '),
         },
         {
           header: t('fields.position'),

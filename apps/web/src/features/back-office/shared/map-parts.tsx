@@ -1,7 +1,7 @@
 import type { Coordinates } from '@guide/core/geo';
 import { useEffect, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BaseMap, MapMarker, useMap } from '../../../map';
+import { BaseMap, MapMarker, SettlementSearch, useMap } from '../../../map';
 import classes from '../back-office.module.css';
 
 export function MapFrame(props: Omit<ComponentProps<typeof BaseMap>, 'label'>) {
@@ -9,6 +9,14 @@ export function MapFrame(props: Omit<ComponentProps<typeof BaseMap>, 'label'>) {
   return (
     <div className={classes.mapFrame}>
       <BaseMap label={t('fields.map')} {...props} />
+    </div>
+  );
+}
+
+export function MapSearch() {
+  return (
+    <div className={classes.mapSearch}>
+      <SettlementSearch />
     </div>
   );
 }

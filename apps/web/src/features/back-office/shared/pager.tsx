@@ -20,11 +20,6 @@ export function Pager({ offset = 0, rowCount, totalCount, hasMore, onChange }: P
   const hasNextPage = hasMore ?? offset + rowCount < (totalCount ?? 0);
   if (offset === 0 && !hasNextPage) return null;
 
-  function showPage(newOffset: number): void {
-    onChange({ offset: Math.max(0, newOffset) });
-    window.scrollTo({ top: 0 });
-  }
-
   const range = `${formatNumber(offset + 1)}–${formatNumber(offset + rowCount)}`;
   return (
     <Group justify="flex-end" gap="xs" wrap="nowrap">
@@ -38,7 +33,7 @@ export function Pager({ offset = 0, rowCount, totalCount, hasMore, onChange }: P
         size={44}
         aria-label={t('table.previous')}
         disabled={offset === 0}
-        onClick={() => showPage(offset - PAGE_SIZE)}
+        onClick={() => onChange({ offset: Math.max(0, offset - PAGE_SIZE) })}
       >
         <ChevronLeft size={20} />
       </ActionIcon>
@@ -47,7 +42,7 @@ export function Pager({ offset = 0, rowCount, totalCount, hasMore, onChange }: P
         size={44}
         aria-label={t('table.next')}
         disabled={!hasNextPage}
-        onClick={() => showPage(offset + PAGE_SIZE)}
+        onClick={() => onChange({ offset: offset + PAGE_SIZE })}
       >
         <ChevronRight size={20} />
       </ActionIcon>

@@ -33,6 +33,12 @@ export function useCardPrograms() {
   return useRouteQuery(cardProgramRoutes.listPrograms, {});
 }
 
+/** At the bottom, the message would cover the pager and the buttons of a dialog. */
+function showResult(message: string, color?: string): void {
+  notifications.clean();
+  notifications.show({ message, color, position: 'top-center' });
+}
+
 /** A write that stays pending until the visible lists show its result. */
 export function useAction<TInput = void, TResult = unknown>(
   sendRequest: (input: TInput) => Promise<TResult>,
@@ -45,16 +51,14 @@ export function useAction<TInput = void, TResult = unknown>(
     mutationFn: sendRequest,
     async onSuccess() {
       await refetchLists();
-      notifications.clean();
-      notifications.show({ message: successMessage ?? t('saved') });
+      showResult(successMessage ?? t('saved'));
     },
     async onError(error) {
       const problemCode = getProblemCode(error);
       if (problemCode !== 'already-decided' && problemCode !== 'item-changed') return;
       await refetchLists();
       // The row that would show this error has just left its list.
-      if (problemCode === 'already-decided')
-        notifications.show({ color: 'warning', message: t('problems.already-decided') });
+      if (problemCode === 'already-decided') showResult(t('problems.already-decided'), 'warning');
     },
   });
 }

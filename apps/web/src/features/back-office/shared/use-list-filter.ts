@@ -16,7 +16,7 @@ export function useListFilter<TFilter extends Record<string, string | number | u
     const entries = Object.entries({ ...(validFilter && parameters), offset: 0, ...changes })
       .filter(([, value]) => value)
       .map(([name, value]): [string, string] => [name, String(value)]);
-    setSearchParams(entries, { replace: true });
+    setSearchParams(entries, { replace: true, preventScrollReset: !('offset' in changes) });
   }
 
   return [validFilter ?? route.query.parse({}), updateFilter] as const;

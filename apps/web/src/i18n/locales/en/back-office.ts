@@ -2,6 +2,7 @@ import { PROMOTION_CATEGORY_NAMES } from '@guide/core/promotions';
 
 export const backOffice = {
   title: 'Back office',
+  menu: 'Menu',
   moderatorsOnly: 'The back office is for moderators. Sign in with a moderator’s address.',
   saved: 'Saved',
   unnamed: 'Unnamed',
@@ -315,7 +316,8 @@ export const backOffice = {
   },
   members: {
     title: 'Members',
-    description: 'The newest 100 members that match.',
+    showAll: 'Show every member',
+    shops: 'Shops',
     search: 'E-mail address or name',
     joined: 'Joined',
     reports: 'Reports',

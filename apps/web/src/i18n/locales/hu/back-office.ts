@@ -3,6 +3,7 @@ import type { backOffice as en } from '../en/back-office';
 
 export const backOffice: typeof en = {
   title: 'Moderálás',
+  menu: 'Menü',
   moderatorsOnly: 'Ez a felület a moderátoroké. Jelentkezz be moderátori címmel.',
   saved: 'Elmentve',
   unnamed: 'Névtelen',
@@ -322,7 +323,8 @@ export const backOffice: typeof en = {
   },
   members: {
     title: 'Tagok',
-    description: 'A keresésnek megfelelő 100 legújabb tag.',
+    showAll: 'Minden tag mutatása',
+    shops: 'Üzletek',
     search: 'E-mail-cím vagy név',
     joined: 'Csatlakozott',
     reports: 'Bejelentések',

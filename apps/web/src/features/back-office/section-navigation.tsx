@@ -1,0 +1,48 @@
+import { cardRequestRoutes } from '@guide/core/club';
+import { Badge, NavLink as MantineNavLink } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { Menu, X } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { NavLink } from 'react-router';
+import classes from './back-office.module.css';
+import { useQueue } from './queue/use-queue';
+import { SECTIONS } from './sections';
+import { useRouteQuery } from './shared';
+
+/** A side bar, which a narrow window shows as a collapsed menu. */
+export function SectionNavigation() {
+  const { t } = useTranslation('backOffice');
+  const [isExpanded, { toggle, close }] = useDisclosure();
+  const openCounts: Record<string, number | undefined> = {
+    queue: useQueue({}).data?.totalCount,
+    cardRequests: useRouteQuery(cardRequestRoutes.listRequests, { query: {} }).data?.totalCount,
+  };
+  return (
+    <nav aria-label={t('title')} className={classes.navigation}>
+      <MantineNavLink
+        component="button"
+        hiddenFrom="md"
+        aria-expanded={isExpanded}
+        label={t('menu')}
+        leftSection={isExpanded ? <X size={18} /> : <Menu size={18} />}
+        onClick={toggle}
+      />
+      <div className={classes.sectionLinks} data-expanded={isExpanded}>
+        {SECTIONS.map(({ name, path, Icon }) => (
+          <MantineNavLink
+            key={name}
+            component={NavLink}
+            end
+            to={`/back-office${path}`}
+            label={t(`${name}.title`)}
+            leftSection={<Icon size={18} />}
+            rightSection={
+              Boolean(openCounts[name]) && <Badge variant="filled">{openCounts[name]}</Badge>
+            }
+            onClick={close}
+          />
+        ))}
+      </div>
+    </nav>
+  );
+}

@@ -1,0 +1,38 @@
+import {
+  BadgePercent,
+  CalendarSync,
+  CreditCard,
+  Inbox,
+  Mail,
+  MapPin,
+  ScrollText,
+  SquareParking,
+  TriangleAlert,
+  Upload,
+  Users,
+} from 'lucide-react';
+import { AuditLogPage } from './audit-log/audit-log-page';
+import { CardProgramsPage } from './club/card-programs-page';
+import { CardRequestsPage } from './club/card-requests-page';
+import { ImportPage } from './imports/import-page';
+import { MembersPage } from './members-page';
+import { SwappedDaysPage } from './parking/swapped-days-page';
+import { ZonesPage } from './parking/zones-page';
+import { PlacesPage } from './places/places-page';
+import { PromotionsPage } from './places/promotions-page';
+import { QueuePage } from './queue/queue-page';
+import { RoadEventsPage } from './road-events/road-events-page';
+
+export const SECTIONS = [
+  { name: 'queue', path: '', Icon: Inbox, Component: QueuePage },
+  { name: 'roadEvents', path: '/road-events', Icon: TriangleAlert, Component: RoadEventsPage },
+  { name: 'places', path: '/places', Icon: MapPin, Component: PlacesPage },
+  { name: 'promotions', path: '/promotions', Icon: BadgePercent, Component: PromotionsPage },
+  { name: 'zones', path: '/parking-zones', Icon: SquareParking, Component: ZonesPage },
+  { name: 'swappedDays', path: '/swapped-days', Icon: CalendarSync, Component: SwappedDaysPage },
+  { name: 'cardRequests', path: '/card-requests', Icon: Mail, Component: CardRequestsPage },
+  { name: 'cardPrograms', path: '/card-programs', Icon: CreditCard, Component: CardProgramsPage },
+  { name: 'imports', path: '/imports', Icon: Upload, Component: ImportPage },
+  { name: 'members', path: '/members', Icon: Users, Component: MembersPage },
+  { name: 'auditLog', path: '/audit-log', Icon: ScrollText, Component: AuditLogPage },
+] as const;
