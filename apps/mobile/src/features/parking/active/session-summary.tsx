@@ -26,7 +26,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
       <View style={styles.identity}>
         <Shield label={formatPlate(session.plate)} variant="heading" />
         <Shield label={session.zoneCode} variant="heading" color="primary" />
-        <View style={styles.status}>
+        <View style={styles.trailing}>
           <Badge label={t(`status.${status.name}`)} tone={status.tone} />
         </View>
       </View>
@@ -45,7 +45,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
               {formatElapsedTime(status.elapsedMs)}
             </Text>
           </View>
-          <View>
+          <View style={styles.trailing}>
             <Text variant="caption" color="textMuted" align="right">
               {t('active.cost')}
             </Text>
@@ -61,7 +61,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  status: { marginLeft: 'auto', maxWidth: '100%' },
+  trailing: { marginLeft: 'auto', maxWidth: '100%' },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

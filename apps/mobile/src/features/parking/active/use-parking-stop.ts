@@ -81,7 +81,7 @@ export function useStopLink(): void {
  */
 export function useParkingStopOffer(): () => Promise<void> {
   const { t } = useTranslation('parking');
-  const { parking } = useRuntime();
+  const { parking, platform } = useRuntime();
   const confirmStop = useStopConfirmation();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
@@ -95,19 +95,24 @@ export function useParkingStopOffer(): () => Promise<void> {
       confirmLabel: t('verify.sent'),
       cancelLabel: t('verify.notSent'),
     });
-    await parking.updateSession({ type: 'messageVerified', wasSent });
+    // A dismissed dialog is no answer, so only the Parking screen records an unsent STOP.
+    if (wasSent) await parking.updateSession({ type: 'messageVerified', wasSent });
   }
 
   return async () => {
-    await verifyPendingStop();
     const session = getSession();
-    if (!session || !isRunning(session) || !(await confirmStop(session))) return;
-    await requestStop(session);
-    await verifyPendingStop();
-    const isEnded = getSession()?.state === 'ended';
+    if (!session || !isRunning(session)) return;
+    if (session.state !== 'stopping') {
+      if (!(await confirmStop(session))) return;
+      await requestStop(session);
+    }
+    // A failed write must not keep the driver from drive mode.
+    await verifyPendingStop().catch(platform.reportError);
+    const state = getSession()?.state;
+    const failureKey = state === 'stopping' ? 'active.stopUnverified' : 'active.stopNotSent';
     showToast({
-      message: t(isEnded ? 'active.stopSent' : 'active.stopNotSent'),
-      isError: !isEnded,
+      message: t(state === 'ended' ? 'active.stopSent' : failureKey),
+      isError: state !== 'ended',
     });
   };
 }

@@ -114,6 +114,7 @@ export const parking = {
     sendStop: 'Send STOP',
     stopSent: 'STOP sent. Check that the operator replies.',
     stopNotSent: 'STOP was not sent, so parking has not been stopped.',
+    stopUnverified: 'Parking may still be running. Check it on the Parking tab.',
     stopNotStoredTitle: 'STOP was not sent',
     stopNotStoredMessage:
       "The app cannot save, probably because the phone's storage is full. Free some space and try again, or text STOP to {{phoneNumber}} yourself.",

@@ -117,6 +117,7 @@ export const parking: typeof en = {
     sendStop: 'STOP küldése',
     stopSent: 'A STOP elment. Ellenőrizd, hogy jön-e válasz.',
     stopNotSent: 'A STOP nem ment el, a parkolás nincs leállítva.',
+    stopUnverified: 'A parkolás még futhat. Ellenőrizd a Parkolás lapon.',
     stopNotStoredTitle: 'A STOP nem ment el',
     stopNotStoredMessage:
       'Az app nem tud menteni, valószínűleg megtelt a telefon tárhelye. Szabadíts fel helyet, és próbáld újra, vagy küldd el te a STOP szót erre a számra: {{phoneNumber}}.',
