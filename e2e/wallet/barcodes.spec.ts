@@ -1,4 +1,4 @@
-import { expect, test } from '../fixtures';
+import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
 import { decodeScreen, getButton, importCards } from './wallet-page';
 
 /** ZXing reports UPC as the equivalent 13-digit number. */
@@ -31,6 +31,14 @@ test('an independent decoder reads all 13 formats from the dark screen', async (
     if (index > 0) await getButton(page, 'Next card').click();
     await expect.poll(() => decodeScreen(page)).toEqual([{ format, text }]);
   }
+
+  await getButton(page, 'Enlarge').click();
+  const enlargedSymbol = page.getByRole('dialog').getByRole('img', { name: 'Barcode' });
+  expect((await enlargedSymbol.boundingBox())?.height).toBeGreaterThan(700);
+  await expect.poll(() => decodeScreen(page)).toMatchObject([{ format: 'UPCE' }]);
+  await expectNoSeriousAxeViolations(page);
+  await getButton(page, 'Close').click();
+  await expect(enlargedSymbol).toBeHidden();
 });
 
 test('scans survive synchronization and are redrawn on another phone', async ({
@@ -87,6 +95,7 @@ test('the production scanner reads a card from a video stream, with a local deco
   );
 
   await getButton(page, 'Scan a card').click();
+  await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Use the webcam').click();
 
   await expect(page.getByLabel('Card number')).toHaveValue('5991234567894');

@@ -11,7 +11,6 @@ export async function decodeScreen(page: Page): Promise<{ format: string; text: 
   const results = await readBarcodes(await page.screenshot(), {
     textMode: 'Plain',
     tryInvert: false,
-    tryRotate: false,
   });
   return results.map(({ format, text }) => ({ format, text }));
 }

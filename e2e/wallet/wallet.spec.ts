@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
-import { parseCatimaExport } from '@guide/core/cards';
+import { cardRoutes, parseCatimaExport } from '@guide/core/cards';
 import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/club';
 import sharp from 'sharp';
 import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
@@ -24,7 +24,8 @@ test('a card added offline syncs at sign-in and returns after a reinstall @accep
   await page.getByLabel('Card number').fill('5991234567895');
   await getButton(page, 'Save').click();
   await expect(page.getByText('The check digit does not match')).toBeVisible();
-  await page.getByLabel('Card number').fill('5991234567894');
+  await page.getByLabel('Card number').fill('5 991234 567894');
+  await getButton(page, 'Remove spaces').click();
   const buffer = await sharp({
     create: { width: 640, height: 400, channels: 3, background: 'teal' },
   })
@@ -127,6 +128,55 @@ test('a card is found, edited, deleted, restored and exported', async ({ app, pa
     buffer: archive.subarray(0, 100),
   });
   await expect(page.getByRole('alert')).toContainText('damaged or incomplete');
+  await expectNoSeriousAxeViolations(page);
+});
+
+test('a large wallet renders one screen of cards, and scrolls to its last', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/cards', { network: { mode: 'offline' } });
+  await importCards(
+    page,
+    Array.from({ length: 60 }, (_, index) => [`Shop ${100 + index}`, '1111', 'CODE_128']),
+  );
+  const tiles = page.getByRole('button', { name: /^Shop/ });
+  await expect(tiles).toHaveCount(12);
+
+  await tiles.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(tiles.filter({ hasText: 'Shop 159' })).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
+
+test('edits survive the card’s deletion on another device', async ({ app, page, server }) => {
+  const { api } = await server.createMember({ email: EMAIL });
+  await app.launch('/cards');
+  await app.signIn(EMAIL);
+  await importCards(page, [['Aranyhal', '1111', 'CODE_128']]);
+  await getButton(page, 'Aranyhal, Synced').click();
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Name', { exact: true }).fill('Ezüsthal');
+
+  const { upserts } = await api.request(cardRoutes.listChanges, { query: { sinceRevision: 0 } });
+  const updatedAt = new Date().toISOString();
+  await api.request(cardRoutes.uploadVersion, {
+    body: { version: { ...upserts[0]!, versionId: randomUUID(), updatedAt, content: null } },
+  });
+  await app.synchronize();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Edit')).toBeVisible();
+  await page.goBack();
+
+  await getButton(page, 'Review').click();
+  await expect(page.getByText('Your edit')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await getButton(page, 'Keep both').click();
+  await getButton(page, 'Show my cards').click();
+  for (const name of ['Aranyhal', 'Ezüsthal']) {
+    await expect(getButton(page, `${name}, Synced`)).toBeVisible();
+  }
 });
 
 test('a requested discount card arrives in the wallet once it is sent', async ({
@@ -139,6 +189,7 @@ test('a requested discount card arrives in the wallet once it is sent', async ({
   await page.getByRole('button', { name: /^Request a discount card/ }).click();
   await page.getByLabel('Full name').fill('Minta Ödön');
   await page.getByLabel('Postal address').fill('1051 Budapest, Minta utca 1.');
+  await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Send request').click();
   await expect(page.getByText('Requested', { exact: true })).toBeVisible();
   await expect(getButton(page, 'Send request')).toBeHidden();

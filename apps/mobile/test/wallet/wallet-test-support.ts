@@ -18,7 +18,7 @@ export function createCardContent(overrides: Partial<CardContent> = {}): CardCon
 }
 
 /** A feed read can queue a card, whose upload can queue a photo, hence three rounds. */
-export async function synchronizeDevices(...devices: TestDevice[]): Promise<void> {
+export async function synchronizeDevices(...devices: Pick<TestDevice, 'runtime'>[]): Promise<void> {
   for (let round = 0; round < 3; round += 1) {
     await Promise.all(devices.map((device) => device.runtime.sync.runAllTasks()));
   }

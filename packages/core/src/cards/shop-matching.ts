@@ -13,12 +13,29 @@ const GENERIC_WORDS = new Set(
    pekseg bt kft zrt`.split(/\s+/),
 );
 
-/** Pads the words with spaces, so that `includes` matches whole words only. */
-function createMatchKey(name: string): string | null {
+function splitSignificantWords(name: string): string[] {
   const words = createSearchKey(name)
     .split(/[^a-z0-9]+/)
     .filter((word) => word !== '' && !GENERIC_WORDS.has(word));
-  return words.join('').length < 2 ? null : ` ${words.join(' ')} `;
+  return words.join('').length < 2 ? [] : words;
+}
+
+function containsPhrase(words: string[], phrase: string[]): boolean {
+  return ` ${words.join(' ')} `.includes(` ${phrase.join(' ')} `);
+}
+
+/** Indexes the cards by each word of their name and by their programme's id. */
+function indexCards<TCard extends MatchableCard>(cards: readonly TCard[]) {
+  const entriesByKey = new Map<string, { card: TCard; cardIndex: number; words: string[] }[]>();
+  for (const [cardIndex, card] of cards.entries()) {
+    const entry = { card, cardIndex, words: splitSignificantWords(card.name) };
+    for (const key of entry.words.concat(card.cardProgramId ?? [])) {
+      const entries = entriesByKey.get(key) ?? [];
+      entries.push(entry);
+      entriesByKey.set(key, entries);
+    }
+  }
+  return (key: string) => entriesByKey.get(key) ?? [];
 }
 
 /**
@@ -29,16 +46,25 @@ export function createShopCardMatcher<TCard extends MatchableCard>(
   cards: readonly TCard[],
   programs: readonly Pick<CardProgram, 'id' | 'name'>[],
 ): (shop: MatchableShop) => TCard[] {
-  const cardKeys = cards.map((card) => createMatchKey(card.name));
+  const findEntries = indexCards(cards);
   return ({ name, brand = '', acceptedCardProgramIds = [] }) => {
     const programNames = programs
       .filter(({ id }) => acceptedCardProgramIds.includes(id))
       .map((program) => program.name);
-    const shopKeys = [name, brand, ...programNames].flatMap((text) => createMatchKey(text) ?? []);
-    return cards.filter(({ cardProgramId }, index) => {
-      if (cardProgramId && acceptedCardProgramIds.includes(cardProgramId)) return true;
-      const cardKey = cardKeys[index];
-      return cardKey && shopKeys.some((key) => key.includes(cardKey) || cardKey.includes(key));
-    });
+    const nameMatches = [name, brand, ...programNames]
+      .map(splitSignificantWords)
+      .flatMap((shopWords) =>
+        shopWords
+          .flatMap(findEntries)
+          .filter(
+            ({ words }) => containsPhrase(shopWords, words) || containsPhrase(words, shopWords),
+          ),
+      );
+    const programMatches = acceptedCardProgramIds.flatMap((id) =>
+      findEntries(id).filter(({ card }) => card.cardProgramId === id),
+    );
+    return [...new Set([...nameMatches, ...programMatches])]
+      .sort((first, second) => first.cardIndex - second.cardIndex)
+      .map(({ card }) => card);
   };
 }

@@ -1,35 +1,30 @@
 import type { Barcode } from '@guide/core/cards';
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { SPACING, Text, ThemeProvider } from '../../../ui';
-import { encodeBarcode, type EncodedBarcode } from './encode-barcode';
+import BarcodeIcon from 'lucide-react-native/icons/barcode';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, RADIUS, SPACING, ThemeProvider } from '../../../ui';
+import { BarcodeSymbol } from './barcode-symbol';
+import { CardNumber } from './card-number';
+import { encodeBarcode } from './encode-barcode';
 
-const LINEAR_HEIGHT_RATIO = 0.5;
-const MAX_PROMINENT_NUMBER_LENGTH = 18;
+const PANEL_SIZES = {
+  preview: { minHeight: 132, maxSymbolHeight: 84, maxFontSize: 19, maxLineCount: 1 },
+  full: { minHeight: 270, maxSymbolHeight: 300, maxFontSize: 36, maxLineCount: 2 },
+};
 
-function fitSymbol(symbol: EncodedBarcode, maxWidth: number, maxHeight: number) {
-  const maxModuleSize = Math.min(maxWidth / symbol.width, maxHeight / (symbol.height ?? 1));
-  // Modules of whole pixels have sharp edges and equal widths.
-  const pixelRatio = PixelRatio.get();
-  const moduleSize = Math.floor(maxModuleSize * pixelRatio) / pixelRatio || maxModuleSize;
-  return {
-    width: symbol.width * moduleSize,
-    height: symbol.height === null ? maxHeight * LINEAR_HEIGHT_RATIO : symbol.height * moduleSize,
-  };
-}
+export type PanelSize = keyof typeof PANEL_SIZES;
 
 interface BarcodePanelProps {
   card: Barcode & { printedNumber?: string };
-  maxSymbolHeight: number;
+  size: PanelSize;
+  /** Passed rather than measured, so that the first frame shows the barcode. */
+  width: number;
 }
 
 /** Black on white in both themes, since many scanners cannot read an inverted symbol. */
-export function BarcodePanel({ card, maxSymbolHeight }: BarcodePanelProps) {
-  const { t } = useTranslation('wallet');
-  const [width, setWidth] = useState(0);
+export function BarcodePanel({ card, size, width }: BarcodePanelProps) {
   const { barcodeFormat, barcodeValue, barcodeEncoding, printedNumber = barcodeValue } = card;
+  const { minHeight, maxSymbolHeight, maxFontSize, maxLineCount } = PANEL_SIZES[size];
   const symbol = useMemo(
     () => encodeBarcode({ barcodeFormat, barcodeValue, barcodeEncoding }),
     [barcodeFormat, barcodeValue, barcodeEncoding],
@@ -37,29 +32,18 @@ export function BarcodePanel({ card, maxSymbolHeight }: BarcodePanelProps) {
 
   return (
     <ThemeProvider colorScheme="light">
-      <View style={styles.panel} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        {symbol && width > 0 && (
-          <View accessible role="img" aria-label={t('card.barcode')}>
-            <Svg
-              {...fitSymbol(symbol, width, maxSymbolHeight)}
-              viewBox={`0 0 ${symbol.width} ${symbol.height ?? 1}`}
-              preserveAspectRatio="none"
-            >
-              <Path d={symbol.path} fill="#000000" />
-            </Svg>
-          </View>
+      <View style={[styles.panel, { width, minHeight }]}>
+        {symbol && <BarcodeSymbol symbol={symbol} maxWidth={width} maxHeight={maxSymbolHeight} />}
+        {barcodeValue === '' ? (
+          <Icon icon={BarcodeIcon} color="border" size={maxSymbolHeight} />
+        ) : (
+          <CardNumber
+            text={printedNumber}
+            width={width - 2 * SPACING.lg}
+            maxFontSize={maxFontSize}
+            maxLineCount={symbol ? maxLineCount : undefined}
+          />
         )}
-        <Text
-          selectable
-          isTabular
-          align="center"
-          weight="medium"
-          variant={printedNumber.length > MAX_PROMINENT_NUMBER_LENGTH ? 'body' : 'title'}
-          numberOfLines={symbol ? 3 : undefined}
-          style={styles.number}
-        >
-          {printedNumber}
-        </Text>
       </View>
     </ThemeProvider>
   );
@@ -68,9 +52,10 @@ export function BarcodePanel({ card, maxSymbolHeight }: BarcodePanelProps) {
 const styles = StyleSheet.create({
   panel: {
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.xl,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
     backgroundColor: '#FFFFFF',
   },
-  number: { alignSelf: 'stretch', paddingHorizontal: SPACING.lg, letterSpacing: 1 },
 });

@@ -14,9 +14,6 @@ export interface EncodedBarcode {
 const LINEAR_QUIET_ZONE_MODULES = 11;
 const MATRIX_QUIET_ZONE_MODULES = 4;
 
-const VARIABLE_LENGTH_LINEAR_FORMATS = ['codabar', 'code39', 'code93', 'code128', 'itf14'];
-const MAX_PORTRAIT_VALUE_LENGTH = 14;
-
 const ENCODER_NAMES: Record<BarcodeSymbology, string> = {
   aztec: 'azteccode',
   codabar: 'rationalizedCodabar',
@@ -90,14 +87,6 @@ function traceMatrixSymbol(modules: number[], width: number, height: number): En
     }
   }
   return { width: width + 2 * margin, height: height + 2 * margin, path };
-}
-
-/** Returns whether the bars would be too thin across a phone in portrait. */
-export function isLongLinearBarcode({ barcodeFormat, barcodeValue }: Barcode): boolean {
-  return (
-    VARIABLE_LENGTH_LINEAR_FORMATS.includes(barcodeFormat) &&
-    barcodeValue.length > MAX_PORTRAIT_VALUE_LENGTH
-  );
 }
 
 /** Returns `null` for a card without a barcode, and for a value that its format cannot hold. */

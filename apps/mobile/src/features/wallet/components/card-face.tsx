@@ -1,50 +1,40 @@
 import type { CardContent } from '@guide/core/cards';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createThemedStyles, RADIUS, SPACING, Text } from '../../../ui';
-import { BarcodePanel } from '../barcode/barcode-panel';
-import { getFormatName } from '../barcode/format-names';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADIUS, SPACING, Text } from '../../../ui';
+import { BarcodePanel, type PanelSize } from '../barcode/barcode-panel';
 import { selectTextColor } from './card-colors';
+import { ContourLines } from './contour-lines';
 
-const MAX_SYMBOL_HEIGHTS = { preview: 130, full: 320 };
+const MAX_WIDTH = 600;
+const FRAME_WIDTH = 6;
+const MARGINS: Record<PanelSize, number> = { preview: SPACING.lg, full: SPACING.sm };
+const MAX_TITLE_LENGTH = 22;
 
-interface CardFaceProps {
-  card: CardContent;
-  size: keyof typeof MAX_SYMBOL_HEIGHTS;
-}
-
-export function CardFace({ card, size }: CardFaceProps) {
-  const { t } = useTranslation('wallet');
-  const styles = useStyles();
+export function CardFace({ card, size }: { card: CardContent; size: PanelSize }) {
+  const width = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * MARGINS[size];
   const color = selectTextColor(card.color);
+  const isTitle = size === 'full' && card.name.length <= MAX_TITLE_LENGTH;
   return (
-    <View style={styles.card}>
-      <View style={[styles.header, { backgroundColor: card.color }]}>
-        <Text variant="heading" numberOfLines={2} style={[styles.name, { color }]}>
+    <View style={[styles.card, { width, backgroundColor: card.color }]}>
+      <View style={styles.header}>
+        <ContourLines color={color} />
+        <Text variant={isTitle ? 'title' : 'heading'} numberOfLines={2} style={{ color }}>
           {card.name}
         </Text>
-        <Text variant="section" style={{ color }}>
-          {getFormatName(t, card.barcodeFormat)}
-        </Text>
       </View>
-      <BarcodePanel card={card} maxSymbolHeight={MAX_SYMBOL_HEIGHTS[size]} />
+      <BarcodePanel card={card} size={size} width={width - 2 * FRAME_WIDTH} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: {
+    alignSelf: 'center',
+    marginVertical: SPACING.sm,
+    alignItems: 'center',
+    paddingBottom: FRAME_WIDTH,
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colors.border,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 56,
-    padding: SPACING.lg,
-  },
-  name: { flex: 1 },
-}));
+  header: { alignSelf: 'stretch', padding: SPACING.lg, overflow: 'hidden' },
+});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createThemedStyles, RADIUS } from '../../../ui';
 
 /** The shape of an ISO/IEC 7810 ID-1 card. */
-const CARD_ASPECT_RATIO = 1.586;
+export const CARD_ASPECT_RATIO = 1.586;
 
 /** An imported photo is a PNG, which image decoders recognize whatever the declared type. */
 export function createPhotoSource(photoBase64: string) {

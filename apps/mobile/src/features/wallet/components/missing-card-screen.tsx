@@ -7,10 +7,10 @@ import { EmptyState, LoadingState, Screen } from '../../../ui';
 
 export function MissingCardScreen() {
   const { t } = useTranslation('wallet');
-  const isComplete = useStore(useRuntime().wallet.store, (state) => state.isComplete);
+  const isLoaded = useStore(useRuntime().wallet.store, (state) => state.isLoaded);
   return (
     <Screen title={t('card.title')}>
-      {isComplete ? (
+      {isLoaded ? (
         <EmptyState
           icon={WalletCards}
           title={t('card.missing')}

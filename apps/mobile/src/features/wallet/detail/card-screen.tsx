@@ -8,15 +8,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Badge, IconButton, Screen, Section, Text, useAsyncAction } from '../../../ui';
-import { isLongLinearBarcode } from '../barcode/encode-barcode';
-import { CardFace } from '../components/card-face';
-import { CardPhoto } from '../components/card-photo';
+import { IconButton, Screen, Text, useAsyncAction } from '../../../ui';
 import { MissingCardScreen } from '../components/missing-card-screen';
-import { useCardPhoto } from '../hooks/use-card-photo';
 import { useOrderedCards } from '../hooks/use-ordered-cards';
-import { useSyncBadge } from '../hooks/use-sync-badge';
-import type { WalletCard } from '../service/card-table';
+import { CardDetails } from './card-details';
 import { SwipeArea } from './swipe-area';
 import { useCheckoutDisplay } from './use-checkout-display';
 
@@ -30,11 +25,10 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
   const { cards } = useOrderedCards();
   const [cardId, setCardId] = useState(initialCardId);
   const update = useAsyncAction(wallet.updateCard);
+  useCheckoutDisplay();
 
   const index = cards.findIndex(({ id }) => id === cardId);
   const card = cards[index];
-  // Turning the phone towards the till must not crop a square symbol, so only long ones rotate.
-  useCheckoutDisplay(card !== undefined && isLongLinearBarcode(card));
   if (!card) return <MissingCardScreen />;
 
   const hasPrevious = index > 0;
@@ -88,33 +82,6 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
         <CardDetails card={card} />
       </SwipeArea>
     </Screen>
-  );
-}
-
-function CardDetails({ card }: { card: WalletCard }) {
-  const { t } = useTranslation('wallet');
-  const syncBadge = useSyncBadge(card.id);
-  const photoBase64 = useCardPhoto(card.photoId);
-  return (
-    <>
-      <Section>
-        <CardFace card={card} size="full" />
-        <Badge {...syncBadge} />
-      </Section>
-      {card.note !== '' && (
-        <Section title={t('form.note')}>
-          <Text selectable>{card.note}</Text>
-        </Section>
-      )}
-      {photoBase64 !== null && (
-        <Section title={t('card.photo')}>
-          <CardPhoto photoBase64={photoBase64} />
-          <Text variant="caption" color="textMuted">
-            {t('card.photoHint')}
-          </Text>
-        </Section>
-      )}
-    </>
   );
 }
 

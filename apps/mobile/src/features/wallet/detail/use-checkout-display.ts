@@ -8,7 +8,7 @@ const KEEP_AWAKE_TAG = 'card';
  * Keeps the focused screen awake at maximum brightness. iOS keeps a changed brightness outside
  * the app, so going to the background restores it too.
  */
-export function useCheckoutDisplay(isLandscapeAllowed: boolean): void {
+export function useCheckoutDisplay(): void {
   const { device, screen, reportError } = useRuntime().platform;
   useFocusEffect(
     useCallback(() => {
@@ -23,12 +23,5 @@ export function useCheckoutDisplay(isLandscapeAllowed: boolean): void {
         setEnabled(false);
       };
     }, [device, screen, reportError]),
-  );
-  useFocusEffect(
-    useCallback(() => {
-      if (!isLandscapeAllowed) return;
-      screen.setLandscapeAllowed(true).catch(reportError);
-      return () => void screen.setLandscapeAllowed(false).catch(reportError);
-    }, [isLandscapeAllowed, screen, reportError]),
   );
 }

@@ -8,9 +8,11 @@ import {
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { BottomSheet, Chip, ListRow, Section, SPACING, TextField } from '../../../ui';
+import { Banner, BottomSheet, ChipGroup, ListRow, Section, TextField } from '../../../ui';
 import { getFormatName } from '../barcode/format-names';
+
+/** Digits typed or pasted in the groups in which a card prints them. */
+const SPACED_DIGITS_PATTERN = /^(?=.*\s)\s*\d[\d\s]*$/;
 
 interface BarcodeFieldsProps {
   barcode: Barcode;
@@ -50,6 +52,16 @@ export function BarcodeFields({
           autoComplete="off"
           autoCorrect={false}
         />
+        {barcode.barcodeFormat !== 'other' && SPACED_DIGITS_PATTERN.test(barcode.barcodeValue) && (
+          <Banner
+            tone="warning"
+            message={t('form.hasSpaces')}
+            action={{
+              label: t('form.removeSpaces'),
+              onPress: () => onValueChange(barcode.barcodeValue.replace(/\s/g, '')),
+            }}
+          />
+        )}
       </Section>
       <ListRow
         icon={ScanBarcode}
@@ -62,30 +74,21 @@ export function BarcodeFields({
         title={t('form.format')}
         onClose={() => setIsSheetOpen(false)}
       >
-        <View role="radiogroup" aria-label={t('form.format')} style={styles.formats}>
-          {barcodeFormatSchema.options.map((format) => (
-            <Chip
-              key={format}
-              role="radio"
-              label={getFormatName(t, format)}
-              isSelected={format === barcode.barcodeFormat}
-              onPress={() => {
-                onFormatChange(format);
-                setIsSheetOpen(false);
-              }}
-            />
-          ))}
-        </View>
+        <Section>
+          <ChipGroup
+            label={t('form.format')}
+            options={barcodeFormatSchema.options.map((value) => ({
+              value,
+              label: getFormatName(t, value),
+            }))}
+            value={barcode.barcodeFormat}
+            onChange={(format) => {
+              onFormatChange(format);
+              setIsSheetOpen(false);
+            }}
+          />
+        </Section>
       </BottomSheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  formats: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
-});

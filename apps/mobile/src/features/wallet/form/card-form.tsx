@@ -1,4 +1,4 @@
-import { findBarcodeIssue, suggestBarcodeFormat, type Barcode } from '@guide/core/cards';
+import { suggestBarcodeFormat, type Barcode } from '@guide/core/cards';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -60,8 +60,8 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
     (error) => getWalletErrorMessage(t, error),
   );
   const deletion = useAsyncAction(async () => {
-    disableDiscardGuard();
     await onDelete?.();
+    disableDiscardGuard();
     router.dismissTo('/cards');
   });
 
@@ -104,6 +104,7 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
         />
       }
     >
+      <CardFace card={{ ...values, name: values.name || t('form.preview') }} size="preview" />
       <Section>
         {scanner.failure && <ScannerFailureBanner failure={scanner.failure} />}
         <FormTextField
@@ -129,11 +130,6 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
           setIsFormatKnown(true);
         }}
       />
-      {!findBarcodeIssue(values) && (
-        <Section title={t('form.preview')}>
-          <CardFace card={values} size="preview" />
-        </Section>
-      )}
       <ColorField
         value={values.color}
         onChange={(color) => setValue('color', color, USER_CHANGE)}

@@ -10,15 +10,18 @@ import { cardFormSchema, type CardFormValues } from './card-form-schema';
 
 export function EditCardScreen({ cardId }: { cardId: string }) {
   const card = useWalletCards().find(({ id }) => id === cardId);
-  return card ? <EditCardForm card={card} /> : <MissingCardScreen />;
+  // The form keeps its input when another device changes or deletes the card.
+  const [openedCard, setOpenedCard] = useState(card);
+  if (card && !openedCard) setOpenedCard(card);
+  return openedCard ? <EditCardForm card={openedCard} isDeleted={!card} /> : <MissingCardScreen />;
 }
 
-function EditCardForm({ card }: { card: WalletCard }) {
+function EditCardForm({ card, isDeleted }: { card: WalletCard; isDeleted: boolean }) {
   const { t } = useTranslation(['wallet', 'common']);
   const { wallet } = useRuntime();
   const showToast = useToast();
   const undo = useAsyncAction(() => wallet.undoDeletion());
-  const [initialValues] = useState<CardFormValues>(card);
+  const initialValues: CardFormValues = card;
 
   /** Saves only the changed fields, which keeps what another device changed in the meantime. */
   async function saveChanges(values: CardFormValues): Promise<void> {
@@ -44,8 +47,12 @@ function EditCardForm({ card }: { card: WalletCard }) {
     <CardForm
       title={t('form.editTitle')}
       initialValues={initialValues}
-      onSave={saveChanges}
-      onDelete={deleteCard}
+      onSave={
+        isDeleted
+          ? (values) => wallet.addCard({ ...values, photoId: undefined }, card.id)
+          : saveChanges
+      }
+      onDelete={isDeleted ? undefined : deleteCard}
     />
   );
 }

@@ -8,24 +8,30 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Badge, createThemedStyles, PRESSED_STYLE, RADIUS, SPACING, Text } from '../../../ui';
 import { selectTextColor } from '../components/card-colors';
 import { createPhotoSource } from '../components/card-photo';
+import { ContourLines } from '../components/contour-lines';
 import { useCardPhoto } from '../hooks/use-card-photo';
 import { useSyncBadge } from '../hooks/use-sync-badge';
 import type { WalletCard } from '../service/card-table';
 
-const ICON_SIZE = 18;
+const ICON_SIZE = 16;
+/** A word or a name that the heading style would cut off. */
+const LONG_NAME_PATTERN = /\S{13}|.{23}/;
 
 interface CardTileProps {
   card: WalletCard;
   isNearby: boolean;
+  /** Large text can make the row higher. */
+  rowHeight: number;
 }
 
-export const CardTile = memo(function CardTile({ card, isNearby }: CardTileProps) {
+export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: CardTileProps) {
   const { t } = useTranslation('wallet');
   const styles = useStyles();
   const syncBadge = useSyncBadge(card.id);
   const photoBase64 = useCardPhoto(card.photoId);
   const color = selectTextColor(card.color);
   const lastDigits = /\d{4}$/.exec(card.printedNumber ?? card.barcodeValue)?.[0];
+  const isLongName = LONG_NAME_PATTERN.test(card.name);
   const labels = [
     card.name,
     isNearby && t('grid.nearby'),
@@ -40,7 +46,7 @@ export const CardTile = memo(function CardTile({ card, isNearby }: CardTileProps
       onPress={() => router.push(`/wallet/${card.id}`)}
       style={({ pressed }) => [
         styles.tile,
-        { backgroundColor: card.color },
+        { minHeight: rowHeight - 2 * SPACING.xs, backgroundColor: card.color },
         pressed && PRESSED_STYLE,
       ]}
     >
@@ -53,9 +59,17 @@ export const CardTile = memo(function CardTile({ card, isNearby }: CardTileProps
           style={styles.fill}
         />
       ) : (
-        <Text variant="heading" numberOfLines={2} style={[styles.name, { color }]}>
-          {card.name}
-        </Text>
+        <>
+          <ContourLines color={color} />
+          <Text
+            variant={isLongName ? 'caption' : 'heading'}
+            weight="bold"
+            numberOfLines={isLongName ? 3 : 2}
+            style={[styles.name, { color }]}
+          >
+            {card.name}
+          </Text>
+        </>
       )}
       <View style={styles.footer}>
         <View style={styles.fill}>
@@ -78,7 +92,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    minHeight: 108,
     margin: SPACING.xs,
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,

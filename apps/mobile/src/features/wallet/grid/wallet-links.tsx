@@ -1,20 +1,21 @@
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../hooks/use-user';
 import { ListRow } from '../../../ui';
 
-export function WalletLinks() {
+export function WalletLinks({ hasCards }: { hasCards: boolean }) {
   const { t } = useTranslation('wallet');
   const isGuest = useUser() === null;
   return (
     <>
       {isGuest && (
         <ListRow
-          icon={CloudUpload}
-          title={t('grid.backUp')}
-          subtitle={t('grid.backUpHint')}
+          icon={hasCards ? CloudUpload : CloudDownload}
+          title={t(hasCards ? 'grid.backUp' : 'grid.restore')}
+          subtitle={t(hasCards ? 'grid.backUpHint' : 'grid.restoreHint')}
           onPress={() => router.push('/sign-in')}
         />
       )}

@@ -22,6 +22,7 @@ import {
 import { useOrderedCards } from '../hooks/use-ordered-cards';
 import type { WalletCard } from '../service/card-table';
 import { CardTile } from './card-tile';
+import { COLUMN_COUNT, useGridPaging } from './use-grid-paging';
 import { WalletLinks } from './wallet-links';
 import { WalletNotices } from './wallet-notices';
 
@@ -39,8 +40,15 @@ export function WalletScreen() {
   const { cards, nearbyCards } = useOrderedCards();
   const [query, setQuery] = useState('');
   const matchingCards = useMemo(() => searchCards(cards, query), [cards, query]);
+  const { rowHeight, maxCardCount, handleScroll } = useGridPaging();
   const refresh = useAsyncAction(wallet.synchronize);
   useFocusEffect(useCallback(() => void wallet.synchronize(), [wallet]));
+
+  /** A search would hide the cards that these screens add. */
+  function openWithoutSearch(path: '/wallet/add' | '/wallet/transfer'): void {
+    setQuery('');
+    router.push(path);
+  }
 
   return (
     <Screen
@@ -50,11 +58,15 @@ export function WalletScreen() {
         <IconButton
           icon={ImportIcon}
           label={t('transfer.title')}
-          onPress={() => router.push('/wallet/transfer')}
+          onPress={() => openWithoutSearch('/wallet/transfer')}
         />
       }
       footer={
-        <Button icon={Plus} label={t('grid.add')} onPress={() => router.push('/wallet/add')} />
+        <Button
+          icon={Plus}
+          label={t('grid.add')}
+          onPress={() => openWithoutSearch('/wallet/add')}
+        />
       }
     >
       {cards.length > 0 && (
@@ -63,10 +75,13 @@ export function WalletScreen() {
         </Section>
       )}
       <FlashList
-        data={matchingCards}
-        numColumns={2}
+        data={matchingCards.slice(0, maxCardCount)}
+        numColumns={COLUMN_COUNT}
+        onScroll={handleScroll}
         keyExtractor={(card) => card.id}
-        renderItem={({ item }) => <CardTile card={item} isNearby={nearbyCards.has(item)} />}
+        renderItem={({ item }) => (
+          <CardTile card={item} isNearby={nearbyCards.has(item)} rowHeight={rowHeight} />
+        )}
         // A card that moves to the front must appear there, not above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -76,7 +91,9 @@ export function WalletScreen() {
         contentContainerStyle={styles.grid}
         ListHeaderComponent={WalletNotices}
         ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={WalletLinks}
+        ListFooterComponent={
+          matchingCards.length > maxCardCount ? null : <WalletLinks hasCards={cards.length > 0} />
+        }
         ListFooterComponentStyle={styles.footer}
         ListEmptyComponent={
           cards.length > 0 ? (

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 
-/** Returns the first page of cards at once, and all of them after the first render. */
+/** Also repeats a read that failed after a change of account. */
 export function useWalletCards() {
   const { wallet, platform } = useRuntime();
   useEffect(() => {

@@ -79,7 +79,7 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
   }
 
   async function adoptGuestCards(): Promise<void> {
-    const [guestCard] = await listCards({ sql: userDatabase, ownerId: GUEST_OWNER_ID }, 1);
+    const [guestCard] = await listCards({ sql: userDatabase, ownerId: GUEST_OWNER_ID });
     if (!guestCard || session.getUserId() === null) return;
     await runTransaction(async (transaction) =>
       transaction.enqueueUploads(await transferWallet(transaction, GUEST_OWNER_ID)),

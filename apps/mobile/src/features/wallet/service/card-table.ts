@@ -30,18 +30,15 @@ function parseCardRow(row: CardRow): LocalCard {
   };
 }
 
-/** Lists favourites first, then by name. Without `maxCardCount` it lists every card. */
-export async function listCards(
-  { sql, ownerId }: WalletScope,
-  maxCardCount = -1,
-): Promise<WalletCard[]> {
+/** Lists favourites first, then by name. */
+export async function listCards({ sql, ownerId }: WalletScope): Promise<WalletCard[]> {
   // One JSON text crosses into JavaScript faster than a row per card.
   const [row] = await sql.selectRows<{ cards: string }>(
     `SELECT json_group_array(json_set(content, '$.id', id)) AS cards FROM (
        SELECT id, content FROM cards WHERE owner_id = ? AND content IS NOT NULL
-       ORDER BY sort_key, id LIMIT ?
+       ORDER BY sort_key, id
      )`,
-    [ownerId, maxCardCount],
+    [ownerId],
   );
   return JSON.parse(row?.cards ?? '[]') as WalletCard[];
 }

@@ -45,14 +45,16 @@ export async function createWalletService(context: RuntimeContext) {
     readPhoto: (photoId: string) => readPhoto(getScope(), photoId),
 
     async loadAllCards(): Promise<readonly WalletCard[]> {
-      if (!store.getState().isComplete) await reloadCards();
+      if (!store.getState().isLoaded) await reloadCards();
       return store.getState().cards;
     },
 
-    /** Resolves to the id of the new card. Rejects with `CardLimitError` when the wallet is full. */
-    addCard: (input: CardInput) =>
+    /**
+     * Resolves to the card's id; passing that of a deleted card restores it. Rejects with
+     * `CardLimitError` when the wallet is full.
+     */
+    addCard: (input: CardInput, cardId = platform.createUuid()) =>
       runTransaction(async (transaction) => {
-        const cardId = platform.createUuid();
         await assertCapacity(transaction, 1);
         await writeCardEdit(platform, transaction, cardId, input);
         return cardId;

@@ -5,13 +5,11 @@ import { listCards, type WalletCard } from './card-table';
 import { listConflicts, type CardConflict } from './conflict-table';
 import { GUEST_OWNER_ID, type WalletScope } from './wallet-schema';
 
-/** Fills the first screen. Reading no more at launch keeps its time independent of wallet size. */
-const FIRST_PAGE_CARD_COUNT = 16;
-
 interface WalletState {
-  /** Favourites first, then by name. Only the first page until `isComplete`. */
+  /** Favourites first, then by name. */
   cards: readonly WalletCard[];
-  isComplete: boolean;
+  /** False from a change of account until its cards have been read. */
+  isLoaded: boolean;
   conflicts: readonly CardConflict[];
   /** The latest deletion, while it can be undone. */
   deletion: { card: WalletCard; photoBase64: string | null } | null;
@@ -25,7 +23,7 @@ export type WalletStore = Awaited<ReturnType<typeof openWalletStore>>;
 export async function openWalletStore({ userDatabase, session, addDisposer }: RuntimeContext) {
   const store = createStore<WalletState>(() => ({
     cards: [],
-    isComplete: false,
+    isLoaded: false,
     conflicts: [],
     deletion: null,
     downloadedPhotoCount: 0,
@@ -36,13 +34,13 @@ export async function openWalletStore({ userDatabase, session, addDisposer }: Ru
     return { sql: userDatabase, ownerId: session.getUserId() ?? GUEST_OWNER_ID };
   }
 
-  function readCards(maxCardCount?: number): Promise<void> {
+  function reloadCards(): Promise<void> {
     return enqueueRead(async () => {
       const scope = getScope();
-      const cards = await listCards(scope, maxCardCount);
+      const cards = await listCards(scope);
       const conflicts = await listConflicts(scope);
       if (scope.ownerId !== getScope().ownerId) return;
-      store.setState({ cards, conflicts, isComplete: cards.length !== maxCardCount });
+      store.setState({ cards, conflicts, isLoaded: true });
     });
   }
 
@@ -52,6 +50,6 @@ export async function openWalletStore({ userDatabase, session, addDisposer }: Ru
       if (state.user?.id !== previousState.user?.id) store.setState(store.getInitialState());
     }),
   );
-  await readCards(FIRST_PAGE_CARD_COUNT);
-  return { store, getScope, reloadCards: () => readCards() };
+  await reloadCards();
+  return { store, getScope, reloadCards };
 }

@@ -10,6 +10,8 @@ export const wallet = {
     noMatchHint: 'Try a part of its name, note or number.',
     backUp: 'Back up your cards',
     backUpHint: 'Sign in, and they follow you to a new phone.',
+    restore: 'Already saved your cards?',
+    restoreHint: 'Sign in to get them back.',
   },
   syncStates: {
     local: 'On this phone only',
@@ -19,8 +21,9 @@ export const wallet = {
     rejected: 'Backup failed',
   },
   card: {
-    title: 'Show at the till',
+    title: 'Card',
     barcode: 'Barcode',
+    enlarge: 'Enlarge',
     numberOnly: 'Number only',
     photo: 'Front photo',
     photoHint: 'If the till cannot read the code, show this photo.',
@@ -48,6 +51,8 @@ export const wallet = {
     nameHint: 'Use the shop’s name, and the card comes first when you are there.',
     number: 'Card number',
     numberHint: 'As printed under the barcode, without spaces.',
+    hasSpaces: 'Barcodes rarely contain spaces, and with them the till may not recognise the card.',
+    removeSpaces: 'Remove spaces',
     format: 'Barcode type',
     preview: 'Preview',
     color: 'Colour',

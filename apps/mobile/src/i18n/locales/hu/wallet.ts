@@ -3,7 +3,7 @@ import type { wallet as en } from '../en/wallet';
 export const wallet: typeof en = {
   grid: {
     add: 'Kártya hozzáadása',
-    search: 'Keresés a kártyák között',
+    search: 'Kártya keresése',
     nearby: 'Közelben',
     favorite: 'Kedvenc',
     empty: 'Hagyd otthon a plasztikot',
@@ -13,6 +13,8 @@ export const wallet: typeof en = {
     noMatchHint: 'Keress a név, a megjegyzés vagy a szám egy részére.',
     backUp: 'Mentsd a kártyáidat a felhőbe',
     backUpHint: 'Jelentkezz be, és új telefonon is meglesznek.',
+    restore: 'Vannak már mentett kártyáid?',
+    restoreHint: 'Jelentkezz be, és visszakapod őket.',
   },
   syncStates: {
     local: 'Csak ezen a telefonon',
@@ -22,8 +24,9 @@ export const wallet: typeof en = {
     rejected: 'A mentés nem sikerült',
   },
   card: {
-    title: 'Mutasd a kasszánál',
+    title: 'Kártya',
     barcode: 'Vonalkód',
+    enlarge: 'Nagyítás',
     numberOnly: 'Csak szám',
     photo: 'Az előlap fotója',
     photoHint: 'Ha a kassza nem olvassa be a kódot, mutasd ezt a fotót.',
@@ -51,6 +54,8 @@ export const wallet: typeof en = {
     nameHint: 'Ha az üzlet nevét adod meg, ott ez a kártya kerül előre.',
     number: 'Kártyaszám',
     numberHint: 'Ahogy a vonalkód alatt áll, szóközök nélkül.',
+    hasSpaces: 'A vonalkódban ritkán van szóköz, így a kassza talán nem ismeri fel a kártyát.',
+    removeSpaces: 'Szóközök törlése',
     format: 'Vonalkód típusa',
     preview: 'Előnézet',
     color: 'Szín',

@@ -1,0 +1,54 @@
+import { Text as NativeText } from 'react-native';
+import { Text } from '../../../ui';
+
+const GROUPED_NUMBER_PATTERN = /^\d{1,26}$/;
+/** In em. */
+const DIGIT_WIDTH = 0.6;
+const GROUP_GAP = 0.35;
+
+/** EAN-13 is grouped as it is printed on a card. */
+function splitDigitGroups(digits: string): string[] {
+  if (digits.length === 13) return [digits.slice(0, 1), digits.slice(1, 7), digits.slice(7)];
+  return digits.length <= 6 ? [digits] : (digits.match(/.{1,4}/g) ?? []);
+}
+
+interface CardNumberProps {
+  text: string;
+  width: number;
+  maxFontSize: number;
+  maxLineCount?: number;
+}
+
+/** Sets digits on one line in groups, for a cashier to type. Copying them yields no spaces. */
+export function CardNumber({ text, width, maxFontSize, maxLineCount }: CardNumberProps) {
+  const textProps = { selectable: true, align: 'center', weight: 'medium' } as const;
+  if (!GROUPED_NUMBER_PATTERN.test(text)) {
+    const variant = text.length * maxFontSize * DIGIT_WIDTH < width ? 'heading' : 'body';
+    return (
+      <Text {...textProps} variant={variant} numberOfLines={maxLineCount} style={{ width }}>
+        {text}
+      </Text>
+    );
+  }
+
+  const groups = splitDigitGroups(text);
+  const widthEm = text.length * DIGIT_WIDTH + groups.length * GROUP_GAP;
+  const fontSize = Math.min(Math.floor(width / widthEm), maxFontSize);
+  return (
+    <Text
+      {...textProps}
+      isTabular
+      allowFontScaling={false}
+      style={{ width, fontSize, lineHeight: 1.25 * fontSize }}
+    >
+      {groups.map((group, index) => (
+        <NativeText key={index}>
+          {group.slice(0, -1)}
+          <NativeText style={index < groups.length - 1 && { letterSpacing: GROUP_GAP * fontSize }}>
+            {group.slice(-1)}
+          </NativeText>
+        </NativeText>
+      ))}
+    </Text>
+  );
+}

@@ -1,0 +1,65 @@
+import type { BarcodeFormat } from '@guide/core/cards';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Button, Section, SPACING, Text, TOUCH_TARGET } from '../../../ui';
+import { CardFace } from '../components/card-face';
+import { CardPhoto } from '../components/card-photo';
+import { useCardPhoto } from '../hooks/use-card-photo';
+import { useSyncBadge } from '../hooks/use-sync-badge';
+import type { WalletCard } from '../service/card-table';
+import { EnlargedBarcode } from './enlarged-barcode';
+
+/** A square symbol already has its largest size. */
+const FIXED_SIZE_FORMATS: BarcodeFormat[] = ['qr', 'aztec', 'datamatrix', 'other'];
+
+export function CardDetails({ card }: { card: WalletCard }) {
+  const { t } = useTranslation('wallet');
+  const syncBadge = useSyncBadge(card.id);
+  const photoBase64 = useCardPhoto(card.photoId);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  return (
+    <>
+      <CardFace card={card} size="full" />
+      <View style={styles.statusRow}>
+        <View>
+          <Badge {...syncBadge} />
+        </View>
+        {!FIXED_SIZE_FORMATS.includes(card.barcodeFormat) && (
+          <Button
+            variant="text"
+            icon={Maximize}
+            label={t('card.enlarge')}
+            onPress={() => setIsEnlarged(true)}
+          />
+        )}
+      </View>
+      {card.note !== '' && (
+        <Section title={t('form.note')}>
+          <Text selectable>{card.note}</Text>
+        </Section>
+      )}
+      {photoBase64 !== null && (
+        <Section title={t('card.photo')}>
+          <CardPhoto photoBase64={photoBase64} />
+          <Text variant="caption" color="textMuted">
+            {t('card.photoHint')}
+          </Text>
+        </Section>
+      )}
+      {isEnlarged && <EnlargedBarcode card={card} onClose={() => setIsEnlarged(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET.regular,
+    paddingLeft: SPACING.lg,
+  },
+});

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { createTestRequest, ZONE_CENTER } from '@guide/core/test/parking-fixtures';
+import { formatTimestamp, HOUR_MS } from '@guide/core/time';
+import type { AppRuntime } from '@guide/mobile/src/runtime/create-app-runtime';
+import { createCardContent } from '@guide/mobile/test/wallet/wallet-test-support';
+import { createImage, createListing } from '@guide/server/test';
+
+const photoBase64 = (await createImage().jpeg().toBuffer()).toString('base64');
+
+/** Resolves to the id of a card. */
+export async function writeSynchronizedData(runtime: AppRuntime): Promise<string> {
+  const { wallet, parking } = runtime;
+  await parking.startSession(createTestRequest());
+  for (const { id } of await parking.listSessions()) await parking.stopSession(id);
+  await runtime.notificationPreferences.setTopicEnabled('fashion', true);
+  await wallet.addCard({ ...createCardContent({ isFavorite: true }), photoBase64 });
+  await wallet.deleteCard(await wallet.addCard(createCardContent({ name: 'Deleted' })));
+  return wallet.addCard(
+    createCardContent({
+      name: 'Klub',
+      barcodeFormat: 'code128',
+      barcodeValue: 'd053',
+      printedNumber: '0053',
+      cardProgramId: 'club',
+    }),
+  );
+}
+
+/** Writes each feature's settings and outbox entries. */
+export async function writeOfflineData(runtime: AppRuntime, roadEventId: string): Promise<void> {
+  const { account, drive, parking, roadEvents, wallet } = runtime;
+  const plannedEndAt = formatTimestamp(runtime.platform.clock.getTimeMs() + 2 * HOUR_MS);
+  const photoId = randomUUID();
+
+  await account.setLanguage('hu');
+  await account.setDisplayName('Minta Ödön');
+  await drive.settings.updateState({ nightMode: 'on' });
+  await parking.preferences.updateState({ carrier: '30' });
+  await parking.startSession(createTestRequest({ plate: 'AABB123', plannedEndAt }));
+  await runtime.notificationPreferences.setTopicEnabled('sport', true);
+  await roadEvents.submitReport({ type: 'police', ...ZONE_CENTER });
+  await roadEvents.submitVote(roadEventId, 'confirm');
+  await runtime.submissions.submitDraft({
+    title: 'Fűzfa Divat',
+    content: { type: 'listing', listing: createListing({ photos: [photoId] }) },
+    pickedPhotosById: { [photoId]: photoBase64 },
+  });
+  await wallet.addCard({
+    ...createCardContent({
+      name: 'Café',
+      barcodeFormat: 'qr',
+      barcodeValue: 'Café\u001d007',
+      barcodeEncoding: 'ISO-8859-1',
+      note: '-10%, "kedd"\n\nÚj sor',
+    }),
+    photoBase64,
+  });
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { cardRoutes } from '@guide/core/cards';
+import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
+import { createSimulatedDevice } from '@guide/mobile/dev/stand-ins/simulated-device';
+import { createBetterSqliteDriver } from '@guide/mobile/src/platform/database/better-sqlite-driver';
+import { createAppRuntime } from '@guide/mobile/src/runtime/create-app-runtime';
+import { createTestDataset } from '@guide/mobile/test/test-dataset';
+import { synchronizeDevices } from '@guide/mobile/test/wallet/wallet-test-support';
+import { loadDataset } from '@guide/server/data';
+import {
+  createRoadEventClient,
+  listSampleRequests,
+  startTestServer,
+  type TestServer,
+} from '@guide/server/test';
+import { Command } from 'commander';
+import { buildDataset } from '../src/dataset/build-dataset';
+import { replaceDirectory } from '../src/replace-directory';
+import { dumpServerDatabase, dumpUserDatabase } from './dump-databases';
+import { getFixturePaths, MEMBER_EMAIL, RELEASES_DIRECTORY } from './fixture-paths';
+import { writeOfflineData, writeSynchronizedData } from './populate-phone';
+
+type Phone = Awaited<ReturnType<typeof startPhone>>;
+
+/** Prepares a request to every route, and sends those that delete nothing. */
+async function populateServer(server: TestServer, datasetDirectory: string): Promise<void> {
+  await loadDataset(server.database, datasetDirectory, { clock: server.clock, allowSample: true });
+  await server.refreshFeeds();
+  for (const { route, prepareRequest } of await listSampleRequests(server)) {
+    const { input, sendRequest } = await prepareRequest();
+    if (route.method === 'DELETE') continue;
+    const { ok, status } = await sendRequest(input);
+    if (!ok) throw new Error(`${route.method} ${route.path} returned status ${status}`);
+  }
+}
+
+async function startPhone({ url, clock, inbox }: TestServer, directory: string) {
+  const { services, network } = createSimulatedDevice({
+    baseClock: clock,
+    // Keeps a card's photo in the outbox.
+    baseFetch: (requestUrl, init) =>
+      requestUrl.includes('/photos/')
+        ? Promise.reject(new Error('Request timed out'))
+        : fetch(requestUrl, init),
+    localeTags: ['en-GB'],
+  });
+  services.sms.store.setState({ mode: 'unattended' });
+  const runtime = await createAppRuntime({
+    ...services,
+    apiUrl: url,
+    databases: createBetterSqliteDriver(directory),
+    dataset: createTestDataset(directory, {}, clock.getTimeMs()),
+    reportError: console.error,
+  });
+  await runtime.account.requestSignInCode(MEMBER_EMAIL);
+  await runtime.account.signIn(MEMBER_EMAIL, await inbox.readSignInCode(MEMBER_EMAIL));
+  return { runtime, network, documents: services.documents };
+}
+
+/** Edits a card offline, and overrules that edit with a later one from another device. */
+async function createCardConflict(server: TestServer, phone: Phone, id: string): Promise<void> {
+  const { wallet } = phone.runtime;
+  const content = (await wallet.loadAllCards()).find((card) => card.id === id) ?? null;
+  phone.network.setMode('offline');
+  await wallet.updateCard(id, { note: 'Losing edit' });
+  server.clock.advanceTime(MINUTE_MS);
+  const updatedAt = formatTimestamp(server.clock.getTimeMs());
+  const { api } = await server.createMember({ email: MEMBER_EMAIL });
+  await api.request(cardRoutes.uploadVersion, {
+    body: { version: { id, versionId: randomUUID(), ancestorIds: [], updatedAt, content } },
+  });
+  phone.network.setMode('online');
+  await synchronizeDevices(phone);
+}
+
+async function writeFixtures(directory: string, temporaryDirectory: string): Promise<void> {
+  const paths = getFixturePaths(directory);
+  await buildDataset({ outputDirectory: paths.dataset });
+  const server = await startTestServer();
+  let phone: Phone | undefined;
+  try {
+    await populateServer(server, paths.dataset);
+    phone = await startPhone(server, temporaryDirectory);
+    const cardId = await writeSynchronizedData(phone.runtime);
+    await synchronizeDevices(phone);
+    await createCardConflict(server, phone, cardId);
+    phone.network.setMode('offline');
+    await writeOfflineData(phone.runtime, (await createRoadEventClient(server).sendReport()).id);
+
+    await phone.runtime.wallet.exportCards();
+    for (const { bytes } of phone.documents.store.getState().sharedDocuments) {
+      await writeFile(paths.cardExport, bytes);
+    }
+    await writeFile(paths.userDatabase, await dumpUserDatabase(phone.runtime.userDatabase));
+    await writeFile(paths.serverDatabase, await dumpServerDatabase(server.databaseUrl));
+  } finally {
+    await phone?.runtime.dispose();
+    await server.close();
+  }
+}
+
+await new Command('fixtures:write')
+  .description('write a fixture of each stored format with the current code')
+  .argument('<release>', 'the version about to be released, such as 1.0')
+  .action(async (release: string) => {
+    const directory = path.join(RELEASES_DIRECTORY, release);
+    await replaceDirectory(directory, Object.values(getFixturePaths('')), writeFixtures);
+    console.log(`Wrote ${directory}`);
+  })
+  .parseAsync();
