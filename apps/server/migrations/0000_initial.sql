@@ -370,6 +370,7 @@ CREATE INDEX "road_event_reports_user_id_created_at_index" ON "road_event_report
 CREATE INDEX "road_event_reports_event_id_index" ON "road_event_reports" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "road_event_votes_event_id_user_id_index" ON "road_event_votes" USING btree ("event_id","user_id");--> statement-breakpoint
 CREATE INDEX "road_event_votes_user_id_index" ON "road_event_votes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "road_events_lat_lon_index" ON "road_events" USING btree ("lat","lon");--> statement-breakpoint
 CREATE INDEX "road_events_reporter_id_index" ON "road_events" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "road_events_created_at_index" ON "road_events" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "road_events_source_name_index" ON "road_events" USING btree ("source_name") WHERE source_name IS NOT NULL;--> statement-breakpoint

@@ -9,6 +9,9 @@ export const MAX_ROAD_EVENT_NOTE_LENGTH = 280;
 export const MAX_START_OFFSET_MS = 366 * DAY_MS;
 const MAX_CLOSURE_DURATION_MS = 5 * 366 * DAY_MS;
 
+/** The limits that the report forms offer. */
+export const COMMON_SPEED_LIMITS_KMH = [20, 30, 40, 50, 60, 70, 80, 90, 100, 110, 130];
+
 /** km/h. */
 export const speedLimitSchema = z.int().min(5).max(130);
 

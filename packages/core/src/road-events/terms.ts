@@ -1,3 +1,4 @@
+import { getCompassPoint } from '../geo';
 import type { Language } from '../text';
 
 const ENGLISH_TERMS = {
@@ -65,3 +66,8 @@ export const ROAD_EVENT_TERMS: Record<Language, typeof ENGLISH_TERMS> = {
     },
   },
 };
+
+/** Returns the key in `directions` for an event's heading. */
+export function getDirectionName(heading: number | undefined) {
+  return heading === undefined ? 'both' : getCompassPoint(heading);
+}

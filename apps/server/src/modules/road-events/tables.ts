@@ -46,6 +46,7 @@ export const roadEvents = pgTable(
     ...importColumns,
   },
   (table) => [
+    index().on(table.lat, table.lon),
     index().on(table.reporterId),
     index().on(table.createdAt),
     index()

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
@@ -58,11 +59,15 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
       }
     >
       <Section>
-        <Text color="textMuted">{t('signIn.codeSent', { email })}</Text>
+        <View>
+          <Text color="textMuted">{t('signIn.codeSent')}</Text>
+          <Text weight="medium">{email}</Text>
+        </View>
         <FormTextField
           control={control}
           name="code"
           label={t('signIn.code')}
+          hint={t('signIn.codeHint')}
           invalidMessage={t('signIn.malformedCode')}
           inputMode="numeric"
           autoComplete="one-time-code"

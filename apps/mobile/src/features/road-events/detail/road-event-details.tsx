@@ -56,7 +56,7 @@ export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {
           <IconButton icon={Share2} label={t('detail.share')} onPress={shareEvent} />
         )
       }
-      footer={(badgeName === 'active' || badgeName === 'stale') && <VotePanel eventId={event.id} />}
+      footer={(badgeName === 'active' || badgeName === 'stale') && <VotePanel event={event} />}
     >
       <MapView
         label={locationName}

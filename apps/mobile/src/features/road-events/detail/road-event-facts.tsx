@@ -1,5 +1,4 @@
-import { getCompassPoint } from '@guide/core/geo';
-import { getRoadEventPhase, type RoadEvent } from '@guide/core/road-events';
+import { getDirectionName, getRoadEventPhase, type RoadEvent } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { ListRow } from '../../../ui';
@@ -14,7 +13,10 @@ export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: nu
       {getRoadEventPhase(event, timeMs) === 'planned' ? (
         <ListRow title={t('fields.start')} value={formatDateTime(startTimeMs)} />
       ) : (
-        <ListRow title={t('fields.reported')} value={formatAge(timeMs - startTimeMs)} />
+        <ListRow
+          title={t(event.isFixed ? 'fields.added' : 'fields.reported')}
+          value={formatAge(timeMs - startTimeMs)}
+        />
       )}
       <ListRow
         title={t('fields.confirmations')}
@@ -25,10 +27,7 @@ export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: nu
         value={String(event.confirmations)}
       />
       <ListRow title={t('fields.goneVotes')} value={String(event.goneVotes)} />
-      <ListRow
-        title={t('fields.direction')}
-        value={t(`directions.${heading === undefined ? 'both' : getCompassPoint(heading)}`)}
-      />
+      <ListRow title={t('fields.direction')} value={t(`directions.${getDirectionName(heading)}`)} />
       {speedLimit !== undefined && (
         <ListRow title={t('fields.speedLimit')} value={`${speedLimit} km/h`} />
       )}

@@ -1,5 +1,5 @@
-import { roadEventRoutes, type VoteType } from '@guide/core/road-events';
-import { useQuery } from '@tanstack/react-query';
+import { roadEventRoutes, type RoadEvent, type VoteType } from '@guide/core/road-events';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,22 +10,24 @@ import { Text, useAsyncAction } from '../../../ui';
 import { getRejectionKey } from '../rejection-key';
 import { VoteButtons } from './vote-buttons';
 
-export function VotePanel({ eventId }: { eventId: string }) {
+export function VotePanel({ event }: { event: RoadEvent }) {
   const user = useUser();
   if (!user) return <VoteButtons onVote={() => router.push('/sign-in')} />;
-  return <MemberVotePanel key={user.id} eventId={eventId} userId={user.id} />;
+  return <MemberVotePanel key={user.id} event={event} />;
 }
 
-function MemberVotePanel({ eventId, userId }: { eventId: string; userId: string }) {
+function MemberVotePanel({ event }: { event: RoadEvent }) {
   const { t } = useTranslation('roadEvents');
   const { api, roadEvents } = useRuntime();
+  const { id: eventId, confirmations, goneVotes } = event;
   const queuedEntry = useStore(roadEvents.voteStore, ({ entries }) =>
     entries.find(({ id }) => id === eventId),
   );
   const { data: storedVote } = useQuery({
-    queryKey: ['road-event-vote', userId, eventId],
+    // A changed count may be the member's own vote, from a duplicate report or another device.
+    queryKey: ['road-event-vote', eventId, confirmations, goneVotes],
     queryFn: () => api.request(roadEventRoutes.getVote, { params: { id: eventId } }),
-    refetchOnMount: 'always',
+    placeholderData: keepPreviousData,
   });
   const [submittedVote, setSubmittedVote] = useState<VoteType>();
   const { run: submitVote } = useAsyncAction(async (voteType: VoteType) => {

@@ -1,8 +1,7 @@
+import { COMMON_SPEED_LIMITS_KMH } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, SectionHeading, SwitchRow } from '../../../ui';
+import { ChipGroup, Field, Section, SwitchRow } from '../../../ui';
 import type { ReportInput } from '../road-event-service';
-
-const SPEED_LIMIT_OPTIONS_KMH = [undefined, 30, 40, 50, 60, 70, 80, 90, 100, 110, 130];
 
 type CameraValues = Pick<ReportInput, 'speedLimit' | 'isFixed'>;
 
@@ -16,18 +15,19 @@ export function CameraFields({
   const { t } = useTranslation('roadEvents');
   return (
     <>
-      <SectionHeading title={t('fields.speedLimit')} />
-      <ChipRow>
-        {SPEED_LIMIT_OPTIONS_KMH.map((speedLimit) => (
-          <Chip
-            key={speedLimit ?? 'unknown'}
-            role="radio"
-            label={speedLimit?.toString() ?? t('report.unknownLimit')}
-            isSelected={speedLimit === values.speedLimit}
-            onPress={() => onChange({ speedLimit })}
+      <Section>
+        <Field label={t('fields.speedLimit')}>
+          <ChipGroup
+            label={t('fields.speedLimit')}
+            options={[undefined, ...COMMON_SPEED_LIMITS_KMH].map((value) => ({
+              value,
+              label: value?.toString() ?? t('report.unknownLimit'),
+            }))}
+            value={values.speedLimit}
+            onChange={(speedLimit) => onChange({ speedLimit })}
           />
-        ))}
-      </ChipRow>
+        </Field>
+      </Section>
       <SwitchRow
         title={t('report.isFixed')}
         subtitle={t('report.isFixedHint')}

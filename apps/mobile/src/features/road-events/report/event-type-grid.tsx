@@ -1,6 +1,6 @@
 import { ROAD_EVENT_TYPES, type RoadEventType } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
   LegendKey,
@@ -11,6 +11,10 @@ import {
   TOUCH_TARGET,
 } from '../../../ui';
 
+const MIN_TILE_WIDTH = 150;
+/** Fits the longest word of a label at the default text size. */
+const LABEL_WIDTH = 120;
+
 interface EventTypeGridProps {
   /** With it the grid is a radio group; without it each type is a button. */
   selectedType?: RoadEventType | null;
@@ -20,6 +24,7 @@ interface EventTypeGridProps {
 export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
   const { t } = useTranslation('roadEvents');
   const styles = useStyles();
+  const flexBasis = Math.max(MIN_TILE_WIDTH, LABEL_WIDTH * useWindowDimensions().fontScale);
   const isRadioGroup = selectedType !== undefined;
   return (
     <View
@@ -35,6 +40,7 @@ export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
           onPress={() => onSelect(type)}
           style={({ pressed }) => [
             styles.tile,
+            { flexBasis },
             type === selectedType && styles.selectedTile,
             pressed && PRESSED_STYLE,
           ]}
@@ -52,8 +58,8 @@ export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    flexBasis: 150,
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,

@@ -57,6 +57,7 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
         {draft.type === 'closure' && (
           <DateTimeField
             label={t('fields.closedUntil')}
+            hint={t('report.closureHint')}
             valueMs={draft.endTimeMs}
             minMs={timeMs}
             onChange={(endTimeMs) => onChange({ endTimeMs })}
@@ -68,8 +69,8 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
           value={draft.position ?? BUDAPEST_CENTER}
           onChange={(position) => onChange({ position })}
         />
+        <DirectionField heading={draft.heading} onChange={(heading) => onChange({ heading })} />
       </Section>
-      <DirectionField heading={draft.heading} onChange={(heading) => onChange({ heading })} />
       {draft.type && isCameraType(draft.type) && (
         <CameraFields values={draft} onChange={onChange} />
       )}

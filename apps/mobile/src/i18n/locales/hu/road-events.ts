@@ -10,6 +10,7 @@ export const roadEvents: typeof en = {
     closedUntil: 'A lezárás vége',
     start: 'Kezdete',
     reported: 'Bejelentve',
+    added: 'Térképre került',
     expiry: 'Eddig látható',
     confirmations: 'Megerősítések',
     lastConfirmed: 'Legutóbb: {{age}}',
@@ -20,6 +21,8 @@ export const roadEvents: typeof en = {
     signIn:
       'Tagként figyelmeztetheted a többi autóst a traffipaxokra, ellenőrzésekre, balesetekre és lezárásokra.',
     type: 'Az esemény típusa',
+    directionHint: 'Válaszd ki, merre haladnak az autók a térképen.',
+    closureHint: '7 nap fölött moderátori jóváhagyás kell.',
     unknownLimit: 'Nem tudom',
     isFixed: 'Telepített kamera',
     isFixedHint: 'Moderátori jóváhagyás után a térképen marad.',

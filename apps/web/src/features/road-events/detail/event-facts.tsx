@@ -1,5 +1,4 @@
-import { getCompassPoint } from '@guide/core/geo';
-import type { RoadEvent } from '@guide/core/road-events';
+import { getDirectionName, type RoadEvent } from '@guide/core/road-events';
 import { Box, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
@@ -23,7 +22,7 @@ export function EventFacts({ event }: { event: RoadEvent }) {
   const { t } = useTranslation('roadEvents');
   const { formatDateTime } = useFormatter();
   const formatInstant = (timestamp?: string) => timestamp && formatDateTime(Date.parse(timestamp));
-  const direction = event.heading === undefined ? 'both' : getCompassPoint(event.heading);
+  const direction = getDirectionName(event.heading);
   return (
     <div>
       <Box component="dl" m={0}>

@@ -1,5 +1,5 @@
 import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
-import { isCameraType, isNotePublic } from '@guide/core/road-events';
+import { COMMON_SPEED_LIMITS_KMH, isCameraType, isNotePublic } from '@guide/core/road-events';
 import { Checkbox, NativeSelect, Radio, SegmentedControl, Textarea } from '@mantine/core';
 import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +7,6 @@ import { DateTimeField } from '../../../ui';
 import { TypeOptions } from '../type-options';
 import { PositionField } from './position-field';
 import type { ReportFormValues } from './report-form-schema';
-
-const SPEED_LIMITS_KMH = [20, 30, 40, 50, 60, 70, 80, 90, 100, 110, 130];
 
 export function ReportFields() {
   const { t } = useTranslation(['roadEvents', 'common']);
@@ -22,7 +20,7 @@ export function ReportFields() {
     value: String(index * COMPASS_STEP_DEGREES),
     label: t(`directions.${point}`),
   }));
-  const speedLimitOptions = SPEED_LIMITS_KMH.map((limit) => ({
+  const speedLimitOptions = COMMON_SPEED_LIMITS_KMH.map((limit) => ({
     value: String(limit),
     label: `${limit} km/h`,
   }));
