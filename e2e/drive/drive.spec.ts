@@ -40,3 +40,56 @@ test('@acceptance-7 a one-directional camera alerts only in its direction', asyn
   await expect(page.getByRole('button', { name: 'Drive mode', exact: true })).toBeVisible();
   expect((await app.getState('location')).driveNotification).toBeNull();
 });
+
+test('the screen stays awake, turns to landscape and applies its settings', async ({
+  app,
+  page,
+}) => {
+  const camera = POSITIONS.oneWayCamera;
+  const fixes = createStraightDrive(camera, camera.roadBearing, [-240, -140]);
+  await app.launch('/', { position: fixes[0] });
+  await startDriveMode(app);
+  expect(await app.getState('screen')).toMatchObject({
+    keepAwakeTags: ['drive'],
+    isLandscapeAllowed: true,
+  });
+
+  await page.setViewportSize({ width: 640, height: 360 });
+  await page.getByRole('button', { name: 'Drive settings' }).click();
+  await page.getByRole('switch', { name: 'Voice' }).click();
+  const speed = page.getByLabel('Speed', { exact: true }).getByText(/^\d+$/);
+  await page.getByRole('radio', { name: 'Off' }).click();
+  await expect(speed).toHaveCSS('color', 'rgb(20, 33, 26)');
+  await page.getByRole('radio', { name: 'On' }).click();
+  await expect(speed).toHaveCSS('color', 'rgb(234, 241, 236)');
+  await page.getByRole('button', { name: 'Sound test' }).click();
+  await expect(page.getByText('Heard nothing?')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await page.keyboard.press('Escape');
+
+  await app.setState('sensors', { hasGpsSignal: false });
+  await app.playDrive(fixes);
+  expect(await getSpokenTexts(app)).toEqual(['This is how alerts sound.']);
+  const alertCard = page.getByRole('group', { name: 'Next alert' });
+  for (const element of [alertCard, speed, page.getByRole('button', { name: 'End drive mode' })]) {
+    await expect(element).toBeInViewport({ ratio: 1 });
+  }
+
+  await app.advanceClock(30_000);
+  await expect(page.getByRole('alert').filter({ hasText: 'Alerts paused' })).toBeVisible();
+  await expect(alertCard).toBeHidden();
+
+  await page.getByRole('button', { name: 'Back to the map, with alerts on' }).click();
+  await expect
+    .poll(() => app.getState('screen'))
+    .toMatchObject({ keepAwakeTags: [], isLandscapeAllowed: false });
+  expect((await app.getState('location')).driveNotification).not.toBeNull();
+});
+
+test('drive mode does not start with an approximate location', async ({ app, page }) => {
+  await app.launch('/drive', { location: { permission: 'approximate' } });
+
+  await expect(page.getByText('Alerts need your precise location')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  expect((await app.getState('location')).driveNotification).toBeNull();
+});

@@ -9,7 +9,7 @@ import {
 } from '@guide/streets/test';
 import { expect, it, onTestFinished } from 'vitest';
 import { runReplayCommand } from '../../test/replay-command';
-import { readEventsFile, readStreetNetwork } from './replay-files';
+import { readEventsFile, readStreetNetwork, readTraceEvents } from './replay-files';
 
 const ROAD_PATH = '0,0 0,900';
 const FIXES = simulateDrive(ROAD_PATH);
@@ -49,6 +49,16 @@ it('prints a match for each fix, and the alerts for the events beside the trace'
   });
   expect(records.filter(({ type }) => type === 'alert')).toMatchObject([
     { eventId: 'e1', street: 'Fő utca' },
+  ]);
+});
+
+it("uses the dataset's cameras for a trace without an events file", async () => {
+  const camera = { type: 'speedcam', lat: 47.5, lon: 19.05, street: 'Fő utca' };
+  const { directory } = await writeInputFiles({
+    'speed-cameras.json': JSON.stringify([{ ...camera, sourceId: 'node/7' }]),
+  });
+  expect(await readTraceEvents(path.join(directory, 'phone.gpx'), directory)).toMatchObject([
+    { ...camera, id: 'node/7', status: 'active' },
   ]);
 });
 

@@ -1,18 +1,16 @@
 import path from 'node:path';
 import { Command, Option } from 'commander';
-import {
-  getDefaultEventsFile,
-  readEventsFile,
-  readStreetNetwork,
-  readTraceFile,
-} from './replay-files';
+import { readEventsFile, readStreetNetwork, readTraceEvents, readTraceFile } from './replay-files';
 import { replayTrace } from './replay-trace';
 
 const program = new Command('trace:replay')
   .description("run GPX tracks through the app's alert engine and print JSON Lines")
   .argument('<trace.gpx...>', 'GPX 1.0 or 1.1 files')
   .requiredOption('--dataset-directory <directory>', 'the output of data:build')
-  .option('--events-file <file>', 'a JSON array of road events (default: X.events.json for X.gpx)')
+  .option(
+    '--events-file <file>',
+    'a JSON array of road events (default: X.events.json for X.gpx, else the cameras of the dataset)',
+  )
   .addOption(new Option('--built-up-mode <mode>').choices(['on', 'off']).default('on'))
   .parse();
 const options = program.opts<{
@@ -27,7 +25,9 @@ try {
     const records = replayTrace({
       traceName: path.basename(traceFile),
       fixes: await readTraceFile(traceFile),
-      events: await readEventsFile(options.eventsFile ?? getDefaultEventsFile(traceFile)),
+      events: options.eventsFile
+        ? await readEventsFile(options.eventsFile)
+        : await readTraceEvents(traceFile, options.datasetDirectory),
       network,
       isBuiltUpModeEnabled: options.builtUpMode === 'on',
     });

@@ -1,6 +1,7 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DATASET_FILE_NAMES, parseJsonFile } from '@guide/core/dataset';
+import { DATASET_FILE_NAMES, parseJsonFile, sourceSpeedCameraSchema } from '@guide/core/dataset';
 import type { LocationFix } from '@guide/core/geo';
 import { roadEventSchema, type RoadEvent } from '@guide/core/road-events';
 import { createBufferSource, openStreetNetwork, type StreetNetwork } from '@guide/streets';
@@ -40,8 +41,30 @@ const eventsFileSchema = z.array(
 const textDecoder = new TextDecoder();
 
 export async function readEventsFile(filePath: string): Promise<RoadEvent[]> {
-  const text = await parseFile(filePath, (bytes) => textDecoder.decode(bytes));
-  return parseJsonFile(filePath, text, eventsFileSchema);
+  return parseJsonFile(filePath, await readTextFile(filePath), eventsFileSchema);
+}
+
+/** Reads `X.events.json` for `X.gpx`, or the dataset's cameras when there is no such file. */
+export async function readTraceEvents(
+  traceFile: string,
+  datasetDirectory: string,
+): Promise<RoadEvent[]> {
+  const { dir, name } = path.parse(traceFile);
+  const eventsFile = path.join(dir, `${name}.events.json`);
+  if (existsSync(eventsFile)) return readEventsFile(eventsFile);
+
+  const camerasFile = path.join(datasetDirectory, DATASET_FILE_NAMES.speedCameras);
+  const cameras = parseJsonFile(
+    camerasFile,
+    await readTextFile(camerasFile),
+    z.array(sourceSpeedCameraSchema),
+  );
+  return cameras.map(({ sourceId, ...camera }, index) => ({
+    ...EVENT_DEFAULTS,
+    ...camera,
+    id: sourceId ?? `camera-${index}`,
+    isFixed: true,
+  }));
 }
 
 export function readTraceFile(filePath: string): Promise<LocationFix[]> {
@@ -53,10 +76,8 @@ export function readStreetNetwork(datasetDirectory: string): Promise<StreetNetwo
   return parseFile(filePath, (bytes) => openStreetNetwork(createBufferSource(bytes)));
 }
 
-/** Returns `X.events.json` for `X.gpx`. */
-export function getDefaultEventsFile(traceFile: string): string {
-  const { dir, name } = path.parse(traceFile);
-  return path.join(dir, `${name}.events.json`);
+function readTextFile(filePath: string): Promise<string> {
+  return parseFile(filePath, (bytes) => textDecoder.decode(bytes));
 }
 
 async function parseFile<Content>(

@@ -9,7 +9,13 @@ import {
   getRoadLimit,
   KMH_PER_MPS,
 } from './alert-rules';
-import type { AlertSettings, DriveState, DriveUpdate, UpcomingEvent } from './drive-state';
+import type {
+  AlertSettings,
+  DriveState,
+  DriveUpdate,
+  SpeedLimit,
+  UpcomingEvent,
+} from './drive-state';
 import { createEventDetector, type Detection } from './event-detector';
 import { createEventIndex } from './event-index';
 import { normalizeFixes } from './fix-validation';
@@ -38,8 +44,8 @@ export interface AlertEngine {
   setEvents(events: readonly RoadEvent[]): void;
   setSettings(settings: AlertSettings): void;
   /**
-   * Takes a batch in any order, and returns `null` when it holds no new usable fix. Only the newest
-   * fix can alert: the car has already left the positions of the others.
+   * Takes a batch in any order, and returns `null` unless it holds a new, usable and current fix.
+   * Only the newest fix can alert: the car has already left the positions of the others.
    */
   processFixes(fixes: readonly LocationFix[]): DriveUpdate | null;
 }
@@ -73,10 +79,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   /** Returns the events ahead, nearest first, and those that the car has just passed. */
   function trackEvents(vehicle: VehicleState) {
     const { position, timestampMs } = vehicle;
-    // Between losing the road and starting the cone nothing is detected, which ends no pass.
-    if (!vehicle.match && !vehicle.isOffRoad) return { detections: [], passedEvents: [] };
-
-    const leadMeters = getNormalLeadMeters(vehicle.leadSpeedKmh);
+    const leadMeters = getNormalLeadMeters(vehicle);
     const rangeMeters =
       Math.max(leadMeters, passTracker.getMaxDistanceMeters()) + RANGE_MARGIN_METERS;
     const events = eventIndex
@@ -96,7 +99,9 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     isBuiltUpMode: boolean,
   ): UpcomingEvent[] {
     const ageMs = getAgeMs(vehicle.timestampMs);
-    if (ageMs > MAX_FIX_AGE_MS || vehicle.isDirectionInDoubt) return [];
+    // Just after the match is lost, the cone only keeps the announced events counting down.
+    const isRoadInDoubt = !vehicle.match && !vehicle.isOffRoad;
+    if (isRoadInDoubt || vehicle.isDirectionInDoubt) return [];
     const drivenSinceFixMeters = (vehicle.leadSpeedKmh / KMH_PER_MPS) * (ageMs / SECOND_MS);
 
     const alerts: UpcomingEvent[] = [];
@@ -112,11 +117,11 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     return alerts;
   }
 
-  function processFix(fix: LocationFix, isNewest: boolean): DriveUpdate {
+  function processFix(fix: LocationFix, canAlert: boolean): DriveUpdate {
     const vehicle = trackVehicle(fix);
     const isBuiltUpMode = settings.isBuiltUpModeEnabled && vehicle.isInBuiltUpArea;
     const { detections, passedEvents } = trackEvents(vehicle);
-    const alerts = isNewest ? announceDueEvents(vehicle, detections, isBuiltUpMode) : [];
+    const alerts = canAlert ? announceDueEvents(vehicle, detections, isBuiltUpMode) : [];
     const nextDetection = detections.find((detection) => passTracker.isApproaching(detection));
     return {
       state: describeDriveState(vehicle, nextDetection, isBuiltUpMode),
@@ -139,16 +144,17 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
       const newestFix = orderedFixes.at(-1);
       if (!newestFix) return null;
       recoverFromClockJump(newestFix);
+      const isCurrent = getAgeMs(newestFix.timestampMs) <= MAX_FIX_AGE_MS;
 
       let update: DriveUpdate | null = null;
       const passedEvents: RoadEvent[] = [];
       for (const fix of orderedFixes) {
         if (fix.timestampMs <= lastFixTimeMs) continue;
         lastFixTimeMs = fix.timestampMs;
-        update = processFix(fix, fix.timestampMs === newestFix.timestampMs);
+        update = processFix(fix, isCurrent && fix.timestampMs === newestFix.timestampMs);
         passedEvents.push(...update.passedEvents);
       }
-      return update && { ...update, passedEvents };
+      return update && isCurrent ? { ...update, passedEvents } : null;
     },
   };
 }
@@ -172,14 +178,32 @@ function describeUpcomingEvent(
   };
 }
 
+function getCurrentLimit(
+  { lastEdge, isOffRoad }: VehicleState,
+  nextDetection: Detection | undefined,
+  isBuiltUpMode: boolean,
+): SpeedLimit | null {
+  // The previous street stays on screen off the mapped roads, but its limit does not apply there.
+  const edge = isOffRoad ? undefined : lastEdge;
+  const roadLimit = getRoadLimit(edge?.limitKmh, isBuiltUpMode);
+  const eventLimit = nextDetection && getEventLimit(nextDetection.event, roadLimit);
+  if (!eventLimit) return roadLimit;
+
+  // The 90 of a camera past the end of a village must not show inside the village.
+  const isSameZone =
+    edge?.limitKmh === nextDetection.edge?.limitKmh &&
+    edge?.road.isBuiltUp === nextDetection.edge?.road.isBuiltUp;
+  const zoneLimit = getRoadLimit(edge?.limitKmh, edge?.road.isBuiltUp ?? false);
+  const isRaised = zoneLimit !== null && eventLimit.speedKmh > zoneLimit.speedKmh;
+  return isRaised && !isSameZone ? roadLimit : eventLimit;
+}
+
 function describeDriveState(
   vehicle: VehicleState,
   nextDetection: Detection | undefined,
   isBuiltUpMode: boolean,
 ): DriveState {
   const { lastEdge } = vehicle;
-  // The previous street stays on screen off the mapped roads, but its limit does not apply there.
-  const roadLimit = getRoadLimit(vehicle.isOffRoad ? undefined : lastEdge?.limitKmh, isBuiltUpMode);
   return {
     timestampMs: vehicle.timestampMs,
     position: vehicle.position,
@@ -187,7 +211,7 @@ function describeDriveState(
     speedKmh: vehicle.speedKmh,
     headingDegrees: vehicle.headingDegrees,
     street: lastEdge ? describeStreet(lastEdge) : null,
-    speedLimit: (nextDetection && getEventLimit(nextDetection.event, roadLimit)) ?? roadLimit,
+    speedLimit: getCurrentLimit(vehicle, nextDetection, isBuiltUpMode),
     isBuiltUpMode,
     nextEvent: nextDetection ? describeUpcomingEvent(nextDetection, isBuiltUpMode) : null,
     isStreetDataUnavailable: vehicle.isStreetDataUnavailable,

@@ -67,6 +67,39 @@ describe('the lead', () => {
   });
 });
 
+describe('a gap in the fixes', () => {
+  it('keeps the average lead when fixes are 5 s apart', () => {
+    const network = createTestNetwork([createTestRoad('0,0 0,2000')]);
+    const leadsMeters = [0, 1, 2, 3, 4].map((phase) => {
+      const fixes = simulateDrive('0,0 0,2000').filter((_, index) => index % 5 === phase);
+      const { alerts } = runDrive({ network, events: [createTestEvent([0, 1507])], fixes });
+      return alerts[0]?.distanceMeters ?? 0;
+    });
+    // With a fix every second, the alert comes at 442 m.
+    expect(leadsMeters.reduce((sum, leadMeters) => sum + leadMeters) / 5).toBeCloseTo(442, -1);
+  });
+
+  it('announces the events in a long tunnel and at its exit before the portal', () => {
+    const network = createTestNetwork([
+      createTestRoad('0,0 0,500'),
+      createTestRoad('0,500 0,1800', { isTunnel: true }),
+      createTestRoad('0,1800 0,3000'),
+    ]);
+    const events = [
+      createTestEvent([0, 1400], { id: 'inside' }),
+      createTestEvent([0, 1840], { id: 'exit' }),
+      createTestEvent([0, 2500], { id: 'beyond' }),
+    ];
+    const fixes = simulateDrive('0,0 0,3000').filter((_, index) => index < 33 || index > 124);
+    const { alerts } = runDrive({ network, events, fixes });
+    expect(alerts).toMatchObject([
+      { event: { id: 'inside' }, distanceMeters: expect.closeTo(935, -1) },
+      { event: { id: 'exit' } },
+      { event: { id: 'beyond' }, distanceMeters: expect.closeTo(445, -1) },
+    ]);
+  });
+});
+
 describe('built-up mode', () => {
   it('starts after 30 s under 60 km/h', () => {
     expect(runScenario({ speedKmh: 59 }).states.findIndex((state) => state.isBuiltUpMode)).toBe(30);
@@ -115,6 +148,19 @@ describe('the limit at an event', () => {
     const { alerts, states } = runScenario(scenario);
     expect(alerts[0]?.speedLimit).toEqual({ speedKmh, isAssumed });
     expect(states.find((state) => state.nextEvent)?.speedLimit).toEqual({ speedKmh, isAssumed });
+  });
+
+  it('is not shown as the current limit before the car has left a slower zone', () => {
+    const { alerts, states } = runDrive({
+      network: createTestNetwork([
+        createTestRoad('0,0 0,1000', { forwardLimitKmh: 50 }),
+        createTestRoad('0,1000 0,2000', { forwardLimitKmh: 90 }),
+      ]),
+      events: [createTestEvent([0, 1200], { speedLimit: 90 })],
+      fixes: simulateDrive('0,0 0,990'),
+    });
+    expect(alerts).toMatchObject([{ speedLimit: { speedKmh: 90 } }]);
+    expect(new Set(states.map((state) => state.speedLimit?.speedKmh))).toEqual(new Set([50]));
   });
 
   it('is unknown on an open road with no recorded limit', () => {

@@ -36,7 +36,10 @@ export interface DriveState {
   headingDegrees: number | null;
   /** The last matched street. */
   street: Street | null;
-  /** The limit at `nextEvent` if it states one, else the road's, else that of built-up mode. */
+  /**
+   * The limit that `nextEvent` states, else the road's, else that of built-up mode. A higher limit
+   * of an event applies only once the car is in the event's zone.
+   */
   speedLimit: SpeedLimit | null;
   isBuiltUpMode: boolean;
   /** The nearest announced event that is still ahead. */

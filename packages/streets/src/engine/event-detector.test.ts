@@ -41,6 +41,16 @@ describe('direction', () => {
     expect(drivePastEvent([MAIN_ROAD], createTestEvent([0, 1000]), path).alerts).toHaveLength(1);
   });
 
+  it('waits until a parked car moves', () => {
+    const [firstFix, ...laterFixes] = simulateDrive('0,900 0,2000', { speedKmh: 18 });
+    const { states } = runDrive({
+      network: createTestNetwork([createTestRoad(NORTHBOUND, { isOneWay: true })]),
+      events: [createTestEvent([0, 1000])],
+      fixes: [{ ...firstFix!, speedMps: 0, headingDegrees: null }, ...laterFixes],
+    });
+    expect(states.findIndex((state) => state.nextEvent)).toBe(1);
+  });
+
   it('alerts for a camera 15 m beside a road that is stored in reverse', () => {
     const camera = createTestEvent([15, 1000], { heading: 0 });
     const drive = drivePastEvent([createTestRoad(SOUTHBOUND)], camera, NORTHBOUND);

@@ -35,10 +35,10 @@ export function createEventDetector(graph: RoadGraph | undefined) {
   const anchorCache = createBoundedCache<string, EdgePosition[] | null>(CACHED_EVENT_COUNT);
 
   return (vehicle: VehicleState, events: RoadEvent[], rangeMeters: number): Detection[] => {
-    const { match, isOffRoad } = vehicle;
+    const { match } = vehicle;
     const detectAllInCone = () => events.flatMap((event) => detectInCone(vehicle, event) ?? []);
-    if (isOffRoad) return detectAllInCone();
-    if (!graph || !match || events.length === 0) return [];
+    if (events.length === 0) return [];
+    if (!graph || !match) return detectAllInCone();
 
     const detections = catchStreetFileError(() => {
       const horizons = buildLikelyHorizons(graph, match, rangeMeters);

@@ -3,6 +3,8 @@ import type { RoadGraph } from '../network/road-graph';
 
 /** An event at a junction has anchors on consecutive edges, which the car passes as one. */
 const SAME_PASS_METERS = 30;
+/** Ends the search in an underground loop. An earlier alert would be forgotten anyway. */
+const MAX_TUNNEL_METERS = 3000;
 
 /** By edge key, the distance from the car to the start of each edge ahead. Negative for its own. */
 export type Horizon = Map<number, number>;
@@ -23,6 +25,28 @@ export function buildHorizon(
     edge = graph.getJunction(edge).continuation;
   }
   return horizon;
+}
+
+/**
+ * Returns the distance to the exit of the tunnel that the car enters within `approachMeters`, or 0
+ * when it enters none. A car that has a fix inside a tunnel enters none.
+ */
+export function measureTunnelAhead(
+  graph: RoadGraph,
+  origin: EdgePosition,
+  approachMeters: number,
+): number {
+  if (origin.edge.road.isTunnel) return 0;
+  let edge: Edge | undefined = origin.edge;
+  let endMeters = edge.lengthMeters - origin.offsetMeters;
+  let exitMeters = 0;
+  while ((endMeters <= approachMeters || edge.road.isTunnel) && endMeters < MAX_TUNNEL_METERS) {
+    edge = graph.getJunction(edge).continuation;
+    if (!edge) break;
+    endMeters += edge.lengthMeters;
+    if (edge.road.isTunnel) exitMeters = endMeters;
+  }
+  return exitMeters;
 }
 
 /** Returns where `horizon` next passes an event. `anchors` lists those nearest to the event first. */

@@ -54,6 +54,33 @@ it.each([
   expect(passedIds).toEqual(['camera', 'camera']);
 });
 
+it('does not alert again while leaving an event on a road that loops back to it', () => {
+  const loop = createTestRoad('0,500 0,720 40,720 40,500 0,500', { isOneWay: true });
+  const { alertedIds } = runDrive({
+    network: createTestNetwork([
+      createTestRoad('0,0 0,500'),
+      createTestRoad('0,650 -50,650'),
+      loop,
+    ]),
+    events,
+    fixes: simulateDrive('0,0 0,720', { speedKmh: 60 }),
+  });
+  expect(alertedIds).toEqual(['camera']);
+});
+
+it('keeps counting down while the match is lost', () => {
+  const { alertedIds, states } = runDrive({
+    network,
+    events: [createTestEvent([0, 1800])],
+    fixes: simulateDrive('0,1200 0,1400 70,1450 70,1560'),
+  });
+  const unmatchedStates = states.filter((state) => !state.isMatched);
+  expect(alertedIds).toEqual(['camera']);
+  expect(new Set(unmatchedStates.map((state) => state.nextEvent?.event.id))).toEqual(
+    new Set(['camera']),
+  );
+});
+
 it('announces both events of a close pair, and counts down to each in turn', () => {
   const pair = [
     createTestEvent([0, 640], { id: 'second' }),

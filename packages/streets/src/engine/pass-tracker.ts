@@ -8,6 +8,9 @@ const MIN_AHEAD_PROBABILITY = 0.3;
 const PASS_END_METERS = 80;
 /** A car that drove past an event, and did not turn off before it, has it this near its path. */
 const MAX_DETOUR_METERS = 25;
+/** A car has turned back once it is this much nearer to a passed event than it has been. */
+const MIN_RETURN_METERS = 10;
+const MAX_DEPARTURE_METERS = 1000;
 
 interface Pass {
   /** The latest detection, and where the car was then. */
@@ -15,6 +18,8 @@ interface Pass {
   position: Coordinates;
   /** The closest approach in a straight line, since the latest detection. */
   minDistanceMeters: number;
+  /** The greatest distance in a straight line, since the car went past. */
+  departureMeters: number;
   isPassed: boolean;
 }
 
@@ -59,9 +64,8 @@ export function createPassTracker(): PassTracker {
         }
         const distanceMeters = getDistanceMeters(position, pass.detection.event);
         pass.minDistanceMeters = Math.min(pass.minDistanceMeters, distanceMeters);
-        if (distanceMeters > pass.minDistanceMeters + PASS_END_METERS) {
-          passByEventId.delete(eventId);
-        }
+        if (pass.isPassed) pass.departureMeters = Math.max(pass.departureMeters, distanceMeters);
+        if (isPassOver(pass, distanceMeters)) passByEventId.delete(eventId);
       }
       return passedIds;
     },
@@ -77,7 +81,15 @@ export function createPassTracker(): PassTracker {
 
 function createPass(detection: Detection, position: Coordinates): Pass {
   const minDistanceMeters = getDistanceMeters(position, detection.event);
-  return { detection, position, minDistanceMeters, isPassed: false };
+  return { detection, position, minDistanceMeters, departureMeters: 0, isPassed: false };
+}
+
+function isPassOver(pass: Pass, distanceMeters: number): boolean {
+  const endMeters = pass.minDistanceMeters + PASS_END_METERS;
+  if (!pass.isPassed) return distanceMeters > endMeters;
+  // Where the road loops back, the event is ahead again while the car is still leaving it.
+  const isReturning = distanceMeters < pass.departureMeters - MIN_RETURN_METERS;
+  return distanceMeters > MAX_DEPARTURE_METERS || (isReturning && pass.departureMeters > endMeters);
 }
 
 function hasDrivenPast(pass: Pass, position: Coordinates): boolean {

@@ -6,11 +6,19 @@ import { createFixObserver, MIN_MOVING_SPEED_MPS, type Observation } from '../ma
 import type { Edge } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 import { KMH_PER_MPS } from './alert-rules';
+import { measureTunnelAhead } from './horizon';
 
 const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
 const OFF_ROAD_DELAY_MS = 10 * SECOND_MS;
 const SPEED_MARGIN_SIGMAS = 0.5;
 const MIN_REVERSAL_DEGREES = 135;
+const MIN_TURN_DEGREES = 45;
+/** A car that stays within the position error for this long is standing. */
+const MIN_STANDSTILL_MS = 15 * SECOND_MS;
+/** A longer time between two fixes is an outage rather than the receiver's rate. */
+const MAX_FIX_INTERVAL_SECONDS = 10;
+/** Reception can end this long before the portal. */
+const TUNNEL_APPROACH_SECONDS = 2;
 const BUILT_UP_MAX_SPEED_KMH = 60;
 const BUILT_UP_DELAY_MS = 30 * SECOND_MS;
 
@@ -21,12 +29,16 @@ export interface VehicleState {
   /** The speed that sets the lead. An estimated speed errs high, so that its alert is not late. */
   leadSpeedKmh: number;
   headingDegrees: number | null;
+  /** The expected time until the next fix. */
+  fixIntervalSeconds: number;
+  /** The distance to the exit of a tunnel that the car is about to enter, else 0. */
+  tunnelExitMeters: number;
   match: RoadMatch | null;
   /** The edge of the latest match that arrived in time. */
   lastEdge: Edge | undefined;
   /** The car has left the mapped roads, as opposed to a few fixes having missed them. */
   isOffRoad: boolean;
-  /** The match has turned around, but drift at a standstill would look the same so far. */
+  /** The car has not moved yet, or the match has turned as drift at a standstill would turn it. */
   isDirectionInDoubt: boolean;
   isInBuiltUpArea: boolean;
   isStreetDataUnavailable: boolean;
@@ -48,18 +60,20 @@ export function createVehicleTracker(
   return (fix) => {
     const { timestampMs } = fix;
     const observation = observeFix(fix);
+    const { elapsedSeconds } = observation;
+    const fixIntervalSeconds = elapsedSeconds > MAX_FIX_INTERVAL_SECONDS ? 1 : elapsedSeconds;
     const lookupStartMs = clock?.getTimeMs() ?? 0;
     const lookupResult =
       matcher && catchStreetFileError(() => matcher.matchObservation(observation));
     const isLookupLate = (clock?.getTimeMs() ?? 0) - lookupStartMs > LOOKUP_TIMEOUT_MS;
     const isStreetDataUnavailable = lookupResult === undefined;
     const match = lookupResult ?? null;
-    const isDirectionInDoubt = match !== null && isUnconfirmedReversal(observation, match);
+    const isTurnInDoubt = match !== null && isUnconfirmedTurn(observation, match);
 
     const { speedKmh, leadSpeedKmh } = resolveSpeeds(observation, match);
     const isSlow = (speedKmh ?? 0) < BUILT_UP_MAX_SPEED_KMH;
     slowSinceMs = isSlow ? (slowSinceMs ?? timestampMs) : undefined;
-    if (observation.headingDegrees !== null && !isDirectionInDoubt) {
+    if (observation.headingDegrees !== null && !isTurnInDoubt) {
       headingDegrees = match?.bearingDegrees ?? observation.headingDegrees;
     }
     unmatchedSinceMs = match ? undefined : (unmatchedSinceMs ?? timestampMs);
@@ -76,14 +90,25 @@ export function createVehicleTracker(
       speedKmh,
       leadSpeedKmh,
       headingDegrees,
+      fixIntervalSeconds,
+      tunnelExitMeters: graph && match ? findTunnelExitMeters(graph, match, fixIntervalSeconds) : 0,
       match,
       lastEdge,
       isOffRoad: isStreetDataUnavailable || unmatchedDurationMs >= OFF_ROAD_DELAY_MS,
-      isDirectionInDoubt,
+      isDirectionInDoubt: isTurnInDoubt || headingDegrees === null,
       isInBuiltUpArea,
       isStreetDataUnavailable,
     };
   };
+}
+
+function findTunnelExitMeters(
+  graph: RoadGraph,
+  match: RoadMatch,
+  fixIntervalSeconds: number,
+): number {
+  const approachMeters = match.speedMps * (fixIntervalSeconds + TUNNEL_APPROACH_SECONDS);
+  return catchStreetFileError(() => measureTunnelAhead(graph, match, approachMeters)) ?? 0;
 }
 
 function resolveSpeeds({ fix, speedMps }: Observation, match: RoadMatch | null) {
@@ -98,12 +123,12 @@ function resolveSpeeds({ fix, speedMps }: Observation, match: RoadMatch | null) 
   return { speedKmh, leadSpeedKmh: speedKmh ?? 0 };
 }
 
-function isUnconfirmedReversal(
-  { fix, coarseHeadingDegrees }: Observation,
+function isUnconfirmedTurn(
+  { fix, coarseHeadingDegrees, coarseHeadingAgeMs }: Observation,
   match: RoadMatch,
 ): boolean {
   if (fix.headingDegrees !== null || coarseHeadingDegrees === null) return false;
-  return (
-    getHeadingDifferenceDegrees(coarseHeadingDegrees, match.bearingDegrees) > MIN_REVERSAL_DEGREES
-  );
+  const minDegrees =
+    coarseHeadingAgeMs >= MIN_STANDSTILL_MS ? MIN_TURN_DEGREES : MIN_REVERSAL_DEGREES;
+  return getHeadingDifferenceDegrees(coarseHeadingDegrees, match.bearingDegrees) > minDegrees;
 }

@@ -75,23 +75,31 @@ export function encodeTile(address: TileAddress, edges: StoredEdge[]): Uint8Arra
   return writer.copyBytes();
 }
 
+function createEdgeError(id: number, fault: string): StreetFileError {
+  return new StreetFileError(`street file is damaged: edge ${id} ${fault}`);
+}
+
 export function decodeTile(address: TileAddress, payload: Uint8Array): StoredEdge[] {
   const reader = new ByteReader(payload);
   const roads = reader.readList(() => readRoadRecord(reader));
-  let id = 0;
+  let id = -1;
   let x = address.column * UNITS_PER_TILE;
   let y = address.row * UNITS_PER_TILE;
   return reader.readList(() => {
-    id += reader.readUnsigned();
+    const previousId = id;
+    id = Math.max(0, id) + reader.readUnsigned();
+    if (id === previousId) throw createEdgeError(id, 'occurs twice');
     const road = roads[reader.readUnsigned()];
     const vertexCount = reader.readUnsigned();
-    if (road === undefined || vertexCount < 2) {
-      throw new StreetFileError(`street file is damaged: edge ${id} has no road or no geometry`);
-    }
+    if (road === undefined || vertexCount < 2) throw createEdgeError(id, 'is incomplete');
     const vertices: number[] = [];
     for (let index = 0; index < vertexCount; index++) {
-      x += reader.readSigned();
-      y += reader.readSigned();
+      const deltaX = reader.readSigned();
+      const deltaY = reader.readSigned();
+      // A segment of zero length has no direction.
+      if (index > 0 && deltaX === 0 && deltaY === 0) throw createEdgeError(id, 'repeats a vertex');
+      x += deltaX;
+      y += deltaY;
       vertices.push(x, y);
     }
     return { id, road, vertices };

@@ -39,6 +39,7 @@ it.each([
 it.each([
   '',
   '<speed/><course/>',
+  '<speed>NaN</speed><course>nan</course>',
   '<speed>-1</speed><course>-1</course>',
   '<speed>0</speed><course>0</course>',
 ])('treats the measurements in "%s" as unknown', (content) => {
@@ -52,10 +53,22 @@ it.each([
   '2027-01-01T09:00:00+0100',
   '2027-01-01T08:00:00.000000Z',
   '2027-01-01T08:00:00',
+  '2027-01-01T09:00:00+01',
+  '2027-01-01 09:00:00 +0100',
 ])('reads the time %s', (time) => {
   expect(parseGpx(formatDocument(formatPoint(`<time>${time}</time>`)))).toMatchObject([
     { timestampMs: TIME_MS },
   ]);
+});
+
+it.each([
+  ['OsmAnd~ 5.1.3', 24],
+  ['Locus Map, Android', 24],
+  ['GPSLogger 131', 120],
+])('reads an hdop of 24 from %s as %d m', (creator, accuracyMeters) => {
+  const point = formatPoint(`${TIME}<hdop>24</hdop>`);
+  const text = `<gpx creator="${creator}"><trk><trkseg>${point}</trkseg></trk></gpx>`;
+  expect(parseGpx(text)).toMatchObject([{ accuracyMeters }]);
 });
 
 it('joins tracks and segments, and ignores waypoints', () => {
@@ -66,6 +79,7 @@ it('joins tracks and segments, and ignores waypoints', () => {
 
 it.each([
   ['invalid XML', formatDocument(formatPoint(TIME)).slice(0, -10)],
+  ['is empty', '\n'],
   ['root element', '<kml/>'],
   ['no track points', formatDocument('')],
   ['track point 2: <time> is missing', formatDocument(formatPoint(TIME) + formatPoint(''))],

@@ -3,14 +3,17 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 /** The customary range error of a consumer receiver, which turns `hdop` into meters. */
 const METERS_PER_HDOP = 5;
-const TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(Z|[+-]\d\d:?\d\d)?$/;
+/** These apps write Android's accuracy, in meters, into `hdop`. */
+const HDOP_IN_METERS_CREATOR_PATTERN = /osmand|locus/i;
+const TIME_PATTERN =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?) ?(?:Z|([+-]\d\d):?(\d\d)?)?$/;
 const REPEATED_ELEMENTS = new Set(['trk', 'trkseg', 'trkpt']);
 
 /** GPX 1.1 has no speed or course of its own, so each logger names them in its extensions. */
 const ELEMENT_NAMES = {
   speed: ['speed'],
   heading: ['course', 'bearing'],
-  accuracy: ['accuracy', 'hacc', 'accuracy_horizontal'],
+  accuracy: ['accuracy', 'hacc', 'accuracy_horizontal', 'horizontalaccuracy'],
   hdop: ['hdop'],
 };
 
@@ -25,13 +28,18 @@ export class GpxError extends Error {
  * @throws {GpxError} when the document is malformed or has no usable track.
  */
 export function parseGpx(text: string): LocationFix[] {
+  if (text.trim() === '') throw new GpxError('the document is empty');
   const root = parseXml(text).gpx;
   if (root === undefined) throw new GpxError('the root element must be <gpx>');
   const points = getChildren(root, 'trk')
     .flatMap((track) => getChildren(track, 'trkseg'))
     .flatMap((segment) => getChildren(segment, 'trkpt'));
   if (points.length === 0) throw new GpxError('the document has no track points (<trkpt>)');
-  const fixes = points.map((point, index) => parseTrackPoint(point, `track point ${index + 1}`));
+  const creator = isElement(root) ? String(root.creator) : '';
+  const metersPerHdop = HDOP_IN_METERS_CREATOR_PATTERN.test(creator) ? 1 : METERS_PER_HDOP;
+  const fixes = points.map((point, index) =>
+    parseTrackPoint(point, `track point ${index + 1}`, metersPerHdop),
+  );
 
   // Some loggers write 0 throughout for a value that they do not measure.
   const hasSpeed = fixes.some((fix) => fix.speedMps);
@@ -49,7 +57,7 @@ function parseXml(text: string): XmlElement {
     throw new GpxError(`invalid XML at line ${validation.err.line}: ${validation.err.msg}`);
   }
   const parser = new XMLParser({
-    ignoreAttributes: (name) => name !== 'lat' && name !== 'lon',
+    ignoreAttributes: (name) => !['lat', 'lon', 'creator'].includes(name),
     attributeNamePrefix: '',
     removeNSPrefix: true,
     parseTagValue: false,
@@ -63,7 +71,7 @@ function parseXml(text: string): XmlElement {
   }
 }
 
-function parseTrackPoint(point: XmlElement, label: string): LocationFix {
+function parseTrackPoint(point: XmlElement, label: string, metersPerHdop: number): LocationFix {
   const position = coordinatesSchema.safeParse({
     lat: parseDecimal(point.lat),
     lon: parseDecimal(point.lon),
@@ -75,7 +83,7 @@ function parseTrackPoint(point: XmlElement, label: string): LocationFix {
 
   function readMeasurement(names: string[]): number | null {
     const text = findText(point, names);
-    if (text === undefined) return null;
+    if (text === undefined || /^nan$/i.test(text)) return null;
     const value = parseDecimal(text);
     if (!Number.isFinite(value)) {
       throw new GpxError(`${label}: ${names[0]} must be a number, received "${text}"`);
@@ -90,7 +98,7 @@ function parseTrackPoint(point: XmlElement, label: string): LocationFix {
     ...position.data,
     timestampMs: parseTimeMs(point.time, label),
     accuracyMeters:
-      readMeasurement(ELEMENT_NAMES.accuracy) ?? (hdop === null ? null : hdop * METERS_PER_HDOP),
+      readMeasurement(ELEMENT_NAMES.accuracy) ?? (hdop === null ? null : hdop * metersPerHdop),
     headingDegrees: headingDegrees === null ? null : headingDegrees % 360,
     speedMps: readMeasurement(ELEMENT_NAMES.speed),
   };
@@ -100,7 +108,8 @@ function parseTimeMs(time: unknown, label: string): number {
   if (time === undefined) throw new GpxError(`${label}: <time> is missing`);
   const match = typeof time === 'string' ? TIME_PATTERN.exec(time) : null;
   // GPX times are UTC, whereas Date.parse reads a time without an offset as local.
-  const timeMs = match ? Date.parse(match[1] ? match[0] : `${match[0]}Z`) : NaN;
+  const [, date, timeOfDay, offsetHours = '+00', offsetMinutes = '00'] = match ?? [];
+  const timeMs = match ? Date.parse(`${date}T${timeOfDay}${offsetHours}:${offsetMinutes}`) : NaN;
   if (Number.isNaN(timeMs)) {
     throw new GpxError(`${label}: <time> must be ISO 8601, received ${JSON.stringify(time)}`);
   }

@@ -124,6 +124,32 @@ it('holds its position and heading at a red light despite the drift', () => {
   }
 });
 
+it('stands still when the speed is missing after a deceleration, as on Android', () => {
+  const exactFixes = insertStop(simulateDrive('0,0 0,400', { speedKmh: 10 }), 30, 90);
+  const fixes = addPositionNoise(exactFixes, { sigmaMeters: 10, seed: 1 }).map((fix) => ({
+    ...fix,
+    speedMps: fix.speedMps || null,
+  }));
+  const { states } = runDrive({ network: createTestNetwork([MAIN_ROAD]), fixes });
+  expect(new Set(states.slice(31, 121).map((state) => state.speedKmh))).toEqual(new Set([0]));
+});
+
+it('derives the speed again when a slow car drives on without a measured one', () => {
+  const exactFixes = simulateDrive('0,0 0,400', { speedKmh: 10 });
+  const fixes = [...exactFixes.slice(0, 30), ...removeVelocity(exactFixes.slice(30))];
+  const { states } = runDrive({ network: createTestNetwork([MAIN_ROAD]), fixes });
+  expect(states[70]?.speedKmh).toBeCloseTo(10, -1);
+});
+
+it('keeps the match around a sharp corner between fixes that are 5 s apart', () => {
+  const path = '0,0 0,440 300,290';
+  const fixes = removeVelocity(simulateDrive(path, { speedKmh: 36 }));
+  const sparseFixes = fixes.filter((_, index) => index % 5 === 0);
+  expect(listMatchedStreets([createTestRoad(path, { name: 'Bend' })], sparseFixes)).toEqual([
+    'Bend',
+  ]);
+});
+
 it('reports zero speed at a standstill when the receiver reports none', () => {
   const fixes = removeVelocity(insertStop(simulateDrive('0,0 0,200', { speedKmh: 18 }), 20, 30));
   const { states } = runDrive({ network: createTestNetwork([MAIN_ROAD]), fixes });

@@ -1,5 +1,5 @@
 import { getDistanceMeters, getHeadingDifferenceDegrees, type Coordinates } from '@guide/core/geo';
-import { getCoordinatesAt, type Edge } from '../network/edge';
+import { getCoordinatesAt, type EdgePosition } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 import { reduceHypotheses, sumWeights, type Hypothesis } from './hypothesis';
 import type { Observation } from './observation';
@@ -19,13 +19,14 @@ const RADIUS_SIGMAS = 4;
 const MAX_HEADING_ERROR_DEGREES = 60;
 /** A match outlasts fixes that contradict it for this long, which bridges a multipath burst. */
 const MISMATCH_GRACE_MS = 4000;
+/** With sparse fixes the grace period holds none, and one fix across a corner proves nothing. */
+const MIN_MISMATCH_COUNT = 2;
 /** A less likely hypothesis is never reported as the match. */
 const MIN_SELECTED_PROBABILITY = 0.015;
 /** How much a hypothesis just past a junction counts for the edge that leads there. */
 const SUCCESSOR_SUPPORT = 0.95;
 
-export interface RoadMatch {
-  edge: Edge;
+export interface RoadMatch extends EdgePosition {
   position: Coordinates;
   bearingDegrees: number;
   speedMps: number;
@@ -48,6 +49,7 @@ export function createMapMatcher(graph: RoadGraph): MapMatcher {
   let previousLikelihood = 0;
   let seedTimeMs = -Infinity;
   let agreementTimeMs = -Infinity;
+  let mismatchCount = Infinity;
 
   function updateHypotheses(observation: Observation, radiusMeters: number): void {
     const { fix, elapsedSeconds } = observation;
@@ -78,14 +80,19 @@ export function createMapMatcher(graph: RoadGraph): MapMatcher {
       if (!mostLikely) return null;
       if (agreesWithObservation(mostLikely, observation, radiusMeters)) {
         agreementTimeMs = fix.timestampMs;
+        mismatchCount = 0;
+      } else {
+        mismatchCount += observation.elapsedSeconds > MAX_GAP_SECONDS ? MIN_MISMATCH_COUNT : 1;
       }
-      if (fix.timestampMs - agreementTimeMs > MISMATCH_GRACE_MS) {
+      const isGraceOver = fix.timestampMs - agreementTimeMs > MISMATCH_GRACE_MS;
+      if (isGraceOver && mismatchCount >= MIN_MISMATCH_COUNT) {
         hypotheses = [];
         return null;
       }
       const { edge, segment, estimate } = findBestSupported(graph, hypotheses) ?? mostLikely;
       return {
         edge,
+        offsetMeters: estimate.offsetMeters,
         position: getCoordinatesAt(edge, estimate.offsetMeters),
         bearingDegrees: segment.bearingDegrees,
         speedMps: Math.max(0, mostLikely.estimate.speedMps),

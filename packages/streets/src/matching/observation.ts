@@ -1,6 +1,7 @@
 import type { LocationFix } from '@guide/core/geo';
 import { SECOND_MS } from '@guide/core/time';
 import { getBearingDegrees, getDisplacement, getLengthMeters } from '../geometry';
+import { createStandstillFilter } from './standstill';
 
 const DEFAULT_ACCURACY_METERS = 6;
 /** Lanes and map errors keep even a perfect fix this far from the mapped centre line. */
@@ -40,10 +41,13 @@ export interface Observation {
   headingDegrees: number | null;
   /** The direction of the latest displacement that was too long to be an error. */
   coarseHeadingDegrees: number | null;
+  /** Since that displacement ended. It grows while the car stands. */
+  coarseHeadingAgeMs: number;
 }
 
 /** The returned function takes fixes in strictly ascending order of time. */
 export function createFixObserver(): (fix: LocationFix) => Observation {
+  const markStandstill = createStandstillFilter();
   const recentFixes: LocationFix[] = [];
   let smoothedAccuracyMeters: number | undefined;
   let jitterVariance = INITIAL_JITTER_VARIANCE;
@@ -72,16 +76,17 @@ export function createFixObserver(): (fix: LocationFix) => Observation {
     );
   }
 
-  return (fix) => {
-    updateJitter(fix);
+  return (rawFix) => {
+    updateJitter(rawFix);
     const accuracyMeters = Math.max(
       MIN_ACCURACY_METERS,
-      fix.accuracyMeters ?? DEFAULT_ACCURACY_METERS,
+      rawFix.accuracyMeters ?? DEFAULT_ACCURACY_METERS,
     );
     smoothedAccuracyMeters ??= accuracyMeters;
     // A fix that is far less accurate than the last ones does not share their error.
     const excessVariance = Math.max(0, accuracyMeters ** 2 - (2 * smoothedAccuracyMeters) ** 2);
     smoothedAccuracyMeters += ACCURACY_SMOOTHING * (accuracyMeters - smoothedAccuracyMeters);
+    const fix = markStandstill(rawFix, smoothedAccuracyMeters);
     updateCoarseHeading(fix, smoothedAccuracyMeters);
 
     const elapsedSeconds = getElapsedSeconds(recentFixes.at(-1), fix);
@@ -97,6 +102,7 @@ export function createFixObserver(): (fix: LocationFix) => Observation {
       speedMps,
       headingDegrees,
       coarseHeadingDegrees,
+      coarseHeadingAgeMs: fix.timestampMs - (coarseOriginFix ?? fix).timestampMs,
     };
   };
 }

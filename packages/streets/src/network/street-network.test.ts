@@ -3,13 +3,19 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   convertToCoordinates,
+  createTestEvent,
   createTestNetwork,
   createTestRoad,
   encodeTestRoads,
+  runDrive,
+  simulateDrive,
 } from '../../test';
 import { createBufferSource } from '../byte-source';
+import { createBlockFileWriter, openBlockFile } from '../format/block-file';
+import { ByteReader } from '../format/byte-reader';
+import { readRoadRecord } from '../format/road-record';
 import { StreetFileError } from '../format/street-file-error';
-import { decodeTile } from '../format/tile-codec';
+import { decodeTile, encodeTile } from '../format/tile-codec';
 import { openStreetNetwork } from './street-network';
 
 const ROADS = [
@@ -135,6 +141,58 @@ describe('a damaged street file', () => {
       }),
       { numRuns: 2000 },
     );
+  });
+
+  /** Rewrites every block of the file from `editedBytes`, with a matching checksum. */
+  function recomputeChecksums(editedBytes: Uint8Array): Uint8Array {
+    const [fileHeaderLength, blockHeaderLength] = [16, 8];
+    const original = openBlockFile(createBufferSource(bytes));
+    const writer = createBlockFileWriter();
+    for (let offset = fileHeaderLength; ;) {
+      const start = offset + blockHeaderLength;
+      offset = start + original.readBlock(offset).length;
+      const payload = editedBytes.subarray(start, offset);
+      if (offset === bytes.length) return writer.finishFile(payload);
+      writer.appendBlock(payload);
+    }
+  }
+
+  it('gives a finite drive or a StreetFileError when edits pass the checksums', () => {
+    expect(recomputeChecksums(bytes)).toEqual(bytes);
+    const fixes = simulateDrive('0,-60 0,0 60,0', { speedKmh: 20 });
+    const events = [createTestEvent([0, 100]), createTestEvent([100, 0])];
+    const edit = fc.tuple(fc.nat(bytes.length - 1), fc.oneof(fc.nat(2), fc.nat(255)));
+    fc.assert(
+      fc.property(fc.array(edit, { minLength: 1, maxLength: 6 }), (edits) => {
+        const editedBytes = edits.reduce(
+          (result, [index, value]) => result.with(index, value),
+          bytes,
+        );
+        try {
+          const network = openStreetNetwork(createBufferSource(recomputeChecksums(editedBytes)));
+          const { states } = runDrive({ network, events, fixes });
+          return states.every(({ position, speedKmh, headingDegrees, nextEvent }) =>
+            [position.lat, position.lon, speedKmh, headingDegrees, nextEvent?.distanceMeters].every(
+              (value) => Number.isFinite(value ?? 0),
+            ),
+          );
+        } catch (error) {
+          if (error instanceof StreetFileError) return true;
+          throw error;
+        }
+      }),
+      { numRuns: 1000 },
+    );
+  });
+
+  it.each([
+    { fault: 'occurs twice', secondId: 1, vertices: [0, 0, 5, 5] },
+    { fault: 'repeats a vertex', secondId: 2, vertices: [0, 0, 5, 5, 5, 5] },
+  ])('names an edge that $fault', ({ fault, secondId, vertices }) => {
+    const address = { row: 0, column: 0 };
+    const road = readRoadRecord(new ByteReader(new Uint8Array(7)));
+    const edges = [1, secondId].map((id) => ({ id, road, vertices }));
+    expect(() => decodeTile(address, encodeTile(address, edges))).toThrow(`edge 1 ${fault}`);
   });
 
   it('names another kind of file and another format version', () => {

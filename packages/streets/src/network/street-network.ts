@@ -31,8 +31,9 @@ export function openStreetNetwork(source: ByteSource): StreetNetwork {
   };
 }
 
-export function describeStreet({ name, roadNumber, settlement }: Edge): Street {
-  return { name: name ?? roadNumber?.replace(/; */g, ', ') ?? '', roadNumber, settlement };
+export function describeStreet(edge: Edge): Street {
+  const roadNumber = edge.roadNumber?.replace(/; */g, ', ');
+  return { name: edge.name ?? roadNumber ?? '', roadNumber, settlement: edge.settlement };
 }
 
 function getCost({ edge, segment, distanceMeters }: EdgeProjection, heading?: number): number {

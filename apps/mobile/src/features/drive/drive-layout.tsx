@@ -1,16 +1,22 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Banner, createThemedStyles, SPACING } from '../../ui';
-import { AlertCard } from './components/alert-card';
+import { Banner, createThemedStyles, IconButton, SPACING } from '../../ui';
+import { ALERT_CARD_HEIGHT, AlertCard } from './components/alert-card';
 import { DriveControls } from './components/drive-controls';
 import { DriveMap } from './components/drive-map';
 import { DriveNotices } from './components/drive-notices';
 import { SpeedPanel } from './components/speed-panel';
-import { StreetHeader } from './components/street-header';
+import { StatusBadges } from './components/status-badges';
+import { StreetPlate } from './components/street-plate';
 import { VotePrompt } from './components/vote-prompt';
 import { useDriveStart } from './use-drive-start';
+
+/** Keeps the map provider's logo and the attribution visible. */
+const MAP_FOOTER_HEIGHT = 32;
 
 export function DriveLayout() {
   const { t } = useTranslation(['drive', 'common']);
@@ -24,31 +30,39 @@ export function DriveLayout() {
       onLayout={({ nativeEvent: { layout } }) => setIsLandscape(layout.width > layout.height)}
     >
       <View style={styles.fill}>
-        <StreetHeader />
-        <View style={styles.fill}>
-          <DriveMap />
-          <View style={styles.overlay}>
-            {hasFailed && (
-              <Banner
-                tone="danger"
-                message={t('startFailed')}
-                action={{ label: t('common:actions.retry'), onPress: retryStart }}
-              />
-            )}
-            <AlertCard />
-            <DriveNotices />
-            <VotePrompt />
-          </View>
+        <DriveMap alertInset={isLandscape ? 0 : SPACING.sm + ALERT_CARD_HEIGHT} />
+        <View style={[styles.overlay, styles.bottomOverlay]}>
+          <StreetPlate />
+        </View>
+        <View style={[styles.overlay, styles.topOverlay]}>
+          {hasFailed && (
+            <Banner
+              tone="danger"
+              message={t('startFailed')}
+              action={{ label: t('common:actions.retry'), onPress: retryStart }}
+            />
+          )}
+          {!isLandscape && <AlertCard />}
+          <DriveNotices />
+          <VotePrompt />
+          <IconButton
+            isFloating
+            icon={ChevronDown}
+            size="drive"
+            color="textMuted"
+            label={t('minimize')}
+            onPress={() => router.dismissTo('/')}
+          />
         </View>
       </View>
-      <ScrollView
-        style={[styles.panel, isLandscape && styles.sidePanel]}
-        contentContainerStyle={styles.panelContent}
-        alwaysBounceVertical={false}
-      >
-        <SpeedPanel />
+      <View style={[styles.panel, isLandscape && styles.sidePanel]}>
+        <ScrollView contentContainerStyle={styles.readouts} alwaysBounceVertical={false}>
+          {isLandscape && <AlertCard />}
+          <SpeedPanel />
+          <StatusBadges />
+        </ScrollView>
         <DriveControls />
-      </ScrollView>
+      </View>
     </SafeAreaView>
   );
 }
@@ -57,19 +71,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  overlay: {
-    position: 'absolute',
-    top: SPACING.sm,
-    left: SPACING.sm,
-    right: SPACING.sm,
-    gap: SPACING.sm,
-  },
-  panel: { flexGrow: 0 },
-  sidePanel: { width: 330 },
-  panelContent: {
-    flexGrow: 1,
-    justifyContent: 'space-around',
-    gap: SPACING.md,
-    padding: SPACING.md,
-  },
+  overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, gap: SPACING.sm },
+  topOverlay: { top: SPACING.sm },
+  bottomOverlay: { bottom: MAP_FOOTER_HEIGHT },
+  panel: { gap: SPACING.sm, padding: SPACING.sm },
+  sidePanel: { width: 352 },
+  readouts: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
 }));

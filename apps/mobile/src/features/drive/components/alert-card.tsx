@@ -1,17 +1,31 @@
-import { LEGEND_COLORS } from '@guide/core/map-style';
+import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/core/map-style';
+import { isCameraType } from '@guide/core/road-events';
+import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { FLOATING_SHADOW, LegendKey, RADIUS, SPACING, Text } from '../../../ui';
+import { LegendKey, RADIUS, SPACING, Text } from '../../../ui';
 import { useLiveDriveState } from '../use-live-drive-state';
+import { SpeedLimitSign } from './speed-limit-sign';
+
+/** At the default text size. */
+export const ALERT_CARD_HEIGHT = 120;
+
+/** Returns a camera's limit when the speed panel shows another. */
+function findDifferingLimit({ event, speedLimit }: UpcomingEvent, currentLimit: SpeedLimit | null) {
+  const isDiffering = !speedLimit?.isAssumed && speedLimit?.speedKmh !== currentLimit?.speedKmh;
+  return isCameraType(event.type) && isDiffering ? speedLimit : null;
+}
 
 export function AlertCard() {
   const { t } = useTranslation(['drive', 'roadEvents']);
   const { formatDistance } = useFormatter();
-  const nextEvent = useLiveDriveState().driveState?.nextEvent;
-  if (!nextEvent) return null;
+  const { driveState } = useLiveDriveState();
+  if (!driveState?.nextEvent) return null;
 
-  const { event, streetName, distanceMeters } = nextEvent;
+  const { event, streetName, distanceMeters } = driveState.nextEvent;
+  const limit = findDifferingLimit(driveState.nextEvent, driveState.speedLimit);
   const kind = `event:${event.type}` as const;
   return (
     <View
@@ -19,35 +33,50 @@ export function AlertCard() {
       aria-label={t('nextAlert')}
       style={[styles.card, { backgroundColor: LEGEND_COLORS[kind] }]}
     >
-      <LegendKey kind={kind} size={64} isOutlined />
-      <View style={styles.texts}>
-        <Text variant="display" isTabular maxFontSizeMultiplier={1.2} style={styles.text}>
-          {formatDistance(distanceMeters)}
-        </Text>
-        <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.text}>
-          {t(`roadEvents:types.${event.type}`)}
-        </Text>
-        {streetName ? (
-          <Text numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.text}>
-            {streetName}
+      <View style={styles.row}>
+        <LegendKey kind={kind} size={64} isOutlined />
+        <View style={styles.texts}>
+          <Text variant="display" isTabular allowFontScaling={false} style={styles.text}>
+            {formatDistance(distanceMeters)}
           </Text>
-        ) : null}
+          <Text variant="heading" maxFontSizeMultiplier={1.2} style={styles.text}>
+            {t(`roadEvents:types.${event.type}`)}
+          </Text>
+          {streetName ? (
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
+              {streetName}
+            </Text>
+          ) : null}
+        </View>
+        {limit && <SpeedLimitSign limit={limit} size={52} />}
       </View>
+      <CountdownBar key={event.id} distanceMeters={distanceMeters} />
     </View>
   );
 }
 
+/** Empties from the first distance that it receives. */
+function CountdownBar({ distanceMeters }: { distanceMeters: number }) {
+  const [initialMeters] = useState(distanceMeters);
+  const remainingPercent = 100 * Math.min(1, distanceMeters / initialMeters);
+  return (
+    <View style={styles.track}>
+      <View style={[styles.remainder, { width: `${remainingPercent}%` }]} />
+    </View>
+  );
+}
+
+// Legend colours are the same in both themes.
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    paddingTop: SPACING.sm,
     borderRadius: RADIUS.sheet,
-    ...FLOATING_SHADOW,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
-  // Legend colours are the same in both themes.
-  text: { color: '#FFFFFF' },
+  text: { color: LEGEND_GLYPH_COLOR },
+  track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: '#00000055' },
+  remainder: { flex: 1, backgroundColor: LEGEND_GLYPH_COLOR },
 });

@@ -1,23 +1,21 @@
 import { BUDAPEST_CENTER, getBoundingBox } from '@guide/core/geo';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { MapView } from '../../../ui';
 import { useRoadEventMarkers } from '../../road-events';
+import { getFollowZoom } from '../follow-zoom';
 
 const MARKER_RADIUS_METERS = 4000;
 
-/** Zooms out with speed, so that the view reaches about as far as the alert lead. */
-function getZoom(speedKmh: number): number {
-  return 15.5 - Math.log2(Math.max(speedKmh, 50) / 50);
-}
-
-export function DriveMap() {
+export function DriveMap({ alertInset }: { alertInset: number }) {
   const { t } = useTranslation('drive');
   const { drive, location } = useRuntime();
   const driveState = useStore(drive.store, (state) => state.driveState);
   const position = useStore(location.store, ({ fix }) => driveState?.position ?? fix);
+  const [height, setHeight] = useState(0);
   const center = position ?? BUDAPEST_CENTER;
   const headingDegrees = driveState?.headingDegrees ?? undefined;
 
@@ -29,13 +27,18 @@ export function DriveMap() {
   );
 
   return (
-    <MapView
-      label={t('map')}
-      camera={{ center, zoom: getZoom(driveState?.speedKmh ?? 0), headingDegrees }}
-      isFollowing
-      isInteractive={false}
-      markers={markers}
-      userPosition={position && { lat: position.lat, lon: position.lon, headingDegrees }}
-    />
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <MapView
+        label={t('map')}
+        camera={{ center, zoom: getFollowZoom(driveState, { height, alertInset }), headingDegrees }}
+        isFollowing
+        isInteractive={false}
+        markers={markers}
+        userPosition={position && { lat: position.lat, lon: position.lon, headingDegrees }}
+      />
+    </View>
   );
 }

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui';
 
-const SIGN_SIZE = 72;
+interface SpeedLimitSignProps {
+  limit: SpeedLimit;
+  size: number;
+}
 
-export function SpeedLimitSign({ limit: { speedKmh, isAssumed } }: { limit: SpeedLimit }) {
+export function SpeedLimitSign({ limit: { speedKmh, isAssumed }, size }: SpeedLimitSignProps) {
   const { t } = useTranslation('drive');
+  const fontSize = size * (speedKmh < 100 ? 0.46 : 0.37);
   return (
     <View
       accessible
@@ -14,8 +18,19 @@ export function SpeedLimitSign({ limit: { speedKmh, isAssumed } }: { limit: Spee
       aria-label={t(isAssumed ? 'limit.assumedLabel' : 'limit.label', { speedKmh })}
       style={styles.frame}
     >
-      <View style={[styles.sign, isAssumed && styles.assumedSign]}>
-        <Text variant="title" isTabular allowFontScaling={false} style={styles.digits}>
+      <View
+        style={[
+          styles.sign,
+          { width: size, height: size, borderRadius: size / 2, borderWidth: size / 9 },
+          isAssumed && styles.assumedSign,
+        ]}
+      >
+        <Text
+          variant="title"
+          isTabular
+          allowFontScaling={false}
+          style={[styles.digits, { fontSize, lineHeight: 1.2 * fontSize }]}
+        >
           {speedKmh}
         </Text>
       </View>
@@ -34,10 +49,6 @@ const styles = StyleSheet.create({
   sign: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: SIGN_SIZE,
-    height: SIGN_SIZE,
-    borderWidth: 8,
-    borderRadius: SIGN_SIZE / 2,
     borderColor: '#C0201E',
     backgroundColor: '#FFFFFF',
   },

@@ -3,11 +3,21 @@ import { isCameraType } from '@guide/core/road-events';
 import { selectLanguage } from '@guide/core/text';
 import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { formatSpokenStreet } from './spoken-street';
 
-const ALERT_NOTIFICATION_ID = 'drive-alert';
+const NOTIFICATION_ID_PREFIX = 'drive-alert-';
+const METERS_PER_KILOMETER = 1000;
+const DISTANCE_STEPS = [
+  { belowMeters: 100, stepMeters: 10 },
+  { belowMeters: 500, stepMeters: 50 },
+  { belowMeters: 1000, stepMeters: 100 },
+  { belowMeters: 2000, stepMeters: 500 },
+];
 
 function roundSpokenDistance(distanceMeters: number): number {
-  const stepMeters = distanceMeters < 100 ? 10 : 50;
+  const stepMeters =
+    DISTANCE_STEPS.find(({ belowMeters }) => distanceMeters < belowMeters)?.stepMeters ??
+    METERS_PER_KILOMETER;
   return Math.max(stepMeters, Math.round(distanceMeters / stepMeters) * stepMeters);
 }
 
@@ -18,6 +28,12 @@ export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabl
 
   async function speakSentences(...sentences: string[]): Promise<void> {
     if (isVoiceEnabled()) await audio.playAnnouncement(sentences.join(' ').trim(), getLanguage());
+  }
+
+  function describeDistance(distanceMeters: number): string {
+    return distanceMeters % METERS_PER_KILOMETER === 0
+      ? i18n.t('drive:speech.kilometers', { count: distanceMeters / METERS_PER_KILOMETER })
+      : i18n.t('drive:speech.meters', { distanceMeters });
   }
 
   /** An assumed limit is never announced: a sign may state a lower one. */
@@ -38,15 +54,15 @@ export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabl
       const typeName = i18n.t(`roadEvents:types.${event.type}`);
       const roundedMeters = roundSpokenDistance(distanceMeters);
       const speech = speakSentences(
-        i18n.t(streetName ? 'drive:speech.alertOnStreet' : 'drive:speech.alert', {
+        i18n.t('drive:speech.alert', {
           typeName,
-          distanceMeters: roundedMeters,
-          streetName,
+          distance: describeDistance(roundedMeters),
+          street: formatSpokenStreet(streetName, getLanguage()),
         }),
         isCameraType(event.type) ? describeLimit(speedLimit) : '',
       );
       const notification = notifications.scheduleNotification({
-        id: ALERT_NOTIFICATION_ID,
+        id: NOTIFICATION_ID_PREFIX + event.id,
         channel: 'road',
         title: typeName,
         body: [getFormatter(getLanguage()).formatDistance(roundedMeters), streetName]
@@ -64,7 +80,7 @@ export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabl
       );
     },
     playSoundTest: () => audio.playAnnouncement(i18n.t('drive:speech.soundTest'), getLanguage()),
-    dismissNotification: () =>
-      notifications.cancelNotifications(ALERT_NOTIFICATION_ID).catch(reportError),
+    dismissNotifications: () =>
+      notifications.cancelNotifications(NOTIFICATION_ID_PREFIX).catch(reportError),
   };
 }

@@ -66,7 +66,29 @@ test('a super speed camera has its own phrase, in the language of the device', a
   ]);
   await driveBetween(device, 300, 700);
   expect(device.audio.store.getState().announcements).toMatchObject([
-    { text: 'Szupertraffipax 450 méterre, Minta út. A sebességhatár 70!', language: 'hu' },
+    { text: 'Szupertraffipax 450 méter múlva a Minta úton. A sebességhatár 70!', language: 'hu' },
+  ]);
+});
+
+test.each([
+  { language: 'hu', speedKmh: 95, expectedText: 'Baleset 800 méter múlva az M7-esen.' },
+  { language: 'hu', speedKmh: 130, expectedText: 'Baleset egy kilométer múlva az M7-esen.' },
+  { language: 'en', speedKmh: 130, expectedText: 'Accident in one kilometre on the M7.' },
+])('rounds the distance: $expectedText', async ({ language, speedKmh, expectedText }) => {
+  const accident = createTestEvent([0, 2000], { type: 'accident', street: 'M7' });
+  const device = await startDrive({ roadEvents: [accident] }, [language]);
+  await driveBetween(device, 700, 1400, speedKmh);
+  expect(getSpokenTexts(device)).toEqual([expectedText]);
+});
+
+test('each event of a close pair is spoken and keeps its notification', async () => {
+  const accident = createTestEvent([0, 1030], { id: 'accident', type: 'accident' });
+  const device = await startDrive({ roadEvents: [accident, createCamera()] });
+  await driveBetween(device, 700, 900);
+  expect(getSpokenTexts(device)).toHaveLength(2);
+  expect(device.notifications.store.getState().visible).toMatchObject([
+    { title: 'Speed camera' },
+    { title: 'Accident' },
   ]);
 });
 
@@ -127,6 +149,16 @@ test('the driver is warned when fixes stop, even after the process was killed', 
   expect(getNotificationTitles(device)).toEqual([]);
   device.advanceClock(6_000);
   expect(getNotificationTitles(device)).toEqual(['Alerts paused']);
+});
+
+test('fixes that arrive too late to alert count as no fixes', async () => {
+  const device = await startDrive();
+  for (const fix of simulateDrive('0,300 0,900')) {
+    device.advanceClock(1000);
+    await device.location.emitFixes({ ...fix, timestampMs: device.clock.getTimeMs() - 15_000 });
+  }
+  expect(getNotificationTitles(device)).toEqual(['Alerts paused']);
+  expect(device.runtime.drive.store.getState().driveState).toBeNull();
 });
 
 test('stopping ends the updates, the alerts and the warning', async () => {

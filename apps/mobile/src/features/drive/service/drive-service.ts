@@ -84,7 +84,7 @@ export async function createDriveService(context: RuntimeContext, roadEvents: Ro
       isOverspeedDue &&
         settings.store.getState().isOverspeedWarningEnabled &&
         announcer.announceOverspeed(state.speedLimit),
-      hasLeftEvent && announcer.dismissNotification(),
+      hasLeftEvent && announcer.dismissNotifications(),
     ]);
   }
 
@@ -109,7 +109,7 @@ export async function createDriveService(context: RuntimeContext, roadEvents: Ro
         store.setState(STOPPED_STATE);
         await Promise.all([
           watchdog.cancelWarning(),
-          announcer.dismissNotification(),
+          announcer.dismissNotifications(),
           audio.stopAnnouncements(),
         ]);
       }),

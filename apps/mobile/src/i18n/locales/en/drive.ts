@@ -33,8 +33,10 @@ export const drive = {
     hint: 'Reported where you tapped, in your direction. A closure is shown for {{hourCount}} hours.',
   },
   speech: {
-    alert: '{{typeName}} in {{distanceMeters}} metres.',
-    alertOnStreet: '{{typeName}} in {{distanceMeters}} metres, {{streetName}}.',
+    alert: '{{typeName}} {{distance}}{{street}}.',
+    meters: 'in {{distanceMeters}} metres',
+    kilometers_one: 'in one kilometre',
+    kilometers_other: 'in {{count}} kilometres',
     limit: 'Speed limit {{speedKmh}}.',
     overspeed: 'Watch your speed.',
     soundTest: 'This is how alerts sound.',

@@ -19,7 +19,7 @@ export const drive: typeof en = {
   },
   paused: {
     title: 'A figyelmeztetések szünetelnek',
-    message: 'Nem érkezik helyadat. Amint újra van, folytatjuk.',
+    message: 'Nincs GPS-jel. Amint visszatér, újra figyelmeztetünk.',
   },
   noStreetData: 'Az utcaadatok itt nem olvashatók, ezért a figyelmeztetések pontatlanabbak.',
   startFailed: 'A vezetési mód nem indult el. Ellenőrizd, be van-e kapcsolva a helymeghatározás.',
@@ -38,8 +38,10 @@ export const drive: typeof en = {
     hint: 'A koppintás helyére, a te irányodba jelentjük. A lezárás {{hourCount}} órán át látszik.',
   },
   speech: {
-    alert: '{{typeName}} {{distanceMeters}} méterre.',
-    alertOnStreet: '{{typeName}} {{distanceMeters}} méterre, {{streetName}}.',
+    alert: '{{typeName}} {{distance}}{{street}}.',
+    meters: '{{distanceMeters}} méter múlva',
+    kilometers_one: 'egy kilométer múlva',
+    kilometers_other: '{{count}} kilométer múlva',
     // A full stop after a number would make the voice read it as an ordinal.
     limit: 'A sebességhatár {{speedKmh}}!',
     overspeed: 'Figyelj a sebességre!',
@@ -52,8 +54,8 @@ export const drive: typeof en = {
       hint: 'Az aktuális hangkimeneten szól, autós kihangosítón is.',
     },
     isBuiltUpModeEnabled: {
-      title: 'Automatikus lakott terület mód',
-      hint: 'Településen 100 méterrel előbb szól, ha nem léped túl a sebességhatárt.',
+      title: 'Lakott terület felismerése',
+      hint: 'Településen csak 100 méterről figyelmeztet, ha betartod a sebességhatárt.',
     },
     isOverspeedWarningEnabled: {
       title: 'Gyorshajtásjelzés',

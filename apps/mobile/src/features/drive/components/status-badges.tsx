@@ -1,0 +1,43 @@
+import { MINUTE_MS } from '@guide/core/time';
+import Building from 'lucide-react-native/icons/building';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Satellite from 'lucide-react-native/icons/satellite';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Badge, SPACING } from '../../../ui';
+import { useLiveDriveState } from '../use-live-drive-state';
+
+const OUTDATED_DATA_AGE_MS = 5 * MINUTE_MS;
+const GPS_TONES = { searching: 'warning', active: 'neutral', lost: 'danger' } as const;
+
+export function StatusBadges() {
+  const { t } = useTranslation('drive');
+  const { formatAge } = useFormatter();
+  const { drive, publicData } = useRuntime();
+  const { gpsStatus, driveState, timeMs } = useLiveDriveState();
+  const dataAgeMs = timeMs - useStore(publicData.roadEvents.store, (state) => state.syncedAtMs);
+  const isVoiceEnabled = useStore(drive.settings.store, (state) => state.isVoiceEnabled);
+
+  return (
+    <View style={styles.badges}>
+      <Badge icon={Satellite} label={t(`gps.${gpsStatus}`)} tone={GPS_TONES[gpsStatus]} />
+      <Badge
+        icon={RefreshCw}
+        label={t('dataAge', { age: formatAge(dataAgeMs) })}
+        tone={dataAgeMs > OUTDATED_DATA_AGE_MS ? 'warning' : 'neutral'}
+      />
+      {driveState?.isBuiltUpMode && (
+        <Badge icon={Building} label={t('builtUpArea')} tone="success" />
+      )}
+      {!isVoiceEnabled && <Badge icon={VolumeX} label={t('voiceOff')} tone="warning" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+});

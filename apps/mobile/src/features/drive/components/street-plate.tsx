@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { createThemedStyles, getFloatingStyle, RADIUS, Shield, SPACING, Text } from '../../../ui';
+
+export function StreetPlate() {
+  const { t } = useTranslation('drive');
+  const styles = useStyles();
+  const street = useStore(
+    useRuntime().drive.store,
+    useShallow(({ driveState }) => driveState?.street),
+  );
+
+  function getTitle(): string | undefined {
+    if (!street) return t('title');
+    // The shield names a road that has only a number.
+    return street.name === street.roadNumber ? street.settlement : street.name || t('unnamedRoad');
+  }
+
+  const title = getTitle();
+  return (
+    <View accessible role="heading" style={styles.plate}>
+      {street?.roadNumber ? <Shield label={street.roadNumber} /> : null}
+      {title ? (
+        <Text
+          variant="heading"
+          numberOfLines={2}
+          align="center"
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    ...getFloatingStyle(colors),
+  },
+  title: { flexShrink: 1, fontSize: 22, lineHeight: 26 },
+}));

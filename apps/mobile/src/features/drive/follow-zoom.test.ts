@@ -1,0 +1,27 @@
+import { createTestEvent, runDrive, simulateDrive } from '@guide/streets/test';
+import { expect, test } from 'vitest';
+import { getMetersPerDp } from '../../platform/map/map-geometry';
+import { getFollowZoom } from './follow-zoom';
+
+test.each([30, 50, 130])(
+  'the announced event stays below the alert card at %d km/h',
+  (speedKmh) => {
+    const frame = { height: 430, alertInset: 128 };
+    const carTop = 0.7 * frame.height;
+    const { states } = runDrive({
+      network: null,
+      events: [createTestEvent([0, 1200])],
+      fixes: simulateDrive('0,0 0,1200', { speedKmh }),
+    });
+
+    const pinTops = states.flatMap((state) => {
+      const camera = { center: state.position, zoom: getFollowZoom(state, frame) };
+      return state.nextEvent
+        ? carTop - state.nextEvent.distanceMeters / getMetersPerDp(camera)
+        : [];
+    });
+
+    expect(Math.min(...pinTops)).toBeGreaterThan(frame.alertInset + 18);
+    expect(Math.min(...pinTops)).toBeLessThan(frame.alertInset + 40);
+  },
+);

@@ -1,0 +1,106 @@
+import type { Language } from '@guide/core/text';
+
+const ROAD_NUMBER_PATTERN = /^([A-Z]{0,2})(\d+)$/;
+/** Access roads have five digits, which no sign shows and no driver knows. */
+const MAX_ROAD_NUMBER_LENGTH = 4;
+
+/** A voice spells these out, or ends the sentence at their full stop. */
+const WORD_BY_ABBREVIATION = new Map(
+  Object.entries({
+    'dr.': 'Doktor',
+    'id.': 'Idősebb',
+    'ifj.': 'Ifjabb',
+    'szt.': 'Szent',
+    'u.': 'utca',
+    'krt.': 'körút',
+    'sgt.': 'sugárút',
+    'rkp.': 'rakpart',
+    'stny.': 'sétány',
+    'ltp.': 'lakótelep',
+    'sz.': 'számú',
+    'hrsz.': 'helyrajzi szám',
+    'i.': 'Első',
+    'ii.': 'Második',
+    'iii.': 'Harmadik',
+    'iv.': 'Negyedik',
+    'v.': 'Ötödik',
+    'vi.': 'Hatodik',
+    'vii.': 'Hetedik',
+    'viii.': 'Nyolcadik',
+    'ix.': 'Kilencedik',
+    'x.': 'Tizedik',
+  }),
+);
+
+/** By the end of a name, so that `út` also covers `körút` and `tér` covers `körtér`. */
+const LOCATIVE_BY_ENDING = Object.entries({
+  alagút: 'alagútban',
+  út: 'úton',
+  útja: 'útján',
+  utca: 'utcában',
+  utcája: 'utcájában',
+  tér: 'téren',
+  tere: 'terén',
+  köz: 'közben',
+  sor: 'soron',
+  híd: 'hídon',
+  part: 'parton',
+  sétány: 'sétányon',
+  pálya: 'pályán',
+  felüljáró: 'felüljárón',
+  aluljáró: 'aluljáróban',
+  elkerülő: 'elkerülőn',
+  dűlő: 'dűlőben',
+  telep: 'telepen',
+});
+
+/** The suffix follows the last spoken word: by the units digit, else by the tens digit. */
+const UNIT_SUFFIXES = ['', 'es', 'es', 'as', 'es', 'ös', 'os', 'es', 'as', 'es'];
+const TENS_SUFFIXES = ['', 'es', 'as', 'as', 'es', 'es', 'as', 'es', 'as', 'es'];
+/** A vowel, a letter whose name starts with one, or a number that starts with egy, öt or ezer. */
+const VOWEL_SOUND_PATTERN = /^([aáeéiíoóöőuúüű]|[flmnrsx]\d|5|1(\d{3})?(?!\d))/i;
+
+/**
+ * Returns the words that follow the distance in an alert, with their leading space or comma:
+ * ` az M7-esen`, ` a Váci úton`, ` on road 8`. Empty when the street is not worth naming.
+ */
+export function formatSpokenStreet(streetName: string, language: Language): string {
+  // Drops a second name, a second number and a remark in parentheses.
+  const name = expandAbbreviations(streetName.replace(/([,;(]|\/ ?[^\d\s]{2}).*/, ''));
+  const [, prefix = '', digits] = ROAD_NUMBER_PATTERN.exec(name) ?? [];
+  if (name === '' || (digits && digits.length > MAX_ROAD_NUMBER_LENGTH)) return '';
+  if (language === 'en') return digits ? ` on ${prefix ? 'the' : 'road'} ${name}` : `, ${name}`;
+
+  const locative = digits ? inflectRoadNumber(prefix, Number(digits)) : inflectName(name);
+  if (!locative) return `, ${name}`;
+  return ` ${VOWEL_SOUND_PATTERN.test(name) ? 'az' : 'a'} ${locative}`;
+}
+
+function expandAbbreviations(name: string): string {
+  return name
+    .trim()
+    .split(/\s+/)
+    .map((word) => WORD_BY_ABBREVIATION.get(word.toLowerCase()) ?? word)
+    .join(' ');
+}
+
+function inflectName(name: string): string | undefined {
+  const [ending, locative] = LOCATIVE_BY_ENDING.find(([each]) => name.endsWith(each)) ?? [];
+  return ending && `${name.slice(0, -ending.length)}${locative}`;
+}
+
+function inflectRoadNumber(prefix: string, roadNumber: number): string {
+  // The suffix lengthens the last vowel of "nulla", which a digit cannot show.
+  if (roadNumber === 0) return `${prefix} nulláson`.trim();
+  const suffix = getNumberSuffix(roadNumber);
+  if (!prefix) return `${roadNumber}-${suffix} úton`;
+  return `${prefix}${roadNumber}-${suffix}${{ es: 'en', ös: 'ön' }[suffix] ?? 'on'}`;
+}
+
+function getNumberSuffix(roadNumber: number): string {
+  return (
+    UNIT_SUFFIXES[roadNumber % 10] ||
+    TENS_SUFFIXES[(roadNumber % 100) / 10] ||
+    (roadNumber % 1000 === 0 ? 'es' : 'as')
+  );
+}
