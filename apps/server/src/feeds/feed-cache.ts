@@ -1,8 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { FeedQuery } from '@guide/core/feeds';
 import { LRUCache } from 'lru-cache';
-import type { Database } from '../database';
-import { isCursorUnknown, isResetRequired } from './feed-log';
-import { EMPTY_FEED_STATE, loadFeedState, serializeFeedPage } from './feed-state';
+import { withSnapshot, type Database } from '../database';
+import { isCursorUnknown, isResetRequired, readFeedHead, selectFeedEntries } from './feed-log';
+import { advanceFeedState, createFeedState, serializeFeedPage } from './feed-state';
 import { encodePage, type ContentEncoding, type EncodedPage } from './page-encoding';
 
 const PAGE_SIZE = 5000;
@@ -21,7 +22,7 @@ export function createFeedCache(database: Database, feedName: string): FeedCache
   const pagesByKey = new LRUCache<string, Promise<EncodedPage>>({
     maxSize: MAX_CACHED_JSON_LENGTH,
   });
-  let state = EMPTY_FEED_STATE;
+  let state = createFeedState();
   let lastRefresh: Promise<unknown> = Promise.resolve();
   let queuedRefresh: Promise<void> | undefined;
 
@@ -30,13 +31,25 @@ export function createFeedCache(database: Database, feedName: string): FeedCache
   const getPageKey = (query: FeedQuery, encoding: ContentEncoding) =>
     `${encoding}:${getStartRevision(query)}`;
 
+  /** Runs one query when the feed has not changed. */
+  async function loadChanges(): Promise<void> {
+    if (isDeepStrictEqual(await readFeedHead(database, feedName), state.head)) return;
+    await withSnapshot(database, async (transaction) => {
+      const { epoch, revision } = state.head;
+      const head = await readFeedHead(transaction, feedName);
+      const isReset = isResetRequired({ epoch, sinceRevision: revision }, head);
+      const entries = await selectFeedEntries(transaction, feedName, isReset ? 0 : revision);
+      if (isReset) state = createFeedState();
+      advanceFeedState(state, head, entries);
+      pagesByKey.clear();
+    });
+  }
+
   // A running refresh may have read the head before the caller's commit, so callers share the next one.
   function refreshState(): Promise<void> {
     queuedRefresh ??= lastRefresh.then(async () => {
       queuedRefresh = undefined;
-      const nextState = await loadFeedState(database, feedName, state);
-      if (nextState !== state) pagesByKey.clear();
-      state = nextState;
+      await loadChanges();
     });
     lastRefresh = Promise.allSettled([queuedRefresh]);
     return queuedRefresh;

@@ -2,7 +2,7 @@ import { fetchFeedChanges, mergeFeedChanges } from '@guide/core/feeds';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isResetRequired, type FeedEntry } from './feed-log';
-import { serializeFeedPage } from './feed-state';
+import { advanceFeedState, createFeedState, serializeFeedPage } from './feed-state';
 
 const changesArbitrary = fc.array(
   fc.record({ id: fc.nat(15).map(String), isDeleted: fc.boolean() }),
@@ -39,15 +39,19 @@ test('a client converges from any cursor, with any page size and pruned revision
           revision: log.length,
           prunedRevision: prunedSeed % (log.length + 1),
         };
-        const entries = keepLatestEntries(log).filter(
-          (entry) => entry.recordJson !== null || entry.revision > head.prunedRevision,
-        );
+        const state = createFeedState();
+        for (const entry of log) {
+          advanceFeedState(state, { ...head, revision: entry.revision, prunedRevision: 0 }, [
+            entry,
+          ]);
+        }
+        advanceFeedState(state, head, []);
         const cursor = { epoch: 'epoch', revision: cursorSeed % (log.length + 1) };
 
         const feedChanges = await fetchFeedChanges(cursor, async (query) =>
           JSON.parse(
             serializeFeedPage(
-              { head, entries },
+              state,
               isResetRequired(query, head) ? 0 : query.sinceRevision,
               pageSize,
             ),

@@ -1,59 +1,47 @@
-import { withSnapshot, type Database } from '../database';
-import {
-  isResetRequired,
-  readFeedHead,
-  selectFeedEntries,
-  type FeedEntry,
-  type FeedHead,
-} from './feed-log';
+import type { FeedEntry, FeedHead } from './feed-log';
 
-/** An immutable copy of a public feed. */
+/** A copy of a public feed. Applying a change or serving a poll does not scan it. */
 export interface FeedState {
   head: FeedHead;
-  /** In revision order. */
-  entries: readonly FeedEntry[];
+  /** In revision order. A replaced entry stays until the next compaction. */
+  entries: FeedEntry[];
+  /** Also in revision order. */
+  latestEntriesById: Map<string, FeedEntry>;
 }
 
-export const EMPTY_FEED_STATE: FeedState = {
-  head: { epoch: '', revision: 0, prunedRevision: 0 },
-  entries: [],
-};
+export function createFeedState(): FeedState {
+  return {
+    head: { epoch: '', revision: 0, prunedRevision: 0 },
+    entries: [],
+    latestEntriesById: new Map(),
+  };
+}
 
-/** Returns `state` itself, after one query, when the feed has not changed. */
-export async function loadFeedState(
-  database: Database,
-  feedName: string,
+/** Advances `state` to `head`. `newEntries` are the entries between the two, in revision order. */
+export function advanceFeedState(
   state: FeedState,
-): Promise<FeedState> {
-  const { epoch, revision, prunedRevision } = state.head;
-  const latestHead = await readFeedHead(database, feedName);
-  if (
-    latestHead.epoch === epoch &&
-    latestHead.revision === revision &&
-    latestHead.prunedRevision === prunedRevision
-  ) {
-    return state;
+  head: FeedHead,
+  newEntries: readonly FeedEntry[],
+): void {
+  const { entries, latestEntriesById } = state;
+  for (const entry of newEntries) {
+    entries.push(entry);
+    latestEntriesById.delete(entry.recordId);
+    latestEntriesById.set(entry.recordId, entry);
   }
-
-  return withSnapshot(database, async (transaction) => {
-    const head = await readFeedHead(transaction, feedName);
-    if (isResetRequired({ epoch, sinceRevision: revision }, head)) {
-      return { head, entries: await selectFeedEntries(transaction, feedName, 0) };
+  if (head.prunedRevision !== state.head.prunedRevision) {
+    for (const { recordId, recordJson, revision } of latestEntriesById.values()) {
+      if (recordJson === null && revision <= head.prunedRevision)
+        latestEntriesById.delete(recordId);
     }
-    const newEntries = await selectFeedEntries(transaction, feedName, revision);
-    const changedIds = new Set(newEntries.map((entry) => entry.recordId));
-    const isPruned = (entry: FeedEntry) =>
-      entry.recordJson === null && entry.revision <= head.prunedRevision;
-    const keptEntries = state.entries.filter(
-      (entry) => !changedIds.has(entry.recordId) && !isPruned(entry),
-    );
-    return { head, entries: keptEntries.concat(newEntries) };
-  });
+  }
+  if (entries.length > 2 * latestEntriesById.size) state.entries = [...latestEntriesById.values()];
+  state.head = head;
 }
 
 /** Returns the JSON of the `FeedPage` after `sinceRevision`, where 0 starts a reset. */
 export function serializeFeedPage(
-  { head, entries }: FeedState,
+  { head, entries, latestEntriesById }: FeedState,
   sinceRevision: number,
   pageSize: number,
 ): string {
@@ -65,6 +53,7 @@ export function serializeFeedPage(
   // Polls start near the head, so the search runs backwards.
   const startIndex = entries.findLastIndex((entry) => entry.revision <= sinceRevision) + 1;
   for (const entry of entries.slice(startIndex)) {
+    if (latestEntriesById.get(entry.recordId) !== entry) continue;
     // A page never ends below `prunedRevision`: its cursor would cause another reset.
     if (
       upsertJsons.length + deletedIds.length >= pageSize &&
