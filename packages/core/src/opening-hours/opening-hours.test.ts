@@ -37,6 +37,16 @@ describe.each(['Europe/Budapest', 'America/Los_Angeles', 'Asia/Tokyo'])(
       ['Mo-Fr 08:00-20:00', '2026-03-10T20:00', 'closed', '2026-03-11T08:00'],
       ['Mo-Fr 08:00-20:00', '2026-03-28T12:00', 'closed', '2026-03-30T08:00'],
       ['Tu 18:00-02:00', '2026-03-11T01:00', 'open', '2026-03-11T02:00'],
+      ['Tu 18:00-02:00; We 12:00-22:00', '2026-03-10T23:00', 'open', '2026-03-11T02:00'],
+      ['Tu 18:00-02:00; We 12:00-22:00', '2026-03-11T01:59', 'open', '2026-03-11T02:00'],
+      ['Tu 18:00-02:00; We 12:00-22:00', '2026-03-11T02:00', 'closed', '2026-03-11T12:00'],
+      ['Mo 18:00-02:00; Tu 18:00-24:00', '2026-03-11T01:00', 'closed', '2026-03-16T18:00'],
+      ['18:00-02:00; PH off', '2026-10-23T01:00', 'open', '2026-10-23T02:00'],
+      ['18:00-02:00; PH off', '2026-10-24T01:00', 'closed', '2026-10-24T18:00'],
+      ['Mo-Su 18:00-02:00; Tu off', '2026-03-11T01:00', 'closed', '2026-03-11T18:00'],
+      // Clocks in Los Angeles skip this hour.
+      ['24/7', '2026-03-08T02:30', 'open', null],
+      ['0-24', '2026-10-23T12:00', 'open', null],
       ['hétfő-péntek 8-16', '2026-03-10T10:00', 'open', '2026-03-10T16:00'],
       ['24/7', '2026-10-23T03:00:30', 'open', null],
       ['May-Sep 10:00-18:00', '2026-03-10T12:00', 'closed', null],
@@ -84,8 +94,24 @@ describe('parseOpeningHours', () => {
     '2026',
     'sunrise-sunset',
     'Mo 08:00-',
+    'H-Sz 8-16',
   ])('leaves "%s" as text', (text) => {
     expect(parseOpeningHours(text)).toBeNull();
+  });
+
+  it.each([
+    ['H-P 8-18, Szo 9-13', 'Mo-Fr 08:00-18:00; Sa 09:00-13:00'],
+    [
+      'H–Cs: 7.30 – 20.00; P,Szo: 9:00-12, 13-15; V: zárva',
+      'Mo-Th 07:30-20:00; Fr,Sa 09:00-12:00,13:00-15:00',
+    ],
+    ['Hétköznap 8-16 hétvégén 10-02', 'Mo-Fr 08:00-16:00, Sa-Su 10:00-02:00'],
+    ['minden nap 6-22, vasárnap 8-12, ünnepnap zárva', '06:00-22:00; Su 08:00-12:00; PH off'],
+    ['Non-stop', '24/7'],
+  ])('reads "%s" as "%s"', (text, expectedText) => {
+    expect(formatWeek(text, '2026-10-19T12:00')).toEqual(
+      formatWeek(expectedText, '2026-10-19T12:00'),
+    );
   });
 
   it('knows the same public holidays as the calendar', () => {

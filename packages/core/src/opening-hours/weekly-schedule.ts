@@ -1,6 +1,7 @@
 import { isPublicHoliday } from '../calendar';
 import { DAY_MS, fromLocalTimeMs, HOUR_MS, toLocalTimeMs } from '../time';
-import type { OpeningHours, OpenInterval } from './opening-hours';
+import type { OpenInterval } from './hours-evaluator';
+import type { OpeningHours } from './opening-hours';
 
 const DAYS_PER_WEEK = 7;
 /** An opening that ends by this time belongs to the evening before. */

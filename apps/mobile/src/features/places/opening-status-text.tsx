@@ -26,11 +26,12 @@ export function OpeningStatusText({ place, timeMs, variant }: OpeningStatusTextP
 
   function formatChange(timestampMs: number): string {
     const getDayIndex = (value: number) => Math.floor(toLocalTimeMs(value) / DAY_MS);
+    const isEndOfDay = state === 'open' && toLocalTimeMs(timestampMs) % DAY_MS === 0;
+    const dayMs = isEndOfDay ? timestampMs - 1 : timestampMs;
+    const timeText = isEndOfDay ? '24:00' : formatTime(timestampMs);
     const isNear =
-      getDayIndex(timestampMs) === getDayIndex(timeMs) || timestampMs - timeMs < nearChangeMs;
-    return isNear
-      ? formatTime(timestampMs)
-      : `${formatWeekday(timestampMs)} ${formatTime(timestampMs)}`;
+      getDayIndex(dayMs) === getDayIndex(timeMs) || timestampMs - timeMs < nearChangeMs;
+    return isNear ? timeText : `${formatWeekday(dayMs)} ${timeText}`;
   }
 
   return (
