@@ -35,7 +35,7 @@ test('a cluster zooms in, and lists the places that share one position', async (
   await app.launch('/', { position });
 
   await expect(async () => {
-    await page.getByRole('button', { name: 'Group of 2 pins' }).click();
+    await page.getByRole('button', { name: 'Group of 2 places' }).click();
     await expect(page.getByRole('heading', { name: 'Places here' })).toBeVisible({ timeout: 1000 });
   }).toPass();
   await page.getByRole('button', { name: 'Emeleti patika' }).click();

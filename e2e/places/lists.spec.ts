@@ -49,7 +49,7 @@ test('the car park finder sorts by price, filters and explains a discount', asyn
   page,
 }) => {
   await app.launch('/car-parks', { position });
-  await page.getByRole('radio', { name: 'Cheapest' }).click();
+  await page.getByRole('checkbox', { name: 'Cheapest first' }).click();
   await expect.poll(async () => (await readRowTexts(page))[0]).toMatch(/^Budaörsi úti P\+R.*Free/);
 
   await page.getByRole('checkbox', { name: 'Discount' }).click();

@@ -16,10 +16,12 @@ import { createElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import sharp from 'sharp';
 import {
-  CLUSTER_APPEARANCE,
   CLUSTER_COUNT_STEPS,
+  COUNT_BADGE_APPEARANCE,
   formatClusterCount,
+  getCountBadgeWidth,
   getMarkerLayout,
+  MARKER_TOUCH_SIZE,
   USER_POSITION_SVG,
 } from '../src/platform/map/marker-appearance';
 import { getClusterImageName, getMarkerImageName } from '../src/platform/map/marker-image-names';
@@ -29,8 +31,6 @@ const FONT_FILE = createRequire(import.meta.url).resolve(
   '@expo-google-fonts/fira-sans/700Bold/FiraSans_700Bold.ttf',
 );
 const BASE_DPI = 72;
-/** A marker's image is its touch target, so each has a transparent margin up to this size. */
-const IMAGE_SIZE = 44;
 const SCALES = [1, 3];
 
 interface MarkerImage {
@@ -41,7 +41,8 @@ interface MarkerImage {
 
 function createShapeSvg(
   shape: {
-    size: number;
+    width: number;
+    height: number;
     cornerRadius: number;
     outlineWidth: number;
     fill: string;
@@ -49,12 +50,12 @@ function createShapeSvg(
   },
   content = '',
 ): string {
-  const { size, cornerRadius, outlineWidth, fill, outline } = shape;
+  const { width, height, cornerRadius, outlineWidth, fill, outline } = shape;
   const inset = outlineWidth / 2;
-  const origin = (size - IMAGE_SIZE) / 2;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE}" height="${IMAGE_SIZE}"
-    viewBox="${origin} ${origin} ${IMAGE_SIZE} ${IMAGE_SIZE}">
-    <rect x="${inset}" y="${inset}" width="${size - outlineWidth}" height="${size - outlineWidth}"
+  const size = MARKER_TOUCH_SIZE;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}"
+    viewBox="${(width - size) / 2} ${(height - size) / 2} ${size} ${size}">
+    <rect x="${inset}" y="${inset}" width="${width - outlineWidth}" height="${height - outlineWidth}"
       rx="${cornerRadius}" fill="${fill}" stroke="${outline}" stroke-width="${outlineWidth}"/>
     ${content}
   </svg>`;
@@ -71,23 +72,16 @@ function createLegendImage(kind: LegendKind, appearance?: 'stale'): MarkerImage 
   return {
     name: getMarkerImageName({ kind, appearance }),
     svg: createShapeSvg(
-      { size, ...geometry, fill, outline: LEGEND_GLYPH_COLOR },
+      { width: size, height: size, ...geometry, fill, outline: LEGEND_GLYPH_COLOR },
       `<g transform="translate(${glyphOffset} ${glyphOffset})">${glyph}</g>`,
     ),
   };
 }
 
 function createClusterImage(count: number): MarkerImage {
-  const { size, outlineWidth, color } = CLUSTER_APPEARANCE;
   return {
     name: getClusterImageName(count),
-    svg: createShapeSvg({
-      size,
-      cornerRadius: size / 2,
-      outlineWidth,
-      fill: 'white',
-      outline: color,
-    }),
+    svg: createShapeSvg({ ...COUNT_BADGE_APPEARANCE, width: getCountBadgeWidth(count) }),
     text: formatClusterCount(count),
   };
 }
@@ -96,8 +90,8 @@ async function writeImage({ name, svg, text }: MarkerImage, scale: number): Prom
   const dpi = BASE_DPI * scale;
   const image = sharp(Buffer.from(svg), { density: dpi });
   if (text) {
-    const { color, fontSize } = CLUSTER_APPEARANCE;
-    const markup = `<span foreground="${color}">${text}</span>`;
+    const { textColor, fontSize } = COUNT_BADGE_APPEARANCE;
+    const markup = `<span foreground="${textColor}">${text}</span>`;
     const font = `Fira Sans Bold ${fontSize}`;
     image.composite([
       { input: { text: { text: markup, font, fontfile: FONT_FILE, dpi, rgba: true } } },

@@ -15,7 +15,7 @@ import type { RuntimeLoader } from './runtime/runtime-loader';
 import { NotificationRouter } from './shell/notification-router';
 import { StartupErrorScreen } from './shell/startup-error-screen';
 import { useStartup } from './shell/use-startup';
-import { MapComponentContext, ThemeProvider, useAppFonts } from './ui';
+import { MapProvider, ThemeProvider, useAppFonts } from './ui';
 
 interface AppRootProps {
   runtimeLoader: RuntimeLoader;
@@ -54,7 +54,7 @@ export function AppRoot({
     <AppRuntimeContext value={startup.runtime}>
       <I18nextProvider i18n={startup.runtime.i18n}>
         <QueryClientProvider client={startup.queryClient}>
-          <MapComponentContext value={mapComponent}>
+          <MapProvider component={mapComponent}>
             <BarcodeScannerContext value={scannerComponent}>
               <ThemeProvider>
                 <GestureHandlerRootView>
@@ -62,7 +62,7 @@ export function AppRoot({
                 </GestureHandlerRootView>
               </ThemeProvider>
             </BarcodeScannerContext>
-          </MapComponentContext>
+          </MapProvider>
         </QueryClientProvider>
       </I18nextProvider>
     </AppRuntimeContext>

@@ -5,9 +5,12 @@ import { createPortal } from 'react-dom';
 import type { MapComponentProps, MapUserPosition } from '../../src/platform/map/map-component';
 import { FOLLOW_TOP_PADDING_RATIO } from '../../src/platform/map/map-geometry';
 import {
-  CLUSTER_APPEARANCE,
+  COUNT_BADGE_APPEARANCE,
   formatClusterCount,
+  getCountBadgeLayout,
+  getCountBadgeWidth,
   getMarkerLayout,
+  MARKER_TOUCH_SIZE,
   PENDING_MARKER_OPACITY,
   USER_POSITION_SVG,
   USER_POSITION_Z_INDEX,
@@ -17,24 +20,29 @@ import { FONT_FAMILIES, LegendKey } from '../../src/ui';
 
 const BUTTON_STYLE: CSSProperties = {
   display: 'flex',
+  alignItems: 'center',
+  justifyContent: 'center',
+  width: MARKER_TOUCH_SIZE,
+  height: MARKER_TOUCH_SIZE,
   padding: 0,
   border: 0,
+  borderRadius: '50%',
   background: 'none',
   cursor: 'pointer',
   pointerEvents: 'auto',
 };
 
-const CLUSTER_STYLE: CSSProperties = {
+const COUNT_BADGE_STYLE: CSSProperties = {
+  position: 'absolute',
   display: 'grid',
   placeContent: 'center',
   boxSizing: 'border-box',
-  width: CLUSTER_APPEARANCE.size,
-  height: CLUSTER_APPEARANCE.size,
-  border: `${CLUSTER_APPEARANCE.outlineWidth}px solid`,
-  borderRadius: '50%',
-  background: 'white',
-  color: CLUSTER_APPEARANCE.color,
-  font: `${CLUSTER_APPEARANCE.fontSize}px ${FONT_FAMILIES.bold}`,
+  height: COUNT_BADGE_APPEARANCE.height,
+  border: `${COUNT_BADGE_APPEARANCE.outlineWidth}px solid ${COUNT_BADGE_APPEARANCE.outline}`,
+  borderRadius: COUNT_BADGE_APPEARANCE.cornerRadius,
+  background: COUNT_BADGE_APPEARANCE.fill,
+  color: COUNT_BADGE_APPEARANCE.textColor,
+  font: `${COUNT_BADGE_APPEARANCE.fontSize}px ${FONT_FAMILIES.bold}`,
 };
 
 const FOLLOWED_POSITION_STYLE: CSSProperties = {
@@ -83,17 +91,28 @@ export function MapLibreOverlays({
 }: MapComponentProps & { map: MapLibre }) {
   return (
     <>
-      {clusters?.map((cluster) => (
-        <MarkerPortal key={cluster.id} map={map} position={cluster} zIndex={0}>
-          <button
-            aria-label={cluster.label}
-            style={BUTTON_STYLE}
-            onClick={() => onClusterPress?.(cluster)}
-          >
-            <span style={CLUSTER_STYLE}>{formatClusterCount(cluster.count)}</span>
-          </button>
-        </MarkerPortal>
-      ))}
+      {clusters?.map((cluster) => {
+        const { id, kind, count, label } = cluster;
+        const { offset, zIndex } = getCountBadgeLayout(cluster);
+        const badgeLayout = {
+          width: getCountBadgeWidth(count),
+          translate: `${offset}px ${-offset}px`,
+        };
+        return (
+          <MarkerPortal key={id} map={map} position={cluster} zIndex={zIndex}>
+            <button
+              aria-label={label}
+              style={BUTTON_STYLE}
+              onClick={() => onClusterPress?.(cluster)}
+            >
+              {kind && <LegendKey kind={kind} size={getMarkerLayout({ kind }).size} isOutlined />}
+              <span style={{ ...COUNT_BADGE_STYLE, ...badgeLayout }}>
+                {formatClusterCount(count)}
+              </span>
+            </button>
+          </MarkerPortal>
+        );
+      })}
       {markers?.map((marker) => {
         const { size, zIndex } = getMarkerLayout(marker);
         const opacity = marker.appearance === 'pending' ? PENDING_MARKER_OPACITY : 1;

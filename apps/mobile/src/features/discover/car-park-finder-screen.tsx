@@ -1,18 +1,11 @@
+import ArrowUpNarrowWide from 'lucide-react-native/icons/arrow-up-narrow-wide';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ChipRow,
-  IconButton,
-  Screen,
-  SearchField,
-  Section,
-  SegmentedControl,
-  useIsMapAvailable,
-} from '../../ui';
+import { Chip, IconButton, Screen, useIsMapAvailable } from '../../ui';
 import { PlaceMap } from '../map';
-import { PlaceFilterChips, PlaceList, usePlaceSearch } from '../places';
+import { PlaceList, PlaceSearchBar, usePlaceSearch } from '../places';
 
 const MAP_CATEGORIES = ['carpark'] as const;
 
@@ -20,8 +13,11 @@ export function CarParkFinderScreen() {
   const { t } = useTranslation(['discover', 'places']);
   const isMapAvailable = useIsMapAvailable();
   const [isMapShown, setIsMapShown] = useState(false);
-  const [order, setOrder] = useState<'distance' | 'price'>('distance');
-  const search = usePlaceSearch({ category: 'carpark', order });
+  const [isSortedByPrice, setIsSortedByPrice] = useState(false);
+  const search = usePlaceSearch({
+    category: 'carpark',
+    order: isSortedByPrice ? 'price' : 'distance',
+  });
 
   return (
     <Screen
@@ -37,27 +33,20 @@ export function CarParkFinderScreen() {
         )
       }
     >
-      <Section>
-        <SearchField
-          label={t('places:search.inCategory')}
-          value={search.searchText}
-          onChangeText={search.setSearchText}
-        />
-        {!isMapShown && (
-          <SegmentedControl
-            label={t('carParks.order')}
-            options={[
-              { value: 'distance', label: t('carParks.nearest') },
-              { value: 'price', label: t('carParks.cheapest') },
-            ]}
-            value={order}
-            onChange={setOrder}
-          />
-        )}
-      </Section>
-      <ChipRow>
-        <PlaceFilterChips search={search} filters={['openNow', 'discount', 'parkAndRide']} />
-      </ChipRow>
+      <PlaceSearchBar
+        search={search}
+        filters={['parkAndRide', 'openNow', 'discount']}
+        leadingChip={
+          !isMapShown && (
+            <Chip
+              label={t('carParks.cheapest')}
+              icon={ArrowUpNarrowWide}
+              isSelected={isSortedByPrice}
+              onPress={() => setIsSortedByPrice(!isSortedByPrice)}
+            />
+          )
+        }
+      />
       {isMapShown ? (
         <PlaceMap categories={MAP_CATEGORIES} search={search} />
       ) : (

@@ -1,32 +1,33 @@
-import type { PlaceCategory } from '@guide/core/places';
 import { MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import type { MapCluster } from '../../platform/map/map-component';
 import { BottomSheet } from '../../ui';
 import { openPlace, PlaceRow, usePlaceQuery } from '../places';
+import { hasPin, type MapContent } from './use-map-pins';
 
 /** Covers a cluster at the zoom level where it stops expanding. */
-const CLUSTER_RADIUS_METERS = 30;
+const CLUSTER_RADIUS_METERS = 40;
 const MAX_ROW_COUNT = 100;
 
-interface ClusterSheetProps {
+interface ClusterSheetProps extends MapContent {
   cluster: MapCluster;
-  categories: readonly PlaceCategory[];
   onClose: () => void;
 }
 
 /** Lists the places that zooming cannot separate, such as the shops of one building. */
-export function ClusterSheet({ cluster, categories, onClose }: ClusterSheetProps) {
+export function ClusterSheet({ cluster, categories, search, onClose }: ClusterSheetProps) {
   const { t } = useTranslation('map');
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const { data: results } = usePlaceQuery(['cluster', cluster.id, categories], (places) =>
     places.findPlaces({
+      ...search?.criteria,
       origin: cluster,
       radiusMeters: CLUSTER_RADIUS_METERS,
       limit: MAX_ROW_COUNT,
       eventsEndAfterMs: timeMs,
-      predicate: ({ category }) => categories.includes(category),
+      predicate: (place) =>
+        hasPin(place, categories) && (search?.criteria.predicate?.(place) ?? true),
     }),
   );
 

@@ -101,11 +101,7 @@ export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
         {renderFooter?.(showPosition)}
       </View>
       {openCluster && (
-        <ClusterSheet
-          cluster={openCluster}
-          categories={content.categories}
-          onClose={() => setOpenCluster(null)}
-        />
+        <ClusterSheet {...content} cluster={openCluster} onClose={() => setOpenCluster(null)} />
       )}
     </View>
   );

@@ -1,12 +1,18 @@
 import { getDistanceMeters } from '@guide/core/geo';
-import type { PlaceCategory } from '@guide/core/places';
+import type { Place, PlaceCategory } from '@guide/core/places';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapComponentProps, MapMarker, MapRegion } from '../../platform/map/map-component';
 import { useParkedCarMarker } from '../parking';
 import { getPlaceName, useEvents, usePlaceQuery, type PlaceSearch } from '../places';
 import { useRoadEventMarkers } from '../road-events';
-import { arrangePins, createPoint, getPaddedBounds, readPlacePoints } from './clustering/map-pins';
+import {
+  arrangePlacePins,
+  arrangeRoadEventPins,
+  createPlacePoint,
+  getPaddedBounds,
+  readPlacePoints,
+} from './clustering/map-pins';
 
 const MAX_SEARCH_RESULT_COUNT = 300;
 
@@ -15,6 +21,11 @@ export interface MapContent {
   /** When it is narrowed, the map shows only its results nearest to the centre. */
   search?: PlaceSearch;
   showsRoadEvents?: boolean;
+}
+
+/** A notice has a position only because every place does. */
+export function hasPin({ category, event }: Place, categories: readonly PlaceCategory[]): boolean {
+  return categories.includes(category) && event?.kind !== 'org_notice';
 }
 
 function usePlacePoints(region: MapRegion | null, { categories, search }: MapContent) {
@@ -33,14 +44,14 @@ function usePlacePoints(region: MapRegion | null, { categories, search }: MapCon
         limit: MAX_SEARCH_RESULT_COUNT,
         signal,
       });
-      return results.map(({ place }) => createPoint(place));
+      return results.map(({ place }) => createPlacePoint(place));
     },
   );
 
   return useMemo(() => {
     const eventPoints = (events ?? [])
-      .filter(({ category, event }) => categories.includes(category) && event.kind !== 'org_notice')
-      .map(createPoint);
+      .filter((place) => hasPin(place, categories))
+      .map(createPlacePoint);
     return [...(points ?? []), ...eventPoints];
   }, [points, events, categories]);
 }
@@ -50,6 +61,7 @@ export function useMapPins(
   content: MapContent,
 ): Pick<MapComponentProps, 'markers' | 'clusters'> {
   const { t } = useTranslation('places');
+  const { categories } = content;
   const placePoints = usePlacePoints(region, content);
   const bounds = useMemo(() => region && getPaddedBounds(region), [region]);
   const roadEventMarkers = useRoadEventMarkers(content.showsRoadEvents ? bounds : null);
@@ -57,21 +69,28 @@ export function useMapPins(
 
   return useMemo(() => {
     if (!region) return {};
-    const pins = arrangePins(region, placePoints, roadEventMarkers);
-    const placeMarkers = pins.places.map((place): MapMarker => ({
+    const placePins = arrangePlacePins(region, placePoints, categories);
+    const eventPins = arrangeRoadEventPins(region, roadEventMarkers);
+    const placeMarkers = placePins.items.map((place): MapMarker => ({
       id: place.id,
       lat: place.lat,
       lon: place.lon,
       kind: `place:${place.category}`,
       label: getPlaceName(place, t),
     }));
+    const layers = [
+      ['places', placePins.clusters],
+      ['roadEvents', eventPins.clusters],
+    ] as const;
     return {
-      markers: [...placeMarkers, ...pins.roadEventMarkers, ...(carMarker ? [carMarker] : [])],
-      clusters: pins.clusters.map((cluster) => ({
-        ...cluster,
-        id: `${cluster.lat},${cluster.lon}`,
-        label: t('cluster', { count: cluster.count }),
-      })),
+      markers: [...placeMarkers, ...eventPins.items, ...(carMarker ? [carMarker] : [])],
+      clusters: layers.flatMap(([layer, clusters]) =>
+        clusters.map((cluster) => ({
+          ...cluster,
+          id: `${layer}:${cluster.lat},${cluster.lon}`,
+          label: t(`clusters.${layer}`, { count: cluster.count }),
+        })),
+      ),
     };
-  }, [region, placePoints, roadEventMarkers, carMarker, t]);
+  }, [region, placePoints, categories, roadEventMarkers, carMarker, t]);
 }

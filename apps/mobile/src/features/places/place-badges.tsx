@@ -19,6 +19,7 @@ export function PlaceBadges({ place }: { place: Place }) {
     <>
       {hasDiscount(place) && <Badge tone="success" icon={Tag} label={discountLabel} />}
       {place.carPark?.isParkAndRide && <Badge label={t('filters.parkAndRide')} />}
+      {place.isSample && <Badge label={t('sample')} />}
     </>
   );
 }

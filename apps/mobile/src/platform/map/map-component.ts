@@ -28,6 +28,8 @@ export interface MapMarker extends Coordinates {
 export interface MapCluster extends Coordinates {
   id: string;
   count: number;
+  /** The key on which the count sits. Without it the count stands alone. */
+  kind?: LegendKind;
   /** The accessible name. */
   label: string;
 }

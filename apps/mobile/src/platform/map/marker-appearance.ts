@@ -1,8 +1,20 @@
-import type { MapMarker, MapPolygon } from './map-component';
+import { THEME_COLORS } from '@guide/core/theme';
+import type { MapCluster, MapMarker, MapPolygon } from './map-component';
 
 /** The appearance that the bundled marker images and the browser's map share. Sizes are in dp. */
-export const CLUSTER_APPEARANCE = { size: 32, outlineWidth: 2, fontSize: 12, color: '#14603C' };
+export const COUNT_BADGE_APPEARANCE = {
+  height: 18,
+  cornerRadius: 5,
+  outlineWidth: 1,
+  fontSize: 11,
+  fill: THEME_COLORS.light.background,
+  outline: THEME_COLORS.light.outline,
+  textColor: THEME_COLORS.light.text,
+};
+/** Each marker has a transparent margin up to this size. */
+export const MARKER_TOUCH_SIZE = 44;
 const USER_POSITION_COLOR = '#1A73E8';
+export const USER_POSITION_Z_INDEX = 5;
 export const PENDING_MARKER_OPACITY = 0.6;
 
 /** A phone draws clusters from bundled images, so counts are rounded down to these steps. */
@@ -18,15 +30,25 @@ export function formatClusterCount(count: number): string {
   return step < 1000 ? `${step}+` : `${step / 1000}k+`;
 }
 
-/** Road events and the parked car are larger than places and clusters, and lie above them. */
+export function getCountBadgeWidth(count: number): number {
+  return 12 + 6 * formatClusterCount(count).length;
+}
+
+/** Road events are larger than places and lie above them. The parked car also covers the user. */
 export function getMarkerLayout({ kind }: Pick<MapMarker, 'kind'>): {
   size: number;
   zIndex: number;
 } {
-  return kind.startsWith('place:') ? { size: 30, zIndex: 1 } : { size: 38, zIndex: 2 };
+  if (kind === 'car') return { size: 38, zIndex: USER_POSITION_Z_INDEX + 1 };
+  return kind.startsWith('place:') ? { size: 28, zIndex: 1 } : { size: 38, zIndex: 3 };
 }
 
-export const USER_POSITION_Z_INDEX = 3;
+/** The count moves right and up by `offset`, onto the corner of the cluster's key. */
+export function getCountBadgeLayout({ kind }: MapCluster): { offset: number; zIndex: number } {
+  return kind
+    ? { offset: 13, zIndex: getMarkerLayout({ kind }).zIndex + 1 }
+    : { offset: 0, zIndex: 0 };
+}
 
 export function getPolygonAppearance({ isSelected }: MapPolygon) {
   return isSelected ? { fillOpacity: 0.2, lineWidth: 2.5 } : { fillOpacity: 0.06, lineWidth: 1 };

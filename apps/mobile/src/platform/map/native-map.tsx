@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import MapView from 'react-native-maps';
+import MapView, { type Region } from 'react-native-maps';
 import { GOOGLE_MAP_STYLES } from './google-map-style';
 import type { MapComponent, MapComponentProps } from './map-component';
 import {
@@ -34,10 +34,10 @@ function NativeMap({ ref, ...props }: MapComponentProps) {
 
   function showRequestedCamera(viewSize: ViewSize): void {
     const camera = requestedCameraRef.current;
-    // A region gives both providers the same scale, but it has no heading.
-    if (isFollowing || camera.headingDegrees !== undefined) {
+    // Apple Maps has no zoom. A region gives it the exact scale, but has no heading.
+    if (Platform.OS === 'android' || isFollowing || camera.headingDegrees !== undefined) {
       mapRef.current?.animateCamera(toNativeCamera(camera, viewSize), {
-        duration: FOLLOW_DURATION_MS,
+        duration: isFollowing ? FOLLOW_DURATION_MS : MOVE_DURATION_MS,
       });
     } else {
       mapRef.current?.animateToRegion(toNativeRegion(camera, viewSize), MOVE_DURATION_MS);
@@ -52,6 +52,15 @@ function NativeMap({ ref, ...props }: MapComponentProps) {
       else reportRequestedRegion(size);
     },
   }));
+
+  function handleRegionChange(nativeRegion: Region, viewSize: ViewSize): void {
+    // A map that is not ready is at its provider's default, or at an outdated `initialCamera`.
+    if (!isReady) return;
+    const region = fromNativeRegion(nativeRegion, viewSize);
+    // Android reports readiness again on each return to the screen, which must not undo a pan.
+    if (!isFollowing) requestedCameraRef.current = region;
+    onRegionChange?.(region);
+  }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width === 0 || layout.height === 0) return;
@@ -88,7 +97,7 @@ function NativeMap({ ref, ...props }: MapComponentProps) {
             setIsReady(true);
             showRequestedCamera(size);
           }}
-          onRegionChangeComplete={(region) => onRegionChange?.(fromNativeRegion(region, size))}
+          onRegionChangeComplete={(region) => handleRegionChange(region, size)}
           onPress={({ nativeEvent }) => {
             if (nativeEvent.action !== 'marker-press')
               onPress?.(fromLatLng(nativeEvent.coordinate));

@@ -2,10 +2,12 @@ import type { Coordinates } from '@guide/core/geo';
 import { MAP_COLORS } from '@guide/core/map-style';
 import { Marker, Polygon, type MapMarkerProps } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../assets/markers';
-import type { MapComponentProps, MapPolygon } from './map-component';
+import type { MapCluster, MapComponentProps, MapPolygon } from './map-component';
 import {
+  getCountBadgeLayout,
   getMarkerLayout,
   getPolygonAppearance,
+  MARKER_TOUCH_SIZE,
   PENDING_MARKER_OPACITY,
   USER_POSITION_Z_INDEX,
 } from './marker-appearance';
@@ -16,24 +18,50 @@ import {
 } from './marker-image-names';
 import { toLatLng } from './native-camera';
 
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-
 interface ImageMarkerProps extends Omit<MapMarkerProps, 'coordinate'> {
   position: Coordinates;
   imageName: string;
+  /** Moves the image right and up from `position`, in dp. */
+  offset?: number;
 }
 
 /** Markers with React children are slow or cropped on Android, so each is a bundled image. */
-function ImageMarker({ position, imageName, ...markerProps }: ImageMarkerProps) {
+function ImageMarker({ position, imageName, offset = 0, ...markerProps }: ImageMarkerProps) {
   return (
     <Marker
       coordinate={toLatLng(position)}
       image={MARKER_IMAGES[imageName]}
-      anchor={CENTER_ANCHOR}
+      // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+      anchor={{ x: 0.5 - offset / MARKER_TOUCH_SIZE, y: 0.5 + offset / MARKER_TOUCH_SIZE }}
+      centerOffset={{ x: offset, y: -offset }}
       tracksViewChanges={false}
       stopPropagation
       {...markerProps}
     />
+  );
+}
+
+/** The key and the count are separate markers, so that no image is needed for each combination. */
+function ClusterMarker({ cluster, onPress }: { cluster: MapCluster; onPress: () => void }) {
+  const { kind, count, label } = cluster;
+  return (
+    <>
+      {kind && (
+        <ImageMarker
+          position={cluster}
+          imageName={getMarkerImageName({ kind })}
+          zIndex={getMarkerLayout({ kind }).zIndex}
+          onPress={onPress}
+        />
+      )}
+      <ImageMarker
+        {...getCountBadgeLayout(cluster)}
+        position={cluster}
+        imageName={getClusterImageName(count)}
+        accessibilityLabel={label}
+        onPress={onPress}
+      />
+    </>
   );
 }
 
@@ -75,11 +103,9 @@ export function NativeOverlays({
         <MultiPolygon key={polygon.id} polygon={polygon} color={MAP_COLORS[colorScheme].zone} />
       ))}
       {clusters?.map((cluster) => (
-        <ImageMarker
+        <ClusterMarker
           key={cluster.id}
-          position={cluster}
-          imageName={getClusterImageName(cluster.count)}
-          accessibilityLabel={cluster.label}
+          cluster={cluster}
           onPress={() => onClusterPress?.(cluster)}
         />
       ))}
@@ -99,7 +125,6 @@ export function NativeOverlays({
           position={userPosition}
           imageName={getUserPositionImageName(userPosition, isFollowing)}
           zIndex={USER_POSITION_Z_INDEX}
-          tappable={false}
         />
       )}
     </>

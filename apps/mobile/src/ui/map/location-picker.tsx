@@ -12,7 +12,8 @@ import { Field, type FieldProps } from '../field';
 import { IconButton } from '../icon-button';
 import { LegendKey } from '../legend-key';
 import { RADIUS, SPACING } from '../theme';
-import { MapView, useIsMapAvailable } from './map-view';
+import { useIsMapAvailable } from './map-provider';
+import { MapView } from './map-view';
 
 const INITIAL_ZOOM = 16;
 const PIN_SIZE = 40;

@@ -1,17 +1,9 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-} from 'react';
+import { useContext, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type {
   MapCamera,
-  MapComponent,
   MapComponentProps,
   MapHandle,
   MapRegion,
@@ -20,13 +12,7 @@ import { isSameCamera } from '../../platform/map/map-geometry';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, SPACING, useTheme } from '../theme';
-
-/** `null` when the build cannot show a map, as on Android without a Google Maps key. */
-export const MapComponentContext = createContext<MapComponent | null>(null);
-
-export function useIsMapAvailable(): boolean {
-  return useContext(MapComponentContext) !== null;
-}
+import { MapContext, MapErrorBoundary } from './map-provider';
 
 interface MapViewProps extends Omit<
   MapComponentProps,
@@ -51,7 +37,7 @@ export function MapView({
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
   const styles = useStyles();
-  const PlatformMap = useContext(MapComponentContext);
+  const { PlatformMap, disableMap } = useContext(MapContext);
   const mapRef = useRef<MapHandle>(null);
   const currentCameraRef = useRef(camera);
 
@@ -91,14 +77,16 @@ export function MapView({
   }
   return (
     <View style={[styles.frame, style ?? styles.fill]}>
-      <PlatformMap
-        {...mapProps}
-        isInteractive={isInteractive}
-        ref={mapRef}
-        initialCamera={camera}
-        colorScheme={colorScheme}
-        onRegionChange={handleRegionChange}
-      />
+      <MapErrorBoundary onError={disableMap}>
+        <PlatformMap
+          {...mapProps}
+          isInteractive={isInteractive}
+          ref={mapRef}
+          initialCamera={camera}
+          colorScheme={colorScheme}
+          onRegionChange={handleRegionChange}
+        />
+      </MapErrorBoundary>
       <Text color="textMuted" maxFontSizeMultiplier={1.2} style={styles.attribution}>
         {t('map.attribution')}
       </Text>

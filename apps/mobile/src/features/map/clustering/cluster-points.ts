@@ -1,10 +1,13 @@
 import type { Coordinates } from '@guide/core/geo';
+import type { LegendKind } from '@guide/core/map-style';
 import Supercluster from 'supercluster';
 import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
 
 /** One item, or `count` items at their centroid. */
 export interface WeightedPoint<TItem> extends Coordinates {
   count: number;
+  /** The kind of the largest part that was merged into the point. */
+  kind: LegendKind;
   /** Present when `count` is 1. */
   item?: TItem;
 }
@@ -34,6 +37,7 @@ function mergePoints<TItem>(
     lat: (first.lat * first.count + second.lat * second.count) / count,
     lon: (first.lon * first.count + second.lon * second.count) / count,
     count,
+    kind: first.count >= second.count ? first.kind : second.kind,
   };
 }
 

@@ -1,9 +1,10 @@
 import { getBoundingBox, offsetCoordinates } from '@guide/core/geo';
+import { PLACE_CATEGORIES } from '@guide/core/places';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createTestPlace, TEST_ORIGIN } from '../../../../test/test-places';
 import type { MapMarker, MapRegion } from '../../../platform/map/map-component';
-import { arrangePins, createPoint } from './map-pins';
+import { arrangePlacePins, arrangeRoadEventPins, createPlacePoint } from './map-pins';
 
 const CAMERA_MARKER: MapMarker = {
   ...TEST_ORIGIN,
@@ -16,24 +17,25 @@ function createRegion(zoom: number): MapRegion {
   return { center: TEST_ORIGIN, zoom, bounds: getBoundingBox(TEST_ORIGIN, 1000) };
 }
 
-describe('arrangePins', () => {
+describe('arrangePlacePins', () => {
   const points = [0, 10, 200, 5000].map((distanceMeters) =>
-    createPoint(createTestPlace(`at-${distanceMeters}`, distanceMeters)),
+    createPlacePoint(createTestPlace(`at-${distanceMeters}`, distanceMeters)),
   );
 
-  it('merges only overlapping places at street level, and never hides a road event there', () => {
-    expect(arrangePins(createRegion(16), points, [CAMERA_MARKER])).toMatchObject({
-      clusters: [{ count: 2 }],
-      places: [{ id: 'at-200' }],
-      roadEventMarkers: [CAMERA_MARKER],
+  it('merges only overlapping places at street level', () => {
+    expect(arrangePlacePins(createRegion(16), points, PLACE_CATEGORIES)).toMatchObject({
+      clusters: [{ count: 2, kind: 'place:pharmacy' }],
+      items: [{ id: 'at-200' }],
     });
   });
 
-  it('merges road events too in a view of the country', () => {
-    expect(arrangePins(createRegion(7), points, [CAMERA_MARKER])).toMatchObject({
-      clusters: [{ count: 5 }],
-      places: [],
-      roadEventMarkers: [],
+  it.each([
+    [PLACE_CATEGORIES, undefined],
+    [['pharmacy'] as const, 'place:pharmacy'],
+  ])('gives a cluster in an overview of %j the key %s', (categories, kind) => {
+    expect(arrangePlacePins(createRegion(7), points, categories)).toMatchObject({
+      clusters: [{ count: 4, kind }],
+      items: [],
     });
   });
 
@@ -47,16 +49,42 @@ describe('arrangePins', () => {
         fc.integer({ min: 4, max: 19 }),
         (positions, zoom) => {
           const placePoints = positions.map((position, index) =>
-            createPoint(createTestPlace(String(index), 0, position)),
+            createPlacePoint(createTestPlace(String(index), 0, position)),
           );
 
-          const { places, clusters } = arrangePins(createRegion(zoom), placePoints, []);
+          const { items, clusters } = arrangePlacePins(
+            createRegion(zoom),
+            placePoints,
+            PLACE_CATEGORIES,
+          );
 
-          expect(clusters.reduce((sum, { count }) => sum + count, places.length)).toBe(
+          expect(clusters.reduce((sum, { count }) => sum + count, items.length)).toBe(
             positions.length,
           );
         },
       ),
     );
+  });
+});
+
+describe('arrangeRoadEventPins', () => {
+  const markers: MapMarker[] = [
+    CAMERA_MARKER,
+    { ...CAMERA_MARKER, id: 'opposite-camera' },
+    { ...CAMERA_MARKER, id: 'accident', kind: 'event:accident' },
+  ];
+
+  it('shows every event in a view of a city', () => {
+    expect(arrangeRoadEventPins(createRegion(12), markers)).toEqual({
+      items: markers,
+      clusters: [],
+    });
+  });
+
+  it('merges events under an event key in a view of the country', () => {
+    expect(arrangeRoadEventPins(createRegion(7), markers)).toMatchObject({
+      items: [],
+      clusters: [{ count: 3, kind: 'event:speedcam' }],
+    });
   });
 });

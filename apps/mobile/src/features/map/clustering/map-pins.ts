@@ -1,22 +1,22 @@
-import type { BoundingBox, Coordinates } from '@guide/core/geo';
+import { containsCoordinates, type BoundingBox } from '@guide/core/geo';
 import type { Place, PlaceCategory } from '@guide/core/places';
-import type { MapMarker, MapRegion } from '../../../platform/map/map-component';
+import type { MapCluster, MapMarker, MapRegion } from '../../../platform/map/map-component';
 import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
+import { MARKER_TOUCH_SIZE } from '../../../platform/map/marker-appearance';
 import type { PlacesService } from '../../places/runtime';
 import { clusterPoints, type WeightedPoint } from './cluster-points';
 
 /** From this zoom on, only pins that would overlap merge. */
 export const STREET_ZOOM = 15;
-/** From this zoom on, road events stay out of clusters. */
+/** From this zoom on, every road event has a pin of its own. */
 const UNCLUSTERED_EVENT_ZOOM = 12;
-const CLUSTER_RADIUS_DP = { street: 34, overview: 72 };
+const CLUSTER_RADIUS_DP = { street: MARKER_TOUCH_SIZE, overview: 72 };
 /** Pins just outside the view are ready when a pan reveals them. */
 const VIEW_MARGIN_DP = 48;
 
-export interface MapPins {
-  places: Place[];
-  roadEventMarkers: MapMarker[];
-  clusters: (Coordinates & { count: number })[];
+interface MapPins<TItem> {
+  items: TItem[];
+  clusters: Omit<MapCluster, 'id' | 'label'>[];
 }
 
 export function getPaddedBounds({ bounds, zoom }: MapRegion): BoundingBox {
@@ -29,8 +29,8 @@ export function getPaddedBounds({ bounds, zoom }: MapRegion): BoundingBox {
   };
 }
 
-export function createPoint<TItem extends Coordinates>(item: TItem): WeightedPoint<TItem> {
-  return { lat: item.lat, lon: item.lon, count: 1, item };
+export function createPlacePoint(place: Place): WeightedPoint<Place> {
+  return { lat: place.lat, lon: place.lon, count: 1, kind: `place:${place.category}`, item: place };
 }
 
 export async function readPlacePoints(
@@ -41,45 +41,61 @@ export async function readPlacePoints(
   // The next zoom level has cells of half the size, which matches the smaller radius.
   const zoom = region.zoom >= STREET_ZOOM ? region.zoom + 1 : region.zoom;
   const cells = await places.listCells({ bounds: getPaddedBounds(region), zoom, categories });
-  return cells.map(({ lat, lon, placeCount, place }) => ({
+  return cells.map(({ lat, lon, placeCount, category, place }) => ({
     lat,
     lon,
     count: placeCount,
+    kind: `place:${category}`,
     item: place,
   }));
 }
 
-/** Decides which places and road events in and around `region` get a pin of their own. */
-export function arrangePins(
-  region: MapRegion,
-  placePoints: readonly WeightedPoint<Place>[],
-  roadEventMarkers: readonly MapMarker[],
-): MapPins {
-  const { minLat, minLon, maxLat, maxLon } = getPaddedBounds(region);
-  const isNearView = ({ lat, lon }: Coordinates) =>
-    lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon;
-  const zoom = Math.floor(region.zoom);
-  const areEventsClustered = zoom < UNCLUSTERED_EVENT_ZOOM;
-  const nearEventMarkers = roadEventMarkers.filter(isNearView);
+function selectPointsNearView<TItem>(points: readonly WeightedPoint<TItem>[], region: MapRegion) {
+  const bounds = getPaddedBounds(region);
+  return points.filter((point) => containsCoordinates(bounds, point));
+}
 
-  const points = clusterPoints<Place | MapMarker>(
-    [
-      ...placePoints.filter(isNearView),
-      ...(areEventsClustered ? nearEventMarkers.map(createPoint) : []),
-    ],
-    zoom,
-    zoom >= STREET_ZOOM ? CLUSTER_RADIUS_DP.street : CLUSTER_RADIUS_DP.overview,
-  );
-
-  const pins: MapPins = {
-    places: [],
-    roadEventMarkers: areEventsClustered ? [] : nearEventMarkers,
-    clusters: [],
-  };
-  for (const { item, ...cluster } of points) {
-    if (!item) pins.clusters.push(cluster);
-    else if ('kind' in item) pins.roadEventMarkers.push(item);
-    else pins.places.push(item);
+function createPins<TItem>(points: WeightedPoint<TItem>[], hasClusterKeys = true): MapPins<TItem> {
+  const pins: MapPins<TItem> = { items: [], clusters: [] };
+  for (const { item, lat, lon, count, kind } of points) {
+    if (item) pins.items.push(item);
+    else pins.clusters.push({ lat, lon, count, kind: hasClusterKeys ? kind : undefined });
   }
   return pins;
+}
+
+/**
+ * Decides which places in and around `region` get a pin of their own. In an overview of several
+ * categories a cluster is a plain count: any one key would misdescribe hundreds of places.
+ */
+export function arrangePlacePins(
+  region: MapRegion,
+  placePoints: readonly WeightedPoint<Place>[],
+  categories: readonly PlaceCategory[],
+): MapPins<Place> {
+  const zoom = Math.floor(region.zoom);
+  const isStreetLevel = zoom >= STREET_ZOOM;
+  const points = clusterPoints(
+    selectPointsNearView(placePoints, region),
+    zoom,
+    isStreetLevel ? CLUSTER_RADIUS_DP.street : CLUSTER_RADIUS_DP.overview,
+  );
+  return createPins(points, isStreetLevel || categories.length === 1);
+}
+
+/** Road events merge only with each other, so that a cluster of places never hides a camera. */
+export function arrangeRoadEventPins(
+  region: MapRegion,
+  markers: readonly MapMarker[],
+): MapPins<MapMarker> {
+  const zoom = Math.floor(region.zoom);
+  const points = selectPointsNearView(
+    markers.map((item) => ({ lat: item.lat, lon: item.lon, count: 1, kind: item.kind, item })),
+    region,
+  );
+  return createPins(
+    zoom < UNCLUSTERED_EVENT_ZOOM
+      ? clusterPoints(points, zoom, CLUSTER_RADIUS_DP.overview)
+      : points,
+  );
 }

@@ -11,12 +11,14 @@ import {
   Chip,
   ChipRow,
   FLOATING_SHADOW,
+  getFloatingStyle,
   LocationBanner,
   Screen,
   Section,
   SPACING,
   useAsyncAction,
   useIsMapAvailable,
+  useTheme,
 } from '../../../ui';
 import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
 import { ReportNotices } from '../../road-events';
@@ -44,6 +46,7 @@ export function HomeScreen() {
 
 function HomeMap() {
   const { t } = useTranslation('map');
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [selectedLayers, setSelectedLayers] = useState<MapLayer[]>([]);
   const visibleLayers = selectedLayers.length === 0 ? MAP_LAYERS : selectedLayers;
@@ -94,7 +97,7 @@ function HomeMap() {
                 icon={List}
                 variant="secondary"
                 onPress={() => openCategory(onlyCategory)}
-                style={FLOATING_SHADOW}
+                style={getFloatingStyle(colors)}
               />
             )}
           </>

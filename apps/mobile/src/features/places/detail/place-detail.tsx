@@ -108,7 +108,6 @@ function PlaceSummary({ place, timeMs }: { place: Place; timeMs: number }) {
         )}
         <OpeningStatusText place={place} timeMs={timeMs} variant="body" />
         <PlaceBadges place={place} />
-        {place.isSample && <Badge label={t('sample')} />}
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -26,16 +27,10 @@ const WIDER_RADII_KM = [25, 50, 100, Infinity];
 interface PlaceListProps {
   search: PlaceSearch;
   initialRadiusKm?: number;
-  /** For a screen that offers another result itself. */
-  isEmptyStateHidden?: boolean;
 }
 
 /** The results of `search` around the user, in pages, within a radius that the user can widen. */
-export function PlaceList({
-  search,
-  initialRadiusKm = DEFAULT_RADIUS_KM,
-  isEmptyStateHidden,
-}: PlaceListProps) {
+export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: PlaceListProps) {
   const { t } = useTranslation('places');
   const { origin, isUserPosition } = useSearchOrigin();
   const [radiusKm, setRadiusKm] = useState(initialRadiusKm);
@@ -71,8 +66,7 @@ export function PlaceList({
   const originNote = isUserPosition ? undefined : t('list.measuredFromCapital');
 
   if (results.length === 0) {
-    if (isEmptyStateHidden) return null;
-    return widenAction ? (
+    const emptyState = widenAction ? (
       <EmptyState
         icon={Radar}
         title={t('list.nothingWithin', { radiusKm })}
@@ -83,10 +77,16 @@ export function PlaceList({
       <EmptyState
         icon={SearchX}
         title={t('list.nothingFound')}
+        message={search.searchText ? t('list.searchHint') : undefined}
         action={
           search.isNarrowed ? { label: t('list.resetSearch'), onPress: search.reset } : undefined
         }
       />
+    );
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+        {emptyState}
+      </ScrollView>
     );
   }
 
@@ -107,6 +107,7 @@ export function PlaceList({
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       onEndReached={hasMore ? () => setPaging({ searchId, limit: limit + PAGE_SIZE }) : undefined}
       ListHeaderComponent={originNote ? <ListNote text={originNote} /> : null}
       ListFooterComponent={
@@ -130,3 +131,5 @@ function ListNote({ text }: { text: string }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

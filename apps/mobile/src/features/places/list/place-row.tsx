@@ -29,25 +29,16 @@ export const PlaceRow = memo(function PlaceRow({
   const formatter = useFormatter();
   const address = usePlaceAddress(place);
   const price = getPricePerHour(place);
+  const priceText = price === undefined ? undefined : formatPricePerHour(price, t, formatter);
+  const distanceText =
+    distanceMeters === undefined ? undefined : formatter.formatDistance(distanceMeters);
   return (
     <ListRow
       title={getPlaceName(place, t)}
-      subtitle={[place.isSample && t('sample'), address].filter(Boolean).join(' · ')}
+      subtitle={address}
       leading={<LegendKey kind={`place:${place.category}`} />}
-      trailing={
-        <View style={styles.figures}>
-          {price !== undefined && (
-            <Text weight="bold" isTabular>
-              {formatPricePerHour(price, t, formatter)}
-            </Text>
-          )}
-          {distanceMeters !== undefined && (
-            <Text isTabular color={price === undefined ? 'text' : 'textMuted'}>
-              {formatter.formatDistance(distanceMeters)}
-            </Text>
-          )}
-        </View>
-      }
+      value={priceText ?? distanceText}
+      secondaryValue={priceText && distanceText}
       onPress={() => onPress(place.id)}
     >
       <View style={styles.facts}>
@@ -69,7 +60,6 @@ export const PlaceRow = memo(function PlaceRow({
 });
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end' },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -71,7 +71,7 @@ export function usePlaceSearch({
       order,
       searchText,
       activeFilters,
-      timeMs,
+      (!category || isActive('openNow')) && timeMs,
       isActive('ownCards') && cards.map(({ name, cardProgramId }) => [name, cardProgramId]),
     ],
   };

@@ -14,7 +14,7 @@ import {
   X_UNITS_PER_DEGREE,
   Y_UNITS_PER_DEGREE,
 } from './place-grid';
-import { getSearchWords } from './search-words';
+import { findKeywordCategories, getSearchWords } from './search-words';
 
 const INITIAL_RADIUS_METERS = 1500;
 /** Beyond this a search circle covers the country, and the bands no longer narrow the scan. */
@@ -30,7 +30,7 @@ export interface PlaceKeyQuery {
   limit: number;
   /** Without it every category matches. */
   category?: PlaceCategory;
-  /** Each word must begin a word of the name, brand or address. */
+  /** Each word must begin one of the place's index words, or name its category. */
   searchText?: string;
   /** Includes the events that end after this time. Without it no event matches. */
   eventsEndAfterMs?: number;
@@ -49,11 +49,14 @@ const FLAG_COLUMNS = {
 
 type SqlCondition = [sql: string, ...parameters: SqlValue[]];
 
+function formatCategorySql(categories: readonly PlaceCategory[]): string {
+  return `category IN (${categories.map((category) => `'${category}'`).join()})`;
+}
+
 function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondition[] {
   const { category, eventsEndAfterMs, flags = {} } = query;
-  const categories = category ? [category] : PLACE_CATEGORIES;
   const conditions: SqlCondition[] = [
-    [`category IN (${categories.map(() => '?').join()})`, ...categories],
+    [formatCategorySql(category ? [category] : PLACE_CATEGORIES)],
     eventsEndAfterMs === undefined
       ? ['end_ms IS NULL']
       : ['(end_ms IS NULL OR end_ms > ?)', eventsEndAfterMs],
@@ -64,8 +67,11 @@ function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondi
   ][]) {
     if (value !== undefined) conditions.push([`${FLAG_COLUMNS[flag]} = ?`, Number(value)]);
   }
-  // In the JSON array, a quotation mark precedes each word.
-  for (const word of words) conditions.push(['instr(words, ?)', `"${word}`]);
+  for (const word of words) {
+    const categorySql = formatCategorySql(findKeywordCategories(word));
+    // In the JSON array, a quotation mark precedes each word.
+    conditions.push([`(${categorySql} OR instr(words, ?))`, `"${word}`]);
+  }
   return conditions;
 }
 
@@ -143,7 +149,9 @@ export async function findPlaceKeys(
       radiusMeters,
     );
 
-  const word = await findSelectiveWord(executor, words);
+  // The word index does not list the places that a word matches by their category.
+  const requiredWords = words.filter((word) => findKeywordCategories(word).length === 0);
+  const word = await findSelectiveWord(executor, requiredWords);
   if (word !== null) {
     const wordSql = 'key IN (SELECT key FROM place_words WHERE word >= ? AND word < ?)';
     return selectKeys('NOT INDEXED', [wordSql, word, word + LAST_CHARACTER], query.radiusMeters);

@@ -124,6 +124,48 @@ describe('findPlaces', () => {
     },
   );
 
+  it.each([
+    ['patika', ['benu', 'cafe']],
+    ['GYÓGYSZ', ['benu']],
+    ['pharmacy benu', ['benu']],
+    ['atm király u.', ['bank']],
+    ['szeged bankautomata', ['bank']],
+    ['K&H', ['bank']],
+    ['k & h', ['bank']],
+    ['kh', ['bank']],
+    ['p+r', ['car-park']],
+    ['car park', ['car-park']],
+    ['par', ['cafe']],
+    ['szt. istván krt', ['benu']],
+    ['occitane', ['cosmetics']],
+    ["l'occ", ['cosmetics']],
+  ])(
+    'searches for %j by category, initials, abbreviation and search terms',
+    async (searchText, expectedIds) => {
+      const database = await createPlaceDatabase([
+        createTestPlace('benu', 100, { name: 'BENU', address: 'Szent István körút 1' }),
+        createTestPlace('cafe', 200, {
+          category: 'shop',
+          name: 'Patika Kávé Ház',
+          address: 'Párizsi utca',
+        }),
+        createTestPlace('bank', 300, {
+          category: 'atm',
+          name: 'K&H',
+          searchTerms: 'Király utca Szeged',
+        }),
+        createTestPlace('car-park', 400, {
+          category: 'carpark',
+          name: '',
+          carPark: { isParkAndRide: true },
+        }),
+        createTestPlace('cosmetics', 500, { category: 'shop', name: 'L’Occitane' }),
+      ]);
+
+      expect(await findIds(database, { searchText })).toEqual(expectedIds);
+    },
+  );
+
   describe('for car parks', () => {
     const carParks = [
       createTestPlace('bare', 50, { name: '' }),
@@ -209,6 +251,19 @@ describe('readPlaceCells', () => {
       }
     },
   );
+
+  it.each([10, 16])('names the most frequent category of a cell at zoom %d', async (zoom) => {
+    const database = await createPlaceDatabase(
+      (['atm', 'police', 'police', 'shop'] as const).map((category, index) =>
+        createTestPlace(`place-${index}`, 0, { category }),
+      ),
+    );
+    const bounds = getBoundingBox(TEST_ORIGIN, 100);
+
+    const cells = await readPlaceCells(database, { bounds, zoom, categories: PLACE_CATEGORIES });
+
+    expect(cells).toMatchObject([{ placeCount: 4, category: 'police' }]);
+  });
 });
 
 describe('placeTable', () => {

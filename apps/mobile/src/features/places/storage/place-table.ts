@@ -10,7 +10,7 @@ import {
   MIN_COUNTED_ZOOM,
   toGridPoint,
 } from './place-grid';
-import { getSearchWords } from './search-words';
+import { getIndexWords } from './search-words';
 
 /** Limits how long one step of a large synchronization blocks the JavaScript thread. */
 const WRITE_BATCH_SIZE = 500;
@@ -95,7 +95,7 @@ function createIndexRow(place: Place) {
     id: place.id,
     category: place.category,
     ...toGridPoint(place),
-    words: getSearchWords(`${place.name} ${place.brand ?? ''} ${place.address}`),
+    words: getIndexWords(place),
     hasDiscount: hasDiscount(place),
     hasHours: Boolean(place.hours),
     isBareCarPark: isBareCarPark(place),

@@ -27,6 +27,7 @@ export const common = {
     forbidden: 'Your account is not allowed to do this.',
     notFound: 'This is no longer available.',
     rateLimited: 'Too many attempts. Try again later.',
+    storageFull: 'The phone’s storage is full. Free up some space and try again.',
     unknown: 'That did not work. Please try again.',
     screen: 'This screen could not be shown. Your cards and your parking are safe.',
   },

@@ -5,9 +5,7 @@ export const discover = {
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
   carParks: {
-    order: 'Sort by',
-    nearest: 'Nearest',
-    cheapest: 'Cheapest',
+    cheapest: 'Cheapest first',
     showMap: 'Show map',
     showList: 'Show list',
   },

@@ -29,6 +29,7 @@ export const common: typeof en = {
     forbidden: 'Ehhez nincs jogosultságod.',
     notFound: 'Ez már nem érhető el.',
     rateLimited: 'Túl sok próbálkozás. Próbáld újra később.',
+    storageFull: 'Megtelt a telefon tárhelye. Szabadíts fel helyet, és próbáld újra.',
     unknown: 'Ez nem sikerült. Próbáld újra.',
     screen: 'Ezt a képernyőt nem sikerült megjeleníteni. A kártyáid és a parkolásod megmaradtak.',
   },

@@ -7,9 +7,7 @@ export const discover: typeof en = {
   eventCount_one: '{{count}} program',
   eventCount_other: '{{count}} program',
   carParks: {
-    order: 'Rendezés',
-    nearest: 'Legközelebbi',
-    cheapest: 'Legolcsóbb',
+    cheapest: 'Ár szerint',
     showMap: 'Térképnézet',
     showList: 'Listanézet',
   },

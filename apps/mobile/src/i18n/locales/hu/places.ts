@@ -2,51 +2,30 @@ import type { places as en } from '../en/places';
 
 export const places: typeof en = {
   categories: {
-    atm: {
-      singular: 'Bankautomata',
-      plural: 'Bankautomaták',
-      keywords: 'ATM bankautomaták készpénz',
-    },
-    tobacco: { singular: 'Dohánybolt', plural: 'Dohányboltok', keywords: 'dohányboltok trafik' },
-    pharmacy: {
-      singular: 'Gyógyszertár',
-      plural: 'Gyógyszertárak',
-      keywords: 'gyógyszertárak patikák',
-    },
-    police: {
-      singular: 'Rendőrség',
-      plural: 'Rendőrségek',
-      keywords: 'rendőrségek rendőrkapitányság',
-    },
-    shop: { singular: 'Üzlet', plural: 'Üzletek', keywords: 'üzletek boltok vásárlás' },
-    carpark: {
-      singular: 'Parkoló',
-      plural: 'Parkolók',
-      keywords: 'parkolók parkolóház mélygarázs garázs',
-    },
-    attraction: {
-      singular: 'Látnivaló',
-      plural: 'Látnivalók és programok',
-      keywords: 'látnivalók programok események',
-    },
-    cycling: {
-      singular: 'Kerékpáros hely',
-      plural: 'Kerékpározás',
-      keywords: 'kerékpározás bicikli bringa',
-    },
+    atm: { singular: 'Bankautomata', plural: 'Bankautomaták' },
+    tobacco: { singular: 'Dohánybolt', plural: 'Dohányboltok' },
+    pharmacy: { singular: 'Gyógyszertár', plural: 'Gyógyszertárak' },
+    police: { singular: 'Rendőrség', plural: 'Rendőrségek' },
+    shop: { singular: 'Üzlet', plural: 'Üzletek' },
+    carpark: { singular: 'Parkoló', plural: 'Parkolók' },
+    attraction: { singular: 'Látnivaló', plural: 'Látnivalók és programok' },
+    cycling: { singular: 'Kerékpáros hely', plural: 'Kerékpározás' },
   },
   eventKinds: {
     attraction: 'Program',
     cycling: 'Kerékpáros program',
     org_notice: 'Kerékpáros közlemény',
   },
-  cluster: '{{count}} jelölő csoportja',
+  clusters: {
+    places: '{{count}} hely csoportja',
+    roadEvents: '{{count}} közúti esemény csoportja',
+  },
   sample: 'Minta',
   nearStreet: '{{street}} közelében',
   search: {
     title: 'Keresés',
     everywhere: 'Helyek keresése',
-    inCategory: 'Keresés név vagy cím alapján',
+    inCategory: 'Név vagy cím keresése',
   },
   filters: {
     openNow: 'Most nyitva',
@@ -59,6 +38,7 @@ export const places: typeof en = {
     allWithin: 'Ez minden találat {{radiusKm}} km-en belül.',
     widenRadius: 'Körzet növelése',
     nothingFound: 'Nincs ilyen hely',
+    searchHint: 'Írd be egy név, utca vagy település elejét, vagy például azt, hogy „patika”.',
     resetSearch: 'Keresés és szűrők törlése',
     measuredFromCapital: 'A helyzeted nem ismert. A távolságokat Budapest központjától mérjük.',
     bareCarParks: 'Névtelen parkolók',

@@ -1,0 +1,58 @@
+import { Component, createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { useRuntime } from '../../hooks/use-runtime';
+import type { MapComponent } from '../../platform/map/map-component';
+
+interface MapContextValue {
+  /** `null` when no map can be shown, as on Android without a Google Maps key. */
+  PlatformMap: MapComponent | null;
+  disableMap?: (error: unknown) => void;
+}
+
+export const MapContext = createContext<MapContextValue>({ PlatformMap: null });
+
+export function useIsMapAvailable(): boolean {
+  return useContext(MapContext).PlatformMap !== null;
+}
+
+interface MapProviderProps {
+  component: MapComponent | null;
+  children: ReactNode;
+}
+
+/** Supplies the entry point's map. Once that has thrown, every screen uses its layout without a map. */
+export function MapProvider({ component, children }: MapProviderProps) {
+  const { reportError } = useRuntime().platform;
+  const [hasFailed, setHasFailed] = useState(false);
+  const value = useMemo<MapContextValue>(
+    () => ({
+      PlatformMap: hasFailed ? null : component,
+      disableMap(error) {
+        reportError(error);
+        setHasFailed(true);
+      },
+    }),
+    [component, hasFailed, reportError],
+  );
+  return <MapContext value={value}>{children}</MapContext>;
+}
+
+interface MapErrorBoundaryProps {
+  onError?: (error: unknown) => void;
+  children: ReactNode;
+}
+
+export class MapErrorBoundary extends Component<MapErrorBoundaryProps> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onError?.(error);
+  }
+
+  override render() {
+    return this.state.hasFailed ? null : this.props.children;
+  }
+}
