@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, SectionHeading } from '../../../ui';
+import { Button, EmptyState, ListRow, Screen, SectionHeading } from '../../../ui';
 import { MemberGate } from '../../account';
 import { QueryStatus, SubmissionList } from '../../submissions';
 import { useOwnPlaces } from '../own-places';
@@ -25,23 +25,20 @@ function BusinessOverview() {
   const placeQuery = useOwnPlaces();
   const { openSubmissions, query } = useOpenSubmissions();
   const shops = placeQuery.data ?? [];
+  const actions = [
+    {
+      variant: 'secondary',
+      icon: Search,
+      label: t('claim.find'),
+      onPress: () => router.push('/business/find'),
+    },
+    { icon: Plus, label: t('listing.create'), onPress: () => router.push('/business/listing') },
+  ] as const;
   return (
     <Screen
       title={t('title')}
       footer={
-        <>
-          <Button
-            variant="secondary"
-            icon={Search}
-            label={t('claim.find')}
-            onPress={() => router.push('/business/find')}
-          />
-          <Button
-            icon={Plus}
-            label={t('listing.create')}
-            onPress={() => router.push('/business/listing')}
-          />
-        </>
+        shops.length === 0 && actions.map((action) => <Button key={action.label} {...action} />)
       }
     >
       <QueryStatus
@@ -51,7 +48,6 @@ function BusinessOverview() {
           <EmptyState icon={Store} title={t('empty.title')} message={t('empty.message')} />
         }
       />
-      <SubmissionList title={t('sections.unpublished')} submissions={openSubmissions} />
       {shops.length > 0 && <SectionHeading title={t('sections.shops')} />}
       {shops.map((shop) => (
         <ShopRow
@@ -60,6 +56,15 @@ function BusinessOverview() {
           onPress={() => router.push(getShopHref(shop.place.id))}
         />
       ))}
+      <SubmissionList title={t('sections.unpublished')} submissions={openSubmissions} />
+      {shops.length > 0 && (
+        <>
+          <SectionHeading title={t('sections.anotherShop')} />
+          {actions.map(({ icon, label, onPress }) => (
+            <ListRow key={label} icon={icon} title={label} onPress={onPress} />
+          ))}
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { BUDAPEST_CENTER, type Coordinates } from '@guide/core/geo';
 import type { PlaceCategory } from '@guide/core/places';
+import { useEffect } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStreet } from '../../../hooks/use-street';
@@ -30,6 +31,14 @@ export function LocationFields({ category, addressLabel }: LocationFieldsProps) 
     isPinSet &&
     street &&
     [street.name || street.roadNumber, street.settlement].filter(Boolean).join(', ');
+
+  // The first location fix can arrive after the form has opened.
+  const initialPin = useInitialPin();
+  useEffect(() => {
+    if (isPinSet || Number.isNaN(initialPin.lat)) return;
+    setValue('lon', initialPin.lon, { shouldValidate: true });
+    setValue('lat', initialPin.lat, { shouldValidate: true });
+  }, [initialPin, isPinSet, setValue]);
 
   function movePin(position: Coordinates): void {
     for (const name of ['lon', 'lat'] as const) {

@@ -4,6 +4,7 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Button, Screen, Section, Text, useAsyncAction, useDiscardGuard } from '../../../ui';
+import { SuspensionBanner } from '../../account';
 import { SubmissionStatus } from '../list/submission-status';
 import type { OwnSubmission } from '../own-submission';
 import type { SubmissionDraft } from '../service/submission-service';
@@ -67,6 +68,7 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
         </>
       }
     >
+      <SuspensionBanner />
       {original && (
         <Section>
           <SubmissionStatus {...original} />

@@ -1,4 +1,4 @@
-import { isRoadEventActive } from '@guide/core/road-events';
+import { getRoadEventPhase } from '@guide/core/road-events';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
@@ -6,16 +6,11 @@ import { Badge, LegendKey, ListRow } from '../../../ui';
 import { SubmissionStatus } from './submission-status';
 import type { OwnRoadEvent } from './use-own-road-events';
 
-function getPhase(event: OwnRoadEvent, timeMs: number) {
-  if (isRoadEventActive(event, timeMs)) return 'active';
-  return event.status === 'active' && Date.parse(event.validFrom) > timeMs ? 'planned' : 'ended';
-}
-
 export function RoadReportRow({ event, timeMs }: { event: OwnRoadEvent; timeMs: number }) {
   const { t } = useTranslation('roadEvents');
   const { formatDateTime } = useFormatter();
   const { id, type, street, validFrom, status, removalReason, isPending } = event;
-  const phase = getPhase(event, timeMs);
+  const phase = getRoadEventPhase(event, timeMs);
   const openEvent = () => router.push({ pathname: '/road-events/[id]', params: { id } });
   return (
     <ListRow

@@ -3,7 +3,7 @@ import type { business as en } from '../en/business';
 export const business: typeof en = {
   title: 'Vállalkozásom',
   signIn: 'Jelentkezz be, hogy felvehesd az üzletedet, és kezelhesd az adatait és az akcióit.',
-  sections: { shops: 'Üzletek', unpublished: 'Nem nyilvános' },
+  sections: { shops: 'Üzletek', unpublished: 'Nem nyilvános', anotherShop: 'További üzlet' },
   empty: {
     title: 'Tedd fel az üzleted a térképre',
     message:
