@@ -182,7 +182,8 @@ describe('a report', () => {
       { type: 'closure' as const },
       { type: 'closure' as const, validTo: getTimestamp(-1) },
       { validFrom: '0000-01-01T00:00:00Z' },
-      { id: (await sendReport()).id },
+      { id: (await sendReport({ id: 'r1' })).id },
+      { id: 'changes' },
     ];
 
     expect(await Promise.all(reports.map((report) => getProblemCode(sendReport(report))))).toEqual([
@@ -191,6 +192,7 @@ describe('a report', () => {
       'invalid-period',
       'invalid-period',
       'id-conflict',
+      'invalid-request',
     ]);
   });
 
