@@ -110,9 +110,9 @@ export function createHoursEvaluator(text: string): HoursEvaluator | null {
 
   const getIntervals: HoursEvaluator['getIntervals'] = (startLocalMs, endLocalMs) =>
     evaluateOrNull(() => {
-      // The day before holds the start of a night that is still running.
+      // The margins keep the nights at both ends whole.
       const intervals = parser
-        .getOpenIntervals(toDeviceDate(startLocalMs - DAY_MS), toDeviceDate(endLocalMs))
+        .getOpenIntervals(toDeviceDate(startLocalMs - DAY_MS), toDeviceDate(endLocalMs + DAY_MS))
         .map(([start, end, isUncertain, comment]) => ({
           startMs: fromDeviceDate(start),
           endMs: fromDeviceDate(end),
@@ -121,8 +121,12 @@ export function createHoursEvaluator(text: string): HoursEvaluator | null {
           comment: comment && text.includes(comment) ? comment : undefined,
         }));
       return (hasOvernightRange ? correctNights(parser, intervals) : intervals)
-        .filter(({ endMs }) => endMs > startLocalMs)
-        .map((interval) => ({ ...interval, startMs: Math.max(interval.startMs, startLocalMs) }));
+        .filter(({ startMs, endMs }) => endMs > startLocalMs && startMs < endLocalMs)
+        .map((interval) => ({
+          ...interval,
+          startMs: Math.max(interval.startMs, startLocalMs),
+          endMs: Math.min(interval.endMs, endLocalMs),
+        }));
     });
 
   return {
