@@ -3,19 +3,14 @@ import { isRoadEventActive, type RoadEvent } from '@guide/core/road-events';
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import { describeStreet, type StreetNetwork } from '../network/street-network';
 import {
+  getCurrentLimit,
   getEventLimit,
   getLeadMeters,
   getNormalLeadMeters,
   getRoadLimit,
   KMH_PER_MPS,
 } from './alert-rules';
-import type {
-  AlertSettings,
-  DriveState,
-  DriveUpdate,
-  SpeedLimit,
-  UpcomingEvent,
-} from './drive-state';
+import type { AlertSettings, DriveState, DriveUpdate, UpcomingEvent } from './drive-state';
 import { createEventDetector, type Detection } from './event-detector';
 import { createEventIndex } from './event-index';
 import { normalizeFixes } from './fix-validation';
@@ -123,11 +118,23 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     const { detections, passedEvents } = trackEvents(vehicle);
     const alerts = canAlert ? announceDueEvents(vehicle, detections, isBuiltUpMode) : [];
     const nextDetection = detections.find((detection) => passTracker.isApproaching(detection));
-    return {
-      state: describeDriveState(vehicle, nextDetection, isBuiltUpMode),
-      alerts,
-      passedEvents,
+    const nextEvent = nextDetection && {
+      ...describeUpcomingEvent(nextDetection, isBuiltUpMode),
+      alertDistanceMeters: passTracker.getAlertDistanceMeters(nextDetection),
     };
+    const state: DriveState = {
+      timestampMs: vehicle.timestampMs,
+      position: vehicle.position,
+      isMatched: vehicle.match !== null,
+      speedKmh: vehicle.speedKmh,
+      headingDegrees: vehicle.headingDegrees,
+      street: vehicle.lastEdge ? describeStreet(vehicle.lastEdge) : null,
+      speedLimit: getCurrentLimit(vehicle, nextDetection, isBuiltUpMode),
+      isBuiltUpMode,
+      nextEvent: nextEvent ?? null,
+      isStreetDataUnavailable: vehicle.isStreetDataUnavailable,
+    };
+    return { state, alerts, passedEvents };
   }
 
   return {
@@ -175,45 +182,5 @@ function describeUpcomingEvent(
     distanceMeters,
     streetName: event.street || (edge ? describeStreet(edge).name : ''),
     speedLimit: getEventLimit(event, roadLimit) ?? roadLimit,
-  };
-}
-
-function getCurrentLimit(
-  { lastEdge, isOffRoad }: VehicleState,
-  nextDetection: Detection | undefined,
-  isBuiltUpMode: boolean,
-): SpeedLimit | null {
-  // The previous street stays on screen off the mapped roads, but its limit does not apply there.
-  const edge = isOffRoad ? undefined : lastEdge;
-  const roadLimit = getRoadLimit(edge?.limitKmh, isBuiltUpMode);
-  const eventLimit = nextDetection && getEventLimit(nextDetection.event, roadLimit);
-  if (!eventLimit) return roadLimit;
-
-  // The 90 of a camera past the end of a village must not show inside the village.
-  const isSameZone =
-    edge?.limitKmh === nextDetection.edge?.limitKmh &&
-    edge?.road.isBuiltUp === nextDetection.edge?.road.isBuiltUp;
-  const zoneLimit = getRoadLimit(edge?.limitKmh, edge?.road.isBuiltUp ?? false);
-  const isRaised = zoneLimit !== null && eventLimit.speedKmh > zoneLimit.speedKmh;
-  return isRaised && !isSameZone ? roadLimit : eventLimit;
-}
-
-function describeDriveState(
-  vehicle: VehicleState,
-  nextDetection: Detection | undefined,
-  isBuiltUpMode: boolean,
-): DriveState {
-  const { lastEdge } = vehicle;
-  return {
-    timestampMs: vehicle.timestampMs,
-    position: vehicle.position,
-    isMatched: vehicle.match !== null,
-    speedKmh: vehicle.speedKmh,
-    headingDegrees: vehicle.headingDegrees,
-    street: lastEdge ? describeStreet(lastEdge) : null,
-    speedLimit: getCurrentLimit(vehicle, nextDetection, isBuiltUpMode),
-    isBuiltUpMode,
-    nextEvent: nextDetection ? describeUpcomingEvent(nextDetection, isBuiltUpMode) : null,
-    isStreetDataUnavailable: vehicle.isStreetDataUnavailable,
   };
 }

@@ -2,6 +2,7 @@ import { getHeadingDifferenceDegrees } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
 import { SECOND_MS } from '@guide/core/time';
 import type { SpeedLimit } from './drive-state';
+import type { Detection } from './event-detector';
 import type { VehicleState } from './vehicle-tracker';
 
 export const KMH_PER_MPS = 3.6;
@@ -74,4 +75,25 @@ export function getEventLimit(event: RoadEvent, roadLimit: SpeedLimit | null): S
   if (speedLimit === undefined) return null;
   if (!isReviewed && roadLimit !== null && speedLimit > roadLimit.speedKmh) return null;
   return { speedKmh: speedLimit, isAssumed: false };
+}
+
+/** Returns the limit to show while `nextDetection`, if any, is ahead. */
+export function getCurrentLimit(
+  { lastEdge, isOffRoad }: VehicleState,
+  nextDetection: Detection | undefined,
+  isBuiltUpMode: boolean,
+): SpeedLimit | null {
+  // The previous street stays on screen off the mapped roads, but its limit does not apply there.
+  const edge = isOffRoad ? undefined : lastEdge;
+  const roadLimit = getRoadLimit(edge?.limitKmh, isBuiltUpMode);
+  const eventLimit = nextDetection && getEventLimit(nextDetection.event, roadLimit);
+  if (!eventLimit) return roadLimit;
+
+  // The 90 of a camera past the end of a village must not show inside the village.
+  const isSameZone =
+    edge?.limitKmh === nextDetection.edge?.limitKmh &&
+    edge?.road.isBuiltUp === nextDetection.edge?.road.isBuiltUp;
+  const zoneLimit = getRoadLimit(edge?.limitKmh, edge?.road.isBuiltUp ?? false);
+  const isRaised = zoneLimit !== null && eventLimit.speedKmh > zoneLimit.speedKmh;
+  return isRaised && !isSameZone ? roadLimit : eventLimit;
 }

@@ -24,6 +24,11 @@ export interface UpcomingEvent {
   speedLimit: SpeedLimit | null;
 }
 
+interface AnnouncedEvent extends UpcomingEvent {
+  /** The distance at the time of the alert. */
+  alertDistanceMeters: number;
+}
+
 export interface DriveState {
   /** The time of the latest accepted fix. */
   timestampMs: number;
@@ -43,7 +48,7 @@ export interface DriveState {
   speedLimit: SpeedLimit | null;
   isBuiltUpMode: boolean;
   /** The nearest announced event that is still ahead. */
-  nextEvent: UpcomingEvent | null;
+  nextEvent: AnnouncedEvent | null;
   /** The street file is missing or unreadable here, so alerts use the forward cone. */
   isStreetDataUnavailable: boolean;
 }

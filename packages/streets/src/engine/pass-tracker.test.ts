@@ -105,9 +105,9 @@ it('announces both events of a close pair, and counts down to each in turn', () 
 
 it('keeps showing an announced event when stopping shortens the lead', () => {
   const fixes = insertStop(simulateDrive('0,0 0,800'), 15, 30);
-  expect(
-    runDrive({ network, events, fixes }).states[40]?.nextEvent?.distanceMeters,
-  ).toBeGreaterThan(300);
+  const { states, alerts } = runDrive({ network, events, fixes });
+  expect(states[40]?.nextEvent?.distanceMeters).toBeGreaterThan(300);
+  expect(states[40]?.nextEvent?.alertDistanceMeters).toBe(alerts[0]?.distanceMeters);
 });
 
 it('drops an announced event without a pass when the car turns off before it', () => {

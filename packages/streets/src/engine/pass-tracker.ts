@@ -16,6 +16,7 @@ interface Pass {
   /** The latest detection, and where the car was then. */
   detection: Detection;
   position: Coordinates;
+  alertDistanceMeters: number;
   /** The closest approach in a straight line, since the latest detection. */
   minDistanceMeters: number;
   /** The greatest distance in a straight line, since the car went past. */
@@ -31,6 +32,8 @@ interface PassTracker {
   updatePasses(detections: Detection[], position: Coordinates): string[];
   /** Whether `detection` is of an announced event that the car is still approaching. */
   isApproaching(detection: Detection): boolean;
+  /** Returns the distance at which the event of `detection` was announced. */
+  getAlertDistanceMeters(detection: Detection): number;
   /** Returns the distance to the farthest announced event. It exceeds the lead after braking. */
   getMaxDistanceMeters(): number;
 }
@@ -45,9 +48,14 @@ export function createPassTracker(): PassTracker {
   return {
     isApproaching,
     isAnnounced: (event) => passByEventId.has(event.id),
+    getAlertDistanceMeters: ({ event, distanceMeters }) =>
+      passByEventId.get(event.id)?.alertDistanceMeters ?? distanceMeters,
 
     startPass(detection, position) {
-      passByEventId.set(detection.event.id, createPass(detection, position));
+      passByEventId.set(
+        detection.event.id,
+        createPass(detection, position, detection.distanceMeters),
+      );
     },
 
     updatePasses(detections, position) {
@@ -55,7 +63,7 @@ export function createPassTracker(): PassTracker {
       for (const [eventId, pass] of passByEventId) {
         const detection = detections.find(({ event }) => event.id === eventId);
         if (detection && isApproaching(detection)) {
-          passByEventId.set(eventId, createPass(detection, position));
+          passByEventId.set(eventId, createPass(detection, position, pass.alertDistanceMeters));
           continue;
         }
         if (!pass.isPassed && hasDrivenPast(pass, position)) {
@@ -79,9 +87,20 @@ export function createPassTracker(): PassTracker {
   };
 }
 
-function createPass(detection: Detection, position: Coordinates): Pass {
+function createPass(
+  detection: Detection,
+  position: Coordinates,
+  alertDistanceMeters: number,
+): Pass {
   const minDistanceMeters = getDistanceMeters(position, detection.event);
-  return { detection, position, minDistanceMeters, departureMeters: 0, isPassed: false };
+  return {
+    detection,
+    position,
+    alertDistanceMeters,
+    minDistanceMeters,
+    departureMeters: 0,
+    isPassed: false,
+  };
 }
 
 function isPassOver(pass: Pass, distanceMeters: number): boolean {

@@ -22,7 +22,7 @@ const MISMATCH_GRACE_MS = 4000;
 /** With sparse fixes the grace period holds none, and one fix across a corner proves nothing. */
 const MIN_MISMATCH_COUNT = 2;
 /** A less likely hypothesis is never reported as the match. */
-const MIN_SELECTED_PROBABILITY = 0.015;
+const MIN_SELECTED_PROBABILITY = 0.003;
 /** How much a hypothesis just past a junction counts for the edge that leads there. */
 const SUCCESSOR_SUPPORT = 0.95;
 

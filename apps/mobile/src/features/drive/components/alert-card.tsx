@@ -1,7 +1,6 @@
 import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/core/map-style';
 import { isCameraType } from '@guide/core/road-events';
 import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
@@ -24,7 +23,8 @@ export function AlertCard() {
   const { driveState } = useLiveDriveState();
   if (!driveState?.nextEvent) return null;
 
-  const { event, streetName, distanceMeters } = driveState.nextEvent;
+  const { event, streetName, distanceMeters, alertDistanceMeters } = driveState.nextEvent;
+  const remainingPercent = 100 * Math.min(1, distanceMeters / alertDistanceMeters);
   const limit = findDifferingLimit(driveState.nextEvent, driveState.speedLimit);
   const kind = `event:${event.type}` as const;
   return (
@@ -50,18 +50,9 @@ export function AlertCard() {
         </View>
         {limit && <SpeedLimitSign limit={limit} size={52} />}
       </View>
-      <CountdownBar key={event.id} distanceMeters={distanceMeters} />
-    </View>
-  );
-}
-
-/** Empties from the first distance that it receives. */
-function CountdownBar({ distanceMeters }: { distanceMeters: number }) {
-  const [initialMeters] = useState(distanceMeters);
-  const remainingPercent = 100 * Math.min(1, distanceMeters / initialMeters);
-  return (
-    <View style={styles.track}>
-      <View style={[styles.remainder, { width: `${remainingPercent}%` }]} />
+      <View style={styles.track}>
+        <View style={[styles.remainder, { width: `${remainingPercent}%` }]} />
+      </View>
     </View>
   );
 }

@@ -5,6 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { createThemedStyles, getFloatingStyle, RADIUS, Shield, SPACING, Text } from '../../../ui';
 
+/** A longer name can take two lines, which at full size would cover the car. */
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 export function StreetPlate() {
   const { t } = useTranslation('drive');
   const styles = useStyles();
@@ -29,7 +32,7 @@ export function StreetPlate() {
           numberOfLines={2}
           align="center"
           maxFontSizeMultiplier={1.2}
-          style={styles.title}
+          style={[styles.title, title.length > MAX_LARGE_TITLE_LENGTH && styles.longTitle]}
         >
           {title}
         </Text>
@@ -51,4 +54,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...getFloatingStyle(colors),
   },
   title: { flexShrink: 1, fontSize: 22, lineHeight: 26 },
+  longTitle: { fontSize: 17, lineHeight: 20 },
 }));
