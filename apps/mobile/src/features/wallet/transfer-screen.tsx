@@ -61,25 +61,20 @@ export function CardTransferScreen() {
 
 function ImportSummary({ result }: { result: CardImportResult }) {
   const { t } = useTranslation('wallet');
-  const { addedCount, duplicateCount, numberOnlyCardNames, skippedPhotoCardNames } = result;
+  const { addedCount, duplicateCount, warnings } = result;
   return (
     <>
       <Banner tone="success" message={t('transfer.added', { count: addedCount })} />
       {duplicateCount > 0 && (
         <Banner message={t('transfer.duplicates', { count: duplicateCount })} />
       )}
-      {numberOnlyCardNames.length > 0 && (
+      {warnings.map(({ type, cardNames }) => (
         <Banner
+          key={type}
           tone="warning"
-          message={t('transfer.numberOnly', { names: numberOnlyCardNames.join(', ') })}
+          message={t(`transfer.${type}`, { names: cardNames.join(', ') })}
         />
-      )}
-      {skippedPhotoCardNames.length > 0 && (
-        <Banner
-          tone="warning"
-          message={t('transfer.skippedPhotos', { names: skippedPhotoCardNames.join(', ') })}
-        />
-      )}
+      ))}
     </>
   );
 }

@@ -141,6 +141,11 @@ test.each([
   },
 );
 
+test('an invalid colour is flagged, unlike a missing one', () => {
+  const cards = parseCatimaExport(strToU8('store,cardid,headercolor\nA,1,red\nB,2,\nC,3,-1'));
+  expect(cards.map((card) => card.isColorInvalid)).toEqual([true, false, false]);
+});
+
 test('an export declares UTF-8 only for a value that needs it', () => {
   expect(strFromU8(CSV_BYTES).match(/\w*,UTF-8/g)).toEqual(['QR_CODE,UTF-8']);
 });

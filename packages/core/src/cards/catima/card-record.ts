@@ -65,6 +65,8 @@ export interface CatimaCard {
   details: CatimaDetails;
   /** The export names a barcode that cannot be drawn, so the card is kept as a number. */
   isBarcodeUnsupported: boolean;
+  /** The export's colour is not an integer, so the card has a default one. */
+  isColorInvalid: boolean;
 }
 
 // A spreadsheet runs a cell that starts with one of these characters, but not after an apostrophe.
@@ -122,6 +124,7 @@ export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCa
     record.barcodeencoding.trim().toUpperCase() === LATIN_1 &&
     !isAscii(value) &&
     !/[\u0100-\uffff]/.test(value);
+  const color = parseColor(record.headercolor);
 
   const result = cardContentSchema.safeParse({
     name: unescapeFormula(record.store),
@@ -129,7 +132,7 @@ export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCa
     ...(isLatin1 && { barcodeEncoding: LATIN_1 }),
     ...(record.cardid &&
       record.cardid !== barcode.barcodeValue && { printedNumber: record.cardid }),
-    color: parseColor(record.headercolor) ?? selectDefaultCardColor(record.store.length),
+    color: color ?? selectDefaultCardColor(record.store.normalize().length),
     note: unescapeFormula(record.note),
     isFavorite: Number(record.starstatus) === 1,
     ...(record.cardprogramid && { cardProgramId: record.cardprogramid }),
@@ -155,6 +158,7 @@ export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCa
       balance: hasBalance ? `${record.balance} ${record.balancetype}`.trim() : undefined,
     },
     isBarcodeUnsupported: formatName !== '' && !drawnBarcode,
+    isColorInvalid: record.headercolor.trim() !== '' && !color,
   };
 }
 

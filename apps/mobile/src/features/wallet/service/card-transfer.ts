@@ -5,7 +5,6 @@ import {
   parseCatimaExport,
   type CardContent,
   type CatimaDetails,
-  type ImportedCard,
 } from '@guide/core/cards';
 import { getFormatter } from '@guide/core/format';
 import { selectLanguage } from '@guide/core/text';
@@ -18,19 +17,23 @@ import { readPhoto } from './photo-table';
 import type { WalletStore } from './wallet-store';
 import { assertCapacity, writeCardEdit } from './write-card-edit';
 
+const WARNING_FLAGS = [
+  { type: 'numberOnly', flag: 'isBarcodeUnsupported' },
+  { type: 'skippedPhotos', flag: 'hasSkippedPhoto' },
+  { type: 'defaultColor', flag: 'isColorInvalid' },
+] as const;
+
 export interface CardImportResult {
   addedCount: number;
   /** Cards that the wallet already held. */
   duplicateCount: number;
-  numberOnlyCardNames: string[];
-  skippedPhotoCardNames: string[];
+  /** What could not be imported as it was, each with the names of the affected cards. */
+  warnings: { type: (typeof WARNING_FLAGS)[number]['type']; cardNames: string[] }[];
 }
 
 function createIdentityKey({ name, barcodeFormat, barcodeValue }: CardContent): string {
   return JSON.stringify([name, barcodeFormat, barcodeValue]);
 }
-
-const listNames = (cards: ImportedCard[]) => cards.map((card) => card.content.name);
 
 export function createCardTransfer(
   { platform, i18n }: RuntimeContext,
@@ -83,8 +86,10 @@ export function createCardTransfer(
       return {
         addedCount: newCards.length,
         duplicateCount: importedCards.length - newCards.length,
-        numberOnlyCardNames: listNames(newCards.filter((card) => card.isBarcodeUnsupported)),
-        skippedPhotoCardNames: listNames(newCards.filter((card) => card.hasSkippedPhoto)),
+        warnings: WARNING_FLAGS.map(({ type, flag }) => ({
+          type,
+          cardNames: newCards.filter((card) => card[flag]).map((card) => card.content.name),
+        })).filter(({ cardNames }) => cardNames.length > 0),
       };
     });
   }

@@ -72,7 +72,7 @@ test('an import names undrawable cards, keeps details in the note and is idempot
 
   expect(await importFile(device, csv)).toMatchObject({
     addedCount: 2,
-    numberOnlyCardNames: ['Parcel'],
+    warnings: [{ type: 'numberOnly', cardNames: ['Parcel'] }],
   });
   expect(await importFile(device, csv)).toMatchObject({ addedCount: 0, duplicateCount: 2 });
   expect(await wallet.loadAllCards()).toMatchObject([

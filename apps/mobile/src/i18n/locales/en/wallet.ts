@@ -112,6 +112,7 @@ export const wallet = {
     duplicates_other: '{{count}} cards were already in your wallet.',
     numberOnly: 'Kept as a number, because the barcode cannot be drawn: {{names}}',
     skippedPhotos: 'Back photos and very large photos were left out: {{names}}',
+    defaultColor: 'The colour could not be read, so another was chosen: {{names}}',
     balance: 'Balance: {{balance}}',
     validFrom: 'Valid from: {{date}}',
     expires: 'Expires: {{date}}',

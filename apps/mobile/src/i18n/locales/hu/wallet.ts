@@ -116,6 +116,7 @@ export const wallet: typeof en = {
     duplicates_other: '{{count}} kártya már a tárcádban volt.',
     numberOnly: 'Számként mentettük, mert a vonalkód nem rajzolható meg: {{names}}',
     skippedPhotos: 'A hátlapfotók és a túl nagy fotók kimaradtak: {{names}}',
+    defaultColor: 'A színt nem tudtuk beolvasni, ezért másikat választottunk: {{names}}',
     balance: 'Egyenleg: {{balance}}',
     validFrom: 'Érvényesség kezdete: {{date}}',
     expires: 'Lejárat: {{date}}',
