@@ -4,7 +4,13 @@ import { cardRoutes } from '@guide/core/cards';
 import { cardRequestRoutes } from '@guide/core/club';
 import { moderationRoutes } from '@guide/core/moderation';
 import { placeRoutes } from '@guide/core/places';
-import { approveSubmission, createImage, createRoadEventClient } from '@guide/server/test';
+import {
+  approveSubmission,
+  createImage,
+  createListing,
+  createRoadEventClient,
+  submitContent,
+} from '@guide/server/test';
 import type { Page } from '@playwright/test';
 import { expect, expectNoSeriousAxeViolations } from '../fixtures';
 import { signInOnWebsite } from '../website/website-page';
@@ -105,6 +111,27 @@ test.describe('with the demo content', () => {
     await page.reload();
     await expect(page.getByText(/^51–100 of 5\d\d$/)).toBeVisible();
   });
+});
+
+test('the second half of a double click does not approve the next item', async ({
+  openBackOffice,
+  server,
+}) => {
+  const owner = await server.createMember();
+  for (const name of ['First shop', 'Second shop'])
+    await submitContent(owner, { type: 'listing', listing: createListing({ name }) });
+  const page = await openBackOffice();
+  await page.getByRole('heading', { name: 'First shop' }).evaluate((heading) => {
+    const clickApprove = () =>
+      document.querySelector<HTMLElement>('[aria-keyshortcuts=A]')?.click();
+    new MutationObserver(clickApprove).observe(heading, { characterData: true, subtree: true });
+  });
+
+  await clickButton(page, 'Approve');
+
+  await expect(page.getByText('Approved: First shop')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  expect((await owner.api.request(placeRoutes.listOwnPlaces, {})).places).toHaveLength(1);
 });
 
 test('a moderator removes a report, suspends its author and sends a card', async ({

@@ -347,6 +347,7 @@ CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("ta
 CREATE UNIQUE INDEX "feed_entries_feed_key_revision_index" ON "feed_entries" USING btree ("feed_key","revision");--> statement-breakpoint
 CREATE INDEX "feed_heads_user_id_index" ON "feed_heads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin ((coalesce(email, '') || ' ' || coalesce(display_name, '')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "card_requests_user_id_index" ON "card_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "card_requests_status_created_at_index" ON "card_requests" USING btree ("status","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "card_requests_open_index" ON "card_requests" USING btree ("user_id") WHERE status = 'requested';--> statement-breakpoint
@@ -361,6 +362,7 @@ CREATE UNIQUE INDEX "vehicles_user_id_plate_index" ON "vehicles" USING btree ("u
 CREATE INDEX "photos_author_id_index" ON "photos" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "places_owner_id_index" ON "places" USING btree ("owner_id") WHERE owner_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "places_photos_index" ON "places" USING gin ("photos") WHERE photos IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "places_search_index" ON "places" USING gin ((coalesce(name, '') || ' ' || coalesce(brand, '') || ' ' || coalesce(address, '') || ' ' || coalesce(search_terms, '')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "promotions_place_id_index" ON "promotions" USING btree ("place_id");--> statement-breakpoint
 CREATE INDEX "promotions_author_id_index" ON "promotions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
@@ -375,4 +377,5 @@ CREATE INDEX "road_events_reporter_id_index" ON "road_events" USING btree ("repo
 CREATE INDEX "road_events_created_at_index" ON "road_events" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "road_events_source_name_index" ON "road_events" USING btree ("source_name") WHERE source_name IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "road_events_active_index" ON "road_events" USING btree ("valid_to") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "road_events_search_index" ON "road_events" USING gin ((coalesce(street, '') || ' ' || coalesce(settlement, '')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "road_events_validity_index" ON "road_events" USING gist (tstzrange(least(valid_from, valid_to), valid_to));

@@ -5,7 +5,7 @@ import { OperatorError } from '../operator-error';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { withAdvisoryLock, withDatabase, type Database } from './database';
 
-async function createPostgisExtension(database: Database): Promise<void> {
+async function createExtensions(database: Database): Promise<void> {
   const { rowCount } = await database.execute(
     sql`SELECT FROM pg_available_extensions WHERE name = 'postgis'`,
   );
@@ -15,13 +15,14 @@ async function createPostgisExtension(database: Database): Promise<void> {
     );
   }
   await database.execute(sql`CREATE EXTENSION IF NOT EXISTS postgis`);
+  await database.execute(sql`CREATE EXTENSION IF NOT EXISTS pg_trgm`);
 }
 
 /** Applies pending migrations, the job queue's included. Several instances may call it at once. */
 export function migrateDatabase(databaseUrl: string): Promise<void> {
   return withDatabase(databaseUrl, (database) =>
     withAdvisoryLock(database, 'migration', async () => {
-      await createPostgisExtension(database);
+      await createExtensions(database);
       await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
       await runMigrations({ pgPool: database.$client, logger: new Logger(() => () => {}) });
     }),

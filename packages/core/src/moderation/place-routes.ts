@@ -16,11 +16,12 @@ export const placeModerationRoutes = {
   searchPlaces: defineRoute({
     method: 'GET',
     path: '/moderation/places',
-    summary: 'Search places by name, brand, address or owner, most recently edited first',
+    summary: 'Search places by name, brand or address, most recently edited first',
     access: 'moderator',
     query: pageQuerySchema.extend({
       /** `event` selects the dated events and notices of every category. */
       category: z.enum([...placeCategorySchema.options, 'event']).optional(),
+      ownerId: z.uuid().optional(),
       /** Omitted: the live places. */
       status: z.literal('removed').optional(),
     }),

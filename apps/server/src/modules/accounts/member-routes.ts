@@ -7,7 +7,7 @@ import { matchSearchWords } from '../../database';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { setMailboxSuspension } from './suspended-mailboxes';
-import { users } from './tables';
+import { USER_SEARCH_COLUMNS, users } from './tables';
 import { convertToUser } from './users';
 
 /** A `null` reason lifts the suspension. */
@@ -62,7 +62,7 @@ export function registerMemberRoutes(router: Router, context: ServerContext): vo
     const isMatch = and(
       query.memberId === undefined ? undefined : eq(users.id, query.memberId),
       query.status && isNotNull(users.suspendedAt),
-      matchSearchWords(query.search, [users.email, users.displayName]),
+      matchSearchWords(query.search, USER_SEARCH_COLUMNS),
     );
     const [rows, totalCount] = await Promise.all([
       database

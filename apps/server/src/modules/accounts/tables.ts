@@ -1,19 +1,27 @@
 import type { UserRole } from '@guide/core/accounts';
 import type { Language } from '@guide/core/text';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../../database/columns';
+import { createSearchIndex } from '../../database/text-search';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  /** Lower case. */
-  email: text().notNull().unique(),
-  displayName: text().notNull().default(''),
-  role: text().$type<UserRole>().notNull().default('member'),
-  language: text().$type<Language>().notNull().default('hu'),
-  createdAt: isoTimestamp().notNull(),
-  suspendedAt: isoTimestamp(),
-  suspensionReason: text(),
-});
+export const USER_SEARCH_COLUMNS = [sql`email`, sql`display_name`];
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Lower case. */
+    email: text().notNull().unique(),
+    displayName: text().notNull().default(''),
+    role: text().$type<UserRole>().notNull().default('member'),
+    language: text().$type<Language>().notNull().default('hu'),
+    createdAt: isoTimestamp().notNull(),
+    suspendedAt: isoTimestamp(),
+    suspensionReason: text(),
+  },
+  () => [createSearchIndex('users_search_index', USER_SEARCH_COLUMNS)],
+);
 
 /** One signed-in device or browser. Signing out deletes the row. */
 export const sessions = pgTable(

@@ -24,7 +24,7 @@ const TARGET_NAME = sql<string | null>`CASE
   WHEN ${TARGET_TYPE} IN ('road-event', 'fixed-camera') THEN
     (SELECT concat_ws(', ', nullif(street, ''), settlement) FROM ${roadEvents} AS target WHERE target.id = ${targetId})
   WHEN ${TARGET_TYPE} = 'parking-zone' THEN
-    (SELECT concat_ws(', ', code, city) FROM ${parkingZones} AS target WHERE target.id::text = ${targetId})
+    (SELECT concat_ws(', ', code, city) FROM ${parkingZones} AS target WHERE target.id = ${targetId}::uuid)
   WHEN ${TARGET_TYPE} IN ('import', 'swapped-day') THEN ${targetId}
   ELSE ${details} ->> 'name'
 END`;

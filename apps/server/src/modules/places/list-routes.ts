@@ -1,12 +1,12 @@
 import { placeModerationRoutes } from '@guide/core/moderation';
 import { PAGE_SIZE } from '@guide/core/paging';
 import { placeRoutes, type ManagedPlace } from '@guide/core/places';
-import { and, count, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { matchSearchWords, type Database } from '../../database';
 import type { Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
-import { convertToPlace, places, type PlaceRow } from './tables';
+import { convertToPlace, PLACE_SEARCH_COLUMNS, places, type PlaceRow } from './tables';
 
 function convertToManagedPlace(row: PlaceRow): ManagedPlace {
   return {
@@ -31,24 +31,18 @@ export function registerListRoutes(router: Router, { database }: ServerContext):
   }));
 
   router.registerRoute(placeModerationRoutes.searchPlaces, async ({ query }) => {
-    const { search, category, status = 'live', offset = 0 } = query;
-    const isOwner = eq(users.id, places.ownerId);
+    const { search, category, ownerId, status = 'live', offset = 0 } = query;
     const isMatch = and(
       eq(places.status, status),
       category && (category === 'event' ? isNotNull(places.event) : eq(places.category, category)),
-      matchSearchWords(search, [
-        places.name,
-        places.brand,
-        places.address,
-        places.searchTerms,
-        users.email,
-      ]),
+      ownerId ? eq(places.ownerId, ownerId) : undefined,
+      matchSearchWords(search, PLACE_SEARCH_COLUMNS),
     );
-    const [rows, [matches]] = await Promise.all([
+    const [rows, totalCount] = await Promise.all([
       database
         .select({ place: places, owner: { id: users.id, email: users.email } })
         .from(places)
-        .leftJoin(users, isOwner)
+        .leftJoin(users, eq(users.id, places.ownerId))
         .where(isMatch)
         .orderBy(
           sql`${places.editedAt} DESC NULLS LAST`,
@@ -57,11 +51,11 @@ export function registerListRoutes(router: Router, { database }: ServerContext):
         )
         .offset(offset)
         .limit(PAGE_SIZE),
-      database.select({ totalCount: count() }).from(places).leftJoin(users, isOwner).where(isMatch),
+      database.$count(places, isMatch),
     ]);
     return {
       places: rows.map(({ place, owner }) => ({ ...convertToManagedPlace(place), owner })),
-      totalCount: matches?.totalCount ?? 0,
+      totalCount,
     };
   });
 }

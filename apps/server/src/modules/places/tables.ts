@@ -11,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { coordinateColumns, importColumns, isoTimestamp } from '../../database/columns';
+import { createSearchIndex } from '../../database/text-search';
 import { users } from '../accounts/tables';
 
 /** The texts into which an owner may put their own name or contacts. */
@@ -18,6 +19,8 @@ export type OwnerTexts = Pick<
   Listing,
   'name' | 'address' | 'description' | 'phone' | 'website' | 'email' | 'hours'
 >;
+
+export const PLACE_SEARCH_COLUMNS = [sql`name`, sql`brand`, sql`address`, sql`search_terms`];
 
 /** Published listings only. Content that awaits a decision is in `submissions`. */
 export const places = pgTable(
@@ -62,6 +65,7 @@ export const places = pgTable(
     index()
       .using('gin', table.photos)
       .where(sql`photos IS NOT NULL`),
+    createSearchIndex('places_search_index', PLACE_SEARCH_COLUMNS),
     check(
       'places_tobacco_advertising_check',
       sql`category <> 'tobacco' OR num_nonnulls(nullif(photos, '{}'), nullif(discount_text, ''), discount_percent, nullif(accepted_card_program_ids, '{}')) = 0`,

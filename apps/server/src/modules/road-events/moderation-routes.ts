@@ -12,7 +12,7 @@ import { users } from '../accounts/tables';
 import { createEventNotFoundError } from './event-store';
 import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions';
 import { convertToPrivateRoadEvent } from './road-event-feed';
-import { roadEvents } from './tables';
+import { EVENT_SEARCH_COLUMNS, roadEvents } from './tables';
 
 function matchFilter({ status, type, kind, reporterId, search }: RoadEventFilter): SQL | undefined {
   return and(
@@ -20,7 +20,7 @@ function matchFilter({ status, type, kind, reporterId, search }: RoadEventFilter
     type && eq(roadEvents.type, type),
     kind && eq(roadEvents.isFixed, kind === 'fixed'),
     reporterId ? eq(roadEvents.reporterId, reporterId) : undefined,
-    matchSearchWords(search, [roadEvents.street, roadEvents.settlement]),
+    matchSearchWords(search, EVENT_SEARCH_COLUMNS),
   );
 }
 

@@ -12,10 +12,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { coordinateColumns, importColumns, isoTimestamp } from '../../database/columns';
+import { createSearchIndex } from '../../database/text-search';
 import { users } from '../accounts/tables';
 
 /** Queries must use this exact expression to use its index. It is empty if the end precedes the start. */
 export const VALIDITY_RANGE = sql`tstzrange(least(valid_from, valid_to), valid_to)`;
+
+export const EVENT_SEARCH_COLUMNS = [sql`street`, sql`settlement`];
 
 export const roadEvents = pgTable(
   'road_events',
@@ -55,6 +58,7 @@ export const roadEvents = pgTable(
     index('road_events_active_index')
       .on(table.validTo)
       .where(sql`status = 'active'`),
+    createSearchIndex('road_events_search_index', EVENT_SEARCH_COLUMNS),
     index('road_events_validity_index').using('gist', VALIDITY_RANGE),
   ],
 );

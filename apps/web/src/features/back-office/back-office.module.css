@@ -157,7 +157,11 @@
 }
 
 @media (min-width: 48em) {
-  .dataTable td[data-label] {
+  .dataTable tbody tr:hover {
+    background: var(--mantine-color-default-hover);
+  }
+
+  .dataTable td {
     min-width: 7rem;
   }
 
@@ -175,6 +179,12 @@
 
   .rowActions > div > * {
     flex: none;
+  }
+}
+
+@media (48em <= width < 75em) {
+  .rowActions > div {
+    flex-direction: column;
   }
 }
 

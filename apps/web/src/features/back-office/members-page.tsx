@@ -1,6 +1,5 @@
 import { memberRoutes, type User } from '@guide/core/accounts';
 import { Badge, Button, Group } from '@mantine/core';
-import { X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../api';
@@ -9,6 +8,7 @@ import { QueryState } from '../../ui';
 import { ReasonButton } from './form';
 import {
   ActionButton,
+  ClearFilterButton,
   DataTable,
   FilterSelect,
   Pager,
@@ -24,12 +24,7 @@ function MemberActions({ member: { id, email, role, suspensionReason } }: { memb
   return (
     <>
       {role === 'business' && (
-        <Button
-          component={Link}
-          to={`/back-office/places?search=${encodeURIComponent(email)}`}
-          variant="light"
-          size="sm"
-        >
+        <Button component={Link} to={`/back-office/places?ownerId=${id}`} variant="light" size="sm">
           {t('members.shops')}
         </Button>
       )}
@@ -67,7 +62,7 @@ export function MembersPage() {
 
   return (
     <SectionPage title={t('members.title')}>
-      <Group align="flex-end">
+      <Group>
         <SearchInput
           label={t('members.search')}
           value={filter.search}
@@ -80,13 +75,10 @@ export function MembersPage() {
           onChange={(status) => updateFilter({ status, memberId: undefined })}
         />
         {filter.memberId && (
-          <Button
-            variant="light"
-            leftSection={<X size={18} />}
+          <ClearFilterButton
+            label={t('members.showAll')}
             onClick={() => updateFilter({ memberId: undefined })}
-          >
-            {t('members.showAll')}
-          </Button>
+          />
         )}
       </Group>
       <QueryState query={query}>

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Group, Modal, Stack, useMatches } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
 import { useIsMutating } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import {
   FormProvider,
   useForm,
@@ -37,6 +37,10 @@ function omitNullValues<TValues>(values: TValues): TValues {
   return JSON.parse(JSON.stringify(values, (_, value: unknown) => value ?? undefined)) as TValues;
 }
 
+function markClearedValues<TValues>(values: TValues): TValues {
+  return JSON.parse(JSON.stringify(values, (_, value: unknown) => value ?? null)) as TValues;
+}
+
 /** Validates by the route's own schema, and keeps the values when the request fails. */
 export function FormDialog<TValues extends FieldValues>({
   title,
@@ -59,7 +63,7 @@ export function FormDialog<TValues extends FieldValues>({
   const isPhone = useMatches({ base: true, sm: false }, { getInitialValueInEffect: false });
   const form = useForm<TValues>({
     defaultValues,
-    values: storedValues,
+    values: storedValues && markClearedValues(storedValues),
     resetOptions: { keepDirtyValues: true },
     resolver: (values, context, options) =>
       zodResolver(schema)(omitNullValues(values), context, options),
@@ -68,7 +72,9 @@ export function FormDialog<TValues extends FieldValues>({
   const submitForm = form.handleSubmit(
     (values) => isWriting || action.mutate(values, { onSuccess: onClose }),
   );
-  const requestClose = () => (isDirty ? setIsConfirmingClose(true) : onClose());
+  // Both dialogs listen for Escape. After an immediate render, one key press would reach both.
+  const showConfirmation = (isOpen: boolean) => startTransition(() => setIsConfirmingClose(isOpen));
+  const requestClose = () => (isDirty ? showConfirmation(true) : onClose());
 
   return (
     <>
@@ -111,7 +117,7 @@ export function FormDialog<TValues extends FieldValues>({
         message={t('discard.message')}
         confirmLabel={t('backOffice:discard.confirm')}
         onConfirm={onClose}
-        onCancel={() => setIsConfirmingClose(false)}
+        onCancel={() => showConfirmation(false)}
       />
     </>
   );

@@ -44,7 +44,7 @@ export function ZoneDialog({ zone, onClose }: { zone?: ParkingZone; onClose: () 
               label={t('zones.smsNumber')}
               description={t('zones.smsNumberHint')}
             />
-            <SimpleGrid cols={2}>
+            <SimpleGrid cols={{ base: 1, xs: 2 }}>
               <NumberField
                 control={control}
                 name="tariffPerHour"

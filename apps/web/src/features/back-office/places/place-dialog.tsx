@@ -45,6 +45,13 @@ export function NewPlaceDialog({
   );
 }
 
+/** Names the absent fields too, so that the form notices when one has been cleared. */
+function extractContent(place: Place): PlaceContent {
+  const { tariffPerHour, tariffNote, isParkAndRide, capacity } = place.carPark ?? {};
+  const carPark = place.carPark && { tariffPerHour, tariffNote, isParkAndRide, capacity };
+  return { ...extractListing(place), carPark, event: place.event };
+}
+
 interface EditDialogProps extends DialogProps {
   id: string;
   /** The wrong-info report that the edit answers. */
@@ -70,7 +77,7 @@ export function EditPlaceDialog({ id, reportText, ...dialogProps }: EditDialogPr
   }
 
   const { place, version } = data;
-  const storedValues = { ...extractListing(place), carPark: place.carPark, event: place.event };
+  const storedValues = extractContent(place);
 
   async function savePlace(content: PlaceContent): Promise<void> {
     try {

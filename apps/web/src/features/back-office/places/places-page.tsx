@@ -6,6 +6,7 @@ import { useFormatter } from '../../../i18n/use-language';
 import { LegendKey, QueryState } from '../../../ui';
 import {
   ActionButton,
+  ClearFilterButton,
   DataTable,
   DialogButton,
   FilterSelect,
@@ -103,6 +104,12 @@ export function PlacesPage() {
           value={filter.status}
           onChange={(status) => updateFilter({ status })}
         />
+        {filter.ownerId && (
+          <ClearFilterButton
+            label={t('places.showAll')}
+            onClick={() => updateFilter({ ownerId: undefined })}
+          />
+        )}
       </Group>
       <QueryState query={query}>
         {({ places, totalCount }) => (

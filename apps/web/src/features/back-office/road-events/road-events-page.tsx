@@ -2,8 +2,7 @@ import {
   roadEventModerationRoutes as routes,
   type ModeratedRoadEvent,
 } from '@guide/core/road-events';
-import { Anchor, Badge, Button, Group } from '@mantine/core';
-import { X } from 'lucide-react';
+import { Anchor, Badge, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../../api';
@@ -11,6 +10,7 @@ import { useFormatter } from '../../../i18n/use-language';
 import { LegendKey, QueryState } from '../../../ui';
 import { ReasonButton } from '../form';
 import {
+  ClearFilterButton,
   DataTable,
   DialogButton,
   FilterSelect,
@@ -122,7 +122,7 @@ export function RoadEventsPage() {
         </DialogButton>
       }
     >
-      <Group align="flex-end">
+      <Group>
         <SearchInput label={t('roadEvents.search')} value={filter.search} onChange={updateFilter} />
         <FilterSelect
           label={t('fields.type')}
@@ -143,13 +143,10 @@ export function RoadEventsPage() {
           onChange={(status) => updateFilter({ status })}
         />
         {filter.reporterId && (
-          <Button
-            variant="light"
-            leftSection={<X size={18} />}
+          <ClearFilterButton
+            label={t('roadEvents.clearReporter')}
             onClick={() => updateFilter({ reporterId: undefined })}
-          >
-            {t('roadEvents.clearReporter')}
-          </Button>
+          />
         )}
       </Group>
       <QueryState query={query}>

@@ -33,7 +33,7 @@ export function DataTable<TRow extends object>({
       </Text>
     );
   return (
-    <Table verticalSpacing="xs" highlightOnHover className={classes.dataTable}>
+    <Table verticalSpacing="xs" className={classes.dataTable}>
       <Table.Thead>
         <Table.Tr>
           {columns.map(({ header, isNumeric }) => (

@@ -1,6 +1,6 @@
-import { NativeSelect, TextInput } from '@mantine/core';
+import { Button, NativeSelect, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
-import { Search } from 'lucide-react';
+import { Search, X } from 'lucide-react';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,7 @@ export function SearchInput({ label, value = '', onChange, isCompact }: SearchIn
       type="search"
       {...(isCompact ? { 'aria-label': label, placeholder: label } : { label })}
       maxLength={100}
-      flex="100 1 16rem"
+      flex="100 1 13rem"
       leftSection={<Search size={18} />}
       onChange={(event) => reportChange({ search: event.currentTarget.value })}
     />
@@ -59,10 +59,24 @@ export function FilterSelect<TValue extends string>({
   return (
     <NativeSelect
       label={label}
-      flex="1 1 auto"
+      flex={{ base: '1 1 8rem', sm: '0 1 auto' }}
       data={listOptions({ '': defaultLabel ?? t('table.all'), ...labelsByValue })}
       value={value ?? ''}
       onChange={(event) => onChange((event.currentTarget.value as TValue) || undefined)}
     />
+  );
+}
+
+/** Shows a filter that a link has set, and that has no input of its own. */
+export function ClearFilterButton({ label, onClick }: { label: string; onClick: () => void }) {
+  return (
+    <Button
+      variant="light"
+      leftSection={<X size={18} />}
+      style={{ alignSelf: 'flex-end' }}
+      onClick={onClick}
+    >
+      {label}
+    </Button>
   );
 }

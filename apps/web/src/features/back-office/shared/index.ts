@@ -1,7 +1,7 @@
 export { ActionButton } from './action-button';
 export { DataTable } from './data-table';
 export { DeleteButton, DialogButton, type DialogButtonProps } from './dialog-button';
-export { FilterSelect, listOptions, SearchInput } from './filters';
+export { ClearFilterButton, FilterSelect, listOptions, SearchInput } from './filters';
 export { HeadingArrow, MapFocus, MapFrame, MapSearch } from './map-parts';
 export { MemberLink } from './member-link';
 export { MemberText } from './member-text';

@@ -186,6 +186,7 @@ export const backOffice = {
     search: 'Name or address',
     live: 'Live',
     removed: 'Removed',
+    showAll: 'Show every place',
     events: 'Events and notices',
     unparsedHours: 'The app will show this as text, without “open now”.',
     contacts: 'Contacts and hours',

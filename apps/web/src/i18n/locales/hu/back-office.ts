@@ -188,6 +188,7 @@ export const backOffice: typeof en = {
     search: 'Név vagy cím',
     live: 'Nyilvános',
     removed: 'Eltávolítva',
+    showAll: 'Minden hely mutatása',
     events: 'Események, közlemények',
     unparsedHours: 'Ez szövegként jelenik meg az alkalmazásban, „most nyitva” jelzés nélkül.',
     contacts: 'Elérhetőség és nyitvatartás',
@@ -275,7 +276,7 @@ export const backOffice: typeof en = {
     cardNumberHint: '4–32 betű, számjegy vagy kötőjel. A kártya megjelenik a tag kártyái között.',
     noProgram: 'Postázás előtt hozz létre egy kártyaprogramot.',
     search: 'Név vagy cím',
-    exported: 'A fájlt letöltöttük.',
+    exported: 'A fájl letöltődött.',
   },
   cardPrograms: {
     title: 'Kártyaprogramok',
@@ -305,7 +306,7 @@ export const backOffice: typeof en = {
     sourceNameHint: 'Az importálás felváltja az azonos nevű korábbit.',
     preview: 'Előnézet',
     apply: 'Importálás',
-    completed: 'Az importálás kész',
+    completed: 'Az importálás befejeződött',
     force: 'Megértettem, hogy ezzel {{retiredCount}} tétel lekerül a térképről.',
     counts: {
       createdCount: 'Új',
