@@ -6,7 +6,12 @@ import type {} from '@fastify/swagger';
 export { withDatabase, withMigratedDatabase, type Database } from './database';
 export { readFeedSnapshot } from './feeds';
 export { PUBLIC_FEEDS } from './module-list';
-export { findLoadedManifest, readDataset, readDatasetManifest } from './modules/dataset';
+export {
+  findLoadedManifest,
+  readDataset,
+  readDatasetManifest,
+  readStreetFile,
+} from './modules/dataset';
 export { loadDataset, parseParkingZones } from './modules/imports';
 export { OperatorError } from './operator-error';
 export { runCommand } from './run-command';

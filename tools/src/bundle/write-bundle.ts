@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { isDeepStrictEqual } from 'node:util';
-import { DATASET_FILE_NAMES, type BundleManifest } from '@guide/core/dataset';
+import type { BundleManifest } from '@guide/core/dataset';
 import type { PublicFeedRoute } from '@guide/core/feeds';
 import { writePublicSnapshot } from '@guide/mobile/src/runtime/write-public-snapshot';
 import { createDatabase } from '@guide/mobile/src/storage/database';
@@ -14,10 +14,10 @@ import {
   PUBLIC_FEEDS,
   readDatasetManifest,
   readFeedSnapshot,
+  readStreetFile,
   withDatabase,
   type Database,
 } from '@guide/server/data';
-import { createBufferSource, openStreetNetwork } from '@guide/streets';
 import { replaceDirectory } from '../replace-directory';
 
 const APP_BUNDLE_DIRECTORY = fileURLToPath(
@@ -42,17 +42,6 @@ function createSampleError(problem: string): OperatorError {
   return new OperatorError(
     `${problem}, which a store build must not ship. Pass --allow-sample to bundle it.`,
   );
-}
-
-async function readStreetFile(datasetDirectory: string): Promise<Uint8Array> {
-  const filePath = path.join(datasetDirectory, DATASET_FILE_NAMES.streets);
-  try {
-    const bytes = await readFile(filePath);
-    openStreetNetwork(createBufferSource(bytes));
-    return bytes;
-  } catch (cause) {
-    throw new OperatorError(`Cannot read ${filePath}: ${(cause as Error).message}`, { cause });
-  }
 }
 
 async function readSnapshot(

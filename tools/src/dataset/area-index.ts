@@ -14,7 +14,8 @@ export function createAreaIndex(
   }
   index.finish();
   return ({ lat, lon }) =>
-    index
-      .search(lon, lat, lon, lat)
-      .find((areaIndex) => booleanPointInPolygon([lon, lat], areas[areaIndex]!));
+    index.search(lon, lat, lon, lat).find((areaIndex) => {
+      const area = areas[areaIndex];
+      return area && booleanPointInPolygon([lon, lat], area);
+    });
 }

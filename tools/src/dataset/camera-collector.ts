@@ -30,9 +30,10 @@ function getSegmentHeading(
 
 function listTrafficHeadings({ coordinates, isOneWay }: Road, vertexIndex: number): number[] {
   const vertices = coordinates.slice(Math.max(0, vertexIndex - 1), vertexIndex + 2);
-  const headings = vertices
-    .slice(1)
-    .map((vertex, index) => getSegmentHeading(vertices[index]!, vertex));
+  const headings = vertices.flatMap((vertex, index) => {
+    const nextVertex = vertices[index + 1];
+    return nextVertex ? getSegmentHeading(vertex, nextVertex) : [];
+  });
   return isOneWay ? headings : headings.flatMap((heading) => [heading, heading + 180]);
 }
 

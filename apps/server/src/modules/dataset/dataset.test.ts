@@ -1,17 +1,23 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { datasetRoutes, getTileUrlTemplate } from '@guide/core/dataset';
 import { getDatasetDirectory } from '@guide/tools/test';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import positions from '../../../../../data/positions.json';
 import { startTestServer } from '../../../test';
+import { OperatorError } from '../../operator-error';
 import { loadDataset } from '../imports';
 import { findNearestStreet, isCoveredByDataset } from './queries';
+import { baseMapFeatures } from './tables';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 const { api, database, clock } = server;
-await loadDataset(database, await getDatasetDirectory('sample'), { clock, allowSample: true });
+const sampleDirectory = await getDatasetDirectory('sample');
+await loadDataset(database, sampleDirectory, { clock, allowSample: true });
 
 it('describes the dataset', async () => {
   expect(await api.request(datasetRoutes.getDescription, {})).toMatchObject({
@@ -42,6 +48,29 @@ it('names the nearest street and its settlement', async () => {
     settlement: 'Budapest',
   });
   expect(await findNearestStreet(database, positions.outsideCoverage)).toEqual({ street: '' });
+});
+
+it.each([
+  ['streets.bin', 'is truncated', (text: string) => text.slice(0, -1)],
+  ['settlements.json', 'is empty', () => ''],
+  ['speed-cameras.json', 'holds other records', () => '[{"name":"Budapest"}]'],
+  ['base-map.jsonl', 'lacks a line', (text: string) => text.replace(/[^\n]*\n/, '')],
+  ['base-map.jsonl', 'is not JSON', (text: string) => text.replace('"kind"', 'kind')],
+  ['base-map.jsonl', 'lacks a property', (text: string) => text.replace('"layer"', '"other"')],
+  ['base-map.jsonl', 'has a bad geometry', (text: string) => text.replace('LineString', 'Line')],
+])('names %s when it %s, and keeps the loaded dataset', async (fileName, _fault, corruptText) => {
+  const directory = await mkdtemp(path.join(tmpdir(), 'dataset-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  await cp(sampleDirectory, directory, { recursive: true });
+  const filePath = path.join(directory, fileName);
+  await writeFile(filePath, corruptText(await readFile(filePath, 'latin1')), 'latin1');
+  const featureCount = await database.$count(baseMapFeatures);
+
+  const loading = loadDataset(database, directory, { clock, allowSample: true });
+
+  await expect(loading).rejects.toThrow(OperatorError);
+  await expect(loading).rejects.toThrow(filePath);
+  expect(await database.$count(baseMapFeatures)).toBe(featureCount);
 });
 
 describe('tiles', () => {

@@ -2,7 +2,7 @@ import type { ServerModule } from '../../server-module';
 import { registerRoutes } from './routes';
 
 export { findCoverage, findLoadedManifest, findNearestStreet, isCoveredByDataset } from './queries';
-export { readDataset, readDatasetManifest } from './read-dataset';
+export { readDataset, readDatasetManifest, readStreetFile } from './read-dataset';
 export { replaceGeography } from './replace-geography';
 
 export const datasetModule: ServerModule = { registerRoutes };

@@ -10,6 +10,7 @@ import {
   sourceSpeedCameraSchema,
   type DatasetManifest,
 } from '@guide/core/dataset';
+import { createBufferSource, openStreetNetwork } from '@guide/streets';
 import type { z } from 'zod';
 import { OperatorError } from '../../operator-error';
 
@@ -17,8 +18,12 @@ const BASE_MAP_BATCH_SIZE = 5000;
 
 export type Dataset = Awaited<ReturnType<typeof readDataset>>;
 
-function createDatasetError(problem: string): OperatorError {
+export function createDatasetError(problem: string): OperatorError {
   return new OperatorError(`${problem}\nExpected a directory as data:build writes it.`);
+}
+
+function createReadError(filePath: string, cause: unknown): OperatorError {
+  return createDatasetError(`Cannot read ${filePath}: ${(cause as Error).message}`);
 }
 
 async function readDatasetFile<TContent>(
@@ -27,8 +32,11 @@ async function readDatasetFile<TContent>(
   schema: z.ZodType<TContent>,
 ) {
   const filePath = path.join(directory, fileName);
+  const text = await readFile(filePath, 'utf8').catch((error: unknown) => {
+    throw createReadError(filePath, error);
+  });
   try {
-    return parseJsonFile(filePath, await readFile(filePath, 'utf8'), schema);
+    return parseJsonFile(filePath, text, schema);
   } catch (error) {
     throw createDatasetError((error as Error).message);
   }
@@ -39,8 +47,8 @@ async function* readBaseMapBatches(
   filePath: string,
   expectedCount: number,
 ): AsyncGenerator<string> {
-  const file = await open(filePath).catch((error: Error) => {
-    throw createDatasetError(error.message);
+  const file = await open(filePath).catch((error: unknown) => {
+    throw createReadError(filePath, error);
   });
   let lines: string[] = [];
   let featureCount = 0;
@@ -69,20 +77,32 @@ export function readDatasetManifest(directory: string): Promise<DatasetManifest>
   return readDatasetFile(directory, DATASET_FILE_NAMES.manifest, datasetManifestSchema);
 }
 
+/** Rejects unless the street file is whole and in the current format. */
+export async function readStreetFile(directory: string): Promise<Uint8Array> {
+  const filePath = path.join(directory, DATASET_FILE_NAMES.streets);
+  try {
+    const bytes = await readFile(filePath);
+    openStreetNetwork(createBufferSource(bytes));
+    return bytes;
+  } catch (error) {
+    throw createReadError(filePath, error);
+  }
+}
+
 export async function readDataset(directory: string) {
   const readRecords = <TRecord>(fileName: string, schema: z.ZodType<TRecord>) =>
     readDatasetFile(directory, fileName, schema.array());
   const manifest = await readDatasetManifest(directory);
+  // Only `data:bundle` uses the street file, but it accepts no dataset other than the loaded one.
+  await readStreetFile(directory);
+  const baseMapPath = path.join(directory, DATASET_FILE_NAMES.baseMap);
   return {
     manifest,
     places: await readRecords(DATASET_FILE_NAMES.places, sourcePlaceSchema),
     speedCameras: await readRecords(DATASET_FILE_NAMES.speedCameras, sourceSpeedCameraSchema),
     parkingZones: await readRecords(DATASET_FILE_NAMES.parkingZones, sourceParkingZoneSchema),
     settlements: await readRecords(DATASET_FILE_NAMES.settlements, sourceSettlementSchema),
-    readBaseMapBatches: () =>
-      readBaseMapBatches(
-        path.join(directory, DATASET_FILE_NAMES.baseMap),
-        manifest.counts.baseMapFeatures,
-      ),
+    baseMapPath,
+    readBaseMapBatches: () => readBaseMapBatches(baseMapPath, manifest.counts.baseMapFeatures),
   };
 }

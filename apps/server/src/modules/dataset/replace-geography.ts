@@ -2,7 +2,8 @@ import { MAX_TILE_ZOOM, type BaseMapProperties } from '@guide/core/dataset';
 import { createSearchKey } from '@guide/core/text';
 import { sql } from 'drizzle-orm';
 import { splitIntoBatches, type Transaction } from '../../database';
-import type { Dataset } from './read-dataset';
+import { getSqlState } from '../../database/database-errors';
+import { createDatasetError, type Dataset } from './read-dataset';
 import { baseMapFeatures, loadedDataset, MIN_DETAIL_ZOOM, settlements } from './tables';
 
 const MIN_ZOOM_BY_KIND: Record<BaseMapProperties['kind'], number> = {
@@ -26,6 +27,8 @@ const KIND_MIN_ZOOM = sql`(${JSON.stringify(MIN_ZOOM_BY_KIND)}::jsonb -> kind)::
 /** In Web Mercator units, for tiles of 512 pixels. */
 const PIXEL_SIZE_AT_ZOOM_0 = 78_271.5;
 const MIN_AREA_SIDE_PIXELS = 3;
+/** A data exception, a missing value, or a geometry that PostGIS rejects. */
+const INVALID_DATA_SQL_STATE_PATTERN = /^(22|23502|XX000)/;
 
 function convertToGeometry(geoJson: object) {
   return sql`ST_GeomFromGeoJSON(${JSON.stringify(geoJson)}::text)`;
@@ -46,6 +49,18 @@ async function insertBaseMapBatch(transaction: Transaction, featuresJson: string
       WHEN ST_Area(geometry) > 0 THEN ceil(ln(${minAreaSide} / sqrt(ST_Area(geometry))) / ln(2))
     END))
     FROM feature`);
+}
+
+async function insertBaseMap(transaction: Transaction, dataset: Dataset): Promise<void> {
+  try {
+    for await (const batch of dataset.readBaseMapBatches()) {
+      await insertBaseMapBatch(transaction, batch);
+    }
+  } catch (error) {
+    if (!INVALID_DATA_SQL_STATE_PATTERN.test(getSqlState(error) ?? '')) throw error;
+    const { message } = (error as Error).cause as Error;
+    throw createDatasetError(`${dataset.baseMapPath} has an invalid feature: ${message}`);
+  }
 }
 
 async function insertOverviewFeatures(transaction: Transaction): Promise<void> {
@@ -87,8 +102,7 @@ export async function replaceGeography(transaction: Transaction, dataset: Datase
   }
 
   await transaction.delete(baseMapFeatures);
-  for await (const batch of dataset.readBaseMapBatches())
-    await insertBaseMapBatch(transaction, batch);
+  await insertBaseMap(transaction, dataset);
   await insertOverviewFeatures(transaction);
   await transaction.execute(sql`ANALYZE ${baseMapFeatures}, ${settlements}`);
 }
