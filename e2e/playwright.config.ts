@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@guide/core/time';
 import { defineConfig } from '@playwright/test';
 import type { TestOptions } from './fixtures';
-import { findChromium, PHONE_OPTIONS } from './support/browser-options';
+import { getLaunchOptions, PHONE_OPTIONS } from './support/browser-options';
 
 const DATA_TEST_PATTERN = '**/*.data.spec.ts';
 
@@ -15,7 +15,7 @@ export default defineConfig<TestOptions>({
   expect: { timeout: 20 * SECOND_MS },
   use: {
     ...PHONE_OPTIONS,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
     actionTimeout: 20 * SECOND_MS,
     screenshot: 'only-on-failure',
   },

@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 import { Command } from 'commander';
 import { createAppDriver } from './support/app-driver';
 import { startBackend } from './support/backend';
-import { findChromium, PHONE_OPTIONS } from './support/browser-options';
+import { getLaunchOptions, PHONE_OPTIONS } from './support/browser-options';
 import { buildApp } from './support/build-clients';
 import { captureVariants } from './support/capture-variants';
 import { POSITIONS } from './support/sample-data';
@@ -21,7 +21,7 @@ const { outputDirectory, email, datasetName, width, height } = program.opts();
 
 await buildApp();
 const backend = await startBackend({ datasetName, hasDemoContent: true });
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(getLaunchOptions());
 try {
   const page = await browser.newPage({ ...PHONE_OPTIONS, viewport: { width, height } });
   page.on('pageerror', console.error);

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { REPOSITORY_DIRECTORY, runExpo, SIMULATOR_DIRECTORY } from '@guide/tools/dev';
 import { execa } from 'execa';
@@ -8,6 +9,7 @@ const WEBSITE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/web');
 export const APP_BUILD_DIRECTORY = path.join(SIMULATOR_DIRECTORY, 'dist');
 export const WEBSITE_BUILD_DIRECTORY = path.join(WEBSITE_DIRECTORY, 'dist');
 
+const MAX_METRO_WORKER_COUNT = 4;
 const NON_SOURCE_NAME_PATTERN = /^(\..*|node_modules|dist|android|ios|test|.*\.test\.tsx?)$/;
 const GENERATED_PATHS = ['apps/mobile/assets/dataset', 'apps/mobile/dev/public'];
 
@@ -44,8 +46,10 @@ async function buildIfChanged(
 }
 
 export function buildApp(): Promise<void> {
+  // By default, Metro leaves one core idle.
+  const workerOption = `--max-workers=${Math.min(availableParallelism(), MAX_METRO_WORKER_COUNT)}`;
   return buildIfChanged('apps/mobile', APP_BUILD_DIRECTORY, () =>
-    runExpo(SIMULATOR_DIRECTORY, ['export', '--platform', 'web', '--no-minify']),
+    runExpo(SIMULATOR_DIRECTORY, ['export', '--platform', 'web', '--no-minify', workerOption]),
   );
 }
 
@@ -58,6 +62,8 @@ function buildWebsite(): Promise<void> {
 /** Playwright's global setup. `E2E_BUILD` names the clients to bring up to date. */
 export default async function buildClients(): Promise<void> {
   const clientNames = (process.env.E2E_BUILD ?? 'app,website').split(',');
-  if (clientNames.includes('app')) await buildApp();
-  if (clientNames.includes('website')) await buildWebsite();
+  await Promise.all([
+    clientNames.includes('app') && buildApp(),
+    clientNames.includes('website') && buildWebsite(),
+  ]);
 }
