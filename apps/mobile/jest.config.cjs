@@ -15,11 +15,13 @@ const TRANSFORMED_PACKAGES = [
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 180_000,
+  // By default, two cores would run the presets one after the other.
+  maxWorkers: PLATFORMS.length,
   projects: PLATFORMS.map((platform) => ({
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     roots: ['src'],
-    setupFilesAfterEnv: ['./test/register-native-modules.ts'],
+    setupFilesAfterEnv: ['./test/register-native-modules.ts', './test/remove-node-only-apis.ts'],
     testMatch: ['**/*.test.tsx'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [

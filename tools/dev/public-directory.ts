@@ -50,6 +50,7 @@ export async function writePublicDirectory({
   const settings: SimulatorSettings = { ...urls, positions: await readPositions() };
   await writeFile(resolveOutput('settings.json'), JSON.stringify(settings));
   await cp(path.join(SAMPLE_DIRECTORY, 'demo-drive.gpx'), resolveOutput('demo-drive.gpx'));
+  await cp(path.join(APP_DIRECTORY, 'assets/icon.png'), resolveOutput('icon.png'));
 
   const appRequire = createRequire(path.join(APP_DIRECTORY, 'package.json'));
   for (const fileName of MAP_WORKER_FILE_NAMES) {

@@ -3,20 +3,32 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { HOUR_MS } from '@guide/core/time';
-import { afterEach, expect, test } from '@jest/globals';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { createTestRoad, encodeTestRoads } from '@guide/streets/test';
+import { afterAll, afterEach, beforeAll, describe, expect, jest, test } from '@jest/globals';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import {
   getAllScheduledNotificationsAsync,
   getNotificationCategoriesAsync,
 } from 'expo-notifications';
+// This import prepares expo-linking for Jest, so it precedes the router's.
 import { getMockContext } from 'expo-router/testing-library';
+import { router } from 'expo-router';
 import { isTaskDefined } from 'expo-task-manager';
+import { Platform, Text, View } from 'react-native';
+import MapView from 'react-native-maps';
 import { createTestDataset } from '../test/test-dataset';
+import { createTestPlace } from '../test/test-places';
 import { AppRoot } from './app-root';
 import { createBetterSqliteDriver } from './platform/database/better-sqlite-driver';
 import { createExpoPlatformServices } from './platform/expo-platform-services';
+import { getNativeMap } from './platform/map/native-map';
 import { ExpoBarcodeScanner } from './platform/scanner/expo-barcode-scanner';
 import { createRuntimeLoader } from './runtime/runtime-loader';
+
+const PLACE = createTestPlace('pharmacy', 100, { hours: 'Mo-Fr 08:00-18:00' });
+const STREET_FILE = encodeTestRoads([createTestRoad('0,0 100,0')]);
+
+configure({ asyncUtilTimeout: 30_000 });
 
 const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'guide-device-'));
 const reportedErrors: unknown[] = [];
@@ -30,12 +42,12 @@ const runtimeLoader = createRuntimeLoader({
   createUuid: randomUUID,
   location: { ...productionServices.location, getPermission: async () => 'granted' },
   databases: createBetterSqliteDriver(databaseDirectory),
-  dataset: createTestDataset(databaseDirectory, {}, 0),
+  dataset: createTestDataset(databaseDirectory, { places: [PLACE], streetFile: STREET_FILE }, 0),
   fetch: () => Promise.reject(new TypeError('Network request failed')),
   reportError: (error) => void reportedErrors.push(error),
 });
 
-afterEach(() => expect(reportedErrors).toEqual([]));
+afterEach(() => expect(reportedErrors.splice(0)).toEqual([]));
 
 test('the drive task is defined before any screen exists', () => {
   expect(isTaskDefined('drive-location-updates')).toBe(true);
@@ -87,30 +99,97 @@ test.each(['sms:+12025550100', 'intent://example.com', 'javascript:void(0)'])(
   },
 );
 
-test('every tab opens on the production services, offline and without a Maps key', async () => {
+describe('offline, on the production services', () => {
   const routeContext = getMockContext(path.join(__dirname, 'app'));
-  // Jest compiles on demand, which would otherwise count against the timeouts below.
-  routeContext.keys().forEach(routeContext);
-  const runtime = await runtimeLoader.loadRuntime();
-  render(
-    <AppRoot
-      runtimeLoader={runtimeLoader}
-      routeContext={routeContext}
-      mapComponent={null}
-      scannerComponent={ExpoBarcodeScanner}
-    />,
-  );
-  try {
-    expect(
-      await screen.findByRole('button', { name: 'Drive mode' }, { timeout: 30_000 }),
-    ).toBeVisible();
-    for (const name of ['Parking', 'Cards', 'Discover', 'Account']) {
-      await userEvent.press(screen.getByText(name));
-      expect(await screen.findByRole('heading', { name })).toBeVisible();
-    }
-  } finally {
-    screen.unmount();
-    await runtime.dispose();
+
+  beforeAll(async () => {
+    // Jest compiles on demand, which would otherwise count against the timeouts of the queries.
+    routeContext.keys().forEach(routeContext);
+    await runtimeLoader.loadRuntime();
+  });
+
+  afterAll(async () => {
+    await (await runtimeLoader.loadRuntime()).dispose();
     rmSync(databaseDirectory, { recursive: true });
+  });
+
+  async function renderApp(context = routeContext): Promise<void> {
+    render(
+      <AppRoot
+        runtimeLoader={runtimeLoader}
+        routeContext={context}
+        mapComponent={getNativeMap()}
+        scannerComponent={ExpoBarcodeScanner}
+      />,
+    );
+    await screen.findByText('Discover');
   }
+
+  /** A phone does not draw such a string, whereas a browser does. */
+  function findStringsOutsideText() {
+    return screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string' && type !== 'Text')
+      .flatMap(({ children }) => children)
+      .filter((child) => typeof child === 'string');
+  }
+
+  async function openTab(name: string): Promise<void> {
+    await userEvent.press(screen.getByText(name));
+    expect(await screen.findByRole('heading', { name })).toBeVisible();
+    expect(findStringsOutsideText()).toEqual([]);
+  }
+
+  test('every tab opens', async () => {
+    await renderApp();
+    expect(await screen.findByRole('button', { name: 'Drive mode' })).toBeVisible();
+    for (const name of ['Parking', 'Cards', 'Discover', 'Account']) await openTab(name);
+  });
+
+  test('iOS mounts its map, and Android without a Maps key mounts none', async () => {
+    await renderApp();
+    await act(async () => {
+      const layout = { x: 0, y: 0, width: 390, height: 700 };
+      for (const view of screen.UNSAFE_getAllByType(View)) {
+        view.props.onLayout?.({ nativeEvent: { layout }, persist() {} });
+      }
+    });
+    expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+
+  test('every other route renders', async () => {
+    const routePaths = routeContext
+      .keys()
+      .filter((fileName) => !/\(tabs\)|_layout/.test(fileName))
+      .map((fileName) => fileName.replace(/^\.|(\/index)?\.tsx$/g, ''))
+      .map((pattern) => pattern.replace('[category]', 'pharmacy').replace('[id]', PLACE.id));
+    await renderApp();
+    for (const routePath of routePaths) {
+      await act(async () => router.push(routePath));
+      const faults = [...reportedErrors, ...findStringsOutsideText()];
+      expect({ routePath, faults }).toEqual({ routePath, faults: [] });
+      await act(async () => router.dismissTo('/'));
+    }
+  });
+
+  test('a screen that throws leaves the other tabs usable, and can be retried', async () => {
+    const error = new Error('Render failed');
+    let isFailing = true;
+    function FailingScreen() {
+      if (isFailing) throw error;
+      return <Text>Recovered</Text>;
+    }
+    const loadRoute = (fileName: string) =>
+      fileName === './(tabs)/index.tsx' ? { default: FailingScreen } : routeContext(fileName);
+    // React logs each error that a boundary catches.
+    const errorLog = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    await renderApp(Object.assign(loadRoute, routeContext));
+    errorLog.mockRestore();
+
+    await openTab('Parking');
+    await userEvent.press(screen.getByText('Map'));
+    isFailing = false;
+    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(screen.getByText('Recovered')).toBeVisible();
+    expect(reportedErrors.splice(0)).toEqual([error]);
+  });
 });

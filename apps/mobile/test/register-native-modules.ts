@@ -1,5 +1,8 @@
 // jest-expo simulates the native side of most Expo packages. This adds the parts that it lacks,
 // so that the packages' own JavaScript and the production adapters run unchanged.
+import { NativeModules } from 'react-native';
+
+const GRANTED_PERMISSION = { status: 'granted', granted: true, canAskAgain: true };
 
 class AudioPlayer {
   replace() {}
@@ -14,6 +17,12 @@ const categoriesById = new Map<string, object>();
 
 Object.assign(globalThis.expo.modules, {
   ExpoAudio: { AudioPlayer, AudioRecorder },
+  ExpoBrightness: {
+    getBrightnessAsync: async () => 0.5,
+    setBrightnessAsync: async () => undefined,
+    restoreSystemBrightnessAsync: async () => undefined,
+  },
+  ExpoCamera: { requestCameraPermissionsAsync: async () => GRANTED_PERMISSION },
   ExpoNetwork: {},
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
@@ -23,7 +32,8 @@ Object.assign(globalThis.expo.modules, {
       void categoriesById.set(identifier, { identifier, actions }),
   },
   ExpoNotificationPermissionsModule: {
-    getPermissionsAsync: async () => ({ status: 'granted', granted: true, canAskAgain: true }),
+    getPermissionsAsync: async () => GRANTED_PERMISSION,
+    requestPermissionsAsync: async () => GRANTED_PERMISSION,
   },
   ExpoNotificationPresenter: { getPresentedNotificationsAsync: async () => [] },
   ExpoNotificationScheduler: {
@@ -37,6 +47,9 @@ Object.assign(globalThis.expo.modules, {
       void requestsById.delete(identifier),
   },
   ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, removeListeners() {} },
+  ExpoSQLite: { defaultDatabaseDirectory: '/mock/document/SQLite' },
   // The app runs in its own build, never in Expo Go.
   ExpoGo: false,
 });
+
+NativeModules.RNMapsAirModule = {};

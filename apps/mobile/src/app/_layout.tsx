@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useExpiredSessionPrompt } from '../features/account';
 import { useSubmissionCacheUpdates } from '../features/submissions';
+import { ScreenErrorBoundary } from '../shell/screen-error-boundary';
 import {
   ConfirmDialogProvider,
   FONT_FAMILIES,
@@ -11,10 +12,14 @@ import {
   useTheme,
 } from '../ui';
 
-export { ErrorBoundary } from '../ui';
+export const ErrorBoundary = ScreenErrorBoundary;
 
-/** Puts the tabs below a screen that a link or a notification opens, so that it has a way back. */
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // Puts the tabs below a screen that a link or a notification opens, so that it has a way back.
+  anchor: '(tabs)',
+  // With one boundary for each screen, parking and cards stay reachable while another one fails.
+  screenErrorBoundary: ScreenErrorBoundary,
+};
 
 export default function RootLayout() {
   const { t } = useTranslation();
