@@ -17,6 +17,7 @@ export async function serveWebsite(
   await scope.register(fastifyStatic, {
     root: path.join(websiteDirectory, 'assets'),
     prefix: '/assets/',
+    preCompressed: true,
     immutable: true,
     maxAge: '1y',
   });
