@@ -35,3 +35,23 @@ test('a tapped push message opens its screen', async ({ app, page, server }) => 
 
   await expect(page.getByRole('heading', { name: 'Cards', exact: true })).toBeVisible();
 });
+
+test('the first screen opens while the street file and the server hang', async ({ app, page }) => {
+  await page.route(/streets\.bin|\/api\//, () => undefined);
+  await app.launch('/');
+  await expect(page.getByRole('button', { name: 'Drive mode' })).toBeVisible();
+});
+
+test('a second tab waits until the first one closes', async ({ app, page }) => {
+  await app.launch('/discover');
+  const [secondPage] = await Promise.all([
+    page.context().newPage(),
+    expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible(),
+  ]);
+  await secondPage.goto(page.url());
+  await expect(secondPage.locator('body')).toHaveClass('locked');
+
+  await page.close();
+
+  await expect(secondPage.getByRole('heading', { name: 'Discover' })).toBeVisible();
+});

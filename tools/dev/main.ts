@@ -61,11 +61,13 @@ async function runServices(): Promise<void> {
   const apiPort = Number(process.env.PORT) || (await selectPort(3000));
   const websitePort = await selectPort(5173);
   const metroPort = await selectPort(8081);
+  const inboxPort = await selectPort(1080);
+  const inboxUrl = `http://${LOOPBACK_HOST}:${inboxPort}`;
   const apiUrl = `http://${appHost}:${apiPort}`;
 
   const server = await startDevServer({
     datasetDirectory,
-    inboxPort: await selectPort(1080),
+    inboxPort,
     environment: {
       ...process.env,
       HOST: options.lan ? '0.0.0.0' : LOOPBACK_HOST,
@@ -79,6 +81,7 @@ async function runServices(): Promise<void> {
     port: websitePort,
   });
   stopFunctions.push(() => website.close());
+  const backOfficeUrl = `${website.url}/back-office`;
 
   const bundleSource = { datasetDirectory, databaseUrl: server.databaseUrl };
   if (options.lan) {
@@ -89,6 +92,12 @@ async function runServices(): Promise<void> {
       outputDirectory: path.join(SIMULATOR_DIRECTORY, 'public'),
       apiUrl,
       pushMessagesUrl: `${apiUrl}/dev/push-messages`,
+      links: [
+        { label: 'Website', url: website.url },
+        { label: 'Back office', url: backOfficeUrl },
+        { label: 'Inbox', url: inboxUrl },
+      ],
+      demoEmails: Object.values(DEMO_EMAILS),
     });
   }
 
@@ -99,23 +108,25 @@ async function runServices(): Promise<void> {
         REACT_NATIVE_PACKAGER_HOSTNAME: appHost,
       })
     : runExpo(SIMULATOR_DIRECTORY, [...startArguments, '--localhost']);
-  metro.stdout.pipe(process.stdout);
   metro.stderr.pipe(process.stderr);
   const metroExit = metro.catch(() => undefined);
   stopFunctions.push(async () => metro.kill() && metroExit);
 
-  void waitForMetro(metroPort).then(() =>
+  void waitForMetro(metroPort).then(() => {
     console.log(`
-  App       http://${appHost}:${metroPort}  (${options.lan ? 'enter this in the development build' : 'the first load compiles it'})
-  Website   ${website.url}
-  API       ${apiUrl}/api/v1/openapi.json
-  Inbox     ${server.inbox.webUrl}  (sign-in codes arrive here)
-  Database  ${server.databaseUrl.replace(/:[^:/@]*@/, ':***@')}
-  Sign-ins  ${Object.values(DEMO_EMAILS).join(', ')}
+  App          http://${appHost}:${metroPort}  (${options.lan ? 'enter this in the development build' : 'start here; the first load compiles it'})
+  Website      ${website.url}
+  Back office  ${backOfficeUrl}
+  Inbox        ${inboxUrl}  (sign-in codes arrive here)
+  API          ${apiUrl}/api/v1/openapi.json
+  Database     ${server.databaseUrl.replace(/:[^:/@]*@/, ':***@')}
+  Sign-ins     ${Object.values(DEMO_EMAILS).join(', ')}
 
   Press Ctrl-C to stop everything.
-`),
-  );
+`);
+    // Metro's earlier output names another origin, which the browser would treat as another device.
+    metro.stdout.pipe(process.stdout);
+  });
   await metroExit;
   throw new OperatorError('Metro has stopped.');
 }

@@ -17,19 +17,25 @@ const POSITION_LABELS = {
   outsideCoverage: 'Abroad',
 };
 
-interface PublicDirectoryOptions extends Omit<SimulatorSettings, 'positions'> {
+interface PublicDirectoryOptions extends Pick<
+  SimulatorSettings,
+  'apiUrl' | 'pushMessagesUrl' | 'links' | 'demoEmails'
+> {
   outputDirectory: string;
   datasetDirectory: string;
   databaseUrl: string;
 }
 
-async function readPositions(): Promise<SimulatorSettings['positions']> {
+async function readPositions(): Promise<Pick<SimulatorSettings, 'initialPosition' | 'positions'>> {
   const json = await readFile(path.join(SAMPLE_DIRECTORY, 'positions.json'), 'utf8');
   const positionsByName = JSON.parse(json) as Record<string, unknown>;
-  return Object.entries(POSITION_LABELS).map(([name, label]) => ({
-    ...coordinatesSchema.parse(positionsByName[name]),
-    label,
-  }));
+  return {
+    initialPosition: coordinatesSchema.parse(positionsByName.demoDriveStart),
+    positions: Object.entries(POSITION_LABELS).map(([name, label]) => ({
+      ...coordinatesSchema.parse(positionsByName[name]),
+      label,
+    })),
+  };
 }
 
 /** Writes the files that the dev entry fetches at run time, so that its bundle depends on none. */
@@ -37,17 +43,21 @@ export async function writePublicDirectory({
   outputDirectory,
   datasetDirectory,
   databaseUrl,
-  ...urls
+  ...serviceSettings
 }: PublicDirectoryOptions): Promise<void> {
   const resolveOutput = (...segments: string[]) => path.join(outputDirectory, ...segments);
-  await writeBundle({
+  const { isSample } = await writeBundle({
     datasetDirectory,
     databaseUrl,
     outputDirectory: resolveOutput('dataset'),
     allowSample: true,
   });
 
-  const settings: SimulatorSettings = { ...urls, positions: await readPositions() };
+  const settings: SimulatorSettings = {
+    ...serviceSettings,
+    ...(await readPositions()),
+    isSampleDataset: isSample,
+  };
   await writeFile(resolveOutput('settings.json'), JSON.stringify(settings));
   await cp(path.join(SAMPLE_DIRECTORY, 'demo-drive.gpx'), resolveOutput('demo-drive.gpx'));
   await cp(path.join(APP_DIRECTORY, 'assets/icon.png'), resolveOutput('icon.png'));

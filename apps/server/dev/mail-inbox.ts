@@ -40,7 +40,7 @@ export async function startMailInbox({ webPort }: { webPort?: number } = {}): Pr
     webUrl: api && `http://${HOST}:${api.getPort()}`,
     listMessages,
     async readSignInCode(email) {
-      const code = (await listMessages(email)).at(-1)?.subject.match(/\d{6}/)?.[0];
+      const code = (await listMessages(email)).at(-1)?.subject.match(/\d{6,}/)?.[0];
       if (code === undefined) throw new Error(`The inbox has no sign-in code for ${email}`);
       return code;
     },

@@ -1,5 +1,6 @@
 import type { SourcePlace } from '@guide/core/dataset';
 import type { CarPark, PlaceCategory } from '@guide/core/places';
+import type { StreetLookup } from '@guide/streets';
 import { getCenter } from './geometry';
 import { getCarAccess, parseCountTag, type OsmFeature, type OsmTags } from './osm-feature';
 
@@ -105,6 +106,18 @@ function findWebsite(tags: OsmTags): string | undefined {
   return URL.canParse(url) ? url : undefined;
 }
 
+function joinSearchTerms(terms: (string | undefined)[]): string | undefined {
+  return terms.filter(Boolean).join(' ') || undefined;
+}
+
+/** Most places have no address, or one without a settlement, yet people search by both. */
+export function addLocationTerms(place: SourcePlace, streetLookup: StreetLookup): SourcePlace {
+  const street = streetLookup.findStreet(place);
+  const locationTerms = [place.address ? undefined : street?.name, street?.settlement];
+  const missingTerms = locationTerms.filter((term) => term && !place.address.includes(term));
+  return { ...place, searchTerms: joinSearchTerms([place.searchTerms, ...missingTerms]) };
+}
+
 /** Returns the feature's own place, and a second one for a cash machine on its premises. */
 export function extractPlaces({ id, tags, geometry }: OsmFeature): SourcePlace[] {
   const category = findCategory(tags);
@@ -115,6 +128,9 @@ export function extractPlaces({ id, tags, geometry }: OsmFeature): SourcePlace[]
     name: tags.name ?? tags.brand ?? (category === 'atm' ? tags.operator : undefined) ?? '',
     ...getCenter(geometry),
     address: formatAddress(tags),
+    searchTerms: joinSearchTerms(
+      [tags['name:en'], tags.alt_name].filter((name) => name !== tags.name),
+    ),
   };
   const places: SourcePlace[] = [];
   if (category) {

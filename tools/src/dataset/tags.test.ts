@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createCameraCollector } from './camera-collector';
 import type { OsmTags, Position } from './osm-feature';
-import { extractPlaces } from './place-tags';
+import { addLocationTerms, extractPlaces } from './place-tags';
 import { extractRoad, parseSpeedLimitKmh } from './road-tags';
 
 const CENTER: Position = [19, 47];
@@ -134,4 +134,20 @@ describe('camera heading', () => {
       { heading: expectedHeading },
     ]);
   });
+});
+
+it.each([
+  [{}, 'Király utca Szeged'],
+  [{ 'name:en': 'Lion Pharmacy', 'addr:street': 'Fő tér' }, 'Lion Pharmacy Szeged'],
+  [{ 'addr:city': 'Szeged', 'addr:street': 'Fő tér' }, undefined],
+])('makes a place with %j searchable by %j', (tags, expectedTerms) => {
+  const streetLookup = { findStreet: () => ({ name: 'Király utca', settlement: 'Szeged' }) };
+  const places = extractPlaces({
+    id: 'node/1',
+    tags: { amenity: 'pharmacy', ...tags },
+    geometry: { type: 'Point', coordinates: [20, 46] },
+  });
+  expect(places.map((place) => addLocationTerms(place, streetLookup).searchTerms)).toEqual([
+    expectedTerms,
+  ]);
 });

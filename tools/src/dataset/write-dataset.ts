@@ -15,7 +15,7 @@ import { createCameraCollector } from './camera-collector';
 import type { DatasetSource } from './dataset-source';
 import { createEmptyBounds, createRectangle, extendBounds } from './geometry';
 import type { OsmFeature } from './osm-feature';
-import { extractPlaces } from './place-tags';
+import { addLocationTerms, extractPlaces } from './place-tags';
 import { createRegionCollector } from './region-collector';
 import { extractRoad } from './road-tags';
 
@@ -73,9 +73,10 @@ export async function writeDataset(
 
   reportProgress(`Encoding ${roadCount} roads`);
   const streetFile = encoder.encode(regionCollector.createSettlementLookup());
-  const speedCameras = cameraCollector.listCameras(
-    openStreetNetwork(createBufferSource(streetFile)),
-  );
+  const network = openStreetNetwork(createBufferSource(streetFile));
+  const speedCameras = cameraCollector.listCameras(network);
+  reportProgress(`Locating ${places.length} places`);
+  const locatedPlaces = places.map((place) => addLocationTerms(place, network));
   const settlements = regionCollector.listSettlements();
   const manifest: DatasetManifest = {
     formatVersion: DATASET_FORMAT_VERSION,
@@ -94,7 +95,7 @@ export async function writeDataset(
   };
 
   await writeFile(getPath('streets'), streetFile);
-  await writeFile(getPath('places'), JSON.stringify(places));
+  await writeFile(getPath('places'), JSON.stringify(locatedPlaces));
   await writeFile(getPath('speedCameras'), JSON.stringify(speedCameras));
   await writeFile(getPath('parkingZones'), JSON.stringify(source.parkingZones ?? []));
   await writeFile(getPath('settlements'), JSON.stringify(settlements));

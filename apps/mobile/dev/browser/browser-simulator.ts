@@ -1,9 +1,10 @@
-import type { Coordinates } from '@guide/core/geo';
 import { SECOND_MS, systemClock } from '@guide/core/time';
+import { router } from 'expo-router';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PermissionStatus } from '../../src/platform/permission-status';
 import type { RuntimeLoader } from '../../src/runtime/runtime-loader';
 import { createSimulatedDevice } from '../stand-ins/simulated-device';
+import { loadDemoDrive } from './demo-drive';
 import { createDrivePlayer } from './drive-player';
 import { receivePushMessages } from './receive-push-messages';
 import type { SimulatorSettings } from './simulator-settings';
@@ -36,7 +37,10 @@ function persistStore<TState>(
   store.setState({ ...storedState, ...resetState });
 }
 
-export function createBrowserSimulator(settings: SimulatorSettings) {
+export function createBrowserSimulator(
+  settings: SimulatorSettings,
+  loadRuntime: RuntimeLoader['loadRuntime'],
+) {
   const simulatedDevice = createSimulatedDevice({
     baseClock: systemClock,
     baseFetch: (url, init) => fetch(url, init),
@@ -69,15 +73,16 @@ export function createBrowserSimulator(settings: SimulatorSettings) {
     persistStore(name, store as StoreApi<object>, resetStates[name]);
   }
 
+  const getPosition = () => stores.location.getState().lastFix ?? settings.initialPosition;
+
   /** A receiver keeps reporting while the device stands still. */
   function emitStationaryFix(): void {
     const { lastFix } = stores.location.getState();
-    const position = lastFix ?? settings.positions[0];
     const ageMs = Math.abs(services.clock.getTimeMs() - (lastFix?.timestampMs ?? 0));
-    if (!position || !sensorStore.getState().hasGpsSignal) return;
-    if (ageMs < STATIONARY_FIX_INTERVAL_MS || drivePlayer.store.getState().progress !== null)
-      return;
-    void services.location.emitFixes({ lat: position.lat, lon: position.lon });
+    if (ageMs < STATIONARY_FIX_INTERVAL_MS || !sensorStore.getState().hasGpsSignal) return;
+    if (drivePlayer.store.getState().progress !== null) return;
+    const { lat, lon } = getPosition();
+    void services.location.emitFixes({ lat, lon });
   }
 
   const drivePlayer = createDrivePlayer(simulatedDevice);
@@ -92,5 +97,26 @@ export function createBrowserSimulator(settings: SimulatorSettings) {
   }
   void pollPushMessages();
 
-  return { settings, services, stores, drivePlayer, advanceClock: simulatedDevice.advanceClock };
+  /** Opens the drive screen as a link would, and resolves once the app receives drive updates. */
+  async function openDriveMode(): Promise<void> {
+    if (stores.location.getState().driveNotification) return;
+    services.device.setForeground(true);
+    router.navigate('/drive');
+    await new Promise<void>((resolve) => {
+      const unsubscribe = stores.location.subscribe(({ driveNotification }) => {
+        if (!driveNotification) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  async function playDemoDrive(): Promise<void> {
+    const fixes = await loadDemoDrive(await loadRuntime(), getPosition());
+    await openDriveMode();
+    await drivePlayer.playDrive(fixes);
+  }
+
+  const { advanceClock } = simulatedDevice;
+  return { settings, services, stores, drivePlayer, playDemoDrive, advanceClock };
 }

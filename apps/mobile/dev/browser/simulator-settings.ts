@@ -5,6 +5,11 @@ export interface SimulatorSettings {
   apiUrl: string;
   /** Lists the messages that the server's recording push gateway has accepted. */
   pushMessagesUrl: string;
-  /** Positions that the panel offers. A new device starts at the first. */
+  isSampleDataset: boolean;
+  initialPosition: Coordinates;
+  /** The positions that the panel offers. */
   positions: (Coordinates & { label: string })[];
+  /** The other services of `npm run dev`. */
+  links?: { label: string; url: string }[];
+  demoEmails?: string[];
 }

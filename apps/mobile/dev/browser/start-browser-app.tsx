@@ -3,9 +3,10 @@ import { AppRoot } from '../../src/app-root';
 import { createExpoDatabaseDriver } from '../../src/platform/database/expo-database-driver';
 import { createExpoPhotoPicker } from '../../src/platform/photos/expo-photo-picker';
 import { routeContext } from '../../src/route-context';
-import { createRuntimeLoader } from '../../src/runtime/runtime-loader';
+import { createRuntimeLoader, type RuntimeLoader } from '../../src/runtime/runtime-loader';
 import { createMapLibreMap } from '../map/maplibre-map';
 import { createBrowserBarcodeScanner } from '../scanner/browser-barcode-scanner';
+import { acquireTabLock } from './acquire-tab-lock';
 import { createBrowserDataset } from './browser-dataset';
 import { createBrowserDocumentExchange } from './browser-document-exchange';
 import { createBrowserSimulator, SIMULATOR_READY_MESSAGE } from './browser-simulator';
@@ -15,12 +16,13 @@ import { SmsComposer } from './sms-composer';
 
 /** Runs the app on a simulated device, with real SQLite and the real server. */
 export async function startBrowserApp(): Promise<void> {
+  await acquireTabLock();
   const settings = (await (await fetchPublicFile('settings.json')).json()) as SimulatorSettings;
-  const simulator = createBrowserSimulator(settings);
+  const simulator = createBrowserSimulator(settings, () => runtimeLoader.loadRuntime());
   const getCameraPermission = () => simulator.stores.sensors.getState().cameraPermission;
   const photoPicker = createExpoPhotoPicker();
 
-  const runtimeLoader = createRuntimeLoader({
+  const runtimeLoader: RuntimeLoader = createRuntimeLoader({
     ...simulator.services,
     apiUrl: settings.apiUrl,
     reportError: (error) => window.reportError(error),

@@ -33,6 +33,9 @@
         text-align: center;
         white-space: pre-line;
       }
+      .locked #root:empty::before {
+        content: 'The app is open in another tab. Close it to continue here.\A For a second device, use another browser profile.';
+      }
     </style>
   </head>
   <body>

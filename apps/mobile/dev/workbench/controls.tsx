@@ -1,3 +1,4 @@
+import { HUNGARY_TIME_ZONE } from '@guide/core/time';
 import type { PropsWithChildren } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import type { BrowserSimulator } from '../browser/browser-simulator';
@@ -6,8 +7,9 @@ export interface PanelProps {
   simulator: BrowserSimulator;
 }
 
-export function formatClockTime(timeMs: number): string {
-  return new Date(timeMs).toLocaleTimeString('en-GB');
+/** Uses Hungarian time, as the app does. */
+export function formatClockTime(timeMs: number, timeStyle: 'short' | 'medium' = 'medium'): string {
+  return new Date(timeMs).toLocaleTimeString('en-GB', { timeStyle, timeZone: HUNGARY_TIME_ZONE });
 }
 
 export function Section({ title, children }: PropsWithChildren<{ title: string }>) {

@@ -3,6 +3,11 @@ import { useStore } from 'zustand';
 import { Section, StoreChoice, StoreSwitch, type PanelProps } from './controls';
 
 const CLOCK_STEPS_MINUTES = [5, 15, 60];
+export const NETWORK_LABELS = {
+  online: 'Online',
+  offline: 'Offline',
+  'lost-responses': 'Responses lost',
+};
 
 export function DeviceControls({ simulator }: PanelProps) {
   const { stores, advanceClock } = simulator;
@@ -11,12 +16,7 @@ export function DeviceControls({ simulator }: PanelProps) {
   return (
     <Section title="Device">
       <StoreSwitch label="App in the foreground" store={stores.device} field="isInForeground" />
-      <StoreChoice
-        label="Network"
-        store={stores.network}
-        field="mode"
-        options={{ online: 'Online', offline: 'Offline', 'lost-responses': 'Responses lost' }}
-      />
+      <StoreChoice label="Network" store={stores.network} field="mode" options={NETWORK_LABELS} />
       <StoreChoice
         label="Audio"
         store={stores.audio}
@@ -38,13 +38,13 @@ export function DeviceControls({ simulator }: PanelProps) {
           androidComposer: 'Android composer',
         }}
       />
-      <StoreSwitch label="SMS service" store={stores.sms} field="hasService" />
+      <StoreSwitch label="Mobile signal for SMS" store={stores.sms} field="hasService" />
       <div className="row">
-        Clock {offsetMs >= MINUTE_MS && `+${Math.floor(offsetMs / MINUTE_MS)} min`}
+        Clock
         <div className="actions">
           {CLOCK_STEPS_MINUTES.map((minutes) => (
             <button key={minutes} onClick={() => advanceClock(minutes * MINUTE_MS)}>
-              +{minutes}′
+              +{minutes} min
             </button>
           ))}
           <button onClick={() => advanceClock(-offsetMs)}>Reset</button>

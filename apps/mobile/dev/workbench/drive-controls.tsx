@@ -1,36 +1,28 @@
 import { parseGpx } from '@guide/streets/gpx';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { fetchPublicFile } from '../browser/public-files';
 import { Choice, Section, type PanelProps } from './controls';
 
-export function DriveControls({ simulator: { drivePlayer, stores } }: PanelProps) {
+export function DriveControls({ simulator }: PanelProps) {
+  const { drivePlayer, playDemoDrive, settings } = simulator;
   const { playbackRate, progress } = useStore(drivePlayer.store);
-  const isDriveModeOn = useStore(stores.location, (state) => state.driveNotification !== null);
   const [errorMessage, setErrorMessage] = useState('');
 
-  async function playGpx(file: File | Promise<Response>): Promise<void> {
+  function startPlayback(playDrive: () => Promise<void>): void {
     setErrorMessage('');
-    try {
-      await drivePlayer.playDrive(parseGpx(await (await file).text()));
-    } catch (error) {
-      setErrorMessage(String(error));
-    }
+    playDrive().catch((error: unknown) => setErrorMessage(String(error)));
   }
 
   return (
     <Section title="Drive">
       <p className="hint">
-        {isDriveModeOn
-          ? 'Drive mode is on. The demo drive passes a camera; it ends in parking zone Z1.'
-          : 'Tap Drive mode in the app, then play the demo drive to get a camera alert.'}
+        {settings.isSampleDataset
+          ? 'The demo drive starts drive mode, passes a camera and ends in zone Z1. Then end drive mode and tap Park.'
+          : 'The demo drive starts drive mode and passes the fixed camera nearest to the position.'}
       </p>
       <div className="actions">
         {progress === null ? (
-          <button
-            className="primary"
-            onClick={() => void playGpx(fetchPublicFile('demo-drive.gpx'))}
-          >
+          <button className="primary" onClick={() => startPlayback(playDemoDrive)}>
             Play the demo drive
           </button>
         ) : (
@@ -44,7 +36,8 @@ export function DriveControls({ simulator: { drivePlayer, stores } }: PanelProps
             type="file"
             accept=".gpx"
             onChange={({ target }) => {
-              if (target.files?.[0]) void playGpx(target.files[0]);
+              const file = target.files?.[0];
+              if (file) startPlayback(() => file.text().then(parseGpx).then(drivePlayer.playDrive));
               target.value = '';
             }}
           />

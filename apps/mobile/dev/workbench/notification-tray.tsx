@@ -35,7 +35,7 @@ export function NotificationTray({ simulator: { services, stores } }: PanelProps
       <p className="hint">
         {scheduled[0]
           ? `${scheduled.length} scheduled, the next at ${formatClockTime(scheduled[0].triggerTimeMs)}.`
-          : 'None is scheduled.'}
+          : 'No reminder is scheduled.'}
       </p>
     </Section>
   );

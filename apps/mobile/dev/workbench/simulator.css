@@ -44,9 +44,8 @@
     font-weight: normal;
   }
   h1 {
-    margin-bottom: 16px;
-    font-size: 26px;
-    line-height: 32px;
+    font-size: 19px;
+    line-height: 24px;
   }
   h2 {
     margin-bottom: 4px;
@@ -78,6 +77,8 @@
   .button {
     flex: auto;
     text-align: center;
+    text-decoration: none;
+    white-space: nowrap;
     cursor: pointer;
   }
   button:hover,
@@ -92,9 +93,21 @@
     flex: 2;
     width: 0;
   }
-  input[type='checkbox'] {
-    width: 18px;
-    height: 18px;
+  [role='switch'] {
+    width: 36px;
+    height: 20px;
+    margin: 0;
+    border-radius: 10px;
+    appearance: none;
+    background: radial-gradient(circle, var(--background) 7px, transparent 8px) left / 20px
+      no-repeat var(--text-muted);
+    transition: background 0.15s;
+    cursor: pointer;
+
+    &:checked {
+      background-color: var(--primary);
+      background-position: right;
+    }
   }
   input[type='file'] {
     position: absolute;
@@ -104,6 +117,10 @@
   progress {
     display: block;
     width: 100%;
+
+    &[value='0'] {
+      visibility: hidden;
+    }
   }
 
   .primary {
@@ -131,7 +148,11 @@
     .actions {
       gap: 4px;
       margin: 0;
+      font-size: 13px;
     }
+  }
+  .row + .hint {
+    margin-top: 8px;
   }
   .notification {
     display: grid;
@@ -168,57 +189,6 @@
     }
     &[data-kind='Link'] {
       background: #1d5a9e;
-    }
-  }
-}
-
-.workbench {
-  display: flex;
-  flex: 1;
-  min-width: 0;
-
-  .stage {
-    display: grid;
-    flex: 1 0 auto;
-    place-items: center;
-    padding: 0 24px;
-    background: var(--surface);
-  }
-  .phone {
-    width: 390px;
-    height: min(844px, 100vh - 56px);
-    border: 12px solid #05100a;
-    border-radius: 32px;
-    outline: 1px solid var(--border);
-    background: var(--background);
-  }
-  .landscape {
-    width: 844px;
-    height: 390px;
-  }
-  .panel {
-    display: grid;
-    flex: 0 1 720px;
-    grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
-    align-content: start;
-    gap: 20px 32px;
-    padding: 24px;
-    overflow-y: auto;
-    border-left: 1px solid var(--border);
-  }
-
-  @media (max-width: 800px) {
-    .stage {
-      padding: 0;
-    }
-    .phone {
-      width: 100vw;
-      height: 100vh;
-      border: none;
-      border-radius: 0;
-    }
-    .panel {
-      display: none;
     }
   }
 }

@@ -8,9 +8,12 @@ import { Choice, Section } from './controls';
 import { DeviceControls } from './device-controls';
 import { DriveControls } from './drive-controls';
 import { NotificationTray } from './notification-tray';
+import { PanelHeader } from './panel-header';
 import { PermissionControls } from './permission-controls';
 import { PositionControls } from './position-controls';
+import { StatusBar } from './status-bar';
 import './simulator.css';
+import './workbench.css';
 
 /** Shows the app in a phone frame, beside the controls and logs of its simulated device. */
 export function Workbench() {
@@ -31,17 +34,15 @@ export function Workbench() {
   return (
     <div className="simulator workbench">
       <main className="stage">
-        <iframe
-          ref={frameRef}
-          className={`phone ${orientation}`}
-          title="Phone"
-          src={window.location.href}
-        />
+        <div className={`phone ${orientation}`}>
+          {simulator && <StatusBar simulator={simulator} />}
+          <iframe ref={frameRef} title="Phone" src={window.location.href} />
+        </div>
       </main>
       {simulator && (
         <aside className="panel" aria-label="Simulator">
+          <PanelHeader simulator={simulator} />
           <div>
-            <h1>Simulator</h1>
             <DriveControls simulator={simulator} />
             <PositionControls simulator={simulator} />
             <DeviceControls simulator={simulator} />

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useRuntime } from '../hooks/use-runtime';
@@ -5,13 +6,18 @@ import { useRuntime } from '../hooks/use-runtime';
 /** Opens the route of each notification that the user taps, once navigation is ready. */
 export function NotificationRouter({ children }: PropsWithChildren) {
   const { notifications } = useRuntime().platform;
+  const queryClient = useQueryClient();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(() => navigation.isReady());
 
   useEffect(() => {
     if (!isReady) return navigation.addListener('ready', () => setIsReady(true));
-    return notifications.addResponseListener((path) => router.navigate(path));
-  }, [isReady, navigation, notifications]);
+    return notifications.addResponseListener((path) => {
+      // The notification announces a change, and its screen may already be open.
+      void queryClient.invalidateQueries();
+      router.navigate(path);
+    });
+  }, [isReady, navigation, notifications, queryClient]);
 
   return children;
 }

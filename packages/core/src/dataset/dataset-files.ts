@@ -27,6 +27,7 @@ export const sourcePlaceSchema = placeSchema
     lon: true,
     address: true,
     brand: true,
+    searchTerms: true,
     description: true,
     phone: true,
     website: true,

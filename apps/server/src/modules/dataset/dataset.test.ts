@@ -54,6 +54,11 @@ it.each([
   ['streets.bin', 'is truncated', (text: string) => text.slice(0, -1)],
   ['settlements.json', 'is empty', () => ''],
   ['speed-cameras.json', 'holds other records', () => '[{"name":"Budapest"}]'],
+  [
+    'places.json',
+    'advertises tobacco',
+    (text: string) => text.replace('"tobacco"', '"tobacco","discountPercent":5'),
+  ],
   ['base-map.jsonl', 'lacks a line', (text: string) => text.replace(/[^\n]*\n/, '')],
   ['base-map.jsonl', 'is not JSON', (text: string) => text.replace('"kind"', 'kind')],
   ['base-map.jsonl', 'lacks a property', (text: string) => text.replace('"layer"', '"other"')],

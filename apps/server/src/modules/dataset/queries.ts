@@ -6,6 +6,8 @@ import type { SqlExecutor } from '../../database';
 import { baseMapFeatures, loadedDataset, settlements } from './tables';
 
 const STREET_RADIUS_METERS = 60;
+/** Added to the distance of a road that is perpendicular to the heading. */
+const CROSSING_PENALTY_METERS = 30;
 const MAX_SETTLEMENT_RESULT_COUNT = 10;
 
 function createPoint({ lat, lon }: Coordinates) {
@@ -33,20 +35,27 @@ export async function isCoveredByDataset(
   return (await executor.$count(loadedDataset, isCovered)) > 0;
 }
 
-/** `street` is the nearest road's name or number, and empty when no such road is near. */
+/**
+ * `street` is the nearest road's name or number, and empty when no such road is near. With a
+ * `heading`, a road along it is preferred to one across it.
+ */
 export async function findNearestStreet(
   executor: SqlExecutor,
-  position: Coordinates,
+  position: Coordinates & { heading?: number },
 ): Promise<{ street: string; settlement?: string }> {
   const point = createPoint(position);
   const projectedPoint = sql`ST_Transform(${point}, 3857)`;
-  const projectedRadius = STREET_RADIUS_METERS / Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const unitsPerMeter = 1 / Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const angle = sql`ST_Azimuth(ST_StartPoint(segment.geom), ST_EndPoint(segment.geom))
+    - radians(${position.heading ?? null})`;
+  const penalty = sql`coalesce(sin(${angle}) ^ 2, 0) * ${CROSSING_PENALTY_METERS * unitsPerMeter}`;
   const { rows } = await executor.execute<{ street: string | null; settlement: string | null }>(sql`
     SELECT (
-      SELECT coalesce(name, split_part(ref, ';', 1)) FROM ${baseMapFeatures}
+      SELECT coalesce(name, split_part(ref, ';', 1))
+      FROM ${baseMapFeatures}, ST_DumpSegments(geometry) AS segment
       WHERE layer = 'roads' AND coalesce(name, ref) IS NOT NULL
-        AND ST_DWithin(geometry, ${projectedPoint}, ${projectedRadius})
-      ORDER BY ST_Distance(geometry, ${projectedPoint}) LIMIT 1
+        AND ST_DWithin(geometry, ${projectedPoint}, ${STREET_RADIUS_METERS * unitsPerMeter})
+      ORDER BY ST_Distance(segment.geom, ${projectedPoint}) + ${penalty} LIMIT 1
     ) AS street, (
       SELECT name FROM ${settlements} WHERE ST_Intersects(boundary, ${point}) LIMIT 1
     ) AS settlement`);

@@ -10,11 +10,18 @@ import {
   sourceSpeedCameraSchema,
   type DatasetManifest,
 } from '@guide/core/dataset';
+import { isAdvertisingAllowed } from '@guide/core/places';
 import { createBufferSource, openStreetNetwork } from '@guide/streets';
 import type { z } from 'zod';
 import { OperatorError } from '../../operator-error';
 
 const BASE_MAP_BATCH_SIZE = 5000;
+
+const datasetPlaceSchema = sourcePlaceSchema.refine(
+  ({ category, discountText, discountPercent }) =>
+    isAdvertisingAllowed(category) || (discountText ?? discountPercent) === undefined,
+  'A tobacco shop must not have discountText or discountPercent',
+);
 
 export type Dataset = Awaited<ReturnType<typeof readDataset>>;
 
@@ -98,7 +105,7 @@ export async function readDataset(directory: string) {
   const baseMapPath = path.join(directory, DATASET_FILE_NAMES.baseMap);
   return {
     manifest,
-    places: await readRecords(DATASET_FILE_NAMES.places, sourcePlaceSchema),
+    places: await readRecords(DATASET_FILE_NAMES.places, datasetPlaceSchema),
     speedCameras: await readRecords(DATASET_FILE_NAMES.speedCameras, sourceSpeedCameraSchema),
     parkingZones: await readRecords(DATASET_FILE_NAMES.parkingZones, sourceParkingZoneSchema),
     settlements: await readRecords(DATASET_FILE_NAMES.settlements, sourceSettlementSchema),

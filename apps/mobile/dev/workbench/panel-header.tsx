@@ -1,0 +1,26 @@
+import type { PanelProps } from './controls';
+
+export function PanelHeader({ simulator: { settings } }: PanelProps) {
+  const { links = [], demoEmails = [] } = settings;
+  return (
+    <header>
+      <img src="/icon.png" alt="" />
+      <div>
+        <h1>Traffic Guide simulator</h1>
+        <p className="hint">The app’s own screens and server, on a simulated phone.</p>
+      </div>
+      <nav className="actions">
+        {links.map(({ label, url }) => (
+          <a key={label} className="button" href={url} target="_blank">
+            {label}
+          </a>
+        ))}
+      </nav>
+      {demoEmails.length > 0 && (
+        <p className="hint">
+          Sign in with any address, or as {demoEmails.join(', ')}. Codes arrive in the inbox.
+        </p>
+      )}
+    </header>
+  );
+}
