@@ -3,6 +3,7 @@ import simplify from 'simplify-js';
 import type { OsmGeometry, Position } from './osm-feature';
 
 const MIN_RING_LENGTH = 4;
+const GRID_ROWS_PER_DEGREE = 100;
 
 export function createEmptyBounds(): BoundingBox {
   return { minLat: Infinity, minLon: Infinity, maxLat: -Infinity, maxLon: -Infinity };
@@ -32,6 +33,12 @@ export function getCenter(geometry: Exclude<OsmGeometry, { type: 'LineString' }>
   const { minLat, minLon, maxLat, maxLon } = getAreaBounds(geometry);
   const getMidpoint = (min: number, max: number) => Number(((min + max) / 2).toFixed(7));
   return { lat: getMidpoint(minLat, maxLat), lon: getMidpoint(minLon, maxLon) };
+}
+
+/** Orders positions from west to east within narrow rows, which keeps neighbours together. */
+export function compareInRowOrder(first: Coordinates, second: Coordinates): number {
+  const getRowIndex = ({ lat }: Coordinates) => Math.floor(lat * GRID_ROWS_PER_DEGREE);
+  return getRowIndex(first) - getRowIndex(second) || first.lon - second.lon;
 }
 
 export function createRectangle({ minLat, minLon, maxLat, maxLon }: BoundingBox): MultiPolygon {

@@ -13,7 +13,7 @@ import { createStreetFileEncoder } from '@guide/streets/encoder';
 import { classifyArea, classifyPoint, classifyRoad } from './base-map-tags';
 import { createCameraCollector } from './camera-collector';
 import type { DatasetSource } from './dataset-source';
-import { createEmptyBounds, createRectangle, extendBounds } from './geometry';
+import { compareInRowOrder, createEmptyBounds, createRectangle, extendBounds } from './geometry';
 import type { OsmFeature } from './osm-feature';
 import { addLocationTerms, extractPlaces } from './place-tags';
 import { createRegionCollector } from './region-collector';
@@ -76,7 +76,10 @@ export async function writeDataset(
   const network = openStreetNetwork(createBufferSource(streetFile));
   const speedCameras = cameraCollector.listCameras(network);
   reportProgress(`Locating ${places.length} places`);
-  const locatedPlaces = places.map((place) => addLocationTerms(place, network));
+  // In this order, consecutive lookups find their street tiles in the cache.
+  const locatedPlaces = places
+    .sort(compareInRowOrder)
+    .map((place) => addLocationTerms(place, network));
   const settlements = regionCollector.listSettlements();
   const manifest: DatasetManifest = {
     formatVersion: DATASET_FORMAT_VERSION,

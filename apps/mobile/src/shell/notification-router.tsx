@@ -5,19 +5,20 @@ import { useRuntime } from '../hooks/use-runtime';
 
 /** Opens the route of each notification that the user taps, once navigation is ready. */
 export function NotificationRouter({ children }: PropsWithChildren) {
-  const { notifications } = useRuntime().platform;
+  const { platform, sync } = useRuntime();
   const queryClient = useQueryClient();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(() => navigation.isReady());
 
   useEffect(() => {
     if (!isReady) return navigation.addListener('ready', () => setIsReady(true));
-    return notifications.addResponseListener((path) => {
+    return platform.notifications.addResponseListener((path) => {
       // The notification announces a change, and its screen may already be open.
       void queryClient.invalidateQueries();
+      void sync.runAllTasks();
       router.navigate(path);
     });
-  }, [isReady, navigation, notifications, queryClient]);
+  }, [isReady, navigation, platform, queryClient, sync]);
 
   return children;
 }
