@@ -82,7 +82,7 @@ it.each<[string, ImportRecordType, string | Buffer]>([
   [
     'speedcam.txt',
     'speed-cameras',
-    `X,Y,TYPE,SPEED,DirType,Direction${'\n19.1,47.5,1,50,1,90'.repeat(3)}`,
+    'X,Y,TYPE,SPEED,DirType,Direction\n19.1,47.5,1,50,1,90\n19.2,47.6,4,130,0,0 // M3',
   ],
   ['GeoJSON', 'parking-zones', JSON.stringify({ features: [FEATURE, FEATURE] })],
   ['national zone list', 'parking-zones', JSON.stringify([NATIONAL_RECORD])],

@@ -1,8 +1,8 @@
 import { parkingModerationRoutes as routes } from '@guide/core/parking';
 import { formatLocalDate } from '@guide/core/time';
-import { and, desc, eq, not, sql } from 'drizzle-orm';
+import { and, desc, eq, not } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
-import type { Transaction } from '../../database';
+import { matchSearchWords, type Transaction } from '../../database';
 import { lockFeed, publishFeedChanges, type PublicFeed } from '../../feeds';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
@@ -38,10 +38,9 @@ export function registerZoneRoutes(router: Router, context: ServerContext): void
   const { database, clock } = context;
 
   router.registerRoute(routes.listZones, async ({ query: { search, offset, limit } }) => {
-    const searchedText = sql`lower(concat_ws(' ', ${parkingZones.code}, ${parkingZones.city}))`;
     const isListed = and(
       not(parkingZones.isRemoved),
-      sql`strpos(${searchedText}, lower(${search})) > 0`,
+      matchSearchWords(search, [parkingZones.code, parkingZones.city]),
     );
     const rows = await database
       .select()
