@@ -1,23 +1,24 @@
 import type { Coordinates } from '@guide/core/geo';
-import type { Street, StreetLookup } from '@guide/streets';
+import type { Street, StreetLookup, StreetQuery } from '@guide/streets';
 import { useEffect, useState } from 'react';
 import { useRuntime } from './use-runtime';
 
 /** Returns the street at `position`, or `null` while it is looked up and where there is none. */
-export function useStreet(position: Coordinates | null): Street | null {
+export function useStreet(position: StreetQuery | null): Street | null {
   const { loadStreetNetwork, platform } = useRuntime();
   const [result, setResult] = useState<Coordinates & { street: Street | null }>();
   const lat = position?.lat;
   const lon = position?.lon;
+  const heading = position?.heading;
 
   useEffect(() => {
     if (lat === undefined || lon === undefined) return;
     loadStreetNetwork()
       .then((lookup: StreetLookup) =>
-        setResult({ lat, lon, street: lookup.findStreet({ lat, lon }) }),
+        setResult({ lat, lon, street: lookup.findStreet({ lat, lon, heading }) }),
       )
       .catch(platform.reportError);
-  }, [lat, lon, loadStreetNetwork, platform]);
+  }, [lat, lon, heading, loadStreetNetwork, platform]);
 
   return result && result.lat === lat && result.lon === lon ? result.street : null;
 }

@@ -1,33 +1,53 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ConfirmDialogProvider } from './confirm-dialog';
+import { ConfirmDialog, ConfirmDialogProvider } from './confirm-dialog';
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { useDiscardQuestion } from './use-discard-guard';
 
 interface BottomSheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
+  /** Asks before `onClose`. */
+  hasUnsavedInput?: boolean;
   footer?: ReactNode;
   /** Full-bleed, as in `Screen`. Mounted only while the sheet is open. */
   children: ReactNode;
 }
 
-export function BottomSheet({ isOpen, title, onClose, footer, children }: BottomSheetProps) {
+export function BottomSheet({
+  isOpen,
+  title,
+  onClose,
+  hasUnsavedInput,
+  footer,
+  children,
+}: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const discardQuestion = useDiscardQuestion();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (!isOpen) return null;
+
+  const requestClose = hasUnsavedInput ? () => setIsConfirmingDiscard(true) : onClose;
+
+  function handleDiscardResult(isConfirmed: boolean): void {
+    setIsConfirmingDiscard(false);
+    if (isConfirmed) onClose();
+  }
+
   return (
     <Overlay
       label={title}
-      onClose={onClose}
+      onClose={requestClose}
       style={[styles.overlay, { paddingTop: insets.top + SPACING.lg }]}
     >
       {/* iOS presents a second modal only from inside the first. */}
@@ -37,12 +57,18 @@ export function BottomSheet({ isOpen, title, onClose, footer, children }: Bottom
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}
             </Text>
-            <IconButton icon={X} label={t('actions.close')} color="textMuted" onPress={onClose} />
+            <IconButton
+              icon={X}
+              label={t('actions.close')}
+              color="textMuted"
+              onPress={requestClose}
+            />
           </View>
           <FormScrollView>{children}</FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </ConfirmDialogProvider>
+      {isConfirmingDiscard && <ConfirmDialog {...discardQuestion} onResult={handleDiscardResult} />}
     </Overlay>
   );
 }

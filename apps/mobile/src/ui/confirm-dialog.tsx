@@ -13,7 +13,7 @@ import {
   type ColorScheme,
 } from './theme';
 
-interface ConfirmOptions {
+export interface ConfirmOptions {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -66,7 +66,7 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   );
 }
 
-function ConfirmDialog({
+export function ConfirmDialog({
   title,
   message,
   confirmLabel,

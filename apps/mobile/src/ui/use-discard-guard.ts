@@ -2,16 +2,27 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from './confirm-dialog';
+import { useConfirm, type ConfirmOptions } from './confirm-dialog';
+
+export function useDiscardQuestion(): ConfirmOptions {
+  const { t } = useTranslation();
+  return {
+    title: t('discard.title'),
+    message: t('discard.message'),
+    confirmLabel: t('discard.confirm'),
+    cancelLabel: t('discard.cancel'),
+    isDestructive: true,
+  };
+}
 
 /**
  * Asks before the user leaves a screen with unsaved input. Returns a function that disables the
  * guard: call it after a successful save, before navigating.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
+  const discardQuestion = useDiscardQuestion();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
@@ -19,13 +30,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       navigation.dispatch(action);
       return;
     }
-    void requestConfirmation({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    }).then((isConfirmed) => {
+    void requestConfirmation(discardQuestion).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(action);
     });
   });

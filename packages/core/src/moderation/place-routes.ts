@@ -2,12 +2,17 @@ import { z } from 'zod';
 import { userSchema } from '../accounts';
 import { defineRoute } from '../api';
 import { pageQuerySchema } from '../paging';
-import { placeCategorySchema, placeContentSchema, placeIdSchema, placeRoutes } from '../places';
+import {
+  managedPlaceSchema,
+  placeCategorySchema,
+  placeContentSchema,
+  placeIdSchema,
+} from '../places';
 import { reasonSchema } from '../text';
 
 const placeParamsSchema = z.object({ id: placeIdSchema });
 
-const moderatedPlaceSchema = placeRoutes.listOwnPlaces.response.shape.places.element.extend({
+const moderatedPlaceSchema = managedPlaceSchema.extend({
   owner: userSchema.pick({ id: true, email: true }).nullable(),
 });
 export type ModeratedPlace = z.infer<typeof moderatedPlaceSchema>;

@@ -1,3 +1,4 @@
+export { CardProgramLogo } from './card-program-logo';
 export { PlaceScreen } from './detail/place-screen';
 export { WrongInfoScreen } from './detail/wrong-info-screen';
 export { useEvents } from './hooks/use-events';

@@ -1,7 +1,7 @@
 import type { RuntimeContext } from '../../runtime/runtime-context';
 import { findPlaces, type PlaceQuery } from './storage/find-places';
 import { readPlaceCells, type PlaceCellQuery } from './storage/read-place-cells';
-import { readEvents, readPlace } from './storage/read-places';
+import { readEvents, readPlace, readPlaces } from './storage/read-places';
 
 export type PlacesService = ReturnType<typeof createPlacesService>;
 
@@ -10,6 +10,7 @@ export function createPlacesService({ platform, publicData }: RuntimeContext) {
   const { database } = publicData;
   return {
     getPlace: (id: string) => readPlace(database, id),
+    getPlaces: (ids: readonly string[]) => readPlaces(database, ids),
     findPlaces: (query: PlaceQuery) => findPlaces(database, query),
     listCells: (query: PlaceCellQuery) => readPlaceCells(database, query),
     /** Lists the events and notices that have not ended. */

@@ -74,6 +74,7 @@ export function DateTimeSheet({
       isOpen
       title={title}
       onClose={onClose}
+      hasUnsavedInput={`${hourText}:${minuteText}` !== formatTime(initialMs)}
       footer={
         <>
           {error !== null && (

@@ -22,6 +22,11 @@ export async function readPlace(executor: SqlExecutor, id: string): Promise<Plac
   return place ?? null;
 }
 
+/** Returns the places that exist, in no particular order. */
+export function readPlaces(executor: SqlExecutor, ids: readonly string[]): Promise<Place[]> {
+  return readRecords(executor, 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+}
+
 /** Returns the places in no particular order. */
 export function readPlacesByKeys(executor: SqlExecutor, keys: readonly number[]): Promise<Place[]> {
   return readRecords(executor, 'key IN (SELECT value FROM json_each(?))', [JSON.stringify(keys)]);

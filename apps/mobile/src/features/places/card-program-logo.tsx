@@ -1,0 +1,25 @@
+import type { CardProgram } from '@guide/core/club';
+import { formatPhotoUrl } from '@guide/core/photos';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../hooks/use-runtime';
+import { RADIUS } from '../../ui';
+
+export function CardProgramLogo({ program: { color, logoPhotoId } }: { program: CardProgram }) {
+  const { apiUrl } = useRuntime().platform;
+  return (
+    <View aria-hidden style={[styles.logo, { backgroundColor: color }]}>
+      {logoPhotoId && (
+        <Image
+          source={formatPhotoUrl(apiUrl, logoPhotoId, 'thumbnail')}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { width: 36, height: 36, overflow: 'hidden', borderRadius: RADIUS.control },
+});
