@@ -52,7 +52,9 @@ export async function openPublicDatabase<TContents>(
       await platform.dataset.installPublicDatabase(DATABASE_NAME);
     } catch (installError) {
       // An update on a full disk must not lock the user out of their cards and parking session.
-      const contents = await openInstalledDatabase().catch(() => Promise.reject(installError));
+      const contents = await openInstalledDatabase().catch(() => {
+        throw installError;
+      });
       platform.reportError(installError);
       return contents;
     }

@@ -16,8 +16,8 @@ import {
   startTestServer,
 } from '@guide/server/test';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { readStreetNetwork, readTraceFile } from '../src/replay/replay-files';
-import { replayTrace } from '../src/replay/replay-trace';
+import { readStreetNetwork, readTraceFile } from '../../src/replay/replay-files';
+import { replayTrace } from '../../src/replay/replay-trace';
 import { getFixturePaths, MEMBER_EMAIL, RELEASES_DIRECTORY } from './fixture-paths';
 
 const JPEG_BASE64 = expect.stringMatching(/^\/9j\//);

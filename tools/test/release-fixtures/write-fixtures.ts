@@ -16,8 +16,8 @@ import {
   type TestServer,
 } from '@guide/server/test';
 import { Command } from 'commander';
-import { buildDataset } from '../src/dataset/build-dataset';
-import { replaceDirectory } from '../src/replace-directory';
+import { buildDataset } from '../../src/dataset/build-dataset';
+import { replaceDirectory } from '../../src/replace-directory';
 import { dumpServerDatabase, dumpUserDatabase } from './dump-databases';
 import { getFixturePaths, MEMBER_EMAIL, RELEASES_DIRECTORY } from './fixture-paths';
 import { writeOfflineData, writeSynchronizedData } from './populate-phone';
