@@ -28,6 +28,7 @@ export const placeTarget: ImportTarget<SourcePlace, typeof places> = {
     lon: place.lon,
     address: place.address,
     brand: place.brand,
+    searchTerms: place.searchTerms,
     description: place.description,
     phone: place.phone,
     website: place.website,
