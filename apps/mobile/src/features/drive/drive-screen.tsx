@@ -4,10 +4,12 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
-import { EmptyState, Screen, ThemeProvider, useAsyncAction } from '../../ui';
+import { Button, EmptyState, Screen, ThemeProvider, useAsyncAction } from '../../ui';
 import { DriveLayout } from './drive-layout';
 import { useDriveColorScheme } from './use-drive-color-scheme';
 import { useDriveDisplay } from './use-drive-display';
+import { useDriveStop } from './use-drive-stop';
+import { useIsDriveActive } from './use-is-drive-active';
 
 export function DriveScreen() {
   const permission = useStore(useRuntime().location.store, (state) => state.permission);
@@ -40,8 +42,14 @@ function LocationPrompt({ canRequest }: { canRequest: boolean }) {
   const { run: enableLocation } = useAsyncAction(() =>
     canRequest ? location.requestPermission() : platform.links.openAppSettings(),
   );
+  // The permission can be reduced during a drive, whose updates then keep running.
+  const isDriveActive = useIsDriveActive();
+  const stopDrive = useDriveStop();
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      footer={isDriveActive && <Button variant="secondary" label={t('stop')} onPress={stopDrive} />}
+    >
       <EmptyState
         icon={MapPinOff}
         title={t('location.title')}

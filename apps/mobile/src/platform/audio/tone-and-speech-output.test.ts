@@ -57,6 +57,7 @@ test('speaks once after the tone, and ducks music until the speech has ended', a
 
   await playUntil(0.3);
   expect(utterances).toEqual([]);
+  expect(state).toMatchObject({ isSessionActive: true, audioMode: { playsInSilentMode: true } });
   await playUntil(1);
   utterances[0]?.onStart?.();
   await playUntil(6);

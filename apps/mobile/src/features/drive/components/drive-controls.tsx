@@ -1,23 +1,18 @@
-import { router } from 'expo-router';
 import Power from 'lucide-react-native/icons/power';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRuntime } from '../../../hooks/use-runtime';
-import { createThemedStyles, IconButton, SPACING, useAsyncAction } from '../../../ui';
+import { createThemedStyles, IconButton, SPACING } from '../../../ui';
+import { useDriveStop } from '../use-drive-stop';
 import { DriveSettingsSheet } from './drive-settings-sheet';
 import { QuickReportButton } from './quick-report-button';
 
 export function DriveControls() {
   const { t } = useTranslation('drive');
   const styles = useStyles();
-  const { drive } = useRuntime();
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
-  const { run: stopDrive } = useAsyncAction(async () => {
-    await drive.stopDrive();
-    router.dismissTo('/');
-  });
+  const stopDrive = useDriveStop();
 
   return (
     <View style={styles.row}>

@@ -8,7 +8,7 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { useUser } from '../../../hooks/use-user';
 import {
   createThemedStyles,
-  FLOATING_SHADOW,
+  getFloatingStyle,
   LegendKey,
   RADIUS,
   SPACING,
@@ -55,8 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
-    ...FLOATING_SHADOW,
+    ...getFloatingStyle(colors),
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
