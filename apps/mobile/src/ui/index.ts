@@ -6,7 +6,6 @@ export { Chip, ChipRow } from './chip';
 export { ChipGroup } from './chip-group';
 export { ConfirmDialogProvider, useConfirm } from './confirm-dialog';
 export { DateTimeField } from './date-time/date-time-field';
-export { ErrorBoundary } from './error-boundary';
 export { getErrorMessageKey } from './error-message';
 export { Field } from './field';
 export { FONT_FAMILIES, useAppFonts } from './fonts';

@@ -16,7 +16,8 @@ import {
 } from './place-grid';
 import { findKeywordCategories, getSearchWords } from './search-words';
 
-const INITIAL_RADIUS_METERS = 1500;
+/** Each circle costs a statement, so the first is large enough for a page of results in a city. */
+const INITIAL_RADIUS_METERS = { withShops: 1500, withoutShops: 4000 };
 /** Beyond this a search circle covers the country, and the bands no longer narrow the scan. */
 const MAX_BANDED_RADIUS_METERS = 600_000;
 /** A word prefix with more index entries than this is found sooner by scanning outwards. */
@@ -49,14 +50,19 @@ const FLAG_COLUMNS = {
 
 type SqlCondition = [sql: string, ...parameters: SqlValue[]];
 
+function getCategories({ category }: PlaceKeyQuery): readonly PlaceCategory[] {
+  return category ? [category] : PLACE_CATEGORIES;
+}
+
 function formatCategorySql(categories: readonly PlaceCategory[]): string {
   return `category IN (${categories.map((category) => `'${category}'`).join()})`;
 }
 
 function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondition[] {
-  const { category, eventsEndAfterMs, flags = {} } = query;
+  const { eventsEndAfterMs, flags = {} } = query;
+  const categories = getCategories(query);
   const conditions: SqlCondition[] = [
-    [formatCategorySql(category ? [category] : PLACE_CATEGORIES)],
+    [formatCategorySql(categories)],
     eventsEndAfterMs === undefined
       ? ['end_ms IS NULL']
       : ['(end_ms IS NULL OR end_ms > ?)', eventsEndAfterMs],
@@ -66,6 +72,10 @@ function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondi
     boolean | undefined,
   ][]) {
     if (value !== undefined) conditions.push([`${FLAG_COLUMNS[flag]} = ?`, Number(value)]);
+  }
+  // The index reaches a band only through a condition on each column before it.
+  if (flags.isBareCarPark === undefined) {
+    conditions.push([`is_bare_car_park IN (${categories.includes('carpark') ? '0, 1' : '0'})`]);
   }
   for (const word of words) {
     const categorySql = formatCategorySql(findKeywordCategories(word));
@@ -117,7 +127,8 @@ export async function findPlaceKeys(
   query: PlaceKeyQuery,
 ): Promise<number[]> {
   const { origin, limit, order } = query;
-  const words = getSearchWords(query.searchText ?? '');
+  const categories = getCategories(query);
+  const words = query.searchText ? getSearchWords(query.searchText) : [];
   const filterConditions = createFilterConditions(query, words);
   const squaredDistanceSql = formatSquaredDistanceSql(origin);
 
@@ -150,7 +161,9 @@ export async function findPlaceKeys(
     );
 
   // The word index does not list the places that a word matches by their category.
-  const requiredWords = words.filter((word) => findKeywordCategories(word).length === 0);
+  const requiredWords = words.filter(
+    (word) => !findKeywordCategories(word).some((category) => categories.includes(category)),
+  );
   const word = await findSelectiveWord(executor, requiredWords);
   if (word !== null) {
     const wordSql = 'key IN (SELECT key FROM place_words WHERE word >= ? AND word < ?)';
@@ -159,13 +172,13 @@ export async function findPlaceKeys(
   if (order === 'price') return selectKeysWithin(query.radiusMeters);
 
   // A circle that holds `limit` matches holds the nearest ones. Its density predicts the next size.
-  let radiusMeters = Math.min(INITIAL_RADIUS_METERS, query.radiusMeters);
-  for (;;) {
+  let radiusMeters =
+    INITIAL_RADIUS_METERS[categories.includes('shop') ? 'withShops' : 'withoutShops'];
+  // A circle of nearly the final size would only be scanned twice.
+  while (radiusMeters < Math.min(query.radiusMeters, MAX_BANDED_RADIUS_METERS) / 2) {
     const keys = await selectKeysWithin(radiusMeters);
-    if (keys.length === limit || radiusMeters >= query.radiusMeters) return keys;
-    radiusMeters *= 1.3 * Math.min(4, Math.sqrt(limit / keys.length));
-    if (radiusMeters > Math.min(query.radiusMeters, MAX_BANDED_RADIUS_METERS)) {
-      radiusMeters = query.radiusMeters;
-    }
+    if (keys.length === limit) return keys;
+    radiusMeters *= 1.4 * Math.min(6, Math.sqrt(limit / keys.length));
   }
+  return selectKeysWithin(query.radiusMeters);
 }

@@ -45,7 +45,7 @@ const SCHEMA_SQL = `
     end_ms INTEGER -- Set for events only.
   );
   CREATE INDEX places_by_position ON places (
-    category, band, x, y, end_ms, has_discount, has_hours, is_bare_car_park, is_park_and_ride, price, words
+    category, is_bare_car_park, band, x, y, end_ms, has_discount, has_hours, is_park_and_ride, price, words
   );
   CREATE INDEX places_by_end ON places (end_ms) WHERE end_ms IS NOT NULL;
 

@@ -7,36 +7,40 @@ export type EventPlace = Place & { event: EventItem };
 /** The records return as one JSON text, because each row has a high fixed cost on a phone. */
 async function readRecords<TPlace extends Place>(
   executor: SqlExecutor,
-  conditionSql: string,
+  selectionSql: string,
   parameters: SqlValue[],
 ): Promise<TPlace[]> {
   const [row] = await executor.selectRows<{ records: string | null }>(
-    `SELECT group_concat(record) AS records FROM place_records WHERE ${conditionSql}`,
+    `SELECT group_concat(record) AS records FROM place_records ${selectionSql}`,
     parameters,
   );
   return JSON.parse(`[${row?.records ?? ''}]`) as TPlace[];
 }
 
 export async function readPlace(executor: SqlExecutor, id: string): Promise<Place | null> {
-  const [place] = await readRecords(executor, 'id = ?', [id]);
+  const [place] = await readRecords(executor, 'WHERE id = ?', [id]);
   return place ?? null;
 }
 
 /** Returns the places that exist, in no particular order. */
 export function readPlaces(executor: SqlExecutor, ids: readonly string[]): Promise<Place[]> {
-  return readRecords(executor, 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+  return readRecords(executor, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
 }
 
 /** Returns the places in no particular order. */
 export function readPlacesByKeys(executor: SqlExecutor, keys: readonly number[]): Promise<Place[]> {
-  return readRecords(executor, 'key IN (SELECT value FROM json_each(?))', [JSON.stringify(keys)]);
+  return readRecords(executor, 'JOIN json_each(?) ON place_records.key = value', [
+    JSON.stringify(keys),
+  ]);
 }
 
 /** Returns the events and notices that end after `timeMs`, by their start. */
 export async function readEvents(executor: SqlExecutor, timeMs: number): Promise<EventPlace[]> {
   const events = await readRecords<EventPlace>(
     executor,
-    'key IN (SELECT key FROM places WHERE end_ms > ?)',
+    'WHERE key IN (SELECT key FROM places WHERE end_ms > ?)',
     [timeMs],
   );
   return events.sort(
