@@ -81,6 +81,9 @@ test('a planned closure appears only in its period, in Budapest time from any ti
     .getByRole('dialog', { name: 'Leave this page?' })
     .getByRole('button', { name: 'Cancel' })
     .click();
+  await page.context().clearCookies();
+  await submitButton.click();
+  await signInOnWebsite(page, server, 'planner@example.com');
   await page.context().setOffline(true);
   await submitButton.click();
   await expect(page.getByText('The server cannot be reached')).toBeVisible();

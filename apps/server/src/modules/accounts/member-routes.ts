@@ -1,7 +1,7 @@
 import { memberRoutes, type User } from '@guide/core/accounts';
 import { PAGE_SIZE } from '@guide/core/paging';
 import { formatTimestamp } from '@guide/core/time';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
 import { matchSearchWords } from '../../database';
 import { ProblemError, type Router } from '../../http';

@@ -12,7 +12,7 @@ import {
 } from '@guide/core/road-events';
 import { formatTimestamp, HOUR_MS, SECOND_MS, type Clock } from '@guide/core/time';
 import { and, between, desc, eq, gt, ne, sql } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../database';
+import type { Transaction } from '../../database';
 import { ProblemError } from '../../http';
 import type { ServerContext } from '../../server-module';
 import {

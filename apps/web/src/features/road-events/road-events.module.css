@@ -108,9 +108,9 @@
   min-width: 2.5rem;
   height: 2.5rem;
   padding: 0 6px;
-  border: 3px solid var(--mantine-color-danger-filled);
   border-radius: 1.25rem;
-  background: var(--mantine-color-body);
+  background: var(--mantine-color-primary-filled);
+  color: var(--mantine-color-primary-contrast);
   font-weight: 700;
   text-align: center;
 }
