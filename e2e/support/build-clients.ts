@@ -1,17 +1,15 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { REPOSITORY_DIRECTORY, runExpo, SIMULATOR_DIRECTORY } from '@guide/tools/dev';
+import { exportProject, REPOSITORY_DIRECTORY, SIMULATOR_DIRECTORY } from '@guide/tools/dev';
 import { execa } from 'execa';
 
 const WEBSITE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/web');
 export const APP_BUILD_DIRECTORY = path.join(SIMULATOR_DIRECTORY, 'dist');
 export const WEBSITE_BUILD_DIRECTORY = path.join(WEBSITE_DIRECTORY, 'dist');
 
-const MAX_METRO_WORKER_COUNT = 4;
 const NON_SOURCE_NAME_PATTERN = /^(\..*|node_modules|dist|android|ios|test|.*\.test\.tsx?)$/;
-const GENERATED_PATHS = ['apps/mobile/assets/dataset', 'apps/mobile/dev/public'];
+const GENERATED_PATH_PATTERN = /^apps\/mobile\/(assets\/dataset|dev\/public\/(?!index\.html))/;
 
 async function listSourceFiles(directory: string): Promise<string[]> {
   const entries = await readdir(path.join(REPOSITORY_DIRECTORY, directory), {
@@ -19,7 +17,8 @@ async function listSourceFiles(directory: string): Promise<string[]> {
   });
   const filePaths = entries.map(async (entry) => {
     const entryPath = `${directory}/${entry.name}`;
-    if (NON_SOURCE_NAME_PATTERN.test(entry.name) || GENERATED_PATHS.includes(entryPath)) return [];
+    if (NON_SOURCE_NAME_PATTERN.test(entry.name) || GENERATED_PATH_PATTERN.test(entryPath))
+      return [];
     return entry.isDirectory() ? listSourceFiles(entryPath) : [entryPath];
   });
   return (await Promise.all(filePaths)).flat();
@@ -46,10 +45,8 @@ async function buildIfChanged(
 }
 
 export function buildApp(): Promise<void> {
-  // By default, Metro leaves one core idle.
-  const workerOption = `--max-workers=${Math.min(availableParallelism(), MAX_METRO_WORKER_COUNT)}`;
   return buildIfChanged('apps/mobile', APP_BUILD_DIRECTORY, () =>
-    runExpo(SIMULATOR_DIRECTORY, ['export', '--platform', 'web', '--no-minify', workerOption]),
+    exportProject(SIMULATOR_DIRECTORY, ['--platform', 'web', '--no-minify']),
   );
 }
 

@@ -1,6 +1,10 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { execa } from 'execa';
+import { OperatorError } from '@guide/server/data';
+import { execa, type ExecaError } from 'execa';
+
+const MAX_METRO_WORKER_COUNT = 4;
 
 export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 /** The Expo project of the production entry. */
@@ -26,4 +30,18 @@ export function runExpo(
       ...environment,
     },
   });
+}
+
+/** Writes the project's production bundles to its `dist` directory. */
+export async function exportProject(
+  projectDirectory: string,
+  cliArguments: string[],
+): Promise<void> {
+  // By default, Metro leaves one core idle.
+  const workerCount = Math.min(availableParallelism(), MAX_METRO_WORKER_COUNT);
+  await runExpo(projectDirectory, [
+    'export',
+    `--max-workers=${workerCount}`,
+    ...cliArguments,
+  ]).catch(({ message }: ExecaError) => Promise.reject(new OperatorError(message)));
 }

@@ -8,7 +8,7 @@ import { loadDataset, parseDatabaseUrl, runCommand, withDatabase } from '@guide/
 import { createTestDatabase } from '@guide/server/test';
 import { writeBundle } from '../src/bundle/write-bundle';
 import { getDatasetDirectory } from '../test/cached-datasets';
-import { APP_DIRECTORY, runExpo } from './expo-cli';
+import { APP_DIRECTORY, exportProject } from './expo-cli';
 
 const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist');
@@ -83,7 +83,8 @@ await runCommand(async () => {
   else await bundleSampleDataset();
 
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await runExpo(APP_DIRECTORY, ['export', ...platformArguments, '--source-maps']);
+  console.log('Compiling the Android and iOS bundles, which takes a few minutes…');
+  await exportProject(APP_DIRECTORY, [...platformArguments, '--source-maps']);
   for (const platform of PLATFORMS) await checkExport(platform);
   console.log('Both exports hold the dataset, and no dev or test module.');
 });

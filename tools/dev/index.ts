@@ -1,2 +1,2 @@
-export { REPOSITORY_DIRECTORY, runExpo, SIMULATOR_DIRECTORY } from './expo-cli';
+export { exportProject, REPOSITORY_DIRECTORY, SIMULATOR_DIRECTORY } from './expo-cli';
 export { writePublicDirectory } from './public-directory';

@@ -14,8 +14,9 @@ import {
 
 /** Creates the dataset's own database if it is missing, and returns its URL. */
 export async function createDevDatabase(datasetDirectory: string): Promise<string> {
+  const { isSample } = await readDatasetManifest(datasetDirectory);
   // A regenerated first migration cannot be applied to an existing database, whereas a later one can.
-  const identity = [path.resolve(datasetDirectory), listMigrationIds()[0]].join();
+  const identity = [path.resolve(datasetDirectory), isSample, listMigrationIds()[0]].join();
   const name = `guide_dev_${hash('sha256', identity).slice(0, 12)}`;
   await withMaintenanceDatabase(async (database) => {
     if (!(await hasDatabase(database, name)))
@@ -31,6 +32,6 @@ export async function loadDatasetIfChanged(
 ): Promise<void> {
   const { coverage, ...manifest } = await readDatasetManifest(datasetDirectory);
   if (manifest.isSample || !isDeepStrictEqual(manifest, await findLoadedManifest(database))) {
-    await loadDataset(database, datasetDirectory, { clock, allowSample: true });
+    await loadDataset(database, datasetDirectory, { clock, allowSample: true, force: true });
   }
 }
