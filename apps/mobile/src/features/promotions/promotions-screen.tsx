@@ -22,8 +22,8 @@ function useFeedItems() {
   const { origin, isUserPosition } = useSearchOrigin();
   const promotions = useStoredPromotions();
   const placeIds = [...new Set(promotions.map(({ placeId }) => placeId))];
-  const placeQuery = usePlaceQuery(['promoted-places', placeIds], async ({ getPlace }) =>
-    (await Promise.all(placeIds.map(getPlace))).flatMap((place) => place ?? []),
+  const placeQuery = usePlaceQuery(['promoted-places', placeIds], ({ getPlaces }) =>
+    getPlaces(placeIds),
   );
   const storedItems = useMemo(
     () => createFeedItems(promotions, placeQuery.data ?? [], origin),

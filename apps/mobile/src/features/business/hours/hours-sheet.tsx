@@ -76,6 +76,7 @@ export function HoursSheet({ initialSelection, onConfirm, onClose }: HoursSheetP
     <BottomSheet
       isOpen
       title={t('hours.title')}
+      hasUnsavedInput={JSON.stringify(periods) !== JSON.stringify(initialPeriods)}
       onClose={onClose}
       footer={
         <>

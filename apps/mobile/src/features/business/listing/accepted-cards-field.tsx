@@ -1,7 +1,8 @@
+import type { CardProgram } from '@guide/core/club';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { CardProgram } from '@guide/core/club';
 import { Banner, Section, SectionHeading, SwitchRow } from '../../../ui';
+import { CardProgramLogo } from '../../places';
 import type { ListingFormValues } from './listing-form-schema';
 
 export function AcceptedCardsField({ programs }: { programs: readonly CardProgram[] }) {
@@ -14,15 +15,18 @@ export function AcceptedCardsField({ programs }: { programs: readonly CardProgra
   return (
     <>
       <SectionHeading title={t('discount.acceptedCards')} />
-      {programs.map(({ id, name, description }) => (
+      {programs.map((program) => (
         <SwitchRow
-          key={id}
-          title={name}
-          subtitle={description}
-          value={acceptedIds.includes(id)}
+          key={program.id}
+          title={program.name}
+          subtitle={program.description}
+          leading={<CardProgramLogo program={program} />}
+          value={acceptedIds.includes(program.id)}
           onChange={(isAccepted) =>
             onChange(
-              isAccepted ? [...acceptedIds, id] : acceptedIds.filter((otherId) => otherId !== id),
+              isAccepted
+                ? [...acceptedIds, program.id]
+                : acceptedIds.filter((id) => id !== program.id),
             )
           }
         />
