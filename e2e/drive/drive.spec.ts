@@ -1,3 +1,5 @@
+import { offsetCoordinates } from '@guide/core/geo';
+import { createRoadEventClient } from '@guide/server/test';
 import { DEMO_DRIVE, expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 import { createStraightDrive, getSpokenTexts, startDriveMode } from './drive-page';
 
@@ -18,20 +20,30 @@ test('@acceptance-6 a camera is announced once in the background, without a serv
 test('@acceptance-7 a one-directional camera alerts only in its direction', async ({
   app,
   page,
+  server,
 }) => {
-  const camera = POSITIONS.oneWayCamera;
-  const oppositeDrive = createStraightDrive(camera, camera.roadBearing + 180, [-200, 250]);
+  const { street, roadBearing } = POSITIONS.twoWayCamera;
+  const heading = roadBearing + 180;
+  const camera = await createRoadEventClient(server).sendReport({
+    type: 'speedcam',
+    heading,
+    ...offsetCoordinates(POSITIONS.twoWayCamera, roadBearing, 550),
+  });
+  await server.refreshFeeds();
+  const oppositeDrive = createStraightDrive(camera, roadBearing, [-150, 150]);
   await app.launch('/', { position: oppositeDrive[0] });
+  await app.synchronize();
   await startDriveMode(app);
 
   await app.playDrive(oppositeDrive);
+  await expect(page.getByRole('heading', { name: street })).toBeVisible();
   expect(await getSpokenTexts(app)).toEqual([]);
 
-  await app.playDrive(createStraightDrive(camera, camera.roadBearing, [-240, -70]));
-  expect(await getSpokenTexts(app)).toEqual([expect.stringContaining(camera.street)]);
-  await expect(page.getByRole('heading', { name: camera.street })).toBeVisible();
+  await app.advanceClock(20_000);
+  await app.playDrive(createStraightDrive(camera, heading, [-240, -140]));
+  expect(await getSpokenTexts(app)).toEqual([expect.stringContaining(street)]);
   await expect(page.getByRole('group', { name: 'Next alert' })).toHaveText(
-    /\d+\sm.*camera.*Fő utca/,
+    /\d+\sm.*camera.*Andrássy út/,
   );
   await expect(page.getByRole('img', { name: 'Speed limit 50' })).toBeVisible();
   await expectNoSeriousAxeViolations(page);

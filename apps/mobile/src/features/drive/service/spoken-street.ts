@@ -1,7 +1,7 @@
 import type { Language } from '@guide/core/text';
 
 const ROAD_NUMBER_PATTERN = /^([A-Z]{0,2})(\d+)$/;
-/** Access roads have five digits, which no sign shows and no driver knows. */
+/** Access roads have five digits, which take long to say and tell a driver little. */
 const MAX_ROAD_NUMBER_LENGTH = 4;
 
 /** A voice spells these out, or ends the sentence at their full stop. */
