@@ -77,7 +77,9 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
     await synchronizeDevices(device);
 
     const { parking, wallet } = runtime;
-    expect(await runtime.userDatabase.selectRows('SELECT * FROM outbox')).toEqual([]);
+    for (const rowSource of ['outbox', "key_values WHERE key LIKE 'unreadable:%'"]) {
+      expect(await runtime.userDatabase.selectRows(`SELECT * FROM ${rowSource}`)).toEqual([]);
+    }
     expect({
       cards: await readCards(runtime),
       conflicts: wallet.store.getState().conflicts,

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database } from './database';
-import { readValue, writeValue } from './key-value-table';
+import { deleteValue, readValue, writeValue } from './key-value-table';
+import { parseStoredJson } from './stored-json';
 import { createSerialQueue } from './serial-queue';
 
 export interface PersistentStore<TState> {
@@ -10,13 +11,31 @@ export interface PersistentStore<TState> {
   updateState: (change: Partial<TState> | ((state: TState) => Partial<TState>)) => Promise<void>;
 }
 
+/**
+ * An unreadable document is moved to another key and replaced by the defaults. If it failed every
+ * launch instead, the user could only reinstall the app, which deletes their cards.
+ */
+async function loadState<TState>(
+  database: Database,
+  key: string,
+  schema: z.ZodType<TState>,
+): Promise<TState> {
+  const json = await readValue(database, key);
+  if (json === null) return schema.parse({});
+  const state = parseStoredJson(schema, json);
+  if (state !== undefined) return state;
+  await writeValue(database, `unreadable:${key}`, json);
+  await deleteValue(database, key);
+  return schema.parse({});
+}
+
 /** Opens a small JSON document. Every member of `schema` needs a default. */
 export async function openPersistentStore<TState extends object>(
   database: Database,
   key: string,
   schema: z.ZodType<TState>,
 ): Promise<PersistentStore<TState>> {
-  const initialState = schema.parse(JSON.parse((await readValue(database, key)) ?? '{}'));
+  const initialState = await loadState(database, key, schema);
   const store = createStore<TState>(() => initialState);
   const enqueueTask = createSerialQueue();
   return {

@@ -7,7 +7,7 @@ import { createTestDevice } from '../../test/test-device';
 import { createCardContent, PNG_BASE64 } from '../../test/wallet/wallet-test-support';
 import { createAppRuntime, type AppRuntime } from '../runtime/create-app-runtime';
 import { openQueryCache } from '../shell/query-cache';
-import { writeValue } from './key-value-table';
+import { readValue, writeValue } from './key-value-table';
 
 const INSTALLED_BUNDLE = { parkingZones: [createTestZone({ code: 'OLD' })] };
 const UPDATED_BUNDLE = { bundleId: 'update', parkingZones: [createTestZone({ code: 'NEW' })] };
@@ -137,6 +137,8 @@ test.each(['{"clientState":', '{"clientState":{"queries":7}}'])(
   'the damaged query cache %s is reported once and dropped',
   async (json) => {
     const { device, userData } = await createUsedDevice();
+    // The cache library logs the error too.
+    for (const level of ['error', 'warn'] as const) vi.spyOn(console, level).mockReturnValueOnce();
     await writeValue(device.runtime.publicData.database, 'query-cache', json);
 
     await openQueryCache(await device.launchApp());
@@ -146,6 +148,16 @@ test.each(['{"clientState":', '{"clientState":{"queries":7}}'])(
     expect(await readUserData(device.runtime)).toEqual(userData);
   },
 );
+
+test('a damaged settings document is backed up and replaced by the defaults', async () => {
+  const { device, userData } = await createUsedDevice();
+  await writeValue(device.runtime.userDatabase, 'settings', '{"language":7}');
+
+  const runtime = await device.launchApp();
+
+  expect(await readUserData(runtime)).toEqual(userData);
+  expect(await readValue(runtime.userDatabase, 'unreadable:settings')).toBe('{"language":7}');
+});
 
 test.each([
   ['wallet', -1, 'already exists'],

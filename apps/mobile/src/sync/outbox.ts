@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database, SqlExecutor } from '../storage/database';
 import { migrateDatabase } from '../storage/migrate-database';
 import { createSerialQueue } from '../storage/serial-queue';
+import { parseStoredJson } from '../storage/stored-json';
 import type { SessionManager } from './session-manager';
 import { isTransientError, type SyncScheduler } from './sync-scheduler';
 
@@ -87,7 +88,7 @@ async function openQueue<TPayload>(
 ): Promise<OutboxQueue<TPayload>> {
   const store = createStore<OutboxState<TPayload>>(() => ({ entries: [], retryCode: null }));
   const enqueueUpload = createSerialQueue();
-  const parsePayload = (json: string) => operation.payloadSchema.parse(JSON.parse(json));
+  const parsePayload = (json: string) => parseStoredJson(operation.payloadSchema, json);
 
   async function reloadEntries(): Promise<void> {
     const userId = session.getUserId();
@@ -98,8 +99,18 @@ async function openQueue<TPayload>(
     );
     if (userId !== session.getUserId()) return;
     store.setState({
-      entries: rows.map((row) => ({ ...row, payload: parsePayload(row.payload) })),
+      entries: rows.flatMap((row) => {
+        const payload = parsePayload(row.payload);
+        return payload === undefined ? [] : { ...row, payload };
+      }),
     });
+  }
+
+  function rejectEntry(sequence: number, rejectionCode: string): Promise<void> {
+    return userDatabase.runStatement('UPDATE outbox SET rejection_code = ? WHERE sequence = ?', [
+      rejectionCode,
+      sequence,
+    ]);
   }
 
   /** Resolves to `false` when no entry is left. */
@@ -117,18 +128,21 @@ async function openQueue<TPayload>(
 
     // A replacement written during the request has a new sequence, so these statements keep it.
     const { sequence, userId } = row;
+    const payload = parsePayload(row.payload);
+    if (payload === undefined) {
+      // The error is reported once, and the next poll continues with the following entry.
+      await rejectEntry(sequence, 'unreadable-payload');
+      throw new Error(`Outbox entry ${sequence} does not match the schema of "${operation.type}"`);
+    }
     try {
-      await operation.sendPayload(parsePayload(row.payload), {
+      await operation.sendPayload(payload, {
         api: session.createUserApi(userId),
         userId,
       });
       await userDatabase.runStatement('DELETE FROM outbox WHERE sequence = ?', [sequence]);
     } catch (error) {
       if (!(error instanceof ApiError) || isTransientError(error)) throw error;
-      await userDatabase.runStatement('UPDATE outbox SET rejection_code = ? WHERE sequence = ?', [
-        error.problem.code,
-        sequence,
-      ]);
+      await rejectEntry(sequence, error.problem.code);
     }
     return true;
   }

@@ -1,6 +1,7 @@
 export interface PickedDocument {
   fileName: string;
   sizeBytes: number;
+  /** Can be called once. */
   readBytes(): Promise<Uint8Array>;
 }
 

@@ -9,7 +9,9 @@ export function createExpoDocumentExchange(): DocumentExchange {
       const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
       if (!asset) return null;
       const file = new File(asset.uri);
-      return { fileName: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+      // `file` is the picker's copy in the cache, which can be large and holds private data.
+      const readBytes = () => file.bytes().finally(() => file.delete());
+      return { fileName: asset.name, sizeBytes: file.size, readBytes };
     },
     async shareDocument({ fileName, mediaType, bytes }) {
       // The receiving app can read the file after the sheet has closed, so the next share deletes it.

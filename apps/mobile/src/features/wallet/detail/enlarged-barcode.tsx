@@ -21,7 +21,7 @@ export function EnlargedBarcode({ card, onClose }: { card: CardContent; onClose:
     >
       <ThemeProvider colorScheme="light">
         <View style={styles.screen}>
-          <View style={styles.rotation}>
+          <View style={[styles.rotation, { width: panelWidth }]}>
             <BarcodePanel card={card} size="full" width={panelWidth} />
           </View>
           <IconButton

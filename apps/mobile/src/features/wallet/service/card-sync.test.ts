@@ -114,6 +114,22 @@ test('a rejected photo blocks neither its card nor later ones', async () => {
   expect(device.runtime.wallet.uploads.getState().entries).toEqual([]);
 });
 
+test('an unreadable outbox entry blocks neither the launch nor later entries', async () => {
+  const email = createEmail();
+  const device = await launchDevice(email);
+  const { userDatabase, session } = device.runtime;
+  await userDatabase.runStatement(
+    "INSERT INTO outbox (user_id, type, id, payload) VALUES (?, 'card', 'damaged', '{')",
+    [session.getUserId()],
+  );
+
+  await device.launchApp();
+  await addCard(device, 'Later');
+
+  expect(device.reportedErrors.splice(0)).toHaveLength(1);
+  expect(await listNames(await launchDevice(email))).toEqual(['Later']);
+});
+
 test('a photo that always times out keeps its card pending, and delays no card', async () => {
   const email = createEmail();
   const device = createTestDevice({
