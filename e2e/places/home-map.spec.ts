@@ -22,6 +22,20 @@ test('pins and lists work on a first launch without the server or its tiles', as
   await expectRowsSortedByDistance(page);
 });
 
+test('the home screen lists nearby places when no map can be shown', async ({
+  app,
+  page,
+  pageErrors,
+}) => {
+  await page.addInitScript('HTMLCanvasElement.prototype.getContext = () => null');
+  await app.launch('/', { position: POSITIONS.insideZoneZ1 });
+
+  await expectRowsSortedByDistance(page);
+  await expect(page.getByRole('button', { name: 'Drive mode' })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  expect(pageErrors.splice(0)).toContainEqual(expect.stringContaining('WebGL'));
+});
+
 test('a cluster zooms in, and lists the places that share one position', async ({
   app,
   page,

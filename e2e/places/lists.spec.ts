@@ -15,9 +15,12 @@ test('pharmacies are sorted by distance, and Call opens the dialer @acceptance-9
   page,
 }) => {
   await app.launch('/discover', { position });
+  await expect(page.getByRole('button', { name: /^Pharmacies \d/ })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
   await page.getByRole('button', { name: 'Pharmacies' }).click();
   await expect(page.getByRole('button', { name: 'Aranymozsár Patika' })).toBeVisible();
   await expectRowsSortedByDistance(page);
+  await expectNoSeriousAxeViolations(page);
 
   await page.getByRole('searchbox').fill('ORANGYAL ugy');
   await expect(getPlaceRows(page)).toHaveText([/Őrangyal Ügyeleti Gyógyszertár.*Open 24 hours/]);
@@ -49,13 +52,14 @@ test('the car park finder sorts by price, filters and explains a discount', asyn
   page,
 }) => {
   await app.launch('/car-parks', { position });
-  await page.getByRole('checkbox', { name: 'Cheapest first' }).click();
+  await page.getByRole('checkbox', { name: 'By price' }).click();
   await expect.poll(async () => (await readRowTexts(page))[0]).toMatch(/^Budaörsi úti P\+R.*Free/);
 
   await page.getByRole('checkbox', { name: 'Discount' }).click();
   await expect
     .poll(() => readRowTexts(page))
     .toEqual([expect.stringContaining('595 Ft/h'), expect.stringContaining('765 Ft/h')]);
+  await expectNoSeriousAxeViolations(page);
 
   await page.getByRole('button', { name: 'Show map' }).click();
   await page.getByRole('button', { name: 'Operanegyed Parkolóház', exact: true }).click();
@@ -63,19 +67,22 @@ test('the car park finder sorts by price, filters and explains a discount', asyn
   await expect(page.getByText('Fizetéskor mutasd fel a klubkártyádat.')).toBeVisible();
 });
 
-test('shops are filtered by opening hours and by the cards in the wallet', async ({
+test('a search across categories is filtered by opening hours and by the cards in the wallet', async ({
   app,
   page,
   server,
 }) => {
   await publishPlaces(server, [
-    { category: 'shop', name: 'Próba Nonstop', hours: '24/7' },
+    { category: 'pharmacy', name: 'Próba Nonstop', hours: '24/7' },
     { category: 'shop', name: 'Próba Tulipán', hours: 'closed' },
     { category: 'shop', name: 'Próba Ismeretlen', hours: 'hívjon minket' },
   ]);
-  await app.launch('/categories/shop', { position });
+  await app.launch('/search', { position });
+  await page.getByRole('searchbox').fill('patika proba');
+  await expect(getPlaceRows(page)).toHaveText([/Próba Nonstop/]);
   await page.getByRole('searchbox').fill('proba');
   await expect(getPlaceRows(page)).toHaveCount(3);
+  await expectNoSeriousAxeViolations(page);
 
   await page.getByRole('checkbox', { name: 'Open now' }).click();
   await expect(getPlaceRows(page)).toHaveText([/Próba Nonstop.*Near Hajós utca, Budapest/]);
@@ -125,6 +132,7 @@ test('the cycling feed shows its events and notices until they end', async ({
   await app.launch('/cycling', { position, network: { mode: 'offline' } });
   await expect(page.getByRole('button', { name: 'Duna-parti túra' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Borfesztivál' })).toBeHidden();
+  await expectNoSeriousAxeViolations(page);
 
   await app.setForeground(false);
   await app.advanceClock(2 * DAY_MS);

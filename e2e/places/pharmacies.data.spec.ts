@@ -4,7 +4,7 @@ import { DATASET_FILE_NAMES, type SourcePlace } from '@guide/core/dataset';
 import { BUDAPEST_CENTER, getDistanceMeters } from '@guide/core/geo';
 import { getDatasetDirectory } from '@guide/tools/test';
 import { expect, test } from '../fixtures';
-import { expectRowsSortedByDistance, readRowTexts } from './place-helpers';
+import { expectRowsSortedByDistance, getPlaceRows, readRowTexts } from './place-helpers';
 
 test('the map leads to the real pharmacies nearest to the centre of Budapest', async ({
   app,
@@ -27,4 +27,8 @@ test('the map leads to the real pharmacies nearest to the centre of Budapest', a
   expect((await readRowTexts(page)).slice(0, 5)).toEqual(
     nearestPharmacies.map(({ name }) => expect.stringContaining(name)),
   );
+
+  // This pharmacy has no address in OpenStreetMap.
+  await page.getByRole('searchbox').fill('szofia utca');
+  await expect(getPlaceRows(page)).toHaveText([/Oktogon Patika.*Near Szófia utca, Budapest/]);
 });

@@ -1,5 +1,5 @@
 import { moderationRoutes } from '@guide/core/moderation';
-import { expect, test } from '../fixtures';
+import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
 import { publishPlaces } from './place-helpers';
 
 test('a wrong info report written offline reaches the moderators', async ({
@@ -15,6 +15,10 @@ test('a wrong info report written offline reaches the moderators', async ({
   await app.setNetwork('offline');
 
   await page.getByRole('textbox', { name: 'What is wrong?' }).fill('Leszerelték.');
+  await expectNoSeriousAxeViolations(page);
+  // A keyboard leaves about this much of a small phone.
+  await page.setViewportSize({ width: 360, height: 295 });
+  await expect(page.getByText('For example, the right')).toBeInViewport({ ratio: 1 });
   await page.getByLabel(/back/i).filter({ visible: true }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.getByRole('button', { name: 'Send report' }).click();

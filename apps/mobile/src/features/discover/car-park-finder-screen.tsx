@@ -35,7 +35,7 @@ export function CarParkFinderScreen() {
     >
       <PlaceSearchBar
         search={search}
-        filters={['parkAndRide', 'openNow', 'discount']}
+        filters={['discount', 'parkAndRide', 'openNow']}
         leadingChip={
           !isMapShown && (
             <Chip

@@ -11,6 +11,7 @@ import {
   arrangeRoadEventPins,
   createPlacePoint,
   getPaddedBounds,
+  omitCoveredCounts,
   readPlacePoints,
 } from './clustering/map-pins';
 
@@ -79,7 +80,7 @@ export function useMapPins(
       label: getPlaceName(place, t),
     }));
     const layers = [
-      ['places', placePins.clusters],
+      ['places', omitCoveredCounts(region, placePins.clusters, eventPins)],
       ['roadEvents', eventPins.clusters],
     ] as const;
     return {

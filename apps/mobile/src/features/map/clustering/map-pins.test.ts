@@ -4,7 +4,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createTestPlace, TEST_ORIGIN } from '../../../../test/test-places';
 import type { MapMarker, MapRegion } from '../../../platform/map/map-component';
-import { arrangePlacePins, arrangeRoadEventPins, createPlacePoint } from './map-pins';
+import {
+  arrangePlacePins,
+  arrangeRoadEventPins,
+  createPlacePoint,
+  omitCoveredCounts,
+} from './map-pins';
 
 const CAMERA_MARKER: MapMarker = {
   ...TEST_ORIGIN,
@@ -79,6 +84,19 @@ describe('arrangeRoadEventPins', () => {
       items: markers,
       clusters: [],
     });
+  });
+
+  it('displaces only the plain counts that an event would cover', () => {
+    const region = createRegion(13);
+    const visibleClusters = [
+      { ...TEST_ORIGIN, count: 2, kind: 'place:atm' as const },
+      { ...offsetCoordinates(TEST_ORIGIN, 90, 500), count: 3 },
+    ];
+    const clusters = [{ ...TEST_ORIGIN, count: 4 }, ...visibleClusters];
+
+    expect(omitCoveredCounts(region, clusters, arrangeRoadEventPins(region, markers))).toEqual(
+      visibleClusters,
+    );
   });
 
   it('merges events under an event key in a view of the country', () => {

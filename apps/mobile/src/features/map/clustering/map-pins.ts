@@ -1,7 +1,7 @@
-import { containsCoordinates, type BoundingBox } from '@guide/core/geo';
+import { containsCoordinates, getBoundingBox, type BoundingBox } from '@guide/core/geo';
 import type { Place, PlaceCategory } from '@guide/core/places';
 import type { MapCluster, MapMarker, MapRegion } from '../../../platform/map/map-component';
-import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
+import { getLonDegreesPerDp, getMetersPerDp } from '../../../platform/map/map-geometry';
 import { MARKER_TOUCH_SIZE } from '../../../platform/map/marker-appearance';
 import type { PlacesService } from '../../places/runtime';
 import { clusterPoints, type WeightedPoint } from './cluster-points';
@@ -11,6 +11,7 @@ export const STREET_ZOOM = 15;
 /** From this zoom on, every road event has a pin of its own. */
 const UNCLUSTERED_EVENT_ZOOM = 12;
 const CLUSTER_RADIUS_DP = { street: MARKER_TOUCH_SIZE, overview: 72 };
+const EVENT_CLEARANCE_DP = 34;
 /** Pins just outside the view are ready when a pan reveals them. */
 const VIEW_MARGIN_DP = 48;
 
@@ -98,4 +99,19 @@ export function arrangeRoadEventPins(
       ? clusterPoints(points, zoom, CLUSTER_RADIUS_DP.overview)
       : points,
   );
+}
+
+/** Omits each plain count that a road event would partly cover. */
+export function omitCoveredCounts(
+  region: MapRegion,
+  clusters: MapPins<Place>['clusters'],
+  eventPins: MapPins<MapMarker>,
+): MapPins<Place>['clusters'] {
+  const eventPositions = [...eventPins.items, ...eventPins.clusters];
+  const clearanceMeters = getMetersPerDp(region) * EVENT_CLEARANCE_DP;
+  return clusters.filter((cluster) => {
+    if (cluster.kind) return true;
+    const bounds = getBoundingBox(cluster, clearanceMeters);
+    return !eventPositions.some((position) => containsCoordinates(bounds, position));
+  });
 }

@@ -20,8 +20,10 @@ import { findKeywordCategories, getSearchWords } from './search-words';
 const INITIAL_RADIUS_METERS = { withShops: 1500, withoutShops: 4000 };
 /** Beyond this a search circle covers the country, and the bands no longer narrow the scan. */
 const MAX_BANDED_RADIUS_METERS = 600_000;
-/** A word prefix with more index entries than this is found sooner by scanning outwards. */
-const MAX_WORD_MATCH_COUNT = 4000;
+/** A word prefix with more index entries than this is usually found sooner by scanning outwards. */
+const MAX_WORD_MATCH_COUNT = 3000;
+/** The same limit once a circle has held no match, as with the name of a distant city. */
+const MAX_DISTANT_WORD_MATCH_COUNT = 10_000;
 const LAST_CHARACTER = '\uffff';
 
 export interface PlaceKeyQuery {
@@ -107,18 +109,22 @@ function formatSquaredDistanceSql(origin: Coordinates): string {
   return `(y - ${y}) * (y - ${y}) + (x - ${x}) * (x - ${x}) * (${xWeight} + (y - ${y}) * ${xWeightSlope})`;
 }
 
-/** Returns the word that begins the fewest index entries, if reading all of them is cheap. */
-async function findSelectiveWord(executor: SqlExecutor, words: string[]): Promise<string | null> {
+/** Returns the word that begins the fewest index entries, if they are below `maxMatchCount`. */
+async function findSelectiveWord(
+  executor: SqlExecutor,
+  words: string[],
+  maxMatchCount: number,
+): Promise<string | null> {
   if (words.length === 0) return null;
   const [row] = await executor.selectRows<{ prefix: string; matchCount: number }>(
     `SELECT value AS prefix, (
        SELECT count(*) FROM (
-         SELECT 1 FROM place_words WHERE word >= value AND word < value || ? LIMIT ${MAX_WORD_MATCH_COUNT})
+         SELECT 1 FROM place_words WHERE word >= value AND word < value || ? LIMIT ${maxMatchCount})
      ) AS matchCount
      FROM json_each(?) ORDER BY matchCount LIMIT 1`,
     [LAST_CHARACTER, JSON.stringify(words)],
   );
-  return row && row.matchCount < MAX_WORD_MATCH_COUNT ? row.prefix : null;
+  return row && row.matchCount < maxMatchCount ? row.prefix : null;
 }
 
 /** Returns the keys of the first `limit` matching places, in the requested order. */
@@ -164,11 +170,16 @@ export async function findPlaceKeys(
   const requiredWords = words.filter(
     (word) => !findKeywordCategories(word).some((category) => categories.includes(category)),
   );
-  const word = await findSelectiveWord(executor, requiredWords);
-  if (word !== null) {
+
+  async function selectKeysByWord(maxMatchCount: number): Promise<number[] | null> {
+    const word = await findSelectiveWord(executor, requiredWords, maxMatchCount);
+    if (word === null) return null;
     const wordSql = 'key IN (SELECT key FROM place_words WHERE word >= ? AND word < ?)';
     return selectKeys('NOT INDEXED', [wordSql, word, word + LAST_CHARACTER], query.radiusMeters);
   }
+
+  const rareWordKeys = await selectKeysByWord(MAX_WORD_MATCH_COUNT);
+  if (rareWordKeys) return rareWordKeys;
   if (order === 'price') return selectKeysWithin(query.radiusMeters);
 
   // A circle that holds `limit` matches holds the nearest ones. Its density predicts the next size.
@@ -178,6 +189,8 @@ export async function findPlaceKeys(
   while (radiusMeters < Math.min(query.radiusMeters, MAX_BANDED_RADIUS_METERS) / 2) {
     const keys = await selectKeysWithin(radiusMeters);
     if (keys.length === limit) return keys;
+    const distantKeys = keys.length === 0 && (await selectKeysByWord(MAX_DISTANT_WORD_MATCH_COUNT));
+    if (distantKeys) return distantKeys;
     radiusMeters *= 1.4 * Math.min(6, Math.sqrt(limit / keys.length));
   }
   return selectKeysWithin(query.radiusMeters);

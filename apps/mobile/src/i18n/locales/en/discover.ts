@@ -5,7 +5,7 @@ export const discover = {
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
   carParks: {
-    cheapest: 'Cheapest first',
+    cheapest: 'By price',
     showMap: 'Show map',
     showList: 'Show list',
   },
