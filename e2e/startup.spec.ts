@@ -44,10 +44,8 @@ test('the first screen opens while the street file and the server hang', async (
 
 test('a second tab waits until the first one closes', async ({ app, page }) => {
   await app.launch('/discover');
-  const [secondPage] = await Promise.all([
-    page.context().newPage(),
-    expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible(),
-  ]);
+  await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
+  const secondPage = await page.context().newPage();
   await secondPage.goto(page.url());
   await expect(secondPage.locator('body')).toHaveClass('locked');
 

@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 
-test.use({ viewport: { width: 1280, height: 860 }, hasDemoContent: true });
+test.use({ viewport: { width: 1280, height: 860 } });
 
 test('on real streets, the demo drive passes a real camera', async ({ app, page }) => {
   await app.launch();

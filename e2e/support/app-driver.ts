@@ -21,7 +21,8 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 export function createAppDriver(page: Page, { server, getAppUrl }: Backend) {
   function setState<TName extends StoreName>(name: TName, state: Partial<StoreState<TName>>) {
     return page.evaluate(
-      ({ name, state }) => window.simulator!.stores[name].setState(state as object),
+      ({ name, state }) =>
+        (window.simulator!.stores[name].setState as (state: object) => void)(state),
       { name, state },
     );
   }

@@ -95,7 +95,7 @@ async function runServices(): Promise<void> {
       links: [
         { label: 'Website', url: website.url },
         { label: 'Back office', url: backOfficeUrl },
-        { label: 'Inbox', url: inboxUrl },
+        { label: 'Sign-in codes', url: inboxUrl },
       ],
       demoEmails: Object.values(DEMO_EMAILS),
     });

@@ -1,3 +1,4 @@
+import { createFakeStreetLookup } from '@guide/streets/test';
 import { describe, expect, it } from 'vitest';
 import { createCameraCollector } from './camera-collector';
 import type { OsmTags, Position } from './osm-feature';
@@ -130,7 +131,7 @@ describe('camera heading', () => {
     for (const [oneway, coordinates] of roads) {
       collector.addRoad(extractRoad({ highway: 'primary', oneway }, coordinates)!);
     }
-    expect(collector.listCameras({ findStreet: () => null })).toMatchObject([
+    expect(collector.listCameras(createFakeStreetLookup(null))).toMatchObject([
       { heading: expectedHeading },
     ]);
   });
@@ -141,7 +142,7 @@ it.each([
   [{ 'name:en': 'Lion Pharmacy', 'addr:street': 'Fő tér' }, 'Lion Pharmacy Szeged'],
   [{ 'addr:city': 'Szeged', 'addr:street': 'Fő tér' }, undefined],
 ])('makes a place with %j searchable by %j', (tags, expectedTerms) => {
-  const streetLookup = { findStreet: () => ({ name: 'Király utca', settlement: 'Szeged' }) };
+  const streetLookup = createFakeStreetLookup({ name: 'Király utca', settlement: 'Szeged' });
   const places = extractPlaces({
     id: 'node/1',
     tags: { amenity: 'pharmacy', ...tags },

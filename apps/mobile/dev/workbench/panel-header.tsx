@@ -7,7 +7,7 @@ export function PanelHeader({ simulator: { settings } }: PanelProps) {
       <img src="/icon.png" alt="" />
       <div>
         <h1>Traffic Guide simulator</h1>
-        <p className="hint">The app’s own screens and server, on a simulated phone.</p>
+        <p className="hint">The real app and server, on a simulated phone.</p>
       </div>
       <nav className="actions">
         {links.map(({ label, url }) => (
@@ -16,11 +16,7 @@ export function PanelHeader({ simulator: { settings } }: PanelProps) {
           </a>
         ))}
       </nav>
-      {demoEmails.length > 0 && (
-        <p className="hint">
-          Sign in with any address, or as {demoEmails.join(', ')}. Codes arrive in the inbox.
-        </p>
-      )}
+      {demoEmails.length > 0 && <p className="hint">Demo accounts: {demoEmails.join(', ')}</p>}
     </header>
   );
 }
