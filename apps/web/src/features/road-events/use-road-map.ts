@@ -11,6 +11,8 @@ import { parseLocalDateTime } from '../../ui';
 import { createEventListQuery } from './queries';
 import { useCurrentTimeMs } from './use-current-time';
 
+const STREET_COLLATOR = new Intl.Collator('hu');
+
 interface EventFilter {
   /** Empty means every type. */
   types: string[];
@@ -33,6 +35,16 @@ export function formatEventFilter({ types, localDateTime }: EventFilter): string
   return createSearchParams({ type: types, at: localDateTime ?? [] }).toString();
 }
 
+/** Orders reports by age, then fixed cameras by street, with the unnamed ones last. */
+function compareEvents(first: RoadEvent, second: RoadEvent): number {
+  if (first.isFixed !== second.isFixed) return first.isFixed ? 1 : -1;
+  if (!first.isFixed) return Date.parse(second.validFrom) - Date.parse(first.validFrom);
+  return (
+    Number(!first.street) - Number(!second.street) ||
+    STREET_COLLATOR.compare(first.street, second.street)
+  );
+}
+
 /** Owns the filter and its events. The layout calls it, so both survive a change of panel. */
 export function useRoadMapState() {
   const [searchParams] = useSearchParams();
@@ -53,11 +65,7 @@ export function useRoadMapState() {
         ...event,
         isStale: isLive && isRoadEventStale(event, nowMs, dataUpdatedAt),
       }))
-      .sort(
-        (first, second) =>
-          Number(first.isFixed) - Number(second.isFixed) ||
-          Date.parse(second.validFrom) - Date.parse(first.validFrom),
-      );
+      .sort(compareEvents);
   }, [data, dataUpdatedAt, filter.types, isFilterValid, isLive, nowMs]);
 
   return { filter, setFilter, isLive, isFilterValid, query, events, nowMs };
