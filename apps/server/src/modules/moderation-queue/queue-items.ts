@@ -1,4 +1,4 @@
-import type { QueueItem } from '@guide/core/moderation';
+import type { QueueItem, SubmissionType } from '@guide/core/moderation';
 import { PAGE_SIZE } from '@guide/core/paging';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { SqlExecutor } from '../../database';
@@ -11,10 +11,20 @@ import { places } from '../places/tables';
 import { convertToPrivateRoadEvent } from '../road-events';
 import { roadEvents, type RoadEventRow } from '../road-events/tables';
 
-/** Leaves out the votes, which keep arriving while a moderator reads the item. */
-function getRoadEventVersion(event: RoadEventRow): string {
+/** Votes keep arriving while a moderator reads, so only those against a retirement count. */
+function getRoadEventVersion(event: RoadEventRow, reviewType: SubmissionType): string {
   const { type, lat, lon, heading, speedLimit, note, requestedValidTo } = event;
-  return computeVersion([type, lat, lon, heading, speedLimit, note, requestedValidTo]);
+  const confirmations = reviewType === 'goneCamera' ? event.confirmations : null;
+  return computeVersion([
+    type,
+    lat,
+    lon,
+    heading,
+    speedLimit,
+    note,
+    requestedValidTo,
+    confirmations,
+  ]);
 }
 
 /** Lists one page of pending items, oldest first. `condition` can refer to the author in `users`. */
@@ -50,7 +60,7 @@ export async function listQueueItems(
       version: computeVersion([
         content,
         placeRow && getPlaceVersion(placeRow),
-        eventRow && getRoadEventVersion(eventRow),
+        eventRow && getRoadEventVersion(eventRow, content.type),
       ]),
     };
   });
