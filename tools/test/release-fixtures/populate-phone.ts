@@ -7,6 +7,10 @@ import { createImage, createListing } from '@guide/server/test';
 
 const photoBase64 = (await createImage().jpeg().toBuffer()).toString('base64');
 
+export function writeGuestData(runtime: AppRuntime): Promise<void> {
+  return runtime.notificationPreferences.setTopicEnabled('police', false);
+}
+
 /** Resolves to the id of a card. */
 export async function writeSynchronizedData(runtime: AppRuntime): Promise<string> {
   const { wallet, parking } = runtime;

@@ -20,7 +20,7 @@ import { buildDataset } from '../../src/dataset/build-dataset';
 import { replaceDirectory } from '../../src/replace-directory';
 import { dumpServerDatabase, dumpUserDatabase } from './dump-databases';
 import { getFixturePaths, MEMBER_EMAIL, RELEASES_DIRECTORY } from './fixture-paths';
-import { writeOfflineData, writeSynchronizedData } from './populate-phone';
+import { writeGuestData, writeOfflineData, writeSynchronizedData } from './populate-phone';
 
 type Phone = Awaited<ReturnType<typeof startPhone>>;
 
@@ -54,6 +54,7 @@ async function startPhone({ url, clock, inbox }: TestServer, directory: string) 
     dataset: createTestDataset(directory, {}, clock.getTimeMs()),
     reportError: console.error,
   });
+  await writeGuestData(runtime);
   await runtime.account.requestSignInCode(MEMBER_EMAIL);
   await runtime.account.signIn(MEMBER_EMAIL, await inbox.readSignInCode(MEMBER_EMAIL));
   return { runtime, network, documents: services.documents };

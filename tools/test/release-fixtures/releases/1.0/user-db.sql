@@ -5,11 +5,12 @@ INSERT INTO schema_versions VALUES ('parking', 1);
 INSERT INTO schema_versions VALUES ('submission_photos', 1);
 INSERT INTO schema_versions VALUES ('wallet', 1);
 CREATE TABLE key_values (key TEXT PRIMARY KEY, value TEXT NOT NULL);
-INSERT INTO key_values VALUES ('device-id', '11710e76-8ad6-47d0-886d-c507e9bf9f63');
-INSERT INTO key_values VALUES ('session', '{"user":{"id":"a9c1af04-fc68-4383-a592-f7975c18437b","email":"driver@example.com","displayName":"","role":"member","language":"en","createdAt":"2027-03-10T09:00:00.000Z"},"isExpired":false}');
-INSERT INTO key_values VALUES ('vehicles', '{"guestVehicles":[],"vehiclesByUserId":{"a9c1af04-fc68-4383-a592-f7975c18437b":[{"id":"e854d4f4-6853-4eb9-b24a-1f25aa5d4e90","plate":"ABC123","label":""}]}}');
-INSERT INTO key_values VALUES ('notification-preferences', '{"userId":"a9c1af04-fc68-4383-a592-f7975c18437b","preferences":{"promoCategories":["fashion"],"roadTypes":["speedcam","superSpeedcam","police","authorityCheck","accident","closure"],"revision":1}}');
-INSERT INTO key_values VALUES ('settings', '{"language":"hu","alertedRoadEventTypes":["speedcam","superSpeedcam","police","authorityCheck","accident","closure"]}');
+INSERT INTO key_values VALUES ('device-id', 'ae316683-4f9b-4444-a96e-138076bd910c');
+INSERT INTO key_values VALUES ('guest-preferences', '{"preferences":{"promoCategories":[],"roadTypes":["speedcam","superSpeedcam","authorityCheck","accident","closure"],"revision":0}}');
+INSERT INTO key_values VALUES ('session', '{"user":{"id":"86c8af96-8734-40a5-93fc-7df59cfdf2a4","email":"driver@example.com","displayName":"","role":"member","language":"en","createdAt":"2027-03-10T09:00:00.000Z"},"isExpired":false}');
+INSERT INTO key_values VALUES ('vehicles', '{"guestVehicles":[],"vehiclesByUserId":{"86c8af96-8734-40a5-93fc-7df59cfdf2a4":[{"id":"290f009d-97c7-4f2a-ad45-8feb7f6c90a3","plate":"ABC123","label":""}]}}');
+INSERT INTO key_values VALUES ('notification-preferences', '{"userId":"86c8af96-8734-40a5-93fc-7df59cfdf2a4","preferences":{"promoCategories":["fashion"],"roadTypes":["speedcam","superSpeedcam","authorityCheck","accident","closure"],"revision":2}}');
+INSERT INTO key_values VALUES ('settings', '{"language":"hu","alertedRoadEventTypes":["speedcam","superSpeedcam","authorityCheck","accident","closure"]}');
 INSERT INTO key_values VALUES ('drive-settings', '{"nightMode":"on","isBuiltUpModeEnabled":true,"isVoiceEnabled":true,"isOverspeedWarningEnabled":false}');
 INSERT INTO key_values VALUES ('parking', '{"carrier":"30","hasOpenedAlarmSettings":false}');
 CREATE TABLE outbox (
@@ -21,16 +22,16 @@ CREATE TABLE outbox (
     rejection_code TEXT,
     UNIQUE (user_id, type, id)
   );
-INSERT INTO outbox VALUES (18, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'card-photo', 'e0032f73-8d6c-49b9-b392-440bdae9a213', '{"id":"e0032f73-8d6c-49b9-b392-440bdae9a213","photoId":"a8276d19-d2a1-4e72-93e3-4b674b0fbf52"}', NULL);
-INSERT INTO outbox VALUES (20, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'profile-change', 'language', '{"language":"hu"}', NULL);
-INSERT INTO outbox VALUES (21, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'profile-change', 'displayName', '{"displayName":"Minta Ödön"}', NULL);
-INSERT INTO outbox VALUES (22, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'vehicle', '649cf427-c355-48ab-9f73-a140f430330b', '{"id":"649cf427-c355-48ab-9f73-a140f430330b","vehicle":{"plate":"AABB123","label":""}}', NULL);
-INSERT INTO outbox VALUES (25, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'parking-session', '7ce5b532-6054-45d6-a9b2-58f6ae7c1bcb', '{"record":{"id":"7ce5b532-6054-45d6-a9b2-58f6ae7c1bcb","version":2,"state":"active","plate":"AABB123","zoneCode":"Z1","city":"Budapest","smsNumber":"+12025550101","startAt":"2027-03-10T09:01:00.000Z","plannedEndAt":"2027-03-10T11:01:00.000Z","endAt":null,"costEstimate":0,"isStartConfirmed":false,"isStopAutomatic":true},"deviceId":"11710e76-8ad6-47d0-886d-c507e9bf9f63"}', NULL);
-INSERT INTO outbox VALUES (26, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'preference-change', 'sport', '{"topic":"sport","isEnabled":true,"deviceId":"11710e76-8ad6-47d0-886d-c507e9bf9f63","baseRevision":1}', NULL);
-INSERT INTO outbox VALUES (27, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'road-event-report', '2fdb04a9-09d2-4fa9-9b59-f7ac56bca32e', '{"id":"2fdb04a9-09d2-4fa9-9b59-f7ac56bca32e","type":"police","lat":47.5,"lon":19.05,"observedAt":"2027-03-10T09:01:00.000Z"}', NULL);
-INSERT INTO outbox VALUES (28, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'road-event-vote', '64bcf984-279d-4363-bd6f-45f105f88e13', '{"observedAt":"2027-03-10T09:01:00.000Z","voteType":"confirm","eventId":"64bcf984-279d-4363-bd6f-45f105f88e13"}', NULL);
-INSERT INTO outbox VALUES (29, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'submission', 'ef82d1a9-c088-4957-82c4-e0b5836af48b', '{"id":"ef82d1a9-c088-4957-82c4-e0b5836af48b","content":{"type":"listing","listing":{"category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","description":"","phone":"","website":"","email":"","hours":"","photos":["dd09e035-fc07-40a8-839a-c53b968caaf0"],"discountText":"","acceptedCardProgramIds":[]}},"title":"Fűzfa Divat","createdAt":"2027-03-10T09:01:00.000Z"}', NULL);
-INSERT INTO outbox VALUES (30, 'a9c1af04-fc68-4383-a592-f7975c18437b', 'card', '5aa5b328-5137-4cf9-bd3b-f92b676f7051', '"5aa5b328-5137-4cf9-bd3b-f92b676f7051"', NULL);
+INSERT INTO outbox VALUES (19, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'card-photo', '9bd10467-9ced-4e1a-8b30-9b4cedc51f7e', '{"id":"9bd10467-9ced-4e1a-8b30-9b4cedc51f7e","photoId":"83213ab8-52f5-4157-87a7-1db09d619f08"}', NULL);
+INSERT INTO outbox VALUES (21, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'profile-change', 'language', '{"language":"hu"}', NULL);
+INSERT INTO outbox VALUES (22, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'profile-change', 'displayName', '{"displayName":"Minta Ödön"}', NULL);
+INSERT INTO outbox VALUES (23, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'vehicle', 'ec6d8cb7-318e-492a-bd19-38f4259e8e69', '{"id":"ec6d8cb7-318e-492a-bd19-38f4259e8e69","vehicle":{"plate":"AABB123","label":""}}', NULL);
+INSERT INTO outbox VALUES (26, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'parking-session', '320a67e8-a7e9-46a3-98fb-d868c8dc3587', '{"record":{"id":"320a67e8-a7e9-46a3-98fb-d868c8dc3587","version":2,"state":"active","plate":"AABB123","zoneCode":"Z1","city":"Budapest","smsNumber":"+12025550101","startAt":"2027-03-10T09:01:00.000Z","plannedEndAt":"2027-03-10T11:01:00.000Z","endAt":null,"costEstimate":0,"isStartConfirmed":false,"isStopAutomatic":true},"deviceId":"ae316683-4f9b-4444-a96e-138076bd910c"}', NULL);
+INSERT INTO outbox VALUES (27, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'preference-change', 'sport', '{"topic":"sport","isEnabled":true,"deviceId":"ae316683-4f9b-4444-a96e-138076bd910c","baseRevision":2}', NULL);
+INSERT INTO outbox VALUES (28, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'road-event-report', '3a34fa85-c9bc-4e69-87ce-8adcf027f848', '{"id":"3a34fa85-c9bc-4e69-87ce-8adcf027f848","type":"police","lat":47.5,"lon":19.05,"observedAt":"2027-03-10T09:01:00.000Z"}', NULL);
+INSERT INTO outbox VALUES (29, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'road-event-vote', '7ace97af-918b-41b5-b7a2-eb6b58ba06cc', '{"observedAt":"2027-03-10T09:01:00.000Z","voteType":"confirm","eventId":"7ace97af-918b-41b5-b7a2-eb6b58ba06cc"}', NULL);
+INSERT INTO outbox VALUES (30, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'submission', '8472b58a-a36c-4a49-8a10-9854927e08b3', '{"id":"8472b58a-a36c-4a49-8a10-9854927e08b3","content":{"type":"listing","listing":{"category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","description":"","phone":"","website":"","email":"","hours":"","photos":["4a838fd5-36dd-47a0-b55e-6604c96bfd53"],"discountText":"","acceptedCardProgramIds":[]}},"title":"Fűzfa Divat","createdAt":"2027-03-10T09:01:00.000Z"}', NULL);
+INSERT INTO outbox VALUES (31, '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'card', 'ef57b194-55c5-4e6a-a140-3db3d05903c7', '"ef57b194-55c5-4e6a-a140-3db3d05903c7"', NULL);
 CREATE TABLE parking_sessions (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
@@ -38,10 +39,10 @@ CREATE TABLE parking_sessions (
     is_unresolved INTEGER NOT NULL,
     session TEXT NOT NULL
   );
-INSERT INTO parking_sessions VALUES (1, 'a217ab1e-816e-446d-9015-4bbfbe098c49', 'a9c1af04-fc68-4383-a592-f7975c18437b', 0, '{"id":"a217ab1e-816e-446d-9015-4bbfbe098c49","version":3,"state":"ended","plate":"ABC123","zoneCode":"Z1","city":"Budapest","smsNumber":"+12025550101","startAt":"2027-03-10T09:00:00.000Z","plannedEndAt":null,"endAt":"2027-03-10T09:00:00.000Z","costEstimate":150,"isStartConfirmed":false,"isStopAutomatic":false,"tariff":{"tariffPerHour":600},"carPosition":{"lat":47.5,"lon":19.05},"carNote":"","pendingStop":null,"unansweredStopAt":null,"isClosed":false}');
-INSERT INTO parking_sessions VALUES (5, '7ce5b532-6054-45d6-a9b2-58f6ae7c1bcb', 'a9c1af04-fc68-4383-a592-f7975c18437b', 1, '{"id":"7ce5b532-6054-45d6-a9b2-58f6ae7c1bcb","version":2,"state":"active","plate":"AABB123","zoneCode":"Z1","city":"Budapest","smsNumber":"+12025550101","startAt":"2027-03-10T09:01:00.000Z","plannedEndAt":"2027-03-10T11:01:00.000Z","endAt":null,"costEstimate":0,"isStartConfirmed":false,"isStopAutomatic":true,"tariff":{"tariffPerHour":600},"carPosition":{"lat":47.5,"lon":19.05},"carNote":"","pendingStop":null,"unansweredStopAt":null,"isClosed":false}');
+INSERT INTO parking_sessions VALUES (1, '9ad969d7-c927-4fd6-9c42-c345b460981f', '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 0, '{"id":"9ad969d7-c927-4fd6-9c42-c345b460981f","version":3,"state":"ended","plate":"ABC123","zoneCode":"Z1","city":"Budapest","smsNumber":"+12025550101","startAt":"2027-03-10T09:00:00.000Z","plannedEndAt":null,"endAt":"2027-03-10T09:00:00.000Z","costEstimate":150,"isStartConfirmed":false,"isStopAutomatic":false,"tariff":{"tariffPerHour":600},"carPosition":{"lat":47.5,"lon":19.05},"carNote":"","pendingStop":null,"unansweredStopAt":null,"isClosed":false}');
+INSERT INTO parking_sessions VALUES (5, '320a67e8-a7e9-46a3-98fb-d868c8dc3587', '86c8af96-8734-40a5-93fc-7df59cfdf2a4', 1, '{"id":"320a67e8-a7e9-46a3-98fb-d868c8dc3587","version":2,"state":"active","plate":"AABB123","zoneCode":"Z1","city":"Budapest","smsNumber":"+12025550101","startAt":"2027-03-10T09:01:00.000Z","plannedEndAt":"2027-03-10T11:01:00.000Z","endAt":null,"costEstimate":0,"isStartConfirmed":false,"isStopAutomatic":true,"tariff":{"tariffPerHour":600},"carPosition":{"lat":47.5,"lon":19.05},"carNote":"","pendingStop":null,"unansweredStopAt":null,"isClosed":false}');
 CREATE TABLE submission_photos (id TEXT PRIMARY KEY, user_id TEXT NOT NULL, base64 TEXT NOT NULL);
-INSERT INTO submission_photos VALUES ('dd09e035-fc07-40a8-839a-c53b968caaf0', 'a9c1af04-fc68-4383-a592-f7975c18437b', '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAwAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFgEBAQEAAAAAAAAAAAAAAAAAAAUH/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMRAD8AjAFlmwAAAAAAAAAAAAAAAAAAAAAD/9k=');
+INSERT INTO submission_photos VALUES ('4a838fd5-36dd-47a0-b55e-6604c96bfd53', '86c8af96-8734-40a5-93fc-7df59cfdf2a4', '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAwAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFgEBAQEAAAAAAAAAAAAAAAAAAAUH/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMRAD8AjAFlmwAAAAAAAAAAAAAAAAAAAAAD/9k=');
 CREATE TABLE cards (
     owner_id TEXT NOT NULL,
     id TEXT NOT NULL,
@@ -54,10 +55,10 @@ CREATE TABLE cards (
     is_own_edit INTEGER NOT NULL,
     PRIMARY KEY (owner_id, id)
   );
-INSERT INTO cards VALUES ('a9c1af04-fc68-4383-a592-f7975c18437b', 'e0032f73-8d6c-49b9-b392-440bdae9a213', '3e9da89e-a18b-4fa3-8616-34131c6dc2f6', '[]', '2027-03-10T09:00:00.000Z', '{"barcodeFormat":"ean13","barcodeValue":"0036000291452","name":"Kőrösi Pékség","color":"#14603C","note":"","isFavorite":true,"photoId":"a8276d19-d2a1-4e72-93e3-4b674b0fbf52"}', '0korosi pekseg', 1, 1);
-INSERT INTO cards VALUES ('a9c1af04-fc68-4383-a592-f7975c18437b', 'cdbf9e64-0c76-48fb-a9b6-78fc0a518702', '97fdd1ce-9f03-46e7-aa47-35621b5c5a33', '["6a91c92f-b56b-41f8-95dc-f96da257fcaa"]', '2027-03-10T09:00:00.000Z', NULL, NULL, 1, 1);
-INSERT INTO cards VALUES ('a9c1af04-fc68-4383-a592-f7975c18437b', 'b985f135-47ca-4ddc-ba61-e766e2aae187', '6ba40c20-fa6e-482f-9c6f-b130820dc3d4', '[]', '2027-03-10T09:01:00.000Z', '{"barcodeFormat":"code128","barcodeValue":"d053","name":"Klub","printedNumber":"0053","color":"#14603C","note":"","isFavorite":false,"cardProgramId":"club"}', '1klub', 1, 0);
-INSERT INTO cards VALUES ('a9c1af04-fc68-4383-a592-f7975c18437b', '5aa5b328-5137-4cf9-bd3b-f92b676f7051', '05264912-c402-42d8-a3e3-ee3a1cb77838', '[]', '2027-03-10T09:01:00.000Z', '{"barcodeFormat":"qr","barcodeValue":"Café\u001d007","barcodeEncoding":"ISO-8859-1","name":"Café","color":"#14603C","note":"-10%, \"kedd\"\n\nÚj sor","isFavorite":false,"photoId":"eee76bb4-3ab7-4efe-b497-5ad3c1a9ab93"}', '1cafe', 0, 1);
+INSERT INTO cards VALUES ('86c8af96-8734-40a5-93fc-7df59cfdf2a4', '9bd10467-9ced-4e1a-8b30-9b4cedc51f7e', 'c039987b-b85d-4e9d-89f3-ec1ffa5c1b09', '[]', '2027-03-10T09:00:00.000Z', '{"barcodeFormat":"ean13","barcodeValue":"0036000291452","name":"Kőrösi Pékség","color":"#14603C","note":"","isFavorite":true,"photoId":"83213ab8-52f5-4157-87a7-1db09d619f08"}', '0korosi pekseg', 1, 1);
+INSERT INTO cards VALUES ('86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'e6de1bf7-f25d-4179-bc1e-f02757ff5422', '7008ea2c-85a7-4c97-ba07-0c709dc5c04e', '["93584b80-c54f-404b-8f46-522058d85360"]', '2027-03-10T09:00:00.000Z', NULL, NULL, 1, 1);
+INSERT INTO cards VALUES ('86c8af96-8734-40a5-93fc-7df59cfdf2a4', '65d92a5a-d8c5-433e-9f24-b8dec8f7deb4', 'cc5186be-1f25-4369-a1c9-2cfd1ac3a663', '[]', '2027-03-10T09:01:00.000Z', '{"barcodeFormat":"code128","barcodeValue":"d053","name":"Klub","printedNumber":"0053","color":"#14603C","note":"","isFavorite":false,"cardProgramId":"club"}', '1klub', 1, 0);
+INSERT INTO cards VALUES ('86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'ef57b194-55c5-4e6a-a140-3db3d05903c7', 'cc26e0d3-a7d3-47fe-9975-19517f0c8538', '[]', '2027-03-10T09:01:00.000Z', '{"barcodeFormat":"qr","barcodeValue":"Café\u001d007","barcodeEncoding":"ISO-8859-1","name":"Café","color":"#14603C","note":"-10%, \"kedd\"\n\nÚj sor","isFavorite":false,"photoId":"e605bd3c-1f14-42da-94c9-970a80f52300"}', '1cafe', 0, 1);
 CREATE INDEX cards_by_sort_key ON cards (owner_id, sort_key, id) WHERE content IS NOT NULL;
 CREATE TABLE card_conflicts (
     owner_id TEXT NOT NULL,
@@ -66,19 +67,19 @@ CREATE TABLE card_conflicts (
     content TEXT NOT NULL,
     PRIMARY KEY (owner_id, id)
   );
-INSERT INTO card_conflicts VALUES ('a9c1af04-fc68-4383-a592-f7975c18437b', '2be11304-0bfd-4938-9ccf-644a7a9122e5', 'b985f135-47ca-4ddc-ba61-e766e2aae187', '{"barcodeFormat":"code128","barcodeValue":"d053","name":"Klub","printedNumber":"0053","color":"#14603C","note":"Losing edit","isFavorite":false,"cardProgramId":"club"}');
+INSERT INTO card_conflicts VALUES ('86c8af96-8734-40a5-93fc-7df59cfdf2a4', '94572c2e-43ea-491d-b339-fa61e6e9ec00', '65d92a5a-d8c5-433e-9f24-b8dec8f7deb4', '{"barcodeFormat":"code128","barcodeValue":"d053","name":"Klub","printedNumber":"0053","color":"#14603C","note":"Losing edit","isFavorite":false,"cardProgramId":"club"}');
 CREATE TABLE card_photos (
     owner_id TEXT NOT NULL,
     id TEXT NOT NULL,
     image_base64 TEXT NOT NULL,
     PRIMARY KEY (owner_id, id)
   );
-INSERT INTO card_photos VALUES ('a9c1af04-fc68-4383-a592-f7975c18437b', 'a8276d19-d2a1-4e72-93e3-4b674b0fbf52', '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAwAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFgEBAQEAAAAAAAAAAAAAAAAAAAUH/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMRAD8AjAFlmwAAAAAAAAAAAAAAAAAAAAAD/9k=');
-INSERT INTO card_photos VALUES ('a9c1af04-fc68-4383-a592-f7975c18437b', 'eee76bb4-3ab7-4efe-b497-5ad3c1a9ab93', '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAwAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFgEBAQEAAAAAAAAAAAAAAAAAAAUH/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMRAD8AjAFlmwAAAAAAAAAAAAAAAAAAAAAD/9k=');
+INSERT INTO card_photos VALUES ('86c8af96-8734-40a5-93fc-7df59cfdf2a4', '83213ab8-52f5-4157-87a7-1db09d619f08', '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAwAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFgEBAQEAAAAAAAAAAAAAAAAAAAUH/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMRAD8AjAFlmwAAAAAAAAAAAAAAAAAAAAAD/9k=');
+INSERT INTO card_photos VALUES ('86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'e605bd3c-1f14-42da-94c9-970a80f52300', '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAwAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAb/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFgEBAQEAAAAAAAAAAAAAAAAAAAUH/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMRAD8AjAFlmwAAAAAAAAAAAAAAAAAAAAAD/9k=');
 CREATE TABLE card_owners (
     owner_id TEXT PRIMARY KEY,
     email TEXT NOT NULL,
     epoch TEXT,
     revision INTEGER
   );
-INSERT INTO card_owners VALUES ('a9c1af04-fc68-4383-a592-f7975c18437b', 'driver@example.com', '15b5e3072fbe', 4);
+INSERT INTO card_owners VALUES ('86c8af96-8734-40a5-93fc-7df59cfdf2a4', 'driver@example.com', '95d5b890b781', 4);
