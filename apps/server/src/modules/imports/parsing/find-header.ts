@@ -7,6 +7,8 @@ export const MAX_HEADER_ROW_NUMBER = 50;
 const MAX_HEADER_COLUMN_COUNT = 1024;
 /** One label alone is a title. */
 const MIN_LABEL_COUNT = 2;
+/** The units on which the meaning of a column depends. */
+const UNIT_PATTERN = /^[([]?(€|(ft|huf|eur|km\/h|mph)\b)/i;
 
 interface Heading {
   label: string;
@@ -36,12 +38,25 @@ function assertUniqueFields({ columns }: TableHeader<unknown>): void {
   }
 }
 
+function hasNumber(labels: string[]): boolean {
+  return labels.some((label) => /^\d/.test(label));
+}
+
+/** Returns the headings with the units from the row below, or `null` if that row has none. */
+function appendUnitRow(labels: string[], units: string[]): Heading[] | null {
+  if (hasNumber(units) || !units.some((unit) => UNIT_PATTERN.test(unit))) return null;
+  return labels.map((label, index) => {
+    const unit = units[index] ?? '';
+    return { label: UNIT_PATTERN.test(unit) ? `${label} ${unit}` : label };
+  });
+}
+
 /** Returns the headings of a two-row header, or `null` unless an upper cell spans several lower. */
 function combineRows(upperLabels: string[], lowerLabels: string[]): Heading[] | null {
   const isTwoRowHeader =
     upperLabels.filter(Boolean).length >= MIN_LABEL_COUNT &&
     lowerLabels.some((label, index) => label && !upperLabels[index]) &&
-    !lowerLabels.some((label) => /^\d/.test(label));
+    !hasNumber(lowerLabels);
   if (!isTwoRowHeader) return null;
 
   let groupLabel = '';
@@ -59,7 +74,8 @@ function listCandidates(rows: readonly Cell[][]): { rowIndex: number; headings: 
     .map((row) => row.slice(0, MAX_HEADER_COLUMN_COUNT).map((cell) => String(cell).trim()));
   return labelRows.flatMap((labels, rowIndex) => {
     const singleRow = { rowIndex, headings: labels.map((label) => ({ label })) };
-    const headings = combineRows(labels, labelRows[rowIndex + 1] ?? []);
+    const lowerLabels = labelRows[rowIndex + 1] ?? [];
+    const headings = combineRows(labels, lowerLabels) ?? appendUnitRow(labels, lowerLabels);
     return headings ? [{ rowIndex: rowIndex + 1, headings }, singleRow] : [singleRow];
   });
 }

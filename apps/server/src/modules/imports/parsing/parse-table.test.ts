@@ -96,6 +96,16 @@ describe('delimited text', () => {
   });
 
   it.each([
+    ['(Ft/óra)', 5000],
+    ['Ft/nap', undefined],
+  ])('applies the unit %s from the row below the header', async (unit, tariffPerHour) => {
+    const { entries } = await parseCarParks(
+      createFile('név;lat;lon;díj', `;fok;fok;${unit}`, 'Fűtőház;47,5;19,05;5000'),
+    );
+    expect(entries.map(({ record }) => record.carPark)).toEqual([{ tariffPerHour }]);
+  });
+
+  it.each([
     ['rows', 'A,47,19\n'.repeat(100_001), 'more than 100000 rows'],
     ['lines', '\r'.repeat(2_000_000), 'more than 1048576 lines'],
     ['characters in a line', ','.repeat(20_001), 'Line 2 has more than'],
