@@ -16,7 +16,13 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={14} />}
-      <Text variant="caption" weight="medium" color={foreground} style={styles.label}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={foreground}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Action } from './button';
 import { Icon } from './icon';
-import { Text } from './text';
+import { MAX_FONT_SCALES, Text } from './text';
 import {
   PRESSED_STYLE,
   RADIUS,
@@ -30,12 +30,23 @@ interface BannerProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
+  /** Limits large text where the banner cannot scroll. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ message, title, tone = 'neutral', icon, action, style }: BannerProps) {
+export function Banner({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  action,
+  maxFontScale = MAX_FONT_SCALES.body,
+  style,
+}: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const textProps = { color: foreground, maxFontSizeMultiplier: maxFontScale };
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -44,11 +55,11 @@ export function Banner({ message, title, tone = 'neutral', icon, action, style }
       <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} size={20} />
       <View style={styles.texts}>
         {title ? (
-          <Text weight="bold" color={foreground}>
+          <Text {...textProps} weight="bold">
             {title}
           </Text>
         ) : null}
-        <Text color={foreground} style={styles.message}>
+        <Text {...textProps} style={styles.message}>
           {message}
         </Text>
         {action && (
@@ -57,7 +68,7 @@ export function Banner({ message, title, tone = 'neutral', icon, action, style }
             onPress={() => action.onPress()}
             style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
           >
-            <Text weight="bold" color={foreground} style={[styles.message, styles.actionLabel]}>
+            <Text {...textProps} weight="bold" style={[styles.message, styles.actionLabel]}>
               {action.label}
             </Text>
           </Pressable>

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactNode, type RefObject } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -9,8 +9,13 @@ import {
 } from 'react-native';
 import { SPACING } from './theme';
 
+/** With `autoFocus`, a field gets the focus before its ref is set. */
+type FieldRef = RefObject<View | null>;
+
 /** Receives the field that has the focus, and `null` when it loses it. */
-export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
+export const FocusedFieldContext = createContext<((fieldRef: FieldRef | null) => void) | null>(
+  null,
+);
 
 interface FormScrollViewProps {
   contentStyle?: StyleProp<ViewStyle>;
@@ -24,15 +29,16 @@ interface FormScrollViewProps {
 export function FormScrollView({ contentStyle, children }: FormScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedFieldRef = useRef<View | null>(null);
+  const focusedFieldRef = useRef<FieldRef | null>(null);
   const offsetRef = useRef(0);
-  const setFocusedField = useCallback((field: View | null) => {
-    focusedFieldRef.current = field;
+  const setFocusedField = useCallback((fieldRef: FieldRef | null) => {
+    focusedFieldRef.current = fieldRef;
   }, []);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!contentRef.current) return;
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+    const field = focusedFieldRef.current?.current;
+    if (!field || !contentRef.current) return;
+    field.measureLayout(contentRef.current, (_x, y, _width, height) => {
       const minOffset = Math.min(y, y + height + SPACING.md - layout.height);
       if (offsetRef.current < minOffset) {
         scrollViewRef.current?.scrollTo({ y: minOffset, animated: false });

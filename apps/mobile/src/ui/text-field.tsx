@@ -34,7 +34,7 @@ export function TextField({
         cursorColor={colors.primary}
         onFocus={(event) => {
           setIsFocused(true);
-          setFocusedField?.(fieldRef.current);
+          setFocusedField?.(fieldRef);
           onFocus?.(event);
         }}
         onBlur={(event) => {

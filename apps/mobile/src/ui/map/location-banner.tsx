@@ -26,6 +26,7 @@ export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }) {
         label: t(canRequest ? 'location.allow' : 'common:actions.openSettings'),
         onPress: enableLocation,
       }}
+      maxFontScale={1.3}
       style={style}
     />
   );

@@ -182,7 +182,8 @@ export async function findPlaceKeys(
   if (rareWordKeys) return rareWordKeys;
   if (order === 'price') return selectKeysWithin(query.radiusMeters);
 
-  // A circle that holds `limit` matches holds the nearest ones. Its density predicts the next size.
+  // A circle that holds `limit` matches holds the nearest ones. Places cluster in towns, so
+  // their number grows with the radius rather than with the area.
   let radiusMeters =
     INITIAL_RADIUS_METERS[categories.includes('shop') ? 'withShops' : 'withoutShops'];
   // A circle of nearly the final size would only be scanned twice.
@@ -191,7 +192,7 @@ export async function findPlaceKeys(
     if (keys.length === limit) return keys;
     const distantKeys = keys.length === 0 && (await selectKeysByWord(MAX_DISTANT_WORD_MATCH_COUNT));
     if (distantKeys) return distantKeys;
-    radiusMeters *= 1.4 * Math.min(6, Math.sqrt(limit / keys.length));
+    radiusMeters *= 1.4 * Math.min(6, limit / keys.length);
   }
   return selectKeysWithin(query.radiusMeters);
 }

@@ -115,7 +115,9 @@ async function deletePlaces(transaction: SqlExecutor, ids: readonly string[]): P
 
 async function insertPlaces(transaction: SqlExecutor, places: readonly Place[]): Promise<void> {
   await transaction.runStatement(
-    `INSERT INTO place_records (id, record) SELECT value ->> 'id', value FROM json_each(?)`,
+    // Only the index needs the search terms.
+    `INSERT INTO place_records (id, record)
+     SELECT value ->> 'id', json_remove(value, '$.searchTerms') FROM json_each(?)`,
     [JSON.stringify(places)],
   );
   await transaction.runStatement(
