@@ -40,6 +40,10 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await getButton(page, 'My business').click();
     await expect(getVisibleText(page, 'Put your shop on the map')).toBeVisible();
     await owner.setNetwork('offline');
+    await getButton(page, 'Find your shop').click();
+    await page.getByRole('searchbox').fill('Nyárfa');
+    await expect(getVisibleText(page, 'not listed yet')).toBeVisible();
+    await expectNoSeriousAxeViolations(page);
     await getButton(page, 'Add a new shop').click();
     await fillFields(page, {
       Name: 'Nyárfa Butik',
@@ -69,6 +73,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await expect(getButton(page, 'Nyárfa Butik')).toContainText('Waiting to send');
     await owner.setNetwork('online');
     await expect(getButton(page, 'Nyárfa Butik')).toContainText('Pending');
+    await expectNoSeriousAxeViolations(page);
   });
 
   await test.step('a moderator approves it, and the owner adds a promotion', async () => {

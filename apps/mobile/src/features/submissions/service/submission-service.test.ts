@@ -1,6 +1,12 @@
 import { submissionRoutes } from '@guide/core/moderation';
 import type { Listing } from '@guide/core/places';
-import { createImage, createListing, rejectSubmission, startTestServer } from '@guide/server/test';
+import {
+  approveSubmission,
+  createImage,
+  createListing,
+  rejectSubmission,
+  startTestServer,
+} from '@guide/server/test';
 import { afterAll, expect, it } from 'vitest';
 import { signInDevice } from '../../../../test/sign-in-device';
 import { createTestDevice } from '../../../../test/test-device';
@@ -71,6 +77,22 @@ it.each(['offline', 'lost-responses'] as const)(
     expect(await listSubmissions()).toMatchObject([{ title: 'Edited', status: 'pending' }]);
   },
 );
+
+it('creates no second shop when the original is approved while its edit waits', async () => {
+  const { device, submitListing, listSubmissions } = await createAuthor();
+  await submitListing({ name: 'Original' });
+  const { id } = (await listSubmissions())[0]!;
+  device.network.setMode('offline');
+  await submitListing({ name: 'Edited' }, { replacesId: id });
+
+  await approveSubmission(await server.createMember({ role: 'moderator' }), id);
+  device.network.setMode('online');
+
+  expect(await listSubmissions()).toMatchObject([
+    { title: 'Edited', status: 'pending', content: { type: 'revision', placeId: id } },
+    { title: 'Original', status: 'approved' },
+  ]);
+});
 
 it('keeps a refused correction with its photos until it is corrected in turn', async () => {
   const { submitListing, listSubmissions, listStoredPhotos } = await createAuthor();
