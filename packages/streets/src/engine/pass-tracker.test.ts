@@ -55,7 +55,7 @@ it.each([
 });
 
 it('does not alert again while leaving an event on a road that loops back to it', () => {
-  const loop = createTestRoad('0,500 0,720 40,720 40,500 0,500', { isOneWay: true });
+  const loop = createTestRoad('0,500 0,650 0,720 40,720 40,500 0,500', { isOneWay: true });
   const { alertedIds } = runDrive({
     network: createTestNetwork([
       createTestRoad('0,0 0,500'),
