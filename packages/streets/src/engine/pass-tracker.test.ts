@@ -58,7 +58,7 @@ it('does not alert again while leaving an event on a road that loops back to it'
   const loop = createTestRoad('0,500 0,650 0,720 40,720 40,500 0,500', { isOneWay: true });
   const { alertedIds } = runDrive({
     network: createTestNetwork([
-      createTestRoad('0,0 0,500'),
+      createTestRoad('0,0 0,500', { isOneWay: true }),
       createTestRoad('0,650 -50,650'),
       loop,
     ]),
