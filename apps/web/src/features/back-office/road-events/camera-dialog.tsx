@@ -18,6 +18,8 @@ import {
   useRecordId,
 } from '../form';
 
+const COMPASS_MARKS = Array.from({ length: 8 }, (_, index) => ({ value: index * 45 }));
+
 function HeadingField({ control }: { control: Control<FixedCamera> }) {
   const { t } = useTranslation('backOffice');
   const { field } = useController({ control, name: 'heading' });
@@ -34,6 +36,7 @@ function HeadingField({ control }: { control: Control<FixedCamera> }) {
         flex="none"
         size={88}
         thumbSize={typeof field.value === 'number' ? 44 : 0}
+        marks={COMPASS_MARKS}
         withLabel={false}
         value={field.value ?? 0}
         onChange={field.onChange}
