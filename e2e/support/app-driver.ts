@@ -22,7 +22,7 @@ export function createAppDriver(page: Page, { server, getAppUrl }: Backend) {
   function setState<TName extends StoreName>(name: TName, state: Partial<StoreState<TName>>) {
     return page.evaluate(
       ({ name, state }) =>
-        (window.simulator!.stores[name].setState as (state: object) => void)(state),
+        (window.simulator!.stores[name].setState as (state: unknown) => void)(state),
       { name, state },
     );
   }
