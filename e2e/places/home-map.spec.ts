@@ -57,7 +57,7 @@ test('a cluster zooms in, and lists the places that share one position', async (
   await expect(page.getByRole('heading', { name: 'Emeleti patika' })).toBeVisible();
 });
 
-test('without precise location, the map shows the capital and says what is disabled', async ({
+test('without precise location, the map shows the capital; with it, the map follows', async ({
   app,
   page,
 }) => {
@@ -82,4 +82,7 @@ test('without precise location, the map shows the capital and says what is disab
   await changePermissionInSettings('granted');
   await expect(banner).toBeHidden();
   await expect(downtownPin).toBeHidden();
+
+  await app.setPosition(POSITIONS.twoWayCamera);
+  await expect(downtownPin).toBeInViewport();
 });

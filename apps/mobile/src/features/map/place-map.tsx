@@ -1,27 +1,18 @@
-import { BUDAPEST_CENTER, type Coordinates } from '@guide/core/geo';
+import type { Coordinates } from '@guide/core/geo';
 import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
-import type {
-  MapCamera,
-  MapCluster,
-  MapHandle,
-  MapMarker,
-  MapRegion,
-} from '../../platform/map/map-component';
+import type { MapCluster, MapMarker } from '../../platform/map/map-component';
 import { IconButton, MapView, SPACING } from '../../ui';
 import { openPlace } from '../places';
 import { ClusterSheet } from './cluster-sheet';
-import { STREET_ZOOM } from './clustering/map-pins';
+import { useMapCamera } from './use-map-camera';
 import { useMapPins, type MapContent } from './use-map-pins';
 
-// Clusters change at integer zoom levels, so each camera lies safely above one.
-const CAPITAL_CAMERA: MapCamera = { center: BUDAPEST_CENTER, zoom: 12.1 };
-const POSITION_ZOOM = STREET_ZOOM + 0.1;
 const MAX_EXPANSION_ZOOM = 17.1;
 
 interface PlaceMapProps extends MapContent {
@@ -29,17 +20,6 @@ interface PlaceMapProps extends MapContent {
   status?: ReactNode;
   /** Floats at the bottom. */
   renderFooter?: (showPosition: (position: Coordinates) => void) => ReactNode;
-}
-
-/** Starts at the capital and moves to the first fix. Later fixes leave the camera to the user. */
-function useStartCamera(fix: Coordinates | null): MapCamera {
-  const [firstFix, setFirstFix] = useState(fix);
-  if (fix && !firstFix) setFirstFix(fix);
-  return firstFix ? createStreetCamera(firstFix) : CAPITAL_CAMERA;
-}
-
-function createStreetCamera({ lat, lon }: Coordinates): MapCamera {
-  return { center: { lat, lon }, zoom: POSITION_ZOOM };
 }
 
 function openMarker({ id, kind }: MapMarker): void {
@@ -52,15 +32,10 @@ function openMarker({ id, kind }: MapMarker): void {
 export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
   const { t } = useTranslation('map');
   const fix = useStore(useRuntime().location.store, (state) => state.fix);
-  const camera = useStartCamera(fix);
-  const mapRef = useRef<MapHandle>(null);
-  const [region, setRegion] = useState<MapRegion | null>(null);
+  const { mapRef, initialCamera, region, handleRegionChange, followPosition, showPosition } =
+    useMapCamera(fix);
   const [openCluster, setOpenCluster] = useState<MapCluster | null>(null);
   const pins = useMapPins(region, content);
-
-  function showPosition(position: Coordinates): void {
-    mapRef.current?.moveCamera(createStreetCamera(position));
-  }
 
   function handleClusterPress(cluster: MapCluster): void {
     if (!region) return;
@@ -68,10 +43,7 @@ export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
       setOpenCluster(cluster);
       return;
     }
-    mapRef.current?.moveCamera({
-      center: { lat: cluster.lat, lon: cluster.lon },
-      zoom: Math.min(region.zoom + 2, MAX_EXPANSION_ZOOM),
-    });
+    showPosition(cluster, Math.min(region.zoom + 2, MAX_EXPANSION_ZOOM));
   }
 
   return (
@@ -80,9 +52,9 @@ export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
         {...pins}
         ref={mapRef}
         label={t('label')}
-        camera={camera}
+        camera={initialCamera}
         userPosition={fix}
-        onRegionChange={setRegion}
+        onRegionChange={handleRegionChange}
         onMarkerPress={openMarker}
         onClusterPress={handleClusterPress}
       />
@@ -94,7 +66,7 @@ export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
               icon={LocateFixed}
               label={t('centerOnUser')}
               isFloating
-              onPress={() => showPosition(fix)}
+              onPress={() => followPosition(fix)}
             />
           )}
         </View>
