@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. A list would lose its scroll position. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Stands in for the splash screen, and also shows while Metro compiles. */
       #root:empty::before {
         content: 'Starting the app…\A The first start compiles it, which takes a minute or two.';

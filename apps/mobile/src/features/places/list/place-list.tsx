@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
 import Radar from 'lucide-react-native/icons/radar';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
@@ -35,7 +34,6 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
   const { t } = useTranslation('places');
   const { origin, isUserPosition } = useSearchOrigin();
   const [radiusKm, setRadiusKm] = useState(initialRadiusKm);
-  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<PlaceResult>>(null);
 
   // A new search starts at the top, with one page.
@@ -110,10 +108,7 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      // In a browser a covered list has no height, so it would reach the end of every page.
-      onEndReached={
-        hasMore && isFocused ? () => setPaging({ searchId, limit: limit + PAGE_SIZE }) : undefined
-      }
+      onEndReached={hasMore ? () => setPaging({ searchId, limit: limit + PAGE_SIZE }) : undefined}
       ListHeaderComponent={originNote ? <ListNote text={originNote} /> : null}
       ListFooterComponent={
         widenAction && !hasMore && !query.isPlaceholderData ? (

@@ -16,14 +16,20 @@ import {
 } from './place-grid';
 import { findKeywordCategories, getSearchWords } from './search-words';
 
-/** Each circle costs a statement, so the first is large enough for a page of results in a city. */
-const INITIAL_RADIUS_METERS = { withShops: 1500, withoutShops: 4000 };
+/**
+ * Shops are dense, so a circle that is too large costs many rows. The other categories are sparse and
+ * cluster in towns, so the number of circles costs more than their size.
+ */
+const CIRCLE_SEQUENCES = {
+  dense: { initialRadiusMeters: 1000, growthExponent: 0.5 },
+  sparse: { initialRadiusMeters: 4000, growthExponent: 1 },
+};
 /** Beyond this a search circle covers the country, and the bands no longer narrow the scan. */
 const MAX_BANDED_RADIUS_METERS = 600_000;
 /** A word prefix with more index entries than this is usually found sooner by scanning outwards. */
-const MAX_WORD_MATCH_COUNT = 3000;
+const MAX_WORD_MATCH_COUNT = 1500;
 /** The same limit once a circle has held no match, as with the name of a distant city. */
-const MAX_DISTANT_WORD_MATCH_COUNT = 10_000;
+const MAX_DISTANT_WORD_MATCH_COUNT = 6000;
 const LAST_CHARACTER = '\uffff';
 
 export interface PlaceKeyQuery {
@@ -182,17 +188,17 @@ export async function findPlaceKeys(
   if (rareWordKeys) return rareWordKeys;
   if (order === 'price') return selectKeysWithin(query.radiusMeters);
 
-  // A circle that holds `limit` matches holds the nearest ones. Places cluster in towns, so
-  // their number grows with the radius rather than with the area.
-  let radiusMeters =
-    INITIAL_RADIUS_METERS[categories.includes('shop') ? 'withShops' : 'withoutShops'];
+  // A circle that holds `limit` matches holds the nearest ones. Its count predicts the next size.
+  const { initialRadiusMeters, growthExponent } =
+    CIRCLE_SEQUENCES[categories.includes('shop') ? 'dense' : 'sparse'];
+  let radiusMeters = initialRadiusMeters;
   // A circle of nearly the final size would only be scanned twice.
   while (radiusMeters < Math.min(query.radiusMeters, MAX_BANDED_RADIUS_METERS) / 2) {
     const keys = await selectKeysWithin(radiusMeters);
     if (keys.length === limit) return keys;
     const distantKeys = keys.length === 0 && (await selectKeysByWord(MAX_DISTANT_WORD_MATCH_COUNT));
     if (distantKeys) return distantKeys;
-    radiusMeters *= 1.4 * Math.min(6, limit / keys.length);
+    radiusMeters *= 1.4 * Math.min(6, limit / keys.length) ** growthExponent;
   }
   return selectKeysWithin(query.radiusMeters);
 }

@@ -70,7 +70,7 @@ describe('findPlaces', () => {
       radiusMeters: fc.constantFrom(800, 10_000, 100_000, Infinity),
       limit: fc.constantFrom(1, 50, 300),
       category: fc.constantFrom(undefined, 'atm' as const, 'police' as const),
-      searchText: fc.constantFrom('', 'utca', 'almaf', 'xyz'),
+      searchText: fc.constantFrom('', 'utca', 'alma', 'almaf', 'xyz'),
       predicate: fc.constantFrom(undefined, ({ id }: Place) => id.endsWith('7')),
     });
 
