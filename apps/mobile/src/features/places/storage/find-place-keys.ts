@@ -16,14 +16,10 @@ import {
 } from './place-grid';
 import { findKeywordCategories, getSearchWords } from './search-words';
 
-/**
- * Shops are dense, so a circle that is too large costs many rows. The other categories are sparse and
- * cluster in towns, so the number of circles costs more than their size.
- */
-const CIRCLE_SEQUENCES = {
-  dense: { initialRadiusMeters: 1000, growthExponent: 0.5 },
-  sparse: { initialRadiusMeters: 4000, growthExponent: 1 },
-};
+/** Each circle costs a statement, so the first is large enough for a page of results in a city. */
+const INITIAL_RADIUS_METERS = { withShops: 1000, withoutShops: 4000 };
+/** An area this high spans much of the country's width, so one range is cheaper than a seek per band. */
+const MAX_LISTED_BAND_COUNT = 100;
 /** Beyond this a search circle covers the country, and the bands no longer narrow the scan. */
 const MAX_BANDED_RADIUS_METERS = 600_000;
 /** A word prefix with more index entries than this is usually found sooner by scanning outwards. */
@@ -98,8 +94,13 @@ function createAreaCondition(origin: Coordinates, radiusMeters: number): SqlCond
   const { minLat, minLon, maxLat, maxLon } = getBoundingBox(origin, radiusMeters);
   const min = toGridPoint({ lat: minLat, lon: minLon });
   const max = toGridPoint({ lat: maxLat, lon: maxLon });
-  const bands = createRange(min.y >> BAND_SHIFT, max.y >> BAND_SHIFT);
-  return [`band IN (${bands.join()}) AND x BETWEEN ? AND ?`, min.x, max.x];
+  const minBand = min.y >> BAND_SHIFT;
+  const maxBand = max.y >> BAND_SHIFT;
+  const bandSql =
+    maxBand - minBand < MAX_LISTED_BAND_COUNT
+      ? `IN (${createRange(minBand, maxBand).join()})`
+      : `BETWEEN ${minBand} AND ${maxBand}`;
+  return [`band ${bandSql} AND x BETWEEN ? AND ?`, min.x, max.x];
 }
 
 /**
@@ -189,9 +190,10 @@ export async function findPlaceKeys(
   if (order === 'price') return selectKeysWithin(query.radiusMeters);
 
   // A circle that holds `limit` matches holds the nearest ones. Its count predicts the next size.
-  const { initialRadiusMeters, growthExponent } =
-    CIRCLE_SEQUENCES[categories.includes('shop') ? 'dense' : 'sparse'];
-  let radiusMeters = initialRadiusMeters;
+  // Matching words makes each row costly, so a text search takes smaller steps.
+  const growthExponent = words.length > 0 ? 0.5 : 1;
+  let radiusMeters =
+    INITIAL_RADIUS_METERS[categories.includes('shop') ? 'withShops' : 'withoutShops'];
   // A circle of nearly the final size would only be scanned twice.
   while (radiusMeters < Math.min(query.radiusMeters, MAX_BANDED_RADIUS_METERS) / 2) {
     const keys = await selectKeysWithin(radiusMeters);
