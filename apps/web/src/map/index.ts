@@ -1,5 +1,5 @@
 export { BaseMap } from './base-map';
-export { convertToLngLatBounds, MapContext, STREET_ZOOM, useMap, useViewport } from './map-context';
+export { fitPositions, MapContext, STREET_ZOOM, useMap, useViewport } from './map-context';
 export { MapMarker } from './map-marker';
 export { MovablePin } from './movable-pin';
 export { SettlementSearch } from './settlement-search';

@@ -1,5 +1,5 @@
-import type { BoundingBox } from '@guide/core/geo';
-import type { Map as MapLibre } from 'maplibre-gl';
+import type { BoundingBox, Coordinates } from '@guide/core/geo';
+import { LngLatBounds, type Map as MapLibre } from 'maplibre-gl';
 import { createContext, useContext, useEffect, useState } from 'react';
 
 /** Shows street names and single pins. */
@@ -14,6 +14,12 @@ export function useMap(): MapLibre | null {
 
 export function convertToLngLatBounds(box: BoundingBox): [number, number, number, number] {
   return [box.minLon, box.minLat, box.maxLon, box.maxLat];
+}
+
+export function fitPositions(map: MapLibre, positions: Coordinates[], maxZoom: number): void {
+  const bounds = new LngLatBounds();
+  for (const { lat, lon } of positions) bounds.extend([lon, lat]);
+  map.fitBounds(bounds, { padding: 48, maxZoom, linear: true });
 }
 
 function getViewport(map: MapLibre) {

@@ -1,20 +1,43 @@
+import type { RoadEvent } from '@guide/core/road-events';
 import { UnstyledButton } from '@mantine/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Supercluster from 'supercluster';
-import { MapMarker, useMap, useViewport } from '../../map';
+import { fitPositions, MapMarker, useMap, useViewport } from '../../map';
 import { LegendKey } from '../../ui';
 import classes from './road-events.module.css';
 import { useEventLocation } from './use-event-location';
-import type { ShownEvent } from './use-road-map';
 
 const CLUSTER_RADIUS_PIXELS = 40;
+/** Beyond it, every event has its own pin. */
+const MAX_CLUSTER_ZOOM = 16;
 
-function EventMarker({ event, hasLink }: { event: ShownEvent; hasLink: boolean }) {
+/** Clusters only one zoom level, because the index is rebuilt after each poll. */
+function createClusterIndex(events: RoadEvent[], zoom: number) {
+  return new Supercluster<{ event: RoadEvent }, object>({
+    radius: CLUSTER_RADIUS_PIXELS,
+    minZoom: zoom,
+    maxZoom: zoom,
+  }).load(
+    events.map((event) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [event.lon, event.lat] },
+      properties: { event },
+    })),
+  );
+}
+
+interface EventMarkerProps {
+  event: RoadEvent;
+  isStale: boolean;
+  hasLink: boolean;
+}
+
+function EventMarker({ event, isStale, hasLink }: EventMarkerProps) {
   const { t } = useTranslation('roadEvents');
   const label = `${t(`types.${event.type}`)}, ${useEventLocation(event)}`;
-  const pin = <LegendKey kind={`event:${event.type}`} isStale={event.isStale} size={32} />;
+  const pin = <LegendKey kind={`event:${event.type}`} isStale={isStale} size={32} />;
   return (
     <MapMarker position={event}>
       {hasLink ? (
@@ -29,43 +52,61 @@ function EventMarker({ event, hasLink }: { event: ShownEvent; hasLink: boolean }
 }
 
 interface EventMarkersProps {
-  events: ShownEvent[];
+  events: RoadEvent[];
+  isEventStale: (event: RoadEvent) => boolean;
   /** The event whose panel draws its own marker. */
   omittedEventId: string | undefined;
   hasLinks: boolean;
 }
 
-export function EventMarkers({ events, omittedEventId, hasLinks }: EventMarkersProps) {
+export function EventMarkers({
+  events,
+  isEventStale,
+  omittedEventId,
+  hasLinks,
+}: EventMarkersProps) {
   const { t } = useTranslation('roadEvents');
   const map = useMap();
   const viewport = useViewport();
+  const zoom = Math.round(viewport?.zoom ?? 0);
+  const clusterZoom = Math.min(zoom, MAX_CLUSTER_ZOOM);
   const clusterIndex = useMemo(
     () =>
-      new Supercluster<{ event: ShownEvent }, object>({ radius: CLUSTER_RADIUS_PIXELS }).load(
-        events
-          .filter((event) => event.id !== omittedEventId)
-          .map((event) => ({
-            type: 'Feature',
-            geometry: { type: 'Point', coordinates: [event.lon, event.lat] },
-            properties: { event },
-          })),
+      createClusterIndex(
+        events.filter(({ id }) => id !== omittedEventId),
+        clusterZoom,
       ),
-    [events, omittedEventId],
+    [events, omittedEventId, clusterZoom],
   );
   if (!map || !viewport) return null;
 
-  const { bounds, zoom } = viewport;
+  const { bounds } = viewport;
   const features = clusterIndex.getClusters(
     [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
-    Math.round(zoom),
+    zoom,
   );
   return features.map(({ geometry, properties }) => {
-    if ('event' in properties)
-      return <EventMarker key={properties.event.id} event={properties.event} hasLink={hasLinks} />;
+    if ('event' in properties) {
+      const { event } = properties;
+      return (
+        <EventMarker
+          key={event.id}
+          event={event}
+          isStale={isEventStale(event)}
+          hasLink={hasLinks}
+        />
+      );
+    }
     const { cluster_id: clusterId, point_count: count } = properties;
     const [lon = 0, lat = 0] = geometry.coordinates;
-    const expandCluster = () =>
-      map.easeTo({ center: { lat, lon }, zoom: clusterIndex.getClusterExpansionZoom(clusterId) });
+    const expandCluster = () => {
+      const leaves = clusterIndex.getLeaves(clusterId, Infinity);
+      fitPositions(
+        map,
+        leaves.map((leaf) => leaf.properties.event),
+        MAX_CLUSTER_ZOOM + 1,
+      );
+    };
     return (
       <MapMarker key={clusterId} position={{ lat, lon }}>
         <UnstyledButton

@@ -35,6 +35,8 @@ export function createEventListQuery(activeAtMs: number | null) {
             query: { activeAt: formatTimestamp(activeAtMs) },
           }),
     refetchInterval: activeAtMs === null && POLL_INTERVAL_MS,
+    // Merging keeps the unchanged events, so a deep comparison of the list would find nothing.
+    structuralSharing: false,
   });
 }
 

@@ -24,6 +24,7 @@ export function RoadMapLayout() {
         <BaseMap label={t('mapLabel')} onMapCreate={setMap}>
           <EventMarkers
             events={roadMap.events}
+            isEventStale={roadMap.isEventStale}
             omittedEventId={selectedEventId}
             hasLinks={!isReporting}
           />

@@ -20,10 +20,6 @@ interface EventFilter {
   localDateTime: string | null;
 }
 
-export interface ShownEvent extends RoadEvent {
-  isStale: boolean;
-}
-
 function parseEventFilter(searchParams: URLSearchParams): EventFilter {
   return {
     types: ROAD_EVENT_TYPES.filter((type) => searchParams.getAll('type').includes(type)),
@@ -36,13 +32,20 @@ export function formatEventFilter({ types, localDateTime }: EventFilter): string
 }
 
 /** Orders reports by age, then fixed cameras by street, with the unnamed ones last. */
-function compareEvents(first: RoadEvent, second: RoadEvent): number {
-  if (first.isFixed !== second.isFixed) return first.isFixed ? 1 : -1;
-  if (!first.isFixed) return Date.parse(second.validFrom) - Date.parse(first.validFrom);
-  return (
-    Number(!first.street) - Number(!second.street) ||
-    STREET_COLLATOR.compare(first.street, second.street)
-  );
+function sortEvents(events: readonly RoadEvent[]): RoadEvent[] {
+  const reports = events
+    .filter((event) => !event.isFixed)
+    .map((event) => ({ event, startMs: Date.parse(event.validFrom) }))
+    .sort((first, second) => second.startMs - first.startMs)
+    .map(({ event }) => event);
+  const fixedCameras = events
+    .filter((event) => event.isFixed)
+    .sort(
+      (first, second) =>
+        Number(!first.street) - Number(!second.street) ||
+        STREET_COLLATOR.compare(first.street, second.street),
+    );
+  return [...reports, ...fixedCameras];
 }
 
 /** Owns the filter and its events. The layout calls it, so both survive a change of panel. */
@@ -56,19 +59,19 @@ export function useRoadMapState() {
   const { data, dataUpdatedAt } = query;
   const nowMs = useCurrentTimeMs();
 
-  const events = useMemo((): ShownEvent[] => {
-    if (!data || !isFilterValid) return [];
-    return data.events
-      .filter((event) => filter.types.length === 0 || filter.types.includes(event.type))
-      .filter((event) => !isLive || getRoadEventPhase(event, nowMs) === 'active')
-      .map((event) => ({
-        ...event,
-        isStale: isLive && isRoadEventStale(event, nowMs, dataUpdatedAt),
-      }))
-      .sort(compareEvents);
-  }, [data, dataUpdatedAt, filter.types, isFilterValid, isLive, nowMs]);
+  const allEvents = isFilterValid ? data?.events : undefined;
+  const sortedEvents = useMemo(() => sortEvents(allEvents ?? []), [allEvents]);
+  const events = useMemo(
+    () =>
+      sortedEvents
+        .filter((event) => filter.types.length === 0 || filter.types.includes(event.type))
+        .filter((event) => !isLive || getRoadEventPhase(event, nowMs) === 'active'),
+    [sortedEvents, filter.types, isLive, nowMs],
+  );
+  const isEventStale = (event: RoadEvent) =>
+    isLive && isRoadEventStale(event, nowMs, dataUpdatedAt);
 
-  return { filter, setFilter, isLive, isFilterValid, query, events, nowMs };
+  return { filter, setFilter, isLive, isFilterValid, query, events, isEventStale, nowMs };
 }
 
 export function useRoadMap() {

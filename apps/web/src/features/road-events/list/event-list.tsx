@@ -1,21 +1,21 @@
+import type { RoadEvent } from '@guide/core/road-events';
 import { Box, Button, Group, Stack, Text } from '@mantine/core';
-import { LngLatBounds } from 'maplibre-gl';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormatter } from '../../../i18n/use-language';
-import { STREET_ZOOM, useMap, useViewport } from '../../../map';
+import { fitPositions, STREET_ZOOM, useMap, useViewport } from '../../../map';
 import { LegendKey, SectionHeading } from '../../../ui';
 import classes from '../road-events.module.css';
 import { useEventLocation } from '../use-event-location';
-import { useRoadMap, type ShownEvent } from '../use-road-map';
+import { useRoadMap } from '../use-road-map';
 
 const PAGE_SIZE = 50;
 
-function EventRow({ event }: { event: ShownEvent }) {
+function EventRow({ event }: { event: RoadEvent }) {
   const { t } = useTranslation('roadEvents');
   const { formatAge, formatShortDate, formatTime } = useFormatter();
-  const { isLive, nowMs } = useRoadMap();
+  const { isLive, isEventStale, nowMs } = useRoadMap();
   const startMs = Date.parse(event.validFrom);
   const start = isLive
     ? formatAge(nowMs - startMs)
@@ -23,7 +23,7 @@ function EventRow({ event }: { event: ShownEvent }) {
   return (
     <li>
       <Link to={`/road-events/${event.id}`} className={classes.row}>
-        <LegendKey kind={`event:${event.type}`} isStale={event.isStale} />
+        <LegendKey kind={`event:${event.type}`} isStale={isEventStale(event)} />
         <Box flex={1} miw={0}>
           <Text fw={500} lh="1.375rem">
             {t(`types.${event.type}`)}
@@ -48,11 +48,6 @@ export function EventList() {
   const viewport = useViewport();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const visibleEvents = events.filter((event) => viewport?.bounds.contains(event) ?? true);
-
-  function showAllEvents(): void {
-    const bounds = events.reduce((box, { lat, lon }) => box.extend([lon, lat]), new LngLatBounds());
-    map?.fitBounds(bounds, { padding: 48, maxZoom: STREET_ZOOM });
-  }
 
   return (
     <section>
@@ -82,8 +77,8 @@ export function EventList() {
           <Text c="dimmed" ta="center">
             {t(events.length > 0 ? 'list.emptyArea' : 'list.empty')}
           </Text>
-          {events.length > 0 && (
-            <Button variant="default" onClick={showAllEvents}>
+          {map && events.length > 0 && (
+            <Button variant="default" onClick={() => fitPositions(map, events, STREET_ZOOM)}>
               {t('list.showAll')}
             </Button>
           )}

@@ -6,7 +6,7 @@ export const roadEvents = {
   backToList: 'All events',
   unnamedRoad: 'Unnamed road',
   eventCount_one: '{{count}} event',
-  eventCount_other: '{{count}} events',
+  eventCount_other: '{{count, number}} events',
   ...ROAD_EVENT_TERMS.en,
   fields: {
     type: 'Type of event',

@@ -7,7 +7,7 @@ export const roadEvents: typeof en = {
   backToList: 'Összes esemény',
   unnamedRoad: 'Névtelen út',
   eventCount_one: '{{count}} esemény',
-  eventCount_other: '{{count}} esemény',
+  eventCount_other: '{{count, number}} esemény',
   ...ROAD_EVENT_TERMS.hu,
   fields: {
     type: 'Az esemény típusa',
