@@ -210,6 +210,7 @@ CREATE TABLE "places" (
 	"event" jsonb,
 	"is_sample" boolean DEFAULT false NOT NULL,
 	"owner_id" uuid,
+	"previous_owner_id" uuid,
 	"unclaimed_texts" jsonb,
 	"status" text DEFAULT 'live' NOT NULL,
 	"removal_reason" text,
@@ -330,6 +331,7 @@ ALTER TABLE "parking_sessions" ADD CONSTRAINT "parking_sessions_user_id_users_id
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_previous_owner_id_users_id_fk" FOREIGN KEY ("previous_owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -361,6 +363,7 @@ CREATE UNIQUE INDEX "parking_sessions_push_key_index" ON "parking_sessions" USIN
 CREATE UNIQUE INDEX "vehicles_user_id_plate_index" ON "vehicles" USING btree ("user_id","plate");--> statement-breakpoint
 CREATE INDEX "photos_author_id_index" ON "photos" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "places_owner_id_index" ON "places" USING btree ("owner_id") WHERE owner_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "places_previous_owner_id_index" ON "places" USING btree ("previous_owner_id") WHERE previous_owner_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "places_photos_index" ON "places" USING gin ("photos") WHERE photos IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "places_search_index" ON "places" USING gin ((coalesce(name, '') || ' ' || coalesce(brand, '') || ' ' || coalesce(address, '') || ' ' || coalesce(search_terms, '')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "promotions_place_id_index" ON "promotions" USING btree ("place_id");--> statement-breakpoint

@@ -101,6 +101,11 @@ export const BUSINESS_SAMPLES = [
     });
     return { params };
   }),
+  defineSample(placeModerationRoutes.revokeClaim, async ({ member, moderator }) => {
+    const placeId = await publishListing(moderator, moderator);
+    await publishContent(member, moderator, { type: 'claim', placeId, evidence: 'Tax number 123' });
+    return { params: { id: placeId }, body: { ...REASON, ownerId: member.user.id } };
+  }),
   defineSample(promotionRoutes.endPromotion, async (context) => ({
     params: { id: await publishPromotion(context) },
   })),

@@ -14,6 +14,8 @@ const placeParamsSchema = z.object({ id: placeIdSchema });
 
 const moderatedPlaceSchema = managedPlaceSchema.extend({
   owner: userSchema.pick({ id: true, email: true }).nullable(),
+  /** The owner got the place by a claim, which can be revoked. */
+  isClaimed: z.boolean(),
 });
 export type ModeratedPlace = z.infer<typeof moderatedPlaceSchema>;
 
@@ -68,5 +70,14 @@ export const placeModerationRoutes = {
     summary: 'Publish a removed place again',
     access: 'moderator',
     params: placeParamsSchema,
+  }),
+  /** Problem code: `already-decided`. */
+  revokeClaim: defineRoute({
+    method: 'POST',
+    path: '/moderation/places/:id/claim-revocations',
+    summary: 'Undo the approved claim by which ownerId holds a place',
+    access: 'moderator',
+    params: placeParamsSchema,
+    body: z.object({ ownerId: z.uuid(), reason: reasonSchema }),
   }),
 };

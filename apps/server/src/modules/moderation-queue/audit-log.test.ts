@@ -14,6 +14,7 @@ import {
   createRoadEventClient,
   listPublicRecords,
   loadSampleDataset,
+  publishContent,
   publishListing,
   rejectSubmission,
   startTestServer,
@@ -42,6 +43,8 @@ async function prepareActions() {
   const { email } = member.user;
   const listing = createListing();
   const place = { params: { id: await publishListing(member, moderator) } };
+  const placeId = await publishListing(await server.createMember(), moderator);
+  await publishContent(member, moderator, { type: 'claim', placeId, evidence: 'Tax number 123' });
   const promotionContent = createPromotionContent(place.params.id, { title: 'Vásár' });
   const promotion = { params: { id: await submitContent(member, promotionContent) } };
   const { id: eventId, lat, lon, street } = await createRoadEventClient(server).sendReport();
@@ -69,6 +72,11 @@ async function prepareActions() {
     prepareAction(placeModerationRoutes.savePlace, { ...place, body: listing }, listing.name),
     prepareAction(placeModerationRoutes.removePlace, { ...place, body }, listing.name),
     prepareAction(placeModerationRoutes.restorePlace, place, listing.name),
+    prepareAction(
+      placeModerationRoutes.revokeClaim,
+      { params: { id: placeId }, body: { ...body, ownerId: member.user.id } },
+      listing.name,
+    ),
     prepareAction(roadEventModerationRoutes.removeEvent, event, streetName),
     prepareAction(roadEventModerationRoutes.restoreEvent, event, streetName),
     prepareAction(

@@ -10,7 +10,7 @@ export { assertEventNotEnded, assertListingReferences, checkContent } from './ch
 export { computeVersion } from './content-version';
 export { notifyAuthor } from './notify-author';
 export { listChangedFields, rebaseContent } from './rebase-content';
-export { recordErasure, recordRemoval, recordRestoration } from './removals';
+export { recordErasure, recordRemoval, recordRestoration, recordRevocation } from './removals';
 export { closeRoadReviews, openRoadReview } from './road-reviews';
 export { convertToSubmission, createSubmission, lockAuthor } from './submissions';
 

@@ -40,6 +40,30 @@ export async function recordRestoration(transaction: Transaction, id: string): P
   await setRemovalReason(transaction, id, null);
 }
 
+/** Marks the approved claims of `ownerId` on the place `id` as rejected, and tells them why. */
+export async function recordRevocation(
+  transaction: Transaction,
+  { id, title, reason, ownerId }: { id: string; title: string; reason: string; ownerId: string },
+  clock: Clock,
+): Promise<void> {
+  await transaction
+    .update(submissions)
+    .set({ status: 'rejected', reason })
+    .where(
+      and(
+        eq(submissions.type, 'claim'),
+        eq(submissions.subjectId, id),
+        eq(submissions.authorId, ownerId),
+        eq(submissions.status, 'approved'),
+      ),
+    );
+  await notifyAuthor(
+    transaction,
+    { userId: ownerId, status: 'rejected', title, reason, path: '/business' },
+    clock,
+  );
+}
+
 /** Withdraws every member's submissions about a deleted place, and erases its name from them. */
 export async function recordErasure(transaction: Transaction, placeId: string): Promise<void> {
   const rows = await transaction

@@ -12,7 +12,9 @@ import {
   listChangedFields,
   recordRemoval,
   recordRestoration,
+  recordRevocation,
 } from '../moderation';
+import { isClaimed, revertTransfer } from './ownership';
 import { placeFeed } from './place-feed';
 import { createPlace, findPlace, getPlaceVersion, updatePlace } from './place-writes';
 import { convertToPlace } from './tables';
@@ -94,6 +96,28 @@ async function setRemovalReason(
   );
 }
 
+async function revokeClaim(
+  transaction: Transaction,
+  action: ModeratorAction,
+  { ownerId, reason }: { ownerId: string; reason: string },
+  clock: Clock,
+): Promise<void> {
+  await lockFeed(transaction, placeFeed);
+  const row = await getPlace(transaction, action.targetId);
+  const { id, name } = row;
+  if (row.ownerId !== ownerId || !isClaimed(row))
+    throw new ProblemError(
+      409,
+      'already-decided',
+      `ownerId ${ownerId} has no claim on place ${id}`,
+    );
+
+  await revertTransfer(transaction, row);
+  await recordRevocation(transaction, { id, title: name, reason, ownerId }, clock);
+  const entry = { ...action, action: 'place.revoke-claim', reason, details: { name } };
+  await recordAuditEntry(transaction, entry, clock);
+}
+
 export function registerEditRoutes(router: Router, { database, clock }: ServerContext): void {
   router.registerRoute(routes.getPlace, async ({ params }) => {
     const row = await getPlace(database, params.id);
@@ -115,6 +139,12 @@ export function registerEditRoutes(router: Router, { database, clock }: ServerCo
   router.registerRoute(routes.restorePlace, ({ params, caller }) =>
     database.transaction((transaction) =>
       setRemovalReason(transaction, { actorId: caller.id, targetId: params.id }, null, clock),
+    ),
+  );
+
+  router.registerRoute(routes.revokeClaim, ({ params, body, caller }) =>
+    database.transaction((transaction) =>
+      revokeClaim(transaction, { actorId: caller.id, targetId: params.id }, body, clock),
     ),
   );
 }

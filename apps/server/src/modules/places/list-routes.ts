@@ -6,6 +6,7 @@ import { matchSearchWords, type Database } from '../../database';
 import type { Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
+import { isClaimed } from './ownership';
 import { convertToPlace, PLACE_SEARCH_COLUMNS, places, type PlaceRow } from './tables';
 
 function convertToManagedPlace(row: PlaceRow): ManagedPlace {
@@ -54,7 +55,11 @@ export function registerListRoutes(router: Router, { database }: ServerContext):
       database.$count(places, isMatch),
     ]);
     return {
-      places: rows.map(({ place, owner }) => ({ ...convertToManagedPlace(place), owner })),
+      places: rows.map(({ place, owner }) => ({
+        ...convertToManagedPlace(place),
+        owner,
+        isClaimed: isClaimed(place),
+      })),
       totalCount,
     };
   });

@@ -11,15 +11,24 @@ import { placeFeed } from './place-feed';
 import { findPlace, publishPlaces, updatePlace } from './place-writes';
 import { convertToPlace, places, type OwnerTexts, type PlaceRow } from './tables';
 
-const RELEASED_COLUMNS = {
-  ownerId: null,
-  unclaimedTexts: null,
-  photos: null,
-  discountText: null,
-  discountPercent: null,
-  acceptedCardProgramIds: null,
-  removalReason: null,
-};
+/** Restores the texts from before the first claim, and drops the offers that nobody maintains. */
+async function releasePlace(transaction: Transaction, row: PlaceRow): Promise<void> {
+  await transaction
+    .update(places)
+    .set({
+      ...row.unclaimedTexts,
+      ownerId: null,
+      previousOwnerId: null,
+      unclaimedTexts: null,
+      photos: null,
+      discountText: null,
+      discountPercent: null,
+      acceptedCardProgramIds: null,
+      removalReason: null,
+      isEdited: row.isEditedByModerator,
+    })
+    .where(eq(places.id, row.id));
+}
 
 function extractOwnerTexts(row: PlaceRow): OwnerTexts {
   const listing = extractListing(convertToPlace(row));
@@ -34,28 +43,45 @@ export async function transferPlace(
 ): Promise<void> {
   const row = await findPlace(transaction, id);
   const unclaimedTexts = row?.ownerId === null ? extractOwnerTexts(row) : undefined;
-  await updatePlace(transaction, { id, ownerId, unclaimedTexts }, clock);
+  await updatePlace(
+    transaction,
+    { id, ownerId, previousOwnerId: row?.ownerId, unclaimedTexts },
+    clock,
+  );
   // The offers of a previous owner do not bind the new one.
   await deletePromotions(transaction, eq(promotions.placeId, id));
 }
 
-/**
- * Deletes the promotions of a member, and those of their listings that an owner created. Any other
- * gets back its texts from before the claim, and loses the offers that nobody maintains any more.
- */
+export function isClaimed({ previousOwnerId, unclaimedTexts }: PlaceRow): boolean {
+  return previousOwnerId !== null || unclaimedTexts !== null;
+}
+
+/** Gives a claimed place back to its previous owner, or releases it if it had none. */
+export async function revertTransfer(transaction: Transaction, row: PlaceRow): Promise<void> {
+  await deletePromotions(transaction, eq(promotions.placeId, row.id));
+  if (row.previousOwnerId) {
+    await transaction
+      .update(places)
+      .set({ ownerId: row.previousOwnerId, previousOwnerId: null })
+      .where(eq(places.id, row.id));
+  } else {
+    await releasePlace(transaction, row);
+  }
+  await publishPlaces(transaction, [row]);
+}
+
+/** Deletes a member's promotions and the listings that an owner created, and releases the others. */
 export async function releaseOwnedPlaces(transaction: Transaction, userId: string): Promise<void> {
   await lockFeed(transaction, placeFeed);
   await deletePromotions(transaction, eq(promotions.authorId, userId));
   const rows = await transaction.select().from(places).where(eq(places.ownerId, userId));
-  for (const { id, source, unclaimedTexts, isEditedByModerator } of rows) {
+  for (const row of rows) {
+    const { id, source } = row;
     if (source === 'business') {
       await transaction.delete(places).where(eq(places.id, id));
       await recordErasure(transaction, id);
     } else {
-      await transaction
-        .update(places)
-        .set({ ...unclaimedTexts, ...RELEASED_COLUMNS, isEdited: isEditedByModerator })
-        .where(eq(places.id, id));
+      await releasePlace(transaction, row);
     }
     await anonymizeAuditTarget(transaction, id);
   }

@@ -2,17 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@guide/core/accounts';
 import type { RouteInput } from '@guide/core/api';
 import type { SourcePlace } from '@guide/core/dataset';
-import { placeModerationRoutes as routes } from '@guide/core/moderation';
+import { placeModerationRoutes as routes, submissionRoutes } from '@guide/core/moderation';
 import { PAGE_SIZE } from '@guide/core/paging';
 import { placeRoutes, type Listing } from '@guide/core/places';
+import { promotionRoutes } from '@guide/core/promotions';
 import { formatTimestamp } from '@guide/core/time';
 import fc from 'fast-check';
 import { afterAll, assert, describe, expect, it } from 'vitest';
 import {
   createListing,
+  createPromotionContent,
   findPublicRecord,
   getProblemCode,
   publishContent,
+  publishListing,
   startTestServer,
   submitContent,
 } from '../../../test';
@@ -134,6 +137,45 @@ describe("a moderator's edit", () => {
     expect(await Promise.all(requests.map(getProblemCode))).toEqual(
       Array(2).fill('invalid-request'),
     );
+  });
+});
+
+describe('revoking a claim', () => {
+  const reason = 'Forged evidence';
+  const revokeClaim = (id: string, ownerId: string) =>
+    moderator.api.request(routes.revokeClaim, { params: { id }, body: { ownerId, reason } });
+
+  it('restores an imported listing, ends its promotions and gives the claimant the reason', async () => {
+    const id = await importPlaces('locksmith', [{ phone: '+36 1 555 0100' }]);
+    const importedPlace = await findPlace(id);
+    const claimant = await claimAndRevise(id, { name: 'Renamed', discountPercent: 50 });
+    const promotionId = await publishContent(claimant, moderator, createPromotionContent(id));
+
+    await revokeClaim(id, claimant.user.id);
+
+    const { lat, lon } = createListing();
+    expect(await findPlace(id)).toEqual({ ...importedPlace, lat, lon });
+    expect(
+      await findPublicRecord(server, promotionRoutes.listChanges, promotionId),
+    ).toBeUndefined();
+    const { submissions } = await claimant.api.request(submissionRoutes.listSubmissions, {});
+    expect(submissions.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { content: { type: 'claim' }, reason },
+    ]);
+  });
+
+  it('gives a shop back to its previous owner, once', async () => {
+    const owner = await server.createMember();
+    const id = await publishListing(owner, moderator);
+    const claimant = await claimAndRevise(id, { discountPercent: 5 });
+
+    await revokeClaim(id, claimant.user.id);
+
+    expect(await getProblemCode(revokeClaim(id, claimant.user.id))).toBe('already-decided');
+    expect(await getProblemCode(revokeClaim(id, owner.user.id))).toBe('already-decided');
+    const { places } = await owner.api.request(placeRoutes.listOwnPlaces, {});
+    expect(places).toMatchObject([{ place: { id } }]);
+    expect(await claimant.api.request(placeRoutes.listOwnPlaces, {})).toEqual({ places: [] });
   });
 });
 

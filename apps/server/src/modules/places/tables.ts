@@ -47,7 +47,9 @@ export const places = pgTable(
     event: jsonb().$type<EventItem>(),
     isSample: boolean().notNull().default(false),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    /** The texts before the first claim. They return when the owner deletes their account. */
+    /** Gets the place back if the current owner's claim is revoked. */
+    previousOwnerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The texts before the first claim. They return when the place loses its owner. */
     unclaimedTexts: jsonb().$type<OwnerTexts>(),
     /** `removed`: by a moderator. `retired`: an ended event, or a record that its import dropped. */
     status: text().$type<'live' | 'removed' | 'retired'>().notNull().default('live'),
@@ -62,6 +64,9 @@ export const places = pgTable(
     index()
       .on(table.ownerId)
       .where(sql`owner_id IS NOT NULL`),
+    index()
+      .on(table.previousOwnerId)
+      .where(sql`previous_owner_id IS NOT NULL`),
     index()
       .using('gin', table.photos)
       .where(sql`photos IS NOT NULL`),

@@ -4,18 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../api';
 import { useFormatter } from '../../i18n/use-language';
-import { QueryState } from '../../ui';
 import { ReasonButton } from './form';
 import {
   ActionButton,
   ClearFilterButton,
-  DataTable,
   FilterSelect,
-  Pager,
+  PagedTable,
   SearchInput,
   SectionPage,
-  useListFilter,
-  useRouteQuery,
+  usePagedList,
 } from './shared';
 
 function MemberActions({ member: { id, email, role, suspensionReason } }: { member: User }) {
@@ -57,67 +54,55 @@ function MemberActions({ member: { id, email, role, suspensionReason } }: { memb
 export function MembersPage() {
   const { t } = useTranslation('backOffice');
   const { formatDate } = useFormatter();
-  const [filter, updateFilter] = useListFilter(memberRoutes.listMembers);
-  const query = useRouteQuery(memberRoutes.listMembers, { query: filter });
+  const list = usePagedList(memberRoutes.listMembers);
 
   return (
     <SectionPage title={t('members.title')}>
       <Group>
-        <SearchInput
-          label={t('members.search')}
-          value={filter.search}
-          onChange={({ search }) => updateFilter({ search, memberId: undefined })}
-        />
-        <FilterSelect
-          label={t('fields.status')}
-          labelsByValue={{ suspended: t('members.suspended') }}
-          value={filter.status}
-          onChange={(status) => updateFilter({ status, memberId: undefined })}
-        />
-        {filter.memberId && (
-          <ClearFilterButton
-            label={t('members.showAll')}
-            onClick={() => updateFilter({ memberId: undefined })}
-          />
-        )}
-      </Group>
-      <QueryState query={query}>
-        {({ members, totalCount }) => (
+        {list.filter.memberId ? (
+          <ClearFilterButton list={list} name="memberId" label={t('members.showAll')} />
+        ) : (
           <>
-            <DataTable
-              rows={members}
-              columns={[
-                {
-                  header: t('fields.email'),
-                  renderCell: ({ email }) => email,
-                  renderDetail: ({ displayName }) => displayName,
-                },
-                {
-                  header: t('fields.status'),
-                  renderCell: ({ role, suspensionReason }) =>
-                    suspensionReason ? (
-                      <Badge color="danger">{t('members.suspended')}</Badge>
-                    ) : (
-                      t(`members.roles.${role}`)
-                    ),
-                  renderDetail: ({ suspensionReason }) => suspensionReason,
-                },
-                {
-                  header: t('members.joined'),
-                  renderCell: ({ createdAt }) => formatDate(Date.parse(createdAt)),
-                },
-              ]}
-              renderActions={(member) => <MemberActions member={member} />}
+            <SearchInput
+              label={t('members.search')}
+              value={list.filter.search}
+              onChange={list.updateFilter}
             />
-            <Pager
-              offset={filter.offset}
-              rowCount={members.length}
-              totalCount={totalCount}
-              onChange={updateFilter}
+            <FilterSelect
+              list={list}
+              name="status"
+              label={t('fields.status')}
+              labelsByValue={{ suspended: t('members.suspended') }}
             />
           </>
         )}
-      </QueryState>
+      </Group>
+      <PagedTable
+        list={list}
+        getRows={({ members }) => members}
+        columns={[
+          {
+            header: t('fields.email'),
+            renderCell: ({ email }) => email,
+            renderDetail: ({ displayName }) => displayName,
+          },
+          {
+            header: t('fields.status'),
+            renderCell: ({ role, suspensionReason }) =>
+              suspensionReason ? (
+                <Badge color="danger">{t('members.suspended')}</Badge>
+              ) : (
+                t(`members.roles.${role}`)
+              ),
+            renderDetail: ({ suspensionReason }) => suspensionReason,
+          },
+          {
+            header: t('members.joined'),
+            renderCell: ({ createdAt }) => formatDate(Date.parse(createdAt)),
+          },
+        ]}
+        renderActions={(member) => <MemberActions member={member} />}
+      />
     </SectionPage>
   );
 }

@@ -1,11 +1,12 @@
 import { cardRequestRoutes } from '@guide/core/club';
+import { moderationRoutes } from '@guide/core/moderation';
 import { Badge, NavLink as MantineNavLink } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Menu, X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
 import classes from './back-office.module.css';
-import { useQueue } from './queue/use-queue';
+import { QUEUE_QUERY_OPTIONS } from './queue/queue-query-options';
 import { SECTIONS } from './sections';
 import { useRouteQuery } from './shared';
 
@@ -14,7 +15,8 @@ export function SectionNavigation() {
   const { t } = useTranslation('backOffice');
   const [isExpanded, { toggle, close }] = useDisclosure();
   const openCounts: Record<string, number | undefined> = {
-    queue: useQueue({}).data?.totalCount,
+    queue: useRouteQuery(moderationRoutes.listQueue, { query: {} }, QUEUE_QUERY_OPTIONS).data
+      ?.totalCount,
     cardRequests: useRouteQuery(cardRequestRoutes.listRequests, { query: {} }).data?.totalCount,
   };
   return (

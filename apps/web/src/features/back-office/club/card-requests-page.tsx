@@ -13,19 +13,17 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../../api';
 import { useFormatter, useLanguage } from '../../../i18n/use-language';
-import { ErrorAlert, QueryState } from '../../../ui';
+import { ErrorAlert } from '../../../ui';
 import { FormDialog, ReasonButton, SelectField, TextField } from '../form';
 import {
-  DataTable,
   DialogButton,
   FilterSelect,
-  Pager,
+  PagedTable,
   SearchInput,
   SectionPage,
   useAction,
   useCardPrograms,
-  useListFilter,
-  useRouteQuery,
+  usePagedList,
 } from '../shared';
 
 function downloadCsv(fileName: string, csv: string): void {
@@ -92,9 +90,8 @@ export function CardRequestsPage() {
   const { t } = useTranslation('backOffice');
   const language = useLanguage();
   const { formatDateTime } = useFormatter();
-  const [filter, updateFilter] = useListFilter(cardRequestRoutes.listRequests);
-  const { status, search } = filter;
-  const query = useRouteQuery(cardRequestRoutes.listRequests, { query: filter });
+  const list = usePagedList(cardRequestRoutes.listRequests);
+  const { status, search } = list.filter;
   const programs = useCardPrograms().data?.programs;
   const columns: {
     header: string;
@@ -125,7 +122,7 @@ export function CardRequestsPage() {
         <Button
           size="sm"
           leftSection={<Download size={18} />}
-          disabled={query.isPlaceholderData || !query.data?.requests.length}
+          disabled={list.query.isPlaceholderData || !list.query.data?.requests.length}
           loading={csvExport.isPending}
           onClick={() => csvExport.mutate()}
         >
@@ -135,13 +132,13 @@ export function CardRequestsPage() {
     >
       <ErrorAlert error={csvExport.error} />
       <Group>
-        <SearchInput label={t('cardRequests.search')} value={search} onChange={updateFilter} />
+        <SearchInput label={t('cardRequests.search')} value={search} onChange={list.updateFilter} />
         <FilterSelect
+          list={list}
+          name="status"
           label={t('fields.status')}
           defaultLabel={t('cardRequests.open')}
           labelsByValue={t('cardRequests.statuses', { returnObjects: true })}
-          value={status}
-          onChange={(newStatus) => updateFilter({ status: newStatus })}
         />
       </Group>
       {programs?.length === 0 && (
@@ -157,31 +154,20 @@ export function CardRequestsPage() {
           </Anchor>
         </Alert>
       )}
-      <QueryState query={query}>
-        {({ requests, totalCount }) => (
-          <>
-            <DataTable
-              rows={requests}
-              columns={
-                status === 'rejected'
-                  ? [...columns, { header: t('fields.reason'), renderCell: ({ reason }) => reason }]
-                  : columns
-              }
-              renderActions={(request) =>
-                request.status === 'requested' && (
-                  <RequestActions request={request} programs={programs ?? []} />
-                )
-              }
-            />
-            <Pager
-              offset={filter.offset}
-              rowCount={requests.length}
-              totalCount={totalCount}
-              onChange={updateFilter}
-            />
-          </>
-        )}
-      </QueryState>
+      <PagedTable
+        list={list}
+        getRows={({ requests }) => requests}
+        columns={
+          status === 'rejected'
+            ? [...columns, { header: t('fields.reason'), renderCell: ({ reason }) => reason }]
+            : columns
+        }
+        renderActions={(request) =>
+          request.status === 'requested' && (
+            <RequestActions request={request} programs={programs ?? []} />
+          )
+        }
+      />
     </SectionPage>
   );
 }

@@ -15,10 +15,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, getProblemCode } from '../../../api';
 import { ErrorAlert } from '../../../ui';
-import { FilterSelect, listOptions, readBase64, SectionPage, useAction } from '../shared';
+import { listOptions, readBase64, SectionPage, useAction } from '../shared';
 import { ImportSummary, IssueList, RecordPreview } from './import-summary';
 
 const ENCODINGS = {
+  'utf-8': 'UTF-8',
   'windows-1250': 'Windows-1250',
   'iso-8859-2': 'ISO-8859-2',
   'utf-16le': 'UTF-16',
@@ -131,12 +132,13 @@ export function ImportPage() {
             updateOptions({ file: newFile, sourceName: getSourceName(newFile) })
           }
         />
-        <FilterSelect
+        <NativeSelect
           label={t('imports.encoding')}
-          defaultLabel="UTF-8"
-          labelsByValue={ENCODINGS}
-          value={encoding}
-          onChange={(value) => updateOptions({ encoding: value })}
+          data={listOptions(ENCODINGS)}
+          value={encoding ?? 'utf-8'}
+          onChange={(event) =>
+            updateOptions({ encoding: event.currentTarget.value as keyof typeof ENCODINGS })
+          }
         />
         <TextInput
           label={t('imports.sourceName')}

@@ -7,23 +7,20 @@ import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
-import { QueryState } from '../../../ui';
 import {
-  DataTable,
   DeleteButton,
   DialogButton,
-  Pager,
+  PagedTable,
   SearchInput,
   SectionPage,
-  useListFilter,
-  useRouteQuery,
+  usePagedList,
 } from '../shared';
 import { ZoneDialog } from './zone-dialog';
 
 export function ZonesPage() {
   const { t } = useTranslation('backOffice');
   const { formatPrice, formatDuration, formatDate } = useFormatter();
-  const [filter, updateFilter] = useListFilter(routes.listZones);
+  const list = usePagedList(routes.listZones);
   return (
     <SectionPage
       title={t('zones.title')}
@@ -34,62 +31,52 @@ export function ZonesPage() {
       }
     >
       <Group>
-        <SearchInput label={t('zones.search')} value={filter.search} onChange={updateFilter} />
+        <SearchInput
+          label={t('zones.search')}
+          value={list.filter.search}
+          onChange={list.updateFilter}
+        />
       </Group>
-      <QueryState query={useRouteQuery(routes.listZones, { query: filter })}>
-        {({ zones, totalCount }) => (
+      <PagedTable
+        list={list}
+        getRows={({ zones }) => zones}
+        columns={[
+          {
+            header: t('zones.code'),
+            renderCell: ({ code }) => <b>{code}</b>,
+            renderDetail: ({ city }) => city,
+          },
+          {
+            header: t('zones.smsNumber'),
+            renderCell: ({ smsNumber }) =>
+              smsNumber === NATIONAL_SMS_NUMBER_TEMPLATE ? t('zones.nationalNumber') : smsNumber,
+          },
+          {
+            header: t('zones.dataDate'),
+            renderCell: ({ dataDate }) => dataDate && formatDate(Date.parse(dataDate)),
+          },
+          {
+            header: t('zones.tariff'),
+            isNumeric: true,
+            renderCell: ({ tariffPerHour }) => t('perHour', { price: formatPrice(tariffPerHour) }),
+            renderDetail: ({ maxMinutes }) =>
+              maxMinutes &&
+              t('zones.maximum', { duration: formatDuration(maxMinutes * MINUTE_MS) }),
+          },
+        ]}
+        renderActions={(zone) => (
           <>
-            <DataTable
-              rows={zones}
-              columns={[
-                {
-                  header: t('zones.code'),
-                  renderCell: ({ code }) => <b>{code}</b>,
-                  renderDetail: ({ city }) => city,
-                },
-                {
-                  header: t('zones.smsNumber'),
-                  renderCell: ({ smsNumber }) =>
-                    smsNumber === NATIONAL_SMS_NUMBER_TEMPLATE
-                      ? t('zones.nationalNumber')
-                      : smsNumber,
-                },
-                {
-                  header: t('zones.dataDate'),
-                  renderCell: ({ dataDate }) => dataDate && formatDate(Date.parse(dataDate)),
-                },
-                {
-                  header: t('zones.tariff'),
-                  isNumeric: true,
-                  renderCell: ({ tariffPerHour }) =>
-                    t('perHour', { price: formatPrice(tariffPerHour) }),
-                  renderDetail: ({ maxMinutes }) =>
-                    maxMinutes &&
-                    t('zones.maximum', { duration: formatDuration(maxMinutes * MINUTE_MS) }),
-                },
-              ]}
-              renderActions={(zone) => (
-                <>
-                  <DialogButton label={t('actions.edit')}>
-                    {(onClose) => <ZoneDialog zone={zone} onClose={onClose} />}
-                  </DialogButton>
-                  <DeleteButton
-                    name={`${zone.code}, ${zone.city}`}
-                    message={t('zones.deleteMessage')}
-                    sendRequest={() => api.request(routes.removeZone, { params: { id: zone.id } })}
-                  />
-                </>
-              )}
-            />
-            <Pager
-              offset={filter.offset}
-              rowCount={zones.length}
-              totalCount={totalCount}
-              onChange={updateFilter}
+            <DialogButton label={t('actions.edit')}>
+              {(onClose) => <ZoneDialog zone={zone} onClose={onClose} />}
+            </DialogButton>
+            <DeleteButton
+              name={`${zone.code}, ${zone.city}`}
+              message={t('zones.deleteMessage')}
+              sendRequest={() => api.request(routes.removeZone, { params: { id: zone.id } })}
             />
           </>
         )}
-      </QueryState>
+      />
     </SectionPage>
   );
 }

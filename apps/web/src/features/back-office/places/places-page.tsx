@@ -3,19 +3,18 @@ import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
-import { LegendKey, QueryState } from '../../../ui';
+import { LegendKey } from '../../../ui';
+import { ReasonButton } from '../form';
 import {
   ActionButton,
   ClearFilterButton,
-  DataTable,
   DialogButton,
   FilterSelect,
   MemberLink,
-  Pager,
+  PagedTable,
   SearchInput,
   SectionPage,
-  useListFilter,
-  useRouteQuery,
+  usePagedList,
 } from '../shared';
 import { EditPlaceButton, RemovePlaceButton } from './place-buttons';
 import { NewPlaceDialog } from './place-dialog';
@@ -38,18 +37,29 @@ const TEMPLATES = [
   { name: 'place', place: { category: 'shop' } },
 ] as const;
 
-function PlaceActions({ place, status }: ModeratedPlace) {
+function PlaceActions({ place, status, owner, isClaimed }: ModeratedPlace) {
   const { t } = useTranslation('backOffice');
+  const params = { id: place.id };
   if (status === 'removed') {
     return (
       <ActionButton
         label={t('actions.restore')}
-        sendRequest={() => api.request(routes.restorePlace, { params: { id: place.id } })}
+        sendRequest={() => api.request(routes.restorePlace, { params })}
       />
     );
   }
   return (
     <>
+      {owner && isClaimed && (
+        <ReasonButton
+          label={t('places.revokeClaim')}
+          subject={place.name}
+          hint={t('places.revokeClaimHint', { email: owner.email })}
+          sendRequest={({ reason }) =>
+            api.request(routes.revokeClaim, { params, body: { ownerId: owner.id, reason } })
+          }
+        />
+      )}
       <EditPlaceButton place={place} />
       <RemovePlaceButton place={place} />
     </>
@@ -68,8 +78,7 @@ function PlaceDetail({ place: { event, carPark }, owner }: ModeratedPlace) {
 
 export function PlacesPage() {
   const { t } = useTranslation('backOffice');
-  const [filter, updateFilter] = useListFilter(routes.searchPlaces);
-  const query = useRouteQuery(routes.searchPlaces, { query: filter });
+  const list = usePagedList(routes.searchPlaces);
 
   return (
     <SectionPage
@@ -87,62 +96,50 @@ export function PlacesPage() {
       ))}
     >
       <Group>
-        <SearchInput label={t('places.search')} value={filter.search} onChange={updateFilter} />
+        <SearchInput
+          label={t('places.search')}
+          value={list.filter.search}
+          onChange={list.updateFilter}
+        />
         <FilterSelect
+          list={list}
+          name="category"
           label={t('fields.category')}
           labelsByValue={{
             ...t('places.categories', { returnObjects: true }),
             event: t('places.events'),
           }}
-          value={filter.category}
-          onChange={(category) => updateFilter({ category })}
         />
         <FilterSelect
+          list={list}
+          name="status"
           label={t('fields.status')}
           defaultLabel={t('places.live')}
           labelsByValue={{ removed: t('places.removed') }}
-          value={filter.status}
-          onChange={(status) => updateFilter({ status })}
         />
-        {filter.ownerId && (
-          <ClearFilterButton
-            label={t('places.showAll')}
-            onClick={() => updateFilter({ ownerId: undefined })}
-          />
-        )}
+        <ClearFilterButton list={list} name="ownerId" label={t('places.showAll')} />
       </Group>
-      <QueryState query={query}>
-        {({ places, totalCount }) => (
-          <>
-            <DataTable
-              rows={places.map((row) => ({ ...row, id: row.place.id }))}
-              renderIcon={({ place }) => <LegendKey kind={`place:${place.category}`} />}
-              columns={[
-                {
-                  header: t('fields.name'),
-                  renderCell: ({ place }) => place.name || (place.brand ?? t('unnamed')),
-                  renderDetail: ({ place }) => place.address || place.searchTerms,
-                },
-                {
-                  header: t('fields.category'),
-                  renderCell: ({ place }) =>
-                    place.event
-                      ? t(`places.eventKinds.${place.event.kind}`)
-                      : t(`places.categories.${place.category}`),
-                  renderDetail: (row) => row.removalReason ?? <PlaceDetail {...row} />,
-                },
-              ]}
-              renderActions={(row) => <PlaceActions {...row} />}
-            />
-            <Pager
-              offset={filter.offset}
-              rowCount={places.length}
-              totalCount={totalCount}
-              onChange={updateFilter}
-            />
-          </>
-        )}
-      </QueryState>
+      <PagedTable
+        list={list}
+        getRows={({ places }) => places.map((row) => ({ ...row, id: row.place.id }))}
+        renderIcon={({ place }) => <LegendKey kind={`place:${place.category}`} />}
+        columns={[
+          {
+            header: t('fields.name'),
+            renderCell: ({ place }) => place.name || (place.brand ?? t('unnamed')),
+            renderDetail: ({ place }) => place.address || place.searchTerms,
+          },
+          {
+            header: t('fields.category'),
+            renderCell: ({ place }) =>
+              place.event
+                ? t(`places.eventKinds.${place.event.kind}`)
+                : t(`places.categories.${place.category}`),
+            renderDetail: (row) => row.removalReason ?? <PlaceDetail {...row} />,
+          },
+        ]}
+        renderActions={(row) => <PlaceActions {...row} />}
+      />
     </SectionPage>
   );
 }

@@ -10,12 +10,12 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LegendKey, QueryState } from '../../../ui';
 import classes from '../back-office.module.css';
-import { Pager, SearchInput, SectionPage, useListFilter } from '../shared';
+import { Pager, SearchInput, SectionPage, usePagedList } from '../shared';
 import { ItemPanel } from './item-panel';
 import { getItemPin } from './item-pin';
+import { QUEUE_QUERY_OPTIONS } from './queue-query-options';
 import { SHORTCUT_KEYS } from './shortcut-keys';
 import { useItemSelection } from './use-item-selection';
-import { useQueue } from './use-queue';
 
 interface ItemListProps {
   items: QueueItem[];
@@ -93,8 +93,10 @@ function ShortcutLegend() {
 
 export function QueuePage() {
   const { t } = useTranslation('backOffice');
-  const [filter, updateFilter] = useListFilter(moderationRoutes.listQueue);
-  const query = useQueue(filter);
+  const { filter, updateFilter, query } = usePagedList(
+    moderationRoutes.listQueue,
+    QUEUE_QUERY_OPTIONS,
+  );
   const [selectedItem, selectIndex] = useItemSelection(query.data?.items ?? []);
 
   function changeFilter(changes: typeof filter): void {

@@ -7,19 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
-import { LegendKey, QueryState } from '../../../ui';
+import { LegendKey } from '../../../ui';
 import { ReasonButton } from '../form';
 import {
   ClearFilterButton,
-  DataTable,
   DialogButton,
   FilterSelect,
   MemberLink,
-  Pager,
+  PagedTable,
   SearchInput,
   SectionPage,
-  useListFilter,
-  useRouteQuery,
+  usePagedList,
 } from '../shared';
 import { CameraDialog } from './camera-dialog';
 
@@ -68,50 +66,10 @@ function EventStreet({ id, street, status }: ModeratedRoadEvent) {
   );
 }
 
-function EventTable({ events }: { events: ModeratedRoadEvent[] }) {
-  const { t } = useTranslation(['backOffice', 'roadEvents']);
-  const { formatDateTime } = useFormatter();
-  return (
-    <DataTable
-      rows={events}
-      renderIcon={({ type }) => <LegendKey kind={`event:${type}`} />}
-      columns={[
-        {
-          header: t('fields.type'),
-          renderCell: ({ type }) => t(`roadEvents:types.${type}`),
-          renderDetail: ({ isFixed, speedLimit, note }) =>
-            [isFixed && t('roadEvents.kinds.fixed'), speedLimit && `${speedLimit} km/h`, note]
-              .filter(Boolean)
-              .join(' · '),
-        },
-        {
-          header: t('fields.position'),
-          renderCell: (event) => <EventStreet {...event} />,
-          renderDetail: ({ settlement }) => settlement,
-        },
-        {
-          header: t('fields.createdAt'),
-          renderCell: ({ createdAt }) => formatDateTime(Date.parse(createdAt)),
-          renderDetail: ({ reporter }) => reporter && <MemberLink member={reporter} />,
-        },
-        {
-          header: t('fields.status'),
-          renderCell: ({ status }) => (
-            <Badge color={STATUS_COLORS[status]}>{t(`roadEvents.statuses.${status}`)}</Badge>
-          ),
-          renderDetail: ({ removalReason, confirmations, goneVotes }) =>
-            removalReason ?? t('roadEvents.votes', { confirmations, goneVotes }),
-        },
-      ]}
-      renderActions={(event) => <EventActions event={event} />}
-    />
-  );
-}
-
 export function RoadEventsPage() {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
-  const [filter, updateFilter] = useListFilter(routes.listEvents);
-  const query = useRouteQuery(routes.listEvents, { query: filter });
+  const { formatDateTime } = useFormatter();
+  const list = usePagedList(routes.listEvents);
 
   return (
     <SectionPage
@@ -123,45 +81,65 @@ export function RoadEventsPage() {
       }
     >
       <Group>
-        <SearchInput label={t('roadEvents.search')} value={filter.search} onChange={updateFilter} />
+        <SearchInput
+          label={t('roadEvents.search')}
+          value={list.filter.search}
+          onChange={list.updateFilter}
+        />
         <FilterSelect
+          list={list}
+          name="type"
           label={t('fields.type')}
           labelsByValue={t('roadEvents:types', { returnObjects: true })}
-          value={filter.type}
-          onChange={(type) => updateFilter({ type })}
         />
         <FilterSelect
+          list={list}
+          name="kind"
           label={t('roadEvents.kind')}
           labelsByValue={t('roadEvents.kinds', { returnObjects: true })}
-          value={filter.kind}
-          onChange={(kind) => updateFilter({ kind })}
         />
         <FilterSelect
+          list={list}
+          name="status"
           label={t('fields.status')}
           labelsByValue={t('roadEvents.statuses', { returnObjects: true })}
-          value={filter.status}
-          onChange={(status) => updateFilter({ status })}
         />
-        {filter.reporterId && (
-          <ClearFilterButton
-            label={t('roadEvents.clearReporter')}
-            onClick={() => updateFilter({ reporterId: undefined })}
-          />
-        )}
+        <ClearFilterButton list={list} name="reporterId" label={t('roadEvents.clearReporter')} />
       </Group>
-      <QueryState query={query}>
-        {({ events, hasMore }) => (
-          <>
-            <EventTable events={events} />
-            <Pager
-              offset={filter.offset}
-              rowCount={events.length}
-              hasMore={hasMore}
-              onChange={updateFilter}
-            />
-          </>
-        )}
-      </QueryState>
+      <PagedTable
+        list={list}
+        getRows={({ events }) => events}
+        renderIcon={({ type }) => <LegendKey kind={`event:${type}`} />}
+        columns={[
+          {
+            header: t('fields.type'),
+            renderCell: ({ type }) => t(`roadEvents:types.${type}`),
+            renderDetail: ({ isFixed, speedLimit, note }) =>
+              [isFixed && t('roadEvents.kinds.fixed'), speedLimit && `${speedLimit} km/h`, note]
+                .filter(Boolean)
+                .join(' · '),
+          },
+          {
+            header: t('fields.position'),
+            renderCell: (event) => <EventStreet {...event} />,
+            renderDetail: ({ settlement }) => settlement,
+          },
+          {
+            header: t('fields.createdAt'),
+            renderCell: ({ createdAt }) => formatDateTime(Date.parse(createdAt)),
+            renderDetail: ({ reporter }) => reporter && <MemberLink member={reporter} />,
+          },
+          {
+            header: t('fields.status'),
+            renderCell: ({ status }) => (
+              <Badge color={STATUS_COLORS[status]}>{t(`roadEvents.statuses.${status}`)}</Badge>
+            ),
+            renderDetail: ({ removalReason, confirmations, goneVotes }) =>
+              removalReason ?? t('roadEvents.votes', { confirmations, goneVotes }),
+          },
+        ]}
+        renderActions={(event) => <EventActions event={event} />}
+      />
     </SectionPage>
   );
 }

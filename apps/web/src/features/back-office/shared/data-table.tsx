@@ -11,7 +11,7 @@ interface Column<TRow> {
   isNumeric?: boolean;
 }
 
-interface DataTableProps<TRow> {
+export interface DataTableProps<TRow> {
   rows: readonly TRow[];
   columns: Column<TRow>[];
   /** Precedes the first cell. */

@@ -3,6 +3,7 @@ import { useDebouncedCallback } from '@mantine/hooks';
 import { Search, X } from 'lucide-react';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FilteredList } from './use-paged-list';
 
 const SEARCH_DELAY_MS = 250;
 
@@ -39,42 +40,55 @@ export function SearchInput({ label, value = '', onChange, isCompact }: SearchIn
   );
 }
 
-interface FilterSelectProps<TValue extends string> {
+interface FilterProps<TFilter, TName extends keyof TFilter> {
+  list: FilteredList<TFilter>;
+  name: TName;
   label: string;
-  labelsByValue: Record<TValue, string>;
-  /** The label of `undefined`. The default is "All". */
-  defaultLabel?: string;
-  value: TValue | undefined;
-  onChange: (value: TValue | undefined) => void;
 }
 
-export function FilterSelect<TValue extends string>({
+interface FilterSelectProps<TFilter, TName extends keyof TFilter> extends FilterProps<
+  TFilter,
+  TName
+> {
+  labelsByValue: Record<TFilter[TName] & string, string>;
+  /** The label of `undefined`. The default is "All". */
+  defaultLabel?: string;
+}
+
+export function FilterSelect<TFilter, TName extends keyof TFilter>({
+  list,
+  name,
   label,
   labelsByValue,
   defaultLabel,
-  value,
-  onChange,
-}: FilterSelectProps<TValue>) {
+}: FilterSelectProps<TFilter, TName>) {
   const { t } = useTranslation('backOffice');
   return (
     <NativeSelect
       label={label}
       flex={{ base: '1 1 8rem', sm: '0 1 auto' }}
       data={listOptions({ '': defaultLabel ?? t('table.all'), ...labelsByValue })}
-      value={value ?? ''}
-      onChange={(event) => onChange((event.currentTarget.value as TValue) || undefined)}
+      value={String(list.filter[name] ?? '')}
+      onChange={(event) =>
+        list.updateFilter({ [name]: event.currentTarget.value } as Partial<TFilter>)
+      }
     />
   );
 }
 
 /** Shows a filter that a link has set, and that has no input of its own. */
-export function ClearFilterButton({ label, onClick }: { label: string; onClick: () => void }) {
+export function ClearFilterButton<TFilter>({
+  list,
+  name,
+  label,
+}: FilterProps<TFilter, keyof TFilter>) {
+  if (!list.filter[name]) return null;
   return (
     <Button
       variant="light"
       leftSection={<X size={18} />}
       style={{ alignSelf: 'flex-end' }}
-      onClick={onClick}
+      onClick={() => list.updateFilter({ [name]: undefined } as Partial<TFilter>)}
     >
       {label}
     </Button>

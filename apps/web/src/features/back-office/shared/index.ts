@@ -5,10 +5,11 @@ export { ClearFilterButton, FilterSelect, listOptions, SearchInput } from './fil
 export { HeadingArrow, MapFocus, MapFrame, MapSearch } from './map-parts';
 export { MemberLink } from './member-link';
 export { MemberText } from './member-text';
+export { PagedTable } from './paged-table';
 export { Pager } from './pager';
 export { Photo, ZoomablePhoto } from './photo';
-export { useAction, useCardPrograms, useRouteQuery } from './queries';
+export { useAction, useCardPrograms, useRouteQuery, type RouteQueryOptions } from './queries';
 export { readBase64 } from './read-base64';
 export { SectionPage } from './section-page';
-export { useListFilter } from './use-list-filter';
+export { usePagedList } from './use-paged-list';
 export { useShortcut } from './use-shortcut';

@@ -13,10 +13,15 @@ import { api, getProblemCode } from '../../../api';
 
 const QUERY_SCOPE = 'back-office';
 
+export type RouteQueryOptions<TRoute extends RouteDefinition> = Pick<
+  UseQueryOptions<RouteResponse<TRoute>>,
+  'refetchInterval'
+>;
+
 export function useRouteQuery<TRoute extends RouteDefinition>(
   route: TRoute,
   input: RouteInput<TRoute>,
-  options?: Pick<UseQueryOptions<RouteResponse<TRoute>>, 'refetchInterval'>,
+  options?: RouteQueryOptions<TRoute>,
 ) {
   return useQuery<RouteResponse<TRoute>>({
     queryKey: [QUERY_SCOPE, route.path, input],

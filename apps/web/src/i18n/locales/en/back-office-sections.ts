@@ -20,6 +20,9 @@ export const backOfficeSections = {
     removed: 'Removed',
     showAll: 'Show every place',
     events: 'Events and notices',
+    revokeClaim: 'Revoke claim',
+    revokeClaimHint:
+      'The place returns to its previous owner. Without one, it gets back its original texts and loses its pictures and discounts. Its promotions end, and {{email}} sees this reason.',
     unparsedHours: 'The app will show this as text, without “open now”.',
     contacts: 'Contacts and hours',
     offers: 'Pictures and discount',
@@ -193,6 +196,7 @@ export const backOfficeSections = {
       reject: 'rejected',
       remove: 'removed',
       restore: 'restored',
+      'revoke-claim': 'claim revoked',
       save: 'saved',
       send: 'fulfilled',
       'set-role': 'given a new role',
