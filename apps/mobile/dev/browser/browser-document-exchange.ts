@@ -4,14 +4,11 @@ import type { DocumentExchange } from '../../src/platform/documents/document-exc
 /** Picks with the browser's file chooser, and shares by downloading. */
 export function createBrowserDocumentExchange(): DocumentExchange {
   return {
-    async pickDocument() {
+    async pickDocument(maxSizeBytes) {
       const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-      if (!file) return null;
-      return {
-        fileName: file.name,
-        sizeBytes: file.size,
-        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      };
+      if (!file) return { status: 'cancelled' };
+      if (file.size > maxSizeBytes) return { status: 'oversized' };
+      return { status: 'picked', bytes: new Uint8Array(await file.arrayBuffer()) };
     },
     async shareDocument({ fileName, mediaType, bytes }) {
       const link = document.createElement('a');

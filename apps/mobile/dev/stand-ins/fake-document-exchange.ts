@@ -6,7 +6,7 @@ import type {
 
 interface FakeDocumentState {
   /** What the user picks; `null` cancels the picker. */
-  selectedDocument: Pick<SharedDocument, 'fileName' | 'bytes'> | null;
+  selectedDocument: { bytes: Uint8Array } | null;
   sharedDocuments: SharedDocument[];
 }
 
@@ -17,11 +17,11 @@ export function createFakeDocumentExchange() {
   }));
 
   const exchange: DocumentExchange = {
-    async pickDocument() {
+    async pickDocument(maxSizeBytes) {
       const { selectedDocument } = store.getState();
-      if (!selectedDocument) return null;
-      const { fileName, bytes } = selectedDocument;
-      return { fileName, sizeBytes: bytes.length, readBytes: async () => bytes };
+      if (!selectedDocument) return { status: 'cancelled' };
+      const { bytes } = selectedDocument;
+      return bytes.length > maxSizeBytes ? { status: 'oversized' } : { status: 'picked', bytes };
     },
     shareDocument: async (document) =>
       store.setState(({ sharedDocuments }) => ({

@@ -159,6 +159,18 @@ test('a damaged settings document is backed up and replaced by the defaults', as
   expect(await readValue(runtime.userDatabase, 'unreadable:settings')).toBe('{"language":7}');
 });
 
+test('a damaged parking session is reported, and hides neither the cards nor another session', async () => {
+  const { device, userData } = await createUsedDevice();
+  await device.runtime.userDatabase.runStatement(
+    "INSERT INTO parking_sessions (id, is_unresolved, session) VALUES ('damaged', 1, '{')",
+  );
+
+  const runtime = await device.launchApp();
+
+  expect(await readUserData(runtime)).toEqual(userData);
+  expect(device.reportedErrors.splice(0)).toHaveLength(1);
+});
+
 test.each([
   ['wallet', -1, 'already exists'],
   ['parking', -1, 'already exists'],

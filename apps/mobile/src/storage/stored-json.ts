@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 
-/** Returns `undefined` if `json` is damaged or does not match `schema`. */
+/** Returns `undefined` if `json` is `null`, is damaged or does not match `schema`. */
 export function parseStoredJson<TValue>(
   schema: z.ZodType<TValue>,
-  json: string,
+  json: string | null,
 ): TValue | undefined {
+  if (json === null) return undefined;
   try {
     return schema.parse(JSON.parse(json));
   } catch {

@@ -4,6 +4,7 @@ import { HOUR_MS } from '@guide/core/time';
 import { z } from 'zod';
 import type { SecureStorage } from '../platform/secure-storage/secure-storage';
 import { createSerialQueue } from '../storage/serial-queue';
+import { parseStoredJson } from '../storage/stored-json';
 import type { SyncScheduler } from './sync-scheduler';
 
 const STORAGE_KEY = 'pending-revocations';
@@ -20,9 +21,7 @@ export function createRevocationQueue(
   const enqueueUpdate = createSerialQueue();
 
   async function readTokens(): Promise<string[]> {
-    return z
-      .array(z.string())
-      .parse(JSON.parse((await secureStorage.getItem(STORAGE_KEY)) ?? '[]'));
+    return parseStoredJson(z.array(z.string()), await secureStorage.getItem(STORAGE_KEY)) ?? [];
   }
 
   function updateTokens(getNextTokens: (tokens: string[]) => string[]): Promise<void> {

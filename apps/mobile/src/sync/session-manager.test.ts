@@ -81,6 +81,18 @@ test('a phone restored from a backup, which has no tokens, asks for sign-in', as
   expect(session.store.getState()).toEqual({ user: null, isExpired: true });
 });
 
+test('damaged values in the secure storage do not prevent a sign-out', async () => {
+  const { device, session } = await createMemberDevice();
+  await device.secureStorage.setItem('session-tokens', '{');
+  await device.secureStorage.setItem('pending-revocations', '[');
+
+  await session.signOut();
+  await device.runtime.sync.runAllTasks();
+
+  expect(session.getUserId()).toBeNull();
+  expect(device.reportedErrors).toEqual([]);
+});
+
 test('an offline sign-out is revoked on the server after a restart', async () => {
   const { device, session } = await createMemberDevice();
   const body = await readRefreshBody(device);

@@ -12,6 +12,7 @@ import type { SecureStorage } from '../platform/secure-storage/secure-storage';
 import type { Database } from '../storage/database';
 import { openPersistentStore } from '../storage/persistent-store';
 import { createSerialQueue } from '../storage/serial-queue';
+import { parseStoredJson } from '../storage/stored-json';
 import { createRevocationQueue } from './revocation-queue';
 import type { SyncScheduler } from './sync-scheduler';
 
@@ -79,9 +80,7 @@ export async function openSessionManager({
   const getUserId = () => store.getState().user?.id ?? null;
 
   async function readTokens(userId: string | null): Promise<Tokens | null> {
-    const tokens = tokensSchema
-      .nullable()
-      .parse(JSON.parse((await secureStorage.getItem(TOKENS_KEY)) ?? 'null'));
+    const tokens = parseStoredJson(tokensSchema, await secureStorage.getItem(TOKENS_KEY));
     return tokens?.userId === userId && userId === getUserId() ? tokens : null;
   }
 

@@ -17,7 +17,10 @@ export function CardTransferScreen() {
     errorMessage?: string;
   }>({});
 
-  const cardExport = useAsyncAction(wallet.exportCards);
+  const [missingPhotoCardNames, setMissingPhotoCardNames] = useState<string[]>([]);
+  const cardExport = useAsyncAction(async () =>
+    setMissingPhotoCardNames((await wallet.exportCards()).missingPhotoCardNames),
+  );
   const cardImport = useAsyncAction(async () => {
     setOutcome({});
     try {
@@ -54,6 +57,12 @@ export function CardTransferScreen() {
           isLoading={cardExport.isRunning}
           onPress={cardExport.run}
         />
+        {missingPhotoCardNames.length > 0 && (
+          <Banner
+            tone="warning"
+            message={t('transfer.missingPhotos', { names: missingPhotoCardNames.join(', ') })}
+          />
+        )}
       </Section>
     </Screen>
   );

@@ -1,9 +1,5 @@
-export interface PickedDocument {
-  fileName: string;
-  sizeBytes: number;
-  /** Can be called once. */
-  readBytes(): Promise<Uint8Array>;
-}
+export type DocumentPickResult =
+  { status: 'picked'; bytes: Uint8Array } | { status: 'cancelled' } | { status: 'oversized' };
 
 export interface SharedDocument {
   fileName: string;
@@ -12,8 +8,8 @@ export interface SharedDocument {
 }
 
 export interface DocumentExchange {
-  /** Resolves to `null` when the user cancels. */
-  pickDocument(): Promise<PickedDocument | null>;
+  /** A file larger than `maxSizeBytes` is not read. */
+  pickDocument(maxSizeBytes: number): Promise<DocumentPickResult>;
   /** Opens the share sheet, from which the user saves or sends the file. */
   shareDocument(document: SharedDocument): Promise<void>;
 }

@@ -1,22 +1,29 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { deleteCacheDirectory } from '../cache-directory';
 import type { DocumentExchange } from './document-exchange';
+
+const SHARE_DIRECTORY_NAME = 'shared-document';
 
 export function createExpoDocumentExchange(): DocumentExchange {
   return {
-    async pickDocument() {
+    async pickDocument(maxSizeBytes) {
       const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
-      if (!asset) return null;
+      if (!asset) return { status: 'cancelled' };
       const file = new File(asset.uri);
-      // `file` is the picker's copy in the cache, which can be large and holds private data.
-      const readBytes = () => file.bytes().finally(() => file.delete());
-      return { fileName: asset.name, sizeBytes: file.size, readBytes };
+      try {
+        if (file.size > maxSizeBytes) return { status: 'oversized' };
+        return { status: 'picked', bytes: await file.bytes() };
+      } finally {
+        // `file` is the picker's copy in the cache, which can be large and holds private data.
+        file.delete();
+      }
     },
     async shareDocument({ fileName, mediaType, bytes }) {
       // The receiving app can read the file after the sheet has closed, so the next share deletes it.
-      const directory = new Directory(Paths.cache, 'shared-document');
-      if (directory.exists) directory.delete();
+      deleteCacheDirectory(SHARE_DIRECTORY_NAME);
+      const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
       directory.create();
       const file = new File(directory, fileName);
       file.create();

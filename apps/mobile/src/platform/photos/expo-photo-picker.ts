@@ -4,9 +4,15 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { deleteCacheDirectory } from '../cache-directory';
 import type { PhotoPicker } from './photo-picker';
 
 const JPEG_QUALITY = 0.8;
+/**
+ * The libraries leave copies of a private photo here. Deleting the returned URIs would not suffice:
+ * on Android the camera writes a further file, whose URI the picker does not return.
+ */
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 async function encodeJpegBase64(uri: string, maxSizePixels: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -39,9 +45,13 @@ export function createExpoPhotoPicker(): PhotoPicker {
         return { status: 'denied' };
       }
       const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-      const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-      if (!asset) return { status: 'cancelled' };
-      return { status: 'picked', jpegBase64: await encodeJpegBase64(asset.uri, maxSizePixels) };
+      try {
+        const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+        if (!asset) return { status: 'cancelled' };
+        return { status: 'picked', jpegBase64: await encodeJpegBase64(asset.uri, maxSizePixels) };
+      } finally {
+        CACHE_DIRECTORY_NAMES.forEach(deleteCacheDirectory);
+      }
     },
   };
 }

@@ -8,6 +8,7 @@ import {
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { loadDeviceId } from '../../../storage/device-id';
 import { migrateDatabase } from '../../../storage/migrate-database';
+import { parseStoredJson } from '../../../storage/stored-json';
 
 const MIGRATIONS = [
   // `sequence` orders the sessions, because the clock can be set back. A guest's user_id is NULL.
@@ -52,15 +53,26 @@ export async function openSessionRepository(context: RuntimeContext): Promise<Se
     }),
   );
 
+  async function listSessions(limit = NO_LIMIT): Promise<ParkingSession[]> {
+    const rows = await userDatabase.selectRows<{ session: string }>(
+      `SELECT session FROM parking_sessions WHERE ${VISIBLE_CONDITION}
+       ORDER BY is_unresolved DESC, sequence DESC LIMIT ?`,
+      [context.session.getUserId(), limit],
+    );
+    const sessions = rows.flatMap(
+      (row) => parseStoredJson(parkingSessionSchema, row.session) ?? [],
+    );
+    const unreadableCount = rows.length - sessions.length;
+    if (unreadableCount === 0) return sessions;
+
+    // An unreadable row must neither fail the launch nor count towards `limit`.
+    if (limit !== NO_LIMIT) return (await listSessions()).slice(0, limit);
+    platform.reportError(new Error(`parking_sessions has ${unreadableCount} unreadable rows`));
+    return sessions;
+  }
+
   return {
-    async listSessions(limit = NO_LIMIT) {
-      const rows = await userDatabase.selectRows<{ session: string }>(
-        `SELECT session FROM parking_sessions WHERE ${VISIBLE_CONDITION}
-         ORDER BY is_unresolved DESC, sequence DESC LIMIT ?`,
-        [context.session.getUserId(), limit],
-      );
-      return rows.map((row) => parkingSessionSchema.parse(JSON.parse(row.session)));
-    },
+    listSessions,
     saveSession: (session) =>
       uploads.runTransaction(async (transaction, addEntry) => {
         await transaction.runStatement(

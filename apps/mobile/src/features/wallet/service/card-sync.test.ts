@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@guide/core/accounts';
+import { parseCatimaExport } from '@guide/core/cards';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
 import { copyDatabase, startTestServer } from '@guide/server/test';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -147,6 +148,27 @@ test('a photo that always times out keeps its card pending, and delays no card',
     { id, rejectionCode: null },
   ]);
   expect(await listNames(await launchDevice(email))).toEqual(['First', 'Second']);
+});
+
+test('an export downloads missing photos first, and names the cards whose photo it lacks', async () => {
+  const email = createEmail();
+  const device = await launchDevice(email);
+  await addCard(device, 'With a photo', PNG_BASE64);
+  await addCard(device, 'Without a photo');
+  const { userDatabase, wallet } = device.runtime;
+  await userDatabase.runStatement('DELETE FROM card_photos');
+
+  device.network.setMode('offline');
+  expect(await wallet.exportCards()).toEqual({ missingPhotoCardNames: ['With a photo'] });
+  device.network.setMode('online');
+  expect(await wallet.exportCards()).toEqual({ missingPhotoCardNames: [] });
+
+  const photoCounts = device.documents.store
+    .getState()
+    .sharedDocuments.map(
+      ({ bytes }) => parseCatimaExport(bytes).filter(({ photo }) => photo).length,
+    );
+  expect(photoCounts).toEqual([0, 1]);
 });
 
 test.each([

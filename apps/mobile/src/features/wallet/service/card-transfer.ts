@@ -8,12 +8,12 @@ import {
 } from '@guide/core/cards';
 import { getFormatter } from '@guide/core/format';
 import { selectLanguage } from '@guide/core/text';
-import { formatTimestamp } from '@guide/core/time';
+import { formatLocalDate } from '@guide/core/time';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import type { CardSync } from './card-sync';
 import { listCards } from './card-table';
-import { readPhoto } from './photo-table';
+import { listMissingPhotos, readPhoto } from './photo-table';
 import type { WalletStore } from './wallet-store';
 import { assertCapacity, writeCardEdit } from './write-card-edit';
 
@@ -36,9 +36,9 @@ function createIdentityKey({ name, barcodeFormat, barcodeValue }: CardContent): 
 }
 
 export function createCardTransfer(
-  { platform, i18n }: RuntimeContext,
+  { platform, i18n, sync }: RuntimeContext,
   { getScope }: WalletStore,
-  { runTransaction }: CardSync,
+  { runTransaction, synchronize }: CardSync,
 ) {
   function formatDetailDate(date: number | string): string {
     if (typeof date === 'string') return date;
@@ -60,15 +60,15 @@ export function createCardTransfer(
    * cancels; rejects with `CardImportError` or `CardLimitError`.
    */
   async function importCards(): Promise<CardImportResult | null> {
-    const document = await platform.documents.pickDocument();
-    if (!document) return null;
-    if (document.sizeBytes > CARD_LIMITS.maxArchiveBytes) {
+    const result = await platform.documents.pickDocument(CARD_LIMITS.maxArchiveBytes);
+    if (result.status === 'cancelled') return null;
+    if (result.status === 'oversized') {
       throw new CardImportError(
         'oversized',
         `The file exceeds ${CARD_LIMITS.maxArchiveBytes} bytes`,
       );
     }
-    const importedCards = parseCatimaExport(await document.readBytes());
+    const importedCards = parseCatimaExport(result.bytes);
 
     return runTransaction(async (transaction) => {
       const existingKeys = new Set((await listCards(transaction)).map(createIdentityKey));
@@ -94,7 +94,10 @@ export function createCardTransfer(
     });
   }
 
-  async function exportCards(): Promise<void> {
+  /** Exports without the photos that cannot be downloaded now, and names their cards. */
+  async function exportCards(): Promise<{ missingPhotoCardNames: string[] }> {
+    if ((await listMissingPhotos(getScope())).length > 0) await sync.runTask(synchronize);
+
     const scope = getScope();
     const cards = [];
     for (const content of await listCards(scope)) {
@@ -102,10 +105,15 @@ export function createCardTransfer(
       cards.push({ content, photo: photoBase64 === null ? undefined : toByteArray(photoBase64) });
     }
     await platform.documents.shareDocument({
-      fileName: `cards-${formatTimestamp(platform.clock.getTimeMs()).slice(0, 10)}.zip`,
+      fileName: `cards-${formatLocalDate(platform.clock.getTimeMs())}.zip`,
       mediaType: 'application/zip',
       bytes: createCatimaArchive(cards),
     });
+    return {
+      missingPhotoCardNames: cards
+        .filter(({ content, photo }) => content.photoId !== undefined && !photo)
+        .map(({ content }) => content.name),
+    };
   }
 
   return { importCards, exportCards };

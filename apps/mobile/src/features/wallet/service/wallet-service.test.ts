@@ -9,7 +9,7 @@ const PHOTO_BASE64 = Buffer.from('photo').toString('base64');
 
 function importFile(device: TestDevice, content: string | Uint8Array) {
   device.documents.store.setState({
-    selectedDocument: { fileName: 'cards', bytes: Buffer.from(content) },
+    selectedDocument: { bytes: Buffer.from(content) },
   });
   return device.runtime.wallet.importCards();
 }

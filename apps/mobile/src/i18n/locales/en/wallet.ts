@@ -105,6 +105,8 @@ export const wallet = {
     exportHint:
       'Save every card and photo in one ZIP file that Catima opens too. It has no password, so keep it somewhere safe.',
     export: 'Export cards',
+    missingPhotos:
+      'The export lacks the photos of these cards, because they are not on this phone yet: {{names}}. Export again once this phone and the one that added them have been online.',
     failed: 'Nothing was imported',
     added_one: '{{count}} card imported.',
     added_other: '{{count}} cards imported.',

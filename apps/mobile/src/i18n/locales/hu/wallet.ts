@@ -109,6 +109,8 @@ export const wallet: typeof en = {
     exportHint:
       'Mentsd az összes kártyát és fotót egy ZIP-fájlba, amelyet a Catima is megnyit. Nem védi jelszó, ezért tartsd biztonságos helyen.',
     export: 'Kártyák exportálása',
+    missingPhotos:
+      'Az exportból hiányzik ezeknek a kártyáknak a fotója, mert még nincs meg ezen a telefonon: {{names}}. Exportálj újra, miután ez a telefon és a fotót hozzáadó készülék is csatlakozott az internethez.',
     failed: 'Semmit nem importáltunk',
     added_one: '{{count}} kártya importálva.',
     added_other: '{{count}} kártya importálva.',
