@@ -1,8 +1,8 @@
 import { getFormatter, type Formatter } from '@guide/core/format';
-import { selectLanguage } from '@guide/core/text';
 import { useTranslation } from 'react-i18next';
+import { getAppLanguage } from '../i18n/app-language';
 
 export function useFormatter(): Formatter {
   const { i18n } = useTranslation();
-  return getFormatter(selectLanguage([i18n.language]));
+  return getFormatter(getAppLanguage(i18n));
 }

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import type { RuntimeContext } from '../runtime/runtime-context';
 import { deleteValue, readValue, writeValue } from '../storage/key-value-table';
-import { isTransientError } from '../sync/sync-scheduler';
+import { isTransientError } from '../sync/request-errors';
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../storage/database';
+import { selectJsonArray } from '../storage/select-json-array';
 import type { FeedTable } from './feed-table';
 
 export interface JsonFeedTable<TRecord> extends FeedTable<TRecord> {
@@ -24,11 +25,7 @@ export function defineJsonFeedTable<TRecord extends { id: string }>(
         [JSON.stringify(upserts)],
       );
     },
-    async readRecords(executor) {
-      const [row] = await executor.selectRows<{ records: string | null }>(
-        `SELECT group_concat(record) AS records FROM ${name}`,
-      );
-      return JSON.parse(`[${row?.records ?? ''}]`) as TRecord[];
-    },
+    readRecords: (executor) =>
+      selectJsonArray(executor, `SELECT '[' || group_concat(record) || ']' AS items FROM ${name}`),
   };
 }

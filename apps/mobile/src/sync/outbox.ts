@@ -5,8 +5,9 @@ import type { Database, SqlExecutor } from '../storage/database';
 import { migrateDatabase } from '../storage/migrate-database';
 import { createSerialQueue } from '../storage/serial-queue';
 import { parseStoredJson } from '../storage/stored-json';
+import { isPermanentRejection } from './request-errors';
 import type { SessionManager } from './session-manager';
-import { isTransientError, type SyncScheduler } from './sync-scheduler';
+import type { SyncScheduler } from './sync-scheduler';
 
 const MIGRATIONS = [
   `CREATE TABLE outbox (
@@ -141,7 +142,7 @@ async function openQueue<TPayload>(
       });
       await userDatabase.runStatement('DELETE FROM outbox WHERE sequence = ?', [sequence]);
     } catch (error) {
-      if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+      if (!isPermanentRejection(error)) throw error;
       await rejectEntry(sequence, error.problem.code);
     }
     return true;

@@ -40,6 +40,8 @@ export interface SessionManager {
   /** Returns a client that never sends another member's token, even across an account switch. */
   createUserApi(userId: string | null): ApiClient;
   getUserId(): string | null;
+  /** Throws for a guest. */
+  requireUserId(): string;
   signIn(credentials: RouteInput<typeof authRoutes.createSession>['body']): Promise<void>;
   /** Also works offline. */
   signOut(): Promise<void>;
@@ -78,6 +80,12 @@ export async function openSessionManager({
   const enqueueTransition = createSerialQueue();
   const enqueueRefresh = createSerialQueue();
   const getUserId = () => store.getState().user?.id ?? null;
+
+  function requireUserId(): string {
+    const userId = getUserId();
+    if (userId === null) throw new Error('The operation requires a signed-in member');
+    return userId;
+  }
 
   async function readTokens(userId: string | null): Promise<Tokens | null> {
     const tokens = parseStoredJson(tokensSchema, await secureStorage.getItem(TOKENS_KEY));
@@ -152,6 +160,7 @@ export async function openSessionManager({
     },
     createUserApi,
     getUserId,
+    requireUserId,
     async signIn(credentials) {
       const { user, ...tokens } = await guestApi.request(authRoutes.createSession, {
         body: credentials,
@@ -169,8 +178,7 @@ export async function openSessionManager({
       }),
     updateUser: (user) => updateState((state) => (state.user?.id === user.id ? { user } : {})),
     async deleteAccount() {
-      const userId = getUserId();
-      if (userId === null) throw new Error('deleteAccount requires a signed-in member');
+      const userId = requireUserId();
       await createUserApi(userId).request(accountRoutes.deleteAccount, {});
       await enqueueTransition(async () => {
         await changeUser({ user: null, isExpired: false });

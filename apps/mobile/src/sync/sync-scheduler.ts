@@ -1,10 +1,9 @@
-import { ApiError, NetworkError } from '@guide/core/api';
 import { SECOND_MS } from '@guide/core/time';
 import type { PlatformServices } from '../platform/platform-services';
 import type { Unsubscribe } from '../platform/subscription';
+import { isTransientError } from './request-errors';
 
 export const POLL_INTERVAL_MS = 15 * SECOND_MS;
-const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 
 export interface SyncTask {
   /** The minimum time between two polls; 0 runs the task at every poll. */
@@ -23,12 +22,6 @@ export interface SyncScheduler {
   startPolling(): void;
   /** Resolves when the running tasks have settled. */
   stopPolling(): Promise<void>;
-}
-
-/** Returns whether the same request can succeed later. */
-export function isTransientError(error: unknown): boolean {
-  if (!(error instanceof ApiError)) return error instanceof NetworkError;
-  return error.problem.status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(error.problem.status);
 }
 
 export function createSyncScheduler({

@@ -46,8 +46,6 @@ interface ButtonProps extends Action {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
-  /** Replaces `label` as the accessible name. */
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -59,7 +57,6 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
-  accessibilityLabel = label,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -68,7 +65,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

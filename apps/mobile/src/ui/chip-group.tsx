@@ -1,6 +1,7 @@
 import type { LegendKind } from '@guide/core/map-style';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from './chip';
+import { Field, type FieldProps } from './field';
 import { SPACING } from './theme';
 
 interface ChipGroupProps<TValue> {
@@ -26,6 +27,19 @@ export function ChipGroup<TValue>({ label, options, value, onChange }: ChipGroup
         />
       ))}
     </View>
+  );
+}
+
+/** A `ChipGroup` with a visible label. */
+export function ChipField<TValue>({
+  hint,
+  error,
+  ...groupProps
+}: ChipGroupProps<TValue> & FieldProps) {
+  return (
+    <Field label={groupProps.label} hint={hint} error={error}>
+      <ChipGroup {...groupProps} />
+    </Field>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+import { ErrorText } from './error-text';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET } from './theme';
 
@@ -25,11 +26,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" weight="medium" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="textMuted">
           {hint}

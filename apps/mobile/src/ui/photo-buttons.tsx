@@ -8,21 +8,19 @@ import { Button } from './button';
 import { SPACING } from './theme';
 import { useToast } from './toast';
 import { useAsyncAction } from './use-async-action';
+import { useOpenSettingsAction } from './use-permission-actions';
 
 /** Takes a photo, or chooses one from the library. */
 export function PhotoButtons({ onPick }: { onPick: (jpegBase64: string) => void }) {
   const { t } = useTranslation();
-  const { photos, links } = useRuntime().platform;
+  const { photos } = useRuntime().platform;
   const showToast = useToast();
-  const openSettings = useAsyncAction(() => links.openAppSettings());
+  const openSettingsAction = useOpenSettingsAction();
   const pick = useAsyncAction(async (source: 'camera' | 'library') => {
     const result = await photos.pickPhoto(source, PHOTO_SIZE_PIXELS.full);
     if (result.status === 'picked') onPick(result.jpegBase64);
     if (result.status === 'denied') {
-      showToast({
-        message: t('photo.denied'),
-        action: { label: t('actions.openSettings'), onPress: openSettings.run },
-      });
+      showToast({ message: t('photo.denied'), action: openSettingsAction });
     }
   });
 

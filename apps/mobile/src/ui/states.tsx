@@ -1,11 +1,7 @@
-import { NetworkError } from '@guide/core/api';
 import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, type Action } from './button';
-import { getErrorMessageKey } from './error-message';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from './theme';
@@ -46,20 +42,6 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       ) : null}
       {action && <Button {...action} variant="secondary" style={styles.action} />}
     </View>
-  );
-}
-
-/** Shows the offline state for a `NetworkError`, and a failure for any other error. */
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const { t } = useTranslation();
-  const isOffline = error instanceof NetworkError;
-  return (
-    <EmptyState
-      icon={isOffline ? CloudOff : CircleAlert}
-      title={t(isOffline ? 'states.offline' : 'states.failed')}
-      message={t(getErrorMessageKey(error))}
-      action={{ label: t('actions.retry'), onPress: onRetry }}
-    />
   );
 }
 

@@ -2,14 +2,13 @@ import { Pressable, View } from 'react-native';
 import { ListRow, type ListRowProps } from './list-row';
 import { createThemedStyles } from './theme';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch, because the system control alone is smaller than a touch target. */
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const styles = useStyles();
   return (
     <Pressable
@@ -17,9 +16,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => pressed && styles.pressed}
     >
       <ListRow
         {...rowProps}
@@ -35,7 +33,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
 
 const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.surface },
-  disabled: { opacity: 0.5 },
   track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: colors.outline },
   checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.background },

@@ -2,6 +2,7 @@ import { accountRoutes, authRoutes } from '@guide/core/accounts';
 import { selectLanguage, type Language } from '@guide/core/text';
 import { MINUTE_MS } from '@guide/core/time';
 import type { z } from 'zod';
+import { getAppLanguage } from '../../i18n/app-language';
 import type { RuntimeContext } from '../../runtime/runtime-context';
 
 const PROFILE_INTERVAL_MS = 15 * MINUTE_MS;
@@ -17,8 +18,6 @@ export async function createAccountService({
   settings,
   sync,
 }: RuntimeContext) {
-  const getLanguage = () => selectLanguage([i18n.language]);
-
   const profileChanges = await outbox.openQueue({
     type: 'profile-change',
     payloadSchema: accountRoutes.updateAccount.body,
@@ -51,9 +50,9 @@ export async function createAccountService({
   return {
     pendingProfileStore: profileChanges.store,
     requestSignInCode: (email: string) =>
-      api.request(authRoutes.createCode, { body: { email, language: getLanguage() } }),
+      api.request(authRoutes.createCode, { body: { email, language: getAppLanguage(i18n) } }),
     signIn: (email: string, code: string) =>
-      session.signIn({ email, code, language: getLanguage() }),
+      session.signIn({ email, code, language: getAppLanguage(i18n) }),
     setDisplayName: (displayName: string) => updateProfile('displayName', { displayName }),
     /** `null` follows the device. The server uses the result for push messages. */
     async setLanguage(language: Language | null): Promise<void> {

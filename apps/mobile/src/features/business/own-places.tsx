@@ -3,8 +3,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePolledQuery } from '../../hooks/use-polled-query';
-import { EmptyState, Screen } from '../../ui';
-import { QueryStatus } from '../submissions';
+import { EmptyState, QueryStatus, Screen } from '../../ui';
 
 export function useOwnPlaces(options?: { refetchInterval: false }) {
   return usePolledQuery(
@@ -28,7 +27,6 @@ export function OwnPlaceLoader({ placeId, children }: OwnPlaceLoaderProps) {
     <Screen title={t('title')}>
       <QueryStatus
         queries={[query]}
-        hasContent={false}
         emptyState={<EmptyState icon={Store} title={t('shop.notOwned')} />}
       />
     </Screen>

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
-import { EmptyState, ErrorState, LoadingState, SectionHeading } from '../../ui';
+import { EmptyState, QueryStatus, SectionHeading } from '../../ui';
 import { useEvents, type EventPlace } from '../places';
 import { EventRow, NoticeRow } from './event-rows';
 
@@ -25,8 +25,7 @@ export function EventFeed({ category, onShowPlaces }: EventFeedProps) {
   const { t } = useTranslation('discover');
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const query = useEvents();
-  if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-  if (!query.data) return <LoadingState />;
+  if (query.isError || !query.data) return <QueryStatus queries={[query]} />;
 
   // Notices come from cycling organisations.
   const events = query.data.filter(

@@ -2,9 +2,8 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
-import { Button, EmptyState, Screen, ThemeProvider, useAsyncAction } from '../../ui';
+import { useLocationPermission } from '../../hooks/use-location';
+import { Button, EmptyState, Screen, ThemeProvider, useEnableLocationAction } from '../../ui';
 import { DriveLayout } from './drive-layout';
 import { useDriveColorScheme } from './use-drive-color-scheme';
 import { useDriveDisplay } from './use-drive-display';
@@ -12,15 +11,11 @@ import { useDriveStop } from './use-drive-stop';
 import { useIsDriveActive } from './use-is-drive-active';
 
 export function DriveScreen() {
-  const permission = useStore(useRuntime().location.store, (state) => state.permission);
+  const permission = useLocationPermission();
   return (
     <>
       <Stack.Screen options={{ headerShown: permission !== 'granted' }} />
-      {permission === 'granted' ? (
-        <ThemedDriveLayout />
-      ) : (
-        <LocationPrompt canRequest={permission === 'undetermined'} />
-      )}
+      {permission === 'granted' ? <ThemedDriveLayout /> : <LocationPrompt />}
     </>
   );
 }
@@ -36,12 +31,9 @@ function ThemedDriveLayout() {
   );
 }
 
-function LocationPrompt({ canRequest }: { canRequest: boolean }) {
-  const { t } = useTranslation(['drive', 'common']);
-  const { location, platform } = useRuntime();
-  const { run: enableLocation } = useAsyncAction(() =>
-    canRequest ? location.requestPermission() : platform.links.openAppSettings(),
-  );
+function LocationPrompt() {
+  const { t } = useTranslation('drive');
+  const enableAction = useEnableLocationAction(t('location.allow'));
   // The permission can be reduced during a drive, whose updates then keep running.
   const isDriveActive = useIsDriveActive();
   const stopDrive = useDriveStop();
@@ -54,10 +46,7 @@ function LocationPrompt({ canRequest }: { canRequest: boolean }) {
         icon={MapPinOff}
         title={t('location.title')}
         message={t('location.message')}
-        action={{
-          label: canRequest ? t('location.allow') : t('common:actions.openSettings'),
-          onPress: enableLocation,
-        }}
+        action={enableAction}
       />
     </Screen>
   );

@@ -4,11 +4,11 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useLocationFix } from '../../hooks/use-location';
 import type { MapCluster, MapMarker } from '../../platform/map/map-component';
 import { IconButton, MapView, SPACING } from '../../ui';
 import { openPlace } from '../places';
+import { getRoadEventHref } from '../road-events';
 import { ClusterSheet } from './cluster-sheet';
 import { useMapCamera } from './use-map-camera';
 import { useMapPins, type MapContent } from './use-map-pins';
@@ -25,13 +25,13 @@ interface PlaceMapProps extends MapContent {
 function openMarker({ id, kind }: MapMarker): void {
   if (kind === 'car') router.navigate('/parking');
   else if (kind.startsWith('place:')) openPlace(id);
-  else router.push({ pathname: '/road-events/[id]', params: { id } });
+  else router.push(getRoadEventHref(id));
 }
 
 /** A map of the user's position and the clustered places around it. */
 export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
   const { t } = useTranslation('map');
-  const fix = useStore(useRuntime().location.store, (state) => state.fix);
+  const fix = useLocationFix();
   const { mapRef, initialCamera, region, handleRegionChange, followPosition, showPosition } =
     useMapCamera(fix);
   const [openCluster, setOpenCluster] = useState<MapCluster | null>(null);

@@ -5,18 +5,18 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/use-runtime';
-import { Banner, Screen, Section, useAsyncAction } from '../../ui';
+import { Banner, Screen, Section, useOpenSettingsAction } from '../../ui';
 import { PromotionSection, RoadAlertSection } from './topic-sections';
 import { useIsUploadDelayed } from './use-is-upload-delayed';
 import { useNotificationPermission } from './use-notification-permission';
 
 export function NotificationPreferencesScreen() {
-  const { t } = useTranslation(['notifications', 'common']);
-  const { notificationPreferences, platform, sync } = useRuntime();
+  const { t } = useTranslation('notifications');
+  const { notificationPreferences, sync } = useRuntime();
   const { firstSection } = useLocalSearchParams<{ firstSection?: 'promotions' }>();
   const isUploadDelayed = useIsUploadDelayed();
   const { permission, requestPermission } = useNotificationPermission();
-  const openSettings = useAsyncAction(() => platform.links.openAppSettings());
+  const openSettingsAction = useOpenSettingsAction();
 
   useEffect(() => {
     void sync.runTask(notificationPreferences.synchronize);
@@ -42,7 +42,7 @@ export function NotificationPreferencesScreen() {
             icon={BellOff}
             title={t('denied.title')}
             message={t('denied.message')}
-            action={{ label: t('common:actions.openSettings'), onPress: openSettings.run }}
+            action={openSettingsAction}
           />
         </Section>
       )}

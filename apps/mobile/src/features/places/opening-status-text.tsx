@@ -1,5 +1,5 @@
 import type { Place } from '@guide/core/places';
-import { DAY_MS, HOUR_MS, toLocalTimeMs } from '@guide/core/time';
+import { DAY_MS, formatLocalDate, HOUR_MS, toLocalTimeMs } from '@guide/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -25,12 +25,11 @@ export function OpeningStatusText({ place, timeMs, variant }: OpeningStatusTextP
   const nearChangeMs = NEAR_CHANGE_MS[state];
 
   function formatChange(timestampMs: number): string {
-    const getDayIndex = (value: number) => Math.floor(toLocalTimeMs(value) / DAY_MS);
     const isEndOfDay = state === 'open' && toLocalTimeMs(timestampMs) % DAY_MS === 0;
     const dayMs = isEndOfDay ? timestampMs - 1 : timestampMs;
     const timeText = isEndOfDay ? '24:00' : formatTime(timestampMs);
     const isNear =
-      getDayIndex(dayMs) === getDayIndex(timeMs) || timestampMs - timeMs < nearChangeMs;
+      timestampMs - timeMs < nearChangeMs || formatLocalDate(dayMs) === formatLocalDate(timeMs);
     return isNear ? timeText : `${formatWeekday(dayMs)} ${timeText}`;
   }
 

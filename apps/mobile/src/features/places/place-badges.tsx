@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Badge } from '../../ui';
 import { hasDiscount } from './place-attributes';
+import { formatPercent } from './place-labels';
 
 export function PlaceBadges({ place }: { place: Place }) {
   const { t } = useTranslation('places');
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const { discountPercent } = place;
   const discountLabel =
     discountPercent === undefined
       ? t('discount.title')
       : t('discount.percent', {
-          percent: formatNumber(discountPercent, Number.isInteger(discountPercent) ? 0 : 1),
+          percent: formatPercent(discountPercent, formatter),
         });
   return (
     <>

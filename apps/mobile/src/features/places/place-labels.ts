@@ -22,6 +22,11 @@ export function formatPricePerHour(
     : t('carPark.pricePerHour', { price: formatPrice(forints) });
 }
 
+/** Returns the number without the percent sign. */
+export function formatPercent(percent: number, { formatNumber }: Formatter): string {
+  return formatNumber(percent, Number.isInteger(percent) ? 0 : 1);
+}
+
 export function formatEventPeriod({ startAt, endAt }: EventItem, formatter: Formatter): string {
   const { formatDate, formatDateTime, formatTime } = formatter;
   const startMs = Date.parse(startAt);

@@ -1,5 +1,5 @@
 import type { PlaceCategory } from '@guide/core/places';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 /** The categories that have a screen of their own instead of the plain list. */
 const CATEGORY_PATHS: Partial<Record<PlaceCategory, string>> = {
@@ -12,6 +12,10 @@ export function openCategory(category: PlaceCategory): void {
   router.push(CATEGORY_PATHS[category] ?? `/categories/${category}`);
 }
 
+export function getPlaceHref(id: string): Href {
+  return { pathname: '/places/[id]', params: { id } };
+}
+
 export function openPlace(id: string): void {
-  router.push({ pathname: '/places/[id]', params: { id } });
+  router.push(getPlaceHref(id));
 }

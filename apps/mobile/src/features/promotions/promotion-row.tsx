@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
 import { ListRow, Text } from '../../ui';
+import { formatPercent } from '../places';
 import { PromotionKey } from './promotion-key';
 
 interface PromotionRowProps {
@@ -27,7 +28,7 @@ export function PromotionRow({
   onPress,
 }: PromotionRowProps) {
   const { t } = useTranslation('promotions');
-  const { formatDate, formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const { title, description, category, discountPercent } = promotion;
   return (
     <ListRow
@@ -37,7 +38,7 @@ export function PromotionRow({
         <View style={styles.trailing}>
           {discountPercent !== undefined && (
             <Text variant="heading" color="primary" isTabular>
-              −{formatNumber(discountPercent, Number.isInteger(discountPercent) ? 0 : 1)}%
+              −{formatPercent(discountPercent, formatter)}%
             </Text>
           )}
           {action}
@@ -56,7 +57,7 @@ export function PromotionRow({
         </Text>
       ) : null}
       <Text variant="caption" weight="medium" color="primary">
-        {t('validTo', { date: formatDate(getPromotionEndMs(promotion) - 1) })}
+        {t('validTo', { date: formatter.formatDate(getPromotionEndMs(promotion) - 1) })}
       </Text>
       {badge}
     </ListRow>

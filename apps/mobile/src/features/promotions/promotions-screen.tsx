@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import { useRuntime } from '../../hooks/use-runtime';
-import { Button, EmptyState, ErrorState, IconButton, LoadingState, Screen } from '../../ui';
+import { Button, EmptyState, IconButton, QueryStatus, Screen } from '../../ui';
 import { usePlaceQuery, useSearchOrigin } from '../places';
 import { createFeedItems } from './promotion-feed';
 import { PromotionList } from './promotion-list';
@@ -38,15 +38,6 @@ export function PromotionsScreen() {
   const { items, isUserPosition, placeQuery } = useFeedItems();
   const feedQuery = usePromotionPolling();
 
-  function renderEmptyFeed() {
-    const failedQuery = [placeQuery, feedQuery].find(({ isError }) => isError);
-    if (failedQuery) {
-      return <ErrorState error={failedQuery.error} onRetry={() => void failedQuery.refetch()} />;
-    }
-    if (placeQuery.isFetching || !feedQuery.isFetchedAfterMount) return <LoadingState />;
-    return <EmptyState icon={Tag} title={t('empty.title')} message={t('empty.message')} />;
-  }
-
   return (
     <Screen
       title={t('title')}
@@ -59,7 +50,13 @@ export function PromotionsScreen() {
       }
     >
       {items.length === 0 ? (
-        renderEmptyFeed()
+        <QueryStatus
+          queries={[placeQuery, feedQuery]}
+          isLoading={placeQuery.isFetching || !feedQuery.isFetchedAfterMount}
+          emptyState={
+            <EmptyState icon={Tag} title={t('empty.title')} message={t('empty.message')} />
+          }
+        />
       ) : (
         <PromotionList
           items={items}

@@ -4,4 +4,5 @@ export { ReportNotices } from './report-notices';
 export { EventTypeGrid } from './report/event-type-grid';
 export { ReportScreen } from './report/report-screen';
 export { useReportSubmission } from './report/use-report-submission';
+export { getRoadEventHref } from './road-event-paths';
 export { useRoadEventMarkers } from './use-road-event-markers';

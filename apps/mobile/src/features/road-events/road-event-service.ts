@@ -89,12 +89,6 @@ export async function createRoadEventService({
     updateState();
   });
 
-  function getMemberId(): string {
-    const userId = session.getUserId();
-    if (userId === null) throw new Error('Reports and votes require a signed-in member');
-    return userId;
-  }
-
   return {
     /** All known events, expired and planned ones included: filter with `isRoadEventActive`. */
     store,
@@ -107,7 +101,7 @@ export async function createRoadEventService({
       }
       const id = platform.createUuid();
       await reports.addEntry({
-        userId: getMemberId(),
+        userId: session.requireUserId(),
         id,
         payload: { observedAt: getTimestamp(), ...input, id },
       });
@@ -116,7 +110,7 @@ export async function createRoadEventService({
     discardReport: (id: string) => reports.removeEntry(id),
     submitVote: async (eventId: string, voteType: VoteType) =>
       votes.addEntry({
-        userId: getMemberId(),
+        userId: session.requireUserId(),
         id: eventId,
         payload: { eventId, voteType, observedAt: getTimestamp() },
       }),

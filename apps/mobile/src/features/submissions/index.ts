@@ -2,7 +2,6 @@ export { CategoryField } from './form/category-field';
 export { LocationFields, useInitialPin } from './form/location-fields';
 export { SubmissionForm } from './form/submission-form';
 export { SubmissionLoader } from './form/submission-loader';
-export { QueryStatus } from './list/query-status';
 export { SubmissionList } from './list/submission-list';
 export { SubmissionStatus } from './list/submission-status';
 export { SubmissionsScreen } from './list/submissions-screen';

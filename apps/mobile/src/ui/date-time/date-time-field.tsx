@@ -35,7 +35,7 @@ export function DateTimeField({
 
   function getDefaultMs(): number {
     const earliestMs = Math.max(clock.getTimeMs(), options.minMs ?? -Infinity);
-    return Math.min(Math.ceil(earliestMs / MINUTE_MS) * MINUTE_MS, options.maxMs ?? Infinity);
+    return Math.ceil(earliestMs / MINUTE_MS) * MINUTE_MS;
   }
 
   return (

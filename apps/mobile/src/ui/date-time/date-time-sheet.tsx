@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
 import { BottomSheet } from '../bottom-sheet';
 import { Button } from '../button';
+import { ErrorText } from '../error-text';
 import { Section } from '../section';
-import { Text, TEXT_STYLES } from '../text';
+import { TEXT_STYLES } from '../text';
 import { TextField } from '../text-field';
 import { SPACING } from '../theme';
 import { MonthCalendar } from './month-calendar';
@@ -15,7 +16,6 @@ export interface DateTimeOptions {
   /** `date` selects the start of a day. */
   mode?: 'dateTime' | 'date';
   minMs?: number;
-  maxMs?: number;
 }
 
 interface DateTimeSheetProps extends DateTimeOptions {
@@ -39,7 +39,6 @@ export function DateTimeSheet({
   mode,
   initialMs,
   minMs,
-  maxMs,
   onConfirm,
   onClose,
 }: DateTimeSheetProps) {
@@ -56,9 +55,6 @@ export function DateTimeSheet({
     if (timeOfDayMs === null) return t('dateTime.invalidTime');
     if (minMs !== undefined && timestampMs < minMs) {
       return t('dateTime.tooEarly', { limit: formatDateTime(minMs) });
-    }
-    if (maxMs !== undefined && timestampMs > maxMs) {
-      return t('dateTime.tooLate', { limit: formatDateTime(maxMs) });
     }
     return null;
   }
@@ -77,11 +73,7 @@ export function DateTimeSheet({
       hasUnsavedInput={`${hourText}:${minuteText}` !== formatTime(initialMs)}
       footer={
         <>
-          {error !== null && (
-            <Text role="alert" variant="caption" weight="medium" color="danger">
-              {error}
-            </Text>
-          )}
+          {error !== null && <ErrorText message={error} />}
           <Button
             label={t('actions.done')}
             isDisabled={error !== null}
@@ -94,7 +86,6 @@ export function DateTimeSheet({
         <MonthCalendar
           selectedDayMs={dayMs}
           minDayMs={minMs === undefined ? -Infinity : getLocalDayMs(minMs)}
-          maxDayMs={maxMs === undefined ? Infinity : getLocalDayMs(maxMs)}
           onSelect={setDayMs}
         />
         {hasTime && (

@@ -15,7 +15,6 @@ const DAYS_PER_WEEK = 7;
 interface MonthCalendarProps {
   selectedDayMs: number;
   minDayMs: number;
-  maxDayMs: number;
   onSelect: (dayMs: number) => void;
 }
 
@@ -24,7 +23,7 @@ function getMonthStartMs(dayMs: number, monthOffset: number): number {
   return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset, 1);
 }
 
-export function MonthCalendar({ selectedDayMs, minDayMs, maxDayMs, onSelect }: MonthCalendarProps) {
+export function MonthCalendar({ selectedDayMs, minDayMs, onSelect }: MonthCalendarProps) {
   const { t } = useTranslation();
   const { formatDate, formatMonth, formatShortWeekday } = useFormatter();
   const styles = useStyles();
@@ -40,7 +39,7 @@ export function MonthCalendar({ selectedDayMs, minDayMs, maxDayMs, onSelect }: M
   function renderDay(dayMs: number) {
     if (dayMs < monthStartMs) return <View key={dayMs} style={styles.column} />;
     const isSelected = dayMs === selectedDayMs;
-    const isDisabled = dayMs < minDayMs || dayMs > maxDayMs;
+    const isDisabled = dayMs < minDayMs;
     return (
       <Pressable
         key={dayMs}
@@ -77,7 +76,6 @@ export function MonthCalendar({ selectedDayMs, minDayMs, maxDayMs, onSelect }: M
         <IconButton
           icon={ChevronRight}
           label={t('dateTime.nextMonth')}
-          isDisabled={nextMonthStartMs > maxDayMs}
           onPress={() => setMonthStartMs(nextMonthStartMs)}
         />
       </View>

@@ -4,9 +4,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
-import type { MapPolygon, MapRegion } from '../../platform/map/map-component';
+import { useLocationFix } from '../../hooks/use-location';
+import type { MapRegion } from '../../platform/map/map-component';
 import { isSameCamera } from '../../platform/map/map-geometry';
 import { Field, type FieldProps } from '../field';
 import { IconButton } from '../icon-button';
@@ -19,28 +18,17 @@ const INITIAL_ZOOM = 16;
 const PIN_SIZE = 40;
 const STEM_HEIGHT = 14;
 
-interface LocationPickerProps extends FieldProps {
+interface LocationPickerProps extends Omit<FieldProps, 'hint'> {
   value: Coordinates;
   onChange: (coordinates: Coordinates) => void;
   /** The symbol on the pin. */
   kind: LegendKind;
-  polygons?: readonly MapPolygon[];
-  height?: number;
 }
 
 /** A map with a pin at its centre. Dragging or tapping the map moves the pin. */
-export function LocationPicker({
-  label,
-  hint,
-  error,
-  value,
-  onChange,
-  kind,
-  polygons,
-  height = 220,
-}: LocationPickerProps) {
+export function LocationPicker({ label, error, value, onChange, kind }: LocationPickerProps) {
   const { t } = useTranslation();
-  const fix = useStore(useRuntime().location.store, (state) => state.fix);
+  const fix = useLocationFix();
   const isMapAvailable = useIsMapAvailable();
   const [zoom, setZoom] = useState(INITIAL_ZOOM);
   const userPosition = fix && { lat: fix.lat, lon: fix.lon };
@@ -50,17 +38,16 @@ export function LocationPicker({
     if (!isSameCamera(region, { center: value, zoom: region.zoom })) onChange(region.center);
   }
 
-  const defaultHint = isMapAvailable
+  const hint = isMapAvailable
     ? t('map.pickerHint')
     : `${value.lat.toFixed(5)}, ${value.lon.toFixed(5)}`;
 
   return (
-    <Field label={label} hint={hint ?? defaultHint} error={error}>
-      <View style={[styles.frame, { height }]}>
+    <Field label={label} hint={hint} error={error}>
+      <View style={styles.frame}>
         <MapView
           label={label}
           camera={{ center: value, zoom }}
-          polygons={polygons}
           userPosition={userPosition}
           onPress={onChange}
           onRegionChange={handleRegionChange}
@@ -86,7 +73,7 @@ export function LocationPicker({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderRadius: RADIUS.control },
+  frame: { height: 220, overflow: 'hidden', borderRadius: RADIUS.control },
   pin: {
     position: 'absolute',
     left: 0,

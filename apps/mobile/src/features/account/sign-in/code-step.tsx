@@ -34,7 +34,6 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
     reset: resetForm,
   } = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
   const sessionRequest = useMutation({
-    networkMode: 'always',
     mutationFn: (code: string) => account.signIn(email, code),
   });
   // A callback passed to `mutate` is dropped if the user has left the screen meanwhile.

@@ -24,7 +24,6 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
     defaultValues: { email: initialEmail },
   });
   const codeRequest = useMutation({
-    networkMode: 'always',
     mutationFn: account.requestSignInCode,
     onSuccess: (_, email) => onCodeSent(email),
   });

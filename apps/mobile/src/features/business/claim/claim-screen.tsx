@@ -12,23 +12,19 @@ import {
   FormTextField,
   LegendKey,
   ListRow,
+  QueryStatus,
   Screen,
   Section,
   Text,
 } from '../../../ui';
 import { MemberGate } from '../../account';
-import { getPlaceName, usePlaceAddress, usePlaceQuery } from '../../places';
-import {
-  QueryStatus,
-  SubmissionForm,
-  SubmissionLoader,
-  type OwnSubmission,
-} from '../../submissions';
+import { getPlaceName, usePlace, usePlaceAddress } from '../../places';
+import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
 
 export function ClaimScreen() {
   const { t } = useTranslation(['business', 'places']);
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
-  const query = usePlaceQuery(['local-place', placeId], (places) => places.getPlace(placeId));
+  const query = usePlace(placeId);
   const { data: place } = query;
   const title = t('claim.title');
   return (
@@ -41,7 +37,6 @@ export function ClaimScreen() {
         <Screen title={title}>
           <QueryStatus
             queries={[query]}
-            hasContent={false}
             emptyState={<EmptyState icon={MapPinOff} title={t('places:detail.missing')} />}
           />
         </Screen>

@@ -6,7 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { EmptyState, ErrorState, LoadingState, Screen, SearchField, Section } from '../../../ui';
+import { EmptyState, QueryStatus, Screen, SearchField, Section } from '../../../ui';
 import { MemberGate } from '../../account';
 import { PlaceRow, usePlaceQuery, useSearchOrigin } from '../../places';
 import { isClaimable } from '../business-categories';
@@ -49,20 +49,21 @@ function ShopSearch() {
   }
 
   function renderResults() {
-    if (query.isError) {
-      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-    }
-    if (!query.data) return <LoadingState />;
-    if (query.data.length === 0) {
+    if (query.isError || !query.data?.length) {
       return (
-        <EmptyState
-          icon={SearchX}
-          title={t('places:list.nothingFound')}
-          message={t('claim.notListed')}
-          action={{
-            label: t('listing.create'),
-            onPress: () => router.replace('/business/listing'),
-          }}
+        <QueryStatus
+          queries={[query]}
+          emptyState={
+            <EmptyState
+              icon={SearchX}
+              title={t('places:list.nothingFound')}
+              message={t('claim.notListed')}
+              action={{
+                label: t('listing.create'),
+                onPress: () => router.replace('/business/listing'),
+              }}
+            />
+          }
         />
       );
     }

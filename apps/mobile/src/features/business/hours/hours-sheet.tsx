@@ -7,13 +7,14 @@ import {
   BottomSheet,
   Button,
   Chip,
+  ErrorText,
   Field,
   IconButton,
   Section,
   SegmentedControl,
   SPACING,
-  Text,
   TextField,
+  toggleItem,
 } from '../../../ui';
 import { useDayName } from './use-day-name';
 import {
@@ -80,11 +81,7 @@ export function HoursSheet({ initialSelection, onConfirm, onClose }: HoursSheetP
       onClose={onClose}
       footer={
         <>
-          {isSubmitted && !isValid && (
-            <Text role="alert" variant="caption" weight="medium" color="danger">
-              {t('hours.invalid')}
-            </Text>
-          )}
+          {isSubmitted && !isValid && <ErrorText message={t('hours.invalid')} />}
           <Button
             label={t('common:actions.done')}
             isDisabled={days.length === 0}
@@ -101,11 +98,7 @@ export function HoursSheet({ initialSelection, onConfirm, onClose }: HoursSheetP
                 key={day}
                 label={getDayName(day)}
                 isSelected={days.includes(day)}
-                onPress={() =>
-                  setDays(
-                    days.includes(day) ? days.filter((other) => other !== day) : [...days, day],
-                  )
-                }
+                onPress={() => setDays(toggleItem(days, day))}
               />
             ))}
           </View>

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
+import { capitalizeText } from '../../../i18n/capitalize-text';
 import { DAYS, type Day } from './weekly-hours';
 
 const REFERENCE_MONDAY_MS = Date.UTC(2024, 0, 1, 12);
@@ -10,7 +11,6 @@ export function useDayName(): (day: Day) => string {
   const { formatWeekday } = useFormatter();
   return (day) => {
     if (day === 'PH') return t('hours.publicHolidays');
-    const name = formatWeekday(REFERENCE_MONDAY_MS + DAYS.indexOf(day) * DAY_MS);
-    return name.charAt(0).toUpperCase() + name.slice(1);
+    return capitalizeText(formatWeekday(REFERENCE_MONDAY_MS + DAYS.indexOf(day) * DAY_MS));
   };
 }

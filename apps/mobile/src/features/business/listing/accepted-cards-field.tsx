@@ -1,7 +1,7 @@
 import type { CardProgram } from '@guide/core/club';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Section, SectionHeading, SwitchRow } from '../../../ui';
+import { Banner, Section, SectionHeading, SwitchRow, toggleItem } from '../../../ui';
 import { CardProgramLogo } from '../../places';
 import type { ListingFormValues } from './listing-form-schema';
 
@@ -22,13 +22,7 @@ export function AcceptedCardsField({ programs }: { programs: readonly CardProgra
           subtitle={program.description}
           leading={<CardProgramLogo program={program} />}
           value={acceptedIds.includes(program.id)}
-          onChange={(isAccepted) =>
-            onChange(
-              isAccepted
-                ? [...acceptedIds, program.id]
-                : acceptedIds.filter((id) => id !== program.id),
-            )
-          }
+          onChange={() => onChange(toggleItem(acceptedIds, program.id))}
         />
       ))}
       {fieldState.error && (

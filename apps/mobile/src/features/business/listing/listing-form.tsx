@@ -3,8 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
+import { useCardPrograms } from '../../../hooks/use-card-programs';
 import { Banner, FormTextField, Section, Text } from '../../../ui';
 import {
   CategoryField,
@@ -32,7 +31,7 @@ interface ListingFormProps {
 
 export function ListingForm({ initialListing, placeId, original = null }: ListingFormProps) {
   const { t } = useTranslation(['business', 'submissions']);
-  const programs = useStore(useRuntime().publicData.cardPrograms.store, (state) => state.records);
+  const programs = useCardPrograms();
   const [pickedPhotosById, setPickedPhotosById] = useState<Record<string, string>>({});
   const form = useForm({
     resolver: zodResolver(listingFormSchema),

@@ -6,7 +6,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { isTransientError } from '../../../sync/sync-scheduler';
+import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
+import { isTransientError } from '../../../sync/request-errors';
 import { createThemedStyles, Icon, IconButton, RADIUS, SPACING, Text } from '../../../ui';
 
 /** Returns `null` while the photo loads, and when it is on a server that cannot be reached. */
@@ -21,7 +22,7 @@ function usePhotoUri(id: string, pickedBase64: string | undefined): string | nul
     });
   }, [id, pickedBase64, platform, submissions]);
 
-  return pickedBase64 ? `data:image/jpeg;base64,${pickedBase64}` : storedUri;
+  return pickedBase64 ? formatPhotoDataUri(pickedBase64) : storedUri;
 }
 
 interface PhotoTileProps {

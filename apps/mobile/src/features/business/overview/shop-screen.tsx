@@ -5,10 +5,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ListRow, Screen, Section } from '../../../ui';
+import { Banner, Button, ListRow, QueryStatus, Screen, Section } from '../../../ui';
 import { MemberGate } from '../../account';
 import { openPlace } from '../../places';
-import { QueryStatus, SubmissionList } from '../../submissions';
+import { SubmissionList } from '../../submissions';
 import { OwnPlaceLoader } from '../own-places';
 import { ShopPromotions } from '../promotion/shop-promotions';
 import { ShopRow } from './shop-row';
@@ -63,7 +63,7 @@ function LiveShop({ shop }: { shop: ManagedPlace }) {
         )
       }
     >
-      <QueryStatus queries={[query]} hasContent emptyState={null} />
+      <QueryStatus queries={[query]} hasContent />
       <ShopRow {...shop} />
       <ListRow icon={Pencil} title={t('listing.editTitle')} onPress={openListingForm} />
       <ListRow

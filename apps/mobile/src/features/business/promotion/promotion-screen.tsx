@@ -1,12 +1,12 @@
 import { PROMOTION_CATEGORIES, type PromotionContent } from '@guide/core/promotions';
-import { formatTimestamp, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '@guide/core/time';
+import { formatLocalDate, fromLocalTimeMs, MINUTE_MS } from '@guide/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import Tag from 'lucide-react-native/icons/tag';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { ChipGroup, DateTimeField, Field, FormTextField, Section } from '../../../ui';
+import { ChipField, DateTimeField, FormTextField, Section } from '../../../ui';
 import { MemberGate } from '../../account';
 import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
 import { PercentField } from '../percent-field';
@@ -61,30 +61,24 @@ function PromotionForm({ original }: { original: OwnSubmission | null }) {
           label={t('promotion.headline')}
           hint={t('promotion.headlineHint')}
         />
-        <Field
+        <ChipField
           label={t('submissions:form.category')}
           hint={t('promotion.categoryHint')}
           error={category.fieldState.error && t('promotion.categoryRequired')}
-        >
-          <ChipGroup
-            label={t('submissions:form.category')}
-            options={PROMOTION_CATEGORIES.map((value) => ({
-              value,
-              label: t(`promotions:categories.${value}`),
-            }))}
-            value={category.field.value}
-            onChange={category.field.onChange}
-          />
-        </Field>
+          options={PROMOTION_CATEGORIES.map((value) => ({
+            value,
+            label: t(`promotions:categories.${value}`),
+          }))}
+          value={category.field.value}
+          onChange={category.field.onChange}
+        />
         <DateTimeField
           mode="date"
           label={t('promotion.validTo')}
           error={validTo.fieldState.error && t('promotion.validToRequired')}
           valueMs={validTo.field.value ? fromLocalTimeMs(Date.parse(validTo.field.value)) : null}
           minMs={timeMs}
-          onChange={(dayStartMs) =>
-            validTo.field.onChange(formatTimestamp(toLocalTimeMs(dayStartMs)).slice(0, 10))
-          }
+          onChange={(dayStartMs) => validTo.field.onChange(formatLocalDate(dayStartMs))}
         />
         <PercentField />
         <FormTextField

@@ -1,7 +1,7 @@
 import { getFormatter } from '@guide/core/format';
 import { isCameraType } from '@guide/core/road-events';
-import { selectLanguage } from '@guide/core/text';
 import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
+import { getAppLanguage } from '../../../i18n/app-language';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { formatSpokenStreet } from './spoken-street';
 
@@ -24,10 +24,10 @@ function roundSpokenDistance(distanceMeters: number): number {
 /** Turns the engine's output into speech, vibration and notifications. */
 export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabled: () => boolean) {
   const { audio, notifications, reportError } = platform;
-  const getLanguage = () => selectLanguage([i18n.language]);
 
   async function speakSentences(...sentences: string[]): Promise<void> {
-    if (isVoiceEnabled()) await audio.playAnnouncement(sentences.join(' ').trim(), getLanguage());
+    if (isVoiceEnabled())
+      await audio.playAnnouncement(sentences.join(' ').trim(), getAppLanguage(i18n));
   }
 
   function describeDistance(distanceMeters: number): string {
@@ -57,7 +57,7 @@ export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabl
         i18n.t('drive:speech.alert', {
           typeName,
           distance: describeDistance(roundedMeters),
-          street: formatSpokenStreet(streetName, getLanguage()),
+          street: formatSpokenStreet(streetName, getAppLanguage(i18n)),
         }),
         isCameraType(event.type) ? describeLimit(speedLimit) : '',
       );
@@ -65,7 +65,7 @@ export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabl
         id: NOTIFICATION_ID_PREFIX + event.id,
         channel: 'road',
         title: typeName,
-        body: [getFormatter(getLanguage()).formatDistance(roundedMeters), streetName]
+        body: [getFormatter(getAppLanguage(i18n)).formatDistance(roundedMeters), streetName]
           .filter(Boolean)
           .join(', '),
         path: '/drive',
@@ -79,7 +79,8 @@ export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabl
         reportError,
       );
     },
-    playSoundTest: () => audio.playAnnouncement(i18n.t('drive:speech.soundTest'), getLanguage()),
+    playSoundTest: () =>
+      audio.playAnnouncement(i18n.t('drive:speech.soundTest'), getAppLanguage(i18n)),
     dismissNotifications: () =>
       notifications.cancelNotifications(NOTIFICATION_ID_PREFIX).catch(reportError),
   };

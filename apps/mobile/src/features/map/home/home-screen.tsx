@@ -16,6 +16,7 @@ import {
   Screen,
   Section,
   SPACING,
+  toggleItem,
   useAsyncAction,
   useIsMapAvailable,
   useTheme,
@@ -56,12 +57,6 @@ function HomeMap() {
   );
   const onlyCategory = categories.length === 1 ? categories[0] : undefined;
 
-  function toggleLayer(layer: MapLayer): void {
-    setSelectedLayers((layers) =>
-      layers.includes(layer) ? layers.filter((other) => other !== layer) : [...layers, layer],
-    );
-  }
-
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { top: insets.top + SPACING.md }]}>
@@ -76,7 +71,7 @@ function HomeMap() {
               legendKind={layer === 'roadEvents' ? 'event:speedcam' : `place:${layer}`}
               isSelected={selectedLayers.includes(layer)}
               isFloating
-              onPress={() => toggleLayer(layer)}
+              onPress={() => setSelectedLayers((layers) => toggleItem(layers, layer))}
             />
           ))}
         </ChipRow>

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
+import { useLocationFix } from '../../../hooks/use-location';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   BottomSheet,
@@ -24,7 +24,7 @@ const CAR_ZOOM = 16;
 
 export function CarDetails({ session }: { session: ParkingSession }) {
   const { t } = useTranslation('parking');
-  const fix = useStore(useRuntime().location.store, (state) => state.fix);
+  const fix = useLocationFix();
   const marker = useParkedCarMarker();
   const [isEditing, setIsEditing] = useState(false);
   const editLabel = t(marker ? 'car.edit' : 'car.noPosition');

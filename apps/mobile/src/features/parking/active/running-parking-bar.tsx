@@ -1,6 +1,6 @@
 import type { Coordinates } from '@guide/core/geo';
 import { formatPlate, type ParkingSession } from '@guide/core/parking';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -22,7 +22,6 @@ import { useSessionStatus } from './use-session-status';
 /** Floats over the home map while a session is unresolved. */
 export function RunningParkingBar({ onShowCar }: { onShowCar: (position: Coordinates) => void }) {
   const { t } = useTranslation('parking');
-  const router = useRouter();
   const styles = useStyles();
   const session = useUnresolvedSession();
   if (!session) return null;

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SquareParking from 'lucide-react-native/icons/square-parking';
@@ -21,7 +21,6 @@ interface ParkingTabProps {
 /** The frame that Start and Active parking share. */
 export function ParkingTab({ title, footer, children }: ParkingTabProps) {
   const { t } = useTranslation('parking');
-  const router = useRouter();
   return (
     <Screen title={title} footer={footer}>
       {children}

@@ -1,8 +1,8 @@
 import { formatCsv } from '@guide/core/csv';
 import type { ParkingRecord } from '@guide/core/parking';
-import { selectLanguage } from '@guide/core/text';
 import { formatTimestamp, toLocalTimeMs } from '@guide/core/time';
 import type { i18n as I18n } from 'i18next';
+import { getAppLanguage } from '../../../i18n/app-language';
 
 /** Returns YYYY-MM-DD HH:MM:SS, which spreadsheets read as a date in every locale. */
 function formatLocalTime(timestamp: string): string {
@@ -24,6 +24,6 @@ export function formatHistoryCsv(records: readonly ParkingRecord[], i18n: I18n):
   }));
   return formatCsv(
     [headers, ...rows].map((row) => columns.map((column) => row[column])),
-    selectLanguage([i18n.language]),
+    getAppLanguage(i18n),
   );
 }

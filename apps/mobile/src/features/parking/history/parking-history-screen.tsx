@@ -10,8 +10,7 @@ import {
   Banner,
   Button,
   EmptyState,
-  ErrorState,
-  LoadingState,
+  QueryStatus,
   Screen,
   Section,
   Text,
@@ -38,16 +37,18 @@ export function ParkingHistoryScreen() {
   );
 
   function renderContent() {
-    if (deviceQuery.isError) {
-      return <ErrorState error={deviceQuery.error} onRetry={() => void deviceQuery.refetch()} />;
-    }
-    if (records.length === 0) {
-      if (deviceQuery.isPending || serverQuery.isLoading) return <LoadingState />;
+    if (deviceQuery.isError || records.length === 0) {
       return (
-        <EmptyState
-          icon={ReceiptText}
-          title={t('history.emptyTitle')}
-          message={t('history.emptyMessage')}
+        <QueryStatus
+          queries={[deviceQuery]}
+          isLoading={deviceQuery.isPending || serverQuery.isLoading}
+          emptyState={
+            <EmptyState
+              icon={ReceiptText}
+              title={t('history.emptyTitle')}
+              message={t('history.emptyMessage')}
+            />
+          }
         />
       );
     }

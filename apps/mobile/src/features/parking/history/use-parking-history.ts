@@ -2,8 +2,8 @@ import type { ApiClient } from '@guide/core/api';
 import { mergeParkingRecords, parkingRoutes, type ParkingRecord } from '@guide/core/parking';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useUser } from '../../../hooks/use-user';
 import { useLatestSession } from '../use-parking-state';
 
 async function fetchServerRecords(api: ApiClient): Promise<ParkingRecord[]> {
@@ -21,7 +21,7 @@ async function fetchServerRecords(api: ApiClient): Promise<ParkingRecord[]> {
 /** Merges this device's sessions with those that the member started on other devices. */
 export function useParkingHistory() {
   const { parking, session } = useRuntime();
-  const userId = useStore(session.store, (state) => state.user?.id ?? null);
+  const userId = useUser()?.id ?? null;
   const latestSession = useLatestSession();
 
   const deviceQuery = useQuery({

@@ -7,8 +7,8 @@ import {
   type ParkingSession,
   type Reminder,
 } from '@guide/core/parking';
-import { selectLanguage } from '@guide/core/text';
 import type { i18n as I18n } from 'i18next';
+import { getAppLanguage } from '../../../i18n/app-language';
 import type { LocalNotification } from '../../../platform/notifications/notification-scheduler';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 
@@ -23,7 +23,7 @@ function createNotification(
   const values = {
     plate: formatPlate(session.plate),
     zoneCode: session.zoneCode,
-    time: getFormatter(selectLanguage([i18n.language])).formatTime(deadlineMs),
+    time: getFormatter(getAppLanguage(i18n)).formatTime(deadlineMs),
   };
   const stopPath = `${PARKING_PATH}?stop=${session.id}`;
   return {

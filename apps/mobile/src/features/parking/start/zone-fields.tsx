@@ -1,9 +1,8 @@
 import { MAX_ZONE_CODE_LENGTH } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { useRuntime } from '../../../hooks/use-runtime';
+import { useLocationPermission } from '../../../hooks/use-location';
 import { Banner, ChipGroup, LocationBanner, Section, SPACING, Text } from '../../../ui';
 import { CodeField } from '../components/code-field';
 import type { ZoneSelection } from './use-zone-selection';
@@ -18,7 +17,7 @@ function getHintKey({ code, zone, detection, fix }: ZoneSelection, canLocate: bo
 export function ZoneFields({ selection }: { selection: ZoneSelection }) {
   const { t } = useTranslation('parking');
   const { formatPrice } = useFormatter();
-  const permission = useStore(useRuntime().location.store, (state) => state.permission);
+  const permission = useLocationPermission();
   const { code, zone, setManualCode } = selection;
   const hintKey = getHintKey(selection, permission === 'granted');
   const isUnknown = hintKey === 'zoneUnknown';

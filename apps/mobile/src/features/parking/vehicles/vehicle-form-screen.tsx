@@ -4,7 +4,7 @@ import {
   parsePlate,
   type Vehicle,
 } from '@guide/core/parking';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,6 @@ import { useVehicles } from '../use-parking-state';
 export function VehicleFormScreen() {
   const { t } = useTranslation(['parking', 'common']);
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const router = useRouter();
   const showToast = useToast();
   const { parking, platform } = useRuntime();
   const vehicles = useVehicles();

@@ -1,17 +1,15 @@
 import { formatPlate, MAX_VEHICLE_COUNT } from '@guide/core/parking';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
+import { useUser } from '../../../hooks/use-user';
 import { Button, EmptyState, ListRow, Screen, Section, Shield, Text } from '../../../ui';
 import { useVehicles } from '../use-parking-state';
 
 export function VehiclesScreen() {
   const { t } = useTranslation('parking');
-  const router = useRouter();
-  const isMember = useStore(useRuntime().session.store, (state) => state.user !== null);
+  const isMember = useUser() !== null;
   const vehicles = useVehicles();
   const isFull = vehicles.length >= MAX_VEHICLE_COUNT;
 

@@ -1,16 +1,12 @@
 import type { Place } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
+import { useCardPrograms } from '../../../hooks/use-card-programs';
 import { ListRow, SectionHeading } from '../../../ui';
 import { CardProgramLogo } from '../card-program-logo';
 
 export function AcceptedCards({ place }: { place: Place }) {
   const { t } = useTranslation('places');
-  const { publicData } = useRuntime();
-  const programs = useStore(publicData.cardPrograms.store, (state) => state.records).filter(
-    ({ id }) => place.acceptedCardProgramIds?.includes(id),
-  );
+  const programs = useCardPrograms().filter(({ id }) => place.acceptedCardProgramIds?.includes(id));
   if (programs.length === 0) return null;
   return (
     <>

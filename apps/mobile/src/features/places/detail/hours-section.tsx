@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
+import { capitalizeText } from '../../../i18n/capitalize-text';
 import { Badge, Section, SPACING, Text } from '../../../ui';
 import { getOpeningHours } from '../opening-hours-cache';
 
@@ -59,7 +60,7 @@ function DayRow({ day, label, weight }: DayRowProps) {
 
   return (
     <View accessible style={styles.day}>
-      <Text weight={weight}>{label.charAt(0).toUpperCase() + label.slice(1)}</Text>
+      <Text weight={weight}>{capitalizeText(label)}</Text>
       {day.isPublicHoliday && <Badge tone="warning" label={t('hours.publicHoliday')} />}
       <Text
         weight={weight}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { EmptyState, ErrorState, LoadingState, Screen } from '../../../ui';
+import { EmptyState, QueryStatus, Screen } from '../../../ui';
 import { usePlaceQuery } from '../hooks/use-place-query';
 import { PlaceDetail, type PlaceDetailSlots } from './place-detail';
 
@@ -21,15 +21,16 @@ export function PlaceScreen(slots: PlaceDetailSlots) {
   if (query.data) return <PlaceDetail place={query.data} {...slots} />;
   return (
     <Screen title={t('detail.title')}>
-      {query.isPending && <LoadingState />}
-      {query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
-      {query.isSuccess && (
-        <EmptyState
-          icon={MapPinOff}
-          title={t('detail.missing')}
-          message={t('detail.missingHint')}
-        />
-      )}
+      <QueryStatus
+        queries={[query]}
+        emptyState={
+          <EmptyState
+            icon={MapPinOff}
+            title={t('detail.missing')}
+            message={t('detail.missingHint')}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -4,15 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  Section,
-  SectionHeading,
-  Text,
-} from '../../../ui';
+import { Button, EmptyState, QueryStatus, Section, SectionHeading, Text } from '../../../ui';
 import { usePlaceQuery } from '../hooks/use-place-query';
 import { useSearchOrigin } from '../hooks/use-search-origin';
 import { isBareCarPark } from '../place-attributes';
@@ -55,8 +47,9 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
   );
   const { data: results } = query;
 
-  if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-  if (!results || (results.length === 0 && query.isPlaceholderData)) return <LoadingState />;
+  if (query.isError || !results || (results.length === 0 && query.isPlaceholderData)) {
+    return <QueryStatus queries={[query]} isLoading />;
+  }
 
   const widerRadiusKm = WIDER_RADII_KM.find((candidate) => candidate > radiusKm);
   const widenAction =

@@ -2,6 +2,7 @@ import type { Place } from '@guide/core/places';
 import { MINUTE_MS } from '@guide/core/time';
 import { useState } from 'react';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { toggleItem } from '../../../ui';
 import { useShopCardMatcher, useWalletCards } from '../../wallet';
 import { getOpeningHours } from '../opening-hours-cache';
 import type { PlaceQuery } from '../storage/find-places';
@@ -42,12 +43,7 @@ export function usePlaceSearch({
     searchText,
     setSearchText,
     activeFilters,
-    toggleFilter: (filter) =>
-      setActiveFilters(
-        isActive(filter)
-          ? activeFilters.filter((other) => other !== filter)
-          : [...activeFilters, filter],
-      ),
+    toggleFilter: (filter) => setActiveFilters(toggleItem(activeFilters, filter)),
     isNarrowed: searchText.trim() !== '' || activeFilters.length > 0,
     reset() {
       setSearchText('');

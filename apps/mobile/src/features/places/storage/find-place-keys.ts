@@ -7,6 +7,7 @@ import {
 import { PLACE_CATEGORIES, type PlaceCategory } from '@guide/core/places';
 import type { SqlValue } from '../../../platform/database/database-driver';
 import type { SqlExecutor } from '../../../storage/database';
+import { selectJsonArray } from '../../../storage/select-json-array';
 import {
   BAND_SHIFT,
   createRange,
@@ -145,7 +146,7 @@ export async function findPlaceKeys(
   const filterConditions = createFilterConditions(query, words);
   const squaredDistanceSql = formatSquaredDistanceSql(origin);
 
-  async function selectKeys(
+  function selectKeys(
     indexSql: string,
     indexCondition: SqlCondition,
     radiusMeters: number,
@@ -155,15 +156,15 @@ export async function findPlaceKeys(
       const radiusUnits = (radiusMeters / METERS_PER_DEGREE) * Y_UNITS_PER_DEGREE;
       conditions.push(['squared_distance <= ?', radiusUnits ** 2]);
     }
-    const [row] = await executor.selectRows<{ keys: string }>(
-      `SELECT json_group_array(key) AS keys FROM (
+    return selectJsonArray(
+      executor,
+      `SELECT json_group_array(key) AS items FROM (
          SELECT key, ${squaredDistanceSql} AS squared_distance FROM places ${indexSql}
          WHERE ${conditions.map(([sql]) => sql).join(' AND ')}
          ORDER BY ${order === 'price' ? 'price NULLS LAST,' : ''} squared_distance, key
          LIMIT ${limit})`,
       conditions.flatMap(([, ...parameters]) => parameters),
     );
-    return JSON.parse(row?.keys ?? '[]') as number[];
   }
 
   const selectKeysWithin = (radiusMeters: number) =>

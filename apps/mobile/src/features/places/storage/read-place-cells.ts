@@ -1,6 +1,7 @@
 import type { BoundingBox, Coordinates } from '@guide/core/geo';
 import type { Place, PlaceCategory } from '@guide/core/places';
 import type { SqlExecutor } from '../../../storage/database';
+import { selectJsonArray } from '../../../storage/select-json-array';
 import {
   BAND_SHIFT,
   createRange,
@@ -66,7 +67,8 @@ export async function readPlaceCells(
          GROUP BY 1, 2, 3`;
 
   // SQLite takes the bare column `category` from the row that has the maximum.
-  const [row] = await executor.selectRows<{ cells: string }>(
+  const rows = await selectJsonArray<CellRow>(
+    executor,
     `WITH
        category_cells (cell_y, cell_x, category, place_count, x_sum, y_sum, key_sum)
          AS (${categoryCellsSql}),
@@ -76,10 +78,10 @@ export async function readPlaceCells(
      SELECT json_group_array(json_array(
        x_sum / place_count, y_sum / place_count, place_count, category,
        json((SELECT record FROM place_records WHERE place_count = 1 AND key = key_sum))
-     )) AS cells FROM cells`,
+     )) AS items FROM cells`,
     categories,
   );
-  return (JSON.parse(row?.cells ?? '[]') as CellRow[]).map(([x, y, placeCount, category, place]) =>
+  return rows.map(([x, y, placeCount, category, place]) =>
     place
       ? { lat: place.lat, lon: place.lon, placeCount, category, place }
       : { ...fromGridPoint({ x, y }), placeCount, category },

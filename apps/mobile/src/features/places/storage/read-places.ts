@@ -1,20 +1,20 @@
 import type { EventItem, Place } from '@guide/core/places';
 import type { SqlValue } from '../../../platform/database/database-driver';
 import type { SqlExecutor } from '../../../storage/database';
+import { selectJsonArray } from '../../../storage/select-json-array';
 
 export type EventPlace = Place & { event: EventItem };
 
-/** The records return as one JSON text, because each row has a high fixed cost on a phone. */
-async function readRecords<TPlace extends Place>(
+function readRecords<TPlace extends Place>(
   executor: SqlExecutor,
   selectionSql: string,
   parameters: SqlValue[],
 ): Promise<TPlace[]> {
-  const [row] = await executor.selectRows<{ records: string | null }>(
-    `SELECT group_concat(record) AS records FROM place_records ${selectionSql}`,
+  return selectJsonArray(
+    executor,
+    `SELECT '[' || group_concat(record) || ']' AS items FROM place_records ${selectionSql}`,
     parameters,
   );
-  return JSON.parse(`[${row?.records ?? ''}]`) as TPlace[];
 }
 
 export async function readPlace(executor: SqlExecutor, id: string): Promise<Place | null> {

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { ErrorState, LoadingState, Screen } from '../../../ui';
+import { QueryStatus, Screen } from '../../../ui';
 import { RoadEventDetails } from './road-event-details';
 
 export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
@@ -18,18 +18,18 @@ export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
     events.find(({ id }) => id === eventId),
   );
   // A shared link can name an event that has ended, or one that is newer than the local copy.
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ['road-event', eventId],
     queryFn: () => api.request(roadEventRoutes.getEvent, { params: { id: eventId } }),
     enabled: !localEvent,
     meta: { isPublic: true },
   });
 
-  const event = localEvent ?? (error ? undefined : data?.event);
+  const event = localEvent ?? (query.isError ? undefined : query.data?.event);
   if (event) return <RoadEventDetails event={event} />;
   return (
     <Screen title={t('detail.title')}>
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+      <QueryStatus queries={[query]} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { COMMON_SPEED_LIMITS_KMH } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Field, Section, SwitchRow } from '../../../ui';
+import { ChipField, Section, SwitchRow } from '../../../ui';
 import type { ReportInput } from '../road-event-service';
 
 type CameraValues = Pick<ReportInput, 'speedLimit' | 'isFixed'>;
@@ -16,17 +16,15 @@ export function CameraFields({
   return (
     <>
       <Section>
-        <Field label={t('fields.speedLimit')}>
-          <ChipGroup
-            label={t('fields.speedLimit')}
-            options={[undefined, ...COMMON_SPEED_LIMITS_KMH].map((value) => ({
-              value,
-              label: value?.toString() ?? t('report.unknownLimit'),
-            }))}
-            value={values.speedLimit}
-            onChange={(speedLimit) => onChange({ speedLimit })}
-          />
-        </Field>
+        <ChipField
+          label={t('fields.speedLimit')}
+          options={[undefined, ...COMMON_SPEED_LIMITS_KMH].map((value) => ({
+            value,
+            label: value?.toString() ?? t('report.unknownLimit'),
+          }))}
+          value={values.speedLimit}
+          onChange={(speedLimit) => onChange({ speedLimit })}
+        />
       </Section>
       <SwitchRow
         title={t('report.isFixed')}

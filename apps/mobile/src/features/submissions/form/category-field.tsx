@@ -1,7 +1,7 @@
 import type { PlaceCategory } from '@guide/core/places';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Field } from '../../../ui';
+import { ChipField } from '../../../ui';
 
 /** Binds `category` of the enclosing form. The initial category is always among the options. */
 export function CategoryField({ categories }: { categories: readonly PlaceCategory[] }) {
@@ -9,17 +9,15 @@ export function CategoryField({ categories }: { categories: readonly PlaceCatego
   const { field, formState } = useController<{ category: PlaceCategory }>({ name: 'category' });
   const initialCategory = formState.defaultValues?.category ?? field.value;
   return (
-    <Field label={t('form.category')}>
-      <ChipGroup
-        label={t('form.category')}
-        options={[...new Set([...categories, initialCategory])].map((category) => ({
-          value: category,
-          label: t(`places:categories.${category}.singular`),
-          legendKind: `place:${category}`,
-        }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </Field>
+    <ChipField
+      label={t('form.category')}
+      options={[...new Set([...categories, initialCategory])].map((category) => ({
+        value: category,
+        label: t(`places:categories.${category}.singular`),
+        legendKind: `place:${category}`,
+      }))}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }

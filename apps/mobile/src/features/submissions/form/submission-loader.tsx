@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '../../../ui';
-import { QueryStatus } from '../list/query-status';
+import { useFirstDefined } from '../../../hooks/use-first-defined';
+import { EmptyState, QueryStatus, Screen } from '../../../ui';
 import type { OwnSubmission } from '../own-submission';
 import { useOwnSubmissions } from '../use-own-submissions';
 
@@ -22,17 +22,14 @@ export function SubmissionLoader(props: SubmissionLoaderProps) {
 function OriginalLoader({ id, title, children }: SubmissionLoaderProps & { id: string }) {
   const { t } = useTranslation();
   const { submissions, query } = useOwnSubmissions();
-  const listedSubmission = submissions.find((submission) => submission.id === id);
-  // The form and its input must outlive the original's place in the list.
-  const [original, setOriginal] = useState(listedSubmission);
-  if (!original && listedSubmission) setOriginal(listedSubmission);
+  // The form keeps its input when a poll removes the original from the list.
+  const original = useFirstDefined(submissions.find((submission) => submission.id === id));
 
   if (original) return children(original);
   return (
     <Screen title={title}>
       <QueryStatus
         queries={[query]}
-        hasContent={false}
         emptyState={<EmptyState icon={Inbox} title={t('errors.notFound')} />}
       />
     </Screen>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { Badge, LegendKey, ListRow } from '../../../ui';
+import { getRoadEventHref } from '../../road-events';
 import { SubmissionStatus } from './submission-status';
 import type { OwnRoadEvent } from './use-own-road-events';
 
@@ -11,7 +12,7 @@ export function RoadReportRow({ event, timeMs }: { event: OwnRoadEvent; timeMs: 
   const { formatDateTime } = useFormatter();
   const { id, type, street, validFrom, status, removalReason, isPending } = event;
   const phase = getRoadEventPhase(event, timeMs);
-  const openEvent = () => router.push({ pathname: '/road-events/[id]', params: { id } });
+  const openEvent = () => router.push(getRoadEventHref(id));
   return (
     <ListRow
       title={t(`types.${type}`)}

@@ -1,4 +1,6 @@
 import type { Href } from 'expo-router';
+import { getPlaceHref } from '../../places';
+import { getRoadEventHref } from '../../road-events';
 import { isUnpublished, type OwnSubmission } from '../own-submission';
 
 const EDITOR_PATHS: Partial<Record<OwnSubmission['content']['type'], string>> = {
@@ -28,9 +30,7 @@ export function getSubjectHref(
 ): Href | null {
   const isAboutPublicPlace = content.type === 'claim' || content.type === 'wrongInfo';
   if (status !== 'approved' && !isAboutPublicPlace) return null;
-  if ('placeId' in content) return { pathname: '/places/[id]', params: { id: content.placeId } };
+  if ('placeId' in content) return getPlaceHref(content.placeId);
   if (content.type === 'event' && Date.parse(content.event.endAt) <= timeMs) return null;
-  return 'roadEventId' in content
-    ? { pathname: '/road-events/[id]', params: { id: content.roadEventId } }
-    : { pathname: '/places/[id]', params: { id } };
+  return 'roadEventId' in content ? getRoadEventHref(content.roadEventId) : getPlaceHref(id);
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { LegendKey, ListRow } from '../../../ui';
-import { usePlaceQuery } from '../../places';
+import { usePlace } from '../../places';
 import { PromotionKey } from '../../promotions';
 import type { OwnSubmission } from '../own-submission';
 import { SubmissionStatus } from './submission-status';
@@ -51,8 +51,6 @@ function SubmissionKey({ content }: Pick<OwnSubmission, 'content'>) {
 }
 
 function PlaceKey({ placeId }: { placeId: string }) {
-  const { data: place } = usePlaceQuery(['local-place', placeId], (places) =>
-    places.getPlace(placeId),
-  );
+  const { data: place } = usePlace(placeId);
   return <LegendKey kind={`place:${place?.category ?? 'shop'}`} isStale={!place} />;
 }

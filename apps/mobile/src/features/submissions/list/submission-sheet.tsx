@@ -1,6 +1,4 @@
-import { ApiError } from '@guide/core/api';
 import { MINUTE_MS } from '@guide/core/time';
-import { useMutation } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,15 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { useRuntime } from '../../../hooks/use-runtime';
-import {
-  Banner,
-  BottomSheet,
-  Button,
-  getErrorMessageKey,
-  Section,
-  Text,
-  useConfirm,
-} from '../../../ui';
+import { getProblemCode } from '../../../sync/request-errors';
+import { BottomSheet, Button, Section, Text, useAsyncAction, useConfirm } from '../../../ui';
 import { isUnpublished, type OwnSubmission } from '../own-submission';
 import { getEditorHref, getSubjectHref } from './submission-paths';
 import { SubmissionStatus } from './submission-status';
@@ -96,39 +87,28 @@ function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
 }
 
 function WithdrawButton({ id, label }: { id: string; label: string }) {
-  const { t } = useTranslation(['submissions', 'common']);
+  const { t } = useTranslation('submissions');
   const { submissions } = useRuntime();
   const requestConfirmation = useConfirm();
-  // A toast would lie below the sheet, so the error is shown in place.
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => submissions.withdrawSubmission(id),
-  });
-  const isDecided = error instanceof ApiError && error.problem.code === 'already-decided';
-
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('withdrawal.title'),
-      message: t('withdrawal.message'),
-      confirmLabel: label,
-      isDestructive: true,
-    });
-    if (isConfirmed) mutate();
-  }
+  const withdrawAction = useAsyncAction(
+    async () => {
+      const isConfirmed = await requestConfirmation({
+        title: t('withdrawal.title'),
+        message: t('withdrawal.message'),
+        confirmLabel: label,
+        isDestructive: true,
+      });
+      if (isConfirmed) await submissions.withdrawSubmission(id);
+    },
+    (error) => (getProblemCode(error) === 'already-decided' ? t('withdrawal.decided') : undefined),
+  );
 
   return (
-    <>
-      {error && (
-        <Banner
-          tone="danger"
-          message={t(isDecided ? 'withdrawal.decided' : `common:${getErrorMessageKey(error)}`)}
-        />
-      )}
-      <Button
-        variant="dangerText"
-        label={label}
-        isLoading={isPending}
-        onPress={() => void confirmWithdrawal()}
-      />
-    </>
+    <Button
+      variant="dangerText"
+      label={label}
+      isLoading={withdrawAction.isRunning}
+      onPress={withdrawAction.run}
+    />
   );
 }

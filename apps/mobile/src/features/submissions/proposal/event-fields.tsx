@@ -2,7 +2,7 @@ import { eventProposalSchema } from '@guide/core/moderation';
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, DateTimeField, Field } from '../../../ui';
+import { ChipField, DateTimeField } from '../../../ui';
 import type { ProposalFormValues } from './proposal-form-values';
 
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
@@ -24,18 +24,16 @@ export function EventFields({ timeMs }: { timeMs: number }) {
 
   return (
     <>
-      <Field label={t('form.category')}>
-        <ChipGroup
-          label={t('form.category')}
-          options={eventProposalSchema.shape.kind.options.map((value) => ({
-            value,
-            label: t(`proposal.kinds.${value}`),
-            legendKind: `place:${value}`,
-          }))}
-          value={kind.field.value}
-          onChange={kind.field.onChange}
-        />
-      </Field>
+      <ChipField
+        label={t('form.category')}
+        options={eventProposalSchema.shape.kind.options.map((value) => ({
+          value,
+          label: t(`proposal.kinds.${value}`),
+          legendKind: `place:${value}`,
+        }))}
+        value={kind.field.value}
+        onChange={kind.field.onChange}
+      />
       <DateTimeField
         label={t('proposal.start')}
         error={start.fieldState.error && t('proposal.startRequired')}

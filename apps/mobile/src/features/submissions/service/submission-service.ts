@@ -1,12 +1,13 @@
-import { ApiError, type ApiClient } from '@guide/core/api';
+import type { ApiClient } from '@guide/core/api';
 import { submissionRoutes, type Submission, type SubmissionContent } from '@guide/core/moderation';
 import { photoRoutes } from '@guide/core/photos';
 import { formatTimestamp } from '@guide/core/time';
 import { createStore } from 'zustand/vanilla';
+import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
 import type { Unsubscribe } from '../../../platform/subscription';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import type { OutboxQueue } from '../../../sync/outbox';
-import { isTransientError } from '../../../sync/sync-scheduler';
+import { isPermanentRejection, isTransientError } from '../../../sync/request-errors';
 import type { SubmissionChange } from '../own-submission';
 import {
   deletePhotos,
@@ -92,7 +93,7 @@ export async function createSubmissionService({
         .request(submissionRoutes.withdrawSubmission, { params: { id } })
         .catch((error: unknown) => {
           // After a refusal, the submission either never arrived or is listed with its decision.
-          if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+          if (!isPermanentRejection(error)) throw error;
         });
     }
   }
@@ -100,12 +101,6 @@ export async function createSubmissionService({
   async function publishChange(userId: string | null, change: SubmissionChange): Promise<void> {
     if (userId !== session.getUserId()) return;
     await Promise.all([...changeListeners].map((listener) => listener(change)));
-  }
-
-  function getMemberId(): string {
-    const userId = session.getUserId();
-    if (userId === null) throw new Error('Submissions require a signed-in member');
-    return userId;
   }
 
   function findEntry(id: string | undefined) {
@@ -142,7 +137,7 @@ export async function createSubmissionService({
     store,
 
     async submitDraft({ pickedPhotosById = {}, ...draft }: SubmissionDraft): Promise<void> {
-      const userId = getMemberId();
+      const userId = session.requireUserId();
       // The server has not stored a refused entry, so its correction overwrites it. A waiting entry
       // may have arrived without a response, so it is sent and then replaced like any other.
       const original = findEntry(draft.replacesId);
@@ -165,7 +160,7 @@ export async function createSubmissionService({
 
     /** Needs a connection unless the submission is still on the device. */
     async withdrawSubmission(id: string): Promise<void> {
-      const userId = getMemberId();
+      const userId = session.requireUserId();
       const entry = findEntry(id);
       if (!entry) {
         await api.request(submissionRoutes.withdrawSubmission, { params: { id } });
@@ -185,7 +180,7 @@ export async function createSubmissionService({
     /** Resolves to the data URI of a queued, pending or published photo. */
     async loadPhotoPreview(id: string): Promise<string> {
       const base64 = await readPhoto(userDatabase, id);
-      if (base64 !== null) return `data:image/jpeg;base64,${base64}`;
+      if (base64 !== null) return formatPhotoDataUri(base64);
       const params = { id, variant: 'thumbnail' } as const;
       return (await api.request(photoRoutes.getPhotoPreview, { params })).dataUri;
     },

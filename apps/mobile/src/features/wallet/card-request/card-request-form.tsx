@@ -1,10 +1,10 @@
-import { ApiError } from '@guide/core/api';
 import { cardRequestContentSchema, cardRequestRoutes, type CardRequest } from '@guide/core/club';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { getProblemCode } from '../../../sync/request-errors';
 import {
   Button,
   FormTextField,
@@ -41,7 +41,7 @@ export function CardRequestForm({ onCreated, onAlreadyOpen, children }: CardRequ
         });
         onCreated(request);
       } catch (error) {
-        if (!(error instanceof ApiError) || error.problem.code !== 'card-request-open') throw error;
+        if (getProblemCode(error) !== 'card-request-open') throw error;
         onAlreadyOpen();
       }
     }),

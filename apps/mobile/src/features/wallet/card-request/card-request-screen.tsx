@@ -4,13 +4,11 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { useUser } from '../../../hooks/use-user';
 import {
   Badge,
   Banner,
-  ErrorState,
   ListRow,
-  LoadingState,
+  QueryStatus,
   Screen,
   Section,
   SectionHeading,
@@ -20,6 +18,7 @@ import {
 import { MemberGate } from '../../account';
 import { CardRequestForm } from './card-request-form';
 
+const QUERY_KEY = ['card-requests'];
 const STATUS_TONES: Record<CardRequest['status'], Tone> = {
   requested: 'warning',
   sent: 'success',
@@ -39,21 +38,17 @@ function MemberCardRequests() {
   const { t } = useTranslation('wallet');
   const { api } = useRuntime();
   const queryClient = useQueryClient();
-  const queryKey = ['card-requests', useUser()?.id];
-  const {
-    data: requests,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey,
+  const query = useQuery({
+    queryKey: QUERY_KEY,
     queryFn: async () => (await api.request(cardRequestRoutes.listOwnRequests, {})).requests,
     refetchOnMount: 'always',
   });
+  const { data: requests } = query;
 
   if (!requests) {
     return (
       <Screen title={t('request.title')}>
-        {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+        <QueryStatus queries={[query]} />
       </Screen>
     );
   }
@@ -73,8 +68,8 @@ function MemberCardRequests() {
   }
   return (
     <CardRequestForm
-      onCreated={(request) => queryClient.setQueryData(queryKey, [request, ...requests])}
-      onAlreadyOpen={() => void refetch()}
+      onCreated={(request) => queryClient.setQueryData(QUERY_KEY, [request, ...requests])}
+      onAlreadyOpen={() => void query.refetch()}
     >
       {requests.length > 0 && <CardRequestList requests={requests} />}
     </CardRequestForm>

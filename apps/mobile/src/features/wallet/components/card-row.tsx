@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 import BarcodeIcon from 'lucide-react-native/icons/barcode';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
 import { ListRow, RADIUS } from '../../../ui';
 import { useCardPhoto } from '../hooks/use-card-photo';
 import { selectTextColor } from './card-colors';
-import { createPhotoSource } from './card-photo';
 
 interface CardRowProps extends Pick<
   ComponentProps<typeof ListRow>,
@@ -21,7 +21,7 @@ export function CardRow({ card, ...rowProps }: CardRowProps) {
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: card.color }]}>
       {photoBase64 ? (
         <Image
-          source={createPhotoSource(photoBase64)}
+          source={formatPhotoDataUri(photoBase64)}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />

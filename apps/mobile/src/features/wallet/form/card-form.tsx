@@ -5,7 +5,6 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../hooks/use-runtime';
 import type { ScannerFailure } from '../../../platform/scanner/barcode-scanner';
 import {
   Banner,
@@ -16,6 +15,7 @@ import {
   Section,
   useAsyncAction,
   useDiscardGuard,
+  useOpenSettingsAction,
 } from '../../../ui';
 import { CardFace } from '../components/card-face';
 import { getWalletErrorMessage } from '../error-message';
@@ -37,7 +37,7 @@ interface CardFormProps {
 }
 
 export function CardForm({ title, initialValues, onSave, onDelete }: CardFormProps) {
-  const { t } = useTranslation('wallet');
+  const { t } = useTranslation(['wallet', 'common']);
   const isNewCard = initialValues.barcodeValue === '';
   const [scanner, setScanner] = useState<{ isOpen: boolean; failure?: ScannerFailure }>({
     isOpen: isNewCard,
@@ -97,11 +97,7 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
         />
       }
       footer={
-        <Button
-          label={t('actions.save', { ns: 'common' })}
-          isLoading={save.isRunning}
-          onPress={save.run}
-        />
+        <Button label={t('common:actions.save')} isLoading={save.isRunning} onPress={save.run} />
       }
     >
       <CardFace card={{ ...values, name: values.name || t('form.preview') }} size="preview" />
@@ -157,15 +153,13 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
 }
 
 function ScannerFailureBanner({ failure }: { failure: ScannerFailure }) {
-  const { t } = useTranslation(['wallet', 'common']);
-  const { links } = useRuntime().platform;
-  const openSettings = useAsyncAction(() => links.openAppSettings());
-  const action = { label: t('common:actions.openSettings'), onPress: openSettings.run };
+  const { t } = useTranslation('wallet');
+  const openSettingsAction = useOpenSettingsAction();
   return (
     <Banner
       tone="warning"
       message={t(`scan.${failure}`)}
-      action={failure === 'denied' ? action : undefined}
+      action={failure === 'denied' ? openSettingsAction : undefined}
     />
   );
 }

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFirstDefined } from '../../../hooks/use-first-defined';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useAsyncAction, useToast } from '../../../ui';
 import { MissingCardScreen } from '../components/missing-card-screen';
@@ -11,8 +11,7 @@ import { cardFormSchema, type CardFormValues } from './card-form-schema';
 export function EditCardScreen({ cardId }: { cardId: string }) {
   const card = useWalletCards().find(({ id }) => id === cardId);
   // The form keeps its input when another device changes or deletes the card.
-  const [openedCard, setOpenedCard] = useState(card);
-  if (card && !openedCard) setOpenedCard(card);
+  const openedCard = useFirstDefined(card);
   return openedCard ? <EditCardForm card={openedCard} isDeleted={!card} /> : <MissingCardScreen />;
 }
 

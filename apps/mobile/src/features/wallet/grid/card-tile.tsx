@@ -5,9 +5,9 @@ import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
 import { Badge, createThemedStyles, PRESSED_STYLE, RADIUS, SPACING, Text } from '../../../ui';
 import { selectTextColor } from '../components/card-colors';
-import { createPhotoSource } from '../components/card-photo';
 import { ContourLines } from '../components/contour-lines';
 import { useCardPhoto } from '../hooks/use-card-photo';
 import { useSyncBadge } from '../hooks/use-sync-badge';
@@ -53,7 +53,7 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
       {photoBase64 ? (
         <Image
           accessibilityLabel=""
-          source={createPhotoSource(photoBase64)}
+          source={formatPhotoDataUri(photoBase64)}
           recyclingKey={card.photoId}
           cachePolicy="memory"
           style={styles.fill}

@@ -1,6 +1,7 @@
 import { createShopCardMatcher } from '@guide/core/cards';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useCardPrograms } from '../../../hooks/use-card-programs';
 import { useRuntime } from '../../../hooks/use-runtime';
 
 /** Also repeats a read that failed after a change of account. */
@@ -15,6 +16,6 @@ export function useWalletCards() {
 /** Returns a function that lists the user's cards for a shop. */
 export function useShopCardMatcher() {
   const cards = useWalletCards();
-  const programs = useStore(useRuntime().publicData.cardPrograms.store, (state) => state.records);
+  const programs = useCardPrograms();
   return useMemo(() => createShopCardMatcher(cards, programs), [cards, programs]);
 }

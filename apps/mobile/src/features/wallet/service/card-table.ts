@@ -1,5 +1,6 @@
 import type { CardContent, LocalCard } from '@guide/core/cards';
 import { createSearchKey } from '@guide/core/text';
+import { selectJsonArray } from '../../../storage/select-json-array';
 import type { WalletScope } from './wallet-schema';
 
 export interface WalletCard extends CardContent {
@@ -31,16 +32,15 @@ function parseCardRow(row: CardRow): LocalCard {
 }
 
 /** Lists favourites first, then by name. */
-export async function listCards({ sql, ownerId }: WalletScope): Promise<WalletCard[]> {
-  // One JSON text crosses into JavaScript faster than a row per card.
-  const [row] = await sql.selectRows<{ cards: string }>(
-    `SELECT json_group_array(json_set(content, '$.id', id)) AS cards FROM (
+export function listCards({ sql, ownerId }: WalletScope): Promise<WalletCard[]> {
+  return selectJsonArray(
+    sql,
+    `SELECT json_group_array(json_set(content, '$.id', id)) AS items FROM (
        SELECT id, content FROM cards WHERE owner_id = ? AND content IS NOT NULL
        ORDER BY sort_key, id
      )`,
     [ownerId],
   );
-  return JSON.parse(row?.cards ?? '[]') as WalletCard[];
 }
 
 /** Includes tombstones. */

@@ -7,9 +7,9 @@ import {
   type CatimaDetails,
 } from '@guide/core/cards';
 import { getFormatter } from '@guide/core/format';
-import { selectLanguage } from '@guide/core/text';
 import { formatLocalDate } from '@guide/core/time';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { getAppLanguage } from '../../../i18n/app-language';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import type { CardSync } from './card-sync';
 import { listCards } from './card-table';
@@ -42,7 +42,7 @@ export function createCardTransfer(
 ) {
   function formatDetailDate(date: number | string): string {
     if (typeof date === 'string') return date;
-    return getFormatter(selectLanguage([i18n.language])).formatDate(date);
+    return getFormatter(getAppLanguage(i18n)).formatDate(date);
   }
 
   function appendDetails(note: string, { balance, validFrom, expiry }: CatimaDetails): string {

@@ -20,7 +20,12 @@ export const common = {
     signIn: 'Sign in',
     undo: 'Undo',
   },
-  states: { loading: 'Loading', offline: 'No connection', failed: 'Something went wrong' },
+  states: {
+    loading: 'Loading',
+    offline: 'No connection',
+    failed: 'Something went wrong',
+    outdated: 'Could not refresh. This may be out of date.',
+  },
   errors: {
     network: 'The server cannot be reached. Check your connection and try again.',
     unauthorized: 'Sign in to continue.',
@@ -52,7 +57,6 @@ export const common = {
     nextMonth: 'Next month',
     invalidTime: 'Enter a time between 00:00 and 23:59.',
     tooEarly: 'Choose a time after {{limit}}.',
-    tooLate: 'Choose a time no later than {{limit}}.',
   },
   photo: {
     take: 'Take photo',

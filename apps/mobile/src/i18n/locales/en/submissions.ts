@@ -6,7 +6,6 @@ export const submissions = {
     title: 'Nothing sent yet',
     message: 'The places, events and road reports that you send appear here with their status.',
   },
-  outdated: 'Could not refresh. This may be out of date.',
   types: {
     place: 'Place',
     event: 'Event',

@@ -22,7 +22,12 @@ export const common: typeof en = {
     signIn: 'Bejelentkezés',
     undo: 'Visszavonás',
   },
-  states: { loading: 'Betöltés', offline: 'Nincs kapcsolat', failed: 'Hiba történt' },
+  states: {
+    loading: 'Betöltés',
+    offline: 'Nincs kapcsolat',
+    failed: 'Hiba történt',
+    outdated: 'Nem sikerült frissíteni. Lehet, hogy elavult adatokat látsz.',
+  },
   errors: {
     network: 'A szerver nem érhető el. Ellenőrizd a kapcsolatot, és próbáld újra.',
     unauthorized: 'A folytatáshoz jelentkezz be.',
@@ -54,7 +59,6 @@ export const common: typeof en = {
     nextMonth: 'Következő hónap',
     invalidTime: '00:00 és 23:59 közötti időt adj meg.',
     tooEarly: 'Ennél későbbi időpontot válassz: {{limit}}.',
-    tooLate: 'A legkésőbbi választható időpont: {{limit}}.',
   },
   photo: { take: 'Fotózás', choose: 'Galéria', denied: 'Az alkalmazásnak nincs ehhez engedélye.' },
   map: {

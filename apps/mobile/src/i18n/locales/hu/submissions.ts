@@ -9,7 +9,6 @@ export const submissions: typeof en = {
     title: 'Még nem küldtél be semmit',
     message: 'Itt látod majd a beküldött helyek, programok és közúti bejelentések állapotát.',
   },
-  outdated: 'Nem sikerült frissíteni. Lehet, hogy elavult adatokat látsz.',
   types: {
     place: 'Hely',
     event: 'Program',

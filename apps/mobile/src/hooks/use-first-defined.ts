@@ -1,0 +1,10 @@
+import { useState } from 'react';
+
+/** Returns the first `value` that is not `undefined`, and ignores its later changes. */
+export function useFirstDefined<TValue extends object>(
+  value: TValue | undefined,
+): TValue | undefined {
+  const [firstValue, setFirstValue] = useState(value);
+  if (!firstValue && value) setFirstValue(value);
+  return firstValue;
+}

@@ -1,0 +1,19 @@
+import { ApiError, NetworkError } from '@guide/core/api';
+
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+
+/** Returns whether the same request can succeed later. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return error instanceof NetworkError;
+  return error.problem.status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(error.problem.status);
+}
+
+/** Returns whether the server has refused the request, and would refuse it again. */
+export function isPermanentRejection(error: unknown): error is ApiError {
+  return error instanceof ApiError && !isTransientError(error);
+}
+
+/** Returns `null` unless `error` is a response of the server. */
+export function getProblemCode(error: unknown): string | null {
+  return error instanceof ApiError ? error.problem.code : null;
+}
