@@ -21,7 +21,7 @@ import {
   formatClusterCount,
   getCountBadgeWidth,
   getMarkerLayout,
-  MARKER_TOUCH_SIZE,
+  MARKER_TOUCH_SIZE_DP,
   USER_POSITION_SVG,
 } from '../src/platform/map/marker-appearance';
 import { getClusterImageName, getMarkerImageName } from '../src/platform/map/marker-image-names';
@@ -52,7 +52,7 @@ function createShapeSvg(
 ): string {
   const { width, height, cornerRadius, outlineWidth, fill, outline } = shape;
   const inset = outlineWidth / 2;
-  const size = MARKER_TOUCH_SIZE;
+  const size = MARKER_TOUCH_SIZE_DP;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}"
     viewBox="${(width - size) / 2} ${(height - size) / 2} ${size} ${size}">
     <rect x="${inset}" y="${inset}" width="${width - outlineWidth}" height="${height - outlineWidth}"

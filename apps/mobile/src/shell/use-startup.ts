@@ -9,7 +9,7 @@ type StartupState =
   | { status: 'failed'; error: unknown; retry: () => void }
   | { status: 'ready'; runtime: AppRuntime; queryClient: QueryClient };
 
-// Android recreates the React tree with its activity, while the runtime lives on.
+// Android recreates the React tree with its activity, but keeps the runtime.
 const queryClientsByRuntime = new WeakMap<AppRuntime, Promise<QueryClient>>();
 
 function getQueryClient(runtime: AppRuntime): Promise<QueryClient> {

@@ -10,7 +10,7 @@ export interface JsonFeedTable<TRecord> extends FeedTable<TRecord> {
 export function defineJsonFeedTable<TRecord extends { id: string }>(
   name: string,
 ): JsonFeedTable<TRecord> {
-  // Records travel as one JSON array: each call into SQLite has a high fixed cost on a phone.
+  // Records are written as one JSON array: each call into SQLite has a high fixed cost on a phone.
   return {
     name,
     schemaSql: `CREATE TABLE ${name} (id TEXT PRIMARY KEY, record TEXT NOT NULL)`,

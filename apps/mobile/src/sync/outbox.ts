@@ -1,25 +1,22 @@
-import { ApiError, type ApiClient } from '@guide/core/api';
+import type { ApiClient } from '@guide/core/api';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database, SqlExecutor } from '../storage/database';
-import { migrateDatabase } from '../storage/migrate-database';
 import { createSerialQueue } from '../storage/serial-queue';
 import { parseStoredJson } from '../storage/stored-json';
-import { isPermanentRejection } from './request-errors';
+import {
+  deleteRowById,
+  deleteRowBySequence,
+  deleteUserRows,
+  findOldestPendingRow,
+  listRows,
+  markRowRejected,
+  migrateOutboxTable,
+  replaceRow,
+} from './outbox-table';
+import { getProblemCode, isPermanentRejection } from './request-errors';
 import type { SessionManager } from './session-manager';
 import type { SyncScheduler } from './sync-scheduler';
-
-const MIGRATIONS = [
-  `CREATE TABLE outbox (
-    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
-    user_id TEXT NOT NULL,
-    type TEXT NOT NULL,
-    id TEXT NOT NULL,
-    payload TEXT NOT NULL,
-    rejection_code TEXT,
-    UNIQUE (user_id, type, id)
-  )`,
-];
 
 export interface OutboxOperation<TPayload> {
   /** Stored with each entry, so it never changes. */
@@ -76,10 +73,8 @@ interface OutboxContext {
 
 export async function openOutbox(context: OutboxContext): Promise<Outbox> {
   const { userDatabase, session } = context;
-  await migrateDatabase(userDatabase, 'outbox', MIGRATIONS);
-  session.addDeletionListener((userId) =>
-    userDatabase.runStatement('DELETE FROM outbox WHERE user_id = ?', [userId]),
-  );
+  await migrateOutboxTable(userDatabase);
+  session.addDeletionListener((userId) => deleteUserRows(userDatabase, userId));
   return { openQueue: (operation) => openQueue(context, operation) };
 }
 
@@ -89,61 +84,39 @@ async function openQueue<TPayload>(
 ): Promise<OutboxQueue<TPayload>> {
   const store = createStore<OutboxState<TPayload>>(() => ({ entries: [], retryCode: null }));
   const enqueueUpload = createSerialQueue();
-  const parsePayload = (json: string) => parseStoredJson(operation.payloadSchema, json);
+  const { type, payloadSchema } = operation;
+  const getQueueKey = () => ({ userId: session.getUserId(), type });
 
   async function reloadEntries(): Promise<void> {
-    const userId = session.getUserId();
-    const rows = await userDatabase.selectRows<OutboxEntry<string>>(
-      `SELECT id, payload, rejection_code AS rejectionCode FROM outbox
-       WHERE user_id = ? AND type = ? ORDER BY sequence`,
-      [userId, operation.type],
-    );
-    if (userId !== session.getUserId()) return;
+    const queueKey = getQueueKey();
+    const rows = await listRows(userDatabase, queueKey);
+    if (queueKey.userId !== session.getUserId()) return;
     store.setState({
-      entries: rows.flatMap((row) => {
-        const payload = parsePayload(row.payload);
-        return payload === undefined ? [] : { ...row, payload };
+      entries: rows.flatMap(({ id, payloadJson, rejectionCode }) => {
+        const payload = parseStoredJson(payloadSchema, payloadJson);
+        return payload === undefined ? [] : { id, payload, rejectionCode };
       }),
     });
   }
 
-  function rejectEntry(sequence: number, rejectionCode: string): Promise<void> {
-    return userDatabase.runStatement('UPDATE outbox SET rejection_code = ? WHERE sequence = ?', [
-      rejectionCode,
-      sequence,
-    ]);
-  }
-
   /** Resolves to `false` when no entry is left. */
   async function uploadOldestEntry(): Promise<boolean> {
-    const [row] = await userDatabase.selectRows<{
-      sequence: number;
-      userId: string;
-      payload: string;
-    }>(
-      `SELECT sequence, user_id AS userId, payload FROM outbox
-       WHERE user_id = ? AND type = ? AND rejection_code IS NULL ORDER BY sequence LIMIT 1`,
-      [session.getUserId(), operation.type],
-    );
+    const row = await findOldestPendingRow(userDatabase, getQueueKey());
     if (!row) return false;
 
-    // A replacement written during the request has a new sequence, so these statements keep it.
     const { sequence, userId } = row;
-    const payload = parsePayload(row.payload);
+    const payload = parseStoredJson(payloadSchema, row.payloadJson);
     if (payload === undefined) {
       // The error is reported once, and the next poll continues with the following entry.
-      await rejectEntry(sequence, 'unreadable-payload');
-      throw new Error(`Outbox entry ${sequence} does not match the schema of "${operation.type}"`);
+      await markRowRejected(userDatabase, sequence, 'unreadable-payload');
+      throw new Error(`Outbox entry ${sequence} does not match the schema of "${type}"`);
     }
     try {
-      await operation.sendPayload(payload, {
-        api: session.createUserApi(userId),
-        userId,
-      });
-      await userDatabase.runStatement('DELETE FROM outbox WHERE sequence = ?', [sequence]);
+      await operation.sendPayload(payload, { api: session.createUserApi(userId), userId });
+      await deleteRowBySequence(userDatabase, sequence);
     } catch (error) {
       if (!isPermanentRejection(error)) throw error;
-      await rejectEntry(sequence, error.problem.code);
+      await markRowRejected(userDatabase, sequence, error.problem.code);
     }
     return true;
   }
@@ -155,7 +128,7 @@ async function openQueue<TPayload>(
       try {
         while (await uploadOldestEntry()) uploadCount += 1;
       } catch (error) {
-        if (error instanceof ApiError) retryCode = error.problem.code;
+        retryCode = getProblemCode(error);
         throw error;
       } finally {
         if (retryCode !== store.getState().retryCode) store.setState({ retryCode });
@@ -170,10 +143,12 @@ async function openQueue<TPayload>(
     async runTransaction(task) {
       const result = await userDatabase.runTransaction((transaction) =>
         task(transaction, async ({ userId, id, payload }) =>
-          transaction.runStatement(
-            'REPLACE INTO outbox (user_id, type, id, payload) VALUES (?, ?, ?, ?)',
-            [userId, operation.type, id, JSON.stringify(operation.payloadSchema.parse(payload))],
-          ),
+          replaceRow(transaction, {
+            userId,
+            type,
+            id,
+            payloadJson: JSON.stringify(payloadSchema.parse(payload)),
+          }),
         ),
       );
       await reloadEntries();
@@ -181,10 +156,7 @@ async function openQueue<TPayload>(
       return result;
     },
     async removeEntry(id) {
-      await userDatabase.runStatement(
-        'DELETE FROM outbox WHERE user_id = ? AND type = ? AND id = ?',
-        [session.getUserId(), operation.type, id],
-      );
+      await deleteRowById(userDatabase, getQueueKey(), id);
       await reloadEntries();
     },
   };

@@ -16,7 +16,7 @@ export function PhotoButtons({ onPick }: { onPick: (jpegBase64: string) => void 
   const { photos } = useRuntime().platform;
   const showToast = useToast();
   const openSettingsAction = useOpenSettingsAction();
-  const pick = useAsyncAction(async (source: 'camera' | 'library') => {
+  const pickAction = useAsyncAction(async (source: 'camera' | 'library') => {
     const result = await photos.pickPhoto(source, PHOTO_SIZE_PIXELS.full);
     if (result.status === 'picked') onPick(result.jpegBase64);
     if (result.status === 'denied') {
@@ -30,14 +30,14 @@ export function PhotoButtons({ onPick }: { onPick: (jpegBase64: string) => void 
         variant="secondary"
         icon={Camera}
         label={t('photo.take')}
-        onPress={() => pick.run('camera')}
+        onPress={() => pickAction.run('camera')}
         style={styles.button}
       />
       <Button
         variant="secondary"
         icon={Images}
         label={t('photo.choose')}
-        onPress={() => pick.run('library')}
+        onPress={() => pickAction.run('library')}
         style={styles.button}
       />
     </View>

@@ -7,7 +7,7 @@ import { IconButton } from './icon-button';
 import { MAX_FONT_SCALES, TEXT_STYLES } from './text';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET, useTheme } from './theme';
 
-const MAX_QUERY_LENGTH = 100;
+const MAX_SEARCH_TEXT_LENGTH = 100;
 
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
@@ -32,7 +32,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         keyboardAppearance={colorScheme}
         value={value}
         onChangeText={onChangeText}
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={MAX_SEARCH_TEXT_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         autoFocus={autoFocus}
         autoCapitalize="none"

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { createThemedStyles, RADIUS } from './theme';
 
-/** The selected tab has a ground, so that it does not differ by colour alone. */
+/** The selected tab has a background, so that it does not differ by colour alone. */
 export function TabIcon({ icon, isSelected }: { icon: LucideIcon; isSelected: boolean }) {
   const styles = useStyles();
   return (

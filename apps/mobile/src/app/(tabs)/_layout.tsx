@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FONT_FAMILIES, TabIcon, useTheme } from '../../ui';
 
-const TAB_BAR_HEIGHT = 62;
+const TAB_BAR_HEIGHT_DP = 62;
 
 const TABS = [
   { name: 'index', titleKey: 'tabs.map', icon: MapIcon },
@@ -30,7 +30,7 @@ export default function TabLayout() {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 18 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT_DP + insets.bottom, paddingTop: 2 },
       }}
     >
       {TABS.map(({ name, titleKey, icon }) => (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner, createThemedStyles, IconButton, SPACING } from '../../ui';
-import { ALERT_CARD_HEIGHT, AlertCard } from './components/alert-card';
+import { ALERT_CARD_HEIGHT_DP, AlertCard } from './components/alert-card';
 import { DriveControls } from './components/drive-controls';
 import { DriveMap } from './components/drive-map';
 import { DriveNotices } from './components/drive-notices';
@@ -16,7 +16,7 @@ import { VotePrompt } from './components/vote-prompt';
 import { useDriveStart } from './use-drive-start';
 
 /** Keeps the map provider's logo and the attribution visible. */
-const MAP_FOOTER_HEIGHT = 32;
+const MAP_FOOTER_HEIGHT_DP = 32;
 
 export function DriveLayout() {
   const { t } = useTranslation(['drive', 'common']);
@@ -30,7 +30,7 @@ export function DriveLayout() {
       onLayout={({ nativeEvent: { layout } }) => setIsLandscape(layout.width > layout.height)}
     >
       <View style={styles.fill}>
-        <DriveMap alertInset={isLandscape ? 0 : SPACING.sm + ALERT_CARD_HEIGHT} />
+        <DriveMap alertInsetDp={isLandscape ? 0 : SPACING.sm + ALERT_CARD_HEIGHT_DP} />
         <View style={[styles.overlay, styles.bottomOverlay]}>
           <StreetPlate />
         </View>
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, gap: SPACING.sm },
   topOverlay: { top: SPACING.sm },
-  bottomOverlay: { bottom: MAP_FOOTER_HEIGHT },
+  bottomOverlay: { bottom: MAP_FOOTER_HEIGHT_DP },
   panel: { gap: SPACING.sm, padding: SPACING.sm },
   sidePanel: { width: 352 },
   readouts: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },

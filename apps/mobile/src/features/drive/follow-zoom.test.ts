@@ -6,8 +6,8 @@ import { getFollowZoom } from './follow-zoom';
 test.each([30, 50, 130])(
   'the announced event stays below the alert card at %d km/h',
   (speedKmh) => {
-    const frame = { height: 430, alertInset: 128 };
-    const carTop = 0.7 * frame.height;
+    const frame = { heightDp: 430, alertInsetDp: 128 };
+    const carTop = 0.7 * frame.heightDp;
     const { states } = runDrive({
       network: null,
       events: [createTestEvent([0, 1200])],
@@ -21,7 +21,7 @@ test.each([30, 50, 130])(
         : [];
     });
 
-    expect(Math.min(...pinTops)).toBeGreaterThan(frame.alertInset + 18);
-    expect(Math.min(...pinTops)).toBeLessThan(frame.alertInset + 40);
+    expect(Math.min(...pinTops)).toBeGreaterThan(frame.alertInsetDp + 18);
+    expect(Math.min(...pinTops)).toBeLessThan(frame.alertInsetDp + 40);
   },
 );

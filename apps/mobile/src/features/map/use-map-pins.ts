@@ -24,7 +24,7 @@ export interface MapContent {
   showsRoadEvents?: boolean;
 }
 
-/** A notice has a position only because every place does. */
+/** A notice gets no pin: it has coordinates only because `Place` requires them. */
 export function hasPin({ category, event }: Place, categories: readonly PlaceCategory[]): boolean {
   return categories.includes(category) && event?.kind !== 'org_notice';
 }

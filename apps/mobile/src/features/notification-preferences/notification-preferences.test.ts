@@ -7,7 +7,7 @@ import { createTestDevice, type TestDevice } from '../../../test/test-device';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-async function signInAndSync(device: TestDevice, email?: string): Promise<string> {
+async function signInAndSynchronize(device: TestDevice, email?: string): Promise<string> {
   const signedInEmail = await signInDevice(device, server, email);
   await device.runtime.sync.runAllTasks();
   return signedInEmail;
@@ -21,7 +21,7 @@ async function launchDevice(): Promise<TestDevice> {
 
 async function launchMemberDevices(): Promise<[TestDevice, TestDevice]> {
   const devices = await Promise.all([launchDevice(), launchDevice()]);
-  await signInAndSync(devices[1], await signInAndSync(devices[0]));
+  await signInAndSynchronize(devices[1], await signInAndSynchronize(devices[0]));
   return devices;
 }
 
@@ -45,7 +45,7 @@ const fetchPreferences = ({ runtime }: TestDevice) =>
 describe('an opt-out', () => {
   it('survives a failed upload, a restart and a download', async () => {
     const device = await launchDevice();
-    await signInAndSync(device);
+    await signInAndSynchronize(device);
     await setTopic(device, 'fashion', true);
     device.network.setMode('offline');
     await setTopic(device, 'fashion', false);
@@ -88,7 +88,7 @@ describe('an opt-out', () => {
 
   it('can be undone on its own device before the response arrives', async () => {
     const device = await launchDevice();
-    await signInAndSync(device);
+    await signInAndSynchronize(device);
     device.network.setMode('lost-responses');
     await setTopic(device, 'fashion', false);
     await setTopic(device, 'fashion', true);
@@ -105,9 +105,9 @@ it("gives a new account the guest's road alerts, and its other devices too", asy
   const expectedTypes = getRoadTypes(device);
   expect(expectedTypes).toHaveLength(5);
 
-  const email = await signInAndSync(device);
+  const email = await signInAndSynchronize(device);
   await reconnectDevice(device);
-  await signInAndSync(otherDevice, email);
+  await signInAndSynchronize(otherDevice, email);
 
   expect([getRoadTypes(device), getRoadTypes(otherDevice)]).toEqual([expectedTypes, expectedTypes]);
 });
@@ -116,14 +116,14 @@ it("passes none of a member's choices on to the device's next user", async () =>
   const device = await launchDevice();
   await setTopic(device, 'closure', false);
   const guestRoadTypes = getRoadTypes(device);
-  await signInAndSync(device);
+  await signInAndSynchronize(device);
   await setTopic(device, 'fashion', true);
   await setTopic(device, 'speedcam', false);
 
   await device.runtime.session.signOut();
   await expect.poll(() => getRoadTypes(device)).toEqual(guestRoadTypes);
   await device.launchApp();
-  await signInAndSync(device);
+  await signInAndSynchronize(device);
   await reconnectDevice(device);
 
   expect(getState(device).promoCategories).toEqual([]);

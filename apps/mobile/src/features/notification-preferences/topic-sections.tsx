@@ -76,9 +76,9 @@ interface TopicSwitchProps {
 
 function TopicSwitch({ topic, onEnabled, ...rowProps }: TopicSwitchProps) {
   const { notificationPreferences } = useRuntime();
-  const change = useAsyncAction(async (isEnabled: boolean) => {
+  const changeAction = useAsyncAction(async (isEnabled: boolean) => {
     await notificationPreferences.setTopicEnabled(topic, isEnabled);
     if (isEnabled) onEnabled?.();
   });
-  return <SwitchRow {...rowProps} onChange={change.run} />;
+  return <SwitchRow {...rowProps} onChange={changeAction.run} />;
 }

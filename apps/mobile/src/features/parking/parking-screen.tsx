@@ -1,5 +1,5 @@
 import { ActiveParkingScreen } from './active/active-parking-screen';
-import { useStopLink } from './active/use-parking-stop';
+import { useStopLink } from './active/use-stop-link';
 import { StartParkingScreen } from './start/start-parking-screen';
 import { useUnresolvedSession } from './use-parking-state';
 

@@ -15,8 +15,10 @@ export interface ContactLink {
 
 function createPhoneUrl(text: string): string | null {
   const [firstNumber = ''] = /\+?[\d(][\d ()./-]*/.exec(text.replace('(+', '+')) ?? [];
-  const number = firstNumber.replace('(0)', '').replace(/[^\d+]/g, '');
-  return number.length >= 3 && number.length <= MAX_PHONE_DIGIT_COUNT + 1 ? `tel:${number}` : null;
+  const dialString = firstNumber.replace('(0)', '').replace(/[^\d+]/g, '');
+  return dialString.length >= 3 && dialString.length <= MAX_PHONE_DIGIT_COUNT + 1
+    ? `tel:${dialString}`
+    : null;
 }
 
 function createWebUrl(text: string): string | null {

@@ -10,7 +10,7 @@ export function getPricePerHour({ carPark, discountPercent = 0 }: Place): number
   return Math.round((carPark.tariffPerHour * (100 - discountPercent)) / 100);
 }
 
-/** Most car parks in OpenStreetMap are only a position, often a few bays beside a block of flats. */
+/** A bare car park has no name, tariff, discount or P+R flag, like most in OpenStreetMap. */
 export function isBareCarPark(place: Place): boolean {
   const { category, name, carPark } = place;
   return (

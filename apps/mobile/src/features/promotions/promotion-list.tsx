@@ -29,7 +29,7 @@ export function PromotionList({
   const [searchText, setSearchText] = useState('');
   const [selectedFilter, setSelectedFilter] = useState<FeedFilter>('preferred');
   const { formatDistance } = useFormatter();
-  const refresh = useAsyncAction(onRefresh);
+  const refreshAction = useAsyncAction(onRefresh);
 
   const allOption = {
     filter: 'all',
@@ -99,8 +99,8 @@ export function PromotionList({
           )}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          refreshing={refresh.isRunning}
-          onRefresh={refresh.run}
+          refreshing={refreshAction.isRunning}
+          onRefresh={refreshAction.run}
         />
       )}
     </>

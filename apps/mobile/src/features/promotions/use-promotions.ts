@@ -24,7 +24,7 @@ export function useActivePromotions(placeId?: string): Promotion[] {
   );
 }
 
-/** Keeps the replicas of the promotions and their shops current while the screen is in front. */
+/** Keeps the replicas of the promotions and their shops current while the screen is focused. */
 export function usePromotionPolling(isEnabled = true) {
   const { promotions, places } = useRuntime().publicData;
   return usePolledQuery(

@@ -24,8 +24,10 @@ export function useRoadEventMarkers(bounds: BoundingBox | null | undefined): Map
           containsCoordinates(bounds, event) && getRoadEventPhase(event, timeMs) === 'active',
       )
       .map((event): MapMarker => {
-        const settledAppearance = isRoadEventStale(event, timeMs, syncedAtMs) ? 'stale' : undefined;
-        const appearance = event.isPending ? 'pending' : settledAppearance;
+        const acknowledgedAppearance = isRoadEventStale(event, timeMs, syncedAtMs)
+          ? 'stale'
+          : undefined;
+        const appearance = event.isPending ? 'pending' : acknowledgedAppearance;
         const labelParts = [
           t(`types.${event.type}`),
           event.street,

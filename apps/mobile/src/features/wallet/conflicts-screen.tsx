@@ -33,7 +33,7 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
   const { t } = useTranslation('wallet');
   const { wallet } = useRuntime();
   const currentCard = useWalletCards().find(({ id }) => id === conflict.cardId);
-  const resolve = useAsyncAction(wallet.resolveConflict);
+  const resolveAction = useAsyncAction(wallet.resolveConflict);
   return (
     <>
       <Section title={conflict.content.name}>
@@ -44,19 +44,19 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
       <Section>
         <Button
           label={t('conflicts.restore')}
-          onPress={() => resolve.run(conflict.id, 'restore')}
+          onPress={() => resolveAction.run(conflict.id, 'restore')}
         />
         {currentCard && (
           <Button
             variant="secondary"
             label={t('conflicts.duplicate')}
-            onPress={() => resolve.run(conflict.id, 'duplicate')}
+            onPress={() => resolveAction.run(conflict.id, 'duplicate')}
           />
         )}
         <Button
           variant="dangerText"
           label={t('conflicts.discard')}
-          onPress={() => resolve.run(conflict.id, 'discard')}
+          onPress={() => resolveAction.run(conflict.id, 'discard')}
         />
       </Section>
     </>

@@ -18,10 +18,10 @@ export function CardTransferScreen() {
   }>({});
 
   const [missingPhotoCardNames, setMissingPhotoCardNames] = useState<string[]>([]);
-  const cardExport = useAsyncAction(async () =>
+  const exportAction = useAsyncAction(async () =>
     setMissingPhotoCardNames((await wallet.exportCards()).missingPhotoCardNames),
   );
-  const cardImport = useAsyncAction(async () => {
+  const importAction = useAsyncAction(async () => {
     setOutcome({});
     try {
       setOutcome({ result: await wallet.importCards() });
@@ -39,8 +39,8 @@ export function CardTransferScreen() {
         <Button
           icon={FileDown}
           label={t('transfer.import')}
-          isLoading={cardImport.isRunning}
-          onPress={cardImport.run}
+          isLoading={importAction.isRunning}
+          onPress={importAction.run}
         />
         {outcome.result && <ImportSummary result={outcome.result} />}
         {outcome.errorMessage !== undefined && (
@@ -54,8 +54,8 @@ export function CardTransferScreen() {
           icon={Share}
           label={t('transfer.export')}
           isDisabled={!hasCards}
-          isLoading={cardExport.isRunning}
-          onPress={cardExport.run}
+          isLoading={exportAction.isRunning}
+          onPress={exportAction.run}
         />
         {missingPhotoCardNames.length > 0 && (
           <Banner

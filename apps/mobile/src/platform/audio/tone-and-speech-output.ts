@@ -49,17 +49,17 @@ export function createToneAndSpeechOutput({
     player: Audio.AudioPlayer,
     text: string,
     language: Language,
-    finish: (result: AnnouncementResult) => void,
+    finishPlayback: (result: AnnouncementResult) => void,
   ): void {
     let phase: 'loading' | 'tone' | 'speechRequested' | 'speech' = 'loading';
     player.addListener('playbackStatusUpdate', (status) => {
       if (status.error) {
-        finish('failed');
+        finishPlayback('failed');
       } else if (status.didJustFinish) {
-        finish(phase === 'speech' ? 'spoken' : 'tone');
+        finishPlayback(phase === 'speech' ? 'spoken' : 'tone');
       } else if (!status.playing) {
         // An incoming call has taken the audio focus. The alert must not resume after it.
-        if (phase !== 'loading' && !status.isBuffering) finish('tone');
+        if (phase !== 'loading' && !status.isBuffering) finishPlayback('tone');
       } else if (phase === 'loading') {
         if (status.currentTime > 0) phase = 'tone';
       } else if (phase === 'tone' && status.currentTime >= TONE_FILE.toneSeconds) {
@@ -67,16 +67,16 @@ export function createToneAndSpeechOutput({
         speech.speak(text, {
           language: voiceLocales[language],
           onStart: () => void (phase = 'speech'),
-          onDone: () => finish('spoken'),
-          onStopped: () => finish('tone'),
-          onError: () => finish('tone'),
+          onDone: () => finishPlayback('spoken'),
+          onStopped: () => finishPlayback('tone'),
+          onError: () => finishPlayback('tone'),
         });
       } else if (
         phase === 'speechRequested' &&
         status.currentTime >= SPEECH_START_DEADLINE_SECONDS
       ) {
         // Android's speech engine stays shut down, silently, once the activity has been destroyed.
-        finish('tone');
+        finishPlayback('tone');
       }
     });
     player.play();

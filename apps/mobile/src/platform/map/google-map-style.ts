@@ -22,7 +22,7 @@ function createGoogleMapStyle(colors: MapColors): MapStyleElement[] {
       elementType,
       stylers: [{ color }],
     })),
-    // The provider's own symbols would compete with the legend.
+    // The provider's own symbols could be mistaken for the app's markers.
     { featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] },
   ];
 }

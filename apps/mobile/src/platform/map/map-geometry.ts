@@ -9,7 +9,7 @@ export const FOLLOW_DURATION_MS = 1000;
 /** Leaves 70% of the view for the road ahead. */
 export const FOLLOW_TOP_PADDING_RATIO = 0.4;
 
-const WORLD_WIDTH_AT_ZOOM_0 = 512;
+const WORLD_WIDTH_AT_ZOOM_0_DP = 512;
 
 export interface ViewSize {
   width: number;
@@ -17,7 +17,7 @@ export interface ViewSize {
 }
 
 export function getLonDegreesPerDp(zoom: number): number {
-  return 360 / (WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom);
+  return 360 / (WORLD_WIDTH_AT_ZOOM_0_DP * 2 ** zoom);
 }
 
 export function getMetersPerDp({ center, zoom }: MapCamera): number {

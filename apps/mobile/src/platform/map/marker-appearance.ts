@@ -12,7 +12,7 @@ export const COUNT_BADGE_APPEARANCE = {
   textColor: THEME_COLORS.light.text,
 };
 /** Each marker has a transparent margin up to this size. */
-export const MARKER_TOUCH_SIZE = 44;
+export const MARKER_TOUCH_SIZE_DP = 44;
 const USER_POSITION_COLOR = '#1A73E8';
 export const USER_POSITION_Z_INDEX = 5;
 export const PENDING_MARKER_OPACITY = 0.6;

@@ -7,7 +7,7 @@ import {
   getCountBadgeLayout,
   getMarkerLayout,
   getPolygonAppearance,
-  MARKER_TOUCH_SIZE,
+  MARKER_TOUCH_SIZE_DP,
   PENDING_MARKER_OPACITY,
   USER_POSITION_Z_INDEX,
 } from './marker-appearance';
@@ -32,7 +32,7 @@ function ImageMarker({ position, imageName, offset = 0, ...markerProps }: ImageM
       coordinate={toLatLng(position)}
       image={MARKER_IMAGES[imageName]}
       // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
-      anchor={{ x: 0.5 - offset / MARKER_TOUCH_SIZE, y: 0.5 + offset / MARKER_TOUCH_SIZE }}
+      anchor={{ x: 0.5 - offset / MARKER_TOUCH_SIZE_DP, y: 0.5 + offset / MARKER_TOUCH_SIZE_DP }}
       centerOffset={{ x: offset, y: -offset }}
       tracksViewChanges={false}
       stopPropagation

@@ -1,7 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { readNotificationPath } from './notification-path';
-import type { NotificationChannel, NotificationScheduler } from './notification-scheduler';
+import {
+  NOTIFICATION_CHANNELS,
+  type NotificationChannel,
+  type NotificationScheduler,
+} from './notification-scheduler';
 
 const ACTION_ID = 'action';
 /** Android 12 introduced the exact alarm permission. */
@@ -55,7 +59,7 @@ export function createExpoNotificationScheduler(
   return {
     async configureChannels(channelNames) {
       if (Platform.OS !== 'android') return;
-      for (const channel of Object.keys(CHANNEL_OPTIONS) as NotificationChannel[]) {
+      for (const channel of NOTIFICATION_CHANNELS) {
         await Notifications.setNotificationChannelAsync(channel, {
           ...CHANNEL_OPTIONS[channel],
           name: channelNames[channel],

@@ -1,7 +1,8 @@
 import type { PermissionStatus } from '../permission-status';
 import type { Unsubscribe } from '../subscription';
 
-export type NotificationChannel = 'parking' | 'road' | 'promotion' | 'moderation';
+export const NOTIFICATION_CHANNELS = ['parking', 'road', 'promotion', 'moderation'] as const;
+export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
 /** `unknown` on Android 12 and later, unless a linked native module can read the permission. */
 export type ExactAlarmPermission = 'granted' | 'denied' | 'unknown';

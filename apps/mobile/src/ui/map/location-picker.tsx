@@ -15,8 +15,8 @@ import { useIsMapAvailable } from './map-provider';
 import { MapView } from './map-view';
 
 const INITIAL_ZOOM = 16;
-const PIN_SIZE = 40;
-const STEM_HEIGHT = 14;
+const PIN_SIZE_DP = 40;
+const STEM_HEIGHT_DP = 14;
 
 interface LocationPickerProps extends Omit<FieldProps, 'hint'> {
   value: Coordinates;
@@ -54,7 +54,7 @@ export function LocationPicker({ label, error, value, onChange, kind }: Location
         />
         {isMapAvailable && (
           <View style={styles.pin}>
-            <LegendKey kind={kind} size={PIN_SIZE} isOutlined />
+            <LegendKey kind={kind} size={PIN_SIZE_DP} isOutlined />
             <View style={[styles.stem, { backgroundColor: LEGEND_COLORS[kind] }]} />
           </View>
         )}
@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  stem: { width: 3, height: STEM_HEIGHT, marginTop: -2, borderRadius: 2 },
+  stem: { width: 3, height: STEM_HEIGHT_DP, marginTop: -2, borderRadius: 2 },
   locateButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { Component, createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { MapComponent } from '../../platform/map/map-component';
 
@@ -34,25 +34,4 @@ export function MapProvider({ component, children }: MapProviderProps) {
     [component, hasFailed, reportError],
   );
   return <MapContext value={value}>{children}</MapContext>;
-}
-
-interface MapErrorBoundaryProps {
-  onError?: (error: unknown) => void;
-  children: ReactNode;
-}
-
-export class MapErrorBoundary extends Component<MapErrorBoundaryProps> {
-  override state = { hasFailed: false };
-
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
-  }
-
-  override componentDidCatch(error: unknown): void {
-    this.props.onError?.(error);
-  }
-
-  override render() {
-    return this.state.hasFailed ? null : this.props.children;
-  }
 }

@@ -12,7 +12,8 @@ import { isSameCamera } from '../../platform/map/map-geometry';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, SPACING, useTheme } from '../theme';
-import { MapContext, MapErrorBoundary } from './map-provider';
+import { MapErrorBoundary } from './map-error-boundary';
+import { MapContext } from './map-provider';
 
 interface MapViewProps extends Omit<
   MapComponentProps,

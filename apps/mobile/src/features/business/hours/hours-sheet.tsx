@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,24 +7,15 @@ import {
   Chip,
   ErrorText,
   Field,
-  IconButton,
   Section,
   SegmentedControl,
   SPACING,
-  TextField,
   toggleItem,
 } from '../../../ui';
+import { PeriodFields } from './period-fields';
 import { useDayName } from './use-day-name';
-import {
-  DAYS,
-  parsePeriod,
-  parseTime,
-  type Day,
-  type Period,
-  type WeeklyHours,
-} from './weekly-hours';
+import { DAYS, parsePeriod, type Day, type Period, type WeeklyHours } from './weekly-hours';
 
-const MAX_PERIOD_COUNT = 3;
 const DEFAULT_PERIOD: Period = { startTime: '09:00', endTime: '17:00' };
 const WHOLE_DAY: Period = { startTime: '00:00', endTime: '24:00' };
 const MODES = ['open', 'wholeDay', 'closed'] as const;
@@ -115,64 +104,6 @@ export function HoursSheet({ initialSelection, onConfirm, onClose }: HoursSheetP
   );
 }
 
-interface PeriodFieldsProps {
-  /** The times are as typed, so they may be invalid. */
-  periods: Period[];
-  onChange: (periods: Period[]) => void;
-}
-
-function PeriodFields({ periods, onChange }: PeriodFieldsProps) {
-  const { t } = useTranslation('business');
-  const changeTime = (periodIndex: number, name: keyof Period, text: string) =>
-    onChange(
-      periods.map((period, index) =>
-        index === periodIndex ? { ...period, [name]: text } : period,
-      ),
-    );
-
-  return (
-    <>
-      {periods.map((period, periodIndex) => (
-        <View key={periodIndex} style={styles.period}>
-          {(['startTime', 'endTime'] as const).map((name) => (
-            <View key={name} style={styles.time}>
-              <TextField
-                label={t(`hours.${name}`)}
-                value={period[name]}
-                onChangeText={(text) => changeTime(periodIndex, name, text)}
-                onBlur={() =>
-                  changeTime(periodIndex, name, parseTime(period[name]) ?? period[name])
-                }
-                inputMode="decimal"
-                maxLength={5}
-                selectTextOnFocus
-              />
-            </View>
-          ))}
-          {periods.length > 1 && (
-            <IconButton
-              icon={X}
-              label={t('hours.removePeriod')}
-              color="textMuted"
-              onPress={() => onChange(periods.filter((other) => other !== period))}
-            />
-          )}
-        </View>
-      ))}
-      {periods.length < MAX_PERIOD_COUNT && (
-        <Button
-          variant="text"
-          icon={Plus}
-          label={t('hours.addPeriod')}
-          onPress={() => onChange([...periods, { startTime: '', endTime: '' }])}
-        />
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  period: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
-  time: { flex: 1 },
 });

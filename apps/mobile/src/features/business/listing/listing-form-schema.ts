@@ -11,7 +11,7 @@ const NO_ADVERTISING: Partial<Listing> = {
   acceptedCardProgramIds: [],
 };
 
-/** Owners type a website as it stands on their shopfront, without a scheme. */
+/** Owners usually type a website without its scheme. */
 function addDefaultScheme(website: string): string {
   return /^[^\s:/]+\.[^\s:]+$/.test(website) ? `https://${website}` : website;
 }

@@ -30,7 +30,7 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
   const [endedIds, setEndedIds] = useState<string[]>([]);
   const promotions = usePlacePromotions(place).filter(({ id }) => !endedIds.includes(id));
 
-  const endPromotion = useAsyncAction(async ({ id, title }: Promotion) => {
+  const endAction = useAsyncAction(async ({ id, title }: Promotion) => {
     const isConfirmed = await requestConfirmation({
       title: t('promotion.endQuestion'),
       message: t('promotion.endMessage', { title }),
@@ -57,7 +57,7 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
               icon={CircleX}
               label={`${t('promotion.end')}: ${promotion.title}`}
               color="danger"
-              onPress={() => endPromotion.run(promotion)}
+              onPress={() => endAction.run(promotion)}
             />
           }
         />

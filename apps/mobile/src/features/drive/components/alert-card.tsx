@@ -9,7 +9,7 @@ import { useLiveDriveState } from '../use-live-drive-state';
 import { SpeedLimitSign } from './speed-limit-sign';
 
 /** At the default text size. */
-export const ALERT_CARD_HEIGHT = 120;
+export const ALERT_CARD_HEIGHT_DP = 120;
 
 /** Returns a camera's limit when the speed panel shows another. */
 function findDifferingLimit({ event, speedLimit }: UpcomingEvent, currentLimit: SpeedLimit | null) {

@@ -10,12 +10,12 @@ import { getFollowZoom } from '../follow-zoom';
 
 const MARKER_RADIUS_METERS = 4000;
 
-export function DriveMap({ alertInset }: { alertInset: number }) {
+export function DriveMap({ alertInsetDp }: { alertInsetDp: number }) {
   const { t } = useTranslation('drive');
   const { drive, location } = useRuntime();
   const driveState = useStore(drive.store, (state) => state.driveState);
   const position = useStore(location.store, ({ fix }) => driveState?.position ?? fix);
-  const [height, setHeight] = useState(0);
+  const [heightDp, setHeightDp] = useState(0);
   const center = position ?? BUDAPEST_CENTER;
   const headingDegrees = driveState?.headingDegrees ?? undefined;
 
@@ -29,11 +29,15 @@ export function DriveMap({ alertInset }: { alertInset: number }) {
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)}
     >
       <MapView
         label={t('map')}
-        camera={{ center, zoom: getFollowZoom(driveState, { height, alertInset }), headingDegrees }}
+        camera={{
+          center,
+          zoom: getFollowZoom(driveState, { heightDp, alertInsetDp }),
+          headingDegrees,
+        }}
         isFollowing
         isInteractive={false}
         markers={markers}

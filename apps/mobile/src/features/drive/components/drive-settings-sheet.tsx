@@ -29,7 +29,7 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
   const { run: updateSettings } = useAsyncAction((change: Partial<DriveSettings>) =>
     drive.settings.updateState(change),
   );
-  const soundTest = useAsyncAction(async () => setTestResult(await drive.playSoundTest()));
+  const soundTestAction = useAsyncAction(async () => setTestResult(await drive.playSoundTest()));
 
   return (
     <BottomSheet isOpen title={t('settings.title')} onClose={onClose}>
@@ -64,8 +64,8 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
           size="drive"
           icon={Volume2}
           label={t('settings.soundTest')}
-          isLoading={soundTest.isRunning}
-          onPress={soundTest.run}
+          isLoading={soundTestAction.isRunning}
+          onPress={soundTestAction.run}
         />
       </Section>
     </BottomSheet>

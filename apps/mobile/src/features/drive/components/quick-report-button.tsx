@@ -11,19 +11,19 @@ import { BottomSheet, Button, Section, SPACING, Text } from '../../../ui';
 import { EventTypeGrid, useReportSubmission } from '../../road-events';
 import { useLiveDriveState } from '../use-live-drive-state';
 
-/** A closure needs an end, which a driver cannot enter at the wheel. */
+/** A closure needs an end, which a driver cannot enter while driving. */
 const CLOSURE_DURATION_HOURS = 3;
 
 type Observation = Pick<RoadEventReport, 'lat' | 'lon' | 'heading' | 'observedAt'>;
 
-/** Reports in two taps. The first records the position and heading, since the car moves on. */
+/** Reports in two taps. The first records the position and heading, since the car keeps moving. */
 export function QuickReportButton() {
   const { t } = useTranslation(['drive', 'roadEvents']);
   const { clock } = useRuntime().platform;
   const user = useUser();
   const { driveState } = useLiveDriveState();
   const [observation, setObservation] = useState<Observation | null>(null);
-  const submission = useReportSubmission();
+  const submitAction = useReportSubmission();
 
   function startReport(): void {
     if (!user) router.push('/sign-in');
@@ -44,7 +44,7 @@ export function QuickReportButton() {
   function submitReport(type: RoadEventType): void {
     if (!observation) return;
     const closureEndMs = clock.getTimeMs() + CLOSURE_DURATION_HOURS * HOUR_MS;
-    submission.run({
+    submitAction.run({
       ...observation,
       type,
       validTo: type === 'closure' ? formatTimestamp(closureEndMs) : undefined,

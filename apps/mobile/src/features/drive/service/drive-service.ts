@@ -24,7 +24,7 @@ interface DriveModeState {
 
 const STOPPED_STATE: DriveModeState = { startedAtMs: null, driveState: null, passedReport: null };
 
-/** Fixes drive all of its work, because Android suspends JavaScript timers in the background. */
+/** Only location fixes trigger its work, because Android suspends JavaScript timers in the background. */
 export async function createDriveService(context: RuntimeContext, roadEvents: RoadEventService) {
   const { i18n, publicData, sync } = context;
   const { audio, clock, location, reportError } = context.platform;

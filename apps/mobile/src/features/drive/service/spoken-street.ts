@@ -85,7 +85,8 @@ function expandAbbreviations(name: string): string {
 }
 
 function inflectName(name: string): string | undefined {
-  const [ending, locative] = LOCATIVE_BY_ENDING.find(([each]) => name.endsWith(each)) ?? [];
+  const [ending, locative] =
+    LOCATIVE_BY_ENDING.find(([candidate]) => name.endsWith(candidate)) ?? [];
   return ending && `${name.slice(0, -ending.length)}${locative}`;
 }
 

@@ -2,7 +2,7 @@ import { containsCoordinates, getBoundingBox, type BoundingBox } from '@guide/co
 import type { Place, PlaceCategory } from '@guide/core/places';
 import type { MapCluster, MapMarker, MapRegion } from '../../../platform/map/map-component';
 import { getLonDegreesPerDp, getMetersPerDp } from '../../../platform/map/map-geometry';
-import { MARKER_TOUCH_SIZE } from '../../../platform/map/marker-appearance';
+import { MARKER_TOUCH_SIZE_DP } from '../../../platform/map/marker-appearance';
 import type { PlacesService } from '../../places/runtime';
 import { clusterPoints, type WeightedPoint } from './cluster-points';
 
@@ -10,7 +10,7 @@ import { clusterPoints, type WeightedPoint } from './cluster-points';
 export const STREET_ZOOM = 15;
 /** From this zoom on, every road event has a pin of its own. */
 const UNCLUSTERED_EVENT_ZOOM = 12;
-const CLUSTER_RADIUS_DP = { street: MARKER_TOUCH_SIZE, overview: 72 };
+const CLUSTER_RADIUS_DP = { street: MARKER_TOUCH_SIZE_DP, overview: 72 };
 const EVENT_CLEARANCE_DP = 34;
 /** Pins just outside the view are ready when a pan reveals them. */
 const VIEW_MARGIN_DP = 48;

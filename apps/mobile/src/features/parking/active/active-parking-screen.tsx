@@ -53,8 +53,8 @@ function SessionActions({ session }: SessionProps) {
   const { t } = useTranslation('parking');
   const { links } = useRuntime().platform;
   const isSendingMessage = useIsSendingMessage();
-  const stop = useParkingStop();
-  const navigation = useAsyncAction((car: Coordinates) => links.openNavigation(car, 'walking'));
+  const stopAction = useParkingStop();
+  const navigateAction = useAsyncAction((car: Coordinates) => links.openNavigation(car, 'walking'));
   const { carPosition } = session;
   return (
     <>
@@ -63,7 +63,7 @@ function SessionActions({ session }: SessionProps) {
           label={t('active.navigate')}
           icon={Navigation}
           variant="secondary"
-          onPress={() => navigation.run(carPosition)}
+          onPress={() => navigateAction.run(carPosition)}
         />
       )}
       <Button
@@ -71,7 +71,7 @@ function SessionActions({ session }: SessionProps) {
         variant="danger"
         isDisabled={session.state === 'stopping' || isSendingMessage}
         isLoading={isSendingMessage}
-        onPress={() => stop.run(session)}
+        onPress={() => stopAction.run(session)}
       />
       <MessagePreview message={composeStopMessage(session)} />
     </>

@@ -59,7 +59,7 @@ function CarSheet({ session, onClose }: { session: ParkingSession; onClose: () =
   const { parking, location } = useRuntime();
   const [position, setPosition] = useState(session.carPosition ?? location.store.getState().fix);
   const [note, setNote] = useState(session.carNote);
-  const save = useAsyncAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     const carPosition = position && { lat: position.lat, lon: position.lon };
     await parking.updateSession({ type: 'carChanged', carPosition, carNote: note.trim() });
     onClose();
@@ -69,8 +69,8 @@ function CarSheet({ session, onClose }: { session: ParkingSession; onClose: () =
     <BottomSheet
       isOpen
       title={t('car.title')}
-      onClose={save.run}
-      footer={<Button label={t('common:actions.done')} onPress={save.run} />}
+      onClose={saveAction.run}
+      footer={<Button label={t('common:actions.done')} onPress={saveAction.run} />}
     >
       <Section>
         <LocationPicker

@@ -76,8 +76,8 @@ function FailureNotice() {
   const { t } = useTranslation('parking');
   const { updateSession } = useRuntime().parking;
   const requestConfirmation = useConfirm();
-  const confirmReply = useAsyncAction(() => updateSession({ type: 'startReplyReceived' }));
-  const discard = useAsyncAction(async () => {
+  const confirmReplyAction = useAsyncAction(() => updateSession({ type: 'startReplyReceived' }));
+  const discardAction = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('failed.discardTitle'),
       message: t('failed.discardMessage'),
@@ -89,8 +89,8 @@ function FailureNotice() {
   return (
     <>
       <Banner tone="danger" message={t('failed.message')} />
-      <Button label={t('failed.startOver')} variant="secondary" onPress={discard.run} />
-      <Button label={t('failed.replyReceived')} variant="text" onPress={confirmReply.run} />
+      <Button label={t('failed.startOver')} variant="secondary" onPress={discardAction.run} />
+      <Button label={t('failed.replyReceived')} variant="text" onPress={confirmReplyAction.run} />
     </>
   );
 }

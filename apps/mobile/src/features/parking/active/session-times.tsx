@@ -6,12 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { BottomSheet, Button, Icon, ListRow, Section, Text, useAsyncAction } from '../../../ui';
-import {
-  OPEN_PLAN,
-  PlannedEndFields,
-  resolvePlan,
-  type PlanInput,
-} from '../components/planned-end-fields';
+import { OPEN_PLAN, resolvePlan, type PlanInput } from '../components/plan-input';
+import { PlannedEndFields } from '../components/planned-end-fields';
 import { useDeadlineFormat } from '../use-deadline-format';
 import type { SessionStatus } from './use-session-status';
 
@@ -64,7 +60,7 @@ function PlannedEndSheet({
       : OPEN_PLAN;
   });
   const plan = resolvePlan(planInput, status.timeMs);
-  const save = useAsyncAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     const plannedEndAt = plan?.endMs ? formatTimestamp(plan.endMs) : null;
     await parking.updateSession({ type: 'plannedEndChanged', plannedEndAt });
     onClose();
@@ -75,7 +71,9 @@ function PlannedEndSheet({
       isOpen
       title={t('plan.change')}
       onClose={onClose}
-      footer={<Button label={t('common:actions.save')} isDisabled={!plan} onPress={save.run} />}
+      footer={
+        <Button label={t('common:actions.save')} isDisabled={!plan} onPress={saveAction.run} />
+      }
     >
       <Section>
         <Text color="textMuted">{t('plan.fromNow')}</Text>

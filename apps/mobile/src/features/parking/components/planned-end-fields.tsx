@@ -1,30 +1,12 @@
-import { parseEndTimeMs, type OperatorEnd } from '@guide/core/parking';
+import type { OperatorEnd } from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { Banner, ChipGroup, TextField } from '../../../ui';
 import { useDeadlineFormat } from '../use-deadline-format';
+import { resolvePlan, type PlanInput } from './plan-input';
 
 const DURATIONS_MINUTES = [20, 30, 60, 120, 180];
-
-export interface PlanInput {
-  /** A number is a duration in minutes. */
-  choice: 'open' | 'endTime' | number;
-  endTimeText: string;
-}
-
-export const OPEN_PLAN: PlanInput = { choice: 'open', endTimeText: '' };
-
-/** Returns `null` for an end time that cannot be read. An open plan has no `endMs`. */
-export function resolvePlan(
-  { choice, endTimeText }: PlanInput,
-  timeMs: number,
-): { endMs: number | null } | null {
-  if (choice === 'open') return { endMs: null };
-  const endMs =
-    choice === 'endTime' ? parseEndTimeMs(endTimeText, timeMs) : timeMs + choice * MINUTE_MS;
-  return endMs === null ? null : { endMs };
-}
 
 interface PlannedEndFieldsProps {
   value: PlanInput;

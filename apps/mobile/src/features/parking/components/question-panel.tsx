@@ -12,7 +12,7 @@ interface QuestionPanelProps {
 /** Asks for a fact that the app cannot observe. No answer looks like the default. */
 export function QuestionPanel({ title, message, answers }: QuestionPanelProps) {
   const styles = useStyles();
-  const update = useAsyncAction(useRuntime().parking.updateSession);
+  const updateAction = useAsyncAction(useRuntime().parking.updateSession);
   return (
     <View role="group" aria-label={title} aria-live="polite" style={styles.panel}>
       <Text role="heading" aria-level={2} weight="bold" color="warning">
@@ -27,7 +27,7 @@ export function QuestionPanel({ title, message, answers }: QuestionPanelProps) {
             key={label}
             label={label}
             variant="secondary"
-            onPress={() => update.run(event)}
+            onPress={() => updateAction.run(event)}
             style={styles.answer}
           />
         ))}

@@ -12,7 +12,7 @@ export function ReminderWarning({ hasPrompted = false }: { hasPrompted?: boolean
   const { hasOpenedAlarmSettings } = useStore(parking.preferences.store);
   // After one refusal Android can prompt again, so the permission is still undetermined.
   const isBlocked = hasPrompted ? notifications !== 'granted' : notifications === 'denied';
-  const openSettings = useAsyncAction(async () => {
+  const openSettingsAction = useAsyncAction(async () => {
     if (isBlocked) return platform.links.openAppSettings();
     await platform.notifications.openExactAlarmSettings();
     await parking.preferences.updateState({ hasOpenedAlarmSettings: true });
@@ -29,7 +29,7 @@ export function ReminderWarning({ hasPrompted = false }: { hasPrompted?: boolean
       icon={BellOff}
       title={t(`permissions.${isBlocked ? 'notificationsTitle' : 'alarmsTitle'}`)}
       message={t(`permissions.${isBlocked ? 'notificationsMessage' : alarmMessageKey}`)}
-      action={{ label: t('common:actions.openSettings'), onPress: openSettings.run }}
+      action={{ label: t('common:actions.openSettings'), onPress: openSettingsAction.run }}
     />
   );
 }

@@ -4,6 +4,18 @@ import { formatTimestamp, toLocalTimeMs } from '@guide/core/time';
 import type { i18n as I18n } from 'i18next';
 import { getAppLanguage } from '../../../i18n/app-language';
 
+const COLUMN_NAMES = [
+  'startAt',
+  'endAt',
+  'plate',
+  'zoneCode',
+  'city',
+  'smsNumber',
+  'state',
+  'isStartConfirmed',
+  'costEstimate',
+] as const;
+
 /** Returns YYYY-MM-DD HH:MM:SS, which spreadsheets read as a date in every locale. */
 function formatLocalTime(timestamp: string): string {
   return formatTimestamp(toLocalTimeMs(Date.parse(timestamp)))
@@ -14,7 +26,6 @@ function formatLocalTime(timestamp: string): string {
 export function formatHistoryCsv(records: readonly ParkingRecord[], i18n: I18n): string {
   const t = i18n.getFixedT(null, 'parking', 'history');
   const headers = t('columns', { returnObjects: true });
-  const columns = Object.keys(headers) as (keyof typeof headers)[];
   const rows = records.map((record) => ({
     ...record,
     startAt: formatLocalTime(record.startAt),
@@ -23,7 +34,7 @@ export function formatHistoryCsv(records: readonly ParkingRecord[], i18n: I18n):
     isStartConfirmed: t(record.isStartConfirmed ? 'yes' : 'no'),
   }));
   return formatCsv(
-    [headers, ...rows].map((row) => columns.map((column) => row[column])),
+    [headers, ...rows].map((row) => COLUMN_NAMES.map((column) => row[column])),
     getAppLanguage(i18n),
   );
 }

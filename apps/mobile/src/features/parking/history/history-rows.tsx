@@ -25,7 +25,7 @@ export function RecordRow({ record }: { record: ParkingRecord }) {
   const shield = <Shield label={record.zoneCode} color="primary" />;
 
   if (record.endAt === null) {
-    // A record does not show that the car is still paid for, so none is green.
+    // An unfinished record does not prove that the car is still paid for, so none gets `success`.
     const tone = record.state === 'failed' ? 'danger' : 'warning';
     return (
       <ListRow leading={shield} title={startText} subtitle={description}>

@@ -28,7 +28,7 @@ export function ParkingHistoryScreen() {
     () => groupRecordsByMonth(records).flatMap((month) => [month, ...month.records]),
     [records],
   );
-  const csvExport = useAsyncAction(() =>
+  const exportAction = useAsyncAction(() =>
     documents.shareDocument({
       fileName: 'parking-history.csv',
       mediaType: CSV_MEDIA_TYPE,
@@ -78,7 +78,7 @@ export function ParkingHistoryScreen() {
       isScrollable={false}
       footer={
         records.length > 0 && (
-          <Button label={t('history.export')} icon={Download} onPress={csvExport.run} />
+          <Button label={t('history.export')} icon={Download} onPress={exportAction.run} />
         )
       }
     >

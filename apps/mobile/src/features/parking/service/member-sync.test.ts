@@ -14,7 +14,7 @@ async function launchDevice(): Promise<TestDevice> {
   return device;
 }
 
-async function signInAndSync(device: TestDevice, email: string): Promise<void> {
+async function signInAndSynchronize(device: TestDevice, email: string): Promise<void> {
   await signInDevice(device, server, email);
   await device.runtime.sync.runAllTasks();
 }
@@ -27,10 +27,10 @@ describe('vehicles', () => {
   it("merges each guest's vehicles into the account, and hides them after signing out", async () => {
     const [firstDevice, secondDevice] = [await launchDevice(), await launchDevice()];
     await firstDevice.runtime.parking.vehicles.saveVehicle(createVehicle('ABC123', 'Van'));
-    await signInAndSync(firstDevice, 'merge@example.com');
+    await signInAndSynchronize(firstDevice, 'merge@example.com');
     await secondDevice.runtime.parking.vehicles.saveVehicle(createVehicle('ABC123'));
     await secondDevice.runtime.parking.vehicles.saveVehicle(createVehicle('XYZ789'));
-    await signInAndSync(secondDevice, 'merge@example.com');
+    await signInAndSynchronize(secondDevice, 'merge@example.com');
     await firstDevice.runtime.sync.runAllTasks();
 
     expect(listVehicles(firstDevice)).toMatchObject([
@@ -41,7 +41,7 @@ describe('vehicles', () => {
 
     await firstDevice.runtime.session.signOut();
     expect(listVehicles(firstDevice)).toEqual([]);
-    await signInAndSync(firstDevice, 'another@example.com');
+    await signInAndSynchronize(firstDevice, 'another@example.com');
     expect(listVehicles(firstDevice)).toEqual([]);
   });
 
@@ -49,7 +49,7 @@ describe('vehicles', () => {
     const device = await launchDevice();
     const [oldVehicle, newVehicle] = [createVehicle('OLD111'), createVehicle('NEW222')];
     await device.runtime.parking.vehicles.saveVehicle(oldVehicle);
-    await signInAndSync(device, 'offline@example.com');
+    await signInAndSynchronize(device, 'offline@example.com');
 
     device.network.setMode('offline');
     await device.runtime.parking.vehicles.deleteVehicle(oldVehicle.id);
@@ -75,7 +75,7 @@ describe('sessions', () => {
       },
     });
     const { parking, sync, api } = await device.launchApp();
-    await signInAndSync(device, 'upload@example.com');
+    await signInAndSynchronize(device, 'upload@example.com');
     const carPosition = { lat: 47.123456, lon: 19.654321 };
     await parking.startSession(createTestRequest({ carPosition }));
     await parking.updateSession({ type: 'carChanged', carPosition, carNote: 'Bakery' });
@@ -90,7 +90,7 @@ describe('sessions', () => {
     'keeps the running session after %s, and shows no earlier one',
     async (methodName) => {
       const device = await launchDevice();
-      await signInAndSync(device, `${methodName.toLowerCase()}@example.com`);
+      await signInAndSynchronize(device, `${methodName.toLowerCase()}@example.com`);
       const { parking, session, sync } = device.runtime;
       await parking.startSession(createTestRequest({ plate: 'OLD111' }));
       await parking.stopSession(parking.store.getState().session!.id);

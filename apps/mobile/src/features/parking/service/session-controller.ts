@@ -76,7 +76,7 @@ export async function createSessionController(
 
   /** Resolves to whether `event` changed the session, which it does only once it is stored. */
   async function applyUserEvent(event: SessionEvent): Promise<boolean> {
-    // Cancelling first decides the race between the user and the alarm.
+    // After the cancellation, the scheduled STOP has either been attempted or will never be.
     await automaticStop.cancelStop();
     await applyStopAttempt();
     const nextSession = getNextSession(event);
@@ -100,7 +100,7 @@ export async function createSessionController(
     return enqueueTask(() => changeSession().finally(publishSession));
   }
 
-  /** The queue is free while the composer is open, which can be for as long as the user likes. */
+  /** The send runs outside the serial queue, because the composer can stay open indefinitely. */
   async function sendMessage(prepareMessage: () => Promise<SmsMessage | null>): Promise<void> {
     const message = await runTransition(async () => {
       const preparedMessage = await prepareMessage();

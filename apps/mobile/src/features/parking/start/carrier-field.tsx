@@ -11,14 +11,14 @@ const CARRIER_OPTIONS = carrierSchema.options.map((value) => ({
 export function CarrierField({ carrier }: { carrier: Carrier | null }) {
   const { t } = useTranslation('parking');
   const { preferences } = useRuntime().parking;
-  const saveCarrier = useAsyncAction((carrier: Carrier) => preferences.updateState({ carrier }));
+  const saveAction = useAsyncAction((carrier: Carrier) => preferences.updateState({ carrier }));
   return (
     <Section title={t('start.carrier')}>
       <SegmentedControl
         label={t('start.carrier')}
         options={CARRIER_OPTIONS}
         value={carrier}
-        onChange={saveCarrier.run}
+        onChange={saveAction.run}
       />
       {carrier === null && (
         <Text variant="caption" color="textMuted">

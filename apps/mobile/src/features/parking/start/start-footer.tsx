@@ -6,7 +6,7 @@ import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Button, SPACING, Text, useAsyncAction } from '../../../ui';
 import { MessagePreview } from '../components/message-preview';
-import { resolvePlan, type PlanInput } from '../components/planned-end-fields';
+import { resolvePlan, type PlanInput } from '../components/plan-input';
 import { useDeadlineFormat } from '../use-deadline-format';
 import { useCanStopAutomatically, useSwappedDays } from '../use-parking-state';
 import type { ZoneSelection } from './use-zone-selection';
@@ -37,7 +37,7 @@ export function StartFooter(props: StartFooterProps) {
   const plan = resolvePlan(planInput, timeMs);
   const request = zone && plate && smsNumber && plan ? { zone, plate, smsNumber } : null;
 
-  const start = useAsyncAction(
+  const startAction = useAsyncAction(
     async () => {
       if (!request) return;
       // `timeMs` is only as recent as the last render.
@@ -78,8 +78,8 @@ export function StartFooter(props: StartFooterProps) {
       <Button
         label={t('start.action')}
         isDisabled={!request}
-        isLoading={start.isRunning}
-        onPress={start.run}
+        isLoading={startAction.isRunning}
+        onPress={startAction.run}
       />
       {request ? (
         <MessagePreview message={composeStartMessage(request)} />

@@ -66,7 +66,7 @@ function ZoneAlternatives({ selection }: { selection: ZoneSelection }) {
   const detectedCode = detection.zone?.code;
 
   if (detection.neighbors.length > 0) {
-    // Sorted by code, so that the chips do not change places under the user's finger.
+    // Sorted by code, so that a new fix does not reorder the chips during a tap.
     const codes = detection.neighbors
       .map(({ code }) => code)
       .concat(detectedCode ?? [])

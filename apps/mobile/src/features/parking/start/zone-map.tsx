@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { MapView, SPACING, useIsMapAvailable } from '../../../ui';
 import type { ZoneSelection } from './use-zone-selection';
 
-const ZOOM = 14;
+const ZONE_ZOOM = 14;
 const VISIBLE_RADIUS_METERS = 1500;
 
 function getFirstVertex(zone: ParkingZone | null): Coordinates | null {
@@ -34,7 +34,7 @@ export function ZoneMap({ selection: { index, fix, zone } }: { selection: ZoneSe
   return (
     <MapView
       label={t('start.map')}
-      camera={{ center: { lat, lon }, zoom: ZOOM }}
+      camera={{ center: { lat, lon }, zoom: ZONE_ZOOM }}
       isInteractive={false}
       polygons={polygons}
       userPosition={fix && { lat, lon }}

@@ -35,27 +35,29 @@ export function VehicleFormScreen() {
   const [input, setInput] = useState(initialInput);
   const [label, setLabel] = useState(initialLabel);
   const [vehicleId] = useState(() => vehicle?.id ?? platform.createUuid());
-  const disableGuard = useDiscardGuard(input.text !== initialInput.text || label !== initialLabel);
+  const disableDiscardGuard = useDiscardGuard(
+    input.text !== initialInput.text || label !== initialLabel,
+  );
 
   const plate = parsePlate(input.text, input);
   const isDuplicate = vehicles.some((other) => other.plate === plate && other.id !== vehicleId);
 
   function closeScreen(): void {
-    disableGuard();
+    disableDiscardGuard();
     router.back();
   }
 
-  const save = useAsyncAction(async (validPlate: string) => {
+  const saveAction = useAsyncAction(async (validPlate: string) => {
     await parking.vehicles.saveVehicle({ id: vehicleId, plate: validPlate, label: label.trim() });
     closeScreen();
   });
-  const restore = useAsyncAction(parking.vehicles.saveVehicle);
-  const deletion = useAsyncAction(async (deletedVehicle: Vehicle) => {
+  const restoreAction = useAsyncAction(parking.vehicles.saveVehicle);
+  const deleteAction = useAsyncAction(async (deletedVehicle: Vehicle) => {
     await parking.vehicles.deleteVehicle(deletedVehicle.id);
     closeScreen();
     showToast({
       message: t('vehicles.deleted', { plate: formatPlate(deletedVehicle.plate) }),
-      action: { label: t('common:actions.undo'), onPress: () => restore.run(deletedVehicle) },
+      action: { label: t('common:actions.undo'), onPress: () => restoreAction.run(deletedVehicle) },
     });
   });
 
@@ -68,7 +70,7 @@ export function VehicleFormScreen() {
             icon={Trash}
             label={t('common:actions.delete')}
             color="danger"
-            onPress={() => deletion.run(vehicle)}
+            onPress={() => deleteAction.run(vehicle)}
           />
         )
       }
@@ -76,7 +78,7 @@ export function VehicleFormScreen() {
         <Button
           label={t('common:actions.save')}
           isDisabled={plate === null || isDuplicate}
-          onPress={() => plate && save.run(plate)}
+          onPress={() => plate && saveAction.run(plate)}
         />
       }
     >

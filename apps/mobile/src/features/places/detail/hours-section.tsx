@@ -15,7 +15,7 @@ export function HoursSection({ place, timeMs }: { place: Place; timeMs: number }
     return hours && getWeeklySchedule(hours, timeMs);
   }, [place, timeMs]);
 
-  // A week of closed days, as outside a season, says less than the text does.
+  // When all seven days are closed, as outside a season, `place.hours` is more informative.
   const hasOpenDay = schedule?.some(({ periods }) => periods.length > 0);
   return (
     <Section title={t('hours.title')} style={styles.section}>

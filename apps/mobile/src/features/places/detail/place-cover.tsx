@@ -8,8 +8,8 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { createThemedStyles, MapView, useIsMapAvailable } from '../../../ui';
 import { getPlaceName } from '../place-labels';
 
-const PHOTO_HEIGHT = 220;
-const PHOTO_GAP = 2;
+const PHOTO_HEIGHT_DP = 220;
+const PHOTO_GAP_DP = 2;
 /** Shows the edge of the next photo. */
 const GALLERY_PHOTO_WIDTH_RATIO = 0.86;
 
@@ -51,7 +51,7 @@ export function PlaceCover({ place }: { place: Place }) {
       horizontal
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
-      snapToInterval={photoWidth + PHOTO_GAP}
+      snapToInterval={photoWidth + PHOTO_GAP_DP}
       decelerationRate="fast"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.gallery}
@@ -64,7 +64,7 @@ export function PlaceCover({ place }: { place: Place }) {
           accessibilityLabel={t('detail.photo', { number: index + 1, total: photoIds.length })}
           accessible
           onError={() => setFailedIds((previous) => [...previous, id])}
-          style={{ width: photoWidth, height: PHOTO_HEIGHT }}
+          style={{ width: photoWidth, height: PHOTO_HEIGHT_DP }}
         />
       ))}
     </ScrollView>
@@ -73,6 +73,6 @@ export function PlaceCover({ place }: { place: Place }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   map: { height: 168 },
-  gallery: { flexGrow: 0, height: PHOTO_HEIGHT, backgroundColor: colors.surface },
-  photos: { gap: PHOTO_GAP },
+  gallery: { flexGrow: 0, height: PHOTO_HEIGHT_DP, backgroundColor: colors.surface },
+  photos: { gap: PHOTO_GAP_DP },
 }));

@@ -38,7 +38,7 @@ export function PlaceDetail({
   const { t } = useTranslation('places');
   const { links } = useRuntime().platform;
   const timeMs = useCurrentTimeMs(MINUTE_MS);
-  const navigation = useAsyncAction(
+  const navigateAction = useAsyncAction(
     () => links.openNavigation({ lat: place.lat, lon: place.lon }, 'driving'),
     () => t('detail.noApp'),
   );
@@ -47,7 +47,9 @@ export function PlaceDetail({
   return (
     <Screen
       title={getPlaceType(place, t)}
-      footer={<Button label={t('detail.navigate')} icon={Navigation} onPress={navigation.run} />}
+      footer={
+        <Button label={t('detail.navigate')} icon={Navigation} onPress={navigateAction.run} />
+      }
     >
       <PlaceCover place={place} />
       <Section style={styles.summary}>

@@ -37,16 +37,16 @@ function WrongInfoForm({ placeId }: { placeId: string }) {
     resolver: zodResolver(wrongInfoSchema),
     defaultValues: { message: queuedContent?.type === 'wrongInfo' ? queuedContent.message : '' },
   });
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
-  const submission = useAsyncAction(
+  const submitAction = useAsyncAction(
     handleSubmit(async ({ message }) => {
       await submissions.submitDraft({
         content: { type: 'wrongInfo', placeId, message },
         title: (await places.getPlace(placeId))?.name ?? '',
         replacesId: queuedEntry?.id,
       });
-      disableGuard();
+      disableDiscardGuard();
       router.back();
       showToast({ message: t('wrongInfo.thanks') });
     }),
@@ -58,8 +58,8 @@ function WrongInfoForm({ placeId }: { placeId: string }) {
       footer={
         <Button
           label={t('wrongInfo.send')}
-          isLoading={submission.isRunning}
-          onPress={submission.run}
+          isLoading={submitAction.isRunning}
+          onPress={submitAction.run}
         />
       }
     >

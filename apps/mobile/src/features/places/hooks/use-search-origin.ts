@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useRuntime } from '../../../hooks/use-runtime';
 import type { LocationState } from '../../../runtime/location-tracker';
 
-/** Smaller movements would only make rows swap under the user's finger. */
+/** Ignoring smaller movements keeps GPS noise from reordering a list during a tap. */
 const MIN_MOVEMENT_METERS = 25;
 
 function getNextPosition(

@@ -72,7 +72,9 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
         title={t('list.nothingFound')}
         message={search.searchText ? t('list.searchHint') : undefined}
         action={
-          search.isNarrowed ? { label: t('list.resetSearch'), onPress: search.reset } : undefined
+          search.isNarrowed
+            ? { label: t('list.resetSearch'), onPress: search.resetSearch }
+            : undefined
         }
       />
     );

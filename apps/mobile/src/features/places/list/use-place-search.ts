@@ -9,7 +9,7 @@ import type { PlaceQuery } from '../storage/find-places';
 
 export type PlaceFilter = 'openNow' | 'discount' | 'parkAndRide' | 'ownCards';
 
-/** What the user is looking for, apart from where. */
+/** The text and filters of a search. The list or map supplies its origin and radius. */
 export interface PlaceSearch {
   searchText: string;
   setSearchText: (text: string) => void;
@@ -17,7 +17,7 @@ export interface PlaceSearch {
   toggleFilter: (filter: PlaceFilter) => void;
   /** Whether any text or filter narrows the results. */
   isNarrowed: boolean;
-  reset: () => void;
+  resetSearch: () => void;
   timeMs: number;
   criteria: Omit<PlaceQuery, 'origin' | 'radiusMeters' | 'limit'>;
   /** Identifies `criteria`, including the values that its predicate reads. */
@@ -45,7 +45,7 @@ export function usePlaceSearch({
     activeFilters,
     toggleFilter: (filter) => setActiveFilters(toggleItem(activeFilters, filter)),
     isNarrowed: searchText.trim() !== '' || activeFilters.length > 0,
-    reset() {
+    resetSearch() {
       setSearchText('');
       setActiveFilters([]);
     },

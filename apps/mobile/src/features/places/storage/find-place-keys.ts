@@ -41,17 +41,17 @@ export interface PlaceKeyQuery {
   /** Includes the events that end after this time. Without it no event matches. */
   eventsEndAfterMs?: number;
   /** A flag that is `undefined` matches both values. */
-  flags?: Partial<Record<keyof typeof FLAG_COLUMNS, boolean>>;
+  flags?: Partial<Record<(typeof FLAG_COLUMNS)[number]['flag'], boolean>>;
   /** `price` puts unknown prices last, and equal prices in order of distance. */
   order?: 'distance' | 'price';
 }
 
-const FLAG_COLUMNS = {
-  hasDiscount: 'has_discount',
-  hasHours: 'has_hours',
-  isBareCarPark: 'is_bare_car_park',
-  isParkAndRide: 'is_park_and_ride',
-};
+const FLAG_COLUMNS = [
+  { flag: 'hasDiscount', column: 'has_discount' },
+  { flag: 'hasHours', column: 'has_hours' },
+  { flag: 'isBareCarPark', column: 'is_bare_car_park' },
+  { flag: 'isParkAndRide', column: 'is_park_and_ride' },
+] as const;
 
 type SqlCondition = [sql: string, ...parameters: SqlValue[]];
 
@@ -72,11 +72,8 @@ function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondi
       ? ['end_ms IS NULL']
       : ['(end_ms IS NULL OR end_ms > ?)', eventsEndAfterMs],
   ];
-  for (const [flag, value] of Object.entries(flags) as [
-    keyof typeof flags,
-    boolean | undefined,
-  ][]) {
-    if (value !== undefined) conditions.push([`${FLAG_COLUMNS[flag]} = ?`, Number(value)]);
+  for (const { flag, column } of FLAG_COLUMNS) {
+    if (flags[flag] !== undefined) conditions.push([`${column} = ?`, Number(flags[flag])]);
   }
   // The index reaches a band only through a condition on each column before it.
   if (flags.isBareCarPark === undefined) {

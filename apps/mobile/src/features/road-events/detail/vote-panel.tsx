@@ -38,7 +38,7 @@ function MemberVotePanel({ event }: { event: RoadEvent }) {
   const rejectionCode = queuedEntry?.rejectionCode;
   const isReporter = storedVote?.isReporter === true;
   const latestVote = submittedVote ?? queuedEntry?.payload.voteType ?? storedVote?.voteType;
-  // A reporter's confirmation only takes back their `gone`.
+  // A reporter's confirmation only withdraws their own `gone` vote.
   const ownVote = rejectionCode || (isReporter && latestVote === 'confirm') ? null : latestVote;
 
   function getCaption(): string {

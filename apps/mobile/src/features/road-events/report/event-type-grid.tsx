@@ -11,9 +11,9 @@ import {
   TOUCH_TARGET,
 } from '../../../ui';
 
-const MIN_TILE_WIDTH = 150;
+const MIN_TILE_WIDTH_DP = 150;
 /** Fits the longest word of a label at the default text size. */
-const LABEL_WIDTH = 120;
+const LABEL_WIDTH_DP = 120;
 
 interface EventTypeGridProps {
   /** With it the grid is a radio group; without it each type is a button. */
@@ -24,7 +24,7 @@ interface EventTypeGridProps {
 export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
   const { t } = useTranslation('roadEvents');
   const styles = useStyles();
-  const flexBasis = Math.max(MIN_TILE_WIDTH, LABEL_WIDTH * useWindowDimensions().fontScale);
+  const flexBasis = Math.max(MIN_TILE_WIDTH_DP, LABEL_WIDTH_DP * useWindowDimensions().fontScale);
   const isRadioGroup = selectedType !== undefined;
   return (
     <View

@@ -27,7 +27,7 @@ interface ReportFormProps {
 export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
   const { t } = useTranslation('roadEvents');
   const { platform } = useRuntime();
-  const submission = useReportSubmission(onSubmitted);
+  const submitAction = useReportSubmission(onSubmitted);
   const timeMs = platform.clock.getTimeMs();
   const result = parseDraft(draft, timeMs);
   const isIncomplete = typeof result === 'string';
@@ -45,8 +45,8 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
           <Button
             label={t('report.submit')}
             isDisabled={isIncomplete}
-            isLoading={submission.isRunning}
-            onPress={() => !isIncomplete && submission.run(result)}
+            isLoading={submitAction.isRunning}
+            onPress={() => !isIncomplete && submitAction.run(result)}
           />
         </>
       }

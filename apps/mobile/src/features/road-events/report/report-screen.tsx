@@ -17,7 +17,7 @@ export function ReportScreen() {
   const updateDraft = (change: Partial<ReportDraft>) =>
     setDraft((current) => ({ ...current, ...change }));
 
-  // Only the first fix is taken: the car moves on while a passenger fills in the form.
+  // Only the first fix is taken: the car keeps moving while a passenger fills in the form.
   const firstFix = useStore(location.store, (state) => (draft.position ? null : state.fix));
   if (firstFix) updateDraft({ position: firstFix });
 

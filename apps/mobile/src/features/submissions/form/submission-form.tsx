@@ -35,12 +35,12 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
   const { t } = useTranslation('submissions');
   const { platform, submissions } = useRuntime();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const disableGuard = useDiscardGuard(isDirty);
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
-  const submission = useAsyncAction(
+  const submitAction = useAsyncAction(
     form.handleSubmit(async (values) => {
       await submissions.submitDraft({ ...createDraft(values), replacesId: original?.id });
-      disableGuard();
+      disableDiscardGuard();
       router.dismissTo(statusHref);
       // The moderator's decision arrives as a notification.
       if ((await platform.notifications.getPermission()) === 'undetermined') {
@@ -62,8 +62,8 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
           <Button
             label={t('form.submit')}
             isDisabled={requiresChange && !isDirty}
-            isLoading={submission.isRunning}
-            onPress={submission.run}
+            isLoading={submitAction.isRunning}
+            onPress={submitAction.run}
           />
         </>
       }

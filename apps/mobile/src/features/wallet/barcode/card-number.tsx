@@ -3,8 +3,8 @@ import { Text } from '../../../ui';
 
 const GROUPED_NUMBER_PATTERN = /^\d{1,26}$/;
 /** In em. */
-const DIGIT_WIDTH = 0.6;
-const GROUP_GAP = 0.35;
+const DIGIT_WIDTH_EM = 0.6;
+const GROUP_GAP_EM = 0.35;
 
 /** EAN-13 is grouped as it is printed on a card. */
 function splitDigitGroups(digits: string): string[] {
@@ -23,7 +23,7 @@ interface CardNumberProps {
 export function CardNumber({ text, width, maxFontSize, maxLineCount }: CardNumberProps) {
   const textProps = { selectable: true, align: 'center', weight: 'medium' } as const;
   if (!GROUPED_NUMBER_PATTERN.test(text)) {
-    const variant = text.length * maxFontSize * DIGIT_WIDTH < width ? 'heading' : 'body';
+    const variant = text.length * maxFontSize * DIGIT_WIDTH_EM < width ? 'heading' : 'body';
     return (
       <Text {...textProps} variant={variant} numberOfLines={maxLineCount} style={{ width }}>
         {text}
@@ -32,7 +32,7 @@ export function CardNumber({ text, width, maxFontSize, maxLineCount }: CardNumbe
   }
 
   const groups = splitDigitGroups(text);
-  const widthEm = text.length * DIGIT_WIDTH + groups.length * GROUP_GAP;
+  const widthEm = text.length * DIGIT_WIDTH_EM + groups.length * GROUP_GAP_EM;
   const fontSize = Math.min(Math.floor(width / widthEm), maxFontSize);
   return (
     <Text
@@ -44,7 +44,9 @@ export function CardNumber({ text, width, maxFontSize, maxLineCount }: CardNumbe
       {groups.map((group, index) => (
         <NativeText key={index}>
           {group.slice(0, -1)}
-          <NativeText style={index < groups.length - 1 && { letterSpacing: GROUP_GAP * fontSize }}>
+          <NativeText
+            style={index < groups.length - 1 && { letterSpacing: GROUP_GAP_EM * fontSize }}
+          >
             {group.slice(-1)}
           </NativeText>
         </NativeText>

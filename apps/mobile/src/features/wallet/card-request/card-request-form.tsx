@@ -33,7 +33,7 @@ export function CardRequestForm({ onCreated, onAlreadyOpen, children }: CardRequ
   });
   useDiscardGuard(formState.isDirty);
 
-  const submit = useAsyncAction(
+  const submitAction = useAsyncAction(
     handleSubmit(async (content) => {
       try {
         const { request } = await api.request(cardRequestRoutes.createRequest, {
@@ -51,7 +51,11 @@ export function CardRequestForm({ onCreated, onAlreadyOpen, children }: CardRequ
     <Screen
       title={t('request.title')}
       footer={
-        <Button label={t('request.submit')} isLoading={submit.isRunning} onPress={submit.run} />
+        <Button
+          label={t('request.submit')}
+          isLoading={submitAction.isRunning}
+          onPress={submitAction.run}
+        />
       }
     >
       <Section>

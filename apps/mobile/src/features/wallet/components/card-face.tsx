@@ -5,13 +5,13 @@ import { BarcodePanel, type PanelSize } from '../barcode/barcode-panel';
 import { selectTextColor } from './card-colors';
 import { ContourLines } from './contour-lines';
 
-const MAX_WIDTH = 600;
-const FRAME_WIDTH = 6;
+const MAX_WIDTH_DP = 600;
+const FRAME_WIDTH_DP = 6;
 const MARGINS: Record<PanelSize, number> = { preview: SPACING.lg, full: SPACING.sm };
 const MAX_TITLE_LENGTH = 22;
 
 export function CardFace({ card, size }: { card: CardContent; size: PanelSize }) {
-  const width = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * MARGINS[size];
+  const width = Math.min(useWindowDimensions().width, MAX_WIDTH_DP) - 2 * MARGINS[size];
   const color = selectTextColor(card.color);
   const isTitle = size === 'full' && card.name.length <= MAX_TITLE_LENGTH;
   return (
@@ -22,7 +22,7 @@ export function CardFace({ card, size }: { card: CardContent; size: PanelSize })
           {card.name}
         </Text>
       </View>
-      <BarcodePanel card={card} size={size} width={width - 2 * FRAME_WIDTH} />
+      <BarcodePanel card={card} size={size} width={width - 2 * FRAME_WIDTH_DP} />
     </View>
   );
 }
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginVertical: SPACING.sm,
     alignItems: 'center',
-    paddingBottom: FRAME_WIDTH,
+    paddingBottom: FRAME_WIDTH_DP,
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
   },

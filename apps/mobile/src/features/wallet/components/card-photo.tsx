@@ -6,7 +6,7 @@ import { createThemedStyles, RADIUS } from '../../../ui';
 /** The shape of an ISO/IEC 7810 ID-1 card. */
 export const CARD_ASPECT_RATIO = 1.586;
 
-/** Shows the photo uncropped, so that a barcode in it can stand in for the drawn one. */
+/** Shows the photo uncropped, so that a barcode in it can be scanned instead of the drawn one. */
 export function CardPhoto({ photoBase64 }: { photoBase64: string }) {
   const { t } = useTranslation('wallet');
   const styles = useStyles();

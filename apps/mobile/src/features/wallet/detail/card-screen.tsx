@@ -24,7 +24,7 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
   const { wallet } = useRuntime();
   const { cards } = useOrderedCards();
   const [cardId, setCardId] = useState(initialCardId);
-  const update = useAsyncAction(wallet.updateCard);
+  const updateAction = useAsyncAction(wallet.updateCard);
   useCheckoutDisplay();
 
   const index = cards.findIndex(({ id }) => id === cardId);
@@ -44,7 +44,7 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
           <IconButton
             icon={card.isFavorite ? (FilledStar as LucideIcon) : Star}
             label={t(card.isFavorite ? 'card.removeFavorite' : 'card.addFavorite')}
-            onPress={() => update.run(cardId, { isFavorite: !card.isFavorite })}
+            onPress={() => updateAction.run(cardId, { isFavorite: !card.isFavorite })}
           />
           <IconButton
             icon={Pencil}

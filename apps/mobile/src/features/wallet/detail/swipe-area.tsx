@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-const ACTIVATION_DISTANCE = 16;
-const SWIPE_DISTANCE = 80;
+const ACTIVATION_DISTANCE_DP = 16;
+const SWIPE_DISTANCE_DP = 80;
 /** A flick counts with the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.1;
 const EDGE_DRAG_RATIO = 0.25;
@@ -23,17 +23,17 @@ export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps) {
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .activeOffsetX([-ACTIVATION_DISTANCE_DP, ACTIVATION_DISTANCE_DP])
+    .failOffsetY([-ACTIVATION_DISTANCE_DP, ACTIVATION_DISTANCE_DP])
     .onUpdate(({ translationX }) =>
       translateX.setValue(translationX * (selectHandler(translationX) ? 1 : EDGE_DRAG_RATIO)),
     )
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
       const changePage = selectHandler(distance);
-      if (isCompleted && changePage && Math.abs(distance) >= SWIPE_DISTANCE) {
+      if (isCompleted && changePage && Math.abs(distance) >= SWIPE_DISTANCE_DP) {
         changePage();
-        translateX.setValue(-Math.sign(distance) * 2 * SWIPE_DISTANCE);
+        translateX.setValue(-Math.sign(distance) * 2 * SWIPE_DISTANCE_DP);
       }
       Animated.spring(translateX, { toValue: 0, bounciness: 0, useNativeDriver: true }).start();
     });

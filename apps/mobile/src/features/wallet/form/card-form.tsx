@@ -51,7 +51,7 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
   const storedPhotoBase64 = useCardPhoto(values.photoId);
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
-  const save = useAsyncAction(
+  const saveAction = useAsyncAction(
     handleSubmit(async (validValues) => {
       await onSave(validValues);
       disableDiscardGuard();
@@ -59,14 +59,14 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
     }),
     (error) => getWalletErrorMessage(t, error),
   );
-  const deletion = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction(async () => {
     await onDelete?.();
     disableDiscardGuard();
     router.dismissTo('/cards');
   });
 
   function replaceBarcode({ barcodeFormat, barcodeValue }: Barcode): void {
-    // These describe the previous value.
+    // `printedNumber` and `barcodeEncoding` apply only to the previous `barcodeValue`.
     setValue('printedNumber', undefined);
     setValue('barcodeEncoding', undefined);
     setValue('barcodeFormat', barcodeFormat, USER_CHANGE);
@@ -97,7 +97,11 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
         />
       }
       footer={
-        <Button label={t('common:actions.save')} isLoading={save.isRunning} onPress={save.run} />
+        <Button
+          label={t('common:actions.save')}
+          isLoading={saveAction.isRunning}
+          onPress={saveAction.run}
+        />
       }
     >
       <CardFace card={{ ...values, name: values.name || t('form.preview') }} size="preview" />
@@ -143,8 +147,8 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
           <Button
             variant="dangerText"
             label={t('form.delete')}
-            isLoading={deletion.isRunning}
-            onPress={deletion.run}
+            isLoading={deleteAction.isRunning}
+            onPress={deleteAction.run}
           />
         )}
       </Section>

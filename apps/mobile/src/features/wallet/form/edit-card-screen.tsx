@@ -19,7 +19,7 @@ function EditCardForm({ card, isDeleted }: { card: WalletCard; isDeleted: boolea
   const { t } = useTranslation(['wallet', 'common']);
   const { wallet } = useRuntime();
   const showToast = useToast();
-  const undo = useAsyncAction(() => wallet.undoDeletion());
+  const undoAction = useAsyncAction(() => wallet.undoDeletion());
   const initialValues: CardFormValues = card;
 
   /** Saves only the changed fields, which keeps what another device changed in the meantime. */
@@ -38,7 +38,7 @@ function EditCardForm({ card, isDeleted }: { card: WalletCard; isDeleted: boolea
     await wallet.deleteCard(card.id);
     showToast({
       message: t('form.deleted', { name: card.name }),
-      action: { label: t('common:actions.undo'), onPress: undo.run },
+      action: { label: t('common:actions.undo'), onPress: undoAction.run },
     });
   }
 

@@ -13,7 +13,7 @@ import { useCardPhoto } from '../hooks/use-card-photo';
 import { useSyncBadge } from '../hooks/use-sync-badge';
 import type { WalletCard } from '../service/card-table';
 
-const ICON_SIZE = 16;
+const ICON_SIZE_DP = 16;
 /** A word or a name that the heading style would cut off. */
 const LONG_NAME_PATTERN = /\S{13}|.{23}/;
 
@@ -81,8 +81,8 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
             </Text>
           )}
         </View>
-        {card.isFavorite && <Star aria-hidden color={color} fill={color} size={ICON_SIZE} />}
-        <syncBadge.icon aria-hidden color={color} size={ICON_SIZE} />
+        {card.isFavorite && <Star aria-hidden color={color} fill={color} size={ICON_SIZE_DP} />}
+        <syncBadge.icon aria-hidden color={color} size={ICON_SIZE_DP} />
       </View>
     </Pressable>
   );

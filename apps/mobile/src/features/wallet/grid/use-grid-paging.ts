@@ -8,9 +8,9 @@ import { SPACING } from '../../../ui';
 import { CARD_ASPECT_RATIO } from '../components/card-photo';
 
 export const COLUMN_COUNT = 2;
-const MAX_ROW_HEIGHT = 150;
-/** Less than the title, search field, button and tab bar take, so the first page can scroll. */
-const MIN_BARS_HEIGHT = 200;
+const MAX_ROW_HEIGHT_DP = 150;
+/** A lower bound for the title, search field, button and tab bar, so the first page can scroll. */
+const MIN_BARS_HEIGHT_DP = 200;
 const PRELOADED_PAGE_COUNT = 2;
 
 /** Limits the grid to one screen until it scrolls, so that its opening time has a fixed bound. */
@@ -18,8 +18,8 @@ export function useGridPaging() {
   const { width, height } = useWindowDimensions();
   const [pageCount, setPageCount] = useState(1);
   const columnWidth = (width - 2 * SPACING.md) / COLUMN_COUNT;
-  const rowHeight = Math.min(Math.round(columnWidth / CARD_ASPECT_RATIO), MAX_ROW_HEIGHT);
-  const pageHeight = Math.max(height - MIN_BARS_HEIGHT, rowHeight);
+  const rowHeight = Math.min(Math.round(columnWidth / CARD_ASPECT_RATIO), MAX_ROW_HEIGHT_DP);
+  const pageHeight = Math.max(height - MIN_BARS_HEIGHT_DP, rowHeight);
 
   return {
     rowHeight,

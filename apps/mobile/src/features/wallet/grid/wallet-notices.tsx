@@ -13,7 +13,7 @@ export function WalletNotices() {
     wallet.uploads,
     ({ entries }) => entries.find((entry) => entry.rejectionCode)?.rejectionCode,
   );
-  const retry = useAsyncAction(wallet.retryRejectedUploads);
+  const retryAction = useAsyncAction(wallet.retryRejectedUploads);
 
   if (!hasConflicts && !rejectionCode) return null;
   return (
@@ -31,7 +31,7 @@ export function WalletNotices() {
           message={t(
             rejectionCode === 'wallet-full' ? 'errors.cloudFull' : 'errors.uploadRejected',
           )}
-          action={{ label: t('common:actions.retry'), onPress: retry.run }}
+          action={{ label: t('common:actions.retry'), onPress: retryAction.run }}
         />
       ) : null}
     </Section>

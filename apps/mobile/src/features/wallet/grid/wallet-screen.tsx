@@ -26,11 +26,11 @@ import { COLUMN_COUNT, useGridPaging } from './use-grid-paging';
 import { WalletLinks } from './wallet-links';
 import { WalletNotices } from './wallet-notices';
 
-function searchCards(cards: readonly WalletCard[], query: string): readonly WalletCard[] {
-  const queryKey = createSearchKey(query);
-  if (queryKey === '') return cards;
+function searchCards(cards: readonly WalletCard[], searchText: string): readonly WalletCard[] {
+  const searchKey = createSearchKey(searchText);
+  if (searchKey === '') return cards;
   return cards.filter(({ name, note, barcodeValue, printedNumber = barcodeValue }) =>
-    createSearchKey(`${name} ${note} ${printedNumber}`).includes(queryKey),
+    createSearchKey(`${name} ${note} ${printedNumber}`).includes(searchKey),
   );
 }
 
@@ -38,15 +38,15 @@ export function WalletScreen() {
   const { t } = useTranslation(['wallet', 'common']);
   const { wallet } = useRuntime();
   const { cards, nearbyCards } = useOrderedCards();
-  const [query, setQuery] = useState('');
-  const matchingCards = useMemo(() => searchCards(cards, query), [cards, query]);
+  const [searchText, setSearchText] = useState('');
+  const matchingCards = useMemo(() => searchCards(cards, searchText), [cards, searchText]);
   const { rowHeight, maxCardCount, handleScroll } = useGridPaging();
-  const refresh = useAsyncAction(wallet.synchronize);
+  const refreshAction = useAsyncAction(wallet.synchronize);
   useFocusEffect(useCallback(() => void wallet.synchronize(), [wallet]));
 
   /** A search would hide the cards that these screens add. */
   function openWithoutSearch(path: '/wallet/add' | '/wallet/transfer'): void {
-    setQuery('');
+    setSearchText('');
     router.push(path);
   }
 
@@ -71,7 +71,7 @@ export function WalletScreen() {
     >
       {cards.length > 0 && (
         <Section>
-          <SearchField label={t('grid.search')} value={query} onChangeText={setQuery} />
+          <SearchField label={t('grid.search')} value={searchText} onChangeText={setSearchText} />
         </Section>
       )}
       <FlashList
@@ -86,8 +86,8 @@ export function WalletScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        refreshing={refresh.isRunning}
-        onRefresh={refresh.run}
+        refreshing={refreshAction.isRunning}
+        onRefresh={refreshAction.run}
         contentContainerStyle={styles.grid}
         ListHeaderComponent={WalletNotices}
         ListHeaderComponentStyle={styles.header}

@@ -9,7 +9,7 @@ import { useShopCardMatcher, useWalletCards } from './use-wallet-cards';
 /** Covers a hypermarket, and the error of a fix taken indoors. */
 const NEARBY_RADIUS_METERS = 150;
 const MAX_NEARBY_PLACE_COUNT = 200;
-/** Smaller movements would only make cards swap under the user's finger. */
+/** Ignoring smaller movements keeps GPS noise from reordering the cards during a tap. */
 const MIN_MOVEMENT_METERS = 40;
 
 function useNearbyPlaces(): readonly Place[] {

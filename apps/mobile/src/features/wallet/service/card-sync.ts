@@ -78,7 +78,7 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     return result;
   }
 
-  async function adoptGuestCards(): Promise<void> {
+  async function transferGuestCards(): Promise<void> {
     const [guestCard] = await listCards({ sql: userDatabase, ownerId: GUEST_OWNER_ID });
     if (!guestCard || session.getUserId() === null) return;
     await runTransaction(async (transaction) =>
@@ -101,7 +101,7 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     const scope = getScope();
     if (scope.ownerId === GUEST_OWNER_ID) return;
     // Completes a sign-in that a crash or a full disk interrupted.
-    await adoptGuestCards();
+    await transferGuestCards();
     const api = session.createUserApi(scope.ownerId);
     await enqueueRequest(() => downloadChanges(api, scope));
     await photoSync.downloadPhotos(api, scope);
@@ -116,7 +116,7 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
   }
 
   session.addUserListener(async () => {
-    await adoptGuestCards().catch(platform.reportError);
+    await transferGuestCards().catch(platform.reportError);
     await reloadCards();
   });
   sync.registerTask({ intervalMs: MINUTE_MS, synchronize });

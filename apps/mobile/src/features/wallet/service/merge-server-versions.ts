@@ -23,7 +23,7 @@ function writeServerVersion(
  * An e-mail address gets a new account id in two cases. Within one epoch, its member deleted the
  * former account. Across epochs, a restored backup predates it, and its cards exist only here.
  */
-async function settleFormerAccounts(scope: WalletScope, currentEpoch: string): Promise<void> {
+async function reconcileFormerAccounts(scope: WalletScope, currentEpoch: string): Promise<void> {
   for (const { ownerId, epoch } of await listFormerAccounts(scope)) {
     if (epoch !== currentEpoch) await transferWallet(scope, ownerId);
     await deleteWallet({ sql: scope.sql, ownerId });
@@ -35,7 +35,7 @@ export async function applyCardChanges(
   scope: WalletScope,
   changes: FeedChanges<CardVersion>,
 ): Promise<Set<string>> {
-  if (changes.isReset) await settleFormerAccounts(scope, changes.epoch);
+  if (changes.isReset) await reconcileFormerAccounts(scope, changes.epoch);
   const localCards = await readLocalCards(scope);
   const uploadIds = new Set(changes.isReset ? localCards.keys() : []);
 

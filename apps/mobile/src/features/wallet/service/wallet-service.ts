@@ -71,7 +71,7 @@ export async function createWalletService(context: RuntimeContext) {
       const deletion = await runTransaction(async (transaction) => {
         const card = await getCard(transaction, cardId);
         await writeCardEdit(platform, transaction, cardId, null);
-        // The deletion can make room for what the server refused.
+        // The deletion frees quota, so an upload that the server rejected may now succeed.
         await enqueueRejectedUploads(transaction);
         return { card, photoBase64: await readPhoto(transaction, card.photoId) };
       });

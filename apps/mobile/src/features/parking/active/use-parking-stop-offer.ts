@@ -1,0 +1,47 @@
+import { isRunning } from '@guide/core/parking';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { useConfirm, useToast } from '../../../ui';
+import { useStopConfirmation, useStopRequest } from './use-parking-stop';
+
+/**
+ * Returns a function that asks a driver who is leaving whether to stop the running session. It
+ * resolves when nothing is left to answer, at once if no session runs.
+ */
+export function useParkingStopOffer(): () => Promise<void> {
+  const { t } = useTranslation('parking');
+  const { parking, platform } = useRuntime();
+  const confirmStop = useStopConfirmation();
+  const requestConfirmation = useConfirm();
+  const showToast = useToast();
+  const requestStop = useStopRequest();
+  const getSession = () => parking.store.getState().session;
+
+  async function verifyPendingStop(): Promise<void> {
+    if (getSession()?.state !== 'stopping') return;
+    const wasSent = await requestConfirmation({
+      title: t('verify.stopTitle'),
+      confirmLabel: t('verify.sent'),
+      cancelLabel: t('verify.notSent'),
+    });
+    // A dismissed dialog is no answer, so only the Parking screen records an unsent STOP.
+    if (wasSent) await parking.updateSession({ type: 'messageVerified', wasSent });
+  }
+
+  return async () => {
+    const session = getSession();
+    if (!session || !isRunning(session)) return;
+    if (session.state !== 'stopping') {
+      if (!(await confirmStop(session))) return;
+      await requestStop(session);
+    }
+    // A failed write must not keep the driver from drive mode.
+    await verifyPendingStop().catch(platform.reportError);
+    const state = getSession()?.state;
+    const failureKey = state === 'stopping' ? 'active.stopUnverified' : 'active.stopNotSent';
+    showToast({
+      message: t(state === 'ended' ? 'active.stopSent' : failureKey),
+      isError: state !== 'ended',
+    });
+  };
+}
