@@ -16,20 +16,20 @@ import { tilesModule } from './modules/tiles';
 import type { ServerModule } from './server-module';
 
 export const SERVER_MODULES: readonly ServerModule[] = [
-  // Account hooks run in this order.
+  // Account hooks run in this order, so it follows the lock order that `lockFeed` states.
   systemModule,
   datasetModule,
   tilesModule,
   importsModule,
   accountsModule,
   cardsModule,
-  parkingModule,
-  roadEventsModule,
+  pushModule,
+  clubModule,
   placesModule,
   photosModule,
   promotionsModule,
-  clubModule,
-  pushModule,
+  parkingModule,
+  roadEventsModule,
   moderationModule,
   moderationQueueModule,
 ];

@@ -29,7 +29,7 @@ export interface ServerModule {
   /** Each is served from memory at its route. */
   publicFeeds?: readonly PublicFeed[];
   jobs?: readonly Job[];
-  /** Returns this module's sections of the member's data export. */
+  /** Returns this module's sections of the member's export. A large one must be an async iterable. */
   exportAccountData?(userId: string, context: ServerContext): Promise<Record<string, unknown>>;
   /** Runs before the `users` row is deleted, for whatever its foreign keys do not erase. */
   deleteAccountData?(

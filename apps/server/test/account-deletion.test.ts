@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes, authRoutes, memberRoutes } from '@guide/core/accounts';
 import { cardRequestRoutes } from '@guide/core/club';
-import { moderationRoutes, placeModerationRoutes } from '@guide/core/moderation';
+import { auditRoutes, moderationRoutes, placeModerationRoutes } from '@guide/core/moderation';
 import { placeRoutes } from '@guide/core/places';
 import { roadEventModerationRoutes, roadEventRoutes } from '@guide/core/road-events';
 import { sql } from 'drizzle-orm';
@@ -11,6 +11,7 @@ import {
   createListing,
   findPublicRecord,
   publishContent,
+  publishListing,
   rejectSubmission,
   submitContent,
 } from './business-fixtures';
@@ -117,12 +118,31 @@ describe('account deletion', () => {
       body: { reason: `False report by ${user.email}` },
     });
     await moderator.api.request(memberRoutes.suspendMember, {
-      params: { id: user.id },
+      params: { id: user.id.toUpperCase() },
       body: { reason: `Spam from ${user.email}` },
     });
 
     await api.request(accountRoutes.deleteAccount, {});
 
     expect(await findTablesContaining([user.id, user.email])).toEqual([]);
+  });
+
+  it("keeps the audit entries of another member's shop, whose id the member gave to own records", async () => {
+    const id = await publishListing(await server.createMember(), moderator);
+    await moderator.api.request(placeModerationRoutes.removePlace, {
+      params: { id },
+      body: { reason: 'Closed down' },
+    });
+    const member = await server.createMember();
+    await createRoadEventClient(server).sendReport({ id }, member);
+    await member.api.request(cardRequestRoutes.createRequest, {
+      body: { id, name: 'Minta Név', postalAddress: '1051 Budapest, Minta utca 1.' },
+    });
+    const listEntries = () => moderator.api.request(auditRoutes.listEntries, { query: {} });
+    const expectedEntries = await listEntries();
+
+    await member.api.request(accountRoutes.deleteAccount, {});
+
+    expect(await listEntries()).toEqual(expectedEntries);
   });
 });

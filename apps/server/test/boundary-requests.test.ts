@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { formatRouteUrl, problemSchema, type RouteDefinition } from '@guide/core/api';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { DEFAULT_MAX_BODY_BYTES } from '../src/http/create-http-app';
 import { createLogger } from '../src/logger';
@@ -34,6 +34,13 @@ function listRouteMutations(route: RouteDefinition, input: SampleInput): Mutatio
   });
 }
 
+/** Checks the body, and the query as the server reads it from the URL. */
+function isInputInvalid(route: RouteDefinition, input: SampleInput): boolean {
+  const query = Object.fromEntries(new URL(formatRouteUrl(server.url, route, input)).searchParams);
+  const results = [route.body?.safeParse(input.body), route.query?.safeParse(query)];
+  return results.some((result) => result?.success === false);
+}
+
 describe('a valid request succeeds, and no boundary value causes a server error', () => {
   test.each(samples)('$route.method $route.path', async ({ route, prepareRequest }) => {
     const firstRequest = await prepareRequest();
@@ -41,17 +48,16 @@ describe('a valid request succeeds, and no boundary value causes a server error'
     expect(firstResponse.ok, await firstResponse.text()).toBe(true);
 
     for (const mutation of listRouteMutations(route, firstRequest.input)) {
-      const { body } = applyMutation(firstRequest.input, mutation);
-      const isBodyInvalid = route.body?.safeParse(body).success === false;
+      const isInvalid = isInputInvalid(route, applyMutation(firstRequest.input, mutation));
       // Only a request that may reach the handler needs records of its own.
       const { input, sendRequest } =
-        isBodyInvalid || route.method === 'GET' ? firstRequest : await prepareRequest();
+        isInvalid || route.method === 'GET' ? firstRequest : await prepareRequest();
       const response = await sendRequest(applyMutation(input, mutation));
       const text = await response.text();
 
       const description = `${mutation.path.join('.')} = ${JSON.stringify(mutation.value)?.slice(0, 60)}`;
       expect.soft(response.status, description).toBeLessThan(500);
-      if (isBodyInvalid) expect.soft(response.status, description).toBe(400);
+      if (isInvalid) expect.soft(response.status, description).toBe(400);
       if (!response.ok)
         expect.soft(problemSchema.safeParse(JSON.parse(text)).error, description).toBeUndefined();
     }
@@ -78,7 +84,13 @@ describe('an oversized body is refused before it arrives', () => {
   });
 });
 
-test('every route still succeeds, and logs no address, token, plate or card number', async () => {
+test('every route succeeds on one database connection, and logs no personal data', async () => {
+  // A handler that awaits a second connection while it holds one would exhaust the pool under load.
+  for (let index = 1; index < server.context.settings.databasePoolSize; index += 1) {
+    const client = await server.database.$client.connect();
+    onTestFinished(() => client.release());
+  }
+
   for (const { route, prepareRequest } of samples) {
     const { input, sendRequest } = await prepareRequest();
     expect.soft((await sendRequest(input)).status, route.path).toBeLessThan(300);

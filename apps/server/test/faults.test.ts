@@ -12,6 +12,7 @@ import pg from 'pg';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createRecordingPushGateway } from '../dev/recording-push-gateway';
 import type { PushGateway } from '../src/modules/push/push-gateway';
+import { roadEventReports } from '../src/modules/road-events/tables';
 import {
   createListing,
   createPromotionContent,
@@ -31,7 +32,7 @@ import { startTcpProxy } from './tcp-proxy';
 import { startTestServer } from './test-server';
 
 const WRITER_COUNT = 4;
-const WRITES_BETWEEN_FAULTS = 20;
+const WRITES_BETWEEN_FAULTS = 30;
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -79,7 +80,8 @@ function startWriteLoad(getBaseUrl: () => string) {
     writers.push({ api, acknowledgedIds });
     while (isRunning && acknowledgedIds.length < MAX_REPORTS_PER_HOUR) {
       const id = randomUUID();
-      for (const sendWrite of createWrites(id)) {
+      // A fault seldom falls between a commit and its response, so each write is also sent twice.
+      for (const sendWrite of createWrites(id).flatMap((write) => [write, write])) {
         await pRetry(
           () => sendWrite(createApiClient({ baseUrl: getBaseUrl(), fetch, tokenProvider })),
           {
@@ -150,6 +152,7 @@ test(
       writers.flatMap((writer) => writer.acknowledgedIds).sort(),
     );
     expect(reports.filter(({ confirmations }) => confirmations > 0)).toEqual([]);
+    expect(await server.database.$count(roadEventReports)).toBe(reports.length);
     for (const { api, acknowledgedIds } of writers) {
       const { upserts } = await api.request(cardRoutes.listChanges, {
         query: { sinceRevision: 0 },

@@ -31,6 +31,6 @@ const DEMO_CARDS = [
 export function seedDemoCards(context: ServerContext, { member }: DemoUsers): Promise<void> {
   return context.database.transaction(async (transaction) => {
     for (const card of DEMO_CARDS)
-      await addIssuedCard(context, transaction, { ...card, userId: member.id });
+      await addIssuedCard(transaction, { ...card, userId: member.id }, context);
   });
 }

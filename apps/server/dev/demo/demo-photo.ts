@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import type { SqlExecutor } from '../../src/database';
-import { encodePhoto } from '../../src/modules/photos';
+import { encodePhotoVariants } from '../../src/modules/photos';
 import { photos } from '../../src/modules/photos/tables';
 
 /** Resolves to the id of the stored photo. */
@@ -12,6 +12,8 @@ export async function insertDemoPhoto(
 ): Promise<string> {
   const id = randomUUID();
   const createdAt = formatTimestamp(clock.getTimeMs());
-  await executor.insert(photos).values({ id, authorId, createdAt, ...(await encodePhoto(bytes)) });
+  await executor
+    .insert(photos)
+    .values({ id, authorId, createdAt, ...(await encodePhotoVariants(bytes)) });
   return id;
 }

@@ -1,12 +1,22 @@
+import type { AuditTargetType } from '@guide/core/moderation';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { eq } from 'drizzle-orm';
-import type { Transaction } from '../database';
+import { and, eq, sql } from 'drizzle-orm';
+import { isAnyOf, type Transaction } from '../database';
 import { auditEntries } from './tables';
+
+export type NewAuditEntry = Omit<typeof auditEntries.$inferInsert, 'createdAt'>;
+
+export interface ModeratorAction {
+  actorId: string;
+  targetId: string;
+}
+
+export const AUDIT_TARGET_TYPE = sql`split_part(${auditEntries.action}, '.', 1)`;
 
 /** Call it in the transaction of the action, so that neither exists without the other. */
 export async function recordAuditEntry(
   transaction: Transaction,
-  entry: Omit<typeof auditEntries.$inferInsert, 'createdAt'>,
+  entry: NewAuditEntry,
   clock: Clock,
 ): Promise<void> {
   await transaction
@@ -14,13 +24,20 @@ export async function recordAuditEntry(
     .values({ ...entry, createdAt: formatTimestamp(clock.getTimeMs()) });
 }
 
-/** Keeps that the actions took place, and erases whom they concerned and why. */
-export async function anonymizeAuditTarget(
+/** Members choose the ids of their records, so an id identifies a target only within its type. */
+export function matchAuditTargets(targetType: AuditTargetType, targets: readonly { id: string }[]) {
+  const targetIds = targets.map(({ id }) => id);
+  return and(eq(AUDIT_TARGET_TYPE, targetType), isAnyOf(auditEntries.targetId, targetIds));
+}
+
+/** Erases the target, reason and details of the entries about `targets`. Actor, action and time stay. */
+export async function anonymizeAuditTargets(
   transaction: Transaction,
-  targetId: string,
+  targetType: AuditTargetType,
+  targets: readonly { id: string }[],
 ): Promise<void> {
   await transaction
     .update(auditEntries)
     .set({ targetId: '', reason: null, details: null })
-    .where(eq(auditEntries.targetId, targetId));
+    .where(matchAuditTargets(targetType, targets));
 }

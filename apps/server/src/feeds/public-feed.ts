@@ -24,7 +24,8 @@ export interface PublicFeed<TRecord extends { id: string } = { id: string }> {
 
 /**
  * Serializes the writers of `feed` until the transaction ends. Call it before the first write to
- * the feed's tables, so that all writers take their locks in the same order.
+ * the feed's tables. To rule out deadlocks, every transaction locks in this order: the member
+ * (`lockUser`), card programmes, places, promotions, parking zones, road events.
  */
 export async function lockFeed(transaction: Transaction, feed: PublicFeed): Promise<void> {
   await lockFeedHead(transaction, feed.name);

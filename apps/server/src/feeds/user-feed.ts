@@ -20,11 +20,6 @@ function getFeedKey({ name, userId }: UserFeed): string {
   return `${name}/${userId}`;
 }
 
-/** Serializes the member's writers until the transaction ends. Call it before reading what to change. */
-export async function lockUserFeed(transaction: Transaction, feed: UserFeed): Promise<void> {
-  await lockFeedHead(transaction, getFeedKey(feed), feed.userId);
-}
-
 /** Gives each of `ids` a new revision, after it was written or deleted in `transaction`. */
 export async function publishUserFeedChanges(
   transaction: Transaction,

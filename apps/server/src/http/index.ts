@@ -1,2 +1,3 @@
-export { ProblemError } from './problems';
+export { createJsonStream } from './json-stream';
+export { createNotFoundError, ProblemError } from './problems';
 export type { Caller, Router } from './router';

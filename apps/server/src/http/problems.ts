@@ -27,6 +27,10 @@ export class ProblemError extends Error {
   }
 }
 
+export function createNotFoundError(recordName: string, id: string): ProblemError {
+  return new ProblemError(404, 'not-found', `${recordName} ${id} does not exist`);
+}
+
 function convertToProblemError(error: FastifyError | ProblemError): ProblemError {
   if (error instanceof ProblemError) return error;
   if (error.validation) {

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { User } from '@guide/core/accounts';
 import type { RouteDefinition } from '@guide/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -24,7 +25,7 @@ type HandlerInput<TRoute extends RouteDefinition> = {
 };
 
 type HandlerResult<TRoute extends RouteDefinition> = TRoute extends { response: z.ZodType }
-  ? z.output<TRoute['response']>
+  ? z.output<TRoute['response']> | Readable
   : TRoute extends { responseMediaType: string }
     ? Uint8Array | string
     : void;

@@ -49,6 +49,11 @@ export const BUSINESS_SAMPLES = [
     listing: createListing({ name: 'Új név' }),
   })),
   defineSubmissionSample(async (context) => createPromotionContent(await publishShop(context))),
+  defineSubmissionSample(async (context) => ({
+    type: 'wrongInfo',
+    placeId: await publishShop(context),
+    message: 'Bezárt.',
+  })),
   defineSubmissionSample(async ({ roadEvents: { getTimestamp } }) => ({
     type: 'event',
     event: {

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { defineRoute } from '../api';
+import { defineRoute, idParamsSchema } from '../api';
 import { pageQuerySchema } from '../paging';
 import { reasonSchema } from '../text';
 import { userSchema } from './user';
 
-const memberParamsSchema = z.object({ id: z.uuid() });
 const memberResponseSchema = z.object({ member: userSchema });
 
 export const memberRoutes = {
@@ -24,7 +23,7 @@ export const memberRoutes = {
     path: '/moderation/members/:id/suspension',
     summary: 'Suspend a member and withdraw their unreviewed reports and their votes',
     access: 'moderator',
-    params: memberParamsSchema,
+    params: idParamsSchema,
     body: z.object({ reason: reasonSchema }),
     response: memberResponseSchema,
   }),
@@ -33,7 +32,7 @@ export const memberRoutes = {
     path: '/moderation/members/:id/suspension',
     summary: 'Lift the suspension of a member',
     access: 'moderator',
-    params: memberParamsSchema,
+    params: idParamsSchema,
     response: memberResponseSchema,
   }),
 };

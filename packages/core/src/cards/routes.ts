@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { defineRoute } from '../api';
+import { defineImageUpload, defineRoute } from '../api';
 import { defineFeedRoute } from '../feeds';
 import { timestampSchema } from '../time';
 import { CARD_LIMITS, cardVersionSchema } from './card';
-
-const MAX_PHOTO_BASE64_LENGTH = Math.ceil(CARD_LIMITS.maxPhotoBytes / 3) * 4;
 
 const photoParamsSchema = z.object({ id: cardVersionSchema.shape.id, photoId: z.uuid() });
 
@@ -26,8 +24,7 @@ export const cardRoutes = {
     summary: 'Store the photo that a card of the caller refers to',
     access: 'member',
     params: photoParamsSchema,
-    body: z.object({ imageBase64: z.string().min(1).max(MAX_PHOTO_BASE64_LENGTH) }),
-    maxBodyBytes: MAX_PHOTO_BASE64_LENGTH + 1024,
+    ...defineImageUpload(CARD_LIMITS.maxPhotoBytes),
   }),
   getPhoto: defineRoute({
     method: 'GET',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoute } from '../api';
+import { defineRoute, idParamsSchema } from '../api';
 import { defineFeedRoute } from '../feeds';
 import { pageQuerySchema } from '../paging';
 import { cardProgramContentSchema, cardProgramSchema } from './card-program';
@@ -8,8 +8,6 @@ import {
   cardRequestDecisionSchema,
   cardRequestSchema,
 } from './card-request';
-
-const idParamsSchema = z.object({ id: z.uuid() });
 
 export const cardProgramRoutes = {
   listChanges: defineFeedRoute('card-programs', 'public', cardProgramSchema),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoute } from '../api';
+import { defineRoute, getBase64Length } from '../api';
 import {
   sourceParkingZoneSchema,
   sourcePlaceSchema,
@@ -15,12 +15,7 @@ export const IMPORT_RECORD_TYPES = [
 export type ImportRecordType = (typeof IMPORT_RECORD_TYPES)[number];
 
 export const MAX_IMPORT_FILE_BYTES = 16 * 1024 * 1024;
-const MAX_FILE_BASE64_LENGTH = Math.ceil(MAX_IMPORT_FILE_BYTES / 3) * 4;
-
-export const importSourceNameSchema = z
-  .string()
-  .trim()
-  .regex(/^[^\0]{1,200}$/, 'must have 1 to 200 characters');
+const MAX_FILE_BASE64_LENGTH = getBase64Length(MAX_IMPORT_FILE_BYTES);
 
 const importIssueSchema = z.object({
   /** The record of an `error` is invalid, and a `skipped` one is valid but not imported. */
@@ -44,7 +39,7 @@ export type ChangeCounts = z.infer<typeof changeCountsSchema>;
 const importUploadSchema = z.object({
   recordType: z.enum(IMPORT_RECORD_TYPES),
   /** Records that an earlier import of this source held and this one lacks are retired. */
-  sourceName: importSourceNameSchema,
+  sourceName: z.string().trim().min(1).max(200),
   fileBase64: z.string().min(1).max(MAX_FILE_BASE64_LENGTH),
   encoding: z.string().max(40).optional(),
 });

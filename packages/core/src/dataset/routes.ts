@@ -36,12 +36,7 @@ export const datasetRoutes = {
     path: '/settlements',
     summary: 'Find settlements by name, ignoring case and accents',
     access: 'public',
-    query: z.object({
-      searchText: z
-        .string()
-        .max(100)
-        .refine((text) => !text.includes('\0'), 'must not contain NUL characters'),
-    }),
+    query: z.object({ searchText: z.string().max(100) }),
     response: z.object({ settlements: z.array(settlementSchema) }),
   }),
   getTile: defineRoute({

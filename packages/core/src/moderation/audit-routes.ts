@@ -16,6 +16,7 @@ const auditTargetTypeSchema = z.enum([
   'import',
   'member',
 ]);
+export type AuditTargetType = z.infer<typeof auditTargetTypeSchema>;
 
 const auditEntrySchema = z.object({
   id: z.int(),

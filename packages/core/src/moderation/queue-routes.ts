@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts';
-import { defineRoute } from '../api';
+import { defineRoute, idParamsSchema } from '../api';
 import { pageQuerySchema } from '../paging';
 import { placeSchema } from '../places';
 import { moderatedRoadEventSchema } from '../road-events';
@@ -50,7 +50,7 @@ export const moderationRoutes = {
     path: '/moderation/queue/:id/decision',
     summary: 'Approve or reject a pending item',
     access: 'moderator',
-    params: z.object({ id: z.uuid() }),
+    params: idParamsSchema,
     body: decisionSchema,
   }),
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoute } from '../api';
+import { defineRoute, idParamsSchema } from '../api';
 import { submissionContentSchema, submissionSchema } from './submission';
 
 export const submissionRoutes = {
@@ -38,6 +38,6 @@ export const submissionRoutes = {
     path: '/submissions/:id',
     summary: 'Withdraw a pending submission of the caller, or dismiss a rejected one',
     access: 'member',
-    params: z.object({ id: z.uuid() }),
+    params: idParamsSchema,
   }),
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoute } from '../api';
+import { defineRoute, idParamsSchema } from '../api';
 import { notificationPreferencesSchema, preferenceChangeSchema } from './preferences';
 
 export const notificationRoutes = {
@@ -25,7 +25,7 @@ export const notificationRoutes = {
     path: '/devices/:id',
     summary: "Register an installation for the caller's push messages",
     access: 'member',
-    params: z.object({ id: z.uuid() }),
+    params: idParamsSchema,
     body: z.object({ pushToken: z.string().min(1).max(256) }),
   }),
 };

@@ -1,14 +1,13 @@
 import { z } from 'zod';
-import { defineRoute } from '../api';
+import { defineRoute, idParamsSchema } from '../api';
 import { swappedDaySchema } from '../calendar';
 import { defineFeedRoute } from '../feeds';
+import { pageQuerySchema } from '../paging';
 import { parkingRecordSchema } from './parking-session';
 import { parkingZoneSchema } from './parking-zone';
 import { vehicleSchema } from './vehicle';
 import { parkingZoneInputSchema } from './zone-input';
 
-// PostgreSQL returns UUIDs in lower case.
-const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 const dateParamsSchema = z.object({
   id: z.iso.date().startsWith('20', 'id must be a date from 2000 to 2099'),
 });
@@ -73,11 +72,7 @@ export const parkingModerationRoutes = {
     path: '/moderation/parking-zones',
     summary: 'List parking zones by code, optionally filtered by code or city',
     access: 'moderator',
-    query: z.object({
-      search: z.string().trim().max(100).default(''),
-      offset: z.coerce.number<number>().int().min(0).max(1_000_000).default(0),
-      limit: z.coerce.number<number>().int().min(1).max(100).default(50),
-    }),
+    query: pageQuerySchema,
     response: z.object({ zones: z.array(parkingZoneSchema), totalCount: z.int() }),
   }),
   saveZone: defineRoute({

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { defineRoute, formatRouteUrl } from '../api';
+import { defineImageUpload, defineRoute, formatRouteUrl, idParamsSchema } from '../api';
 
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
-const MAX_PHOTO_BASE64_LENGTH = Math.ceil(MAX_PHOTO_BYTES / 3) * 4;
 
 /** The longer side of each stored variant. */
 export const PHOTO_SIZE_PIXELS = { full: 1600, thumbnail: 320 };
@@ -19,9 +18,8 @@ export const photoRoutes = {
     path: '/photos/:id',
     summary: 'Upload a JPEG, PNG or WebP image for a listing or a card programme',
     access: 'member',
-    params: z.object({ id: z.uuid() }),
-    body: z.object({ imageBase64: z.string().min(1).max(MAX_PHOTO_BASE64_LENGTH) }),
-    maxBodyBytes: MAX_PHOTO_BASE64_LENGTH + 1024,
+    params: idParamsSchema,
+    ...defineImageUpload(MAX_PHOTO_BYTES),
   }),
   getPhoto: defineRoute({
     method: 'GET',

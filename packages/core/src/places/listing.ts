@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { uuidSchema } from '../api';
 import { coordinatesSchema } from '../geo';
 import { eventItemSchema, placeCategorySchema, type Place, type PlaceCategory } from './place';
 
@@ -29,10 +30,10 @@ const listingShape = {
   website: createOptionalTextSchema(500, z.url({ protocol: /^https?$/ })),
   email: createOptionalTextSchema(254, z.email()),
   hours: z.string().trim().max(500),
-  photos: z.array(z.uuid()).max(MAX_LISTING_PHOTO_COUNT),
+  photos: z.array(uuidSchema).max(MAX_LISTING_PHOTO_COUNT),
   discountText: z.string().trim().max(300),
   discountPercent: discountPercentSchema.optional(),
-  acceptedCardProgramIds: z.array(z.uuid()).max(MAX_ACCEPTED_PROGRAM_COUNT),
+  acceptedCardProgramIds: z.array(uuidSchema).max(MAX_ACCEPTED_PROGRAM_COUNT),
 };
 
 /** The part of a place that its owner edits. An empty text or list means "none". */

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { defineRoute } from '../api';
+import { defineRoute, idParamsSchema } from '../api';
 import { defineFeedRoute } from '../feeds';
 import { pageQuerySchema } from '../paging';
 import { reasonSchema } from '../text';
 import { promotionSchema } from './promotion';
-
-const promotionParamsSchema = z.object({ id: z.uuid() });
 
 export const promotionRoutes = {
   listChanges: defineFeedRoute('promotions', 'public', promotionSchema),
@@ -14,7 +12,7 @@ export const promotionRoutes = {
     path: '/promotions/:id',
     summary: "End a live promotion of the caller's listing",
     access: 'member',
-    params: promotionParamsSchema,
+    params: idParamsSchema,
   }),
   listPromotions: defineRoute({
     method: 'GET',
@@ -33,7 +31,7 @@ export const promotionRoutes = {
     path: '/moderation/promotions/:id/removal',
     summary: 'Remove a live promotion',
     access: 'moderator',
-    params: promotionParamsSchema,
+    params: idParamsSchema,
     body: z.object({ reason: reasonSchema }),
   }),
 };

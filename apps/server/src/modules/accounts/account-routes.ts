@@ -1,10 +1,11 @@
 import { accountRoutes, userSchema } from '@guide/core/accounts';
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { anonymizeAuditTarget } from '../../audit';
-import type { Router } from '../../http';
+import { anonymizeAuditTargets } from '../../audit';
+import { createJsonStream, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from './tables';
+import { lockUser } from './users';
 
 export function registerAccountRoutes(router: Router, context: ServerContext): void {
   const { database, clock, modules } = context;
@@ -23,14 +24,15 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
 
   router.registerRoute(
     accountRoutes.exportAccount,
-    async ({ caller }) => {
+    async ({ caller, reply }) => {
       const sections = {
         exportedAt: formatTimestamp(clock.getTimeMs()),
         user: userSchema.parse(caller),
       };
       for (const module of modules)
         Object.assign(sections, await module.exportAccountData?.(caller.id, context));
-      return sections;
+      reply.type('application/json; charset=utf-8');
+      return createJsonStream(sections);
     },
     { rateLimit: { maxCount: 10, windowMs: HOUR_MS } },
   );
@@ -39,9 +41,10 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
     accountRoutes.deleteAccount,
     ({ caller }) =>
       database.transaction(async (transaction) => {
+        await lockUser(transaction, caller.id);
         for (const module of modules)
           await module.deleteAccountData?.(transaction, caller.id, context);
-        await anonymizeAuditTarget(transaction, caller.id);
+        await anonymizeAuditTargets(transaction, 'member', [caller]);
         await transaction.delete(users).where(eq(users.id, caller.id));
       }),
     { allowsSuspendedCaller: true },

@@ -11,7 +11,7 @@ import { sessions, signInCodes, suspendedMailboxes } from './tables';
 export { authenticateRequest } from './authenticate-request';
 export { createAppSession } from './sessions';
 export { setRoleCommand } from './set-role-command';
-export { findOrCreateUser } from './users';
+export { findOrCreateUser, lockUser } from './users';
 
 const pruneCredentialsJob = defineCronJob(
   'prune-credentials',

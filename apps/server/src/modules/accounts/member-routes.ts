@@ -8,7 +8,7 @@ import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { setMailboxSuspension } from './suspended-mailboxes';
 import { USER_SEARCH_COLUMNS, users } from './tables';
-import { convertToUser } from './users';
+import { convertToUser, lockUser } from './users';
 
 /** A `null` reason lifts the suspension. */
 function setSuspension(
@@ -18,12 +18,7 @@ function setSuspension(
   const { database, clock } = context;
   const isSuspension = reason !== null;
   return database.transaction(async (transaction) => {
-    const [user] = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
-    if (!user) throw new ProblemError(404, 'not-found', `Member ${userId} does not exist`);
+    const user = await lockUser(transaction, userId);
     if (isSuspension && user.role === 'moderator') {
       throw new ProblemError(409, 'member-is-moderator', 'A moderator cannot be suspended');
     }

@@ -1,6 +1,8 @@
 import type { User } from '@guide/core/accounts';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import type { SqlExecutor } from '../../database';
+import { eq } from 'drizzle-orm';
+import type { SqlExecutor, Transaction } from '../../database';
+import { createNotFoundError } from '../../http';
 import { users } from './tables';
 
 export function convertToUser({
@@ -25,4 +27,18 @@ export async function findOrCreateUser(
     .returning();
   if (!row) throw new Error('The upsert into users returned no row');
   return convertToUser(row);
+}
+
+/**
+ * Serializes the writers of one member's data until the transaction ends, and resolves to the
+ * member's row. Call it before taking any other lock, as account deletion does.
+ */
+export async function lockUser(transaction: Transaction, userId: string) {
+  const [row] = await transaction
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!row) throw createNotFoundError('Member', userId);
+  return row;
 }

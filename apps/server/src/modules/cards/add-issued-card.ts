@@ -14,17 +14,16 @@ interface IssuedCard extends Pick<
 
 /** Adds a club card to a member's wallet. A repeated call with the same `id` changes nothing. */
 export async function addIssuedCard(
-  context: ServerContext,
   transaction: Transaction,
   { userId, id, ...card }: IssuedCard,
+  context: ServerContext,
 ): Promise<void> {
-  await storeCardUpload(context, transaction, userId, {
-    version: {
-      id,
-      versionId: id,
-      ancestorIds: [],
-      updatedAt: formatTimestamp(context.clock.getTimeMs()),
-      content: cardContentSchema.parse({ ...card, note: '', isFavorite: false }),
-    },
-  });
+  const version = {
+    id,
+    versionId: id,
+    ancestorIds: [],
+    updatedAt: formatTimestamp(context.clock.getTimeMs()),
+    content: cardContentSchema.parse({ ...card, note: '', isFavorite: false }),
+  };
+  await storeCardUpload(transaction, userId, { version }, context);
 }

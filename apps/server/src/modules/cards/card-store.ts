@@ -5,11 +5,12 @@ import {
   type CardUpload,
   type CardVersion,
 } from '@guide/core/cards';
-import { and, count, eq, type SQL } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../database';
-import { lockUserFeed, publishUserFeedChanges, type UserFeed } from '../../feeds';
+import { and, count, eq } from 'drizzle-orm';
+import { isAnyOf, type SqlExecutor, type Transaction } from '../../database';
+import { publishUserFeedChanges, type UserFeed } from '../../feeds';
 import { ProblemError } from '../../http';
 import type { ServerContext } from '../../server-module';
+import { lockUser } from '../accounts';
 import { decryptRecord, encryptRecord } from './encryption';
 import { cardPhotos, cards } from './tables';
 
@@ -17,17 +18,16 @@ export function getCardFeed(userId: string): UserFeed {
   return { name: 'cards', userId };
 }
 
-/** Includes tombstones. */
+/** Includes tombstones. Without `cardIds`, it reads all of the member's cards. */
 export async function readCardVersions(
-  { settings }: ServerContext,
   executor: SqlExecutor,
-  userId: string,
-  condition?: SQL,
+  { userId, cardIds }: { userId: string; cardIds?: string[] },
+  { settings }: ServerContext,
 ): Promise<CardVersion[]> {
   const rows = await executor
     .select()
     .from(cards)
-    .where(and(eq(cards.userId, userId), condition));
+    .where(and(eq(cards.userId, userId), cardIds && isAnyOf(cards.id, cardIds)));
   return rows.map(({ id, versionId, ancestorIds, updatedAt, encryptedContent }) => {
     const json =
       encryptedContent &&
@@ -58,18 +58,17 @@ async function assertWithinLimits(transaction: Transaction, userId: string): Pro
 
 /** Stores the uploaded version if it wins, and returns the card's current version. */
 export async function storeCardUpload(
-  context: ServerContext,
   transaction: Transaction,
   userId: string,
   upload: CardUpload,
+  context: ServerContext,
 ): Promise<CardVersion> {
   const cardId = upload.version.id;
-  await lockUserFeed(transaction, getCardFeed(userId));
+  await lockUser(transaction, userId);
   const [storedVersion = null] = await readCardVersions(
-    context,
     transaction,
-    userId,
-    eq(cards.id, cardId),
+    { userId, cardIds: [cardId] },
+    context,
   );
   const version = resolveCardUpload(storedVersion, upload, context.clock.getTimeMs());
   if (version === storedVersion) return version;

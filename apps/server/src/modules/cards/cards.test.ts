@@ -182,7 +182,7 @@ test('issuing a card again does not undo its deletion', async () => {
     cardProgramId: randomUUID(),
   };
   const issueCard = () =>
-    server.database.transaction((transaction) => addIssuedCard(server.context, transaction, card));
+    server.database.transaction((transaction) => addIssuedCard(transaction, card, server.context));
 
   await issueCard();
   const [version] = await listVersions(member);

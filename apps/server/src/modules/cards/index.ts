@@ -1,24 +1,21 @@
-import type { ServerModule } from '../../server-module';
+import type { ServerContext, ServerModule } from '../../server-module';
 import { readCardVersions } from './card-store';
 import { readCardPhoto } from './photo-store';
 import { registerCardRoutes } from './routes';
 
 export { addIssuedCard } from './add-issued-card';
 
+async function* exportCards(userId: string, context: ServerContext) {
+  const versions = await readCardVersions(context.database, { userId }, context);
+  for (const { id, updatedAt, content } of versions) {
+    if (!content) continue;
+    const { photoId, ...fields } = content;
+    const photo = photoId ? await readCardPhoto({ userId, cardId: id, photoId }, context) : null;
+    yield { id, ...fields, updatedAt, photoJpegBase64: photo?.toString('base64') };
+  }
+}
+
 export const cardsModule: ServerModule = {
   registerRoutes: registerCardRoutes,
-  async exportAccountData(userId, context) {
-    const cards = [];
-    for (const { id, updatedAt, content } of await readCardVersions(
-      context,
-      context.database,
-      userId,
-    )) {
-      if (!content) continue;
-      const { photoId, ...fields } = content;
-      const photo = photoId ? await readCardPhoto(context, { userId, cardId: id, photoId }) : null;
-      cards.push({ id, ...fields, updatedAt, photoJpegBase64: photo?.toString('base64') });
-    }
-    return { cards };
-  },
+  exportAccountData: async (userId, context) => ({ cards: exportCards(userId, context) }),
 };

@@ -1,11 +1,12 @@
 import { CARD_LIMITS } from '@guide/core/cards';
 import { and, eq, sql } from 'drizzle-orm';
-import { lockUserFeed } from '../../feeds';
-import { ProblemError } from '../../http';
+import type { Database } from '../../database';
+import { createNotFoundError, ProblemError } from '../../http';
 import type { ServerContext } from '../../server-module';
-import { getCardFeed, readCardVersions } from './card-store';
+import { lockUser } from '../accounts';
+import { readCardVersions } from './card-store';
 import { decryptRecord, encryptRecord } from './encryption';
-import { cardPhotos, cards } from './tables';
+import { cardPhotos } from './tables';
 
 interface PhotoKey {
   userId: string;
@@ -21,13 +22,13 @@ function matchPhoto({ userId, cardId, photoId }: PhotoKey) {
   );
 }
 
-export async function hasCardPhoto({ database }: ServerContext, key: PhotoKey): Promise<boolean> {
+export async function hasCardPhoto(database: Database, key: PhotoKey): Promise<boolean> {
   return (await database.$count(cardPhotos, matchPhoto(key))) > 0;
 }
 
 export async function readCardPhoto(
-  { database, settings }: ServerContext,
   key: PhotoKey,
+  { database, settings }: ServerContext,
 ): Promise<Buffer | null> {
   const [row] = await database.select().from(cardPhotos).where(matchPhoto(key));
   if (!row) return null;
@@ -35,12 +36,12 @@ export async function readCardPhoto(
 }
 
 /** Discards the photo when a later version of the card no longer refers to it. */
-export function storeCardPhoto(context: ServerContext, key: PhotoKey, jpeg: Buffer): Promise<void> {
+export function storeCardPhoto(key: PhotoKey, jpeg: Buffer, context: ServerContext): Promise<void> {
   const { userId, cardId, photoId } = key;
   return context.database.transaction(async (transaction) => {
-    await lockUserFeed(transaction, getCardFeed(userId));
-    const [version] = await readCardVersions(context, transaction, userId, eq(cards.id, cardId));
-    if (!version) throw new ProblemError(404, 'not-found', `The caller has no card ${cardId}`);
+    await lockUser(transaction, userId);
+    const [version] = await readCardVersions(transaction, { userId, cardIds: [cardId] }, context);
+    if (!version) throw createNotFoundError('Card', cardId);
     if (version.content?.photoId !== photoId) return;
 
     const encryptedImage = encryptRecord(

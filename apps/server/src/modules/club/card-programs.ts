@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
 import { isAnyOf, type Transaction } from '../../database';
 import { lockFeed, publishFeedChanges, type PublicFeed } from '../../feeds';
-import { ProblemError, type Router } from '../../http';
+import { createNotFoundError, ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { photos } from '../photos/tables';
 import { removeAcceptedProgram } from '../places';
@@ -31,16 +31,11 @@ export async function saveCardProgram(
   if (logoPhotoId && (await transaction.$count(photos, eq(photos.id, logoPhotoId))) === 0) {
     throw new ProblemError(422, 'unknown-photo', `logoPhotoId ${logoPhotoId} does not exist`);
   }
-  const rows = await transaction
+  await transaction
     .insert(cardPrograms)
     .values(program)
-    .onConflictDoUpdate({ target: cardPrograms.id, set: { ...program, logoPhotoId } })
-    .returning({ id: cardPrograms.id });
-  await publishFeedChanges(
-    transaction,
-    cardProgramFeed,
-    rows.map(({ id }) => id),
-  );
+    .onConflictDoUpdate({ target: cardPrograms.id, set: { ...program, logoPhotoId } });
+  await publishFeedChanges(transaction, cardProgramFeed, [program.id]);
 }
 
 export function registerCardProgramRoutes(
@@ -75,7 +70,7 @@ export function registerCardProgramRoutes(
         .delete(cardPrograms)
         .where(eq(cardPrograms.id, id))
         .returning();
-      if (!program) throw new ProblemError(404, 'not-found', `Card programme ${id} does not exist`);
+      if (!program) throw createNotFoundError('Card programme', id);
       await publishFeedChanges(transaction, cardProgramFeed, [program.id]);
       await removeAcceptedProgram(transaction, id);
       await recordAuditEntry(

@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import {
   cardRequestRoutes,
   type CardRequest,
-  type CardRequestDecision,
   type CardRequestFilter,
   type ModeratedCardRequest,
 } from '@guide/core/club';
@@ -10,13 +8,12 @@ import { PAGE_SIZE } from '@guide/core/paging';
 import { formatTimestamp } from '@guide/core/time';
 import { and, asc, count, desc, eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
-import { matchSearchWords, type SqlExecutor, type Transaction } from '../../database';
+import { matchSearchWords, type SqlExecutor } from '../../database';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
-import { addIssuedCard } from '../cards';
-import { enqueuePush, type PushContent } from '../push';
-import { cardPrograms, cardRequests } from './tables';
+import { decideCardRequest } from './decide-card-request';
+import { cardRequests } from './tables';
 
 function convertToCardRequest({
   userId,
@@ -61,77 +58,6 @@ async function listRequests(
     .orderBy((status ? desc : asc)(cardRequests.createdAt), cardRequests.id);
   const rows = await (offset === undefined ? query : query.offset(offset).limit(PAGE_SIZE));
   return rows.map(({ request, email }) => ({ ...convertToCardRequest(request), email }));
-}
-
-function createDecisionPush(decision: CardRequestDecision): Pick<PushContent, 'path' | 'texts'> {
-  if (decision.status === 'rejected') {
-    return {
-      path: '/card-request',
-      texts: {
-        hu: { title: 'Elutasítottuk a kártyaigénylésedet', body: decision.reason },
-        en: { title: 'Your card request was rejected', body: decision.reason },
-      },
-    };
-  }
-  return {
-    path: '/cards',
-    texts: {
-      hu: {
-        title: 'Postáztuk a kedvezménykártyádat',
-        body: 'A kártyáid között már most használhatod.',
-      },
-      en: {
-        title: 'Your discount card is in the post',
-        body: 'You can already use it from your cards.',
-      },
-    },
-  };
-}
-
-async function decideRequest(
-  transaction: Transaction,
-  id: string,
-  decision: CardRequestDecision,
-  context: ServerContext,
-) {
-  const reason = decision.status === 'rejected' ? decision.reason : null;
-  const [request] = await transaction
-    .update(cardRequests)
-    .set({ status: decision.status, reason })
-    .where(and(eq(cardRequests.id, id), eq(cardRequests.status, 'requested')))
-    .returning();
-  if (!request) throw new ProblemError(409, 'already-decided', `Card request ${id} is not open`);
-  const { userId } = request;
-
-  if (decision.status === 'sent') {
-    const { cardProgramId, cardNumber } = decision;
-    const [program] = await transaction
-      .select()
-      .from(cardPrograms)
-      .where(eq(cardPrograms.id, cardProgramId));
-    if (!program)
-      throw new ProblemError(
-        422,
-        'unknown-card-program',
-        `cardProgramId ${cardProgramId} does not exist`,
-      );
-    // The number is stored in the wallet only, where it is encrypted.
-    await addIssuedCard(context, transaction, {
-      id: randomUUID(),
-      userId,
-      cardProgramId,
-      name: program.name,
-      color: program.color,
-      barcodeValue: cardNumber,
-      barcodeFormat: 'code128',
-    });
-  }
-  await enqueuePush(
-    transaction,
-    { userId, channel: 'moderation', ...createDecisionPush(decision) },
-    context.clock,
-  );
-  return request;
 }
 
 export function registerCardRequestRoutes(router: Router, context: ServerContext): void {
@@ -187,14 +113,12 @@ export function registerCardRequestRoutes(router: Router, context: ServerContext
   );
 
   router.registerRoute(cardRequestRoutes.decideRequest, ({ params, body, caller }) =>
-    database.transaction(async (transaction) => {
-      const { id, reason } = await decideRequest(transaction, params.id, body, context);
-      const action = body.status === 'sent' ? 'card-request.send' : 'card-request.reject';
-      await recordAuditEntry(
+    database.transaction((transaction) =>
+      decideCardRequest(
         transaction,
-        { actorId: caller.id, action, targetId: id, reason },
-        clock,
-      );
-    }),
+        { id: params.id, actorId: caller.id, decision: body },
+        context,
+      ),
+    ),
   );
 }

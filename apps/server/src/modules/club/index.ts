@@ -1,4 +1,4 @@
-import { anonymizeAuditTarget } from '../../audit';
+import { anonymizeAuditTargets } from '../../audit';
 import type { ServerModule } from '../../server-module';
 import { cardProgramFeed, registerCardProgramRoutes } from './card-programs';
 import { listOwnRequests, registerCardRequestRoutes } from './card-requests';
@@ -13,7 +13,7 @@ export const clubModule: ServerModule = {
     cardRequests: await listOwnRequests(database, userId),
   }),
   async deleteAccountData(transaction, userId) {
-    for (const { id } of await listOwnRequests(transaction, userId))
-      await anonymizeAuditTarget(transaction, id);
+    const requests = await listOwnRequests(transaction, userId);
+    await anonymizeAuditTargets(transaction, 'card-request', requests);
   },
 };

@@ -1,6 +1,7 @@
 import { auditRoutes } from '@guide/core/moderation';
 import { PAGE_SIZE } from '@guide/core/paging';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { AUDIT_TARGET_TYPE } from '../../audit';
 import { auditEntries } from '../../audit/tables';
 import { matchSearchWords } from '../../database';
 import type { Router } from '../../http';
@@ -12,20 +13,18 @@ import { roadEvents } from '../road-events/tables';
 
 const { action, details, reason, targetId } = auditEntries;
 
-const TARGET_TYPE = sql`split_part(${action}, '.', 1)`;
-
 /** An entry stores no member's name or address, so these are read from the target's own row. */
 const TARGET_NAME = sql<string | null>`CASE
   WHEN ${targetId} = '' THEN NULL
-  WHEN ${TARGET_TYPE} = 'member' THEN
+  WHEN ${AUDIT_TARGET_TYPE} = 'member' THEN
     (SELECT email FROM ${users} AS target WHERE target.id = ${targetId}::uuid)
   WHEN ${action} IN ('card-request.send', 'card-request.reject') THEN
     (SELECT name FROM ${cardRequests} AS target WHERE target.id = ${targetId}::uuid)
-  WHEN ${TARGET_TYPE} IN ('road-event', 'fixed-camera') THEN
+  WHEN ${AUDIT_TARGET_TYPE} IN ('road-event', 'fixed-camera') THEN
     (SELECT concat_ws(', ', nullif(street, ''), settlement) FROM ${roadEvents} AS target WHERE target.id = ${targetId})
-  WHEN ${TARGET_TYPE} = 'parking-zone' THEN
+  WHEN ${AUDIT_TARGET_TYPE} = 'parking-zone' THEN
     (SELECT concat_ws(', ', code, city) FROM ${parkingZones} AS target WHERE target.id = ${targetId}::uuid)
-  WHEN ${TARGET_TYPE} IN ('import', 'swapped-day') THEN ${targetId}
+  WHEN ${AUDIT_TARGET_TYPE} IN ('import', 'swapped-day') THEN ${targetId}
   ELSE ${details} ->> 'name'
 END`;
 
@@ -41,7 +40,7 @@ export function registerAuditRoutes(router: Router, { database }: ServerContext)
       .leftJoin(users, eq(users.id, auditEntries.actorId))
       .where(
         and(
-          query.targetType && eq(TARGET_TYPE, query.targetType),
+          query.targetType && eq(AUDIT_TARGET_TYPE, query.targetType),
           matchSearchWords(query.search, [users.email, TARGET_NAME, reason]),
         ),
       )

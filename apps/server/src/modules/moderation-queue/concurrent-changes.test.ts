@@ -182,3 +182,12 @@ it("does not deadlock an approval with its author's suspension", async () => {
     expect(approvalProblemCode).toBeOneOf([null, 'already-decided']);
   }
 });
+
+it('does not attach a road event to the revision of a place with the same id', async () => {
+  const { owner, placeId } = await createRevisedShop({ hours: '24/7' });
+  const expectedItem = await getQueueItem(owner);
+
+  await createRoadEventClient(server).sendReport({ id: placeId });
+
+  expect(await getQueueItem(owner)).toEqual(expectedItem);
+});

@@ -5,7 +5,8 @@ import { recordAuditEntry } from '../../audit';
 import type { Transaction } from '../../database';
 import { lockFeed } from '../../feeds';
 import { ProblemError } from '../../http';
-import { checkContent, lockAuthor, notifyAuthor } from '../moderation';
+import { lockUser } from '../accounts';
+import { checkContent, notifyAuthor } from '../moderation';
 import { submissions } from '../moderation/tables';
 import { applyPlaceSubmission, placeFeed } from '../places';
 import { createPromotion } from '../promotions';
@@ -14,15 +15,13 @@ import { listQueueItems } from './queue-items';
 
 const BUSINESS_TYPES: SubmissionType[] = ['listing', 'revision', 'claim', 'promotion'];
 
-/** Takes the locks in the order that the other writers use: feed, author, submission. */
+/** Takes the locks in the order that the other writers use: author, feed, submission. */
 async function lockPendingItem(transaction: Transaction, id: string): Promise<QueueItem> {
   const isItem = eq(submissions.id, id);
   const [submission] = await transaction.select().from(submissions).where(isItem);
-  if (submission && 'roadEventId' in submission.content) {
-    await lockFeed(transaction, roadEventFeed);
-  } else if (submission?.authorId) {
-    await lockFeed(transaction, placeFeed);
-    await lockAuthor(transaction, submission.authorId);
+  if (submission) {
+    if (submission.authorId) await lockUser(transaction, submission.authorId);
+    await lockFeed(transaction, 'roadEventId' in submission.content ? roadEventFeed : placeFeed);
   }
   await transaction.select({ id: submissions.id }).from(submissions).where(isItem).for('update');
 

@@ -26,6 +26,8 @@ import {
   uploadPhoto,
   type TestMember,
 } from '../../../test';
+import { MAX_WITHDRAWN_SUBMISSION_COUNT } from '../moderation/submissions';
+import { submissions } from '../moderation/tables';
 import { retireEventsJob } from '../places/place-writes';
 
 const server = await startTestServer();
@@ -86,6 +88,22 @@ describe('submissions', () => {
     await sendRequest();
     expect(await listSubmissions(author)).toEqual([]);
     expect(await getProblemCode(approveSubmission(moderator, body.id))).toBe('already-decided');
+  });
+
+  it('keeps a limited number of withdrawn submissions', async () => {
+    const author = await server.createMember();
+    const createdAt = formatTimestamp(server.clock.getTimeMs());
+    const row = { authorId: author.user.id, type: ATTRACTION.type, content: ATTRACTION, createdAt };
+    await server.database
+      .insert(submissions)
+      .values(
+        Array(MAX_WITHDRAWN_SUBMISSION_COUNT + 5).fill({ ...row, title: '', isWithdrawn: true }),
+      );
+
+    await submitContent(author, ATTRACTION);
+
+    const accountData = await author.api.request(accountRoutes.exportAccount, {});
+    expect(accountData.submissions).toHaveLength(MAX_WITHDRAWN_SUBMISSION_COUNT + 1);
   });
 
   it('accepts exactly one of several concurrent decisions, and audits it', async () => {

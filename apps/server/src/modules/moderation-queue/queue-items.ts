@@ -1,10 +1,10 @@
 import type { QueueItem, SubmissionType } from '@guide/core/moderation';
 import { PAGE_SIZE } from '@guide/core/paging';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { SqlExecutor } from '../../database';
 import { users } from '../accounts/tables';
 import { cardPrograms } from '../club/tables';
-import { computeVersion, convertToSubmission, rebaseContent } from '../moderation';
+import { computeVersion, convertToSubmission, IS_ROAD_REVIEW, rebaseContent } from '../moderation';
 import { IS_PENDING, submissions } from '../moderation/tables';
 import { convertToPlace, getPlaceVersion } from '../places';
 import { places } from '../places/tables';
@@ -37,8 +37,8 @@ export async function listQueueItems(
     .select({ submission: submissions, author: users, placeRow: places, eventRow: roadEvents })
     .from(submissions)
     .leftJoin(users, eq(users.id, submissions.authorId))
-    .leftJoin(places, eq(places.id, submissions.subjectId))
-    .leftJoin(roadEvents, eq(roadEvents.id, submissions.subjectId))
+    .leftJoin(places, and(eq(places.id, submissions.subjectId), not(IS_ROAD_REVIEW)))
+    .leftJoin(roadEvents, and(eq(roadEvents.id, submissions.subjectId), IS_ROAD_REVIEW))
     .where(and(IS_PENDING, condition))
     .orderBy(submissions.sequence)
     .offset(offset)

@@ -4,7 +4,7 @@ import { isPromotionActive } from '@guide/core/promotions';
 import type { Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../../database';
-import { ProblemError } from '../../http';
+import { createNotFoundError, ProblemError } from '../../http';
 import { cardPrograms } from '../club/tables';
 import { photos } from '../photos/tables';
 import { places } from '../places/tables';
@@ -51,7 +51,7 @@ export async function getLivePlace(transaction: Transaction, id: string) {
     .select()
     .from(places)
     .where(and(eq(places.id, id), eq(places.status, 'live')));
-  if (!place) throw new ProblemError(404, 'not-found', `Place ${id} does not exist`);
+  if (!place) throw createNotFoundError('Place', id);
   return place;
 }
 

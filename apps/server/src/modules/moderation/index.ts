@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { anonymizeAuditTarget } from '../../audit';
+import { anonymizeAuditTargets } from '../../audit';
 import type { ServerModule } from '../../server-module';
 import { IS_ROAD_REVIEW } from './road-reviews';
 import { registerSubmissionRoutes } from './routes';
@@ -11,8 +11,8 @@ export { computeVersion } from './content-version';
 export { notifyAuthor } from './notify-author';
 export { listChangedFields, rebaseContent } from './rebase-content';
 export { recordErasure, recordRemoval, recordRestoration, recordRevocation } from './removals';
-export { closeRoadReviews, openRoadReview } from './road-reviews';
-export { convertToSubmission, createSubmission, lockAuthor } from './submissions';
+export { closeRoadReviews, IS_ROAD_REVIEW, openRoadReview } from './road-reviews';
+export { convertToSubmission, createSubmission } from './submissions';
 
 export const moderationModule: ServerModule = {
   registerRoutes: registerSubmissionRoutes,
@@ -28,7 +28,7 @@ export const moderationModule: ServerModule = {
       .set({ authorId: null })
       .where(and(isOwn, IS_ROAD_REVIEW, IS_PENDING));
     const rows = await transaction.select({ id: submissions.id }).from(submissions).where(isOwn);
-    for (const { id } of rows) await anonymizeAuditTarget(transaction, id);
+    await anonymizeAuditTargets(transaction, 'submission', rows);
   },
   async withdrawContributions(transaction, { userId, reason }) {
     await transaction

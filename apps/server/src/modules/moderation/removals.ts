@@ -1,9 +1,10 @@
 import type { Clock } from '@guide/core/time';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { z } from 'zod';
-import { anonymizeAuditTarget } from '../../audit';
+import { anonymizeAuditTargets } from '../../audit';
 import type { Transaction } from '../../database';
 import { notifyAuthor } from './notify-author';
+import { IS_ROAD_REVIEW } from './road-reviews';
 import { submissions } from './tables';
 
 /** Updates the submission that created the record `id`, if any. A `null` reason restores it. */
@@ -69,7 +70,7 @@ export async function recordErasure(transaction: Transaction, placeId: string): 
   const rows = await transaction
     .update(submissions)
     .set({ title: '', isWithdrawn: true })
-    .where(eq(submissions.subjectId, placeId))
+    .where(and(eq(submissions.subjectId, placeId), not(IS_ROAD_REVIEW)))
     .returning({ id: submissions.id });
-  for (const { id } of rows) await anonymizeAuditTarget(transaction, id);
+  await anonymizeAuditTargets(transaction, 'submission', rows);
 }

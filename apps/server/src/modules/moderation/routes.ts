@@ -1,7 +1,7 @@
 import { submissionRoutes } from '@guide/core/moderation';
 import { HOUR_MS } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
-import { ProblemError, type Router } from '../../http';
+import { createNotFoundError, ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { createSubmission, listOwnSubmissions, withdrawSubmissions } from './submissions';
 import { submissions } from './tables';
@@ -28,7 +28,7 @@ export function registerSubmissionRoutes(router: Router, { database, clock }: Se
         .select()
         .from(submissions)
         .where(and(eq(submissions.id, id), eq(submissions.authorId, caller.id)));
-      if (!row) throw new ProblemError(404, 'not-found', `Submission ${id} does not exist`);
+      if (!row) throw createNotFoundError('Submission', id);
       if (!row.isWithdrawn)
         throw new ProblemError(409, 'already-decided', `Submission ${id} is ${row.status}`);
     },

@@ -4,7 +4,7 @@ import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, desc, eq, inArray, not, type SQL } from 'drizzle-orm';
 import type { SqlExecutor, Transaction } from '../../database';
 import { ProblemError } from '../../http';
-import { users } from '../accounts/tables';
+import { lockUser } from '../accounts';
 import { convertToPlace, places } from '../places/tables';
 import { checkContent, getLivePlace } from './check-content';
 import { listChangedFields } from './rebase-content';
@@ -12,6 +12,7 @@ import { IS_PENDING, IS_UNPUBLISHED, submissions, type SubmissionRow } from './t
 
 const MAX_PENDING_SUBMISSION_COUNT = 30;
 const MAX_LISTED_SUBMISSION_COUNT = 300;
+export const MAX_WITHDRAWN_SUBMISSION_COUNT = 100;
 
 interface NewSubmission {
   id: string;
@@ -50,13 +51,36 @@ export async function withdrawSubmissions(
     .where(and(eq(submissions.authorId, authorId), IS_UNPUBLISHED, condition));
 }
 
-/** Serializes the writers of one member's submissions until the transaction ends. */
-export async function lockAuthor(transaction: Transaction, authorId: string): Promise<void> {
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, authorId))
-    .for('no key update');
+/** Bounds the rows that a member can add without a moderator. No audit entry refers to them. */
+async function deleteExcessWithdrawals(transaction: Transaction, authorId: string): Promise<void> {
+  const { id, isWithdrawn, sequence, status } = submissions;
+  const excessIds = transaction
+    .select({ id })
+    .from(submissions)
+    .where(and(eq(submissions.authorId, authorId), eq(status, 'pending'), isWithdrawn))
+    .orderBy(desc(sequence))
+    .offset(MAX_WITHDRAWN_SUBMISSION_COUNT);
+  await transaction.delete(submissions).where(inArray(id, excessIds));
+}
+
+async function withdrawPredecessors(
+  transaction: Transaction,
+  { authorId, content, replacesId }: NewSubmission,
+): Promise<void> {
+  if (replacesId) await withdrawSubmissions(transaction, authorId, eq(submissions.id, replacesId));
+  if (content.type !== 'revision' && content.type !== 'claim') return;
+  const isPredecessor = and(
+    eq(submissions.type, content.type),
+    eq(submissions.subjectId, content.placeId),
+  );
+  await withdrawSubmissions(transaction, authorId, isPredecessor);
+}
+
+async function assertBelowPendingLimit(transaction: Transaction, authorId: string): Promise<void> {
+  const isCounted = and(eq(submissions.authorId, authorId), IS_PENDING);
+  if ((await transaction.$count(submissions, isCounted)) < MAX_PENDING_SUBMISSION_COUNT) return;
+  const detail = `A member can have at most ${MAX_PENDING_SUBMISSION_COUNT} pending submissions`;
+  throw new ProblemError(409, 'submission-limit-reached', detail);
 }
 
 /** A correction that arrives after the approval of its original must not publish a second copy. */
@@ -88,30 +112,17 @@ export async function createSubmission(
   submission: NewSubmission,
   clock: Clock,
 ): Promise<Submission> {
-  const { id, authorId, replacesId } = submission;
+  const { id, authorId } = submission;
   // The lock makes retries and the limit exact.
-  await lockAuthor(transaction, authorId);
+  await lockUser(transaction, authorId);
   const [storedRow] = await transaction.select().from(submissions).where(eq(submissions.id, id));
   if (storedRow?.authorId === authorId) return convertToSubmission(storedRow);
 
   const content = await resolveCorrection(transaction, submission);
   const { title } = await checkContent(transaction, { authorId, content }, clock);
-  if (replacesId) await withdrawSubmissions(transaction, authorId, eq(submissions.id, replacesId));
-  if (content.type === 'revision' || content.type === 'claim') {
-    const isPredecessor = and(
-      eq(submissions.type, content.type),
-      eq(submissions.subjectId, content.placeId),
-    );
-    await withdrawSubmissions(transaction, authorId, isPredecessor);
-  }
-  const pendingCount = await transaction.$count(
-    submissions,
-    and(eq(submissions.authorId, authorId), IS_PENDING),
-  );
-  if (pendingCount >= MAX_PENDING_SUBMISSION_COUNT) {
-    const detail = `A member can have at most ${MAX_PENDING_SUBMISSION_COUNT} pending submissions`;
-    throw new ProblemError(409, 'submission-limit-reached', detail);
-  }
+  await withdrawPredecessors(transaction, { ...submission, content });
+  await assertBelowPendingLimit(transaction, authorId);
+  await deleteExcessWithdrawals(transaction, authorId);
 
   const [row] = await transaction
     .insert(submissions)

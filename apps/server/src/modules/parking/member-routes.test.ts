@@ -8,8 +8,10 @@ import {
 } from '@guide/core/parking';
 import { createTestSession } from '@guide/core/test/parking-fixtures';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../../test';
+import { MAX_STORED_SESSION_COUNT } from './session-routes';
 import { parkingSessions } from './tables';
 
 const server = await startTestServer();
@@ -72,6 +74,22 @@ describe('sessions', () => {
     });
     const { records } = await api.request(parkingRoutes.listSessions, { query: {} });
     expect(records).toMatchObject([{ state: 'active' }]);
+  });
+
+  it('deletes the oldest session of a full history', async () => {
+    const { api, user } = await server.createMember();
+    const nowMs = server.clock.getTimeMs();
+    await server.database.execute(sql`
+      INSERT INTO ${parkingSessions} (user_id, id, device_id, record)
+      SELECT ${user.id}, gen_random_uuid(), gen_random_uuid(), ${JSON.stringify(createTestSession(nowMs - MINUTE_MS))}
+      FROM generate_series(1, ${MAX_STORED_SESSION_COUNT})`);
+    const record = createTestSession(nowMs);
+
+    await api.request(parkingRoutes.saveSession, { body: { deviceId: randomUUID(), record } });
+
+    const countSessions = (condition: SQL) => server.database.$count(parkingSessions, condition);
+    expect(await countSessions(eq(parkingSessions.userId, user.id))).toBe(MAX_STORED_SESSION_COUNT);
+    expect(await countSessions(eq(parkingSessions.id, record.id))).toBe(1);
   });
 
   it('lists a long history in pages', async () => {

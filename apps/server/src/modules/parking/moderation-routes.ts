@@ -1,10 +1,11 @@
+import { PAGE_SIZE } from '@guide/core/paging';
 import { parkingModerationRoutes as routes } from '@guide/core/parking';
 import { formatLocalDate } from '@guide/core/time';
 import { and, desc, eq, not } from 'drizzle-orm';
-import { recordAuditEntry } from '../../audit';
+import { recordAuditEntry, type NewAuditEntry } from '../../audit';
 import { matchSearchWords, type Transaction } from '../../database';
 import { lockFeed, publishFeedChanges, type PublicFeed } from '../../feeds';
-import { ProblemError, type Router } from '../../http';
+import { createNotFoundError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { convertToParkingZone, parkingZoneFeed, swappedDayFeed } from './feeds';
 import { parkingZones, swappedDays } from './tables';
@@ -17,17 +18,20 @@ const CLEARED_ZONE_COLUMNS = {
   paidPeriods: null,
 };
 
-/** Writes, publishes and audits the record `entry.targetId`. No written row is a 404. */
+/**
+ * Writes, publishes and audits the record `entry.targetId`. Rejects with a 404 problem if
+ * `writeRow` returns no row.
+ */
 function moderateRecord<TRow>(
   { database, clock }: ServerContext,
   feed: PublicFeed,
-  entry: Parameters<typeof recordAuditEntry>[1],
+  entry: NewAuditEntry,
   writeRow: (transaction: Transaction) => Promise<TRow[]>,
 ): Promise<TRow> {
   return database.transaction(async (transaction) => {
     await lockFeed(transaction, feed);
     const [row] = await writeRow(transaction);
-    if (!row) throw new ProblemError(404, 'not-found', `${feed.name} has no id ${entry.targetId}`);
+    if (!row) throw createNotFoundError('Record', entry.targetId);
     await publishFeedChanges(transaction, feed, [entry.targetId]);
     await recordAuditEntry(transaction, entry, clock);
     return row;
@@ -37,7 +41,7 @@ function moderateRecord<TRow>(
 export function registerZoneRoutes(router: Router, context: ServerContext): void {
   const { database, clock } = context;
 
-  router.registerRoute(routes.listZones, async ({ query: { search, offset, limit } }) => {
+  router.registerRoute(routes.listZones, async ({ query: { search, offset = 0 } }) => {
     const isListed = and(
       not(parkingZones.isRemoved),
       matchSearchWords(search, [parkingZones.code, parkingZones.city]),
@@ -48,7 +52,7 @@ export function registerZoneRoutes(router: Router, context: ServerContext): void
       .where(isListed)
       .orderBy(parkingZones.code, parkingZones.id)
       .offset(offset)
-      .limit(limit);
+      .limit(PAGE_SIZE);
     return {
       zones: rows.map(convertToParkingZone),
       totalCount: await database.$count(parkingZones, isListed),

@@ -1,12 +1,14 @@
 import { parkingRoutes, type ParkingRecord } from '@guide/core/parking';
 import { HOUR_MS } from '@guide/core/time';
-import { and, eq, gt, sql } from 'drizzle-orm';
-import type { Database } from '../../database';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import type { Database, Transaction } from '../../database';
 import type { Router } from '../../http';
 import type { ServerContext } from '../../server-module';
+import { lockUser } from '../accounts';
 import { updateEndPush } from './end-push';
 import { parkingSessions } from './tables';
 
+export const MAX_STORED_SESSION_COUNT = 10_000;
 const PAGE_SIZE = 500;
 const UPLOAD_RATE_LIMIT = { maxCount: 300, windowMs: HOUR_MS };
 
@@ -29,6 +31,20 @@ export async function listRecords(
   return rows.map(({ record }) => record);
 }
 
+/** Deletes the oldest sessions. Refusing new ones instead would stop the member's parking-end pushes. */
+async function deleteExcessSessions(transaction: Transaction, userId: string): Promise<void> {
+  const isOwn = eq(parkingSessions.userId, userId);
+  const excessIds = transaction
+    .select({ id: parkingSessions.id })
+    .from(parkingSessions)
+    .where(isOwn)
+    .orderBy(sql`${parkingSessions.record} ->> 'startAt' DESC`)
+    .offset(MAX_STORED_SESSION_COUNT);
+  await transaction
+    .delete(parkingSessions)
+    .where(and(isOwn, inArray(parkingSessions.id, excessIds)));
+}
+
 export function registerSessionRoutes(router: Router, { database, clock }: ServerContext): void {
   router.registerRoute(parkingRoutes.listSessions, async ({ query: { afterId }, caller }) => {
     const records = await listRecords(database, caller.id, { afterId, limit: PAGE_SIZE + 1 });
@@ -39,6 +55,7 @@ export function registerSessionRoutes(router: Router, { database, clock }: Serve
     parkingRoutes.saveSession,
     ({ body: { record, deviceId }, caller }) =>
       database.transaction(async (transaction) => {
+        await lockUser(transaction, caller.id);
         const [changedRow] = await transaction
           .insert(parkingSessions)
           .values({ userId: caller.id, id: record.id, deviceId, record })
@@ -48,7 +65,9 @@ export function registerSessionRoutes(router: Router, { database, clock }: Serve
             setWhere: sql`(${parkingSessions.record} ->> 'version')::integer < ${record.version}`,
           })
           .returning();
-        if (changedRow) await updateEndPush(transaction, changedRow, clock);
+        if (!changedRow) return;
+        await updateEndPush(transaction, changedRow, clock);
+        await deleteExcessSessions(transaction, caller.id);
       }),
     { allowsSuspendedCaller: true, rateLimit: UPLOAD_RATE_LIMIT },
   );

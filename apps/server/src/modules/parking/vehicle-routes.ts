@@ -9,7 +9,7 @@ import { eq } from 'drizzle-orm';
 import type { Database, SqlExecutor } from '../../database';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
-import { users } from '../accounts/tables';
+import { lockUser } from '../accounts';
 import { vehicles } from './tables';
 
 export function listVehicles(executor: SqlExecutor, userId: string): Promise<Vehicle[]> {
@@ -23,7 +23,7 @@ export function listVehicles(executor: SqlExecutor, userId: string): Promise<Veh
 /** Rewrites the member's short list with the rule that the app applies to its unsent changes. */
 function changeVehicles(database: Database, userId: string, change: VehicleChange) {
   return database.transaction(async (transaction) => {
-    await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
+    await lockUser(transaction, userId);
     const nextVehicles = applyVehicleChange(await listVehicles(transaction, userId), change);
     if (nextVehicles.length > MAX_VEHICLE_COUNT) {
       const detail = `A member can have at most ${MAX_VEHICLE_COUNT} vehicles`;

@@ -7,28 +7,27 @@ const MAX_INPUT_PIXEL_COUNT = 40_000_000;
 const ACCEPTED_SIGNATURE_PATTERN = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_BYTE_COUNT = 12;
 
-/** Returns upright JPEG variants without metadata. Rejects with a 422 problem for bad input. */
-export async function encodePhoto(input: Buffer): Promise<Record<PhotoVariant, Buffer>> {
+/** Returns an upright JPEG without metadata. Rejects with a 422 problem for bad input. */
+export async function encodePhoto(input: Buffer, variant: PhotoVariant): Promise<Buffer> {
   try {
     // sharp would parse any format that it knows, SVG included, just to name it.
     const signature = input.toString('hex', 0, SIGNATURE_BYTE_COUNT);
     if (!ACCEPTED_SIGNATURE_PATTERN.test(signature))
       throw new TypeError(`Unsupported file signature ${signature}`);
 
-    const image = sharp(input, { limitInputPixels: MAX_INPUT_PIXEL_COUNT, autoOrient: true });
-    const encodeVariant = (sizePixels: number) =>
-      image
-        .clone()
-        .resize(sizePixels, sizePixels, { fit: 'inside', withoutEnlargement: true })
-        .flatten({ background: 'white' })
-        .jpeg({ quality: 80 })
-        .toBuffer();
-    return {
-      full: await encodeVariant(PHOTO_SIZE_PIXELS.full),
-      thumbnail: await encodeVariant(PHOTO_SIZE_PIXELS.thumbnail),
-    };
+    const sizePixels = PHOTO_SIZE_PIXELS[variant];
+    return await sharp(input, { limitInputPixels: MAX_INPUT_PIXEL_COUNT, autoOrient: true })
+      .resize(sizePixels, sizePixels, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 80 })
+      .toBuffer();
   } catch (error) {
     const detail = `imageBase64 must be a complete JPEG, PNG or WebP image of at most ${MAX_INPUT_PIXEL_COUNT} pixels`;
     throw new ProblemError(422, 'invalid-image', detail, { cause: error });
   }
+}
+
+export async function encodePhotoVariants(input: Buffer): Promise<Record<PhotoVariant, Buffer>> {
+  const full = await encodePhoto(input, 'full');
+  return { full, thumbnail: await encodePhoto(full, 'thumbnail') };
 }

@@ -3,10 +3,11 @@ import { and, eq, lte, not } from 'drizzle-orm';
 import { defineCronJob } from '../../jobs';
 import type { ServerModule } from '../../server-module';
 import { IS_ATTACHED, IS_SUBMITTED } from './photo-references';
+import { exportPhotos } from './photo-store';
 import { registerPhotoRoutes } from './routes';
 import { photos } from './tables';
 
-export { encodePhoto } from './encode-photo';
+export { encodePhoto, encodePhotoVariants } from './encode-photo';
 
 /** A phone may lose its connection between the upload and the submission that uses it. */
 const UNUSED_PHOTO_LIFETIME_MS = 7 * DAY_MS;
@@ -26,15 +27,9 @@ export const prunePhotosJob = defineCronJob(
 export const photosModule: ServerModule = {
   registerRoutes: registerPhotoRoutes,
   jobs: [prunePhotosJob],
-  async exportAccountData(userId, { database }) {
-    const rows = await database
-      .select({ id: photos.id, full: photos.full })
-      .from(photos)
-      .where(eq(photos.authorId, userId));
-    return {
-      listingPhotos: rows.map(({ id, full }) => ({ id, jpegBase64: full.toString('base64') })),
-    };
-  },
+  exportAccountData: async (userId, { database }) => ({
+    listingPhotos: exportPhotos(database, userId),
+  }),
   /** Runs after the places module has detached the photos of the member's own listings. */
   async deleteAccountData(transaction, userId) {
     await transaction.delete(photos).where(and(eq(photos.authorId, userId), not(IS_ATTACHED)));

@@ -15,6 +15,7 @@ import {
   type TestMember,
 } from '../../../test';
 import { prunePhotosJob } from '.';
+import { MAX_UNPUBLISHED_PHOTO_COUNT } from './photo-store';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -85,6 +86,19 @@ describe('photos', () => {
     ['too many pixels', () => createImage(6400, 6400).png({ compressionLevel: 1 }).toBuffer()],
   ])('refuses %s', async (_, createBytes) => {
     expect(await getProblemCode(uploadPhoto(author, await createBytes()))).toBe('invalid-image');
+  });
+
+  it('holds the limit on unpublished photos under parallel uploads', async () => {
+    const member = await server.createMember();
+    const bytes = await createImage(8, 8).jpeg().toBuffer();
+
+    const problemCodes = await Promise.all(
+      Array.from({ length: MAX_UNPUBLISHED_PHOTO_COUNT + 1 }, () =>
+        getProblemCode(uploadPhoto(member, bytes)),
+      ),
+    );
+
+    expect(problemCodes.filter(Boolean)).toEqual(['photo-limit-reached']);
   });
 
   it('prunes old photos that no listing or submission uses', async () => {

@@ -1,10 +1,10 @@
 import { placeModerationRoutes as routes } from '@guide/core/moderation';
 import { extractListing, type PlaceContent } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
-import { recordAuditEntry } from '../../audit';
+import { recordAuditEntry, type ModeratorAction } from '../../audit';
 import type { SqlExecutor, Transaction } from '../../database';
 import { lockFeed } from '../../feeds';
-import { ProblemError, type Router } from '../../http';
+import { createNotFoundError, ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import {
   assertEventNotEnded,
@@ -19,15 +19,9 @@ import { placeFeed } from './place-feed';
 import { createPlace, findPlace, getPlaceVersion, updatePlace } from './place-writes';
 import { convertToPlace } from './tables';
 
-interface ModeratorAction {
-  actorId: string;
-  /** The id of the place. */
-  targetId: string;
-}
-
 async function getPlace(executor: SqlExecutor, id: string) {
   const row = await findPlace(executor, id);
-  if (!row) throw new ProblemError(404, 'not-found', `Place ${id} does not exist`);
+  if (!row) throw createNotFoundError('Place', id);
   return row;
 }
 

@@ -1,7 +1,7 @@
 import { extractListing } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { anonymizeAuditTarget } from '../../audit';
+import { anonymizeAuditTargets } from '../../audit';
 import type { Transaction } from '../../database';
 import { lockFeed } from '../../feeds';
 import { recordErasure } from '../moderation';
@@ -83,7 +83,7 @@ export async function releaseOwnedPlaces(transaction: Transaction, userId: strin
     } else {
       await releasePlace(transaction, row);
     }
-    await anonymizeAuditTarget(transaction, id);
   }
+  await anonymizeAuditTargets(transaction, 'place', rows);
   await publishPlaces(transaction, rows);
 }

@@ -4,7 +4,7 @@ import { requeuePushesJob, sendQueuedPushJob } from './push-queue';
 import { readReceiptsJob } from './read-receipts-job';
 import { getPreferences } from './preferences';
 import { registerPushRoutes } from './routes';
-import { devices } from './tables';
+import { devices, queuedPushes } from './tables';
 
 export { enqueuePush } from './push-queue';
 export { listSubscribers, sendPush, sendPushToDevice, type PushContent } from './send-push';
@@ -19,4 +19,8 @@ export const pushModule: ServerModule = {
       .from(devices)
       .where(eq(devices.userId, userId)),
   }),
+  /** Waits for a message in flight now. The cascade would wait while the feeds are locked. */
+  async deleteAccountData(transaction, userId) {
+    await transaction.delete(queuedPushes).where(eq(queuedPushes.userId, userId));
+  },
 };

@@ -1,5 +1,6 @@
 import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq, gt, inArray, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { matchAuditTargets } from '../../audit';
 import { auditEntries } from '../../audit/tables';
 import type { Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
@@ -64,14 +65,14 @@ export const accountHooks: ServerModule = {
       roadEventFeed,
       events.map((event) => event.id),
     );
-    const reportedEventIds = transaction
+    const reportedEvents = await transaction
       .select({ id: roadEvents.id })
       .from(roadEvents)
       .where(eq(roadEvents.reporterId, userId));
     await transaction
       .update(auditEntries)
       .set({ reason: null })
-      .where(inArray(auditEntries.targetId, reportedEventIds));
+      .where(matchAuditTargets('road-event', reportedEvents));
   },
 
   async withdrawContributions(transaction, { userId, reason }, { clock }) {

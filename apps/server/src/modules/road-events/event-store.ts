@@ -4,7 +4,7 @@ import type { Clock } from '@guide/core/time';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database, SqlExecutor, Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
-import { ProblemError } from '../../http';
+import { createNotFoundError, ProblemError } from '../../http';
 import { users } from '../accounts/tables';
 import { findNearestStreet, isCoveredByDataset } from '../dataset';
 import { roadEventFeed } from './road-event-feed';
@@ -41,10 +41,6 @@ export function withMemberEventLock<TResult>(
   });
 }
 
-export function createEventNotFoundError(eventId: string): ProblemError {
-  return new ProblemError(404, 'not-found', `Road event ${eventId} does not exist`);
-}
-
 export async function findEvent(
   executor: SqlExecutor,
   eventId: string,
@@ -55,7 +51,7 @@ export async function findEvent(
 
 export async function getEvent(executor: SqlExecutor, eventId: string): Promise<RoadEventRow> {
   const event = await findEvent(executor, eventId);
-  if (!event) throw createEventNotFoundError(eventId);
+  if (!event) throw createNotFoundError('Road event', eventId);
   return event;
 }
 
@@ -65,7 +61,7 @@ export async function getPublicEvent(
   eventId: string,
 ): Promise<RoadEventRow> {
   const event = await getEvent(executor, eventId);
-  if (event.status === 'removed') throw createEventNotFoundError(eventId);
+  if (event.status === 'removed') throw createNotFoundError('Road event', eventId);
   return event;
 }
 

@@ -6,10 +6,9 @@ import {
 } from '@guide/core/road-events';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { matchSearchWords, type Database } from '../../database';
-import type { Router } from '../../http';
+import { createNotFoundError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
-import { createEventNotFoundError } from './event-store';
 import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions';
 import { convertToPrivateRoadEvent } from './road-event-feed';
 import { EVENT_SEARCH_COLUMNS, roadEvents } from './tables';
@@ -48,7 +47,7 @@ export function registerModerationRoutes(router: Router, context: ServerContext)
 
   async function getEventResponse(eventId: string) {
     const [event] = (await listEvents(database, eq(roadEvents.id, eventId))).events;
-    if (!event) throw createEventNotFoundError(eventId);
+    if (!event) throw createNotFoundError('Road event', eventId);
     return { event };
   }
 

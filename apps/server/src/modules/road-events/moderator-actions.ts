@@ -1,6 +1,6 @@
 import type { FixedCamera } from '@guide/core/road-events';
 import { formatTimestamp } from '@guide/core/time';
-import { recordAuditEntry } from '../../audit';
+import { recordAuditEntry, type ModeratorAction } from '../../audit';
 import { ProblemError } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { closeRoadReviews, notifyAuthor } from '../moderation';
@@ -14,12 +14,6 @@ import {
   withEventLock,
 } from './event-store';
 import { requestApprovalIfRequired } from './reviews';
-
-interface ModeratorAction {
-  actorId: string;
-  /** The id of the road event. */
-  targetId: string;
-}
 
 export function removeEvent(
   action: ModeratorAction & { reason: string },

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import type { CardRequestDecision } from '@guide/core/club';
+import { and, eq } from 'drizzle-orm';
+import { recordAuditEntry } from '../../audit';
+import type { Transaction } from '../../database';
+import { ProblemError } from '../../http';
+import type { ServerContext } from '../../server-module';
+import { lockUser } from '../accounts';
+import { addIssuedCard } from '../cards';
+import { enqueuePush, type PushContent } from '../push';
+import { cardPrograms, cardRequests } from './tables';
+
+function createDecisionPush(decision: CardRequestDecision): Pick<PushContent, 'path' | 'texts'> {
+  if (decision.status === 'rejected') {
+    return {
+      path: '/card-request',
+      texts: {
+        hu: { title: 'Elutasítottuk a kártyaigénylésedet', body: decision.reason },
+        en: { title: 'Your card request was rejected', body: decision.reason },
+      },
+    };
+  }
+  return {
+    path: '/cards',
+    texts: {
+      hu: {
+        title: 'Postáztuk a kedvezménykártyádat',
+        body: 'A kártyáid között már most használhatod.',
+      },
+      en: {
+        title: 'Your discount card is in the post',
+        body: 'You can already use it from your cards.',
+      },
+    },
+  };
+}
+
+/** The number is stored in the wallet only, where it is encrypted. */
+async function issueCard(
+  transaction: Transaction,
+  userId: string,
+  { cardProgramId, cardNumber }: { cardProgramId: string; cardNumber: string },
+  context: ServerContext,
+): Promise<void> {
+  const [program] = await transaction
+    .select()
+    .from(cardPrograms)
+    .where(eq(cardPrograms.id, cardProgramId));
+  if (!program) {
+    const detail = `cardProgramId ${cardProgramId} does not exist`;
+    throw new ProblemError(422, 'unknown-card-program', detail);
+  }
+  const { name, color } = program;
+  const barcode = { barcodeFormat: 'code128', barcodeValue: cardNumber } as const;
+  const card = { id: randomUUID(), userId, cardProgramId, name, color, ...barcode };
+  await addIssuedCard(transaction, card, context);
+}
+
+/** Of several concurrent decisions on one request, all but the first reject with a 409 problem. */
+export async function decideCardRequest(
+  transaction: Transaction,
+  { id, actorId, decision }: { id: string; actorId: string; decision: CardRequestDecision },
+  context: ServerContext,
+): Promise<void> {
+  const { clock } = context;
+  const isOpenRequest = and(eq(cardRequests.id, id), eq(cardRequests.status, 'requested'));
+  const [openRequest] = await transaction.select().from(cardRequests).where(isOpenRequest);
+  if (openRequest) await lockUser(transaction, openRequest.userId);
+
+  const reason = decision.status === 'rejected' ? decision.reason : null;
+  const [decidedRequest] = await transaction
+    .update(cardRequests)
+    .set({ status: decision.status, reason })
+    .where(isOpenRequest)
+    .returning();
+  if (!decidedRequest)
+    throw new ProblemError(409, 'already-decided', `Card request ${id} is not open`);
+
+  const { userId } = decidedRequest;
+  if (decision.status === 'sent') await issueCard(transaction, userId, decision, context);
+  await enqueuePush(
+    transaction,
+    { userId, channel: 'moderation', ...createDecisionPush(decision) },
+    clock,
+  );
+  const action = decision.status === 'sent' ? 'card-request.send' : 'card-request.reject';
+  await recordAuditEntry(transaction, { actorId, action, targetId: id, reason }, clock);
+}

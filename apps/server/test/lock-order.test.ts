@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { accountRoutes, memberRoutes } from '@guide/core/accounts';
+import { cardRoutes } from '@guide/core/cards';
+import { cardRequestRoutes } from '@guide/core/club';
+import { eq, sql } from 'drizzle-orm';
+import { afterAll, describe, expect, it, vi } from 'vitest';
+import type { Transaction } from '../src/database';
+import { lockFeed } from '../src/feeds';
+import { feedHeads } from '../src/feeds/tables';
+import { cardRequests } from '../src/modules/club/tables';
+import { placeFeed } from '../src/modules/places';
+import { queuedPushes } from '../src/modules/push/tables';
+import { roadEventFeed } from '../src/modules/road-events';
+import { publishListing } from './business-fixtures';
+import { getProblemCode } from './get-problem-code';
+import { createCardVersion } from './sample-requests/card-samples';
+import { startTestServer, type TestMember } from './test-server';
+
+const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
+afterAll(() => server.close());
+const moderator = await server.createMember({ role: 'moderator' });
+
+function countBlockedConnections(): Promise<number> {
+  const isBlocked = sql`datname = current_database() AND wait_event_type = 'Lock'`;
+  return server.database.$count(sql`pg_stat_activity`, isBlocked);
+}
+
+/**
+ * Holds a lock and sends each request once the previous one is blocked. Then runs `beforeRelease`
+ * in the same transaction, and resolves to the problem code of each request.
+ */
+async function sendBlockedRequests(
+  acquireLock: (transaction: Transaction) => Promise<unknown>,
+  requests: (() => Promise<unknown>)[],
+  beforeRelease?: (transaction: Transaction) => Promise<unknown>,
+): Promise<(string | null)[]> {
+  const problemCodes: Promise<string | null>[] = [];
+  await server.database.transaction(async (transaction) => {
+    await acquireLock(transaction);
+    for (const sendRequest of requests) {
+      problemCodes.push(getProblemCode(sendRequest()));
+      await vi.waitUntil(async () => (await countBlockedConnections()) === problemCodes.length, {
+        timeout: 20_000,
+      });
+    }
+    await beforeRelease?.(transaction);
+  });
+  return Promise.all(problemCodes);
+}
+
+const deleteAccount = ({ api }: TestMember) => api.request(accountRoutes.deleteAccount, {});
+const lockRoadEvents = (transaction: Transaction) => lockFeed(transaction, roadEventFeed);
+
+describe('an account deletion does not deadlock with', () => {
+  it('a dataset load, which locks the places and then the road events', async () => {
+    const member = await server.createMember();
+
+    const problemCodes = await sendBlockedRequests(
+      (transaction) => lockFeed(transaction, placeFeed),
+      [() => deleteAccount(member)],
+      lockRoadEvents,
+    );
+
+    expect(problemCodes).toEqual([null]);
+  });
+
+  it('a road report, while a push to the member is in flight', async () => {
+    const member = await server.createMember();
+    await publishListing(member, moderator);
+
+    const problemCodes = await sendBlockedRequests(
+      (transaction) => transaction.delete(queuedPushes),
+      [() => deleteAccount(member)],
+      lockRoadEvents,
+    );
+
+    expect(problemCodes).toEqual([null]);
+  });
+
+  it("the member's suspension", async () => {
+    const member = await server.createMember();
+    const input = { params: { id: member.user.id }, body: { reason: 'Spam' } };
+
+    const problemCodes = await sendBlockedRequests(lockRoadEvents, [
+      () => deleteAccount(member),
+      () => moderator.api.request(memberRoutes.suspendMember, input),
+    ]);
+
+    expect(problemCodes).toEqual([null, 'not-found']);
+  });
+
+  it("the member's card upload", async () => {
+    const member = await server.createMember();
+    const uploadCard = () =>
+      member.api.request(cardRoutes.uploadVersion, {
+        body: { version: createCardVersion(server.clock.getTimeMs()) },
+      });
+    await uploadCard();
+    const isCardFeed = eq(feedHeads.userId, member.user.id);
+
+    const problemCodes = await sendBlockedRequests(
+      (transaction) => transaction.select().from(feedHeads).where(isCardFeed).for('update'),
+      [uploadCard, () => deleteAccount(member)],
+    );
+
+    expect(problemCodes).toEqual([null, null]);
+  });
+
+  it("the decision on the member's card request", async () => {
+    const member = await server.createMember();
+    const params = { id: randomUUID() };
+    await member.api.request(cardRequestRoutes.createRequest, {
+      body: { ...params, name: 'Minta Név', postalAddress: '1051 Budapest, Minta utca 1.' },
+    });
+    const body = { status: 'rejected', reason: 'Incomplete address' } as const;
+
+    const problemCodes = await sendBlockedRequests(
+      (transaction) => transaction.select().from(cardRequests).for('update'),
+      [
+        () => moderator.api.request(cardRequestRoutes.decideRequest, { params, body }),
+        () => deleteAccount(member),
+      ],
+    );
+
+    expect(problemCodes).toEqual([null, null]);
+  });
+});
