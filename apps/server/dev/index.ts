@@ -1,4 +1,4 @@
 export { runCommand } from '../src/run-command';
 export { DEMO_EMAILS } from './demo/demo-users';
 export { seedDemoContent } from './demo/seed-demo-content';
-export { startDevServer, type DevServer } from './dev-server';
+export { startDevServer } from './dev-server';

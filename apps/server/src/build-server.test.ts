@@ -138,7 +138,7 @@ test('recovers from dropped database connections without leaking one', async () 
     server.database.transaction((transaction) => transaction.execute(sql`SELECT 1`));
 
   await withDatabase(server.databaseUrl, async (adminDatabase) => {
-    for (let round = 0; round < 5; round += 1) {
+    for (let roundIndex = 0; roundIndex < 5; roundIndex += 1) {
       const transactions = Promise.allSettled(Array.from({ length: 20 }, runTransaction));
       await adminDatabase.execute(sql`
         SELECT pg_terminate_backend(pid) FROM pg_stat_activity

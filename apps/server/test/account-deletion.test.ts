@@ -13,6 +13,7 @@ import {
   publishContent,
   publishListing,
   rejectSubmission,
+  requestCard,
   submitContent,
 } from './business-fixtures';
 import { loadSampleDataset } from './load-sample-dataset';
@@ -135,9 +136,7 @@ describe('account deletion', () => {
     });
     const member = await server.createMember();
     await createRoadEventClient(server).sendReport({ id }, member);
-    await member.api.request(cardRequestRoutes.createRequest, {
-      body: { id, name: 'Minta Név', postalAddress: '1051 Budapest, Minta utca 1.' },
-    });
+    await requestCard(member, id);
     const listEntries = () => moderator.api.request(auditRoutes.listEntries, { query: {} });
     const expectedEntries = await listEntries();
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { cardRequestRoutes } from '@guide/core/club';
 import { fetchFeedChanges, type PublicFeedRoute } from '@guide/core/feeds';
 import { moderationRoutes, submissionRoutes, type SubmissionContent } from '@guide/core/moderation';
 import { notificationRoutes } from '@guide/core/notifications';
@@ -72,6 +73,12 @@ export function publishListing(
   overrides: Partial<Listing> = {},
 ): Promise<string> {
   return publishContent(owner, moderator, { type: 'listing', listing: createListing(overrides) });
+}
+
+/** Resolves to the id of the open request. */
+export async function requestCard(member: Client, id: string = randomUUID()): Promise<string> {
+  const body = { id, name: 'Test Member', postalAddress: '1051 Budapest, Fő utca 1.' };
+  return (await member.api.request(cardRequestRoutes.createRequest, { body })).request.id;
 }
 
 export function createImage(width = 64, height = 48) {

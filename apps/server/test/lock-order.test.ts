@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { accountRoutes, memberRoutes } from '@guide/core/accounts';
 import { cardRoutes } from '@guide/core/cards';
 import { cardRequestRoutes } from '@guide/core/club';
@@ -11,7 +10,7 @@ import { cardRequests } from '../src/modules/club/tables';
 import { placeFeed } from '../src/modules/places';
 import { queuedPushes } from '../src/modules/push/tables';
 import { roadEventFeed } from '../src/modules/road-events';
-import { publishListing } from './business-fixtures';
+import { publishListing, requestCard } from './business-fixtures';
 import { getProblemCode } from './get-problem-code';
 import { createCardVersion } from './sample-requests/card-samples';
 import { startTestServer, type TestMember } from './test-server';
@@ -108,10 +107,7 @@ describe('an account deletion does not deadlock with', () => {
 
   it("the decision on the member's card request", async () => {
     const member = await server.createMember();
-    const params = { id: randomUUID() };
-    await member.api.request(cardRequestRoutes.createRequest, {
-      body: { ...params, name: 'Minta Név', postalAddress: '1051 Budapest, Minta utca 1.' },
-    });
+    const params = { id: await requestCard(member) };
     const body = { status: 'rejected', reason: 'Incomplete address' } as const;
 
     const problemCodes = await sendBlockedRequests(

@@ -1,6 +1,4 @@
-import { cardRequestRoutes } from '@guide/core/club';
 import { sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import type { Clock } from '@guide/core/time';
 import type { Database } from '../src/database';
 import { publishFeedChanges } from '../src/feeds';
@@ -10,6 +8,7 @@ import {
   createPromotionContent,
   publishContent,
   publishListing,
+  requestCard,
   submitContent,
 } from './business-fixtures';
 import { createRoadEventClient } from './road-event-client';
@@ -63,9 +62,7 @@ export async function populateDatabase(server: TestServer<Clock>, scale: number)
   const shopId = await publishListing(member, moderator);
   const promotionId = await publishContent(member, moderator, createPromotionContent(shopId));
   const submissionId = await submitContent(member, { type: 'listing', listing: createListing() });
-  const { request } = await member.api.request(cardRequestRoutes.createRequest, {
-    body: { id: randomUUID(), name: 'Minta Név', postalAddress: '1051 Budapest, Minta utca 1.' },
-  });
+  const cardRequestId = await requestCard(member);
   const copyRow = (tableName: string, id: string, rowCount: number, overrides = {}) =>
     copyRows(database, tableName, `id = '${id}'`, scale * rowCount, { ...NEW_ID, ...overrides });
 
@@ -77,7 +74,7 @@ export async function populateDatabase(server: TestServer<Clock>, scale: number)
   await copyRow('submissions', submissionId, ROW_COUNTS.pendingSubmissions, {
     author_id: MEMBER_ID,
   });
-  await copyRow('card_requests', request.id, ROW_COUNTS.cardRequests, { user_id: MEMBER_ID });
+  await copyRow('card_requests', cardRequestId, ROW_COUNTS.cardRequests, { user_id: MEMBER_ID });
   await copyRows(
     database,
     'audit_entries',

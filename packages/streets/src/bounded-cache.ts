@@ -1,14 +1,14 @@
-interface BoundedCache<Key, Value> {
-  getOrCreate(key: Key, createValue: () => Value): Value;
+interface BoundedCache<TKey, TValue> {
+  getOrCreate(key: TKey, createValue: () => TValue): TValue;
 }
 
 /**
  * Keeps at least the `capacity` most recently used entries, and at most twice as many. Dropping a
  * whole generation at once makes a hit a single map lookup.
  */
-export function createBoundedCache<Key, Value>(capacity: number): BoundedCache<Key, Value> {
-  let currentGeneration = new Map<Key, Value>();
-  let previousGeneration = new Map<Key, Value>();
+export function createBoundedCache<TKey, TValue>(capacity: number): BoundedCache<TKey, TValue> {
+  let currentGeneration = new Map<TKey, TValue>();
+  let previousGeneration = new Map<TKey, TValue>();
 
   return {
     getOrCreate(key, createValue) {

@@ -2,6 +2,5 @@ export * from './byte-source';
 export * from './engine/alert-engine';
 export { areAlertsPaused, FIX_TIMEOUT_MS } from './engine/alert-rules';
 export type * from './engine/drive-state';
-export { StreetFileError } from './format/street-file-error';
 export { openStreetNetwork, type StreetNetwork } from './network/street-network';
 export type * from './street-lookup';

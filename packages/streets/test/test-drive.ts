@@ -5,7 +5,7 @@ import { KMH_PER_MPS } from '../src/engine/alert-rules';
 import { getBearingDegrees, getDisplacement, getLengthMeters } from '../src/geometry';
 import { convertPath, convertToCoordinates, type Path, type Point } from './test-network';
 
-export const TEST_START_TIME_MS = Date.parse('2027-01-01T08:00:00Z');
+const TEST_START_TIME_MS = Date.parse('2027-01-01T08:00:00Z');
 const NOISE_CORRELATION = 0.95;
 /** Gives a fix that falls exactly on a corner to the next leg. */
 const ROUNDING_MARGIN_METERS = 1e-6;

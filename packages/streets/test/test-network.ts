@@ -30,7 +30,7 @@ export function createTestRoad(path: Path, attributes: Partial<Road> = {}): Road
 export function encodeTestRoads(roads: Road[], settlementLookup?: SettlementLookup): Uint8Array {
   const encoder = createStreetFileEncoder();
   for (const road of roads) encoder.addRoad(road);
-  return encoder.encode(settlementLookup);
+  return encoder.encodeFile(settlementLookup);
 }
 
 export function createTestNetwork(

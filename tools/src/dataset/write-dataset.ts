@@ -72,7 +72,7 @@ export async function writeDataset(
   if (roadCount === 0) throw new Error(`${source.filePath} contains no drivable roads.`);
 
   reportProgress(`Encoding ${roadCount} roads`);
-  const streetFile = encoder.encode(regionCollector.createSettlementLookup());
+  const streetFile = encoder.encodeFile(regionCollector.createSettlementLookup());
   const network = openStreetNetwork(createBufferSource(streetFile));
   const speedCameras = cameraCollector.listCameras(network);
   reportProgress(`Locating ${places.length} places`);

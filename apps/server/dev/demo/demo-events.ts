@@ -1,4 +1,10 @@
-import { DAY_MS, formatTimestamp, fromLocalTimeMs, HOUR_MS, toLocalTimeMs } from '@guide/core/time';
+import {
+  formatTimestamp,
+  fromLocalTimeMs,
+  getDayStartMs,
+  HOUR_MS,
+  toLocalTimeMs,
+} from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { createPlace, updatePlace } from '../../src/modules/places';
 import { places } from '../../src/modules/places/tables';
@@ -62,7 +68,7 @@ const DEMO_EVENTS = [
 
 /** Dates the events from today at every start. */
 export function seedDemoEvents({ database, clock }: ServerContext): Promise<void> {
-  const localMidnightMs = Math.floor(toLocalTimeMs(clock.getTimeMs()) / DAY_MS) * DAY_MS;
+  const localMidnightMs = getDayStartMs(toLocalTimeMs(clock.getTimeMs()));
   const formatHour = (hour: number) =>
     formatTimestamp(fromLocalTimeMs(localMidnightMs + hour * HOUR_MS));
 

@@ -1,17 +1,15 @@
-import { getDatasetDirectory } from '@guide/tools/test';
 import { expect, it, onTestFinished } from 'vitest';
 import { readFeedSnapshot } from '../../src/feeds';
-import { loadDataset } from '../../src/modules/imports';
 import { parkingZoneFeed } from '../../src/modules/parking';
 import { placeFeed } from '../../src/modules/places';
-import { startTestServer } from '../../test';
+import { loadSampleDataset, startTestServer } from '../../test';
 import { seedDemoParking } from './demo-parking';
 
 it('seeds over 500 sample car parks and one zone Z1, idempotently', async () => {
   const server = await startTestServer();
   onTestFinished(() => server.close());
-  const { database, clock, context } = server;
-  await loadDataset(database, await getDatasetDirectory('sample'), { clock, allowSample: true });
+  const { database, context } = server;
+  await loadSampleDataset(server);
 
   await seedDemoParking(context);
   const snapshot = await readFeedSnapshot(database, placeFeed);

@@ -77,6 +77,6 @@ export function seedDemoParking({ database, clock }: ServerContext): Promise<voi
       await planImport(transaction, placeTarget, carParks, DEMO_SOURCE),
       await planImport(transaction, parkingZoneTarget, [zone], DEMO_SOURCE),
     ];
-    for (const plan of plans) await plan.apply(formatTimestamp(clock.getTimeMs()));
+    for (const plan of plans) await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
   });
 }

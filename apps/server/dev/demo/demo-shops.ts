@@ -1,4 +1,4 @@
-import { DAY_MS, formatTimestamp } from '@guide/core/time';
+import { DAY_MS, formatLocalDate } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { saveCardProgram } from '../../src/modules/club/card-programs';
 import { cardPrograms } from '../../src/modules/club/tables';
@@ -166,7 +166,7 @@ export function seedDemoShops(
         );
       }
 
-      const validTo = formatTimestamp(clock.getTimeMs() + (index + 1) * 7 * DAY_MS).slice(0, 10);
+      const validTo = formatLocalDate(clock.getTimeMs() + (index + 1) * 7 * DAY_MS);
       for (const offer of offers) {
         await transaction
           .insert(promotions)

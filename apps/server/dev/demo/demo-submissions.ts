@@ -1,6 +1,6 @@
 import type { SubmissionContent } from '@guide/core/moderation';
 import { extractListing } from '@guide/core/places';
-import { DAY_MS, formatTimestamp, HOUR_MS } from '@guide/core/time';
+import { DAY_MS, formatLocalDate, formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { ProblemError } from '../../src/http';
 import { cardRequests } from '../../src/modules/club/tables';
@@ -103,7 +103,7 @@ async function createOwnerContents(
         description: 'Minden kötött kiegészítőre.',
         category: 'fashion',
         discountPercent: 25,
-        validTo: formatTimestamp(clock.getTimeMs() + 30 * DAY_MS).slice(0, 10),
+        validTo: formatLocalDate(clock.getTimeMs() + 30 * DAY_MS),
       },
     },
   ];

@@ -28,10 +28,10 @@ function isConnectError(error: Error): boolean {
   return 'syscall' in error && (error.syscall === 'connect' || error.syscall === 'getaddrinfo');
 }
 
-/** Returns PostgreSQL's five-character error code, if `error` came from the server. */
-export function getSqlState(error: unknown): string | undefined {
+/** Returns the error that PostgreSQL reported, if that is the cause of `error`. */
+export function findPostgresError(error: unknown): pg.DatabaseError | undefined {
   const cause = unwrapError(error);
-  return cause instanceof pg.DatabaseError ? cause.code : undefined;
+  return cause instanceof pg.DatabaseError ? cause : undefined;
 }
 
 /** Whether the same statement may succeed later. */
@@ -52,6 +52,6 @@ export function getDatabaseRemedy(error: unknown): string | undefined {
   }
   const remedy = cause.message.startsWith('SASL:')
     ? CREDENTIALS_REMEDY
-    : REMEDIES_BY_SQL_STATE[getSqlState(cause) ?? ''];
+    : REMEDIES_BY_SQL_STATE[findPostgresError(cause)?.code ?? ''];
   return remedy && `PostgreSQL: ${cause.message}.\n${remedy}`;
 }

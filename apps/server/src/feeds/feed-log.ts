@@ -1,6 +1,6 @@
 import type { FeedCursor, FeedQuery } from '@guide/core/feeds';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../database';
+import { getSingleRow, type SqlExecutor, type Transaction } from '../database';
 import { feedEntries, feedHeads, feedResets } from './tables';
 
 export interface FeedHead extends FeedCursor {
@@ -28,8 +28,7 @@ export async function readFeedHead(executor: SqlExecutor, feedKey: string): Prom
       coalesce(max(revision), 0)::float8 AS revision,
       coalesce(max(pruned_revision), 0)::float8 AS "prunedRevision"
     FROM ${feedHeads} WHERE feed_key = ${feedKey}`);
-  // An aggregate without GROUP BY returns exactly one row.
-  return rows[0]!;
+  return getSingleRow(rows);
 }
 
 /** Selects the entries after `sinceRevision`, in revision order. */
@@ -51,7 +50,7 @@ export async function lockFeedHead(
   feedKey: string,
   userId?: string,
 ): Promise<number> {
-  const [head] = await transaction
+  const rows = await transaction
     .insert(feedHeads)
     .values({ feedKey, userId })
     .onConflictDoUpdate({
@@ -59,7 +58,7 @@ export async function lockFeedHead(
       set: { revision: sql`${feedHeads.revision}` },
     })
     .returning({ revision: feedHeads.revision });
-  return head!.revision;
+  return getSingleRow(rows).revision;
 }
 
 /** `headRevision` is the result of `lockFeedHead`. Record ids must be distinct. */

@@ -8,7 +8,7 @@ import {
   selectFeedEntries,
 } from './feed-log';
 
-const PAGE_SIZE = 200;
+const FEED_PAGE_SIZE = 200;
 
 /** One member's private change feed. It stores ids only, so its records can stay encrypted. */
 export interface UserFeed {
@@ -43,7 +43,7 @@ export function readUserFeedPage<TRecord extends { id: string }>(
     const isReset = isResetRequired(query, head);
     const sinceRevision = isReset ? 0 : query.sinceRevision;
     const entries = await selectFeedEntries(transaction, getFeedKey(feed), sinceRevision).limit(
-      PAGE_SIZE,
+      FEED_PAGE_SIZE,
     );
     const ids = entries.map((entry) => entry.recordId);
     const upserts = ids.length === 0 ? [] : await loadRecords(transaction, ids);

@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { Problem } from '@guide/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { getSqlState, isTransientDatabaseError } from '../database/database-errors';
+import { findPostgresError, isTransientDatabaseError } from '../database/database-errors';
 
 export const PROBLEM_MEDIA_TYPE = 'application/problem+json';
 
@@ -48,7 +48,7 @@ function convertToProblemError(error: FastifyError | ProblemError): ProblemError
     const code = error.statusCode === 413 ? 'body-too-large' : 'invalid-request';
     return new ProblemError(error.statusCode, code, error.message);
   }
-  if (getSqlState(error)?.startsWith(DATA_EXCEPTION_CLASS)) {
+  if (findPostgresError(error)?.code?.startsWith(DATA_EXCEPTION_CLASS)) {
     return new ProblemError(400, 'invalid-request', 'A value is outside the supported range');
   }
   if (isTransientDatabaseError(error)) {

@@ -1,6 +1,7 @@
 import { formatTimestamp, SECOND_MS } from '@guide/core/time';
 import { eq, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
+import { getSingleRow } from '../database';
 import { ProblemError } from '../http/problems';
 import { defineCronJob } from '../jobs';
 import { createKeyedHash } from '../keyed-hash';
@@ -41,7 +42,7 @@ export async function countRequest(
   const nowMs = clock.getTimeMs();
   const { keyHash, requestCount, endsAt } = rateLimitWindows;
   const hasEnded = lte(endsAt, formatTimestamp(nowMs));
-  const [window] = await database
+  const rows = await database
     .insert(rateLimitWindows)
     .values({
       keyHash: hashKey(key, settings),
@@ -56,7 +57,7 @@ export async function countRequest(
       },
     })
     .returning();
-  if (!window) throw new Error('The upsert into rate_limit_windows returned no row');
+  const window = getSingleRow(rows);
   return { requestCount: window.requestCount, remainingMs: Date.parse(window.endsAt) - nowMs };
 }
 
@@ -70,7 +71,7 @@ export async function consumeRateLimit(
   if (requestCount > maxCount) throw createRateLimitError(remainingMs);
 }
 
-/** Takes back the count of a request that failed through no fault of its sender. */
+/** Decrements the count of `key` after a request failed on the server side. */
 export async function refundRequest(
   key: string,
   { database, settings }: ServerContext,

@@ -9,7 +9,7 @@ import {
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
-export interface AccessTokenProvider {
+interface AccessTokenProvider {
   /** Resolves to `null` for a guest. */
   getAccessToken(): Promise<string | null>;
   /** Replaces a token that the server rejected. Resolves to `null` when the session has ended. */

@@ -6,7 +6,6 @@ export const cardProgramContentSchema = z.object({
   color: z.string().regex(/^#[0-9a-fA-F]{6}$/),
   logoPhotoId: z.uuid().optional(),
 });
-export type CardProgramContent = z.infer<typeof cardProgramContentSchema>;
 
 /** A kind of discount card that listings can accept. */
 export const cardProgramSchema = cardProgramContentSchema.extend({ id: z.string() });

@@ -8,7 +8,6 @@ export const cardRequestContentSchema = z.object({
   name: z.string().trim().min(1).max(100),
   postalAddress: z.string().trim().min(8).max(300),
 });
-export type CardRequestContent = z.infer<typeof cardRequestContentSchema>;
 
 export const cardRequestSchema = cardRequestContentSchema.extend({
   id: z.string(),

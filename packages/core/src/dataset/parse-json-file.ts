@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { getErrorMessage } from '../text';
 
 const MAX_REPORTED_ISSUE_COUNT = 3;
 
@@ -19,7 +20,7 @@ export function parseJsonFile<TContent>(
   try {
     content = JSON.parse(text);
   } catch (cause) {
-    throw new Error(`${filePath} is not valid JSON: ${(cause as Error).message}`, { cause });
+    throw new Error(`${filePath} is not valid JSON: ${getErrorMessage(cause)}`, { cause });
   }
   const result = schema.safeParse(content);
   if (!result.success)

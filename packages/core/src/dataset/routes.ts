@@ -12,7 +12,6 @@ const datasetDescriptionSchema = datasetManifestSchema.pick({
   attribution: true,
   bounds: true,
 });
-export type DatasetDescription = z.infer<typeof datasetDescriptionSchema>;
 
 const settlementSchema = z.object({
   name: z.string(),

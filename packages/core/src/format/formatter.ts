@@ -1,5 +1,5 @@
 import type { Language } from '../text';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalTimeMs } from '../time';
+import { DAY_MS, formatUtcTime, HOUR_MS, MINUTE_MS, toLocalTimeMs } from '../time';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -72,8 +72,7 @@ function createFormatter(language: Language): Formatter {
   }
 
   const formatDate = createDateFormat({ year: 'numeric', month: 'short', day: 'numeric' });
-  const formatTime = (timestampMs: number) =>
-    new Date(toLocalTimeMs(timestampMs)).toISOString().slice(11, 16);
+  const formatTime = (timestampMs: number) => formatUtcTime(toLocalTimeMs(timestampMs));
 
   return {
     formatNumber,

@@ -1,12 +1,12 @@
 import { isPublicHoliday } from '../calendar';
-import { DAY_MS, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '../time';
+import { DAY_MS, formatUtcDate, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '../time';
 import { createHoursEvaluator, type OpenInterval } from './hours-evaluator';
 import { translateHungarianHours } from './hungarian-hours';
 
 const STATUS_HORIZON_MS = 7 * DAY_MS;
 const COVERS_HOLIDAYS_PATTERN = /\bPH\b|24\/7|^(Mo-Su +)?00:00-24:00/i;
 
-export interface OpeningStatus {
+interface OpeningStatus {
   state: 'open' | 'closed' | 'unknown';
   /** When an open place closes or a closed place opens, if that is certain and within a week. */
   changeMs: number | null;
@@ -49,10 +49,10 @@ export function parseOpeningHours(text: string): OpeningHours | null {
   const evaluator = createHoursEvaluator(syntaxText);
   if (!evaluator) return null;
 
-  // Most places close on public holidays, so hours that do not mention them prove nothing there.
+  // Most places close on public holidays, so hours that do not mention them are uncertain then.
   const coversHolidays = COVERS_HOLIDAYS_PATTERN.test(syntaxText);
   const isUnstatedHoliday = (localTimeMs: number) =>
-    !coversHolidays && isPublicHoliday(new Date(localTimeMs).toISOString().slice(0, 10));
+    !coversHolidays && isPublicHoliday(formatUtcDate(localTimeMs));
 
   const getIntervals: OpeningHours['getIntervals'] = (startLocalMs, endLocalMs) =>
     evaluator.getIntervals(startLocalMs, endLocalMs)?.map((interval) => ({

@@ -1,5 +1,13 @@
 import { isPublicHoliday } from '../calendar';
-import { DAY_MS, fromLocalTimeMs, HOUR_MS, toLocalTimeMs } from '../time';
+import {
+  DAY_MS,
+  formatUtcDate,
+  formatUtcTime,
+  fromLocalTimeMs,
+  getDayStartMs,
+  HOUR_MS,
+  toLocalTimeMs,
+} from '../time';
 import type { OpenInterval } from './hours-evaluator';
 import type { OpeningHours } from './opening-hours';
 
@@ -21,10 +29,6 @@ export interface DaySchedule {
   periods: OpeningPeriod[];
 }
 
-function getDayStartMs(localTimeMs: number): number {
-  return Math.floor(localTimeMs / DAY_MS) * DAY_MS;
-}
-
 function splitAtMidnights(interval: OpenInterval): OpenInterval[] {
   const { startMs, endMs } = interval;
   const midnightMs = getDayStartMs(startMs) + DAY_MS;
@@ -37,10 +41,9 @@ function splitAtMidnights(interval: OpenInterval): OpenInterval[] {
 }
 
 function createPeriod({ startMs, endMs, ...details }: OpenInterval): OpeningPeriod {
-  const formatTime = (localTimeMs: number) => new Date(localTimeMs).toISOString().slice(11, 16);
   return {
-    startTime: formatTime(startMs),
-    endTime: endMs % DAY_MS === 0 ? '24:00' : formatTime(endMs),
+    startTime: formatUtcTime(startMs),
+    endTime: endMs % DAY_MS === 0 ? '24:00' : formatUtcTime(endMs),
     ...details,
   };
 }
@@ -57,7 +60,7 @@ export function getWeeklySchedule(hours: OpeningHours, timestampMs: number): Day
     const dayMs = todayMs + dayIndex * DAY_MS;
     return {
       dayStartMs: fromLocalTimeMs(dayMs),
-      isPublicHoliday: isPublicHoliday(new Date(dayMs).toISOString().slice(0, 10)),
+      isPublicHoliday: isPublicHoliday(formatUtcDate(dayMs)),
       periods: intervals
         .filter(({ startMs }) => getDayStartMs(startMs) === dayMs)
         .map(createPeriod),

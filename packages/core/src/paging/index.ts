@@ -8,4 +8,3 @@ export const pageQuerySchema = z.object({
   search: z.string().trim().max(100).optional(),
   offset: z.coerce.number<number>().int().min(0).max(1_000_000).optional(),
 });
-export type PageQuery = z.infer<typeof pageQuerySchema>;

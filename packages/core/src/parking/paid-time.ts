@@ -2,8 +2,9 @@ import { getDayType, isUnverifiedSaturday, type SwappedDay } from '../calendar';
 import {
   DAY_MS,
   formatLocalDate,
-  formatTimestamp,
+  formatUtcDate,
   fromLocalTimeMs,
+  getDayStartMs,
   HOUR_MS,
   MINUTE_MS,
   toLocalTimeMs,
@@ -34,11 +35,11 @@ export function* iteratePaidIntervals(
   swappedDays: readonly SwappedDay[],
 ): Generator<TimeInterval, undefined> {
   const periods = [...paidPeriods].sort((first, second) => first.startMinute - second.startMinute);
-  const firstDayMs = Math.floor(toLocalTimeMs(range.startMs) / DAY_MS) * DAY_MS;
+  const firstDayMs = getDayStartMs(toLocalTimeMs(range.startMs));
   let interval: TimeInterval | undefined;
 
   for (let dayMs = firstDayMs; dayMs < toLocalTimeMs(range.endMs); dayMs += DAY_MS) {
-    const dayType = getDayType(formatTimestamp(dayMs).slice(0, 10), swappedDays);
+    const dayType = getDayType(formatUtcDate(dayMs), swappedDays);
     const getTimeMs = (minuteOfDay: number) => fromLocalTimeMs(dayMs + minuteOfDay * MINUTE_MS);
     for (const period of periods.filter((period) => period.dayType === dayType)) {
       const startMs = Math.max(range.startMs, getTimeMs(period.startMinute));
@@ -69,7 +70,7 @@ export function findPaidInterval(
   return interval.endMs === range.endMs ? { ...interval, endMs: Infinity } : interval;
 }
 
-/** A session that starts outside the paid hours buys time from the start of the next ones. */
+/** A session that starts outside the paid hours is billed from the start of the next ones. */
 function findBilledInterval(
   tariff: Tariff,
   startMs: number,

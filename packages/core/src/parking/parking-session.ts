@@ -6,7 +6,7 @@ import { plateSchema } from './plate';
 
 export const MAX_CAR_NOTE_LENGTH = 200;
 
-export const PARKING_STATES = ['sending', 'active', 'stopping', 'ended', 'failed'] as const;
+const PARKING_STATES = ['sending', 'active', 'stopping', 'ended', 'failed'] as const;
 
 /** The part of a session that the history shows and that a member's phone uploads. */
 export const parkingRecordSchema = z.object({

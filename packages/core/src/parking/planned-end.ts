@@ -1,4 +1,4 @@
-import { DAY_MS, fromLocalTimeMs, HOUR_MS, MINUTE_MS, toLocalTimeMs } from '../time';
+import { DAY_MS, fromLocalTimeMs, getDayStartMs, HOUR_MS, MINUTE_MS, toLocalTimeMs } from '../time';
 
 /** A numeric keypad has no colon, so the separator is optional. */
 const CLOCK_TIME_PATTERN = /^([01]?\d|2[0-3])[:.,\s]?([0-5]\d)$/;
@@ -7,7 +7,7 @@ const CLOCK_TIME_PATTERN = /^([01]?\d|2[0-3])[:.,\s]?([0-5]\d)$/;
 export function parseEndTimeMs(text: string, timeMs: number): number | null {
   const match = CLOCK_TIME_PATTERN.exec(text.trim());
   if (!match) return null;
-  const dayMs = Math.floor(toLocalTimeMs(timeMs) / DAY_MS) * DAY_MS;
+  const dayMs = getDayStartMs(toLocalTimeMs(timeMs));
   const localTimeMs = dayMs + Number(match[1]) * HOUR_MS + Number(match[2]) * MINUTE_MS;
   const endMs = fromLocalTimeMs(localTimeMs);
   return endMs > timeMs ? endMs : fromLocalTimeMs(localTimeMs + DAY_MS);

@@ -101,7 +101,9 @@ export function planReminders(
   const endReminders = [
     createReminder('endWarning', endMs, -END_WARNING_LEAD_MINUTES),
     createReminder('end', endMs, 0),
-    ...OVERDUE_DELAYS_MINUTES.map((delay, index) => createReminder('overdue', endMs, delay, index)),
+    ...OVERDUE_DELAYS_MINUTES.map((delayMinutes, index) =>
+      createReminder('overdue', endMs, delayMinutes, index),
+    ),
   ];
   const zoneTriggerTimes = zoneReminders.map(({ triggerTimeMs }) => triggerTimeMs);
   return [

@@ -3,7 +3,7 @@ import { estimateCost } from './cost';
 import { findOperatorEnd, type OperatorEnd } from './paid-time';
 import type { ParkingSession } from './parking-session';
 
-/** What the session rules know of the outside. They read no clock themselves. */
+/** The external inputs of the session rules, which read no clock themselves. */
 export interface SessionContext {
   timeMs: number;
   swappedDays: readonly SwappedDay[];

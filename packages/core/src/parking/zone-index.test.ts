@@ -28,7 +28,9 @@ describe('createZoneIndex', () => {
   });
 
   it('excludes a hole', () => {
-    const rings = [500, 100].flatMap((size) => createSquare(ZONE_CENTER, size).coordinates[0]!);
+    const rings = [500, 100].flatMap(
+      (halfSideMeters) => createSquare(ZONE_CENTER, halfSideMeters).coordinates[0]!,
+    );
     const zone = createTestZone({ polygon: { type: 'MultiPolygon', coordinates: [rings] } });
     expect(createZoneIndex([zone]).detectZone(ZONE_CENTER, 5).zone).toBeNull();
   });

@@ -15,7 +15,7 @@ export const PLACE_CATEGORIES = [
 export const placeCategorySchema = z.enum(PLACE_CATEGORIES);
 export type PlaceCategory = z.infer<typeof placeCategorySchema>;
 
-export const carParkSchema = z.object({
+const carParkSchema = z.object({
   /** Forints. 0 is free; absent is unknown. */
   tariffPerHour: z.number().min(0).optional(),
   tariffNote: z.string().optional(),

@@ -6,7 +6,7 @@ import { roadEventIdSchema, roadEventTypeSchema } from './road-event';
 export const MAX_REPORTS_PER_HOUR = 10;
 export const MAX_ROAD_EVENT_NOTE_LENGTH = 280;
 /** How far in the past or the future a reported event may start. */
-export const MAX_START_OFFSET_MS = 366 * DAY_MS;
+const MAX_START_OFFSET_MS = 366 * DAY_MS;
 const MAX_CLOSURE_DURATION_MS = 5 * 366 * DAY_MS;
 /** The id becomes a path segment, where `changes` names the feed. */
 const REPORT_ID_PATTERN = /^(?!changes$)[\w-]+$/;
@@ -15,7 +15,7 @@ const REPORT_ID_PATTERN = /^(?!changes$)[\w-]+$/;
 export const COMMON_SPEED_LIMITS_KMH = [20, 30, 40, 50, 60, 70, 80, 90, 100, 110, 130];
 
 /** km/h. */
-export const speedLimitSchema = z.int().min(5).max(130);
+const speedLimitSchema = z.int().min(5).max(130);
 
 /** The members of a report, for forms to `pick` from. `roadEventReportSchema` relates them. */
 export const roadEventReportFieldsSchema = z.object({

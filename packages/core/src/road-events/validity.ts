@@ -45,7 +45,7 @@ export function getRoadEventPhase(
 }
 
 /** Returns the start or the latest confirmation, whichever is later. */
-export function getLastSeenTimeMs({
+function getLastSeenTimeMs({
   validFrom,
   lastConfirmedAt,
 }: Pick<ExpiryInput, 'validFrom' | 'lastConfirmedAt'>): number {

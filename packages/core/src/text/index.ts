@@ -1,3 +1,4 @@
+export * from './error-message';
 export * from './language';
 export * from './reason';
 export * from './search-key';

@@ -3,9 +3,9 @@ export type ColorScheme = 'light' | 'dark';
 const LIGHT_COLORS = {
   background: '#FFFFFF',
   surface: '#F1F5F1',
-  /** The ground of a control over a map. In the dark theme it is lighter than the map. */
+  /** The background of a control over a map. In the dark theme it is lighter than the map. */
   floating: '#FFFFFF',
-  /** The ground of a pressed control. */
+  /** The background of a pressed control. */
   pressed: '#DCE4DE',
   border: '#D3DCD5',
   /** The outline of an input, which needs a contrast of 3. */

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from './durations';
-import { formatTimestamp, HUNGARY_TIME_ZONE } from './timestamps';
+import { formatUtcDate, HUNGARY_TIME_ZONE } from './timestamps';
 
 const MAX_CACHED_OFFSET_COUNT = 10_000;
 
@@ -34,9 +34,14 @@ export function toLocalTimeMs(timestampMs: number): number {
   return timestampMs + getUtcOffsetMs(timestampMs);
 }
 
+/** Returns the midnight before `localTimeMs`, also in local time. */
+export function getDayStartMs(localTimeMs: number): number {
+  return Math.floor(localTimeMs / DAY_MS) * DAY_MS;
+}
+
 /** Returns the date in Hungary as YYYY-MM-DD. */
 export function formatLocalDate(timestampMs: number): string {
-  return formatTimestamp(toLocalTimeMs(timestampMs)).slice(0, 10);
+  return formatUtcDate(toLocalTimeMs(timestampMs));
 }
 
 /**

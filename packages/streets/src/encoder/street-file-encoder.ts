@@ -15,7 +15,7 @@ export interface StreetFileEncoder {
   /** Ignores a road of zero length. Throws a `RangeError` for invalid coordinates. */
   addRoad(road: Road): void;
   /** Returns the street file. The same roads in the same order give the same bytes. */
-  encode(settlementLookup?: SettlementLookup): Uint8Array;
+  encodeFile(settlementLookup?: SettlementLookup): Uint8Array;
 }
 
 export function createStreetFileEncoder(): StreetFileEncoder {
@@ -27,7 +27,7 @@ export function createStreetFileEncoder(): StreetFileEncoder {
       if (vertices.length >= 4) roads.push({ attributes, vertices });
     },
 
-    encode(settlementLookup) {
+    encodeFile(settlementLookup) {
       const file = createBlockFileWriter();
       const createRoadRecord = createRoadRecordFactory(file, settlementLookup);
       const junctionKeys = findJunctionKeys(roads.map((road) => road.vertices));
@@ -93,10 +93,10 @@ function addEdgeToTile(grid: TileGrid, { row, column }: TileAddress, edge: Store
 }
 
 /** Appends one block per entry, in order of index, and returns the payload of their directory. */
-function appendDirectoryBlocks<Entry>(
+function appendDirectoryBlocks<TEntry>(
   file: BlockFileWriter,
-  entries: Map<number, Entry>,
-  encodeEntry: (index: number, entry: Entry) => Uint8Array,
+  entries: Map<number, TEntry>,
+  encodeEntry: (index: number, entry: TEntry) => Uint8Array,
 ): Uint8Array {
   const sortedEntries = [...entries].sort(([first], [second]) => first - second);
   return encodeDirectory(

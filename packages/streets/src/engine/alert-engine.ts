@@ -95,8 +95,8 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   ): UpcomingEvent[] {
     const ageMs = getAgeMs(vehicle.timestampMs);
     // Just after the match is lost, the cone only keeps the announced events counting down.
-    const isRoadInDoubt = !vehicle.match && !vehicle.isOffRoad;
-    if (isRoadInDoubt || vehicle.isDirectionInDoubt) return [];
+    const isRoadUncertain = !vehicle.match && !vehicle.isOffRoad;
+    if (isRoadUncertain || vehicle.isDirectionUncertain) return [];
     const drivenSinceFixMeters = (vehicle.leadSpeedKmh / KMH_PER_MPS) * (ageMs / SECOND_MS);
 
     const alerts: UpcomingEvent[] = [];

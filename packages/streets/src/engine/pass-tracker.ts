@@ -73,7 +73,7 @@ export function createPassTracker(): PassTracker {
         const distanceMeters = getDistanceMeters(position, pass.detection.event);
         pass.minDistanceMeters = Math.min(pass.minDistanceMeters, distanceMeters);
         if (pass.isPassed) pass.departureMeters = Math.max(pass.departureMeters, distanceMeters);
-        if (isPassOver(pass, distanceMeters)) passByEventId.delete(eventId);
+        if (isPassComplete(pass, distanceMeters)) passByEventId.delete(eventId);
       }
       return passedIds;
     },
@@ -103,7 +103,7 @@ function createPass(
   };
 }
 
-function isPassOver(pass: Pass, distanceMeters: number): boolean {
+function isPassComplete(pass: Pass, distanceMeters: number): boolean {
   const endMeters = pass.minDistanceMeters + PASS_END_METERS;
   if (!pass.isPassed) return distanceMeters > endMeters;
   // Where the road loops back, the event is ahead again while the car is still leaving it.

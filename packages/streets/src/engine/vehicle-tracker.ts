@@ -39,7 +39,7 @@ export interface VehicleState {
   /** The car has left the mapped roads, as opposed to a few fixes having missed them. */
   isOffRoad: boolean;
   /** The car has not moved yet, or the match has turned as drift at a standstill would turn it. */
-  isDirectionInDoubt: boolean;
+  isDirectionUncertain: boolean;
   isInBuiltUpArea: boolean;
   isStreetDataUnavailable: boolean;
 }
@@ -68,12 +68,12 @@ export function createVehicleTracker(
     const isLookupLate = (clock?.getTimeMs() ?? 0) - lookupStartMs > LOOKUP_TIMEOUT_MS;
     const isStreetDataUnavailable = lookupResult === undefined;
     const match = lookupResult ?? null;
-    const isTurnInDoubt = match !== null && isUnconfirmedTurn(observation, match);
+    const isTurnUncertain = match !== null && isUnconfirmedTurn(observation, match);
 
     const { speedKmh, leadSpeedKmh } = resolveSpeeds(observation, match);
     const isSlow = (speedKmh ?? 0) < BUILT_UP_MAX_SPEED_KMH;
     slowSinceMs = isSlow ? (slowSinceMs ?? timestampMs) : undefined;
-    if (observation.headingDegrees !== null && !isTurnInDoubt) {
+    if (observation.headingDegrees !== null && !isTurnUncertain) {
       headingDegrees = match?.bearingDegrees ?? observation.headingDegrees;
     }
     unmatchedSinceMs = match ? undefined : (unmatchedSinceMs ?? timestampMs);
@@ -95,7 +95,7 @@ export function createVehicleTracker(
       match,
       lastEdge,
       isOffRoad: isStreetDataUnavailable || unmatchedDurationMs >= OFF_ROAD_DELAY_MS,
-      isDirectionInDoubt: isTurnInDoubt || headingDegrees === null,
+      isDirectionUncertain: isTurnUncertain || headingDegrees === null,
       isInBuiltUpArea,
       isStreetDataUnavailable,
     };

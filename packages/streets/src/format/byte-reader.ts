@@ -26,8 +26,8 @@ export class ByteReader {
   }
 
   /** Reads a count, then that many items. */
-  readList<Item>(readItem: () => Item): Item[] {
-    const items: Item[] = [];
+  readList<TItem>(readItem: () => TItem): TItem[] {
+    const items: TItem[] = [];
     for (let remainingCount = this.readUnsigned(); remainingCount > 0; remainingCount--) {
       items.push(readItem());
     }

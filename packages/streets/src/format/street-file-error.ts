@@ -1,10 +1,10 @@
 /** The street file is damaged, unreadable or of another format version. */
 export class StreetFileError extends Error {
-  override name = 'StreetFileError';
+  override readonly name = 'StreetFileError';
 }
 
 /** Returns `undefined` when `readValue` fails on the street file. Other errors propagate. */
-export function catchStreetFileError<Value>(readValue: () => Value): Value | undefined {
+export function catchStreetFileError<TValue>(readValue: () => TValue): TValue | undefined {
   try {
     return readValue();
   } catch (error) {

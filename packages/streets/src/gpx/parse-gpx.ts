@@ -1,4 +1,5 @@
 import { coordinatesSchema, type LocationFix } from '@guide/core/geo';
+import { getErrorMessage } from '@guide/core/text';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 /** The customary range error of a consumer receiver, which turns `hdop` into meters. */
@@ -20,7 +21,7 @@ const ELEMENT_NAMES = {
 type XmlElement = Record<string, unknown>;
 
 export class GpxError extends Error {
-  override name = 'GpxError';
+  override readonly name = 'GpxError';
 }
 
 /**
@@ -67,7 +68,7 @@ function parseXml(text: string): XmlElement {
   try {
     return parser.parse(text) as XmlElement;
   } catch (cause) {
-    throw new GpxError(`invalid XML: ${(cause as Error).message}`, { cause });
+    throw new GpxError(`invalid XML: ${getErrorMessage(cause)}`, { cause });
   }
 }
 

@@ -84,8 +84,8 @@ export function createMapMatcher(graph: RoadGraph): MapMatcher {
       } else {
         mismatchCount += observation.elapsedSeconds > MAX_GAP_SECONDS ? MIN_MISMATCH_COUNT : 1;
       }
-      const isGraceOver = fix.timestampMs - agreementTimeMs > MISMATCH_GRACE_MS;
-      if (isGraceOver && mismatchCount >= MIN_MISMATCH_COUNT) {
+      const isGracePeriodExpired = fix.timestampMs - agreementTimeMs > MISMATCH_GRACE_MS;
+      if (isGracePeriodExpired && mismatchCount >= MIN_MISMATCH_COUNT) {
         hypotheses = [];
         return null;
       }

@@ -1,11 +1,12 @@
 import { clamp, type Vector } from '../geometry';
 import { getNormalDensity, truncateNormal } from './normal-distribution';
 
+// The index of each component in the state vector.
 const OFFSET = 0;
 const SPEED = 1;
 const EAST_BIAS = 2;
 const NORTH_BIAS = 3;
-const SIZE = 4;
+const DIMENSION = 4;
 
 /** Beyond this many standard deviations, a bound has no measurable effect. */
 const NEGLIGIBLE_TAIL_SIGMAS = 4;
@@ -18,7 +19,7 @@ const SPEED_CHANGE_FRACTION = 0.7;
 /**
  * A Kalman filter over the car's offset along an edge, its speed, and the slowly changing part of
  * the position error (the bias, east and north). Tracking the bias keeps an error that lasts ten
- * fixes from counting as ten independent votes for a parallel road.
+ * fixes from counting as ten independent measurements of a parallel road.
  *
  * Methods update the estimate in place. Units are meters and seconds.
  */
@@ -39,9 +40,9 @@ export class MotionEstimate {
     speedVariance: number;
     biasVariance: number;
   }): MotionEstimate {
-    const covariance = Array.from({ length: SIZE * SIZE }, () => 0);
-    covariance[OFFSET * SIZE + OFFSET] = prior.offsetVariance;
-    covariance[SPEED * SIZE + SPEED] = prior.speedVariance;
+    const covariance = Array.from({ length: DIMENSION * DIMENSION }, () => 0);
+    covariance[OFFSET * DIMENSION + OFFSET] = prior.offsetVariance;
+    covariance[SPEED * DIMENSION + SPEED] = prior.speedVariance;
     const estimate = new MotionEstimate([prior.offsetMeters, prior.speedMps, 0, 0], covariance);
     estimate.addBiasVariance(prior.biasVariance);
     return estimate;
@@ -52,7 +53,7 @@ export class MotionEstimate {
   }
 
   get offsetSigmaMeters(): number {
-    return Math.sqrt(this.covariance[OFFSET * SIZE + OFFSET]!);
+    return Math.sqrt(this.covariance[OFFSET * DIMENSION + OFFSET]!);
   }
 
   get speedMps(): number {
@@ -60,7 +61,7 @@ export class MotionEstimate {
   }
 
   get speedSigmaMps(): number {
-    return Math.sqrt(this.covariance[SPEED * SIZE + SPEED]!);
+    return Math.sqrt(this.covariance[SPEED * DIMENSION + SPEED]!);
   }
 
   clone(): MotionEstimate {
@@ -78,21 +79,27 @@ export class MotionEstimate {
   }
 
   /** Advances at constant speed. `speedChangeVariance` is that of the change within the interval. */
-  predictMotion(seconds: number, speedChangeVariance: number, distanceVariance: number): void {
+  predictMotion(
+    elapsedSeconds: number,
+    speedChangeVariance: number,
+    distanceVariance: number,
+  ): void {
     const { mean, covariance } = this;
-    mean[OFFSET]! += seconds * mean[SPEED]!;
-    for (let index = 0; index < SIZE; index++) {
-      covariance[OFFSET * SIZE + index]! += seconds * covariance[SPEED * SIZE + index]!;
+    mean[OFFSET]! += elapsedSeconds * mean[SPEED]!;
+    for (let index = 0; index < DIMENSION; index++) {
+      covariance[OFFSET * DIMENSION + index]! +=
+        elapsedSeconds * covariance[SPEED * DIMENSION + index]!;
     }
-    for (let index = 0; index < SIZE; index++) {
-      covariance[index * SIZE + OFFSET]! += seconds * covariance[index * SIZE + SPEED]!;
+    for (let index = 0; index < DIMENSION; index++) {
+      covariance[index * DIMENSION + OFFSET]! +=
+        elapsedSeconds * covariance[index * DIMENSION + SPEED]!;
     }
-    const effectiveSeconds = SPEED_CHANGE_FRACTION * seconds;
-    covariance[OFFSET * SIZE + OFFSET]! +=
+    const effectiveSeconds = SPEED_CHANGE_FRACTION * elapsedSeconds;
+    covariance[OFFSET * DIMENSION + OFFSET]! +=
       speedChangeVariance * effectiveSeconds ** 2 + distanceVariance;
-    covariance[OFFSET * SIZE + SPEED]! += speedChangeVariance * effectiveSeconds;
-    covariance[SPEED * SIZE + OFFSET]! += speedChangeVariance * effectiveSeconds;
-    covariance[SPEED * SIZE + SPEED]! += speedChangeVariance;
+    covariance[OFFSET * DIMENSION + SPEED]! += speedChangeVariance * effectiveSeconds;
+    covariance[SPEED * DIMENSION + OFFSET]! += speedChangeVariance * effectiveSeconds;
+    covariance[SPEED * DIMENSION + SPEED]! += speedChangeVariance;
   }
 
   /** Advances the bias as a first-order Gauss-Markov process. */
@@ -103,8 +110,8 @@ export class MotionEstimate {
   }
 
   addBiasVariance(variance: number): void {
-    this.covariance[EAST_BIAS * SIZE + EAST_BIAS]! += variance;
-    this.covariance[NORTH_BIAS * SIZE + NORTH_BIAS]! += variance;
+    this.covariance[EAST_BIAS * DIMENSION + EAST_BIAS]! += variance;
+    this.covariance[NORTH_BIAS * DIMENSION + NORTH_BIAS]! += variance;
   }
 
   /** Returns the likelihood of the measurement. */
@@ -130,32 +137,32 @@ export class MotionEstimate {
     return this.constrainComponent(SPEED, minMps, maxMps);
   }
 
-  /** Takes the moments of a mixture in which `other` has the weight `share`, from 0 to 1. */
-  mergeEstimate(other: MotionEstimate, share: number): void {
+  /** Takes the moments of a mixture in which `other` has `weight`, from 0 to 1. */
+  mergeEstimate(other: MotionEstimate, weight: number): void {
     const { mean, covariance } = this;
     const differences = other.mean.map((value, index) => value - mean[index]!);
-    for (let row = 0; row < SIZE; row++) {
-      mean[row]! += share * differences[row]!;
-      for (let column = 0; column < SIZE; column++) {
-        const index = row * SIZE + column;
-        const spread = (1 - share) * differences[row]! * differences[column]!;
-        covariance[index]! += share * (other.covariance[index]! - covariance[index]! + spread);
+    for (let row = 0; row < DIMENSION; row++) {
+      mean[row]! += weight * differences[row]!;
+      for (let column = 0; column < DIMENSION; column++) {
+        const index = row * DIMENSION + column;
+        const spread = (1 - weight) * differences[row]! * differences[column]!;
+        covariance[index]! += weight * (other.covariance[index]! - covariance[index]! + spread);
       }
     }
   }
 
   private scaleComponent(component: number, factor: number): void {
     this.mean[component]! *= factor;
-    for (let index = 0; index < SIZE; index++) {
-      this.covariance[component * SIZE + index]! *= factor;
-      this.covariance[index * SIZE + component]! *= factor;
+    for (let index = 0; index < DIMENSION; index++) {
+      this.covariance[component * DIMENSION + index]! *= factor;
+      this.covariance[index * DIMENSION + component]! *= factor;
     }
   }
 
   /** Returns the covariance of each component with `component + offsetFactor * offset`. */
   private getCrossCovariances(component: number, offsetFactor: number): number[] {
     const { covariance } = this;
-    const row = component * SIZE;
+    const row = component * DIMENSION;
     return [
       covariance[row + OFFSET]! + offsetFactor * covariance[OFFSET]!,
       covariance[row + SPEED]! + offsetFactor * covariance[SPEED]!,
@@ -181,7 +188,7 @@ export class MotionEstimate {
 
   private constrainComponent(component: number, min: number, max: number): number {
     const mean = this.mean[component]!;
-    const variance = this.covariance[component * SIZE + component]!;
+    const variance = this.covariance[component * DIMENSION + component]!;
     const margin = NEGLIGIBLE_TAIL_SIGMAS * Math.sqrt(variance);
     if (mean - margin > min && mean + margin < max) return 1;
     const truncated = truncateNormal(mean, variance, min, max);
@@ -202,11 +209,11 @@ export class MotionEstimate {
     covarianceGain: number,
   ): void {
     const { mean, covariance } = this;
-    for (let row = 0; row < SIZE; row++) {
+    for (let row = 0; row < DIMENSION; row++) {
       mean[row]! += meanGain * crossCovariances[row]!;
       const rowGain = covarianceGain * crossCovariances[row]!;
-      for (let column = 0; column < SIZE; column++) {
-        covariance[row * SIZE + column]! -= rowGain * crossCovariances[column]!;
+      for (let column = 0; column < DIMENSION; column++) {
+        covariance[row * DIMENSION + column]! -= rowGain * crossCovariances[column]!;
       }
     }
   }

@@ -7,7 +7,7 @@ import { getNormalProbability } from './normal-distribution';
 import type { Observation } from './observation';
 
 /** The standard deviation of the change in speed over one second. */
-const ACCELERATION_SIGMA_MPS = 1.7;
+const SPEED_CHANGE_SIGMA_MPS = 1.7;
 /** The driven path is longer or shorter than the mapped line by about this fraction. */
 const PATH_LENGTH_ERROR_RATIO = 0.03;
 const MIN_DISTANCE_VARIANCE = 0.05;
@@ -48,7 +48,7 @@ export function advanceHypothesis(
   }
 
   const candidates = listReachableSegments(graph, predicted);
-  const reversed = makeUTurn(graph, predicted);
+  const reversed = createUTurnHypothesis(graph, predicted);
   if (reversed) candidates.push(...listReachableSegments(graph, reversed));
   for (const candidate of candidates) evaluateCandidate(candidate, observation);
   return candidates;
@@ -98,7 +98,7 @@ function predictEstimate(previous: MotionEstimate, observation: Observation): Mo
     MIN_DISTANCE_VARIANCE + (PATH_LENGTH_ERROR_RATIO * estimate.speedMps) ** 2;
   estimate.predictMotion(
     elapsedSeconds,
-    ACCELERATION_SIGMA_MPS ** 2 * elapsedSeconds,
+    SPEED_CHANGE_SIGMA_MPS ** 2 * elapsedSeconds,
     distanceVariance * elapsedSeconds,
   );
   estimate.predictBias(Math.exp(-elapsedSeconds / BIAS_TIME_CONSTANT_SECONDS), biasVariance);
@@ -107,7 +107,7 @@ function predictEstimate(previous: MotionEstimate, observation: Observation): Mo
   return estimate;
 }
 
-function makeUTurn(
+function createUTurnHypothesis(
   graph: RoadGraph,
   { edge, segment, estimate, weight }: Hypothesis,
 ): Hypothesis | undefined {

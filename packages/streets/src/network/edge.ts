@@ -111,8 +111,9 @@ function createSegment(start: Coordinates, end: Coordinates, offsetMeters: numbe
 /** An offset beyond either end of the edge gives that end. */
 export function getCoordinatesAt(edge: Edge, offsetMeters: number): Coordinates {
   const segment =
-    edge.segments.find((each) => offsetMeters <= each.offsetMeters + each.lengthMeters) ??
-    edge.segments.at(-1)!;
+    edge.segments.find(
+      (candidate) => offsetMeters <= candidate.offsetMeters + candidate.lengthMeters,
+    ) ?? edge.segments.at(-1)!;
   const { start, end } = segment;
   const fraction = clamp((offsetMeters - segment.offsetMeters) / segment.lengthMeters, 0, 1);
   return {

@@ -39,10 +39,13 @@ export interface Junction {
 export function createJunction(entry: Edge, outgoingEdges: Edge[]): Junction {
   const reverseEdge = outgoingEdges.find((edge) => edge.key === getReverseKey(entry));
   const exitEdges = outgoingEdges.filter((edge) => edge !== reverseEdge);
-  const entryBearing = getChordBearing(entry, entry.lengthMeters - TURN_BASELINE_METERS);
+  const entryBearingDegrees = getChordBearingDegrees(
+    entry,
+    entry.lengthMeters - TURN_BASELINE_METERS,
+  );
   const turns = exitEdges.map((edge) => ({
     edge,
-    turnDegrees: getHeadingDifferenceDegrees(entryBearing, getChordBearing(edge, 0)),
+    turnDegrees: getHeadingDifferenceDegrees(entryBearingDegrees, getChordBearingDegrees(edge, 0)),
   }));
 
   const continuation = findContinuation(entry, turns);
@@ -55,7 +58,7 @@ export function createJunction(entry: Edge, outgoingEdges: Edge[]): Junction {
   };
 }
 
-function getChordBearing(edge: Edge, startOffsetMeters: number): number {
+function getChordBearingDegrees(edge: Edge, startOffsetMeters: number): number {
   const start = getCoordinatesAt(edge, startOffsetMeters);
   const end = getCoordinatesAt(edge, startOffsetMeters + TURN_BASELINE_METERS);
   return getBearingDegrees(getDisplacement(start, end));
@@ -66,17 +69,21 @@ function findContinuation(entry: Edge, turns: Turn[]): Edge | undefined {
   if (turns.length === 1) {
     return turns.find((turn) => turn.turnDegrees <= HAIRPIN_TURN_DEGREES)?.edge;
   }
-  const [best, runnerUp] = turns
+  const [best, secondBest] = turns
     .flatMap(({ edge, turnDegrees }) => {
       const keepsRoad = isSameRoad(entry, edge);
       const maxTurnDegrees = keepsRoad ? MAX_SAME_ROAD_TURN_DEGREES : MAX_CONTINUATION_TURN_DEGREES;
       if (turnDegrees > maxTurnDegrees) return [];
       const bonusDegrees = keepsRoad ? SAME_ROAD_BONUS_DEGREES : 0;
       const rankStepCount = Math.max(0, getRank(edge) - getRank(entry));
-      return { edge, cost: turnDegrees - bonusDegrees + rankStepCount * RANK_STEP_PENALTY_DEGREES };
+      return {
+        edge,
+        costDegrees: turnDegrees - bonusDegrees + rankStepCount * RANK_STEP_PENALTY_DEGREES,
+      };
     })
-    .sort((first, second) => first.cost - second.cost);
-  const isEvenFork = best && runnerUp && runnerUp.cost - best.cost < MIN_FORK_MARGIN_DEGREES;
+    .sort((first, second) => first.costDegrees - second.costDegrees);
+  const isEvenFork =
+    best && secondBest && secondBest.costDegrees - best.costDegrees < MIN_FORK_MARGIN_DEGREES;
   return isEvenFork ? undefined : best?.edge;
 }
 

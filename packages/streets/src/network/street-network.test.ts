@@ -61,12 +61,12 @@ describe('findStreet', () => {
   );
 
   it('finds every point of a road in any part of the world', () => {
-    const drawDegrees = (max: number) =>
+    const createDegreesArbitrary = (max: number) =>
       fc.integer({ min: -max * 1000, max: max * 1000 }).map((value) => value / 1000);
     fc.assert(
       fc.property(
-        drawDegrees(70),
-        drawDegrees(179),
+        createDegreesArbitrary(70),
+        createDegreesArbitrary(179),
         fc.nat(359),
         fc.nat(3000),
         (lat, lon, heading, offsetMeters) => {

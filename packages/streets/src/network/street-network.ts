@@ -25,7 +25,10 @@ export function openStreetNetwork(source: ByteSource): StreetNetwork {
     findStreet(query, radiusMeters = DEFAULT_RADIUS_METERS) {
       const [best] = graph
         .findNearbyEdges(query, radiusMeters)
-        .sort((first, second) => getCost(first, query.heading) - getCost(second, query.heading));
+        .sort(
+          (first, second) =>
+            getCostMeters(first, query.heading) - getCostMeters(second, query.heading),
+        );
       return best ? describeStreet(best.edge) : null;
     },
   };
@@ -36,7 +39,10 @@ export function describeStreet(edge: Edge): Street {
   return { name: edge.name ?? roadNumber ?? '', roadNumber, settlement: edge.settlement };
 }
 
-function getCost({ edge, segment, distanceMeters }: EdgeProjection, heading?: number): number {
+function getCostMeters(
+  { edge, segment, distanceMeters }: EdgeProjection,
+  heading?: number,
+): number {
   const isUnnamed = edge.name === undefined && edge.roadNumber === undefined;
   const headingErrorDegrees =
     heading === undefined ? 0 : getHeadingDifferenceDegrees(heading, segment.bearingDegrees);

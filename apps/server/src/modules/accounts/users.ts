@@ -1,7 +1,7 @@
 import type { User } from '@guide/core/accounts';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../database';
+import { getSingleRow, type SqlExecutor, type Transaction } from '../../database';
 import { createNotFoundError } from '../../http';
 import { users } from './tables';
 
@@ -19,14 +19,13 @@ export async function findOrCreateUser(
   profile: Omit<typeof users.$inferInsert, 'id' | 'createdAt'>,
   clock: Clock,
 ): Promise<User> {
-  const [row] = await executor
+  const rows = await executor
     .insert(users)
     .values({ ...profile, createdAt: formatTimestamp(clock.getTimeMs()) })
     // Unlike DO NOTHING, an update that changes nothing returns the existing row.
     .onConflictDoUpdate({ target: users.email, set: { email: profile.email } })
     .returning();
-  if (!row) throw new Error('The upsert into users returned no row');
-  return convertToUser(row);
+  return convertToUser(getSingleRow(rows));
 }
 
 /**

@@ -7,8 +7,8 @@ import { encodePhoto } from '../photos';
 import { getCardFeed, readCardVersions, storeCardUpload } from './card-store';
 import { hasCardPhoto, readCardPhoto, storeCardPhoto } from './photo-store';
 
-/** Admits the import of a full wallet. */
-const PHOTO_UPLOAD_LIMIT = { maxCount: CARD_LIMITS.maxCardCount, windowMs: HOUR_MS };
+/** Allows one photo per card when a full wallet is imported. */
+const PHOTO_UPLOAD_RATE_LIMIT = { maxCount: CARD_LIMITS.maxCardCount, windowMs: HOUR_MS };
 
 export function registerCardRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
@@ -41,7 +41,7 @@ export function registerCardRoutes(router: Router, context: ServerContext): void
       const key = { userId: caller.id, cardId: params.id, photoId: params.photoId };
       await storeCardPhoto(key, jpeg, context);
     },
-    { allowsSuspendedCaller: true, rateLimit: PHOTO_UPLOAD_LIMIT },
+    { allowsSuspendedCaller: true, rateLimit: PHOTO_UPLOAD_RATE_LIMIT },
   );
 
   router.registerRoute(cardRoutes.getPhoto, async ({ caller, params, reply }) => {

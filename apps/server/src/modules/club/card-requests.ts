@@ -8,7 +8,7 @@ import { PAGE_SIZE } from '@guide/core/paging';
 import { formatTimestamp } from '@guide/core/time';
 import { and, asc, count, desc, eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit';
-import { matchSearchWords, type SqlExecutor } from '../../database';
+import { getSingleRow, matchSearchWords, type SqlExecutor } from '../../database';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
@@ -87,14 +87,14 @@ export function registerCardRequestRoutes(router: Router, context: ServerContext
   }));
 
   router.registerRoute(cardRequestRoutes.listRequests, async ({ query }) => {
-    const [matches] = await database
+    const totalRows = await database
       .select({ totalCount: count() })
       .from(cardRequests)
       .innerJoin(users, IS_REQUESTER)
       .where(matchFilter(query));
     return {
       requests: await listRequests(database, { offset: 0, ...query }),
-      totalCount: matches?.totalCount ?? 0,
+      totalCount: getSingleRow(totalRows).totalCount,
     };
   });
 

@@ -10,9 +10,9 @@ import {
   getProblemCode,
   publishListing,
   registerDevice,
+  requestCard,
   startTestServer,
   uploadPhoto,
-  type TestMember,
 } from '../../../test';
 
 const server = await startTestServer();
@@ -24,11 +24,6 @@ async function createProgram(logoPhotoId?: string): Promise<string> {
   const body = { name: 'Útitárs Klub', description: '', color: '#14603C', logoPhotoId };
   await moderator.api.request(cardProgramRoutes.saveProgram, { params: { id }, body });
   return id;
-}
-
-async function requestCard(member: TestMember, id: string = randomUUID()): Promise<string> {
-  const body = { id, name: 'Test Member', postalAddress: '1051 Budapest, Fő utca 1.' };
-  return (await member.api.request(cardRequestRoutes.createRequest, { body })).request.id;
 }
 
 function decideRequest(id: string, body: CardRequestDecision): Promise<void> {

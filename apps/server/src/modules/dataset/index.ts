@@ -1,8 +1,8 @@
 import type { ServerModule } from '../../server-module';
-import { registerRoutes } from './routes';
+import { registerDatasetRoutes } from './routes';
 
 export { findCoverage, findLoadedManifest, findNearestStreet, isCoveredByDataset } from './queries';
 export { readDataset, readDatasetManifest, readStreetFile } from './read-dataset';
 export { replaceGeography } from './replace-geography';
 
-export const datasetModule: ServerModule = { registerRoutes };
+export const datasetModule: ServerModule = { registerRoutes: registerDatasetRoutes };

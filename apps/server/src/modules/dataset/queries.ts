@@ -2,7 +2,7 @@ import type { Settlement } from '@guide/core/dataset';
 import { RADIANS_PER_DEGREE, type Coordinates, type MultiPolygon } from '@guide/core/geo';
 import { createSearchKey } from '@guide/core/text';
 import { desc, sql } from 'drizzle-orm';
-import type { SqlExecutor } from '../../database';
+import { getSingleRow, type SqlExecutor } from '../../database';
 import { baseMapFeatures, loadedDataset, settlements } from './tables';
 
 const STREET_RADIUS_METERS = 60;
@@ -59,7 +59,8 @@ export async function findNearestStreet(
     ) AS street, (
       SELECT name FROM ${settlements} WHERE ST_Intersects(boundary, ${point}) LIMIT 1
     ) AS settlement`);
-  return { street: rows[0]?.street ?? '', settlement: rows[0]?.settlement ?? undefined };
+  const { street, settlement } = getSingleRow(rows);
+  return { street: street ?? '', settlement: settlement ?? undefined };
 }
 
 /** Orders an exact match first, then prefixes, then by population. */

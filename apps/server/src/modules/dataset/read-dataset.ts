@@ -11,6 +11,7 @@ import {
   type DatasetManifest,
 } from '@guide/core/dataset';
 import { isAdvertisingAllowed } from '@guide/core/places';
+import { getErrorMessage } from '@guide/core/text';
 import { createBufferSource, openStreetNetwork } from '@guide/streets';
 import type { z } from 'zod';
 import { OperatorError } from '../../operator-error';
@@ -30,7 +31,7 @@ export function createDatasetError(problem: string): OperatorError {
 }
 
 function createReadError(filePath: string, cause: unknown): OperatorError {
-  return createDatasetError(`Cannot read ${filePath}: ${(cause as Error).message}`);
+  return createDatasetError(`Cannot read ${filePath}: ${getErrorMessage(cause)}`);
 }
 
 async function readDatasetFile<TContent>(
@@ -45,7 +46,7 @@ async function readDatasetFile<TContent>(
   try {
     return parseJsonFile(filePath, text, schema);
   } catch (error) {
-    throw createDatasetError((error as Error).message);
+    throw createDatasetError(getErrorMessage(error));
   }
 }
 

@@ -2,7 +2,7 @@ import { MAX_TILE_ZOOM, type BaseMapProperties } from '@guide/core/dataset';
 import { createSearchKey } from '@guide/core/text';
 import { sql } from 'drizzle-orm';
 import { splitIntoBatches, type Transaction } from '../../database';
-import { getSqlState } from '../../database/database-errors';
+import { findPostgresError } from '../../database/database-errors';
 import { createDatasetError, type Dataset } from './read-dataset';
 import { baseMapFeatures, loadedDataset, MIN_DETAIL_ZOOM, settlements } from './tables';
 
@@ -57,8 +57,8 @@ async function insertBaseMap(transaction: Transaction, dataset: Dataset): Promis
       await insertBaseMapBatch(transaction, batch);
     }
   } catch (error) {
-    if (!INVALID_DATA_SQL_STATE_PATTERN.test(getSqlState(error) ?? '')) throw error;
-    const { message } = (error as Error).cause as Error;
+    const { code = '', message } = findPostgresError(error) ?? {};
+    if (!INVALID_DATA_SQL_STATE_PATTERN.test(code)) throw error;
     throw createDatasetError(`${dataset.baseMapPath} has an invalid feature: ${message}`);
   }
 }

@@ -5,7 +5,7 @@ import { findLoadedManifest, searchSettlements } from './queries';
 
 const CACHE_CONTROL = 'public, max-age=300';
 
-export function registerRoutes(router: Router, { database }: ServerContext): void {
+export function registerDatasetRoutes(router: Router, { database }: ServerContext): void {
   router.registerRoute(datasetRoutes.getDescription, async ({ reply }) => {
     const manifest = await findLoadedManifest(database);
     if (!manifest) throw new ProblemError(404, 'dataset-not-loaded', 'No dataset is loaded');

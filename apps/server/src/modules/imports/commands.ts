@@ -84,7 +84,7 @@ async function runImport(
       if (plan.refusalReason && !options.force) {
         throw new OperatorError(`${plan.refusalReason} Pass --force to import it.`);
       }
-      await plan.apply(formatTimestamp(systemClock.getTimeMs()));
+      await plan.applyChanges(formatTimestamp(systemClock.getTimeMs()));
       return plan.changes;
     }),
   );

@@ -36,7 +36,7 @@ export interface ImportPlan {
   changes: ChangeCounts;
   /** Why the plan needs the operator's confirmation, or `null` if it does not. */
   refusalReason: string | null;
-  apply(timestamp: string): Promise<void>;
+  applyChanges(timestamp: string): Promise<void>;
 }
 
 /** The id does not depend on the source, so a file imported under two names adds its records once. */
@@ -123,7 +123,7 @@ export async function planImport<TRecord>(
       retiredRows.length * 100 > ownRows.length * MAX_RETIRED_PERCENT
         ? `This would retire ${retiredRows.length} of the ${ownRows.length} ${feed.name} of "${sourceName}", which is over ${MAX_RETIRED_PERCENT}%.`
         : null,
-    async apply(timestamp) {
+    async applyChanges(timestamp) {
       await upsertRows(transaction, table, createdRows, target.getInitialColumns(timestamp));
       await upsertRows(transaction, table, updatedRows, target.getUpdatedColumns?.(timestamp));
       await transaction

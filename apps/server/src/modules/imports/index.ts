@@ -1,5 +1,5 @@
 import type { ServerModule } from '../../server-module';
-import { registerRoutes } from './routes';
+import { registerImportRoutes } from './routes';
 
 export { importCommand, loadCommand } from './commands';
 export { planImport } from './import-plan';
@@ -7,4 +7,4 @@ export { parkingZoneTarget, placeTarget } from './import-targets';
 export { loadDataset } from './load-dataset';
 export { parseParkingZones } from './parsing/parse-parking-zones';
 
-export const importsModule: ServerModule = { registerRoutes };
+export const importsModule: ServerModule = { registerRoutes: registerImportRoutes };

@@ -7,17 +7,18 @@ import { getRecordId } from './import-plan';
 import { speedCameraTarget } from './import-targets';
 import { checkRecords, type ParseResult } from './parsing/parse-result';
 
-const SAME_CAMERA_METERS = 25;
-const SAME_DIRECTION_DEGREES = 45;
+const MAX_DUPLICATE_DISTANCE_METERS = 25;
+const MAX_HEADING_DIFFERENCE_DEGREES = 45;
 
 function isSameCamera(known: typeof roadEvents.$inferSelect, camera: SourceSpeedCamera): boolean {
   return (
-    Math.abs(known.lat - camera.lat) * METERS_PER_DEGREE <= SAME_CAMERA_METERS &&
-    getDistanceMeters(known, camera) <= SAME_CAMERA_METERS &&
+    Math.abs(known.lat - camera.lat) * METERS_PER_DEGREE <= MAX_DUPLICATE_DISTANCE_METERS &&
+    getDistanceMeters(known, camera) <= MAX_DUPLICATE_DISTANCE_METERS &&
     known.type === camera.type &&
     (known.heading === null ||
       (camera.heading !== undefined &&
-        getHeadingDifferenceDegrees(known.heading, camera.heading) <= SAME_DIRECTION_DEGREES))
+        getHeadingDifferenceDegrees(known.heading, camera.heading) <=
+          MAX_HEADING_DIFFERENCE_DEGREES))
   );
 }
 

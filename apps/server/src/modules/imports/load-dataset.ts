@@ -45,7 +45,7 @@ export async function loadDataset(
       if (plan.refusalReason && holdsRealData && !force) {
         throw new OperatorError(`${plan.refusalReason} Pass --force to load it.`);
       }
-      await plan.apply(formatTimestamp(clock.getTimeMs()));
+      await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
       return plan.changes;
     }
 

@@ -1,17 +1,12 @@
 import { importRoutes, type ImportRecordType } from '@guide/core/dataset';
 import { placeRoutes } from '@guide/core/places';
-import { getDatasetDirectory } from '@guide/tools/test';
 import { afterAll, expect, it } from 'vitest';
 import positions from '../../../../../data/positions.json';
-import { startTestServer } from '../../../test';
-import { loadDataset } from './load-dataset';
+import { loadSampleDataset, startTestServer } from '../../../test';
 
 const server = await startTestServer();
 afterAll(() => server.close());
-await loadDataset(server.database, await getDatasetDirectory('sample'), {
-  clock: server.clock,
-  allowSample: true,
-});
+await loadSampleDataset(server);
 const { api } = await server.createMember({ role: 'moderator' });
 
 function createUpload(

@@ -39,7 +39,7 @@ function createImportResult({
   return { changes, issueCount: issues.length, issues: issues.slice(0, MAX_RETURNED_ISSUE_COUNT) };
 }
 
-export function registerRoutes(router: Router, { database, clock }: ServerContext): void {
+export function registerImportRoutes(router: Router, { database, clock }: ServerContext): void {
   router.registerRoute(importRoutes.previewImport, async ({ body }) => {
     const parsedFile = await parseUpload(body);
     const plan = await database.transaction((transaction) =>
@@ -60,7 +60,7 @@ export function registerRoutes(router: Router, { database, clock }: ServerContex
         throw new ProblemError(422, 'invalid-import-file', NO_RECORDS_MESSAGE);
       if (plan.refusalReason && !body.force)
         throw new ProblemError(409, 'force-required', plan.refusalReason);
-      await plan.apply(formatTimestamp(clock.getTimeMs()));
+      await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
       await recordAuditEntry(
         transaction,
         {

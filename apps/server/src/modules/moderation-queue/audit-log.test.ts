@@ -17,6 +17,7 @@ import {
   publishContent,
   publishListing,
   rejectSubmission,
+  requestCard,
   startTestServer,
   submitContent,
 } from '../../../test';
@@ -54,9 +55,7 @@ async function prepareActions() {
   assert(zone);
   const zoneName = `${zone.code}, ${zone.city}`;
   const params = { id: randomUUID() };
-  await member.api.request(cardRequestRoutes.createRequest, {
-    body: { ...params, name: 'Test Member', postalAddress: '1051 Budapest, Fő utca 1.' },
-  });
+  await requestCard(member, params.id);
   const day = { params: { id: '2099-12-12' } };
   const body = { reason: 'Checked' };
   const program = { name: 'Klub', description: '', color: '#14603C' };

@@ -28,7 +28,7 @@ import {
 } from '../../../test';
 import { MAX_WITHDRAWN_SUBMISSION_COUNT } from '../moderation/submissions';
 import { submissions } from '../moderation/tables';
-import { retireEventsJob } from '../places/place-writes';
+import { retireEventsJob } from '../places/retire-events-job';
 
 const server = await startTestServer();
 afterAll(() => server.close());

@@ -1,6 +1,6 @@
 import { moderationRoutes } from '@guide/core/moderation';
 import { and, count, eq } from 'drizzle-orm';
-import { matchSearchWords } from '../../database';
+import { getSingleRow, matchSearchWords } from '../../database';
 import type { Router } from '../../http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
@@ -14,7 +14,7 @@ export function registerQueueRoutes(router: Router, { database, clock }: ServerC
       type && eq(submissions.type, type),
       matchSearchWords(search, [submissions.title, users.email]),
     );
-    const [matches] = await database
+    const totalRows = await database
       .select({ totalCount: count() })
       .from(submissions)
       .leftJoin(users, eq(users.id, submissions.authorId))
@@ -26,7 +26,7 @@ export function registerQueueRoutes(router: Router, { database, clock }: ServerC
       .groupBy(submissions.type);
     return {
       items: await listQueueItems(database, isMatch, offset),
-      totalCount: matches?.totalCount ?? 0,
+      totalCount: getSingleRow(totalRows).totalCount,
       counts: Object.fromEntries(countRows.map((row) => [row.type, row.itemCount])),
     };
   });

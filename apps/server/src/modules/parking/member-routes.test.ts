@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { notificationRoutes } from '@guide/core/notifications';
 import {
   MAX_VEHICLE_COUNT,
   parkingRoutes,
@@ -10,7 +9,7 @@ import { createTestSession } from '@guide/core/test/parking-fixtures';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
-import { startTestServer } from '../../../test';
+import { registerDevice, startTestServer } from '../../../test';
 import { MAX_STORED_SESSION_COUNT } from './session-routes';
 import { parkingSessions } from './tables';
 
@@ -29,14 +28,8 @@ async function runJobsAfter(minutes: number): Promise<void> {
 async function startMemberSession() {
   const { api, user } = await server.createMember({ language: 'hu' });
   const secondSignIn = await server.createMember({ email: user.email });
-  const [deviceId, otherDeviceId] = [randomUUID(), randomUUID()];
-  for (const [client, id] of [
-    [api, deviceId],
-    [secondSignIn.api, otherDeviceId],
-  ] as const) {
-    const body = { pushToken: `ExponentPushToken[${id}]` };
-    await client.request(notificationRoutes.registerDevice, { params: { id }, body });
-  }
+  const { id: deviceId } = await registerDevice({ api });
+  await registerDevice(secondSignIn);
   const session = createTestSession(server.clock.getTimeMs(), {
     plannedEndAt: formatTimeAfter(20),
   });
@@ -63,13 +56,13 @@ describe('sessions', () => {
 
   it('does not let another member read or change a session with the same id', async () => {
     const { api, session } = await startMemberSession();
-    const other = await server.createMember();
-    expect((await other.api.request(parkingRoutes.listSessions, { query: {} })).records).toEqual(
-      [],
-    );
+    const otherMember = await server.createMember();
+    expect(
+      (await otherMember.api.request(parkingRoutes.listSessions, { query: {} })).records,
+    ).toEqual([]);
 
     const record = { ...session, version: 9, state: 'ended' as const };
-    await other.api.request(parkingRoutes.saveSession, {
+    await otherMember.api.request(parkingRoutes.saveSession, {
       body: { deviceId: randomUUID(), record },
     });
     const { records } = await api.request(parkingRoutes.listSessions, { query: {} });

@@ -9,7 +9,7 @@ import { updateEndPush } from './end-push';
 import { parkingSessions } from './tables';
 
 export const MAX_STORED_SESSION_COUNT = 10_000;
-const PAGE_SIZE = 500;
+const SESSION_PAGE_SIZE = 500;
 const UPLOAD_RATE_LIMIT = { maxCount: 300, windowMs: HOUR_MS };
 
 export async function listRecords(
@@ -47,8 +47,14 @@ async function deleteExcessSessions(transaction: Transaction, userId: string): P
 
 export function registerSessionRoutes(router: Router, { database, clock }: ServerContext): void {
   router.registerRoute(parkingRoutes.listSessions, async ({ query: { afterId }, caller }) => {
-    const records = await listRecords(database, caller.id, { afterId, limit: PAGE_SIZE + 1 });
-    return { records: records.slice(0, PAGE_SIZE), hasMore: records.length > PAGE_SIZE };
+    const records = await listRecords(database, caller.id, {
+      afterId,
+      limit: SESSION_PAGE_SIZE + 1,
+    });
+    return {
+      records: records.slice(0, SESSION_PAGE_SIZE),
+      hasMore: records.length > SESSION_PAGE_SIZE,
+    };
   });
 
   router.registerRoute(

@@ -112,7 +112,7 @@ async function revokeClaim(
   await recordAuditEntry(transaction, entry, clock);
 }
 
-export function registerEditRoutes(router: Router, { database, clock }: ServerContext): void {
+export function registerPlaceEditRoutes(router: Router, { database, clock }: ServerContext): void {
   router.registerRoute(routes.getPlace, async ({ params }) => {
     const row = await getPlace(database, params.id);
     return { place: convertToPlace(row), version: getPlaceVersion(row) };

@@ -1,9 +1,9 @@
 import type { ServerModule } from '../../server-module';
-import { registerEditRoutes } from './edit-routes';
-import { listOwnPlaces, registerListRoutes } from './list-routes';
+import { registerPlaceEditRoutes } from './edit-routes';
+import { listOwnPlaces, registerPlaceListRoutes } from './list-routes';
 import { releaseOwnedPlaces } from './ownership';
 import { placeFeed } from './place-feed';
-import { retireEventsJob } from './place-writes';
+import { retireEventsJob } from './retire-events-job';
 
 export { applyPlaceSubmission } from './apply-submission';
 export { placeFeed } from './place-feed';
@@ -12,8 +12,8 @@ export { convertToPlace } from './tables';
 
 export const placesModule: ServerModule = {
   registerRoutes(router, context) {
-    registerListRoutes(router, context);
-    registerEditRoutes(router, context);
+    registerPlaceListRoutes(router, context);
+    registerPlaceEditRoutes(router, context);
   },
   publicFeeds: [placeFeed],
   jobs: [retireEventsJob],

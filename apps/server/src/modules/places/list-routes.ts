@@ -26,7 +26,7 @@ export async function listOwnPlaces(database: Database, userId: string): Promise
   return rows.map(convertToManagedPlace);
 }
 
-export function registerListRoutes(router: Router, { database }: ServerContext): void {
+export function registerPlaceListRoutes(router: Router, { database }: ServerContext): void {
   router.registerRoute(placeRoutes.listOwnPlaces, async ({ caller }) => ({
     places: await listOwnPlaces(database, caller.id),
   }));

@@ -48,7 +48,7 @@ export async function transferPlace(
     { id, ownerId, previousOwnerId: row?.ownerId, unclaimedTexts },
     clock,
   );
-  // The offers of a previous owner do not bind the new one.
+  // The previous owner's promotions end with the transfer.
   await deletePromotions(transaction, eq(promotions.placeId, id));
 }
 

@@ -1,8 +1,7 @@
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, arrayContains, eq, isNotNull, sql } from 'drizzle-orm';
-import { isAnyOf, type SqlExecutor, type Transaction } from '../../database';
+import { arrayContains, eq, sql } from 'drizzle-orm';
+import type { SqlExecutor, Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
-import { defineCronJob } from '../../jobs';
 import { computeVersion } from '../moderation';
 import { republishPromotions } from '../promotions';
 import { placeFeed } from './place-feed';
@@ -71,26 +70,3 @@ export async function removeAcceptedProgram(
     .returning({ id: places.id });
   await publishPlaces(transaction, rows);
 }
-
-export const retireEventsJob = defineCronJob(
-  'retire-events',
-  '*/10 * * * *',
-  ({ database, clock }) =>
-    database.transaction(async (transaction) => {
-      await lockFeed(transaction, placeFeed);
-      const eventRows = await transaction
-        .select({ id: places.id, event: places.event })
-        .from(places)
-        .where(and(eq(places.status, 'live'), isNotNull(places.event)));
-      // PostgreSQL cannot parse every UTC offset that `endAt` may have.
-      const endedIds = eventRows
-        .filter(({ event }) => event && Date.parse(event.endAt) <= clock.getTimeMs())
-        .map(({ id }) => id);
-      const rows = await transaction
-        .update(places)
-        .set({ status: 'retired' })
-        .where(isAnyOf(places.id, endedIds))
-        .returning({ id: places.id });
-      await publishPlaces(transaction, rows);
-    }),
-);

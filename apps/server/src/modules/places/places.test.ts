@@ -51,7 +51,7 @@ async function importPlaces(sourceName: string, records: Partial<SourcePlace>[])
       sourceName,
       isSample: false,
     });
-    await plan.apply(formatTimestamp(server.clock.getTimeMs()));
+    await plan.applyChanges(formatTimestamp(server.clock.getTimeMs()));
   });
   await server.refreshFeeds();
   const [match] = (await searchPlaces(sourceName)).places;

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@guide/core/paging';
 import { isAdvertisingAllowed, PLACE_CATEGORIES } from '@guide/core/places';
 import { promotionRoutes, type Promotion } from '@guide/core/promotions';
 import { and, count, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { isAnyOf, type SqlExecutor } from '../../database';
+import { getSingleRow, isAnyOf, type SqlExecutor } from '../../database';
 import type { PublicFeed } from '../../feeds';
 import { places } from '../places/tables';
 import { promotions } from './tables';
@@ -11,7 +11,7 @@ const ADVERTISING_CATEGORIES = PLACE_CATEGORIES.filter(isAdvertisingAllowed);
 
 export type LivePromotion = Promotion & { placeName: string };
 
-const IS_PLACE = eq(places.id, promotions.placeId);
+const IS_PROMOTED_PLACE = eq(places.id, promotions.placeId);
 /** A promotion is live while its place is live and may advertise. */
 const IS_LIVE = and(eq(places.status, 'live'), isAnyOf(places.category, ADVERTISING_CATEGORIES));
 
@@ -25,7 +25,7 @@ export async function listLivePromotions(
   const query = executor
     .select({ ...publicColumns, placeName: places.name })
     .from(promotions)
-    .innerJoin(places, IS_PLACE)
+    .innerJoin(places, IS_PROMOTED_PLACE)
     .where(and(IS_LIVE, condition))
     .orderBy(promotions.validTo, promotions.id);
   const rows = await (offset === undefined ? query : query.offset(offset).limit(PAGE_SIZE));
@@ -36,12 +36,12 @@ export async function countLivePromotions(
   executor: SqlExecutor,
   condition: SQL | undefined,
 ): Promise<number> {
-  const [row] = await executor
+  const rows = await executor
     .select({ totalCount: count() })
     .from(promotions)
-    .innerJoin(places, IS_PLACE)
+    .innerJoin(places, IS_PROMOTED_PLACE)
     .where(and(IS_LIVE, condition));
-  return row?.totalCount ?? 0;
+  return getSingleRow(rows).totalCount;
 }
 
 export const promotionFeed: PublicFeed<Promotion> = {

@@ -1,4 +1,4 @@
-import { formatTimestamp, toLocalTimeMs, type Clock } from '@guide/core/time';
+import { formatLocalDate, type Clock } from '@guide/core/time';
 import { lt, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
@@ -51,7 +51,7 @@ export const expirePromotionsJob = defineCronJob(
   'expire-promotions',
   '0 * * * *',
   async ({ database, clock }) => {
-    const localDate = formatTimestamp(toLocalTimeMs(clock.getTimeMs())).slice(0, 10);
+    const localDate = formatLocalDate(clock.getTimeMs());
     await database.transaction((transaction) =>
       deletePromotions(transaction, lt(promotions.validTo, localDate)),
     );

@@ -1,10 +1,9 @@
 import type { PromotionCategory } from '@guide/core/promotions';
 import { date, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { NIL as NIL_UUID } from 'uuid';
 import { isoTimestamp } from '../../database/columns';
 import { users } from '../accounts/tables';
 import { places } from '../places/tables';
-
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export const promotions = pgTable(
   'promotions',

@@ -5,7 +5,7 @@ import {
   type PreferenceChange,
 } from '@guide/core/notifications';
 import { eq } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../database';
+import { getSingleRow, type SqlExecutor, type Transaction } from '../../database';
 import { notificationPreferences } from './tables';
 
 export async function getPreferences(
@@ -31,13 +31,13 @@ export async function changePreference(
 ): Promise<void> {
   const { topic, isEnabled, deviceId, baseRevision } = change;
   // The upsert locks the row, whether or not it existed.
-  const [row] = await transaction
+  const rows = await transaction
     .insert(notificationPreferences)
     .values({ userId, ...DEFAULT_NOTIFICATION_PREFERENCES })
     .onConflictDoUpdate({ target: notificationPreferences.userId, set: { userId } })
     .returning();
-  if (!row) throw new Error('The upsert of notificationPreferences returned no row');
-  const { optOuts, ...preferences } = row;
+
+  const { optOuts, ...preferences } = getSingleRow(rows);
   const optOut = optOuts[topic];
   if (isEnabled && optOut && optOut.revision > baseRevision && optOut.deviceId !== deviceId) return;
 

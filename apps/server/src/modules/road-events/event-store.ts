@@ -55,7 +55,7 @@ export async function getEvent(executor: SqlExecutor, eventId: string): Promise<
   return event;
 }
 
-/** To the public, a removed event does not exist. */
+/** Rejects with a 404 problem for a removed event too. */
 export async function getPublicEvent(
   executor: SqlExecutor,
   eventId: string,
@@ -65,7 +65,7 @@ export async function getPublicEvent(
   return event;
 }
 
-/** Names the street from the server's own data, since phones speak it aloud. */
+/** The street name comes from the dataset and never from the client, since phones speak it. */
 export async function locateEvent(
   executor: SqlExecutor,
   { lat, lon, heading }: Coordinates & { heading?: number },

@@ -1,7 +1,7 @@
 import type { ServerModule } from '../../server-module';
 import { accountHooks } from './account-hooks';
 import { expireEventsJob } from './expire-events-job';
-import { registerModerationRoutes } from './moderation-routes';
+import { registerRoadEventModerationRoutes } from './moderation-routes';
 import { roadEventFeed } from './road-event-feed';
 import { registerRoadEventRoutes } from './routes';
 
@@ -12,7 +12,7 @@ export { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
 export const roadEventsModule: ServerModule = {
   registerRoutes(router, context) {
     registerRoadEventRoutes(router, context);
-    registerModerationRoutes(router, context);
+    registerRoadEventModerationRoutes(router, context);
   },
   publicFeeds: [roadEventFeed],
   jobs: [expireEventsJob],

@@ -42,7 +42,7 @@ async function listEvents(
   return { events, hasMore: rows.length > PAGE_SIZE };
 }
 
-export function registerModerationRoutes(router: Router, context: ServerContext): void {
+export function registerRoadEventModerationRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
 
   async function getEventResponse(eventId: string) {

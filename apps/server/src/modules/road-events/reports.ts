@@ -51,7 +51,7 @@ function getReportedPeriod(report: RoadEventReport, nowMs: number) {
 }
 
 /** Returns the event that `report` becomes unless it is a duplicate. */
-function draftEvent(
+function createDraftEvent(
   report: RoadEventReport,
   location: Pick<RoadEventRow, 'lat' | 'lon' | 'street' | 'settlement'>,
   reporterId: string,
@@ -157,7 +157,7 @@ export async function submitReport(
     if (earlierReport)
       return { event: await getEvent(transaction, earlierReport.eventId), isNew: false };
 
-    const draft = draftEvent(report, location, userId, receivedAtMs);
+    const draft = createDraftEvent(report, location, userId, receivedAtMs);
     const nowMs = clock.getTimeMs();
     await assertBelowHourlyLimit(transaction, userId, nowMs);
     const duplicate = await findDuplicateRow(transaction, draft, nowMs);

@@ -11,7 +11,7 @@ import { findVote, submitVote } from './votes';
 
 const MAX_HISTORY_EVENT_COUNT = 10_000;
 const MAX_OWN_EVENT_COUNT = 100;
-const VOTE_LIMIT = { maxCount: 120, windowMs: HOUR_MS };
+const VOTE_RATE_LIMIT = { maxCount: 120, windowMs: HOUR_MS };
 
 export function registerRoadEventRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
@@ -51,7 +51,7 @@ export function registerRoadEventRoutes(router: Router, context: ServerContext):
         await submitVote({ eventId: params.id, userId: caller.id }, body, context),
       ),
     }),
-    { rateLimit: VOTE_LIMIT },
+    { rateLimit: VOTE_RATE_LIMIT },
   );
 
   router.registerRoute(roadEventRoutes.getVote, async ({ params, caller }) => {

@@ -36,7 +36,7 @@ export const roadEvents = pgTable(
     reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: isoTimestamp().notNull(),
     validFrom: isoTimestamp().notNull(),
-    /** Null for a reviewed fixed camera that still stands. */
+    /** Null for a reviewed fixed camera that has not been retired. */
     validTo: isoTimestamp(),
     /** The end that the reporter gave a closure, which may need approval. */
     requestedValidTo: isoTimestamp(),

@@ -49,7 +49,7 @@ export async function recordVote(
   if (storedVote?.voteType === voteType && !addsReportedEnd) return event;
 
   if (voteType === 'confirm' && userId === event.reporterId) {
-    // A reporter cannot vouch for their own report, but can take back a `gone`.
+    // A reporter cannot confirm their own report, but can withdraw a `gone` vote.
     await transaction.delete(roadEventVotes).where(matchVote(key));
   } else {
     await transaction

@@ -1,4 +1,4 @@
 import type { ServerModule } from '../../server-module';
-import { registerRoutes } from './routes';
+import { registerTileRoutes } from './routes';
 
-export const tilesModule: ServerModule = { registerRoutes };
+export const tilesModule: ServerModule = { registerRoutes: registerTileRoutes };

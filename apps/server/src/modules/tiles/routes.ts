@@ -16,7 +16,7 @@ const CACHE_CONTROL = 'public, max-age=3600';
 
 const compressWithGzip = promisify(gzip);
 
-export function registerRoutes(router: Router, { database }: ServerContext): void {
+export function registerTileRoutes(router: Router, { database }: ServerContext): void {
   const tileCache = new LRUCache<string, { bytes: Buffer; gzipBytes: Buffer }, TileAddress>({
     max: MAX_CACHED_TILE_COUNT,
     maxSize: MAX_CACHE_BYTES,

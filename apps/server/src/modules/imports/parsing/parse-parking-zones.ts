@@ -5,6 +5,7 @@ import {
   parkingZoneInputSchema,
   tariffSchema,
 } from '@guide/core/parking';
+import { getErrorMessage } from '@guide/core/text';
 import { z } from 'zod';
 import { parseQuantity, parseTariff, TARIFF_LABELS } from './cell-values';
 import { decodeText, normalizeText, type ImportFile } from './decode-text';
@@ -134,7 +135,7 @@ function readItems(file: ImportFile): unknown[] {
     document = JSON.parse(text);
   } catch (cause) {
     throw new ImportFileError(
-      `The file is not valid JSON: ${(cause as Error).message}. ${EXPECTED_FORMAT}`,
+      `The file is not valid JSON: ${getErrorMessage(cause)}. ${EXPECTED_FORMAT}`,
       { cause },
     );
   }

@@ -1,4 +1,9 @@
-import { coordinatesSchema, type BoundingBox, type Coordinates } from '@guide/core/geo';
+import {
+  containsCoordinates,
+  coordinatesSchema,
+  type BoundingBox,
+  type Coordinates,
+} from '@guide/core/geo';
 import { convertDecimal, createCellParser } from './cell-values';
 import { InvalidRecordError } from './errors';
 import { addUnits } from './table-format';
@@ -62,9 +67,8 @@ type PositionField = keyof typeof POSITION_HEADERS;
 
 export const POSITION_FIELD_SETS: PositionField[][] = [['lat', 'lon'], ['coordinates'], ['x', 'y']];
 
-export function isWithinHungaryBounds({ lat, lon }: Coordinates): boolean {
-  const { minLat, minLon, maxLat, maxLon } = HUNGARY_BOUNDS;
-  return lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon;
+export function isWithinHungaryBounds(position: Coordinates): boolean {
+  return containsCoordinates(HUNGARY_BOUNDS, position);
 }
 
 /** `hemispherePattern` matches the letter of the positive hemisphere, in English or Hungarian. */

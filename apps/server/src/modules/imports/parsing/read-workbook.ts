@@ -1,3 +1,4 @@
+import { getErrorMessage } from '@guide/core/text';
 import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { ImportFileError } from './errors';
@@ -67,7 +68,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   } catch (cause) {
     // The reader fails with a TypeError where an expected part or attribute is absent.
     const reason =
-      cause instanceof TypeError ? 'a part is missing or damaged' : (cause as Error).message;
+      cause instanceof TypeError ? 'a part is missing or damaged' : getErrorMessage(cause);
     throw new ImportFileError(`Cannot read the file as XLSX: ${reason}`, { cause });
   }
 }
