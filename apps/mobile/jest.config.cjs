@@ -21,7 +21,11 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     roots: ['src'],
-    setupFilesAfterEnv: ['./test/register-native-modules.ts', './test/remove-node-only-apis.ts'],
+    setupFilesAfterEnv: [
+      './test/register-native-modules.ts',
+      './test/register-picker-modules.ts',
+      './test/remove-node-only-apis.ts',
+    ],
     testMatch: ['**/*.test.tsx'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [

@@ -23,8 +23,6 @@ Object.assign(globalThis.expo.modules, {
     restoreSystemBrightnessAsync: async () => undefined,
   },
   ExpoCamera: { requestCameraPermissionsAsync: async () => GRANTED_PERMISSION },
-  ExpoDocumentPicker: {},
-  ExpoImageManipulator: {},
   ExpoNetwork: {},
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
@@ -50,7 +48,6 @@ Object.assign(globalThis.expo.modules, {
   },
   ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, removeListeners() {} },
   ExpoSQLite: { defaultDatabaseDirectory: '/mock/document/SQLite' },
-  ExponentImagePicker: {},
   // The app runs in its own build, never in Expo Go.
   ExpoGo: false,
 });

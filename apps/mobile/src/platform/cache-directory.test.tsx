@@ -1,63 +1,36 @@
 import { expect, test } from '@jest/globals';
-import { requireNativeModule } from 'expo';
-import { File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
+import { launchCameraAsync } from 'expo-image-picker';
 import { createExpoDocumentExchange } from './documents/expo-document-exchange';
 import { createExpoPhotoPicker } from './photos/expo-photo-picker';
 
-function createCacheFile(directoryName: string, fileName: string): File {
-  const file = new File(Paths.cache, directoryName, fileName);
-  file.parentDirectory.create({ idempotent: true, intermediates: true });
-  file.write('private');
-  return file;
+function listFileNames(directory: Directory): string[] {
+  return directory
+    .list()
+    .flatMap((entry) => (entry instanceof Directory ? listFileNames(entry) : entry.name));
 }
 
-/** Makes the camera return a photo, and returns the files that the native modules write for it. */
-function simulateCamera(base64: string | undefined): File[] {
-  const cameraFile = createCacheFile('ImagePicker', 'camera.jpg');
-  const pickedFile = createCacheFile('ImagePicker', 'picked.jpg');
-  const resizedFile = createCacheFile('ImageManipulator', 'resized.jpg');
-  const image = {
-    width: 800,
-    height: 600,
-    saveAsync: async () => ({ uri: resizedFile.uri, base64 }),
-    release() {},
-  };
-  Object.assign(requireNativeModule('ExponentImagePicker'), {
-    requestCameraPermissionsAsync: async () => ({ granted: true }),
-    launchCameraAsync: async () => ({ assets: [{ uri: pickedFile.uri }] }),
-  });
-  Object.assign(requireNativeModule('ExpoImageManipulator'), {
-    manipulate: () => ({ renderAsync: async () => image, release() {} }),
-  });
-  return [cameraFile, pickedFile, resizedFile];
-}
-
-test('a picked photo leaves no file in the cache', async () => {
-  const files = simulateCamera('anBlZw==');
+test('picking a photo deletes its cached copies, and those of an interrupted pick', async () => {
+  await launchCameraAsync();
+  expect(listFileNames(Paths.cache)).toEqual(['camera.jpg', 'copy.jpg']);
 
   const result = await createExpoPhotoPicker().pickPhoto('camera', 1600);
 
   expect(result).toEqual({ status: 'picked', jpegBase64: 'anBlZw==' });
-  expect(files.map((file) => file.exists)).toEqual([false, false, false]);
+  expect(listFileNames(Paths.cache)).toEqual([]);
 });
 
-test('a photo that cannot be encoded leaves no file in the cache', async () => {
-  const files = simulateCamera(undefined);
+test('a photo that cannot be decoded leaves no file in the cache', async () => {
+  await expect(createExpoPhotoPicker().pickPhoto('library', 1600)).rejects.toThrow('Cannot decode');
 
-  await expect(createExpoPhotoPicker().pickPhoto('camera', 1600)).rejects.toThrow('no base64');
-
-  expect(files.map((file) => file.exists)).toEqual([false, false, false]);
+  expect(listFileNames(Paths.cache)).toEqual([]);
 });
 
 test.each([
   ['picked', 100],
   ['oversized', 1],
 ])('a document that is %s leaves no file in the cache', async (status, maxSizeBytes) => {
-  const file = createCacheFile('DocumentPicker', 'cards.zip');
-  Object.assign(requireNativeModule('ExpoDocumentPicker'), {
-    getDocumentAsync: async () => ({ assets: [{ uri: file.uri }] }),
-  });
-
   expect(await createExpoDocumentExchange().pickDocument(maxSizeBytes)).toMatchObject({ status });
-  expect(file.exists).toBe(false);
+
+  expect(listFileNames(Paths.cache)).toEqual([]);
 });
