@@ -9,6 +9,8 @@ import {
   createImage,
   createListing,
   createRoadEventClient,
+  publishContent,
+  publishListing,
   submitContent,
 } from '@guide/server/test';
 import type { Page } from '@playwright/test';
@@ -144,7 +146,15 @@ test('a moderator removes a report, suspends its author and sends a card', async
   await member.api.request(cardRequestRoutes.createRequest, {
     body: { id: randomUUID(), name: '=Kőrösi Űrsula', postalAddress: '1051 Budapest, Fő utca 1.' },
   });
+  const moderator = await server.createMember({ role: 'moderator' });
+  const placeId = await publishListing(await server.createMember(), moderator);
+  await publishContent(member, moderator, { type: 'claim', placeId, evidence: 'Tax number 123' });
   const page = await openBackOffice({ colorScheme: 'dark' });
+
+  await openSection(page, 'Places');
+  await clickRowButton(page, member.user.email, 'Revoke claim');
+  await submitDialog(page, { Reason: 'Forged evidence' }, 'Revoke claim');
+  expect(await member.api.request(placeRoutes.listOwnPlaces, {})).toEqual({ places: [] });
 
   await openSection(page, 'Road events');
   await clickRowButton(page, 'Private note', 'Remove');

@@ -15,6 +15,7 @@ import { Link, NavLink, Outlet, ScrollRestoration } from 'react-router';
 import { useUser } from '../features/account';
 import { LANGUAGE_NAMES, LANGUAGE_STORAGE_KEY, useLanguage } from '../i18n/use-language';
 import logoUrl from './logo.svg';
+import classes from './site-layout.module.css';
 
 const ICON_BUTTON_PROPS = { variant: 'subtle', color: 'neutral', size: 44 } as const;
 
@@ -82,10 +83,17 @@ export function SiteLayout() {
         wrap="nowrap"
         style={{ borderBottom: 'var(--hairline)' }}
       >
-        <Anchor component={Link} to="/" underline="never" mr="auto" miw={0}>
+        <Anchor
+          component={Link}
+          to="/"
+          underline="never"
+          mr="auto"
+          miw={0}
+          aria-label={t('appName')}
+        >
           <Group gap="xs" wrap="nowrap">
             <img src={logoUrl} alt="" width={32} height={32} />
-            <Text span truncate fw={700} fz="lg">
+            <Text span truncate fw={700} fz="lg" className={classes.appName}>
               {t('appName')}
             </Text>
           </Group>

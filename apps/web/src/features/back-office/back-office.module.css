@@ -127,7 +127,7 @@
 
   .dataTable tr {
     display: grid;
-    grid-template-columns: repeat(2, minmax(0, 1fr));
+    grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
     gap: var(--mantine-spacing-xs);
     padding-block: var(--mantine-spacing-sm);
   }

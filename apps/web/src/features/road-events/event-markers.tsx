@@ -9,16 +9,16 @@ import { LegendKey } from '../../ui';
 import classes from './road-events.module.css';
 import { useEventLocation } from './use-event-location';
 
-const CLUSTER_RADIUS_PIXELS = 40;
+const CLUSTER_RADIUS_PIXELS = 56;
 /** Beyond it, every event has its own pin. */
 const MAX_CLUSTER_ZOOM = 16;
 
-/** Clusters only one zoom level, because the index is rebuilt after each poll. */
+/** Skips the levels far from `zoom`, because the index is rebuilt after each poll. */
 function createClusterIndex(events: RoadEvent[], zoom: number) {
   return new Supercluster<{ event: RoadEvent }, object>({
     radius: CLUSTER_RADIUS_PIXELS,
     minZoom: zoom,
-    maxZoom: zoom,
+    maxZoom: Math.min(zoom + 1, MAX_CLUSTER_ZOOM),
   }).load(
     events.map((event) => ({
       type: 'Feature',
@@ -114,7 +114,7 @@ export function EventMarkers({
           aria-label={t('eventCount', { count })}
           onClick={expandCluster}
         >
-          {count}
+          {properties.point_count_abbreviated}
         </UnstyledButton>
       </MapMarker>
     );

@@ -56,6 +56,11 @@
   background: var(--mantine-color-body);
 }
 
+.mainAction :global(.mantine-Button-label) {
+  line-height: 1.1;
+  white-space: normal;
+}
+
 .list {
   margin: 0 0 -1px;
   padding: 0;
@@ -104,11 +109,13 @@
   border-bottom: var(--hairline);
 }
 
+/* In pixels, like the cluster radius, so that large text does not make clusters overlap. */
 .cluster {
-  min-width: 2.5rem;
-  height: 2.5rem;
-  padding: 0 6px;
-  border-radius: 1.25rem;
+  min-width: 40px;
+  height: 40px;
+  padding: 0 4px;
+  border-radius: 20px;
+  font-size: 16px;
   background: var(--mantine-color-primary-filled);
   color: var(--mantine-color-primary-contrast);
   font-weight: 700;

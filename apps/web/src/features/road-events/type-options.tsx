@@ -12,7 +12,7 @@ export function TypeOptions({
 }) {
   const { t } = useTranslation('roadEvents');
   return (
-    <SimpleGrid cols={2} spacing="xs" mt={4}>
+    <SimpleGrid minColWidth="9.5rem" spacing="xs" mt={4}>
       {ROAD_EVENT_TYPES.map((type) => (
         <Option key={type} value={type} className={classes.typeOption}>
           <LegendKey kind={`event:${type}`} size={28} />

@@ -12,6 +12,7 @@ export function EventFilters() {
       <SegmentedControl
         aria-label={t('filter.time')}
         size="md"
+        styles={{ root: { alignItems: 'center' }, label: { whiteSpace: 'normal' } }}
         value={isLive ? 'live' : 'chosen'}
         data={[
           { value: 'live', label: t('filter.live') },

@@ -20,7 +20,7 @@ export const backOfficeSections: typeof en = {
     removed: 'Eltávolítva',
     showAll: 'Minden hely mutatása',
     events: 'Események, közlemények',
-    revokeClaim: 'Tulajdonjog visszavonása',
+    revokeClaim: 'Átvétel visszavonása',
     revokeClaimHint:
       'A hely visszakerül az előző tulajdonosához. Ha nem volt ilyen, visszakapja az eredeti szövegeit, a képei és a kedvezményei pedig törlődnek. Az akciói véget érnek, és {{email}} látni fogja ezt az indoklást.',
     unparsedHours: 'Ez szövegként jelenik meg az alkalmazásban, „most nyitva” jelzés nélkül.',
@@ -201,7 +201,7 @@ export const backOfficeSections: typeof en = {
       reject: 'elutasítva',
       remove: 'eltávolítva',
       restore: 'visszaállítva',
-      'revoke-claim': 'tulajdonjoga visszavonva',
+      'revoke-claim': 'átvétele visszavonva',
       save: 'elmentve',
       send: 'teljesítve',
       'set-role': 'szerepköre módosítva',
