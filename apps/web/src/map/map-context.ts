@@ -19,7 +19,7 @@ export function convertToLngLatBounds(box: BoundingBox): [number, number, number
 export function fitPositions(map: MapLibre, positions: Coordinates[], maxZoom: number): void {
   const bounds = new LngLatBounds();
   for (const { lat, lon } of positions) bounds.extend([lon, lat]);
-  map.fitBounds(bounds, { padding: 48, maxZoom, linear: true });
+  map.fitBounds(bounds, { padding: 48, maxZoom });
 }
 
 function getViewport(map: MapLibre) {

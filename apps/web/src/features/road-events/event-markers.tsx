@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Supercluster from 'supercluster';
-import { fitPositions, MapMarker, useMap, useViewport } from '../../map';
+import { MapMarker, useMap, useViewport } from '../../map';
 import { LegendKey } from '../../ui';
 import classes from './road-events.module.css';
 import { useEventLocation } from './use-event-location';
@@ -12,6 +12,7 @@ import { useEventLocation } from './use-event-location';
 const CLUSTER_RADIUS_PIXELS = 56;
 /** Beyond it, every event has its own pin. */
 const MAX_CLUSTER_ZOOM = 16;
+const EXPANSION_ZOOM_STEP = 2;
 
 /** Skips the levels far from `zoom`, because the index is rebuilt after each poll. */
 function createClusterIndex(events: RoadEvent[], zoom: number) {
@@ -99,14 +100,8 @@ export function EventMarkers({
     }
     const { cluster_id: clusterId, point_count: count } = properties;
     const [lon = 0, lat = 0] = geometry.coordinates;
-    const expandCluster = () => {
-      const leaves = clusterIndex.getLeaves(clusterId, Infinity);
-      fitPositions(
-        map,
-        leaves.map((leaf) => leaf.properties.event),
-        MAX_CLUSTER_ZOOM + 1,
-      );
-    };
+    const expandCluster = () =>
+      map.easeTo({ center: { lat, lon }, zoom: zoom + EXPANSION_ZOOM_STEP });
     return (
       <MapMarker key={clusterId} position={{ lat, lon }}>
         <UnstyledButton
