@@ -110,13 +110,17 @@ describe('account deletion', () => {
     expect(items).toMatchObject([{ roadEvent: { id: ids.report } }]);
   });
 
-  it('erases the reasons of a removed report and a suspension from the audit log', async () => {
+  it('erases the reasons of a removed report, a revoked claim and a suspension', async () => {
     const member = await server.createMember();
     const { user, api } = member;
     const event = await createRoadEventClient(server).sendReport({ type: 'accident' }, member);
     await moderator.api.request(roadEventModerationRoutes.removeEvent, {
       params: { id: event.id },
       body: { reason: `False report by ${user.email}` },
+    });
+    await moderator.api.request(placeModerationRoutes.revokeClaim, {
+      params: { id: await claimAndEditPlace(member) },
+      body: { ownerId: user.id, reason: `Forged by ${user.email}` },
     });
     await moderator.api.request(memberRoutes.suspendMember, {
       params: { id: user.id.toUpperCase() },

@@ -25,7 +25,7 @@ export async function recordAuditEntry(
 }
 
 /** Members choose the ids of their records, so an id identifies a target only within its type. */
-export function matchAuditTargets(targetType: AuditTargetType, targets: readonly { id: string }[]) {
+function matchAuditTargets(targetType: AuditTargetType, targets: readonly { id: string }[]) {
   const targetIds = targets.map(({ id }) => id);
   return and(eq(AUDIT_TARGET_TYPE, targetType), isAnyOf(auditEntries.targetId, targetIds));
 }
@@ -40,4 +40,18 @@ export async function anonymizeAuditTargets(
     .update(auditEntries)
     .set({ targetId: '', reason: null, details: null })
     .where(matchAuditTargets(targetType, targets));
+}
+
+/** Erases the reasons of the entries about `targets`, or only those that equal `reason`. */
+export async function eraseAuditReasons(
+  transaction: Transaction,
+  targetType: AuditTargetType,
+  targets: readonly { id: string }[],
+  reason?: string,
+): Promise<void> {
+  const hasReason = reason === undefined ? undefined : eq(auditEntries.reason, reason);
+  await transaction
+    .update(auditEntries)
+    .set({ reason: null })
+    .where(and(matchAuditTargets(targetType, targets), hasReason));
 }

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { anonymizeAuditTargets } from '../../audit';
+import { anonymizeAuditTargets, eraseAuditReasons } from '../../audit';
 import type { ServerModule } from '../../server-module';
 import { IS_ROAD_REVIEW } from './road-reviews';
 import { registerSubmissionRoutes } from './routes';
@@ -27,8 +27,13 @@ export const moderationModule: ServerModule = {
       .update(submissions)
       .set({ authorId: null })
       .where(and(isOwn, IS_ROAD_REVIEW, IS_PENDING));
-    const rows = await transaction.select({ id: submissions.id }).from(submissions).where(isOwn);
+    const rows = await transaction.select().from(submissions).where(isOwn);
     await anonymizeAuditTargets(transaction, 'submission', rows);
+    // The revocation of a claim is audited under its place, which outlives the claimant.
+    for (const { type, subjectId, reason } of rows) {
+      if (type === 'claim' && subjectId && reason)
+        await eraseAuditReasons(transaction, 'place', [{ id: subjectId }], reason);
+    }
   },
   async withdrawContributions(transaction, { userId, reason }) {
     await transaction

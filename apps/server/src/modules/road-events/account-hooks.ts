@@ -1,7 +1,6 @@
 import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq, gt, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
-import { matchAuditTargets } from '../../audit';
-import { auditEntries } from '../../audit/tables';
+import { eraseAuditReasons } from '../../audit';
 import type { Transaction } from '../../database';
 import { lockFeed, publishFeedChanges } from '../../feeds';
 import type { ServerModule } from '../../server-module';
@@ -69,10 +68,7 @@ export const accountHooks: ServerModule = {
       .select({ id: roadEvents.id })
       .from(roadEvents)
       .where(eq(roadEvents.reporterId, userId));
-    await transaction
-      .update(auditEntries)
-      .set({ reason: null })
-      .where(matchAuditTargets('road-event', reportedEvents));
+    await eraseAuditReasons(transaction, 'road-event', reportedEvents);
   },
 
   async withdrawContributions(transaction, { userId, reason }, { clock }) {
