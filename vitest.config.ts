@@ -1,10 +1,17 @@
+import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const DATA_TEST_PATTERN = '**/*.data.test.ts';
+/** More workers could exhaust PostgreSQL's default of 100 connections. */
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   test: {
     setupFiles: ['./vitest.setup.ts'],
+    // No test mocks a module, so files can share a worker's imports.
+    isolate: false,
+    restoreMocks: true,
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

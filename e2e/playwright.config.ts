@@ -18,6 +18,8 @@ export default defineConfig<TestOptions>({
     launchOptions: getLaunchOptions(),
     actionTimeout: 20 * SECOND_MS,
     screenshot: 'only-on-failure',
+    // Each frame of a map animation is drawn in software.
+    contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
     { name: 'default', testMatch: '**/*.spec.ts', testIgnore: DATA_TEST_PATTERN },
