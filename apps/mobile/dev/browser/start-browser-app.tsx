@@ -20,7 +20,8 @@ export async function startBrowserApp(): Promise<void> {
   const settings = (await (await fetchPublicFile('settings.json')).json()) as SimulatorSettings;
   const simulator = createBrowserSimulator(settings, () => runtimeLoader.loadRuntime());
   const getCameraPermission = () => simulator.stores.sensors.getState().cameraPermission;
-  const photoPicker = createExpoPhotoPicker();
+  // A browser keeps a picked photo in memory, so there is no cache directory to delete.
+  const photoPicker = createExpoPhotoPicker(() => undefined);
 
   const runtimeLoader: RuntimeLoader = createRuntimeLoader({
     ...simulator.services,

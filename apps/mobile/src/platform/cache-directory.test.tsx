@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { Directory, Paths } from 'expo-file-system';
 import { launchCameraAsync } from 'expo-image-picker';
+import { deleteCacheDirectory } from './cache-directory';
 import { createExpoDocumentExchange } from './documents/expo-document-exchange';
 import { createExpoPhotoPicker } from './photos/expo-photo-picker';
 
@@ -14,14 +15,16 @@ test('picking a photo deletes its cached copies, and those of an interrupted pic
   await launchCameraAsync();
   expect(listFileNames(Paths.cache)).toEqual(['camera.jpg', 'copy.jpg']);
 
-  const result = await createExpoPhotoPicker().pickPhoto('camera', 1600);
+  const result = await createExpoPhotoPicker(deleteCacheDirectory).pickPhoto('camera', 1600);
 
   expect(result).toEqual({ status: 'picked', jpegBase64: 'anBlZw==' });
   expect(listFileNames(Paths.cache)).toEqual([]);
 });
 
 test('a photo that cannot be decoded leaves no file in the cache', async () => {
-  await expect(createExpoPhotoPicker().pickPhoto('library', 1600)).rejects.toThrow('Cannot decode');
+  await expect(
+    createExpoPhotoPicker(deleteCacheDirectory).pickPhoto('library', 1600),
+  ).rejects.toThrow('Cannot decode');
 
   expect(listFileNames(Paths.cache)).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { systemClock } from '@guide/core/time';
 import { randomUUID } from 'expo-crypto';
 import { fetch } from 'expo/fetch';
 import { createExpoAlertPlayer } from './audio/expo-alert-player';
+import { deleteCacheDirectory } from './cache-directory';
 import { createExpoDatabaseDriver } from './database/expo-database-driver';
 import { createExpoBundledDataset, type DatasetAssets } from './dataset/expo-bundled-dataset';
 import { createExpoDeviceState } from './device/expo-device-state';
@@ -46,7 +47,7 @@ export function createExpoPlatformServices(
     notifications: createExpoNotificationScheduler(
       directSms ? () => directSms.canScheduleExactAlarms() : undefined,
     ),
-    photos: createExpoPhotoPicker(),
+    photos: createExpoPhotoPicker(deleteCacheDirectory),
     push: createExpoPushGateway(settings.eas?.projectId),
     screen: createExpoScreenController(),
     secureStorage: createExpoSecureStorage(),

@@ -4,7 +4,6 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { deleteCacheDirectory } from '../cache-directory';
 import type { PhotoPicker } from './photo-picker';
 
 const JPEG_QUALITY = 0.8;
@@ -37,7 +36,7 @@ async function encodeJpegBase64(uri: string, maxSizePixels: number): Promise<str
   }
 }
 
-export function createExpoPhotoPicker(): PhotoPicker {
+export function createExpoPhotoPicker(deleteCacheDirectory: (name: string) => void): PhotoPicker {
   return {
     async pickPhoto(source, maxSizePixels) {
       // The system's library picker needs no permission.
