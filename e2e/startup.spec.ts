@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures';
+import { expect, expectNoSeriousAxeViolations, test } from './fixtures';
 
 test('a failed start shows its cause, and a retry opens the app', async ({
   app,
@@ -16,8 +16,14 @@ test('a failed start shows its cause, and a retry opens the app', async ({
   expect(pageErrors.splice(0)).toEqual([expect.stringContaining('Failed to fetch')]);
 });
 
-test('a tapped push message opens its screen', async ({ app, page, server }) => {
-  await app.launch('/discover');
+test('an unknown link offers the map, and a tapped push opens its screen', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.launch('/unknown');
+  await expect(page.getByRole('button', { name: /map/i })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
   await server.push.sendMessages([
     {
       pushToken: (await app.getState('push')).pushToken!,

@@ -103,7 +103,7 @@ test('a search across categories is filtered by opening hours and by the cards i
   await expect(getPlaceRows(page)).toHaveText([/Próba Tulipán/]);
 });
 
-test('the cycling feed shows its events and notices until they end', async ({
+test('cycling and attractions each show their own events until they end', async ({
   app,
   page,
   server,
@@ -140,4 +140,9 @@ test('the cycling feed shows its events and notices until they end', async ({
 
   await expect(page.getByRole('button', { name: 'Duna-parti túra' })).toBeHidden();
   await expect(page.getByRole('button', { name: 'Lezárt kerékpárút' })).toBeVisible();
+
+  await app.launch('/attractions');
+  await expect(page.getByRole('button', { name: 'Borfesztivál' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Lezárt kerékpárút' })).toBeHidden();
+  await expectNoSeriousAxeViolations(page);
 });

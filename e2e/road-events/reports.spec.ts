@@ -20,6 +20,7 @@ test('@acceptance-4 a guest signs in to report, and an offline report survives a
   await app.setNetwork('offline');
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+  await expectNoSeriousAxeViolations(page);
   await app.setNetwork('online');
   await page.getByRole('button', { name: 'Retry' }).click();
   await page.getByLabel('Sign-in code').waitFor();

@@ -106,6 +106,7 @@ test('a card is found, edited, deleted, restored and exported', async ({ app, pa
   await getButton(page, 'Add to favourites').click();
   await getButton(page, 'Edit').click();
   await page.getByLabel('Note').fill('Double points');
+  await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Save').click();
   await getButton(page, 'Edit').click();
   await getButton(page, 'Delete card').click();
