@@ -50,6 +50,10 @@ export const THEME = createTheme({
     Select: INPUT_DEFAULTS,
     NumberInput: INPUT_DEFAULTS,
     Button: INPUT_DEFAULTS,
+    SegmentedControl: {
+      ...INPUT_DEFAULTS,
+      styles: { root: { alignItems: 'center' }, label: { whiteSpace: 'normal' } },
+    },
     Badge: { defaultProps: { radius: 'sm', variant: 'light' } },
     Modal: { defaultProps: { radius: 'lg', centered: true } },
     Notification: { defaultProps: { withBorder: true, withCloseButton: false } },

@@ -11,8 +11,6 @@ export function EventFilters() {
     <>
       <SegmentedControl
         aria-label={t('filter.time')}
-        size="md"
-        styles={{ root: { alignItems: 'center' }, label: { whiteSpace: 'normal' } }}
         value={isLive ? 'live' : 'chosen'}
         data={[
           { value: 'live', label: t('filter.live') },

@@ -43,7 +43,6 @@ export function ReportFields() {
         render={({ field }) => (
           <SegmentedControl
             {...field}
-            size="md"
             aria-label={t('filter.time')}
             data={[
               { value: 'now', label: t('report.now') },
