@@ -8,7 +8,7 @@ import {
   type ImportRecordType,
 } from '@guide/core/dataset';
 import { formatTimestamp, systemClock } from '@guide/core/time';
-import { Argument, Command } from 'commander';
+import { Argument, Command, Option } from 'commander';
 import { withMigratedDatabase } from '../../database';
 import { OperatorError } from '../../operator-error';
 import { parseDatabaseUrl } from '../../settings';
@@ -46,9 +46,12 @@ async function readImportBytes(filePath: string): Promise<Buffer> {
   throw new ImportFileError(`The file is larger than ${MAX_IMPORT_FILE_BYTES} bytes.`);
 }
 
-/** Prints the issues of `result`, and throws if it has no record. */
+/** Prints the issues of `result`, errors last, and throws if it has no record. */
 function reportIssues({ entries, issues }: ParseResult<ImportRecord>): void {
-  for (const { location, severity, message } of issues)
+  const sortedIssues = issues.toSorted(
+    (first, second) => Number(first.severity === 'error') - Number(second.severity === 'error'),
+  );
+  for (const { location, severity, message } of sortedIssues)
     console.error(`${location}: ${severity}: ${message}`);
   if (entries.length === 0) throw new ImportFileError(NO_RECORDS_MESSAGE);
 }
@@ -100,7 +103,12 @@ export const importCommand = new Command('data:import')
     '--source <name>',
     'the source whose records the file replaces (default: the file name without its extension)',
   )
-  .option('--dry-run', 'print the parsed records as JSON Lines, without a database')
+  // Without a preceding `--`, npm consumes the flag and only sets this variable.
+  .addOption(
+    new Option('--dry-run', 'print the parsed records as JSON Lines, without a database').env(
+      'npm_config_dry_run',
+    ),
+  )
   .option('--force', "retire over 10% of the source's records, or retire despite invalid rows")
   .action(async (recordType: ImportRecordType, filePath: string, options: ImportOptions) => {
     try {
