@@ -8,7 +8,7 @@ const LOCAL_ENVIRONMENT = {
   TOKEN_SECRET: 'insecure-token-secret-for-development',
   CARD_ENCRYPTION_KEY: Buffer.alloc(32, 'insecure').toString('base64'),
   PUBLIC_URL: 'http://127.0.0.1',
-  DATABASE_POOL_SIZE: '5',
+  DATABASE_POOL_SIZE: '6',
   LOG_LEVEL: 'error',
 };
 

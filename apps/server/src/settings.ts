@@ -13,7 +13,8 @@ const databaseEnvironmentSchema = z.object({
 
 const settingsSchema = databaseEnvironmentSchema
   .extend({
-    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    // Jobs can hold five connections while the push service hangs.
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(6).default(10),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s) URL' }),
     MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
     TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),

@@ -2,6 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { getHeapStatistics } from 'node:v8';
 import {
   DATASET_FILE_NAMES,
   DATASET_FORMAT_VERSION,
@@ -21,6 +22,9 @@ import { extractRoad } from './road-tags';
 
 const ROADS_PER_PROGRESS_MESSAGE = 100_000;
 const WRITE_BUFFER_BYTES = 1 << 20;
+/** The encoder holds every road. This includes each road's share of the places and regions. */
+const HEAP_BYTES_PER_ROAD = 1500;
+const MAX_ROAD_COUNT = Math.floor(getHeapStatistics().heap_size_limit / HEAP_BYTES_PER_ROAD);
 
 /** Reads `source` once and writes the dataset's files to the existing `directory`. */
 export async function writeDataset(
@@ -49,6 +53,11 @@ export async function writeDataset(
     }
     const road = extractRoad(tags, geometry.coordinates);
     if (!road) return null;
+    if (roadCount === MAX_ROAD_COUNT) {
+      throw new Error(
+        `${source.filePath} has more than the ${MAX_ROAD_COUNT} roads that fit Node's heap. Use a smaller extract, or raise NODE_OPTIONS=--max-old-space-size=MEGABYTES.`,
+      );
+    }
     encoder.addRoad(road);
     cameraCollector.addRoad(road);
     extendBounds(bounds, geometry.coordinates);

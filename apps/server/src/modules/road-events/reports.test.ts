@@ -191,7 +191,7 @@ describe('a report', () => {
       'invalid-request',
       'invalid-period',
       'invalid-period',
-      'id-conflict',
+      'id-in-use',
       'invalid-request',
     ]);
   });

@@ -133,7 +133,7 @@ async function insertEvent(
   clock: Clock,
 ): Promise<RoadEventRow> {
   if (await findEvent(transaction, draft.id)) {
-    throw new ProblemError(409, 'id-conflict', `id ${draft.id} belongs to another event`);
+    throw new ProblemError(409, 'id-in-use', `id ${draft.id} belongs to another event`);
   }
   const event = await saveEvent(transaction, draft, clock);
   await requestApprovalIfRequired(transaction, event, clock);
