@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { isWithinCoverage } from '@guide/core/dataset';
 import { readDataset } from '@guide/server/data';
+import { execa } from 'execa';
 import { expect, it, onTestFinished } from 'vitest';
 import positions from '../../../data/positions.json';
 import { getDatasetDirectory, getTestDataPath } from '../../test/cached-datasets';
@@ -87,4 +88,15 @@ it.each([
 
   expect((await readDataset(outputDirectory)).manifest).toEqual(manifest);
   expect(await readdir(path.dirname(osmFile))).toEqual(['dataset', fileName]);
+});
+
+it('refuses an extract that would exhaust the heap', async () => {
+  const { outputDirectory } = await createBuildOptions('unused.opl', '');
+  const { exitCode, stderr } = await execa({
+    reject: false,
+    env: { NODE_OPTIONS: '--max-old-space-size=200' },
+  })`npm run data:build -- --osm-file ${getTestDataPath('osm/hungary.osm.pbf')} --output-directory ${outputDirectory}`;
+
+  expect(stderr).toContain("roads that fit Node's heap");
+  expect(exitCode).toBe(1);
 });
