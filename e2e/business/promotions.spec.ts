@@ -43,7 +43,7 @@ test('a member who turns fashion off gets no fashion push @acceptance-11', async
 
   await app.launch('/discover', { notifications: { permission: 'denied' } });
   await getButton(page, 'Promotions').click();
-  await getButton(page, 'Choose categories').click();
+  await getButton(page, 'Get notified').click();
   await expect(getVisibleText(page, 'Notifications are turned off')).toBeVisible();
   await setSwitch('Police check', false);
   await app.signIn('member@example.com');

@@ -13,7 +13,7 @@ import {
   MARKER_TOUCH_SIZE_DP,
   PENDING_MARKER_OPACITY,
   USER_POSITION_SVG,
-  USER_POSITION_Z_INDEX,
+  USER_POSITION_Z_INDEXES,
 } from '../../src/platform/map/marker-appearance';
 import { getUserPositionImageName } from '../../src/platform/map/marker-image-names';
 import { FONT_FAMILIES, LegendKey } from '../../src/ui';
@@ -50,7 +50,7 @@ const FOLLOWED_POSITION_STYLE: CSSProperties = {
   left: '50%',
   top: `${50 + FOLLOW_TOP_PADDING_RATIO * 50}%`,
   translate: '-50% -50%',
-  zIndex: USER_POSITION_Z_INDEX,
+  zIndex: USER_POSITION_Z_INDEXES.arrow,
 };
 
 interface MarkerPortalProps {
@@ -154,12 +154,12 @@ interface UserPositionProps {
 }
 
 function UserPosition({ map, position, isFollowing }: UserPositionProps) {
-  const svg = USER_POSITION_SVG[getUserPositionImageName(position, isFollowing)];
-  const source = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+  const imageName = getUserPositionImageName(position, isFollowing);
+  const source = `data:image/svg+xml,${encodeURIComponent(USER_POSITION_SVG[imageName])}`;
   // A marker would jump ahead at each fix while the camera glides after it.
   if (isFollowing) return <img alt="" src={source} style={FOLLOWED_POSITION_STYLE} />;
   return (
-    <MarkerPortal map={map} position={position} zIndex={USER_POSITION_Z_INDEX}>
+    <MarkerPortal map={map} position={position} zIndex={USER_POSITION_Z_INDEXES[imageName]}>
       <img alt="" src={source} />
     </MarkerPortal>
   );

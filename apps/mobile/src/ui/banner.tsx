@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Action } from './button';
 import { Icon } from './icon';
-import { MAX_FONT_SCALES, Text } from './text';
+import { Text } from './text';
 import {
   PRESSED_STYLE,
   RADIUS,
@@ -30,8 +30,7 @@ interface BannerProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
-  /** Limits large text where the banner cannot scroll. */
-  maxFontScale?: number;
+
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,12 +40,12 @@ export function Banner({
   tone = 'neutral',
   icon,
   action,
-  maxFontScale = MAX_FONT_SCALES.body,
+
   style,
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
-  const textProps = { color: foreground, maxFontSizeMultiplier: maxFontScale };
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -55,11 +54,11 @@ export function Banner({
       <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} size={20} />
       <View style={styles.texts}>
         {title ? (
-          <Text {...textProps} weight="bold">
+          <Text color={foreground} weight="bold">
             {title}
           </Text>
         ) : null}
-        <Text {...textProps} style={styles.message}>
+        <Text color={foreground} style={styles.message}>
           {message}
         </Text>
         {action && (
@@ -68,7 +67,7 @@ export function Banner({
             onPress={() => action.onPress()}
             style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
           >
-            <Text {...textProps} weight="bold" style={[styles.message, styles.actionLabel]}>
+            <Text color={foreground} weight="bold" style={[styles.message, styles.actionLabel]}>
               {action.label}
             </Text>
           </Pressable>
@@ -90,6 +89,7 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET.regular,
+    paddingVertical: SPACING.sm,
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.md,
   },

@@ -7,7 +7,7 @@ import { ConfirmDialog, ConfirmDialogProvider } from './confirm-dialog';
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
-import { Text } from './text';
+import { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
 import { useDiscardQuestion } from './use-discard-guard';
 
@@ -65,7 +65,11 @@ export function BottomSheet({
             />
           </View>
           <FormScrollView>{children}</FormScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
+            </View>
+          ) : null}
         </View>
       </ConfirmDialogProvider>
       {isConfirmingDiscard && <ConfirmDialog {...discardQuestion} onResult={handleDiscardResult} />}

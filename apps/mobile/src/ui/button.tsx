@@ -46,6 +46,8 @@ interface ButtonProps extends Action {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
+  /** Replaces `label` as the accessible name. */
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -57,6 +59,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  accessibilityLabel = label,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -65,7 +68,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

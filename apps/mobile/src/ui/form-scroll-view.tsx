@@ -1,4 +1,11 @@
-import { createContext, useCallback, useRef, type ReactNode, type RefObject } from 'react';
+import {
+  createContext,
+  useCallback,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -7,7 +14,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { SPACING } from './theme';
+import { createThemedStyles, SPACING } from './theme';
 
 /** With `autoFocus`, a field gets the focus before its ref is set. */
 type FieldRef = RefObject<View | null>;
@@ -27,6 +34,8 @@ interface FormScrollViewProps {
  * iOS alone would leave it behind the footer, and Android would reveal only the cursor.
  */
 export function FormScrollView({ contentStyle, children }: FormScrollViewProps) {
+  const styles = useStyles();
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<FieldRef | null>(null);
@@ -49,12 +58,16 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps) 
   return (
     <ScrollView
       ref={scrollViewRef}
+      // A keyboard must be able to scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         offsetRef.current = nativeEvent.contentOffset.y;
+        setIsScrolled(offsetRef.current > 0);
       }}
       onLayout={revealFocusedField}
+      style={[styles.viewport, isScrolled && styles.scrolledViewport]}
       contentContainerStyle={styles.content}
     >
       <View ref={contentRef} style={[styles.content, contentStyle]}>
@@ -64,4 +77,8 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps) 
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  viewport: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: 'transparent' },
+  scrolledViewport: { borderTopColor: colors.border },
+  content: { flexGrow: 1 },
+}));

@@ -4,6 +4,7 @@ export { BottomSheet } from './bottom-sheet';
 export { Button } from './button';
 export { Chip, ChipRow } from './chip';
 export { ChipField, ChipGroup } from './chip-group';
+export { CodeField, CODE_INPUT_STYLE } from './code-field';
 export { ConfirmDialogProvider, useConfirm } from './confirm-dialog';
 export { DateTimeField } from './date-time/date-time-field';
 export { getErrorMessageKey } from './error-message';
@@ -23,6 +24,7 @@ export { NavigationThemeProvider } from './navigation-theme';
 export { PhotoButtons } from './photo-buttons';
 export { QueryStatus } from './query-status';
 export { Screen } from './screen';
+export { SearchBar } from './search-bar';
 export { SearchField } from './search-field';
 export { Section, SectionHeading } from './section';
 export { SegmentedControl } from './segmented-control';
@@ -30,7 +32,7 @@ export { Shield } from './shield';
 export { EmptyState, LoadingState } from './states';
 export { SwitchRow } from './switch-row';
 export { TabIcon } from './tab-icon';
-export { Text } from './text';
+export { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from './text';
 export { TextField } from './text-field';
 export {
   createThemedStyles,

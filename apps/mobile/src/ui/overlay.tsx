@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { MaxFontScaleContext } from './text';
 import { createThemedStyles } from './theme';
 import { ModalToastOutlet } from './toast';
 
@@ -33,7 +34,7 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        {children}
+        <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
       </KeyboardAvoidingView>
       <ModalToastOutlet />
     </Modal>

@@ -5,7 +5,7 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from './form-scroll-view';
-import { Text } from './text';
+import { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from './text';
 import { createThemedStyles, SPACING } from './theme';
 
 interface ScreenProps {
@@ -68,7 +68,9 @@ export function Screen({
         <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
+          <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -9,7 +9,7 @@ import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET, useTheme } from './t
 
 const MAX_SEARCH_TEXT_LENGTH = 100;
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   /** The placeholder and the accessible name. */
   label: string;
   value: string;
@@ -38,7 +38,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[TEXT_STYLES.body, styles.input]}
+        style={[TEXT_STYLES.body, styles.input, value !== '' && styles.clearableInput]}
       />
       <View style={styles.icon}>
         <Icon icon={Search} color="textMuted" size={20} />
@@ -61,12 +61,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     minHeight: TOUCH_TARGET.regular,
     paddingLeft: 44,
-    paddingRight: TOUCH_TARGET.regular,
+    paddingRight: SPACING.sm,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
     color: colors.text,
     outlineColor: colors.primary,
   },
+  clearableInput: { paddingRight: TOUCH_TARGET.regular },
   icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 }));

@@ -6,7 +6,7 @@ interface SegmentedControlProps<TValue> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: TValue; label: string }[];
-  value: TValue | null;
+  value: TValue;
   onChange: (value: TValue) => void;
   size?: keyof typeof TOUCH_TARGET;
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONT_FAMILIES } from './fonts';
 import { useTheme, type ColorName } from './theme';
@@ -27,6 +28,12 @@ export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
   section: 2,
 };
 
+/** The limit for text that cannot scroll, and so takes its room from a map or from other text. */
+export const FIXED_TEXT_MAX_FONT_SCALE = 1.3;
+
+/** Lowers the limit of every `Text` inside it. */
+export const MaxFontScaleContext = createContext(Infinity);
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
   color?: ColorName;
@@ -42,13 +49,18 @@ export function Text({
   weight,
   align,
   isTabular,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={Math.min(
+        maxFontScale,
+        maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant],
+      )}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

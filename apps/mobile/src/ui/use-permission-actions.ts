@@ -13,12 +13,13 @@ export function useOpenSettingsAction(): Action {
 }
 
 /** Shows the system's prompt while the permission is undetermined, and else opens the settings. */
-export function useEnableLocationAction(requestLabel: string): Action {
+export function useEnableLocationAction(): Action {
+  const { t } = useTranslation();
   const { location } = useRuntime();
   const permission = useLocationPermission();
   const openSettingsAction = useOpenSettingsAction();
   const { run: requestPermission } = useAsyncAction(() => location.requestPermission());
   return permission === 'undetermined'
-    ? { label: requestLabel, onPress: requestPermission }
+    ? { label: t('actions.allowLocation'), onPress: requestPermission }
     : openSettingsAction;
 }

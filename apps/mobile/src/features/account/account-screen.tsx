@@ -32,7 +32,7 @@ export function AccountScreen() {
         </Section>
       )}
 
-      <SectionHeading title={t('sections.items')} />
+      <SectionHeading title={t('sections.driving')} />
       <ListRow icon={CarFront} title={t('vehicles')} onPress={() => router.push('/vehicles')} />
       <ListRow
         icon={ReceiptText}
@@ -40,14 +40,16 @@ export function AccountScreen() {
         onPress={() => router.push('/parking-history')}
       />
       <ListRow
-        icon={BadgePercent}
-        title={t('cardRequest')}
-        onPress={() => router.push('/card-request')}
-      />
-      <ListRow
         icon={Bell}
         title={t('notifications:title')}
         onPress={() => router.push('/notification-preferences')}
+      />
+
+      <SectionHeading title={t('sections.community')} />
+      <ListRow
+        icon={BadgePercent}
+        title={t('cardRequest')}
+        onPress={() => router.push('/card-request')}
       />
       <ListRow
         icon={Inbox}

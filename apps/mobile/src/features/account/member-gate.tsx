@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/use-user';
-import { EmptyState, Screen } from '../../ui';
+import { Button, EmptyState, Screen } from '../../ui';
 
 interface MemberGateProps {
   /** The title of the screen that a member would see. */
@@ -20,13 +20,11 @@ export function MemberGate({ title, icon, message, children }: MemberGateProps) 
   const user = useUser();
   if (user) return <Fragment key={user.id}>{children}</Fragment>;
   return (
-    <Screen title={title}>
-      <EmptyState
-        icon={icon}
-        title={t('signIn.required')}
-        message={message}
-        action={{ label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') }}
-      />
+    <Screen
+      title={title}
+      footer={<Button label={t('common:actions.signIn')} onPress={() => router.push('/sign-in')} />}
+    >
+      <EmptyState icon={icon} title={t('signIn.required')} message={message} />
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
-import { Button, Icon, ListRow, Section, TextField, useAsyncAction } from '../../ui';
+import { BottomSheet, Button, Icon, ListRow, Section, TextField, useAsyncAction } from '../../ui';
 import { SuspensionBanner } from './suspension-banner';
 
 export function ProfileSection({ user }: { user: User }) {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation('account');
   const { account } = useRuntime();
   const pendingName = useStore(
     account.pendingProfileStore,
@@ -18,47 +18,60 @@ export function ProfileSection({ user }: { user: User }) {
         ?.payload.displayName,
   );
   const displayName = pendingName ?? user.displayName;
-  const [draftName, setDraftName] = useState<string | null>(null);
-  const saveAction = useAsyncAction(async (name: string) => {
-    await account.setDisplayName(name);
-    setDraftName(null);
-  });
+  const [isEditing, setIsEditing] = useState(false);
 
   return (
     <>
-      {draftName === null ? (
-        <ListRow
-          leading={<Icon icon={CircleUserRound} color="primary" size={40} />}
-          title={displayName || t('addDisplayName')}
-          subtitle={user.email}
-          trailing={<Icon icon={Pencil} color="outline" size={20} />}
-          onPress={() => setDraftName(displayName)}
-        />
-      ) : (
-        <Section>
-          <TextField
-            label={t('displayName')}
-            hint={t('displayNameHint')}
-            value={draftName}
-            onChangeText={setDraftName}
-            maxLength={displayNameSchema.maxLength ?? undefined}
-            autoComplete="name"
-            autoFocus
-            onSubmitEditing={() => saveAction.run(draftName)}
-          />
-          <Button
-            label={t('common:actions.save')}
-            isLoading={saveAction.isRunning}
-            onPress={() => saveAction.run(draftName)}
-          />
-          <Button
-            variant="text"
-            label={t('common:actions.cancel')}
-            onPress={() => setDraftName(null)}
-          />
-        </Section>
-      )}
+      <ListRow
+        leading={<Icon icon={CircleUserRound} color="primary" size={40} />}
+        title={displayName || t('addDisplayName')}
+        subtitle={user.email}
+        trailing={<Icon icon={Pencil} color="primary" size={18} />}
+        onPress={() => setIsEditing(true)}
+      />
       <SuspensionBanner />
+      {isEditing && (
+        <DisplayNameSheet displayName={displayName} onClose={() => setIsEditing(false)} />
+      )}
     </>
+  );
+}
+
+function DisplayNameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }) {
+  const { t } = useTranslation(['account', 'common']);
+  const { account } = useRuntime();
+  const [draftName, setDraftName] = useState(displayName);
+  const saveAction = useAsyncAction(async () => {
+    await account.setDisplayName(draftName);
+    onClose();
+  });
+
+  return (
+    <BottomSheet
+      isOpen
+      title={t('profile')}
+      hasUnsavedInput={draftName !== displayName}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isLoading={saveAction.isRunning}
+          onPress={saveAction.run}
+        />
+      }
+    >
+      <Section>
+        <TextField
+          label={t('displayName')}
+          hint={t('displayNameHint')}
+          value={draftName}
+          onChangeText={setDraftName}
+          maxLength={displayNameSchema.maxLength ?? undefined}
+          autoComplete="name"
+          autoFocus
+          onSubmitEditing={() => saveAction.run()}
+        />
+      </Section>
+    </BottomSheet>
   );
 }

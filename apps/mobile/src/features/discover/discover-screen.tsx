@@ -2,12 +2,17 @@ import type { PlaceCategory } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Screen, Section, SectionHeading } from '../../ui';
-import { CategoryRow, SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
+import {
+  CategoryRow,
+  LEISURE_CATEGORIES,
+  NEARBY_CATEGORIES,
+  SearchButton,
+  useEvents,
+  usePlaceQuery,
+  useSearchOrigin,
+} from '../places';
 import { PromotionsLink } from '../promotions';
 import { AddPlaceButton } from '../submissions';
-
-const NEARBY_CATEGORIES = ['carpark', 'pharmacy', 'atm', 'shop', 'tobacco', 'police'] as const;
-const LEISURE_CATEGORIES = ['attraction', 'cycling'] as const;
 
 export function DiscoverScreen() {
   const { t } = useTranslation('discover');

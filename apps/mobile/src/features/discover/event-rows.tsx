@@ -3,18 +3,13 @@ import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/core/map-style';
 import { toLocalTimeMs } from '@guide/core/time';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
-import { useFormatter } from '../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../hooks/use-formatter';
 import { createThemedStyles, Icon, ListRow, RADIUS, Text } from '../../ui';
-import {
-  formatEventPeriod,
-  openPlace,
-  usePlaceAddress,
-  useSearchOrigin,
-  type EventPlace,
-} from '../places';
+import { openPlace, usePlaceAddress, useSearchOrigin, type EventPlace } from '../places';
 
 export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number }) {
   const formatter = useFormatter();
+  const { formatPeriod } = useCompactDateFormatter();
   const styles = useStyles();
   const address = usePlaceAddress(place);
   const { origin, isUserPosition } = useSearchOrigin();
@@ -42,7 +37,7 @@ export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number 
       onPress={() => openPlace(place.id)}
     >
       <Text variant="caption" weight="medium" color="primary">
-        {formatEventPeriod(place.event, formatter)}
+        {formatPeriod(place.event)}
       </Text>
     </ListRow>
   );

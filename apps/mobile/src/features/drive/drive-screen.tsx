@@ -3,12 +3,22 @@ import { StatusBar } from 'expo-status-bar';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { useLocationPermission } from '../../hooks/use-location';
-import { Button, EmptyState, Screen, ThemeProvider, useEnableLocationAction } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  MaxFontScaleContext,
+  Screen,
+  ThemeProvider,
+  useEnableLocationAction,
+} from '../../ui';
 import { DriveLayout } from './drive-layout';
 import { useDriveColorScheme } from './use-drive-color-scheme';
 import { useDriveDisplay } from './use-drive-display';
 import { useDriveStop } from './use-drive-stop';
 import { useIsDriveActive } from './use-is-drive-active';
+
+/** The texts are large already, and must leave room for the road ahead. */
+const DRIVE_MAX_FONT_SCALE = 1.2;
 
 export function DriveScreen() {
   const permission = useLocationPermission();
@@ -26,28 +36,30 @@ function ThemedDriveLayout() {
   return (
     <ThemeProvider colorScheme={colorScheme}>
       {isFocused && <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />}
-      <DriveLayout />
+      <MaxFontScaleContext value={DRIVE_MAX_FONT_SCALE}>
+        <DriveLayout />
+      </MaxFontScaleContext>
     </ThemeProvider>
   );
 }
 
 function LocationPrompt() {
   const { t } = useTranslation('drive');
-  const enableAction = useEnableLocationAction(t('location.allow'));
+  const enableAction = useEnableLocationAction();
   // The permission can be reduced during a drive, whose updates then keep running.
   const isDriveActive = useIsDriveActive();
   const stopDrive = useDriveStop();
   return (
     <Screen
       title={t('title')}
-      footer={isDriveActive && <Button variant="secondary" label={t('stop')} onPress={stopDrive} />}
+      footer={
+        <>
+          {isDriveActive && <Button variant="secondary" label={t('stop')} onPress={stopDrive} />}
+          <Button {...enableAction} />
+        </>
+      }
     >
-      <EmptyState
-        icon={MapPinOff}
-        title={t('location.title')}
-        message={t('location.message')}
-        action={enableAction}
-      />
+      <EmptyState icon={MapPinOff} title={t('location.title')} message={t('location.message')} />
     </Screen>
   );
 }

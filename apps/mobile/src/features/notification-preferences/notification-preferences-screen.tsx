@@ -49,6 +49,7 @@ export function NotificationPreferencesScreen() {
       {permission === 'undetermined' && (
         <Section>
           <Banner
+            tone="success"
             icon={Bell}
             message={t('undetermined.message')}
             action={{ label: t('undetermined.action'), onPress: requestPermission }}

@@ -1,6 +1,8 @@
 export { CardProgramLogo } from './card-program-logo';
+export { LEISURE_CATEGORIES, NEARBY_CATEGORIES, ORDERED_CATEGORIES } from './category-order';
 export { PlaceScreen } from './detail/place-screen';
 export { WrongInfoScreen } from './detail/wrong-info-screen';
+export { DiscountFigure } from './discount-figure';
 export { useEvents } from './hooks/use-events';
 export { usePlace } from './hooks/use-place';
 export { usePlaceAddress } from './hooks/use-place-address';
@@ -15,6 +17,7 @@ export { PlaceSearchBar } from './list/place-search-bar';
 export { SearchButton } from './list/search-button';
 export { SearchScreen } from './list/search-screen';
 export { usePlaceSearch, type PlaceSearch } from './list/use-place-search';
-export { formatEventPeriod, formatPercent, getPlaceName } from './place-labels';
+export { PlaceHeader } from './place-header';
+export { getPlaceName } from './place-labels';
 export { getPlaceHref, openCategory, openPlace } from './place-routes';
 export type { EventPlace } from './storage/read-places';

@@ -1,5 +1,5 @@
 import type { Formatter } from '@guide/core/format';
-import type { EventItem, Place } from '@guide/core/places';
+import type { Place } from '@guide/core/places';
 import type { TFunction } from 'i18next';
 
 export function getPlaceType({ category, event }: Place, t: TFunction<'places'>): string {
@@ -25,13 +25,4 @@ export function formatPricePerHour(
 /** Returns the number without the percent sign. */
 export function formatPercent(percent: number, { formatNumber }: Formatter): string {
   return formatNumber(percent, Number.isInteger(percent) ? 0 : 1);
-}
-
-export function formatEventPeriod({ startAt, endAt }: EventItem, formatter: Formatter): string {
-  const { formatDate, formatDateTime, formatTime } = formatter;
-  const startMs = Date.parse(startAt);
-  const endMs = Date.parse(endAt);
-  return formatDate(startMs) === formatDate(endMs)
-    ? `${formatDateTime(startMs)}–${formatTime(endMs)}`
-    : `${formatDateTime(startMs)} – ${formatDateTime(endMs)}`;
 }

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
-import { Chip, ChipRow, EmptyState, SearchField, Section, useAsyncAction } from '../../ui';
+import { Chip, EmptyState, SearchBar, useAsyncAction } from '../../ui';
 import { openPlace } from '../places';
 import { filterFeedItems, type FeedItem } from './promotion-feed';
 import { PromotionRow } from './promotion-row';
@@ -62,10 +62,7 @@ export function PromotionList({
 
   return (
     <>
-      <Section>
-        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
-      </Section>
-      <ChipRow>
+      <SearchBar label={t('search')} value={searchText} onChangeText={setSearchText}>
         {options.map(({ filter, label }) => (
           <Chip
             key={filter}
@@ -75,7 +72,7 @@ export function PromotionList({
             onPress={() => setSelectedFilter(filter)}
           />
         ))}
-      </ChipRow>
+      </SearchBar>
       {visibleItems.length === 0 ? (
         <EmptyState
           icon={SearchX}

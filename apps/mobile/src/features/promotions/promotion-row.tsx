@@ -1,10 +1,9 @@
 import { getPromotionEndMs, type PromotionContent } from '@guide/core/promotions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../hooks/use-formatter';
+import { useCompactDateFormatter } from '../../hooks/use-formatter';
 import { ListRow, Text } from '../../ui';
-import { formatPercent } from '../places';
+import { DiscountFigure } from '../places';
 import { PromotionKey } from './promotion-key';
 
 interface PromotionRowProps {
@@ -13,9 +12,7 @@ interface PromotionRowProps {
   /** Replaces the symbol of the category. */
   leading?: ReactNode;
   /** Shown below the texts. */
-  badge?: ReactNode;
-  /** A control at the end of a row that has no `onPress`. */
-  action?: ReactNode;
+  children?: ReactNode;
   onPress?: () => void;
 }
 
@@ -23,27 +20,17 @@ export function PromotionRow({
   promotion,
   subtitle,
   leading,
-  badge,
-  action,
+  children,
   onPress,
 }: PromotionRowProps) {
   const { t } = useTranslation('promotions');
-  const formatter = useFormatter();
+  const { formatDay } = useCompactDateFormatter();
   const { title, description, category, discountPercent } = promotion;
   return (
     <ListRow
       title={title}
       leading={leading ?? <PromotionKey category={category} />}
-      trailing={
-        <View style={styles.trailing}>
-          {discountPercent !== undefined && (
-            <Text variant="heading" color="primary" isTabular>
-              −{formatPercent(discountPercent, formatter)}%
-            </Text>
-          )}
-          {action}
-        </View>
-      }
+      trailing={<DiscountFigure percent={discountPercent} />}
       onPress={onPress}
     >
       {subtitle ? (
@@ -57,11 +44,9 @@ export function PromotionRow({
         </Text>
       ) : null}
       <Text variant="caption" weight="medium" color="primary">
-        {t('validTo', { date: formatter.formatDate(getPromotionEndMs(promotion) - 1) })}
+        {t('validTo', { date: formatDay(getPromotionEndMs(promotion) - 1) })}
       </Text>
-      {badge}
+      {children}
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ trailing: { alignItems: 'center' } });

@@ -37,14 +37,17 @@ export function PromotionsScreen() {
   const { promoCategories } = useStore(useRuntime().notificationPreferences.store);
   const { items, isUserPosition, placeQuery } = useFeedItems();
   const feedQuery = usePromotionPolling();
+  const hasOptedIn = promoCategories.length > 0;
 
   return (
     <Screen
       title={t('title')}
       isScrollable={items.length === 0}
-      headerActions={<IconButton icon={Bell} label={t('preferences')} onPress={openPreferences} />}
+      headerActions={
+        hasOptedIn && <IconButton icon={Bell} label={t('preferences')} onPress={openPreferences} />
+      }
       footer={
-        promoCategories.length === 0 && (
+        !hasOptedIn && (
           <Button variant="secondary" icon={Bell} label={t('optIn')} onPress={openPreferences} />
         )
       }

@@ -4,7 +4,8 @@ import type { MapCluster, MapMarker, MapPolygon } from './map-component';
 /** The appearance that the bundled marker images and the browser's map share. Sizes are in dp. */
 export const COUNT_BADGE_APPEARANCE = {
   height: 18,
-  cornerRadius: 5,
+  // Round, since a number in a rectangle reads as a road number.
+  cornerRadius: 9,
   outlineWidth: 1,
   fontSize: 11,
   fill: THEME_COLORS.light.background,
@@ -14,7 +15,8 @@ export const COUNT_BADGE_APPEARANCE = {
 /** Each marker has a transparent margin up to this size. */
 export const MARKER_TOUCH_SIZE_DP = 44;
 const USER_POSITION_COLOR = '#1A73E8';
-export const USER_POSITION_Z_INDEX = 5;
+/** The dot lies below road events, or it would hide the one that the user has just reported. */
+export const USER_POSITION_Z_INDEXES = { dot: 3, arrow: 6 };
 export const PENDING_MARKER_OPACITY = 0.6;
 
 /** A phone draws clusters from bundled images, so counts are rounded down to these steps. */
@@ -39,8 +41,8 @@ export function getMarkerLayout({ kind }: Pick<MapMarker, 'kind'>): {
   size: number;
   zIndex: number;
 } {
-  if (kind === 'car') return { size: 38, zIndex: USER_POSITION_Z_INDEX + 1 };
-  return kind.startsWith('place:') ? { size: 28, zIndex: 1 } : { size: 38, zIndex: 3 };
+  if (kind === 'car') return { size: 38, zIndex: USER_POSITION_Z_INDEXES.arrow + 1 };
+  return kind.startsWith('place:') ? { size: 28, zIndex: 1 } : { size: 38, zIndex: 4 };
 }
 
 /** The count moves right and up by `offset`, onto the corner of the cluster's key. */

@@ -9,7 +9,7 @@ import {
   getPolygonAppearance,
   MARKER_TOUCH_SIZE_DP,
   PENDING_MARKER_OPACITY,
-  USER_POSITION_Z_INDEX,
+  USER_POSITION_Z_INDEXES,
 } from './marker-appearance';
 import {
   getClusterImageName,
@@ -124,7 +124,7 @@ export function NativeOverlays({
         <ImageMarker
           position={userPosition}
           imageName={getUserPositionImageName(userPosition, isFollowing)}
-          zIndex={USER_POSITION_Z_INDEX}
+          zIndex={USER_POSITION_Z_INDEXES[getUserPositionImageName(userPosition, isFollowing)]}
         />
       )}
     </>

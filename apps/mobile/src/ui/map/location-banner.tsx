@@ -10,7 +10,7 @@ import { useEnableLocationAction } from '../use-permission-actions';
 export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation('map');
   const permission = useLocationPermission();
-  const enableAction = useEnableLocationAction(t('location.allow'));
+  const enableAction = useEnableLocationAction();
   const canRequest = permission === 'undetermined';
   if (permission === 'granted') return null;
   return (
@@ -19,7 +19,7 @@ export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       icon={canRequest ? LocateFixed : LocateOff}
       message={t(`location.${permission}`)}
       action={enableAction}
-      maxFontScale={1.3}
+
       style={style}
     />
   );

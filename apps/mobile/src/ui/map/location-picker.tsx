@@ -1,6 +1,12 @@
 import type { Coordinates } from '@guide/core/geo';
-import { LEGEND_COLORS, type LegendKind } from '@guide/core/map-style';
+import {
+  LEGEND_COLORS,
+  LEGEND_GLYPH_COLOR,
+  STALE_LEGEND_COLOR,
+  type LegendKind,
+} from '@guide/core/map-style';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,8 +27,8 @@ const STEM_HEIGHT_DP = 14;
 interface LocationPickerProps extends Omit<FieldProps, 'hint'> {
   value: Coordinates;
   onChange: (coordinates: Coordinates) => void;
-  /** The symbol on the pin. */
-  kind: LegendKind;
+  /** The symbol on the pin, which is plain without one. */
+  kind?: LegendKind;
 }
 
 /** A map with a pin at its centre. Dragging or tapping the map moves the pin. */
@@ -54,8 +60,19 @@ export function LocationPicker({ label, error, value, onChange, kind }: Location
         />
         {isMapAvailable && (
           <View style={styles.pin}>
-            <LegendKey kind={kind} size={PIN_SIZE_DP} isOutlined />
-            <View style={[styles.stem, { backgroundColor: LEGEND_COLORS[kind] }]} />
+            {kind ? (
+              <>
+                <LegendKey kind={kind} size={PIN_SIZE_DP} isOutlined />
+                <View style={[styles.stem, { backgroundColor: LEGEND_COLORS[kind] }]} />
+              </>
+            ) : (
+              <MapPin
+                aria-hidden
+                size={PIN_SIZE_DP}
+                color={LEGEND_GLYPH_COLOR}
+                fill={STALE_LEGEND_COLOR}
+              />
+            )}
           </View>
         )}
         {userPosition && (

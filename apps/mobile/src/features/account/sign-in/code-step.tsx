@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
+  CODE_INPUT_STYLE,
   FormTextField,
   Screen,
   Section,
@@ -72,6 +73,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
           autoComplete="one-time-code"
           autoFocus
           onSubmitEditing={submitForm}
+          style={CODE_INPUT_STYLE}
         />
         <SignInError error={sessionRequest.error} onRetry={submitForm} />
         <Button

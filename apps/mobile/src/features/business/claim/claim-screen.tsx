@@ -6,19 +6,9 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Store from 'lucide-react-native/icons/store';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  EmptyState,
-  FormTextField,
-  LegendKey,
-  ListRow,
-  QueryStatus,
-  Screen,
-  Section,
-  Text,
-} from '../../../ui';
+import { Banner, EmptyState, FormTextField, QueryStatus, Screen, Section, Text } from '../../../ui';
 import { MemberGate } from '../../account';
-import { getPlaceName, usePlace, usePlaceAddress } from '../../places';
+import { getPlaceName, PlaceHeader, usePlace } from '../../places';
 import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
 
 export function ClaimScreen() {
@@ -47,8 +37,6 @@ export function ClaimScreen() {
 
 function ClaimForm({ place, original }: { place: Place; original: OwnSubmission | null }) {
   const { t } = useTranslation(['places', 'business']);
-  const address = usePlaceAddress(place);
-  const name = getPlaceName(place, t);
   const form = useForm({
     resolver: zodResolver(claimSchema),
     defaultValues: {
@@ -62,15 +50,11 @@ function ClaimForm({ place, original }: { place: Place; original: OwnSubmission 
       original={original}
       createDraft={({ evidence }) => ({
         content: { type: 'claim', placeId: place.id, evidence },
-        title: name,
+        title: getPlaceName(place, t),
       })}
       statusHref="/business"
     >
-      <ListRow
-        title={name}
-        subtitle={address}
-        leading={<LegendKey kind={`place:${place.category}`} />}
-      />
+      <PlaceHeader place={place} />
       <Section title={t('business:claim.evidenceTitle')}>
         <Text color="textMuted">{t('business:claim.introduction')}</Text>
         {place.hasOwner && <Banner tone="warning" message={t('business:claim.hasOwner')} />}

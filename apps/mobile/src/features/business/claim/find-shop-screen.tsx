@@ -6,7 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { EmptyState, QueryStatus, Screen, SearchField, Section } from '../../../ui';
+import { EmptyState, QueryStatus, Screen, SearchBar } from '../../../ui';
 import { MemberGate } from '../../account';
 import { PlaceRow, usePlaceQuery, useSearchOrigin } from '../../places';
 import { isClaimable } from '../business-categories';
@@ -87,13 +87,11 @@ function ShopSearch() {
 
   return (
     <Screen title={t('claim.find')} isScrollable={false}>
-      <Section>
-        <SearchField
-          label={t('places:search.inCategory')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </Section>
+      <SearchBar
+        label={t('places:search.inCategory')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {renderResults()}
     </Screen>
   );

@@ -27,12 +27,16 @@ function BusinessOverview() {
   const shops = placeQuery.data ?? [];
   const actions = [
     {
-      variant: 'secondary',
       icon: Search,
       label: t('claim.find'),
       onPress: () => router.push('/business/find'),
     },
-    { icon: Plus, label: t('listing.create'), onPress: () => router.push('/business/listing') },
+    {
+      variant: 'secondary',
+      icon: Plus,
+      label: t('listing.create'),
+      onPress: () => router.push('/business/listing'),
+    },
   ] as const;
   return (
     <Screen

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { ChipField, DateTimeField, FormTextField, Section } from '../../../ui';
 import { MemberGate } from '../../account';
+import { PlaceHeader, usePlace } from '../../places';
 import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
 import { PercentField } from '../percent-field';
 import { convertPercentToText, type WithPercentText } from '../percent-text';
@@ -31,6 +32,7 @@ export function PromotionScreen() {
 function PromotionForm({ original }: { original: OwnSubmission | null }) {
   const { t } = useTranslation(['business', 'promotions', 'submissions']);
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
+  const { data: place } = usePlace(placeId);
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const form = useForm<WithPercentText<PromotionContent>, unknown, PromotionContent>({
     resolver: zodResolver(createPromotionFormSchema(timeMs)),
@@ -45,7 +47,7 @@ function PromotionForm({ original }: { original: OwnSubmission | null }) {
 
   return (
     <SubmissionForm
-      title={t('promotion.title')}
+      title={t(original ? 'promotion.title' : 'promotion.create')}
       form={form}
       original={original}
       createDraft={(promotion) => ({
@@ -54,6 +56,7 @@ function PromotionForm({ original }: { original: OwnSubmission | null }) {
       })}
       statusHref={getShopHref(placeId)}
     >
+      {place && <PlaceHeader place={place} />}
       <Section>
         <FormTextField
           control={control}

@@ -1,14 +1,15 @@
 import type { Place } from '@guide/core/places';
 import { promotionRoutes, type Promotion } from '@guide/core/promotions';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Badge,
-  IconButton,
+  Button,
   Section,
   SectionHeading,
+  SPACING,
   Text,
   useAsyncAction,
   useConfirm,
@@ -48,19 +49,19 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
       <SectionHeading title={t('promotions:title')} />
       <SubmissionList submissions={submissions} />
       {promotions.map((promotion) => (
-        <PromotionRow
-          key={promotion.id}
-          promotion={promotion}
-          badge={<Badge tone="success" label={t('shop.live')} />}
-          action={
-            <IconButton
-              icon={CircleX}
-              label={`${t('promotion.end')}: ${promotion.title}`}
-              color="danger"
+        <PromotionRow key={promotion.id} promotion={promotion}>
+          <View style={styles.footer}>
+            <View>
+              <Badge tone="success" label={t('shop.live')} />
+            </View>
+            <Button
+              variant="dangerText"
+              label={t('promotion.end')}
+              accessibilityLabel={`${t('promotion.end')}: ${promotion.title}`}
               onPress={() => endAction.run(promotion)}
             />
-          }
-        />
+          </View>
+        </PromotionRow>
       ))}
       {promotions.length + submissions.length === 0 && (
         <Section>
@@ -70,3 +71,12 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginBottom: -SPACING.md,
+  },
+});

@@ -39,11 +39,11 @@ export function AlertCard() {
           <Text variant="display" isTabular allowFontScaling={false} style={styles.text}>
             {formatDistance(distanceMeters)}
           </Text>
-          <Text variant="heading" maxFontSizeMultiplier={1.2} style={styles.text}>
+          <Text variant="heading" style={styles.text}>
             {t(`roadEvents:types.${event.type}`)}
           </Text>
           {streetName ? (
-            <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
+            <Text numberOfLines={1} style={styles.text}>
               {streetName}
             </Text>
           ) : null}

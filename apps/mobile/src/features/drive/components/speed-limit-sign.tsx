@@ -35,7 +35,7 @@ export function SpeedLimitSign({ limit: { speedKmh, isAssumed }, size }: SpeedLi
         </Text>
       </View>
       {isAssumed && (
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" color="textMuted">
           {t('limit.assumed')}
         </Text>
       )}

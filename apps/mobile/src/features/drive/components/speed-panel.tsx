@@ -28,9 +28,7 @@ export function SpeedPanel() {
         >
           {driveState?.speedKmh?.toFixed(0) ?? '–'}
         </Text>
-        <Text color={isOverLimit ? 'onDanger' : 'textMuted'} maxFontSizeMultiplier={1.2}>
-          km/h
-        </Text>
+        <Text color={isOverLimit ? 'onDanger' : 'textMuted'}>km/h</Text>
       </View>
       {limit && <SpeedLimitSign limit={limit} size={limit.isAssumed ? 58 : 76} />}
     </View>

@@ -31,7 +31,6 @@ export function StreetPlate() {
           variant="heading"
           numberOfLines={2}
           align="center"
-          maxFontSizeMultiplier={1.2}
           style={[styles.title, title.length > MAX_LARGE_TITLE_LENGTH && styles.longTitle]}
         >
           {title}

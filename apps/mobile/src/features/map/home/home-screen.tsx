@@ -10,9 +10,11 @@ import {
   Button,
   Chip,
   ChipRow,
+  FIXED_TEXT_MAX_FONT_SCALE,
   FLOATING_SHADOW,
   getFloatingStyle,
   LocationBanner,
+  MaxFontScaleContext,
   Screen,
   Section,
   SPACING,
@@ -21,7 +23,13 @@ import {
   useIsMapAvailable,
   useTheme,
 } from '../../../ui';
-import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
+import {
+  openCategory,
+  ORDERED_CATEGORIES,
+  PlaceList,
+  SearchButton,
+  usePlaceSearch,
+} from '../../places';
 import { ReportNotices } from '../../road-events';
 import { PlaceMap } from '../place-map';
 import { DataStatus } from './data-status';
@@ -29,20 +37,16 @@ import { HomeActions } from './home-actions';
 
 type MapLayer = PlaceCategory | 'roadEvents';
 
-const MAP_LAYERS: MapLayer[] = [
-  'roadEvents',
-  'carpark',
-  'pharmacy',
-  'atm',
-  'shop',
-  'tobacco',
-  'police',
-  'attraction',
-  'cycling',
-];
+const MAP_LAYERS: MapLayer[] = ['roadEvents', ...ORDERED_CATEGORIES];
 
 export function HomeScreen() {
-  return useIsMapAvailable() ? <HomeMap /> : <HomeList />;
+  return useIsMapAvailable() ? (
+    <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+      <HomeMap />
+    </MaxFontScaleContext>
+  ) : (
+    <HomeList />
+  );
 }
 
 function HomeMap() {
@@ -118,10 +122,12 @@ function HomeList() {
       footer={<HomeActions onShowCar={navigateToCar} />}
     >
       <Section>
-        <SearchButton />
-        <LocationBanner />
-        <ReportNotices />
-        <DataStatus />
+        <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+          <SearchButton />
+          <LocationBanner />
+          <ReportNotices />
+          <DataStatus />
+        </MaxFontScaleContext>
       </Section>
       <PlaceList search={search} />
     </Screen>

@@ -2,8 +2,9 @@ import type { Coordinates } from '@guide/core/geo';
 import { composeStopMessage, type ParkingSession } from '@guide/core/parking';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Button, Section, useAsyncAction } from '../../../ui';
+import { Button, Section, SPACING, useAsyncAction } from '../../../ui';
 import { MessagePreview } from '../components/message-preview';
 import { ParkingTab } from '../components/parking-tab';
 import { ReminderWarning } from '../components/reminder-warning';
@@ -58,22 +59,31 @@ function SessionActions({ session }: SessionProps) {
   const { carPosition } = session;
   return (
     <>
-      {carPosition && (
-        <Button
-          label={t('active.navigate')}
-          icon={Navigation}
-          variant="secondary"
-          onPress={() => navigateAction.run(carPosition)}
-        />
-      )}
-      <Button
-        label={t('active.stop')}
-        variant="danger"
-        isDisabled={session.state === 'stopping' || isSendingMessage}
-        isLoading={isSendingMessage}
-        onPress={() => stopAction.run(session)}
-      />
       <MessagePreview message={composeStopMessage(session)} />
+      <View style={styles.buttons}>
+        {carPosition && (
+          <Button
+            label={t('active.navigate')}
+            icon={Navigation}
+            variant="secondary"
+            onPress={() => navigateAction.run(carPosition)}
+            style={styles.button}
+          />
+        )}
+        <Button
+          label={t('active.stop')}
+          variant="danger"
+          isDisabled={session.state === 'stopping' || isSendingMessage}
+          isLoading={isSendingMessage}
+          onPress={() => stopAction.run(session)}
+          style={styles.button}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

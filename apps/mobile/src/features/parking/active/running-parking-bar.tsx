@@ -8,7 +8,7 @@ import { useFormatter } from '../../../hooks/use-formatter';
 import {
   Badge,
   createThemedStyles,
-  FLOATING_SHADOW,
+  getFloatingStyle,
   IconButton,
   LegendKey,
   PRESSED_STYLE,
@@ -66,8 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.background,
-    ...FLOATING_SHADOW,
+    ...getFloatingStyle(colors),
   },
   link: {
     flex: 1,

@@ -1,9 +1,10 @@
 import { composeStartMessage, composeStopMessage, type ParkingSession } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { Banner, Button, useAsyncAction, useConfirm } from '../../../ui';
+import { formatSmsNumber } from '../format-sms-number';
 import { QuestionPanel } from '../components/question-panel';
-import { useDeadlineFormat } from '../use-deadline-format';
 import type { SessionStatus } from './use-session-status';
 
 interface SessionNoticesProps {
@@ -44,7 +45,7 @@ export function SessionNotices({ session, status }: SessionNoticesProps) {
 
 function DeadlineBanner({ session, status: { phase, operatorEnd } }: SessionNoticesProps) {
   const { t } = useTranslation('parking');
-  const formatDeadline = useDeadlineFormat();
+  const { formatDeadline } = useCompactDateFormatter();
   if (phase === 'overdue' && session.plannedEndAt !== null) {
     const time = formatDeadline(Date.parse(session.plannedEndAt));
     return <Banner tone="danger" message={t('active.overdue', { time })} />;
@@ -63,7 +64,7 @@ function MessageQuestion({ session }: { session: ParkingSession }) {
   return (
     <QuestionPanel
       title={t(isStart ? 'verify.startTitle' : 'verify.stopTitle')}
-      message={t('verify.message', { text, phoneNumber })}
+      message={t('verify.message', { text, phoneNumber: formatSmsNumber(phoneNumber) })}
       answers={[
         { label: t('verify.sent'), event: { type: 'messageVerified', wasSent: true } },
         { label: t('verify.notSent'), event: { type: 'messageVerified', wasSent: false } },

@@ -23,15 +23,17 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
   const { formatPrice } = useFormatter();
   return (
     <>
-      <View style={styles.identity}>
-        <Shield label={formatPlate(session.plate)} variant="heading" />
-        <Shield label={session.zoneCode} variant="heading" color="primary" />
-        <View style={styles.trailing}>
+      <View style={styles.row}>
+        <View style={styles.shields}>
+          <Shield label={formatPlate(session.plate)} variant="heading" />
+          <Shield label={session.zoneCode} variant="heading" color="primary" />
+        </View>
+        <View>
           <Badge label={t(`status.${status.name}`)} tone={status.tone} />
         </View>
       </View>
       {session.state !== 'failed' && (
-        <View style={styles.figures}>
+        <View style={styles.row}>
           <View>
             <Text variant="caption" color="textMuted">
               {t('active.elapsed')}
@@ -60,11 +62,12 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  shields: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.sm },
   trailing: { marginLeft: 'auto', maxWidth: '100%' },
-  figures: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },

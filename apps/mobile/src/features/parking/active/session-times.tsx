@@ -3,12 +3,11 @@ import { formatTimestamp } from '@guide/core/time';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { BottomSheet, Button, Icon, ListRow, Section, Text, useAsyncAction } from '../../../ui';
 import { OPEN_PLAN, resolvePlan, type PlanInput } from '../components/plan-input';
 import { PlannedEndFields } from '../components/planned-end-fields';
-import { useDeadlineFormat } from '../use-deadline-format';
 import type { SessionStatus } from './use-session-status';
 
 interface SessionTimesProps {
@@ -18,7 +17,7 @@ interface SessionTimesProps {
 
 export function SessionTimes({ session, status }: SessionTimesProps) {
   const { t } = useTranslation('parking');
-  const formatDeadline = useDeadlineFormat();
+  const { formatDeadline } = useCompactDateFormatter();
   const [isEditing, setIsEditing] = useState(false);
   const { plannedEndAt, isStopAutomatic } = session;
   const canEdit = session.state === 'active';
@@ -35,6 +34,9 @@ export function SessionTimes({ session, status }: SessionTimesProps) {
       />
       <ListRow
         title={t(`active.${status.operatorEnd.reason}`)}
+        subtitle={
+          status.operatorEnd.reason === 'usualLimit' ? t('active.usualLimitHint') : undefined
+        }
         value={formatDeadline(status.operatorEnd.timeMs)}
       />
       {isEditing && canEdit && (
@@ -51,7 +53,7 @@ function PlannedEndSheet({
 }: SessionTimesProps & { onClose: () => void }) {
   const { t } = useTranslation(['parking', 'common']);
   const { formatTime } = useFormatter();
-  const formatDeadline = useDeadlineFormat();
+  const { formatDeadline } = useCompactDateFormatter();
   const { parking } = useRuntime();
   const [planInput, setPlanInput] = useState((): PlanInput => {
     const endMs = session.plannedEndAt ? Date.parse(session.plannedEndAt) : -Infinity;

@@ -2,6 +2,7 @@ import { formatPlate, type ParkingSession } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useAsyncAction, useConfirm, useToast } from '../../../ui';
+import { formatSmsNumber } from '../format-sms-number';
 
 export function useStopConfirmation(): (session: ParkingSession) => Promise<boolean> {
   const { t } = useTranslation('parking');
@@ -28,7 +29,9 @@ export function useStopRequest(): (session: ParkingSession) => Promise<void> {
     } catch {
       const shouldRetry = await requestConfirmation({
         title: t('active.stopNotStoredTitle'),
-        message: t('active.stopNotStoredMessage', { phoneNumber: session.smsNumber }),
+        message: t('active.stopNotStoredMessage', {
+          phoneNumber: formatSmsNumber(session.smsNumber),
+        }),
         confirmLabel: t('common:actions.retry'),
       });
       if (shouldRetry) await requestStop(session);

@@ -1,9 +1,8 @@
 import type { OperatorEnd } from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { Banner, ChipGroup, TextField } from '../../../ui';
-import { useDeadlineFormat } from '../use-deadline-format';
 import { resolvePlan, type PlanInput } from './plan-input';
 
 const DURATIONS_MINUTES = [20, 30, 60, 120, 180];
@@ -18,7 +17,7 @@ interface PlannedEndFieldsProps {
 export function PlannedEndFields({ value, onChange, timeMs, operatorEnd }: PlannedEndFieldsProps) {
   const { t } = useTranslation(['parking', 'common']);
   const { formatDuration } = useFormatter();
-  const formatDeadline = useDeadlineFormat();
+  const { formatDeadline } = useCompactDateFormatter();
   const plan = resolvePlan(value, timeMs);
   const exceedsLimit =
     operatorEnd?.reason === 'timeLimit' && (plan?.endMs ?? -Infinity) > operatorEnd.timeMs;

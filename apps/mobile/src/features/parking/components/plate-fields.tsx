@@ -7,8 +7,7 @@ import {
 } from '@guide/core/parking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section, SwitchRow } from '../../../ui';
-import { CodeField } from './code-field';
+import { CodeField, Section, SwitchRow } from '../../../ui';
 
 export interface PlateInput {
   text: string;

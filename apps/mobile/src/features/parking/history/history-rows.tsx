@@ -38,8 +38,9 @@ export function RecordRow({ record }: { record: ParkingRecord }) {
     <ListRow
       leading={shield}
       title={`${startText}–${formatTime(endMs)}`}
-      subtitle={`${description} · ${formatDuration(endMs - startMs)}`}
+      subtitle={description}
       value={formatPrice(record.costEstimate)}
+      secondaryValue={formatDuration(endMs - startMs)}
     >
       {!record.isStartConfirmed && <Badge label={t('history.unconfirmed')} />}
     </ListRow>

@@ -1,7 +1,7 @@
 import { CARRIER_NAMES, carrierSchema, type Carrier } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Section, SegmentedControl, Text, useAsyncAction } from '../../../ui';
+import { ChipGroup, Section, Text, useAsyncAction } from '../../../ui';
 
 const CARRIER_OPTIONS = carrierSchema.options.map((value) => ({
   value,
@@ -11,10 +11,12 @@ const CARRIER_OPTIONS = carrierSchema.options.map((value) => ({
 export function CarrierField({ carrier }: { carrier: Carrier | null }) {
   const { t } = useTranslation('parking');
   const { preferences } = useRuntime().parking;
-  const saveAction = useAsyncAction((carrier: Carrier) => preferences.updateState({ carrier }));
+  const saveAction = useAsyncAction((carrier: Carrier | null) =>
+    preferences.updateState({ carrier }),
+  );
   return (
     <Section title={t('start.carrier')}>
-      <SegmentedControl
+      <ChipGroup<Carrier | null>
         label={t('start.carrier')}
         options={CARRIER_OPTIONS}
         value={carrier}

@@ -2,12 +2,11 @@ import { composeStartMessage, estimateCost } from '@guide/core/parking';
 import { formatTimestamp } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Button, SPACING, Text, useAsyncAction } from '../../../ui';
 import { MessagePreview } from '../components/message-preview';
 import { resolvePlan, type PlanInput } from '../components/plan-input';
-import { useDeadlineFormat } from '../use-deadline-format';
 import { useCanStopAutomatically, useSwappedDays } from '../use-parking-state';
 import type { ZoneSelection } from './use-zone-selection';
 
@@ -30,7 +29,7 @@ export function StartFooter(props: StartFooterProps) {
   const { zone, fix, hasAlternatives } = props.zoneSelection;
   const { t } = useTranslation('parking');
   const { formatPrice } = useFormatter();
-  const formatDeadline = useDeadlineFormat();
+  const { formatDeadline } = useCompactDateFormatter();
   const swappedDays = useSwappedDays();
   const canStopAutomatically = useCanStopAutomatically();
   const { parking, platform } = useRuntime();
@@ -64,15 +63,22 @@ export function StartFooter(props: StartFooterProps) {
             })}
           </Text>
           {!canStopAutomatically && (
-            <Text variant="caption" color="warning" style={styles.notice}>
+            <Text variant="caption" color="warning" align="center" style={styles.notice}>
               {t('plan.manualStopFooter')}
             </Text>
           )}
         </View>
       ) : null}
       {zone && hasAlternatives && (
-        <Text variant="caption" color="warning" weight="bold">
+        <Text variant="caption" color="warning" weight="bold" align="center">
           {t('start.verifyZone', { zoneCode: zone.code })}
+        </Text>
+      )}
+      {request ? (
+        <MessagePreview message={composeStartMessage(request)} />
+      ) : (
+        <Text variant="caption" color="textMuted" align="center">
+          {t(`start.missing.${findMissingInput(props)}`)}
         </Text>
       )}
       <Button
@@ -81,13 +87,6 @@ export function StartFooter(props: StartFooterProps) {
         isLoading={startAction.isRunning}
         onPress={startAction.run}
       />
-      {request ? (
-        <MessagePreview message={composeStartMessage(request)} />
-      ) : (
-        <Text variant="caption" color="textMuted" align="center">
-          {t(`start.missing.${findMissingInput(props)}`)}
-        </Text>
-      )}
     </>
   );
 }

@@ -33,7 +33,10 @@ export function StartParkingScreen() {
   const zoneSelection = useZoneSelection(timeMs);
   const plateSelection = usePlateSelection();
   const [planInput, setPlanInput] = useState(OPEN_PLAN);
+  // A carrier that was chosen earlier rarely changes, so it follows what is chosen each time.
+  const [hadCarrier] = useState(carrier !== null);
   const { zone } = zoneSelection;
+  const carrierField = zone && requiresCarrier(zone) && <CarrierField carrier={carrier} />;
 
   return (
     <ParkingTab
@@ -53,8 +56,7 @@ export function StartParkingScreen() {
       <ZoneFields selection={zoneSelection} />
       {zone && <PaidHoursNotice zone={zone} timeMs={timeMs} />}
       <VehicleFields selection={plateSelection} />
-      {zone && requiresCarrier(zone) && <CarrierField carrier={carrier} />}
-      {zone && <TariffDetails zone={zone} />}
+      {!hadCarrier && carrierField}
       <Section title={t('plan.title')}>
         <PlannedEndFields
           value={planInput}
@@ -67,6 +69,8 @@ export function StartParkingScreen() {
         )}
         <ReminderWarning />
       </Section>
+      {zone && <TariffDetails zone={zone} />}
+      {hadCarrier && carrierField}
     </ParkingTab>
   );
 }

@@ -3,9 +3,8 @@ import { findPaidInterval, type PaidPeriod, type ParkingZone } from '@guide/core
 import { formatLocalDate, MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { Banner, Section, SPACING, Text } from '../../../ui';
-import { useDeadlineFormat } from '../use-deadline-format';
 import { useSwappedDays } from '../use-parking-state';
 
 function formatMinuteOfDay(minuteOfDay: number): string {
@@ -16,7 +15,7 @@ function formatMinuteOfDay(minuteOfDay: number): string {
 export function PaidHoursNotice({ zone, timeMs }: { zone: ParkingZone; timeMs: number }) {
   const { t } = useTranslation('parking');
   const swappedDays = useSwappedDays();
-  const formatDeadline = useDeadlineFormat();
+  const { formatDeadline } = useCompactDateFormatter();
   const { startMs } = findPaidInterval(zone, timeMs, swappedDays);
   if (startMs <= timeMs) return null;
   return (

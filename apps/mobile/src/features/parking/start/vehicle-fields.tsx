@@ -1,6 +1,6 @@
 import { formatPlate, type Vehicle } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Section, SectionHeading } from '../../../ui';
+import { ChipGroup, Section } from '../../../ui';
 import { PlateFields } from '../components/plate-fields';
 import type { PlateSelection } from './use-plate-selection';
 
@@ -13,9 +13,8 @@ export function VehicleFields({ selection }: { selection: PlateSelection }) {
   const { vehicles, savedPlate, selectSavedPlate, input, changeInput } = selection;
   return (
     <>
-      <SectionHeading title={t('start.vehicle')} />
       {vehicles.length > 0 && (
-        <Section>
+        <Section title={t('start.vehicle')}>
           <ChipGroup
             label={t('start.vehicle')}
             options={[

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useLocationPermission } from '../../../hooks/use-location';
-import { Banner, ChipGroup, LocationBanner, Section, SPACING, Text } from '../../../ui';
-import { CodeField } from '../components/code-field';
+import { Banner, ChipGroup, CodeField, LocationBanner, Section, SPACING, Text } from '../../../ui';
 import type { ZoneSelection } from './use-zone-selection';
 
 function getHintKey({ code, zone, detection, fix }: ZoneSelection, canLocate: boolean) {

@@ -3,6 +3,7 @@ import type { ParkingZone } from '@guide/core/parking';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLocationPermission } from '../../../hooks/use-location';
 import { MapView, SPACING, useIsMapAvailable } from '../../../ui';
 import type { ZoneSelection } from './use-zone-selection';
 
@@ -17,6 +18,7 @@ function getFirstVertex(zone: ParkingZone | null): Coordinates | null {
 export function ZoneMap({ selection: { index, fix, zone } }: { selection: ZoneSelection }) {
   const { t } = useTranslation('parking');
   const isMapAvailable = useIsMapAvailable();
+  const permission = useLocationPermission();
   const { lat, lon } = fix ?? getFirstVertex(zone) ?? BUDAPEST_CENTER;
   const polygons = useMemo(
     () =>
@@ -30,7 +32,7 @@ export function ZoneMap({ selection: { index, fix, zone } }: { selection: ZoneSe
     [index, lat, lon, zone],
   );
 
-  if (!isMapAvailable) return null;
+  if (!isMapAvailable || permission !== 'granted') return null;
   return (
     <MapView
       label={t('start.map')}

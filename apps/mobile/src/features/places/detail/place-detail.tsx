@@ -6,15 +6,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Badge, Button, Screen, Section, SPACING, Text, useAsyncAction } from '../../../ui';
 import { PlaceCardOffer } from '../../wallet';
+import { DiscountFigure } from '../discount-figure';
 import { usePlaceAddress } from '../hooks/use-place-address';
 import { useSearchOrigin } from '../hooks/use-search-origin';
 import { OpeningStatusText } from '../opening-status-text';
 import { PlaceBadges } from '../place-badges';
-import { formatEventPeriod, getPlaceName, getPlaceType } from '../place-labels';
+import { getPlaceName, getPlaceType } from '../place-labels';
 import { AcceptedCards } from './accepted-cards';
 import { CarParkSection } from './car-park-section';
 import { ContactActions } from './contact-actions';
@@ -59,8 +60,9 @@ export function PlaceDetail({
       </Section>
       {isCarPark && <CarParkSection place={place} />}
       {place.discountText && !isCarPark ? (
-        <Section title={t('discount.title')}>
-          <Text>{place.discountText}</Text>
+        <Section title={t('discount.title')} style={styles.figureRow}>
+          <Text style={styles.fill}>{place.discountText}</Text>
+          <DiscountFigure percent={place.discountPercent} />
         </Section>
       ) : null}
       {renderOffers?.(place)}
@@ -79,13 +81,14 @@ export function PlaceDetail({
 function PlaceSummary({ place, timeMs }: { place: Place; timeMs: number }) {
   const { t } = useTranslation('places');
   const formatter = useFormatter();
+  const { formatPeriod } = useCompactDateFormatter();
   const { origin, isUserPosition } = useSearchOrigin();
   const address = usePlaceAddress(place);
   const { event } = place;
   return (
     <View style={styles.texts}>
-      <View style={styles.titleRow}>
-        <Text role="heading" aria-level={2} variant="title" style={styles.name}>
+      <View style={styles.figureRow}>
+        <Text role="heading" aria-level={2} variant="title" style={styles.fill}>
           {getPlaceName(place, t)}
         </Text>
         {isUserPosition && (
@@ -102,7 +105,7 @@ function PlaceSummary({ place, timeMs }: { place: Place; timeMs: number }) {
       <View style={styles.facts}>
         {event && (
           <Text weight="medium" color="primary">
-            {formatEventPeriod(event, formatter)}
+            {formatPeriod(event)}
           </Text>
         )}
         {event && Date.parse(event.endAt) <= timeMs && (
@@ -130,8 +133,8 @@ function SourceNote({ place }: { place: Place }) {
 const styles = StyleSheet.create({
   summary: { gap: SPACING.lg, paddingTop: SPACING.lg },
   texts: { gap: SPACING.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  name: { flex: 1 },
+  figureRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  fill: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   actions: { marginTop: SPACING.lg },
 });

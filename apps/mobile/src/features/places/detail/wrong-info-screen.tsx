@@ -15,6 +15,8 @@ import {
   useToast,
 } from '../../../ui';
 import { MemberGate } from '../../account';
+import { usePlace } from '../hooks/use-place';
+import { PlaceHeader } from '../place-header';
 import { useQueuedWrongInfo } from './use-queued-wrong-info';
 
 export function WrongInfoScreen() {
@@ -31,6 +33,7 @@ function WrongInfoForm({ placeId }: { placeId: string }) {
   const { t } = useTranslation('places');
   const { places, submissions } = useRuntime();
   const showToast = useToast();
+  const { data: place } = usePlace(placeId);
   const queuedEntry = useQueuedWrongInfo(placeId);
   const queuedContent = queuedEntry?.payload.content;
   const { control, formState, handleSubmit } = useForm({
@@ -63,6 +66,7 @@ function WrongInfoForm({ placeId }: { placeId: string }) {
         />
       }
     >
+      {place && <PlaceHeader place={place} />}
       <Section>
         <FormTextField
           control={control}

@@ -8,7 +8,9 @@ export function usePlaceAddress(place: Place): string {
   const street = useStreet(place.address === '' ? place : null);
   if (!street) return place.address;
   const streetName = street.name || street.roadNumber;
-  return [streetName && t('nearStreet', { street: streetName }), street.settlement]
-    .filter(Boolean)
-    .join(', ');
+  const { settlement } = street;
+  if (!streetName) return settlement ?? '';
+  return settlement
+    ? t('nearStreetInSettlement', { street: streetName, settlement })
+    : t('nearStreet', { street: streetName });
 }

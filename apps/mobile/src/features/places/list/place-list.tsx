@@ -1,10 +1,21 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Radar from 'lucide-react-native/icons/radar';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Button, EmptyState, QueryStatus, Section, SectionHeading, Text } from '../../../ui';
+import { useLocationPermission } from '../../../hooks/use-location';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  QueryStatus,
+  Section,
+  SectionHeading,
+  Text,
+  useEnableLocationAction,
+} from '../../../ui';
 import { usePlaceQuery } from '../hooks/use-place-query';
 import { useSearchOrigin } from '../hooks/use-search-origin';
 import { isBareCarPark } from '../place-attributes';
@@ -104,7 +115,7 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       onEndReached={hasMore ? () => setPaging({ searchId, limit: limit + PAGE_SIZE }) : undefined}
-      ListHeaderComponent={originNote ? <ListNote text={originNote} /> : null}
+      ListHeaderComponent={originNote ? <OriginNote text={originNote} /> : null}
       ListFooterComponent={
         widenAction && !hasMore && !query.isPlaceholderData ? (
           <>
@@ -113,6 +124,21 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
           </>
         ) : null
       }
+    />
+  );
+}
+
+function OriginNote({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const permission = useLocationPermission();
+  const { onPress } = useEnableLocationAction();
+  if (permission === 'granted') return <ListNote text={text} />;
+  return (
+    <ListRow
+      icon={LocateFixed}
+      title={t('actions.allowLocation')}
+      subtitle={text}
+      onPress={onPress}
     />
   );
 }

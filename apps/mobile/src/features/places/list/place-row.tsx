@@ -2,13 +2,13 @@ import type { Place } from '@guide/core/places';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { LegendKey, ListRow, SPACING, Text } from '../../../ui';
 import { usePlaceAddress } from '../hooks/use-place-address';
 import { OpeningStatusText } from '../opening-status-text';
 import { getPricePerHour } from '../place-attributes';
 import { PlaceBadges } from '../place-badges';
-import { formatEventPeriod, formatPricePerHour, getPlaceName } from '../place-labels';
+import { formatPricePerHour, getPlaceName } from '../place-labels';
 import { openPlace } from '../place-routes';
 
 interface PlaceRowProps {
@@ -27,6 +27,7 @@ export const PlaceRow = memo(function PlaceRow({
 }: PlaceRowProps) {
   const { t } = useTranslation('places');
   const formatter = useFormatter();
+  const { formatPeriod } = useCompactDateFormatter();
   const address = usePlaceAddress(place);
   const price = getPricePerHour(place);
   const priceText = price === undefined ? undefined : formatPricePerHour(price, t, formatter);
@@ -44,7 +45,7 @@ export const PlaceRow = memo(function PlaceRow({
       <View style={styles.facts}>
         {place.event && (
           <Text variant="caption" weight="medium" color="primary">
-            {formatEventPeriod(place.event, formatter)}
+            {formatPeriod(place.event)}
           </Text>
         )}
         {place.category === 'carpark' && price === undefined && (

@@ -5,8 +5,7 @@ import TramFront from 'lucide-react-native/icons/tram-front';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow, createThemedStyles, SearchField, SPACING } from '../../../ui';
+import { Chip, SearchBar } from '../../../ui';
 import { useWalletCards } from '../../wallet';
 import type { PlaceFilter, PlaceSearch } from './use-place-search';
 
@@ -29,42 +28,27 @@ interface PlaceSearchBarProps {
 /** The search field and the filters above a list or a map of places. */
 export function PlaceSearchBar({ search, filters, autoFocus, leadingChip }: PlaceSearchBarProps) {
   const { t } = useTranslation('places');
-  const styles = useStyles();
   const hasCards = useWalletCards().length > 0;
   const visibleFilters = filters.filter(
     (filter) => filter !== 'ownCards' || hasCards || search.activeFilters.includes(filter),
   );
   return (
-    <View style={styles.bar}>
-      <View style={styles.field}>
-        <SearchField
-          label={t(search.criteria.category ? 'search.inCategory' : 'search.everywhere')}
-          value={search.searchText}
-          onChangeText={search.setSearchText}
-          autoFocus={autoFocus}
+    <SearchBar
+      label={t(search.criteria.category ? 'search.inCategory' : 'search.everywhere')}
+      value={search.searchText}
+      onChangeText={search.setSearchText}
+      autoFocus={autoFocus}
+    >
+      {leadingChip}
+      {visibleFilters.map((filter) => (
+        <Chip
+          key={filter}
+          label={t(`filters.${filter}`)}
+          icon={FILTER_ICONS[filter]}
+          isSelected={search.activeFilters.includes(filter)}
+          onPress={() => search.toggleFilter(filter)}
         />
-      </View>
-      <ChipRow>
-        {leadingChip}
-        {visibleFilters.map((filter) => (
-          <Chip
-            key={filter}
-            label={t(`filters.${filter}`)}
-            icon={FILTER_ICONS[filter]}
-            isSelected={search.activeFilters.includes(filter)}
-            onPress={() => search.toggleFilter(filter)}
-          />
-        ))}
-      </ChipRow>
-    </View>
+      ))}
+    </SearchBar>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  bar: {
-    paddingVertical: SPACING.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-  },
-  field: { paddingHorizontal: SPACING.lg },
-}));

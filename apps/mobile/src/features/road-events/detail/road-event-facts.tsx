@@ -1,17 +1,18 @@
 import { getDirectionName, getRoadEventPhase, type RoadEvent } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { ListRow } from '../../../ui';
 
 export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: number }) {
   const { t } = useTranslation('roadEvents');
-  const { formatAge, formatDateTime } = useFormatter();
+  const { formatAge } = useFormatter();
+  const { formatDeadline } = useCompactDateFormatter();
   const { heading, speedLimit, lastConfirmedAt, validTo } = event;
   const startTimeMs = Date.parse(event.validFrom);
   return (
     <>
       {getRoadEventPhase(event, timeMs) === 'planned' ? (
-        <ListRow title={t('fields.start')} value={formatDateTime(startTimeMs)} />
+        <ListRow title={t('fields.start')} value={formatDeadline(startTimeMs)} />
       ) : (
         <ListRow
           title={t(event.isFixed ? 'fields.added' : 'fields.reported')}
@@ -34,7 +35,7 @@ export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: nu
       {validTo !== undefined && (
         <ListRow
           title={t(event.type === 'closure' ? 'fields.closedUntil' : 'fields.expiry')}
-          value={formatDateTime(Date.parse(validTo))}
+          value={formatDeadline(Date.parse(validTo))}
         />
       )}
     </>

@@ -1,6 +1,6 @@
 import { ROAD_EVENT_TYPES, type RoadEventType } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import {
   createThemedStyles,
   LegendKey,
@@ -12,8 +12,8 @@ import {
 } from '../../../ui';
 
 const MIN_TILE_WIDTH_DP = 150;
-/** Fits the longest word of a label at the default text size. */
-const LABEL_WIDTH_DP = 120;
+/** Fits the longest word into a tile, so that a driver sees all types without scrolling. */
+const LABEL_MAX_FONT_SCALE = 1.25;
 
 interface EventTypeGridProps {
   /** With it the grid is a radio group; without it each type is a button. */
@@ -24,7 +24,6 @@ interface EventTypeGridProps {
 export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
   const { t } = useTranslation('roadEvents');
   const styles = useStyles();
-  const flexBasis = Math.max(MIN_TILE_WIDTH_DP, LABEL_WIDTH_DP * useWindowDimensions().fontScale);
   const isRadioGroup = selectedType !== undefined;
   return (
     <View
@@ -40,13 +39,12 @@ export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
           onPress={() => onSelect(type)}
           style={({ pressed }) => [
             styles.tile,
-            { flexBasis },
             type === selectedType && styles.selectedTile,
             pressed && PRESSED_STYLE,
           ]}
         >
           <LegendKey kind={`event:${type}`} />
-          <Text weight="medium" align="center">
+          <Text weight="medium" align="center" maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
             {t(`types.${type}`)}
           </Text>
         </Pressable>
@@ -60,6 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
+    flexBasis: MIN_TILE_WIDTH_DP,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,

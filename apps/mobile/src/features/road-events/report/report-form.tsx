@@ -65,7 +65,7 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
         )}
         <LocationPicker
           label={t('fields.location')}
-          kind={`event:${draft.type ?? 'accident'}`}
+          kind={draft.type ? `event:${draft.type}` : undefined}
           value={draft.position ?? BUDAPEST_CENTER}
           onChange={(position) => onChange({ position })}
         />

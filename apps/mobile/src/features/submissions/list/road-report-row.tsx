@@ -1,7 +1,7 @@
 import { getRoadEventPhase } from '@guide/core/road-events';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { Badge, LegendKey, ListRow } from '../../../ui';
 import { getRoadEventHref } from '../../road-events';
 import { SubmissionStatus } from './submission-status';
@@ -9,14 +9,14 @@ import type { OwnRoadEvent } from './use-own-road-events';
 
 export function RoadReportRow({ event, timeMs }: { event: OwnRoadEvent; timeMs: number }) {
   const { t } = useTranslation('roadEvents');
-  const { formatDateTime } = useFormatter();
+  const { formatDayAndTime } = useCompactDateFormatter();
   const { id, type, street, validFrom, status, removalReason, isPending } = event;
   const phase = getRoadEventPhase(event, timeMs);
   const openEvent = () => router.push(getRoadEventHref(id));
   return (
     <ListRow
       title={t(`types.${type}`)}
-      subtitle={[street, formatDateTime(Date.parse(validFrom))].filter(Boolean).join(' · ')}
+      subtitle={[street, formatDayAndTime(Date.parse(validFrom))].filter(Boolean).join(' · ')}
       leading={<LegendKey kind={`event:${type}`} isStale={phase === 'ended'} />}
       onPress={status === 'removed' ? undefined : openEvent}
     >

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { LegendKey, ListRow } from '../../../ui';
 import { usePlace } from '../../places';
 import { PromotionKey } from '../../promotions';
@@ -13,13 +13,13 @@ interface SubmissionRowProps {
 
 export function SubmissionRow({ submission, onSelect }: SubmissionRowProps) {
   const { t } = useTranslation('submissions');
-  const { formatDate } = useFormatter();
+  const { formatDay } = useCompactDateFormatter();
   const { id, title, content, createdAt } = submission;
   const typeName = t(`types.${content.type}`);
   return (
     <ListRow
       title={title || typeName}
-      subtitle={`${typeName} · ${formatDate(Date.parse(createdAt))}`}
+      subtitle={`${typeName} · ${formatDay(Date.parse(createdAt))}`}
       leading={<SubmissionKey content={content} />}
       onPress={() => onSelect(id)}
     >

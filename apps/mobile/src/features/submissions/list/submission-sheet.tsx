@@ -36,6 +36,7 @@ function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
   const editorHref = getEditorHref(submission);
   const subjectHref = getSubjectHref(submission, useCurrentTimeMs(MINUTE_MS));
   const isWaiting = status === 'pending' || status === 'queued';
+  const isLiveReport = content.type === 'fixedCamera' || content.type === 'longClosure';
 
   function openRoute(href: Href): void {
     onClose();
@@ -77,7 +78,7 @@ function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
         <SubmissionStatus {...submission} />
         {isWaiting && (
           <Text variant="caption" color="textMuted">
-            {t(`statusHints.${status}`)}
+            {t(`statusHints.${isLiveReport ? 'liveReport' : status}`)}
           </Text>
         )}
       </Section>

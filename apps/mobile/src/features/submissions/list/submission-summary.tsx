@@ -1,17 +1,19 @@
-import type { Formatter } from '@guide/core/format';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter } from '../../../hooks/use-formatter';
+import type { CompactDateFormatter } from '../../../i18n/compact-date-formatter';
 import { Section, Text } from '../../../ui';
-import { formatEventPeriod } from '../../places';
 import { PromotionRow } from '../../promotions';
 import type { OwnSubmission } from '../own-submission';
 
-function listSummaryTexts(content: OwnSubmission['content'], formatter: Formatter): string[] {
+function listSummaryTexts(
+  content: OwnSubmission['content'],
+  { formatPeriod }: CompactDateFormatter,
+): string[] {
   switch (content.type) {
     case 'place':
       return [content.place.address, content.place.description];
     case 'event': {
       const { address, description } = content.event;
-      return [formatEventPeriod(content.event, formatter), address, description];
+      return [formatPeriod(content.event), address, description];
     }
     case 'listing':
     case 'revision':
@@ -26,7 +28,7 @@ function listSummaryTexts(content: OwnSubmission['content'], formatter: Formatte
 }
 
 export function SubmissionSummary({ content }: Pick<OwnSubmission, 'content'>) {
-  const text = listSummaryTexts(content, useFormatter()).filter(Boolean).join('\n');
+  const text = listSummaryTexts(content, useCompactDateFormatter()).filter(Boolean).join('\n');
   if (content.type === 'promotion') return <PromotionRow promotion={content.promotion} />;
   if (!text) return null;
   return (

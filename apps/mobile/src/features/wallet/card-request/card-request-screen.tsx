@@ -2,7 +2,7 @@ import { cardRequestRoutes, type CardRequest } from '@guide/core/club';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Badge,
@@ -78,7 +78,7 @@ function MemberCardRequests() {
 
 function CardRequestList({ requests }: { requests: CardRequest[] }) {
   const { t } = useTranslation('wallet');
-  const { formatDate } = useFormatter();
+  const { formatDay } = useCompactDateFormatter();
   return (
     <>
       <SectionHeading title={t('request.history')} />
@@ -86,7 +86,7 @@ function CardRequestList({ requests }: { requests: CardRequest[] }) {
         <ListRow
           key={id}
           title={name}
-          subtitle={`${postalAddress}\n${formatDate(Date.parse(createdAt))}`}
+          subtitle={`${postalAddress}\n${formatDay(Date.parse(createdAt))}`}
           trailing={<Badge label={t(`request.statuses.${status}`)} tone={STATUS_TONES[status]} />}
         >
           {reason !== undefined && <Text color="danger">{reason}</Text>}

@@ -36,7 +36,7 @@ export function CardDetails({ card }: { card: WalletCard }) {
         )}
       </View>
       {card.note !== '' && (
-        <Section title={t('form.note')}>
+        <Section title={t('card.note')}>
           <Text selectable>{card.note}</Text>
         </Section>
       )}

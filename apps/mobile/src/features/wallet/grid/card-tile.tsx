@@ -65,6 +65,7 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
             variant={isLongName ? 'caption' : 'heading'}
             weight="bold"
             numberOfLines={isLongName ? 3 : 2}
+            maxFontSizeMultiplier={isLongName ? 1.5 : 1.15}
             style={[styles.name, { color }]}
           >
             {card.name}

@@ -1,19 +1,20 @@
 export const account = {
   guestIntroduction:
-    'Alerts, parking and cards work without an account. Sign in to report road events and to keep your cards when you change phones.',
-  sections: { items: 'My things', data: 'Data and privacy' },
+    'With an account you can report road events, and your cards follow you to a new phone.',
+  sections: { driving: 'Driving', community: 'Community', data: 'Data and privacy' },
   vehicles: 'Vehicles',
   parkingHistory: 'Parking history',
   cardRequest: 'Request a discount card',
+  profile: 'Profile',
   displayName: 'Display name',
   displayNameHint: 'Only moderators see it.',
   addDisplayName: 'Add a display name',
   suspended: 'Your account is suspended',
-  language: { title: 'Language', device: 'Device' },
+  language: { title: 'Language', device: 'System' },
   terms: 'Terms of use',
   privacy: 'Privacy notice',
   exportData: 'Export my data',
-  mapData: 'Map data of {{date}}. {{attribution}}',
+  mapData: 'Map data: {{date}}\n{{attribution}}',
   sampleData: 'This build contains fictional sample data.',
   signIn: {
     title: 'Sign in',
@@ -37,7 +38,7 @@ export const account = {
   signOut: {
     action: 'Sign out',
     question: 'Sign out?',
-    consequence: 'Your cards are hidden until you sign in again. Running parking continues.',
+    consequence: 'Your cards are hidden until you sign in again. Active parking continues.',
   },
   deletion: {
     action: 'Delete account',

@@ -1,6 +1,6 @@
 export const business = {
   title: 'My business',
-  signIn: 'Sign in to list your shop and manage its details and promotions.',
+  signIn: 'As a member you can list your shop and manage its details and promotions.',
   sections: { shops: 'Shops', unpublished: 'Not published', anotherShop: 'Another shop' },
   empty: {
     title: 'Put your shop on the map',

@@ -7,6 +7,7 @@ export const common = {
     account: 'Account',
   },
   actions: {
+    allowLocation: 'Allow location',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',

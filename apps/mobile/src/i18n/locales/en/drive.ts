@@ -17,20 +17,19 @@ export const drive = {
   },
   paused: {
     title: 'Alerts paused',
-    message: 'Your position is not arriving. Alerts resume when it does.',
+    message: 'There is no GPS signal. Alerts resume when it returns.',
   },
   noStreetData: 'The street data cannot be read here, so alerts are less precise.',
   startFailed: 'Drive mode could not start. Check that location services are on.',
   location: {
     title: 'Alerts need your precise location',
-    message: 'Your position is matched to the road on this phone and is not sent anywhere.',
-    allow: 'Allow location',
+    message: 'It lets the app warn you before you reach a camera, and it stays on this phone.',
   },
   notification: { title: 'Drive mode is on', body: 'Watching the road ahead.' },
   votePrompt: '{{typeName}}: still there?',
   quickReport: {
     title: 'What did you see?',
-    hint: 'Reported where you tapped, in your direction. A closure is shown for {{hourCount}} hours.',
+    hint: 'Placed where you were when you tapped Report, in your direction. A closure is shown for {{hourCount}} hours.',
   },
   speech: {
     alert: '{{typeName}} {{distance}}{{street}}.',

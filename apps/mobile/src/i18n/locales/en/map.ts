@@ -27,6 +27,5 @@ export const map = {
     denied: 'Location access is off, so camera alerts and parking zone detection are disabled.',
     approximate:
       'Your location is only approximate, so camera alerts and parking zone detection are disabled. Turn on precise location.',
-    allow: 'Allow location',
   },
 };

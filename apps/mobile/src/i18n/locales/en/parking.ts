@@ -9,7 +9,7 @@ export const parking = {
     invalidSpecial: 'Enter 3 to 10 letters or digits, without accents.',
     special: 'Special or foreign plate',
     specialHint: 'Custom, temporary, diplomatic or foreign',
-    specialWarning: "Check that the operator's reply shows this plate correctly.",
+    specialWarning: 'Check that the operator’s reply shows this plate correctly.',
   },
   start: {
     action: 'Start parking',
@@ -52,13 +52,13 @@ export const parking = {
     unverifiedSaturday:
       'Some Saturdays are working days, and we do not know if this is one. If it is, the working day hours apply.',
     outsidePaidHours:
-      'By our data the next paid period starts at {{time}}, and an SMS sent now may buy time from then. Check the sign.',
+      'According to our data, the next paid period starts at {{time}}, and an SMS sent now may buy time from then. Check the sign.',
   },
   plan: {
     title: 'Planned end',
     open: 'Until I stop',
     endTime: 'End time',
-    endTimeLabel: 'End time in Hungary',
+    endTimeLabel: 'End time (Hungarian time)',
     endTimeHint: 'For example, 1430 for 14:30.',
     until: 'Until {{time}}',
     fromNow: 'Durations count from now. No SMS is sent.',
@@ -69,7 +69,7 @@ export const parking = {
     automaticStopShort: 'STOP is sent automatically',
     manualStopFooter: 'It does not stop by itself: you send STOP.',
     manualStopShort: 'You pay until you send STOP',
-    pastLimit: "The zone's time limit ends parking earlier, at {{time}}.",
+    pastLimit: 'The zone’s time limit ends parking earlier, at {{time}}.',
   },
   permissions: {
     notificationsTitle: 'Notifications are off',
@@ -98,6 +98,7 @@ export const parking = {
     timeLimit: 'Time limit',
     paidPeriodEnd: 'Paid hours end',
     usualLimit: 'Possible time limit',
+    usualLimitHint: 'Often 3 hours. Check the sign.',
     stop: 'Stop parking',
     navigate: 'Navigate to car',
     overdue: 'The planned end was {{time}}. You pay until you send STOP.',
@@ -107,7 +108,7 @@ export const parking = {
       paidPeriodEnd:
         'The paid hours ended at {{time}}, and parking does not resume by itself. Our data may be out of date: send STOP to be sure.',
       usualLimit:
-        "Many zones end parking after 3 hours ({{time}}), and we do not know the limit here. Check the operator's messages or the sign, and send STOP when you leave.",
+        'Many zones end parking after 3 hours ({{time}}), and we do not know the limit here. Check the operator’s messages or the sign, and send STOP when you leave.',
     },
     stopQuestion: 'Stop parking?',
     stopQuestionMessage: 'Parking for {{plate}} in zone {{zoneCode}} has not been stopped.',
@@ -117,7 +118,7 @@ export const parking = {
     stopUnverified: 'Parking may still be running. Check it on the Parking tab.',
     stopNotStoredTitle: 'STOP was not sent',
     stopNotStoredMessage:
-      "The app cannot save, probably because the phone's storage is full. Free some space and try again, or text STOP to {{phoneNumber}} yourself.",
+      'The app cannot save, probably because the phone’s storage is full. Free some space and try again, or text STOP to {{phoneNumber}} yourself.',
     keepParking: 'Keep parking',
   },
   verify: {
@@ -128,7 +129,7 @@ export const parking = {
     notSent: 'No',
   },
   startReply: {
-    title: "Wait for the operator's reply",
+    title: 'Wait for the operator’s reply',
     message: 'Only the reply SMS proves that you have paid. Check its plate and zone.',
     received: 'Reply received',
     missing: 'None, or refused',
@@ -151,7 +152,7 @@ export const parking = {
     replyReceived: 'The operator confirmed it',
     startOver: 'Discard and start over',
     discard: 'Discard',
-    discardTitle: 'Discard this parking?',
+    discardTitle: 'Discard this session?',
     discardMessage:
       'Do this only if the SMS was not sent or was refused. If it is running, it stays billed, and sending the plate again can cancel it.',
   },
@@ -166,9 +167,9 @@ export const parking = {
   },
   history: {
     title: 'Parking history',
-    emptyTitle: 'No parking yet',
-    emptyMessage: 'Each parking is kept here, in case you need to contest a fine.',
-    notice: "Costs are estimates. To contest a fine, also keep the operator's reply SMS.",
+    emptyTitle: 'No parking sessions yet',
+    emptyMessage: 'Each session is kept here, in case you need to contest a fine.',
+    notice: 'Costs are estimates. To contest a fine, also keep the operator’s reply SMS.',
     incomplete: 'Parking from your other devices could not be updated.',
     export: 'Export as CSV',
     unconfirmed: 'Reply not confirmed',
@@ -199,7 +200,6 @@ export const parking = {
     edit: 'Edit vehicle',
     name: 'Name (optional)',
     namePlaceholder: 'Family car',
-    unnamed: 'No name',
     emptyTitle: 'No vehicles yet',
     emptyMessage: 'Save a plate, and start parking without typing it.',
     duplicate: 'This plate is already saved.',
@@ -247,7 +247,7 @@ export const parking = {
     },
     paidPeriodWarning: {
       title: 'Paid hours start at {{time}}',
-      body: 'If {{plate}} is still in zone {{zoneCode}}, it needs a new parking.',
+      body: 'If {{plate}} is still in zone {{zoneCode}}, start parking again.',
     },
   },
 };

@@ -13,6 +13,7 @@ export const places = {
   clusters: { places: 'Group of {{count}} places', roadEvents: 'Group of {{count}} road events' },
   sample: 'Sample',
   nearStreet: 'Near {{street}}',
+  nearStreetInSettlement: 'Near {{street}}, {{settlement}}',
   search: { title: 'Search', everywhere: 'Search places', inCategory: 'Search by name or address' },
   filters: { openNow: 'Open now', discount: 'Discount', parkAndRide: 'P+R', ownCards: 'My cards' },
   list: {
@@ -67,7 +68,7 @@ export const places = {
   },
   wrongInfo: {
     title: 'Report wrong info',
-    signIn: 'Members can tell the moderators what is wrong with a place.',
+    signIn: 'As a member you can tell the moderators what is wrong with a place.',
     message: 'What is wrong?',
     hint: 'For example, the right opening hours, or that the place has closed.',
     send: 'Send report',

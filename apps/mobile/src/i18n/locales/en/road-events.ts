@@ -17,7 +17,7 @@ export const roadEvents = {
   },
   report: {
     title: 'Report',
-    signIn: 'Members can warn other drivers of cameras, checks, accidents and closures.',
+    signIn: 'As a member you can warn other drivers of cameras, checks, accidents and closures.',
     type: 'Type of event',
     directionHint: 'Choose the way the cars travel on the map.',
     closureHint: 'Over 7 days needs a moderator’s approval.',

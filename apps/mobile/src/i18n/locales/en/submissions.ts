@@ -1,6 +1,6 @@
 export const submissions = {
   title: 'My submissions',
-  signIn: 'Sign in to follow the places, events and road reports that you send.',
+  signIn: 'As a member you can follow the places, events and road reports that you send.',
   sections: { moderated: 'Sent for review', roadReports: 'Road reports' },
   empty: {
     title: 'Nothing sent yet',
@@ -29,6 +29,7 @@ export const submissions = {
   statusHints: {
     queued: 'Saved on this phone. It is sent as soon as the server can be reached.',
     pending: 'Only you and the moderators can see this. We will notify you of the decision.',
+    liveReport: 'Your report has already been published. Approval keeps it on the map for longer.',
   },
   reason: 'Reason: {{reason}}',
   problems: {
@@ -63,13 +64,13 @@ export const submissions = {
     pin: 'Position on the map',
     pinRequired: 'Move the map until the pin marks the spot.',
     pinStreet: 'The pin is near {{street}}.',
-    addressHint: 'Street, number and town',
+    addressHint: 'Town, street and number',
     invalid: 'Check the marked fields.',
     submit: 'Send for review',
   },
   proposal: {
     title: 'Add place or event',
-    signIn: 'Sign in to add a place or an event that is missing.',
+    signIn: 'As a member you can add a place or an event that is missing.',
     type: 'What are you adding?',
     kinds: { attraction: 'Culture and leisure', cycling: 'Cycling' },
     address: 'Address (optional)',

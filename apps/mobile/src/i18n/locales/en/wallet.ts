@@ -23,6 +23,7 @@ export const wallet = {
   card: {
     title: 'Card',
     barcode: 'Barcode',
+    note: 'Note',
     enlarge: 'Enlarge',
     numberOnly: 'Number only',
     photo: 'Front photo',
@@ -56,7 +57,7 @@ export const wallet = {
     format: 'Barcode type',
     preview: 'Preview',
     color: 'Colour',
-    note: 'Note',
+    note: 'Note (optional)',
     removePhoto: 'Remove photo',
     delete: 'Delete card',
     deleted: 'Deleted: {{name}}',

@@ -2,10 +2,10 @@ import type { business as en } from '../en/business';
 
 export const business: typeof en = {
   title: 'Vállalkozásom',
-  signIn: 'Jelentkezz be, hogy felvehesd az üzletedet, és kezelhesd az adatait és az akcióit.',
+  signIn: 'Tagként felveheted az üzletedet, és kezelheted az adatait és az akcióit.',
   sections: { shops: 'Üzletek', unpublished: 'Nem nyilvános', anotherShop: 'További üzlet' },
   empty: {
-    title: 'Tedd fel az üzleted a térképre',
+    title: 'Tedd fel az üzletedet a térképre',
     message:
       'Mutasd meg a nyitvatartást, a fotókat és a kedvezményeket, és hirdess akciókat. Lehet, hogy az üzleted már fent van: először keress rá.',
   },
@@ -39,7 +39,7 @@ export const business: typeof en = {
     editDays: 'Megadás naponként',
     dayHint: 'A módosításhoz koppints egy napra.',
     editText: 'Megadás szöveggel',
-    clear: 'Törlés',
+    clear: 'Összes törlése',
     cleared: 'Nyitvatartás törölve.',
     text: 'Nyitvatartás a saját szavaiddal',
     textHint:
@@ -63,7 +63,7 @@ export const business: typeof en = {
     remove: '{{number}}. fotó törlése',
   },
   percent: {
-    label: 'Kedvezmény %-ban (nem kötelező)',
+    label: 'Kedvezmény százalékban (nem kötelező)',
     invalid: '0-nál nagyobb számot adj meg, legfeljebb 100-at.',
   },
   discount: {

@@ -9,6 +9,7 @@ export const common: typeof en = {
     account: 'Fiók',
   },
   actions: {
+    allowLocation: 'Helyhozzáférés engedélyezése',
     back: 'Vissza',
     cancel: 'Mégse',
     clear: 'Mező törlése',
@@ -17,7 +18,7 @@ export const common: typeof en = {
     done: 'Kész',
     edit: 'Szerkesztés',
     openSettings: 'Beállítások megnyitása',
-    retry: 'Újra',
+    retry: 'Újrapróbálom',
     save: 'Mentés',
     signIn: 'Bejelentkezés',
     undo: 'Visszavonás',
@@ -64,8 +65,8 @@ export const common: typeof en = {
   map: {
     attribution: '© OpenStreetMap-közreműködők',
     unavailable: 'A térkép nem érhető el.',
-    pickerHint: 'A jelölő áthelyezéséhez húzd a térképet, vagy koppints rá.',
-    useMyPosition: 'Saját helyzetem használata',
+    pickerHint: 'Húzd a térképet, vagy koppints a helyszínre.',
+    useMyPosition: 'Jelenlegi helyzetem használata',
   },
   notFound: {
     title: 'Nem található',

@@ -10,7 +10,7 @@ export const drive: typeof en = {
   unnamedRoad: 'Névtelen út',
   builtUpArea: 'Lakott terület',
   voiceOff: 'Némítva',
-  dataAge: 'Adatok: {{age}}',
+  dataAge: 'Útinfó: {{age}}',
   gps: { searching: 'GPS keresése', active: 'GPS OK', lost: 'Nincs GPS' },
   limit: {
     label: 'Sebességhatár: {{speedKmh}}',
@@ -24,9 +24,8 @@ export const drive: typeof en = {
   noStreetData: 'Az utcaadatok itt nem olvashatók, ezért a figyelmeztetések pontatlanabbak.',
   startFailed: 'A vezetési mód nem indult el. Ellenőrizd, be van-e kapcsolva a helymeghatározás.',
   location: {
-    title: 'A figyelmeztetésekhez pontos helyadat kell',
-    message: 'A helyzetedet a telefon illeszti az útra, nem küldjük el sehová.',
-    allow: 'Helyadatok engedélyezése',
+    title: 'Pontos helyadatok szükségesek',
+    message: 'Így tudunk szólni, mielőtt traffipaxhoz érsz. A helyzeted a telefonodon marad.',
   },
   notification: {
     title: 'A vezetési mód be van kapcsolva',
@@ -35,7 +34,7 @@ export const drive: typeof en = {
   votePrompt: '{{typeName}}: még ott van?',
   quickReport: {
     title: 'Mit láttál?',
-    hint: 'A koppintás helyére, a te irányodba jelentjük. A lezárás {{hourCount}} órán át látszik.',
+    hint: 'Oda kerül, ahol a Bejelentés gombot megnyomtad, a te menetirányodba. A lezárás {{hourCount}} órán át látszik.',
   },
   speech: {
     alert: '{{typeName}} {{distance}}{{street}}.',
@@ -50,7 +49,7 @@ export const drive: typeof en = {
   settings: {
     title: 'Vezetési beállítások',
     isVoiceEnabled: {
-      title: 'Hangos bemondás',
+      title: 'Hangos figyelmeztetés',
       hint: 'Az aktuális hangkimeneten szól, autós kihangosítón is.',
     },
     isBuiltUpModeEnabled: {
@@ -62,10 +61,10 @@ export const drive: typeof en = {
       hint: 'Egyszer szól, ha néhány másodpercig a sebességhatár felett haladsz.',
     },
     nightMode: 'Éjszakai mód',
-    nightModes: { auto: 'Auto', on: 'Be', off: 'Ki' },
+    nightModes: { auto: 'Automata', on: 'Be', off: 'Ki' },
     soundTest: 'Hangpróba',
     soundTestResults: {
-      spoken: 'Nem hallottad? Emeld a média hangerejét, és állítsd az autórádiót Bluetoothra.',
+      spoken: 'Nem hallottad? Növeld a médiahangerőt, és állítsd az autórádiót Bluetoothra.',
       tone: 'Csak a jelzőhang szólt. Fejezd be a hívást, és ellenőrizd, van-e telepítve magyar beszédhang.',
       suppressed:
         'Egy hívás vagy másik alkalmazás foglalja a hangot. Rezgést és értesítést így is kapsz.',

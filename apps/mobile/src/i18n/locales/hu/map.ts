@@ -7,9 +7,9 @@ export const map: typeof en = {
   park: 'Parkolás',
   driveMode: 'Vezetési mód',
   resumeDrive: 'Vezetés aktív',
-  centerOnUser: 'Saját helyzetem mutatása',
+  centerOnUser: 'Jelenlegi helyzetem mutatása',
   showList: 'Lista',
-  placesHere: 'Helyek itt',
+  placesHere: 'Helyek ezen a ponton',
   sampleData: 'Mintaadatok',
   offline: 'Nincs kapcsolat',
   layers: {
@@ -25,11 +25,10 @@ export const map: typeof en = {
   },
   location: {
     undetermined:
-      'A traffipaxjelzéshez és a parkolási zóna felismeréséhez kell a helyzeted. Az adat a telefonodon marad.',
+      'A traffipaxjelzéshez és a parkolási zóna felismeréséhez kell a helyzeted. Ez az adat a telefonodon marad.',
     denied:
       'A helyhozzáférés ki van kapcsolva, ezért a traffipaxjelzés és a zónafelismerés nem működik.',
     approximate:
       'A helyzeted csak hozzávetőleges, ezért a traffipaxjelzés és a zónafelismerés nem működik. Kapcsold be a pontos helymeghatározást.',
-    allow: 'Helyhozzáférés engedélyezése',
   },
 };

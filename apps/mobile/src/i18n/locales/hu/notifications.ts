@@ -15,10 +15,9 @@ export const notifications: typeof en = {
     title: 'Közúti figyelmeztetések',
     hint: 'Vezetés közben ezekre figyelmeztetünk. A térképen minden típus látszik.',
   },
-  promotionHint:
-    'Csak azokban a kategóriákban szólunk az új akciókról, amelyeket bekapcsolsz. Más reklámot nem küldünk.',
+  promotionHint: 'Csak a bekapcsolt kategóriák új akcióiról szólunk. Más reklámot nem küldünk.',
   promotionGuestHint:
-    'Jelentkezz be, és szólunk az új akciókról az általad választott kategóriákban. Más reklámot nem küldünk.',
+    'Jelentkezz be, és szólunk a kedvenc kategóriáid új akcióiról. Más reklámot nem küldünk.',
   unsent:
     'Elmentettük a telefonon. Az akciós értesítések akkor módosulnak, amikor a szerver elérhető.',
 };

@@ -40,7 +40,7 @@ export const parking: typeof en = {
       endTime: 'Az indításhoz add meg a befejezés idejét.',
     },
     message: 'SMS: „{{text}}”, címzett: {{phoneNumber}}',
-    failed: 'A parkolást nem sikerült menteni, ezért nem ment SMS. Fizess a tábla szerint.',
+    failed: 'A parkolást nem sikerült menteni, ezért az SMS nem ment el. Fizess a tábla szerint.',
   },
   tariff: {
     title: 'A zóna szabályai',
@@ -48,7 +48,7 @@ export const parking: typeof en = {
     paidHours: 'Fizetős időszak',
     maximum: 'Leghosszabb várakozás',
     unknown: 'Nézd meg a táblát',
-    dataDate: 'Adatok rögzítve',
+    dataDate: 'Adatok rögzítése',
     sample: 'Minta, kitalált számmal',
     dayTypes: { workingDay: 'Munkanap', saturday: 'Szombat', restDay: 'Vasárnap, ünnep' },
     unverifiedSaturday:
@@ -63,9 +63,10 @@ export const parking: typeof en = {
     endTimeLabel: 'Befejezés magyar idő szerint',
     endTimeHint: 'Például 1430, ha 14:30-ig maradsz.',
     until: '{{time}}-ig',
-    fromNow: 'Az időtartam mostantól számít. SMS nem megy.',
+    fromNow: 'Az időtartam mostantól számít. Nem küldünk SMS-t.',
     change: 'Befejezés módosítása',
-    automaticStop: 'A tervezett időpontban az app elküldi a STOP-ot, és 5 perccel előtte szól.',
+    automaticStop:
+      'A tervezett időpontban az alkalmazás elküldi a STOP-ot, és 5 perccel előtte szól.',
     manualStop:
       'Ez a telefon nem tudja magától elküldeni a STOP-ot. A vége előtt 5 perccel és a végén szólunk, a díj pedig a STOP elküldéséig nő.',
     automaticStopShort: 'A STOP automatikusan elmegy',
@@ -83,15 +84,15 @@ export const parking: typeof en = {
       'Ellenőrizd az „Ébresztések és emlékeztetők” engedélyt, különben akár egy órát is késhetnek.',
   },
   status: {
-    sending: 'Az indító SMS bizonytalan',
+    sending: 'Talán nem indult el',
     unconfirmed: 'Válaszra vár',
     active: 'A parkolás fut',
     overdue: 'Lejárt a tervezett idő',
     probablyEnded: 'Valószínűleg véget ért',
     possiblyEnded: 'Lehet, hogy véget ért',
-    stopping: 'A STOP bizonytalan',
+    stopping: 'Lehet, hogy még fut',
     stopUnanswered: 'Nincs válasz a STOP-ra',
-    failed: 'A parkolás nem indult el',
+    failed: 'Nem indult el',
   },
   active: {
     title: 'Aktív parkolás',
@@ -101,8 +102,9 @@ export const parking: typeof en = {
     timeLimit: 'Időkorlát',
     paidPeriodEnd: 'A fizetős időszak vége',
     usualLimit: 'Lehetséges időkorlát',
+    usualLimitHint: 'Sok zónában 3 óra. Nézd meg a táblát.',
     stop: 'Parkolás leállítása',
-    navigate: 'Navigálás az autóhoz',
+    navigate: 'Irány az autó',
     overdue: 'A tervezett befejezés {{time}} volt. A STOP elküldéséig fizetsz.',
     probablyEnded: {
       timeLimit:
@@ -113,28 +115,28 @@ export const parking: typeof en = {
         'Sok zónában 3 óra után véget ér a parkolás ({{time}}), az itteni korlátot nem ismerjük. Nézd meg a válasz-SMS-t vagy a táblát, és távozáskor küldj STOP-ot.',
     },
     stopQuestion: 'Leállítod a parkolást?',
-    stopQuestionMessage: 'Még nincs leállítva ez a parkolás: {{plate}}, {{zoneCode}} zóna.',
+    stopQuestionMessage: '{{plate}}, {{zoneCode}} zóna: a parkolás még nincs leállítva.',
     sendStop: 'STOP küldése',
     stopSent: 'A STOP elment. Ellenőrizd, hogy jön-e válasz.',
     stopNotSent: 'A STOP nem ment el, a parkolás nincs leállítva.',
     stopUnverified: 'A parkolás még futhat. Ellenőrizd a Parkolás lapon.',
     stopNotStoredTitle: 'A STOP nem ment el',
     stopNotStoredMessage:
-      'Az app nem tud menteni, valószínűleg megtelt a telefon tárhelye. Szabadíts fel helyet, és próbáld újra, vagy küldd el te a STOP szót erre a számra: {{phoneNumber}}.',
+      'Az alkalmazás nem tud menteni, valószínűleg megtelt a telefon tárhelye. Szabadíts fel helyet, és próbáld újra, vagy küldd el te a STOP szót erre a számra: {{phoneNumber}}.',
     keepParking: 'Fusson tovább',
   },
   verify: {
     startTitle: 'Elment az SMS?',
     stopTitle: 'Elment a STOP?',
-    message: 'Az app ezt nem látja. Keresd az üzeneteid között: „{{text}}”, {{phoneNumber}}.',
+    message: 'Ezt nem látjuk. Keresd az üzeneteid között: „{{text}}”, {{phoneNumber}}.',
     sent: 'Igen, elment',
     notSent: 'Nem',
   },
   startReply: {
     title: 'Várd meg a válasz-SMS-t',
     message: 'Csak a válasz igazolja, hogy fizettél. Ellenőrizd benne a rendszámot és a zónát.',
-    received: 'Megjött',
-    missing: 'Nincs, vagy elutasító',
+    received: 'Visszaigazolták',
+    missing: 'Nem igazolták',
   },
   stopReply: {
     title: 'Várd meg a választ a STOP-ra',
@@ -171,8 +173,8 @@ export const parking: typeof en = {
   history: {
     title: 'Parkolási előzmények',
     emptyTitle: 'Még nem parkoltál',
-    emptyMessage: 'Itt minden parkolásod megmarad, ha egyszer pótdíjat kell vitatnod.',
-    notice: 'A díjak becslések. Pótdíj vitatásához a válasz-SMS-t is őrizd meg.',
+    emptyMessage: 'Itt találod majd a parkolásaidat. Jól jöhet, ha pótdíjat kell vitatnod.',
+    notice: 'A díjak becsült összegek. Pótdíj vitatásához a válasz-SMS-t is őrizd meg.',
     incomplete: 'A többi eszközöd parkolásait nem sikerült frissíteni.',
     export: 'Exportálás CSV-be',
     unconfirmed: 'A válasz nincs megerősítve',
@@ -203,14 +205,12 @@ export const parking: typeof en = {
     edit: 'Jármű szerkesztése',
     name: 'Név (nem kötelező)',
     namePlaceholder: 'Családi autó',
-    unnamed: 'Névtelen',
-    emptyTitle: 'Még nincs járműved',
+    emptyTitle: 'Még nincs mentett járműved',
     emptyMessage: 'Mentsd el a rendszámot, és gépelés nélkül indíthatsz parkolást.',
     duplicate: 'Ez a rendszám már el van mentve.',
     deleted: '{{plate}} törölve',
     limit: 'Legfeljebb {{limit}} járművet menthetsz el.',
-    guestNotice:
-      'Csak ezen a telefonon vannak meg. Lépj be, hogy telefoncserénél is megmaradjanak.',
+    guestNotice: 'Csak ezen a telefonon vannak meg. Jelentkezz be, és új telefonon is meglesznek.',
     memberNotice: 'A járműveidet szinkronizáljuk a fiókoddal.',
   },
   reminders: {
@@ -232,11 +232,11 @@ export const parking: typeof en = {
     },
     automaticStopCheck: {
       title: 'Jött válasz a STOP-ra?',
-      body: '{{plate}}: a parkolásnak {{time}}-kor kellett leállnia. Ha nem jött válasz, nyisd meg az appot.',
+      body: '{{plate}}: a parkolásnak {{time}}-kor kellett leállnia. Ha nem jött válasz, nyisd meg az alkalmazást.',
     },
     automaticStopFailed: {
       title: 'Nem sikerült elküldeni a STOP-ot',
-      body: 'A parkolásod még futhat. Nyisd meg az appot, és állítsd le.',
+      body: 'A parkolásod még futhat. Nyisd meg az alkalmazást, és állítsd le.',
     },
     limitWarning: {
       title: '{{time}}-kor lejár az időkorlát',

@@ -22,6 +22,7 @@ export const places: typeof en = {
   },
   sample: 'Minta',
   nearStreet: '{{street}} közelében',
+  nearStreetInSettlement: '{{settlement}}, {{street}} közelében',
   search: {
     title: 'Keresés',
     everywhere: 'Helyek keresése',
@@ -35,7 +36,7 @@ export const places: typeof en = {
   },
   list: {
     nothingWithin: 'Nincs találat {{radiusKm}} km-en belül – növeld a körzetet',
-    allWithin: 'Ez minden találat {{radiusKm}} km-en belül.',
+    allWithin: 'Nincs több találat {{radiusKm}} km-en belül.',
     widenRadius: 'Körzet növelése',
     nothingFound: 'Nincs ilyen hely',
     searchHint: 'Írd be egy név, utca vagy település elejét, vagy például azt, hogy „patika”.',
@@ -45,7 +46,7 @@ export const places: typeof en = {
   },
   hours: {
     title: 'Nyitvatartás',
-    everyDay: 'Minden nap',
+    everyDay: 'Mindennap',
     alwaysOpen: 'Éjjel-nappal nyitva',
     openUntil: 'Nyitva {{time}}-ig',
     closed: 'Zárva',
@@ -70,7 +71,7 @@ export const places: typeof en = {
     title: 'Hely',
     navigate: 'Navigálás',
     map: 'A hely a térképen',
-    photo: '{{number}}. fénykép, összesen {{total}}',
+    photo: '{{number}}. fotó, összesen {{total}}',
     ended: 'Véget ért',
     missing: 'Ez a hely már nem szerepel a listán',
     missingHint: 'Lehet, hogy bezárt, vagy törölték.',
@@ -78,19 +79,20 @@ export const places: typeof en = {
     noAppForContact: 'Nincs alkalmazás, amely meg tudná nyitni: {{contact}}',
   },
   sources: {
-    provider: 'Nyilvános és üzemeltetői adatokból; elavult is lehet. Térképadatok: {{attribution}}',
+    provider:
+      'Nyilvános és üzemeltetői adatok, amelyek elavulhattak. Térképadatok: {{attribution}}',
     user: 'Egy tag vette fel, moderátor ellenőrizte.',
     business: 'Az üzlet tartja karban, moderátor ellenőrizte.',
     sample: 'Ez egy kitalált mintaadatlap.',
   },
   wrongInfo: {
     title: 'Hibás adat jelzése',
-    signIn: 'A tagok jelezhetik a moderátoroknak, ha egy hely adatai hibásak.',
+    signIn: 'Tagként jelezheted a moderátoroknak, ha egy hely adatai hibásak.',
     message: 'Mi a hiba?',
     hint: 'Például a helyes nyitvatartás, vagy hogy a hely bezárt.',
     send: 'Jelzés küldése',
     thanks: 'Köszönjük! A jelzésedet moderátor ellenőrzi.',
-    queued: 'A jelzésed kapcsolatra vár.',
+    queued: 'A jelzésedet elküldjük, amint lesz internet.',
     rejected: 'A szerver nem fogadta el a jelzésedet. Koppints az újraküldéshez.',
   },
 };

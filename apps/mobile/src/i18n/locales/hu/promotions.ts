@@ -6,7 +6,7 @@ export const promotions: typeof en = {
   categories: PROMOTION_CATEGORY_NAMES.hu,
   offerCount_one: '{{count}} ajánlat',
   offerCount_other: '{{count}} ajánlat',
-  search: 'Akció vagy üzlet keresése',
+  search: 'Akció vagy üzlet neve',
   filters: { preferred: 'Neked', all: 'Összes' },
   validTo: 'Utolsó nap: {{date}}',
   preferences: 'Kategóriák kiválasztása',

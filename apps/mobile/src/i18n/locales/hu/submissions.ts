@@ -2,8 +2,7 @@ import type { submissions as en } from '../en/submissions';
 
 export const submissions: typeof en = {
   title: 'Beküldéseim',
-  signIn:
-    'Jelentkezz be, hogy követhesd a beküldött helyeket, programokat és közúti bejelentéseket.',
+  signIn: 'Tagként követheted a beküldött helyeket, programokat és közúti bejelentéseket.',
   sections: { moderated: 'Jóváhagyásra beküldve', roadReports: 'Közúti bejelentések' },
   empty: {
     title: 'Még nem küldtél be semmit',
@@ -32,6 +31,7 @@ export const submissions: typeof en = {
   statusHints: {
     queued: 'Elmentettük a telefonon. Elküldjük, amint a szerver elérhető.',
     pending: 'Csak te és a moderátorok látjátok. A döntésről értesítünk.',
+    liveReport: 'A bejelentésed már megjelent a térképen. Jóváhagyás után tovább marad fent.',
   },
   reason: 'Indoklás: {{reason}}',
   problems: {
@@ -74,7 +74,7 @@ export const submissions: typeof en = {
   },
   proposal: {
     title: 'Új hely vagy program',
-    signIn: 'Jelentkezz be, hogy felvehesd a hiányzó helyet vagy programot.',
+    signIn: 'Tagként felveheted a hiányzó helyeket és programokat.',
     type: 'Mit szeretnél felvenni?',
     kinds: { attraction: 'Kultúra, szabadidő', cycling: 'Kerékpáros' },
     address: 'Cím (nem kötelező)',

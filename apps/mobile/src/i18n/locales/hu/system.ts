@@ -3,7 +3,7 @@ import type { system as en } from '../en/system';
 export const system: typeof en = {
   channels: {
     parking: 'Parkolási emlékeztetők',
-    road: 'Útfigyelmeztetések',
+    road: 'Közúti figyelmeztetések',
     promotion: 'Akciók',
     moderation: 'Beküldéseid',
   },

@@ -6,9 +6,9 @@ export const wallet: typeof en = {
     search: 'Kártya keresése',
     nearby: 'Közelben',
     favorite: 'Kedvenc',
-    empty: 'Hagyd otthon a plasztikot',
+    empty: 'Hagyd otthon a kártyáidat',
     emptyHint:
-      'Olvasd be egyszer a hűség- vagy kedvezménykártyád, és a kasszánál internet nélkül is felmutathatod.',
+      'Olvasd be a hűség- vagy kedvezménykártyádat, és a kasszánál internet nélkül is felmutathatod.',
     noMatch: 'Nincs ilyen kártya',
     noMatchHint: 'Keress a név, a megjegyzés vagy a szám egy részére.',
     backUp: 'Mentsd a kártyáidat a felhőbe',
@@ -26,6 +26,7 @@ export const wallet: typeof en = {
   card: {
     title: 'Kártya',
     barcode: 'Vonalkód',
+    note: 'Megjegyzés',
     enlarge: 'Nagyítás',
     numberOnly: 'Csak szám',
     photo: 'Az előlap fotója',
@@ -59,7 +60,7 @@ export const wallet: typeof en = {
     format: 'Vonalkód típusa',
     preview: 'Előnézet',
     color: 'Szín',
-    note: 'Megjegyzés',
+    note: 'Megjegyzés (nem kötelező)',
     removePhoto: 'Fotó eltávolítása',
     delete: 'Kártya törlése',
     deleted: 'Törölve: {{name}}',
@@ -84,7 +85,7 @@ export const wallet: typeof en = {
     digitCount: 'Ehhez a vonalkódtípushoz pontosan {{digitCount}} számjegy kell.',
     oddDigitCount: 'Ehhez a vonalkódtípushoz páros számú számjegy kell.',
     checkDigit:
-      'Az ellenőrző számjegy nem stimmel. Keresd meg az elírást, vagy válassz másik vonalkódtípust.',
+      'Az ellenőrző számjegy hibás. Keresd meg az elírást, vagy válassz másik vonalkódtípust.',
   },
   conflicts: {
     title: 'Ütköző módosítások',
@@ -148,15 +149,15 @@ export const wallet: typeof en = {
   },
   request: {
     open: 'Kedvezménykártya igénylése',
-    openHint: 'Lépj be a klubba, és fizess kevesebbet a partnerüzletekben.',
+    openHint: 'Csatlakozz a klubhoz, és fizess kevesebbet a partnerüzletekben.',
     title: 'Kedvezménykártya',
     introduction:
       'A klubkártyát postán küldjük, és a tárcádba is betesszük. Mutasd fel mindenhol, ahol a logóját látod.',
     name: 'Teljes név',
     address: 'Postacím',
     addressHint: 'Add meg az irányítószámot, a települést, az utcát és a házszámot.',
-    submit: 'Igénylés elküldése',
-    received: 'Megkaptuk az igénylésed',
+    submit: 'Igénylés küldése',
+    received: 'Megkaptuk az igénylésedet',
     receivedHint:
       'A kártya megjelenik a tárcádban, amint postára adjuk. Egyszerre egy nyitott igénylésed lehet.',
     history: 'Igényléseid',

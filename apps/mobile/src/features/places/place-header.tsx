@@ -1,0 +1,18 @@
+import type { Place } from '@guide/core/places';
+import { useTranslation } from 'react-i18next';
+import { LegendKey, ListRow } from '../../ui';
+import { usePlaceAddress } from './hooks/use-place-address';
+import { getPlaceName } from './place-labels';
+
+/** Names the place that a form is about. */
+export function PlaceHeader({ place }: { place: Place }) {
+  const { t } = useTranslation('places');
+  const address = usePlaceAddress(place);
+  return (
+    <ListRow
+      title={getPlaceName(place, t)}
+      subtitle={address}
+      leading={<LegendKey kind={`place:${place.category}`} />}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { getFormatter } from '@guide/core/format';
+import { expect, test } from 'vitest';
+import { createCompactDateFormatter } from './compact-date-formatter';
+
+const TIME_MS = Date.parse('2027-12-31T10:00+01:00');
+
+test.each([
+  ['2027-12-31T23:59+01:00', '23:59'],
+  ['2027-12-30T23:59+01:00', '30 Dec 23:59'],
+  ['2028-01-01T00:30+01:00', '1 Jan 2028 00:30'],
+  ['2026-12-31T10:00+01:00', '31 Dec 2026 10:00'],
+])('the deadline %s omits only the current Hungarian day and year', (timestamp, expected) => {
+  const { formatDeadline } = createCompactDateFormatter(getFormatter('en'), TIME_MS);
+  expect(formatDeadline(Date.parse(timestamp))).toBe(expected);
+});
+
+test.each([
+  ['2027-12-31T23:00+01:00', 'dec. 31. (péntek) 20:00–23:00'],
+  ['2028-01-01T00:30+01:00', 'dec. 31. 20:00 – 2028. jan. 1. 00:30'],
+])('a period that ends at %s names each of its days once', (endAt, expected) => {
+  const { formatPeriod } = createCompactDateFormatter(getFormatter('hu'), TIME_MS);
+  expect(formatPeriod({ startAt: '2027-12-31T20:00+01:00', endAt })).toBe(expected);
+});

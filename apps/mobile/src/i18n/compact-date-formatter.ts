@@ -1,0 +1,37 @@
+import type { Formatter } from '@guide/core/format';
+import { formatLocalDate } from '@guide/core/time';
+
+/** Formats that omit what the current time, `timeMs`, implies. */
+export function createCompactDateFormatter(formatter: Formatter, timeMs: number) {
+  const { formatDate, formatShortDate, formatTime, formatWeekday } = formatter;
+  const getYear = (timestampMs: number) => formatLocalDate(timestampMs).slice(0, 4);
+  const isSameDay = (firstMs: number, secondMs: number) =>
+    formatLocalDate(firstMs) === formatLocalDate(secondMs);
+
+  const formatDay = (timestampMs: number) =>
+    getYear(timestampMs) === getYear(timeMs)
+      ? formatShortDate(timestampMs)
+      : formatDate(timestampMs);
+  const formatDayAndTime = (timestampMs: number) =>
+    `${formatDay(timestampMs)} ${formatTime(timestampMs)}`;
+
+  return {
+    /** `15 Mar`, with the year unless it is the current one. */
+    formatDay,
+    /** `15 Mar 08:05` */
+    formatDayAndTime,
+    /** `08:05`, with the day unless it is today. */
+    formatDeadline: (timestampMs: number) =>
+      isSameDay(timestampMs, timeMs) ? formatTime(timestampMs) : formatDayAndTime(timestampMs),
+    /** `15 Mar (Monday) 08:00–12:00`, `15 Mar 08:00 – 17 Mar 12:00` */
+    formatPeriod: ({ startAt, endAt }: { startAt: string; endAt: string }) => {
+      const startMs = Date.parse(startAt);
+      const endMs = Date.parse(endAt);
+      return isSameDay(startMs, endMs)
+        ? `${formatDay(startMs)} (${formatWeekday(startMs)}) ${formatTime(startMs)}–${formatTime(endMs)}`
+        : `${formatDayAndTime(startMs)} – ${formatDayAndTime(endMs)}`;
+    },
+  };
+}
+
+export type CompactDateFormatter = ReturnType<typeof createCompactDateFormatter>;
