@@ -1,3 +1,4 @@
+import { withDatabase } from '@guide/server/data';
 import type { SqlExecutor } from '@guide/mobile/src/storage/database';
 import { execa } from 'execa';
 
@@ -23,7 +24,25 @@ export async function dumpUserDatabase(database: SqlExecutor): Promise<string> {
 
 /** Returns the schema and rows as plain SQL, without the commands that only psql understands. */
 export async function dumpServerDatabase(databaseUrl: string): Promise<string> {
-  const options = ['--inserts', '--no-owner', '--no-privileges', '--no-comments'];
+  const options = [
+    '--inserts',
+    '--no-owner',
+    '--no-privileges',
+    '--no-comments',
+    // The job queue's schema is its library's code, which migrates itself.
+    '--exclude-schema=graphile_worker',
+  ];
   const { stdout } = await execa('pg_dump', [...options, databaseUrl]);
   return stdout.replace(/^(--( .*)?|\\(un)?restrict .*|SET transaction_timeout .*)\n+/gm, '');
+}
+
+/** Returns the statements that queue the waiting jobs again. */
+export async function dumpQueuedJobs(databaseUrl: string): Promise<string> {
+  const { rows } = await withDatabase(databaseUrl, ({ $client }) =>
+    $client.query(`
+      SELECT format('SELECT graphile_worker.add_job(%L, %L, run_at => %L, job_key => %L);',
+        task_identifier, payload, nullif(jobs.run_at, jobs.updated_at), jobs.key) AS statement
+      FROM graphile_worker.jobs JOIN graphile_worker._private_jobs USING (id) ORDER BY id`),
+  );
+  return rows.map(({ statement }) => `${statement}\n`).join('');
 }

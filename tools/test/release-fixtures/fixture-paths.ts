@@ -9,6 +9,7 @@ export function getFixturePaths(directory: string) {
   return {
     userDatabase: path.join(directory, 'user-db.sql'),
     serverDatabase: path.join(directory, 'server-db.sql'),
+    serverJobs: path.join(directory, 'server-jobs.sql'),
     cardExport: path.join(directory, 'cards.zip'),
     dataset: path.join(directory, 'dataset'),
   };

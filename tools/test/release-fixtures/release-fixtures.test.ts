@@ -50,12 +50,13 @@ async function readCards({ wallet }: AppRuntime) {
   );
 }
 
-async function restoreServer(dumpFile: string) {
+async function restoreServer({ serverDatabase, serverJobs }: ReturnType<typeof getFixturePaths>) {
   const { url, drop } = await copyDatabase('template1');
   onTestFinished(drop);
-  await withDatabase(url, ({ $client }) => $client.query(readFileSync(dumpFile, 'utf8')));
+  await withDatabase(url, ({ $client }) => $client.query(readFileSync(serverDatabase, 'utf8')));
   const server = await withMigratedDatabase(url, () => startTestServer({ databaseUrl: url }));
   onTestFinished(() => server.close());
+  await server.database.$client.query(readFileSync(serverJobs, 'utf8'));
   // The fixtures were written within this time from the test clock's start.
   server.clock.advanceTime(5 * MINUTE_MS);
   return server;
@@ -65,7 +66,7 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
   const paths = getFixturePaths(path.join(RELEASES_DIRECTORY, release));
 
   test('its user database opens with the data of every feature, and its outbox is delivered', async () => {
-    const server = await restoreServer(paths.serverDatabase);
+    const server = await restoreServer(paths);
     const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
     const connection = await device.databases.openConnection('user.db');
     await connection.executeScript(`BEGIN; ${readFileSync(paths.userDatabase, 'utf8')} COMMIT`);
@@ -110,7 +111,7 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
   });
 
   test('its server database migrates, and every account, read route and job works', async () => {
-    const server = await restoreServer(paths.serverDatabase);
+    const server = await restoreServer(paths);
     const { $client } = server.database;
 
     const accountExports = [];

@@ -18,7 +18,7 @@ import {
 import { Command } from 'commander';
 import { buildDataset } from '../../src/dataset/build-dataset';
 import { replaceDirectory } from '../../src/replace-directory';
-import { dumpServerDatabase, dumpUserDatabase } from './dump-databases';
+import { dumpQueuedJobs, dumpServerDatabase, dumpUserDatabase } from './dump-databases';
 import { getFixturePaths, MEMBER_EMAIL, RELEASES_DIRECTORY } from './fixture-paths';
 import { writeGuestData, writeOfflineData, writeSynchronizedData } from './populate-phone';
 
@@ -96,6 +96,7 @@ async function writeFixtures(directory: string, temporaryDirectory: string): Pro
     }
     await writeFile(paths.userDatabase, await dumpUserDatabase(phone.runtime.userDatabase));
     await writeFile(paths.serverDatabase, await dumpServerDatabase(server.databaseUrl));
+    await writeFile(paths.serverJobs, await dumpQueuedJobs(server.databaseUrl));
   } finally {
     await phone?.runtime.dispose();
     await server.close();

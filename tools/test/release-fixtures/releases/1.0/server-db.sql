@@ -12,324 +12,15 @@ SET row_security = off;
 CREATE SCHEMA drizzle;
 
 
-CREATE SCHEMA graphile_worker;
-
-
 CREATE EXTENSION IF NOT EXISTS pg_trgm WITH SCHEMA public;
 
 
 CREATE EXTENSION IF NOT EXISTS postgis WITH SCHEMA public;
 
 
-CREATE TYPE graphile_worker.job_spec AS (
-	identifier text,
-	payload json,
-	queue_name text,
-	run_at timestamp with time zone,
-	max_attempts smallint,
-	job_key text,
-	priority smallint,
-	flags text[]
-);
-
-
 SET default_tablespace = '';
 
 SET default_table_access_method = heap;
-
-CREATE TABLE graphile_worker._private_jobs (
-    id bigint NOT NULL,
-    job_queue_id integer,
-    task_id integer NOT NULL,
-    payload json DEFAULT '{}'::json NOT NULL,
-    priority smallint DEFAULT 0 NOT NULL,
-    run_at timestamp with time zone DEFAULT now() NOT NULL,
-    attempts smallint DEFAULT 0 NOT NULL,
-    max_attempts smallint DEFAULT 25 NOT NULL,
-    last_error text,
-    created_at timestamp with time zone DEFAULT now() NOT NULL,
-    updated_at timestamp with time zone DEFAULT now() NOT NULL,
-    key text,
-    locked_at timestamp with time zone,
-    locked_by text,
-    revision integer DEFAULT 0 NOT NULL,
-    flags jsonb,
-    is_available boolean GENERATED ALWAYS AS (((locked_at IS NULL) AND (attempts < max_attempts))) STORED NOT NULL,
-    CONSTRAINT jobs_key_check CHECK (((length(key) > 0) AND (length(key) <= 512))),
-    CONSTRAINT jobs_max_attempts_check CHECK ((max_attempts >= 1))
-);
-
-
-CREATE FUNCTION graphile_worker.add_job(identifier text, payload json DEFAULT NULL::json, queue_name text DEFAULT NULL::text, run_at timestamp with time zone DEFAULT NULL::timestamp with time zone, max_attempts integer DEFAULT NULL::integer, job_key text DEFAULT NULL::text, priority integer DEFAULT NULL::integer, flags text[] DEFAULT NULL::text[], job_key_mode text DEFAULT 'replace'::text) RETURNS graphile_worker._private_jobs
-    LANGUAGE plpgsql
-    AS $$
-declare
-  v_job "graphile_worker"._private_jobs;
-begin
-  if (job_key is null or job_key_mode is null or job_key_mode in ('replace', 'preserve_run_at')) then
-    select * into v_job
-    from "graphile_worker".add_jobs(
-      ARRAY[(
-        identifier,
-        payload,
-        queue_name,
-        run_at,
-        max_attempts::smallint,
-        job_key,
-        priority::smallint,
-        flags
-      )::"graphile_worker".job_spec],
-      (job_key_mode = 'preserve_run_at')
-    )
-    limit 1;
-    return v_job;
-  elsif job_key_mode = 'unsafe_dedupe' then
-    -- Ensure all the tasks exist
-    insert into "graphile_worker"._private_tasks as tasks (identifier)
-    values (add_job.identifier)
-    on conflict do nothing;
-    -- Ensure all the queues exist
-    if add_job.queue_name is not null then
-      insert into "graphile_worker"._private_job_queues as job_queues (queue_name)
-      values (add_job.queue_name)
-      on conflict do nothing;
-    end if;
-    -- Insert job, but if one already exists then do nothing, even if the
-    -- existing job has already started (and thus represents an out-of-date
-    -- world state). This is dangerous because it means that whatever state
-    -- change triggered this add_job may not be acted upon (since it happened
-    -- after the existing job started executing, but no further job is being
-    -- scheduled), but it is useful in very rare circumstances for
-    -- de-duplication. If in doubt, DO NOT USE THIS.
-    insert into "graphile_worker"._private_jobs as jobs (
-      job_queue_id,
-      task_id,
-      payload,
-      run_at,
-      max_attempts,
-      key,
-      priority,
-      flags
-    )
-      select
-        job_queues.id,
-        tasks.id,
-        coalesce(add_job.payload, '{}'::json),
-        coalesce(add_job.run_at, now()),
-        coalesce(add_job.max_attempts::smallint, 25::smallint),
-        add_job.job_key,
-        coalesce(add_job.priority::smallint, 0::smallint),
-        (
-          select jsonb_object_agg(flag, true)
-          from unnest(add_job.flags) as item(flag)
-        )
-      from "graphile_worker"._private_tasks as tasks
-      left join "graphile_worker"._private_job_queues as job_queues
-      on job_queues.queue_name = add_job.queue_name
-      where tasks.identifier = add_job.identifier
-    on conflict (key)
-      -- Bump the updated_at so that there's something to return
-      do update set
-        revision = jobs.revision + 1,
-        updated_at = now()
-      returning *
-      into v_job;
-    if v_job.revision = 0 then
-      perform pg_notify('jobs:insert', '{"r":' || random()::text || ',"count":1}');
-    end if;
-    return v_job;
-  else
-    raise exception 'Invalid job_key_mode value, expected ''replace'', ''preserve_run_at'' or ''unsafe_dedupe''.' using errcode = 'GWBKM';
-  end if;
-end;
-$$;
-
-
-CREATE FUNCTION graphile_worker.add_jobs(specs graphile_worker.job_spec[], job_key_preserve_run_at boolean DEFAULT false) RETURNS SETOF graphile_worker._private_jobs
-    LANGUAGE plpgsql
-    AS $$
-begin
-  -- Ensure all the tasks exist
-  insert into "graphile_worker"._private_tasks as tasks (identifier)
-  select distinct spec.identifier
-  from unnest(specs) spec
-  on conflict do nothing;
-  -- Ensure all the queues exist
-  insert into "graphile_worker"._private_job_queues as job_queues (queue_name)
-  select distinct spec.queue_name
-  from unnest(specs) spec
-  where spec.queue_name is not null
-  on conflict do nothing;
-  -- Ensure any locked jobs have their key cleared - in the case of locked
-  -- existing job create a new job instead as it must have already started
-  -- executing (i.e. it's world state is out of date, and the fact add_job
-  -- has been called again implies there's new information that needs to be
-  -- acted upon).
-  update "graphile_worker"._private_jobs as jobs
-  set
-    key = null,
-    attempts = jobs.max_attempts,
-    updated_at = now()
-  from unnest(specs) spec
-  where spec.job_key is not null
-  and jobs.key = spec.job_key
-  and is_available is not true;
-
-  -- WARNING: this count is not 100% accurate; 'on conflict' clause will cause it to be an overestimate
-  perform pg_notify('jobs:insert', '{"r":' || random()::text || ',"count":' || array_length(specs, 1)::text || '}');
-
-  -- TODO: is there a risk that a conflict could occur depending on the
-  -- isolation level?
-  return query insert into "graphile_worker"._private_jobs as jobs (
-    job_queue_id,
-    task_id,
-    payload,
-    run_at,
-    max_attempts,
-    key,
-    priority,
-    flags
-  )
-    select
-      job_queues.id,
-      tasks.id,
-      coalesce(spec.payload, '{}'::json),
-      coalesce(spec.run_at, now()),
-      coalesce(spec.max_attempts, 25),
-      spec.job_key,
-      coalesce(spec.priority, 0),
-      (
-        select jsonb_object_agg(flag, true)
-        from unnest(spec.flags) as item(flag)
-      )
-    from unnest(specs) spec
-    inner join "graphile_worker"._private_tasks as tasks
-    on tasks.identifier = spec.identifier
-    left join "graphile_worker"._private_job_queues as job_queues
-    on job_queues.queue_name = spec.queue_name
-  on conflict (key) do update set
-    job_queue_id = excluded.job_queue_id,
-    task_id = excluded.task_id,
-    payload =
-      case
-      when json_typeof(jobs.payload) = 'array' and json_typeof(excluded.payload) = 'array' then
-        (jobs.payload::jsonb || excluded.payload::jsonb)::json
-      else
-        excluded.payload
-      end,
-    max_attempts = excluded.max_attempts,
-    run_at = (case
-      when job_key_preserve_run_at is true and jobs.attempts = 0 then jobs.run_at
-      else excluded.run_at
-    end),
-    priority = excluded.priority,
-    revision = jobs.revision + 1,
-    flags = excluded.flags,
-    -- always reset error/retry state
-    attempts = 0,
-    last_error = null,
-    updated_at = now()
-  where jobs.locked_at is null
-  returning *;
-end;
-$$;
-
-
-CREATE FUNCTION graphile_worker.complete_jobs(job_ids bigint[]) RETURNS SETOF graphile_worker._private_jobs
-    LANGUAGE sql
-    AS $$
-  delete from "graphile_worker"._private_jobs as jobs
-    where id = any(job_ids)
-    and (
-      locked_at is null
-    or
-      locked_at < now() - interval '4 hours'
-    )
-    returning *;
-$$;
-
-
-CREATE FUNCTION graphile_worker.force_unlock_workers(worker_ids text[]) RETURNS void
-    LANGUAGE sql
-    AS $$
-update "graphile_worker"._private_jobs as jobs
-set locked_at = null, locked_by = null
-where locked_by = any(worker_ids);
-update "graphile_worker"._private_job_queues as job_queues
-set locked_at = null, locked_by = null
-where locked_by = any(worker_ids);
-$$;
-
-
-CREATE FUNCTION graphile_worker.permanently_fail_jobs(job_ids bigint[], error_message text DEFAULT NULL::text) RETURNS SETOF graphile_worker._private_jobs
-    LANGUAGE sql
-    AS $$
-  update "graphile_worker"._private_jobs as jobs
-    set
-      last_error = coalesce(error_message, 'Manually marked as failed'),
-      attempts = max_attempts,
-      updated_at = now()
-    where id = any(job_ids)
-    and (
-      locked_at is null
-    or
-      locked_at < NOW() - interval '4 hours'
-    )
-    returning *;
-$$;
-
-
-CREATE FUNCTION graphile_worker.remove_job(job_key text) RETURNS graphile_worker._private_jobs
-    LANGUAGE plpgsql STRICT
-    AS $$
-declare
-  v_job "graphile_worker"._private_jobs;
-begin
-  -- Delete job if not locked
-  delete from "graphile_worker"._private_jobs as jobs
-    where key = job_key
-    and (
-      locked_at is null
-    or
-      locked_at < NOW() - interval '4 hours'
-    )
-  returning * into v_job;
-  if not (v_job is null) then
-    perform pg_notify('jobs:insert', '{"r":' || random()::text || ',"count":-1}');
-    return v_job;
-  end if;
-  -- Otherwise prevent job from retrying, and clear the key
-  update "graphile_worker"._private_jobs as jobs
-  set
-    key = null,
-    attempts = jobs.max_attempts,
-    updated_at = now()
-  where key = job_key
-  returning * into v_job;
-  return v_job;
-end;
-$$;
-
-
-CREATE FUNCTION graphile_worker.reschedule_jobs(job_ids bigint[], run_at timestamp with time zone DEFAULT NULL::timestamp with time zone, priority integer DEFAULT NULL::integer, attempts integer DEFAULT NULL::integer, max_attempts integer DEFAULT NULL::integer) RETURNS SETOF graphile_worker._private_jobs
-    LANGUAGE sql
-    AS $$
-  update "graphile_worker"._private_jobs as jobs
-    set
-      run_at = coalesce(reschedule_jobs.run_at, jobs.run_at),
-      priority = coalesce(reschedule_jobs.priority::smallint, jobs.priority),
-      attempts = coalesce(reschedule_jobs.attempts::smallint, jobs.attempts),
-      max_attempts = coalesce(reschedule_jobs.max_attempts::smallint, jobs.max_attempts),
-      updated_at = now()
-    where id = any(job_ids)
-    and (
-      locked_at is null
-    or
-      locked_at < NOW() - interval '4 hours'
-    )
-    returning *;
-$$;
-
 
 CREATE TABLE drizzle.__drizzle_migrations (
     id integer NOT NULL,
@@ -348,88 +39,6 @@ CREATE SEQUENCE drizzle.__drizzle_migrations_id_seq
 
 
 ALTER SEQUENCE drizzle.__drizzle_migrations_id_seq OWNED BY drizzle.__drizzle_migrations.id;
-
-
-CREATE TABLE graphile_worker._private_job_queues (
-    id integer NOT NULL,
-    queue_name text NOT NULL,
-    locked_at timestamp with time zone,
-    locked_by text,
-    is_available boolean GENERATED ALWAYS AS ((locked_at IS NULL)) STORED NOT NULL,
-    CONSTRAINT job_queues_queue_name_check CHECK ((length(queue_name) <= 128))
-);
-
-
-CREATE TABLE graphile_worker._private_known_crontabs (
-    identifier text NOT NULL,
-    known_since timestamp with time zone NOT NULL,
-    last_execution timestamp with time zone
-);
-
-
-CREATE TABLE graphile_worker._private_tasks (
-    id integer NOT NULL,
-    identifier text NOT NULL,
-    CONSTRAINT tasks_identifier_check CHECK ((length(identifier) <= 128))
-);
-
-
-ALTER TABLE graphile_worker._private_job_queues ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
-    SEQUENCE NAME graphile_worker.job_queues_id_seq
-    START WITH 1
-    INCREMENT BY 1
-    NO MINVALUE
-    NO MAXVALUE
-    CACHE 1
-);
-
-
-CREATE VIEW graphile_worker.jobs AS
- SELECT jobs.id,
-    job_queues.queue_name,
-    tasks.identifier AS task_identifier,
-    jobs.priority,
-    jobs.run_at,
-    jobs.attempts,
-    jobs.max_attempts,
-    jobs.last_error,
-    jobs.created_at,
-    jobs.updated_at,
-    jobs.key,
-    jobs.locked_at,
-    jobs.locked_by,
-    jobs.revision,
-    jobs.flags
-   FROM ((graphile_worker._private_jobs jobs
-     JOIN graphile_worker._private_tasks tasks ON ((tasks.id = jobs.task_id)))
-     LEFT JOIN graphile_worker._private_job_queues job_queues ON ((job_queues.id = jobs.job_queue_id)));
-
-
-ALTER TABLE graphile_worker._private_jobs ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
-    SEQUENCE NAME graphile_worker.jobs_id_seq1
-    START WITH 1
-    INCREMENT BY 1
-    NO MINVALUE
-    NO MAXVALUE
-    CACHE 1
-);
-
-
-CREATE TABLE graphile_worker.migrations (
-    id integer NOT NULL,
-    ts timestamp with time zone DEFAULT now() NOT NULL,
-    breaking boolean DEFAULT false NOT NULL
-);
-
-
-ALTER TABLE graphile_worker._private_tasks ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
-    SEQUENCE NAME graphile_worker.tasks_id_seq
-    START WITH 1
-    INCREMENT BY 1
-    NO MINVALUE
-    NO MAXVALUE
-    CACHE 1
-);
 
 
 CREATE TABLE public.audit_entries (
@@ -800,91 +409,41 @@ ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextva
 INSERT INTO drizzle.__drizzle_migrations VALUES (1, 'e8e455b5bab0a75ed53fe700592c4fef59a5233e47b44c358432110f4733b9c4', 1799376188683);
 
 
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (1, NULL, 1, '{"pushKey":"83fc220a-daed-421c-bdd5-fcd8e01ac6d6","dueAt":"2027-03-10T10:02:00.000Z"}', -10, '2027-03-10 10:02:00+00', 0, 25, NULL, '2027-01-08 02:49:28.865241+00', '2027-01-08 02:49:28.865241+00', 'parking-end:83fc220a-daed-421c-bdd5-fcd8e01ac6d6', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (2, NULL, 2, '{"id":"5f33130a-4389-49bf-81c9-7714e121563f"}', 0, '2027-01-08 02:49:30.090797+00', 0, 5, NULL, '2027-01-08 02:49:30.090797+00', '2027-01-08 02:49:30.090797+00', 'push:5f33130a-4389-49bf-81c9-7714e121563f', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (3, NULL, 2, '{"id":"b77371eb-de60-48d0-b741-55e9ce2a891a"}', 0, '2027-01-08 02:49:30.252744+00', 0, 5, NULL, '2027-01-08 02:49:30.252744+00', '2027-01-08 02:49:30.252744+00', 'push:b77371eb-de60-48d0-b741-55e9ce2a891a', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (4, NULL, 2, '{"id":"a0fae713-28e1-4bc6-95c0-7451c03ff683"}', 0, '2027-01-08 02:49:30.524406+00', 0, 5, NULL, '2027-01-08 02:49:30.524406+00', '2027-01-08 02:49:30.524406+00', 'push:a0fae713-28e1-4bc6-95c0-7451c03ff683', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (5, NULL, 2, '{"id":"dd249c1b-0721-401d-83cd-71da7fac3416"}', 0, '2027-01-08 02:49:30.72889+00', 0, 5, NULL, '2027-01-08 02:49:30.72889+00', '2027-01-08 02:49:30.72889+00', 'push:dd249c1b-0721-401d-83cd-71da7fac3416', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (6, NULL, 2, '{"id":"360d6068-5750-4e27-9b54-b0bb89e268ae"}', 0, '2027-01-08 02:49:30.790859+00', 0, 5, NULL, '2027-01-08 02:49:30.790859+00', '2027-01-08 02:49:30.790859+00', 'push:360d6068-5750-4e27-9b54-b0bb89e268ae', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (7, NULL, 2, '{"id":"e4f625a9-5227-464d-9d94-b331a74a57c2"}', 0, '2027-01-08 02:49:30.883534+00', 0, 5, NULL, '2027-01-08 02:49:30.883534+00', '2027-01-08 02:49:30.883534+00', 'push:e4f625a9-5227-464d-9d94-b331a74a57c2', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (8, NULL, 2, '{"id":"05d5e092-8c1e-46d6-898b-e5e9c171ae2f"}', 0, '2027-01-08 02:49:30.937754+00', 0, 5, NULL, '2027-01-08 02:49:30.937754+00', '2027-01-08 02:49:30.937754+00', 'push:05d5e092-8c1e-46d6-898b-e5e9c171ae2f', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (9, NULL, 2, '{"id":"5c1de370-49d9-4605-a378-e7ab123a13e0"}', 0, '2027-01-08 02:49:30.993636+00', 0, 5, NULL, '2027-01-08 02:49:30.993636+00', '2027-01-08 02:49:30.993636+00', 'push:5c1de370-49d9-4605-a378-e7ab123a13e0', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (10, NULL, 2, '{"id":"ea5e5091-857c-4bb3-988a-d8e37e731c57"}', 0, '2027-01-08 02:49:31.040767+00', 0, 5, NULL, '2027-01-08 02:49:31.040767+00', '2027-01-08 02:49:31.040767+00', 'push:ea5e5091-857c-4bb3-988a-d8e37e731c57', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (11, NULL, 2, '{"id":"789684ab-899f-4255-bff1-f144cfdd3d12"}', 0, '2027-01-08 02:49:31.125616+00', 0, 5, NULL, '2027-01-08 02:49:31.125616+00', '2027-01-08 02:49:31.125616+00', 'push:789684ab-899f-4255-bff1-f144cfdd3d12', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (12, NULL, 2, '{"id":"2b56d83c-d5b9-416d-98e7-17f0326acc0b"}', 0, '2027-01-08 02:49:31.301319+00', 0, 5, NULL, '2027-01-08 02:49:31.301319+00', '2027-01-08 02:49:31.301319+00', 'push:2b56d83c-d5b9-416d-98e7-17f0326acc0b', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (13, NULL, 2, '{"id":"65d9e9db-43d1-448f-9fb7-976b4c444db0"}', 0, '2027-01-08 02:49:31.504465+00', 0, 5, NULL, '2027-01-08 02:49:31.504465+00', '2027-01-08 02:49:31.504465+00', 'push:65d9e9db-43d1-448f-9fb7-976b4c444db0', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (14, NULL, 14, '{}', 10, '2027-01-08 02:49:31.56618+00', 0, 3, NULL, '2027-01-08 02:49:31.56618+00', '2027-01-08 02:49:31.56618+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (15, NULL, 2, '{"id":"35514754-5d56-4599-8806-0b2245545a40"}', 0, '2027-01-08 02:49:31.56618+00', 0, 5, NULL, '2027-01-08 02:49:31.56618+00', '2027-01-08 02:49:31.56618+00', 'push:35514754-5d56-4599-8806-0b2245545a40', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (16, NULL, 2, '{"id":"b3213756-0609-494c-8d72-c9c823ac70d3"}', 0, '2027-01-08 02:49:31.711109+00', 0, 5, NULL, '2027-01-08 02:49:31.711109+00', '2027-01-08 02:49:31.711109+00', 'push:b3213756-0609-494c-8d72-c9c823ac70d3', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (17, NULL, 14, '{}', 10, '2027-01-08 02:49:31.780579+00', 0, 3, NULL, '2027-01-08 02:49:31.780579+00', '2027-01-08 02:49:31.780579+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (18, NULL, 2, '{"id":"e60d469c-f65d-439c-ba2d-3678d4a29ad6"}', 0, '2027-01-08 02:49:31.780579+00', 0, 5, NULL, '2027-01-08 02:49:31.780579+00', '2027-01-08 02:49:31.780579+00', 'push:e60d469c-f65d-439c-ba2d-3678d4a29ad6', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (19, NULL, 2, '{"id":"ebae32ab-b34f-46bc-add7-a6a020b272fd"}', 0, '2027-01-08 02:49:31.812629+00', 0, 5, NULL, '2027-01-08 02:49:31.812629+00', '2027-01-08 02:49:31.812629+00', 'push:ebae32ab-b34f-46bc-add7-a6a020b272fd', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (20, NULL, 2, '{"id":"ca2b5cdd-808b-4a25-982d-ef017b90c7ab"}', 0, '2027-01-08 02:49:32.14895+00', 0, 5, NULL, '2027-01-08 02:49:32.14895+00', '2027-01-08 02:49:32.14895+00', 'push:ca2b5cdd-808b-4a25-982d-ef017b90c7ab', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (21, NULL, 2, '{"id":"d7a51de9-73af-4bae-a1d7-faa3452b1328"}', 0, '2027-01-08 02:49:32.293753+00', 0, 5, NULL, '2027-01-08 02:49:32.293753+00', '2027-01-08 02:49:32.293753+00', 'push:d7a51de9-73af-4bae-a1d7-faa3452b1328', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (22, NULL, 2, '{"id":"68b8be7c-72a0-4b52-a734-2f4b9bdfbff6"}', 0, '2027-01-08 02:49:32.418046+00', 0, 5, NULL, '2027-01-08 02:49:32.418046+00', '2027-01-08 02:49:32.418046+00', 'push:68b8be7c-72a0-4b52-a734-2f4b9bdfbff6', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (23, NULL, 2, '{"id":"a985d109-7f74-4ca2-8050-3db42924b1a9"}', 0, '2027-01-08 02:49:32.745271+00', 0, 5, NULL, '2027-01-08 02:49:32.745271+00', '2027-01-08 02:49:32.745271+00', 'push:a985d109-7f74-4ca2-8050-3db42924b1a9', NULL, NULL, 0, NULL, DEFAULT);
-
-
-INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (1, 'send-parking-end-push');
-INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (2, 'send-queued-push');
-INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (14, 'broadcast-promotions');
-
-
-INSERT INTO graphile_worker.migrations VALUES (1, '2027-01-08 02:44:19.393754+00', true);
-INSERT INTO graphile_worker.migrations VALUES (2, '2027-01-08 02:44:19.40668+00', false);
-INSERT INTO graphile_worker.migrations VALUES (3, '2027-01-08 02:44:19.411145+00', true);
-INSERT INTO graphile_worker.migrations VALUES (4, '2027-01-08 02:44:19.414591+00', false);
-INSERT INTO graphile_worker.migrations VALUES (5, '2027-01-08 02:44:19.41677+00', false);
-INSERT INTO graphile_worker.migrations VALUES (6, '2027-01-08 02:44:19.419281+00', false);
-INSERT INTO graphile_worker.migrations VALUES (7, '2027-01-08 02:44:19.422366+00', false);
-INSERT INTO graphile_worker.migrations VALUES (8, '2027-01-08 02:44:19.428901+00', false);
-INSERT INTO graphile_worker.migrations VALUES (9, '2027-01-08 02:44:19.43444+00', false);
-INSERT INTO graphile_worker.migrations VALUES (10, '2027-01-08 02:44:19.435954+00', false);
-INSERT INTO graphile_worker.migrations VALUES (11, '2027-01-08 02:44:19.447309+00', true);
-INSERT INTO graphile_worker.migrations VALUES (12, '2027-01-08 02:44:19.496424+00', false);
-INSERT INTO graphile_worker.migrations VALUES (13, '2027-01-08 02:44:19.498638+00', true);
-INSERT INTO graphile_worker.migrations VALUES (14, '2027-01-08 02:44:19.5052+00', true);
-INSERT INTO graphile_worker.migrations VALUES (15, '2027-01-08 02:44:19.507167+00', false);
-INSERT INTO graphile_worker.migrations VALUES (16, '2027-01-08 02:44:19.514494+00', true);
-INSERT INTO graphile_worker.migrations VALUES (17, '2027-01-08 02:44:19.5296+00', false);
-INSERT INTO graphile_worker.migrations VALUES (18, '2027-01-08 02:44:19.533389+00', false);
-INSERT INTO graphile_worker.migrations VALUES (19, '2027-01-08 02:44:19.538479+00', true);
-
-
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (1, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'import.apply', '457518b0-b813-4f92-9f69-fdefbd9ef455.csv', NULL, '{"recordType": "car-parks", "createdCount": 1, "retiredCount": 0, "updatedCount": 0, "preservedCount": 0, "unchangedCount": 0}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (2, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'member.suspend', '73414189-2325-4a14-9378-f93a98c6245d', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (3, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'member.suspend', '6f230f1c-b291-41ff-ad10-c6f26b7cf231', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (4, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'parking-zone.save', '8745b973-b863-4e2c-80b8-9fc0c7daf5fb', NULL, '{"city": "Budapest", "code": "38b1bb8a8d3e", "smsNumber": "+12025550101", "paidPeriods": [{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}], "tariffPerHour": 600}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (5, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'parking-zone.save', '2e4a25b1-0331-42f4-a4aa-a4ba903bda4a', NULL, '{"city": "Budapest", "code": "dc84ebe080bf", "smsNumber": "+12025550101", "paidPeriods": [{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}], "tariffPerHour": 600}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (6, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'swapped-day.save', '2027-12-11', NULL, '{"isWorkingDay": true}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (7, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'swapped-day.save', '2027-12-11', NULL, '{"isWorkingDay": true}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (8, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'road-event.remove', 'dc254ccb-1ea6-4d20-b611-d85ffac3512f', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (9, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'road-event.remove', '06d2e595-9bbf-4566-b1f4-0d2599e5391f', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (10, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'road-event.restore', '06d2e595-9bbf-4566-b1f4-0d2599e5391f', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (11, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'fixed-camera.create', '5881e5f3-7d3b-4685-88db-ba0042a96958', NULL, '{"lat": 47.45, "lon": 19.192556688166096, "type": "speedcam"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (12, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '91904857-9627-48d9-9f82-dc685de6c4d6', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (13, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'place.create', 'ebd50153-9a16-4759-877d-3966139c4f94', NULL, '{"name": "Fűzfa Divat"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (14, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '4518c170-b8fb-4a6b-a347-ddf58ae6c3ba', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (15, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'place.remove', '4518c170-b8fb-4a6b-a347-ddf58ae6c3ba', 'Téves adat', '{"name": "Fűzfa Divat"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (16, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '2681022a-bfb6-41f3-be91-13f10d7bc761', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (17, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'place.remove', '2681022a-bfb6-41f3-be91-13f10d7bc761', 'Téves adat', '{"name": "Fűzfa Divat"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (18, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '19c963dd-23bb-4f12-91e2-525e18d33d2f', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (19, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '86f5a592-422d-4509-8f07-1c1689e9076b', NULL, '{"name": "Fűzfa Divat", "type": "claim"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (20, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'place.revoke-claim', '19c963dd-23bb-4f12-91e2-525e18d33d2f', 'Téves adat', '{"name": "Fűzfa Divat"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (21, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '275881ea-fce5-4973-92d9-22aa2fdef608', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (22, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '250d15c3-07e8-4c23-8429-42ba26e185b2', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (23, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '4de7b79c-bf56-4566-90fb-d38a981c9b97', NULL, '{"name": "Tavaszi vásár", "type": "promotion"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (24, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', 'ffe50f68-72bd-4e3d-90ba-fe11524bba8f', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (25, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '54dbfc3a-c6ac-409a-9f97-b9bf20632e8e', NULL, '{"name": "Tavaszi vásár", "type": "promotion"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (26, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'promotion.remove', '54dbfc3a-c6ac-409a-9f97-b9bf20632e8e', 'Téves adat', '{"name": "Tavaszi vásár"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (27, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'card-program.save', 'b68d6be5-537a-4690-b965-5adb579eb478', NULL, '{"name": "Klub b68d6be5-537a-4690-b965-5adb579eb478"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (28, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'card-program.save', '43de2132-b591-4df7-b01e-b058401dd1a1', NULL, '{"name": "Klub 43de2132-b591-4df7-b01e-b058401dd1a1"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (29, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'card-request.export', 'requested', NULL, '{"rowCount": 1}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (30, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'card-program.save', 'd5f5bc30-1e6d-4278-ae83-acc8a5aff277', NULL, '{"name": "Klub d5f5bc30-1e6d-4278-ae83-acc8a5aff277"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (31, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'card-request.send', 'afb4b092-30ee-4e56-abac-03950094aa55', NULL, NULL, '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (32, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '2a1d6fee-2854-44a3-80c8-73b13a2ce6c1', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (33, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', '739265d4-c3e4-4026-8a59-e2eb15fbb0d9', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (34, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'submission.approve', 'a3e4a52f-de07-4c91-b781-96ded1cb93d5', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (1, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'import.apply', '84d89843-c611-4e41-a722-37c4132487c8.csv', NULL, '{"recordType": "car-parks", "createdCount": 1, "retiredCount": 0, "updatedCount": 0, "preservedCount": 0, "unchangedCount": 0}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (2, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'member.suspend', '1613d3d4-d573-4624-9d15-7459fa7210f6', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (3, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'member.suspend', 'd8d62b90-db39-4a68-a7d6-97f492bb3016', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (4, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'card-program.save', 'a7817a0f-d26f-4a8d-ad6d-6805796e2921', NULL, '{"name": "Klub a7817a0f-d26f-4a8d-ad6d-6805796e2921"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (5, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'card-program.save', '54597f5a-b381-4c1e-9653-6baf8ed2f86b', NULL, '{"name": "Klub 54597f5a-b381-4c1e-9653-6baf8ed2f86b"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (6, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'card-request.export', 'requested', NULL, '{"rowCount": 1}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (7, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'card-program.save', '449bad6c-1aa3-448d-b235-5b72983d6145', NULL, '{"name": "Klub 449bad6c-1aa3-448d-b235-5b72983d6145"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (8, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'card-request.send', 'f39ff35f-40aa-4d32-880d-7c4c13f770b1', NULL, NULL, '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (9, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', '43955fb0-c466-46a0-86b5-61fe56264362', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (10, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'place.create', 'cbc33221-232e-43aa-8f34-ce8916cb8952', NULL, '{"name": "Fűzfa Divat"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (11, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', 'b2a86784-539d-4fa2-b32f-6506e95ddf87', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (12, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'place.remove', 'b2a86784-539d-4fa2-b32f-6506e95ddf87', 'Téves adat', '{"name": "Fűzfa Divat"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (13, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', 'd3910a7d-b9bb-4f64-b333-a97dca5874e4', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (14, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'place.remove', 'd3910a7d-b9bb-4f64-b333-a97dca5874e4', 'Téves adat', '{"name": "Fűzfa Divat"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (15, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', 'bdb8c196-ea99-4cf8-b779-8faefd3468b9', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (16, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', '6c0cc81e-c309-4aad-a8b1-927e91b76b5a', NULL, '{"name": "Fűzfa Divat", "type": "claim"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (17, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'place.revoke-claim', 'bdb8c196-ea99-4cf8-b779-8faefd3468b9', 'Téves adat', '{"name": "Fűzfa Divat"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (18, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', 'b0831dd8-eba5-488a-9cad-6757b033f558', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (19, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', 'dad7856f-a3aa-42ae-8c7a-3592b0d83060', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (20, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', '3a9a4ca0-d179-4b74-a4f6-b2f3d000188c', NULL, '{"name": "Tavaszi vásár", "type": "promotion"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (21, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', 'fc6f4cda-25ed-42ae-aa99-ba815875a63c', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (22, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', '22390d70-3c6b-4aac-ad9f-12b5fabdc05c', NULL, '{"name": "Tavaszi vásár", "type": "promotion"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (23, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'promotion.remove', '22390d70-3c6b-4aac-ad9f-12b5fabdc05c', 'Téves adat', '{"name": "Tavaszi vásár"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (24, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'parking-zone.save', '0889bbea-142f-4850-bdc3-c25b67f41069', NULL, '{"city": "Budapest", "code": "e1b7ece610af", "smsNumber": "+12025550101", "paidPeriods": [{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}], "tariffPerHour": 600}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (25, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'parking-zone.save', '33d26876-0d04-4743-bc1e-bfbfc323e6c5', NULL, '{"city": "Budapest", "code": "2a07bb04f1fa", "smsNumber": "+12025550101", "paidPeriods": [{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}], "tariffPerHour": 600}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (26, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'swapped-day.save', '2027-12-11', NULL, '{"isWorkingDay": true}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (27, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'swapped-day.save', '2027-12-11', NULL, '{"isWorkingDay": true}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (28, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'road-event.remove', 'f6fd54bc-b908-4581-a83a-43b4106b8052', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (29, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'road-event.remove', 'bd39ebfe-800f-455d-87ef-c7d956c62d98', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (30, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'road-event.restore', 'bd39ebfe-800f-455d-87ef-c7d956c62d98', 'Téves adat', NULL, '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (31, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'fixed-camera.create', '33f164c9-6478-4bb9-b46d-f9a15cba4077', NULL, '{"lat": 47.45, "lon": 19.192556688166096, "type": "speedcam"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (32, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', '80d003e7-0fc6-4ebd-8ebd-6ec3d8b05dcb', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (33, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', '1ebfbaee-b97d-4723-a6fd-a19462f04934', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (34, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', '5581430b-b2f3-4a27-acfb-0f3ff3e26784', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (35, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'submission.approve', 'd7f5438b-d6eb-4570-a04e-3295aeef820c', NULL, '{"name": "Fűzfa Divat", "type": "listing"}', '2027-03-10 09:00:00+00');
 
 
 INSERT INTO public.base_map_features VALUES ('settlements', 'city', 'Budapest', NULL, 1700000, 4, 14, '0101000020110F000082D423784D2E4041EF6902A58FFA5641');
@@ -1200,30 +759,30 @@ INSERT INTO public.base_map_features VALUES ('roads', 'tertiary', NULL, NULL, NU
 INSERT INTO public.base_map_features VALUES ('boundaries', 'country', NULL, NULL, NULL, 0, 14, '0102000020110F000021000000C2744676E2253D413B1EF3A8594D574186252AF670263E41A13ED9F6D224574168E9D780CCAD3F41A535F1033523574195D16233620240410400A145DA5357413668470CD6844041C2D432DBFC5B57412ED9F2EEACE640413D278DD5B4775741EF92E0D4A43D4141CEE29434F97A5741082795C4FF73414111DE88F7D8A85741F908EC89AD374241B3FFE3F98FA5574149545E76E7784241D94D48166B8657410A0E4C5CDFCF42412CEAC49E3D9057413B36B53B953C4341C2D432DBFC5B5741150C7792C3704341E25CA3B53A455741B23385527CF04241E1B7325BF91F5741DF64F8979BB342414E78C67498E75641D9E5E27C29634241961CB4AB06A656415DF11CCCAB054241CDB377B6B24B56412CC9B3ECF5984141B35E447484275641F6991571F2344141A114D7953D21564116453EFF51B04041B35E447484275641CD882030410D40417EEBD39A5C00564133BA3905C9493F4126AB005F47E45541680221E9EC513E4166764D33A1ED554106B24E2A81783D4195284232BE095641A5617C6B159F3C41F776ACC08B4856418E6526FF4C5D3B416A382C211C9656419A63513531FE3B4117B6A284CEAA564123EEA09F25F13B410B54859ACEEA564152160A7FDB5D3C41F6F8BEAEEE025741AD78F0091AE43B41787BB848481657417439138C5F323C41A13ED9F6D22457415E1435B5BFFE3C417B889676201B5741C2744676E2253D413B1EF3A8594D5741');
 
 
-INSERT INTO public.card_photos VALUES ('01856eff-39bb-4ff8-bc19-a38313c8b938', '77a73514-16a6-4ecb-8730-3f8603951b52', 'adb39e86-3434-41a2-a577-19dd342f79f9', '\x01025fedf8a620c4e7bd4680319902c6a1cbd2480a9936eef2ae4df5a3e1b257854281a974d98ed3c7030da30cd32ce5f4ae23a9028ab0b6a978188ce6133fc6deb7f2dc2ecf564e477c408da70834b85a8fd4256080798f25a09f053be4e2fdd93a86983e68c2c83682e95609f10b5ada340d211e227f0b6ee6d22ec4a2ce0db2057ffe9dd6f4f73e441f5ce24a7170f5004209b8e9e1bcd8675a9a52485433bb29c46636d19aa1f8cbad6769b2e1c631524f7a6417bb6d006c56f5cd5507ba4d834510aca01e3790f2a19841e0290f6073140a0e6346f3f3faa4b9990add826e75860fbd299ca5df73749afd9474bd1caa42cabb89075edc24c793da318c245099dfe0fbb0484c6460592d2d0d0d47c6b385d6423e18280f6a69ec77973558e4d9d93d1a77f522e6b9d5feaf621d3b5ed776f5c9eb7ee8363a7db2');
-INSERT INTO public.card_photos VALUES ('e326482b-8ad0-41a2-8122-44db4fe68d41', '1200169f-6e28-425d-a898-a42886f69d6f', '61318ec7-2898-4c37-a732-915fdae90ff8', '\x01744899226bafad1ba202694b1b6da037b23b39d46291f3b70e20a11c70b5337bef8b281c6fcf2c75050ae1bbfe345df85dfdac18419da0d70499e2d9524f7cc3b80e3c8e38a7981a11e1fef79f3cddba7c07bdec735f0c94db277368549cb9dec54c6d3f4ec1b84e2efaa243cb5f517dfa9ecd170d28ab67ae2c9e2fb9f67701de5eb083c130bddc964d9e15feeccc4f1f0cbf621faca4e87d3fa919c86f030390b44564a2e041fcdc72333b8eafaf0a7eb50f79e0847a9fcdb8165a82919dc37d13c9e4cc3e8fa4b02bb5b23e0105217bfe26ed6aeb83678c2d07f2e9baf50539155f36e01f9d769ac49c8c237d1610e84b4a5d8c03f41d628e4a67d269322fda242ed83267bb16068c453666ea6813224e7e405c388df9f8997d18112c14e1e957512dd41c3269480ded45843726d98b01e41b64c0f114df1d9c');
+INSERT INTO public.card_photos VALUES ('7de0ddb6-d65e-44c3-9010-78d6cb4f89ff', '65cc72f3-95ea-4273-ae6c-5b86acd86d00', 'f63cdb04-d9ab-4653-90f7-f02825568738', '\x01725fbbd08fcce72d2790fa77ad8065dcbf019f16d0c00e00ca7f5f736462e6ca9cd4f2cfa989c2e2c9937b096c2f19fe39f4b34baa8f8bcd264efa8f4a588306ad7d802f844e440ba5b9de232a6a01465d91a8b88a089e8e021329cc93c6cae080b07bb2057f8f689aa5ac3e73d56185234bb8b953debf033493ee274eef8d3e32a027eb2eaac228db4f0da4cc93712bf4befdbae90412d17e75cea53f7ae84a1a3f6123009b152d88e36e1a735e9a417e0e9dea6fc76efb7666086b208f3092c73002ba44dd09a81175943dfa7a3d879d395146a86fed9eb11d1df2d930a19f587ba49f8afcf66a335c90562e2905e5ac727a0342b3aea69b89f5b56f6c2255d415d47071e3ca305ab0ab532170dd277ba9c3531a73f826e1e807ac7613f3bcd54f596c09682924c8928ce89f0e0c782b152ac996ffc3bfb748f3');
+INSERT INTO public.card_photos VALUES ('8fe99648-de35-41d3-8b4a-c324e3e2b549', '957901bc-d9fa-488d-8bd4-1ef3a867e3f4', 'eb1df681-6c3f-4eca-8258-75fbf860b914', '\x014ae94b662ec2bdb662c3c1bb334622bff0b40686927a660cfbcda5e2e9183fad7cc21cca435e59ec632060de993a8901090978fc7650d7e173fb3d17aa8a047388831ec4702ade7ccc047213d27032d3a60bfe1785c9b9c1f45f96f3f8e2b8753ec8a4d705f5fcd1091b85bfbe3a6a8dbe84de7fd6403574e9b50a1d5e15272eb94d87a87eb29e207267f8f21668ac4f0cf70086a43f3d68ce21ef5790bdc5c2be3343acaefd12d125ab3170a51cb22914303f764b57896c7d43acd745dd176482e7fe1faaa56cf01f4e3ba577d769613a3ee5611a02e365c82daacb9b2ba8d99ae30915f2c4cfa1574605c6206c440f4888f11d51b4d2fa2f92d05716da144cf533c3609271d1962d217b9421929f524fc125e61f3e9eb1f1e9e0dd5cd7f374920759b6f8c404e541f38610b4fa38dd65c8d1a5a38cceb04fa0b4');
 
 
-INSERT INTO public.card_programs VALUES ('b68d6be5-537a-4690-b965-5adb579eb478', 'Klub b68d6be5-537a-4690-b965-5adb579eb478', '', '#14603C', NULL);
-INSERT INTO public.card_programs VALUES ('43de2132-b591-4df7-b01e-b058401dd1a1', 'Klub 43de2132-b591-4df7-b01e-b058401dd1a1', '', '#14603C', NULL);
-INSERT INTO public.card_programs VALUES ('d5f5bc30-1e6d-4278-ae83-acc8a5aff277', 'Klub d5f5bc30-1e6d-4278-ae83-acc8a5aff277', '', '#14603C', NULL);
+INSERT INTO public.card_programs VALUES ('a7817a0f-d26f-4a8d-ad6d-6805796e2921', 'Klub a7817a0f-d26f-4a8d-ad6d-6805796e2921', '', '#14603C', NULL);
+INSERT INTO public.card_programs VALUES ('54597f5a-b381-4c1e-9653-6baf8ed2f86b', 'Klub 54597f5a-b381-4c1e-9653-6baf8ed2f86b', '', '#14603C', NULL);
+INSERT INTO public.card_programs VALUES ('449bad6c-1aa3-448d-b235-5b72983d6145', 'Klub 449bad6c-1aa3-448d-b235-5b72983d6145', '', '#14603C', NULL);
 
 
-INSERT INTO public.card_requests VALUES ('2df8daf1-1e8b-4741-a8c3-0dfbba575c31', '67a56542-40b1-4bfb-9943-804042cc0ef2', 'Minta Név', '1051 Budapest, Minta utca 1.', 'requested', NULL, '2027-03-10 09:00:00+00');
-INSERT INTO public.card_requests VALUES ('afb4b092-30ee-4e56-abac-03950094aa55', 'fe704737-b872-486b-b882-f687b7c804b4', 'Minta Név', '1051 Budapest, Minta utca 1.', 'sent', NULL, '2027-03-10 09:00:00+00');
+INSERT INTO public.card_requests VALUES ('ea549021-2a13-4d63-9039-eb6c1a25f034', '2fc78e7a-3c25-49e6-b27d-e181b87f7789', 'Minta Név', '1051 Budapest, Minta utca 1.', 'requested', NULL, '2027-03-10 09:00:00+00');
+INSERT INTO public.card_requests VALUES ('f39ff35f-40aa-4d32-880d-7c4c13f770b1', 'd154747a-048f-4fd6-b5e9-07522bd324c6', 'Minta Név', '1051 Budapest, Minta utca 1.', 'sent', NULL, '2027-03-10 09:00:00+00');
 
 
-INSERT INTO public.cards VALUES ('50b60f1b-53ba-4ef1-add7-d511a0593908', '3d9dd50f-bd5b-4819-aeb2-15fc448efc15', '4863466b-f471-4a94-a6a8-d52c6a7a90fb', '{}', '2027-03-10 09:00:00+00', '\x015593176d6cb4a9d1d778059942a1163ae8b3181eee264a3ee1acfd1f6fa273f74d3431dd9dc5e6c3ef1386b2f43249d77b6dcdee3791266362fe66707325a0c0446899f601363cbbd1e714ec54353e1221be6bbc2b8e032b9365d7505b5a352d3b46debcd59d045a7169e5663dbf3aafa8b10522e80c79ac06e8d1a1f68b04d6123df7c71458e158af5a9725a934f8');
-INSERT INTO public.cards VALUES ('01856eff-39bb-4ff8-bc19-a38313c8b938', '77a73514-16a6-4ecb-8730-3f8603951b52', '65b6659b-f4e8-4821-8748-209bf1e8a371', '{}', '2027-03-10 09:00:00+00', '\x016a7877b18d7200a7538a8240ec630e56b658be79e28c2f41af2d2a4d88a09c5c338fe3a1e0e2a2ceac65ab49f5a9e341fed914900e8398d222139006e29fab5438353969f24f2bcf9642dbfe4966ea6e0b9d977393d3bf33961759f1d3adca2ae6e92c2342707e9d17697f9ba8fa0414ec6bf085a9e6e61949383729aa93d912fbd1b9139d61b0a45c945c9d45fe184f4cc3ee32f4c7d09459f8407bf6e94a5ae62d81ada75a571aecaa407fd39756ec4b57bc48b047b9d0e2aa5231f1228aad');
-INSERT INTO public.cards VALUES ('e326482b-8ad0-41a2-8122-44db4fe68d41', '1200169f-6e28-425d-a898-a42886f69d6f', '1a6fdd7c-2c80-4ed2-8d59-7cf0464f3317', '{}', '2027-03-10 09:00:00+00', '\x01f5d9eda230b319946f4873aeb63bec257c782cf4dfa2d4fe15b569d68bc02fdb601c03a783b648a9d140f0c515c77bd191b5e110aa6f9fd9b6ee438cd8e241f1658b6350765fd9d8baf761ee2b58c07e0371f17090ad88818166cd9c32e40102adeb6a5c822af2a838f464b3d9661c804972ebc194118e5173a7bd54f52f30af0d5923be09c3c4f66e561af33375a5d9eb1113baecd5cd17addf2ea6c58c9cb1da78dd464b07070896346c43df1d28edc8cf0e759d99247e612bfba2d307399e');
-INSERT INTO public.cards VALUES ('fe704737-b872-486b-b882-f687b7c804b4', '09f5c864-c31b-4aa2-b3e9-26d29c557b7f', '09f5c864-c31b-4aa2-b3e9-26d29c557b7f', '{}', '2027-03-10 09:00:00+00', '\x01d45e58336e14722c116d0f713f4494ae29571971126d3b4c0507c63988172758055ab1afd79542cb84b5309bed1b77b0b2cae16328d252de55a6a4c93f52ae3713e0afc88eaec1cb94c3569cf24cf6d24e3c3f4b55285ed1a5a291ef33b021c21aaebe9f2f00e031dc111a88e18a824003375d556b28bb354761b3995981be115508c17c0693acec573be8a71f981fa529de6555d7ee0cdf1b9c7f09a2d57a70d1545e68d95ce14078b06fa3cbf27167e96cf11f35d73a0b0baaa78c6cb5bdc20c3a833db05e87bf8f211e77358c8d854e6efdada31243494b314bdd99e0ab3f46ab9a9fabce6dbc4f');
-INSERT INTO public.cards VALUES ('a1181dfd-5160-4bd3-a2d2-cfd151753b65', 'beb997a4-1273-4727-848f-36125083037a', 'aeb4766e-96d2-4641-835c-1a924005e37c', '{}', '2027-03-10 09:00:00+00', '\x01701b4aa74abc9cd873c6e405c96637613aeefd729d204075b3bf90a4bf1c21386ae1aab02ca06257b69437184d6e353d1c1570e4448adbaf75fec5930d37f0bb63297e83579749dbf284f6220a8e9c55d1462bb34473e22914ee0a0bb917e767df9a6b518bd9c245bd5f6441f499d6ed27e8d65c4d64008bbc615a34b3135f3667deb4935fa4d4b0520c305abc27cf3e83592191c227a89d3bf14178e29b207ca3265b6ff8e39c536d9271cdca2d68ac8dc2549243ca142d202b4c786ed1d6cfbda3d3b2972db55a7baffb60c679');
-INSERT INTO public.cards VALUES ('a1181dfd-5160-4bd3-a2d2-cfd151753b65', '45d42796-f88a-4c81-95f4-c14e5ad058ae', 'dda4772e-b150-4a36-a3b9-4f176222bd08', '{d5243521-a1c6-423e-9926-921d01d29647}', '2027-03-10 09:00:00+00', NULL);
-INSERT INTO public.cards VALUES ('a1181dfd-5160-4bd3-a2d2-cfd151753b65', '118066b0-9893-4851-9057-b2eb5b36d488', '7b280923-22d7-4b83-a69c-cc1dd302c2b4', '{}', '2027-03-10 09:01:00+00', '\x01bcd4e0a5183fa9c168d7ed0a749d46616ac921c9f7667441c6d12d12b109da705d238338cb8e71646c14548577a9060b95fd555503b198dcab4e46f7701fee67d200ce933f0fe42482d15e4ac1c3474fd347a133d6f9eed95dc0ed6a09e8e6f0f2b821c1605d88471022e564741fc577d23b499e17fd37786aaa5d9b71df8aa5c6635155b5de6e13a74eac2db6050177f22a280a695dbd8d4345007ed156bbd266afe4aeaa75d172ba971f65a270cba98e98a749ae5377db');
+INSERT INTO public.cards VALUES ('ba254020-59a3-4ee4-845b-40f7b0ad633f', '82369fc0-a0e0-457d-a101-4ef10ef2487a', '5de19c7a-509b-4c3c-8ecd-115ad304d62e', '{}', '2027-03-10 09:00:00+00', '\x01175acd3465b7ca1303b10bb0908f6c821aec0c64ece180710704646596468cc0e28302e3e10b8c4395ddf1562eea1149c397d36888d8c77a2672e92fdc2c744431e350d913fd9d41285c3bc62778d4b4a87611c8f523b3b655ffc972cf0dc0b1c5ea37988a73928ca826b331bf9932368a6665c0eb592b20219a2e7207a70abf517519ae2715f50fd1de7e2555fafd');
+INSERT INTO public.cards VALUES ('7de0ddb6-d65e-44c3-9010-78d6cb4f89ff', '65cc72f3-95ea-4273-ae6c-5b86acd86d00', '97f4f180-ad72-4be1-be9b-8a149d8728d0', '{}', '2027-03-10 09:00:00+00', '\x01d832753eea25312bf8b58ba9310b327af4d8180e52fb2a47ecd0bae6d47c273cff80665e19dc8272b82ec637266998f703f6e928d9dea95a6481bf5770f4cf98e8d77b1cdfb2666f0ca0d01d52e3bb787d52e7d49046227cc66be5ae729cd1e1dfc2fab41726460f4e8a30e153e0d0682e2d1872fd5823e2ae4387add6f004751ae415455eff19cd694d23cb66879687166121453aef85b911ed9c102150d876c01386b591e0a9124205b4b39380aa330f0e448a1290f7acbd18eb437f41618a');
+INSERT INTO public.cards VALUES ('8fe99648-de35-41d3-8b4a-c324e3e2b549', '957901bc-d9fa-488d-8bd4-1ef3a867e3f4', 'a16642de-568e-490c-bb9b-88523eee5314', '{}', '2027-03-10 09:00:00+00', '\x01145f95589d0920060522205d4744e6876643cfcd9d0070371f61004807c0fa58cf5d20a613df592ea85f1592c34cd55eb54dd09524b45841ce835ddfa6aff9b0b6b9bd23ffc8a7924717f002eb5aedca552633ff31ab0cc0618438cc4a018db46a4bce6a7b98d3e672e7542fdaf66d8a499877a6a88e2a2b829520cbdc505e10e5c16f3c6e42095aba9c292f0ec0697ae4c904b7eb0e6f0ff9d4e4f638af5dcc2fffed03373d5deab01f2cc76e1204de60242b02d3f2f89e37946deae4b1af20');
+INSERT INTO public.cards VALUES ('d154747a-048f-4fd6-b5e9-07522bd324c6', 'd3b1b176-0e43-4d4d-bbdd-32af5ac49c02', 'd3b1b176-0e43-4d4d-bbdd-32af5ac49c02', '{}', '2027-03-10 09:00:00+00', '\x01eca63b4417a0e0e3a104c1382efa86e0661837808eeea6e7a935b2b62cc6cd8aef2fce158434d8957d8117d2411c4ba306dd2c058655060025def6dce5f70878382577e9df8bc2a7a5705fd2fdd88bb93a3c2776f7c817bead91f94fcda2b81985677e09d6c49d006126ff64ee5617e0504507475feea0304a1156a8f00b58fe4c0f90506c717fe14890347a03e98d97469fdac2694dc0557a3ee08e9b9993ecaadfc32a3b17d86be67584acb9934fd0bd321a586786be157ada9a3e04c58c66adce0a6f40df7e28201f453d9c459ea19a286d94142f252a6468126041a5541c8fc17493fcb35c7b55');
+INSERT INTO public.cards VALUES ('7ed777e2-acda-49f0-9973-73a330716d96', '47d346bc-a53c-41d1-9d17-fc945f1b9f16', '89b89b7a-aaa6-4386-b07e-dd5787988bf9', '{}', '2027-03-10 09:00:00+00', '\x010ef7617925d4895892bb4da82de9600470884f322660b5df99ae1f1faace538e7092f596f55642ad27c63d87075c09af7173fb10d80e3445afff26e298ef9ff3a509890990f419b6a39d1dc9dedfb9f39cad6a47f05b56fc1ec7d0752688e0ebda9bf639ddfebc20aea1317d8093a22a6a58fc3b4d86e0f891e11aa88525d30809eb42e0037c6f163feebba6ef85eaa720bac8be75e17ea207ff5674cfb02f03b88c475fd46291aa7dfd80938d518d48424bc76cc25f88cd2cf32164b08d84356276b96663e7106d6dac65de3e40');
+INSERT INTO public.cards VALUES ('7ed777e2-acda-49f0-9973-73a330716d96', '46a6a959-47d6-4438-b7b5-88fcdee4d7af', '8ce70491-5e4d-426f-b806-24ac6c903977', '{024f143b-7da8-47e7-80fc-301eddb52847}', '2027-03-10 09:00:00+00', NULL);
+INSERT INTO public.cards VALUES ('7ed777e2-acda-49f0-9973-73a330716d96', '19e30c95-45f9-4db9-8d23-5145d871b8a3', '663f36e5-48e3-4621-91e5-1c691bae6b72', '{}', '2027-03-10 09:01:00+00', '\x01a3ac54563124b02c6be5cddd6741d13e093f07f04ed9098cb4fd06cb62a8883e186ba37b5689fca668db192f1fbf3ff0b8dfbebb2620f9ed30f2e3f34289551c5d036d1e5937eeffc64e768df73c4e41fabcf8fb39ecd5d13fc3f86c128a9e9891ad8cbb4e13f83480a80a7423950d2539d75a16f141c42787eea86b1b1a559b441a150a0600e995e98fe4d4c22233ca0d99a1ad719f4f1d184ec223ac3266e14f9dd6acedf9542fd108493e5f4f8dcfc39407d4c2b4a421');
 
 
-INSERT INTO public.devices VALUES ('eafd1fe7-f196-4dac-94f8-84feb5c89ae6', 'c2d68407-bd3c-4851-8a8d-3654c58680ad', '00bbdecd-2e41-4d4f-a482-2c69aec62981', 'ExponentPushToken[5b5b761c-cc58-4f41-8387-e292ccdd1a8a]');
-INSERT INTO public.devices VALUES ('089cc0fc-ebd6-44e7-8dff-a4350d56d1a9', 'a1181dfd-5160-4bd3-a2d2-cfd151753b65', '539d73be-9300-4b3e-a796-8e448807b2ca', 'ExponentPushToken[58ab74c1-035d-4b1d-97f0-20418a98ca3a]');
+INSERT INTO public.devices VALUES ('b93138f6-3bd1-4f19-807b-c2ffd91f51e5', '749f2741-fbe9-4e44-935f-dbddf72e4591', '2b9b98a6-8ebd-42e9-9a0a-d068fc52b66b', 'ExponentPushToken[50e98ea2-77d5-4d61-8c8f-8cb3ac16228d]');
+INSERT INTO public.devices VALUES ('dc41496f-34ec-49a2-88ec-7551180e7301', '7ed777e2-acda-49f0-9973-73a330716d96', 'f13e2c24-a543-4379-8abf-6d91641b3b29', 'ExponentPushToken[fe38984a-a0e0-4b33-9e26-efe96877982f]');
 
 
 INSERT INTO public.feed_entries VALUES ('places', 'b6d970f3-1984-5461-8b01-1add6363adc8', 1, '{"id":"b6d970f3-1984-5461-8b01-1add6363adc8","category":"pharmacy","name":"Csipkebogyó Patika","lat":47.47577,"lon":19.03689,"address":"Budapest, Bartók Béla út 45.","source":"provider","phone":"+1 202 555 0117","website":"https://patika7.example.com","email":"patika7@example.com","hours":"Mo-Fr 08:00-20:00; Sa 08:00-14:00; PH off","isSample":true}');
@@ -1248,6 +807,7 @@ INSERT INTO public.feed_entries VALUES ('places', '86b0c3d6-2f64-5db6-a8eb-a16b2
 INSERT INTO public.feed_entries VALUES ('places', '7e7572ea-d60c-58f7-bbf6-c5d693c257db', 20, '{"id":"7e7572ea-d60c-58f7-bbf6-c5d693c257db","category":"shop","name":"Kovász Pékség","lat":47.49878,"lon":19.06121,"address":"Budapest, Dob utca 36.","source":"provider","phone":"+1 202 555 0131","hours":"Mo-Sa 07:00-21:00; Su 08:00-18:00","isSample":true}');
 INSERT INTO public.feed_entries VALUES ('places', 'c46dd9c3-0c7f-5995-86f1-bddfaebb6694', 21, '{"id":"c46dd9c3-0c7f-5995-86f1-bddfaebb6694","category":"cycling","name":"Küllő Kerékpárszerviz","lat":47.4973,"lon":19.06256,"address":"Budapest, Wesselényi utca 21.","source":"provider","phone":"+1 202 555 0132","hours":"Mo-Fr 10:00-18:00; Sa 10:00-14:00","isSample":true}');
 INSERT INTO public.feed_entries VALUES ('places', 'c27851f8-27f7-59ce-afcc-504e0f38da13', 22, '{"id":"c27851f8-27f7-59ce-afcc-504e0f38da13","category":"attraction","name":"Magyar Nemzeti Múzeum","lat":47.4912,"lon":19.0626,"address":"Budapest, Múzeum körút","source":"provider","description":"A magyar történelem gyűjteménye.","isSample":true}');
+INSERT INTO public.feed_entries VALUES ('cards/7ed777e2-acda-49f0-9973-73a330716d96', '46a6a959-47d6-4438-b7b5-88fcdee4d7af', 3, NULL);
 INSERT INTO public.feed_entries VALUES ('places', 'c0f411a3-183b-5ebb-9cae-80ff8c276440', 23, '{"id":"c0f411a3-183b-5ebb-9cae-80ff8c276440","category":"shop","name":"Buborék Drogéria","lat":47.49536,"lon":19.06507,"address":"Budapest, Rákóczi út 13.","source":"provider","brand":"Buborék","phone":"+1 202 555 0127","hours":"Mo-Sa 07:00-21:00; Su 08:00-18:00","isSample":true}');
 INSERT INTO public.feed_entries VALUES ('places', 'b92f8e09-3371-567a-ba6f-86838e4909ec', 24, '{"id":"b92f8e09-3371-567a-ba6f-86838e4909ec","category":"atm","name":"Folyam Bank ATM","lat":47.49906,"lon":19.06954,"address":"Budapest, Erzsébet körút 45.","source":"provider","hours":"24/7","isSample":true}');
 INSERT INTO public.feed_entries VALUES ('places', 'e6a86b41-31f9-5853-86c8-10299cb7dc3e', 25, '{"id":"e6a86b41-31f9-5853-86c8-10299cb7dc3e","category":"atm","name":"Példa Takarék ATM","lat":47.49831,"lon":19.0765,"address":"Budapest, Rákóczi út 44.","source":"provider","hours":"24/7","isSample":true}');
@@ -1270,7 +830,7 @@ INSERT INTO public.feed_entries VALUES ('places', 'efb91a03-2be5-53bc-836a-4515e
 INSERT INTO public.feed_entries VALUES ('places', 'a765dd04-bd8e-5969-8841-61680534a749', 42, '{"id":"a765dd04-bd8e-5969-8841-61680534a749","category":"pharmacy","name":"Aranymozsár Patika","lat":47.50264,"lon":19.06241,"address":"Budapest, Nagymező utca 11.","source":"provider","phone":"+1 202 555 0111","website":"https://patika1.example.com","email":"patika1@example.com","hours":"Mo-Fr 08:00-20:00; Sa 08:00-14:00; PH off","isSample":true}');
 INSERT INTO public.feed_entries VALUES ('places', 'b5a6981b-e3af-5d12-87fe-6620040f7475', 43, '{"id":"b5a6981b-e3af-5d12-87fe-6620040f7475","category":"carpark","name":"Körúti Parkolóudvar","lat":47.5035,"lon":19.06341,"address":"Budapest, Kertész utca 10.","source":"provider","hours":"Mo-Su 06:00-24:00","discountText":"Fizetéskor mutasd fel a klubkártyádat.","discountPercent":15,"carPark":{"tariffPerHour":700,"capacity":60},"isSample":true}');
 INSERT INTO public.feed_entries VALUES ('places', '8e2feb43-46b0-5e9f-a1b4-39e6b6d162cf', 44, '{"id":"8e2feb43-46b0-5e9f-a1b4-39e6b6d162cf","category":"atm","name":"Minta Bank ATM","lat":47.50614,"lon":19.06484,"address":"Budapest, Andrássy út 26.","source":"provider","hours":"24/7","isSample":true}');
-INSERT INTO public.feed_entries VALUES ('places', '250d15c3-07e8-4c23-8429-42ba26e185b2', 65, '{"id":"250d15c3-07e8-4c23-8429-42ba26e185b2","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('cards/7ed777e2-acda-49f0-9973-73a330716d96', '19e30c95-45f9-4db9-8d23-5145d871b8a3', 4, NULL);
 INSERT INTO public.feed_entries VALUES ('places', 'f70818a8-d423-5231-9b0e-aa005c9c395e', 45, '{"id":"f70818a8-d423-5231-9b0e-aa005c9c395e","category":"pharmacy","name":"Gyűszűvirág Patika","lat":47.50582,"lon":19.0735,"address":"Budapest, Damjanich utca 25.","source":"provider","phone":"+1 202 555 0119","website":"https://patika9.example.com","email":"patika9@example.com","hours":"Mo-Fr 08:00-20:00; Sa 08:00-14:00; PH off","isSample":true}');
 INSERT INTO public.feed_entries VALUES ('places', '86dfb3f6-f13d-5394-a0e6-c91a8c0e5818', 46, '{"id":"86dfb3f6-f13d-5394-a0e6-c91a8c0e5818","category":"shop","name":"Kosár Expressz","lat":47.51194,"lon":19.03639,"address":"Budapest, Bem József utca 33.","source":"provider","brand":"Kosár","phone":"+1 202 555 0126","hours":"Mo-Sa 07:00-21:00; Su 08:00-18:00","isSample":true}');
 INSERT INTO public.feed_entries VALUES ('places', '9a7a2226-16e5-56f7-beac-5032dd7f9690', 47, '{"id":"9a7a2226-16e5-56f7-beac-5032dd7f9690","category":"cycling","name":"Nyereg Bringapont","lat":47.51868,"lon":19.03779,"address":"Budapest, Frankel Leó utca 23.","source":"provider","phone":"+1 202 555 0135","hours":"Mo-Fr 10:00-18:00; Sa 10:00-14:00","isSample":true}');
@@ -1295,64 +855,64 @@ INSERT INTO public.feed_entries VALUES ('road-events', '8cfb9e3c-c294-5a64-8f1e-
 INSERT INTO public.feed_entries VALUES ('road-events', '8f8271a8-9a96-535b-9e93-deeab13c2b31', 5, '{"id":"8f8271a8-9a96-535b-9e93-deeab13c2b31","type":"speedcam","lat":47.48876,"lon":19.03554,"street":"Hegyalja út","settlement":"Budapest","speedLimit":50,"isFixed":true,"isReviewed":true,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
 INSERT INTO public.feed_entries VALUES ('road-events', '9b470fe0-8331-52b0-9339-8ae187ebabdb', 6, '{"id":"9b470fe0-8331-52b0-9339-8ae187ebabdb","type":"speedcam","lat":47.4813,"lon":19.02358,"street":"Budaörsi út","settlement":"Budapest","speedLimit":70,"isFixed":true,"isReviewed":true,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
 INSERT INTO public.feed_entries VALUES ('places', '38e47af9-1f27-5ec9-a87a-616491f1e7bf', 56, '{"id":"38e47af9-1f27-5ec9-a87a-616491f1e7bf","category":"carpark","name":"Minta parkoló","lat":47.5,"lon":19.05,"address":"","source":"provider","carPark":{"tariffPerHour":600}}');
-INSERT INTO public.feed_entries VALUES ('cards/50b60f1b-53ba-4ef1-add7-d511a0593908', '3d9dd50f-bd5b-4819-aeb2-15fc448efc15', 1, NULL);
-INSERT INTO public.feed_entries VALUES ('cards/01856eff-39bb-4ff8-bc19-a38313c8b938', '77a73514-16a6-4ecb-8730-3f8603951b52', 1, NULL);
-INSERT INTO public.feed_entries VALUES ('cards/e326482b-8ad0-41a2-8122-44db4fe68d41', '1200169f-6e28-425d-a898-a42886f69d6f', 1, NULL);
-INSERT INTO public.feed_entries VALUES ('parking-zones', '8745b973-b863-4e2c-80b8-9fc0c7daf5fb', 7, '{"id":"8745b973-b863-4e2c-80b8-9fc0c7daf5fb","code":"38b1bb8a8d3e","city":"Budapest","polygon":{"type":"MultiPolygon","coordinates":[[[[19,47],[19.01,47],[19,47.01],[19,47]]]]},"smsNumber":"+12025550101","tariffPerHour":600,"paidPeriods":[{"dayType":"workingDay","startMinute":480,"endMinute":1080}],"dataDate":"2027-03-10"}');
-INSERT INTO public.feed_entries VALUES ('parking-zones', '2e4a25b1-0331-42f4-a4aa-a4ba903bda4a', 8, '{"id":"2e4a25b1-0331-42f4-a4aa-a4ba903bda4a","code":"dc84ebe080bf","city":"Budapest","polygon":{"type":"MultiPolygon","coordinates":[[[[19,47],[19.01,47],[19,47.01],[19,47]]]]},"smsNumber":"+12025550101","tariffPerHour":600,"paidPeriods":[{"dayType":"workingDay","startMinute":480,"endMinute":1080}],"dataDate":"2027-03-10"}');
+INSERT INTO public.feed_entries VALUES ('cards/ba254020-59a3-4ee4-845b-40f7b0ad633f', '82369fc0-a0e0-457d-a101-4ef10ef2487a', 1, NULL);
+INSERT INTO public.feed_entries VALUES ('cards/7de0ddb6-d65e-44c3-9010-78d6cb4f89ff', '65cc72f3-95ea-4273-ae6c-5b86acd86d00', 1, NULL);
+INSERT INTO public.feed_entries VALUES ('cards/8fe99648-de35-41d3-8b4a-c324e3e2b549', '957901bc-d9fa-488d-8bd4-1ef3a867e3f4', 1, NULL);
+INSERT INTO public.feed_entries VALUES ('card-programs', 'a7817a0f-d26f-4a8d-ad6d-6805796e2921', 1, '{"name":"Klub a7817a0f-d26f-4a8d-ad6d-6805796e2921","description":"","color":"#14603C","id":"a7817a0f-d26f-4a8d-ad6d-6805796e2921"}');
+INSERT INTO public.feed_entries VALUES ('card-programs', '54597f5a-b381-4c1e-9653-6baf8ed2f86b', 2, '{"name":"Klub 54597f5a-b381-4c1e-9653-6baf8ed2f86b","description":"","color":"#14603C","id":"54597f5a-b381-4c1e-9653-6baf8ed2f86b"}');
+INSERT INTO public.feed_entries VALUES ('card-programs', '449bad6c-1aa3-448d-b235-5b72983d6145', 3, '{"name":"Klub 449bad6c-1aa3-448d-b235-5b72983d6145","description":"","color":"#14603C","id":"449bad6c-1aa3-448d-b235-5b72983d6145"}');
+INSERT INTO public.feed_entries VALUES ('cards/d154747a-048f-4fd6-b5e9-07522bd324c6', 'd3b1b176-0e43-4d4d-bbdd-32af5ac49c02', 1, NULL);
+INSERT INTO public.feed_entries VALUES ('places', '43955fb0-c466-46a0-86b5-61fe56264362', 57, '{"id":"43955fb0-c466-46a0-86b5-61fe56264362","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('places', 'cbc33221-232e-43aa-8f34-ce8916cb8952', 58, '{"id":"cbc33221-232e-43aa-8f34-ce8916cb8952","category":"carpark","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"provider","carPark":{"tariffPerHour":600}}');
+INSERT INTO public.feed_entries VALUES ('places', 'b2a86784-539d-4fa2-b32f-6506e95ddf87', 60, NULL);
+INSERT INTO public.feed_entries VALUES ('places', 'd3910a7d-b9bb-4f64-b333-a97dca5874e4', 62, NULL);
+INSERT INTO public.feed_entries VALUES ('places', 'bdb8c196-ea99-4cf8-b779-8faefd3468b9', 63, '{"id":"bdb8c196-ea99-4cf8-b779-8faefd3468b9","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('places', 'b0831dd8-eba5-488a-9cad-6757b033f558', 64, '{"id":"b0831dd8-eba5-488a-9cad-6757b033f558","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","photos":["93b18656-6cb5-446d-b1b6-d90677b6e79b"],"hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('places', 'dad7856f-a3aa-42ae-8c7a-3592b0d83060', 65, '{"id":"dad7856f-a3aa-42ae-8c7a-3592b0d83060","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('promotions', '3a9a4ca0-d179-4b74-a4f6-b2f3d000188c', 1, '{"title":"Tavaszi vásár","description":"","category":"fashion","validTo":"2099-01-01","id":"3a9a4ca0-d179-4b74-a4f6-b2f3d000188c","placeId":"dad7856f-a3aa-42ae-8c7a-3592b0d83060"}');
+INSERT INTO public.feed_entries VALUES ('places', 'fc6f4cda-25ed-42ae-aa99-ba815875a63c', 66, '{"id":"fc6f4cda-25ed-42ae-aa99-ba815875a63c","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('promotions', '22390d70-3c6b-4aac-ad9f-12b5fabdc05c', 3, NULL);
+INSERT INTO public.feed_entries VALUES ('parking-zones', '0889bbea-142f-4850-bdc3-c25b67f41069', 7, '{"id":"0889bbea-142f-4850-bdc3-c25b67f41069","code":"e1b7ece610af","city":"Budapest","polygon":{"type":"MultiPolygon","coordinates":[[[[19,47],[19.01,47],[19,47.01],[19,47]]]]},"smsNumber":"+12025550101","tariffPerHour":600,"paidPeriods":[{"dayType":"workingDay","startMinute":480,"endMinute":1080}],"dataDate":"2027-03-10"}');
+INSERT INTO public.feed_entries VALUES ('parking-zones', '33d26876-0d04-4743-bc1e-bfbfc323e6c5', 8, '{"id":"33d26876-0d04-4743-bc1e-bfbfc323e6c5","code":"2a07bb04f1fa","city":"Budapest","polygon":{"type":"MultiPolygon","coordinates":[[[[19,47],[19.01,47],[19,47.01],[19,47]]]]},"smsNumber":"+12025550101","tariffPerHour":600,"paidPeriods":[{"dayType":"workingDay","startMinute":480,"endMinute":1080}],"dataDate":"2027-03-10"}');
 INSERT INTO public.feed_entries VALUES ('swapped-days', '2027-12-11', 1, '{"id":"2027-12-11","isWorkingDay":true}');
-INSERT INTO public.feed_entries VALUES ('road-events', '9b97541f-e3c1-43fd-b697-eb6bd7672eeb', 8, '{"id":"9b97541f-e3c1-43fd-b697-eb6bd7672eeb","type":"speedcam","lat":47.45,"lon":19.15531958602076,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
-INSERT INTO public.feed_entries VALUES ('road-events', '6a1e574b-955c-40ba-8fdd-24d431958583', 9, '{"id":"6a1e574b-955c-40ba-8fdd-24d431958583","type":"closure","lat":47.45,"lon":19.160639172041524,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T10:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
-INSERT INTO public.feed_entries VALUES ('road-events', 'c8bfc801-d426-4cb3-bd28-a2de310e6e2c', 11, '{"id":"c8bfc801-d426-4cb3-bd28-a2de310e6e2c","type":"police","lat":47.45,"lon":19.165958758062285,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","lastConfirmedAt":"2027-03-10T09:00:00.000Z","confirmations":1,"goneVotes":0,"status":"active"}');
-INSERT INTO public.feed_entries VALUES ('road-events', '35e08365-0962-4d31-90cf-8504986bd326', 12, '{"id":"35e08365-0962-4d31-90cf-8504986bd326","type":"police","lat":47.45,"lon":19.17127834408305,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
-INSERT INTO public.feed_entries VALUES ('road-events', '402211df-f818-4944-beff-baa6105c25ae', 13, '{"id":"402211df-f818-4944-beff-baa6105c25ae","type":"police","lat":47.45,"lon":19.17659793010381,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
-INSERT INTO public.feed_entries VALUES ('road-events', 'dc254ccb-1ea6-4d20-b611-d85ffac3512f', 15, NULL);
-INSERT INTO public.feed_entries VALUES ('road-events', '06d2e595-9bbf-4566-b1f4-0d2599e5391f', 18, '{"id":"06d2e595-9bbf-4566-b1f4-0d2599e5391f","type":"police","lat":47.45,"lon":19.187237102145335,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
-INSERT INTO public.feed_entries VALUES ('road-events', '5881e5f3-7d3b-4685-88db-ba0042a96958', 19, '{"id":"5881e5f3-7d3b-4685-88db-ba0042a96958","type":"speedcam","lat":47.45,"lon":19.192556688166096,"street":"","settlement":"Budapest","isFixed":true,"isReviewed":true,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
-INSERT INTO public.feed_entries VALUES ('places', '91904857-9627-48d9-9f82-dc685de6c4d6', 57, '{"id":"91904857-9627-48d9-9f82-dc685de6c4d6","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
-INSERT INTO public.feed_entries VALUES ('places', 'ebd50153-9a16-4759-877d-3966139c4f94', 58, '{"id":"ebd50153-9a16-4759-877d-3966139c4f94","category":"carpark","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"provider","carPark":{"tariffPerHour":600}}');
-INSERT INTO public.feed_entries VALUES ('places', '4518c170-b8fb-4a6b-a347-ddf58ae6c3ba', 60, NULL);
-INSERT INTO public.feed_entries VALUES ('places', '2681022a-bfb6-41f3-be91-13f10d7bc761', 62, NULL);
-INSERT INTO public.feed_entries VALUES ('places', '19c963dd-23bb-4f12-91e2-525e18d33d2f', 63, '{"id":"19c963dd-23bb-4f12-91e2-525e18d33d2f","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
-INSERT INTO public.feed_entries VALUES ('places', '275881ea-fce5-4973-92d9-22aa2fdef608', 64, '{"id":"275881ea-fce5-4973-92d9-22aa2fdef608","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","photos":["d5d56a6e-f591-4100-9ebd-98fa018f7427"],"hasOwner":true}');
-INSERT INTO public.feed_entries VALUES ('promotions', '4de7b79c-bf56-4566-90fb-d38a981c9b97', 1, '{"title":"Tavaszi vásár","description":"","category":"fashion","validTo":"2099-01-01","id":"4de7b79c-bf56-4566-90fb-d38a981c9b97","placeId":"250d15c3-07e8-4c23-8429-42ba26e185b2"}');
-INSERT INTO public.feed_entries VALUES ('places', 'ffe50f68-72bd-4e3d-90ba-fe11524bba8f', 66, '{"id":"ffe50f68-72bd-4e3d-90ba-fe11524bba8f","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
-INSERT INTO public.feed_entries VALUES ('promotions', '54dbfc3a-c6ac-409a-9f97-b9bf20632e8e', 3, NULL);
-INSERT INTO public.feed_entries VALUES ('card-programs', 'b68d6be5-537a-4690-b965-5adb579eb478', 1, '{"name":"Klub b68d6be5-537a-4690-b965-5adb579eb478","description":"","color":"#14603C","id":"b68d6be5-537a-4690-b965-5adb579eb478"}');
-INSERT INTO public.feed_entries VALUES ('card-programs', '43de2132-b591-4df7-b01e-b058401dd1a1', 2, '{"name":"Klub 43de2132-b591-4df7-b01e-b058401dd1a1","description":"","color":"#14603C","id":"43de2132-b591-4df7-b01e-b058401dd1a1"}');
-INSERT INTO public.feed_entries VALUES ('card-programs', 'd5f5bc30-1e6d-4278-ae83-acc8a5aff277', 3, '{"name":"Klub d5f5bc30-1e6d-4278-ae83-acc8a5aff277","description":"","color":"#14603C","id":"d5f5bc30-1e6d-4278-ae83-acc8a5aff277"}');
-INSERT INTO public.feed_entries VALUES ('cards/fe704737-b872-486b-b882-f687b7c804b4', '09f5c864-c31b-4aa2-b3e9-26d29c557b7f', 1, NULL);
-INSERT INTO public.feed_entries VALUES ('places', '2a1d6fee-2854-44a3-80c8-73b13a2ce6c1', 67, '{"id":"2a1d6fee-2854-44a3-80c8-73b13a2ce6c1","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
-INSERT INTO public.feed_entries VALUES ('places', '739265d4-c3e4-4026-8a59-e2eb15fbb0d9', 68, '{"id":"739265d4-c3e4-4026-8a59-e2eb15fbb0d9","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
-INSERT INTO public.feed_entries VALUES ('places', 'a3e4a52f-de07-4c91-b781-96ded1cb93d5', 69, '{"id":"a3e4a52f-de07-4c91-b781-96ded1cb93d5","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
-INSERT INTO public.feed_entries VALUES ('cards/a1181dfd-5160-4bd3-a2d2-cfd151753b65', 'beb997a4-1273-4727-848f-36125083037a', 1, NULL);
-INSERT INTO public.feed_entries VALUES ('cards/a1181dfd-5160-4bd3-a2d2-cfd151753b65', '45d42796-f88a-4c81-95f4-c14e5ad058ae', 3, NULL);
-INSERT INTO public.feed_entries VALUES ('cards/a1181dfd-5160-4bd3-a2d2-cfd151753b65', '118066b0-9893-4851-9057-b2eb5b36d488', 4, NULL);
-INSERT INTO public.feed_entries VALUES ('road-events', '7ce44258-cd03-472a-b015-bf60a89ca1ef', 20, '{"id":"7ce44258-cd03-472a-b015-bf60a89ca1ef","type":"police","lat":47.45,"lon":19.15,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:01:00.000Z","lastConfirmedAt":"2027-03-10T09:01:00.000Z","confirmations":1,"goneVotes":0,"status":"active"}');
+INSERT INTO public.feed_entries VALUES ('road-events', 'c3780282-62f0-43a8-aa36-bb514eecfd61', 8, '{"id":"c3780282-62f0-43a8-aa36-bb514eecfd61","type":"speedcam","lat":47.45,"lon":19.15531958602076,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
+INSERT INTO public.feed_entries VALUES ('road-events', '87c8346d-4e0b-4a03-b585-d997232b675d', 9, '{"id":"87c8346d-4e0b-4a03-b585-d997232b675d","type":"closure","lat":47.45,"lon":19.160639172041524,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T10:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
+INSERT INTO public.feed_entries VALUES ('road-events', '42058787-fe30-4955-93df-c5b4dc37c24a', 11, '{"id":"42058787-fe30-4955-93df-c5b4dc37c24a","type":"police","lat":47.45,"lon":19.165958758062285,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","lastConfirmedAt":"2027-03-10T09:00:00.000Z","confirmations":1,"goneVotes":0,"status":"active"}');
+INSERT INTO public.feed_entries VALUES ('road-events', '0a6cac63-378f-4881-9cdd-989893500bcc', 12, '{"id":"0a6cac63-378f-4881-9cdd-989893500bcc","type":"police","lat":47.45,"lon":19.17127834408305,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
+INSERT INTO public.feed_entries VALUES ('road-events', 'c025def5-5b58-4f5d-bac0-46121a5465aa', 13, '{"id":"c025def5-5b58-4f5d-bac0-46121a5465aa","type":"police","lat":47.45,"lon":19.17659793010381,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
+INSERT INTO public.feed_entries VALUES ('road-events', 'f6fd54bc-b908-4581-a83a-43b4106b8052', 15, NULL);
+INSERT INTO public.feed_entries VALUES ('road-events', 'bd39ebfe-800f-455d-87ef-c7d956c62d98', 18, '{"id":"bd39ebfe-800f-455d-87ef-c7d956c62d98","type":"police","lat":47.45,"lon":19.187237102145335,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
+INSERT INTO public.feed_entries VALUES ('road-events', '33f164c9-6478-4bb9-b46d-f9a15cba4077', 19, '{"id":"33f164c9-6478-4bb9-b46d-f9a15cba4077","type":"speedcam","lat":47.45,"lon":19.192556688166096,"street":"","settlement":"Budapest","isFixed":true,"isReviewed":true,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","confirmations":0,"goneVotes":0,"status":"active"}');
+INSERT INTO public.feed_entries VALUES ('places', '80d003e7-0fc6-4ebd-8ebd-6ec3d8b05dcb', 67, '{"id":"80d003e7-0fc6-4ebd-8ebd-6ec3d8b05dcb","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('places', '1ebfbaee-b97d-4723-a6fd-a19462f04934', 68, '{"id":"1ebfbaee-b97d-4723-a6fd-a19462f04934","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('places', '5581430b-b2f3-4a27-acfb-0f3ff3e26784', 69, '{"id":"5581430b-b2f3-4a27-acfb-0f3ff3e26784","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('places', 'd7f5438b-d6eb-4570-a04e-3295aeef820c', 70, '{"id":"d7f5438b-d6eb-4570-a04e-3295aeef820c","category":"shop","name":"Fűzfa Divat","lat":47.4965,"lon":19.0515,"address":"Váci utca 1, Budapest","source":"business","hasOwner":true}');
+INSERT INTO public.feed_entries VALUES ('cards/7ed777e2-acda-49f0-9973-73a330716d96', '47d346bc-a53c-41d1-9d17-fc945f1b9f16', 1, NULL);
+INSERT INTO public.feed_entries VALUES ('road-events', 'f1e35fd5-9bf1-40da-8782-0e069ddb3ddb', 20, '{"id":"f1e35fd5-9bf1-40da-8782-0e069ddb3ddb","type":"police","lat":47.45,"lon":19.15,"street":"","settlement":"Budapest","isFixed":false,"isReviewed":false,"createdAt":"2027-03-10T09:00:00.000Z","validFrom":"2027-03-10T09:00:00.000Z","validTo":"2027-03-10T11:01:00.000Z","lastConfirmedAt":"2027-03-10T09:01:00.000Z","confirmations":1,"goneVotes":0,"status":"active"}');
 
 
-INSERT INTO public.feed_heads VALUES ('cards/50b60f1b-53ba-4ef1-add7-d511a0593908', '50b60f1b-53ba-4ef1-add7-d511a0593908', 1, 0);
-INSERT INTO public.feed_heads VALUES ('cards/01856eff-39bb-4ff8-bc19-a38313c8b938', '01856eff-39bb-4ff8-bc19-a38313c8b938', 1, 0);
-INSERT INTO public.feed_heads VALUES ('cards/e326482b-8ad0-41a2-8122-44db4fe68d41', 'e326482b-8ad0-41a2-8122-44db4fe68d41', 1, 0);
+INSERT INTO public.feed_heads VALUES ('cards/ba254020-59a3-4ee4-845b-40f7b0ad633f', 'ba254020-59a3-4ee4-845b-40f7b0ad633f', 1, 0);
+INSERT INTO public.feed_heads VALUES ('cards/7de0ddb6-d65e-44c3-9010-78d6cb4f89ff', '7de0ddb6-d65e-44c3-9010-78d6cb4f89ff', 1, 0);
+INSERT INTO public.feed_heads VALUES ('cards/8fe99648-de35-41d3-8b4a-c324e3e2b549', '8fe99648-de35-41d3-8b4a-c324e3e2b549', 1, 0);
+INSERT INTO public.feed_heads VALUES ('card-programs', NULL, 3, 0);
+INSERT INTO public.feed_heads VALUES ('cards/d154747a-048f-4fd6-b5e9-07522bd324c6', 'd154747a-048f-4fd6-b5e9-07522bd324c6', 1, 0);
 INSERT INTO public.feed_heads VALUES ('parking-zones', NULL, 8, 0);
 INSERT INTO public.feed_heads VALUES ('swapped-days', NULL, 1, 0);
-INSERT INTO public.feed_heads VALUES ('card-programs', NULL, 3, 0);
-INSERT INTO public.feed_heads VALUES ('cards/fe704737-b872-486b-b882-f687b7c804b4', 'fe704737-b872-486b-b882-f687b7c804b4', 1, 0);
-INSERT INTO public.feed_heads VALUES ('places', NULL, 69, 0);
+INSERT INTO public.feed_heads VALUES ('places', NULL, 70, 0);
 INSERT INTO public.feed_heads VALUES ('promotions', NULL, 3, 0);
-INSERT INTO public.feed_heads VALUES ('cards/a1181dfd-5160-4bd3-a2d2-cfd151753b65', 'a1181dfd-5160-4bd3-a2d2-cfd151753b65', 4, 0);
+INSERT INTO public.feed_heads VALUES ('cards/7ed777e2-acda-49f0-9973-73a330716d96', '7ed777e2-acda-49f0-9973-73a330716d96', 4, 0);
 INSERT INTO public.feed_heads VALUES ('road-events', NULL, 20, 0);
 
 
 INSERT INTO public.loaded_dataset VALUES ('{"bounds": {"maxLat": 47.5262, "maxLon": 19.09, "minLat": 47.4742, "minLon": 19.021}, "counts": {"roads": 263, "places": 55, "settlements": 1, "speedCameras": 6, "baseMapFeatures": 281}, "dataDate": "2027-01-01", "isSample": true, "attribution": "Traffic Camera Parking Guide", "formatVersion": 1}', '0106000020E61000000100000001030000000100000021000000295C8FC2F5283140E17A14AE470148400000000000C03140E17A14AE47E147406666666666A632400000000000E047409A99999999D9324066666666660648403333333333733340CDCCCCCCCC0C48406666666666E63340C3F5285C8F224840CDCCCCCCCC4C344085EB51B81E254840CDCCCCCCCC8C3440295C8FC2F5484840333333333373354066666666664648400000000000C03540AE47E17A142E48406666666666263640F6285C8FC23548406666666666A63640CDCCCCCCCC0C4840A4703D0AD7E336407B14AE47E1FA4740CDCCCCCCCC4C36403D0AD7A370DD474085EB51B81E053640713D0AD7A3B047406666666666A635405C8FC2F5287C4740B81E85EB513835403333333333334740B81E85EB51B83440F6285C8FC2154740C3F5285C8F423440713D0AD7A31047406666666666A63340F6285C8FC21547406666666666E63240F6285C8FC2F54640EC51B81E856B32401F85EB51B8DE46409A99999999D931406666666666E646409A999999995931403D0AD7A370FD46409A99999999D93040713D0AD7A33047405C8FC2F5281C30408FC2F5285C6F47407B14AE47E17A3040000000000080474033333333337330403333333333B347403333333333B330406666666666C64740EC51B81E856B3040F6285C8FC2D547409A99999999993040E17A14AE47E1474052B81E85EB1131409A99999999D94740295C8FC2F5283140E17A14AE47014840');
 
 
-INSERT INTO public.notification_preferences VALUES ('2fb554c3-2f68-4923-86f1-5f1c9b9ea612', '{sport}', '{speedcam,superSpeedcam,police,authorityCheck,accident,closure}', 1, '{}');
-INSERT INTO public.notification_preferences VALUES ('a1181dfd-5160-4bd3-a2d2-cfd151753b65', '{fashion}', '{speedcam,superSpeedcam,authorityCheck,accident,closure}', 2, '{"police": {"deviceId": "089cc0fc-ebd6-44e7-8dff-a4350d56d1a9", "revision": 2}}');
+INSERT INTO public.notification_preferences VALUES ('69e6143e-9c24-4e10-98e4-390c303ba079', '{sport}', '{speedcam,superSpeedcam,police,authorityCheck,accident,closure}', 1, '{}');
+INSERT INTO public.notification_preferences VALUES ('7ed777e2-acda-49f0-9973-73a330716d96', '{fashion}', '{speedcam,superSpeedcam,authorityCheck,accident,closure}', 2, '{"police": {"deviceId": "dc41496f-34ec-49a2-88ec-7551180e7301", "revision": 2}}');
 
 
-INSERT INTO public.parking_sessions VALUES ('1d832db3-29f3-4800-a60a-d5274e85c026', 'd5578ad6-e4b0-4dd9-b477-05022e9f16d6', '002c64c3-0ec0-403a-b814-e3c866d2bcf6', '{"id": "d5578ad6-e4b0-4dd9-b477-05022e9f16d6", "city": "Budapest", "endAt": null, "plate": "ABC123", "state": "active", "startAt": "2027-03-10T09:00:00.000Z", "version": 1, "zoneCode": "Z1", "smsNumber": "+12025550101", "costEstimate": 0, "plannedEndAt": "2027-03-10T10:00:00.000Z", "isStopAutomatic": false, "isStartConfirmed": true}', '83fc220a-daed-421c-bdd5-fcd8e01ac6d6', NULL);
-INSERT INTO public.parking_sessions VALUES ('a1181dfd-5160-4bd3-a2d2-cfd151753b65', '4c752ae3-d7e8-4965-b443-0ce39f11e1b5', '089cc0fc-ebd6-44e7-8dff-a4350d56d1a9', '{"id": "4c752ae3-d7e8-4965-b443-0ce39f11e1b5", "city": "Budapest", "endAt": "2027-03-10T09:00:00.000Z", "plate": "ABC123", "state": "ended", "startAt": "2027-03-10T09:00:00.000Z", "version": 3, "zoneCode": "Z1", "smsNumber": "+12025550101", "costEstimate": 150, "plannedEndAt": null, "isStopAutomatic": false, "isStartConfirmed": false}', '63481708-fd1f-464f-a7de-c79a1e3743d6', NULL);
+INSERT INTO public.parking_sessions VALUES ('fc734393-cc2a-4609-9048-5b73fc698437', 'ada6d367-5444-4181-b526-da57adb99403', 'a89b5e56-fdd8-4683-9ac9-0515f5ca7dca', '{"id": "ada6d367-5444-4181-b526-da57adb99403", "city": "Budapest", "endAt": null, "plate": "ABC123", "state": "active", "startAt": "2027-03-10T09:00:00.000Z", "version": 1, "zoneCode": "Z1", "smsNumber": "+12025550101", "costEstimate": 0, "plannedEndAt": "2027-03-10T10:00:00.000Z", "isStopAutomatic": false, "isStartConfirmed": true}', '798bae5e-3da5-4689-a691-92650147bbdd', NULL);
+INSERT INTO public.parking_sessions VALUES ('7ed777e2-acda-49f0-9973-73a330716d96', 'e760e788-082e-49c5-bf0c-d27b2b2e9781', 'dc41496f-34ec-49a2-88ec-7551180e7301', '{"id": "e760e788-082e-49c5-bf0c-d27b2b2e9781", "city": "Budapest", "endAt": "2027-03-10T09:00:00.000Z", "plate": "ABC123", "state": "ended", "startAt": "2027-03-10T09:00:00.000Z", "version": 3, "zoneCode": "Z1", "smsNumber": "+12025550101", "costEstimate": 150, "plannedEndAt": null, "isStopAutomatic": false, "isStartConfirmed": false}', '9f224bb7-9d51-4a18-9f2d-71b2d807aa66', NULL);
 
 
 INSERT INTO public.parking_zones VALUES ('cbc09d93-1193-5214-86f6-ce9fddea8580', 'Z1', 'Budapest', '{"type": "MultiPolygon", "coordinates": [[[[19.0547, 47.4995], [19.055, 47.5055], [19.0555, 47.5078], [19.0596, 47.508], [19.0633, 47.5053], [19.0547, 47.4995]]]]}', '+12025550101', 600, 180, NULL, NULL, NULL, '2027-03-10', true, false, 'dataset', false);
@@ -1361,13 +921,13 @@ INSERT INTO public.parking_zones VALUES ('15273e07-1842-5ef4-8387-2972290813f8',
 INSERT INTO public.parking_zones VALUES ('1d7ba4b4-5281-521c-85de-8eee89a376f2', 'Z4', 'Budapest', '{"type": "MultiPolygon", "coordinates": [[[[19.0468, 47.4997], [19.0505, 47.499], [19.0547, 47.4995], [19.0553, 47.4975], [19.058, 47.496], [19.06, 47.4943], [19.0613, 47.4918], [19.0618, 47.4897], [19.0576, 47.4872], [19.0521, 47.492], [19.0492, 47.4958], [19.0468, 47.4997]]]]}', '+12025550104', 800, 180, 1, NULL, '[{"dayType": "workingDay", "endMinute": 1320, "startMinute": 480}]', '2027-03-10', true, false, 'dataset', false);
 INSERT INTO public.parking_zones VALUES ('2eb518c2-6880-5ebf-839a-606661f39eb6', 'Z5', 'Budapest', '{"type": "MultiPolygon", "coordinates": [[[[19.0596, 47.508], [19.066, 47.5132], [19.0703, 47.51], [19.0633, 47.5053], [19.0596, 47.508]]]]}', '+12025550105', 400, NULL, NULL, NULL, NULL, '2027-03-10', true, false, 'dataset', false);
 INSERT INTO public.parking_zones VALUES ('07d4e36b-889d-52e2-946e-1732e4738ce3', 'Z6', 'Budapest', '{"type": "MultiPolygon", "coordinates": [[[[19.0388, 47.5146], [19.0362, 47.514], [19.0345, 47.5118], [19.0305, 47.5108], [19.0275, 47.5095], [19.0255, 47.5075], [19.0308, 47.505], [19.0362, 47.5012], [19.0405, 47.4983], [19.0392, 47.503], [19.0388, 47.5075], [19.0388, 47.5146]]]]}', '+12025550106', 400, 180, 1, NULL, '[{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}]', '2027-03-10', true, false, 'dataset', false);
-INSERT INTO public.parking_zones VALUES ('8745b973-b863-4e2c-80b8-9fc0c7daf5fb', '38b1bb8a8d3e', 'Budapest', '{"type": "MultiPolygon", "coordinates": [[[[19, 47], [19.01, 47], [19, 47.01], [19, 47]]]]}', '+12025550101', 600, NULL, NULL, NULL, '[{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}]', '2027-03-10', false, false, NULL, true);
-INSERT INTO public.parking_zones VALUES ('2e4a25b1-0331-42f4-a4aa-a4ba903bda4a', 'dc84ebe080bf', 'Budapest', '{"type": "MultiPolygon", "coordinates": [[[[19, 47], [19.01, 47], [19, 47.01], [19, 47]]]]}', '+12025550101', 600, NULL, NULL, NULL, '[{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}]', '2027-03-10', false, false, NULL, true);
+INSERT INTO public.parking_zones VALUES ('0889bbea-142f-4850-bdc3-c25b67f41069', 'e1b7ece610af', 'Budapest', '{"type": "MultiPolygon", "coordinates": [[[[19, 47], [19.01, 47], [19, 47.01], [19, 47]]]]}', '+12025550101', 600, NULL, NULL, NULL, '[{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}]', '2027-03-10', false, false, NULL, true);
+INSERT INTO public.parking_zones VALUES ('33d26876-0d04-4743-bc1e-bfbfc323e6c5', '2a07bb04f1fa', 'Budapest', '{"type": "MultiPolygon", "coordinates": [[[[19, 47], [19.01, 47], [19, 47.01], [19, 47]]]]}', '+12025550101', 600, NULL, NULL, NULL, '[{"dayType": "workingDay", "endMinute": 1080, "startMinute": 480}]', '2027-03-10', false, false, NULL, true);
 
 
-INSERT INTO public.photos VALUES ('bd783afb-a51a-4086-a27b-676145f6c272', '54607005-69e3-4765-8640-6be431d64fd9', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '2027-03-10 09:00:00+00');
-INSERT INTO public.photos VALUES ('d5d56a6e-f591-4100-9ebd-98fa018f7427', '70678247-674f-4cfd-834b-1501d6767496', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '2027-03-10 09:00:00+00');
-INSERT INTO public.photos VALUES ('8885a823-a05d-498c-bfbd-3f5985d69d4f', 'e43d7a22-8253-4da9-850f-ed69623fbce5', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '2027-03-10 09:00:00+00');
+INSERT INTO public.photos VALUES ('03c79892-da18-459a-b9ed-afe25c7819e1', '6c4b9b37-8745-4f6c-8e8c-e4c794fddff8', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '2027-03-10 09:00:00+00');
+INSERT INTO public.photos VALUES ('93b18656-6cb5-446d-b1b6-d90677b6e79b', '341dc0fe-d160-49d7-8285-be3266f3bfdc', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '2027-03-10 09:00:00+00');
+INSERT INTO public.photos VALUES ('30b55e01-c873-4100-b3e1-5db3b61d4978', '0967cdae-4f77-4e8b-9d2f-7af2026502d4', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000507ffc40014110100000000000000000000000000000000ffda000c03010002110311003f008c01659b0000000000000000000000000000000003ffd9', '2027-03-10 09:00:00+00');
 
 
 INSERT INTO public.places VALUES ('b6d970f3-1984-5461-8b01-1add6363adc8', 'pharmacy', 'Csipkebogyó Patika', 47.47577, 19.03689, 'Budapest, Bartók Béla út 45.', 'provider', NULL, NULL, NULL, '+1 202 555 0117', 'https://patika7.example.com', 'patika7@example.com', 'Mo-Fr 08:00-20:00; Sa 08:00-14:00; PH off', NULL, NULL, NULL, NULL, NULL, NULL, true, NULL, NULL, NULL, 'live', NULL, NULL, false, 'dataset', false);
@@ -1425,47 +985,49 @@ INSERT INTO public.places VALUES ('008e227d-5a56-54a8-8dac-2b97bb7256d1', 'carpa
 INSERT INTO public.places VALUES ('aad6d768-bc26-584d-809f-b5103bab189d', 'police', 'Terézvárosi Minta Rendőrőrs', 47.51508, 19.07106, 'Budapest, Szondi utca 47.', 'provider', NULL, NULL, NULL, '+1 202 555 0121', NULL, NULL, '24/7', NULL, NULL, NULL, NULL, NULL, NULL, true, NULL, NULL, NULL, 'live', NULL, NULL, false, 'dataset', false);
 INSERT INTO public.places VALUES ('0a93db21-5caf-5558-be1d-20b45e50a15d', 'attraction', 'Hősök tere', 47.515, 19.0778, 'Budapest, Hősök tere', 'provider', NULL, NULL, 'A Millenniumi emlékmű tere a Városliget kapujában.', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, true, NULL, NULL, NULL, 'live', NULL, NULL, false, 'dataset', false);
 INSERT INTO public.places VALUES ('acd945c2-28f7-5d4c-a7fe-d3b0e9ab3359', 'cycling', 'Két Kerék Kölcsönző', 47.5227, 19.05568, 'Budapest, Hollán Ernő utca 46.', 'provider', NULL, NULL, NULL, '+1 202 555 0133', NULL, NULL, 'Mo-Fr 10:00-18:00; Sa 10:00-14:00', NULL, NULL, NULL, NULL, NULL, NULL, true, NULL, NULL, NULL, 'live', NULL, NULL, false, 'dataset', false);
-INSERT INTO public.places VALUES ('38e47af9-1f27-5ec9-a87a-616491f1e7bf', 'carpark', 'Minta parkoló', 47.5, 19.05, '', 'provider', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"tariffPerHour": 600}', NULL, false, NULL, NULL, NULL, 'live', NULL, NULL, false, 'car-parks/457518b0-b813-4f92-9f69-fdefbd9ef455.csv', false);
-INSERT INTO public.places VALUES ('91904857-9627-48d9-9f82-dc685de6c4d6', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '8cda6e40-e21c-4014-9153-3edcae23c51f', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
-INSERT INTO public.places VALUES ('ebd50153-9a16-4759-877d-3966139c4f94', 'carpark', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'provider', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', '{"tariffPerHour": 600}', NULL, false, NULL, NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', true, NULL, true);
-INSERT INTO public.places VALUES ('4518c170-b8fb-4a6b-a347-ddf58ae6c3ba', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, 'cbb31ccc-2430-40c6-ad2d-51daa00be778', NULL, NULL, 'removed', 'Téves adat', '2027-03-10 09:00:00+00', true, NULL, true);
-INSERT INTO public.places VALUES ('2681022a-bfb6-41f3-be91-13f10d7bc761', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, 'e0614832-a424-489d-9215-9a02763c0717', NULL, NULL, 'removed', 'Téves adat', '2027-03-10 09:00:00+00', true, NULL, true);
-INSERT INTO public.places VALUES ('19c963dd-23bb-4f12-91e2-525e18d33d2f', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '0f3a6389-0806-47b7-9ac4-25678b646b2f', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
-INSERT INTO public.places VALUES ('275881ea-fce5-4973-92d9-22aa2fdef608', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{d5d56a6e-f591-4100-9ebd-98fa018f7427}', '', NULL, '{}', NULL, NULL, false, '70678247-674f-4cfd-834b-1501d6767496', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
-INSERT INTO public.places VALUES ('250d15c3-07e8-4c23-8429-42ba26e185b2', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '19b3b2a9-49cd-4458-a5d5-5d1e840f235d', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
-INSERT INTO public.places VALUES ('ffe50f68-72bd-4e3d-90ba-fe11524bba8f', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '7832e2d5-6a13-41f0-9bd3-aa1e7a01db96', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
-INSERT INTO public.places VALUES ('2a1d6fee-2854-44a3-80c8-73b13a2ce6c1', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, 'e4f229b1-1622-42ab-96a8-dfad177bb40a', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
-INSERT INTO public.places VALUES ('739265d4-c3e4-4026-8a59-e2eb15fbb0d9', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, 'b8ee8462-7bb5-44e9-8011-0655b9cc2dd6', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
-INSERT INTO public.places VALUES ('a3e4a52f-de07-4c91-b781-96ded1cb93d5', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, 'de330d4a-d828-4308-9a9b-867d1bb17c6e', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('38e47af9-1f27-5ec9-a87a-616491f1e7bf', 'carpark', 'Minta parkoló', 47.5, 19.05, '', 'provider', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"tariffPerHour": 600}', NULL, false, NULL, NULL, NULL, 'live', NULL, NULL, false, 'car-parks/84d89843-c611-4e41-a722-37c4132487c8.csv', false);
+INSERT INTO public.places VALUES ('43955fb0-c466-46a0-86b5-61fe56264362', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '210b4eab-cf3f-4a1c-9b28-7f30118c7531', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('cbc33221-232e-43aa-8f34-ce8916cb8952', 'carpark', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'provider', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', '{"tariffPerHour": 600}', NULL, false, NULL, NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', true, NULL, true);
+INSERT INTO public.places VALUES ('b2a86784-539d-4fa2-b32f-6506e95ddf87', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, 'ac5cef48-5dc8-4335-a597-f76bc60a00e4', NULL, NULL, 'removed', 'Téves adat', '2027-03-10 09:00:00+00', true, NULL, true);
+INSERT INTO public.places VALUES ('d3910a7d-b9bb-4f64-b333-a97dca5874e4', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '742d367c-c47b-4e5e-95e3-d0d92f753828', NULL, NULL, 'removed', 'Téves adat', '2027-03-10 09:00:00+00', true, NULL, true);
+INSERT INTO public.places VALUES ('bdb8c196-ea99-4cf8-b779-8faefd3468b9', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, 'cb814b67-9637-4925-9ba2-8ce699f99119', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('b0831dd8-eba5-488a-9cad-6757b033f558', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{93b18656-6cb5-446d-b1b6-d90677b6e79b}', '', NULL, '{}', NULL, NULL, false, '341dc0fe-d160-49d7-8285-be3266f3bfdc', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('dad7856f-a3aa-42ae-8c7a-3592b0d83060', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '345f5818-ad27-40c4-a286-962ba6dd084b', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('fc6f4cda-25ed-42ae-aa99-ba815875a63c', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '9a5ed5db-9d12-4bc6-9d64-6135c1d0b807', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('80d003e7-0fc6-4ebd-8ebd-6ec3d8b05dcb', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '63b3a8d4-d44e-4c56-80da-ee14be3abdeb', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('1ebfbaee-b97d-4723-a6fd-a19462f04934', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '9ec3ac37-1d60-4489-a111-0bb364f076fa', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('5581430b-b2f3-4a27-acfb-0f3ff3e26784', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, '8a6c03ce-51d1-47b9-a883-a0c6ca859ddb', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
+INSERT INTO public.places VALUES ('d7f5438b-d6eb-4570-a04e-3295aeef820c', 'shop', 'Fűzfa Divat', 47.4965, 19.0515, 'Váci utca 1, Budapest', 'business', NULL, NULL, '', '', '', '', '', '{}', '', NULL, '{}', NULL, NULL, false, 'a4748c70-d29b-4851-b016-92caf8ae5090', NULL, NULL, 'live', NULL, '2027-03-10 09:00:00+00', false, NULL, true);
 
 
-INSERT INTO public.promotion_broadcasts VALUES ('4de7b79c-bf56-4566-90fb-d38a981c9b97', '00000000-0000-0000-0000-000000000000', '2027-03-10 09:00:00+00');
-INSERT INTO public.promotion_broadcasts VALUES ('54dbfc3a-c6ac-409a-9f97-b9bf20632e8e', '00000000-0000-0000-0000-000000000000', '2027-03-10 09:00:00+00');
+INSERT INTO public.promotion_broadcasts VALUES ('3a9a4ca0-d179-4b74-a4f6-b2f3d000188c', '00000000-0000-0000-0000-000000000000', '2027-03-10 09:00:00+00');
+INSERT INTO public.promotion_broadcasts VALUES ('22390d70-3c6b-4aac-ad9f-12b5fabdc05c', '00000000-0000-0000-0000-000000000000', '2027-03-10 09:00:00+00');
 
 
-INSERT INTO public.promotions VALUES ('4de7b79c-bf56-4566-90fb-d38a981c9b97', '250d15c3-07e8-4c23-8429-42ba26e185b2', '19b3b2a9-49cd-4458-a5d5-5d1e840f235d', 'Tavaszi vásár', '', 'fashion', NULL, '2099-01-01');
+INSERT INTO public.promotions VALUES ('3a9a4ca0-d179-4b74-a4f6-b2f3d000188c', 'dad7856f-a3aa-42ae-8c7a-3592b0d83060', '345f5818-ad27-40c4-a286-962ba6dd084b', 'Tavaszi vásár', '', 'fashion', NULL, '2099-01-01');
 
 
-INSERT INTO public.queued_pushes VALUES ('5f33130a-4389-49bf-81c9-7714e121563f', 'ccb46173-c837-4d48-ab62-58faa456568f', '{"path": "/submissions", "texts": {"en": {"body": "Budapest: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Budapest: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "5f33130a-4389-49bf-81c9-7714e121563f", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('b77371eb-de60-48d0-b741-55e9ce2a891a', '5b61afa7-2d45-44d0-94ac-97cccacbfca4', '{"path": "/submissions", "texts": {"en": {"body": "Budapest: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Budapest: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "b77371eb-de60-48d0-b741-55e9ce2a891a", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('a0fae713-28e1-4bc6-95c0-7451c03ff683', '8cda6e40-e21c-4014-9153-3edcae23c51f', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "a0fae713-28e1-4bc6-95c0-7451c03ff683", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('dd249c1b-0721-401d-83cd-71da7fac3416', 'cbb31ccc-2430-40c6-ad2d-51daa00be778', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "dd249c1b-0721-401d-83cd-71da7fac3416", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('360d6068-5750-4e27-9b54-b0bb89e268ae', 'cbb31ccc-2430-40c6-ad2d-51daa00be778', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Fűzfa Divat: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "360d6068-5750-4e27-9b54-b0bb89e268ae", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('e4f625a9-5227-464d-9d94-b331a74a57c2', 'e0614832-a424-489d-9215-9a02763c0717', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "e4f625a9-5227-464d-9d94-b331a74a57c2", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('05d5e092-8c1e-46d6-898b-e5e9c171ae2f', 'e0614832-a424-489d-9215-9a02763c0717', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Fűzfa Divat: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "05d5e092-8c1e-46d6-898b-e5e9c171ae2f", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('5c1de370-49d9-4605-a378-e7ab123a13e0', '0f3a6389-0806-47b7-9ac4-25678b646b2f', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "5c1de370-49d9-4605-a378-e7ab123a13e0", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('ea5e5091-857c-4bb3-988a-d8e37e731c57', '27409ea8-c3f0-4529-8526-7a6b4823f328', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "ea5e5091-857c-4bb3-988a-d8e37e731c57", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('789684ab-899f-4255-bff1-f144cfdd3d12', '27409ea8-c3f0-4529-8526-7a6b4823f328', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat: Téves adat", "title": "Your submission was rejected"}, "hu": {"body": "Fűzfa Divat: Téves adat", "title": "Elutasítottuk a beküldésedet"}}, "channel": "moderation", "collapseId": "789684ab-899f-4255-bff1-f144cfdd3d12", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('2b56d83c-d5b9-416d-98e7-17f0326acc0b', '70678247-674f-4cfd-834b-1501d6767496', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "2b56d83c-d5b9-416d-98e7-17f0326acc0b", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('65d9e9db-43d1-448f-9fb7-976b4c444db0', '19b3b2a9-49cd-4458-a5d5-5d1e840f235d', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "65d9e9db-43d1-448f-9fb7-976b4c444db0", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('35514754-5d56-4599-8806-0b2245545a40', '19b3b2a9-49cd-4458-a5d5-5d1e840f235d', '{"path": "/business", "texts": {"en": {"body": "Tavaszi vásár", "title": "Your submission was approved"}, "hu": {"body": "Tavaszi vásár", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "35514754-5d56-4599-8806-0b2245545a40", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('b3213756-0609-494c-8d72-c9c823ac70d3', '7832e2d5-6a13-41f0-9bd3-aa1e7a01db96', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "b3213756-0609-494c-8d72-c9c823ac70d3", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('e60d469c-f65d-439c-ba2d-3678d4a29ad6', '7832e2d5-6a13-41f0-9bd3-aa1e7a01db96', '{"path": "/business", "texts": {"en": {"body": "Tavaszi vásár", "title": "Your submission was approved"}, "hu": {"body": "Tavaszi vásár", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "e60d469c-f65d-439c-ba2d-3678d4a29ad6", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('ebae32ab-b34f-46bc-add7-a6a020b272fd', '7832e2d5-6a13-41f0-9bd3-aa1e7a01db96', '{"path": "/business", "texts": {"en": {"body": "Tavaszi vásár: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Tavaszi vásár: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "ebae32ab-b34f-46bc-add7-a6a020b272fd", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('ca2b5cdd-808b-4a25-982d-ef017b90c7ab', 'fe704737-b872-486b-b882-f687b7c804b4', '{"path": "/cards", "texts": {"en": {"body": "You can already use it from your cards.", "title": "Your discount card is in the post"}, "hu": {"body": "A kártyáid között már most használhatod.", "title": "Postáztuk a kedvezménykártyádat"}}, "channel": "moderation", "collapseId": "ca2b5cdd-808b-4a25-982d-ef017b90c7ab", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('d7a51de9-73af-4bae-a1d7-faa3452b1328', 'e4f229b1-1622-42ab-96a8-dfad177bb40a', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "d7a51de9-73af-4bae-a1d7-faa3452b1328", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('68b8be7c-72a0-4b52-a734-2f4b9bdfbff6', 'b8ee8462-7bb5-44e9-8011-0655b9cc2dd6', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "68b8be7c-72a0-4b52-a734-2f4b9bdfbff6", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
-INSERT INTO public.queued_pushes VALUES ('a985d109-7f74-4ca2-8050-3db42924b1a9', 'de330d4a-d828-4308-9a9b-867d1bb17c6e', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "a985d109-7f74-4ca2-8050-3db42924b1a9", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('b739cdf6-f226-497a-9c04-41fa2c0e5254', 'd154747a-048f-4fd6-b5e9-07522bd324c6', '{"path": "/cards", "texts": {"en": {"body": "You can already use it from your cards.", "title": "Your discount card is in the post"}, "hu": {"body": "A kártyáid között már most használhatod.", "title": "Postáztuk a kedvezménykártyádat"}}, "channel": "moderation", "collapseId": "b739cdf6-f226-497a-9c04-41fa2c0e5254", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('39bb4d97-05d4-4ae6-9cd6-32a3747b9286', '210b4eab-cf3f-4a1c-9b28-7f30118c7531', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "39bb4d97-05d4-4ae6-9cd6-32a3747b9286", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('b897f1c0-0ef0-48fb-953b-0c1afaa6a7cf', 'ac5cef48-5dc8-4335-a597-f76bc60a00e4', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "b897f1c0-0ef0-48fb-953b-0c1afaa6a7cf", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('3f213f8d-d374-4285-bdd5-27b88f51d83c', 'ac5cef48-5dc8-4335-a597-f76bc60a00e4', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Fűzfa Divat: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "3f213f8d-d374-4285-bdd5-27b88f51d83c", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('ae4dc47d-8fd8-456a-b67d-021f0d0fd30e', '742d367c-c47b-4e5e-95e3-d0d92f753828', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "ae4dc47d-8fd8-456a-b67d-021f0d0fd30e", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('852b16f9-9e22-4189-a577-a5264290cf04', '742d367c-c47b-4e5e-95e3-d0d92f753828', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Fűzfa Divat: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "852b16f9-9e22-4189-a577-a5264290cf04", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('5ef0fb57-de8e-4683-82bc-e45b301ff539', 'cb814b67-9637-4925-9ba2-8ce699f99119', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "5ef0fb57-de8e-4683-82bc-e45b301ff539", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('61760703-08ae-4d43-8895-e93cdb374b23', '32750139-9427-45e9-bbcc-cb07477ebc4e', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "61760703-08ae-4d43-8895-e93cdb374b23", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('c00fa717-1279-4664-a5b7-38a5ffd0518f', '32750139-9427-45e9-bbcc-cb07477ebc4e', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat: Téves adat", "title": "Your submission was rejected"}, "hu": {"body": "Fűzfa Divat: Téves adat", "title": "Elutasítottuk a beküldésedet"}}, "channel": "moderation", "collapseId": "c00fa717-1279-4664-a5b7-38a5ffd0518f", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('ef62e963-8115-481a-82d2-14ffa36d6735', '341dc0fe-d160-49d7-8285-be3266f3bfdc', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "ef62e963-8115-481a-82d2-14ffa36d6735", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('762c3f4a-c184-4320-949d-2126edc1b1b9', '345f5818-ad27-40c4-a286-962ba6dd084b', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "762c3f4a-c184-4320-949d-2126edc1b1b9", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('e8d6714c-66f2-4d40-a3fd-6d6831636052', '345f5818-ad27-40c4-a286-962ba6dd084b', '{"path": "/business", "texts": {"en": {"body": "Tavaszi vásár", "title": "Your submission was approved"}, "hu": {"body": "Tavaszi vásár", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "e8d6714c-66f2-4d40-a3fd-6d6831636052", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('d0e0fc9e-baee-4bc9-925f-304c7c875c94', '9a5ed5db-9d12-4bc6-9d64-6135c1d0b807', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "d0e0fc9e-baee-4bc9-925f-304c7c875c94", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('16b8ff4e-637b-4532-8df6-2820a8226ca8', '9a5ed5db-9d12-4bc6-9d64-6135c1d0b807', '{"path": "/business", "texts": {"en": {"body": "Tavaszi vásár", "title": "Your submission was approved"}, "hu": {"body": "Tavaszi vásár", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "16b8ff4e-637b-4532-8df6-2820a8226ca8", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('a26e1d79-2f62-4eea-a18e-4c2366a154c7', '9a5ed5db-9d12-4bc6-9d64-6135c1d0b807', '{"path": "/business", "texts": {"en": {"body": "Tavaszi vásár: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Tavaszi vásár: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "a26e1d79-2f62-4eea-a18e-4c2366a154c7", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('256497b5-399a-45cc-81af-4e978a14fa19', '7becc91f-9bf7-4e2e-b1f5-208e81e936fa', '{"path": "/submissions", "texts": {"en": {"body": "Budapest: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Budapest: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "256497b5-399a-45cc-81af-4e978a14fa19", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('768eaa88-3175-4796-935c-3506533f0561', 'fe2d2ae8-6d3f-4cba-b75d-6d0129891a43', '{"path": "/submissions", "texts": {"en": {"body": "Budapest: Téves adat", "title": "Your entry was removed"}, "hu": {"body": "Budapest: Téves adat", "title": "Eltávolítottuk a bejegyzésedet"}}, "channel": "moderation", "collapseId": "768eaa88-3175-4796-935c-3506533f0561", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('58e18813-c675-4f7e-b1c6-3ae389ccfea3', '63b3a8d4-d44e-4c56-80da-ee14be3abdeb', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "58e18813-c675-4f7e-b1c6-3ae389ccfea3", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('f53ecd6a-d160-42ae-9b48-700cf98bc285', '9ec3ac37-1d60-4489-a111-0bb364f076fa', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "f53ecd6a-d160-42ae-9b48-700cf98bc285", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('5cfa50a0-f882-412f-b60a-9b5ecd8e97ce', '8a6c03ce-51d1-47b9-a883-a0c6ca859ddb', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "5cfa50a0-f882-412f-b60a-9b5ecd8e97ce", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
+INSERT INTO public.queued_pushes VALUES ('f111dc2a-7cb9-4d69-a9a5-2906b750e691', 'a4748c70-d29b-4851-b016-92caf8ae5090', '{"path": "/business", "texts": {"en": {"body": "Fűzfa Divat", "title": "Your submission was approved"}, "hu": {"body": "Fűzfa Divat", "title": "Jóváhagytuk a beküldésedet"}}, "channel": "moderation", "collapseId": "f111dc2a-7cb9-4d69-a9a5-2906b750e691", "ttlSeconds": 172800}', '2027-03-10 09:00:00+00');
 
 
 INSERT INTO public.rate_limit_windows VALUES ('ueB-OpFXxwGTzwy9mDDas3i6u4hKL8cwz5r4qUJ7ous', 1, '2027-03-10 10:00:00+00');
@@ -1475,22 +1037,22 @@ INSERT INTO public.rate_limit_windows VALUES ('iip8Z0wHeN44bKozXRTP1O8e-JHaNdKwa
 INSERT INTO public.rate_limit_windows VALUES ('sA6lfscgcFGBSCsFFz0ANTvoub005JWGfsWoDm5Vi24', 1, '2027-03-11 09:00:00+00');
 INSERT INTO public.rate_limit_windows VALUES ('ECAXPCSkk-szyCPsCd7b8LG03W3NuYUmhGkG27jKXX4', 1, '2027-03-10 10:00:00+00');
 INSERT INTO public.rate_limit_windows VALUES ('gCEA43ZzSlIOy-dzLSkXgEwIFRbSERAYg7JHb1u0Q5M', 1, '2027-03-11 09:00:00+00');
-INSERT INTO public.rate_limit_windows VALUES ('M6SuSFrWxmOJ8_CZg3h1ZWKelnc_xRkFbuUtmecT0mk', 2, '2027-03-10 10:00:00+00');
+INSERT INTO public.rate_limit_windows VALUES ('ON7E4pQaKakN01P2BoA5pA9Z0G6DZgv-4aH7mvdX2R0', 2, '2027-03-10 10:00:00+00');
 
 
-INSERT INTO public.road_event_reports VALUES ('7cf76b21-7352-4cae-96d9-cf11635052f7', '7ce44258-cd03-472a-b015-bf60a89ca1ef', '7ce44258-cd03-472a-b015-bf60a89ca1ef', '2027-03-10 09:00:00+00');
-INSERT INTO public.road_event_reports VALUES ('7b4481e9-e54a-4fd9-9c04-3a0298670204', '9b97541f-e3c1-43fd-b697-eb6bd7672eeb', '9b97541f-e3c1-43fd-b697-eb6bd7672eeb', '2027-03-10 09:00:00+00');
-INSERT INTO public.road_event_reports VALUES ('f6d30038-1be6-493b-ab65-b4645965567a', '6a1e574b-955c-40ba-8fdd-24d431958583', '6a1e574b-955c-40ba-8fdd-24d431958583', '2027-03-10 09:00:00+00');
-INSERT INTO public.road_event_reports VALUES ('f1fc741f-211c-4875-8ad3-03fdbe29e4b1', 'c8bfc801-d426-4cb3-bd28-a2de310e6e2c', 'c8bfc801-d426-4cb3-bd28-a2de310e6e2c', '2027-03-10 09:00:00+00');
-INSERT INTO public.road_event_reports VALUES ('309ff848-c068-437e-b587-50b7be714570', '35e08365-0962-4d31-90cf-8504986bd326', '35e08365-0962-4d31-90cf-8504986bd326', '2027-03-10 09:00:00+00');
-INSERT INTO public.road_event_reports VALUES ('37561eb4-a778-473b-a17d-27193602f5d3', '402211df-f818-4944-beff-baa6105c25ae', '402211df-f818-4944-beff-baa6105c25ae', '2027-03-10 09:00:00+00');
-INSERT INTO public.road_event_reports VALUES ('ccb46173-c837-4d48-ab62-58faa456568f', 'dc254ccb-1ea6-4d20-b611-d85ffac3512f', 'dc254ccb-1ea6-4d20-b611-d85ffac3512f', '2027-03-10 09:00:00+00');
-INSERT INTO public.road_event_reports VALUES ('5b61afa7-2d45-44d0-94ac-97cccacbfca4', '06d2e595-9bbf-4566-b1f4-0d2599e5391f', '06d2e595-9bbf-4566-b1f4-0d2599e5391f', '2027-03-10 09:00:00+00');
-INSERT INTO public.road_event_reports VALUES ('d5ac45f9-2bc9-458e-b662-0a4db0404fff', '3316a626-e77f-49a4-baae-9dcc66282c2b', '7ce44258-cd03-472a-b015-bf60a89ca1ef', '2027-03-10 09:01:00+00');
+INSERT INTO public.road_event_reports VALUES ('91f4c347-186c-4f1e-b917-100c74a2552e', 'f1e35fd5-9bf1-40da-8782-0e069ddb3ddb', 'f1e35fd5-9bf1-40da-8782-0e069ddb3ddb', '2027-03-10 09:00:00+00');
+INSERT INTO public.road_event_reports VALUES ('c4e735d5-c7b9-4088-a4f8-dedf9ba1dbe3', 'c3780282-62f0-43a8-aa36-bb514eecfd61', 'c3780282-62f0-43a8-aa36-bb514eecfd61', '2027-03-10 09:00:00+00');
+INSERT INTO public.road_event_reports VALUES ('76540e5a-0c52-4407-9af1-0803b2e04208', '87c8346d-4e0b-4a03-b585-d997232b675d', '87c8346d-4e0b-4a03-b585-d997232b675d', '2027-03-10 09:00:00+00');
+INSERT INTO public.road_event_reports VALUES ('baa03b39-f9f3-4ea7-be2b-7cbef81b0558', '42058787-fe30-4955-93df-c5b4dc37c24a', '42058787-fe30-4955-93df-c5b4dc37c24a', '2027-03-10 09:00:00+00');
+INSERT INTO public.road_event_reports VALUES ('f56657e5-8cbe-43f1-953d-1f85f995d3bb', '0a6cac63-378f-4881-9cdd-989893500bcc', '0a6cac63-378f-4881-9cdd-989893500bcc', '2027-03-10 09:00:00+00');
+INSERT INTO public.road_event_reports VALUES ('cc721bcc-1fbf-4676-b3f8-8949d91ca9b3', 'c025def5-5b58-4f5d-bac0-46121a5465aa', 'c025def5-5b58-4f5d-bac0-46121a5465aa', '2027-03-10 09:00:00+00');
+INSERT INTO public.road_event_reports VALUES ('7becc91f-9bf7-4e2e-b1f5-208e81e936fa', 'f6fd54bc-b908-4581-a83a-43b4106b8052', 'f6fd54bc-b908-4581-a83a-43b4106b8052', '2027-03-10 09:00:00+00');
+INSERT INTO public.road_event_reports VALUES ('fe2d2ae8-6d3f-4cba-b75d-6d0129891a43', 'bd39ebfe-800f-455d-87ef-c7d956c62d98', 'bd39ebfe-800f-455d-87ef-c7d956c62d98', '2027-03-10 09:00:00+00');
+INSERT INTO public.road_event_reports VALUES ('089a99df-2404-4d77-9c2a-4049617081ba', '1b401f4b-b61f-46f0-a1f8-a51be87cc308', 'f1e35fd5-9bf1-40da-8782-0e069ddb3ddb', '2027-03-10 09:01:00+00');
 
 
-INSERT INTO public.road_event_votes VALUES ('6937f0c4-5fd1-4e31-befa-b8df0398ced1', 'c8bfc801-d426-4cb3-bd28-a2de310e6e2c', '469b0c04-a04a-4a18-a2f1-54126606b182', 'confirm', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', NULL);
-INSERT INTO public.road_event_votes VALUES ('6fc8d0ec-a82d-45f7-8aa7-29d9daff2f2b', '7ce44258-cd03-472a-b015-bf60a89ca1ef', 'd5ac45f9-2bc9-458e-b662-0a4db0404fff', 'confirm', '2027-03-10 09:01:00+00', '2027-03-10 09:01:00+00', NULL);
+INSERT INTO public.road_event_votes VALUES ('31222d77-8f1c-432c-804f-36696f9994ea', '42058787-fe30-4955-93df-c5b4dc37c24a', 'f50cf6fd-880f-4cb7-a854-a652ebfc1276', 'confirm', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', NULL);
+INSERT INTO public.road_event_votes VALUES ('8522e3d7-492a-4603-8055-a55ab23c44d6', 'f1e35fd5-9bf1-40da-8782-0e069ddb3ddb', '089a99df-2404-4d77-9c2a-4049617081ba', 'confirm', '2027-03-10 09:01:00+00', '2027-03-10 09:01:00+00', NULL);
 
 
 INSERT INTO public.road_events VALUES ('e555c032-96f2-5874-84c8-afcaa9f78846', 'speedcam', 47.50705, 19.0659, 'Andrássy út', 'Budapest', NULL, 50, NULL, true, true, NULL, '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', NULL, NULL, NULL, 0, 0, 'active', NULL, 'dataset', false);
@@ -1499,304 +1061,267 @@ INSERT INTO public.road_events VALUES ('162464c9-6249-5276-8b5b-c3eb09c9452d', '
 INSERT INTO public.road_events VALUES ('8cfb9e3c-c294-5a64-8f1e-7839d5c9ca6a', 'speedcam', 47.51811, 19.05985, 'Váci út', 'Budapest', NULL, 60, NULL, true, true, NULL, '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', NULL, NULL, NULL, 0, 0, 'active', NULL, 'dataset', false);
 INSERT INTO public.road_events VALUES ('8f8271a8-9a96-535b-9e93-deeab13c2b31', 'speedcam', 47.48876, 19.03554, 'Hegyalja út', 'Budapest', NULL, 50, NULL, true, true, NULL, '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', NULL, NULL, NULL, 0, 0, 'active', NULL, 'dataset', false);
 INSERT INTO public.road_events VALUES ('9b470fe0-8331-52b0-9339-8ae187ebabdb', 'speedcam', 47.4813, 19.02358, 'Budaörsi út', 'Budapest', NULL, 70, NULL, true, true, NULL, '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', NULL, NULL, NULL, 0, 0, 'active', NULL, 'dataset', false);
-INSERT INTO public.road_events VALUES ('9b97541f-e3c1-43fd-b697-eb6bd7672eeb', 'speedcam', 47.45, 19.15531958602076, '', 'Budapest', NULL, NULL, NULL, false, false, '7b4481e9-e54a-4fd9-9c04-3a0298670204', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'active', NULL, NULL, false);
-INSERT INTO public.road_events VALUES ('6a1e574b-955c-40ba-8fdd-24d431958583', 'closure', 47.45, 19.160639172041524, '', 'Budapest', NULL, NULL, NULL, false, false, 'f6d30038-1be6-493b-ab65-b4645965567a', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 10:00:00+00', '2027-03-10 10:00:00+00', NULL, 0, 0, 'active', NULL, NULL, false);
-INSERT INTO public.road_events VALUES ('c8bfc801-d426-4cb3-bd28-a2de310e6e2c', 'police', 47.45, 19.165958758062285, '', 'Budapest', NULL, NULL, NULL, false, false, 'f1fc741f-211c-4875-8ad3-03fdbe29e4b1', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, '2027-03-10 09:00:00+00', 1, 0, 'active', NULL, NULL, false);
-INSERT INTO public.road_events VALUES ('35e08365-0962-4d31-90cf-8504986bd326', 'police', 47.45, 19.17127834408305, '', 'Budapest', NULL, NULL, NULL, false, false, '309ff848-c068-437e-b587-50b7be714570', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'active', NULL, NULL, false);
-INSERT INTO public.road_events VALUES ('402211df-f818-4944-beff-baa6105c25ae', 'police', 47.45, 19.17659793010381, '', 'Budapest', NULL, NULL, NULL, false, false, '37561eb4-a778-473b-a17d-27193602f5d3', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'active', NULL, NULL, false);
-INSERT INTO public.road_events VALUES ('dc254ccb-1ea6-4d20-b611-d85ffac3512f', 'police', 47.45, 19.18191751612457, '', 'Budapest', NULL, NULL, NULL, false, false, 'ccb46173-c837-4d48-ab62-58faa456568f', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'removed', 'Téves adat', NULL, true);
-INSERT INTO public.road_events VALUES ('06d2e595-9bbf-4566-b1f4-0d2599e5391f', 'police', 47.45, 19.187237102145335, '', 'Budapest', NULL, NULL, NULL, false, false, '5b61afa7-2d45-44d0-94ac-97cccacbfca4', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'active', NULL, NULL, true);
-INSERT INTO public.road_events VALUES ('5881e5f3-7d3b-4685-88db-ba0042a96958', 'speedcam', 47.45, 19.192556688166096, '', 'Budapest', NULL, NULL, NULL, true, true, NULL, '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', NULL, NULL, NULL, 0, 0, 'active', NULL, NULL, true);
-INSERT INTO public.road_events VALUES ('7ce44258-cd03-472a-b015-bf60a89ca1ef', 'police', 47.45, 19.15, '', 'Budapest', NULL, NULL, NULL, false, false, '7cf76b21-7352-4cae-96d9-cf11635052f7', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:01:00+00', NULL, '2027-03-10 09:01:00+00', 1, 0, 'active', NULL, NULL, false);
+INSERT INTO public.road_events VALUES ('c3780282-62f0-43a8-aa36-bb514eecfd61', 'speedcam', 47.45, 19.15531958602076, '', 'Budapest', NULL, NULL, NULL, false, false, 'c4e735d5-c7b9-4088-a4f8-dedf9ba1dbe3', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'active', NULL, NULL, false);
+INSERT INTO public.road_events VALUES ('87c8346d-4e0b-4a03-b585-d997232b675d', 'closure', 47.45, 19.160639172041524, '', 'Budapest', NULL, NULL, NULL, false, false, '76540e5a-0c52-4407-9af1-0803b2e04208', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 10:00:00+00', '2027-03-10 10:00:00+00', NULL, 0, 0, 'active', NULL, NULL, false);
+INSERT INTO public.road_events VALUES ('42058787-fe30-4955-93df-c5b4dc37c24a', 'police', 47.45, 19.165958758062285, '', 'Budapest', NULL, NULL, NULL, false, false, 'baa03b39-f9f3-4ea7-be2b-7cbef81b0558', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, '2027-03-10 09:00:00+00', 1, 0, 'active', NULL, NULL, false);
+INSERT INTO public.road_events VALUES ('0a6cac63-378f-4881-9cdd-989893500bcc', 'police', 47.45, 19.17127834408305, '', 'Budapest', NULL, NULL, NULL, false, false, 'f56657e5-8cbe-43f1-953d-1f85f995d3bb', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'active', NULL, NULL, false);
+INSERT INTO public.road_events VALUES ('c025def5-5b58-4f5d-bac0-46121a5465aa', 'police', 47.45, 19.17659793010381, '', 'Budapest', NULL, NULL, NULL, false, false, 'cc721bcc-1fbf-4676-b3f8-8949d91ca9b3', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'active', NULL, NULL, false);
+INSERT INTO public.road_events VALUES ('f6fd54bc-b908-4581-a83a-43b4106b8052', 'police', 47.45, 19.18191751612457, '', 'Budapest', NULL, NULL, NULL, false, false, '7becc91f-9bf7-4e2e-b1f5-208e81e936fa', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'removed', 'Téves adat', NULL, true);
+INSERT INTO public.road_events VALUES ('bd39ebfe-800f-455d-87ef-c7d956c62d98', 'police', 47.45, 19.187237102145335, '', 'Budapest', NULL, NULL, NULL, false, false, 'fe2d2ae8-6d3f-4cba-b75d-6d0129891a43', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:00:00+00', NULL, NULL, 0, 0, 'active', NULL, NULL, true);
+INSERT INTO public.road_events VALUES ('33f164c9-6478-4bb9-b46d-f9a15cba4077', 'speedcam', 47.45, 19.192556688166096, '', 'Budapest', NULL, NULL, NULL, true, true, NULL, '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', NULL, NULL, NULL, 0, 0, 'active', NULL, NULL, true);
+INSERT INTO public.road_events VALUES ('f1e35fd5-9bf1-40da-8782-0e069ddb3ddb', 'police', 47.45, 19.15, '', 'Budapest', NULL, NULL, NULL, false, false, '91f4c347-186c-4f1e-b917-100c74a2552e', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', '2027-03-10 11:01:00+00', NULL, '2027-03-10 09:01:00+00', 1, 0, 'active', NULL, NULL, false);
 
 
-INSERT INTO public.sessions VALUES ('b34b4d47-8ca1-4afc-93bd-b7b30d5c6cec', '0f3a6389-0806-47b7-9ac4-25678b646b2f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('892cec58-d966-4c0c-9b41-eb4f75820f50', '3b601c52-30de-48f1-8f9e-5746fbe60ab7', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('24c61fdc-2e8b-43ac-94ed-757876e15520', 'ab83bf20-a172-4a77-a59b-cc5988b742b9', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('e1ff3cde-fa21-4e60-89e4-9f053d525c26', 'a92158be-2eb0-4c80-b8f4-a27ab07c6321', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('11092763-7a9f-4123-b5ce-d17b7dad89ad', '3da03b23-d039-4812-ac29-d4ba9a0e9f29', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('e74071f4-3716-4870-b217-8f537ddc095d', '0269c89d-356e-4e32-a1be-35a433c9795b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('b2912bfb-da58-453e-8b8e-a046373ec8ef', 'a1291589-4b84-4669-8483-a58262ab7474', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('f366b52d-37be-4d60-b5a9-cb5ced32e5f8', '404f77d6-9244-4311-a891-2fa067c6d651', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('b74a4adb-f953-4c91-8d4f-f4dd10067580', '0adc3977-5c13-4550-b39a-79275effc841', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('0d5c6807-4539-471c-b3c4-5d9ea54ebc54', '723050b2-9693-46ed-b5d6-f0d86f4e3d23', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('c9973ffd-f592-4728-86d9-e72073649356', '815a60d2-29d0-4e04-8772-547979b5387f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('e30a86e1-0733-41d5-8b8e-dab9af3ad89f', '37bc9937-6e92-4511-af8e-77767a7d428f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('39fda130-6998-40af-969f-77c4276236d1', '6cdf27c8-2f5a-48e0-9a1c-79bbcf9e3e4c', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('cf13c35c-4460-4a9c-899e-6fc1fcafc721', 'e1d228a0-afa5-4247-8193-df3199ee3805', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('76f44383-4df3-484a-b4aa-0ab793b34f03', '69c44fbd-3e13-44a6-a607-277b3b4f5f8d', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('32dbe293-5c50-4eae-8218-8bc210e3bf41', 'ca8c0b75-6cad-47cd-9702-1a44a5d3fae3', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('b6b23b38-ecb7-4c90-8abc-656880bb7fc1', '4e444bc6-c105-41be-8003-57b97bbe8889', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('2daad27c-b570-43aa-b65b-fd878de70a36', '4e444bc6-c105-41be-8003-57b97bbe8889', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('9a34d062-21c1-4b09-bdbe-748bf2ce6488', '9904ca1f-0490-479f-b8aa-d46ce4176e84', 1, false, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('353bab46-b290-48d9-a69b-3852c48f9702', 'd8d76154-377a-4286-b5a8-efb54ea8e9df', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('ed11aeb1-3f55-42c1-b9c3-7cdda8e75c55', 'd8d76154-377a-4286-b5a8-efb54ea8e9df', 0, true, '2027-03-10 09:00:00+00', '2027-04-09 09:00:00+00');
-INSERT INTO public.sessions VALUES ('bf28a13c-1f87-4626-b1f4-29207b36e0cf', '886ea487-07bf-4999-b105-b7ead5c2bdcc', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('84921eca-0504-4e94-9c0d-016a04fca43e', '20bcf387-d763-4e3a-a139-97bda2ed3558', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('3c5ee83b-f7be-49df-9568-9c1af5f5704c', 'a3032dac-e28f-440d-b7a3-9de87fa5edcf', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('84df5299-da08-41f5-8efa-13f5096ccbbf', '39184ad7-fb95-4d04-8fbf-58eb27356557', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('20402dd3-ef91-4f68-8185-e3adadcf2fed', '80c5eaf6-2c75-4071-8354-6b60ef08dc36', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('938f9cfc-7d1b-4b95-ada6-ec9f85d6e4f8', 'ed80a741-030f-45ed-9c84-385e2d82d466', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('78c41da0-7b1c-4972-8c48-9f8c052b7d4f', 'a1f7824e-c7ea-40d5-a48d-789704fe960b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('f88bf60a-214d-4d80-a623-7d3ba2bdcfd0', '73414189-2325-4a14-9378-f93a98c6245d', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('46c93069-ae65-4953-b46e-89e55dd672c2', '6f230f1c-b291-41ff-ad10-c6f26b7cf231', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('cc4e2d6b-d5f0-4982-a872-085bfab29e14', 'ebf2c4bf-f9f0-4a23-a116-2f821ee03b5b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('61a50761-ff3b-4356-bd49-b17282731eaf', '50b60f1b-53ba-4ef1-add7-d511a0593908', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('1a1b89b6-6cf8-481f-ac08-3d99d4336b10', '01856eff-39bb-4ff8-bc19-a38313c8b938', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('f434e7b6-c8ea-4c0f-8d02-fa192b7fe08b', 'e326482b-8ad0-41a2-8122-44db4fe68d41', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('d3a29245-59f8-40af-8f39-fe0a0d2fd4cd', '13cfe498-99d1-49e1-a40c-2b101fac7355', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('ab3e2d07-eb87-48f9-a961-36f7406b7f26', '1d832db3-29f3-4800-a60a-d5274e85c026', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('c204c6a9-bfb3-4a6a-936a-201e566eb5ad', '7010e3a0-62cf-4008-8ecc-b01c5f8992a0', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('8c0545c3-4da4-4af4-a37f-0be9498eda3a', '6cc4d5bc-ef88-4e52-abd8-eb79071c06a8', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('042c1a6b-fcce-4105-b42d-791b1b39086f', 'd9751f5e-37a7-4acb-b02d-861a36d239ed', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('2933632b-7ebe-4549-8843-e0abce1a342e', 'b7756d5e-6733-4727-93bd-b0a49a36d5ec', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('0bd3338a-2fdb-432d-99fe-34aebcf3fea4', 'd444a202-7ae6-4a9d-899a-65403ba69115', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('26c929f1-f9a8-4f45-9269-a96dcdb49d84', '5f9b58c1-d2d2-42c3-82c3-f82b348d33a5', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('b5ec6ebc-6e85-4155-896e-2cd5ea39990a', '3a5055a6-768a-4e3f-9a6d-2db05811d49a', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('5a1b4c74-df93-43f9-9d72-acd94e0f34b6', 'a485c8d8-610d-481b-8dc7-ba99044caa7c', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('b5c56164-f53b-4526-ae91-cb5f63e2c31a', '89496c04-eeac-4516-b176-7889f92f71e6', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('299e82a3-352a-4d9f-a876-99b620589d9f', '002babb6-3d96-49b2-a198-898c714205aa', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('8f9727de-7195-4f74-bd18-a7cf4fac74ed', '81639c72-8ecd-495d-a5d1-bcb24bf62dc4', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('bb422a28-d32e-4773-a4ac-216f576bc33d', '7cf76b21-7352-4cae-96d9-cf11635052f7', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('f6c5f353-2993-432d-b818-f6f9246ad903', '7b4481e9-e54a-4fd9-9c04-3a0298670204', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('a24f59d2-6ea6-4e6d-9e58-c12e774ad67a', 'f6d30038-1be6-493b-ab65-b4645965567a', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('53551ba9-3c0e-4880-836e-9158246b7797', '469b0c04-a04a-4a18-a2f1-54126606b182', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('358c58b9-e036-474e-8d78-76198880aae5', 'f1fc741f-211c-4875-8ad3-03fdbe29e4b1', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('f18de298-27c0-4282-b9b0-9551c2455176', 'ac31b440-be04-427c-b6a1-37cff3aad100', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('90033be6-365f-4ce3-8ac8-489aeef16311', '309ff848-c068-437e-b587-50b7be714570', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('5555acbb-6428-41f0-addc-62e743eb6f2c', '74febb82-4beb-480d-8755-717369a391c3', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('b76faa84-46be-4205-ba74-d184421bbf8d', '7f0b957f-399a-4313-b40a-978b44546561', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('6e4722c6-e7d9-4978-b56d-2fa3e8f2c87f', 'da4074e2-64dd-46ee-a3cc-575af55d97db', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('9d621cd4-8f9b-46ef-8b54-8c37560e70eb', '37561eb4-a778-473b-a17d-27193602f5d3', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('f22f887f-f421-458e-b88f-4b2b407a08ef', '29443aab-6847-42c7-983a-70ff4cfb0501', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('9ba83b8c-abc9-40ea-959d-20b82e1aef89', 'ccb46173-c837-4d48-ab62-58faa456568f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('0a12464f-947e-4588-ac03-ca2d5e6cb620', '9cf7f576-3965-43ad-8296-0bffe63cd3f7', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('2c3d03fa-39c6-4262-a997-b9a10a0115f9', '5b61afa7-2d45-44d0-94ac-97cccacbfca4', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('7cefbc28-8316-411b-bfe4-2d605b5425c8', 'e5157674-2737-438a-803c-c5ff2034e930', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('2f84895e-cd82-49fa-92b0-9025eb4ad3cf', '56bf8faf-5e1e-4291-8cf6-be68dc8633da', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('4008a730-dae1-46c1-8c08-02973107776e', 'a88aa1a2-4342-4e56-a35c-ab537f631b2b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('cbf1f72e-a01e-4616-b151-aeeec3277f91', '8cda6e40-e21c-4014-9153-3edcae23c51f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('43434e03-6ff6-4c0b-aaf3-d0bfd4c4b7b0', '7d2841c4-aa4b-4c4e-858e-fbe64e130da5', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('1943ef4e-e2a4-4c38-96a0-9abd5bdfa9e7', 'cbb31ccc-2430-40c6-ad2d-51daa00be778', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('c1901a84-7edb-444f-95c0-3357fb165ccb', 'e0614832-a424-489d-9215-9a02763c0717', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('5b2c735a-fe00-4d8f-b45c-8f13e5024656', '27409ea8-c3f0-4529-8526-7a6b4823f328', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('1b2f31c3-c782-4aa4-882e-efb0eabe91ea', '54607005-69e3-4765-8640-6be431d64fd9', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('c2368985-a1b4-4361-b374-a9df54f29999', '70678247-674f-4cfd-834b-1501d6767496', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('8101cf31-5910-430b-8be3-876ddce8dfd3', 'e43d7a22-8253-4da9-850f-ed69623fbce5', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('4215c46a-4704-4375-a61e-2c06ab042bc6', '19b3b2a9-49cd-4458-a5d5-5d1e840f235d', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('2daaeb48-5101-4330-a306-a0346bfd54d7', 'e4c49598-edc3-433d-98c1-bd8168b69b20', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('7023fbb4-cf5d-4a85-a813-3404fb941b6c', '7832e2d5-6a13-41f0-9bd3-aa1e7a01db96', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('02cc6da4-6404-43b6-b979-930bb922dec0', '8a7bc0a9-b357-4435-91b0-798384233e9b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('d393107b-ac9e-4067-894d-e6b723c23af5', '1fc405d7-0974-4268-91a3-910b9772c116', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('c9166289-cad5-4b0a-a65d-f2b72a3d2813', 'ed65a8e7-8d4c-4aa6-ace6-832c1f0e1820', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('3ec3d2c5-4d06-42f9-b12f-290a37fbf911', '67a56542-40b1-4bfb-9943-804042cc0ef2', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('4ae5f5fc-261d-46bc-ab22-35bcd614ab83', '2680186c-67f6-4708-8ff2-75fa6ad086cd', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('2770ad5f-5631-4450-b2dd-ea19d64eb4fa', '8e97af9c-54c6-447a-b2cc-ef8d126af731', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('aab11de0-2e8e-480e-994c-435b5478375c', '14d0e7b5-d10b-4594-8bf7-7c42319467bb', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('05067d2b-cbbe-46dc-84e1-b0db42236ace', 'fe704737-b872-486b-b882-f687b7c804b4', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('326988e0-1b1b-4cfc-a821-d274651e1603', 'd4191b8f-ceee-4ec2-842f-094fac24643c', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('129893c1-dad2-4527-b22a-ef6bd6cfc5e5', '2fb554c3-2f68-4923-86f1-5f1c9b9ea612', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('00bbdecd-2e41-4d4f-a482-2c69aec62981', 'c2d68407-bd3c-4851-8a8d-3654c58680ad', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('f479456a-f5ed-4393-ae32-c61878150185', 'e4f229b1-1622-42ab-96a8-dfad177bb40a', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('637e1515-601a-420b-a7fd-91fdc25f38ff', 'b8ee8462-7bb5-44e9-8011-0655b9cc2dd6', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('f7cb5c29-6d34-440f-9f1e-0ba38a9e81a2', '7ddc6ad2-14b2-4ddc-9ef1-d54754ba9ea4', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('6f8c77cc-64ef-448e-8155-59349c574494', 'a6eadb61-b42d-447a-a20a-37a04cfa9523', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('fb0a87c5-e12c-4a63-9009-4ea7ff7701b1', '51e3b073-2ae4-4c9b-8ab1-03dfa765de32', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('d10d723a-f610-4612-a6f4-fbf4c77bf3eb', 'd43cb2cd-1913-4f57-a933-ed2772a6411a', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('40952ae9-1e28-403a-9900-d96021cf3edd', 'de330d4a-d828-4308-9a9b-867d1bb17c6e', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('3c6b3892-245f-4588-9870-2d829632d254', '3a6974b8-48a0-423a-a48a-e292111d310d', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('539d73be-9300-4b3e-a796-8e448807b2ca', 'a1181dfd-5160-4bd3-a2d2-cfd151753b65', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
-INSERT INTO public.sessions VALUES ('85b6fff1-4a89-4f93-a905-9dc90d9ba9ee', 'a1181dfd-5160-4bd3-a2d2-cfd151753b65', 0, true, '2027-03-10 09:01:00+00', '2027-09-06 09:01:00+00');
-INSERT INTO public.sessions VALUES ('7b4e81d3-f110-4cb8-bfe2-1a286ac18a3c', 'd5ac45f9-2bc9-458e-b662-0a4db0404fff', 0, true, '2027-03-10 09:01:00+00', '2027-09-06 09:01:00+00');
+INSERT INTO public.sessions VALUES ('540c7d7f-2e9e-4145-947b-4bdd9068b1d9', 'cb814b67-9637-4925-9ba2-8ce699f99119', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('a0c7cd24-a53b-492c-9673-fec845ee9e24', '2d24eb33-ef3e-46e5-a8bf-c00722e17b8c', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('d03e34fc-e205-4a94-82ba-35ec5993fcc7', 'c88c7810-2fa2-47e0-82a1-54b69928edf0', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('3fc1883c-73fd-40a0-91e3-025ed68376cc', '45ebb2ad-df7f-492f-a0e8-d1494abdb36e', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('ff262cf0-fe64-4462-8191-d40a4da128e7', 'b9c538ac-740b-4c1f-8a27-cc591f76fbbb', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('99d2c606-be82-4b47-8f67-536071b1908b', '8de0d555-45b2-4933-9bb4-e5c2ae2fdbf7', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('298f4d89-1fc1-4b71-9dd3-aec430e0d8fc', '896ce22d-794e-4e6c-8d75-54745f314d8e', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('d3e7ce44-4403-45dc-8f27-29c977c2e48d', 'dbeab8bc-ca2c-47dc-9f65-fa8794bfbb54', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('fbc14249-5a0f-4196-8c92-48ae84d51714', 'ebef7aa8-263f-44b2-af39-ab2feeeb2e25', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('7616991f-650f-4c25-955c-ba2291499f73', '192968cb-9200-4611-8a71-8e2ba5dee2fe', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('5f124282-d66b-4f77-bb2f-4bd1fb93e07c', '5ba6980c-f5cd-46b7-a1d0-7c4b38dd8e3b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('0b10b7b3-5d9c-431f-8830-bded9d8f61e7', 'fc91aff1-2ac6-40a4-95c1-4aaa667c6da7', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('d485d8ca-efa4-4402-a1ee-eaa7e9b10c29', '1a620709-f9fc-4bd3-8e67-4b53c5fcadb6', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('d0851ced-f7f9-4dd7-a49b-2cbfca234e17', 'b5a553f9-e861-4a33-aca2-f7d1cab004b6', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('dd18cdc1-c3f1-486d-8712-e6a532ba0e72', 'a2b29e43-8c5a-4ddb-ad39-96faa446f12f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('2e84b800-ffae-43a6-aa12-88f02bd3e36f', '45b9d743-58fb-414b-8b10-b778c4d5058b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('3902360b-64cd-47fc-b83a-543b91928191', '3fb2e11a-3a44-4c29-a19b-3a729e1cee1f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('8fbdf570-5302-4e04-8326-7a5c68abaf8f', '3fb2e11a-3a44-4c29-a19b-3a729e1cee1f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('d1bdb5f7-08fc-4c96-9b57-e39daa811e43', '7de8ba49-3321-4605-8384-1fe3f315a20e', 1, false, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('704a3bdb-e571-4d5f-9746-386acf9dfaae', '8d7ebfda-9bf9-4d62-a0da-21083247dcac', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('08565aad-e76b-46f6-8c49-65a7dcfe4869', '8d7ebfda-9bf9-4d62-a0da-21083247dcac', 0, true, '2027-03-10 09:00:00+00', '2027-04-09 09:00:00+00');
+INSERT INTO public.sessions VALUES ('ad33ab77-c01d-4981-bb2e-a8e0e315b0fd', 'f0f7c69a-18dd-4f29-8333-58ba4d3f5b95', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('cfcfa89b-872a-406d-8033-d0524df1903c', '9f63ee0b-3f02-4246-a89b-43e994425419', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('928f078d-e00f-48d2-96f4-2aece5e5b7d4', '5fab83b9-606f-43e5-bc6f-c7ad6898dc25', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('bafe60e5-9bdf-4376-ac8a-eb274df6712d', 'd49f1dfc-6fe4-4215-90a5-0794871e032d', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('4d41c4a8-bab4-4d9e-bdf6-1b2f3461b732', 'dfe0a69f-f34e-43f2-84e9-af9108711d53', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('bc00eddf-1827-41e1-aa31-fee40ebc1741', 'e9223a8f-5c48-4895-a3a2-e8296457922d', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('5bb48e3c-04f6-473c-abbb-2a10f8a4e8d0', '2ce47f17-58fd-4483-9edc-5434e2ce4ae2', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('ca723d3a-f393-4cea-a407-3ef001aa3ec0', '1613d3d4-d573-4624-9d15-7459fa7210f6', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('9ba2c1a9-c394-49a3-b5a0-527bd8b81ae6', 'd8d62b90-db39-4a68-a7d6-97f492bb3016', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('0781c25c-6981-4874-849c-6ed92c1e1380', '0da71c6d-8add-4cbf-8389-ca45aa1fc594', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('4fd7b194-1b91-4111-92c3-c0414ef72f71', 'ba254020-59a3-4ee4-845b-40f7b0ad633f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('18a1d4f3-c193-43b1-ac88-e974c3bb18dd', '7de0ddb6-d65e-44c3-9010-78d6cb4f89ff', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('f999a83d-3d3b-4956-b7fd-4ba4d2acf7ac', '8fe99648-de35-41d3-8b4a-c324e3e2b549', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('225c8a50-103f-4e07-805e-6dbc5737d595', '3b2f7d35-99af-4724-a6a8-9bce6ca14aee', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('9aa65aec-5fd4-41f9-bffc-2fd84b13027e', '69e6143e-9c24-4e10-98e4-390c303ba079', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('2b9b98a6-8ebd-42e9-9a0a-d068fc52b66b', '749f2741-fbe9-4e44-935f-dbddf72e4591', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('2b1cc7f5-34b2-438a-bfd9-ffb22bce0535', 'bfc72761-52fd-4113-a173-6f126c901234', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('de4f50f6-c93b-4890-89a1-3edf93d87343', '8707cb4f-3623-4505-a65c-ba722936bf70', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('0b101f29-d224-4fa3-9d6c-b2574d71cdbb', '025c05a2-5321-4e9e-adcb-a934ca3650e5', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('4725a153-1d35-4907-ab3e-0e39502f09d9', '2fc78e7a-3c25-49e6-b27d-e181b87f7789', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('89900f54-5020-45c8-939f-af1a8427bb14', '37a0613f-25d2-4f71-a178-1864ed2f7601', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('2919502e-ffbe-40a2-a223-699c7314a2a3', 'dbf95465-6213-41fe-86c8-421bd7035436', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('35e0941b-e137-4600-bb8e-672162bd22a5', '6732faa4-b680-44fd-be0b-63e82108e339', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('166d8f88-d398-4c87-a89f-40b60a26df09', 'd154747a-048f-4fd6-b5e9-07522bd324c6', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('1fc7261c-62f8-48e6-8912-5614fda871ee', '342103cc-5610-4518-a1f9-d595da1f447b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('c488a9f7-c73e-46c0-89b2-a4fb2bf6cc3f', '8a45ca60-011c-4ff1-8adf-3c8f81b30927', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('57672e1e-5ae1-4a7c-a87d-50fc1dfaa87d', '210b4eab-cf3f-4a1c-9b28-7f30118c7531', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('8ab55639-4a2a-45e2-9b83-211c83069791', '78ffaa15-8c2a-4796-af58-42038e276491', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('7b8c8f6d-5a49-47b2-ac43-68f103c509cf', 'ac5cef48-5dc8-4335-a597-f76bc60a00e4', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('cbdbc6a5-4474-4c50-90bb-e47cd6bb3838', '742d367c-c47b-4e5e-95e3-d0d92f753828', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('26303915-3d92-49a0-be08-1dcd75eceb45', '32750139-9427-45e9-bbcc-cb07477ebc4e', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('0f1e93a9-49a1-4b00-a8d0-035b100cf72c', '6c4b9b37-8745-4f6c-8e8c-e4c794fddff8', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('c392d8ce-3486-40dc-952e-69847fd8fcf9', '341dc0fe-d160-49d7-8285-be3266f3bfdc', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('6d160513-30b6-48e3-bd79-53bae6a26577', '0967cdae-4f77-4e8b-9d2f-7af2026502d4', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('98f220ad-89d5-4cb5-ac3d-561ec633199f', '345f5818-ad27-40c4-a286-962ba6dd084b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('c00d34aa-700b-40e9-a3de-d219dbd9a8b7', '4336481a-82af-4eaa-bdec-3bfce1f46dc0', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('fc38c42c-0f05-490c-85a4-18b08189f155', '9a5ed5db-9d12-4bc6-9d64-6135c1d0b807', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('2ff6d25f-5574-487e-b373-fa45446b2416', 'a236a9c0-ecdb-4cd8-b10e-179dfabde055', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('1cbd6fde-3ff2-445d-bf8a-07c454a5bbf0', 'fc734393-cc2a-4609-9048-5b73fc698437', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('95787fa3-d795-4a4a-9cf5-2932ed9a78a8', '5238222a-2c61-4cf4-9d9d-a546088c0dce', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('6528bfe7-44f1-45d1-8f50-316258ec3705', 'f3e1a653-8851-4b1a-925a-9f8912ad7434', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('2f84a722-f8ef-4d1c-b880-ee49ae3734dc', '691e7eca-e95f-4f0f-9e8f-d69b827a5022', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('3f353cfb-4f68-4cec-b350-30aea3d1518c', '7bcc6134-0ee8-4522-b256-db7c5ffe9cf2', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('ea0b7410-deee-4312-a5b2-4427016320f8', '97dc67af-ceba-450f-8991-6d72538efc77', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('8bf158e4-b9cb-4ad7-9d84-00ec6656d71c', '1754b9ee-2b09-4d34-a5a8-d5fd095a7560', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('f7360f27-30aa-4316-a86c-7897ba22449b', '2472e05f-53cb-4865-8312-7f1a5dbc25a4', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('c42ee821-3361-4f94-b74b-b4abfbc01f2c', '85935625-fa7c-45ef-9338-1bd1951c21ad', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('74d19ac4-ab5a-4426-ad48-431d905dd696', 'e73be907-9abc-4847-baa6-facf1c92938b', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('7fe3bc3d-2346-426b-a2cd-6e22a5ce628c', 'a9ce64d5-a7bb-4325-8e15-616355092839', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('bfeda981-26ce-40b7-83ef-b339431b1bde', '97c78221-7ab1-44af-ac1a-c7f2050813b3', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('4d51b1d6-886b-4b03-bc34-7157772a5039', '91f4c347-186c-4f1e-b917-100c74a2552e', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('5234266e-5648-46a6-9c9a-2fb088e77ce8', 'c4e735d5-c7b9-4088-a4f8-dedf9ba1dbe3', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('e81e3dd3-93da-4966-a7ff-c898424dac68', '76540e5a-0c52-4407-9af1-0803b2e04208', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('6e3fe044-4f54-404d-8138-1b43737bd46c', 'f50cf6fd-880f-4cb7-a854-a652ebfc1276', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('3d1fddf6-032a-4164-a54e-b1879156df4f', 'baa03b39-f9f3-4ea7-be2b-7cbef81b0558', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('c678e39b-3ce3-497f-b703-8b790ab42316', '042597b9-9f64-411c-8ef3-2cd1689d347d', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('b4765698-bafe-4acc-92e1-64ac47a97ee7', 'f56657e5-8cbe-43f1-953d-1f85f995d3bb', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('3ec058f7-3e03-4e93-adda-ad036a5695e3', '067540ed-e26c-4dd3-95ef-6292143a1d55', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('afe4fc8b-8882-4897-8ba8-a2a64a36bb77', '4b58fd87-50c9-4189-b1d9-2caffb86b652', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('74121e83-1a1f-47ae-856a-56faa4738072', '4443d49a-5ad5-4cbb-90ed-74e6a100f23a', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('4176ded5-66bd-43ee-b612-8e149e85a187', 'cc721bcc-1fbf-4676-b3f8-8949d91ca9b3', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('eff12d0d-c4e0-4b89-870f-c8ce99175299', '8c85219a-d9e8-4a4e-ac35-d10822056e7c', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('05b6b7fb-b80b-4bc1-aa3e-afdbf9ae83c7', '7becc91f-9bf7-4e2e-b1f5-208e81e936fa', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('d69d0eec-e597-4045-ba65-9b408fb3c298', '73e7904f-92b2-49c1-abeb-8f1fd5910db0', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('9131376b-1bf2-48e1-81b9-fc4d5f43b79e', 'fe2d2ae8-6d3f-4cba-b75d-6d0129891a43', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('4e6d2c06-d003-44e8-a07e-92d748d2a743', '10eb8c79-3386-408c-9c10-44edb60e800d', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('b0a660f0-291a-4c13-9840-29aa19629bb9', '63b3a8d4-d44e-4c56-80da-ee14be3abdeb', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('950d84f8-9df5-41f2-bef0-033e43cc7b4e', '9ec3ac37-1d60-4489-a111-0bb364f076fa', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('4037355d-51f0-451b-927a-3a644be8565f', '8a6c03ce-51d1-47b9-a883-a0c6ca859ddb', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('630fde46-2b3d-4270-8aa4-25eb8af480d3', 'de65b62d-bdf7-4b1a-831e-de2954fe5c30', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('7dac43be-21f3-48b6-ba3c-322467bfccc1', '38644e57-346a-48f5-b1e4-761e1e49b0f3', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('052d7f19-79c2-4c6b-8e83-29dc9d9ede82', '2b7c5a74-10a1-469a-8f24-444a698c5390', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('3a3fea5b-59cb-4401-9334-3d1122939fb9', '1fb101bd-ab85-4d83-ac78-d12022ba69f8', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('5ddb6898-95a9-4cac-80ec-170c5f0899f7', 'a4748c70-d29b-4851-b016-92caf8ae5090', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('2f4c1c44-248d-436f-b863-e7bd8e04996f', '3caee2dd-2c65-40d2-a967-1e013ee48e0f', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('f13e2c24-a543-4379-8abf-6d91641b3b29', '7ed777e2-acda-49f0-9973-73a330716d96', 0, true, '2027-03-10 09:00:00+00', '2027-09-06 09:00:00+00');
+INSERT INTO public.sessions VALUES ('798a7065-9756-4bf0-8661-dca680a9da95', '7ed777e2-acda-49f0-9973-73a330716d96', 0, true, '2027-03-10 09:01:00+00', '2027-09-06 09:01:00+00');
+INSERT INTO public.sessions VALUES ('54493e06-1bba-4d4f-9b55-268eb06e7143', '089a99df-2404-4d77-9c2a-4049617081ba', 0, true, '2027-03-10 09:01:00+00', '2027-09-06 09:01:00+00');
 
 
 INSERT INTO public.settlements VALUES ('Budapest', 'budapest', 47.498, 19.052, 1700000, '0106000020E6100000010000000103000000010000000B00000014AE47E17A143340AE47E17A14CE4740EC51B81E852B33400AD7A3703DCA4740C3F5285C8F423340C3F5285C8FC2474014AE47E17A5433403D0AD7A370BD4740B81E85EB5138334014AE47E17AB44740A4703D0AD7233340CDCCCCCCCCAC47403333333333F3324052B81E85EBB14740B81E85EB51F832405C8FC2F528BC4740AE47E17A14EE3240C3F5285C8FC24740F6285C8FC2F532400AD7A3703DCA474014AE47E17A143340AE47E17A14CE4740');
 
 
-INSERT INTO public.sign_in_codes VALUES ('zjZhjlE28M_MWwm0KxvEShiURMwpqKc0sLyt38Zc_js', 'F_x_2E6SjG9HT4ONLvVZZhnzt4DJiNr600Tv5cazjXk', 'xqCNHMkNon13C5adOs0HyLOxtTJCE5Nj2qQVgPpOQAg', 0, '2027-03-10 09:10:00+00');
+INSERT INTO public.sign_in_codes VALUES ('Al-LM-gUiuL5_MJYf6xSX39GTM9Nsb9RhcV_ghMNcRQ', 'TywL_oSeKD799jrEdiff8_ZOHS0JrA71JS21Po2Jadg', '2y6fxa73ZOL9BLSFmSuMBzgBRtCHYOLuVG7S2ZrnwRQ', 0, '2027-03-10 09:10:00+00');
 
 
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('91904857-9627-48d9-9f82-dc685de6c4d6', 1, '8cda6e40-e21c-4014-9153-3edcae23c51f', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('4518c170-b8fb-4a6b-a347-ddf58ae6c3ba', 2, 'cbb31ccc-2430-40c6-ad2d-51daa00be778', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'removed', 'Téves adat', false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('2681022a-bfb6-41f3-be91-13f10d7bc761', 3, 'e0614832-a424-489d-9215-9a02763c0717', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'removed', 'Téves adat', false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('19c963dd-23bb-4f12-91e2-525e18d33d2f', 4, '0f3a6389-0806-47b7-9ac4-25678b646b2f', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('86f5a592-422d-4509-8f07-1c1689e9076b', 5, '27409ea8-c3f0-4529-8526-7a6b4823f328', 'claim', '19c963dd-23bb-4f12-91e2-525e18d33d2f', '{"type": "claim", "placeId": "19c963dd-23bb-4f12-91e2-525e18d33d2f", "evidence": "Tax number 123"}', NULL, 'Fűzfa Divat', 'rejected', 'Téves adat', false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('275881ea-fce5-4973-92d9-22aa2fdef608', 6, '70678247-674f-4cfd-834b-1501d6767496', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": ["d5d56a6e-f591-4100-9ebd-98fa018f7427"], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('250d15c3-07e8-4c23-8429-42ba26e185b2', 7, '19b3b2a9-49cd-4458-a5d5-5d1e840f235d', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('4de7b79c-bf56-4566-90fb-d38a981c9b97', 8, '19b3b2a9-49cd-4458-a5d5-5d1e840f235d', 'promotion', '250d15c3-07e8-4c23-8429-42ba26e185b2', '{"type": "promotion", "placeId": "250d15c3-07e8-4c23-8429-42ba26e185b2", "promotion": {"title": "Tavaszi vásár", "validTo": "2099-01-01", "category": "fashion", "description": ""}}', NULL, 'Tavaszi vásár', 'approved', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('ffe50f68-72bd-4e3d-90ba-fe11524bba8f', 9, '7832e2d5-6a13-41f0-9bd3-aa1e7a01db96', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('54dbfc3a-c6ac-409a-9f97-b9bf20632e8e', 10, '7832e2d5-6a13-41f0-9bd3-aa1e7a01db96', 'promotion', 'ffe50f68-72bd-4e3d-90ba-fe11524bba8f', '{"type": "promotion", "placeId": "ffe50f68-72bd-4e3d-90ba-fe11524bba8f", "promotion": {"title": "Tavaszi vásár", "validTo": "2099-01-01", "category": "fashion", "description": ""}}', NULL, 'Tavaszi vásár', 'removed', 'Téves adat', false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('2a1d6fee-2854-44a3-80c8-73b13a2ce6c1', 11, 'e4f229b1-1622-42ab-96a8-dfad177bb40a', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('105d6264-4dbd-43ab-be9f-9e62ac507ed6', 12, 'e4f229b1-1622-42ab-96a8-dfad177bb40a', 'revision', '2a1d6fee-2854-44a3-80c8-73b13a2ce6c1', '{"type": "revision", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Új név", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}, "placeId": "2a1d6fee-2854-44a3-80c8-73b13a2ce6c1"}', '{name}', 'Új név', 'pending', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('739265d4-c3e4-4026-8a59-e2eb15fbb0d9', 13, 'b8ee8462-7bb5-44e9-8011-0655b9cc2dd6', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('3f9bb006-3deb-477a-a286-bcf9510e2621', 14, 'b8ee8462-7bb5-44e9-8011-0655b9cc2dd6', 'promotion', '739265d4-c3e4-4026-8a59-e2eb15fbb0d9', '{"type": "promotion", "placeId": "739265d4-c3e4-4026-8a59-e2eb15fbb0d9", "promotion": {"title": "Tavaszi vásár", "validTo": "2099-01-01", "category": "fashion", "description": ""}}', NULL, 'Tavaszi vásár', 'pending', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('a12150f9-7b83-44fe-aabe-f3f96dd0173a', 15, '7ddc6ad2-14b2-4ddc-9ef1-d54754ba9ea4', 'event', NULL, '{"type": "event", "event": {"lat": 47.4965, "lon": 19.0515, "kind": "cycling", "name": "Fűzfa Divat", "endAt": "2027-03-11T09:00:00.000Z", "address": "Váci utca 1, Budapest", "startAt": "2027-03-10T09:00:00.000Z", "description": ""}}', NULL, 'Fűzfa Divat', 'pending', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('60465cf1-bf40-4192-9983-c535898b189b', 16, '51e3b073-2ae4-4c9b-8ab1-03dfa765de32', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'pending', NULL, false, '2027-03-10 09:00:00+00');
-INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('a3e4a52f-de07-4c91-b781-96ded1cb93d5', 17, 'de330d4a-d828-4308-9a9b-867d1bb17c6e', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('43955fb0-c466-46a0-86b5-61fe56264362', 1, '210b4eab-cf3f-4a1c-9b28-7f30118c7531', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('b2a86784-539d-4fa2-b32f-6506e95ddf87', 2, 'ac5cef48-5dc8-4335-a597-f76bc60a00e4', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'removed', 'Téves adat', false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('d3910a7d-b9bb-4f64-b333-a97dca5874e4', 3, '742d367c-c47b-4e5e-95e3-d0d92f753828', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'removed', 'Téves adat', false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('bdb8c196-ea99-4cf8-b779-8faefd3468b9', 4, 'cb814b67-9637-4925-9ba2-8ce699f99119', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('6c0cc81e-c309-4aad-a8b1-927e91b76b5a', 5, '32750139-9427-45e9-bbcc-cb07477ebc4e', 'claim', 'bdb8c196-ea99-4cf8-b779-8faefd3468b9', '{"type": "claim", "placeId": "bdb8c196-ea99-4cf8-b779-8faefd3468b9", "evidence": "Tax number 123"}', NULL, 'Fűzfa Divat', 'rejected', 'Téves adat', false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('b0831dd8-eba5-488a-9cad-6757b033f558', 6, '341dc0fe-d160-49d7-8285-be3266f3bfdc', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": ["93b18656-6cb5-446d-b1b6-d90677b6e79b"], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('dad7856f-a3aa-42ae-8c7a-3592b0d83060', 7, '345f5818-ad27-40c4-a286-962ba6dd084b', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('3a9a4ca0-d179-4b74-a4f6-b2f3d000188c', 8, '345f5818-ad27-40c4-a286-962ba6dd084b', 'promotion', 'dad7856f-a3aa-42ae-8c7a-3592b0d83060', '{"type": "promotion", "placeId": "dad7856f-a3aa-42ae-8c7a-3592b0d83060", "promotion": {"title": "Tavaszi vásár", "validTo": "2099-01-01", "category": "fashion", "description": ""}}', NULL, 'Tavaszi vásár', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('fc6f4cda-25ed-42ae-aa99-ba815875a63c', 9, '9a5ed5db-9d12-4bc6-9d64-6135c1d0b807', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('22390d70-3c6b-4aac-ad9f-12b5fabdc05c', 10, '9a5ed5db-9d12-4bc6-9d64-6135c1d0b807', 'promotion', 'fc6f4cda-25ed-42ae-aa99-ba815875a63c', '{"type": "promotion", "placeId": "fc6f4cda-25ed-42ae-aa99-ba815875a63c", "promotion": {"title": "Tavaszi vásár", "validTo": "2099-01-01", "category": "fashion", "description": ""}}', NULL, 'Tavaszi vásár', 'removed', 'Téves adat', false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('80d003e7-0fc6-4ebd-8ebd-6ec3d8b05dcb', 11, '63b3a8d4-d44e-4c56-80da-ee14be3abdeb', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('51c71031-74e3-40d3-9243-254ca3a93b91', 12, '63b3a8d4-d44e-4c56-80da-ee14be3abdeb', 'revision', '80d003e7-0fc6-4ebd-8ebd-6ec3d8b05dcb', '{"type": "revision", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Új név", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}, "placeId": "80d003e7-0fc6-4ebd-8ebd-6ec3d8b05dcb"}', '{name}', 'Új név', 'pending', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('1ebfbaee-b97d-4723-a6fd-a19462f04934', 13, '9ec3ac37-1d60-4489-a111-0bb364f076fa', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('f9023566-57e6-4d77-b720-eff73e3f9c79', 14, '9ec3ac37-1d60-4489-a111-0bb364f076fa', 'promotion', '1ebfbaee-b97d-4723-a6fd-a19462f04934', '{"type": "promotion", "placeId": "1ebfbaee-b97d-4723-a6fd-a19462f04934", "promotion": {"title": "Tavaszi vásár", "validTo": "2099-01-01", "category": "fashion", "description": ""}}', NULL, 'Tavaszi vásár', 'pending', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('5581430b-b2f3-4a27-acfb-0f3ff3e26784', 15, '8a6c03ce-51d1-47b9-a883-a0c6ca859ddb', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('94784ee2-29aa-43f6-9d66-abc954f4ab87', 16, '8a6c03ce-51d1-47b9-a883-a0c6ca859ddb', 'wrongInfo', '5581430b-b2f3-4a27-acfb-0f3ff3e26784', '{"type": "wrongInfo", "message": "Bezárt.", "placeId": "5581430b-b2f3-4a27-acfb-0f3ff3e26784"}', NULL, 'Fűzfa Divat', 'pending', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('99a4d93f-01b5-4b7e-8b15-490550c5b536', 17, 'de65b62d-bdf7-4b1a-831e-de2954fe5c30', 'event', NULL, '{"type": "event", "event": {"lat": 47.4965, "lon": 19.0515, "kind": "cycling", "name": "Fűzfa Divat", "endAt": "2027-03-11T09:00:00.000Z", "address": "Váci utca 1, Budapest", "startAt": "2027-03-10T09:00:00.000Z", "description": ""}}', NULL, 'Fűzfa Divat', 'pending', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('c3c70be7-6160-4f40-b808-f0ffd1207284', 18, '2b7c5a74-10a1-469a-8f24-444a698c5390', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'pending', NULL, false, '2027-03-10 09:00:00+00');
+INSERT INTO public.submissions OVERRIDING SYSTEM VALUE VALUES ('d7f5438b-d6eb-4570-a04e-3295aeef820c', 19, 'a4748c70-d29b-4851-b016-92caf8ae5090', 'listing', NULL, '{"type": "listing", "listing": {"lat": 47.4965, "lon": 19.0515, "name": "Fűzfa Divat", "email": "", "hours": "", "phone": "", "photos": [], "address": "Váci utca 1, Budapest", "website": "", "category": "shop", "description": "", "discountText": "", "acceptedCardProgramIds": []}}', NULL, 'Fűzfa Divat', 'approved', NULL, false, '2027-03-10 09:00:00+00');
 
 
-INSERT INTO public.suspended_mailboxes VALUES ('1OiXGYN09g4cJd3_jz42qLW3cDqiPd-X_QeUh_TBPig', '2028-03-09 09:00:00+00');
-INSERT INTO public.suspended_mailboxes VALUES ('U3EcBdOqex8PM6zAGsrReYpvgX-mNK4tfdcIsGluuiE', '2028-03-09 09:00:00+00');
+INSERT INTO public.suspended_mailboxes VALUES ('04H1WN6k4jDjlrZEb8AbIIaIbUgcfMCtq32tOq5k5Po', '2028-03-09 09:00:00+00');
+INSERT INTO public.suspended_mailboxes VALUES ('Low19OmsYl8ye0m3eqhe7RkES47dZEryzUhGgO5HVDs', '2028-03-09 09:00:00+00');
 
 
 INSERT INTO public.swapped_days VALUES ('2027-12-11', true);
 
 
-INSERT INTO public.users VALUES ('0f3a6389-0806-47b7-9ac4-25678b646b2f', 'member-bb2d7718-8aef-4306-be26-8fd39cf9df2f@example.com', '', 'moderator', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('3b601c52-30de-48f1-8f9e-5746fbe60ab7', 'member-f04e58a4-80fa-4d09-ab35-c1049b843e6c@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('ab83bf20-a172-4a77-a59b-cc5988b742b9', 'member-79742849-5254-48f1-9338-963170448514@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('a92158be-2eb0-4c80-b8f4-a27ab07c6321', 'member-3c481634-b022-48d7-9d7e-ecb3454e988e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('3da03b23-d039-4812-ac29-d4ba9a0e9f29', 'member-b429bbe0-68c4-4fb9-b611-91528ae7b258@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('0269c89d-356e-4e32-a1be-35a433c9795b', 'member-0622dbef-889a-4195-af24-f0bfa4e0f915@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('a1291589-4b84-4669-8483-a58262ab7474', 'member-ea3d89b0-aa8b-4469-b4a8-9e08f265e214@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('404f77d6-9244-4311-a891-2fa067c6d651', 'member-7eddab0a-408c-4626-baa5-e55d85b77df7@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('0adc3977-5c13-4550-b39a-79275effc841', 'member-bfd59aa7-00b7-455c-8123-aa748c70e0e8@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('723050b2-9693-46ed-b5d6-f0d86f4e3d23', 'member-e13a14b1-6332-4830-8250-e2f8b32550a3@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('815a60d2-29d0-4e04-8772-547979b5387f', 'member-037f7da6-56e4-4d6a-b74a-f1d00de7ad7b@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('37bc9937-6e92-4511-af8e-77767a7d428f', 'member-0c7dd8f7-ecfd-46f4-93a4-f2d42f8d6696@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('6cdf27c8-2f5a-48e0-9a1c-79bbcf9e3e4c', 'member-7973cba4-900b-48d0-b834-a8eeba59f8b4@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('e1d228a0-afa5-4247-8193-df3199ee3805', 'member-9043156b-71f5-4be2-8e81-48db5de0ed12@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('69c44fbd-3e13-44a6-a607-277b3b4f5f8d', 'member-c922de9f-8caa-40d0-80d1-c1ebdfe6b38b@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('ca8c0b75-6cad-47cd-9702-1a44a5d3fae3', 'member-ffc3948f-35f2-4378-acf8-4a4f4063b625@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('4e444bc6-c105-41be-8003-57b97bbe8889', 'member-02da0e5b-cb16-4a64-a479-c64f28110404@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('9904ca1f-0490-479f-b8aa-d46ce4176e84', 'member-f5b33349-02ab-4fcd-b66a-5108cc5129f3@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('fb367141-b82b-452a-a36e-b0858f8fabe7', 'member-12ad78b3-b5ce-4c58-b1fa-ce99d384e4db@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('d8d76154-377a-4286-b5a8-efb54ea8e9df', 'member-a4957fbf-1896-499b-b296-b200aa57494b@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('886ea487-07bf-4999-b105-b7ead5c2bdcc', 'member-d5bb37d4-7164-4c68-9155-3548abe32698@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('20bcf387-d763-4e3a-a139-97bda2ed3558', 'member-8f3cde07-1b36-472e-a8f4-8ec2af0e1765@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('a3032dac-e28f-440d-b7a3-9de87fa5edcf', 'member-c00e4756-ae96-4e41-a414-54a964a490bc@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('39184ad7-fb95-4d04-8fbf-58eb27356557', 'member-230aa69a-29c4-4d04-b4c9-6b895a569def@example.com', 'Sofőr', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('80c5eaf6-2c75-4071-8354-6b60ef08dc36', 'member-030778e2-b859-4b36-b1d1-73da39c44869@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('ed80a741-030f-45ed-9c84-385e2d82d466', 'member-e079d519-e8f9-4aae-9555-8adea1ae00dc@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('a1f7824e-c7ea-40d5-a48d-789704fe960b', 'member-80b074db-7449-46a7-b965-df4ab293930a@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('73414189-2325-4a14-9378-f93a98c6245d', 'member-2c31d596-b38b-473b-ab30-8a1a90147014@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', 'Téves adat');
-INSERT INTO public.users VALUES ('6f230f1c-b291-41ff-ad10-c6f26b7cf231', 'member-ab5a57ac-6bb6-4701-be29-29116020879e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', 'Téves adat');
-INSERT INTO public.users VALUES ('ebf2c4bf-f9f0-4a23-a116-2f821ee03b5b', 'member-d5d12faf-393e-4579-9e6b-38ac4d5553fd@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('50b60f1b-53ba-4ef1-add7-d511a0593908', 'member-8f899cac-3709-40c5-8ad4-2408620f5071@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('01856eff-39bb-4ff8-bc19-a38313c8b938', 'member-96b9190e-237d-40b6-aacf-249493ae5ebd@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('e326482b-8ad0-41a2-8122-44db4fe68d41', 'member-22dcafb7-877c-4f1d-8f4a-7924653a6f8f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('13cfe498-99d1-49e1-a40c-2b101fac7355', 'member-0eec725c-8edd-4c71-818d-803a49cc64d9@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('1d832db3-29f3-4800-a60a-d5274e85c026', 'member-159e559d-a333-4ba7-bc7f-e8bf13b186d1@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('7010e3a0-62cf-4008-8ecc-b01c5f8992a0', 'member-e3f372f2-db0d-4019-9b30-9ba2ece0ce5e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('6cc4d5bc-ef88-4e52-abd8-eb79071c06a8', 'member-9ea1bd25-8360-4383-b9e1-b8eb77ac3d9d@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('d9751f5e-37a7-4acb-b02d-861a36d239ed', 'member-c3d2fb67-3b66-44ae-822f-d0e1025f7c62@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('b7756d5e-6733-4727-93bd-b0a49a36d5ec', 'member-edadd76d-ec66-4e62-9515-d4d2a78583c5@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('d444a202-7ae6-4a9d-899a-65403ba69115', 'member-182c19d4-b505-4a11-99bb-05005e9186f1@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('5f9b58c1-d2d2-42c3-82c3-f82b348d33a5', 'member-e5b8dba5-6229-49ec-abcc-e79da123c17d@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('3a5055a6-768a-4e3f-9a6d-2db05811d49a', 'member-bf04c34f-11ff-4daf-a496-7cf1dda29b6c@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('a485c8d8-610d-481b-8dc7-ba99044caa7c', 'member-674423a8-aae4-40db-b6e0-884db1686ec5@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('89496c04-eeac-4516-b176-7889f92f71e6', 'member-691aa6fa-4b10-466d-b422-95fb6e177568@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('002babb6-3d96-49b2-a198-898c714205aa', 'member-bdcbf559-4eda-4f9a-bfcf-af82e20ee55a@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('81639c72-8ecd-495d-a5d1-bcb24bf62dc4', 'member-ab2e820e-a969-4aca-9e55-2219bf58e58a@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('7cf76b21-7352-4cae-96d9-cf11635052f7', 'member-34d90641-8a36-40a9-96e9-16f618c6bfec@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('7b4481e9-e54a-4fd9-9c04-3a0298670204', 'member-f5e90ae4-c276-4cb4-b43a-764861095d69@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('f6d30038-1be6-493b-ab65-b4645965567a', 'member-9d8a489f-da26-4c24-88aa-ff48c98ccd5c@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('469b0c04-a04a-4a18-a2f1-54126606b182', 'member-3152157b-18ef-40d6-9b02-853af1ddde4a@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('f1fc741f-211c-4875-8ad3-03fdbe29e4b1', 'member-95e9c1bb-6a59-4fe6-ba42-3899a0d1d61a@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('ac31b440-be04-427c-b6a1-37cff3aad100', 'member-982593ad-b7c4-417f-8f14-cbcf91d13a81@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('309ff848-c068-437e-b587-50b7be714570', 'member-460b18e0-5224-46fd-9c03-71c8b285eb64@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('74febb82-4beb-480d-8755-717369a391c3', 'member-91e59b6a-9a4e-43e0-a9e0-39387438846e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('7f0b957f-399a-4313-b40a-978b44546561', 'member-8231fb93-3500-44e4-84ac-ff3f00f6a13f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('da4074e2-64dd-46ee-a3cc-575af55d97db', 'member-82e6f993-f0e0-4b0b-a18b-6a499b0e9f67@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('37561eb4-a778-473b-a17d-27193602f5d3', 'member-f3883f15-78e9-41ed-9ff2-5c531eff3b5e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('29443aab-6847-42c7-983a-70ff4cfb0501', 'member-70366285-6cc6-47bb-a6fd-11682c1a0e90@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('ccb46173-c837-4d48-ab62-58faa456568f', 'member-256a2182-acc6-47d7-be5e-aee1f793b193@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('9cf7f576-3965-43ad-8296-0bffe63cd3f7', 'member-ca273e5a-abd1-44d1-9121-b79d61058ba4@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('5b61afa7-2d45-44d0-94ac-97cccacbfca4', 'member-d41ac415-7592-494c-8617-e74f933073c9@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('e5157674-2737-438a-803c-c5ff2034e930', 'member-fc8f7e61-7035-4a47-bc23-2afe516244e1@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('56bf8faf-5e1e-4291-8cf6-be68dc8633da', 'member-19a72999-ad9d-4cd0-85b7-76c4a7c94552@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('a88aa1a2-4342-4e56-a35c-ab537f631b2b', 'member-d15933f3-9166-44e8-b77d-e5450fd833c5@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('2680186c-67f6-4708-8ff2-75fa6ad086cd', 'member-d3bbdfe8-4952-42a5-b9d0-542bed29128c@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('8cda6e40-e21c-4014-9153-3edcae23c51f', 'member-b8e3a514-31fc-494d-8e72-f38aea7cb534@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('7d2841c4-aa4b-4c4e-858e-fbe64e130da5', 'member-76aa4a61-b52d-4722-a577-ab5c1ca23f9f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('cbb31ccc-2430-40c6-ad2d-51daa00be778', 'member-21fde9fc-1188-4205-8814-d273b684d51b@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('e0614832-a424-489d-9215-9a02763c0717', 'member-a3cc4acb-a9ad-49e9-ad6d-4e0d8a6b8ffa@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('27409ea8-c3f0-4529-8526-7a6b4823f328', 'member-9a3e9bdc-03f1-4e9e-8139-ce58b6438f11@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('54607005-69e3-4765-8640-6be431d64fd9', 'member-a93922e1-3d4c-4255-b634-671c80bdec0c@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('70678247-674f-4cfd-834b-1501d6767496', 'member-5087e48b-56dd-4618-b220-ffb442fec13d@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('e43d7a22-8253-4da9-850f-ed69623fbce5', 'member-b419a3d5-fd46-4100-9c61-16a6e3684a3d@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('19b3b2a9-49cd-4458-a5d5-5d1e840f235d', 'member-f25c55b1-64f1-4593-a17d-41ab91d59d0b@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('e4c49598-edc3-433d-98c1-bd8168b69b20', 'member-a207d0cf-bc55-4b0c-b0ff-9c714df9e1be@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('7832e2d5-6a13-41f0-9bd3-aa1e7a01db96', 'member-0ec1ba84-c912-462c-9d90-40d2304a8aaf@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('8a7bc0a9-b357-4435-91b0-798384233e9b', 'member-c551df85-d495-457e-a65c-964aef754d88@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('1fc405d7-0974-4268-91a3-910b9772c116', 'member-9d85d2d7-eb3b-462c-85dd-5fd5f70dfc6f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('ed65a8e7-8d4c-4aa6-ace6-832c1f0e1820', 'member-83c4cb2a-59e3-425c-9c5d-99d038648507@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('67a56542-40b1-4bfb-9943-804042cc0ef2', 'member-426ed8ab-cc54-4ac8-9a4c-2ccb7c93fdb2@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('8e97af9c-54c6-447a-b2cc-ef8d126af731', 'member-1f160a6b-a6cb-421c-a479-d7286df48828@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('14d0e7b5-d10b-4594-8bf7-7c42319467bb', 'member-ae90b10a-6440-44fe-8d27-644f765d516f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('fe704737-b872-486b-b882-f687b7c804b4', 'member-40d1cfb6-d281-44b7-bb7e-cbce7e5d267a@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('d4191b8f-ceee-4ec2-842f-094fac24643c', 'member-c6f9d989-9fb9-4e9b-a0bc-11d584fe3fd8@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('2fb554c3-2f68-4923-86f1-5f1c9b9ea612', 'member-a45be41a-64b2-4860-bcd9-df905edad642@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('c2d68407-bd3c-4851-8a8d-3654c58680ad', 'member-e5240131-3fa0-45e3-a48d-69b16250a923@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('e4f229b1-1622-42ab-96a8-dfad177bb40a', 'member-ca137376-2289-47b1-bc07-3d4801330b55@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('b8ee8462-7bb5-44e9-8011-0655b9cc2dd6', 'member-4f376637-88a1-44e2-afd1-4f463cce9fb9@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('7ddc6ad2-14b2-4ddc-9ef1-d54754ba9ea4', 'member-7f657c76-a9c6-4426-bc0a-3748f6d1bb34@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('a6eadb61-b42d-447a-a20a-37a04cfa9523', 'member-d1d8b71a-efe7-435a-91aa-8c5497c1b019@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('51e3b073-2ae4-4c9b-8ab1-03dfa765de32', 'member-8a6f97bc-9335-4c91-9827-68ee915352d5@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('d43cb2cd-1913-4f57-a933-ed2772a6411a', 'member-78d8e234-aa85-4021-8d32-265a87b23426@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('de330d4a-d828-4308-9a9b-867d1bb17c6e', 'member-37eb679e-460a-4c3d-9e19-93c5bab9671b@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('3a6974b8-48a0-423a-a48a-e292111d310d', 'member-01ef5085-efd3-45eb-bfe9-b4e8370453d2@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('a1181dfd-5160-4bd3-a2d2-cfd151753b65', 'driver@example.com', '', 'member', 'en', '2027-03-10 09:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('d5ac45f9-2bc9-458e-b662-0a4db0404fff', 'member-93ccd0b9-7c48-45e0-a10e-b2d719009a24@example.com', '', 'member', 'hu', '2027-03-10 09:01:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('cb814b67-9637-4925-9ba2-8ce699f99119', 'member-8493c6d4-0972-46bf-b2cf-5668cf06bc65@example.com', '', 'moderator', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('2d24eb33-ef3e-46e5-a8bf-c00722e17b8c', 'member-e36c46ae-8778-43c1-9c97-c750724c5af6@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('c88c7810-2fa2-47e0-82a1-54b69928edf0', 'member-38b0d386-8a7c-4f28-882b-60744a7c60fa@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('45ebb2ad-df7f-492f-a0e8-d1494abdb36e', 'member-907852e3-b848-4253-abe4-088a72e773a8@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('b9c538ac-740b-4c1f-8a27-cc591f76fbbb', 'member-db0c01ad-f8b0-4947-9b70-1983212704d1@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('8de0d555-45b2-4933-9bb4-e5c2ae2fdbf7', 'member-f39e84bd-5c65-402c-878a-8d7ae0b94640@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('896ce22d-794e-4e6c-8d75-54745f314d8e', 'member-29955dbd-6fee-4992-bb76-0fed8eb3a32a@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('dbeab8bc-ca2c-47dc-9f65-fa8794bfbb54', 'member-6324b998-b0ac-459c-9b92-c7c863e538af@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('ebef7aa8-263f-44b2-af39-ab2feeeb2e25', 'member-875af043-0ff5-4097-b03c-d5fb9406a04c@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('192968cb-9200-4611-8a71-8e2ba5dee2fe', 'member-6ee26589-c1bd-4a4a-9c05-49c5150b6171@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('5ba6980c-f5cd-46b7-a1d0-7c4b38dd8e3b', 'member-db85d14f-d50b-4bcf-a4f2-4385befa9432@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('fc91aff1-2ac6-40a4-95c1-4aaa667c6da7', 'member-24631678-8489-484d-ac76-64d0e93fdf99@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('1a620709-f9fc-4bd3-8e67-4b53c5fcadb6', 'member-14a9ffec-7ab4-4c75-9a08-62b1efe8ce2e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('b5a553f9-e861-4a33-aca2-f7d1cab004b6', 'member-d730e0dd-bbb4-461a-925b-b771cc44ca5e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('a2b29e43-8c5a-4ddb-ad39-96faa446f12f', 'member-e303170f-89a9-4ec0-ac68-731c6a3f8fb7@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('45b9d743-58fb-414b-8b10-b778c4d5058b', 'member-eddb3bed-65f5-4a61-a224-4f69e3f61b6d@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('3fb2e11a-3a44-4c29-a19b-3a729e1cee1f', 'member-34811cb2-dc16-4a57-b998-f18797b538ab@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('7de8ba49-3321-4605-8384-1fe3f315a20e', 'member-9e8daf28-ffa4-4d44-8c79-524671f2b9ab@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('f56479d4-d6b7-4bb1-bf63-b82ea699a61b', 'member-bf78e0af-8fab-47df-b511-ca7e8a432290@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('8d7ebfda-9bf9-4d62-a0da-21083247dcac', 'member-1520872d-120e-4396-8d02-8713825f7ce1@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('f0f7c69a-18dd-4f29-8333-58ba4d3f5b95', 'member-eac0d646-affb-4695-9443-1a69f5de7510@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('9f63ee0b-3f02-4246-a89b-43e994425419', 'member-d495a1e6-ed9b-439c-aab0-47e3e651b601@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('5fab83b9-606f-43e5-bc6f-c7ad6898dc25', 'member-bbadaf0e-e0d2-4a28-bffe-443751be9510@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('d49f1dfc-6fe4-4215-90a5-0794871e032d', 'member-45a8c27f-adf3-4e1d-bd9b-fc9c7bcbb2fd@example.com', 'Sofőr', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('dfe0a69f-f34e-43f2-84e9-af9108711d53', 'member-94ad2c82-b976-4835-b176-ec9ddc6dd17d@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('e9223a8f-5c48-4895-a3a2-e8296457922d', 'member-5362c765-1172-4be6-abfd-30ee59ea0a1f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('2ce47f17-58fd-4483-9edc-5434e2ce4ae2', 'member-29182dca-5fd9-49b6-b8af-95d1b98be931@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('1613d3d4-d573-4624-9d15-7459fa7210f6', 'member-5a221db6-e140-4776-8709-f8eddcd55b37@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', 'Téves adat');
+INSERT INTO public.users VALUES ('d8d62b90-db39-4a68-a7d6-97f492bb3016', 'member-e746b006-2730-4a76-ace0-6489a1dbbba2@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', '2027-03-10 09:00:00+00', 'Téves adat');
+INSERT INTO public.users VALUES ('0da71c6d-8add-4cbf-8389-ca45aa1fc594', 'member-51459979-dc98-48cf-afb5-a1d9b2a2bdbc@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('ba254020-59a3-4ee4-845b-40f7b0ad633f', 'member-55eff2e6-6e3d-405c-af7a-0408eb3111d2@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('7de0ddb6-d65e-44c3-9010-78d6cb4f89ff', 'member-2620ed68-86ce-417f-b240-6cf0bd4e8615@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('8fe99648-de35-41d3-8b4a-c324e3e2b549', 'member-36c367b9-76f1-475c-994b-570077502847@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('3b2f7d35-99af-4724-a6a8-9bce6ca14aee', 'member-32159c0b-be28-42e4-bd5e-cf5d5b7448d6@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('69e6143e-9c24-4e10-98e4-390c303ba079', 'member-fc90cde8-84c5-46b3-b950-96bee6e45757@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('749f2741-fbe9-4e44-935f-dbddf72e4591', 'member-f1ea3a68-ecde-4559-8011-d38733be9004@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('bfc72761-52fd-4113-a173-6f126c901234', 'member-7e4da83a-a952-45f9-8e70-86fb45f52a3e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('8707cb4f-3623-4505-a65c-ba722936bf70', 'member-2a36d712-db57-4915-908f-05a4f0b3e5ce@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('025c05a2-5321-4e9e-adcb-a934ca3650e5', 'member-825a5a46-08a0-436d-ae5d-3fe2a72717b6@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('2fc78e7a-3c25-49e6-b27d-e181b87f7789', 'member-d8a91e58-710c-4dc4-a3c6-49594e76f7a9@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('37a0613f-25d2-4f71-a178-1864ed2f7601', 'member-69b77442-d3cf-44da-8b92-90feac96a756@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('dbf95465-6213-41fe-86c8-421bd7035436', 'member-d983dc9a-0442-448c-811e-09fe1261c6cd@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('6732faa4-b680-44fd-be0b-63e82108e339', 'member-78f125b8-427c-4282-95c3-c1806682a291@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('d154747a-048f-4fd6-b5e9-07522bd324c6', 'member-f401e9c1-7eb9-4ffd-ac2b-54136369c426@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('342103cc-5610-4518-a1f9-d595da1f447b', 'member-2b6cd2dd-9892-4e1a-ad5c-2c848238bf07@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('8a45ca60-011c-4ff1-8adf-3c8f81b30927', 'member-bd44d617-ebd0-470f-bd0c-43e18f7bb21f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('210b4eab-cf3f-4a1c-9b28-7f30118c7531', 'member-922f49bf-fcdb-4525-939a-37a6bfbb0381@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('78ffaa15-8c2a-4796-af58-42038e276491', 'member-dd12b27b-975f-457c-8f03-6eb044a68a4c@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('ac5cef48-5dc8-4335-a597-f76bc60a00e4', 'member-4036fbd4-c092-4b9f-bbf0-bbab968ad5d6@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('742d367c-c47b-4e5e-95e3-d0d92f753828', 'member-ea853171-f3da-4c2f-a2b4-d8d532c1b90d@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('32750139-9427-45e9-bbcc-cb07477ebc4e', 'member-f11bc0db-cbe9-4ef7-ab30-3e3d6538b4c4@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('6c4b9b37-8745-4f6c-8e8c-e4c794fddff8', 'member-892777cb-8751-44cc-a2cf-c885decf9b11@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('341dc0fe-d160-49d7-8285-be3266f3bfdc', 'member-5201966a-b4d2-4f6e-be52-69d8e81e2012@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('0967cdae-4f77-4e8b-9d2f-7af2026502d4', 'member-81c75384-c3d2-4199-8808-7360a2f598ad@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('345f5818-ad27-40c4-a286-962ba6dd084b', 'member-71f829ad-94cf-4c79-8b6e-6bcffc917534@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('4336481a-82af-4eaa-bdec-3bfce1f46dc0', 'member-299f7ccc-2dfc-4e2b-a8a1-d75fdd49bae9@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('9a5ed5db-9d12-4bc6-9d64-6135c1d0b807', 'member-38e9b8ba-7092-424d-a5b9-ed57e1f6cace@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('a236a9c0-ecdb-4cd8-b10e-179dfabde055', 'member-9780ac82-3cf9-4791-b451-d5cf432d313b@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('fc734393-cc2a-4609-9048-5b73fc698437', 'member-57986429-19dd-4075-a69e-aca219defb41@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('5238222a-2c61-4cf4-9d9d-a546088c0dce', 'member-b7771463-f47b-4320-a6d5-c629259d57e3@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('f3e1a653-8851-4b1a-925a-9f8912ad7434', 'member-9e7a431c-b960-49e9-80fa-5a7024ac886f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('691e7eca-e95f-4f0f-9e8f-d69b827a5022', 'member-a7200b7d-060d-4e97-9d5a-446cdef318d0@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('7bcc6134-0ee8-4522-b256-db7c5ffe9cf2', 'member-26591a7f-9ae2-45c6-812e-40d9afdf818f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('97dc67af-ceba-450f-8991-6d72538efc77', 'member-bf9213a6-b1fc-4e50-845d-6fda30e3fc87@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('1754b9ee-2b09-4d34-a5a8-d5fd095a7560', 'member-276ac9f3-babf-492a-8e91-7173bdf44b16@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('2472e05f-53cb-4865-8312-7f1a5dbc25a4', 'member-a4f1070b-8fa8-42e2-9cfc-4b234e8019f0@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('85935625-fa7c-45ef-9338-1bd1951c21ad', 'member-fdb70768-6b42-4b93-bc85-a136cc8a85be@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('e73be907-9abc-4847-baa6-facf1c92938b', 'member-5908eab8-e925-47e7-9616-35bc488b2467@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('a9ce64d5-a7bb-4325-8e15-616355092839', 'member-6f0c63a0-39ba-435a-89af-037703da64d7@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('97c78221-7ab1-44af-ac1a-c7f2050813b3', 'member-5390f349-4488-4626-863e-45471af26e8f@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('91f4c347-186c-4f1e-b917-100c74a2552e', 'member-880860b5-924f-457e-b16a-0a07c550f0fe@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('c4e735d5-c7b9-4088-a4f8-dedf9ba1dbe3', 'member-76ec49e7-9592-41f9-944b-9928222fbffa@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('76540e5a-0c52-4407-9af1-0803b2e04208', 'member-74414840-68f0-43fd-b7e7-762228d1d2d8@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('f50cf6fd-880f-4cb7-a854-a652ebfc1276', 'member-2113c652-ef6e-4bea-b2c7-be9d5cdda19e@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('baa03b39-f9f3-4ea7-be2b-7cbef81b0558', 'member-5554c816-9735-4e4a-929e-5162cf19eb28@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('042597b9-9f64-411c-8ef3-2cd1689d347d', 'member-ffb812c4-fd17-4327-8f38-25234fe4eeb6@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('f56657e5-8cbe-43f1-953d-1f85f995d3bb', 'member-d54a970e-c295-46e5-86bc-8e7a08969df3@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('067540ed-e26c-4dd3-95ef-6292143a1d55', 'member-fda7cd93-b79e-417e-b318-ffb8f4a869c5@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('4b58fd87-50c9-4189-b1d9-2caffb86b652', 'member-3abf9340-ecc3-49bd-bf81-3ae4a56655b7@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('4443d49a-5ad5-4cbb-90ed-74e6a100f23a', 'member-835aaabd-c034-4cb1-8a5d-e2cb2a25b213@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('cc721bcc-1fbf-4676-b3f8-8949d91ca9b3', 'member-71f7efb0-a082-4072-88d6-93562cd7da02@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('8c85219a-d9e8-4a4e-ac35-d10822056e7c', 'member-93300e03-efe2-4c63-911d-0f3530d2fb81@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('7becc91f-9bf7-4e2e-b1f5-208e81e936fa', 'member-53d79c7e-80ad-4b36-9136-204c9e79e36c@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('73e7904f-92b2-49c1-abeb-8f1fd5910db0', 'member-bd713baf-4aa3-4df6-8eaf-050c32d1f527@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('fe2d2ae8-6d3f-4cba-b75d-6d0129891a43', 'member-2af64016-1fc6-4027-bd37-630a49f5cbd8@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('10eb8c79-3386-408c-9c10-44edb60e800d', 'member-d7d8eb97-cb76-4b07-97e5-2b871d66c645@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('63b3a8d4-d44e-4c56-80da-ee14be3abdeb', 'member-810954d2-5ed9-4897-833d-d5847dc9943a@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('9ec3ac37-1d60-4489-a111-0bb364f076fa', 'member-713ad559-fb8f-4240-a586-63564aed3d37@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('8a6c03ce-51d1-47b9-a883-a0c6ca859ddb', 'member-de65b4a5-b616-4c2d-8097-a28ec0f96e83@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('de65b62d-bdf7-4b1a-831e-de2954fe5c30', 'member-a3e42c0c-2fb2-4b6c-ac62-beae8ced86bd@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('38644e57-346a-48f5-b1e4-761e1e49b0f3', 'member-c6f2f432-be7a-4c57-8882-d39da4609911@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('2b7c5a74-10a1-469a-8f24-444a698c5390', 'member-29f44fa9-b659-4725-ae98-3f197798b2b8@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('1fb101bd-ab85-4d83-ac78-d12022ba69f8', 'member-db33ed36-7cbf-4ea4-9b15-d121f9c5c030@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('a4748c70-d29b-4851-b016-92caf8ae5090', 'member-88cf4eff-54ce-450c-9575-594916cdcc96@example.com', '', 'business', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('3caee2dd-2c65-40d2-a967-1e013ee48e0f', 'member-c1f55c4b-1c92-4a10-bfdc-a8b5bd3941df@example.com', '', 'member', 'hu', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('7ed777e2-acda-49f0-9973-73a330716d96', 'driver@example.com', '', 'member', 'en', '2027-03-10 09:00:00+00', NULL, NULL);
+INSERT INTO public.users VALUES ('089a99df-2404-4d77-9c2a-4049617081ba', 'member-47699e4c-191a-48d9-9e9c-983748e06457@example.com', '', 'member', 'hu', '2027-03-10 09:01:00+00', NULL, NULL);
 
 
-INSERT INTO public.vehicles VALUES ('6cc4d5bc-ef88-4e52-abd8-eb79071c06a8', '15915b90-4727-427a-9b8d-6e58a4edcbd1', 'ABC123', '');
-INSERT INTO public.vehicles VALUES ('d9751f5e-37a7-4acb-b02d-861a36d239ed', 'ea456e2f-bbb9-496f-bdea-230248ba9cc0', 'ABC123', '');
-INSERT INTO public.vehicles VALUES ('a1181dfd-5160-4bd3-a2d2-cfd151753b65', '7c4e4c46-0f2a-40f2-9017-8450e8310d26', 'ABC123', '');
+INSERT INTO public.vehicles VALUES ('f3e1a653-8851-4b1a-925a-9f8912ad7434', '6ede0e16-a132-4862-860b-98fd7f64d2e3', 'ABC123', '');
+INSERT INTO public.vehicles VALUES ('691e7eca-e95f-4f0f-9e8f-d69b827a5022', '3591ac64-60dc-4aae-943e-2494d6d29c31', 'ABC123', '');
+INSERT INTO public.vehicles VALUES ('7ed777e2-acda-49f0-9973-73a330716d96', 'ae92e2a2-5951-4b39-8d96-0efd595daed8', 'ABC123', '');
 
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 1, true);
 
 
-SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
+SELECT pg_catalog.setval('public.audit_entries_id_seq', 35, true);
 
 
-SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 23, true);
-
-
-SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 23, true);
-
-
-SELECT pg_catalog.setval('public.audit_entries_id_seq', 34, true);
-
-
-SELECT pg_catalog.setval('public.submissions_sequence_seq', 17, true);
+SELECT pg_catalog.setval('public.submissions_sequence_seq', 19, true);
 
 
 ALTER TABLE ONLY drizzle.__drizzle_migrations
     ADD CONSTRAINT __drizzle_migrations_pkey PRIMARY KEY (id);
-
-
-ALTER TABLE ONLY graphile_worker._private_job_queues
-    ADD CONSTRAINT job_queues_pkey1 PRIMARY KEY (id);
-
-
-ALTER TABLE ONLY graphile_worker._private_job_queues
-    ADD CONSTRAINT job_queues_queue_name_key UNIQUE (queue_name);
-
-
-ALTER TABLE ONLY graphile_worker._private_jobs
-    ADD CONSTRAINT jobs_key_key1 UNIQUE (key);
-
-
-ALTER TABLE ONLY graphile_worker._private_jobs
-    ADD CONSTRAINT jobs_pkey1 PRIMARY KEY (id);
-
-
-ALTER TABLE ONLY graphile_worker._private_known_crontabs
-    ADD CONSTRAINT known_crontabs_pkey PRIMARY KEY (identifier);
-
-
-ALTER TABLE ONLY graphile_worker.migrations
-    ADD CONSTRAINT migrations_pkey PRIMARY KEY (id);
-
-
-ALTER TABLE ONLY graphile_worker._private_tasks
-    ADD CONSTRAINT tasks_identifier_key UNIQUE (identifier);
-
-
-ALTER TABLE ONLY graphile_worker._private_tasks
-    ADD CONSTRAINT tasks_pkey PRIMARY KEY (id);
 
 
 ALTER TABLE ONLY public.audit_entries
@@ -1925,12 +1450,6 @@ ALTER TABLE ONLY public.users
 
 ALTER TABLE ONLY public.vehicles
     ADD CONSTRAINT vehicles_user_id_id_pk PRIMARY KEY (user_id, id);
-
-
-CREATE INDEX jobs_main_index ON graphile_worker._private_jobs USING btree (priority, run_at) INCLUDE (id, task_id, job_queue_id) WHERE (is_available = true);
-
-
-CREATE INDEX jobs_no_queue_index ON graphile_worker._private_jobs USING btree (priority, run_at) INCLUDE (id, task_id) WHERE ((is_available = true) AND (job_queue_id IS NULL));
 
 
 CREATE INDEX audit_entries_actor_id_index ON public.audit_entries USING btree (actor_id);
@@ -2150,12 +1669,4 @@ ALTER TABLE ONLY public.submissions
 ALTER TABLE ONLY public.vehicles
     ADD CONSTRAINT vehicles_user_id_users_id_fk FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
 
-
-ALTER TABLE graphile_worker._private_job_queues ENABLE ROW LEVEL SECURITY;
-
-ALTER TABLE graphile_worker._private_jobs ENABLE ROW LEVEL SECURITY;
-
-ALTER TABLE graphile_worker._private_known_crontabs ENABLE ROW LEVEL SECURITY;
-
-ALTER TABLE graphile_worker._private_tasks ENABLE ROW LEVEL SECURITY;
 
