@@ -13,6 +13,7 @@ export const PUBLIC_FEEDS = {
   roadEvents: {
     route: roadEventRoutes.listChanges,
     table: defineJsonFeedTable<RoadEvent>('road_events'),
+    tracksSyncTime: true,
   },
   parkingZones: {
     route: parkingRoutes.listZoneChanges,

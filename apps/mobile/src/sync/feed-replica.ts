@@ -30,9 +30,16 @@ export interface FeedReplicaContext {
   platform: Pick<PlatformServices, 'clock' | 'reportError'>;
 }
 
+interface FeedDefinition<TRecord extends { id: string }, TTable = FeedTable<TRecord>> {
+  route: PublicFeedRoute<TRecord>;
+  table: TTable;
+  /** Advances `syncedAtMs` even without a change. That costs a commit, for which reads wait. */
+  tracksSyncTime?: boolean;
+}
+
 function createSynchronizer<TRecord extends { id: string }>(
   { api, platform: { clock } }: FeedReplicaContext,
-  route: PublicFeedRoute<TRecord>,
+  { route, tracksSyncTime = false }: FeedDefinition<TRecord>,
   getState: () => FeedState,
   applyChanges: (changes: FeedChanges<TRecord>, nextState: FeedState) => Promise<void>,
 ): () => Promise<void> {
@@ -42,10 +49,11 @@ function createSynchronizer<TRecord extends { id: string }>(
   async function fetchAndApplyChanges(): Promise<void> {
     const baseState = getState();
     const changes = await fetchFeedChanges(baseState, (query) => api.request(route, { query }));
+    const { epoch, revision } = changes;
+    if (!tracksSyncTime && epoch === baseState.epoch && revision === baseState.revision) return;
     await enqueueTask(async () => {
       // A later request has superseded this one.
       if (getState() !== baseState) return;
-      const { epoch, revision } = changes;
       await applyChanges(changes, { epoch, revision, syncedAtMs: clock.getTimeMs() });
     });
   }
@@ -65,11 +73,12 @@ function createSynchronizer<TRecord extends { id: string }>(
 /** Opens a feed that is read with SQL. Its `store` changes after each committed synchronization. */
 export async function openFeedReplica<TRecord extends { id: string }>(
   context: FeedReplicaContext,
-  { route, table }: { route: PublicFeedRoute<TRecord>; table: FeedTable<TRecord> },
+  feed: FeedDefinition<TRecord>,
 ): Promise<FeedReplica> {
+  const { table } = feed;
   const initialState = await readFeedState(context.database, table.name);
   const store = createStore(() => initialState);
-  const synchronize = createSynchronizer(context, route, store.getState, async (changes, state) => {
+  const synchronize = createSynchronizer(context, feed, store.getState, async (changes, state) => {
     await context.database.runTransaction((transaction) =>
       applyFeedChanges(transaction, table, changes, state.syncedAtMs),
     );
@@ -81,9 +90,10 @@ export async function openFeedReplica<TRecord extends { id: string }>(
 /** Opens a feed whose records are in its `store`. `records` keeps its identity until one changes. */
 export async function openInMemoryFeedReplica<TRecord extends { id: string }>(
   context: FeedReplicaContext,
-  { route, table }: { route: PublicFeedRoute<TRecord>; table: JsonFeedTable<TRecord> },
+  feed: FeedDefinition<TRecord, JsonFeedTable<TRecord>>,
 ): Promise<InMemoryFeedReplica<TRecord>> {
   const { database, platform } = context;
+  const { table } = feed;
   const feedState = await readFeedState(database, table.name);
   const records: readonly TRecord[] = await table.readRecords(database);
   const store = createStore(() => ({ ...feedState, records }));
@@ -91,7 +101,7 @@ export async function openInMemoryFeedReplica<TRecord extends { id: string }>(
   // A full disk must not stop alerts. After a failed write only memory advances; the table keeps
   // its older, consistent cursor and is updated from there after the next launch.
   let isTableCurrent = true;
-  const synchronize = createSynchronizer(context, route, store.getState, async (changes, state) => {
+  const synchronize = createSynchronizer(context, feed, store.getState, async (changes, state) => {
     store.setState({ ...state, records: mergeFeedChanges(store.getState().records, changes) });
     if (!isTableCurrent) return;
     try {
