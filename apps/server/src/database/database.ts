@@ -23,6 +23,8 @@ export function openDatabase(
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // PostgreSQL overestimates spatial and paged queries, and would compile them for 150 ms or more.
+    options: '-c jit=off',
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // An `error` event without a listener would end the process. The pool's covers idle clients only.

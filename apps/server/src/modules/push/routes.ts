@@ -1,7 +1,9 @@
 import { notificationRoutes } from '@guide/core/notifications';
 import { and, eq, or, sql } from 'drizzle-orm';
-import type { Router } from '../../http';
+import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
+import { lockUser } from '../accounts';
+import { sessions } from '../accounts/tables';
 import { changePreference, getPreferences } from './preferences';
 import { devices } from './tables';
 
@@ -24,6 +26,14 @@ export function registerPushRoutes(router: Router, { database }: ServerContext):
     notificationRoutes.registerDevice,
     ({ params: { id }, body: { pushToken }, caller: { id: userId, sessionId } }) =>
       database.transaction(async (transaction) => {
+        await lockUser(transaction, userId);
+        const [session] = await transaction
+          .select()
+          .from(sessions)
+          .where(eq(sessions.id, sessionId))
+          .for('key share');
+        if (!session) throw new ProblemError(401, 'unauthorized', 'The session has ended');
+
         // A reinstall keeps the token, a token rotation the id, and an account switch both.
         const sharesIdentifier = or(
           eq(devices.id, id),
