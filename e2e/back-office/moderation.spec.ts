@@ -198,7 +198,7 @@ test('a moderator removes a report, suspends its author and sends a card', async
   expect(upserts).toMatchObject([{ content: { name: 'Teszt Klub', barcodeValue: '00420042' } }]);
 });
 
-test('a member cannot enter', async ({ openWebsite, server }) => {
+test('a member is denied access to the back office', async ({ openWebsite, server }) => {
   const page = await openWebsite('/back-office');
   await signInOnWebsite(page, server, 'member@example.com');
   await expect(page.getByText('The back office is for moderators.')).toBeVisible();

@@ -8,7 +8,7 @@ import { createLogger } from '../src/logger';
 import { applyMutation, listMutations, type Mutation } from './boundary-values';
 import { loadSampleDataset } from './load-sample-dataset';
 import { listSampleRequests } from './sample-requests';
-import type { SampleInput } from './sample-requests/request-sample';
+import type { SampleInput } from './sample-requests/sample-definition';
 import { startTestServer } from './test-server';
 
 /** The samples' e-mail and postal addresses, access and push tokens, plate and card number. */

@@ -167,14 +167,10 @@ test(
 );
 
 describe('an instance recovers from an outage of', () => {
-  async function startInstance({
-    environment,
-    gateways,
-  }: NonNullable<Parameters<typeof startTestServer>[0]>) {
+  async function startInstance(environment: Record<string, string>) {
     const instance = await startTestServer({
       databaseUrl: server.databaseUrl,
       environment: { LOG_LEVEL: 'silent', ...environment },
-      gateways,
     });
     onTestFinished(() => instance.close());
     return instance;
@@ -182,7 +178,7 @@ describe('an instance recovers from an outage of', () => {
 
   test('the database, and serves road events meanwhile', async () => {
     const proxy = await startDatabaseProxy();
-    const instance = await startInstance({ environment: { DATABASE_URL: proxy.url } });
+    const instance = await startInstance({ DATABASE_URL: proxy.url });
     const checkHealth = () => getProblemCode(instance.api.request(systemRoutes.getHealth, {}));
     const expectedEvents = await listPublicRecords(instance, roadEventRoutes.listChanges);
 
@@ -199,7 +195,7 @@ describe('an instance recovers from an outage of', () => {
     const proxy = await startTcpProxy({ host: smtpUrl.hostname, port: Number(smtpUrl.port) });
     onTestFinished(() => proxy.stop());
     smtpUrl.port = String(proxy.port);
-    const { api } = await startInstance({ environment: { SMTP_URL: smtpUrl.href } });
+    const { api } = await startInstance({ SMTP_URL: smtpUrl.href });
     const email = 'outage@example.com';
     const requestCode = () =>
       getProblemCode(api.request(authRoutes.createCode, { body: { email } }));

@@ -6,11 +6,12 @@ import { afterAll, describe, expect, it, vi } from 'vitest';
 import type { Transaction } from '../src/database';
 import { lockFeed } from '../src/feeds';
 import { feedHeads } from '../src/feeds/tables';
+import { sessions } from '../src/modules/accounts/tables';
 import { cardRequests } from '../src/modules/club/tables';
 import { placeFeed } from '../src/modules/places';
 import { queuedPushes } from '../src/modules/push/tables';
 import { roadEventFeed } from '../src/modules/road-events';
-import { publishListing, requestCard } from './business-fixtures';
+import { publishListing, registerDevice, requestCard } from './business-fixtures';
 import { getProblemCode } from './get-problem-code';
 import { createCardVersion } from './sample-requests/card-samples';
 import { startTestServer, type TestMember } from './test-server';
@@ -120,4 +121,14 @@ describe('an account deletion does not deadlock with', () => {
 
     expect(problemCodes).toEqual([null, null]);
   });
+});
+
+it('refuses a device registration whose session ends during the request', async () => {
+  const member = await server.createMember();
+  const problemCodes = await sendBlockedRequests(
+    (transaction) => transaction.delete(sessions).where(eq(sessions.userId, member.user.id)),
+    [() => registerDevice(member)],
+  );
+  // The client answers a 401 with a refresh, which fails too.
+  expect(problemCodes).toEqual(['invalid-refresh-token']);
 });

@@ -21,7 +21,7 @@ const GRID_SIZE = 15;
 export function createRoadEventClient(server: TestServer<Clock>) {
   let positionCount = 0;
 
-  /** Returns the next position of a grid, too far from the others for a duplicate. */
+  /** Cycles through a grid whose positions are too far apart to be duplicates. */
   function createPosition(): Coordinates {
     const [rowIndex, columnIndex] = [
       Math.floor(positionCount / GRID_SIZE) % GRID_SIZE,

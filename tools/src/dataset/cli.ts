@@ -1,3 +1,4 @@
+import { getErrorMessage } from '@guide/core/text';
 import { Command } from 'commander';
 import { buildDataset } from './build-dataset';
 
@@ -14,5 +15,5 @@ try {
     `Wrote ${options.outputDirectory}: ${counts.roads} roads, ${counts.places} places, ${counts.speedCameras} speed cameras, ${counts.settlements} settlements.`,
   );
 } catch (error) {
-  program.error((error as Error).message);
+  program.error(getErrorMessage(error));
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { getErrorMessage } from '@guide/core/text';
 import { Command, Option } from 'commander';
 import { readEventsFile, readStreetNetwork, readTraceEvents, readTraceFile } from './replay-files';
 import { replayTrace } from './replay-trace';
@@ -35,6 +36,6 @@ try {
   }
 } catch (error) {
   // Exiting here would cut off the records that a pipe has not accepted yet.
-  console.error((error as Error).message);
+  console.error(getErrorMessage(error));
   process.exitCode = 1;
 }

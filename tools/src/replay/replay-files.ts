@@ -4,6 +4,7 @@ import path from 'node:path';
 import { DATASET_FILE_NAMES, parseJsonFile, sourceSpeedCameraSchema } from '@guide/core/dataset';
 import type { LocationFix } from '@guide/core/geo';
 import { roadEventSchema, type RoadEvent } from '@guide/core/road-events';
+import { getErrorMessage } from '@guide/core/text';
 import { createBufferSource, openStreetNetwork, type StreetNetwork } from '@guide/streets';
 import { parseGpx } from '@guide/streets/gpx';
 import { z } from 'zod';
@@ -87,6 +88,6 @@ async function parseFile<Content>(
   try {
     return parseBytes(await readFile(filePath));
   } catch (cause) {
-    throw new Error(`${filePath}: ${(cause as Error).message}`, { cause });
+    throw new Error(`${filePath}: ${getErrorMessage(cause)}`, { cause });
   }
 }

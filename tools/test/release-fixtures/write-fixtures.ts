@@ -60,7 +60,7 @@ async function startPhone({ url, clock, inbox }: TestServer, directory: string) 
   return { runtime, network, documents: services.documents };
 }
 
-/** Edits a card offline, and overrules that edit with a later one from another device. */
+/** Edits a card offline, and overwrites that edit with a later one from another device. */
 async function createCardConflict(server: TestServer, phone: Phone, id: string): Promise<void> {
   const { wallet } = phone.runtime;
   const content = (await wallet.loadAllCards()).find((card) => card.id === id) ?? null;

@@ -93,10 +93,10 @@ export function MapLibreOverlays({
     <>
       {clusters?.map((cluster) => {
         const { id, kind, count, label } = cluster;
-        const { offset, zIndex } = getCountBadgeLayout(cluster);
+        const { offsetDp, zIndex } = getCountBadgeLayout(cluster);
         const badgeLayout = {
           width: getCountBadgeWidth(count),
-          translate: `${offset}px ${-offset}px`,
+          translate: `${offsetDp}px ${-offsetDp}px`,
         };
         return (
           <MarkerPortal key={id} map={map} position={cluster} zIndex={zIndex}>

@@ -23,7 +23,7 @@ async function readUserData({ wallet, parking }: AppRuntime) {
 }
 
 /** Returns a guest's phone, whose card and running parking session exist nowhere else. */
-async function createUsedDevice() {
+async function createDeviceWithUserData() {
   const device = createTestDevice({ bundle: INSTALLED_BUNDLE });
   device.sms.store.setState({ mode: 'unattended' });
   const runtime = await device.launchApp();
@@ -36,7 +36,7 @@ async function createUsedDevice() {
 }
 
 test('an app update replaces the dataset and keeps the user’s data', async () => {
-  const { device, userData } = await createUsedDevice();
+  const { device, userData } = await createDeviceWithUserData();
 
   const runtime = await device.launchApp(UPDATED_BUNDLE);
 
@@ -45,7 +45,7 @@ test('an app update replaces the dataset and keeps the user’s data', async () 
 });
 
 test('an app update on a full disk starts with the previous dataset, and replaces it later', async () => {
-  const { device, userData } = await createUsedDevice();
+  const { device, userData } = await createDeviceWithUserData();
   const reportError = vi.fn();
   const platform = {
     ...device,
@@ -69,7 +69,7 @@ test('an app update on a full disk starts with the previous dataset, and replace
 });
 
 test('the app starts on a disk that refuses every write, and a failed write changes nothing', async () => {
-  const { device, userData } = await createUsedDevice();
+  const { device, userData } = await createDeviceWithUserData();
   const { openConnection } = device.databases;
   device.databases.openConnection = async (databaseName) => ({
     ...(await openConnection(databaseName)),
@@ -85,7 +85,7 @@ test('the app starts on a disk that refuses every write, and a failed write chan
 });
 
 test('a write that fills the disk halfway is rolled back', async () => {
-  const { device, userData } = await createUsedDevice();
+  const { device, userData } = await createDeviceWithUserData();
   const { wallet, userDatabase } = device.runtime;
   // SQLite raises the limit to the current size of the file.
   await userDatabase.executeScript('PRAGMA max_page_count = 1');
@@ -103,7 +103,7 @@ test.each([
   ['truncated', (filePath: string) => truncate(filePath, 10_000)],
   ['empty', (filePath: string) => truncate(filePath)],
 ])('a public database that is %s is replaced', async (_, damageFile) => {
-  const { device, userData, getPath } = await createUsedDevice();
+  const { device, userData, getPath } = await createDeviceWithUserData();
   await device.killApp();
   await damageFile(getPath('public.db'));
 
@@ -114,7 +114,7 @@ test.each([
 });
 
 test('damage that only a later query finds is repaired by the next launch', async () => {
-  const { device, userData, getPath } = await createUsedDevice();
+  const { device, userData, getPath } = await createDeviceWithUserData();
   const selectPlaces = ({ publicData }: AppRuntime) =>
     publicData.database.selectRows('SELECT * FROM places');
   const [table] = await device.runtime.publicData.database.selectRows<{ offset: number }>(
@@ -136,7 +136,7 @@ test('damage that only a later query finds is repaired by the next launch', asyn
 test.each(['{"clientState":', '{"clientState":{"queries":7}}'])(
   'the damaged query cache %s is reported once and dropped',
   async (json) => {
-    const { device, userData } = await createUsedDevice();
+    const { device, userData } = await createDeviceWithUserData();
     // The cache library logs the error too.
     for (const level of ['error', 'warn'] as const) vi.spyOn(console, level).mockReturnValueOnce();
     await writeValue(device.runtime.publicData.database, 'query-cache', json);
@@ -150,7 +150,7 @@ test.each(['{"clientState":', '{"clientState":{"queries":7}}'])(
 );
 
 test('a damaged settings document is backed up and replaced by the defaults', async () => {
-  const { device, userData } = await createUsedDevice();
+  const { device, userData } = await createDeviceWithUserData();
   await writeValue(device.runtime.userDatabase, 'settings', '{"language":7}');
 
   const runtime = await device.launchApp();
@@ -160,7 +160,7 @@ test('a damaged settings document is backed up and replaced by the defaults', as
 });
 
 test('a damaged parking session is reported, and hides neither the cards nor another session', async () => {
-  const { device, userData } = await createUsedDevice();
+  const { device, userData } = await createDeviceWithUserData();
   await device.runtime.userDatabase.runStatement(
     "INSERT INTO parking_sessions (id, is_unresolved, session) VALUES ('damaged', 1, '{')",
   );
@@ -178,7 +178,7 @@ test.each([
 ])(
   'a failed migration of %s, from version offset %i, leaves the user database unchanged',
   async (schemaName, versionOffset, expectedMessage) => {
-    const { device, userData, getPath } = await createUsedDevice();
+    const { device, userData, getPath } = await createDeviceWithUserData();
     async function shiftVersion(offset: number): Promise<void> {
       await device.killApp();
       const connection = await device.databases.openConnection('user.db');

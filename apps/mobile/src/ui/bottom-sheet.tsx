@@ -9,7 +9,7 @@ import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
-import { useDiscardQuestion } from './use-discard-guard';
+import { useDiscardConfirmOptions } from './use-discard-guard';
 
 interface BottomSheetProps {
   isOpen: boolean;
@@ -33,7 +33,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const discardQuestion = useDiscardQuestion();
+  const discardConfirmOptions = useDiscardConfirmOptions();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (!isOpen) return null;
 
@@ -72,7 +72,9 @@ export function BottomSheet({
           ) : null}
         </View>
       </ConfirmDialogProvider>
-      {isConfirmingDiscard && <ConfirmDialog {...discardQuestion} onResult={handleDiscardResult} />}
+      {isConfirmingDiscard && (
+        <ConfirmDialog {...discardConfirmOptions} onResult={handleDiscardResult} />
+      )}
     </Overlay>
   );
 }

@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, type ConfirmOptions } from './confirm-dialog';
 
-export function useDiscardQuestion(): ConfirmOptions {
+export function useDiscardConfirmOptions(): ConfirmOptions {
   const { t } = useTranslation();
   return {
     title: t('discard.title'),
@@ -22,7 +22,7 @@ export function useDiscardQuestion(): ConfirmOptions {
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
-  const discardQuestion = useDiscardQuestion();
+  const discardConfirmOptions = useDiscardConfirmOptions();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
@@ -30,7 +30,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       navigation.dispatch(action);
       return;
     }
-    void requestConfirmation(discardQuestion).then((isConfirmed) => {
+    void requestConfirmation(discardConfirmOptions).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(action);
     });
   });

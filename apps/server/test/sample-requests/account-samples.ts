@@ -6,7 +6,7 @@ import {
   memberRoutes,
 } from '@guide/core/accounts';
 import { notificationRoutes } from '@guide/core/notifications';
-import { defineSample, REASON, type SampleContext } from './request-sample';
+import { defineSample, REASON, type SampleContext } from './sample-definition';
 
 async function createCredentialsInput({ server, member }: SampleContext) {
   const { email } = member.user;

@@ -19,7 +19,7 @@ import {
   submitContent,
   uploadPhoto,
 } from '../business-fixtures';
-import { defineSample, REASON, type SampleContext } from './request-sample';
+import { defineSample, REASON, type SampleContext } from './sample-definition';
 
 export async function createImageBody() {
   return { imageBase64: (await createImage().jpeg().toBuffer()).toString('base64') };

@@ -3,7 +3,7 @@ import { cardRoutes, type CardVersion } from '@guide/core/cards';
 import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/club';
 import { formatTimestamp } from '@guide/core/time';
 import { createImageBody } from './business-samples';
-import { defineSample, type SampleContext } from './request-sample';
+import { defineSample, type SampleContext } from './sample-definition';
 
 const REQUEST_CONTENT = { name: 'Minta Név', postalAddress: '1051 Budapest, Minta utca 1.' };
 

@@ -7,7 +7,7 @@ import { BUSINESS_SAMPLES } from './business-samples';
 import { CARD_SAMPLES } from './card-samples';
 import { DATASET_SAMPLES } from './dataset-samples';
 import { PARKING_SAMPLES } from './parking-samples';
-import type { RequestSample, SampleInput } from './request-sample';
+import type { SampleDefinition, SampleInput } from './sample-definition';
 import { ROAD_EVENT_SAMPLES } from './road-event-samples';
 
 const SAMPLES = [
@@ -29,7 +29,7 @@ export interface SampleRequest {
 }
 
 /** A route without a listed sample is a feed, or requires no input. */
-function getSamples(route: RouteDefinition): RequestSample[] {
+function getSamples(route: RouteDefinition): SampleDefinition[] {
   const samples = SAMPLES.filter((sample) => sample.route === route);
   const query: SampleInput['query'] = route.path.endsWith('/changes') ? { sinceRevision: 0 } : {};
   return samples.length > 0 ? samples : [{ route, createInput: () => ({ query }) }];

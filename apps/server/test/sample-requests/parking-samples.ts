@@ -3,7 +3,7 @@ import type { RouteInput } from '@guide/core/api';
 import { parkingModerationRoutes, parkingRoutes, vehicleRoutes } from '@guide/core/parking';
 import { HOUR_MS } from '@guide/core/time';
 import { createActiveParkingRecord } from '../parking-record';
-import { defineSample } from './request-sample';
+import { defineSample } from './sample-definition';
 
 const SWAPPED_DAY_INPUT = { params: { id: '2027-12-11' }, body: { isWorkingDay: true } };
 

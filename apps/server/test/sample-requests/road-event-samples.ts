@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { roadEventModerationRoutes, roadEventRoutes } from '@guide/core/road-events';
 import { HOUR_MS } from '@guide/core/time';
-import { defineSample, REASON, type SampleContext } from './request-sample';
+import { defineSample, REASON, type SampleContext } from './sample-definition';
 
 async function createEventInput({ roadEvents }: SampleContext) {
   return { params: { id: (await roadEvents.sendReport()).id } };

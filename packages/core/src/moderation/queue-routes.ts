@@ -15,7 +15,7 @@ const queueItemSchema = submissionSchema.extend({
   /** The current state of the place or road event that the item refers to. */
   place: placeSchema.extend({ isLive: z.boolean() }).optional(),
   roadEvent: moderatedRoadEventSchema.omit({ reporter: true }).optional(),
-  /** Changes with everything that the decision rests on. */
+  /** Changes whenever an input of the decision changes. */
   version: z.string(),
 });
 export type QueueItem = z.infer<typeof queueItemSchema>;

@@ -46,7 +46,7 @@ export function selectZoneFix(
   return previous && isJitter(previous, latest) ? previous : latest;
 }
 
-/** Returns whether `entry` can still be about the spot where the user is now. */
+/** Returns whether `entry` is within its age limit and its distance limit. */
 export function isManualEntryCurrent(
   entry: ManualZoneEntry,
   position: Coordinates | null,

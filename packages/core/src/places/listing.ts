@@ -44,6 +44,14 @@ export function isAdvertisingAllowed(category: PlaceCategory): boolean {
   return category !== 'tobacco';
 }
 
+/** The offer fields of a listing whose category fails `isAdvertisingAllowed`. */
+export const NO_ADVERTISING = {
+  photos: [],
+  discountText: '',
+  discountPercent: undefined,
+  acceptedCardProgramIds: [],
+} satisfies Partial<Listing>;
+
 function checkAdvertising(listing: Listing, context: z.RefinementCtx): void {
   if (isAdvertisingAllowed(listing.category)) return;
   const isSetByField = {

@@ -3,7 +3,7 @@ import type { RoadGraph } from '../network/road-graph';
 
 /** An event at a junction has anchors on consecutive edges, which the car passes as one. */
 const SAME_PASS_METERS = 30;
-/** Ends the search in an underground loop. An earlier alert would be forgotten anyway. */
+/** The maximum search distance, which also terminates the search on a cycle of tunnel edges. */
 const MAX_TUNNEL_METERS = 3000;
 
 /** By edge key, the distance from the car to the start of each edge ahead. Negative for its own. */

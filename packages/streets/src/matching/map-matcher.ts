@@ -19,7 +19,7 @@ const RADIUS_SIGMAS = 4;
 const MAX_HEADING_ERROR_DEGREES = 60;
 /** A match outlasts fixes that contradict it for this long, which bridges a multipath burst. */
 const MISMATCH_GRACE_MS = 4000;
-/** With sparse fixes the grace period holds none, and one fix across a corner proves nothing. */
+/** Consecutive mismatches that drop a match. Fixes can be over `MISMATCH_GRACE_MS` apart. */
 const MIN_MISMATCH_COUNT = 2;
 /** A less likely hypothesis is never reported as the match. */
 const MIN_SELECTED_PROBABILITY = 0.003;
@@ -115,9 +115,11 @@ function findBestSupported(graph: RoadGraph, hypotheses: Hypothesis[]): Hypothes
     const { exits } = graph.getJunction(candidate.edge);
     let support = 0;
     for (const { edge, weight } of hypotheses) {
-      const isSuccessor = exits.some((exit) => exit.edge.key === edge.key);
-      if (edge.key === candidate.edge.key) support += weight;
-      else if (isSuccessor) support += SUCCESSOR_SUPPORT * weight;
+      if (edge.key === candidate.edge.key) {
+        support += weight;
+      } else if (exits.some((exit) => exit.edge.key === edge.key)) {
+        support += SUCCESSOR_SUPPORT * weight;
+      }
     }
     if (support > bestSupport) {
       best = candidate;

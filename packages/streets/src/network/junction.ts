@@ -71,10 +71,12 @@ function findContinuation(entry: Edge, turns: Turn[]): Edge | undefined {
   }
   const [best, secondBest] = turns
     .flatMap(({ edge, turnDegrees }) => {
-      const keepsRoad = isSameRoad(entry, edge);
-      const maxTurnDegrees = keepsRoad ? MAX_SAME_ROAD_TURN_DEGREES : MAX_CONTINUATION_TURN_DEGREES;
+      const isOnSameRoad = isSameRoad(entry, edge);
+      const maxTurnDegrees = isOnSameRoad
+        ? MAX_SAME_ROAD_TURN_DEGREES
+        : MAX_CONTINUATION_TURN_DEGREES;
       if (turnDegrees > maxTurnDegrees) return [];
-      const bonusDegrees = keepsRoad ? SAME_ROAD_BONUS_DEGREES : 0;
+      const bonusDegrees = isOnSameRoad ? SAME_ROAD_BONUS_DEGREES : 0;
       const rankStepCount = Math.max(0, getRank(edge) - getRank(entry));
       return {
         edge,

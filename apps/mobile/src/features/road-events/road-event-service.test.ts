@@ -87,7 +87,7 @@ test('a duplicate confirms the known event and adds no pin', async () => {
   expect(findEvents(device, event)).toMatchObject([{ confirmations: 1 }]);
 });
 
-test('a pending pin gives way to the event that the server merges it into', async () => {
+test('a pending pin is replaced by the event that the server merges it into', async () => {
   const device = await createMemberDevice();
   const { roadEvents, sync } = device.runtime;
   device.network.setMode('offline');

@@ -20,7 +20,7 @@ export interface SubmissionChange {
   supersededIds: readonly string[];
 }
 
-/** An approval that precedes the replacement or the withdrawal stands. */
+/** Returns false for a published submission, even if `supersededIds` contains its id. */
 function isSuperseded(submission: OwnSubmission, supersededIds: readonly string[]): boolean {
   return supersededIds.includes(submission.id) && isUnpublished(submission);
 }

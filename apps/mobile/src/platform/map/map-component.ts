@@ -28,7 +28,7 @@ export interface MapMarker extends Coordinates {
 export interface MapCluster extends Coordinates {
   id: string;
   count: number;
-  /** The key on which the count sits. Without it the count stands alone. */
+  /** The legend key drawn under the count badge. If omitted, only the badge is drawn. */
   kind?: LegendKind;
   /** The accessible name. */
   label: string;

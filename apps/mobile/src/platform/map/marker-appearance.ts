@@ -45,11 +45,11 @@ export function getMarkerLayout({ kind }: Pick<MapMarker, 'kind'>): {
   return kind.startsWith('place:') ? { size: 28, zIndex: 1 } : { size: 38, zIndex: 4 };
 }
 
-/** The count moves right and up by `offset`, onto the corner of the cluster's key. */
-export function getCountBadgeLayout({ kind }: MapCluster): { offset: number; zIndex: number } {
+/** The count moves right and up by `offsetDp`, onto the corner of the cluster's key. */
+export function getCountBadgeLayout({ kind }: MapCluster): { offsetDp: number; zIndex: number } {
   return kind
-    ? { offset: 13, zIndex: getMarkerLayout({ kind }).zIndex + 1 }
-    : { offset: 0, zIndex: 0 };
+    ? { offsetDp: 13, zIndex: getMarkerLayout({ kind }).zIndex + 1 }
+    : { offsetDp: 0, zIndex: 0 };
 }
 
 export function getPolygonAppearance({ isSelected }: MapPolygon) {

@@ -22,18 +22,21 @@ interface ImageMarkerProps extends Omit<MapMarkerProps, 'coordinate'> {
   position: Coordinates;
   imageName: string;
   /** Moves the image right and up from `position`, in dp. */
-  offset?: number;
+  offsetDp?: number;
 }
 
 /** Markers with React children are slow or cropped on Android, so each is a bundled image. */
-function ImageMarker({ position, imageName, offset = 0, ...markerProps }: ImageMarkerProps) {
+function ImageMarker({ position, imageName, offsetDp = 0, ...markerProps }: ImageMarkerProps) {
   return (
     <Marker
       coordinate={toLatLng(position)}
       image={MARKER_IMAGES[imageName]}
       // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
-      anchor={{ x: 0.5 - offset / MARKER_TOUCH_SIZE_DP, y: 0.5 + offset / MARKER_TOUCH_SIZE_DP }}
-      centerOffset={{ x: offset, y: -offset }}
+      anchor={{
+        x: 0.5 - offsetDp / MARKER_TOUCH_SIZE_DP,
+        y: 0.5 + offsetDp / MARKER_TOUCH_SIZE_DP,
+      }}
+      centerOffset={{ x: offsetDp, y: -offsetDp }}
       tracksViewChanges={false}
       stopPropagation
       {...markerProps}

@@ -1,4 +1,10 @@
-import { DAY_MS, fromLocalTimeMs, HOUR_MS, MINUTE_MS, toLocalTimeMs } from '@guide/core/time';
+import {
+  fromLocalTimeMs,
+  getDayStartMs,
+  HOUR_MS,
+  MINUTE_MS,
+  toLocalTimeMs,
+} from '@guide/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +32,7 @@ interface DateTimeSheetProps extends DateTimeOptions {
 }
 
 function getLocalDayMs(timestampMs: number): number {
-  return Math.floor(toLocalTimeMs(timestampMs) / DAY_MS) * DAY_MS;
+  return getDayStartMs(toLocalTimeMs(timestampMs));
 }
 
 function parseTimeOfDayMs(hourText: string, minuteText: string): number | null {

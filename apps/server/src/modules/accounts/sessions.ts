@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { Session, User } from '@guide/core/accounts';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import type { SqlExecutor } from '../../database';
+import { getSingleRow, type SqlExecutor } from '../../database';
 import type { ServerContext } from '../../server-module';
 import { sessions, users } from './tables';
 import {
@@ -26,14 +25,15 @@ async function insertSession(
   { database, clock }: ServerContext,
 ): Promise<SessionClaims> {
   const nowMs = clock.getTimeMs();
-  const sessionId = randomUUID();
-  await database.insert(sessions).values({
-    id: sessionId,
-    userId,
-    rotatedAt: formatTimestamp(nowMs),
-    expiresAt: formatTimestamp(nowMs + lifetimeMs),
-  });
-  return { sessionId, generation: 0 };
+  const rows = await database
+    .insert(sessions)
+    .values({
+      userId,
+      rotatedAt: formatTimestamp(nowMs),
+      expiresAt: formatTimestamp(nowMs + lifetimeMs),
+    })
+    .returning({ sessionId: sessions.id, generation: sessions.generation });
+  return getSingleRow(rows);
 }
 
 async function issueTokens(

@@ -67,8 +67,8 @@ async function reserveCode({ email, clientKey }: CodeRequester, context: ServerC
 }
 
 /**
- * Replaces this client's earlier code once the mail is accepted; a failed mail counts for nothing.
- * It never reads `users`, so it cannot reveal who has an account.
+ * Replaces this client's earlier code once the mail is accepted. A failed mail refunds the
+ * address's rate limits. It never reads `users`, so it cannot reveal who has an account.
  */
 export async function sendSignInCode(
   requester: CodeRequester,

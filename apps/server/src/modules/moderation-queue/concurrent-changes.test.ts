@@ -60,7 +60,7 @@ async function createRevisedShop(changes: Partial<Listing>) {
 }
 
 describe('an item whose subject changes while it is pending', () => {
-  it("needs another look, and then keeps a moderator's correction", async () => {
+  it("rejects an outdated version, and then keeps a moderator's correction", async () => {
     const { owner, placeId } = await createRevisedShop({ hours: '24/7' });
     const outdatedItem = await getQueueItem(owner);
     await editPlace(placeId, { phone: '+36 1 555 0100' });

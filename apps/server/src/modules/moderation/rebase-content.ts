@@ -1,14 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Submission } from '@guide/core/moderation';
-import { extractListing, isAdvertisingAllowed, type Listing, type Place } from '@guide/core/places';
+import {
+  extractListing,
+  isAdvertisingAllowed,
+  NO_ADVERTISING,
+  type Place,
+} from '@guide/core/places';
 import type { SubmissionRow } from './tables';
-
-const EMPTY_OFFERS = {
-  photos: [],
-  discountText: '',
-  discountPercent: undefined,
-  acceptedCardProgramIds: [],
-} satisfies Partial<Listing>;
 
 /** An absent field equals an `undefined` one. */
 export function listChangedFields<TValues extends object>(
@@ -40,6 +38,8 @@ export function rebaseContent(
   const acceptedCardProgramIds = listing.acceptedCardProgramIds.filter((id) =>
     cardProgramIds.includes(id),
   );
-  const offers = isAdvertisingAllowed(listing.category) ? { acceptedCardProgramIds } : EMPTY_OFFERS;
+  const offers = isAdvertisingAllowed(listing.category)
+    ? { acceptedCardProgramIds }
+    : NO_ADVERTISING;
   return { ...content, listing: { ...listing, ...offers } };
 }

@@ -72,7 +72,10 @@ export async function* exportPhotos(database: Database, authorId: string) {
     .from(photos)
     .where(eq(photos.authorId, authorId));
   for (const { id } of rows) {
-    const [photo] = await database.select().from(photos).where(eq(photos.id, id));
+    const [photo] = await database
+      .select({ full: photos.full })
+      .from(photos)
+      .where(eq(photos.id, id));
     if (photo) yield { id, jpegBase64: photo.full.toString('base64') };
   }
 }

@@ -88,7 +88,7 @@ describe('photos', () => {
     expect(await getProblemCode(uploadPhoto(author, await createBytes()))).toBe('invalid-image');
   });
 
-  it('holds the limit on unpublished photos under parallel uploads', async () => {
+  it('enforces the limit on unpublished photos under parallel uploads', async () => {
     const member = await server.createMember();
     const bytes = await createImage(8, 8).jpeg().toBuffer();
 

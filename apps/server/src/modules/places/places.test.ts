@@ -193,7 +193,7 @@ describe('an import', () => {
     expect(await findPlace(id)).toMatchObject({ phone: '+36 1 555 0103' });
   });
 
-  it("keeps a moderator's edit, also after an owner has come and gone", async () => {
+  it("keeps a moderator's edit, also after a claim and the owner's account deletion", async () => {
     const id = await importPlaces('kiosk', [{}]);
     const correction = { name: 'kiosk', category: 'tobacco' } as const;
     await savePlace(id, createListing(correction));

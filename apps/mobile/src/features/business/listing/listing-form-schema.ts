@@ -1,15 +1,13 @@
-import { isAdvertisingAllowed, listingSchema, type Listing } from '@guide/core/places';
+import {
+  isAdvertisingAllowed,
+  listingSchema,
+  NO_ADVERTISING,
+  type Listing,
+} from '@guide/core/places';
 import { z } from 'zod';
 import { parsePercentText, type WithPercentText } from '../percent-text';
 
 export type ListingFormValues = WithPercentText<Listing>;
-
-const NO_ADVERTISING: Partial<Listing> = {
-  photos: [],
-  discountText: '',
-  discountPercent: undefined,
-  acceptedCardProgramIds: [],
-};
 
 /** Owners usually type a website without its scheme. */
 function addDefaultScheme(website: string): string {

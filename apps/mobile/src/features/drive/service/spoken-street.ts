@@ -62,7 +62,8 @@ const VOWEL_SOUND_PATTERN = /^([aáeéiíoóöőuúüű]|[flmnrsx]\d|5|1(\d{3})?
 
 /**
  * Returns the words that follow the distance in an alert, with their leading space or comma:
- * ` az M7-esen`, ` a Váci úton`, ` on road 8`. Empty when the street is not worth naming.
+ * ` az M7-esen`, ` a Váci úton`, ` on road 8`. Empty for an empty `streetName`,
+ * and for a road number longer than `MAX_ROAD_NUMBER_LENGTH`.
  */
 export function formatSpokenStreet(streetName: string, language: Language): string {
   // Drops a second name, a second number and a remark in parentheses.

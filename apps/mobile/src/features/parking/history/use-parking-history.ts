@@ -27,7 +27,6 @@ export function useParkingHistory() {
   const deviceQuery = useQuery({
     queryKey: ['parking-history', 'device', userId, latestSession?.id, latestSession?.version],
     queryFn: parking.listSessions,
-    networkMode: 'always',
     gcTime: 0,
   });
   const serverQuery = useQuery({

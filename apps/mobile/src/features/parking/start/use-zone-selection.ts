@@ -29,7 +29,7 @@ function useZoneFix(timeMs: number): LocationFix | null {
 
 export type ZoneSelection = ReturnType<typeof useZoneSelection>;
 
-/** The code follows the detected zone, unless the user has just entered one at this spot. */
+/** The code follows the detected zone, unless `isManualEntryCurrent` accepts a manual entry. */
 export function useZoneSelection(timeMs: number) {
   const { publicData, platform } = useRuntime();
   const zones = useStore(publicData.parkingZones.store, (state) => state.records);

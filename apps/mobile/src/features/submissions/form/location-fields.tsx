@@ -26,11 +26,9 @@ export function LocationFields({ category, addressLabel }: LocationFieldsProps) 
   const { error } = useController({ control, name: 'lat' }).fieldState;
   const isPinSet = !Number.isNaN(lat);
   const pin = isPinSet ? { lat, lon } : BUDAPEST_CENTER;
-  const street = useStreet(pin);
+  const street = useStreet(isPinSet ? pin : null);
   const streetName =
-    isPinSet &&
-    street &&
-    [street.name || street.roadNumber, street.settlement].filter(Boolean).join(', ');
+    street && [street.name || street.roadNumber, street.settlement].filter(Boolean).join(', ');
 
   // The first location fix can arrive after the form has opened.
   const initialPin = useInitialPin();

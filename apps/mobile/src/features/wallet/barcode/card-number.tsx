@@ -2,7 +2,6 @@ import { Text as NativeText } from 'react-native';
 import { Text } from '../../../ui';
 
 const GROUPED_NUMBER_PATTERN = /^\d{1,26}$/;
-/** In em. */
 const DIGIT_WIDTH_EM = 0.6;
 const GROUP_GAP_EM = 0.35;
 

@@ -37,7 +37,7 @@ function omitNullValues<TValues>(values: TValues): TValues {
   return JSON.parse(JSON.stringify(values, (_, value: unknown) => value ?? undefined)) as TValues;
 }
 
-function markClearedValues<TValues>(values: TValues): TValues {
+function replaceUndefinedWithNull<TValues>(values: TValues): TValues {
   return JSON.parse(JSON.stringify(values, (_, value: unknown) => value ?? null)) as TValues;
 }
 
@@ -63,7 +63,7 @@ export function FormDialog<TValues extends FieldValues>({
   const isPhone = useMatches({ base: true, sm: false }, { getInitialValueInEffect: false });
   const form = useForm<TValues>({
     defaultValues,
-    values: storedValues && markClearedValues(storedValues),
+    values: storedValues && replaceUndefinedWithNull(storedValues),
     resetOptions: { keepDirtyValues: true },
     resolver: (values, context, options) =>
       zodResolver(schema)(omitNullValues(values), context, options),

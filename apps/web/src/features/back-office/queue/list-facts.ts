@@ -1,8 +1,9 @@
 import type { CardProgram } from '@guide/core/club';
 import type { Formatter } from '@guide/core/format';
-import { getCompassPoint, type Coordinates } from '@guide/core/geo';
+import type { Coordinates } from '@guide/core/geo';
 import type { QueueItem } from '@guide/core/moderation';
 import { extractListing, type Listing } from '@guide/core/places';
+import { getDirectionName } from '@guide/core/road-events';
 import type { TFunction } from 'i18next';
 import type { backOffice } from '../../../i18n/locales/en/back-office';
 
@@ -56,9 +57,7 @@ function listRoadEventFacts(
   const { heading, speedLimit, requestedValidTo } = event;
   return {
     type: t(`roadEvents:types.${event.type}`),
-    direction: t(
-      `roadEvents:directions.${heading === undefined ? 'both' : getCompassPoint(heading)}`,
-    ),
+    direction: t(`roadEvents:directions.${getDirectionName(heading)}`),
     speedLimit: speedLimit?.toString(),
     startAt: formatter.formatDateTime(Date.parse(event.validFrom)),
     endAt: requestedValidTo && formatter.formatDateTime(Date.parse(requestedValidTo)),

@@ -1,3 +1,4 @@
+import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
 import {
   fixedCameraSchema,
   roadEventModerationRoutes,
@@ -18,7 +19,7 @@ import {
   useRecordId,
 } from '../form';
 
-const COMPASS_MARKS = Array.from({ length: 8 }, (_, index) => ({ value: index * 45 }));
+const COMPASS_MARKS = COMPASS_POINTS.map((_, index) => ({ value: index * COMPASS_STEP_DEGREES }));
 
 function HeadingField({ control }: { control: Control<FixedCamera> }) {
   const { t } = useTranslation('backOffice');

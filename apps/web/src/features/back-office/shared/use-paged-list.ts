@@ -11,7 +11,7 @@ export interface FilteredList<TFilter> {
   updateFilter: (changes: Partial<TFilter>) => void;
 }
 
-/** Loads a list route. Its filter is in the page's address, to survive a reload and Back. */
+/** Loads a list route. Its filter is in the URL's query string, so it persists across reloads. */
 export function usePagedList<TRoute extends RouteDefinition, TFilter extends ListFilter>(
   route: TRoute & { query: z.ZodType<TFilter> },
   options?: RouteQueryOptions<NoInfer<TRoute>>,

@@ -17,7 +17,7 @@ export interface SampleInput {
 }
 
 /** Creates what a route needs, and an input with which it succeeds. */
-export interface RequestSample {
+export interface SampleDefinition {
   route: RouteDefinition;
   createInput(context: SampleContext): SampleInput | Promise<SampleInput>;
 }
@@ -27,8 +27,8 @@ export function defineSample<TRoute extends RouteDefinition>(
   createInput: (
     context: SampleContext,
   ) => NoInfer<RouteInput<TRoute> | Promise<RouteInput<TRoute>>>,
-): RequestSample {
-  return { route, createInput } as RequestSample;
+): SampleDefinition {
+  return { route, createInput } as SampleDefinition;
 }
 
 export const REASON = { reason: 'Téves adat' };
