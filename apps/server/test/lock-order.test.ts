@@ -89,6 +89,15 @@ describe('an account deletion does not deadlock with', () => {
     expect(problemCodes).toEqual([null, 'not-found']);
   });
 
+  it("the member's device registration, which ends as unauthorized", async () => {
+    const member = await server.createMember();
+    const problemCodes = await sendBlockedRequests(lockRoadEvents, [
+      () => deleteAccount(member),
+      () => registerDevice(member),
+    ]);
+    expect(problemCodes).toEqual([null, 'invalid-refresh-token']);
+  });
+
   it("the member's card upload", async () => {
     const member = await server.createMember();
     const uploadCard = () =>

@@ -2,8 +2,7 @@ import { notificationRoutes } from '@guide/core/notifications';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { ProblemError, type Router } from '../../http';
 import type { ServerContext } from '../../server-module';
-import { lockUser } from '../accounts';
-import { sessions } from '../accounts/tables';
+import { sessions, users } from '../accounts/tables';
 import { changePreference, getPreferences } from './preferences';
 import { devices } from './tables';
 
@@ -26,7 +25,8 @@ export function registerPushRoutes(router: Router, { database }: ServerContext):
     notificationRoutes.registerDevice,
     ({ params: { id }, body: { pushToken }, caller: { id: userId, sessionId } }) =>
       database.transaction(async (transaction) => {
-        await lockUser(transaction, userId);
+        // `lockUser` would answer 404 after an account deletion, where the client needs the 401.
+        await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
         const [session] = await transaction
           .select()
           .from(sessions)
