@@ -21,8 +21,20 @@ module.exports = {
     {
       name: 'packages-import-no-node-api',
       severity: 'error',
-      from: { path: '^packages/[^/]+/src/', pathNot: TEST_FILE },
+      from: { path: '^packages/[^/]+/src/', pathNot: [TEST_FILE, '^packages/dataset/'] },
       to: { dependencyTypes: ['core'] },
+    },
+    {
+      name: 'core-domain-imports-no-contract',
+      severity: 'error',
+      from: { path: '^packages/core/src/domain/', pathNot: TEST_FILE },
+      to: { path: '^packages/core/src/contracts/' },
+    },
+    {
+      name: 'core-lib-imports-no-domain-or-contract',
+      severity: 'error',
+      from: { path: '^packages/core/src/lib/' },
+      to: { path: '^packages/core/src/(domain|contracts)/' },
     },
     {
       name: 'packages-import-no-framework-or-app',
@@ -40,7 +52,7 @@ module.exports = {
       name: 'app-runtime-imports-no-user-interface',
       severity: 'error',
       from: {
-        path: '^apps/mobile/src/(runtime/|storage/|sync/|features/[^/]+/(runtime|.+-service)\\.ts$)',
+        path: '^apps/mobile/src/(runtime/|session/|storage/|sync/|features/[^/]+/(runtime|.+-service)\\.ts$)',
         pathNot: TEST_FILE,
       },
       to: {

@@ -39,7 +39,7 @@ export default defineConfig(
   },
   {
     files: ['apps/mobile/src/**', 'packages/*/src/**'].map((pattern) => `${pattern}/*.{ts,tsx}`),
-    ignores: ['**/*.test.*'],
+    ignores: ['**/*.test.*', 'packages/dataset/**'],
     rules: { 'no-restricted-properties': ['error', ...HERMES_UNSUPPORTED_PROPERTIES] },
   },
   {

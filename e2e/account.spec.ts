@@ -1,5 +1,5 @@
 import { text } from 'node:stream/consumers';
-import { accountRoutes } from '@guide/core/accounts';
+import { accountRoutes } from '@guide/core/contracts/accounts';
 import { expect, expectNoSeriousAxeViolations, test } from './fixtures';
 
 test('a member edits, exports and deletes their account', async ({ app, page, server }) => {

@@ -1,5 +1,5 @@
+import { getTestDataPath } from '@guide/core/test/test-data';
 import { REPOSITORY_DIRECTORY } from '@guide/tools/dev';
-import { getTestDataPath } from '@guide/tools/test';
 import { execa } from 'execa';
 import { expect, test } from './fixtures';
 

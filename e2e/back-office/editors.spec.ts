@@ -1,7 +1,7 @@
+import { parkingRoutes } from '@guide/core/contracts/parking';
+import { placeRoutes } from '@guide/core/contracts/places';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import type { PublicFeedRoute } from '@guide/core/feeds';
-import { parkingRoutes } from '@guide/core/parking';
-import { placeRoutes } from '@guide/core/places';
-import { roadEventRoutes } from '@guide/core/road-events';
 import {
   createListing,
   findPublicRecord,

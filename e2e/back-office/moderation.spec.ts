@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { cardRoutes } from '@guide/core/cards';
-import { cardRequestRoutes } from '@guide/core/club';
-import { moderationRoutes } from '@guide/core/moderation';
-import { placeRoutes } from '@guide/core/places';
+import { cardRoutes } from '@guide/core/contracts/cards';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
+import { placeRoutes } from '@guide/core/contracts/places';
 import {
   approveSubmission,
   createImage,

@@ -1,6 +1,6 @@
-import { moderationRoutes } from '@guide/core/moderation';
-import { placeRoutes } from '@guide/core/places';
-import { roadEventModerationRoutes } from '@guide/core/road-events';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
+import { placeRoutes } from '@guide/core/contracts/places';
+import { roadEventModerationRoutes } from '@guide/core/contracts/road-event-moderation';
 import { approveSubmission, createRoadEventClient, listPublicRecords } from '@guide/server/test';
 import type { Page } from '@playwright/test';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';

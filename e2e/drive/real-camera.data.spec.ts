@@ -1,9 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { getDistanceMeters } from '@guide/core/geo';
-import { roadEventRoutes, type RoadEvent } from '@guide/core/road-events';
+import type { RoadEvent } from '@guide/core/road-events';
+import { getTestDataPath } from '@guide/core/test/test-data';
 import { parseGpx } from '@guide/streets/gpx';
-import { getTestDataPath } from '@guide/tools/test';
 import { expect, test } from '../fixtures';
 import { getSpokenTexts, startDriveMode } from './drive-page';
 

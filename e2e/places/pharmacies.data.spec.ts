@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DATASET_FILE_NAMES, type SourcePlace } from '@guide/core/dataset';
 import { BUDAPEST_CENTER, getDistanceMeters } from '@guide/core/geo';
-import { getDatasetDirectory } from '@guide/tools/test';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { expect, test } from '../fixtures';
 import { expectRowsSortedByDistance, getPlaceRows, readRowTexts } from './place-helpers';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { placeModerationRoutes } from '@guide/core/moderation';
+import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
 import { extractListing, type PlaceContent } from '@guide/core/places';
 import type { Locator, Page } from '@playwright/test';
 import { expect, POSITIONS, type AppDriver } from '../fixtures';

@@ -1,4 +1,4 @@
-import { moderationRoutes } from '@guide/core/moderation';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
 import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
 import { publishPlaces } from './place-helpers';
 

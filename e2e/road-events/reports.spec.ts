@@ -1,6 +1,7 @@
-import { accountRoutes, memberRoutes } from '@guide/core/accounts';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { memberRoutes } from '@guide/core/contracts/members';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { getDistanceMeters, getHeadingDifferenceDegrees, offsetCoordinates } from '@guide/core/geo';
-import { roadEventRoutes } from '@guide/core/road-events';
 import { createRoadEventClient } from '@guide/server/test';
 import { createStraightDrive, startDriveMode } from '../drive/drive-page';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';

@@ -1,4 +1,4 @@
-import { authRoutes } from '@guide/core/accounts';
+import { authRoutes } from '@guide/core/contracts/accounts';
 import type { Coordinates, LocationFix } from '@guide/core/geo';
 import type { Language } from '@guide/core/text';
 import type { Page } from '@playwright/test';

@@ -4,11 +4,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { systemClock } from '@guide/core/time';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { loadDataset } from '@guide/server/data';
 import { seedDemoContent } from '@guide/server/dev';
 import { startTestServer } from '@guide/server/test';
 import { writePublicDirectory } from '@guide/tools/dev';
-import { getDatasetDirectory } from '@guide/tools/test';
 import fastify from 'fastify';
 import { APP_BUILD_DIRECTORY, WEBSITE_BUILD_DIRECTORY } from './build-clients';
 

@@ -1,7 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
-import { cardRoutes, parseCatimaExport } from '@guide/core/cards';
-import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/club';
+import { readFile } from 'node:fs/promises';
+import { parseCatimaExport } from '@guide/core/cards';
+import { cardRoutes } from '@guide/core/contracts/cards';
+import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/contracts/club';
 import sharp from 'sharp';
 import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
 import { chooseFile, decodeScreen, getButton, importCards } from './wallet-page';

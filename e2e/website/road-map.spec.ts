@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { roadEventRoutes } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { DAY_MS, formatTimestamp, fromLocalTimeMs, SECOND_MS } from '@guide/core/time';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 import { PHONE_OPTIONS } from '../support/browser-options';

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { OperatorError } from '@guide/server/data';
+import { OperatorError } from '@guide/core/errors';
 import { execa, type ExecaError } from 'execa';
 
 const MAX_METRO_WORKER_COUNT = 4;

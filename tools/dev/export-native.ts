@@ -4,10 +4,10 @@ import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { systemClock } from '@guide/core/time';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { loadDataset, parseDatabaseUrl, runCommand, withDatabase } from '@guide/server/data';
 import { createTestDatabase } from '@guide/server/test';
 import { writeBundle } from '../src/bundle/write-bundle';
-import { getDatasetDirectory } from '../test/cached-datasets';
 import { APP_DIRECTORY, exportProject } from './expo-cli';
 
 const PLATFORMS = ['android', 'ios'] as const;

@@ -1,13 +1,13 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import { OperatorError } from '@guide/server/data';
+import { OperatorError } from '@guide/core/errors';
+import { buildDataset } from '@guide/dataset/build';
 import { DEMO_EMAILS, runCommand, startDevServer } from '@guide/server/dev';
 import { startWebsiteDevServer } from '@guide/web/dev';
 import { Command, Option } from 'commander';
 import getPort from 'get-port';
 import { writeBundle } from '../src/bundle/write-bundle';
-import { buildDataset } from '../src/dataset/build-dataset';
 import { APP_DIRECTORY, REPOSITORY_DIRECTORY, runExpo, SIMULATOR_DIRECTORY } from './expo-cli';
 import { writePublicDirectory } from './public-directory';
 

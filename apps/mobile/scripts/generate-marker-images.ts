@@ -2,6 +2,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
 import {
   getLegendKeyGeometry,
   LEGEND_COLORS,
@@ -9,8 +10,7 @@ import {
   LEGEND_ICON_NAMES,
   STALE_LEGEND_COLOR,
   type LegendKind,
-} from '@guide/core/map-style';
-import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
+} from '@guide/design/map-style';
 import * as icons from 'lucide-react';
 import { createElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';

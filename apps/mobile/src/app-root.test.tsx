@@ -17,9 +17,9 @@ import { isTaskDefined } from 'expo-task-manager';
 import { Platform, Text, View } from 'react-native';
 import MapView from 'react-native-maps';
 import { createTestDataset } from '../test/test-dataset';
-import { createTestPlace } from '../test/test-places';
+import { createTestPlace } from '@guide/replica/test';
 import { AppRoot } from './app-root';
-import { createBetterSqliteDriver } from './platform/database/better-sqlite-driver';
+import { createLibsqlDriver } from '@guide/replica/node';
 import { createExpoPlatformServices } from './platform/expo-platform-services';
 import { getNativeMap } from './platform/map/native-map';
 import { ExpoBarcodeScanner } from './platform/scanner/expo-barcode-scanner';
@@ -41,7 +41,7 @@ const runtimeLoader = createRuntimeLoader({
   // jest-expo has no working SQLite, network, random numbers or location permission.
   createUuid: randomUUID,
   location: { ...productionServices.location, getPermission: async () => 'granted' },
-  databases: createBetterSqliteDriver(databaseDirectory),
+  databases: createLibsqlDriver(databaseDirectory),
   dataset: createTestDataset(databaseDirectory, { places: [PLACE], streetFile: STREET_FILE }, 0),
   fetch: () => Promise.reject(new TypeError('Network request failed')),
   reportError: (error) => void reportedErrors.push(error),

@@ -1,4 +1,4 @@
-import type { DatabaseConnection } from '../src/platform/database/database-driver';
+import type { DatabaseConnection } from '@guide/replica/sqlite';
 import type { PlatformServices } from '../src/platform/platform-services';
 
 /**

@@ -1,13 +1,11 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { BundleManifest } from '@guide/core/dataset';
+import { PUBLIC_FEEDS, writePublicSnapshot, type FeedTable } from '@guide/replica/feeds';
+import { createLibsqlDriver } from '@guide/replica/node';
+import { createDatabase } from '@guide/replica/sqlite';
 import { createBufferSource } from '@guide/streets';
 import type { BundledDataset } from '../src/platform/dataset/bundled-dataset';
-import { PUBLIC_FEEDS } from '../src/runtime/public-feeds';
-import { writePublicSnapshot } from '../src/runtime/write-public-snapshot';
-import { createDatabase } from '../src/storage/database';
-import type { FeedTable } from '../src/sync/feed-table';
-import { createBetterSqliteDriver } from '../src/platform/database/better-sqlite-driver';
 
 type PublicFeeds = typeof PUBLIC_FEEDS;
 
@@ -56,7 +54,7 @@ export function createTestDataset(
     async installPublicDatabase(databaseName) {
       await rm(path.join(databaseDirectory, databaseName), { force: true });
       const database = createDatabase(
-        await createBetterSqliteDriver(databaseDirectory).openConnection(databaseName),
+        await createLibsqlDriver(databaseDirectory).openConnection(databaseName),
       );
       await database.executeScript('PRAGMA synchronous = OFF');
       // No server has this epoch, so the first synchronization replaces the records.

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@guide/core/time';
+import { readValue, writeValue } from '@guide/replica/sqlite';
 import { expect, test } from 'vitest';
-import { readValue, writeValue } from '../src/storage/key-value-table';
 import { createTestDevice } from './test-device';
 
 test('a restart keeps committed writes and rolls back the interrupted transaction', async () => {

@@ -4,12 +4,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { ApiClientOptions } from '@guide/core/api';
 import type { Clock } from '@guide/core/time';
+import { createLibsqlDriver } from '@guide/replica/node';
 import { expect, onTestFinished } from 'vitest';
 import { createSimulatedDevice } from '../dev/stand-ins/simulated-device';
 import type { AppRuntime } from '../src/runtime/create-app-runtime';
 import { createRuntimeLoader } from '../src/runtime/runtime-loader';
 import { createAppProcess } from './app-process';
-import { createBetterSqliteDriver } from '../src/platform/database/better-sqlite-driver';
 import { createTestDataset, type TestBundle } from './test-dataset';
 
 /** 10:00 on a working Tuesday in Budapest. */
@@ -40,7 +40,7 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
   });
   const installedAtMs = services.clock.getTimeMs();
   const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'guide-device-'));
-  const databases = createBetterSqliteDriver(databaseDirectory);
+  const databases = createLibsqlDriver(databaseDirectory);
   const reportedErrors: unknown[] = [];
   let bundle = options.bundle ?? {};
   let appProcess: ReturnType<typeof createAppProcess> | null = null;

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { readDatasetManifest } from '@guide/dataset';
 import { sql } from 'drizzle-orm';
-import { findLoadedManifest, readDatasetManifest } from '../src/modules/dataset';
+import { findLoadedManifest } from '../src/modules/dataset';
 import { loadDataset } from '../src/modules/imports';
 import type { ServerContext } from '../src/server-module';
 import {

@@ -1,7 +1,7 @@
 import { isRoadEventActive, ROAD_EVENT_TYPES } from '@guide/core/road-events';
-import { getDatasetDirectory } from '@guide/tools/test';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { expect, onTestFinished, test } from 'vitest';
-import { readFeedSnapshot } from '../src/feeds';
+import { readFeedSnapshot } from '../src/infrastructure/feeds';
 import { PUBLIC_FEEDS } from '../src/module-list';
 import { roadEventFeed } from '../src/modules/road-events';
 import { createTestClock, createTestDatabase } from '../test';

@@ -1,6 +1,6 @@
 import { buildServer, type Server, type ServerOptions } from '../src/build-server';
-import { migrateDatabase } from '../src/database';
-import { createSmtpMailGateway } from '../src/mail/smtp-mail-gateway';
+import { migrateDatabase } from '../src/infrastructure/database';
+import { createSmtpMailGateway } from '../src/infrastructure/mail/smtp-mail-gateway';
 import { seedDemoContent } from './demo/seed-demo-content';
 import { createDevDatabase, loadDatasetIfChanged } from './dev-database';
 import { createLocalSettings, LOOPBACK_ORIGIN_PATTERN } from './local-settings';

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import { withDatabase, type Database } from '../src/database';
+import { withDatabase, type Database } from '../src/infrastructure/database';
 import { MIGRATIONS_DIRECTORY } from '../src/paths';
 
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';

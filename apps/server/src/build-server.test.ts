@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes, authRoutes } from '@guide/core/accounts';
 import { API_PREFIX } from '@guide/core/api';
-import { systemRoutes } from '@guide/core/system';
+import { accountRoutes, authRoutes } from '@guide/core/contracts/accounts';
+import { systemRoutes } from '@guide/core/contracts/system';
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../test';
-import { withDatabase } from './database';
-import { createLogger } from './logger';
+import { withDatabase } from './infrastructure/database';
+import { createLogger } from './infrastructure/logger';
 
 const logLines: string[] = [];
 const server = await startTestServer({

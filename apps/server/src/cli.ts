@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { resetFeedsCommand } from './feeds/reset-feeds-command';
+import { resetFeedsCommand } from './infrastructure/feeds/reset-feeds-command';
 import { setRoleCommand } from './modules/accounts';
 import { importCommand, loadCommand } from './modules/imports';
 import { runCommand } from './run-command';

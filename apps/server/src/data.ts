@@ -3,16 +3,10 @@
 // The modules' routes rely on this plugin's additions to Fastify's types.
 import type {} from '@fastify/swagger';
 
-export { withDatabase, withMigratedDatabase, type Database } from './database';
-export { readFeedSnapshot } from './feeds';
+export { withDatabase, withMigratedDatabase, type Database } from './infrastructure/database';
+export { readFeedSnapshot } from './infrastructure/feeds';
 export { PUBLIC_FEEDS } from './module-list';
-export {
-  findLoadedManifest,
-  readDataset,
-  readDatasetManifest,
-  readStreetFile,
-} from './modules/dataset';
+export { findLoadedManifest } from './modules/dataset';
 export { loadDataset, parseParkingZones } from './modules/imports';
-export { OperatorError } from './operator-error';
 export { runCommand } from './run-command';
 export { parseDatabaseUrl } from './settings';

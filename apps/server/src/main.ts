@@ -1,4 +1,4 @@
-import { createSmtpMailGateway } from './mail/smtp-mail-gateway';
+import { createSmtpMailGateway } from './infrastructure/mail/smtp-mail-gateway';
 import { createExpoPushGateway, EXPO_PUSH_ORIGIN } from './modules/push/expo-push-gateway';
 import { WEBSITE_DIRECTORY } from './paths';
 import { runCommand } from './run-command';

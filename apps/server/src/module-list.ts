@@ -1,16 +1,17 @@
 import { accountsModule } from './modules/accounts';
+import { auditModule } from './modules/audit';
 import { cardsModule } from './modules/cards';
 import { clubModule } from './modules/club';
 import { datasetModule } from './modules/dataset';
 import { importsModule } from './modules/imports';
 import { moderationModule } from './modules/moderation';
-import { moderationQueueModule } from './modules/moderation-queue';
+import { parkingModule } from './modules/parking';
 import { photosModule } from './modules/photos';
 import { placesModule } from './modules/places';
 import { promotionsModule } from './modules/promotions';
 import { pushModule } from './modules/push';
-import { parkingModule } from './modules/parking';
 import { roadEventsModule } from './modules/road-events';
+import { submissionsModule } from './modules/submissions';
 import { systemModule } from './modules/system';
 import { tilesModule } from './modules/tiles';
 import type { ServerModule } from './server-module';
@@ -30,8 +31,9 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   promotionsModule,
   parkingModule,
   roadEventsModule,
+  submissionsModule,
   moderationModule,
-  moderationQueueModule,
+  auditModule,
 ];
 
 export const PUBLIC_FEEDS = SERVER_MODULES.flatMap((module) => module.publicFeeds ?? []);

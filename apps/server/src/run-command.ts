@@ -1,5 +1,5 @@
-import { getDatabaseRemedy } from './database/database-errors';
-import { OperatorError } from './operator-error';
+import { OperatorError } from '@guide/core/errors';
+import { getDatabaseRemedy } from './infrastructure/database/database-errors';
 
 /** Runs the body of an entry point. A failure with a known remedy prints only that remedy. */
 export async function runCommand(command: () => Promise<unknown>): Promise<void> {

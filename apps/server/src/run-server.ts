@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@guide/core/time';
 import closeWithGrace from 'close-with-grace';
 import { buildServer, type ServerOptions } from './build-server';
-import { migrateDatabase } from './database';
+import { migrateDatabase } from './infrastructure/database';
 
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 

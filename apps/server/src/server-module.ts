@@ -1,10 +1,10 @@
 import type { Clock } from '@guide/core/time';
 import type { Logger } from 'pino';
-import type { Database, Transaction } from './database';
-import type { PublicFeed } from './feeds';
-import type { Router } from './http';
-import type { Job } from './jobs';
-import type { MailGateway } from './mail/mail-gateway';
+import type { Database, Transaction } from './infrastructure/database';
+import type { PublicFeed } from './infrastructure/feeds';
+import type { Router } from './infrastructure/http';
+import type { Job } from './infrastructure/jobs';
+import type { MailGateway } from './infrastructure/mail/mail-gateway';
 import type { PushGateway } from './modules/push/push-gateway';
 import type { Settings } from './settings';
 

@@ -1,5 +1,5 @@
+import { OperatorError } from '@guide/core/errors';
 import { z } from 'zod';
-import { OperatorError } from './operator-error';
 
 const CARD_ENCRYPTION_KEY_BYTES = 32;
 

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes, authRoutes, memberRoutes } from '@guide/core/accounts';
-import { cardRequestRoutes } from '@guide/core/club';
-import { auditRoutes, moderationRoutes, placeModerationRoutes } from '@guide/core/moderation';
-import { placeRoutes } from '@guide/core/places';
-import { roadEventModerationRoutes, roadEventRoutes } from '@guide/core/road-events';
+import { accountRoutes, authRoutes } from '@guide/core/contracts/accounts';
+import { auditRoutes } from '@guide/core/contracts/audit';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
+import { memberRoutes } from '@guide/core/contracts/members';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
+import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
+import { placeRoutes } from '@guide/core/contracts/places';
+import { roadEventModerationRoutes } from '@guide/core/contracts/road-event-moderation';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { photos } from '../src/modules/photos/tables';

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { cardRequestRoutes } from '@guide/core/club';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
+import { notificationRoutes } from '@guide/core/contracts/notifications';
+import { photoRoutes } from '@guide/core/contracts/photos';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
 import { fetchFeedChanges, type PublicFeedRoute } from '@guide/core/feeds';
-import { moderationRoutes, submissionRoutes, type SubmissionContent } from '@guide/core/moderation';
-import { notificationRoutes } from '@guide/core/notifications';
-import { photoRoutes } from '@guide/core/photos';
 import { extractListing, type Listing } from '@guide/core/places';
 import type { PromotionCategory, PromotionContent } from '@guide/core/promotions';
+import type { SubmissionContent } from '@guide/core/submissions';
 import sharp from 'sharp';
 import type { TestMember } from './test-server';
 

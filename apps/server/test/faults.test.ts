@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { authRoutes } from '@guide/core/accounts';
 import { ApiError, createApiClient, type ApiClient } from '@guide/core/api';
-import { cardRoutes } from '@guide/core/cards';
-import { submissionRoutes } from '@guide/core/moderation';
-import { parkingRoutes } from '@guide/core/parking';
-import { MAX_REPORTS_PER_HOUR, roadEventRoutes } from '@guide/core/road-events';
-import { systemRoutes } from '@guide/core/system';
+import { authRoutes } from '@guide/core/contracts/accounts';
+import { cardRoutes } from '@guide/core/contracts/cards';
+import { parkingRoutes } from '@guide/core/contracts/parking';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
+import { systemRoutes } from '@guide/core/contracts/system';
+import { MAX_REPORTS_PER_HOUR } from '@guide/core/road-events';
 import { HOUR_MS } from '@guide/core/time';
 import pRetry from 'p-retry';
 import pg from 'pg';

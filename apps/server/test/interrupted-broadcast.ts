@@ -1,10 +1,11 @@
 import { EventEmitter, once } from 'node:events';
-import { getEndPushTimeMs, parkingRoutes } from '@guide/core/parking';
+import { parkingRoutes } from '@guide/core/contracts/parking';
+import { getEndPushTimeMs } from '@guide/core/parking';
 import { formatTimestamp } from '@guide/core/time';
 import { sql } from 'drizzle-orm';
 import { createRecordingPushGateway } from '../dev/recording-push-gateway';
-import type { Database } from '../src/database';
-import { createLogger } from '../src/logger';
+import type { Database } from '../src/infrastructure/database';
+import { createLogger } from '../src/infrastructure/logger';
 import { broadcastJob } from '../src/modules/promotions/broadcast';
 import type { PushGateway, PushMessage } from '../src/modules/push/push-gateway';
 import {

@@ -1,5 +1,5 @@
 import type { Clock } from '@guide/core/time';
-import { getDatasetDirectory } from '@guide/tools/test';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { loadDataset } from '../src/modules/imports';
 import type { TestServer } from './test-server';
 

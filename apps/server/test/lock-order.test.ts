@@ -1,11 +1,12 @@
-import { accountRoutes, memberRoutes } from '@guide/core/accounts';
-import { cardRoutes } from '@guide/core/cards';
-import { cardRequestRoutes } from '@guide/core/club';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { cardRoutes } from '@guide/core/contracts/cards';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
+import { memberRoutes } from '@guide/core/contracts/members';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it, vi } from 'vitest';
-import type { Transaction } from '../src/database';
-import { lockFeed } from '../src/feeds';
-import { feedHeads } from '../src/feeds/tables';
+import type { Transaction } from '../src/infrastructure/database';
+import { lockFeed } from '../src/infrastructure/feeds';
+import { feedHeads } from '../src/infrastructure/feeds/tables';
 import { sessions } from '../src/modules/accounts/tables';
 import { cardRequests } from '../src/modules/club/tables';
 import { placeFeed } from '../src/modules/places';

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@guide/core/accounts';
 import type { ApiClient, RouteDefinition, RouteInput } from '@guide/core/api';
-import { cardRoutes } from '@guide/core/cards';
-import { cardRequestRoutes } from '@guide/core/club';
-import { submissionRoutes, type SubmissionContent } from '@guide/core/moderation';
-import { notificationRoutes } from '@guide/core/notifications';
-import { parkingRoutes, vehicleRoutes } from '@guide/core/parking';
-import { photoRoutes } from '@guide/core/photos';
-import { promotionRoutes } from '@guide/core/promotions';
-import { roadEventRoutes } from '@guide/core/road-events';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { cardRoutes } from '@guide/core/contracts/cards';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
+import { notificationRoutes } from '@guide/core/contracts/notifications';
+import { parkingRoutes, vehicleRoutes } from '@guide/core/contracts/parking';
+import { photoRoutes } from '@guide/core/contracts/photos';
+import { promotionRoutes } from '@guide/core/contracts/promotions';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
+import type { SubmissionContent } from '@guide/core/submissions';
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import {
   createImage,

@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
 import type { Clock } from '@guide/core/time';
-import type { Database } from '../src/database';
-import { publishFeedChanges } from '../src/feeds';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../src/infrastructure/database';
+import { publishFeedChanges } from '../src/infrastructure/feeds';
 import { PUBLIC_FEEDS } from '../src/module-list';
 import {
   createListing,

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { fetchFeedChanges } from '@guide/core/feeds';
 import { offsetCoordinates, type Coordinates } from '@guide/core/geo';
-import {
-  roadEventRoutes,
-  type RoadEvent,
-  type RoadEventReport,
-  type RoadEventVote,
-} from '@guide/core/road-events';
+import type { RoadEvent, RoadEventReport, RoadEventVote } from '@guide/core/road-events';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import type { TestMember, TestServer } from './test-server';
 

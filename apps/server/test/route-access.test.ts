@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@guide/core/accounts';
 import { API_PREFIX, type AccessRule, type RouteDefinition } from '@guide/core/api';
-import { notificationRoutes } from '@guide/core/notifications';
-import { photoRoutes } from '@guide/core/photos';
-import { roadEventRoutes } from '@guide/core/road-events';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { notificationRoutes } from '@guide/core/contracts/notifications';
+import { photoRoutes } from '@guide/core/contracts/photos';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { afterAll, describe, expect, it } from 'vitest';
 import { publishListing } from './business-fixtures';
 import { getProblemCode } from './get-problem-code';

@@ -1,7 +1,7 @@
 import { formatTimestamp } from '@guide/core/time';
 import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
-import { createRunnerOptions } from '../src/jobs/job-worker';
+import { createRunnerOptions } from '../src/infrastructure/jobs/job-worker';
 import type { ServerContext } from '../src/server-module';
 
 /**

@@ -1,6 +1,6 @@
 import { createLocalSettings } from '../dev/local-settings';
 import { createRecordingPushGateway } from '../dev/recording-push-gateway';
-import { createSmtpMailGateway } from '../src/mail/smtp-mail-gateway';
+import { createSmtpMailGateway } from '../src/infrastructure/mail/smtp-mail-gateway';
 import { runServer } from '../src/run-server';
 import { createTestClock } from './test-clock';
 

@@ -6,7 +6,7 @@ import {
   hasDatabase,
   withMaintenanceDatabase,
 } from '../dev/local-database';
-import { migrateDatabase, withAdvisoryLock } from '../src/database';
+import { migrateDatabase, withAdvisoryLock } from '../src/infrastructure/database';
 
 export interface TestDatabase {
   name: string;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { authRoutes, type Session, type User } from '@guide/core/accounts';
+import type { User } from '@guide/core/accounts';
 import { createApiClient, type ApiClient } from '@guide/core/api';
+import { authRoutes, type Session } from '@guide/core/contracts/accounts';
 import type { Clock } from '@guide/core/time';
 import { createLocalSettings, LOOPBACK_ORIGIN_PATTERN } from '../dev/local-settings';
 import { startMailInbox, type MailInbox } from '../dev/mail-inbox';
@@ -9,8 +10,8 @@ import {
   type RecordingPushGateway,
 } from '../dev/recording-push-gateway';
 import { buildServer, type Server, type ServerOptions } from '../src/build-server';
-import type { Database } from '../src/database';
-import { createSmtpMailGateway } from '../src/mail/smtp-mail-gateway';
+import type { Database } from '../src/infrastructure/database';
+import { createSmtpMailGateway } from '../src/infrastructure/mail/smtp-mail-gateway';
 import { createAppSession, findOrCreateUser } from '../src/modules/accounts';
 import type { ServerGateways } from '../src/server-module';
 import { runDueJobs } from './run-due-jobs';

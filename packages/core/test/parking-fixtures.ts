@@ -1,4 +1,3 @@
-import { getBoundingBox, type Coordinates, type MultiPolygon } from '../src/geo';
 import {
   createSession,
   transitionSession,
@@ -6,7 +5,8 @@ import {
   type ParkingSession,
   type ParkingZone,
   type SessionEvent,
-} from '../src/parking';
+} from '../src/domain/parking';
+import { getBoundingBox, type Coordinates, type MultiPolygon } from '../src/lib/geo';
 
 export const ZONE_CENTER: Coordinates = { lat: 47.5, lon: 19.05 };
 

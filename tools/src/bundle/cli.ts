@@ -1,4 +1,5 @@
-import { OperatorError, parseDatabaseUrl, runCommand } from '@guide/server/data';
+import { OperatorError } from '@guide/core/errors';
+import { parseDatabaseUrl, runCommand } from '@guide/server/data';
 import { Command, Option } from 'commander';
 import { writeBundle } from './write-bundle';
 

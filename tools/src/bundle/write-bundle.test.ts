@@ -1,15 +1,14 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { placeRoutes } from '@guide/core/places';
-import { createBetterSqliteDriver } from '@guide/mobile/src/platform/database/better-sqlite-driver';
-import { PUBLIC_FEEDS } from '@guide/mobile/src/runtime/public-feeds';
-import { createDatabase } from '@guide/mobile/src/storage/database';
-import { readFeedState } from '@guide/mobile/src/sync/feed-table';
+import { placeRoutes } from '@guide/core/contracts/places';
+import { getDatasetDirectory } from '@guide/dataset/test';
+import { PUBLIC_FEEDS, readFeedState } from '@guide/replica/feeds';
+import { createLibsqlDriver } from '@guide/replica/node';
+import { createDatabase } from '@guide/replica/sqlite';
 import { loadDataset } from '@guide/server/data';
 import { createTestDatabase, startTestServer } from '@guide/server/test';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
-import { getDatasetDirectory } from '../../test/cached-datasets';
 import { writeBundle } from './write-bundle';
 
 const datasetDirectory = await getDatasetDirectory('sample');
@@ -27,7 +26,7 @@ const manifest = await writeBundle({ ...options, allowSample: true });
 it('writes a snapshot from which the first sync is empty', async () => {
   expect(await readdir(outputDirectory)).toEqual(['manifest.json', 'public.db', 'streets.bin']);
   const database = createDatabase(
-    await createBetterSqliteDriver(outputDirectory).openConnection('public.db'),
+    await createLibsqlDriver(outputDirectory).openConnection('public.db'),
   );
   onTestFinished(() => database.close());
 

@@ -4,21 +4,19 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { isDeepStrictEqual } from 'node:util';
 import type { BundleManifest } from '@guide/core/dataset';
+import { OperatorError } from '@guide/core/errors';
 import type { PublicFeedRoute } from '@guide/core/feeds';
-import { writePublicSnapshot } from '@guide/mobile/src/runtime/write-public-snapshot';
-import { createDatabase } from '@guide/mobile/src/storage/database';
-import { createBetterSqliteDriver } from '@guide/mobile/src/platform/database/better-sqlite-driver';
+import { readDatasetManifest, readStreetFile, replaceDirectory } from '@guide/dataset';
+import { writePublicSnapshot } from '@guide/replica/feeds';
+import { createLibsqlDriver } from '@guide/replica/node';
+import { createDatabase } from '@guide/replica/sqlite';
 import {
   findLoadedManifest,
-  OperatorError,
   PUBLIC_FEEDS,
-  readDatasetManifest,
   readFeedSnapshot,
-  readStreetFile,
   withDatabase,
   type Database,
 } from '@guide/server/data';
-import { replaceDirectory } from '../replace-directory';
 
 const APP_BUNDLE_DIRECTORY = fileURLToPath(
   new URL('../../../apps/mobile/assets/dataset', import.meta.url),
@@ -85,7 +83,7 @@ export async function writeBundle({
       );
     }
     await replaceDirectory(outputDirectory, Object.values(BUNDLE_FILE_NAMES), async (directory) => {
-      const connection = await createBetterSqliteDriver(directory).openConnection(
+      const connection = await createLibsqlDriver(directory).openConnection(
         BUNDLE_FILE_NAMES.database,
       );
       const publicDatabase = createDatabase(connection);

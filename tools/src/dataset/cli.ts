@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@guide/core/text';
+import { buildDataset } from '@guide/dataset/build';
 import { Command } from 'commander';
-import { buildDataset } from './build-dataset';
 
 const program = new Command('data:build')
   .description('build a dataset from an OpenStreetMap extract')

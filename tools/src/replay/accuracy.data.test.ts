@@ -1,7 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { getTestDataPath } from '@guide/core/test/test-data';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { expect, it } from 'vitest';
-import { getDatasetDirectory, getTestDataPath } from '../../test/cached-datasets';
 import { runReplayCommand } from '../../test/replay-command';
 
 /** The bounds are the figures in docs/alerts.md, with room for about one more failure each. */

@@ -1,4 +1,5 @@
-import { readDataset } from '@guide/server/data';
+import { readDataset } from '@guide/dataset';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import {
   addPositionNoise,
   createTestEvent,
@@ -7,7 +8,6 @@ import {
   traceStraightestRoute,
 } from '@guide/streets/test';
 import { describe, expect, it } from 'vitest';
-import { getDatasetDirectory } from '../../test/cached-datasets';
 import { readStreetNetwork } from './replay-files';
 
 const ON_ROAD_METERS = 15;

@@ -1,5 +1,5 @@
+import type { SqlExecutor } from '@guide/replica/sqlite';
 import { withDatabase } from '@guide/server/data';
-import type { SqlExecutor } from '@guide/mobile/src/storage/database';
 import { execa } from 'execa';
 
 /** Returns a script that recreates a SQLite database. Rejects if a table is empty. */

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { accountRoutes } from '@guide/core/accounts';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { DATASET_FILE_NAMES } from '@guide/core/dataset';
-import { roadEventRoutes } from '@guide/core/road-events';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
 import type { AppRuntime } from '@guide/mobile/src/runtime/create-app-runtime';
 import { signInDevice } from '@guide/mobile/test/sign-in-device';

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { cardRoutes } from '@guide/core/cards';
+import { cardRoutes } from '@guide/core/contracts/cards';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
+import { replaceDirectory } from '@guide/dataset';
+import { buildDataset } from '@guide/dataset/build';
 import { createSimulatedDevice } from '@guide/mobile/dev/stand-ins/simulated-device';
-import { createBetterSqliteDriver } from '@guide/mobile/src/platform/database/better-sqlite-driver';
 import { createAppRuntime } from '@guide/mobile/src/runtime/create-app-runtime';
 import { createTestDataset } from '@guide/mobile/test/test-dataset';
 import { synchronizeDevices } from '@guide/mobile/test/wallet/wallet-test-support';
+import { createLibsqlDriver } from '@guide/replica/node';
 import { loadDataset } from '@guide/server/data';
 import {
   createRoadEventClient,
@@ -16,8 +18,6 @@ import {
   type TestServer,
 } from '@guide/server/test';
 import { Command } from 'commander';
-import { buildDataset } from '../../src/dataset/build-dataset';
-import { replaceDirectory } from '../../src/replace-directory';
 import { dumpQueuedJobs, dumpServerDatabase, dumpUserDatabase } from './dump-databases';
 import { getFixturePaths, MEMBER_EMAIL, RELEASES_DIRECTORY } from './fixture-paths';
 import { writeGuestData, writeOfflineData, writeSynchronizedData } from './populate-phone';
@@ -50,7 +50,7 @@ async function startPhone({ url, clock, inbox }: TestServer, directory: string) 
   const runtime = await createAppRuntime({
     ...services,
     apiUrl: url,
-    databases: createBetterSqliteDriver(directory),
+    databases: createLibsqlDriver(directory),
     dataset: createTestDataset(directory, {}, clock.getTimeMs()),
     reportError: console.error,
   });

@@ -1,5 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { createMapStyle, MAP_COLORS } from '@guide/core/map-style';
+import { createMapStyle, MAP_COLORS } from '@guide/design/map-style';
 import { Map as MapLibre, setWorkerUrl, type LngLat, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type {

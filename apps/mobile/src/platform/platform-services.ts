@@ -1,7 +1,7 @@
 import type { ApiClientOptions } from '@guide/core/api';
 import type { Clock } from '@guide/core/time';
+import type { DatabaseDriver } from '@guide/replica/sqlite';
 import type { AlertPlayer } from './audio/alert-player';
-import type { DatabaseDriver } from './database/database-driver';
 import type { BundledDataset } from './dataset/bundled-dataset';
 import type { DeviceState } from './device/device-state';
 import type { DocumentExchange } from './documents/document-exchange';

@@ -4,9 +4,9 @@ import {
   createPreferenceService,
   startPushRegistration,
 } from '../features/notification-preferences/runtime';
-import { createRoadEventService } from '../features/road-events/runtime';
-import { createPlacesService } from '../features/places/runtime';
 import { createParkingService } from '../features/parking/runtime';
+import { createPlacesService } from '../features/places/runtime';
+import { createRoadEventService } from '../features/road-events/runtime';
 import { createSubmissionService } from '../features/submissions/runtime';
 import { createWalletService } from '../features/wallet/runtime';
 import type { PlatformServices } from '../platform/platform-services';

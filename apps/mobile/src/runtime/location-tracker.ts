@@ -1,9 +1,9 @@
+import { createSerialQueue } from '@guide/core/async';
 import type { LocationFix } from '@guide/core/geo';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationPermission } from '../platform/location/location-provider';
 import type { PlatformServices } from '../platform/platform-services';
 import type { Unsubscribe } from '../platform/subscription';
-import { createSerialQueue } from '../storage/serial-queue';
 import type { RuntimeContext } from './runtime-context';
 
 export interface LocationState {

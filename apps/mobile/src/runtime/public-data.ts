@@ -1,10 +1,10 @@
 import type { ApiClient } from '@guide/core/api';
 import { MINUTE_MS } from '@guide/core/time';
+import { PUBLIC_FEEDS } from '@guide/replica/feeds';
 import type { PlatformServices } from '../platform/platform-services';
 import { openPublicDatabase } from '../storage/public-database';
 import { openFeedReplica, openInMemoryFeedReplica } from '../sync/feed-replica';
 import type { SyncScheduler } from '../sync/sync-scheduler';
-import { PUBLIC_FEEDS } from './public-feeds';
 
 const REFERENCE_DATA_INTERVAL_MS = 5 * MINUTE_MS;
 

@@ -1,13 +1,13 @@
 import type { ApiClient } from '@guide/core/api';
+import type { Database } from '@guide/replica/sqlite';
 import { openStreetNetwork, type StreetNetwork } from '@guide/streets';
 import type { i18n as I18n } from 'i18next';
 import type { PlatformServices } from '../platform/platform-services';
-import type { Database } from '../storage/database';
+import { openSessionManager, type SessionManager } from '../session/session-manager';
 import { openPersistentStore, type PersistentStore } from '../storage/persistent-store';
 import { openUserDatabase } from '../storage/user-database';
 import { createConnectivityMonitor, type ConnectivityMonitor } from '../sync/connectivity-monitor';
 import { openOutbox, type Outbox } from '../sync/outbox';
-import { openSessionManager, type SessionManager } from '../sync/session-manager';
 import { createSyncScheduler, type SyncScheduler } from '../sync/sync-scheduler';
 import { createLazyLoader } from './lazy-loader';
 import { startLocalization } from './localization';

@@ -1,8 +1,8 @@
-import { authRoutes } from '@guide/core/accounts';
+import { authRoutes } from '@guide/core/contracts/accounts';
+import { readValue } from '@guide/replica/sqlite';
 import { startTestServer } from '@guide/server/test';
 import { afterAll, expect, test } from 'vitest';
 import { createTestDevice } from '../../test/test-device';
-import { readValue } from '../storage/key-value-table';
 import { openQueryCache } from './query-cache';
 
 const server = await startTestServer();

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@guide/core/time';
+import { deleteValue, readValue, writeValue } from '@guide/replica/sqlite';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient, type QueryMeta } from '@tanstack/react-query';
 import {
@@ -7,7 +8,6 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import type { RuntimeContext } from '../runtime/runtime-context';
-import { deleteValue, readValue, writeValue } from '../storage/key-value-table';
 import { isTransientError } from '../sync/request-errors';
 
 declare module '@tanstack/react-query' {

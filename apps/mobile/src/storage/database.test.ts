@@ -1,7 +1,6 @@
+import { createDatabase, migrateDatabase } from '@guide/replica/sqlite';
 import { expect, test } from 'vitest';
 import { createTestDevice } from '../../test/test-device';
-import { createDatabase } from './database';
-import { migrateDatabase } from './migrate-database';
 
 const FIRST_MIGRATION = 'CREATE TABLE items (name TEXT)';
 

@@ -1,5 +1,4 @@
-import type { Database } from './database';
-import { readValue, writeValue } from './key-value-table';
+import { readValue, writeValue, type Database } from '@guide/replica/sqlite';
 
 const DEVICE_ID_KEY = 'device-id';
 

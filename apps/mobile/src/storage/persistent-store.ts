@@ -1,9 +1,8 @@
+import { createSerialQueue } from '@guide/core/async';
+import { deleteValue, readValue, writeValue, type Database } from '@guide/replica/sqlite';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Database } from './database';
-import { deleteValue, readValue, writeValue } from './key-value-table';
 import { parseStoredJson } from './stored-json';
-import { createSerialQueue } from './serial-queue';
 
 export interface PersistentStore<TState> {
   store: StoreApi<TState>;

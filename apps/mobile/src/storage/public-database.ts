@@ -1,9 +1,8 @@
+import { BUNDLE_ID_KEY } from '@guide/replica/feeds';
+import { createDatabase, deleteValue, readValue, type Database } from '@guide/replica/sqlite';
 import type { PlatformServices } from '../platform/platform-services';
-import { createDatabase, type Database } from './database';
-import { deleteValue, readValue } from './key-value-table';
 
 const DATABASE_NAME = 'public.db';
-export const BUNDLE_ID_KEY = 'bundle-id';
 
 /** The text of SQLITE_CORRUPT. The drivers have no error code in common. */
 const CORRUPTION_MESSAGE = 'database disk image is malformed';

@@ -1,13 +1,13 @@
 import { open, readFile, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createTestRequest, createTestZone } from '@guide/core/test/parking-fixtures';
+import { readValue, writeValue } from '@guide/replica/sqlite';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDataset } from '../../test/test-dataset';
 import { createTestDevice } from '../../test/test-device';
 import { createCardContent, PNG_BASE64 } from '../../test/wallet/wallet-test-support';
 import { createAppRuntime, type AppRuntime } from '../runtime/create-app-runtime';
 import { openQueryCache } from '../shell/query-cache';
-import { readValue, writeValue } from './key-value-table';
 
 const INSTALLED_BUNDLE = { parkingZones: [createTestZone({ code: 'OLD' })] };
 const UPDATED_BUNDLE = { bundleId: 'update', parkingZones: [createTestZone({ code: 'NEW' })] };

@@ -1,6 +1,9 @@
-import type { DatabaseDriver } from '../platform/database/database-driver';
-import { createDatabase, type Database } from './database';
-import { migrateKeyValueTable } from './key-value-table';
+import {
+  createDatabase,
+  migrateKeyValueTable,
+  type DatabaseDriver,
+  type Database,
+} from '@guide/replica/sqlite';
 
 /** Opens the database of data that cannot be fetched again. Nothing ever deletes or replaces it. */
 export async function openUserDatabase(driver: DatabaseDriver): Promise<Database> {

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@guide/core/api';
+import { createSerialQueue } from '@guide/core/async';
 import {
   fetchFeedChanges,
   mergeFeedChanges,
@@ -6,12 +7,16 @@ import {
   type PublicFeedRoute,
 } from '@guide/core/feeds';
 import { SECOND_MS } from '@guide/core/time';
+import {
+  applyFeedChanges,
+  readFeedState,
+  type FeedState,
+  type FeedTable,
+  type JsonFeedTable,
+} from '@guide/replica/feeds';
+import type { Database } from '@guide/replica/sqlite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PlatformServices } from '../platform/platform-services';
-import type { Database } from '../storage/database';
-import { createSerialQueue } from '../storage/serial-queue';
-import { applyFeedChanges, readFeedState, type FeedState, type FeedTable } from './feed-table';
-import type { JsonFeedTable } from './json-feed-table';
 
 /** Android suspends timers in the background, so a stalled request does not time out by itself. */
 const STALLED_REQUEST_AGE_MS = 40 * SECOND_MS;

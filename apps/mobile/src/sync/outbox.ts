@@ -1,8 +1,9 @@
 import type { ApiClient } from '@guide/core/api';
+import { createSerialQueue } from '@guide/core/async';
+import type { Database, SqlExecutor } from '@guide/replica/sqlite';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Database, SqlExecutor } from '../storage/database';
-import { createSerialQueue } from '../storage/serial-queue';
+import type { SessionManager } from '../session/session-manager';
 import { parseStoredJson } from '../storage/stored-json';
 import {
   deleteRowById,
@@ -15,7 +16,6 @@ import {
   replaceRow,
 } from './outbox-table';
 import { getProblemCode, isPermanentRejection } from './request-errors';
-import type { SessionManager } from './session-manager';
 import type { SyncScheduler } from './sync-scheduler';
 
 export interface OutboxOperation<TPayload> {

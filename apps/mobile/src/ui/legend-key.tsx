@@ -5,7 +5,7 @@ import {
   LEGEND_ICON_NAMES,
   STALE_LEGEND_COLOR,
   type LegendKind,
-} from '@guide/core/map-style';
+} from '@guide/design/map-style';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
 import Camera from 'lucide-react-native/icons/camera';

@@ -1,4 +1,4 @@
-import { THEME_COLORS, type ColorName, type ColorScheme } from '@guide/core/theme';
+import { THEME_COLORS, type ColorName, type ColorScheme } from '@guide/design/theme';
 import { createContext, useContext, type ReactNode } from 'react';
 import {
   StyleSheet,

@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { readFeedSnapshot } from '../../src/feeds';
+import { readFeedSnapshot } from '../../src/infrastructure/feeds';
 import { parkingZoneFeed } from '../../src/modules/parking';
 import { placeFeed } from '../../src/modules/places';
 import { loadSampleDataset, startTestServer } from '../../test';

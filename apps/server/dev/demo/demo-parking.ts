@@ -4,7 +4,7 @@ import { formatTimestamp } from '@guide/core/time';
 import { sql } from 'drizzle-orm';
 import sampleZones from '../../../../data/parking-zones.json' with { type: 'json' };
 import positions from '../../../../data/positions.json' with { type: 'json' };
-import type { Transaction } from '../../src/database';
+import type { Transaction } from '../../src/infrastructure/database';
 import { baseMapFeatures, settlements } from '../../src/modules/dataset/tables';
 import { parkingZoneTarget, placeTarget, planImport } from '../../src/modules/imports';
 import type { ServerContext } from '../../src/server-module';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import type { SqlExecutor } from '../../src/database';
+import type { SqlExecutor } from '../../src/infrastructure/database';
 import { encodePhotoVariants } from '../../src/modules/photos';
 import { photos } from '../../src/modules/photos/tables';
 

@@ -1,4 +1,5 @@
-import { moderationRoutes, SUBMISSION_TYPES } from '@guide/core/moderation';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
+import { SUBMISSION_TYPES } from '@guide/core/submissions';
 import { afterAll, expect, it } from 'vitest';
 import { approveSubmission, loadSampleDataset, startTestServer } from '../../test';
 import { seedDemoContent } from './seed-demo-content';

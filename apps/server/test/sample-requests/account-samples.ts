@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import {
-  accountRoutes,
-  authRoutes,
-  browserSessionRoutes,
-  memberRoutes,
-} from '@guide/core/accounts';
-import { notificationRoutes } from '@guide/core/notifications';
+import { accountRoutes, authRoutes, browserSessionRoutes } from '@guide/core/contracts/accounts';
+import { memberRoutes } from '@guide/core/contracts/members';
+import { notificationRoutes } from '@guide/core/contracts/notifications';
 import { defineSample, REASON, type SampleContext } from './sample-definition';
 
 async function createCredentialsInput({ server, member }: SampleContext) {

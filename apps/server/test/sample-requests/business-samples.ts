@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { cardRequestRoutes } from '@guide/core/club';
-import {
-  auditRoutes,
-  moderationRoutes,
-  placeModerationRoutes,
-  submissionRoutes,
-  type SubmissionContent,
-} from '@guide/core/moderation';
-import { photoRoutes } from '@guide/core/photos';
-import { promotionRoutes } from '@guide/core/promotions';
+import { auditRoutes } from '@guide/core/contracts/audit';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
+import { photoRoutes } from '@guide/core/contracts/photos';
+import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
+import { promotionRoutes } from '@guide/core/contracts/promotions';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
+import type { SubmissionContent } from '@guide/core/submissions';
 import { DAY_MS } from '@guide/core/time';
 import {
   createImage,

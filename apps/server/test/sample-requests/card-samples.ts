@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { cardRoutes, type CardVersion } from '@guide/core/cards';
-import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/club';
+import type { CardVersion } from '@guide/core/cards';
+import { cardRoutes } from '@guide/core/contracts/cards';
+import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/contracts/club';
 import { formatTimestamp } from '@guide/core/time';
 import { createImageBody } from './business-samples';
 import { defineSample, type SampleContext } from './sample-definition';

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { datasetRoutes, importRoutes } from '@guide/core/dataset';
+import { datasetRoutes } from '@guide/core/contracts/dataset';
+import { importRoutes } from '@guide/core/contracts/imports';
 import { defineSample } from './sample-definition';
 
 const CAR_PARK_CSV = 'Név;Szélesség;Hosszúság;Óradíj\nMinta parkoló;47,5;19,05;600 Ft';

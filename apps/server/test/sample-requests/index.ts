@@ -1,5 +1,5 @@
 import { formatRouteUrl, type RouteDefinition } from '@guide/core/api';
-import { rateLimitWindows } from '../../src/rate-limits/tables';
+import { rateLimitWindows } from '../../src/infrastructure/rate-limits/tables';
 import { createRoadEventClient } from '../road-event-client';
 import type { TestServer } from '../test-server';
 import { ACCOUNT_SAMPLES } from './account-samples';
@@ -7,8 +7,8 @@ import { BUSINESS_SAMPLES } from './business-samples';
 import { CARD_SAMPLES } from './card-samples';
 import { DATASET_SAMPLES } from './dataset-samples';
 import { PARKING_SAMPLES } from './parking-samples';
-import type { SampleDefinition, SampleInput } from './sample-definition';
 import { ROAD_EVENT_SAMPLES } from './road-event-samples';
+import type { SampleDefinition, SampleInput } from './sample-definition';
 
 const SAMPLES = [
   ...ACCOUNT_SAMPLES,

@@ -1,6 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { RouteInput } from '@guide/core/api';
-import { parkingModerationRoutes, parkingRoutes, vehicleRoutes } from '@guide/core/parking';
+import {
+  parkingModerationRoutes,
+  parkingRoutes,
+  vehicleRoutes,
+} from '@guide/core/contracts/parking';
 import { HOUR_MS } from '@guide/core/time';
 import { createActiveParkingRecord } from '../parking-record';
 import { defineSample } from './sample-definition';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { roadEventModerationRoutes, roadEventRoutes } from '@guide/core/road-events';
+import { roadEventModerationRoutes } from '@guide/core/contracts/road-event-moderation';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { HOUR_MS } from '@guide/core/time';
 import { defineSample, REASON, type SampleContext } from './sample-definition';
 

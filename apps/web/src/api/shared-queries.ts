@@ -1,6 +1,7 @@
-import { browserSessionRoutes, type User } from '@guide/core/accounts';
-import { datasetRoutes } from '@guide/core/dataset';
-import { systemRoutes } from '@guide/core/system';
+import type { User } from '@guide/core/accounts';
+import { browserSessionRoutes } from '@guide/core/contracts/accounts';
+import { datasetRoutes } from '@guide/core/contracts/dataset';
+import { systemRoutes } from '@guide/core/contracts/system';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { api } from './api-client';
 

@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import type { Coordinates } from '@guide/core/geo';
-import { createMapStyle } from '@guide/core/map-style';
+import { createMapStyle } from '@guide/design/map-style';
 import { ActionIcon, Anchor, Badge, Center, useComputedColorScheme } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { Minus, Plus } from 'lucide-react';

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@guide/core/geo';
-import type { LegendKind } from '@guide/core/map-style';
+import type { LegendKind } from '@guide/design/map-style';
 import { useEffect, useEffectEvent } from 'react';
 import { LegendKey } from '../ui';
 import { useMap } from './map-context';

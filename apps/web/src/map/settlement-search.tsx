@@ -1,4 +1,4 @@
-import { datasetRoutes } from '@guide/core/dataset';
+import { datasetRoutes } from '@guide/core/contracts/dataset';
 import { Autocomplete } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';

@@ -1,4 +1,4 @@
-import { THEME_COLORS, type ColorScheme } from '@guide/core/theme';
+import { THEME_COLORS, type ColorScheme } from '@guide/design/theme';
 import {
   colorsTuple,
   createTheme,

@@ -5,7 +5,7 @@ import {
   LEGEND_ICON_NAMES,
   STALE_LEGEND_COLOR,
   type LegendKind,
-} from '@guide/core/map-style';
+} from '@guide/design/map-style';
 import { Center } from '@mantine/core';
 import * as legendIcons from './legend-icons';
 

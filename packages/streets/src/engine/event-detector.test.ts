@@ -1,3 +1,4 @@
+import type { RoadEvent } from '@guide/core/road-events';
 import { describe, expect, it } from 'vitest';
 import {
   createTestEvent,
@@ -6,7 +7,6 @@ import {
   runDrive,
   simulateDrive,
 } from '../../test';
-import type { RoadEvent } from '@guide/core/road-events';
 import type { Road } from '../encoder';
 
 const NORTHBOUND = '0,0 0,2000';

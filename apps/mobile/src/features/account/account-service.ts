@@ -1,4 +1,4 @@
-import { accountRoutes, authRoutes } from '@guide/core/accounts';
+import { accountRoutes, authRoutes } from '@guide/core/contracts/accounts';
 import { selectLanguage, type Language } from '@guide/core/text';
 import { MINUTE_MS } from '@guide/core/time';
 import type { z } from 'zod';

@@ -1,4 +1,4 @@
-import { placeRoutes, type ManagedPlace } from '@guide/core/places';
+import { placeRoutes, type ManagedPlace } from '@guide/core/contracts/places';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@guide/core/time';
+import type { EventPlace } from '@guide/replica/places';
 import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import { EmptyState, QueryStatus, SectionHeading } from '../../ui';
-import { useEvents, type EventPlace } from '../places';
+import { useEvents } from '../places';
 import { EventRow, NoticeRow } from './event-rows';
 
 export type LeisureCategory = 'attraction' | 'cycling';

@@ -1,11 +1,12 @@
 import { getDistanceMeters } from '@guide/core/geo';
-import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/core/map-style';
 import { toLocalTimeMs } from '@guide/core/time';
+import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/design/map-style';
+import type { EventPlace } from '@guide/replica/places';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
 import { useCompactDateFormatter, useFormatter } from '../../hooks/use-formatter';
 import { createThemedStyles, Icon, ListRow, RADIUS, Text } from '../../ui';
-import { openPlace, usePlaceAddress, useSearchOrigin, type EventPlace } from '../places';
+import { openPlace, usePlaceAddress, useSearchOrigin } from '../places';
 
 export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number }) {
   const formatter = useFormatter();

@@ -1,4 +1,5 @@
-import { notificationRoutes, type NotificationTopic } from '@guide/core/notifications';
+import { notificationRoutes } from '@guide/core/contracts/notifications';
+import type { NotificationTopic } from '@guide/core/notifications';
 import { createListing, publishContent, startTestServer } from '@guide/server/test';
 import { afterAll, describe, expect, it } from 'vitest';
 import { signInDevice } from '../../../test/sign-in-device';

@@ -1,8 +1,9 @@
+import { createSerialQueue } from '@guide/core/async';
+import { notificationRoutes } from '@guide/core/contracts/notifications';
 import {
   applyPreferenceChange,
   DEFAULT_NOTIFICATION_PREFERENCES,
   notificationPreferencesSchema,
-  notificationRoutes,
   preferenceChangeSchema,
   type NotificationPreferences,
   type NotificationTopic,
@@ -16,7 +17,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { RuntimeContext } from '../../runtime/runtime-context';
 import { loadDeviceId } from '../../storage/device-id';
 import { openPersistentStore } from '../../storage/persistent-store';
-import { createSerialQueue } from '../../storage/serial-queue';
 
 const DOWNLOAD_INTERVAL_MS = 15 * MINUTE_MS;
 

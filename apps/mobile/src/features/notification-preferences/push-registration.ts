@@ -1,5 +1,5 @@
 import { NetworkError } from '@guide/core/api';
-import { notificationRoutes } from '@guide/core/notifications';
+import { notificationRoutes } from '@guide/core/contracts/notifications';
 import { DAY_MS } from '@guide/core/time';
 import type { RuntimeContext } from '../../runtime/runtime-context';
 import { loadDeviceId } from '../../storage/device-id';

@@ -1,5 +1,5 @@
 import type { CardProgram } from '@guide/core/club';
-import { formatPhotoUrl } from '@guide/core/photos';
+import { formatPhotoUrl } from '@guide/core/contracts/photos';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../hooks/use-runtime';

@@ -1,9 +1,8 @@
-import type { Place } from '@guide/core/places';
+import { hasDiscount, type Place } from '@guide/core/places';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Badge } from '../../ui';
-import { hasDiscount } from './place-attributes';
 import { formatPercent } from './place-labels';
 
 export function PlaceBadges({ place }: { place: Place }) {

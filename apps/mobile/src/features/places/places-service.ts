@@ -1,7 +1,13 @@
+import {
+  findPlaces,
+  readPlaceCells,
+  readEvents,
+  readPlace,
+  readPlaces,
+  type PlaceQuery,
+  type PlaceCellQuery,
+} from '@guide/replica/places';
 import type { RuntimeContext } from '../../runtime/runtime-context';
-import { findPlaces, type PlaceQuery } from './storage/find-places';
-import { readPlaceCells, type PlaceCellQuery } from './storage/read-place-cells';
-import { readEvents, readPlace, readPlaces } from './storage/read-places';
 
 export type PlacesService = ReturnType<typeof createPlacesService>;
 

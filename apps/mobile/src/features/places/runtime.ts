@@ -1,2 +1,1 @@
 export { createPlacesService, type PlacesService } from './places-service';
-export { placeTable } from './storage/place-table';

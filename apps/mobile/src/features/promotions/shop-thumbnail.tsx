@@ -1,4 +1,4 @@
-import { formatPhotoUrl } from '@guide/core/photos';
+import { formatPhotoUrl } from '@guide/core/contracts/photos';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../hooks/use-runtime';

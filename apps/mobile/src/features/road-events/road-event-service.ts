@@ -1,7 +1,7 @@
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { isWithinCoverage } from '@guide/core/dataset';
 import {
   roadEventReportSchema,
-  roadEventRoutes,
   roadEventVoteSchema,
   type RoadEvent,
   type RoadEventReport,

@@ -1,4 +1,4 @@
-import type { Submission } from '@guide/core/moderation';
+import type { Submission } from '@guide/core/submissions';
 import type { SubmissionQueueState } from './service/queued-submission';
 
 /** A submission as its author sees it, whether or not the server has it. */

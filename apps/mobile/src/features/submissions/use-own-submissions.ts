@@ -1,4 +1,5 @@
-import { submissionRoutes, type Submission } from '@guide/core/moderation';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
+import type { Submission } from '@guide/core/submissions';
 import { matchQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';

@@ -1,5 +1,5 @@
+import { createSerialQueue } from '@guide/core/async';
 import type { Language } from '@guide/core/text';
-import { createSerialQueue } from '../../storage/serial-queue';
 import type { AlertPlayer, AnnouncementResult } from './alert-player';
 
 /** Plays one announcement. It must settle soon after `signal` aborts. */

@@ -1,5 +1,5 @@
+import type { DatabaseDriver } from '@guide/replica/sqlite';
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { DatabaseDriver } from './database-driver';
 
 export function createExpoDatabaseDriver(): DatabaseDriver {
   return {

@@ -1,4 +1,4 @@
-import { MAP_COLORS, type MapColors } from '@guide/core/map-style';
+import { MAP_COLORS, type MapColors } from '@guide/design/map-style';
 import type { MapStyleElement } from 'react-native-maps';
 
 function createGoogleMapStyle(colors: MapColors): MapStyleElement[] {

@@ -1,5 +1,5 @@
 import type { BoundingBox, Coordinates, MultiPolygon } from '@guide/core/geo';
-import type { LegendKind } from '@guide/core/map-style';
+import type { LegendKind } from '@guide/design/map-style';
 import type { ComponentType, Ref } from 'react';
 
 export interface MapCamera {

@@ -1,4 +1,4 @@
-import { THEME_COLORS } from '@guide/core/theme';
+import { THEME_COLORS } from '@guide/design/theme';
 import type { MapCluster, MapMarker, MapPolygon } from './map-component';
 
 /** The appearance that the bundled marker images and the browser's map share. Sizes are in dp. */

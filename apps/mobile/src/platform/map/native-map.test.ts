@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { BUDAPEST_CENTER } from '@guide/core/geo';
-import { LEGEND_COLORS, type LegendKind } from '@guide/core/map-style';
+import { LEGEND_COLORS, type LegendKind } from '@guide/design/map-style';
 import { describe, expect, it } from 'vitest';
 import { CLUSTER_COUNT_STEPS, formatClusterCount, USER_POSITION_SVG } from './marker-appearance';
 import { getClusterImageName, getMarkerImageName } from './marker-image-names';

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@guide/core/geo';
-import { MAP_COLORS } from '@guide/core/map-style';
+import { MAP_COLORS } from '@guide/design/map-style';
 import { Marker, Polygon, type MapMarkerProps } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../assets/markers';
 import type { MapCluster, MapComponentProps, MapPolygon } from './map-component';

@@ -1,8 +1,8 @@
+import { createSerialQueue } from '@guide/core/async';
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { Platform } from 'react-native';
-import { createSerialQueue } from '../../storage/serial-queue';
 import type { ScreenController } from './screen-controller';
 
 export function createExpoScreenController(): ScreenController {

@@ -3,8 +3,8 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useLocationPermission } from '../../hooks/use-location';
-import { Banner } from '../banner';
-import { useEnableLocationAction } from '../use-permission-actions';
+import { Banner } from '../feedback/banner';
+import { useEnableLocationAction } from '../feedback/use-permission-actions';
 
 /** Explains what is unavailable without precise location, and how to allow it. */
 export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }) {

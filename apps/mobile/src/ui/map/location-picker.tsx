@@ -4,7 +4,7 @@ import {
   LEGEND_GLYPH_COLOR,
   STALE_LEGEND_COLOR,
   type LegendKind,
-} from '@guide/core/map-style';
+} from '@guide/design/map-style';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
@@ -13,8 +13,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLocationFix } from '../../hooks/use-location';
 import type { MapRegion } from '../../platform/map/map-component';
 import { isSameCamera } from '../../platform/map/map-geometry';
-import { Field, type FieldProps } from '../field';
-import { IconButton } from '../icon-button';
+import { IconButton } from '../controls/icon-button';
+import { Field, type FieldProps } from '../forms/field';
 import { LegendKey } from '../legend-key';
 import { RADIUS, SPACING } from '../theme';
 import { useIsMapAvailable } from './map-provider';

@@ -1,8 +1,9 @@
-import { accountRoutes, userSchema } from '@guide/core/accounts';
+import { userSchema } from '@guide/core/accounts';
+import { accountRoutes } from '@guide/core/contracts/accounts';
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { anonymizeAuditTargets } from '../../audit';
-import { createJsonStream, type Router } from '../../http';
+import { anonymizeAuditTargets } from '../../infrastructure/audit';
+import { createJsonStream, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { users } from './tables';
 import { lockUser } from './users';

@@ -1,6 +1,7 @@
-import { accountRoutes, authRoutes, memberRoutes, type Session } from '@guide/core/accounts';
 import { API_PREFIX } from '@guide/core/api';
-import { PAGE_SIZE } from '@guide/core/paging';
+import { accountRoutes, authRoutes, type Session } from '@guide/core/contracts/accounts';
+import { memberRoutes } from '@guide/core/contracts/members';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { getProblemCode, startTestServer } from '../../../test';

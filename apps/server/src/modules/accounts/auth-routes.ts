@@ -1,7 +1,7 @@
-import { authRoutes, browserSessionRoutes } from '@guide/core/accounts';
+import { authRoutes, browserSessionRoutes } from '@guide/core/contracts/accounts';
 import { HOUR_MS } from '@guide/core/time';
-import { ProblemError, type Router } from '../../http';
-import { getClientKey } from '../../rate-limits';
+import { ProblemError, type Router } from '../../infrastructure/http';
+import { getClientKey } from '../../infrastructure/rate-limits';
 import type { ServerContext } from '../../server-module';
 import { findCaller } from './authenticate-request';
 import { assertSameOrigin, clearSessionCookie, setSessionCookie } from './session-cookie';

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { ProblemError, type Caller } from '../../http';
+import { ProblemError, type Caller } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { readSessionCookie } from './session-cookie';
 import { sessions, users } from './tables';

@@ -1,6 +1,6 @@
 import { formatTimestamp } from '@guide/core/time';
 import { lte } from 'drizzle-orm';
-import { defineCronJob } from '../../jobs';
+import { defineCronJob } from '../../infrastructure/jobs';
 import type { ServerModule } from '../../server-module';
 import { registerAccountRoutes } from './account-routes';
 import { registerAuthRoutes } from './auth-routes';

@@ -1,10 +1,11 @@
-import { memberRoutes, type User } from '@guide/core/accounts';
-import { PAGE_SIZE } from '@guide/core/paging';
+import type { User } from '@guide/core/accounts';
+import { memberRoutes } from '@guide/core/contracts/members';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { formatTimestamp } from '@guide/core/time';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
-import { recordAuditEntry } from '../../audit';
-import { matchSearchWords } from '../../database';
-import { ProblemError, type Router } from '../../http';
+import { recordAuditEntry } from '../../infrastructure/audit';
+import { matchSearchWords } from '../../infrastructure/database';
+import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { setMailboxSuspension } from './suspended-mailboxes';
 import { USER_SEARCH_COLUMNS, users } from './tables';

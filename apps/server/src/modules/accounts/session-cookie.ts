@@ -1,8 +1,8 @@
+import type { CookieSerializeOptions } from '@fastify/cookie';
 import { API_PREFIX } from '@guide/core/api';
 import { SECOND_MS } from '@guide/core/time';
-import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { ProblemError } from '../../http';
+import { ProblemError } from '../../infrastructure/http';
 import type { Settings } from '../../settings';
 import { BROWSER_SESSION_LIFETIME_MS } from './sessions';
 

@@ -1,7 +1,8 @@
-import type { Session, User } from '@guide/core/accounts';
+import type { User } from '@guide/core/accounts';
+import type { Session } from '@guide/core/contracts/accounts';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { getSingleRow, type SqlExecutor } from '../../database';
+import { getSingleRow, type SqlExecutor } from '../../infrastructure/database';
 import type { ServerContext } from '../../server-module';
 import { sessions, users } from './tables';
 import {

@@ -2,8 +2,8 @@ import { emailSchema, userRoleSchema, type UserRole } from '@guide/core/accounts
 import { systemClock } from '@guide/core/time';
 import { Argument, Command, InvalidArgumentError } from 'commander';
 import { eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../audit';
-import { withMigratedDatabase, type Database } from '../../database';
+import { recordAuditEntry } from '../../infrastructure/audit';
+import { withMigratedDatabase, type Database } from '../../infrastructure/database';
 import { parseDatabaseUrl } from '../../settings';
 import { users } from './tables';
 import { findOrCreateUser } from './users';

@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { LONG_CODE_DIGIT_COUNT, SHORT_CODE_DIGIT_COUNT } from '@guide/core/accounts';
+import { LONG_CODE_DIGIT_COUNT, SHORT_CODE_DIGIT_COUNT } from '@guide/core/contracts/accounts';
 import type { Language } from '@guide/core/text';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { isAnyOf } from '../../database';
-import { ProblemError } from '../../http';
-import { areHashesEqual, createKeyedHash } from '../../keyed-hash';
-import { consumeRateLimit, countRequest, refundRequest } from '../../rate-limits';
+import { isAnyOf } from '../../infrastructure/database';
+import { ProblemError } from '../../infrastructure/http';
+import { areHashesEqual, createKeyedHash } from '../../infrastructure/keyed-hash';
+import { consumeRateLimit, countRequest, refundRequest } from '../../infrastructure/rate-limits';
 import type { ServerContext } from '../../server-module';
 import { composeSignInMail } from './sign-in-mail';
 import { signInCodes } from './tables';

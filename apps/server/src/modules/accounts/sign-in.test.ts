@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes, authRoutes, memberRoutes, type Session } from '@guide/core/accounts';
 import { createApiClient } from '@guide/core/api';
+import { accountRoutes, authRoutes, type Session } from '@guide/core/contracts/accounts';
+import { memberRoutes } from '@guide/core/contracts/members';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { getProblemCode, startTestServer } from '../../../test';

@@ -1,8 +1,9 @@
-import type { SignInCredentials, User } from '@guide/core/accounts';
+import type { User } from '@guide/core/accounts';
+import type { SignInCredentials } from '@guide/core/contracts/accounts';
 import type { Language } from '@guide/core/text';
 import { DAY_MS, formatTimestamp } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { consumeRateLimit } from '../../rate-limits';
+import { consumeRateLimit } from '../../infrastructure/rate-limits';
 import type { ServerContext } from '../../server-module';
 import { consumeSignInCode } from './sign-in-codes';
 import { isMailboxSuspended } from './suspended-mailboxes';

@@ -1,7 +1,7 @@
 import { DAY_MS, formatTimestamp } from '@guide/core/time';
 import { and, eq, gt } from 'drizzle-orm';
-import type { SqlExecutor } from '../../database';
-import { createKeyedHash } from '../../keyed-hash';
+import type { SqlExecutor } from '../../infrastructure/database';
+import { createKeyedHash } from '../../infrastructure/keyed-hash';
 import type { ServerContext } from '../../server-module';
 import { suspendedMailboxes } from './tables';
 

@@ -2,8 +2,8 @@ import type { UserRole } from '@guide/core/accounts';
 import type { Language } from '@guide/core/text';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from '../../database/columns';
-import { createSearchIndex } from '../../database/text-search';
+import { isoTimestamp } from '../../infrastructure/database/columns';
+import { createSearchIndex } from '../../infrastructure/database/text-search';
 
 export const USER_SEARCH_COLUMNS = [sql`email`, sql`display_name`];
 

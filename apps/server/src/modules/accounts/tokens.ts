@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@guide/core/time';
 import { errors, jwtVerify, SignJWT } from 'jose';
-import { areHashesEqual, createKeyedHash } from '../../keyed-hash';
+import { areHashesEqual, createKeyedHash } from '../../infrastructure/keyed-hash';
 import type { ServerContext } from '../../server-module';
 
 export interface SessionClaims {

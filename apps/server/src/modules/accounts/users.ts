@@ -1,8 +1,8 @@
 import type { User } from '@guide/core/accounts';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { getSingleRow, type SqlExecutor, type Transaction } from '../../database';
-import { createNotFoundError } from '../../http';
+import { getSingleRow, type SqlExecutor, type Transaction } from '../../infrastructure/database';
+import { createNotFoundError } from '../../infrastructure/http';
 import { users } from './tables';
 
 export function convertToUser({

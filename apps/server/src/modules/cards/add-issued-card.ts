@@ -1,6 +1,6 @@
 import { cardContentSchema, type CardContent } from '@guide/core/cards';
 import { formatTimestamp } from '@guide/core/time';
-import type { Transaction } from '../../database';
+import type { Transaction } from '../../infrastructure/database';
 import type { ServerContext } from '../../server-module';
 import { storeCardUpload } from './card-store';
 

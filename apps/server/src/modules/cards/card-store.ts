@@ -6,9 +6,9 @@ import {
   type CardVersion,
 } from '@guide/core/cards';
 import { and, count, eq } from 'drizzle-orm';
-import { isAnyOf, type SqlExecutor, type Transaction } from '../../database';
-import { publishUserFeedChanges, type UserFeed } from '../../feeds';
-import { ProblemError } from '../../http';
+import { isAnyOf, type SqlExecutor, type Transaction } from '../../infrastructure/database';
+import { publishUserFeedChanges, type UserFeed } from '../../infrastructure/feeds';
+import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { decryptRecord, encryptRecord } from './encryption';

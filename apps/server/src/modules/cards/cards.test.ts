@@ -1,15 +1,15 @@
 import { execFile } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-import { accountRoutes } from '@guide/core/accounts';
 import {
   CARD_LIMITS,
-  cardRoutes,
   listAncestorIds,
   type CardContent,
   type CardVersion,
 } from '@guide/core/cards';
-import { PHOTO_SIZE_PIXELS } from '@guide/core/photos';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { cardRoutes } from '@guide/core/contracts/cards';
+import { PHOTO_SIZE_PIXELS } from '@guide/core/contracts/photos';
 import { formatTimestamp, SECOND_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';

@@ -1,7 +1,7 @@
 import { CARD_LIMITS } from '@guide/core/cards';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Database } from '../../database';
-import { createNotFoundError, ProblemError } from '../../http';
+import type { Database } from '../../infrastructure/database';
+import { createNotFoundError, ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { readCardVersions } from './card-store';

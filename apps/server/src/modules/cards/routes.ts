@@ -1,7 +1,8 @@
-import { CARD_LIMITS, cardRoutes } from '@guide/core/cards';
+import { CARD_LIMITS } from '@guide/core/cards';
+import { cardRoutes } from '@guide/core/contracts/cards';
 import { HOUR_MS } from '@guide/core/time';
-import { readUserFeedPage } from '../../feeds';
-import { createNotFoundError, type Router } from '../../http';
+import { readUserFeedPage } from '../../infrastructure/feeds';
+import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { encodePhoto } from '../photos';
 import { getCardFeed, readCardVersions, storeCardUpload } from './card-store';

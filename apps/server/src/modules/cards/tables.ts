@@ -1,5 +1,5 @@
 import { foreignKey, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { bytea, isoTimestamp } from '../../database/columns';
+import { bytea, isoTimestamp } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 
 /** The key includes the member, so that no card id reaches or collides with another account. */

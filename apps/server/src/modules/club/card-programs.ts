@@ -1,9 +1,10 @@
-import { cardProgramRoutes, type CardProgram } from '@guide/core/club';
+import type { CardProgram } from '@guide/core/club';
+import { cardProgramRoutes } from '@guide/core/contracts/club';
 import { eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../audit';
-import { isAnyOf, type Transaction } from '../../database';
-import { lockFeed, publishFeedChanges, type PublicFeed } from '../../feeds';
-import { createNotFoundError, ProblemError, type Router } from '../../http';
+import { recordAuditEntry } from '../../infrastructure/audit';
+import { isAnyOf, type Transaction } from '../../infrastructure/database';
+import { lockFeed, publishFeedChanges, type PublicFeed } from '../../infrastructure/feeds';
+import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { photos } from '../photos/tables';
 import { removeAcceptedProgram } from '../places';

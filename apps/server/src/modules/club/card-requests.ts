@@ -1,15 +1,15 @@
+import type { CardRequest } from '@guide/core/club';
 import {
   cardRequestRoutes,
-  type CardRequest,
   type CardRequestFilter,
   type ModeratedCardRequest,
-} from '@guide/core/club';
-import { PAGE_SIZE } from '@guide/core/paging';
+} from '@guide/core/contracts/club';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { formatTimestamp } from '@guide/core/time';
 import { and, asc, count, desc, eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../audit';
-import { getSingleRow, matchSearchWords, type SqlExecutor } from '../../database';
-import { ProblemError, type Router } from '../../http';
+import { recordAuditEntry } from '../../infrastructure/audit';
+import { getSingleRow, matchSearchWords, type SqlExecutor } from '../../infrastructure/database';
+import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
 import { decideCardRequest } from './decide-card-request';

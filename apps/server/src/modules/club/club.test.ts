@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { cardRoutes } from '@guide/core/cards';
-import { cardProgramRoutes, cardRequestRoutes, type CardRequestDecision } from '@guide/core/club';
-import { PAGE_SIZE } from '@guide/core/paging';
-import { formatPhotoUrl } from '@guide/core/photos';
-import { placeRoutes } from '@guide/core/places';
+import type { CardRequestDecision } from '@guide/core/club';
+import { cardRoutes } from '@guide/core/contracts/cards';
+import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/contracts/club';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import { formatPhotoUrl } from '@guide/core/contracts/photos';
+import { placeRoutes } from '@guide/core/contracts/places';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
   findPublicRecord,

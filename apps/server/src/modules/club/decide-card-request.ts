@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { CardRequestDecision } from '@guide/core/club';
 import { and, eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../audit';
-import type { Transaction } from '../../database';
-import { ProblemError } from '../../http';
+import { recordAuditEntry } from '../../infrastructure/audit';
+import type { Transaction } from '../../infrastructure/database';
+import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { addIssuedCard } from '../cards';

@@ -1,4 +1,4 @@
-import { anonymizeAuditTargets } from '../../audit';
+import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import type { ServerModule } from '../../server-module';
 import { cardProgramFeed, registerCardProgramRoutes } from './card-programs';
 import { listOwnRequests, registerCardRequestRoutes } from './card-requests';

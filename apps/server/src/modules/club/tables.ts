@@ -1,7 +1,7 @@
 import type { CardRequest } from '@guide/core/club';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from '../../database/columns';
+import { isoTimestamp } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 import { photos } from '../photos/tables';
 

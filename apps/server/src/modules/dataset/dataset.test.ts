@@ -1,14 +1,14 @@
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { datasetRoutes, getTileUrlTemplate } from '@guide/core/dataset';
-import { getDatasetDirectory } from '@guide/tools/test';
+import { datasetRoutes, getTileUrlTemplate } from '@guide/core/contracts/dataset';
+import { OperatorError } from '@guide/core/errors';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import positions from '../../../../../data/positions.json';
 import { startTestServer } from '../../../test';
-import { OperatorError } from '../../operator-error';
 import { loadDataset } from '../imports';
 import { findNearestStreet, isCoveredByDataset } from './queries';
 import { baseMapFeatures } from './tables';

@@ -2,7 +2,6 @@ import type { ServerModule } from '../../server-module';
 import { registerDatasetRoutes } from './routes';
 
 export { findCoverage, findLoadedManifest, findNearestStreet, isCoveredByDataset } from './queries';
-export { readDataset, readDatasetManifest, readStreetFile } from './read-dataset';
 export { replaceGeography } from './replace-geography';
 
 export const datasetModule: ServerModule = { registerRoutes: registerDatasetRoutes };

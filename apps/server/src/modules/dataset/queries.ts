@@ -1,8 +1,8 @@
-import type { Settlement } from '@guide/core/dataset';
+import type { Settlement } from '@guide/core/contracts/dataset';
 import { RADIANS_PER_DEGREE, type Coordinates, type MultiPolygon } from '@guide/core/geo';
 import { createSearchKey } from '@guide/core/text';
 import { desc, sql } from 'drizzle-orm';
-import { getSingleRow, type SqlExecutor } from '../../database';
+import { getSingleRow, type SqlExecutor } from '../../infrastructure/database';
 import { baseMapFeatures, loadedDataset, settlements } from './tables';
 
 const STREET_RADIUS_METERS = 60;

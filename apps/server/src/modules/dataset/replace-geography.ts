@@ -1,9 +1,10 @@
-import { MAX_TILE_ZOOM, type BaseMapProperties } from '@guide/core/dataset';
+import { MAX_TILE_ZOOM } from '@guide/core/contracts/dataset';
+import type { BaseMapProperties } from '@guide/core/dataset';
 import { createSearchKey } from '@guide/core/text';
+import { createDatasetError, type Dataset } from '@guide/dataset';
 import { sql } from 'drizzle-orm';
-import { splitIntoBatches, type Transaction } from '../../database';
-import { findPostgresError } from '../../database/database-errors';
-import { createDatasetError, type Dataset } from './read-dataset';
+import { splitIntoBatches, type Transaction } from '../../infrastructure/database';
+import { findPostgresError } from '../../infrastructure/database/database-errors';
 import { baseMapFeatures, loadedDataset, MIN_DETAIL_ZOOM, settlements } from './tables';
 
 const MIN_ZOOM_BY_KIND: Record<BaseMapProperties['kind'], number> = {

@@ -1,5 +1,5 @@
-import { datasetRoutes } from '@guide/core/dataset';
-import { ProblemError, type Router } from '../../http';
+import { datasetRoutes } from '@guide/core/contracts/dataset';
+import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { findLoadedManifest, searchSettlements } from './queries';
 

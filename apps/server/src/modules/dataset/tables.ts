@@ -1,7 +1,7 @@
 import type { BaseMapProperties, DatasetManifest } from '@guide/core/dataset';
 import { sql } from 'drizzle-orm';
 import { customType, index, integer, jsonb, pgTable, smallint, text } from 'drizzle-orm/pg-core';
-import { coordinateColumns } from '../../database/columns';
+import { coordinateColumns } from '../../infrastructure/database/columns';
 
 /** Read and written only through PostGIS functions. */
 const postgisGeometry = customType<{ data: string }>({ dataType: () => 'geometry' });

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { getDatasetDirectory, getTestDataPath } from '@guide/tools/test';
+import { getTestDataPath } from '@guide/core/test/test-data';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { copyDatabase } from '../../../test';
 

@@ -6,11 +6,11 @@ import {
   MAX_IMPORT_FILE_BYTES,
   type ChangeCounts,
   type ImportRecordType,
-} from '@guide/core/dataset';
+} from '@guide/core/contracts/imports';
+import { OperatorError } from '@guide/core/errors';
 import { formatTimestamp, systemClock } from '@guide/core/time';
 import { Argument, Command, Option } from 'commander';
-import { withMigratedDatabase } from '../../database';
-import { OperatorError } from '../../operator-error';
+import { withMigratedDatabase } from '../../infrastructure/database';
 import { parseDatabaseUrl } from '../../settings';
 import {
   getRecordPosition,

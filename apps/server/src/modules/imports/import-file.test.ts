@@ -1,8 +1,8 @@
+import type { ImportRecordType } from '@guide/core/contracts/imports';
 import {
   sourceParkingZoneSchema,
   sourcePlaceSchema,
   sourceSpeedCameraSchema,
-  type ImportRecordType,
 } from '@guide/core/dataset';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';

@@ -1,12 +1,12 @@
+import type { ImportRecordType } from '@guide/core/contracts/imports';
 import {
   isWithinCoverage,
-  type ImportRecordType,
   type SourceParkingZone,
   type SourcePlace,
   type SourceSpeedCamera,
 } from '@guide/core/dataset';
 import type { Coordinates } from '@guide/core/geo';
-import type { Transaction } from '../../database';
+import type { Transaction } from '../../infrastructure/database';
 import { findCoverage } from '../dataset';
 import { planImport, type ImportPlan, type ImportTarget } from './import-plan';
 import { parkingZoneTarget, placeTarget, speedCameraTarget } from './import-targets';

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ChangeCounts } from '@guide/core/dataset';
+import type { ChangeCounts } from '@guide/core/contracts/imports';
 import { eq, or, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { isAnyOf, splitIntoBatches, type Transaction } from '../../database';
-import { lockFeed, publishFeedChanges, type PublicFeed } from '../../feeds';
+import { isAnyOf, splitIntoBatches, type Transaction } from '../../infrastructure/database';
+import { lockFeed, publishFeedChanges, type PublicFeed } from '../../infrastructure/feeds';
 
 const RECORD_ID_NAMESPACE = '6f0c7d52-93b1-4c8e-b7a4-2d5e81f3a960';
 const MAX_RETIRED_PERCENT = 10;

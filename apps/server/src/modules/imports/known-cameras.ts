@@ -1,7 +1,7 @@
 import type { SourceSpeedCamera } from '@guide/core/dataset';
 import { getDistanceMeters, getHeadingDifferenceDegrees, METERS_PER_DEGREE } from '@guide/core/geo';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { Transaction } from '../../database';
+import type { Transaction } from '../../infrastructure/database';
 import { roadEvents } from '../road-events/tables';
 import { getRecordId } from './import-plan';
 import { speedCameraTarget } from './import-targets';

@@ -1,8 +1,9 @@
+import { OperatorError } from '@guide/core/errors';
 import { formatTimestamp, type Clock } from '@guide/core/time';
+import { readDataset } from '@guide/dataset';
 import { sql } from 'drizzle-orm';
-import type { Database } from '../../database';
-import { OperatorError } from '../../operator-error';
-import { findLoadedManifest, readDataset, replaceGeography } from '../dataset';
+import type { Database } from '../../infrastructure/database';
+import { findLoadedManifest, replaceGeography } from '../dataset';
 import { loadedDataset } from '../dataset/tables';
 import { planImport, type ImportTarget } from './import-plan';
 import { parkingZoneTarget, placeTarget, speedCameraTarget } from './import-targets';

@@ -1,5 +1,5 @@
-import { importRoutes, type ImportRecordType } from '@guide/core/dataset';
-import { placeRoutes } from '@guide/core/places';
+import { importRoutes, type ImportRecordType } from '@guide/core/contracts/imports';
+import { placeRoutes } from '@guide/core/contracts/places';
 import { afterAll, expect, it } from 'vitest';
 import positions from '../../../../../data/positions.json';
 import { loadSampleDataset, startTestServer } from '../../../test';

@@ -4,10 +4,10 @@ import {
   type ImportIssue,
   type ImportRecordType,
   type ImportResult,
-} from '@guide/core/dataset';
+} from '@guide/core/contracts/imports';
 import { formatTimestamp } from '@guide/core/time';
-import { recordAuditEntry } from '../../audit';
-import { ProblemError, type Router } from '../../http';
+import { recordAuditEntry } from '../../infrastructure/audit';
+import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { NO_RECORDS_MESSAGE, parseImportFile, planFileImport } from './import-file';
 import { ImportFileError } from './parsing/errors';

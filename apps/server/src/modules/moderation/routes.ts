@@ -1,37 +1,39 @@
-import { submissionRoutes } from '@guide/core/moderation';
-import { HOUR_MS } from '@guide/core/time';
-import { and, eq } from 'drizzle-orm';
-import { createNotFoundError, ProblemError, type Router } from '../../http';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
+import { and, count, eq } from 'drizzle-orm';
+import { getSingleRow, matchSearchWords } from '../../infrastructure/database';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { createSubmission, listOwnSubmissions, withdrawSubmissions } from './submissions';
-import { submissions } from './tables';
+import { users } from '../accounts/tables';
+import { IS_PENDING, submissions } from '../submissions/tables';
+import { decideSubmission } from './decide-submission';
+import { listQueueItems } from './queue-items';
 
-export function registerSubmissionRoutes(router: Router, { database, clock }: ServerContext): void {
-  router.registerRoute(
-    submissionRoutes.createSubmission,
-    ({ body, caller }) =>
-      database.transaction(async (transaction) => ({
-        submission: await createSubmission(transaction, { ...body, authorId: caller.id }, clock),
-      })),
-    { rateLimit: { maxCount: 100, windowMs: HOUR_MS } },
-  );
+export function registerQueueRoutes(router: Router, { database, clock }: ServerContext): void {
+  router.registerRoute(moderationRoutes.listQueue, async ({ query: { type, search, offset } }) => {
+    const isMatch = and(
+      type && eq(submissions.type, type),
+      matchSearchWords(search, [submissions.title, users.email]),
+    );
+    const totalRows = await database
+      .select({ totalCount: count() })
+      .from(submissions)
+      .leftJoin(users, eq(users.id, submissions.authorId))
+      .where(and(IS_PENDING, isMatch));
+    const countRows = await database
+      .select({ type: submissions.type, itemCount: count() })
+      .from(submissions)
+      .where(IS_PENDING)
+      .groupBy(submissions.type);
+    return {
+      items: await listQueueItems(database, isMatch, offset),
+      totalCount: getSingleRow(totalRows).totalCount,
+      counts: Object.fromEntries(countRows.map((row) => [row.type, row.itemCount])),
+    };
+  });
 
-  router.registerRoute(submissionRoutes.listSubmissions, async ({ caller }) => ({
-    submissions: await listOwnSubmissions(database, caller.id),
-  }));
-
-  router.registerRoute(
-    submissionRoutes.withdrawSubmission,
-    async ({ params: { id }, caller }) => {
-      await withdrawSubmissions(database, caller.id, eq(submissions.id, id));
-      const [row] = await database
-        .select()
-        .from(submissions)
-        .where(and(eq(submissions.id, id), eq(submissions.authorId, caller.id)));
-      if (!row) throw createNotFoundError('Submission', id);
-      if (!row.isWithdrawn)
-        throw new ProblemError(409, 'already-decided', `Submission ${id} is ${row.status}`);
-    },
-    { allowsSuspendedCaller: true },
+  router.registerRoute(moderationRoutes.decideItem, ({ params, body, caller }) =>
+    database.transaction((transaction) =>
+      decideSubmission(transaction, { id: params.id, actorId: caller.id, decision: body }, clock),
+    ),
   );
 }

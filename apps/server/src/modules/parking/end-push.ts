@@ -3,8 +3,8 @@ import { getEndPushTimeMs } from '@guide/core/parking';
 import { DAY_MS, formatTimestamp, SECOND_MS, timestampSchema, type Clock } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Transaction } from '../../database';
-import { cancelJob, defineJob, enqueueJob } from '../../jobs';
+import type { Transaction } from '../../infrastructure/database';
+import { cancelJob, defineJob, enqueueJob } from '../../infrastructure/jobs';
 import { sendPushToDevice, type PushContent } from '../push';
 import { parkingSessions } from './tables';
 

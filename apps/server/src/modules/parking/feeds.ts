@@ -1,8 +1,9 @@
 import type { SwappedDay } from '@guide/core/calendar';
-import { parkingRoutes, type ParkingZone } from '@guide/core/parking';
+import { parkingRoutes } from '@guide/core/contracts/parking';
+import type { ParkingZone } from '@guide/core/parking';
 import { and, not } from 'drizzle-orm';
-import { isAnyOf } from '../../database';
-import type { PublicFeed } from '../../feeds';
+import { isAnyOf } from '../../infrastructure/database';
+import type { PublicFeed } from '../../infrastructure/feeds';
 import { parkingZones, swappedDays } from './tables';
 
 export function convertToParkingZone(row: typeof parkingZones.$inferSelect): ParkingZone {

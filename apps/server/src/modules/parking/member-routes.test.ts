@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  MAX_VEHICLE_COUNT,
-  parkingRoutes,
-  vehicleRoutes,
-  type ParkingRecord,
-} from '@guide/core/parking';
+import { parkingRoutes, vehicleRoutes } from '@guide/core/contracts/parking';
+import { MAX_VEHICLE_COUNT, type ParkingRecord } from '@guide/core/parking';
 import { createTestSession } from '@guide/core/test/parking-fixtures';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { eq, sql, type SQL } from 'drizzle-orm';

@@ -1,9 +1,9 @@
-import { parkingModerationRoutes as routes, parkingRoutes } from '@guide/core/parking';
+import { parkingModerationRoutes as routes, parkingRoutes } from '@guide/core/contracts/parking';
 import { createTestZone } from '@guide/core/test/parking-fixtures';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 import { startTestServer } from '../../../test';
-import { auditEntries } from '../../audit/tables';
+import { auditEntries } from '../../infrastructure/audit/tables';
 
 const SNAPSHOT_INPUT = { query: { sinceRevision: 0 } };
 

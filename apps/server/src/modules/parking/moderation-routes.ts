@@ -1,11 +1,11 @@
-import { PAGE_SIZE } from '@guide/core/paging';
-import { parkingModerationRoutes as routes } from '@guide/core/parking';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
 import { formatLocalDate } from '@guide/core/time';
 import { and, desc, eq, not } from 'drizzle-orm';
-import { recordAuditEntry, type NewAuditEntry } from '../../audit';
-import { matchSearchWords, type Transaction } from '../../database';
-import { lockFeed, publishFeedChanges, type PublicFeed } from '../../feeds';
-import { createNotFoundError, type Router } from '../../http';
+import { recordAuditEntry, type NewAuditEntry } from '../../infrastructure/audit';
+import { matchSearchWords, type Transaction } from '../../infrastructure/database';
+import { lockFeed, publishFeedChanges, type PublicFeed } from '../../infrastructure/feeds';
+import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { convertToParkingZone, parkingZoneFeed, swappedDayFeed } from './feeds';
 import { parkingZones, swappedDays } from './tables';

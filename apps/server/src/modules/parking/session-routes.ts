@@ -1,8 +1,9 @@
-import { parkingRoutes, type ParkingRecord } from '@guide/core/parking';
+import { parkingRoutes } from '@guide/core/contracts/parking';
+import type { ParkingRecord } from '@guide/core/parking';
 import { HOUR_MS } from '@guide/core/time';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import type { Database, Transaction } from '../../database';
-import type { Router } from '../../http';
+import type { Database, Transaction } from '../../infrastructure/database';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { updateEndPush } from './end-push';

@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { importColumns, isoTimestamp } from '../../database/columns';
+import { importColumns, isoTimestamp } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 
 /** Ids come from clients, so each is unique only among one member's rows. */

@@ -1,13 +1,13 @@
+import { vehicleRoutes } from '@guide/core/contracts/parking';
 import {
   applyVehicleChange,
   MAX_VEHICLE_COUNT,
-  vehicleRoutes,
   type Vehicle,
   type VehicleChange,
 } from '@guide/core/parking';
 import { eq } from 'drizzle-orm';
-import type { Database, SqlExecutor } from '../../database';
-import { ProblemError, type Router } from '../../http';
+import type { Database, SqlExecutor } from '../../infrastructure/database';
+import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { vehicles } from './tables';

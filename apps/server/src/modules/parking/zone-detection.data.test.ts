@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { offsetCoordinates, type Coordinates } from '@guide/core/geo';
 import { createZoneIndex, NEIGHBOR_MARGIN_METERS } from '@guide/core/parking';
-import { getTestDataPath } from '@guide/tools/test';
+import { getTestDataPath } from '@guide/core/test/test-data';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it, onTestFinished } from 'vitest';
 import { createTestDatabase } from '../../../test';
-import { withDatabase } from '../../database';
+import { withDatabase } from '../../infrastructure/database';
 import { parseParkingZones } from '../imports';
 
 const POINT_COUNT = 10_000;

@@ -1,6 +1,6 @@
-import { PHOTO_SIZE_PIXELS, type PhotoVariant } from '@guide/core/photos';
+import { PHOTO_SIZE_PIXELS, type PhotoVariant } from '@guide/core/contracts/photos';
 import sharp from 'sharp';
-import { ProblemError } from '../../http';
+import { ProblemError } from '../../infrastructure/http';
 
 const MAX_INPUT_PIXEL_COUNT = 40_000_000;
 /** The first bytes of a JPEG, PNG or WebP file, in hexadecimal. */

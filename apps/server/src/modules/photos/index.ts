@@ -1,6 +1,6 @@
 import { DAY_MS, formatTimestamp } from '@guide/core/time';
 import { and, eq, lte, not } from 'drizzle-orm';
-import { defineCronJob } from '../../jobs';
+import { defineCronJob } from '../../infrastructure/jobs';
 import type { ServerModule } from '../../server-module';
 import { IS_ATTACHED, IS_SUBMITTED } from './photo-references';
 import { exportPhotos } from './photo-store';

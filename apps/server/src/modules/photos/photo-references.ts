@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { cardPrograms } from '../club/tables';
-import { IS_UNPUBLISHED, submissions } from '../moderation/tables';
 import { places } from '../places/tables';
+import { IS_UNPUBLISHED, submissions } from '../submissions/tables';
 import { photos } from './tables';
 
 // Conditions on a row of `photos`. Visibility is derived from the references, so it cannot go stale.

@@ -1,8 +1,8 @@
-import type { PhotoVariant } from '@guide/core/photos';
+import type { PhotoVariant } from '@guide/core/contracts/photos';
 import { formatTimestamp } from '@guide/core/time';
 import { and, eq, not, type SQL } from 'drizzle-orm';
-import type { Database, SqlExecutor } from '../../database';
-import { createNotFoundError, ProblemError } from '../../http';
+import type { Database, SqlExecutor } from '../../infrastructure/database';
+import { createNotFoundError, ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { encodePhotoVariants } from './encode-photo';

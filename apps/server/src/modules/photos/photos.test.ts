@@ -1,5 +1,5 @@
-import { placeModerationRoutes } from '@guide/core/moderation';
-import { formatPhotoUrl, photoRoutes, type PhotoVariant } from '@guide/core/photos';
+import { formatPhotoUrl, photoRoutes, type PhotoVariant } from '@guide/core/contracts/photos';
+import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
 import { DAY_MS } from '@guide/core/time';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';

@@ -1,7 +1,7 @@
-import { photoRoutes } from '@guide/core/photos';
+import { photoRoutes } from '@guide/core/contracts/photos';
 import { HOUR_MS } from '@guide/core/time';
 import { eq, or } from 'drizzle-orm';
-import type { Router } from '../../http';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { IS_PUBLIC } from './photo-references';
 import { readPhoto, storePhoto } from './photo-store';

@@ -1,5 +1,5 @@
 import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { bytea, isoTimestamp } from '../../database/columns';
+import { bytea, isoTimestamp } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 
 /** Immutable JPEG images of listings and card programmes. */

@@ -1,7 +1,7 @@
-import type { SubmissionContent } from '@guide/core/moderation';
+import type { SubmissionContent } from '@guide/core/submissions';
 import type { Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
-import type { Transaction } from '../../database';
+import type { Transaction } from '../../infrastructure/database';
 import { users } from '../accounts/tables';
 import { transferPlace } from './ownership';
 import { createPlace, updatePlace } from './place-writes';

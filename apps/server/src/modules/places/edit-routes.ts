@@ -1,10 +1,10 @@
-import { placeModerationRoutes as routes } from '@guide/core/moderation';
+import { placeModerationRoutes as routes } from '@guide/core/contracts/place-moderation';
 import { extractListing, type PlaceContent } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
-import { recordAuditEntry, type ModeratorAction } from '../../audit';
-import type { SqlExecutor, Transaction } from '../../database';
-import { lockFeed } from '../../feeds';
-import { createNotFoundError, ProblemError, type Router } from '../../http';
+import { recordAuditEntry, type ModeratorAction } from '../../infrastructure/audit';
+import type { SqlExecutor, Transaction } from '../../infrastructure/database';
+import { lockFeed } from '../../infrastructure/feeds';
+import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import {
   assertEventNotEnded,
@@ -13,7 +13,7 @@ import {
   recordRemoval,
   recordRestoration,
   recordRevocation,
-} from '../moderation';
+} from '../submissions';
 import { isClaimed, revertTransfer } from './ownership';
 import { placeFeed } from './place-feed';
 import { createPlace, findPlace, getPlaceVersion, updatePlace } from './place-writes';

@@ -1,9 +1,9 @@
-import { placeModerationRoutes } from '@guide/core/moderation';
-import { PAGE_SIZE } from '@guide/core/paging';
-import { placeRoutes, type ManagedPlace } from '@guide/core/places';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
+import { placeRoutes, type ManagedPlace } from '@guide/core/contracts/places';
 import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
-import { matchSearchWords, type Database } from '../../database';
-import type { Router } from '../../http';
+import { matchSearchWords, type Database } from '../../infrastructure/database';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
 import { isClaimed } from './ownership';

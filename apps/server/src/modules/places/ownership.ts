@@ -1,12 +1,12 @@
 import { extractListing } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { anonymizeAuditTargets } from '../../audit';
-import type { Transaction } from '../../database';
-import { lockFeed } from '../../feeds';
-import { recordErasure } from '../moderation';
+import { anonymizeAuditTargets } from '../../infrastructure/audit';
+import type { Transaction } from '../../infrastructure/database';
+import { lockFeed } from '../../infrastructure/feeds';
 import { deletePromotions } from '../promotions';
 import { promotions } from '../promotions/tables';
+import { recordErasure } from '../submissions';
 import { placeFeed } from './place-feed';
 import { findPlace, publishPlaces, updatePlace } from './place-writes';
 import { convertToPlace, places, type OwnerTexts, type PlaceRow } from './tables';

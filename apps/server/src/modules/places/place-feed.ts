@@ -1,7 +1,8 @@
-import { placeRoutes, type Place } from '@guide/core/places';
+import { placeRoutes } from '@guide/core/contracts/places';
+import type { Place } from '@guide/core/places';
 import { and, eq } from 'drizzle-orm';
-import { isAnyOf } from '../../database';
-import type { PublicFeed } from '../../feeds';
+import { isAnyOf } from '../../infrastructure/database';
+import type { PublicFeed } from '../../infrastructure/feeds';
 import { convertToPlace, places } from './tables';
 
 export const placeFeed: PublicFeed<Place> = {

@@ -1,9 +1,9 @@
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { arrayContains, eq, sql } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../database';
-import { lockFeed, publishFeedChanges } from '../../feeds';
-import { computeVersion } from '../moderation';
+import type { SqlExecutor, Transaction } from '../../infrastructure/database';
+import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
 import { republishPromotions } from '../promotions';
+import { computeVersion } from '../submissions';
 import { placeFeed } from './place-feed';
 import { convertToPlace, places, type PlaceRow } from './tables';
 

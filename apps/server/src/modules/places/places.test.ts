@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@guide/core/accounts';
 import type { RouteInput } from '@guide/core/api';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import { placeModerationRoutes as routes } from '@guide/core/contracts/place-moderation';
+import { placeRoutes } from '@guide/core/contracts/places';
+import { promotionRoutes } from '@guide/core/contracts/promotions';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
 import type { SourcePlace } from '@guide/core/dataset';
-import { placeModerationRoutes as routes, submissionRoutes } from '@guide/core/moderation';
-import { PAGE_SIZE } from '@guide/core/paging';
-import { placeRoutes, type Listing } from '@guide/core/places';
-import { promotionRoutes } from '@guide/core/promotions';
+import type { Listing } from '@guide/core/places';
 import { formatTimestamp } from '@guide/core/time';
 import fc from 'fast-check';
 import { afterAll, assert, describe, expect, it } from 'vitest';

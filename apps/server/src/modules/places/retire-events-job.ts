@@ -1,7 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { isAnyOf } from '../../database';
-import { lockFeed } from '../../feeds';
-import { defineCronJob } from '../../jobs';
+import { isAnyOf } from '../../infrastructure/database';
+import { lockFeed } from '../../infrastructure/feeds';
+import { defineCronJob } from '../../infrastructure/jobs';
 import { placeFeed } from './place-feed';
 import { publishPlaces } from './place-writes';
 import { places } from './tables';

@@ -10,8 +10,12 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { coordinateColumns, importColumns, isoTimestamp } from '../../database/columns';
-import { createSearchIndex } from '../../database/text-search';
+import {
+  coordinateColumns,
+  importColumns,
+  isoTimestamp,
+} from '../../infrastructure/database/columns';
+import { createSearchIndex } from '../../infrastructure/database/text-search';
 import { users } from '../accounts/tables';
 
 /** The texts into which an owner may put their own name or contacts. */

@@ -1,8 +1,8 @@
 import { getPromotionEndMs, isPromotionActive } from '@guide/core/promotions';
 import { DAY_MS, formatTimestamp, SECOND_MS, type Clock } from '@guide/core/time';
 import { eq, sql } from 'drizzle-orm';
-import type { Transaction } from '../../database';
-import { defineCronJob, enqueueJob, type Job } from '../../jobs';
+import type { Transaction } from '../../infrastructure/database';
+import { defineCronJob, enqueueJob, type Job } from '../../infrastructure/jobs';
 import type { ServerContext } from '../../server-module';
 import { listSubscribers, sendPush, type PushContent } from '../push';
 import { listLivePromotions, type LivePromotion } from './promotion-feed';

@@ -1,9 +1,10 @@
-import { PAGE_SIZE } from '@guide/core/paging';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import { promotionRoutes } from '@guide/core/contracts/promotions';
 import { isAdvertisingAllowed, PLACE_CATEGORIES } from '@guide/core/places';
-import { promotionRoutes, type Promotion } from '@guide/core/promotions';
+import type { Promotion } from '@guide/core/promotions';
 import { and, count, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { getSingleRow, isAnyOf, type SqlExecutor } from '../../database';
-import type { PublicFeed } from '../../feeds';
+import { getSingleRow, isAnyOf, type SqlExecutor } from '../../infrastructure/database';
+import type { PublicFeed } from '../../infrastructure/feeds';
 import { places } from '../places/tables';
 import { promotions } from './tables';
 

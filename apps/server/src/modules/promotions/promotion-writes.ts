@@ -1,8 +1,8 @@
 import { formatLocalDate, type Clock } from '@guide/core/time';
 import { lt, type SQL } from 'drizzle-orm';
-import { isAnyOf, type Transaction } from '../../database';
-import { lockFeed, publishFeedChanges } from '../../feeds';
-import { defineCronJob } from '../../jobs';
+import { isAnyOf, type Transaction } from '../../infrastructure/database';
+import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
+import { defineCronJob } from '../../infrastructure/jobs';
 import { startBroadcast } from './broadcast';
 import { promotionFeed } from './promotion-feed';
 import { promotions } from './tables';

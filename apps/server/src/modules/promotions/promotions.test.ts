@@ -1,9 +1,6 @@
-import { submissionRoutes } from '@guide/core/moderation';
-import {
-  promotionRoutes,
-  type PromotionCategory,
-  type PromotionContent,
-} from '@guide/core/promotions';
+import { promotionRoutes } from '@guide/core/contracts/promotions';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
+import type { PromotionCategory, PromotionContent } from '@guide/core/promotions';
 import type { Language } from '@guide/core/text';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import {

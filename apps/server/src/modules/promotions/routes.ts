@@ -1,11 +1,11 @@
-import { promotionRoutes } from '@guide/core/promotions';
+import { promotionRoutes } from '@guide/core/contracts/promotions';
 import { and, eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../audit';
-import { matchSearchWords } from '../../database';
-import { ProblemError, type Router } from '../../http';
+import { recordAuditEntry } from '../../infrastructure/audit';
+import { matchSearchWords } from '../../infrastructure/database';
+import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { recordRemoval } from '../moderation';
 import { places } from '../places/tables';
+import { recordRemoval } from '../submissions';
 import { countLivePromotions, listLivePromotions } from './promotion-feed';
 import { deletePromotions } from './promotion-writes';
 import { promotions } from './tables';

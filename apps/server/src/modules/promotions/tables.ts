@@ -1,7 +1,7 @@
 import type { PromotionCategory } from '@guide/core/promotions';
 import { date, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { NIL as NIL_UUID } from 'uuid';
-import { isoTimestamp } from '../../database/columns';
+import { isoTimestamp } from '../../infrastructure/database/columns';
 import { users } from '../accounts/tables';
 import { places } from '../places/tables';
 

@@ -5,7 +5,7 @@ import {
   type PreferenceChange,
 } from '@guide/core/notifications';
 import { eq } from 'drizzle-orm';
-import { getSingleRow, type SqlExecutor, type Transaction } from '../../database';
+import { getSingleRow, type SqlExecutor, type Transaction } from '../../infrastructure/database';
 import { notificationPreferences } from './tables';
 
 export async function getPreferences(

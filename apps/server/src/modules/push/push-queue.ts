@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, formatTimestamp, MINUTE_MS, SECOND_MS, type Clock } from '@guide/core/time';
 import { eq, lte } from 'drizzle-orm';
 import { z } from 'zod';
-import type { SqlExecutor, Transaction } from '../../database';
-import { defineCronJob, defineJob, enqueueJob } from '../../jobs';
+import type { SqlExecutor, Transaction } from '../../infrastructure/database';
+import { defineCronJob, defineJob, enqueueJob } from '../../infrastructure/jobs';
 import { selectRecipients, sendPush, type PushContent } from './send-push';
 import { devices, queuedPushes } from './tables';
 

@@ -1,4 +1,4 @@
-import { authRoutes } from '@guide/core/accounts';
+import { authRoutes } from '@guide/core/contracts/accounts';
 import { MINUTE_MS } from '@guide/core/time';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';

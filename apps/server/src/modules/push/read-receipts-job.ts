@@ -1,7 +1,7 @@
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { and, eq, gt, lte } from 'drizzle-orm';
-import { isAnyOf } from '../../database';
-import { defineCronJob } from '../../jobs';
+import { isAnyOf } from '../../infrastructure/database';
+import { defineCronJob } from '../../infrastructure/jobs';
 import { handlePushFailures } from './send-push';
 import { devices, pushTickets } from './tables';
 

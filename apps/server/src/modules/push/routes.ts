@@ -1,6 +1,6 @@
-import { notificationRoutes } from '@guide/core/notifications';
+import { notificationRoutes } from '@guide/core/contracts/notifications';
 import { and, eq, or, sql } from 'drizzle-orm';
-import { ProblemError, type Router } from '../../http';
+import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { sessions, users } from '../accounts/tables';
 import { changePreference, getPreferences } from './preferences';

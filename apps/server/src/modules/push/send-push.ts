@@ -2,7 +2,7 @@ import type { PromotionCategory } from '@guide/core/promotions';
 import type { Language } from '@guide/core/text';
 import { formatTimestamp } from '@guide/core/time';
 import { and, arrayContains, eq, gt, type SQL } from 'drizzle-orm';
-import { isAnyOf, type SqlExecutor, type Transaction } from '../../database';
+import { isAnyOf, type SqlExecutor, type Transaction } from '../../infrastructure/database';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
 import type { PushMessage, PushReceipt, PushText, PushTicket } from './push-gateway';

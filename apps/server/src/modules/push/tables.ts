@@ -2,7 +2,7 @@ import type { NotificationTopic } from '@guide/core/notifications';
 import type { PromotionCategory } from '@guide/core/promotions';
 import type { RoadEventType } from '@guide/core/road-events';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from '../../database/columns';
+import { isoTimestamp } from '../../infrastructure/database/columns';
 import { sessions, users } from '../accounts/tables';
 import type { PushContent } from './send-push';
 

@@ -1,10 +1,10 @@
 import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq, gt, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
-import { eraseAuditReasons } from '../../audit';
-import type { Transaction } from '../../database';
-import { lockFeed, publishFeedChanges } from '../../feeds';
+import { eraseAuditReasons } from '../../infrastructure/audit';
+import type { Transaction } from '../../infrastructure/database';
+import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
 import type { ServerModule } from '../../server-module';
-import { closeRoadReviews } from '../moderation';
+import { closeRoadReviews } from '../submissions';
 import { getEvent, saveEvent } from './event-store';
 import { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
 import { roadEvents, roadEventVotes } from './tables';

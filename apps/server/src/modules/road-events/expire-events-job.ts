@@ -1,7 +1,7 @@
 import { formatTimestamp } from '@guide/core/time';
 import { and, eq, lte } from 'drizzle-orm';
-import { publishFeedChanges } from '../../feeds';
-import { defineCronJob } from '../../jobs';
+import { publishFeedChanges } from '../../infrastructure/feeds';
+import { defineCronJob } from '../../infrastructure/jobs';
 import { withEventLock } from './event-store';
 import { roadEventFeed } from './road-event-feed';
 import { roadEvents } from './tables';

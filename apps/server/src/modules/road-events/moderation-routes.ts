@@ -1,12 +1,12 @@
-import { PAGE_SIZE } from '@guide/core/paging';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import {
   roadEventModerationRoutes as routes,
   type ModeratedRoadEvent,
   type RoadEventFilter,
-} from '@guide/core/road-events';
+} from '@guide/core/contracts/road-event-moderation';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-import { matchSearchWords, type Database } from '../../database';
-import { createNotFoundError, type Router } from '../../http';
+import { matchSearchWords, type Database } from '../../infrastructure/database';
+import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { users } from '../accounts/tables';
 import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions';

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { memberRoutes } from '@guide/core/accounts';
-import type { RoadReviewContent } from '@guide/core/moderation';
-import {
-  roadEventModerationRoutes as routes,
-  roadEventRoutes,
-  type RoadEvent,
-} from '@guide/core/road-events';
+import { memberRoutes } from '@guide/core/contracts/members';
+import { roadEventModerationRoutes as routes } from '@guide/core/contracts/road-event-moderation';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import type { RoadEvent } from '@guide/core/road-events';
+import type { RoadReviewContent } from '@guide/core/submissions';
 import { DAY_MS, HOUR_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
@@ -15,8 +13,8 @@ import {
   loadSampleDataset,
   startTestServer,
 } from '../../../test';
-import { auditEntries } from '../../audit/tables';
-import { submissions } from '../moderation/tables';
+import { auditEntries } from '../../infrastructure/audit/tables';
+import { submissions } from '../submissions/tables';
 import { withEventLock } from './event-store';
 import { submitReport } from './reports';
 import { applyRoadReview } from './reviews';

@@ -1,9 +1,9 @@
-import type { FixedCamera } from '@guide/core/road-events';
+import type { FixedCamera } from '@guide/core/contracts/road-event-moderation';
 import { formatTimestamp } from '@guide/core/time';
-import { recordAuditEntry, type ModeratorAction } from '../../audit';
-import { ProblemError } from '../../http';
+import { recordAuditEntry, type ModeratorAction } from '../../infrastructure/audit';
+import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { closeRoadReviews, notifyAuthor } from '../moderation';
+import { closeRoadReviews, notifyAuthor } from '../submissions';
 import {
   createEventRow,
   findEvent,

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@guide/core/accounts';
 import { API_PREFIX } from '@guide/core/api';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { fetchFeedChanges, mergeFeedChanges, type FeedCursor } from '@guide/core/feeds';
 import { offsetCoordinates } from '@guide/core/geo';
-import { roadEventRoutes, type RoadEvent } from '@guide/core/road-events';
+import type { RoadEvent } from '@guide/core/road-events';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';

@@ -12,8 +12,8 @@ import {
 } from '@guide/core/road-events';
 import { formatTimestamp, HOUR_MS, SECOND_MS, type Clock } from '@guide/core/time';
 import { and, between, desc, eq, gt, ne, sql } from 'drizzle-orm';
-import type { Transaction } from '../../database';
-import { ProblemError } from '../../http';
+import type { Transaction } from '../../infrastructure/database';
+import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import {
   createEventRow,

@@ -1,9 +1,9 @@
-import type { RoadReviewContent } from '@guide/core/moderation';
 import { isApprovalRequired } from '@guide/core/road-events';
+import type { RoadReviewContent } from '@guide/core/submissions';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
-import type { Transaction } from '../../database';
-import { openRoadReview } from '../moderation';
+import type { Transaction } from '../../infrastructure/database';
+import { openRoadReview } from '../submissions';
 import { formatEventTitle, getEvent, saveEvent } from './event-store';
 import { roadEventVotes, type RoadEventRow } from './tables';
 

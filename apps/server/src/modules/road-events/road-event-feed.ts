@@ -1,7 +1,8 @@
-import { isNotePublic, roadEventRoutes, type RoadEvent } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import { isNotePublic, type RoadEvent } from '@guide/core/road-events';
 import { and, eq } from 'drizzle-orm';
-import { isAnyOf } from '../../database';
-import type { PublicFeed } from '../../feeds';
+import { isAnyOf } from '../../infrastructure/database';
+import type { PublicFeed } from '../../infrastructure/feeds';
 import { roadEvents, type RoadEventRow } from './tables';
 
 export function convertToRoadEvent(row: RoadEventRow): RoadEvent {

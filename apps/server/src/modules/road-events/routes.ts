@@ -1,11 +1,11 @@
-import { roadEventRoutes } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { HOUR_MS } from '@guide/core/time';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
-import type { Router } from '../../http';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { getPublicEvent } from './event-store';
-import { convertToPrivateRoadEvent, convertToRoadEvent } from './road-event-feed';
 import { submitReport } from './reports';
+import { convertToPrivateRoadEvent, convertToRoadEvent } from './road-event-feed';
 import { roadEvents, VALIDITY_RANGE } from './tables';
 import { findVote, submitVote } from './votes';
 

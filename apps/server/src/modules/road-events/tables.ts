@@ -11,8 +11,12 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { coordinateColumns, importColumns, isoTimestamp } from '../../database/columns';
-import { createSearchIndex } from '../../database/text-search';
+import {
+  coordinateColumns,
+  importColumns,
+  isoTimestamp,
+} from '../../infrastructure/database/columns';
+import { createSearchIndex } from '../../infrastructure/database/text-search';
 import { users } from '../accounts/tables';
 
 /** Queries must use this exact expression to use its index. It is empty if the end precedes the start. */

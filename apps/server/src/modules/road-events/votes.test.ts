@@ -1,5 +1,5 @@
-import { accountRoutes } from '@guide/core/accounts';
-import { roadEventRoutes } from '@guide/core/road-events';
+import { accountRoutes } from '@guide/core/contracts/accounts';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { HOUR_MS, MINUTE_MS } from '@guide/core/time';
 import { afterAll, describe, expect, test } from 'vitest';
 import {

@@ -7,10 +7,10 @@ import {
 } from '@guide/core/road-events';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq, sql } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../database';
-import { ProblemError } from '../../http';
+import type { SqlExecutor, Transaction } from '../../infrastructure/database';
+import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { openRoadReview } from '../moderation';
+import { openRoadReview } from '../submissions';
 import { formatEventTitle, getPublicEvent, saveEvent, withMemberEventLock } from './event-store';
 import { convertToRoadEvent } from './road-event-feed';
 import { roadEventVotes, type RoadEventRow } from './tables';

@@ -1,5 +1,5 @@
-import { pruneFeedsJob } from '../../feeds';
-import { pruneRateLimitsJob } from '../../rate-limits';
+import { pruneFeedsJob } from '../../infrastructure/feeds';
+import { pruneRateLimitsJob } from '../../infrastructure/rate-limits';
 import type { ServerModule } from '../../server-module';
 import { registerSystemRoutes } from './routes';
 

@@ -1,6 +1,6 @@
-import { systemRoutes } from '@guide/core/system';
+import { systemRoutes } from '@guide/core/contracts/system';
 import { sql } from 'drizzle-orm';
-import type { Router } from '../../http';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 
 export function registerSystemRoutes(router: Router, { database, settings }: ServerContext): void {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Database } from '../../database';
+import type { Database } from '../../infrastructure/database';
 import { baseMapFeatures } from '../dataset/tables';
 
 const TILE_EXTENT = 4096;

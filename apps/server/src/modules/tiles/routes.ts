@@ -1,10 +1,10 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
-import { datasetRoutes } from '@guide/core/dataset';
+import { datasetRoutes } from '@guide/core/contracts/dataset';
 import { MINUTE_MS } from '@guide/core/time';
 import { LRUCache } from 'lru-cache';
-import type { Router } from '../../http';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { renderTile, type TileAddress } from './render-tile';
 

@@ -1,5 +1,5 @@
-import { accountRoutes } from '@guide/core/accounts';
 import { formatRouteUrl } from '@guide/core/api';
+import { accountRoutes } from '@guide/core/contracts/accounts';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';

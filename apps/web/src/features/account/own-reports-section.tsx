@@ -1,4 +1,4 @@
-import { roadEventRoutes } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';

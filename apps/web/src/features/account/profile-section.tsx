@@ -1,4 +1,5 @@
-import { accountRoutes, browserSessionRoutes, type User } from '@guide/core/accounts';
+import type { User } from '@guide/core/accounts';
+import { accountRoutes, browserSessionRoutes } from '@guide/core/contracts/accounts';
 import { LANGUAGES } from '@guide/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';

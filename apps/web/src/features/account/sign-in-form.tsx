@@ -1,9 +1,5 @@
-import {
-  authRoutes,
-  browserSessionRoutes,
-  emailSchema,
-  signInCodeSchema,
-} from '@guide/core/accounts';
+import { emailSchema } from '@guide/core/accounts';
+import { authRoutes, browserSessionRoutes, signInCodeSchema } from '@guide/core/contracts/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Anchor, Button, Group, Stack, Text, TextInput } from '@mantine/core';
 import { notifications } from '@mantine/notifications';

@@ -1,4 +1,5 @@
-import { memberRoutes, type User } from '@guide/core/accounts';
+import type { User } from '@guide/core/accounts';
+import { memberRoutes } from '@guide/core/contracts/members';
 import { Badge, Button, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';

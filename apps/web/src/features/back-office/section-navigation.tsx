@@ -1,5 +1,5 @@
-import { cardRequestRoutes } from '@guide/core/club';
-import { moderationRoutes } from '@guide/core/moderation';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
+import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
 import { Badge, NavLink as MantineNavLink } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Menu, X } from 'lucide-react';

@@ -1,5 +1,6 @@
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { fetchFeedChanges, mergeFeedChanges, type FeedCursor } from '@guide/core/feeds';
-import { roadEventRoutes, type RoadEvent } from '@guide/core/road-events';
+import type { RoadEvent } from '@guide/core/road-events';
 import { formatTimestamp, SECOND_MS } from '@guide/core/time';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { api, getProblemCode } from '../../api';

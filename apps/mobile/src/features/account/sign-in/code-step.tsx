@@ -1,4 +1,4 @@
-import { authRoutes } from '@guide/core/accounts';
+import { authRoutes } from '@guide/core/contracts/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';

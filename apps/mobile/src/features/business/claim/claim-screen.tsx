@@ -1,5 +1,5 @@
-import { claimSchema } from '@guide/core/moderation';
 import type { Place } from '@guide/core/places';
+import { claimSchema } from '@guide/core/submissions';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';

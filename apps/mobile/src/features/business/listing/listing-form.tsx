@@ -13,10 +13,10 @@ import {
   type SubmissionDraft,
 } from '../../submissions';
 import { BUSINESS_CATEGORIES } from '../business-categories';
+import { getShopHref } from '../business-paths';
 import { HoursField } from '../hours/hours-field';
 import { PercentField } from '../percent-field';
 import { convertPercentToText } from '../percent-text';
-import { getShopHref } from '../business-paths';
 import { AcceptedCardsField } from './accepted-cards-field';
 import { ContactFields } from './contact-fields';
 import { listingFormSchema } from './listing-form-schema';

@@ -1,4 +1,4 @@
-import type { ManagedPlace } from '@guide/core/places';
+import type { ManagedPlace } from '@guide/core/contracts/places';
 import { useTranslation } from 'react-i18next';
 import { Badge, LegendKey, ListRow } from '../../../ui';
 import { getPlaceName, usePlaceAddress } from '../../places';

@@ -1,4 +1,5 @@
-import { isAdvertisingAllowed, type ManagedPlace } from '@guide/core/places';
+import type { ManagedPlace } from '@guide/core/contracts/places';
+import { isAdvertisingAllowed } from '@guide/core/places';
 import { router, useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';

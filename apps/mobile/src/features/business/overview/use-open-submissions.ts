@@ -1,5 +1,5 @@
-import type { SubmissionType } from '@guide/core/moderation';
 import { isPromotionActive } from '@guide/core/promotions';
+import type { SubmissionType } from '@guide/core/submissions';
 import { MINUTE_MS } from '@guide/core/time';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { useOwnSubmissions } from '../../submissions';

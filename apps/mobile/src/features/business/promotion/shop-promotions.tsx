@@ -1,5 +1,6 @@
+import { promotionRoutes } from '@guide/core/contracts/promotions';
 import type { Place } from '@guide/core/places';
-import { promotionRoutes, type Promotion } from '@guide/core/promotions';
+import type { Promotion } from '@guide/core/promotions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
-import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/core/map-style';
 import { isCameraType } from '@guide/core/road-events';
+import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/design/map-style';
 import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

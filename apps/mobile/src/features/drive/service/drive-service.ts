@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@guide/core/async';
 import type { LocationFix } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
 import { createAlertEngine, type DriveState, type DriveUpdate } from '@guide/streets';
@@ -5,7 +6,6 @@ import { createStore } from 'zustand/vanilla';
 import { createLazyLoader } from '../../../runtime/lazy-loader';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { openPersistentStore } from '../../../storage/persistent-store';
-import { createSerialQueue } from '../../../storage/serial-queue';
 import { POLL_INTERVAL_MS } from '../../../sync/sync-scheduler';
 import type { RoadEventService } from '../../road-events/runtime';
 import { createAnnouncer } from './announcer';

@@ -1,7 +1,7 @@
+import { createSerialQueue } from '@guide/core/async';
 import { SECOND_MS } from '@guide/core/time';
 import { FIX_TIMEOUT_MS } from '@guide/streets';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { createSerialQueue } from '../../../storage/serial-queue';
 
 const NOTIFICATION_ID = 'drive-paused';
 const RESCHEDULE_INTERVAL_MS = 5 * SECOND_MS;

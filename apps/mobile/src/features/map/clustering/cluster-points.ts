@@ -1,5 +1,5 @@
 import type { Coordinates } from '@guide/core/geo';
-import type { LegendKind } from '@guide/core/map-style';
+import type { LegendKind } from '@guide/design/map-style';
 import Supercluster from 'supercluster';
 import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
 

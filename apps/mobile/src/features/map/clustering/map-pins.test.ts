@@ -1,8 +1,8 @@
 import { getBoundingBox, offsetCoordinates } from '@guide/core/geo';
 import { PLACE_CATEGORIES } from '@guide/core/places';
+import { createTestPlace, TEST_ORIGIN } from '@guide/replica/test';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createTestPlace, TEST_ORIGIN } from '../../../../test/test-places';
 import type { MapMarker, MapRegion } from '../../../platform/map/map-component';
 import {
   arrangePlacePins,

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@guide/core/api';
-import { mergeParkingRecords, parkingRoutes, type ParkingRecord } from '@guide/core/parking';
+import { parkingRoutes } from '@guide/core/contracts/parking';
+import { mergeParkingRecords, type ParkingRecord } from '@guide/core/parking';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRuntime } from '../../../hooks/use-runtime';

@@ -1,4 +1,4 @@
-import { accountRoutes } from '@guide/core/accounts';
+import { accountRoutes } from '@guide/core/contracts/accounts';
 import { createTestRequest } from '@guide/core/test/parking-fixtures';
 import { startTestServer } from '@guide/server/test';
 import { afterAll, describe, expect, it } from 'vitest';

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@guide/core/async';
 import {
   composeStartMessage,
   composeStopMessage,
@@ -12,7 +13,6 @@ import {
 } from '@guide/core/parking';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { createSerialQueue } from '../../../storage/serial-queue';
 import { createAutomaticStop } from './automatic-stop';
 import { updateReminders } from './reminder-notifications';
 import type { SessionRepository } from './session-repository';

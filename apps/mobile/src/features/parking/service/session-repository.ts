@@ -1,13 +1,8 @@
-import {
-  isUnresolved,
-  parkingRoutes,
-  parkingSessionSchema,
-  parkingUploadSchema,
-  type ParkingSession,
-} from '@guide/core/parking';
+import { parkingRoutes, parkingUploadSchema } from '@guide/core/contracts/parking';
+import { isUnresolved, parkingSessionSchema, type ParkingSession } from '@guide/core/parking';
+import { migrateDatabase } from '@guide/replica/sqlite';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { loadDeviceId } from '../../../storage/device-id';
-import { migrateDatabase } from '../../../storage/migrate-database';
 import { parseStoredJson } from '../../../storage/stored-json';
 
 const MIGRATIONS = [

@@ -1,7 +1,8 @@
+import { createSerialQueue } from '@guide/core/async';
+import { vehicleRoutes } from '@guide/core/contracts/parking';
 import {
   applyVehicleChange,
   vehicleChangeSchema,
-  vehicleRoutes,
   vehicleSchema,
   type Vehicle,
   type VehicleChange,
@@ -11,7 +12,6 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { openPersistentStore } from '../../../storage/persistent-store';
-import { createSerialQueue } from '../../../storage/serial-queue';
 
 const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 

@@ -1,10 +1,9 @@
-import type { Place } from '@guide/core/places';
+import { getPricePerHour, hasDiscount, type Place } from '@guide/core/places';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { Banner, Section, Text } from '../../../ui';
-import { getPricePerHour, hasDiscount } from '../place-attributes';
 import { formatPricePerHour } from '../place-labels';
 
 export function CarParkSection({ place }: { place: Place }) {

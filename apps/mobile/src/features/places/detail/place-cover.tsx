@@ -1,4 +1,4 @@
-import { formatPhotoUrl } from '@guide/core/photos';
+import { formatPhotoUrl } from '@guide/core/contracts/photos';
 import type { Place } from '@guide/core/places';
 import { Image } from 'expo-image';
 import { useState } from 'react';

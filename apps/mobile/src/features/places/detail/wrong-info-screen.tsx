@@ -1,4 +1,4 @@
-import { wrongInfoSchema } from '@guide/core/moderation';
+import { wrongInfoSchema } from '@guide/core/submissions';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';

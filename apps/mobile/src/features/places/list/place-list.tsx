@@ -1,3 +1,5 @@
+import { isBareCarPark } from '@guide/core/places';
+import type { PlaceResult } from '@guide/replica/places';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Radar from 'lucide-react-native/icons/radar';
@@ -18,8 +20,6 @@ import {
 } from '../../../ui';
 import { usePlaceQuery } from '../hooks/use-place-query';
 import { useSearchOrigin } from '../hooks/use-search-origin';
-import { isBareCarPark } from '../place-attributes';
-import type { PlaceResult } from '../storage/find-places';
 import { PlaceRow } from './place-row';
 import type { PlaceSearch } from './use-place-search';
 

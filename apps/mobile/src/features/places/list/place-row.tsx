@@ -1,4 +1,4 @@
-import type { Place } from '@guide/core/places';
+import { getPricePerHour, type Place } from '@guide/core/places';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,6 @@ import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-format
 import { LegendKey, ListRow, SPACING, Text } from '../../../ui';
 import { usePlaceAddress } from '../hooks/use-place-address';
 import { OpeningStatusText } from '../opening-status-text';
-import { getPricePerHour } from '../place-attributes';
 import { PlaceBadges } from '../place-badges';
 import { formatPricePerHour, getPlaceName } from '../place-labels';
 import { openPlace } from '../place-routes';

@@ -1,11 +1,11 @@
 import type { Place } from '@guide/core/places';
 import { MINUTE_MS } from '@guide/core/time';
+import type { PlaceQuery } from '@guide/replica/places';
 import { useState } from 'react';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { toggleItem } from '../../../ui';
 import { useShopCardMatcher, useWalletCards } from '../../wallet';
 import { getOpeningHours } from '../opening-hours-cache';
-import type { PlaceQuery } from '../storage/find-places';
 
 export type PlaceFilter = 'openNow' | 'discount' | 'parkAndRide' | 'ownCards';
 

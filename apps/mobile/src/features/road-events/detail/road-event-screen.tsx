@@ -1,4 +1,4 @@
-import { roadEventRoutes } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';

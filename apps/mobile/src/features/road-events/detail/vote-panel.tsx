@@ -1,4 +1,5 @@
-import { roadEventRoutes, type RoadEvent, type VoteType } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import type { RoadEvent, VoteType } from '@guide/core/road-events';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';

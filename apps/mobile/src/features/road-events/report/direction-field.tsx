@@ -6,9 +6,9 @@ import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import {

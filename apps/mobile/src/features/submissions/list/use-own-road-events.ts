@@ -1,5 +1,5 @@
 import type { RouteResponse } from '@guide/core/api';
-import { roadEventRoutes } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { usePolledQuery } from '../../../hooks/use-polled-query';

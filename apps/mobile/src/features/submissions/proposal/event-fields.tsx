@@ -1,4 +1,4 @@
-import { eventProposalSchema } from '@guide/core/moderation';
+import { eventProposalSchema } from '@guide/core/submissions';
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,11 +1,11 @@
 import type { Coordinates } from '@guide/core/geo';
+import type { PlaceCategory } from '@guide/core/places';
 import {
   eventProposalSchema,
   placeProposalSchema,
   type Submission,
   type SubmissionContent,
-} from '@guide/core/moderation';
-import type { PlaceCategory } from '@guide/core/places';
+} from '@guide/core/submissions';
 import { z } from 'zod';
 
 /** Holds the fields of both types, so that switching between them loses nothing. */

@@ -1,5 +1,4 @@
-import type { Database, SqlExecutor } from '../../../storage/database';
-import { migrateDatabase } from '../../../storage/migrate-database';
+import { migrateDatabase, type Database, type SqlExecutor } from '@guide/replica/sqlite';
 
 // Photos stay out of the outbox payloads, which are all held in memory.
 const MIGRATIONS = [

@@ -1,4 +1,5 @@
-import { submissionRoutes, submissionSchema } from '@guide/core/moderation';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
+import { submissionSchema } from '@guide/core/submissions';
 import { z } from 'zod';
 import type { OutboxEntry } from '../../../sync/outbox';
 

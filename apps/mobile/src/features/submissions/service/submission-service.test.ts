@@ -1,4 +1,4 @@
-import { submissionRoutes } from '@guide/core/moderation';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
 import type { Listing } from '@guide/core/places';
 import {
   approveSubmission,

@@ -1,6 +1,7 @@
 import type { ApiClient } from '@guide/core/api';
-import { submissionRoutes, type Submission, type SubmissionContent } from '@guide/core/moderation';
-import { photoRoutes } from '@guide/core/photos';
+import { photoRoutes } from '@guide/core/contracts/photos';
+import { submissionRoutes } from '@guide/core/contracts/submissions';
+import type { Submission, SubmissionContent } from '@guide/core/submissions';
 import { formatTimestamp } from '@guide/core/time';
 import { createStore } from 'zustand/vanilla';
 import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';

@@ -1,4 +1,5 @@
-import { cardRequestContentSchema, cardRequestRoutes, type CardRequest } from '@guide/core/club';
+import { cardRequestContentSchema, type CardRequest } from '@guide/core/club';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,4 +1,5 @@
-import { cardRequestRoutes, type CardRequest } from '@guide/core/club';
+import type { CardRequest } from '@guide/core/club';
+import { cardRequestRoutes } from '@guide/core/contracts/club';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { useTranslation } from 'react-i18next';

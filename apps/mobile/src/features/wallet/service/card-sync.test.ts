@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@guide/core/accounts';
 import { parseCatimaExport } from '@guide/core/cards';
+import { accountRoutes } from '@guide/core/contracts/accounts';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
 import { copyDatabase, startTestServer } from '@guide/server/test';
 import { afterAll, expect, onTestFinished, test } from 'vitest';

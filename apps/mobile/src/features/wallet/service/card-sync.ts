@@ -1,11 +1,11 @@
 import type { ApiClient } from '@guide/core/api';
-import { cardRoutes } from '@guide/core/cards';
+import { createSerialQueue } from '@guide/core/async';
+import { cardRoutes } from '@guide/core/contracts/cards';
 import { fetchFeedChanges } from '@guide/core/feeds';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { createSerialQueue } from '../../../storage/serial-queue';
 import { listCards, readLocalCard } from './card-table';
 import { applyCardChanges, applyUploadResult } from './merge-server-versions';
 import { readCursor, registerOwner } from './owner-table';

@@ -1,6 +1,6 @@
 import type { CardContent, LocalCard } from '@guide/core/cards';
 import { createSearchKey } from '@guide/core/text';
-import { selectJsonArray } from '../../../storage/select-json-array';
+import { selectJsonArray } from '@guide/replica/sqlite';
 import type { WalletScope } from './wallet-schema';
 
 export interface WalletCard extends CardContent {

@@ -1,8 +1,8 @@
 import { ApiError, type ApiClient } from '@guide/core/api';
-import { cardRoutes } from '@guide/core/cards';
+import { createSerialQueue } from '@guide/core/async';
+import { cardRoutes } from '@guide/core/contracts/cards';
 import { fromByteArray } from 'base64-js';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { createSerialQueue } from '../../../storage/serial-queue';
 import { listMissingPhotos, readPhoto, writePhoto } from './photo-table';
 import type { WalletScope } from './wallet-schema';
 import type { WalletStore } from './wallet-store';

@@ -1,5 +1,4 @@
-import type { Database, SqlExecutor } from '../../../storage/database';
-import { migrateDatabase } from '../../../storage/migrate-database';
+import { migrateDatabase, type Database, type SqlExecutor } from '@guide/replica/sqlite';
 
 /** The `owner_id` of cards that were added without an account. */
 export const GUEST_OWNER_ID = '';

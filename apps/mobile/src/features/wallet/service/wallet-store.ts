@@ -1,6 +1,6 @@
+import { createSerialQueue } from '@guide/core/async';
 import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { createSerialQueue } from '../../../storage/serial-queue';
 import { listCards, type WalletCard } from './card-table';
 import { listConflicts, type CardConflict } from './conflict-table';
 import { GUEST_OWNER_ID, type WalletScope } from './wallet-schema';

@@ -1,4 +1,5 @@
-import { formatSchemaIssues, type ImportIssue } from '@guide/core/dataset';
+import type { ImportIssue } from '@guide/core/contracts/imports';
+import { formatSchemaIssues } from '@guide/core/dataset';
 import { ZodError } from 'zod';
 import { InvalidRecordError, UnsupportedRecordError } from './errors';
 

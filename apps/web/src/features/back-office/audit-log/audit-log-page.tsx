@@ -1,4 +1,4 @@
-import { auditRoutes } from '@guide/core/moderation';
+import { auditRoutes } from '@guide/core/contracts/audit';
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';

@@ -1,6 +1,6 @@
+import type { AuditEntry } from '@guide/core/contracts/audit';
 import type { Formatter } from '@guide/core/format';
 import { getCompassPoint } from '@guide/core/geo';
-import type { AuditEntry } from '@guide/core/moderation';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 

@@ -1,5 +1,6 @@
 import { CARD_COLORS } from '@guide/core/cards';
-import { cardProgramContentSchema, cardProgramRoutes, type CardProgram } from '@guide/core/club';
+import { cardProgramContentSchema, type CardProgram } from '@guide/core/club';
+import { cardProgramRoutes } from '@guide/core/contracts/club';
 import { ColorSwatch } from '@mantine/core';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

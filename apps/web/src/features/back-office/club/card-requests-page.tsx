@@ -1,11 +1,10 @@
 import {
-  cardRequestRoutes,
   issuedCardSchema,
   type CardProgram,
   type CardRequest,
   type CardRequestDecision,
-  type ModeratedCardRequest,
 } from '@guide/core/club';
+import { cardRequestRoutes, type ModeratedCardRequest } from '@guide/core/contracts/club';
 import { CSV_MEDIA_TYPE, formatCsv } from '@guide/core/csv';
 import { Alert, Anchor, Button, Group } from '@mantine/core';
 import { Download } from 'lucide-react';

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, photoRoutes } from '@guide/core/photos';
+import { MAX_PHOTO_BYTES, photoRoutes } from '@guide/core/contracts/photos';
 import { ActionIcon, Box, Button, FileButton, Group, Input } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { ImagePlus, X } from 'lucide-react';

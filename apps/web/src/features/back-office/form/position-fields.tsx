@@ -1,5 +1,5 @@
 import { coordinatesSchema, type Coordinates } from '@guide/core/geo';
-import type { LegendKind } from '@guide/core/map-style';
+import type { LegendKind } from '@guide/design/map-style';
 import { SimpleGrid, Text } from '@mantine/core';
 import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';

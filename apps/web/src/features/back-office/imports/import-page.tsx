@@ -1,5 +1,9 @@
 import { ApiError } from '@guide/core/api';
-import { importRoutes, MAX_IMPORT_FILE_BYTES, type ImportRecordType } from '@guide/core/dataset';
+import {
+  importRoutes,
+  MAX_IMPORT_FILE_BYTES,
+  type ImportRecordType,
+} from '@guide/core/contracts/imports';
 import {
   Button,
   Checkbox,

@@ -1,6 +1,6 @@
 import type { RouteResponse } from '@guide/core/api';
-import type { ChangeCounts, ImportResult, importRoutes } from '@guide/core/dataset';
-import { PAGE_SIZE } from '@guide/core/paging';
+import type { ChangeCounts, ImportResult, importRoutes } from '@guide/core/contracts/imports';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { Badge, Group, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

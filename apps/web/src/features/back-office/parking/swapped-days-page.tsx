@@ -1,5 +1,5 @@
 import { swappedDaySchema } from '@guide/core/calendar';
-import { parkingModerationRoutes as routes } from '@guide/core/parking';
+import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';

@@ -1,6 +1,6 @@
+import { parkingModerationRoutes } from '@guide/core/contracts/parking';
 import {
   NATIONAL_SMS_NUMBER_TEMPLATE,
-  parkingModerationRoutes,
   parkingZoneInputSchema,
   type ParkingZone,
 } from '@guide/core/parking';

@@ -1,7 +1,5 @@
-import {
-  NATIONAL_SMS_NUMBER_TEMPLATE,
-  parkingModerationRoutes as routes,
-} from '@guide/core/parking';
+import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
+import { NATIONAL_SMS_NUMBER_TEMPLATE } from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { placeModerationRoutes } from '@guide/core/moderation';
+import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
 import type { Place } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';

@@ -1,4 +1,4 @@
-import { placeModerationRoutes as routes } from '@guide/core/moderation';
+import { placeModerationRoutes as routes } from '@guide/core/contracts/place-moderation';
 import {
   extractListing,
   placeContentSchema,

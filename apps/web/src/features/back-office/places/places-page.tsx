@@ -1,4 +1,7 @@
-import { placeModerationRoutes as routes, type ModeratedPlace } from '@guide/core/moderation';
+import {
+  placeModerationRoutes as routes,
+  type ModeratedPlace,
+} from '@guide/core/contracts/place-moderation';
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';

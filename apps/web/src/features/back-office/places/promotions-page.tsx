@@ -1,4 +1,4 @@
-import { promotionRoutes } from '@guide/core/promotions';
+import { promotionRoutes } from '@guide/core/contracts/promotions';
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';

@@ -1,4 +1,8 @@
-import { moderationRoutes, type Decision, type QueueItem } from '@guide/core/moderation';
+import {
+  moderationRoutes,
+  type Decision,
+  type QueueItem,
+} from '@guide/core/contracts/moderation-queue';
 import { Button, Group } from '@mantine/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';

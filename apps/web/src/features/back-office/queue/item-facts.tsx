@@ -1,4 +1,4 @@
-import type { QueueItem } from '@guide/core/moderation';
+import type { QueueItem } from '@guide/core/contracts/moderation-queue';
 import { extractListing } from '@guide/core/places';
 import { Anchor, Group, Table, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
+import type { QueueItem } from '@guide/core/contracts/moderation-queue';
 import { getDistanceMeters } from '@guide/core/geo';
-import type { QueueItem } from '@guide/core/moderation';
 import { isAdvertisingAllowed } from '@guide/core/places';
 import { Alert, Stack, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
+import type { QueueItem } from '@guide/core/contracts/moderation-queue';
 import type { Coordinates } from '@guide/core/geo';
-import type { LegendKind } from '@guide/core/map-style';
-import type { QueueItem } from '@guide/core/moderation';
+import type { LegendKind } from '@guide/design/map-style';
 
 /** Returns the pin as it would be after the approval. */
 export function getItemPin({

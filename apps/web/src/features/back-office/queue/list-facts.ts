@@ -1,7 +1,7 @@
 import type { CardProgram } from '@guide/core/club';
+import type { QueueItem } from '@guide/core/contracts/moderation-queue';
 import type { Formatter } from '@guide/core/format';
 import type { Coordinates } from '@guide/core/geo';
-import type { QueueItem } from '@guide/core/moderation';
 import { extractListing, type Listing } from '@guide/core/places';
 import { getDirectionName } from '@guide/core/road-events';
 import type { TFunction } from 'i18next';

@@ -1,9 +1,5 @@
-import {
-  moderationRoutes,
-  SUBMISSION_TYPES,
-  type QueueItem,
-  type SubmissionType,
-} from '@guide/core/moderation';
+import { moderationRoutes, type QueueItem } from '@guide/core/contracts/moderation-queue';
+import { SUBMISSION_TYPES, type SubmissionType } from '@guide/core/submissions';
 import { Button, Group, Kbd, NavLink, Stack, Text } from '@mantine/core';
 import { CircleCheckBig } from 'lucide-react';
 import { useEffect, useRef } from 'react';

@@ -1,4 +1,4 @@
-import type { moderationRoutes } from '@guide/core/moderation';
+import type { moderationRoutes } from '@guide/core/contracts/moderation-queue';
 import { SECOND_MS } from '@guide/core/time';
 import type { RouteQueryOptions } from '../shared';
 

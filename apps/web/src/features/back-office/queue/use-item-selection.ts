@@ -1,4 +1,4 @@
-import type { QueueItem } from '@guide/core/moderation';
+import type { QueueItem } from '@guide/core/contracts/moderation-queue';
 import { useState } from 'react';
 import { useShortcut } from '../shared';
 import { SHORTCUT_KEYS } from './shortcut-keys';

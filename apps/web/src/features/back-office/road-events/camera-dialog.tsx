@@ -1,10 +1,10 @@
-import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
 import {
   fixedCameraSchema,
   roadEventModerationRoutes,
   type FixedCamera,
-  type RoadEvent,
-} from '@guide/core/road-events';
+} from '@guide/core/contracts/road-event-moderation';
+import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
+import type { RoadEvent } from '@guide/core/road-events';
 import { AngleSlider, Group, Stack } from '@mantine/core';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
 import {
   roadEventModerationRoutes as routes,
   type ModeratedRoadEvent,
-} from '@guide/core/road-events';
+} from '@guide/core/contracts/road-event-moderation';
 import { Anchor, Badge, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';

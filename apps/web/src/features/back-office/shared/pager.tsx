@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@guide/core/paging';
+import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { ActionIcon, Group, Text } from '@mantine/core';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { photoRoutes, type PhotoVariant } from '@guide/core/photos';
+import { photoRoutes, type PhotoVariant } from '@guide/core/contracts/photos';
 import { Image, Modal, UnstyledButton, type ImageProps } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';

@@ -1,5 +1,5 @@
 import type { RouteDefinition, RouteInput, RouteResponse } from '@guide/core/api';
-import { cardProgramRoutes } from '@guide/core/club';
+import { cardProgramRoutes } from '@guide/core/contracts/club';
 import { notifications } from '@mantine/notifications';
 import {
   keepPreviousData,

@@ -1,4 +1,5 @@
-import { roadEventRoutes, type VoteType } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import type { VoteType } from '@guide/core/road-events';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { ThumbsDown, ThumbsUp } from 'lucide-react';

@@ -1,4 +1,5 @@
-import { roadEventRoutes, type RoadEventReport } from '@guide/core/road-events';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import type { RoadEventReport } from '@guide/core/road-events';
 import { systemClock } from '@guide/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Stack, Title } from '@mantine/core';

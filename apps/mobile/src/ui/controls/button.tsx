@@ -1,0 +1,110 @@
+import type { LucideIcon } from 'lucide-react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET, useTheme, type ColorName } from '../theme';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
+
+interface ButtonColors {
+  foreground: ColorName;
+  background?: ColorName;
+  border?: ColorName;
+}
+
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  secondary: { foreground: 'primary', background: 'background', border: 'border' },
+  danger: { foreground: 'onDanger', background: 'danger' },
+  text: { foreground: 'primary' },
+  dangerText: { foreground: 'danger' },
+};
+
+function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonColors {
+  const colors = VARIANT_COLORS[variant];
+  return isDisabled
+    ? { foreground: 'textMuted', background: colors.background && 'surface' }
+    : colors;
+}
+
+/** A labelled command that a banner, toast or message offers. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface ButtonProps extends Action {
+  variant?: ButtonVariant;
+  size?: keyof typeof TOUCH_TARGET;
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  /** Replaces `label` as the accessible name. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isDisabled = false,
+  isLoading = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { foreground, background, border } = getButtonColors(variant, isDisabled);
+  const isLarge = size === 'drive';
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        { minHeight: TOUCH_TARGET[size] },
+        background && { backgroundColor: colors[background] },
+        border && { borderWidth: 1, borderColor: colors[border] },
+        pressed && PRESSED_STYLE,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isLoading && <Icon icon={icon} color={foreground} size={isLarge ? 28 : 20} />}
+      <Text
+        variant={isLarge ? 'heading' : 'body'}
+        weight={isLarge ? 'bold' : 'medium'}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,65 @@
+import { Pressable, View } from 'react-native';
+import { Text } from '../text';
+import { createThemedStyles, PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET } from '../theme';
+
+interface SegmentedControlProps<TValue> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: TValue; label: string }[];
+  value: TValue;
+  onChange: (value: TValue) => void;
+  size?: keyof typeof TOUCH_TARGET;
+}
+
+export function SegmentedControl<const TValue>({
+  label,
+  options,
+  value,
+  onChange,
+  size = 'regular',
+}: SegmentedControlProps<TValue>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [
+              styles.segment,
+              { minHeight: TOUCH_TARGET[size] },
+              isSelected && styles.selected,
+              pressed && PRESSED_STYLE,
+            ]}
+          >
+            <Text
+              weight="medium"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+              color={isSelected ? 'primary' : 'textMuted'}
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  group: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.surface },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.background },
+}));

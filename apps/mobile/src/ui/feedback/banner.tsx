@@ -1,0 +1,97 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Action } from '../controls/button';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import {
+  PRESSED_STYLE,
+  RADIUS,
+  SPACING,
+  TONE_COLORS,
+  TOUCH_TARGET,
+  useTheme,
+  type Tone,
+} from '../theme';
+
+const TONE_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: Action;
+
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  action,
+
+  style,
+}: BannerProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} size={20} />
+      <View style={styles.texts}>
+        {title ? (
+          <Text color={foreground} weight="bold">
+            {title}
+          </Text>
+        ) : null}
+        <Text color={foreground} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={() => action.onPress()}
+            style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
+          >
+            <Text color={foreground} weight="bold" style={[styles.message, styles.actionLabel]}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  texts: { flex: 1 },
+  message: { fontSize: 14, lineHeight: 20 },
+  action: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET.regular,
+    paddingVertical: SPACING.sm,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,117 @@
+import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../controls/button';
+import { Overlay } from '../layout/overlay';
+import { Text } from '../text';
+import {
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  ThemeProvider,
+  useTheme,
+  type ColorScheme,
+} from '../theme';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmRequest {
+  options: ConfirmOptions;
+  colorScheme: ColorScheme;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+const ConfirmContext = createContext<((request: ConfirmRequest) => void) | null>(null);
+
+/** Shows the requested dialogs one at a time, in order. */
+export function ConfirmDialogProvider({ children }: { children: ReactNode }) {
+  const [requests, setRequests] = useState<ConfirmRequest[]>([]);
+  const addRequest = useCallback(
+    (request: ConfirmRequest) => setRequests((previous) => [...previous, request]),
+    [],
+  );
+  const [activeRequest] = requests;
+
+  function handleResult(isConfirmed: boolean): void {
+    setRequests((previous) => previous.filter((request) => request !== activeRequest));
+    activeRequest?.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={addRequest}>
+      {children}
+      {activeRequest && (
+        <ThemeProvider colorScheme={activeRequest.colorScheme}>
+          <ConfirmDialog {...activeRequest.options} onResult={handleResult} />
+        </ThemeProvider>
+      )}
+    </ConfirmContext>
+  );
+}
+
+/** Returns a function that asks a question. Dismissing the dialog resolves to `false`. */
+export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
+  const addRequest = useContext(ConfirmContext);
+  const { colorScheme } = useTheme();
+  if (!addRequest) throw new Error('useConfirm requires a ConfirmDialogProvider');
+  return useCallback(
+    (options) => new Promise((resolve) => addRequest({ options, colorScheme, resolve })),
+    [addRequest, colorScheme],
+  );
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onResult,
+}: ConfirmOptions & { onResult: (isConfirmed: boolean) => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay label={title} onClose={() => onResult(false)} style={styles.overlay}>
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+        {message ? <Text color="textMuted">{message}</Text> : null}
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onResult(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('actions.cancel')}
+            variant="secondary"
+            onPress={() => onResult(false)}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '85%',
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  content: { gap: SPACING.sm, padding: SPACING.xl },
+  actions: { gap: SPACING.sm, marginTop: SPACING.md },
+}));

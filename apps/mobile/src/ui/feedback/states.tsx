@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Button, type Action } from '../controls/button';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { createThemedStyles, RADIUS, SPACING, useTheme } from '../theme';
+
+export function LoadingState() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={t('states.loading')} size="large" color={colors.primary} />
+    </View>
+  );
+}
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  action?: Action;
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <View style={styles.symbol}>
+        <Icon icon={icon} color="primary" size={32} />
+      </View>
+      <Text role="heading" aria-level={2} variant="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} variant="secondary" style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xxl,
+  },
+  symbol: {
+    marginBottom: SPACING.sm,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.primarySurface,
+  },
+  action: { marginTop: SPACING.md },
+}));

@@ -1,0 +1,136 @@
+import { SECOND_MS } from '@guide/core/time';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Action } from '../controls/button';
+import { Text } from '../text';
+import { FLOATING_SHADOW, PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET, useTheme } from '../theme';
+
+const SHORT_DURATION_MS = 4 * SECOND_MS;
+const LONG_DURATION_MS = 8 * SECOND_MS;
+
+interface ToastOptions {
+  message: string;
+  action?: Action;
+  isError?: boolean;
+}
+
+const ToastContext = createContext<((options: ToastOptions) => void) | null>(null);
+
+interface ToastOutlets {
+  toastElement: ReactNode;
+  /** The open modals, from bottom to top. */
+  outletIds: string[];
+  setOutletIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const ToastOutletsContext = createContext<ToastOutlets | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const toastElement = toast && <Toast {...toast} onDismiss={() => setToast(null)} />;
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      <ToastOutletsContext value={{ toastElement, outletIds, setOutletIds }}>
+        {children}
+      </ToastOutletsContext>
+      {outletIds.length === 0 && toastElement}
+    </ToastContext>
+  );
+}
+
+/** A modal is a window above the provider's own toast, so the topmost modal shows it instead. */
+export function ModalToastOutlet() {
+  const outletId = useId();
+  const outlets = useContext(ToastOutletsContext);
+  if (!outlets) throw new Error('ModalToastOutlet requires a ToastProvider');
+  const { toastElement, outletIds, setOutletIds } = outlets;
+
+  useEffect(() => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  return outletIds.at(-1) === outletId ? toastElement : null;
+}
+
+/** Returns a function that shows a toast, replacing the current one. */
+export function useToast(): (options: ToastOptions) => void {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider');
+  return showToast;
+}
+
+/** It appears at the top, where neither the keyboard, a sheet nor the main action is. */
+function Toast({ message, action, isError, onDismiss }: ToastOptions & { onDismiss: () => void }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const textColor = isError ? 'onDanger' : 'background';
+  return (
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[
+        styles.toast,
+        { top: insets.top, left: insets.left, right: insets.right },
+        { backgroundColor: isError ? colors.danger : colors.text },
+      ]}
+    >
+      <View style={styles.message}>
+        <Text color={textColor}>{message}</Text>
+      </View>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
+        >
+          <Text weight="bold" color={textColor}>
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    margin: SPACING.sm,
+    flexDirection: 'row',
+    minHeight: TOUCH_TARGET.regular,
+    borderRadius: RADIUS.control,
+    pointerEvents: 'box-none',
+    ...FLOATING_SHADOW,
+  },
+  message: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    pointerEvents: 'none',
+  },
+  action: { maxWidth: '50%', justifyContent: 'center', paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,46 @@
+import { ApiError, NetworkError } from '@guide/core/api';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../hooks/use-runtime';
+import { getErrorMessageKey } from './error-message';
+import { useToast } from './toast';
+
+interface AsyncAction<TArguments extends unknown[]> {
+  /** Does nothing while an earlier call is running, so a double tap acts once. */
+  run: (...args: TArguments) => void;
+  isRunning: boolean;
+}
+
+/**
+ * Runs `action` from an event handler and shows its failure in a toast. `getErrorMessage` can
+ * replace the general message for the errors that it knows.
+ */
+export function useAsyncAction<TArguments extends unknown[]>(
+  action: (...args: TArguments) => Promise<unknown>,
+  getErrorMessage?: (error: unknown) => string | undefined,
+): AsyncAction<TArguments> {
+  const { t } = useTranslation();
+  const { reportError } = useRuntime().platform;
+  const showToast = useToast();
+  const [isRunning, setIsRunning] = useState(false);
+  const isRunningRef = useRef(false);
+
+  async function runAction(args: TArguments): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...args);
+    } catch (error) {
+      const message = getErrorMessage?.(error);
+      const isExpected = message || error instanceof ApiError || error instanceof NetworkError;
+      if (!isExpected) reportError(error);
+      showToast({ message: message ?? t(getErrorMessageKey(error)), isError: true });
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run: (...args) => void runAction(args), isRunning };
+}

@@ -1,0 +1,19 @@
+import { FONT_FAMILIES } from '../fonts';
+import { TextField, type TextFieldProps } from './text-field';
+
+/** For a value that the user compares character by character. */
+export const CODE_INPUT_STYLE = { fontFamily: FONT_FAMILIES.bold, fontSize: 19, letterSpacing: 1 };
+
+/** A field for a plate or a zone code, which the keyboard must not correct. */
+export function CodeField(props: TextFieldProps) {
+  return (
+    <TextField
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="done"
+      style={CODE_INPUT_STYLE}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { MINUTE_MS } from '@guide/core/time';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { Icon } from '../../icon';
+import { Text } from '../../text';
+import { PRESSED_STYLE, SPACING } from '../../theme';
+import { Field, useFieldStyles, type FieldProps } from '../field';
+import { DateTimeSheet, type DateTimeOptions } from './date-time-sheet';
+
+interface DateTimeFieldProps extends FieldProps, DateTimeOptions {
+  valueMs: number | null;
+  onChange: (timestampMs: number) => void;
+}
+
+/** Selects an instant by its date and time in Hungary, whatever the phone's time zone. */
+export function DateTimeField({
+  label,
+  hint,
+  error,
+  valueMs,
+  onChange,
+  ...options
+}: DateTimeFieldProps) {
+  const { t } = useTranslation();
+  const { clock } = useRuntime().platform;
+  const { formatDate, formatDateTime } = useFormatter();
+  const fieldStyles = useFieldStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const formatValue = options.mode === 'date' ? formatDate : formatDateTime;
+  const valueText = valueMs === null ? t('dateTime.choose') : formatValue(valueMs);
+
+  function getDefaultMs(): number {
+    const earliestMs = Math.max(clock.getTimeMs(), options.minMs ?? -Infinity);
+    return Math.ceil(earliestMs / MINUTE_MS) * MINUTE_MS;
+  }
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${valueText}`}
+        onPress={() => setIsOpen(true)}
+        style={({ pressed }) => [
+          fieldStyles.input,
+          styles.button,
+          Boolean(error) && fieldStyles.invalidInput,
+          pressed && PRESSED_STYLE,
+        ]}
+      >
+        <Text isTabular color={valueMs === null ? 'textMuted' : 'text'} style={styles.value}>
+          {valueText}
+        </Text>
+        <Icon icon={CalendarClock} color="primary" size={20} />
+      </Pressable>
+      {isOpen && (
+        <DateTimeSheet
+          {...options}
+          title={label}
+          initialMs={valueMs ?? getDefaultMs()}
+          onClose={() => setIsOpen(false)}
+          onConfirm={(timestampMs) => {
+            setIsOpen(false);
+            onChange(timestampMs);
+          }}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  value: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { createThemedStyles, SPACING } from '../theme';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** Replaces `icon`, usually with a `LegendKey`. */
+  leading?: ReactNode;
+  /** A figure, aligned right. */
+  value?: string;
+  /** A second figure, below `value`. */
+  secondaryValue?: string;
+  /** Replaces the chevron. A row with `onPress` must not contain another control. */
+  trailing?: ReactNode;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  secondaryValue,
+  trailing,
+  children,
+  isDestructive,
+  onPress,
+}: ListRowProps) {
+  const styles = useStyles();
+  const hasChevron = onPress && !isDestructive && !value;
+  const content = (
+    <View style={styles.row}>
+      {leading ?? (icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />)}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {value ? (
+          <View style={styles.values}>
+            <Text isTabular align="right" weight={secondaryValue ? 'bold' : 'regular'}>
+              {value}
+            </Text>
+            {secondaryValue ? (
+              <Text isTabular align="right" color="textMuted">
+                {secondaryValue}
+              </Text>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
+      {trailing ?? (hasChevron && <Icon icon={ChevronRight} color="outline" size={20} />)}
+    </View>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  // A value that would leave the texts less than their basis, as with large text, moves below them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  values: { maxWidth: '100%' },
+  pressed: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { ModalToastOutlet } from '../feedback/toast';
+import { MaxFontScaleContext } from '../text';
+import { createThemedStyles } from '../theme';
+
+interface OverlayProps {
+  /** The accessible name. */
+  label: string;
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A modal layer that closes on a press outside its content and on Android's back button. */
+export function Overlay({ label, onClose, style, children }: OverlayProps) {
+  const styles = useStyles();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
+      </KeyboardAvoidingView>
+      <ModalToastOutlet />
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,20 @@
+import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../../modules/accounts/tables';
+import { isoTimestamp } from '../database/columns';
+
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    /** Null for a command line action, and after the actor's account is deleted. */
+    actorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** `<target type>.<verb>`, such as `road-event.remove`. */
+    action: text().notNull(),
+    targetId: text().notNull(),
+    reason: text(),
+    /** Outlives account deletion, so it must hold nothing that identifies a member. */
+    details: jsonb().$type<Record<string, unknown>>(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [index().on(table.actorId), index().on(table.targetId)],
+);

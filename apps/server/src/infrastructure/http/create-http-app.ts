@@ -1,0 +1,116 @@
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@guide/core/time';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { Settings } from '../../settings';
+import { createRateLimitError, getClientKey } from '../rate-limits';
+import { ProblemError, sendProblem } from './problems';
+
+/** A route raises it with `maxBodyBytes`. */
+export const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** Node closes only the connections that are idle when shutdown starts. The rest would delay it. */
+function closeConnectionsOnceIdle(app: FastifyInstance): void {
+  let timer: ReturnType<typeof setInterval> | undefined;
+  app.addHook('preClose', async () => {
+    timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
+}
+
+/** Creates the root instance. It has no per-request hooks: `registerRequestHooks` adds those. */
+export async function createHttpApp({
+  settings,
+  logger,
+}: {
+  settings: Settings;
+  logger: FastifyBaseLogger;
+}): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustedProxies ?? false,
+    bodyLimit: DEFAULT_MAX_BODY_BYTES,
+    requestTimeout: 2 * MINUTE_MS,
+    routerOptions: { maxParamLength: 512 },
+    frameworkErrors: sendProblem,
+  });
+  closeConnectionsOnceIdle(app);
+  app.setValidatorCompiler(validatorCompiler);
+  // Parsing drops undeclared members, so a handler cannot leak a column by returning a whole row.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (body) =>
+        JSON.stringify(schema.parse(body)),
+  );
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler(() => {
+    throw new ProblemError(404, 'not-found', 'No route matches the method and path');
+  });
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Traffic Camera Parking Guide API', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  // Protects this instance from a flood without a query. Abuse limits are in `rate-limits/`.
+  await app.register(rateLimit, {
+    global: false,
+    max: settings.maxRequestsPerMinute,
+    timeWindow: MINUTE_MS,
+    keyGenerator: (request) => getClientKey(request.ip),
+    errorResponseBuilder: (_, { ttl }) => createRateLimitError(ttl),
+  });
+  return app;
+}
+
+/** Adds security headers, CORS, cookies, the flood limit and the access log to `scope`. */
+export async function registerRequestHooks(
+  scope: FastifyInstance,
+  settings: Settings,
+  corsOrigin: RegExp | undefined,
+): Promise<void> {
+  const isHttps = settings.publicUrl.startsWith('https:');
+  // An external style loads its tiles, sprites and fonts from hosts that only it names.
+  const mapSources = settings.mapStyleUrl ? [new URL(settings.mapStyleUrl).origin, 'https:'] : [];
+  await scope.register(helmet, {
+    strictTransportSecurity: isHttps,
+    crossOriginResourcePolicy: { policy: corsOrigin ? 'cross-origin' : 'same-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        connectSrc: ["'self'", ...mapSources],
+        imgSrc: ["'self'", 'data:', 'blob:', ...mapSources],
+        workerSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+  });
+  if (corsOrigin) {
+    await scope.register(cors, {
+      origin: corsOrigin,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      maxAge: HOUR_MS / SECOND_MS,
+    });
+  }
+  await scope.register(cookie);
+  scope.addHook('onRequest', scope.rateLimit());
+  scope.addHook(
+    'onResponse',
+    async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+      // The route pattern is logged instead of the URL, whose values may be personal data.
+      log.info(
+        { method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) },
+        'Request completed',
+      );
+    },
+  );
+}

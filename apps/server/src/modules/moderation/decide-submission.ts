@@ -1,0 +1,79 @@
+import type { Decision, QueueItem } from '@guide/core/contracts/moderation-queue';
+import type { SubmissionType } from '@guide/core/submissions';
+import type { Clock } from '@guide/core/time';
+import { eq } from 'drizzle-orm';
+import { recordAuditEntry } from '../../infrastructure/audit';
+import type { Transaction } from '../../infrastructure/database';
+import { lockFeed } from '../../infrastructure/feeds';
+import { ProblemError } from '../../infrastructure/http';
+import { lockUser } from '../accounts';
+import { applyPlaceSubmission, placeFeed } from '../places';
+import { createPromotion } from '../promotions';
+import { applyRoadReview, roadEventFeed } from '../road-events';
+import { checkContent, notifyAuthor } from '../submissions';
+import { submissions } from '../submissions/tables';
+import { listQueueItems } from './queue-items';
+
+const BUSINESS_TYPES: SubmissionType[] = ['listing', 'revision', 'claim', 'promotion'];
+
+/** Takes the locks in the order that the other writers use: author, feed, submission. */
+async function lockPendingItem(transaction: Transaction, id: string): Promise<QueueItem> {
+  const isItem = eq(submissions.id, id);
+  const [submission] = await transaction.select().from(submissions).where(isItem);
+  if (submission) {
+    if (submission.authorId) await lockUser(transaction, submission.authorId);
+    await lockFeed(transaction, 'roadEventId' in submission.content ? roadEventFeed : placeFeed);
+  }
+  await transaction.select({ id: submissions.id }).from(submissions).where(isItem).for('update');
+
+  const [item] = await listQueueItems(transaction, isItem);
+  if (!item) throw new ProblemError(409, 'already-decided', `Submission ${id} is not pending`);
+  return item;
+}
+
+async function applyDecision(
+  transaction: Transaction,
+  { id, author, content }: QueueItem,
+  isApproved: boolean,
+  clock: Clock,
+): Promise<void> {
+  if ('roadEventId' in content)
+    return applyRoadReview(transaction, { ...content, isApproved }, clock);
+  // A report publishes nothing: the moderator has corrected or removed its place.
+  if (!isApproved || !author || content.type === 'wrongInfo') return;
+
+  const authorId = author.id;
+  await checkContent(transaction, { authorId, content }, clock);
+  if (content.type !== 'promotion')
+    return applyPlaceSubmission(transaction, { id, authorId, content }, clock);
+  const { promotion, placeId } = content;
+  return createPromotion(transaction, { ...promotion, id, authorId, placeId }, clock);
+}
+
+/** Of several concurrent decisions on one submission, all but the first reject with a 409 problem. */
+export async function decideSubmission(
+  transaction: Transaction,
+  { id, actorId, decision }: { id: string; actorId: string; decision: Decision },
+  clock: Clock,
+): Promise<void> {
+  const item = await lockPendingItem(transaction, id);
+  const { content, title, author, version } = item;
+  const { status } = decision;
+  const isApproved = status === 'approved';
+  if (isApproved && (decision.expectedVersion ?? version) !== version)
+    throw new ProblemError(409, 'item-changed', `expectedVersion of submission ${id} is outdated`);
+  const reason = isApproved ? undefined : decision.reason;
+
+  await transaction.update(submissions).set({ status, reason }).where(eq(submissions.id, id));
+  await applyDecision(transaction, item, isApproved, clock);
+  if (author) {
+    const path = BUSINESS_TYPES.includes(content.type) ? '/business' : undefined;
+    await notifyAuthor(transaction, { userId: author.id, status, title, reason, path }, clock);
+  }
+  const action = isApproved ? 'submission.approve' : 'submission.reject';
+  await recordAuditEntry(
+    transaction,
+    { actorId, action, targetId: item.id, reason, details: { type: content.type, name: title } },
+    clock,
+  );
+}

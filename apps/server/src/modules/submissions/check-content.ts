@@ -1,0 +1,113 @@
+import { isAdvertisingAllowed, type Listing } from '@guide/core/places';
+import { isPromotionActive } from '@guide/core/promotions';
+import type { SubmissionContent } from '@guide/core/submissions';
+import type { Clock } from '@guide/core/time';
+import { and, eq } from 'drizzle-orm';
+import { isAnyOf, type Transaction } from '../../infrastructure/database';
+import { createNotFoundError, ProblemError } from '../../infrastructure/http';
+import { cardPrograms } from '../club/tables';
+import { photos } from '../photos/tables';
+import { places } from '../places/tables';
+
+/** Checks that each photo is the author's or already on `place`, and that each programme exists. */
+export async function assertListingReferences(
+  transaction: Transaction,
+  listing: Listing,
+  { authorId, place }: { authorId: string; place?: { photos: string[] | null } },
+): Promise<void> {
+  const newPhotoIds = listing.photos.filter((id) => !place?.photos?.includes(id));
+  const photoCount = await transaction.$count(
+    photos,
+    and(isAnyOf(photos.id, newPhotoIds), eq(photos.authorId, authorId)),
+  );
+  if (photoCount !== newPhotoIds.length || new Set(listing.photos).size !== listing.photos.length) {
+    throw new ProblemError(
+      422,
+      'unknown-photo',
+      'photos must list distinct photos that the author uploaded',
+    );
+  }
+
+  const programIds = listing.acceptedCardProgramIds;
+  if (
+    (await transaction.$count(cardPrograms, isAnyOf(cardPrograms.id, programIds))) !==
+    programIds.length
+  ) {
+    throw new ProblemError(
+      422,
+      'unknown-card-program',
+      'acceptedCardProgramIds must list distinct, existing programmes',
+    );
+  }
+}
+
+export function assertEventNotEnded({ endAt }: { endAt: string }, clock: Clock): void {
+  if (Date.parse(endAt) <= clock.getTimeMs())
+    throw new ProblemError(422, 'already-ended', `endAt ${endAt} is in the past`);
+}
+
+export async function getLivePlace(transaction: Transaction, id: string) {
+  const [place] = await transaction
+    .select()
+    .from(places)
+    .where(and(eq(places.id, id), eq(places.status, 'live')));
+  if (!place) throw createNotFoundError('Place', id);
+  return place;
+}
+
+async function getOwnedPlace(transaction: Transaction, id: string, authorId: string) {
+  const place = await getLivePlace(transaction, id);
+  if (place.ownerId !== authorId)
+    throw new ProblemError(403, 'not-owner', `The author does not own place ${id}`);
+  return place;
+}
+
+/**
+ * Rejects with a problem unless `content` can be published now, and resolves to its title.
+ * It runs on submission and again on approval, since the place may have changed in between.
+ */
+export async function checkContent(
+  transaction: Transaction,
+  { authorId, content }: { authorId: string; content: SubmissionContent },
+  clock: Clock,
+): Promise<{ title: string }> {
+  switch (content.type) {
+    case 'place':
+      return { title: content.place.name };
+    case 'event':
+      assertEventNotEnded(content.event, clock);
+      return { title: content.event.name };
+    case 'listing':
+      await assertListingReferences(transaction, content.listing, { authorId });
+      return { title: content.listing.name };
+    case 'revision': {
+      const place = await getOwnedPlace(transaction, content.placeId, authorId);
+      await assertListingReferences(transaction, content.listing, { authorId, place });
+      return { title: content.listing.name };
+    }
+    case 'claim': {
+      const place = await getLivePlace(transaction, content.placeId);
+      if (place.ownerId === authorId) {
+        throw new ProblemError(409, 'already-owner', `The author already owns place ${place.id}`);
+      }
+      return { title: place.name };
+    }
+    case 'wrongInfo':
+      return { title: (await getLivePlace(transaction, content.placeId)).name };
+    case 'promotion': {
+      const { category } = await getOwnedPlace(transaction, content.placeId, authorId);
+      if (!isAdvertisingAllowed(category)) {
+        const detail = `Category ${category} cannot have promotions`;
+        throw new ProblemError(422, 'advertising-not-allowed', detail);
+      }
+      if (!isPromotionActive(content.promotion, clock.getTimeMs())) {
+        throw new ProblemError(
+          422,
+          'already-ended',
+          `validTo ${content.promotion.validTo} is in the past`,
+        );
+      }
+      return { title: content.promotion.title };
+    }
+  }
+}

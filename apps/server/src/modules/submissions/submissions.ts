@@ -1,0 +1,146 @@
+import { extractListing } from '@guide/core/places';
+import type { Submission, SubmissionContent } from '@guide/core/submissions';
+import { formatTimestamp, type Clock } from '@guide/core/time';
+import { and, desc, eq, inArray, not, type SQL } from 'drizzle-orm';
+import type { SqlExecutor, Transaction } from '../../infrastructure/database';
+import { ProblemError } from '../../infrastructure/http';
+import { lockUser } from '../accounts';
+import { convertToPlace, places } from '../places/tables';
+import { checkContent, getLivePlace } from './check-content';
+import { listChangedFields } from './rebase-content';
+import { IS_PENDING, IS_UNPUBLISHED, submissions, type SubmissionRow } from './tables';
+
+const MAX_PENDING_SUBMISSION_COUNT = 30;
+const MAX_LISTED_SUBMISSION_COUNT = 300;
+export const MAX_WITHDRAWN_SUBMISSION_COUNT = 100;
+
+interface NewSubmission {
+  id: string;
+  authorId: string;
+  content: SubmissionContent;
+  replacesId?: string;
+}
+
+export function convertToSubmission(row: SubmissionRow): Submission {
+  const { id, content, title, status, reason, createdAt } = row;
+  return { id, content, title, status, reason: reason ?? undefined, createdAt };
+}
+
+export async function listOwnSubmissions(
+  executor: SqlExecutor,
+  authorId: string,
+): Promise<Submission[]> {
+  const rows = await executor
+    .select()
+    .from(submissions)
+    .where(and(eq(submissions.authorId, authorId), not(submissions.isWithdrawn)))
+    .orderBy(desc(submissions.sequence))
+    .limit(MAX_LISTED_SUBMISSION_COUNT);
+  return rows.map(convertToSubmission);
+}
+
+/** Withdraws those of the author's pending and rejected submissions that match `condition`. */
+export async function withdrawSubmissions(
+  executor: SqlExecutor,
+  authorId: string,
+  condition: SQL | undefined,
+): Promise<void> {
+  await executor
+    .update(submissions)
+    .set({ isWithdrawn: true })
+    .where(and(eq(submissions.authorId, authorId), IS_UNPUBLISHED, condition));
+}
+
+/** Bounds the rows that a member can add without a moderator. No audit entry refers to them. */
+async function deleteExcessWithdrawals(transaction: Transaction, authorId: string): Promise<void> {
+  const { id, isWithdrawn, sequence, status } = submissions;
+  const excessIds = transaction
+    .select({ id })
+    .from(submissions)
+    .where(and(eq(submissions.authorId, authorId), eq(status, 'pending'), isWithdrawn))
+    .orderBy(desc(sequence))
+    .offset(MAX_WITHDRAWN_SUBMISSION_COUNT);
+  await transaction.delete(submissions).where(inArray(id, excessIds));
+}
+
+async function withdrawPredecessors(
+  transaction: Transaction,
+  { authorId, content, replacesId }: NewSubmission,
+): Promise<void> {
+  if (replacesId) await withdrawSubmissions(transaction, authorId, eq(submissions.id, replacesId));
+  if (content.type !== 'revision' && content.type !== 'claim') return;
+  const isPredecessor = and(
+    eq(submissions.type, content.type),
+    eq(submissions.subjectId, content.placeId),
+  );
+  await withdrawSubmissions(transaction, authorId, isPredecessor);
+}
+
+async function assertBelowPendingLimit(transaction: Transaction, authorId: string): Promise<void> {
+  const isCounted = and(eq(submissions.authorId, authorId), IS_PENDING);
+  if ((await transaction.$count(submissions, isCounted)) < MAX_PENDING_SUBMISSION_COUNT) return;
+  const detail = `A member can have at most ${MAX_PENDING_SUBMISSION_COUNT} pending submissions`;
+  throw new ProblemError(409, 'submission-limit-reached', detail);
+}
+
+/** A correction that arrives after the approval of its original must not publish a second copy. */
+async function resolveCorrection(
+  transaction: Transaction,
+  { authorId, content, replacesId }: NewSubmission,
+): Promise<SubmissionContent> {
+  if (!replacesId) return content;
+  const isPublishedOriginal = and(
+    eq(submissions.id, replacesId),
+    eq(submissions.authorId, authorId),
+    inArray(submissions.type, ['listing', 'place', 'event', 'promotion']),
+    eq(submissions.status, 'approved'),
+  );
+  if ((await transaction.$count(submissions, isPublishedOriginal)) === 0) return content;
+  if (content.type === 'listing') return { ...content, type: 'revision', placeId: replacesId };
+  throw new ProblemError(409, 'already-decided', `replacesId ${replacesId} is already published`);
+}
+
+async function listRevisedFields(transaction: Transaction, content: SubmissionContent) {
+  if (content.type !== 'revision') return null;
+  const place = convertToPlace(await getLivePlace(transaction, content.placeId));
+  return listChangedFields(extractListing(place), content.listing);
+}
+
+/** A repeated `id` resolves to the stored submission and changes nothing. */
+export async function createSubmission(
+  transaction: Transaction,
+  submission: NewSubmission,
+  clock: Clock,
+): Promise<Submission> {
+  const { id, authorId } = submission;
+  // The lock makes retries and the limit exact.
+  await lockUser(transaction, authorId);
+  const [storedRow] = await transaction.select().from(submissions).where(eq(submissions.id, id));
+  if (storedRow?.authorId === authorId) return convertToSubmission(storedRow);
+
+  const content = await resolveCorrection(transaction, submission);
+  const { title } = await checkContent(transaction, { authorId, content }, clock);
+  await withdrawPredecessors(transaction, { ...submission, content });
+  await assertBelowPendingLimit(transaction, authorId);
+  await deleteExcessWithdrawals(transaction, authorId);
+
+  const [row] = await transaction
+    .insert(submissions)
+    .values({
+      id,
+      authorId,
+      type: content.type,
+      subjectId: 'placeId' in content ? content.placeId : null,
+      content,
+      changedFields: await listRevisedFields(transaction, content),
+      title,
+      createdAt: formatTimestamp(clock.getTimeMs()),
+    })
+    .onConflictDoNothing()
+    .returning();
+  // An approval creates a place with the id of the submission.
+  if (!row || (await transaction.$count(places, eq(places.id, row.id))) > 0) {
+    throw new ProblemError(409, 'id-in-use', `Submission id ${id} is in use`);
+  }
+  return convertToSubmission(row);
+}

@@ -1,0 +1,43 @@
+import type { Listing } from '@guide/core/places';
+import type { Submission, SubmissionType } from '@guide/core/submissions';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../../infrastructure/database/columns';
+import { users } from '../accounts/tables';
+
+export const submissions = pgTable(
+  'submissions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** The order of arrival. */
+    sequence: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+    /** Null for a road review that votes opened, or whose reporter deleted their account. */
+    authorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    type: text().$type<SubmissionType>().notNull(),
+    /** The existing place or road event that `content` refers to. */
+    subjectId: text(),
+    content: jsonb().$type<Submission['content']>().notNull(),
+    /** The fields in which a revision differed from the live listing when it arrived. */
+    changedFields: text().array().$type<(keyof Listing)[]>(),
+    title: text().notNull(),
+    status: text().$type<Submission['status']>().notNull().default('pending'),
+    reason: text(),
+    /** A withdrawn row is hidden but kept, so that a late retry cannot create it again. */
+    isWithdrawn: boolean().notNull().default(false),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    index().on(table.authorId),
+    index().on(table.subjectId),
+    index()
+      .on(table.sequence)
+      .where(sql`status = 'pending' AND NOT is_withdrawn`),
+  ],
+);
+
+export type SubmissionRow = typeof submissions.$inferSelect;
+
+export const IS_PENDING = sql`(${submissions.status} = 'pending' AND NOT ${submissions.isWithdrawn})`;
+
+/** The author can still withdraw or correct it. */
+export const IS_UNPUBLISHED = sql`(${submissions.status} IN ('pending', 'rejected') AND NOT ${submissions.isWithdrawn})`;

@@ -1,3 +1,0 @@
-export * from './member-routes';
-export * from './routes';
-export * from './user';

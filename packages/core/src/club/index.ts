@@ -1,3 +1,0 @@
-export * from './card-program';
-export * from './card-request';
-export * from './routes';

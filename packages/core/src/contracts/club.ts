@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import {
+  cardProgramContentSchema,
+  cardProgramSchema,
+  cardRequestContentSchema,
+  cardRequestDecisionSchema,
+  cardRequestSchema,
+} from '../domain/club';
+import { idParamsSchema } from '../lib/schemas';
+import { defineRoute } from './api';
+import { defineFeedRoute } from './feeds';
+import { pageQuerySchema } from './paging';
+
+export const cardProgramRoutes = {
+  listChanges: defineFeedRoute('card-programs', 'public', cardProgramSchema),
+  listPrograms: defineRoute({
+    method: 'GET',
+    path: '/moderation/card-programs',
+    summary: 'List the card programmes by name, without the caching of the feed',
+    access: 'moderator',
+    response: z.object({ programs: z.array(cardProgramSchema) }),
+  }),
+  saveProgram: defineRoute({
+    method: 'PUT',
+    path: '/moderation/card-programs/:id',
+    summary: 'Create or edit a card programme',
+    access: 'moderator',
+    params: idParamsSchema,
+    body: cardProgramContentSchema,
+  }),
+  deleteProgram: defineRoute({
+    method: 'DELETE',
+    path: '/moderation/card-programs/:id',
+    summary: 'Delete a card programme and remove it from the listings that accept it',
+    access: 'moderator',
+    params: idParamsSchema,
+  }),
+};
+
+const requestFilterSchema = pageQuerySchema.extend({
+  /** Omitted: the open requests. */
+  status: cardRequestSchema.shape.status.exclude(['requested']).optional(),
+});
+export type CardRequestFilter = z.infer<typeof requestFilterSchema>;
+
+const moderatedRequestSchema = cardRequestSchema.extend({ email: z.string() });
+export type ModeratedCardRequest = z.infer<typeof moderatedRequestSchema>;
+
+export const cardRequestRoutes = {
+  /** Problem code: `card-request-open`. */
+  createRequest: defineRoute({
+    method: 'POST',
+    path: '/card-requests',
+    summary: 'Request a discount card',
+    access: 'member',
+    body: cardRequestContentSchema.extend({ id: z.uuid() }),
+    response: z.object({ request: cardRequestSchema }),
+  }),
+  listOwnRequests: defineRoute({
+    method: 'GET',
+    path: '/card-requests',
+    summary: 'List the card requests of the caller, newest first',
+    access: 'member',
+    response: z.object({ requests: z.array(cardRequestSchema) }),
+  }),
+  listRequests: defineRoute({
+    method: 'GET',
+    path: '/moderation/card-requests',
+    summary: 'Search the open card requests, oldest first, or the decided ones, newest first',
+    access: 'moderator',
+    query: requestFilterSchema,
+    response: z.object({ requests: z.array(moderatedRequestSchema), totalCount: z.int() }),
+  }),
+  /** A write, because an export of postal addresses is audited. */
+  exportRequests: defineRoute({
+    method: 'POST',
+    path: '/moderation/card-requests/exports',
+    summary: 'Get every matching card request',
+    access: 'moderator',
+    body: requestFilterSchema.omit({ offset: true }),
+    response: z.object({ requests: z.array(moderatedRequestSchema) }),
+  }),
+  /** Problem code: `already-decided`. */
+  decideRequest: defineRoute({
+    method: 'POST',
+    path: '/moderation/card-requests/:id/decision',
+    summary: 'Mark a card request as sent, or reject it',
+    access: 'moderator',
+    params: idParamsSchema,
+    body: cardRequestDecisionSchema,
+  }),
+};

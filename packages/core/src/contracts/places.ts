@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { placeSchema } from '../domain/places';
+import { defineRoute } from './api';
+import { defineFeedRoute } from './feeds';
+
+/** A place as its owner and moderators see it. */
+export const managedPlaceSchema = z.object({
+  place: placeSchema,
+  status: z.enum(['live', 'removed']),
+  removalReason: z.string().optional(),
+});
+export type ManagedPlace = z.infer<typeof managedPlaceSchema>;
+
+export const placeRoutes = {
+  listChanges: defineFeedRoute('places', 'public', placeSchema),
+  listOwnPlaces: defineRoute({
+    method: 'GET',
+    path: '/account/places',
+    summary: 'List the listings that the caller owns',
+    access: 'member',
+    response: z.object({ places: z.array(managedPlaceSchema) }),
+  }),
+};

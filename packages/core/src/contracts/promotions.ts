@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { promotionSchema } from '../domain/promotions';
+import { idParamsSchema } from '../lib/schemas';
+import { reasonSchema } from '../lib/text';
+import { defineRoute } from './api';
+import { defineFeedRoute } from './feeds';
+import { pageQuerySchema } from './paging';
+
+export const promotionRoutes = {
+  listChanges: defineFeedRoute('promotions', 'public', promotionSchema),
+  endPromotion: defineRoute({
+    method: 'DELETE',
+    path: '/promotions/:id',
+    summary: "End a live promotion of the caller's listing",
+    access: 'member',
+    params: idParamsSchema,
+  }),
+  listPromotions: defineRoute({
+    method: 'GET',
+    path: '/moderation/promotions',
+    summary: 'Search the live promotions by text or shop, those that end soonest first',
+    access: 'moderator',
+    query: pageQuerySchema,
+    response: z.object({
+      promotions: z.array(promotionSchema.extend({ placeName: z.string() })),
+      totalCount: z.int(),
+    }),
+  }),
+  /** Problem code: `already-decided`. */
+  removePromotion: defineRoute({
+    method: 'PUT',
+    path: '/moderation/promotions/:id/removal',
+    summary: 'Remove a live promotion',
+    access: 'moderator',
+    params: idParamsSchema,
+    body: z.object({ reason: reasonSchema }),
+  }),
+};

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { userSchema } from '../domain/accounts';
+import {
+  roadEventReportFieldsSchema,
+  roadEventIdSchema,
+  roadEventSchema,
+  roadEventTypeSchema,
+} from '../domain/road-events';
+import { reasonSchema } from '../lib/text';
+import { timestampSchema } from '../lib/time';
+import { defineRoute } from './api';
+import { pageQuerySchema } from './paging';
+
+/** A road event with its reporter and, for every type, its note. */
+export const moderatedRoadEventSchema = roadEventSchema.extend({
+  /** Null for an imported event, and after the account was deleted. */
+  reporter: userSchema.pick({ id: true, email: true, displayName: true }).nullable(),
+  /** The end that the reporter gave a closure. */
+  requestedValidTo: timestampSchema.optional(),
+  removalReason: z.string().optional(),
+});
+export type ModeratedRoadEvent = z.infer<typeof moderatedRoadEventSchema>;
+
+export const fixedCameraSchema = roadEventReportFieldsSchema
+  .pick({ lat: true, lon: true, heading: true, speedLimit: true, note: true })
+  .extend({ type: roadEventTypeSchema.extract(['speedcam', 'superSpeedcam']) });
+export type FixedCamera = z.infer<typeof fixedCameraSchema>;
+
+const eventFilterSchema = pageQuerySchema
+  .extend({
+    status: roadEventSchema.shape.status,
+    type: roadEventTypeSchema,
+    kind: z.enum(['fixed', 'temporary']),
+    reporterId: z.uuid(),
+  })
+  .partial();
+export type RoadEventFilter = z.infer<typeof eventFilterSchema>;
+
+const eventParamsSchema = z.object({ id: roadEventIdSchema });
+const eventResponseSchema = z.object({ event: moderatedRoadEventSchema });
+
+export const roadEventModerationRoutes = {
+  listEvents: defineRoute({
+    method: 'GET',
+    path: '/moderation/road-events',
+    summary: 'List a page of all road events, newest first, searched by street and settlement',
+    access: 'moderator',
+    query: eventFilterSchema,
+    response: z.object({ events: z.array(moderatedRoadEventSchema), hasMore: z.boolean() }),
+  }),
+  getEvent: defineRoute({
+    method: 'GET',
+    path: '/moderation/road-events/:id',
+    summary: 'Get a road event with its reporter and note',
+    access: 'moderator',
+    params: eventParamsSchema,
+    response: eventResponseSchema,
+  }),
+  removeEvent: defineRoute({
+    method: 'POST',
+    path: '/moderation/road-events/:id/remove',
+    summary: 'Remove a road event from the map and the history',
+    access: 'moderator',
+    params: eventParamsSchema,
+    body: z.object({ reason: reasonSchema }),
+    response: eventResponseSchema,
+  }),
+  restoreEvent: defineRoute({
+    method: 'POST',
+    path: '/moderation/road-events/:id/restore',
+    summary: 'Undo the removal of a road event',
+    access: 'moderator',
+    params: eventParamsSchema,
+    body: z.object({ reason: reasonSchema }),
+    response: eventResponseSchema,
+  }),
+  saveFixedCamera: defineRoute({
+    method: 'PUT',
+    path: '/moderation/fixed-cameras/:id',
+    summary: 'Create or edit a fixed camera, which also approves it',
+    access: 'moderator',
+    params: roadEventReportFieldsSchema.pick({ id: true }),
+    body: fixedCameraSchema,
+    response: eventResponseSchema,
+  }),
+};

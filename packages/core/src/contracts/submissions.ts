@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { submissionContentSchema, submissionSchema } from '../domain/submissions';
+import { idParamsSchema } from '../lib/schemas';
+import { defineRoute } from './api';
+
+export const submissionRoutes = {
+  /**
+   * A new revision or claim replaces the caller's previous pending or rejected one for that place.
+   * Problem codes: `not-found`, `not-owner`, `already-owner`, `advertising-not-allowed`,
+   * `already-ended`, `unknown-photo`, `unknown-card-program`, `submission-limit-reached`,
+   * `already-decided`.
+   */
+  createSubmission: defineRoute({
+    method: 'POST',
+    path: '/submissions',
+    summary: 'Send a place, event, listing, revision, claim, promotion or report to moderation',
+    access: 'member',
+    body: z.object({
+      id: z.uuid(),
+      content: submissionContentSchema,
+      /**
+       * A submission of the caller that this one corrects. If it has been approved meanwhile, a
+       * listing is stored as a revision, and a place, event or promotion is refused.
+       */
+      replacesId: z.uuid().optional(),
+    }),
+    response: z.object({ submission: submissionSchema }),
+  }),
+  listSubmissions: defineRoute({
+    method: 'GET',
+    path: '/submissions',
+    summary: 'List the submissions of the caller, newest first',
+    access: 'member',
+    response: z.object({ submissions: z.array(submissionSchema) }),
+  }),
+  /** Problem code: `already-decided`. */
+  withdrawSubmission: defineRoute({
+    method: 'DELETE',
+    path: '/submissions/:id',
+    summary: 'Withdraw a pending submission of the caller, or dismiss a rejected one',
+    access: 'member',
+    params: idParamsSchema,
+  }),
+};

@@ -1,7 +1,0 @@
-export * from './coverage';
-export * from './dataset-files';
-export * from './imports';
-export * from './manifest';
-export * from './parse-json-file';
-export * from './record-keys';
-export * from './routes';

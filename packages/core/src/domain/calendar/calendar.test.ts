@@ -1,0 +1,41 @@
+import Holidays from 'date-holidays';
+import { describe, expect, it } from 'vitest';
+import { DAY_MS, formatTimestamp } from '../../lib/time';
+import { getDayType } from './day-type';
+import { isPublicHoliday } from './public-holidays';
+
+function listDates(year: number): string[] {
+  return Array.from({ length: 366 }, (_, dayIndex) =>
+    formatTimestamp(Date.UTC(year, 0, 1) + dayIndex * DAY_MS).slice(0, 10),
+  ).filter((isoDate) => isoDate.startsWith(String(year)));
+}
+
+describe('isPublicHoliday', () => {
+  it('agrees with date-holidays on every day from 2020 to 2060', () => {
+    const holidays = new Holidays('HU', { types: ['public'] });
+    for (let year = 2020; year <= 2060; year += 1) {
+      const expectedDates = holidays.getHolidays(year).map(({ date }) => date.slice(0, 10));
+      expect(listDates(year).filter(isPublicHoliday)).toEqual(expectedDates);
+    }
+  });
+});
+
+describe('getDayType', () => {
+  const swappedDays = [
+    { id: '2027-12-11', isWorkingDay: true },
+    { id: '2026-08-08', isWorkingDay: false },
+  ];
+
+  it.each([
+    ['a Monday', '2026-12-14', 'workingDay'],
+    ['a Saturday', '2026-12-19', 'saturday'],
+    ['a Sunday', '2026-12-20', 'restDay'],
+    ['a holiday on a Saturday', '2026-12-26', 'restDay'],
+    ['a swapped Saturday', '2026-12-12', 'workingDay'],
+    ['a swapped Thursday', '2026-12-24', 'restDay'],
+    ['an entered working Saturday', '2027-12-11', 'workingDay'],
+    ['a built-in date that was overridden', '2026-08-08', 'restDay'],
+  ])('classifies %s', (_, isoDate, expectedDayType) => {
+    expect(getDayType(isoDate, swappedDays)).toBe(expectedDayType);
+  });
+});

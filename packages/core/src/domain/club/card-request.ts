@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { reasonSchema } from '../../lib/text';
+import { timestampSchema } from '../../lib/time';
+
+const CARD_REQUEST_STATUSES = ['requested', 'sent', 'rejected'] as const;
+
+export const cardRequestContentSchema = z.object({
+  name: z.string().trim().min(1).max(100),
+  postalAddress: z.string().trim().min(8).max(300),
+});
+
+export const cardRequestSchema = cardRequestContentSchema.extend({
+  id: z.string(),
+  status: z.enum(CARD_REQUEST_STATUSES),
+  /** Why the request was rejected. */
+  reason: z.string().optional(),
+  createdAt: timestampSchema,
+});
+export type CardRequest = z.infer<typeof cardRequestSchema>;
+
+export const issuedCardSchema = z.object({
+  cardProgramId: z.uuid(),
+  /** Drawn as Code 128 in the member's wallet. */
+  cardNumber: z
+    .string()
+    .trim()
+    .regex(/^[A-Za-z0-9-]{4,32}$/),
+});
+
+export const cardRequestDecisionSchema = z.discriminatedUnion('status', [
+  issuedCardSchema.extend({ status: z.literal('sent') }),
+  z.object({ status: z.literal('rejected'), reason: reasonSchema }),
+]);
+export type CardRequestDecision = z.infer<typeof cardRequestDecisionSchema>;

@@ -1,0 +1,2 @@
+export * from './card-program';
+export * from './card-request';

@@ -1,0 +1,5 @@
+export * from './coverage';
+export * from './dataset-files';
+export * from './manifest';
+export * from './parse-json-file';
+export * from './record-keys';

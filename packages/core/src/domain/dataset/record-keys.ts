@@ -1,0 +1,24 @@
+import type { Coordinates } from '../../lib/geo';
+import { createSearchKey } from '../../lib/text';
+import type { SourceParkingZone, SourcePlace, SourceSpeedCamera } from './dataset-files';
+
+// Record ids are derived from these keys. Changing one makes the next import duplicate records.
+
+/** Five decimal places are about a metre. */
+function getPositionKey({ lat, lon }: Coordinates): string {
+  return `${lat.toFixed(5)},${lon.toFixed(5)}`;
+}
+
+export function getPlaceKey(place: SourcePlace): string {
+  return (
+    place.sourceId ?? `${place.category}/${getPositionKey(place)}/${createSearchKey(place.name)}`
+  );
+}
+
+export function getSpeedCameraKey(camera: SourceSpeedCamera): string {
+  return camera.sourceId ?? `${getPositionKey(camera)}/${camera.heading ?? ''}`;
+}
+
+export function getParkingZoneKey({ code, smsNumber }: SourceParkingZone): string {
+  return `${code.toUpperCase()}/${smsNumber}`;
+}

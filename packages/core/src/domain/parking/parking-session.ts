@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { coordinatesSchema } from '../../lib/geo';
+import { timestampSchema } from '../../lib/time';
+import { tariffSchema } from './parking-zone';
+import { plateSchema } from './plate';
+
+export const MAX_CAR_NOTE_LENGTH = 200;
+
+const PARKING_STATES = ['sending', 'active', 'stopping', 'ended', 'failed'] as const;
+
+/** The part of a session that the history shows and that a member's phone uploads. */
+export const parkingRecordSchema = z.object({
+  id: z.uuid(),
+  /** Increases at each transition, so that a late upload cannot undo a newer one. */
+  version: z.int32().min(0),
+  state: z.enum(PARKING_STATES),
+  plate: plateSchema,
+  zoneCode: z.string().min(1).max(40),
+  city: z.string().max(200),
+  /** The recipient of the start SMS. STOP goes there too, even if the zone or carrier changes. */
+  smsNumber: z.string().min(1).max(60),
+  startAt: timestampSchema,
+  plannedEndAt: timestampSchema.nullable(),
+  endAt: timestampSchema.nullable(),
+  /** Forints; 0 until the session has ended. */
+  costEstimate: z.int32().min(0),
+  /** The user has seen the operator's reply to the start SMS, the only proof of payment. */
+  isStartConfirmed: z.boolean(),
+  /** The device has accepted a STOP to send at `plannedEndAt`. */
+  isStopAutomatic: z.boolean(),
+});
+export type ParkingRecord = z.infer<typeof parkingRecordSchema>;
+
+/** The members beyond `ParkingRecord` never leave the device. */
+export const parkingSessionSchema = parkingRecordSchema.extend({
+  tariff: tariffSchema,
+  carPosition: coordinatesSchema.nullable(),
+  carNote: z.string().max(MAX_CAR_NOTE_LENGTH),
+  /** Set while `stopping`. A stop that is not sent returns to `previousState`. */
+  pendingStop: z
+    .object({ requestedAt: timestampSchema, previousState: z.enum(PARKING_STATES) })
+    .nullable(),
+  /** The time of a sent STOP that got no reply. The car may be billed, or no longer paid for. */
+  unansweredStopAt: timestampSchema.nullable().default(null),
+  /** The user has confirmed the reply to STOP, or has discarded the failed session. */
+  isClosed: z.boolean(),
+});
+export type ParkingSession = z.infer<typeof parkingSessionSchema>;
+
+/** Returns whether the start SMS may have gone out and no STOP is known to have followed. */
+export function isRunning({ state }: Pick<ParkingRecord, 'state'>): boolean {
+  return state === 'sending' || state === 'active' || state === 'stopping';
+}
+
+/** An unresolved session blocks a new one, since a second start SMS can cancel the first. */
+export function isUnresolved(session: ParkingSession): boolean {
+  return isRunning(session) || (session.state === 'failed' && !session.isClosed);
+}

@@ -1,0 +1,21 @@
+import {
+  DAY_MS,
+  fromLocalTimeMs,
+  getDayStartMs,
+  HOUR_MS,
+  MINUTE_MS,
+  toLocalTimeMs,
+} from '../../lib/time';
+
+/** A numeric keypad has no colon, so the separator is optional. */
+const CLOCK_TIME_PATTERN = /^([01]?\d|2[0-3])[:.,\s]?([0-5]\d)$/;
+
+/** Returns the first instant after `timeMs` at which a clock in Hungary shows `text`, or `null`. */
+export function parseEndTimeMs(text: string, timeMs: number): number | null {
+  const match = CLOCK_TIME_PATTERN.exec(text.trim());
+  if (!match) return null;
+  const dayMs = getDayStartMs(toLocalTimeMs(timeMs));
+  const localTimeMs = dayMs + Number(match[1]) * HOUR_MS + Number(match[2]) * MINUTE_MS;
+  const endMs = fromLocalTimeMs(localTimeMs);
+  return endMs > timeMs ? endMs : fromLocalTimeMs(localTimeMs + DAY_MS);
+}

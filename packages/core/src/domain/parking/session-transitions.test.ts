@@ -1,0 +1,124 @@
+import { describe, expect, it } from 'vitest';
+import { createTestSession, createTestZone } from '../../../test/parking-fixtures';
+import { formatTimestamp, HOUR_MS, MINUTE_MS } from '../../lib/time';
+import { isUnresolved } from './parking-session';
+import { getSessionProgress } from './session-progress';
+import { transitionSession, type SessionEvent } from './session-transitions';
+
+const START_MS = Date.parse('2027-01-06T10:00+01:00');
+
+const EVENTS = {
+  sent: { type: 'messageCompleted', result: 'sent' },
+  cancelled: { type: 'messageCompleted', result: 'cancelled' },
+  failed: { type: 'messageCompleted', result: 'failed' },
+  unknown: { type: 'messageCompleted', result: 'unknown' },
+  verifiedSent: { type: 'messageVerified', wasSent: true },
+  verifiedUnsent: { type: 'messageVerified', wasSent: false },
+  stop: { type: 'stopRequested' },
+  discard: { type: 'discarded' },
+  startReply: { type: 'startReplyReceived' },
+  noStartReply: { type: 'startReplyMissing' },
+  stopReply: { type: 'stopReplyReceived' },
+  automaticStop: {
+    type: 'automaticStopAttempted',
+    attempt: { result: 'sent', attemptedAtMs: START_MS },
+  },
+  noStopReply: { type: 'stopReplyMissing' },
+} satisfies Record<string, SessionEvent>;
+
+const createContext = (elapsedMs: number) => ({ timeMs: START_MS + elapsedMs, swappedDays: [] });
+
+describe('transitionSession', () => {
+  it.each<[(keyof typeof EVENTS)[], string]>([
+    [['sent'], 'active'],
+    [['cancelled'], 'failed'],
+    [['failed'], 'failed'],
+    [['unknown'], 'sending'],
+    [['unknown', 'verifiedSent'], 'active'],
+    [['unknown', 'verifiedUnsent'], 'failed'],
+    [['unknown', 'stop', 'cancelled'], 'sending'],
+    [['sent', 'stop', 'sent'], 'ended'],
+    [['sent', 'stop', 'cancelled'], 'active'],
+    [['sent', 'stop', 'unknown'], 'stopping'],
+    [['sent', 'stop', 'sent', 'noStopReply'], 'active'],
+    [['sent', 'stopReply'], 'active'],
+    [['sent', 'automaticStop'], 'ended'],
+    [['sent', 'automaticStop', 'noStopReply', 'automaticStop'], 'active'],
+    [['sent', 'noStartReply'], 'failed'],
+    [['sent', 'discard'], 'active'],
+    [['failed', 'startReply'], 'active'],
+    [['failed', 'stop', 'sent'], 'ended'],
+    [['failed', 'stop', 'cancelled'], 'failed'],
+  ])('leads from %j to %s', (eventNames, expectedState) => {
+    const events = eventNames.map((name) => EVENTS[name]);
+    expect(createTestSession(START_MS, {}, events).state).toBe(expectedState);
+  });
+
+  it('keeps a failed session unresolved until it is discarded', () => {
+    const session = createTestSession(START_MS, {}, [EVENTS.failed]);
+    expect(isUnresolved(session)).toBe(true);
+    expect(isUnresolved(transitionSession(session, EVENTS.discard, createContext(0)))).toBe(false);
+  });
+
+  it('remembers an unanswered STOP, and ends at its time if the reply comes late', () => {
+    const events = [EVENTS.sent, EVENTS.stop, EVENTS.sent, EVENTS.noStopReply];
+    const session = createTestSession(START_MS, {}, events);
+    expect(session.unansweredStopAt).toBe(formatTimestamp(START_MS));
+    expect(transitionSession(session, EVENTS.stopReply, createContext(HOUR_MS))).toMatchObject({
+      state: 'ended',
+      endAt: formatTimestamp(START_MS),
+      isClosed: true,
+    });
+  });
+
+  it('dates a STOP that is verified later at its request', () => {
+    const session = createTestSession(START_MS);
+    const stopping = transitionSession(session, EVENTS.stop, createContext(20 * MINUTE_MS));
+    expect(transitionSession(stopping, EVENTS.verifiedSent, createContext(HOUR_MS))).toMatchObject({
+      endAt: formatTimestamp(START_MS + 20 * MINUTE_MS),
+      costEstimate: 300,
+    });
+  });
+
+  it('bills the minimum and does not end before the start when the clock was set back', () => {
+    const stopping = createTestSession(START_MS, {}, [EVENTS.sent, EVENTS.stop]);
+    expect(transitionSession(stopping, EVENTS.sent, createContext(-HOUR_MS))).toMatchObject({
+      endAt: stopping.startAt,
+      costEstimate: 150,
+    });
+  });
+
+  it('asks about an automatic STOP until its result arrives', () => {
+    const createAttempt = (result: 'unknown' | 'sent'): SessionEvent => ({
+      type: 'automaticStopAttempted',
+      attempt: { result, attemptedAtMs: START_MS + HOUR_MS },
+    });
+    const session = createTestSession(START_MS, {}, [
+      EVENTS.sent,
+      { type: 'automaticStopChanged', isStopAutomatic: true },
+      createAttempt('unknown'),
+    ]);
+    expect(session.state).toBe('stopping');
+    expect(
+      transitionSession(session, createAttempt('sent'), createContext(5 * HOUR_MS)),
+    ).toMatchObject({ state: 'ended', costEstimate: 600 });
+  });
+});
+
+describe('getSessionProgress', () => {
+  it.each([
+    [19, 'onTime', 300],
+    [20, 'overdue', 300],
+    [61, 'overdue', 750],
+    [180, 'probablyEnded', 1800],
+  ])('at %i minutes is %s and costs %i Ft', (minutes, phase, costEstimate) => {
+    const session = createTestSession(START_MS, {
+      zone: createTestZone({ maxMinutes: 180 }),
+      plannedEndAt: formatTimestamp(START_MS + 20 * MINUTE_MS),
+    });
+    expect(getSessionProgress(session, createContext(minutes * MINUTE_MS))).toMatchObject({
+      phase,
+      costEstimate,
+    });
+  });
+});

@@ -1,0 +1,3 @@
+export * from './listing';
+export * from './place';
+export * from './place-attributes';

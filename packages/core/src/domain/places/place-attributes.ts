@@ -1,0 +1,23 @@
+import type { Place } from './place';
+
+export function hasDiscount({ discountPercent, discountText }: Place): boolean {
+  return discountPercent !== undefined || Boolean(discountText);
+}
+
+/** Returns a car park's tariff after its discount, or `undefined` when the tariff is unknown. */
+export function getPricePerHour({ carPark, discountPercent = 0 }: Place): number | undefined {
+  if (carPark?.tariffPerHour === undefined) return undefined;
+  return Math.round((carPark.tariffPerHour * (100 - discountPercent)) / 100);
+}
+
+/** A bare car park has no name, tariff, discount or P+R flag, like most in OpenStreetMap. */
+export function isBareCarPark(place: Place): boolean {
+  const { category, name, carPark } = place;
+  return (
+    category === 'carpark' &&
+    name === '' &&
+    !carPark?.isParkAndRide &&
+    !carPark?.tariffPerHour &&
+    !hasDiscount(place)
+  );
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { coordinatesSchema, headingSchema } from '../../lib/geo';
+import { timestampSchema } from '../../lib/time';
+
+export const ROAD_EVENT_TYPES = [
+  'speedcam',
+  'superSpeedcam',
+  'police',
+  'authorityCheck',
+  'accident',
+  'closure',
+] as const;
+export const roadEventTypeSchema = z.enum(ROAD_EVENT_TYPES);
+export type RoadEventType = z.infer<typeof roadEventTypeSchema>;
+
+export function isCameraType(type: RoadEventType): boolean {
+  return type === 'speedcam' || type === 'superSpeedcam';
+}
+
+/** App Store rule 1.4.4 forbids publishing sobriety checkpoints, which such a note could identify. */
+export function isNotePublic(type: RoadEventType): boolean {
+  return type !== 'police' && type !== 'authorityCheck';
+}
+
+export const roadEventIdSchema = z.string().min(1).max(200);
+
+/** A road event as the public sees it: the reporter is never included. */
+export const roadEventSchema = z.object({
+  id: z.string(),
+  type: roadEventTypeSchema,
+  ...coordinatesSchema.shape,
+  /** Empty when no named road is near. */
+  street: z.string(),
+  settlement: z.string().optional(),
+  /** The direction of the affected traffic. Absent means both directions. */
+  heading: headingSchema.optional(),
+  /** km/h. */
+  speedLimit: z.int().positive().optional(),
+  note: z.string().optional(),
+  /** A permanently installed camera. */
+  isFixed: z.boolean(),
+  /** Imported, or created or approved by a moderator. */
+  isReviewed: z.boolean(),
+  createdAt: timestampSchema,
+  validFrom: timestampSchema,
+  /** When the event expires unless it is confirmed again. Absent for a reviewed fixed camera. */
+  validTo: timestampSchema.optional(),
+  lastConfirmedAt: timestampSchema.optional(),
+  confirmations: z.int().min(0),
+  goneVotes: z.int().min(0),
+  status: z.enum(['active', 'expired', 'removed']),
+});
+export type RoadEvent = z.infer<typeof roadEventSchema>;

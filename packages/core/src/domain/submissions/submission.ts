@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { coordinatesSchema } from '../../lib/geo';
+import { timestampSchema } from '../../lib/time';
+import {
+  addressSchema,
+  checkEventPeriod,
+  descriptionSchema,
+  listingSchema,
+  placeIdSchema,
+  placeCategorySchema,
+  placeNameSchema,
+} from '../places';
+import { promotionContentSchema } from '../promotions';
+
+const proposalShape = {
+  name: placeNameSchema.min(1),
+  ...coordinatesSchema.shape,
+  address: addressSchema,
+  description: descriptionSchema,
+};
+
+export const placeProposalSchema = z.object({ ...proposalShape, category: placeCategorySchema });
+
+/** Organisation notices are not proposed: moderators publish them. */
+export const eventProposalSchema = z
+  .object({
+    ...proposalShape,
+    kind: z.enum(['attraction', 'cycling']),
+    startAt: timestampSchema,
+    endAt: timestampSchema,
+  })
+  .superRefine(checkEventPeriod);
+
+export const claimSchema = z.object({ evidence: z.string().trim().min(10).max(2000) });
+export const wrongInfoSchema = z.object({ message: z.string().trim().min(3).max(1000) });
+
+/** What a member sends to moderation. */
+export const submissionContentSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('place'), place: placeProposalSchema }),
+  z.object({ type: z.literal('event'), event: eventProposalSchema }),
+  z.object({ type: z.literal('listing'), listing: listingSchema }),
+  z.object({ type: z.literal('revision'), placeId: placeIdSchema, listing: listingSchema }),
+  z.object({ type: z.literal('claim'), placeId: placeIdSchema, ...claimSchema.shape }),
+  z.object({ type: z.literal('wrongInfo'), placeId: placeIdSchema, ...wrongInfoSchema.shape }),
+  z.object({
+    type: z.literal('promotion'),
+    placeId: placeIdSchema,
+    promotion: promotionContentSchema,
+  }),
+]);
+export type SubmissionContent = z.infer<typeof submissionContentSchema>;
+
+/** The server opens these. `goneCamera` is a fixed camera with a majority of "gone" votes. */
+export const ROAD_REVIEW_TYPES = ['fixedCamera', 'goneCamera', 'longClosure'] as const;
+
+const roadReviewContentSchema = z.object({
+  type: z.enum(ROAD_REVIEW_TYPES),
+  roadEventId: z.string(),
+});
+export type RoadReviewContent = z.infer<typeof roadReviewContentSchema>;
+
+/** Immutable, so that a moderator approves exactly what they saw. An edit is a new submission. */
+export const submissionSchema = z.object({
+  /** Also the id of the place or promotion that its approval creates. */
+  id: z.string(),
+  content: z.discriminatedUnion('type', [submissionContentSchema, roadReviewContentSchema]),
+  /** The name of the place, event, promotion or street. It may be empty. */
+  title: z.string(),
+  /** `removed`: published, then removed by a moderator. */
+  status: z.enum(['pending', 'approved', 'rejected', 'removed']),
+  /** Present when rejected or removed. */
+  reason: z.string().optional(),
+  createdAt: timestampSchema,
+});
+export type Submission = z.infer<typeof submissionSchema>;
+export type SubmissionType = Submission['content']['type'];
+
+export const SUBMISSION_TYPES = [
+  'listing',
+  'revision',
+  'claim',
+  'promotion',
+  'place',
+  'event',
+  'wrongInfo',
+  ...ROAD_REVIEW_TYPES,
+] as const satisfies SubmissionType[];

@@ -1,3 +1,0 @@
-export * from './listing';
-export * from './place';
-export * from './routes';

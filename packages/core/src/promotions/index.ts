@@ -1,3 +1,0 @@
-export * from './promotion';
-export * from './routes';
-export * from './terms';

@@ -1,0 +1,2 @@
+export * from './read-dataset';
+export * from './replace-directory';
