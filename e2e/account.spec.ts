@@ -33,7 +33,7 @@ test('a session that the server has ended opens sign-in', async ({ app, page, se
   await app.signIn(member.user.email);
 
   await member.api.request(accountRoutes.deleteAccount, {});
-  await app.synchronize();
+  await app.synchronizeData();
 
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(page.getByLabel('E-mail address')).toBeVisible();

@@ -37,7 +37,7 @@ export const test = base.extend<TestOptions & TestFixtures>({
   backend: async ({ datasetName, hasDemoContent }, use) => {
     const backend = await startBackend({ datasetName, hasDemoContent });
     await use(backend);
-    await backend.close();
+    await backend.stopServer();
   },
   server: ({ backend }, use) => use(backend.server),
   // The dependency on `backend` closes the pages before their server.

@@ -14,13 +14,14 @@ const program = new Command('screenshot')
   .requiredOption('--output-directory <directory>')
   .option('--email <email>', 'sign in as this member')
   .option('--dataset-name <name>', 'sample, budapest or hungary', 'sample')
+  .option('--no-demo-content', 'leave the demo content out')
   .option('--width <pixels>', 'screen width', Number, PHONE_OPTIONS.viewport.width)
   .option('--height <pixels>', 'screen height', Number, PHONE_OPTIONS.viewport.height)
   .parse();
-const { outputDirectory, email, datasetName, width, height } = program.opts();
+const { outputDirectory, email, datasetName, demoContent, width, height } = program.opts();
 
 await buildApp();
-const backend = await startBackend({ datasetName, hasDemoContent: true });
+const backend = await startBackend({ datasetName, hasDemoContent: demoContent });
 const browser = await chromium.launch(getLaunchOptions());
 try {
   const page = await browser.newPage({ ...PHONE_OPTIONS, viewport: { width, height } });
@@ -38,5 +39,5 @@ try {
   }
 } finally {
   await browser.close();
-  await backend.close();
+  await backend.stopServer();
 }

@@ -151,11 +151,11 @@ describe('a store build', () => {
     });
   });
 
-  test('refuses plain HTTP', async () => {
+  test('rejects plain HTTP', async () => {
     await expect(createStoreConfig({ apiUrl: 'http://api.example.com' })).rejects.toThrow('HTTPS');
   });
 
-  test('refuses the sample dataset', async () => {
+  test('rejects the sample dataset', async () => {
     await expect(createStoreConfig({ isSample: true })).rejects.toThrow('sample');
   });
 });

@@ -18,6 +18,7 @@ module.exports = {
   // By default, two cores would run the presets one after the other.
   maxWorkers: PLATFORMS.length,
   projects: PLATFORMS.map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     roots: ['src'],

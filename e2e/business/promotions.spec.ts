@@ -38,7 +38,7 @@ test('a member who turns fashion off gets no fashion push @acceptance-11', async
   async function setSwitch(name: string, checked: boolean): Promise<void> {
     await page.getByRole('switch', { name, checked: !checked }).click();
     await expect(page.getByRole('switch', { name })).toBeChecked({ checked });
-    await app.synchronize();
+    await app.synchronizeData();
   }
 
   await app.launch('/discover', { notifications: { permission: 'denied' } });
@@ -65,7 +65,7 @@ test('a member who turns fashion off gets no fashion push @acceptance-11', async
   expect(pushText).not.toContain('Téli sálak');
 
   await goBack(page);
-  await app.synchronize();
+  await app.synchronizeData();
   const rows = getButton(page, 'Fűzfa Divat');
   await expect(rows).toHaveText([/Futócipők/]);
   await page.getByRole('searchbox').fill('oszi KABAT');

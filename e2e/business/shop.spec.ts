@@ -96,7 +96,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await getButton(customer.page, 'Get notified').click();
     await customer.page.getByRole('switch', { name: 'Fashion' }).click();
     await goBack(customer.page);
-    await customer.synchronize();
+    await customer.synchronizeData();
     await expect(getVisibleText(customer.page, 'No promotions right now')).toBeVisible();
 
     await approveQueueItem('Tavaszi vásár');
@@ -131,7 +131,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await expect(getButton(page, 'Shop changes')).toContainText('Pending');
 
     await server.refreshFeeds();
-    await customer.synchronize();
+    await customer.synchronizeData();
     await expect(getVisibleText(customer.page, 'Minden ruhára')).toBeVisible();
     await expect(getVisibleText(customer.page, 'Csak kabátokra')).toBeHidden();
   });
@@ -144,7 +144,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await expect(getVisibleText(page, 'Nothing is running')).toBeVisible();
 
     await server.refreshFeeds();
-    await customer.synchronize();
+    await customer.synchronizeData();
     await expect(getVisibleText(customer.page, 'Csak kabátokra')).toBeVisible();
     await expect(getVisibleText(customer.page, 'Tavaszi vásár')).toBeHidden();
   });

@@ -132,7 +132,7 @@ test('a claimed tobacco shop offers no advertising, and only its owner manages i
 
   await approveItems(server, 'claim');
   await goBack(page);
-  await app.synchronize();
+  await app.synchronizeData();
   await getButton(page, 'Manage shop').click();
   await expect(getVisibleText(page, 'Tobacco advertising is banned')).toBeVisible();
   await expect(getButton(page, 'New promotion')).toBeHidden();

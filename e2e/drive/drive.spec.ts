@@ -32,7 +32,7 @@ test('@acceptance-7 a one-directional camera alerts only in its direction', asyn
   await server.refreshFeeds();
   const oppositeDrive = createStraightDrive(camera, roadBearing, [-150, 150]);
   await app.launch('/', { position: oppositeDrive[0] });
-  await app.synchronize();
+  await app.synchronizeData();
   await startDriveMode(app);
 
   await app.playDrive(oppositeDrive);

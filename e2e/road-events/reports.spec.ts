@@ -93,12 +93,12 @@ test('a draft outlives its session, and its pending pin leads to the event that 
   await page.getByLabel('Note').fill('Two cars');
 
   await member.api.request(accountRoutes.deleteAccount, {});
-  await app.synchronize();
+  await app.synchronizeData();
   await expect(page.getByText('Sign in to continue')).toBeVisible();
   await app.signIn(member.user.email);
   await expect(page.getByLabel('Note')).toHaveValue('Two cars');
 
-  await app.synchronize();
+  await app.synchronizeData();
   await app.setNetwork('offline');
   await page.getByRole('button', { name: 'Send report' }).click();
   await page.getByRole('button', { name: 'Accident, Pending' }).click();
@@ -113,7 +113,7 @@ test('a draft outlives its session, and its pending pin leads to the event that 
   await expect(page.getByText('Your vote: Still there')).toBeVisible();
 });
 
-test('a refused report is shown with its cause', async ({ app, page, server }) => {
+test('a rejected report is shown with its cause', async ({ app, page, server }) => {
   const [{ user }, moderator] = [
     await server.createMember(),
     await server.createMember({ role: 'moderator' }),

@@ -81,7 +81,7 @@ export function createAppDriver(page: Page, { server, getAppUrl }: Backend) {
         await (await window.runtimeLoader!.loadRuntime()).settings.updateState({ language });
       }, language),
     /** Runs the next poll now. */
-    synchronize: () =>
+    synchronizeData: () =>
       page.evaluate(async () => (await window.runtimeLoader!.loadRuntime()).sync.runAllTasks()),
     /** Signs in with a code from a real e-mail, without the sign-in screen. */
     async signIn(email: string): Promise<void> {

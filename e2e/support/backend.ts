@@ -53,9 +53,9 @@ export async function startBackend({ datasetName, hasDemoContent }: BackendOptio
       }));
       return appUrl;
     },
-    async close(): Promise<void> {
+    async stopServer(): Promise<void> {
       await appHost.close();
-      await server.close();
+      await server.stopServer();
       await rm(publicDirectory, { recursive: true });
     },
   };

@@ -166,7 +166,7 @@ test('edits survive the card’s deletion on another device', async ({ app, page
   await api.request(cardRoutes.uploadVersion, {
     body: { version: { ...upserts[0]!, versionId: randomUUID(), updatedAt, content: null } },
   });
-  await app.synchronize();
+  await app.synchronizeData();
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Edit')).toBeVisible();
   await page.goBack();

@@ -75,12 +75,12 @@ async function runServices(): Promise<void> {
       PUBLIC_URL: `http://${LOOPBACK_HOST}:${websitePort}`,
     },
   });
-  stopFunctions.push(() => server.close());
+  stopFunctions.push(() => server.stopServer());
   const website = await startWebsiteDevServer({
     apiUrl: `http://${LOOPBACK_HOST}:${apiPort}`,
     port: websitePort,
   });
-  stopFunctions.push(() => website.close());
+  stopFunctions.push(() => website.stopServer());
   const backOfficeUrl = `${website.url}/back-office`;
 
   const bundleSource = { datasetDirectory, databaseUrl: server.databaseUrl };

@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
 import {
-  getLegendKeyGeometry,
+  getCategoryIconGeometry,
   LEGEND_COLORS,
   LEGEND_GLYPH_COLOR,
   LEGEND_ICON_NAMES,
@@ -63,7 +63,7 @@ function createShapeSvg(
 
 function createLegendImage(kind: LegendKind, appearance?: 'stale'): MarkerImage {
   const { size } = getMarkerLayout({ kind });
-  const { glyphSize, ...geometry } = getLegendKeyGeometry(kind, size);
+  const { glyphSize, ...geometry } = getCategoryIconGeometry(kind, size);
   const glyphOffset = (size - glyphSize) / 2;
   const glyph = renderToStaticMarkup(
     createElement(icons[LEGEND_ICON_NAMES[kind]], { size: glyphSize, color: LEGEND_GLYPH_COLOR }),

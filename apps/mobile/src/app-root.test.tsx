@@ -93,7 +93,7 @@ test('a reminder reaches the system with its time, button and paths, unless it i
 });
 
 test.each(['sms:+12025550100', 'intent://example.com', 'javascript:void(0)'])(
-  'refuses to open %s',
+  'rejects to open %s',
   async (url) => {
     await expect(productionServices.links.openUrl(url)).rejects.toThrow(RangeError);
   },

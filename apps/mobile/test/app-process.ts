@@ -51,7 +51,7 @@ export function createAppProcess(deviceServices: PlatformServices) {
     async kill(): Promise<void> {
       isKilled = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      await Promise.all(connections.map((connection) => connection.close()));
+      await Promise.all(connections.map((connection) => connection.closeConnection()));
     },
   };
 }

@@ -65,7 +65,7 @@ export function createTestDataset(
         upserts: recordsByRoute.get(route) ?? [],
         deletedIds: [],
       }));
-      await database.close();
+      await database.closeConnection();
     },
     async openStreetFile() {
       if (!bundle.streetFile) throw new Error('The test bundle has no streetFile');

@@ -20,10 +20,10 @@ test('the demo content has every event type, and a restart changes no feed', asy
     Promise.all(PUBLIC_FEEDS.map((feed) => readFeedSnapshot(context.database, feed)));
   const firstServer = await startDevServer(options);
   const firstFeeds = await readFeeds(firstServer);
-  await firstServer.close();
+  await firstServer.stopServer();
 
   const server = await startDevServer({ ...options, inboxPort: 0 });
-  onTestFinished(() => server.close());
+  onTestFinished(() => server.stopServer());
 
   const { upserts } = await readFeedSnapshot(server.context.database, roadEventFeed);
   const activeEvents = upserts.filter((event) => isRoadEventActive(event, clock.getTimeMs()));

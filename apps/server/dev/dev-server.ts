@@ -22,7 +22,7 @@ export interface DevServer extends Server {
   databaseUrl: string;
   inbox: MailInbox;
   push: RecordingPushGateway;
-  close(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 /** Starts the real server on a database with the dataset and the demo content. Mail and pushes stay local. */
@@ -38,10 +38,10 @@ export async function startDevServer({
   const push = createRecordingPushGateway();
   let server: Server | undefined;
 
-  async function close(): Promise<void> {
+  async function stopServer(): Promise<void> {
     server?.app.server.closeAllConnections();
     await server?.app.close();
-    await inbox.close();
+    await inbox.stopServer();
   }
 
   try {
@@ -69,9 +69,9 @@ export async function startDevServer({
     await loadDatasetIfChanged(datasetDirectory, server.context);
     await seedDemoContent(server.context);
     const url = await server.app.listen({ host: settings.host, port: settings.port });
-    return { ...server, url, databaseUrl, inbox, push, close };
+    return { ...server, url, databaseUrl, inbox, push, stopServer };
   } catch (error) {
-    await close();
+    await stopServer();
     throw error;
   }
 }

@@ -13,7 +13,7 @@ export interface MailInbox {
   listMessages(email: string): Promise<{ subject: string; text?: string }[]>;
   /** Returns the code in the subject of the latest message to `email`. */
   readSignInCode(email: string): Promise<string>;
-  close(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 /** Starts an SMTP server on loopback that keeps what it receives. Port 0 selects a free port. */
@@ -44,7 +44,7 @@ export async function startMailInbox({ webPort }: { webPort?: number } = {}): Pr
       if (code === undefined) throw new Error(`The inbox has no sign-in code for ${email}`);
       return code;
     },
-    async close() {
+    async stopServer() {
       await mailDev.stop();
       await rm(mailDirectory, { recursive: true, force: true });
     },

@@ -12,11 +12,11 @@ const logLines: string[] = [];
 const server = await startTestServer({
   logger: createLogger('debug', { write: (line) => logLines.push(line) }),
 });
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 async function startSecondInstance(options: Parameters<typeof startTestServer>[0]) {
   const instance = await startTestServer({ databaseUrl: server.databaseUrl, ...options });
-  onTestFinished(() => instance.close());
+  onTestFinished(() => instance.stopServer());
   return instance;
 }
 
@@ -42,7 +42,7 @@ describe('problem documents', () => {
       413,
       'body-too-large',
     ],
-  ])('refuse %s', async (_, payload, status, code) => {
+  ])('reject %s', async (_, payload, status, code) => {
     const { accessToken } = await server.createMember();
     const response = await server.app.inject({
       method: 'PATCH',

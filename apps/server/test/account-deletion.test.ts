@@ -26,7 +26,7 @@ import { createRoadEventClient } from './road-event-client';
 import { startTestServer, type TestMember } from './test-server';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const moderator = await server.createMember({ role: 'moderator' });
 

@@ -18,7 +18,7 @@ const logLines: string[] = [];
 const server = await startTestServer({
   logger: createLogger('debug', { write: (line) => logLines.push(line) }),
 });
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const samples = await listSampleRequests(server);
 
@@ -64,7 +64,7 @@ describe('a valid request succeeds, and no boundary value causes a server error'
   });
 });
 
-describe('an oversized body is refused before it arrives', () => {
+describe('an oversized body is rejected before it arrives', () => {
   const bodySamples = samples.filter(({ route }) => route.body);
   test.each(bodySamples)('$route.method $route.path', async ({ route, prepareRequest }) => {
     const { input } = await prepareRequest();

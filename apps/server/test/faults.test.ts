@@ -36,7 +36,7 @@ const WRITER_COUNT = 4;
 const WRITES_BETWEEN_FAULTS = 30;
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const roadEvents = createRoadEventClient(server);
 
@@ -173,7 +173,7 @@ describe('an instance recovers from an outage of', () => {
       databaseUrl: server.databaseUrl,
       environment: { LOG_LEVEL: 'silent', ...environment },
     });
-    onTestFinished(() => instance.close());
+    onTestFinished(() => instance.stopServer());
     return instance;
   }
 
@@ -227,7 +227,7 @@ describe('an instance recovers from an outage of', () => {
       environment: { LOG_LEVEL: 'silent' },
       gateways: { push },
     });
-    onTestFinished(() => instance.close());
+    onTestFinished(() => instance.stopServer());
     async function runJobsAfterAnHour(): Promise<void> {
       instance.clock.advanceTime(HOUR_MS);
       const jobs = instance.context.modules.flatMap((module) => module.jobs ?? []);

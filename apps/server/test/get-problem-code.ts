@@ -1,6 +1,6 @@
 import { ApiError } from '@guide/core/api';
 
-/** Resolves to the code of the problem that refused `request`, or to `null` when it succeeded. */
+/** Resolves to the code of the problem that rejected `request`, or to `null` when it succeeded. */
 export async function getProblemCode(request: Promise<unknown>): Promise<string | null> {
   try {
     await request;

@@ -89,6 +89,6 @@ export async function runInterruptedBroadcast(deviceCount: number): Promise<Push
   } finally {
     workerEvents.emit('released');
     await blockedWorker;
-    await server.close();
+    await server.stopServer();
   }
 }

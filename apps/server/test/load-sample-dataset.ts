@@ -3,7 +3,7 @@ import { getDatasetDirectory } from '@guide/dataset/test';
 import { loadDataset } from '../src/modules/imports';
 import type { TestServer } from './test-server';
 
-/** Road reports need a dataset, since they are refused outside its coverage. */
+/** Road reports need a dataset, since they are rejected outside its coverage. */
 export async function loadSampleDataset({
   database,
   clock,

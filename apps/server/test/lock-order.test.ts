@@ -18,7 +18,7 @@ import { createCardVersion } from './sample-requests/card-samples';
 import { startTestServer, type TestMember } from './test-server';
 
 const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 const moderator = await server.createMember({ role: 'moderator' });
 
 function countBlockedConnections(): Promise<number> {
@@ -133,7 +133,7 @@ describe('an account deletion does not deadlock with', () => {
   });
 });
 
-it('refuses a device registration whose session ends during the request', async () => {
+it('rejects a device registration whose session ends during the request', async () => {
   const member = await server.createMember();
   const problemCodes = await sendBlockedRequests(
     (transaction) => transaction.delete(sessions).where(eq(sessions.userId, member.user.id)),

@@ -14,14 +14,14 @@ import { startTestServer, type TestMember } from './test-server';
 const CALLER_KINDS = ['guest', 'member', 'another owner', 'moderator'] as const;
 type CallerKind = (typeof CALLER_KINDS)[number];
 
-const REFUSAL_STATUSES: Record<AccessRule, Partial<Record<CallerKind, number>>> = {
+const REJECTION_STATUSES: Record<AccessRule, Partial<Record<CallerKind, number>>> = {
   public: {},
   member: { guest: 401 },
   moderator: { guest: 401, member: 403, 'another owner': 403 },
 };
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const moderator = await server.createMember({ role: 'moderator' });
 const { member, writes, ownerRequests, callerScopedRequests } = await prepareMemberActivity(
@@ -55,7 +55,7 @@ describe('the route table', () => {
   it('declares an access rule for every route', () => {
     expect(
       server.routeTable.filter(
-        ({ definition }) => !(String(definition?.access) in REFUSAL_STATUSES),
+        ({ definition }) => !(String(definition?.access) in REJECTION_STATUSES),
       ),
     ).toEqual([]);
   });
@@ -84,15 +84,15 @@ describe('the route table', () => {
 });
 
 describe.each(CALLER_KINDS)('as %s', (kind) => {
-  it('is refused by exactly the routes above its access rule', async () => {
+  it('is rejected by exactly the routes above its access rule', async () => {
     let caller = await createCaller(kind);
     // A public route under /auth/ answers 401 to missing credentials of its own.
     for (const route of routes.filter(
       ({ path, access }) => access !== 'public' || !path.startsWith('/auth/'),
     )) {
       const { statusCode } = await sendBareRequest(route, caller.accessToken);
-      const refusalStatus = [401, 403].find((status) => status === statusCode);
-      expect.soft(refusalStatus, formatRoute(route)).toBe(REFUSAL_STATUSES[route.access][kind]);
+      const rejectionStatus = [401, 403].find((status) => status === statusCode);
+      expect.soft(rejectionStatus, formatRoute(route)).toBe(REJECTION_STATUSES[route.access][kind]);
       expect.soft(statusCode, formatRoute(route)).toBeLessThan(500);
       if (route === accountRoutes.deleteAccount) caller = await createCaller(kind);
     }
@@ -134,7 +134,7 @@ describe.each(CALLER_KINDS)('as %s', (kind) => {
   });
 });
 
-it('accepts from the owner each request that it refuses to others', async () => {
+it('accepts from the owner each request that it rejects to others', async () => {
   for (const { route, sendRequest } of ownerRequests) {
     expect.soft(await getProblemCode(sendRequest(member.api)), formatRoute(route)).toBeNull();
   }

@@ -10,7 +10,7 @@ import { pipeline } from 'node:stream';
 
 export interface TcpProxy {
   port: number;
-  /** Drops the open connections and refuses new ones. */
+  /** Drops the open connections and rejects new ones. */
   stop(): Promise<void>;
   /** Listens on the same port again. */
   restart(): Promise<void>;

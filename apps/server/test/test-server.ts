@@ -39,7 +39,7 @@ export interface TestServer<TClock extends Clock = TestClock> extends Server {
   /** Returns a client of this instance for a session of any instance on the same database. */
   createMemberApi(session: Session): ApiClient;
   runDueJobs(): Promise<void>;
-  close(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 interface TestServerOptions<TClock> extends Pick<
@@ -115,9 +115,9 @@ export async function startTestServer<TClock extends Clock = TestClock>(
       return { ...session, api: createMemberApi(session) };
     },
     runDueJobs: () => runDueJobs(context),
-    async close() {
+    async stopServer() {
       await app.close();
-      await inbox.close();
+      await inbox.stopServer();
       await ownDatabase?.drop();
     },
   };

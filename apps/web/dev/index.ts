@@ -20,5 +20,5 @@ export async function startWebsiteDevServer({ apiUrl, port }: { apiUrl: string; 
   await server.listen();
   const url = server.resolvedUrls?.local[0];
   if (!url) throw new Error('The Vite server reported no local URL');
-  return { url: new URL(url).origin, close: () => server.close() };
+  return { url: new URL(url).origin, stopServer: () => server.close() };
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 /**
  * Calls `writeFiles` with a staging directory that replaces `directory` only on success. A
- * directory with an entry outside `fileNames` is refused, so a mistyped path deletes nothing.
+ * directory with an entry outside `fileNames` is rejected, so a mistyped path deletes nothing.
  */
 export async function replaceDirectory<TResult>(
   directory: string,

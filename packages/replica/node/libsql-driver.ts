@@ -24,7 +24,7 @@ export function createLibsqlDriver(directory: string): DatabaseDriver {
           rows.forEach(convertBlobColumns);
           return rows as TRow[];
         },
-        async close() {
+        async closeConnection() {
           if (!database.open) return;
           // The native connection, with its locks, lives until its statements are garbage collected.
           if (database.inTransaction) database.exec('ROLLBACK');

@@ -14,7 +14,7 @@ import { writeBundle } from './write-bundle';
 const datasetDirectory = await getDatasetDirectory('sample');
 const outputDirectory = await mkdtemp(path.join(tmpdir(), 'bundle-'));
 const server = await startTestServer();
-afterAll(() => Promise.all([server.close(), rm(outputDirectory, { recursive: true })]));
+afterAll(() => Promise.all([server.stopServer(), rm(outputDirectory, { recursive: true })]));
 await loadDataset(server.database, datasetDirectory, { clock: server.clock, allowSample: true });
 const options = {
   datasetDirectory,
@@ -28,7 +28,7 @@ it('writes a snapshot from which the first sync is empty', async () => {
   const database = createDatabase(
     await createLibsqlDriver(outputDirectory).openConnection('public.db'),
   );
-  onTestFinished(() => database.close());
+  onTestFinished(() => database.closeConnection());
 
   expect(await PUBLIC_FEEDS.parkingZones.table.readRecords(database)).toContainEqual(
     expect.objectContaining({ code: 'Z1', isSample: true }),
@@ -40,7 +40,7 @@ it('writes a snapshot from which the first sync is empty', async () => {
   expect(page).toMatchObject({ isReset: false, upserts: [], deletedIds: [] });
 });
 
-it('refuses a sample, and a database without the dataset, and keeps the previous bundle', async () => {
+it('rejects a sample, and a database without the dataset, and keeps the previous bundle', async () => {
   const emptyDatabase = await createTestDatabase();
   onTestFinished(() => emptyDatabase.drop());
 

@@ -93,7 +93,7 @@ export async function writeBundle({
         );
         await connection.executeScript('VACUUM');
       } finally {
-        await publicDatabase.close();
+        await publicDatabase.closeConnection();
       }
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.streets), streetFile);
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.manifest), JSON.stringify(manifest));

@@ -55,7 +55,7 @@ async function restoreServer({ serverDatabase, serverJobs }: ReturnType<typeof g
   onTestFinished(drop);
   await withDatabase(url, ({ $client }) => $client.query(readFileSync(serverDatabase, 'utf8')));
   const server = await withMigratedDatabase(url, () => startTestServer({ databaseUrl: url }));
-  onTestFinished(() => server.close());
+  onTestFinished(() => server.stopServer());
   await server.database.$client.query(readFileSync(serverJobs, 'utf8'));
   // The fixtures were written within this time from the test clock's start.
   server.clock.advanceTime(5 * MINUTE_MS);
@@ -70,7 +70,7 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
     const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
     const connection = await device.databases.openConnection('user.db');
     await connection.executeScript(`BEGIN; ${readFileSync(paths.userDatabase, 'utf8')} COMMIT`);
-    await connection.close();
+    await connection.closeConnection();
 
     const runtime = await device.launchApp();
     // The tokens are in the secure store, which the fixtures omit.
@@ -151,7 +151,7 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
   test('its dataset loads, and a drive on its streets is warned of its camera', async () => {
     const fixes = await readTraceFile(path.join(paths.dataset, DATASET_FILE_NAMES.demoDrive));
     const server = await startTestServer({ clock: { getTimeMs: () => fixes[0]!.timestampMs } });
-    onTestFinished(() => server.close());
+    onTestFinished(() => server.stopServer());
     await loadDataset(server.database, paths.dataset, { clock: server.clock, allowSample: true });
     await server.refreshFeeds();
 

@@ -99,7 +99,7 @@ async function writeFixtures(directory: string, temporaryDirectory: string): Pro
     await writeFile(paths.serverJobs, await dumpQueuedJobs(server.databaseUrl));
   } finally {
     await phone?.runtime.dispose();
-    await server.close();
+    await server.stopServer();
   }
 }
 

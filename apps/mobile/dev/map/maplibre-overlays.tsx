@@ -16,7 +16,7 @@ import {
   USER_POSITION_Z_INDEXES,
 } from '../../src/platform/map/marker-appearance';
 import { getUserPositionImageName } from '../../src/platform/map/marker-image-names';
-import { FONT_FAMILIES, LegendKey } from '../../src/ui';
+import { FONT_FAMILIES, CategoryIcon } from '../../src/ui';
 
 const BUTTON_STYLE: CSSProperties = {
   display: 'flex',
@@ -105,7 +105,9 @@ export function MapLibreOverlays({
               style={BUTTON_STYLE}
               onClick={() => onClusterPress?.(cluster)}
             >
-              {kind && <LegendKey kind={kind} size={getMarkerLayout({ kind }).size} isOutlined />}
+              {kind && (
+                <CategoryIcon kind={kind} size={getMarkerLayout({ kind }).size} isOutlined />
+              )}
               <span style={{ ...COUNT_BADGE_STYLE, ...badgeLayout }}>
                 {formatClusterCount(count)}
               </span>
@@ -117,7 +119,7 @@ export function MapLibreOverlays({
         const { size, zIndex } = getMarkerLayout(marker);
         const opacity = marker.appearance === 'pending' ? PENDING_MARKER_OPACITY : 1;
         const symbol = (
-          <LegendKey
+          <CategoryIcon
             kind={marker.kind}
             size={size}
             isStale={marker.appearance === 'stale'}

@@ -24,7 +24,7 @@ export function DeviceControls({ simulator }: PanelProps) {
         options={{
           spoken: 'Normal',
           tone: 'In a call',
-          suppressed: 'Refused',
+          suppressed: 'Rejected',
           failed: 'Failing',
         }}
       />

@@ -33,9 +33,9 @@ export async function openPublicData(
     },
   );
 
-  sync.registerTask({ intervalMs: 0, synchronize: roadEvents.synchronize });
-  for (const { synchronize } of Object.values(referenceFeeds)) {
-    sync.registerTask({ intervalMs: REFERENCE_DATA_INTERVAL_MS, synchronize });
+  sync.registerTask({ intervalMs: 0, synchronizeData: roadEvents.synchronizeData });
+  for (const { synchronizeData } of Object.values(referenceFeeds)) {
+    sync.registerTask({ intervalMs: REFERENCE_DATA_INTERVAL_MS, synchronizeData });
   }
   return { manifest, database, roadEvents, ...referenceFeeds };
 }

@@ -39,7 +39,7 @@ export async function createRuntimeContext(
   addDisposer: RuntimeContext['addDisposer'],
 ): Promise<RuntimeContext> {
   const userDatabase = await openUserDatabase(platform.databases);
-  addDisposer(() => userDatabase.close());
+  addDisposer(() => userDatabase.closeConnection());
   const settings = await openPersistentStore(userDatabase, 'settings', settingsSchema);
   const connectivity = createConnectivityMonitor(platform.fetch);
   const sync = createSyncScheduler(platform);
@@ -50,7 +50,7 @@ export async function createRuntimeContext(
     clientOptions: { baseUrl: platform.apiUrl, fetch: connectivity.fetch },
   });
   const publicData = await openPublicData(platform, session.api, sync);
-  addDisposer(() => publicData.database.close());
+  addDisposer(() => publicData.database.closeConnection());
 
   return {
     platform,

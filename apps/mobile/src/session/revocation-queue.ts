@@ -32,7 +32,7 @@ export function createRevocationQueue(
 
   sync.registerTask({
     intervalMs: HOUR_MS,
-    async synchronize() {
+    async synchronizeData() {
       for (const refreshToken of await readTokens()) {
         await api.request(authRoutes.revokeSession, { body: { refreshToken } });
         await updateTokens((tokens) => tokens.filter((token) => token !== refreshToken));

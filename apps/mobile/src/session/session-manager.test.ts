@@ -7,7 +7,7 @@ import { signInDevice } from '../../test/sign-in-device';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from '../../test/test-device';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 async function createMemberDevice(options: TestDeviceOptions = {}) {
   const device = createTestDevice({ apiUrl: server.url, clock: server.clock, ...options });

@@ -6,7 +6,7 @@ import { createTestDevice } from '../../test/test-device';
 import { openQueryCache } from './query-cache';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 /** Returns a member's device whose stored cache holds a public query and a private one. */
 async function createDeviceWithCache(email: string) {

@@ -37,7 +37,7 @@ test('a failed migration changes nothing, and a corrected one then applies', asy
   expect(await database.selectRows('SELECT * FROM items')).toEqual([{ name: 'card', note: null }]);
 });
 
-test('a database from a newer app is refused', async () => {
+test('a database from a newer app is rejected', async () => {
   await expect(migrateDatabase(await openDatabase(), 'items', [])).rejects.toThrow(
     'has version 1, but this app supports up to 0',
   );

@@ -41,7 +41,7 @@ export async function openPublicDatabase<TContents>(
       }
       return await loadContents(invalidateOnCorruption(database));
     } catch (error) {
-      await database.close();
+      await database.closeConnection();
       throw error;
     }
   }

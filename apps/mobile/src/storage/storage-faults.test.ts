@@ -68,7 +68,7 @@ test('an app update on a full disk starts with the previous dataset, and replace
   expect(listZoneCodes(await device.launchApp(UPDATED_BUNDLE))).toEqual(['NEW']);
 });
 
-test('the app starts on a disk that refuses every write, and a failed write changes nothing', async () => {
+test('the app starts on a disk that rejects every write, and a failed write changes nothing', async () => {
   const { device, userData } = await createDeviceWithUserData();
   const { openConnection } = device.databases;
   device.databases.openConnection = async (databaseName) => ({
@@ -186,7 +186,7 @@ test.each([
         'UPDATE schema_versions SET version = version + ? WHERE name = ?',
         [offset, schemaName],
       );
-      await connection.close();
+      await connection.closeConnection();
     }
     await shiftVersion(versionOffset);
     const storedBytes = await readFile(getPath('user.db'));

@@ -5,7 +5,7 @@ import { createTestDevice } from '../../test/test-device';
 
 test('a poll without changes stores only the sync time of the road events', async () => {
   const server = await startTestServer();
-  onTestFinished(() => server.close());
+  onTestFinished(() => server.stopServer());
   await loadSampleDataset(server);
   const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
   const { sync } = await device.launchApp();

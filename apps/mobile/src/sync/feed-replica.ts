@@ -24,7 +24,7 @@ const STALLED_REQUEST_AGE_MS = 40 * SECOND_MS;
 export interface FeedReplica<TState extends FeedState = FeedState> {
   store: StoreApi<TState>;
   /** Concurrent calls share one request. Rejects with `NetworkError` when offline. */
-  synchronize: () => Promise<void>;
+  synchronizeData: () => Promise<void>;
 }
 
 export type InMemoryFeedReplica<TRecord> = FeedReplica<FeedState & { records: readonly TRecord[] }>;
@@ -83,13 +83,18 @@ export async function openFeedReplica<TRecord extends { id: string }>(
   const { table } = feed;
   const initialState = await readFeedState(context.database, table.name);
   const store = createStore(() => initialState);
-  const synchronize = createSynchronizer(context, feed, store.getState, async (changes, state) => {
-    await context.database.runTransaction((transaction) =>
-      applyFeedChanges(transaction, table, changes, state.syncedAtMs),
-    );
-    store.setState(state);
-  });
-  return { store, synchronize };
+  const synchronizeData = createSynchronizer(
+    context,
+    feed,
+    store.getState,
+    async (changes, state) => {
+      await context.database.runTransaction((transaction) =>
+        applyFeedChanges(transaction, table, changes, state.syncedAtMs),
+      );
+      store.setState(state);
+    },
+  );
+  return { store, synchronizeData };
 }
 
 /** Opens a feed whose records are in its `store`. `records` keeps its identity until one changes. */
@@ -106,17 +111,22 @@ export async function openInMemoryFeedReplica<TRecord extends { id: string }>(
   // A full disk must not stop alerts. After a failed write only memory advances; the table keeps
   // its older, consistent cursor and is updated from there after the next launch.
   let isTableCurrent = true;
-  const synchronize = createSynchronizer(context, feed, store.getState, async (changes, state) => {
-    store.setState({ ...state, records: mergeFeedChanges(store.getState().records, changes) });
-    if (!isTableCurrent) return;
-    try {
-      await database.runTransaction((transaction) =>
-        applyFeedChanges(transaction, table, changes, state.syncedAtMs),
-      );
-    } catch (error) {
-      isTableCurrent = false;
-      platform.reportError(error);
-    }
-  });
-  return { store, synchronize };
+  const synchronizeData = createSynchronizer(
+    context,
+    feed,
+    store.getState,
+    async (changes, state) => {
+      store.setState({ ...state, records: mergeFeedChanges(store.getState().records, changes) });
+      if (!isTableCurrent) return;
+      try {
+        await database.runTransaction((transaction) =>
+          applyFeedChanges(transaction, table, changes, state.syncedAtMs),
+        );
+      } catch (error) {
+        isTableCurrent = false;
+        platform.reportError(error);
+      }
+    },
+  );
+  return { store, synchronizeData };
 }

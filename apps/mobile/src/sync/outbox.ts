@@ -163,6 +163,6 @@ async function openQueue<TPayload>(
 
   await reloadEntries();
   session.addUserListener(reloadEntries);
-  sync.registerTask({ intervalMs: 0, synchronize: uploadEntries });
+  sync.registerTask({ intervalMs: 0, synchronizeData: uploadEntries });
   return queue;
 }

@@ -8,7 +8,7 @@ export function isTransientError(error: unknown): boolean {
   return error.problem.status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(error.problem.status);
 }
 
-/** Returns whether the server has refused the request, and would refuse it again. */
+/** Returns whether the server has rejected the request, and would reject it again. */
 export function isPermanentRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && !isTransientError(error);
 }

@@ -8,14 +8,14 @@ export const POLL_INTERVAL_MS = 15 * SECOND_MS;
 export interface SyncTask {
   /** The minimum time between two polls; 0 runs the task at every poll. */
   intervalMs: number;
-  synchronize: () => Promise<void>;
+  synchronizeData: () => Promise<void>;
 }
 
 /** No method rejects: a transient error waits for the next poll, and any other is reported. */
 export interface SyncScheduler {
   registerTask(task: SyncTask): void;
   /** Runs one function now. It does nothing before `startPolling` and after `stopPolling`. */
-  runTask(synchronize: () => Promise<void>): Promise<void>;
+  runTask(synchronizeData: () => Promise<void>): Promise<void>;
   /** Runs every registered task now. */
   runAllTasks(): Promise<void>;
   /** Runs all tasks now, on each return to the foreground and on each reconnection. */
@@ -33,9 +33,9 @@ export function createSyncScheduler({
   const activeRuns = new Set<Promise<void>>();
   let subscriptions: Unsubscribe[] | null = null;
 
-  async function runTask(synchronize: () => Promise<void>): Promise<void> {
+  async function runTask(synchronizeData: () => Promise<void>): Promise<void> {
     if (!subscriptions) return;
-    const run = synchronize().catch((error: unknown) => {
+    const run = synchronizeData().catch((error: unknown) => {
       if (!isTransientError(error)) reportError(error);
     });
     activeRuns.add(run);
@@ -46,7 +46,7 @@ export function createSyncScheduler({
   async function runRegistration(registration: (typeof registrations)[number]): Promise<void> {
     registration.activeRunCount += 1;
     await runTask(async () => {
-      await registration.synchronize();
+      await registration.synchronizeData();
       registration.succeededAtMs = clock.getTimeMs();
     });
     registration.activeRunCount -= 1;

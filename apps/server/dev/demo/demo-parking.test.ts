@@ -7,7 +7,7 @@ import { seedDemoParking } from './demo-parking';
 
 it('seeds over 500 sample car parks and one zone Z1, idempotently', async () => {
   const server = await startTestServer();
-  onTestFinished(() => server.close());
+  onTestFinished(() => server.stopServer());
   const { database, context } = server;
   await loadSampleDataset(server);
 

@@ -5,7 +5,7 @@ import { approveSubmission, loadSampleDataset, startTestServer } from '../../tes
 import { seedDemoContent } from './seed-demo-content';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 it('queues one approvable item of each type, once', async () => {
   const moderator = await server.createMember({ role: 'moderator' });

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@guide/core/geo';
 import type { LegendKind } from '@guide/design/map-style';
 import { useEffect, useEffectEvent } from 'react';
-import { LegendKey } from '../ui';
+import { CategoryIcon } from '../ui';
 import { useMap } from './map-context';
 import { MapMarker } from './map-marker';
 
@@ -26,7 +26,7 @@ export function MovablePin({ kind, value, onChange }: MovablePinProps) {
   return (
     value && (
       <MapMarker position={value} isRaised onDragEnd={onChange}>
-        <LegendKey kind={kind} size={48} />
+        <CategoryIcon kind={kind} size={48} />
       </MapMarker>
     )
   );

@@ -20,7 +20,7 @@ export const submissionRoutes = {
       content: submissionContentSchema,
       /**
        * A submission of the caller that this one corrects. If it has been approved meanwhile, a
-       * listing is stored as a revision, and a place, event or promotion is refused.
+       * listing is stored as a revision, and a place, event or promotion is rejected.
        */
       replacesId: z.uuid().optional(),
     }),

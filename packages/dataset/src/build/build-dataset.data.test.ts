@@ -91,7 +91,7 @@ it.each([
   expect(await readdir(path.dirname(osmFile))).toEqual(['dataset', fileName]);
 });
 
-it('refuses an extract that would exhaust the heap', async () => {
+it('rejects an extract that would exhaust the heap', async () => {
   const { outputDirectory } = await createBuildOptions('unused.opl', '');
   const { exitCode, stderr } = await execa({
     reject: false,

@@ -48,7 +48,7 @@ export const LEGEND_ICON_NAMES = {
 export const LEGEND_GLYPH_COLOR = '#FFFFFF';
 
 /** Returns the proportions of a key: round for a road event, like a sign, and otherwise square. */
-export function getLegendKeyGeometry(kind: LegendKind, size: number) {
+export function getCategoryIconGeometry(kind: LegendKind, size: number) {
   return {
     cornerRadius: kind.startsWith('event:') ? size / 2 : size / 6,
     outlineWidth: size / 16,

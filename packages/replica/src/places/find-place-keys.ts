@@ -49,7 +49,7 @@ export interface PlaceKeyQuery {
 const FLAG_COLUMNS = [
   { flag: 'hasDiscount', column: 'has_discount' },
   { flag: 'hasHours', column: 'has_hours' },
-  { flag: 'isBareCarPark', column: 'is_bare_car_park' },
+  { flag: 'isCarParkWithoutDetails', column: 'is_car_park_without_details' },
   { flag: 'isParkAndRide', column: 'is_park_and_ride' },
 ] as const;
 
@@ -76,8 +76,10 @@ function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondi
     if (flags[flag] !== undefined) conditions.push([`${column} = ?`, Number(flags[flag])]);
   }
   // The index reaches a band only through a condition on each column before it.
-  if (flags.isBareCarPark === undefined) {
-    conditions.push([`is_bare_car_park IN (${categories.includes('carpark') ? '0, 1' : '0'})`]);
+  if (flags.isCarParkWithoutDetails === undefined) {
+    conditions.push([
+      `is_car_park_without_details IN (${categories.includes('carpark') ? '0, 1' : '0'})`,
+    ]);
   }
   for (const word of words) {
     const categorySql = formatCategorySql(findKeywordCategories(word));

@@ -52,12 +52,16 @@ async function findSortedPlaces(executor: SqlExecutor, query: PlaceQuery): Promi
 
 /**
  * Returns the first `limit` matching places, nearest or cheapest first. A list of car parks puts
- * the bare ones last, because they outnumber the others.
+ * those without details last, because they outnumber the others.
  */
 export async function findPlaces(executor: SqlExecutor, query: PlaceQuery): Promise<PlaceResult[]> {
   if (query.category !== 'carpark') return findSortedPlaces(executor, query);
-  const findCarParks = (isBareCarPark: boolean, limit: number) =>
-    findSortedPlaces(executor, { ...query, limit, flags: { ...query.flags, isBareCarPark } });
+  const findCarParks = (isCarParkWithoutDetails: boolean, limit: number) =>
+    findSortedPlaces(executor, {
+      ...query,
+      limit,
+      flags: { ...query.flags, isCarParkWithoutDetails },
+    });
 
   const results = await findCarParks(false, query.limit);
   const remainingCount = query.limit - results.length;

@@ -26,7 +26,7 @@ function writeChanges(
 
 async function createPlaceDatabase(places: Place[]): Promise<SqlExecutor> {
   const database = await createLibsqlDriver('').openConnection(':memory:');
-  onTestFinished(() => database.close());
+  onTestFinished(() => database.closeConnection());
   await database.executeScript(placeTable.schemaSql);
   await writeChanges(database, { isReset: true, upserts: places });
   return database;
@@ -168,7 +168,7 @@ describe('findPlaces', () => {
 
   describe('for car parks', () => {
     const carParks = [
-      createTestPlace('bare', 50, { name: '' }),
+      createTestPlace('no-details', 50, { name: '' }),
       createTestPlace('unknown', 100),
       createTestPlace('regular', 200, { carPark: { tariffPerHour: 900 } }),
       createTestPlace('discounted', 300, { carPark: { tariffPerHour: 1000 }, discountPercent: 15 }),
@@ -179,7 +179,11 @@ describe('findPlaces', () => {
     ].map((place): Place => ({ ...place, category: 'carpark' }));
 
     it.each<[string, Partial<PlaceQuery>, string[]]>([
-      ['lists bare ones last', {}, ['unknown', 'regular', 'discounted', 'park-and-ride', 'bare']],
+      [
+        'lists those without details last',
+        {},
+        ['unknown', 'regular', 'discounted', 'park-and-ride', 'no-details'],
+      ],
       [
         'sorts by the discounted price',
         { order: 'price', limit: 2 },
@@ -188,7 +192,7 @@ describe('findPlaces', () => {
       [
         'sorts unknown prices last',
         { order: 'price' },
-        ['park-and-ride', 'discounted', 'regular', 'unknown', 'bare'],
+        ['park-and-ride', 'discounted', 'regular', 'unknown', 'no-details'],
       ],
       ['filters by discount', { flags: { hasDiscount: true } }, ['discounted']],
       ['filters by park and ride', { flags: { isParkAndRide: true } }, ['park-and-ride']],

@@ -1,4 +1,9 @@
-import { getPricePerHour, hasDiscount, isBareCarPark, type Place } from '@guide/core/places';
+import {
+  getPricePerHour,
+  hasDiscount,
+  isCarParkWithoutDetails,
+  type Place,
+} from '@guide/core/places';
 import type { FeedTable } from '../feeds/feed-table';
 import type { SqlExecutor } from '../sqlite/database';
 import {
@@ -38,13 +43,13 @@ const SCHEMA_SQL = `
     words TEXT NOT NULL, -- A JSON array.
     has_discount INTEGER NOT NULL,
     has_hours INTEGER NOT NULL,
-    is_bare_car_park INTEGER NOT NULL,
+    is_car_park_without_details INTEGER NOT NULL,
     is_park_and_ride INTEGER NOT NULL,
     price INTEGER,
     end_ms INTEGER -- Set for events only.
   );
   CREATE INDEX places_by_position ON places (
-    category, is_bare_car_park, band, x, y, end_ms, has_discount, has_hours, is_park_and_ride, price, words
+    category, is_car_park_without_details, band, x, y, end_ms, has_discount, has_hours, is_park_and_ride, price, words
   );
   CREATE INDEX places_by_end ON places (end_ms) WHERE end_ms IS NOT NULL;
 
@@ -97,7 +102,7 @@ function createIndexRow(place: Place) {
     words: getIndexWords(place),
     hasDiscount: hasDiscount(place),
     hasHours: Boolean(place.hours),
-    isBareCarPark: isBareCarPark(place),
+    isCarParkWithoutDetails: isCarParkWithoutDetails(place),
     isParkAndRide: place.carPark?.isParkAndRide === true,
     price: getPricePerHour(place),
     endMs: place.event && Date.parse(place.event.endAt),
@@ -124,7 +129,7 @@ async function insertPlaces(transaction: SqlExecutor, places: readonly Place[]):
      SELECT
        (SELECT record.key FROM place_records AS record WHERE record.id = value ->> 'id'),
        value ->> 'category', (value ->> 'y') >> ${BAND_SHIFT}, value ->> 'x', value ->> 'y',
-       value -> 'words', value ->> 'hasDiscount', value ->> 'hasHours', value ->> 'isBareCarPark',
+       value -> 'words', value ->> 'hasDiscount', value ->> 'hasHours', value ->> 'isCarParkWithoutDetails',
        value ->> 'isParkAndRide', value ->> 'price', value ->> 'endMs'
      FROM json_each(?)`,
     [JSON.stringify(places.map(createIndexRow))],

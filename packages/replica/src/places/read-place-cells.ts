@@ -60,7 +60,7 @@ export async function readPlaceCells(
            AND cell_x BETWEEN ${min.x >> shift} AND ${max.x >> shift}`
       : `SELECT y >> ${shift}, x >> ${shift}, category, count(*), sum(x), sum(y), sum(key)
          FROM places
-         WHERE end_ms IS NULL AND ${categorySql} AND is_bare_car_park IN (0, 1)
+         WHERE end_ms IS NULL AND ${categorySql} AND is_car_park_without_details IN (0, 1)
            AND band IN (${createRange(min.y >> BAND_SHIFT, max.y >> BAND_SHIFT).join()})
            AND x BETWEEN ${getCellStart(min.x)} AND ${getCellEnd(max.x)}
            AND y BETWEEN ${getCellStart(min.y)} AND ${getCellEnd(max.y)}

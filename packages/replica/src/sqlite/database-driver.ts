@@ -6,7 +6,7 @@ export interface DatabaseConnection {
   executeScript(sql: string): Promise<void>;
   runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<void>;
   selectRows<TRow>(sql: string, parameters?: readonly SqlValue[]): Promise<TRow[]>;
-  close(): Promise<void>;
+  closeConnection(): Promise<void>;
 }
 
 export interface DatabaseDriver {

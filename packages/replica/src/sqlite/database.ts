@@ -1,7 +1,7 @@
 import { createSerialQueue } from '@guide/core/async';
 import type { DatabaseConnection } from './database-driver';
 
-export type SqlExecutor = Omit<DatabaseConnection, 'close'>;
+export type SqlExecutor = Omit<DatabaseConnection, 'closeConnection'>;
 
 export interface Database extends DatabaseConnection {
   /** `task` must use `transaction` alone: a call on the database would wait for the commit. */
@@ -18,7 +18,7 @@ export function createDatabase(connection: DatabaseConnection): Database {
     executeScript: (sql) => enqueueTask(() => connection.executeScript(sql)),
     runStatement: (sql, parameters) => enqueueTask(() => connection.runStatement(sql, parameters)),
     selectRows: (sql, parameters) => enqueueTask(() => connection.selectRows(sql, parameters)),
-    close: () => enqueueTask(() => connection.close()),
+    closeConnection: () => enqueueTask(() => connection.closeConnection()),
     runTransaction: (task) =>
       enqueueTask(async () => {
         await connection.executeScript('BEGIN IMMEDIATE');

@@ -38,7 +38,7 @@ export async function createAccountService({
   // A moderator can change the role or suspend the member at any time.
   sync.registerTask({
     intervalMs: PROFILE_INTERVAL_MS,
-    async synchronize() {
+    async synchronizeData() {
       const storedUser = session.store.getState().user;
       if (!storedUser) return;
       const { user } = await api.request(accountRoutes.getAccount, {});

@@ -19,7 +19,7 @@ export function NotificationPreferencesScreen() {
   const openSettingsAction = useOpenSettingsAction();
 
   useEffect(() => {
-    void sync.runTask(notificationPreferences.synchronize);
+    void sync.runTask(notificationPreferences.synchronizeData);
   }, [notificationPreferences, sync]);
 
   const sections = [

@@ -6,7 +6,7 @@ import { signInDevice } from '../../../test/sign-in-device';
 import { createTestDevice, type TestDevice } from '../../../test/test-device';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 async function signInAndSynchronize(device: TestDevice, email?: string): Promise<string> {
   const signedInEmail = await signInDevice(device, server, email);
@@ -34,7 +34,7 @@ async function setTopic({ runtime }: TestDevice, topic: NotificationTopic, isEna
 async function reconnectDevice(device: TestDevice): Promise<void> {
   device.network.setMode('online');
   await device.runtime.sync.runAllTasks();
-  await device.runtime.notificationPreferences.synchronize();
+  await device.runtime.notificationPreferences.synchronizeData();
 }
 
 const getState = ({ runtime }: TestDevice) => runtime.notificationPreferences.store.getState();

@@ -114,8 +114,8 @@ export async function createPreferenceService(context: RuntimeContext) {
     });
   }
 
-  /** Sends a refused opt-out again, and reverts a refused opt-in. */
-  async function resolveRefusedChanges(): Promise<void> {
+  /** Sends a rejected opt-out again, and reverts a rejected opt-in. */
+  async function resolveRejectedChanges(): Promise<void> {
     const userId = session.getUserId();
     for (const { id, payload, rejectionCode } of queue.store.getState().entries) {
       if (userId === null || rejectionCode === null) continue;
@@ -123,7 +123,7 @@ export async function createPreferenceService(context: RuntimeContext) {
     }
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeData(): Promise<void> {
     const userId = session.getUserId();
     if (userId === null) return;
     const baseSnapshot = snapshot.store.getState();
@@ -132,7 +132,7 @@ export async function createPreferenceService(context: RuntimeContext) {
       .request(notificationRoutes.getPreferences, {});
     // An upload that finished meanwhile has stored newer preferences.
     if (snapshot.store.getState() === baseSnapshot) await storeSnapshot(userId, preferences);
-    await enqueueTask(resolveRefusedChanges);
+    await enqueueTask(resolveRejectedChanges);
   }
 
   await publishPreferences();
@@ -143,11 +143,11 @@ export async function createPreferenceService(context: RuntimeContext) {
     ),
   );
   session.addDeletionListener(() => snapshot.updateState(snapshotSchema.parse({})));
-  sync.registerTask({ intervalMs: DOWNLOAD_INTERVAL_MS, synchronize });
+  sync.registerTask({ intervalMs: DOWNLOAD_INTERVAL_MS, synchronizeData });
 
   return {
     store,
-    synchronize,
+    synchronizeData,
     /** A guest can change only the road event types. */
     setTopicEnabled: (topic: NotificationTopic, isEnabled: boolean): Promise<void> =>
       enqueueTask(async () => {

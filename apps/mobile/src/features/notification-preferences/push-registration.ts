@@ -16,7 +16,7 @@ export async function startPushRegistration({
   let registeredKey: string | null = null;
 
   /**
-   * The server deletes a registration with its session, and when the push service refuses its
+   * The server deletes a registration with its session, and when the push service rejects its
    * token, as it can without the permission. A token can also rotate, hence the daily renewal.
    */
   async function getRegistrationKey(): Promise<string> {
@@ -45,5 +45,5 @@ export async function startPushRegistration({
   session.addUserListener(async () => {
     sessionSequence += 1;
   });
-  sync.registerTask({ intervalMs: 0, synchronize: registerDevice });
+  sync.registerTask({ intervalMs: 0, synchronizeData: registerDevice });
 }

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useUser } from '../../hooks/use-user';
-import { Button, LegendKey, Section, SwitchRow, Text, useAsyncAction } from '../../ui';
-import { PromotionKey } from '../promotions';
+import { Button, CategoryIcon, Section, SwitchRow, Text, useAsyncAction } from '../../ui';
+import { PromotionIcon } from '../promotions';
 
 export function RoadAlertSection() {
   const { t } = useTranslation(['notifications', 'roadEvents']);
@@ -25,7 +25,7 @@ export function RoadAlertSection() {
           key={type}
           topic={type}
           title={t(`roadEvents:types.${type}`)}
-          leading={<LegendKey kind={`event:${type}`} />}
+          leading={<CategoryIcon kind={`event:${type}`} />}
           value={roadTypes.includes(type)}
         />
       ))}
@@ -57,7 +57,7 @@ export function PromotionSection({ onOptIn }: { onOptIn?: () => void }) {
             key={category}
             topic={category}
             title={t(`promotions:categories.${category}`)}
-            leading={<PromotionKey category={category} />}
+            leading={<PromotionIcon category={category} />}
             value={promoCategories.includes(category)}
             onEnabled={onOptIn}
           />

@@ -1,6 +1,6 @@
 import type { Place } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
-import { LegendKey, ListRow } from '../../ui';
+import { CategoryIcon, ListRow } from '../../ui';
 import { usePlaceAddress } from './hooks/use-place-address';
 import { getPlaceName } from './place-labels';
 
@@ -12,7 +12,7 @@ export function PlaceHeader({ place }: { place: Place }) {
     <ListRow
       title={getPlaceName(place, t)}
       subtitle={address}
-      leading={<LegendKey kind={`place:${place.category}`} />}
+      leading={<CategoryIcon kind={`place:${place.category}`} />}
     />
   );
 }

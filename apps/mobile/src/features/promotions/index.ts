@@ -1,5 +1,5 @@
 export { PlacePromotions } from './place-promotions';
-export { PromotionKey } from './promotion-key';
+export { PromotionIcon } from './promotion-icon';
 export { PromotionRow } from './promotion-row';
 export { PromotionsLink } from './promotions-link';
 export { PromotionsScreen } from './promotions-screen';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter } from '../../hooks/use-formatter';
 import { ListRow, Text } from '../../ui';
 import { DiscountFigure } from '../places';
-import { PromotionKey } from './promotion-key';
+import { PromotionIcon } from './promotion-icon';
 
 interface PromotionRowProps {
   promotion: PromotionContent;
@@ -29,7 +29,7 @@ export function PromotionRow({
   return (
     <ListRow
       title={title}
-      leading={leading ?? <PromotionKey category={category} />}
+      leading={leading ?? <PromotionIcon category={category} />}
       trailing={<DiscountFigure percent={discountPercent} />}
       onPress={onPress}
     >

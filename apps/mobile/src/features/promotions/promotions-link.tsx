@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui';
-import { PromotionKey } from './promotion-key';
+import { PromotionIcon } from './promotion-icon';
 import { useActivePromotions } from './use-promotions';
 
 export function PromotionsLink() {
@@ -10,7 +10,7 @@ export function PromotionsLink() {
   return (
     <ListRow
       title={t('title')}
-      leading={<PromotionKey />}
+      leading={<PromotionIcon />}
       value={count > 0 ? t('offerCount', { count }) : undefined}
       onPress={() => router.push('/promotions')}
     />

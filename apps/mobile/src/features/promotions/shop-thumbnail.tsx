@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../hooks/use-runtime';
 import { createThemedStyles, RADIUS } from '../../ui';
 import type { FeedItem } from './promotion-feed';
-import { PromotionKey } from './promotion-key';
+import { PromotionIcon } from './promotion-icon';
 
 /** The shop's cover photo. The category's symbol shows while there is none, or it cannot load. */
 export function ShopThumbnail({ place, promotion }: Pick<FeedItem, 'place' | 'promotion'>) {
@@ -13,7 +13,7 @@ export function ShopThumbnail({ place, promotion }: Pick<FeedItem, 'place' | 'pr
   const photoId = place.photos?.[0];
   return (
     <View aria-hidden style={styles.frame}>
-      <PromotionKey category={promotion.category} />
+      <PromotionIcon category={promotion.category} />
       {photoId && (
         <Image
           source={formatPhotoUrl(apiUrl, photoId, 'thumbnail')}

@@ -29,7 +29,7 @@ export function usePromotionPolling(isEnabled = true) {
   const { promotions, places } = useRuntime().publicData;
   return usePolledQuery(
     ['promotion-replicas'],
-    () => Promise.all([promotions.synchronize(), places.synchronize()]).then(() => null),
+    () => Promise.all([promotions.synchronizeData(), places.synchronizeData()]).then(() => null),
     { enabled: isEnabled },
   );
 }

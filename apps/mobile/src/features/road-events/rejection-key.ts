@@ -1,4 +1,4 @@
-/** Returns the key of the text that explains the server's refusal of a report or a vote. */
+/** Returns the key of the text that explains the server's rejection of a report or a vote. */
 export function getRejectionKey(problemCode: string) {
   switch (problemCode) {
     case 'outside-coverage':

@@ -4,7 +4,7 @@ import { useRuntime } from '../../hooks/use-runtime';
 import { Banner, useAsyncAction } from '../../ui';
 import { getRejectionKey } from './rejection-key';
 
-/** Explains why a report, uploaded after its form had closed, is refused or delayed. */
+/** Explains why a report, uploaded after its form had closed, is rejected or delayed. */
 export function ReportNotices() {
   const { t } = useTranslation(['roadEvents', 'common']);
   const { roadEvents } = useRuntime();

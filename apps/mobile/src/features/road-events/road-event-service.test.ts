@@ -10,7 +10,7 @@ import { OutsideCoverageError } from './road-event-service';
 const server = await startTestServer();
 await loadSampleDataset(server);
 const client = createRoadEventClient(server);
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 async function createMemberDevice(): Promise<TestDevice> {
   const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
@@ -147,7 +147,7 @@ test('a report over the hourly limit is sent in the next hour', async () => {
   expect(roadEvents.reportStore.getState()).toEqual({ entries: [], retryCode: null });
 });
 
-test('a report outside the coverage is refused at once', async () => {
+test('a report outside the coverage is rejected at once', async () => {
   const { roadEvents } = (await createMemberDevice()).runtime;
   await expect(roadEvents.submitReport({ type: 'police', lat: 52.5, lon: 13.4 })).rejects.toThrow(
     OutsideCoverageError,

@@ -62,7 +62,7 @@ export async function createRoadEventService({
     },
   });
 
-  // A refused vote matters only on the screen where it was cast.
+  // A rejected vote matters only on the screen where it was cast.
   for (const { id, rejectionCode } of votes.store.getState().entries)
     if (rejectionCode !== null) votes.removeEntry(id).catch(platform.reportError);
 

@@ -3,9 +3,9 @@ import type { SubmissionQueueState } from './service/queued-submission';
 
 /** A submission as its author sees it, whether or not the server has it. */
 export interface OwnSubmission extends Omit<Submission, 'status'> {
-  /** `queued` waits for a connection. `refused` failed the server's checks and reached no moderator. */
-  status: Submission['status'] | 'queued' | 'refused';
-  /** The problem code of a `refused` submission. */
+  /** `queued` waits for a connection. `rejected` failed the server's checks and reached no moderator. */
+  status: Submission['status'] | 'queued' | 'uploadRejected';
+  /** The problem code of a `rejected` submission. */
   rejectionCode?: string | null;
 }
 
@@ -48,7 +48,7 @@ export function mergeSubmissions(
     .map(({ payload, rejectionCode }): OwnSubmission => ({
       ...payload,
       rejectionCode,
-      status: rejectionCode === null ? 'queued' : 'refused',
+      status: rejectionCode === null ? 'queued' : 'uploadRejected',
     }))
     .reverse();
   return [...queuedSubmissions, ...storedSubmissions].filter(

@@ -44,7 +44,7 @@ export function useOwnSubmissions() {
   const approvedCount = query.data?.filter(({ status }) => status === 'approved').length;
   useEffect(() => {
     if (!approvedCount) return;
-    void sync.runTask(publicData.places.synchronize);
+    void sync.runTask(publicData.places.synchronizeData);
     void queryClient.refetchQueries(
       { type: 'active', predicate: (otherQuery) => !matchQuery({ queryKey }, otherQuery) },
       { cancelRefetch: false },

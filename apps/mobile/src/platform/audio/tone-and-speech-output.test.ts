@@ -5,14 +5,14 @@ import { createQueuedAlertPlayer } from './queued-alert-player';
 import { createToneAndSpeechOutput, type ToneAndSpeechOptions } from './tone-and-speech-output';
 
 /** Stands in for expo-audio and expo-speech, which report through events only. */
-function createTestContext({ isSessionRefused = false } = {}) {
+function createTestContext({ isSessionRejected = false } = {}) {
   const state = { isPlaying: false, isSessionActive: false, audioMode: {} };
   const utterances: (SpeechOptions & { text: string })[] = [];
   let statusListener: ((status: Partial<AudioStatus>) => void) | null = null;
   const audio = {
     setAudioModeAsync: async (mode: object) => void (state.audioMode = mode),
     async setIsAudioActiveAsync(isActive: boolean) {
-      if (isSessionRefused) throw new Error('Session activation failed');
+      if (isSessionRejected) throw new Error('Session activation failed');
       state.isSessionActive = isActive;
     },
     createAudioPlayer: () => ({
@@ -111,7 +111,7 @@ test('stopping discards the current and the queued announcement', async () => {
   expect(state).toMatchObject({ isPlaying: false, isSessionActive: false });
 });
 
-test('reports a refused audio session as suppressed', async () => {
-  const { player } = createTestContext({ isSessionRefused: true });
+test('reports a rejected audio session as suppressed', async () => {
+  const { player } = createTestContext({ isSessionRejected: true });
   expect(await player.playAnnouncement('Camera', 'en')).toBe('suppressed');
 });

@@ -30,7 +30,7 @@ export function createToneAndSpeechOutput({
   toneSource,
   voiceLocales,
 }: ToneAndSpeechOptions): AnnouncementOutput {
-  /** Resolves to `false` when the system refuses, as iOS can during a call. */
+  /** Resolves to `false` when the system rejects, as iOS can during a call. */
   async function activateAudioSession(): Promise<boolean> {
     // On Android this would also turn on the speakerphone, had app.config.ts not blocked the
     // MODIFY_AUDIO_SETTINGS permission.

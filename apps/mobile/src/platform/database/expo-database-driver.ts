@@ -12,7 +12,7 @@ export function createExpoDatabaseDriver(): DatabaseDriver {
           await database.runAsync(sql, [...parameters]);
         },
         selectRows: (sql, parameters = []) => database.getAllAsync(sql, [...parameters]),
-        close: () => database.closeAsync(),
+        closeConnection: () => database.closeAsync(),
       };
     },
   };

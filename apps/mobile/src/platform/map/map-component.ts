@@ -28,7 +28,7 @@ export interface MapMarker extends Coordinates {
 export interface MapCluster extends Coordinates {
   id: string;
   count: number;
-  /** The legend key drawn under the count badge. If omitted, only the badge is drawn. */
+  /** The category icon drawn under the count badge. If omitted, only the badge is drawn. */
   kind?: LegendKind;
   /** The accessible name. */
   label: string;

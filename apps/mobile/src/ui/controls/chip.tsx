@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Icon } from '../icon';
-import { LegendKey } from '../legend-key';
+import { CategoryIcon } from '../category-icon';
 import { Text } from '../text';
 import {
   createThemedStyles,
@@ -52,7 +52,7 @@ export function Chip({
           isSelected && styles.selected,
         ]}
       >
-        {legendKind && <LegendKey kind={legendKind} size={26} isOutlined={isSelected} />}
+        {legendKind && <CategoryIcon kind={legendKind} size={26} isOutlined={isSelected} />}
         {icon && <Icon icon={icon} color={color} size={16} />}
         <Text weight="medium" color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
           {label}

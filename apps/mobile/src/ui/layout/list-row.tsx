@@ -10,7 +10,7 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
-  /** Replaces `icon`, usually with a `LegendKey`. */
+  /** Replaces `icon`, usually with a `CategoryIcon`. */
   leading?: ReactNode;
   /** A figure, aligned right. */
   value?: string;

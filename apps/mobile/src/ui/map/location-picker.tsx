@@ -15,7 +15,7 @@ import type { MapRegion } from '../../platform/map/map-component';
 import { isSameCamera } from '../../platform/map/map-geometry';
 import { IconButton } from '../controls/icon-button';
 import { Field, type FieldProps } from '../forms/field';
-import { LegendKey } from '../legend-key';
+import { CategoryIcon } from '../category-icon';
 import { RADIUS, SPACING } from '../theme';
 import { useIsMapAvailable } from './map-provider';
 import { MapView } from './map-view';
@@ -62,7 +62,7 @@ export function LocationPicker({ label, error, value, onChange, kind }: Location
           <View style={styles.pin}>
             {kind ? (
               <>
-                <LegendKey kind={kind} size={PIN_SIZE_DP} isOutlined />
+                <CategoryIcon kind={kind} size={PIN_SIZE_DP} isOutlined />
                 <View style={[styles.stem, { backgroundColor: LEGEND_COLORS[kind] }]} />
               </>
             ) : (

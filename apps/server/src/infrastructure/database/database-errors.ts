@@ -1,12 +1,12 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-const CREDENTIALS_REMEDY =
+const CREDENTIALS_HINT =
   'Correct the credentials in DATABASE_URL, or create the role: sudo -u postgres createuser --superuser "$USER"';
 
 const REMEDIES_BY_SQL_STATE: Record<string, string> = {
-  '28000': CREDENTIALS_REMEDY,
-  '28P01': CREDENTIALS_REMEDY,
+  '28000': CREDENTIALS_HINT,
+  '28P01': CREDENTIALS_HINT,
   '3D000': 'Create it with createdb, or correct DATABASE_URL.',
   '42501':
     'Use a superuser role, or have one create the database for this role and run CREATE EXTENSION postgis in it.',
@@ -43,15 +43,15 @@ export function isTransientDatabaseError(error: unknown): boolean {
   return isSocketClosed || isConnectError(cause) || LOST_CONNECTION_PATTERN.test(cause.message);
 }
 
-/** Returns the cause and the remedy of a setup error, on one line each. */
-export function getDatabaseRemedy(error: unknown): string | undefined {
+/** Returns the cause and the hint of a setup error, on one line each. */
+export function getDatabaseErrorHint(error: unknown): string | undefined {
   const cause = unwrapError(error);
   if (!(cause instanceof Error)) return undefined;
   if (isConnectError(cause)) {
     return `PostgreSQL is not reachable: ${cause.message}.\nStart it (Debian: sudo service postgresql start), or correct DATABASE_URL.`;
   }
-  const remedy = cause.message.startsWith('SASL:')
-    ? CREDENTIALS_REMEDY
+  const hint = cause.message.startsWith('SASL:')
+    ? CREDENTIALS_HINT
     : REMEDIES_BY_SQL_STATE[findPostgresError(cause)?.code ?? ''];
-  return remedy && `PostgreSQL: ${cause.message}.\n${remedy}`;
+  return hint && `PostgreSQL: ${cause.message}.\n${hint}`;
 }

@@ -6,7 +6,7 @@ import { getLocalDatabaseUrl } from '../../../dev/local-database';
 import { copyDatabase } from '../../../test';
 import { users } from '../../modules/accounts/tables';
 import { withDatabase } from './database';
-import { getDatabaseRemedy } from './database-errors';
+import { getDatabaseErrorHint } from './database-errors';
 import { migrateDatabase } from './migrate-database';
 
 test('two instances can migrate an empty database at once', async () => {
@@ -18,21 +18,21 @@ test('two instances can migrate an empty database at once', async () => {
   expect(await withDatabase(url, async (database) => database.$count(users))).toBe(0);
 });
 
-test('a missing server has a two-line remedy', async () => {
+test('a missing server has a two-line hint', async () => {
   const socketDirectory = await mkdtemp(path.join(tmpdir(), 'guide-socket-'));
   onTestFinished(() => rm(socketDirectory, { recursive: true }));
 
-  const remedy = await migrateDatabase(
+  const hint = await migrateDatabase(
     `postgresql:///guide?user=guide&host=${socketDirectory}`,
-  ).catch(getDatabaseRemedy);
+  ).catch(getDatabaseErrorHint);
 
-  expect(remedy).toMatch(/^PostgreSQL is not reachable: .+\nStart it .+$/);
+  expect(hint).toMatch(/^PostgreSQL is not reachable: .+\nStart it .+$/);
 });
 
-test('a missing database has a two-line remedy', async () => {
-  const remedy = await migrateDatabase(getLocalDatabaseUrl('guide_missing')).catch(
-    getDatabaseRemedy,
+test('a missing database has a two-line hint', async () => {
+  const hint = await migrateDatabase(getLocalDatabaseUrl('guide_missing')).catch(
+    getDatabaseErrorHint,
   );
 
-  expect(remedy).toMatch(/^PostgreSQL: .*guide_missing.*\nCreate it .+$/);
+  expect(hint).toMatch(/^PostgreSQL: .*guide_missing.*\nCreate it .+$/);
 });

@@ -22,7 +22,7 @@ const EVENT = {
 } as const;
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 function insertEvents(ids: string[]): Promise<void> {
   return server.database.transaction(async (transaction) => {
@@ -63,7 +63,7 @@ describe('a public feed', () => {
     });
   });
 
-  test('refuses a record that clients could not parse', async () => {
+  test('rejects a record that clients could not parse', async () => {
     await insertEvents(['invalid']);
     await expect(updateEvent('invalid', { heading: 400 })).rejects.toThrow('heading');
   });

@@ -40,7 +40,7 @@ interface HandlerOptions {
 }
 
 export interface Router {
-  /** The handler runs after the access check and validation. It refuses by throwing `ProblemError`. */
+  /** The handler runs after the access check and validation. It rejects by throwing `ProblemError`. */
   registerRoute<TRoute extends RouteDefinition>(
     route: TRoute,
     handleRequest: (input: HandlerInput<TRoute>) => Promise<NoInfer<HandlerResult<TRoute>>>,

@@ -3,7 +3,7 @@ import { ProblemError } from './problems';
 /** With the `u` flag, the surrogate category matches unpaired surrogates only. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 
-/** Refuses the characters that PostgreSQL cannot store, anywhere in a validated request value. */
+/** Rejects the characters that PostgreSQL cannot store, anywhere in a validated request value. */
 export function assertStorableText(value: unknown, path: string): void {
   if (typeof value === 'string' && UNSTORABLE_CHARACTER_PATTERN.test(value)) {
     throw new ProblemError(

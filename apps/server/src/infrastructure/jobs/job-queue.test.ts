@@ -10,7 +10,7 @@ import { cancelJob, defineJob, enqueueJob } from './job-queue';
 import { registerJobWorker } from './job-worker';
 
 const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 function createRecordingJob({ failureCount = 0 } = {}) {
   const attemptedValues: string[] = [];

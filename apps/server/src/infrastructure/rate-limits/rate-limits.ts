@@ -72,7 +72,7 @@ export async function consumeRateLimit(
 }
 
 /** Decrements the count of `key` after a request failed on the server side. */
-export async function refundRequest(
+export async function decrementRequestCount(
   key: string,
   { database, settings }: ServerContext,
 ): Promise<void> {

@@ -8,7 +8,7 @@ import { getProblemCode, startTestServer } from '../../../test';
 import { setRoleCommand } from './set-role-command';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 const refreshSession = ({ refreshToken }: Pick<Session, 'refreshToken'>) =>
   server.api.request(authRoutes.refreshSession, { body: { refreshToken } });

@@ -6,7 +6,11 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../infrastructure/database';
 import { ProblemError } from '../../infrastructure/http';
 import { areHashesEqual, createKeyedHash } from '../../infrastructure/keyed-hash';
-import { consumeRateLimit, countRequest, refundRequest } from '../../infrastructure/rate-limits';
+import {
+  consumeRateLimit,
+  countRequest,
+  decrementRequestCount,
+} from '../../infrastructure/rate-limits';
 import type { ServerContext } from '../../server-module';
 import { composeSignInMail } from './sign-in-mail';
 import { signInCodes } from './tables';
@@ -23,7 +27,7 @@ const CODE_LIMITS_PER_ADDRESS_AND_CLIENT = [
 const CODE_LIMIT_PER_ADDRESS = { maxCount: 50, windowMs: 15 * MINUTE_MS };
 /**
  * Bounds guessing to 100 of the million short codes per address and day. Later codes are long
- * instead of refused, since a refusal would let anyone lock the owner out.
+ * instead of rejected, since a rejection would let anyone lock the owner out.
  */
 const MAX_DAILY_SHORT_CODE_COUNT = 20;
 
@@ -49,7 +53,7 @@ function hashCredentials(
 async function reserveCode({ email, clientKey }: CodeRequester, context: ServerContext) {
   const addressKey = `sign-in-code ${email}`;
   const dailyKey = `${addressKey} daily`;
-  // The client's own limits come first, so that its refused requests use up nothing shared.
+  // The client's own limits come first, so that its rejected requests use up nothing shared.
   const limits = [
     ...CODE_LIMITS_PER_ADDRESS_AND_CLIENT.map((limit) => ({
       key: `${addressKey} ${clientKey} ${limit.windowMs}`,
@@ -85,7 +89,7 @@ export async function sendSignInCode(
       ...composeSignInMail(language, code, CODE_LIFETIME_MINUTES),
     });
   } catch (cause) {
-    for (const key of countedKeys) await refundRequest(key, context);
+    for (const key of countedKeys) await decrementRequestCount(key, context);
     throw new ProblemError(503, 'mail-unavailable', 'The mail server did not accept the message', {
       cause,
     });

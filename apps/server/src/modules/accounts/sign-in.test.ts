@@ -8,7 +8,7 @@ import { getProblemCode, startTestServer } from '../../../test';
 import { signInCodes } from './tables';
 
 const server = await startTestServer({ environment: { TRUSTED_PROXIES: '127.0.0.1' } });
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 // Starts new rate limit windows.
 beforeEach(() => server.clock.advanceTime(DAY_MS));
 
@@ -89,7 +89,7 @@ describe('sign-in codes', () => {
       databaseUrl: server.databaseUrl,
       clock: server.clock,
     });
-    onTestFinished(() => secondServer.close());
+    onTestFinished(() => secondServer.stopServer());
     await server.database.delete(signInCodes);
     const { email, code } = await requestCode();
 
@@ -118,13 +118,13 @@ describe('sign-in codes', () => {
   });
 
   test('that cannot be mailed count only against the client, and replace no code', async () => {
-    const { api, close } = await startTestServer({
+    const { api, stopServer } = await startTestServer({
       databaseUrl: server.databaseUrl,
       clock: server.clock,
       environment: { LOG_LEVEL: 'silent' },
       gateways: { mail: { sendMail: () => Promise.reject(new Error('Connection refused')) } },
     });
-    onTestFinished(close);
+    onTestFinished(stopServer);
     const requestUndeliveredCode = (email = createEmail()) =>
       getProblemCode(api.request(authRoutes.createCode, { body: { email } }));
     const credentials = await requestCode();

@@ -25,7 +25,7 @@ import {
 } from '../../../test';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const moderator = await server.createMember({ role: 'moderator' });
 

@@ -19,7 +19,7 @@ import { addIssuedCard } from '.';
 import { cardPhotos, cards } from './tables';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 const CONTENT: CardContent = {
   name: 'Kőrösi Pékség',
@@ -147,14 +147,14 @@ test('an instance with a wrong key fails instead of reporting an empty wallet', 
     clock: server.clock,
     environment: { CARD_ENCRYPTION_KEY: randomBytes(32).toString('base64'), LOG_LEVEL: 'silent' },
   });
-  onTestFinished(() => misconfiguredServer.close());
+  onTestFinished(() => misconfiguredServer.stopServer());
 
   await expect(listVersions({ api: misconfiguredServer.createMemberApi(member) })).rejects.toThrow(
     '500',
   );
 });
 
-test('a full wallet refuses a new card, but accepts edits and deletions', async () => {
+test('a full wallet rejects a new card, but accepts edits and deletions', async () => {
   const member = await server.createMember();
   const { version } = await uploadVersion(member, createVersion({}));
   await server.database.insert(cards).values(

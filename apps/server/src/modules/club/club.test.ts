@@ -17,7 +17,7 @@ import {
 } from '../../../test';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 const moderator = await server.createMember({ role: 'moderator' });
 
 async function createProgram(logoPhotoId?: string): Promise<string> {

@@ -14,7 +14,7 @@ import { findNearestStreet, isCoveredByDataset } from './queries';
 import { baseMapFeatures } from './tables';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 const { api, database, clock } = server;
 const sampleDirectory = await getDatasetDirectory('sample');
 await loadDataset(database, sampleDirectory, { clock, allowSample: true });

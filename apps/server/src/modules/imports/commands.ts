@@ -63,7 +63,7 @@ function printDryRun(parsedFile: ParseResult<ImportRecord>): void {
     if (isWithinHungaryBounds({ lat, lon })) return null;
     return {
       severity: 'warning',
-      message: `lat ${lat}, lon ${lon} is outside Hungary; a Hungarian dataset refuses it`,
+      message: `lat ${lat}, lon ${lon} is outside Hungary; a Hungarian dataset rejects it`,
     };
   });
   reportIssues(result);
@@ -84,8 +84,8 @@ async function runImport(
     database.transaction(async (transaction) => {
       const plan = await planFileImport(transaction, source, parsedFile);
       reportIssues(plan);
-      if (plan.refusalReason && !options.force) {
-        throw new OperatorError(`${plan.refusalReason} Pass --force to import it.`);
+      if (plan.rejectionReason && !options.force) {
+        throw new OperatorError(`${plan.rejectionReason} Pass --force to import it.`);
       }
       await plan.applyChanges(formatTimestamp(systemClock.getTimeMs()));
       return plan.changes;

@@ -84,7 +84,7 @@ export async function planFileImport(
   const { retiredCount } = plan.changes;
   // A typing error in a row must not delete the record that the row described before.
   if (retiredCount > 0 && issues.some(({ severity }) => severity === 'error')) {
-    plan.refusalReason ??= `This would retire ${retiredCount} records, which may be the file's invalid rows.`;
+    plan.rejectionReason ??= `This would retire ${retiredCount} records, which may be the file's invalid rows.`;
   }
   return { ...plan, entries, issues };
 }

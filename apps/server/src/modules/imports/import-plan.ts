@@ -35,7 +35,7 @@ export interface ImportSource {
 export interface ImportPlan {
   changes: ChangeCounts;
   /** Why the plan needs the operator's confirmation, or `null` if it does not. */
-  refusalReason: string | null;
+  rejectionReason: string | null;
   applyChanges(timestamp: string): Promise<void>;
 }
 
@@ -119,7 +119,7 @@ export async function planImport<TRecord>(
       preservedCount,
       retiredCount: retiredRows.length,
     },
-    refusalReason:
+    rejectionReason:
       retiredRows.length * 100 > ownRows.length * MAX_RETIRED_PERCENT
         ? `This would retire ${retiredRows.length} of the ${ownRows.length} ${feed.name} of "${sourceName}", which is over ${MAX_RETIRED_PERCENT}%.`
         : null,

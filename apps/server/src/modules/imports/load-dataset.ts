@@ -43,8 +43,8 @@ export async function loadDataset(
         sourceName: 'dataset',
         isSample,
       });
-      if (plan.refusalReason && holdsRealData && !force) {
-        throw new OperatorError(`${plan.refusalReason} Pass --force to load it.`);
+      if (plan.rejectionReason && holdsRealData && !force) {
+        throw new OperatorError(`${plan.rejectionReason} Pass --force to load it.`);
       }
       await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
       return plan.changes;

@@ -5,7 +5,7 @@ import positions from '../../../../../data/positions.json';
 import { loadSampleDataset, startTestServer } from '../../../test';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const { api } = await server.createMember({ role: 'moderator' });
 
@@ -73,7 +73,7 @@ it('skips a known camera unless it adds a direction', async () => {
   });
 });
 
-it.each([['no header'], ['name,lat,lon']])('refuses the file %j even with force', async (line) => {
+it.each([['no header'], ['name,lat,lon']])('rejects the file %j even with force', async (line) => {
   const body = { ...createUpload('second', [line]), force: true };
   await expect(api.request(importRoutes.applyImport, { body })).rejects.toThrow(
     'invalid-import-file',

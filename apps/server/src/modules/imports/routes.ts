@@ -47,7 +47,7 @@ export function registerImportRoutes(router: Router, { database, clock }: Server
     );
     return {
       ...createImportResult(plan),
-      requiresForce: plan.refusalReason !== null,
+      requiresForce: plan.rejectionReason !== null,
       records: plan.entries.slice(0, MAX_PREVIEW_RECORD_COUNT).map(({ record }) => record),
     };
   });
@@ -58,8 +58,8 @@ export function registerImportRoutes(router: Router, { database, clock }: Server
       const plan = await planFileImport(transaction, body, parsedFile);
       if (plan.entries.length === 0)
         throw new ProblemError(422, 'invalid-import-file', NO_RECORDS_MESSAGE);
-      if (plan.refusalReason && !body.force)
-        throw new ProblemError(409, 'force-required', plan.refusalReason);
+      if (plan.rejectionReason && !body.force)
+        throw new ProblemError(409, 'force-required', plan.rejectionReason);
       await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
       await recordAuditEntry(
         transaction,

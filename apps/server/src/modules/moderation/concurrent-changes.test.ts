@@ -25,7 +25,7 @@ import {
 } from '../../../test';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const moderator = await server.createMember({ role: 'moderator' });
 
@@ -155,7 +155,7 @@ describe('a correction that arrives after the approval', () => {
     });
   });
 
-  it('is refused for a promotion, which would be announced twice', async () => {
+  it('is rejected for a promotion, which would be announced twice', async () => {
     const owner = await server.createMember();
     const content = createPromotionContent(await publishListing(owner, moderator));
     const id = await publishContent(owner, moderator, content);

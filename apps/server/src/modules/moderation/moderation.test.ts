@@ -31,7 +31,7 @@ import { MAX_WITHDRAWN_SUBMISSION_COUNT } from '../submissions/submissions';
 import { submissions } from '../submissions/tables';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 const moderator = await server.createMember({ role: 'moderator' });
 
 const findPlace = (id: string) => findPublicRecord(server, placeRoutes.listChanges, id);
@@ -162,7 +162,7 @@ describe('submissions', () => {
     );
   });
 
-  it('retires an event after its end, and refuses one that has ended', async () => {
+  it('retires an event after its end, and rejects one that has ended', async () => {
     const author = await server.createMember();
     const nowMs = server.clock.getTimeMs();
     const period = { startAt: formatTimestamp(nowMs), endAt: formatTimestamp(nowMs + DAY_MS) };
@@ -215,7 +215,7 @@ describe('listings', () => {
     expect(await getProblemCode(approveSubmission(moderator, revisionId))).toBe('not-owner');
   });
 
-  it('refuses photos, discounts and promotions for a tobacco shop', async () => {
+  it('rejects photos, discounts and promotions for a tobacco shop', async () => {
     const { owner, placeId } = await createShop();
     const promotionId = await publishContent(owner, moderator, createPromotionContent(placeId));
     await publishContent(owner, moderator, createRevision(placeId, { category: 'tobacco' }));

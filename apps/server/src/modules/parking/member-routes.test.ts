@@ -10,7 +10,7 @@ import { MAX_STORED_SESSION_COUNT } from './session-routes';
 import { parkingSessions } from './tables';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 const formatTimeAfter = (minutes: number) =>
   formatTimestamp(server.clock.getTimeMs() + minutes * MINUTE_MS);

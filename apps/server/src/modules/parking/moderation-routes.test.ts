@@ -9,7 +9,7 @@ const SNAPSHOT_INPUT = { query: { sinceRevision: 0 } };
 
 const server = await startTestServer();
 const { api } = await server.createMember({ role: 'moderator' });
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 async function listAuditActions(targetId: string): Promise<string[]> {
   const entries = await server.database
@@ -57,7 +57,7 @@ it('publishes and audits a swapped day and its removal', async () => {
   expect(await listAuditActions(params.id)).toEqual(['swapped-day.save', 'swapped-day.remove']);
 });
 
-it.each(['2027-02-30', '0000-01-01'])('refuses the date %s', async (id) => {
+it.each(['2027-02-30', '0000-01-01'])('rejects the date %s', async (id) => {
   const input = { params: { id }, body: { isWorkingDay: true } };
   await expect(api.request(routes.saveSwappedDay, input)).rejects.toThrow('400');
 });

@@ -32,7 +32,7 @@ export async function listRecords(
   return rows.map(({ record }) => record);
 }
 
-/** Deletes the oldest sessions. Refusing new ones instead would stop the member's parking-end pushes. */
+/** Deletes the oldest sessions. Rejecting new ones instead would stop the member's parking-end pushes. */
 async function deleteExcessSessions(transaction: Transaction, userId: string): Promise<void> {
   const isOwn = eq(parkingSessions.userId, userId);
   const excessIds = transaction

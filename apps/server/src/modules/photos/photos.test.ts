@@ -18,7 +18,7 @@ import { prunePhotosJob } from '.';
 import { MAX_UNPUBLISHED_PHOTO_COUNT } from './photo-store';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 const moderator = await server.createMember({ role: 'moderator' });
 const author = await server.createMember();
 const otherMember = await server.createMember();
@@ -84,7 +84,7 @@ describe('photos', () => {
       async () => (await createImage(900, 900).jpeg().toBuffer()).subarray(0, 1500),
     ],
     ['too many pixels', () => createImage(6400, 6400).png({ compressionLevel: 1 }).toBuffer()],
-  ])('refuses %s', async (_, createBytes) => {
+  ])('rejects %s', async (_, createBytes) => {
     expect(await getProblemCode(uploadPhoto(author, await createBytes()))).toBe('invalid-image');
   });
 

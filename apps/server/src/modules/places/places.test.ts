@@ -24,7 +24,7 @@ import {
 import { placeTarget, planImport } from '../imports';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 const moderator = await server.createMember({ role: 'moderator' });
 
 const findPlace = (id: string) => findPublicRecord(server, placeRoutes.listChanges, id);
@@ -130,7 +130,7 @@ describe("a moderator's edit", () => {
     { website: 'data:text/html,text' },
     { email: 'shop@example.com?bcc=other@example.com' },
     { phone: '*#06#' },
-  ])("refuses the link %o, as an owner's listing does", async (link) => {
+  ])("rejects the link %o, as an owner's listing does", async (link) => {
     const listing = createListing(link);
     const requests = [
       savePlace(randomUUID(), listing),

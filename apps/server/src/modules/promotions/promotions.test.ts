@@ -17,7 +17,7 @@ import { BROADCAST_CHUNK_SIZE } from './broadcast';
 import { expirePromotionsJob } from './promotion-writes';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 beforeEach(() => void server.push.messages.splice(0));
 const moderator = await server.createMember({ role: 'moderator' });
 const owner = await server.createMember();

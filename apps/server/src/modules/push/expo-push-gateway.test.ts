@@ -40,7 +40,7 @@ async function startPushService() {
 
     const failure = service.failures.shift();
     if (failure === 'disconnect') return request.socket.destroy();
-    if (failure) return sendJson(failure, { errors: [{ code: 'ERROR', message: 'Refused' }] });
+    if (failure) return sendJson(failure, { errors: [{ code: 'ERROR', message: 'Rejected' }] });
     if (!isSendRequest) {
       const { ids } = body as { ids: string[] };
       const receipts = ids.map((id) => [id, service.receiptsByTicketId.get(id)]);
@@ -160,7 +160,7 @@ describe('createExpoPushGateway', () => {
     );
   });
 
-  it('fails only the message for which the service refuses a whole chunk', async () => {
+  it('fails only the message for which the service rejects a whole chunk', async () => {
     const { service, gateway } = await startPushService();
     service.invalidTokens.add('token-1');
 

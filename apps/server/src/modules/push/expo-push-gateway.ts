@@ -98,7 +98,7 @@ export function createExpoPushGateway({
       );
     } catch (error) {
       if (!isContentError(error)) throw error;
-      // No retry can succeed, so the refused message is isolated. It would block all later chunks.
+      // No retry can succeed, so the rejected message is isolated. It would block all later chunks.
       if (messages.length === 1) return [{ status: 'failed', errorCode: String(error.code) }];
       const middleIndex = Math.floor(messages.length / 2);
       const firstTickets = await requestTickets(messages.slice(0, middleIndex));

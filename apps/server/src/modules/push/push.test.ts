@@ -8,7 +8,7 @@ import { readReceiptsJob } from './read-receipts-job';
 import { devices } from './tables';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 beforeEach(() => void server.push.messages.splice(0));
 
 function enqueueMessage({ user }: TestMember): Promise<void> {

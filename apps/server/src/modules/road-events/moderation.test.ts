@@ -20,7 +20,7 @@ import { submitReport } from './reports';
 import { applyRoadReview } from './reviews';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const moderator = await server.createMember({ role: 'moderator' });
 const { createPosition, getTimestamp, sendReport, sendVote, getEvent, findInFeed, isInHistory } =
@@ -173,7 +173,7 @@ test('a suspension withdraws reports and votes, and blocks new ones until it is 
   expect(await getProblemCode(sendReport({}, member))).toBeNull();
 });
 
-test('a report that passed the access check before a suspension is refused', async () => {
+test('a report that passed the access check before a suspension is rejected', async () => {
   const { user } = await server.createMember();
   await moderator.api.request(memberRoutes.suspendMember, {
     params: { id: user.id },

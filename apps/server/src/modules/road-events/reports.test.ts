@@ -29,8 +29,8 @@ const secondServer = await startTestServer({
   clock: server.clock,
 });
 afterAll(async () => {
-  await secondServer.close();
-  await server.close();
+  await secondServer.stopServer();
+  await server.stopServer();
 });
 const { createPosition, getTimestamp, sendReport, sendVote, getEvent, findInFeed, isInHistory } =
   createRoadEventClient(server);
@@ -177,7 +177,7 @@ describe('a report', () => {
     expect(await getProblemCode(sendVote(event, { voteType: 'gone' }))).toBe('event-not-active');
   });
 
-  test('is refused outside the coverage, with an invalid period or with the id of another event', async () => {
+  test('is rejected outside the coverage, with an invalid period or with the id of another event', async () => {
     const reports = [
       positions.outsideCoverage,
       { type: 'closure' as const },

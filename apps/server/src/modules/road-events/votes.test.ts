@@ -10,7 +10,7 @@ import {
 } from '../../../test';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const { getTimestamp, sendReport, sendVote, getEvent, findInFeed } = createRoadEventClient(server);
 

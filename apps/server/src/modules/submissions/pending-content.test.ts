@@ -18,7 +18,7 @@ const VENUE = { name: MARKER, lat: 47.5, lon: 19.03, address: '', description: '
 const PERIOD = { startAt: '2099-01-01T10:00:00Z', endAt: '2099-01-01T12:00:00Z' };
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 const moderator = await server.createMember({ role: 'moderator' });
 const [author, otherOwner] = [await server.createMember(), await server.createMember()];
 const placeId = await publishListing(author, moderator);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../api';
 import { useFormatter } from '../../i18n/use-language';
-import { LegendKey, QueryState, SectionHeading } from '../../ui';
+import { CategoryIcon, QueryState, SectionHeading } from '../../ui';
 
 export function OwnReportsSection() {
   const { t } = useTranslation(['account', 'roadEvents']);
@@ -31,7 +31,7 @@ export function OwnReportsSection() {
                 wrap="nowrap"
                 style={{ borderBottom: 'var(--hairline)' }}
               >
-                <LegendKey kind={`event:${type}`} isStale={status !== 'active'} />
+                <CategoryIcon kind={`event:${type}`} isStale={status !== 'active'} />
                 <Box miw={0}>
                   {status === 'removed' ? (
                     <Text fw={500}>{title}</Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Supercluster from 'supercluster';
 import { MapMarker, useMap, useViewport } from '../../map';
-import { LegendKey } from '../../ui';
+import { CategoryIcon } from '../../ui';
 import classes from './road-events.module.css';
 import { useEventLocation } from './use-event-location';
 
@@ -38,7 +38,7 @@ interface EventMarkerProps {
 function EventMarker({ event, isStale, hasLink }: EventMarkerProps) {
   const { t } = useTranslation('roadEvents');
   const label = `${t(`types.${event.type}`)}, ${useEventLocation(event)}`;
-  const pin = <LegendKey kind={`event:${event.type}`} isStale={isStale} size={32} />;
+  const pin = <CategoryIcon kind={`event:${event.type}`} isStale={isStale} size={32} />;
   return (
     <MapMarker position={event}>
       {hasLink ? (

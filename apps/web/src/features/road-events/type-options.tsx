@@ -1,7 +1,7 @@
 import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
 import { SimpleGrid, type Checkbox, type Radio } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { LegendKey } from '../../ui';
+import { CategoryIcon } from '../../ui';
 import classes from './road-events.module.css';
 
 /** The six event types, as the options of the surrounding checkbox or radio group. */
@@ -15,7 +15,7 @@ export function TypeOptions({
     <SimpleGrid minColWidth="9.5rem" spacing="xs" mt={4}>
       {ROAD_EVENT_TYPES.map((type) => (
         <Option key={type} value={type} className={classes.typeOption}>
-          <LegendKey kind={`event:${type}`} size={28} />
+          <CategoryIcon kind={`event:${type}`} size={28} />
           {t(`types.${type}`)}
         </Option>
       ))}

@@ -10,8 +10,8 @@ export function getPricePerHour({ carPark, discountPercent = 0 }: Place): number
   return Math.round((carPark.tariffPerHour * (100 - discountPercent)) / 100);
 }
 
-/** A bare car park has no name, tariff, discount or P+R flag, like most in OpenStreetMap. */
-export function isBareCarPark(place: Place): boolean {
+/** A car park without details has no name, tariff, discount or P+R flag, like most in OpenStreetMap. */
+export function isCarParkWithoutDetails(place: Place): boolean {
   const { category, name, carPark } = place;
   return (
     category === 'carpark' &&

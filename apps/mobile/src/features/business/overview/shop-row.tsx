@@ -1,6 +1,6 @@
 import type { ManagedPlace } from '@guide/core/contracts/places';
 import { useTranslation } from 'react-i18next';
-import { Badge, LegendKey, ListRow } from '../../../ui';
+import { Badge, CategoryIcon, ListRow } from '../../../ui';
 import { getPlaceName, usePlaceAddress } from '../../places';
 import { SubmissionStatus } from '../../submissions';
 
@@ -16,7 +16,7 @@ export function ShopRow({
     <ListRow
       title={getPlaceName(place, t)}
       subtitle={address}
-      leading={<LegendKey kind={`place:${place.category}`} isStale={status === 'removed'} />}
+      leading={<CategoryIcon kind={`place:${place.category}`} isStale={status === 'removed'} />}
       onPress={onPress}
     >
       {status === 'live' ? (

@@ -42,7 +42,7 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
     if (!isConfirmed) return;
     await api.request(promotionRoutes.endPromotion, { params: { id } });
     setEndedIds((previous) => [...previous, id]);
-    void sync.runTask(publicData.promotions.synchronize);
+    void sync.runTask(publicData.promotions.synchronizeData);
   });
 
   return (

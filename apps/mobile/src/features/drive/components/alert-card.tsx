@@ -4,7 +4,7 @@ import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { LegendKey, RADIUS, SPACING, Text } from '../../../ui';
+import { CategoryIcon, RADIUS, SPACING, Text } from '../../../ui';
 import { useLiveDriveState } from '../use-live-drive-state';
 import { SpeedLimitSign } from './speed-limit-sign';
 
@@ -34,7 +34,7 @@ export function AlertCard() {
       style={[styles.card, { backgroundColor: LEGEND_COLORS[kind] }]}
     >
       <View style={styles.row}>
-        <LegendKey kind={kind} size={64} isOutlined />
+        <CategoryIcon kind={kind} size={64} isOutlined />
         <View style={styles.texts}>
           <Text variant="display" isTabular allowFontScaling={false} style={styles.text}>
             {formatDistance(distanceMeters)}

@@ -3,7 +3,14 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { createThemedStyles, getFloatingStyle, RADIUS, Shield, SPACING, Text } from '../../../ui';
+import {
+  createThemedStyles,
+  getFloatingStyle,
+  RADIUS,
+  CodeLabel,
+  SPACING,
+  Text,
+} from '../../../ui';
 
 /** A longer name can take two lines, which at full size would cover the car. */
 const MAX_LARGE_TITLE_LENGTH = 20;
@@ -18,14 +25,14 @@ export function StreetPlate() {
 
   function getTitle(): string | undefined {
     if (!street) return t('title');
-    // The shield names a road that has only a number.
+    // The code label names a road that has only a number.
     return street.name === street.roadNumber ? street.settlement : street.name || t('unnamedRoad');
   }
 
   const title = getTitle();
   return (
     <View accessible role="heading" style={styles.plate}>
-      {street?.roadNumber ? <Shield label={street.roadNumber} /> : null}
+      {street?.roadNumber ? <CodeLabel label={street.roadNumber} /> : null}
       {title ? (
         <Text
           variant="heading"

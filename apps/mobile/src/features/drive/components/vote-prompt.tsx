@@ -9,7 +9,7 @@ import { useUser } from '../../../hooks/use-user';
 import {
   createThemedStyles,
   getFloatingStyle,
-  LegendKey,
+  CategoryIcon,
   RADIUS,
   SPACING,
   Text,
@@ -40,7 +40,7 @@ export function VotePrompt() {
   return (
     <View style={styles.card}>
       <View style={styles.titleRow}>
-        <LegendKey kind={`event:${type}`} />
+        <CategoryIcon kind={`event:${type}`} />
         <Text variant="heading" style={styles.title}>
           {t('votePrompt', { typeName: t(`roadEvents:types.${type}`) })}
         </Text>

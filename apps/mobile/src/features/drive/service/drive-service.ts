@@ -66,7 +66,7 @@ export async function createDriveService(context: RuntimeContext, roadEvents: Ro
     if (isRecent(refreshedAtMs) || isRecent(publicData.roadEvents.store.getState().syncedAtMs))
       return;
     refreshedAtMs = timeMs;
-    await sync.runTask(publicData.roadEvents.synchronize);
+    await sync.runTask(publicData.roadEvents.synchronizeData);
   }
 
   async function publishUpdate(

@@ -10,7 +10,7 @@ import {
   createThemedStyles,
   getFloatingStyle,
   IconButton,
-  LegendKey,
+  CategoryIcon,
   PRESSED_STYLE,
   RADIUS,
   SPACING,
@@ -34,7 +34,7 @@ export function RunningParkingBar({ onShowCar }: { onShowCar: (position: Coordin
         onPress={() => router.navigate('/parking')}
         style={({ pressed }) => [styles.link, pressed && PRESSED_STYLE]}
       >
-        <LegendKey kind="car" />
+        <CategoryIcon kind="car" />
         <SessionLines session={session} />
       </Pressable>
       {carPosition && (

@@ -3,7 +3,7 @@ import { HOUR_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { Badge, Shield, SPACING, Text } from '../../../ui';
+import { Badge, CodeLabel, SPACING, Text } from '../../../ui';
 import type { SessionStatus } from './use-session-status';
 
 /** Returns H:MM:SS. */
@@ -24,9 +24,9 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.shields}>
-          <Shield label={formatPlate(session.plate)} variant="heading" />
-          <Shield label={session.zoneCode} variant="heading" color="primary" />
+        <View style={styles.codeLabels}>
+          <CodeLabel label={formatPlate(session.plate)} variant="heading" />
+          <CodeLabel label={session.zoneCode} variant="heading" color="primary" />
         </View>
         <View>
           <Badge label={t(`status.${status.name}`)} tone={status.tone} />
@@ -62,7 +62,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  shields: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.sm },
+  codeLabels: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.sm },
   trailing: { marginLeft: 'auto', maxWidth: '100%' },
   row: {
     flexDirection: 'row',

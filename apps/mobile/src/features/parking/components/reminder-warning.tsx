@@ -10,7 +10,7 @@ export function ReminderWarning({ hasPrompted = false }: { hasPrompted?: boolean
   const { parking, platform } = useRuntime();
   const { notifications, exactAlarms } = useStore(parking.permissionStore);
   const { hasOpenedAlarmSettings } = useStore(parking.preferences.store);
-  // After one refusal Android can prompt again, so the permission is still undetermined.
+  // After one rejection Android can prompt again, so the permission is still undetermined.
   const isBlocked = hasPrompted ? notifications !== 'granted' : notifications === 'denied';
   const openSettingsAction = useAsyncAction(async () => {
     if (isBlocked) return platform.links.openAppSettings();

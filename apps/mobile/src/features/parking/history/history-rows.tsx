@@ -2,7 +2,7 @@ import { formatPlate, type ParkingMonth, type ParkingRecord } from '@guide/core/
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { Badge, ListRow, SectionHeading, Shield, SPACING, Text } from '../../../ui';
+import { Badge, ListRow, SectionHeading, CodeLabel, SPACING, Text } from '../../../ui';
 
 export function MonthHeading({ month: { month, totalCost } }: { month: ParkingMonth }) {
   const { formatMonth, formatPrice } = useFormatter();
@@ -22,13 +22,13 @@ export function RecordRow({ record }: { record: ParkingRecord }) {
   const startMs = Date.parse(record.startAt);
   const startText = `${formatShortDate(startMs)} ${formatTime(startMs)}`;
   const description = `${formatPlate(record.plate)} · ${record.city}`;
-  const shield = <Shield label={record.zoneCode} color="primary" />;
+  const codeLabel = <CodeLabel label={record.zoneCode} color="primary" />;
 
   if (record.endAt === null) {
     // An unfinished record does not prove that the car is still paid for, so none gets `success`.
     const tone = record.state === 'failed' ? 'danger' : 'warning';
     return (
-      <ListRow leading={shield} title={startText} subtitle={description}>
+      <ListRow leading={codeLabel} title={startText} subtitle={description}>
         <Badge label={t(`history.states.${record.state}`)} tone={tone} />
       </ListRow>
     );
@@ -36,7 +36,7 @@ export function RecordRow({ record }: { record: ParkingRecord }) {
   const endMs = Date.parse(record.endAt);
   return (
     <ListRow
-      leading={shield}
+      leading={codeLabel}
       title={`${startText}–${formatTime(endMs)}`}
       subtitle={description}
       value={formatPrice(record.costEstimate)}

@@ -6,7 +6,7 @@ import { signInDevice } from '../../../../test/sign-in-device';
 import { createTestDevice, type TestDevice } from '../../../../test/test-device';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 async function launchDevice(): Promise<TestDevice> {
   const device = createTestDevice({ apiUrl: server.url, clock: server.clock });

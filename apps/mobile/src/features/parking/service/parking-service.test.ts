@@ -181,7 +181,7 @@ describe('when the database cannot be written', () => {
     expect(listSentTexts(device)).toEqual(['ABC123', 'STOP']);
   });
 
-  it('refuses a later planned end, which a restart would undo, and keeps the scheduled STOP', async () => {
+  it('rejects a later planned end, which a restart would undo, and keeps the scheduled STOP', async () => {
     const device = await startPlannedSession('unattended');
     const { plannedEndAt } = getSession(device);
     await setReadOnly(device, true);

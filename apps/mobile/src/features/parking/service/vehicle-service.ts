@@ -95,7 +95,7 @@ export async function createVehicleService(context: RuntimeContext): Promise<Veh
   );
   sync.registerTask({
     intervalMs: SYNC_INTERVAL_MS,
-    async synchronize() {
+    async synchronizeData() {
       const userId = session.getUserId();
       if (userId === null) return;
       const api = session.createUserApi(userId);

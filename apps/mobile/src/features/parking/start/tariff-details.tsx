@@ -36,7 +36,7 @@ export function TariffDetails({ zone }: { zone: ParkingZone }) {
   const formatPeriod = ({ dayType, startMinute, endMinute }: PaidPeriod) =>
     `${t(`tariff.dayTypes.${dayType}`)} ${formatMinuteOfDay(startMinute)}–${formatMinuteOfDay(endMinute)}`;
   const dataDate = zone.dataDate && formatDate(Date.parse(zone.dataDate));
-  const facts = [
+  const attributes = [
     { label: t('tariff.paidHours'), value: zone.paidPeriods?.map(formatPeriod).join('\n') },
     {
       label: t('tariff.maximum'),
@@ -47,8 +47,8 @@ export function TariffDetails({ zone }: { zone: ParkingZone }) {
 
   return (
     <Section title={t('tariff.title')}>
-      <View style={styles.facts}>
-        {facts.map(({ label, value }) => (
+      <View style={styles.attributes}>
+        {attributes.map(({ label, value }) => (
           <View key={label} style={styles.fact}>
             <Text variant="caption" color="textMuted" style={styles.cell}>
               {label}
@@ -64,7 +64,7 @@ export function TariffDetails({ zone }: { zone: ParkingZone }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: SPACING.xs },
+  attributes: { gap: SPACING.xs },
   fact: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
   cell: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../hooks/use-user';
-import { Button, EmptyState, LegendKey, ListRow, Screen, Section, Text } from '../../../ui';
+import { Button, EmptyState, CategoryIcon, ListRow, Screen, Section, Text } from '../../../ui';
 import { useVehicles } from '../use-parking-state';
 
 export function VehiclesScreen() {
@@ -28,7 +28,7 @@ export function VehiclesScreen() {
       {vehicles.map(({ id, plate, label }) => (
         <ListRow
           key={id}
-          leading={<LegendKey kind="car" />}
+          leading={<CategoryIcon kind="car" />}
           title={formatPlate(plate)}
           subtitle={label}
           onPress={() => router.push({ pathname: '/vehicles/edit', params: { id } })}

@@ -102,7 +102,7 @@ function PlaceSummary({ place, timeMs }: { place: Place; timeMs: number }) {
           {address}
         </Text>
       ) : null}
-      <View style={styles.facts}>
+      <View style={styles.attributes}>
         {event && (
           <Text weight="medium" color="primary">
             {formatPeriod(event)}
@@ -135,6 +135,6 @@ const styles = StyleSheet.create({
   texts: { gap: SPACING.xs },
   figureRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   fill: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  attributes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   actions: { marginTop: SPACING.lg },
 });

@@ -14,7 +14,7 @@ export function PlaceScreen(slots: PlaceDetailSlots) {
     const place = await places.getPlace(id);
     if (place) return place;
     // A notification or a link can name a place that is newer than the replica.
-    await publicData.places.synchronize();
+    await publicData.places.synchronizeData();
     return places.getPlace(id);
   });
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 
-/** Returns the member's report about a place that waits for a connection or was refused. */
+/** Returns the member's report about a place that waits for a connection or was rejected. */
 export function useQueuedWrongInfo(placeId: string) {
   return useStore(useRuntime().submissions.store, ({ entries }) =>
     entries.findLast(

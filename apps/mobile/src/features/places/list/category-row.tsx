@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
-import { LegendKey, ListRow } from '../../../ui';
+import { CategoryIcon, ListRow } from '../../../ui';
 import { openCategory } from '../place-routes';
 
 export function CategoryRow({ category, value }: { category: PlaceCategory; value?: string }) {
@@ -8,7 +8,7 @@ export function CategoryRow({ category, value }: { category: PlaceCategory; valu
   return (
     <ListRow
       title={t(`categories.${category}.plural`)}
-      leading={<LegendKey kind={`place:${category}`} />}
+      leading={<CategoryIcon kind={`place:${category}`} />}
       value={value}
       onPress={() => openCategory(category)}
     />

@@ -1,4 +1,4 @@
-import { isBareCarPark } from '@guide/core/places';
+import { isCarParkWithoutDetails } from '@guide/core/places';
 import type { PlaceResult } from '@guide/replica/places';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -97,7 +97,7 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
   }
 
   const hasMore = results.length === limit;
-  const firstBareIndex = results.findIndex(({ place }) => isBareCarPark(place));
+  const firstIndexWithoutDetails = results.findIndex(({ place }) => isCarParkWithoutDetails(place));
   return (
     <FlashList
       ref={listRef}
@@ -105,8 +105,8 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
       keyExtractor={({ place }) => place.id}
       renderItem={({ item, index }) => (
         <>
-          {index === firstBareIndex && index > 0 && (
-            <SectionHeading title={t('list.bareCarParks')} />
+          {index === firstIndexWithoutDetails && index > 0 && (
+            <SectionHeading title={t('list.carParksWithoutDetails')} />
           )}
           <PlaceRow {...item} timeMs={search.timeMs} />
         </>

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
-import { LegendKey, ListRow, SPACING, Text } from '../../../ui';
+import { CategoryIcon, ListRow, SPACING, Text } from '../../../ui';
 import { usePlaceAddress } from '../hooks/use-place-address';
 import { OpeningStatusText } from '../opening-status-text';
 import { PlaceBadges } from '../place-badges';
@@ -36,12 +36,12 @@ export const PlaceRow = memo(function PlaceRow({
     <ListRow
       title={getPlaceName(place, t)}
       subtitle={address}
-      leading={<LegendKey kind={`place:${place.category}`} />}
+      leading={<CategoryIcon kind={`place:${place.category}`} />}
       value={priceText ?? distanceText}
       secondaryValue={priceText && distanceText}
       onPress={() => onPress(place.id)}
     >
-      <View style={styles.facts}>
+      <View style={styles.attributes}>
         {place.event && (
           <Text variant="caption" weight="medium" color="primary">
             {formatPeriod(place.event)}
@@ -60,7 +60,7 @@ export const PlaceRow = memo(function PlaceRow({
 });
 
 const styles = StyleSheet.create({
-  facts: {
+  attributes: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

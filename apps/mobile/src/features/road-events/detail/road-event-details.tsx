@@ -10,7 +10,7 @@ import { useStreet } from '../../../hooks/use-street';
 import {
   Badge,
   IconButton,
-  LegendKey,
+  CategoryIcon,
   MapView,
   Screen,
   Section,
@@ -19,7 +19,7 @@ import {
   useAsyncAction,
 } from '../../../ui';
 import type { LocalRoadEvent } from '../event-overlay';
-import { RoadEventFacts } from './road-event-facts';
+import { RoadEventAttributes } from './road-event-attributes';
 import { VotePanel } from './vote-panel';
 
 function getBadgeName(event: LocalRoadEvent, timeMs: number, syncedAtMs: number) {
@@ -67,7 +67,7 @@ export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {
       />
       <Section style={styles.summary}>
         <View style={styles.titleRow}>
-          <LegendKey
+          <CategoryIcon
             kind={kind}
             size={48}
             isStale={badgeName === 'stale' || badgeName === 'ended'}
@@ -90,7 +90,7 @@ export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {
         </View>
         {event.note ? <Text>{event.note}</Text> : null}
       </Section>
-      <RoadEventFacts event={event} timeMs={timeMs} />
+      <RoadEventAttributes event={event} timeMs={timeMs} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import {
   createThemedStyles,
-  LegendKey,
+  CategoryIcon,
   PRESSED_STYLE,
   RADIUS,
   SPACING,
@@ -43,7 +43,7 @@ export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
             pressed && PRESSED_STYLE,
           ]}
         >
-          <LegendKey kind={`event:${type}`} />
+          <CategoryIcon kind={`event:${type}`} />
           <Text weight="medium" align="center" maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
             {t(`types.${type}`)}
           </Text>

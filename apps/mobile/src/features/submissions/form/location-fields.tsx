@@ -7,7 +7,7 @@ import { useStreet } from '../../../hooks/use-street';
 import { FormTextField, LocationPicker, Section } from '../../../ui';
 import { useSearchOrigin } from '../../places';
 
-/** Without the user's position the coordinates are `NaN`, which schemas refuse until the pin is set. */
+/** Without the user's position the coordinates are `NaN`, which schemas reject until the pin is set. */
 export function useInitialPin(): Coordinates {
   const { origin, isUserPosition } = useSearchOrigin();
   return isUserPosition ? origin : { lat: NaN, lon: NaN };

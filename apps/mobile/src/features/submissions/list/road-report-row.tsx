@@ -2,7 +2,7 @@ import { getRoadEventPhase } from '@guide/core/road-events';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter } from '../../../hooks/use-formatter';
-import { Badge, LegendKey, ListRow } from '../../../ui';
+import { Badge, CategoryIcon, ListRow } from '../../../ui';
 import { getRoadEventHref } from '../../road-events';
 import { SubmissionStatus } from './submission-status';
 import type { OwnRoadEvent } from './use-own-road-events';
@@ -17,7 +17,7 @@ export function RoadReportRow({ event, timeMs }: { event: OwnRoadEvent; timeMs: 
     <ListRow
       title={t(`types.${type}`)}
       subtitle={[street, formatDayAndTime(Date.parse(validFrom))].filter(Boolean).join(' · ')}
-      leading={<LegendKey kind={`event:${type}`} isStale={phase === 'ended'} />}
+      leading={<CategoryIcon kind={`event:${type}`} isStale={phase === 'ended'} />}
       onPress={status === 'removed' ? undefined : openEvent}
     >
       {isPending || status === 'removed' ? (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter } from '../../../hooks/use-formatter';
-import { LegendKey, ListRow } from '../../../ui';
+import { CategoryIcon, ListRow } from '../../../ui';
 import { usePlace } from '../../places';
-import { PromotionKey } from '../../promotions';
+import { PromotionIcon } from '../../promotions';
 import type { OwnSubmission } from '../own-submission';
 import { SubmissionStatus } from './submission-status';
 
@@ -31,26 +31,26 @@ export function SubmissionRow({ submission, onSelect }: SubmissionRowProps) {
 function SubmissionKey({ content }: Pick<OwnSubmission, 'content'>) {
   switch (content.type) {
     case 'place':
-      return <LegendKey kind={`place:${content.place.category}`} />;
+      return <CategoryIcon kind={`place:${content.place.category}`} />;
     case 'event':
-      return <LegendKey kind={`place:${content.event.kind}`} />;
+      return <CategoryIcon kind={`place:${content.event.kind}`} />;
     case 'listing':
     case 'revision':
-      return <LegendKey kind={`place:${content.listing.category}`} />;
+      return <CategoryIcon kind={`place:${content.listing.category}`} />;
     case 'claim':
     case 'wrongInfo':
       return <PlaceKey placeId={content.placeId} />;
     case 'promotion':
-      return <PromotionKey category={content.promotion.category} />;
+      return <PromotionIcon category={content.promotion.category} />;
     case 'fixedCamera':
     case 'goneCamera':
-      return <LegendKey kind="event:speedcam" />;
+      return <CategoryIcon kind="event:speedcam" />;
     case 'longClosure':
-      return <LegendKey kind="event:closure" />;
+      return <CategoryIcon kind="event:closure" />;
   }
 }
 
 function PlaceKey({ placeId }: { placeId: string }) {
   const { data: place } = usePlace(placeId);
-  return <LegendKey kind={`place:${place?.category ?? 'shop'}`} isStale={!place} />;
+  return <CategoryIcon kind={`place:${place?.category ?? 'shop'}`} isStale={!place} />;
 }

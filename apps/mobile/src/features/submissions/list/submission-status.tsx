@@ -7,7 +7,7 @@ const STATUS_TONES: Record<OwnSubmission['status'], Tone> = {
   queued: 'neutral',
   pending: 'warning',
   approved: 'success',
-  refused: 'danger',
+  uploadRejected: 'danger',
   rejected: 'danger',
   removed: 'danger',
 };

@@ -26,6 +26,6 @@ it.each([
   expect(listInvalidFields({ type: 'place', startAt, endAt })).toEqual([]);
 });
 
-it('refuses a pin that was never set', () => {
+it('rejects a pin that was never set', () => {
   expect(listInvalidFields({ lat: NaN, lon: NaN })).toEqual(['lat', 'lon']);
 });

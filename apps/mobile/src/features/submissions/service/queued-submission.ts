@@ -11,7 +11,7 @@ export const queuedSubmissionSchema = submissionRoutes.createSubmission.body.ext
 export type QueuedSubmission = z.infer<typeof queuedSubmissionSchema>;
 
 export interface SubmissionQueueState {
-  /** The submissions that wait for a connection or that the server refused, oldest first. */
+  /** The submissions that wait for a connection or that the server rejected, oldest first. */
   entries: OutboxEntry<QueuedSubmission>[];
   /** The submissions that a waiting entry replaces or withdraws. */
   supersededIds: string[];

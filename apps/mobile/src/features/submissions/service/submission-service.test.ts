@@ -14,7 +14,7 @@ import { mergeSubmissions } from '../own-submission';
 import type { SubmissionDraft } from './submission-service';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 const photoBase64 = (await createImage().jpeg().toBuffer()).toString('base64');
 
 async function createAuthor() {
@@ -94,7 +94,7 @@ it('creates no second shop when the original is approved while its edit waits', 
   ]);
 });
 
-it('keeps a refused correction with its photos until it is corrected in turn', async () => {
+it('keeps a rejected correction with its photos until it is corrected in turn', async () => {
   const { submitListing, listSubmissions, listStoredPhotos } = await createAuthor();
   await submitListing({ name: 'Rejected' });
   const [rejected] = await listSubmissions();
@@ -105,12 +105,12 @@ it('keeps a refused correction with its photos until it is corrected in turn', a
   );
   const [invalidId, validId] = [crypto.randomUUID(), crypto.randomUUID()];
   await submitListing(
-    { name: 'Refused', photos: [invalidId, validId] },
+    { name: 'Rejected', photos: [invalidId, validId] },
     { replacesId: rejected?.id, pickedPhotosById: { [invalidId]: 'AAAA', [validId]: photoBase64 } },
   );
   const submissions = await listSubmissions();
   expect(submissions).toMatchObject([
-    { status: 'refused', rejectionCode: 'invalid-image' },
+    { status: 'uploadRejected', rejectionCode: 'invalid-image' },
     { status: 'rejected', reason: 'Add a photo' },
   ]);
 

@@ -93,7 +93,7 @@ export async function createSubmissionService({
       await senderApi
         .request(submissionRoutes.withdrawSubmission, { params: { id } })
         .catch((error: unknown) => {
-          // After a refusal, the submission either never arrived or is listed with its decision.
+          // After a rejection, the submission either never arrived or is listed with its decision.
           if (!isPermanentRejection(error)) throw error;
         });
     }
@@ -139,14 +139,14 @@ export async function createSubmissionService({
 
     async submitDraft({ pickedPhotosById = {}, ...draft }: SubmissionDraft): Promise<void> {
       const userId = session.requireUserId();
-      // The server has not stored a refused entry, so its correction overwrites it. A waiting entry
+      // The server has not stored a rejected entry, so its correction overwrites it. A waiting entry
       // may have arrived without a response, so it is sent and then replaced like any other.
       const original = findEntry(draft.replacesId);
-      const refused = original?.rejectionCode ? original.payload : null;
+      const rejected = original?.rejectionCode ? original.payload : null;
       const payload: QueuedSubmission = {
         ...draft,
-        id: refused?.id ?? platform.createUuid(),
-        replacesId: (refused ?? draft).replacesId,
+        id: rejected?.id ?? platform.createUuid(),
+        replacesId: (rejected ?? draft).replacesId,
         createdAt: formatTimestamp(platform.clock.getTimeMs()),
       };
       await queue.runTransaction(async (transaction, addEntry) => {
@@ -156,7 +156,7 @@ export async function createSubmissionService({
         }
         await addEntry({ userId, id: payload.id, payload });
       });
-      if (refused) await releasePhotos(refused.content);
+      if (rejected) await releasePhotos(rejected.content);
     },
 
     /** Needs a connection unless the submission is still on the device. */

@@ -41,8 +41,8 @@ export function WalletScreen() {
   const [searchText, setSearchText] = useState('');
   const matchingCards = useMemo(() => searchCards(cards, searchText), [cards, searchText]);
   const { rowHeight, maxCardCount, handleScroll } = useGridPaging();
-  const refreshAction = useAsyncAction(wallet.synchronize);
-  useFocusEffect(useCallback(() => void wallet.synchronize(), [wallet]));
+  const refreshAction = useAsyncAction(wallet.synchronizeData);
+  useFocusEffect(useCallback(() => void wallet.synchronizeData(), [wallet]));
 
   /** A search would hide the cards that these screens add. */
   function openWithoutSearch(path: '/wallet/add' | '/wallet/transfer'): void {

@@ -12,7 +12,7 @@ const CLOCK_OFFSETS_MS = [0, 3 * DAY_MS, -2 * HOUR_MS];
 const STEP_COUNT = 50;
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom(

@@ -14,7 +14,7 @@ import {
 } from '../../../../test/wallet/wallet-test-support';
 
 const server = await startTestServer();
-afterAll(() => server.close());
+afterAll(() => server.stopServer());
 
 const createEmail = () => `${randomUUID()}@example.com`;
 const listNames = async (device: TestDevice) =>
@@ -200,7 +200,7 @@ async function restoreBackup(backup: Buffer) {
   onTestFinished(() => database.drop());
   execFileSync('psql', ['--quiet', '--set=ON_ERROR_STOP=1', database.url], { input: backup });
   const restoredServer = await startTestServer({ databaseUrl: database.url, clock: server.clock });
-  onTestFinished(() => restoredServer.close());
+  onTestFinished(() => restoredServer.stopServer());
   return restoredServer;
 }
 

@@ -97,7 +97,7 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     );
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeData(): Promise<void> {
     const scope = getScope();
     if (scope.ownerId === GUEST_OWNER_ID) return;
     // Completes a sign-in that a crash or a full disk interrupted.
@@ -119,6 +119,6 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     await transferGuestCards().catch(platform.reportError);
     await reloadCards();
   });
-  sync.registerTask({ intervalMs: MINUTE_MS, synchronize });
-  return { uploads: uploadStore, runTransaction, synchronize };
+  sync.registerTask({ intervalMs: MINUTE_MS, synchronizeData });
+  return { uploads: uploadStore, runTransaction, synchronizeData };
 }

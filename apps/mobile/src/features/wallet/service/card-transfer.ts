@@ -38,7 +38,7 @@ function createIdentityKey({ name, barcodeFormat, barcodeValue }: CardContent): 
 export function createCardTransfer(
   { platform, i18n, sync }: RuntimeContext,
   { getScope }: WalletStore,
-  { runTransaction, synchronize }: CardSync,
+  { runTransaction, synchronizeData }: CardSync,
 ) {
   function formatDetailDate(date: number | string): string {
     if (typeof date === 'string') return date;
@@ -96,7 +96,7 @@ export function createCardTransfer(
 
   /** Exports without the photos that cannot be downloaded now, and names their cards. */
   async function exportCards(): Promise<{ missingPhotoCardNames: string[] }> {
-    if ((await listMissingPhotos(getScope())).length > 0) await sync.runTask(synchronize);
+    if ((await listMissingPhotos(getScope())).length > 0) await sync.runTask(synchronizeData);
 
     const scope = getScope();
     const cards = [];

@@ -40,7 +40,7 @@ export async function createWalletService(context: RuntimeContext) {
     store,
     /** The outbox entries of cards, then those of photos. Their ids are card ids. */
     uploads,
-    synchronize: () => sync.runTask(cardSync.synchronize),
+    synchronizeData: () => sync.runTask(cardSync.synchronizeData),
     retryRejectedUploads: () => runTransaction(enqueueRejectedUploads),
     readPhoto: (photoId: string) => readPhoto(getScope(), photoId),
 

@@ -24,7 +24,7 @@ export const places = {
     searchHint: 'Try the start of a name, a street or a town, or a word such as “pharmacy”.',
     resetSearch: 'Clear search and filters',
     measuredFromCapital: 'Your position is unknown. Distances are from the centre of Budapest.',
-    bareCarParks: 'Unnamed car parks',
+    carParksWithoutDetails: 'Unnamed car parks',
   },
   hours: {
     title: 'Opening hours',

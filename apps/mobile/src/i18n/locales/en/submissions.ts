@@ -20,7 +20,7 @@ export const submissions = {
   },
   statuses: {
     queued: 'Waiting to send',
-    refused: 'Not sent',
+    uploadRejected: 'Not sent',
     pending: 'Pending',
     approved: 'Approved',
     rejected: 'Rejected',

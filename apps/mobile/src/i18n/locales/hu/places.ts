@@ -42,7 +42,7 @@ export const places: typeof en = {
     searchHint: 'Írd be egy név, utca vagy település elejét, vagy például azt, hogy „patika”.',
     resetSearch: 'Keresés és szűrők törlése',
     measuredFromCapital: 'A helyzeted nem ismert. A távolságokat Budapest központjától mérjük.',
-    bareCarParks: 'Névtelen parkolók',
+    carParksWithoutDetails: 'Névtelen parkolók',
   },
   hours: {
     title: 'Nyitvatartás',

@@ -22,7 +22,7 @@ export const submissions: typeof en = {
   },
   statuses: {
     queued: 'Küldésre vár',
-    refused: 'Nem ment el',
+    uploadRejected: 'Nem ment el',
     pending: 'Jóváhagyásra vár',
     approved: 'Jóváhagyva',
     rejected: 'Elutasítva',

@@ -51,7 +51,7 @@ export function convertDecimal(text: string): number | undefined {
   return DECIMAL_PATTERN.test(digits) ? Number(digits.replace(',', '.')) : undefined;
 }
 
-/** `1.200` alone could be a decimal or a grouped number, so it is refused. */
+/** `1.200` alone could be a decimal or a grouped number, so it is rejected. */
 function convertQuantity(text: string): number | undefined {
   const digits = text.replace(/(?<=\d)\s(?=\d{3}(?!\d))/g, '').trim();
   if (GROUPED_PATTERN.test(digits)) return undefined;

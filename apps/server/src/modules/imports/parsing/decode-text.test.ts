@@ -22,7 +22,7 @@ it.each([
   ['utf-8', 'utf-16le'],
   ['utf-16le', 'windows-1250'],
   ['cp852', 'windows-1250'],
-] as const)('refuses %s text with the encoding %s', (actualEncoding, encoding) => {
+] as const)('rejects %s text with the encoding %s', (actualEncoding, encoding) => {
   expect(() => decodeText({ bytes: BYTES_BY_ENCODING[actualEncoding], encoding })).toThrow(
     /--encoding.*windows-1250/,
   );

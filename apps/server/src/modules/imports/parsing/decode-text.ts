@@ -10,7 +10,7 @@ export interface ImportFile {
 const HUNGARIAN_ENCODINGS = ['utf-8', 'utf-16le', 'utf-16be', 'windows-1250', 'iso-8859-2'];
 /** NUL, a C1 control or one of these signs inside a word is a byte of UTF-16 or of code page 852. */
 const MISDECODED_PATTERN = /[\0\x80-\x9f]|[a-z][‚‹ˇ˘][a-z]/i;
-const ENCODING_REMEDY =
+const ENCODING_HINT =
   'Name its encoding with --encoding. Hungarian Excel saves CSV as windows-1250, and "Unicode text" as utf-16le.';
 
 /** Composes accents, and turns each run of white space or control characters into one space. */
@@ -22,7 +22,7 @@ export function normalizeText(text: string): string {
 }
 
 function createEncodingError(problem: string, cause?: unknown): ImportFileError {
-  return new ImportFileError(`${problem} ${ENCODING_REMEDY}`, { cause });
+  return new ImportFileError(`${problem} ${ENCODING_HINT}`, { cause });
 }
 
 function createDecoder(encoding: string) {

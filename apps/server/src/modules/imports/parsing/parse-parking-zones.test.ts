@@ -81,7 +81,7 @@ it("reads a zone's own number and rules", async () => {
   expect(entries[0]?.record).toEqual({ ...ZONE, ...rules });
 });
 
-it('merges the polygons of a code, and refuses what could cause a wrong payment', async () => {
+it('merges the polygons of a code, and rejects what could cause a wrong payment', async () => {
   const { entries, issues } = await parseDocument([
     NATIONAL_RECORD,
     NATIONAL_RECORD,

@@ -78,7 +78,7 @@ describe('delimited text', () => {
     ['lat;lon', '19,05;47,5', 'swapped'],
     ['EOV Y;EOV X', '650123;239876', 'EOV'],
     ['GPS', '47,5', 'a latitude and a longitude'],
-  ])('refuses %s with %s', async (labels, values, expectedCause) => {
+  ])('rejects %s with %s', async (labels, values, expectedCause) => {
     const { issues } = await parseCarParks(createFile(`név;${labels}`, `Fűtőház;${values}`));
     expect(issues).toMatchObject([
       { severity: 'error', message: expect.stringContaining(expectedCause) },
@@ -109,7 +109,7 @@ describe('delimited text', () => {
     ['rows', 'A,47,19\n'.repeat(100_001), 'more than 100000 rows'],
     ['lines', '\r'.repeat(2_000_000), 'more than 1048576 lines'],
     ['characters in a line', ','.repeat(20_001), 'Line 2 has more than'],
-  ])('refuses too many %s', async (_description, text, expectedMessage) => {
+  ])('rejects too many %s', async (_description, text, expectedMessage) => {
     await expect(parseCarParks(createFile('name,lat,lon', text))).rejects.toThrow(expectedMessage);
   });
 
@@ -155,7 +155,7 @@ describe('delimited text', () => {
     [[''], 'lat or szélesség, lon or hosszúság'],
     [['lat,lon,díj,ár'], '"díj" and "ár" both give tariffPerHour'],
     [['name,lat,lon', '"A,47,19', 'B,47,19'], 'row 2: Quoted field unterminated'],
-  ])('refuses the file %j', async (lines, expectedMessage) => {
+  ])('rejects the file %j', async (lines, expectedMessage) => {
     await expect(parseCarParks(createFile(...lines))).rejects.toThrow(expectedMessage);
   });
 });
@@ -176,7 +176,7 @@ describe('parseTariff', () => {
   });
 
   it.each(['1.200', '1,200', '1.2', '500 Ft/nap', '3 EUR', '400-600', '4 60'])(
-    'refuses %s',
+    'rejects %s',
     (text) => {
       expect(() => parseTariff('tariff', text)).toThrow(text);
     },
@@ -204,7 +204,7 @@ it('reads iGO directions, and names the unsupported types', async () => {
   ]);
 });
 
-it('reads compass points as headings, and refuses a destination', async () => {
+it('reads compass points as headings, and rejects a destination', async () => {
   const { entries, issues } = await parseSpeedCameras(
     createFile('lat;lon;irány', '47,5;19,1;ÉK', '47,5;19,2;mindkét irány', '47,5;19,3;Győr felé'),
   );

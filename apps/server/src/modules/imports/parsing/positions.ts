@@ -59,7 +59,7 @@ export const POSITION_HEADERS = {
     ['koordináták', 'koordináta', 'GPS', 'GPS koordináta', 'GPS koordináták'],
     DEGREE_UNITS,
   ),
-  // EOV columns are recognized so that their rows are refused with the cause.
+  // EOV columns are recognized so that their rows are rejected with the cause.
   x: ['EOV Y'],
   y: ['EOV X'],
 };
@@ -102,7 +102,7 @@ const parsePair = createCellParser('a latitude and a longitude such as 47.5, 19.
   return undefined;
 });
 
-/** Throws for the mistakes that have a known remedy, and for a value out of range. */
+/** Throws for the mistakes that have a known hint, and for a value out of range. */
 export function validatePosition({ lat = NaN, lon = NaN }: Partial<Coordinates>): Coordinates {
   if (isWithinHungaryBounds({ lat, lon })) return { lat, lon };
   if (Math.min(lat, lon) > MIN_PROJECTED_VALUE) {

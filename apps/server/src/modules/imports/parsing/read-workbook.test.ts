@@ -36,7 +36,7 @@ describe('XLSX', () => {
     });
   });
 
-  it('gives each row the value of a merged cell, and refuses a date', async () => {
+  it('gives each row the value of a merged cell, and rejects a date', async () => {
     const bytes = await writeXlsxFile([
       ['Név', 'Szélesség', 'Hosszúság', 'Óradíj', 'Nyitvatartás'],
       ['A', 47.5, 19.05, { value: 400, rowSpan: 2 }],
@@ -78,13 +78,13 @@ describe('XLSX', () => {
     ]);
   });
 
-  it('refuses a workbook that expands past the limit', async () => {
+  it('rejects a workbook that expands past the limit', async () => {
     const bytes = zipSync({ [SHEET_PATH]: new Uint8Array(65 * 1024 * 1024) }, { level: 1 });
     await expect(parseCarParks({ bytes })).rejects.toThrow('expands to more than');
   });
 
   it.each(['<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>', '<row r="4000000000"></row>'])(
-    'refuses the sparse sheet %s',
+    'rejects the sparse sheet %s',
     async (rowXml) => {
       const sheet = strToU8(`<worksheet><sheetData>${rowXml}</sheetData></worksheet>`);
       const bytes = zipSync({ ...unzipSync(WORKBOOK), [SHEET_PATH]: sheet });

@@ -6,7 +6,7 @@ import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
-import { LegendKey } from '../../../ui';
+import { CategoryIcon } from '../../../ui';
 import { ReasonButton } from '../form';
 import {
   ActionButton,
@@ -125,7 +125,7 @@ export function PlacesPage() {
       <PagedTable
         list={list}
         getRows={({ places }) => places.map((row) => ({ ...row, id: row.place.id }))}
-        renderIcon={({ place }) => <LegendKey kind={`place:${place.category}`} />}
+        renderIcon={({ place }) => <CategoryIcon kind={`place:${place.category}`} />}
         columns={[
           {
             header: t('fields.name'),

@@ -5,11 +5,11 @@ import { Alert, Stack, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { MapMarker } from '../../../map';
-import { LegendKey } from '../../../ui';
+import { CategoryIcon } from '../../../ui';
 import classes from '../back-office.module.css';
 import { HeadingArrow, MapFocus, MapFrame, MemberLink, MemberText } from '../shared';
 import { ItemActions } from './item-actions';
-import { ItemFacts } from './item-facts';
+import { ItemAttributes } from './item-attributes';
 import { getItemPin } from './item-pin';
 
 function findWarning({ content, place }: QueueItem) {
@@ -32,14 +32,14 @@ function ItemMap({ item }: { item: QueueItem }) {
       <MapFocus key={item.id} position={pin.position} />
       {place && getDistanceMeters(place, pin.position) > 0 && (
         <MapMarker position={place}>
-          <LegendKey kind={`place:${place.category}`} isStale />
+          <CategoryIcon kind={`place:${place.category}`} isStale />
         </MapMarker>
       )}
       {roadEvent?.heading !== undefined && (
         <HeadingArrow position={roadEvent} headingDegrees={roadEvent.heading} />
       )}
       <MapMarker position={pin.position} isRaised>
-        <LegendKey kind={pin.kind} />
+        <CategoryIcon kind={pin.kind} />
       </MapMarker>
     </MapFrame>
   );
@@ -76,7 +76,7 @@ export function ItemPanel({ item }: { item: QueueItem }) {
       )}
       <div className={classes.itemDetails}>
         <div>
-          <ItemFacts item={item} />
+          <ItemAttributes item={item} />
         </div>
         <ItemMap item={item} />
       </div>

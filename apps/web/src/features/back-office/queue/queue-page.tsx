@@ -4,7 +4,7 @@ import { Button, Group, Kbd, NavLink, Stack, Text } from '@mantine/core';
 import { CircleCheckBig } from 'lucide-react';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LegendKey, QueryState } from '../../../ui';
+import { CategoryIcon, QueryState } from '../../../ui';
 import classes from '../back-office.module.css';
 import { Pager, SearchInput, SectionPage, usePagedList } from '../shared';
 import { ItemPanel } from './item-panel';
@@ -41,7 +41,7 @@ function ItemList({ items, selectedId, onSelect }: ItemListProps) {
             aria-current={isSelected}
             label={item.title || t('unnamed')}
             description={t(`queue.types.${item.content.type}`)}
-            leftSection={pin && <LegendKey kind={pin.kind} />}
+            leftSection={pin && <CategoryIcon kind={pin.kind} />}
             onClick={() => onSelect(index)}
           />
         );

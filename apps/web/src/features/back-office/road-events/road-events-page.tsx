@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
-import { LegendKey } from '../../../ui';
+import { CategoryIcon } from '../../../ui';
 import { ReasonButton } from '../form';
 import {
   ClearFilterButton,
@@ -109,7 +109,7 @@ export function RoadEventsPage() {
       <PagedTable
         list={list}
         getRows={({ events }) => events}
-        renderIcon={({ type }) => <LegendKey kind={`event:${type}`} />}
+        renderIcon={({ type }) => <CategoryIcon kind={`event:${type}`} />}
         columns={[
           {
             header: t('fields.type'),

@@ -11,12 +11,12 @@ import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { useFormatter } from '../../../i18n/use-language';
 import { MapMarker, STREET_ZOOM, useMap } from '../../../map';
-import { LegendKey, QueryState } from '../../../ui';
+import { CategoryIcon, QueryState } from '../../../ui';
 import { BackLink, Panel } from '../panel';
 import { createEventQuery } from '../queries';
 import { useCurrentTimeMs } from '../use-current-time';
 import { useEventLocation } from '../use-event-location';
-import { EventFacts } from './event-facts';
+import { EventAttributes } from './event-attributes';
 import { ShareButtons } from './share-buttons';
 import { VoteSection } from './vote-section';
 
@@ -38,18 +38,18 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
   const phase = getRoadEventPhase(event, nowMs);
   const isActive = phase === 'active';
   const isStale = isActive && isRoadEventStale(event, nowMs, dataUpdatedAtMs);
-  const legendKey = (
-    <LegendKey kind={`event:${event.type}`} size={48} isStale={isStale || phase === 'ended'} />
+  const categoryIcon = (
+    <CategoryIcon kind={`event:${event.type}`} size={48} isStale={isStale || phase === 'ended'} />
   );
   useEventCamera(event);
 
   return (
     <>
       <MapMarker position={event} isRaised>
-        {legendKey}
+        {categoryIcon}
       </MapMarker>
       <Group wrap="nowrap" gap="sm">
-        {legendKey}
+        {categoryIcon}
         <Box miw={0}>
           <Title>{t(`types.${event.type}`)}</Title>
           <Text c="dimmed">{useEventLocation(event)}</Text>
@@ -68,7 +68,7 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
         )}
       </Group>
       {event.note && <Text>{event.note}</Text>}
-      <EventFacts event={event} />
+      <EventAttributes event={event} />
       {isActive && <VoteSection eventId={event.id} />}
       <ShareButtons eventId={event.id} />
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormatter } from '../../../i18n/use-language';
 import { fitPositions, STREET_ZOOM, useMap, useViewport } from '../../../map';
-import { LegendKey, SectionHeading } from '../../../ui';
+import { CategoryIcon, SectionHeading } from '../../../ui';
 import classes from '../road-events.module.css';
 import { useEventLocation } from '../use-event-location';
 import { useRoadMap } from '../use-road-map';
@@ -23,7 +23,7 @@ function EventRow({ event }: { event: RoadEvent }) {
   return (
     <li>
       <Link to={`/road-events/${event.id}`} className={classes.row}>
-        <LegendKey kind={`event:${event.type}`} isStale={isEventStale(event)} />
+        <CategoryIcon kind={`event:${event.type}`} isStale={isEventStale(event)} />
         <Box flex={1} miw={0}>
           <Text fw={500} lh="1.375rem">
             {t(`types.${event.type}`)}

@@ -186,7 +186,7 @@ test.each([
     strToU8(`${HEADER}1,A,,5.99E+12,`),
     { columnName: 'cardid' },
   ],
-])('refuses %s', (_, bytes, expectedError) => {
+])('rejects %s', (_, bytes, expectedError) => {
   expect(parseOrGetError(bytes)).toMatchObject(expectedError);
 });
 

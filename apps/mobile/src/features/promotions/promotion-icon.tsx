@@ -28,7 +28,7 @@ const CATEGORY_ICONS: Record<PromotionCategory, LucideIcon> = {
 };
 
 /** The decorative symbol of a category, or of promotions in general. */
-export function PromotionKey({ category }: { category?: PromotionCategory }) {
+export function PromotionIcon({ category }: { category?: PromotionCategory }) {
   const styles = useStyles();
   return (
     <View style={styles.key}>

@@ -2,17 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { RADIUS, SPACING, useTheme, type ColorName } from './theme';
 
-interface ShieldProps {
+interface CodeLabelProps {
   /** A zone code, a plate or a road number. */
   label: string;
   variant?: 'caption' | 'body' | 'heading' | 'title';
   color?: ColorName;
 }
 
-export function Shield({ label, variant = 'body', color = 'text' }: ShieldProps) {
+export function CodeLabel({ label, variant = 'body', color = 'text' }: CodeLabelProps) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.shield, { borderColor: colors[color] }]}>
+    <View style={[styles.codeLabel, { borderColor: colors[color] }]}>
       <Text variant={variant} weight="bold" color={color} align="center" isTabular>
         {label}
       </Text>
@@ -21,7 +21,7 @@ export function Shield({ label, variant = 'body', color = 'text' }: ShieldProps)
 }
 
 const styles = StyleSheet.create({
-  shield: {
+  codeLabel: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
     borderRadius: RADIUS.control,

@@ -10,7 +10,7 @@ import type { backOffice } from '../../../i18n/locales/en/back-office';
 export type FactName = keyof typeof backOffice.fields;
 
 /** Display text by field. `photos` holds ids, separated by spaces. */
-export type Facts = Partial<Record<FactName, string>>;
+export type Attributes = Partial<Record<FactName, string>>;
 
 interface FactContext {
   t: TFunction<['backOffice', 'roadEvents']>;
@@ -29,7 +29,7 @@ function translateHours(hours: string, t: FactContext['t']): string {
   return hours.replace(/\p{L}+/gu, translateWord).replace(/;\s*/g, '\n');
 }
 
-export function listListingFacts(listing: Listing, { t, programs }: FactContext): Facts {
+export function listListingAttributes(listing: Listing, { t, programs }: FactContext): Attributes {
   const { name, address, description, phone, website, email, hours, discountText } = listing;
   const getProgramName = (id: string) =>
     programs.find((program) => program.id === id)?.name ?? t('unknown');
@@ -50,10 +50,10 @@ export function listListingFacts(listing: Listing, { t, programs }: FactContext)
   };
 }
 
-function listRoadEventFacts(
+function listRoadEventAttributes(
   event: NonNullable<QueueItem['roadEvent']>,
   { t, formatter }: FactContext,
-): Facts {
+): Attributes {
   const { heading, speedLimit, requestedValidTo } = event;
   return {
     type: t(`roadEvents:types.${event.type}`),
@@ -70,20 +70,20 @@ function listRoadEventFacts(
 }
 
 /** Lists everything that an approval of `item` would publish, or that the decision rests on. */
-export function listItemFacts(
+export function listItemAttributes(
   { content, place, roadEvent }: QueueItem,
   context: FactContext,
-): Facts {
+): Attributes {
   const { t, formatter } = context;
   switch (content.type) {
     case 'listing':
     case 'revision':
-      return listListingFacts(content.listing, context);
+      return listListingAttributes(content.listing, context);
     case 'place':
-      return listListingFacts(extractListing(content.place), context);
+      return listListingAttributes(extractListing(content.place), context);
     case 'event':
       return {
-        ...listListingFacts(
+        ...listListingAttributes(
           extractListing({ ...content.event, category: content.event.kind }),
           context,
         ),
@@ -92,7 +92,7 @@ export function listItemFacts(
       };
     case 'claim':
     case 'wrongInfo':
-      return place ? listListingFacts(extractListing(place), context) : {};
+      return place ? listListingAttributes(extractListing(place), context) : {};
     case 'promotion':
       return {
         shop: place?.name,
@@ -102,6 +102,6 @@ export function listItemFacts(
         validTo: formatter.formatDate(Date.parse(content.promotion.validTo)),
       };
     default:
-      return roadEvent ? listRoadEventFacts(roadEvent, context) : {};
+      return roadEvent ? listRoadEventAttributes(roadEvent, context) : {};
   }
 }

@@ -1,5 +1,5 @@
 import {
-  getLegendKeyGeometry,
+  getCategoryIconGeometry,
   LEGEND_COLORS,
   LEGEND_GLYPH_COLOR,
   LEGEND_ICON_NAMES,
@@ -41,7 +41,7 @@ const ICONS = {
   TriangleAlert,
 };
 
-interface LegendKeyProps {
+interface CategoryIconProps {
   kind: LegendKind;
   size?: number;
   isStale?: boolean;
@@ -50,9 +50,9 @@ interface LegendKeyProps {
 }
 
 /** A decorative symbol: square for a place, round for a road event. */
-export function LegendKey({ kind, size = 36, isStale, isOutlined }: LegendKeyProps) {
+export function CategoryIcon({ kind, size = 36, isStale, isOutlined }: CategoryIconProps) {
   const Glyph = ICONS[LEGEND_ICON_NAMES[kind]];
-  const { cornerRadius, outlineWidth, glyphSize } = getLegendKeyGeometry(kind, size);
+  const { cornerRadius, outlineWidth, glyphSize } = getCategoryIconGeometry(kind, size);
   return (
     <View
       aria-hidden

@@ -4,15 +4,20 @@ import { Anchor, Group, Table, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { useCardPrograms, ZoomablePhoto } from '../shared';
-import { listItemFacts, listListingFacts, type FactName, type Facts } from './list-facts';
+import {
+  listItemAttributes,
+  listListingAttributes,
+  type FactName,
+  type Attributes,
+} from './list-attributes';
 
 /** The heading and the map show these. */
-const REDUNDANT_FACTS: FactName[] = ['name', 'position'];
+const REDUNDANT_ATTRIBUTES: FactName[] = ['name', 'position'];
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
-function FactValue({ name, facts }: { name: FactName; facts: Facts }) {
+function FactValue({ name, attributes }: { name: FactName; attributes: Attributes }) {
   const { t } = useTranslation('backOffice');
-  const value = facts[name];
+  const value = attributes[name];
   if (!value) return '–';
   if (name === 'website' && WEB_URL_PATTERN.test(value)) {
     return (
@@ -32,28 +37,28 @@ function FactValue({ name, facts }: { name: FactName; facts: Facts }) {
 }
 
 /** A revision shows its changed fields, before and after. Any other item shows its filled ones. */
-export function ItemFacts({ item }: { item: QueueItem }) {
+export function ItemAttributes({ item }: { item: QueueItem }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
   const context = {
     t,
     formatter: useFormatter(),
     programs: useCardPrograms().data?.programs ?? [],
   };
-  const facts = listItemFacts(item, context);
-  const previousFacts =
+  const attributes = listItemAttributes(item, context);
+  const previousAttributes =
     item.content.type === 'revision' &&
     item.place &&
-    listListingFacts(extractListing(item.place), context);
-  const names = (Object.keys(facts) as FactName[]).filter((name) =>
-    previousFacts
-      ? facts[name] !== previousFacts[name]
-      : facts[name] && !REDUNDANT_FACTS.includes(name),
+    listListingAttributes(extractListing(item.place), context);
+  const names = (Object.keys(attributes) as FactName[]).filter((name) =>
+    previousAttributes
+      ? attributes[name] !== previousAttributes[name]
+      : attributes[name] && !REDUNDANT_ATTRIBUTES.includes(name),
   );
 
   if (names.length === 0) return <Text c="dimmed">{t('queue.noChanges')}</Text>;
   return (
     <Table layout="fixed" style={{ whiteSpace: 'pre-wrap' }}>
-      {previousFacts && (
+      {previousAttributes && (
         <Table.Thead>
           <Table.Tr>
             <Table.Th w="32%">{t('queue.field')}</Table.Th>
@@ -68,13 +73,13 @@ export function ItemFacts({ item }: { item: QueueItem }) {
             <Table.Th scope="row" w="32%" fw={400} c="dimmed">
               {t(`fields.${name}`)}
             </Table.Th>
-            {previousFacts && (
+            {previousAttributes && (
               <Table.Td bg="var(--mantine-color-danger-light)">
-                <FactValue name={name} facts={previousFacts} />
+                <FactValue name={name} attributes={previousAttributes} />
               </Table.Td>
             )}
-            <Table.Td bg={previousFacts ? 'var(--mantine-color-primary-light)' : undefined}>
-              <FactValue name={name} facts={facts} />
+            <Table.Td bg={previousAttributes ? 'var(--mantine-color-primary-light)' : undefined}>
+              <FactValue name={name} attributes={attributes} />
             </Table.Td>
           </Table.Tr>
         ))}

@@ -1,5 +1,5 @@
 import {
-  getLegendKeyGeometry,
+  getCategoryIconGeometry,
   LEGEND_COLORS,
   LEGEND_GLYPH_COLOR,
   LEGEND_ICON_NAMES,
@@ -9,15 +9,15 @@ import {
 import { Center } from '@mantine/core';
 import * as legendIcons from './legend-icons';
 
-interface LegendKeyProps {
+interface CategoryIconProps {
   kind: LegendKind;
   size?: number;
   isStale?: boolean;
 }
 
 /** The coloured symbol of a category. It is decorative, so a text or a label must accompany it. */
-export function LegendKey({ kind, size = 36, isStale = false }: LegendKeyProps) {
-  const { cornerRadius, glyphSize } = getLegendKeyGeometry(kind, size);
+export function CategoryIcon({ kind, size = 36, isStale = false }: CategoryIconProps) {
+  const { cornerRadius, glyphSize } = getCategoryIconGeometry(kind, size);
   const Icon = legendIcons[LEGEND_ICON_NAMES[kind]];
   return (
     <Center

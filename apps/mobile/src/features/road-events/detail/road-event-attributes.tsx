@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { ListRow } from '../../../ui';
 
-export function RoadEventFacts({ event, timeMs }: { event: RoadEvent; timeMs: number }) {
+export function RoadEventAttributes({ event, timeMs }: { event: RoadEvent; timeMs: number }) {
   const { t } = useTranslation('roadEvents');
   const { formatAge } = useFormatter();
   const { formatDeadline } = useCompactDateFormatter();

@@ -18,7 +18,7 @@ function Fact({ label, value }: { label: string; value: string | number | undefi
   );
 }
 
-export function EventFacts({ event }: { event: RoadEvent }) {
+export function EventAttributes({ event }: { event: RoadEvent }) {
   const { t } = useTranslation('roadEvents');
   const { formatDateTime } = useFormatter();
   const formatInstant = (timestamp?: string) => timestamp && formatDateTime(Date.parse(timestamp));
