@@ -1,3 +1,4 @@
+import { appVersionSchema } from '@guide/core/api';
 import { OperatorError } from '@guide/core/errors';
 import { z } from 'zod';
 
@@ -44,6 +45,7 @@ const settingsSchema = databaseEnvironmentSchema
       )
       .optional(),
     MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(3000),
+    MIN_APP_VERSION: appVersionSchema.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform((variables) => ({
@@ -61,6 +63,7 @@ const settingsSchema = databaseEnvironmentSchema
     expoAccessToken: variables.EXPO_ACCESS_TOKEN,
     trustedProxies: variables.TRUSTED_PROXIES,
     maxRequestsPerMinute: variables.MAX_REQUESTS_PER_MINUTE,
+    minAppVersion: variables.MIN_APP_VERSION,
     logLevel: variables.LOG_LEVEL,
   }));
 export type Settings = z.output<typeof settingsSchema>;

@@ -41,6 +41,7 @@ export function createSimulatedDevice({
     device,
     fetch: network.fetch,
     createUuid: () => crypto.randomUUID(),
+    application: { version: '1.1.0', storeUrl: 'https://store.example.com/traffic-guide' },
     audio: createFakeAlertPlayer(clock),
     documents: createFakeDocumentExchange(),
     links: createFakeLinkOpener(clock),

@@ -1,6 +1,7 @@
 import { systemClock } from '@guide/core/time';
 import { randomUUID } from 'expo-crypto';
 import { fetch } from 'expo/fetch';
+import { readExpoApplicationInfo } from './application/expo-application-info';
 import { createExpoAlertPlayer } from './audio/expo-alert-player';
 import { deleteCacheDirectory } from './cache-directory';
 import { createExpoDatabaseDriver } from './database/expo-database-driver';
@@ -37,6 +38,7 @@ export function createExpoPlatformServices(
     clock: systemClock,
     createUuid: randomUUID,
     reportError,
+    application: readExpoApplicationInfo(),
     audio: createExpoAlertPlayer(reportError),
     databases: createExpoDatabaseDriver(),
     dataset: createExpoBundledDataset(datasetAssets),

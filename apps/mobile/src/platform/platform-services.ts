@@ -1,6 +1,7 @@
 import type { ApiClientOptions } from '@guide/core/api';
 import type { Clock } from '@guide/core/time';
 import type { DatabaseDriver } from '@guide/replica/sqlite';
+import type { ApplicationInfo } from './application/application-info';
 import type { AlertPlayer } from './audio/alert-player';
 import type { BundledDataset } from './dataset/bundled-dataset';
 import type { DeviceState } from './device/device-state';
@@ -23,6 +24,7 @@ export interface PlatformServices {
   createUuid: () => string;
   /** Receives the errors of work that no caller awaits. */
   reportError: (error: unknown) => void;
+  application: ApplicationInfo;
   audio: AlertPlayer;
   databases: DatabaseDriver;
   dataset: BundledDataset;

@@ -37,5 +37,9 @@ export async function openPublicData(
   for (const { synchronizeData } of Object.values(referenceFeeds)) {
     sync.registerTask({ intervalMs: REFERENCE_DATA_INTERVAL_MS, synchronizeData });
   }
-  return { manifest, database, roadEvents, ...referenceFeeds };
+  const hasSkippedRecords = () =>
+    [roadEvents, ...Object.values(referenceFeeds)].some(
+      ({ store }) => store.getState().skippedByVersion === platform.application.version,
+    );
+  return { manifest, database, hasSkippedRecords, roadEvents, ...referenceFeeds };
 }

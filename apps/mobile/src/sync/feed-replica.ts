@@ -32,7 +32,7 @@ export type InMemoryFeedReplica<TRecord> = FeedReplica<FeedState & { records: re
 export interface FeedReplicaContext {
   api: ApiClient;
   database: Database;
-  platform: Pick<PlatformServices, 'clock' | 'reportError'>;
+  platform: Pick<PlatformServices, 'application' | 'clock' | 'reportError'>;
 }
 
 interface FeedDefinition<TRecord extends { id: string }, TTable = FeedTable<TRecord>> {
@@ -43,7 +43,7 @@ interface FeedDefinition<TRecord extends { id: string }, TTable = FeedTable<TRec
 }
 
 function createSynchronizer<TRecord extends { id: string }>(
-  { api, platform: { clock } }: FeedReplicaContext,
+  { api, platform: { application, clock } }: FeedReplicaContext,
   { route, tracksSyncTime = false }: FeedDefinition<TRecord>,
   getState: () => FeedState,
   applyChanges: (changes: FeedChanges<TRecord>, nextState: FeedState) => Promise<void>,
@@ -53,13 +53,26 @@ function createSynchronizer<TRecord extends { id: string }>(
 
   async function fetchAndApplyChanges(): Promise<void> {
     const baseState = getState();
-    const changes = await fetchFeedChanges(baseState, (query) => api.request(route, { query }));
-    const { epoch, revision } = changes;
-    if (!tracksSyncTime && epoch === baseState.epoch && revision === baseState.revision) return;
+    const changes = await fetchFeedChanges(
+      baseState,
+      (query) => api.request(route, { query }),
+      application.version,
+    );
+    const { epoch, revision, skippedByVersion } = changes;
+    const isCursorUnchanged =
+      epoch === baseState.epoch &&
+      revision === baseState.revision &&
+      skippedByVersion === baseState.skippedByVersion;
+    if (isCursorUnchanged && !tracksSyncTime) return;
     await enqueueTask(async () => {
       // A later request has superseded this one.
       if (getState() !== baseState) return;
-      await applyChanges(changes, { epoch, revision, syncedAtMs: clock.getTimeMs() });
+      await applyChanges(changes, {
+        epoch,
+        revision,
+        skippedByVersion,
+        syncedAtMs: clock.getTimeMs(),
+      });
     });
   }
 

@@ -1,8 +1,8 @@
-import { ApiError, NetworkError } from '@guide/core/api';
+import { ApiError, NetworkError, UPDATE_REQUIRED_STATUS } from '@guide/core/api';
 
-const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+const TRANSIENT_CLIENT_STATUSES = [401, 408, UPDATE_REQUIRED_STATUS, 429];
 
-/** Returns whether the same request can succeed later. */
+/** Returns whether the same request can succeed later, if necessary after an app update. */
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return error instanceof NetworkError;
   return error.problem.status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(error.problem.status);

@@ -61,6 +61,7 @@ export const authRoutes = {
     summary: 'End the session of a refresh token',
     access: 'public',
     body: refreshTokenBodySchema,
+    allowsOutdatedApp: true,
   }),
 };
 

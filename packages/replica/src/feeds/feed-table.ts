@@ -1,4 +1,4 @@
-import type { FeedChanges, FeedCursor } from '@guide/core/feeds';
+import { feedCursorSchema, listRemovedIds, type FeedChanges } from '@guide/core/feeds';
 import { z } from 'zod';
 import type { SqlExecutor } from '../sqlite/database';
 import { readValue, writeValue } from '../sqlite/key-value-table';
@@ -10,12 +10,11 @@ export interface FeedTable<TRecord> {
   writeChanges(transaction: SqlExecutor, changes: FeedChanges<TRecord>): Promise<void>;
 }
 
-export interface FeedState extends FeedCursor {
+const feedStateSchema = feedCursorSchema.extend({
   /** The time of the last successful synchronization. */
-  syncedAtMs: number;
-}
-
-const feedStateSchema = z.object({ epoch: z.string(), revision: z.int(), syncedAtMs: z.number() });
+  syncedAtMs: z.number(),
+});
+export type FeedState = z.infer<typeof feedStateSchema>;
 
 export async function readFeedState(executor: SqlExecutor, tableName: string): Promise<FeedState> {
   return feedStateSchema.parse(
@@ -30,7 +29,7 @@ export async function applyFeedChanges<TRecord>(
   changes: FeedChanges<TRecord>,
   syncedAtMs: number,
 ): Promise<void> {
-  const state: FeedState = { epoch: changes.epoch, revision: changes.revision, syncedAtMs };
-  await table.writeChanges(transaction, changes);
+  const state = feedStateSchema.parse({ ...changes, syncedAtMs });
+  await table.writeChanges(transaction, { ...changes, deletedIds: listRemovedIds(changes) });
   await writeValue(transaction, `feed:${table.name}`, JSON.stringify(state));
 }

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { Negotiator } from '@fastify/accept-negotiator';
+import { APP_VERSION_HEADER } from '@guide/core/api';
 import { LRUCache } from 'lru-cache';
 
 const MIN_COMPRESSED_LENGTH = 256;
@@ -35,7 +36,7 @@ export async function encodePage(json: string, encoding: ContentEncoding): Promi
     'cache-control': 'public, max-age=0, s-maxage=2',
     'access-control-allow-origin': '*',
     'x-content-type-options': 'nosniff',
-    vary: 'accept-encoding',
+    vary: `accept-encoding, ${APP_VERSION_HEADER}`,
     etag: `W/"${hash('sha256', json, 'base64url').slice(0, 16)}"`,
   };
   if (encoding === 'identity' || json.length < MIN_COMPRESSED_LENGTH) {

@@ -9,6 +9,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import type { z } from 'zod';
 import type { Settings } from '../../settings';
 import { createRateLimitError, getClientKey } from '../rate-limits';
+import { enforceMinAppVersion } from './min-app-version';
 import { ProblemError, sendProblem } from './problems';
 
 /** A route raises it with `maxBodyBytes`. */
@@ -24,7 +25,7 @@ function closeConnectionsOnceIdle(app: FastifyInstance): void {
   app.addHook('onClose', async () => clearInterval(timer));
 }
 
-/** Creates the root instance. It has no per-request hooks: `registerRequestHooks` adds those. */
+/** Creates the root instance. The hooks that a feed poll does not need are in `registerRequestHooks`. */
 export async function createHttpApp({
   settings,
   logger,
@@ -42,8 +43,9 @@ export async function createHttpApp({
     frameworkErrors: sendProblem,
   });
   closeConnectionsOnceIdle(app);
+  if (settings.minAppVersion) enforceMinAppVersion(app, settings.minAppVersion);
   app.setValidatorCompiler(validatorCompiler);
-  // Parsing drops undeclared members, so a handler cannot leak a column by returning a whole row.
+  // Parsing drops undeclared properties, so a handler cannot leak a column by returning a whole row.
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
       (body) =>

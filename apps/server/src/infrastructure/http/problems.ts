@@ -1,9 +1,7 @@
 import { STATUS_CODES } from 'node:http';
-import type { Problem } from '@guide/core/api';
+import { PROBLEM_MEDIA_TYPE, type Problem } from '@guide/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { findPostgresError, isTransientDatabaseError } from '../database/database-errors';
-
-export const PROBLEM_MEDIA_TYPE = 'application/problem+json';
 
 /** SQLSTATE class of a value outside the range or format of its column type. */
 const DATA_EXCEPTION_CLASS = '22';

@@ -1,7 +1,12 @@
-import { API_PREFIX, problemSchema, type RouteDefinition } from '@guide/core/api';
+import {
+  API_PREFIX,
+  getSuccessStatuses,
+  PROBLEM_MEDIA_TYPE,
+  problemSchema,
+  type RouteDefinition,
+} from '@guide/core/api';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import { z } from 'zod';
-import { PROBLEM_MEDIA_TYPE } from './problems';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -26,10 +31,6 @@ export function recordRouteTable(app: FastifyInstance): readonly RouteTableEntry
   return routeTable;
 }
 
-export function getDefaultStatus(route: RouteDefinition): number {
-  return route.successStatuses?.[0] ?? (route.response || route.responseMediaType ? 200 : 204);
-}
-
 function describeContent(mediaType: string, schema: z.ZodType) {
   return { content: { [mediaType]: { schema } } };
 }
@@ -39,7 +40,7 @@ export function createRouteOptions(route: RouteDefinition): Omit<RouteOptions, '
   const successResponse = route.responseMediaType
     ? describeContent(route.responseMediaType, z.file())
     : (route.response ?? z.undefined());
-  const successStatuses = route.successStatuses ?? [getDefaultStatus(route)];
+  const successStatuses = getSuccessStatuses(route);
   return {
     method: route.method,
     url: API_PREFIX + route.path,

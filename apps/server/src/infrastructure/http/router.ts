@@ -1,12 +1,12 @@
 import type { Readable } from 'node:stream';
 import type { User } from '@guide/core/accounts';
-import type { RouteDefinition } from '@guide/core/api';
+import { getDefaultStatus, type RouteDefinition } from '@guide/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { ServerContext } from '../../server-module';
 import { consumeRateLimit, getClientKey, type RateLimit } from '../rate-limits';
 import { ProblemError } from './problems';
-import { createRouteOptions, getDefaultStatus } from './route-table';
+import { createRouteOptions } from './route-table';
 import { assertStorableText } from './storable-text';
 
 /** The signed-in member, as the database had them when the request arrived. */

@@ -1,7 +1,12 @@
+import { z } from 'zod';
 import { SECOND_MS } from '../../lib/time';
-import { ApiError, NetworkError, problemSchema } from './errors';
+import { APP_VERSION_HEADER } from './app-version';
+import { ApiError, NetworkError, problemSchema, ResponseSchemaError } from './errors';
+import { parseResponseBody } from './parse-response-body';
 import {
   API_PREFIX,
+  getSuccessStatuses,
+  type PartialResponse,
   type RouteDefinition,
   type RouteInput,
   type RouteResponse,
@@ -21,9 +26,13 @@ export interface ApiClientOptions {
   baseUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   tokenProvider?: AccessTokenProvider;
+  /** Sent in `APP_VERSION_HEADER`. */
+  appVersion?: string;
+  /** Called for each response that has `skippedItems`, which implies a newer server. */
+  onItemsSkipped?: () => void;
 }
 
-/** Both methods reject with `ApiError` or `NetworkError`. */
+/** Both methods reject with `ApiError`, `NetworkError` or `ResponseSchemaError`. */
 export interface ApiClient {
   request<TRoute extends RouteDefinition>(
     route: TRoute,
@@ -57,7 +66,25 @@ export function formatRouteUrl(
   return `${baseUrl}${API_PREFIX}${path}${queryString && `?${queryString}`}`;
 }
 
-export function createApiClient({ baseUrl, fetch, tokenProvider }: ApiClientOptions): ApiClient {
+/** A proxy or captive portal can return its own page with a 2xx status. */
+function assertExpectedResponse(route: RouteDefinition, { status, headers }: Response): void {
+  const contentType = headers.get('content-type')?.toLowerCase() ?? '';
+  const isExpectedType =
+    route.responseMediaType && status !== 204
+      ? contentType.startsWith(route.responseMediaType)
+      : !contentType.includes('html');
+  if (!isExpectedType || !getSuccessStatuses(route).includes(status)) {
+    throw new Error(`Unexpected response with status ${status} and content-type "${contentType}"`);
+  }
+}
+
+export function createApiClient({
+  baseUrl,
+  fetch,
+  tokenProvider,
+  appVersion,
+  onItemsSkipped,
+}: ApiClientOptions): ApiClient {
   async function sendRequest<TResult>(
     route: RouteDefinition,
     input: RequestInput,
@@ -72,11 +99,13 @@ export function createApiClient({ baseUrl, fetch, tokenProvider }: ApiClientOpti
         headers: {
           ...(input.body !== undefined && { 'content-type': 'application/json' }),
           ...(accessToken !== null && { authorization: `Bearer ${accessToken}` }),
+          ...(appVersion !== undefined && { [APP_VERSION_HEADER]: appVersion }),
         },
         body: JSON.stringify(input.body),
         signal: abortController.signal,
       });
       if (!response.ok) throw new ApiError(problemSchema.parse(await response.json()));
+      assertExpectedResponse(route, response);
       return await readBody(response);
     } catch (error) {
       if (error instanceof ApiError) throw error;
@@ -109,14 +138,23 @@ export function createApiClient({ baseUrl, fetch, tokenProvider }: ApiClientOpti
     }
   }
 
+  async function requestJson(route: RouteDefinition, input: RequestInput): Promise<unknown> {
+    if (!route.response) return sendAuthorizedRequest(route, input, async () => undefined);
+
+    const body: unknown = await sendAuthorizedRequest(route, input, (response) => response.json());
+    try {
+      const result = parseResponseBody(route.response, body) as PartialResponse;
+      if (result.skippedItems) onItemsSkipped?.();
+      return result;
+    } catch (error) {
+      if (!(error instanceof z.ZodError)) throw error;
+      throw new ResponseSchemaError(`${route.method} ${route.path}`, error);
+    }
+  }
+
   return {
     request: (route, input) =>
-      sendAuthorizedRequest(
-        route,
-        input as RequestInput,
-        async (response) =>
-          route.response?.parse(await response.json()) as RouteResponse<typeof route>,
-      ),
+      requestJson(route, input as RequestInput) as Promise<RouteResponse<typeof route>>,
     requestBytes: (route, input) =>
       sendAuthorizedRequest(
         route,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const PROBLEM_MEDIA_TYPE = 'application/problem+json';
+
 /** An RFC 9457 problem document. Clients branch on `code`, which is stable. */
 export const problemSchema = z.object({
   type: z.string(),
@@ -11,7 +13,7 @@ export const problemSchema = z.object({
 });
 export type Problem = z.infer<typeof problemSchema>;
 
-/** The server answered with a problem document. */
+/** The server responded with a problem document. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly problem: Problem;
@@ -23,9 +25,20 @@ export class ApiError extends Error {
 }
 
 /**
- * No valid response arrived: no connection, a timeout, or a reply from a proxy or captive portal.
+ * The server's response did not arrive: no connection, a timeout, or a response from a proxy.
  * The server may still have processed the request.
  */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
+}
+
+/** A JSON response with a success status does not match the route's `response` schema. */
+export class ResponseSchemaError extends Error {
+  override readonly name = 'ResponseSchemaError';
+
+  constructor(routeName: string, cause: z.ZodError) {
+    super(`The response to ${routeName} does not match its schema:\n${z.prettifyError(cause)}`, {
+      cause,
+    });
+  }
 }

@@ -1,22 +1,27 @@
 import { z } from 'zod';
+import type { PartialResponse } from '../api';
 
 /** A position in a change feed. Revisions are comparable only within one `epoch`. */
-export interface FeedCursor {
-  epoch: string;
-  revision: number;
-}
+export const feedCursorSchema = z.object({
+  epoch: z.string(),
+  revision: z.int().min(0),
+  /** The app version that skipped a record up to `revision`. Any other one reads a snapshot. */
+  skippedByVersion: z.string().optional(),
+});
+export type FeedCursor = z.infer<typeof feedCursorSchema>;
 
 export interface FeedChanges<TRecord> extends FeedCursor {
   /** The changes replace the client's records instead of amending them. */
   isReset: boolean;
   upserts: TRecord[];
   deletedIds: string[];
+  /** The records that exist in a form which this build cannot parse. Absent when there are none. */
+  skippedIds?: string[];
 }
 
 /** Only the first page of a reset has `isReset`. */
-export interface FeedPage<TRecord> extends FeedChanges<TRecord> {
-  hasMore: boolean;
-}
+export type FeedPage<TRecord> = z.output<ReturnType<typeof createFeedPageSchema<TRecord>>> &
+  PartialResponse;
 
 export const feedQuerySchema = z.object({
   sinceRevision: z.coerce.number<number>().int().min(0),

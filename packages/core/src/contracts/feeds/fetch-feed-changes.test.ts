@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import type { FeedPage } from './feed-page';
+import { describe, expect, test } from 'vitest';
+import type { FeedPage, FeedQuery } from './feed-page';
 import { fetchFeedChanges } from './fetch-feed-changes';
 import { mergeFeedChanges } from './merge-feed-changes';
 
@@ -47,4 +47,53 @@ test('the merged pages have the same effect as the pages applied one by one', as
       );
     }),
   );
+});
+
+describe('a skipped record', () => {
+  const createPage = (contents: Partial<FeedPage<TestRecord>>): FeedPage<TestRecord> => ({
+    epoch: 'epoch',
+    revision: 2,
+    isReset: false,
+    upserts: [],
+    deletedIds: [],
+    hasMore: false,
+    ...contents,
+  });
+  const incompleteCursor = { epoch: 'epoch', revision: 2, skippedByVersion: '1.1' };
+
+  test('supersedes its version on an earlier page, and is not listed as deleted', async () => {
+    const pages = [
+      createPage({ revision: 1, upserts: [{ id: 'a', value: 1 }], hasMore: true }),
+      createPage({ upserts: [{ id: 'b', value: 2 }], skippedItems: [{ id: 'a' }, null] }),
+    ];
+
+    expect(
+      await fetchFeedChanges(null, async (query) => pages[query.sinceRevision]!, '1.1'),
+    ).toEqual({
+      ...incompleteCursor,
+      isReset: true,
+      upserts: [{ id: 'b', value: 2 }],
+      deletedIds: [],
+      skippedIds: ['a'],
+    });
+  });
+
+  test.each([
+    { appVersion: '1.1', sinceRevision: 2, skippedByVersion: '1.1' },
+    { appVersion: '1.2', sinceRevision: 0, skippedByVersion: undefined },
+  ])('makes version $appVersion read from revision $sinceRevision', async (expected) => {
+    const queries: FeedQuery[] = [];
+
+    const changes = await fetchFeedChanges(
+      incompleteCursor,
+      async (query) => {
+        queries.push(query);
+        return createPage({ isReset: query.sinceRevision === 0 });
+      },
+      expected.appVersion,
+    );
+
+    expect(queries).toMatchObject([{ sinceRevision: expected.sinceRevision }]);
+    expect(changes.skippedByVersion).toBe(expected.skippedByVersion);
+  });
 });

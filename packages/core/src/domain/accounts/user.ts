@@ -12,8 +12,9 @@ export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),
-  role: userRoleSchema,
-  language: languageSchema,
+  // A value from a newer server must not fail the response that carries a rotated refresh token.
+  role: userRoleSchema.catch('member'),
+  language: languageSchema.catch('en'),
   createdAt: timestampSchema,
   /** Present while the member is suspended. */
   suspensionReason: z.string().optional(),
