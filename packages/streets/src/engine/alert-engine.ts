@@ -1,5 +1,5 @@
 import type { LocationFix } from '@guide/core/geo';
-import { isRoadEventActive, type RoadEvent } from '@guide/core/road-events';
+import { getRoadEventPhase, type RoadEvent } from '@guide/core/road-events';
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import { describeStreet, type StreetNetwork } from '../network/street-network';
 import {
@@ -29,8 +29,13 @@ export interface AlertEngineOptions {
   /** Without a network, every alert uses the forward cone. */
   network: StreetNetwork | null;
   settings: AlertSettings;
-  /** Detects stale fixes and slow lookups. Without it, the output depends on the inputs alone. */
+  /**
+   * The clock that stamps the fixes. Detects stale fixes and slow lookups. Without it, the output
+   * depends on the inputs alone.
+   */
   clock?: Clock;
+  /** The true date and time, which a phone's fixes need not carry. Omitted: the time of each fix. */
+  referenceClock?: Clock;
 }
 
 /** Follows one drive. It starts no timer, and does no I/O beyond reading the street file. */
@@ -46,7 +51,7 @@ export interface AlertEngine {
 }
 
 export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
-  const { network, clock } = options;
+  const { network, clock, referenceClock } = options;
   const detectEvents = createEventDetector(network?.graph);
   const passTracker = createPassTracker();
   let trackVehicle = createVehicleTracker(network?.graph, clock);
@@ -68,18 +73,19 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   }
 
   function isAlertable(event: RoadEvent, timeMs: number): boolean {
-    return settings.alertTypes.includes(event.type) && isRoadEventActive(event, timeMs);
+    return settings.alertTypes.includes(event.type) && getRoadEventPhase(event, timeMs) === 'active';
   }
 
   /** Returns the events ahead, nearest first, and those that the car has just passed. */
   function trackEvents(vehicle: VehicleState) {
-    const { position, timestampMs } = vehicle;
+    const { position } = vehicle;
+    const timeMs = referenceClock?.getTimeMs() ?? vehicle.timestampMs;
     const leadMeters = getNormalLeadMeters(vehicle);
     const rangeMeters =
       Math.max(leadMeters, passTracker.getMaxDistanceMeters()) + RANGE_MARGIN_METERS;
     const events = eventIndex
       .findEventsNear(position, rangeMeters)
-      .filter((event) => isAlertable(event, timestampMs));
+      .filter((event) => isAlertable(event, timeMs));
     const detections = detectEvents(vehicle, events, rangeMeters);
     const passedIds = passTracker.updatePasses(detections, position);
     return {
@@ -129,6 +135,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
       speedKmh: vehicle.speedKmh,
       headingDegrees: vehicle.headingDegrees,
       street: vehicle.lastEdge ? describeStreet(vehicle.lastEdge) : null,
+      roadClass: vehicle.lastEdge?.road.roadClass ?? null,
       speedLimit: getCurrentLimit(vehicle, nextDetection, isBuiltUpMode),
       isBuiltUpMode,
       nextEvent: nextEvent ?? null,

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@guide/core/geo';
 import type { RoadEvent, RoadEventType } from '@guide/core/road-events';
+import type { RoadClass } from '../format/road-class';
 import type { Street } from '../street-lookup';
 
 export interface AlertSettings {
@@ -41,6 +42,8 @@ export interface DriveState {
   headingDegrees: number | null;
   /** The last matched street. */
   street: Street | null;
+  /** The class of `street`. */
+  roadClass: RoadClass | null;
   /**
    * The limit that `nextEvent` states, else the road's, else that of built-up mode. A higher limit
    * of an event applies only once the car is in the event's zone.
