@@ -12,6 +12,7 @@ const BUTTON_COLOR = '#37474F';
 const SAMPLE_SCANS: Record<string, BarcodeScan> = {
   'Simulate EAN-13': { type: 'ean13', data: '5991234567894' },
   'Simulate UPC-A on iOS': { type: 'ean13', data: '036000291452' },
+  'Simulate Code 39 on iOS': { type: 'org.iso.Code39', data: 'CLUB-4012345' },
   'Simulate QR on Android': { type: 'qr', data: 'Tűrő Ödön', raw: 'MECARD:N:Tűrő Ödön;;' },
 };
 

@@ -73,7 +73,9 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   }
 
   function isAlertable(event: RoadEvent, timeMs: number): boolean {
-    return settings.alertTypes.includes(event.type) && getRoadEventPhase(event, timeMs) === 'active';
+    return (
+      settings.alertTypes.includes(event.type) && getRoadEventPhase(event, timeMs) === 'active'
+    );
   }
 
   /** Returns the events ahead, nearest first, and those that the car has just passed. */

@@ -43,3 +43,14 @@ test.each([
 ])('suggests for %s the format %s', (value, expectedFormat) => {
   expect(suggestBarcodeFormat(value)).toBe(expectedFormat);
 });
+
+test.each([
+  ['org.iso.Code39', 'code39'],
+  ['org.iso.PDF417', 'pdf417'],
+  ['Codabar', 'codabar'],
+])('a scan of type %s from an iPhone keeps its barcode', (type, barcodeFormat) => {
+  expect(normalizeBarcodeScan({ type, data: '4012345' })).toEqual({
+    barcodeFormat,
+    barcodeValue: '4012345',
+  });
+});

@@ -131,7 +131,9 @@ export interface BarcodeScan {
 
 /** A value that cannot be drawn again in its format is kept as a number. */
 export function normalizeBarcodeScan({ type, data, raw }: BarcodeScan): Barcode {
-  const barcodeFormat = barcodeFormatSchema.catch('other').parse(type);
+  // iOS reports three formats by its own names: `org.iso.Code39`, `org.iso.PDF417` and `Codabar`.
+  const formatName = type.replace('org.iso.', '').toLowerCase();
+  const barcodeFormat = barcodeFormatSchema.catch('other').parse(formatName);
   const value = raw ?? data;
   // iOS reports UPC-A as EAN-13, and removes the leading zero of any EAN-13.
   const barcodeValue = barcodeFormat === 'ean13' && value.length === 12 ? `0${value}` : value;
