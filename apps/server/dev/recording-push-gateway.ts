@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { PushGateway, PushMessage, PushReceipt } from '../src/modules/push/push-gateway';
+import type {
+  PushGateway,
+  PushMessage,
+  PushReceipt,
+} from '../src/infrastructure/push/push-gateway';
 
 export interface RecordingPushGateway extends PushGateway {
   /** The accepted messages, oldest first. */

@@ -1,5 +1,5 @@
 import { createSmtpMailGateway } from './infrastructure/mail/smtp-mail-gateway';
-import { createExpoPushGateway, EXPO_PUSH_ORIGIN } from './modules/push/expo-push-gateway';
+import { createExpoPushGateway, EXPO_PUSH_ORIGIN } from './infrastructure/push/expo-push-gateway';
 import { WEBSITE_DIRECTORY } from './paths';
 import { runCommand } from './run-command';
 import { runServer } from './run-server';

@@ -4,6 +4,7 @@ import { cardsModule } from './modules/cards';
 import { clubModule } from './modules/club';
 import { datasetModule } from './modules/dataset';
 import { importsModule } from './modules/imports';
+import { listingsModule } from './modules/listings';
 import { moderationModule } from './modules/moderation';
 import { parkingModule } from './modules/parking';
 import { photosModule } from './modules/photos';
@@ -13,27 +14,25 @@ import { pushModule } from './modules/push';
 import { roadEventsModule } from './modules/road-events';
 import { submissionsModule } from './modules/submissions';
 import { systemModule } from './modules/system';
-import { tilesModule } from './modules/tiles';
 import type { ServerModule } from './server-module';
 
 export const SERVER_MODULES: readonly ServerModule[] = [
-  // Account hooks run in this order, so it follows the lock order that `lockFeed` states.
-  systemModule,
-  datasetModule,
-  tilesModule,
-  importsModule,
   accountsModule,
+  auditModule,
   cardsModule,
-  pushModule,
   clubModule,
-  placesModule,
-  photosModule,
-  promotionsModule,
+  datasetModule,
+  importsModule,
+  listingsModule,
+  moderationModule,
   parkingModule,
+  photosModule,
+  placesModule,
+  promotionsModule,
+  pushModule,
   roadEventsModule,
   submissionsModule,
-  moderationModule,
-  auditModule,
+  systemModule,
 ];
 
 export const PUBLIC_FEEDS = SERVER_MODULES.flatMap((module) => module.publicFeeds ?? []);

@@ -1,11 +1,16 @@
 import type { Clock } from '@guide/core/time';
 import type { Logger } from 'pino';
-import type { Database, Transaction } from './infrastructure/database';
+import {
+  LOCK_RANKS,
+  type Database,
+  type LockName,
+  type Transaction,
+} from './infrastructure/database';
 import type { PublicFeed } from './infrastructure/feeds';
 import type { Router } from './infrastructure/http';
 import type { Job } from './infrastructure/jobs';
 import type { MailGateway } from './infrastructure/mail/mail-gateway';
-import type { PushGateway } from './modules/push/push-gateway';
+import type { PushGateway } from './infrastructure/push/push-gateway';
 import type { Settings } from './settings';
 
 /** The external services. Each entry point passes its own implementations. */
@@ -31,6 +36,8 @@ export interface ServerModule {
   jobs?: readonly Job[];
   /** Returns this module's sections of the member's export. A large one must be an async iterable. */
   exportAccountData?(userId: string, context: ServerContext): Promise<Record<string, unknown>>;
+  /** The first lock that the two hooks below take, which orders them. The default is `member`. */
+  accountHookLock?: LockName;
   /** Runs before the `users` row is deleted, for whatever its foreign keys do not erase. */
   deleteAccountData?(
     transaction: Transaction,
@@ -43,4 +50,9 @@ export interface ServerModule {
     suspension: { userId: string; reason: string },
     context: ServerContext,
   ): Promise<void>;
+}
+
+export function sortModulesByLock(modules: readonly ServerModule[]): ServerModule[] {
+  const getRank = ({ accountHookLock = 'member' }: ServerModule) => LOCK_RANKS[accountHookLock];
+  return modules.toSorted((first, second) => getRank(first) - getRank(second));
 }

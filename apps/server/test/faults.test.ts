@@ -12,7 +12,7 @@ import pRetry from 'p-retry';
 import pg from 'pg';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createRecordingPushGateway } from '../dev/recording-push-gateway';
-import type { PushGateway } from '../src/modules/push/push-gateway';
+import type { PushGateway } from '../src/infrastructure/push/push-gateway';
 import { roadEventReports } from '../src/modules/road-events/tables';
 import {
   createListing,

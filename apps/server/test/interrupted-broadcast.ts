@@ -6,8 +6,8 @@ import { sql } from 'drizzle-orm';
 import { createRecordingPushGateway } from '../dev/recording-push-gateway';
 import type { Database } from '../src/infrastructure/database';
 import { createLogger } from '../src/infrastructure/logger';
+import type { PushGateway, PushMessage } from '../src/infrastructure/push/push-gateway';
 import { broadcastJob } from '../src/modules/promotions/broadcast';
-import type { PushGateway, PushMessage } from '../src/modules/push/push-gateway';
 import {
   createPromotionContent,
   publishContent,

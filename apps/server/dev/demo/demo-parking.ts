@@ -6,7 +6,8 @@ import sampleZones from '../../../../data/parking-zones.json' with { type: 'json
 import positions from '../../../../data/positions.json' with { type: 'json' };
 import type { Transaction } from '../../src/infrastructure/database';
 import { baseMapFeatures, settlements } from '../../src/modules/dataset/tables';
-import { parkingZoneTarget, placeTarget, planImport } from '../../src/modules/imports';
+import { parkingZoneImporter } from '../../src/modules/parking';
+import { placeImporter } from '../../src/modules/places';
 import type { ServerContext } from '../../src/server-module';
 
 const DEMO_SOURCE = { sourceName: 'demo', isSample: true };
@@ -74,8 +75,8 @@ export function seedDemoParking({ database, clock }: ServerContext): Promise<voi
   return database.transaction(async (transaction) => {
     const carParks = (await selectSites(transaction)).map(createCarPark);
     const plans = [
-      await planImport(transaction, placeTarget, carParks, DEMO_SOURCE),
-      await planImport(transaction, parkingZoneTarget, [zone], DEMO_SOURCE),
+      await placeImporter.planImport(transaction, carParks, DEMO_SOURCE),
+      await parkingZoneImporter.planImport(transaction, [zone], DEMO_SOURCE),
     ];
     for (const plan of plans) await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
   });

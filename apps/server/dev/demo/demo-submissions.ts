@@ -5,11 +5,12 @@ import { eq } from 'drizzle-orm';
 import { ProblemError } from '../../src/infrastructure/http';
 import { cardRequests } from '../../src/modules/club/tables';
 import { findNearestStreet } from '../../src/modules/dataset';
+import { submitContent } from '../../src/modules/listings';
 import { convertToPlace } from '../../src/modules/places';
 import { places } from '../../src/modules/places/tables';
 import { createEventRow, saveEvent, withEventLock } from '../../src/modules/road-events';
 import { roadEvents, roadEventVotes } from '../../src/modules/road-events/tables';
-import { createSubmission, openRoadReview } from '../../src/modules/submissions';
+import { openRoadReview } from '../../src/modules/submissions';
 import { submissions } from '../../src/modules/submissions/tables';
 import type { ServerContext } from '../../src/server-module';
 import { createDemoId } from './demo-id';
@@ -156,9 +157,7 @@ export async function seedDemoSubmissions(
     for (const content of contents) {
       const submission = { id: createDemoId(`submission-${content.type}`), authorId, content };
       try {
-        await database.transaction((transaction) =>
-          createSubmission(transaction, submission, clock),
-        );
+        await database.transaction((transaction) => submitContent(transaction, submission, clock));
       } catch (error) {
         // A developer may have removed or transferred the shop that the submission refers to.
         if (!(error instanceof ProblemError)) throw error;

@@ -1,7 +1,7 @@
 import type { AuditTargetType } from '@guide/core/contracts/audit';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq, sql } from 'drizzle-orm';
-import { isAnyOf, type Transaction } from '../database';
+import { createReadOnlyView, isAnyOf, type Transaction } from '../database';
 import { auditEntries } from './tables';
 
 export type NewAuditEntry = Omit<typeof auditEntries.$inferInsert, 'createdAt'>;
@@ -11,6 +11,7 @@ export interface ModeratorAction {
   targetId: string;
 }
 
+export const auditEntryView = createReadOnlyView(auditEntries);
 export const AUDIT_TARGET_TYPE = sql`split_part(${auditEntries.action}, '.', 1)`;
 
 /** Call it in the transaction of the action, so that neither exists without the other. */

@@ -1,13 +1,12 @@
-import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../../modules/accounts/tables';
-import { isoTimestamp } from '../database/columns';
+import { bigint, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { createUserReference, isoTimestamp } from '../database/columns';
 
 export const auditEntries = pgTable(
   'audit_entries',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     /** Null for a command line action, and after the actor's account is deleted. */
-    actorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    actorId: createUserReference('set null'),
     /** `<target type>.<verb>`, such as `road-event.remove`. */
     action: text().notNull(),
     targetId: text().notNull(),

@@ -1,4 +1,4 @@
-import { boolean, customType, doublePrecision, text } from 'drizzle-orm/pg-core';
+import { boolean, customType, doublePrecision, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 /** An instant, read and written as the ISO 8601 string that the API uses. */
 export const isoTimestamp = customType<{ data: string; driverData: string }>({
@@ -7,6 +7,13 @@ export const isoTimestamp = customType<{ data: string; driverData: string }>({
 });
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** Only the key of the accounts module's table, so that a foreign key needs no import of it. */
+const userKeys = pgTable('users', { id: uuid().primaryKey() });
+
+export function createUserReference(onDelete: 'cascade' | 'set null') {
+  return uuid().references(() => userKeys.id, { onDelete });
+}
 
 export const coordinateColumns = {
   lat: doublePrecision().notNull(),

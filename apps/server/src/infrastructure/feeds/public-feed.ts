@@ -1,10 +1,12 @@
 import type { FeedChanges, PublicFeedRoute } from '@guide/core/feeds';
 import { and, desc, eq, isNull, lte } from 'drizzle-orm';
 import {
+  assertLockOrder,
   isAnyOf,
   splitIntoBatches,
   withSnapshot,
   type Database,
+  type LockName,
   type Transaction,
 } from '../database';
 import { defineCronJob } from '../jobs';
@@ -14,7 +16,7 @@ import { feedEntries, feedHeads } from './tables';
 /** A change feed that is the same for every client. */
 export interface PublicFeed<TRecord extends { id: string } = { id: string }> {
   /** Stored with each entry, so it never changes. */
-  name: string;
+  name: LockName;
   route: PublicFeedRoute<TRecord>;
   /** Returns those of `ids` that the public may see now. Receives at most 1,000 ids. */
   loadRecords(transaction: Transaction, ids: string[]): Promise<TRecord[]>;
@@ -23,12 +25,12 @@ export interface PublicFeed<TRecord extends { id: string } = { id: string }> {
 }
 
 /**
- * Serializes the writers of `feed` until the transaction ends. Call it before the first write to
- * the feed's tables. To rule out deadlocks, every transaction locks in this order: the member
- * (`lockUser`), card programmes, places, promotions, parking zones, road events.
+ * Serializes the writers of `feed` until the transaction ends, and resolves to its revision. Call it
+ * before the first write to the feed's tables.
  */
-export async function lockFeed(transaction: Transaction, feed: PublicFeed): Promise<void> {
-  await lockFeedHead(transaction, feed.name);
+export async function lockFeed(transaction: Transaction, feed: PublicFeed): Promise<number> {
+  assertLockOrder(transaction, feed.name);
+  return lockFeedHead(transaction, feed.name);
 }
 
 /**
@@ -42,7 +44,7 @@ export async function publishFeedChanges(
 ): Promise<void> {
   const recordsSchema = feed.route.response.shape.upserts;
   for (const batchIds of splitIntoBatches([...new Set(ids)])) {
-    const headRevision = await lockFeedHead(transaction, feed.name);
+    const headRevision = await lockFeed(transaction, feed);
     // One invalid record would make every client reject its page, so it fails the write instead.
     const records = recordsSchema.parse(await feed.loadRecords(transaction, batchIds));
     const jsonById = new Map(records.map((record) => [record.id, JSON.stringify(record)]));

@@ -1,12 +1,12 @@
 import { bigint, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../../modules/accounts/tables';
+import { createUserReference } from '../database/columns';
 
 /** One row per public feed, and one per member of a private feed. Writers lock this row. */
 export const feedHeads = pgTable(
   'feed_heads',
   {
     feedKey: text().primaryKey(),
-    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference('cascade'),
     revision: bigint({ mode: 'number' }).notNull().default(0),
     /** Tombstones up to this revision are deleted, so an older cursor needs a reset. */
     prunedRevision: bigint({ mode: 'number' }).notNull().default(0),

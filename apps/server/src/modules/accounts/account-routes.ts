@@ -4,7 +4,7 @@ import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import { createJsonStream, type Router } from '../../infrastructure/http';
-import type { ServerContext } from '../../server-module';
+import { sortModulesByLock, type ServerContext } from '../../server-module';
 import { users } from './tables';
 import { lockUser } from './users';
 
@@ -43,7 +43,7 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
     ({ caller }) =>
       database.transaction(async (transaction) => {
         await lockUser(transaction, caller.id);
-        for (const module of modules)
+        for (const module of sortModulesByLock(modules))
           await module.deleteAccountData?.(transaction, caller.id, context);
         await anonymizeAuditTargets(transaction, 'member', [caller]);
         await transaction.delete(users).where(eq(users.id, caller.id));

@@ -6,7 +6,7 @@ import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { recordAuditEntry } from '../../infrastructure/audit';
 import { matchSearchWords } from '../../infrastructure/database';
 import { ProblemError, type Router } from '../../infrastructure/http';
-import type { ServerContext } from '../../server-module';
+import { sortModulesByLock, type ServerContext } from '../../server-module';
 import { setMailboxSuspension } from './suspended-mailboxes';
 import { USER_SEARCH_COLUMNS, users } from './tables';
 import { convertToUser, lockUser } from './users';
@@ -42,7 +42,7 @@ function setSuspension(
       context,
     );
     if (isSuspension) {
-      for (const module of context.modules)
+      for (const module of sortModulesByLock(context.modules))
         await module.withdrawContributions?.(transaction, { userId, reason }, context);
     }
     const action = isSuspension ? 'member.suspend' : 'member.reinstate';

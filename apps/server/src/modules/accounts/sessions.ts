@@ -2,7 +2,7 @@ import type { User } from '@guide/core/accounts';
 import type { Session } from '@guide/core/contracts/accounts';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { getSingleRow, type SqlExecutor } from '../../infrastructure/database';
+import { createReadOnlyView, getSingleRow, type SqlExecutor } from '../../infrastructure/database';
 import type { ServerContext } from '../../server-module';
 import { sessions, users } from './tables';
 import {
@@ -19,6 +19,8 @@ const APP_SESSION_LIFETIME_MS = 180 * DAY_MS;
 export const BROWSER_SESSION_LIFETIME_MS = 30 * DAY_MS;
 /** A request that timed out on the phone can still arrive this long after its successful retry. */
 const ROTATION_GRACE_MS = 2 * MINUTE_MS;
+
+export const sessionView = createReadOnlyView(sessions);
 
 async function insertSession(
   userId: string,

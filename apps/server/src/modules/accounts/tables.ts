@@ -2,7 +2,7 @@ import type { UserRole } from '@guide/core/accounts';
 import type { Language } from '@guide/core/text';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from '../../infrastructure/database/columns';
+import { createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
 import { createSearchIndex } from '../../infrastructure/database/text-search';
 
 export const USER_SEARCH_COLUMNS = [sql`email`, sql`display_name`];
@@ -28,9 +28,7 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference('cascade').notNull(),
     /** Counts rotations. Tokens are derived from the id and the generation, so none is stored. */
     generation: integer().notNull().default(0),
     /** An access token of this generation was used, which proves that the client received it. */

@@ -1,29 +1,28 @@
 import { auditRoutes } from '@guide/core/contracts/audit';
 import { PAGE_SIZE } from '@guide/core/contracts/paging';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
-import { AUDIT_TARGET_TYPE } from '../../infrastructure/audit';
-import { auditEntries } from '../../infrastructure/audit/tables';
-import { matchSearchWords } from '../../infrastructure/database';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { AUDIT_TARGET_TYPE, auditEntryView } from '../../infrastructure/audit';
+import { getViewColumns, matchSearchWords } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { users } from '../accounts/tables';
-import { cardRequests } from '../club/tables';
-import { parkingZones } from '../parking/tables';
-import { roadEvents } from '../road-events/tables';
+import { userView } from '../accounts';
+import { cardRequestView } from '../club';
+import { parkingZoneView } from '../parking';
+import { roadEventView } from '../road-events';
 
-const { action, details, reason, targetId } = auditEntries;
+const { action, details, reason, targetId } = auditEntryView;
 
 /** An entry stores no member's name or address, so these are read from the target's own row. */
 const TARGET_NAME = sql<string | null>`CASE
   WHEN ${targetId} = '' THEN NULL
   WHEN ${AUDIT_TARGET_TYPE} = 'member' THEN
-    (SELECT email FROM ${users} AS target WHERE target.id = ${targetId}::uuid)
+    (SELECT email FROM ${userView} AS target WHERE target.id = ${targetId}::uuid)
   WHEN ${action} IN ('card-request.send', 'card-request.reject') THEN
-    (SELECT name FROM ${cardRequests} AS target WHERE target.id = ${targetId}::uuid)
+    (SELECT name FROM ${cardRequestView} AS target WHERE target.id = ${targetId}::uuid)
   WHEN ${AUDIT_TARGET_TYPE} IN ('road-event', 'fixed-camera') THEN
-    (SELECT concat_ws(', ', nullif(street, ''), settlement) FROM ${roadEvents} AS target WHERE target.id = ${targetId})
+    (SELECT concat_ws(', ', nullif(street, ''), settlement) FROM ${roadEventView} AS target WHERE target.id = ${targetId})
   WHEN ${AUDIT_TARGET_TYPE} = 'parking-zone' THEN
-    (SELECT concat_ws(', ', code, city) FROM ${parkingZones} AS target WHERE target.id = ${targetId}::uuid)
+    (SELECT concat_ws(', ', code, city) FROM ${parkingZoneView} AS target WHERE target.id = ${targetId}::uuid)
   WHEN ${AUDIT_TARGET_TYPE} IN ('import', 'swapped-day') THEN ${targetId}
   ELSE ${details} ->> 'name'
 END`;
@@ -32,19 +31,19 @@ export function registerAuditRoutes(router: Router, { database }: ServerContext)
   router.registerRoute(auditRoutes.listEntries, async ({ query }) => {
     const entries = await database
       .select({
-        ...getTableColumns(auditEntries),
-        actorEmail: users.email,
+        ...getViewColumns(auditEntryView),
+        actorEmail: userView.email,
         targetName: TARGET_NAME,
       })
-      .from(auditEntries)
-      .leftJoin(users, eq(users.id, auditEntries.actorId))
+      .from(auditEntryView)
+      .leftJoin(userView, eq(userView.id, auditEntryView.actorId))
       .where(
         and(
           query.targetType && eq(AUDIT_TARGET_TYPE, query.targetType),
-          matchSearchWords(query.search, [users.email, TARGET_NAME, reason]),
+          matchSearchWords(query.search, [userView.email, TARGET_NAME, reason]),
         ),
       )
-      .orderBy(desc(auditEntries.id))
+      .orderBy(desc(auditEntryView.id))
       .offset(query.offset ?? 0)
       .limit(PAGE_SIZE + 1);
     return { entries: entries.slice(0, PAGE_SIZE), hasMore: entries.length > PAGE_SIZE };

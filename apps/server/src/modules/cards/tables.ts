@@ -1,14 +1,11 @@
 import { foreignKey, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { bytea, isoTimestamp } from '../../infrastructure/database/columns';
-import { users } from '../accounts/tables';
+import { bytea, createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
 
 /** The key includes the member, so that no card id reaches or collides with another account. */
 export const cards = pgTable(
   'cards',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference('cascade').notNull(),
     id: uuid().notNull(),
     versionId: uuid().notNull(),
     ancestorIds: uuid().array().notNull(),

@@ -2,13 +2,15 @@ import type { CardProgram } from '@guide/core/club';
 import { cardProgramRoutes } from '@guide/core/contracts/club';
 import { eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../infrastructure/audit';
-import { isAnyOf, type Transaction } from '../../infrastructure/database';
+import { createReadOnlyView, isAnyOf, type Transaction } from '../../infrastructure/database';
 import { lockFeed, publishFeedChanges, type PublicFeed } from '../../infrastructure/feeds';
 import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { photos } from '../photos/tables';
+import { photoView } from '../photos';
 import { removeAcceptedProgram } from '../places';
 import { cardPrograms } from './tables';
+
+export const cardProgramView = createReadOnlyView(cardPrograms);
 
 function convertToCardProgram(row: typeof cardPrograms.$inferSelect): CardProgram {
   return { ...row, logoPhotoId: row.logoPhotoId ?? undefined };
@@ -29,7 +31,7 @@ export async function saveCardProgram(
 ): Promise<void> {
   const { logoPhotoId = null } = program;
   await lockFeed(transaction, cardProgramFeed);
-  if (logoPhotoId && (await transaction.$count(photos, eq(photos.id, logoPhotoId))) === 0) {
+  if (logoPhotoId && (await transaction.$count(photoView, eq(photoView.id, logoPhotoId))) === 0) {
     throw new ProblemError(422, 'unknown-photo', `logoPhotoId ${logoPhotoId} does not exist`);
   }
   await transaction

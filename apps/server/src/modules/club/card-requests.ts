@@ -8,12 +8,19 @@ import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { formatTimestamp } from '@guide/core/time';
 import { and, asc, count, desc, eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../infrastructure/audit';
-import { getSingleRow, matchSearchWords, type SqlExecutor } from '../../infrastructure/database';
+import {
+  createReadOnlyView,
+  getSingleRow,
+  matchSearchWords,
+  type SqlExecutor,
+} from '../../infrastructure/database';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { users } from '../accounts/tables';
+import { userView } from '../accounts';
 import { decideCardRequest } from './decide-card-request';
 import { cardRequests } from './tables';
+
+export const cardRequestView = createReadOnlyView(cardRequests);
 
 function convertToCardRequest({
   userId,
@@ -35,12 +42,12 @@ export async function listOwnRequests(
   return rows.map(convertToCardRequest);
 }
 
-const IS_REQUESTER = eq(users.id, cardRequests.userId);
+const IS_REQUESTER = eq(userView.id, cardRequests.userId);
 
 function matchFilter({ status, search }: CardRequestFilter) {
   return and(
     eq(cardRequests.status, status ?? 'requested'),
-    matchSearchWords(search, [cardRequests.name, cardRequests.postalAddress, users.email]),
+    matchSearchWords(search, [cardRequests.name, cardRequests.postalAddress, userView.email]),
   );
 }
 
@@ -51,9 +58,9 @@ async function listRequests(
 ): Promise<ModeratedCardRequest[]> {
   const { status, offset } = filter;
   const query = executor
-    .select({ request: cardRequests, email: users.email })
+    .select({ request: cardRequests, email: userView.email })
     .from(cardRequests)
-    .innerJoin(users, IS_REQUESTER)
+    .innerJoin(userView, IS_REQUESTER)
     .where(matchFilter(filter))
     .orderBy((status ? desc : asc)(cardRequests.createdAt), cardRequests.id);
   const rows = await (offset === undefined ? query : query.offset(offset).limit(PAGE_SIZE));
@@ -90,7 +97,7 @@ export function registerCardRequestRoutes(router: Router, context: ServerContext
     const totalRows = await database
       .select({ totalCount: count() })
       .from(cardRequests)
-      .innerJoin(users, IS_REQUESTER)
+      .innerJoin(userView, IS_REQUESTER)
       .where(matchFilter(query));
     return {
       requests: await listRequests(database, { offset: 0, ...query }),

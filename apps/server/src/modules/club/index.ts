@@ -3,6 +3,9 @@ import type { ServerModule } from '../../server-module';
 import { cardProgramFeed, registerCardProgramRoutes } from './card-programs';
 import { listOwnRequests, registerCardRequestRoutes } from './card-requests';
 
+export { cardProgramView } from './card-programs';
+export { cardRequestView } from './card-requests';
+
 export const clubModule: ServerModule = {
   registerRoutes(router, context) {
     registerCardProgramRoutes(router, context);

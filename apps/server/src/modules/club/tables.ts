@@ -1,25 +1,22 @@
 import type { CardRequest } from '@guide/core/club';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from '../../infrastructure/database/columns';
-import { users } from '../accounts/tables';
-import { photos } from '../photos/tables';
+import { createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
+import { photoView } from '../photos';
 
 export const cardPrograms = pgTable('card_programs', {
   id: uuid().primaryKey(),
   name: text().notNull(),
   description: text().notNull(),
   color: text().notNull(),
-  logoPhotoId: uuid().references(() => photos.id),
+  logoPhotoId: uuid().references(() => photoView.id),
 });
 
 export const cardRequests = pgTable(
   'card_requests',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference('cascade').notNull(),
     name: text().notNull(),
     postalAddress: text().notNull(),
     status: text().$type<CardRequest['status']>().notNull().default('requested'),

@@ -1,7 +1,13 @@
 import type { ServerModule } from '../../server-module';
 import { registerDatasetRoutes } from './routes';
+import { registerTileRoutes } from './tile-routes';
 
 export { findCoverage, findLoadedManifest, findNearestStreet, isCoveredByDataset } from './queries';
-export { replaceGeography } from './replace-geography';
+export { lockDataset, replaceGeography } from './replace-geography';
 
-export const datasetModule: ServerModule = { registerRoutes: registerDatasetRoutes };
+export const datasetModule: ServerModule = {
+  registerRoutes(router, context) {
+    registerDatasetRoutes(router, context);
+    registerTileRoutes(router, context);
+  },
+};

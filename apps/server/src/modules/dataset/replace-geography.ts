@@ -80,6 +80,11 @@ async function insertOverviewFeatures(transaction: Transaction): Promise<void> {
     FROM ${loadedDataset}`);
 }
 
+/** Blocks another load until the transaction ends, but no reader. */
+export async function lockDataset(transaction: Transaction): Promise<void> {
+  await transaction.execute(sql`LOCK TABLE ${loadedDataset} IN EXCLUSIVE MODE`);
+}
+
 /**
  * Replaces the manifest, the settlements and the base map. It deletes instead of truncating, so
  * tiles are served from the previous dataset until the transaction commits.

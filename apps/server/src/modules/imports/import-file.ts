@@ -7,9 +7,11 @@ import {
 } from '@guide/core/dataset';
 import type { Coordinates } from '@guide/core/geo';
 import type { Transaction } from '../../infrastructure/database';
+import type { Importer, ImportPlan } from '../../infrastructure/importer';
 import { findCoverage } from '../dataset';
-import { planImport, type ImportPlan, type ImportTarget } from './import-plan';
-import { parkingZoneTarget, placeTarget, speedCameraTarget } from './import-targets';
+import { parkingZoneImporter } from '../parking';
+import { placeImporter } from '../places';
+import { speedCameraImporter } from '../road-events';
 import { skipKnownCameras } from './known-cameras';
 import type { ImportFile } from './parsing/decode-text';
 import { parseParkingZones } from './parsing/parse-parking-zones';
@@ -19,8 +21,8 @@ import { parseSpeedCameras } from './parsing/parse-speed-cameras';
 
 export type ImportRecord = SourcePlace | SourceSpeedCamera | SourceParkingZone;
 
-interface Importer<TRecord> {
-  target: ImportTarget<TRecord>;
+interface FileFormat<TRecord> {
+  importer: Importer<TRecord>;
   parseFile(file: ImportFile): Promise<ParseResult<TRecord>>;
   skipKnownRecords?(
     transaction: Transaction,
@@ -29,12 +31,12 @@ interface Importer<TRecord> {
   ): Promise<ParseResult<TRecord>>;
 }
 
-const IMPORTERS: Record<ImportRecordType, Importer<ImportRecord>> = {
-  'parking-zones': { target: parkingZoneTarget, parseFile: parseParkingZones },
-  'car-parks': { target: placeTarget, parseFile: parseCarParks },
-  places: { target: placeTarget, parseFile: parsePlaces },
+const FILE_FORMATS: Record<ImportRecordType, FileFormat<ImportRecord>> = {
+  'parking-zones': { importer: parkingZoneImporter, parseFile: parseParkingZones },
+  'car-parks': { importer: placeImporter, parseFile: parseCarParks },
+  places: { importer: placeImporter, parseFile: parsePlaces },
   'speed-cameras': {
-    target: speedCameraTarget,
+    importer: speedCameraImporter,
     parseFile: parseSpeedCameras,
     skipKnownRecords: skipKnownCameras,
   },
@@ -53,7 +55,7 @@ export function parseImportFile(
   recordType: ImportRecordType,
   file: ImportFile,
 ): Promise<ParseResult<ImportRecord>> {
-  return IMPORTERS[recordType].parseFile(file);
+  return FILE_FORMATS[recordType].parseFile(file);
 }
 
 /** Applies the checks that need the database to a parsed file, and plans its import. */
@@ -62,7 +64,7 @@ export async function planFileImport(
   source: { recordType: ImportRecordType; sourceName: string },
   parsedFile: ParseResult<ImportRecord>,
 ): Promise<ImportPlan & ParseResult<ImportRecord>> {
-  const importer = IMPORTERS[source.recordType];
+  const format = FILE_FORMATS[source.recordType];
   const sourceName = `${source.recordType}/${source.sourceName}`;
   const coverage = await findCoverage(transaction);
   const coveredResult = checkRecords(parsedFile, ({ record }) => {
@@ -74,10 +76,10 @@ export async function planFileImport(
     };
   });
   const { entries, issues } =
-    (await importer.skipKnownRecords?.(transaction, coveredResult, sourceName)) ?? coveredResult;
+    (await format.skipKnownRecords?.(transaction, coveredResult, sourceName)) ?? coveredResult;
 
   const records = entries.map(({ record }) => record);
-  const plan = await planImport(transaction, importer.target, records, {
+  const plan = await format.importer.planImport(transaction, records, {
     sourceName,
     isSample: false,
   });

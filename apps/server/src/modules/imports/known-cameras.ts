@@ -2,15 +2,16 @@ import type { SourceSpeedCamera } from '@guide/core/dataset';
 import { getDistanceMeters, getHeadingDifferenceDegrees, METERS_PER_DEGREE } from '@guide/core/geo';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/database';
-import { roadEvents } from '../road-events/tables';
-import { getRecordId } from './import-plan';
-import { speedCameraTarget } from './import-targets';
+import { roadEventView, speedCameraImporter } from '../road-events';
 import { checkRecords, type ParseResult } from './parsing/parse-result';
 
 const MAX_DUPLICATE_DISTANCE_METERS = 25;
 const MAX_HEADING_DIFFERENCE_DEGREES = 45;
 
-function isSameCamera(known: typeof roadEvents.$inferSelect, camera: SourceSpeedCamera): boolean {
+function isSameCamera(
+  known: typeof roadEventView.$inferSelect,
+  camera: SourceSpeedCamera,
+): boolean {
   return (
     Math.abs(known.lat - camera.lat) * METERS_PER_DEGREE <= MAX_DUPLICATE_DISTANCE_METERS &&
     getDistanceMeters(known, camera) <= MAX_DUPLICATE_DISTANCE_METERS &&
@@ -29,16 +30,16 @@ export async function skipKnownCameras(
   sourceName: string,
 ): Promise<ParseResult<SourceSpeedCamera>> {
   const importedIds = new Set(
-    result.entries.map(({ record }) => getRecordId(speedCameraTarget, record)),
+    result.entries.map(({ record }) => speedCameraImporter.getRecordId(record)),
   );
   const permanentCameras = await transaction
     .select()
-    .from(roadEvents)
+    .from(roadEventView)
     .where(
       and(
-        eq(roadEvents.status, 'active'),
-        isNull(roadEvents.validTo),
-        sql`${roadEvents.sourceName} IS DISTINCT FROM ${sourceName}`,
+        eq(roadEventView.status, 'active'),
+        isNull(roadEventView.validTo),
+        sql`${roadEventView.sourceName} IS DISTINCT FROM ${sourceName}`,
       ),
     );
   const knownCameras = permanentCameras.filter(({ id }) => !importedIds.has(id));

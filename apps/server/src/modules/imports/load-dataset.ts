@@ -1,12 +1,12 @@
 import { OperatorError } from '@guide/core/errors';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { readDataset } from '@guide/dataset';
-import { sql } from 'drizzle-orm';
 import type { Database } from '../../infrastructure/database';
-import { findLoadedManifest, replaceGeography } from '../dataset';
-import { loadedDataset } from '../dataset/tables';
-import { planImport, type ImportTarget } from './import-plan';
-import { parkingZoneTarget, placeTarget, speedCameraTarget } from './import-targets';
+import type { Importer } from '../../infrastructure/importer';
+import { findLoadedManifest, lockDataset, replaceGeography } from '../dataset';
+import { parkingZoneImporter } from '../parking';
+import { placeImporter } from '../places';
+import { speedCameraImporter } from '../road-events';
 
 interface LoadOptions {
   clock: Clock;
@@ -28,8 +28,7 @@ export async function loadDataset(
   }
 
   return database.transaction(async (transaction) => {
-    // Blocks another load, but no reader.
-    await transaction.execute(sql`LOCK TABLE ${loadedDataset} IN EXCLUSIVE MODE`);
+    await lockDataset(transaction);
     const previousManifest = await findLoadedManifest(transaction);
     const holdsRealData = previousManifest?.isSample === false;
     if (isSample && holdsRealData) {
@@ -38,8 +37,8 @@ export async function loadDataset(
       );
     }
 
-    async function loadRecords<TRecord>(target: ImportTarget<TRecord>, records: TRecord[]) {
-      const plan = await planImport(transaction, target, records, {
+    async function loadRecords<TRecord>(importer: Importer<TRecord>, records: TRecord[]) {
+      const plan = await importer.planImport(transaction, records, {
         sourceName: 'dataset',
         isSample,
       });
@@ -50,12 +49,11 @@ export async function loadDataset(
       return plan.changes;
     }
 
-    // Road events come last, because drivers' reports wait while their feed is locked.
     await replaceGeography(transaction, dataset);
     return {
-      places: await loadRecords(placeTarget, dataset.places),
-      parkingZones: await loadRecords(parkingZoneTarget, dataset.parkingZones),
-      speedCameras: await loadRecords(speedCameraTarget, dataset.speedCameras),
+      places: await loadRecords(placeImporter, dataset.places),
+      parkingZones: await loadRecords(parkingZoneImporter, dataset.parkingZones),
+      speedCameras: await loadRecords(speedCameraImporter, dataset.speedCameras),
     };
   });
 }

@@ -7,47 +7,27 @@ import type { Transaction } from '../../infrastructure/database';
 import { lockFeed } from '../../infrastructure/feeds';
 import { ProblemError } from '../../infrastructure/http';
 import { lockUser } from '../accounts';
-import { applyPlaceSubmission, placeFeed } from '../places';
-import { createPromotion } from '../promotions';
+import { publishContent } from '../listings';
+import { placeFeed } from '../places';
 import { applyRoadReview, roadEventFeed } from '../road-events';
-import { checkContent, notifyAuthor } from '../submissions';
-import { submissions } from '../submissions/tables';
+import { notifyAuthor, recordDecision, submissionView } from '../submissions';
 import { listQueueItems } from './queue-items';
 
 const BUSINESS_TYPES: SubmissionType[] = ['listing', 'revision', 'claim', 'promotion'];
 
 /** Takes the locks in the order that the other writers use: author, feed, submission. */
 async function lockPendingItem(transaction: Transaction, id: string): Promise<QueueItem> {
-  const isItem = eq(submissions.id, id);
-  const [submission] = await transaction.select().from(submissions).where(isItem);
+  const isItem = eq(submissionView.id, id);
+  const [submission] = await transaction.select().from(submissionView).where(isItem);
   if (submission) {
     if (submission.authorId) await lockUser(transaction, submission.authorId);
     await lockFeed(transaction, 'roadEventId' in submission.content ? roadEventFeed : placeFeed);
   }
-  await transaction.select({ id: submissions.id }).from(submissions).where(isItem).for('update');
+  await transaction.select().from(submissionView).where(isItem).for('update');
 
   const [item] = await listQueueItems(transaction, isItem);
   if (!item) throw new ProblemError(409, 'already-decided', `Submission ${id} is not pending`);
   return item;
-}
-
-async function applyDecision(
-  transaction: Transaction,
-  { id, author, content }: QueueItem,
-  isApproved: boolean,
-  clock: Clock,
-): Promise<void> {
-  if ('roadEventId' in content)
-    return applyRoadReview(transaction, { ...content, isApproved }, clock);
-  // A report publishes nothing: the moderator has corrected or removed its place.
-  if (!isApproved || !author || content.type === 'wrongInfo') return;
-
-  const authorId = author.id;
-  await checkContent(transaction, { authorId, content }, clock);
-  if (content.type !== 'promotion')
-    return applyPlaceSubmission(transaction, { id, authorId, content }, clock);
-  const { promotion, placeId } = content;
-  return createPromotion(transaction, { ...promotion, id, authorId, placeId }, clock);
 }
 
 /** Of several concurrent decisions on one submission, all but the first reject with a 409 problem. */
@@ -64,8 +44,11 @@ export async function decideSubmission(
     throw new ProblemError(409, 'item-changed', `expectedVersion of submission ${id} is outdated`);
   const reason = isApproved ? undefined : decision.reason;
 
-  await transaction.update(submissions).set({ status, reason }).where(eq(submissions.id, id));
-  await applyDecision(transaction, item, isApproved, clock);
+  await recordDecision(transaction, { id, status, reason });
+  if ('roadEventId' in content)
+    await applyRoadReview(transaction, { ...content, isApproved }, clock);
+  else if (isApproved && author)
+    await publishContent(transaction, { id: item.id, authorId: author.id, content }, clock);
   if (author) {
     const path = BUSINESS_TYPES.includes(content.type) ? '/business' : undefined;
     await notifyAuthor(transaction, { userId: author.id, status, title, reason, path }, clock);

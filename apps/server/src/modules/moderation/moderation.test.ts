@@ -26,7 +26,7 @@ import {
   uploadPhoto,
   type TestMember,
 } from '../../../test';
-import { retireEventsJob } from '../places/retire-events-job';
+import { retireEventsJob } from '../listings/jobs';
 import { MAX_WITHDRAWN_SUBMISSION_COUNT } from '../submissions/submissions';
 import { submissions } from '../submissions/tables';
 

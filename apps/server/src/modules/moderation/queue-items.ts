@@ -1,32 +1,14 @@
 import type { QueueItem } from '@guide/core/contracts/moderation-queue';
 import { PAGE_SIZE } from '@guide/core/contracts/paging';
-import type { SubmissionType } from '@guide/core/submissions';
 import { and, eq, not, type SQL } from 'drizzle-orm';
-import type { SqlExecutor } from '../../infrastructure/database';
-import { users } from '../accounts/tables';
-import { cardPrograms } from '../club/tables';
-import { convertToPlace, getPlaceVersion } from '../places';
-import { places } from '../places/tables';
-import { convertToPrivateRoadEvent } from '../road-events';
-import { roadEvents, type RoadEventRow } from '../road-events/tables';
-import { computeVersion, convertToSubmission, IS_ROAD_REVIEW, rebaseContent } from '../submissions';
-import { IS_PENDING, submissions } from '../submissions/tables';
-
-/** Votes keep arriving while a moderator reads, so only those against a retirement count. */
-function getRoadEventVersion(event: RoadEventRow, reviewType: SubmissionType): string {
-  const { type, lat, lon, heading, speedLimit, note, requestedValidTo } = event;
-  const confirmations = reviewType === 'goneCamera' ? event.confirmations : null;
-  return computeVersion([
-    type,
-    lat,
-    lon,
-    heading,
-    speedLimit,
-    note,
-    requestedValidTo,
-    confirmations,
-  ]);
-}
+import { computeVersion } from '../../infrastructure/content-version';
+import { getViewColumns, type SqlExecutor } from '../../infrastructure/database';
+import { userView } from '../accounts';
+import { cardProgramView } from '../club';
+import { rebaseContent } from '../listings';
+import { convertToPlace, getPlaceVersion, placeView } from '../places';
+import { convertToPrivateRoadEvent, getReviewVersion, roadEventView } from '../road-events';
+import { convertToSubmission, IS_PENDING, IS_ROAD_REVIEW, submissionView } from '../submissions';
 
 /** Lists one page of pending items, oldest first. `condition` can refer to the author in `users`. */
 export async function listQueueItems(
@@ -35,16 +17,21 @@ export async function listQueueItems(
   offset = 0,
 ): Promise<QueueItem[]> {
   const rows = await executor
-    .select({ submission: submissions, author: users, placeRow: places, eventRow: roadEvents })
-    .from(submissions)
-    .leftJoin(users, eq(users.id, submissions.authorId))
-    .leftJoin(places, and(eq(places.id, submissions.subjectId), not(IS_ROAD_REVIEW)))
-    .leftJoin(roadEvents, and(eq(roadEvents.id, submissions.subjectId), IS_ROAD_REVIEW))
+    .select({
+      submission: getViewColumns(submissionView),
+      author: getViewColumns(userView),
+      placeRow: getViewColumns(placeView),
+      eventRow: getViewColumns(roadEventView),
+    })
+    .from(submissionView)
+    .leftJoin(userView, eq(userView.id, submissionView.authorId))
+    .leftJoin(placeView, and(eq(placeView.id, submissionView.subjectId), not(IS_ROAD_REVIEW)))
+    .leftJoin(roadEventView, and(eq(roadEventView.id, submissionView.subjectId), IS_ROAD_REVIEW))
     .where(and(IS_PENDING, condition))
-    .orderBy(submissions.sequence)
+    .orderBy(submissionView.sequence)
     .offset(offset)
     .limit(PAGE_SIZE);
-  const programs = await executor.select({ id: cardPrograms.id }).from(cardPrograms);
+  const programs = await executor.select({ id: cardProgramView.id }).from(cardProgramView);
   const programIds = programs.map(({ id }) => id);
 
   return rows.map(({ submission, author, placeRow, eventRow }) => {
@@ -61,7 +48,7 @@ export async function listQueueItems(
       version: computeVersion([
         content,
         placeRow && getPlaceVersion(placeRow),
-        eventRow && getRoadEventVersion(eventRow, content.type),
+        eventRow && getReviewVersion(eventRow, content.type),
       ]),
     };
   });

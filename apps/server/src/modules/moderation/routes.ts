@@ -3,27 +3,27 @@ import { and, count, eq } from 'drizzle-orm';
 import { getSingleRow, matchSearchWords } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { users } from '../accounts/tables';
-import { IS_PENDING, submissions } from '../submissions/tables';
+import { userView } from '../accounts';
+import { IS_PENDING, submissionView } from '../submissions';
 import { decideSubmission } from './decide-submission';
 import { listQueueItems } from './queue-items';
 
 export function registerQueueRoutes(router: Router, { database, clock }: ServerContext): void {
   router.registerRoute(moderationRoutes.listQueue, async ({ query: { type, search, offset } }) => {
     const isMatch = and(
-      type && eq(submissions.type, type),
-      matchSearchWords(search, [submissions.title, users.email]),
+      type && eq(submissionView.type, type),
+      matchSearchWords(search, [submissionView.title, userView.email]),
     );
     const totalRows = await database
       .select({ totalCount: count() })
-      .from(submissions)
-      .leftJoin(users, eq(users.id, submissions.authorId))
+      .from(submissionView)
+      .leftJoin(userView, eq(userView.id, submissionView.authorId))
       .where(and(IS_PENDING, isMatch));
     const countRows = await database
-      .select({ type: submissions.type, itemCount: count() })
-      .from(submissions)
+      .select({ type: submissionView.type, itemCount: count() })
+      .from(submissionView)
       .where(IS_PENDING)
-      .groupBy(submissions.type);
+      .groupBy(submissionView.type);
     return {
       items: await listQueueItems(database, isMatch, offset),
       totalCount: getSingleRow(totalRows).totalCount,

@@ -2,9 +2,11 @@ import type { SwappedDay } from '@guide/core/calendar';
 import { parkingRoutes } from '@guide/core/contracts/parking';
 import type { ParkingZone } from '@guide/core/parking';
 import { and, not } from 'drizzle-orm';
-import { isAnyOf } from '../../infrastructure/database';
+import { createReadOnlyView, isAnyOf } from '../../infrastructure/database';
 import type { PublicFeed } from '../../infrastructure/feeds';
 import { parkingZones, swappedDays } from './tables';
+
+export const parkingZoneView = createReadOnlyView(parkingZones);
 
 export function convertToParkingZone(row: typeof parkingZones.$inferSelect): ParkingZone {
   return {

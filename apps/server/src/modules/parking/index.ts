@@ -6,7 +6,8 @@ import { registerSwappedDayRoutes, registerZoneRoutes } from './moderation-route
 import { listRecords, registerSessionRoutes } from './session-routes';
 import { listVehicles, registerVehicleRoutes } from './vehicle-routes';
 
-export { parkingZoneFeed };
+export { parkingZoneFeed, parkingZoneView } from './feeds';
+export { parkingZoneImporter } from './zone-importer';
 
 export const parkingModule: ServerModule = {
   registerRoutes(router, context) {

@@ -12,14 +12,15 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { importColumns, isoTimestamp } from '../../infrastructure/database/columns';
-import { users } from '../accounts/tables';
+import {
+  createUserReference,
+  importColumns,
+  isoTimestamp,
+} from '../../infrastructure/database/columns';
 
 /** Ids come from clients, so each is unique only among one member's rows. */
 const memberKeyColumns = {
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: createUserReference('cascade').notNull(),
   id: uuid().notNull(),
 };
 

@@ -1,15 +1,16 @@
 import type { PhotoVariant } from '@guide/core/contracts/photos';
 import { formatTimestamp } from '@guide/core/time';
 import { and, eq, not, type SQL } from 'drizzle-orm';
-import type { Database, SqlExecutor } from '../../infrastructure/database';
+import { createReadOnlyView, type Database, type SqlExecutor } from '../../infrastructure/database';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { encodePhotoVariants } from './encode-photo';
-import { IS_ATTACHED } from './photo-references';
 import { photos } from './tables';
 
 export const MAX_UNPUBLISHED_PHOTO_COUNT = 60;
+
+export const photoView = createReadOnlyView(photos);
 
 interface PhotoKey {
   id: string;
@@ -33,6 +34,7 @@ export async function readPhoto(
 async function checkUpload(
   executor: SqlExecutor,
   { id, authorId }: PhotoKey,
+  isAttached: SQL,
 ): Promise<{ isRetry: boolean }> {
   const [storedPhoto] = await executor
     .select({ authorId: photos.authorId })
@@ -41,7 +43,7 @@ async function checkUpload(
   if (storedPhoto?.authorId === authorId) return { isRetry: true };
   if (storedPhoto) throw new ProblemError(409, 'id-in-use', `Photo id ${id} is in use`);
 
-  const isUnpublished = and(eq(photos.authorId, authorId), not(IS_ATTACHED));
+  const isUnpublished = and(eq(photos.authorId, authorId), not(isAttached));
   if ((await executor.$count(photos, isUnpublished)) >= MAX_UNPUBLISHED_PHOTO_COUNT) {
     const detail = `A member can have at most ${MAX_UNPUBLISHED_PHOTO_COUNT} unpublished photos`;
     throw new ProblemError(409, 'photo-limit-reached', detail);
@@ -49,20 +51,26 @@ async function checkUpload(
   return { isRetry: false };
 }
 
+/** The author's photos that match `isAttached` do not count toward the limit. */
 export async function storePhoto(
   key: PhotoKey,
   imageBytes: Buffer,
+  isAttached: SQL,
   { database, clock }: ServerContext,
 ): Promise<void> {
   // The first check avoids the encoding, and the second makes the limit exact for parallel uploads.
-  if ((await checkUpload(database, key)).isRetry) return;
+  if ((await checkUpload(database, key, isAttached)).isRetry) return;
   const variants = await encodePhotoVariants(imageBytes);
   await database.transaction(async (transaction) => {
     await lockUser(transaction, key.authorId);
-    if ((await checkUpload(transaction, key)).isRetry) return;
+    if ((await checkUpload(transaction, key, isAttached)).isRetry) return;
     const createdAt = formatTimestamp(clock.getTimeMs());
     await transaction.insert(photos).values({ ...key, ...variants, createdAt });
   });
+}
+
+export async function deletePhotos(executor: SqlExecutor, condition: SQL | undefined) {
+  await executor.delete(photos).where(condition);
 }
 
 /** Reads one photo at a time, and holds no connection in between. */

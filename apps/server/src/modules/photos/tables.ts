@@ -1,13 +1,12 @@
 import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { bytea, isoTimestamp } from '../../infrastructure/database/columns';
-import { users } from '../accounts/tables';
+import { bytea, createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
 
 /** Immutable JPEG images of listings and card programmes. */
 export const photos = pgTable(
   'photos',
   {
     id: uuid().primaryKey(),
-    authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    authorId: createUserReference('set null'),
     full: bytea().notNull(),
     thumbnail: bytea().notNull(),
     createdAt: isoTimestamp().notNull(),

@@ -5,9 +5,10 @@ import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { matchSearchWords, type Database } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { users } from '../accounts/tables';
+import { userView } from '../accounts';
 import { isClaimed } from './ownership';
-import { convertToPlace, PLACE_SEARCH_COLUMNS, places, type PlaceRow } from './tables';
+import { convertToPlace } from './place-feed';
+import { PLACE_SEARCH_COLUMNS, places, type PlaceRow } from './tables';
 
 function convertToManagedPlace(row: PlaceRow): ManagedPlace {
   return {
@@ -41,9 +42,9 @@ export function registerPlaceListRoutes(router: Router, { database }: ServerCont
     );
     const [rows, totalCount] = await Promise.all([
       database
-        .select({ place: places, owner: { id: users.id, email: users.email } })
+        .select({ place: places, owner: { id: userView.id, email: userView.email } })
         .from(places)
-        .leftJoin(users, eq(users.id, places.ownerId))
+        .leftJoin(userView, eq(userView.id, places.ownerId))
         .where(isMatch)
         .orderBy(
           sql`${places.editedAt} DESC NULLS LAST`,

@@ -1,15 +1,12 @@
 import { extractListing } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
 import { lockFeed } from '../../infrastructure/feeds';
-import { deletePromotions } from '../promotions';
-import { promotions } from '../promotions/tables';
-import { recordErasure } from '../submissions';
-import { placeFeed } from './place-feed';
-import { findPlace, publishPlaces, updatePlace } from './place-writes';
-import { convertToPlace, places, type OwnerTexts, type PlaceRow } from './tables';
+import { convertToPlace, placeFeed } from './place-feed';
+import { findPlace, publishPlaces, updatePlace } from './place-store';
+import { places, type OwnerTexts, type PlaceRow } from './tables';
 
 /** Restores the texts from before the first claim, and drops the offers that nobody maintains. */
 async function releasePlace(transaction: Transaction, row: PlaceRow): Promise<void> {
@@ -48,8 +45,6 @@ export async function transferPlace(
     { id, ownerId, previousOwnerId: row?.ownerId, unclaimedTexts },
     clock,
   );
-  // The previous owner's promotions end with the transfer.
-  await deletePromotions(transaction, eq(promotions.placeId, id));
 }
 
 export function isClaimed({ previousOwnerId, unclaimedTexts }: PlaceRow): boolean {
@@ -58,7 +53,6 @@ export function isClaimed({ previousOwnerId, unclaimedTexts }: PlaceRow): boolea
 
 /** Gives a claimed place back to its previous owner, or releases it if it had none. */
 export async function revertTransfer(transaction: Transaction, row: PlaceRow): Promise<void> {
-  await deletePromotions(transaction, eq(promotions.placeId, row.id));
   if (row.previousOwnerId) {
     await transaction
       .update(places)
@@ -70,20 +64,15 @@ export async function revertTransfer(transaction: Transaction, row: PlaceRow): P
   await publishPlaces(transaction, [row]);
 }
 
-/** Deletes a member's promotions and the listings that an owner created, and releases the others. */
-export async function releaseOwnedPlaces(transaction: Transaction, userId: string): Promise<void> {
+/** Deletes the member's places that an owner created, and releases the rest. Resolves to the former. */
+export async function releaseOwnedPlaces(transaction: Transaction, userId: string) {
   await lockFeed(transaction, placeFeed);
-  await deletePromotions(transaction, eq(promotions.authorId, userId));
-  const rows = await transaction.select().from(places).where(eq(places.ownerId, userId));
-  for (const row of rows) {
-    const { id, source } = row;
-    if (source === 'business') {
-      await transaction.delete(places).where(eq(places.id, id));
-      await recordErasure(transaction, id);
-    } else {
-      await releasePlace(transaction, row);
-    }
-  }
+  const isOwned = eq(places.ownerId, userId);
+  const rows = await transaction.select().from(places).where(isOwned);
+  const isCreatedByOwner = and(isOwned, eq(places.source, 'business'));
+  const deletedRows = await transaction.delete(places).where(isCreatedByOwner).returning();
+  for (const row of rows) if (row.source !== 'business') await releasePlace(transaction, row);
   await anonymizeAuditTargets(transaction, 'place', rows);
   await publishPlaces(transaction, rows);
+  return deletedRows;
 }

@@ -12,11 +12,11 @@ import {
 } from 'drizzle-orm/pg-core';
 import {
   coordinateColumns,
+  createUserReference,
   importColumns,
   isoTimestamp,
 } from '../../infrastructure/database/columns';
 import { createSearchIndex } from '../../infrastructure/database/text-search';
-import { users } from '../accounts/tables';
 
 /** The texts into which an owner may put their own name or contacts. */
 export type OwnerTexts = Pick<
@@ -50,9 +50,9 @@ export const places = pgTable(
     carPark: jsonb().$type<CarPark>(),
     event: jsonb().$type<EventItem>(),
     isSample: boolean().notNull().default(false),
-    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    ownerId: createUserReference('set null'),
     /** Gets the place back if the current owner's claim is revoked. */
-    previousOwnerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    previousOwnerId: createUserReference('set null'),
     /** The texts before the first claim. They return when the place loses its owner. */
     unclaimedTexts: jsonb().$type<OwnerTexts>(),
     /** `removed`: by a moderator. `retired`: an ended event, or a record that its import dropped. */
@@ -83,34 +83,3 @@ export const places = pgTable(
 );
 
 export type PlaceRow = typeof places.$inferSelect;
-
-function omitEmpty<TValue extends { length: number }>(value: TValue | null): TValue | undefined {
-  return value?.length ? value : undefined;
-}
-
-export function convertToPlace(row: PlaceRow): Place {
-  return {
-    id: row.id,
-    category: row.category,
-    name: row.name,
-    lat: row.lat,
-    lon: row.lon,
-    address: row.address,
-    source: row.source,
-    brand: omitEmpty(row.brand),
-    searchTerms: omitEmpty(row.searchTerms),
-    description: omitEmpty(row.description),
-    phone: omitEmpty(row.phone),
-    website: omitEmpty(row.website),
-    email: omitEmpty(row.email),
-    hours: omitEmpty(row.hours),
-    photos: omitEmpty(row.photos),
-    discountText: omitEmpty(row.discountText),
-    discountPercent: row.discountPercent ?? undefined,
-    acceptedCardProgramIds: omitEmpty(row.acceptedCardProgramIds),
-    carPark: row.category === 'carpark' ? (row.carPark ?? undefined) : undefined,
-    event: row.event ?? undefined,
-    hasOwner: row.ownerId !== null || undefined,
-    isSample: row.isSample || undefined,
-  };
-}

@@ -5,16 +5,19 @@ import type { Promotion } from '@guide/core/promotions';
 import { and, count, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { getSingleRow, isAnyOf, type SqlExecutor } from '../../infrastructure/database';
 import type { PublicFeed } from '../../infrastructure/feeds';
-import { places } from '../places/tables';
+import { placeView } from '../places';
 import { promotions } from './tables';
 
 const ADVERTISING_CATEGORIES = PLACE_CATEGORIES.filter(isAdvertisingAllowed);
 
 export type LivePromotion = Promotion & { placeName: string };
 
-const IS_PROMOTED_PLACE = eq(places.id, promotions.placeId);
+const IS_PROMOTED_PLACE = eq(placeView.id, promotions.placeId);
 /** A promotion is live while its place is live and may advertise. */
-const IS_LIVE = and(eq(places.status, 'live'), isAnyOf(places.category, ADVERTISING_CATEGORIES));
+const IS_LIVE = and(
+  eq(placeView.status, 'live'),
+  isAnyOf(placeView.category, ADVERTISING_CATEGORIES),
+);
 
 /** Lists every match, or the page that starts at `offset`. `condition` can refer to `places`. */
 export async function listLivePromotions(
@@ -24,9 +27,9 @@ export async function listLivePromotions(
 ): Promise<LivePromotion[]> {
   const { authorId, ...publicColumns } = getTableColumns(promotions);
   const query = executor
-    .select({ ...publicColumns, placeName: places.name })
+    .select({ ...publicColumns, placeName: placeView.name })
     .from(promotions)
-    .innerJoin(places, IS_PROMOTED_PLACE)
+    .innerJoin(placeView, IS_PROMOTED_PLACE)
     .where(and(IS_LIVE, condition))
     .orderBy(promotions.validTo, promotions.id);
   const rows = await (offset === undefined ? query : query.offset(offset).limit(PAGE_SIZE));
@@ -40,9 +43,13 @@ export async function countLivePromotions(
   const rows = await executor
     .select({ totalCount: count() })
     .from(promotions)
-    .innerJoin(places, IS_PROMOTED_PLACE)
+    .innerJoin(placeView, IS_PROMOTED_PLACE)
     .where(and(IS_LIVE, condition));
   return getSingleRow(rows).totalCount;
+}
+
+export function listOwnPromotions(executor: SqlExecutor, authorId: string) {
+  return executor.select().from(promotions).where(eq(promotions.authorId, authorId));
 }
 
 export const promotionFeed: PublicFeed<Promotion> = {

@@ -1,5 +1,5 @@
 import { formatLocalDate, type Clock } from '@guide/core/time';
-import { lt, type SQL } from 'drizzle-orm';
+import { eq, lt, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../../infrastructure/database';
 import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
 import { defineCronJob } from '../../infrastructure/jobs';
@@ -28,6 +28,14 @@ export async function deletePromotions(transaction: Transaction, condition: SQL 
     rows.map(({ id }) => id),
   );
   return rows;
+}
+
+export async function endPromotions(
+  transaction: Transaction,
+  columnName: 'placeId' | 'authorId',
+  value: string,
+): Promise<void> {
+  await deletePromotions(transaction, eq(promotions[columnName], value));
 }
 
 /** Shows or hides the promotions of places whose status or category may have changed. */

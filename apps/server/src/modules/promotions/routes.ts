@@ -4,7 +4,7 @@ import { recordAuditEntry } from '../../infrastructure/audit';
 import { matchSearchWords } from '../../infrastructure/database';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { places } from '../places/tables';
+import { placeView } from '../places';
 import { recordRemoval } from '../submissions';
 import { countLivePromotions, listLivePromotions } from './promotion-feed';
 import { deletePromotions } from './promotion-writes';
@@ -32,7 +32,7 @@ export function registerPromotionRoutes(router: Router, { database, clock }: Ser
       const isMatch = matchSearchWords(search, [
         promotions.title,
         promotions.description,
-        places.name,
+        placeView.name,
       ]);
       return {
         promotions: await listLivePromotions(database, isMatch, offset),

@@ -1,9 +1,8 @@
 import type { PromotionCategory } from '@guide/core/promotions';
 import { date, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { NIL as NIL_UUID } from 'uuid';
-import { isoTimestamp } from '../../infrastructure/database/columns';
-import { users } from '../accounts/tables';
-import { places } from '../places/tables';
+import { createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
+import { placeView } from '../places';
 
 export const promotions = pgTable(
   'promotions',
@@ -11,10 +10,8 @@ export const promotions = pgTable(
     id: uuid().primaryKey(),
     placeId: text()
       .notNull()
-      .references(() => places.id),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+      .references(() => placeView.id),
+    authorId: createUserReference('cascade').notNull(),
     title: text().notNull(),
     description: text().notNull(),
     category: text().$type<PromotionCategory>().notNull(),

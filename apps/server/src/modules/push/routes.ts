@@ -1,8 +1,8 @@
 import { notificationRoutes } from '@guide/core/contracts/notifications';
 import { and, eq, or, sql } from 'drizzle-orm';
-import { ProblemError, type Router } from '../../infrastructure/http';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { sessions, users } from '../accounts/tables';
+import { lockSession } from '../accounts';
 import { changePreference, getPreferences } from './preferences';
 import { devices } from './tables';
 
@@ -23,17 +23,10 @@ export function registerPushRoutes(router: Router, { database }: ServerContext):
 
   router.registerRoute(
     notificationRoutes.registerDevice,
-    ({ params: { id }, body: { pushToken }, caller: { id: userId, sessionId } }) =>
+    ({ params: { id }, body: { pushToken }, caller }) =>
       database.transaction(async (transaction) => {
-        // `lockUser` would answer 404 after an account deletion, where the client needs the 401.
-        await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
-        const [session] = await transaction
-          .select()
-          .from(sessions)
-          .where(eq(sessions.id, sessionId))
-          .for('key share');
-        if (!session) throw new ProblemError(401, 'unauthorized', 'The session has ended');
-
+        const { id: userId, sessionId } = caller;
+        await lockSession(transaction, caller);
         // A reinstall keeps the token, a token rotation the id, and an account switch both.
         const sharesIdentifier = or(
           eq(devices.id, id),

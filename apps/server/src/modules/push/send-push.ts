@@ -3,9 +3,14 @@ import type { Language } from '@guide/core/text';
 import { formatTimestamp } from '@guide/core/time';
 import { and, arrayContains, eq, gt, type SQL } from 'drizzle-orm';
 import { isAnyOf, type SqlExecutor, type Transaction } from '../../infrastructure/database';
+import type {
+  PushMessage,
+  PushReceipt,
+  PushText,
+  PushTicket,
+} from '../../infrastructure/push/push-gateway';
 import type { ServerContext } from '../../server-module';
-import { users } from '../accounts/tables';
-import type { PushMessage, PushReceipt, PushText, PushTicket } from './push-gateway';
+import { userView } from '../accounts';
 import { devices, notificationPreferences, pushTickets } from './tables';
 
 export interface PushContent extends Omit<PushMessage, 'pushToken' | keyof PushText> {
@@ -20,9 +25,9 @@ interface Recipient {
 
 export function selectRecipients(executor: SqlExecutor, condition: SQL | undefined) {
   return executor
-    .select({ deviceId: devices.id, pushToken: devices.pushToken, language: users.language })
+    .select({ deviceId: devices.id, pushToken: devices.pushToken, language: userView.language })
     .from(devices)
-    .innerJoin(users, eq(users.id, devices.userId))
+    .innerJoin(userView, eq(userView.id, devices.userId))
     .leftJoin(notificationPreferences, eq(notificationPreferences.userId, devices.userId))
     .where(condition);
 }

@@ -2,14 +2,12 @@ import type { NotificationTopic } from '@guide/core/notifications';
 import type { PromotionCategory } from '@guide/core/promotions';
 import type { RoadEventType } from '@guide/core/road-events';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from '../../infrastructure/database/columns';
-import { sessions, users } from '../accounts/tables';
+import { createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
+import { sessionView } from '../accounts';
 import type { PushContent } from './send-push';
 
 export const notificationPreferences = pgTable('notification_preferences', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: createUserReference('cascade').primaryKey(),
   promoCategories: text().array().$type<PromotionCategory[]>().notNull(),
   roadTypes: text().array().$type<RoadEventType[]>().notNull(),
   revision: integer().notNull().default(0),
@@ -24,14 +22,12 @@ export const devices = pgTable(
   'devices',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference('cascade').notNull(),
     /** A phone that signs out stops receiving the member's messages. */
     sessionId: uuid()
       .notNull()
       .unique()
-      .references(() => sessions.id, { onDelete: 'cascade' }),
+      .references(() => sessionView.id, { onDelete: 'cascade' }),
     pushToken: text().notNull().unique(),
   },
   (table) => [index().on(table.userId)],
@@ -42,9 +38,7 @@ export const queuedPushes = pgTable(
   'queued_pushes',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference('cascade').notNull(),
     content: jsonb().$type<PushContent>().notNull(),
     createdAt: isoTimestamp().notNull(),
   },

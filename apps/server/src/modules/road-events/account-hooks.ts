@@ -29,6 +29,8 @@ async function withdrawVotes(
 }
 
 export const accountHooks: ServerModule = {
+  accountHookLock: 'road-events',
+
   async exportAccountData(userId, { database }) {
     const { eventId, voteType, observedAt } = roadEventVotes;
     const events = await database

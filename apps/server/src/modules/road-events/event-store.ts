@@ -2,13 +2,20 @@ import type { Coordinates } from '@guide/core/geo';
 import { tallyVotes } from '@guide/core/road-events';
 import type { Clock } from '@guide/core/time';
 import { and, eq, isNull } from 'drizzle-orm';
-import type { Database, SqlExecutor, Transaction } from '../../infrastructure/database';
+import {
+  createReadOnlyView,
+  type Database,
+  type SqlExecutor,
+  type Transaction,
+} from '../../infrastructure/database';
 import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http';
-import { users } from '../accounts/tables';
+import { userView } from '../accounts';
 import { findNearestStreet, isCoveredByDataset } from '../dataset';
 import { roadEventFeed } from './road-event-feed';
 import { roadEvents, roadEventVotes, type RoadEventRow } from './tables';
+
+export const roadEventView = createReadOnlyView(roadEvents);
 
 /**
  * Runs a write under the feed's lock. It serializes all writers on all instances, which is also what
@@ -34,8 +41,8 @@ export function withMemberEventLock<TResult>(
   task: (transaction: Transaction) => Promise<TResult>,
 ): Promise<TResult> {
   return withEventLock(database, async (transaction) => {
-    const isActiveMember = and(eq(users.id, userId), isNull(users.suspendedAt));
-    if ((await transaction.$count(users, isActiveMember)) === 0)
+    const isActiveMember = and(eq(userView.id, userId), isNull(userView.suspendedAt));
+    if ((await transaction.$count(userView, isActiveMember)) === 0)
       throw new ProblemError(403, 'account-suspended', 'The account is suspended or deleted');
     return task(transaction);
   });

@@ -5,8 +5,9 @@ import { registerRoadEventModerationRoutes } from './moderation-routes';
 import { roadEventFeed } from './road-event-feed';
 import { registerRoadEventRoutes } from './routes';
 
-export { createEventRow, saveEvent, withEventLock } from './event-store';
-export { applyRoadReview } from './reviews';
+export { speedCameraImporter } from './camera-importer';
+export { createEventRow, roadEventView, saveEvent, withEventLock } from './event-store';
+export { applyRoadReview, getReviewVersion } from './reviews';
 export { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
 
 export const roadEventsModule: ServerModule = {

@@ -8,7 +8,7 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { matchSearchWords, type Database } from '../../infrastructure/database';
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { users } from '../accounts/tables';
+import { userView } from '../accounts';
 import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions';
 import { convertToPrivateRoadEvent } from './road-event-feed';
 import { EVENT_SEARCH_COLUMNS, roadEvents } from './tables';
@@ -28,10 +28,11 @@ async function listEvents(
   condition: SQL | undefined,
   offset = 0,
 ): Promise<{ events: ModeratedRoadEvent[]; hasMore: boolean }> {
+  const { id, email, displayName } = userView;
   const rows = await database
-    .select({ event: roadEvents, reporter: users })
+    .select({ event: roadEvents, reporter: { id, email, displayName } })
     .from(roadEvents)
-    .leftJoin(users, eq(users.id, roadEvents.reporterId))
+    .leftJoin(userView, eq(userView.id, roadEvents.reporterId))
     .where(condition)
     .orderBy(desc(roadEvents.createdAt), roadEvents.id)
     .offset(offset)

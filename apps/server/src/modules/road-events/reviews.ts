@@ -1,7 +1,8 @@
 import { isApprovalRequired } from '@guide/core/road-events';
-import type { RoadReviewContent } from '@guide/core/submissions';
+import type { RoadReviewContent, SubmissionType } from '@guide/core/submissions';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
+import { computeVersion } from '../../infrastructure/content-version';
 import type { Transaction } from '../../infrastructure/database';
 import { openRoadReview } from '../submissions';
 import { formatEventTitle, getEvent, saveEvent } from './event-store';
@@ -19,6 +20,13 @@ export async function requestApprovalIfRequired(
     { type, roadEventId: event.id, authorId: event.reporterId, title: formatEventTitle(event) },
     clock,
   );
+}
+
+/** Votes arrive during a review, so only the `confirmations` of a `goneCamera` change its version. */
+export function getReviewVersion(event: RoadEventRow, reviewType: SubmissionType): string {
+  const { type, lat, lon, heading, speedLimit, note, requestedValidTo } = event;
+  const content = [type, lat, lon, heading, speedLimit, note, requestedValidTo];
+  return computeVersion([...content, reviewType === 'goneCamera' ? event.confirmations : null]);
 }
 
 /**

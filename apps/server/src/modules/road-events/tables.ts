@@ -13,11 +13,11 @@ import {
 } from 'drizzle-orm/pg-core';
 import {
   coordinateColumns,
+  createUserReference,
   importColumns,
   isoTimestamp,
 } from '../../infrastructure/database/columns';
 import { createSearchIndex } from '../../infrastructure/database/text-search';
-import { users } from '../accounts/tables';
 
 /** Queries must use this exact expression to use its index. It is empty if the end precedes the start. */
 export const VALIDITY_RANGE = sql`tstzrange(least(valid_from, valid_to), valid_to)`;
@@ -37,7 +37,7 @@ export const roadEvents = pgTable(
     note: text(),
     isFixed: boolean().notNull().default(false),
     isReviewed: boolean().notNull().default(false),
-    reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    reporterId: createUserReference('set null'),
     createdAt: isoTimestamp().notNull(),
     validFrom: isoTimestamp().notNull(),
     /** Null for a reviewed fixed camera that has not been retired. */
@@ -73,9 +73,7 @@ export type RoadEventRow = typeof roadEvents.$inferSelect;
 export const roadEventReports = pgTable(
   'road_event_reports',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference('cascade').notNull(),
     id: text().notNull(),
     eventId: text()
       .notNull()
@@ -97,7 +95,7 @@ export const roadEventVotes = pgTable(
       .notNull()
       .references(() => roadEvents.id, { onDelete: 'cascade' }),
     /** Null once the account is deleted. Only its votes on past events stay. */
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    userId: createUserReference('set null'),
     voteType: text().$type<VoteType>().notNull(),
     observedAt: isoTimestamp().notNull(),
     /** The first confirmation, which is kept when the vote changes. */

@@ -1,44 +1,13 @@
-import { and, eq } from 'drizzle-orm';
-import { anonymizeAuditTargets, eraseAuditReasons } from '../../infrastructure/audit';
 import type { ServerModule } from '../../server-module';
-import { IS_ROAD_REVIEW } from './road-reviews';
+import { accountHooks } from './account-hooks';
 import { registerSubmissionRoutes } from './routes';
-import { convertToSubmission } from './submissions';
-import { IS_PENDING, submissions } from './tables';
 
-export { assertEventNotEnded, assertListingReferences, checkContent } from './check-content';
-export { computeVersion } from './content-version';
-export { notifyAuthor } from './notify-author';
-export { listChangedFields, rebaseContent } from './rebase-content';
-export { recordErasure, recordRemoval, recordRestoration, recordRevocation } from './removals';
-export { closeRoadReviews, IS_ROAD_REVIEW, openRoadReview } from './road-reviews';
-export { convertToSubmission, createSubmission } from './submissions';
+export * from './notify-author';
+export * from './removals';
+export * from './road-reviews';
+export * from './submissions';
 
 export const submissionsModule: ServerModule = {
   registerRoutes: registerSubmissionRoutes,
-  async exportAccountData(userId, { database }) {
-    const rows = await database.select().from(submissions).where(eq(submissions.authorId, userId));
-    return { submissions: rows.map(convertToSubmission) };
-  },
-  async deleteAccountData(transaction, userId) {
-    const isOwn = eq(submissions.authorId, userId);
-    // Road reports outlive their reporter, so their reviews stay in the queue.
-    await transaction
-      .update(submissions)
-      .set({ authorId: null })
-      .where(and(isOwn, IS_ROAD_REVIEW, IS_PENDING));
-    const rows = await transaction.select().from(submissions).where(isOwn);
-    await anonymizeAuditTargets(transaction, 'submission', rows);
-    // The revocation of a claim is audited under its place, which outlives the claimant.
-    for (const { type, subjectId, reason } of rows) {
-      if (type === 'claim' && subjectId && reason)
-        await eraseAuditReasons(transaction, 'place', [{ id: subjectId }], reason);
-    }
-  },
-  async withdrawContributions(transaction, { userId, reason }) {
-    await transaction
-      .update(submissions)
-      .set({ status: 'rejected', reason })
-      .where(and(eq(submissions.authorId, userId), IS_PENDING));
-  },
+  ...accountHooks,
 };

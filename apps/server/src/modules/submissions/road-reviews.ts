@@ -2,7 +2,8 @@ import { ROAD_REVIEW_TYPES, type RoadReviewContent } from '@guide/core/submissio
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../../infrastructure/database';
-import { IS_PENDING, submissions } from './tables';
+import { IS_PENDING } from './submissions';
+import { submissions } from './tables';
 
 export const IS_ROAD_REVIEW = isAnyOf(submissions.type, ROAD_REVIEW_TYPES);
 

@@ -1,21 +1,11 @@
 import { submissionRoutes } from '@guide/core/contracts/submissions';
-import { HOUR_MS } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
 import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { createSubmission, listOwnSubmissions, withdrawSubmissions } from './submissions';
+import { listOwnSubmissions, withdrawSubmissions } from './submissions';
 import { submissions } from './tables';
 
-export function registerSubmissionRoutes(router: Router, { database, clock }: ServerContext): void {
-  router.registerRoute(
-    submissionRoutes.createSubmission,
-    ({ body, caller }) =>
-      database.transaction(async (transaction) => ({
-        submission: await createSubmission(transaction, { ...body, authorId: caller.id }, clock),
-      })),
-    { rateLimit: { maxCount: 100, windowMs: HOUR_MS } },
-  );
-
+export function registerSubmissionRoutes(router: Router, { database }: ServerContext): void {
   router.registerRoute(submissionRoutes.listSubmissions, async ({ caller }) => ({
     submissions: await listOwnSubmissions(database, caller.id),
   }));

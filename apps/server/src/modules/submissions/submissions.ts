@@ -1,20 +1,27 @@
-import { extractListing } from '@guide/core/places';
 import type { Submission, SubmissionContent } from '@guide/core/submissions';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, desc, eq, inArray, not, type SQL } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../infrastructure/database';
+import { and, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import {
+  createReadOnlyView,
+  type SqlExecutor,
+  type Transaction,
+} from '../../infrastructure/database';
 import { ProblemError } from '../../infrastructure/http';
 import { lockUser } from '../accounts';
-import { convertToPlace, places } from '../places/tables';
-import { checkContent, getLivePlace } from './check-content';
-import { listChangedFields } from './rebase-content';
-import { IS_PENDING, IS_UNPUBLISHED, submissions, type SubmissionRow } from './tables';
+import { submissions, type SubmissionRow } from './tables';
 
 const MAX_PENDING_SUBMISSION_COUNT = 30;
 const MAX_LISTED_SUBMISSION_COUNT = 300;
 export const MAX_WITHDRAWN_SUBMISSION_COUNT = 100;
 
-interface NewSubmission {
+export const submissionView = createReadOnlyView(submissions);
+
+export const IS_PENDING = sql`(${submissions.status} = 'pending' AND NOT ${submissions.isWithdrawn})`;
+
+/** The author can still withdraw or correct it. */
+export const IS_UNPUBLISHED = sql`(${submissions.status} IN ('pending', 'rejected') AND NOT ${submissions.isWithdrawn})`;
+
+export interface NewSubmission {
   id: string;
   authorId: string;
   content: SubmissionContent;
@@ -100,16 +107,15 @@ async function resolveCorrection(
   throw new ProblemError(409, 'already-decided', `replacesId ${replacesId} is already published`);
 }
 
-async function listRevisedFields(transaction: Transaction, content: SubmissionContent) {
-  if (content.type !== 'revision') return null;
-  const place = convertToPlace(await getLivePlace(transaction, content.placeId));
-  return listChangedFields(extractListing(place), content.listing);
-}
+type ContentCheck = (
+  content: SubmissionContent,
+) => Promise<Pick<typeof submissions.$inferInsert, 'title' | 'changedFields'>>;
 
-/** A repeated `id` resolves to the stored submission and changes nothing. */
+/** A repeated `id` resolves to the stored submission, without a change or a call of `checkContent`. */
 export async function createSubmission(
   transaction: Transaction,
   submission: NewSubmission,
+  checkContent: ContentCheck,
   clock: Clock,
 ): Promise<Submission> {
   const { id, authorId } = submission;
@@ -119,7 +125,7 @@ export async function createSubmission(
   if (storedRow?.authorId === authorId) return convertToSubmission(storedRow);
 
   const content = await resolveCorrection(transaction, submission);
-  const { title } = await checkContent(transaction, { authorId, content }, clock);
+  const { title, changedFields } = await checkContent(content);
   await withdrawPredecessors(transaction, { ...submission, content });
   await assertBelowPendingLimit(transaction, authorId);
   await deleteExcessWithdrawals(transaction, authorId);
@@ -132,15 +138,19 @@ export async function createSubmission(
       type: content.type,
       subjectId: 'placeId' in content ? content.placeId : null,
       content,
-      changedFields: await listRevisedFields(transaction, content),
+      changedFields,
       title,
       createdAt: formatTimestamp(clock.getTimeMs()),
     })
     .onConflictDoNothing()
     .returning();
-  // An approval creates a place with the id of the submission.
-  if (!row || (await transaction.$count(places, eq(places.id, row.id))) > 0) {
-    throw new ProblemError(409, 'id-in-use', `Submission id ${id} is in use`);
-  }
+  if (!row) throw new ProblemError(409, 'id-in-use', `Submission id ${id} is in use`);
   return convertToSubmission(row);
+}
+
+export async function recordDecision(
+  transaction: Transaction,
+  { id, status, reason }: Pick<Submission, 'id' | 'status' | 'reason'>,
+): Promise<void> {
+  await transaction.update(submissions).set({ status, reason }).where(eq(submissions.id, id));
 }

@@ -2,8 +2,7 @@ import type { Listing } from '@guide/core/places';
 import type { Submission, SubmissionType } from '@guide/core/submissions';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from '../../infrastructure/database/columns';
-import { users } from '../accounts/tables';
+import { createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
 
 export const submissions = pgTable(
   'submissions',
@@ -12,7 +11,7 @@ export const submissions = pgTable(
     /** The order of arrival. */
     sequence: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     /** Null for a road review that votes opened, or whose reporter deleted their account. */
-    authorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    authorId: createUserReference('cascade'),
     type: text().$type<SubmissionType>().notNull(),
     /** The existing place or road event that `content` refers to. */
     subjectId: text(),
@@ -36,8 +35,3 @@ export const submissions = pgTable(
 );
 
 export type SubmissionRow = typeof submissions.$inferSelect;
-
-export const IS_PENDING = sql`(${submissions.status} = 'pending' AND NOT ${submissions.isWithdrawn})`;
-
-/** The author can still withdraw or correct it. */
-export const IS_UNPUBLISHED = sql`(${submissions.status} IN ('pending', 'rejected') AND NOT ${submissions.isWithdrawn})`;

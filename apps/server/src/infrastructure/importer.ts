@@ -4,8 +4,8 @@ import { eq, or, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { isAnyOf, splitIntoBatches, type Transaction } from '../../infrastructure/database';
-import { lockFeed, publishFeedChanges, type PublicFeed } from '../../infrastructure/feeds';
+import { isAnyOf, splitIntoBatches, type Transaction } from './database';
+import { lockFeed, publishFeedChanges, type PublicFeed } from './feeds';
 
 const RECORD_ID_NAMESPACE = '6f0c7d52-93b1-4c8e-b7a4-2d5e81f3a960';
 const MAX_RETIRED_PERCENT = 10;
@@ -14,7 +14,7 @@ type ImportTable = PgTable & Record<'id' | 'sourceName' | 'isEdited', PgColumn>;
 type Row = Record<string, unknown>;
 
 /** How one kind of source record is stored. A column that is `undefined` becomes NULL. */
-export interface ImportTarget<TRecord, TTable extends ImportTable = ImportTable> {
+interface ImportTarget<TRecord, TTable extends ImportTable = ImportTable> {
   table: TTable;
   feed: PublicFeed;
   isLive: SQL;
@@ -27,7 +27,7 @@ export interface ImportTarget<TRecord, TTable extends ImportTable = ImportTable>
   getRetiredColumns(timestamp: string): PgUpdateSetSource<TTable>;
 }
 
-export interface ImportSource {
+interface ImportSource {
   sourceName: string;
   isSample: boolean;
 }
@@ -39,8 +39,18 @@ export interface ImportPlan {
   applyChanges(timestamp: string): Promise<void>;
 }
 
+/** Writes source records to a table. The module that owns the table creates it. */
+export interface Importer<TRecord> {
+  getRecordId(record: TRecord): string;
+  planImport(
+    transaction: Transaction,
+    records: TRecord[],
+    source: ImportSource,
+  ): Promise<ImportPlan>;
+}
+
 /** The id does not depend on the source, so a file imported under two names adds its records once. */
-export function getRecordId<TRecord>(target: ImportTarget<TRecord>, record: TRecord): string {
+function getRecordId<TRecord>(target: ImportTarget<TRecord>, record: TRecord): string {
   return createNameBasedUuid(`${target.feed.name}/${target.getKey(record)}`, RECORD_ID_NAMESPACE);
 }
 
@@ -80,7 +90,7 @@ async function upsertRows(
  * Compares `records` with what their source supplied before, and locks the target's feed until the
  * transaction ends. Rows that a person edited or removed are never changed.
  */
-export async function planImport<TRecord>(
+async function planImport<TRecord>(
   transaction: Transaction,
   target: ImportTarget<TRecord>,
   records: readonly TRecord[],
@@ -136,5 +146,14 @@ export async function planImport<TRecord>(
         listIds([...createdRows, ...updatedRows, ...retiredRows]),
       );
     },
+  };
+}
+
+export function createImporter<TRecord, TTable extends ImportTable>(
+  target: ImportTarget<TRecord, TTable>,
+): Importer<TRecord> {
+  return {
+    getRecordId: (record) => getRecordId(target, record),
+    planImport: (transaction, records, source) => planImport(transaction, target, records, source),
   };
 }

@@ -1,13 +1,14 @@
-import { isAdvertisingAllowed, type Listing } from '@guide/core/places';
+import { extractListing, isAdvertisingAllowed, type Listing } from '@guide/core/places';
 import { isPromotionActive } from '@guide/core/promotions';
 import type { SubmissionContent } from '@guide/core/submissions';
 import type { Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../../infrastructure/database';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http';
-import { cardPrograms } from '../club/tables';
-import { photos } from '../photos/tables';
-import { places } from '../places/tables';
+import { cardProgramView } from '../club';
+import { photoView } from '../photos';
+import { convertToPlace, findPlace } from '../places';
+import { listChangedFields } from './rebase-content';
 
 /** Checks that each photo is the author's or already on `place`, and that each programme exists. */
 export async function assertListingReferences(
@@ -17,8 +18,8 @@ export async function assertListingReferences(
 ): Promise<void> {
   const newPhotoIds = listing.photos.filter((id) => !place?.photos?.includes(id));
   const photoCount = await transaction.$count(
-    photos,
-    and(isAnyOf(photos.id, newPhotoIds), eq(photos.authorId, authorId)),
+    photoView,
+    and(isAnyOf(photoView.id, newPhotoIds), eq(photoView.authorId, authorId)),
   );
   if (photoCount !== newPhotoIds.length || new Set(listing.photos).size !== listing.photos.length) {
     throw new ProblemError(
@@ -30,7 +31,7 @@ export async function assertListingReferences(
 
   const programIds = listing.acceptedCardProgramIds;
   if (
-    (await transaction.$count(cardPrograms, isAnyOf(cardPrograms.id, programIds))) !==
+    (await transaction.$count(cardProgramView, isAnyOf(cardProgramView.id, programIds))) !==
     programIds.length
   ) {
     throw new ProblemError(
@@ -46,12 +47,9 @@ export function assertEventNotEnded({ endAt }: { endAt: string }, clock: Clock):
     throw new ProblemError(422, 'already-ended', `endAt ${endAt} is in the past`);
 }
 
-export async function getLivePlace(transaction: Transaction, id: string) {
-  const [place] = await transaction
-    .select()
-    .from(places)
-    .where(and(eq(places.id, id), eq(places.status, 'live')));
-  if (!place) throw createNotFoundError('Place', id);
+async function getLivePlace(transaction: Transaction, id: string) {
+  const place = await findPlace(transaction, id);
+  if (place?.status !== 'live') throw createNotFoundError('Place', id);
   return place;
 }
 
@@ -63,14 +61,14 @@ async function getOwnedPlace(transaction: Transaction, id: string, authorId: str
 }
 
 /**
- * Rejects with a problem unless `content` can be published now, and resolves to its title.
+ * Rejects with a problem unless `content` can be published now, and resolves to its summary.
  * It runs on submission and again on approval, since the place may have changed in between.
  */
 export async function checkContent(
   transaction: Transaction,
   { authorId, content }: { authorId: string; content: SubmissionContent },
   clock: Clock,
-): Promise<{ title: string }> {
+): Promise<{ title: string; changedFields?: (keyof Listing)[] }> {
   switch (content.type) {
     case 'place':
       return { title: content.place.name };
@@ -83,7 +81,11 @@ export async function checkContent(
     case 'revision': {
       const place = await getOwnedPlace(transaction, content.placeId, authorId);
       await assertListingReferences(transaction, content.listing, { authorId, place });
-      return { title: content.listing.name };
+      const liveListing = extractListing(convertToPlace(place));
+      return {
+        title: content.listing.name,
+        changedFields: listChangedFields(liveListing, content.listing),
+      };
     }
     case 'claim': {
       const place = await getLivePlace(transaction, content.placeId);

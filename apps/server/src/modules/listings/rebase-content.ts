@@ -6,7 +6,7 @@ import {
   type Place,
 } from '@guide/core/places';
 import type { Submission } from '@guide/core/submissions';
-import type { SubmissionRow } from './tables';
+import type { submissionView } from '../submissions';
 
 /** An absent field equals an `undefined` one. */
 export function listChangedFields<TValues extends object>(
@@ -23,7 +23,7 @@ export function listChangedFields<TValues extends object>(
  * as are the offers of what has become a tobacco shop.
  */
 export function rebaseContent(
-  { content, changedFields }: SubmissionRow,
+  { content, changedFields }: typeof submissionView.$inferSelect,
   place: Place | undefined,
   cardProgramIds: string[],
 ): Submission['content'] {

@@ -3,9 +3,8 @@ import { HOUR_MS } from '@guide/core/time';
 import { eq, or } from 'drizzle-orm';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { IS_PUBLIC } from './photo-references';
-import { readPhoto, storePhoto } from './photo-store';
-import { photos } from './tables';
+import { photoView, readPhoto, storePhoto } from '../photos';
+import { IS_ATTACHED, IS_PUBLIC } from './photo-references';
 
 const UPLOAD_RATE_LIMIT = { maxCount: 100, windowMs: HOUR_MS };
 /** The content of an id never changes, but a removal must reach caches. */
@@ -16,8 +15,10 @@ export function registerPhotoRoutes(router: Router, context: ServerContext): voi
 
   router.registerRoute(
     photoRoutes.uploadPhoto,
-    ({ params: { id }, body, caller }) =>
-      storePhoto({ id, authorId: caller.id }, Buffer.from(body.imageBase64, 'base64'), context),
+    ({ params: { id }, body, caller }) => {
+      const imageBytes = Buffer.from(body.imageBase64, 'base64');
+      return storePhoto({ id, authorId: caller.id }, imageBytes, IS_ATTACHED, context);
+    },
     { rateLimit: UPLOAD_RATE_LIMIT },
   );
 
@@ -32,7 +33,7 @@ export function registerPhotoRoutes(router: Router, context: ServerContext): voi
 
   router.registerRoute(photoRoutes.getPhotoPreview, async ({ params, caller }) => {
     const isVisible =
-      caller.role === 'moderator' ? undefined : or(eq(photos.authorId, caller.id), IS_PUBLIC);
+      caller.role === 'moderator' ? undefined : or(eq(photoView.authorId, caller.id), IS_PUBLIC);
     const bytes = await readPhoto(database, params, isVisible);
     return { dataUri: `data:image/jpeg;base64,${bytes.toString('base64')}` };
   });

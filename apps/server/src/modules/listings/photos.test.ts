@@ -14,8 +14,8 @@ import {
   uploadPhoto,
   type TestMember,
 } from '../../../test';
-import { prunePhotosJob } from '.';
-import { MAX_UNPUBLISHED_PHOTO_COUNT } from './photo-store';
+import { MAX_UNPUBLISHED_PHOTO_COUNT } from '../photos/photo-store';
+import { prunePhotosJob } from './jobs';
 
 const server = await startTestServer();
 afterAll(() => server.stopServer());

@@ -1,13 +1,19 @@
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { arrayContains, eq, sql } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../infrastructure/database';
+import { and, arrayContains, eq, isNotNull, sql } from 'drizzle-orm';
+import { computeVersion } from '../../infrastructure/content-version';
+import {
+  createReadOnlyView,
+  isAnyOf,
+  type SqlExecutor,
+  type Transaction,
+} from '../../infrastructure/database';
 import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
-import { republishPromotions } from '../promotions';
-import { computeVersion } from '../submissions';
-import { placeFeed } from './place-feed';
-import { convertToPlace, places, type PlaceRow } from './tables';
+import { convertToPlace, placeFeed } from './place-feed';
+import { places, type PlaceRow } from './tables';
 
 type NewPlace = typeof places.$inferInsert;
+
+export const placeView = createReadOnlyView(places);
 
 export async function findPlace(executor: SqlExecutor, id: string): Promise<PlaceRow | undefined> {
   const [row] = await executor.select().from(places).where(eq(places.id, id));
@@ -18,14 +24,9 @@ export function getPlaceVersion(row: PlaceRow): string {
   return computeVersion([convertToPlace(row), row.status, row.ownerId]);
 }
 
-/** A promotion is public only while its place may advertise, so both feeds change together. */
-export async function publishPlaces(
-  transaction: Transaction,
-  rows: { id: string }[],
-): Promise<void> {
+export function publishPlaces(transaction: Transaction, rows: { id: string }[]): Promise<void> {
   const ids = rows.map(({ id }) => id);
-  await publishFeedChanges(transaction, placeFeed, ids);
-  await republishPromotions(transaction, ids);
+  return publishFeedChanges(transaction, placeFeed, ids);
 }
 
 function createEditMarker(clock: Clock) {
@@ -42,7 +43,7 @@ export async function createPlace(
   await publishPlaces(transaction, [place]);
 }
 
-/** Applies a person's edit, which later imports preserve. */
+/** Applies a person's edit, which later imports preserve. It does not republish promotions. */
 export async function updatePlace(
   transaction: Transaction,
   changes: Partial<NewPlace> & { id: string },
@@ -69,4 +70,20 @@ export async function removeAcceptedProgram(
     .where(arrayContains(places.acceptedCardProgramIds, [programId]))
     .returning({ id: places.id });
   await publishPlaces(transaction, rows);
+}
+
+/** Resolves to the ids of the retired places. */
+export async function retireEndedEvents(transaction: Transaction, clock: Clock): Promise<string[]> {
+  await lockFeed(transaction, placeFeed);
+  const eventRows = await transaction
+    .select({ id: places.id, event: places.event })
+    .from(places)
+    .where(and(eq(places.status, 'live'), isNotNull(places.event)));
+  // PostgreSQL cannot parse every UTC offset that `endAt` may have.
+  const ids = eventRows
+    .filter(({ event }) => event && Date.parse(event.endAt) <= clock.getTimeMs())
+    .map(({ id }) => id);
+  await transaction.update(places).set({ status: 'retired' }).where(isAnyOf(places.id, ids));
+  await publishFeedChanges(transaction, placeFeed, ids);
+  return ids;
 }

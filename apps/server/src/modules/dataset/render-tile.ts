@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../infrastructure/database';
-import { baseMapFeatures } from '../dataset/tables';
+import { baseMapFeatures } from './tables';
 
 const TILE_EXTENT = 4096;
 /** Lines extend this far past the edge, in tile units, so that wide strokes join across tiles. */

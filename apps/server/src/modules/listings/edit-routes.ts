@@ -7,17 +7,19 @@ import { lockFeed } from '../../infrastructure/feeds';
 import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import {
-  assertEventNotEnded,
-  assertListingReferences,
-  listChangedFields,
-  recordRemoval,
-  recordRestoration,
-  recordRevocation,
-} from '../submissions';
-import { isClaimed, revertTransfer } from './ownership';
-import { placeFeed } from './place-feed';
-import { createPlace, findPlace, getPlaceVersion, updatePlace } from './place-writes';
-import { convertToPlace } from './tables';
+  convertToPlace,
+  createPlace,
+  findPlace,
+  getPlaceVersion,
+  isClaimed,
+  placeFeed,
+  revertTransfer,
+} from '../places';
+import { endPromotions } from '../promotions';
+import { recordRemoval, recordRestoration, recordRevocation } from '../submissions';
+import { assertEventNotEnded, assertListingReferences } from './check-content';
+import { editPlace } from './publish-content';
+import { listChangedFields } from './rebase-content';
 
 async function getPlace(executor: SqlExecutor, id: string) {
   const row = await findPlace(executor, id);
@@ -48,7 +50,7 @@ async function savePlace(
   }
   // An event that ended while it was being extended returns.
   const status = row.status === 'removed' ? row.status : 'live';
-  await updatePlace(transaction, { ...values, status }, clock);
+  await editPlace(transaction, { ...values, status }, clock);
   const place = convertToPlace(row);
   const changedFields = listChangedFields<PlaceContent>(
     { ...extractListing(place), carPark: place.carPark, event: place.event },
@@ -71,7 +73,7 @@ async function setRemovalReason(
   if (status !== (isRemoval ? 'live' : 'removed'))
     throw new ProblemError(409, 'already-decided', `Place ${id} is already ${status}`);
 
-  await updatePlace(
+  await editPlace(
     transaction,
     {
       id,
@@ -106,6 +108,7 @@ async function revokeClaim(
       `ownerId ${ownerId} has no claim on place ${id}`,
     );
 
+  await endPromotions(transaction, 'placeId', id);
   await revertTransfer(transaction, row);
   await recordRevocation(transaction, { id, title: name, reason, ownerId }, clock);
   const entry = { ...action, action: 'place.revoke-claim', reason, details: { name } };

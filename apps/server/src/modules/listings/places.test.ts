@@ -21,7 +21,7 @@ import {
   startTestServer,
   submitContent,
 } from '../../../test';
-import { placeTarget, planImport } from '../imports';
+import { placeImporter } from '../places';
 
 const server = await startTestServer();
 afterAll(() => server.stopServer());
@@ -49,7 +49,7 @@ async function importPlaces(sourceName: string, records: Partial<SourcePlace>[])
     ...record,
   }));
   await server.database.transaction(async (transaction) => {
-    const plan = await planImport(transaction, placeTarget, places, {
+    const plan = await placeImporter.planImport(transaction, places, {
       sourceName,
       isSample: false,
     });

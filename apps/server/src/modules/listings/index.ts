@@ -1,0 +1,34 @@
+import { and, eq, not } from 'drizzle-orm';
+import { lockFeed } from '../../infrastructure/feeds';
+import type { ServerModule } from '../../server-module';
+import { deletePhotos, photoView } from '../photos';
+import { placeFeed, releaseOwnedPlaces } from '../places';
+import { endPromotions } from '../promotions';
+import { recordErasure } from '../submissions';
+import { registerPlaceEditRoutes } from './edit-routes';
+import { prunePhotosJob, retireEventsJob } from './jobs';
+import { IS_ATTACHED } from './photo-references';
+import { registerPhotoRoutes } from './photo-routes';
+import { registerSubmitRoute } from './submit-content';
+
+export { publishContent } from './publish-content';
+export { rebaseContent } from './rebase-content';
+export { submitContent } from './submit-content';
+
+/** The operations that span places, promotions, photos and submissions. It has no table. */
+export const listingsModule: ServerModule = {
+  registerRoutes(router, context) {
+    registerSubmitRoute(router, context);
+    registerPlaceEditRoutes(router, context);
+    registerPhotoRoutes(router, context);
+  },
+  jobs: [prunePhotosJob, retireEventsJob],
+  accountHookLock: 'places',
+  async deleteAccountData(transaction, userId) {
+    await lockFeed(transaction, placeFeed);
+    await endPromotions(transaction, 'authorId', userId);
+    const deletedPlaces = await releaseOwnedPlaces(transaction, userId);
+    for (const { id } of deletedPlaces) await recordErasure(transaction, id);
+    await deletePhotos(transaction, and(eq(photoView.authorId, userId), not(IS_ATTACHED)));
+  },
+};

@@ -1,0 +1,56 @@
+import type { SubmissionContent } from '@guide/core/submissions';
+import type { Clock } from '@guide/core/time';
+import type { Transaction } from '../../infrastructure/database';
+import { grantBusinessRole } from '../accounts';
+import { createPlace, transferPlace, updatePlace } from '../places';
+import { createPromotion, endPromotions, republishPromotions } from '../promotions';
+import { checkContent } from './check-content';
+
+/** A promotion is public only while its place may advertise, so both feeds change together. */
+export const editPlace: typeof updatePlace = async (transaction, changes, clock) => {
+  await updatePlace(transaction, changes, clock);
+  await republishPromotions(transaction, [changes.id]);
+};
+
+/** Publishes the content of an approved submission. */
+export async function publishContent(
+  transaction: Transaction,
+  { id, authorId, content }: { id: string; authorId: string; content: SubmissionContent },
+  clock: Clock,
+): Promise<void> {
+  // A report publishes nothing: the moderator has corrected or removed its place.
+  if (content.type === 'wrongInfo') return;
+  await checkContent(transaction, { authorId, content }, clock);
+  switch (content.type) {
+    case 'place':
+      return createPlace(transaction, { ...content.place, id, source: 'user' }, clock);
+    case 'event': {
+      const { kind, startAt, endAt, ...venue } = content.event;
+      const event = { kind, startAt, endAt };
+      return createPlace(
+        transaction,
+        { ...venue, id, source: 'user', category: kind, event },
+        clock,
+      );
+    }
+    case 'listing':
+      await createPlace(
+        transaction,
+        { ...content.listing, id, source: 'business', ownerId: authorId },
+        clock,
+      );
+      return grantBusinessRole(transaction, authorId);
+    case 'revision': {
+      const { discountPercent = null, ...listing } = content.listing;
+      return editPlace(transaction, { ...listing, id: content.placeId, discountPercent }, clock);
+    }
+    case 'claim':
+      await transferPlace(transaction, { id: content.placeId, ownerId: authorId }, clock);
+      await endPromotions(transaction, 'placeId', content.placeId);
+      return grantBusinessRole(transaction, authorId);
+    case 'promotion': {
+      const { promotion, placeId } = content;
+      return createPromotion(transaction, { ...promotion, id, authorId, placeId }, clock);
+    }
+  }
+}

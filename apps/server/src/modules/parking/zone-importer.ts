@@ -1,0 +1,30 @@
+import { getParkingZoneKey, type SourceParkingZone } from '@guide/core/dataset';
+import { formatLocalDate } from '@guide/core/time';
+import { not } from 'drizzle-orm';
+import { createImporter } from '../../infrastructure/importer';
+import { parkingZoneFeed } from './feeds';
+import { parkingZones } from './tables';
+
+const getDataDate = (timestamp: string) => formatLocalDate(Date.parse(timestamp));
+
+export const parkingZoneImporter = createImporter<SourceParkingZone, typeof parkingZones>({
+  table: parkingZones,
+  feed: parkingZoneFeed,
+  isLive: not(parkingZones.isRemoved),
+  getKey: getParkingZoneKey,
+  getContentColumns: (zone, isSample) => ({
+    code: zone.code,
+    city: zone.city,
+    polygon: zone.polygon,
+    smsNumber: zone.smsNumber,
+    tariffPerHour: zone.tariffPerHour,
+    maxMinutes: zone.maxMinutes,
+    billingIncrementMinutes: zone.billingIncrementMinutes,
+    minimumMinutes: zone.minimumMinutes,
+    paidPeriods: zone.paidPeriods,
+    isSample,
+  }),
+  getInitialColumns: (timestamp) => ({ isRemoved: false, dataDate: getDataDate(timestamp) }),
+  getUpdatedColumns: (timestamp) => ({ dataDate: getDataDate(timestamp) }),
+  getRetiredColumns: () => ({ isRemoved: true }),
+});

@@ -1,4 +1,0 @@
-import type { ServerModule } from '../../server-module';
-import { registerTileRoutes } from './routes';
-
-export const tilesModule: ServerModule = { registerRoutes: registerTileRoutes };
