@@ -5,9 +5,8 @@ import path from 'node:path';
 import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
 import {
   getCategoryIconGeometry,
-  LEGEND_COLORS,
+  LEGEND,
   LEGEND_GLYPH_COLOR,
-  LEGEND_ICON_NAMES,
   STALE_LEGEND_COLOR,
   type LegendKind,
 } from '@guide/design/map-style';
@@ -66,9 +65,9 @@ function createLegendImage(kind: LegendKind, appearance?: 'stale'): MarkerImage 
   const { glyphSize, ...geometry } = getCategoryIconGeometry(kind, size);
   const glyphOffset = (size - glyphSize) / 2;
   const glyph = renderToStaticMarkup(
-    createElement(icons[LEGEND_ICON_NAMES[kind]], { size: glyphSize, color: LEGEND_GLYPH_COLOR }),
+    createElement(icons[LEGEND[kind].iconName], { size: glyphSize, color: LEGEND_GLYPH_COLOR }),
   );
-  const fill = appearance ? STALE_LEGEND_COLOR : LEGEND_COLORS[kind];
+  const fill = appearance ? STALE_LEGEND_COLOR : LEGEND[kind].color;
   return {
     name: getMarkerImageName({ kind, appearance }),
     svg: createShapeSvg(
@@ -117,7 +116,7 @@ function formatIndexModule(images: MarkerImage[]): string {
 
 async function generateMarkerImages(): Promise<void> {
   const images = [
-    ...(Object.keys(LEGEND_COLORS) as LegendKind[]).map((kind) => createLegendImage(kind)),
+    ...(Object.keys(LEGEND) as LegendKind[]).map((kind) => createLegendImage(kind)),
     ...ROAD_EVENT_TYPES.map((type) => createLegendImage(`event:${type}`, 'stale')),
     ...CLUSTER_COUNT_STEPS.map(createClusterImage),
     ...Object.entries(USER_POSITION_SVG).map(([name, svg]) => ({ name, svg })),

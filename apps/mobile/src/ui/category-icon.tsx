@@ -1,8 +1,7 @@
 import {
   getCategoryIconGeometry,
-  LEGEND_COLORS,
+  LEGEND,
   LEGEND_GLYPH_COLOR,
-  LEGEND_ICON_NAMES,
   STALE_LEGEND_COLOR,
   type LegendKind,
 } from '@guide/design/map-style';
@@ -51,7 +50,7 @@ interface CategoryIconProps {
 
 /** A decorative symbol: square for a place, round for a road event. */
 export function CategoryIcon({ kind, size = 36, isStale, isOutlined }: CategoryIconProps) {
-  const Glyph = ICONS[LEGEND_ICON_NAMES[kind]];
+  const Glyph = ICONS[LEGEND[kind].iconName];
   const { cornerRadius, outlineWidth, glyphSize } = getCategoryIconGeometry(kind, size);
   return (
     <View
@@ -63,7 +62,7 @@ export function CategoryIcon({ kind, size = 36, isStale, isOutlined }: CategoryI
           height: size,
           borderRadius: cornerRadius,
           borderWidth: isOutlined ? outlineWidth : 0,
-          backgroundColor: isStale ? STALE_LEGEND_COLOR : LEGEND_COLORS[kind],
+          backgroundColor: isStale ? STALE_LEGEND_COLOR : LEGEND[kind].color,
         },
       ]}
     >

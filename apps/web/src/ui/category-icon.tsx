@@ -1,8 +1,7 @@
 import {
   getCategoryIconGeometry,
-  LEGEND_COLORS,
+  LEGEND,
   LEGEND_GLYPH_COLOR,
-  LEGEND_ICON_NAMES,
   STALE_LEGEND_COLOR,
   type LegendKind,
 } from '@guide/design/map-style';
@@ -18,7 +17,7 @@ interface CategoryIconProps {
 /** The coloured symbol of a category. It is decorative, so a text or a label must accompany it. */
 export function CategoryIcon({ kind, size = 36, isStale = false }: CategoryIconProps) {
   const { cornerRadius, glyphSize } = getCategoryIconGeometry(kind, size);
-  const Icon = legendIcons[LEGEND_ICON_NAMES[kind]];
+  const Icon = legendIcons[LEGEND[kind].iconName];
   return (
     <Center
       component="span"
@@ -26,7 +25,7 @@ export function CategoryIcon({ kind, size = 36, isStale = false }: CategoryIconP
       w={size}
       h={size}
       bdrs={cornerRadius}
-      bg={isStale ? STALE_LEGEND_COLOR : LEGEND_COLORS[kind]}
+      bg={isStale ? STALE_LEGEND_COLOR : LEGEND[kind].color}
     >
       <Icon size={glyphSize} color={LEGEND_GLYPH_COLOR} />
     </Center>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../domain/accounts';
 import {
+  cameraTypeSchema,
   roadEventReportFieldsSchema,
   roadEventIdSchema,
   roadEventSchema,
@@ -23,7 +24,7 @@ export type ModeratedRoadEvent = z.infer<typeof moderatedRoadEventSchema>;
 
 export const fixedCameraSchema = roadEventReportFieldsSchema
   .pick({ lat: true, lon: true, heading: true, speedLimit: true, note: true })
-  .extend({ type: roadEventTypeSchema.extract(['speedcam', 'superSpeedcam']) });
+  .extend({ type: cameraTypeSchema });
 export type FixedCamera = z.infer<typeof fixedCameraSchema>;
 
 const eventFilterSchema = pageQuerySchema

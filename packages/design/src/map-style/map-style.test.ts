@@ -1,7 +1,7 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { describe, expect, it } from 'vitest';
 import { createMapStyle } from './create-map-style';
-import { LEGEND_COLORS, STALE_LEGEND_COLOR } from './legend';
+import { LEGEND, STALE_LEGEND_COLOR } from './legend';
 
 /** The WCAG 2 contrast ratio between `#RRGGBB` and white. */
 function getContrastWithWhite(color: string): number {
@@ -26,7 +26,7 @@ describe('createMapStyle', () => {
 
 describe('legend colours', () => {
   it('keep a white symbol readable', () => {
-    const colors = [...Object.values(LEGEND_COLORS), STALE_LEGEND_COLOR];
+    const colors = [...Object.values(LEGEND).map(({ color }) => color), STALE_LEGEND_COLOR];
 
     expect(colors.filter((color) => getContrastWithWhite(color) < 4.5)).toEqual([]);
   });

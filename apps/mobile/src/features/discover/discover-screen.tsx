@@ -1,16 +1,8 @@
-import type { PlaceCategory } from '@guide/core/places';
+import { listPlaceCategories, type PlaceCategory } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Screen, Section, SectionHeading } from '../../ui';
-import {
-  CategoryRow,
-  LEISURE_CATEGORIES,
-  NEARBY_CATEGORIES,
-  SearchButton,
-  useEvents,
-  usePlaceQuery,
-  useSearchOrigin,
-} from '../places';
+import { CategoryRow, SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
 import { PromotionsLink } from '../promotions';
 import { AddPlaceButton } from '../submissions';
 
@@ -24,11 +16,11 @@ export function DiscoverScreen() {
       </Section>
       <PromotionsLink />
       <SectionHeading title={t('nearby')} />
-      {NEARBY_CATEGORIES.map((category) => (
+      {listPlaceCategories(({ group }) => group === 'nearby').map((category) => (
         <NearbyCategoryRow key={category} category={category} />
       ))}
       <SectionHeading title={t('leisure')} />
-      {LEISURE_CATEGORIES.map((category) => {
+      {listPlaceCategories(({ group }) => group === 'leisure').map((category) => {
         const count = events.filter(({ event }) => event.kind === category).length;
         return (
           <CategoryRow

@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '@guide/core/geo';
 import { toLocalTimeMs } from '@guide/core/time';
-import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/design/map-style';
+import { LEGEND, LEGEND_GLYPH_COLOR } from '@guide/design/map-style';
 import type { EventPlace } from '@guide/replica/places';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
@@ -22,7 +22,7 @@ export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number 
       leading={
         <View
           aria-hidden
-          style={[styles.tile, { backgroundColor: LEGEND_COLORS[`place:${place.category}`] }]}
+          style={[styles.tile, { backgroundColor: LEGEND[`place:${place.category}`].color }]}
         >
           <Text variant="section" allowFontScaling={false} style={styles.tileText}>
             {formatter.formatShortMonth(nextDayMs)}

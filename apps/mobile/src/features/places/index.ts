@@ -1,5 +1,4 @@
 export { CardProgramLogo } from './card-program-logo';
-export { LEISURE_CATEGORIES, NEARBY_CATEGORIES, ORDERED_CATEGORIES } from './category-order';
 export { PlaceScreen } from './detail/place-screen';
 export { WrongInfoScreen } from './detail/wrong-info-screen';
 export { DiscountFigure } from './discount-figure';

@@ -1,11 +1,10 @@
 import {
   findDuplicateEvent,
-  isCameraType,
+  getReportedValidity,
   tallyVotes,
   type RoadEvent,
   type RoadEventReport,
 } from '@guide/core/road-events';
-import { formatTimestamp } from '@guide/core/time';
 
 export interface LocalRoadEvent extends RoadEvent {
   /** A report that the server has not acknowledged. */
@@ -13,20 +12,11 @@ export interface LocalRoadEvent extends RoadEvent {
 }
 
 function createPendingEvent(report: RoadEventReport, timeMs: number): LocalRoadEvent {
-  const { id, type, lat, lon, heading, speedLimit, note } = report;
-  const validFrom = report.observedAt ?? formatTimestamp(timeMs);
-  const expiryFields = {
-    type,
-    validFrom,
-    isFixed: isCameraType(type) && report.isFixed === true,
-    isReviewed: false,
-  };
-  const { validTo, confirmations, goneVotes } = tallyVotes(
-    { ...expiryFields, requestedValidTo: report.validTo },
-    [],
-  );
+  const { id, lat, lon, heading, speedLimit, note } = report;
+  const validity = getReportedValidity(report, timeMs);
+  const { validTo, confirmations, goneVotes } = tallyVotes(validity, []);
   return {
-    ...expiryFields,
+    ...validity,
     id,
     lat,
     lon,
@@ -34,7 +24,7 @@ function createPendingEvent(report: RoadEventReport, timeMs: number): LocalRoadE
     speedLimit,
     note,
     street: '',
-    createdAt: validFrom,
+    createdAt: validity.validFrom,
     validTo: validTo ?? undefined,
     confirmations,
     goneVotes,

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { BUDAPEST_CENTER } from '@guide/core/geo';
-import { LEGEND_COLORS, type LegendKind } from '@guide/design/map-style';
+import { LEGEND, type LegendKind } from '@guide/design/map-style';
 import { describe, expect, it } from 'vitest';
 import { CLUSTER_COUNT_STEPS, formatClusterCount, USER_POSITION_SVG } from './marker-appearance';
 import { getClusterImageName, getMarkerImageName } from './marker-image-names';
@@ -31,7 +31,7 @@ describe('native regions', () => {
 describe('marker images', () => {
   it('exist for every marker, cluster and position, and for nothing else', () => {
     const expectedNames = [
-      ...(Object.keys(LEGEND_COLORS) as LegendKind[]).flatMap((kind) =>
+      ...(Object.keys(LEGEND) as LegendKind[]).flatMap((kind) =>
         ([undefined, 'stale', 'pending'] as const).map((appearance) =>
           getMarkerImageName({ kind, appearance }),
         ),

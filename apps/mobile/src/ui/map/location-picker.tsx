@@ -1,6 +1,6 @@
 import type { Coordinates } from '@guide/core/geo';
 import {
-  LEGEND_COLORS,
+  LEGEND,
   LEGEND_GLYPH_COLOR,
   STALE_LEGEND_COLOR,
   type LegendKind,
@@ -13,9 +13,9 @@ import { StyleSheet, View } from 'react-native';
 import { useLocationFix } from '../../hooks/use-location';
 import type { MapRegion } from '../../platform/map/map-component';
 import { isSameCamera } from '../../platform/map/map-geometry';
+import { CategoryIcon } from '../category-icon';
 import { IconButton } from '../controls/icon-button';
 import { Field, type FieldProps } from '../forms/field';
-import { CategoryIcon } from '../category-icon';
 import { RADIUS, SPACING } from '../theme';
 import { useIsMapAvailable } from './map-provider';
 import { MapView } from './map-view';
@@ -63,7 +63,7 @@ export function LocationPicker({ label, error, value, onChange, kind }: Location
             {kind ? (
               <>
                 <CategoryIcon kind={kind} size={PIN_SIZE_DP} isOutlined />
-                <View style={[styles.stem, { backgroundColor: LEGEND_COLORS[kind] }]} />
+                <View style={[styles.stem, { backgroundColor: LEGEND[kind].color }]} />
               </>
             ) : (
               <MapPin

@@ -2,10 +2,8 @@ import { getBoundingBox } from '@guide/core/geo';
 import {
   DUPLICATE_RADIUS_METERS,
   findDuplicateEvent,
-  getObservationTimeMs,
-  isCameraType,
-  isClosureEndValid,
-  isReportStartValid,
+  getReportedValidity,
+  listReportPeriodIssues,
   MAX_REPORTS_PER_HOUR,
   tallyVotes,
   type RoadEventReport,
@@ -28,28 +26,6 @@ import { convertToRoadEvent } from './road-event-feed';
 import { roadEventReports, roadEvents, VALIDITY_RANGE, type RoadEventRow } from './tables';
 import { recordVote } from './votes';
 
-function getReportedPeriod(report: RoadEventReport, nowMs: number) {
-  const validFromMs =
-    report.validFrom === undefined
-      ? getObservationTimeMs(report, nowMs)
-      : Date.parse(report.validFrom);
-  if (!isReportStartValid(validFromMs, nowMs)) {
-    throw new ProblemError(422, 'invalid-period', 'The event must start within one year of now');
-  }
-  const validFrom = formatTimestamp(validFromMs);
-  if (report.type !== 'closure') return { validFrom };
-
-  const validToMs = Date.parse(report.validTo ?? validFrom);
-  if (!isClosureEndValid(validFromMs, validToMs)) {
-    throw new ProblemError(
-      422,
-      'invalid-period',
-      `validTo must be within five years after ${validFrom}`,
-    );
-  }
-  return { validFrom, requestedValidTo: formatTimestamp(validToMs) };
-}
-
 /** Returns the event that `report` becomes unless it is a duplicate. */
 function createDraftEvent(
   report: RoadEventReport,
@@ -57,16 +33,16 @@ function createDraftEvent(
   reporterId: string,
   nowMs: number,
 ): RoadEventRow {
+  const [issue] = listReportPeriodIssues(report, nowMs);
+  if (issue) throw new ProblemError(422, 'invalid-period', issue.message);
   const event = createEventRow({
     id: report.id,
-    type: report.type,
     heading: report.heading ?? null,
     speedLimit: report.speedLimit ?? null,
     note: report.note || null,
-    isFixed: isCameraType(report.type) && report.isFixed === true,
     reporterId,
     createdAt: formatTimestamp(nowMs),
-    ...getReportedPeriod(report, nowMs),
+    ...getReportedValidity(report, nowMs),
     ...location,
   });
   return { ...event, ...tallyVotes(event, []) };
@@ -165,7 +141,7 @@ export async function submitReport(
       userId,
       voteType: 'confirm',
       observedAt: formatTimestamp(Math.min(nowMs, Date.parse(draft.validFrom))),
-      reportedValidTo: draft.type === 'closure' ? draft.validTo : null,
+      reportedValidTo: draft.requestedValidTo === null ? null : draft.validTo,
     } as const;
     const event = duplicate
       ? await recordVote(transaction, duplicate, confirmation, clock)

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { coordinatesSchema, multiPolygonSchema } from '../../lib/geo';
 import { parkingZoneSchema } from '../parking';
 import { placeSchema } from '../places';
-import { roadEventSchema } from '../road-events';
+import { cameraTypeSchema, roadEventSchema } from '../road-events';
 
 export const DATASET_FILE_NAMES = {
   manifest: 'manifest.json',
@@ -42,7 +42,7 @@ export type SourcePlace = z.infer<typeof sourcePlaceSchema>;
 
 export const sourceSpeedCameraSchema = roadEventSchema
   .pick({ lat: true, lon: true, street: true, settlement: true, heading: true, speedLimit: true })
-  .extend({ type: z.enum(['speedcam', 'superSpeedcam']), sourceId: sourceIdSchema });
+  .extend({ type: cameraTypeSchema, sourceId: sourceIdSchema });
 export type SourceSpeedCamera = z.infer<typeof sourceSpeedCameraSchema>;
 
 export const sourceParkingZoneSchema = parkingZoneSchema.omit({

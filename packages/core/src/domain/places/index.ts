@@ -1,3 +1,4 @@
 export * from './listing';
 export * from './place';
 export * from './place-attributes';
+export * from './place-categories';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../../lib/geo';
 import { uuidSchema } from '../../lib/schemas';
-import { eventItemSchema, placeCategorySchema, type Place, type PlaceCategory } from './place';
+import { eventItemSchema, type Place } from './place';
+import { isAdvertisingAllowed, placeCategorySchema } from './place-categories';
 
 export const MAX_LISTING_PHOTO_COUNT = 8;
 const MAX_ACCEPTED_PROGRAM_COUNT = 30;
@@ -38,11 +39,6 @@ const listingShape = {
 
 /** The part of a place that its owner edits. An empty text or list means "none". */
 export type Listing = z.infer<z.ZodObject<typeof listingShape>>;
-
-/** Hungarian advertising law allows only a neutral directory of tobacco shops. */
-export function isAdvertisingAllowed(category: PlaceCategory): boolean {
-  return category !== 'tobacco';
-}
 
 /** The offer fields of a listing whose category fails `isAdvertisingAllowed`. */
 export const NO_ADVERTISING = {

@@ -1,4 +1,9 @@
 import type { Place } from './place';
+import { PLACE_CATEGORY_TRAITS } from './place-categories';
+
+export function isClaimable({ category, event }: Place): boolean {
+  return !event && PLACE_CATEGORY_TRAITS[category].isClaimable;
+}
 
 export function hasDiscount({ discountPercent, discountText }: Place): boolean {
   return discountPercent !== undefined || Boolean(discountText);

@@ -1,19 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../../lib/geo';
 import { timestampSchema } from '../../lib/time';
-
-export const PLACE_CATEGORIES = [
-  'atm',
-  'tobacco',
-  'pharmacy',
-  'police',
-  'shop',
-  'carpark',
-  'attraction',
-  'cycling',
-] as const;
-export const placeCategorySchema = z.enum(PLACE_CATEGORIES);
-export type PlaceCategory = z.infer<typeof placeCategorySchema>;
+import { placeCategorySchema } from './place-categories';
 
 const carParkSchema = z.object({
   /** Forints. 0 is free; absent is unknown. */

@@ -1,26 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema, headingSchema } from '../../lib/geo';
 import { timestampSchema } from '../../lib/time';
-
-export const ROAD_EVENT_TYPES = [
-  'speedcam',
-  'superSpeedcam',
-  'police',
-  'authorityCheck',
-  'accident',
-  'closure',
-] as const;
-export const roadEventTypeSchema = z.enum(ROAD_EVENT_TYPES);
-export type RoadEventType = z.infer<typeof roadEventTypeSchema>;
-
-export function isCameraType(type: RoadEventType): boolean {
-  return type === 'speedcam' || type === 'superSpeedcam';
-}
-
-/** App Store rule 1.4.4 forbids publishing sobriety checkpoints, which such a note could identify. */
-export function isNotePublic(type: RoadEventType): boolean {
-  return type !== 'police' && type !== 'authorityCheck';
-}
+import { roadEventTypeSchema } from './road-event-types';
 
 export const roadEventIdSchema = z.string().min(1).max(200);
 

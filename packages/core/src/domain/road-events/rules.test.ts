@@ -4,6 +4,7 @@ import { offsetCoordinates } from '../../lib/geo';
 import { DAY_MS, formatTimestamp, HOUR_MS } from '../../lib/time';
 import { findDuplicateEvent } from './duplicates';
 import { getObservationTimeMs } from './report';
+import { clearInapplicableFields, listReportPeriodIssues } from './report-validation';
 import {
   getExpiryTimeMs,
   getRoadEventPhase,
@@ -43,6 +44,31 @@ test.each([
 ] as const)('an event with %o has a lifetime of %s ms', (changes, lifetimeMs, needsApproval) => {
   expect(getExpiryTimeMs({ ...EVENT, ...changes })).toBe(lifetimeMs && NOW_MS + lifetimeMs);
   expect(isApprovalRequired({ ...EVENT, ...changes })).toBe(needsApproval);
+});
+
+test.each([
+  [{ validFrom: getTimestamp(-366 * DAY_MS) }, []],
+  [{ validFrom: getTimestamp(-366 * DAY_MS - 1) }, ['validFrom']],
+  [{ validTo: getTimestamp(-1) }, []],
+  [{ type: 'closure', validTo: undefined }, ['validTo']],
+  [{ type: 'closure', validFrom: undefined, validTo: getTimestamp(0) }, ['validTo']],
+  [{ type: 'closure', validTo: getTimestamp(1830 * DAY_MS) }, []],
+  [{ type: 'closure', validTo: getTimestamp(1830 * DAY_MS + 1) }, ['validTo']],
+  [{ type: 'closure', validFrom: getTimestamp(366 * DAY_MS + 1) }, ['validFrom', 'validTo']],
+] as const)('a report with %o has the invalid fields %j', (changes, expectedFields) => {
+  const issues = listReportPeriodIssues({ ...EVENT, ...changes }, NOW_MS);
+  expect(issues.map(({ field }) => field)).toEqual(expectedFields);
+});
+
+test.each([
+  ['speedcam', { speedLimit: 50, isFixed: true }],
+  ['police', {}],
+  ['closure', { validTo: EVENT.validTo }],
+] as const)('a report of type %s keeps the optional fields %o', (type, expectedFields) => {
+  const report = { type, lat: 47.5, lon: 19 };
+  expect(
+    clearInapplicableFields({ ...report, speedLimit: 50, isFixed: true, validTo: EVENT.validTo }),
+  ).toEqual({ ...report, ...expectedFields });
 });
 
 describe('findDuplicateEvent', () => {

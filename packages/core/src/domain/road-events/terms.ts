@@ -1,5 +1,6 @@
 import { getCompassPoint } from '../../lib/geo';
 import type { Language } from '../../lib/text';
+import type { RoadEventType } from './road-event-types';
 
 const ENGLISH_TERMS = {
   types: {
@@ -9,7 +10,7 @@ const ENGLISH_TERMS = {
     authorityCheck: 'Authority check',
     accident: 'Accident',
     closure: 'Road closure',
-  },
+  } satisfies Record<RoadEventType, string>,
   badges: {
     active: 'Active',
     pending: 'Pending',

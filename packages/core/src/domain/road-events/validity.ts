@@ -1,14 +1,8 @@
 import { DAY_MS, HOUR_MS } from '../../lib/time';
-import type { RoadEvent, RoadEventType } from './road-event';
+import type { RoadEvent } from './road-event';
+import { hasReportedEnd, ROAD_EVENT_TRAITS } from './road-event-types';
 
-const LIFETIMES_MS: Record<Exclude<RoadEventType, 'closure'>, number> = {
-  speedcam: 2 * HOUR_MS,
-  superSpeedcam: 2 * HOUR_MS,
-  police: 2 * HOUR_MS,
-  authorityCheck: 2 * HOUR_MS,
-  accident: 3 * HOUR_MS,
-};
-const MAX_UNREVIEWED_CLOSURE_MS = 7 * DAY_MS;
+const MAX_UNREVIEWED_DURATION_MS = 7 * DAY_MS;
 const STALE_AGE_MS = 2 * HOUR_MS;
 
 export interface ExpiryInput extends Pick<
@@ -16,7 +10,7 @@ export interface ExpiryInput extends Pick<
   'type' | 'isFixed' | 'isReviewed' | 'validFrom'
 > {
   lastConfirmedAt?: string | null;
-  /** The end that the reporter gave a closure. */
+  /** The `validTo` of the report. */
   requestedValidTo?: string | null;
 }
 
@@ -54,15 +48,11 @@ function getLastSeenTimeMs({
 
 /** Returns when the event expires without further votes, or `null` for a reviewed fixed camera. */
 export function getExpiryTimeMs(event: ExpiryInput): number | null {
-  if (event.type !== 'closure') {
-    return event.isFixed && event.isReviewed
-      ? null
-      : getLastSeenTimeMs(event) + LIFETIMES_MS[event.type];
-  }
-  const unreviewedLimitMs = Date.parse(event.validFrom) + MAX_UNREVIEWED_CLOSURE_MS;
-  const requestedMs = event.requestedValidTo
-    ? Date.parse(event.requestedValidTo)
-    : unreviewedLimitMs;
+  if (event.isFixed && event.isReviewed) return null;
+  if (!event.requestedValidTo || !hasReportedEnd(event.type))
+    return getLastSeenTimeMs(event) + ROAD_EVENT_TRAITS[event.type].lifetimeMs;
+  const requestedMs = Date.parse(event.requestedValidTo);
+  const unreviewedLimitMs = Date.parse(event.validFrom) + MAX_UNREVIEWED_DURATION_MS;
   return event.isReviewed ? requestedMs : Math.min(requestedMs, unreviewedLimitMs);
 }
 
@@ -81,6 +71,6 @@ export function isRoadEventStale(
   lastSyncTimeMs: number | null,
 ): boolean {
   const knownTimeMs =
-    event.isFixed || event.type === 'closure' ? lastSyncTimeMs : getLastSeenTimeMs(event);
+    event.isFixed || hasReportedEnd(event.type) ? lastSyncTimeMs : getLastSeenTimeMs(event);
   return knownTimeMs === null || nowMs - knownTimeMs > STALE_AGE_MS;
 }

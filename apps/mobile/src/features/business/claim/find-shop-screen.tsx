@@ -1,3 +1,4 @@
+import { isClaimable } from '@guide/core/places';
 import { MINUTE_MS } from '@guide/core/time';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
@@ -9,7 +10,6 @@ import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { EmptyState, QueryStatus, Screen, SearchBar } from '../../../ui';
 import { MemberGate } from '../../account';
 import { PlaceRow, usePlaceQuery, useSearchOrigin } from '../../places';
-import { isClaimable } from '../business-categories';
 import { getClaimHref, getShopHref } from '../business-paths';
 import { useOwnPlaces } from '../own-places';
 

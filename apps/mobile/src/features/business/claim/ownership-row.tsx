@@ -1,12 +1,11 @@
-import type { Place } from '@guide/core/places';
+import { isClaimable, type Place } from '@guide/core/places';
 import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../hooks/use-user';
 import { ListRow } from '../../../ui';
-import { isClaimable } from '../business-categories';
-import { useOwnPlaces } from '../own-places';
 import { getClaimHref, getShopHref } from '../business-paths';
+import { useOwnPlaces } from '../own-places';
 
 /** Leads from a place's page to its management for the owner, and to a claim for anyone else. */
 export function OwnershipRow({ place }: { place: Place }) {

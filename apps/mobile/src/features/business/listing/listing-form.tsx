@@ -1,4 +1,4 @@
-import { isAdvertisingAllowed, type Listing } from '@guide/core/places';
+import { isAdvertisingAllowed, listPlaceCategories, type Listing } from '@guide/core/places';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -12,7 +12,6 @@ import {
   type OwnSubmission,
   type SubmissionDraft,
 } from '../../submissions';
-import { BUSINESS_CATEGORIES } from '../business-categories';
 import { getShopHref } from '../business-paths';
 import { HoursField } from '../hours/hours-field';
 import { PercentField } from '../percent-field';
@@ -72,7 +71,7 @@ export function ListingForm({ initialListing, placeId, original = null }: Listin
           label={t('submissions:form.name')}
           autoCapitalize="words"
         />
-        <CategoryField categories={BUSINESS_CATEGORIES} />
+        <CategoryField categories={listPlaceCategories(({ isClaimable }) => isClaimable)} />
         {!isAdvertisingAllowed(category) && <Banner message={t('tobaccoRule')} />}
         <FormTextField
           control={control}

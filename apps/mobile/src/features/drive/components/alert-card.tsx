@@ -1,5 +1,5 @@
 import { isCameraType } from '@guide/core/road-events';
-import { LEGEND_COLORS, LEGEND_GLYPH_COLOR } from '@guide/design/map-style';
+import { LEGEND, LEGEND_GLYPH_COLOR } from '@guide/design/map-style';
 import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,7 @@ export function AlertCard() {
     <View
       role="group"
       aria-label={t('nextAlert')}
-      style={[styles.card, { backgroundColor: LEGEND_COLORS[kind] }]}
+      style={[styles.card, { backgroundColor: LEGEND[kind].color }]}
     >
       <View style={styles.row}>
         <CategoryIcon kind={kind} size={64} isOutlined />

@@ -1,4 +1,8 @@
-import type { RoadEventReport, RoadEventType } from '@guide/core/road-events';
+import {
+  ROAD_EVENT_TRAITS,
+  type RoadEventReport,
+  type RoadEventType,
+} from '@guide/core/road-events';
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -10,9 +14,6 @@ import { useUser } from '../../../hooks/use-user';
 import { BottomSheet, Button, Section, SPACING, Text } from '../../../ui';
 import { EventTypeGrid, useReportSubmission } from '../../road-events';
 import { useLiveDriveState } from '../use-live-drive-state';
-
-/** A closure needs an end, which a driver cannot enter while driving. */
-const CLOSURE_DURATION_HOURS = 3;
 
 type Observation = Pick<RoadEventReport, 'lat' | 'lon' | 'heading' | 'observedAt'>;
 
@@ -43,11 +44,13 @@ export function QuickReportButton() {
 
   function submitReport(type: RoadEventType): void {
     if (!observation) return;
-    const closureEndMs = clock.getTimeMs() + CLOSURE_DURATION_HOURS * HOUR_MS;
+    const { reportedEnd, lifetimeMs } = ROAD_EVENT_TRAITS[type];
     submitAction.run({
       ...observation,
       type,
-      validTo: type === 'closure' ? formatTimestamp(closureEndMs) : undefined,
+      // A driver cannot enter a time while driving.
+      validTo:
+        reportedEnd === 'required' ? formatTimestamp(clock.getTimeMs() + lifetimeMs) : undefined,
     });
     setObservation(null);
   }
@@ -70,7 +73,7 @@ export function QuickReportButton() {
         <Section>
           <EventTypeGrid onSelect={submitReport} />
           <Text variant="caption" color="textMuted" align="center">
-            {t('quickReport.hint', { hourCount: CLOSURE_DURATION_HOURS })}
+            {t('quickReport.hint', { hourCount: ROAD_EVENT_TRAITS.closure.lifetimeMs / HOUR_MS })}
           </Text>
         </Section>
       </BottomSheet>

@@ -23,13 +23,7 @@ import {
   useIsMapAvailable,
   useTheme,
 } from '../../../ui';
-import {
-  openCategory,
-  ORDERED_CATEGORIES,
-  PlaceList,
-  SearchButton,
-  usePlaceSearch,
-} from '../../places';
+import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
 import { ReportNotices } from '../../road-events';
 import { PlaceMap } from '../place-map';
 import { DataStatus } from './data-status';
@@ -37,7 +31,7 @@ import { HomeActions } from './home-actions';
 
 type MapLayer = PlaceCategory | 'roadEvents';
 
-const MAP_LAYERS: MapLayer[] = ['roadEvents', ...ORDERED_CATEGORIES];
+const MAP_LAYERS: MapLayer[] = ['roadEvents', ...PLACE_CATEGORIES];
 
 export function HomeScreen() {
   return useIsMapAvailable() ? (

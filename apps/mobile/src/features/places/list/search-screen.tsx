@@ -1,7 +1,7 @@
+import { PLACE_CATEGORIES } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Screen } from '../../../ui';
-import { ORDERED_CATEGORIES } from '../category-order';
 import { CategoryRow } from './category-row';
 import { PlaceList } from './place-list';
 import { PlaceSearchBar } from './place-search-bar';
@@ -18,7 +18,7 @@ export function SearchScreen() {
         <PlaceList search={search} initialRadiusKm={Infinity} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
-          {ORDERED_CATEGORIES.map((category) => (
+          {PLACE_CATEGORIES.map((category) => (
             <CategoryRow key={category} category={category} />
           ))}
         </ScrollView>

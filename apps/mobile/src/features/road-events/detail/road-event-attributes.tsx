@@ -1,4 +1,9 @@
-import { getDirectionName, getRoadEventPhase, type RoadEvent } from '@guide/core/road-events';
+import {
+  getDirectionName,
+  getRoadEventPhase,
+  hasReportedEnd,
+  type RoadEvent,
+} from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { ListRow } from '../../../ui';
@@ -34,7 +39,7 @@ export function RoadEventAttributes({ event, timeMs }: { event: RoadEvent; timeM
       )}
       {validTo !== undefined && (
         <ListRow
-          title={t(event.type === 'closure' ? 'fields.closedUntil' : 'fields.expiry')}
+          title={t(hasReportedEnd(event.type) ? 'fields.closedUntil' : 'fields.expiry')}
           value={formatDeadline(Date.parse(validTo))}
         />
       )}

@@ -1,5 +1,9 @@
 import type { Coordinates } from '@guide/core/geo';
-import { isCameraType, isClosureEndValid, type RoadEventType } from '@guide/core/road-events';
+import {
+  clearInapplicableFields,
+  listReportPeriodIssues,
+  type RoadEventType,
+} from '@guide/core/road-events';
 import { formatTimestamp } from '@guide/core/time';
 import type { ReportInput } from '../road-event-service';
 
@@ -14,20 +18,18 @@ export const EMPTY_DRAFT: ReportDraft = { type: null, position: null, endTimeMs:
 
 /** Returns the report, or the name of the first field that still needs a value. */
 export function parseDraft(
-  { type, position, heading, note, endTimeMs, ...cameraValues }: ReportDraft,
+  { type, position, note, endTimeMs, ...fields }: ReportDraft,
   timeMs: number,
 ) {
   if (!type) return 'type';
   if (!position) return 'position';
-  const report: ReportInput = {
+  const report = clearInapplicableFields<ReportInput>({
+    ...fields,
     type,
     lat: position.lat,
     lon: position.lon,
-    heading,
     note: note.trim() || undefined,
-  };
-  if (isCameraType(type)) return { ...report, ...cameraValues };
-  if (type !== 'closure') return report;
-  if (endTimeMs === null || !isClosureEndValid(timeMs, endTimeMs)) return 'endTime';
-  return { ...report, validTo: formatTimestamp(endTimeMs) };
+    validTo: endTimeMs === null ? undefined : formatTimestamp(endTimeMs),
+  });
+  return listReportPeriodIssues(report, timeMs).length > 0 ? 'endTime' : report;
 }

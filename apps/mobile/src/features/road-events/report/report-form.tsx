@@ -1,5 +1,10 @@
 import { BUDAPEST_CENTER } from '@guide/core/geo';
-import { isCameraType, isNotePublic, MAX_ROAD_EVENT_NOTE_LENGTH } from '@guide/core/road-events';
+import {
+  hasReportedEnd,
+  isCameraType,
+  isNotePublic,
+  MAX_ROAD_EVENT_NOTE_LENGTH,
+} from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
@@ -54,7 +59,7 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
       <SuspensionBanner />
       <Section>
         <EventTypeGrid selectedType={draft.type} onSelect={(type) => onChange({ type })} />
-        {draft.type === 'closure' && (
+        {draft.type && hasReportedEnd(draft.type) && (
           <DateTimeField
             label={t('fields.closedUntil')}
             hint={t('report.closureHint')}

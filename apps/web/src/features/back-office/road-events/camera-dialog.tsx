@@ -4,7 +4,7 @@ import {
   type FixedCamera,
 } from '@guide/core/contracts/road-event-moderation';
 import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
-import type { RoadEvent } from '@guide/core/road-events';
+import { cameraTypeSchema, type RoadEvent } from '@guide/core/road-events';
 import { AngleSlider, Group, Stack } from '@mantine/core';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,6 @@ function HeadingField({ control }: { control: Control<FixedCamera> }) {
 function CameraFields({ control }: { control: Control<FixedCamera> }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
   const [type, heading] = useWatch({ control, name: ['type', 'heading'] });
-  const { speedcam, superSpeedcam } = t('roadEvents:types', { returnObjects: true });
   return (
     <div className={classes.columns}>
       <Stack>
@@ -57,7 +56,9 @@ function CameraFields({ control }: { control: Control<FixedCamera> }) {
           control={control}
           name="type"
           label={t('fields.type')}
-          labelsByValue={{ speedcam, superSpeedcam }}
+          labelsByValue={Object.fromEntries(
+            cameraTypeSchema.options.map((value) => [value, t(`roadEvents:types.${value}`)]),
+          )}
         />
         <HeadingField control={control} />
         <NumberField
@@ -89,14 +90,7 @@ export function CameraDialog({ camera, onClose }: { camera?: RoadEvent; onClose:
       isWide
       title={t(camera ? 'roadEvents.editCamera' : 'roadEvents.createCamera')}
       schema={fixedCameraSchema}
-      defaultValues={{
-        type: type === 'superSpeedcam' ? type : 'speedcam',
-        lat,
-        lon,
-        heading,
-        speedLimit,
-        note,
-      }}
+      defaultValues={{ type: cameraTypeSchema.catch('speedcam').parse(type), lat, lon, heading, speedLimit, note }}
       sendRequest={(body) =>
         api.request(roadEventModerationRoutes.saveFixedCamera, { params, body })
       }

@@ -1,5 +1,10 @@
 import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
-import { COMMON_SPEED_LIMITS_KMH, isCameraType, isNotePublic } from '@guide/core/road-events';
+import {
+  COMMON_SPEED_LIMITS_KMH,
+  hasReportedEnd,
+  isCameraType,
+  isNotePublic,
+} from '@guide/core/road-events';
 import { Checkbox, NativeSelect, Radio, SegmentedControl, Textarea } from '@mantine/core';
 import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -53,17 +58,17 @@ export function ReportFields() {
       />
       {startMode === 'chosen' && (
         <DateTimeField
-          {...register('start')}
+          {...register('validFrom')}
           label={t('fields.start')}
-          error={errors.start && t('report.invalidStart')}
+          error={errors.validFrom && t('report.invalidStart')}
         />
       )}
-      {type === 'closure' && (
+      {hasReportedEnd(type) && (
         <DateTimeField
-          {...register('end')}
+          {...register('validTo')}
           label={t('fields.closedUntil')}
           description={t('report.closureHint')}
-          error={errors.end && t('report.invalidEnd')}
+          error={errors.validTo && t('report.invalidEnd')}
         />
       )}
       <NativeSelect

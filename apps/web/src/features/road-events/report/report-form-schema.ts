@@ -1,8 +1,7 @@
 import { coordinatesSchema } from '@guide/core/geo';
 import {
-  isCameraType,
-  isClosureEndValid,
-  isReportStartValid,
+  clearInapplicableFields,
+  listReportPeriodIssues,
   roadEventReportFieldsSchema,
   type RoadEventReport,
 } from '@guide/core/road-events';
@@ -15,6 +14,11 @@ const optionalNumberSchema = z
   .string()
   .transform((text) => (text === '' ? undefined : Number(text)));
 
+const optionalTimestampSchema = z.string().transform((text) => {
+  const timeMs = parseLocalDateTime(text);
+  return timeMs === null ? undefined : formatTimestamp(timeMs);
+});
+
 const fieldsSchema = roadEventReportFieldsSchema
   .pick({ id: true, type: true, note: true, isFixed: true })
   .extend({
@@ -22,32 +26,19 @@ const fieldsSchema = roadEventReportFieldsSchema
     heading: optionalNumberSchema,
     speedLimit: optionalNumberSchema,
     startMode: z.enum(['now', 'chosen']),
-    start: z.string().transform(parseLocalDateTime),
-    end: z.string().transform(parseLocalDateTime),
+    validFrom: optionalTimestampSchema,
+    validTo: optionalTimestampSchema,
   });
 export type ReportFormValues = z.input<typeof fieldsSchema>;
 
 /** Converts the form's values to a report. Fields that the chosen type hides are left out. */
 export function createReportFormSchema(clock: Clock) {
-  return fieldsSchema.transform(
-    ({ position, speedLimit, isFixed, startMode, start, end, ...fields }, context) => {
-      const report: RoadEventReport = {
-        ...fields,
-        ...position,
-        ...(isCameraType(fields.type) && { speedLimit, isFixed }),
-      };
-      const nowMs = clock.getTimeMs();
-      const startMs = startMode === 'chosen' ? start : nowMs;
-
-      if (startMs === null || !isReportStartValid(startMs, nowMs))
-        context.addIssue({ code: 'custom', path: ['start'] });
-      else if (startMode === 'chosen') report.validFrom = formatTimestamp(startMs);
-
-      if (fields.type !== 'closure') return report;
-      if (end === null || !isClosureEndValid(startMs ?? nowMs, end))
-        context.addIssue({ code: 'custom', path: ['end'] });
-      else report.validTo = formatTimestamp(end);
-      return report;
-    },
-  );
+  return fieldsSchema.transform(({ position, startMode, ...fields }, context): RoadEventReport => {
+    const report = clearInapplicableFields({ ...fields, ...position });
+    if (startMode === 'now') report.validFrom = undefined;
+    else if (!report.validFrom) context.addIssue({ code: 'custom', path: ['validFrom'] });
+    for (const { field, message } of listReportPeriodIssues(report, clock.getTimeMs()))
+      context.addIssue({ code: 'custom', path: [field], message });
+    return report;
+  });
 }

@@ -31,8 +31,8 @@ function createDefaultValues(shownDateTime: string | null): Partial<ReportFormVa
     isFixed: false,
     note: '',
     startMode: shownDateTime === null ? 'now' : 'chosen',
-    start: shownDateTime ?? formatLocalDateTime(Date.now()),
-    end: '',
+    validFrom: shownDateTime ?? formatLocalDateTime(Date.now()),
+    validTo: '',
   };
 }
 
