@@ -5,7 +5,6 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ComponentProps } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { AppRuntimeContext } from './hooks/use-runtime';
 import type { MapComponent } from './platform/map/map-component';
 import {
   BarcodeScannerContext,
@@ -13,6 +12,7 @@ import {
 } from './platform/scanner/barcode-scanner';
 import type { RuntimeLoader } from './runtime/runtime-loader';
 import { NotificationRouter } from './shell/notification-router';
+import { RuntimeProvider } from './shell/runtime-provider';
 import { StartupErrorScreen } from './shell/startup-error-screen';
 import { useStartup } from './shell/use-startup';
 import { MapProvider, ThemeProvider, useAppFonts } from './ui';
@@ -51,7 +51,7 @@ export function AppRoot({
   }
 
   return (
-    <AppRuntimeContext value={startup.runtime}>
+    <RuntimeProvider runtime={startup.runtime}>
       <I18nextProvider i18n={startup.runtime.i18n}>
         <QueryClientProvider client={startup.queryClient}>
           <MapProvider component={mapComponent}>
@@ -65,6 +65,6 @@ export function AppRoot({
           </MapProvider>
         </QueryClientProvider>
       </I18nextProvider>
-    </AppRuntimeContext>
+    </RuntimeProvider>
   );
 }

@@ -1,1 +1,1 @@
-export { WrongInfoScreen as default } from '../features/places';
+export { WrongInfoScreen as default } from '../features/submissions';

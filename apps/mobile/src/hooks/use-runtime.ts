@@ -1,10 +1,6 @@
-import { createContext, useContext } from 'react';
-import type { AppRuntime } from '../runtime/create-app-runtime';
+import type { RuntimeContext } from '../runtime/runtime-context';
+import { createRequiredContext } from './create-required-context';
 
-export const AppRuntimeContext = createContext<AppRuntime | null>(null);
-
-export function useRuntime(): AppRuntime {
-  const runtime = useContext(AppRuntimeContext);
-  if (!runtime) throw new Error('useRuntime requires an AppRuntimeContext provider');
-  return runtime;
-}
+/** Excludes the features' services: each feature exports its own from its `context.ts`. */
+export const [SharedRuntimeContext, useRuntime] =
+  createRequiredContext<RuntimeContext>('SharedRuntimeContext');

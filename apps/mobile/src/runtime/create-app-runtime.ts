@@ -5,7 +5,6 @@ import {
   startPushRegistration,
 } from '../features/notification-preferences/runtime';
 import { createParkingService } from '../features/parking/runtime';
-import { createPlacesService } from '../features/places/runtime';
 import { createRoadEventService } from '../features/road-events/runtime';
 import { createSubmissionService } from '../features/submissions/runtime';
 import { createWalletService } from '../features/wallet/runtime';
@@ -19,7 +18,6 @@ async function createFeatureServices(context: RuntimeContext) {
     account: await createAccountService(context),
     roadEvents,
     drive: await createDriveService(context, roadEvents),
-    places: createPlacesService(context),
     parking: await createParkingService(context),
     notificationPreferences: await createPreferenceService(context),
     submissions: await createSubmissionService(context),

@@ -12,6 +12,7 @@ import { createSyncScheduler, type SyncScheduler } from '../sync/sync-scheduler'
 import { createLazyLoader } from './lazy-loader';
 import { startLocalization } from './localization';
 import { startLocationTracker, type LocationTracker } from './location-tracker';
+import { createPlaceRepository, type PlaceRepository } from './place-repository';
 import { openPublicData, type PublicData } from './public-data';
 import { settingsSchema, type Settings } from './settings';
 
@@ -20,6 +21,7 @@ export interface RuntimeContext {
   platform: PlatformServices;
   userDatabase: Database;
   publicData: PublicData;
+  places: PlaceRepository;
   settings: PersistentStore<Settings>;
   i18n: I18n;
   connectivity: ConnectivityMonitor;
@@ -56,6 +58,7 @@ export async function createRuntimeContext(
     platform,
     userDatabase,
     publicData,
+    places: createPlaceRepository(publicData.database, platform.clock),
     settings,
     i18n: await startLocalization(platform, settings.store, addDisposer),
     connectivity,

@@ -22,6 +22,7 @@ export { MapProvider, useIsMapAvailable } from './map/map-provider';
 export { MapView } from './map/map-view';
 export { NavigationThemeProvider } from './navigation-theme';
 export { PhotoButtons } from './controls/photo-buttons';
+export { PromotionIcon } from './promotion-icon';
 export { QueryStatus } from './feedback/query-status';
 export { Screen } from './layout/screen';
 export { SearchBar } from './controls/search-bar';

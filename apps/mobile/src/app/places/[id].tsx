@@ -1,12 +1,18 @@
 import { OwnershipRow } from '../../features/business';
 import { PlaceScreen } from '../../features/places';
 import { PlacePromotions } from '../../features/promotions';
+import { WrongInfoRow } from '../../features/submissions';
 
 export default function PlaceRoute() {
   return (
     <PlaceScreen
       renderOffers={(place) => <PlacePromotions place={place} />}
-      renderActions={(place) => <OwnershipRow place={place} />}
+      renderActions={(place) => (
+        <>
+          <OwnershipRow place={place} />
+          <WrongInfoRow placeId={place.id} />
+        </>
+      )}
     />
   );
 }

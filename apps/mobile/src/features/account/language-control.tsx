@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 import { SegmentedControl, useAsyncAction } from '../../ui';
+import { useAccountService } from './context';
 
 type LanguageOption = Language | 'device';
 
 export function LanguageControl() {
   const { t } = useTranslation('account');
-  const { account, settings } = useRuntime();
+  const { settings } = useRuntime();
+  const account = useAccountService();
   const language = useStore(settings.store, (state) => state.language);
   const { run: selectOption } = useAsyncAction((option: LanguageOption) =>
     account.setLanguage(option === 'device' ? null : option),

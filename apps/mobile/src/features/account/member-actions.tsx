@@ -4,10 +4,12 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/use-runtime';
 import { ListRow, useAsyncAction, useConfirm, useToast } from '../../ui';
+import { useAccountService } from './context';
 
 export function MemberActions() {
   const { t } = useTranslation('account');
-  const { account, session } = useRuntime();
+  const { session } = useRuntime();
+  const account = useAccountService();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
 

@@ -4,13 +4,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
 import { BottomSheet, Button, Icon, ListRow, Section, TextField, useAsyncAction } from '../../ui';
+import { useAccountService } from './context';
 import { SuspensionBanner } from './suspension-banner';
 
 export function ProfileSection({ user }: { user: User }) {
   const { t } = useTranslation('account');
-  const { account } = useRuntime();
+  const account = useAccountService();
   const pendingName = useStore(
     account.pendingProfileStore,
     ({ entries }) =>
@@ -39,7 +39,7 @@ export function ProfileSection({ user }: { user: User }) {
 
 function DisplayNameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }) {
   const { t } = useTranslation(['account', 'common']);
-  const { account } = useRuntime();
+  const account = useAccountService();
   const [draftName, setDraftName] = useState(displayName);
   const saveAction = useAsyncAction(async () => {
     await account.setDisplayName(draftName);

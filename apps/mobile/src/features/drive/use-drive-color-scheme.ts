@@ -3,10 +3,10 @@ import { BUDAPEST_CENTER } from '@guide/core/geo';
 import { MINUTE_MS } from '@guide/core/time';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useDriveService } from './context';
 
 export function useDriveColorScheme(): 'light' | 'dark' {
-  const { drive } = useRuntime();
+  const drive = useDriveService();
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const nightMode = useStore(drive.settings.store, (state) => state.nightMode);
   const isSunDown = useStore(drive.store, ({ driveState }) =>

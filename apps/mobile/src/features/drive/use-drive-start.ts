@@ -2,10 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useAsyncAction } from '../../ui';
 import { useParkingStopOffer } from '../parking';
+import { useDriveService } from './context';
 
 /** Starts drive mode when its screen opens. */
 export function useDriveStart() {
-  const { drive, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const drive = useDriveService();
   const offerParkingStop = useParkingStopOffer();
   const [hasFailed, setHasFailed] = useState(false);
 

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useRuntime } from '../../hooks/use-runtime';
 import { useAsyncAction } from '../../ui';
+import { useDriveService } from './context';
 
 /** Returns a function that ends drive mode and goes back to the map. */
 export function useDriveStop(): () => void {
-  const { drive } = useRuntime();
+  const drive = useDriveService();
   return useAsyncAction(async () => {
     await drive.stopDrive();
     router.dismissTo('/');

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useDriveService } from './context';
 
 /** Drive mode keeps running when its screen is closed. */
 export function useIsDriveActive(): boolean {
-  return useStore(useRuntime().drive.store, (state) => state.startedAtMs !== null);
+  return useStore(useDriveService().store, (state) => state.startedAtMs !== null);
 }

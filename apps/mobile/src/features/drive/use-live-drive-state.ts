@@ -2,7 +2,7 @@ import { SECOND_MS } from '@guide/core/time';
 import { areAlertsPaused, type DriveState } from '@guide/streets';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useDriveService } from './context';
 
 interface LiveDriveState {
   gpsStatus: 'searching' | 'active' | 'lost';
@@ -12,7 +12,7 @@ interface LiveDriveState {
 }
 
 export function useLiveDriveState(): LiveDriveState {
-  const { startedAtMs, driveState } = useStore(useRuntime().drive.store);
+  const { startedAtMs, driveState } = useStore(useDriveService().store);
   const timeMs = useCurrentTimeMs(SECOND_MS);
   if (areAlertsPaused(driveState?.timestampMs ?? startedAtMs ?? timeMs, timeMs)) {
     return { gpsStatus: 'lost', driveState: null, timeMs };

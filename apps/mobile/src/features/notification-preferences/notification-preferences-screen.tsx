@@ -6,13 +6,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Banner, Screen, Section, useOpenSettingsAction } from '../../ui';
+import { usePreferenceService } from './context';
 import { PromotionSection, RoadAlertSection } from './topic-sections';
 import { useIsUploadDelayed } from './use-is-upload-delayed';
 import { useNotificationPermission } from './use-notification-permission';
 
 export function NotificationPreferencesScreen() {
   const { t } = useTranslation('notifications');
-  const { notificationPreferences, sync } = useRuntime();
+  const { sync } = useRuntime();
+  const notificationPreferences = usePreferenceService();
   const { firstSection } = useLocalSearchParams<{ firstSection?: 'promotions' }>();
   const isUploadDelayed = useIsUploadDelayed();
   const { permission, requestPermission } = useNotificationPermission();

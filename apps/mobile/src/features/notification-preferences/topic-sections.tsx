@@ -7,8 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useUser } from '../../hooks/use-user';
-import { Button, CategoryIcon, Section, SwitchRow, Text, useAsyncAction } from '../../ui';
-import { PromotionIcon } from '../promotions';
+import {
+  Button,
+  CategoryIcon,
+  PromotionIcon,
+  Section,
+  SwitchRow,
+  Text,
+  useAsyncAction,
+} from '../../ui';
+import { usePreferenceService } from './context';
 
 export function RoadAlertSection() {
   const { t } = useTranslation(['notifications', 'roadEvents']);
@@ -36,7 +44,7 @@ export function RoadAlertSection() {
 export function PromotionSection({ onOptIn }: { onOptIn?: () => void }) {
   const { t } = useTranslation(['notifications', 'promotions', 'common']);
   const user = useUser();
-  const { promoCategories } = useStore(useRuntime().notificationPreferences.store);
+  const { promoCategories } = useStore(usePreferenceService().store);
   return (
     <>
       <Section title={t('promotions:title')}>
@@ -75,7 +83,7 @@ interface TopicSwitchProps {
 }
 
 function TopicSwitch({ topic, onEnabled, ...rowProps }: TopicSwitchProps) {
-  const { notificationPreferences } = useRuntime();
+  const notificationPreferences = usePreferenceService();
   const changeAction = useAsyncAction(async (isEnabled: boolean) => {
     await notificationPreferences.setTopicEnabled(topic, isEnabled);
     if (isEnabled) onEnabled?.();

@@ -1,13 +1,13 @@
 import { SECOND_MS } from '@guide/core/time';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
+import { usePreferenceService } from './context';
 
 const NORMAL_UPLOAD_DURATION_MS = 2 * SECOND_MS;
 
 /** Returns whether a change has stayed unsent for longer than an upload normally takes. */
 export function useIsUploadDelayed(): boolean {
-  const { hasUnsentChanges } = useStore(useRuntime().notificationPreferences.store);
+  const { hasUnsentChanges } = useStore(usePreferenceService().store);
   const [isDelayed, setIsDelayed] = useState(false);
 
   useEffect(() => {

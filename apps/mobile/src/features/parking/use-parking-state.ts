@@ -2,9 +2,10 @@ import type { SwappedDay } from '@guide/core/calendar';
 import { isUnresolved, type ParkingSession, type Vehicle } from '@guide/core/parking';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
+import { useParkingService } from './context';
 
 export function useLatestSession(): ParkingSession | null {
-  return useStore(useRuntime().parking.store, (state) => state.session);
+  return useStore(useParkingService().store, (state) => state.session);
 }
 
 export function useUnresolvedSession(): ParkingSession | null {
@@ -13,11 +14,11 @@ export function useUnresolvedSession(): ParkingSession | null {
 }
 
 export function useIsSendingMessage(): boolean {
-  return useStore(useRuntime().parking.store, (state) => state.isSendingMessage);
+  return useStore(useParkingService().store, (state) => state.isSendingMessage);
 }
 
 export function useVehicles(): Vehicle[] {
-  return useStore(useRuntime().parking.vehicles.store, (state) => state.vehicles);
+  return useStore(useParkingService().vehicles.store, (state) => state.vehicles);
 }
 
 export function useSwappedDays(): readonly SwappedDay[] {
@@ -26,7 +27,8 @@ export function useSwappedDays(): readonly SwappedDay[] {
 
 /** The scheduled STOP needs an exact alarm, which Android 14 denies by default. */
 export function useCanStopAutomatically(): boolean {
-  const { parking, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const parking = useParkingService();
   const exactAlarms = useStore(parking.permissionStore, (state) => state.exactAlarms);
   return platform.sms.canSendUnattended && exactAlarms !== 'denied';
 }

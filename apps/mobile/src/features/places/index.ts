@@ -1,6 +1,5 @@
 export { CardProgramLogo } from './card-program-logo';
 export { PlaceScreen } from './detail/place-screen';
-export { WrongInfoScreen } from './detail/wrong-info-screen';
 export { DiscountFigure } from './discount-figure';
 export { useEvents } from './hooks/use-events';
 export { usePlace } from './hooks/use-place';

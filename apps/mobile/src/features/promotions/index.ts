@@ -1,5 +1,4 @@
 export { PlacePromotions } from './place-promotions';
-export { PromotionIcon } from './promotion-icon';
 export { PromotionRow } from './promotion-row';
 export { PromotionsLink } from './promotions-link';
 export { PromotionsScreen } from './promotions-screen';

@@ -2,9 +2,8 @@ import { getPromotionEndMs, type PromotionContent } from '@guide/core/promotions
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter } from '../../hooks/use-formatter';
-import { ListRow, Text } from '../../ui';
+import { ListRow, PromotionIcon, Text } from '../../ui';
 import { DiscountFigure } from '../places';
-import { PromotionIcon } from './promotion-icon';
 
 interface PromotionRowProps {
   promotion: PromotionContent;

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../ui';
-import { PromotionIcon } from './promotion-icon';
+import { ListRow, PromotionIcon } from '../../ui';
 import { useActivePromotions } from './use-promotions';
 
 export function PromotionsLink() {

@@ -6,8 +6,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
-import { useRuntime } from '../../hooks/use-runtime';
 import { Button, EmptyState, IconButton, QueryStatus, Screen } from '../../ui';
+import { usePreferenceService } from '../notification-preferences/context';
 import { usePlaceQuery, useSearchOrigin } from '../places';
 import { createFeedItems } from './promotion-feed';
 import { PromotionList } from './promotion-list';
@@ -34,7 +34,7 @@ function useFeedItems() {
 
 export function PromotionsScreen() {
   const { t } = useTranslation('promotions');
-  const { promoCategories } = useStore(useRuntime().notificationPreferences.store);
+  const { promoCategories } = useStore(usePreferenceService().store);
   const { items, isUserPosition, placeQuery } = useFeedItems();
   const feedQuery = usePromotionPolling();
   const hasOptedIn = promoCategories.length > 0;

@@ -2,9 +2,8 @@ import { formatPhotoUrl } from '@guide/core/contracts/photos';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../hooks/use-runtime';
-import { createThemedStyles, RADIUS } from '../../ui';
+import { createThemedStyles, PromotionIcon, RADIUS } from '../../ui';
 import type { FeedItem } from './promotion-feed';
-import { PromotionIcon } from './promotion-icon';
 
 /** The shop's cover photo. The category's symbol shows while there is none, or it cannot load. */
 export function ShopThumbnail({ place, promotion }: Pick<FeedItem, 'place' | 'promotion'>) {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
 import { Banner, useAsyncAction } from '../../ui';
+import { useRoadEventService } from './context';
 import { getRejectionKey } from './rejection-key';
 
 /** Explains why a report, uploaded after its form had closed, is rejected or delayed. */
 export function ReportNotices() {
   const { t } = useTranslation(['roadEvents', 'common']);
-  const { roadEvents } = useRuntime();
+  const roadEvents = useRoadEventService();
   const { entries, retryCode } = useStore(roadEvents.reportStore);
   const { run: discardReport } = useAsyncAction(roadEvents.discardReport);
   const rejectedEntry = entries.find((entry) => entry.rejectionCode !== null);

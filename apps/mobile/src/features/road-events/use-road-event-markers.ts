@@ -7,11 +7,13 @@ import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { MapMarker } from '../../platform/map/map-component';
+import { useRoadEventService } from './context';
 
 /** Returns a marker for each active event within `bounds`. Its `id` is the event's. */
 export function useRoadEventMarkers(bounds: BoundingBox | null | undefined): MapMarker[] {
   const { t } = useTranslation('roadEvents');
-  const { publicData, roadEvents } = useRuntime();
+  const { publicData } = useRuntime();
+  const roadEvents = useRoadEventService();
   const events = useStore(roadEvents.store, (state) => state.events);
   const syncedAtMs = useStore(publicData.roadEvents.store, (state) => state.syncedAtMs);
   const timeMs = useCurrentTimeMs(10 * SECOND_MS);

@@ -10,3 +10,5 @@ export { AddPlaceButton } from './proposal/add-place-button';
 export { ProposalScreen } from './proposal/proposal-screen';
 export { useOwnSubmissions, useSubmissionCacheUpdates } from './use-own-submissions';
 export type { SubmissionDraft } from './service/submission-service';
+export { WrongInfoRow } from './wrong-info/wrong-info-row';
+export { WrongInfoScreen } from './wrong-info/wrong-info-screen';

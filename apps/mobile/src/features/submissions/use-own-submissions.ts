@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { usePolledQuery } from '../../hooks/use-polled-query';
 import { useRuntime } from '../../hooks/use-runtime';
+import { useSubmissionService } from './context';
 import { applySubmissionChange, mergeSubmissions } from './own-submission';
 
 const queryKey = ['own-submissions'];
@@ -14,7 +15,7 @@ const queryKey = ['own-submissions'];
  * it until a later request succeeds. The root layout calls it, since uploads end on any screen.
  */
 export function useSubmissionCacheUpdates(): void {
-  const { submissions: service } = useRuntime();
+  const service = useSubmissionService();
   const queryClient = useQueryClient();
   useEffect(
     () =>
@@ -32,7 +33,8 @@ export function useSubmissionCacheUpdates(): void {
 
 /** `submissions` includes the queued ones even when `query` has no data. */
 export function useOwnSubmissions() {
-  const { publicData, submissions: service, sync } = useRuntime();
+  const { publicData, sync } = useRuntime();
+  const service = useSubmissionService();
   const queryClient = useQueryClient();
   const queueState = useStore(service.store);
   const query = usePolledQuery(

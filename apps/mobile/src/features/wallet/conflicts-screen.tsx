@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
 import { Badge, Button, EmptyState, Screen, Section, Text, useAsyncAction } from '../../ui';
 import { getFormatName } from './barcode/format-names';
 import { CardRow } from './components/card-row';
+import { useWalletService } from './context';
 import { useWalletCards } from './hooks/use-wallet-cards';
 import type { CardConflict } from './service/conflict-table';
 
 export function CardConflictsScreen() {
   const { t } = useTranslation('wallet');
-  const conflicts = useStore(useRuntime().wallet.store, (state) => state.conflicts);
+  const conflicts = useStore(useWalletService().store, (state) => state.conflicts);
   return (
     <Screen title={t('conflicts.title')}>
       {conflicts.map((conflict) => (
@@ -31,7 +31,7 @@ export function CardConflictsScreen() {
 
 function ConflictSection({ conflict }: { conflict: CardConflict }) {
   const { t } = useTranslation('wallet');
-  const { wallet } = useRuntime();
+  const wallet = useWalletService();
   const currentCard = useWalletCards().find(({ id }) => id === conflict.cardId);
   const resolveAction = useAsyncAction(wallet.resolveConflict);
   return (

@@ -2,15 +2,15 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../hooks/use-runtime';
 import { Banner, Button, Screen, Section, Text, useAsyncAction } from '../../ui';
+import { useWalletService } from './context';
 import { getWalletErrorMessage } from './error-message';
 import { useWalletCards } from './hooks/use-wallet-cards';
 import type { CardImportResult } from './service/card-transfer';
 
 export function CardTransferScreen() {
   const { t } = useTranslation('wallet');
-  const { wallet } = useRuntime();
+  const wallet = useWalletService();
   const hasCards = useWalletCards().length > 0;
   const [outcome, setOutcome] = useState<{
     result?: CardImportResult | null;

@@ -4,7 +4,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
   CODE_INPUT_STYLE,
@@ -15,6 +14,7 @@ import {
   useAsyncAction,
   useToast,
 } from '../../../ui';
+import { useAccountService } from '../context';
 import { SignInError } from './sign-in-error';
 
 const formSchema = authRoutes.createSession.body.pick({ code: true });
@@ -27,7 +27,7 @@ interface CodeStepProps {
 
 export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
   const { t } = useTranslation(['account', 'common']);
-  const { account } = useRuntime();
+  const account = useAccountService();
   const showToast = useToast();
   const {
     control,

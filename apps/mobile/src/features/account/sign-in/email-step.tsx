@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { Banner, Button, FormTextField, Screen, Section, Text } from '../../../ui';
+import { useAccountService } from '../context';
 import { LegalLinks } from '../legal-links';
 import { SignInError } from './sign-in-error';
 
@@ -18,7 +18,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation('account');
-  const { account } = useRuntime();
+  const account = useAccountService();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },

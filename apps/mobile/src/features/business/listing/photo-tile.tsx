@@ -9,10 +9,12 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
 import { isTransientError } from '../../../sync/request-errors';
 import { createThemedStyles, Icon, IconButton, RADIUS, SPACING, Text } from '../../../ui';
+import { useSubmissionService } from '../../submissions/context';
 
 /** Returns `null` while the photo loads, and when it is on a server that cannot be reached. */
 function usePhotoUri(id: string, pickedBase64: string | undefined): string | null {
-  const { platform, submissions } = useRuntime();
+  const { platform } = useRuntime();
+  const submissions = useSubmissionService();
   const [storedUri, setStoredUri] = useState<string | null>(null);
 
   useEffect(() => {

@@ -6,13 +6,15 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { MapView } from '../../../ui';
 import { useRoadEventMarkers } from '../../road-events';
+import { useDriveService } from '../context';
 import { getFollowZoom } from '../follow-zoom';
 
 const MARKER_RADIUS_METERS = 4000;
 
 export function DriveMap({ alertInsetDp }: { alertInsetDp: number }) {
   const { t } = useTranslation('drive');
-  const { drive, location } = useRuntime();
+  const { location } = useRuntime();
+  const drive = useDriveService();
   const driveState = useStore(drive.store, (state) => state.driveState);
   const position = useStore(location.store, ({ fix }) => driveState?.position ?? fix);
   const [heightDp, setHeightDp] = useState(0);

@@ -2,7 +2,6 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
 import type { AnnouncementResult } from '../../../platform/audio/alert-player';
 import {
   Banner,
@@ -13,6 +12,7 @@ import {
   SwitchRow,
   useAsyncAction,
 } from '../../../ui';
+import { useDriveService } from '../context';
 import { NIGHT_MODES, type DriveSettings } from '../service/drive-settings';
 
 const SWITCH_NAMES = [
@@ -23,7 +23,7 @@ const SWITCH_NAMES = [
 
 export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('drive');
-  const { drive } = useRuntime();
+  const drive = useDriveService();
   const settings = useStore(drive.settings.store);
   const [testResult, setTestResult] = useState<AnnouncementResult>();
   const { run: updateSettings } = useAsyncAction((change: Partial<DriveSettings>) =>

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Badge, SPACING } from '../../../ui';
+import { useDriveService } from '../context';
 import { useLiveDriveState } from '../use-live-drive-state';
 
 const OUTDATED_DATA_AGE_MS = 5 * MINUTE_MS;
@@ -17,7 +18,8 @@ const GPS_TONES = { searching: 'warning', active: 'neutral', lost: 'danger' } as
 export function StatusBadges() {
   const { t } = useTranslation('drive');
   const { formatAge } = useFormatter();
-  const { drive, publicData } = useRuntime();
+  const { publicData } = useRuntime();
+  const drive = useDriveService();
   const { gpsStatus, driveState, timeMs } = useLiveDriveState();
   const dataAgeMs = timeMs - useStore(publicData.roadEvents.store, (state) => state.syncedAtMs);
   const isVoiceEnabled = useStore(drive.settings.store, (state) => state.isVoiceEnabled);

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useRuntime } from '../../../hooks/use-runtime';
 import {
   createThemedStyles,
   getFloatingStyle,
@@ -11,6 +10,7 @@ import {
   SPACING,
   Text,
 } from '../../../ui';
+import { useDriveService } from '../context';
 
 /** A longer name can take two lines, which at full size would cover the car. */
 const MAX_LARGE_TITLE_LENGTH = 20;
@@ -19,7 +19,7 @@ export function StreetPlate() {
   const { t } = useTranslation('drive');
   const styles = useStyles();
   const street = useStore(
-    useRuntime().drive.store,
+    useDriveService().store,
     useShallow(({ driveState }) => driveState?.street),
   );
 

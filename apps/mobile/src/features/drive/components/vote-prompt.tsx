@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { useUser } from '../../../hooks/use-user';
 import {
   createThemedStyles,
@@ -16,6 +15,8 @@ import {
   useAsyncAction,
 } from '../../../ui';
 import { VoteButtons } from '../../road-events';
+import { useRoadEventService } from '../../road-events/context';
+import { useDriveService } from '../context';
 
 const PROMPT_DURATION_MS = 15 * SECOND_MS;
 
@@ -23,7 +24,8 @@ const PROMPT_DURATION_MS = 15 * SECOND_MS;
 export function VotePrompt() {
   const { t } = useTranslation(['drive', 'roadEvents']);
   const styles = useStyles();
-  const { drive, roadEvents } = useRuntime();
+  const drive = useDriveService();
+  const roadEvents = useRoadEventService();
   const user = useUser();
   const timeMs = useCurrentTimeMs(SECOND_MS);
   // An alert needs the driver's attention and the screen space.

@@ -3,7 +3,7 @@ import type { Place, PlaceCategory } from '@guide/core/places';
 import type { MapCluster, MapMarker, MapRegion } from '../../../platform/map/map-component';
 import { getLonDegreesPerDp, getMetersPerDp } from '../../../platform/map/map-geometry';
 import { MARKER_TOUCH_SIZE_DP } from '../../../platform/map/marker-appearance';
-import type { PlacesService } from '../../places/runtime';
+import type { PlaceRepository } from '../../../runtime/place-repository';
 import { clusterPoints, type WeightedPoint } from './cluster-points';
 
 /** From this zoom on, only pins that would overlap merge. */
@@ -35,7 +35,7 @@ export function createPlacePoint(place: Place): WeightedPoint<Place> {
 }
 
 export async function readPlacePoints(
-  places: Pick<PlacesService, 'listCells'>,
+  places: Pick<PlaceRepository, 'listCells'>,
   region: MapRegion,
   categories: readonly PlaceCategory[],
 ): Promise<WeightedPoint<Place>[]> {

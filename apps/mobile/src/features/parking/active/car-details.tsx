@@ -18,6 +18,7 @@ import {
   TextField,
   useAsyncAction,
 } from '../../../ui';
+import { useParkingService } from '../context';
 import { useParkedCarMarker } from './use-parked-car-marker';
 
 const CAR_ZOOM = 16;
@@ -56,7 +57,8 @@ export function CarDetails({ session }: { session: ParkingSession }) {
 /** Closing the sheet in any way saves it, so that a typed note is never lost. */
 function CarSheet({ session, onClose }: { session: ParkingSession; onClose: () => void }) {
   const { t } = useTranslation(['parking', 'common']);
-  const { parking, location } = useRuntime();
+  const { location } = useRuntime();
+  const parking = useParkingService();
   const [position, setPosition] = useState(session.carPosition ?? location.store.getState().fix);
   const [note, setNote] = useState(session.carNote);
   const saveAction = useAsyncAction(async () => {

@@ -1,10 +1,10 @@
 import { composeStartMessage, composeStopMessage, type ParkingSession } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { Banner, Button, useAsyncAction, useConfirm } from '../../../ui';
-import { formatSmsNumber } from '../format-sms-number';
 import { QuestionPanel } from '../components/question-panel';
+import { useParkingService } from '../context';
+import { formatSmsNumber } from '../format-sms-number';
 import type { SessionStatus } from './use-session-status';
 
 interface SessionNoticesProps {
@@ -75,7 +75,7 @@ function MessageQuestion({ session }: { session: ParkingSession }) {
 
 function FailureNotice() {
   const { t } = useTranslation('parking');
-  const { updateSession } = useRuntime().parking;
+  const { updateSession } = useParkingService();
   const requestConfirmation = useConfirm();
   const confirmReplyAction = useAsyncAction(() => updateSession({ type: 'startReplyReceived' }));
   const discardAction = useAsyncAction(async () => {

@@ -4,10 +4,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { BottomSheet, Button, Icon, ListRow, Section, Text, useAsyncAction } from '../../../ui';
 import { OPEN_PLAN, resolvePlan, type PlanInput } from '../components/plan-input';
 import { PlannedEndFields } from '../components/planned-end-fields';
+import { useParkingService } from '../context';
 import type { SessionStatus } from './use-session-status';
 
 interface SessionTimesProps {
@@ -54,7 +54,7 @@ function PlannedEndSheet({
   const { t } = useTranslation(['parking', 'common']);
   const { formatTime } = useFormatter();
   const { formatDeadline } = useCompactDateFormatter();
-  const { parking } = useRuntime();
+  const parking = useParkingService();
   const [planInput, setPlanInput] = useState((): PlanInput => {
     const endMs = session.plannedEndAt ? Date.parse(session.plannedEndAt) : -Infinity;
     return endMs > status.timeMs

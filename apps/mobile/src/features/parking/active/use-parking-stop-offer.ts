@@ -2,6 +2,7 @@ import { isRunning } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useConfirm, useToast } from '../../../ui';
+import { useParkingService } from '../context';
 import { useStopConfirmation, useStopRequest } from './use-parking-stop';
 
 /**
@@ -10,7 +11,8 @@ import { useStopConfirmation, useStopRequest } from './use-parking-stop';
  */
 export function useParkingStopOffer(): () => Promise<void> {
   const { t } = useTranslation('parking');
-  const { parking, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const parking = useParkingService();
   const confirmStop = useStopConfirmation();
   const requestConfirmation = useConfirm();
   const showToast = useToast();

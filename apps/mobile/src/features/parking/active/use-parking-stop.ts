@@ -2,6 +2,7 @@ import { formatPlate, type ParkingSession } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useAsyncAction, useConfirm, useToast } from '../../../ui';
+import { useParkingService } from '../context';
 import { formatSmsNumber } from '../format-sms-number';
 
 export function useStopConfirmation(): (session: ParkingSession) => Promise<boolean> {
@@ -20,7 +21,7 @@ export function useStopConfirmation(): (session: ParkingSession) => Promise<bool
 /** Returns a function that sends STOP, or explains how to if the request cannot be stored. */
 export function useStopRequest(): (session: ParkingSession) => Promise<void> {
   const { t } = useTranslation(['parking', 'common']);
-  const { parking } = useRuntime();
+  const parking = useParkingService();
   const requestConfirmation = useConfirm();
 
   return async function requestStop(session): Promise<void> {
@@ -42,7 +43,8 @@ export function useStopRequest(): (session: ParkingSession) => Promise<void> {
 /** Asks for confirmation only if no composer opens: an accidental tap would leave the car unpaid. */
 export function useParkingStop() {
   const { t } = useTranslation('parking');
-  const { parking, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const parking = useParkingService();
   const confirmStop = useStopConfirmation();
   const requestStop = useStopRequest();
   const showToast = useToast();

@@ -1,7 +1,7 @@
 import type { UserSessionEvent } from '@guide/core/parking';
 import { View } from 'react-native';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { Button, createThemedStyles, RADIUS, SPACING, Text, useAsyncAction } from '../../../ui';
+import { useParkingService } from '../context';
 
 interface QuestionPanelProps {
   title: string;
@@ -12,7 +12,7 @@ interface QuestionPanelProps {
 /** Asks for a fact that the app cannot observe. No answer looks like the default. */
 export function QuestionPanel({ title, message, answers }: QuestionPanelProps) {
   const styles = useStyles();
-  const updateAction = useAsyncAction(useRuntime().parking.updateSession);
+  const updateAction = useAsyncAction(useParkingService().updateSession);
   return (
     <View role="group" aria-label={title} aria-live="polite" style={styles.panel}>
       <Text role="heading" aria-level={2} weight="bold" color="warning">

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Banner, useAsyncAction } from '../../../ui';
+import { useParkingService } from '../context';
 
 /** Warns when the system would drop or delay the reminders. */
 export function ReminderWarning({ hasPrompted = false }: { hasPrompted?: boolean }) {
   const { t } = useTranslation(['parking', 'common']);
-  const { parking, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const parking = useParkingService();
   const { notifications, exactAlarms } = useStore(parking.permissionStore);
   const { hasOpenedAlarmSettings } = useStore(parking.preferences.store);
   // After one rejection Android can prompt again, so the permission is still undetermined.

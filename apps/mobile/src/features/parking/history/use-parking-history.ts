@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useUser } from '../../../hooks/use-user';
+import { useParkingService } from '../context';
 import { useLatestSession } from '../use-parking-state';
 
 async function fetchServerRecords(api: ApiClient): Promise<ParkingRecord[]> {
@@ -21,7 +22,8 @@ async function fetchServerRecords(api: ApiClient): Promise<ParkingRecord[]> {
 
 /** Merges this device's sessions with those that the member started on other devices. */
 export function useParkingHistory() {
-  const { parking, session } = useRuntime();
+  const { session } = useRuntime();
+  const parking = useParkingService();
   const userId = useUser()?.id ?? null;
   const latestSession = useLatestSession();
 

@@ -1,7 +1,7 @@
 import { CARRIER_NAMES, carrierSchema, type Carrier } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { ChipGroup, Section, Text, useAsyncAction } from '../../../ui';
+import { useParkingService } from '../context';
 
 const CARRIER_OPTIONS = carrierSchema.options.map((value) => ({
   value,
@@ -10,7 +10,7 @@ const CARRIER_OPTIONS = carrierSchema.options.map((value) => ({
 
 export function CarrierField({ carrier }: { carrier: Carrier | null }) {
   const { t } = useTranslation('parking');
-  const { preferences } = useRuntime().parking;
+  const { preferences } = useParkingService();
   const saveAction = useAsyncAction((carrier: Carrier | null) =>
     preferences.updateState({ carrier }),
   );

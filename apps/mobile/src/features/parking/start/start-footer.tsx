@@ -7,6 +7,7 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { Button, SPACING, Text, useAsyncAction } from '../../../ui';
 import { MessagePreview } from '../components/message-preview';
 import { resolvePlan, type PlanInput } from '../components/plan-input';
+import { useParkingService } from '../context';
 import { useCanStopAutomatically, useSwappedDays } from '../use-parking-state';
 import type { ZoneSelection } from './use-zone-selection';
 
@@ -32,7 +33,8 @@ export function StartFooter(props: StartFooterProps) {
   const { formatDeadline } = useCompactDateFormatter();
   const swappedDays = useSwappedDays();
   const canStopAutomatically = useCanStopAutomatically();
-  const { parking, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const parking = useParkingService();
   const plan = resolvePlan(planInput, timeMs);
   const request = zone && plate && smsNumber && plan ? { zone, plate, smsNumber } : null;
 

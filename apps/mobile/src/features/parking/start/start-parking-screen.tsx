@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { Banner, Section } from '../../../ui';
 import { ParkingTab } from '../components/parking-tab';
 import { OPEN_PLAN } from '../components/plan-input';
 import { PlannedEndFields } from '../components/planned-end-fields';
 import { ReminderWarning } from '../components/reminder-warning';
+import { useParkingService } from '../context';
 import { useCanStopAutomatically, useSwappedDays } from '../use-parking-state';
 import { CarrierField } from './carrier-field';
 import { StartFooter } from './start-footer';
@@ -25,7 +25,7 @@ const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 
 export function StartParkingScreen() {
   const { t } = useTranslation('parking');
-  const { parking } = useRuntime();
+  const parking = useParkingService();
   const canStopAutomatically = useCanStopAutomatically();
   const timeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
   const swappedDays = useSwappedDays();

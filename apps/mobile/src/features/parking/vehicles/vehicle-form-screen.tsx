@@ -20,6 +20,7 @@ import {
   useToast,
 } from '../../../ui';
 import { createPlateInput, PlateFields } from '../components/plate-fields';
+import { useParkingService } from '../context';
 import { useVehicles } from '../use-parking-state';
 
 /** Edits the vehicle in the `id` parameter, or else adds one. */
@@ -27,7 +28,8 @@ export function VehicleFormScreen() {
   const { t } = useTranslation(['parking', 'common']);
   const { id } = useLocalSearchParams<{ id?: string }>();
   const showToast = useToast();
-  const { parking, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const parking = useParkingService();
   const vehicles = useVehicles();
   const [vehicle] = useState(() => vehicles.find((other) => other.id === id));
   const initialInput = createPlateInput(vehicle?.plate);

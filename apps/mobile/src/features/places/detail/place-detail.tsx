@@ -21,14 +21,13 @@ import { CarParkSection } from './car-park-section';
 import { ContactActions } from './contact-actions';
 import { HoursSection } from './hours-section';
 import { PlaceCover } from './place-cover';
-import { WrongInfoRow } from './wrong-info-row';
 
 /** Lets the route add the sections of features that depend on this one. */
 export interface PlaceDetailSlots {
   /** Appears with the discounts. */
-  renderOffers?: (place: Place) => ReactNode;
-  /** Appears at the end, beside "Report wrong info". */
-  renderActions?: (place: Place) => ReactNode;
+  renderOffers: (place: Place) => ReactNode;
+  /** Appears at the end. */
+  renderActions: (place: Place) => ReactNode;
 }
 
 export function PlaceDetail({
@@ -65,14 +64,11 @@ export function PlaceDetail({
           <DiscountFigure percent={place.discountPercent} />
         </Section>
       ) : null}
-      {renderOffers?.(place)}
+      {renderOffers(place)}
       <PlaceCardOffer place={place} />
       <AcceptedCards place={place} />
       {!place.event && <HoursSection place={place} timeMs={timeMs} />}
-      <View style={styles.actions}>
-        {renderActions?.(place)}
-        <WrongInfoRow placeId={place.id} />
-      </View>
+      <View style={styles.actions}>{renderActions(place)}</View>
       <SourceNote place={place} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
-import type { AppRuntime } from '../../../runtime/create-app-runtime';
+import type { PlaceRepository } from '../../../runtime/place-repository';
 
 // These results come from the device's database. They need no network, and they stay out of the
 // app's query client, which writes its cache to disk.
@@ -14,7 +14,7 @@ const localQueryClient = new QueryClient({
 /** Reads from the place replica, and again when it changes. The last result stays until the next. */
 export function usePlaceQuery<TData>(
   queryKey: readonly unknown[],
-  readData: (places: AppRuntime['places'], signal: AbortSignal) => Promise<TData>,
+  readData: (places: PlaceRepository, signal: AbortSignal) => Promise<TData>,
 ) {
   const { places, publicData } = useRuntime();
   const version = useStore(

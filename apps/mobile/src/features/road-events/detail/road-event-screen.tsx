@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { QueryStatus, Screen } from '../../../ui';
+import { useRoadEventService } from '../context';
 import { RoadEventDetails } from './road-event-details';
 
 export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
   const { t } = useTranslation('roadEvents');
-  const { api, roadEvents } = useRuntime();
+  const { api } = useRuntime();
+  const roadEvents = useRoadEventService();
   // A pending report can turn out to be a duplicate while its screen is open.
   const eventId = useStore(
     roadEvents.store,

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useUser } from '../../../hooks/use-user';
 import { Text, useAsyncAction } from '../../../ui';
+import { useRoadEventService } from '../context';
 import { getRejectionKey } from '../rejection-key';
 import { VoteButtons } from './vote-buttons';
 
@@ -19,7 +20,8 @@ export function VotePanel({ event }: { event: RoadEvent }) {
 
 function MemberVotePanel({ event }: { event: RoadEvent }) {
   const { t } = useTranslation('roadEvents');
-  const { api, roadEvents } = useRuntime();
+  const { api } = useRuntime();
+  const roadEvents = useRoadEventService();
   const { id: eventId, confirmations, goneVotes } = event;
   const queuedEntry = useStore(roadEvents.voteStore, ({ entries }) =>
     entries.find(({ id }) => id === eventId),

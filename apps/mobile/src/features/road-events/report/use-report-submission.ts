@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useAsyncAction, useToast } from '../../../ui';
+import { useRoadEventService } from '../context';
 import { OutsideCoverageError, type ReportInput } from '../road-event-service';
 
 /** Returns the action that stores a report, thanks the member and calls `onSubmitted`. */
 export function useReportSubmission(onSubmitted?: () => void) {
   const { t } = useTranslation('roadEvents');
-  const { connectivity, roadEvents } = useRuntime();
+  const { connectivity } = useRuntime();
+  const roadEvents = useRoadEventService();
   const showToast = useToast();
   return useAsyncAction(
     async (report: ReportInput) => {

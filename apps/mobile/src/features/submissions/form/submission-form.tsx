@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Button, Screen, Section, Text, useAsyncAction, useDiscardGuard } from '../../../ui';
 import { SuspensionBanner } from '../../account';
+import { useSubmissionService } from '../context';
 import { SubmissionStatus } from '../list/submission-status';
 import type { OwnSubmission } from '../own-submission';
 import type { SubmissionDraft } from '../service/submission-service';
@@ -33,7 +34,8 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
   children,
 }: SubmissionFormProps<TValues, TOutput>) {
   const { t } = useTranslation('submissions');
-  const { platform, submissions } = useRuntime();
+  const { platform } = useRuntime();
+  const submissions = useSubmissionService();
   const { isDirty, errors } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty);
 

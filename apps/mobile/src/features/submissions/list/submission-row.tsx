@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter } from '../../../hooks/use-formatter';
-import { CategoryIcon, ListRow } from '../../../ui';
+import { CategoryIcon, ListRow, PromotionIcon } from '../../../ui';
 import { usePlace } from '../../places';
-import { PromotionIcon } from '../../promotions';
 import type { OwnSubmission } from '../own-submission';
 import { SubmissionStatus } from './submission-status';
 

@@ -5,9 +5,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { getProblemCode } from '../../../sync/request-errors';
 import { BottomSheet, Button, Section, Text, useAsyncAction, useConfirm } from '../../../ui';
+import { useSubmissionService } from '../context';
 import { isUnpublished, type OwnSubmission } from '../own-submission';
 import { getEditorHref, getSubjectHref } from './submission-paths';
 import { SubmissionStatus } from './submission-status';
@@ -89,7 +89,7 @@ function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
 
 function WithdrawButton({ id, label }: { id: string; label: string }) {
   const { t } = useTranslation('submissions');
-  const { submissions } = useRuntime();
+  const submissions = useSubmissionService();
   const requestConfirmation = useConfirm();
   const withdrawAction = useAsyncAction(
     async () => {

@@ -3,7 +3,7 @@ import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { usePolledQuery } from '../../../hooks/use-polled-query';
-import { useRuntime } from '../../../hooks/use-runtime';
+import { useRoadEventService } from '../../road-events/context';
 
 export type OwnRoadEvent = RouteResponse<typeof roadEventRoutes.listOwnEvents>['events'][number] & {
   /** The report has not reached the server. */
@@ -12,7 +12,7 @@ export type OwnRoadEvent = RouteResponse<typeof roadEventRoutes.listOwnEvents>['
 
 /** Lists the member's road reports, newest first, including those that wait for a connection. */
 export function useOwnRoadEvents() {
-  const { store, reportStore } = useRuntime().roadEvents;
+  const { store, reportStore } = useRoadEventService();
   const localEvents = useStore(store, (state) => state.events);
   const query = usePolledQuery(
     ['own-road-events'],

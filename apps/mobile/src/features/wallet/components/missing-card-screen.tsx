@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { EmptyState, LoadingState, Screen } from '../../../ui';
+import { useWalletService } from '../context';
 
 export function MissingCardScreen() {
   const { t } = useTranslation('wallet');
-  const isLoaded = useStore(useRuntime().wallet.store, (state) => state.isLoaded);
+  const isLoaded = useStore(useWalletService().store, (state) => state.isLoaded);
   return (
     <Screen title={t('card.title')}>
       {isLoaded ? (

@@ -7,9 +7,9 @@ import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { IconButton, Screen, Text, useAsyncAction } from '../../../ui';
 import { MissingCardScreen } from '../components/missing-card-screen';
+import { useWalletService } from '../context';
 import { useOrderedCards } from '../hooks/use-ordered-cards';
 import { CardDetails } from './card-details';
 import { SwipeArea } from './swipe-area';
@@ -21,7 +21,7 @@ function FilledStar(props: LucideProps) {
 
 export function CardScreen({ initialCardId }: { initialCardId: string }) {
   const { t } = useTranslation(['wallet', 'common']);
-  const { wallet } = useRuntime();
+  const wallet = useWalletService();
   const { cards } = useOrderedCards();
   const [cardId, setCardId] = useState(initialCardId);
   const updateAction = useAsyncAction(wallet.updateCard);

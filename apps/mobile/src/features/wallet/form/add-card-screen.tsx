@@ -1,12 +1,12 @@
 import { selectDefaultCardColor } from '@guide/core/cards';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../hooks/use-runtime';
+import { useWalletService } from '../context';
 import { useWalletCards } from '../hooks/use-wallet-cards';
 import { CardForm } from './card-form';
 
 export function AddCardScreen() {
   const { t } = useTranslation('wallet');
-  const { wallet } = useRuntime();
+  const wallet = useWalletService();
   const color = selectDefaultCardColor(useWalletCards().length);
   return (
     <CardForm

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFirstDefined } from '../../../hooks/use-first-defined';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { useAsyncAction, useToast } from '../../../ui';
 import { MissingCardScreen } from '../components/missing-card-screen';
+import { useWalletService } from '../context';
 import { useWalletCards } from '../hooks/use-wallet-cards';
 import type { WalletCard } from '../service/card-table';
 import { CardForm } from './card-form';
@@ -17,7 +17,7 @@ export function EditCardScreen({ cardId }: { cardId: string }) {
 
 function EditCardForm({ card, isDeleted }: { card: WalletCard; isDeleted: boolean }) {
   const { t } = useTranslation(['wallet', 'common']);
-  const { wallet } = useRuntime();
+  const wallet = useWalletService();
   const showToast = useToast();
   const undoAction = useAsyncAction(() => wallet.undoDeletion());
   const initialValues: CardFormValues = card;

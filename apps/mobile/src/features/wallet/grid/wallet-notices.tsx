@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { Banner, Section, useAsyncAction } from '../../../ui';
+import { useWalletService } from '../context';
 
 /** Shows the synchronization problems that need the user's decision. */
 export function WalletNotices() {
   const { t } = useTranslation(['wallet', 'common']);
-  const { wallet } = useRuntime();
+  const wallet = useWalletService();
   const hasConflicts = useStore(wallet.store, ({ conflicts }) => conflicts.length > 0);
   const rejectionCode = useStore(
     wallet.uploads,

@@ -8,7 +8,6 @@ import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
   EmptyState,
@@ -19,6 +18,7 @@ import {
   SPACING,
   useAsyncAction,
 } from '../../../ui';
+import { useWalletService } from '../context';
 import { useOrderedCards } from '../hooks/use-ordered-cards';
 import type { WalletCard } from '../service/card-table';
 import { CardTile } from './card-tile';
@@ -36,7 +36,7 @@ function searchCards(cards: readonly WalletCard[], searchText: string): readonly
 
 export function WalletScreen() {
   const { t } = useTranslation(['wallet', 'common']);
-  const { wallet } = useRuntime();
+  const wallet = useWalletService();
   const { cards, nearbyCards } = useOrderedCards();
   const [searchText, setSearchText] = useState('');
   const matchingCards = useMemo(() => searchCards(cards, searchText), [cards, searchText]);

@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useWalletService } from '../context';
 
 /** Returns the photo in base64, or `null` until it has been downloaded and read. */
 export function useCardPhoto(photoId: string | undefined): string | null {
-  const { wallet, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const wallet = useWalletService();
   const downloadedPhotoCount = useStore(wallet.store, (state) => state.downloadedPhotoCount);
   const [photo, setPhoto] = useState<{ id?: string; base64: string | null }>({ base64: null });
   const photoBase64 = photo.id === photoId ? photo.base64 : null;

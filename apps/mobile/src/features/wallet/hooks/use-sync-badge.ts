@@ -6,9 +6,9 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { useUser } from '../../../hooks/use-user';
 import type { Tone } from '../../../ui';
+import { useWalletService } from '../context';
 
 const SYNC_BADGES = {
   local: { icon: Smartphone, tone: 'neutral' },
@@ -19,7 +19,7 @@ const SYNC_BADGES = {
 } satisfies Record<string, { icon: LucideIcon; tone: Tone }>;
 
 function useSyncState(cardId: string): keyof typeof SYNC_BADGES {
-  const { wallet } = useRuntime();
+  const wallet = useWalletService();
   const isGuest = useUser() === null;
   const hasConflict = useStore(wallet.store, ({ conflicts }) =>
     conflicts.some((conflict) => conflict.cardId === cardId),

@@ -3,10 +3,12 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useCardPrograms } from '../../../hooks/use-card-programs';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useWalletService } from '../context';
 
 /** Also repeats a read that failed after a change of account. */
 export function useWalletCards() {
-  const { wallet, platform } = useRuntime();
+  const { platform } = useRuntime();
+  const wallet = useWalletService();
   useEffect(() => {
     wallet.loadAllCards().catch(platform.reportError);
   }, [wallet, platform]);

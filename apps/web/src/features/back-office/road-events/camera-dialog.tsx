@@ -90,7 +90,14 @@ export function CameraDialog({ camera, onClose }: { camera?: RoadEvent; onClose:
       isWide
       title={t(camera ? 'roadEvents.editCamera' : 'roadEvents.createCamera')}
       schema={fixedCameraSchema}
-      defaultValues={{ type: cameraTypeSchema.catch('speedcam').parse(type), lat, lon, heading, speedLimit, note }}
+      defaultValues={{
+        type: cameraTypeSchema.catch('speedcam').parse(type),
+        lat,
+        lon,
+        heading,
+        speedLimit,
+        note,
+      }}
       sendRequest={(body) =>
         api.request(roadEventModerationRoutes.saveFixedCamera, { params, body })
       }

@@ -15,8 +15,8 @@ import {
   useToast,
 } from '../../../ui';
 import { MemberGate } from '../../account';
-import { usePlace } from '../hooks/use-place';
-import { PlaceHeader } from '../place-header';
+import { PlaceHeader, usePlace } from '../../places';
+import { useSubmissionService } from '../context';
 import { useQueuedWrongInfo } from './use-queued-wrong-info';
 
 export function WrongInfoScreen() {
@@ -31,7 +31,8 @@ export function WrongInfoScreen() {
 
 function WrongInfoForm({ placeId }: { placeId: string }) {
   const { t } = useTranslation('places');
-  const { places, submissions } = useRuntime();
+  const { places } = useRuntime();
+  const submissions = useSubmissionService();
   const showToast = useToast();
   const { data: place } = usePlace(placeId);
   const queuedEntry = useQueuedWrongInfo(placeId);

@@ -1,3 +1,4 @@
+import type { Clock } from '@guide/core/time';
 import {
   findPlaces,
   readPlaceCells,
@@ -7,19 +8,18 @@ import {
   type PlaceQuery,
   type PlaceCellQuery,
 } from '@guide/replica/places';
-import type { RuntimeContext } from '../../runtime/runtime-context';
+import type { Database } from '@guide/replica/sqlite';
 
-export type PlacesService = ReturnType<typeof createPlacesService>;
+export type PlaceRepository = ReturnType<typeof createPlaceRepository>;
 
-/** Answers every question about places from the device's replica. */
-export function createPlacesService({ platform, publicData }: RuntimeContext) {
-  const { database } = publicData;
+/** Queries the places in the public `database`. */
+export function createPlaceRepository(database: Database, clock: Clock) {
   return {
     getPlace: (id: string) => readPlace(database, id),
     getPlaces: (ids: readonly string[]) => readPlaces(database, ids),
     findPlaces: (query: PlaceQuery) => findPlaces(database, query),
     listCells: (query: PlaceCellQuery) => readPlaceCells(database, query),
     /** Lists the events and notices that have not ended. */
-    listEvents: () => readEvents(database, platform.clock.getTimeMs()),
+    listEvents: () => readEvents(database, clock.getTimeMs()),
   };
 }

@@ -12,7 +12,8 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { View } from 'react-native';
-import { createThemedStyles, Icon, RADIUS } from '../../ui';
+import { Icon } from './icon';
+import { createThemedStyles, RADIUS } from './theme';
 
 const CATEGORY_ICONS: Record<PromotionCategory, LucideIcon> = {
   fashion: Shirt,
@@ -31,14 +32,14 @@ const CATEGORY_ICONS: Record<PromotionCategory, LucideIcon> = {
 export function PromotionIcon({ category }: { category?: PromotionCategory }) {
   const styles = useStyles();
   return (
-    <View style={styles.key}>
+    <View style={styles.background}>
       <Icon icon={category ? CATEGORY_ICONS[category] : Tag} color="onPrimary" size={20} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  key: {
+  background: {
     width: 36,
     height: 36,
     alignItems: 'center',

@@ -1,1 +1,0 @@
-export { createPlacesService, type PlacesService } from './places-service';

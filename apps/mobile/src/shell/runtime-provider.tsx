@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { AccountContext } from '../features/account/context';
+import { DriveContext } from '../features/drive/context';
+import { PreferenceContext } from '../features/notification-preferences/context';
+import { ParkingContext } from '../features/parking/context';
+import { RoadEventContext } from '../features/road-events/context';
+import { SubmissionContext } from '../features/submissions/context';
+import { WalletContext } from '../features/wallet/context';
+import { SharedRuntimeContext } from '../hooks/use-runtime';
+import type { AppRuntime } from '../runtime/create-app-runtime';
+
+/** Each service has its own context, so that every use of it is an import that the rules check. */
+export function RuntimeProvider({
+  runtime,
+  children,
+}: {
+  runtime: AppRuntime;
+  children: ReactNode;
+}) {
+  return (
+    <SharedRuntimeContext value={runtime}>
+      <AccountContext value={runtime.account}>
+        <DriveContext value={runtime.drive}>
+          <PreferenceContext value={runtime.notificationPreferences}>
+            <ParkingContext value={runtime.parking}>
+              <RoadEventContext value={runtime.roadEvents}>
+                <SubmissionContext value={runtime.submissions}>
+                  <WalletContext value={runtime.wallet}>{children}</WalletContext>
+                </SubmissionContext>
+              </RoadEventContext>
+            </ParkingContext>
+          </PreferenceContext>
+        </DriveContext>
+      </AccountContext>
+    </SharedRuntimeContext>
+  );
+}
