@@ -1,8 +1,92 @@
 const TEST_FILE = '\\.test\\.tsx?$';
+const APP_COMPOSITION =
+  '^apps/mobile/src/(app/|app-root|shell/|runtime/(create-app-runtime|runtime-loader))';
+const WEBSITE_COMPOSITION = '^apps/web/src/(layout/|main|routes)';
+const FEATURES = '^apps/[^/]+/src/features/';
+
+/**
+ * Lets each of `names`, directories in `parent`, import only those before it. That excludes a cycle
+ * between directories, which `circular` misses when no single file is part of one. A directory that
+ * is not listed can be imported by none of the others.
+ */
+function createLayerRules(parent, names) {
+  return [...names, null].map((name, index) => ({
+    name: 'imports-follow-layer-order',
+    comment: 'Import only directories that are listed earlier in .dependency-cruiser.cjs.',
+    severity: 'error',
+    from: { path: `^${parent}(${name ?? '[^/]+'})/` },
+    to: {
+      path: `^${parent}`,
+      pathNot: ['$1', ...names.slice(0, index)].map((allowedName) => `^${parent}${allowedName}/`),
+    },
+  }));
+}
 
 /** @type {import('dependency-cruiser').IConfiguration} */
 module.exports = {
   forbidden: [
+    ...createLayerRules('(?:apps/|packages/|(?=(?:tools|e2e|bench)/))', [
+      'core',
+      'design',
+      'streets',
+      'replica',
+      'dataset',
+      'server',
+      'web',
+      'mobile',
+      'tools',
+      'e2e',
+      'bench',
+    ]),
+    ...createLayerRules('apps/mobile/src/features/', [
+      'account',
+      'notification-preferences',
+      'wallet',
+      'places',
+      'promotions',
+      'road-events',
+      'submissions',
+      'business',
+      'parking',
+      'drive',
+      'map',
+      'discover',
+    ]),
+    ...createLayerRules('apps/web/src/features/', ['account', 'road-events', 'back-office']),
+    {
+      name: 'workspaces-use-package-exports',
+      severity: 'error',
+      from: { path: '^(apps/[^/]+|packages/[^/]+|tools|e2e|bench)/' },
+      to: {
+        dependencyTypes: ['local'],
+        path: '^(apps|packages|tools|e2e|bench)/',
+        pathNot: '^$1/',
+      },
+    },
+    {
+      name: 'workspace-imports-resolve',
+      severity: 'error',
+      from: {},
+      to: { path: '^@guide/', couldNotResolve: true },
+    },
+    {
+      name: 'shared-code-imports-no-feature',
+      severity: 'error',
+      from: {
+        path: '^apps/[^/]+/src/',
+        pathNot: [TEST_FILE, FEATURES, APP_COMPOSITION, WEBSITE_COMPOSITION],
+      },
+      to: { path: FEATURES },
+    },
+    {
+      name: 'only-entry-points-import-composition',
+      severity: 'error',
+      from: {
+        path: '^apps/[^/]+/src/',
+        pathNot: [TEST_FILE, APP_COMPOSITION, WEBSITE_COMPOSITION],
+      },
+      to: { path: [APP_COMPOSITION, WEBSITE_COMPOSITION] },
+    },
     {
       name: 'no-circular-imports',
       severity: 'error',
@@ -46,7 +130,7 @@ module.exports = {
       name: 'features-use-public-entries',
       severity: 'error',
       from: { path: '^(apps/[^/]+/src/(?:features|modules))/([^/]+)/', pathNot: TEST_FILE },
-      to: { path: '^$1/', pathNot: ['^$1/$2/', '^$1/[^/]+/(index|runtime|tables)\\.ts$'] },
+      to: { path: '^$1/', pathNot: ['^$1/$2/', '^$1/[^/]+/(index|context|runtime|tables)\\.ts$'] },
     },
     {
       name: 'app-runtime-imports-no-user-interface',
@@ -56,7 +140,7 @@ module.exports = {
         pathNot: TEST_FILE,
       },
       to: {
-        path: '\\.tsx$|^apps/mobile/src/(ui/|hooks/|features/[^/]+/index\\.ts$)|node_modules/(react|expo)',
+        path: '\\.tsx$|^apps/mobile/src/(ui/|hooks/|features/[^/]+/(index|context)\\.ts$)|node_modules/(react|expo)',
       },
     },
   ],

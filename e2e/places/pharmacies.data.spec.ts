@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DATASET_FILE_NAMES, type SourcePlace } from '@guide/core/dataset';
+import type { SourcePlace } from '@guide/core/dataset';
 import { BUDAPEST_CENTER, getDistanceMeters } from '@guide/core/geo';
+import { DATASET_FILE_NAMES } from '@guide/dataset';
 import { getDatasetDirectory } from '@guide/dataset/test';
 import { expect, test } from '../fixtures';
 import { expectRowsSortedByDistance, getPlaceRows, readRowTexts } from './place-helpers';

@@ -1,8 +1,8 @@
 import { authRoutes } from '@guide/core/contracts/accounts';
 import type { Coordinates, LocationFix } from '@guide/core/geo';
 import type { Language } from '@guide/core/text';
+import type { BrowserSimulator } from '@guide/mobile/simulator';
 import type { Page } from '@playwright/test';
-import type { BrowserSimulator } from '../../apps/mobile/dev/browser/browser-simulator';
 import type { Backend } from './backend';
 
 type StoreName = keyof BrowserSimulator['stores'];

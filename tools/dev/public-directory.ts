@@ -2,7 +2,7 @@ import { cp, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { coordinatesSchema } from '@guide/core/geo';
-import type { SimulatorSettings } from '@guide/mobile/dev/browser/simulator-settings';
+import type { SimulatorSettings } from '@guide/mobile/simulator-settings';
 import { writeBundle } from '../src/bundle/write-bundle';
 import { APP_DIRECTORY, REPOSITORY_DIRECTORY } from './expo-cli';
 

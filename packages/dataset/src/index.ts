@@ -1,2 +1,5 @@
+export * from './dataset-files';
+export * from './parse-json-file';
 export * from './read-dataset';
+export * from './record-keys';
 export * from './replace-directory';

@@ -1,20 +1,22 @@
 import { open, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import {
-  DATASET_FILE_NAMES,
-  datasetManifestSchema,
-  parseJsonFile,
   sourceParkingZoneSchema,
   sourcePlaceSchema,
-  sourceSettlementSchema,
   sourceSpeedCameraSchema,
-  type DatasetManifest,
 } from '@guide/core/dataset';
 import { OperatorError } from '@guide/core/errors';
 import { isAdvertisingAllowed } from '@guide/core/places';
 import { getErrorMessage } from '@guide/core/text';
 import { createBufferSource, openStreetNetwork } from '@guide/streets';
 import type { z } from 'zod';
+import {
+  DATASET_FILE_NAMES,
+  datasetManifestSchema,
+  sourceSettlementSchema,
+  type DatasetManifest,
+} from './dataset-files';
+import { parseJsonFile } from './parse-json-file';
 
 const BASE_MAP_BATCH_SIZE = 5000;
 

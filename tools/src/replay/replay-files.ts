@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DATASET_FILE_NAMES, parseJsonFile, sourceSpeedCameraSchema } from '@guide/core/dataset';
+import { sourceSpeedCameraSchema } from '@guide/core/dataset';
 import type { LocationFix } from '@guide/core/geo';
 import { roadEventSchema, type RoadEvent } from '@guide/core/road-events';
 import { getErrorMessage } from '@guide/core/text';
+import { DATASET_FILE_NAMES, parseJsonFile } from '@guide/dataset';
 import { createBufferSource, openStreetNetwork, type StreetNetwork } from '@guide/streets';
 import { parseGpx } from '@guide/streets/gpx';
 import { z } from 'zod';

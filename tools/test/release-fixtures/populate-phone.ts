@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createTestRequest, ZONE_CENTER } from '@guide/core/test/parking-fixtures';
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
-import type { AppRuntime } from '@guide/mobile/src/runtime/create-app-runtime';
-import { createCardContent } from '@guide/mobile/test/wallet/wallet-test-support';
+import type { AppRuntime } from '@guide/mobile/runtime';
+import { createCardContent } from '@guide/mobile/test';
 import { createImage, createListing } from '@guide/server/test';
 
 const photoBase64 = (await createImage().jpeg().toBuffer()).toString('base64');

@@ -2,12 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { accountRoutes } from '@guide/core/contracts/accounts';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
-import { DATASET_FILE_NAMES } from '@guide/core/dataset';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
-import type { AppRuntime } from '@guide/mobile/src/runtime/create-app-runtime';
-import { signInDevice } from '@guide/mobile/test/sign-in-device';
-import { createTestDevice } from '@guide/mobile/test/test-device';
-import { synchronizeDevices } from '@guide/mobile/test/wallet/wallet-test-support';
+import { DATASET_FILE_NAMES } from '@guide/dataset';
+import type { AppRuntime } from '@guide/mobile/runtime';
+import { createTestDevice, signInDevice, synchronizeDevices } from '@guide/mobile/test';
 import { loadDataset, withDatabase, withMigratedDatabase } from '@guide/server/data';
 import {
   copyDatabase,

@@ -5,10 +5,8 @@ import { cardRoutes } from '@guide/core/contracts/cards';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { replaceDirectory } from '@guide/dataset';
 import { buildDataset } from '@guide/dataset/build';
-import { createSimulatedDevice } from '@guide/mobile/dev/stand-ins/simulated-device';
-import { createAppRuntime } from '@guide/mobile/src/runtime/create-app-runtime';
-import { createTestDataset } from '@guide/mobile/test/test-dataset';
-import { synchronizeDevices } from '@guide/mobile/test/wallet/wallet-test-support';
+import { createAppRuntime } from '@guide/mobile/runtime';
+import { createSimulatedDevice, createTestDataset, synchronizeDevices } from '@guide/mobile/test';
 import { createLibsqlDriver } from '@guide/replica/node';
 import { loadDataset } from '@guide/server/data';
 import {

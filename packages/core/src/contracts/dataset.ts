@@ -1,17 +1,14 @@
 import { z } from 'zod';
-import { datasetManifestSchema } from '../domain/dataset';
+import { datasetMetadataSchema } from '../domain/dataset';
 import { boundingBoxSchema, coordinatesSchema } from '../lib/geo';
 import { API_PREFIX, defineRoute } from './api';
 
 /** Maps enlarge the tiles of this zoom level to show higher ones. */
 export const MAX_TILE_ZOOM = 14;
 
-const datasetDescriptionSchema = datasetManifestSchema.pick({
-  dataDate: true,
-  isSample: true,
-  attribution: true,
-  bounds: true,
-});
+const datasetDescriptionSchema = datasetMetadataSchema
+  .omit({ coverage: true })
+  .extend({ bounds: boundingBoxSchema });
 
 const settlementSchema = z.object({
   name: z.string(),

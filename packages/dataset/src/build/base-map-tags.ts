@@ -1,5 +1,5 @@
-import type { BaseMapKinds, BaseMapProperties } from '@guide/core/dataset';
 import type { Road, RoadClass } from '@guide/streets/encoder';
+import type { BaseMapKinds, BaseMapProperties } from '../dataset-files';
 import { parseCountTag, type OsmTags } from './osm-feature';
 
 const BUILT_UP_LAND_USES = ['residential', 'commercial', 'retail'];

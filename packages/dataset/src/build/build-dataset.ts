@@ -1,4 +1,4 @@
-import { DATASET_FILE_NAMES, type DatasetManifest } from '@guide/core/dataset';
+import { DATASET_FILE_NAMES, type DatasetManifest } from '../dataset-files';
 import { replaceDirectory } from '../replace-directory';
 import { BASE_MAP_AREA_TAGS } from './base-map-tags';
 import { openOsmSource } from './osm-source';

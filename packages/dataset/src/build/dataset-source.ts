@@ -1,4 +1,5 @@
-import type { DatasetManifest, SourceParkingZone, SourcePlace } from '@guide/core/dataset';
+import type { SourceParkingZone, SourcePlace } from '@guide/core/dataset';
+import type { DatasetManifest } from '../dataset-files';
 import type { OsmFeature } from './osm-feature';
 
 export interface DatasetSource extends Pick<

@@ -1,6 +1,6 @@
-import type { SourceSettlement } from '@guide/core/dataset';
 import { offsetCoordinates, type Coordinates, type MultiPolygon } from '@guide/core/geo';
 import type { SettlementLookup } from '@guide/streets/encoder';
+import type { SourceSettlement } from '../dataset-files';
 import { createAreaIndex } from './area-index';
 import { classifyArea } from './base-map-tags';
 import { getCenter, simplifyArea } from './geometry';

@@ -1,13 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import {
-  DATASET_FILE_NAMES,
-  parseJsonFile,
-  sourceParkingZoneSchema,
-  sourcePlaceSchema,
-} from '@guide/core/dataset';
+import { sourceParkingZoneSchema, sourcePlaceSchema } from '@guide/core/dataset';
 import type { z } from 'zod';
+import { DATASET_FILE_NAMES } from '../dataset-files';
+import { parseJsonFile } from '../parse-json-file';
 import type { DatasetSource } from './dataset-source';
 import { parseOsmFeature } from './osm-feature';
 

@@ -3,14 +3,14 @@ import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { getHeapStatistics } from 'node:v8';
+import { createBufferSource, openStreetNetwork } from '@guide/streets';
+import { createStreetFileEncoder } from '@guide/streets/encoder';
 import {
   DATASET_FILE_NAMES,
   DATASET_FORMAT_VERSION,
   type BaseMapProperties,
   type DatasetManifest,
-} from '@guide/core/dataset';
-import { createBufferSource, openStreetNetwork } from '@guide/streets';
-import { createStreetFileEncoder } from '@guide/streets/encoder';
+} from '../dataset-files';
 import { classifyArea, classifyPoint, classifyRoad } from './base-map-tags';
 import { createCameraCollector } from './camera-collector';
 import type { DatasetSource } from './dataset-source';

@@ -1,7 +1,6 @@
 import { MAX_TILE_ZOOM } from '@guide/core/contracts/dataset';
-import type { BaseMapProperties } from '@guide/core/dataset';
 import { createSearchKey } from '@guide/core/text';
-import { createDatasetError, type Dataset } from '@guide/dataset';
+import { createDatasetError, type BaseMapProperties, type Dataset } from '@guide/dataset';
 import { sql } from 'drizzle-orm';
 import { splitIntoBatches, type Transaction } from '../../infrastructure/database';
 import { findPostgresError } from '../../infrastructure/database/database-errors';

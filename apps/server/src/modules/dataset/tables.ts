@@ -1,4 +1,4 @@
-import type { BaseMapProperties, DatasetManifest } from '@guide/core/dataset';
+import type { BaseMapProperties, DatasetManifest } from '@guide/dataset';
 import { sql } from 'drizzle-orm';
 import { customType, index, integer, jsonb, pgTable, smallint, text } from 'drizzle-orm/pg-core';
 import { coordinateColumns } from '../../infrastructure/database/columns';

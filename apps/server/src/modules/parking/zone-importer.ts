@@ -1,5 +1,6 @@
-import { getParkingZoneKey, type SourceParkingZone } from '@guide/core/dataset';
+import type { SourceParkingZone } from '@guide/core/dataset';
 import { formatLocalDate } from '@guide/core/time';
+import { getParkingZoneKey } from '@guide/dataset';
 import { not } from 'drizzle-orm';
 import { createImporter } from '../../infrastructure/importer';
 import { parkingZoneFeed } from './feeds';

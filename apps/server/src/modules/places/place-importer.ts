@@ -1,4 +1,5 @@
-import { getPlaceKey, type SourcePlace } from '@guide/core/dataset';
+import type { SourcePlace } from '@guide/core/dataset';
+import { getPlaceKey } from '@guide/dataset';
 import { eq } from 'drizzle-orm';
 import { createImporter } from '../../infrastructure/importer';
 import { placeFeed } from './place-feed';

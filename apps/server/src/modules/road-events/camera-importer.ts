@@ -1,4 +1,5 @@
-import { getSpeedCameraKey, type SourceSpeedCamera } from '@guide/core/dataset';
+import type { SourceSpeedCamera } from '@guide/core/dataset';
+import { getSpeedCameraKey } from '@guide/dataset';
 import { eq, sql } from 'drizzle-orm';
 import { createImporter } from '../../infrastructure/importer';
 import { roadEventFeed } from './road-event-feed';

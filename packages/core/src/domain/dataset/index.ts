@@ -1,5 +1,3 @@
+export * from './bundle-manifest';
 export * from './coverage';
-export * from './dataset-files';
-export * from './manifest';
-export * from './parse-json-file';
-export * from './record-keys';
+export * from './source-records';

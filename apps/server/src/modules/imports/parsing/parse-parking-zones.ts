@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getParkingZoneKey, type SourceParkingZone } from '@guide/core/dataset';
+import type { SourceParkingZone } from '@guide/core/dataset';
 import {
   NATIONAL_SMS_NUMBER_TEMPLATE,
   parkingZoneInputSchema,
   tariffSchema,
 } from '@guide/core/parking';
 import { getErrorMessage } from '@guide/core/text';
+import { getParkingZoneKey } from '@guide/dataset';
 import { z } from 'zod';
 import { parseQuantity, parseTariff, TARIFF_LABELS } from './cell-values';
 import { decodeText, normalizeText, type ImportFile } from './decode-text';

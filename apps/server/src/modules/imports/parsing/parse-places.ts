@@ -1,5 +1,6 @@
-import { getPlaceKey, type SourcePlace } from '@guide/core/dataset';
+import type { SourcePlace } from '@guide/core/dataset';
 import { extractListing, placeContentSchema, type PlaceCategory } from '@guide/core/places';
+import { getPlaceKey } from '@guide/dataset';
 import {
   createEnumParser,
   parsePercent,

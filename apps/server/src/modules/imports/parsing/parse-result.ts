@@ -1,5 +1,5 @@
 import type { ImportIssue } from '@guide/core/contracts/imports';
-import { formatSchemaIssues } from '@guide/core/dataset';
+import { formatSchemaIssues } from '@guide/dataset';
 import { ZodError } from 'zod';
 import { InvalidRecordError, UnsupportedRecordError } from './errors';
 

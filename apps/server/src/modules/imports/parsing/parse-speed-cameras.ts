@@ -1,8 +1,5 @@
-import {
-  getSpeedCameraKey,
-  sourceSpeedCameraSchema,
-  type SourceSpeedCamera,
-} from '@guide/core/dataset';
+import { sourceSpeedCameraSchema, type SourceSpeedCamera } from '@guide/core/dataset';
+import { getSpeedCameraKey } from '@guide/dataset';
 import { z } from 'zod';
 import {
   convertDecimal,

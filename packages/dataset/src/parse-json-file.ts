@@ -1,5 +1,5 @@
+import { getErrorMessage } from '@guide/core/text';
 import type { z } from 'zod';
-import { getErrorMessage } from '../../lib/text';
 
 const MAX_REPORTED_ISSUE_COUNT = 3;
 

@@ -1,6 +1,6 @@
-import type { Coordinates } from '../../lib/geo';
-import { createSearchKey } from '../../lib/text';
-import type { SourceParkingZone, SourcePlace, SourceSpeedCamera } from './dataset-files';
+import type { SourceParkingZone, SourcePlace, SourceSpeedCamera } from '@guide/core/dataset';
+import type { Coordinates } from '@guide/core/geo';
+import { createSearchKey } from '@guide/core/text';
 
 // Record ids are derived from these keys. Changing one makes the next import duplicate records.
 

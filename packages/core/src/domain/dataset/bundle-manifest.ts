@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { multiPolygonSchema } from '../../lib/geo';
+import { timestampSchema } from '../../lib/time';
+
+export const datasetMetadataSchema = z.object({
+  /** The date of the street data. */
+  dataDate: z.iso.date(),
+  isSample: z.boolean(),
+  attribution: z.string(),
+  /** The area in which road events are accepted. */
+  coverage: multiPolygonSchema,
+});
+
+/** Describes the data that `data:bundle` writes for the app. */
+export const bundleManifestSchema = datasetMetadataSchema.extend({
+  /** Changes whenever the bundled files change. */
+  bundleId: z.string(),
+  /** When the feeds were read. */
+  createdAt: timestampSchema,
+});
+export type BundleManifest = z.infer<typeof bundleManifestSchema>;
