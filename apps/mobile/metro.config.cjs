@@ -4,4 +4,10 @@ const config = getDefaultConfig(__dirname);
 // The street file.
 config.resolver.assetExts.push('bin');
 
+// A module is evaluated at its first use, so a start for a location update alone loads no screen.
+// A module that is needed only for its side effects must be imported without bindings.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
