@@ -1,4 +1,5 @@
 import { offsetCoordinates } from '@guide/core/geo';
+import { compileOpeningHours } from '@guide/core/opening-hours';
 import type { Place } from '@guide/core/places';
 
 export const TEST_ORIGIN = { lat: 47.5, lon: 19.05 };
@@ -16,6 +17,7 @@ export function createTestPlace(
     ...offsetCoordinates(TEST_ORIGIN, 90, distanceMeters),
     address: '',
     source: 'provider',
+    compiledHours: compileOpeningHours(overrides.hours),
     ...overrides,
   };
 }

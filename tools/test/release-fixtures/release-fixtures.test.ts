@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { accountRoutes } from '@guide/core/contracts/accounts';
+import { placeRoutes } from '@guide/core/contracts/places';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
 import { DATASET_FILE_NAMES } from '@guide/dataset';
@@ -126,6 +127,12 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
       const { input, sendRequest } = await prepareRequest();
       expect((await sendRequest(input)).status, route.path).toBeLessThan(300);
     }
+
+    const places = await listPublicRecords(server, placeRoutes.listChanges);
+    expect(places.find(({ hours }) => hours === '24/7')?.compiledHours).toEqual({
+      rules: [{ times: [[0, 1440]] }],
+      coversHolidays: true,
+    });
 
     server.clock.advanceTime(DAY_MS);
     await server.runDueJobs();

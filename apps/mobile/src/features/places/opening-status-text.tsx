@@ -1,10 +1,10 @@
+import { getOpeningHours } from '@guide/core/compiled-hours';
 import type { Place } from '@guide/core/places';
 import { DAY_MS, formatLocalDate, HOUR_MS, toLocalTimeMs } from '@guide/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Text } from '../../ui';
-import { getOpeningHours } from './opening-hours-cache';
 
 /** A time this near needs no weekday, even after midnight. */
 const NEAR_CHANGE_MS = { open: 20 * HOUR_MS, closed: 12 * HOUR_MS };

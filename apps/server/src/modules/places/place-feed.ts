@@ -1,6 +1,10 @@
+import { runStepsInSlices, type Steps } from '@guide/core/async';
+import type { CompiledHours } from '@guide/core/compiled-hours';
 import { placeRoutes } from '@guide/core/contracts/places';
+import { compileOpeningHours } from '@guide/core/opening-hours';
 import type { Place } from '@guide/core/places';
 import { and, eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { isAnyOf } from '../../infrastructure/database';
 import type { PublicFeed } from '../../infrastructure/feeds';
 import { places, type PlaceRow } from './tables';
@@ -36,6 +40,21 @@ export function convertToPlace(row: PlaceRow): Place {
   };
 }
 
+const compiledHoursCache = new LRUCache<string, { compiledHours?: CompiledHours }>({
+  max: 50_000,
+  memoMethod: (hours) => ({ compiledHours: compileOpeningHours(hours) }),
+});
+
+/** The compiled hours are not stored, so a release that changes them needs no migration. */
+function* convertToFeedRecords(rows: PlaceRow[]): Steps<Place[]> {
+  const records: Place[] = [];
+  for (const row of rows) {
+    records.push({ ...convertToPlace(row), ...(row.hours && compiledHoursCache.memo(row.hours)) });
+    yield records.length / rows.length;
+  }
+  return records;
+}
+
 export const placeFeed: PublicFeed<Place> = {
   name: 'places',
   route: placeRoutes.listChanges,
@@ -44,6 +63,6 @@ export const placeFeed: PublicFeed<Place> = {
       .select()
       .from(places)
       .where(and(isAnyOf(places.id, ids), eq(places.status, 'live')));
-    return rows.map(convertToPlace);
+    return runStepsInSlices(convertToFeedRecords(rows));
   },
 };

@@ -7,10 +7,14 @@ const FIXED_HOLIDAYS = ['01-01', '03-15', '05-01', '08-20', '10-23', '11-01', '1
 /** Good Friday, Easter Sunday and Monday, Whit Sunday and Monday. */
 const EASTER_OFFSET_DAYS = [-2, 0, 1, 49, 50];
 
+/** Returns how many days after that year's Easter Sunday `isoDate` (YYYY-MM-DD) is. */
+export function getEasterOffsetDays(isoDate: string): number {
+  const { year, month, day } = gregorianEaster(Number(isoDate.slice(0, 4)));
+  return (Date.parse(isoDate) - Date.UTC(year, month - 1, day)) / DAY_MS;
+}
+
 /** Returns whether `isoDate` (YYYY-MM-DD) is a public holiday in Hungary. */
 export function isPublicHoliday(isoDate: string): boolean {
   if (FIXED_HOLIDAYS.includes(isoDate.slice(5))) return true;
-  const { year, month, day } = gregorianEaster(Number(isoDate.slice(0, 4)));
-  const offsetDays = (Date.parse(isoDate) - Date.UTC(year, month - 1, day)) / DAY_MS;
-  return EASTER_OFFSET_DAYS.includes(offsetDays);
+  return EASTER_OFFSET_DAYS.includes(getEasterOffsetDays(isoDate));
 }

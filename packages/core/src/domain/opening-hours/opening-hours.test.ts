@@ -1,8 +1,8 @@
 import { afterAll, assert, beforeAll, describe, expect, it, vi } from 'vitest';
 import { DAY_MS, fromLocalTimeMs } from '../../lib/time';
 import { isPublicHoliday } from '../calendar';
-import { parseOpeningHours, type OpeningHours } from './opening-hours';
-import { getWeeklySchedule } from './weekly-schedule';
+import { getWeeklySchedule, type OpeningHours } from '../compiled-hours';
+import { parseOpeningHours } from './compile-hours';
 
 function parseLocalTime(localTime: string): number {
   return fromLocalTimeMs(Date.parse(`${localTime}Z`));
@@ -14,8 +14,8 @@ function parseValidHours(text: string): OpeningHours {
   return hours;
 }
 
-function formatWeek(text: string, localTime: string): string[] | undefined {
-  return getWeeklySchedule(parseValidHours(text), parseLocalTime(localTime))?.map(({ periods }) =>
+function formatWeek(text: string, localTime: string): string[] {
+  return getWeeklySchedule(parseValidHours(text), parseLocalTime(localTime)).map(({ periods }) =>
     periods
       .map(
         ({ startTime, endTime, isUncertain }) => `${startTime}-${endTime}${isUncertain ? '?' : ''}`,
@@ -44,6 +44,9 @@ describe.each(['Europe/Budapest', 'America/Los_Angeles', 'Asia/Tokyo'])(
       ['18:00-02:00; PH off', '2026-10-23T01:00', 'open', '2026-10-23T02:00'],
       ['18:00-02:00; PH off', '2026-10-24T01:00', 'closed', '2026-10-24T18:00'],
       ['Mo-Su 18:00-02:00; Tu off', '2026-03-11T01:00', 'closed', '2026-03-11T18:00'],
+      ['Mo-Su 18:00-04:00; Tu 18:00-02:00', '2026-03-11T03:00', 'closed', '2026-03-11T18:00'],
+      ['18:00-04:00; We 02:00-04:00 off', '2026-03-11T01:00', 'open', '2026-03-11T02:00'],
+      ['Nov 01-Feb 29 08:00-16:00', '2027-03-01T12:00', 'closed', null],
       // Clocks in Los Angeles skip this hour.
       ['24/7', '2026-03-08T02:30', 'open', null],
       ['0-24', '2026-10-23T12:00', 'open', null],
@@ -93,6 +96,8 @@ describe('parseOpeningHours', () => {
     'Mo-Fr',
     '2026',
     'sunrise-sunset',
+    'Mo-Fr 08:00-16:00; SH off',
+    '2026 Nov-Feb 08:00-16:00',
     'Mo 08:00-',
     'H-Sz 8-16',
   ])('leaves "%s" as text', (text) => {

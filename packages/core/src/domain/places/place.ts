@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../../lib/geo';
 import { timestampSchema } from '../../lib/time';
+import { compiledHoursSchema } from '../compiled-hours';
 import { placeCategorySchema } from './place-categories';
 
 const carParkSchema = z.object({
@@ -38,6 +39,8 @@ export const placeSchema = z.object({
   email: z.string().optional(),
   /** OpenStreetMap `opening_hours` syntax, or free text. */
   hours: z.string().optional(),
+  /** Added by the feed. An app that cannot read the value shows `hours` as it is written. */
+  compiledHours: compiledHoursSchema.optional().catch(undefined),
   /** Photo ids. */
   photos: z.array(z.string()).optional(),
   discountText: z.string().optional(),

@@ -1,1 +1,2 @@
 export * from './serial-queue';
+export * from './steps';

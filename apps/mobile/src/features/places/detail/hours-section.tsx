@@ -1,4 +1,9 @@
-import { getWeeklySchedule, type DaySchedule, type OpeningPeriod } from '@guide/core/opening-hours';
+import {
+  getOpeningHours,
+  getWeeklySchedule,
+  type DaySchedule,
+  type OpeningPeriod,
+} from '@guide/core/compiled-hours';
 import type { Place } from '@guide/core/places';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +11,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { capitalizeText } from '../../../i18n/capitalize-text';
 import { Badge, Section, SPACING, Text } from '../../../ui';
-import { getOpeningHours } from '../opening-hours-cache';
 
 export function HoursSection({ place, timeMs }: { place: Place; timeMs: number }) {
   const { t } = useTranslation('places');

@@ -1,3 +1,4 @@
+import { getOpeningHours } from '@guide/core/compiled-hours';
 import type { Place } from '@guide/core/places';
 import { MINUTE_MS } from '@guide/core/time';
 import type { PlaceQuery } from '@guide/replica/places';
@@ -5,7 +6,6 @@ import { useState } from 'react';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { toggleItem } from '../../../ui';
 import { useShopCardMatcher, useWalletCards } from '../../wallet';
-import { getOpeningHours } from '../opening-hours-cache';
 
 export type PlaceFilter = 'openNow' | 'discount' | 'parkAndRide' | 'ownCards';
 

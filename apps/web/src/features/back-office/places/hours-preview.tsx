@@ -1,4 +1,5 @@
-import { getWeeklySchedule, parseOpeningHours } from '@guide/core/opening-hours';
+import { getWeeklySchedule } from '@guide/core/compiled-hours';
+import { parseOpeningHours } from '@guide/core/opening-hours';
 import { Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,9 @@
-import { DAY_MS, formatUtcDate, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '../../lib/time';
-import { isPublicHoliday } from '../calendar';
-import { createHoursEvaluator, type OpenInterval } from './hours-evaluator';
-import { translateHungarianHours } from './hungarian-hours';
+import { DAY_MS, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '../../lib/time';
+import type { CompiledHours } from './compiled-hours';
+import { listIntervals, type OpenInterval } from './list-intervals';
+import { isOnPublicHoliday } from './select-rules';
 
 const STATUS_HORIZON_MS = 7 * DAY_MS;
-const COVERS_HOLIDAYS_PATTERN = /\bPH\b|24\/7|^(Mo-Su +)?00:00-24:00/i;
 
 interface OpeningStatus {
   state: 'open' | 'closed' | 'unknown';
@@ -17,8 +16,7 @@ const UNKNOWN_STATUS: OpeningStatus = { state: 'unknown', changeMs: null };
 export interface OpeningHours {
   isOpen(timestampMs: number): boolean;
   getStatus(timestampMs: number): OpeningStatus;
-  /** Returns `null` when the hours cannot be evaluated for this period. */
-  getIntervals: (startLocalMs: number, endLocalMs: number) => OpenInterval[] | null;
+  getIntervals: (startLocalMs: number, endLocalMs: number) => OpenInterval[];
 }
 
 function getStatusFromIntervals(intervals: OpenInterval[], localTimeMs: number): OpeningStatus {
@@ -40,36 +38,29 @@ function getStatusFromIntervals(intervals: OpenInterval[], localTimeMs: number):
   return { state: 'open', changeMs: isWithinHorizon ? fromLocalTimeMs(endMs) : null };
 }
 
-/**
- * Parses the hours of a place in Hungary, in OpenStreetMap's `opening_hours` syntax or in Hungarian.
- * Returns `null` for text that can only be shown as it is written.
- */
-export function parseOpeningHours(text: string): OpeningHours | null {
-  const syntaxText = translateHungarianHours(text.trim());
-  const evaluator = createHoursEvaluator(syntaxText);
-  if (!evaluator) return null;
+/** Returns `null` for a place whose hours are unknown, or can only be shown as they are written. */
+export function getOpeningHours(place: { compiledHours?: CompiledHours }): OpeningHours | null {
+  if (!place.compiledHours) return null;
+  const { rules, coversHolidays } = place.compiledHours;
 
   // Most places close on public holidays, so hours that do not mention them are uncertain then.
-  const coversHolidays = COVERS_HOLIDAYS_PATTERN.test(syntaxText);
-  const isUnstatedHoliday = (localTimeMs: number) =>
-    !coversHolidays && isPublicHoliday(formatUtcDate(localTimeMs));
-
   const getIntervals: OpeningHours['getIntervals'] = (startLocalMs, endLocalMs) =>
-    evaluator.getIntervals(startLocalMs, endLocalMs)?.map((interval) => ({
-      ...interval,
-      isUncertain: interval.isUncertain || isUnstatedHoliday(interval.startMs),
-    })) ?? null;
+    listIntervals(rules, startLocalMs, endLocalMs).map((interval) =>
+      !coversHolidays && isOnPublicHoliday(interval.startMs)
+        ? { ...interval, isUncertain: true }
+        : interval,
+    );
 
   return {
     getIntervals,
     isOpen(timestampMs) {
       const localTimeMs = toLocalTimeMs(timestampMs);
-      return evaluator.isOpen(localTimeMs) && !isUnstatedHoliday(localTimeMs);
+      return getIntervals(localTimeMs, localTimeMs + 1)[0]?.isUncertain === false;
     },
     getStatus(timestampMs) {
       const localTimeMs = toLocalTimeMs(timestampMs);
       const intervals = getIntervals(localTimeMs, localTimeMs + STATUS_HORIZON_MS);
-      return intervals ? getStatusFromIntervals(intervals, localTimeMs) : UNKNOWN_STATUS;
+      return getStatusFromIntervals(intervals, localTimeMs);
     },
   };
 }

@@ -8,7 +8,7 @@ import {
   toLocalTimeMs,
 } from '../../lib/time';
 import { isPublicHoliday } from '../calendar';
-import type { OpenInterval } from './hours-evaluator';
+import type { OpenInterval } from './list-intervals';
 import type { OpeningHours } from './opening-hours';
 
 const DAYS_PER_WEEK = 7;
@@ -48,13 +48,12 @@ function createPeriod({ startMs, endMs, ...details }: OpenInterval): OpeningPeri
   };
 }
 
-/** Returns the actual hours of seven days from today, or `null` if they cannot be evaluated. */
-export function getWeeklySchedule(hours: OpeningHours, timestampMs: number): DaySchedule[] | null {
+/** Returns the actual hours of seven days from today. */
+export function getWeeklySchedule(hours: OpeningHours, timestampMs: number): DaySchedule[] {
   const todayMs = getDayStartMs(toLocalTimeMs(timestampMs));
   const intervals = hours
     .getIntervals(todayMs - DAY_MS, todayMs + (DAYS_PER_WEEK + 1) * DAY_MS)
-    ?.flatMap(splitAtMidnights);
-  if (!intervals) return null;
+    .flatMap(splitAtMidnights);
 
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
     const dayMs = todayMs + dayIndex * DAY_MS;
