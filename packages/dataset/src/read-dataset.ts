@@ -17,6 +17,7 @@ import {
   type DatasetManifest,
 } from './dataset-files';
 import { parseJsonFile } from './parse-json-file';
+import { readLines } from './read-lines';
 
 const BASE_MAP_BATCH_SIZE = 5000;
 
@@ -63,7 +64,7 @@ async function* readBaseMapBatches(
   let lines: string[] = [];
   let featureCount = 0;
   try {
-    for await (const line of file.readLines()) {
+    for await (const line of readLines(file.createReadStream())) {
       if (!line.endsWith('}')) break;
       if (lines.length === BASE_MAP_BATCH_SIZE) {
         yield `[${lines.join(',')}]`;
@@ -87,7 +88,7 @@ export function readDatasetManifest(directory: string): Promise<DatasetManifest>
   return readDatasetFile(directory, DATASET_FILE_NAMES.manifest, datasetManifestSchema);
 }
 
-/** Rejects unless the street file is whole and in the current format. */
+/** Rejects unless the street file is complete and has a supported format version. */
 export async function readStreetFile(directory: string): Promise<Uint8Array> {
   const filePath = path.join(directory, DATASET_FILE_NAMES.streets);
   try {

@@ -10,6 +10,8 @@ export interface Street {
 export interface StreetQuery extends Coordinates {
   /** The direction of travel, which selects among the roads at a junction or flyover. */
   heading?: number;
+  /** A camera's limit in km/h, which selects between a motorway and a road that crosses it. */
+  speedLimit?: number;
 }
 
 export interface StreetLookup {

@@ -22,7 +22,7 @@ export function* replayTrace(input: ReplayInput) {
     if (!update) continue;
     const { state, alerts } = update;
     const origin = { trace: traceName, time: formatTime(fix.timestampMs) };
-    // The app carries on with the forward cone, but a measurement must not pass that off as a match.
+    // The app falls back to the forward cone, which would invalidate a measurement.
     if (state.isStreetDataUnavailable) {
       throw new Error(
         `the street file is damaged near lat=${fix.lat} lon=${fix.lon}: rebuild the dataset`,
@@ -35,18 +35,22 @@ export function* replayTrace(input: ReplayInput) {
         ...state.position,
         street: state.street?.name,
         speedLimitKmh: state.speedLimit?.speedKmh,
+        isLimitAssumed: state.speedLimit?.isAssumed,
         isBuiltUpMode: state.isBuiltUpMode,
       };
     }
-    for (const { event, streetName, distanceMeters, speedLimit } of alerts) {
+    for (const { event, mergedEventIds, streetName, distanceMeters, speedLimit } of alerts) {
       yield {
         type: 'alert',
         ...origin,
         eventId: event.id,
+        mergedEventIds,
         eventType: event.type,
+        eventSubtype: event.subtype,
         street: streetName,
         distanceMeters: Math.round(distanceMeters),
         speedLimitKmh: speedLimit?.speedKmh,
+        isLimitAssumed: speedLimit?.isAssumed,
       };
     }
   }

@@ -16,7 +16,7 @@ interface BuildOptions {
   reportProgress?: (message: string) => void;
 }
 
-/** Builds a dataset. On failure the previous content of `outputDirectory` stays whole. */
+/** Builds a dataset. On failure the previous content of `outputDirectory` is unchanged. */
 export function buildDataset({
   osmFile,
   outputDirectory,

@@ -1,8 +1,9 @@
 import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { execa, type Result } from 'execa';
+import { readLines } from '../read-lines';
 import type { DatasetSource } from './dataset-source';
+import { parseEnforcementRelations, type EnforcementRelation } from './enforcement-relations';
 import { parseOsmFeature } from './osm-feature';
 
 type OsmiumResult = Pick<Result, 'failed' | 'code' | 'shortMessage'> & { stderr?: string };
@@ -26,6 +27,22 @@ async function readDataDate(osmFile: string): Promise<string> {
   assertSuccess(osmFile, result);
   const timestamp = result.stdout || (await stat(osmFile)).mtime.toISOString();
   return timestamp.slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** `osmium export` omits relations that are not areas, and nodes without tags. */
+async function readEnforcementRelations(osmFile: string): Promise<EnforcementRelation[]> {
+  const result = await execa(
+    'osmium',
+    [
+      'tags-filter',
+      '--output-format=opl,add_metadata=false',
+      path.resolve(osmFile),
+      'r/type=enforcement',
+    ],
+    { reject: false },
+  );
+  assertSuccess(osmFile, result);
+  return parseEnforcementRelations(result.stdout);
 }
 
 /**
@@ -61,15 +78,16 @@ export async function openOsmSource(
     dataDate: await readDataDate(osmFile),
     isSample: false,
     attribution: '© OpenStreetMap contributors',
+    enforcementRelations: await readEnforcementRelations(osmFile),
     async *readFeatures() {
       const subprocess = execa('osmium', exportArguments, {
         buffer: { stdout: false },
         reject: false,
       });
       try {
-        // A failing osmium ends in the middle of a line, so the last one waits for the exit status.
+        // A failing osmium truncates its last line, so that line is parsed after the exit status check.
         let pendingLine = '';
-        for await (const line of createInterface(subprocess.stdout)) {
+        for await (const line of readLines(subprocess.stdout)) {
           if (pendingLine) yield parseOsmFeature(pendingLine);
           pendingLine = line;
         }

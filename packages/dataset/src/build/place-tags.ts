@@ -94,7 +94,7 @@ function formatAddress(tags: OsmTags): string {
     .join(', ');
 }
 
-/** A tag can list several values, separated by semicolons. A button opens only one. */
+/** Returns the first of the semicolon-separated values of `key` or `contact:key`. */
 function findContact(tags: OsmTags, key: string): string | undefined {
   return (tags[key] ?? tags[`contact:${key}`])?.split(';')[0]?.trim() || undefined;
 }
@@ -110,7 +110,7 @@ function joinSearchTerms(terms: (string | undefined)[]): string | undefined {
   return terms.filter(Boolean).join(' ') || undefined;
 }
 
-/** Most places have no address, or one without a settlement, yet people search by both. */
+/** Adds the street and settlement to `searchTerms` where `address` lacks them, as it usually does. */
 export function addLocationTerms(place: SourcePlace, streetLookup: StreetLookup): SourcePlace {
   const street = streetLookup.findStreet(place);
   const locationTerms = [place.address ? undefined : street?.name, street?.settlement];
@@ -118,7 +118,7 @@ export function addLocationTerms(place: SourcePlace, streetLookup: StreetLookup)
   return { ...place, searchTerms: joinSearchTerms([place.searchTerms, ...missingTerms]) };
 }
 
-/** Returns the feature's own place, and a second one for a cash machine on its premises. */
+/** Returns the feature's own place, and a second one for its ATM if it has `atm=yes`. */
 export function extractPlaces({ id, tags, geometry }: OsmFeature): SourcePlace[] {
   const category = findCategory(tags);
   const hasSeparateAtm = tags.atm === 'yes' && category !== 'atm';
@@ -146,7 +146,7 @@ export function extractPlaces({ id, tags, geometry }: OsmFeature): SourcePlace[]
       carPark: category === 'carpark' ? extractCarPark(tags) : undefined,
     });
   }
-  // The hours of a bank do not apply to its machine.
+  // The hours of a bank do not apply to its ATM.
   if (hasSeparateAtm) {
     const hours = tags['opening_hours:atm'];
     places.push({ ...commonFields, category: 'atm', sourceId: `${id}/atm`, hours });

@@ -1,9 +1,10 @@
-import { createFakeStreetLookup } from '@guide/streets/test';
+import { createFakeStreetLookup, createTestNetwork } from '@guide/streets/test';
 import { describe, expect, it } from 'vitest';
 import { createCameraCollector } from './camera-collector';
+import { parseSpeedLimitKmh } from './limit-tags';
 import type { OsmTags, Position } from './osm-feature';
 import { addLocationTerms, extractPlaces } from './place-tags';
-import { extractRoad, parseSpeedLimitKmh } from './road-tags';
+import { extractRoad } from './road-tags';
 
 const CENTER: Position = [19, 47];
 const NORTHWARD: Position[] = [[19, 46.999], CENTER, [19, 47.001]];
@@ -58,7 +59,7 @@ it.each([
 });
 
 describe('extractPlaces', () => {
-  it("lists a bank's machine without the bank's hours", () => {
+  it("lists a bank's ATM without the bank's hours", () => {
     const tags = { amenity: 'bank', name: 'Bank', atm: 'yes', opening_hours: 'Mo 08:00-16:00' };
     expect(extractPlaces(createNode(tags))).toEqual([
       { sourceId: 'node/1/atm', category: 'atm', name: 'Bank', lat: 47, lon: 19, address: '' },
@@ -131,7 +132,7 @@ describe('camera heading', () => {
     for (const [oneway, coordinates] of roads) {
       collector.addRoad(extractRoad({ highway: 'primary', oneway }, coordinates)!);
     }
-    expect(collector.listCameras(createFakeStreetLookup(null))).toMatchObject([
+    expect(collector.listCameras(createTestNetwork([]))).toMatchObject([
       { heading: expectedHeading },
     ]);
   });

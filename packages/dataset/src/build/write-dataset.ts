@@ -35,7 +35,7 @@ export async function writeDataset(
   const getPath = (file: keyof typeof DATASET_FILE_NAMES) =>
     path.join(directory, DATASET_FILE_NAMES[file]);
   const encoder = createStreetFileEncoder();
-  const cameraCollector = createCameraCollector();
+  const cameraCollector = createCameraCollector(source.enforcementRelations);
   const regionCollector = createRegionCollector();
   const places = [...(source.places ?? [])];
   const bounds = createEmptyBounds();

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@guide/core/geo';
+import type { ConditionalLimit } from '../format/conditional-limit';
 import type { RoadClass } from '../format/road-class';
 
 /** A drivable way. Two roads are connected wherever they share a vertex. */
@@ -12,6 +13,8 @@ export interface Road {
   /** The limit in the order of `coordinates`. */
   forwardLimitKmh?: number;
   backwardLimitKmh?: number;
+  forwardConditionalLimits?: readonly ConditionalLimit[];
+  backwardConditionalLimits?: readonly ConditionalLimit[];
   isOneWay?: boolean;
   /** A ramp or slip road. `roadClass` is that of the road it serves. */
   isLink?: boolean;

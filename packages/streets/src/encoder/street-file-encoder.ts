@@ -1,5 +1,6 @@
 import type { Coordinates } from '@guide/core/geo';
 import { createBlockFileWriter, type BlockFileWriter } from '../format/block-file';
+import { NO_CONDITIONAL_LIMITS } from '../format/conditional-limit';
 import { encodeDirectory } from '../format/directory-codec';
 import { listTilesInBox, type TileAddress } from '../format/grid';
 import type { RoadRecord } from '../format/road-record';
@@ -82,6 +83,8 @@ function createRoadRecordFactory(file: BlockFileWriter, settlementLookup?: Settl
     nameOffset: internText(road.name),
     roadNumberOffset: internText(road.roadNumber),
     settlementOffset: internText(settlementLookup?.findSettlementName(position)),
+    forwardConditionalLimits: road.forwardConditionalLimits ?? NO_CONDITIONAL_LIMITS,
+    backwardConditionalLimits: road.backwardConditionalLimits ?? NO_CONDITIONAL_LIMITS,
   });
 }
 

@@ -110,7 +110,7 @@ describe('batches', () => {
 });
 
 describe('the clock', () => {
-  it('holds an alert back while fixes are stale, and gives it at the first current one', () => {
+  it('defers an alert from stale fixes to the first current one', () => {
     const engine = createTestEngine({
       network,
       events,
@@ -201,7 +201,33 @@ describe('lookup failures', () => {
     expect(engine.processFixes([fixes[501]!])?.state.street?.name).toBe('Second');
   });
 
-  it('keeps alerting, and says so, when the street file becomes unreadable', () => {
+  it('starts no block read after the 2 s timeout, alerts by the cone, and matches at a later fix', () => {
+    const readDurationMs = 1100;
+    let timeMs = fixes[50]!.timestampMs;
+    let isSlow = false;
+    const engine = createTestEngine({
+      network: openObservedNetwork(() => (timeMs += isSlow ? readDurationMs : 0)),
+      events,
+      clock: { getTimeMs: () => timeMs },
+    });
+
+    isSlow = true;
+    const update = engine.processFixes([fixes[50]!]);
+
+    // A block takes two reads: its header and its payload.
+    expect(timeMs - fixes[50]!.timestampMs).toBe(2 * readDurationMs);
+    expect(update).toMatchObject({ alerts: [{ event: camera }], state: { isMatched: false } });
+    const laterUpdates = fixes
+      .slice(53, 110)
+      .filter((_, index) => index % 3 === 0)
+      .map((fix) => {
+        timeMs = fix.timestampMs;
+        return engine.processFixes([fix]);
+      });
+    expect(laterUpdates.some((laterUpdate) => laterUpdate?.state.isMatched)).toBe(true);
+  });
+
+  it('keeps alerting, and sets isStreetDataUnavailable, when the street file becomes unreadable', () => {
     let isReadable = true;
     const failingNetwork = openObservedNetwork(() => {
       if (!isReadable) throw new Error('EIO');

@@ -2,25 +2,21 @@ import type { LocationFix } from '@guide/core/geo';
 import { getRoadEventPhase, type RoadEvent } from '@guide/core/road-events';
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import { describeStreet, type StreetNetwork } from '../network/street-network';
-import {
-  getCurrentLimit,
-  getEventLimit,
-  getLeadMeters,
-  getNormalLeadMeters,
-  getRoadLimit,
-  KMH_PER_MPS,
-} from './alert-rules';
+import { getLeadMeters, getNormalLeadMeters, KMH_PER_MPS } from './alert-rules';
 import type { AlertSettings, DriveState, DriveUpdate, UpcomingEvent } from './drive-state';
 import { createEventDetector, type Detection } from './event-detector';
 import { createEventIndex } from './event-index';
+import { describeSite, groupIntoSites, MAX_SITE_GAP_METERS } from './event-sites';
 import { normalizeFixes } from './fix-validation';
 import { createPassTracker } from './pass-tracker';
+import { getCurrentLimit, getSiteLimit, type LimitContext } from './speed-limits';
 import { createVehicleTracker, type VehicleState } from './vehicle-tracker';
 
 const MAX_FIX_AGE_MS = 10 * SECOND_MS;
-/** Keeps an announced event in range when the position estimate steps back. */
-const RANGE_MARGIN_METERS = 50;
-/** At the full lead an alert can wait for near certainty. Closer in, waiting costs more. */
+const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
+/** Covers the rest of a site at the lead, and an announced event when the estimate moves back. */
+const RANGE_MARGIN_METERS = MAX_SITE_GAP_METERS + 50;
+/** The probability that an alert requires. It is lower within `SHORT_LEAD_RATIO` of the lead. */
 const FULL_LEAD_PROBABILITY = 0.95;
 const SHORT_LEAD_PROBABILITY = 0.85;
 const SHORT_LEAD_RATIO = 0.75;
@@ -30,7 +26,7 @@ export interface AlertEngineOptions {
   network: StreetNetwork | null;
   settings: AlertSettings;
   /**
-   * The clock that stamps the fixes. Detects stale fixes and slow lookups. Without it, the output
+   * The clock that stamps the fixes. Detects stale fixes and times out lookups. Without it, the output
    * depends on the inputs alone.
    */
   clock?: Clock;
@@ -54,7 +50,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   const { network, clock, referenceClock } = options;
   const detectEvents = createEventDetector(network?.graph);
   const passTracker = createPassTracker();
-  let trackVehicle = createVehicleTracker(network?.graph, clock);
+  let trackVehicle = createVehicleTracker(network?.graph);
   let { settings } = options;
   let eventIndex = createEventIndex([]);
   let lastFixTimeMs = -Infinity;
@@ -67,7 +63,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   function recoverFromClockJump({ timestampMs }: LocationFix): void {
     const isCurrent = clock !== undefined && Math.abs(getAgeMs(timestampMs)) <= MAX_FIX_AGE_MS;
     if (isCurrent && lastFixTimeMs - timestampMs > 2 * MAX_FIX_AGE_MS) {
-      trackVehicle = createVehicleTracker(network?.graph, clock);
+      trackVehicle = createVehicleTracker(network?.graph);
       lastFixTimeMs = -Infinity;
     }
   }
@@ -78,10 +74,13 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     );
   }
 
+  function isAnnounced({ event }: Detection): boolean {
+    return passTracker.isAnnounced(event);
+  }
+
   /** Returns the events ahead, nearest first, and those that the car has just passed. */
-  function trackEvents(vehicle: VehicleState) {
+  function trackEvents(vehicle: VehicleState, timeMs: number) {
     const { position } = vehicle;
-    const timeMs = referenceClock?.getTimeMs() ?? vehicle.timestampMs;
     const leadMeters = getNormalLeadMeters(vehicle);
     const rangeMeters =
       Math.max(leadMeters, passTracker.getMaxDistanceMeters()) + RANGE_MARGIN_METERS;
@@ -91,7 +90,9 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     const detections = detectEvents(vehicle, events, rangeMeters);
     const passedIds = passTracker.updatePasses(detections, position);
     return {
-      detections: detections.sort((first, second) => first.distanceMeters - second.distanceMeters),
+      detections: detections
+        .filter((detection) => passTracker.isAhead(detection))
+        .sort((first, second) => first.distanceMeters - second.distanceMeters),
       passedEvents: events.filter(({ id }) => passedIds.includes(id)),
     };
   }
@@ -99,7 +100,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   function announceDueEvents(
     vehicle: VehicleState,
     detections: Detection[],
-    isBuiltUpMode: boolean,
+    context: LimitContext,
   ): UpcomingEvent[] {
     const ageMs = getAgeMs(vehicle.timestampMs);
     // Just after the match is lost, the cone only keeps the announced events counting down.
@@ -108,13 +109,19 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     const drivenSinceFixMeters = (vehicle.leadSpeedKmh / KMH_PER_MPS) * (ageMs / SECOND_MS);
 
     const alerts: UpcomingEvent[] = [];
-    for (const detection of detections) {
-      if (passTracker.isAnnounced(detection.event)) continue;
-      if (detection.distanceMeters <= drivenSinceFixMeters) continue;
-      const upcomingEvent = describeUpcomingEvent(detection, isBuiltUpMode);
-      if (isAlertDue(detection, getLeadMeters(vehicle, upcomingEvent.speedLimit, isBuiltUpMode))) {
-        passTracker.startPass(detection, vehicle.position);
-        alerts.push(upcomingEvent);
+    const unreached = detections.filter(
+      (detection) => isAnnounced(detection) || detection.distanceMeters > drivenSinceFixMeters,
+    );
+    for (const site of groupIntoSites(unreached)) {
+      if (site.every(isAnnounced)) continue;
+      const alert = describeSite(site, context);
+      if (!isCoveredByAnnouncement(alert, site.filter(isAnnounced), context)) {
+        const leadMeters = getLeadMeters(vehicle, alert.speedLimit, context.isBuiltUpMode);
+        if (!site.some((detection) => isAlertDue(detection, leadMeters))) continue;
+        alerts.push(alert);
+      }
+      for (const detection of site) {
+        if (!isAnnounced(detection)) passTracker.startPass(detection, vehicle.position);
       }
     }
     return alerts;
@@ -123,12 +130,14 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   function processFix(fix: LocationFix, canAlert: boolean): DriveUpdate {
     const vehicle = trackVehicle(fix);
     const isBuiltUpMode = settings.isBuiltUpModeEnabled && vehicle.isInBuiltUpArea;
-    const { detections, passedEvents } = trackEvents(vehicle);
-    const alerts = canAlert ? announceDueEvents(vehicle, detections, isBuiltUpMode) : [];
-    const nextDetection = detections.find((detection) => passTracker.isApproaching(detection));
-    const nextEvent = nextDetection && {
-      ...describeUpcomingEvent(nextDetection, isBuiltUpMode),
-      alertDistanceMeters: passTracker.getAlertDistanceMeters(nextDetection),
+    const timestampMs = referenceClock?.getTimeMs() ?? vehicle.timestampMs;
+    const context = { timestampMs, isBuiltUpMode };
+    const { detections, passedEvents } = trackEvents(vehicle, timestampMs);
+    const alerts = canAlert ? announceDueEvents(vehicle, detections, context) : [];
+    const [nextSite] = groupIntoSites(detections.filter(isAnnounced));
+    const nextEvent = nextSite && {
+      ...describeSite(nextSite, context),
+      alertDistanceMeters: passTracker.getAlertDistanceMeters(nextSite[0]),
     };
     const state: DriveState = {
       timestampMs: vehicle.timestampMs,
@@ -138,12 +147,30 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
       headingDegrees: vehicle.headingDegrees,
       street: vehicle.lastEdge ? describeStreet(vehicle.lastEdge) : null,
       roadClass: vehicle.lastEdge?.road.roadClass ?? null,
-      speedLimit: getCurrentLimit(vehicle, nextDetection, isBuiltUpMode),
+      speedLimit: getCurrentLimit(vehicle, nextSite, context),
       isBuiltUpMode,
       nextEvent: nextEvent ?? null,
       isStreetDataUnavailable: vehicle.isStreetDataUnavailable,
     };
     return { state, alerts, passedEvents };
+  }
+
+  function processBatch(fixes: readonly LocationFix[]): DriveUpdate | null {
+    const orderedFixes = normalizeFixes(fixes);
+    const newestFix = orderedFixes.at(-1);
+    if (!newestFix) return null;
+    recoverFromClockJump(newestFix);
+    const isCurrent = getAgeMs(newestFix.timestampMs) <= MAX_FIX_AGE_MS;
+
+    let update: DriveUpdate | null = null;
+    const passedEvents: RoadEvent[] = [];
+    for (const fix of orderedFixes) {
+      if (fix.timestampMs <= lastFixTimeMs) continue;
+      lastFixTimeMs = fix.timestampMs;
+      update = processFix(fix, isCurrent && fix.timestampMs === newestFix.timestampMs);
+      passedEvents.push(...update.passedEvents);
+    }
+    return update && isCurrent ? { ...update, passedEvents } : null;
   }
 
   return {
@@ -156,21 +183,8 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     },
 
     processFixes(fixes) {
-      const orderedFixes = normalizeFixes(fixes);
-      const newestFix = orderedFixes.at(-1);
-      if (!newestFix) return null;
-      recoverFromClockJump(newestFix);
-      const isCurrent = getAgeMs(newestFix.timestampMs) <= MAX_FIX_AGE_MS;
-
-      let update: DriveUpdate | null = null;
-      const passedEvents: RoadEvent[] = [];
-      for (const fix of orderedFixes) {
-        if (fix.timestampMs <= lastFixTimeMs) continue;
-        lastFixTimeMs = fix.timestampMs;
-        update = processFix(fix, isCurrent && fix.timestampMs === newestFix.timestampMs);
-        passedEvents.push(...update.passedEvents);
-      }
-      return update && isCurrent ? { ...update, passedEvents } : null;
+      if (!network || !clock) return processBatch(fixes);
+      return network.runWithTimeout(LOOKUP_TIMEOUT_MS, clock, () => processBatch(fixes));
     },
   };
 }
@@ -181,15 +195,13 @@ function isAlertDue({ distanceMeters, probability }: Detection, leadMeters: numb
   return probability >= (isLeadShort ? SHORT_LEAD_PROBABILITY : FULL_LEAD_PROBABILITY);
 }
 
-function describeUpcomingEvent(
-  { event, distanceMeters, edge }: Detection,
-  isBuiltUpMode: boolean,
-): UpcomingEvent {
-  const roadLimit = getRoadLimit(edge?.limitKmh, isBuiltUpMode);
-  return {
-    event,
-    distanceMeters,
-    streetName: event.street || (edge ? describeStreet(edge).name : ''),
-    speedLimit: getEventLimit(event, roadLimit) ?? roadLimit,
-  };
+/** A camera that joins an announced site is announced again only if it lowers the limit. */
+function isCoveredByAnnouncement(
+  { speedLimit }: UpcomingEvent,
+  announcedDetections: Detection[],
+  context: LimitContext,
+): boolean {
+  if (announcedDetections.length === 0) return false;
+  const announcedKmh = getSiteLimit(announcedDetections, context)?.speedKmh ?? Infinity;
+  return (speedLimit?.speedKmh ?? Infinity) >= announcedKmh;
 }

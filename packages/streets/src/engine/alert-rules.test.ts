@@ -8,6 +8,7 @@ import {
   simulateDrive,
 } from '../../test';
 import type { Road } from '../encoder';
+import { MINUTES_PER_WEEK, type ConditionalLimit } from '../format/conditional-limit';
 import { areAlertsPaused, KMH_PER_MPS } from './alert-rules';
 
 interface Scenario {
@@ -166,6 +167,45 @@ describe('the limit at an event', () => {
   it('is unknown on an open road with no recorded limit', () => {
     expect(runScenario({ isBuiltUp: false }).alerts).toMatchObject([{ speedLimit: null }]);
   });
+
+  it('is not taken from an unreviewed event where no limit is known or assumed', () => {
+    const event = { speedLimit: 130, isReviewed: false };
+    const { alerts, states } = runScenario({ isBuiltUp: false, event });
+    expect(alerts).toMatchObject([{ speedLimit: null }]);
+    expect(states.filter((state) => state.speedLimit)).toEqual([]);
+  });
+
+  it("is an unreviewed event's below 50 in a built-up area, also outside built-up mode", () => {
+    const { alerts } = runScenario({ speedKmh: 70, event: { speedLimit: 30, isReviewed: false } });
+    expect(alerts).toMatchObject([{ speedLimit: { speedKmh: 30 } }]);
+  });
+});
+
+describe('a conditional limit on a road with limit 70', () => {
+  /** Test drives start on a Friday at 09:00 in Hungary, which is 08:00 UTC. */
+  const startMinute = (4 * 24 + 9) * 60;
+
+  it.each<[string, Partial<ConditionalLimit>, number, boolean]>([
+    ['applies in its period', { periods: [[startMinute, startMinute + 30]] }, 40, false],
+    ['ends with its period', { periods: [[0, startMinute]] }, 70, false],
+    ['is assumed when its condition is uncertain', { isUncertain: true }, 40, true],
+    ['never raises the limit', { limitKmh: 90 }, 70, false],
+  ])(
+    '%s, with or without a limit on the camera',
+    (_description, overrides, speedKmh, isAssumed) => {
+      const forwardConditionalLimits: ConditionalLimit[] = [
+        { limitKmh: 40, isUncertain: false, periods: [[0, MINUTES_PER_WEEK]], ...overrides },
+      ];
+      for (const speedLimit of [undefined, 70]) {
+        const { alerts, states } = runScenario({
+          road: { forwardLimitKmh: 70, forwardConditionalLimits },
+          event: { speedLimit },
+        });
+        expect(alerts).toMatchObject([{ speedLimit: { speedKmh, isAssumed } }]);
+        for (const state of states) expect(state.speedLimit).toEqual({ speedKmh, isAssumed });
+      }
+    },
+  );
 });
 
 it('reports alerts as paused after 30 s without a fix', () => {

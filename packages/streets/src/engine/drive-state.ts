@@ -11,17 +11,21 @@ export interface AlertSettings {
 
 export interface SpeedLimit {
   speedKmh: number;
-  /** The default of built-up mode, as opposed to a recorded limit. */
+  /** The default of built-up mode, or a conditional limit that may not apply now. */
   isAssumed: boolean;
 }
 
+/** One event, or a site of cameras. */
 export interface UpcomingEvent {
+  /** For a site, its `subtype` covers all the cameras. */
   event: RoadEvent;
+  /** The other cameras of the site. */
+  mergedEventIds: string[];
   /** Along the road, or in a straight line for an event that the forward cone found. */
   distanceMeters: number;
   /** The event's own street, else that of the road at the event. Empty when neither is known. */
   streetName: string;
-  /** The limit that applies at the event. */
+  /** The limit that applies at the event, or the lowest one of the site. */
   speedLimit: SpeedLimit | null;
 }
 
@@ -52,7 +56,7 @@ export interface DriveState {
   isBuiltUpMode: boolean;
   /** The nearest announced event that is still ahead. */
   nextEvent: AnnouncedEvent | null;
-  /** The street file is missing or unreadable here, so alerts use the forward cone. */
+  /** The street file is missing, unreadable or too slow to read here, so alerts use the forward cone. */
   isStreetDataUnavailable: boolean;
 }
 

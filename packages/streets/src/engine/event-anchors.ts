@@ -1,6 +1,7 @@
 import { getDistanceMeters, getHeadingDifferenceDegrees, type Coordinates } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
 import {
+  areOnSameLevel,
   getCoordinatesAt,
   getRank,
   haveCommonRoadNumber,
@@ -8,6 +9,12 @@ import {
   type EdgePosition,
   type EdgeProjection,
 } from '../network/edge';
+import {
+  filterRoadsByLimit,
+  findExpressway,
+  isBesideOverpass,
+  isExpressway,
+} from '../network/expressways';
 import type { RoadGraph } from '../network/road-graph';
 import { affectsDirection } from './alert-rules';
 
@@ -28,15 +35,23 @@ const MIN_OPPOSITE_ANGLE_DEGREES = 150;
 export function findEventAnchors(graph: RoadGraph, event: RoadEvent): EdgePosition[] | null {
   const projections = graph.findNearbyEdges(event, MAX_ROAD_DISTANCE_METERS);
   if (projections.length === 0) return null;
-  const aligned = projections.filter(({ segment }) =>
-    affectsDirection(event, segment.bearingDegrees),
+  const limitKmh = event.isReviewed ? event.speedLimit : undefined;
+  const aligned = filterRoadsByLimit(
+    projections.filter(({ segment }) => affectsDirection(event, segment.bearingDegrees)),
+    limitKmh,
   );
   const [nearest] = aligned;
   if (!nearest) return [];
   const junction = findJunctionAt(event, nearest.edge);
+  const expressway = findExpressway(aligned, limitKmh);
+  // A fixed camera whose limit fits both roads of an overpass alerts on both.
+  const isOnBothRoads =
+    event.isFixed && expressway !== undefined && isBesideOverpass(nearest, expressway);
   const anchors = aligned.filter(
     (projection) =>
-      isEquallyNear(projection, nearest) || (junction && touchesNode(projection.edge, junction)),
+      isEquallyNear(projection, nearest) ||
+      (junction && touchesNode(projection.edge, junction)) ||
+      (isOnBothRoads && isExpressway(projection.edge) && isEquallyNear(projection, expressway)),
   );
   if (event.heading !== undefined) return anchors;
   return [...anchors, ...anchors.flatMap((anchor) => findOppositeCarriageway(graph, anchor) ?? [])];
@@ -48,10 +63,6 @@ function isEquallyNear(projection: EdgeProjection, nearest: EdgeProjection): boo
     : 0;
   const marginMeters = TIE_MARGIN_METERS + rankStepCount * RANK_STEP_MARGIN_METERS;
   return projection.distanceMeters <= nearest.distanceMeters + marginMeters;
-}
-
-function areOnSameLevel({ road: first }: Edge, { road: second }: Edge): boolean {
-  return first.isBridge === second.isBridge && first.isTunnel === second.isTunnel;
 }
 
 function listNodes({ segments }: Edge): Coordinates[] {

@@ -41,7 +41,7 @@ describe('direction', () => {
     expect(drivePastEvent([MAIN_ROAD], createTestEvent([0, 1000]), path).alerts).toHaveLength(1);
   });
 
-  it('waits until a parked car moves', () => {
+  it('gives no alert until a parked car moves', () => {
     const [firstFix, ...laterFixes] = simulateDrive('0,900 0,2000', { speedKmh: 18 });
     const { states } = runDrive({
       network: createTestNetwork([createTestRoad(NORTHBOUND, { isOneWay: true })]),
@@ -113,6 +113,30 @@ describe('other roads', () => {
   );
 });
 
+describe('a camera 9 m from an expressway and 5 m from a bridge over it', () => {
+  const BRIDGE = '-600,1100 600,1100';
+
+  it.each<[string, Partial<RoadEvent>, (number | undefined)[], number[]]>([
+    ["the expressway's limit", { speedLimit: 110 }, [110, 60], [1, 0]],
+    ["the expressway's low limit", { speedLimit: 70 }, [70, 50], [1, 0]],
+    ['a limit over 90 where the roads have none', { speedLimit: 110 }, [], [1, 0]],
+    ["the bridge's limit", { speedLimit: 60 }, [110, 60], [0, 1]],
+    ['a limit of 50 where the roads have none', { speedLimit: 50 }, [], [0, 1]],
+    ['the limit of both roads', { speedLimit: 90 }, [90, 90], [1, 1]],
+    ['no limit', {}, [110, 60], [1, 1]],
+    ['a reported limit', { speedLimit: 110, isReviewed: false, isFixed: false }, [110, 60], [0, 1]],
+  ])('alerts on the roads that fit %s', (_description, overrides, limitsKmh, expectedCounts) => {
+    const roads = [
+      createTestRoad(NORTHBOUND, { roadClass: 'trunk', forwardLimitKmh: limitsKmh[0] }),
+      createTestRoad(BRIDGE, { isBridge: true, forwardLimitKmh: limitsKmh[1] }),
+    ].map((road) => ({ ...road, backwardLimitKmh: road.forwardLimitKmh }));
+    const camera = createTestEvent([9, 1095], overrides);
+    expect(
+      [NORTHBOUND, BRIDGE].map((path) => drivePastEvent(roads, camera, path).alerts.length),
+    ).toEqual(expectedCounts);
+  });
+});
+
 describe('continuation', () => {
   const BEND = '0,1000 800,1600';
   const STRAIGHT = '0,1000 0,2000';
@@ -139,7 +163,7 @@ describe('continuation', () => {
       bend: { roadNumber: 'M7' },
       expected: 'bend',
     },
-  ])('looks through $kind', ({ entry, straight, bend, expected }) => {
+  ])('extends the horizon through $kind', ({ entry, straight, bend, expected }) => {
     const network = createTestNetwork([
       createTestRoad('0,0 0,1000', entry),
       createTestRoad(STRAIGHT, { ...straight, roadClass: 'residential' }),
@@ -157,7 +181,7 @@ describe('continuation', () => {
   it.each([
     { kind: 'T-junction', path: '-500,1000 0,1000 500,1000', point: [100, 1000] },
     { kind: 'symmetric fork', path: '-200,1600 0,1000 200,1600', point: [50, 1150] },
-  ] as const)('does not guess at a $kind', ({ path, point }) => {
+  ] as const)('ends the horizon at a $kind', ({ path, point }) => {
     const roads = [createTestRoad('0,0 0,1000'), createTestRoad(path)];
     expect(drivePastEvent(roads, createTestEvent(point), '0,0 0,980').alerts).toEqual([]);
   });

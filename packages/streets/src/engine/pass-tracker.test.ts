@@ -17,7 +17,7 @@ const network = createTestNetwork([
 ]);
 const events = [createTestEvent([0, 600])];
 
-it('alerts once whatever the jitter and wherever the car waits', () => {
+it('alerts once for any noise seed and stop index', () => {
   const exactFixes = simulateDrive('0,300 0,850', { speedKmh: 18 });
   fc.assert(
     fc.property(
@@ -83,7 +83,7 @@ it('keeps counting down while the match is lost', () => {
 
 it('announces both events of a close pair, and counts down to each in turn', () => {
   const pair = [
-    createTestEvent([0, 640], { id: 'second' }),
+    createTestEvent([0, 640], { id: 'second', type: 'accident' }),
     createTestEvent([0, 610], { id: 'first' }),
   ];
   const { alertedIds, passedIds, states } = runDrive({

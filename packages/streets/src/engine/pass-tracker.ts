@@ -2,7 +2,7 @@ import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
 import type { Detection } from './event-detector';
 
-/** An announced event counts as ahead down to this probability, far below that of an alert. */
+/** An event counts as ahead down to this probability, far below that of an alert. */
 const MIN_AHEAD_PROBABILITY = 0.3;
 /** A pass ends this far beyond the closest approach to its event. No jitter moves a car that far. */
 const PASS_END_METERS = 80;
@@ -24,14 +24,14 @@ interface Pass {
   isPassed: boolean;
 }
 
-/** Remembers each announced event until its pass is over, so that it alerts once per pass. */
+/** Stores each announced event until its pass is complete, so that it alerts once per pass. */
 interface PassTracker {
   isAnnounced(event: RoadEvent): boolean;
+  /** Whether `detection` is likely enough to be on the car's path, and has not been passed. */
+  isAhead(detection: Detection): boolean;
   startPass(detection: Detection, position: Coordinates): void;
   /** Returns the ids of the events that the car went past since the previous call. */
   updatePasses(detections: Detection[], position: Coordinates): string[];
-  /** Whether `detection` is of an announced event that the car is still approaching. */
-  isApproaching(detection: Detection): boolean;
   /** Returns the distance at which the event of `detection` was announced. */
   getAlertDistanceMeters(detection: Detection): number;
   /** Returns the distance to the farthest announced event. It exceeds the lead after braking. */
@@ -41,12 +41,12 @@ interface PassTracker {
 export function createPassTracker(): PassTracker {
   const passByEventId = new Map<string, Pass>();
 
-  function isApproaching({ event, probability }: Detection): boolean {
-    return probability >= MIN_AHEAD_PROBABILITY && passByEventId.get(event.id)?.isPassed === false;
+  function isAhead({ event, probability }: Detection): boolean {
+    return probability >= MIN_AHEAD_PROBABILITY && !passByEventId.get(event.id)?.isPassed;
   }
 
   return {
-    isApproaching,
+    isAhead,
     isAnnounced: (event) => passByEventId.has(event.id),
     getAlertDistanceMeters: ({ event, distanceMeters }) =>
       passByEventId.get(event.id)?.alertDistanceMeters ?? distanceMeters,
@@ -62,7 +62,7 @@ export function createPassTracker(): PassTracker {
       const passedIds: string[] = [];
       for (const [eventId, pass] of passByEventId) {
         const detection = detections.find(({ event }) => event.id === eventId);
-        if (detection && isApproaching(detection)) {
+        if (detection && isAhead(detection)) {
           passByEventId.set(eventId, createPass(detection, position, pass.alertDistanceMeters));
           continue;
         }

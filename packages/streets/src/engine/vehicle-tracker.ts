@@ -1,5 +1,5 @@
 import { getHeadingDifferenceDegrees, type Coordinates, type LocationFix } from '@guide/core/geo';
-import { SECOND_MS, type Clock } from '@guide/core/time';
+import { SECOND_MS } from '@guide/core/time';
 import { catchStreetFileError } from '../format/street-file-error';
 import { createMapMatcher, type RoadMatch } from '../matching/map-matcher';
 import { createFixObserver, MIN_MOVING_SPEED_MPS, type Observation } from '../matching/observation';
@@ -8,7 +8,6 @@ import type { RoadGraph } from '../network/road-graph';
 import { KMH_PER_MPS } from './alert-rules';
 import { measureTunnelAhead } from './horizon';
 
-const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
 const OFF_ROAD_DELAY_MS = 10 * SECOND_MS;
 const SPEED_MARGIN_SIGMAS = 0.5;
 const MIN_REVERSAL_DEGREES = 135;
@@ -34,7 +33,7 @@ export interface VehicleState {
   /** The distance to the exit of a tunnel that the car is about to enter, else 0. */
   tunnelExitMeters: number;
   match: RoadMatch | null;
-  /** The edge of the latest match that arrived in time. */
+  /** The edge of the latest match. */
   lastEdge: Edge | undefined;
   /** The car has left the mapped roads, as opposed to a few fixes having missed them. */
   isOffRoad: boolean;
@@ -47,7 +46,6 @@ export interface VehicleState {
 /** The returned function takes fixes in strictly ascending order of time. */
 export function createVehicleTracker(
   graph: RoadGraph | undefined,
-  clock: Clock | undefined,
 ): (fix: LocationFix) => VehicleState {
   const observeFix = createFixObserver();
   const matcher = graph && createMapMatcher(graph);
@@ -62,10 +60,8 @@ export function createVehicleTracker(
     const observation = observeFix(fix);
     const { elapsedSeconds } = observation;
     const fixIntervalSeconds = elapsedSeconds > MAX_FIX_INTERVAL_SECONDS ? 1 : elapsedSeconds;
-    const lookupStartMs = clock?.getTimeMs() ?? 0;
     const lookupResult =
       matcher && catchStreetFileError(() => matcher.matchObservation(observation));
-    const isLookupLate = (clock?.getTimeMs() ?? 0) - lookupStartMs > LOOKUP_TIMEOUT_MS;
     const isStreetDataUnavailable = lookupResult === undefined;
     const match = lookupResult ?? null;
     const isTurnUncertain = match !== null && isUnconfirmedTurn(observation, match);
@@ -78,7 +74,7 @@ export function createVehicleTracker(
     }
     unmatchedSinceMs = match ? undefined : (unmatchedSinceMs ?? timestampMs);
     const unmatchedDurationMs = timestampMs - (unmatchedSinceMs ?? timestampMs);
-    if (match && !isLookupLate) {
+    if (match) {
       lastEdge = match.edge;
       const slowDurationMs = timestampMs - (slowSinceMs ?? timestampMs);
       isInBuiltUpArea = lastEdge.road.isBuiltUp && slowDurationMs >= BUILT_UP_DELAY_MS;

@@ -4,7 +4,9 @@ import { StreetFileError } from './street-file-error';
 
 /** "STRT" as a little-endian word. */
 const SIGNATURE = 0x54525453;
-const FORMAT_VERSION = 1;
+/** Version 2 added conditional limits under a flag that version 1 never sets. */
+const FORMAT_VERSION = 2;
+const MIN_FORMAT_VERSION = 1;
 const WORD_BYTES = 4;
 /** Signature, format version, file length and root block offset. */
 const FILE_HEADER_BYTES = 4 * WORD_BYTES;
@@ -29,7 +31,7 @@ export function createBlockFileWriter(): BlockFileWriter {
 
   function appendBlock(payload: Uint8Array): number {
     const offset = writer.length;
-    writer.writeBytes(encodeWords([payload.length, computeChecksum(payload)]));
+    writer.writeBytes(encodeWords([payload.length, computeChecksum(payload, FORMAT_VERSION)]));
     writer.writeBytes(payload);
     return offset;
   }
@@ -47,13 +49,13 @@ export function createBlockFileWriter(): BlockFileWriter {
 
 /** Verifies the header and the root block, which ends the file and so reveals a truncation. */
 export function openBlockFile(source: ByteSource): BlockFileReader {
-  const [signature, version, fileLength = 0, rootOffset = 0] = decodeWords(
+  const [signature, version = 0, fileLength = 0, rootOffset = 0] = decodeWords(
     readExactBytes(source, 0, FILE_HEADER_BYTES),
   );
   if (signature !== SIGNATURE) throw new StreetFileError('not a street file: unknown signature');
-  if (version !== FORMAT_VERSION) {
+  if (version < MIN_FORMAT_VERSION || version > FORMAT_VERSION) {
     throw new StreetFileError(
-      `street file has format version ${version}, expected ${FORMAT_VERSION}: rebuild the dataset`,
+      `street file has format version ${version}, expected ${MIN_FORMAT_VERSION} to ${FORMAT_VERSION}: rebuild the dataset`,
     );
   }
 
@@ -63,7 +65,8 @@ export function openBlockFile(source: ByteSource): BlockFileReader {
     const [length = 0, checksum] = decodeWords(readExactBytes(source, offset, BLOCK_HEADER_BYTES));
     if (payloadOffset + length > fileLength) throw createBlockError(offset, 'runs past the end');
     const payload = readExactBytes(source, payloadOffset, length);
-    if (computeChecksum(payload) !== checksum) throw createBlockError(offset, 'fails its checksum');
+    if (computeChecksum(payload, version) !== checksum)
+      throw createBlockError(offset, 'fails its checksum');
     return payload;
   }
 
@@ -106,9 +109,9 @@ function decodeWords(bytes: Uint8Array): number[] {
   );
 }
 
-/** 32-bit FNV-1a. */
-function computeChecksum(bytes: Uint8Array): number {
-  let hash = 0x811c9dc5;
+/** 32-bit FNV-1a. Its offset basis depends on `version`, so a damaged version fails every block. */
+function computeChecksum(bytes: Uint8Array, version: number): number {
+  let hash = 0x811c9dc5 + version - 1;
   for (let index = 0; index < bytes.length; index++) {
     hash = Math.imul(hash ^ bytes[index]!, 0x01000193);
   }

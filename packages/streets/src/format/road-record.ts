@@ -1,4 +1,10 @@
 import type { ByteReader } from './byte-reader';
+import {
+  NO_CONDITIONAL_LIMITS,
+  packConditionalLimits,
+  readConditionalLimits,
+  type ConditionalLimit,
+} from './conditional-limit';
 import { ROAD_CLASSES, type RoadClass } from './road-class';
 import { StreetFileError } from './street-file-error';
 
@@ -8,6 +14,8 @@ const ROUNDABOUT_FLAG = 4;
 const TUNNEL_FLAG = 8;
 const BRIDGE_FLAG = 16;
 const BUILT_UP_FLAG = 32;
+/** The conditional limits of both directions follow the record. */
+const CONDITIONAL_LIMITS_FLAG = 64;
 
 /** The attributes that the edges of one road share within a tile. */
 export interface RoadRecord {
@@ -25,10 +33,14 @@ export interface RoadRecord {
   nameOffset: number;
   roadNumberOffset: number;
   settlementOffset: number;
+  forwardConditionalLimits: readonly ConditionalLimit[];
+  backwardConditionalLimits: readonly ConditionalLimit[];
 }
 
 /** Returns the integers that represent `record`, in the order that `readRoadRecord` reads them. */
 export function packRoadRecord(record: RoadRecord): number[] {
+  const conditionalLimits = [record.forwardConditionalLimits, record.backwardConditionalLimits];
+  const hasConditionalLimits = conditionalLimits.some((limits) => limits.length > 0);
   return [
     ROAD_CLASSES.indexOf(record.roadClass),
     (record.isOneWay ? ONE_WAY_FLAG : 0) |
@@ -36,12 +48,14 @@ export function packRoadRecord(record: RoadRecord): number[] {
       (record.isRoundabout ? ROUNDABOUT_FLAG : 0) |
       (record.isTunnel ? TUNNEL_FLAG : 0) |
       (record.isBridge ? BRIDGE_FLAG : 0) |
-      (record.isBuiltUp ? BUILT_UP_FLAG : 0),
+      (record.isBuiltUp ? BUILT_UP_FLAG : 0) |
+      (hasConditionalLimits ? CONDITIONAL_LIMITS_FLAG : 0),
     record.forwardLimitKmh,
     record.backwardLimitKmh,
     record.nameOffset,
     record.roadNumberOffset,
     record.settlementOffset,
+    ...(hasConditionalLimits ? conditionalLimits.flatMap(packConditionalLimits) : []),
   ];
 }
 
@@ -52,6 +66,8 @@ export function readRoadRecord(reader: ByteReader): RoadRecord {
     throw new StreetFileError(`street file is damaged: unknown road class ${classIndex}`);
   }
   const flags = reader.readUnsigned();
+  const readLimits = () =>
+    flags & CONDITIONAL_LIMITS_FLAG ? readConditionalLimits(reader) : NO_CONDITIONAL_LIMITS;
   return {
     roadClass,
     isOneWay: (flags & ONE_WAY_FLAG) !== 0,
@@ -65,5 +81,7 @@ export function readRoadRecord(reader: ByteReader): RoadRecord {
     nameOffset: reader.readUnsigned(),
     roadNumberOffset: reader.readUnsigned(),
     settlementOffset: reader.readUnsigned(),
+    forwardConditionalLimits: readLimits(),
+    backwardConditionalLimits: readLimits(),
   };
 }

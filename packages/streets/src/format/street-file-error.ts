@@ -1,4 +1,4 @@
-/** The street file is damaged, unreadable or of another format version. */
+/** The street file is damaged, unreadable or of another format version, or reading it timed out. */
 export class StreetFileError extends Error {
   override readonly name = 'StreetFileError';
 }

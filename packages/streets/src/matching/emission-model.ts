@@ -21,7 +21,7 @@ const MANEUVER_SIGMA_DEGREES = 25;
 const HEADING_OUTLIER_PROBABILITY = 0.003;
 /** Slightly negative, so that the estimate of a standing car can average zero. */
 const MIN_SPEED_MPS = -1;
-/** The relative chance that a receiver delivers a fix in a tunnel. */
+/** The relative probability that a receiver delivers a fix in a tunnel. */
 const TUNNEL_FIX_PROBABILITY = 0.5;
 
 /** Corrects the estimate of `hypothesis` with the fix, and scales its weight by the likelihood. */

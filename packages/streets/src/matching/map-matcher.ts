@@ -7,7 +7,7 @@ import { advanceHypothesis, seedHypotheses } from './transition-model';
 
 /** After a longer gap, such as a tunnel, the car can be on too many roads to enumerate. */
 const MAX_GAP_SECONDS = 12;
-/** Fresh hypotheses let the filter recover from a wrong road or a connection that the map lacks. */
+/** New hypotheses let the filter recover from a wrong road or a connection that the map lacks. */
 const RESEED_INTERVAL_MS = 5000;
 /** Low enough that a multipath burst onto another street counts as an error, not as a move. */
 const RESEED_PROBABILITY = 2e-6;
@@ -17,7 +17,7 @@ const RESEED_LIKELIHOOD_RATIO = 0.01;
 const BASE_RADIUS_METERS = 15;
 const RADIUS_SIGMAS = 4;
 const MAX_HEADING_ERROR_DEGREES = 60;
-/** A match outlasts fixes that contradict it for this long, which bridges a multipath burst. */
+/** A match is kept for this long despite contradicting fixes, which covers a multipath burst. */
 const MISMATCH_GRACE_MS = 4000;
 /** Consecutive mismatches that drop a match. Fixes can be over `MISMATCH_GRACE_MS` apart. */
 const MIN_MISMATCH_COUNT = 2;
@@ -42,7 +42,7 @@ interface MapMatcher {
 
 /**
  * Creates an online hidden Markov filter whose states are the segments of the directed road graph.
- * Each state carries its own Kalman filter, so a fix is judged by how the car got there.
+ * Each state carries its own Kalman filter, so a fix's likelihood depends on the preceding path.
  */
 export function createMapMatcher(graph: RoadGraph): MapMatcher {
   let hypotheses: Hypothesis[] = [];
@@ -54,7 +54,7 @@ export function createMapMatcher(graph: RoadGraph): MapMatcher {
   function updateHypotheses(observation: Observation, radiusMeters: number): void {
     const { fix, elapsedSeconds } = observation;
     const previousHypotheses = elapsedSeconds > MAX_GAP_SECONDS ? [] : hypotheses;
-    // If a tile turns out to be damaged, the next fix starts afresh.
+    // If a read throws a `StreetFileError`, the next fix starts without hypotheses.
     hypotheses = [];
     const candidates: Hypothesis[] = [];
     for (const hypothesis of previousHypotheses) {

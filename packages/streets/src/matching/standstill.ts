@@ -1,6 +1,6 @@
 import { getDistanceMeters, type LocationFix } from '@guide/core/geo';
 
-/** A car that was faster than this cannot have stopped by the next fix without an emergency. */
+/** Above this speed, normal deceleration cannot reach 0 by the next fix. */
 const MAX_STOPPING_SPEED_MPS = 4;
 /** Drift stays within this multiple of the accuracy. */
 const MAX_DRIFT_ACCURACY_RATIO = 4;

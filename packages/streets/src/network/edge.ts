@@ -1,4 +1,5 @@
 import type { Coordinates } from '@guide/core/geo';
+import type { ConditionalLimit } from '../format/conditional-limit';
 import { UNITS_PER_DEGREE } from '../format/grid';
 import { ROAD_CLASSES } from '../format/road-class';
 import type { RoadRecord } from '../format/road-record';
@@ -32,6 +33,7 @@ export interface Edge {
   roadNumber: string | undefined;
   settlement: string | undefined;
   limitKmh: number | undefined;
+  conditionalLimits: readonly ConditionalLimit[];
   segments: Segment[];
   lengthMeters: number;
 }
@@ -59,6 +61,10 @@ export function getReverseKey(edge: Edge): number {
 /** A more important road has a lower rank. */
 export function getRank({ road }: Edge): number {
   return ROAD_CLASSES.indexOf(road.roadClass) + Number(road.isLink);
+}
+
+export function areOnSameLevel({ road: first }: Edge, { road: second }: Edge): boolean {
+  return first.isBridge === second.isBridge && first.isTunnel === second.isTunnel;
 }
 
 export function createEdge(
@@ -90,6 +96,7 @@ export function createEdge(
     roadNumber: file.readText(road.roadNumberOffset),
     settlement: file.readText(road.settlementOffset),
     limitKmh: (isReversed ? road.backwardLimitKmh : road.forwardLimitKmh) || undefined,
+    conditionalLimits: isReversed ? road.backwardConditionalLimits : road.forwardConditionalLimits,
     segments,
     lengthMeters,
   };

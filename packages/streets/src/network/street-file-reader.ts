@@ -18,7 +18,8 @@ export interface StreetFileReader {
   readText(offset: number): string | undefined;
 }
 
-export function openStreetFile(source: ByteSource): StreetFileReader {
+/** `checkDeadline` runs before each block that is not cached, and throws to cancel the lookup. */
+export function openStreetFile(source: ByteSource, checkDeadline: () => void): StreetFileReader {
   const file = openBlockFile(source);
   const rootDirectory = decodeDirectory(file.rootPayload);
   const rowCache = createBoundedCache<number, Directory>(CACHED_ROW_COUNT);
@@ -26,14 +27,19 @@ export function openStreetFile(source: ByteSource): StreetFileReader {
   const textCache = createBoundedCache<number, string>(CACHED_TEXT_COUNT);
   const textDecoder = new TextDecoder();
 
+  function readBlock(offset: number): Uint8Array {
+    checkDeadline();
+    return file.readBlock(offset);
+  }
+
   function readTile(address: TileAddress): Tile {
     const rowOffset = rootDirectory.get(address.row);
     if (rowOffset === undefined) return [];
     const tileOffset = rowCache
-      .getOrCreate(rowOffset, () => decodeDirectory(file.readBlock(rowOffset)))
+      .getOrCreate(rowOffset, () => decodeDirectory(readBlock(rowOffset)))
       .get(address.column);
     if (tileOffset === undefined) return [];
-    const edges = decodeTile(address, file.readBlock(tileOffset));
+    const edges = decodeTile(address, readBlock(tileOffset));
     return edges.map((edge) => ({ edge, box: getVerticesBox(edge.vertices) }));
   }
 
@@ -54,7 +60,7 @@ export function openStreetFile(source: ByteSource): StreetFileReader {
 
     readText(offset) {
       if (offset === 0) return undefined;
-      return textCache.getOrCreate(offset, () => textDecoder.decode(file.readBlock(offset)));
+      return textCache.getOrCreate(offset, () => textDecoder.decode(readBlock(offset)));
     },
   };
 }

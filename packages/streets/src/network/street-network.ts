@@ -1,7 +1,10 @@
 import { getHeadingDifferenceDegrees } from '@guide/core/geo';
+import type { Clock } from '@guide/core/time';
 import type { ByteSource } from '../byte-source';
+import { StreetFileError } from '../format/street-file-error';
 import type { Street, StreetLookup } from '../street-lookup';
 import type { Edge, EdgeProjection } from './edge';
+import { filterRoadsByLimit } from './expressways';
 import { createRoadGraph, type RoadGraph } from './road-graph';
 import { openStreetFile } from './street-file-reader';
 
@@ -12,6 +15,11 @@ const HEADING_PENALTY_METERS_PER_DEGREE = 0.4;
 
 export interface StreetNetwork extends StreetLookup {
   graph: RoadGraph;
+  /**
+   * Runs the synchronous `task`. After `timeoutMs`, each of its lookups that needs another read
+   * throws a `StreetFileError`. A read in progress cannot be interrupted, and its block is cached.
+   */
+  runWithTimeout<TResult>(timeoutMs: number, clock: Clock, task: () => TResult): TResult;
 }
 
 /**
@@ -19,16 +27,28 @@ export interface StreetNetwork extends StreetLookup {
  * @throws {StreetFileError} here or from a later lookup, when the part that it reads is damaged.
  */
 export function openStreetNetwork(source: ByteSource): StreetNetwork {
-  const graph = createRoadGraph(openStreetFile(source));
+  let checkDeadline: (() => void) | undefined;
+  const graph = createRoadGraph(openStreetFile(source, () => checkDeadline?.()));
   return {
     graph,
+    runWithTimeout(timeoutMs, clock, task) {
+      const deadlineMs = clock.getTimeMs() + timeoutMs;
+      checkDeadline = () => {
+        if (clock.getTimeMs() <= deadlineMs) return;
+        throw new StreetFileError(`street lookup exceeded timeoutMs=${timeoutMs}`);
+      };
+      try {
+        return task();
+      } finally {
+        checkDeadline = undefined;
+      }
+    },
     findStreet(query, radiusMeters = DEFAULT_RADIUS_METERS) {
-      const [best] = graph
-        .findNearbyEdges(query, radiusMeters)
-        .sort(
-          (first, second) =>
-            getCostMeters(first, query.heading) - getCostMeters(second, query.heading),
-        );
+      const projections = graph.findNearbyEdges(query, radiusMeters);
+      const [best] = filterRoadsByLimit(projections, query.speedLimit).sort(
+        (first, second) =>
+          getCostMeters(first, query.heading) - getCostMeters(second, query.heading),
+      );
       return best ? describeStreet(best.edge) : null;
     },
   };

@@ -12,6 +12,7 @@ export const speedCameraImporter = createImporter<SourceSpeedCamera, typeof road
   getKey: getSpeedCameraKey,
   getContentColumns: (camera) => ({
     type: camera.type,
+    subtype: camera.subtype,
     lat: camera.lat,
     lon: camera.lon,
     street: camera.street,

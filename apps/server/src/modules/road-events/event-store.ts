@@ -123,6 +123,7 @@ export function createEventRow(
     Partial<RoadEventRow>,
 ): RoadEventRow {
   return {
+    subtype: null,
     settlement: null,
     heading: null,
     speedLimit: null,

@@ -9,6 +9,7 @@ export function convertToRoadEvent(row: RoadEventRow): RoadEvent {
   return {
     id: row.id,
     type: row.type,
+    subtype: row.subtype ?? undefined,
     lat: row.lat,
     lon: row.lon,
     street: row.street,

@@ -1,4 +1,4 @@
-import type { RoadEvent, RoadEventType, VoteType } from '@guide/core/road-events';
+import type { RoadEvent, RoadEventSubtype, RoadEventType, VoteType } from '@guide/core/road-events';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -29,6 +29,7 @@ export const roadEvents = pgTable(
   {
     id: text().primaryKey(),
     type: text().$type<RoadEventType>().notNull(),
+    subtype: text().$type<RoadEventSubtype>(),
     ...coordinateColumns,
     street: text().notNull(),
     settlement: text(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parkingZoneSchema } from '../parking';
 import { placeSchema } from '../places';
-import { cameraTypeSchema, roadEventSchema } from '../road-events';
+import { cameraSubtypeSchema, cameraTypeSchema, roadEventSchema } from '../road-events';
 
 /** Identifies a record within its source across releases, for example `node/42`. */
 const sourceIdSchema = z.string().min(1).max(200).optional();
@@ -29,7 +29,11 @@ export type SourcePlace = z.infer<typeof sourcePlaceSchema>;
 
 export const sourceSpeedCameraSchema = roadEventSchema
   .pick({ lat: true, lon: true, street: true, settlement: true, heading: true, speedLimit: true })
-  .extend({ type: cameraTypeSchema, sourceId: sourceIdSchema });
+  .extend({
+    type: cameraTypeSchema,
+    subtype: cameraSubtypeSchema.optional(),
+    sourceId: sourceIdSchema,
+  });
 export type SourceSpeedCamera = z.infer<typeof sourceSpeedCameraSchema>;
 
 export const sourceParkingZoneSchema = parkingZoneSchema.omit({

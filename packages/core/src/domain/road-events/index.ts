@@ -3,6 +3,7 @@ export * from './report';
 export * from './report-validation';
 export * from './road-event';
 export * from './road-event-types';
+export * from './subtypes';
 export * from './terms';
 export * from './validity';
 export * from './votes';

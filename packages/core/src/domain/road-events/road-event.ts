@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { coordinatesSchema, headingSchema } from '../../lib/geo';
 import { timestampSchema } from '../../lib/time';
 import { roadEventTypeSchema } from './road-event-types';
+import { roadEventSubtypeSchema } from './subtypes';
 
 export const roadEventIdSchema = z.string().min(1).max(200);
 
@@ -9,6 +10,8 @@ export const roadEventIdSchema = z.string().min(1).max(200);
 export const roadEventSchema = z.object({
   id: z.string(),
   type: roadEventTypeSchema,
+  /** A value from a newer server is dropped, so that the event still alerts as its type. */
+  subtype: roadEventSubtypeSchema.optional().catch(undefined),
   ...coordinatesSchema.shape,
   /** Empty when no named road is near. */
   street: z.string(),

@@ -1,6 +1,8 @@
 import { getCompassPoint } from '../../lib/geo';
 import type { Language } from '../../lib/text';
+import type { RoadEvent } from './road-event';
 import type { RoadEventType } from './road-event-types';
+import type { RoadEventSubtype } from './subtypes';
 
 const ENGLISH_TERMS = {
   types: {
@@ -11,6 +13,11 @@ const ENGLISH_TERMS = {
     accident: 'Accident',
     closure: 'Road closure',
   } satisfies Record<RoadEventType, string>,
+  subtypes: {
+    averageSpeed: 'Average speed camera',
+    redLight: 'Red-light camera',
+    speedAndRedLight: 'Speed and red-light camera',
+  } satisfies Record<RoadEventSubtype, string>,
   badges: {
     active: 'Active',
     pending: 'Pending',
@@ -45,6 +52,11 @@ export const ROAD_EVENT_TERMS: Record<Language, typeof ENGLISH_TERMS> = {
       accident: 'Baleset',
       closure: 'Útlezárás',
     },
+    subtypes: {
+      averageSpeed: 'Átlagsebesség-mérő',
+      redLight: 'Piroslámpa-kamera',
+      speedAndRedLight: 'Traffipax és piroslámpa-kamera',
+    },
     badges: {
       active: 'Aktív',
       pending: 'Küldésre vár',
@@ -67,6 +79,11 @@ export const ROAD_EVENT_TERMS: Record<Language, typeof ENGLISH_TERMS> = {
     },
   },
 };
+
+/** Returns the key of an event's name: that of its subtype, else that of its type. */
+export function getEventNameKey({ type, subtype }: Pick<RoadEvent, 'type' | 'subtype'>) {
+  return subtype ? (`subtypes.${subtype}` as const) : (`types.${type}` as const);
+}
 
 /** Returns the key in `directions` for an event's heading. */
 export function getDirectionName(heading: number | undefined) {

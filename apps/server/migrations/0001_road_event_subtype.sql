@@ -1,0 +1,1 @@
+ALTER TABLE "road_events" ADD COLUMN "subtype" text;

@@ -1,0 +1,82 @@
+import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import { projectOntoEdge, type Edge, type EdgeProjection } from './edge';
+import type { RoadGraph } from './road-graph';
+
+const MAX_ROAD_DISTANCE_METERS = 40;
+/** Covers the rounding of vertices, so that an endpoint at a junction is on all of its roads. */
+const TIE_MARGIN_METERS = 1;
+/** Bounds the search for a destination that cannot be reached. */
+const MAX_EXPANDED_EDGE_COUNT = 20_000;
+
+interface SearchNode {
+  edge: Edge;
+  previous: SearchNode | undefined;
+  /** From the origin to the start of `edge`. Negative for the origin's own edge. */
+  startMeters: number;
+  /** A lower bound of the route's length, which is exact when `isDestination`. */
+  estimateMeters: number;
+  isDestination: boolean;
+}
+
+function findNearestEdges(graph: RoadGraph, position: Coordinates): EdgeProjection[] {
+  const projections = graph.findNearbyEdges(position, MAX_ROAD_DISTANCE_METERS);
+  return projections.filter(
+    ({ distanceMeters }) => distanceMeters <= projections[0]!.distanceMeters + TIE_MARGIN_METERS,
+  );
+}
+
+function listRouteEdges(lastNode: SearchNode): Edge[] {
+  const edges: Edge[] = [];
+  for (let node: SearchNode | undefined = lastNode; node; node = node.previous) {
+    edges.push(node.edge);
+  }
+  return edges.reverse();
+}
+
+/** Returns the edges of the shortest legal route by A* search, or none if it finds no route. */
+export function findShortestRoute(
+  graph: RoadGraph,
+  origin: Coordinates,
+  destination: Coordinates,
+  isUsable: (edge: Edge) => boolean = () => true,
+): Edge[] {
+  const targets = findNearestEdges(graph, destination);
+  const expandedKeys = new Set<number>();
+  const frontier: SearchNode[] = [];
+
+  function addNode(edge: Edge, startMeters: number, previous?: SearchNode): void {
+    if (!isUsable(edge)) return;
+    const target = targets.find((candidate) => candidate.edge.key === edge.key);
+    const isDestination = target !== undefined && startMeters + target.offsetMeters >= 0;
+    const remainingMeters = isDestination
+      ? target.offsetMeters
+      : edge.lengthMeters + getDistanceMeters(edge.segments.at(-1)!.end, destination);
+    const estimateMeters = startMeters + remainingMeters;
+    const index = frontier.findLastIndex((node) => node.estimateMeters > estimateMeters);
+    frontier.splice(index + 1, 0, { edge, previous, startMeters, estimateMeters, isDestination });
+  }
+
+  for (const { edge, offsetMeters } of findNearestEdges(graph, origin)) {
+    // An edge that ends at the origin is not driven.
+    if (edge.lengthMeters - offsetMeters > TIE_MARGIN_METERS) addNode(edge, -offsetMeters);
+  }
+  while (frontier.length > 0 && expandedKeys.size < MAX_EXPANDED_EDGE_COUNT) {
+    const node = frontier.pop()!;
+    if (node.isDestination) return listRouteEdges(node);
+    if (expandedKeys.has(node.edge.key)) continue;
+    expandedKeys.add(node.edge.key);
+    for (const { edge } of graph.getJunction(node.edge).exits) {
+      addNode(edge, node.startMeters + node.edge.lengthMeters, node);
+    }
+  }
+  return [];
+}
+
+/** Returns the bearing of `route` where it is nearest to `position`, if it passes that position. */
+export function findRouteBearing(route: Edge[], position: Coordinates): number | undefined {
+  const [nearest] = route
+    .map((edge) => projectOntoEdge(edge, position))
+    .filter(({ distanceMeters }) => distanceMeters <= MAX_ROAD_DISTANCE_METERS)
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+  return nearest?.segment.bearingDegrees;
+}
