@@ -1,9 +1,8 @@
 import type { RouteObject } from 'react-router';
 import { AccountPage } from './features/account';
 import { PrivacyPage, TermsPage } from './features/legal';
-import { CrashPage, NotFoundPage } from './layout/error-pages';
 import { SiteLayout } from './layout/site-layout';
-import { LoadingState } from './ui';
+import { CrashPage, LoadingState, NotFoundPage } from './ui';
 
 const loadRoadEvents = () => import('./features/road-events');
 

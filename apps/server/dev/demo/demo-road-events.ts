@@ -1,3 +1,4 @@
+import { hasReportedEnd } from '@guide/core/road-events';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { findNearestStreet } from '../../src/modules/dataset';
 import { createEventRow, saveEvent, withEventLock } from '../../src/modules/road-events';
@@ -47,7 +48,7 @@ export function seedDemoRoadEvents(
         id: `demo-${event.type}`,
         reporterId: users.owner.id,
         createdAt: formatTimestamp(nowMs - ageMinutes * MINUTE_MS),
-        requestedValidTo: event.type === 'closure' ? formatTimestamp(nowMs + 2 * DAY_MS) : null,
+        requestedValidTo: hasReportedEnd(event.type) ? formatTimestamp(nowMs + 2 * DAY_MS) : null,
       });
       await saveEvent(transaction, row, clock);
     }

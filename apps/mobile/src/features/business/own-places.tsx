@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePolledQuery } from '../../hooks/use-polled-query';
 import { EmptyState, QueryStatus, Screen } from '../../ui';
 
-export function useOwnPlaces(options?: { refetchInterval: false }) {
+export function useOwnPlaces(options?: { refetchInterval: false; enabled?: boolean }) {
   return usePolledQuery(
     ['own-places'],
     async (api) => (await api.request(placeRoutes.listOwnPlaces, {})).places,

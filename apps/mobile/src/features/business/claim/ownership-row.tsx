@@ -7,34 +7,18 @@ import { ListRow } from '../../../ui';
 import { getClaimHref, getShopHref } from '../business-paths';
 import { useOwnPlaces } from '../own-places';
 
-/** Leads from a place's page to its management for the owner, and to a claim for anyone else. */
+/** Links to the management screen if the member owns `place`, and otherwise to the claim form. */
 export function OwnershipRow({ place }: { place: Place }) {
-  const user = useUser();
-  return user && place.hasOwner ? <OwnedPlaceRow place={place} /> : <ClaimRow place={place} />;
-}
-
-function OwnedPlaceRow({ place }: { place: Place }) {
   const { t } = useTranslation('business');
-  const { data: shops, isPending } = useOwnPlaces({ refetchInterval: false });
-  if (isPending) return null;
-  if (!shops?.some((shop) => shop.place.id === place.id)) return <ClaimRow place={place} />;
+  const mayBeOwner = useUser() !== null && place.hasOwner === true;
+  const { data: shops, isPending } = useOwnPlaces({ refetchInterval: false, enabled: mayBeOwner });
+  const isOwner = mayBeOwner && shops?.some((shop) => shop.place.id === place.id);
+  if ((mayBeOwner && isPending) || (!isOwner && !isClaimable(place))) return null;
   return (
     <ListRow
       icon={Store}
-      title={t('shop.title')}
-      onPress={() => router.push(getShopHref(place.id))}
-    />
-  );
-}
-
-function ClaimRow({ place }: { place: Place }) {
-  const { t } = useTranslation('business');
-  if (!isClaimable(place)) return null;
-  return (
-    <ListRow
-      icon={Store}
-      title={t('claim.prompt')}
-      onPress={() => router.push(getClaimHref(place.id))}
+      title={t(isOwner ? 'shop.title' : 'claim.prompt')}
+      onPress={() => router.push(isOwner ? getShopHref(place.id) : getClaimHref(place.id))}
     />
   );
 }

@@ -71,7 +71,7 @@ export function ListingForm({ initialListing, placeId, original = null }: Listin
           label={t('submissions:form.name')}
           autoCapitalize="words"
         />
-        <CategoryField categories={listPlaceCategories(({ isClaimable }) => isClaimable)} />
+        <CategoryField categories={['shop', ...listPlaceCategories((row) => row.isClaimable)]} />
         {!isAdvertisingAllowed(category) && <Banner message={t('tobaccoRule')} />}
         <FormTextField
           control={control}

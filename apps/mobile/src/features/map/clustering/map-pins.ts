@@ -56,11 +56,11 @@ function selectPointsNearView<TItem>(points: readonly WeightedPoint<TItem>[], re
   return points.filter((point) => containsCoordinates(bounds, point));
 }
 
-function createPins<TItem>(points: WeightedPoint<TItem>[], hasClusterKeys = true): MapPins<TItem> {
+function createPins<TItem>(points: WeightedPoint<TItem>[], hasClusterIcons = true): MapPins<TItem> {
   const pins: MapPins<TItem> = { items: [], clusters: [] };
   for (const { item, lat, lon, count, kind } of points) {
     if (item) pins.items.push(item);
-    else pins.clusters.push({ lat, lon, count, kind: hasClusterKeys ? kind : undefined });
+    else pins.clusters.push({ lat, lon, count, kind: hasClusterIcons ? kind : undefined });
   }
   return pins;
 }

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '../../../ui';
 
-/** Binds `category` of the enclosing form. The initial category is always among the options. */
+/** Binds `category` of the enclosing form. Offers `categories` and its initial value, each once. */
 export function CategoryField({ categories }: { categories: readonly PlaceCategory[] }) {
   const { t } = useTranslation(['submissions', 'places']);
   const { field, formState } = useController<{ category: PlaceCategory }>({ name: 'category' });

@@ -1,4 +1,4 @@
-import { PLACE_CATEGORIES, placeCategorySchema } from '@guide/core/places';
+import { listPlaceCategories, PLACE_CATEGORIES, placeCategorySchema } from '@guide/core/places';
 import { MINUTE_MS } from '@guide/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
@@ -17,7 +17,10 @@ import { EventFields } from './event-fields';
 import { createProposalFormSchema, createProposalFormValues } from './proposal-form-values';
 
 /** Every category, starting with those that members add most. */
-const CATEGORIES = [...new Set(['attraction', 'cycling', ...PLACE_CATEGORIES] as const)];
+const CATEGORIES = [
+  ...listPlaceCategories(({ group }) => group === 'leisure'),
+  ...PLACE_CATEGORIES,
+];
 
 export function ProposalScreen() {
   const { t } = useTranslation('submissions');

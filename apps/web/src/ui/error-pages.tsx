@@ -1,7 +1,7 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { Page } from '../ui';
+import { Page } from './page';
 
 export function NotFoundPage() {
   const { t } = useTranslation();
