@@ -2,9 +2,9 @@ import type { DatabaseConnection } from '@guide/replica/sqlite';
 import type { PlatformServices } from '../src/platform/platform-services';
 
 /**
- * Gives one launch of the app its view of `deviceServices`. After `kill`, as after the death of a
- * process, no call reaches the device, no pending call settles, no listener runs, and SQLite rolls
- * back open transactions.
+ * Wraps `deviceServices` for one launch of the app. After `kill`, as after process termination, no
+ * call reaches the device, no pending call settles, no listener runs, and SQLite rolls back open
+ * transactions.
  */
 export function createAppProcess(deviceServices: PlatformServices) {
   const connections: DatabaseConnection[] = [];
@@ -36,7 +36,7 @@ export function createAppProcess(deviceServices: PlatformServices) {
   async function openConnection(databaseName: string): Promise<DatabaseConnection> {
     const connection = await deviceServices.databases.openConnection(databaseName);
     connections.push(connection);
-    // Tests simulate no power loss, so they need not wait for the disk. A damaged file fails later.
+    // Tests simulate no power loss, so fsync is disabled. A corrupt file fails at a later query.
     await connection.executeScript('PRAGMA synchronous = OFF').catch(() => undefined);
     return bindService(connection);
   }

@@ -1,5 +1,5 @@
-// Hermes and Expo's polyfills lack these members. ESLint forbids them in the app's own code; their
-// removal also makes a test fail when a library depends on one.
+// Hermes and Expo's polyfills lack these properties. ESLint forbids them in the app's own code;
+// their removal also makes a test fail when a library depends on one.
 const MISSING_MEMBERS: [owner: object, names: string[]][] = [
   [Array.prototype, ['toSorted']],
   [Object, ['groupBy']],

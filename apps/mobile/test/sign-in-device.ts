@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { TestServer } from '@guide/server/test';
 import type { TestDevice } from './test-device';
 
-/** Signs in with the code from a real e-mail. The default is a new member. */
+/** Signs in with the code from the test inbox. `email` defaults to a new address. */
 export async function signInDevice(
   device: TestDevice,
   server: TestServer,

@@ -19,7 +19,7 @@ export interface TestDeviceOptions {
   /** The origin of a test server. Without it or `fetch`, every request fails. */
   apiUrl?: string;
   fetch?: ApiClientOptions['fetch'];
-  /** The device's clock follows this one. By default it moves only with `advanceClock`. */
+  /** The base of the device's clock. By default only `advanceClock` changes the time. */
   clock?: Clock;
   bundle?: TestBundle;
   localeTags?: string[];
@@ -46,7 +46,7 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
   let appProcess: ReturnType<typeof createAppProcess> | null = null;
   let runtime: AppRuntime | null = null;
 
-  /** Ends the process at once, in the middle of whatever the app is doing. */
+  /** Terminates the process immediately, without waiting for pending operations. */
   async function killApp(): Promise<void> {
     const exit = appProcess?.kill();
     // This clears the runtime's timers. It can no longer reach the device, so it may never settle.

@@ -1,4 +1,4 @@
-/** Resolves once no other tab runs the app: the browser's SQLite files allow one at a time. */
+/** Resolves once this tab holds the Web Lock. Only one tab at a time can open the SQLite files. */
 export async function acquireTabLock(): Promise<void> {
   const requestLock = (ifAvailable: boolean) =>
     new Promise<boolean>((resolve) => {

@@ -18,14 +18,14 @@ declare global {
   interface Window {
     /** Lets the workbench and browser tests control the device on which this page's app runs. */
     simulator?: BrowserSimulator;
-    /** Lets browser tests prepare a state, such as a session, that they do not test. */
+    /** Lets browser tests set up preconditions, such as a session, without the user interface. */
     runtimeLoader?: RuntimeLoader;
   }
 }
 
 export const SIMULATOR_READY_MESSAGE = 'simulator-ready';
 
-/** A reload restarts the app but not the device, so `store` is restored, except for `resetState`. */
+/** Persists `store` across page reloads, except for the properties in `resetState`. */
 function persistStore<TState>(
   name: string,
   store: StoreApi<TState>,
@@ -75,7 +75,7 @@ export function createBrowserSimulator(
 
   const getPosition = () => stores.location.getState().lastFix ?? settings.initialPosition;
 
-  /** A receiver keeps reporting while the device stands still. */
+  /** A GPS receiver also emits fixes while the device is stationary. */
   function emitStationaryFix(): void {
     const { lastFix } = stores.location.getState();
     const ageMs = Math.abs(services.clock.getTimeMs() - (lastFix?.timestampMs ?? 0));

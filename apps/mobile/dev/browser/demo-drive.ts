@@ -17,7 +17,7 @@ const ROUTE_EXTENT = { beforeMeters: 700, afterMeters: 150 };
 const APPROACH_FIX_COUNT = 40;
 const DEPARTURE_FIX_COUNT = 10;
 
-/** Returns `null` if no road leads to `camera` from far enough. */
+/** Returns `null` if no route to `camera` has the minimum approach length. */
 function createCameraPass({ graph }: StreetNetwork, camera: RoadEvent): LocationFix[] | null {
   const origin = graph
     .findNearbyEdges(camera, ON_ROAD_METERS)

@@ -11,7 +11,7 @@ interface RecordedPushMessage extends Pick<
   collapseId: string;
 }
 
-/** Stands in for the push service: shows each new message that the server sent to this device. */
+/** Simulates the push service: shows each new message that the server sent to this device. */
 export async function receivePushMessages(
   { services }: SimulatedDevice,
   pushMessagesUrl: string,

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import type { FakeSmsGateway } from '../stand-ins/fake-sms-gateway';
 import '../workbench/simulator.css';
 
-/** Stands in for the system's SMS composer, which covers the app. */
+/** Simulates the system's modal SMS composer. */
 export function SmsComposer({ gateway }: { gateway: FakeSmsGateway }) {
   const draft = useStore(gateway.store, (state) => state.draft);
   if (!draft) return null;

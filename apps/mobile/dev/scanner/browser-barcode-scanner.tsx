@@ -8,7 +8,7 @@ import { ExpoBarcodeScanner } from '../../src/platform/scanner/expo-barcode-scan
 
 const BUTTON_COLOR = '#37474F';
 
-/** Results in the form in which each system reports them. */
+/** Scan results in the format of each operating system. */
 const SAMPLE_SCANS: Record<string, BarcodeScan> = {
   'Simulate EAN-13': { type: 'ean13', data: '5991234567894' },
   'Simulate UPC-A on iOS': { type: 'ean13', data: '036000291452' },
@@ -22,7 +22,7 @@ async function configureLocalDecoder(): Promise<void> {
   prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
 }
 
-/** Offers sample scans, and the production adapter on the computer's webcam. */
+/** Renders buttons for sample scans, and the production adapter on the computer's webcam. */
 export function createBrowserBarcodeScanner(
   requestCameraPermission: () => Promise<PermissionStatus>,
 ): BarcodeScannerComponent {

@@ -5,7 +5,7 @@ import type {
 } from '../../src/platform/documents/document-exchange';
 
 interface FakeDocumentState {
-  /** What the user picks; `null` cancels the picker. */
+  /** The result of the next pick. `null` simulates a cancellation. */
   selectedDocument: { bytes: Uint8Array } | null;
   sharedDocuments: SharedDocument[];
 }

@@ -54,7 +54,7 @@ export function createSimulatedDevice({
     sms: createFakeSmsGateway(clock, notifications),
   };
 
-  /** Does what the system does at a set time, whether or not the app is running. */
+  /** Delivers the notifications and SMS that are due, whether or not the app is running. */
   function runDueAlarms(): void {
     notifications.showDueNotifications();
     services.sms.sendDueMessage();

@@ -4,7 +4,7 @@ const DECISION_OPTIONS = { granted: 'Granted', denied: 'Denied' };
 const PERMISSION_OPTIONS = { ...DECISION_OPTIONS, undetermined: 'Not asked yet' };
 
 export function PermissionControls({ simulator: { stores, services } }: PanelProps) {
-  /** Permissions change in the system settings, so the app sees them when it returns. */
+  /** Simulates a change in the system settings, which the app reads on its return to the foreground. */
   function returnFromSettings(): void {
     services.device.setForeground(false);
     services.device.setForeground(true);

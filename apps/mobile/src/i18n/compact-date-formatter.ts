@@ -1,7 +1,7 @@
 import type { Formatter } from '@guide/core/format';
 import { formatLocalDate } from '@guide/core/time';
 
-/** Formats that omit what the current time, `timeMs`, implies. */
+/** Date formats that omit the day or the year when it equals that of `timeMs`. */
 export function createCompactDateFormatter(formatter: Formatter, timeMs: number) {
   const { formatDate, formatShortDate, formatTime, formatWeekday } = formatter;
   const getYear = (timestampMs: number) => formatLocalDate(timestampMs).slice(0, 4);

@@ -34,7 +34,7 @@ test('concurrent requests survive an expired access token', async () => {
   expect(accounts.map(({ user }) => user.email)).toEqual([email, email, email]);
 });
 
-test('a lost refresh response signs nobody out, even when the retry comes a day later', async () => {
+test('a lost refresh response keeps the session, even if the retry is a day later', async () => {
   let isResponseLost = true;
   const { device, email } = await createMemberDevice({
     async fetch(url, init) {
@@ -53,7 +53,7 @@ test('a lost refresh response signs nobody out, even when the retry comes a day 
   expect(await getAccount(device)).toMatchObject({ user: { email } });
 });
 
-test('a locked keychain signs nobody out', async () => {
+test('a locked keychain keeps the session', async () => {
   const { device, email } = await createMemberDevice();
   device.secureStorage.store.setState({ isLocked: true });
   await expect(getAccount(device)).rejects.toThrow();
@@ -107,7 +107,7 @@ test('an offline sign-out is revoked on the server after a restart', async () =>
   await expect(server.api.request(authRoutes.refreshSession, { body })).rejects.toThrow('401');
 });
 
-test('a queued write waits for its author and never reaches another account', async () => {
+test('an outbox entry is sent only with the token of its author', async () => {
   const { device, email, session } = await createMemberDevice();
   device.network.setMode('offline');
   await device.runtime.account.setDisplayName('Queued name');

@@ -22,7 +22,7 @@ async function readUserData({ wallet, parking }: AppRuntime) {
   return { cards, photos, session: parking.store.getState().session };
 }
 
-/** Returns a guest's phone, whose card and running parking session exist nowhere else. */
+/** Returns a guest's device with a card and a running parking session that are not uploaded. */
 async function createDeviceWithUserData() {
   const device = createTestDevice({ bundle: INSTALLED_BUNDLE });
   device.sms.store.setState({ mode: 'unattended' });
@@ -113,7 +113,7 @@ test.each([
   expect(await readUserData(runtime)).toEqual(userData);
 });
 
-test('damage that only a later query finds is repaired by the next launch', async () => {
+test('corruption that a query detects after startup is repaired at the next launch', async () => {
   const { device, userData, getPath } = await createDeviceWithUserData();
   const selectPlaces = ({ publicData }: AppRuntime) =>
     publicData.database.selectRows('SELECT * FROM places');

@@ -1,7 +1,7 @@
 import type { CardContent } from '@guide/core/cards';
 import type { TestDevice } from '../test-device';
 
-/** One pixel. */
+/** A PNG of 1 × 1 pixels. */
 export const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg==';
 

@@ -6,10 +6,10 @@ import { useUser } from '../../hooks/use-user';
 import { Button, EmptyState, Screen } from '../../ui';
 
 interface MemberGateProps {
-  /** The title of the screen that a member would see. */
+  /** The screen title, as a member sees it. */
   title: string;
   icon: LucideIcon;
-  /** Tells a guest what signing in enables. */
+  /** Describes the feature that requires sign-in. */
   message: string;
   children: ReactNode;
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 
-/** Elsewhere the prompt could cover an alert, a barcode at the till or a parking payment. */
+/** On other routes the prompt could cover an alert, a barcode or a parking payment. */
 const INTERRUPTIBLE_PATHS = ['/', '/cards', '/discover', '/account'];
 
 /** Opens sign-in once after the server has rejected the session. */

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-/** Returns the screen on which an owner manages the place. */
+/** Returns the route of the management screen for `placeId`. */
 export function getShopHref(placeId: string): Href {
   return { pathname: '/business/shops/[id]', params: { id: placeId } };
 }

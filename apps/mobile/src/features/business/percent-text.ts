@@ -1,4 +1,4 @@
-/** Returns `undefined` for an empty text, and `NaN`, which schemas reject, for one that is no number. */
+/** Returns `undefined` if `text` is empty, and `NaN`, which schemas reject, if it is not numeric. */
 export function parsePercentText(text: string): number | undefined {
   if (text.trim() === '') return undefined;
   const [, digits] = /^\s*(\d+(?:[.,]\d+)?)\s*%?\s*$/.exec(text) ?? [];

@@ -37,7 +37,7 @@ export function DiscoverScreen() {
   );
 }
 
-/** Shows the distance to the first place of the category's list. */
+/** Shows the distance to the first result in the list of `category`. */
 function NearbyCategoryRow({ category }: { category: PlaceCategory }) {
   const { formatDistance } = useFormatter();
   const { origin, isUserPosition } = useSearchOrigin();

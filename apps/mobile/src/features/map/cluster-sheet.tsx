@@ -6,7 +6,7 @@ import { BottomSheet } from '../../ui';
 import { openPlace, PlaceRow, usePlaceQuery } from '../places';
 import { hasPin, type MapContent } from './use-map-pins';
 
-/** Covers a cluster at the zoom level where it stops expanding. */
+/** The extent of a cluster at the maximum expansion zoom. */
 const CLUSTER_RADIUS_METERS = 40;
 const MAX_ROW_COUNT = 100;
 

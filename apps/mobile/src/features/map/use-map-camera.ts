@@ -5,10 +5,10 @@ import type { MapCamera, MapHandle, MapRegion } from '../../platform/map/map-com
 import { getMetersPerDp } from '../../platform/map/map-geometry';
 import { STREET_ZOOM } from './clustering/map-pins';
 
-// Clusters change at integer zoom levels, so each camera lies safely above one.
+// Clusters change at integer zoom levels. The offset of 0.1 absorbs the map's rounding error.
 const CAPITAL_CAMERA: MapCamera = { center: BUDAPEST_CENTER, zoom: 12.1 };
 const POSITION_ZOOM = STREET_ZOOM + 0.1;
-/** The map stays still for a smaller movement, so that its pins can be tapped. */
+/** A smaller displacement does not move the camera, so that pins can be tapped. */
 const FOLLOW_TOLERANCE_DP = 60;
 
 function createCamera({ lat, lon }: Coordinates, zoom = POSITION_ZOOM): MapCamera {
@@ -19,7 +19,7 @@ function isNearCenter(position: Coordinates, camera: MapCamera): boolean {
   return getDistanceMeters(position, camera.center) < FOLLOW_TOLERANCE_DP * getMetersPerDp(camera);
 }
 
-/** Starts at the capital, and follows `fix` until the map is moved elsewhere. */
+/** Starts at `BUDAPEST_CENTER` without a `fix`, and follows `fix` until the user pans the map. */
 export function useMapCamera(fix: Coordinates | null) {
   const isFocused = useIsFocused();
   const mapRef = useRef<MapHandle>(null);

@@ -19,7 +19,7 @@ const MAX_SEARCH_RESULT_COUNT = 300;
 
 export interface MapContent {
   categories: readonly PlaceCategory[];
-  /** When it is narrowed, the map shows only its results nearest to the centre. */
+  /** If `isNarrowed`, the map shows only the results nearest to its centre. */
   search?: PlaceSearch;
   showsRoadEvents?: boolean;
 }

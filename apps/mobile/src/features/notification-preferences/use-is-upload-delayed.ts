@@ -5,7 +5,7 @@ import { usePreferenceService } from './context';
 
 const NORMAL_UPLOAD_DURATION_MS = 2 * SECOND_MS;
 
-/** Returns whether a change has stayed unsent for longer than an upload normally takes. */
+/** Returns whether a change has been pending for longer than the expected upload duration. */
 export function useIsUploadDelayed(): boolean {
   const { hasUnsentChanges } = useStore(usePreferenceService().store);
   const [isDelayed, setIsDelayed] = useState(false);

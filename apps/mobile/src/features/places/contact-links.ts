@@ -7,7 +7,7 @@ const emailSchema = z.email();
 
 export interface ContactLink {
   type: 'phone' | 'website' | 'email';
-  /** What the listing says. */
+  /** The unmodified value from the listing. */
   text: string;
   /** Always a tel, http, https or mailto URL. */
   url: string;

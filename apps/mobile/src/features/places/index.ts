@@ -18,4 +18,3 @@ export { usePlaceSearch, type PlaceSearch } from './list/use-place-search';
 export { PlaceHeader } from './place-header';
 export { getPlaceName } from './place-labels';
 export { getPlaceHref, openCategory, openPlace } from './place-routes';
-export type { EventPlace } from '@guide/replica/places';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Text } from '../../ui';
 
-/** A time this near needs no weekday, even after midnight. */
+/** A change within this duration is shown without its weekday, even after midnight. */
 const NEAR_CHANGE_MS = { open: 20 * HOUR_MS, closed: 12 * HOUR_MS };
 
 interface OpeningStatusTextProps {
@@ -15,7 +15,7 @@ interface OpeningStatusTextProps {
   variant: 'caption' | 'body';
 }
 
-/** "Open until 20:00" and the like. Renders nothing when the state is unknown. */
+/** Shows the opening state and its next change. Renders nothing when the state is `unknown`. */
 export function OpeningStatusText({ place, timeMs, variant }: OpeningStatusTextProps) {
   const { t } = useTranslation('places');
   const { formatTime, formatWeekday } = useFormatter();

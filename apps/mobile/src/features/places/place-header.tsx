@@ -4,7 +4,7 @@ import { CategoryIcon, ListRow } from '../../ui';
 import { usePlaceAddress } from './hooks/use-place-address';
 import { getPlaceName } from './place-labels';
 
-/** Names the place that a form is about. */
+/** Shows the name and address of the `place` to which a form applies. */
 export function PlaceHeader({ place }: { place: Place }) {
   const { t } = useTranslation('places');
   const address = usePlaceAddress(place);

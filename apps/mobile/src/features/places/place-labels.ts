@@ -6,7 +6,7 @@ export function getPlaceType({ category, event }: Place, t: TFunction<'places'>)
   return event ? t(`eventKinds.${event.kind}`) : t(`categories.${category}.singular`);
 }
 
-/** An unnamed place is called by its brand, or else by its type. */
+/** Returns `name`, else `brand`, else the label of the place's type. */
 export function getPlaceName(place: Place, t: TFunction<'places'>): string {
   return place.name || place.brand || getPlaceType(place, t);
 }

@@ -18,7 +18,7 @@ const items = createFeedItems(promotions, [nearShop, farShop], origin);
 
 const listIds = (feedItems: FeedItem[]) => feedItems.map(({ promotion }) => promotion.id);
 
-it('sorts by distance, then by end, and leaves out unknown shops', () => {
+it('sorts by distance, then by end time, and omits promotions of unknown shops', () => {
   expect(listIds(items)).toEqual(['scarves', 'coats', 'shoes']);
 });
 

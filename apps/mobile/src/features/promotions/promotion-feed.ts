@@ -15,7 +15,7 @@ export interface FeedItem {
   endMs: number;
 }
 
-// Normalizing text is the main cost of a large feed, so it waits for the first search.
+// Normalizing text is the main cost of a large feed, so search keys are computed lazily.
 const searchKeyCache = new WeakMap<Promotion, { place: Place; searchKey: string }>();
 
 function getSearchKey({ promotion, place }: FeedItem): string {
@@ -30,7 +30,7 @@ function getSearchKey({ promotion, place }: FeedItem): string {
   return searchKey;
 }
 
-/** Joins promotions with their shops, nearest first. One whose shop is unknown is left out. */
+/** Joins `promotions` with `places`, nearest to `origin` first. Omits an unknown `placeId`. */
 export function createFeedItems(
   promotions: readonly Promotion[],
   places: readonly Place[],

@@ -8,7 +8,7 @@ import { DiscountFigure } from '../places';
 interface PromotionRowProps {
   promotion: PromotionContent;
   subtitle?: string;
-  /** Replaces the symbol of the category. */
+  /** Defaults to the category's icon. */
   leading?: ReactNode;
   /** Shown below the texts. */
   children?: ReactNode;

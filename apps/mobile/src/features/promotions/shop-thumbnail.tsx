@@ -5,7 +5,7 @@ import { useRuntime } from '../../hooks/use-runtime';
 import { createThemedStyles, PromotionIcon, RADIUS } from '../../ui';
 import type { FeedItem } from './promotion-feed';
 
-/** The shop's cover photo. The category's symbol shows while there is none, or it cannot load. */
+/** The shop's cover photo, over the category's icon as a fallback. */
 export function ShopThumbnail({ place, promotion }: Pick<FeedItem, 'place' | 'promotion'>) {
   const styles = useStyles();
   const { apiUrl } = useRuntime().platform;

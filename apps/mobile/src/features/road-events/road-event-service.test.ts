@@ -110,7 +110,7 @@ test('a pending pin is replaced by the event that the server merges it into', as
   ]);
 });
 
-test('a rejected report keeps its cause and does not block later ones', async () => {
+test('a rejected report keeps its rejectionCode and does not block later reports', async () => {
   const device = await createMemberDevice();
   const { roadEvents, sync } = device.runtime;
   const [rejectedPosition, position] = [client.createPosition(), client.createPosition()];
@@ -147,7 +147,7 @@ test('a report over the hourly limit is sent in the next hour', async () => {
   expect(roadEvents.reportStore.getState()).toEqual({ entries: [], retryCode: null });
 });
 
-test('a report outside the coverage is rejected at once', async () => {
+test('a report outside the coverage is rejected before it is queued', async () => {
   const { roadEvents } = (await createMemberDevice()).runtime;
   await expect(roadEvents.submitReport({ type: 'police', lat: 52.5, lon: 13.4 })).rejects.toThrow(
     OutsideCoverageError,

@@ -24,7 +24,7 @@ import {
 
 const WORKING_DAYS: HoursSelection = { days: ['Mo', 'Tu', 'We', 'Th', 'Fr'] };
 
-/** Binds `hours` of the enclosing form: day by day, or as text when a week cannot express them. */
+/** Binds `hours` of the enclosing form: per weekday, or as text if it is not a weekly schedule. */
 export function HoursField() {
   const { t } = useTranslation(['business', 'common']);
   const showToast = useToast();

@@ -8,7 +8,7 @@ import { parseTime, type Period } from './weekly-hours';
 const MAX_PERIOD_COUNT = 3;
 
 interface PeriodFieldsProps {
-  /** The times are as typed, so they may be invalid. */
+  /** The times are raw input, and may be invalid. */
   periods: Period[];
   onChange: (periods: Period[]) => void;
 }

@@ -34,7 +34,7 @@ it.each([
     'Mo-Tu 08:00-12:00,13:00-24:00; Th-Sa 08:00-12:00,13:00-24:00',
   ],
   ['24/7', 'Mo-Su 00:00-24:00; PH 00:00-24:00'],
-])('edits %j by day', (text, expected) => {
+])('parses %j as a weekly schedule', (text, expected) => {
   expect(formatWeeklyHours(parseWeeklyHours(text)!)).toBe(expected);
 });
 
@@ -44,11 +44,11 @@ it.each([
   'Mo-Fr 08:00-12:00, We 14:00-16:00',
   'Sa[1] 08:00-12:00',
   'Hívjon minket',
-])('leaves %j as text', (text) => {
+])('rejects %j as a weekly schedule', (text) => {
   expect(parseWeeklyHours(text)).toBeNull();
 });
 
-it('writes text that reads back, and that is open at exactly the entered hours', () => {
+it('formatted text round-trips, and evaluates to open at exactly the entered hours', () => {
   const dayArbitrary = fc.option(
     fc.record({
       startHour: fc.integer({ min: 0, max: 23 }),

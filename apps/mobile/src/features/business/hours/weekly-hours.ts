@@ -9,19 +9,19 @@ export interface Period {
   endTime: string;
 }
 
-/** An empty list is a closed day. So is a missing weekday, while a missing `PH` is unknown. */
+/** An empty list or an omitted weekday means closed. An omitted `PH` means unknown. */
 export type WeeklyHours = Partial<Record<Day, Period[]>>;
 
 const END_OF_DAY = '24:00';
 
-/** Reads a typed time such as `9`, `930`, `9:30` or `9.30`, or returns `null`. */
+/** Parses a time such as `9`, `930`, `9:30` or `9.30`. Returns `null` if it is invalid. */
 export function parseTime(text: string): string | null {
   const [, hour, minute = '00'] = /^(\d{1,2})(?:[:.,]?([0-5]\d))?$/.exec(text.trim()) ?? [];
   const time = hour && `${hour.padStart(2, '0')}:${minute}`;
   return time && time <= END_OF_DAY ? time : null;
 }
 
-/** Reads two typed times, or returns `null` unless they enclose some time. */
+/** Parses a start and an end time. Returns `null` if either is invalid or the duration is 0. */
 export function parsePeriod(startText: string, endText: string): Period | null {
   const startTime = parseTime(startText);
   const endTime = parseTime(endText)?.replace('00:00', END_OF_DAY);
@@ -48,8 +48,8 @@ function parsePeriods(text: string): Period[] | null {
 }
 
 /**
- * Reads `opening_hours` text that repeats every week. Returns `null` for anything else, such as
- * seasons or comments, which the editor would lose.
+ * Parses `opening_hours` text that repeats every week. Returns `null` for other syntax, such as
+ * seasons or comments, which the editor cannot represent.
  */
 export function parseWeeklyHours(text: string): WeeklyHours | null {
   if (text === '24/7') return parseWeeklyHours(`Mo-Su,PH 00:00-${END_OF_DAY}`);
@@ -74,7 +74,7 @@ function formatPeriods(periods: Period[]): string {
   return periods.map(({ startTime, endTime }) => `${startTime}-${endTime}`).join(',');
 }
 
-/** Writes `opening_hours` text, with one rule for each run of days that have the same hours. */
+/** Formats `opening_hours` text, with one rule per range of consecutive days with equal hours. */
 export function formatWeeklyHours(hours: WeeklyHours): string {
   const periodTexts = WEEKDAYS.map((day) => formatPeriods(hours[day] ?? []));
   const rules: string[] = [];
@@ -86,7 +86,7 @@ export function formatWeeklyHours(hours: WeeklyHours): string {
     firstIndex = index + 1;
   }
 
-  // After a semicolon, the next day's rule would cut off a period that runs past midnight.
+  // After a semicolon, the next day's rule would truncate a period that ends after midnight.
   const hasOvernightPeriod = WEEKDAYS.some((day) =>
     hours[day]?.some(({ startTime, endTime }) => endTime < startTime),
   );

@@ -33,7 +33,7 @@ it.each([
   expect(parseValues({ [name]: text }).error?.issues).toMatchObject([{ path: [name] }]);
 });
 
-it('leaves out the advertising of a tobacco shop, valid or not', () => {
+it('omits the advertising fields of a tobacco shop, valid or not', () => {
   const { data } = parseValues({
     category: 'tobacco',
     photos: [crypto.randomUUID()],

@@ -14,7 +14,7 @@ function addDefaultScheme(website: string): string {
   return /^[^\s:/]+\.[^\s:]+$/.test(website) ? `https://${website}` : website;
 }
 
-/** The form keeps the values that a tobacco shop hides, so a wrong tap on the category loses nothing. */
+/** The form state retains the fields that `category` hides, so changing it back restores them. */
 export const listingFormSchema = z
   .transform((values: ListingFormValues): Listing => ({
     ...values,

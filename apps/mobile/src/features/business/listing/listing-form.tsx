@@ -40,7 +40,7 @@ export function ListingForm({ initialListing, placeId, original = null }: Listin
   const category = useWatch({ control, name: 'category' });
 
   function createDraft(values: Listing): SubmissionDraft {
-    // A deleted programme has no switch, so the owner could not remove it.
+    // Omits the ids of deleted programs, for which the form renders no switch.
     const acceptedCardProgramIds = values.acceptedCardProgramIds.filter((id) =>
       programs.some((program) => program.id === id),
     );

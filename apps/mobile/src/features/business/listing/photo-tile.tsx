@@ -11,7 +11,7 @@ import { isTransientError } from '../../../sync/request-errors';
 import { createThemedStyles, Icon, IconButton, RADIUS, SPACING, Text } from '../../../ui';
 import { useSubmissionService } from '../../submissions/context';
 
-/** Returns `null` while the photo loads, and when it is on a server that cannot be reached. */
+/** Returns `null` while the photo is loading, and when its request fails. */
 function usePhotoUri(id: string, pickedBase64: string | undefined): string | null {
   const { platform } = useRuntime();
   const submissions = useSubmissionService();

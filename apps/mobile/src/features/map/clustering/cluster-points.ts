@@ -49,7 +49,7 @@ export function clusterPoints<TItem>(
 ): WeightedPoint<TItem>[] {
   type Properties = { point: WeightedPoint<TItem> };
   const features = mergeByGridCell(points, (getLonDegreesPerDp(zoom) * radiusDp) / 2)
-    // The algorithm is greedy. Starting from the largest points keeps clusters in place on a pan.
+    // The algorithm is greedy. Sorting by descending `count` keeps clusters stable on a pan.
     .sort((first, second) => second.count - first.count || first.lat - second.lat)
     .map((point) => ({
       type: 'Feature' as const,

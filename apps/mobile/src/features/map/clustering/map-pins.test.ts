@@ -37,7 +37,7 @@ describe('arrangePlacePins', () => {
   it.each([
     [PLACE_CATEGORIES, undefined],
     [['pharmacy'] as const, 'place:pharmacy'],
-  ])('gives a cluster in an overview of %j the key %s', (categories, kind) => {
+  ])('an overview cluster of the categories %j has kind %s', (categories, kind) => {
     expect(arrangePlacePins(createRegion(7), points, categories)).toMatchObject({
       clusters: [{ count: 4, kind }],
       items: [],
@@ -86,7 +86,7 @@ describe('arrangeRoadEventPins', () => {
     });
   });
 
-  it('displaces only the plain counts that an event would cover', () => {
+  it('omits only the clusters without a kind that an event would overlap', () => {
     const region = createRegion(13);
     const visibleClusters = [
       { ...TEST_ORIGIN, count: 2, kind: 'place:atm' as const },
@@ -99,7 +99,7 @@ describe('arrangeRoadEventPins', () => {
     );
   });
 
-  it('merges events under an event key in a view of the country', () => {
+  it('clusters events with an event kind at country zoom', () => {
     expect(arrangeRoadEventPins(createRegion(7), markers)).toMatchObject({
       items: [],
       clusters: [{ count: 3, kind: 'event:speedcam' }],

@@ -12,7 +12,7 @@ export const STREET_ZOOM = 15;
 const UNCLUSTERED_EVENT_ZOOM = 12;
 const CLUSTER_RADIUS_DP = { street: MARKER_TOUCH_SIZE_DP, overview: 72 };
 const EVENT_CLEARANCE_DP = 34;
-/** Pins just outside the view are ready when a pan reveals them. */
+/** Extends the bounds, so that pins are already rendered when a pan reveals them. */
 const VIEW_MARGIN_DP = 48;
 
 interface MapPins<TItem> {
@@ -66,8 +66,8 @@ function createPins<TItem>(points: WeightedPoint<TItem>[], hasClusterIcons = tru
 }
 
 /**
- * Decides which places in and around `region` get a pin of their own. In an overview of several
- * categories a cluster is a plain count: any one key would misdescribe hundreds of places.
+ * Splits the `placePoints` in and around `region` into single pins and clusters. Below
+ * `STREET_ZOOM`, clusters of several `categories` have no `kind`, since no one icon describes them.
  */
 export function arrangePlacePins(
   region: MapRegion,
@@ -101,7 +101,7 @@ export function arrangeRoadEventPins(
   );
 }
 
-/** Omits each plain count that a road event would partly cover. */
+/** Omits each cluster without a `kind` that one of `eventPins` would overlap. */
 export function omitCoveredCounts(
   region: MapRegion,
   clusters: MapPins<Place>['clusters'],

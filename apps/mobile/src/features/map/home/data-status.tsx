@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Badge, SPACING } from '../../../ui';
 
-/** Says when the data on screen is fictional or not being updated. */
+/** Shows a badge for the sample dataset, and one while the device is offline. */
 export function DataStatus() {
   const { t } = useTranslation('map');
   const { connectivity, publicData } = useRuntime();

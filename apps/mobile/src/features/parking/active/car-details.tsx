@@ -54,7 +54,7 @@ export function CarDetails({ session }: { session: ParkingSession }) {
   );
 }
 
-/** Closing the sheet in any way saves it, so that a typed note is never lost. */
+/** Every way of closing the sheet saves the input, so that the note is never lost. */
 function CarSheet({ session, onClose }: { session: ParkingSession; onClose: () => void }) {
   const { t } = useTranslation(['parking', 'common']);
   const { location } = useRuntime();

@@ -12,7 +12,7 @@ interface SessionNoticesProps {
   status: SessionStatus;
 }
 
-/** States what the app does not know about the session, and what the driver has to do. */
+/** Shows the session's unconfirmed states, and the action that each requires. */
 export function SessionNotices({ session, status }: SessionNoticesProps) {
   const { t } = useTranslation('parking');
   if (session.state === 'failed') return <FailureNotice />;

@@ -6,8 +6,8 @@ import { useParkingService } from '../context';
 import { useStopConfirmation, useStopRequest } from './use-parking-stop';
 
 /**
- * Returns a function that asks a driver who is leaving whether to stop the running session. It
- * resolves when nothing is left to answer, at once if no session runs.
+ * Returns a function that prompts whether to stop the running session. It resolves when the last
+ * dialog has closed, or immediately if no session is running.
  */
 export function useParkingStopOffer(): () => Promise<void> {
   const { t } = useTranslation('parking');
@@ -26,7 +26,7 @@ export function useParkingStopOffer(): () => Promise<void> {
       confirmLabel: t('verify.sent'),
       cancelLabel: t('verify.notSent'),
     });
-    // A dismissed dialog is no answer, so only the Parking screen records an unsent STOP.
+    // Dismissing the dialog has no result, so only the Parking screen records an unsent STOP.
     if (wasSent) await parking.updateSession({ type: 'messageVerified', wasSent });
   }
 
@@ -37,7 +37,7 @@ export function useParkingStopOffer(): () => Promise<void> {
       if (!(await confirmStop(session))) return;
       await requestStop(session);
     }
-    // A failed write must not keep the driver from drive mode.
+    // A failed write must not block drive mode.
     await verifyPendingStop().catch(platform.reportError);
     const state = getSession()?.state;
     const failureKey = state === 'stopping' ? 'active.stopUnverified' : 'active.stopNotSent';

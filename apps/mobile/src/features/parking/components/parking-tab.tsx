@@ -18,7 +18,7 @@ interface ParkingTabProps {
   children: ReactNode;
 }
 
-/** The frame that Start and Active parking share. */
+/** The layout that the start screen and the active parking screen share. */
 export function ParkingTab({ title, footer, children }: ParkingTabProps) {
   const { t } = useTranslation('parking');
   return (

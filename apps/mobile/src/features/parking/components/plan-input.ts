@@ -9,7 +9,7 @@ export interface PlanInput {
 
 export const OPEN_PLAN: PlanInput = { choice: 'open', endTimeText: '' };
 
-/** Returns `null` for an end time that cannot be read. An open plan has no `endMs`. */
+/** Returns `null` if the end time is invalid. An open-ended plan has no `endMs`. */
 export function resolvePlan(
   { choice, endTimeText }: PlanInput,
   timeMs: number,

@@ -9,7 +9,7 @@ interface QuestionPanelProps {
   answers: { label: string; event: UserSessionEvent }[];
 }
 
-/** Asks for a fact that the app cannot observe. No answer looks like the default. */
+/** Prompts for a result that the app cannot observe. No option is styled as the default. */
 export function QuestionPanel({ title, message, answers }: QuestionPanelProps) {
   const styles = useStyles();
   const updateAction = useAsyncAction(useParkingService().updateSession);

@@ -81,7 +81,7 @@ describe('with a gateway that sends unattended', () => {
     ]);
   });
 
-  it('hands the STOP back to the user when the system has lost the alarm', async () => {
+  it('falls back to a manual STOP when the system has dropped the alarm', async () => {
     const device = await startPlannedSession('unattended');
     device.sms.store.setState({ scheduledMessage: null });
     device.advanceClock(22 * MINUTE_MS);
@@ -100,7 +100,7 @@ describe('with a gateway that sends unattended', () => {
     await expect.poll(() => getSession(device).state).toBe('ended');
   });
 
-  it('lets nothing of a stopped session affect the next one', async () => {
+  it("a stopped session's alarms and id do not affect the next session", async () => {
     const device = await startPlannedSession('unattended');
     const firstSessionId = getSession(device).id;
     await stopSession(device);

@@ -8,7 +8,7 @@ import { createTestDevice, type TestDevice } from '../../../../test/test-device'
 
 const MAX_OPERATION_MICROTASK_COUNT = 10_000;
 
-/** Half of the kills aim at the short interval between an SMS and the write of its result. */
+/** Half of the kills target the interval between an SMS and the write of its result. */
 const killArbitrary = fc.noBias(
   fc.oneof(
     fc.record({ origin: fc.constant('operationStart'), microtaskCount: fc.nat(250) }),
@@ -27,13 +27,13 @@ const stepArbitrary = fc.record({
 });
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer TStep> ? TStep : never;
 
-/** The operator's view: the last message decides whether a plate is being billed. */
+/** Models the operator: the last message determines whether a plate is being billed. */
 function getBilledPlate(device: TestDevice): string | null {
   const text = device.sms.store.getState().sentMessages.at(-1)?.text ?? 'STOP';
   return text === 'STOP' ? null : text;
 }
 
-/** Acts as a driver who answers every question truthfully. */
+/** Simulates a user who responds to every prompt with the actual result. */
 async function performAction(device: TestDevice, step: Step, newPlate: string): Promise<void> {
   const { parking } = device.runtime;
   const { session } = parking.store.getState();

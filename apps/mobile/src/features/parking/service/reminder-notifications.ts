@@ -52,7 +52,7 @@ export async function updateReminders(
   );
   if (!session || reminders.length === 0) return notifications.cancelNotifications(ID_PREFIX);
 
-  // Scheduling comes first: a process that is killed in between leaves too many, not too few.
+  // Scheduling precedes cancellation, so a kill in between cannot lose a reminder.
   for (const reminder of reminders) {
     await notifications.scheduleNotification(createNotification(i18n, session, reminder));
   }

@@ -33,7 +33,7 @@ export function StartParkingScreen() {
   const zoneSelection = useZoneSelection(timeMs);
   const plateSelection = usePlateSelection();
   const [planInput, setPlanInput] = useState(OPEN_PLAN);
-  // A carrier that was chosen earlier rarely changes, so it follows what is chosen each time.
+  // A stored carrier rarely changes, so its field is below the per-session fields.
   const [hadCarrier] = useState(carrier !== null);
   const { zone } = zoneSelection;
   const carrierField = zone && requiresCarrier(zone) && <CarrierField carrier={carrier} />;

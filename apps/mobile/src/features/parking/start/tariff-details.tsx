@@ -11,7 +11,7 @@ function formatMinuteOfDay(minuteOfDay: number): string {
   return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
 }
 
-/** Appears outside the zone's paid hours, and never calls parking free. */
+/** Appears outside the zone's paid hours. Its text never states that parking is free. */
 export function PaidHoursNotice({ zone, timeMs }: { zone: ParkingZone; timeMs: number }) {
   const { t } = useTranslation('parking');
   const swappedDays = useSwappedDays();

@@ -10,7 +10,7 @@ import { getPlaceName } from '../place-labels';
 
 const PHOTO_HEIGHT_DP = 220;
 const PHOTO_GAP_DP = 2;
-/** Shows the edge of the next photo. */
+/** Leaves part of the next photo visible. */
 const GALLERY_PHOTO_WIDTH_RATIO = 0.86;
 
 /** The place's photos, or its position on a map when none can be shown. */

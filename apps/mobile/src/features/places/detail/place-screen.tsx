@@ -13,7 +13,7 @@ export function PlaceScreen(slots: PlaceDetailSlots) {
   const query = usePlaceQuery(['place', id], async (places) => {
     const place = await places.getPlace(id);
     if (place) return place;
-    // A notification or a link can name a place that is newer than the replica.
+    // The `id` from a notification or a link can be newer than the replica.
     await publicData.places.synchronizeData();
     return places.getPlace(id);
   });

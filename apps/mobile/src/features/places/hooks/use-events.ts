@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@guide/core/time';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { usePlaceQuery } from './use-place-query';
 
-/** Reads the events and notices that have not ended, by their start. */
+/** Reads the events and notices that have not ended, sorted by `startAt`. */
 export function useEvents() {
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   return usePlaceQuery(['events', timeMs], (places) => places.listEvents());

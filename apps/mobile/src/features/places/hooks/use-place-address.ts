@@ -2,7 +2,7 @@ import type { Place } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
 import { useStreet } from '../../../hooks/use-street';
 
-/** Returns the address, or else the nearest street and its settlement, or else an empty text. */
+/** Returns `place.address`, else the nearest street and its settlement, else an empty string. */
 export function usePlaceAddress(place: Place): string {
   const { t } = useTranslation('places');
   const street = useStreet(place.address === '' ? place : null);

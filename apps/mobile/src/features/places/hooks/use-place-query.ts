@@ -11,7 +11,7 @@ const localQueryClient = new QueryClient({
   },
 });
 
-/** Reads from the place replica, and again when it changes. The last result stays until the next. */
+/** Runs `readData`, and again after each change of the replica. Keeps the previous `data` meanwhile. */
 export function usePlaceQuery<TData>(
   queryKey: readonly unknown[],
   readData: (places: PlaceRepository, signal: AbortSignal) => Promise<TData>,

@@ -15,7 +15,7 @@ function getNextPosition(
   return { lat: fix.lat, lon: fix.lon };
 }
 
-/** Returns the point from which lists measure: the user's position, or else the capital's centre. */
+/** Returns the origin of list distances: the user's position, or `BUDAPEST_CENTER` without one. */
 export function useSearchOrigin(): { origin: Coordinates; isUserPosition: boolean } {
   const { store } = useRuntime().location;
   const [position, setPosition] = useState(() => getNextPosition(null, store.getState()));

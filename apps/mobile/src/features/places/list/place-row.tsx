@@ -14,7 +14,7 @@ interface PlaceRowProps {
   place: Place;
   distanceMeters?: number;
   timeMs: number;
-  /** Replaces opening the place. */
+  /** Defaults to `openPlace`. */
   onPress?: (placeId: string) => void;
 }
 

@@ -11,7 +11,7 @@ export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
   const { t } = useTranslation('roadEvents');
   const { api } = useRuntime();
   const roadEvents = useRoadEventService();
-  // A pending report can turn out to be a duplicate while its screen is open.
+  // The server can merge a pending report into another event while this screen is open.
   const eventId = useStore(
     roadEvents.store,
     ({ eventIdsByReportId }) => eventIdsByReportId.get(requestedId) ?? requestedId,
@@ -19,7 +19,7 @@ export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
   const localEvent = useStore(roadEvents.store, ({ events }) =>
     events.find(({ id }) => id === eventId),
   );
-  // A shared link can name an event that has ended, or one that is newer than the local copy.
+  // The id in a shared link can belong to an ended event, or be newer than the replica.
   const query = useQuery({
     queryKey: ['road-event', eventId],
     queryFn: () => api.request(roadEventRoutes.getEvent, { params: { id: eventId } }),

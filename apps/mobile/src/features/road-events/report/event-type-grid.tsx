@@ -16,7 +16,7 @@ const MIN_TILE_WIDTH_DP = 150;
 const LABEL_MAX_FONT_SCALE = 1.25;
 
 interface EventTypeGridProps {
-  /** With it the grid is a radio group; without it each type is a button. */
+  /** If defined, the grid is a radio group. Otherwise each type is a button. */
   selectedType?: RoadEventType | null;
   onSelect: (type: RoadEventType) => void;
 }

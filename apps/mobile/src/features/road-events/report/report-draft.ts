@@ -16,7 +16,7 @@ export interface ReportDraft extends Pick<ReportInput, 'heading' | 'speedLimit' 
 
 export const EMPTY_DRAFT: ReportDraft = { type: null, position: null, endTimeMs: null, note: '' };
 
-/** Returns the report, or the name of the first field that still needs a value. */
+/** Returns the report, or the name of the first missing or invalid field. */
 export function parseDraft(
   { type, position, note, endTimeMs, ...fields }: ReportDraft,
   timeMs: number,

@@ -17,7 +17,7 @@ export function ReportScreen() {
   const updateDraft = (change: Partial<ReportDraft>) =>
     setDraft((current) => ({ ...current, ...change }));
 
-  // Only the first fix is taken: the car keeps moving while a passenger fills in the form.
+  // Only the first fix sets `position`, since the car moves while the form is open.
   const firstFix = useStore(location.store, (state) => (draft.position ? null : state.fix));
   if (firstFix) updateDraft({ position: firstFix });
 

@@ -4,7 +4,7 @@ import { useAsyncAction, useToast } from '../../../ui';
 import { useRoadEventService } from '../context';
 import { OutsideCoverageError, type ReportInput } from '../road-event-service';
 
-/** Returns the action that stores a report, thanks the member and calls `onSubmitted`. */
+/** Returns the action that queues a report, shows a toast and calls `onSubmitted`. */
 export function useReportSubmission(onSubmitted?: () => void) {
   const { t } = useTranslation('roadEvents');
   const { connectivity } = useRuntime();

@@ -13,7 +13,7 @@ interface SubmissionLoaderProps {
   children: (original: OwnSubmission | null) => ReactNode;
 }
 
-/** Gives a form the submission that the route's `submissionId` asks it to correct. */
+/** Passes the submission with the route's `submissionId` to `children`. */
 export function SubmissionLoader(props: SubmissionLoaderProps) {
   const { submissionId } = useLocalSearchParams<{ submissionId?: string }>();
   return submissionId ? <OriginalLoader {...props} id={submissionId} /> : props.children(null);

@@ -4,7 +4,7 @@ import { SubmissionRow } from './submission-row';
 import { useSubmissionSheet } from './submission-sheet';
 
 interface SubmissionListProps {
-  /** Shown only above a list that is not empty. */
+  /** Hidden when `submissions` is empty. */
   title?: string;
   submissions: OwnSubmission[];
 }

@@ -13,7 +13,7 @@ import { getEditorHref, getSubjectHref } from './submission-paths';
 import { SubmissionStatus } from './submission-status';
 import { SubmissionSummary } from './submission-summary';
 
-/** The sheet follows its submission's status, and closes when that leaves `submissions`. */
+/** The sheet shows its submission's current status, and closes if `submissions` no longer has it. */
 export function useSubmissionSheet(submissions: readonly OwnSubmission[]) {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const submission = submissions.find(({ id }) => id === selectedId);

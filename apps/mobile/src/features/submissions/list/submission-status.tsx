@@ -12,7 +12,7 @@ const STATUS_TONES: Record<OwnSubmission['status'], Tone> = {
   removed: 'danger',
 };
 
-/** The status, with the moderator's reason or the server's. */
+/** Shows `status`, with the reason for a rejection or removal. */
 export function SubmissionStatus({
   status,
   reason,

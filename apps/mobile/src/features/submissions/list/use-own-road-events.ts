@@ -10,7 +10,7 @@ export type OwnRoadEvent = RouteResponse<typeof roadEventRoutes.listOwnEvents>['
   isPending?: boolean;
 };
 
-/** Lists the member's road reports, newest first, including those that wait for a connection. */
+/** Lists the member's road reports, newest first, including those in the outbox. */
 export function useOwnRoadEvents() {
   const { store, reportStore } = useRoadEventService();
   const localEvents = useStore(store, (state) => state.events);

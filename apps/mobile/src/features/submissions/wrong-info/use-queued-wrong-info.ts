@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useSubmissionService } from '../context';
 
-/** Returns the member's report about a place that waits for a connection or was rejected. */
+/** Returns the member's pending or rejected `wrongInfo` outbox entry for `placeId`. */
 export function useQueuedWrongInfo(placeId: string) {
   return useStore(useSubmissionService().store, ({ entries }) =>
     entries.findLast(

@@ -18,7 +18,7 @@ interface CardNumberProps {
   maxLineCount?: number;
 }
 
-/** Sets digits on one line in groups, for a cashier to type. Copying them yields no spaces. */
+/** Shows the digits in groups on one line. The gaps are not part of the copied text. */
 export function CardNumber({ text, width, maxFontSize, maxLineCount }: CardNumberProps) {
   const textProps = { selectable: true, align: 'center', weight: 'medium' } as const;
   if (!GROUPED_NUMBER_PATTERN.test(text)) {

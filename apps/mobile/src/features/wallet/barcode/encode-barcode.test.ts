@@ -46,6 +46,6 @@ test('a UPC-A card has the same bars whether iOS or Android scanned it', () => {
 test.each([
   ['ean13', '599123456789'],
   ['itf14', '123'],
-] as const)('%s does not complete %s into another number', (barcodeFormat, barcodeValue) => {
+] as const)('%s does not pad %s or append a check digit to it', (barcodeFormat, barcodeValue) => {
   expect(encodeBarcode({ barcodeFormat, barcodeValue })).toBeNull();
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
 import { createThemedStyles, RADIUS } from '../../../ui';
 
-/** The shape of an ISO/IEC 7810 ID-1 card. */
+/** The aspect ratio of an ISO/IEC 7810 ID-1 card. */
 export const CARD_ASPECT_RATIO = 1.586;
 
 /** Shows the photo uncropped, so that a barcode in it can be scanned instead of the drawn one. */

@@ -73,7 +73,7 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
         )
       }
     >
-      {/* iOS would take a swipe to the previous card for the back gesture. */}
+      {/* iOS would interpret a swipe to the previous card as the back gesture. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <SwipeArea
         onPrevious={hasPrevious ? showPrevious : undefined}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, SPACING, ThemeProvider } from '../../../ui';
 import { BarcodePanel } from '../barcode/barcode-panel';
 
-/** Lays the barcode along the screen's height, which needs no auto-rotation. */
+/** Rotates the barcode by 90°, independently of the system's auto-rotation setting. */
 export function EnlargedBarcode({ card, onClose }: { card: CardContent; onClose: () => void }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();

@@ -31,7 +31,7 @@ export function BarcodeFields({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const digitCount = FIXED_DIGIT_COUNTS[barcode.barcodeFormat];
   const issue = findBarcodeIssue(barcode);
-  // These issues are normal while the number is being typed.
+  // These issues are expected while the input is incomplete.
   const isIncomplete = issue === 'empty' || issue === 'digitCount' || issue === 'oddDigitCount';
 
   return (

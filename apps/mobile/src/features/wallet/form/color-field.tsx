@@ -53,7 +53,7 @@ export function ColorField({
 const useStyles = createThemedStyles(({ colors }) => ({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   swatch: {
-    // Five to a row.
+    // Five columns.
     flexBasis: '17%',
     flexGrow: 1,
     alignItems: 'center',

@@ -42,7 +42,7 @@ export function ScanScreen({ onScan, onManualEntry }: ScanScreenProps) {
         <BarcodeScanner
           isTorchEnabled={isTorchEnabled}
           onScan={(scan) => {
-            // A symbol with binary content arrives without text.
+            // A symbol with binary content is reported without a value.
             if (scan.raw ?? scan.data) onScan(normalizeBarcodeScan(scan));
           }}
           onFailure={onManualEntry}

@@ -14,7 +14,7 @@ import { useSyncBadge } from '../hooks/use-sync-badge';
 import type { WalletCard } from '../service/card-table';
 
 const ICON_SIZE_DP = 16;
-/** A word or a name that the heading style would cut off. */
+/** Matches a word or a name that the heading style would truncate. */
 const LONG_NAME_PATTERN = /\S{13}|.{23}/;
 
 interface CardTileProps {

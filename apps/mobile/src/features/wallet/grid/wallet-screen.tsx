@@ -82,7 +82,7 @@ export function WalletScreen() {
         renderItem={({ item }) => (
           <CardTile card={item} isNearby={nearbyCards.has(item)} rowHeight={rowHeight} />
         )}
-        // A card that moves to the front must appear there, not above the visible area.
+        // A card that moves to index 0 must be visible, not above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

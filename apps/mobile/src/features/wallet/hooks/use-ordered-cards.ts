@@ -42,7 +42,7 @@ function useNearbyPlaces(): readonly Place[] {
   return nearbyPlaces;
 }
 
-/** Puts the cards of nearby shops first, that of the nearest shop before the others. */
+/** Sorts the cards of nearby shops first, by ascending distance. */
 export function useOrderedCards() {
   const cards = useWalletCards();
   const matchCards = useShopCardMatcher();

@@ -216,7 +216,7 @@ test('restoring an older backup loses no card, edit, deletion or photo that a ph
   const keptPhone = await launchPhone(emails.kept);
   const backup = execFileSync('pg_dump', [server.databaseUrl], { maxBuffer: Infinity });
 
-  // The phone that made these changes never returns. Another one has only downloaded them.
+  // The device that made these changes never reconnects. Another one has only downloaded them.
   const { wallet } = lostPhone.runtime;
   await wallet.updateCard(editedCardId, { name: 'Edited', photoBase64: PNG_BASE64 });
   await wallet.deleteCard(deletedCardId);
