@@ -1,12 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { FeedQuery } from '@guide/core/feeds';
+import { FEED_PAGE_JSON_LENGTH, type FeedQuery } from '@guide/core/feeds';
 import { LRUCache } from 'lru-cache';
 import { withSnapshot, type Database } from '../database';
 import { isCursorUnknown, isResetRequired, readFeedHead, selectFeedEntries } from './feed-log';
 import { advanceFeedState, createFeedState, serializeFeedPage } from './feed-state';
 import { encodePage, type ContentEncoding, type EncodedPage } from './page-encoding';
 
-const FEED_PAGE_SIZE = 5000;
 const MAX_CACHED_JSON_LENGTH = 64 * 1024 * 1024;
 
 /** One instance's copy of a public feed, with the encoded pages of its current revision. */
@@ -65,7 +64,7 @@ export function createFeedCache(database: Database, feedName: string): FeedCache
       const pageKey = getPageKey(query, encoding);
       let page = pagesByKey.get(pageKey);
       if (!page) {
-        const json = serializeFeedPage(state, getStartRevision(query), FEED_PAGE_SIZE);
+        const json = serializeFeedPage(state, getStartRevision(query), FEED_PAGE_JSON_LENGTH);
         page = encodePage(json, encoding);
         pagesByKey.set(pageKey, page, { size: json.length });
       }

@@ -27,8 +27,8 @@ test('a client converges from any cursor, with any page size and pruned revision
       changesArbitrary,
       fc.nat(),
       fc.nat(),
-      fc.integer({ min: 1, max: 5 }),
-      async (changes, cursorSeed, prunedSeed, pageSize) => {
+      fc.integer({ min: 1, max: 100 }),
+      async (changes, cursorSeed, prunedSeed, pageJsonLength) => {
         const log = changes.map(({ id, isDeleted }, index) => ({
           recordId: id,
           revision: index + 1,
@@ -53,7 +53,7 @@ test('a client converges from any cursor, with any page size and pruned revision
             serializeFeedPage(
               state,
               isResetRequired(query, head) ? 0 : query.sinceRevision,
-              pageSize,
+              pageJsonLength,
             ),
           ),
         );

@@ -43,12 +43,13 @@ export function advanceFeedState(
 export function serializeFeedPage(
   { head, entries, latestEntriesById }: FeedState,
   sinceRevision: number,
-  pageSize: number,
+  pageJsonLength: number,
 ): string {
   const isReset = sinceRevision === 0;
   const upsertJsons: string[] = [];
   const deletedIds: string[] = [];
   let revision = head.revision;
+  let jsonLength = 0;
 
   // Polls start near the head, so the search runs backwards.
   const startIndex = entries.findLastIndex((entry) => entry.revision <= sinceRevision) + 1;
@@ -56,14 +57,16 @@ export function serializeFeedPage(
     if (latestEntriesById.get(entry.recordId) !== entry) continue;
     // A page never ends below `prunedRevision`: its cursor would cause another reset.
     if (
-      upsertJsons.length + deletedIds.length >= pageSize &&
+      jsonLength >= pageJsonLength &&
       entry.revision > head.prunedRevision
     ) {
       revision = entry.revision - 1;
       break;
     }
-    if (entry.recordJson !== null) upsertJsons.push(entry.recordJson);
-    else if (!isReset) deletedIds.push(entry.recordId);
+    if (entry.recordJson === null && isReset) continue;
+    if (entry.recordJson === null) deletedIds.push(entry.recordId);
+    else upsertJsons.push(entry.recordJson);
+    jsonLength += (entry.recordJson ?? entry.recordId).length;
   }
 
   const envelopeJson = JSON.stringify({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** From this length on, the time that `z.compile` saves without a JIT exceeds its own cost. */
-const MIN_COMPILED_LIST_LENGTH = 100;
+const MIN_COMPILED_LIST_LENGTH = 20;
 
 function memoizeBySchema<TSchema extends z.ZodType>(deriveSchema: (schema: TSchema) => TSchema) {
   const derivedSchemas = new WeakMap<TSchema, TSchema>();

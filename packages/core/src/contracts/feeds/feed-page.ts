@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import type { PartialResponse } from '../api';
 
+/**
+ * A page of a public feed ends once its records reach this JSON length. A phone parses a page in
+ * one task, on the thread that also runs the alerts.
+ */
+export const FEED_PAGE_JSON_LENGTH = 256 * 1024;
+
 /** A position in a change feed. Revisions are comparable only within one `epoch`. */
 export const feedCursorSchema = z.object({
   epoch: z.string(),
