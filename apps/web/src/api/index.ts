@@ -1,3 +1,3 @@
-export { api, getProblemCode } from './api-client';
+export { api, outdatedPagePromise } from './api-client';
 export { createQueryClient } from './query-client';
 export { datasetQuery, sessionQuery, setSessionUser, websiteSettingsQuery } from './shared-queries';

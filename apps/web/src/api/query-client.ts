@@ -1,6 +1,5 @@
-import { ApiError } from '@guide/core/api';
+import { ApiError, getProblemCode } from '@guide/core/api';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { getProblemCode } from './api-client';
 import { setSessionUser } from './shared-queries';
 
 export function createQueryClient(): QueryClient {

@@ -1,10 +1,9 @@
-import { NetworkError } from '@guide/core/api';
+import { getRequestErrorKey } from '@guide/design/texts';
 import { Alert, Button, Center, Group, Loader } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CircleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getProblemCode } from '../api';
 
 export function LoadingState() {
   const { t } = useTranslation();
@@ -19,12 +18,10 @@ export function LoadingState() {
 export function ErrorAlert({ error, onRetry }: { error: Error | null; onRetry?: () => unknown }) {
   const { t } = useTranslation();
   if (!error) return null;
-  const messagesByCode: Record<string, string> = t('problems', { returnObjects: true });
-  const fallbackMessage = t(error instanceof NetworkError ? 'errors.network' : 'errors.unknown');
   return (
     <Alert color="danger" icon={<CircleAlert />}>
       <Group justify="space-between" gap="xs">
-        {messagesByCode[getProblemCode(error) ?? ''] ?? fallbackMessage}
+        {t(getRequestErrorKey(error))}
         {onRetry && (
           <Button variant="default" size="xs" onClick={() => onRetry()}>
             {t('actions.retry')}

@@ -56,10 +56,7 @@ export function serializeFeedPage(
   for (const entry of entries.slice(startIndex)) {
     if (latestEntriesById.get(entry.recordId) !== entry) continue;
     // A page never ends below `prunedRevision`: its cursor would cause another reset.
-    if (
-      jsonLength >= pageJsonLength &&
-      entry.revision > head.prunedRevision
-    ) {
+    if (jsonLength >= pageJsonLength && entry.revision > head.prunedRevision) {
       revision = entry.revision - 1;
       break;
     }

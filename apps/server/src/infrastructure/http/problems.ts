@@ -1,5 +1,5 @@
 import { STATUS_CODES } from 'node:http';
-import { PROBLEM_MEDIA_TYPE, type Problem } from '@guide/core/api';
+import { PROBLEM_MEDIA_TYPE, type Problem, type ProblemCode } from '@guide/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { findPostgresError, isTransientDatabaseError } from '../database/database-errors';
 
@@ -11,13 +11,13 @@ interface ProblemOptions extends ErrorOptions {
   retryAfterSeconds?: number;
 }
 
-/** Ends a request with an RFC 9457 problem document. Clients branch on the kebab-case `code`. */
+/** Ends a request with an RFC 9457 problem document. */
 export class ProblemError extends Error {
   override readonly name = 'ProblemError';
 
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: Exclude<ProblemCode, 'unknown'>,
     detail: string,
     readonly options: ProblemOptions = {},
   ) {

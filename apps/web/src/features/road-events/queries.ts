@@ -1,9 +1,10 @@
+import { getProblemCode } from '@guide/core/api';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { fetchFeedChanges, mergeFeedChanges, type FeedCursor } from '@guide/core/feeds';
 import type { RoadEvent } from '@guide/core/road-events';
 import { formatTimestamp, SECOND_MS } from '@guide/core/time';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
-import { api, getProblemCode } from '../../api';
+import { api } from '../../api';
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 const EVENT_LISTS_KEY = ['public', 'road-event-lists'];

@@ -51,6 +51,15 @@ describe('a response of a newer server', () => {
     ).toMatchObject({ ...tokens, user: { role: 'member', language: 'en' } });
   });
 
+  test('rejects with the status of a problem whose code is unknown', async () => {
+    const problem = { type: 'about:blank', title: 'Conflict', status: 409, code: 'added-later' };
+    const api = createClient(Response.json(problem, { status: 409 }));
+
+    await expect(api.request(listRoute, {})).rejects.toMatchObject({
+      problem: { status: 409, code: 'unknown' },
+    });
+  });
+
   test('rejects with a ResponseSchemaError that names the route and the property', async () => {
     const result = createClient(Response.json({ items: 1, counts: {} })).request(listRoute, {});
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { problemCodeSchema, type ProblemCode } from './problem-codes';
 
 export const PROBLEM_MEDIA_TYPE = 'application/problem+json';
 
@@ -7,7 +8,7 @@ export const problemSchema = z.object({
   type: z.string(),
   title: z.string(),
   status: z.int(),
-  code: z.string(),
+  code: problemCodeSchema,
   detail: z.string().optional(),
   errors: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
 });
@@ -22,6 +23,11 @@ export class ApiError extends Error {
     super(`${problem.status} ${problem.code}: ${problem.detail ?? problem.title}`);
     this.problem = problem;
   }
+}
+
+/** Returns `null` unless `error` is an `ApiError`. */
+export function getProblemCode(error: unknown): ProblemCode | null {
+  return error instanceof ApiError ? error.problem.code : null;
 }
 
 /**

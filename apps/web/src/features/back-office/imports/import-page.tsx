@@ -1,4 +1,4 @@
-import { ApiError } from '@guide/core/api';
+import { ApiError, getProblemCode } from '@guide/core/api';
 import {
   importRoutes,
   MAX_IMPORT_FILE_BYTES,
@@ -17,7 +17,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api, getProblemCode } from '../../../api';
+import { api } from '../../../api';
 import { ErrorAlert } from '../../../ui';
 import { listOptions, readBase64, SectionPage, useAction } from '../shared';
 import { ImportSummary, IssueList, RecordPreview } from './import-summary';

@@ -1,3 +1,4 @@
+import { getProblemCode } from '@guide/core/api';
 import { placeModerationRoutes as routes } from '@guide/core/contracts/place-moderation';
 import {
   extractListing,
@@ -8,7 +9,7 @@ import {
 import { Modal } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api, getProblemCode } from '../../../api';
+import { api } from '../../../api';
 import { ErrorAlert, LoadingState } from '../../../ui';
 import { FormDialog, useRecordId } from '../form';
 import { MemberText } from '../shared';

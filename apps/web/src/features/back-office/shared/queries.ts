@@ -1,4 +1,9 @@
-import type { RouteDefinition, RouteInput, RouteResponse } from '@guide/core/api';
+import {
+  getProblemCode,
+  type RouteDefinition,
+  type RouteInput,
+  type RouteResponse,
+} from '@guide/core/api';
 import { cardProgramRoutes } from '@guide/core/contracts/club';
 import { notifications } from '@mantine/notifications';
 import {
@@ -9,7 +14,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api, getProblemCode } from '../../../api';
+import { api } from '../../../api';
 
 const QUERY_SCOPE = 'back-office';
 

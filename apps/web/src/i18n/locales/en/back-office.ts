@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/en';
 import { backOfficeSections } from './back-office-sections';
 
 export const backOffice = {
@@ -46,23 +47,7 @@ export const backOffice = {
     period: 'The end must be after the start.',
     website: 'Enter a full address that starts with https://.',
   },
-  problems: {
-    'advertising-not-allowed':
-      'By law, a tobacco shop cannot have pictures, discounts or promotions.',
-    'already-decided': 'Someone has already decided or withdrawn this. The list is now up to date.',
-    'already-ended': 'This has already ended, so it can only be rejected.',
-    'already-owner': 'This member already owns the place.',
-    'force-required': 'The data has changed since the preview. Choose the file again.',
-    'invalid-image': 'Choose a JPEG, PNG or WebP picture of at most 5 MB and 40 megapixels.',
-    'invalid-import-file': 'This file cannot be imported.',
-    'item-changed': 'This changed while you were reading it. Check it again before you decide.',
-    'not-owner': 'The author no longer owns this place, so this can only be rejected.',
-    'photo-limit-reached': 'You have too many unused pictures. They are deleted after a week.',
-    'record-changed':
-      'Someone changed this meanwhile. The form now has their changes too. Check it and save again.',
-    'unknown-card-program': 'A selected card programme has been deleted.',
-    'unknown-photo': 'One of the pictures is no longer available.',
-  },
+  problems: { ...shared.problems, ...shared.moderatorProblems },
   fields: {
     name: 'Name',
     category: 'Category',

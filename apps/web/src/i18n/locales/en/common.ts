@@ -1,3 +1,5 @@
+import * as shared from '@guide/design/texts/en';
+
 export const common = {
   appName: 'Traffic Guide',
   navigation: {
@@ -13,24 +15,10 @@ export const common = {
   timeZone: 'Budapest time.',
   validation: { tooLong: 'This is too long.', dateTime: 'Enter a full date and time.' },
   errors: {
-    network: 'The server cannot be reached. Check your connection and try again.',
-    unknown: 'That did not work. Please try again.',
+    ...shared.errors,
+    responseSchema: 'This page is out of date. Reload it to see everything.',
   },
-  /** By the `code` of the server's problem document. */
-  problems: {
-    'account-suspended': 'Your account is suspended.',
-    'event-not-active': 'This event is not active, so it takes no votes.',
-    forbidden: 'Your account is not allowed to do this.',
-    'invalid-code': 'This code is wrong or has expired. Check it, or ask for a new one.',
-    'invalid-period': 'Check the start and the end of the event.',
-    'mail-unavailable':
-      'We could not send the e-mail. Check the address, or try again in a few minutes.',
-    'not-found': 'This is no longer available.',
-    'outside-coverage': 'This spot is outside the area that we cover.',
-    'rate-limited': 'Too many attempts. Try again later.',
-    'report-limit-reached': 'You can send 10 reports an hour. Try again later.',
-    unauthorized: 'You were signed out. Once you are signed in, try again.',
-  },
+  problems: { ...shared.problems },
   discard: {
     title: 'Leave this page?',
     message: 'What you entered will be lost.',

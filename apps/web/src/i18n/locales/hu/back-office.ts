@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { backOffice as en } from '../en/back-office';
 import { backOfficeSections } from './back-office-sections';
 
@@ -47,23 +48,7 @@ export const backOffice: typeof en = {
     period: 'A vége legyen később, mint a kezdete.',
     website: 'Teljes címet adj meg, https:// kezdettel.',
   },
-  problems: {
-    'advertising-not-allowed':
-      'Dohánybolthoz a törvény szerint nem tartozhat kép, kedvezmény vagy akció.',
-    'already-decided': 'Erről már döntött valaki, vagy visszavonták. A listát frissítettük.',
-    'already-ended': 'Ez már véget ért, ezért csak elutasítani lehet.',
-    'already-owner': 'Már ez a tag a hely tulajdonosa.',
-    'force-required': 'Az adatok megváltoztak az előnézet óta. Válaszd ki újra a fájlt.',
-    'invalid-image': 'JPEG, PNG vagy WebP képet válassz, legfeljebb 5 MB és 40 megapixel méretben.',
-    'invalid-import-file': 'Ez a fájl nem importálható.',
-    'item-changed': 'Ez megváltozott, amíg olvastad. Nézd át újra, mielőtt döntesz.',
-    'not-owner': 'A beküldő már nem tulajdonosa a helynek, ezért ezt csak elutasítani lehet.',
-    'photo-limit-reached': 'Túl sok fel nem használt képed van. Egy hét után törlődnek.',
-    'record-changed':
-      'Ezt közben más is módosította. Az űrlapon már az ő változtatásai is szerepelnek. Nézd át, és mentsd újra.',
-    'unknown-card-program': 'Az egyik kiválasztott kártyaprogramot törölték.',
-    'unknown-photo': 'Az egyik kép már nem érhető el.',
-  },
+  problems: { ...shared.problems, ...shared.moderatorProblems },
   fields: {
     name: 'Név',
     category: 'Kategória',

@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { common as en } from '../en/common';
 
 export const common: typeof en = {
@@ -15,23 +16,10 @@ export const common: typeof en = {
   timeZone: 'Budapesti idő szerint.',
   validation: { tooLong: 'Ez túl hosszú.', dateTime: 'Add meg a teljes dátumot és az időt.' },
   errors: {
-    network: 'A szerver nem érhető el. Ellenőrizd a kapcsolatot, és próbáld újra.',
-    unknown: 'Ez nem sikerült. Próbáld újra.',
+    ...shared.errors,
+    responseSchema: 'Ez az oldal elavult. Töltsd újra, hogy mindent láss.',
   },
-  problems: {
-    'account-suspended': 'A fiókodat felfüggesztettük.',
-    'event-not-active': 'Ez az esemény nem aktív, ezért nem lehet rá szavazni.',
-    forbidden: 'Ehhez nincs jogosultságod.',
-    'invalid-code': 'A kód hibás vagy lejárt. Ellenőrizd, vagy kérj újat.',
-    'invalid-period': 'Ellenőrizd az esemény kezdetét és végét.',
-    'mail-unavailable':
-      'Nem sikerült elküldeni az e-mailt. Ellenőrizd a címet, vagy próbáld újra pár perc múlva.',
-    'not-found': 'Ez már nem érhető el.',
-    'outside-coverage': 'Ez a hely kívül esik a lefedett területen.',
-    'rate-limited': 'Túl sok próbálkozás. Próbáld újra később.',
-    'report-limit-reached': 'Óránként 10 bejelentést küldhetsz. Próbáld újra később.',
-    unauthorized: 'A munkameneted lejárt. Bejelentkezés után próbáld újra.',
-  },
+  problems: { ...shared.problems },
   discard: { title: 'Elhagyod az oldalt?', message: 'Amit beírtál, elvész.', confirm: 'Elhagyom' },
   map: {
     attribution: '© OpenStreetMap-közreműködők',
