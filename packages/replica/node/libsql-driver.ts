@@ -26,7 +26,7 @@ export function createLibsqlDriver(directory: string): DatabaseDriver {
         },
         async closeConnection() {
           if (!database.open) return;
-          // The native connection, with its locks, lives until its statements are garbage collected.
+          // The native connection keeps its locks until its statements are garbage collected.
           if (database.inTransaction) database.exec('ROLLBACK');
           database.close();
         },

@@ -4,7 +4,9 @@ import { useIsFocused } from 'expo-router';
 import { POLL_INTERVAL_MS } from '../sync/sync-scheduler';
 import { useRuntime } from './use-runtime';
 
-/** Reads data that a moderator can change at any time, and polls it while the screen is focused. */
+/**
+ * Queries data that a moderator can change at any time, and polls it while the screen is focused.
+ */
 export function usePolledQuery<TData>(
   queryKey: QueryKey,
   fetchData: (api: ApiClient) => Promise<TData>,

@@ -3,7 +3,7 @@ import type { Street, StreetLookup, StreetQuery } from '@guide/streets';
 import { useEffect, useState } from 'react';
 import { useRuntime } from './use-runtime';
 
-/** Returns the street at `position`, or `null` while it is looked up and where there is none. */
+/** Returns the street at `position`, or `null` during the lookup and without a match. */
 export function useStreet(position: StreetQuery | null): Street | null {
   const { loadStreetNetwork, platform } = useRuntime();
   const [result, setResult] = useState<Coordinates & { street: Street | null }>();

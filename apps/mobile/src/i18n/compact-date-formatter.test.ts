@@ -17,7 +17,7 @@ test.each([
 test.each([
   ['2027-12-31T23:00+01:00', 'dec. 31. (péntek) 20:00–23:00'],
   ['2028-01-01T00:30+01:00', 'dec. 31. 20:00 – 2028. jan. 1. 00:30'],
-])('a period that ends at %s names each of its days once', (endAt, expected) => {
+])('a period that ends at %s includes each of its dates once', (endAt, expected) => {
   const { formatPeriod } = createCompactDateFormatter(getFormatter('hu'), TIME_MS);
   expect(formatPeriod({ startAt: '2027-12-31T20:00+01:00', endAt })).toBe(expected);
 });

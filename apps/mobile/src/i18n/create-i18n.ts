@@ -19,7 +19,7 @@ export async function createI18n(language: Language): Promise<I18n> {
     fallbackLng: 'en',
     defaultNS: 'common',
     resources: { en, hu } satisfies Record<Language, typeof en>,
-    // React Native renders text as text.
+    // React Native does not interpret markup, so values need no escaping.
     interpolation: { escapeValue: false },
     showSupportNotice: false,
   });

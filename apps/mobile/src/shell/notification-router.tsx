@@ -3,7 +3,7 @@ import { router, useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useRuntime } from '../hooks/use-runtime';
 
-/** Opens the route of each notification that the user taps, once navigation is ready. */
+/** Navigates to the route of each notification that the user taps, once navigation is ready. */
 export function NotificationRouter({ children }: PropsWithChildren) {
   const { platform, sync } = useRuntime();
   const queryClient = useQueryClient();
@@ -13,7 +13,7 @@ export function NotificationRouter({ children }: PropsWithChildren) {
   useEffect(() => {
     if (!isReady) return navigation.addListener('ready', () => setIsReady(true));
     return platform.notifications.addResponseListener((path) => {
-      // The notification announces a change, and its screen may already be open.
+      // The notification announces a change, and its screen may already be mounted with stale data.
       void queryClient.invalidateQueries();
       void sync.runAllTasks();
       router.navigate(path);

@@ -8,7 +8,7 @@ import { openQueryCache } from './query-cache';
 const server = await startTestServer();
 afterAll(() => server.stopServer());
 
-/** Returns a member's device whose stored cache holds a public query and a private one. */
+/** Returns a member's device whose persisted cache contains a public query and a private one. */
 async function createDeviceWithCache(email: string) {
   const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
   const runtime = await device.launchApp();
@@ -32,7 +32,7 @@ async function createDeviceWithCache(email: string) {
   return device;
 }
 
-test('data survives a failed refetch and a restart, and signing out clears the member’s', async () => {
+test('data persists across a failed refetch and a restart, and signOut clears the member’s queries', async () => {
   const device = await createDeviceWithCache('first@example.com');
 
   const queryClient = await openQueryCache(await device.launchApp());
@@ -43,7 +43,7 @@ test('data survives a failed refetch and a restart, and signing out clears the m
   expect(queryClient.getQueryData(['public'])).toBe(1);
 });
 
-test('a session that ended while no screen was open leaves none of the member’s data', async () => {
+test('a session that ended without a mounted screen restores none of the member’s queries', async () => {
   const device = await createDeviceWithCache('second@example.com');
   await (await device.launchApp()).session.signOut();
 

@@ -18,7 +18,7 @@ export const TEXT_STYLES = StyleSheet.create({
   },
 });
 
-/** The limits of the phone's text size setting. As in the system's own styles, large text grows less. */
+/** The maximum font scales. As in the system's text styles, larger variants scale less. */
 export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
   display: 1.2,
   title: 1.4,
@@ -28,10 +28,12 @@ export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
   section: 2,
 };
 
-/** The limit for text that cannot scroll, and so takes its room from a map or from other text. */
+/**
+ * The maximum font scale of text that cannot scroll, and therefore displaces a map or other text.
+ */
 export const FIXED_TEXT_MAX_FONT_SCALE = 1.3;
 
-/** Lowers the limit of every `Text` inside it. */
+/** Lowers the maximum font scale of every descendant `Text`. */
 export const MaxFontScaleContext = createContext(Infinity);
 
 interface TextProps extends NativeTextProps {
@@ -39,7 +41,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
   weight?: keyof typeof FONT_FAMILIES;
   align?: 'center' | 'right';
-  /** Gives all digits one width, so that figures align and counters do not shift. */
+  /** Uses tabular digits, so that numbers align and counters do not shift. */
   isTabular?: boolean;
 }
 

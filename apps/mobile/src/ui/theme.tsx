@@ -24,7 +24,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { control: 6, sheet: 12 } as const;
 export const TOUCH_TARGET = { regular: 48, drive: 72 } as const;
 
-/** Only for what floats over a map. The first layer outlines it where a shadow is invisible. */
+/** Only for controls over a map. The first layer draws an outline where a shadow is invisible. */
 export const FLOATING_SHADOW = {
   boxShadow: '0 0 0 1px rgba(160, 177, 167, 0.4), 0 2px 8px rgba(8, 14, 11, 0.24)',
 } as const;

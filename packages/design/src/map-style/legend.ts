@@ -1,7 +1,9 @@
 import type { PlaceCategory } from '@guide/core/places';
 import type { RoadEventType } from '@guide/core/road-events';
 
-/** The prefix tells a police station from a police check. `car` is the user's parked car. */
+/**
+ * The prefix distinguishes a police station from a police check. `car` is the user's parked car.
+ */
 export type LegendKind = `place:${PlaceCategory}` | `event:${RoadEventType}` | 'car';
 
 /**

@@ -25,7 +25,7 @@ describe('createMapStyle', () => {
 });
 
 describe('legend colours', () => {
-  it('keep a white symbol readable', () => {
+  it('have a contrast ratio of at least 4.5 with white', () => {
     const colors = [...Object.values(LEGEND).map(({ color }) => color), STALE_LEGEND_COLOR];
 
     expect(colors.filter((color) => getContrastWithWhite(color) < 4.5)).toEqual([]);

@@ -7,7 +7,9 @@ import { PUBLIC_FEEDS } from './public-feeds';
 
 export const BUNDLE_ID_KEY = 'bundle-id';
 
-/** Fills the empty `database` that `data:bundle` ships, with the code that later updates it. */
+/**
+ * Populates the empty `database` that `data:bundle` writes, with the code that later updates it.
+ */
 export async function writePublicSnapshot(
   database: Database,
   manifest: Pick<BundleManifest, 'bundleId' | 'createdAt'>,

@@ -25,7 +25,7 @@ const MAX_LISTED_BAND_COUNT = 100;
 const MAX_BANDED_RADIUS_METERS = 600_000;
 /** A word prefix with more index entries than this is usually found sooner by scanning outwards. */
 const MAX_WORD_MATCH_COUNT = 1500;
-/** The same limit once a circle has held no match, as with the name of a distant city. */
+/** The same limit after a circle without a match, as with the name of a distant city. */
 const MAX_DISTANT_WORD_MATCH_COUNT = 6000;
 const LAST_CHARACTER = '\uffff';
 
@@ -36,7 +36,7 @@ export interface PlaceKeyQuery {
   limit: number;
   /** Without it every category matches. */
   category?: PlaceCategory;
-  /** Each word must begin one of the place's index words, or name its category. */
+  /** Each word must be a prefix of one of the place's index words, or name its category. */
   searchText?: string;
   /** Includes the events that end after this time. Without it no event matches. */
   eventsEndAfterMs?: number;
@@ -116,7 +116,10 @@ function formatSquaredDistanceSql(origin: Coordinates): string {
   return `(y - ${y}) * (y - ${y}) + (x - ${x}) * (x - ${x}) * (${xWeight} + (y - ${y}) * ${xWeightSlope})`;
 }
 
-/** Returns the word that begins the fewest index entries, if they are below `maxMatchCount`. */
+/**
+ * Returns the word that is a prefix of the fewest index entries, if their count is below
+ * `maxMatchCount`.
+ */
 async function findSelectiveWord(
   executor: SqlExecutor,
   words: string[],
@@ -189,8 +192,8 @@ export async function findPlaceKeys(
   if (rareWordKeys) return rareWordKeys;
   if (order === 'price') return selectKeysWithin(query.radiusMeters);
 
-  // A circle that holds `limit` matches holds the nearest ones. Its count predicts the next size.
-  // Matching words makes each row costly, so a text search takes smaller steps.
+  // A circle that contains `limit` matches contains the nearest ones. Its match count determines
+  // the next radius. Matching words makes each row costly, so a text search takes smaller steps.
   const growthExponent = words.length > 0 ? 0.5 : 1;
   let radiusMeters =
     INITIAL_RADIUS_METERS[categories.includes('shop') ? 'withShops' : 'withoutShops'];

@@ -61,7 +61,7 @@ function generatePlaces(count: number, seed: number): Place[] {
 }
 
 describe('findPlaces', () => {
-  it('agrees with a scan and sort of all places', async () => {
+  it('equals a full scan and sort of all places', async () => {
     // "utca" has too many entries for the word index, so both search strategies run.
     const places = generatePlaces(4500, 1);
     const database = await createPlaceDatabase(places);
@@ -256,7 +256,7 @@ describe('readPlaceCells', () => {
     },
   );
 
-  it.each([10, 16])('names the most frequent category of a cell at zoom %d', async (zoom) => {
+  it.each([10, 16])('returns the most frequent category of a cell at zoom %d', async (zoom) => {
     const database = await createPlaceDatabase(
       (['atm', 'police', 'police', 'shop'] as const).map((category, index) =>
         createTestPlace(`place-${index}`, 0, { category }),
@@ -271,7 +271,7 @@ describe('readPlaceCells', () => {
 });
 
 describe('placeTable', () => {
-  it('answers after updates and deletions as it does after a snapshot of the result', async () => {
+  it('returns the same results after incremental changes as after the equivalent snapshot', async () => {
     const initialPlaces = generatePlaces(300, 3);
     const updatedPlaces = generatePlaces(100, 4);
     const database = await createPlaceDatabase(initialPlaces);
@@ -298,7 +298,7 @@ describe('placeTable', () => {
     expect(await readAnswers(database)).toEqual(await readAnswers(expectedDatabase));
   });
 
-  it('drops earlier places on a reset', async () => {
+  it('deletes the stored places on a reset', async () => {
     const database = await createPlaceDatabase([createTestPlace('old', 100)]);
 
     await writeChanges(database, { isReset: true, upserts: [createTestPlace('new', 200)] });

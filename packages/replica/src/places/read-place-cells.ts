@@ -21,7 +21,7 @@ export interface PlaceCellQuery {
 /** The places in a square of 64 to 128 dp, at their centroid. */
 export interface PlaceCell extends Coordinates {
   placeCount: number;
-  /** The most frequent one. */
+  /** The most frequent category in the cell. */
   category: PlaceCategory;
   /** Present when `placeCount` is 1. */
   place?: Place;

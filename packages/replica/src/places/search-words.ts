@@ -14,7 +14,10 @@ const ABBREVIATIONS = new Map([
   ['szt', 'szent'],
 ]);
 
-/** People type in either language, whichever the app uses. A keyword also matches by its prefix. */
+/**
+ * A query can be in either language, independent of the app's. A keyword also matches by its
+ * prefix.
+ */
 const CATEGORY_KEYWORDS: Record<PlaceCategory, string> = {
   atm: 'atm atms bankautomatak penzautomatak keszpenz cash cashpoint machine',
   tobacco: 'nemzeti dohanyboltok trafik tobacconist shop',
@@ -25,7 +28,7 @@ const CATEGORY_KEYWORDS: Record<PlaceCategory, string> = {
   attraction: 'latnivalok nevezetessegek attractions sights',
   cycling: 'kerekparos bicikli bringa cycling bicycle bike',
 };
-/** A shorter prefix, such as "par", more likely begins a name. */
+/** A shorter word, such as "par", is more likely the prefix of a name. */
 const MIN_KEYWORD_PREFIX_LENGTH = 4;
 
 /** Returns the distinct words of `text`, without case and accents. "Joe's" is the word "joes". */

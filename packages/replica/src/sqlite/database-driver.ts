@@ -1,6 +1,6 @@
 export type SqlValue = string | number | Uint8Array | null;
 
-/** A raw SQLite connection. Only `storage/database.ts` uses it, one call at a time. */
+/** A raw SQLite connection. Only `createDatabase` uses it, one call at a time. */
 export interface DatabaseConnection {
   /** Runs several statements without parameters. */
   executeScript(sql: string): Promise<void>;

@@ -4,7 +4,7 @@ import type { DatabaseConnection } from './database-driver';
 export type SqlExecutor = Omit<DatabaseConnection, 'closeConnection'>;
 
 export interface Database extends DatabaseConnection {
-  /** `task` must use `transaction` alone: a call on the database would wait for the commit. */
+  /** `task` must use only `transaction`: a call on the database would deadlock. */
   runTransaction<TResult>(task: (transaction: SqlExecutor) => Promise<TResult>): Promise<TResult>;
 }
 

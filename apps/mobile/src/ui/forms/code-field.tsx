@@ -4,7 +4,7 @@ import { TextField, type TextFieldProps } from './text-field';
 /** For a value that the user compares character by character. */
 export const CODE_INPUT_STYLE = { fontFamily: FONT_FAMILIES.bold, fontSize: 19, letterSpacing: 1 };
 
-/** A field for a plate or a zone code, which the keyboard must not correct. */
+/** A field for a plate or a zone code, with autocorrection disabled. */
 export function CodeField(props: TextFieldProps) {
   return (
     <TextField

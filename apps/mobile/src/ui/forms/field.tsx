@@ -11,7 +11,7 @@ export interface FieldProps {
   error?: string;
 }
 
-/** Puts a label above an input, and its hint or error below. */
+/** Renders a label above an input, and its hint or error below. */
 export function Field({
   ref,
   label,

@@ -19,7 +19,7 @@ import { createThemedStyles, SPACING } from '../theme';
 /** With `autoFocus`, a field gets the focus before its ref is set. */
 type FieldRef = RefObject<View | null>;
 
-/** Receives the field that has the focus, and `null` when it loses it. */
+/** Receives the focused field, and `null` on blur. */
 export const FocusedFieldContext = createContext<((fieldRef: FieldRef | null) => void) | null>(
   null,
 );
@@ -31,7 +31,7 @@ interface FormScrollViewProps {
 
 /**
  * Keeps the focused field and its hint or error in view when the keyboard shrinks the viewport.
- * iOS alone would leave it behind the footer, and Android would reveal only the cursor.
+ * By default, iOS would leave it under the footer, and Android would reveal only the cursor.
  */
 export function FormScrollView({ contentStyle, children }: FormScrollViewProps) {
   const styles = useStyles();
@@ -58,7 +58,7 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps) 
   return (
     <ScrollView
       ref={scrollViewRef}
-      // A keyboard must be able to scroll content that has no control.
+      // Content without a focusable control must be scrollable by keyboard.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}

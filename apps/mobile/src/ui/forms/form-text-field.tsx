@@ -12,7 +12,10 @@ interface FormTextFieldProps<TValues extends FieldValues, TOutput> extends Omit<
   invalidMessage?: string;
 }
 
-/** Binds a string field of react-hook-form. Schema messages are technical, so it shows its own. */
+/**
+ * Binds a string field of react-hook-form. It replaces the schema's technical messages with
+ * localized ones.
+ */
 export function FormTextField<TValues extends FieldValues, TOutput>({
   control,
   name,

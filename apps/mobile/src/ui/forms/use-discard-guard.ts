@@ -16,8 +16,8 @@ export function useDiscardConfirmOptions(): ConfirmOptions {
 }
 
 /**
- * Asks before the user leaves a screen with unsaved input. Returns a function that disables the
- * guard: call it after a successful save, before navigating.
+ * Requests confirmation before navigation away from unsaved input. Returns a function that disables
+ * the guard: call it after a successful save, before navigating.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const navigation = useNavigation();

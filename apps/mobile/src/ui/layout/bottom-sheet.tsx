@@ -15,7 +15,7 @@ interface BottomSheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
-  /** Asks before `onClose`. */
+  /** Requests confirmation before `onClose`. */
   hasUnsavedInput?: boolean;
   footer?: ReactNode;
   /** Full-bleed, as in `Screen`. Mounted only while the sheet is open. */

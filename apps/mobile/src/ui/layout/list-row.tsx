@@ -12,9 +12,9 @@ export interface ListRowProps {
   icon?: LucideIcon;
   /** Replaces `icon`, usually with a `CategoryIcon`. */
   leading?: ReactNode;
-  /** A figure, aligned right. */
+  /** A right-aligned value. */
   value?: string;
-  /** A second figure, below `value`. */
+  /** A secondary value, below `value`. */
   secondaryValue?: string;
   /** Replaces the chevron. A row with `onPress` must not contain another control. */
   trailing?: ReactNode;
@@ -93,7 +93,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  // A value that would leave the texts less than their basis, as with large text, moves below them.
+  // The value wraps below the texts when their width would fall below `flexBasis`, as at a large
+  // font scale.
   body: {
     flex: 1,
     flexDirection: 'row',

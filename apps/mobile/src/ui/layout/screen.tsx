@@ -20,7 +20,10 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of a screen. Its content is full-bleed: wrap anything but list rows in a `Section`. */
+/**
+ * The layout container of a screen. Its content is full-bleed: wrap anything but list rows in a
+ * `Section`.
+ */
 export function Screen({
   title,
   headerActions,
@@ -39,7 +42,7 @@ export function Screen({
     <KeyboardAvoidingView
       // Android draws edge to edge, so its window does not shrink for the keyboard either.
       behavior="padding"
-      // The keyboard covers the bottom inset, which the content already leaves free.
+      // The keyboard covers the bottom inset, which the content's padding already includes.
       keyboardVerticalOffset={isTab ? 0 : headerHeight - bottomInset}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >

@@ -19,7 +19,10 @@ interface MapProviderProps {
   children: ReactNode;
 }
 
-/** Supplies the entry point's map. Once that has thrown, every screen uses its layout without a map. */
+/**
+ * Provides the entry point's map component. After it throws, every screen uses its layout without a
+ * map.
+ */
 export function MapProvider({ component, children }: MapProviderProps) {
   const { reportError } = useRuntime().platform;
   const [hasFailed, setHasFailed] = useState(false);

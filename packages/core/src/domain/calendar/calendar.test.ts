@@ -11,7 +11,7 @@ function listDates(year: number): string[] {
 }
 
 describe('isPublicHoliday', () => {
-  it('agrees with date-holidays on every day from 2020 to 2060', () => {
+  it('equals date-holidays on every day from 2020 to 2060', () => {
     const holidays = new Holidays('HU', { types: ['public'] });
     for (let year = 2020; year <= 2060; year += 1) {
       const expectedDates = holidays.getHolidays(year).map(({ date }) => date.slice(0, 10));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isPublicHoliday } from './public-holidays';
 import { findSwappedDay, type SwappedDay } from './swapped-day';
 
-/** `saturday` is one that is neither worked nor a holiday; `restDay` is any other day off. */
+/** `saturday` excludes working Saturdays and holidays. `restDay` is any other non-working day. */
 export const dayTypeSchema = z.enum(['workingDay', 'saturday', 'restDay']);
 export type DayType = z.infer<typeof dayTypeSchema>;
 
@@ -17,7 +17,7 @@ export function getDayType(isoDate: string, swappedDays: readonly SwappedDay[]):
   return weekday === SATURDAY ? 'saturday' : 'workingDay';
 }
 
-/** Returns whether `isoDate` is a Saturday in a year whose swapped days nobody has entered. */
+/** Returns whether `isoDate` is a Saturday in a year that has no entry in `swappedDays`. */
 export function isUnverifiedSaturday(isoDate: string, swappedDays: readonly SwappedDay[]): boolean {
   const year = isoDate.slice(0, 4);
   return getDayType(isoDate, swappedDays) === 'saturday' && !findSwappedDay(year, swappedDays);

@@ -1,8 +1,8 @@
 import { gregorianEaster } from 'date-easter';
 import { DAY_MS } from '../../lib/time';
 
-// The parser of date-holidays adds 1 MB to the phone's bundle even without country data. The app
-// takes only its Easter module, and a test compares the result with the whole library.
+// The parser of date-holidays adds 1 MB to the app's bundle even without country data. The app
+// imports only its Easter module, and a test compares the result with the whole library.
 const FIXED_HOLIDAYS = ['01-01', '03-15', '05-01', '08-20', '10-23', '11-01', '12-25', '12-26'];
 /** Good Friday, Easter Sunday and Monday, Whit Sunday and Monday. */
 const EASTER_OFFSET_DAYS = [-2, 0, 1, 49, 50];

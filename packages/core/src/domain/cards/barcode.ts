@@ -26,7 +26,7 @@ const MAX_VALUE_LENGTH = 4000;
 
 export const barcodeSchema = z.object({
   barcodeFormat: barcodeFormatSchema,
-  /** Never trimmed or reformatted: the till expects these exact characters. */
+  /** Never trimmed or reformatted: the checkout scanner must read these exact characters. */
   barcodeValue: z.string().min(1).max(MAX_VALUE_LENGTH),
   /** The character set of a two-dimensional symbol. Absent means UTF-8. */
   barcodeEncoding: z.literal('ISO-8859-1').optional(),
@@ -51,7 +51,7 @@ export const FIXED_DIGIT_COUNTS: Partial<Record<BarcodeFormat, number>> = {
 };
 
 const MAX_LINEAR_LENGTH = 80;
-/** Sizes that fit the largest symbol whatever the content. */
+/** The capacity of each format's largest symbol for arbitrary content. */
 const MAX_MATRIX_BYTES = { qr: 2300, aztec: 1500, datamatrix: 1500, pdf417: 800 };
 
 /** A UPC-E check digit is that of the UPC-A number which it abbreviates. */
@@ -83,7 +83,7 @@ function findLinearIssue(value: string, pattern: RegExp): BarcodeIssue | null {
   return value.length > MAX_LINEAR_LENGTH ? 'tooLong' : null;
 }
 
-/** Returns why the format cannot hold exactly this value, or `null` if it can. */
+/** Returns the reason why `barcodeFormat` cannot encode `barcodeValue` exactly, or `null`. */
 export function findBarcodeIssue({ barcodeFormat, barcodeValue }: Barcode): BarcodeIssue | null {
   if (barcodeValue === '') return 'empty';
   switch (barcodeFormat) {
@@ -115,7 +115,7 @@ export function findBarcodeIssue({ barcodeFormat, barcodeValue }: Barcode): Barc
   }
 }
 
-/** Any 13 digits suggest EAN-13, so that its check digit exposes a typing mistake. */
+/** Any 13 digits suggest EAN-13, so that its check digit detects a typing error. */
 export function suggestBarcodeFormat(barcodeValue: string): BarcodeFormat {
   if (/^\d{13}$/.test(barcodeValue.replace(/\s/g, ''))) return 'ean13';
   return /^[ -~]{0,40}$/.test(barcodeValue) ? 'code128' : 'qr';
@@ -129,7 +129,7 @@ export interface BarcodeScan {
   raw?: string | null;
 }
 
-/** A value that cannot be drawn again in its format is kept as a number. */
+/** A value that its scanned format cannot encode gets the format `other`. */
 export function normalizeBarcodeScan({ type, data, raw }: BarcodeScan): Barcode {
   // iOS reports three formats by its own names: `org.iso.Code39`, `org.iso.PDF417` and `Codabar`.
   const formatName = type.replace('org.iso.', '').toLowerCase();

@@ -44,7 +44,7 @@ export const cardContentSchema = barcodeSchema.extend({
   color: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
   note: z.string().max(CARD_LIMITS.maxNoteLength),
   isFavorite: z.boolean(),
-  /** A photo never changes: a new picture gets a new id. */
+  /** Photos are immutable: a replacement has a new id. */
   photoId: z.uuid().optional(),
   /** The discount club programme that issued the card. */
   cardProgramId: z.string().min(1).max(100).optional(),

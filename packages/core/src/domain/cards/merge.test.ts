@@ -48,7 +48,7 @@ describe('resolveCardUpload', () => {
   });
 
   test.each([baseVersion, currentVersion])(
-    'a retry of $versionId changes nothing',
+    'a retry of $versionId is idempotent',
     (retriedVersion) => {
       const version = { ...retriedVersion, updatedAt: formatTimestamp(9000) };
       expect(resolveCardUpload(currentVersion, { version }, SERVER_TIME_MS)).toBe(currentVersion);

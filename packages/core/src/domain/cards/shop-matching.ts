@@ -6,7 +6,7 @@ import type { CardContent } from './card';
 type MatchableCard = Pick<CardContent, 'name' | 'cardProgramId'>;
 type MatchableShop = Pick<Place, 'name' | 'brand' | 'acceptedCardProgramIds'>;
 
-/** Words that name a kind of card, shop or company and so identify none. */
+/** Stop words: generic terms for a card, shop or company. */
 const GENERIC_WORDS = new Set(
   `a az the es and my card club clubcard loyalty plus kartya klub klubkartya husegkartya pontgyujto
    torzsvasarloi abc bolt uzlet aruhaz shop store market gyogyszertar patika pharmacy drogeria

@@ -12,7 +12,7 @@ export const cardRequestContentSchema = z.object({
 export const cardRequestSchema = cardRequestContentSchema.extend({
   id: z.string(),
   status: z.enum(CARD_REQUEST_STATUSES),
-  /** Why the request was rejected. */
+  /** Present when `status` is `rejected`. */
   reason: z.string().optional(),
   createdAt: timestampSchema,
 });
@@ -20,7 +20,7 @@ export type CardRequest = z.infer<typeof cardRequestSchema>;
 
 export const issuedCardSchema = z.object({
   cardProgramId: z.uuid(),
-  /** Drawn as Code 128 in the member's wallet. */
+  /** Rendered as Code 128 in the member's wallet. */
   cardNumber: z
     .string()
     .trim()

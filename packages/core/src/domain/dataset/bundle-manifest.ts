@@ -15,7 +15,7 @@ export const datasetMetadataSchema = z.object({
 export const bundleManifestSchema = datasetMetadataSchema.extend({
   /** Changes whenever the bundled files change. */
   bundleId: z.string(),
-  /** When the feeds were read. */
+  /** The time of the feed snapshots. */
   createdAt: timestampSchema,
 });
 export type BundleManifest = z.infer<typeof bundleManifestSchema>;

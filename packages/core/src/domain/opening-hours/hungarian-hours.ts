@@ -28,7 +28,7 @@ function formatTime(hour = '', minute = '00'): string {
 }
 
 /**
- * Turns hours as a Hungarian shop sign writes them, such as "H–P: 7.30–18, V: zárva", into
+ * Converts Hungarian notation, such as "H–P: 7.30–18, V: zárva", into
  * `opening_hours` syntax. Text with any other word is returned unchanged.
  */
 export function translateHungarianHours(text: string): string {

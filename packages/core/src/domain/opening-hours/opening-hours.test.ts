@@ -25,7 +25,7 @@ function formatWeek(text: string, localTime: string): string[] {
 }
 
 describe.each(['Europe/Budapest', 'America/Los_Angeles', 'Asia/Tokyo'])(
-  'on a phone in %s',
+  'in the device time zone %s',
   (timeZone) => {
     beforeAll(() => void vi.stubEnv('TZ', timeZone));
     afterAll(() => void vi.unstubAllEnvs());
@@ -113,13 +113,13 @@ describe('parseOpeningHours', () => {
     ['Hétköznap 8-16 hétvégén 10-02', 'Mo-Fr 08:00-16:00, Sa-Su 10:00-02:00'],
     ['minden nap 6-22, vasárnap 8-12, ünnepnap zárva', '06:00-22:00; Su 08:00-12:00; PH off'],
     ['Non-stop', '24/7'],
-  ])('reads "%s" as "%s"', (text, expectedText) => {
+  ])('parses "%s" as "%s"', (text, expectedText) => {
     expect(formatWeek(text, '2026-10-19T12:00')).toEqual(
       formatWeek(expectedText, '2026-10-19T12:00'),
     );
   });
 
-  it('knows the same public holidays as the calendar', () => {
+  it('uses the same public holidays as isPublicHoliday', () => {
     const hours = parseValidHours('00:00-24:00; PH off');
     const dates = Array.from({ length: 3 * 365 }, (_, index) =>
       new Date(Date.UTC(2026, 0, 1) + index * DAY_MS).toISOString().slice(0, 10),

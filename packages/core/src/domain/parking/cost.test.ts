@@ -58,7 +58,7 @@ describe('estimateCost', () => {
   });
 
   describe.each(['Europe/Budapest', 'America/Los_Angeles', 'Pacific/Auckland'])(
-    'on a phone in %s',
+    'in the device time zone %s',
     (timeZone) => {
       it.each([
         ['an evening and a night', '2027-01-06T17:30+01:00', '2027-01-07T07:30+01:00', 300],
@@ -121,7 +121,7 @@ describe('findOperatorEnd', () => {
     );
   });
 
-  it('assumes the usual limit when the periods and the limit are unknown', () => {
+  it('returns usualLimit without paidPeriods and maxMinutes', () => {
     expect(findOperatorEnd({ tariffPerHour: 600 }, 0, [])).toEqual({
       timeMs: 180 * MINUTE_MS,
       reason: 'usualLimit',
@@ -136,7 +136,7 @@ describe('parseEndTimeMs', () => {
     ['14:30', '2027-03-27T14:30+01:00'],
     ['1430', '2027-03-27T14:30+01:00'],
     ['930', '2027-03-28T09:30+02:00'],
-  ])('reads %s as %s', (text, expectedEndAt) => {
+  ])('parses %s as %s', (text, expectedEndAt) => {
     expect(parseEndTimeMs(text, timeMs)).toBe(Date.parse(expectedEndAt));
   });
 

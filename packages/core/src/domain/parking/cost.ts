@@ -5,7 +5,7 @@ import type { Tariff } from './parking-zone';
 
 const DEFAULT_BILLING_INCREMENT_MINUTES = 15;
 const DEFAULT_MINIMUM_MINUTES = 15;
-/** Bounds the work after a clock jump of years. */
+/** Bounds the iteration count when the clock has jumped by years. */
 const MAX_ESTIMATED_DURATION_MS = 31 * DAY_MS;
 
 /**

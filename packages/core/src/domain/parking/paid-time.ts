@@ -21,7 +21,7 @@ export interface TimeInterval {
   endMs: number;
 }
 
-/** When and why the operator ends a session by itself, if the zone data is current. */
+/** The time and cause of the operator's automatic stop, assuming current zone data. */
 export interface OperatorEnd {
   timeMs: number;
   /** `usualLimit` is an assumption for a zone whose data gives no end. */
@@ -80,7 +80,7 @@ function findBilledInterval(
   const startDate = formatLocalDate(startMs);
   if (interval.startMs === startMs || !isUnverifiedSaturday(startDate, swappedDays))
     return interval;
-  // The driver may know that this is a working day, and a warning on Monday would then be too late.
+  // This Saturday may be a swapped working day, in which case a warning on Monday is too late.
   return findPaidInterval(tariff, startMs, [{ id: startDate, isWorkingDay: true }, ...swappedDays]);
 }
 

@@ -35,7 +35,7 @@ export type ParkingZone = z.infer<typeof parkingZoneSchema>;
 
 export const NATIONAL_SMS_NUMBER_TEMPLATE = '+36{carrier}763{code}';
 
-/** The part of a zone that decides the cost and the end of a session. */
+/** The properties of a zone that determine the cost and the end of a session. */
 export const tariffSchema = parkingZoneSchema.pick({
   tariffPerHour: true,
   maxMinutes: true,

@@ -10,7 +10,7 @@ import {
 /** A numeric keypad has no colon, so the separator is optional. */
 const CLOCK_TIME_PATTERN = /^([01]?\d|2[0-3])[:.,\s]?([0-5]\d)$/;
 
-/** Returns the first instant after `timeMs` at which a clock in Hungary shows `text`, or `null`. */
+/** Returns the first instant after `timeMs` whose time in Europe/Budapest is `text`, or `null`. */
 export function parseEndTimeMs(text: string, timeMs: number): number | null {
   const match = CLOCK_TIME_PATTERN.exec(text.trim());
   if (!match) return null;

@@ -28,7 +28,7 @@ describe('parsePlate', () => {
     },
   );
 
-  it('reads back what formatPlate prints', () => {
+  it('parses the output of formatPlate', () => {
     fc.assert(
       fc.property(fc.stringMatching(/^[A-Z]{1,6}\d{2,4}$/), (plate) => {
         expect(parsePlate(formatPlate(plate), { isSpecial: true })).toBe(plate);
@@ -38,14 +38,14 @@ describe('parsePlate', () => {
 });
 
 describe('isStandardPlatePrefix', () => {
-  it('tells unfinished input from input that is already wrong', () => {
+  it('distinguishes an incomplete plate from an invalid prefix', () => {
     const inputs = ['a', 'AA AB-1', '12', 'AB1', 'ABC1234'];
     expect(inputs.filter(isStandardPlatePrefix)).toEqual(['a', 'AA AB-1']);
   });
 });
 
 describe('formatPlate', () => {
-  it('prints the two standard formats as they are on the car', () => {
+  it('inserts the separators of the two standard formats', () => {
     expect(['ABC123', 'AAAB123'].map(formatPlate)).toEqual(['ABC-123', 'AA AB-123']);
   });
 });

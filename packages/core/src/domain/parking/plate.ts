@@ -11,7 +11,7 @@ const STANDARD_PLATE_PREFIX_PATTERN = /^(?:[A-Z]{0,2}|[A-Z]{3,4}\d{0,3})$/;
 const SPECIAL_PLATE_PATTERN = /^[A-Z0-9]{3,10}$/;
 
 function normalizePlate(input: string): string {
-  // Upper-casing the whole string would turn "ß" into "SS", and pay for another car.
+  // Upper-casing the whole string would convert "ß" to "SS", which is a different plate.
   return input.replace(SEPARATOR_PATTERN, '').replace(/[a-z]/g, (letter) => letter.toUpperCase());
 }
 
@@ -27,7 +27,7 @@ export function isStandardPlate(plate: string): boolean {
   return STANDARD_PLATE_PATTERN.test(plate);
 }
 
-/** Returns whether further typing can turn `input` into a standard plate. */
+/** Returns whether `input` is a prefix of a standard plate. */
 export function isStandardPlatePrefix(input: string): boolean {
   return STANDARD_PLATE_PREFIX_PATTERN.test(normalizePlate(input));
 }

@@ -28,7 +28,7 @@ describe('planReminders', () => {
     );
   });
 
-  it('only asks for a check after an automatic stop', () => {
+  it('plans only a verification reminder after an automatic stop', () => {
     const session = { ...createPlannedSession(20, { maxMinutes: 180 }), isStopAutomatic: true };
     expect(formatPlan(session)).toBe('automaticStopWarning 15, automaticStopCheck 21');
     expect(getEndPushTimeMs(session)).toBeNull();
@@ -55,11 +55,11 @@ describe('planReminders', () => {
     expect(planAfterStop('2027-01-08T17:30+01:00')).toEqual([]);
   });
 
-  it('warns before the usual limit in a zone whose data gives no end', () => {
+  it('warns before usualLimit in a zone without paidPeriods and maxMinutes', () => {
     expect(formatPlan(createPlannedSession(null))).toBe('usualLimitWarning 165');
   });
 
-  it('never delivers one warning twice', () => {
+  it('plans no duplicate warning', () => {
     for (let minutes = 1; minutes <= 240; minutes += 1) {
       const session = createPlannedSession(minutes, { maxMinutes: 180 });
       const reminders = planReminders(session, []);

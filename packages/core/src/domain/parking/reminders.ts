@@ -4,7 +4,7 @@ import { findOperatorEnd, findPaidInterval } from './paid-time';
 import { isRunning, type ParkingRecord, type ParkingSession } from './parking-session';
 
 const END_WARNING_LEAD_MINUTES = 5;
-/** Long enough to walk back to the car. */
+/** The lead time allows for the walk back to the car. */
 const LIMIT_WARNING_LEAD_MINUTES = 15;
 const PAID_PERIOD_WARNING_LEAD_MINUTES = 15;
 const AUTOMATIC_STOP_CHECK_DELAY_MINUTES = 1;
@@ -29,7 +29,7 @@ export interface Reminder {
   key: string;
   type: ReminderType;
   triggerTimeMs: number;
-  /** The deadline that the reminder is about. */
+  /** The deadline to which the reminder refers. */
   deadlineMs: number;
 }
 
@@ -55,7 +55,8 @@ function planZoneReminders(
 ): Reminder[] {
   const { tariff, startAt, endAt } = session;
   const operatorEnd = findOperatorEnd(tariff, Date.parse(startAt), swappedDays);
-  // The app advises a STOP after the paid hours, so that one does not mean that the car has left.
+  // The app advises a STOP after the paid hours, so such a STOP does not imply that the car has
+  // left.
   const wasStoppedAfterPaidHours =
     operatorEnd.reason === 'paidPeriodEnd' &&
     endAt !== null &&

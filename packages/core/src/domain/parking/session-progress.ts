@@ -10,7 +10,7 @@ export interface SessionContext {
 }
 
 export interface SessionProgress {
-  /** The passage of time changes only this value, never the session's `state`. */
+  /** Elapsed time changes only this value, never the session's `state`. */
   phase: 'onTime' | 'overdue' | 'probablyEnded';
   elapsedMs: number;
   costEstimate: number;

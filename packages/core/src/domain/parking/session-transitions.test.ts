@@ -49,7 +49,7 @@ describe('transitionSession', () => {
     [['failed', 'startReply'], 'active'],
     [['failed', 'stop', 'sent'], 'ended'],
     [['failed', 'stop', 'cancelled'], 'failed'],
-  ])('leads from %j to %s', (eventNames, expectedState) => {
+  ])('applies %j and reaches the state %s', (eventNames, expectedState) => {
     const events = eventNames.map((name) => EVENTS[name]);
     expect(createTestSession(START_MS, {}, events).state).toBe(expectedState);
   });
@@ -60,7 +60,7 @@ describe('transitionSession', () => {
     expect(isUnresolved(transitionSession(session, EVENTS.discard, createContext(0)))).toBe(false);
   });
 
-  it('remembers an unanswered STOP, and ends at its time if the reply comes late', () => {
+  it('stores unansweredStopAt, and uses it as endAt after a delayed reply', () => {
     const events = [EVENTS.sent, EVENTS.stop, EVENTS.sent, EVENTS.noStopReply];
     const session = createTestSession(START_MS, {}, events);
     expect(session.unansweredStopAt).toBe(formatTimestamp(START_MS));
@@ -71,7 +71,7 @@ describe('transitionSession', () => {
     });
   });
 
-  it('dates a STOP that is verified later at its request', () => {
+  it('uses requestedAt as the end time of a STOP that is verified later', () => {
     const session = createTestSession(START_MS);
     const stopping = transitionSession(session, EVENTS.stop, createContext(20 * MINUTE_MS));
     expect(transitionSession(stopping, EVENTS.verifiedSent, createContext(HOUR_MS))).toMatchObject({
@@ -88,7 +88,7 @@ describe('transitionSession', () => {
     });
   });
 
-  it('asks about an automatic STOP until its result arrives', () => {
+  it('requires verification of an automatic STOP until its result arrives', () => {
     const createAttempt = (result: 'unknown' | 'sent'): SessionEvent => ({
       type: 'automaticStopAttempted',
       attempt: { result, attemptedAtMs: START_MS + HOUR_MS },

@@ -5,7 +5,7 @@ import type { ParkingZone } from './parking-zone';
 import { getSessionProgress, type SessionContext } from './session-progress';
 import { STOP_TEXT, type SmsAttempt, type SmsMessage, type SmsResult } from './sms-message';
 
-/** An alarm that is later than this was lost, and the user has to send STOP. */
+/** The timeout of the STOP alarm. After it, the user must send STOP. */
 const MAX_AUTOMATIC_STOP_DELAY_MS = MINUTE_MS;
 
 export interface ParkingRequest {
@@ -19,7 +19,7 @@ export interface ParkingRequest {
 
 /** The changes that the user can make without an SMS. */
 export type UserSessionEvent =
-  /** The answer to whether a message with an unknown result went out. */
+  /** The user's statement of whether a message with the result `unknown` was sent. */
   | { type: 'messageVerified'; wasSent: boolean }
   | { type: 'startReplyReceived' }
   | { type: 'startReplyMissing' }
@@ -140,7 +140,7 @@ function getSessionChange(
       if (event.result === 'unknown') return null;
       return completeMessage(session, event.result === 'sent', context);
     case 'messageVerified': {
-      // The answer can come hours after the message.
+      // The verification can occur hours after the message was sent.
       const timeMs = pendingStop ? Date.parse(pendingStop.requestedAt) : context.timeMs;
       return completeMessage(session, event.wasSent, { ...context, timeMs });
     }

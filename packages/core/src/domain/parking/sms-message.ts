@@ -6,7 +6,7 @@ export interface SmsMessage {
   text: string;
 }
 
-/** `sent` means handed to the network. Android's composer always reports `unknown`. */
+/** `sent` means submitted to the network. Android's composer always reports `unknown`. */
 export type SmsResult = 'sent' | 'cancelled' | 'failed' | 'unknown';
 
 export interface SmsAttempt {
@@ -16,7 +16,10 @@ export interface SmsAttempt {
 
 export const STOP_TEXT = 'STOP';
 
-/** The subscriber's network prefix. Numbers are portable, so their own number does not tell it. */
+/**
+ * The subscriber's network prefix. Numbers are portable, so it cannot be derived from the
+ * subscriber's number.
+ */
 export const carrierSchema = z.enum(['20', '30', '70']);
 export type Carrier = z.infer<typeof carrierSchema>;
 

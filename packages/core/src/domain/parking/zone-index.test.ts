@@ -47,7 +47,7 @@ describe('createZoneIndex', () => {
     );
   });
 
-  it('works without zones', () => {
+  it('accepts an empty zone list', () => {
     expect(createZoneIndex([]).detectZone(ZONE_CENTER, 5)).toEqual({ zone: null, neighbors: [] });
   });
 });

@@ -7,11 +7,11 @@ import { parkingZoneInputSchema } from './zone-input';
 describe('resolveSmsNumber', () => {
   const nationalZone = { smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE, code: '0601' };
 
-  it('fills in the carrier and the code with its leading zero', () => {
+  it('substitutes the carrier and the code with its leading zero', () => {
     expect(resolveSmsNumber(nationalZone, '20')).toBe('+36207630601');
   });
 
-  it('needs a carrier for a template, but not for a literal number', () => {
+  it('requires a carrier for a template, but not for a literal number', () => {
     expect(resolveSmsNumber(nationalZone, null)).toBeNull();
     expect(resolveSmsNumber(createTestZone(), null)).toBe('+12025550101');
   });
@@ -19,7 +19,7 @@ describe('resolveSmsNumber', () => {
 
 describe('parkingZoneInputSchema', () => {
   it.each(['+36 30 763 0601', '06 (70) 763-0601', '763-0601', '+3630763{code}'])(
-    'makes the national number %s work for each carrier',
+    'converts the national number %s to a carrier template',
     (smsNumber) => {
       const zone = parkingZoneInputSchema.parse(createTestZone({ code: '0601', smsNumber }));
       expect(resolveSmsNumber(zone, '20')).toBe('+36207630601');

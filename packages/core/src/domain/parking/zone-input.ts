@@ -8,7 +8,7 @@ export const MAX_ZONE_POSITION_COUNT = 20_000;
 const MINUTES_PER_DAY = 1440;
 const PHONE_NUMBER_PATTERN = /^\+?\d{3,15}$/;
 const NATIONAL_CODE_PATTERN = /^\d{4}$/;
-/** Any spelling of a number in the national system. The group is the zone's part. */
+/** Matches any notation of a national parking number. The capture group is the zone code. */
 const NATIONAL_NUMBER_PATTERN = /^(?:\+?36|0036|06)?(?:[237]0|\{carrier\})?763(\d{4}|\{code\})$/;
 
 /** One carrier's national number does not work from another's SIM, so it becomes a template. */

@@ -16,7 +16,7 @@ function createFix(offsetMeters: number, accuracyMeters: number): LocationFix {
 }
 
 describe('selectZoneFix', () => {
-  it('keeps the previous fix through jitter, however old it is', () => {
+  it('keeps the previous fix under jitter, regardless of its age', () => {
     const previous = createFix(0, 10);
     const latest = { ...createFix(8, 12), timestampMs: 10 * MINUTE_MS };
     expect(selectZoneFix(previous, latest, latest.timestampMs)).toBe(previous);
@@ -27,11 +27,11 @@ describe('selectZoneFix', () => {
     ['a move beyond the neighbor margin', createFix(0, 100), createFix(60, 100)],
     ['a much better accuracy', createFix(0, 100), createFix(2, 10)],
     ['a much worse accuracy', createFix(0, 5), createFix(2, 100)],
-  ])('follows %s', (_, previous, latest) => {
+  ])('selects the latest fix after %s', (_, previous, latest) => {
     expect(selectZoneFix(previous, latest, 0)).toBe(latest);
   });
 
-  it('gives no fix for a stale or coarse one', () => {
+  it('returns null for a stale or inaccurate fix', () => {
     const fix = createFix(0, 10);
     expect(selectZoneFix(fix, fix, 2 * MINUTE_MS)).toBeNull();
     expect(selectZoneFix(fix, createFix(0, 1500), 0)).toBeNull();
@@ -44,7 +44,7 @@ describe('isManualEntryCurrent', () => {
     ['a lost position', null, 3, true],
     ['a drive to another street', createFix(500, 10), 3, false],
     ['an hour without a position', null, 60, false],
-  ])('decides after %s', (_, position, elapsedMinutes, expected) => {
+  ])('evaluates the entry after %s', (_, position, elapsedMinutes, expected) => {
     const entry = { code: 'Z2', position: ZONE_CENTER, enteredAtMs: 0 };
     expect(isManualEntryCurrent(entry, position, elapsedMinutes * MINUTE_MS)).toBe(expected);
   });

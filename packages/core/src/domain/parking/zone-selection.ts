@@ -5,12 +5,12 @@ import { NEIGHBOR_MARGIN_METERS } from './zone-index';
 const UNKNOWN_ACCURACY_METERS = 30;
 /** A coarser fix comes from cell towers, and spans several zones. */
 const MAX_ACCURACY_METERS = 150;
-/** An older fix is a cached one, or the last before the signal was lost. */
+/** An older fix is cached, or precedes a signal loss. */
 const MAX_FIX_AGE_MS = MINUTE_MS;
 const MAX_MANUAL_CODE_AGE_MS = 15 * MINUTE_MS;
 const MAX_MANUAL_CODE_DISTANCE_METERS = 300;
 
-/** A zone code that the user typed or chose, and where and when they did. */
+/** A zone code that the user entered or selected, with the position and time of entry. */
 export interface ManualZoneEntry {
   code: string;
   position: Coordinates | null;
@@ -21,7 +21,7 @@ export function getAccuracyMeters(fix: LocationFix): number {
   return fix.accuracyMeters ?? UNKNOWN_ACCURACY_METERS;
 }
 
-/** The margin bounds the move, so the zone at `next` is always listed as a neighbor. */
+/** The margin bounds the displacement, so the zone at `next` is always listed as a neighbor. */
 function isJitter(previous: LocationFix, next: LocationFix): boolean {
   const accuracyMeters = getAccuracyMeters(next);
   const accuracyRatio = accuracyMeters / getAccuracyMeters(previous);

@@ -37,7 +37,7 @@ const listingShape = {
   acceptedCardProgramIds: z.array(uuidSchema).max(MAX_ACCEPTED_PROGRAM_COUNT),
 };
 
-/** The part of a place that its owner edits. An empty text or list means "none". */
+/** The properties of a place that its owner edits. An empty text or list means "none". */
 export type Listing = z.infer<z.ZodObject<typeof listingShape>>;
 
 /** The offer fields of a listing whose category fails `isAdvertisingAllowed`. */
@@ -73,7 +73,9 @@ export function checkEventPeriod(
   context.addIssue({ code: 'custom', path: ['endAt'], message: 'endAt must be after startAt' });
 }
 
-/** The part of a place that a moderator edits. Imported places may lack a name and an address. */
+/**
+ * The properties of a place that a moderator edits. Imported places may lack a name and an address.
+ */
 export const placeContentSchema = z
   .object({
     ...listingShape,

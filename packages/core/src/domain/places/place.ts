@@ -20,7 +20,7 @@ export const eventItemSchema = z.object({
 });
 export type EventItem = z.infer<typeof eventItemSchema>;
 
-/** A live listing as the public sees it. An absent field is unknown. */
+/** The public representation of a live listing. An absent field is unknown. */
 export const placeSchema = z.object({
   id: z.string(),
   category: placeCategorySchema,
@@ -31,7 +31,7 @@ export const placeSchema = z.object({
   address: z.string(),
   source: z.enum(['provider', 'user', 'business']),
   brand: z.string().optional(),
-  /** Further words by which search finds the place: other names, its street and its settlement. */
+  /** Additional index terms: other names, its street and its settlement. */
   searchTerms: z.string().optional(),
   description: z.string().optional(),
   phone: z.string().optional(),

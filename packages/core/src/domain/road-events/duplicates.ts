@@ -4,7 +4,7 @@ import type { RoadEvent } from './road-event';
 
 export const DUPLICATE_RADIUS_METERS = 100;
 const MAX_DUPLICATE_HEADING_DIFFERENCE_DEGREES = 45;
-/** An event that another instance has just created must not look planned. */
+/** An event that another instance has just created must not be classified as planned. */
 const CLOCK_SKEW_TOLERANCE_MS = 5 * SECOND_MS;
 
 type ComparedEvent = Pick<
@@ -41,7 +41,8 @@ export function findDuplicateEvent<TEvent extends ComparedEvent>(
         getDistanceMeters(event, report) <= DUPLICATE_RADIUS_METERS &&
         startsBeforeEnd(event, report) &&
         startsBeforeEnd(report, event) &&
-        // A planned event does not alert yet, so it would silence a report of the present.
+        // A planned event does not alert yet, so a merge would suppress the alert of an active
+        // report.
         (isPlanned(report) || !isPlanned(event)),
     )
     .sort(

@@ -30,9 +30,12 @@ export const roadEventReportFieldsSchema = z.object({
   validFrom: timestampSchema.optional(),
   /** Ignored unless `hasReportedEnd(type)`. */
   validTo: timestampSchema.optional(),
-  /** When the member saw the event, by the device's clock. The default is now. */
+  /** The observation time, by the device's clock. The default is now. */
   observedAt: timestampSchema.optional(),
-  /** When this request left, by the same clock. The server corrects `observedAt` with it. */
+  /**
+   * The time at which this request was sent, by the same clock. The server corrects `observedAt`
+   * with it.
+   */
   sentAt: timestampSchema.optional(),
 });
 

@@ -6,7 +6,7 @@ import { roadEventSubtypeSchema } from './subtypes';
 
 export const roadEventIdSchema = z.string().min(1).max(200);
 
-/** A road event as the public sees it: the reporter is never included. */
+/** The public representation of a road event, which never includes the reporter. */
 export const roadEventSchema = z.object({
   id: z.string(),
   type: roadEventTypeSchema,

@@ -107,7 +107,7 @@ describe('findDuplicateEvent', () => {
   });
 });
 
-test('a tally ignores the order of the votes, and never ends before the start', () => {
+test('the vote tally is independent of vote order, and validTo never precedes validFrom', () => {
   const timestampArbitrary = fc.integer({ min: -HOUR_MS, max: HOUR_MS }).map(getTimestamp);
   const voteArbitrary = fc.record({
     voteType: fc.constantFrom('confirm', 'gone'),
@@ -125,7 +125,7 @@ test('a tally ignores the order of the votes, and never ends before the start', 
   );
 });
 
-test('a pin turns grey after 2 hours without a confirmation, or for a lasting event without a sync', () => {
+test('an event is stale after 2 hours without a confirmation, or without a sync if it needs none', () => {
   const laterMs = NOW_MS + 2 * HOUR_MS + 1;
   expect(isRoadEventStale(EVENT, laterMs - 1, null)).toBe(false);
   expect(isRoadEventStale(EVENT, laterMs, laterMs)).toBe(true);

@@ -27,7 +27,7 @@ export function isRoadEventActive(
 
 /**
  * Classifies an event by a client's clock. A clock that is behind the event's creation is slow, and
- * must not make a report of the present look planned.
+ * must not classify an active report as planned.
  */
 export function getRoadEventPhase(
   event: Pick<RoadEvent, 'status' | 'createdAt' | 'validFrom' | 'validTo'>,

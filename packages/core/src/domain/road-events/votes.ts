@@ -8,7 +8,7 @@ const GONE_MAJORITY = 3;
 interface CastVote {
   voteType: VoteType;
   observedAt: string;
-  /** The member's first confirmation. Changing a vote back and forth does not renew it. */
+  /** The member's first confirmation. A later change of the vote does not update it. */
   confirmedAt: string | null;
   /** The end that the member's duplicate report of a closure would have had on its own. */
   reportedValidTo?: string | null;

@@ -34,7 +34,7 @@ export const eventProposalSchema = z
 export const claimSchema = z.object({ evidence: z.string().trim().min(10).max(2000) });
 export const wrongInfoSchema = z.object({ message: z.string().trim().min(3).max(1000) });
 
-/** What a member sends to moderation. */
+/** The content that a member submits for moderation. */
 export const submissionContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('place'), place: placeProposalSchema }),
   z.object({ type: z.literal('event'), event: eventProposalSchema }),
@@ -50,7 +50,7 @@ export const submissionContentSchema = z.discriminatedUnion('type', [
 ]);
 export type SubmissionContent = z.infer<typeof submissionContentSchema>;
 
-/** The server opens these. `goneCamera` is a fixed camera with a majority of "gone" votes. */
+/** The server creates these. `goneCamera` is a fixed camera with a majority of "gone" votes. */
 export const ROAD_REVIEW_TYPES = ['fixedCamera', 'goneCamera', 'longClosure'] as const;
 
 const roadReviewContentSchema = z.object({

@@ -3,7 +3,9 @@ import type { Language } from '../text';
 
 export const CSV_MEDIA_TYPE = 'text/csv';
 
-/** Without it, Excel reads the file in the system's legacy encoding and garbles ő and ű. */
+/**
+ * Without it, Excel reads the file in the system's legacy encoding and decodes ő and ű incorrectly.
+ */
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Excel expects the list separator of its locale. */
 const DELIMITERS: Record<Language, string> = { hu: ';', en: ',' };

@@ -31,7 +31,7 @@ describe('getFormatter', () => {
     expect(texts).toEqual([expectedEnglish, expectedHungarian]);
   });
 
-  it('never lets a price wrap', () => {
+  it('uses no-break spaces in a price', () => {
     expect(getFormatter('hu').formatPrice(1200)).toBe('1\u00a0200\u00a0Ft');
   });
 });

@@ -6,7 +6,7 @@ export const coordinatesSchema = z.object({
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
-/** Where maps open while the position is unknown. */
+/** The initial map centre while the position is unknown. */
 export const BUDAPEST_CENTER: Coordinates = { lat: 47.4979, lon: 19.0547 };
 
 /** Degrees clockwise from north. */

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { fromLocalTimeMs, toLocalTimeMs } from './local-time';
 
 describe('toLocalTimeMs', () => {
-  it('agrees with the time zone database', () => {
+  it('matches the time zone database', () => {
     const format = new Intl.DateTimeFormat('sv', {
       timeZone: 'Europe/Budapest',
       dateStyle: 'short',

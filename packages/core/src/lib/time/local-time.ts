@@ -3,8 +3,8 @@ import { formatUtcDate, HUNGARY_TIME_ZONE } from './timestamps';
 
 const MAX_CACHED_OFFSET_COUNT = 10_000;
 
-// Time zone libraries read the `timeZoneName` part, which Hermes gets wrong on iOS. Numeric fields
-// are correct on every engine.
+// Time zone libraries read the `timeZoneName` part, which is incorrect in Hermes on iOS. Numeric
+// fields are correct on every engine.
 const numericFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: HUNGARY_TIME_ZONE,
   hour: 'numeric',
@@ -27,8 +27,8 @@ function getUtcOffsetMs(timestampMs: number): number {
 }
 
 /**
- * Converts an instant to local time: a value whose UTC fields are those of a clock in Hungary,
- * whatever the device's time zone. Every local day is `DAY_MS` long.
+ * Converts an instant to local time: a value whose UTC fields are the date and time in
+ * Europe/Budapest, independent of the device's time zone. Every local day is `DAY_MS` long.
  */
 export function toLocalTimeMs(timestampMs: number): number {
   return timestampMs + getUtcOffsetMs(timestampMs);

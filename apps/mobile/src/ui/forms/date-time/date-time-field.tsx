@@ -16,7 +16,7 @@ interface DateTimeFieldProps extends FieldProps, DateTimeOptions {
   onChange: (timestampMs: number) => void;
 }
 
-/** Selects an instant by its date and time in Hungary, whatever the phone's time zone. */
+/** Selects an instant by its date and time in Hungary, independent of the device's time zone. */
 export function DateTimeField({
   label,
   hint,

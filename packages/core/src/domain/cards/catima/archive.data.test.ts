@@ -10,13 +10,13 @@ function importSample(fileName: string) {
 test.each([
   ['catima_v1_no_colors.csv', { isFavorite: false }],
   ['catima_v1_starred_field.csv', { isFavorite: true, color: '#000001' }],
-])('reads %s', (fileName, expectedFields) => {
+])('parses %s', (fileName, expectedFields) => {
   expect(importSample(fileName)).toMatchObject([
     { content: { barcodeValue: '12345', barcodeFormat: 'aztec', ...expectedFields } },
   ]);
 });
 
-test('reads the version 2 sample, and exports it without loss', () => {
+test('parses the version 2 sample, and exports it without loss', () => {
   const cards = importSample('catima_v2.csv');
 
   expect(cards).toHaveLength(8);

@@ -58,17 +58,17 @@ function parseOrGetError(bytes: Uint8Array) {
 }
 
 // zip4j, which Catima uses, wrote this file and encrypted-aes.zip. Sizes follow each entry's data.
-test('opens a streamed archive', () => {
+test('parses a streamed archive', () => {
   expect(parseCatimaExport(readFixture('streamed.zip'))).toMatchObject([
     { content: { name: 'Kőrösi' }, photo: expect.any(Uint8Array), hasSkippedPhoto: false },
   ]);
 });
 
-test('an export keeps every field of a card', () => {
+test('an export contains every field of a card', () => {
   expect(parseCatimaExport(ARCHIVE).map((card) => card.content)).toEqual(EXPORTED_CARDS);
 });
 
-test('an export imports as the same cards and photos', () => {
+test('cards and photos round-trip through export and import', () => {
   const text = fc.string({ unit: fc.constantFrom(...'0aő ,;"\'=-\t\r\n\0'), minLength: 1 });
   const card = fc.record({
     content: fc.record({
@@ -115,13 +115,13 @@ test.each([
     'semicolons and padded rows',
     '2;;;\n;;;\nStore;Note;CardId;BarcodeType\nBolt;a, b;007;code_128\n;;;\ncardId;groupId;;\n1;x;;',
   ],
-])('reads a CSV with %s', (_, csv) => {
+])('parses a CSV with %s', (_, csv) => {
   expect(parseCatimaExport(strToU8(csv))).toMatchObject([
     { content: { name: 'Bolt', note: 'a, b', barcodeValue: '007', barcodeFormat: 'code128' } },
   ]);
 });
 
-test('a barcode that cannot be drawn is kept as a number and flagged', () => {
+test('an unencodable barcode gets the format other and isBarcodeUnsupported', () => {
   const cards = parseCatimaExport(strToU8(`${HEADER}1,A,,1,MAXICODE\n2,B,,2,EAN_13\n3,C,,3,\n`));
   expect(cards.map(({ content }) => content.barcodeFormat)).toEqual(['other', 'other', 'other']);
   expect(cards.map((card) => card.isBarcodeUnsupported)).toEqual([true, true, false]);
@@ -133,7 +133,7 @@ test.each([
   ['UPC_A', '03600029145', '036000291452'],
   ['UPC_E', '0425261', '04252614'],
 ])(
-  '%s without a check digit keeps the bars that Catima drew',
+  '%s without a check digit yields the symbol that Catima renders',
   (formatName, printedNumber, barcodeValue) => {
     expect(
       parseCatimaExport(strToU8(`${HEADER}1,A,,${printedNumber},${formatName}`)),
@@ -206,7 +206,7 @@ function createMutations(original: Uint8Array): fc.Arbitrary<Uint8Array> {
   });
 }
 
-test('a damaged encrypted archive gives a clear error', () => {
+test('a corrupt encrypted archive throws CardImportError', () => {
   fc.assert(
     fc.property(
       createMutations(readFixture('encrypted-aes.zip')),
@@ -216,7 +216,7 @@ test('a damaged encrypted archive gives a clear error', () => {
   );
 });
 
-test('a damaged archive gives a clear error or the original cards, never other cards', () => {
+test('a corrupt archive throws CardImportError or yields the original cards', () => {
   fc.assert(
     fc.property(createMutations(ARCHIVE), (bytes) => {
       const result = parseOrGetError(bytes);
@@ -226,7 +226,7 @@ test('a damaged archive gives a clear error or the original cards, never other c
   );
 });
 
-test('a damaged CSV gives a clear error or valid cards', () => {
+test('a corrupt CSV throws CardImportError or yields valid cards', () => {
   fc.assert(
     fc.property(createMutations(CSV_BYTES), (bytes) => {
       const result = parseOrGetError(bytes);

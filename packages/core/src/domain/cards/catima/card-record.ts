@@ -49,7 +49,7 @@ const CATIMA_FORMAT_NAMES: Record<BarcodeFormat, string> = {
 
 const LATIN_1 = 'ISO-8859-1';
 
-/** Values for which a card has no field of its own. */
+/** Values that have no property in `CardContent`. */
 export interface CatimaDetails {
   /** Epoch milliseconds, or the field's text if it is not an integer. So is `expiry`. */
   validFrom?: number | string;
@@ -59,21 +59,22 @@ export interface CatimaDetails {
 }
 
 export interface CatimaCard {
-  /** Names the card's images in the archive. */
+  /** The id in the file names of the card's images. */
   catimaId: string;
   content: CardContent;
   details: CatimaDetails;
-  /** The export names a barcode that cannot be drawn, so the card is kept as a number. */
+  /** The exported barcode cannot be encoded, so `barcodeFormat` is `other`. */
   isBarcodeUnsupported: boolean;
   /** The export's colour is not an integer, so the card has a default one. */
   isColorInvalid: boolean;
 }
 
-// A spreadsheet runs a cell that starts with one of these characters, but not after an apostrophe.
+// A spreadsheet evaluates a cell with one of these prefixes as a formula, unless an apostrophe
+// precedes it.
 const escapeFormula = (text: string) => text.replace(/^(?='*[=+\-@\t\r])/, "'");
 const unescapeFormula = (text: string) => text.replace(/^'(?='*[=+\-@\t\r])/, '');
 
-/** What a spreadsheet leaves of a long number, such as 5.99877E+12. The lost digits are unknown. */
+/** A long number that a spreadsheet has rounded irreversibly, such as 5.99877E+12. */
 const ROUNDED_NUMBER_PATTERN = /^\d[.,]\d+E\+\d+$/;
 
 const isAscii = (text: string) => !/[\u0080-\uffff]/.test(text);
@@ -90,7 +91,9 @@ function parseColor(field: string): string | undefined {
   return `#${(argb & 0xffffff).toString(16).padStart(6, '0').toUpperCase()}`;
 }
 
-/** Returns the barcode that Catima draws for `value`, or `undefined` if this app cannot draw it. */
+/**
+ * Returns the barcode that Catima renders for `value`, or `undefined` if this app cannot encode it.
+ */
 function findDrawnBarcode(formatName: string, value: string): Barcode | undefined {
   const barcodeFormat = BARCODE_SYMBOLOGIES.find(
     (symbology) => CATIMA_FORMAT_NAMES[symbology] === formatName,
@@ -104,7 +107,10 @@ function findDrawnBarcode(formatName: string, value: string): Barcode | undefine
     .find((barcode) => !findBarcodeIssue(barcode));
 }
 
-/** Only the name, note and number can make a record invalid: a bad colour or date loses no card. */
+/**
+ * Only the name, note and number can make a record invalid: an invalid colour or date does not
+ * reject it.
+ */
 export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCard {
   function rejectField(columnName: ColumnName, reason: string): never {
     throw new CardImportError('invalidField', `Row ${rowNumber}, column ${columnName}: ${reason}`, {
@@ -171,11 +177,11 @@ export function formatCardRecord(content: CardContent, catimaId: number): CardRe
     expiry: '',
     balance: '0',
     balancetype: '',
-    // Not escaped: Catima would draw the apostrophe into the barcode.
+    // Not escaped: Catima would encode the apostrophe in the barcode.
     cardid: content.printedNumber ?? content.barcodeValue,
     barcodeid: content.printedNumber === undefined ? '' : content.barcodeValue,
     barcodetype: CATIMA_FORMAT_NAMES[content.barcodeFormat],
-    // Catima marks a UTF-8 symbol with an ECI segment, which some tills reject.
+    // Catima marks a UTF-8 symbol with an ECI segment, which some checkout scanners reject.
     barcodeencoding: isAscii(content.barcodeValue) ? LATIN_1 : (content.barcodeEncoding ?? 'UTF-8'),
     // Opaque ARGB as a signed 32-bit integer.
     headercolor: String(0xff000000 | Number.parseInt(content.color.slice(1), 16)),

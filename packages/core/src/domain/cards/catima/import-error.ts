@@ -10,7 +10,7 @@ export type CardImportErrorCode =
   | 'invalidField';
 
 interface CardImportErrorOptions extends ErrorOptions {
-  /** Counted from 1, as a spreadsheet shows it. */
+  /** One-based, as in a spreadsheet. */
   rowNumber?: number;
   columnName?: string;
 }
