@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../lib/time';
 import { defineRoute } from './api';
-import { pageQuerySchema } from './paging';
+import { pageQuerySchema, pageSchema } from './paging';
 
 const auditTargetTypeSchema = z.enum([
   'submission',
@@ -40,6 +40,6 @@ export const auditRoutes = {
     summary: 'Search the actions of moderators by actor, target or reason, newest first',
     access: 'moderator',
     query: pageQuerySchema.extend({ targetType: auditTargetTypeSchema.optional() }),
-    response: z.object({ entries: z.array(auditEntrySchema), hasMore: z.boolean() }),
+    response: pageSchema.extend({ entries: z.array(auditEntrySchema) }),
   }),
 };

@@ -9,7 +9,7 @@ import {
 import { idParamsSchema } from '../lib/schemas';
 import { defineRoute } from './api';
 import { defineFeedRoute } from './feeds';
-import { pageQuerySchema } from './paging';
+import { pageQuerySchema, pageSchema } from './paging';
 
 export const cardProgramRoutes = {
   listChanges: defineFeedRoute('card-programs', 'public', cardProgramSchema),
@@ -69,7 +69,7 @@ export const cardRequestRoutes = {
     summary: 'Search the open card requests, oldest first, or the decided ones, newest first',
     access: 'moderator',
     query: requestFilterSchema,
-    response: z.object({ requests: z.array(moderatedRequestSchema), totalCount: z.int() }),
+    response: pageSchema.extend({ requests: z.array(moderatedRequestSchema) }),
   }),
   /** A write, because an export of postal addresses is audited. */
   exportRequests: defineRoute({

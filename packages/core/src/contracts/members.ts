@@ -3,7 +3,7 @@ import { userSchema } from '../domain/accounts';
 import { idParamsSchema } from '../lib/schemas';
 import { reasonSchema } from '../lib/text';
 import { defineRoute } from './api';
-import { pageQuerySchema } from './paging';
+import { pageQuerySchema, pageSchema } from './paging';
 
 const memberResponseSchema = z.object({ member: userSchema });
 
@@ -17,7 +17,7 @@ export const memberRoutes = {
       memberId: z.uuid().optional(),
       status: z.literal('suspended').optional(),
     }),
-    response: z.object({ members: z.array(userSchema), totalCount: z.int() }),
+    response: pageSchema.extend({ members: z.array(userSchema) }),
   }),
   suspendMember: defineRoute({
     method: 'POST',

@@ -5,7 +5,7 @@ import { SUBMISSION_TYPES, submissionSchema } from '../domain/submissions';
 import { idParamsSchema } from '../lib/schemas';
 import { reasonSchema } from '../lib/text';
 import { defineRoute } from './api';
-import { pageQuerySchema } from './paging';
+import { pageQuerySchema, pageSchema } from './paging';
 import { moderatedRoadEventSchema } from './road-event-moderation';
 
 const submissionTypeSchema = z.enum(SUBMISSION_TYPES);
@@ -38,9 +38,8 @@ export const moderationRoutes = {
     summary: 'Search the pending items by title or author, oldest first',
     access: 'moderator',
     query: pageQuerySchema.extend({ type: submissionTypeSchema.optional() }),
-    response: z.object({
+    response: pageSchema.extend({
       items: z.array(queueItemSchema),
-      totalCount: z.int(),
       /** All pending items, whatever the query. */
       counts: z.partialRecord(submissionTypeSchema, z.int()),
     }),

@@ -9,7 +9,7 @@ import {
 import { idParamsSchema } from '../lib/schemas';
 import { defineRoute } from './api';
 import { defineFeedRoute } from './feeds';
-import { pageQuerySchema } from './paging';
+import { pageQuerySchema, pageSchema } from './paging';
 
 const dateParamsSchema = z.object({
   id: z.iso.date().startsWith('20', 'id must be a date from 2000 to 2099'),
@@ -76,7 +76,7 @@ export const parkingModerationRoutes = {
     summary: 'List parking zones by code, optionally filtered by code or city',
     access: 'moderator',
     query: pageQuerySchema,
-    response: z.object({ zones: z.array(parkingZoneSchema), totalCount: z.int() }),
+    response: pageSchema.extend({ zones: z.array(parkingZoneSchema) }),
   }),
   saveZone: defineRoute({
     method: 'PUT',

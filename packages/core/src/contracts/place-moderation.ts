@@ -3,7 +3,7 @@ import { userSchema } from '../domain/accounts';
 import { placeCategorySchema, placeContentSchema, placeIdSchema } from '../domain/places';
 import { reasonSchema } from '../lib/text';
 import { defineRoute } from './api';
-import { pageQuerySchema } from './paging';
+import { pageQuerySchema, pageSchema } from './paging';
 import { managedPlaceSchema } from './places';
 
 const placeParamsSchema = z.object({ id: placeIdSchema });
@@ -28,7 +28,7 @@ export const placeModerationRoutes = {
       /** Omitted: the live places. */
       status: z.literal('removed').optional(),
     }),
-    response: z.object({ places: z.array(moderatedPlaceSchema), totalCount: z.int() }),
+    response: pageSchema.extend({ places: z.array(moderatedPlaceSchema) }),
   }),
   getPlace: defineRoute({
     method: 'GET',

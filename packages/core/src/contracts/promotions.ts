@@ -4,7 +4,7 @@ import { idParamsSchema } from '../lib/schemas';
 import { reasonSchema } from '../lib/text';
 import { defineRoute } from './api';
 import { defineFeedRoute } from './feeds';
-import { pageQuerySchema } from './paging';
+import { pageQuerySchema, pageSchema } from './paging';
 
 export const promotionRoutes = {
   listChanges: defineFeedRoute('promotions', 'public', promotionSchema),
@@ -21,9 +21,8 @@ export const promotionRoutes = {
     summary: 'Search the live promotions by text or shop, those that end soonest first',
     access: 'moderator',
     query: pageQuerySchema,
-    response: z.object({
+    response: pageSchema.extend({
       promotions: z.array(promotionSchema.extend({ placeName: z.string() })),
-      totalCount: z.int(),
     }),
   }),
   /** Problem code: `already-decided`. */

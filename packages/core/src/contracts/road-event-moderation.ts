@@ -10,7 +10,7 @@ import {
 import { reasonSchema } from '../lib/text';
 import { timestampSchema } from '../lib/time';
 import { defineRoute } from './api';
-import { pageQuerySchema } from './paging';
+import { pageQuerySchema, pageSchema } from './paging';
 
 /** A road event with its reporter and, for every type, its note. */
 export const moderatedRoadEventSchema = roadEventSchema.extend({
@@ -47,7 +47,7 @@ export const roadEventModerationRoutes = {
     summary: 'List a page of all road events, newest first, searched by street and settlement',
     access: 'moderator',
     query: eventFilterSchema,
-    response: z.object({ events: z.array(moderatedRoadEventSchema), hasMore: z.boolean() }),
+    response: pageSchema.extend({ events: z.array(moderatedRoadEventSchema) }),
   }),
   getEvent: defineRoute({
     method: 'GET',

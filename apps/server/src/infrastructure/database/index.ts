@@ -4,5 +4,6 @@ export * from './database';
 export * from './lock-order';
 export * from './migrate-database';
 export * from './read-only-view';
+export * from './select-page';
 export * from './single-row';
 export * from './text-search';

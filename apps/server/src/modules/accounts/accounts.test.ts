@@ -140,6 +140,7 @@ describe('accounts', () => {
 
     expect(await listMembers()).toEqual({
       members: [{ ...user, role: 'moderator' }],
+      hasMore: false,
       totalCount: 1,
     });
   });
@@ -156,9 +157,10 @@ describe('accounts', () => {
       await api.request(memberRoutes.listMembers, {
         query: { search: 'szucs', offset: PAGE_SIZE },
       }),
-    ).toEqual({ members: [user], totalCount: PAGE_SIZE + 1 });
+    ).toEqual({ members: [user], hasMore: false, totalCount: PAGE_SIZE + 1 });
     expect(await api.request(memberRoutes.listMembers, { query: { memberId: user.id } })).toEqual({
       members: [user],
+      hasMore: false,
       totalCount: 1,
     });
   });

@@ -1,10 +1,9 @@
 import type { User } from '@guide/core/accounts';
 import { memberRoutes } from '@guide/core/contracts/members';
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { formatTimestamp } from '@guide/core/time';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { recordAuditEntry } from '../../infrastructure/audit';
-import { matchSearchWords } from '../../infrastructure/database';
+import { matchSearchWords, selectPage } from '../../infrastructure/database';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import { sortModulesByLock, type ServerContext } from '../../server-module';
 import { setMailboxSuspension } from './suspended-mailboxes';
@@ -60,17 +59,10 @@ export function registerMemberRoutes(router: Router, context: ServerContext): vo
       query.status && isNotNull(users.suspendedAt),
       matchSearchWords(query.search, USER_SEARCH_COLUMNS),
     );
-    const [rows, totalCount] = await Promise.all([
-      database
-        .select()
-        .from(users)
-        .where(isMatch)
-        .orderBy(desc(users.createdAt), users.id)
-        .offset(query.offset ?? 0)
-        .limit(PAGE_SIZE),
-      database.$count(users, isMatch),
-    ]);
-    return { members: rows.map(convertToUser), totalCount };
+    const matches = database.select().from(users).where(isMatch);
+    const order = [desc(users.createdAt), users.id];
+    const { rows, ...page } = await selectPage(database, matches, order, query.offset);
+    return { ...page, members: rows.map(convertToUser) };
   });
 
   router.registerRoute(memberRoutes.suspendMember, async ({ params, body, caller }) => ({

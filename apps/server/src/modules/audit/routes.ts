@@ -1,8 +1,7 @@
 import { auditRoutes } from '@guide/core/contracts/audit';
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { AUDIT_TARGET_TYPE, auditEntryView } from '../../infrastructure/audit';
-import { getViewColumns, matchSearchWords } from '../../infrastructure/database';
+import { getViewColumns, matchSearchWords, selectPage } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
@@ -10,7 +9,7 @@ import { cardRequestView } from '../club';
 import { parkingZoneView } from '../parking';
 import { roadEventView } from '../road-events';
 
-const { action, details, reason, targetId } = auditEntryView;
+const { id, action, details, reason, targetId } = auditEntryView;
 
 /** An entry stores no member's name or address, so these are read from the target's own row. */
 const TARGET_NAME = sql<string | null>`CASE
@@ -29,7 +28,7 @@ END`;
 
 export function registerAuditRoutes(router: Router, { database }: ServerContext): void {
   router.registerRoute(auditRoutes.listEntries, async ({ query }) => {
-    const entries = await database
+    const matches = database
       .select({
         ...getViewColumns(auditEntryView),
         actorEmail: userView.email,
@@ -42,10 +41,8 @@ export function registerAuditRoutes(router: Router, { database }: ServerContext)
           query.targetType && eq(AUDIT_TARGET_TYPE, query.targetType),
           matchSearchWords(query.search, [userView.email, TARGET_NAME, reason]),
         ),
-      )
-      .orderBy(desc(auditEntryView.id))
-      .offset(query.offset ?? 0)
-      .limit(PAGE_SIZE + 1);
-    return { entries: entries.slice(0, PAGE_SIZE), hasMore: entries.length > PAGE_SIZE };
+      );
+    const { rows, ...page } = await selectPage(database, matches, [desc(id)], query.offset);
+    return { ...page, entries: rows };
   });
 }

@@ -1,17 +1,12 @@
 import type { CardRequest } from '@guide/core/club';
-import {
-  cardRequestRoutes,
-  type CardRequestFilter,
-  type ModeratedCardRequest,
-} from '@guide/core/contracts/club';
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import { cardRequestRoutes, type CardRequestFilter } from '@guide/core/contracts/club';
 import { formatTimestamp } from '@guide/core/time';
-import { and, asc, count, desc, eq } from 'drizzle-orm';
+import { and, asc, desc, eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../infrastructure/audit';
 import {
   createReadOnlyView,
-  getSingleRow,
   matchSearchWords,
+  selectPage,
   type SqlExecutor,
 } from '../../infrastructure/database';
 import { ProblemError, type Router } from '../../infrastructure/http';
@@ -22,11 +17,9 @@ import { cardRequests } from './tables';
 
 export const cardRequestView = createReadOnlyView(cardRequests);
 
-function convertToCardRequest({
-  userId,
-  reason,
-  ...row
-}: typeof cardRequests.$inferSelect): CardRequest {
+type CardRequestRow = typeof cardRequests.$inferSelect;
+
+function convertToCardRequest({ userId, reason, ...row }: CardRequestRow): CardRequest {
   return { ...row, reason: reason ?? undefined };
 }
 
@@ -42,29 +35,19 @@ export async function listOwnRequests(
   return rows.map(convertToCardRequest);
 }
 
-const IS_REQUESTER = eq(userView.id, cardRequests.userId);
-
-function matchFilter({ status, search }: CardRequestFilter) {
-  return and(
-    eq(cardRequests.status, status ?? 'requested'),
-    matchSearchWords(search, [cardRequests.name, cardRequests.postalAddress, userView.email]),
-  );
-}
-
-/** Lists every match, or the page that starts at `filter.offset`. */
-async function listRequests(
-  executor: SqlExecutor,
-  filter: CardRequestFilter,
-): Promise<ModeratedCardRequest[]> {
-  const { status, offset } = filter;
-  const query = executor
+function selectRequests(executor: SqlExecutor, { status, search }: CardRequestFilter) {
+  const { id, name, postalAddress, createdAt } = cardRequests;
+  const hasStatus = eq(cardRequests.status, status ?? 'requested');
+  const matches = executor
     .select({ request: cardRequests, email: userView.email })
     .from(cardRequests)
-    .innerJoin(userView, IS_REQUESTER)
-    .where(matchFilter(filter))
-    .orderBy((status ? desc : asc)(cardRequests.createdAt), cardRequests.id);
-  const rows = await (offset === undefined ? query : query.offset(offset).limit(PAGE_SIZE));
-  return rows.map(({ request, email }) => ({ ...convertToCardRequest(request), email }));
+    .innerJoin(userView, eq(userView.id, cardRequests.userId))
+    .where(and(hasStatus, matchSearchWords(search, [name, postalAddress, userView.email])));
+  return { matches, order: [(status ? desc : asc)(createdAt), id] };
+}
+
+function convertToModeratedRequest(row: { request: CardRequestRow; email: string }) {
+  return { ...convertToCardRequest(row.request), email: row.email };
 }
 
 export function registerCardRequestRoutes(router: Router, context: ServerContext): void {
@@ -94,20 +77,15 @@ export function registerCardRequestRoutes(router: Router, context: ServerContext
   }));
 
   router.registerRoute(cardRequestRoutes.listRequests, async ({ query }) => {
-    const totalRows = await database
-      .select({ totalCount: count() })
-      .from(cardRequests)
-      .innerJoin(userView, IS_REQUESTER)
-      .where(matchFilter(query));
-    return {
-      requests: await listRequests(database, { offset: 0, ...query }),
-      totalCount: getSingleRow(totalRows).totalCount,
-    };
+    const { matches, order } = selectRequests(database, query);
+    const { rows, ...page } = await selectPage(database, matches, order, query.offset);
+    return { ...page, requests: rows.map(convertToModeratedRequest) };
   });
 
   router.registerRoute(cardRequestRoutes.exportRequests, ({ body, caller }) =>
     database.transaction(async (transaction) => {
-      const requests = await listRequests(transaction, body);
+      const { matches, order } = selectRequests(transaction, body);
+      const requests = (await matches.orderBy(...order)).map(convertToModeratedRequest);
       const entry = {
         actorId: caller.id,
         action: 'card-request.export',

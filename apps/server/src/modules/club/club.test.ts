@@ -85,7 +85,11 @@ describe('card requests', () => {
     });
 
     expect(requests).toHaveLength(requestCount);
-    expect(lastPage).toEqual({ requests: requests.slice(PAGE_SIZE), totalCount: requestCount });
+    expect(lastPage).toEqual({
+      requests: requests.slice(PAGE_SIZE),
+      hasMore: false,
+      totalCount: requestCount,
+    });
   });
 
   it('adds a sent card to the wallet once and notifies the member', async () => {

@@ -25,7 +25,7 @@ async function lockPendingItem(transaction: Transaction, id: string): Promise<Qu
   }
   await transaction.select().from(submissionView).where(isItem).for('update');
 
-  const [item] = await listQueueItems(transaction, isItem);
+  const [item] = (await listQueueItems(transaction, isItem)).items;
   if (!item) throw new ProblemError(409, 'already-decided', `Submission ${id} is not pending`);
   return item;
 }

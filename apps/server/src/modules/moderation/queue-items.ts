@@ -1,8 +1,8 @@
 import type { QueueItem } from '@guide/core/contracts/moderation-queue';
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import type { Page } from '@guide/core/contracts/paging';
 import { and, eq, not, type SQL } from 'drizzle-orm';
 import { computeVersion } from '../../infrastructure/content-version';
-import { getViewColumns, type SqlExecutor } from '../../infrastructure/database';
+import { getViewColumns, selectPage, type SqlExecutor } from '../../infrastructure/database';
 import { userView } from '../accounts';
 import { cardProgramView } from '../club';
 import { rebaseContent } from '../listings';
@@ -10,13 +10,13 @@ import { convertToPlace, getPlaceVersion, placeView } from '../places';
 import { convertToPrivateRoadEvent, getReviewVersion, roadEventView } from '../road-events';
 import { convertToSubmission, IS_PENDING, IS_ROAD_REVIEW, submissionView } from '../submissions';
 
-/** Lists one page of pending items, oldest first. `condition` can refer to the author in `users`. */
+/** Lists one page of pending items, oldest first. `condition` can refer to the author in `userView`. */
 export async function listQueueItems(
   executor: SqlExecutor,
   condition: SQL | undefined,
-  offset = 0,
-): Promise<QueueItem[]> {
-  const rows = await executor
+  offset?: number,
+): Promise<Page & { items: QueueItem[] }> {
+  const matches = executor
     .select({
       submission: getViewColumns(submissionView),
       author: getViewColumns(userView),
@@ -27,14 +27,12 @@ export async function listQueueItems(
     .leftJoin(userView, eq(userView.id, submissionView.authorId))
     .leftJoin(placeView, and(eq(placeView.id, submissionView.subjectId), not(IS_ROAD_REVIEW)))
     .leftJoin(roadEventView, and(eq(roadEventView.id, submissionView.subjectId), IS_ROAD_REVIEW))
-    .where(and(IS_PENDING, condition))
-    .orderBy(submissionView.sequence)
-    .offset(offset)
-    .limit(PAGE_SIZE);
+    .where(and(IS_PENDING, condition));
+  const { rows, ...page } = await selectPage(executor, matches, [submissionView.sequence], offset);
   const programs = await executor.select({ id: cardProgramView.id }).from(cardProgramView);
   const programIds = programs.map(({ id }) => id);
 
-  return rows.map(({ submission, author, placeRow, eventRow }) => {
+  const items = rows.map(({ submission, author, placeRow, eventRow }) => {
     const place = placeRow
       ? { ...convertToPlace(placeRow), isLive: placeRow.status === 'live' }
       : undefined;
@@ -52,4 +50,5 @@ export async function listQueueItems(
       ]),
     };
   });
+  return { ...page, items };
 }

@@ -1,6 +1,6 @@
 import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
 import { and, count, eq } from 'drizzle-orm';
-import { getSingleRow, matchSearchWords } from '../../infrastructure/database';
+import { matchSearchWords } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
@@ -14,19 +14,13 @@ export function registerQueueRoutes(router: Router, { database, clock }: ServerC
       type && eq(submissionView.type, type),
       matchSearchWords(search, [submissionView.title, userView.email]),
     );
-    const totalRows = await database
-      .select({ totalCount: count() })
-      .from(submissionView)
-      .leftJoin(userView, eq(userView.id, submissionView.authorId))
-      .where(and(IS_PENDING, isMatch));
     const countRows = await database
       .select({ type: submissionView.type, itemCount: count() })
       .from(submissionView)
       .where(IS_PENDING)
       .groupBy(submissionView.type);
     return {
-      items: await listQueueItems(database, isMatch, offset),
-      totalCount: getSingleRow(totalRows).totalCount,
+      ...(await listQueueItems(database, isMatch, offset)),
       counts: Object.fromEntries(countRows.map((row) => [row.type, row.itemCount])),
     };
   });

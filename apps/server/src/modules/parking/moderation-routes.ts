@@ -1,9 +1,8 @@
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
 import { formatLocalDate } from '@guide/core/time';
 import { and, desc, eq, not } from 'drizzle-orm';
 import { recordAuditEntry, type NewAuditEntry } from '../../infrastructure/audit';
-import { matchSearchWords, type Transaction } from '../../infrastructure/database';
+import { matchSearchWords, selectPage, type Transaction } from '../../infrastructure/database';
 import { lockFeed, publishFeedChanges, type PublicFeed } from '../../infrastructure/feeds';
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
@@ -41,22 +40,15 @@ function moderateRecord<TRow>(
 export function registerZoneRoutes(router: Router, context: ServerContext): void {
   const { database, clock } = context;
 
-  router.registerRoute(routes.listZones, async ({ query: { search, offset = 0 } }) => {
+  router.registerRoute(routes.listZones, async ({ query: { search, offset } }) => {
     const isListed = and(
       not(parkingZones.isRemoved),
       matchSearchWords(search, [parkingZones.code, parkingZones.city]),
     );
-    const rows = await database
-      .select()
-      .from(parkingZones)
-      .where(isListed)
-      .orderBy(parkingZones.code, parkingZones.id)
-      .offset(offset)
-      .limit(PAGE_SIZE);
-    return {
-      zones: rows.map(convertToParkingZone),
-      totalCount: await database.$count(parkingZones, isListed),
-    };
+    const matches = database.select().from(parkingZones).where(isListed);
+    const order = [parkingZones.code, parkingZones.id];
+    const { rows, ...page } = await selectPage(database, matches, order, offset);
+    return { ...page, zones: rows.map(convertToParkingZone) };
   });
 
   router.registerRoute(routes.saveZone, async ({ params: { id }, body, caller }) => {

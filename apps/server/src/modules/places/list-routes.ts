@@ -1,14 +1,15 @@
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
 import { placeRoutes, type ManagedPlace } from '@guide/core/contracts/places';
 import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
-import { matchSearchWords, type Database } from '../../infrastructure/database';
+import { matchSearchWords, selectPage, type Database } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
 import { isClaimed } from './ownership';
 import { convertToPlace } from './place-feed';
 import { PLACE_SEARCH_COLUMNS, places, type PlaceRow } from './tables';
+
+const LIST_ORDER = [sql`edited_at DESC NULLS LAST`, sql`nullif(${places.name}, '')`, places.id];
 
 function convertToManagedPlace(row: PlaceRow): ManagedPlace {
   return {
@@ -33,35 +34,26 @@ export function registerPlaceListRoutes(router: Router, { database }: ServerCont
   }));
 
   router.registerRoute(placeModerationRoutes.searchPlaces, async ({ query }) => {
-    const { search, category, ownerId, status = 'live', offset = 0 } = query;
+    const { search, category, ownerId, status = 'live', offset } = query;
     const isMatch = and(
       eq(places.status, status),
       category && (category === 'event' ? isNotNull(places.event) : eq(places.category, category)),
       ownerId ? eq(places.ownerId, ownerId) : undefined,
       matchSearchWords(search, PLACE_SEARCH_COLUMNS),
     );
-    const [rows, totalCount] = await Promise.all([
-      database
-        .select({ place: places, owner: { id: userView.id, email: userView.email } })
-        .from(places)
-        .leftJoin(userView, eq(userView.id, places.ownerId))
-        .where(isMatch)
-        .orderBy(
-          sql`${places.editedAt} DESC NULLS LAST`,
-          sql`nullif(${places.name}, '')`,
-          places.id,
-        )
-        .offset(offset)
-        .limit(PAGE_SIZE),
-      database.$count(places, isMatch),
-    ]);
+    const matches = database
+      .select({ place: places, owner: { id: userView.id, email: userView.email } })
+      .from(places)
+      .leftJoin(userView, eq(userView.id, places.ownerId))
+      .where(isMatch);
+    const { rows, ...page } = await selectPage(database, matches, LIST_ORDER, offset);
     return {
+      ...page,
       places: rows.map(({ place, owner }) => ({
         ...convertToManagedPlace(place),
         owner,
         isClaimed: isClaimed(place),
       })),
-      totalCount,
     };
   });
 }

@@ -6,7 +6,7 @@ import { defineCronJob, enqueueJob, type Job } from '../../infrastructure/jobs';
 import type { ServerContext } from '../../server-module';
 import { listSubscribers, sendPush, type PushContent } from '../push';
 import { listLivePromotions, type LivePromotion } from './promotion-feed';
-import { promotionBroadcasts, promotions } from './tables';
+import { promotionBroadcasts } from './tables';
 
 /** One request to the push service, and the most messages that a crash can repeat. */
 export const BROADCAST_CHUNK_SIZE = 100;
@@ -43,7 +43,7 @@ async function sendChunk(
   context: ServerContext,
 ): Promise<string | undefined> {
   const nowMs = context.clock.getTimeMs();
-  const [promotion] = await listLivePromotions(transaction, eq(promotions.id, promotionId));
+  const [promotion] = await listLivePromotions(transaction, [promotionId]);
   if (!promotion || !isPromotionActive(promotion, nowMs)) return undefined;
 
   const recipients = await listSubscribers(transaction, {

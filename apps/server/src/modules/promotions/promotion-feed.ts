@@ -1,9 +1,8 @@
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { promotionRoutes } from '@guide/core/contracts/promotions';
 import { isAdvertisingAllowed, PLACE_CATEGORIES } from '@guide/core/places';
 import type { Promotion } from '@guide/core/promotions';
-import { and, count, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { getSingleRow, isAnyOf, type SqlExecutor } from '../../infrastructure/database';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { isAnyOf, type SqlExecutor } from '../../infrastructure/database';
 import type { PublicFeed } from '../../infrastructure/feeds';
 import { placeView } from '../places';
 import { promotions } from './tables';
@@ -12,40 +11,29 @@ const ADVERTISING_CATEGORIES = PLACE_CATEGORIES.filter(isAdvertisingAllowed);
 
 export type LivePromotion = Promotion & { placeName: string };
 
-const IS_PROMOTED_PLACE = eq(placeView.id, promotions.placeId);
 /** A promotion is live while its place is live and may advertise. */
 const IS_LIVE = and(
   eq(placeView.status, 'live'),
   isAnyOf(placeView.category, ADVERTISING_CATEGORIES),
 );
 
-/** Lists every match, or the page that starts at `offset`. `condition` can refer to `places`. */
-export async function listLivePromotions(
-  executor: SqlExecutor,
-  condition: SQL | undefined,
-  offset?: number,
-): Promise<LivePromotion[]> {
-  const { authorId, ...publicColumns } = getTableColumns(promotions);
-  const query = executor
-    .select({ ...publicColumns, placeName: placeView.name })
+/** `condition` can refer to `placeView`. */
+export function selectLivePromotions(executor: SqlExecutor, condition: SQL | undefined) {
+  return executor
+    .select({ ...getTableColumns(promotions), placeName: placeView.name })
     .from(promotions)
-    .innerJoin(placeView, IS_PROMOTED_PLACE)
-    .where(and(IS_LIVE, condition))
-    .orderBy(promotions.validTo, promotions.id);
-  const rows = await (offset === undefined ? query : query.offset(offset).limit(PAGE_SIZE));
-  return rows.map((row) => ({ ...row, discountPercent: row.discountPercent ?? undefined }));
+    .innerJoin(placeView, eq(placeView.id, promotions.placeId))
+    .where(and(IS_LIVE, condition));
 }
 
-export async function countLivePromotions(
-  executor: SqlExecutor,
-  condition: SQL | undefined,
-): Promise<number> {
-  const rows = await executor
-    .select({ totalCount: count() })
-    .from(promotions)
-    .innerJoin(placeView, IS_PROMOTED_PLACE)
-    .where(and(IS_LIVE, condition));
-  return getSingleRow(rows).totalCount;
+export function convertToPromotion(row: typeof promotions.$inferSelect & { placeName: string }) {
+  const { authorId, discountPercent, ...promotion } = row;
+  return { ...promotion, discountPercent: discountPercent ?? undefined };
+}
+
+export async function listLivePromotions(executor: SqlExecutor, ids: string[]) {
+  const rows = await selectLivePromotions(executor, isAnyOf(promotions.id, ids));
+  return rows.map(convertToPromotion);
 }
 
 export function listOwnPromotions(executor: SqlExecutor, authorId: string) {
@@ -56,5 +44,5 @@ export const promotionFeed: PublicFeed<Promotion> = {
   name: 'promotions',
   route: promotionRoutes.listChanges,
   maxTombstoneCount: 10_000,
-  loadRecords: (transaction, ids) => listLivePromotions(transaction, isAnyOf(promotions.id, ids)),
+  loadRecords: listLivePromotions,
 };

@@ -1,12 +1,12 @@
 import { promotionRoutes } from '@guide/core/contracts/promotions';
 import { and, eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../infrastructure/audit';
-import { matchSearchWords } from '../../infrastructure/database';
+import { matchSearchWords, selectPage } from '../../infrastructure/database';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { placeView } from '../places';
 import { recordRemoval } from '../submissions';
-import { countLivePromotions, listLivePromotions } from './promotion-feed';
+import { convertToPromotion, selectLivePromotions } from './promotion-feed';
 import { deletePromotions } from './promotion-writes';
 import { promotions } from './tables';
 
@@ -26,20 +26,13 @@ export function registerPromotionRoutes(router: Router, { database, clock }: Ser
     { allowsSuspendedCaller: true },
   );
 
-  router.registerRoute(
-    promotionRoutes.listPromotions,
-    async ({ query: { search, offset = 0 } }) => {
-      const isMatch = matchSearchWords(search, [
-        promotions.title,
-        promotions.description,
-        placeView.name,
-      ]);
-      return {
-        promotions: await listLivePromotions(database, isMatch, offset),
-        totalCount: await countLivePromotions(database, isMatch),
-      };
-    },
-  );
+  router.registerRoute(promotionRoutes.listPromotions, async ({ query: { search, offset } }) => {
+    const { id, title, description, validTo } = promotions;
+    const isMatch = matchSearchWords(search, [title, description, placeView.name]);
+    const matches = selectLivePromotions(database, isMatch);
+    const { rows, ...page } = await selectPage(database, matches, [validTo, id], offset);
+    return { ...page, promotions: rows.map(convertToPromotion) };
+  });
 
   router.registerRoute(
     promotionRoutes.removePromotion,

@@ -1,11 +1,9 @@
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import {
   roadEventModerationRoutes as routes,
-  type ModeratedRoadEvent,
   type RoadEventFilter,
 } from '@guide/core/contracts/road-event-moderation';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-import { matchSearchWords, type Database } from '../../infrastructure/database';
+import { matchSearchWords, selectPage, type Database } from '../../infrastructure/database';
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
@@ -23,24 +21,17 @@ function matchFilter({ status, type, kind, reporterId, search }: RoadEventFilter
   );
 }
 
-async function listEvents(
-  database: Database,
-  condition: SQL | undefined,
-  offset = 0,
-): Promise<{ events: ModeratedRoadEvent[]; hasMore: boolean }> {
+async function listEvents(database: Database, condition: SQL | undefined, offset?: number) {
   const { id, email, displayName } = userView;
-  const rows = await database
+  const matches = database
     .select({ event: roadEvents, reporter: { id, email, displayName } })
     .from(roadEvents)
     .leftJoin(userView, eq(userView.id, roadEvents.reporterId))
-    .where(condition)
-    .orderBy(desc(roadEvents.createdAt), roadEvents.id)
-    .offset(offset)
-    .limit(PAGE_SIZE + 1);
-  const events = rows
-    .slice(0, PAGE_SIZE)
-    .map(({ event, reporter }) => ({ ...convertToPrivateRoadEvent(event), reporter }));
-  return { events, hasMore: rows.length > PAGE_SIZE };
+    .where(condition);
+  const order = [desc(roadEvents.createdAt), roadEvents.id];
+  const { rows, ...page } = await selectPage(database, matches, order, offset);
+  const events = rows.map(({ event, ...row }) => ({ ...convertToPrivateRoadEvent(event), ...row }));
+  return { ...page, events };
 }
 
 export function registerRoadEventModerationRoutes(router: Router, context: ServerContext): void {

@@ -38,6 +38,7 @@ export function IssueList({ result: { issues, issueCount } }: { result: ImportRe
   const { t } = useTranslation('backOffice');
   const [{ offset }, setPage] = useState({ offset: 0 });
   const rows = issues.slice(offset, offset + PAGE_SIZE);
+  const page = { hasMore: offset + PAGE_SIZE < issues.length, totalCount: issues.length };
   if (issueCount === 0) return null;
   return (
     <>
@@ -63,7 +64,7 @@ export function IssueList({ result: { issues, issueCount } }: { result: ImportRe
           },
         ]}
       />
-      <Pager offset={offset} rowCount={rows.length} totalCount={issues.length} onChange={setPage} />
+      <Pager offset={offset} rowCount={rows.length} page={page} onChange={setPage} />
     </>
   );
 }

@@ -103,7 +103,7 @@ export function QueuePage() {
   return (
     <SectionPage title={t('queue.title')} actions={<ShortcutLegend />}>
       <QueryState query={query}>
-        {({ items, totalCount, counts }) => (
+        {({ items, counts, ...page }) => (
           <>
             <TypeFilter
               counts={counts}
@@ -126,7 +126,7 @@ export function QueuePage() {
                 <Pager
                   offset={filter.offset}
                   rowCount={items.length}
-                  totalCount={totalCount}
+                  page={page}
                   onChange={changeFilter}
                 />
               </Stack>
@@ -135,7 +135,7 @@ export function QueuePage() {
               ) : (
                 <Stack align="center" ta="center" py="xl" c="dimmed">
                   <CircleCheckBig size={40} />
-                  {t(filter.search || totalCount > 0 ? 'table.empty' : 'queue.empty')}
+                  {t(filter.search || page.totalCount !== 0 ? 'table.empty' : 'queue.empty')}
                 </Stack>
               )}
             </div>

@@ -1,3 +1,4 @@
+import type { Page } from '@guide/core/contracts/paging';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { QueryState } from '../../../ui';
 import { DataTable, type DataTableProps } from './data-table';
@@ -9,10 +10,11 @@ interface PagedTableProps<TPage, TRow> extends Omit<DataTableProps<TRow>, 'rows'
   getRows: (page: TPage) => TRow[];
 }
 
-export function PagedTable<
-  TPage extends { totalCount?: number; hasMore?: boolean },
-  TRow extends object,
->({ list, getRows, ...tableProps }: PagedTableProps<TPage, TRow>) {
+export function PagedTable<TPage extends Page, TRow extends object>({
+  list,
+  getRows,
+  ...tableProps
+}: PagedTableProps<TPage, TRow>) {
   return (
     <QueryState query={list.query}>
       {(page) => {
@@ -23,8 +25,7 @@ export function PagedTable<
             <Pager
               offset={list.filter.offset}
               rowCount={rows.length}
-              totalCount={page.totalCount}
-              hasMore={page.hasMore}
+              page={page}
               onChange={list.updateFilter}
             />
           </>

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import { PAGE_SIZE, type Page } from '@guide/core/contracts/paging';
 import { ActionIcon, Group, Text } from '@mantine/core';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +8,15 @@ interface PagerProps {
   offset: number | undefined;
   /** The rows of the current page. */
   rowCount: number;
-  /** A list that is too long to count gives `hasMore` instead. */
-  totalCount?: number;
-  hasMore?: boolean;
+  page: Page;
   onChange: (changes: { offset: number }) => void;
 }
 
-export function Pager({ offset = 0, rowCount, totalCount, hasMore, onChange }: PagerProps) {
+export function Pager({ offset = 0, rowCount, page, onChange }: PagerProps) {
   const { t } = useTranslation('backOffice');
   const { formatNumber } = useFormatter();
-  const hasNextPage = hasMore ?? offset + rowCount < (totalCount ?? 0);
-  if (offset === 0 && !hasNextPage) return null;
+  const { hasMore, totalCount } = page;
+  if (offset === 0 && !hasMore) return null;
 
   const range = `${formatNumber(offset + 1)}–${formatNumber(offset + rowCount)}`;
   return (
@@ -41,7 +39,7 @@ export function Pager({ offset = 0, rowCount, totalCount, hasMore, onChange }: P
         variant="default"
         size={44}
         aria-label={t('table.next')}
-        disabled={!hasNextPage}
+        disabled={!hasMore}
         onClick={() => onChange({ offset: offset + PAGE_SIZE })}
       >
         <ChevronRight size={20} />
