@@ -6,11 +6,6 @@ import { auditEntries } from './tables';
 
 export type NewAuditEntry = Omit<typeof auditEntries.$inferInsert, 'createdAt'>;
 
-export interface ModeratorAction {
-  actorId: string;
-  targetId: string;
-}
-
 export const auditEntryView = createReadOnlyView(auditEntries);
 export const AUDIT_TARGET_TYPE = sql`split_part(${auditEntries.action}, '.', 1)`;
 

@@ -64,6 +64,19 @@ export async function publishFeedChanges(
   }
 }
 
+/** Locks `feed`, runs `query`, and publishes the rows that it returns. */
+export async function writeFeedRows<TRow extends { id: string }>(
+  transaction: Transaction,
+  feed: PublicFeed,
+  query: { execute(): Promise<TRow[]> },
+): Promise<TRow[]> {
+  await lockFeed(transaction, feed);
+  const rows = await query.execute();
+  const ids = rows.map(({ id }) => id);
+  await publishFeedChanges(transaction, feed, ids);
+  return rows;
+}
+
 /** Returns every record of `feed`, with the cursor from which a client continues. */
 export function readFeedSnapshot<TRecord extends { id: string }>(
   database: Database,

@@ -1,9 +1,14 @@
 import type { CardProgram } from '@guide/core/club';
-import { cardProgramRoutes } from '@guide/core/contracts/club';
+import { cardProgramRoutes as routes } from '@guide/core/contracts/club';
 import { eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../infrastructure/audit';
+import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
 import { createReadOnlyView, isAnyOf, type Transaction } from '../../infrastructure/database';
-import { lockFeed, publishFeedChanges, type PublicFeed } from '../../infrastructure/feeds';
+import {
+  lockFeed,
+  publishFeedChanges,
+  writeFeedRows,
+  type PublicFeed,
+} from '../../infrastructure/feeds';
 import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { photoView } from '../photos';
@@ -18,7 +23,7 @@ function convertToCardProgram(row: typeof cardPrograms.$inferSelect): CardProgra
 
 export const cardProgramFeed: PublicFeed<CardProgram> = {
   name: 'card-programs',
-  route: cardProgramRoutes.listChanges,
+  route: routes.listChanges,
   async loadRecords(transaction, ids) {
     const rows = await transaction.select().from(cardPrograms).where(isAnyOf(cardPrograms.id, ids));
     return rows.map(convertToCardProgram);
@@ -41,51 +46,27 @@ export async function saveCardProgram(
   await publishFeedChanges(transaction, cardProgramFeed, [program.id]);
 }
 
-export function registerCardProgramRoutes(
-  router: Router,
-  { database, clock }: ServerContext,
-): void {
-  router.registerRoute(cardProgramRoutes.listPrograms, async () => {
-    const rows = await database.select().from(cardPrograms).orderBy(cardPrograms.name);
+async function saveProgram(
+  transaction: Transaction,
+  { params: { id }, body }: ModeratorRequest<{ body: Omit<CardProgram, 'id'> }>,
+) {
+  await saveCardProgram(transaction, { id, ...body });
+  return { action: 'card-program.save', details: { name: body.name } };
+}
+
+async function deleteProgram(transaction: Transaction, { params: { id } }: ModeratorRequest) {
+  const deletion = transaction.delete(cardPrograms).where(eq(cardPrograms.id, id)).returning();
+  const [program] = await writeFeedRows(transaction, cardProgramFeed, deletion);
+  if (!program) throw createNotFoundError('Card programme', id);
+  await removeAcceptedProgram(transaction, id);
+  return { action: 'card-program.delete', details: { name: program.name } };
+}
+
+export function registerCardProgramRoutes(router: Router, context: ServerContext): void {
+  router.registerRoute(routes.listPrograms, async () => {
+    const rows = await context.database.select().from(cardPrograms).orderBy(cardPrograms.name);
     return { programs: rows.map(convertToCardProgram) };
   });
-
-  router.registerRoute(cardProgramRoutes.saveProgram, ({ params: { id }, body, caller }) =>
-    database.transaction(async (transaction) => {
-      await saveCardProgram(transaction, { id, ...body });
-      await recordAuditEntry(
-        transaction,
-        {
-          actorId: caller.id,
-          action: 'card-program.save',
-          targetId: id,
-          details: { name: body.name },
-        },
-        clock,
-      );
-    }),
-  );
-
-  router.registerRoute(cardProgramRoutes.deleteProgram, ({ params: { id }, caller }) =>
-    database.transaction(async (transaction) => {
-      await lockFeed(transaction, cardProgramFeed);
-      const [program] = await transaction
-        .delete(cardPrograms)
-        .where(eq(cardPrograms.id, id))
-        .returning();
-      if (!program) throw createNotFoundError('Card programme', id);
-      await publishFeedChanges(transaction, cardProgramFeed, [program.id]);
-      await removeAcceptedProgram(transaction, id);
-      await recordAuditEntry(
-        transaction,
-        {
-          actorId: caller.id,
-          action: 'card-program.delete',
-          targetId: id,
-          details: { name: program.name },
-        },
-        clock,
-      );
-    }),
-  );
+  router.registerRoute(routes.saveProgram, createAuditedHandler(saveProgram, context));
+  router.registerRoute(routes.deleteProgram, createAuditedHandler(deleteProgram, context));
 }

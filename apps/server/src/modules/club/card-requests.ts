@@ -1,8 +1,8 @@
 import type { CardRequest } from '@guide/core/club';
-import { cardRequestRoutes, type CardRequestFilter } from '@guide/core/contracts/club';
+import { cardRequestRoutes as routes, type CardRequestFilter } from '@guide/core/contracts/club';
 import { formatTimestamp } from '@guide/core/time';
 import { and, asc, desc, eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../infrastructure/audit';
+import { createAuditedHandler, recordAuditEntry } from '../../infrastructure/audit';
 import {
   createReadOnlyView,
   matchSearchWords,
@@ -53,7 +53,7 @@ function convertToModeratedRequest(row: { request: CardRequestRow; email: string
 export function registerCardRequestRoutes(router: Router, context: ServerContext): void {
   const { database, clock } = context;
 
-  router.registerRoute(cardRequestRoutes.createRequest, async ({ body, caller }) => {
+  router.registerRoute(routes.createRequest, async ({ body, caller }) => {
     // The conflict is either a retry or the index that allows one open request per member.
     await database
       .insert(cardRequests)
@@ -72,17 +72,17 @@ export function registerCardRequestRoutes(router: Router, context: ServerContext
     return { request: convertToCardRequest(row) };
   });
 
-  router.registerRoute(cardRequestRoutes.listOwnRequests, async ({ caller }) => ({
+  router.registerRoute(routes.listOwnRequests, async ({ caller }) => ({
     requests: await listOwnRequests(database, caller.id),
   }));
 
-  router.registerRoute(cardRequestRoutes.listRequests, async ({ query }) => {
+  router.registerRoute(routes.listRequests, async ({ query }) => {
     const { matches, order } = selectRequests(database, query);
     const { rows, ...page } = await selectPage(database, matches, order, query.offset);
     return { ...page, requests: rows.map(convertToModeratedRequest) };
   });
 
-  router.registerRoute(cardRequestRoutes.exportRequests, ({ body, caller }) =>
+  router.registerRoute(routes.exportRequests, ({ body, caller }) =>
     database.transaction(async (transaction) => {
       const { matches, order } = selectRequests(transaction, body);
       const requests = (await matches.orderBy(...order)).map(convertToModeratedRequest);
@@ -97,13 +97,5 @@ export function registerCardRequestRoutes(router: Router, context: ServerContext
     }),
   );
 
-  router.registerRoute(cardRequestRoutes.decideRequest, ({ params, body, caller }) =>
-    database.transaction((transaction) =>
-      decideCardRequest(
-        transaction,
-        { id: params.id, actorId: caller.id, decision: body },
-        context,
-      ),
-    ),
-  );
+  router.registerRoute(routes.decideRequest, createAuditedHandler(decideCardRequest, context));
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CardRequestDecision } from '@guide/core/club';
 import { and, eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../infrastructure/audit';
+import type { ModeratorRequest } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
 import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
@@ -59,9 +59,9 @@ async function issueCard(
 /** Of several concurrent decisions on one request, all but the first reject with a 409 problem. */
 export async function decideCardRequest(
   transaction: Transaction,
-  { id, actorId, decision }: { id: string; actorId: string; decision: CardRequestDecision },
+  { params: { id }, body: decision }: ModeratorRequest<{ body: CardRequestDecision }>,
   context: ServerContext,
-): Promise<void> {
+) {
   const { clock } = context;
   const isOpenRequest = and(eq(cardRequests.id, id), eq(cardRequests.status, 'requested'));
   const [openRequest] = await transaction.select().from(cardRequests).where(isOpenRequest);
@@ -84,5 +84,5 @@ export async function decideCardRequest(
     clock,
   );
   const action = decision.status === 'sent' ? 'card-request.send' : 'card-request.reject';
-  await recordAuditEntry(transaction, { actorId, action, targetId: id, reason }, clock);
+  return { action, reason };
 }

@@ -1,7 +1,7 @@
 import { placeModerationRoutes as routes } from '@guide/core/contracts/place-moderation';
 import { extractListing, type PlaceContent } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
-import { recordAuditEntry, type ModeratorAction } from '../../infrastructure/audit';
+import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
 import type { SqlExecutor, Transaction } from '../../infrastructure/database';
 import { lockFeed } from '../../infrastructure/feeds';
 import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
@@ -29,24 +29,23 @@ async function getPlace(executor: SqlExecutor, id: string) {
 
 async function savePlace(
   transaction: Transaction,
-  action: ModeratorAction,
-  { expectedVersion, ...content }: PlaceContent & { expectedVersion?: string },
-  clock: Clock,
-): Promise<void> {
-  const id = action.targetId;
+  request: ModeratorRequest<{ body: PlaceContent & { expectedVersion?: string } }>,
+  { clock }: ServerContext,
+) {
+  const { id } = request.params;
+  const { expectedVersion, ...content } = request.body;
   await lockFeed(transaction, placeFeed);
   const row = await (expectedVersion ? getPlace : findPlace)(transaction, id);
   if (row && expectedVersion && expectedVersion !== getPlaceVersion(row))
     throw new ProblemError(409, 'record-changed', `expectedVersion of place ${id} is outdated`);
   if (content.event) assertEventNotEnded(content.event, clock);
-  await assertListingReferences(transaction, content, { authorId: action.actorId, place: row });
+  await assertListingReferences(transaction, content, { authorId: request.caller.id, place: row });
 
   const { name, discountPercent = null, carPark = null, event = null } = content;
   const values = { ...content, id, discountPercent, carPark, event, isEditedByModerator: true };
   if (!row) {
     await createPlace(transaction, { ...values, source: 'provider' }, clock);
-    const entry = { ...action, action: 'place.create', details: { name } };
-    return recordAuditEntry(transaction, entry, clock);
+    return { action: 'place.create', details: { name } };
   }
   // An event that ended while it was being extended returns.
   const status = row.status === 'removed' ? row.status : 'live';
@@ -56,92 +55,69 @@ async function savePlace(
     { ...extractListing(place), carPark: place.carPark, event: place.event },
     content,
   );
-  const entry = { ...action, action: 'place.update', details: { name, changedFields } };
-  return recordAuditEntry(transaction, entry, clock);
+  return { action: 'place.update', details: { name, changedFields } };
 }
 
-/** A `null` reason restores the place. */
+/** A `null` reason restores the place. Resolves to its row before the change. */
 async function setRemovalReason(
   transaction: Transaction,
-  action: ModeratorAction,
-  reason: string | null,
+  id: string,
+  removalReason: string | null,
   clock: Clock,
-): Promise<void> {
-  const isRemoval = reason !== null;
+) {
+  const status = removalReason === null ? 'live' : 'removed';
   await lockFeed(transaction, placeFeed);
-  const { id, name, ownerId, status } = await getPlace(transaction, action.targetId);
-  if (status !== (isRemoval ? 'live' : 'removed'))
-    throw new ProblemError(409, 'already-decided', `Place ${id} is already ${status}`);
+  const row = await getPlace(transaction, id);
+  if (row.status === status || row.status === 'retired')
+    throw new ProblemError(409, 'already-decided', `Place ${id} is already ${row.status}`);
+  await editPlace(transaction, { id, status, removalReason, isEditedByModerator: true }, clock);
+  return row;
+}
 
-  await editPlace(
-    transaction,
-    {
-      id,
-      status: isRemoval ? 'removed' : 'live',
-      removalReason: reason,
-      isEditedByModerator: true,
-    },
-    clock,
-  );
-  if (isRemoval) await recordRemoval(transaction, { id, title: name, reason, ownerId }, clock);
-  else await recordRestoration(transaction, id);
-  await recordAuditEntry(
-    transaction,
-    { ...action, action: isRemoval ? 'place.remove' : 'place.restore', reason, details: { name } },
-    clock,
-  );
+async function removePlace(
+  transaction: Transaction,
+  { params: { id }, body: { reason } }: ModeratorRequest<{ body: { reason: string } }>,
+  { clock }: ServerContext,
+) {
+  const { name, ownerId } = await setRemovalReason(transaction, id, reason, clock);
+  await recordRemoval(transaction, { id, title: name, reason, ownerId }, clock);
+  return { action: 'place.remove', reason, details: { name } };
+}
+
+async function restorePlace(
+  transaction: Transaction,
+  { params: { id } }: ModeratorRequest,
+  { clock }: ServerContext,
+) {
+  const { name } = await setRemovalReason(transaction, id, null, clock);
+  await recordRestoration(transaction, id);
+  return { action: 'place.restore', details: { name } };
 }
 
 async function revokeClaim(
   transaction: Transaction,
-  action: ModeratorAction,
-  { ownerId, reason }: { ownerId: string; reason: string },
-  clock: Clock,
-): Promise<void> {
+  { params: { id }, body }: ModeratorRequest<{ body: { ownerId: string; reason: string } }>,
+  { clock }: ServerContext,
+) {
   await lockFeed(transaction, placeFeed);
-  const row = await getPlace(transaction, action.targetId);
-  const { id, name } = row;
-  if (row.ownerId !== ownerId || !isClaimed(row))
-    throw new ProblemError(
-      409,
-      'already-decided',
-      `ownerId ${ownerId} has no claim on place ${id}`,
-    );
-
+  const row = await getPlace(transaction, id);
+  if (row.ownerId !== body.ownerId || !isClaimed(row)) {
+    const detail = `ownerId ${body.ownerId} has no claim on place ${id}`;
+    throw new ProblemError(409, 'already-decided', detail);
+  }
   await endPromotions(transaction, 'placeId', id);
   await revertTransfer(transaction, row);
-  await recordRevocation(transaction, { id, title: name, reason, ownerId }, clock);
-  const entry = { ...action, action: 'place.revoke-claim', reason, details: { name } };
-  await recordAuditEntry(transaction, entry, clock);
+  await recordRevocation(transaction, { id, title: row.name, ...body }, clock);
+  return { action: 'place.revoke-claim', reason: body.reason, details: { name: row.name } };
 }
 
-export function registerPlaceEditRoutes(router: Router, { database, clock }: ServerContext): void {
+export function registerPlaceEditRoutes(router: Router, context: ServerContext): void {
   router.registerRoute(routes.getPlace, async ({ params }) => {
-    const row = await getPlace(database, params.id);
+    const row = await getPlace(context.database, params.id);
     return { place: convertToPlace(row), version: getPlaceVersion(row) };
   });
-
-  router.registerRoute(routes.savePlace, ({ params, body, caller }) =>
-    database.transaction((transaction) =>
-      savePlace(transaction, { actorId: caller.id, targetId: params.id }, body, clock),
-    ),
-  );
-
-  router.registerRoute(routes.removePlace, ({ params, body: { reason }, caller }) =>
-    database.transaction((transaction) =>
-      setRemovalReason(transaction, { actorId: caller.id, targetId: params.id }, reason, clock),
-    ),
-  );
-
-  router.registerRoute(routes.restorePlace, ({ params, caller }) =>
-    database.transaction((transaction) =>
-      setRemovalReason(transaction, { actorId: caller.id, targetId: params.id }, null, clock),
-    ),
-  );
-
-  router.registerRoute(routes.revokeClaim, ({ params, body, caller }) =>
-    database.transaction((transaction) =>
-      revokeClaim(transaction, { actorId: caller.id, targetId: params.id }, body, clock),
-    ),
-  );
+  router.registerRoute(routes.savePlace, createAuditedHandler(savePlace, context));
+  router.registerRoute(routes.removePlace, createAuditedHandler(removePlace, context));
+  router.registerRoute(routes.restorePlace, createAuditedHandler(restorePlace, context));
+  router.registerRoute(routes.revokeClaim, createAuditedHandler(revokeClaim, context));
 }

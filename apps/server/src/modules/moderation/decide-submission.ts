@@ -1,11 +1,11 @@
 import type { Decision, QueueItem } from '@guide/core/contracts/moderation-queue';
 import type { SubmissionType } from '@guide/core/submissions';
-import type { Clock } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../infrastructure/audit';
+import type { ModeratorRequest } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
 import { lockFeed } from '../../infrastructure/feeds';
 import { ProblemError } from '../../infrastructure/http';
+import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { publishContent } from '../listings';
 import { placeFeed } from '../places';
@@ -33,9 +33,9 @@ async function lockPendingItem(transaction: Transaction, id: string): Promise<Qu
 /** Of several concurrent decisions on one submission, all but the first reject with a 409 problem. */
 export async function decideSubmission(
   transaction: Transaction,
-  { id, actorId, decision }: { id: string; actorId: string; decision: Decision },
-  clock: Clock,
-): Promise<void> {
+  { params: { id }, body: decision }: ModeratorRequest<{ body: Decision }>,
+  { clock }: ServerContext,
+) {
   const item = await lockPendingItem(transaction, id);
   const { content, title, author, version } = item;
   const { status } = decision;
@@ -48,15 +48,11 @@ export async function decideSubmission(
   if ('roadEventId' in content)
     await applyRoadReview(transaction, { ...content, isApproved }, clock);
   else if (isApproved && author)
-    await publishContent(transaction, { id: item.id, authorId: author.id, content }, clock);
+    await publishContent(transaction, { id, authorId: author.id, content }, clock);
   if (author) {
     const path = BUSINESS_TYPES.includes(content.type) ? '/business' : undefined;
     await notifyAuthor(transaction, { userId: author.id, status, title, reason, path }, clock);
   }
   const action = isApproved ? 'submission.approve' : 'submission.reject';
-  await recordAuditEntry(
-    transaction,
-    { actorId, action, targetId: item.id, reason, details: { type: content.type, name: title } },
-    clock,
-  );
+  return { action, reason, details: { type: content.type, name: title } };
 }

@@ -1,5 +1,6 @@
-import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
+import { moderationRoutes as routes } from '@guide/core/contracts/moderation-queue';
 import { and, count, eq } from 'drizzle-orm';
+import { createAuditedHandler } from '../../infrastructure/audit';
 import { matchSearchWords } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
@@ -8,8 +9,10 @@ import { IS_PENDING, submissionView } from '../submissions';
 import { decideSubmission } from './decide-submission';
 import { listQueueItems } from './queue-items';
 
-export function registerQueueRoutes(router: Router, { database, clock }: ServerContext): void {
-  router.registerRoute(moderationRoutes.listQueue, async ({ query: { type, search, offset } }) => {
+export function registerQueueRoutes(router: Router, context: ServerContext): void {
+  const { database } = context;
+
+  router.registerRoute(routes.listQueue, async ({ query: { type, search, offset } }) => {
     const isMatch = and(
       type && eq(submissionView.type, type),
       matchSearchWords(search, [submissionView.title, userView.email]),
@@ -25,9 +28,5 @@ export function registerQueueRoutes(router: Router, { database, clock }: ServerC
     };
   });
 
-  router.registerRoute(moderationRoutes.decideItem, ({ params, body, caller }) =>
-    database.transaction((transaction) =>
-      decideSubmission(transaction, { id: params.id, actorId: caller.id, decision: body }, clock),
-    ),
-  );
+  router.registerRoute(routes.decideItem, createAuditedHandler(decideSubmission, context));
 }

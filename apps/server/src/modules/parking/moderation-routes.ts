@@ -3,7 +3,7 @@ import { formatLocalDate } from '@guide/core/time';
 import { and, desc, eq, not } from 'drizzle-orm';
 import { recordAuditEntry, type NewAuditEntry } from '../../infrastructure/audit';
 import { matchSearchWords, selectPage, type Transaction } from '../../infrastructure/database';
-import { lockFeed, publishFeedChanges, type PublicFeed } from '../../infrastructure/feeds';
+import { writeFeedRows, type PublicFeed } from '../../infrastructure/feeds';
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { convertToParkingZone, parkingZoneFeed, swappedDayFeed } from './feeds';
@@ -17,21 +17,16 @@ const CLEARED_ZONE_COLUMNS = {
   paidPeriods: null,
 };
 
-/**
- * Writes, publishes and audits the record `entry.targetId`. Rejects with a 404 problem if
- * `writeRow` returns no row.
- */
-function moderateRecord<TRow>(
+/** Writes, publishes and audits a record. Rejects with a 404 problem if the query returns no row. */
+function moderateRecord<TRow extends { id: string }>(
   { database, clock }: ServerContext,
   feed: PublicFeed,
   entry: NewAuditEntry,
-  writeRow: (transaction: Transaction) => Promise<TRow[]>,
+  buildQuery: (transaction: Transaction) => { execute(): Promise<TRow[]> },
 ): Promise<TRow> {
   return database.transaction(async (transaction) => {
-    await lockFeed(transaction, feed);
-    const [row] = await writeRow(transaction);
+    const [row] = await writeFeedRows(transaction, feed, buildQuery(transaction));
     if (!row) throw createNotFoundError('Record', entry.targetId);
-    await publishFeedChanges(transaction, feed, [entry.targetId]);
     await recordAuditEntry(transaction, entry, clock);
     return row;
   });

@@ -3,7 +3,7 @@ import { listOwnPlaces, registerPlaceListRoutes } from './list-routes';
 import { placeFeed } from './place-feed';
 
 export * from './ownership';
-export * from './place-feed';
+export { convertToPlace, placeFeed } from './place-feed';
 export * from './place-importer';
 export * from './place-store';
 

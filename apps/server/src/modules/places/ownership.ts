@@ -1,30 +1,27 @@
 import { extractListing } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
-import { lockFeed } from '../../infrastructure/feeds';
-import { convertToPlace, placeFeed } from './place-feed';
-import { findPlace, publishPlaces, updatePlace } from './place-store';
+import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
+import { convertToPlace, placeFeed, updatePlaceRows } from './place-feed';
+import { findPlace, updatePlace } from './place-store';
 import { places, type OwnerTexts, type PlaceRow } from './tables';
 
 /** Restores the texts from before the first claim, and drops the offers that nobody maintains. */
 async function releasePlace(transaction: Transaction, row: PlaceRow): Promise<void> {
-  await transaction
-    .update(places)
-    .set({
-      ...row.unclaimedTexts,
-      ownerId: null,
-      previousOwnerId: null,
-      unclaimedTexts: null,
-      photos: null,
-      discountText: null,
-      discountPercent: null,
-      acceptedCardProgramIds: null,
-      removalReason: null,
-      isEdited: row.isEditedByModerator,
-    })
-    .where(eq(places.id, row.id));
+  await updatePlaceRows(transaction, eq(places.id, row.id), {
+    ...row.unclaimedTexts,
+    ownerId: null,
+    previousOwnerId: null,
+    unclaimedTexts: null,
+    photos: null,
+    discountText: null,
+    discountPercent: null,
+    acceptedCardProgramIds: null,
+    removalReason: null,
+    isEdited: row.isEditedByModerator,
+  });
 }
 
 function extractOwnerTexts(row: PlaceRow): OwnerTexts {
@@ -53,15 +50,9 @@ export function isClaimed({ previousOwnerId, unclaimedTexts }: PlaceRow): boolea
 
 /** Gives a claimed place back to its previous owner, or releases it if it had none. */
 export async function revertTransfer(transaction: Transaction, row: PlaceRow): Promise<void> {
-  if (row.previousOwnerId) {
-    await transaction
-      .update(places)
-      .set({ ownerId: row.previousOwnerId, previousOwnerId: null })
-      .where(eq(places.id, row.id));
-  } else {
-    await releasePlace(transaction, row);
-  }
-  await publishPlaces(transaction, [row]);
+  if (!row.previousOwnerId) return releasePlace(transaction, row);
+  const values = { ownerId: row.previousOwnerId, previousOwnerId: null };
+  return updatePlaceRows(transaction, eq(places.id, row.id), values);
 }
 
 /** Deletes the member's places that an owner created, and releases the rest. Resolves to the former. */
@@ -69,10 +60,8 @@ export async function releaseOwnedPlaces(transaction: Transaction, userId: strin
   await lockFeed(transaction, placeFeed);
   const isOwned = eq(places.ownerId, userId);
   const rows = await transaction.select().from(places).where(isOwned);
-  const isCreatedByOwner = and(isOwned, eq(places.source, 'business'));
-  const deletedRows = await transaction.delete(places).where(isCreatedByOwner).returning();
   for (const row of rows) if (row.source !== 'business') await releasePlace(transaction, row);
   await anonymizeAuditTargets(transaction, 'place', rows);
-  await publishPlaces(transaction, rows);
-  return deletedRows;
+  const deletion = transaction.delete(places).where(isOwned).returning({ id: places.id });
+  return writeFeedRows(transaction, placeFeed, deletion);
 }

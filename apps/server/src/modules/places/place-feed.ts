@@ -3,10 +3,11 @@ import type { CompiledHours } from '@guide/core/compiled-hours';
 import { placeRoutes } from '@guide/core/contracts/places';
 import { compileOpeningHours } from '@guide/core/opening-hours';
 import type { Place } from '@guide/core/places';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { LRUCache } from 'lru-cache';
-import { isAnyOf } from '../../infrastructure/database';
-import type { PublicFeed } from '../../infrastructure/feeds';
+import { isAnyOf, type Transaction } from '../../infrastructure/database';
+import { writeFeedRows, type PublicFeed } from '../../infrastructure/feeds';
 import { places, type PlaceRow } from './tables';
 
 function omitEmpty<TValue extends { length: number }>(value: TValue | null): TValue | undefined {
@@ -66,3 +67,12 @@ export const placeFeed: PublicFeed<Place> = {
     return runStepsInSlices(convertToFeedRecords(rows));
   },
 };
+
+export async function updatePlaceRows(
+  transaction: Transaction,
+  condition: SQL,
+  values: PgUpdateSetSource<typeof places>,
+): Promise<void> {
+  const update = transaction.update(places).set(values).where(condition);
+  await writeFeedRows(transaction, placeFeed, update.returning({ id: places.id }));
+}

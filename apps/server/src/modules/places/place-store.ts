@@ -7,8 +7,8 @@ import {
   type SqlExecutor,
   type Transaction,
 } from '../../infrastructure/database';
-import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
-import { convertToPlace, placeFeed } from './place-feed';
+import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
+import { convertToPlace, placeFeed, updatePlaceRows } from './place-feed';
 import { places, type PlaceRow } from './tables';
 
 type NewPlace = typeof places.$inferInsert;
@@ -24,11 +24,6 @@ export function getPlaceVersion(row: PlaceRow): string {
   return computeVersion([convertToPlace(row), row.status, row.ownerId]);
 }
 
-export function publishPlaces(transaction: Transaction, rows: { id: string }[]): Promise<void> {
-  const ids = rows.map(({ id }) => id);
-  return publishFeedChanges(transaction, placeFeed, ids);
-}
-
 function createEditMarker(clock: Clock) {
   return { isEdited: true, editedAt: formatTimestamp(clock.getTimeMs()) };
 }
@@ -38,9 +33,8 @@ export async function createPlace(
   place: NewPlace,
   clock: Clock,
 ): Promise<void> {
-  await lockFeed(transaction, placeFeed);
-  await transaction.insert(places).values({ ...place, ...createEditMarker(clock) });
-  await publishPlaces(transaction, [place]);
+  const insertion = transaction.insert(places).values({ ...place, ...createEditMarker(clock) });
+  await writeFeedRows(transaction, placeFeed, insertion.returning());
 }
 
 /** Applies a person's edit, which later imports preserve. It does not republish promotions. */
@@ -49,27 +43,17 @@ export async function updatePlace(
   changes: Partial<NewPlace> & { id: string },
   clock: Clock,
 ): Promise<void> {
-  await lockFeed(transaction, placeFeed);
-  await transaction
-    .update(places)
-    .set({ ...changes, ...createEditMarker(clock) })
-    .where(eq(places.id, changes.id));
-  await publishPlaces(transaction, [changes]);
+  const values = { ...changes, ...createEditMarker(clock) };
+  await updatePlaceRows(transaction, eq(places.id, changes.id), values);
 }
 
 export async function removeAcceptedProgram(
   transaction: Transaction,
   programId: string,
 ): Promise<void> {
-  await lockFeed(transaction, placeFeed);
-  const rows = await transaction
-    .update(places)
-    .set({
-      acceptedCardProgramIds: sql`array_remove(${places.acceptedCardProgramIds}, ${programId})`,
-    })
-    .where(arrayContains(places.acceptedCardProgramIds, [programId]))
-    .returning({ id: places.id });
-  await publishPlaces(transaction, rows);
+  await updatePlaceRows(transaction, arrayContains(places.acceptedCardProgramIds, [programId]), {
+    acceptedCardProgramIds: sql`array_remove(${places.acceptedCardProgramIds}, ${programId})`,
+  });
 }
 
 /** Resolves to the ids of the retired places. */
@@ -83,7 +67,6 @@ export async function retireEndedEvents(transaction: Transaction, clock: Clock):
   const ids = eventRows
     .filter(({ event }) => event && Date.parse(event.endAt) <= clock.getTimeMs())
     .map(({ id }) => id);
-  await transaction.update(places).set({ status: 'retired' }).where(isAnyOf(places.id, ids));
-  await publishFeedChanges(transaction, placeFeed, ids);
+  await updatePlaceRows(transaction, isAnyOf(places.id, ids), { status: 'retired' });
   return ids;
 }

@@ -1,7 +1,7 @@
 import { formatLocalDate, type Clock } from '@guide/core/time';
 import { eq, lt, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../../infrastructure/database';
-import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
+import { writeFeedRows } from '../../infrastructure/feeds';
 import { defineCronJob } from '../../infrastructure/jobs';
 import { startBroadcast } from './broadcast';
 import { promotionFeed } from './promotion-feed';
@@ -13,21 +13,14 @@ export async function createPromotion(
   promotion: typeof promotions.$inferInsert,
   clock: Clock,
 ): Promise<void> {
-  await lockFeed(transaction, promotionFeed);
-  await transaction.insert(promotions).values(promotion);
-  await publishFeedChanges(transaction, promotionFeed, [promotion.id]);
+  const insertion = transaction.insert(promotions).values(promotion).returning();
+  await writeFeedRows(transaction, promotionFeed, insertion);
   await startBroadcast(transaction, promotion.id, clock);
 }
 
-export async function deletePromotions(transaction: Transaction, condition: SQL | undefined) {
-  await lockFeed(transaction, promotionFeed);
-  const rows = await transaction.delete(promotions).where(condition).returning();
-  await publishFeedChanges(
-    transaction,
-    promotionFeed,
-    rows.map(({ id }) => id),
-  );
-  return rows;
+export function deletePromotions(transaction: Transaction, condition: SQL | undefined) {
+  const deletion = transaction.delete(promotions).where(condition).returning();
+  return writeFeedRows(transaction, promotionFeed, deletion);
 }
 
 export async function endPromotions(
@@ -43,16 +36,8 @@ export async function republishPromotions(
   transaction: Transaction,
   placeIds: readonly string[],
 ): Promise<void> {
-  await lockFeed(transaction, promotionFeed);
-  const rows = await transaction
-    .select({ id: promotions.id })
-    .from(promotions)
-    .where(isAnyOf(promotions.placeId, placeIds));
-  await publishFeedChanges(
-    transaction,
-    promotionFeed,
-    rows.map(({ id }) => id),
-  );
+  const query = transaction.select().from(promotions).where(isAnyOf(promotions.placeId, placeIds));
+  await writeFeedRows(transaction, promotionFeed, query);
 }
 
 export const expirePromotionsJob = defineCronJob(

@@ -1,7 +1,7 @@
-import { promotionRoutes } from '@guide/core/contracts/promotions';
+import { promotionRoutes as routes } from '@guide/core/contracts/promotions';
 import { and, eq } from 'drizzle-orm';
-import { recordAuditEntry } from '../../infrastructure/audit';
-import { matchSearchWords, selectPage } from '../../infrastructure/database';
+import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
+import { matchSearchWords, selectPage, type Transaction } from '../../infrastructure/database';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { placeView } from '../places';
@@ -10,9 +10,23 @@ import { convertToPromotion, selectLivePromotions } from './promotion-feed';
 import { deletePromotions } from './promotion-writes';
 import { promotions } from './tables';
 
-export function registerPromotionRoutes(router: Router, { database, clock }: ServerContext): void {
+async function removePromotion(
+  transaction: Transaction,
+  { params: { id }, body: { reason } }: ModeratorRequest<{ body: { reason: string } }>,
+  { clock }: ServerContext,
+) {
+  const [promotion] = await deletePromotions(transaction, eq(promotions.id, id));
+  if (!promotion) throw new ProblemError(409, 'already-decided', `Promotion ${id} is not live`);
+  const { title, authorId } = promotion;
+  await recordRemoval(transaction, { id, title, reason, ownerId: authorId }, clock);
+  return { action: 'promotion.remove', reason, details: { name: title } };
+}
+
+export function registerPromotionRoutes(router: Router, context: ServerContext): void {
+  const { database } = context;
+
   router.registerRoute(
-    promotionRoutes.endPromotion,
+    routes.endPromotion,
     ({ params: { id }, caller }) =>
       database.transaction(async (transaction) => {
         await deletePromotions(
@@ -26,7 +40,7 @@ export function registerPromotionRoutes(router: Router, { database, clock }: Ser
     { allowsSuspendedCaller: true },
   );
 
-  router.registerRoute(promotionRoutes.listPromotions, async ({ query: { search, offset } }) => {
+  router.registerRoute(routes.listPromotions, async ({ query: { search, offset } }) => {
     const { id, title, description, validTo } = promotions;
     const isMatch = matchSearchWords(search, [title, description, placeView.name]);
     const matches = selectLivePromotions(database, isMatch);
@@ -34,26 +48,5 @@ export function registerPromotionRoutes(router: Router, { database, clock }: Ser
     return { ...page, promotions: rows.map(convertToPromotion) };
   });
 
-  router.registerRoute(
-    promotionRoutes.removePromotion,
-    ({ params: { id }, body: { reason }, caller }) =>
-      database.transaction(async (transaction) => {
-        const [promotion] = await deletePromotions(transaction, eq(promotions.id, id));
-        if (!promotion)
-          throw new ProblemError(409, 'already-decided', `Promotion ${id} is not live`);
-        const { title, authorId } = promotion;
-        await recordRemoval(transaction, { id, title, reason, ownerId: authorId }, clock);
-        await recordAuditEntry(
-          transaction,
-          {
-            actorId: caller.id,
-            action: 'promotion.remove',
-            targetId: id,
-            reason,
-            details: { name: title },
-          },
-          clock,
-        );
-      }),
-  );
+  router.registerRoute(routes.removePromotion, createAuditedHandler(removePromotion, context));
 }

@@ -2,7 +2,7 @@ import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq, gt, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { eraseAuditReasons } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
-import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
+import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
 import type { ServerModule } from '../../server-module';
 import { closeRoadReviews } from '../submissions';
 import { getEvent, saveEvent } from './event-store';
@@ -51,43 +51,25 @@ export const accountHooks: ServerModule = {
     await lockFeed(transaction, roadEventFeed);
     // Otherwise one person could vote, delete the account and register again, up to a majority.
     await withdrawVotes(transaction, userId, IS_ON_ACTIVE_EVENT, clock);
-    const events = await transaction
+    const { id, reporterId, note, removalReason } = roadEvents;
+    const isOwn = eq(reporterId, userId);
+    const update = transaction
       .update(roadEvents)
       .set({ note: null, removalReason: null })
-      .where(
-        and(
-          eq(roadEvents.reporterId, userId),
-          or(isNotNull(roadEvents.note), isNotNull(roadEvents.removalReason)),
-        ),
-      )
-      .returning({ id: roadEvents.id });
-    await publishFeedChanges(
-      transaction,
-      roadEventFeed,
-      events.map((event) => event.id),
-    );
-    const reportedEvents = await transaction
-      .select({ id: roadEvents.id })
-      .from(roadEvents)
-      .where(eq(roadEvents.reporterId, userId));
+      .where(and(isOwn, or(isNotNull(note), isNotNull(removalReason))));
+    await writeFeedRows(transaction, roadEventFeed, update.returning({ id }));
+    const reportedEvents = await transaction.select({ id }).from(roadEvents).where(isOwn);
     await eraseAuditReasons(transaction, 'road-event', reportedEvents);
   },
 
   async withdrawContributions(transaction, { userId, reason }, { clock }) {
-    await lockFeed(transaction, roadEventFeed);
-    const removedEvents = await transaction
+    const { id, reporterId, isReviewed, status } = roadEvents;
+    const update = transaction
       .update(roadEvents)
       .set({ status: 'removed', removalReason: reason })
-      .where(
-        and(
-          eq(roadEvents.reporterId, userId),
-          eq(roadEvents.isReviewed, false),
-          ne(roadEvents.status, 'removed'),
-        ),
-      )
-      .returning({ id: roadEvents.id });
+      .where(and(eq(reporterId, userId), eq(isReviewed, false), ne(status, 'removed')));
+    const removedEvents = await writeFeedRows(transaction, roadEventFeed, update.returning({ id }));
     const removedIds = removedEvents.map((event) => event.id);
-    await publishFeedChanges(transaction, roadEventFeed, removedIds);
     await closeRoadReviews(transaction, removedIds);
 
     const isRecent = gt(

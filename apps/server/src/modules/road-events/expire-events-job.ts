@@ -1,8 +1,7 @@
 import { formatTimestamp } from '@guide/core/time';
 import { and, eq, lte } from 'drizzle-orm';
-import { publishFeedChanges } from '../../infrastructure/feeds';
+import { writeFeedRows } from '../../infrastructure/feeds';
 import { defineCronJob } from '../../infrastructure/jobs';
-import { withEventLock } from './event-store';
 import { roadEventFeed } from './road-event-feed';
 import { roadEvents } from './tables';
 
@@ -11,21 +10,12 @@ export const expireEventsJob = defineCronJob(
   'expire-road-events',
   '* * * * *',
   ({ database, clock }) =>
-    withEventLock(database, async (transaction) => {
-      const events = await transaction
+    database.transaction(async (transaction) => {
+      const hasEnded = lte(roadEvents.validTo, formatTimestamp(clock.getTimeMs()));
+      const update = transaction
         .update(roadEvents)
         .set({ status: 'expired' })
-        .where(
-          and(
-            eq(roadEvents.status, 'active'),
-            lte(roadEvents.validTo, formatTimestamp(clock.getTimeMs())),
-          ),
-        )
-        .returning({ id: roadEvents.id });
-      await publishFeedChanges(
-        transaction,
-        roadEventFeed,
-        events.map((event) => event.id),
-      );
+        .where(and(eq(roadEvents.status, 'active'), hasEnded));
+      await writeFeedRows(transaction, roadEventFeed, update.returning({ id: roadEvents.id }));
     }),
 );

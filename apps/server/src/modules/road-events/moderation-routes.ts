@@ -3,6 +3,11 @@ import {
   type RoadEventFilter,
 } from '@guide/core/contracts/road-event-moderation';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
+import {
+  createAuditedHandler,
+  type ModeratorAction,
+  type ModeratorRequest,
+} from '../../infrastructure/audit';
 import { matchSearchWords, selectPage, type Database } from '../../infrastructure/database';
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
@@ -43,24 +48,21 @@ export function registerRoadEventModerationRoutes(router: Router, context: Serve
     return { event };
   }
 
+  function createEventHandler<TRequest extends ModeratorRequest>(
+    action: ModeratorAction<TRequest>,
+  ) {
+    return async (request: TRequest) => {
+      await createAuditedHandler(action, context)(request);
+      return getEventResponse(request.params.id);
+    };
+  }
+
   router.registerRoute(routes.listEvents, ({ query }) =>
     listEvents(database, matchFilter(query), query.offset),
   );
 
   router.registerRoute(routes.getEvent, ({ params }) => getEventResponse(params.id));
-
-  router.registerRoute(routes.removeEvent, async ({ params, body, caller }) => {
-    await removeEvent({ actorId: caller.id, targetId: params.id, ...body }, context);
-    return getEventResponse(params.id);
-  });
-
-  router.registerRoute(routes.restoreEvent, async ({ params, body, caller }) => {
-    await restoreEvent({ actorId: caller.id, targetId: params.id, ...body }, context);
-    return getEventResponse(params.id);
-  });
-
-  router.registerRoute(routes.saveFixedCamera, async ({ params, body, caller }) => {
-    await saveFixedCamera({ actorId: caller.id, targetId: params.id }, body, context);
-    return getEventResponse(params.id);
-  });
+  router.registerRoute(routes.removeEvent, createEventHandler(removeEvent));
+  router.registerRoute(routes.restoreEvent, createEventHandler(restoreEvent));
+  router.registerRoute(routes.saveFixedCamera, createEventHandler(saveFixedCamera));
 }

@@ -7,6 +7,8 @@ import { notifyAuthor } from './notify-author';
 import { IS_ROAD_REVIEW } from './road-reviews';
 import { submissions } from './tables';
 
+type Removal = Record<'id' | 'title' | 'reason', string>;
+
 /** Updates the submission that created the record `id`, if any. A `null` reason restores it. */
 async function setRemovalReason(transaction: Transaction, id: string, reason: string | null) {
   if (!z.uuid().safeParse(id).success) return undefined;
@@ -22,12 +24,7 @@ async function setRemovalReason(transaction: Transaction, id: string, reason: st
 /** Tells the owner of a place or promotion, or else the member who submitted it, why it was removed. */
 export async function recordRemoval(
   transaction: Transaction,
-  {
-    id,
-    title,
-    reason,
-    ownerId,
-  }: { id: string; title: string; reason: string; ownerId: string | null },
+  { id, title, reason, ownerId }: Removal & { ownerId: string | null },
   clock: Clock,
 ): Promise<void> {
   const submission = await setRemovalReason(transaction, id, reason);
@@ -44,7 +41,7 @@ export async function recordRestoration(transaction: Transaction, id: string): P
 /** Marks the approved claims of `ownerId` on the place `id` as rejected, and tells them why. */
 export async function recordRevocation(
   transaction: Transaction,
-  { id, title, reason, ownerId }: { id: string; title: string; reason: string; ownerId: string },
+  { id, title, reason, ownerId }: Removal & { ownerId: string },
   clock: Clock,
 ): Promise<void> {
   await transaction
