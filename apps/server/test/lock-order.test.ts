@@ -3,10 +3,12 @@ import { cardRoutes } from '@guide/core/contracts/cards';
 import { cardRequestRoutes } from '@guide/core/contracts/club';
 import { memberRoutes } from '@guide/core/contracts/members';
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import type { Transaction } from '../src/infrastructure/database';
 import { lockFeed } from '../src/infrastructure/feeds';
 import { feedHeads } from '../src/infrastructure/feeds/tables';
+import { SERVER_MODULES } from '../src/module-list';
+import { lockUser } from '../src/modules/accounts';
 import { sessions } from '../src/modules/accounts/tables';
 import { cardRequests } from '../src/modules/club/tables';
 import { placeFeed } from '../src/modules/places';
@@ -52,7 +54,43 @@ async function sendBlockedRequests(
 const deleteAccount = ({ api }: TestMember) => api.request(accountRoutes.deleteAccount, {});
 const lockRoadEvents = (transaction: Transaction) => lockFeed(transaction, roadEventFeed);
 
-describe('an account deletion does not deadlock with', () => {
+describe('a transaction', () => {
+  const lockPlaces = (transaction: Transaction) => lockFeed(transaction, placeFeed);
+  const lockMember = (id: string) => (transaction: Transaction) => lockUser(transaction, id);
+
+  function acquireLocks(...locks: ((transaction: Transaction) => Promise<unknown>)[]) {
+    return server.database.transaction(async (transaction) => {
+      for (const acquireLock of locks) await acquireLock(transaction);
+    });
+  }
+
+  it('fails when it takes a lock of a lower rank, unless it already holds that lock', async () => {
+    await expect(acquireLocks(lockRoadEvents, lockPlaces)).rejects.toThrow(
+      'Lock "places" is out of order: the transaction holds lock "road-events"',
+    );
+    await expect(acquireLocks(lockPlaces, lockMember(moderator.user.id))).rejects.toThrow(
+      'out of order',
+    );
+    await expect(acquireLocks(lockPlaces, lockRoadEvents, lockPlaces)).resolves.toBeUndefined();
+  });
+
+  it('locks several members only by ascending id', async () => {
+    const userIds = [moderator.user.id, (await server.createMember()).user.id];
+    const locks = userIds.sort().map(lockMember);
+
+    await expect(acquireLocks(...locks)).resolves.toBeUndefined();
+    await expect(acquireLocks(...locks.toReversed())).rejects.toThrow('out of order');
+  });
+});
+
+describe.each([
+  ['declared', SERVER_MODULES],
+  ['reverse', SERVER_MODULES.toReversed()],
+])('with the modules in %s order, an account deletion does not deadlock with', (_, modules) => {
+  beforeAll(() => {
+    server.context.modules = modules;
+  });
+
   it('a dataset load, which locks the places and then the road events', async () => {
     const member = await server.createMember();
 

@@ -9,7 +9,7 @@ import { users } from './tables';
 import { lockUser } from './users';
 
 export function registerAccountRoutes(router: Router, context: ServerContext): void {
-  const { database, clock, modules } = context;
+  const { database, clock } = context;
 
   router.registerRoute(accountRoutes.getAccount, async ({ caller }) => ({ user: caller }));
 
@@ -30,7 +30,7 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
         exportedAt: formatTimestamp(clock.getTimeMs()),
         user: userSchema.parse(caller),
       };
-      for (const module of modules)
+      for (const module of context.modules)
         Object.assign(sections, await module.exportAccountData?.(caller.id, context));
       reply.type('application/json; charset=utf-8');
       return createJsonStream(sections);
@@ -43,7 +43,7 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
     ({ caller }) =>
       database.transaction(async (transaction) => {
         await lockUser(transaction, caller.id);
-        for (const module of sortModulesByLock(modules))
+        for (const module of sortModulesByLock(context.modules))
           await module.deleteAccountData?.(transaction, caller.id, context);
         await anonymizeAuditTargets(transaction, 'member', [caller]);
         await transaction.delete(users).where(eq(users.id, caller.id));
