@@ -2,6 +2,8 @@ const TEST_FILE = '\\.test\\.tsx?$';
 const APP_COMPOSITION =
   '^apps/mobile/src/(app/|app-root|shell/|runtime/(create-app-runtime|runtime-loader))';
 const WEBSITE_COMPOSITION = '^apps/web/src/(layout/|main|routes)';
+const SERVER = '^apps/server/src';
+const SERVER_TABLES = `${SERVER}/.+/tables\\.ts$`;
 const FEATURES = '^apps/[^/]+/src/features/';
 
 /**
@@ -9,12 +11,12 @@ const FEATURES = '^apps/[^/]+/src/features/';
  * between directories, which `circular` misses when no single file is part of one. A directory that
  * is not listed can be imported by none of the others.
  */
-function createLayerRules(parent, names) {
+function createLayerRules(parent, names, fromOptions = {}) {
   return [...names, null].map((name, index) => ({
     name: 'imports-follow-layer-order',
     comment: 'Import only directories that are listed earlier in .dependency-cruiser.cjs.',
     severity: 'error',
-    from: { path: `^${parent}(${name ?? '[^/]+'})/` },
+    from: { path: `^${parent}(${name ?? '[^/]+'})/`, ...fromOptions },
     to: {
       path: `^${parent}`,
       pathNot: ['$1', ...names.slice(0, index)].map((allowedName) => `^${parent}${allowedName}/`),
@@ -53,6 +55,51 @@ module.exports = {
       'discover',
     ]),
     ...createLayerRules('apps/web/src/features/', ['account', 'road-events', 'back-office']),
+    ...createLayerRules(
+      'apps/server/src/modules/',
+      [
+        'system',
+        'dataset',
+        'accounts',
+        'push',
+        'photos',
+        'submissions',
+        'cards',
+        'parking',
+        'road-events',
+        'places',
+        'club',
+        'promotions',
+        'listings',
+        'imports',
+        'moderation',
+        'audit',
+      ],
+      // A module's tests run the whole server.
+      { pathNot: TEST_FILE },
+    ),
+    {
+      name: 'infrastructure-imports-no-module',
+      severity: 'error',
+      from: { path: `${SERVER}/infrastructure/`, pathNot: TEST_FILE },
+      to: { path: `${SERVER}/modules/`, reachable: true },
+    },
+    {
+      name: 'only-its-directory-imports-a-table',
+      severity: 'error',
+      from: { path: `(${SERVER}/[^/]+/[^/]+|${SERVER})/`, pathNot: TEST_FILE },
+      to: { path: SERVER_TABLES, pathNot: '^$1/tables\\.ts$' },
+    },
+    ...[
+      { from: { path: `${SERVER}/.+/index\\.ts$` }, to: { path: SERVER_TABLES } },
+      { from: {}, to: { path: SERVER_TABLES, dependencyTypes: ['export'] } },
+    ].map((rule) => ({
+      name: 'only-its-module-writes-a-table',
+      comment:
+        'An exported table could be written. Export a function, or createReadOnlyView(table).',
+      severity: 'error',
+      ...rule,
+    })),
     {
       name: 'workspaces-use-package-exports',
       severity: 'error',
@@ -130,7 +177,7 @@ module.exports = {
       name: 'features-use-public-entries',
       severity: 'error',
       from: { path: '^(apps/[^/]+/src/(?:features|modules))/([^/]+)/', pathNot: TEST_FILE },
-      to: { path: '^$1/', pathNot: ['^$1/$2/', '^$1/[^/]+/(index|context|runtime|tables)\\.ts$'] },
+      to: { path: '^$1/', pathNot: ['^$1/$2/', '^$1/[^/]+/(index|context|runtime)\\.ts$'] },
     },
     {
       name: 'app-runtime-imports-no-user-interface',
