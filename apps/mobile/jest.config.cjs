@@ -24,6 +24,7 @@ module.exports = {
     roots: ['src'],
     setupFilesAfterEnv: [
       './test/register-native-modules.ts',
+      './test/register-member-modules.ts',
       './test/register-picker-modules.ts',
       './test/remove-node-only-apis.ts',
     ],

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { runInThisContext } from 'node:vm';
 import { HOUR_MS } from '@guide/core/time';
 import { createTestRoad, encodeTestRoads } from '@guide/streets/test';
 import { afterAll, afterEach, beforeAll, describe, expect, jest, test } from '@jest/globals';
-import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   getAllScheduledNotificationsAsync,
   getNotificationCategoriesAsync,
@@ -16,6 +17,14 @@ import { router } from 'expo-router';
 import { isTaskDefined } from 'expo-task-manager';
 import { Platform, Text, View } from 'react-native';
 import MapView from 'react-native-maps';
+import { createFakeSecureStorage } from '../dev/stand-ins/fake-secure-storage';
+import {
+  createMemberRecords,
+  startMemberServer,
+  type MemberRecords,
+  type MemberServer,
+} from '../test/routes/member-records';
+import { createRouteCases } from '../test/routes/route-cases';
 import { createTestDataset } from '../test/test-dataset';
 import { createTestPlace } from '@guide/replica/test';
 import { AppRoot } from './app-root';
@@ -23,8 +32,10 @@ import { createLibsqlDriver } from '@guide/replica/node';
 import { createExpoPlatformServices } from './platform/expo-platform-services';
 import { getNativeMap } from './platform/map/native-map';
 import { ExpoBarcodeScanner } from './platform/scanner/expo-barcode-scanner';
+import { createAppRuntime } from './runtime/create-app-runtime';
 import { createRuntimeLoader } from './runtime/runtime-loader';
 
+const API_URL = 'https://server.invalid';
 const PLACE = createTestPlace('pharmacy', 100, { hours: 'Mo-Fr 08:00-18:00' });
 const STREET_FILE = encodeTestRoads([createTestRoad('0,0 100,0')]);
 
@@ -33,9 +44,13 @@ configure({ asyncUtilTimeout: 30_000 });
 const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'guide-device-'));
 const reportedErrors: unknown[] = [];
 const productionServices = createExpoPlatformServices(
-  { apiUrl: 'https://server.invalid' },
+  { apiUrl: API_URL },
   { manifest: null, publicDatabaseModuleId: 0, streetFileModuleId: 0 },
 );
+/** Node's own, which jest-expo replaces inside the sandbox. */
+const nodeFetch: typeof fetch = runInThisContext('fetch');
+/** `null` while the phone is offline. */
+let serverUrl: string | null = null;
 const runtimeLoader = createRuntimeLoader({
   ...productionServices,
   // jest-expo has no working SQLite, network, random numbers or location permission.
@@ -43,7 +58,10 @@ const runtimeLoader = createRuntimeLoader({
   location: { ...productionServices.location, getPermission: async () => 'granted' },
   databases: createLibsqlDriver(databaseDirectory),
   dataset: createTestDataset(databaseDirectory, { places: [PLACE], streetFile: STREET_FILE }, 0),
-  fetch: () => Promise.reject(new TypeError('Network request failed')),
+  fetch: (url, init) =>
+    serverUrl
+      ? nodeFetch(url.replace(API_URL, serverUrl), init)
+      : Promise.reject(new TypeError('Network request failed')),
   reportError: (error) => void reportedErrors.push(error),
 });
 
@@ -99,7 +117,7 @@ test.each(['sms:+12025550100', 'intent://example.com', 'javascript:void(0)'])(
   },
 );
 
-describe('offline, on the production services', () => {
+describe('on the production services', () => {
   const routeContext = getMockContext(path.join(__dirname, 'app'));
 
   beforeAll(async () => {
@@ -132,6 +150,16 @@ describe('offline, on the production services', () => {
       .filter((child) => typeof child === 'string');
   }
 
+  /** Maps and barcodes mount only once they have a size. */
+  async function emitLayoutEvents(): Promise<void> {
+    await act(async () => {
+      const layout = { x: 0, y: 0, width: 390, height: 700 };
+      for (const view of screen.UNSAFE_getAllByType(View)) {
+        view.props.onLayout?.({ nativeEvent: { layout }, persist() {} });
+      }
+    });
+  }
+
   async function openTab(name: string): Promise<void> {
     await userEvent.press(screen.getByText(name));
     expect(await screen.findByRole('heading', { name })).toBeVisible();
@@ -146,16 +174,11 @@ describe('offline, on the production services', () => {
 
   test('iOS mounts its map, and Android without a Maps key mounts none', async () => {
     await renderApp();
-    await act(async () => {
-      const layout = { x: 0, y: 0, width: 390, height: 700 };
-      for (const view of screen.UNSAFE_getAllByType(View)) {
-        view.props.onLayout?.({ nativeEvent: { layout }, persist() {} });
-      }
-    });
+    await emitLayoutEvents();
     expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   });
 
-  test('every other route renders', async () => {
+  test('every other route renders for an offline guest', async () => {
     const routePaths = routeContext
       .keys()
       .filter((fileName) => !/\(tabs\)|_layout/.test(fileName))
@@ -191,5 +214,65 @@ describe('offline, on the production services', () => {
 
     expect(screen.getByText('Recovered')).toBeVisible();
     expect(reportedErrors.splice(0)).toEqual([error]);
+  });
+
+  describe('as a member', () => {
+    let server: MemberServer;
+    let records: MemberRecords;
+
+    beforeAll(async () => {
+      server = await startMemberServer();
+      const otherDirectory = mkdtempSync(path.join(databaseDirectory, 'other-'));
+      const otherRuntime = await createAppRuntime({
+        ...runtimeLoader.platform,
+        apiUrl: server.records.url,
+        fetch: nodeFetch,
+        databases: createLibsqlDriver(otherDirectory),
+        dataset: createTestDataset(otherDirectory, {}, 0),
+        secureStorage: createFakeSecureStorage(),
+      });
+      records = await createMemberRecords(server, {
+        runtime: await runtimeLoader.loadRuntime(),
+        otherRuntime,
+        setOnline: (isOnline) => (serverUrl = isOnline ? server.records.url : null),
+      }).finally(otherRuntime.dispose);
+    });
+
+    afterAll(() => server.stopServer());
+
+    function isTextShown(text: string): boolean {
+      const queries = [
+        screen.queryAllByText,
+        screen.queryAllByDisplayValue,
+        screen.queryAllByLabelText,
+      ];
+      return queries.some((queryAll) => queryAll(text, { exact: false }).length > 0);
+    }
+
+    test('every route has a case in route-cases.ts', () => {
+      const routePatterns = routeContext
+        .keys()
+        .filter((fileName) => !fileName.includes('_layout'))
+        .map((fileName) => fileName.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
+      expect(Object.keys(createRouteCases(records)).sort()).toEqual(routePatterns.sort());
+    });
+
+    test('every route shows its form or record', async () => {
+      await renderApp();
+      for (const [pathname, routeCases] of Object.entries(createRouteCases(records))) {
+        for (const [expectedText, params] of routeCases) {
+          await act(async () => router.push({ pathname, params }));
+          await emitLayoutEvents();
+          await waitFor(() => {
+            if (reportedErrors.length === 0 && !isTextShown(expectedText))
+              throw new Error(`${pathname} does not show "${expectedText}"`);
+          });
+          await emitLayoutEvents();
+          const faults = [...reportedErrors, ...findStringsOutsideText()];
+          expect({ pathname, faults }).toEqual({ pathname, faults: [] });
+          await act(async () => (router.canDismiss() ? router.dismissAll() : router.navigate('/')));
+        }
+      }
+    });
   });
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   createSession,
   transitionSession,
@@ -24,7 +25,7 @@ export function createSquare(center: Coordinates, halfSideMeters: number): Multi
 
 export function createTestZone(overrides: Partial<ParkingZone> = {}): ParkingZone {
   return {
-    id: crypto.randomUUID(),
+    id: randomUUID(),
     code: 'Z1',
     city: 'Budapest',
     polygon: createSquare(ZONE_CENTER, 100),
@@ -54,6 +55,6 @@ export function createTestSession(
 ): ParkingSession {
   return events.reduce(
     (session, event) => transitionSession(session, event, { timeMs, swappedDays: [] }),
-    createSession(crypto.randomUUID(), createTestRequest(request), timeMs),
+    createSession(randomUUID(), createTestRequest(request), timeMs),
   );
 }

@@ -1,0 +1,83 @@
+import { Platform } from 'react-native';
+import type { MemberRecords } from './member-records';
+
+/** `expectedText` is a text, field value or label that no empty, error or sign-in state shows. */
+type RouteCase = [expectedText: string, params?: Record<string, string>];
+
+/** Returns the cases of each file in src/app: at least one, and one for each parameter it reads. */
+export function createRouteCases({
+  cardId,
+  carParkId,
+  roadEventId,
+  sessionId,
+  shopId,
+  submissionIds,
+  vehicleId,
+}: MemberRecords): Record<string, [RouteCase, ...RouteCase[]]> {
+  return {
+    '/': [['Drive mode']],
+    '/+not-found': [['This link leads nowhere']],
+    '/account': [['Teszt Elek']],
+    '/attractions': [['Published concert']],
+    '/business': [['Own shop']],
+    '/business/claim': [
+      ['Proof of ownership', { placeId: carParkId }],
+      ['Pending evidence', { placeId: carParkId, submissionId: submissionIds.claim }],
+    ],
+    '/business/find': [['Own shop']],
+    '/business/listing': [
+      ['Send for review'],
+      ['Own shop', { placeId: shopId }],
+      ['Pending shop', { submissionId: submissionIds.listing }],
+      ['Pending revision', { placeId: shopId, submissionId: submissionIds.revision }],
+    ],
+    '/business/promotion': [
+      ['Own shop', { placeId: shopId }],
+      ['Pending promotion', { placeId: shopId, submissionId: submissionIds.promotion }],
+    ],
+    '/business/shops/[id]': [['Published promotion', { id: shopId }]],
+    '/car-parks': [['Listed car park']],
+    '/card-request': [['Postal address']],
+    '/cards': [['Own card']],
+    '/categories/[category]': [['Own shop', { category: 'shop' }]],
+    '/cycling': [['Published bike tour']],
+    '/discover': [['1 offer']],
+    '/drive': [['End drive mode']],
+    '/notification-preferences': [
+      ['Road alerts'],
+      ['You hear about new promotions', { firstSection: 'promotions' }],
+    ],
+    '/parking': [
+      ['ABC-123'],
+      // Android's composer does not report whether it sent the message.
+      [
+        Platform.OS === 'ios' ? 'Wait for the reply to STOP' : 'Did STOP go out?',
+        { stop: sessionId },
+      ],
+    ],
+    '/parking-history': [['ABC-123']],
+    '/places/[id]': [
+      ['Published promotion', { id: shopId }],
+      ['Listed car park', { id: carParkId }],
+    ],
+    '/promotions': [['Published promotion']],
+    '/report': [['Send report']],
+    '/road-events/[id]': [['One lane is closed', { id: roadEventId }]],
+    '/search': [['Pharmacies']],
+    '/sign-in': [['Send code'], ['Your session has ended', { reason: 'expired' }]],
+    '/submissions': [['Pending place'], ['Police check']],
+    '/submissions/add': [
+      ['Send for review', { category: 'cycling' }],
+      ['Pending place', { submissionId: submissionIds.place }],
+      ['Pending event', { submissionId: submissionIds.event }],
+    ],
+    '/vehicles': [['Own van']],
+    '/vehicles/edit': [['Licence plate'], ['Own van', { id: vehicleId }]],
+    '/wallet/[id]': [['Enlarge', { id: cardId }]],
+    '/wallet/[id]/edit': [['Own card', { id: cardId }]],
+    '/wallet/add': [['Enter manually']],
+    '/wallet/conflicts': [['Conflicting card']],
+    '/wallet/transfer': [['Export cards']],
+    '/wrong-info': [['Listed car park', { placeId: carParkId }]],
+  };
+}
