@@ -107,6 +107,17 @@ describe('createExpoPushGateway', () => {
     );
   });
 
+  it('lets only a parking message break through a Focus mode', async () => {
+    const { service, gateway } = await startPushService();
+
+    await gateway.sendMessages([...createMessages(1, 'parking'), ...createMessages(1)]);
+
+    expect(service.sendRequests[0]).toMatchObject([
+      { interruptionLevel: 'time-sensitive' },
+      { interruptionLevel: 'active' },
+    ]);
+  });
+
   it('throttles promotions to 500 per second, and no other channel', async () => {
     const { gateway, waitDurationsMs } = await startPushService();
 

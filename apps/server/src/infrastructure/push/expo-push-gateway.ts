@@ -41,6 +41,8 @@ function convertToExpoMessage(message: PushMessage): ExpoPushMessage {
     ttl: message.ttlSeconds,
     priority: message.channel === 'promotion' ? 'normal' : 'high',
     sound: message.channel === 'promotion' ? null : 'default',
+    // Any lower level is held back by a Focus mode on iOS, the Driving Focus included.
+    interruptionLevel: message.channel === 'parking' ? 'time-sensitive' : 'active',
   };
 }
 
