@@ -101,6 +101,7 @@ describe('a default build', async () => {
       // expo-dev-client removes this one from release builds.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(infoPlist.UIBackgroundModes.sort()).toEqual(['audio', 'fetch', 'location']);
@@ -128,34 +129,43 @@ describe('OPTIONAL_MODULES', () => {
   );
 });
 
-describe('a store build', () => {
+describe('a release build', () => {
   afterEach(() => vi.unstubAllEnvs());
 
-  async function createStoreConfig({ isSample = false, apiUrl = 'https://api.example.com/' }) {
+  async function createReleaseConfig(overrides = {}, manifest: object = { isPublishable: true }) {
     const projectRoot = await mkdtemp(path.join(tmpdir(), 'guide-app-'));
     onTestFinished(() => rm(projectRoot, { recursive: true }));
     await mkdir(path.join(projectRoot, 'assets/dataset'), { recursive: true });
-    await writeFile(
-      path.join(projectRoot, 'assets/dataset/manifest.json'),
-      JSON.stringify({ isSample }),
-    );
-    vi.stubEnv('STORE_BUILD', 'true');
-    vi.stubEnv('APPLICATION_ID', 'test.guide');
-    vi.stubEnv('EXPO_PUBLIC_API_URL', apiUrl);
+    await writeFile(path.join(projectRoot, 'assets/dataset/manifest.json'), JSON.stringify(manifest));
+    const environment = {
+      NODE_ENV: 'production',
+      APPLICATION_ID: 'test.guide',
+      EXPO_PUBLIC_API_URL: 'https://api.example.com/',
+      GOOGLE_MAPS_API_KEY: 'maps-key',
+      ...overrides,
+    };
+    for (const [name, value] of Object.entries(environment)) vi.stubEnv(name, value);
     return createAppConfig({ projectRoot });
   }
 
   test('accepts HTTPS and a real dataset', async () => {
-    expect((await createStoreConfig({})).extra).toMatchObject({
-      apiUrl: 'https://api.example.com',
-    });
+    expect((await createReleaseConfig()).extra).toMatchObject({ apiUrl: 'https://api.example.com' });
   });
 
-  test('rejects plain HTTP', async () => {
-    await expect(createStoreConfig({ apiUrl: 'http://api.example.com' })).rejects.toThrow('HTTPS');
+  test.each([
+    ['EXPO_PUBLIC_API_URL', 'http://api.example.com'],
+    ['APPLICATION_ID', 'com.example.guide'],
+    ['GOOGLE_MAPS_API_KEY', undefined],
+  ])('rejects %s=%s', async (name, value) => {
+    await expect(createReleaseConfig({ [name]: value })).rejects.toThrow(name);
   });
 
-  test('rejects the sample dataset', async () => {
-    await expect(createStoreConfig({ isSample: true })).rejects.toThrow('sample');
+  test.each([
+    ['the sample dataset', { isSample: true, isPublishable: false }],
+    ['demo content on a real dataset', { isSample: false, isPublishable: false }],
+    ['a bundle of unknown content', { isSample: false }],
+  ])('rejects %s, unless it is for no store', async (_, manifest) => {
+    await expect(createReleaseConfig({}, manifest)).rejects.toThrow('sample or demo');
+    await expect(createReleaseConfig({ STORE_BUILD: 'false' }, manifest)).resolves.toBeDefined();
   });
 });

@@ -7,7 +7,8 @@ const BRAND_COLOR = '#14603C';
 
 /** docs/phones.md describes each setting. */
 const buildSettingsSchema = z.object({
-  STORE_BUILD: z.stringbool().default(false),
+  // Expo sets this NODE_ENV when Gradle, Xcode or EAS bundles a release build.
+  STORE_BUILD: z.stringbool().default(() => process.env.NODE_ENV === 'production'),
   APPLICATION_ID: z.string().default('com.example.trafficguide'),
   EXPO_PUBLIC_API_URL: z.url({ protocol: /^https?$/ }).default('http://127.0.0.1:3000'),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
@@ -28,6 +29,7 @@ const TEXTS = {
       'Your location is used on this phone for road alerts, nearby places and the parking zone.',
     camera: 'The camera scans card barcodes and takes photos of cards and shops.',
     photos: 'You can choose a photo for a card or a shop.',
+    motion: 'Motion data helps the phone to locate the car. The app does not read or store it.',
   },
   hu: {
     name: 'Traffi Kalauz',
@@ -35,6 +37,7 @@ const TEXTS = {
       'A helyzetedet ezen a telefonon használjuk az útfigyelmeztetésekhez, a közeli helyekhez és a parkolási zónához.',
     camera: 'A kamerával vonalkódot olvashatsz be, és lefotózhatod a kártyádat vagy az üzletedet.',
     photos: 'Fotót választhatsz a kártyádhoz vagy az üzletedhez.',
+    motion: 'A mozgásadatok a telefon helymeghatározását segítik. Az alkalmazás nem olvassa és nem tárolja őket.',
   },
 };
 
@@ -46,21 +49,22 @@ function readBuildSettings(): BuildSettings {
 
 function assertStoreRequirements(settings: BuildSettings, projectRoot: string): void {
   const manifestFile = path.join(projectRoot, 'assets/dataset/manifest.json');
-  const hasRealDataset =
+  const isBundlePublishable =
     existsSync(manifestFile) &&
-    !(JSON.parse(readFileSync(manifestFile, 'utf8')) as { isSample: boolean }).isSample;
+    (JSON.parse(readFileSync(manifestFile, 'utf8')) as { isPublishable?: boolean }).isPublishable;
   const unmetRequirements = [
     !settings.EXPO_PUBLIC_API_URL.startsWith('https:') &&
       `an HTTPS EXPO_PUBLIC_API_URL, received ${settings.EXPO_PUBLIC_API_URL}`,
     settings.APPLICATION_ID.startsWith('com.example.') && 'an APPLICATION_ID of your own',
-    !hasRealDataset && 'a dataset other than the sample: run data:bundle with DATASET_DIRECTORY',
+    !settings.GOOGLE_MAPS_API_KEY && 'a GOOGLE_MAPS_API_KEY, without which Android shows no map',
+    !isBundlePublishable && 'data without sample or demo content: run data:bundle without --allow-sample',
   ].filter(Boolean);
   if (unmetRequirements.length > 0) {
-    throw new Error(['A store build requires:', ...unmetRequirements].join('\n- '));
+    throw new Error(['Unless STORE_BUILD is false, a release build requires:', ...unmetRequirements].join('\n- '));
   }
 }
 
-function createLocale({ name, location, camera, photos }: typeof TEXTS.en) {
+function createLocale({ name, location, camera, photos, motion }: typeof TEXTS.en) {
   return {
     android: { app_name: name },
     ios: {
@@ -68,6 +72,7 @@ function createLocale({ name, location, camera, photos }: typeof TEXTS.en) {
       NSLocationWhenInUseUsageDescription: location,
       NSCameraUsageDescription: camera,
       NSPhotoLibraryUsageDescription: photos,
+      NSMotionUsageDescription: motion,
     },
   };
 }
@@ -135,6 +140,8 @@ export default function createAppConfig({
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
+      // An app built with Xcode 27 crashes at launch without the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-camera',
         {
@@ -151,7 +158,8 @@ export default function createAppConfig({
           locationWhenInUsePermission: TEXTS.en.location,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never requested, but App Store Connect rejects a binary that links CoreMotion without it.
+          motionUsagePermission: TEXTS.en.motion,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: './assets/notification-icon.png',

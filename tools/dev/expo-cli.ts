@@ -27,6 +27,7 @@ export function runExpo(
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      STORE_BUILD: process.env.STORE_BUILD ?? 'false',
       ...environment,
     },
   });

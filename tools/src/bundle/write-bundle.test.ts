@@ -40,6 +40,10 @@ it('writes a snapshot from which the first sync is empty', async () => {
   expect(page).toMatchObject({ isReset: false, upserts: [], deletedIds: [] });
 });
 
+it('marks a bundle that may hold demo content as not publishable', () => {
+  expect(manifest.isPublishable).toBe(false);
+});
+
 it('rejects a sample, and a database without the dataset, and keeps the previous bundle', async () => {
   const emptyDatabase = await createTestDatabase();
   onTestFinished(() => emptyDatabase.drop());

@@ -70,6 +70,7 @@ export async function writeBundle({
   const manifest: BundleManifest = {
     bundleId: randomUUID(),
     createdAt: new Date().toISOString(),
+    isPublishable: !allowSample,
     dataDate,
     isSample,
     attribution,

@@ -17,5 +17,7 @@ export const bundleManifestSchema = datasetMetadataSchema.extend({
   bundleId: z.string(),
   /** The time of the feed snapshots. */
   createdAt: timestampSchema,
+  /** True if it was checked to hold no sample or demo content, as a store build requires. */
+  isPublishable: z.boolean().optional(),
 });
 export type BundleManifest = z.infer<typeof bundleManifestSchema>;
