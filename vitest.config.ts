@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const DATA_TEST_PATTERN = '**/*.data.test.ts';
+const PREBUILD_TEST_PATTERN = '**/*.prebuild.test.ts';
 /** More workers could exhaust PostgreSQL's default of 100 connections. */
 const MAX_WORKER_COUNT = 4;
 
@@ -20,7 +21,7 @@ export default defineConfig({
         test: {
           name: 'default',
           include: ['**/*.test.ts'],
-          exclude: [...defaultExclude, DATA_TEST_PATTERN],
+          exclude: [...defaultExclude, DATA_TEST_PATTERN, PREBUILD_TEST_PATTERN],
         },
       },
       {
@@ -32,6 +33,7 @@ export default defineConfig({
           hookTimeout: 600_000,
         },
       },
+      { extends: true, test: { name: 'prebuild', include: [PREBUILD_TEST_PATTERN] } },
     ],
   },
 });

@@ -1,0 +1,91 @@
+import { afterAll, describe, expect, test } from 'vitest';
+import {
+  ANDROID_MAIN_DIRECTORY,
+  generateNativeProjects,
+  IOS_TARGET_DIRECTORY,
+} from './test/native-projects';
+
+const { readPlist, readText, readXml, runCommand, deleteProjects } = await generateNativeProjects({
+  APPLICATION_ID: 'test.guide',
+  GOOGLE_MAPS_API_KEY: 'maps-key',
+});
+afterAll(deleteProjects);
+
+describe('the iOS project', async () => {
+  const infoPlist = await readPlist(`${IOS_TARGET_DIRECTORY}/Info.plist`);
+
+  test('adopts the scene life cycle, which Xcode 27 requires', async () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+    const appDelegate = await readText(`${IOS_TARGET_DIRECTORY}/AppDelegate.swift`);
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('UIWindow(frame:');
+  });
+
+  test.each(['Camera', 'LocationWhenInUse', 'Motion', 'PhotoLibrary'])(
+    'explains the %s permission, in Hungarian too',
+    async (name) => {
+      const key = `NS${name}UsageDescription`;
+      expect(infoPlist[key]).toMatch(/\.$/);
+      expect(await readText(`${IOS_TARGET_DIRECTORY}/Supporting/hu.lproj/InfoPlist.strings`)).toContain(key);
+    },
+  );
+
+  test('may alert in the background and in a Focus mode', async () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['audio', 'location']));
+    expect(await readPlist(`${IOS_TARGET_DIRECTORY}/TrafficGuide.entitlements`)).toMatchObject({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
+  });
+
+  test('opens its URL scheme', () => {
+    expect(infoPlist.CFBundleURLTypes).toContainEqual({
+      CFBundleURLSchemes: expect.arrayContaining(['trafficguide']),
+    });
+  });
+});
+
+describe('the Android project', async () => {
+  const { manifest } = await readXml(`${ANDROID_MAIN_DIRECTORY}/AndroidManifest.xml`);
+  const [application] = manifest.application;
+  const [mainActivity] = application.activity;
+
+  test('has the application id and the Maps key', async () => {
+    expect(await readText('android/app/build.gradle')).toContain("applicationId 'test.guide'");
+    expect(application['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'maps-key' },
+    });
+  });
+
+  test('may run a location service without the background permission', () => {
+    const names = manifest['uses-permission'].map(({ $ }) => $['android:name']);
+    expect(names).toContain('android.permission.FOREGROUND_SERVICE_LOCATION');
+    expect(names).not.toContain('android.permission.ACCESS_BACKGROUND_LOCATION');
+  });
+
+  test('keeps the session tokens out of backups', () => {
+    expect(application.$).toMatchObject({
+      'android:fullBackupContent': '@xml/secure_store_backup_rules',
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
+  });
+
+  test('opens its URL scheme', () => {
+    expect(mainActivity['intent-filter'].flatMap(({ data = [] }) => data)).toContainEqual({
+      $: { 'android:scheme': 'trafficguide' },
+    });
+  });
+
+  test('compiles the patched expo-speech instead of linking the prebuilt one', async () => {
+    const { stdout } = await runCommand`expo-modules-autolinking resolve --platform android --json`;
+    const { configuration, modules } = JSON.parse(stdout);
+    expect(configuration.buildFromSource).toEqual(['expo-speech']);
+    expect(modules.flatMap(({ projects = [] }) => projects)).toContainEqual(
+      expect.objectContaining({ name: 'expo-speech' }),
+    );
+    expect(
+      await readText('../../node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt'),
+    ).not.toContain('OnActivityDestroys');
+  });
+});
