@@ -51,7 +51,7 @@ export function createExpoPlatformServices(
     ),
     photos: createExpoPhotoPicker(deleteCacheDirectory),
     push: createExpoPushGateway(settings.eas?.projectId),
-    screen: createExpoScreenController(),
+    screen: createExpoScreenController(reportError),
     secureStorage: createExpoSecureStorage(),
     sms: createExpoSmsGateway(directSms),
   };

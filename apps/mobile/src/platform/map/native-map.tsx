@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
-import { useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { AppState, Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
+import { createCameraAnimator } from './camera-animator';
 import { GOOGLE_MAP_STYLES } from './google-map-style';
 import type { MapComponent, MapComponentProps } from './map-component';
 import {
@@ -27,6 +28,8 @@ function NativeMap({ ref, ...props }: MapComponentProps) {
   const requestedCameraRef = useRef(initialCamera);
   const [size, setSize] = useState<ViewSize | null>(null);
   const [isReady, setIsReady] = useState(false);
+  const [animator] = useState(createCameraAnimator);
+  useEffect(() => animator.stopAnimation, [animator]);
 
   function reportRequestedRegion(viewSize: ViewSize): void {
     onRegionChange?.(getVisibleRegion(requestedCameraRef.current, viewSize));
@@ -34,12 +37,18 @@ function NativeMap({ ref, ...props }: MapComponentProps) {
 
   function showRequestedCamera(viewSize: ViewSize): void {
     const camera = requestedCameraRef.current;
-    // Apple Maps has no zoom. A region gives it the exact scale, but has no heading.
-    if (Platform.OS === 'android' || isFollowing || camera.headingDegrees !== undefined) {
+    if (Platform.OS === 'ios' && isFollowing) {
+      // iOS keeps delivering frames in the background, where drive mode runs for hours.
+      const durationMs = AppState.currentState === 'background' ? 0 : FOLLOW_DURATION_MS;
+      animator.animateCamera(camera, durationMs, (frameCamera) =>
+        mapRef.current?.setCamera(toNativeCamera(frameCamera, viewSize)),
+      );
+    } else if (Platform.OS === 'android' || camera.headingDegrees !== undefined) {
       mapRef.current?.animateCamera(toNativeCamera(camera, viewSize), {
         duration: isFollowing ? FOLLOW_DURATION_MS : MOVE_DURATION_MS,
       });
     } else {
+      // Apple Maps has no zoom. A region gives it the exact scale, but has no heading.
       mapRef.current?.animateToRegion(toNativeRegion(camera, viewSize), MOVE_DURATION_MS);
     }
   }
@@ -86,7 +95,8 @@ function NativeMap({ ref, ...props }: MapComponentProps) {
           }
           userInterfaceStyle={colorScheme}
           customMapStyle={GOOGLE_MAP_STYLES[colorScheme]}
-          rotateEnabled={false}
+          // Apple Maps ignores the camera's heading without it. An inert map gets no gesture.
+          rotateEnabled={!isInteractive}
           pitchEnabled={false}
           showsCompass={false}
           showsIndoors={false}

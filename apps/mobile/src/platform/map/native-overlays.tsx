@@ -1,5 +1,6 @@
 import type { Coordinates } from '@guide/core/geo';
 import { MAP_COLORS } from '@guide/design/map-style';
+import { Image, Platform } from 'react-native';
 import { Marker, Polygon, type MapMarkerProps } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../assets/markers';
 import type { MapCluster, MapComponentProps, MapPolygon } from './map-component';
@@ -18,6 +19,8 @@ import {
 } from './marker-image-names';
 import { toLatLng } from './native-camera';
 
+const IMAGE_SIZE = { width: MARKER_TOUCH_SIZE_DP, height: MARKER_TOUCH_SIZE_DP };
+
 interface ImageMarkerProps extends Omit<MapMarkerProps, 'coordinate'> {
   position: Coordinates;
   imageName: string;
@@ -25,12 +28,17 @@ interface ImageMarkerProps extends Omit<MapMarkerProps, 'coordinate'> {
   offsetDp?: number;
 }
 
-/** Markers with React children are slow or cropped on Android, so each is a bundled image. */
+/**
+ * A marker with a React child is slow or cropped on Android. On iOS it needs one: the `image` prop
+ * is loaded through the legacy bridge, which no longer exists.
+ */
 function ImageMarker({ position, imageName, offsetDp = 0, ...markerProps }: ImageMarkerProps) {
+  const image = MARKER_IMAGES[imageName];
+  const hasChildImage = Platform.OS === 'ios';
   return (
     <Marker
       coordinate={toLatLng(position)}
-      image={MARKER_IMAGES[imageName]}
+      image={hasChildImage ? undefined : image}
       // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
       anchor={{
         x: 0.5 - offsetDp / MARKER_TOUCH_SIZE_DP,
@@ -40,7 +48,9 @@ function ImageMarker({ position, imageName, offsetDp = 0, ...markerProps }: Imag
       tracksViewChanges={false}
       stopPropagation
       {...markerProps}
-    />
+    >
+{hasChildImage && <Image source={image} style={IMAGE_SIZE} alt={markerProps.accessibilityLabel} />}
+</Marker>
   );
 }
 
