@@ -57,7 +57,7 @@ export function AppRoot({
           <MapProvider component={mapComponent}>
             <BarcodeScannerContext value={scannerComponent}>
               <ThemeProvider>
-                <GestureHandlerRootView>
+                <GestureHandlerRootView onTouchStart={() => runtimeLoader.platform.sms.handleAppTouch()}>
                   <ExpoRoot context={routeContext} wrapper={NotificationRouter} />
                 </GestureHandlerRootView>
               </ThemeProvider>

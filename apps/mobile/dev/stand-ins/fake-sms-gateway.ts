@@ -66,6 +66,8 @@ export function createFakeSmsGateway(
       if (result === 'failed') throw new Error('The SMS was not sent: hasService is false');
       return result;
     },
+    // This composer always appears.
+    handleAppTouch: () => undefined,
     async scheduleMessage(message) {
       if (store.getState().mode !== 'unattended') return false;
       store.setState({ scheduledMessage: { ...message, attempt: null } });

@@ -71,6 +71,7 @@ export function createDirectSmsGateway({
       isPermissionDenied = !(await requestPermission());
       return isPermissionDenied ? composer.sendMessage(message) : transmitMessage(message);
     },
+    handleAppTouch: () => composer.handleAppTouch(),
     async scheduleMessage(message) {
       const canSchedule =
         nativeModule.hasDefaultSubscription() &&

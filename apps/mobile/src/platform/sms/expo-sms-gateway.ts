@@ -1,21 +1,20 @@
+import { systemClock } from '@guide/core/time';
 import { requireOptionalNativeModule } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { sendSMSAsync } from 'expo-sms';
-import { PermissionsAndroid } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { createComposerGateway } from './composer-gateway';
 import { createDirectSmsGateway, type DirectSmsModule } from './direct-sms-gateway';
 import type { SmsGateway } from './sms-gateway';
 
 const SEND_SMS_PERMISSION = 'android.permission.SEND_SMS';
 
-/** The system composer, which cannot schedule a message. */
-const composer: SmsGateway = {
-  canSendUnattended: false,
-  sendMessage: async ({ phoneNumber, text }) => (await sendSMSAsync(phoneNumber, text)).result,
-  scheduleMessage: async () => false,
-  cancelScheduledMessage: async () => undefined,
-  getScheduledAttempt: async () => null,
-  addAttemptListener: () => () => undefined,
-};
+const composer = createComposerGateway({
+  clock: systemClock,
+  presentComposer: async ({ phoneNumber, text }) => (await sendSMSAsync(phoneNumber, text)).result,
+  openMessagingApp: ({ phoneNumber, text }) =>
+    Linking.openURL(`sms:${phoneNumber}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`),
+});
 
 /** Returns `null` unless the build links the optional module. */
 export function findDirectSmsModule(): DirectSmsModule | null {

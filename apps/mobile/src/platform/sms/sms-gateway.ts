@@ -13,6 +13,8 @@ export interface SmsGateway {
   readonly canSendUnattended: boolean;
   /** A rejection, as on a device without SMS, equals `failed`. Calls must not overlap. */
   sendMessage(message: SmsMessage): Promise<SmsResult>;
+  /** A touch shows that no composer covers the app, so a pending send resolves to `unknown`. */
+  handleAppTouch(): void;
   /**
    * Replaces the one scheduled message, which outlives the process. Resolves to `false` without
    * `canSendUnattended` or a required permission.

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Button } from '../controls/button';
 import { Overlay } from '../layout/overlay';
 import { Text } from '../text';
@@ -37,8 +37,12 @@ export function ConfirmDialogProvider({ children }: { children: ReactNode }) {
     [],
   );
   const [activeRequest] = requests;
+  // iOS cannot present a composer or a share sheet from a modal that is closing, and reports no
+  // error. So the answer waits there until the dialog has gone.
+  const [pendingAnswer, setPendingAnswer] = useState<boolean | null>(null);
 
-  function handleResult(isConfirmed: boolean): void {
+  function resolveRequest(isConfirmed: boolean): void {
+    setPendingAnswer(null);
     setRequests((previous) => previous.filter((request) => request !== activeRequest));
     activeRequest?.resolve(isConfirmed);
   }
@@ -48,7 +52,7 @@ export function ConfirmDialogProvider({ children }: { children: ReactNode }) {
       {children}
       {activeRequest && (
         <ThemeProvider colorScheme={activeRequest.colorScheme}>
-          <ConfirmDialog {...activeRequest.options} onResult={handleResult} />
+          <ConfirmDialog {...activeRequest.options} onResult={Platform.OS === 'ios' ? setPendingAnswer : resolveRequest} onDismissed={pendingAnswer === null ? undefined : () => resolveRequest(pendingAnswer)} />
         </ThemeProvider>
       )}
     </ConfirmContext>
@@ -73,11 +77,12 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive,
   onResult,
-}: ConfirmOptions & { onResult: (isConfirmed: boolean) => void }) {
+  onDismissed,
+}: ConfirmOptions & { onResult: (isConfirmed: boolean) => void; onDismissed?: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay label={title} onClose={() => onResult(false)} style={styles.overlay}>
+    <Overlay label={title} onClose={() => onResult(false)} onDismissed={onDismissed} style={styles.overlay}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}

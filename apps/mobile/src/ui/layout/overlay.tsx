@@ -15,12 +15,14 @@ interface OverlayProps {
   /** The accessible name. */
   label: string;
   onClose: () => void;
+  /** Setting it hides the layer. iOS calls it once the layer has gone; Android never does. */
+  onDismissed?: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A modal layer that closes on a press outside its content and on Android's back button. */
-export function Overlay({ label, onClose, style, children }: OverlayProps) {
+export function Overlay({ label, onClose, onDismissed, style, children }: OverlayProps) {
   const styles = useStyles();
   return (
     <Modal
@@ -31,6 +33,8 @@ export function Overlay({ label, onClose, style, children }: OverlayProps) {
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      visible={!onDismissed}
+      onDismiss={onDismissed}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
