@@ -136,7 +136,10 @@ describe('a release build', () => {
     const projectRoot = await mkdtemp(path.join(tmpdir(), 'guide-app-'));
     onTestFinished(() => rm(projectRoot, { recursive: true }));
     await mkdir(path.join(projectRoot, 'assets/dataset'), { recursive: true });
-    await writeFile(path.join(projectRoot, 'assets/dataset/manifest.json'), JSON.stringify(manifest));
+    await writeFile(
+      path.join(projectRoot, 'assets/dataset/manifest.json'),
+      JSON.stringify(manifest),
+    );
     const environment = {
       NODE_ENV: 'production',
       APPLICATION_ID: 'test.guide',
@@ -149,7 +152,9 @@ describe('a release build', () => {
   }
 
   test('accepts HTTPS and a real dataset', async () => {
-    expect((await createReleaseConfig()).extra).toMatchObject({ apiUrl: 'https://api.example.com' });
+    expect((await createReleaseConfig()).extra).toMatchObject({
+      apiUrl: 'https://api.example.com',
+    });
   });
 
   test.each([

@@ -37,7 +37,8 @@ const TEXTS = {
       'A helyzetedet ezen a telefonon használjuk az útfigyelmeztetésekhez, a közeli helyekhez és a parkolási zónához.',
     camera: 'A kamerával vonalkódot olvashatsz be, és lefotózhatod a kártyádat vagy az üzletedet.',
     photos: 'Fotót választhatsz a kártyádhoz vagy az üzletedhez.',
-    motion: 'A mozgásadatok a telefon helymeghatározását segítik. Az alkalmazás nem olvassa és nem tárolja őket.',
+    motion:
+      'A mozgásadatok a telefon helymeghatározását segítik. Az alkalmazás nem olvassa és nem tárolja őket.',
   },
 };
 
@@ -57,10 +58,13 @@ function assertStoreRequirements(settings: BuildSettings, projectRoot: string): 
       `an HTTPS EXPO_PUBLIC_API_URL, received ${settings.EXPO_PUBLIC_API_URL}`,
     settings.APPLICATION_ID.startsWith('com.example.') && 'an APPLICATION_ID of your own',
     !settings.GOOGLE_MAPS_API_KEY && 'a GOOGLE_MAPS_API_KEY, without which Android shows no map',
-    !isBundlePublishable && 'data without sample or demo content: run data:bundle without --allow-sample',
+    !isBundlePublishable &&
+      'data without sample or demo content: run data:bundle without --allow-sample',
   ].filter(Boolean);
   if (unmetRequirements.length > 0) {
-    throw new Error(['Unless STORE_BUILD is false, a release build requires:', ...unmetRequirements].join('\n- '));
+    throw new Error(
+      ['Unless STORE_BUILD is false, a release build requires:', ...unmetRequirements].join('\n- '),
+    );
   }
 }
 

@@ -28,7 +28,9 @@ describe('the iOS project', async () => {
     async (name) => {
       const key = `NS${name}UsageDescription`;
       expect(infoPlist[key]).toMatch(/\.$/);
-      expect(await readText(`${IOS_TARGET_DIRECTORY}/Supporting/hu.lproj/InfoPlist.strings`)).toContain(key);
+      expect(
+        await readText(`${IOS_TARGET_DIRECTORY}/Supporting/hu.lproj/InfoPlist.strings`),
+      ).toContain(key);
     },
   );
 
@@ -85,7 +87,9 @@ describe('the Android project', async () => {
       expect.objectContaining({ name: 'expo-speech' }),
     );
     expect(
-      await readText('../../node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt'),
+      await readText(
+        '../../node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt',
+      ),
     ).not.toContain('OnActivityDestroys');
   });
 });

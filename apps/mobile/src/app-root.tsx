@@ -57,7 +57,9 @@ export function AppRoot({
           <MapProvider component={mapComponent}>
             <BarcodeScannerContext value={scannerComponent}>
               <ThemeProvider>
-                <GestureHandlerRootView onTouchStart={() => runtimeLoader.platform.sms.handleAppTouch()}>
+                <GestureHandlerRootView
+                  onTouchStart={() => runtimeLoader.platform.sms.handleAppTouch()}
+                >
                   <ExpoRoot context={routeContext} wrapper={NotificationRouter} />
                 </GestureHandlerRootView>
               </ThemeProvider>

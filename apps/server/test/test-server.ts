@@ -81,6 +81,10 @@ export async function startTestServer<TClock extends Clock = TestClock>(
     },
   });
   const { app, context } = server;
+  // Node would date each response by the system clock, and devices correct theirs by that header.
+  app.server.prependListener('request', (_, response) =>
+    response.setHeader('date', new Date(clock.getTimeMs()).toUTCString()),
+  );
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const api = createApiClient({ baseUrl: url, fetch });
 

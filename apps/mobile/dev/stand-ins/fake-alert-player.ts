@@ -8,6 +8,7 @@ interface FakeAudioState {
   result: AnnouncementResult;
   announcements: { text: string; language: Language; result: AnnouncementResult; timeMs: number }[];
   vibrationCount: number;
+  isMusicDucked: boolean;
 }
 
 export function createFakeAlertPlayer(clock: Clock) {
@@ -15,7 +16,14 @@ export function createFakeAlertPlayer(clock: Clock) {
     result: 'spoken',
     announcements: [],
     vibrationCount: 0,
+    isMusicDucked: false,
   }));
+  // The focus that an announcement requested during a call is granted when the call ends.
+  store.subscribe(({ result, announcements }, previousState) => {
+    const hasCallEnded = previousState.result === 'tone' && result !== 'tone';
+    if (hasCallEnded && announcements.at(-1)?.result === 'tone')
+      store.setState({ isMusicDucked: true });
+  });
 
   const player: AlertPlayer = {
     async playAnnouncement(text, language) {
@@ -27,6 +35,9 @@ export function createFakeAlertPlayer(clock: Clock) {
     },
     // Announcements take no time here, so none is ever pending.
     stopAnnouncements: async () => undefined,
+    releaseAudioFocus() {
+      if (store.getState().isMusicDucked) store.setState({ isMusicDucked: false });
+    },
     vibrateDevice: () =>
       store.setState(({ vibrationCount }) => ({ vibrationCount: vibrationCount + 1 })),
   };

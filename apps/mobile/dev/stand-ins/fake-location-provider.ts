@@ -14,9 +14,13 @@ export type FixInput = Coordinates & Partial<LocationFix>;
 type DriveTask = (fixes: LocationFix[]) => Promise<void>;
 
 interface FakeLocationState {
-  permission: LocationPermission;
-  /** What the user chooses in the system prompt. */
-  promptResult: LocationPermission;
+  /** The phone's Location switch. */
+  isLocationEnabled: boolean;
+  permission: Exclude<LocationPermission, 'disabled'>;
+  /** What the user chooses in the system prompts. With `denied` they also leave Location off. */
+  promptResult: FakeLocationState['permission'];
+  /** False if drive updates started with Location off: Android then never requests their fixes. */
+  areDriveFixesRequested: boolean;
   lastFix: LocationFix | null;
   /** Set while drive updates are registered. */
   driveNotification: { title: string; body: string } | null;
@@ -24,6 +28,8 @@ interface FakeLocationState {
 
 export function createFakeLocationProvider(clock: Clock, device: DeviceState) {
   const store = createStore<FakeLocationState>(() => ({
+    isLocationEnabled: true,
+    areDriveFixesRequested: true,
     permission: 'granted',
     promptResult: 'granted',
     lastFix: null,
@@ -37,18 +43,26 @@ export function createFakeLocationProvider(clock: Clock, device: DeviceState) {
     if (!hasPermission()) throw new Error(`Location permission is ${store.getState().permission}`);
   }
 
+  async function getPermission(): Promise<LocationPermission> {
+    const { isLocationEnabled, permission } = store.getState();
+    return isLocationEnabled ? permission : 'disabled';
+  }
+
   const provider: LocationProvider = {
-    getPermission: async () => store.getState().permission,
+    getPermission,
     async requestPermission() {
       const { permission, promptResult } = store.getState();
       if (permission === 'undetermined') store.setState({ permission: promptResult });
-      return store.getState().permission;
+      return getPermission();
+    },
+    async requestLocationServices() {
+      if (store.getState().promptResult !== 'denied') store.setState({ isLocationEnabled: true });
     },
     async watchLocation(listener) {
       assertPermission();
       watchers.add(listener);
-      const { lastFix } = store.getState();
-      if (lastFix) listener({ ...lastFix, timestampMs: clock.getTimeMs() });
+      const { isLocationEnabled, lastFix } = store.getState();
+      if (isLocationEnabled && lastFix) listener({ ...lastFix, timestampMs: clock.getTimeMs() });
       return () => void watchers.delete(listener);
     },
     // The test device calls the result when it kills the process.
@@ -59,7 +73,10 @@ export function createFakeLocationProvider(clock: Clock, device: DeviceState) {
     async startDriveUpdates(driveNotification) {
       assertPermission();
       if (!device.isInForeground()) throw new Error('Drive updates must start in the foreground');
-      store.setState({ driveNotification });
+      store.setState({
+        driveNotification,
+        areDriveFixesRequested: store.getState().isLocationEnabled,
+      });
     },
     stopDriveUpdates: async () => store.setState({ driveNotification: null }),
     hasDriveUpdates: async () => store.getState().driveNotification !== null,
@@ -80,9 +97,10 @@ export function createFakeLocationProvider(clock: Clock, device: DeviceState) {
       const lastFix = fixes.at(-1);
       if (!lastFix) return;
       store.setState({ lastFix });
-      if (!hasPermission()) return;
+      const { isLocationEnabled, driveNotification, areDriveFixesRequested } = store.getState();
+      if (!isLocationEnabled || !hasPermission()) return;
       if (device.isInForeground()) watchers.forEach((listener) => listener(lastFix));
-      if (store.getState().driveNotification) {
+      if (driveNotification && areDriveFixesRequested) {
         await Promise.all([...driveTasks].map((task) => task(fixes)));
       }
     },

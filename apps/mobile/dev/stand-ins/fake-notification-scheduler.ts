@@ -1,9 +1,10 @@
 import type { Clock } from '@guide/core/time';
 import { createStore } from 'zustand/vanilla';
-import type {
-  ExactAlarmPermission,
-  LocalNotification,
-  NotificationScheduler,
+import {
+  hasNotificationSound,
+  type ExactAlarmPermission,
+  type LocalNotification,
+  type NotificationScheduler,
 } from '../../src/platform/notifications/notification-scheduler';
 import type { PermissionStatus } from '../../src/platform/permission-status';
 
@@ -18,7 +19,7 @@ interface FakeNotificationState {
   /** The notification tray. */
   visible: TimedNotification[];
   /** Every notification that has appeared, oldest first. */
-  delivered: TimedNotification[];
+  delivered: (TimedNotification & { hasSound: boolean })[];
 }
 
 export function createFakeNotificationScheduler(clock: Clock) {
@@ -37,7 +38,10 @@ export function createFakeNotificationScheduler(clock: Clock) {
     if (store.getState().permission !== 'granted') return;
     store.setState(({ visible, delivered }) => ({
       visible: [...visible.filter(({ id }) => id !== notification.id), notification],
-      delivered: [...delivered, notification],
+      delivered: [
+        ...delivered,
+        { ...notification, hasSound: hasNotificationSound(notification.channel) },
+      ],
     }));
   }
 

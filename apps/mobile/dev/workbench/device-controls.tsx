@@ -16,6 +16,7 @@ export function DeviceControls({ simulator }: PanelProps) {
   return (
     <Section title="Device">
       <StoreSwitch label="App in the foreground" store={stores.device} field="isInForeground" />
+      <StoreSwitch label="GPS switched on" store={stores.location} field="isLocationEnabled" />
       <StoreChoice label="Network" store={stores.network} field="mode" options={NETWORK_LABELS} />
       <StoreChoice
         label="Audio"
@@ -24,6 +25,7 @@ export function DeviceControls({ simulator }: PanelProps) {
         options={{
           spoken: 'Normal',
           tone: 'In a call',
+          speechFailed: 'No speech engine',
           suppressed: 'Rejected',
           failed: 'Failing',
         }}

@@ -14,6 +14,7 @@ import { startLocalization } from './localization';
 import { startLocationTracker, type LocationTracker } from './location-tracker';
 import { createPlaceRepository, type PlaceRepository } from './place-repository';
 import { openPublicData, type PublicData } from './public-data';
+import { openReferenceClock, type ReferenceClock } from './reference-clock';
 import { settingsSchema, type Settings } from './settings';
 
 /** The infrastructure on which each feature builds its service. */
@@ -24,6 +25,7 @@ export interface RuntimeContext {
   places: PlaceRepository;
   settings: PersistentStore<Settings>;
   i18n: I18n;
+  referenceClock: ReferenceClock;
   connectivity: ConnectivityMonitor;
   session: SessionManager;
   api: ApiClient;
@@ -43,7 +45,8 @@ export async function createRuntimeContext(
   const userDatabase = await openUserDatabase(platform.databases);
   addDisposer(() => userDatabase.closeConnection());
   const settings = await openPersistentStore(userDatabase, 'settings', settingsSchema);
-  const connectivity = createConnectivityMonitor(platform.fetch);
+  const referenceClock = await openReferenceClock(platform, userDatabase);
+  const connectivity = createConnectivityMonitor(referenceClock.fetch);
   const sync = createSyncScheduler(platform);
   const session = await openSessionManager({
     userDatabase,
@@ -61,6 +64,7 @@ export async function createRuntimeContext(
     places: createPlaceRepository(publicData.database, platform.clock),
     settings,
     i18n: await startLocalization(platform, settings.store, addDisposer),
+    referenceClock,
     connectivity,
     session,
     api: session.api,

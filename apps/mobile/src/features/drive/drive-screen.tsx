@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SquareParking from 'lucide-react-native/icons/square-parking';
 import { useTranslation } from 'react-i18next';
 import { useLocationPermission } from '../../hooks/use-location';
 import {
@@ -15,6 +16,7 @@ import { DriveLayout } from './drive-layout';
 import { useDriveColorScheme } from './use-drive-color-scheme';
 import { useDriveDisplay } from './use-drive-display';
 import { useDriveStop } from './use-drive-stop';
+import { useDriveTimeout } from './use-drive-timeout';
 import { useIsDriveActive } from './use-is-drive-active';
 
 /** The texts are large already, and must leave room for the road ahead. */
@@ -22,10 +24,13 @@ const DRIVE_MAX_FONT_SCALE = 1.2;
 
 export function DriveScreen() {
   const permission = useLocationPermission();
+  const { hasTimedOut, resumeDrive } = useDriveTimeout();
+  const isDriving = permission === 'granted' && !hasTimedOut;
+  const prompt = hasTimedOut ? <TimeoutPrompt onResume={resumeDrive} /> : <LocationPrompt />;
   return (
     <>
-      <Stack.Screen options={{ headerShown: permission !== 'granted' }} />
-      {permission === 'granted' ? <ThemedDriveLayout /> : <LocationPrompt />}
+      <Stack.Screen options={{ headerShown: !isDriving }} />
+      {isDriving ? <ThemedDriveLayout /> : prompt}
     </>
   );
 }
@@ -43,8 +48,21 @@ function ThemedDriveLayout() {
   );
 }
 
+function TimeoutPrompt({ onResume }: { onResume: () => void }) {
+  const { t } = useTranslation('drive');
+  return (
+    <Screen
+      title={t('title')}
+      footer={<Button size="drive" label={t('timeout.resume')} onPress={onResume} />}
+    >
+      <EmptyState icon={SquareParking} title={t('timeout.title')} message={t('timeout.message')} />
+    </Screen>
+  );
+}
+
 function LocationPrompt() {
   const { t } = useTranslation('drive');
+  const textKey = useLocationPermission() === 'disabled' ? 'locationDisabled' : 'location';
   const enableAction = useEnableLocationAction();
   // The permission can be reduced during a drive, whose updates then keep running.
   const isDriveActive = useIsDriveActive();
@@ -59,7 +77,11 @@ function LocationPrompt() {
         </>
       }
     >
-      <EmptyState icon={MapPinOff} title={t('location.title')} message={t('location.message')} />
+      <EmptyState
+        icon={MapPinOff}
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+      />
     </Screen>
   );
 }

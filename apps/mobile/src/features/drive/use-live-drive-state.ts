@@ -12,9 +12,9 @@ interface LiveDriveState {
 }
 
 export function useLiveDriveState(): LiveDriveState {
-  const { startedAtMs, driveState } = useStore(useDriveService().store);
+  const { startedAtMs, updatedAtMs, driveState } = useStore(useDriveService().store);
   const timeMs = useCurrentTimeMs(SECOND_MS);
-  if (areAlertsPaused(driveState?.timestampMs ?? startedAtMs ?? timeMs, timeMs)) {
+  if (areAlertsPaused(updatedAtMs ?? startedAtMs ?? timeMs, timeMs)) {
     return { gpsStatus: 'lost', driveState: null, timeMs };
   }
   return { gpsStatus: driveState ? 'active' : 'searching', driveState, timeMs };

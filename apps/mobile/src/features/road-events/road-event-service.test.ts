@@ -164,6 +164,6 @@ test('drive mode receives a new report in the background, from fixes alone', asy
   device.advanceClock(15_000);
   await device.location.emitFixes({ lat: 47.4, lon: 19 });
 
-  expect(findEvents(device, event)).toHaveLength(1);
+  await expect.poll(() => findEvents(device, event)).toHaveLength(1);
   expect(device.reportedErrors.splice(0)).toEqual([new Error('The test bundle has no streetFile')]);
 });

@@ -29,6 +29,7 @@ export async function createRoadEventService({
   outbox,
   platform,
   publicData,
+  referenceClock,
   session,
 }: RuntimeContext) {
   const { clock } = platform;
@@ -72,9 +73,11 @@ export async function createRoadEventService({
       acknowledgedEvents: acknowledgements.map(({ event }) => event),
       pendingReports: reports.store
         .getState()
-        .entries.flatMap((entry) => (entry.rejectionCode === null ? entry.payload : [])),
+        .entries.flatMap((entry) =>
+          entry.rejectionCode === null ? { ...entry.payload, sentAt: getTimestamp() } : [],
+        ),
     };
-    const { events, eventIdsByReportId } = overlayLocalWrites(sources, clock.getTimeMs());
+    const { events, eventIdsByReportId } = overlayLocalWrites(sources, referenceClock.getTimeMs());
     return { events, eventIdsByReportId: new Map([...eventIdsByReportId, ...acknowledgedIds]) };
   }
 
@@ -82,6 +85,7 @@ export async function createRoadEventService({
   const updateState = () => store.setState(computeState());
   reports.store.subscribe(updateState);
   votes.store.subscribe(updateState);
+  referenceClock.store.subscribe(updateState);
   feedStore.subscribe(({ syncedAtMs }) => {
     acknowledgements = acknowledgements.filter(
       ({ timeMs }) => Math.abs(syncedAtMs - timeMs) < MAX_FEED_DELAY_MS,

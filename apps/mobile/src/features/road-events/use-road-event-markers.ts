@@ -1,22 +1,18 @@
 import { containsCoordinates, type BoundingBox } from '@guide/core/geo';
 import { getRoadEventPhase, isRoadEventStale } from '@guide/core/road-events';
-import { SECOND_MS } from '@guide/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useCurrentTimeMs } from '../../hooks/use-current-time';
-import { useRuntime } from '../../hooks/use-runtime';
 import type { MapMarker } from '../../platform/map/map-component';
 import { useRoadEventService } from './context';
+import { useRoadEventTime } from './use-road-event-time';
 
 /** Returns a marker for each active event within `bounds`. Its `id` is the event's. */
 export function useRoadEventMarkers(bounds: BoundingBox | null | undefined): MapMarker[] {
   const { t } = useTranslation('roadEvents');
-  const { publicData } = useRuntime();
   const roadEvents = useRoadEventService();
   const events = useStore(roadEvents.store, (state) => state.events);
-  const syncedAtMs = useStore(publicData.roadEvents.store, (state) => state.syncedAtMs);
-  const timeMs = useCurrentTimeMs(10 * SECOND_MS);
+  const { timeMs, syncedAtMs } = useRoadEventTime();
 
   return useMemo(() => {
     if (!bounds) return [];

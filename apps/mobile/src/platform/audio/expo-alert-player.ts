@@ -17,6 +17,7 @@ export function createExpoAlertPlayer(reportError: (error: unknown) => void): Al
     output:
       findNavigationAudioOutput() ??
       createToneAndSpeechOutput({ audio, speech, toneSource, voiceLocales: VOICE_LOCALES }),
+    deactivateAudio: () => audio.setIsAudioActiveAsync(false),
     vibrateDevice: () => Vibration.vibrate(VIBRATION_PATTERN_MS),
     reportError,
   });

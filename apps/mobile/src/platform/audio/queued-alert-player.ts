@@ -11,22 +11,26 @@ export type AnnouncementOutput = (
 
 interface QueuedAlertPlayerOptions extends Pick<AlertPlayer, 'vibrateDevice'> {
   output: AnnouncementOutput;
+  deactivateAudio: () => Promise<void>;
   reportError: (error: unknown) => void;
 }
 
 export function createQueuedAlertPlayer({
   output,
+  deactivateAudio,
   vibrateDevice,
   reportError,
 }: QueuedAlertPlayerOptions): AlertPlayer {
   const enqueueTask = createSerialQueue();
   const abortControllers = new Set<AbortController>();
+  let hasPlayed = false;
 
   return {
     playAnnouncement(text, language) {
       const abortController = new AbortController();
       const { signal } = abortController;
       abortControllers.add(abortController);
+      hasPlayed = true;
       return enqueueTask(async () => {
         try {
           return signal.aborted ? 'suppressed' : await output(text, language, signal);
@@ -39,6 +43,11 @@ export function createQueuedAlertPlayer({
       });
     },
     stopAnnouncements: async () => abortControllers.forEach((controller) => controller.abort()),
+    releaseAudioFocus() {
+      // iOS can reject this during a call. The next request repeats it.
+      if (hasPlayed && abortControllers.size === 0)
+        enqueueTask(deactivateAudio).catch(() => undefined);
+    },
     vibrateDevice,
   };
 }

@@ -35,6 +35,7 @@ function createTestContext({ isSessionRejected = false } = {}) {
       toneSource: 1,
       voiceLocales: { en: 'en-GB', hu: 'hu-HU' },
     }),
+    deactivateAudio: () => audio.setIsAudioActiveAsync(false),
     vibrateDevice: () => undefined,
     reportError: (error) => expect.unreachable(String(error)),
   });
@@ -79,7 +80,7 @@ test('a speech engine that never responds does not block the next announcement',
   const secondResult = player.playAnnouncement('Second', 'en');
 
   await playUntil(4);
-  expect(await firstResult).toBe('tone');
+  expect(await firstResult).toBe('speechFailed');
   await playUntil(1);
   utterances[1]?.onDone?.();
 
@@ -97,6 +98,22 @@ test('an announcement that a call interrupts does not resume', async () => {
   emitStatus({ currentTime: 1 });
 
   expect(utterances).toEqual([]);
+});
+
+test('releases the focus that the end of a call grants, but not that of an announcement', async () => {
+  const { player, state, utterances, playUntil } = createTestContext();
+  const result = player.playAnnouncement('Camera', 'en');
+  await playUntil(1);
+  player.releaseAudioFocus();
+  await playUntil(2);
+  expect(state.isSessionActive).toBe(true);
+  utterances[0]?.onDone?.();
+  await result;
+
+  state.isSessionActive = true;
+  player.releaseAudioFocus();
+
+  await expect.poll(() => state.isSessionActive).toBe(false);
 });
 
 test('stopping discards the current and the queued announcement', async () => {

@@ -69,14 +69,14 @@ export function createToneAndSpeechOutput({
           onStart: () => void (phase = 'speech'),
           onDone: () => finishPlayback('spoken'),
           onStopped: () => finishPlayback('tone'),
-          onError: () => finishPlayback('tone'),
+          onError: () => finishPlayback('speechFailed'),
         });
       } else if (
         phase === 'speechRequested' &&
         status.currentTime >= SPEECH_START_DEADLINE_SECONDS
       ) {
-        // Android's speech engine stays shut down, silently, once the activity has been destroyed.
-        finishPlayback('tone');
+        // expo-speech reports no error when Android's speech engine has crashed or been updated.
+        finishPlayback('speechFailed');
       }
     });
     player.play();

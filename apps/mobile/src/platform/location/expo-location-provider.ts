@@ -2,7 +2,7 @@ import type { LocationFix } from '@guide/core/geo';
 import { SECOND_MS } from '@guide/core/time';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { LocationPermission, LocationProvider } from './location-provider';
 import { normalizeLocation } from './normalize-location';
 
@@ -12,24 +12,54 @@ function convertLocation(location: Location.LocationObject): LocationFix {
   return normalizeLocation(location, Platform.OS === 'android');
 }
 
-function convertPermission({
+async function convertPermission({
   granted,
-  status,
+  canAskAgain,
   ios,
   android,
-}: Location.LocationPermissionResponse): LocationPermission {
+}: Location.LocationPermissionResponse): Promise<LocationPermission> {
+  // This comes first, because iOS reports any permission as denied while Location is off.
+  if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
+  // Android reports an expired "Only this time" as denied, although it would prompt again.
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
   const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
-  return granted && isApproximate ? 'approximate' : status;
+  return isApproximate ? 'approximate' : 'granted';
 }
 
 export function createExpoLocationProvider(): LocationProvider {
+  let isRuntimeRetained = Platform.OS !== 'android';
+  let releaseRuntime: (() => void) | undefined;
+
+  /**
+   * If Android starts the process for a task, expo-task-manager destroys the JavaScript runtime 2 s
+   * after the last task has finished, and each new runtime would repeat the alert. So the first task
+   * stays pending until the updates stop. The library ends its job after 15 s regardless.
+   */
+  async function retainRuntime(): Promise<void> {
+    if (isRuntimeRetained) return;
+    isRuntimeRetained = true;
+    await new Promise<void>((resolve) => (releaseRuntime = resolve));
+  }
+
   return {
     getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
     requestPermission: async () =>
       convertPermission(await Location.requestForegroundPermissionsAsync()),
+    async requestLocationServices() {
+      // iOS has no public link to the switch itself.
+      if (Platform.OS !== 'android') return Linking.openSettings();
+      // "No thanks" rejects.
+      await Location.enableNetworkProviderAsync().catch(() => undefined);
+    },
     async watchLocation(listener) {
       const subscription = await Location.watchPositionAsync(
-        { accuracy: Location.Accuracy.High, timeInterval: 2 * SECOND_MS, distanceInterval: 0 },
+        {
+          accuracy: Location.Accuracy.High,
+          timeInterval: 2 * SECOND_MS,
+          distanceInterval: 0,
+          // The dialog pauses the activity, so declining it would restart the watch and ask again.
+          mayShowUserSettingsDialog: false,
+        },
         (location) => listener(convertLocation(location)),
       );
       return () => subscription.remove();
@@ -40,13 +70,15 @@ export function createExpoLocationProvider(): LocationProvider {
         async ({ data, error }) => {
           if (error)
             throw new Error(`Location updates failed with ${error.code}: ${error.message}`);
-          await handleFixes(data.locations.map(convertLocation));
+          await Promise.all([retainRuntime(), handleFixes(data.locations.map(convertLocation))]);
         },
       );
     },
     // A service that starts in the foreground needs no background location permission.
-    startDriveUpdates: ({ title, body }) =>
-      Location.startLocationUpdatesAsync(DRIVE_TASK_NAME, {
+    async startDriveUpdates({ title, body }) {
+      // A runtime that has had an activity is never destroyed.
+      isRuntimeRetained = true;
+      await Location.startLocationUpdatesAsync(DRIVE_TASK_NAME, {
         accuracy: Location.Accuracy.BestForNavigation,
         activityType: Location.ActivityType.AutomotiveNavigation,
         timeInterval: SECOND_MS,
@@ -55,12 +87,14 @@ export function createExpoLocationProvider(): LocationProvider {
         pausesUpdatesAutomatically: false,
         showsBackgroundLocationIndicator: true,
         foregroundService: { notificationTitle: title, notificationBody: body },
-      }),
+      });
+    },
     async stopDriveUpdates() {
       // Stopping rejects unless the updates have started.
       if (await Location.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME)) {
         await Location.stopLocationUpdatesAsync(DRIVE_TASK_NAME);
       }
+      releaseRuntime?.();
     },
     hasDriveUpdates: () => Location.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME),
   };

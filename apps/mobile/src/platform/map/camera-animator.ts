@@ -35,7 +35,9 @@ export function createCameraAnimator() {
     const startCamera = durationMs > 0 ? shownCamera : null;
     const startTimeMs = performance.now();
     function showFrame(): void {
-      const progress = startCamera ? Math.min(1, (performance.now() - startTimeMs) / durationMs) : 1;
+      const progress = startCamera
+        ? Math.min(1, (performance.now() - startTimeMs) / durationMs)
+        : 1;
       shownCamera = interpolateCamera(startCamera ?? endCamera, endCamera, progress);
       showCamera(shownCamera);
       frameId = progress < 1 ? requestAnimationFrame(showFrame) : null;

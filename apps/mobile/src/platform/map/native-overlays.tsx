@@ -49,8 +49,10 @@ function ImageMarker({ position, imageName, offsetDp = 0, ...markerProps }: Imag
       stopPropagation
       {...markerProps}
     >
-{hasChildImage && <Image source={image} style={IMAGE_SIZE} alt={markerProps.accessibilityLabel} />}
-</Marker>
+      {hasChildImage && (
+        <Image source={image} style={IMAGE_SIZE} alt={markerProps.accessibilityLabel} />
+      )}
+    </Marker>
   );
 }
 

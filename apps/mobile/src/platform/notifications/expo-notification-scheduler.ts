@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { readNotificationPath } from './notification-path';
 import {
+  hasNotificationSound,
   NOTIFICATION_CHANNELS,
   type NotificationChannel,
   type NotificationScheduler,
@@ -10,6 +11,11 @@ import {
 const ACTION_ID = 'action';
 /** Android 12 introduced the exact alarm permission. */
 const EXACT_ALARM_API_LEVEL = 31;
+/**
+ * On Android, expo-notifications marks content that has neither a sound nor a vibration as silent,
+ * which also suppresses its banner. From Android 8 the channel decides whether it vibrates.
+ */
+const SOUNDLESS_CONTENT = { sound: false, vibrate: [0, 1] };
 
 const { AndroidImportance } = Notifications;
 
@@ -19,8 +25,8 @@ const CHANNEL_OPTIONS: Record<
   Omit<Notifications.NotificationChannelInput, 'name'>
 > = {
   parking: { importance: AndroidImportance.HIGH, enableVibrate: true },
-  // The alert player makes the sound of a road alert.
-  road: { importance: AndroidImportance.HIGH, sound: null },
+  road: { importance: AndroidImportance.HIGH },
+  driveStatus: { importance: AndroidImportance.HIGH, enableVibrate: true },
   promotion: { importance: AndroidImportance.DEFAULT },
   moderation: { importance: AndroidImportance.DEFAULT },
 };
@@ -62,6 +68,7 @@ export function createExpoNotificationScheduler(
       for (const channel of NOTIFICATION_CHANNELS) {
         await Notifications.setNotificationChannelAsync(channel, {
           ...CHANNEL_OPTIONS[channel],
+          ...(!hasNotificationSound(channel) && { sound: null }),
           name: channelNames[channel],
         });
       }
@@ -91,14 +98,14 @@ export function createExpoNotificationScheduler(
       if (triggerTimeMs !== undefined && triggerTimeMs <= Date.now()) {
         return Notifications.cancelScheduledNotificationAsync(id);
       }
-      const { importance, sound } = CHANNEL_OPTIONS[channel];
+      const { importance } = CHANNEL_OPTIONS[channel];
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
           body,
           data: { path, actionPath },
-          sound: sound !== null,
+          ...(hasNotificationSound(channel) ? { sound: true } : SOUNDLESS_CONTENT),
           interruptionLevel: importance === AndroidImportance.HIGH ? 'timeSensitive' : 'active',
           ...(categoryIdentifier && { categoryIdentifier }),
         },

@@ -1,8 +1,19 @@
 import type { PermissionStatus } from '../permission-status';
 import type { Unsubscribe } from '../subscription';
 
-export const NOTIFICATION_CHANNELS = ['parking', 'road', 'promotion', 'moderation'] as const;
+export const NOTIFICATION_CHANNELS = [
+  'parking',
+  'road',
+  'driveStatus',
+  'promotion',
+  'moderation',
+] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
+
+/** The alert player makes the sound of a road alert. */
+export function hasNotificationSound(channel: NotificationChannel): boolean {
+  return channel !== 'road';
+}
 
 /** `unknown` on Android 12 and later, unless a linked native module can read the permission. */
 export type ExactAlarmPermission = 'granted' | 'denied' | 'unknown';

@@ -7,7 +7,9 @@ import type { ScreenController } from './screen-controller';
 
 const KEEP_AWAKE_TAG = 'screen-controller';
 
-export function createExpoScreenController(reportError: (error: unknown) => void): ScreenController {
+export function createExpoScreenController(
+  reportError: (error: unknown) => void,
+): ScreenController {
   // Overlapping calls could otherwise save the maximum as the brightness to restore.
   const enqueueTask = createSerialQueue();
   const keepAwakeTags = new Set<string>();

@@ -13,7 +13,9 @@ const composer = createComposerGateway({
   clock: systemClock,
   presentComposer: async ({ phoneNumber, text }) => (await sendSMSAsync(phoneNumber, text)).result,
   openMessagingApp: ({ phoneNumber, text }) =>
-    Linking.openURL(`sms:${phoneNumber}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`),
+    Linking.openURL(
+      `sms:${phoneNumber}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`,
+    ),
 });
 
 /** Returns `null` unless the build links the optional module. */

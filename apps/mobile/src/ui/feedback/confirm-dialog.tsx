@@ -52,7 +52,11 @@ export function ConfirmDialogProvider({ children }: { children: ReactNode }) {
       {children}
       {activeRequest && (
         <ThemeProvider colorScheme={activeRequest.colorScheme}>
-          <ConfirmDialog {...activeRequest.options} onResult={Platform.OS === 'ios' ? setPendingAnswer : resolveRequest} onDismissed={pendingAnswer === null ? undefined : () => resolveRequest(pendingAnswer)} />
+          <ConfirmDialog
+            {...activeRequest.options}
+            onResult={Platform.OS === 'ios' ? setPendingAnswer : resolveRequest}
+            onDismissed={pendingAnswer === null ? undefined : () => resolveRequest(pendingAnswer)}
+          />
         </ThemeProvider>
       )}
     </ConfirmContext>
@@ -82,7 +86,12 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay label={title} onClose={() => onResult(false)} onDismissed={onDismissed} style={styles.overlay}>
+    <Overlay
+      label={title}
+      onClose={() => onResult(false)}
+      onDismissed={onDismissed}
+      style={styles.overlay}
+    >
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}

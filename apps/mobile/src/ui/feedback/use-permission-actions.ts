@@ -12,13 +12,15 @@ export function useOpenSettingsAction(): Action {
   return { label: t('actions.openSettings'), onPress: openSettings };
 }
 
-/** Shows the system's prompt while the permission is undetermined, and else opens the settings. */
+/** Shows the system's prompt where it has one, and else opens the settings. */
 export function useEnableLocationAction(): Action {
   const { t } = useTranslation();
   const { location } = useRuntime();
   const permission = useLocationPermission();
   const openSettingsAction = useOpenSettingsAction();
   const { run: requestPermission } = useAsyncAction(() => location.requestPermission());
+  if (permission === 'disabled')
+    return { label: t('actions.turnOnLocation'), onPress: requestPermission };
   return permission === 'undetermined'
     ? { label: t('actions.allowLocation'), onPress: requestPermission }
     : openSettingsAction;

@@ -35,6 +35,8 @@ export async function encodePage(json: string, encoding: ContentEncoding): Promi
     // A CDN may reuse a page briefly. A device always asks, so that it sees its own writes.
     'cache-control': 'public, max-age=0, s-maxage=2',
     'access-control-allow-origin': '*',
+    // Clients correct their clock by it.
+    'access-control-expose-headers': 'date',
     'x-content-type-options': 'nosniff',
     vary: `accept-encoding, ${APP_VERSION_HEADER}`,
     etag: `W/"${hash('sha256', json, 'base64url').slice(0, 16)}"`,

@@ -20,7 +20,7 @@ type Observation = Pick<RoadEventReport, 'lat' | 'lon' | 'heading' | 'observedAt
 /** Reports in two taps. The first records the position and heading, since the car keeps moving. */
 export function QuickReportButton() {
   const { t } = useTranslation(['drive', 'roadEvents']);
-  const { clock } = useRuntime().platform;
+  const { platform, referenceClock } = useRuntime();
   const user = useUser();
   const { driveState } = useLiveDriveState();
   const [observation, setObservation] = useState<Observation | null>(null);
@@ -37,7 +37,7 @@ export function QuickReportButton() {
         lat,
         lon,
         heading: headingDegrees === null ? undefined : Math.round(headingDegrees) % 360,
-        observedAt: formatTimestamp(clock.getTimeMs()),
+        observedAt: formatTimestamp(platform.clock.getTimeMs()),
       });
     }
   }
@@ -50,7 +50,9 @@ export function QuickReportButton() {
       type,
       // A driver cannot enter a time while driving.
       validTo:
-        reportedEnd === 'required' ? formatTimestamp(clock.getTimeMs() + lifetimeMs) : undefined,
+        reportedEnd === 'required'
+          ? formatTimestamp(referenceClock.getTimeMs() + lifetimeMs)
+          : undefined,
     });
     setObservation(null);
   }

@@ -22,13 +22,11 @@ function roundSpokenDistance(distanceMeters: number): number {
 }
 
 /** Turns the engine's output into speech, vibration and notifications. */
-export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabled: () => boolean) {
+export function createAnnouncer(
+  { i18n, platform }: RuntimeContext,
+  speakSentences: (...sentences: string[]) => Promise<void>,
+) {
   const { audio, notifications, reportError } = platform;
-
-  async function speakSentences(...sentences: string[]): Promise<void> {
-    if (isVoiceEnabled())
-      await audio.playAnnouncement(sentences.join(' ').trim(), getAppLanguage(i18n));
-  }
 
   function describeDistance(distanceMeters: number): string {
     return distanceMeters % METERS_PER_KILOMETER === 0
@@ -79,8 +77,6 @@ export function createAnnouncer({ i18n, platform }: RuntimeContext, isVoiceEnabl
         reportError,
       );
     },
-    playSoundTest: () =>
-      audio.playAnnouncement(i18n.t('drive:speech.soundTest'), getAppLanguage(i18n)),
     dismissNotifications: () =>
       notifications.cancelNotifications(NOTIFICATION_ID_PREFIX).catch(reportError),
   };

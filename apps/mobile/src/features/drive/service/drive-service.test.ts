@@ -1,56 +1,13 @@
-import type { RoadEvent } from '@guide/core/road-events';
-import {
-  createTestEvent,
-  createTestRoad,
-  encodeTestRoads,
-  simulateDrive,
-} from '@guide/streets/test';
+import { createTestEvent, encodeTestRoads, simulateDrive } from '@guide/streets/test';
 import { expect, test } from 'vitest';
-import type { TestBundle } from '../../../../test/test-dataset';
-import { createTestDevice, type TestDevice } from '../../../../test/test-device';
-
-const road = createTestRoad(
-  [
-    [0, 0],
-    [0, 3000],
-  ],
-  { name: 'Minta út' },
-);
-const streetFile = encodeTestRoads([road]);
-const createCamera = (overrides?: Partial<RoadEvent>) =>
-  createTestEvent([0, 1000], { heading: 0, speedLimit: 70, ...overrides });
-
-async function startDrive(bundle: TestBundle = {}, localeTags = ['en']): Promise<TestDevice> {
-  const device = createTestDevice({
-    bundle: { streetFile, roadEvents: [createCamera()], ...bundle },
-    localeTags,
-  });
-  await (await device.launchApp()).drive.startDrive();
-  device.device.setForeground(false);
-  return device;
-}
-
-function driveBetween(
-  device: TestDevice,
-  startMeters: number,
-  endMeters: number,
-  speedKmh = 54,
-): Promise<void> {
-  return device.playDrive(
-    simulateDrive(
-      [
-        [0, startMeters],
-        [0, endMeters],
-      ],
-      { speedKmh },
-    ),
-  );
-}
-
-const getSpokenTexts = (device: TestDevice) =>
-  device.audio.store.getState().announcements.map(({ text }) => text);
-const getNotificationTitles = (device: TestDevice) =>
-  device.notifications.store.getState().delivered.map(({ title }) => title);
+import {
+  createCamera,
+  driveBetween,
+  getNotificationTitles,
+  getSpokenTexts,
+  road,
+  startDrive,
+} from '../../../../test/drive/drive-test-support';
 
 test('a camera ahead is announced once in the background', async () => {
   const device = await startDrive();
@@ -118,6 +75,34 @@ test('an alert vibrates and notifies when a call suppresses the audio', async ()
   expect(getNotificationTitles(device)).toEqual(['Speed camera']);
 });
 
+test('music returns to its volume after a call during which an alert played', async () => {
+  const device = await startDrive();
+  device.audio.store.setState({ result: 'tone' });
+  await driveBetween(device, 300, 700);
+  device.audio.store.setState({ result: 'spoken' });
+  expect(device.audio.store.getState().isMusicDucked).toBe(true);
+
+  await driveBetween(device, 700, 750);
+  expect(device.audio.store.getState().isMusicDucked).toBe(false);
+});
+
+test('the driver is told once that speech fails, until it works again', async () => {
+  const device = await startDrive({
+    roadEvents: [createCamera(), createTestEvent([0, 1500], { id: 'second' })],
+  });
+  device.audio.store.setState({ result: 'speechFailed' });
+  await driveBetween(device, 300, 1700);
+  expect(getNotificationTitles(device)).toEqual([
+    'Speed camera',
+    'Alerts cannot be spoken',
+    'Speed camera',
+  ]);
+
+  device.audio.store.setState({ result: 'spoken' });
+  await device.runtime.drive.playSoundTest();
+  expect(device.notifications.store.getState().visible).toEqual([]);
+});
+
 test('settings changed during a drive apply at once', async () => {
   const device = await startDrive({
     roadEvents: [createCamera(), createTestEvent([0, 2000], { id: 'second' })],
@@ -148,14 +133,18 @@ test('the driver is warned when fixes stop, even after the process was killed', 
   device.advanceClock(29_000);
   expect(getNotificationTitles(device)).toEqual([]);
   device.advanceClock(6_000);
-  expect(getNotificationTitles(device)).toEqual(['Alerts paused']);
+  expect(device.notifications.store.getState().delivered).toMatchObject([
+    { title: 'Alerts paused', hasSound: true },
+  ]);
 });
 
 test('fixes that arrive too late to alert count as no fixes', async () => {
   const device = await startDrive();
-  for (const fix of simulateDrive('0,300 0,900')) {
-    device.advanceClock(1000);
-    await device.location.emitFixes({ ...fix, timestampMs: device.clock.getTimeMs() - 15_000 });
+  const startTimeMs = device.clock.getTimeMs() - 15_000;
+  // A throttled job queue falls further behind with each fix.
+  for (const fix of simulateDrive('0,300 0,900', { startTimeMs })) {
+    device.advanceClock(2000);
+    await device.location.emitFixes(fix);
   }
   expect(getNotificationTitles(device)).toEqual(['Alerts paused']);
   expect(device.runtime.drive.store.getState().driveState).toBeNull();

@@ -2,6 +2,7 @@ import { createSerialQueue } from '@guide/core/async';
 import { SECOND_MS } from '@guide/core/time';
 import { FIX_TIMEOUT_MS } from '@guide/streets';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { createThrottle } from './throttle';
 
 const NOTIFICATION_ID = 'drive-paused';
 const RESCHEDULE_INTERVAL_MS = 5 * SECOND_MS;
@@ -13,19 +14,18 @@ const RESCHEDULE_INTERVAL_MS = 5 * SECOND_MS;
 export function createFixWatchdog({ i18n, platform }: RuntimeContext) {
   const { clock, notifications, reportError } = platform;
   const enqueueTask = createSerialQueue();
-  let scheduledAtMs = -Infinity;
+  let isRescheduleDue = createThrottle(clock, RESCHEDULE_INTERVAL_MS);
 
   return {
     async postponeWarning(): Promise<void> {
+      if (!isRescheduleDue()) return;
       const timeMs = clock.getTimeMs();
-      if (Math.abs(timeMs - scheduledAtMs) < RESCHEDULE_INTERVAL_MS) return;
-      scheduledAtMs = timeMs;
       await enqueueTask(async () => {
         // This also dismisses a warning that was delivered in a tunnel.
         await notifications.cancelNotifications(NOTIFICATION_ID);
         await notifications.scheduleNotification({
           id: NOTIFICATION_ID,
-          channel: 'road',
+          channel: 'driveStatus',
           title: i18n.t('drive:paused.title'),
           body: i18n.t('drive:paused.message'),
           path: '/drive',
@@ -34,7 +34,7 @@ export function createFixWatchdog({ i18n, platform }: RuntimeContext) {
       }).catch(reportError);
     },
     cancelWarning(): Promise<void> {
-      scheduledAtMs = -Infinity;
+      isRescheduleDue = createThrottle(clock, RESCHEDULE_INTERVAL_MS);
       return enqueueTask(() => notifications.cancelNotifications(NOTIFICATION_ID)).catch(
         reportError,
       );

@@ -136,7 +136,7 @@ function OriginNote({ text }: { text: string }) {
   return (
     <ListRow
       icon={LocateFixed}
-      title={t('actions.allowLocation')}
+      title={t(permission === 'disabled' ? 'actions.turnOnLocation' : 'actions.allowLocation')}
       subtitle={text}
       onPress={onPress}
     />

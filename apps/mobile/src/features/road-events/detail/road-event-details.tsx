@@ -1,10 +1,7 @@
 import { getRoadEventPhase, isCameraType, isRoadEventStale } from '@guide/core/road-events';
-import { SECOND_MS } from '@guide/core/time';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useStreet } from '../../../hooks/use-street';
 import {
@@ -19,6 +16,7 @@ import {
   useAsyncAction,
 } from '../../../ui';
 import type { LocalRoadEvent } from '../event-overlay';
+import { useRoadEventTime } from '../use-road-event-time';
 import { RoadEventAttributes } from './road-event-attributes';
 import { VotePanel } from './vote-panel';
 
@@ -30,9 +28,8 @@ function getBadgeName(event: LocalRoadEvent, timeMs: number, syncedAtMs: number)
 
 export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {
   const { t } = useTranslation('roadEvents');
-  const { platform, publicData } = useRuntime();
-  const timeMs = useCurrentTimeMs(10 * SECOND_MS);
-  const syncedAtMs = useStore(publicData.roadEvents.store, (state) => state.syncedAtMs);
+  const { platform } = useRuntime();
+  const { timeMs, syncedAtMs } = useRoadEventTime();
   const nearestStreet = useStreet(event.street ? null : event);
 
   const typeName = t(`types.${event.type}`);

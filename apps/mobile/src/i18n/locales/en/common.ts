@@ -7,6 +7,7 @@ export const common = {
     account: 'Account',
   },
   actions: {
+    turnOnLocation: 'Turn on Location',
     allowLocation: 'Allow location',
     back: 'Back',
     cancel: 'Cancel',

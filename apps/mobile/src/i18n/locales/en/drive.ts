@@ -19,11 +19,25 @@ export const drive = {
     title: 'Alerts paused',
     message: 'There is no GPS signal. Alerts resume when it returns.',
   },
+  timeout: {
+    title: 'Drive mode has ended',
+    message: 'You have not driven for a while, so alerts are off to save the battery.',
+    resume: 'Resume',
+  },
+  speechFailure: {
+    title: 'Alerts cannot be spoken',
+    message:
+      'The tone still plays. When you have stopped, check the text-to-speech settings or restart the phone.',
+  },
   noStreetData: 'The street data cannot be read here, so alerts are less precise.',
   startFailed: 'Drive mode could not start. Check that location services are on.',
   location: {
     title: 'Alerts need your precise location',
     message: 'It lets the app warn you before you reach a camera, and it stays on this phone.',
+  },
+  locationDisabled: {
+    title: 'Location is off on this phone',
+    message: 'Turn it on, and drive mode starts by itself.',
   },
   notification: { title: 'Drive mode is on', body: 'Watching the road ahead.' },
   votePrompt: '{{typeName}}: still there?',
@@ -38,6 +52,7 @@ export const drive = {
     kilometers_other: 'in {{count}} kilometres',
     limit: 'Speed limit {{speedKmh}}.',
     overspeed: 'Watch your speed.',
+    timeout: 'Drive mode has ended, because you have not driven for a while.',
     soundTest: 'This is how alerts sound.',
   },
   settings: {
@@ -59,7 +74,8 @@ export const drive = {
     soundTest: 'Sound test',
     soundTestResults: {
       spoken: 'Heard nothing? Raise the media volume, and set the car stereo to Bluetooth.',
-      tone: 'Only the tone could play. End any call, and check that a voice is installed for your language.',
+      tone: 'Only the tone could play. End any call, and try again.',
+      speechFailed: 'Only the tone could play. Check that a voice is installed for your language.',
       suppressed: 'A call or another app is using the audio. Alerts still vibrate and notify.',
       failed: 'The sound could not play. Alerts still vibrate and notify.',
     },

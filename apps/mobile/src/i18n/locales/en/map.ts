@@ -24,6 +24,8 @@ export const map = {
   location: {
     undetermined:
       'Camera alerts and parking zone detection need your location. It stays on this phone.',
+    disabled:
+      'Location is off on this phone, so camera alerts and parking zone detection are disabled.',
     denied: 'Location access is off, so camera alerts and parking zone detection are disabled.',
     approximate:
       'Your location is only approximate, so camera alerts and parking zone detection are disabled. Turn on precise location.',

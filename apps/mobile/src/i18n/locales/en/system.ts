@@ -2,6 +2,7 @@ export const system = {
   channels: {
     parking: 'Parking reminders',
     road: 'Road alerts',
+    driveStatus: 'Drive mode status',
     promotion: 'Promotions',
     moderation: 'Your submissions',
   },

@@ -9,6 +9,7 @@ export const common: typeof en = {
     account: 'Fiók',
   },
   actions: {
+    turnOnLocation: 'Helymeghatározás bekapcsolása',
     allowLocation: 'Helyhozzáférés engedélyezése',
     back: 'Vissza',
     cancel: 'Mégse',

@@ -21,11 +21,26 @@ export const drive: typeof en = {
     title: 'A figyelmeztetések szünetelnek',
     message: 'Nincs GPS-jel. Amint visszatér, újra figyelmeztetünk.',
   },
+  timeout: {
+    title: 'A vezetési mód kikapcsolt',
+    message:
+      'Egy ideje nem vezetsz, ezért a figyelmeztetések leálltak, hogy ne merüljön a telefonod.',
+    resume: 'Folytatás',
+  },
+  speechFailure: {
+    title: 'A felolvasás nem működik',
+    message:
+      'A jelzőhang továbbra is szól. Ha megálltál, nézd meg a szövegfelolvasó beállításait, vagy indítsd újra a telefont.',
+  },
   noStreetData: 'Az utcaadatok itt nem olvashatók, ezért a figyelmeztetések pontatlanabbak.',
   startFailed: 'A vezetési mód nem indult el. Ellenőrizd, be van-e kapcsolva a helymeghatározás.',
   location: {
     title: 'Pontos helyadatok szükségesek',
     message: 'Így tudunk szólni, mielőtt traffipaxhoz érsz. A helyzeted a telefonodon marad.',
+  },
+  locationDisabled: {
+    title: 'Ki van kapcsolva a helymeghatározás',
+    message: 'Kapcsold be, és a vezetési mód magától elindul.',
   },
   notification: {
     title: 'A vezetési mód be van kapcsolva',
@@ -44,6 +59,7 @@ export const drive: typeof en = {
     // A full stop after a number would make the voice read it as an ordinal.
     limit: 'A sebességhatár {{speedKmh}}!',
     overspeed: 'Figyelj a sebességre!',
+    timeout: 'A vezetési mód kikapcsolt, mert egy ideje nem vezetsz.',
     soundTest: 'Így szólnak a figyelmeztetések.',
   },
   settings: {
@@ -65,7 +81,8 @@ export const drive: typeof en = {
     soundTest: 'Hangpróba',
     soundTestResults: {
       spoken: 'Nem hallottad? Növeld a médiahangerőt, és állítsd az autórádiót Bluetoothra.',
-      tone: 'Csak a jelzőhang szólt. Fejezd be a hívást, és ellenőrizd, van-e telepítve magyar beszédhang.',
+      tone: 'Csak a jelzőhang szólt. Fejezd be a hívást, és próbáld újra.',
+      speechFailed: 'Csak a jelzőhang szólt. Ellenőrizd, van-e telepítve magyar beszédhang.',
       suppressed:
         'Egy hívás vagy másik alkalmazás foglalja a hangot. Rezgést és értesítést így is kapsz.',
       failed: 'A hangot nem sikerült lejátszani. Rezgést és értesítést így is kapsz.',

@@ -26,6 +26,8 @@ export const map: typeof en = {
   location: {
     undetermined:
       'A traffipaxjelzéshez és a parkolási zóna felismeréséhez kell a helyzeted. Ez az adat a telefonodon marad.',
+    disabled:
+      'A telefonodon ki van kapcsolva a helymeghatározás, ezért a traffipaxjelzés és a zónafelismerés nem működik.',
     denied:
       'A helyhozzáférés ki van kapcsolva, ezért a traffipaxjelzés és a zónafelismerés nem működik.',
     approximate:

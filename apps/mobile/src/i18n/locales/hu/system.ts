@@ -4,6 +4,7 @@ export const system: typeof en = {
   channels: {
     parking: 'Parkolási emlékeztetők',
     road: 'Közúti figyelmeztetések',
+    driveStatus: 'A vezetési mód állapota',
     promotion: 'Akciók',
     moderation: 'Beküldéseid',
   },
