@@ -1,12 +1,9 @@
 import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import type { Place } from '@guide/core/places';
-import {
-  getPromotionEndMs,
-  PROMOTION_CATEGORY_NAMES,
-  type Promotion,
-  type PromotionCategory,
-} from '@guide/core/promotions';
+import { getPromotionEndMs, type Promotion, type PromotionCategory } from '@guide/core/promotions';
 import { createSearchKey } from '@guide/core/text';
+import * as en from '@guide/design/texts/en';
+import * as hu from '@guide/design/texts/hu';
 
 export interface FeedItem {
   promotion: Promotion;
@@ -22,7 +19,7 @@ function getSearchKey({ promotion, place }: FeedItem): string {
   const cached = searchKeyCache.get(promotion);
   if (cached?.place === place) return cached.searchKey;
   const { title, description, category } = promotion;
-  const categoryNames = Object.values(PROMOTION_CATEGORY_NAMES).map((names) => names[category]);
+  const categoryNames = [en, hu].map((texts) => texts.promotionCategories[category]);
   const searchKey = createSearchKey(
     [title, description, place.name, place.address, ...categoryNames].join(' '),
   );

@@ -1,2 +1,1 @@
 export * from './promotion';
-export * from './terms';

@@ -1,7 +1,13 @@
+import * as shared from '@guide/design/texts/en';
+
 export const business = {
   title: 'My business',
   signIn: 'As a member you can list your shop and manage its details and promotions.',
-  sections: { shops: 'Shops', unpublished: 'Not published', anotherShop: 'Another shop' },
+  sections: {
+    shops: shared.placeLabels.shops,
+    unpublished: 'Not published',
+    anotherShop: 'Another shop',
+  },
   empty: {
     title: 'Put your shop on the map',
     message:
@@ -11,7 +17,7 @@ export const business = {
     'Tobacco advertising is banned by law, so a tobacco shop is listed without photos, discounts, cards or promotions.',
   shop: {
     title: 'Manage shop',
-    live: 'Live',
+    live: shared.statuses.live,
     changes: 'Unpublished changes',
     notOwned: 'You do not manage this shop',
     removedHint:
@@ -19,21 +25,21 @@ export const business = {
   },
   listing: {
     create: 'Add a new shop',
-    createTitle: 'New shop',
+    createTitle: shared.submissionTypes.listing,
     createHint:
       'Only the name and the address are required. The shop appears once a moderator approves it.',
     editTitle: 'Edit details',
     editHint: 'Customers see the current details until a moderator approves your changes.',
-    address: 'Address',
+    address: shared.fields.address,
   },
   contacts: {
     title: 'Contacts',
-    phone: { label: 'Phone', invalid: 'Enter a number such as +36 1 234 5678.' },
-    website: { label: 'Website', invalid: 'Enter an address such as www.example.com.' },
-    email: { label: 'E-mail', invalid: 'Enter an address such as shop@example.com.' },
+    phone: { label: shared.fields.phone, invalid: 'Enter a number such as +36 1 234 5678.' },
+    website: { label: shared.fields.website, invalid: 'Enter an address such as www.example.com.' },
+    email: { label: shared.fields.email, invalid: 'Enter an address such as shop@example.com.' },
   },
   hours: {
-    title: 'Opening hours',
+    title: shared.fields.hours,
     editDays: 'Set hours by day',
     dayHint: 'Tap a day to change its hours.',
     editText: 'Write as text',
@@ -80,7 +86,7 @@ export const business = {
       'For example your role, the tax number and a phone number of the shop. Only moderators see this.',
   },
   promotion: {
-    title: 'Promotion',
+    title: shared.submissionTypes.promotion,
     create: 'New promotion',
     empty:
       'Nothing is running. A promotion appears in the feed and on your page, and notifies the customers who follow its category.',

@@ -1,3 +1,5 @@
+import * as shared from '@guide/design/texts/en';
+
 export const discover = {
   title: 'Discover',
   nearby: 'Nearby',
@@ -10,7 +12,11 @@ export const discover = {
     showList: 'Show list',
   },
   attraction: { feed: 'Events', places: 'Sights', showPlaces: 'Show sights' },
-  cycling: { feed: 'Events and notices', places: 'Places', showPlaces: 'Show cycling places' },
+  cycling: {
+    feed: 'Events and notices',
+    places: shared.placeLabels.places,
+    showPlaces: 'Show cycling places',
+  },
   feed: {
     notices: 'Notices',
     ongoing: 'On now',

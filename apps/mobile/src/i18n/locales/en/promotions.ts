@@ -1,8 +1,8 @@
-import { PROMOTION_CATEGORY_NAMES } from '@guide/core/promotions';
+import * as shared from '@guide/design/texts/en';
 
 export const promotions = {
-  title: 'Promotions',
-  categories: PROMOTION_CATEGORY_NAMES.en,
+  title: shared.placeLabels.promotions,
+  categories: shared.promotionCategories,
   offerCount_one: '{{count}} offer',
   offerCount_other: '{{count}} offers',
   search: 'Search promotions and shops',

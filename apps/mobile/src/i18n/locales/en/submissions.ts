@@ -1,3 +1,5 @@
+import * as shared from '@guide/design/texts/en';
+
 export const submissions = {
   title: 'My submissions',
   signIn: 'As a member you can follow the places, events and road reports that you send.',
@@ -7,24 +9,18 @@ export const submissions = {
     message: 'The places, events and road reports that you send appear here with their status.',
   },
   types: {
-    place: 'Place',
-    event: 'Event',
-    listing: 'New shop',
+    ...shared.submissionTypes,
     revision: 'Shop changes',
     claim: 'Ownership claim',
-    promotion: 'Promotion',
-    wrongInfo: 'Wrong info',
-    fixedCamera: 'Fixed camera',
     goneCamera: 'Camera gone',
-    longClosure: 'Long closure',
   },
   statuses: {
     queued: 'Waiting to send',
     uploadRejected: 'Not sent',
     pending: 'Pending',
     approved: 'Approved',
-    rejected: 'Rejected',
-    removed: 'Removed',
+    rejected: shared.statuses.rejected,
+    removed: shared.statuses.removed,
   },
   statusHints: {
     queued: 'Saved on this phone. It is sent as soon as the server can be reached.',
@@ -57,10 +53,10 @@ export const submissions = {
     decided: 'A moderator has already decided on this.',
   },
   form: {
-    name: 'Name',
-    category: 'Category',
+    name: shared.fields.name,
+    category: shared.fields.category,
     description: 'Description (optional)',
-    location: 'Location',
+    location: shared.fields.location,
     pin: 'Position on the map',
     pinRequired: 'Move the map until the pin marks the spot.',
     pinStreet: 'The pin is near {{street}}.',

@@ -1,3 +1,5 @@
+import * as shared from '@guide/design/texts/en';
+
 export const wallet = {
   grid: {
     add: 'Add card',
@@ -23,7 +25,7 @@ export const wallet = {
   card: {
     title: 'Card',
     barcode: 'Barcode',
-    note: 'Note',
+    note: shared.fields.note,
     enlarge: 'Enlarge',
     numberOnly: 'Number only',
     photo: 'Front photo',
@@ -48,16 +50,16 @@ export const wallet = {
   form: {
     addTitle: 'New card',
     editTitle: 'Edit card',
-    name: 'Name',
+    name: shared.fields.name,
     nameHint: 'Use the shop’s name, and the card comes first when you are there.',
-    number: 'Card number',
+    number: shared.fields.cardNumber,
     numberHint: 'As printed under the barcode, without spaces.',
     hasSpaces: 'Barcodes rarely contain spaces, and with them the till may not recognise the card.',
     removeSpaces: 'Remove spaces',
     format: 'Barcode type',
     preview: 'Preview',
     color: 'Colour',
-    note: 'Note (optional)',
+    note: shared.fields.optionalNote,
     removePhoto: 'Remove photo',
     delete: 'Delete card',
     deleted: 'Deleted: {{name}}',
@@ -101,7 +103,7 @@ export const wallet = {
     importHeading: 'Import',
     importHint:
       'Bring your cards from a ZIP or CSV export of Catima or of this app. Cards that you already have are skipped.',
-    import: 'Choose a file',
+    import: shared.labels.chooseFile,
     exportHeading: 'Export',
     exportHint:
       'Save every card and photo in one ZIP file that Catima opens too. It has no password, so keep it somewhere safe.',
@@ -149,13 +151,13 @@ export const wallet = {
     introduction:
       'We post the club card to you and add it to your wallet. Show it wherever you see its logo.',
     name: 'Full name',
-    address: 'Postal address',
+    address: shared.fields.postalAddress,
     addressHint: 'Enter the postcode, town, street and house number.',
     submit: 'Send request',
     received: 'We have your request',
     receivedHint:
       'The card appears in your wallet as soon as it is posted. You can have one open request at a time.',
     history: 'Your requests',
-    statuses: { requested: 'Requested', sent: 'Sent', rejected: 'Rejected' },
+    statuses: { requested: 'Requested', sent: 'Sent', rejected: shared.statuses.rejected },
   },
 };

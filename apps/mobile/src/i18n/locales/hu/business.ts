@@ -1,9 +1,14 @@
+import * as shared from '@guide/design/texts/hu';
 import type { business as en } from '../en/business';
 
 export const business: typeof en = {
   title: 'Vállalkozásom',
   signIn: 'Tagként felveheted az üzletedet, és kezelheted az adatait és az akcióit.',
-  sections: { shops: 'Üzletek', unpublished: 'Nem nyilvános', anotherShop: 'További üzlet' },
+  sections: {
+    shops: shared.placeLabels.shops,
+    unpublished: 'Nem nyilvános',
+    anotherShop: 'További üzlet',
+  },
   empty: {
     title: 'Tedd fel az üzletedet a térképre',
     message:
@@ -13,7 +18,7 @@ export const business: typeof en = {
     'A dohányreklámot törvény tiltja, ezért a dohánybolt fotók, kedvezmények, kártyák és akciók nélkül jelenik meg.',
   shop: {
     title: 'Üzlet kezelése',
-    live: 'Nyilvános',
+    live: shared.statuses.live,
     changes: 'Még nem látható módosítások',
     notOwned: 'Ezt az üzletet nem te kezeled',
     removedHint:
@@ -21,21 +26,21 @@ export const business: typeof en = {
   },
   listing: {
     create: 'Új üzlet felvétele',
-    createTitle: 'Új üzlet',
+    createTitle: shared.submissionTypes.listing,
     createHint: 'Csak a név és a cím kötelező. Az üzlet moderátori jóváhagyás után jelenik meg.',
     editTitle: 'Adatok szerkesztése',
     editHint:
       'A vásárlók a mostani adatokat látják, amíg egy moderátor jóvá nem hagyja a módosítást.',
-    address: 'Cím',
+    address: shared.fields.address,
   },
   contacts: {
     title: 'Elérhetőségek',
-    phone: { label: 'Telefon', invalid: 'Így add meg: +36 1 234 5678.' },
-    website: { label: 'Weboldal', invalid: 'Így add meg: www.example.com.' },
-    email: { label: 'E-mail', invalid: 'Így add meg: bolt@example.com.' },
+    phone: { label: shared.fields.phone, invalid: 'Így add meg: +36 1 234 5678.' },
+    website: { label: shared.fields.website, invalid: 'Így add meg: www.example.com.' },
+    email: { label: shared.fields.email, invalid: 'Így add meg: bolt@example.com.' },
   },
   hours: {
-    title: 'Nyitvatartás',
+    title: shared.fields.hours,
     editDays: 'Megadás naponként',
     dayHint: 'A módosításhoz koppints egy napra.',
     editText: 'Megadás szöveggel',
@@ -85,7 +90,7 @@ export const business: typeof en = {
       'Például a beosztásod, az adószám és az üzlet telefonszáma. Csak a moderátorok látják.',
   },
   promotion: {
-    title: 'Akció',
+    title: shared.submissionTypes.promotion,
     create: 'Új akció',
     empty:
       'Most nem fut akció. Az akció megjelenik a listában és az oldaladon, a kategória követői pedig értesítést kapnak róla.',

@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { discover as en } from '../en/discover';
 
 export const discover: typeof en = {
@@ -12,7 +13,11 @@ export const discover: typeof en = {
     showList: 'Listanézet',
   },
   attraction: { feed: 'Programok', places: 'Látnivalók', showPlaces: 'Látnivalók mutatása' },
-  cycling: { feed: 'Programok, hírek', places: 'Helyek', showPlaces: 'Kerékpáros helyek mutatása' },
+  cycling: {
+    feed: 'Programok, hírek',
+    places: shared.placeLabels.places,
+    showPlaces: 'Kerékpáros helyek mutatása',
+  },
   feed: {
     notices: 'Közlemények',
     ongoing: 'Most zajlik',

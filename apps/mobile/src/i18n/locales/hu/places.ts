@@ -1,21 +1,18 @@
+import * as shared from '@guide/design/texts/hu';
 import type { places as en } from '../en/places';
 
 export const places: typeof en = {
   categories: {
-    atm: { singular: 'Bankautomata', plural: 'Bankautomaták' },
-    tobacco: { singular: 'Dohánybolt', plural: 'Dohányboltok' },
-    pharmacy: { singular: 'Gyógyszertár', plural: 'Gyógyszertárak' },
-    police: { singular: 'Rendőrség', plural: 'Rendőrségek' },
-    shop: { singular: 'Üzlet', plural: 'Üzletek' },
-    carpark: { singular: 'Parkoló', plural: 'Parkolók' },
-    attraction: { singular: 'Látnivaló', plural: 'Látnivalók és programok' },
-    cycling: { singular: 'Kerékpáros hely', plural: 'Kerékpározás' },
+    atm: { singular: shared.placeCategories.atm, plural: 'Bankautomaták' },
+    tobacco: { singular: shared.placeCategories.tobacco, plural: 'Dohányboltok' },
+    pharmacy: { singular: shared.placeCategories.pharmacy, plural: 'Gyógyszertárak' },
+    police: { singular: shared.placeCategories.police, plural: 'Rendőrségek' },
+    shop: { singular: shared.placeCategories.shop, plural: shared.placeLabels.shops },
+    carpark: { singular: shared.placeCategories.carpark, plural: 'Parkolók' },
+    attraction: { singular: shared.placeCategories.attraction, plural: 'Látnivalók és programok' },
+    cycling: { singular: shared.placeCategories.cycling, plural: 'Kerékpározás' },
   },
-  eventKinds: {
-    attraction: 'Program',
-    cycling: 'Kerékpáros program',
-    org_notice: 'Kerékpáros közlemény',
-  },
+  eventKinds: shared.eventKinds,
   clusters: {
     places: '{{count}} hely csoportja',
     roadEvents: '{{count}} közúti esemény csoportja',
@@ -30,7 +27,7 @@ export const places: typeof en = {
   },
   filters: {
     openNow: 'Most nyitva',
-    discount: 'Kedvezmény',
+    discount: shared.fields.discount,
     parkAndRide: 'P+R',
     ownCards: 'Kártyáim',
   },
@@ -45,7 +42,7 @@ export const places: typeof en = {
     carParksWithoutDetails: 'Névtelen parkolók',
   },
   hours: {
-    title: 'Nyitvatartás',
+    title: shared.fields.hours,
     everyDay: 'Mindennap',
     alwaysOpen: 'Éjjel-nappal nyitva',
     openUntil: 'Nyitva {{time}}-ig',
@@ -55,10 +52,14 @@ export const places: typeof en = {
     unknown: 'Nem ismert',
     publicHoliday: 'Ünnep',
   },
-  discount: { title: 'Kedvezmény', percent: '−{{percent}}%', acceptedCards: 'Elfogadott kártyák' },
+  discount: {
+    title: shared.fields.discount,
+    percent: '−{{percent}}%',
+    acceptedCards: shared.fields.acceptedCards,
+  },
   carPark: {
-    tariff: 'Díj',
-    pricePerHour: '{{price}}/óra',
+    tariff: shared.fields.tariff,
+    pricePerHour: shared.labels.perHour,
     free: 'Ingyenes',
     unknownTariff: 'A díj nem ismert',
     regularPrice: 'Kedvezménnyel, {{price}} helyett',
@@ -66,9 +67,9 @@ export const places: typeof en = {
     howToClaim: 'Így kapod meg a kedvezményt',
     askOperator: 'Erről nincs adatunk. Fizetés előtt kérdezd meg az üzemeltetőt.',
   },
-  contacts: { phone: 'Hívás', website: 'Weboldal', email: 'E-mail' },
+  contacts: { phone: 'Hívás', website: shared.fields.website, email: shared.fields.email },
   detail: {
-    title: 'Hely',
+    title: shared.submissionTypes.place,
     navigate: 'Navigálás',
     map: 'A hely a térképen',
     photo: '{{number}}. fotó, összesen {{total}}',

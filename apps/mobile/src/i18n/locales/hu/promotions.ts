@@ -1,9 +1,9 @@
-import { PROMOTION_CATEGORY_NAMES } from '@guide/core/promotions';
+import * as shared from '@guide/design/texts/hu';
 import type { promotions as en } from '../en/promotions';
 
 export const promotions: typeof en = {
-  title: 'Akciók',
-  categories: PROMOTION_CATEGORY_NAMES.hu,
+  title: shared.placeLabels.promotions,
+  categories: shared.promotionCategories,
   offerCount_one: '{{count}} ajánlat',
   offerCount_other: '{{count}} ajánlat',
   search: 'Akció vagy üzlet neve',

@@ -1,32 +1,29 @@
-import { ROAD_EVENT_TERMS } from '@guide/core/road-events';
+import * as shared from '@guide/design/texts/hu';
 import type { roadEvents as en } from '../en/road-events';
 
 export const roadEvents: typeof en = {
-  ...ROAD_EVENT_TERMS.hu,
+  types: shared.roadEventTypes,
+  subtypes: shared.roadEventSubtypes,
+  badges: shared.roadEventBadges,
+  directions: shared.directions,
   fields: {
-    location: 'Helyszín',
-    direction: 'Érintett forgalom',
-    speedLimit: 'Sebességhatár',
-    closedUntil: 'A lezárás vége',
+    ...shared.roadEventFields,
+    location: shared.fields.location,
     start: 'Kezdete',
     reported: 'Bejelentve',
     added: 'Térképre került',
-    expiry: 'Eddig látható',
-    confirmations: 'Megerősítések',
     lastConfirmed: 'Legutóbb: {{age}}',
-    goneVotes: '„Már nincs” szavazatok',
   },
   report: {
+    ...shared.roadEventReport,
     title: 'Bejelentés',
     signIn:
       'Tagként figyelmeztetheted a többi autóst a traffipaxokra, ellenőrzésekre, balesetekre és lezárásokra.',
-    type: 'Az esemény típusa',
+    type: shared.roadEventFields.type,
     directionHint: 'Merre halad a térképen az érintett forgalom?',
     closureHint: '7 nap fölött moderátori jóváhagyás kell.',
-    unknownLimit: 'Nem tudom',
-    isFixed: 'Telepített traffipax',
-    isFixedHint: 'Moderátori jóváhagyás után a térképen marad.',
-    note: 'Megjegyzés (nem kötelező)',
+    isFixed: shared.submissionTypes.fixedCamera,
+    note: shared.fields.optionalNote,
     publicNoteHint: 'Mindenki láthatja.',
     privateNoteHint: 'Csak a moderátorok látják.',
     missing: {
@@ -34,8 +31,6 @@ export const roadEvents: typeof en = {
       position: 'Jelöld meg a helyszínt a térképen.',
       endTime: 'Add meg, meddig tart a lezárás.',
     },
-    submit: 'Bejelentés küldése',
-    sent: 'Köszönjük a bejelentést!',
     queued: 'Elmentettük. Elküldjük, amint lesz internet.',
     duplicate: 'Már a térképen van. A bejelentésed megerősíti.',
   },
@@ -48,13 +43,10 @@ export const roadEvents: typeof en = {
     other: 'A szerver nem fogadta el.',
     limitReached: 'Óránként 10 bejelentést küldhetsz. A többit később küldjük el.',
   },
-  detail: { title: 'Közúti esemény', share: 'Megosztás', unnamedRoad: 'Névtelen út' },
+  detail: { ...shared.roadEventLabels, share: 'Megosztás' },
   votes: {
-    question: 'Még ott van?',
-    confirm: 'Ott van',
-    gone: 'Már nincs',
+    ...shared.roadEventVotes,
     ownVote: 'A szavazatod: {{vote}}',
-    ownReport: 'Ezt te jelentetted be, így csak mások erősíthetik meg.',
     rejected: 'A szavazatodat nem fogadtuk el.',
   },
 };

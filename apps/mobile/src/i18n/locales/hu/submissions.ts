@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { submissions as en } from '../en/submissions';
 
 export const submissions: typeof en = {
@@ -9,24 +10,18 @@ export const submissions: typeof en = {
     message: 'Itt látod majd a beküldött helyek, programok és közúti bejelentések állapotát.',
   },
   types: {
-    place: 'Hely',
-    event: 'Program',
-    listing: 'Új üzlet',
+    ...shared.submissionTypes,
     revision: 'Adatmódosítás',
     claim: 'Üzlet átvétele',
-    promotion: 'Akció',
-    wrongInfo: 'Hibás adat',
-    fixedCamera: 'Telepített traffipax',
     goneCamera: 'Megszűnt traffipax',
-    longClosure: 'Tartós lezárás',
   },
   statuses: {
     queued: 'Küldésre vár',
     uploadRejected: 'Nem ment el',
     pending: 'Jóváhagyásra vár',
     approved: 'Jóváhagyva',
-    rejected: 'Elutasítva',
-    removed: 'Eltávolítva',
+    rejected: shared.statuses.rejected,
+    removed: shared.statuses.removed,
   },
   statusHints: {
     queued: 'Elmentettük a telefonon. Elküldjük, amint a szerver elérhető.',
@@ -61,10 +56,10 @@ export const submissions: typeof en = {
     decided: 'Erről már döntött egy moderátor.',
   },
   form: {
-    name: 'Név',
-    category: 'Kategória',
+    name: shared.fields.name,
+    category: shared.fields.category,
     description: 'Leírás (nem kötelező)',
-    location: 'Helyszín',
+    location: shared.fields.location,
     pin: 'Helye a térképen',
     pinRequired: 'Mozgasd a térképet úgy, hogy a jelölő a helyszínre mutasson.',
     pinStreet: 'A jelölő itt áll: {{street}}.',

@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { wallet as en } from '../en/wallet';
 
 export const wallet: typeof en = {
@@ -26,7 +27,7 @@ export const wallet: typeof en = {
   card: {
     title: 'Kártya',
     barcode: 'Vonalkód',
-    note: 'Megjegyzés',
+    note: shared.fields.note,
     enlarge: 'Nagyítás',
     numberOnly: 'Csak szám',
     photo: 'Az előlap fotója',
@@ -51,16 +52,16 @@ export const wallet: typeof en = {
   form: {
     addTitle: 'Új kártya',
     editTitle: 'Kártya szerkesztése',
-    name: 'Név',
+    name: shared.fields.name,
     nameHint: 'Ha az üzlet nevét adod meg, ott ez a kártya kerül előre.',
-    number: 'Kártyaszám',
+    number: shared.fields.cardNumber,
     numberHint: 'Ahogy a vonalkód alatt áll, szóközök nélkül.',
     hasSpaces: 'A vonalkódban ritkán van szóköz, így a kassza talán nem ismeri fel a kártyát.',
     removeSpaces: 'Szóközök törlése',
     format: 'Vonalkód típusa',
     preview: 'Előnézet',
     color: 'Szín',
-    note: 'Megjegyzés (nem kötelező)',
+    note: shared.fields.optionalNote,
     removePhoto: 'Fotó eltávolítása',
     delete: 'Kártya törlése',
     deleted: 'Törölve: {{name}}',
@@ -105,7 +106,7 @@ export const wallet: typeof en = {
     importHeading: 'Importálás',
     importHint:
       'Hozd át a kártyáidat a Catimából vagy ebből az alkalmazásból exportált ZIP- vagy CSV-fájlból. A már meglévő kártyákat kihagyjuk.',
-    import: 'Fájl kiválasztása',
+    import: shared.labels.chooseFile,
     exportHeading: 'Exportálás',
     exportHint:
       'Mentsd az összes kártyát és fotót egy ZIP-fájlba, amelyet a Catima is megnyit. Nem védi jelszó, ezért tartsd biztonságos helyen.',
@@ -154,13 +155,13 @@ export const wallet: typeof en = {
     introduction:
       'A klubkártyát postán küldjük, és a tárcádba is betesszük. Mutasd fel mindenhol, ahol a logóját látod.',
     name: 'Teljes név',
-    address: 'Postacím',
+    address: shared.fields.postalAddress,
     addressHint: 'Add meg az irányítószámot, a települést, az utcát és a házszámot.',
     submit: 'Igénylés küldése',
     received: 'Megkaptuk az igénylésedet',
     receivedHint:
       'A kártya megjelenik a tárcádban, amint postára adjuk. Egyszerre egy nyitott igénylésed lehet.',
     history: 'Igényléseid',
-    statuses: { requested: 'Igényelve', sent: 'Elküldve', rejected: 'Elutasítva' },
+    statuses: { requested: 'Igényelve', sent: 'Elküldve', rejected: shared.statuses.rejected },
   },
 };

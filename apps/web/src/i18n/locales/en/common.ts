@@ -3,17 +3,15 @@ import * as shared from '@guide/design/texts/en';
 export const common = {
   appName: 'Traffic Guide',
   navigation: {
-    map: 'Map',
-    account: 'Account',
+    ...shared.navigation,
     backOffice: 'Back office',
     privacy: 'Privacy',
-    terms: 'Terms of use',
   },
   colorSchemes: { light: 'Light theme', dark: 'Dark theme' },
-  actions: { cancel: 'Cancel', retry: 'Retry', save: 'Save', signIn: 'Sign in' },
-  loading: 'Loading',
+  actions: shared.actions,
+  loading: shared.labels.loading,
   timeZone: 'Budapest time.',
-  validation: { tooLong: 'This is too long.', dateTime: 'Enter a full date and time.' },
+  validation: { tooLong: shared.labels.tooLong, dateTime: 'Enter a full date and time.' },
   errors: {
     ...shared.errors,
     responseSchema: 'This page is out of date. Reload it to see everything.',
@@ -25,8 +23,8 @@ export const common = {
     confirm: 'Leave',
   },
   map: {
-    attribution: '© OpenStreetMap contributors',
-    sample: 'Sample data',
+    attribution: shared.labels.attribution,
+    sample: shared.labels.sampleData,
     unavailable: 'This browser cannot show the map.',
     searchSettlement: 'Search for a settlement',
     noSettlement: 'No settlement has that name.',
@@ -36,7 +34,7 @@ export const common = {
   notFound: {
     title: 'Page not found',
     message: 'Check the address, or start from the map.',
-    openMap: 'Open the map',
+    openMap: shared.navigation.openMap,
   },
   crash: { title: 'This page could not be shown', reload: 'Reload' },
 };

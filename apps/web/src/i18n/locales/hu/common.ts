@@ -4,17 +4,15 @@ import type { common as en } from '../en/common';
 export const common: typeof en = {
   appName: 'Traffi Kalauz',
   navigation: {
-    map: 'Térkép',
-    account: 'Fiók',
+    ...shared.navigation,
     backOffice: 'Moderálás',
     privacy: 'Adatvédelem',
-    terms: 'Felhasználási feltételek',
   },
   colorSchemes: { light: 'Világos téma', dark: 'Sötét téma' },
-  actions: { cancel: 'Mégse', retry: 'Újra', save: 'Mentés', signIn: 'Bejelentkezés' },
-  loading: 'Betöltés',
+  actions: shared.actions,
+  loading: shared.labels.loading,
   timeZone: 'Budapesti idő szerint.',
-  validation: { tooLong: 'Ez túl hosszú.', dateTime: 'Add meg a teljes dátumot és az időt.' },
+  validation: { tooLong: shared.labels.tooLong, dateTime: 'Add meg a teljes dátumot és az időt.' },
   errors: {
     ...shared.errors,
     responseSchema: 'Ez az oldal elavult. Töltsd újra, hogy mindent láss.',
@@ -22,8 +20,8 @@ export const common: typeof en = {
   problems: { ...shared.problems },
   discard: { title: 'Elhagyod az oldalt?', message: 'Amit beírtál, elvész.', confirm: 'Elhagyom' },
   map: {
-    attribution: '© OpenStreetMap-közreműködők',
-    sample: 'Mintaadatok',
+    attribution: shared.labels.attribution,
+    sample: shared.labels.sampleData,
     unavailable: 'Ez a böngésző nem tudja megjeleníteni a térképet.',
     searchSettlement: 'Település keresése',
     noSettlement: 'Nincs ilyen nevű település.',
@@ -33,7 +31,7 @@ export const common: typeof en = {
   notFound: {
     title: 'Az oldal nem található',
     message: 'Ellenőrizd a címet, vagy indulj a térképről.',
-    openMap: 'Térkép megnyitása',
+    openMap: shared.navigation.openMap,
   },
   crash: { title: 'Ezt az oldalt nem sikerült megjeleníteni', reload: 'Újratöltés' },
 };

@@ -1,26 +1,23 @@
-import { ROAD_EVENT_TERMS } from '@guide/core/road-events';
+import * as shared from '@guide/design/texts/hu';
 import type { roadEvents as en } from '../en/road-events';
 
 export const roadEvents: typeof en = {
   title: 'Útesemények',
   mapLabel: 'Az útesemények térképe',
   backToList: 'Összes esemény',
-  unnamedRoad: 'Névtelen út',
+  unnamedRoad: shared.roadEventLabels.unnamedRoad,
   eventCount_one: '{{count}} esemény',
   eventCount_other: '{{count, number}} esemény',
-  ...ROAD_EVENT_TERMS.hu,
+  types: shared.roadEventTypes,
+  subtypes: shared.roadEventSubtypes,
+  badges: shared.roadEventBadges,
+  directions: shared.directions,
   fields: {
-    type: 'Az esemény típusa',
-    location: 'Helyszín',
-    direction: 'Érintett forgalom',
-    speedLimit: 'Sebességhatár',
+    ...shared.roadEventFields,
+    location: shared.fields.location,
     start: 'Kezdete',
     knownSince: 'Térképre került',
-    closedUntil: 'A lezárás vége',
-    expiry: 'Eddig látható',
     lastConfirmed: 'Utolsó megerősítés',
-    confirmations: 'Megerősítések',
-    goneVotes: '„Már nincs” szavazatok',
   },
   filter: {
     time: 'Időpont',
@@ -46,14 +43,12 @@ export const roadEvents: typeof en = {
     notFoundHint: 'A link hibás, vagy egy moderátor eltávolította a bejelentést.',
   },
   votes: {
-    question: 'Még ott van?',
-    confirm: 'Ott van',
-    gone: 'Már nincs',
-    ownReport: 'Ezt te jelentetted be, így csak mások erősíthetik meg.',
+    ...shared.roadEventVotes,
     signIn: 'Jelentkezz be a szavazáshoz',
     signInPrompt: 'Minden tagnak eseményenként egy szavazata van.',
   },
   report: {
+    ...shared.roadEventReport,
     title: 'Esemény bejelentése',
     signInPrompt:
       'Jelentkezz be, és figyelmeztesd a többi autóst. Ők sosem látják, ki küldte a bejelentést.',
@@ -67,14 +62,10 @@ export const roadEvents: typeof en = {
     invalidStart: 'A mai naptól legfeljebb egy évre eső időpontot válassz.',
     invalidEnd: 'A kezdet utáni, öt éven belüli időpontot válassz.',
     closureHint: 'Budapesti idő szerint. 7 nap fölött moderátori jóváhagyás kell.',
-    unknownLimit: 'Nem tudom',
-    isFixed: 'Telepített kamera',
-    isFixedHint: 'Moderátori jóváhagyás után a térképen marad.',
-    note: 'Megjegyzés (nem kötelező)',
+    isFixed: shared.submissionTypes.fixedCamera,
+    note: shared.fields.optionalNote,
     publicNoteHint: 'Mindenki láthatja.',
     privateNoteHint: 'Csak a moderátorok látják.',
-    submit: 'Bejelentés küldése',
-    sent: 'Köszönjük a bejelentést!',
     duplicate: 'Ez az esemény már a térképen van, ezért hozzáadtuk a bejelentésedet.',
   },
 };

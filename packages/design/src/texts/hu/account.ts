@@ -1,0 +1,24 @@
+import type * as en from '../en/account';
+
+export const profile: typeof en.profile = {
+  title: 'Profil',
+  displayName: 'Megjelenített név',
+  displayNameHint: 'Csak a moderátorok látják.',
+  signOut: 'Kijelentkezés',
+  exportData: 'Adataim exportálása',
+};
+
+export const signIn: typeof en.signIn = {
+  email: 'E-mail-cím',
+  sendCode: 'Kód küldése',
+  code: 'Belépési kód',
+  malformedCode: 'Írd be az e-mailben kapott kód minden számjegyét.',
+  resendCode: 'Új kódot kérek',
+};
+
+export const deletion: typeof en.deletion = {
+  action: 'Fiók törlése',
+  question: 'Törlöd a fiókodat?',
+  confirm: 'Végleges törlés',
+  done: 'A fiókodat töröltük.',
+};
