@@ -58,7 +58,7 @@ describe('problem documents', () => {
     ['/missing', 404],
     ['/road-events/%E0%A4%A', 400],
     ['/road-events/changes?sinceRevision=-1', 400],
-  ])('answer GET %s with %i', async (path, status) => {
+  ])('respond to GET %s with %i', async (path, status) => {
     const response = await server.app.inject(API_PREFIX + path);
     expect(response.json()).toMatchObject({ type: 'about:blank', status });
   });
@@ -116,7 +116,7 @@ describe('client addresses', () => {
   });
 });
 
-test('CORS admits only the configured origins', async () => {
+test('CORS allows only the configured origins', async () => {
   const getAllowedOrigin = async (origin: string) => {
     const headers = { origin, 'access-control-request-method': 'PATCH' };
     const response = await server.app.inject({
@@ -152,7 +152,7 @@ test('recovers from dropped database connections without leaking one', async () 
   await expect.poll(() => pool.totalCount - pool.idleCount, { timeout: 10_000 }).toBe(0);
 });
 
-test('shutdown lets a running request finish', async () => {
+test('shutdown drains a running request', async () => {
   const mail = {
     async sendMail() {
       void instance.app.close();

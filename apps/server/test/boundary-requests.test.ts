@@ -27,7 +27,7 @@ function listRouteMutations(route: RouteDefinition, input: SampleInput): Mutatio
     const schema = route[name];
     if (!schema) return [];
     const jsonSchema = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
-    // A URL always has a parameter object, so only its members vary.
+    // A URL always has a parameter object, so only its properties vary.
     return listMutations(jsonSchema, input[name], [name]).filter(
       ({ path }) => name === 'body' || path.length > 1,
     );

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 
-/** Replaces the member at `path` of a request. `undefined` removes it. */
+/** Replaces the property at `path` of a request. `undefined` removes it. */
 export interface Mutation {
   path: (string | number)[];
   value: unknown;
@@ -53,7 +53,7 @@ function listBoundaries(schema: JsonSchema, validValue: unknown): unknown[] {
   return [maxItems, maxItems + 1].map((length) => Array(length).fill(validValue[0]));
 }
 
-/** Whether no constant member of `schema`, such as a union's discriminator, contradicts `value`. */
+/** Whether no constant property of `schema`, such as a union's discriminator, contradicts `value`. */
 function matchesConstants(
   { properties = {} }: JsonSchema,
   value: Record<string, unknown>,
@@ -71,7 +71,7 @@ function listMemberSchemas(schema: JsonSchema): [string | number, unknown][] {
   return [...(schema.prefixItems ?? [schema.items]).entries()];
 }
 
-/** Returns the values at and just beyond each limit of `schema`, for `validValue` and each member. */
+/** Returns the values at and just past each limit of `schema`, for `validValue` and its properties. */
 export function listMutations(
   schema: JsonSchema,
   validValue: unknown,
@@ -85,12 +85,14 @@ export function listMutations(
   const mutations = values.map((value) => ({ path, value }));
   if (typeof validValue !== 'object' || validValue === null) return mutations;
 
-  const members = validValue as Record<string, unknown>;
+  const validObject = validValue as Record<string, unknown>;
   const memberMutations = alternatives
-    .filter((alternative) => matchesConstants(alternative, members))
+    .filter((alternative) => matchesConstants(alternative, validObject))
     .flatMap(listMemberSchemas)
-    .flatMap(([key, memberSchema]) =>
-      memberSchema ? listMutations(memberSchema as JsonSchema, members[key], [...path, key]) : [],
+    .flatMap(([key, propertySchema]) =>
+      propertySchema
+        ? listMutations(propertySchema as JsonSchema, validObject[key], [...path, key])
+        : [],
     );
   return [...mutations, ...memberMutations];
 }

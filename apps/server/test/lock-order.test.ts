@@ -103,7 +103,7 @@ describe.each([
     expect(problemCodes).toEqual([null]);
   });
 
-  it('a road report, while a push to the member is in flight', async () => {
+  it("a road report, while a job locks the member's queued push", async () => {
     const member = await server.createMember();
     await publishListing(member, moderator);
 
@@ -177,6 +177,6 @@ it('rejects a device registration whose session ends during the request', async 
     (transaction) => transaction.delete(sessions).where(eq(sessions.userId, member.user.id)),
     [() => registerDevice(member)],
   );
-  // The client answers a 401 with a refresh, which fails too.
+  // The client handles a 401 with a refresh, which fails too.
   expect(problemCodes).toEqual(['invalid-refresh-token']);
 });

@@ -14,7 +14,7 @@ import {
 import { createRoadEventClient } from './road-event-client';
 import type { TestServer } from './test-server';
 
-/** The activity that is assumed for a national launch. */
+/** The row counts that are assumed for a national launch. */
 const ROW_COUNTS = {
   members: 100_000,
   activeEvents: 2000,
@@ -53,7 +53,7 @@ async function copyRows(
   return rows.map(({ id }) => id);
 }
 
-/** Adds `scale` times the launch's activity to a loaded dataset, and multiplies its places by `scale`. */
+/** Adds `scale` times those row counts to a loaded dataset, and multiplies its places by `scale`. */
 export async function populateDatabase(server: TestServer<Clock>, scale: number): Promise<void> {
   const { database } = server;
   const member = await server.createMember();

@@ -8,7 +8,7 @@ export interface TestClock extends Clock {
   setTime(timestamp: string): void;
 }
 
-/** Creates a clock that moves only when the test moves it. */
+/** Creates a clock that only the test advances. */
 export function createTestClock(startTime = DEFAULT_START_TIME): TestClock {
   let timeMs = Date.parse(startTime);
   return {

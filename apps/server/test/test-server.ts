@@ -54,7 +54,7 @@ interface TestServerOptions<TClock> extends Pick<
   environment?: Record<string, string>;
 }
 
-/** Starts the real server with its own database and SMTP inbox. Jobs wait for `runDueJobs`. */
+/** Starts the real server with its own database and SMTP inbox. Only `runDueJobs` runs jobs. */
 export async function startTestServer<TClock extends Clock = TestClock>(
   options: TestServerOptions<TClock> = {},
 ): Promise<TestServer<TClock>> {

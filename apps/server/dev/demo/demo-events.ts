@@ -66,7 +66,7 @@ const DEMO_EVENTS = [
   },
 ] as const;
 
-/** Dates the events from today at every start. */
+/** Sets the events' dates relative to the current day at every start. */
 export function seedDemoEvents({ database, clock }: ServerContext): Promise<void> {
   const localMidnightMs = getDayStartMs(toLocalTimeMs(clock.getTimeMs()));
   const formatHour = (hour: number) =>

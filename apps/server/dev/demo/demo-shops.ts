@@ -128,7 +128,7 @@ const DEMO_SHOPS = [
   },
 ] as const;
 
-/** Adds what is missing, so that a developer's edits survive a restart. */
+/** Inserts only missing rows, so that a developer's edits persist across restarts. */
 export function seedDemoShops(
   { database, clock }: ServerContext,
   { owner }: DemoUsers,
@@ -148,7 +148,7 @@ export function seedDemoShops(
           {
             ...place,
             category: 'shop',
-            // The florist is left for a member to claim.
+            // The florist has no owner, so that a member can claim it.
             ...(place.id === DEMO_SHOP_IDS.florist
               ? { source: 'user' }
               : { source: 'business', ownerId: owner.id }),

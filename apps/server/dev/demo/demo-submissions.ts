@@ -146,7 +146,7 @@ function seedRoadReviews({ database, clock }: ServerContext, reporterId: string)
   });
 }
 
-/** Gives the moderator a card request and one queue item of each type. A decided one does not return. */
+/** Seeds a card request and one queue item of each type. A decided one is not recreated. */
 export async function seedDemoSubmissions(
   context: ServerContext,
   { member, owner }: DemoUsers,

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-/** Returns a token that a client sends back to show which state of `content` it has seen. */
+/** Returns a hash of `content`, which a client sends as `expectedVersion` for optimistic locking. */
 export function computeVersion(content: unknown): string {
   return hash('sha256', JSON.stringify(content), 'base64url');
 }

@@ -55,7 +55,7 @@ function getRecordId<TRecord>(target: ImportTarget<TRecord>, record: TRecord): s
 }
 
 function hasColumnValues(storedRow: Row, columns: Row): boolean {
-  // Storing JSON drops `undefined` members, as this round trip does.
+  // Storing JSON drops `undefined` properties, as this round trip does.
   const storedForm = JSON.parse(JSON.stringify(columns)) as Row;
   return Object.keys(columns).every((name) =>
     isDeepStrictEqual(storedRow[name], storedForm[name] ?? null),
@@ -87,8 +87,8 @@ async function upsertRows(
 }
 
 /**
- * Compares `records` with what their source supplied before, and locks the target's feed until the
- * transaction ends. Rows that a person edited or removed are never changed.
+ * Compares `records` with the stored rows of `sourceName`, and locks the target's feed until the
+ * transaction ends. Rows with `isEdited` are never changed.
  */
 async function planImport<TRecord>(
   transaction: Transaction,

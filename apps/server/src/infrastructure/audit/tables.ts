@@ -11,7 +11,7 @@ export const auditEntries = pgTable(
     action: text().notNull(),
     targetId: text().notNull(),
     reason: text(),
-    /** Outlives account deletion, so it must hold nothing that identifies a member. */
+    /** Retained after account deletion, so it must hold nothing that identifies a member. */
     details: jsonb().$type<Record<string, unknown>>(),
     createdAt: isoTimestamp().notNull(),
   },

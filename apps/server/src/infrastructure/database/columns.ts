@@ -22,8 +22,8 @@ export const coordinateColumns = {
 
 /** For a table that receives imported records. */
 export const importColumns = {
-  /** The import that may update and retire the row. Null for a row that a person created. */
+  /** The import that may update and retire the row. Null for a row that a user created. */
   sourceName: text(),
-  /** A person changed or removed the row, so a later import leaves it as it is. */
+  /** A user edited or removed the row, so later imports do not change it. */
   isEdited: boolean().notNull().default(false),
 };

@@ -4,7 +4,7 @@ import pg from 'pg';
 const CREDENTIALS_HINT =
   'Correct the credentials in DATABASE_URL, or create the role: sudo -u postgres createuser --superuser "$USER"';
 
-const REMEDIES_BY_SQL_STATE: Record<string, string> = {
+const HINTS_BY_SQL_STATE: Record<string, string> = {
   '28000': CREDENTIALS_HINT,
   '28P01': CREDENTIALS_HINT,
   '3D000': 'Create it with createdb, or correct DATABASE_URL.',
@@ -34,7 +34,7 @@ export function findPostgresError(error: unknown): pg.DatabaseError | undefined 
   return cause instanceof pg.DatabaseError ? cause : undefined;
 }
 
-/** Whether the same statement may succeed later. */
+/** Whether a retry of the statement that caused `error` may succeed. */
 export function isTransientDatabaseError(error: unknown): boolean {
   const cause = unwrapError(error);
   if (cause instanceof pg.DatabaseError) return TRANSIENT_SQL_STATE_PATTERN.test(cause.code ?? '');
@@ -52,6 +52,6 @@ export function getDatabaseErrorHint(error: unknown): string | undefined {
   }
   const hint = cause.message.startsWith('SASL:')
     ? CREDENTIALS_HINT
-    : REMEDIES_BY_SQL_STATE[findPostgresError(cause)?.code ?? ''];
+    : HINTS_BY_SQL_STATE[findPostgresError(cause)?.code ?? ''];
   return hint && `PostgreSQL: ${cause.message}.\n${hint}`;
 }

@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 20 * SECOND_MS;
-/** Frees the feed locks of an instance that froze or lost its network mid-transaction. */
+/** Releases the feed locks of an instance that hangs or disconnects during a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60 * SECOND_MS;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -27,7 +27,7 @@ export function openDatabase(
     options: '-c jit=off',
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
-  // An `error` event without a listener would end the process. The pool's covers idle clients only.
+  // An unhandled `error` event terminates the process. The pool's listener covers idle clients only.
   const logError = (err: Error) => logger?.warn({ err }, 'Database connection lost');
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));

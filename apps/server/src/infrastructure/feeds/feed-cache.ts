@@ -59,7 +59,7 @@ export function createFeedCache(database: Database, feedName: string): FeedCache
     findPage: (query, encoding) =>
       isCursorUnknown(query, state.head) ? undefined : pagesByKey.get(getPageKey(query, encoding)),
     async loadPage(query, encoding) {
-      // The cursor may come from an instance that is ahead of this one, which is no reason to reset.
+      // `query` may have a later revision from another instance, which must not cause a reset.
       if (isCursorUnknown(query, state.head)) await refreshState();
       const pageKey = getPageKey(query, encoding);
       let page = pagesByKey.get(pageKey);

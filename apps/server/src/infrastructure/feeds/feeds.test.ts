@@ -63,7 +63,7 @@ describe('a public feed', () => {
     });
   });
 
-  test('rejects a record that clients could not parse', async () => {
+  test('rejects a record that fails the response schema', async () => {
     await insertEvents(['invalid']);
     await expect(updateEvent('invalid', { heading: 400 })).rejects.toThrow('heading');
   });
@@ -87,7 +87,7 @@ describe('a public feed', () => {
     expect(revalidation.status).toBe(304);
   });
 
-  test('answers a poll while no database connection is free', async () => {
+  test('serves a poll while the connection pool is exhausted', async () => {
     const { epoch, revision } = await fetchChanges(null);
     for (let index = 0; index < server.context.settings.databasePoolSize; index += 1) {
       const client = await server.database.$client.connect();

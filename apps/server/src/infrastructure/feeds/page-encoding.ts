@@ -32,7 +32,7 @@ export function selectContentEncoding(acceptEncoding = ''): ContentEncoding {
 export async function encodePage(json: string, encoding: ContentEncoding): Promise<EncodedPage> {
   const headers = {
     'content-type': 'application/json; charset=utf-8',
-    // A CDN may reuse a page briefly. A device always asks, so that it sees its own writes.
+    // A CDN may reuse a page briefly. A client always revalidates, so that it reads its own writes.
     'cache-control': 'public, max-age=0, s-maxage=2',
     'access-control-allow-origin': '*',
     // Clients correct their clock by it.

@@ -21,7 +21,7 @@ function registerFeedRoute(app: FastifyInstance, feed: PublicFeed, cache: FeedCa
       const encoding = selectContentEncoding(request.headers['accept-encoding']);
       let page = cache.findPage(query, encoding);
       if (!page) {
-        // Only cache misses count, since thousands of drivers share a carrier's address.
+        // Only cache misses count, since thousands of clients share one IP address behind carrier NAT.
         const limit = await checkRateLimit(request);
         if (!limit.isAllowed && limit.isExceeded) throw createRateLimitError(limit.ttl);
         page = cache.loadPage(query, encoding);

@@ -18,7 +18,7 @@ export interface PublicFeed<TRecord extends { id: string } = { id: string }> {
   /** Stored with each entry, so it never changes. */
   name: LockName;
   route: PublicFeedRoute<TRecord>;
-  /** Returns those of `ids` that the public may see now. Receives at most 1,000 ids. */
+  /** Returns the records of those `ids` that are public. Receives at most 1,000 ids. */
   loadRecords(transaction: Transaction, ids: string[]): Promise<TRecord[]>;
   /** Older tombstones are pruned, and a client that missed one is reset. The default keeps all. */
   maxTombstoneCount?: number;
@@ -45,7 +45,7 @@ export async function publishFeedChanges(
   const recordsSchema = feed.route.response.shape.upserts;
   for (const batchIds of splitIntoBatches([...new Set(ids)])) {
     const headRevision = await lockFeed(transaction, feed);
-    // One invalid record would make every client reject its page, so it fails the write instead.
+    // Clients would skip an invalid record, so it fails the write instead.
     const records = recordsSchema.parse(await feed.loadRecords(transaction, batchIds));
     const jsonById = new Map(records.map((record) => [record.id, JSON.stringify(record)]));
     const publishedEntries = await transaction

@@ -64,7 +64,7 @@ export async function createHttpApp({
     },
     transform: jsonSchemaTransform,
   });
-  // Protects this instance from a flood without a query. Abuse limits are in `rate-limits/`.
+  // An in-memory limit per instance. The limits across instances are in `rate-limits/`.
   await app.register(rateLimit, {
     global: false,
     max: settings.maxRequestsPerMinute,
@@ -75,7 +75,7 @@ export async function createHttpApp({
   return app;
 }
 
-/** Adds security headers, CORS, cookies, the flood limit and the access log to `scope`. */
+/** Adds security headers, CORS, cookies, the instance's rate limit and the access log to `scope`. */
 export async function registerRequestHooks(
   scope: FastifyInstance,
   settings: Settings,

@@ -9,7 +9,7 @@ import { ProblemError } from './problems';
 import { createRouteOptions } from './route-table';
 import { assertStorableText } from './storable-text';
 
-/** The signed-in member, as the database had them when the request arrived. */
+/** The authenticated member, read from the database when the request arrived. */
 export interface Caller extends User {
   sessionId: string;
   isSuspended: boolean;
@@ -33,7 +33,7 @@ type HandlerResult<TRoute extends RouteDefinition> = TRoute extends { response: 
 interface HandlerOptions {
   /** Counted across all instances: per member, or per client address on a public route. */
   rateLimit?: RateLimit;
-  /** A suspended member can only read, except where a write affects nobody else. */
+  /** Lets a suspended caller write. Set it only if the write affects no other member. */
   allowsSuspendedCaller?: boolean;
   /** Accepts NUL characters, for a handler that stores the request's text only as bytes. */
   allowsUnstorableText?: boolean;
@@ -57,11 +57,11 @@ interface RouterHooks {
 
 function assertAccess(caller: Caller, route: RouteDefinition, options: HandlerOptions): void {
   if (route.access === 'moderator' && caller.role !== 'moderator') {
-    throw new ProblemError(403, 'forbidden', 'This route requires the moderator role');
+    throw new ProblemError(403, 'forbidden', `role must be moderator, received ${caller.role}`);
   }
   const isMemberRead = route.access === 'member' && route.method === 'GET';
   if (caller.isSuspended && !isMemberRead && !options.allowsSuspendedCaller) {
-    throw new ProblemError(403, 'account-suspended', 'The account is suspended');
+    throw new ProblemError(403, 'account-suspended', `Member ${caller.id} is suspended`);
   }
 }
 

@@ -13,8 +13,8 @@ export function assertStorableText(value: unknown, path: string): void {
     );
   }
   if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return;
-  for (const [key, member] of Object.entries(value)) {
+  for (const [key, propertyValue] of Object.entries(value)) {
     assertStorableText(key, path);
-    assertStorableText(member, `${path}.${key}`);
+    assertStorableText(propertyValue, `${path}.${key}`);
   }
 }

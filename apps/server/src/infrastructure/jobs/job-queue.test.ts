@@ -43,7 +43,7 @@ test('a job runs only if its transaction commits', async () => {
 });
 
 test.each(['2001-01-01T00:00:00Z', '2101-01-01T00:00:00Z'])(
-  'a scheduled job waits, and its key replaces or cancels it, from %s',
+  'a scheduled job is pending until runAt, and its jobKey replaces or cancels it, from %s',
   async (startTime) => {
     const { job, runJobs } = createRecordingJob();
     server.clock.setTime(startTime);

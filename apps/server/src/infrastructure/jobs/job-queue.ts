@@ -38,7 +38,7 @@ export function defineCronJob(
 interface EnqueueOptions {
   /** An ISO 8601 instant. The default is immediately. */
   runAt?: string;
-  /** Replaces the waiting job that has the same key. */
+  /** Replaces the pending job that has the same key. */
   jobKey?: string;
 }
 

@@ -129,7 +129,7 @@ export function createExpoPushGateway({
       for (let index = 0; index < messages.length; index += Expo.pushNotificationChunkSizeLimit) {
         const chunk = messages.slice(index, index + Expo.pushNotificationChunkSizeLimit);
         const promotionCount = chunk.filter(({ channel }) => channel === 'promotion').length;
-        // One promotion chunk is in flight across all instances, so a minimum duration per chunk
+        // Promotion chunks are serialized across all instances, so a minimum duration per chunk
         // limits the rate of the whole deployment.
         const [chunkTickets] = await Promise.all([
           sendChunk(chunk),

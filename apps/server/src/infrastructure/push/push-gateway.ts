@@ -30,8 +30,8 @@ export interface PushGateway {
 }
 
 /**
- * Tells whether a message may be sent again after an attempt with an unknown outcome. A parking
- * warning may not: it must never arrive twice, and a local notification backs it up.
+ * Whether a message may be sent again after an attempt with an unknown outcome. A parking
+ * warning may not: it must never arrive twice, and a local notification is its fallback.
  */
 export function isRepeatable({ channel }: { channel: PushChannel }): boolean {
   return channel !== 'parking';

@@ -30,7 +30,7 @@ describe('app sessions', () => {
     expect(await getAccountStatus(await refreshSession(member))).toBe(200);
   });
 
-  test('survive a lost refresh response, however late the retry', async () => {
+  test('stay valid after a lost refresh response, with any retry delay', async () => {
     const member = await server.createMember();
     await refreshSession(member);
     server.clock.advanceTime(30 * DAY_MS);
@@ -38,7 +38,7 @@ describe('app sessions', () => {
     expect(await getAccountStatus(await refreshSession(await refreshSession(member)))).toBe(200);
   });
 
-  test('survive a delayed request that arrives just after its retry', async () => {
+  test('stay valid after a delayed request that arrives just after its retry', async () => {
     const member = await server.createMember();
     const session = await refreshSession(member);
     await getAccountStatus(session);
@@ -49,7 +49,7 @@ describe('app sessions', () => {
   test.each([
     ['its successor was rotated', refreshSession],
     ["its successor's access token was used", getAccountStatus],
-  ])('end when a refresh token returns after %s', async (_, useSession) => {
+  ])('end when a refresh token is reused after %s', async (_, useSession) => {
     const member = await server.createMember();
     const session = await refreshSession(member);
     await useSession(session);
@@ -68,7 +68,7 @@ describe('app sessions', () => {
     expect(await getAccountStatus(member)).toBe(200);
   });
 
-  test('end at once on sign-out, and after 180 days without use', async () => {
+  test('end immediately on sign-out, and after 180 days without use', async () => {
     const [signedOutMember, idleMember] = [
       await server.createMember(),
       await server.createMember(),
@@ -83,7 +83,7 @@ describe('app sessions', () => {
   });
 });
 
-test('a browser session lives in an HttpOnly cookie that other origins cannot write with', async () => {
+test('a browser session uses an HttpOnly cookie, and rejects cross-origin writes', async () => {
   const url = `${API_PREFIX}/auth/browser-session`;
   const headers = { origin: server.context.settings.publicUrl };
   const email = 'visitor@example.com';

@@ -15,7 +15,7 @@ import { signInUser } from './sign-in';
 import { sendSignInCode } from './sign-in-codes';
 import { verifyRefreshToken } from './tokens';
 
-// The limits are high, because a mobile carrier puts many subscribers behind one address.
+// The limits are high, because many clients share one IP address behind carrier NAT.
 const CODE_LIMIT_PER_CLIENT = { maxCount: 100, windowMs: HOUR_MS };
 const SIGN_IN_LIMIT_PER_CLIENT = { maxCount: 300, windowMs: HOUR_MS };
 

@@ -10,7 +10,7 @@ import { setMailboxSuspension } from './suspended-mailboxes';
 import { USER_SEARCH_COLUMNS, users } from './tables';
 import { convertToUser, lockUser } from './users';
 
-/** A `null` reason lifts the suspension. */
+/** A `null` reason ends the suspension. */
 function setSuspension(
   { userId, actorId, reason }: { userId: string; actorId: string; reason: string | null },
   context: ServerContext,
@@ -20,14 +20,10 @@ function setSuspension(
   return database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (isSuspension && user.role === 'moderator') {
-      throw new ProblemError(409, 'member-is-moderator', 'A moderator cannot be suspended');
+      throw new ProblemError(409, 'member-is-moderator', `Member ${userId} has the role moderator`);
     }
     if (isSuspension === (user.suspendedAt !== null)) {
-      throw new ProblemError(
-        409,
-        'already-decided',
-        `Member ${userId} is already in the requested state`,
-      );
+      throw new ProblemError(409, 'already-decided', `isSuspended is already ${isSuspension}`);
     }
 
     const changes = {

@@ -17,7 +17,7 @@ const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 /** Restarts with each rotation. */
 const APP_SESSION_LIFETIME_MS = 180 * DAY_MS;
 export const BROWSER_SESSION_LIFETIME_MS = 30 * DAY_MS;
-/** A request that timed out on the phone can still arrive this long after its successful retry. */
+/** A request that timed out on the client can still arrive this long after its successful retry. */
 const ROTATION_GRACE_MS = 2 * MINUTE_MS;
 
 export const sessionView = createReadOnlyView(sessions);

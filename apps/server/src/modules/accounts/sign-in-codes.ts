@@ -17,16 +17,16 @@ import { signInCodes } from './tables';
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
-/** Lets a phone change networks after its request. The other attempts are reserved for the requester. */
+/** Lets a client's IP address change after its request. The other attempts are the requester's. */
 const MAX_OTHER_CLIENT_ATTEMPT_COUNT = 2;
 const CODE_LIMITS_PER_ADDRESS_AND_CLIENT = [
   { maxCount: 5, windowMs: 15 * MINUTE_MS },
   { maxCount: 20, windowMs: DAY_MS },
 ];
-/** Protects the mailbox from a flood. It takes 10 clients to reach. */
+/** Limits the mail to one address. Reaching it takes 10 clients. */
 const CODE_LIMIT_PER_ADDRESS = { maxCount: 50, windowMs: 15 * MINUTE_MS };
 /**
- * Bounds guessing to 100 of the million short codes per address and day. Later codes are long
+ * Bounds brute force to 100 of the million short codes per address and day. Later codes are long
  * instead of rejected, since a rejection would let anyone lock the owner out.
  */
 const MAX_DAILY_SHORT_CODE_COUNT = 20;
@@ -53,7 +53,7 @@ function hashCredentials(
 async function reserveCode({ email, clientKey }: CodeRequester, context: ServerContext) {
   const addressKey = `sign-in-code ${email}`;
   const dailyKey = `${addressKey} daily`;
-  // The client's own limits come first, so that its rejected requests use up nothing shared.
+  // The client's own limits come first, so that its rejected requests consume no shared limit.
   const limits = [
     ...CODE_LIMITS_PER_ADDRESS_AND_CLIENT.map((limit) => ({
       key: `${addressKey} ${clientKey} ${limit.windowMs}`,
@@ -71,8 +71,8 @@ async function reserveCode({ email, clientKey }: CodeRequester, context: ServerC
 }
 
 /**
- * Replaces this client's earlier code once the mail is accepted. A failed mail refunds the
- * address's rate limits. It never reads `users`, so it cannot reveal who has an account.
+ * Replaces this client's earlier code once the mail is accepted. A failed send does not count
+ * toward the address's rate limits. It never reads `users`, so it cannot reveal who has an account.
  */
 export async function sendSignInCode(
   requester: CodeRequester,
@@ -82,7 +82,7 @@ export async function sendSignInCode(
   const { digitCount, countedKeys } = await reserveCode(requester, context);
   const code = String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
 
-  // Sent within the request: a queued job would store the code in clear and hide a failure.
+  // Sent within the request: a queued job would store the code in plaintext and hide a failure.
   try {
     await context.gateways.mail.sendMail({
       to: requester.email,
@@ -90,7 +90,7 @@ export async function sendSignInCode(
     });
   } catch (cause) {
     for (const key of countedKeys) await decrementRequestCount(key, context);
-    throw new ProblemError(503, 'mail-unavailable', 'The mail server did not accept the message', {
+    throw new ProblemError(503, 'mail-unavailable', 'The SMTP server did not accept the message', {
       cause,
     });
   }
@@ -107,7 +107,7 @@ export async function sendSignInCode(
 }
 
 /**
- * Uses up one attempt of each code that this client may try, and all codes of the address when one
+ * Consumes one attempt of each code that this client may try, and all codes of the address when one
  * matches. Every failure gets the same problem.
  */
 export async function consumeSignInCode(
@@ -127,7 +127,7 @@ export async function consumeSignInCode(
     );
 
   const isAccepted = await context.database.transaction(async (transaction) => {
-    // The order gives concurrent attempts one locking order.
+    // `orderBy` makes concurrent attempts lock the rows in the same order.
     const rows = await transaction
       .select()
       .from(signInCodes)
@@ -149,7 +149,7 @@ export async function consumeSignInCode(
       .where(matchRows(attemptedRows));
     return false;
   });
-  // Thrown after the commit, since a rollback would return the attempt.
+  // Thrown after the commit, since a rollback would undo the increment of `attemptCount`.
   if (!isAccepted)
-    throw new ProblemError(401, 'invalid-code', 'The code is wrong, expired or used up');
+    throw new ProblemError(401, 'invalid-code', 'code is invalid, expired or has no attempts left');
 }

@@ -35,7 +35,7 @@ const { requestCode, signIn } = createClient('127.0.0.1');
 const otherClient = createClient('192.0.2.2');
 
 describe('sign-in codes', () => {
-  test('create an account once, whatever the case of the address', async () => {
+  test('create one account per case-insensitive address', async () => {
     const email = createEmail();
     const first = await signIn(await requestCode(email));
     const second = await signIn({
@@ -60,7 +60,7 @@ describe('sign-in codes', () => {
     );
   });
 
-  test('work once, even in parallel', async () => {
+  test('are single-use, also in parallel requests', async () => {
     const credentials = await requestCode();
     const problemCodes = await Promise.all(
       [1, 2, 3].map(() => getProblemCode(signIn(credentials))),
@@ -141,14 +141,14 @@ describe('sign-in codes', () => {
 });
 
 describe('another client', () => {
-  test('can complete a sign-in, as a phone does that has changed networks', async () => {
+  test('can complete a sign-in, as after a change of IP address', async () => {
     const { email, code } = await requestCode();
     await getProblemCode(otherClient.signIn({ email, code: getWrongCode(code) }));
 
     expect(await getProblemCode(otherClient.signIn({ email, code }))).toBeNull();
   });
 
-  test("can neither replace nor use up the owner's code", async () => {
+  test("can neither replace the owner's code nor exhaust its attempts", async () => {
     const { email, code } = await requestCode();
     const otherCredentials = await otherClient.requestCode(email);
     for (let index = 0; index < 10; index += 1)
@@ -158,7 +158,7 @@ describe('another client', () => {
     expect(await getProblemCode(otherClient.signIn(otherCredentials))).toBe('invalid-code');
   });
 
-  test('that uses up its daily codes leaves the owner a long code', async () => {
+  test('that exhausts the daily short codes leaves the owner a long code', async () => {
     const email = createEmail();
     for (let index = 0; index < 20; index += 1) {
       expect((await otherClient.requestCode(email)).code).toHaveLength(6);
@@ -201,7 +201,7 @@ describe('registration', () => {
     return { moderator };
   }
 
-  test('inherits the suspension of a deleted account until a moderator lifts it', async () => {
+  test('inherits the suspension of a deleted account until a moderator reinstates it', async () => {
     const email = createEmail();
     const { moderator } = await deleteSuspendedAccount(email);
 

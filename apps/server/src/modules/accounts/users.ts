@@ -21,7 +21,7 @@ export function convertToUser({
   return suspensionReason === null ? profile : { ...profile, suspensionReason };
 }
 
-/** The members of `profile` other than `email` apply only to a new account. */
+/** The properties of `profile` other than `email` apply only to a new account. */
 export async function findOrCreateUser(
   executor: SqlExecutor,
   profile: Omit<typeof users.$inferInsert, 'id' | 'createdAt'>,

@@ -56,7 +56,7 @@ async function assertWithinLimits(transaction: Transaction, userId: string): Pro
   }
 }
 
-/** Stores the uploaded version if it wins, and returns the card's current version. */
+/** Stores the uploaded version if it takes precedence, and returns the card's current version. */
 export async function storeCardUpload(
   transaction: Transaction,
   userId: string,

@@ -77,7 +77,7 @@ test.each([' 007 ', 'Árvíztűrő', 'a\u001d\u0000\r\nb'])(
   },
 );
 
-test('the latest of 20 parallel edits wins', async () => {
+test('the latest of 20 parallel edits is stored', async () => {
   const member = await server.createMember();
   const { version: baseVersion } = await uploadVersion(member, createVersion({}));
   const edits = Array.from({ length: 20 }, (_, index) => {
@@ -117,7 +117,7 @@ test('another member, even a moderator, can neither read nor change a card', asy
   expect(await listVersions(owner)).toEqual([version]);
 });
 
-test('a database dump holds no card number, name, note or photo in clear', async () => {
+test('a database dump holds no card number, name, note or photo in plaintext', async () => {
   const member = await server.createMember();
   const { version, params } = await uploadCardWithPhoto(member);
   const photo = Buffer.from(await member.api.requestBytes(cardRoutes.getPhoto, { params }));

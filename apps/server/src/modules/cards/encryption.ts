@@ -35,7 +35,7 @@ export function decryptRecord(key: Buffer, identity: RecordIdentity, record: Buf
     return Buffer.concat([decipher.update(record.subarray(CIPHERTEXT_OFFSET)), decipher.final()]);
   } catch (cause) {
     throw new Error(
-      `Cannot decrypt the ${identity.kind} record of card ${identity.cardId}: CARD_ENCRYPTION_KEY has changed or the row is damaged`,
+      `Cannot decrypt the ${identity.kind} record of card ${identity.cardId}: CARD_ENCRYPTION_KEY has changed or the row is corrupt`,
       { cause },
     );
   }

@@ -10,7 +10,7 @@ export const cards = pgTable(
     versionId: uuid().notNull(),
     ancestorIds: uuid().array().notNull(),
     updatedAt: isoTimestamp().notNull(),
-    /** Null for a tombstone, which stays so that a long-offline phone cannot revive the card. */
+    /** Null for a tombstone, which stays so that a stale client cannot recreate the card. */
     encryptedContent: bytea(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],

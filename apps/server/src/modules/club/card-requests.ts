@@ -64,11 +64,7 @@ export function registerCardRequestRoutes(router: Router, context: ServerContext
       .from(cardRequests)
       .where(and(eq(cardRequests.id, body.id), eq(cardRequests.userId, caller.id)));
     if (!row)
-      throw new ProblemError(
-        409,
-        'card-request-open',
-        'The caller already has an open card request',
-      );
+      throw new ProblemError(409, 'card-request-open', `Member ${caller.id} has an open request`);
     return { request: convertToCardRequest(row) };
   });
 

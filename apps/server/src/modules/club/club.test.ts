@@ -32,7 +32,7 @@ function decideRequest(id: string, body: CardRequestDecision): Promise<void> {
 }
 
 describe('card programmes', () => {
-  it('publishes a programme with its logo, and takes a deleted one off the listings', async () => {
+  it('publishes a programme with its logo, and removes a deleted one from the listings', async () => {
     const logoPhotoId = await uploadPhoto(moderator);
     const id = await createProgram(logoPhotoId);
     const owner = await server.createMember();

@@ -111,7 +111,7 @@ describe('tiles', () => {
     ['14/0/0', 204],
     ['15/0/0', 400],
     ['2/4/0', 400],
-  ])('answers %s with %i', async (address, expectedStatus) => {
+  ])('responds to %s with %i', async (address, expectedStatus) => {
     expect((await fetchTile(address)).status).toBe(expectedStatus);
   });
 });

@@ -8,7 +8,7 @@ const CACHE_CONTROL = 'public, max-age=300';
 export function registerDatasetRoutes(router: Router, { database }: ServerContext): void {
   router.registerRoute(datasetRoutes.getDescription, async ({ reply }) => {
     const manifest = await findLoadedManifest(database);
-    if (!manifest) throw new ProblemError(404, 'dataset-not-loaded', 'No dataset is loaded');
+    if (!manifest) throw new ProblemError(404, 'dataset-not-loaded', 'data:load has not been run');
     reply.header('cache-control', CACHE_CONTROL);
     return manifest;
   });

@@ -47,7 +47,7 @@ it("imports the national operator's zones idempotently", async () => {
   );
 });
 
-it('imports the published camera list, and names its three bad rows', async () => {
+it('imports the published camera list, and reports its three invalid rows', async () => {
   await expect(runDryRun('speed-cameras', CAMERA_LIST_FILE)).rejects.toThrow(
     /--encoding.*windows-1250/,
   );
@@ -62,7 +62,7 @@ it('imports the published camera list, and names its three bad rows', async () =
   expect(stderr.match(/row \d+(?=: error)/g)).toEqual(['row 30', 'row 102', 'row 103']);
 });
 
-it('reads the fixed cameras of an iGO file, and imports none from abroad', async () => {
+it('reads the fixed cameras of an iGO file, and imports none outside the coverage', async () => {
   const { records, stderr } = await runDryRun('speed-cameras', IGO_FILE);
   expect(records).toHaveLength(15);
   expect(records.filter((camera) => 'heading' in camera)).toHaveLength(5);

@@ -56,7 +56,7 @@ function reportIssues({ entries, issues }: ParseResult<ImportRecord>): void {
   if (entries.length === 0) throw new ImportFileError(NO_RECORDS_MESSAGE);
 }
 
-/** Without a database the coverage is unknown, so a position abroad is only a warning. */
+/** Without a database the coverage is unknown, so a position outside Hungary is only a warning. */
 function printDryRun(parsedFile: ParseResult<ImportRecord>): void {
   const result = checkRecords(parsedFile, ({ record }) => {
     const { lat, lon } = getRecordPosition(record);

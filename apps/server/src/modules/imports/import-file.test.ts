@@ -87,13 +87,13 @@ it.each<[string, ImportRecordType, string | Buffer]>([
   ['GeoJSON', 'parking-zones', JSON.stringify({ features: [FEATURE, FEATURE] })],
   ['national zone list', 'parking-zones', JSON.stringify([NATIONAL_RECORD])],
   ['workbook archive', 'car-parks', WORKBOOK],
-])('handles a damaged %s', async (_description, recordType, content) => {
+])('handles a corrupt %s', async (_description, recordType, content) => {
   const bytes = Buffer.from(content);
   expect((await parseImportFile(recordType, { bytes })).issues).toEqual([]);
   await assertHandled(recordType, mutateBytes(bytes));
 });
 
-it('handles a workbook with damaged XML', () => {
+it('handles a workbook with corrupt XML', () => {
   const archive = unzipSync(WORKBOOK);
   const files = Object.entries(archive).map(([entryName, xmlBytes]) =>
     mutateBytes(xmlBytes).map((bytes) => zipSync({ ...archive, [entryName]: bytes }, { level: 0 })),
@@ -101,7 +101,7 @@ it('handles a workbook with damaged XML', () => {
   return assertHandled('car-parks', fc.oneof(...files));
 });
 
-it('handles any JSON value in any member of a zone', () => {
+it('handles any JSON value in any property of a zone', () => {
   const memberNames = [
     'properties',
     'geometry',

@@ -84,7 +84,7 @@ export async function planFileImport(
     isSample: false,
   });
   const { retiredCount } = plan.changes;
-  // A typing error in a row must not delete the record that the row described before.
+  // An invalid row must not retire the record that it described in the previous import.
   if (retiredCount > 0 && issues.some(({ severity }) => severity === 'error')) {
     plan.rejectionReason ??= `This would retire ${retiredCount} records, which may be the file's invalid rows.`;
   }

@@ -23,7 +23,7 @@ function isSameCamera(
   );
 }
 
-/** Skips the cameras for whose traffic another source's camera already alerts. */
+/** Skips each camera whose position, type and heading a camera of another source covers. */
 export async function skipKnownCameras(
   transaction: Transaction,
   result: ParseResult<SourceSpeedCamera>,

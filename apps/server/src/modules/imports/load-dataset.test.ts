@@ -51,7 +51,7 @@ function loadDirectory(
   return loadDataset(database, directory, { clock: systemClock, ...options });
 }
 
-it('loads a sample only on request, replaces it with real data, and never the reverse', async () => {
+it('loads a sample only with allowSample, replaces it with real data, and never the reverse', async () => {
   await expect(loadDirectory(sampleDirectory)).rejects.toThrow('--allow-sample');
   await loadDirectory(sampleDirectory, { allowSample: true });
 
@@ -75,7 +75,7 @@ it('publishes nothing when the same dataset is loaded again', async () => {
   expect(await readFeedSnapshot(database, placeFeed)).toEqual(snapshot);
 });
 
-it('updates and retires its own records, but none that a person edited or removed', async () => {
+it('updates and retires its own records, but none that a user edited or removed', async () => {
   const [updated, retired, edited, removed, ...unchanged] = sample.places;
   await loadDirectory(await createRealDataset());
   await database.update(places).set({ isEdited: true }).where(eq(places.name, edited!.name));
@@ -99,7 +99,7 @@ it('updates and retires its own records, but none that a person edited or remove
   ]);
 });
 
-it('retires over 10% only with force, and restores records that return', async () => {
+it('retires over 10% only with force, and restores records that are listed again', async () => {
   const fullDirectory = await createRealDataset();
   const reducedDirectory = await createRealDataset({
     'speed-cameras.json': sample.speedCameras.slice(1),

@@ -29,7 +29,7 @@ async function countPublishedPlaces(name: string): Promise<number> {
   return upserts.filter((place) => place.name === name).length;
 }
 
-it('previews without writing, then imports once however often it is sent', async () => {
+it('previews without writing, then imports idempotently', async () => {
   const body = createUpload('first', [...createCarParkLines('First', 2), 'First,48.2,16.4']);
 
   expect(await api.request(importRoutes.previewImport, { body })).toMatchObject({

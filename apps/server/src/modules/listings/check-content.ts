@@ -25,7 +25,7 @@ export async function assertListingReferences(
     throw new ProblemError(
       422,
       'unknown-photo',
-      'photos must list distinct photos that the author uploaded',
+      `photos must be distinct ids of the author's uploads, received ${listing.photos.join(', ')}`,
     );
   }
 
@@ -37,7 +37,7 @@ export async function assertListingReferences(
     throw new ProblemError(
       422,
       'unknown-card-program',
-      'acceptedCardProgramIds must list distinct, existing programmes',
+      `acceptedCardProgramIds must be distinct and exist, received ${programIds.join(', ')}`,
     );
   }
 }
@@ -99,7 +99,7 @@ export async function checkContent(
     case 'promotion': {
       const { category } = await getOwnedPlace(transaction, content.placeId, authorId);
       if (!isAdvertisingAllowed(category)) {
-        const detail = `Category ${category} cannot have promotions`;
+        const detail = `category ${category} does not allow promotions`;
         throw new ProblemError(422, 'advertising-not-allowed', detail);
       }
       if (!isPromotionActive(content.promotion, clock.getTimeMs())) {

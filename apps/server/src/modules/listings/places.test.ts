@@ -113,7 +113,7 @@ describe('the place search', () => {
 });
 
 describe("a moderator's edit", () => {
-  it('does not overwrite a change that the moderator has not seen', async () => {
+  it('does not overwrite a change made after its expectedVersion', async () => {
     const id = await importPlaces('bakery', [{}]);
     const { version } = await moderator.api.request(routes.getPlace, { params: { id } });
     await claimAndRevise(id, { hours: '24/7' });
@@ -166,7 +166,7 @@ describe('revoking a claim', () => {
     ]);
   });
 
-  it('gives a shop back to its previous owner, once', async () => {
+  it('transfers a shop to its previous owner, once', async () => {
     const owner = await server.createMember();
     const id = await publishListing(owner, moderator);
     const claimant = await claimAndRevise(id, { discountPercent: 5 });

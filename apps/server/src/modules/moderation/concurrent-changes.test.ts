@@ -79,7 +79,7 @@ describe('an item whose subject changes while it is pending', () => {
     expect({ category, discountPercent }).toEqual({ category: 'tobacco' });
   });
 
-  it('does not take a place from an owner whom the moderator has not seen', async () => {
+  it('does not transfer a place whose owner changed after expectedVersion', async () => {
     const placeId = randomUUID();
     await editPlace(placeId, {});
     const claim: SubmissionContent = { type: 'claim', placeId, evidence: 'Tax number 12345678' };
@@ -155,7 +155,7 @@ describe('a correction that arrives after the approval', () => {
     });
   });
 
-  it('is rejected for a promotion, which would be announced twice', async () => {
+  it('is rejected for a promotion, which would be broadcast twice', async () => {
     const owner = await server.createMember();
     const content = createPromotionContent(await publishListing(owner, moderator));
     const id = await publishContent(owner, moderator, content);

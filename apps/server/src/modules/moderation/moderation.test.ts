@@ -125,7 +125,7 @@ describe('submissions', () => {
     expect(entries.filter(({ targetId }) => targetId === id)).toHaveLength(1);
   });
 
-  it("tells the author the reason of a rejection, in the author's language", async () => {
+  it("sends the author the reason of a rejection, in the author's language", async () => {
     const author = await server.createMember({ language: 'en' });
     const { pushToken } = await registerDevice(author);
 
@@ -197,7 +197,7 @@ describe('listings', () => {
     expect({ name, discountPercent, phone }).toEqual({ name: 'Second' });
   });
 
-  it('transfers a claimed listing, which voids the pending edits of its previous owner', async () => {
+  it('transfers a claimed listing, which invalidates the pending edits of its previous owner', async () => {
     const { owner, placeId } = await createShop();
     const revisionId = await submitContent(owner, createRevision(placeId));
     const claimant = await server.createMember();
@@ -244,7 +244,7 @@ describe('listings', () => {
     }
   });
 
-  it('removes and restores a listing with its promotions, and shows the owner why', async () => {
+  it('removes and restores a listing with its promotions, and shows the owner the reason', async () => {
     const { owner, placeId } = await createShop();
     const promotionId = await publishContent(owner, moderator, createPromotionContent(placeId));
     const params = { id: placeId };

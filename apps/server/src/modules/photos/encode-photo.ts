@@ -10,7 +10,7 @@ const SIGNATURE_BYTE_COUNT = 12;
 /** Returns an upright JPEG without metadata. Rejects with a 422 problem for bad input. */
 export async function encodePhoto(input: Buffer, variant: PhotoVariant): Promise<Buffer> {
   try {
-    // sharp would parse any format that it knows, SVG included, just to name it.
+    // sharp would parse any format that it knows, SVG included, just to detect it.
     const signature = input.toString('hex', 0, SIGNATURE_BYTE_COUNT);
     if (!ACCEPTED_SIGNATURE_PATTERN.test(signature))
       throw new TypeError(`Unsupported file signature ${signature}`);

@@ -8,7 +8,7 @@ import { convertToPlace, placeFeed, updatePlaceRows } from './place-feed';
 import { findPlace, updatePlace } from './place-store';
 import { places, type OwnerTexts, type PlaceRow } from './tables';
 
-/** Restores the texts from before the first claim, and drops the offers that nobody maintains. */
+/** Restores `unclaimedTexts`, and clears the owner with their photos and discounts. */
 async function releasePlace(transaction: Transaction, row: PlaceRow): Promise<void> {
   await updatePlaceRows(transaction, eq(places.id, row.id), {
     ...row.unclaimedTexts,
@@ -48,7 +48,7 @@ export function isClaimed({ previousOwnerId, unclaimedTexts }: PlaceRow): boolea
   return previousOwnerId !== null || unclaimedTexts !== null;
 }
 
-/** Gives a claimed place back to its previous owner, or releases it if it had none. */
+/** Transfers a claimed place to its `previousOwnerId`, or releases it if that is null. */
 export async function revertTransfer(transaction: Transaction, row: PlaceRow): Promise<void> {
   if (!row.previousOwnerId) return releasePlace(transaction, row);
   const values = { ownerId: row.previousOwnerId, previousOwnerId: null };

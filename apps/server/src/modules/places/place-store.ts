@@ -37,7 +37,7 @@ export async function createPlace(
   await writeFeedRows(transaction, placeFeed, insertion.returning());
 }
 
-/** Applies a person's edit, which later imports preserve. It does not republish promotions. */
+/** Applies a user's edit, which later imports preserve. It does not republish promotions. */
 export async function updatePlace(
   transaction: Transaction,
   changes: Partial<NewPlace> & { id: string },

@@ -18,7 +18,7 @@ import {
 } from '../../infrastructure/database/columns';
 import { createSearchIndex } from '../../infrastructure/database/text-search';
 
-/** The texts into which an owner may put their own name or contacts. */
+/** The fields that may contain an owner's personal data. */
 export type OwnerTexts = Pick<
   Listing,
   'name' | 'address' | 'description' | 'phone' | 'website' | 'email' | 'hours'
@@ -51,16 +51,16 @@ export const places = pgTable(
     event: jsonb().$type<EventItem>(),
     isSample: boolean().notNull().default(false),
     ownerId: createUserReference('set null'),
-    /** Gets the place back if the current owner's claim is revoked. */
+    /** Becomes `ownerId` again if the current owner's claim is revoked. */
     previousOwnerId: createUserReference('set null'),
-    /** The texts before the first claim. They return when the place loses its owner. */
+    /** The texts before the first claim. They are restored when `ownerId` is cleared. */
     unclaimedTexts: jsonb().$type<OwnerTexts>(),
     /** `removed`: by a moderator. `retired`: an ended event, or a record that its import dropped. */
     status: text().$type<'live' | 'removed' | 'retired'>().notNull().default('live'),
     removalReason: text(),
-    /** The last change by a person. */
+    /** The time of the last edit by a user. */
     editedAt: isoTimestamp(),
-    /** Unlike an owner's, a moderator's edit keeps `isEdited` set after the owner has left. */
+    /** Unlike an owner's, a moderator's edit keeps `isEdited` set after `ownerId` is cleared. */
     isEditedByModerator: boolean().notNull().default(false),
     ...importColumns,
   },

@@ -26,7 +26,7 @@ function createPushContent(promotion: LivePromotion, nowMs: number): PushContent
 }
 
 /**
- * Takes the lock that allows one chunk in flight across all instances. PostgreSQL releases it when
+ * Takes the lock that serializes `sendChunk` across all instances. PostgreSQL releases it when
  * the worker's connection closes, or after the timeout when the worker's host is unreachable.
  */
 async function acquireBroadcastLock(transaction: Transaction): Promise<boolean> {

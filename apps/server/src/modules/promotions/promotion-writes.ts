@@ -7,7 +7,7 @@ import { startBroadcast } from './broadcast';
 import { promotionFeed } from './promotion-feed';
 import { promotions } from './tables';
 
-/** Publishes a promotion and announces it to the subscribers of its category. */
+/** Publishes a promotion and broadcasts it to the subscribers of its category. */
 export async function createPromotion(
   transaction: Transaction,
   promotion: typeof promotions.$inferInsert,
@@ -31,7 +31,7 @@ export async function endPromotions(
   await deletePromotions(transaction, eq(promotions[columnName], value));
 }
 
-/** Shows or hides the promotions of places whose status or category may have changed. */
+/** Publishes or unpublishes the promotions of places whose status or category may have changed. */
 export async function republishPromotions(
   transaction: Transaction,
   placeIds: readonly string[],

@@ -57,7 +57,7 @@ describe('promotions', () => {
     });
   });
 
-  it('announces no promotion that its owner ended or a moderator removed', async () => {
+  it('broadcasts no promotion that its owner ended or a moderator removed', async () => {
     await createSubscriber(['home']);
     const endedId = await publishPromotion({ category: 'home' });
     const removedId = await publishPromotion({ category: 'home' });
@@ -102,7 +102,7 @@ describe('promotions', () => {
     expect(await findPromotionAt('2027-03-11T23:00:00Z')).toBeUndefined();
   });
 
-  it('resumes after a killed worker, repeats one chunk, and lets a parking warning pass', async () => {
+  it('resumes after a killed worker, repeats one chunk, and does not block a parking warning', async () => {
     const deviceCount = 2000;
 
     const messages = await runInterruptedBroadcast(deviceCount);

@@ -22,8 +22,8 @@ export const promotions = pgTable(
 );
 
 /**
- * The progress of each unfinished announcement. It has no foreign key, so that ending a promotion
- * never waits for a chunk in flight.
+ * The progress of each unfinished broadcast. It has no foreign key, so that ending a promotion
+ * is never blocked by the transaction that sends a chunk.
  */
 export const promotionBroadcasts = pgTable('promotion_broadcasts', {
   promotionId: uuid().primaryKey(),

@@ -5,7 +5,7 @@ import { defineCronJob } from '../../infrastructure/jobs';
 import { handlePushFailures } from './send-push';
 import { devices, pushTickets } from './tables';
 
-/** Expo has a receipt ready within 15 minutes, and keeps it for a day. */
+/** Expo provides a receipt within 15 minutes, and retains it for a day. */
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const RECEIPT_LIFETIME_MS = DAY_MS;
 const TICKET_BATCH_SIZE = 900;

@@ -9,7 +9,7 @@ import { getEvent, saveEvent } from './event-store';
 import { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
 import { roadEvents, roadEventVotes } from './tables';
 
-/** A withdrawn vote of this age can still bring back a closure that it helped to end. */
+/** Deleting a `gone` vote of up to this age can still reactivate a closure. */
 const VOTE_WITHDRAWAL_PERIOD_MS = 7 * DAY_MS;
 const IS_ON_ACTIVE_EVENT = sql`${roadEventVotes.eventId} IN (SELECT id FROM ${roadEvents} WHERE status = 'active')`;
 

@@ -43,7 +43,7 @@ export function withMemberEventLock<TResult>(
   return withEventLock(database, async (transaction) => {
     const isActiveMember = and(eq(userView.id, userId), isNull(userView.suspendedAt));
     if ((await transaction.$count(userView, isActiveMember)) === 0)
-      throw new ProblemError(403, 'account-suspended', 'The account is suspended or deleted');
+      throw new ProblemError(403, 'account-suspended', `Member ${userId} is suspended or deleted`);
     return task(transaction);
   });
 }
@@ -72,7 +72,7 @@ export async function getPublicEvent(
   return event;
 }
 
-/** The street name comes from the dataset and never from the client, since phones speak it. */
+/** `street` is input to text-to-speech, so it comes from the dataset and never from the client. */
 export async function locateEvent(
   executor: SqlExecutor,
   { lat, lon, heading }: Coordinates & { heading?: number },
@@ -81,7 +81,7 @@ export async function locateEvent(
     throw new ProblemError(
       422,
       'outside-coverage',
-      'lat and lon are outside the coverage of the dataset',
+      `lat ${lat}, lon ${lon} is outside the coverage`,
     );
   }
   const { street, settlement = null } = await findNearestStreet(executor, { lat, lon, heading });

@@ -5,7 +5,7 @@ import { defineCronJob } from '../../infrastructure/jobs';
 import { roadEventFeed } from './road-event-feed';
 import { roadEvents } from './tables';
 
-/** Keeps the feed small. Clients do not wait for it: they compare `validTo` with their own clock. */
+/** Bounds the feed's size. Clients do not depend on it: they compare `validTo` with their clock. */
 export const expireEventsJob = defineCronJob(
   'expire-road-events',
   '* * * * *',

@@ -75,7 +75,7 @@ test.each([
   },
 );
 
-test('a gone majority ends a fixed camera only when a moderator agrees', async () => {
+test('a gone majority ends a fixed camera only when a moderator approves it', async () => {
   const event = await createCameraWithGoneMajority();
   expect(await findInFeed(event)).toMatchObject({ goneVotes: 4 });
 
@@ -85,7 +85,7 @@ test('a gone majority ends a fixed camera only when a moderator agrees', async (
   expect(await isInHistory(event, getTimestamp(-1))).toBe(true);
 });
 
-test('a rejected gone majority loses its votes', async () => {
+test('rejecting a gone majority deletes its votes', async () => {
   const event = await createCameraWithGoneMajority();
   await decideReview(event, 'goneCamera', false);
 
@@ -157,7 +157,7 @@ test('a removal happens once, shows its reason to the reporter, and can be undon
   ]);
 });
 
-test('a suspension withdraws reports and votes, and blocks new ones until it is lifted', async () => {
+test('a suspension withdraws reports and votes, and blocks new ones until the reinstatement', async () => {
   const member = await server.createMember();
   const [ownEvent, otherEvent] = [await sendReport({}, member), await sendReport()];
   for (const voter of [undefined, undefined, member])

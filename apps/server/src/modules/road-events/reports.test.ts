@@ -197,7 +197,7 @@ describe('a report', () => {
     ]);
   });
 
-  test('leaves the feed when it expires', async () => {
+  test('is deleted from the feed when it expires', async () => {
     const event = await sendReport();
     server.clock.advanceTime(2 * HOUR_MS);
     await expireEventsJob.runJob(undefined, server.context);
@@ -206,7 +206,7 @@ describe('a report', () => {
     expect(await getEvent(event)).toMatchObject({ status: 'expired' });
   });
 
-  test('is exported, and outlives its account without the note', async () => {
+  test('is exported, and retained without its note after account deletion', async () => {
     const member = await server.createMember();
     const event = await sendReport({ type: 'accident', note: 'A házam előtt' }, member);
 
@@ -225,7 +225,7 @@ describe('on two instances at once', () => {
       Array.from({ length: memberCount }, (_, index) => selectServer(index).createMember()),
     );
 
-  test('20 members who report one spot give one event with 19 confirmations', async () => {
+  test('20 members who report one position create one event with 19 confirmations', async () => {
     const position = createPosition();
     const events = await Promise.all(
       (await createMembers(20)).map((member) => sendReport(position, member)),
@@ -267,7 +267,7 @@ describe('on two instances at once', () => {
     expect(problemCodes.filter(Boolean)).toEqual(['report-limit-reached']);
   });
 
-  test('a client that follows the feed through concurrent writes ends equal to the database', async () => {
+  test('a client that follows the feed through concurrent writes converges to the database', async () => {
     let cursor: FeedCursor | null = null;
     let events: readonly RoadEvent[] = [];
     let resetCount = 0;

@@ -30,7 +30,7 @@ export function getReviewVersion(event: RoadEventRow, reviewType: SubmissionType
 }
 
 /**
- * Applies a moderator's decision. A rejected camera or closure ends up unreviewed, and therefore has
+ * Applies a moderator's decision. A rejection clears `isReviewed`, which gives a camera or closure
  * its short lifetime. The caller holds the feed's lock.
  */
 export async function applyRoadReview(

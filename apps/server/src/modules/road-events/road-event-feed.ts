@@ -29,7 +29,7 @@ export function convertToRoadEvent(row: RoadEventRow): RoadEvent {
   };
 }
 
-/** Adds what only the reporter and moderators may see. */
+/** Adds the fields that only the reporter and moderators may read. */
 export function convertToPrivateRoadEvent(row: RoadEventRow) {
   return {
     ...convertToRoadEvent(row),

@@ -43,7 +43,7 @@ export const roadEvents = pgTable(
     validFrom: isoTimestamp().notNull(),
     /** Null for a reviewed fixed camera that has not been retired. */
     validTo: isoTimestamp(),
-    /** The end that the reporter gave a closure, which may need approval. */
+    /** The `validTo` of the report, which may require approval. */
     requestedValidTo: isoTimestamp(),
     lastConfirmedAt: isoTimestamp(),
     confirmations: integer().notNull().default(0),
@@ -101,7 +101,7 @@ export const roadEventVotes = pgTable(
     observedAt: isoTimestamp().notNull(),
     /** The first confirmation, which is kept when the vote changes. */
     confirmedAt: isoTimestamp(),
-    /** The end that the member's duplicate report gave a closure. */
+    /** The `validTo` of the member's duplicate report. */
     reportedValidTo: isoTimestamp(),
   },
   (table) => [uniqueIndex().on(table.eventId, table.userId), index().on(table.userId)],

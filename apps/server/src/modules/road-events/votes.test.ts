@@ -49,7 +49,7 @@ describe('votes', () => {
     expect(await getProblemCode(sendVote(event, { voteType: 'confirm' }))).toBe('event-not-active');
   });
 
-  test('do not add up when one person deletes the account and registers again', async () => {
+  test('do not accumulate when one user deletes the account and registers again', async () => {
     const event = await sendReport();
     for (let index = 0; index < 3; index += 1) {
       const member = await server.createMember({ email: 'repeat@example.com' });
@@ -60,7 +60,7 @@ describe('votes', () => {
     expect(await findInFeed(event)).toEqual(event);
   });
 
-  test('on an ended event outlive their account', async () => {
+  test('on an ended event are retained after account deletion', async () => {
     const [event, member] = [await sendReport(), await server.createMember()];
     for (const voter of [member, undefined, undefined])
       await sendVote(event, { voteType: 'gone' }, voter);

@@ -83,7 +83,7 @@ export async function recordVote(
   return savedEvent;
 }
 
-/** A vote made offline counts if the event was active when the member saw it. */
+/** A vote counts if the event was active at its observation time, however late it is uploaded. */
 export function submitVote(
   { eventId, userId }: VoteKey,
   vote: RoadEventVote,
@@ -106,7 +106,7 @@ export function submitVote(
     throw new ProblemError(
       409,
       'event-not-active',
-      `Road event ${eventId} has ended or has not started`,
+      `Road event ${eventId} is not active at observedAt ${formatTimestamp(observedAtMs)}`,
     );
   });
 }

@@ -13,14 +13,14 @@ export const accountHooks: ServerModule = {
   },
   async deleteAccountData(transaction, userId) {
     const isOwn = eq(submissions.authorId, userId);
-    // Road reports outlive their reporter, so their reviews stay in the queue.
+    // Road reports are retained after their reporter's deletion, so their reviews stay pending.
     await transaction
       .update(submissions)
       .set({ authorId: null })
       .where(and(isOwn, IS_ROAD_REVIEW, IS_PENDING));
     const rows = await transaction.select().from(submissions).where(isOwn);
     await anonymizeAuditTargets(transaction, 'submission', rows);
-    // The revocation of a claim is audited under its place, which outlives the claimant.
+    // The revocation of a claim is audited under its place, which is retained after the deletion.
     for (const { type, subjectId, reason } of rows) {
       if (type === 'claim' && subjectId && reason)
         await eraseAuditReasons(transaction, 'place', [{ id: subjectId }], reason);

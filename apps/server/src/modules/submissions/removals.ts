@@ -21,7 +21,7 @@ async function setRemovalReason(transaction: Transaction, id: string, reason: st
   return submission;
 }
 
-/** Tells the owner of a place or promotion, or else the member who submitted it, why it was removed. */
+/** Sends `reason` to `ownerId`, or else to the author of the submission that created the record. */
 export async function recordRemoval(
   transaction: Transaction,
   { id, title, reason, ownerId }: Removal & { ownerId: string | null },
@@ -38,7 +38,7 @@ export async function recordRestoration(transaction: Transaction, id: string): P
   await setRemovalReason(transaction, id, null);
 }
 
-/** Marks the approved claims of `ownerId` on the place `id` as rejected, and tells them why. */
+/** Marks the approved claims of `ownerId` on the place `id` as rejected, and sends them `reason`. */
 export async function recordRevocation(
   transaction: Transaction,
   { id, title, reason, ownerId }: Removal & { ownerId: string },

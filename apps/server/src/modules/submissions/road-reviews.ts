@@ -34,7 +34,7 @@ export async function openRoadReview(
   });
 }
 
-/** Takes the pending reviews of these events out of the queue without a decision. */
+/** Withdraws the pending reviews of `roadEventIds` without a decision. */
 export async function closeRoadReviews(
   transaction: Transaction,
   roadEventIds: readonly string[],

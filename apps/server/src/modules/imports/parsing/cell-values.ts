@@ -78,7 +78,7 @@ export const parseTariff = createCellParser(
 
 export const parsePercent = createCellParser('a percentage such as 15%', (text) => {
   const value = convertDecimal(text.replace(/%$/, ''));
-  // A spreadsheet stores a cell that shows 15% as 0.15, so a bare 1 is either 1% or 100%.
+  // A spreadsheet stores a cell that shows 15% as 0.15, so 1 without a unit is 1% or 100%.
   if (value === undefined || value > 1 || text.endsWith('%')) return value;
   return value === 1 ? undefined : Number((value * 100).toFixed(2));
 });

@@ -62,7 +62,7 @@ it.each([
       },
     },
   ],
-])('reads %s without inventing paid periods', async (_description, document) => {
+])('reads %s without default paid periods', async (_description, document) => {
   expect(await parseDocument(document)).toEqual({
     entries: [{ location: 'record 1', record: ZONE }],
     issues: [],
@@ -104,7 +104,7 @@ it.each([
   ['at most 20000 positions', { type: 'Polygon', coordinates: Array(200_000).fill(0) }],
   ['"LineString" has no polygon', { type: 'LineString', coordinates: RING }],
   ['geometry is missing', null],
-])('names the cause "%s"', async (expectedCause, geometry) => {
+])('reports the cause "%s"', async (expectedCause, geometry) => {
   const properties = { code: '0601', city: 'Győr', fee: 440, max_ido: 3 };
   expect((await parseDocument({ properties, geometry })).issues).toMatchObject([
     { severity: 'warning', message: 'ignored properties: "max_ido"' },

@@ -100,7 +100,7 @@ function parseZone(item: unknown, ignoredNames: Set<string>): SourceParkingZone 
     paidPeriods: valueByField.get('paidPeriods'),
     polygon: parseZoneGeometry(geometry),
   });
-  // The number is part of the zone's key, which must not depend on whether a file spells it out.
+  // The number is part of the zone's key, which must not depend on whether a file states it.
   const isNational = zone.smsNumber === NATIONAL_SMS_NUMBER_TEMPLATE.replace('{code}', zone.code);
   return isNational ? { ...zone, smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE } : zone;
 }

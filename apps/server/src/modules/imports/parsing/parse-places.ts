@@ -92,7 +92,7 @@ function parsePlace(cells: Cells, category: PlaceCategory): SourcePlace {
       capacity: parseQuantity('capacity', cells.capacity),
     };
   }
-  // An imported place obeys the same rules as one that a moderator enters.
+  // An imported place passes the same validation as one that a moderator enters.
   placeContentSchema.parse({ ...extractListing(place), carPark: place.carPark });
   return place;
 }
@@ -114,7 +114,7 @@ const CAR_PARK_FORMAT = defineTableFormat({
     const category = parseCategory('category', cells.category) ?? 'carpark';
     if (category !== 'carpark')
       throw new UnsupportedRecordError(`category ${category} is not a car park`);
-    // Otherwise any list of coordinates would pass as car parks.
+    // Otherwise any list of coordinates would be accepted as car parks.
     if (!cells.name && !cells.address && !cells.street)
       throw new InvalidRecordError('name and address are both empty');
     return parsePlace(cells, category);

@@ -113,12 +113,12 @@ describe('delimited text', () => {
     await expect(parseCarParks(createFile('name,lat,lon', text))).rejects.toThrow(expectedMessage);
   });
 
-  it('does not read a bare list of coordinates as car parks', async () => {
+  it('does not read a table of only coordinates as car parks', async () => {
     const { issues } = await parseCarParks(createFile('lat,lon', '47.5,19.05'));
     expect(issues).toMatchObject([{ message: 'name and address are both empty' }]);
   });
 
-  it('names each bad row with its cause and keeps the others', async () => {
+  it('reports each invalid row with its cause and keeps the others', async () => {
     const { entries, issues } = await parsePlaces(
       createFile(
         'kategória,lat,lon,honlap,kedvezmény,szín',

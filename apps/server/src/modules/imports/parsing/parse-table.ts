@@ -34,7 +34,7 @@ function removeComment(row: Cell[], marker: string): Cell[] {
   return row.slice(0, index).concat(isBlankCell(text) ? [] : text);
 }
 
-/** Leaves out empty rows, and the repetitions of the header in a list that was laid out in pages. */
+/** Omits empty rows, and the repeated headers of a paginated list. */
 function listDataRows({ rows }: Sheet, header: TableHeader<unknown>): DataRow[] {
   const { commentMarker } = header.format;
   const headerRow = rows[header.rowIndex] ?? [];

@@ -102,7 +102,7 @@ const parsePair = createCellParser('a latitude and a longitude such as 47.5, 19.
   return undefined;
 });
 
-/** Throws for the mistakes that have a known hint, and for a value out of range. */
+/** Throws for the errors that have a known hint, and for a value out of range. */
 export function validatePosition({ lat = NaN, lon = NaN }: Partial<Coordinates>): Coordinates {
   if (isWithinHungaryBounds({ lat, lon })) return { lat, lon };
   if (Math.min(lat, lon) > MIN_PROJECTED_VALUE) {

@@ -5,7 +5,7 @@ import type { Sheet } from './sheet';
 import type { TableFormat } from './table-format';
 
 const DELIMITERS = [';', ',', '\t', '|'];
-/** The rows of a whole Excel sheet, which it saves as empty lines when a column is formatted. */
+/** The row count of an Excel sheet, which it saves as empty lines when a column is formatted. */
 const MAX_LINE_COUNT = 2 ** 20;
 /** Papa Parse's time grows with the square of a line's length when the line has many quotes. */
 const MAX_LINE_LENGTH = 20_000;
@@ -33,7 +33,7 @@ export function readDelimitedText(text: string, formats: readonly TableFormat<un
   );
   if (!delimiter) return [];
   const { data, errors } = Papa.parse<string[]>(lines.join('\n'), { delimiter, newline: '\n' });
-  // After a stray quote the row boundaries are unknown.
+  // After an unmatched quote the row boundaries are unknown.
   if (errors[0]) throw new ImportFileError(`row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);
   return [{ rows: data }];
 }

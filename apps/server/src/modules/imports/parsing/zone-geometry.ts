@@ -7,7 +7,7 @@ import { parsePosition, validatePosition } from './positions';
 
 /** A position has up to five: itself, three numbers, and its share of the ring and the polygon. */
 const MAX_JSON_VALUE_COUNT = 5 * MAX_ZONE_POSITION_COUNT;
-/** Wider than any city. A mistyped vertex would stretch the zone over other towns' streets. */
+/** Wider than any city. An outlier vertex would extend the zone over other settlements. */
 const MAX_RING_SPAN_METERS = 50_000;
 
 export const scalarTextSchema = z.union([z.string(), z.number()]).transform(String);
@@ -42,8 +42,8 @@ function readGeoJsonPolygons(value: unknown): Coordinates[][][] {
   const geometry = geometrySchema.safeParse(value).data;
   if (!geometry) throw new InvalidRecordError('geometry is missing');
   // A conversion from KML puts a zone's outline and its label point into a collection.
-  const members = collectionSchema.safeParse(geometry).data?.geometries ?? [geometry];
-  const polygons = members.flatMap(listPolygons);
+  const geometries = collectionSchema.safeParse(geometry).data?.geometries ?? [geometry];
+  const polygons = geometries.flatMap(listPolygons);
   if (polygons.length === 0) {
     throw new InvalidRecordError(`geometry of type ${quoteValue(geometry.type)} has no polygon`);
   }
