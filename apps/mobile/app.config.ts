@@ -11,6 +11,7 @@ const buildSettingsSchema = z.object({
   STORE_BUILD: z.stringbool().default(() => process.env.NODE_ENV === 'production'),
   APPLICATION_ID: z.string().default('com.example.trafficguide'),
   EXPO_PUBLIC_API_URL: z.url({ protocol: /^https?$/ }).default('http://127.0.0.1:3000'),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   GOOGLE_SERVICES_FILE: z.string().optional(),
   EAS_PROJECT_ID: z.uuid().optional(),
@@ -95,7 +96,7 @@ export default function createAppConfig({
     name: TEXTS.en.name,
     slug: 'traffic-camera-parking-guide',
     scheme: 'trafficguide',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['android', 'ios'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -109,6 +110,7 @@ export default function createAppConfig({
     },
     android: {
       package: settings.APPLICATION_ID,
+      playStoreUrl: `https://play.google.com/store/apps/details?id=${settings.APPLICATION_ID}`,
       googleServicesFile: settings.GOOGLE_SERVICES_FILE,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
@@ -133,6 +135,7 @@ export default function createAppConfig({
     },
     ios: {
       bundleIdentifier: settings.APPLICATION_ID,
+      appStoreUrl: settings.APP_STORE_URL,
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       // expo-audio's own option for this mode also adds a media playback service on Android.

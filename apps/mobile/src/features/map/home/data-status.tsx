@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Download from 'lucide-react-native/icons/download';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,12 +12,16 @@ export function DataStatus() {
   const { t } = useTranslation('map');
   const { connectivity, publicData } = useRuntime();
   const isOffline = useStore(connectivity.store, (state) => state.isOffline);
+  const hasSkippedRecords = useStore(connectivity.store, (state) => state.hasSkippedRecords);
   return (
     <View role="status" style={styles.row}>
       {publicData.manifest.isSample && (
         <Badge tone="warning" icon={FlaskConical} label={t('sampleData')} />
       )}
       {isOffline && <Badge tone="warning" icon={CloudOff} label={t('offline')} />}
+      {hasSkippedRecords && (
+        <Badge tone="warning" icon={Download} label={t('update.skippedRecords')} />
+      )}
     </View>
   );
 }

@@ -28,6 +28,7 @@ import { ReportNotices } from '../../road-events';
 import { PlaceMap } from '../place-map';
 import { DataStatus } from './data-status';
 import { HomeActions } from './home-actions';
+import { UpdateBanner } from './update-banner';
 
 type MapLayer = PlaceCategory | 'roadEvents';
 
@@ -74,6 +75,7 @@ function HomeMap() {
           ))}
         </ChipRow>
         <View style={styles.inset}>
+          <UpdateBanner style={FLOATING_SHADOW} />
           <LocationBanner style={FLOATING_SHADOW} />
           <ReportNotices />
         </View>
@@ -118,6 +120,7 @@ function HomeList() {
       <Section>
         <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
           <SearchButton />
+          <UpdateBanner />
           <LocationBanner />
           <ReportNotices />
           <DataStatus />

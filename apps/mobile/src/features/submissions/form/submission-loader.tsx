@@ -30,7 +30,7 @@ function OriginalLoader({ id, title, children }: SubmissionLoaderProps & { id: s
     <Screen title={title}>
       <QueryStatus
         queries={[query]}
-        emptyState={<EmptyState icon={Inbox} title={t('errors.notFound')} />}
+        emptyState={<EmptyState icon={Inbox} title={t('problems.not-found')} />}
       />
     </Screen>
   );

@@ -1,53 +1,45 @@
+import * as shared from '@guide/design/texts/en';
+
 export const common = {
   tabs: {
-    map: 'Map',
+    map: shared.navigation.map,
     parking: 'Parking',
     cards: 'Cards',
     discover: 'Discover',
-    account: 'Account',
+    account: shared.navigation.account,
   },
   actions: {
+    ...shared.actions,
     turnOnLocation: 'Turn on Location',
     allowLocation: 'Allow location',
     back: 'Back',
-    cancel: 'Cancel',
     clear: 'Clear',
-    close: 'Close',
-    delete: 'Delete',
     done: 'Done',
-    edit: 'Edit',
     openSettings: 'Open settings',
-    retry: 'Retry',
-    save: 'Save',
-    signIn: 'Sign in',
     undo: 'Undo',
   },
   states: {
-    loading: 'Loading',
+    loading: shared.labels.loading,
     offline: 'No connection',
     failed: 'Something went wrong',
     outdated: 'Could not refresh. This may be out of date.',
   },
+  problems: shared.problems,
   errors: {
-    network: 'The server cannot be reached. Check your connection and try again.',
-    unauthorized: 'Sign in to continue.',
-    forbidden: 'Your account is not allowed to do this.',
-    notFound: 'This is no longer available.',
-    rateLimited: 'Too many attempts. Try again later.',
+    ...shared.errors,
+    responseSchema: 'The app could not read the server’s answer. Update the app and try again.',
     storageFull: 'The phone’s storage is full. Free up some space and try again.',
-    unknown: 'That did not work. Please try again.',
     screen: 'This screen could not be shown. Your cards and your parking are safe.',
   },
   validation: {
     required: 'Fill in this field.',
     tooShort: 'This is too short.',
-    tooLong: 'This is too long.',
+    tooLong: shared.labels.tooLong,
     invalid: 'Check this value.',
   },
   discard: {
-    title: 'Discard your changes?',
+    ...shared.discard,
     message: 'What you entered has not been saved.',
-    confirm: 'Discard',
     cancel: 'Keep editing',
   },
   dateTime: {
@@ -66,7 +58,7 @@ export const common = {
     denied: 'The app has no permission for this.',
   },
   map: {
-    attribution: '© OpenStreetMap contributors',
+    attribution: shared.labels.attribution,
     unavailable: 'The map is not available.',
     pickerHint: 'Drag or tap the map to move the pin.',
     useMyPosition: 'Use my position',
@@ -74,6 +66,6 @@ export const common = {
   notFound: {
     title: 'Not found',
     message: 'This link leads nowhere',
-    openMap: 'Open the map',
+    openMap: shared.navigation.openMap,
   },
 };

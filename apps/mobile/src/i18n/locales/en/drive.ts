@@ -1,3 +1,5 @@
+import * as shared from '@guide/design/texts/en';
+
 export const drive = {
   title: 'Drive mode',
   map: 'The road ahead',
@@ -5,7 +7,7 @@ export const drive = {
   minimize: 'Back to the map, with alerts on',
   speed: 'Speed',
   nextAlert: 'Next alert',
-  unnamedRoad: 'Unnamed road',
+  unnamedRoad: shared.roadEventLabels.unnamedRoad,
   builtUpArea: 'Built-up area',
   voiceOff: 'Voice off',
   dataAge: 'Data: {{age}}',

@@ -1,3 +1,5 @@
+import * as shared from '@guide/design/texts/en';
+
 export const map = {
   label: 'Map of places',
   nearby: 'Nearby',
@@ -8,8 +10,15 @@ export const map = {
   centerOnUser: 'Show my position',
   showList: 'Show list',
   placesHere: 'Places here',
-  sampleData: 'Sample data',
+  sampleData: shared.labels.sampleData,
   offline: 'Offline',
+  update: {
+    required: 'Update the app',
+    requiredHint:
+      'This version no longer sends or receives reports and changes. Your cards, parking and stored alerts still work.',
+    skippedRecords: 'Update the app to see everything',
+    action: 'Update',
+  },
   layers: {
     roadEvents: 'Road events',
     atm: 'ATMs',

@@ -1,9 +1,11 @@
+import * as shared from '@guide/design/texts/en';
+
 export const system = {
   channels: {
     parking: 'Parking reminders',
     road: 'Road alerts',
     driveStatus: 'Drive mode status',
-    promotion: 'Promotions',
+    promotion: shared.placeLabels.promotions,
     moderation: 'Your submissions',
   },
   startupError: {

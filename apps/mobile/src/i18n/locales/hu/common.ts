@@ -1,55 +1,47 @@
+import * as shared from '@guide/design/texts/hu';
 import type { common as en } from '../en/common';
 
 export const common: typeof en = {
   tabs: {
-    map: 'Térkép',
+    map: shared.navigation.map,
     parking: 'Parkolás',
     cards: 'Kártyák',
     discover: 'Felfedezés',
-    account: 'Fiók',
+    account: shared.navigation.account,
   },
   actions: {
+    ...shared.actions,
     turnOnLocation: 'Helymeghatározás bekapcsolása',
     allowLocation: 'Helyhozzáférés engedélyezése',
     back: 'Vissza',
-    cancel: 'Mégse',
     clear: 'Mező törlése',
-    close: 'Bezárás',
-    delete: 'Törlés',
     done: 'Kész',
-    edit: 'Szerkesztés',
     openSettings: 'Beállítások megnyitása',
-    retry: 'Újrapróbálom',
-    save: 'Mentés',
-    signIn: 'Bejelentkezés',
     undo: 'Visszavonás',
   },
   states: {
-    loading: 'Betöltés',
+    loading: shared.labels.loading,
     offline: 'Nincs kapcsolat',
     failed: 'Hiba történt',
     outdated: 'Nem sikerült frissíteni. Lehet, hogy elavult adatokat látsz.',
   },
+  problems: shared.problems,
   errors: {
-    network: 'A szerver nem érhető el. Ellenőrizd a kapcsolatot, és próbáld újra.',
-    unauthorized: 'A folytatáshoz jelentkezz be.',
-    forbidden: 'Ehhez nincs jogosultságod.',
-    notFound: 'Ez már nem érhető el.',
-    rateLimited: 'Túl sok próbálkozás. Próbáld újra később.',
+    ...shared.errors,
+    responseSchema:
+      'Az alkalmazás nem tudta értelmezni a szerver válaszát. Frissítsd, és próbáld újra.',
     storageFull: 'Megtelt a telefon tárhelye. Szabadíts fel helyet, és próbáld újra.',
-    unknown: 'Ez nem sikerült. Próbáld újra.',
     screen: 'Ezt a képernyőt nem sikerült megjeleníteni. A kártyáid és a parkolásod megmaradtak.',
   },
   validation: {
     required: 'Töltsd ki ezt a mezőt.',
     tooShort: 'Ez túl rövid.',
-    tooLong: 'Ez túl hosszú.',
+    tooLong: shared.labels.tooLong,
     invalid: 'Ellenőrizd ezt az értéket.',
   },
   discard: {
-    title: 'Elveted a módosításokat?',
+    ...shared.discard,
     message: 'Amit beírtál, még nincs elmentve.',
-    confirm: 'Elvetés',
     cancel: 'Folytatom',
   },
   dateTime: {
@@ -64,7 +56,7 @@ export const common: typeof en = {
   },
   photo: { take: 'Fotózás', choose: 'Galéria', denied: 'Az alkalmazásnak nincs ehhez engedélye.' },
   map: {
-    attribution: '© OpenStreetMap-közreműködők',
+    attribution: shared.labels.attribution,
     unavailable: 'A térkép nem érhető el.',
     pickerHint: 'Húzd a térképet, vagy koppints a helyszínre.',
     useMyPosition: 'Jelenlegi helyzetem használata',
@@ -72,6 +64,6 @@ export const common: typeof en = {
   notFound: {
     title: 'Nem található',
     message: 'Ez a hivatkozás nem vezet sehová',
-    openMap: 'Térkép megnyitása',
+    openMap: shared.navigation.openMap,
   },
 };

@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { drive as en } from '../en/drive';
 
 export const drive: typeof en = {
@@ -7,7 +8,7 @@ export const drive: typeof en = {
   minimize: 'Vissza a térképre, a figyelmeztetés bekapcsolva marad',
   speed: 'Sebesség',
   nextAlert: 'Következő figyelmeztetés',
-  unnamedRoad: 'Névtelen út',
+  unnamedRoad: shared.roadEventLabels.unnamedRoad,
   builtUpArea: 'Lakott terület',
   voiceOff: 'Némítva',
   dataAge: 'Útinfó: {{age}}',

@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { map as en } from '../en/map';
 
 export const map: typeof en = {
@@ -10,8 +11,15 @@ export const map: typeof en = {
   centerOnUser: 'Jelenlegi helyzetem mutatása',
   showList: 'Lista',
   placesHere: 'Helyek ezen a ponton',
-  sampleData: 'Mintaadatok',
+  sampleData: shared.labels.sampleData,
   offline: 'Nincs kapcsolat',
+  update: {
+    required: 'Frissítsd az alkalmazást',
+    requiredHint:
+      'Ez a verzió már nem küld és nem fogad bejelentéseket és módosításokat. A kártyáid, a parkolás és a tárolt figyelmeztetések továbbra is működnek.',
+    skippedRecords: 'Frissítsd az appot, hogy mindent láss',
+    action: 'Frissítés',
+  },
   layers: {
     roadEvents: 'Útinfó',
     atm: 'ATM',

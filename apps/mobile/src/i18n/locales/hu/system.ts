@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { system as en } from '../en/system';
 
 export const system: typeof en = {
@@ -5,7 +6,7 @@ export const system: typeof en = {
     parking: 'Parkolási emlékeztetők',
     road: 'Közúti figyelmeztetések',
     driveStatus: 'A vezetési mód állapota',
-    promotion: 'Akciók',
+    promotion: shared.placeLabels.promotions,
     moderation: 'Beküldéseid',
   },
   startupError: {
