@@ -50,6 +50,15 @@ it('reads areas, relations and closed roads', async () => {
   ]);
 });
 
+it('builds and reads a road whose name contains U+2028', async () => {
+  const extract = 'n1 x19 y47\nn2 x19.01 y47\nw1 Thighway=primary,name=A%2028%B Nn1,n2\n';
+  const options = await createBuildOptions('extract.opl', extract);
+  await buildDataset(options);
+
+  const batches = (await readDataset(options.outputDirectory)).readBaseMapBatches();
+  expect(JSON.parse((await batches.next()).value)).toMatchObject([{ name: 'A\u2028B' }]);
+});
+
 it.each([
   { name: 'budapest', cameraCount: 126, pharmacyCount: 505, tobaccoShopCount: 659 },
   { name: 'hungary', cameraCount: 549, pharmacyCount: 1841, tobaccoShopCount: 2822 },
