@@ -1,17 +1,18 @@
+import { cp, rm } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import { OperatorError } from '@guide/core/errors';
 import { buildDataset } from '@guide/dataset/build';
-import { DEMO_EMAILS, runCommand, startDevServer } from '@guide/server/dev';
+import { DEMO_EMAILS, runCommand, startDevServer, withDatasetLock } from '@guide/server/dev';
 import { startWebsiteDevServer } from '@guide/web/dev';
 import { Command, Option } from 'commander';
-import getPort from 'get-port';
 import { writeBundle } from '../src/bundle/write-bundle';
 import { APP_DIRECTORY, REPOSITORY_DIRECTORY, runExpo, SIMULATOR_DIRECTORY } from './expo-cli';
+import { startMetro } from './metro-server';
 import { writePublicDirectory } from './public-directory';
 
 const LOOPBACK_HOST = '127.0.0.1';
+const SAMPLE_DATASET_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'datasets/sample');
 
 const options = new Command('dev')
   .description('run the server, a mail inbox, the website and the app, with demo content')
@@ -19,13 +20,11 @@ const options = new Command('dev')
     new Option('--dataset-directory <directory>', 'default: the sample').env('DATASET_DIRECTORY'),
   )
   .option('--lan', 'expose the API and Metro to a development build on a phone')
+  .option('--no-demo-content', 'load only the dataset, into a separate database')
   .parse()
-  .opts<{ datasetDirectory?: string; lan?: boolean }>();
-
-/** Resolves to `preferredPort`, or to a free port if that one is in use. */
-function selectPort(preferredPort: number): Promise<number> {
-  return getPort({ port: preferredPort, host: LOOPBACK_HOST });
-}
+  .opts<{ datasetDirectory?: string; lan?: boolean; demoContent: boolean }>();
+const datasetDirectory = options.datasetDirectory ?? SAMPLE_DATASET_DIRECTORY;
+const demoEmails = options.demoContent ? Object.values(DEMO_EMAILS) : [];
 
 function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
@@ -36,98 +35,105 @@ function findLanAddress(): string {
   return address;
 }
 
-async function buildSampleDataset(): Promise<string> {
-  const outputDirectory = path.join(REPOSITORY_DIRECTORY, 'datasets/sample');
-  await buildDataset({ outputDirectory });
-  return outputDirectory;
-}
-
-async function waitForMetro(port: number): Promise<void> {
-  while (!(await fetch(`http://${LOOPBACK_HOST}:${port}/status`).catch(() => null))?.ok) {
-    await setTimeout(200);
-  }
-}
-
 const stopFunctions: (() => Promise<unknown>)[] = [];
 
 async function stopServices(): Promise<void> {
   for (const stopService of stopFunctions.splice(0).reverse()) await stopService();
 }
 
-async function runServices(): Promise<void> {
-  console.log('Loading the dataset and the demo content…');
-  const datasetDirectory = options.datasetDirectory ?? (await buildSampleDataset());
-  const appHost = options.lan ? findLanAddress() : LOOPBACK_HOST;
-  const apiPort = Number(process.env.PORT) || (await selectPort(3000));
-  const websitePort = await selectPort(5173);
-  const metroPort = await selectPort(8081);
-  const inboxPort = await selectPort(1080);
-  const inboxUrl = `http://${LOOPBACK_HOST}:${inboxPort}`;
-  const apiUrl = `http://${appHost}:${apiPort}`;
-
+async function startBackend(appHost: string) {
   const server = await startDevServer({
     datasetDirectory,
-    inboxPort,
-    environment: {
-      ...process.env,
-      HOST: options.lan ? '0.0.0.0' : LOOPBACK_HOST,
-      PORT: String(apiPort),
-      PUBLIC_URL: `http://${LOOPBACK_HOST}:${websitePort}`,
-    },
+    hasDemoContent: options.demoContent,
+    apiPort: process.env.PORT ? undefined : 3000,
+    inboxPort: 1080,
+    environment: { ...process.env, HOST: options.lan ? '0.0.0.0' : LOOPBACK_HOST, PUBLIC_URL: `http://${LOOPBACK_HOST}` },
   });
   stopFunctions.push(() => server.stopServer());
+  const apiPort = new URL(server.url).port;
   const website = await startWebsiteDevServer({
     apiUrl: `http://${LOOPBACK_HOST}:${apiPort}`,
-    port: websitePort,
+    port: 5173,
   });
   stopFunctions.push(() => website.stopServer());
-  const backOfficeUrl = `${website.url}/back-office`;
+  // The website's port is known only after it has bound one, for which it needed the API's.
+  server.context.settings.publicUrl = website.url;
+  return {
+    apiUrl: `http://${appHost}:${apiPort}`,
+    websiteUrl: website.url,
+    backOfficeUrl: `${website.url}/back-office`,
+    inboxUrl: server.inbox.webUrl!,
+    databaseUrl: server.databaseUrl,
+  };
+}
 
-  const bundleSource = { datasetDirectory, databaseUrl: server.databaseUrl };
-  if (options.lan) {
-    await writeBundle({ ...bundleSource, allowSample: true });
-  } else {
-    await writePublicDirectory({
-      ...bundleSource,
-      outputDirectory: path.join(SIMULATOR_DIRECTORY, 'public'),
-      apiUrl,
-      pushMessagesUrl: `${apiUrl}/dev/push-messages`,
-      links: [
-        { label: 'Website', url: website.url },
-        { label: 'Back office', url: backOfficeUrl },
-        { label: 'Sign-in codes', url: inboxUrl },
-      ],
-      demoEmails: Object.values(DEMO_EMAILS),
-    });
-  }
+type Backend = Awaited<ReturnType<typeof startBackend>>;
 
-  const startArguments = ['start', '--port', String(metroPort)];
-  const metro = options.lan
-    ? runExpo(APP_DIRECTORY, [...startArguments, '--lan', '--dev-client'], {
-        EXPO_PUBLIC_API_URL: apiUrl,
-        REACT_NATIVE_PACKAGER_HOSTNAME: appHost,
-      })
-    : runExpo(SIMULATOR_DIRECTORY, [...startArguments, '--localhost']);
-  metro.stderr.pipe(process.stderr);
-  const metroExit = metro.catch(() => undefined);
-  stopFunctions.push(async () => metro.kill() && metroExit);
+async function preparePhoneProject({ apiUrl, databaseUrl }: Backend) {
+  await writeBundle({ datasetDirectory, databaseUrl, allowSample: true });
+  return {
+    directory: APP_DIRECTORY,
+    cliArguments: ['--lan', '--dev-client'],
+    environment: {
+      EXPO_PUBLIC_API_URL: apiUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: new URL(apiUrl).hostname,
+    },
+  };
+}
 
-  void waitForMetro(metroPort).then(() => {
-    console.log(`
-  App          http://${appHost}:${metroPort}  (${options.lan ? 'enter this in the development build' : 'start here; the first load compiles it'})
-  Website      ${website.url}
-  Back office  ${backOfficeUrl}
-  Inbox        ${inboxUrl}  (sign-in codes arrive here)
-  API          ${apiUrl}/api/v1/openapi.json
-  Database     ${server.databaseUrl.replace(/:[^:/@]*@/, ':***@')}
-  Sign-ins     ${Object.values(DEMO_EMAILS).join(', ')}
+async function prepareSimulatorProject({ apiUrl, databaseUrl, ...backend }: Backend) {
+  // Its files name this API, so each running copy needs a directory of its own.
+  const outputDirectory = path.join(SIMULATOR_DIRECTORY, `.cache/public-${new URL(apiUrl).port}`);
+  stopFunctions.push(() => rm(outputDirectory, { recursive: true, force: true }));
+  await cp(path.join(SIMULATOR_DIRECTORY, 'public'), outputDirectory, { recursive: true });
+  await writePublicDirectory({
+    datasetDirectory,
+    databaseUrl,
+    outputDirectory,
+    apiUrl,
+    pushMessagesUrl: `${apiUrl}/dev/push-messages`,
+    links: [
+      { label: 'Website', url: backend.websiteUrl },
+      { label: 'Back office', url: backend.backOfficeUrl },
+      { label: 'Sign-in codes', url: backend.inboxUrl },
+    ],
+    demoEmails,
+  });
+  return {
+    directory: SIMULATOR_DIRECTORY,
+    cliArguments: ['--localhost'],
+    environment: { EXPO_PUBLIC_FOLDER: path.relative(SIMULATOR_DIRECTORY, outputDirectory) },
+  };
+}
+
+async function runServices(): Promise<void> {
+  console.log(`Loading the dataset${options.demoContent ? ' and the demo content' : ''}…`);
+  const appHost = options.lan ? findLanAddress() : LOOPBACK_HOST;
+  const { backend, project } = await withDatasetLock(datasetDirectory, async () => {
+    if (!options.datasetDirectory) await buildDataset({ outputDirectory: datasetDirectory });
+    const backend = await startBackend(appHost);
+    const prepareProject = options.lan ? preparePhoneProject : prepareSimulatorProject;
+    return { backend, project: await prepareProject(backend) };
+  });
+  const metro = await startMetro((port) => {
+    const cliArguments = ['start', '--port', String(port), ...project.cliArguments];
+    const subprocess = runExpo(project.directory, cliArguments, project.environment);
+    stopFunctions.push(async () => subprocess.kill() && Promise.allSettled([subprocess]));
+    return subprocess;
+  });
+
+  console.log(`
+  App          http://${appHost}:${metro.port}  (${options.lan ? 'enter this in the development build' : 'start here; the first load compiles it'})
+  Website      ${backend.websiteUrl}
+  Back office  ${backend.backOfficeUrl}
+  Inbox        ${backend.inboxUrl}  (sign-in codes arrive here)
+  API          ${backend.apiUrl}/api/v1/openapi.json
+  Database     ${backend.databaseUrl.replace(/:[^:/@]*@/, ':***@')}
+  Sign-ins     ${demoEmails.join(', ') || 'any address; user:set-role appoints a moderator'}
 
   Press Ctrl-C to stop everything.
 `);
-    // Metro's earlier output names another origin, which the browser would treat as another device.
-    metro.stdout.pipe(process.stdout);
-  });
-  await metroExit;
+  await metro.exit;
   throw new OperatorError('Metro has stopped.');
 }
 

@@ -3,6 +3,7 @@ import { migrateDatabase } from '../src/infrastructure/database';
 import { createSmtpMailGateway } from '../src/infrastructure/mail/smtp-mail-gateway';
 import { seedDemoContent } from './demo/seed-demo-content';
 import { createDevDatabase, loadDatasetIfChanged } from './dev-database';
+import { listenOnFreePort } from './free-port';
 import { createLocalSettings, LOOPBACK_ORIGIN_PATTERN } from './local-settings';
 import { startMailInbox, type MailInbox } from './mail-inbox';
 import { createRecordingPushGateway, type RecordingPushGateway } from './recording-push-gateway';
@@ -11,7 +12,11 @@ interface DevServerOptions extends Pick<ServerOptions, 'clock' | 'websiteDirecto
   datasetDirectory: string;
   /** An existing database. The default is the dataset's own, on the local server. */
   databaseUrl?: string;
-  /** The port of the inbox's web page. 0 selects a free port, and the default serves no page. */
+  /** The default is true. */
+  hasDemoContent?: boolean;
+  /** The API's preferred port. It overrides `PORT`, which has no fallback. */
+  apiPort?: number;
+  /** The preferred port of the inbox's web page. The default serves no page. */
   inboxPort?: number;
   /** Settings such as `HOST`, `PORT` and `PUBLIC_URL`, by the names of their environment variables. */
   environment?: Record<string, string | undefined>;
@@ -25,16 +30,18 @@ export interface DevServer extends Server {
   stopServer(): Promise<void>;
 }
 
-/** Starts the real server on a database with the dataset and the demo content. Mail and pushes stay local. */
+/** Starts the real server on a database with the dataset. Mail and pushes stay local. */
 export async function startDevServer({
   datasetDirectory,
+  hasDemoContent = true,
+  apiPort,
   inboxPort,
   environment,
   ...options
 }: DevServerOptions): Promise<DevServer> {
-  const databaseUrl = options.databaseUrl ?? (await createDevDatabase(datasetDirectory));
+  const databaseUrl = options.databaseUrl ?? (await createDevDatabase(datasetDirectory, hasDemoContent));
   await migrateDatabase(databaseUrl);
-  const inbox = await startMailInbox({ webPort: inboxPort });
+  const inbox = await (inboxPort === undefined ? startMailInbox() : listenOnFreePort(inboxPort, (webPort) => startMailInbox({ webPort })));
   const push = createRecordingPushGateway();
   let server: Server | undefined;
 
@@ -67,8 +74,10 @@ export async function startDevServer({
       },
     );
     await loadDatasetIfChanged(datasetDirectory, server.context);
-    await seedDemoContent(server.context);
-    const url = await server.app.listen({ host: settings.host, port: settings.port });
+    if (hasDemoContent) await seedDemoContent(server.context);
+    const { app } = server;
+    const listen = (port: number) => app.listen({ host: settings.host, port });
+    const url = await (apiPort === undefined ? listen(settings.port) : listenOnFreePort(apiPort, listen));
     return { ...server, url, databaseUrl, inbox, push, stopServer };
   } catch (error) {
     await stopServer();

@@ -5,7 +5,7 @@ import { getDatasetDirectory } from '@guide/dataset/test';
 import { expect, it } from 'vitest';
 import { runReplayCommand } from '../../test/replay-command';
 
-/** The bounds are the figures in docs/alerts.md, with room for about one more failure each. */
+/** The bounds are the figures in docs/alerts.md, with a margin of about one failure each. */
 const SUITES = [
   { suite: 'city', dataset: 'budapest', maxFalsePer100Km: 0.15, maxWrongRoadPercent: 0.1 },
   { suite: 'country', dataset: 'hungary', maxFalsePer100Km: 0.1, maxWrongRoadPercent: 0.02 },

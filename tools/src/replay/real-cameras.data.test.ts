@@ -62,7 +62,7 @@ describe.each(['budapest', 'hungary'] as const)('the real cameras of %s', async 
     expect(shortResults.length / results.length).toBeLessThan(0.05);
   });
 
-  it('stay silent once they are set to the opposite direction', () => {
+  it('give no alert when their heading is reversed', () => {
     const results = passes
       .map((pass) => {
         const heading = (pass.segment.bearingDegrees + 180) % 360;

@@ -22,7 +22,7 @@ export async function dumpUserDatabase(database: SqlExecutor): Promise<string> {
   return statements.map((statement) => `${statement};\n`).join('');
 }
 
-/** Returns the schema and rows as plain SQL, without the commands that only psql understands. */
+/** Returns the schema and rows as plain SQL, without psql's meta-commands. */
 export async function dumpServerDatabase(databaseUrl: string): Promise<string> {
   const options = [
     '--inserts',
@@ -36,7 +36,7 @@ export async function dumpServerDatabase(databaseUrl: string): Promise<string> {
   return stdout.replace(/^(--( .*)?|\\(un)?restrict .*|SET transaction_timeout .*)\n+/gm, '');
 }
 
-/** Returns the statements that queue the waiting jobs again. */
+/** Returns the statements that enqueue the pending jobs again. */
 export async function dumpQueuedJobs(databaseUrl: string): Promise<string> {
   const { rows } = await withDatabase(databaseUrl, ({ $client }) =>
     $client.query(`
