@@ -47,7 +47,11 @@ async function startBackend(appHost: string) {
     hasDemoContent: options.demoContent,
     apiPort: process.env.PORT ? undefined : 3000,
     inboxPort: 1080,
-    environment: { ...process.env, HOST: options.lan ? '0.0.0.0' : LOOPBACK_HOST, PUBLIC_URL: `http://${LOOPBACK_HOST}` },
+    environment: {
+      ...process.env,
+      HOST: options.lan ? '0.0.0.0' : LOOPBACK_HOST,
+      PUBLIC_URL: `http://${LOOPBACK_HOST}`,
+    },
   });
   stopFunctions.push(() => server.stopServer());
   const apiPort = new URL(server.url).port;

@@ -11,7 +11,10 @@ const PORT_CONFLICT_PATTERN = /EADDRINUSE|Port "?\d+"? (is|became)/;
 type SpawnMetro = (port: number) => ReturnType<typeof runExpo>;
 
 /** Resolves once Metro listens. It binds seconds after it is spawned, so a conflict is retried. */
-export async function startMetro(spawnMetro: SpawnMetro, { isRetry = false } = {}): Promise<{ port: number; exit: Promise<unknown> }> {
+export async function startMetro(
+  spawnMetro: SpawnMetro,
+  { isRetry = false } = {},
+): Promise<{ port: number; exit: Promise<unknown> }> {
   const port = await getPort({ port: isRetry ? undefined : PREFERRED_PORT });
   const metro = spawnMetro(port);
   const exit = Promise.allSettled([metro]);

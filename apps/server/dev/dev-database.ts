@@ -15,14 +15,20 @@ import {
 } from './local-database';
 
 /** Serializes the processes that build or load the dataset in `datasetDirectory`. */
-export function withDatasetLock<TResult>(datasetDirectory: string, task: () => Promise<TResult>): Promise<TResult> {
+export function withDatasetLock<TResult>(
+  datasetDirectory: string,
+  task: () => Promise<TResult>,
+): Promise<TResult> {
   return withMaintenanceDatabase((database) =>
     withAdvisoryLock(database, `dev-dataset:${path.resolve(datasetDirectory)}`, task),
   );
 }
 
 /** Returns the URL of the dataset's database for `hasDemoContent`, and creates it if it is missing. */
-export async function createDevDatabase(datasetDirectory: string, hasDemoContent: boolean): Promise<string> {
+export async function createDevDatabase(
+  datasetDirectory: string,
+  hasDemoContent: boolean,
+): Promise<string> {
   const { isSample } = await readDatasetManifest(datasetDirectory);
   // A regenerated first migration cannot be applied to an existing database, whereas a later one can.
   const identity = [path.resolve(datasetDirectory), isSample, listMigrationIds()[0]].join();

@@ -46,7 +46,13 @@ test('two servers without demo content start at once on the same preferred ports
   onTestFinished(database.drop);
   const startServer = () =>
     withDatasetLock(datasetDirectory, async () => {
-      const server = await startDevServer({ datasetDirectory, databaseUrl: database.url, hasDemoContent: false, apiPort: port, inboxPort: port });
+      const server = await startDevServer({
+        datasetDirectory,
+        databaseUrl: database.url,
+        hasDemoContent: false,
+        apiPort: port,
+        inboxPort: port,
+      });
       onTestFinished(() => server.stopServer());
       return server;
     });

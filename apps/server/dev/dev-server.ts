@@ -39,9 +39,12 @@ export async function startDevServer({
   environment,
   ...options
 }: DevServerOptions): Promise<DevServer> {
-  const databaseUrl = options.databaseUrl ?? (await createDevDatabase(datasetDirectory, hasDemoContent));
+  const databaseUrl =
+    options.databaseUrl ?? (await createDevDatabase(datasetDirectory, hasDemoContent));
   await migrateDatabase(databaseUrl);
-  const inbox = await (inboxPort === undefined ? startMailInbox() : listenOnFreePort(inboxPort, (webPort) => startMailInbox({ webPort })));
+  const inbox = await (inboxPort === undefined
+    ? startMailInbox()
+    : listenOnFreePort(inboxPort, (webPort) => startMailInbox({ webPort })));
   const push = createRecordingPushGateway();
   let server: Server | undefined;
 
@@ -77,7 +80,9 @@ export async function startDevServer({
     if (hasDemoContent) await seedDemoContent(server.context);
     const { app } = server;
     const listen = (port: number) => app.listen({ host: settings.host, port });
-    const url = await (apiPort === undefined ? listen(settings.port) : listenOnFreePort(apiPort, listen));
+    const url = await (apiPort === undefined
+      ? listen(settings.port)
+      : listenOnFreePort(apiPort, listen));
     return { ...server, url, databaseUrl, inbox, push, stopServer };
   } catch (error) {
     await stopServer();

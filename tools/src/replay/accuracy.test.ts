@@ -2,7 +2,13 @@ import { getDistanceMeters } from '@guide/core/geo';
 import { readDataset } from '@guide/dataset';
 import { getDatasetDirectory } from '@guide/dataset/test';
 import { findShortestRoute } from '@guide/streets';
-import { addPositionNoise, createTestEvent, removeVelocity, runDrive, simulateRoute } from '@guide/streets/test';
+import {
+  addPositionNoise,
+  createTestEvent,
+  removeVelocity,
+  runDrive,
+  simulateRoute,
+} from '@guide/streets/test';
 import { expect, it } from 'vitest';
 import { readStreetNetwork } from './replay-files';
 

@@ -58,7 +58,11 @@ it("reads Liechtenstein's enforcement relations", async () => {
   // Each expected heading is that from the relation's `from` node to its `to` node.
   expect(ruleById).toEqual({
     'node/452384664': { subtype: 'redLight', heading: expect.closeTo(187, -1) },
-    'node/452384665': { subtype: 'speedAndRedLight', heading: expect.closeTo(7, -1), speedLimit: 50 },
+    'node/452384665': {
+      subtype: 'speedAndRedLight',
+      heading: expect.closeTo(7, -1),
+      speedLimit: 50,
+    },
     'node/5357811368': { heading: expect.closeTo(57, -1) },
     'node/10811342088': { heading: expect.closeTo(175, -1), speedLimit: 50 },
     'node/8752526435': { speedLimit: 50 },
