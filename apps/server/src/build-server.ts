@@ -65,7 +65,8 @@ export async function buildServer({
       authenticateRequest: (request) => authenticateRequest(request, context),
       afterWrite: refreshFeeds,
     });
-    for (const module of SERVER_MODULES) await module.registerRoutes?.(router, context);
+    const routeGroups = SERVER_MODULES.flatMap((module) => module.routeGroups ?? []);
+    for (const registerRoutes of routeGroups) registerRoutes(router, context);
     if (websiteDirectory !== undefined) await serveWebsite(scope, websiteDirectory);
   });
   if (shouldRunJobs) registerJobWorker(app, context);

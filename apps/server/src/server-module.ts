@@ -30,7 +30,7 @@ export interface ServerContext {
 
 /** What a directory of `modules/` contributes to the server. */
 export interface ServerModule {
-  registerRoutes?(router: Router, context: ServerContext): void | Promise<void>;
+  routeGroups?: readonly ((router: Router, context: ServerContext) => void)[];
   /** Each is served from memory at its route. */
   publicFeeds?: readonly PublicFeed[];
   jobs?: readonly Job[];

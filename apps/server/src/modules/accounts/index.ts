@@ -11,11 +11,7 @@ export { setRoleCommand } from './set-role-command';
 export { findOrCreateUser, grantBusinessRole, lockSession, lockUser, userView } from './users';
 
 export const accountsModule: ServerModule = {
-  registerRoutes(router, context) {
-    registerAuthRoutes(router, context);
-    registerAccountRoutes(router, context);
-    registerMemberRoutes(router, context);
-  },
+  routeGroups: [registerAuthRoutes, registerAccountRoutes, registerMemberRoutes],
   jobs: [pruneCredentialsJob],
   exportAccountData: async (userId, { database }) => ({
     sessions: await listSessions(database, userId),

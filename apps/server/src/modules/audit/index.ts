@@ -1,4 +1,4 @@
 import type { ServerModule } from '../../server-module';
 import { registerAuditRoutes } from './routes';
 
-export const auditModule: ServerModule = { registerRoutes: registerAuditRoutes };
+export const auditModule: ServerModule = { routeGroups: [registerAuditRoutes] };

@@ -16,6 +16,6 @@ async function* exportCards(userId: string, context: ServerContext) {
 }
 
 export const cardsModule: ServerModule = {
-  registerRoutes: registerCardRoutes,
+  routeGroups: [registerCardRoutes],
   exportAccountData: async (userId, context) => ({ cards: exportCards(userId, context) }),
 };

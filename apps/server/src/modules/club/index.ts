@@ -7,10 +7,7 @@ export { cardProgramView } from './card-programs';
 export { cardRequestView } from './card-requests';
 
 export const clubModule: ServerModule = {
-  registerRoutes(router, context) {
-    registerCardProgramRoutes(router, context);
-    registerCardRequestRoutes(router, context);
-  },
+  routeGroups: [registerCardProgramRoutes, registerCardRequestRoutes],
   publicFeeds: [cardProgramFeed],
   exportAccountData: async (userId, { database }) => ({
     cardRequests: await listOwnRequests(database, userId),

@@ -6,8 +6,5 @@ export { findCoverage, findLoadedManifest, findNearestStreet, isCoveredByDataset
 export { lockDataset, replaceGeography } from './replace-geography';
 
 export const datasetModule: ServerModule = {
-  registerRoutes(router, context) {
-    registerDatasetRoutes(router, context);
-    registerTileRoutes(router, context);
-  },
+  routeGroups: [registerDatasetRoutes, registerTileRoutes],
 };

@@ -13,20 +13,16 @@ export interface TileAddress {
 }
 
 /** Returns a Mapbox vector tile, which has no bytes where the base map is empty. */
-export function renderTile(database: Database, { zoom, x, y }: TileAddress): Promise<Buffer> {
-  return database.transaction(async (transaction) => {
-    // PostGIS's cost estimates trigger a compilation that takes longer than the query.
-    await transaction.execute(sql`SET LOCAL jit = off`);
-    const { rows } = await transaction.execute<{ bytes: Buffer }>(sql`
-      SELECT ST_AsMVT(tile_feature, layer, ${TILE_EXTENT}) AS bytes
-      FROM ${baseMapFeatures} AS feature, LATERAL (
-        SELECT kind, name, ref, population, ST_AsMVTGeom(
-          geometry, ST_TileEnvelope(${zoom}, ${x}, ${y}), ${TILE_EXTENT}, ${TILE_BUFFER}
-        ) AS geometry
-      ) AS tile_feature
-      WHERE min_zoom <= ${zoom}::int AND max_zoom >= ${zoom}::int
-        AND feature.geometry && ST_TileEnvelope(${zoom}, ${x}, ${y}, margin => ${TILE_BUFFER / TILE_EXTENT})
-      GROUP BY layer`);
-    return Buffer.concat(rows.map(({ bytes }) => bytes));
-  });
+export async function renderTile(database: Database, { zoom, x, y }: TileAddress): Promise<Buffer> {
+  const { rows } = await database.execute<{ bytes: Buffer }>(sql`
+    SELECT ST_AsMVT(tile_feature, layer, ${TILE_EXTENT}) AS bytes
+    FROM ${baseMapFeatures} AS feature, LATERAL (
+      SELECT kind, name, ref, population, ST_AsMVTGeom(
+        geometry, ST_TileEnvelope(${zoom}, ${x}, ${y}), ${TILE_EXTENT}, ${TILE_BUFFER}
+      ) AS geometry
+    ) AS tile_feature
+    WHERE min_zoom <= ${zoom}::int AND max_zoom >= ${zoom}::int
+      AND feature.geometry && ST_TileEnvelope(${zoom}, ${x}, ${y}, margin => ${TILE_BUFFER / TILE_EXTENT})
+    GROUP BY layer`);
+  return Buffer.concat(rows.map(({ bytes }) => bytes));
 }

@@ -5,4 +5,4 @@ export { importCommand, loadCommand } from './commands';
 export { loadDataset } from './load-dataset';
 export { parseParkingZones } from './parsing/parse-parking-zones';
 
-export const importsModule: ServerModule = { registerRoutes: registerImportRoutes };
+export const importsModule: ServerModule = { routeGroups: [registerImportRoutes] };

@@ -17,11 +17,7 @@ export { submitContent } from './submit-content';
 
 /** The operations that span places, promotions, photos and submissions. It has no table. */
 export const listingsModule: ServerModule = {
-  registerRoutes(router, context) {
-    registerSubmitRoute(router, context);
-    registerPlaceEditRoutes(router, context);
-    registerPhotoRoutes(router, context);
-  },
+  routeGroups: [registerSubmitRoute, registerPlaceEditRoutes, registerPhotoRoutes],
   jobs: [prunePhotosJob, retireEventsJob],
   accountHookLock: 'places',
   async deleteAccountData(transaction, userId) {

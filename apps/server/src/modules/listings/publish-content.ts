@@ -27,19 +27,14 @@ export async function publishContent(
     case 'event': {
       const { kind, startAt, endAt, ...venue } = content.event;
       const event = { kind, startAt, endAt };
-      return createPlace(
-        transaction,
-        { ...venue, id, source: 'user', category: kind, event },
-        clock,
-      );
+      const place = { ...venue, id, category: kind, event };
+      return createPlace(transaction, { ...place, source: 'user' }, clock);
     }
-    case 'listing':
-      await createPlace(
-        transaction,
-        { ...content.listing, id, source: 'business', ownerId: authorId },
-        clock,
-      );
+    case 'listing': {
+      const place = { ...content.listing, id, ownerId: authorId };
+      await createPlace(transaction, { ...place, source: 'business' }, clock);
       return grantBusinessRole(transaction, authorId);
+    }
     case 'revision': {
       const { discountPercent = null, ...listing } = content.listing;
       return editPlace(transaction, { ...listing, id: content.placeId, discountPercent }, clock);

@@ -1,4 +1,4 @@
 import type { ServerModule } from '../../server-module';
 import { registerQueueRoutes } from './routes';
 
-export const moderationModule: ServerModule = { registerRoutes: registerQueueRoutes };
+export const moderationModule: ServerModule = { routeGroups: [registerQueueRoutes] };

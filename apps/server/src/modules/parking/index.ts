@@ -10,12 +10,12 @@ export { parkingZoneFeed, parkingZoneView } from './feeds';
 export { parkingZoneImporter } from './zone-importer';
 
 export const parkingModule: ServerModule = {
-  registerRoutes(router, context) {
-    registerSessionRoutes(router, context);
-    registerVehicleRoutes(router, context);
-    registerZoneRoutes(router, context);
-    registerSwappedDayRoutes(router, context);
-  },
+  routeGroups: [
+    registerSessionRoutes,
+    registerVehicleRoutes,
+    registerZoneRoutes,
+    registerSwappedDayRoutes,
+  ],
   publicFeeds: [parkingZoneFeed, swappedDayFeed],
   jobs: [endPushJob],
   exportAccountData: async (userId, { database }) => ({

@@ -1,9 +1,15 @@
 import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
 import { formatLocalDate } from '@guide/core/time';
 import { and, desc, eq, not } from 'drizzle-orm';
-import { recordAuditEntry, type NewAuditEntry } from '../../infrastructure/audit';
-import { matchSearchWords, selectPage, type Transaction } from '../../infrastructure/database';
-import { writeFeedRows, type PublicFeed } from '../../infrastructure/feeds';
+import type { z } from 'zod';
+import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
+import {
+  getSingleRow,
+  matchSearchWords,
+  selectPage,
+  type Transaction,
+} from '../../infrastructure/database';
+import { writeFeedRows } from '../../infrastructure/feeds';
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { convertToParkingZone, parkingZoneFeed, swappedDayFeed } from './feeds';
@@ -17,23 +23,53 @@ const CLEARED_ZONE_COLUMNS = {
   paidPeriods: null,
 };
 
-/** Writes, publishes and audits a record. Rejects with a 404 problem if the query returns no row. */
-function moderateRecord<TRow extends { id: string }>(
-  { database, clock }: ServerContext,
-  feed: PublicFeed,
-  entry: NewAuditEntry,
-  buildQuery: (transaction: Transaction) => { execute(): Promise<TRow[]> },
-): Promise<TRow> {
-  return database.transaction(async (transaction) => {
-    const [row] = await writeFeedRows(transaction, feed, buildQuery(transaction));
-    if (!row) throw createNotFoundError('Record', entry.targetId);
-    await recordAuditEntry(transaction, entry, clock);
-    return row;
-  });
+async function saveZone(
+  transaction: Transaction,
+  { params: { id }, body }: ModeratorRequest<{ body: z.output<typeof routes.saveZone.body> }>,
+  { clock }: ServerContext,
+) {
+  const { polygon, ...details } = body;
+  const dataDate = formatLocalDate(clock.getTimeMs());
+  const values = { ...CLEARED_ZONE_COLUMNS, ...body, dataDate, isEdited: true, isRemoved: false };
+  const upsert = transaction
+    .insert(parkingZones)
+    .values({ id, ...values })
+    .onConflictDoUpdate({ target: parkingZones.id, set: values });
+  await writeFeedRows(transaction, parkingZoneFeed, upsert.returning());
+  return { action: 'parking-zone.save', details };
+}
+
+async function removeZone(transaction: Transaction, { params: { id } }: ModeratorRequest) {
+  const update = transaction
+    .update(parkingZones)
+    .set({ isRemoved: true, isEdited: true })
+    .where(and(eq(parkingZones.id, id), not(parkingZones.isRemoved)));
+  const [row] = await writeFeedRows(transaction, parkingZoneFeed, update.returning());
+  if (!row) throw createNotFoundError('Parking zone', id);
+  return { action: 'parking-zone.remove' };
+}
+
+async function saveSwappedDay(
+  transaction: Transaction,
+  { params: { id }, body }: ModeratorRequest<{ body: { isWorkingDay: boolean } }>,
+) {
+  const upsert = transaction
+    .insert(swappedDays)
+    .values({ id, ...body })
+    .onConflictDoUpdate({ target: swappedDays.id, set: body });
+  await writeFeedRows(transaction, swappedDayFeed, upsert.returning());
+  return { action: 'swapped-day.save', details: body };
+}
+
+async function removeSwappedDay(transaction: Transaction, { params: { id } }: ModeratorRequest) {
+  const deletion = transaction.delete(swappedDays).where(eq(swappedDays.id, id)).returning();
+  const [row] = await writeFeedRows(transaction, swappedDayFeed, deletion);
+  if (!row) throw createNotFoundError('Swapped day', id);
+  return { action: 'swapped-day.remove' };
 }
 
 export function registerZoneRoutes(router: Router, context: ServerContext): void {
-  const { database, clock } = context;
+  const { database } = context;
 
   router.registerRoute(routes.listZones, async ({ query: { search, offset } }) => {
     const isListed = and(
@@ -46,58 +82,19 @@ export function registerZoneRoutes(router: Router, context: ServerContext): void
     return { ...page, zones: rows.map(convertToParkingZone) };
   });
 
-  router.registerRoute(routes.saveZone, async ({ params: { id }, body, caller }) => {
-    const { polygon, ...details } = body;
-    const values = {
-      ...CLEARED_ZONE_COLUMNS,
-      ...body,
-      dataDate: formatLocalDate(clock.getTimeMs()),
-      isEdited: true,
-      isRemoved: false,
-    };
-    const entry = { actorId: caller.id, action: 'parking-zone.save', targetId: id, details };
-    const row = await moderateRecord(context, parkingZoneFeed, entry, (transaction) =>
-      transaction
-        .insert(parkingZones)
-        .values({ id, ...values })
-        .onConflictDoUpdate({ target: parkingZones.id, set: values })
-        .returning(),
-    );
-    return { zone: convertToParkingZone(row) };
+  router.registerRoute(routes.saveZone, async (request) => {
+    await createAuditedHandler(saveZone, context)(request);
+    const isSaved = eq(parkingZones.id, request.params.id);
+    const rows = await database.select().from(parkingZones).where(isSaved);
+    return { zone: convertToParkingZone(getSingleRow(rows)) };
   });
-
-  router.registerRoute(routes.removeZone, async ({ params: { id }, caller }) => {
-    const entry = { actorId: caller.id, action: 'parking-zone.remove', targetId: id };
-    await moderateRecord(context, parkingZoneFeed, entry, (transaction) =>
-      transaction
-        .update(parkingZones)
-        .set({ isRemoved: true, isEdited: true })
-        .where(and(eq(parkingZones.id, id), not(parkingZones.isRemoved)))
-        .returning({ id: parkingZones.id }),
-    );
-  });
+  router.registerRoute(routes.removeZone, createAuditedHandler(removeZone, context));
 }
 
 export function registerSwappedDayRoutes(router: Router, context: ServerContext): void {
   router.registerRoute(routes.listSwappedDays, async () => ({
     swappedDays: await context.database.select().from(swappedDays).orderBy(desc(swappedDays.id)),
   }));
-
-  router.registerRoute(routes.saveSwappedDay, async ({ params: { id }, body, caller }) => {
-    const entry = { actorId: caller.id, action: 'swapped-day.save', targetId: id, details: body };
-    await moderateRecord(context, swappedDayFeed, entry, (transaction) =>
-      transaction
-        .insert(swappedDays)
-        .values({ id, ...body })
-        .onConflictDoUpdate({ target: swappedDays.id, set: body })
-        .returning(),
-    );
-  });
-
-  router.registerRoute(routes.removeSwappedDay, async ({ params: { id }, caller }) => {
-    const entry = { actorId: caller.id, action: 'swapped-day.remove', targetId: id };
-    await moderateRecord(context, swappedDayFeed, entry, (transaction) =>
-      transaction.delete(swappedDays).where(eq(swappedDays.id, id)).returning(),
-    );
-  });
+  router.registerRoute(routes.saveSwappedDay, createAuditedHandler(saveSwappedDay, context));
+  router.registerRoute(routes.removeSwappedDay, createAuditedHandler(removeSwappedDay, context));
 }

@@ -8,7 +8,7 @@ export * from './place-importer';
 export * from './place-store';
 
 export const placesModule: ServerModule = {
-  registerRoutes: registerPlaceListRoutes,
+  routeGroups: [registerPlaceListRoutes],
   publicFeeds: [placeFeed],
   exportAccountData: async (userId, { database }) => ({
     listings: await listOwnPlaces(database, userId),

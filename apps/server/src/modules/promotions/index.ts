@@ -7,7 +7,7 @@ import { registerPromotionRoutes } from './routes';
 export { createPromotion, endPromotions, republishPromotions } from './promotion-writes';
 
 export const promotionsModule: ServerModule = {
-  registerRoutes: registerPromotionRoutes,
+  routeGroups: [registerPromotionRoutes],
   publicFeeds: [promotionFeed],
   jobs: [broadcastJob, expirePromotionsJob],
   exportAccountData: async (userId, { database }) => ({

@@ -8,7 +8,7 @@ export { enqueuePush } from './push-queue';
 export { listSubscribers, sendPush, sendPushToDevice, type PushContent } from './send-push';
 
 export const pushModule: ServerModule = {
-  registerRoutes: registerPushRoutes,
+  routeGroups: [registerPushRoutes],
   jobs: [sendQueuedPushJob, requeuePushesJob, readReceiptsJob],
   ...accountHooks,
 };

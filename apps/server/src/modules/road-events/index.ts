@@ -11,10 +11,7 @@ export { applyRoadReview, getReviewVersion } from './reviews';
 export { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
 
 export const roadEventsModule: ServerModule = {
-  registerRoutes(router, context) {
-    registerRoadEventRoutes(router, context);
-    registerRoadEventModerationRoutes(router, context);
-  },
+  routeGroups: [registerRoadEventRoutes, registerRoadEventModerationRoutes],
   publicFeeds: [roadEventFeed],
   jobs: [expireEventsJob],
   ...accountHooks,

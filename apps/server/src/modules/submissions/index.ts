@@ -8,6 +8,6 @@ export * from './road-reviews';
 export * from './submissions';
 
 export const submissionsModule: ServerModule = {
-  registerRoutes: registerSubmissionRoutes,
+  routeGroups: [registerSubmissionRoutes],
   ...accountHooks,
 };

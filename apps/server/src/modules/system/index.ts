@@ -4,6 +4,6 @@ import type { ServerModule } from '../../server-module';
 import { registerSystemRoutes } from './routes';
 
 export const systemModule: ServerModule = {
-  registerRoutes: registerSystemRoutes,
+  routeGroups: [registerSystemRoutes],
   jobs: [pruneFeedsJob, pruneRateLimitsJob],
 };
