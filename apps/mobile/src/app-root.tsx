@@ -4,7 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ComponentProps } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import type { MapComponent } from './platform/map/map-component';
 import {
   BarcodeScannerContext,
@@ -57,11 +57,12 @@ export function AppRoot({
           <MapProvider component={mapComponent}>
             <BarcodeScannerContext value={scannerComponent}>
               <ThemeProvider>
-                <GestureHandlerRootView
+                <View
+                  style={styles.root}
                   onTouchStart={() => runtimeLoader.platform.sms.handleAppTouch()}
                 >
                   <ExpoRoot context={routeContext} wrapper={NotificationRouter} />
-                </GestureHandlerRootView>
+                </View>
               </ThemeProvider>
             </BarcodeScannerContext>
           </MapProvider>
@@ -70,3 +71,5 @@ export function AppRoot({
     </RuntimeProvider>
   );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -11,6 +11,8 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // A bundled CommonJS library needs `require` for Node's own modules.
+  banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
   sourcemap: true,
   external: Object.keys(packageJson.dependencies).filter((name) => !name.startsWith('@guide/')),
   logLevel: 'info',

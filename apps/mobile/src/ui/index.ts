@@ -23,6 +23,7 @@ export { MapView } from './map/map-view';
 export { NavigationThemeProvider } from './navigation-theme';
 export { PhotoButtons } from './controls/photo-buttons';
 export { PromotionIcon } from './promotion-icon';
+export { ProgressBar } from './feedback/progress-bar';
 export { QueryStatus } from './feedback/query-status';
 export { Screen } from './layout/screen';
 export { SearchBar } from './controls/search-bar';

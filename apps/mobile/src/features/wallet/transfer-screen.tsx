@@ -1,12 +1,25 @@
+import type { ProgressListener } from '@guide/core/async';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Screen, Section, Text, useAsyncAction } from '../../ui';
+import { Banner, Button, ProgressBar, Screen, Section, Text, useAsyncAction } from '../../ui';
 import { useWalletService } from './context';
 import { getWalletErrorMessage } from './error-message';
 import { useWalletCards } from './hooks/use-wallet-cards';
 import type { CardImportResult } from './service/card-transfer';
+
+/** `percent` is `null` until the tracked operation reports progress, and after it has settled. */
+function useProgress() {
+  const [percent, setPercent] = useState<number | null>(null);
+  const trackProgress = <TResult,>(
+    runOperation: (onProgress: ProgressListener) => Promise<TResult>,
+  ) =>
+    runOperation((progress) => setPercent(Math.floor(progress * 100))).finally(() =>
+      setPercent(null),
+    );
+  return [percent, trackProgress] as const;
+}
 
 export function CardTransferScreen() {
   const { t } = useTranslation('wallet');
@@ -17,14 +30,16 @@ export function CardTransferScreen() {
     errorMessage?: string;
   }>({});
 
+  const [importPercent, trackImport] = useProgress();
+  const [exportPercent, trackExport] = useProgress();
   const [missingPhotoCardNames, setMissingPhotoCardNames] = useState<string[]>([]);
   const exportAction = useAsyncAction(async () =>
-    setMissingPhotoCardNames((await wallet.exportCards()).missingPhotoCardNames),
+    setMissingPhotoCardNames((await trackExport(wallet.exportCards)).missingPhotoCardNames),
   );
   const importAction = useAsyncAction(async () => {
     setOutcome({});
     try {
-      setOutcome({ result: await wallet.importCards() });
+      setOutcome({ result: await trackImport(wallet.importCards) });
     } catch (error) {
       const errorMessage = getWalletErrorMessage(t, error);
       if (errorMessage === undefined) throw error;
@@ -42,6 +57,9 @@ export function CardTransferScreen() {
           isLoading={importAction.isRunning}
           onPress={importAction.run}
         />
+        {importPercent !== null && (
+          <ProgressBar label={t('transfer.importHeading')} percent={importPercent} />
+        )}
         {outcome.result && <ImportSummary result={outcome.result} />}
         {outcome.errorMessage !== undefined && (
           <Banner tone="danger" title={t('transfer.failed')} message={outcome.errorMessage} />
@@ -57,6 +75,9 @@ export function CardTransferScreen() {
           isLoading={exportAction.isRunning}
           onPress={exportAction.run}
         />
+        {exportPercent !== null && (
+          <ProgressBar label={t('transfer.exportHeading')} percent={exportPercent} />
+        )}
         {missingPhotoCardNames.length > 0 && (
           <Banner
             tone="warning"

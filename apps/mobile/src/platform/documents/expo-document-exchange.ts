@@ -1,3 +1,4 @@
+import { processChunks, runStepsInSlices } from '@guide/core/async';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -5,6 +6,21 @@ import { deleteCacheDirectory } from '../cache-directory';
 import type { DocumentExchange } from './document-exchange';
 
 const SHARE_DIRECTORY_NAME = 'shared-document';
+const WRITE_CHUNK_BYTES = 1024 * 1024;
+
+/** Every write of expo-file-system is synchronous, and a card export can have 200 MB. */
+async function writeFileInChunks(file: File, bytes: Uint8Array): Promise<void> {
+  const handle = file.open();
+  try {
+    await runStepsInSlices(
+      processChunks(bytes.length, WRITE_CHUNK_BYTES, (start, end) =>
+        handle.writeBytes(bytes.slice(start, end)),
+      ),
+    );
+  } finally {
+    handle.close();
+  }
+}
 
 export function createExpoDocumentExchange(): DocumentExchange {
   return {
@@ -27,7 +43,7 @@ export function createExpoDocumentExchange(): DocumentExchange {
       directory.create();
       const file = new File(directory, fileName);
       file.create();
-      file.write(bytes);
+      await writeFileInChunks(file, bytes);
       await shareAsync(file.uri, { mimeType: mediaType });
     },
   };

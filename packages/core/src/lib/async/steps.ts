@@ -44,3 +44,32 @@ export async function runStepsInSlices<TResult>(
     sliceStartMs = performance.now();
   }
 }
+
+/** Calls `processChunk` for each consecutive range below `length`, and once if `length` is 0. */
+export function* processChunks(
+  length: number,
+  chunkLength: number,
+  processChunk: (start: number, end: number) => void,
+): Steps<void> {
+  let start = 0;
+  do {
+    const end = Math.min(start + chunkLength, length);
+    processChunk(start, end);
+    yield end === length ? 1 : end / length;
+    start = end;
+  } while (start < length);
+}
+
+/** Like `Array.map`, with an equal share of the progress for each item. */
+export function* mapInSteps<TItem, TResult>(
+  items: readonly TItem[],
+  mapItem: (item: TItem) => Steps<TResult>,
+): Steps<TResult[]> {
+  const results: TResult[] = [];
+  for (const [index, item] of items.entries()) {
+    results.push(
+      yield* scaleProgress(mapItem(item), index / items.length, (index + 1) / items.length),
+    );
+  }
+  return results;
+}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { EncodedBarcode } from './encode-barcode';
+import type { EncodedBarcode } from './trace-symbol';
 
 const LINEAR_HEIGHT_RATIO = 0.5;
 

@@ -1,104 +1,77 @@
 import { findBarcodeIssue, type Barcode, type BarcodeSymbology } from '@guide/core/cards';
-import bwipjs from 'bwip-js/browser';
+import { encodeAztec } from 'etiket/aztec';
+import {
+  encodeCodabar,
+  encodeCode128,
+  encodeCode39,
+  encodeCode39Extended,
+  encodeCode93Extended,
+  encodeEAN13,
+  encodeEAN8,
+  encodeITF,
+  encodeUPCA,
+  encodeUPCE,
+} from 'etiket/barcode';
+import { encodeDataMatrix } from 'etiket/datamatrix';
+import { encodePDF417 } from 'etiket/pdf417';
+import { toQR } from 'toqr';
+import { traceLinearSymbol, traceMatrixSymbol, type EncodedBarcode } from './trace-symbol';
 
-/** Lengths are in modules, and include the quiet zone. */
-export interface EncodedBarcode {
-  width: number;
-  /** `null` for a linear symbol, whose path is one unit high and stretches to any height. */
-  height: number | null;
-  /** An SVG path of the dark modules. */
-  path: string;
+const QR_ERROR_CORRECTION_LEVEL_M = 0;
+const PDF417_ROW_HEIGHT_MODULES = 3;
+const STANDARD_CODE39_PATTERN = /^[\dA-Z .$/+%-]+$/;
+const LATIN1_PATTERN = /^[^\u0100-\uffff]*$/;
+
+type Encoding = Barcode['barcodeEncoding'];
+
+function encodeText(value: string, encoding: Encoding): Uint8Array {
+  return encoding === 'ISO-8859-1' && LATIN1_PATTERN.test(value)
+    ? Uint8Array.from(value, (character) => character.charCodeAt(0))
+    : new TextEncoder().encode(value);
 }
 
-/** The widest quiet zones among the formats: those of EAN-13 and of QR Code. */
-const LINEAR_QUIET_ZONE_MODULES = 11;
-const MATRIX_QUIET_ZONE_MODULES = 4;
+/** Given one character per byte, etiket neither chooses a character set nor adds an ECI marker. */
+function toByteString(value: string, encoding: Encoding): string {
+  return String.fromCharCode(...encodeText(value, encoding));
+}
 
-const ENCODER_NAMES: Record<BarcodeSymbology, string> = {
-  aztec: 'azteccode',
-  codabar: 'rationalizedCodabar',
-  code39: 'code39',
-  code93: 'code93ext',
-  code128: 'code128',
-  datamatrix: 'datamatrix',
-  ean8: 'ean8',
-  ean13: 'ean13',
-  itf14: 'interleaved2of5',
-  pdf417: 'pdf417',
-  qr: 'qrcode',
-  upc_a: 'upca',
-  upc_e: 'upce',
+function encodeQrRows(bytes: Uint8Array): Uint8Array[] {
+  const modules = toQR(bytes, QR_ERROR_CORRECTION_LEVEL_M);
+  const width = Math.sqrt(modules.length);
+  return Array.from({ length: width }, (_, y) => modules.subarray(y * width, (y + 1) * width));
+}
+
+const ENCODERS: Record<BarcodeSymbology, (value: string, encoding: Encoding) => EncodedBarcode> = {
+  aztec: (value, encoding) => traceMatrixSymbol(encodeAztec(toByteString(value, encoding))),
+  codabar: (value) => traceLinearSymbol(encodeCodabar(value)),
+  // The extended set would encode $ / + % as two characters each.
+  code39: (value) =>
+    traceLinearSymbol(
+      STANDARD_CODE39_PATTERN.test(value) ? encodeCode39(value) : encodeCode39Extended(value),
+    ),
+  code93: (value) => traceLinearSymbol(encodeCode93Extended(value)),
+  code128: (value) => traceLinearSymbol(encodeCode128(value)),
+  datamatrix: (value, encoding) =>
+    traceMatrixSymbol(encodeDataMatrix(toByteString(value, encoding))),
+  ean8: (value) => traceLinearSymbol(encodeEAN8(value).bars),
+  ean13: (value) => traceLinearSymbol(encodeEAN13(value).bars),
+  itf14: (value) => traceLinearSymbol(encodeITF(value)),
+  pdf417: (value, encoding) =>
+    traceMatrixSymbol(
+      encodePDF417(toByteString(value, encoding)).matrix,
+      PDF417_ROW_HEIGHT_MODULES,
+    ),
+  qr: (value, encoding) => traceMatrixSymbol(encodeQrRows(encodeText(value, encoding))),
+  upc_a: (value) => traceLinearSymbol(encodeUPCA(value).bars),
+  upc_e: (value) => traceLinearSymbol(encodeUPCE(value).bars),
 };
-
-function runEncoder(symbology: BarcodeSymbology, { barcodeValue, barcodeEncoding }: Barcode) {
-  const encoderName = ENCODER_NAMES[symbology];
-  switch (symbology) {
-    case 'codabar': {
-      // Most scanners omit the start and stop characters, which the symbol requires.
-      const text = barcodeValue.toUpperCase();
-      return bwipjs.raw(encoderName, /^[A-D]/.test(text) ? text : `A${text}A`, {});
-    }
-    case 'code39':
-      // The extended set would encode $ / + % as two characters each.
-      return bwipjs.raw(
-        /^[\dA-Z .$/+%-]+$/.test(barcodeValue) ? encoderName : 'code39ext',
-        barcodeValue,
-        {},
-      );
-    case 'code93':
-      return bwipjs.raw(encoderName, barcodeValue, { includecheck: true });
-    default:
-      return bwipjs.raw(encoderName, barcodeValue, {
-        binarytext: symbology === 'code128' || barcodeEncoding === 'ISO-8859-1',
-      });
-  }
-}
-
-function formatRectangle(x: number, y: number, width: number, height: number): string {
-  return `M${x} ${y}h${width}v${height}h${-width}z`;
-}
-
-/** `runWidths` alternates between bars and spaces. */
-function traceLinearSymbol(runWidths: number[]): EncodedBarcode {
-  let x = LINEAR_QUIET_ZONE_MODULES;
-  let path = '';
-  for (const [index, width] of runWidths.entries()) {
-    if (index % 2 === 0) path += formatRectangle(x, 0, width, 1);
-    x += width;
-  }
-  return { width: x + LINEAR_QUIET_ZONE_MODULES, height: null, path };
-}
-
-function traceMatrixSymbol(modules: number[], width: number, height: number): EncodedBarcode {
-  const margin = MATRIX_QUIET_ZONE_MODULES;
-  const rowCount = modules.length / width;
-  // A row of PDF417 is several modules high.
-  const rowHeight = height / rowCount;
-  let path = '';
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
-    const row = modules.slice(rowIndex * width, (rowIndex + 1) * width).join('');
-    for (const run of row.matchAll(/1+/g)) {
-      path += formatRectangle(
-        margin + run.index,
-        margin + rowIndex * rowHeight,
-        run[0].length,
-        rowHeight,
-      );
-    }
-  }
-  return { width: width + 2 * margin, height: height + 2 * margin, path };
-}
 
 /** Returns `null` for a card without a barcode, and for a value that its format cannot hold. */
 export function encodeBarcode(barcode: Barcode): EncodedBarcode | null {
   // The encoder would pad a short value or append a check digit, and so draw another number.
   if (barcode.barcodeFormat === 'other' || findBarcodeIssue(barcode)) return null;
   try {
-    const [symbol] = runEncoder(barcode.barcodeFormat, barcode);
-    if (!symbol) return null;
-    return 'sbs' in symbol
-      ? traceLinearSymbol(symbol.sbs)
-      : traceMatrixSymbol(symbol.pixs, symbol.pixx, symbol.pixy);
+    return ENCODERS[barcode.barcodeFormat](barcode.barcodeValue, barcode.barcodeEncoding);
   } catch {
     // The screen still shows the number, which a cashier can type in.
     return null;

@@ -1,49 +1,59 @@
-import { useState, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 
 const ACTIVATION_DISTANCE_DP = 16;
 const SWIPE_DISTANCE_DP = 80;
 /** A flick counts with the distance that it would cover in this time. */
-const FLICK_PROJECTION_SECONDS = 0.1;
+const FLICK_PROJECTION_MS = 100;
 const EDGE_DRAG_RATIO = 0.25;
 
-interface SwipeAreaProps {
+interface PageHandlers {
   /** Omitted on the first page. */
   onPrevious?: () => void;
   /** Omitted on the last page. */
   onNext?: () => void;
-  children: ReactNode;
 }
 
-/** Holds one page at a time, so that a scanner never sees a neighbouring card's barcode. */
-export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps) {
-  const [translateX] = useState(() => new Animated.Value(0));
-  const selectHandler = (distance: number) => (distance > 0 ? onPrevious : onNext);
+// react-native-gesture-handler would add 1 MB of bytecode, since it imports Reanimated.
+function createSwipeResponder(translateX: Animated.Value, handlersRef: { current: PageHandlers }) {
+  const selectHandler = (distance: number) =>
+    handlersRef.current[distance > 0 ? 'onPrevious' : 'onNext'];
+  const resetPosition = () =>
+    Animated.spring(translateX, { toValue: 0, bounciness: 0, useNativeDriver: true }).start();
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-ACTIVATION_DISTANCE_DP, ACTIVATION_DISTANCE_DP])
-    .failOffsetY([-ACTIVATION_DISTANCE_DP, ACTIVATION_DISTANCE_DP])
-    .onUpdate(({ translationX }) =>
-      translateX.setValue(translationX * (selectHandler(translationX) ? 1 : EDGE_DRAG_RATIO)),
-    )
-    .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
+  return PanResponder.create({
+    onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+      Math.abs(dx) > ACTIVATION_DISTANCE_DP && Math.abs(dy) < ACTIVATION_DISTANCE_DP,
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderMove: (_, { dx }) =>
+      translateX.setValue(dx * (selectHandler(dx) ? 1 : EDGE_DRAG_RATIO)),
+    onPanResponderRelease(_, { dx, vx }) {
+      const distance = dx + vx * FLICK_PROJECTION_MS;
       const changePage = selectHandler(distance);
-      if (isCompleted && changePage && Math.abs(distance) >= SWIPE_DISTANCE_DP) {
+      if (changePage && Math.abs(distance) >= SWIPE_DISTANCE_DP) {
         changePage();
         translateX.setValue(-Math.sign(distance) * 2 * SWIPE_DISTANCE_DP);
       }
-      Animated.spring(translateX, { toValue: 0, bounciness: 0, useNativeDriver: true }).start();
-    });
+      resetPosition();
+    },
+    onPanResponderTerminate: resetPosition,
+  });
+}
+
+/** Holds one page at a time, so that a scanner never sees a neighbouring card's barcode. */
+export function SwipeArea({ children, ...handlers }: PageHandlers & { children: ReactNode }) {
+  const [translateX] = useState(() => new Animated.Value(0));
+  // A responder holds the state of its gesture, so it must outlive a render.
+  const handlersRef = useRef(handlers);
+  useLayoutEffect(() => {
+    handlersRef.current = handlers;
+  });
+  const [responder] = useState(() => createSwipeResponder(translateX, handlersRef));
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.area}>
-        <Animated.View style={{ transform: [{ translateX }] }}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
+    <View style={styles.area} {...responder.panHandlers}>
+      <Animated.View style={{ transform: [{ translateX }] }}>{children}</Animated.View>
+    </View>
   );
 }
 

@@ -1,14 +1,20 @@
 import {
+  mapInSteps,
+  runStepsInSlices,
+  scaleProgress,
+  type ProgressListener,
+} from '@guide/core/async';
+import { decodeBase64, encodeBase64 } from '@guide/core/base64';
+import {
   CARD_LIMITS,
   CardImportError,
-  createCatimaArchive,
-  parseCatimaExport,
+  createCatimaArchiveInSteps,
+  parseCatimaExportInSteps,
   type CardContent,
   type CatimaDetails,
 } from '@guide/core/cards';
 import { getFormatter } from '@guide/core/format';
 import { formatLocalDate } from '@guide/core/time';
-import { fromByteArray, toByteArray } from 'base64-js';
 import { getAppLanguage } from '../../../i18n/app-language';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import type { CardSync } from './card-sync';
@@ -23,6 +29,9 @@ const WARNING_FLAGS = [
   { type: 'defaultColor', flag: 'isColorInvalid' },
 ] as const;
 
+/** The progress at the end of each phase, by its usual share of the time. */
+const PHASE_ENDS = { importParsing: 0.6, importEncoding: 0.8, exportReading: 0.4 };
+
 export interface CardImportResult {
   addedCount: number;
   /** Cards that the wallet already held. */
@@ -33,6 +42,15 @@ export interface CardImportResult {
 
 function createIdentityKey({ name, barcodeFormat, barcodeValue }: CardContent): string {
   return JSON.stringify([name, barcodeFormat, barcodeValue]);
+}
+
+function* readImportedCards(bytes: Uint8Array) {
+  const { importParsing, importEncoding } = PHASE_ENDS;
+  const cards = yield* scaleProgress(parseCatimaExportInSteps(bytes), 0, importParsing);
+  const encodingSteps = mapInSteps(cards, function* ({ photo, ...card }) {
+    return { ...card, photoBase64: photo && (yield* encodeBase64(photo)) };
+  });
+  return yield* scaleProgress(encodingSteps, importParsing, importEncoding);
 }
 
 export function createCardTransfer(
@@ -59,7 +77,7 @@ export function createCardTransfer(
    * Adds all new cards of a file that the user picks, or none. Resolves to `null` when the user
    * cancels; rejects with `CardImportError` or `CardLimitError`.
    */
-  async function importCards(): Promise<CardImportResult | null> {
+  async function importCards(onProgress?: ProgressListener): Promise<CardImportResult | null> {
     const result = await platform.documents.pickDocument(CARD_LIMITS.maxArchiveBytes);
     if (result.status === 'cancelled') return null;
     if (result.status === 'oversized') {
@@ -68,7 +86,7 @@ export function createCardTransfer(
         `The file exceeds ${CARD_LIMITS.maxArchiveBytes} bytes`,
       );
     }
-    const importedCards = parseCatimaExport(result.bytes);
+    const importedCards = await runStepsInSlices(readImportedCards(result.bytes), onProgress);
 
     return runTransaction(async (transaction) => {
       const existingKeys = new Set((await listCards(transaction)).map(createIdentityKey));
@@ -76,11 +94,13 @@ export function createCardTransfer(
         (card) => !existingKeys.has(createIdentityKey(card.content)),
       );
       await assertCapacity(transaction, newCards.length);
-      for (const { content, details, photo } of newCards) {
+      for (const [index, { content, details, photoBase64 }] of newCards.entries()) {
+        const { importEncoding } = PHASE_ENDS;
+        onProgress?.(importEncoding + ((1 - importEncoding) * index) / newCards.length);
         await writeCardEdit(platform, transaction, platform.createUuid(), {
           ...content,
           note: appendDetails(content.note, details),
-          photoBase64: photo && fromByteArray(photo),
+          photoBase64,
         });
       }
       return {
@@ -95,19 +115,30 @@ export function createCardTransfer(
   }
 
   /** Exports without the photos that cannot be downloaded now, and names their cards. */
-  async function exportCards(): Promise<{ missingPhotoCardNames: string[] }> {
+  async function exportCards(
+    onProgress?: ProgressListener,
+  ): Promise<{ missingPhotoCardNames: string[] }> {
     if ((await listMissingPhotos(getScope())).length > 0) await sync.runTask(synchronizeData);
 
     const scope = getScope();
+    const contents = await listCards(scope);
     const cards = [];
-    for (const content of await listCards(scope)) {
+    for (const content of contents) {
+      onProgress?.((PHASE_ENDS.exportReading * cards.length) / contents.length);
       const photoBase64 = await readPhoto(scope, content.photoId);
-      cards.push({ content, photo: photoBase64 === null ? undefined : toByteArray(photoBase64) });
+      const photo =
+        photoBase64 === null ? undefined : await runStepsInSlices(decodeBase64(photoBase64));
+      cards.push({ content, photo });
     }
+    const archiveSteps = scaleProgress(
+      createCatimaArchiveInSteps(cards),
+      PHASE_ENDS.exportReading,
+      1,
+    );
     await platform.documents.shareDocument({
       fileName: `cards-${formatLocalDate(platform.clock.getTimeMs())}.zip`,
       mediaType: 'application/zip',
-      bytes: createCatimaArchive(cards),
+      bytes: await runStepsInSlices(archiveSteps, onProgress),
     });
     return {
       missingPhotoCardNames: cards

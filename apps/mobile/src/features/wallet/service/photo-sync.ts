@@ -1,7 +1,7 @@
 import { ApiError, type ApiClient } from '@guide/core/api';
-import { createSerialQueue } from '@guide/core/async';
+import { createSerialQueue, runStepsInSlices } from '@guide/core/async';
+import { encodeBase64 } from '@guide/core/base64';
 import { cardRoutes } from '@guide/core/contracts/cards';
-import { fromByteArray } from 'base64-js';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { listMissingPhotos, readPhoto, writePhoto } from './photo-table';
 import type { WalletScope } from './wallet-schema';
@@ -46,7 +46,7 @@ export async function startPhotoSync(
       if (session.getUserId() !== scope.ownerId) return;
       // A captive portal answers with a page of its own.
       if (bytes?.[0] !== JPEG_MARKER_PREFIX) continue;
-      await writePhoto(scope, params.photoId, fromByteArray(bytes));
+      await writePhoto(scope, params.photoId, await runStepsInSlices(encodeBase64(bytes)));
       store.setState((state) => ({ downloadedPhotoCount: state.downloadedPhotoCount + 1 }));
     }
   }

@@ -1,11 +1,17 @@
+import { runStepsInSlices } from '@guide/core/async';
 import { getErrorMessage } from '@guide/core/text';
-import { unzipSync, zipSync, type Unzipped } from 'fflate';
+import { extractZip } from '@guide/core/zip';
+import { zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { ImportFileError } from './errors';
 import type { Sheet } from './sheet';
 import { fillMergedCells, parseColumnNumber, readSheetLayouts } from './sheet-layout';
 
-const MAX_EXPANDED_BYTES = 64 * 1024 * 1024;
+const EXTRACT_OPTIONS = {
+  pathPattern: /\.(xml|rels)$/,
+  maxEntryCount: 10_000,
+  maxExpandedBytes: 64 * 1024 * 1024,
+};
 const MAX_CELL_COUNT = 5_000_000;
 /** The address of each row, and of each cell that has content. */
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row|c(?![^<>]*\/>))\s[^<>]*?\br=["']([A-Z]*)(\d+)["']/g;
@@ -26,18 +32,8 @@ function countAllocatedCells(xmlBytes: Uint8Array): number {
   return rowCount + filledRowCount * columnCount;
 }
 
-function expandArchive(bytes: Uint8Array): Unzipped {
-  let expandedBytes = 0;
-  const entries = unzipSync(bytes, {
-    filter({ name, size, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      expandedBytes += Math.max(size, originalSize);
-      if (expandedBytes > MAX_EXPANDED_BYTES) {
-        throw new RangeError(`it expands to more than ${MAX_EXPANDED_BYTES} bytes`);
-      }
-      return true;
-    },
-  });
+async function expandArchive(bytes: Uint8Array): Promise<Unzipped> {
+  const entries = Object.fromEntries(await runStepsInSlices(extractZip(bytes, EXTRACT_OPTIONS)));
   const cellCount = Object.values(entries).reduce((sum, xml) => sum + countAllocatedCells(xml), 0);
   if (cellCount > MAX_CELL_COUNT) {
     throw new RangeError(`its sheets span more than ${MAX_CELL_COUNT} cells`);
@@ -47,7 +43,7 @@ function expandArchive(bytes: Uint8Array): Unzipped {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const entries = expandArchive(bytes);
+    const entries = await expandArchive(bytes);
     const layouts = readSheetLayouts(entries);
     if (layouts.length === 0) throw new RangeError('the archive has no worksheet');
     // An uncompressed copy gives the reader exactly the bytes that were measured.

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { processChunks, type Steps } from '../../../lib/async';
 import { CARD_LIMITS, type CardContent } from '../card';
 import {
   CARD_COLUMNS,
@@ -10,6 +11,7 @@ import {
 import { CardImportError } from './import-error';
 
 const FORMAT_VERSION = 2;
+const CARDS_PER_STEP = 50;
 
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -51,7 +53,7 @@ function createRowError(rowIndex: number, reason: string): CardImportError {
  * Version 1 is the card table alone. Version 2 is the version number, then the tables of groups,
  * cards and group memberships. Tables are found by their headers, since a note can hold blank lines.
  */
-export function parseCatimaCsv(bytes: Uint8Array): CatimaCard[] {
+export function* parseCatimaCsv(bytes: Uint8Array): Steps<CatimaCard[]> {
   if (bytes.length > CARD_LIMITS.maxCsvBytes) {
     throw new CardImportError('oversized', `The CSV exceeds ${CARD_LIMITS.maxCsvBytes} bytes`);
   }
@@ -85,22 +87,23 @@ export function parseCatimaCsv(bytes: Uint8Array): CatimaCard[] {
       CARD_COLUMNS.map((columnName) => [columnName, row[header.indexOf(columnName)] ?? '']),
     ) as CardRecord;
     cards.push(parseCardRecord(record, rowIndex + 1));
+    yield rowIndex / rows.length;
   }
   return cards;
 }
 
 /** Numbers the cards from 1. */
-export function formatCatimaCsv(cards: readonly CardContent[]): string {
-  const records = cards.map((content, index) => formatCardRecord(content, index + 1));
-  const rows = [
-    [FORMAT_VERSION],
-    [],
-    ['_id'],
-    [],
-    [...CARD_COLUMNS],
-    ...records.map((record) => CARD_COLUMNS.map((columnName) => record[columnName])),
-    [],
-    ['cardId', 'groupId'],
-  ];
-  return `${Papa.unparse<(string | number)[]>(rows)}\r\n`;
+export function* formatCatimaCsv(cards: readonly CardContent[]): Steps<string> {
+  const formatRows = (rows: (string | number)[][]) =>
+    rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : '';
+  let csv = formatRows([[FORMAT_VERSION], [], ['_id'], [], [...CARD_COLUMNS]]);
+  yield* processChunks(cards.length, CARDS_PER_STEP, (start, end) => {
+    const records = cards
+      .slice(start, end)
+      .map((content, index) => formatCardRecord(content, start + index + 1));
+    csv += formatRows(
+      records.map((record) => CARD_COLUMNS.map((columnName) => record[columnName])),
+    );
+  });
+  return csv + formatRows([[], ['cardId', 'groupId']]);
 }

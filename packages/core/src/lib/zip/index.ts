@@ -1,0 +1,2 @@
+export * from './create-zip';
+export * from './extract-zip';
