@@ -56,7 +56,7 @@ async function readSnapshot(
   return snapshot;
 }
 
-/** Writes the data that the app ships with. On failure the previous bundle stays whole. */
+/** Writes the data that the app ships with. On failure the previous bundle is unchanged. */
 export async function writeBundle({
   datasetDirectory,
   databaseUrl,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../domain/accounts';
 import {
+  cameraSubtypeSchema,
   cameraTypeSchema,
   roadEventReportFieldsSchema,
   roadEventIdSchema,
@@ -24,7 +25,7 @@ export type ModeratedRoadEvent = z.infer<typeof moderatedRoadEventSchema>;
 
 export const fixedCameraSchema = roadEventReportFieldsSchema
   .pick({ lat: true, lon: true, heading: true, speedLimit: true, note: true })
-  .extend({ type: cameraTypeSchema });
+  .extend({ type: cameraTypeSchema, subtype: cameraSubtypeSchema.optional() });
 export type FixedCamera = z.infer<typeof fixedCameraSchema>;
 
 const eventFilterSchema = pageQuerySchema

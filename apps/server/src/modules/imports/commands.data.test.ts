@@ -64,9 +64,10 @@ it('imports the published camera list, and reports its three invalid rows', asyn
 
 it('reads the fixed cameras of an iGO file, and imports none outside the coverage', async () => {
   const { records, stderr } = await runDryRun('speed-cameras', IGO_FILE);
-  expect(records).toHaveLength(15);
-  expect(records.filter((camera) => 'heading' in camera)).toHaveLength(5);
-  expect(stderr.match(/is unsupported/g)).toHaveLength(80);
+  expect(records).toHaveLength(40);
+  expect(records.filter((camera) => 'subtype' in camera)).toHaveLength(25);
+  expect(records.filter((camera) => 'heading' in camera)).toHaveLength(15);
+  expect(stderr.match(/is unsupported/g)).toHaveLength(55);
 
   await expect(runScript('data:import', ['speed-cameras', IGO_FILE])).rejects.toThrow('coverage');
 });

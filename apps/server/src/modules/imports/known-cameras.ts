@@ -1,5 +1,6 @@
 import type { SourceSpeedCamera } from '@guide/core/dataset';
 import { getDistanceMeters, getHeadingDifferenceDegrees, METERS_PER_DEGREE } from '@guide/core/geo';
+import { combineCameraSubtypes } from '@guide/core/road-events';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/database';
 import { roadEventView, speedCameraImporter } from '../road-events';
@@ -12,10 +13,11 @@ function isSameCamera(
   known: typeof roadEventView.$inferSelect,
   camera: SourceSpeedCamera,
 ): boolean {
+  const knownSubtype = known.subtype ?? undefined;
   return (
     Math.abs(known.lat - camera.lat) * METERS_PER_DEGREE <= MAX_DUPLICATE_DISTANCE_METERS &&
     getDistanceMeters(known, camera) <= MAX_DUPLICATE_DISTANCE_METERS &&
-    known.type === camera.type &&
+    combineCameraSubtypes([knownSubtype, camera.subtype]) === knownSubtype &&
     (known.heading === null ||
       (camera.heading !== undefined &&
         getHeadingDifferenceDegrees(known.heading, camera.heading) <=
@@ -23,7 +25,7 @@ function isSameCamera(
   );
 }
 
-/** Skips each camera whose position, type and heading a camera of another source covers. */
+/** Skips each camera whose position, subtype and heading a camera of another source covers. */
 export async function skipKnownCameras(
   transaction: Transaction,
   result: ParseResult<SourceSpeedCamera>,

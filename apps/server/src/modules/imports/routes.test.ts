@@ -1,5 +1,6 @@
 import { importRoutes, type ImportRecordType } from '@guide/core/contracts/imports';
 import { placeRoutes } from '@guide/core/contracts/places';
+import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { afterAll, expect, it } from 'vitest';
 import positions from '../../../../../data/positions.json';
 import { loadSampleDataset, startTestServer } from '../../../test';
@@ -71,6 +72,30 @@ it('skips a known camera unless it adds a direction', async () => {
     changes: { createdCount: 1 },
     issues: [{ severity: 'skipped', location: 'row 2' }],
   });
+});
+
+it('skips a known camera of another type, and publishes one that adds a subtype', async () => {
+  const { lat, lon } = positions.twoWayCamera;
+  const importCameras = (sourceName: string, ...lines: string[]) =>
+    api.request(importRoutes.applyImport, {
+      body: createUpload(sourceName, lines, 'speed-cameras'),
+    });
+
+  const { issues } = await importCameras(
+    'list',
+    'lat,lon,type',
+    `${lat},${lon},VÉDA`,
+    '47.3,19,fix',
+  );
+  await importCameras('speedcam', 'X,Y,TYPE,SPEED,DirType,Direction', `${lon},${lat},3,0,0,0`);
+
+  expect(issues).toMatchObject([{ severity: 'skipped', location: 'row 2' }]);
+  const { upserts } = await api.request(roadEventRoutes.listChanges, {
+    query: { sinceRevision: 0 },
+  });
+  expect(upserts.filter(({ subtype }) => subtype)).toMatchObject([
+    { lat, lon, subtype: 'redLight' },
+  ]);
 });
 
 it.each([['no header'], ['name,lat,lon']])('rejects the file %j even with force', async (line) => {

@@ -94,7 +94,13 @@ test('rejecting a gone majority deletes its votes', async () => {
 
 test('a moderator edits fixed cameras, and no other event', async () => {
   const camera = await sendReport({ type: 'speedcam', isFixed: true });
-  const body = { type: 'superSpeedcam', ...createPosition(), heading: 90, speedLimit: 70 } as const;
+  const body = {
+    type: 'superSpeedcam',
+    subtype: 'averageSpeed',
+    ...createPosition(),
+    heading: 90,
+    speedLimit: 70,
+  } as const;
   const saveCamera = ({ id }: RoadEvent) =>
     moderator.api.request(routes.saveFixedCamera, { params: { id }, body });
   await saveCamera(camera);

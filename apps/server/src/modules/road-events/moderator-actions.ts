@@ -60,6 +60,7 @@ export async function saveFixedCamera(
   const values = {
     ...(await locateEvent(transaction, camera)),
     type: camera.type,
+    subtype: camera.subtype ?? null,
     heading: camera.heading ?? null,
     speedLimit: camera.speedLimit ?? null,
     note: note || null,

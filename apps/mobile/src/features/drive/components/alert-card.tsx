@@ -1,4 +1,4 @@
-import { isCameraType } from '@guide/core/road-events';
+import { getEventNameKey, isCameraType } from '@guide/core/road-events';
 import { LEGEND, LEGEND_GLYPH_COLOR } from '@guide/design/map-style';
 import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ export function AlertCard() {
             {formatDistance(distanceMeters)}
           </Text>
           <Text variant="heading" style={styles.text}>
-            {t(`roadEvents:types.${event.type}`)}
+            {t(`roadEvents:${getEventNameKey(event)}`)}
           </Text>
           {streetName ? (
             <Text numberOfLines={1} style={styles.text}>

@@ -1,5 +1,5 @@
 import { getFormatter } from '@guide/core/format';
-import { isCameraType } from '@guide/core/road-events';
+import { getEventNameKey, isCameraType } from '@guide/core/road-events';
 import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
 import { getAppLanguage } from '../../../i18n/app-language';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
@@ -49,7 +49,7 @@ export function createAnnouncer(
       streetName,
       speedLimit,
     }: UpcomingEvent): Promise<void> {
-      const typeName = i18n.t(`roadEvents:types.${event.type}`);
+      const typeName = i18n.t(`roadEvents:${getEventNameKey(event)}`);
       const roundedMeters = roundSpokenDistance(distanceMeters);
       const speech = speakSentences(
         i18n.t('drive:speech.alert', {

@@ -1,4 +1,9 @@
-import { getRoadEventPhase, isCameraType, isRoadEventStale } from '@guide/core/road-events';
+import {
+  getEventNameKey,
+  getRoadEventPhase,
+  isCameraType,
+  isRoadEventStale,
+} from '@guide/core/road-events';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +37,7 @@ export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {
   const { timeMs, syncedAtMs } = useRoadEventTime();
   const nearestStreet = useStreet(event.street ? null : event);
 
-  const typeName = t(`types.${event.type}`);
+  const typeName = t(getEventNameKey(event));
   const locationName =
     [event.street || nearestStreet?.name, event.settlement ?? nearestStreet?.settlement]
       .filter(Boolean)

@@ -15,13 +15,13 @@ import { parseTable } from './parse-table';
 import { parsePosition, POSITION_FIELD_SETS, POSITION_HEADERS } from './positions';
 import { addUnits, defineTableFormat } from './table-format';
 
-const IGO_FIXED_TYPE = 1;
-const IGO_SECTION_TYPE = 4;
-const IGO_UNSUPPORTED_TYPE_NAMES = new Map<number | undefined, string>([
-  [2, 'traffic light camera'],
-  [3, 'traffic light camera'],
-  [5, 'mobile camera'],
+const SUBTYPE_BY_IGO_TYPE = new Map<number | undefined, SourceSpeedCamera['subtype']>([
+  [1, undefined],
+  [2, 'speedAndRedLight'],
+  [3, 'redLight'],
+  [4, 'averageSpeed'],
 ]);
+const IGO_MOBILE_TYPE = 5;
 const IGO_DIRECTION_TYPES = { all: 0, one: 1, both: 2 };
 /** Clockwise from north. `E` is absent: it is east in English, and north without its accent. */
 const COMPASS_LABELS = [
@@ -84,14 +84,15 @@ const IGO_FORMAT = defineTableFormat({
   commentMarker: '//',
   parseRow(cells) {
     const type = parseQuantity('TYPE', cells.TYPE);
-    if (type !== IGO_FIXED_TYPE && type !== IGO_SECTION_TYPE) {
-      const typeName = IGO_UNSUPPORTED_TYPE_NAMES.get(type) ?? 'unknown';
+    if (!SUBTYPE_BY_IGO_TYPE.has(type)) {
+      const typeName = type === IGO_MOBILE_TYPE ? 'mobile camera' : 'unknown';
       throw new UnsupportedRecordError(
-        `TYPE ${type} (${typeName}) is unsupported; only 1 (fixed) and 4 (section) are imported`,
+        `TYPE ${type} (${typeName}) is unsupported; only 1 (fixed), 2 and 3 (red light) and 4 (section) are imported`,
       );
     }
     return cameraSchema.parse({
       type: 'speedcam',
+      subtype: SUBTYPE_BY_IGO_TYPE.get(type),
       ...parsePosition({ x: cells.X, y: cells.Y }),
       street: '',
       heading: parseIgoHeading(cells),

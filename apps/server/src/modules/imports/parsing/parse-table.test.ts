@@ -191,13 +191,17 @@ it('reads iGO directions, and names the unsupported types', async () => {
       '19.2,47.5,1,0,2,90',
       '19.3,47.5,4,130,0,0',
       '19.4,47.5,5,50,0,0',
+      '19.5,47.5,2,50,0,0',
+      '19.6,47.5,3,0,0,0',
     ),
   );
   const camera = { type: 'speedcam', lat: 47.5, street: '' };
   expect(entries.map(({ record }) => record)).toEqual([
     { ...camera, lon: 19.1, speedLimit: 50, heading: 0 },
     { ...camera, lon: 19.2 },
-    { ...camera, lon: 19.3, speedLimit: 130 },
+    { ...camera, lon: 19.3, speedLimit: 130, subtype: 'averageSpeed' },
+    { ...camera, lon: 19.5, speedLimit: 50, subtype: 'speedAndRedLight' },
+    { ...camera, lon: 19.6, subtype: 'redLight' },
   ]);
   expect(issues).toEqual([
     { severity: 'skipped', location: 'row 5', message: expect.stringContaining('mobile camera') },

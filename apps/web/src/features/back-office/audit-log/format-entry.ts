@@ -13,6 +13,7 @@ interface FormatContext {
 const detailsSchema = z
   .object({
     type: z.string(),
+    subtype: z.string(),
     role: z.string(),
     changedFields: z.array(z.string()),
     heading: z.number(),
@@ -66,6 +67,7 @@ export function formatDetails(entry: AuditEntry, { t, formatter }: FormatContext
     count !== undefined && `${label}: ${formatter.formatNumber(count)}`;
   return [
     findLabel(typeLabels, type),
+    findLabel(t('roadEvents:subtypes', { returnObjects: true }), details.subtype),
     findLabel(t('members.roles', { returnObjects: true }), role),
     changedFields && formatChangedFields(changedFields, t),
     heading !== undefined && t(`roadEvents:directions.${getCompassPoint(heading)}`),

@@ -80,11 +80,20 @@ export function NumberField<TValues extends FieldValues>(
   );
 }
 
+/** The option with an empty value clears the field. */
 export function SelectField<TValues extends FieldValues>({
   labelsByValue,
   ...props
 }: FieldProps<TValues> & { labelsByValue: Record<string, string> }) {
-  return <NativeSelect data={listOptions(labelsByValue)} {...useInputProps(props)} />;
+  const { value, onChange, ...inputProps } = useInputProps(props);
+  return (
+    <NativeSelect
+      data={listOptions(labelsByValue)}
+      value={value ?? ''}
+      onChange={({ currentTarget }) => onChange(currentTarget.value || null)}
+      {...inputProps}
+    />
+  );
 }
 
 export function CheckboxField<TValues extends FieldValues>(props: FieldProps<TValues>) {

@@ -1,6 +1,7 @@
 import type { RouteResponse } from '@guide/core/api';
 import type { ChangeCounts, ImportResult, importRoutes } from '@guide/core/contracts/imports';
 import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import { getEventNameKey } from '@guide/core/road-events';
 import { Badge, Group, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -89,7 +90,7 @@ export function RecordPreview({ records }: { records: PreviewRecord[] }) {
       return { name: record.name, address: record.address, position, detail };
     }
     return {
-      name: t(`roadEvents:types.${record.type}`),
+      name: t(`roadEvents:${getEventNameKey(record)}`),
       address: record.street,
       position,
       detail: record.speedLimit && `${record.speedLimit} km/h`,

@@ -3,7 +3,7 @@ import type { QueueItem } from '@guide/core/contracts/moderation-queue';
 import type { Formatter } from '@guide/core/format';
 import type { Coordinates } from '@guide/core/geo';
 import { extractListing, type Listing } from '@guide/core/places';
-import { getDirectionName } from '@guide/core/road-events';
+import { getDirectionName, getEventNameKey } from '@guide/core/road-events';
 import type { TFunction } from 'i18next';
 import type { backOffice } from '../../../i18n/locales/en/back-office';
 
@@ -56,7 +56,7 @@ function listRoadEventAttributes(
 ): Attributes {
   const { heading, speedLimit, requestedValidTo } = event;
   return {
-    type: t(`roadEvents:types.${event.type}`),
+    type: t(`roadEvents:${getEventNameKey(event)}`),
     direction: t(`roadEvents:directions.${getDirectionName(heading)}`),
     speedLimit: speedLimit?.toString(),
     startAt: formatter.formatDateTime(Date.parse(event.validFrom)),

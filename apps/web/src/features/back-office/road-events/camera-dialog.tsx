@@ -60,6 +60,15 @@ function CameraFields({ control }: { control: Control<FixedCamera> }) {
             cameraTypeSchema.options.map((value) => [value, t(`roadEvents:types.${value}`)]),
           )}
         />
+        <SelectField
+          control={control}
+          name="subtype"
+          label={t('fields.subtype')}
+          labelsByValue={{
+            '': t('fields.noSubtype'),
+            ...t('roadEvents:subtypes', { returnObjects: true }),
+          }}
+        />
         <HeadingField control={control} />
         <NumberField
           control={control}
@@ -84,7 +93,7 @@ function CameraFields({ control }: { control: Control<FixedCamera> }) {
 export function CameraDialog({ camera, onClose }: { camera?: RoadEvent; onClose: () => void }) {
   const { t } = useTranslation('backOffice');
   const params = { id: useRecordId(camera) };
-  const { type, lat, lon, heading, speedLimit, note = '' } = camera ?? {};
+  const { type, subtype, lat, lon, heading, speedLimit, note = '' } = camera ?? {};
   return (
     <FormDialog
       isWide
@@ -92,6 +101,7 @@ export function CameraDialog({ camera, onClose }: { camera?: RoadEvent; onClose:
       schema={fixedCameraSchema}
       defaultValues={{
         type: cameraTypeSchema.catch('speedcam').parse(type),
+        subtype,
         lat,
         lon,
         heading,

@@ -2,6 +2,7 @@ import {
   roadEventModerationRoutes as routes,
   type ModeratedRoadEvent,
 } from '@guide/core/contracts/road-event-moderation';
+import { getEventNameKey } from '@guide/core/road-events';
 import { Anchor, Badge, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -26,7 +27,9 @@ const STATUS_COLORS = { active: 'primary', expired: 'neutral', removed: 'danger'
 function EventActions({ event }: { event: ModeratedRoadEvent }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
   const params = { id: event.id };
-  const subject = [t(`roadEvents:types.${event.type}`), event.street].filter(Boolean).join(', ');
+  const subject = [t(`roadEvents:${getEventNameKey(event)}`), event.street]
+    .filter(Boolean)
+    .join(', ');
   if (event.status === 'removed') {
     return (
       <ReasonButton
@@ -113,7 +116,7 @@ export function RoadEventsPage() {
         columns={[
           {
             header: t('fields.type'),
-            renderCell: ({ type }) => t(`roadEvents:types.${type}`),
+            renderCell: (event) => t(`roadEvents:${getEventNameKey(event)}`),
             renderDetail: ({ isFixed, speedLimit, note }) =>
               [isFixed && t('roadEvents.kinds.fixed'), speedLimit && `${speedLimit} km/h`, note]
                 .filter(Boolean)

@@ -73,6 +73,8 @@ export const backOffice = {
     message: 'Report',
     votes: 'Votes',
     direction: shared.roadEventFields.direction,
+    subtype: 'Enforcement',
+    noSubtype: 'Speed at one point',
     heading: 'Heading (degrees)',
     headingHint:
       'Where the measured traffic goes: 0 is north, 90 is east. Leave it empty for both directions.',

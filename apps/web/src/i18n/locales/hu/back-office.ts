@@ -74,6 +74,8 @@ export const backOffice: typeof en = {
     message: 'Bejelentés',
     votes: 'Szavazatok',
     direction: shared.roadEventFields.direction,
+    subtype: 'Az ellenőrzés módja',
+    noSubtype: 'Pillanatnyi sebesség mérése',
     heading: 'Irány (fok)',
     headingHint:
       'Amerre a mért forgalom halad: a 0 észak, a 90 kelet. Ha mindkét irányt méri, hagyd üresen.',
