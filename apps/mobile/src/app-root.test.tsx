@@ -111,7 +111,7 @@ test('a reminder reaches the system with its time, button and paths, unless it i
 });
 
 test.each(['sms:+12025550100', 'intent://example.com', 'javascript:void(0)'])(
-  'rejects to open %s',
+  'rejects the URL %s',
   async (url) => {
     await expect(productionServices.links.openUrl(url)).rejects.toThrow(RangeError);
   },
@@ -143,7 +143,7 @@ describe('on the production services', () => {
     await screen.findByText('Discover');
   }
 
-  /** A phone does not draw such a string, whereas a browser does. */
+  /** A string outside <Text> renders in a browser, but not in React Native. */
   function findStringsOutsideText() {
     return screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string' && type !== 'Text')
       .flatMap(({ children }) => children)

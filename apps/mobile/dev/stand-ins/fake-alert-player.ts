@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { AlertPlayer, AnnouncementResult } from '../../src/platform/audio/alert-player';
 
 interface FakeAudioState {
-  /** What the system makes of each announcement: `tone` simulates a call. */
+  /** The playback result of each announcement. `tone` simulates an active call. */
   result: AnnouncementResult;
   announcements: { text: string; language: Language; result: AnnouncementResult; timeMs: number }[];
   vibrationCount: number;
@@ -33,7 +33,7 @@ export function createFakeAlertPlayer(clock: Clock) {
       });
       return result;
     },
-    // Announcements take no time here, so none is ever pending.
+    // Playback completes synchronously, so no announcement is ever pending.
     stopAnnouncements: async () => undefined,
     releaseAudioFocus() {
       if (store.getState().isMusicDucked) store.setState({ isMusicDucked: false });

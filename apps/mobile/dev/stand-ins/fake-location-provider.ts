@@ -8,7 +8,7 @@ import type {
 } from '../../src/platform/location/location-provider';
 import type { Unsubscribe } from '../../src/platform/subscription';
 
-/** The omitted members describe an accurate fix of a stationary device at the current time. */
+/** Omitted properties default to an accurate fix of a stationary device at the current time. */
 export type FixInput = Coordinates & Partial<LocationFix>;
 
 type DriveTask = (fixes: LocationFix[]) => Promise<void>;
@@ -65,7 +65,7 @@ export function createFakeLocationProvider(clock: Clock, device: DeviceState) {
       if (isLocationEnabled && lastFix) listener({ ...lastFix, timestampMs: clock.getTimeMs() });
       return () => void watchers.delete(listener);
     },
-    // The test device calls the result when it kills the process.
+    // The test device calls the returned function when it kills the process.
     defineDriveTask(task): Unsubscribe {
       driveTasks.add(task);
       return () => void driveTasks.delete(task);

@@ -12,7 +12,7 @@ type TimedNotification = LocalNotification & { triggerTimeMs: number };
 
 interface FakeNotificationState {
   permission: PermissionStatus;
-  /** What the user chooses in the system prompt. */
+  /** The simulated result of the system's permission prompt. */
   promptResult: PermissionStatus;
   exactAlarmPermission: ExactAlarmPermission;
   scheduled: TimedNotification[];

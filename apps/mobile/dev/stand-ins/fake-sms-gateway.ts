@@ -19,9 +19,9 @@ export interface FakeSmsGatewayState {
 
 export interface FakeSmsGateway extends SmsGateway {
   store: StoreApi<FakeSmsGatewayState>;
-  /** Acts as the user in the open composer. */
+  /** Simulates the user's action in the open composer. */
   closeComposer(action: 'send' | 'cancel'): void;
-  /** Acts as the system alarm. Call it whenever the clock has advanced. */
+  /** Simulates the system alarm. Call it after each advance of the clock. */
   sendDueMessage(): void;
 }
 

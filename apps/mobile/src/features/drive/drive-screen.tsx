@@ -19,7 +19,7 @@ import { useDriveStop } from './use-drive-stop';
 import { useDriveTimeout } from './use-drive-timeout';
 import { useIsDriveActive } from './use-is-drive-active';
 
-/** The texts are large already, and must leave room for the road ahead. */
+/** Limits the font scale, so that the texts do not cover the road ahead on the map. */
 const DRIVE_MAX_FONT_SCALE = 1.2;
 
 export function DriveScreen() {

@@ -19,7 +19,7 @@ export function useDriveStart() {
       throw error;
     });
     if (!isNewDrive) return;
-    // Both can take the app out of the foreground, so they follow the start.
+    // Both can move the app to the background, so they run after the start.
     await platform.notifications.requestPermission();
     await offerParkingStop();
   });

@@ -36,7 +36,7 @@ export async function createRoadEventService({
   const feedStore = publicData.roadEvents.store;
   const getTimestamp = () => formatTimestamp(clock.getTimeMs());
   let acknowledgements: { event: RoadEvent; timeMs: number }[] = [];
-  /** The pairs of report id and event id that the server has answered with since the launch. */
+  /** Maps each report id to the event id in the server's response, since the launch. */
   const acknowledgedIds = new Map<string, string>();
 
   const reports = await outbox.openQueue({
@@ -63,7 +63,7 @@ export async function createRoadEventService({
     },
   });
 
-  // A rejected vote matters only on the screen where it was cast.
+  // A vote's rejection is shown only on the screen that submitted it, so it is dropped at launch.
   for (const { id, rejectionCode } of votes.store.getState().entries)
     if (rejectionCode !== null) votes.removeEntry(id).catch(platform.reportError);
 
@@ -101,7 +101,9 @@ export async function createRoadEventService({
     /** Stores the report for upload. A duplicate of a known event will count as its confirmation. */
     async submitReport(input: ReportInput): Promise<{ isDuplicate: boolean }> {
       if (!isWithinCoverage(publicData.manifest.coverage, input)) {
-        throw new OutsideCoverageError('lat and lon must lie within the coverage of the dataset');
+        throw new OutsideCoverageError(
+          "lat and lon must be within the dataset's coverage, received ${input.lat}, ${input.lon}",
+        );
       }
       const id = platform.createUuid();
       await reports.addEntry({

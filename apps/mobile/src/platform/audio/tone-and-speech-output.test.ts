@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { createQueuedAlertPlayer } from './queued-alert-player';
 import { createToneAndSpeechOutput, type ToneAndSpeechOptions } from './tone-and-speech-output';
 
-/** Stands in for expo-audio and expo-speech, which report through events only. */
+/** A fake of expo-audio and expo-speech, which report through events only. */
 function createTestContext({ isSessionRejected = false } = {}) {
   const state = { isPlaying: false, isSessionActive: false, audioMode: {} };
   const utterances: (SpeechOptions & { text: string })[] = [];

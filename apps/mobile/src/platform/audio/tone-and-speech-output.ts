@@ -14,7 +14,7 @@ export const TONE_FILE = { toneSeconds: 0.4, durationSeconds: 12 };
 
 const SPEECH_START_DEADLINE_SECONDS = 4;
 const PROGRESS_INTERVAL_MS = 100;
-/** Covers a player that reports no progress at all. */
+/** The timeout for a player that emits no progress event. */
 const PLAYBACK_TIMEOUT_MS = (TONE_FILE.durationSeconds + 1) * SECOND_MS;
 
 export interface ToneAndSpeechOptions {

@@ -45,7 +45,7 @@ export function getMarkerLayout({ kind }: Pick<MapMarker, 'kind'>): {
   return kind.startsWith('place:') ? { size: 28, zIndex: 1 } : { size: 38, zIndex: 4 };
 }
 
-/** The count moves right and up by `offsetDp`, onto the corner of the cluster's key. */
+/** The count is offset right and up by `offsetDp`, onto the corner of the cluster's icon. */
 export function getCountBadgeLayout({ kind }: MapCluster): { offsetDp: number; zIndex: number } {
   return kind
     ? { offsetDp: 13, zIndex: getMarkerLayout({ kind }).zIndex + 1 }

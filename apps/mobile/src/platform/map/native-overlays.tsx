@@ -56,7 +56,7 @@ function ImageMarker({ position, imageName, offsetDp = 0, ...markerProps }: Imag
   );
 }
 
-/** The key and the count are separate markers, so that no image is needed for each combination. */
+/** The icon and the count are separate markers, so that no image is needed per combination. */
 function ClusterMarker({ cluster, onPress }: { cluster: MapCluster; onPress: () => void }) {
   const { kind, count, label } = cluster;
   return (

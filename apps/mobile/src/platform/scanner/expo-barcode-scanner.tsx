@@ -20,7 +20,7 @@ export function ExpoBarcodeScanner({ isTorchEnabled, onScan, onFailure }: Barcod
     );
   }, [requestPermission]);
 
-  /** One frame can misread a format without a check digit, so a second one must agree. */
+  /** One frame can misread a format without a check digit, so two scans must be equal. */
   function confirmScan(scan: BarcodeScan): void {
     const key = `${scan.type}:${scan.data}`;
     if (scannedKeysRef.current.has(key)) onScan(scan);

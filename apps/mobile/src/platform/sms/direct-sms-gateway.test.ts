@@ -55,13 +55,16 @@ afterEach(() => {
 });
 
 describe('createDirectSmsGateway', () => {
-  it.each(['sent', 'failed'] as const)("reports the radio's result %s", async (radioResult) => {
-    const { gateway, emitter } = createGateway({ radioResult });
-    expect(await gateway.sendMessage(MESSAGE)).toBe(radioResult);
-    expect(emitter.listenerCount('onResult')).toBe(0);
-  });
+  it.each(['sent', 'failed'] as const)(
+    "returns the native module's onResult status %s",
+    async (radioResult) => {
+      const { gateway, emitter } = createGateway({ radioResult });
+      expect(await gateway.sendMessage(MESSAGE)).toBe(radioResult);
+      expect(emitter.listenerCount('onResult')).toBe(0);
+    },
+  );
 
-  it('reports unknown when the radio does not answer', async () => {
+  it('returns unknown when no onResult event arrives before the timeout', async () => {
     vi.useFakeTimers();
     const result = createGateway({ radioResult: null }).gateway.sendMessage(MESSAGE);
     await vi.runAllTimersAsync();
@@ -69,7 +72,7 @@ describe('createDirectSmsGateway', () => {
   });
 
   it.each([{ hasPermission: false }, { hasDefaultSubscription: false }])(
-    'uses the composer with %j',
+    'falls back to the composer with %j',
     async (overrides) => {
       const { gateway, composer } = createGateway(overrides);
       await gateway.sendMessage(MESSAGE);

@@ -15,7 +15,7 @@ const attemptedMessageSchema = z.object({
 export interface DirectSmsModule {
   hasDefaultSubscription(): boolean;
   canScheduleExactAlarms(): boolean;
-  /** Resolves on hand-off to the radio, whose result follows as `onResult`. */
+  /** Resolves once SmsManager has accepted the message. The result follows as `onResult`. */
   transmitMessage(id: string, phoneNumber: string, text: string): Promise<void>;
   scheduleMessage(messageJson: string): Promise<void>;
   cancelScheduledMessage(): Promise<void>;
@@ -28,7 +28,7 @@ export interface DirectSmsModule {
 
 interface DirectSmsOptions {
   nativeModule: DirectSmsModule;
-  /** Takes over when SEND_SMS is denied, or when a dual-SIM phone asks for the SIM each time. */
+  /** The fallback when SEND_SMS is denied, or when the phone has no default SMS subscription. */
   composer: SmsGateway;
   hasPermission: () => Promise<boolean>;
   requestPermission: () => Promise<boolean>;

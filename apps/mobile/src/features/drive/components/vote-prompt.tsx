@@ -28,7 +28,7 @@ export function VotePrompt() {
   const roadEvents = useRoadEventService();
   const user = useUser();
   const timeMs = useCurrentTimeMs(SECOND_MS);
-  // An alert needs the driver's attention and the screen space.
+  // An active alert takes priority over the prompt.
   const passedReport = useStore(drive.store, (state) =>
     state.driveState?.nextEvent ? null : state.passedReport,
   );

@@ -1,10 +1,10 @@
 import type { Language } from '@guide/core/text';
 
 const ROAD_NUMBER_PATTERN = /^([A-Z]{0,2})(\d+)$/;
-/** Access roads have five digits, which take long to say and tell a driver little. */
+/** Excludes the five-digit numbers of access roads, which lengthen the announcement. */
 const MAX_ROAD_NUMBER_LENGTH = 4;
 
-/** A voice spells these out, or ends the sentence at their full stop. */
+/** A speech engine spells out these abbreviations, or treats their period as a sentence end. */
 const WORD_BY_ABBREVIATION = new Map(
   Object.entries({
     'dr.': 'Doktor',

@@ -39,7 +39,7 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
   const [radiusKm, setRadiusKm] = useState(initialRadiusKm);
   const listRef = useRef<FlashListRef<PlaceResult>>(null);
 
-  // A new search starts at the top, with one page.
+  // A new search resets the scroll offset and the page count.
   const searchId = JSON.stringify([search.searchText, search.activeFilters, search.criteria.order]);
   const [paging, setPaging] = useState({ searchId, limit: PAGE_SIZE });
   const limit = paging.searchId === searchId ? paging.limit : PAGE_SIZE;

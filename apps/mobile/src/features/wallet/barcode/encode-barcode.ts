@@ -68,7 +68,7 @@ const ENCODERS: Record<BarcodeSymbology, (value: string, encoding: Encoding) => 
 
 /** Returns `null` for a card without a barcode, and for a value that its format cannot hold. */
 export function encodeBarcode(barcode: Barcode): EncodedBarcode | null {
-  // The encoder would pad a short value or append a check digit, and so draw another number.
+  // The encoder would pad a short value or append a check digit, which changes the value.
   if (barcode.barcodeFormat === 'other' || findBarcodeIssue(barcode)) return null;
   try {
     return ENCODERS[barcode.barcodeFormat](barcode.barcodeValue, barcode.barcodeEncoding);

@@ -3,7 +3,7 @@ import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 
 const ACTIVATION_DISTANCE_DP = 16;
 const SWIPE_DISTANCE_DP = 80;
-/** A flick counts with the distance that it would cover in this time. */
+/** The swipe's velocity, multiplied by this duration, is added to its distance. */
 const FLICK_PROJECTION_MS = 100;
 const EDGE_DRAG_RATIO = 0.25;
 
@@ -40,7 +40,7 @@ function createSwipeResponder(translateX: Animated.Value, handlersRef: { current
   });
 }
 
-/** Holds one page at a time, so that a scanner never sees a neighbouring card's barcode. */
+/** Renders one page at a time, so that a scanner cannot read an adjacent card's barcode. */
 export function SwipeArea({ children, ...handlers }: PageHandlers & { children: ReactNode }) {
   const [translateX] = useState(() => new Animated.Value(0));
   // A responder holds the state of its gesture, so it must outlive a render.
