@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@guide/core/time';
 import type { EventPlace } from '@guide/replica/places';
 import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -24,7 +23,7 @@ interface EventFeedProps {
 
 export function EventFeed({ category, onShowPlaces }: EventFeedProps) {
   const { t } = useTranslation('discover');
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const query = useEvents();
   if (query.isError || !query.data) return <QueryStatus queries={[query]} />;
 

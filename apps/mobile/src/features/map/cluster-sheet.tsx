@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import type { MapCluster } from '../../platform/map/map-component';
@@ -18,7 +17,7 @@ interface ClusterSheetProps extends MapContent {
 /** Lists the places that zooming cannot separate, such as the shops of one building. */
 export function ClusterSheet({ cluster, categories, search, onClose }: ClusterSheetProps) {
   const { t } = useTranslation('map');
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const { data: results } = usePlaceQuery(['cluster', cluster.id, categories], (places) =>
     places.findPlaces({
       ...search?.criteria,

@@ -2,9 +2,9 @@ import { getDistanceMeters } from '@guide/core/geo';
 import type { Place, PlaceCategory } from '@guide/core/places';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MapComponentProps, MapMarker, MapRegion } from '../../platform/map/map-component';
+import type { MapComponentProps, MapRegion } from '../../platform/map/map-component';
 import { useParkedCarMarker } from '../parking';
-import { getPlaceName, useEvents, usePlaceQuery, type PlaceSearch } from '../places';
+import { createPlaceMarker, useEvents, usePlaceQuery, type PlaceSearch } from '../places';
 import { useRoadEventMarkers } from '../road-events';
 import {
   arrangePlacePins,
@@ -72,13 +72,7 @@ export function useMapPins(
     if (!region) return {};
     const placePins = arrangePlacePins(region, placePoints, categories);
     const eventPins = arrangeRoadEventPins(region, roadEventMarkers);
-    const placeMarkers = placePins.items.map((place): MapMarker => ({
-      id: place.id,
-      lat: place.lat,
-      lon: place.lon,
-      kind: `place:${place.category}`,
-      label: getPlaceName(place, t),
-    }));
+    const placeMarkers = placePins.items.map((place) => createPlaceMarker(place, t));
     const layers = [
       ['places', omitCoveredCounts(region, placePins.clusters, eventPins)],
       ['roadEvents', eventPins.clusters],

@@ -1,6 +1,7 @@
 import type { Formatter } from '@guide/core/format';
 import type { Place } from '@guide/core/places';
 import type { TFunction } from 'i18next';
+import type { MapMarker } from '../../platform/map/map-component';
 
 export function getPlaceType({ category, event }: Place, t: TFunction<'places'>): string {
   return event ? t(`eventKinds.${event.kind}`) : t(`categories.${category}.singular`);
@@ -9,6 +10,11 @@ export function getPlaceType({ category, event }: Place, t: TFunction<'places'>)
 /** Returns `name`, else `brand`, else the label of the place's type. */
 export function getPlaceName(place: Place, t: TFunction<'places'>): string {
   return place.name || place.brand || getPlaceType(place, t);
+}
+
+export function createPlaceMarker(place: Place, t: TFunction<'places'>): MapMarker {
+  const { id, lat, lon, category } = place;
+  return { id, lat, lon, kind: `place:${category}`, label: getPlaceName(place, t) };
 }
 
 export function formatPricePerHour(

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@guide/core/time';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Tag from 'lucide-react-native/icons/tag';
@@ -18,7 +17,7 @@ function openPreferences(): void {
 }
 
 function useFeedItems() {
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const { origin, isUserPosition } = useSearchOrigin();
   const promotions = useStoredPromotions();
   const placeIds = [...new Set(promotions.map(({ placeId }) => placeId))];

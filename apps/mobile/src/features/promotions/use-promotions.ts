@@ -1,6 +1,5 @@
 import type { Place } from '@guide/core/places';
 import { isPromotionActive, type Promotion } from '@guide/core/promotions';
-import { MINUTE_MS } from '@guide/core/time';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
@@ -13,7 +12,7 @@ export function useStoredPromotions(): readonly Promotion[] {
 }
 
 export function useActivePromotions(placeId?: string): Promotion[] {
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const promotions = useStoredPromotions();
   return useMemo(
     () =>

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createRequiredContext } from '../../hooks/create-required-context';
 import type { Action } from '../controls/button';
 import { Text } from '../text';
 import { FLOATING_SHADOW, PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET, useTheme } from '../theme';
@@ -24,7 +25,9 @@ interface ToastOptions {
   isError?: boolean;
 }
 
-const ToastContext = createContext<((options: ToastOptions) => void) | null>(null);
+/** `useToast` returns a function that shows a toast, replacing the current one. */
+const [ToastContext, useToast] =
+  createRequiredContext<(options: ToastOptions) => void>('ToastContext');
 
 interface ToastOutlets {
   toastElement: ReactNode;
@@ -73,12 +76,7 @@ export function ModalToastOutlet() {
   return outletIds.at(-1) === outletId ? toastElement : null;
 }
 
-/** Returns a function that shows a toast, replacing the current one. */
-export function useToast(): (options: ToastOptions) => void {
-  const showToast = useContext(ToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastProvider');
-  return showToast;
-}
+export { useToast };
 
 /** It appears at the top, where neither the keyboard, a sheet nor the main action is. */
 function Toast({ message, action, isError, onDismiss }: ToastOptions & { onDismiss: () => void }) {

@@ -1,5 +1,4 @@
 import { isClaimable } from '@guide/core/places';
-import { MINUTE_MS } from '@guide/core/time';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -26,7 +25,7 @@ export function FindShopScreen() {
 
 function ShopSearch() {
   const { t } = useTranslation(['business', 'places']);
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const { origin, isUserPosition } = useSearchOrigin();
   const [searchText, setSearchText] = useState('');
   const query = usePlaceQuery(['claimable', origin, searchText], (places, signal) =>

@@ -1,6 +1,5 @@
 import { isPromotionActive } from '@guide/core/promotions';
 import type { SubmissionType } from '@guide/core/submissions';
-import { MINUTE_MS } from '@guide/core/time';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { useOwnSubmissions } from '../../submissions';
 
@@ -8,7 +7,7 @@ const BUSINESS_TYPES: readonly SubmissionType[] = ['listing', 'revision', 'claim
 
 /** Lists the owner's submissions that no shop or live promotion represents. */
 export function useOpenSubmissions() {
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const { submissions, query } = useOwnSubmissions();
   const openSubmissions = submissions.filter(({ content, status }) =>
     // A removal cannot be dismissed, so it is listed only until the promotion would have ended.

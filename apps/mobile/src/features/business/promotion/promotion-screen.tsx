@@ -1,5 +1,5 @@
 import { PROMOTION_CATEGORIES, type PromotionContent } from '@guide/core/promotions';
-import { formatLocalDate, fromLocalTimeMs, MINUTE_MS } from '@guide/core/time';
+import { formatLocalDate, fromLocalTimeMs } from '@guide/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import Tag from 'lucide-react-native/icons/tag';
@@ -10,9 +10,9 @@ import { ChipField, DateTimeField, FormTextField, Section } from '../../../ui';
 import { MemberGate } from '../../account';
 import { PlaceHeader, usePlace } from '../../places';
 import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
+import { getShopHref } from '../business-paths';
 import { PercentField } from '../percent-field';
 import { convertPercentToText, type WithPercentText } from '../percent-text';
-import { getShopHref } from '../business-paths';
 import { createPromotionFormSchema } from './promotion-form-schema';
 
 /** The category decides who is notified, so it has no default. */
@@ -33,7 +33,7 @@ function PromotionForm({ original }: { original: OwnSubmission | null }) {
   const { t } = useTranslation(['business', 'promotions', 'submissions']);
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
   const { data: place } = usePlace(placeId);
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const form = useForm<WithPercentText<PromotionContent>, unknown, PromotionContent>({
     resolver: zodResolver(createPromotionFormSchema(timeMs)),
     defaultValues:

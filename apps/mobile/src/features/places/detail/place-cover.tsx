@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { createThemedStyles, MapView, useIsMapAvailable } from '../../../ui';
-import { getPlaceName } from '../place-labels';
+import { createPlaceMarker } from '../place-labels';
 
 const PHOTO_HEIGHT_DP = 220;
 const PHOTO_GAP_DP = 2;
@@ -30,14 +30,7 @@ export function PlaceCover({ place }: { place: Place }) {
         <MapView
           label={t('detail.map')}
           camera={{ center, zoom: 15.5 }}
-          markers={[
-            {
-              ...center,
-              id: place.id,
-              kind: `place:${place.category}`,
-              label: getPlaceName(place, t),
-            },
-          ]}
+          markers={[createPlaceMarker(place, t)]}
           isInteractive={false}
           style={styles.map}
         />

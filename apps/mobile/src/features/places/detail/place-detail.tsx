@@ -1,6 +1,5 @@
 import { getDistanceMeters } from '@guide/core/geo';
 import type { Place } from '@guide/core/places';
-import { MINUTE_MS } from '@guide/core/time';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +36,7 @@ export function PlaceDetail({
 }: PlaceDetailSlots & { place: Place }) {
   const { t } = useTranslation('places');
   const { links } = useRuntime().platform;
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const navigateAction = useAsyncAction(
     () => links.openNavigation({ lat: place.lat, lon: place.lon }, 'driving'),
     () => t('detail.noApp'),

@@ -1,6 +1,5 @@
 import { getOpeningHours } from '@guide/core/compiled-hours';
 import type { Place } from '@guide/core/places';
-import { MINUTE_MS } from '@guide/core/time';
 import type { PlaceQuery } from '@guide/replica/places';
 import { useState } from 'react';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
@@ -30,7 +29,7 @@ export function usePlaceSearch({
 }: Pick<PlaceQuery, 'category' | 'order'> = {}): PlaceSearch {
   const [searchText, setSearchText] = useState('');
   const [activeFilters, setActiveFilters] = useState<readonly PlaceFilter[]>([]);
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const cards = useWalletCards();
   const findCards = useShopCardMatcher();
   const isActive = (filter: PlaceFilter) => activeFilters.includes(filter);

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@guide/core/time';
 import { router, type Href } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -34,7 +33,7 @@ function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
   const { t } = useTranslation(['submissions', 'common']);
   const { content, status, title } = submission;
   const editorHref = getEditorHref(submission);
-  const subjectHref = getSubjectHref(submission, useCurrentTimeMs(MINUTE_MS));
+  const subjectHref = getSubjectHref(submission, useCurrentTimeMs());
   const isWaiting = status === 'pending' || status === 'queued';
   const isLiveReport = content.type === 'fixedCamera' || content.type === 'longClosure';
 

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@guide/core/time';
 import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +39,7 @@ export function SubmissionsScreen() {
 
 function MemberSubmissions() {
   const { t } = useTranslation('submissions');
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const { submissions, query } = useOwnSubmissions();
   const { events, query: eventQuery } = useOwnRoadEvents();
   const { sheet, openSheet } = useSubmissionSheet(submissions);

@@ -1,5 +1,4 @@
 import { listPlaceCategories, PLACE_CATEGORIES, placeCategorySchema } from '@guide/core/places';
-import { MINUTE_MS } from '@guide/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -38,7 +37,7 @@ function ProposalForm({ original }: { original: OwnSubmission | null }) {
   const initialCategory = placeCategorySchema
     .catch('attraction')
     .parse(useLocalSearchParams().category);
-  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const timeMs = useCurrentTimeMs();
   const initialPin = useInitialPin();
   const form = useForm({
     resolver: zodResolver(createProposalFormSchema(timeMs)),
