@@ -12,6 +12,7 @@ import {
 import type { Page } from '@playwright/test';
 import { expect, expectNoSeriousAxeViolations } from '../fixtures';
 import type { Backend } from '../support/backend';
+import { dragFromCenter } from '../website/website-page';
 import {
   clickButton,
   clickRowButton,
@@ -21,6 +22,16 @@ import {
   submitDialog,
   test,
 } from './back-office-page';
+
+/** The first vertex of the hole is the centre of the bounding box. */
+// prettier-ignore
+const ZONE_POLYGONS = [
+  [
+    [[19.04, 47.495], [19.055, 47.495], [19.055, 47.505], [19.04, 47.505], [19.04, 47.495]],
+    [[19.05, 47.5], [19.05, 47.497], [19.045, 47.497], [19.05, 47.5]],
+  ],
+  [[[19.057, 47.4951234], [19.06, 47.495], [19.06, 47.5], [19.057, 47.4951234]]],
+];
 
 function clickMap(page: Page, x: number, y: number): Promise<void> {
   return page.getByRole('region', { name: 'Map of the location' }).click({ position: { x, y } });
@@ -78,9 +89,12 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
 
   await openSection(page, 'Parking zones');
   await clickButton(page, 'New zone');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeEnabled();
   await clickMap(page, 100, 80);
   await clickMap(page, 300, 100);
   await clickMap(page, 200, 260);
+  await clickMap(page, 80, 200);
+  await clickButton(page, 'Undo');
   await clickButton(page, 'Add a period');
   await expectNoSeriousAxeViolations(page);
   await submitDialog(page, {
@@ -94,6 +108,30 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
     code: '0042',
     tariffPerHour: 450,
     paidPeriods: [{ dayType: 'workingDay', startMinute: 480, endMinute: 1440 }],
+  });
+
+  await test.step('a dragged vertex changes no other vertex, hole or part', async () => {
+    async function readPolygons() {
+      const zones = await listPublicRecords(server, parkingRoutes.listZoneChanges);
+      return zones.find(({ code }) => code === '0042')!.polygon.coordinates;
+    }
+    expect((await readPolygons()).flat(2)).toHaveLength(4);
+
+    await clickRowButton(page, '0042', 'Edit');
+    await submitDialog(page, {
+      'Or paste GeoJSON': JSON.stringify({ type: 'MultiPolygon', coordinates: ZONE_POLYGONS }),
+    });
+    expect(await readPolygons()).toEqual(ZONE_POLYGONS);
+
+    await clickRowButton(page, '0042', 'Edit');
+    await expect(page.getByRole('button', { name: 'Undo' })).toBeEnabled();
+    await dragFromCenter(page.getByRole('region', { name: 'Map of the location' }));
+    await submitDialog(page);
+    const [[outline, hole], secondPart] = await readPolygons();
+    expect([outline, secondPart]).toEqual([ZONE_POLYGONS[0][0], ZONE_POLYGONS[1]]);
+    expect(hole).toHaveLength(4);
+    expect(hole).toEqual(expect.arrayContaining(ZONE_POLYGONS[0][1].slice(1, 3)));
+    expect(hole).not.toContainEqual([19.05, 47.5]);
   });
 
   await openSection(page, 'Swapped days');

@@ -3,7 +3,7 @@ import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { DAY_MS, formatTimestamp, fromLocalTimeMs, SECOND_MS } from '@guide/core/time';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 import { PHONE_OPTIONS } from '../support/browser-options';
-import { getEventFact, getEventRows, signInOnWebsite } from './website-page';
+import { dragFromCenter, getEventFact, getEventRows, signInOnWebsite } from './website-page';
 
 test('a visitor sees a new report arrive, filters the map, and votes', async ({
   server,
@@ -115,6 +115,10 @@ test('a past event is recorded at the time that the map shows', async ({ server,
   await page.getByRole('link', { name: 'Report an event' }).click();
   await page.getByRole('radio', { name: 'Police check' }).click();
   await page.getByRole('button', { name: 'Map centre' }).click();
+  const positionText = page.getByText('Drag the pin');
+  const initialText = await positionText.innerText();
+  await dragFromCenter(page.locator('.maplibregl-marker-draggable'));
+  await expect(positionText).not.toHaveText(initialText);
   await page.getByRole('button', { name: 'Send report' }).click();
 
   await expect(page.getByText('Ended', { exact: true })).toBeVisible();

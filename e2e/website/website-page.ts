@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect } from '../fixtures';
 import type { Backend } from '../support/backend';
 
@@ -23,4 +23,14 @@ export function getEventRows(page: Page) {
 
 export function getEventFact(page: Page, label: string) {
   return page.getByRole('term').filter({ hasText: label }).locator('+ dd');
+}
+
+/** Drags the centre of `locator` 30 pixels up and to the left. */
+export async function dragFromCenter(locator: Locator): Promise<void> {
+  const { mouse } = locator.page();
+  await locator.hover();
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  await mouse.down();
+  await mouse.move(x + width / 2 - 30, y + height / 2 - 30, { steps: 5 });
+  await mouse.up();
 }

@@ -1,7 +1,8 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { createMapStyle, MAP_COLORS } from '@guide/design/map-style';
-import { Map as MapLibre, setWorkerUrl, type LngLat, type StyleSpecification } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { Layer, Map as MapLibre, Source, type MapRef } from '@vis.gl/react-maplibre';
+import * as mapLibrary from 'maplibre-gl';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
 import type {
   MapCamera,
   MapComponent,
@@ -23,45 +24,30 @@ const WORKER_PATH = '/vendor/maplibre/maplibre-gl-worker.mjs';
 
 /** Returns the browser's stand-in for react-native-maps, which draws the server's vector tiles. */
 export function createMapLibreMap(serverUrl: string): MapComponent {
-  setWorkerUrl(new URL(WORKER_PATH, window.location.origin).href);
+  mapLibrary.setWorkerUrl(new URL(WORKER_PATH, window.location.origin).href);
   return (props) => <MapLibreMap {...props} serverUrl={serverUrl} />;
 }
 
-function createStyle(
-  serverUrl: string,
-  colorScheme: MapComponentProps['colorScheme'],
-  polygons: MapComponentProps['polygons'] = [],
-): StyleSpecification {
-  const style = createMapStyle({ serverUrl, colorScheme, fontFamily: FONT_FAMILIES.regular });
+function Polygons({ polygons, colorScheme }: MapComponentProps) {
   const color = MAP_COLORS[colorScheme].zone;
-  const features = polygons.map((polygon) => ({
+  const features = (polygons ?? []).map((polygon) => ({
     type: 'Feature' as const,
     geometry: polygon.geometry,
     properties: getPolygonAppearance(polygon),
   }));
-  style.sources.polygons = { type: 'geojson', data: { type: 'FeatureCollection', features } };
-  style.layers.push(
-    {
-      id: 'polygon-fill',
-      type: 'fill',
-      source: 'polygons',
-      paint: { 'fill-color': color, 'fill-opacity': ['get', 'fillOpacity'] },
-    },
-    {
-      id: 'polygon-outline',
-      type: 'line',
-      source: 'polygons',
-      paint: { 'line-color': color, 'line-width': ['get', 'lineWidth'] },
-    },
+  return (
+    <Source type="geojson" data={{ type: 'FeatureCollection', features }}>
+      <Layer type="fill" paint={{ 'fill-color': color, 'fill-opacity': ['get', 'fillOpacity'] }} />
+      <Layer type="line" paint={{ 'line-color': color, 'line-width': ['get', 'lineWidth'] }} />
+    </Source>
   );
-  return style;
 }
 
-function toCoordinates(lngLat: LngLat) {
+function toCoordinates(lngLat: mapLibrary.LngLat) {
   return { lat: lngLat.lat, lon: lngLat.wrap().lng };
 }
 
-function getRegion(map: MapLibre): MapRegion {
+function getRegion(map: mapLibrary.Map): MapRegion {
   const bounds = map.getBounds();
   return {
     center: toCoordinates(map.getCenter()),
@@ -76,16 +62,17 @@ function getRegion(map: MapLibre): MapRegion {
 }
 
 function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverUrl: string }) {
-  const { label, initialCamera, colorScheme, polygons, isFollowing, isInteractive } = props;
-  const containerRef = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<MapLibre | null>(null);
-  const style = useMemo(
-    () => createStyle(serverUrl, colorScheme, polygons),
-    [serverUrl, colorScheme, polygons],
+  const { label, initialCamera, colorScheme, isFollowing, isInteractive } = props;
+  const { center, zoom } = initialCamera;
+  const [map, setMap] = useState<MapRef | null>(null);
+  const [creationError, setCreationError] = useState<Error>();
+  const mapStyle = useMemo(
+    () => createMapStyle({ serverUrl, colorScheme, fontFamily: FONT_FAMILIES.regular }),
+    [serverUrl, colorScheme],
   );
 
   function toCameraOptions({ center, zoom, headingDegrees = 0 }: MapCamera) {
-    const height = containerRef.current?.clientHeight ?? 0;
+    const height = map?.getContainer().clientHeight ?? 0;
     const top = isFollowing ? height * FOLLOW_TOP_PADDING_RATIO : 0;
     return {
       center,
@@ -95,51 +82,17 @@ function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverU
     };
   }
 
-  const reportRegion = useEffectEvent((instance: MapLibre) => {
-    // A screen that is covered by another has no size. An interrupted animation also ends.
+  function reportRegion(instance: mapLibrary.Map): void {
+    // A covered screen has a width of 0, and an interrupted animation also emits `moveend`.
     const isVisible = instance.getContainer().clientWidth > 0;
     if (isVisible && !instance.isMoving()) props.onRegionChange?.(getRegion(instance));
+  }
+
+  const initializeMap = useEffectEvent(() => {
+    map?.getMap().touchZoomRotate.disableRotation();
+    map?.jumpTo(toCameraOptions(initialCamera));
   });
-  const reportPress = useEffectEvent((lngLat: LngLat) => props.onPress?.(toCoordinates(lngLat)));
-
-  const updatePadding = useEffectEvent((instance: MapLibre) => {
-    if (isFollowing) instance.jumpTo(toCameraOptions(initialCamera));
-  });
-
-  const createMap = useEffectEvent((container: HTMLElement) => {
-    const instance = new MapLibre({
-      container,
-      minZoom: MIN_MAP_ZOOM,
-      maxZoom: MAX_MAP_ZOOM,
-      maxPitch: 0,
-      interactive: isInteractive,
-      dragRotate: false,
-      attributionControl: false,
-      locale: { 'Map.Title': label },
-    });
-    instance.touchZoomRotate.disableRotation();
-    instance.on('moveend', () => queueMicrotask(() => reportRegion(instance)));
-    instance.on('resize', () => updatePadding(instance));
-    instance.on('click', ({ lngLat, originalEvent }) => {
-      if (originalEvent.target === instance.getCanvas()) reportPress(lngLat);
-    });
-    // As on a phone, a tile that fails to load leaves a blank area.
-    instance.on('error', (event) => {
-      if (!('tile' in event)) console.error(event.error);
-    });
-    return instance.jumpTo(toCameraOptions(initialCamera));
-  });
-
-  useEffect(() => {
-    if (!containerRef.current) return;
-    const instance = createMap(containerRef.current);
-    setMap(instance);
-    return () => instance.remove();
-  }, []);
-
-  useEffect(() => {
-    map?.setStyle(style);
-  }, [map, style]);
+  useEffect(() => initializeMap(), [map]);
 
   useImperativeHandle(ref, () => ({
     moveCamera(camera) {
@@ -150,9 +103,35 @@ function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverU
     },
   }));
 
+  // An error boundary replaces the map with its fallback.
+  if (creationError) throw creationError;
   return (
-    <div ref={containerRef} style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>
-      {map && <MapLibreOverlays {...props} map={map} />}
-    </div>
+    <MapLibre
+      ref={setMap}
+      mapLib={mapLibrary}
+      mapStyle={mapStyle}
+      style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}
+      initialViewState={{ latitude: center.lat, longitude: center.lon, zoom }}
+      minZoom={MIN_MAP_ZOOM}
+      maxZoom={MAX_MAP_ZOOM}
+      maxPitch={0}
+      interactive={isInteractive}
+      dragRotate={false}
+      attributionControl={false}
+      locale={{ 'Map.Title': label }}
+      onMoveEnd={({ target }) => queueMicrotask(() => reportRegion(target))}
+      onResize={() => isFollowing && map?.jumpTo(toCameraOptions(initialCamera))}
+      onClick={({ lngLat, originalEvent, target }) => {
+        if (originalEvent.target === target.getCanvas()) props.onPress?.(toCoordinates(lngLat));
+      }}
+      onError={(event) => {
+        if (!event.target) setCreationError(event.error);
+        // As on a phone, a tile that fails to load leaves a blank area.
+        else if (!('tile' in event)) console.error(event.error);
+      }}
+    >
+      {props.polygons && <Polygons {...props} />}
+      <MapLibreOverlays {...props} />
+    </MapLibre>
   );
 }

@@ -1,7 +1,6 @@
 import type { Coordinates } from '@guide/core/geo';
-import { Marker, type Map as MapLibre } from 'maplibre-gl';
-import { useLayoutEffect, useState, type CSSProperties, type ReactNode } from 'react';
-import { createPortal } from 'react-dom';
+import { Marker } from '@vis.gl/react-maplibre';
+import type { CSSProperties, ReactNode } from 'react';
 import type { MapComponentProps, MapUserPosition } from '../../src/platform/map/map-component';
 import { FOLLOW_TOP_PADDING_RATIO } from '../../src/platform/map/map-geometry';
 import {
@@ -53,42 +52,30 @@ const FOLLOWED_POSITION_STYLE: CSSProperties = {
   zIndex: USER_POSITION_Z_INDEXES.arrow,
 };
 
-interface MarkerPortalProps {
-  map: MapLibre;
+interface OverlayMarkerProps {
   position: Coordinates;
   zIndex: number;
   children: ReactNode;
 }
 
 /** Markers are DOM elements, so that tests and assistive technology find them by role and name. */
-function MarkerPortal({ map, position: { lat, lon }, zIndex, children }: MarkerPortalProps) {
-  const [marker] = useState(() => {
-    const element = document.createElement('div');
-    Object.assign(element.style, { display: 'flex', pointerEvents: 'none', zIndex });
-    return new Marker({ element });
-  });
-
-  useLayoutEffect(() => {
-    marker.setLngLat({ lat, lon });
-  }, [marker, lat, lon]);
-
-  useLayoutEffect(() => {
-    marker.addTo(map);
-    return () => void marker.remove();
-  }, [marker, map]);
-
-  return createPortal(children, marker.getElement());
+function OverlayMarker({ position: { lat, lon }, zIndex, children }: OverlayMarkerProps) {
+  const style = { display: 'flex', pointerEvents: 'none', zIndex } as const;
+  return (
+    <Marker latitude={lat} longitude={lon} style={style}>
+      {children}
+    </Marker>
+  );
 }
 
 export function MapLibreOverlays({
-  map,
   isFollowing,
   markers,
   clusters,
   userPosition,
   onMarkerPress,
   onClusterPress,
-}: MapComponentProps & { map: MapLibre }) {
+}: MapComponentProps) {
   return (
     <>
       {clusters?.map((cluster) => {
@@ -99,7 +86,7 @@ export function MapLibreOverlays({
           translate: `${offsetDp}px ${-offsetDp}px`,
         };
         return (
-          <MarkerPortal key={id} map={map} position={cluster} zIndex={zIndex}>
+          <OverlayMarker key={id} position={cluster} zIndex={zIndex}>
             <button
               aria-label={label}
               style={BUTTON_STYLE}
@@ -112,7 +99,7 @@ export function MapLibreOverlays({
                 {formatClusterCount(count)}
               </span>
             </button>
-          </MarkerPortal>
+          </OverlayMarker>
         );
       })}
       {markers?.map((marker) => {
@@ -127,7 +114,7 @@ export function MapLibreOverlays({
           />
         );
         return (
-          <MarkerPortal key={marker.id} map={map} position={marker} zIndex={zIndex}>
+          <OverlayMarker key={marker.id} position={marker} zIndex={zIndex}>
             {onMarkerPress ? (
               <button
                 aria-label={marker.label}
@@ -141,28 +128,27 @@ export function MapLibreOverlays({
                 {symbol}
               </div>
             )}
-          </MarkerPortal>
+          </OverlayMarker>
         );
       })}
-      {userPosition && <UserPosition map={map} position={userPosition} isFollowing={isFollowing} />}
+      {userPosition && <UserPosition position={userPosition} isFollowing={isFollowing} />}
     </>
   );
 }
 
 interface UserPositionProps {
-  map: MapLibre;
   position: MapUserPosition;
   isFollowing?: boolean;
 }
 
-function UserPosition({ map, position, isFollowing }: UserPositionProps) {
+function UserPosition({ position, isFollowing }: UserPositionProps) {
   const imageName = getUserPositionImageName(position, isFollowing);
   const source = `data:image/svg+xml,${encodeURIComponent(USER_POSITION_SVG[imageName])}`;
   // A marker would jump ahead at each fix while the camera glides after it.
   if (isFollowing) return <img alt="" src={source} style={FOLLOWED_POSITION_STYLE} />;
   return (
-    <MarkerPortal map={map} position={position} zIndex={USER_POSITION_Z_INDEXES[imageName]}>
+    <OverlayMarker position={position} zIndex={USER_POSITION_Z_INDEXES[imageName]}>
       <img alt="" src={source} />
-    </MarkerPortal>
+    </OverlayMarker>
   );
 }

@@ -3,110 +3,98 @@ import type { Coordinates } from '@guide/core/geo';
 import { createMapStyle } from '@guide/design/map-style';
 import { ActionIcon, Anchor, Badge, Center, useComputedColorScheme } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
+import { Map as MapLibre, type MapProps, type MapRef } from '@vis.gl/react-maplibre';
 import { Minus, Plus } from 'lucide-react';
-import { Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import * as mapLibrary from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { use, useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { datasetQuery, websiteSettingsQuery } from '../api';
-import { convertToLngLatBounds, MapContext, STREET_ZOOM } from './map-context';
+import { PortalChildrenContext } from './map-portal';
 import classes from './map.module.css';
-
-setWorkerUrl(workerUrl);
+import { convertToLngLatBounds, STREET_ZOOM, useMap } from './viewport';
 
 const HUNGARY_BOUNDS = { minLat: 45.7, minLon: 16.1, maxLat: 48.6, maxLon: 22.9 };
 
-interface BaseMapProps {
+interface BaseMapProps extends PropsWithChildren<Pick<MapProps, 'onStyleData'>> {
   label: string;
-  /** The default view is the whole dataset. */
+  /** The default view is the dataset's bounding box. */
   initialCenter?: Coordinates;
-  /** For a page that provides `MapContext` to components outside the map. */
-  onMapCreate?: (map: MapLibre) => void;
-  /** Markers. */
-  children?: ReactNode;
 }
 
-/** The road atlas map in the current theme. It fills its parent, which needs a height. */
-export function BaseMap({ label, initialCenter, onMapCreate, children }: BaseMapProps) {
+function disableRotation(map: MapRef | null): void {
+  map?.getMap().touchZoomRotate.disableRotation();
+  map?.getMap().keyboard.disableRotation();
+}
+
+function ZoomButtons() {
   const { t } = useTranslation();
-  const colorScheme = useComputedColorScheme();
+  const map = useMap();
+  const buttonProps = { variant: 'default', size: 44 };
+  return (
+    <ActionIcon.Group orientation="vertical" className={classes.zoomButtons}>
+      <ActionIcon {...buttonProps} aria-label={t('map.zoomIn')} onClick={() => map?.zoomIn()}>
+        <Plus size={20} />
+      </ActionIcon>
+      <ActionIcon {...buttonProps} aria-label={t('map.zoomOut')} onClick={() => map?.zoomOut()}>
+        <Minus size={20} />
+      </ActionIcon>
+    </ActionIcon.Group>
+  );
+}
+
+/** The map in the current colour scheme. It fills its parent, which needs a height. */
+export function BaseMap({ label, initialCenter, onStyleData, children }: BaseMapProps) {
+  const { t } = useTranslation();
+  const colorScheme = useComputedColorScheme('light', { getInitialValueInEffect: false });
   const dataset = useQuery(datasetQuery);
   const settings = useQuery(websiteSettingsQuery);
-  const containerRef = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<MapLibre | null>(null);
   const [isUnsupported, setIsUnsupported] = useState(false);
-  const isConfigured = dataset.isFetched && settings.isFetched;
   const mapStyleUrl = settings.data?.mapStyleUrl;
+  const defaultStyle = useMemo(
+    () => createMapStyle({ serverUrl: location.origin, colorScheme, fontFamily: 'Fira Sans' }),
+    [colorScheme],
+  );
 
-  const createMap = useEffectEvent((container: HTMLElement) => {
-    const instance = new MapLibre({
-      container,
-      ...(initialCenter
-        ? { center: initialCenter, zoom: STREET_ZOOM }
-        : { bounds: convertToLngLatBounds(dataset.data?.bounds ?? HUNGARY_BOUNDS) }),
-      minZoom: 4,
-      maxZoom: 19,
-      maxPitch: 0,
-      dragRotate: false,
-      renderWorldCopies: false,
-      // An external style brings its own attribution.
-      attributionControl: mapStyleUrl ? {} : false,
-      locale: { 'Map.Title': label },
-    });
-    instance.touchZoomRotate.disableRotation();
-    instance.keyboard.disableRotation();
-    setMap(instance);
-    onMapCreate?.(instance);
-    return instance;
-  });
-
-  useEffect(() => {
-    if (!isConfigured || !containerRef.current) return;
-    try {
-      const instance = createMap(containerRef.current);
-      return () => instance.remove();
-    } catch (error) {
-      console.warn('MapLibre could not start', error);
-      setIsUnsupported(true);
-    }
-  }, [isConfigured]);
-
-  useEffect(() => {
-    map?.setStyle(
-      mapStyleUrl ??
-        createMapStyle({ serverUrl: window.location.origin, colorScheme, fontFamily: 'Fira Sans' }),
+  if (isUnsupported || !dataset.isFetched || !settings.isFetched) {
+    return (
+      <Center className={classes.frame} p="md" c="dimmed">
+        {isUnsupported && t('map.unavailable')}
+      </Center>
     );
-  }, [map, mapStyleUrl, colorScheme]);
-
+  }
   return (
     <div className={classes.frame}>
-      {isUnsupported ? (
-        <Center h="100%" p="md" c="dimmed">
-          {t('map.unavailable')}
-        </Center>
-      ) : (
-        <div ref={containerRef} className={classes.container} />
-      )}
-      {map && (
-        <ActionIcon.Group orientation="vertical" className={classes.zoomButtons}>
-          <ActionIcon
-            variant="default"
-            size={44}
-            aria-label={t('map.zoomIn')}
-            onClick={() => map.zoomIn()}
-          >
-            <Plus size={20} />
-          </ActionIcon>
-          <ActionIcon
-            variant="default"
-            size={44}
-            aria-label={t('map.zoomOut')}
-            onClick={() => map.zoomOut()}
-          >
-            <Minus size={20} />
-          </ActionIcon>
-        </ActionIcon.Group>
-      )}
+      <MapLibre
+        ref={disableRotation}
+        mapLib={mapLibrary}
+        workerUrl={workerUrl}
+        mapStyle={mapStyleUrl ?? defaultStyle}
+        style={{ font: 'inherit' }}
+        initialViewState={
+          initialCenter
+            ? { latitude: initialCenter.lat, longitude: initialCenter.lon, zoom: STREET_ZOOM }
+            : { bounds: convertToLngLatBounds(dataset.data?.bounds ?? HUNGARY_BOUNDS) }
+        }
+        minZoom={4}
+        maxZoom={19}
+        maxPitch={0}
+        dragRotate={false}
+        renderWorldCopies={false}
+        // An external style contains its own attribution.
+        attributionControl={mapStyleUrl ? {} : false}
+        locale={{ 'Map.Title': label }}
+        onStyleData={onStyleData}
+        onError={({ error, target }) => {
+          console.error(error);
+          // `target` is null when the constructor has thrown, as it does without WebGL.
+          if (!target) setIsUnsupported(true);
+        }}
+      >
+        <ZoomButtons />
+        {children}
+        {use(PortalChildrenContext)}
+      </MapLibre>
       {dataset.data?.isSample && (
         <Badge color="warning" className={classes.sampleBadge}>
           {t('map.sample')}
@@ -122,7 +110,6 @@ export function BaseMap({ label, initialCenter, onMapCreate, children }: BaseMap
           {t('map.attribution')}
         </Anchor>
       )}
-      <MapContext value={map}>{children}</MapContext>
     </div>
   );
 }

@@ -1,5 +1,6 @@
 export { BaseMap } from './base-map';
-export { fitPositions, MapContext, STREET_ZOOM, useMap, useViewport } from './map-context';
 export { MapMarker } from './map-marker';
+export { MapPortal, MapPortalProvider } from './map-portal';
 export { MovablePin } from './movable-pin';
 export { SettlementSearch } from './settlement-search';
+export { fitPositions, STREET_ZOOM, useMap, useViewport } from './viewport';

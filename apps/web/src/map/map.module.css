@@ -5,14 +5,6 @@
   background: var(--mantine-color-default-hover);
 }
 
-.container {
-  height: 100%;
-}
-
-.frame .container {
-  font: inherit;
-}
-
 .zoomButtons {
   position: absolute;
   top: var(--mantine-spacing-sm);

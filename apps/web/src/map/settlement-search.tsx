@@ -6,7 +6,7 @@ import { Search } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../api';
-import { convertToLngLatBounds, useMap } from './map-context';
+import { convertToLngLatBounds, useMap } from './viewport';
 
 const SEARCH_DEBOUNCE_MS = 200;
 

@@ -78,27 +78,6 @@
   border-radius: var(--mantine-radius-sm);
 }
 
-.polygon {
-  position: absolute;
-  inset: 0;
-  width: 100%;
-  height: 100%;
-  pointer-events: none;
-  fill: var(--mantine-color-primary-filled);
-  fill-opacity: 0.2;
-  fill-rule: evenodd;
-  stroke: var(--mantine-color-primary-filled);
-  stroke-width: 2;
-}
-
-.vertex {
-  width: 16px;
-  height: 16px;
-  border: 3px solid var(--mantine-color-primary-filled);
-  border-radius: 50%;
-  background: var(--mantine-color-body);
-}
-
 .dialogFooter {
   position: sticky;
   bottom: 0;

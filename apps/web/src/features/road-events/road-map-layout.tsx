@@ -1,8 +1,7 @@
-import type { Map as MapLibre } from 'maplibre-gl';
-import { useState } from 'react';
+import { MapProvider } from '@vis.gl/react-maplibre';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useMatch, useParams } from 'react-router';
-import { BaseMap, MapContext } from '../../map';
+import { BaseMap, MapPortalProvider } from '../../map';
 import { EventMarkers } from './event-markers';
 import classes from './road-events.module.css';
 import { useRoadMapState } from './use-road-map';
@@ -10,18 +9,16 @@ import { useRoadMapState } from './use-road-map';
 /** One map that stays in place while the panel beside it follows the route. */
 export function RoadMapLayout() {
   const { t } = useTranslation('roadEvents');
-  const [map, setMap] = useState<MapLibre | null>(null);
   const roadMap = useRoadMapState();
   const selectedEventId = useParams().id;
   const isReporting = useMatch('/report') !== null;
 
   return (
     <div className={classes.layout}>
-      <MapContext value={map}>
+      <MapProvider><MapPortalProvider>
         <Outlet context={roadMap} />
-      </MapContext>
       <div className={classes.map}>
-        <BaseMap label={t('mapLabel')} onMapCreate={setMap}>
+        <BaseMap label={t('mapLabel')}>
           <EventMarkers
             events={roadMap.events}
             isEventStale={roadMap.isEventStale}
@@ -29,7 +26,7 @@ export function RoadMapLayout() {
             hasLinks={!isReporting}
           />
         </BaseMap>
-      </div>
+      </div></MapPortalProvider></MapProvider>
     </div>
   );
 }

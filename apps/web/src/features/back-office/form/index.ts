@@ -8,6 +8,6 @@ export {
 } from './fields';
 export { FormDialog } from './form-dialog';
 export { PhotosInput } from './photos-input';
-export { PositionFields, roundDegrees } from './position-fields';
+export { PositionFields } from './position-fields';
 export { ReasonButton } from './reason-button';
 export { useRecordId } from './use-record-id';

@@ -9,7 +9,7 @@ import { HeadingArrow, MapFrame, MapSearch } from '../shared';
 import { NumberField } from './fields';
 
 /** Six decimal places are about 10 cm. */
-export function roundDegrees(degrees: number): number {
+function roundDegrees(degrees: number): number {
   return Number(degrees.toFixed(6));
 }
 

@@ -1,12 +1,16 @@
 import { multiPolygonSchema } from '@guide/core/geo';
 import type { ParkingZoneInput } from '@guide/core/parking';
-import { Button, Group, Input, Stack, Textarea } from '@mantine/core';
-import { useState } from 'react';
+import { MAP_COLORS } from '@guide/design/map-style';
+import { Button, Group, Input, Stack, Textarea, useComputedColorScheme } from '@mantine/core';
+import type { Map as MapLibre } from 'maplibre-gl';
+import { useRef, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TerraDraw } from 'terra-draw';
 import { z } from 'zod';
+import { fitPositions } from '../../../map';
 import { MapFrame, MapSearch } from '../shared';
-import { createPolygons, listVertices, PolygonEditor, type Polygons } from './polygon-editor';
+import { convertToFeatures, convertToPolygons, startPolygonEditor, type Polygons } from './polygon-editor';
 
 const geometrySchema = z.union([
   multiPolygonSchema.transform(({ coordinates }) => coordinates),
@@ -29,64 +33,65 @@ function parseGeometry(json: string): Polygons | null {
 export function PolygonField({ control }: { control: Control<ParkingZoneInput> }) {
   const { t } = useTranslation('backOffice');
   const { field, fieldState } = useController({ control, name: 'polygon' });
-  const polygons = field.value.coordinates;
-  const [isDrawing, setIsDrawing] = useState(polygons.length === 0);
+  const colorScheme = useComputedColorScheme('light', { getInitialValueInEffect: false });
+  const [editor, setEditor] = useState<TerraDraw>();
   const [geometryJson, setGeometryJson] = useState('');
-  const setPolygons = (coordinates: Polygons) => field.onChange({ ...field.value, coordinates });
+  const mapRef = useRef<MapLibre>(null);
+  const setPolygons = (coordinates: Polygons) => field.onChange({ type: 'MultiPolygon', coordinates });
 
-  function startDrawing(): void {
-    setIsDrawing(true);
-    setGeometryJson('');
-    setPolygons([]);
+  function showPolygons(polygons: Polygons, target = editor): void {
+    if (!target || !mapRef.current) return;
+    target.clear();
+    target.addFeatures(convertToFeatures(polygons));
+    target.clearUndoRedoHistory();
+    const positions = polygons.flat(2).map(([lon, lat]) => ({ lat, lon }));
+    fitPositions(mapRef.current, positions, { animate: false });
   }
 
-  function applyGeometry(json: string): void {
+  function startEditor(map: MapLibre): void {
+    if (mapRef.current === map) return;
+    mapRef.current = map;
+    const newEditor = startPolygonEditor(map, MAP_COLORS[colorScheme]);
+    showPolygons(field.value.coordinates, newEditor);
+    newEditor.on('history', () => setPolygons(convertToPolygons(newEditor.getSnapshot())));
+    setEditor(newEditor);
+  }
+
+  function replacePolygons(polygons: Polygons | null, json: string): void {
     setGeometryJson(json);
-    const pastedPolygons = parseGeometry(json);
-    if (!pastedPolygons) return;
-    setIsDrawing(false);
-    setPolygons(pastedPolygons);
+    if (!polygons) return;
+    showPolygons(polygons);
+    setPolygons(polygons);
   }
 
+  const buttonProps = { variant: 'default', size: 'sm', disabled: !editor };
   return (
     <Stack gap="xs">
       <Input.Wrapper
         size="md"
         label={t('zones.boundary')}
         labelElement="div"
-        description={t(isDrawing ? 'zones.drawHint' : 'zones.dragHint')}
+        description={t('zones.drawHint')}
         error={fieldState.error && t('zones.invalidBoundary')}
       >
-        <MapFrame>
-          {isDrawing && <MapSearch />}
-          {/* A new key fits the view to pasted geometry. */}
-          <PolygonEditor
-            key={geometryJson}
-            polygons={polygons}
-            isDrawing={isDrawing}
-            onChange={setPolygons}
-          />
+        {/* A change of style would remove the editor's layers. */}
+        <MapFrame key={colorScheme} onStyleData={({ target }) => startEditor(target)}>
+          {field.value.coordinates.length === 0 && <MapSearch />}
         </MapFrame>
       </Input.Wrapper>
       <Group gap="xs">
-        <Button variant="default" size="sm" onClick={startDrawing}>
+        <Button {...buttonProps} onClick={() => replacePolygons([], '')}>
           {t('zones.redraw')}
         </Button>
-        {isDrawing && (
-          <Button
-            variant="default"
-            size="sm"
-            onClick={() => setPolygons(createPolygons(listVertices(polygons).slice(0, -1)))}
-          >
-            {t('zones.undoVertex')}
-          </Button>
-        )}
+        <Button {...buttonProps} onClick={() => editor?.undo()}>
+          {t('zones.undo')}
+        </Button>
       </Group>
       <Textarea
         label={t('zones.geometry')}
         value={geometryJson}
         error={geometryJson !== '' && !parseGeometry(geometryJson) && t('zones.invalidGeometry')}
-        onChange={(event) => applyGeometry(event.currentTarget.value)}
+        onChange={({ currentTarget: { value } }) => replacePolygons(parseGeometry(value), value)}
       />
     </Stack>
   );

@@ -39,12 +39,11 @@ export function HeadingArrow({
   headingDegrees: number;
 }) {
   return (
-    <MapMarker position={position}>
+    <MapMarker position={position} rotation={headingDegrees}>
       <svg width={128} height={128} viewBox="-64 -64 128 128" aria-hidden>
         <path
           d="M0-62 11-42H4V0h-8v-42h-7z"
           fill="var(--mantine-color-text)"
-          transform={`rotate(${headingDegrees})`}
         />
       </svg>
     </MapMarker>

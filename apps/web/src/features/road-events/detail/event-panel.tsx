@@ -10,7 +10,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { useFormatter } from '../../../i18n/use-language';
-import { MapMarker, STREET_ZOOM, useMap } from '../../../map';
+import { MapMarker, MapPortal, STREET_ZOOM, useMap } from '../../../map';
 import { CategoryIcon, QueryState } from '../../../ui';
 import { BackLink, Panel } from '../panel';
 import { createEventQuery } from '../queries';
@@ -45,9 +45,9 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
 
   return (
     <>
-      <MapMarker position={event} isRaised>
+      <MapPortal><MapMarker position={event} isRaised>
         {categoryIcon}
-      </MapMarker>
+      </MapMarker></MapPortal>
       <Group wrap="nowrap" gap="sm">
         {categoryIcon}
         <Box miw={0}>

@@ -78,7 +78,7 @@ export function EventList() {
             {t(events.length > 0 ? 'list.emptyArea' : 'list.empty')}
           </Text>
           {map && events.length > 0 && (
-            <Button variant="default" onClick={() => fitPositions(map, events, STREET_ZOOM)}>
+            <Button variant="default" onClick={() => fitPositions(map, events, { maxZoom: STREET_ZOOM })}>
               {t('list.showAll')}
             </Button>
           )}

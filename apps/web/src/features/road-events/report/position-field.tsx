@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Crosshair, LocateFixed } from 'lucide-react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MovablePin, STREET_ZOOM, useMap } from '../../../map';
+import { MapPortal, MovablePin, STREET_ZOOM, useMap } from '../../../map';
 import type { ReportFormValues } from './report-form-schema';
 
 const GEOLOCATION_OPTIONS = { enableHighAccuracy: true, timeout: 15 * SECOND_MS };
@@ -56,7 +56,7 @@ export function PositionField() {
           : fieldState.error && t('report.missingPosition')
       }
     >
-      <MovablePin kind={`event:${type}`} value={field.value} onChange={choosePosition} />
+      <MapPortal><MovablePin kind={`event:${type}`} value={field.value} onChange={choosePosition} /></MapPortal>
       <Group gap="xs" my={6}>
         <Button
           ref={field.ref}
