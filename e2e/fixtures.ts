@@ -13,7 +13,11 @@ import { DESKTOP_OPTIONS } from './support/browser-options';
 export { expect };
 export { DEMO_DRIVE, POSITIONS } from './support/sample-data';
 export type { AppDriver };
-export type TestOptions = BackendOptions;
+
+export interface TestOptions extends BackendOptions {
+  /** When false, maps load their tiles and handle input, but their canvases stay blank. */
+  shouldRasterizeMaps: boolean;
+}
 
 interface TestFixtures {
   backend: Backend;
@@ -31,9 +35,15 @@ interface TestFixtures {
   openWebsite: (path?: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
+/** Without a GPU, each draw call is compiled and rasterized on the CPU. No assertion reads the result. */
+function skipWebGlDrawCalls(): void {
+  WebGL2RenderingContext.prototype.drawElements = () => undefined;
+}
+
 export const test = base.extend<TestOptions & TestFixtures>({
   datasetName: ['sample', { option: true }],
   hasDemoContent: [false, { option: true }],
+  shouldRasterizeMaps: [false, { option: true }],
   backend: async ({ datasetName, hasDemoContent }, use) => {
     const backend = await startBackend({ datasetName, hasDemoContent });
     await use(backend);
@@ -46,7 +56,7 @@ export const test = base.extend<TestOptions & TestFixtures>({
     await use(pageErrors);
     expect(pageErrors, `Errors in the clients of ${backend.server.url}`).toEqual([]);
   },
-  createPage: async ({ browser, pageErrors }, use) => {
+  createPage: async ({ browser, pageErrors, shouldRasterizeMaps }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (options) => {
       const context = await browser.newContext(options);
@@ -54,6 +64,7 @@ export const test = base.extend<TestOptions & TestFixtures>({
       context.on('weberror', (event) =>
         pageErrors.push(event.error().stack || event.error().message),
       );
+      if (!shouldRasterizeMaps) await context.addInitScript(skipWebGlDrawCalls);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
@@ -75,6 +86,8 @@ export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
+    // The slowest rule, whose impact of `moderate` is filtered out below.
+    .disableRules('region')
     .analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -10,7 +10,6 @@ export default defineConfig<TestOptions>({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 2 * MINUTE_MS,
   expect: { timeout: 20 * SECOND_MS },
@@ -28,7 +27,7 @@ export default defineConfig<TestOptions>({
       name: 'data',
       testMatch: DATA_TEST_PATTERN,
       timeout: 5 * MINUTE_MS,
-      use: { datasetName: 'budapest' },
+      use: { datasetName: 'budapest', shouldRasterizeMaps: true },
     },
   ],
 });

@@ -1,6 +1,6 @@
 import { expect, expectNoSeriousAxeViolations, test } from './fixtures';
 
-test.use({ viewport: { width: 1280, height: 860 } });
+test.use({ viewport: { width: 1280, height: 860 }, shouldRasterizeMaps: true });
 
 test('a newcomer plays the demo drive, gets the alert and parks in Z1', async ({ app, page }) => {
   await app.launch();
