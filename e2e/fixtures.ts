@@ -81,7 +81,17 @@ export const test = base.extend<TestOptions & TestFixtures>({
     }),
 });
 
+function countFiniteAnimations(): number {
+  return document
+    .getAnimations()
+    .filter(({ playState, effect }) => playState === 'running' && effect?.getTiming().iterations !== Infinity).length;
+}
+
 export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
+  // A colour in mid-transition would fail the contrast rule.
+  await expect
+    .poll(() => page.evaluate(countFiniteAnimations), { intervals: [50] })
+    .toBe(0);
   // The default mode opens a second page, to reach cross-origin frames, of which there are none.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -45,6 +45,8 @@ async function startTwentyMinuteSession(
 }
 
 async function expectWarningAtFifteenMinutes(app: AppDriver): Promise<void> {
+  // The screen shows the session before its reminders are scheduled.
+  await expect.poll(async () => (await app.getState('notifications')).scheduled).not.toEqual([]);
   await app.advanceClock(15 * MINUTE_MS - 1);
   expect(await listNotificationTitles(app)).toEqual([]);
   await app.advanceClock(1);
@@ -82,7 +84,7 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
     await expect(page.getByRole('button', { name: 'By the kiosk' })).toBeVisible();
     await pressButton(app, 'Navigate to car');
     const { lat, lon } = POSITIONS.insideZoneZ1;
-    expect((await app.getState('links')).openedLinks).toMatchObject([
+    await expect.poll(async () => (await app.getState('links')).openedLinks).toMatchObject([
       { target: `${lat},${lon} walking` },
     ]);
   });

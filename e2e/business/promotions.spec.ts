@@ -54,6 +54,8 @@ test('a member who turns fashion off gets no fashion push @acceptance-11', async
   await app.setState('notifications', { permission: 'granted' });
   await app.setForeground(true);
   await expect(getVisibleText(page, 'Notifications are turned off')).toBeHidden();
+  // The push token must be registered before the broadcast starts.
+  await app.synchronizeData();
   await announcePromotion('fashion', 'Őszi kabátok');
 
   await setSwitch('Fashion', false);

@@ -17,6 +17,8 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
   createApp,
   openBackOffice,
 }) => {
+  // Three browser contexts take about five times as long as the median test.
+  test.slow();
   const backOffice = await openBackOffice();
   const customer = await createApp();
 
@@ -95,6 +97,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await customer.signIn('customer@example.com');
     await getButton(customer.page, 'Get notified').click();
     await customer.page.getByRole('switch', { name: 'Fashion' }).click();
+    await expect(customer.page.getByRole('switch', { name: 'Fashion' })).toBeChecked();
     await goBack(customer.page);
     await customer.synchronizeData();
     await expect(getVisibleText(customer.page, 'No promotions right now')).toBeVisible();

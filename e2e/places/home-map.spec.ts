@@ -73,7 +73,7 @@ test('without precise location, the map shows the capital; with it, the map foll
   await expect(banner).toContainText('Location access is off');
   await expect(downtownPin).toBeInViewport();
   await page.getByRole('button', { name: 'Open settings' }).click();
-  expect(await readOpenedLinks(app)).toEqual(['app-settings:']);
+  await expect.poll(() => readOpenedLinks(app)).toEqual(['app-settings:']);
 
   await changePermissionInSettings('approximate');
   await expect(banner).toContainText('only approximate');

@@ -29,7 +29,7 @@ test('pharmacies are sorted by distance, and Call opens the dialer @acceptance-9
     await page.getByRole('button', { name }).click();
   }
 
-  expect(await readOpenedLinks(app)).toEqual([
+  await expect.poll(() => readOpenedLinks(app)).toEqual([
     'tel:+12025550114',
     'https://patika4.example.com',
     'mailto:patika4@example.com',

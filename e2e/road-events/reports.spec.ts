@@ -76,7 +76,7 @@ test('@acceptance-5 a report 50 m from the same event confirms it', async ({
   await page.getByRole('button', { name: 'Gone', exact: true }).click();
   await expect.poll(() => client.getEvent(event)).toMatchObject({ confirmations: 0, goneVotes: 1 });
   await page.getByRole('button', { name: 'Share' }).click();
-  expect(JSON.stringify(await app.getState('links'))).toContain(
+  await expect.poll(async () => JSON.stringify(await app.getState('links'))).toContain(
     `${server.url}/road-events/${event.id}`,
   );
 });

@@ -64,7 +64,9 @@ export function createAppDriver(page: Page, { server, getAppUrl }: Backend) {
     /** Plays `fixes` as fast as the app handles them. The device's clock advances with the drive. */
     playDrive: (fixes: LocationFix[]) =>
       page.evaluate((fixes) => {
-        const { drivePlayer } = window.simulator!;
+        const { drivePlayer, stores } = window.simulator!;
+        // A stationary fix, emitted after 5 s of real time, would interrupt the drive on a slow machine.
+        stores.sensors.setState({ hasGpsSignal: false });
         drivePlayer.store.setState({ playbackRate: Infinity });
         return drivePlayer.playDrive(fixes);
       }, fixes),

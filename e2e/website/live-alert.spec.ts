@@ -38,6 +38,11 @@ test('a report on the website reaches a driver within 20 seconds, and is announc
 
   await app.playDrive(DEMO_DRIVE.slice(REPORT_FIX_INDEX, DEADLINE_FIX_INDEX));
   await delivery;
+  // The remaining fixes play without delay, so they could precede the storage of the response.
+  const runtime = await app.page.evaluateHandle(() => window.runtimeLoader!.loadRuntime());
+  await expect
+    .poll(() => runtime.evaluate(({ roadEvents }) => roadEvents.store.getState().events))
+    .toContainEqual(expect.objectContaining({ type: 'accident' }));
   await app.playDrive(DEMO_DRIVE.slice(DEADLINE_FIX_INDEX));
 
   expect((await getSpokenTexts(app)).filter((text) => text.includes('Accident'))).toEqual([
