@@ -27,7 +27,7 @@ test('a member edits, exports and deletes their account', async ({ app, page, se
   await expect(getAccount()).rejects.toThrow('401');
 });
 
-test('a session that the server has ended opens sign-in', async ({ app, page, server }) => {
+test('a revoked session opens the sign-in screen', async ({ app, page, server }) => {
   const member = await server.createMember();
   await app.launch('/discover');
   await app.signIn(member.user.email);

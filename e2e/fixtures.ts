@@ -23,15 +23,15 @@ interface TestFixtures {
   backend: Backend;
   /** The real server, with a database and an SMTP inbox for this test alone. */
   server: Backend['server'];
-  /** The uncaught and the reported errors of every page. The test fails unless it ends empty. */
+  /** The uncaught and the reported errors of every page. The test fails unless it is empty at teardown. */
   pageErrors: string[];
-  /** Opens a page in a new browser profile. */
+  /** Opens a page in a new browser context. */
   createPage: (options?: BrowserContextOptions) => Promise<Page>;
   /** The app in `page`. It starts with `app.launch()`. */
   app: AppDriver;
-  /** Installs the app on another device, or anew. */
+  /** Creates a fresh installation of the app, in a new browser context. */
   createApp: () => Promise<AppDriver>;
-  /** Opens the website in a new browser profile, by default at desktop size. */
+  /** Opens the website in a new browser context, by default at desktop size. */
   openWebsite: (path?: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
@@ -84,14 +84,15 @@ export const test = base.extend<TestOptions & TestFixtures>({
 function countFiniteAnimations(): number {
   return document
     .getAnimations()
-    .filter(({ playState, effect }) => playState === 'running' && effect?.getTiming().iterations !== Infinity).length;
+    .filter(
+      ({ playState, effect }) =>
+        playState === 'running' && effect?.getTiming().iterations !== Infinity,
+    ).length;
 }
 
 export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
   // A colour in mid-transition would fail the contrast rule.
-  await expect
-    .poll(() => page.evaluate(countFiniteAnimations), { intervals: [50] })
-    .toBe(0);
+  await expect.poll(() => page.evaluate(countFiniteAnimations), { intervals: [50] }).toBe(0);
   // The default mode opens a second page, to reach cross-origin frames, of which there are none.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -77,16 +77,16 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
     await pressButton(app, 'Reply received');
   });
 
-  await test.step('the driver notes and finds the car', async () => {
+  await test.step('the driver saves a note and navigates to the car', async () => {
     await pressButton(app, 'Move the pin or add a note');
     await page.getByLabel('Note', { exact: true }).fill('By the kiosk');
     await pressButton(app, 'Done');
     await expect(page.getByRole('button', { name: 'By the kiosk' })).toBeVisible();
     await pressButton(app, 'Navigate to car');
     const { lat, lon } = POSITIONS.insideZoneZ1;
-    await expect.poll(async () => (await app.getState('links')).openedLinks).toMatchObject([
-      { target: `${lat},${lon} walking` },
-    ]);
+    await expect
+      .poll(async () => (await app.getState('links')).openedLinks)
+      .toMatchObject([{ target: `${lat},${lon} walking` }]);
   });
 
   await test.step('drive mode offers to stop the session that the map shows', async () => {
@@ -106,7 +106,7 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
     await expectSentTexts(app, ['ABC123', 'STOP', 'ABC123']);
   });
 
-  await test.step('Stop asks first, since no composer does', async () => {
+  await test.step('Stop requires confirmation when there is no SMS composer', async () => {
     await pressButton(app, 'Stop parking');
     await pressButton(app, 'Keep parking');
     await expectSentTexts(app, ['ABC123', 'STOP', 'ABC123']);
@@ -179,7 +179,7 @@ for (const mode of ['iosComposer', 'androidComposer'] as const) {
   });
 }
 
-test('the driver settles the zone at a boundary, outside the zones and without location', async ({
+test('the driver selects the zone at a boundary, outside the zones and without location', async ({
   app,
   page,
 }) => {
@@ -211,14 +211,14 @@ test('the driver settles the zone at a boundary, outside the zones and without l
   await pressButton(app, 'Use zone Z1');
   await expect(zoneCode).toHaveValue('Z1');
 
-  await test.step('a typed code does not follow the car', async () => {
+  await test.step('a typed zone code is cleared when the position changes', async () => {
     await zoneCode.fill('Z2');
     await app.setPosition(POSITIONS.outsideZones);
     await expect(zoneCode).toBeEmpty();
   });
 });
 
-test('the app promises no STOP or reminder that the phone would not deliver', async ({
+test('the app warns when a permission or storage error prevents a STOP or a reminder', async ({
   app,
   page,
 }) => {

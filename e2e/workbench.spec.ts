@@ -2,7 +2,7 @@ import { expect, expectNoSeriousAxeViolations, test } from './fixtures';
 
 test.use({ viewport: { width: 1280, height: 860 }, shouldRasterizeMaps: true });
 
-test('a newcomer plays the demo drive, gets the alert and parks in Z1', async ({ app, page }) => {
+test('the demo drive raises an alert, and parking starts in zone Z1', async ({ app, page }) => {
   await app.launch();
   const phone = page.getByTitle('Phone').contentFrame();
   const activity = page.getByRole('region', { name: 'Activity' }).getByRole('listitem');

@@ -33,7 +33,7 @@ async function approveByKeyboard(page: Page): Promise<void> {
 test.describe('with the demo content', () => {
   test.use({ hasDemoContent: true });
 
-  test('a moderator works through the queue by keyboard', async ({ openBackOffice, server }) => {
+  test('a moderator processes the queue by keyboard', async ({ openBackOffice, server }) => {
     const page = await openBackOffice();
     const item = page.getByRole('region', { name: 'Selected item' });
     const findPlace = async (name: string) => {
@@ -88,7 +88,7 @@ test.describe('with the demo content', () => {
     await expect(getRow(page, 'Beküldés jóváhagyva')).toHaveCount(3);
   });
 
-  test('every section fits a phone, and a list keeps its page after a reload', async ({
+  test('every section fits a 360 px viewport, and a list keeps its page after a reload', async ({
     openBackOffice,
   }) => {
     const page = await openBackOffice({
@@ -115,7 +115,7 @@ test.describe('with the demo content', () => {
   });
 });
 
-test('the second half of a double click does not approve the next item', async ({
+test('the second click of a double click does not approve the next item', async ({
   openBackOffice,
   server,
 }) => {

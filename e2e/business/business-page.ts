@@ -5,7 +5,7 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name });
 }
 
-/** The screens below the current one stay in the document. */
+/** The inactive screens of the stack remain in the DOM. */
 export function getVisibleText(page: Page, text: string): Locator {
   return page.getByText(text).filter({ visible: true });
 }

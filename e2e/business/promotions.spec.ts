@@ -18,7 +18,7 @@ test('a member who turns fashion off gets no fashion push @acceptance-11', async
   const owner = await server.createMember();
   const moderator = await server.createMember({ role: 'moderator' });
   const placeId = await publishListing(owner, moderator);
-  // A message to this subscriber proves that an announcement has gone out.
+  // A message to this subscriber proves that the broadcast job has run.
   const subscriberDevice = await registerDevice(moderator);
   await savePromotionCategories(moderator, ['fashion', 'sport']);
 

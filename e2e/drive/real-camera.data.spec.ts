@@ -24,7 +24,7 @@ test('a drive past a real Budapest camera speaks once and names the street', asy
   expect(await getSpokenTexts(app)).toEqual([expect.stringContaining(camera.street)]);
 });
 
-/** Finds a minute of a city drive that passes over one camera and comes near no other. */
+/** Finds 60 s of a city drive with exactly one camera in range. */
 async function findSingleCameraPass(cameras: RoadEvent[]) {
   const driveDirectory = getTestDataPath('drives/city');
   for (const fileName of (await readdir(driveDirectory)).filter((name) => name.endsWith('.gpx'))) {

@@ -57,7 +57,7 @@ test('a cluster zooms in, and lists the places that share one position', async (
   await expect(page.getByRole('heading', { name: 'Emeleti patika' })).toBeVisible();
 });
 
-test('without precise location, the map shows the capital; with it, the map follows', async ({
+test('without precise location, the map shows Budapest; with it, the map tracks the position', async ({
   app,
   page,
 }) => {

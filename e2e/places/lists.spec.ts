@@ -29,12 +29,14 @@ test('pharmacies are sorted by distance, and Call opens the dialer @acceptance-9
     await page.getByRole('button', { name }).click();
   }
 
-  await expect.poll(() => readOpenedLinks(app)).toEqual([
-    'tel:+12025550114',
-    'https://patika4.example.com',
-    'mailto:patika4@example.com',
-    expect.stringMatching(/^47\.50\d*,19\.05\d* driving$/),
-  ]);
+  await expect
+    .poll(() => readOpenedLinks(app))
+    .toEqual([
+      'tel:+12025550114',
+      'https://patika4.example.com',
+      'mailto:patika4@example.com',
+      expect.stringMatching(/^47\.50\d*,19\.05\d* driving$/),
+    ]);
   await expectNoSeriousAxeViolations(page);
 });
 

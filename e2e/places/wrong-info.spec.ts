@@ -16,7 +16,7 @@ test('a wrong info report written offline reaches the moderators', async ({
 
   await page.getByRole('textbox', { name: 'What is wrong?' }).fill('Leszerelték.');
   await expectNoSeriousAxeViolations(page);
-  // A keyboard leaves about this much of a small phone.
+  // The viewport of a small phone with its keyboard open.
   await page.setViewportSize({ width: 360, height: 305 });
   await expect(page.getByText('For example, the right')).toBeInViewport({ ratio: 1 });
   await page.getByLabel(/back/i).filter({ visible: true }).click();

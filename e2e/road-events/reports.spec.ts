@@ -6,7 +6,7 @@ import { createRoadEventClient } from '@guide/server/test';
 import { createStraightDrive, startDriveMode } from '../drive/drive-page';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 
-test('@acceptance-4 a guest signs in to report, and an offline report survives a restart', async ({
+test('@acceptance-4 a guest signs in to report, and an offline report persists across a restart', async ({
   app,
   page,
   server,
@@ -76,12 +76,12 @@ test('@acceptance-5 a report 50 m from the same event confirms it', async ({
   await page.getByRole('button', { name: 'Gone', exact: true }).click();
   await expect.poll(() => client.getEvent(event)).toMatchObject({ confirmations: 0, goneVotes: 1 });
   await page.getByRole('button', { name: 'Share' }).click();
-  await expect.poll(async () => JSON.stringify(await app.getState('links'))).toContain(
-    `${server.url}/road-events/${event.id}`,
-  );
+  await expect
+    .poll(async () => JSON.stringify(await app.getState('links')))
+    .toContain(`${server.url}/road-events/${event.id}`);
 });
 
-test('a draft outlives its session, and its pending pin leads to the event that it duplicates', async ({
+test('a draft persists after its session is revoked, and its pending pin opens the event that it duplicates', async ({
   app,
   page,
   server,
@@ -136,7 +136,7 @@ test('a rejected report is shown with its cause', async ({ app, page, server }) 
   await expect(notice).toBeHidden();
 });
 
-test('drive mode takes a vote in one tap, and a report in two at the position of the first', async ({
+test('drive mode takes a vote in one tap, and a report in two, at the position of the first tap', async ({
   app,
   page,
   server,

@@ -33,11 +33,11 @@ export function createAppDriver(page: Page, { server, getAppUrl }: Backend) {
     async launch(path = '/', { position, ...states }: LaunchOptions = {}): Promise<void> {
       const appUrl = await getAppUrl();
       if (position) {
-        // The simulator replaces a fix this old with a current one.
+        // The simulator replaces a fix whose `timestampMs` is 0 with a current one.
         const lastFix = { ...position, timestampMs: 0 } as LocationFix;
         states.location = { ...states.location, lastFix };
       }
-      // Any other document of the origin ends the app and gives access to the stored state.
+      // Another document of the same origin unloads the app and can write its `localStorage`.
       await page.goto(`${appUrl}/settings.json`);
       await page.evaluate((entries) => {
         for (const [name, state] of entries) {
@@ -82,7 +82,7 @@ export function createAppDriver(page: Page, { server, getAppUrl }: Backend) {
       page.evaluate(async (language) => {
         await (await window.runtimeLoader!.loadRuntime()).settings.updateState({ language });
       }, language),
-    /** Runs the next poll now. */
+    /** Runs every sync task, without waiting for `POLL_INTERVAL_MS`. */
     synchronizeData: () =>
       page.evaluate(async () => (await window.runtimeLoader!.loadRuntime()).sync.runAllTasks()),
     /** Signs in with a code from a real e-mail, without the sign-in screen. */

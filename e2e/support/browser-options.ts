@@ -12,7 +12,7 @@ const DISABLED_CHROMIUM_FEATURES = [
   'DestroyProfileOnBrowserClose',
   'HttpsUpgrades',
   'PaintHolding',
-  // and these to keep the browser off the network.
+  // and these to prevent background network requests.
   'AimEnabled',
   'LensOverlay',
   'MediaRouter',

@@ -56,7 +56,7 @@ function buildWebsite(): Promise<void> {
   );
 }
 
-/** Playwright's global setup. `E2E_BUILD` names the clients to bring up to date. */
+/** Playwright's global setup. `E2E_BUILD` lists the clients to build. */
 export default async function buildClients(): Promise<void> {
   const clientNames = (process.env.E2E_BUILD ?? 'app,website').split(',');
   await Promise.all([

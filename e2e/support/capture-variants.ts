@@ -11,7 +11,7 @@ const VARIANTS = [
   { colorScheme: 'dark', language: 'hu', fontScale: 1 },
   { colorScheme: 'dark', language: 'en', fontScale: 1 },
 ] as const;
-/** Leaves time for map tiles and transitions. */
+/** The delay for tile loading and CSS transitions before each screenshot. */
 const RENDER_DELAY_MS = 1200;
 
 /**

@@ -18,7 +18,7 @@ const BARCODES = [
   { catimaFormat: 'UPC_E', format: 'UPCE', value: '04252614', text: '0042100005264' },
 ];
 
-test('an independent decoder reads all 13 formats from the dark screen', async ({ app, page }) => {
+test('an independent decoder reads all 13 formats in the dark theme', async ({ app, page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.launch('/cards', { network: { mode: 'offline' } });
   await importCards(
@@ -41,7 +41,7 @@ test('an independent decoder reads all 13 formats from the dark screen', async (
   await expect(enlargedSymbol).toBeHidden();
 });
 
-test('scans survive synchronization and are redrawn on another phone', async ({
+test('scanned values are unchanged after synchronization to another device', async ({
   app,
   page,
   createApp,

@@ -6,7 +6,7 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 const decoderFile = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(decoderFile)).buffer } });
 
-/** Decodes a screenshot as a till would: an inverted symbol does not count. */
+/** Decodes a screenshot without `tryInvert`, which checkout scanners do not support. */
 export async function decodeScreen(page: Page): Promise<{ format: string; text: string }[]> {
   const results = await readBarcodes(await page.screenshot(), {
     textMode: 'Plain',
@@ -29,7 +29,7 @@ export async function chooseFile(
   await (await fileChooser).setFiles(file);
 }
 
-/** Starts and ends on the wallet's grid. */
+/** Requires the route `/cards`, and returns to it. */
 export async function importCards(
   page: Page,
   rows: [name: string, value: string, format: string][],

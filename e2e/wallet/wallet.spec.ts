@@ -10,7 +10,7 @@ import { chooseFile, decodeScreen, getButton, importCards } from './wallet-page'
 const EMAIL = 'member@example.com';
 const KOSAR_SHOP_POSITION = { lat: 47.50582, lon: 19.05957 };
 
-test('a card added offline syncs at sign-in and returns after a reinstall @acceptance-8', async ({
+test('a card added offline syncs at sign-in and is restored after a reinstall @acceptance-8', async ({
   app,
   page,
   createApp,
@@ -58,7 +58,7 @@ test('a card added offline syncs at sign-in and returns after a reinstall @accep
   );
 });
 
-test('a nearby shop’s card comes first, and its screen is bright only while in view', async ({
+test('a nearby shop’s card is sorted first, and brightness is at maximum only while it is visible', async ({
   app,
   page,
 }) => {
@@ -152,7 +152,7 @@ test('a large wallet renders one screen of cards, and scrolls to its last', asyn
   }).toPass({ intervals: [0] });
 });
 
-test('edits survive the card’s deletion on another device', async ({ app, page, server }) => {
+test('an edit is retained when another device deletes the card', async ({ app, page, server }) => {
   const { api } = await server.createMember({ email: EMAIL });
   await app.launch('/cards');
   await app.signIn(EMAIL);

@@ -3,9 +3,9 @@ import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { DAY_MS, formatTimestamp, fromLocalTimeMs, SECOND_MS } from '@guide/core/time';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 import { PHONE_OPTIONS } from '../support/browser-options';
-import { dragFromCenter, getEventFact, getEventRows, signInOnWebsite } from './website-page';
+import { dragFromCenter, getEventAttribute, getEventRows, signInOnWebsite } from './website-page';
 
-test('a visitor sees a new report arrive, filters the map, and votes', async ({
+test('a visitor receives a new report by polling, filters the map, and votes', async ({
   server,
   openWebsite,
 }) => {
@@ -30,10 +30,10 @@ test('a visitor sees a new report arrive, filters the map, and votes', async ({
   await page.getByRole('button', { name: 'Sign in to vote' }).click();
   await signInOnWebsite(page, server, 'voter@example.com');
   await page.getByRole('button', { name: 'Still there' }).click();
-  await expect(getEventFact(page, 'Confirmations')).toHaveText('1');
+  await expect(getEventAttribute(page, 'Confirmations')).toHaveText('1');
   await page.getByRole('button', { name: 'Gone' }).click();
   await expect(page.getByRole('button', { name: 'Gone', pressed: true })).toBeVisible();
-  await expect(getEventFact(page, 'Confirmations')).toHaveText('0');
+  await expect(getEventAttribute(page, 'Confirmations')).toHaveText('0');
   await expectNoSeriousAxeViolations(page);
 
   await page.getByRole('link', { name: 'All events' }).click();
@@ -110,7 +110,7 @@ test('a past event is recorded at the time that the map shows', async ({ server,
   const page = await openWebsite(`/?at=${date}T12:15`, { reducedMotion: 'reduce' });
   await page.getByRole('link', { name: 'Report an event' }).click();
   await signInOnWebsite(page, server, 'witness@example.com');
-  // An untouched form closes without a question.
+  // A form that is not dirty closes without a confirmation.
   await page.getByRole('link', { name: 'All events' }).click();
   await page.getByRole('link', { name: 'Report an event' }).click();
   await page.getByRole('radio', { name: 'Police check' }).click();
@@ -122,7 +122,7 @@ test('a past event is recorded at the time that the map shows', async ({ server,
   await page.getByRole('button', { name: 'Send report' }).click();
 
   await expect(page.getByText('Ended', { exact: true })).toBeVisible();
-  await expect(getEventFact(page, 'Shown until')).toContainText('14:15');
+  await expect(getEventAttribute(page, 'Shown until')).toContainText('14:15');
   await page.getByRole('link', { name: 'All events' }).click();
   await expect(getEventRows(page)).toHaveText([/Police check.*12:15/]);
 });

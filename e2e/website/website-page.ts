@@ -21,7 +21,7 @@ export function getEventRows(page: Page) {
   return page.getByRole('list', { name: 'In this map area' }).getByRole('link');
 }
 
-export function getEventFact(page: Page, label: string) {
+export function getEventAttribute(page: Page, label: string) {
   return page.getByRole('term').filter({ hasText: label }).locator('+ dd');
 }
 

@@ -13,12 +13,12 @@ export async function startWebsiteDevServer({ apiUrl, port }: { apiUrl: string; 
     server: {
       host: '127.0.0.1',
       port,
-      // The server compares `Origin` with `Host`, so the proxy must keep the latter.
+      // The server compares `Origin` with `Host`, so the proxy must preserve `Host`.
       proxy: { [API_PREFIX]: { target: apiUrl, changeOrigin: false } },
     },
   });
   await server.listen();
   const url = server.resolvedUrls?.local[0];
-  if (!url) throw new Error('The Vite server reported no local URL');
+  if (!url) throw new Error('`resolvedUrls.local` of the Vite server is empty');
   return { url: new URL(url).origin, stopServer: () => server.close() };
 }

@@ -2,7 +2,7 @@ import type { RouteObject } from 'react-router';
 import { AccountPage } from './features/account';
 import { PrivacyPage, TermsPage } from './features/legal';
 import { SiteLayout } from './layout/site-layout';
-import { CrashPage, LoadingState, NotFoundPage } from './ui';
+import { RouteErrorPage, LoadingState, NotFoundPage } from './ui';
 
 const loadRoadEvents = () => import('./features/road-events');
 
@@ -31,6 +31,8 @@ const PAGE_ROUTES: RouteObject[] = [
 export const ROUTES: RouteObject[] = [
   {
     Component: SiteLayout,
-    children: [{ ErrorBoundary: CrashPage, HydrateFallback: LoadingState, children: PAGE_ROUTES }],
+    children: [
+      { ErrorBoundary: RouteErrorPage, HydrateFallback: LoadingState, children: PAGE_ROUTES },
+    ],
   },
 ];

@@ -10,7 +10,7 @@ export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     queryCache: new QueryCache({ onError }),
     mutationCache: new MutationCache({ onError }),
-    // By default, a request made offline would wait silently instead of showing its error.
+    // The default `networkMode` pauses an offline request instead of failing it.
     defaultOptions: {
       queries: {
         networkMode: 'always',

@@ -22,10 +22,10 @@ export const websiteSettingsQuery = queryOptions({
   staleTime: Infinity,
 });
 
-/** A change of member discards every query whose key does not start with `public`. */
+/** A change of user id removes every query whose key does not start with `public`. */
 export function setSessionUser(queryClient: QueryClient, user: User | null): void {
   const previousUser = queryClient.getQueryData(sessionQuery.queryKey);
-  // Returning from the mail client starts a refetch, whose older result must not win.
+  // Window focus starts a refetch, whose stale result must not overwrite `user`.
   void queryClient.cancelQueries(sessionQuery);
   queryClient.setQueryData(sessionQuery.queryKey, user);
   if (previousUser?.id === user?.id) return;

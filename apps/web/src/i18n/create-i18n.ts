@@ -14,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-/** Starts in the visitor's stored language, or else in the browser's. */
+/** The initial language is the stored one, or else the browser's. */
 export async function createI18n(): Promise<I18n> {
   const storedLanguage = String(
     readLocalStorageValue({ key: LANGUAGE_STORAGE_KEY, defaultValue: '' }),

@@ -1,4 +1,4 @@
-/* A phone with large text has room for the logo alone. */
+/* A narrow viewport with a large font size fits only the logo. */
 @media (width < 20em) {
   .appName {
     display: none;

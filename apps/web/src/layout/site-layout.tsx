@@ -57,7 +57,7 @@ function ColorSchemeButton() {
   );
 }
 
-/** Shows only its icon on a narrow screen. */
+/** Shows only its icon in a narrow viewport. */
 function HeaderLink({ to, icon: Icon, label }: { to: string; icon: LucideIcon; label: string }) {
   return (
     <Button component={NavLink} to={to} variant="subtle" h={44} px="sm" aria-label={label}>

@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 
 export const PortalChildrenContext = createContext<ReactNode>(null);
 const PortalSetterContext = createContext<(children: ReactNode) => void>(() => undefined);
@@ -7,9 +14,9 @@ const PortalSetterContext = createContext<(children: ReactNode) => void>(() => u
 export function MapPortalProvider({ children }: PropsWithChildren) {
   const [portalChildren, setPortalChildren] = useState<ReactNode>(null);
   return (
-      <PortalSetterContext value={setPortalChildren}>
-        <PortalChildrenContext value={portalChildren}>{children}</PortalChildrenContext>
-      </PortalSetterContext>
+    <PortalSetterContext value={setPortalChildren}>
+      <PortalChildrenContext value={portalChildren}>{children}</PortalChildrenContext>
+    </PortalSetterContext>
   );
 }
 

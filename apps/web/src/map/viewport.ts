@@ -16,7 +16,11 @@ export function convertToLngLatBounds(box: BoundingBox): [number, number, number
   return [box.minLon, box.minLat, box.maxLon, box.maxLat];
 }
 
-export function fitPositions(map: Pick<MapRef, 'fitBounds'>, positions: Coordinates[], options: FitBoundsOptions): void {
+export function fitPositions(
+  map: Pick<MapRef, 'fitBounds'>,
+  positions: Coordinates[],
+  options: FitBoundsOptions,
+): void {
   const bounds = positions.reduce((box, position) => box.extend(position), new LngLatBounds());
   if (!bounds.isEmpty()) map.fitBounds(bounds, { padding: 48, ...options });
 }

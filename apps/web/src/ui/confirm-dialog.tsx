@@ -13,7 +13,7 @@ interface ConfirmDialogProps {
   onCancel: () => void;
 }
 
-/** Asks before a destructive action. */
+/** Requests confirmation of a destructive action. */
 export function ConfirmDialog({
   isOpen,
   title,

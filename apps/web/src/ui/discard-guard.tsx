@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBlocker } from 'react-router';
 import { ConfirmDialog } from './confirm-dialog';
 
-/** Asks before a navigation or a reload discards a form's unsaved values. */
+/** Requests confirmation before a navigation or a reload discards a form's unsaved values. */
 export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
   const { t } = useTranslation();
   const blocker = useBlocker(isDirty);

@@ -17,8 +17,8 @@ export function NotFoundPage() {
   );
 }
 
-/** Also shown when a lazily loaded page is missing after a deployment, which a reload corrects. */
-export function CrashPage() {
+/** Also rendered when a deployment has removed a lazily loaded chunk, which a reload corrects. */
+export function RouteErrorPage() {
   const { t } = useTranslation();
   return (
     <Page title={t('crash.title')}>

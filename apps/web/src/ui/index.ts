@@ -1,7 +1,7 @@
 export { ConfirmDialog } from './confirm-dialog';
 export { DateTimeField, formatLocalDateTime, parseLocalDateTime } from './date-time-field';
 export { DiscardGuard } from './discard-guard';
-export { CrashPage, NotFoundPage } from './error-pages';
+export { RouteErrorPage, NotFoundPage } from './error-pages';
 export { CategoryIcon } from './category-icon';
 export { Page, SectionHeading, SiteFooter, usePageTitle } from './page';
 export { ErrorAlert, LoadingState, QueryState } from './states';

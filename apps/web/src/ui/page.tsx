@@ -22,7 +22,7 @@ export function SiteFooter() {
   );
 }
 
-/** A page of one column. */
+/** A single-column page layout. */
 export function Page({ title, children }: { title: string; children: ReactNode }) {
   usePageTitle(title);
   return (

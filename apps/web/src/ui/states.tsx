@@ -14,7 +14,7 @@ export function LoadingState() {
   );
 }
 
-/** Explains a failed request by its problem code. Renders nothing without an error. */
+/** Renders the message for the problem code of `error`, or nothing when that is `null`. */
 export function ErrorAlert({ error, onRetry }: { error: Error | null; onRetry?: () => unknown }) {
   const { t } = useTranslation();
   if (!error) return null;

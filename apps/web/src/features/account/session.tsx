@@ -5,18 +5,18 @@ import { sessionQuery } from '../../api';
 import { QueryState } from '../../ui';
 import { SignInForm } from './sign-in-form';
 
-/** Returns `null` for a guest, and until the session is known. */
+/** Returns `null` for a guest, and while `sessionQuery` is pending. */
 export function useUser(): User | null {
   return useQuery(sessionQuery).data ?? null;
 }
 
 interface RequireSignInProps {
-  /** Tells a guest what signing in is for. */
+  /** The reason to sign in, shown above the form. */
   prompt: string;
   children: (user: User) => ReactNode;
 }
 
-/** Shows the sign-in form in place of `children`, so that a guest stays on the page. */
+/** Renders the sign-in form instead of `children` for a guest, without changing the URL. */
 export function RequireSignIn({ prompt, children }: RequireSignInProps) {
   return (
     <QueryState query={useQuery(sessionQuery)}>

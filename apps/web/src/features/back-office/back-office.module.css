@@ -50,7 +50,7 @@
 .typeFilter {
   display: flex;
   gap: var(--mantine-spacing-xs);
-  /* Leaves room for the focus ring. */
+  /* Prevents `overflow-x` from clipping the focus ring. */
   margin: -4px;
   padding: 4px;
   overflow-x: auto;
@@ -98,7 +98,7 @@
   gap: var(--mantine-spacing-xs);
 }
 
-/* On a phone, each row becomes a block of labelled values above its actions. */
+/* In a narrow viewport, each row becomes a block of labelled values above its actions. */
 @media (width < 48em) {
   .dataTable thead {
     display: none;

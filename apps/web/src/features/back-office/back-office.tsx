@@ -11,7 +11,7 @@ import classes from './back-office.module.css';
 import { SectionNavigation } from './section-navigation';
 import { SECTIONS } from './sections';
 
-/** The texts are part of this chunk, so that visitors of the public pages do not download them. */
+/** The translations are in this chunk, so that the public pages do not load them. */
 function addTranslations(i18n: I18n): void {
   if (i18n.hasResourceBundle('en', 'backOffice')) return;
   for (const language of LANGUAGES) {
@@ -21,7 +21,7 @@ function addTranslations(i18n: I18n): void {
   }
 }
 
-function Workspace() {
+function BackOfficeLayout() {
   return (
     <div className={classes.workspace}>
       <SectionNavigation />
@@ -38,7 +38,7 @@ function Workspace() {
 export function BackOffice() {
   addTranslations(useTranslation().i18n);
   const { t } = useTranslation('backOffice');
-  if (useUser()?.role === 'moderator') return <Workspace />;
+  if (useUser()?.role === 'moderator') return <BackOfficeLayout />;
   return (
     <Page title={t('title')}>
       <RequireSignIn prompt={t('moderatorsOnly')}>

@@ -10,7 +10,7 @@ import { QUEUE_QUERY_OPTIONS } from './queue/queue-query-options';
 import { SECTIONS } from './sections';
 import { useRouteQuery } from './shared';
 
-/** A side bar, which a narrow window shows as a collapsed menu. */
+/** A sidebar, which collapses into a menu in a narrow viewport. */
 export function SectionNavigation() {
   const { t } = useTranslation('backOffice');
   const [isExpanded, { toggle, close }] = useDisclosure();

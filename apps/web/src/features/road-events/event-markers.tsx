@@ -10,7 +10,7 @@ import classes from './road-events.module.css';
 import { useEventLocation } from './use-event-location';
 
 const CLUSTER_RADIUS_PIXELS = 56;
-/** Beyond it, every event has its own pin. */
+/** Above this zoom level, no events are clustered. */
 const MAX_CLUSTER_ZOOM = 16;
 const EXPANSION_ZOOM_STEP = 2;
 
@@ -55,7 +55,7 @@ function EventMarker({ event, isStale, hasLink }: EventMarkerProps) {
 interface EventMarkersProps {
   events: RoadEvent[];
   isEventStale: (event: RoadEvent) => boolean;
-  /** The event whose panel draws its own marker. */
+  /** The id of the event whose marker `EventPanel` renders. */
   omittedEventId: string | undefined;
   hasLinks: boolean;
 }

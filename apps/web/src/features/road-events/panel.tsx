@@ -7,9 +7,9 @@ import { SiteFooter, usePageTitle } from '../../ui';
 import classes from './road-events.module.css';
 
 interface PanelProps {
-  /** The title of the browser tab. */
+  /** The document title. */
   title: string;
-  /** Stays visible at the bottom. */
+  /** Rendered in a sticky footer. */
   mainAction?: ReactNode;
   children: ReactNode;
 }

@@ -15,7 +15,7 @@ export interface EventList {
   isTruncated?: boolean;
 }
 
-async function followFeed(previousList: EventList | undefined): Promise<EventList> {
+async function fetchLiveEvents(previousList: EventList | undefined): Promise<EventList> {
   const changes = await fetchFeedChanges(previousList?.cursor ?? null, (query) =>
     api.request(roadEventRoutes.listChanges, { query }),
   );
@@ -26,23 +26,23 @@ async function followFeed(previousList: EventList | undefined): Promise<EventLis
   };
 }
 
-/** The events of an instant, or for `null` the live feed, which includes planned events. */
+/** The events at `activeAtMs`, or for `null` the live feed, which includes planned events. */
 export function createEventListQuery(activeAtMs: number | null) {
   return queryOptions<EventList>({
     queryKey: [...EVENT_LISTS_KEY, activeAtMs],
     queryFn: ({ client, queryKey }) =>
       activeAtMs === null
-        ? followFeed(client.getQueryData(queryKey))
+        ? fetchLiveEvents(client.getQueryData(queryKey))
         : api.request(roadEventRoutes.listEvents, {
             query: { activeAt: formatTimestamp(activeAtMs) },
           }),
     refetchInterval: activeAtMs === null && POLL_INTERVAL_MS,
-    // Merging keeps the unchanged events, so a deep comparison of the list would find nothing.
+    // Merging preserves the identity of unchanged events, so structural sharing is redundant.
     structuralSharing: false,
   });
 }
 
-/** The data is `null` for an unknown event, and becomes so when a moderator removes it. */
+/** `data` is `null` for an unknown or removed event. */
 export function createEventQuery(id: string) {
   return queryOptions({
     queryKey: ['public', 'road-event', id],
@@ -65,7 +65,7 @@ export function createVoteQuery(id: string) {
   });
 }
 
-/** Shows the result of a report or a vote everywhere. */
+/** Updates the query cache with the result of a report or a vote. */
 export async function applyEventChange(queryClient: QueryClient, event: RoadEvent): Promise<void> {
   queryClient.setQueryData(createEventQuery(event.id).queryKey, event);
   await Promise.all([

@@ -33,7 +33,7 @@
   }
 }
 
-/* The panel precedes the map in the document, so a keyboard reaches it before the pins. */
+/* The panel precedes the map in the document, so that it precedes the markers in the tab order. */
 @media (width < 48em) {
   .layout {
     display: flex;
@@ -41,7 +41,7 @@
   }
 }
 
-/* Keeps a focused field and its error clear of the main action. */
+/* Prevents `.mainAction` from overlapping a focused field and its error. */
 :root:has(.mainAction),
 .panel {
   scroll-padding-bottom: 7rem;

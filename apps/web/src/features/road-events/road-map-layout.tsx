@@ -6,7 +6,7 @@ import { EventMarkers } from './event-markers';
 import classes from './road-events.module.css';
 import { useRoadMapState } from './use-road-map';
 
-/** One map that stays in place while the panel beside it follows the route. */
+/** Keeps one map mounted while the child route selects the panel. */
 export function RoadMapLayout() {
   const { t } = useTranslation('roadEvents');
   const roadMap = useRoadMapState();
@@ -15,18 +15,21 @@ export function RoadMapLayout() {
 
   return (
     <div className={classes.layout}>
-      <MapProvider><MapPortalProvider>
-        <Outlet context={roadMap} />
-      <div className={classes.map}>
-        <BaseMap label={t('mapLabel')}>
-          <EventMarkers
-            events={roadMap.events}
-            isEventStale={roadMap.isEventStale}
-            omittedEventId={selectedEventId}
-            hasLinks={!isReporting}
-          />
-        </BaseMap>
-      </div></MapPortalProvider></MapProvider>
+      <MapProvider>
+        <MapPortalProvider>
+          <Outlet context={roadMap} />
+          <div className={classes.map}>
+            <BaseMap label={t('mapLabel')}>
+              <EventMarkers
+                events={roadMap.events}
+                isEventStale={roadMap.isEventStale}
+                omittedEventId={selectedEventId}
+                hasLinks={!isReporting}
+              />
+            </BaseMap>
+          </div>
+        </MapPortalProvider>
+      </MapProvider>
     </div>
   );
 }

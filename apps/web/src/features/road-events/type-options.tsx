@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CategoryIcon } from '../../ui';
 import classes from './road-events.module.css';
 
-/** The six event types, as the options of the surrounding checkbox or radio group. */
+/** The event types, as the options of the enclosing checkbox or radio group. */
 export function TypeOptions({
   option: Option,
 }: {

@@ -14,7 +14,7 @@ import { useCurrentTimeMs } from './use-current-time';
 const STREET_COLLATOR = new Intl.Collator('hu');
 
 interface EventFilter {
-  /** Empty means every type. */
+  /** An empty array selects every type. */
   types: string[];
   /** The value of the date and time field, or `null` for the live map. */
   localDateTime: string | null;
@@ -48,7 +48,7 @@ function sortEvents(events: readonly RoadEvent[]): RoadEvent[] {
   return [...reports, ...fixedCameras];
 }
 
-/** Owns the filter and its events. The layout calls it, so both survive a change of panel. */
+/** Owns the filter and its events. The layout calls it, so both persist across child routes. */
 export function useRoadMapState() {
   const [searchParams] = useSearchParams();
   const [filter, setFilter] = useState(() => parseEventFilter(searchParams));

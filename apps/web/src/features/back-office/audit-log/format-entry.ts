@@ -9,7 +9,7 @@ interface FormatContext {
   formatter: Formatter;
 }
 
-/** The details that the log shows. Each action stores some of them. */
+/** The displayed properties of `details`. Each action stores a subset. */
 const detailsSchema = z
   .object({
     type: z.string(),

@@ -19,7 +19,7 @@ interface FieldProps<TValues extends FieldValues> {
   name: FieldPath<TValues>;
   label: string;
   description?: string;
-  /** Replaces the generic message for any violated rule. */
+  /** Replaces the default message of every validation error. */
   invalidMessage?: string;
 }
 
@@ -64,7 +64,7 @@ export function NumberField<TValues extends FieldValues>(
   props: FieldProps<TValues> & Pick<NumberInputProps, 'placeholder'>,
 ) {
   const { value, onChange, ...inputProps } = useInputProps(props);
-  // Text such as "47.0" must survive a render, although its number is 47.
+  // Input such as "47.0" must persist across renders, although it parses to 47.
   const [draft, setDraft] = useState<string | number>('');
   return (
     <NumberInput

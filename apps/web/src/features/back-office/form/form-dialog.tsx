@@ -20,7 +20,7 @@ interface FormDialogProps<TValues extends FieldValues> {
   title: string;
   schema: z.ZodType<TValues, TValues>;
   defaultValues: NoInfer<DefaultValues<TValues>>;
-  /** The stored record. When it changes, the fields that were not edited follow it. */
+  /** The stored record. A change updates the fields that are not dirty. */
   storedValues?: NoInfer<TValues>;
   sendRequest: (values: TValues) => Promise<unknown>;
   successMessage?: string;
@@ -41,7 +41,7 @@ function replaceUndefinedWithNull<TValues>(values: TValues): TValues {
   return JSON.parse(JSON.stringify(values, (_, value: unknown) => value ?? null)) as TValues;
 }
 
-/** Validates by the route's own schema, and keeps the values when the request fails. */
+/** Validates with the route's `schema`, and retains the values when the request fails. */
 export function FormDialog<TValues extends FieldValues>({
   title,
   schema,
@@ -58,7 +58,7 @@ export function FormDialog<TValues extends FieldValues>({
   const { t } = useTranslation(['common', 'backOffice']);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const action = useAction(sendRequest, successMessage);
-  // Includes a photo upload, whose result a save must not miss.
+  // Includes a pending photo upload, whose id the submitted values must contain.
   const isWriting = useIsMutating() > 0;
   const isPhone = useMatches({ base: true, sm: false }, { getInitialValueInEffect: false });
   const form = useForm<TValues>({
@@ -72,7 +72,7 @@ export function FormDialog<TValues extends FieldValues>({
   const submitForm = form.handleSubmit(
     (values) => isWriting || action.mutate(values, { onSuccess: onClose }),
   );
-  // Both dialogs listen for Escape. After an immediate render, one key press would reach both.
+  // Both dialogs listen for Escape. After a synchronous render, both would handle one `keydown`.
   const showConfirmation = (isOpen: boolean) => startTransition(() => setIsConfirmingClose(isOpen));
   const requestClose = () => (isDirty ? showConfirmation(true) : onClose());
 

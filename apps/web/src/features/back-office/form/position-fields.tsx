@@ -13,8 +13,8 @@ function roundDegrees(degrees: number): number {
   return Number(degrees.toFixed(6));
 }
 
-/** Moves the map only for typed coordinates that lie outside the view. */
-function PinFollower({ position: { lat, lon } }: { position: Coordinates }) {
+/** Centres the map on `position` only when that is outside the viewport. */
+function PositionAutoPan({ position: { lat, lon } }: { position: Coordinates }) {
   const map = useMap();
   useEffect(() => {
     if (map && !map.getBounds().contains({ lat, lon })) map.jumpTo({ center: { lat, lon } });
@@ -22,7 +22,7 @@ function PinFollower({ position: { lat, lon } }: { position: Coordinates }) {
   return null;
 }
 
-/** Edits `lat` and `lon` of the surrounding form, on the map or as numbers. */
+/** Edits `lat` and `lon` of the enclosing form, on the map or as numbers. */
 export function PositionFields({
   kind,
   headingDegrees,
@@ -46,7 +46,7 @@ export function PositionFields({
         <MapFrame initialCenter={position}>
           <MapSearch />
           <MovablePin kind={kind} value={position} onChange={setPosition} />
-          {position && <PinFollower position={position} />}
+          {position && <PositionAutoPan position={position} />}
           {position && typeof headingDegrees === 'number' && (
             <HeadingArrow position={position} headingDegrees={headingDegrees} />
           )}

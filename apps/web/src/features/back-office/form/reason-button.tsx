@@ -38,17 +38,17 @@ function ReasonSuggestions({ suggestions }: { suggestions: string[] }) {
 }
 
 interface ReasonButtonProps extends Omit<DialogButtonProps, 'children'> {
-  /** The name of what the action applies to. */
+  /** The name of the action's target record. */
   subject: string;
-  /** The default says that the author sees the reason. */
+  /** The default states that the reason is visible to the author. */
   hint?: string;
-  /** Sentences that one click appends to the reason. */
+  /** Texts that a click appends to the `reason` field. */
   suggestions?: string[];
   successMessage?: string;
   sendRequest: (body: { reason: string }) => Promise<unknown>;
 }
 
-/** An action that needs a reason. */
+/** Opens a dialog that requires a `reason` before it calls `sendRequest`. */
 export function ReasonButton({
   label,
   subject,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** A new record keeps one id across attempts, so that saving it again creates no duplicate. */
+/** A new record has a stable id, so that a retry of its save is idempotent. */
 export function useRecordId(record: { id?: string } | undefined): string {
   const [newId] = useState(() => crypto.randomUUID());
   return record?.id ?? newId;

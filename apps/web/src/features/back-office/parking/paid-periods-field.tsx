@@ -32,7 +32,7 @@ export function PaidPeriodsField({ control }: { control: Control<ParkingZoneInpu
   const { t } = useTranslation('backOffice');
   const { field, fieldState } = useController({ control, name: 'paidPeriods' });
   const periods = field.value ?? [];
-  // Without periods the paid hours are unknown. An empty list would mean "always free".
+  // An absent `paidPeriods` means unknown hours, whereas `[]` would mean "always free".
   const setPeriods = (newPeriods: PaidPeriod[]) =>
     field.onChange(newPeriods.length > 0 ? newPeriods : null);
 

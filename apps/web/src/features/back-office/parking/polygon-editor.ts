@@ -61,7 +61,10 @@ export function startPolygonEditor(map: MapLibre, colors: MapColors): TerraDraw 
   const editor = new TerraDraw({
     adapter: new TerraDrawMapLibreGLAdapter({ map }),
     modes: [mode],
-    undoRedo: { modeLevel: new TerraDrawModeUndoRedo(), sessionLevel: new TerraDrawSessionUndoRedo() },
+    undoRedo: {
+      modeLevel: new TerraDrawModeUndoRedo(),
+      sessionLevel: new TerraDrawSessionUndoRedo(),
+    },
   });
   editor.start();
   editor.setMode(mode.mode);

@@ -10,7 +10,12 @@ import type { TerraDraw } from 'terra-draw';
 import { z } from 'zod';
 import { fitPositions } from '../../../map';
 import { MapFrame, MapSearch } from '../shared';
-import { convertToFeatures, convertToPolygons, startPolygonEditor, type Polygons } from './polygon-editor';
+import {
+  convertToFeatures,
+  convertToPolygons,
+  startPolygonEditor,
+  type Polygons,
+} from './polygon-editor';
 
 const geometrySchema = z.union([
   multiPolygonSchema.transform(({ coordinates }) => coordinates),
@@ -37,7 +42,8 @@ export function PolygonField({ control }: { control: Control<ParkingZoneInput> }
   const [editor, setEditor] = useState<TerraDraw>();
   const [geometryJson, setGeometryJson] = useState('');
   const mapRef = useRef<MapLibre>(null);
-  const setPolygons = (coordinates: Polygons) => field.onChange({ type: 'MultiPolygon', coordinates });
+  const setPolygons = (coordinates: Polygons) =>
+    field.onChange({ type: 'MultiPolygon', coordinates });
 
   function showPolygons(polygons: Polygons, target = editor): void {
     if (!target || !mapRef.current) return;

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 
-/** Shows the next seven days as the app understands `hours`. */
+/** Shows the next seven days as the app evaluates `hours`. */
 export function HoursPreview({ hours }: { hours: string }) {
   const { t } = useTranslation('backOffice');
   const { formatWeekday } = useFormatter();

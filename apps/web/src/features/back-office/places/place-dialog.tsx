@@ -22,7 +22,7 @@ interface DialogProps {
 
 type PlaceTemplate = Pick<Place, 'category' | 'event'>;
 
-/** Only an import may leave a place unnamed. */
+/** Only an import may omit `name`. */
 const newPlaceSchema = placeContentSchema.safeExtend({
   name: placeContentSchema.shape.name.min(1),
 });
@@ -46,7 +46,7 @@ export function NewPlaceDialog({
   );
 }
 
-/** Names the absent fields too, so that the form notices when one has been cleared. */
+/** Includes a key for each absent field, so that the form detects a cleared one. */
 function extractContent(place: Place): PlaceContent {
   const { tariffPerHour, tariffNote, isParkAndRide, capacity } = place.carPark ?? {};
   const carPark = place.carPark && { tariffPerHour, tariffNote, isParkAndRide, capacity };
@@ -55,11 +55,11 @@ function extractContent(place: Place): PlaceContent {
 
 interface EditDialogProps extends DialogProps {
   id: string;
-  /** The wrong-info report that the edit answers. */
+  /** The message of the `wrongInfo` submission that the edit resolves. */
   reportText?: string;
 }
 
-/** Starts from the stored place. After a concurrent change, it merges that into the form. */
+/** Initializes the form from the stored place, and merges a concurrent change into it. */
 export function EditPlaceDialog({ id, reportText, ...dialogProps }: EditDialogProps) {
   const { t } = useTranslation('backOffice');
   const params = { id };

@@ -14,7 +14,7 @@ import { CameraDialog } from '../road-events/camera-dialog';
 import { DialogButton, useAction, useShortcut } from '../shared';
 import { SHORTCUT_KEYS } from './shortcut-keys';
 
-/** Longer than a double click, whose second half would approve the next item unseen. */
+/** Exceeds the double-click interval, so that the second click cannot approve the next item. */
 const MIN_DISPLAY_DURATION_MS = 500;
 
 function useHasBeenDisplayed(version: string): boolean {
@@ -31,14 +31,14 @@ export function ItemActions({ item }: { item: QueueItem }) {
   const { t } = useTranslation('backOffice');
   const subject = title || t('unnamed');
   const isReport = content.type === 'wrongInfo';
-  const wording =
+  const translationKey =
     content.type === 'wrongInfo' || content.type === 'goneCamera' ? content.type : 'default';
   const isApprovalDestructive = content.type === 'goneCamera';
   const sendDecision = (body: Decision) =>
     api.request(moderationRoutes.decideItem, { params: { id }, body });
   const approval = useAction(
     () => sendDecision({ status: 'approved', expectedVersion: version }),
-    t(`queue.decisions.${wording}.approved`, { subject }),
+    t(`queue.decisions.${translationKey}.approved`, { subject }),
   );
   const isApprovable = isReport || place?.isLive !== false;
   const isReady = useHasBeenDisplayed(version) && isApprovable && !approval.isPending;
@@ -56,10 +56,10 @@ export function ItemActions({ item }: { item: QueueItem }) {
           loading={approval.isPending}
           onClick={approveItem}
         >
-          {t(`queue.decisions.${wording}.approve`)}
+          {t(`queue.decisions.${translationKey}.approve`)}
         </Button>
         <ReasonButton
-          label={t(`queue.decisions.${wording}.reject`)}
+          label={t(`queue.decisions.${translationKey}.reject`)}
           subject={subject}
           size="md"
           color={isApprovalDestructive ? 'primary' : 'danger'}
@@ -69,7 +69,7 @@ export function ItemActions({ item }: { item: QueueItem }) {
             author &&
             Object.values(t('queue.commonReasons', { lng: author.language, returnObjects: true }))
           }
-          successMessage={t(`queue.decisions.${wording}.rejected`, { subject })}
+          successMessage={t(`queue.decisions.${translationKey}.rejected`, { subject })}
           sendRequest={({ reason }) => sendDecision({ status: 'rejected', reason })}
         />
         {isReport && place?.isLive && (

@@ -7,15 +7,15 @@ import { useCardPrograms, ZoomablePhoto } from '../shared';
 import {
   listItemAttributes,
   listListingAttributes,
-  type FactName,
+  type AttributeName,
   type Attributes,
 } from './list-attributes';
 
-/** The heading and the map show these. */
-const REDUNDANT_ATTRIBUTES: FactName[] = ['name', 'position'];
+/** The attributes that the heading and the map already display. */
+const REDUNDANT_ATTRIBUTES: AttributeName[] = ['name', 'position'];
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
-function FactValue({ name, attributes }: { name: FactName; attributes: Attributes }) {
+function AttributeValue({ name, attributes }: { name: AttributeName; attributes: Attributes }) {
   const { t } = useTranslation('backOffice');
   const value = attributes[name];
   if (!value) return '–';
@@ -36,7 +36,7 @@ function FactValue({ name, attributes }: { name: FactName; attributes: Attribute
   );
 }
 
-/** A revision shows its changed fields, before and after. Any other item shows its filled ones. */
+/** A revision shows its changed fields, before and after. Any other item shows its non-empty ones. */
 export function ItemAttributes({ item }: { item: QueueItem }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
   const context = {
@@ -49,7 +49,7 @@ export function ItemAttributes({ item }: { item: QueueItem }) {
     item.content.type === 'revision' &&
     item.place &&
     listListingAttributes(extractListing(item.place), context);
-  const names = (Object.keys(attributes) as FactName[]).filter((name) =>
+  const names = (Object.keys(attributes) as AttributeName[]).filter((name) =>
     previousAttributes
       ? attributes[name] !== previousAttributes[name]
       : attributes[name] && !REDUNDANT_ATTRIBUTES.includes(name),
@@ -75,11 +75,11 @@ export function ItemAttributes({ item }: { item: QueueItem }) {
             </Table.Th>
             {previousAttributes && (
               <Table.Td bg="var(--mantine-color-danger-light)">
-                <FactValue name={name} attributes={previousAttributes} />
+                <AttributeValue name={name} attributes={previousAttributes} />
               </Table.Td>
             )}
             <Table.Td bg={previousAttributes ? 'var(--mantine-color-primary-light)' : undefined}>
-              <FactValue name={name} attributes={attributes} />
+              <AttributeValue name={name} attributes={attributes} />
             </Table.Td>
           </Table.Tr>
         ))}

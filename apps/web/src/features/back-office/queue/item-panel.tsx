@@ -16,11 +16,11 @@ function findWarning({ content, place }: QueueItem) {
   if (!place) return undefined;
   if (!place.isLive) return 'notLive';
   if (content.type === 'claim' && place.hasOwner) return 'hasOwner';
-  const liftsAdvertisingBan =
+  const removesAdvertisingBan =
     content.type === 'revision' &&
     !isAdvertisingAllowed(place.category) &&
     isAdvertisingAllowed(content.listing.category);
-  return liftsAdvertisingBan ? 'liftsAdvertisingBan' : undefined;
+  return removesAdvertisingBan ? 'removesAdvertisingBan' : undefined;
 }
 
 function ItemMap({ item }: { item: QueueItem }) {

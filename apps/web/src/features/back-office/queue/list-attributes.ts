@@ -7,12 +7,12 @@ import { getDirectionName, getEventNameKey } from '@guide/core/road-events';
 import type { TFunction } from 'i18next';
 import type { backOffice } from '../../../i18n/locales/en/back-office';
 
-export type FactName = keyof typeof backOffice.fields;
+export type AttributeName = keyof typeof backOffice.fields;
 
 /** Display text by field. `photos` holds ids, separated by spaces. */
-export type Attributes = Partial<Record<FactName, string>>;
+export type Attributes = Partial<Record<AttributeName, string>>;
 
-interface FactContext {
+interface AttributeContext {
   t: TFunction<['backOffice', 'roadEvents']>;
   formatter: Formatter;
   programs: CardProgram[];
@@ -22,14 +22,17 @@ const formatPosition = ({ lat, lon }: Coordinates) => `${lat.toFixed(5)}, ${lon.
 const formatPercent = (percent?: number) => (percent === undefined ? '' : `${percent}%`);
 
 /** Translates the keywords of the `opening_hours` syntax, and keeps all other text for review. */
-function translateHours(hours: string, t: FactContext['t']): string {
+function translateHours(hours: string, t: AttributeContext['t']): string {
   const termsByKeyword: Record<string, string> = t('hoursTerms', { returnObjects: true });
   const translateWord = (word: string) =>
     (Object.hasOwn(termsByKeyword, word) && termsByKeyword[word]) || word;
   return hours.replace(/\p{L}+/gu, translateWord).replace(/;\s*/g, '\n');
 }
 
-export function listListingAttributes(listing: Listing, { t, programs }: FactContext): Attributes {
+export function listListingAttributes(
+  listing: Listing,
+  { t, programs }: AttributeContext,
+): Attributes {
   const { name, address, description, phone, website, email, hours, discountText } = listing;
   const getProgramName = (id: string) =>
     programs.find((program) => program.id === id)?.name ?? t('unknown');
@@ -52,7 +55,7 @@ export function listListingAttributes(listing: Listing, { t, programs }: FactCon
 
 function listRoadEventAttributes(
   event: NonNullable<QueueItem['roadEvent']>,
-  { t, formatter }: FactContext,
+  { t, formatter }: AttributeContext,
 ): Attributes {
   const { heading, speedLimit, requestedValidTo } = event;
   return {
@@ -69,10 +72,10 @@ function listRoadEventAttributes(
   };
 }
 
-/** Lists everything that an approval of `item` would publish, or that the decision rests on. */
+/** Lists everything that an approval of `item` would publish, and the evidence for the decision. */
 export function listItemAttributes(
   { content, place, roadEvent }: QueueItem,
-  context: FactContext,
+  context: AttributeContext,
 ): Attributes {
   const { t, formatter } = context;
   switch (content.type) {

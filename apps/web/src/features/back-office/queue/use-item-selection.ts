@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useShortcut } from '../shared';
 import { SHORTCUT_KEYS } from './shortcut-keys';
 
-/** The selection follows its item through reloads. Once that is gone, the next one takes its index. */
+/** Selects by id across refetches, and by the previous index once that id is not in `items`. */
 export function useItemSelection(items: QueueItem[]) {
   const [selection, setSelection] = useState<{ index: number; id?: string }>({ index: 0 });
   const foundIndex = items.findIndex(({ id }) => id === selection.id);

@@ -2,7 +2,7 @@ import { Button } from '@mantine/core';
 import { ErrorAlert } from '../../../ui';
 import { useAction } from './queries';
 
-/** An action that needs neither input nor a confirmation. */
+/** Sends its request on click, without a form or a confirmation. */
 export function ActionButton({
   label,
   sendRequest,

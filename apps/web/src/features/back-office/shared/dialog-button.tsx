@@ -12,7 +12,7 @@ export interface DialogButtonProps extends Omit<ButtonProps, 'children'> {
   children: (onClose: () => void) => ReactNode;
 }
 
-/** Mounts its dialog only while that is open, so every opening starts from current data. */
+/** Mounts its dialog only while that is open, so its state is initialized from current data. */
 export function DialogButton({ label, shortcutKey, children, ...buttonProps }: DialogButtonProps) {
   const [isOpen, { open, close }] = useDisclosure();
   useFocusReturn({ opened: isOpen });
@@ -35,7 +35,7 @@ export function DialogButton({ label, shortcutKey, children, ...buttonProps }: D
 
 interface DeleteButtonProps {
   name: string;
-  /** States the consequence. */
+  /** Describes the effect of the deletion. */
   message: string;
   sendRequest: () => Promise<unknown>;
 }

@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FilteredList } from './use-paged-list';
 
-const SEARCH_DELAY_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 
 export function listOptions(labelsByValue: Record<string, string>) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
@@ -21,9 +21,9 @@ interface SearchInputProps {
 
 export function SearchInput({ label, value = '', onChange, isCompact }: SearchInputProps) {
   const inputRef = useRef<HTMLInputElement>(null);
-  const reportChange = useDebouncedCallback(onChange, SEARCH_DELAY_MS);
+  const reportChange = useDebouncedCallback(onChange, SEARCH_DEBOUNCE_MS);
   useEffect(() => {
-    // While the moderator types, `value` lags behind the input.
+    // `value` is debounced, so it is stale while the input has focus.
     if (inputRef.current && inputRef.current !== document.activeElement)
       inputRef.current.value = value;
   }, [value]);
@@ -76,7 +76,7 @@ export function FilterSelect<TFilter, TName extends keyof TFilter>({
   );
 }
 
-/** Shows a filter that a link has set, and that has no input of its own. */
+/** Shows a filter that is set in the query string and has no input. */
 export function ClearFilterButton<TFilter>({
   list,
   name,

@@ -30,7 +30,7 @@ export function MapFocus({ position: { lat, lon } }: { position: Coordinates }) 
   return null;
 }
 
-/** Points from a pin in the direction of the affected traffic. */
+/** An arrow from `position` towards `headingDegrees`, the direction of the affected traffic. */
 export function HeadingArrow({
   position,
   headingDegrees,
@@ -41,10 +41,7 @@ export function HeadingArrow({
   return (
     <MapMarker position={position} rotation={headingDegrees}>
       <svg width={128} height={128} viewBox="-64 -64 128 128" aria-hidden>
-        <path
-          d="M0-62 11-42H4V0h-8v-42h-7z"
-          fill="var(--mantine-color-text)"
-        />
+        <path d="M0-62 11-42H4V0h-8v-42h-7z" fill="var(--mantine-color-text)" />
       </svg>
     </MapMarker>
   );

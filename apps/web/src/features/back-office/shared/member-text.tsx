@@ -1,7 +1,7 @@
 import { Alert, Text } from '@mantine/core';
 import { MessageSquareText } from 'lucide-react';
 
-/** What a member wrote to the moderators. */
+/** Renders a member's free text. */
 export function MemberText({ label, text }: { label: string; text: string }) {
   return (
     <Alert role="note" color="neutral" title={label} icon={<MessageSquareText />}>

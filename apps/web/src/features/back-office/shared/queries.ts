@@ -32,7 +32,7 @@ export function useRouteQuery<TRoute extends RouteDefinition>(
     queryKey: [QUERY_SCOPE, route.path, input],
     queryFn: () => api.request(route, input),
     placeholderData: keepPreviousData,
-    // A list must not shift under a moderator who checks something in another window.
+    // A refetch on window focus would reorder the rows during a moderator's work.
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
     ...options,
@@ -43,13 +43,13 @@ export function useCardPrograms() {
   return useRouteQuery(cardProgramRoutes.listPrograms, {});
 }
 
-/** At the bottom, the message would cover the pager and the buttons of a dialog. */
+/** At the default `position`, the notification would cover the pager and the buttons of a dialog. */
 function showResult(message: string, color?: string): void {
   notifications.clean();
   notifications.show({ message, color, position: 'top-center' });
 }
 
-/** A write that stays pending until the visible lists show its result. */
+/** A mutation that stays pending until the active queries have been refetched. */
 export function useAction<TInput = void, TResult = unknown>(
   sendRequest: (input: TInput) => Promise<TResult>,
   successMessage?: string,
@@ -67,7 +67,7 @@ export function useAction<TInput = void, TResult = unknown>(
       const problemCode = getProblemCode(error);
       if (problemCode !== 'already-decided' && problemCode !== 'item-changed') return;
       await refetchLists();
-      // The row that would show this error has just left its list.
+      // The refetch unmounts the row that would render this error.
       if (problemCode === 'already-decided') showResult(t('problems.already-decided'), 'warning');
     },
   });

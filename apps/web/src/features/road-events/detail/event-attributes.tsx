@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import classes from '../road-events.module.css';
 
-function Fact({ label, value }: { label: string; value: string | number | undefined }) {
+function Attribute({ label, value }: { label: string; value: string | number | undefined }) {
   if (value === undefined) return null;
   return (
     <div className={classes.fact}>
@@ -26,19 +26,19 @@ export function EventAttributes({ event }: { event: RoadEvent }) {
   return (
     <div>
       <Box component="dl" m={0}>
-        <Fact label={t('fields.direction')} value={t(`directions.${direction}`)} />
-        <Fact
+        <Attribute label={t('fields.direction')} value={t(`directions.${direction}`)} />
+        <Attribute
           label={t('fields.speedLimit')}
           value={event.speedLimit && `${event.speedLimit} km/h`}
         />
-        <Fact
+        <Attribute
           label={t(event.isFixed ? 'fields.knownSince' : 'fields.start')}
           value={formatInstant(event.validFrom)}
         />
-        <Fact label={t('fields.expiry')} value={formatInstant(event.validTo)} />
-        <Fact label={t('fields.lastConfirmed')} value={formatInstant(event.lastConfirmedAt)} />
-        <Fact label={t('fields.confirmations')} value={event.confirmations} />
-        <Fact label={t('fields.goneVotes')} value={event.goneVotes} />
+        <Attribute label={t('fields.expiry')} value={formatInstant(event.validTo)} />
+        <Attribute label={t('fields.lastConfirmed')} value={formatInstant(event.lastConfirmedAt)} />
+        <Attribute label={t('fields.confirmations')} value={event.confirmations} />
+        <Attribute label={t('fields.goneVotes')} value={event.goneVotes} />
       </Box>
       <Text size="sm" c="dimmed" mt="xs">
         {t('detail.timeZone')}

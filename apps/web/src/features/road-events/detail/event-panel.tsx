@@ -20,7 +20,7 @@ import { EventAttributes } from './event-attributes';
 import { ShareButtons } from './share-buttons';
 import { VoteSection } from './vote-section';
 
-/** Moves the map to the event, and back to the previous view when the panel closes. */
+/** Centres the map on the event, and restores the previous camera on unmount. */
 function useEventCamera({ lat, lon }: RoadEvent): void {
   const map = useMap();
   useEffect(() => {
@@ -45,9 +45,11 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
 
   return (
     <>
-      <MapPortal><MapMarker position={event} isRaised>
-        {categoryIcon}
-      </MapMarker></MapPortal>
+      <MapPortal>
+        <MapMarker position={event} isRaised>
+          {categoryIcon}
+        </MapMarker>
+      </MapPortal>
       <Group wrap="nowrap" gap="sm">
         {categoryIcon}
         <Box miw={0}>

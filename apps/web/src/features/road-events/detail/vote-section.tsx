@@ -39,7 +39,7 @@ function VoteButtons({ eventId }: { eventId: string }) {
             variant={ownVote?.voteType === voteType ? 'filled' : 'default'}
             aria-pressed={ownVote?.voteType === voteType}
             leftSection={<Icon size={18} />}
-            // A reporter's confirmation only takes back their `gone`.
+            // A reporter's `confirm` vote only revokes their `gone` vote.
             disabled={voteType === 'confirm' && ownVote?.isReporter && ownVote.voteType === null}
             loading={vote.isPending && vote.variables === voteType}
             onClick={() => vote.mutate(voteType)}

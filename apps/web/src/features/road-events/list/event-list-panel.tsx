@@ -16,7 +16,7 @@ export function EventListPanel() {
   const { filter, isFilterValid, query } = useRoadMap();
   const search = formatEventFilter(filter);
 
-  // The URL follows the filter, so that a view can be reloaded and shared.
+  // The query string stores `filter`, so that a view can be reloaded and shared.
   useEffect(() => {
     if (searchParams.toString() !== search)
       setSearchParams(search, { replace: true, preventScrollReset: true });

@@ -40,7 +40,7 @@ function EventRow({ event }: { event: RoadEvent }) {
   );
 }
 
-/** The filtered events within the map's view. Without a map, it lists all of them. */
+/** The filtered events within the viewport. Without a map, it lists all of them. */
 export function EventList() {
   const { t } = useTranslation('roadEvents');
   const { events } = useRoadMap();
@@ -78,7 +78,10 @@ export function EventList() {
             {t(events.length > 0 ? 'list.emptyArea' : 'list.empty')}
           </Text>
           {map && events.length > 0 && (
-            <Button variant="default" onClick={() => fitPositions(map, events, { maxZoom: STREET_ZOOM })}>
+            <Button
+              variant="default"
+              onClick={() => fitPositions(map, events, { maxZoom: STREET_ZOOM })}
+            >
               {t('list.showAll')}
             </Button>
           )}

@@ -26,7 +26,7 @@ export function PositionField() {
   const type = useWatch<ReportFormValues, 'type'>({ name: 'type' });
   const { field, fieldState } = useController<ReportFormValues, 'position'>({ name: 'position' });
 
-  // Alerts follow the street, so the map zooms in far enough to see which one the pin is on.
+  // Alerts depend on the matched street, which is identifiable only from `STREET_ZOOM`.
   function setPosition(position: Coordinates): void {
     field.onChange(position);
     if (map && (map.getZoom() < STREET_ZOOM || !map.getBounds().contains(position))) {
@@ -56,7 +56,9 @@ export function PositionField() {
           : fieldState.error && t('report.missingPosition')
       }
     >
-      <MapPortal><MovablePin kind={`event:${type}`} value={field.value} onChange={choosePosition} /></MapPortal>
+      <MapPortal>
+        <MovablePin kind={`event:${type}`} value={field.value} onChange={choosePosition} />
+      </MapPortal>
       <Group gap="xs" my={6}>
         <Button
           ref={field.ref}

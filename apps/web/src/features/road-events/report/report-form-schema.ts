@@ -9,7 +9,7 @@ import { formatTimestamp, type Clock } from '@guide/core/time';
 import { z } from 'zod';
 import { parseLocalDateTime } from '../../../ui';
 
-/** The value of a select whose empty option means "not given". */
+/** The value of a select whose empty option means `undefined`. */
 const optionalNumberSchema = z
   .string()
   .transform((text) => (text === '' ? undefined : Number(text)));
@@ -31,7 +31,7 @@ const fieldsSchema = roadEventReportFieldsSchema
   });
 export type ReportFormValues = z.input<typeof fieldsSchema>;
 
-/** Converts the form's values to a report. Fields that the chosen type hides are left out. */
+/** Converts the form's values to a report. It omits the fields that do not apply to `type`. */
 export function createReportFormSchema(clock: Clock) {
   return fieldsSchema.transform(({ position, startMode, ...fields }, context): RoadEventReport => {
     const report = clearInapplicableFields({ ...fields, ...position });

@@ -20,7 +20,7 @@ import { createReportFormSchema, type ReportFormValues } from './report-form-sch
 
 const resolver = zodResolver(createReportFormSchema(systemClock));
 
-/** The report starts at the instant that the map shows. Its id makes a resubmission harmless. */
+/** The start time defaults to the filter's. The stable `id` makes a resubmission idempotent. */
 function createDefaultValues(shownDateTime: string | null): Partial<ReportFormValues> {
   return {
     id: crypto.randomUUID(),
@@ -43,7 +43,7 @@ export function ReportPanel() {
   const formId = useId();
   const { filter } = useRoadMap();
   const [defaultValues] = useState(() => createDefaultValues(filter.localDateTime));
-  // The state is outside `RequireSignIn`, so it survives a session that ends mid-report.
+  // The state is outside `RequireSignIn`, so it persists when the session expires.
   const form = useForm<ReportFormValues, unknown, RoadEventReport>({ resolver, defaultValues });
   const submission = useMutation({
     mutationFn: (body: RoadEventReport) => api.request(roadEventRoutes.createReport, { body }),

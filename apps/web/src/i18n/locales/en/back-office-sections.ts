@@ -66,7 +66,8 @@ export const backOfficeSections = {
     dayType: 'Kind of day',
     dayTypes: { workingDay: 'Working day', saturday: 'Saturday', restDay: 'Rest day' },
     boundary: 'Boundary',
-    drawHint: 'Click the corners in order, then the first one again. Drag a corner or an edge to adjust it, or right-click a corner to remove it.',
+    drawHint:
+      'Click the corners in order, then the first one again. Drag a corner or an edge to adjust it, or right-click a corner to remove it.',
     invalidBoundary: 'The boundary must be closed and have at least three corners.',
     redraw: 'Draw again',
     undo: 'Undo',

@@ -94,7 +94,7 @@ export const backOffice = {
     warnings: {
       hasOwner: 'This place already has an owner. Approving transfers it and ends its promotions.',
       notLive: 'This place is no longer public.',
-      liftsAdvertisingBan:
+      removesAdvertisingBan:
         'This is a tobacco shop now. In its new category it could show pictures, discounts and promotions.',
     },
     commonReasons: {

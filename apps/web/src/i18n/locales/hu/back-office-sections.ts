@@ -67,7 +67,8 @@ export const backOfficeSections: typeof en = {
     dayType: 'A nap típusa',
     dayTypes: { workingDay: 'Munkanap', saturday: 'Szombat', restDay: 'Pihenőnap' },
     boundary: 'Zónahatár',
-    drawHint: 'Kattints sorban a sarokpontokra, végül újra az elsőre. A pontokat és az oldalakat húzással igazíthatod, jobb kattintással pedig törölhetsz egy pontot.',
+    drawHint:
+      'Kattints sorban a sarokpontokra, végül újra az elsőre. A pontokat és az oldalakat húzással igazíthatod, jobb kattintással pedig törölhetsz egy pontot.',
     invalidBoundary: 'A határ legyen zárt, és legalább három sarokpontból álljon.',
     redraw: 'Újrarajzolás',
     undo: 'Visszavonás',

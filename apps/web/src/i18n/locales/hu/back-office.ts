@@ -96,7 +96,7 @@ export const backOffice: typeof en = {
       hasOwner:
         'Ennek a helynek már van tulajdonosa. A jóváhagyással gazdát cserél, az akciói pedig véget érnek.',
       notLive: 'Ez a hely már nem nyilvános.',
-      liftsAdvertisingBan:
+      removesAdvertisingBan:
         'Ez jelenleg dohánybolt. Az új kategóriában képei, kedvezményei és akciói is lehetnének.',
     },
     commonReasons: {
