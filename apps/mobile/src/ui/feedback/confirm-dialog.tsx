@@ -63,7 +63,9 @@ export function ConfirmDialogProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Returns a function that asks a question. Dismissing the dialog resolves to `false`. */
+/**
+ * Returns a function that opens a confirmation dialog. Dismissing the dialog resolves to `false`.
+ */
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const addRequest = useContext(ConfirmContext);
   const { colorScheme } = useTheme();

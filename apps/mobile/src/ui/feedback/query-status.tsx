@@ -11,14 +11,14 @@ import { EmptyState, LoadingState } from './states';
 
 interface QueryStatusProps {
   queries: UseQueryResult[];
-  /** Whether the screen has anything to show, cached or queued items included. */
+  /** Whether the screen has content, including cached or queued items. */
   hasContent?: boolean;
   /** Replaces the default: whether any of `queries` is pending. */
   isLoading?: boolean;
   emptyState?: ReactNode;
 }
 
-/** Fills an empty screen with its error, loading or empty state, and marks content as outdated. */
+/** Renders the error, loading or empty state without content, and a stale-data banner with it. */
 export function QueryStatus({
   queries,
   hasContent = false,

@@ -20,7 +20,7 @@ export function LoadingState() {
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
-  /** Says what to do next. */
+  /** Describes the user's next step. */
   message?: string;
   action?: Action;
 }

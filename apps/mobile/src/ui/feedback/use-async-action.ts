@@ -6,7 +6,7 @@ import { getErrorMessageKey } from './error-message';
 import { useToast } from './toast';
 
 interface AsyncAction<TArguments extends unknown[]> {
-  /** Does nothing while an earlier call is running, so a double tap acts once. */
+  /** Ignores calls while `isRunning`, so a double tap runs the action once. */
   run: (...args: TArguments) => void;
   isRunning: boolean;
 }

@@ -107,6 +107,6 @@ export function* extractZip(
     if (cause instanceof ZipError) throw cause;
     throw getErrorMessage(cause).startsWith('Encrypted')
       ? new ZipError('encrypted', 'The archive is encrypted', { cause })
-      : new ZipError('corrupt', 'The archive is damaged or incomplete', { cause });
+      : new ZipError('corrupt', 'The archive is corrupt or truncated', { cause });
   }
 }

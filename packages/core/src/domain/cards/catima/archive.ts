@@ -37,7 +37,7 @@ function* extractFiles(archive: Uint8Array): Steps<Map<string, Uint8Array>> {
   }
 }
 
-/** Reads a Catima ZIP or CSV export completely, or throws `CardImportError`. */
+/** Parses a whole Catima ZIP or CSV export, or throws `CardImportError`. */
 export function* parseCatimaExportInSteps(bytes: Uint8Array): Steps<ImportedCard[]> {
   const files = isZipArchive(bytes)
     ? yield* scaleProgress(extractFiles(bytes), 0, PHOTO_PROGRESS_SHARE)

@@ -26,7 +26,7 @@ function decodeText(bytes: Uint8Array): string {
 function parseRows(text: string): Papa.ParseResult<string[]> {
   // The parser accepts one kind of line break. Those within quotes belong to a value.
   const csv = text.replace(/("[^"]*")|\r\n?/g, (_, quotedField?: string) => quotedField ?? '\n');
-  // The tables differ in width, which defeats the parser's own delimiter detection.
+  // The tables differ in column count, so the parser's delimiter detection fails.
   const [, separator = ','] =
     /([,;\t] ?)"?cardid\b/i.exec(csv) ?? /\bcardid[" ]*([,;\t] ?)/i.exec(csv) ?? [];
   return Papa.parse<string[]>(csv, {
@@ -92,7 +92,7 @@ export function* parseCatimaCsv(bytes: Uint8Array): Steps<CatimaCard[]> {
   return cards;
 }
 
-/** Numbers the cards from 1. */
+/** Assigns sequential ids, starting at 1. */
 export function* formatCatimaCsv(cards: readonly CardContent[]): Steps<string> {
   const formatRows = (rows: (string | number)[][]) =>
     rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : '';
