@@ -12,14 +12,14 @@ export function DataStatus() {
   const { t } = useTranslation('map');
   const { connectivity, publicData } = useRuntime();
   const isOffline = useStore(connectivity.store, (state) => state.isOffline);
-  const hasSkippedRecords = useStore(connectivity.store, (state) => state.hasSkippedRecords);
+  const isUpdateSuggested = useStore(connectivity.store, (state) => state.hasSkippedRecords && !state.isUpdateRequired);
   return (
     <View role="status" style={styles.row}>
       {publicData.manifest.isSample && (
         <Badge tone="warning" icon={FlaskConical} label={t('sampleData')} />
       )}
       {isOffline && <Badge tone="warning" icon={CloudOff} label={t('offline')} />}
-      {hasSkippedRecords && (
+      {isUpdateSuggested && (
         <Badge tone="warning" icon={Download} label={t('update.skippedRecords')} />
       )}
     </View>
