@@ -12,7 +12,10 @@ export function DataStatus() {
   const { t } = useTranslation('map');
   const { connectivity, publicData } = useRuntime();
   const isOffline = useStore(connectivity.store, (state) => state.isOffline);
-  const isUpdateSuggested = useStore(connectivity.store, (state) => state.hasSkippedRecords && !state.isUpdateRequired);
+  const isUpdateSuggested = useStore(
+    connectivity.store,
+    (state) => state.hasSkippedRecords && !state.isUpdateRequired,
+  );
   return (
     <View role="status" style={styles.row}>
       {publicData.manifest.isSample && (
