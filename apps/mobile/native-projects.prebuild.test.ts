@@ -79,6 +79,10 @@ describe('the Android project', async () => {
     });
   });
 
+  test('keeps its activity when the font size or the language changes', () => {
+    expect(mainActivity.$['android:configChanges'].split('|')).toEqual(expect.arrayContaining(['fontScale', 'locale', 'orientation']));
+  });
+
   test('compiles the patched expo-speech instead of linking the prebuilt one', async () => {
     const { stdout } = await runCommand`expo-modules-autolinking resolve --platform android --json`;
     const { configuration, modules } = JSON.parse(stdout);

@@ -6,7 +6,7 @@ import { execa } from 'execa';
 import { XML } from 'expo/config-plugins';
 
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '..');
-const COPIED_PATHS = ['app.config.ts', 'package.json', 'assets', 'optional-modules'];
+const COPIED_PATHS = ['app.config.ts', 'package.json', 'assets', 'optional-modules', 'plugins'];
 /** Prebuild derives it from the app's name. */
 export const IOS_TARGET_DIRECTORY = 'ios/TrafficGuide';
 export const ANDROID_MAIN_DIRECTORY = 'android/app/src/main';
