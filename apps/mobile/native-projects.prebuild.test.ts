@@ -80,7 +80,9 @@ describe('the Android project', async () => {
   });
 
   test('keeps its activity when the font size or the language changes', () => {
-    expect(mainActivity.$['android:configChanges'].split('|')).toEqual(expect.arrayContaining(['fontScale', 'locale', 'orientation']));
+    expect(mainActivity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['fontScale', 'locale', 'orientation']),
+    );
   });
 
   test('compiles the patched expo-speech instead of linking the prebuilt one', async () => {

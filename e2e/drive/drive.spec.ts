@@ -1,4 +1,5 @@
 import { offsetCoordinates } from '@guide/core/geo';
+import { MINUTE_MS } from '@guide/core/time';
 import { createRoadEventClient } from '@guide/server/test';
 import { DEMO_DRIVE, expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 import { createStraightDrive, getSpokenTexts, startDriveMode } from './drive-page';
@@ -106,4 +107,28 @@ test('a drive can be ended after the location has become approximate', async ({ 
   await expectNoSeriousAxeViolations(page);
   await page.getByRole('button', { name: 'End drive mode' }).click();
   await expect.poll(() => app.getState('location')).toMatchObject({ driveNotification: null });
+});
+
+test('a drive starts once Location is on, ends when parked and resumes with one tap', async ({
+  app,
+  page,
+}) => {
+  const hasDriveUpdates = async () => (await app.getState('location')).driveNotification !== null;
+  const resumeButton = page.getByRole('button', { name: 'Resume' });
+  await app.launch('/drive', { location: { isLocationEnabled: false } });
+  await expect(page.getByText('Location is off on this phone', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Turn on Location' }).click();
+  await expect.poll(hasDriveUpdates).toBe(true);
+
+  for (const resumeDrive of [
+    () => resumeButton.click(),
+    () => app.openNotification('drive-timeout', 'action'),
+  ]) {
+    await app.advanceClock(31 * MINUTE_MS);
+    await expect(resumeButton).toBeVisible();
+    expect(await hasDriveUpdates()).toBe(false);
+    expect((await app.getState('screen')).keepAwakeTags).toEqual([]);
+    await resumeDrive();
+    await expect.poll(hasDriveUpdates).toBe(true);
+  }
 });

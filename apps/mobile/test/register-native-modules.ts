@@ -1,6 +1,6 @@
 // jest-expo simulates the native side of most Expo packages. This adds the parts that it lacks,
 // so that the packages' own JavaScript and the production adapters run unchanged.
-import { NativeModules } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 
 const GRANTED_PERMISSION = { status: 'granted', granted: true, canAskAgain: true };
 
@@ -12,17 +12,33 @@ class AudioRecorder {
   prepareToRecordAsync() {}
 }
 
+/** The display. Android's flag belongs to a window, while the module's tags outlive it. */
+export const nativeScreen = { brightness: 0.5, isWindowKeptAwake: false };
+const keepAwakeTags = new Set<string>();
 const requestsById = new Map<string, object>();
 const categoriesById = new Map<string, object>();
 
 Object.assign(globalThis.expo.modules, {
   ExpoAudio: { AudioPlayer, AudioRecorder },
   ExpoBrightness: {
-    getBrightnessAsync: async () => 0.5,
-    setBrightnessAsync: async () => undefined,
-    restoreSystemBrightnessAsync: async () => undefined,
+    getBrightnessAsync: async () => nativeScreen.brightness,
+    async setBrightnessAsync(brightness: number) {
+      if (Platform.OS === 'android' || AppState.currentState !== 'background')
+        nativeScreen.brightness = brightness;
+    },
+    restoreSystemBrightnessAsync: async () => void (nativeScreen.brightness = 0.5),
   },
   ExpoCamera: { requestCameraPermissionsAsync: async () => GRANTED_PERMISSION },
+  ExpoKeepAwake: {
+    async activate(tag: string) {
+      if (keepAwakeTags.size === 0) nativeScreen.isWindowKeptAwake = true;
+      keepAwakeTags.add(tag);
+    },
+    async deactivate(tag: string) {
+      if (keepAwakeTags.delete(tag) && keepAwakeTags.size === 0)
+        nativeScreen.isWindowKeptAwake = false;
+    },
+  },
   ExpoNetwork: {},
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
@@ -47,6 +63,8 @@ Object.assign(globalThis.expo.modules, {
       void requestsById.delete(identifier),
   },
   ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, removeListeners() {} },
+  // The phone is offline, where iOS never answers.
+  ExpoPushTokenManager: { getDevicePushTokenAsync: () => new Promise(() => undefined) },
   ExpoSQLite: { defaultDatabaseDirectory: '/mock/document/SQLite' },
   // The app runs in its own build, never in Expo Go.
   ExpoGo: false,

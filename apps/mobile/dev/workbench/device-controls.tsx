@@ -16,7 +16,7 @@ export function DeviceControls({ simulator }: PanelProps) {
   return (
     <Section title="Device">
       <StoreSwitch label="App in the foreground" store={stores.device} field="isInForeground" />
-      <StoreSwitch label="GPS switched on" store={stores.location} field="isLocationEnabled" />
+      <StoreSwitch label="Location switched on" store={stores.location} field="isLocationEnabled" />
       <StoreChoice label="Network" store={stores.network} field="mode" options={NETWORK_LABELS} />
       <StoreChoice
         label="Audio"

@@ -1,5 +1,7 @@
 import { systemClock } from '@guide/core/time';
 import { randomUUID } from 'expo-crypto';
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
 import { fetch } from 'expo/fetch';
 import { readExpoApplicationInfo } from './application/expo-application-info';
 import { createExpoAlertPlayer } from './audio/expo-alert-player';
@@ -45,7 +47,7 @@ export function createExpoPlatformServices(
     device: createExpoDeviceState(),
     documents: createExpoDocumentExchange(),
     links: createExpoLinkOpener(),
-    location: createExpoLocationProvider(),
+    location: createExpoLocationProvider(Location, defineTask),
     notifications: createExpoNotificationScheduler(
       directSms ? () => directSms.canScheduleExactAlarms() : undefined,
     ),

@@ -1,7 +1,7 @@
 import type { LocationFix } from '@guide/core/geo';
 import { SECOND_MS } from '@guide/core/time';
-import * as Location from 'expo-location';
-import { defineTask } from 'expo-task-manager';
+import type * as Location from 'expo-location';
+import type * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import type { LocationPermission, LocationProvider } from './location-provider';
 import { normalizeLocation } from './normalize-location';
@@ -12,21 +12,22 @@ function convertLocation(location: Location.LocationObject): LocationFix {
   return normalizeLocation(location, Platform.OS === 'android');
 }
 
-async function convertPermission({
+function convertPermission({
   granted,
   canAskAgain,
   ios,
   android,
-}: Location.LocationPermissionResponse): Promise<LocationPermission> {
-  // This comes first, because iOS reports any permission as denied while Location is off.
-  if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
+}: Location.LocationPermissionResponse): LocationPermission {
   // Android reports an expired "Only this time" as denied, although it would prompt again.
   if (!granted) return canAskAgain ? 'undetermined' : 'denied';
   const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
   return isApproximate ? 'approximate' : 'granted';
 }
 
-export function createExpoLocationProvider(): LocationProvider {
+export function createExpoLocationProvider(
+  expoLocation: typeof Location,
+  defineTask: typeof TaskManager.defineTask,
+): LocationProvider {
   let isRuntimeRetained = Platform.OS !== 'android';
   let releaseRuntime: (() => void) | undefined;
 
@@ -41,20 +42,29 @@ export function createExpoLocationProvider(): LocationProvider {
     await new Promise<void>((resolve) => (releaseRuntime = resolve));
   }
 
+  /** iOS reports any permission as denied while Location is off. */
+  async function readPermission(
+    response: Location.LocationPermissionResponse,
+  ): Promise<LocationPermission> {
+    return (await expoLocation.hasServicesEnabledAsync())
+      ? convertPermission(response)
+      : 'disabled';
+  }
+
   return {
-    getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
+    getPermission: async () => readPermission(await expoLocation.getForegroundPermissionsAsync()),
     requestPermission: async () =>
-      convertPermission(await Location.requestForegroundPermissionsAsync()),
+      readPermission(await expoLocation.requestForegroundPermissionsAsync()),
     async requestLocationServices() {
       // iOS has no public link to the switch itself.
       if (Platform.OS !== 'android') return Linking.openSettings();
       // "No thanks" rejects.
-      await Location.enableNetworkProviderAsync().catch(() => undefined);
+      await expoLocation.enableNetworkProviderAsync().catch(() => undefined);
     },
     async watchLocation(listener) {
-      const subscription = await Location.watchPositionAsync(
+      const subscription = await expoLocation.watchPositionAsync(
         {
-          accuracy: Location.Accuracy.High,
+          accuracy: expoLocation.Accuracy.High,
           timeInterval: 2 * SECOND_MS,
           distanceInterval: 0,
           // The dialog pauses the activity, so declining it would restart the watch and ask again.
@@ -78,9 +88,9 @@ export function createExpoLocationProvider(): LocationProvider {
     async startDriveUpdates({ title, body }) {
       // A runtime that has had an activity is never destroyed.
       isRuntimeRetained = true;
-      await Location.startLocationUpdatesAsync(DRIVE_TASK_NAME, {
-        accuracy: Location.Accuracy.BestForNavigation,
-        activityType: Location.ActivityType.AutomotiveNavigation,
+      await expoLocation.startLocationUpdatesAsync(DRIVE_TASK_NAME, {
+        accuracy: expoLocation.Accuracy.BestForNavigation,
+        activityType: expoLocation.ActivityType.AutomotiveNavigation,
         timeInterval: SECOND_MS,
         distanceInterval: 0,
         // iOS would not resume the updates in the background after a long stop.
@@ -91,11 +101,11 @@ export function createExpoLocationProvider(): LocationProvider {
     },
     async stopDriveUpdates() {
       // Stopping rejects unless the updates have started.
-      if (await Location.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME)) {
-        await Location.stopLocationUpdatesAsync(DRIVE_TASK_NAME);
+      if (await expoLocation.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME)) {
+        await expoLocation.stopLocationUpdatesAsync(DRIVE_TASK_NAME);
       }
       releaseRuntime?.();
     },
-    hasDriveUpdates: () => Location.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME),
+    hasDriveUpdates: () => expoLocation.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME),
   };
 }

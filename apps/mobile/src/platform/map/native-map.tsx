@@ -21,7 +21,7 @@ export function getNativeMap(): MapComponent | null {
   return Platform.OS === 'android' && !hasGoogleMapsKey ? null : NativeMap;
 }
 
-function NativeMap({ ref, ...props }: MapComponentProps) {
+export function NativeMap({ ref, ...props }: MapComponentProps) {
   const { label, initialCamera, colorScheme, isFollowing, isInteractive, onPress, onRegionChange } =
     props;
   const mapRef = useRef<MapView>(null);
