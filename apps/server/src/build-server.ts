@@ -2,6 +2,7 @@ import { systemClock, type Clock } from '@guide/core/time';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { closeDatabase, openDatabase } from './infrastructure/database';
+import { republishOutdatedRecords } from './infrastructure/feeds';
 import { createPublicFeedServer } from './infrastructure/feeds/public-feed-server';
 import { createHttpApp, registerRequestHooks } from './infrastructure/http/create-http-app';
 import { recordRouteTable, type RouteTableEntry } from './infrastructure/http/route-table';
@@ -54,6 +55,9 @@ export async function buildServer({
   // Fastify runs `onClose` hooks in reverse order, so the pool closes last.
   app.addHook('onClose', () => closeDatabase(database));
   const routeTable = recordRouteTable(app);
+
+  // After an upgrade this can exceed the 10 s that Fastify allows an `onReady` hook.
+  for (const feed of PUBLIC_FEEDS) await republishOutdatedRecords(database, feed);
 
   // Polls are most of the traffic, so they stay outside the scope that has per-request hooks.
   const { registerFeedRoutes, refreshFeeds } = createPublicFeedServer(PUBLIC_FEEDS, context);

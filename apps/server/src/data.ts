@@ -4,7 +4,7 @@
 import type {} from '@fastify/swagger';
 
 export { withDatabase, withMigratedDatabase, type Database } from './infrastructure/database';
-export { readFeedSnapshot } from './infrastructure/feeds';
+export { readFeedSnapshot, republishOutdatedRecords } from './infrastructure/feeds';
 export { PUBLIC_FEEDS } from './module-list';
 export { findLoadedManifest } from './modules/dataset';
 export { loadDataset, parseParkingZones } from './modules/imports';

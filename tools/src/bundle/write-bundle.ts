@@ -14,6 +14,7 @@ import {
   findLoadedManifest,
   PUBLIC_FEEDS,
   readFeedSnapshot,
+  republishOutdatedRecords,
   withDatabase,
   type Database,
 } from '@guide/server/data';
@@ -49,6 +50,7 @@ async function readSnapshot(
 ) {
   const feed = PUBLIC_FEEDS.find((candidate) => candidate.route.path === route.path);
   if (!feed) throw new Error(`The server has no feed for ${route.path}`);
+  await republishOutdatedRecords(database, feed);
   const snapshot = await readFeedSnapshot(database, feed);
   if (!allowSample && snapshot.upserts.some((record) => 'isSample' in record && record.isSample)) {
     throw createSampleError(`The feed ${feed.name} holds sample content`);

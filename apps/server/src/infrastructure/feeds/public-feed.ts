@@ -1,5 +1,5 @@
 import type { FeedChanges, PublicFeedRoute } from '@guide/core/feeds';
-import { and, desc, eq, isNull, lte } from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, type Column, type SQL } from 'drizzle-orm';
 import {
   assertLockOrder,
   isAnyOf,
@@ -22,6 +22,8 @@ export interface PublicFeed<TRecord extends { id: string } = { id: string }> {
   loadRecords(transaction: Transaction, ids: string[]): Promise<TRecord[]>;
   /** Older tombstones are pruned, and a client that missed one is reset. The default keeps all. */
   maxTombstoneCount?: number;
+  /** Returns a condition on the stored JSON that selects the records of an earlier release. */
+  matchOutdatedRecords?(recordJson: Column): SQL;
 }
 
 /**
@@ -75,6 +77,19 @@ export async function writeFeedRows<TRow extends { id: string }>(
   const ids = rows.map(({ id }) => id);
   await publishFeedChanges(transaction, feed, ids);
   return rows;
+}
+
+/** Gives the records that an earlier release published their current form. */
+export async function republishOutdatedRecords(database: Database, feed: PublicFeed): Promise<void> {
+  const isOutdated = feed.matchOutdatedRecords?.(feedEntries.recordJson);
+  if (!isOutdated) return;
+  const entries = await database
+    .select({ id: feedEntries.recordId })
+    .from(feedEntries)
+    .where(and(eq(feedEntries.feedKey, feed.name), isOutdated));
+  for (const ids of splitIntoBatches(entries.map(({ id }) => id))) {
+    await database.transaction((transaction) => publishFeedChanges(transaction, feed, ids));
+  }
 }
 
 /** Returns every record of `feed`, with the cursor from which a client continues. */

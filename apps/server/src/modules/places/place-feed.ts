@@ -3,7 +3,7 @@ import type { CompiledHours } from '@guide/core/compiled-hours';
 import { placeRoutes } from '@guide/core/contracts/places';
 import { compileOpeningHours } from '@guide/core/opening-hours';
 import type { Place } from '@guide/core/places';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { LRUCache } from 'lru-cache';
 import { isAnyOf, type Transaction } from '../../infrastructure/database';
@@ -46,7 +46,7 @@ const compiledHoursCache = new LRUCache<string, { compiledHours?: CompiledHours 
   memoMethod: (hours) => ({ compiledHours: compileOpeningHours(hours) }),
 });
 
-/** The compiled hours are not stored, so a release that changes them needs no migration. */
+/** Compiling takes 1 ms per distinct value, and an import publishes thousands. */
 function* convertToFeedRecords(rows: PlaceRow[]): Steps<Place[]> {
   const records: Place[] = [];
   for (const row of rows) {
@@ -66,6 +66,9 @@ export const placeFeed: PublicFeed<Place> = {
       .where(and(isAnyOf(places.id, ids), eq(places.status, 'live')));
     return runStepsInSlices(convertToFeedRecords(rows));
   },
+  // Free text keeps matching, but an unchanged record keeps its revision.
+  matchOutdatedRecords: (recordJson) =>
+    sql`${recordJson} LIKE '%"hours":%' AND ${recordJson} NOT LIKE '%"compiledHours":%'`,
 };
 
 export async function updatePlaceRows(
