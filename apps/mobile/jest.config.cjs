@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?react-native',
   '@shopify/flash-list',
+  'etiket',
   'flatbush',
   'flatqueue',
   'kdbush',

@@ -13,7 +13,9 @@ import { APP_DIRECTORY, exportProject } from './expo-cli';
 const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist');
 const HERMES_MAGIC_NUMBER = 0x1f1903c103bc1fc6n;
-const MAX_BYTECODE_MEGABYTES = 10;
+const MAX_BYTECODE_MEGABYTES = 6;
+/** The first is LGPL-licensed. The second adds 1 MB, and comes with any use of gesture-handler. */
+const EXCLUDED_PACKAGES = ['opening_hours', 'react-native-reanimated'];
 const DEV_OR_TEST_PATH_PATTERN = /\/(dev|test|e2e)\/|\.test\./;
 
 type Platform = (typeof PLATFORMS)[number];
@@ -52,6 +54,13 @@ async function checkExport(platform: Platform): Promise<void> {
   );
   assert.equal(bytecode.readBigUInt64LE(), HERMES_MAGIC_NUMBER, `${bundle} is not Hermes bytecode`);
   assert(sizeMegabytes < MAX_BYTECODE_MEGABYTES, `${bundle} exceeds ${MAX_BYTECODE_MEGABYTES} MB`);
+
+  for (const packageName of EXCLUDED_PACKAGES) {
+    assert(
+      !sources.some((source) => source.includes(`/node_modules/${packageName}/`)),
+      `${bundle} contains ${packageName}`,
+    );
+  }
 
   const ownSources = sources.filter((source) => !source.includes('/node_modules/'));
   assert(

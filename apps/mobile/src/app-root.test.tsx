@@ -18,6 +18,7 @@ import { isTaskDefined } from 'expo-task-manager';
 import { Platform, Text, View } from 'react-native';
 import MapView from 'react-native-maps';
 import { createFakeSecureStorage } from '../dev/stand-ins/fake-secure-storage';
+import { countConstructions } from '../test/count-constructions';
 import {
   createMemberRecords,
   startMemberServer,
@@ -37,6 +38,21 @@ import { createRuntimeLoader } from './runtime/runtime-loader';
 
 const API_URL = 'https://server.invalid';
 const PLACE = createTestPlace('pharmacy', 100, { hours: 'Mo-Fr 08:00-18:00' });
+const HOURS_TEMPLATES = [
+  'Mo-Fr 07:MM-19:30; Sa 08:00-13:00; PH off',
+  'Mo,We 08:MM-12:00,13:00-17:00; week 01-53/2 Sa 09:00-12:00',
+  'Apr-Sep 06:MM-02:00; Oct-Mar 09:00-17:00; Dec 24-26 off',
+  'H-P 7.MM-18, Szo 9-13, V zárva',
+  'Mo-Su 00:MM-24:00 open "ügyelet"',
+];
+/** A full page of a list, in which no two places have the same hours. */
+const PHARMACIES = Array.from({ length: 50 }, (_, index) =>
+  createTestPlace(`Patika ${index}`, 200 + index, {
+    hours: HOURS_TEMPLATES[index % HOURS_TEMPLATES.length]!.replace('MM', `${10 + index}`),
+  }),
+);
+/** Per route. The router itself compiles a pattern for each route file at every navigation. */
+const MAX_CONSTRUCTION_COUNTS = { regExpCount: 500, intlCount: 10 };
 const STREET_FILE = encodeTestRoads([createTestRoad('0,0 100,0')]);
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -57,7 +73,7 @@ const runtimeLoader = createRuntimeLoader({
   createUuid: randomUUID,
   location: { ...productionServices.location, getPermission: async () => 'granted' },
   databases: createLibsqlDriver(databaseDirectory),
-  dataset: createTestDataset(databaseDirectory, { places: [PLACE], streetFile: STREET_FILE }, 0),
+  dataset: createTestDataset(databaseDirectory, { places: [PLACE, ...PHARMACIES], streetFile: STREET_FILE }, 0),
   fetch: (url, init) =>
     serverUrl
       ? nodeFetch(url.replace(API_URL, serverUrl), init)
@@ -160,6 +176,14 @@ describe('on the production services', () => {
     });
   }
 
+  async function expectFewConstructions(routePath: string, openRoute: () => Promise<void>) {
+    const { regExpCount, intlCount } = await countConstructions(openRoute);
+    const isWithinLimits =
+      regExpCount <= MAX_CONSTRUCTION_COUNTS.regExpCount &&
+      intlCount <= MAX_CONSTRUCTION_COUNTS.intlCount;
+    expect(isWithinLimits ? null : { routePath, regExpCount, intlCount }).toBeNull();
+  }
+
   async function openTab(name: string): Promise<void> {
     await userEvent.press(screen.getByText(name));
     expect(await screen.findByRole('heading', { name })).toBeVisible();
@@ -186,11 +210,22 @@ describe('on the production services', () => {
       .map((pattern) => pattern.replace('[category]', 'pharmacy').replace('[id]', PLACE.id));
     await renderApp();
     for (const routePath of routePaths) {
-      await act(async () => router.push(routePath));
+      await expectFewConstructions(routePath, async () => { await act(async () => router.push(routePath)); });
       const faults = [...reportedErrors, ...findStringsOutsideText()];
       expect({ routePath, faults }).toEqual({ routePath, faults: [] });
       await act(async () => router.dismissTo('/'));
     }
+  });
+
+  test('"Open now" and the opening states of a list compile no pattern per place', async () => {
+    await renderApp();
+    await expectFewConstructions('/categories/pharmacy', async () => {
+      await act(async () => router.push('/categories/pharmacy'));
+      await emitLayoutEvents();
+      await screen.findAllByText(/^(Open until|Closed)/);
+      await userEvent.press(screen.getByText('Open now'));
+      await waitFor(() => expect(screen.queryAllByText(/^Closed/)).toEqual([]));
+    });
   });
 
   test('a screen that throws leaves the other tabs usable, and can be retried', async () => {
@@ -261,13 +296,15 @@ describe('on the production services', () => {
       await renderApp();
       for (const [pathname, routeCases] of Object.entries(createRouteCases(records))) {
         for (const [expectedText, params] of routeCases) {
-          await act(async () => router.push({ pathname, params }));
+await expectFewConstructions(pathname, async () => {
+ await act(async () => router.push({ pathname, params }));
           await emitLayoutEvents();
           await waitFor(() => {
             if (reportedErrors.length === 0 && !isTextShown(expectedText))
               throw new Error(`${pathname} does not show "${expectedText}"`);
           });
           await emitLayoutEvents();
+});
           const faults = [...reportedErrors, ...findStringsOutsideText()];
           expect({ pathname, faults }).toEqual({ pathname, faults: [] });
           await act(async () => (router.canDismiss() ? router.dismissAll() : router.navigate('/')));
