@@ -73,7 +73,11 @@ const runtimeLoader = createRuntimeLoader({
   createUuid: randomUUID,
   location: { ...productionServices.location, getPermission: async () => 'granted' },
   databases: createLibsqlDriver(databaseDirectory),
-  dataset: createTestDataset(databaseDirectory, { places: [PLACE, ...PHARMACIES], streetFile: STREET_FILE }, 0),
+  dataset: createTestDataset(
+    databaseDirectory,
+    { places: [PLACE, ...PHARMACIES], streetFile: STREET_FILE },
+    0,
+  ),
   fetch: (url, init) =>
     serverUrl
       ? nodeFetch(url.replace(API_URL, serverUrl), init)
@@ -210,7 +214,9 @@ describe('on the production services', () => {
       .map((pattern) => pattern.replace('[category]', 'pharmacy').replace('[id]', PLACE.id));
     await renderApp();
     for (const routePath of routePaths) {
-      await expectFewConstructions(routePath, async () => { await act(async () => router.push(routePath)); });
+      await expectFewConstructions(routePath, async () => {
+        await act(async () => router.push(routePath));
+      });
       const faults = [...reportedErrors, ...findStringsOutsideText()];
       expect({ routePath, faults }).toEqual({ routePath, faults: [] });
       await act(async () => router.dismissTo('/'));
@@ -296,15 +302,15 @@ describe('on the production services', () => {
       await renderApp();
       for (const [pathname, routeCases] of Object.entries(createRouteCases(records))) {
         for (const [expectedText, params] of routeCases) {
-await expectFewConstructions(pathname, async () => {
- await act(async () => router.push({ pathname, params }));
-          await emitLayoutEvents();
-          await waitFor(() => {
-            if (reportedErrors.length === 0 && !isTextShown(expectedText))
-              throw new Error(`${pathname} does not show "${expectedText}"`);
+          await expectFewConstructions(pathname, async () => {
+            await act(async () => router.push({ pathname, params }));
+            await emitLayoutEvents();
+            await waitFor(() => {
+              if (reportedErrors.length === 0 && !isTextShown(expectedText))
+                throw new Error(`${pathname} does not show "${expectedText}"`);
+            });
+            await emitLayoutEvents();
           });
-          await emitLayoutEvents();
-});
           const faults = [...reportedErrors, ...findStringsOutsideText()];
           expect({ pathname, faults }).toEqual({ pathname, faults: [] });
           await act(async () => (router.canDismiss() ? router.dismissAll() : router.navigate('/')));

@@ -80,7 +80,10 @@ export async function writeFeedRows<TRow extends { id: string }>(
 }
 
 /** Gives the records that an earlier release published their current form. */
-export async function republishOutdatedRecords(database: Database, feed: PublicFeed): Promise<void> {
+export async function republishOutdatedRecords(
+  database: Database,
+  feed: PublicFeed,
+): Promise<void> {
   const isOutdated = feed.matchOutdatedRecords?.(feedEntries.recordJson);
   if (!isOutdated) return;
   const entries = await database
