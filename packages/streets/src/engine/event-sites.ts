@@ -1,5 +1,5 @@
 import { getDistanceMeters } from '@guide/core/geo';
-import { combineCameraSubtypes, isCameraType, type RoadEvent } from '@guide/core/road-events';
+import { combineCameraSubtypes, isCameraType, ROAD_EVENT_TRAITS, type RoadEvent } from '@guide/core/road-events';
 import { describeStreet } from '../network/street-network';
 import type { UpcomingEvent } from './drive-state';
 import type { Detection } from './event-detector';
@@ -33,7 +33,7 @@ function areOneSite(first: Detection, second: Detection): boolean {
 
 /** The event with the highest priority names its site. */
 function getPriority({ isReviewed, type }: RoadEvent): number {
-  return 2 * Number(isReviewed) + Number(type === 'superSpeedcam');
+  return 2 * Number(isReviewed) + Number(ROAD_EVENT_TRAITS[type].hasSitePriority);
 }
 
 export function describeSite(site: Site, context: LimitContext): UpcomingEvent {

@@ -8,16 +8,23 @@ interface RoadEventTraits {
   reportedEnd: 'none' | 'optional' | 'required';
   /** A camera enforces a speed limit, and can be fixed. */
   isCamera: boolean;
+  /** Cameras at one site share an alert, which prefers a type with this trait. */
+  hasSitePriority: boolean;
   /** App Store rule 1.4.4 forbids publishing sobriety checkpoints, which a note could identify. */
   isNotePublic: boolean;
 }
 
-const DEFAULTS = { reportedEnd: 'none', isCamera: false, isNotePublic: true } as const;
+const DEFAULTS = {
+  reportedEnd: 'none',
+  isCamera: false,
+  hasSitePriority: false,
+  isNotePublic: true,
+} as const;
 
 /** Every rule that differs between the types, in display order. Other code compares no type. */
 export const ROAD_EVENT_TRAITS = {
   speedcam: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isCamera: true },
-  superSpeedcam: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isCamera: true },
+  superSpeedcam: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isCamera: true, hasSitePriority: true },
   police: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isNotePublic: false },
   authorityCheck: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isNotePublic: false },
   accident: { ...DEFAULTS, lifetimeMs: 3 * HOUR_MS },
