@@ -20,13 +20,13 @@ import { createExpoScreenController } from './screen/expo-screen-controller';
 import { createExpoSecureStorage } from './secure-storage/expo-secure-storage';
 import { createExpoSmsGateway, findDirectSmsModule } from './sms/expo-sms-gateway';
 
-/** The members of `extra` in app.config.ts that the services read. */
+/** The properties of `extra` in app.config.ts that the services read. */
 export interface BuildSettings {
   apiUrl: string;
   eas?: { projectId?: string };
 }
 
-/** Creates the services of a real phone. */
+/** Creates the production services from the Expo adapters. */
 export function createExpoPlatformServices(
   settings: BuildSettings,
   datasetAssets: DatasetAssets,

@@ -1,5 +1,10 @@
 import { getDistanceMeters } from '@guide/core/geo';
-import { combineCameraSubtypes, isCameraType, ROAD_EVENT_TRAITS, type RoadEvent } from '@guide/core/road-events';
+import {
+  combineCameraSubtypes,
+  isCameraType,
+  ROAD_EVENT_TRAITS,
+  type RoadEvent,
+} from '@guide/core/road-events';
 import { describeStreet } from '../network/street-network';
 import type { UpcomingEvent } from './drive-state';
 import type { Detection } from './event-detector';

@@ -11,7 +11,7 @@ import { SpeedLimitSign } from './speed-limit-sign';
 /** At the default text size. */
 export const ALERT_CARD_HEIGHT_DP = 120;
 
-/** Returns a camera's limit when the speed panel shows another. */
+/** Returns the camera's speed limit if it differs from the limit in the speed panel. */
 function findDifferingLimit({ event, speedLimit }: UpcomingEvent, currentLimit: SpeedLimit | null) {
   const isDiffering = !speedLimit?.isAssumed && speedLimit?.speedKmh !== currentLimit?.speedKmh;
   return isCameraType(event.type) && isDiffering ? speedLimit : null;

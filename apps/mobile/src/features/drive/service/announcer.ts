@@ -21,7 +21,7 @@ function roundSpokenDistance(distanceMeters: number): number {
   return Math.max(stepMeters, Math.round(distanceMeters / stepMeters) * stepMeters);
 }
 
-/** Turns the engine's output into speech, vibration and notifications. */
+/** Converts the engine's output to speech, vibration and notifications. */
 export function createAnnouncer(
   { i18n, platform }: RuntimeContext,
   speakSentences: (...sentences: string[]) => Promise<void>,
