@@ -31,7 +31,7 @@ test('an unknown link offers the map, and a tapped push opens its screen', async
       title: 'Your card has been sent',
       body: 'It is in your wallet.',
       path: '/cards',
-      collapseId: 'card-request',
+      collapseId: 'push-card-request',
       ttlSeconds: 60,
     },
   ]);

@@ -158,7 +158,9 @@ test(
       const { upserts } = await api.request(cardRoutes.listChanges, {
         query: { sinceRevision: 0 },
       });
-      const { records } = await api.request(parkingRoutes.listSessions, { query: {} });
+      const { upserts: records } = await api.request(parkingRoutes.listSessionChanges, {
+        query: { sinceRevision: 0 },
+      });
       const { submissions } = await api.request(submissionRoutes.listSubmissions, {});
       for (const storedRecords of [upserts, records, submissions]) {
         expect(listSortedIds(storedRecords)).toEqual(acknowledgedIds.sort());

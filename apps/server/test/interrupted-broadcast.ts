@@ -24,7 +24,7 @@ async function insertSubscribers(database: Database, deviceCount: number): Promi
       SELECT 'subscriber-' || index || '@example.com', now() FROM generate_series(1, ${deviceCount}) AS index
       RETURNING id
     ), new_preferences AS (
-      INSERT INTO notification_preferences (user_id, promo_categories, road_types)
+      INSERT INTO notification_preferences (user_id, promo_categories, muted_road_types)
       SELECT id, '{fashion}', '{}' FROM new_users
     ), new_sessions AS (
       INSERT INTO sessions (user_id, rotated_at, expires_at)

@@ -156,7 +156,7 @@ export async function prepareMemberActivity(server: TestServer, moderator: TestM
   // These name an id, but apply only to the caller's own rows.
   const callerScopedRequests = [
     prepareRequest(roadEventRoutes.getVote, { params: { id: votedEvent.id } }),
-    prepareRequest(vehicleRoutes.deleteVehicle, { params: { id: ids.vehicle } }),
+    prepareRequest(vehicleRoutes.deleteVehicle, { params: { id: ids.vehicle }, query: {} }),
   ];
 
   return { member, ids, shopId, writes, ownerRequests, callerScopedRequests };

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { accountRoutes } from '@guide/core/contracts/accounts';
 import { placeRoutes } from '@guide/core/contracts/places';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import { createTestSession } from '@guide/core/test/parking-fixtures';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
 import { DATASET_FILE_NAMES } from '@guide/dataset';
 import type { AppRuntime } from '@guide/mobile/runtime';
@@ -18,6 +19,8 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { readStreetNetwork, readTraceFile } from '../../src/replay/replay-files';
 import { replayTrace } from '../../src/replay/replay-trace';
 import { getFixturePaths, MEMBER_EMAIL, RELEASES_DIRECTORY } from './fixture-paths';
+
+type TestDevice = ReturnType<typeof createTestDevice>;
 
 const JPEG_BASE64 = expect.stringMatching(/^\/9j\//);
 const EXPECTED_CARDS = [
@@ -61,15 +64,23 @@ async function restoreServer({ serverDatabase, serverJobs }: ReturnType<typeof g
   return server;
 }
 
+async function restoreUserDatabase(
+  device: TestDevice,
+  filePath: string,
+  extraSql = '',
+): Promise<void> {
+  const connection = await device.databases.openConnection('user.db');
+  await connection.executeScript(`BEGIN; ${readFileSync(filePath, 'utf8')} ${extraSql} COMMIT`);
+  await connection.closeConnection();
+}
+
 describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
   const paths = getFixturePaths(path.join(RELEASES_DIRECTORY, release));
 
   test('its user database opens with the data of every feature, and its outbox is delivered', async () => {
     const server = await restoreServer(paths);
     const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
-    const connection = await device.databases.openConnection('user.db');
-    await connection.executeScript(`BEGIN; ${readFileSync(paths.userDatabase, 'utf8')} COMMIT`);
-    await connection.closeConnection();
+    await restoreUserDatabase(device, paths.userDatabase);
 
     const runtime = await device.launchApp();
     // The tokens are in the secure store, which the fixtures omit.
@@ -106,6 +117,43 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
       promoCategories: ['fashion', 'sport'],
       displayName: 'Minta Ödön',
       language: 'hu',
+    });
+  });
+
+  test('its user database shows vehicles and preferences offline, queued changes included', async () => {
+    const device = createTestDevice();
+    await restoreUserDatabase(device, paths.userDatabase);
+    // Without readable tokens, the session stays as it was stored.
+    device.secureStorage.store.setState({ isLocked: true });
+
+    const { notificationPreferences, parking, sync } = await device.launchApp();
+    await sync.stopPolling();
+    device.reportedErrors.length = 0;
+
+    expect(parking.vehicles.store.getState().vehicles).toMatchObject([
+      { plate: 'AABB123' },
+      { plate: 'ABC123' },
+    ]);
+    expect(notificationPreferences.store.getState()).toEqual({
+      promoCategories: ['fashion', 'sport'],
+      mutedRoadTypes: ['police'],
+      hasUnsentChanges: true,
+    });
+  });
+
+  test('its server database gives a new device the history, vehicles and muted types', async () => {
+    const server = await restoreServer(paths);
+    const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
+    const { notificationPreferences, parking } = await device.launchApp();
+
+    await signInDevice(device, server, MEMBER_EMAIL);
+    await synchronizeDevices(device);
+
+    expect(await parking.listHistory()).toMatchObject([{ plate: 'ABC123', state: 'ended' }]);
+    expect(parking.vehicles.store.getState().vehicles).toMatchObject([{ plate: 'ABC123' }]);
+    expect(notificationPreferences.store.getState()).toMatchObject({
+      promoCategories: ['fashion'],
+      mutedRoadTypes: ['police'],
     });
   });
 
@@ -171,5 +219,34 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
     expect([...records]).toContainEqual(
       expect.objectContaining({ type: 'alert', eventType: 'speedcam', street: expect.any(String) }),
     );
+  });
+});
+
+test("a guest's data and a queued road type change of release 1.0 open, and reach the account", async () => {
+  const paths = getFixturePaths(path.join(RELEASES_DIRECTORY, '1.0'));
+  const server = await restoreServer(paths);
+  const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
+  const vehicle = { id: crypto.randomUUID(), plate: 'XYZ789', label: 'Van' };
+  const session = createTestSession(server.clock.getTimeMs() - DAY_MS, { plate: vehicle.plate });
+  await restoreUserDatabase(
+    device,
+    paths.userDatabase,
+    `DELETE FROM key_values WHERE key = 'session';
+    UPDATE key_values SET value = json_set(value, '$.guestVehicles[0]', json('${JSON.stringify(vehicle)}')) WHERE key = 'vehicles';
+    INSERT INTO parking_sessions VALUES (0, '${session.id}', NULL, 0, '${JSON.stringify({ ...session, state: 'ended' })}');
+    UPDATE outbox SET id = 'closure', payload = json_set(payload, '$.topic', 'closure', '$.isEnabled', json('false')) WHERE id = 'sport';`,
+  );
+
+  const { api, notificationPreferences, parking } = await device.launchApp();
+  expect(parking.vehicles.store.getState().vehicles).toEqual([vehicle]);
+  expect(await parking.listHistory()).toMatchObject([{ state: 'active' }, { id: session.id }]);
+  expect(notificationPreferences.store.getState().mutedRoadTypes).toEqual(['police']);
+
+  await signInDevice(device, server, MEMBER_EMAIL);
+  await synchronizeDevices(device);
+  expect(await api.request(accountRoutes.exportAccount, {})).toMatchObject({
+    vehicles: [{ plate: 'AABB123' }, { plate: 'ABC123' }, vehicle],
+    parkingSessions: [{ plate: 'AABB123' }, { plate: 'ABC123' }, { id: session.id }],
+    notificationPreferences: { mutedRoadTypes: ['police', 'closure'] },
   });
 });

@@ -6,7 +6,12 @@ import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { replaceDirectory } from '@guide/dataset';
 import { buildDataset } from '@guide/dataset/build';
 import { createAppRuntime } from '@guide/mobile/runtime';
-import { createSimulatedDevice, createTestDataset, synchronizeDevices } from '@guide/mobile/test';
+import {
+  createCardContent,
+  createSimulatedDevice,
+  createTestDataset,
+  synchronizeDevices,
+} from '@guide/mobile/test';
 import { createLibsqlDriver } from '@guide/replica/node';
 import { loadDataset } from '@guide/server/data';
 import {
@@ -53,9 +58,22 @@ async function startPhone({ url, clock, inbox }: TestServer, directory: string) 
     reportError: console.error,
   });
   await writeGuestData(runtime);
-  await runtime.account.requestSignInCode(MEMBER_EMAIL);
-  await runtime.account.signIn(MEMBER_EMAIL, await inbox.readSignInCode(MEMBER_EMAIL));
-  return { runtime, network, documents: services.documents };
+
+  async function signInMember(): Promise<void> {
+    await runtime.account.requestSignInCode(MEMBER_EMAIL);
+    await runtime.account.signIn(MEMBER_EMAIL, await inbox.readSignInCode(MEMBER_EMAIL));
+  }
+
+  await signInMember();
+  return { runtime, network, documents: services.documents, signInMember };
+}
+
+/** Goes offline during a sign-in, which leaves a guest's deleted card transferred but not uploaded. */
+async function interruptSignIn({ runtime, network, signInMember }: Phone): Promise<void> {
+  await runtime.session.signOut();
+  await runtime.wallet.deleteCard(await runtime.wallet.addCard(createCardContent()));
+  runtime.memberData.addOwnerChangeListener(() => network.setMode('offline'));
+  await signInMember();
 }
 
 /** Edits a card offline, and overwrites that edit with a later one from another device. */
@@ -85,7 +103,7 @@ async function writeFixtures(directory: string, temporaryDirectory: string): Pro
     const cardId = await writeSynchronizedData(phone.runtime);
     await synchronizeDevices(phone);
     await createCardConflict(server, phone, cardId);
-    phone.network.setMode('offline');
+    await interruptSignIn(phone);
     await writeOfflineData(phone.runtime, (await createRoadEventClient(server).sendReport()).id);
 
     await phone.runtime.wallet.exportCards();

@@ -1,8 +1,6 @@
 import type { LocalNotification } from '../../src/platform/notifications/notification-scheduler';
 import type { SimulatedDevice } from '../stand-ins/simulated-device';
 
-export const PUSH_ID_PREFIX = 'push-';
-
 interface RecordedPushMessage extends Pick<
   LocalNotification,
   'channel' | 'title' | 'body' | 'path'
@@ -22,8 +20,7 @@ export async function receivePushMessages(
     .then((response) => response.json() as Promise<RecordedPushMessage[]>)
     .catch(() => []);
 
-  for (const { pushToken, collapseId, channel, title, body, path } of messages) {
-    const id = PUSH_ID_PREFIX + collapseId;
+  for (const { pushToken, collapseId: id, channel, title, body, path } of messages) {
     const isDelivered = notifications.store.getState().delivered.some((other) => other.id === id);
     if (!isDelivered && pushToken === push.store.getState().pushToken) {
       await notifications.scheduleNotification({ id, channel, title, body, path });

@@ -1,6 +1,6 @@
+import { PUSH_ID_PREFIX } from '@guide/core/notifications';
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
-import { PUSH_ID_PREFIX } from '../browser/receive-push-messages';
 import { formatClockTime, Section, StoreSwitch, type PanelProps } from './controls';
 
 const MAX_ENTRY_COUNT = 100;

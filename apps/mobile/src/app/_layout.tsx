@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useExpiredSessionPrompt } from '../features/account';
-import { useSubmissionCacheUpdates } from '../features/submissions';
 import { ScreenErrorBoundary } from '../shell/screen-error-boundary';
 import {
   ConfirmDialogProvider,
@@ -25,7 +24,6 @@ export default function RootLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   useExpiredSessionPrompt();
-  useSubmissionCacheUpdates();
   return (
     <NavigationThemeProvider>
       <StatusBar style="auto" />

@@ -14,12 +14,13 @@ import { createRuntimeContext, type RuntimeContext } from './runtime-context';
 async function createFeatureServices(context: RuntimeContext) {
   await startPushRegistration(context);
   const roadEvents = await createRoadEventService(context);
+  const notificationPreferences = await createPreferenceService(context);
   return {
     account: await createAccountService(context),
     roadEvents,
-    drive: await createDriveService(context, roadEvents),
+    drive: await createDriveService(context, roadEvents, notificationPreferences),
     parking: await createParkingService(context),
-    notificationPreferences: await createPreferenceService(context),
+    notificationPreferences,
     submissions: await createSubmissionService(context),
     wallet: await createWalletService(context),
   };

@@ -1,10 +1,12 @@
 import type { ApiClient } from '@guide/core/api';
-import type { Database } from '@guide/replica/sqlite';
+import { deleteValue, type Database } from '@guide/replica/sqlite';
 import { openStreetNetwork, type StreetNetwork } from '@guide/streets';
 import type { i18n as I18n } from 'i18next';
 import type { PlatformServices } from '../platform/platform-services';
+import { openMemberData, type MemberData } from '../session/member-data';
 import { openSessionManager, type SessionManager } from '../session/session-manager';
 import { openPersistentStore, type PersistentStore } from '../storage/persistent-store';
+import { QUERY_CACHE_KEY } from '../storage/public-database';
 import { openUserDatabase } from '../storage/user-database';
 import { createConnectivityMonitor, type ConnectivityMonitor } from '../sync/connectivity-monitor';
 import { openOutbox, type Outbox } from '../sync/outbox';
@@ -28,6 +30,7 @@ export interface RuntimeContext {
   referenceClock: ReferenceClock;
   connectivity: ConnectivityMonitor;
   session: SessionManager;
+  memberData: MemberData;
   api: ApiClient;
   sync: SyncScheduler;
   outbox: Outbox;
@@ -52,10 +55,22 @@ export async function createRuntimeContext(
     userDatabase,
     secureStorage: platform.secureStorage,
     sync,
-    clientOptions: { baseUrl: platform.apiUrl, fetch: connectivity.fetch },
+    clientOptions: {
+      baseUrl: platform.apiUrl,
+      fetch: connectivity.fetch,
+      appVersion: platform.application.version,
+      onItemsSkipped: connectivity.markRecordsSkipped,
+    },
   });
   const publicData = await openPublicData(platform, session.api, sync);
   addDisposer(() => publicData.database.closeConnection());
+  session.addDeletionListener(() => deleteValue(publicData.database, QUERY_CACHE_KEY));
+  const memberData = await openMemberData({
+    userDatabase,
+    session,
+    sync,
+    reportError: platform.reportError,
+  });
 
   return {
     platform,
@@ -67,9 +82,10 @@ export async function createRuntimeContext(
     referenceClock,
     connectivity,
     session,
+    memberData,
     api: session.api,
     sync,
-    outbox: await openOutbox({ userDatabase, session, sync }),
+    outbox: await openOutbox({ userDatabase, session, memberData, sync }),
     location: await startLocationTracker(platform, addDisposer),
     loadStreetNetwork: createLazyLoader(async () =>
       openStreetNetwork(await platform.dataset.openStreetFile()),

@@ -1,4 +1,3 @@
-import { ROAD_EVENT_TYPES, roadEventTypeSchema } from '@guide/core/road-events';
 import { languageSchema } from '@guide/core/text';
 import { z } from 'zod';
 
@@ -6,6 +5,5 @@ import { z } from 'zod';
 export const settingsSchema = z.object({
   /** `null` follows the device. */
   language: languageSchema.nullable().default(null),
-  alertedRoadEventTypes: z.array(roadEventTypeSchema).default([...ROAD_EVENT_TYPES]),
 });
 export type Settings = z.infer<typeof settingsSchema>;

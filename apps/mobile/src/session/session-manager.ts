@@ -49,6 +49,8 @@ export interface SessionManager {
   /** Stores a newer profile of the signed-in member. */
   updateUser(user: User): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** Resolves to whether the server has a deletion record of `userId`, after erasing it if so. */
+  applyDeletionRecord(userId: string): Promise<boolean>;
   acknowledgeExpiry(): Promise<void>;
   /** Awaited after each change of the signed-in member. The listener must make no request. */
   addUserListener(listener: (userId: string | null) => Promise<void>): void;
@@ -104,6 +106,21 @@ export async function openSessionManager({
     void sync.runAllTasks();
   }
 
+  function eraseAccount(userId: string): Promise<void> {
+    return enqueueTransition(async () => {
+      if (userId === getUserId()) await changeUser({ user: null, isExpired: false });
+      await Promise.all(deletionListeners.map((listener) => listener(userId)));
+    });
+  }
+
+  async function applyDeletionRecord(userId: string): Promise<boolean> {
+    const { isDeleted } = await guestApi.request(authRoutes.getDeletionStatus, {
+      body: { userId },
+    });
+    if (isDeleted) await eraseAccount(userId);
+    return isDeleted;
+  }
+
   function getAccessToken(userId: string | null): Promise<string | null> {
     return enqueueTransition(async () => {
       if (userId === null || userId !== getUserId()) return null;
@@ -129,6 +146,7 @@ export async function openSessionManager({
         if (error instanceof ApiError && error.problem.status === 401) return null;
         throw error;
       });
+    if (!session) await applyDeletionRecord(tokens.userId);
     return enqueueTransition(async () => {
       if ((await readTokens(userId))?.refreshToken !== refreshToken) return null;
       if (!session) {
@@ -180,12 +198,16 @@ export async function openSessionManager({
     updateUser: (user) => updateState((state) => (state.user?.id === user.id ? { user } : {})),
     async deleteAccount() {
       const userId = requireUserId();
-      await createUserApi(userId).request(accountRoutes.deleteAccount, {});
-      await enqueueTransition(async () => {
-        await changeUser({ user: null, isExpired: false });
-        await Promise.all(deletionListeners.map((listener) => listener(userId)));
-      });
+      try {
+        await createUserApi(userId).request(accountRoutes.deleteAccount, {});
+      } catch (error) {
+        // The response to this request, or to an earlier one, can have been lost.
+        if (await applyDeletionRecord(userId)) return;
+        throw error;
+      }
+      await eraseAccount(userId);
     },
+    applyDeletionRecord,
     acknowledgeExpiry: () => updateState({ isExpired: false }),
     addUserListener(listener) {
       userListeners.push(listener);

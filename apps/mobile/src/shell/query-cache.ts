@@ -8,6 +8,7 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import type { RuntimeContext } from '../runtime/runtime-context';
+import { QUERY_CACHE_KEY } from '../storage/public-database';
 import { isTransientError } from '../sync/request-errors';
 
 declare module '@tanstack/react-query' {
@@ -28,7 +29,7 @@ function isPublicQuery({ meta }: { meta?: QueryMeta }): boolean {
 /** Stores the cache in the public database, which an app update replaces along with its schemas. */
 function createPersister({ publicData: { database }, session }: RuntimeContext) {
   return createAsyncStoragePersister({
-    key: 'query-cache',
+    key: QUERY_CACHE_KEY,
     storage: {
       getItem: (key) => readValue(database, key),
       setItem: (key, value) => writeValue(database, key, value),
@@ -76,8 +77,8 @@ export async function openQueryCache(context: RuntimeContext): Promise<QueryClie
       persister,
       dehydrateOptions: {
         // By default, one failed refetch would remove a query's data from the stored cache.
-        shouldDehydrateQuery: ({ state }) =>
-          state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_AGE_MS,
+        shouldDehydrateQuery: ({ state, gcTime }) =>
+          gcTime > 0 && state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_AGE_MS,
       },
     }),
   );

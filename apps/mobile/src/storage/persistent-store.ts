@@ -28,7 +28,7 @@ async function loadState<TState>(
   return schema.parse({});
 }
 
-/** Opens a small JSON document. Every member of `schema` needs a default. */
+/** Opens a small JSON document. Every property of `schema` needs a default. */
 export async function openPersistentStore<TState extends object>(
   database: Database,
   key: string,

@@ -4,6 +4,8 @@ import type { PlatformServices } from '../platform/platform-services';
 
 const DATABASE_NAME = 'public.db';
 
+export const QUERY_CACHE_KEY = 'query-cache';
+
 /** The text of SQLITE_CORRUPT. The drivers have no error code in common. */
 const CORRUPTION_MESSAGE = 'database disk image is malformed';
 

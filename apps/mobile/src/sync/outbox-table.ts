@@ -1,4 +1,5 @@
 import { migrateDatabase, type Database, type SqlExecutor } from '@guide/replica/sqlite';
+import type { OwnerScope } from '../storage/owner-scope';
 
 const MIGRATIONS = [
   `CREATE TABLE outbox (
@@ -12,12 +13,6 @@ const MIGRATIONS = [
   )`,
 ];
 
-/** Selects one member's entries of one operation. A guest, whose `userId` is `null`, has none. */
-interface QueueKey {
-  userId: string | null;
-  type: string;
-}
-
 interface OutboxRow {
   /** A replacement gets a new one, so a statement for an older version does not affect it. */
   sequence: number;
@@ -29,34 +24,46 @@ interface OutboxRow {
 
 const SELECT_QUEUE_SQL = `
   SELECT sequence, user_id AS userId, id, payload AS payloadJson, rejection_code AS rejectionCode
-  FROM outbox WHERE user_id = ? AND type = ?`;
+  FROM outbox WHERE type = ?`;
 
 export function migrateOutboxTable(database: Database): Promise<void> {
   return migrateDatabase(database, 'outbox', MIGRATIONS);
 }
 
-export function listRows(executor: SqlExecutor, { userId, type }: QueueKey): Promise<OutboxRow[]> {
-  return executor.selectRows(`${SELECT_QUEUE_SQL} ORDER BY sequence`, [userId, type]);
+export function listRows({ sql, ownerId }: OwnerScope, type: string): Promise<OutboxRow[]> {
+  return sql.selectRows(`${SELECT_QUEUE_SQL} AND user_id = ? ORDER BY sequence`, [type, ownerId]);
 }
 
 export async function findOldestPendingRow(
-  executor: SqlExecutor,
-  { userId, type }: QueueKey,
-): Promise<OutboxRow | null> {
-  const [row] = await executor.selectRows<OutboxRow>(
-    `${SELECT_QUEUE_SQL} AND rejection_code IS NULL ORDER BY sequence LIMIT 1`,
-    [userId, type],
+  { sql, ownerId }: OwnerScope,
+  { type, isSentAfterSignOut = false }: { type: string; isSentAfterSignOut?: boolean },
+  skippedSequences: readonly number[],
+): Promise<OutboxRow | undefined> {
+  const [row] = await sql.selectRows<OutboxRow>(
+    `${SELECT_QUEUE_SQL} AND (user_id = ? OR ?) AND rejection_code IS NULL
+     AND sequence NOT IN (SELECT value FROM json_each(?)) ORDER BY sequence LIMIT 1`,
+    [type, ownerId, Number(isSentAfterSignOut), JSON.stringify(skippedSequences)],
   );
-  return row ?? null;
+  return row;
 }
 
-export function replaceRow(
-  executor: SqlExecutor,
-  { userId, type, id, payloadJson }: QueueKey & Pick<OutboxRow, 'userId' | 'id' | 'payloadJson'>,
+/** A card and its photo share an id, and count once. */
+export async function countPendingIds({ sql, ownerId }: OwnerScope): Promise<number> {
+  const [row] = await sql.selectRows<{ idCount: number }>(
+    'SELECT count(DISTINCT id) AS idCount FROM outbox WHERE user_id = ? AND rejection_code IS NULL',
+    [ownerId],
+  );
+  return row?.idCount ?? 0;
+}
+
+export function insertRow(
+  { sql, ownerId }: OwnerScope,
+  { type, id, payloadJson }: { type: string; id: string; payloadJson: string },
+  conflictAction: 'REPLACE' | 'IGNORE',
 ): Promise<void> {
-  return executor.runStatement(
-    'REPLACE INTO outbox (user_id, type, id, payload) VALUES (?, ?, ?, ?)',
-    [userId, type, id, payloadJson],
+  return sql.runStatement(
+    `INSERT OR ${conflictAction} INTO outbox (user_id, type, id, payload) VALUES (?, ?, ?, ?)`,
+    [ownerId, type, id, payloadJson],
   );
 }
 
@@ -76,17 +83,13 @@ export function deleteRowBySequence(executor: SqlExecutor, sequence: number): Pr
 }
 
 export function deleteRowById(
-  executor: SqlExecutor,
-  { userId, type }: QueueKey,
+  { sql, ownerId }: OwnerScope,
+  type: string,
   id: string,
 ): Promise<void> {
-  return executor.runStatement('DELETE FROM outbox WHERE user_id = ? AND type = ? AND id = ?', [
-    userId,
+  return sql.runStatement('DELETE FROM outbox WHERE user_id = ? AND type = ? AND id = ?', [
+    ownerId,
     type,
     id,
   ]);
-}
-
-export function deleteUserRows(executor: SqlExecutor, userId: string): Promise<void> {
-  return executor.runStatement('DELETE FROM outbox WHERE user_id = ?', [userId]);
 }

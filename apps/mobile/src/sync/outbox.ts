@@ -1,19 +1,21 @@
-import type { ApiClient } from '@guide/core/api';
+import { ResponseSchemaError, type ApiClient } from '@guide/core/api';
 import { createSerialQueue } from '@guide/core/async';
-import type { Database, SqlExecutor } from '@guide/replica/sqlite';
+import type { Database } from '@guide/replica/sqlite';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { MemberData } from '../session/member-data';
 import type { SessionManager } from '../session/session-manager';
+import { GUEST_OWNER_ID, type OwnerScope } from '../storage/owner-scope';
 import { parseStoredJson } from '../storage/stored-json';
 import {
+  countPendingIds,
   deleteRowById,
   deleteRowBySequence,
-  deleteUserRows,
   findOldestPendingRow,
+  insertRow,
   listRows,
   markRowRejected,
   migrateOutboxTable,
-  replaceRow,
 } from './outbox-table';
 import { getProblemCode, isPermanentRejection } from './request-errors';
 import type { SyncScheduler } from './sync-scheduler';
@@ -23,20 +25,22 @@ export interface OutboxOperation<TPayload> {
   type: string;
   payloadSchema: z.ZodType<TPayload>;
   /** Repeated until it resolves, so it must be idempotent. `api` acts only as `userId`. */
-  sendPayload(payload: TPayload, sender: { api: ApiClient; userId: string }): Promise<void>;
+  sendPayload(
+    payload: TPayload,
+    sender: { api: ApiClient; userId: string; isSignedIn: boolean },
+  ): Promise<void>;
+  /** `sendPayload` also runs without the author's token. If rejected then, the entry stays pending. */
+  isSentAfterSignOut?: boolean;
 }
 
-export interface OutboxEntry<TPayload> {
+export interface NewOutboxEntry<TPayload> {
   id: string;
   payload: TPayload;
+}
+
+export interface OutboxEntry<TPayload> extends NewOutboxEntry<TPayload> {
   /** The problem code of a permanent rejection. The entry stays, unsent, until it is removed. */
   rejectionCode: string | null;
-}
-
-interface NewOutboxEntry<TPayload> {
-  userId: string;
-  id: string;
-  payload: TPayload;
 }
 
 interface OutboxState<TPayload> {
@@ -46,51 +50,60 @@ interface OutboxState<TPayload> {
   retryCode: string | null;
 }
 
+export interface OutboxTransaction<TPayload> extends OwnerScope {
+  /** Replaces an entry with the same id, unless `conflictAction` is `IGNORE`. Does nothing for a guest. */
+  addEntry: (entry: NewOutboxEntry<TPayload>, conflictAction?: 'IGNORE') => Promise<void>;
+}
+
 export interface OutboxQueue<TPayload> {
   store: StoreApi<OutboxState<TPayload>>;
   /** Stores `entry`, replacing one with the same id, and starts an upload. */
-  addEntry(entry: NewOutboxEntry<TPayload>): Promise<void>;
-  /** Commits the caller's own writes atomically with the entries that `task` adds. */
-  runTransaction<TResult>(
-    task: (
-      transaction: SqlExecutor,
-      addEntry: (entry: NewOutboxEntry<TPayload>) => Promise<void>,
-    ) => Promise<TResult>,
-  ): Promise<TResult>;
-  removeEntry(id: string): Promise<void>;
+  addEntry(entry: NewOutboxEntry<TPayload> & { userId: string }): Promise<void>;
+  /** Commits writes to the current owner's rows atomically with the entries that `task` adds. */
+  runTransaction: <TResult>(
+    task: (transaction: OutboxTransaction<TPayload>) => Promise<TResult>,
+  ) => Promise<TResult>;
+  /** Adds entries for the owner of `scope`, within the caller's transaction. */
+  joinTransaction(scope: OwnerScope): OutboxTransaction<TPayload>;
+  removeEntry: (id: string) => Promise<void>;
 }
 
-/** The persistent queue of all writes to the server. An entry waits until its author is signed in. */
-export interface Outbox {
-  openQueue<TPayload>(operation: OutboxOperation<TPayload>): Promise<OutboxQueue<TPayload>>;
-}
+export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
 interface OutboxContext {
   userDatabase: Database;
   session: SessionManager;
+  memberData: MemberData;
   sync: SyncScheduler;
 }
 
-export async function openOutbox(context: OutboxContext): Promise<Outbox> {
-  const { userDatabase, session } = context;
+/** Opens the persistent queue of all writes to the server. */
+export async function openOutbox(context: OutboxContext) {
+  const { userDatabase, memberData } = context;
   await migrateOutboxTable(userDatabase);
-  session.addDeletionListener((userId) => deleteUserRows(userDatabase, userId));
-  return { openQueue: (operation) => openQueue(context, operation) };
+  memberData.registerTables({ ownerColumns: { outbox: 'user_id' } });
+  return {
+    openQueue: <TPayload>(operation: OutboxOperation<TPayload>) => openQueue(context, operation),
+    /** Counts the signed-in member's writes that the server has neither stored nor rejected. */
+    countUnsentWrites: () => countPendingIds(memberData.getScope()),
+  };
 }
 
 async function openQueue<TPayload>(
-  { userDatabase, session, sync }: OutboxContext,
+  { userDatabase, session, memberData, sync }: OutboxContext,
   operation: OutboxOperation<TPayload>,
 ): Promise<OutboxQueue<TPayload>> {
   const store = createStore<OutboxState<TPayload>>(() => ({ entries: [], retryCode: null }));
   const enqueueUpload = createSerialQueue();
   const { type, payloadSchema } = operation;
-  const getQueueKey = () => ({ userId: session.getUserId(), type });
+  const { getScope } = memberData;
+  /** Pending entries that are tried again only after a launch or a change of owner. */
+  let skippedSequences: number[] = [];
 
   async function reloadEntries(): Promise<void> {
-    const queueKey = getQueueKey();
-    const rows = await listRows(userDatabase, queueKey);
-    if (queueKey.userId !== session.getUserId()) return;
+    const scope = getScope();
+    const rows = await listRows(scope, type);
+    if (scope.ownerId !== getScope().ownerId) return;
     store.setState({
       entries: rows.flatMap(({ id, payloadJson, rejectionCode }) => {
         const payload = parseStoredJson(payloadSchema, payloadJson);
@@ -101,7 +114,10 @@ async function openQueue<TPayload>(
 
   /** Resolves to `false` when no entry is left. */
   async function uploadOldestEntry(): Promise<boolean> {
-    const row = await findOldestPendingRow(userDatabase, getQueueKey());
+    const scope = getScope();
+    // A change of owner during the request replaces the array, which discards a later skip.
+    const currentSkips = skippedSequences;
+    const row = await findOldestPendingRow(scope, operation, currentSkips);
     if (!row) return false;
 
     const { sequence, userId } = row;
@@ -111,12 +127,19 @@ async function openQueue<TPayload>(
       await markRowRejected(userDatabase, sequence, 'unreadable-payload');
       throw new Error(`Outbox entry ${sequence} does not match the schema of "${type}"`);
     }
+    const isSignedIn = userId === session.getUserId();
     try {
-      await operation.sendPayload(payload, { api: session.createUserApi(userId), userId });
+      await operation.sendPayload(payload, {
+        api: session.createUserApi(userId),
+        userId,
+        isSignedIn,
+      });
       await deleteRowBySequence(userDatabase, sequence);
     } catch (error) {
+      if (error instanceof ResponseSchemaError) currentSkips.push(sequence);
       if (!isPermanentRejection(error)) throw error;
-      await markRowRejected(userDatabase, sequence, error.problem.code);
+      if (isSignedIn) await markRowRejected(userDatabase, sequence, error.problem.code);
+      else currentSkips.push(sequence);
     }
     return true;
   }
@@ -139,30 +162,35 @@ async function openQueue<TPayload>(
 
   const queue: OutboxQueue<TPayload> = {
     store,
-    addEntry: (entry) => queue.runTransaction((_, addEntry) => addEntry(entry)),
+    addEntry: (entry) =>
+      queue.runTransaction(({ sql }) =>
+        queue.joinTransaction({ sql, ownerId: entry.userId }).addEntry(entry),
+      ),
     async runTransaction(task) {
-      const result = await userDatabase.runTransaction((transaction) =>
-        task(transaction, async ({ userId, id, payload }) =>
-          replaceRow(transaction, {
-            userId,
-            type,
-            id,
-            payloadJson: JSON.stringify(payloadSchema.parse(payload)),
-          }),
-        ),
+      const result = await userDatabase.runTransaction((sql) =>
+        task(queue.joinTransaction(getScope(sql))),
       );
       await reloadEntries();
       void sync.runTask(uploadEntries);
       return result;
     },
-    async removeEntry(id) {
-      await deleteRowById(userDatabase, getQueueKey(), id);
-      await reloadEntries();
-    },
+    joinTransaction: (scope) => ({
+      ...scope,
+      async addEntry({ id, payload }, conflictAction) {
+        if (scope.ownerId === GUEST_OWNER_ID) return;
+        const payloadJson = JSON.stringify(payloadSchema.parse(payload));
+        await insertRow(scope, { type, id, payloadJson }, conflictAction ?? 'REPLACE');
+      },
+    }),
+    removeEntry: (id) => deleteRowById(getScope(), type, id).then(reloadEntries),
   };
 
   await reloadEntries();
-  session.addUserListener(reloadEntries);
+  memberData.addOwnerChangeListener(() => {
+    skippedSequences = [];
+    store.setState(store.getInitialState());
+  });
+  memberData.addReloadListener(reloadEntries);
   sync.registerTask({ intervalMs: 0, synchronizeData: uploadEntries });
   return queue;
 }

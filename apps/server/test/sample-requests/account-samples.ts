@@ -20,6 +20,9 @@ export const ACCOUNT_SAMPLES = [
   defineSample(browserSessionRoutes.createSession, createCredentialsInput),
   defineSample(authRoutes.refreshSession, createRefreshInput),
   defineSample(authRoutes.revokeSession, createRefreshInput),
+  defineSample(authRoutes.getDeletionStatus, ({ member }) => ({
+    body: { userId: member.user.id },
+  })),
   defineSample(accountRoutes.updateAccount, () => ({ body: { displayName: 'Sofőr' } })),
   defineSample(memberRoutes.listMembers, () => ({ query: { search: 'member-12' } })),
   defineSample(memberRoutes.suspendMember, ({ member }) => ({

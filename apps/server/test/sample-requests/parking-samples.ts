@@ -7,9 +7,14 @@ import {
 } from '@guide/core/contracts/parking';
 import { HOUR_MS } from '@guide/core/time';
 import { createActiveParkingRecord } from '../parking-record';
-import { defineSample } from './sample-definition';
+import { defineSample, type SampleContext } from './sample-definition';
 
 const SWAPPED_DAY_INPUT = { params: { id: '2027-12-11' }, body: { isWorkingDay: true } };
+
+function createSessionInput({ server }: SampleContext) {
+  const record = createActiveParkingRecord(server.clock.getTimeMs() + HOUR_MS);
+  return { body: { deviceId: randomUUID(), record } };
+}
 
 function createVehicleInput() {
   return { params: { id: randomUUID() }, body: { plate: 'ABC123', label: '' } };
@@ -31,17 +36,18 @@ function createZoneInput(): RouteInput<typeof parkingModerationRoutes.saveZone> 
 }
 
 export const PARKING_SAMPLES = [
-  defineSample(parkingRoutes.saveSession, ({ server }) => ({
-    body: {
-      deviceId: randomUUID(),
-      record: createActiveParkingRecord(server.clock.getTimeMs() + HOUR_MS),
-    },
-  })),
+  defineSample(parkingRoutes.saveSession, createSessionInput),
+  defineSample(parkingRoutes.updateSessionAfterSignOut, async (context) => {
+    const { body } = createSessionInput(context);
+    await context.member.api.request(parkingRoutes.saveSession, { body });
+    const record = { ...body.record, version: body.record.version + 1 };
+    return { body: { ...body, record, userId: context.member.user.id } };
+  }),
   defineSample(vehicleRoutes.saveVehicle, createVehicleInput),
   defineSample(vehicleRoutes.deleteVehicle, async ({ member }) => {
     const input = createVehicleInput();
     await member.api.request(vehicleRoutes.saveVehicle, input);
-    return { params: input.params };
+    return { params: input.params, query: {} };
   }),
   defineSample(parkingModerationRoutes.saveZone, createZoneInput),
   defineSample(parkingModerationRoutes.removeZone, async ({ moderator }) => {

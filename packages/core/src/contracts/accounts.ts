@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { displayNameSchema, emailSchema, userSchema } from '../domain/accounts';
+import { changeVersionSchema, itemVersionsSchema } from '../lib/schemas';
 import { languageSchema } from '../lib/text';
 import { defineRoute } from './api';
 
@@ -63,6 +64,16 @@ export const authRoutes = {
     body: refreshTokenBodySchema,
     allowsOutdatedApp: true,
   }),
+  /** A POST keeps `userId` out of access logs. An account that a restore has lost is not deleted. */
+  getDeletionStatus: defineRoute({
+    method: 'POST',
+    path: '/auth/deletion-status',
+    summary: 'Check whether a deletion record exists for an account id',
+    access: 'public',
+    body: z.object({ userId: z.uuid() }),
+    response: z.object({ isDeleted: z.boolean() }),
+    allowsOutdatedApp: true,
+  }),
 };
 
 /** The website's session, which lives in an HttpOnly cookie. */
@@ -91,21 +102,28 @@ export const browserSessionRoutes = {
   }),
 };
 
+/** The properties of a user that the member can change. */
+export const profileSchema = z
+  .object({ displayName: displayNameSchema, language: languageSchema })
+  .partial();
+
+const accountSchema = z.object({ user: userSchema, versions: itemVersionsSchema });
+
 export const accountRoutes = {
   getAccount: defineRoute({
     method: 'GET',
     path: '/account',
     summary: 'Get the profile of the caller',
     access: 'member',
-    response: z.object({ user: userSchema }),
+    response: accountSchema,
   }),
   updateAccount: defineRoute({
     method: 'PATCH',
     path: '/account',
     summary: 'Change the profile of the caller',
     access: 'member',
-    body: z.object({ displayName: displayNameSchema, language: languageSchema }).partial(),
-    response: z.object({ user: userSchema }),
+    body: profileSchema.extend({ version: changeVersionSchema }),
+    response: accountSchema,
   }),
   exportAccount: defineRoute({
     method: 'GET',

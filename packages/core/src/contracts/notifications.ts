@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { notificationPreferencesSchema, preferenceChangeSchema } from '../domain/notifications';
-import { idParamsSchema } from '../lib/schemas';
+import { idParamsSchema, itemVersionsSchema } from '../lib/schemas';
 import { defineRoute } from './api';
+
+const preferenceDocumentSchema = notificationPreferencesSchema.extend({
+  versions: itemVersionsSchema,
+});
 
 export const notificationRoutes = {
   getPreferences: defineRoute({
@@ -9,7 +13,7 @@ export const notificationRoutes = {
     path: '/account/notification-preferences',
     summary: 'Get the notification preferences of the caller',
     access: 'member',
-    response: notificationPreferencesSchema,
+    response: preferenceDocumentSchema,
   }),
   /** The response shows whether an opt-in was applied: a newer opt-out overrides it. */
   changePreference: defineRoute({
@@ -18,7 +22,7 @@ export const notificationRoutes = {
     summary: 'Turn one promotion category or road event type on or off for the caller',
     access: 'member',
     body: preferenceChangeSchema,
-    response: notificationPreferencesSchema,
+    response: preferenceDocumentSchema,
   }),
   /** The registration ends with the caller's session, so signing out removes it. */
   registerDevice: defineRoute({

@@ -6,7 +6,7 @@ import {
   vehicleSchema,
   parkingZoneInputSchema,
 } from '../domain/parking';
-import { idParamsSchema } from '../lib/schemas';
+import { changeVersionSchema, idParamsSchema, itemVersionsSchema } from '../lib/schemas';
 import { defineRoute } from './api';
 import { defineFeedRoute } from './feeds';
 import { pageQuerySchema, pageSchema } from './paging';
@@ -14,31 +14,38 @@ import { pageQuerySchema, pageSchema } from './paging';
 const dateParamsSchema = z.object({
   id: z.iso.date().startsWith('20', 'id must be a date from 2000 to 2099'),
 });
-const vehicleListSchema = z.object({ vehicles: z.array(vehicleSchema) });
+const vehicleListSchema = z.object({
+  vehicles: z.array(vehicleSchema),
+  versions: itemVersionsSchema,
+});
 
-export const parkingUploadSchema = z.object({
+const parkingUploadSchema = z.object({
   record: parkingRecordSchema,
-  /** The installation that started the session. Only it receives the parking-end push. */
-  deviceId: z.uuid(),
+  /** Sent only by the installation that started the session, which receives the parking-end push. */
+  deviceId: z.uuid().optional(),
 });
 
 export const parkingRoutes = {
   listZoneChanges: defineFeedRoute('parking-zones', 'public', parkingZoneSchema),
   listSwappedDayChanges: defineFeedRoute('swapped-days', 'public', swappedDaySchema),
-  listSessions: defineRoute({
-    method: 'GET',
-    path: '/parking-sessions',
-    summary: 'List the parking sessions of the caller, in pages ordered by id',
-    access: 'member',
-    query: z.object({ afterId: z.uuid().optional() }),
-    response: z.object({ records: z.array(parkingRecordSchema), hasMore: z.boolean() }),
-  }),
+  listSessionChanges: defineFeedRoute('parking-sessions', 'member', parkingRecordSchema),
   saveSession: defineRoute({
     method: 'POST',
     path: '/parking-sessions',
     summary: 'Store a version of a parking session and schedule its parking-end push',
     access: 'member',
     body: parkingUploadSchema,
+  }),
+  /**
+   * A running session outlives a sign-out. The credential is the combination of `record.id`,
+   * `deviceId` and `userId`, all random. Problem code: `not-found` unless a stored session has them.
+   */
+  updateSessionAfterSignOut: defineRoute({
+    method: 'POST',
+    path: '/parking-sessions/updates',
+    summary: 'Store a later version of a session from the signed-out device that started it',
+    access: 'public',
+    body: parkingUploadSchema.required().extend({ userId: z.uuid() }),
   }),
 };
 
@@ -56,7 +63,7 @@ export const vehicleRoutes = {
     summary: 'Create or change a vehicle, replacing any other with its plate',
     access: 'member',
     params: idParamsSchema,
-    body: vehicleSchema.omit({ id: true }),
+    body: vehicleSchema.omit({ id: true }).extend({ version: changeVersionSchema }),
     response: vehicleListSchema,
   }),
   deleteVehicle: defineRoute({
@@ -65,6 +72,9 @@ export const vehicleRoutes = {
     summary: 'Delete a vehicle',
     access: 'member',
     params: idParamsSchema,
+    query: z.object({
+      version: z.coerce.number<number>().pipe(changeVersionSchema.unwrap()).optional(),
+    }),
     response: vehicleListSchema,
   }),
 };

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { submissionContentSchema, submissionSchema } from '../domain/submissions';
-import { idParamsSchema } from '../lib/schemas';
+import { idParamsSchema, itemVersionsSchema } from '../lib/schemas';
 import { defineRoute } from './api';
+
+/** A submission is immutable, so its author can give it only these item versions. */
+export const SUBMISSION_VERSIONS = { created: 1, withdrawn: 2 };
 
 export const submissionRoutes = {
   /**
@@ -31,7 +34,7 @@ export const submissionRoutes = {
     path: '/submissions',
     summary: 'List the submissions of the caller, newest first',
     access: 'member',
-    response: z.object({ submissions: z.array(submissionSchema) }),
+    response: z.object({ submissions: z.array(submissionSchema), versions: itemVersionsSchema }),
   }),
   /** Problem code: `already-decided`. */
   withdrawSubmission: defineRoute({

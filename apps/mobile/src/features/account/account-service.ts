@@ -1,65 +1,48 @@
-import { accountRoutes, authRoutes } from '@guide/core/contracts/accounts';
+import type { RouteResponse } from '@guide/core/api';
+import { accountRoutes, authRoutes, profileSchema } from '@guide/core/contracts/accounts';
+import { itemVersionsSchema } from '@guide/core/schemas';
 import { selectLanguage, type Language } from '@guide/core/text';
-import { MINUTE_MS } from '@guide/core/time';
-import type { z } from 'zod';
 import { getAppLanguage } from '../../i18n/app-language';
 import type { RuntimeContext } from '../../runtime/runtime-context';
+import { openMemberDocument } from '../../sync/member-document';
 
-const PROFILE_INTERVAL_MS = 15 * MINUTE_MS;
+export async function createAccountService(context: RuntimeContext) {
+  const { api, i18n, platform, session, settings } = context;
 
-type ProfileChange = z.infer<typeof accountRoutes.updateAccount.body>;
-
-export async function createAccountService({
-  api,
-  i18n,
-  outbox,
-  platform,
-  session,
-  settings,
-  sync,
-}: RuntimeContext) {
-  const profileChanges = await outbox.openQueue({
-    type: 'profile-change',
-    payloadSchema: accountRoutes.updateAccount.body,
-    async sendPayload(body, sender) {
-      const { user } = await sender.api.request(accountRoutes.updateAccount, { body });
-      await session.updateUser(user);
-    },
-  });
-
-  async function updateProfile(
-    fieldName: keyof ProfileChange,
-    payload: ProfileChange,
-  ): Promise<void> {
-    const userId = session.getUserId();
-    if (userId !== null) await profileChanges.addEntry({ userId, id: fieldName, payload });
+  /** The session keeps the whole user, whose role and suspension a moderator can change. */
+  async function storeUser({ user, versions }: RouteResponse<typeof accountRoutes.getAccount>) {
+    await session.updateUser(user);
+    return { ...profileSchema.parse(user), versions };
   }
 
-  // A moderator can change the role or suspend the member at any time.
-  sync.registerTask({
-    intervalMs: PROFILE_INTERVAL_MS,
-    async synchronizeData() {
-      const storedUser = session.store.getState().user;
-      if (!storedUser) return;
-      const { user } = await api.request(accountRoutes.getAccount, {});
-      // An upload that finished meanwhile has stored a newer profile.
-      if (session.store.getState().user === storedUser) await session.updateUser(user);
-    },
+  const profile = await openMemberDocument(context, {
+    name: 'profile-change',
+    valueSchema: profileSchema.extend({ versions: itemVersionsSchema }),
+    changeSchema: accountRoutes.updateAccount.body,
+    defaultValue: { versions: {} },
+    fetchValue: (userApi) => userApi.request(accountRoutes.getAccount, {}).then(storeUser),
+    sendChange: (body, userApi) =>
+      userApi.request(accountRoutes.updateAccount, { body }).then(storeUser),
+    applyChange: (value, change) => ({ ...value, ...change }),
+    createChange: (fieldName, value: Record<string, unknown>) => ({
+      [fieldName]: value[fieldName],
+    }),
   });
 
   return {
-    pendingProfileStore: profileChanges.store,
+    profileStore: profile.store,
     requestSignInCode: (email: string) =>
       api.request(authRoutes.createCode, { body: { email, language: getAppLanguage(i18n) } }),
     signIn: (email: string, code: string) =>
       session.signIn({ email, code, language: getAppLanguage(i18n) }),
-    setDisplayName: (displayName: string) => updateProfile('displayName', { displayName }),
+    setDisplayName: (displayName: string) =>
+      profile.submitChange({ id: 'displayName', payload: { displayName } }),
     /** `null` follows the device. The server uses the result for push messages. */
     async setLanguage(language: Language | null): Promise<void> {
       await settings.updateState({ language });
-      await updateProfile('language', {
-        language: language ?? selectLanguage(platform.device.getLocaleTags()),
-      });
+      if (session.getUserId() === null) return;
+      const payload = { language: language ?? selectLanguage(platform.device.getLocaleTags()) };
+      await profile.submitChange({ id: 'language', payload });
     },
     async exportAccountData(): Promise<void> {
       await platform.documents.shareDocument({

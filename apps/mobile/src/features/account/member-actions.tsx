@@ -8,17 +8,19 @@ import { useAccountService } from './context';
 
 export function MemberActions() {
   const { t } = useTranslation('account');
-  const { session } = useRuntime();
+  const { outbox, session } = useRuntime();
   const account = useAccountService();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
 
   const exportAction = useAsyncAction(() => account.exportAccountData());
   const signOutAction = useAsyncAction(async () => {
+    const count = await outbox.countUnsentWrites();
     const isConfirmed = await requestConfirmation({
       title: t('signOut.question'),
-      message: t('signOut.consequence'),
+      message: count > 0 ? t('signOut.unsent', { count }) : t('signOut.consequence'),
       confirmLabel: t('signOut.action'),
+      isDestructive: count > 0,
     });
     if (isConfirmed) await session.signOut();
   });

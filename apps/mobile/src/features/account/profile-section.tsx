@@ -11,13 +11,7 @@ import { SuspensionBanner } from './suspension-banner';
 export function ProfileSection({ user }: { user: User }) {
   const { t } = useTranslation('account');
   const account = useAccountService();
-  const pendingName = useStore(
-    account.pendingProfileStore,
-    ({ entries }) =>
-      entries.find(({ id, rejectionCode }) => id === 'displayName' && rejectionCode === null)
-        ?.payload.displayName,
-  );
-  const displayName = pendingName ?? user.displayName;
+  const displayName = useStore(account.profileStore).value.displayName ?? user.displayName;
   const [isEditing, setIsEditing] = useState(false);
 
   return (

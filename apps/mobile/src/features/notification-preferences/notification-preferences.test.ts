@@ -38,8 +38,7 @@ async function reconnectDevice(device: TestDevice): Promise<void> {
 }
 
 const getState = ({ runtime }: TestDevice) => runtime.notificationPreferences.store.getState();
-const getRoadTypes = ({ runtime }: TestDevice) =>
-  runtime.settings.store.getState().alertedRoadEventTypes;
+const getMutedTypes = (device: TestDevice) => getState(device).mutedRoadTypes;
 const fetchPreferences = ({ runtime }: TestDevice) =>
   runtime.api.request(notificationRoutes.getPreferences, {});
 
@@ -51,11 +50,19 @@ describe('an opt-out', () => {
     device.network.setMode('offline');
     await setTopic(device, 'fashion', false);
     await device.launchApp();
-    expect(getState(device)).toEqual({ promoCategories: [], hasUnsentChanges: true });
+    expect(getState(device)).toEqual({
+      promoCategories: [],
+      mutedRoadTypes: [],
+      hasUnsentChanges: true,
+    });
 
     await reconnectDevice(device);
 
-    expect(getState(device)).toEqual({ promoCategories: [], hasUnsentChanges: false });
+    expect(getState(device)).toEqual({
+      promoCategories: [],
+      mutedRoadTypes: [],
+      hasUnsentChanges: false,
+    });
     expect(await fetchPreferences(device)).toMatchObject({ promoCategories: [] });
   });
 
@@ -103,26 +110,44 @@ describe('an opt-out', () => {
 it("gives a new account the guest's road alerts, and its other devices too", async () => {
   const [device, otherDevice] = [await launchDevice(), await launchDevice()];
   await setTopic(device, 'police', false);
-  const expectedTypes = getRoadTypes(device);
-  expect(expectedTypes).toHaveLength(5);
+  const expectedTypes = getMutedTypes(device);
+  expect(expectedTypes).toEqual(['police']);
 
   const email = await signInAndSynchronize(device);
   await reconnectDevice(device);
   await signInAndSynchronize(otherDevice, email);
 
-  expect([getRoadTypes(device), getRoadTypes(otherDevice)]).toEqual([expectedTypes, expectedTypes]);
+  expect([getMutedTypes(device), getMutedTypes(otherDevice)]).toEqual([
+    expectedTypes,
+    expectedTypes,
+  ]);
+});
+
+it('mutes nothing in an account that has preferences of its own', async () => {
+  const [device, guestDevice] = [await launchDevice(), await launchDevice()];
+  const email = await signInAndSynchronize(device);
+  await setTopic(device, 'fashion', true);
+  await setTopic(guestDevice, 'speedcam', false);
+
+  await signInAndSynchronize(guestDevice, email);
+
+  expect(getState(guestDevice)).toEqual({
+    promoCategories: ['fashion'],
+    mutedRoadTypes: [],
+    hasUnsentChanges: false,
+  });
 });
 
 it("passes none of a member's choices on to the device's next user", async () => {
   const device = await launchDevice();
   await setTopic(device, 'closure', false);
-  const guestRoadTypes = getRoadTypes(device);
+  const guestMutedTypes = getMutedTypes(device);
   await signInAndSynchronize(device);
   await setTopic(device, 'fashion', true);
   await setTopic(device, 'speedcam', false);
 
   await device.runtime.session.signOut();
-  await expect.poll(() => getRoadTypes(device)).toEqual(guestRoadTypes);
+  await expect.poll(() => getMutedTypes(device)).toEqual(guestMutedTypes);
   await device.launchApp();
   await signInAndSynchronize(device);
   await reconnectDevice(device);
@@ -130,7 +155,7 @@ it("passes none of a member's choices on to the device's next user", async () =>
   expect(getState(device).promoCategories).toEqual([]);
   expect(await fetchPreferences(device)).toMatchObject({
     promoCategories: [],
-    roadTypes: guestRoadTypes,
+    mutedRoadTypes: guestMutedTypes,
   });
 });
 

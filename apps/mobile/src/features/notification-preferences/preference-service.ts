@@ -1,160 +1,76 @@
-import { createSerialQueue } from '@guide/core/async';
 import { notificationRoutes } from '@guide/core/contracts/notifications';
 import {
   applyPreferenceChange,
   DEFAULT_NOTIFICATION_PREFERENCES,
-  notificationPreferencesSchema,
+  isTopicEnabled,
   preferenceChangeSchema,
-  type NotificationPreferences,
   type NotificationTopic,
 } from '@guide/core/notifications';
-import type { PromotionCategory } from '@guide/core/promotions';
-import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
-import { MINUTE_MS } from '@guide/core/time';
-import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
+import { roadEventTypeSchema } from '@guide/core/road-events';
+import { migrateDatabase } from '@guide/replica/sqlite';
 import type { RuntimeContext } from '../../runtime/runtime-context';
+import { createDerivedStore } from '../../storage/derived-store';
 import { loadDeviceId } from '../../storage/device-id';
-import { openPersistentStore } from '../../storage/persistent-store';
+import { openMemberDocument } from '../../sync/member-document';
 
-const DOWNLOAD_INTERVAL_MS = 15 * MINUTE_MS;
+const MIGRATIONS = [
+  // Release 1.0 stored which of its six road event types were allowed.
+  `INSERT INTO documents (owner_id, name, value)
+  SELECT ifnull(stored.value ->> 'userId', ''), 'preference-change', (
+    SELECT json_object(
+      'promoCategories', stored.value -> '$.preferences.promoCategories',
+      'revision', stored.value ->> '$.preferences.revision',
+      'mutedRoadTypes', json_group_array(road_type.value),
+      'versions', json_group_object(road_type.value, 0)
+    )
+    FROM json_each('["speedcam","superSpeedcam","police","authorityCheck","accident","closure"]') AS road_type
+    WHERE road_type.value NOT IN (SELECT value FROM json_each(stored.value, '$.preferences.roadTypes'))
+  )
+  FROM key_values AS stored
+  WHERE CASE WHEN json_valid(stored.value) THEN stored.key = 'guest-preferences'
+    OR (stored.key = 'notification-preferences' AND stored.value ->> 'userId' NOT NULL) END;
+  DELETE FROM key_values WHERE key IN ('guest-preferences', 'notification-preferences')`,
+];
 
-/** The latest preferences that the server returned, and whose they are. */
-const snapshotSchema = z.object({
-  userId: z.string().nullable().default(null),
-  preferences: notificationPreferencesSchema.default(DEFAULT_NOTIFICATION_PREFERENCES),
-});
+export type PreferenceService = Awaited<ReturnType<typeof createPreferenceService>>;
 
-/** Stored apart, so that the alerts that a member turns off stay on for the device's next user. */
-const guestStateSchema = snapshotSchema.pick({ preferences: true });
-
-interface PreferenceState {
-  /** Empty for a guest. The road event types are in `settings.alertedRoadEventTypes`. */
-  promoCategories: readonly PromotionCategory[];
-  hasUnsentChanges: boolean;
-}
-
-/**
- * Shows the account's preferences with the device's unsent changes on top. Only changes are
- * uploaded, one topic each, so a device never writes back a value that it merely cached.
- */
 export async function createPreferenceService(context: RuntimeContext) {
-  const { outbox, platform, session, settings, sync, userDatabase } = context;
+  const { platform, session, userDatabase } = context;
+  await migrateDatabase(userDatabase, 'preferences', MIGRATIONS);
   const deviceId = await loadDeviceId(userDatabase, platform.createUuid);
-  const snapshot = await openPersistentStore(
-    userDatabase,
-    'notification-preferences',
-    snapshotSchema,
-  );
-  const guest = await openPersistentStore(userDatabase, 'guest-preferences', guestStateSchema);
-  const store = createStore<PreferenceState>(() => ({
-    promoCategories: [],
-    hasUnsentChanges: false,
-  }));
-  const enqueueTask = createSerialQueue();
-  const queue = await outbox.openQueue({
-    type: 'preference-change',
-    payloadSchema: preferenceChangeSchema,
-    async sendPayload(body, { api, userId }) {
-      await storeSnapshot(userId, await api.request(notificationRoutes.changePreference, { body }));
-    },
+  const document = await openMemberDocument(context, {
+    name: 'preference-change',
+    valueSchema: notificationRoutes.getPreferences.response,
+    changeSchema: preferenceChangeSchema,
+    defaultValue: { ...DEFAULT_NOTIFICATION_PREFERENCES, versions: {} },
+    fetchValue: (api) => api.request(notificationRoutes.getPreferences, {}),
+    sendChange: (body, api) => api.request(notificationRoutes.changePreference, { body }),
+    applyChange: (value, change) => ({ ...value, ...applyPreferenceChange(value, change) }),
+    createChange: (topic, value) => ({
+      topic,
+      isEnabled: isTopicEnabled(value, topic),
+      deviceId,
+      baseRevision: value.revision,
+    }),
+    shouldRetry: ({ isEnabled }) => !isEnabled,
+    keepsGuestValue: true,
   });
 
-  function getPreferences(): NotificationPreferences {
-    const { userId, preferences } = snapshot.store.getState();
-    const basePreferences =
-      userId !== null && userId === session.getUserId()
-        ? preferences
-        : guest.store.getState().preferences;
-    const changes = queue.store.getState().entries.map(({ payload }) => payload);
-    return changes.reduce(applyPreferenceChange, basePreferences);
-  }
-
-  async function publishPreferences(): Promise<void> {
-    const { promoCategories, roadTypes } = getPreferences();
-    store.setState({
-      promoCategories,
-      hasUnsentChanges: queue.store.getState().entries.length > 0,
-    });
-    if (!shallow(roadTypes, settings.store.getState().alertedRoadEventTypes)) {
-      await settings.updateState({ alertedRoadEventTypes: roadTypes });
-    }
-  }
-
-  function queueChange(
-    userId: string,
-    topic: NotificationTopic,
-    isEnabled: boolean,
-  ): Promise<void> {
-    const payload = { topic, isEnabled, deviceId, baseRevision: getPreferences().revision };
-    return queue.addEntry({ userId, id: topic, payload });
-  }
-
-  function changeGuestRoadType(topic: NotificationTopic, isEnabled: boolean): Promise<void> {
-    return guest.updateState(({ preferences }) => ({
-      preferences: {
-        ...applyPreferenceChange(preferences, { topic, isEnabled }),
-        promoCategories: [],
-      },
-    }));
-  }
-
-  function storeSnapshot(userId: string, preferences: NotificationPreferences): Promise<void> {
-    return enqueueTask(async () => {
-      if (userId !== session.getUserId()) return;
-      // An account without preferences adopts the alerts that its member turned off as a guest.
-      if (preferences.revision === 0) {
-        const { roadTypes } = getPreferences();
-        const mutedTypes = ROAD_EVENT_TYPES.filter((type) => !roadTypes.includes(type));
-        for (const type of mutedTypes) await queueChange(userId, type, false);
-      }
-      await snapshot.updateState({ userId, preferences });
-      await publishPreferences();
-    });
-  }
-
-  /** Sends a rejected opt-out again, and reverts a rejected opt-in. */
-  async function resolveRejectedChanges(): Promise<void> {
-    const userId = session.getUserId();
-    for (const { id, payload, rejectionCode } of queue.store.getState().entries) {
-      if (userId === null || rejectionCode === null) continue;
-      await (payload.isEnabled ? queue.removeEntry(id) : queue.addEntry({ userId, id, payload }));
-    }
-  }
-
-  async function synchronizeData(): Promise<void> {
-    const userId = session.getUserId();
-    if (userId === null) return;
-    const baseSnapshot = snapshot.store.getState();
-    const preferences = await session
-      .createUserApi(userId)
-      .request(notificationRoutes.getPreferences, {});
-    // An upload that finished meanwhile has stored newer preferences.
-    if (snapshot.store.getState() === baseSnapshot) await storeSnapshot(userId, preferences);
-    await enqueueTask(resolveRejectedChanges);
-  }
-
-  await publishPreferences();
-  // The queue reloads its entries after each change of the signed-in member too.
-  context.addDisposer(
-    queue.store.subscribe(
-      () => void enqueueTask(() => publishPreferences()).catch(platform.reportError),
-    ),
-  );
-  session.addDeletionListener(() => snapshot.updateState(snapshotSchema.parse({})));
-  sync.registerTask({ intervalMs: DOWNLOAD_INTERVAL_MS, synchronizeData });
-
   return {
-    store,
-    synchronizeData,
-    /** A guest can change only the road event types. */
-    setTopicEnabled: (topic: NotificationTopic, isEnabled: boolean): Promise<void> =>
-      enqueueTask(async () => {
-        const userId = session.getUserId();
-        if (userId === null) await changeGuestRoadType(topic, isEnabled);
-        else await queueChange(userId, topic, isEnabled);
-        await publishPreferences();
-      }),
+    store: createDerivedStore(document.store, ({ value, hasUnsentChanges }) => ({
+      promoCategories: value.promoCategories,
+      mutedRoadTypes: value.mutedRoadTypes,
+      hasUnsentChanges,
+    })),
+    synchronizeData: document.synchronizeData,
+    /** Throws for a guest unless `topic` is a road event type. */
+    async setTopicEnabled(topic: NotificationTopic, isEnabled: boolean): Promise<void> {
+      if (!roadEventTypeSchema.safeParse(topic).success) session.requireUserId();
+      const baseRevision = document.store.getState().value.revision;
+      await document.submitChange({
+        id: topic,
+        payload: { topic, isEnabled, deviceId, baseRevision },
+      });
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { NetworkError } from '@guide/core/api';
 import { notificationRoutes } from '@guide/core/contracts/notifications';
+import { PUSH_ID_PREFIX } from '@guide/core/notifications';
 import { DAY_MS } from '@guide/core/time';
 import type { RuntimeContext } from '../../runtime/runtime-context';
 import { loadDeviceId } from '../../storage/device-id';
@@ -44,6 +45,8 @@ export async function startPushRegistration({
 
   session.addUserListener(async () => {
     sessionSequence += 1;
+    // The tray holds the messages of the previous member.
+    await platform.notifications.cancelNotifications(PUSH_ID_PREFIX).catch(platform.reportError);
   });
   sync.registerTask({ intervalMs: 0, synchronizeData: registerDevice });
 }

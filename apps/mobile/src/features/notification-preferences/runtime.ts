@@ -1,2 +1,2 @@
-export { createPreferenceService } from './preference-service';
+export { createPreferenceService, type PreferenceService } from './preference-service';
 export { startPushRegistration } from './push-registration';

@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
 import { useUser } from '../../hooks/use-user';
 import {
   Button,
@@ -20,7 +19,7 @@ import { usePreferenceService } from './context';
 
 export function RoadAlertSection() {
   const { t } = useTranslation(['notifications', 'roadEvents']);
-  const roadTypes = useStore(useRuntime().settings.store, (state) => state.alertedRoadEventTypes);
+  const { mutedRoadTypes } = useStore(usePreferenceService().store);
   return (
     <>
       <Section title={t('road.title')}>
@@ -34,7 +33,7 @@ export function RoadAlertSection() {
           topic={type}
           title={t(`roadEvents:types.${type}`)}
           leading={<CategoryIcon kind={`event:${type}`} />}
-          value={roadTypes.includes(type)}
+          value={!mutedRoadTypes.includes(type)}
         />
       ))}
     </>

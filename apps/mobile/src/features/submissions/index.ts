@@ -8,7 +8,7 @@ export { SubmissionsScreen } from './list/submissions-screen';
 export type { OwnSubmission } from './own-submission';
 export { AddPlaceButton } from './proposal/add-place-button';
 export { ProposalScreen } from './proposal/proposal-screen';
-export { useOwnSubmissions, useSubmissionCacheUpdates } from './use-own-submissions';
+export { useOwnSubmissions } from './use-own-submissions';
 export type { SubmissionDraft } from './service/submission-service';
 export { WrongInfoRow } from './wrong-info/wrong-info-row';
 export { WrongInfoScreen } from './wrong-info/wrong-info-screen';

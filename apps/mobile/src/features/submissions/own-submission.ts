@@ -1,11 +1,13 @@
+import type { RouteResponse } from '@guide/core/api';
+import { SUBMISSION_VERSIONS, type submissionRoutes } from '@guide/core/contracts/submissions';
 import type { Submission } from '@guide/core/submissions';
 import type { SubmissionQueueState } from './service/queued-submission';
 
 /** A submission as its author sees it, whether or not the server has it. */
 export interface OwnSubmission extends Omit<Submission, 'status'> {
-  /** `queued` waits for a connection. `rejected` failed the server's checks and reached no moderator. */
+  /** `queued` is in the outbox. `uploadRejected` failed the server's checks and reached no moderator. */
   status: Submission['status'] | 'queued' | 'uploadRejected';
-  /** The problem code of a `rejected` submission. */
+  /** The problem code of an `uploadRejected` submission. */
   rejectionCode?: string | null;
 }
 
@@ -14,27 +16,28 @@ export function isUnpublished({ status, content }: OwnSubmission): boolean {
   return status !== 'approved' && status !== 'removed' && !('roadEventId' in content);
 }
 
-/** A write that the server has applied to the member's submissions. */
-export interface SubmissionChange {
-  storedSubmission?: Submission;
-  supersededIds: readonly string[];
-}
+type SubmissionList = RouteResponse<typeof submissionRoutes.listSubmissions>;
 
 /** Returns false for a published submission, even if `supersededIds` contains its id. */
 function isSuperseded(submission: OwnSubmission, supersededIds: readonly string[]): boolean {
   return supersededIds.includes(submission.id) && isUnpublished(submission);
 }
 
-/** Returns the list that the server has after `change`. */
+/** Returns the server's list after it has withdrawn `supersededIds` and stored `newSubmission`. */
 export function applySubmissionChange(
-  submissions: readonly Submission[],
-  { storedSubmission, supersededIds }: SubmissionChange,
-): Submission[] {
-  const otherSubmissions = submissions.filter(
-    (submission) =>
-      submission.id !== storedSubmission?.id && !isSuperseded(submission, supersededIds),
-  );
-  return storedSubmission ? [storedSubmission, ...otherSubmissions] : otherSubmissions;
+  list: SubmissionList,
+  supersededIds: readonly string[],
+  newSubmission?: Submission,
+): SubmissionList {
+  const versions = { ...list.versions };
+  const submissions = newSubmission ? [newSubmission] : [];
+  if (newSubmission) versions[newSubmission.id] = SUBMISSION_VERSIONS.created;
+  for (const submission of list.submissions) {
+    if (isSuperseded(submission, supersededIds))
+      versions[submission.id] = SUBMISSION_VERSIONS.withdrawn;
+    else if (submission.id !== newSubmission?.id) submissions.push(submission);
+  }
+  return { submissions, versions };
 }
 
 /** Lists the queued and the stored submissions, newest first, without the superseded ones. */

@@ -9,6 +9,8 @@ import {
 } from './notification-scheduler';
 
 const ACTION_ID = 'action';
+/** Precedes the id of a push message that Android displayed while the app was in the background. */
+const FOREIGN_ID_PREFIX = 'expo-notifications://foreign_notifications?tag=';
 /** Android 12 introduced the exact alarm permission. */
 const EXACT_ALARM_API_LEVEL = 31;
 /**
@@ -125,7 +127,7 @@ export function createExpoNotificationScheduler(
           await Notifications.cancelScheduledNotificationAsync(identifier);
       }
       for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-        if (request.identifier.startsWith(idPrefix))
+        if (request.identifier.replace(FOREIGN_ID_PREFIX, '').startsWith(idPrefix))
           await Notifications.dismissNotificationAsync(request.identifier);
       }
     },

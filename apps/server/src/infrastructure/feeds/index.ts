@@ -1,2 +1,3 @@
+export * from './item-versions';
 export * from './public-feed';
 export * from './user-feed';

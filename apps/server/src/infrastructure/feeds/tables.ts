@@ -1,4 +1,14 @@
-import { bigint, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { ItemVersions } from '@guide/core/schemas';
+import {
+  bigint,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createUserReference } from '../database/columns';
 
 /** One row per public feed, and one per member of a private feed. Writers lock this row. */
@@ -34,3 +44,13 @@ export const feedEntries = pgTable(
 
 /** One row per run of `feeds:reset`. The rows are an input of the epoch. */
 export const feedResets = pgTable('feed_resets', { id: uuid().primaryKey().defaultRandom() });
+
+export const memberDocuments = pgTable(
+  'member_documents',
+  {
+    userId: createUserReference('cascade').notNull(),
+    name: text().notNull(),
+    versions: jsonb().$type<ItemVersions>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.name] })],
+);

@@ -1,5 +1,6 @@
 import type { FeedPage, FeedQuery } from '@guide/core/feeds';
-import { withSnapshot, type Database, type Transaction } from '../database';
+import { and, eq } from 'drizzle-orm';
+import { isAnyOf, withSnapshot, type Database, type Transaction } from '../database';
 import {
   appendFeedEntries,
   isResetRequired,
@@ -7,6 +8,7 @@ import {
   readFeedHead,
   selectFeedEntries,
 } from './feed-log';
+import { feedEntries } from './tables';
 
 const FEED_PAGE_SIZE = 200;
 
@@ -31,7 +33,22 @@ export async function publishUserFeedChanges(
   await appendFeedEntries(transaction, getFeedKey(feed), headRevision, entries);
 }
 
-/** A changed id for which `loadRecords` returns nothing is listed as deleted, in a reset too. */
+/** Removes `ids` from the feed without tombstones, so devices keep their copies. */
+export async function deleteUserFeedEntries(
+  transaction: Transaction,
+  feed: UserFeed,
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await transaction
+    .delete(feedEntries)
+    .where(and(eq(feedEntries.feedKey, getFeedKey(feed)), isAnyOf(feedEntries.recordId, ids)));
+}
+
+/**
+ * Lists `upserts` in revision order. A changed id for which `loadRecords` returns nothing is listed
+ * as deleted, in a reset too.
+ */
 export function readUserFeedPage<TRecord extends { id: string }>(
   database: Database,
   feed: UserFeed,
@@ -46,15 +63,15 @@ export function readUserFeedPage<TRecord extends { id: string }>(
       FEED_PAGE_SIZE,
     );
     const ids = entries.map((entry) => entry.recordId);
-    const upserts = ids.length === 0 ? [] : await loadRecords(transaction, ids);
-    const upsertIds = new Set(upserts.map((record) => record.id));
+    const records = ids.length === 0 ? [] : await loadRecords(transaction, ids);
+    const recordsById = new Map(records.map((record) => [record.id, record]));
     const revision = entries.at(-1)?.revision ?? head.revision;
     return {
       epoch: head.epoch,
       revision,
       isReset,
-      upserts,
-      deletedIds: ids.filter((id) => !upsertIds.has(id)),
+      upserts: ids.flatMap((id) => recordsById.get(id) ?? []),
+      deletedIds: ids.filter((id) => !recordsById.has(id)),
       hasMore: revision < head.revision,
     };
   });

@@ -1,25 +1,40 @@
 import { userSchema } from '@guide/core/accounts';
-import { accountRoutes } from '@guide/core/contracts/accounts';
+import { accountRoutes, authRoutes } from '@guide/core/contracts/accounts';
 import { formatTimestamp, HOUR_MS } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
-import { anonymizeAuditTargets } from '../../infrastructure/audit';
+import { advanceItemVersion, readItemVersions } from '../../infrastructure/feeds';
 import { createJsonStream, type Router } from '../../infrastructure/http';
-import { sortModulesByLock, type ServerContext } from '../../server-module';
+import type { ServerContext } from '../../server-module';
+import { deleteAccount, hasDeletionRecord } from './account-deletion';
 import { users } from './tables';
-import { lockUser } from './users';
+import { convertToUser, lockUser } from './users';
+
+const getProfileDocument = (userId: string) => ({ name: 'profile', userId });
 
 export function registerAccountRoutes(router: Router, context: ServerContext): void {
   const { database, clock } = context;
 
-  router.registerRoute(accountRoutes.getAccount, async ({ caller }) => ({ user: caller }));
+  router.registerRoute(accountRoutes.getAccount, async ({ caller }) => ({
+    user: caller,
+    versions: await readItemVersions(database, getProfileDocument(caller.id)),
+  }));
 
   router.registerRoute(
     accountRoutes.updateAccount,
-    async ({ caller, body }) => {
-      if (Object.keys(body).length > 0)
-        await database.update(users).set(body).where(eq(users.id, caller.id));
-      return { user: { ...caller, ...body } };
-    },
+    ({ caller, body: { version, ...fields } }) =>
+      database.transaction(async (transaction) => {
+        const user = convertToUser(await lockUser(transaction, caller.id));
+        const document = getProfileDocument(user.id);
+        for (const [id, value] of Object.entries(fields)) {
+          if (!(await advanceItemVersion(transaction, document, { id, version }, clock))) continue;
+          await transaction
+            .update(users)
+            .set({ [id]: value })
+            .where(eq(users.id, user.id));
+          Object.assign(user, { [id]: value });
+        }
+        return { user, versions: await readItemVersions(transaction, document) };
+      }),
     { allowsSuspendedCaller: true },
   );
 
@@ -40,14 +55,11 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
 
   router.registerRoute(
     accountRoutes.deleteAccount,
-    ({ caller }) =>
-      database.transaction(async (transaction) => {
-        await lockUser(transaction, caller.id);
-        for (const module of sortModulesByLock(context.modules))
-          await module.deleteAccountData?.(transaction, caller.id, context);
-        await anonymizeAuditTargets(transaction, 'member', [caller]);
-        await transaction.delete(users).where(eq(users.id, caller.id));
-      }),
+    ({ caller }) => deleteAccount(caller.id, context),
     { allowsSuspendedCaller: true },
   );
+
+  router.registerRoute(authRoutes.getDeletionStatus, async ({ body }) => ({
+    isDeleted: await hasDeletionRecord(database, body.userId),
+  }));
 }

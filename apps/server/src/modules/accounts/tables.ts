@@ -57,3 +57,10 @@ export const suspendedMailboxes = pgTable('suspended_mailboxes', {
   mailboxHash: text().primaryKey(),
   expiresAt: isoTimestamp().notNull(),
 });
+
+/** Proves that an account was deleted, and not lost in a restore. The rows are never pruned. */
+export const deletionRecords = pgTable('deletion_records', {
+  /** The SHA-256 of the account's id, in hexadecimal. */
+  userIdHash: text().primaryKey(),
+  deletedAt: isoTimestamp().notNull(),
+});

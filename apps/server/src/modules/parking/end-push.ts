@@ -44,7 +44,7 @@ export const endPushJob = defineJob({
       await transaction.update(parkingSessions).set({ sentPushDueAt: dueAt }).where(isSession);
       return row;
     });
-    if (!session?.record.plannedEndAt) return;
+    if (!session?.deviceId || !session.record.plannedEndAt) return;
 
     await sendPushToDevice(
       {

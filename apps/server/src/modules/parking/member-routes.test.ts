@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import type { ApiClient } from '@guide/core/api';
 import { parkingRoutes, vehicleRoutes } from '@guide/core/contracts/parking';
+import { fetchFeedChanges } from '@guide/core/feeds';
 import { MAX_VEHICLE_COUNT, type ParkingRecord } from '@guide/core/parking';
 import { createTestSession } from '@guide/core/test/parking-fixtures';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { registerDevice, startTestServer } from '../../../test';
+import { publishUserFeedChanges } from '../../infrastructure/feeds';
 import { MAX_STORED_SESSION_COUNT } from './session-routes';
 import { parkingSessions } from './tables';
 
@@ -14,6 +17,14 @@ afterAll(() => server.stopServer());
 
 const formatTimeAfter = (minutes: number) =>
   formatTimestamp(server.clock.getTimeMs() + minutes * MINUTE_MS);
+
+async function listRecords(api: ApiClient): Promise<ParkingRecord[]> {
+  return (
+    await fetchFeedChanges(null, (query) =>
+      api.request(parkingRoutes.listSessionChanges, { query }),
+    )
+  ).upserts;
+}
 
 async function runJobsAfter(minutes: number): Promise<void> {
   server.clock.advanceTime(minutes * MINUTE_MS);
@@ -35,7 +46,7 @@ async function startMemberSession() {
     });
   const listPushes = () => server.push.messages.filter(({ path }) => path.includes(session.id));
   await uploadRecord({});
-  return { api, deviceId, session, uploadRecord, listPushes };
+  return { api, user, deviceId, session, uploadRecord, listPushes };
 }
 
 describe('sessions', () => {
@@ -44,8 +55,7 @@ describe('sessions', () => {
     await uploadRecord({ version: 5, state: 'ended' });
     await uploadRecord({ version: 4, state: 'stopping' });
 
-    const { records } = await api.request(parkingRoutes.listSessions, { query: {} });
-    expect(records).toMatchObject([{ version: 5, state: 'ended' }]);
+    expect(await listRecords(api)).toMatchObject([{ version: 5, state: 'ended' }]);
     const rows = await server.database.select().from(parkingSessions);
     expect(JSON.stringify(rows)).not.toContain('carPosition');
   });
@@ -53,16 +63,13 @@ describe('sessions', () => {
   it('does not let another member read or change a session with the same id', async () => {
     const { api, session } = await startMemberSession();
     const otherMember = await server.createMember();
-    expect(
-      (await otherMember.api.request(parkingRoutes.listSessions, { query: {} })).records,
-    ).toEqual([]);
+    expect(await listRecords(otherMember.api)).toEqual([]);
 
     const record = { ...session, version: 9, state: 'ended' as const };
     await otherMember.api.request(parkingRoutes.saveSession, {
       body: { deviceId: randomUUID(), record },
     });
-    const { records } = await api.request(parkingRoutes.listSessions, { query: {} });
-    expect(records).toMatchObject([{ state: 'active' }]);
+    expect(await listRecords(api)).toMatchObject([{ state: 'active' }]);
   });
 
   it('deletes the oldest session of a full history', async () => {
@@ -90,13 +97,37 @@ describe('sessions', () => {
         records.map((record) => ({ userId: user.id, id: record.id, deviceId: record.id, record })),
       );
 
-    const firstPage = await api.request(parkingRoutes.listSessions, { query: {} });
-    const query = { afterId: firstPage.records.at(-1)?.id };
-    const lastPage = await api.request(parkingRoutes.listSessions, { query });
-    expect([firstPage.hasMore, lastPage.hasMore]).toEqual([true, false]);
-    expect([...firstPage.records, ...lastPage.records].map(({ id }) => id)).toEqual(
-      records.map(({ id }) => id).sort(),
+    const ids = records.map(({ id }) => id);
+    await server.database.transaction((transaction) =>
+      publishUserFeedChanges(transaction, { name: 'parking-sessions', userId: user.id }, ids),
     );
+
+    expect(
+      await api.request(parkingRoutes.listSessionChanges, { query: { sinceRevision: 0 } }),
+    ).toMatchObject({ hasMore: true });
+    expect((await listRecords(api)).map(({ id }) => id)).toEqual(ids);
+  });
+
+  it('accepts an update without a token only with the ids of a stored session', async () => {
+    const { api, user, deviceId, session } = await startMemberSession();
+    const record = { ...session, version: 9, state: 'ended' as const };
+    const sendUpdate = (overrides: object) =>
+      server.api.request(parkingRoutes.updateSessionAfterSignOut, {
+        body: { userId: user.id, deviceId, record, ...overrides },
+      });
+
+    for (const overrides of [
+      { userId: (await server.createMember()).user.id },
+      { deviceId: randomUUID() },
+      { record: { ...record, id: randomUUID() } },
+    ]) {
+      await expect(sendUpdate(overrides)).rejects.toThrow('404');
+    }
+    await expect(sendUpdate({ deviceId: undefined })).rejects.toThrow('400');
+    expect(await listRecords(api)).toMatchObject([{ state: 'active' }]);
+
+    await sendUpdate({});
+    expect(await listRecords(api)).toMatchObject([{ state: 'ended' }]);
   });
 });
 

@@ -1,34 +1,40 @@
+import type { RouteInput } from '@guide/core/api';
 import { parkingRoutes } from '@guide/core/contracts/parking';
 import type { ParkingRecord } from '@guide/core/parking';
-import { HOUR_MS } from '@guide/core/time';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import type { Database, Transaction } from '../../infrastructure/database';
-import type { Router } from '../../infrastructure/http';
+import { HOUR_MS, type Clock } from '@guide/core/time';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { isAnyOf, type SqlExecutor, type Transaction } from '../../infrastructure/database';
+import {
+  deleteUserFeedEntries,
+  publishUserFeedChanges,
+  readUserFeedPage,
+  type UserFeed,
+} from '../../infrastructure/feeds';
+import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { updateEndPush } from './end-push';
 import { parkingSessions } from './tables';
 
 export const MAX_STORED_SESSION_COUNT = 10_000;
-const SESSION_PAGE_SIZE = 500;
 const UPLOAD_RATE_LIMIT = { maxCount: 300, windowMs: HOUR_MS };
 
+type SessionUpload = RouteInput<typeof parkingRoutes.saveSession>['body'] & { userId: string };
+
+function getSessionFeed(userId: string): UserFeed {
+  return { name: 'parking-sessions', userId };
+}
+
+/** Without `ids`, it lists all of the member's records. */
 export async function listRecords(
-  database: Database,
+  executor: SqlExecutor,
   userId: string,
-  { afterId, limit }: { afterId?: string; limit?: number } = {},
+  ids?: string[],
 ): Promise<ParkingRecord[]> {
-  const query = database
+  const rows = await executor
     .select({ record: parkingSessions.record })
     .from(parkingSessions)
-    .where(
-      and(
-        eq(parkingSessions.userId, userId),
-        afterId ? gt(parkingSessions.id, afterId) : undefined,
-      ),
-    )
-    .orderBy(parkingSessions.id);
-  const rows = await (limit === undefined ? query : query.limit(limit));
+    .where(and(eq(parkingSessions.userId, userId), ids && isAnyOf(parkingSessions.id, ids)));
   return rows.map(({ record }) => record);
 }
 
@@ -41,41 +47,67 @@ async function deleteExcessSessions(transaction: Transaction, userId: string): P
     .where(isOwn)
     .orderBy(sql`${parkingSessions.record} ->> 'startAt' DESC`)
     .offset(MAX_STORED_SESSION_COUNT);
-  await transaction
+  const rows = await transaction
     .delete(parkingSessions)
-    .where(and(isOwn, inArray(parkingSessions.id, excessIds)));
+    .where(and(isOwn, inArray(parkingSessions.id, excessIds)))
+    .returning();
+  await deleteUserFeedEntries(
+    transaction,
+    getSessionFeed(userId),
+    rows.map(({ record }) => record.id),
+  );
+}
+
+async function storeSession(
+  transaction: Transaction,
+  { userId, deviceId, record }: SessionUpload,
+  clock: Clock,
+): Promise<void> {
+  await lockUser(transaction, userId);
+  const [changedRow] = await transaction
+    .insert(parkingSessions)
+    .values({ userId, id: record.id, deviceId, record })
+    .onConflictDoUpdate({
+      target: [parkingSessions.userId, parkingSessions.id],
+      set: { record, deviceId },
+      setWhere: sql`(${parkingSessions.record} ->> 'version')::integer < ${record.version}`,
+    })
+    .returning();
+  if (!changedRow) return;
+  await publishUserFeedChanges(transaction, getSessionFeed(userId), [record.id]);
+  await updateEndPush(transaction, changedRow, clock);
+  await deleteExcessSessions(transaction, userId);
 }
 
 export function registerSessionRoutes(router: Router, { database, clock }: ServerContext): void {
-  router.registerRoute(parkingRoutes.listSessions, async ({ query: { afterId }, caller }) => {
-    const records = await listRecords(database, caller.id, {
-      afterId,
-      limit: SESSION_PAGE_SIZE + 1,
-    });
-    return {
-      records: records.slice(0, SESSION_PAGE_SIZE),
-      hasMore: records.length > SESSION_PAGE_SIZE,
-    };
-  });
+  router.registerRoute(parkingRoutes.listSessionChanges, ({ caller, query }) =>
+    readUserFeedPage(database, getSessionFeed(caller.id), query, (transaction, ids) =>
+      listRecords(transaction, caller.id, ids),
+    ),
+  );
 
   router.registerRoute(
     parkingRoutes.saveSession,
-    ({ body: { record, deviceId }, caller }) =>
-      database.transaction(async (transaction) => {
-        await lockUser(transaction, caller.id);
-        const [changedRow] = await transaction
-          .insert(parkingSessions)
-          .values({ userId: caller.id, id: record.id, deviceId, record })
-          .onConflictDoUpdate({
-            target: [parkingSessions.userId, parkingSessions.id],
-            set: { record },
-            setWhere: sql`(${parkingSessions.record} ->> 'version')::integer < ${record.version}`,
-          })
-          .returning();
-        if (!changedRow) return;
-        await updateEndPush(transaction, changedRow, clock);
-        await deleteExcessSessions(transaction, caller.id);
-      }),
+    ({ body, caller }) =>
+      database.transaction((transaction) =>
+        storeSession(transaction, { ...body, userId: caller.id }, clock),
+      ),
     { allowsSuspendedCaller: true, rateLimit: UPLOAD_RATE_LIMIT },
+  );
+
+  router.registerRoute(
+    parkingRoutes.updateSessionAfterSignOut,
+    async ({ body }) => {
+      const isMatch = and(
+        eq(parkingSessions.userId, body.userId),
+        eq(parkingSessions.id, body.record.id),
+        eq(parkingSessions.deviceId, body.deviceId),
+      );
+      if ((await database.$count(parkingSessions, isMatch)) === 0) {
+        throw createNotFoundError('Parking session', body.record.id);
+      }
+      await database.transaction((transaction) => storeSession(transaction, body, clock));
+    },
+    { rateLimit: UPLOAD_RATE_LIMIT },
   );
 }

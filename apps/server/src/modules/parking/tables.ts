@@ -61,7 +61,8 @@ export const parkingSessions = pgTable(
   'parking_sessions',
   {
     ...memberKeyColumns,
-    deviceId: uuid().notNull(),
+    /** The device that started the session. Null if another one uploaded it after a restore. */
+    deviceId: uuid(),
     /** The phone is the source of truth, and the server only keeps its latest version. */
     record: jsonb().$type<ParkingRecord>().notNull(),
     /** Identifies the row in the job queue, which would keep a member's id after their deletion. */

@@ -6,11 +6,14 @@ import {
   type VehicleChange,
 } from '@guide/core/parking';
 import { eq } from 'drizzle-orm';
-import type { Database, SqlExecutor } from '../../infrastructure/database';
+import type { SqlExecutor } from '../../infrastructure/database';
+import { advanceItemVersion, readItemVersions } from '../../infrastructure/feeds';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { vehicles } from './tables';
+
+const DOCUMENT_NAME = 'vehicles';
 
 export function listVehicles(executor: SqlExecutor, userId: string): Promise<Vehicle[]> {
   return executor
@@ -20,11 +23,28 @@ export function listVehicles(executor: SqlExecutor, userId: string): Promise<Veh
     .orderBy(vehicles.plate);
 }
 
+async function readDocument(executor: SqlExecutor, userId: string) {
+  return {
+    versions: await readItemVersions(executor, { name: DOCUMENT_NAME, userId }),
+    vehicles: await listVehicles(executor, userId),
+  };
+}
+
 /** Rewrites the member's short list with the rule that the app applies to its unsent changes. */
-function changeVehicles(database: Database, userId: string, change: VehicleChange) {
+function changeVehicles(userId: string, change: VehicleChange, { database, clock }: ServerContext) {
   return database.transaction(async (transaction) => {
     await lockUser(transaction, userId);
-    const nextVehicles = applyVehicleChange(await listVehicles(transaction, userId), change);
+    const document = await readDocument(transaction, userId);
+    const advanceVersion = (id: string, version: number | undefined) =>
+      advanceItemVersion(transaction, { name: DOCUMENT_NAME, userId }, { id, version }, clock);
+    if (!(await advanceVersion(change.id, change.version))) return document;
+
+    const duplicate = document.vehicles.find(
+      ({ id, plate }) => id !== change.id && plate === change.vehicle?.plate,
+    );
+    // The smallest increment lets a later edit of the replaced vehicle be repeated after a restore.
+    if (duplicate) await advanceVersion(duplicate.id, (document.versions[duplicate.id] ?? 0) + 1);
+    const nextVehicles = applyVehicleChange(document.vehicles, change);
     if (nextVehicles.length > MAX_VEHICLE_COUNT) {
       const detail = `A member can have at most ${MAX_VEHICLE_COUNT} vehicles`;
       throw new ProblemError(409, 'vehicle-limit', detail);
@@ -34,22 +54,24 @@ function changeVehicles(database: Database, userId: string, change: VehicleChang
       const rows = nextVehicles.map((vehicle) => ({ ...vehicle, userId }));
       await transaction.insert(vehicles).values(rows);
     }
-    return { vehicles: nextVehicles };
+    return readDocument(transaction, userId);
   });
 }
 
-export function registerVehicleRoutes(router: Router, { database }: ServerContext): void {
-  router.registerRoute(vehicleRoutes.listVehicles, async ({ caller }) => ({
-    vehicles: await listVehicles(database, caller.id),
-  }));
+export function registerVehicleRoutes(router: Router, context: ServerContext): void {
+  router.registerRoute(vehicleRoutes.listVehicles, ({ caller }) =>
+    readDocument(context.database, caller.id),
+  );
   router.registerRoute(
     vehicleRoutes.saveVehicle,
-    ({ params, body, caller }) => changeVehicles(database, caller.id, { ...params, vehicle: body }),
+    ({ params, body: { version, ...vehicle }, caller }) =>
+      changeVehicles(caller.id, { ...params, vehicle, version }, context),
     { allowsSuspendedCaller: true },
   );
   router.registerRoute(
     vehicleRoutes.deleteVehicle,
-    ({ params, caller }) => changeVehicles(database, caller.id, { ...params, vehicle: null }),
+    ({ params, query, caller }) =>
+      changeVehicles(caller.id, { ...params, ...query, vehicle: null }, context),
     { allowsSuspendedCaller: true },
   );
 }

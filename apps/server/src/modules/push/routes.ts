@@ -3,20 +3,20 @@ import { and, eq, or, sql } from 'drizzle-orm';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockSession } from '../accounts';
-import { changePreference, getPreferences } from './preferences';
+import { changePreference, readPreferenceDocument } from './preferences';
 import { devices } from './tables';
 
-export function registerPushRoutes(router: Router, { database }: ServerContext): void {
+export function registerPushRoutes(router: Router, { database, clock }: ServerContext): void {
   router.registerRoute(notificationRoutes.getPreferences, ({ caller }) =>
-    getPreferences(database, caller.id),
+    readPreferenceDocument(database, caller.id),
   );
 
   router.registerRoute(
     notificationRoutes.changePreference,
     ({ body, caller }) =>
       database.transaction(async (transaction) => {
-        await changePreference(transaction, caller.id, body);
-        return getPreferences(transaction, caller.id);
+        await changePreference(transaction, caller.id, body, clock);
+        return readPreferenceDocument(transaction, caller.id);
       }),
     { allowsSuspendedCaller: true },
   );

@@ -1,3 +1,4 @@
+import { PUSH_ID_PREFIX } from '@guide/core/notifications';
 import type { PromotionCategory } from '@guide/core/promotions';
 import type { Language } from '@guide/core/text';
 import { formatTimestamp } from '@guide/core/time';
@@ -73,8 +74,14 @@ export async function sendPush(
   context: ServerContext,
 ): Promise<void> {
   if (recipients.length === 0) return;
+  const collapseId = PUSH_ID_PREFIX + options.collapseId;
   const tickets = await context.gateways.push.sendMessages(
-    recipients.map(({ pushToken, language }) => ({ ...options, ...texts[language], pushToken })),
+    recipients.map(({ pushToken, language }) => ({
+      ...options,
+      ...texts[language],
+      collapseId,
+      pushToken,
+    })),
   );
   const results = recipients.map((recipient, index) => ({ ...recipient, result: tickets[index] }));
   await handlePushFailures(transaction, results, context);

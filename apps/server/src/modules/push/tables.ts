@@ -9,7 +9,7 @@ import type { PushContent } from './send-push';
 export const notificationPreferences = pgTable('notification_preferences', {
   userId: createUserReference('cascade').primaryKey(),
   promoCategories: text().array().$type<PromotionCategory[]>().notNull(),
-  roadTypes: text().array().$type<RoadEventType[]>().notNull(),
+  mutedRoadTypes: text().array().$type<RoadEventType[]>().notNull(),
   revision: integer().notNull().default(0),
   /** The latest opt-out from each topic. */
   optOuts: jsonb()

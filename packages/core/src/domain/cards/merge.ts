@@ -1,3 +1,4 @@
+import { createSearchKey } from '../../lib/text';
 import { formatTimestamp } from '../../lib/time';
 import { CARD_LIMITS, cardContentSchema, type CardContent, type CardVersion } from './card';
 
@@ -12,6 +13,28 @@ function isSameOrDescendant(version: CardVersion, { versionId }: CardVersion): b
 
 function isSameContent(first: CardContent, second: CardContent): boolean {
   return cardContentSchema.keyof().options.every((key) => first[key] === second[key]);
+}
+
+/** Cards that were entered separately and have the same key are one physical card. */
+export function createDuplicateKey({ name, barcodeFormat, barcodeValue }: CardContent): string {
+  return JSON.stringify([createSearchKey(name), barcodeFormat, barcodeValue]);
+}
+
+/**
+ * Adds to `original` what only `duplicate` has. Returns `original` itself if that is nothing, and
+ * `null` if the joined notes exceed `maxNoteLength`.
+ */
+export function mergeDuplicateCard<TCard extends CardContent>(
+  original: TCard,
+  { barcodeEncoding, ...duplicate }: CardContent,
+): TCard | null {
+  const note = original.note.includes(duplicate.note)
+    ? original.note
+    : [original.note, duplicate.note].filter(Boolean).join('\n');
+  if (note.length > CARD_LIMITS.maxNoteLength) return null;
+  const isFavorite = original.isFavorite || duplicate.isFavorite;
+  const mergedCard = { ...duplicate, ...original, note, isFavorite };
+  return isSameContent(original, mergedCard) ? original : mergedCard;
 }
 
 export interface CardUpload {
@@ -53,14 +76,14 @@ export interface LocalCard {
 }
 
 /**
- * - `keep`: the local edit waits for the answer to its upload.
+ * - `keep`: the local edit stays until the response to its upload arrives.
  * - `upload`: the server has lost the local version, as after a restore from a backup.
- * - `replace`: the server's version takes over.
- * - `conflict`: it takes over, and the local edit is kept for recovery.
+ * - `replace`: the server's version replaces the local one.
+ * - `conflict`: as `replace`, but the local edit is kept for recovery.
  */
 export type CardMergeAction = 'keep' | 'upload' | 'replace' | 'conflict';
 
-/** The device's rule for the version with which the server answered the upload of `localCard`. */
+/** The device's rule for the version in the response to the upload of `localCard`. */
 export function mergeUploadResult(
   { version, isOwnEdit }: LocalCard,
   serverVersion: CardVersion,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { changeVersionSchema } from '../../lib/schemas';
 import { PROMOTION_CATEGORIES, promotionCategorySchema } from '../promotions';
 import { ROAD_EVENT_TYPES, roadEventTypeSchema } from '../road-events';
 
@@ -7,7 +8,8 @@ export type NotificationTopic = z.infer<typeof notificationTopicSchema>;
 
 export const notificationPreferencesSchema = z.object({
   promoCategories: z.array(promotionCategorySchema),
-  roadTypes: z.array(roadEventTypeSchema),
+  /** A type that a later release adds is in no stored list, so it alerts. */
+  mutedRoadTypes: z.array(roadEventTypeSchema),
   /** The number of changes that the server has applied. */
   revision: z.int().min(0),
 });
@@ -16,7 +18,7 @@ export type NotificationPreferences = z.infer<typeof notificationPreferencesSche
 /** Promotions are opt-in; road alerts are opt-out. */
 export const DEFAULT_NOTIFICATION_PREFERENCES: NotificationPreferences = {
   promoCategories: [],
-  roadTypes: [...ROAD_EVENT_TYPES],
+  mutedRoadTypes: [],
   revision: 0,
 };
 
@@ -26,22 +28,26 @@ export const preferenceChangeSchema = z.object({
   deviceId: z.uuid(),
   /** The revision that the device had when the member made the change. */
   baseRevision: z.int().min(0),
+  version: changeVersionSchema,
 });
 export type PreferenceChange = z.infer<typeof preferenceChangeSchema>;
+
+export function isTopicEnabled(preferences: NotificationPreferences, topic: string): boolean {
+  const roadType = ROAD_EVENT_TYPES.find((type) => type === topic);
+  return roadType
+    ? !preferences.mutedRoadTypes.includes(roadType)
+    : preferences.promoCategories.some((category) => category === topic);
+}
 
 export function applyPreferenceChange(
   preferences: NotificationPreferences,
   { topic, isEnabled }: Pick<PreferenceChange, 'topic' | 'isEnabled'>,
 ): NotificationPreferences {
-  const enabledTopics: NotificationTopic[] = [
-    ...preferences.promoCategories,
-    ...preferences.roadTypes,
-  ];
-  const isTopicEnabled = (candidate: NotificationTopic) =>
-    candidate === topic ? isEnabled : enabledTopics.includes(candidate);
+  const isEnabledAfterChange = (candidate: NotificationTopic) =>
+    candidate === topic ? isEnabled : isTopicEnabled(preferences, candidate);
   return {
-    promoCategories: PROMOTION_CATEGORIES.filter(isTopicEnabled),
-    roadTypes: ROAD_EVENT_TYPES.filter(isTopicEnabled),
+    promoCategories: PROMOTION_CATEGORIES.filter(isEnabledAfterChange),
+    mutedRoadTypes: ROAD_EVENT_TYPES.filter((type) => !isEnabledAfterChange(type)),
     revision: preferences.revision,
   };
 }

@@ -31,7 +31,7 @@ export const parkingRecordSchema = z.object({
 });
 export type ParkingRecord = z.infer<typeof parkingRecordSchema>;
 
-/** The members beyond `ParkingRecord` never leave the device. */
+/** The properties beyond `ParkingRecord` never leave the device. */
 export const parkingSessionSchema = parkingRecordSchema.extend({
   tariff: tariffSchema,
   carPosition: coordinatesSchema.nullable(),

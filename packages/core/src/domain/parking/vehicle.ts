@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { changeVersionSchema } from '../../lib/schemas';
 import { plateSchema } from './plate';
 
 export const MAX_VEHICLE_COUNT = 20;
@@ -15,6 +16,7 @@ export type Vehicle = z.infer<typeof vehicleSchema>;
 export const vehicleChangeSchema = z.object({
   id: z.uuid(),
   vehicle: vehicleSchema.omit({ id: true }).nullable(),
+  version: changeVersionSchema,
 });
 export type VehicleChange = z.infer<typeof vehicleChangeSchema>;
 

@@ -1,1 +1,2 @@
+export * from './item-versions';
 export * from './request-schemas';

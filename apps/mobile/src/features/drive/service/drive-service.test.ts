@@ -111,7 +111,7 @@ test('settings changed during a drive apply at once', async () => {
 
   await device.runtime.drive.settings.updateState({ isVoiceEnabled: false });
   await driveBetween(device, 450, 1200);
-  await device.runtime.settings.updateState({ alertedRoadEventTypes: ['accident'] });
+  await device.runtime.notificationPreferences.setTopicEnabled('speedcam', false);
   await driveBetween(device, 1200, 2100);
 
   expect(getSpokenTexts(device)).toEqual([]);

@@ -1,6 +1,6 @@
 import { createSerialQueue } from '@guide/core/async';
 import type { LocationFix } from '@guide/core/geo';
-import type { RoadEvent } from '@guide/core/road-events';
+import { ROAD_EVENT_TYPES, type RoadEvent } from '@guide/core/road-events';
 import { MINUTE_MS, SECOND_MS } from '@guide/core/time';
 import { createAlertEngine, type DriveState, type DriveUpdate } from '@guide/streets';
 import { createStore } from 'zustand/vanilla';
@@ -8,6 +8,7 @@ import { createLazyLoader } from '../../../runtime/lazy-loader';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { openPersistentStore } from '../../../storage/persistent-store';
 import { POLL_INTERVAL_MS } from '../../../sync/sync-scheduler';
+import type { PreferenceService } from '../../notification-preferences/runtime';
 import type { RoadEventService } from '../../road-events/runtime';
 import { createAnnouncer } from './announcer';
 import { driveSettingsSchema } from './drive-settings';
@@ -44,7 +45,11 @@ const STOPPED_STATE: DriveModeState = {
 };
 
 /** Location fixes trigger its work, because Android suspends JavaScript timers in the background. */
-export async function createDriveService(context: RuntimeContext, roadEvents: RoadEventService) {
+export async function createDriveService(
+  context: RuntimeContext,
+  roadEvents: RoadEventService,
+  preferences: PreferenceService,
+) {
   const { i18n, publicData, referenceClock, sync } = context;
   const { audio, clock, device, location, notifications, reportError } = context.platform;
   const settings = await openPersistentStore(
@@ -65,9 +70,10 @@ export async function createDriveService(context: RuntimeContext, roadEvents: Ro
   let idleCheckTimer: ReturnType<typeof setInterval> | undefined;
 
   function getAlertSettings() {
+    const { mutedRoadTypes } = preferences.store.getState();
     return {
       isBuiltUpModeEnabled: settings.store.getState().isBuiltUpModeEnabled,
-      alertTypes: context.settings.store.getState().alertedRoadEventTypes,
+      alertTypes: ROAD_EVENT_TYPES.filter((type) => !mutedRoadTypes.includes(type)),
     };
   }
 

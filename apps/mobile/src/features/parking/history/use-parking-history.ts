@@ -1,46 +1,31 @@
-import type { ApiClient } from '@guide/core/api';
-import { parkingRoutes } from '@guide/core/contracts/parking';
-import { mergeParkingRecords, type ParkingRecord } from '@guide/core/parking';
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useRuntime } from '../../../hooks/use-runtime';
+import type { ParkingRecord } from '@guide/core/parking';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useUser } from '../../../hooks/use-user';
 import { useParkingService } from '../context';
 import { useLatestSession } from '../use-parking-state';
 
-async function fetchServerRecords(api: ApiClient): Promise<ParkingRecord[]> {
-  const records: ParkingRecord[] = [];
-  let hasMore = true;
-  while (hasMore) {
-    const query = { afterId: records.at(-1)?.id };
-    const page = await api.request(parkingRoutes.listSessions, { query });
-    records.push(...page.records);
-    hasMore = page.hasMore;
-  }
-  return records;
-}
+const NO_RECORDS: ParkingRecord[] = [];
 
-/** Merges this device's sessions with those that the member started on other devices. */
+/** `deviceQuery` reads the history from the device, and `serverQuery` downloads its changes. */
 export function useParkingHistory() {
-  const { session } = useRuntime();
   const parking = useParkingService();
+  const queryClient = useQueryClient();
   const userId = useUser()?.id ?? null;
   const latestSession = useLatestSession();
 
   const deviceQuery = useQuery({
-    queryKey: ['parking-history', 'device', userId, latestSession?.id, latestSession?.version],
-    queryFn: parking.listSessions,
+    queryKey: ['parking-history', userId, latestSession?.id, latestSession?.version],
+    queryFn: parking.listHistory,
     gcTime: 0,
   });
   const serverQuery = useQuery({
-    queryKey: ['parking-history', 'server', userId],
-    queryFn: () => fetchServerRecords(session.createUserApi(userId)),
+    queryKey: ['parking-history-download', userId],
+    async queryFn() {
+      await parking.synchronizeHistory();
+      await queryClient.refetchQueries({ queryKey: ['parking-history'] });
+      return null;
+    },
     enabled: userId !== null,
   });
-
-  const records = useMemo(
-    () => mergeParkingRecords([...(deviceQuery.data ?? []), ...(serverQuery.data ?? [])]),
-    [deviceQuery.data, serverQuery.data],
-  );
-  return { records, deviceQuery, serverQuery };
+  return { records: deviceQuery.data ?? NO_RECORDS, deviceQuery, serverQuery };
 }

@@ -50,6 +50,8 @@ export async function createParkingService(context: RuntimeContext) {
     vehicles,
     permissionStore: permissions.store,
     listSessions: () => repository.listSessions(),
+    listHistory: repository.listHistory,
+    synchronizeHistory: repository.synchronizeHistory,
     async startSession(request: ParkingRequest): Promise<void> {
       // Before the composer opens, since the user may not return to the app from there.
       await permissions.requestPermission().catch(platform.reportError);

@@ -115,7 +115,7 @@ export async function createSessionController(
     });
   }
 
-  context.session.addUserListener(() =>
+  context.memberData.addReloadListener(() =>
     runTransition(async () => {
       const canReplace = !session || (!isUnresolved(session) && session === savedSession);
       if (!canReplace) return applyStopAttempt();

@@ -1,62 +1,74 @@
-import { parkingRoutes, parkingUploadSchema } from '@guide/core/contracts/parking';
-import { isUnresolved, parkingSessionSchema, type ParkingSession } from '@guide/core/parking';
-import { migrateDatabase } from '@guide/replica/sqlite';
+import { parkingRoutes } from '@guide/core/contracts/parking';
+import { mergeParkingRecords, type ParkingRecord, type ParkingSession } from '@guide/core/parking';
+import { MINUTE_MS } from '@guide/core/time';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { loadDeviceId } from '../../../storage/device-id';
-import { parseStoredJson } from '../../../storage/stored-json';
+import type { OwnerScope } from '../../../storage/owner-scope';
+import { openMemberFeed } from '../../../sync/member-feed';
+import {
+  detachUnresolvedSession,
+  migrateParkingTables,
+  NO_LIMIT,
+  readRecords,
+  readSessions,
+  writeRecords,
+  writeSession,
+} from './session-table';
 
-const MIGRATIONS = [
-  // `sequence` orders the sessions, because the clock can be set back. A guest's user_id is NULL.
-  `CREATE TABLE parking_sessions (
-    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
-    id TEXT NOT NULL UNIQUE,
-    user_id TEXT,
-    is_unresolved INTEGER NOT NULL,
-    session TEXT NOT NULL
-  )`,
-];
+const DOWNLOAD_INTERVAL_MS = 15 * MINUTE_MS;
 
-/** An unresolved session belongs to the phone's SIM, so it stays visible to whoever uses the app. */
-const VISIBLE_CONDITION = 'is_unresolved OR user_id IS NULL OR user_id = ?';
-const NO_LIMIT = -1;
+export type SessionRepository = Awaited<ReturnType<typeof openSessionRepository>>;
 
-export interface SessionRepository {
-  /** Lists the sessions of the guest and of the signed-in member, the latest first. */
-  listSessions(limit?: number): Promise<ParkingSession[]>;
-  /** Also queues the upload of a session that a member started. */
-  saveSession(session: ParkingSession): Promise<void>;
-}
-
-export async function openSessionRepository(context: RuntimeContext): Promise<SessionRepository> {
-  const { userDatabase, outbox, platform } = context;
-  await migrateDatabase(userDatabase, 'parking', MIGRATIONS);
+export async function openSessionRepository(context: RuntimeContext) {
+  const { userDatabase, memberData, platform, sync } = context;
+  await migrateParkingTables(userDatabase);
   const deviceId = await loadDeviceId(userDatabase, platform.createUuid);
-  const uploads = await outbox.openQueue({
-    type: 'parking-session',
-    // This schema drops the car's position and note.
-    payloadSchema: parkingUploadSchema,
-    sendPayload: (body, { api }) => api.request(parkingRoutes.saveSession, { body }),
+
+  async function listUploads(scope: OwnerScope) {
+    const sessions = new Set<ParkingRecord>(
+      (await readSessions(scope)).flatMap((session) => session ?? []),
+    );
+    return mergeParkingRecords([...sessions, ...(await readRecords(scope))]).map((record) => ({
+      id: record.id,
+      payload: { record, deviceId: sessions.has(record) ? deviceId : undefined },
+    }));
+  }
+
+  const { uploads, downloadChanges } = await openMemberFeed(context, {
+    route: parkingRoutes.listSessionChanges,
+    upload: {
+      type: 'parking-session',
+      // This schema drops the car's position and note.
+      payloadSchema: parkingRoutes.saveSession.body,
+      isSentAfterSignOut: true,
+      sendPayload: (body, { api, userId, isSignedIn }) =>
+        isSignedIn
+          ? api.request(parkingRoutes.saveSession, { body })
+          : api.request(parkingRoutes.updateSessionAfterSignOut, {
+              body: { record: body.record, deviceId, userId },
+            }),
+    },
+    ownerColumns: { parking_sessions: 'user_id', parking_records: 'owner_id' },
+    prepareErasure: detachUnresolvedSession,
+    listUploads,
+    async applyChanges(transaction, { isReset, upserts, skippedIds }) {
+      await writeRecords(transaction, upserts);
+      if (!isReset) return;
+      const serverVersions = new Map(upserts.map(({ id, version }) => [id, version]));
+      for (const entry of await listUploads(transaction)) {
+        const isLost = entry.payload.record.version > (serverVersions.get(entry.id) ?? -1);
+        if (isLost && !skippedIds?.includes(entry.id)) await transaction.addEntry(entry, 'IGNORE');
+      }
+    },
   });
+  const synchronizeHistory = async () => void (await downloadChanges());
+  sync.registerTask({ intervalMs: DOWNLOAD_INTERVAL_MS, synchronizeData: synchronizeHistory });
 
-  context.session.addDeletionListener((userId) =>
-    userDatabase.runTransaction(async (transaction) => {
-      await transaction.runStatement(
-        'UPDATE parking_sessions SET user_id = NULL WHERE user_id = ? AND is_unresolved',
-        [userId],
-      );
-      await transaction.runStatement('DELETE FROM parking_sessions WHERE user_id = ?', [userId]);
-    }),
-  );
-
+  /** Lists the current owner's sessions that this device started, the latest first. */
   async function listSessions(limit = NO_LIMIT): Promise<ParkingSession[]> {
-    const rows = await userDatabase.selectRows<{ session: string }>(
-      `SELECT session FROM parking_sessions WHERE ${VISIBLE_CONDITION}
-       ORDER BY is_unresolved DESC, sequence DESC LIMIT ?`,
-      [context.session.getUserId(), limit],
-    );
-    const sessions = rows.flatMap(
-      (row) => parseStoredJson(parkingSessionSchema, row.session) ?? [],
-    );
+    // An unresolved session belongs to the phone's SIM, so it stays visible to whoever uses the app.
+    const rows = await readSessions(memberData.getScope(), { includesAnyUnresolved: true, limit });
+    const sessions = rows.flatMap((session) => session ?? []);
     const unreadableCount = rows.length - sessions.length;
     if (unreadableCount === 0) return sessions;
 
@@ -68,27 +80,20 @@ export async function openSessionRepository(context: RuntimeContext): Promise<Se
 
   return {
     listSessions,
-    saveSession: (session) =>
-      uploads.runTransaction(async (transaction, addEntry) => {
-        await transaction.runStatement(
-          `INSERT INTO parking_sessions (id, user_id, is_unresolved, session) VALUES (?, ?, ?, ?)
-           ON CONFLICT (id) DO UPDATE
-           SET is_unresolved = excluded.is_unresolved, session = excluded.session`,
-          [
-            session.id,
-            context.session.getUserId(),
-            Number(isUnresolved(session)),
-            // Parsing rejects a session that the next launch could not read.
-            JSON.stringify(parkingSessionSchema.parse(session)),
-          ],
-        );
-        const [row] = await transaction.selectRows<{ userId: string | null }>(
-          'SELECT user_id AS userId FROM parking_sessions WHERE id = ?',
-          [session.id],
-        );
-        if (!row?.userId) return;
-        const payload = { record: session, deviceId };
-        await addEntry({ userId: row.userId, id: session.id, payload });
+    synchronizeHistory,
+    /** Adds the sessions of the member's other devices to those of `listSessions`. */
+    listHistory: async () =>
+      mergeParkingRecords(
+        (await Promise.all([listSessions(), readRecords(memberData.getScope())])).flat(),
+      ),
+    /** Also queues the upload of a member's session. */
+    saveSession: (session: ParkingSession) =>
+      uploads.runTransaction(async (transaction) => {
+        const ownerId = await writeSession(transaction, session);
+        if (ownerId === null) return;
+        await uploads
+          .joinTransaction({ sql: transaction.sql, ownerId })
+          .addEntry({ id: session.id, payload: { record: session, deviceId } });
       }),
   };
 }

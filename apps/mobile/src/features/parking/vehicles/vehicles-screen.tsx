@@ -3,14 +3,28 @@ import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useUser } from '../../../hooks/use-user';
-import { Button, EmptyState, CategoryIcon, ListRow, Screen, Section, Text } from '../../../ui';
-import { useVehicles } from '../use-parking-state';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  CategoryIcon,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+  useAsyncAction,
+} from '../../../ui';
+import { useParkingService } from '../context';
 
 export function VehiclesScreen() {
-  const { t } = useTranslation('parking');
+  const { t } = useTranslation(['parking', 'common']);
   const isMember = useUser() !== null;
-  const vehicles = useVehicles();
+  const { store, discardRejection } = useParkingService().vehicles;
+  const { vehicles, rejections } = useStore(store);
+  const discardAction = useAsyncAction(discardRejection);
+  const limitText = t('vehicles.limit', { limit: MAX_VEHICLE_COUNT });
   const isFull = vehicles.length >= MAX_VEHICLE_COUNT;
 
   return (
@@ -18,13 +32,23 @@ export function VehiclesScreen() {
       title={t('vehicles.title')}
       footer={
         <Button
-          label={isFull ? t('vehicles.limit', { limit: MAX_VEHICLE_COUNT }) : t('vehicles.add')}
+          label={isFull ? limitText : t('vehicles.add')}
           icon={Plus}
           isDisabled={isFull}
           onPress={() => router.push('/vehicles/edit')}
         />
       }
     >
+      {rejections.map(({ id, plate, rejectionCode }) => (
+        <Section key={id}>
+          <Banner
+            tone="danger"
+            title={t('vehicles.rejected', { plate: formatPlate(plate) })}
+            message={rejectionCode === 'vehicle-limit' ? limitText : t('common:errors.unknown')}
+            action={{ label: t('common:actions.close'), onPress: () => discardAction.run(id) }}
+          />
+        </Section>
+      ))}
       {vehicles.map(({ id, plate, label }) => (
         <ListRow
           key={id}

@@ -33,7 +33,3 @@ export function deletePhotos(executor: SqlExecutor, ids: readonly string[]): Pro
     [JSON.stringify(ids)],
   );
 }
-
-export function deleteUserPhotos(executor: SqlExecutor, userId: string): Promise<void> {
-  return executor.runStatement('DELETE FROM submission_photos WHERE user_id = ?', [userId]);
-}

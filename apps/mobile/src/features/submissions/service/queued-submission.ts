@@ -11,9 +11,9 @@ export const queuedSubmissionSchema = submissionRoutes.createSubmission.body.ext
 export type QueuedSubmission = z.infer<typeof queuedSubmissionSchema>;
 
 export interface SubmissionQueueState {
-  /** The submissions that wait for a connection or that the server rejected, oldest first. */
+  /** The submissions that are unsent or that the server rejected, oldest first. */
   entries: OutboxEntry<QueuedSubmission>[];
-  /** The submissions that a waiting entry replaces or withdraws. */
+  /** The submissions that a pending entry replaces or withdraws. */
   supersededIds: string[];
 }
 

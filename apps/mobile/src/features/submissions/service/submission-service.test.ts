@@ -10,7 +10,6 @@ import {
 import { afterAll, expect, it } from 'vitest';
 import { signInDevice } from '../../../../test/sign-in-device';
 import { createTestDevice } from '../../../../test/test-device';
-import { mergeSubmissions } from '../own-submission';
 import type { SubmissionDraft } from './submission-service';
 
 const server = await startTestServer();
@@ -20,7 +19,7 @@ const photoBase64 = (await createImage().jpeg().toBuffer()).toString('base64');
 async function createAuthor() {
   const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
   await device.launchApp();
-  const { api, user } = await server.createMember();
+  const { user } = await server.createMember();
   await signInDevice(device, server, user.email);
   return {
     device,
@@ -36,8 +35,8 @@ async function createAuthor() {
     /** Uploads what can be uploaded, and returns the list that the author then sees. */
     async listSubmissions() {
       await device.runtime.sync.runAllTasks();
-      const { submissions } = await api.request(submissionRoutes.listSubmissions, {});
-      return mergeSubmissions(submissions, device.runtime.submissions.store.getState());
+      await device.runtime.sync.runTask(device.runtime.submissions.synchronizeData);
+      return device.runtime.submissions.store.getState().submissions;
     },
     listStoredPhotos: () =>
       device.runtime.userDatabase.selectRows('SELECT id FROM submission_photos'),
@@ -78,7 +77,7 @@ it.each(['offline', 'lost-responses'] as const)(
   },
 );
 
-it('creates no second shop when the original is approved while its edit waits', async () => {
+it('creates no second shop when the original is approved while its edit is queued', async () => {
   const { device, submitListing, listSubmissions } = await createAuthor();
   await submitListing({ name: 'Original' });
   const { id } = (await listSubmissions())[0]!;
@@ -134,7 +133,11 @@ it.each(['offline', 'lost-responses'] as const)(
     device.network.setMode('online');
 
     expect(await listSubmissions()).toEqual([]);
-    expect(device.runtime.submissions.store.getState()).toEqual({ entries: [], supersededIds: [] });
+    expect(device.runtime.submissions.store.getState()).toEqual({
+      entries: [],
+      supersededIds: [],
+      submissions: [],
+    });
   },
 );
 
@@ -167,6 +170,7 @@ it("hides a queued submission from the device's next member, and sends it for it
   expect(await listSubmissions()).toEqual([]);
   expect(await device.runtime.api.request(submissionRoutes.listSubmissions, {})).toEqual({
     submissions: [],
+    versions: {},
   });
 
   await device.runtime.session.signOut();

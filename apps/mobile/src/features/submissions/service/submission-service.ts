@@ -3,20 +3,13 @@ import { photoRoutes } from '@guide/core/contracts/photos';
 import { submissionRoutes } from '@guide/core/contracts/submissions';
 import type { Submission, SubmissionContent } from '@guide/core/submissions';
 import { formatTimestamp } from '@guide/core/time';
-import { createStore } from 'zustand/vanilla';
 import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
-import type { Unsubscribe } from '../../../platform/subscription';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import type { OutboxQueue } from '../../../sync/outbox';
+import { createDerivedStore } from '../../../storage/derived-store';
+import { openMemberDocument } from '../../../sync/member-document';
 import { isPermanentRejection, isTransientError } from '../../../sync/request-errors';
-import type { SubmissionChange } from '../own-submission';
-import {
-  deletePhotos,
-  deleteUserPhotos,
-  migratePhotoTable,
-  readPhoto,
-  writePhoto,
-} from './photo-table';
+import { applySubmissionChange, mergeSubmissions } from '../own-submission';
+import { deletePhotos, migratePhotoTable, readPhoto, writePhoto } from './photo-table';
 import {
   computeQueueState,
   listSupersededIds,
@@ -32,38 +25,44 @@ export interface SubmissionDraft extends Pick<
   pickedPhotosById?: Readonly<Record<string, string>>;
 }
 
-type ChangeListener = (change: SubmissionChange) => Promise<void>;
-
 function listPhotoIds(content: SubmissionContent): string[] {
   return 'listing' in content ? content.listing.photos : [];
 }
 
 /** Keeps each submission and its photos on the device until the server has stored them. */
-export async function createSubmissionService({
-  api,
-  outbox,
-  platform,
-  session,
-  userDatabase,
-}: RuntimeContext) {
+export async function createSubmissionService(context: RuntimeContext) {
+  const { api, memberData, platform, session, userDatabase } = context;
   await migratePhotoTable(userDatabase);
-  const changeListeners = new Set<ChangeListener>();
+  memberData.registerTables({ ownerColumns: { submission_photos: 'user_id' } });
   // On a poor connection, each attempt continues where the previous one failed.
   const uploadedPhotoIds = new Set<string>();
 
-  const queue: OutboxQueue<QueuedSubmission> = await outbox.openQueue({
-    type: 'submission',
-    payloadSchema: queuedSubmissionSchema,
-    async sendPayload(payload, sender) {
-      const change: SubmissionChange = { supersededIds: listSupersededIds(payload) };
-      if (payload.isWithdrawn) await sendWithdrawals(sender.api, change.supersededIds);
-      else change.storedSubmission = await sendSubmission(sender.api, payload);
+  const document = await openMemberDocument(context, {
+    name: 'submission',
+    valueSchema: submissionRoutes.listSubmissions.response,
+    changeSchema: queuedSubmissionSchema,
+    defaultValue: { submissions: [], versions: {} },
+    fetchValue: (senderApi) => senderApi.request(submissionRoutes.listSubmissions, {}),
+    async sendChange(payload, senderApi, list) {
+      const supersededIds = listSupersededIds(payload);
+      if (payload.isWithdrawn) await sendWithdrawals(senderApi, supersededIds);
+      const submission = payload.isWithdrawn ? undefined : await sendSubmission(senderApi, payload);
       await deletePhotos(userDatabase, listPhotoIds(payload.content));
-      await publishChange(sender.userId, change);
+      return applySubmissionChange(list, supersededIds, submission);
+    },
+    createChange(id, list, serverList) {
+      const [submission, serverSubmission] = [list, serverList].map(({ submissions }) =>
+        submissions.find((candidate) => candidate.id === id),
+      );
+      if (!submission) return serverSubmission && { ...serverSubmission, isWithdrawn: true };
+      // A moderator has already decided against any other.
+      return ['pending', 'approved'].includes(submission.status) ? submission : undefined;
     },
   });
-  const store = createStore(() => computeQueueState(queue.store.getState().entries));
-  queue.store.subscribe(({ entries }) => store.setState(computeQueueState(entries)));
+  const store = createDerivedStore(document.store, ({ value, entries }) => {
+    const queueState = computeQueueState(entries);
+    return { ...queueState, submissions: mergeSubmissions(value.submissions, queueState) };
+  });
 
   async function uploadPhoto(senderApi: ApiClient, id: string): Promise<void> {
     const imageBase64 = uploadedPhotoIds.has(id) ? null : await readPhoto(userDatabase, id);
@@ -99,11 +98,6 @@ export async function createSubmissionService({
     }
   }
 
-  async function publishChange(userId: string | null, change: SubmissionChange): Promise<void> {
-    if (userId !== session.getUserId()) return;
-    await Promise.all([...changeListeners].map((listener) => listener(change)));
-  }
-
   function findEntry(id: string | undefined) {
     return store.getState().entries.find((entry) => entry.id === id);
   }
@@ -127,19 +121,18 @@ export async function createSubmissionService({
 
   async function discardVersions(id: string | undefined): Promise<void> {
     for (const version of listQueuedVersions(id)) {
-      await queue.removeEntry(version.id);
+      await document.discardChange(version.id);
       await releasePhotos(version.content);
     }
   }
 
-  session.addDeletionListener((userId) => deleteUserPhotos(userDatabase, userId));
-
   return {
     store,
+    synchronizeData: document.synchronizeData,
 
     async submitDraft({ pickedPhotosById = {}, ...draft }: SubmissionDraft): Promise<void> {
       const userId = session.requireUserId();
-      // The server has not stored a rejected entry, so its correction overwrites it. A waiting entry
+      // The server has not stored a rejected entry, so its correction overwrites it. A pending entry
       // may have arrived without a response, so it is sent and then replaced like any other.
       const original = findEntry(draft.replacesId);
       const rejected = original?.rejectionCode ? original.payload : null;
@@ -149,12 +142,12 @@ export async function createSubmissionService({
         replacesId: (rejected ?? draft).replacesId,
         createdAt: formatTimestamp(platform.clock.getTimeMs()),
       };
-      await queue.runTransaction(async (transaction, addEntry) => {
+      await document.runTransaction(async ({ sql, addEntry }) => {
         for (const id of listPhotoIds(draft.content)) {
           const base64 = pickedPhotosById[id];
-          if (base64) await writePhoto(transaction, { id, userId, base64 });
+          if (base64) await writePhoto(sql, { id, userId, base64 });
         }
-        await addEntry({ userId, id: payload.id, payload });
+        await addEntry({ id: payload.id, payload });
       });
       if (rejected) await releasePhotos(rejected.content);
     },
@@ -164,15 +157,17 @@ export async function createSubmissionService({
       const userId = session.requireUserId();
       const entry = findEntry(id);
       if (!entry) {
-        await api.request(submissionRoutes.withdrawSubmission, { params: { id } });
-        await publishChange(userId, { supersededIds: [id] });
+        await document.storeResponse(userId, async (userApi, list) => {
+          await userApi.request(submissionRoutes.withdrawSubmission, { params: { id } });
+          return applySubmissionChange(list, [id]);
+        });
       } else if (entry.rejectionCode !== null) {
         await discardVersions(id);
       } else {
         const versions = listQueuedVersions(id);
-        await queue.runTransaction(async (_, addEntry) => {
+        await document.runTransaction(async ({ addEntry }) => {
           for (const version of versions) {
-            await addEntry({ userId, id: version.id, payload: { ...version, isWithdrawn: true } });
+            await addEntry({ id: version.id, payload: { ...version, isWithdrawn: true } });
           }
         });
       }
@@ -184,12 +179,6 @@ export async function createSubmissionService({
       if (base64 !== null) return formatPhotoDataUri(base64);
       const params = { id, variant: 'thumbnail' } as const;
       return (await api.request(photoRoutes.getPhotoPreview, { params })).dataUri;
-    },
-
-    /** Awaited after the server has applied a write of the member, before its entry leaves `store`. */
-    addChangeListener(listener: ChangeListener): Unsubscribe {
-      changeListeners.add(listener);
-      return () => void changeListeners.delete(listener);
     },
   };
 }

@@ -1,11 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { parseCatimaExport } from '@guide/core/cards';
 import { accountRoutes } from '@guide/core/contracts/accounts';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
-import { copyDatabase, startTestServer } from '@guide/server/test';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { signInDevice } from '../../../../test/sign-in-device';
+import { startTestServer } from '@guide/server/test';
+import { afterAll, expect, test } from 'vitest';
+import { createRestorableServer } from '../../../../test/restorable-server';
 import { createTestDevice, type TestDevice } from '../../../../test/test-device';
 import {
   createCardContent,
@@ -15,32 +14,12 @@ import {
 
 const server = await startTestServer();
 afterAll(() => server.stopServer());
+const { createBackup, launchDevice, restoreBackup, signInAndSynchronize } =
+  createRestorableServer(server);
 
 const createEmail = () => `${randomUUID()}@example.com`;
 const listNames = async (device: TestDevice) =>
   (await device.runtime.wallet.loadAllCards()).map((card) => card.name);
-
-/** `getServer` selects the instance that currently answers at the app's address. */
-async function launchDevice(email?: string, getServer = () => server): Promise<TestDevice> {
-  const device = createTestDevice({
-    apiUrl: server.url,
-    clock: server.clock,
-    fetch: (url, init) => fetch(url.replace(server.url, getServer().url), init),
-  });
-  await device.launchApp();
-  if (email) await signInAndSynchronize(device, email, getServer());
-  return device;
-}
-
-async function signInAndSynchronize(
-  device: TestDevice,
-  email: string,
-  targetServer = server,
-): Promise<void> {
-  server.clock.advanceTime(MINUTE_MS);
-  await signInDevice(device, targetServer, email);
-  await synchronizeDevices(device);
-}
 
 async function addCard(device: TestDevice, name: string, photoBase64?: string): Promise<string> {
   const cardId = await device.runtime.wallet.addCard({
@@ -131,6 +110,27 @@ test('an unreadable outbox entry blocks neither the launch nor later entries', a
   expect(await listNames(await launchDevice(email))).toEqual(['Later']);
 });
 
+test('a response that fails its schema keeps the entry pending, and blocks no later one', async () => {
+  const email = createEmail();
+  const device = createTestDevice({
+    apiUrl: server.url,
+    clock: server.clock,
+    fetch: async (url, init) =>
+      (init.body as string | undefined)?.includes('First') ? Response.json({}) : fetch(url, init),
+  });
+  await device.launchApp();
+  await signInAndSynchronize(device, email);
+  await addCard(device, 'Earlier');
+  const id = await addCard(device, 'First');
+  await addCard(device, 'Second');
+
+  expect(device.reportedErrors.splice(0)).toMatchObject([{ name: 'ResponseSchemaError' }]);
+  expect(device.runtime.wallet.uploads.getState().entries).toMatchObject([
+    { id, rejectionCode: null },
+  ]);
+  expect(await listNames(await launchDevice(email))).toEqual(['Earlier', 'Second']);
+});
+
 test('a photo that always times out keeps its card pending, and delays no card', async () => {
   const email = createEmail();
   const device = createTestDevice({
@@ -195,26 +195,15 @@ test.each([
   },
 );
 
-async function restoreBackup(backup: Buffer) {
-  const database = await copyDatabase('template1');
-  onTestFinished(() => database.drop());
-  execFileSync('psql', ['--quiet', '--set=ON_ERROR_STOP=1', database.url], { input: backup });
-  const restoredServer = await startTestServer({ databaseUrl: database.url, clock: server.clock });
-  onTestFinished(() => restoredServer.stopServer());
-  return restoredServer;
-}
-
 test('restoring an older backup loses no card, edit, deletion or photo that a phone holds', async () => {
-  let activeServer = server;
-  const launchPhone = (email: string) => launchDevice(email, () => activeServer);
   const emails = { kept: createEmail(), rotated: createEmail(), new: createEmail() };
-  const rotatedPhone = await launchPhone(emails.rotated);
-  const lostPhone = await launchPhone(emails.kept);
+  const rotatedPhone = await launchDevice(emails.rotated);
+  const lostPhone = await launchDevice(emails.kept);
   const editedCardId = await addCard(lostPhone, 'Original', PNG_BASE64);
   const deletedCardId = await addCard(lostPhone, 'Deleted');
   server.clock.advanceTime(DAY_MS);
-  const keptPhone = await launchPhone(emails.kept);
-  const backup = execFileSync('pg_dump', [server.databaseUrl], { maxBuffer: Infinity });
+  const keptPhone = await launchDevice(emails.kept);
+  const backup = createBackup();
 
   // The device that made these changes never reconnects. Another one has only downloaded them.
   const { wallet } = lostPhone.runtime;
@@ -225,22 +214,22 @@ test('restoring an older backup loses no card, edit, deletion or photo that a ph
   await synchronizeDevices(keptPhone);
   // The backup lacks the refresh token of the first phone, and the account of the second.
   await addCard(rotatedPhone, 'After a refresh', PNG_BASE64);
-  const newPhone = await launchPhone(emails.new);
+  const newPhone = await launchDevice(emails.new);
   await addCard(newPhone, 'In a new account', PNG_BASE64);
 
-  activeServer = await restoreBackup(backup);
+  await restoreBackup(backup);
   await synchronizeDevices(keptPhone, newPhone);
   server.clock.advanceTime(DAY_MS);
   await synchronizeDevices(rotatedPhone);
-  await signInAndSynchronize(rotatedPhone, emails.rotated, activeServer);
-  await signInAndSynchronize(newPhone, emails.new, activeServer);
+  await signInAndSynchronize(rotatedPhone, emails.rotated);
+  await signInAndSynchronize(newPhone, emails.new);
 
   for (const [email, expectedNames] of [
     [emails.kept, ['Added', 'Edited']],
     [emails.rotated, ['After a refresh']],
     [emails.new, ['In a new account']],
   ] as const) {
-    const phone = await launchPhone(email);
+    const phone = await launchDevice(email);
     expect(await listNames(phone)).toEqual(expectedNames);
     for (const { photoId } of await phone.runtime.wallet.loadAllCards()) {
       expect(await phone.runtime.wallet.readPhoto(photoId!)).not.toBeNull();

@@ -1,34 +1,25 @@
 import type { ApiClient } from '@guide/core/api';
-import { createSerialQueue } from '@guide/core/async';
 import { cardRoutes } from '@guide/core/contracts/cards';
-import { fetchFeedChanges } from '@guide/core/feeds';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { listCards, readLocalCard } from './card-table';
+import { openMemberFeed } from '../../../sync/member-feed';
+import { readLocalCard, readLocalCards } from './card-table';
+import { markGuestCards, mergeGuestDuplicates } from './guest-duplicates';
 import { applyCardChanges, applyUploadResult } from './merge-server-versions';
-import { readCursor, registerOwner } from './owner-table';
 import { startPhotoSync } from './photo-sync';
 import { deleteUnreferencedPhotos } from './photo-table';
-import { GUEST_OWNER_ID, transferWallet, type WalletScope } from './wallet-schema';
 import type { WalletStore } from './wallet-store';
-
-export interface WalletTransaction extends WalletScope {
-  /** Does nothing for a guest. */
-  enqueueUploads: (cardIds: Iterable<string>) => Promise<void>;
-}
+import type { WalletTransaction } from './write-card-edit';
 
 export type CardSync = Awaited<ReturnType<typeof startCardSync>>;
 
 export async function startCardSync(context: RuntimeContext, walletStore: WalletStore) {
-  const { userDatabase, session, outbox, sync, platform } = context;
+  const { userDatabase, session, sync, platform } = context;
   const { getScope, reloadCards } = walletStore;
   const photoSync = await startPhotoSync(context, walletStore);
-  // Uploads and feed reads are serialized, so a response is never older than what is already stored.
-  const enqueueRequest = createSerialQueue();
 
-  /** An outbox entry names only the card, so repeated offline edits cost one upload. */
   async function uploadCard(api: ApiClient, ownerId: string, cardId: string): Promise<void> {
     const scope = { sql: userDatabase, ownerId };
     const localCard = await readLocalCard(scope, cardId);
@@ -49,27 +40,36 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     await photoSync.replaceUpload(ownerId, cardId, missingPhotoId);
   }
 
-  const uploads = await outbox.openQueue({
-    type: 'card',
-    payloadSchema: z.string(),
-    sendPayload: (cardId, { api, userId }) => enqueueRequest(() => uploadCard(api, userId, cardId)),
+  const { uploads, downloadChanges } = await openMemberFeed(context, {
+    route: cardRoutes.listChanges,
+    upload: {
+      type: 'card',
+      payloadSchema: z.string(),
+      sendPayload: (cardId, { api, userId }) => uploadCard(api, userId, cardId),
+    },
+    ownerColumns: {
+      cards: 'owner_id',
+      card_conflicts: 'owner_id',
+      card_photos: 'owner_id',
+      guest_cards: 'owner_id',
+    },
+    prepareTransfer: markGuestCards,
+    listUploads: async (scope) =>
+      [...(await readLocalCards(scope)).keys()].map((id) => ({ id, payload: id })),
+    async applyChanges(transaction, changes) {
+      for (const id of await applyCardChanges(transaction, changes)) {
+        await transaction.addEntry({ id, payload: id });
+      }
+      await mergeGuestDuplicates(platform, transaction, changes.upserts);
+      await deleteUnreferencedPhotos(transaction);
+    },
   });
 
   /** Commits writes to the current owner's cards together with their outbox entries. */
   async function runTransaction<TResult>(
     task: (transaction: WalletTransaction) => Promise<TResult>,
   ): Promise<TResult> {
-    const { user } = session.store.getState();
-    const result = await uploads.runTransaction(async (sql, addEntry) => {
-      const transaction: WalletTransaction = {
-        sql,
-        ownerId: user?.id ?? GUEST_OWNER_ID,
-        async enqueueUploads(cardIds) {
-          if (!user) return;
-          for (const id of cardIds) await addEntry({ userId: user.id, id, payload: id });
-        },
-      };
-      if (user) await registerOwner(transaction, user.email);
+    const result = await uploads.runTransaction(async (transaction) => {
       const taskResult = await task(transaction);
       await deleteUnreferencedPhotos(transaction);
       return taskResult;
@@ -78,33 +78,11 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     return result;
   }
 
-  async function transferGuestCards(): Promise<void> {
-    const [guestCard] = await listCards({ sql: userDatabase, ownerId: GUEST_OWNER_ID });
-    if (!guestCard || session.getUserId() === null) return;
-    await runTransaction(async (transaction) =>
-      transaction.enqueueUploads(await transferWallet(transaction, GUEST_OWNER_ID)),
-    );
-  }
-
-  async function downloadChanges(api: ApiClient, scope: WalletScope): Promise<void> {
-    const changes = await fetchFeedChanges(await readCursor(scope), (query) =>
-      api.request(cardRoutes.listChanges, { query }),
-    );
-    if (session.getUserId() !== scope.ownerId) return;
-    if (!changes.isReset && changes.upserts.length === 0) return;
-    await runTransaction(async (transaction) =>
-      transaction.enqueueUploads(await applyCardChanges(transaction, changes)),
-    );
-  }
-
   async function synchronizeData(): Promise<void> {
+    if (session.getUserId() === null) return;
     const scope = getScope();
-    if (scope.ownerId === GUEST_OWNER_ID) return;
-    // Completes a sign-in that a crash or a full disk interrupted.
-    await transferGuestCards();
-    const api = session.createUserApi(scope.ownerId);
-    await enqueueRequest(() => downloadChanges(api, scope));
-    await photoSync.downloadPhotos(api, scope);
+    if (await downloadChanges()) await reloadCards();
+    await photoSync.downloadPhotos(session.createUserApi(scope.ownerId), scope);
   }
 
   const getUploadState = () => ({
@@ -115,10 +93,6 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     queueStore.subscribe(() => uploadStore.setState(getUploadState()));
   }
 
-  session.addUserListener(async () => {
-    await transferGuestCards().catch(platform.reportError);
-    await reloadCards();
-  });
   sync.registerTask({ intervalMs: MINUTE_MS, synchronizeData });
   return { uploads: uploadStore, runTransaction, synchronizeData };
 }

@@ -1,7 +1,7 @@
 import type { CardContent, LocalCard } from '@guide/core/cards';
 import { createSearchKey } from '@guide/core/text';
 import { selectJsonArray } from '@guide/replica/sqlite';
-import type { WalletScope } from './wallet-schema';
+import type { OwnerScope } from '../../../storage/owner-scope';
 
 export interface WalletCard extends CardContent {
   id: string;
@@ -32,7 +32,7 @@ function parseCardRow(row: CardRow): LocalCard {
 }
 
 /** Lists favourites first, then by name. */
-export function listCards({ sql, ownerId }: WalletScope): Promise<WalletCard[]> {
+export function listCards({ sql, ownerId }: OwnerScope): Promise<WalletCard[]> {
   return selectJsonArray(
     sql,
     `SELECT json_group_array(json_set(content, '$.id', id)) AS items FROM (
@@ -47,13 +47,13 @@ export function listCards({ sql, ownerId }: WalletScope): Promise<WalletCard[]> 
 export async function readLocalCards({
   sql,
   ownerId,
-}: WalletScope): Promise<Map<string, LocalCard>> {
+}: OwnerScope): Promise<Map<string, LocalCard>> {
   const rows = await sql.selectRows<CardRow>('SELECT * FROM cards WHERE owner_id = ?', [ownerId]);
   return new Map(rows.map((row) => [row.id, parseCardRow(row)]));
 }
 
 export async function readLocalCard(
-  { sql, ownerId }: WalletScope,
+  { sql, ownerId }: OwnerScope,
   cardId: string,
 ): Promise<LocalCard | null> {
   const [row] = await sql.selectRows<CardRow>('SELECT * FROM cards WHERE owner_id = ? AND id = ?', [
@@ -64,7 +64,7 @@ export async function readLocalCard(
 }
 
 export function writeLocalCard(
-  { sql, ownerId }: WalletScope,
+  { sql, ownerId }: OwnerScope,
   { version, isAcknowledged, isOwnEdit }: LocalCard,
 ): Promise<void> {
   const { content } = version;

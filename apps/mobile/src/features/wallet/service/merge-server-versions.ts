@@ -5,13 +5,12 @@ import {
   type LocalCard,
 } from '@guide/core/cards';
 import type { FeedChanges } from '@guide/core/feeds';
+import type { OwnerScope } from '../../../storage/owner-scope';
 import { readLocalCard, readLocalCards, writeLocalCard } from './card-table';
 import { writeConflict } from './conflict-table';
-import { listFormerAccounts, writeCursor } from './owner-table';
-import { deleteWallet, transferWallet, type WalletScope } from './wallet-schema';
 
 function writeServerVersion(
-  scope: WalletScope,
+  scope: OwnerScope,
   version: CardVersion,
   localCard: LocalCard | undefined,
 ): Promise<void> {
@@ -19,23 +18,11 @@ function writeServerVersion(
   return writeLocalCard(scope, { version, isAcknowledged: true, isOwnEdit });
 }
 
-/**
- * An e-mail address gets a new account id in two cases. Within one epoch, its member deleted the
- * former account. Across epochs, a restored backup predates it, and its cards exist only here.
- */
-async function reconcileFormerAccounts(scope: WalletScope, currentEpoch: string): Promise<void> {
-  for (const { ownerId, epoch } of await listFormerAccounts(scope)) {
-    if (epoch !== currentEpoch) await transferWallet(scope, ownerId);
-    await deleteWallet({ sql: scope.sql, ownerId });
-  }
-}
-
 /** Returns the ids of the cards to upload. A card's absence from a snapshot never deletes it. */
 export async function applyCardChanges(
-  scope: WalletScope,
+  scope: OwnerScope,
   changes: FeedChanges<CardVersion>,
 ): Promise<Set<string>> {
-  if (changes.isReset) await reconcileFormerAccounts(scope, changes.epoch);
   const localCards = await readLocalCards(scope);
   const uploadIds = new Set(changes.isReset ? localCards.keys() : []);
 
@@ -50,12 +37,12 @@ export async function applyCardChanges(
     // A restored server can hold a card without its photo, which only an upload reveals.
     if (version.content?.photoId === undefined) uploadIds.delete(version.id);
   }
-  await writeCursor(scope, changes);
+  changes.skippedIds?.forEach((id) => uploadIds.delete(id));
   return uploadIds;
 }
 
 export async function applyUploadResult(
-  scope: WalletScope,
+  scope: OwnerScope,
   uploadedVersion: CardVersion,
   serverVersion: CardVersion,
 ): Promise<void> {

@@ -3,8 +3,8 @@ import { createSerialQueue, runStepsInSlices } from '@guide/core/async';
 import { encodeBase64 } from '@guide/core/base64';
 import { cardRoutes } from '@guide/core/contracts/cards';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
+import type { OwnerScope } from '../../../storage/owner-scope';
 import { listMissingPhotos, readPhoto, writePhoto } from './photo-table';
-import type { WalletScope } from './wallet-schema';
 import type { WalletStore } from './wallet-store';
 
 const JPEG_MARKER_PREFIX = 0xff;
@@ -25,7 +25,7 @@ export async function startPhotoSync(
     },
   });
 
-  /** Replaces the card's photo upload. Without `photoId` it removes a waiting or rejected one. */
+  /** Replaces the card's photo upload. Without `photoId` it removes a pending or rejected one. */
   async function replaceUpload(userId: string, id: string, photoId?: string): Promise<void> {
     if (photoId !== undefined) {
       await uploads.addEntry({ userId, id, payload: { id, photoId } });
@@ -34,7 +34,7 @@ export async function startPhotoSync(
     }
   }
 
-  async function downloadPhotos(api: ApiClient, scope: WalletScope): Promise<void> {
+  async function downloadPhotos(api: ApiClient, scope: OwnerScope): Promise<void> {
     for (const params of await listMissingPhotos(scope)) {
       const bytes = await api
         .requestBytes(cardRoutes.getPhoto, { params })
@@ -44,7 +44,7 @@ export async function startPhotoSync(
           throw error;
         });
       if (session.getUserId() !== scope.ownerId) return;
-      // A captive portal answers with a page of its own.
+      // The response can be a captive portal's page instead of a JPEG.
       if (bytes?.[0] !== JPEG_MARKER_PREFIX) continue;
       await writePhoto(scope, params.photoId, await runStepsInSlices(encodeBase64(bytes)));
       store.setState((state) => ({ downloadedPhotoCount: state.downloadedPhotoCount + 1 }));
@@ -54,7 +54,7 @@ export async function startPhotoSync(
   return {
     uploads: uploads.store,
     replaceUpload,
-    downloadPhotos: (api: ApiClient, scope: WalletScope) =>
+    downloadPhotos: (api: ApiClient, scope: OwnerScope) =>
       enqueueDownload(() => downloadPhotos(api, scope)),
   };
 }

@@ -1,7 +1,7 @@
-import type { WalletScope } from './wallet-schema';
+import type { OwnerScope } from '../../../storage/owner-scope';
 
 export async function readPhoto(
-  { sql, ownerId }: WalletScope,
+  { sql, ownerId }: OwnerScope,
   photoId: string | undefined,
 ): Promise<string | null> {
   if (photoId === undefined) return null;
@@ -13,7 +13,7 @@ export async function readPhoto(
 }
 
 export function writePhoto(
-  { sql, ownerId }: WalletScope,
+  { sql, ownerId }: OwnerScope,
   photoId: string,
   imageBase64: string,
 ): Promise<void> {
@@ -24,7 +24,7 @@ export function writePhoto(
 }
 
 /** Lists the cards whose photo has not been downloaded. */
-export function listMissingPhotos({ sql, ownerId }: WalletScope) {
+export function listMissingPhotos({ sql, ownerId }: OwnerScope) {
   return sql.selectRows<{ id: string; photoId: string }>(
     `SELECT id, content ->> 'photoId' AS photoId FROM cards
      WHERE owner_id = ? AND photoId IS NOT NULL
@@ -34,7 +34,7 @@ export function listMissingPhotos({ sql, ownerId }: WalletScope) {
   );
 }
 
-export function deleteUnreferencedPhotos({ sql, ownerId }: WalletScope): Promise<void> {
+export function deleteUnreferencedPhotos({ sql, ownerId }: OwnerScope): Promise<void> {
   return sql.runStatement(
     `DELETE FROM card_photos WHERE owner_id = ? AND id NOT IN (
        SELECT ifnull(content ->> 'photoId', '') FROM cards WHERE owner_id = ?

@@ -1,7 +1,4 @@
-import { migrateDatabase, type Database, type SqlExecutor } from '@guide/replica/sqlite';
-
-/** The `owner_id` of cards that were added without an account. */
-export const GUEST_OWNER_ID = '';
+import { migrateDatabase, type Database } from '@guide/replica/sqlite';
 
 const MIGRATIONS = [
   `CREATE TABLE cards (
@@ -36,40 +33,17 @@ const MIGRATIONS = [
     epoch TEXT,
     revision INTEGER
   )`,
+  `CREATE TABLE guest_cards (
+    owner_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    version_id TEXT NOT NULL,
+    PRIMARY KEY (owner_id, id)
+  );
+  REPLACE INTO accounts (id, email) SELECT owner_id, email FROM card_owners;
+  INSERT OR IGNORE INTO accounts (id) SELECT user_id FROM outbox;
+  DROP TABLE card_owners`,
 ];
-
-const CARD_TABLE_NAMES = ['cards', 'card_conflicts', 'card_photos'];
-
-/** One owner's rows. Every query takes a scope, so none can reach another account's cards. */
-export interface WalletScope {
-  sql: SqlExecutor;
-  ownerId: string;
-}
 
 export function migrateWalletTables(database: Database): Promise<void> {
   return migrateDatabase(database, 'wallet', MIGRATIONS);
-}
-
-/** Moves everything of `previousOwnerId` into the scope, and returns the ids of the moved cards. */
-export async function transferWallet(
-  { sql, ownerId }: WalletScope,
-  previousOwnerId: string,
-): Promise<string[]> {
-  const rows = await sql.selectRows<{ id: string }>('SELECT id FROM cards WHERE owner_id = ?', [
-    previousOwnerId,
-  ]);
-  if (rows.length === 0) return [];
-  for (const tableName of CARD_TABLE_NAMES) {
-    await sql.runStatement(`UPDATE OR REPLACE ${tableName} SET owner_id = ? WHERE owner_id = ?`, [
-      ownerId,
-      previousOwnerId,
-    ]);
-  }
-  return rows.map((row) => row.id);
-}
-
-export async function deleteWallet({ sql, ownerId }: WalletScope): Promise<void> {
-  for (const tableName of [...CARD_TABLE_NAMES, 'card_owners']) {
-    await sql.runStatement(`DELETE FROM ${tableName} WHERE owner_id = ?`, [ownerId]);
-  }
 }

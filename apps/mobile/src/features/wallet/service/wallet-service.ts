@@ -1,17 +1,23 @@
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { startCardSync, type WalletTransaction } from './card-sync';
+import type { OwnerScope } from '../../../storage/owner-scope';
+import { startCardSync } from './card-sync';
 import { readLocalCard, type WalletCard } from './card-table';
 import { createCardTransfer } from './card-transfer';
 import { deleteConflict, listConflicts } from './conflict-table';
 import { readPhoto } from './photo-table';
-import { deleteWallet, migrateWalletTables, type WalletScope } from './wallet-schema';
+import { migrateWalletTables } from './wallet-schema';
 import { openWalletStore } from './wallet-store';
-import { assertCapacity, writeCardEdit, type CardInput } from './write-card-edit';
+import {
+  assertCapacity,
+  writeCardEdit,
+  type CardInput,
+  type WalletTransaction,
+} from './write-card-edit';
 
 /** What becomes of the losing edit: it is dropped, replaces the card, or becomes a second card. */
 export type ConflictResolution = 'discard' | 'restore' | 'duplicate';
 
-async function getCard(scope: WalletScope, cardId: string): Promise<WalletCard> {
+async function getCard(scope: OwnerScope, cardId: string): Promise<WalletCard> {
   const content = (await readLocalCard(scope, cardId))?.version.content;
   if (!content) throw new Error(`The wallet has no card with id ${cardId}`);
   return { ...content, id: cardId };
@@ -19,20 +25,17 @@ async function getCard(scope: WalletScope, cardId: string): Promise<WalletCard> 
 
 /** Every write resolves once it is committed on the device. One that rejects has changed nothing. */
 export async function createWalletService(context: RuntimeContext) {
-  const { userDatabase, session, sync, platform } = context;
+  const { userDatabase, sync, platform } = context;
   await migrateWalletTables(userDatabase);
   const walletStore = await openWalletStore(context);
   const cardSync = await startCardSync(context, walletStore);
   const { store, getScope, reloadCards } = walletStore;
   const { uploads, runTransaction } = cardSync;
 
-  session.addDeletionListener((ownerId) =>
-    userDatabase.runTransaction((sql) => deleteWallet({ sql, ownerId })),
-  );
-
-  function enqueueRejectedUploads(transaction: WalletTransaction): Promise<void> {
-    const rejectedEntries = uploads.getState().entries.filter((entry) => entry.rejectionCode);
-    return transaction.enqueueUploads(rejectedEntries.map((entry) => entry.id));
+  async function enqueueRejectedUploads({ addEntry }: WalletTransaction): Promise<void> {
+    for (const { id, rejectionCode } of uploads.getState().entries) {
+      if (rejectionCode !== null) await addEntry({ id, payload: id });
+    }
   }
 
   return {

@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { listCards, type WalletCard } from './card-table';
 import { listConflicts, type CardConflict } from './conflict-table';
-import { GUEST_OWNER_ID, type WalletScope } from './wallet-schema';
 
 interface WalletState {
   /** Favourites first, then by name. */
@@ -20,7 +19,7 @@ interface WalletState {
 export type WalletStore = Awaited<ReturnType<typeof openWalletStore>>;
 
 /** Opens the in-memory view of the current owner's cards. */
-export async function openWalletStore({ userDatabase, session, addDisposer }: RuntimeContext) {
+export async function openWalletStore({ memberData }: RuntimeContext) {
   const store = createStore<WalletState>(() => ({
     cards: [],
     isLoaded: false,
@@ -29,10 +28,7 @@ export async function openWalletStore({ userDatabase, session, addDisposer }: Ru
     downloadedPhotoCount: 0,
   }));
   const enqueueRead = createSerialQueue();
-
-  function getScope(): WalletScope {
-    return { sql: userDatabase, ownerId: session.getUserId() ?? GUEST_OWNER_ID };
-  }
+  const { getScope } = memberData;
 
   function reloadCards(): Promise<void> {
     return enqueueRead(async () => {
@@ -44,12 +40,8 @@ export async function openWalletStore({ userDatabase, session, addDisposer }: Ru
     });
   }
 
-  // Synchronous, so that no frame shows an account's cards after it has signed out.
-  addDisposer(
-    session.store.subscribe((state, previousState) => {
-      if (state.user?.id !== previousState.user?.id) store.setState(store.getInitialState());
-    }),
-  );
+  memberData.addOwnerChangeListener(() => store.setState(store.getInitialState()));
+  memberData.addReloadListener(reloadCards);
   await reloadCards();
   return { store, getScope, reloadCards };
 }

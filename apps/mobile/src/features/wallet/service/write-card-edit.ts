@@ -6,10 +6,13 @@ import {
 } from '@guide/core/cards';
 import { formatTimestamp } from '@guide/core/time';
 import type { PlatformServices } from '../../../platform/platform-services';
-import type { WalletTransaction } from './card-sync';
+import type { OwnerScope } from '../../../storage/owner-scope';
+import type { OutboxTransaction } from '../../../sync/outbox';
 import { listCards, readLocalCard, writeLocalCard } from './card-table';
 import { writePhoto } from './photo-table';
-import type { WalletScope } from './wallet-schema';
+
+/** An outbox entry names only the card, so repeated offline edits cost one upload. */
+export type WalletTransaction = OutboxTransaction<string>;
 
 export interface CardInput extends CardContent {
   /** A new photo, which replaces `photoId`. */
@@ -20,7 +23,7 @@ export class CardLimitError extends Error {
   override readonly name = 'CardLimitError';
 }
 
-export async function assertCapacity(scope: WalletScope, newCardCount: number): Promise<void> {
+export async function assertCapacity(scope: OwnerScope, newCardCount: number): Promise<void> {
   const cardCount = (await listCards(scope)).length + newCardCount;
   if (cardCount > CARD_LIMITS.maxCardCount) {
     throw new CardLimitError(
@@ -53,5 +56,5 @@ export async function writeCardEdit(
     isAcknowledged: false,
     isOwnEdit: true,
   });
-  await transaction.enqueueUploads([cardId]);
+  await transaction.addEntry({ id: cardId, payload: cardId });
 }

@@ -39,6 +39,10 @@ export const account = {
     action: 'Sign out',
     question: 'Sign out?',
     consequence: 'Your cards are hidden until you sign in again. Active parking continues.',
+    unsent_one:
+      '{{count}} change has not been sent yet, such as a card, a report or a notification setting. It takes effect only when you sign in on this phone again.',
+    unsent_other:
+      '{{count}} changes have not been sent yet, such as cards, reports or notification settings. They take effect only when you sign in on this phone again.',
   },
   deletion: {
     action: 'Delete account',

@@ -204,6 +204,7 @@ export const parking = {
     emptyMessage: 'Save a plate, and start parking without typing it.',
     duplicate: 'This plate is already saved.',
     deleted: '{{plate}} deleted',
+    rejected: '{{plate}} was not saved',
     limit: 'You can save up to {{limit}} vehicles.',
     guestNotice: 'Saved on this phone. Sign in to keep them when you change phones.',
     memberNotice: 'Kept in sync with your account.',

@@ -41,6 +41,10 @@ export const account: typeof en = {
     question: 'Kijelentkezel?',
     consequence:
       'A kártyáid a következő bejelentkezésig nem látszanak. A futó parkolás folytatódik.',
+    unsent_one:
+      '{{count}} módosítást még nem küldtünk el (például kártyát, bejelentést vagy értesítési beállítást). Ha most kijelentkezel, csak akkor küldjük el, amikor újra belépsz ezen a telefonon.',
+    unsent_other:
+      '{{count}} módosítást még nem küldtünk el (például kártyát, bejelentést vagy értesítési beállítást). Ha most kijelentkezel, csak akkor küldjük el, amikor újra belépsz ezen a telefonon.',
   },
   deletion: {
     action: 'Fiók törlése',

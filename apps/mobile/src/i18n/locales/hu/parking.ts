@@ -209,6 +209,7 @@ export const parking: typeof en = {
     emptyMessage: 'Mentsd el a rendszámot, és gépelés nélkül indíthatsz parkolást.',
     duplicate: 'Ez a rendszám már el van mentve.',
     deleted: '{{plate}} törölve',
+    rejected: 'Nem sikerült elmenteni: {{plate}}',
     limit: 'Legfeljebb {{limit}} járművet menthetsz el.',
     guestNotice: 'Csak ezen a telefonon vannak meg. Jelentkezz be, és új telefonon is meglesznek.',
     memberNotice: 'A járműveidet szinkronizáljuk a fiókoddal.',

@@ -46,6 +46,7 @@ export const legal = {
         items: [
           'On the Account page, here or in the app, you can download your data, correct your profile and delete your account.',
           'Deletion takes effect at once. Your road reports and your votes on past events stay, without notes and with no link to you. Approved places stay on the map.',
+          'We keep the time of the deletion and a hash of the account’s random id. Each phone that you used checks for it, also after you sign out, and erases its copy of your data.',
           'After a suspension we keep a keyed hash of the e-mail address for a year, also if the account is deleted. It serves only to apply the suspension to a new account.',
           'You can complain to the Hungarian data protection authority, NAIH.',
         ],

@@ -48,6 +48,7 @@ export const legal: typeof en = {
         items: [
           'A Fiók oldalon – itt vagy az alkalmazásban – letöltheted az adataidat, javíthatod a profilodat, és törölheted a fiókodat.',
           'A törlés azonnali. A közúti bejelentéseid és a már véget ért eseményekre leadott szavazataid megjegyzés nélkül, hozzád nem köthetően megmaradnak. A jóváhagyott helyek a térképen maradnak.',
+          'Megőrizzük a törlés idejét és a fiók véletlen azonosítójának lenyomatát. Ezt minden telefonod ellenőrzi, kijelentkezés után is, és törli a rajta tárolt adataidat.',
           'Felfüggesztés után egy évig megőrizzük az e-mail-cím kulcsolt lenyomatát, akkor is, ha a fiókot törlik. Ez csak arra szolgál, hogy a felfüggesztés az új fiókra is érvényes legyen.',
           'Panasszal a Nemzeti Adatvédelmi és Információszabadság Hatósághoz (NAIH) fordulhatsz.',
         ],
