@@ -50,7 +50,7 @@ export async function createRuntimeContext(
   const settings = await openPersistentStore(userDatabase, 'settings', settingsSchema);
   const referenceClock = await openReferenceClock(platform, userDatabase);
   const connectivity = createConnectivityMonitor(referenceClock.fetch);
-  const sync = createSyncScheduler(platform);
+  const sync = createSyncScheduler(platform, () => connectivity.store.getState().isUpdateRequired);
   const session = await openSessionManager({
     userDatabase,
     secureStorage: platform.secureStorage,
@@ -64,6 +64,7 @@ export async function createRuntimeContext(
   });
   const publicData = await openPublicData(platform, session.api, sync);
   addDisposer(() => publicData.database.closeConnection());
+  if (publicData.hasSkippedRecords()) connectivity.markRecordsSkipped();
   session.addDeletionListener(() => deleteValue(publicData.database, QUERY_CACHE_KEY));
   const memberData = await openMemberData({
     userDatabase,

@@ -1,4 +1,10 @@
-import { ResponseSchemaError, type ApiClient } from '@guide/core/api';
+import {
+  getProblemCode,
+  problemCodeSchema,
+  ResponseSchemaError,
+  type ApiClient,
+  type ProblemCode,
+} from '@guide/core/api';
 import { createSerialQueue } from '@guide/core/async';
 import type { Database } from '@guide/replica/sqlite';
 import type { z } from 'zod';
@@ -17,7 +23,7 @@ import {
   markRowRejected,
   migrateOutboxTable,
 } from './outbox-table';
-import { getProblemCode, isPermanentRejection } from './request-errors';
+import { isPermanentRejection } from './request-errors';
 import type { SyncScheduler } from './sync-scheduler';
 
 export interface OutboxOperation<TPayload> {
@@ -40,14 +46,14 @@ export interface NewOutboxEntry<TPayload> {
 
 export interface OutboxEntry<TPayload> extends NewOutboxEntry<TPayload> {
   /** The problem code of a permanent rejection. The entry stays, unsent, until it is removed. */
-  rejectionCode: string | null;
+  rejectionCode: ProblemCode | null;
 }
 
 interface OutboxState<TPayload> {
   /** The entries of the signed-in member, oldest first. */
   entries: OutboxEntry<TPayload>[];
   /** The problem code with which the server postponed the latest upload. */
-  retryCode: string | null;
+  retryCode: ProblemCode | null;
 }
 
 export interface OutboxTransaction<TPayload> extends OwnerScope {
@@ -105,7 +111,8 @@ async function openQueue<TPayload>(
     const rows = await listRows(scope, type);
     if (scope.ownerId !== getScope().ownerId) return;
     store.setState({
-      entries: rows.flatMap(({ id, payloadJson, rejectionCode }) => {
+      entries: rows.flatMap(({ id, payloadJson, rejectionCode: storedCode }) => {
+        const rejectionCode = storedCode === null ? null : problemCodeSchema.parse(storedCode);
         const payload = parseStoredJson(payloadSchema, payloadJson);
         return payload === undefined ? [] : { id, payload, rejectionCode };
       }),

@@ -12,8 +12,3 @@ export function isTransientError(error: unknown): boolean {
 export function isPermanentRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && !isTransientError(error);
 }
-
-/** Returns `null` unless `error` is a response of the server. */
-export function getProblemCode(error: unknown): string | null {
-  return error instanceof ApiError ? error.problem.code : null;
-}

@@ -24,11 +24,11 @@ export interface SyncScheduler {
   stopPolling(): Promise<void>;
 }
 
-export function createSyncScheduler({
-  clock,
-  device,
-  reportError,
-}: Pick<PlatformServices, 'clock' | 'device' | 'reportError'>): SyncScheduler {
+/** While `isPollingSuspended` returns true, no task runs by its interval. */
+export function createSyncScheduler(
+  { clock, device, reportError }: Pick<PlatformServices, 'clock' | 'device' | 'reportError'>,
+  isPollingSuspended: () => boolean,
+): SyncScheduler {
   const registrations: (SyncTask & { succeededAtMs: number; activeRunCount: number })[] = [];
   const activeRuns = new Set<Promise<void>>();
   let subscriptions: Unsubscribe[] | null = null;
@@ -57,7 +57,7 @@ export function createSyncScheduler({
   }
 
   function runDueTasks(): void {
-    if (!device.isInForeground()) return;
+    if (!device.isInForeground() || isPollingSuspended()) return;
     for (const registration of registrations) {
       // The absolute value covers a clock that was set back.
       const elapsedMs = Math.abs(clock.getTimeMs() - registration.succeededAtMs);

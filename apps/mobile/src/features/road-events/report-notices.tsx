@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner, useAsyncAction } from '../../ui';
 import { useRoadEventService } from './context';
-import { getRejectionKey } from './rejection-key';
 
 /** Explains why a report, uploaded after its form had closed, is rejected or delayed. */
 export function ReportNotices() {
@@ -17,7 +16,7 @@ export function ReportNotices() {
       <Banner
         tone="danger"
         title={t('rejections.title', { type: t(`types.${rejectedEntry.payload.type}`) })}
-        message={t(getRejectionKey(rejectedEntry.rejectionCode))}
+        message={t(`common:problems.${rejectedEntry.rejectionCode}`)}
         action={{
           label: t('common:actions.close'),
           onPress: () => discardReport(rejectedEntry.id),

@@ -1,3 +1,4 @@
+import type { ProblemCode } from '@guide/core/api';
 import type { RouteResponse } from '@guide/core/api';
 import { SUBMISSION_VERSIONS, type submissionRoutes } from '@guide/core/contracts/submissions';
 import type { Submission } from '@guide/core/submissions';
@@ -8,7 +9,7 @@ export interface OwnSubmission extends Omit<Submission, 'status'> {
   /** `queued` is in the outbox. `uploadRejected` failed the server's checks and reached no moderator. */
   status: Submission['status'] | 'queued' | 'uploadRejected';
   /** The problem code of an `uploadRejected` submission. */
-  rejectionCode?: string | null;
+  rejectionCode?: ProblemCode | null;
 }
 
 /** Returns whether the author can still correct or withdraw the submission. */

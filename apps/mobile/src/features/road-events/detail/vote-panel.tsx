@@ -9,7 +9,6 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { useUser } from '../../../hooks/use-user';
 import { Text, useAsyncAction } from '../../../ui';
 import { useRoadEventService } from '../context';
-import { getRejectionKey } from '../rejection-key';
 import { VoteButtons } from './vote-buttons';
 
 export function VotePanel({ event }: { event: RoadEvent }) {
@@ -19,7 +18,7 @@ export function VotePanel({ event }: { event: RoadEvent }) {
 }
 
 function MemberVotePanel({ event }: { event: RoadEvent }) {
-  const { t } = useTranslation('roadEvents');
+  const { t } = useTranslation(['roadEvents', 'common']);
   const { api } = useRuntime();
   const roadEvents = useRoadEventService();
   const { id: eventId, confirmations, goneVotes } = event;
@@ -45,7 +44,7 @@ function MemberVotePanel({ event }: { event: RoadEvent }) {
   const ownVote = rejectionCode || (isReporter && latestVote === 'confirm') ? null : latestVote;
 
   function getCaption(): string {
-    if (rejectionCode) return `${t('votes.rejected')} ${t(getRejectionKey(rejectionCode))}`;
+    if (rejectionCode) return `${t('votes.rejected')} ${t(`common:problems.${rejectionCode}`)}`;
     if (ownVote) return t('votes.ownVote', { vote: t(`votes.${ownVote}`) });
     return t(isReporter ? 'votes.ownReport' : 'votes.question');
   }

@@ -6,18 +6,24 @@ import { OutsideCoverageError, type ReportInput } from '../road-event-service';
 
 /** Returns the action that queues a report, shows a toast and calls `onSubmitted`. */
 export function useReportSubmission(onSubmitted?: () => void) {
-  const { t } = useTranslation('roadEvents');
+  const { t } = useTranslation(['roadEvents', 'common']);
   const { connectivity } = useRuntime();
   const roadEvents = useRoadEventService();
   const showToast = useToast();
+
+  function getResultKey() {
+    const { isOffline, isUpdateRequired } = connectivity.store.getState();
+    if (isUpdateRequired) return 'report.queuedUntilUpdate';
+    return isOffline ? 'report.queued' : 'report.sent';
+  }
+
   return useAsyncAction(
     async (report: ReportInput) => {
       const { isDuplicate } = await roadEvents.submitReport(report);
-      const resultKey = connectivity.store.getState().isOffline ? 'report.queued' : 'report.sent';
-      showToast({ message: t(isDuplicate ? 'report.duplicate' : resultKey) });
+      showToast({ message: t(isDuplicate ? 'report.duplicate' : getResultKey()) });
       onSubmitted?.();
     },
     (error) =>
-      error instanceof OutsideCoverageError ? t('rejections.outsideCoverage') : undefined,
+      error instanceof OutsideCoverageError ? t('common:problems.outside-coverage') : undefined,
   );
 }

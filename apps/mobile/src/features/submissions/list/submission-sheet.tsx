@@ -4,7 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { getProblemCode } from '../../../sync/request-errors';
 import { BottomSheet, Button, Section, Text, useAsyncAction, useConfirm } from '../../../ui';
 import { useSubmissionService } from '../context';
 import { isUnpublished, type OwnSubmission } from '../own-submission';
@@ -90,18 +89,15 @@ function WithdrawButton({ id, label }: { id: string; label: string }) {
   const { t } = useTranslation('submissions');
   const submissions = useSubmissionService();
   const requestConfirmation = useConfirm();
-  const withdrawAction = useAsyncAction(
-    async () => {
-      const isConfirmed = await requestConfirmation({
-        title: t('withdrawal.title'),
-        message: t('withdrawal.message'),
-        confirmLabel: label,
-        isDestructive: true,
-      });
-      if (isConfirmed) await submissions.withdrawSubmission(id);
-    },
-    (error) => (getProblemCode(error) === 'already-decided' ? t('withdrawal.decided') : undefined),
-  );
+  const withdrawAction = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('withdrawal.title'),
+      message: t('withdrawal.message'),
+      confirmLabel: label,
+      isDestructive: true,
+    });
+    if (isConfirmed) await submissions.withdrawSubmission(id);
+  });
 
   return (
     <Button

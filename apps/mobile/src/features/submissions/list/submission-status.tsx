@@ -18,10 +18,9 @@ export function SubmissionStatus({
   reason,
   rejectionCode,
 }: Pick<OwnSubmission, 'status' | 'reason' | 'rejectionCode'>) {
-  const { t } = useTranslation('submissions');
-  const messagesByCode: Record<string, string> = t('problems', { returnObjects: true });
+  const { t } = useTranslation(['submissions', 'common']);
   const explanation = rejectionCode
-    ? (messagesByCode[rejectionCode] ?? t('unknownProblem'))
+    ? t(`common:problems.${rejectionCode}`)
     : reason && t('reason', { reason });
   return (
     <View style={styles.status}>

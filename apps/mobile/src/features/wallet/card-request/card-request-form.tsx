@@ -1,3 +1,4 @@
+import { getProblemCode } from '@guide/core/api';
 import { cardRequestContentSchema, type CardRequest } from '@guide/core/club';
 import { cardRequestRoutes } from '@guide/core/contracts/club';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -5,7 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { getProblemCode } from '../../../sync/request-errors';
 import {
   Button,
   FormTextField,

@@ -29,7 +29,9 @@ export function WalletNotices() {
         <Banner
           tone="danger"
           message={t(
-            rejectionCode === 'wallet-full' ? 'errors.cloudFull' : 'errors.uploadRejected',
+            rejectionCode === 'wallet-full'
+              ? 'common:problems.wallet-full'
+              : 'errors.uploadRejected',
           )}
           action={{ label: t('common:actions.retry'), onPress: retryAction.run }}
         />

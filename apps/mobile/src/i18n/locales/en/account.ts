@@ -1,3 +1,5 @@
+import * as shared from '@guide/design/texts/en';
+
 export const account = {
   guestIntroduction:
     'With an account you can report road events, and your cards follow you to a new phone.',
@@ -5,38 +7,32 @@ export const account = {
   vehicles: 'Vehicles',
   parkingHistory: 'Parking history',
   cardRequest: 'Request a discount card',
-  profile: 'Profile',
-  displayName: 'Display name',
-  displayNameHint: 'Only moderators see it.',
+  profile: shared.profile.title,
+  displayName: shared.profile.displayName,
+  displayNameHint: shared.profile.displayNameHint,
   addDisplayName: 'Add a display name',
   suspended: 'Your account is suspended',
   language: { title: 'Language', device: 'System' },
-  terms: 'Terms of use',
+  terms: shared.navigation.terms,
   privacy: 'Privacy notice',
-  exportData: 'Export my data',
+  exportData: shared.profile.exportData,
   mapData: 'Map data: {{date}}\n{{attribution}}',
   sampleData: 'This build contains fictional sample data.',
   signIn: {
-    title: 'Sign in',
+    ...shared.signIn,
+    title: shared.actions.signIn,
     required: 'Sign in to continue',
     introduction: 'We will e-mail you a code. If you are new here, this creates your account.',
     expired: 'Your session has ended. Sign in again to see your cards.',
-    email: 'E-mail address',
     invalidEmail: 'Enter an address such as name@example.com.',
     consent: 'By signing in you accept the terms of use.',
-    sendCode: 'Send code',
     codeSent: 'We sent a code to this address:',
     codeHint: 'It is valid for 10 minutes.',
-    code: 'Sign-in code',
-    malformedCode: 'Enter all the digits from the e-mail.',
-    wrongCode: 'This code is wrong or has expired. Check it, or request a new one.',
-    mailUnavailable: 'We cannot send e-mail right now. Try again in a few minutes.',
-    resendCode: 'Send a new code',
     codeResent: 'A new code is on its way.',
     changeEmail: 'Use another address',
   },
   signOut: {
-    action: 'Sign out',
+    action: shared.profile.signOut,
     question: 'Sign out?',
     consequence: 'Your cards are hidden until you sign in again. Active parking continues.',
     unsent_one:
@@ -45,11 +41,8 @@ export const account = {
       '{{count}} changes have not been sent yet, such as cards, reports or notification settings. They take effect only when you sign in on this phone again.',
   },
   deletion: {
-    action: 'Delete account',
-    question: 'Delete your account?',
+    ...shared.deletion,
     consequence:
       'Your cards, vehicles, parking history and preferences are deleted for good. Your road reports remain without your name. Export your data first if you want to keep it.',
-    confirm: 'Delete for good',
-    done: 'Your account has been deleted.',
   },
 };

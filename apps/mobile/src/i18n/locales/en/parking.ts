@@ -1,3 +1,5 @@
+import * as shared from '@guide/design/texts/en';
+
 export const parking = {
   title: 'Parking',
   zone: 'Zone {{zoneCode}}',
@@ -13,8 +15,8 @@ export const parking = {
   },
   start: {
     action: 'Start parking',
-    map: 'Parking zones',
-    zoneCode: 'Zone code',
+    map: shared.zones.title,
+    zoneCode: shared.zones.code,
     zoneDetected: 'Detected from your position. The sign is what counts.',
     zoneMismatch: 'Your position is in zone {{zoneCode}}.',
     useZone: 'Use zone {{zoneCode}}',
@@ -42,8 +44,8 @@ export const parking = {
   },
   tariff: {
     title: 'Zone rules',
-    perHour: '{{price}}/h',
-    paidHours: 'Paid hours',
+    perHour: shared.labels.perHour,
+    paidHours: shared.zones.paidPeriods,
     maximum: 'Maximum stay',
     unknown: 'Check the sign',
     dataDate: 'Data entered',
@@ -162,7 +164,7 @@ export const parking = {
     edit: 'Move the pin or add a note',
     noPosition: 'Mark where you parked',
     show: 'Show my car',
-    note: 'Note',
+    note: shared.fields.note,
     notePlaceholder: 'Opposite the bakery',
   },
   history: {
@@ -187,8 +189,8 @@ export const parking = {
       endAt: 'End (Hungarian time)',
       plate: 'Licence plate',
       zoneCode: 'Zone',
-      city: 'City',
-      smsNumber: 'SMS number',
+      city: shared.zones.city,
+      smsNumber: shared.zones.smsNumber,
       state: 'State',
       isStartConfirmed: 'Reply confirmed',
       costEstimate: 'Estimated cost (Ft)',

@@ -28,29 +28,10 @@ export const submissions = {
     liveReport: 'Your report has already been published. Approval keeps it on the map for longer.',
   },
   reason: 'Reason: {{reason}}',
-  problems: {
-    'account-suspended': 'Your account is suspended.',
-    'advertising-not-allowed': 'A tobacco shop cannot have promotions.',
-    'already-decided':
-      'The earlier version was published in the meantime, so it cannot be changed.',
-    'already-ended': 'Its end has passed. Choose a later date.',
-    'already-owner': 'You already manage this shop.',
-    'invalid-image': 'One of the photos cannot be used. Replace it.',
-    'not-found': 'This place is no longer listed.',
-    'not-owner': 'You no longer manage this shop.',
-    'photo-limit-reached': 'You have uploaded too many photos. Try again in a few days.',
-    'submission-limit-reached':
-      'Too many of your submissions are pending. Send this again once some are decided.',
-    'unknown-card-program':
-      'One of the accepted cards no longer exists. Check them and send again.',
-    'unknown-photo': 'One of the photos is no longer available. Add it again.',
-  },
-  unknownProblem: 'The server did not accept this. Check it and send it again.',
   actions: { correct: 'Correct and resend', open: 'View public page', withdraw: 'Withdraw' },
   withdrawal: {
     title: 'Delete this submission?',
     message: 'What you entered cannot be restored.',
-    decided: 'A moderator has already decided on this.',
   },
   form: {
     name: shared.fields.name,

@@ -139,8 +139,6 @@ export const wallet = {
   },
   errors: {
     walletFull: 'The wallet holds at most {{limit}} cards. Delete some first.',
-    cloudFull:
-      'Your cloud storage is full, so some cards or photos are on this phone only. Delete what you no longer need.',
     uploadRejected:
       'The server did not accept a card’s photo or data. It is safe on this phone. Replace the photo or try again.',
   },

@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { parking as en } from '../en/parking';
 
 export const parking: typeof en = {
@@ -15,8 +16,8 @@ export const parking: typeof en = {
   },
   start: {
     action: 'Parkolás indítása',
-    map: 'Parkolási zónák',
-    zoneCode: 'Zónakód',
+    map: shared.zones.title,
+    zoneCode: shared.zones.code,
     zoneDetected: 'A helyzeted alapján. Mindig a tábla az irányadó.',
     zoneMismatch: 'A helyzeted szerinti zóna: {{zoneCode}}.',
     useZone: 'Váltás erre: {{zoneCode}}',
@@ -44,8 +45,8 @@ export const parking: typeof en = {
   },
   tariff: {
     title: 'A zóna szabályai',
-    perHour: '{{price}}/óra',
-    paidHours: 'Fizetős időszak',
+    perHour: shared.labels.perHour,
+    paidHours: shared.zones.paidPeriods,
     maximum: 'Leghosszabb várakozás',
     unknown: 'Nézd meg a táblát',
     dataDate: 'Adatok rögzítése',
@@ -167,7 +168,7 @@ export const parking: typeof en = {
     edit: 'Hely módosítása vagy megjegyzés',
     noPosition: 'Jelöld meg, hol parkolsz',
     show: 'Hol az autóm?',
-    note: 'Megjegyzés',
+    note: shared.fields.note,
     notePlaceholder: 'A pékséggel szemben',
   },
   history: {
@@ -192,8 +193,8 @@ export const parking: typeof en = {
       endAt: 'Befejezés (magyar idő)',
       plate: 'Rendszám',
       zoneCode: 'Zóna',
-      city: 'Település',
-      smsNumber: 'SMS-szám',
+      city: shared.zones.city,
+      smsNumber: shared.zones.smsNumber,
       state: 'Állapot',
       isStartConfirmed: 'Válasz megerősítve',
       costEstimate: 'Becsült díj (Ft)',

@@ -29,22 +29,6 @@ export const submissions: typeof en = {
     liveReport: 'A bejelentésed már megjelent a térképen. Jóváhagyás után tovább marad fent.',
   },
   reason: 'Indoklás: {{reason}}',
-  problems: {
-    'account-suspended': 'A fiókod fel van függesztve.',
-    'advertising-not-allowed': 'Dohánybolt nem hirdethet akciót.',
-    'already-decided': 'Az előző változat időközben megjelent, ezért már nem módosítható.',
-    'already-ended': 'A vége már elmúlt. Válassz későbbi időpontot.',
-    'already-owner': 'Ezt az üzletet már te kezeled.',
-    'invalid-image': 'Az egyik fotó nem használható. Cseréld ki.',
-    'not-found': 'Ez a hely már nem szerepel a listában.',
-    'not-owner': 'Ezt az üzletet már nem te kezeled.',
-    'photo-limit-reached': 'Túl sok fotót töltöttél fel. Próbáld újra néhány nap múlva.',
-    'submission-limit-reached':
-      'Túl sok beküldésed vár jóváhagyásra. Küldd el újra, ha néhányról már döntöttünk.',
-    'unknown-card-program': 'Az egyik elfogadott kártya megszűnt. Nézd át őket, és küldd el újra.',
-    'unknown-photo': 'Az egyik fotó már nem érhető el. Add hozzá újra.',
-  },
-  unknownProblem: 'A szerver nem fogadta el. Nézd át, és küldd el újra.',
   actions: {
     correct: 'Javítás és újraküldés',
     open: 'Nyilvános oldal megtekintése',
@@ -53,7 +37,6 @@ export const submissions: typeof en = {
   withdrawal: {
     title: 'Törlöd ezt a beküldést?',
     message: 'A megadott adatokat nem lehet visszaállítani.',
-    decided: 'Erről már döntött egy moderátor.',
   },
   form: {
     name: shared.fields.name,

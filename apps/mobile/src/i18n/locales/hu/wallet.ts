@@ -143,8 +143,6 @@ export const wallet: typeof en = {
   },
   errors: {
     walletFull: 'A tárcába legfeljebb {{limit}} kártya fér. Előbb törölj néhányat.',
-    cloudFull:
-      'Betelt a felhőtárhelyed, ezért néhány kártya vagy fotó csak ezen a telefonon van meg. Töröld, amire már nincs szükséged.',
     uploadRejected:
       'A szerver nem fogadta el egy kártya fotóját vagy adatait. Ezen a telefonon megmaradt. Cseréld le a fotót, vagy próbáld újra.',
   },
