@@ -34,6 +34,9 @@ const route = findShortestRoute(
       (endpoint) => getDistanceMeters(endpoint, segments[0]!.start) < ACCESS_RADIUS_METERS,
     ),
 ).flatMap(({ segments }) => segments.map(({ start }) => start));
+const townIndex = route.findIndex((vertex) => getDistanceMeters(vertex, SIOFOK) < ACCESS_RADIUS_METERS);
+const motorwayFixes = simulateRoute(route.slice(0, townIndex + 1), { speedKmh: 98 });
+const townFixes = simulateRoute(route.slice(townIndex), { speedKmh: 45, startTimeMs: motorwayFixes.at(-1)!.timestampMs + 1000 });
 
 it.each([
   {
@@ -43,6 +46,7 @@ it.each([
       'Speed camera in 800 metres on the M1. Speed limit 100.',
       'Speed camera in 800 metres on the M1. Speed limit 100.',
       'Speed camera in 800 metres on the M7. Speed limit 130.',
+      expect.stringMatching(/^Speed camera in (90|100) metres, Tanácsház utca\. Speed limit 50\.$/),
     ],
   },
   {
@@ -52,6 +56,7 @@ it.each([
       'Traffipax 800 méter múlva az M1-esen. A sebességhatár 100!',
       'Traffipax 800 méter múlva az M1-esen. A sebességhatár 100!',
       'Traffipax 800 méter múlva az M7-esen. A sebességhatár 130!',
+      expect.stringMatching(/^Traffipax (90|100) méter múlva a Tanácsház utcában\. A sebességhatár 50!$/),
     ],
   },
 ])(
@@ -61,7 +66,7 @@ it.each([
     await (await device.launchApp()).drive.startDrive();
 
     await device.playDrive(
-      addPositionNoise(simulateRoute(route, { speedKmh: 98 }), { sigmaMeters: 4, seed }),
+      addPositionNoise([...motorwayFixes, ...townFixes], { sigmaMeters: 4, seed }),
     );
 
     const { announcements } = device.audio.store.getState();

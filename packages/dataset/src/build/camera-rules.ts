@@ -1,7 +1,7 @@
 import type { SourceSpeedCamera } from '@guide/core/dataset';
 import { getHeadingDifferenceDegrees } from '@guide/core/geo';
 import { combineCameraSubtypes, type CameraSubtype } from '@guide/core/road-events';
-import { findRouteBearing, findShortestRoute, type StreetNetwork } from '@guide/streets';
+import { findTrafficBearing, type StreetNetwork } from '@guide/streets';
 import type { EnforcementRelation, OsmNode } from './enforcement-relations';
 import { extractCameraLimitKmh, findLowestLimitKmh } from './limit-tags';
 import type { OsmTags } from './osm-feature';
@@ -51,10 +51,7 @@ export function listCameraNodes({ tags, deviceNodes, fromNodes }: EnforcementRel
   return deviceNodes.length > 0 ? deviceNodes : fromNodes;
 }
 
-/**
- * Returns the heading at `camera` of each enforced route that passes it. The straight line from
- * `from` to `to` would be wrong on a bend, and on most average speed sections.
- */
+/** Returns the heading at `camera` of each enforced route that passes it. */
 export function listEnforcedHeadings(
   { graph }: StreetNetwork,
   { fromNodes, toNodes }: EnforcementRelation,
@@ -64,8 +61,7 @@ export function listEnforcedHeadings(
   return fromNodes.flatMap((origin) =>
     destinations
       .filter((destination) => destination.id !== origin.id)
-      .map((destination) => findShortestRoute(graph, origin, destination))
-      .flatMap((route) => findRouteBearing(route, camera) ?? [])
+      .flatMap((destination) => findTrafficBearing(graph, { origin, destination }, camera) ?? [])
       .map((bearingDegrees) => Math.round(bearingDegrees) % 360),
   );
 }

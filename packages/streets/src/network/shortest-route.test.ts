@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { convertToCoordinates, createTestNetwork, createTestRoad, type Point } from '../../test';
-import { findShortestRoute } from './shortest-route';
+import { findShortestRoute, findTrafficBearing } from './shortest-route';
 
 const { graph } = createTestNetwork([
   createTestRoad('0,0 0,200', { name: 'One-way', isOneWay: true }),
@@ -24,5 +24,20 @@ it.each<{ origin: Point; destination: Point; expectedNames: string[] }>([
       convertToCoordinates(destination),
     );
     expect(route.map(({ name }) => name)).toEqual(expectedNames);
+  },
+);
+
+it.each([
+  { northMeters: 120, expectedBearing: 180 },
+  { northMeters: 280, expectedBearing: undefined },
+])(
+  'returns bearing $expectedBearing when the route from $northMeters m north is a detour',
+  ({ northMeters, expectedBearing }) => {
+    const loop = createTestRoad('0,0 0,290 -600,290 -600,0 0,0', { isOneWay: true });
+    const origin = convertToCoordinates([0, northMeters]);
+    const destination = convertToCoordinates([0, 20]);
+    expect(
+      findTrafficBearing(createTestNetwork([loop]).graph, { origin, destination }, destination),
+    ).toBe(expectedBearing);
   },
 );

@@ -1,4 +1,5 @@
 import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import { getBearingDegrees, getDisplacement, getLengthMeters } from '../geometry';
 import { projectOntoEdge, type Edge, type EdgeProjection } from './edge';
 import type { RoadGraph } from './road-graph';
 
@@ -7,6 +8,10 @@ const MAX_ROAD_DISTANCE_METERS = 40;
 const TIE_MARGIN_METERS = 1;
 /** Bounds the search for a destination that cannot be reached. */
 const MAX_EXPANDED_EDGE_COUNT = 20_000;
+/** Slightly more than the ratio of a semicircle to its chord. */
+const MAX_DETOUR_RATIO = 1.6;
+/** Up to this length, a chord approximates the direction of its road. */
+const MAX_CHORD_METERS = 200;
 
 interface SearchNode {
   edge: Edge;
@@ -72,11 +77,26 @@ export function findShortestRoute(
   return [];
 }
 
-/** Returns the bearing of `route` where it is nearest to `position`, if it passes that position. */
-export function findRouteBearing(route: Edge[], position: Coordinates): number | undefined {
+/**
+ * Returns the bearing at `position` of the traffic from `origin` to `destination`, if it passes
+ * there. The straight line between the two would be wrong on a bend.
+ */
+export function findTrafficBearing(
+  graph: RoadGraph,
+  { origin, destination }: { origin: Coordinates; destination: Coordinates },
+  position: Coordinates,
+): number | undefined {
+  const route = findShortestRoute(graph, origin, destination);
   const [nearest] = route
     .map((edge) => projectOntoEdge(edge, position))
     .filter(({ distanceMeters }) => distanceMeters <= MAX_ROAD_DISTANCE_METERS)
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
-  return nearest?.segment.bearingDegrees;
+  if (!nearest) return undefined;
+
+  const chord = getDisplacement(origin, destination);
+  const chordMeters = getLengthMeters(chord);
+  const innerMeters = route.slice(1, -1).reduce((sum, edge) => sum + edge.lengthMeters, 0);
+  if (innerMeters <= MAX_DETOUR_RATIO * chordMeters) return nearest.segment.bearingDegrees;
+  // A detour shows that an endpoint lies on the wrong carriageway or side of a roundabout.
+  return chordMeters <= MAX_CHORD_METERS ? getBearingDegrees(chord) : undefined;
 }
