@@ -57,9 +57,11 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
   await clickButton(page, 'New fixed camera');
   await clickMap(page, 240, 170);
   await page.getByRole('dialog').getByLabel('Type').selectOption('Super speed camera');
+  await page.getByRole('dialog').getByLabel('Enforcement').selectOption('Average speed camera');
   await submitDialog(page, { 'Heading (degrees)': '135', 'Speed limit (km/h)': '70' });
   await expectPublicRecord(server, roadEventRoutes.listChanges, {
     type: 'superSpeedcam',
+    subtype: 'averageSpeed',
     heading: 135,
     speedLimit: 70,
     isFixed: true,

@@ -34,9 +34,14 @@ const route = findShortestRoute(
       (endpoint) => getDistanceMeters(endpoint, segments[0]!.start) < ACCESS_RADIUS_METERS,
     ),
 ).flatMap(({ segments }) => segments.map(({ start }) => start));
-const townIndex = route.findIndex((vertex) => getDistanceMeters(vertex, SIOFOK) < ACCESS_RADIUS_METERS);
+const townIndex = route.findIndex(
+  (vertex) => getDistanceMeters(vertex, SIOFOK) < ACCESS_RADIUS_METERS,
+);
 const motorwayFixes = simulateRoute(route.slice(0, townIndex + 1), { speedKmh: 98 });
-const townFixes = simulateRoute(route.slice(townIndex), { speedKmh: 45, startTimeMs: motorwayFixes.at(-1)!.timestampMs + 1000 });
+const townFixes = simulateRoute(route.slice(townIndex), {
+  speedKmh: 45,
+  startTimeMs: motorwayFixes.at(-1)!.timestampMs + 1000,
+});
 
 it.each([
   {
@@ -56,7 +61,9 @@ it.each([
       'Traffipax 800 méter múlva az M1-esen. A sebességhatár 100!',
       'Traffipax 800 méter múlva az M1-esen. A sebességhatár 100!',
       'Traffipax 800 méter múlva az M7-esen. A sebességhatár 130!',
-      expect.stringMatching(/^Traffipax (90|100) méter múlva a Tanácsház utcában\. A sebességhatár 50!$/),
+      expect.stringMatching(
+        /^Traffipax (90|100) méter múlva a Tanácsház utcában\. A sebességhatár 50!$/,
+      ),
     ],
   },
 ])(

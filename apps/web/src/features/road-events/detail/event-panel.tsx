@@ -1,4 +1,5 @@
 import {
+  getEventNameKey,
   getRoadEventPhase,
   isCameraType,
   isRoadEventStale,
@@ -53,7 +54,7 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
       <Group wrap="nowrap" gap="sm">
         {categoryIcon}
         <Box miw={0}>
-          <Title>{t(`types.${event.type}`)}</Title>
+          <Title>{t(getEventNameKey(event))}</Title>
           <Text c="dimmed">{useEventLocation(event)}</Text>
         </Box>
       </Group>
@@ -82,7 +83,7 @@ export function EventPanel() {
   const { id = '' } = useParams();
   const query = useQuery(createEventQuery(id));
   return (
-    <Panel title={query.data ? t(`types.${query.data.type}`) : t('title')}>
+    <Panel title={query.data ? t(getEventNameKey(query.data)) : t('title')}>
       <BackLink />
       <Stack p="md" pt="xs">
         <QueryState query={query}>

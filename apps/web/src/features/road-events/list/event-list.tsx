@@ -1,4 +1,4 @@
-import type { RoadEvent } from '@guide/core/road-events';
+import { getEventNameKey, type RoadEvent } from '@guide/core/road-events';
 import { Box, Button, Group, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ function EventRow({ event }: { event: RoadEvent }) {
         <CategoryIcon kind={`event:${event.type}`} isStale={isEventStale(event)} />
         <Box flex={1} miw={0}>
           <Text fw={500} lh="1.375rem">
-            {t(`types.${event.type}`)}
+            {t(getEventNameKey(event))}
           </Text>
           <Text size="sm" c="dimmed">
             {useEventLocation(event)}
