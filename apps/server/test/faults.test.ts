@@ -50,7 +50,7 @@ async function startDatabaseProxy() {
   return { ...proxy, url: `postgresql://${credentials}@127.0.0.1:${proxy.port}/${database}` };
 }
 
-/** Returns one write of each kind that a phone's outbox or form repeats, all with the same `id`. */
+/** Returns one write of each kind that the app's outbox or a form retries, all with the same `id`. */
 function createWrites(id: string): ((api: ApiClient) => Promise<unknown>)[] {
   const nowMs = server.clock.getTimeMs();
   const report = { id, type: 'police' as const, ...roadEvents.createPosition() };
@@ -81,7 +81,7 @@ function startWriteLoad(getBaseUrl: () => string) {
     writers.push({ api, acknowledgedIds });
     while (isRunning && acknowledgedIds.length < MAX_REPORTS_PER_HOUR) {
       const id = randomUUID();
-      // A fault seldom falls between a commit and its response, so each write is also sent twice.
+      // A fault seldom occurs between a commit and its response, so each write is also sent twice.
       for (const sendWrite of createWrites(id).flatMap((write) => [write, write])) {
         await pRetry(
           () => sendWrite(createApiClient({ baseUrl: getBaseUrl(), fetch, tokenProvider })),
@@ -123,7 +123,7 @@ function startWriteLoad(getBaseUrl: () => string) {
 const listSortedIds = (records: { id: string }[]) => records.map(({ id }) => id).sort();
 
 test(
-  'no acknowledged write is lost or doubled by a kill, a database outage or a restart',
+  'no acknowledged write is lost or duplicated by a kill, a database outage or a restart',
   { timeout: 180_000 },
   async () => {
     const databaseProxy = await startDatabaseProxy();
@@ -193,7 +193,7 @@ describe('an instance recovers from an outage of', () => {
     await expect.poll(checkHealth, { timeout: 20_000 }).toBeNull();
   });
 
-  test('SMTP, however often a driver retried meanwhile', async () => {
+  test('SMTP, after any number of retries by a client', async () => {
     const smtpUrl = new URL(server.inbox.smtpUrl);
     const proxy = await startTcpProxy({ host: smtpUrl.hostname, port: Number(smtpUrl.port) });
     onTestFinished(() => proxy.stop());

@@ -36,7 +36,7 @@ async function insertSubscribers(database: Database, deviceCount: number): Promi
   await database.execute(sql`ANALYZE users, devices, notification_preferences`);
 }
 
-/** Closes the connection that holds the broadcast lock, as the death of its process would. */
+/** Closes the connection that holds the broadcast lock, as the termination of its process would. */
 async function terminateBroadcastConnection(database: Database): Promise<void> {
   await database.execute(sql`
     SELECT pg_terminate_backend(pid, 10000) FROM pg_locks JOIN pg_database ON pg_database.oid = database
@@ -44,9 +44,9 @@ async function terminateBroadcastConnection(database: Database): Promise<void> {
 }
 
 /**
- * Announces a promotion to `deviceCount` devices and resolves to every message sent. Halfway, the
+ * Broadcasts a promotion to `deviceCount` devices and resolves to every message sent. Halfway, the
  * worker hangs after the gateway has accepted a chunk. A parking warning is sent meanwhile. The
- * worker then loses its connection, and the next scheduled run takes over.
+ * worker then loses its connection, and the next scheduled run resumes the broadcast.
  */
 export async function runInterruptedBroadcast(deviceCount: number): Promise<PushMessage[]> {
   const recorder = createRecordingPushGateway();

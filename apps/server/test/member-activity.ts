@@ -143,7 +143,7 @@ export async function prepareMemberActivity(server: TestServer, moderator: TestM
     prepareSubmission(revision, ids.revision),
   ];
 
-  // After `writes`, these succeed for the member and are rejected to every other member.
+  // After `writes`, these succeed for the member and are rejected for every other member.
   const ownerRequests = [
     prepareRequest(cardRoutes.getPhoto, { params: cardPhotoParams }),
     prepareRequest(photoRoutes.getPhotoPreview, { params: { id: ids.photo, variant: 'full' } }),

@@ -134,7 +134,7 @@ describe.each(CALLER_KINDS)('as %s', (kind) => {
   });
 });
 
-it('accepts from the owner each request that it rejects to others', async () => {
+it('accepts from the owner each request that it rejects from other members', async () => {
   for (const { route, sendRequest } of ownerRequests) {
     expect.soft(await getProblemCode(sendRequest(member.api)), formatRoute(route)).toBeNull();
   }

@@ -52,7 +52,7 @@ export const signInCodes = pgTable(
   (table) => [primaryKey({ columns: [table.emailHash, table.clientHash] })],
 );
 
-/** Outlives a suspended account, so it refers to no member and holds only a keyed hash. */
+/** Retained after account deletion, so it refers to no member and holds only a keyed hash. */
 export const suspendedMailboxes = pgTable('suspended_mailboxes', {
   mailboxHash: text().primaryKey(),
   expiresAt: isoTimestamp().notNull(),

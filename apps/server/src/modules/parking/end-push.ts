@@ -8,9 +8,9 @@ import { cancelJob, defineJob, enqueueJob } from '../../infrastructure/jobs';
 import { sendPushToDevice, type PushContent } from '../push';
 import { parkingSessions } from './tables';
 
-/** A phone that was offline for longer has had its local reminders, and may have parked again. */
+/** After this delay the device has shown its local reminders, and may have a new session. */
 const TTL_SECONDS = 600;
-/** The app plans at most a day ahead, so a time beyond this comes from a wrong clock. */
+/** The app plans at most a day ahead, so a larger offset indicates clock skew. */
 const MAX_SCHEDULING_DISTANCE_MS = 2 * DAY_MS;
 
 /** The text has no plate, because it passes through the push services. */

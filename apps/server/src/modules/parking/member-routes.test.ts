@@ -132,7 +132,7 @@ describe('sessions', () => {
 });
 
 describe('the parking-end push', () => {
-  it("goes once to the starting device, in the member's language, after the local reminders", async () => {
+  it("is sent once to the starting device, in the member's language, after the local reminders", async () => {
     const { deviceId, uploadRecord, listPushes } = await startMemberSession();
     await runJobsAfter(21);
     expect(listPushes()).toEqual([]);
@@ -145,7 +145,7 @@ describe('the parking-end push', () => {
     ]);
   });
 
-  it('follows a changed planned end', async () => {
+  it('is rescheduled when plannedEndAt changes', async () => {
     const { uploadRecord, listPushes } = await startMemberSession();
     await uploadRecord({ version: 2, plannedEndAt: formatTimeAfter(40) });
     await runJobsAfter(22);
@@ -164,7 +164,7 @@ describe('the parking-end push', () => {
     },
   );
 
-  it('is dropped when the worker is too late', async () => {
+  it('is dropped when the job runs after its TTL', async () => {
     const { listPushes } = await startMemberSession();
     await runJobsAfter(60);
     expect(listPushes()).toEqual([]);
@@ -172,7 +172,7 @@ describe('the parking-end push', () => {
 });
 
 describe('vehicles', () => {
-  it('holds the limit under parallel requests, and normalizes plates', async () => {
+  it('enforces the limit under parallel requests, and normalizes plates', async () => {
     const { api } = await server.createMember();
     const results = await Promise.allSettled(
       Array.from({ length: MAX_VEHICLE_COUNT + 1 }, (_, index) =>

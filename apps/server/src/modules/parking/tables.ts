@@ -38,7 +38,7 @@ export const parkingZones = pgTable('parking_zones', {
   paidPeriods: jsonb().$type<PaidPeriod[]>(),
   dataDate: date(),
   isSample: boolean().notNull().default(false),
-  /** The row is kept, so that the next import does not bring it back. */
+  /** The row is kept, so that the next import does not recreate it. */
   isRemoved: boolean().notNull().default(false),
   ...importColumns,
 });

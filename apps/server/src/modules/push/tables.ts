@@ -23,7 +23,7 @@ export const devices = pgTable(
   {
     id: uuid().primaryKey(),
     userId: createUserReference('cascade').notNull(),
-    /** A phone that signs out stops receiving the member's messages. */
+    /** A device that signs out stops receiving the member's messages. */
     sessionId: uuid()
       .notNull()
       .unique()
