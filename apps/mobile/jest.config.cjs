@@ -30,7 +30,13 @@ module.exports = {
       './test/remove-node-only-apis.ts',
     ],
     testMatch: ['**/*.test.tsx'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '\\.m?[jt]sx?$': [
+        '<rootDir>/test/jest-transformer.cjs',
+        // jest-expo omits `engine`, so Babel would compile to ES5, which a phone's build does not.
+        { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform }, inputSourceMap: false },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/babel-preset',
