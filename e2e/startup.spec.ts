@@ -42,13 +42,16 @@ test('an unknown link offers the map, and a tapped push opens its screen', async
   await expect(page.getByRole('heading', { name: 'Cards', exact: true })).toBeVisible();
 });
 
-test('the first screen opens while the street file and the server hang', async ({ app, page }) => {
+test('the first screen opens while the street file and API requests are pending', async ({
+  app,
+  page,
+}) => {
   await page.route(/streets\.bin|\/api\//, () => undefined);
   await app.launch('/');
   await expect(page.getByRole('button', { name: 'Drive mode' })).toBeVisible();
 });
 
-test('a second tab waits until the first one closes', async ({ app, page }) => {
+test('a second tab acquires the database lock when the first one closes', async ({ app, page }) => {
   await app.launch('/discover');
   await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
   const secondPage = await page.context().newPage();

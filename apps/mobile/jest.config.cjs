@@ -34,7 +34,10 @@ module.exports = {
       '\\.m?[jt]sx?$': [
         '<rootDir>/test/jest-transformer.cjs',
         // jest-expo omits `engine`, so Babel would compile to ES5, which a phone's build does not.
-        { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform }, inputSourceMap: false },
+        {
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+          inputSourceMap: false,
+        },
       ],
     },
     transformIgnorePatterns: [

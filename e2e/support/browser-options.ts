@@ -2,7 +2,13 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell creates no browser window for each context. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const DISABLED_CHROMIUM_FEATURES = [
   // Even without a window, each browser profile would start a renderer for its address bar.
   'WebUIOmniboxPopup',
@@ -29,9 +35,9 @@ function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const executablePath =
     CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
-      .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
-      .find(existsSync);
+    CHROMIUM_COMMANDS.flatMap((command) =>
+      PATH.split(path.delimiter).map((directory) => path.join(directory, command)),
+    ).find(existsSync);
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return executablePath;
