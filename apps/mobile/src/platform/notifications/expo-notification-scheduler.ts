@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@guide/core/time';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { readNotificationPath } from './notification-path';
@@ -13,6 +14,8 @@ const ACTION_ID = 'action';
 const FOREIGN_ID_PREFIX = 'expo-notifications://foreign_notifications?tag=';
 /** Android 12 introduced the exact alarm permission. */
 const EXACT_ALARM_API_LEVEL = 31;
+/** iOS truncates a date to the second, and then rejects it unless it lies ahead. */
+const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
 /**
  * On Android, expo-notifications marks content that has neither a sound nor a vibration as silent,
  * which also suppresses its banner. From Android 8 the channel decides whether it vibrates.
@@ -117,7 +120,7 @@ export function createExpoNotificationScheduler(
             : {
                 channelId: channel,
                 type: Notifications.SchedulableTriggerInputTypes.DATE,
-                date: triggerTimeMs,
+                date: Math.max(triggerTimeMs, Date.now() + MIN_TRIGGER_DELAY_MS),
               },
       });
     },
