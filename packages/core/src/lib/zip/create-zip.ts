@@ -1,4 +1,4 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipDeflate, type DeflateOptions } from 'fflate';
 import { mapInSteps, processChunks, type Steps } from '../async';
 
 const CHUNK_BYTES = 16 * 1024;
@@ -11,11 +11,10 @@ interface ZipEntry {
   /** ASCII only. */
   path: string;
   bytes: Uint8Array;
-  /** False for content such as a photo, on which compression only wastes time. */
-  isCompressible: boolean;
 }
 
-export function* createZip(entries: readonly ZipEntry[]): Steps<Uint8Array> {
+/** With a `level` above 0, fflate compresses up to 96 KB in one step: over 50 ms without a JIT. */
+export function* createZip(entries: readonly ZipEntry[], level: DeflateOptions['level'] = 0): Steps<Uint8Array> {
   // Joining the chunks at the end would need the archive's memory twice.
   const archive = new Uint8Array(
     entries.reduce(
@@ -31,9 +30,9 @@ export function* createZip(entries: readonly ZipEntry[]): Steps<Uint8Array> {
     byteCount += chunk.length;
   });
 
-  yield* mapInSteps(entries, ({ path, bytes, isCompressible }) => {
+  yield* mapInSteps(entries, ({ path, bytes }) => {
     // The sizes follow the data, so Java's streaming readers could not end a stored entry.
-    const file = new ZipDeflate(path, { level: isCompressible ? 6 : 0 });
+    const file = new ZipDeflate(path, { level });
     zip.add(file);
     return processChunks(bytes.length, CHUNK_BYTES, (start, end) =>
       file.push(bytes.subarray(start, end), end === bytes.length),

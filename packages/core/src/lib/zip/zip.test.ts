@@ -22,13 +22,13 @@ test('content of any length is the same for this reader and for another one', ()
   );
   const content = fc.tuple(length, fc.constantFrom(1, 16, 256));
   fc.assert(
-    fc.property(content, fc.boolean(), (contentArguments, isCompressible) => {
+    fc.property(content, fc.constantFrom(0, 6), (contentArguments, level) => {
       const bytes = createContent(...contentArguments);
-      const archive = runSteps(createZip([{ path: 'a', bytes, isCompressible }]));
+      const archive = runSteps(createZip([{ path: 'a', bytes }], level));
       const copies = [
         new PizZip(archive).file('a')!.asUint8Array(),
         runSteps(extractZip(archive, OPTIONS)).get('a')!,
-        runSteps(extractZip(zipSync({ a: bytes }, { level: isCompressible ? 9 : 0 }), OPTIONS)).get(
+        runSteps(extractZip(zipSync({ a: bytes }, { level }), OPTIONS)).get(
           'a',
         )!,
       ];

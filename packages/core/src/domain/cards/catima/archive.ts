@@ -61,10 +61,10 @@ export function* createCatimaArchiveInSteps(cards: readonly ExportedCard[]): Ste
   const csvSteps = formatCatimaCsv(cards.map((card) => card.content));
   const csv = yield* scaleProgress(csvSteps, 0, 1 - PHOTO_PROGRESS_SHARE);
   const entries = [
-    { path: CSV_FILE_NAME, bytes: new TextEncoder().encode(csv), isCompressible: true },
+    { path: CSV_FILE_NAME, bytes: new TextEncoder().encode(csv) },
     // Catima accepts only this extension, and Android detects an image's type from its content.
     ...cards.flatMap(({ photo }, index) =>
-      photo ? { path: `card_${index + 1}_front.png`, bytes: photo, isCompressible: false } : [],
+      photo ? { path: `card_${index + 1}_front.png`, bytes: photo } : [],
     ),
   ];
   return yield* scaleProgress(createZip(entries), 1 - PHOTO_PROGRESS_SHARE, 1);
