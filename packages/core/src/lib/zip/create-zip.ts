@@ -14,7 +14,10 @@ interface ZipEntry {
 }
 
 /** With a `level` above 0, fflate compresses up to 96 KB in one step: over 50 ms without a JIT. */
-export function* createZip(entries: readonly ZipEntry[], level: DeflateOptions['level'] = 0): Steps<Uint8Array> {
+export function* createZip(
+  entries: readonly ZipEntry[],
+  level: DeflateOptions['level'] = 0,
+): Steps<Uint8Array> {
   // Joining the chunks at the end would need the archive's memory twice.
   const archive = new Uint8Array(
     entries.reduce(

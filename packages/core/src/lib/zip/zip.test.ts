@@ -28,9 +28,7 @@ test('content of any length is the same for this reader and for another one', ()
       const copies = [
         new PizZip(archive).file('a')!.asUint8Array(),
         runSteps(extractZip(archive, OPTIONS)).get('a')!,
-        runSteps(extractZip(zipSync({ a: bytes }, { level }), OPTIONS)).get(
-          'a',
-        )!,
+        runSteps(extractZip(zipSync({ a: bytes }, { level }), OPTIONS)).get('a')!,
       ];
       expect(copies.map((copy) => Buffer.compare(copy, bytes))).toEqual([0, 0, 0]);
     }),
