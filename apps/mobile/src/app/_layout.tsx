@@ -14,7 +14,7 @@ import {
 export const ErrorBoundary = ScreenErrorBoundary;
 
 export const unstable_settings = {
-  // Puts the tabs below a screen that a link or a notification opens, so that it has a way back.
+  // Puts the tabs at the bottom of the stack, so that Back works on a deep-linked screen.
   anchor: '(tabs)',
   // With one boundary for each screen, parking and cards stay reachable while another one fails.
   screenErrorBoundary: ScreenErrorBoundary,

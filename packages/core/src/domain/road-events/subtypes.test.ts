@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { roadEventSchema } from './road-event';
-import { getEventNameKey } from './terms';
+import { getEventNameKey } from './name-keys';
 
 const CAMERA = {
   id: 'camera',

@@ -138,7 +138,7 @@ test('the driver is warned when fixes stop, even after the process was killed', 
   ]);
 });
 
-test('fixes that arrive too late to alert count as no fixes', async () => {
+test('stale fixes do not reset the fix timeout', async () => {
   const device = await startDrive();
   const startTimeMs = device.clock.getTimeMs() - 15_000;
   // A throttled job queue falls further behind with each fix.
@@ -175,7 +175,7 @@ test.each([
   expect(getSpokenTexts(device).slice(1)).toEqual(expectedTexts);
 });
 
-test('only a reported event asks for a vote after the pass', async () => {
+test('only a reported event triggers a vote prompt after it is passed', async () => {
   const report = createTestEvent([0, 1500], {
     id: 'report',
     type: 'police',

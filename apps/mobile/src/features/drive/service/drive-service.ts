@@ -188,7 +188,7 @@ export async function createDriveService(
     settings,
     speechStore: speaker.store,
     playSoundTest: speaker.playSoundTest,
-    /** Needs the foreground. Calling it again revives updates that the system has stopped. */
+    /** Requires the foreground. A repeated call restarts updates that the system has stopped. */
     startDrive: () =>
       enqueueTransition(async () => {
         await idleMonitor.resetIdleTime();
