@@ -38,3 +38,32 @@ test('a revoked session opens the sign-in screen', async ({ app, page, server })
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
 });
+
+test('a rejected vehicle and unsent changes are shown to the member', async ({ app, page }) => {
+  await app.launch('/account');
+  await page.evaluate(async () => {
+    const { parking } = await window.runtimeLoader!.loadRuntime();
+    for (let index = 100; index <= 120; index += 1) {
+      await parking.vehicles.saveVehicle({
+        id: crypto.randomUUID(),
+        plate: `ABC${index}`,
+        label: '',
+      });
+    }
+  });
+  await app.signIn('member@example.com');
+  await app.synchronizeData();
+  await page.getByRole('button', { name: 'Vehicles' }).click();
+  await expect(page.getByText('ABC-120 was not saved')).toBeVisible();
+  await page.goBack();
+
+  await app.setNetwork('offline');
+  await page.evaluate(async () =>
+    (await window.runtimeLoader!.loadRuntime()).notificationPreferences.setTopicEnabled(
+      'fashion',
+      false,
+    ),
+  );
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('1 change has not been sent yet')).toBeVisible();
+});
