@@ -8,6 +8,7 @@ import {
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
 import Camera from 'lucide-react-native/icons/camera';
+import Car from 'lucide-react-native/icons/car';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Cctv from 'lucide-react-native/icons/cctv';
 import Cigarette from 'lucide-react-native/icons/cigarette';
@@ -15,10 +16,12 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Construction from 'lucide-react-native/icons/construction';
 import Cross from 'lucide-react-native/icons/cross';
 import Landmark from 'lucide-react-native/icons/landmark';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Shield from 'lucide-react-native/icons/shield';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Siren from 'lucide-react-native/icons/siren';
 import SquareParking from 'lucide-react-native/icons/square-parking';
+import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,6 +29,7 @@ const ICONS = {
   Banknote,
   Bike,
   Camera,
+  Car,
   CarFront,
   Cctv,
   Cigarette,
@@ -33,10 +37,12 @@ const ICONS = {
   Construction,
   Cross,
   Landmark,
+  OctagonAlert,
   Shield,
   ShoppingBag,
   Siren,
   SquareParking,
+  TrafficCone,
   TriangleAlert,
 };
 

@@ -32,6 +32,9 @@ const DEMO_EVENTS = [
     note: 'Minta: rendezvény a hídon.',
     ageMinutes: 300,
   },
+  { type: 'roadworks', lat: 47.48945, lon: 19.07068, note: 'Minta: sávszűkítés.', ageMinutes: 90 },
+  { type: 'congestion', lat: 47.50055, lon: 19.08105, ageMinutes: 2 },
+  { type: 'hazard', subtype: 'pothole', lat: 47.48822, lon: 19.05925, ageMinutes: 35 },
 ] as const;
 
 /** Renews the events at every start, since most of them last two hours. */

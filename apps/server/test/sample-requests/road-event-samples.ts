@@ -24,6 +24,9 @@ export const ROAD_EVENT_SAMPLES = [
     },
   })),
   defineSample(roadEventRoutes.getEvent, createEventInput),
+  defineSample(roadEventRoutes.withdrawReport, async ({ roadEvents, member }) => ({
+    params: { id: (await roadEvents.sendReport({}, member)).id },
+  })),
   defineSample(roadEventRoutes.getVote, createEventInput),
   defineSample(roadEventRoutes.setVote, async (context) => ({
     ...(await createEventInput(context)),

@@ -12,14 +12,13 @@ import { reasonSchema } from '../lib/text';
 import { timestampSchema } from '../lib/time';
 import { defineRoute } from './api';
 import { pageQuerySchema, pageSchema } from './paging';
+import { privateReportSchema } from './road-events';
 
-/** A road event with its reporter and, for every type, its note. */
-export const moderatedRoadEventSchema = roadEventSchema.extend({
+export const moderatedRoadEventSchema = privateReportSchema.extend({
   /** Null for an imported event, and after the account was deleted. */
   reporter: userSchema.pick({ id: true, email: true, displayName: true }).nullable(),
-  /** The end that the reporter gave a closure. */
-  requestedValidTo: timestampSchema.optional(),
-  removalReason: z.string().optional(),
+  /** Its reporter removed or corrected it, so it cannot be restored. */
+  isWithdrawn: z.boolean(),
 });
 export type ModeratedRoadEvent = z.infer<typeof moderatedRoadEventSchema>;
 
@@ -30,7 +29,7 @@ export type FixedCamera = z.infer<typeof fixedCameraSchema>;
 
 const eventFilterSchema = pageQuerySchema
   .extend({
-    status: roadEventSchema.shape.status,
+    status: z.enum([...roadEventSchema.shape.status.options, 'planned']),
     type: roadEventTypeSchema,
     kind: z.enum(['fixed', 'temporary']),
     reporterId: z.uuid(),
@@ -45,7 +44,8 @@ export const roadEventModerationRoutes = {
   listEvents: defineRoute({
     method: 'GET',
     path: '/moderation/road-events',
-    summary: 'List a page of all road events, newest first, searched by street and settlement',
+    summary:
+      'List a page of all road events and merged reports, newest first, searched by street and settlement',
     access: 'moderator',
     query: eventFilterSchema,
     response: pageSchema.extend({ events: z.array(moderatedRoadEventSchema) }),

@@ -13,6 +13,16 @@ import { defineFeedRoute } from './feeds';
 const eventParamsSchema = z.object({ id: roadEventIdSchema });
 const eventResponseSchema = z.object({ event: roadEventSchema });
 
+/** One report as its reporter and moderators see it, with its own period and, for every type, its note. */
+export const privateReportSchema = roadEventSchema.omit({ parts: true }).extend({
+  /** The event that it duplicates. Absent when `id` is the event's own. */
+  mergedIntoId: z.string().optional(),
+  /** The end that the reporter stated. */
+  requestedValidTo: timestampSchema.optional(),
+  removalReason: z.string().optional(),
+});
+export type PrivateReport = z.infer<typeof privateReportSchema>;
+
 export const roadEventRoutes = {
   listChanges: defineFeedRoute('road-events', 'public', roadEventSchema),
   listEvents: defineRoute({
@@ -20,25 +30,36 @@ export const roadEventRoutes = {
     path: '/road-events',
     summary: 'List the events that were active, or are planned, at an instant',
     access: 'public',
-    query: z.object({ activeAt: timestampSchema }),
+    query: z.object({
+      activeAt: timestampSchema,
+      /** Also lists the events that start within this long after `activeAt`. */
+      windowSeconds: z.coerce.number<number>().int().min(1).max(60).optional(),
+    }),
     response: z.object({ events: z.array(roadEventSchema), isTruncated: z.boolean() }),
   }),
   getEvent: defineRoute({
     method: 'GET',
     path: '/road-events/:id',
-    summary: 'Get an active, planned or expired event',
+    summary:
+      'Get an active, planned or expired event, by its id or that of a report merged into it',
     access: 'public',
     params: eventParamsSchema,
     response: eventResponseSchema,
   }),
-  /** Problems: `report-limit-reached` (429), `outside-coverage` and `invalid-period` (422). */
+  /**
+   * Problems: `report-limit-reached` (429), `outside-coverage` and `invalid-period` (422), and
+   * `already-decided` (409) if `replacesId` was approved or removed.
+   */
   createReport: defineRoute({
     method: 'POST',
     path: '/road-events',
     summary: 'Report an event. A duplicate or a retry returns the existing event with status 200',
     access: 'member',
     body: roadEventReportSchema,
-    response: eventResponseSchema,
+    response: eventResponseSchema.extend({
+      /** The caller had already reported the event, so this report is no confirmation. */
+      isRepeat: z.literal(true).optional(),
+    }),
     successStatuses: [201, 200],
   }),
   /** Problems: `event-not-active` (409). */
@@ -62,10 +83,16 @@ export const roadEventRoutes = {
   listOwnEvents: defineRoute({
     method: 'GET',
     path: '/account/road-events',
-    summary: 'List the newest 100 events of the caller, with the reason of each removal',
+    summary: 'List the newest 100 reports of the caller, with the confirmations that each earned',
     access: 'member',
-    response: z.object({
-      events: z.array(roadEventSchema.extend({ removalReason: z.string().optional() })),
-    }),
+    response: z.object({ events: z.array(privateReportSchema) }),
+  }),
+  /** Problems: `already-decided` (409) for an approved report. An unknown `id` changes nothing. */
+  withdrawReport: defineRoute({
+    method: 'DELETE',
+    path: '/account/road-events/:id',
+    summary: "Withdraw a report of the caller. Other members' reports of the event stay",
+    access: 'member',
+    params: eventParamsSchema,
   }),
 };

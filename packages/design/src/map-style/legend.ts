@@ -25,6 +25,9 @@ export const LEGEND = {
   'event:authorityCheck': { color: '#5B3FA0', iconName: 'ClipboardCheck' },
   'event:accident': { color: '#B85200', iconName: 'TriangleAlert' },
   'event:closure': { color: '#3A4540', iconName: 'Construction' },
+  'event:roadworks': { color: '#856100', iconName: 'TrafficCone' },
+  'event:congestion': { color: '#00696E', iconName: 'Car' },
+  'event:hazard': { color: '#A3218B', iconName: 'OctagonAlert' },
   car: { color: '#14603C', iconName: 'CarFront' },
 } as const satisfies Record<LegendKind, { color: string; iconName: string }>;
 

@@ -93,7 +93,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
       detections: detections
         .filter((detection) => passTracker.isAhead(detection))
         .sort((first, second) => first.distanceMeters - second.distanceMeters),
-      passedEvents: events.filter(({ id }) => passedIds.includes(id)),
+      passedEvents: passedIds.flatMap((passedId) => events.find(({ id }) => id === passedId) ?? []),
     };
   }
 

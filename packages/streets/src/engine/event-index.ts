@@ -1,11 +1,11 @@
 import { getBoundingBox, type BoundingBox, type Coordinates } from '@guide/core/geo';
-import type { RoadEvent } from '@guide/core/road-events';
+import { splitEvent, type RoadEvent } from '@guide/core/road-events';
 
 /** The car drives about this far between two scans of all events. */
 const SCAN_MARGIN_METERS = 1000;
 
 interface EventIndex {
-  /** Returns the events in the bounding box of the circle. */
+  /** Returns the events in the bounding box of the circle. The parts of one are listed with its id. */
   findEventsNear(position: Coordinates, radiusMeters: number): RoadEvent[];
 }
 
@@ -22,7 +22,8 @@ export function createEventIndex(events: readonly RoadEvent[]): EventIndex {
       const box = getBoundingBox(position, radiusMeters);
       if (!scannedBox || !containsBox(scannedBox, box)) {
         scannedBox = getBoundingBox(position, radiusMeters + SCAN_MARGIN_METERS);
-        scannedEvents = filterEventsInBox(events, scannedBox);
+        const parts = events.filter((event) => event.parts).flatMap(splitEvent);
+        scannedEvents = filterEventsInBox(events.concat(parts), scannedBox);
       }
       return filterEventsInBox(scannedEvents, box);
     },
@@ -32,7 +33,8 @@ export function createEventIndex(events: readonly RoadEvent[]): EventIndex {
 function filterEventsInBox(events: readonly RoadEvent[], box: BoundingBox): RoadEvent[] {
   const { minLat, minLon, maxLat, maxLon } = box;
   return events.filter(
-    ({ lat, lon }) => lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon,
+    ({ lat, lon, parts }) =>
+      !parts && lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon,
   );
 }
 

@@ -12,7 +12,7 @@ import { getSiteLimit, type LimitContext } from './speed-limits';
 
 export const MAX_SITE_GAP_METERS = 60;
 
-/** The detections that one announcement covers, nearest first. Only cameras share a site. */
+/** The detections that one announcement covers, nearest first. They are cameras, or parts of one event. */
 export type Site = [Detection, ...Detection[]];
 
 /** `detections` and the result are ordered nearest first. */
@@ -27,6 +27,7 @@ export function groupIntoSites(detections: readonly Detection[]): Site[] {
 }
 
 function areOneSite(first: Detection, second: Detection): boolean {
+  if (first.event.id === second.event.id) return true;
   if (!isCameraType(first.event.type) || !isCameraType(second.event.type)) return false;
   // In the forward cone, events at an equal distance from the car can be far apart.
   const gapMeters =
@@ -48,10 +49,10 @@ export function describeSite(site: Site, context: LimitContext): UpcomingEvent {
   const events = site.map((detection) => detection.event);
   return {
     event:
-      site.length === 1
+      site.length === 1 || !isCameraType(event.type)
         ? event
         : { ...event, subtype: combineCameraSubtypes(events.map(({ subtype }) => subtype)) },
-    mergedEventIds: events.filter((other) => other !== event).map(({ id }) => id),
+    mergedEventIds: [...new Set(events.map(({ id }) => id))].filter((id) => id !== event.id),
     distanceMeters: site[0].distanceMeters,
     streetName: event.street || (edge ? describeStreet(edge).name : ''),
     speedLimit: getSiteLimit(site, context),

@@ -61,8 +61,8 @@ export function createPassTracker(): PassTracker {
     updatePasses(detections, position) {
       const passedIds: string[] = [];
       for (const [eventId, pass] of passByEventId) {
-        const detection = detections.find(({ event }) => event.id === eventId);
-        if (detection && isAhead(detection)) {
+        const detection = detections.find((other) => other.event.id === eventId && isAhead(other));
+        if (detection) {
           passByEventId.set(eventId, createPass(detection, position, pass.alertDistanceMeters));
           continue;
         }

@@ -61,7 +61,7 @@ export function overlayLocalWrites(
   for (const report of pendingReports) {
     if (eventsById.has(report.id)) continue;
     const event = createPendingEvent(report, timeMs);
-    const duplicate = findDuplicateEvent(event, [...eventsById.values()], timeMs);
+    const duplicate = findDuplicateEvent(event, [...eventsById.values()]);
     if (duplicate) eventIdsByReportId.set(report.id, duplicate.id);
     else eventsById.set(event.id, event);
   }

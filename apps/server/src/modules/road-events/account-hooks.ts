@@ -1,17 +1,18 @@
 import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq, gt, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { eraseAuditReasons } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
 import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
 import type { ServerModule } from '../../server-module';
 import { closeRoadReviews } from '../submissions';
-import { getEvent, saveEvent } from './event-store';
-import { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
-import { roadEvents, roadEventVotes } from './tables';
+import { convertToPrivateRoadEvent, IS_NOT_REMOVED } from './event-rows';
+import { recountEvents } from './event-store';
+import { roadEventFeed } from './road-event-feed';
+import { EVENT_ID, roadEvents, roadEventVotes } from './tables';
 
 /** Deleting a `gone` vote of up to this age can still reactivate a closure. */
 const VOTE_WITHDRAWAL_PERIOD_MS = 7 * DAY_MS;
-const IS_ON_ACTIVE_EVENT = sql`${roadEventVotes.eventId} IN (SELECT id FROM ${roadEvents} WHERE status = 'active')`;
+const IS_ON_ACTIVE_EVENT = sql`${roadEventVotes.eventId} IN (SELECT ${EVENT_ID} FROM ${roadEvents} WHERE status = 'active')`;
 
 /** Deletes the member's votes that match `condition`, and recounts their events. */
 async function withdrawVotes(
@@ -24,8 +25,11 @@ async function withdrawVotes(
     .delete(roadEventVotes)
     .where(and(eq(roadEventVotes.userId, userId), condition))
     .returning();
-  for (const { eventId } of votes)
-    await saveEvent(transaction, await getEvent(transaction, eventId), clock);
+  await recountEvents(
+    transaction,
+    votes.map(({ eventId }) => eventId),
+    clock,
+  );
 }
 
 export const accountHooks: ServerModule = {
@@ -57,20 +61,28 @@ export const accountHooks: ServerModule = {
       .update(roadEvents)
       .set({ note: null, removalReason: null })
       .where(and(isOwn, or(isNotNull(note), isNotNull(removalReason))));
-    await writeFeedRows(transaction, roadEventFeed, update.returning({ id }));
+    await writeFeedRows(transaction, roadEventFeed, update.returning({ id: EVENT_ID }));
     const reportedEvents = await transaction.select({ id }).from(roadEvents).where(isOwn);
     await eraseAuditReasons(transaction, 'road-event', reportedEvents);
   },
 
   async withdrawContributions(transaction, { userId, reason }, { clock }) {
-    const { id, reporterId, isReviewed, status } = roadEvents;
-    const update = transaction
+    await lockFeed(transaction, roadEventFeed);
+    const { id, reporterId, isReviewed } = roadEvents;
+    const removedRows = await transaction
       .update(roadEvents)
       .set({ status: 'removed', removalReason: reason })
-      .where(and(eq(reporterId, userId), eq(isReviewed, false), ne(status, 'removed')));
-    const removedEvents = await writeFeedRows(transaction, roadEventFeed, update.returning({ id }));
-    const removedIds = removedEvents.map((event) => event.id);
-    await closeRoadReviews(transaction, removedIds);
+      .where(and(eq(reporterId, userId), eq(isReviewed, false), IS_NOT_REMOVED))
+      .returning({ id, eventId: EVENT_ID });
+    await recountEvents(
+      transaction,
+      removedRows.map((row) => row.eventId),
+      clock,
+    );
+    await closeRoadReviews(
+      transaction,
+      removedRows.map((row) => row.id),
+    );
 
     const isRecent = gt(
       roadEventVotes.observedAt,

@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Coordinates } from '@guide/core/geo';
-import { tallyVotes } from '@guide/core/road-events';
+import { tallyReports } from '@guide/core/road-events';
 import type { Clock } from '@guide/core/time';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import {
   createReadOnlyView,
   type Database,
@@ -12,8 +13,24 @@ import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http';
 import { userView } from '../accounts';
 import { findNearestStreet, isCoveredByDataset } from '../dataset';
+import {
+  getEventId,
+  listEventRows,
+  matchEventIds,
+  matchEventsWithRow,
+  type EventRows,
+} from './event-rows';
 import { roadEventFeed } from './road-event-feed';
 import { roadEvents, roadEventVotes, type RoadEventRow } from './tables';
+
+const TALLY_PROPERTIES = [
+  'id',
+  'status',
+  'validTo',
+  'lastConfirmedAt',
+  'confirmations',
+  'goneVotes',
+];
 
 export const roadEventView = createReadOnlyView(roadEvents);
 
@@ -62,14 +79,11 @@ export async function getEvent(executor: SqlExecutor, eventId: string): Promise<
   return event;
 }
 
-/** Rejects with a 404 problem for a removed event too. */
-export async function getPublicEvent(
-  executor: SqlExecutor,
-  eventId: string,
-): Promise<RoadEventRow> {
-  const event = await getEvent(executor, eventId);
-  if (event.status === 'removed') throw createNotFoundError('Road event', eventId);
-  return event;
+/** `id` is that of the event or of any of its rows. Rejects with a 404 problem if all are removed. */
+export async function getEventRows(executor: SqlExecutor, id: string): Promise<EventRows> {
+  const [rows] = await listEventRows(executor, matchEventsWithRow(eq(roadEvents.id, id)));
+  if (!rows) throw createNotFoundError('Road event', id);
+  return rows;
 }
 
 /** `street` is input to text-to-speech, so it comes from the dataset and never from the client. */
@@ -92,29 +106,61 @@ export function formatEventTitle({ street, settlement, lat, lon }: RoadEventRow)
   return [street, settlement].filter(Boolean).join(', ') || `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
-/** Stores `event` with the counts, end and status that follow from its votes, and publishes it. */
+/** Returns the rows of one event whose counts, end or status differ from what `votes` give. */
+function listChangedRows(
+  rows: EventRows,
+  votes: (typeof roadEventVotes.$inferSelect)[],
+  nowMs: number,
+): RoadEventRow[] {
+  const isEventActive = rows.some((row) => row.status === 'active');
+  return tallyReports(rows, votes).flatMap((talliedRow, index) => {
+    const hasEnded = talliedRow.validTo !== null && Date.parse(talliedRow.validTo) <= nowMs;
+    const row: RoadEventRow = { ...talliedRow, status: hasEnded ? 'expired' : 'active' };
+    // It keeps its final counts, so that a vote on a fixed camera does not rewrite every old report.
+    const isOutlived =
+      isEventActive &&
+      hasEnded &&
+      talliedRow.status === 'expired' &&
+      row.validTo === rows[index]?.validTo;
+    return isOutlived || isDeepStrictEqual(row, rows[index]) ? [] : row;
+  });
+}
+
+/** Derives each row's counts, end and status after a write to an event's rows or votes, and publishes it. */
+export async function recountEvents(
+  transaction: Transaction,
+  eventIds: readonly string[],
+  clock: Clock,
+): Promise<void> {
+  for (const rows of await listEventRows(transaction, matchEventIds(eventIds))) {
+    const votes = await transaction
+      .select()
+      .from(roadEventVotes)
+      .where(eq(roadEventVotes.eventId, getEventId(rows[0])));
+    const changedRows = listChangedRows(rows, votes, clock.getTimeMs());
+    if (changedRows.length === 0) continue;
+    await transaction.execute(sql`
+      UPDATE ${roadEvents} SET (status, valid_to, last_confirmed_at, confirmations, gone_votes) =
+        (tally.status, tally."validTo", tally."lastConfirmedAt", tally.confirmations, tally."goneVotes")
+      FROM json_to_recordset(${JSON.stringify(changedRows, TALLY_PROPERTIES)}) AS tally(
+        id text, status text, "validTo" timestamptz, "lastConfirmedAt" timestamptz,
+        confirmations integer, "goneVotes" integer)
+      WHERE ${roadEvents.id} = tally.id`);
+  }
+  await publishFeedChanges(transaction, roadEventFeed, eventIds);
+}
+
+/** Inserts or replaces `row`, and recounts its event. */
 export async function saveEvent(
   transaction: Transaction,
-  event: RoadEventRow,
+  row: RoadEventRow,
   clock: Clock,
-): Promise<RoadEventRow> {
-  const votes = await transaction
-    .select()
-    .from(roadEventVotes)
-    .where(eq(roadEventVotes.eventId, event.id));
-  const row = { ...event, ...tallyVotes(event, votes) };
-  // Only a moderator or an import ends a reviewed fixed camera.
-  if (event.isFixed && event.isReviewed) row.validTo = event.validTo;
-  if (row.status !== 'removed') {
-    row.status =
-      row.validTo !== null && Date.parse(row.validTo) <= clock.getTimeMs() ? 'expired' : 'active';
-  }
+): Promise<void> {
   await transaction
     .insert(roadEvents)
     .values(row)
     .onConflictDoUpdate({ target: roadEvents.id, set: row });
-  await publishFeedChanges(transaction, roadEventFeed, [row.id]);
-  return row;
+  await recountEvents(transaction, [getEventId(row)], clock);
 }
 
 /** Completes a new event for `saveEvent`. */
@@ -123,6 +169,7 @@ export function createEventRow(
     Partial<RoadEventRow>,
 ): RoadEventRow {
   return {
+    mergedIntoId: null,
     subtype: null,
     settlement: null,
     heading: null,
@@ -139,6 +186,7 @@ export function createEventRow(
     goneVotes: 0,
     status: 'active',
     removalReason: null,
+    isWithdrawn: false,
     sourceName: null,
     isEdited: false,
     ...values,

@@ -3,7 +3,7 @@ import { and, eq, lte } from 'drizzle-orm';
 import { writeFeedRows } from '../../infrastructure/feeds';
 import { defineCronJob } from '../../infrastructure/jobs';
 import { roadEventFeed } from './road-event-feed';
-import { roadEvents } from './tables';
+import { EVENT_ID, roadEvents } from './tables';
 
 /** Bounds the feed's size. Clients do not depend on it: they compare `validTo` with their clock. */
 export const expireEventsJob = defineCronJob(
@@ -16,6 +16,6 @@ export const expireEventsJob = defineCronJob(
         .update(roadEvents)
         .set({ status: 'expired' })
         .where(and(eq(roadEvents.status, 'active'), hasEnded));
-      await writeFeedRows(transaction, roadEventFeed, update.returning({ id: roadEvents.id }));
+      await writeFeedRows(transaction, roadEventFeed, update.returning({ id: EVENT_ID }));
     }),
 );

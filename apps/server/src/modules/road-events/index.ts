@@ -6,9 +6,10 @@ import { roadEventFeed } from './road-event-feed';
 import { registerRoadEventRoutes } from './routes';
 
 export { speedCameraImporter } from './camera-importer';
+export { convertToPrivateRoadEvent } from './event-rows';
 export { createEventRow, roadEventView, saveEvent, withEventLock } from './event-store';
 export { applyRoadReview, getReviewVersion } from './reviews';
-export { convertToPrivateRoadEvent, roadEventFeed } from './road-event-feed';
+export { roadEventFeed } from './road-event-feed';
 
 export const roadEventsModule: ServerModule = {
   routeGroups: [registerRoadEventRoutes, registerRoadEventModerationRoutes],

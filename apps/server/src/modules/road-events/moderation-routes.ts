@@ -2,7 +2,8 @@ import {
   roadEventModerationRoutes as routes,
   type RoadEventFilter,
 } from '@guide/core/contracts/road-event-moderation';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { formatTimestamp, type Clock } from '@guide/core/time';
+import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
 import {
   createAuditedHandler,
   type ModeratorAction,
@@ -12,13 +13,26 @@ import { matchSearchWords, selectPage, type Database } from '../../infrastructur
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
+import { convertToPrivateRoadEvent } from './event-rows';
 import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions';
-import { convertToPrivateRoadEvent } from './road-event-feed';
 import { EVENT_SEARCH_COLUMNS, roadEvents } from './tables';
 
-function matchFilter({ status, type, kind, reporterId, search }: RoadEventFilter): SQL | undefined {
+/** A planned row is stored as `active`. */
+function matchStatus(status: NonNullable<RoadEventFilter['status']>, clock: Clock) {
+  if (status !== 'active' && status !== 'planned') return eq(roadEvents.status, status);
+  const compareStart = status === 'planned' ? gt : lte;
   return and(
-    status && eq(roadEvents.status, status),
+    eq(roadEvents.status, 'active'),
+    compareStart(roadEvents.validFrom, formatTimestamp(clock.getTimeMs())),
+  );
+}
+
+function matchFilter(
+  { status, type, kind, reporterId, search }: RoadEventFilter,
+  clock: Clock,
+): SQL | undefined {
+  return and(
+    status && matchStatus(status, clock),
     type && eq(roadEvents.type, type),
     kind && eq(roadEvents.isFixed, kind === 'fixed'),
     reporterId ? eq(roadEvents.reporterId, reporterId) : undefined,
@@ -58,7 +72,7 @@ export function registerRoadEventModerationRoutes(router: Router, context: Serve
   }
 
   router.registerRoute(routes.listEvents, ({ query }) =>
-    listEvents(database, matchFilter(query), query.offset),
+    listEvents(database, matchFilter(query, context.clock), query.offset),
   );
 
   router.registerRoute(routes.getEvent, ({ params }) => getEventResponse(params.id));

@@ -16,8 +16,8 @@ import {
   startTestServer,
   type TestMember,
 } from '../../../test';
+import { convertToRoadEvent, listEventRows, matchEventsWithRow } from './event-rows';
 import { expireEventsJob } from './expire-events-job';
-import { convertToRoadEvent } from './road-event-feed';
 import { roadEvents } from './tables';
 
 const JUNCTION = { lat: 47.5053, lon: 19.0633 };
@@ -295,10 +295,10 @@ describe('on two instances at once', () => {
     await server.refreshFeeds();
     await pollFeed(server);
 
-    const rows = await server.database
-      .select()
-      .from(roadEvents)
-      .where(eq(roadEvents.status, 'active'));
+    const rows = await listEventRows(
+      server.database,
+      matchEventsWithRow(eq(roadEvents.status, 'active')),
+    );
     expect(new Set(events)).toEqual(new Set(rows.map(convertToRoadEvent)));
     expect(resetCount).toBe(1);
   });

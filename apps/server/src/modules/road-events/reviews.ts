@@ -1,12 +1,24 @@
-import { isApprovalRequired } from '@guide/core/road-events';
+import { coversPart, getExpiryTimeMs, isApprovalRequired } from '@guide/core/road-events';
 import type { RoadReviewContent, SubmissionType } from '@guide/core/submissions';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { computeVersion } from '../../infrastructure/content-version';
 import type { Transaction } from '../../infrastructure/database';
-import { openRoadReview } from '../submissions';
-import { formatEventTitle, getEvent, saveEvent } from './event-store';
-import { roadEventVotes, type RoadEventRow } from './tables';
+import { closeRoadReviews, openRoadReview } from '../submissions';
+import { convertToReport, getEventId, listEventRows, matchEventIds } from './event-rows';
+import { formatEventTitle, getEvent, recountEvents, saveEvent } from './event-store';
+import { roadEvents, roadEventVotes, type RoadEventRow } from './tables';
+
+/** Whether one of `rows` is approved for all that an approval of `row` would add. */
+export function isCoveredByApproval(row: RoadEventRow, rows: readonly RoadEventRow[]): boolean {
+  const claim = { ...convertToReport(row), validTo: row.requestedValidTo ?? undefined };
+  // Approval changes only the end, so an earlier start needs none.
+  return rows.some(
+    (other) =>
+      other.isReviewed &&
+      coversPart(convertToReport(other), { ...claim, validFrom: other.validFrom }),
+  );
+}
 
 export async function requestApprovalIfRequired(
   transaction: Transaction,
@@ -29,26 +41,52 @@ export function getReviewVersion(event: RoadEventRow, reviewType: SubmissionType
   return computeVersion([...content, reviewType === 'goneCamera' ? event.confirmations : null]);
 }
 
-/**
- * Applies a moderator's decision. A rejection clears `isReviewed`, which gives a camera or closure
- * its short lifetime. The caller holds the feed's lock.
- */
+async function approveReport(
+  transaction: Transaction,
+  row: RoadEventRow,
+  clock: Clock,
+): Promise<void> {
+  await saveEvent(transaction, { ...row, isReviewed: true, validTo: null }, clock);
+  const rows = (await listEventRows(transaction, matchEventIds([getEventId(row)]))).flat();
+  const coveredRows = rows.filter(
+    (other) => isApprovalRequired(other) && isCoveredByApproval(other, rows),
+  );
+  await closeRoadReviews(
+    transaction,
+    coveredRows.map(({ id }) => id),
+  );
+}
+
+/** Gives a camera or closure its short lifetime, with no later end that would still await approval. */
+function rejectReport(transaction: Transaction, row: RoadEventRow, clock: Clock): Promise<void> {
+  const rejectedRow = { ...row, isReviewed: false, validTo: null };
+  const endTimeMs = row.requestedValidTo === null ? null : getExpiryTimeMs(rejectedRow);
+  const requestedValidTo = endTimeMs === null ? null : formatTimestamp(endTimeMs);
+  return saveEvent(transaction, { ...rejectedRow, requestedValidTo }, clock);
+}
+
+/** Applies a moderator's decision on one row of an event. The caller holds the feed's lock. */
 export async function applyRoadReview(
   transaction: Transaction,
   { type, roadEventId, isApproved }: RoadReviewContent & { isApproved: boolean },
   clock: Clock,
 ): Promise<void> {
-  const event = await getEvent(transaction, roadEventId);
-  if (type !== 'goneCamera') {
-    await saveEvent(transaction, { ...event, isReviewed: isApproved, validTo: null }, clock);
-  } else if (isApproved) {
-    const validTo = formatTimestamp(clock.getTimeMs());
-    await saveEvent(transaction, { ...event, isReviewed: true, isEdited: true, validTo }, clock);
+  const row = await getEvent(transaction, roadEventId);
+  if (type !== 'goneCamera')
+    return (isApproved ? approveReport : rejectReport)(transaction, row, clock);
+
+  const eventId = getEventId(row);
+  if (isApproved) {
+    const isCurrent = or(eq(roadEvents.id, row.id), eq(roadEvents.status, 'active'));
+    await transaction
+      .update(roadEvents)
+      .set({ isReviewed: true, isEdited: true, validTo: formatTimestamp(clock.getTimeMs()) })
+      .where(and(matchEventIds([eventId]), eq(roadEvents.isFixed, true), isCurrent));
   } else {
     // Otherwise the next single vote would reopen the review.
     await transaction
       .delete(roadEventVotes)
-      .where(and(eq(roadEventVotes.eventId, event.id), eq(roadEventVotes.voteType, 'gone')));
-    await saveEvent(transaction, event, clock);
+      .where(and(eq(roadEventVotes.eventId, eventId), eq(roadEventVotes.voteType, 'gone')));
   }
+  await recountEvents(transaction, [eventId], clock);
 }

@@ -10,6 +10,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import {
   coordinateColumns,
@@ -24,10 +25,20 @@ export const VALIDITY_RANGE = sql`tstzrange(least(valid_from, valid_to), valid_t
 
 export const EVENT_SEARCH_COLUMNS = [sql`street`, sql`settlement`];
 
+/** The id of the event that a row belongs to. Queries must use this exact expression to use its index. */
+export const EVENT_ID = sql<string>`coalesce(merged_into_id, id)`;
+
+/**
+ * One row for each report or imported record, with its own position, period, review and status. A
+ * row and those merged into it form one public event, which has that row's id and holds the votes.
+ * A merge overwrites nothing, so removing a row leaves what the others stated.
+ */
 export const roadEvents = pgTable(
   'road_events',
   {
     id: text().primaryKey(),
+    /** Never a row that is merged itself. The event outlives that row's expiry and removal. */
+    mergedIntoId: text().references((): AnyPgColumn => roadEvents.id, { onDelete: 'cascade' }),
     type: text().$type<RoadEventType>().notNull(),
     subtype: text().$type<RoadEventSubtype>(),
     ...coordinateColumns,
@@ -48,13 +59,16 @@ export const roadEvents = pgTable(
     lastConfirmedAt: isoTimestamp(),
     confirmations: integer().notNull().default(0),
     goneVotes: integer().notNull().default(0),
-    /** The feed holds the `active` rows, planned ones included. A job expires them each minute. */
+    /** The feed holds each event with an `active` row, planned or not. A job expires them. */
     status: text().$type<RoadEvent['status']>().notNull().default('active'),
     removalReason: text(),
+    /** The reporter removed the row, or replaced it with a correction. */
+    isWithdrawn: boolean().notNull().default(false),
     ...importColumns,
   },
   (table) => [
     index().on(table.lat, table.lon),
+    index('road_events_event_id_index').on(EVENT_ID),
     index().on(table.reporterId),
     index().on(table.createdAt),
     index()
@@ -70,7 +84,7 @@ export const roadEvents = pgTable(
 
 export type RoadEventRow = typeof roadEvents.$inferSelect;
 
-/** Every accepted report, duplicates included: the idempotency record and the hourly limit's count. */
+/** Every accepted report, repeats included: the idempotency record and the hourly limit's count. */
 export const roadEventReports = pgTable(
   'road_event_reports',
   {
@@ -101,8 +115,6 @@ export const roadEventVotes = pgTable(
     observedAt: isoTimestamp().notNull(),
     /** The first confirmation, which is kept when the vote changes. */
     confirmedAt: isoTimestamp(),
-    /** The `validTo` of the member's duplicate report. */
-    reportedValidTo: isoTimestamp(),
   },
   (table) => [uniqueIndex().on(table.eventId, table.userId), index().on(table.userId)],
 );

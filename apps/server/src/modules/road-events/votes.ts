@@ -6,14 +6,21 @@ import {
   type VoteType,
 } from '@guide/core/road-events';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { SqlExecutor, Transaction } from '../../infrastructure/database';
 import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { openRoadReview } from '../submissions';
-import { formatEventTitle, getPublicEvent, saveEvent, withMemberEventLock } from './event-store';
-import { convertToRoadEvent } from './road-event-feed';
-import { roadEventVotes, type RoadEventRow } from './tables';
+import {
+  convertToRoadEvent,
+  getEventId,
+  IS_NOT_REMOVED,
+  matchEventIds,
+  selectPinRow,
+  type EventRows,
+} from './event-rows';
+import { formatEventTitle, getEventRows, recountEvents, withMemberEventLock } from './event-store';
+import { roadEvents, roadEventVotes, type RoadEventRow } from './tables';
 
 interface VoteKey {
   eventId: string;
@@ -24,7 +31,6 @@ interface NewVote {
   userId: string;
   voteType: VoteType;
   observedAt: string;
-  reportedValidTo?: string | null;
 }
 
 function matchVote({ eventId, userId }: VoteKey) {
@@ -36,77 +42,101 @@ export async function findVote(executor: SqlExecutor, key: VoteKey) {
   return vote;
 }
 
-/** Sets the member's one vote. Repeating it changes nothing, and it extends an event only once. */
-export async function recordVote(
+/**
+ * Sets the member's one vote. Repeating it changes nothing, and it extends an event only once. The
+ * caller recounts the event.
+ */
+export async function writeVote(
   transaction: Transaction,
-  event: RoadEventRow,
-  { userId, voteType, observedAt, reportedValidTo = null }: NewVote,
-  clock: Clock,
-): Promise<RoadEventRow> {
-  const key = { eventId: event.id, userId };
-  const storedVote = await findVote(transaction, key);
-  const addsReportedEnd = reportedValidTo !== null && !storedVote?.reportedValidTo;
-  if (storedVote?.voteType === voteType && !addsReportedEnd) return event;
-
-  if (voteType === 'confirm' && userId === event.reporterId) {
+  [firstRow]: EventRows,
+  { userId, voteType, observedAt }: NewVote,
+): Promise<void> {
+  const key = { eventId: getEventId(firstRow), userId };
+  if (voteType === 'confirm' && userId === firstRow.reporterId) {
     // A reporter cannot confirm their own report, but can withdraw a `gone` vote.
     await transaction.delete(roadEventVotes).where(matchVote(key));
-  } else {
-    await transaction
-      .insert(roadEventVotes)
-      .values({
-        ...key,
+    return;
+  }
+  await transaction
+    .insert(roadEventVotes)
+    .values({
+      ...key,
+      voteType,
+      observedAt,
+      confirmedAt: voteType === 'confirm' ? observedAt : null,
+    })
+    .onConflictDoUpdate({
+      target: [roadEventVotes.eventId, roadEventVotes.userId],
+      set: {
         voteType,
         observedAt,
-        confirmedAt: voteType === 'confirm' ? observedAt : null,
-        reportedValidTo,
-      })
-      .onConflictDoUpdate({
-        target: [roadEventVotes.eventId, roadEventVotes.userId],
-        set: {
-          voteType,
-          observedAt,
-          confirmedAt: sql`coalesce(${roadEventVotes.confirmedAt}, excluded.confirmed_at)`,
-          reportedValidTo: sql`coalesce(${roadEventVotes.reportedValidTo}, excluded.reported_valid_to)`,
-        },
-      });
-  }
+        confirmedAt: sql`coalesce(${roadEventVotes.confirmedAt}, excluded.confirmed_at)`,
+      },
+      setWhere: ne(roadEventVotes.voteType, voteType),
+    });
+}
 
-  const savedEvent = await saveEvent(transaction, event, clock);
-  if (voteType === 'gone' && savedEvent.isFixed && hasGoneMajority(savedEvent)) {
+/** Deletes the confirmation that the removed `row` gave, unless its reporter has another in the event. */
+export async function deleteConfirmation(
+  transaction: Transaction,
+  row: RoadEventRow,
+): Promise<void> {
+  const [eventId, userId] = [getEventId(row), row.reporterId];
+  if (userId === null) return;
+  const isOwnRow = and(matchEventIds([eventId]), eq(roadEvents.reporterId, userId), IS_NOT_REMOVED);
+  if ((await transaction.$count(roadEvents, isOwnRow)) > 0) return;
+  await transaction
+    .delete(roadEventVotes)
+    .where(and(matchVote({ eventId, userId }), eq(roadEventVotes.voteType, 'confirm')));
+}
+
+async function recordVote(
+  transaction: Transaction,
+  rows: EventRows,
+  vote: NewVote,
+  clock: Clock,
+): Promise<EventRows> {
+  const eventId = getEventId(rows[0]);
+  await writeVote(transaction, rows, vote);
+  await recountEvents(transaction, [eventId], clock);
+  const recountedRows = await getEventRows(transaction, eventId);
+
+  const pinRow = selectPinRow(recountedRows);
+  if (vote.voteType === 'gone' && pinRow.isFixed && hasGoneMajority(pinRow)) {
     await openRoadReview(
       transaction,
-      { type: 'goneCamera', roadEventId: event.id, authorId: null, title: formatEventTitle(event) },
+      {
+        type: 'goneCamera',
+        roadEventId: pinRow.id,
+        authorId: null,
+        title: formatEventTitle(pinRow),
+      },
       clock,
     );
   }
-  return savedEvent;
+  return recountedRows;
 }
 
 /** A vote counts if the event was active at its observation time, however late it is uploaded. */
 export function submitVote(
   { eventId, userId }: VoteKey,
-  vote: RoadEventVote,
+  { voteType, ...times }: RoadEventVote,
   { database, clock }: ServerContext,
-): Promise<RoadEventRow> {
-  const observedAtMs = getObservationTimeMs(vote, clock.getTimeMs());
+): Promise<EventRows> {
+  const observedAtMs = getObservationTimeMs(times, clock.getTimeMs());
+  const observedAt = formatTimestamp(observedAtMs);
   return withMemberEventLock(database, userId, async (transaction) => {
-    const event = await getPublicEvent(transaction, eventId);
-    if (isRoadEventActive({ ...convertToRoadEvent(event), status: 'active' }, observedAtMs)) {
-      return recordVote(
-        transaction,
-        event,
-        { userId, voteType: vote.voteType, observedAt: formatTimestamp(observedAtMs) },
-        clock,
-      );
-    }
+    const rows = await getEventRows(transaction, eventId);
+    const event = convertToRoadEvent(rows);
     // The retry of the vote that ended the event must succeed too.
-    if ((await findVote(transaction, { eventId, userId }))?.voteType === vote.voteType)
-      return event;
+    if ((await findVote(transaction, { eventId: event.id, userId }))?.voteType === voteType)
+      return rows;
+    if (isRoadEventActive({ ...event, status: 'active' }, observedAtMs))
+      return recordVote(transaction, rows, { userId, voteType, observedAt }, clock);
     throw new ProblemError(
       409,
       'event-not-active',
-      `Road event ${eventId} is not active at observedAt ${formatTimestamp(observedAtMs)}`,
+      `Road event ${eventId} is not active at observedAt ${observedAt}`,
     );
   });
 }

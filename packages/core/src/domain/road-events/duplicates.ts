@@ -1,49 +1,50 @@
 import { getDistanceMeters, getHeadingDifferenceDegrees } from '../../lib/geo';
-import { SECOND_MS } from '../../lib/time';
 import type { RoadEvent } from './road-event';
+import { ROAD_EVENT_TRAITS } from './road-event-types';
 
 export const DUPLICATE_RADIUS_METERS = 100;
 const MAX_DUPLICATE_HEADING_DIFFERENCE_DEGREES = 45;
-/** An event that another instance has just created must not be classified as planned. */
-const CLOCK_SKEW_TOLERANCE_MS = 5 * SECOND_MS;
 
-type ComparedEvent = Pick<
-  RoadEvent,
-  'type' | 'lat' | 'lon' | 'heading' | 'isFixed' | 'validFrom' | 'validTo'
->;
+type ComparedPart = Pick<RoadEvent, 'heading' | 'validFrom' | 'validTo'>;
+type ComparedEvent = ComparedPart & Pick<RoadEvent, 'type' | 'subtype' | 'lat' | 'lon' | 'parts'>;
 
-function startsBeforeEnd(first: ComparedEvent, second: ComparedEvent): boolean {
+function startsBeforeEnd(first: ComparedPart, second: ComparedPart): boolean {
   return second.validTo === undefined || Date.parse(first.validFrom) < Date.parse(second.validTo);
 }
 
 function haveSameDirection(
-  { heading: first }: ComparedEvent,
-  { heading: second }: ComparedEvent,
+  { heading: first }: ComparedPart,
+  { heading: second }: ComparedPart,
 ): boolean {
   if (first === undefined || second === undefined) return true;
   return getHeadingDifferenceDegrees(first, second) <= MAX_DUPLICATE_HEADING_DIFFERENCE_DEGREES;
 }
 
-/** Returns the nearest of `events` that `report` confirms instead of becoming a new event. */
+/** Whether `first` and `second` affect the same traffic at some instant. */
+export function areOverlapping(first: ComparedPart, second: ComparedPart): boolean {
+  return (
+    haveSameDirection(first, second) &&
+    startsBeforeEnd(first, second) &&
+    startsBeforeEnd(second, first)
+  );
+}
+
+/**
+ * Returns the nearest of `events` into which `report` merges instead of becoming a new event. The
+ * distance is that to the pin, so that a chain of reports cannot grow one event along a road.
+ */
 export function findDuplicateEvent<TEvent extends ComparedEvent>(
   report: ComparedEvent,
   events: readonly TEvent[],
-  nowMs: number,
 ): TEvent | undefined {
-  const isPlanned = (event: ComparedEvent) =>
-    Date.parse(event.validFrom) > nowMs + CLOCK_SKEW_TOLERANCE_MS;
+  const { hasReportedSubtype } = ROAD_EVENT_TRAITS[report.type];
   return events
     .filter(
       (event) =>
         event.type === report.type &&
-        event.isFixed === report.isFixed &&
-        haveSameDirection(event, report) &&
+        (!hasReportedSubtype || event.subtype === report.subtype) &&
         getDistanceMeters(event, report) <= DUPLICATE_RADIUS_METERS &&
-        startsBeforeEnd(event, report) &&
-        startsBeforeEnd(report, event) &&
-        // A planned event does not alert yet, so a merge would suppress the alert of an active
-        // report.
-        (isPlanned(report) || !isPlanned(event)),
+        (event.parts ?? [event]).some((part) => areOverlapping(part, report)),
     )
     .sort(
       (first, second) => getDistanceMeters(first, report) - getDistanceMeters(second, report),

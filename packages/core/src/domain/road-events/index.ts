@@ -1,5 +1,6 @@
 export * from './duplicates';
 export * from './name-keys';
+export * from './parts';
 export * from './report';
 export * from './report-validation';
 export * from './road-event';

@@ -13,16 +13,18 @@ export function clearInapplicableFields<TReport extends ReportFields>(report: TR
   return {
     ...report,
     ...(!isCameraType(report.type) && { speedLimit: undefined, isFixed: undefined }),
+    ...(!ROAD_EVENT_TRAITS[report.type].hasReportedSubtype && { subtype: undefined }),
     ...(!hasReportedEnd(report.type) && { validTo: undefined }),
   };
 }
 
 /** Returns the fields that determine when the event of `report`, received at `nowMs`, is active. */
 export function getReportedValidity(report: ReportFields, nowMs: number) {
-  const { type, isFixed = false, validFrom, validTo } = clearInapplicableFields(report);
+  const { type, subtype, isFixed = false, validFrom, validTo } = clearInapplicableFields(report);
   const startMs = validFrom ? Date.parse(validFrom) : getObservationTimeMs(report, nowMs);
   return {
     type,
+    subtype,
     isFixed,
     isReviewed: false,
     validFrom: formatTimestamp(startMs),

@@ -1,24 +1,34 @@
 import { z } from 'zod';
-import { HOUR_MS } from '../../lib/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/time';
+import type { RoadEventSubtype } from './subtypes';
 
 interface RoadEventTraits {
   /** Counts from the start or the latest confirmation, unless the report states an end. */
   lifetimeMs: number;
   /** Whether a report states its own `validTo`. Such an event needs no confirmations. */
   reportedEnd: 'none' | 'optional' | 'required';
+  /** A longer reported period requires a moderator's approval. */
+  maxUnreviewedDurationMs: number;
   /** A camera enforces a speed limit, and can be fixed. */
   isCamera: boolean;
   /** Cameras at one site share an alert, which prefers a type with this trait. */
   hasSitePriority: boolean;
   /** App Store rule 1.4.4 forbids publishing sobriety checkpoints, which a note could identify. */
   isNotePublic: boolean;
+  /** The reporter states the subtype. Each is a different object, so no two subtypes merge. */
+  hasReportedSubtype: boolean;
+  /** It can last for weeks, and a commuter would otherwise hear it on every drive. */
+  isSpokenWeekly: boolean;
 }
 
 const DEFAULTS = {
   reportedEnd: 'none',
+  maxUnreviewedDurationMs: Infinity,
   isCamera: false,
   hasSitePriority: false,
   isNotePublic: true,
+  hasReportedSubtype: false,
+  isSpokenWeekly: false,
 } as const;
 
 /** Every rule that differs between the types, in display order. Other code compares no type. */
@@ -28,8 +38,21 @@ export const ROAD_EVENT_TRAITS = {
   police: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isNotePublic: false },
   authorityCheck: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isNotePublic: false },
   accident: { ...DEFAULTS, lifetimeMs: 3 * HOUR_MS },
-  closure: { ...DEFAULTS, lifetimeMs: 3 * HOUR_MS, reportedEnd: 'required' },
+  closure: {
+    ...DEFAULTS,
+    lifetimeMs: 3 * HOUR_MS,
+    reportedEnd: 'required',
+    maxUnreviewedDurationMs: 7 * DAY_MS,
+  },
+  roadworks: { ...DEFAULTS, lifetimeMs: DAY_MS, reportedEnd: 'optional', isSpokenWeekly: true },
+  congestion: { ...DEFAULTS, lifetimeMs: 30 * MINUTE_MS },
+  hazard: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, hasReportedSubtype: true },
 } satisfies Record<string, RoadEventTraits>;
+
+/** Where a subtype differs from its type. */
+const SUBTYPE_TRAITS: Partial<Record<RoadEventSubtype, Partial<RoadEventTraits>>> = {
+  pothole: { lifetimeMs: 14 * DAY_MS, isSpokenWeekly: true },
+};
 
 export type RoadEventType = keyof typeof ROAD_EVENT_TRAITS;
 type CameraType = {
@@ -39,6 +62,13 @@ type CameraType = {
 export const ROAD_EVENT_TYPES = Object.keys(ROAD_EVENT_TRAITS) as readonly RoadEventType[];
 export const roadEventTypeSchema = z.enum(ROAD_EVENT_TYPES);
 export const cameraTypeSchema = z.enum(ROAD_EVENT_TYPES.filter(isCameraType));
+
+export function getRoadEventTraits(event: {
+  type: RoadEventType;
+  subtype?: RoadEventSubtype | null;
+}): RoadEventTraits {
+  return { ...ROAD_EVENT_TRAITS[event.type], ...(event.subtype && SUBTYPE_TRAITS[event.subtype]) };
+}
 
 export function isCameraType(type: RoadEventType): type is CameraType {
   return ROAD_EVENT_TRAITS[type].isCamera;

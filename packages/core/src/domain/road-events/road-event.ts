@@ -6,8 +6,7 @@ import { roadEventSubtypeSchema } from './subtypes';
 
 export const roadEventIdSchema = z.string().min(1).max(200);
 
-/** The public representation of a road event, which never includes the reporter. */
-export const roadEventSchema = z.object({
+const eventFieldsSchema = z.object({
   id: z.string(),
   type: roadEventTypeSchema,
   /** A value from a newer server is dropped, so that the event still alerts as its type. */
@@ -29,9 +28,37 @@ export const roadEventSchema = z.object({
   validFrom: timestampSchema,
   /** When the event expires unless it is confirmed again. Absent for a reviewed fixed camera. */
   validTo: timestampSchema.optional(),
+  /** The reported end, later than `validTo`, while it awaits a moderator's approval. */
+  pendingValidTo: timestampSchema.optional(),
   lastConfirmedAt: timestampSchema.optional(),
   confirmations: z.int().min(0),
   goneVotes: z.int().min(0),
   status: z.enum(['active', 'expired', 'removed']),
+});
+
+/** One position, direction and period at which an event alerts. */
+const roadEventPartSchema = eventFieldsSchema.pick({
+  subtype: true,
+  lat: true,
+  lon: true,
+  street: true,
+  heading: true,
+  speedLimit: true,
+  note: true,
+  isFixed: true,
+  isReviewed: true,
+  createdAt: true,
+  validFrom: true,
+  validTo: true,
+});
+export type RoadEventPart = z.infer<typeof roadEventPartSchema>;
+
+/** The public representation of a road event, which never includes a reporter. */
+export const roadEventSchema = eventFieldsSchema.extend({
+  /**
+   * Present when the event's reports differ. The first is the pin, whose values the event repeats,
+   * except that its `validFrom` and `validTo` span all parts.
+   */
+  parts: z.array(roadEventPartSchema).optional(),
 });
 export type RoadEvent = z.infer<typeof roadEventSchema>;

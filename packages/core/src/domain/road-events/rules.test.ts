@@ -30,6 +30,11 @@ test.each([
   [{ type: 'police' }, 2 * HOUR_MS, false],
   [{ type: 'authorityCheck' }, 2 * HOUR_MS, false],
   [{ type: 'accident' }, 3 * HOUR_MS, false],
+  [{ type: 'congestion' }, HOUR_MS / 2, false],
+  [{ type: 'hazard', subtype: 'animal' }, 2 * HOUR_MS, false],
+  [{ type: 'hazard', subtype: 'pothole' }, 14 * DAY_MS, false],
+  [{ type: 'roadworks' }, DAY_MS, false],
+  [{ type: 'roadworks', requestedValidTo: getTimestamp(30 * DAY_MS) }, 30 * DAY_MS, false],
   [{ lastConfirmedAt: getTimestamp(HOUR_MS) }, 3 * HOUR_MS, false],
   [{ lastConfirmedAt: getTimestamp(-HOUR_MS) }, 2 * HOUR_MS, false],
   [{ isFixed: true }, 2 * HOUR_MS, true],
@@ -76,7 +81,7 @@ describe('findDuplicateEvent', () => {
     ['99 m away', offsetCoordinates(EVENT, 90, 99), true],
     ['101 m away', offsetCoordinates(EVENT, 90, 101), false],
     ['of another type', { type: 'superSpeedcam' }, false],
-    ['of a fixed camera', { isFixed: true }, false],
+    ['of a fixed camera', { isFixed: true }, true],
     ['45° off, across north', { heading: 35 }, true],
     ['46° off', { heading: 36 }, false],
     ['for both directions', { heading: undefined }, true],
@@ -87,9 +92,7 @@ describe('findDuplicateEvent', () => {
       false,
     ],
   ] as const)('classifies a report %s', (_, changes, isDuplicate) => {
-    expect(findDuplicateEvent({ ...EVENT, ...changes }, [EVENT], NOW_MS) === EVENT).toBe(
-      isDuplicate,
-    );
+    expect(findDuplicateEvent({ ...EVENT, ...changes }, [EVENT]) === EVENT).toBe(isDuplicate);
   });
 
   test('selects the nearest event', () => {
@@ -97,13 +100,19 @@ describe('findDuplicateEvent', () => {
       ...EVENT,
       ...offsetCoordinates(EVENT, 0, distanceMeters),
     }));
-    expect(findDuplicateEvent(EVENT, events, NOW_MS)).toBe(events[1]);
+    expect(findDuplicateEvent(EVENT, events)).toBe(events[1]);
   });
 
-  test('merges only planned reports into a planned event', () => {
+  test('merges an active report into a planned event that it overlaps', () => {
     const plannedEvent = { ...EVENT, validFrom: getTimestamp(HOUR_MS) };
-    expect(findDuplicateEvent(EVENT, [plannedEvent], NOW_MS)).toBeUndefined();
-    expect(findDuplicateEvent(plannedEvent, [plannedEvent], NOW_MS)).toBe(plannedEvent);
+    expect(findDuplicateEvent(EVENT, [plannedEvent])).toBe(plannedEvent);
+    expect(findDuplicateEvent(plannedEvent, [plannedEvent])).toBe(plannedEvent);
+  });
+
+  test('merges only hazards of one subtype', () => {
+    const pothole = { ...EVENT, type: 'hazard', subtype: 'pothole' } as const;
+    expect(findDuplicateEvent(pothole, [pothole])).toBe(pothole);
+    expect(findDuplicateEvent({ ...pothole, subtype: 'animal' }, [pothole])).toBeUndefined();
   });
 });
 

@@ -4,8 +4,13 @@ import { z } from 'zod';
 export const cameraSubtypeSchema = z.enum(['averageSpeed', 'redLight', 'speedAndRedLight']);
 export type CameraSubtype = z.infer<typeof cameraSubtypeSchema>;
 
+export const hazardSubtypeSchema = z.enum(['pothole', 'object', 'stoppedVehicle', 'animal', 'ice']);
+
 /** The subtypes of all types. A subtype refines an event's name, and its type decides the alert. */
-export const roadEventSubtypeSchema = z.enum([...cameraSubtypeSchema.options]);
+export const roadEventSubtypeSchema = z.enum([
+  ...cameraSubtypeSchema.options,
+  ...hazardSubtypeSchema.options,
+]);
 export type RoadEventSubtype = z.infer<typeof roadEventSubtypeSchema>;
 
 /** Returns the subtype that describes cameras with `subtypes` as one. */

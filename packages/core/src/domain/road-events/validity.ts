@@ -1,27 +1,29 @@
-import { DAY_MS, HOUR_MS } from '../../lib/time';
+import { HOUR_MS } from '../../lib/time';
 import type { RoadEvent } from './road-event';
-import { hasReportedEnd, ROAD_EVENT_TRAITS } from './road-event-types';
+import { getRoadEventTraits, hasReportedEnd } from './road-event-types';
 
-const MAX_UNREVIEWED_DURATION_MS = 7 * DAY_MS;
 const STALE_AGE_MS = 2 * HOUR_MS;
 
 export interface ExpiryInput extends Pick<
   RoadEvent,
   'type' | 'isFixed' | 'isReviewed' | 'validFrom'
 > {
+  subtype?: RoadEvent['subtype'] | null;
   lastConfirmedAt?: string | null;
   /** The `validTo` of the report. */
   requestedValidTo?: string | null;
 }
 
 export function isRoadEventActive(
-  event: Pick<RoadEvent, 'status' | 'validFrom' | 'validTo'>,
+  event: Pick<RoadEvent, 'status' | 'validFrom' | 'validTo' | 'parts'>,
   timeMs: number,
 ): boolean {
   return (
     event.status === 'active' &&
-    Date.parse(event.validFrom) <= timeMs &&
-    (event.validTo === undefined || timeMs < Date.parse(event.validTo))
+    (event.parts ?? [event]).some(
+      ({ validFrom, validTo }) =>
+        Date.parse(validFrom) <= timeMs && (validTo === undefined || timeMs < Date.parse(validTo)),
+    )
   );
 }
 
@@ -30,12 +32,13 @@ export function isRoadEventActive(
  * must not classify an active report as planned.
  */
 export function getRoadEventPhase(
-  event: Pick<RoadEvent, 'status' | 'createdAt' | 'validFrom' | 'validTo'>,
+  event: Pick<RoadEvent, 'status' | 'createdAt' | 'validFrom' | 'validTo' | 'parts'>,
   clientTimeMs: number,
 ): 'planned' | 'active' | 'ended' {
   const timeMs = Math.max(clientTimeMs, Date.parse(event.createdAt));
   if (isRoadEventActive(event, timeMs)) return 'active';
-  return event.status === 'active' && timeMs < Date.parse(event.validFrom) ? 'planned' : 'ended';
+  const startsLater = (event.parts ?? [event]).some((part) => timeMs < Date.parse(part.validFrom));
+  return event.status === 'active' && startsLater ? 'planned' : 'ended';
 }
 
 /** Returns the start or the latest confirmation, whichever is later. */
@@ -49,10 +52,11 @@ function getLastSeenTimeMs({
 /** Returns when the event expires without further votes, or `null` for a reviewed fixed camera. */
 export function getExpiryTimeMs(event: ExpiryInput): number | null {
   if (event.isFixed && event.isReviewed) return null;
+  const { lifetimeMs, maxUnreviewedDurationMs } = getRoadEventTraits(event);
   if (!event.requestedValidTo || !hasReportedEnd(event.type))
-    return getLastSeenTimeMs(event) + ROAD_EVENT_TRAITS[event.type].lifetimeMs;
+    return getLastSeenTimeMs(event) + lifetimeMs;
   const requestedMs = Date.parse(event.requestedValidTo);
-  const unreviewedLimitMs = Date.parse(event.validFrom) + MAX_UNREVIEWED_DURATION_MS;
+  const unreviewedLimitMs = Date.parse(event.validFrom) + maxUnreviewedDurationMs;
   return event.isReviewed ? requestedMs : Math.min(requestedMs, unreviewedLimitMs);
 }
 

@@ -36,12 +36,20 @@ export const roadEventTypes: Record<RoadEventType, string> = {
   authorityCheck: 'Authority check',
   accident: 'Accident',
   closure: 'Road closure',
+  roadworks: 'Roadworks',
+  congestion: 'Traffic jam',
+  hazard: 'Hazard',
 };
 
 export const roadEventSubtypes: Record<RoadEventSubtype, string> = {
   averageSpeed: 'Average speed camera',
   redLight: 'Red-light camera',
   speedAndRedLight: 'Speed and red-light camera',
+  pothole: 'Pothole',
+  object: 'Object on the road',
+  stoppedVehicle: 'Stopped vehicle',
+  animal: 'Animal on the road',
+  ice: 'Icy road',
 };
 
 export const roadEventBadges = {

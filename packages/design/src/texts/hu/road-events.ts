@@ -36,12 +36,20 @@ export const roadEventTypes: typeof en.roadEventTypes = {
   authorityCheck: 'Hatósági ellenőrzés',
   accident: 'Baleset',
   closure: 'Útlezárás',
+  roadworks: 'Útépítés',
+  congestion: 'Torlódás',
+  hazard: 'Veszély',
 };
 
 export const roadEventSubtypes: typeof en.roadEventSubtypes = {
   averageSpeed: 'Átlagsebesség-mérő',
   redLight: 'Piroslámpa-kamera',
   speedAndRedLight: 'Traffipax és piroslámpa-kamera',
+  pothole: 'Kátyú',
+  object: 'Tárgy az úton',
+  stoppedVehicle: 'Álló jármű',
+  animal: 'Állat az úton',
+  ice: 'Jeges út',
 };
 
 export const roadEventBadges: typeof en.roadEventBadges = {

@@ -4,7 +4,7 @@ import {
   type FixedCamera,
 } from '@guide/core/contracts/road-event-moderation';
 import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
-import { cameraTypeSchema, type RoadEvent } from '@guide/core/road-events';
+import { cameraSubtypeSchema, cameraTypeSchema, type RoadEvent } from '@guide/core/road-events';
 import { AngleSlider, Group, Stack } from '@mantine/core';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +66,12 @@ function CameraFields({ control }: { control: Control<FixedCamera> }) {
           label={t('fields.subtype')}
           labelsByValue={{
             '': t('fields.noSubtype'),
-            ...t('roadEvents:subtypes', { returnObjects: true }),
+            ...Object.fromEntries(
+              cameraSubtypeSchema.options.map((value) => [
+                value,
+                t(`roadEvents:subtypes.${value}`),
+              ]),
+            ),
           }}
         />
         <HeadingField control={control} />
@@ -101,7 +106,7 @@ export function CameraDialog({ camera, onClose }: { camera?: RoadEvent; onClose:
       schema={fixedCameraSchema}
       defaultValues={{
         type: cameraTypeSchema.catch('speedcam').parse(type),
-        subtype,
+        subtype: cameraSubtypeSchema.safeParse(subtype).data,
         lat,
         lon,
         heading,

@@ -2,13 +2,14 @@ import {
   roadEventModerationRoutes as routes,
   type ModeratedRoadEvent,
 } from '@guide/core/contracts/road-event-moderation';
-import { getEventNameKey } from '@guide/core/road-events';
+import { getEventNameKey, getRoadEventPhase } from '@guide/core/road-events';
 import { Anchor, Badge, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
 import { CategoryIcon } from '../../../ui';
+import { useCurrentTimeMs } from '../../road-events';
 import { ReasonButton } from '../form';
 import {
   ClearFilterButton,
@@ -22,7 +23,20 @@ import {
 } from '../shared';
 import { CameraDialog } from './camera-dialog';
 
-const STATUS_COLORS = { active: 'primary', expired: 'neutral', removed: 'danger' };
+const STATUS_COLORS = {
+  active: 'primary',
+  planned: 'warning',
+  expired: 'neutral',
+  removed: 'danger',
+};
+
+function EventStatus({ event, nowMs }: { event: ModeratedRoadEvent; nowMs: number }) {
+  const { t } = useTranslation('backOffice');
+  if (event.isWithdrawn) return <Badge color="neutral">{t('roadEvents.withdrawn')}</Badge>;
+  const phase = event.status === 'removed' ? event.status : getRoadEventPhase(event, nowMs);
+  const status = phase === 'ended' ? 'expired' : phase;
+  return <Badge color={STATUS_COLORS[status]}>{t(`roadEvents.statuses.${status}`)}</Badge>;
+}
 
 function EventActions({ event }: { event: ModeratedRoadEvent }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
@@ -30,6 +44,7 @@ function EventActions({ event }: { event: ModeratedRoadEvent }) {
   const subject = [t(`roadEvents:${getEventNameKey(event)}`), event.street]
     .filter(Boolean)
     .join(', ');
+  if (event.isWithdrawn) return null;
   if (event.status === 'removed') {
     return (
       <ReasonButton
@@ -73,6 +88,7 @@ export function RoadEventsPage() {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
   const { formatDateTime } = useFormatter();
   const list = usePagedList(routes.listEvents);
+  const nowMs = useCurrentTimeMs();
 
   return (
     <SectionPage
@@ -117,8 +133,13 @@ export function RoadEventsPage() {
           {
             header: t('fields.type'),
             renderCell: (event) => t(`roadEvents:${getEventNameKey(event)}`),
-            renderDetail: ({ isFixed, speedLimit, note }) =>
-              [isFixed && t('roadEvents.kinds.fixed'), speedLimit && `${speedLimit} km/h`, note]
+            renderDetail: ({ mergedIntoId, isFixed, speedLimit, note }) =>
+              [
+                mergedIntoId && t('roadEvents.merged'),
+                isFixed && t('roadEvents.kinds.fixed'),
+                speedLimit && `${speedLimit} km/h`,
+                note,
+              ]
                 .filter(Boolean)
                 .join(' · '),
           },
@@ -134,9 +155,7 @@ export function RoadEventsPage() {
           },
           {
             header: t('fields.status'),
-            renderCell: ({ status }) => (
-              <Badge color={STATUS_COLORS[status]}>{t(`roadEvents.statuses.${status}`)}</Badge>
-            ),
+            renderCell: (event) => <EventStatus event={event} nowMs={nowMs} />,
             renderDetail: ({ removalReason, confirmations, goneVotes }) =>
               removalReason ?? t('roadEvents.votes', { confirmations, goneVotes }),
           },

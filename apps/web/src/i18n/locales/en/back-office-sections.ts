@@ -11,8 +11,11 @@ export const backOfficeSections = {
     votes: 'Still there: {{confirmations}} · Gone: {{goneVotes}}',
     kind: 'Duration',
     kinds: { fixed: shared.roadEventBadges.fixed, temporary: 'Temporary' },
+    merged: 'Merged report',
+    withdrawn: 'Withdrawn',
     statuses: {
       active: shared.roadEventBadges.active,
+      planned: shared.roadEventBadges.planned,
       expired: 'Expired',
       removed: shared.statuses.removed,
     },

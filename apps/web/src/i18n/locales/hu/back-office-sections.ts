@@ -11,8 +11,11 @@ export const backOfficeSections: typeof en = {
     votes: 'Még ott van: {{confirmations}} · Már nincs: {{goneVotes}}',
     kind: 'Jelleg',
     kinds: { fixed: shared.roadEventBadges.fixed, temporary: 'Átmeneti' },
+    merged: 'Összevont jelzés',
+    withdrawn: 'Visszavonva',
     statuses: {
       active: shared.roadEventBadges.active,
+      planned: shared.roadEventBadges.planned,
       expired: 'Lejárt',
       removed: shared.statuses.removed,
     },
