@@ -15,7 +15,9 @@ import Cigarette from 'lucide-react-native/icons/cigarette';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Construction from 'lucide-react-native/icons/construction';
 import Cross from 'lucide-react-native/icons/cross';
+import Fuel from 'lucide-react-native/icons/fuel';
 import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Shield from 'lucide-react-native/icons/shield';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -36,7 +38,9 @@ const ICONS = {
   ClipboardCheck,
   Construction,
   Cross,
+  Fuel,
   Landmark,
+  MapPin,
   OctagonAlert,
   Shield,
   ShoppingBag,

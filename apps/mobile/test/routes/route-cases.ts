@@ -41,6 +41,18 @@ export function createRouteCases({
     '/cards': [['Own card']],
     '/categories/[category]': [['Own shop', { category: 'shop' }]],
     '/cycling': [['Published bike tour']],
+    '/destination': [
+      [
+        'Number 99 is not on the map',
+        {
+          name: 'Hajós utca',
+          area: 'Budapest',
+          lat: '47.5',
+          lon: '19.05',
+          missingHouseNumber: '99',
+        },
+      ],
+    ],
     '/discover': [['1 offer']],
     '/drive': [['End drive mode']],
     '/notification-preferences': [

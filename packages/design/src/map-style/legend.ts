@@ -4,7 +4,7 @@ import type { RoadEventType } from '@guide/core/road-events';
 /**
  * The prefix distinguishes a police station from a police check. `car` is the user's parked car.
  */
-export type LegendKind = `place:${PlaceCategory}` | `event:${RoadEventType}` | 'car';
+export type LegendKind = `place:${PlaceCategory}` | `event:${RoadEventType}` | 'car' | 'address';
 
 /**
  * `color` is the same in both themes, and has a contrast of at least 4.5 with white. `iconName` is a
@@ -17,6 +17,7 @@ export const LEGEND = {
   'place:police': { color: '#27408B', iconName: 'Shield' },
   'place:shop': { color: '#B0306F', iconName: 'ShoppingBag' },
   'place:carpark': { color: '#1668C7', iconName: 'SquareParking' },
+  'place:fuel': { color: '#9A5B00', iconName: 'Fuel' },
   'place:attraction': { color: '#7443B6', iconName: 'Landmark' },
   'place:cycling': { color: '#5E7410', iconName: 'Bike' },
   'event:speedcam': { color: '#C0201E', iconName: 'Camera' },
@@ -28,6 +29,7 @@ export const LEGEND = {
   'event:roadworks': { color: '#856100', iconName: 'TrafficCone' },
   'event:congestion': { color: '#00696E', iconName: 'Car' },
   'event:hazard': { color: '#A3218B', iconName: 'OctagonAlert' },
+  address: { color: '#3A4540', iconName: 'MapPin' },
   car: { color: '#14603C', iconName: 'CarFront' },
 } as const satisfies Record<LegendKind, { color: string; iconName: string }>;
 

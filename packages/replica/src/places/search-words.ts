@@ -24,7 +24,9 @@ const CATEGORY_KEYWORDS: Record<PlaceCategory, string> = {
   pharmacy: 'gyogyszertarak patikak pharmacy pharmacies chemist',
   police: 'rendorsegek rendorkapitanysag rendorors police station',
   shop: 'uzletek boltok shops stores',
-  carpark: 'parkolok parkolas car parks parking',
+  carpark:
+    'parkolok parkolas parkolohazak melygarazsok garazsok car carparks parks parking garages',
+  fuel: 'benzinkutak toltoallomasok uzemanyag tankolas kut fuel petrol gas filling stations',
   attraction: 'latnivalok nevezetessegek attractions sights',
   cycling: 'kerekparos bicikli bringa cycling bicycle bike',
 };

@@ -15,6 +15,7 @@ interface PlaceCategoryTraits {
 /** The rules that differ between the categories, in display order. */
 export const PLACE_CATEGORY_TRAITS = {
   carpark: { group: 'nearby', isClaimable: true, advertising: 'common' },
+  fuel: { group: 'nearby', isClaimable: true, advertising: 'common' },
   pharmacy: { group: 'nearby', isClaimable: true, advertising: 'common' },
   atm: { group: 'nearby', isClaimable: false, advertising: 'rare' },
   shop: { group: 'nearby', isClaimable: true, advertising: 'common' },

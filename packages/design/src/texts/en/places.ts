@@ -14,6 +14,7 @@ export const placeCategories: Record<PlaceCategory, string> = {
   police: 'Police station',
   shop: 'Shop',
   carpark: 'Car park',
+  fuel: 'Fuel station',
   attraction: 'Attraction',
   cycling: 'Cycling place',
 };

@@ -13,6 +13,7 @@ export const placeCategories: typeof en.placeCategories = {
   police: 'Rendőrség',
   shop: 'Üzlet',
   carpark: 'Parkoló',
+  fuel: 'Benzinkút',
   attraction: 'Látnivaló',
   cycling: 'Kerékpáros hely',
 };

@@ -1,17 +1,16 @@
-import { getDistanceMeters } from '@guide/core/geo';
 import type { Place } from '@guide/core/places';
-import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Badge, Button, Screen, Section, SPACING, Text, useAsyncAction } from '../../../ui';
+import { Badge, Screen, Section, SPACING, Text } from '../../../ui';
 import { PlaceCardOffer } from '../../wallet';
+import { DestinationHeading } from '../destination/destination-heading';
+import type { DestinationSlots } from '../destination/destination-slots';
 import { DiscountFigure } from '../discount-figure';
 import { usePlaceAddress } from '../hooks/use-place-address';
-import { useSearchOrigin } from '../hooks/use-search-origin';
 import { OpeningStatusText } from '../opening-status-text';
 import { PlaceBadges } from '../place-badges';
 import { getPlaceName, getPlaceType } from '../place-labels';
@@ -22,7 +21,7 @@ import { HoursSection } from './hours-section';
 import { PlaceCover } from './place-cover';
 
 /** Lets the route add the sections of features that depend on this one. */
-export interface PlaceDetailSlots {
+export interface PlaceDetailSlots extends DestinationSlots {
   /** Appears with the discounts. */
   renderOffers: (place: Place) => ReactNode;
   /** Appears at the end. */
@@ -31,28 +30,25 @@ export interface PlaceDetailSlots {
 
 export function PlaceDetail({
   place,
+  renderNavigation,
+  renderParking,
   renderOffers,
   renderActions,
 }: PlaceDetailSlots & { place: Place }) {
   const { t } = useTranslation('places');
-  const { links } = useRuntime().platform;
   const timeMs = useCurrentTimeMs();
-  const navigateAction = useAsyncAction(
-    () => links.openNavigation({ lat: place.lat, lon: place.lon }, 'driving'),
-    () => t('detail.noApp'),
-  );
+  const area = usePlaceAddress(place);
+  const { id: placeId, lat, lon } = place;
+  const destination = { name: getPlaceName(place, t), area, lat, lon, placeId };
   const isCarPark = place.category === 'carpark';
 
   return (
-    <Screen
-      title={getPlaceType(place, t)}
-      footer={
-        <Button label={t('detail.navigate')} icon={Navigation} onPress={navigateAction.run} />
-      }
-    >
+    <Screen title={getPlaceType(place, t)} footer={renderNavigation(destination)}>
       <PlaceCover place={place} />
       <Section style={styles.summary}>
-        <PlaceSummary place={place} timeMs={timeMs} />
+        <DestinationHeading destination={destination}>
+          <PlaceAttributes place={place} timeMs={timeMs} />
+        </DestinationHeading>
         <ContactActions place={place} />
         {place.description ? <Text>{place.description}</Text> : null}
       </Section>
@@ -67,48 +63,29 @@ export function PlaceDetail({
       <PlaceCardOffer place={place} />
       <AcceptedCards place={place} />
       {!place.event && <HoursSection place={place} timeMs={timeMs} />}
+      {renderParking?.(destination)}
       <View style={styles.actions}>{renderActions(place)}</View>
       <SourceNote place={place} />
     </Screen>
   );
 }
 
-function PlaceSummary({ place, timeMs }: { place: Place; timeMs: number }) {
+function PlaceAttributes({ place, timeMs }: { place: Place; timeMs: number }) {
   const { t } = useTranslation('places');
-  const formatter = useFormatter();
   const { formatPeriod } = useCompactDateFormatter();
-  const { origin, isUserPosition } = useSearchOrigin();
-  const address = usePlaceAddress(place);
   const { event } = place;
   return (
-    <View style={styles.texts}>
-      <View style={styles.figureRow}>
-        <Text role="heading" aria-level={2} variant="title" style={styles.fill}>
-          {getPlaceName(place, t)}
+    <View style={styles.attributes}>
+      {event && (
+        <Text weight="medium" color="primary">
+          {formatPeriod(event)}
         </Text>
-        {isUserPosition && (
-          <Text variant="heading" weight="medium" color="textMuted" isTabular>
-            {formatter.formatDistance(getDistanceMeters(origin, place))}
-          </Text>
-        )}
-      </View>
-      {address ? (
-        <Text color="textMuted" selectable>
-          {address}
-        </Text>
-      ) : null}
-      <View style={styles.attributes}>
-        {event && (
-          <Text weight="medium" color="primary">
-            {formatPeriod(event)}
-          </Text>
-        )}
-        {event && Date.parse(event.endAt) <= timeMs && (
-          <Badge tone="danger" label={t('detail.ended')} />
-        )}
-        <OpeningStatusText place={place} timeMs={timeMs} variant="body" />
-        <PlaceBadges place={place} />
-      </View>
+      )}
+      {event && Date.parse(event.endAt) <= timeMs && (
+        <Badge tone="danger" label={t('detail.ended')} />
+      )}
+      <OpeningStatusText place={place} timeMs={timeMs} variant="body" />
+      <PlaceBadges place={place} />
     </View>
   );
 }

@@ -27,6 +27,7 @@ export const map = {
     police: 'Police',
     shop: 'Shops',
     carpark: 'Car parks',
+    fuel: 'Fuel',
     attraction: 'Attractions',
     cycling: 'Cycling',
   },

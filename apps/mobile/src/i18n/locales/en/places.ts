@@ -8,6 +8,7 @@ export const places = {
     police: { singular: shared.placeCategories.police, plural: 'Police stations' },
     shop: { singular: shared.placeCategories.shop, plural: shared.placeLabels.shops },
     carpark: { singular: shared.placeCategories.carpark, plural: 'Car parks' },
+    fuel: { singular: shared.placeCategories.fuel, plural: 'Fuel stations' },
     attraction: { singular: shared.placeCategories.attraction, plural: 'Attractions and events' },
     cycling: { singular: shared.placeCategories.cycling, plural: 'Cycling' },
   },
@@ -70,6 +71,13 @@ export const places = {
     missingHint: 'It may have closed or been removed.',
     noApp: 'No navigation app was found on this phone.',
     noAppForContact: 'No app on this phone can open {{contact}}',
+  },
+  destination: {
+    title: 'Destination',
+    unnamed: 'Point on the map',
+    missingHouseNumber:
+      'Number {{houseNumber}} is not on the map, so the pin marks only the street.',
+    invalid: 'This link has no valid position',
   },
   sources: {
     provider: 'From public and operator data, which may be out of date. Map data: {{attribution}}',

@@ -28,6 +28,7 @@ export const map: typeof en = {
     police: 'Rendőrség',
     shop: 'Üzlet',
     carpark: 'Parkoló',
+    fuel: 'Benzinkút',
     attraction: 'Látnivaló',
     cycling: 'Kerékpár',
   },

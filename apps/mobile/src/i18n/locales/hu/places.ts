@@ -9,6 +9,7 @@ export const places: typeof en = {
     police: { singular: shared.placeCategories.police, plural: 'Rendőrségek' },
     shop: { singular: shared.placeCategories.shop, plural: shared.placeLabels.shops },
     carpark: { singular: shared.placeCategories.carpark, plural: 'Parkolók' },
+    fuel: { singular: shared.placeCategories.fuel, plural: 'Benzinkutak' },
     attraction: { singular: shared.placeCategories.attraction, plural: 'Látnivalók és programok' },
     cycling: { singular: shared.placeCategories.cycling, plural: 'Kerékpározás' },
   },
@@ -78,6 +79,13 @@ export const places: typeof en = {
     missingHint: 'Lehet, hogy bezárt, vagy törölték.',
     noApp: 'Nincs navigációs alkalmazás a telefonon.',
     noAppForContact: 'Nincs alkalmazás, amely meg tudná nyitni: {{contact}}',
+  },
+  destination: {
+    title: 'Úti cél',
+    unnamed: 'Pont a térképen',
+    missingHouseNumber:
+      'Ez a házszám ({{houseNumber}}) nincs a térképen, ezért a jelölő csak az utcát mutatja.',
+    invalid: 'Ebben a hivatkozásban nincs érvényes helyadat',
   },
   sources: {
     provider:

@@ -59,6 +59,7 @@ const parseCategory = createEnumParser<PlaceCategory>({
   police: ['rendőrség', 'police station'],
   shop: ['bolt', 'üzlet'],
   carpark: ['parkoló', 'parkolóház', 'mélygarázs', 'parking'],
+  fuel: ['benzinkút', 'töltőállomás', 'üzemanyag', 'fuel station', 'petrol station'],
   attraction: ['látnivaló', 'látványosság'],
   cycling: ['kerékpár', 'kerékpáros'],
 });
