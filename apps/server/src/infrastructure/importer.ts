@@ -22,14 +22,16 @@ interface ImportTarget<TRecord, TTable extends ImportTable = ImportTable> {
   /** A row is written only if one of these columns differs. */
   getContentColumns(record: TRecord, isSample: boolean): Partial<TTable['$inferInsert']>;
   /** The other columns of a new row, or of a retired one that returns. */
-  getInitialColumns(timestamp: string): Partial<TTable['$inferInsert']>;
-  getUpdatedColumns?(timestamp: string): Partial<TTable['$inferInsert']>;
+  getInitialColumns(timestamp: string, source: ImportSource): Partial<TTable['$inferInsert']>;
+  getUpdatedColumns?(timestamp: string, source: ImportSource): Partial<TTable['$inferInsert']>;
   getRetiredColumns(timestamp: string): PgUpdateSetSource<TTable>;
 }
 
 interface ImportSource {
   sourceName: string;
   isSample: boolean;
+  /** The day that the records describe, as YYYY-MM-DD, if the operator has stated it. */
+  dataDate?: string;
 }
 
 export interface ImportPlan {
@@ -94,8 +96,9 @@ async function planImport<TRecord>(
   transaction: Transaction,
   target: ImportTarget<TRecord>,
   records: readonly TRecord[],
-  { sourceName, isSample }: ImportSource,
+  source: ImportSource,
 ): Promise<ImportPlan> {
+  const { sourceName, isSample } = source;
   const { table, feed } = target;
   const recordById = new Map(records.map((record) => [getRecordId(target, record), record]));
   await lockFeed(transaction, feed);
@@ -134,8 +137,18 @@ async function planImport<TRecord>(
         ? `This would retire ${retiredRows.length} of the ${ownRows.length} ${feed.name} of "${sourceName}", which is over ${MAX_RETIRED_PERCENT}%.`
         : null,
     async applyChanges(timestamp) {
-      await upsertRows(transaction, table, createdRows, target.getInitialColumns(timestamp));
-      await upsertRows(transaction, table, updatedRows, target.getUpdatedColumns?.(timestamp));
+      await upsertRows(
+        transaction,
+        table,
+        createdRows,
+        target.getInitialColumns(timestamp, source),
+      );
+      await upsertRows(
+        transaction,
+        table,
+        updatedRows,
+        target.getUpdatedColumns?.(timestamp, source),
+      );
       await transaction
         .update(table)
         .set(target.getRetiredColumns(timestamp))

@@ -9,7 +9,8 @@ import {
 } from '@guide/core/contracts/imports';
 import { OperatorError } from '@guide/core/errors';
 import { formatTimestamp, systemClock } from '@guide/core/time';
-import { Argument, Command, Option } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+import { z } from 'zod';
 import { withMigratedDatabase } from '../../infrastructure/database';
 import { parseDatabaseUrl } from '../../settings';
 import {
@@ -26,9 +27,22 @@ import { isWithinHungaryBounds } from './parsing/positions';
 
 interface ImportOptions {
   encoding?: string;
+  dataDate?: string;
+  default?: Record<string, string>;
   source?: string;
   dryRun?: boolean;
   force?: boolean;
+}
+
+function parseDataDate(text: string): string {
+  if (z.iso.date().safeParse(text).success) return text;
+  throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
+}
+
+function addDefault(text: string, defaults: Record<string, string> = {}): Record<string, string> {
+  const [, field, value] = /^([^=]+)=(.*\S.*)$/.exec(text) ?? [];
+  if (!field || !value) throw new InvalidArgumentError('Expected FIELD=VALUE.');
+  return { ...defaults, [field]: value };
 }
 
 function formatChanges(changes: ChangeCounts): string {
@@ -75,11 +89,12 @@ async function runImport(
   filePath: string,
   options: ImportOptions,
 ): Promise<void> {
-  const file = { bytes: await readImportBytes(filePath), encoding: options.encoding };
+  const { encoding, dataDate, default: defaults } = options;
+  const file = { bytes: await readImportBytes(filePath), encoding, dataDate, defaults };
   const parsedFile = await parseImportFile(recordType, file);
   if (options.dryRun) return printDryRun(parsedFile);
 
-  const source = { recordType, sourceName: options.source ?? path.parse(filePath).name };
+  const source = { recordType, dataDate, sourceName: options.source ?? path.parse(filePath).name };
   const changes = await withMigratedDatabase(parseDatabaseUrl(process.env), (database) =>
     database.transaction(async (transaction) => {
       const plan = await planFileImport(transaction, source, parsedFile);
@@ -99,6 +114,12 @@ export const importCommand = new Command('data:import')
   .addArgument(new Argument('<record-type>').choices(IMPORT_RECORD_TYPES))
   .argument('<file>')
   .option('--encoding <name>', 'the encoding of a text file, such as windows-1250 (default: utf-8)')
+  .option('--data-date <YYYY-MM-DD>', 'the day that the file describes', parseDataDate)
+  .option(
+    '--default <field=value>',
+    'the value of a field that a record lacks, such as category=pharmacy (repeatable)',
+    addDefault,
+  )
   .option(
     '--source <name>',
     'the source whose records the file replaces (default: the file name without its extension)',

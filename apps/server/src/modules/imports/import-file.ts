@@ -61,7 +61,7 @@ export function parseImportFile(
 /** Applies the checks that need the database to a parsed file, and plans its import. */
 export async function planFileImport(
   transaction: Transaction,
-  source: { recordType: ImportRecordType; sourceName: string },
+  source: { recordType: ImportRecordType; sourceName: string; dataDate?: string },
   parsedFile: ParseResult<ImportRecord>,
 ): Promise<ImportPlan & ParseResult<ImportRecord>> {
   const format = FILE_FORMATS[source.recordType];
@@ -82,6 +82,7 @@ export async function planFileImport(
   const plan = await format.importer.planImport(transaction, records, {
     sourceName,
     isSample: false,
+    dataDate: source.dataDate,
   });
   const { retiredCount } = plan.changes;
   // An invalid row must not retire the record that it described in the previous import.

@@ -25,7 +25,10 @@ export const parkingZoneImporter = createImporter<SourceParkingZone, typeof park
     paidPeriods: zone.paidPeriods,
     isSample,
   }),
-  getInitialColumns: (timestamp) => ({ isRemoved: false, dataDate: getDataDate(timestamp) }),
-  getUpdatedColumns: (timestamp) => ({ dataDate: getDataDate(timestamp) }),
+  getInitialColumns: (timestamp, { dataDate = getDataDate(timestamp) }) => ({
+    isRemoved: false,
+    dataDate,
+  }),
+  getUpdatedColumns: (timestamp, { dataDate = getDataDate(timestamp) }) => ({ dataDate }),
   getRetiredColumns: () => ({ isRemoved: true }),
 });

@@ -5,6 +5,10 @@ export interface ImportFile {
   bytes: Uint8Array;
   /** A WHATWG encoding label. Omitted: UTF-8. */
   encoding?: string;
+  /** The day that the file describes, as YYYY-MM-DD. */
+  dataDate?: string;
+  /** The text of each field for the records that lack it. See `resolveDefaults`. */
+  defaults?: Record<string, string>;
 }
 
 const HUNGARIAN_ENCODINGS = ['utf-8', 'utf-16le', 'utf-16be', 'windows-1250', 'iso-8859-2'];

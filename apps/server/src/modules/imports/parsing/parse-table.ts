@@ -1,18 +1,35 @@
 import { decodeText, normalizeText, type ImportFile } from './decode-text';
+import { resolveDefaults } from './defaults';
 import { ImportFileError, InvalidRecordError, quoteValue } from './errors';
 import { detectFileType } from './file-type';
 import { findHeader, MAX_HEADER_ROW_NUMBER, type TableHeader } from './find-header';
 import { collectRecord, MAX_RECORD_COUNT, type ParseResult } from './parse-result';
+import { isPositionField } from './positions';
 import { readDelimitedText } from './read-delimited-text';
 import { readWorkbook } from './read-workbook';
 import { isBlankCell, type Cell, type Sheet } from './sheet';
-import { describeRequiredColumns, type TableFormat } from './table-format';
+import { createFieldIndex, describeRequiredColumns, type TableFormat } from './table-format';
 
 const PLACEHOLDER_PATTERN = /^([-–—?]|n\/?a|n\. ?a\.|null|nincs adat)$/i;
 
 interface DataRow {
   rowIndex: number;
   row: Cell[];
+}
+
+/** Returns `formats` with the file's defaults, whose fields then need no column. */
+function applyDefaults<TRecord>(file: ImportFile, formats: readonly TableFormat<TRecord>[]) {
+  const fieldByKey = new Map(formats.flatMap(({ headers }) => [...createFieldIndex(headers)]));
+  const defaults = resolveDefaults(file, fieldByKey);
+  return formats.map((format): TableFormat<TRecord> => {
+    const fieldSets = format.requiredFieldSets.map((fields) =>
+      fields.filter((field) => isPositionField(field) || !defaults[field]),
+    );
+    const fieldSetsWithoutPosition = defaults.lat
+      ? fieldSets.map((fields) => fields.filter((field) => !isPositionField(field)))
+      : [];
+    return { ...format, defaults, requiredFieldSets: [...fieldSets, ...fieldSetsWithoutPosition] };
+  });
 }
 
 async function readSheets(file: ImportFile, formats: readonly TableFormat<unknown>[]) {
@@ -66,9 +83,14 @@ function parseRow<TRecord>(header: TableHeader<TRecord>, row: Cell[]): TRecord {
     const text = normalizeText(cell);
     if (text && !PLACEHOLDER_PATTERN.test(text)) cells[field] = text;
   }
-  const emptyField = requiredFields.find((field) => !cells[field]);
+  // The default position applies as a whole, and only to a row that has no part of its own.
+  const { lat, lon, ...defaults } = format.defaults ?? {};
+  const position = lat && !Object.keys(cells).some(isPositionField) ? { lat, lon } : undefined;
+  const emptyField = requiredFields.find(
+    (field) => !cells[field] && !(position && isPositionField(field)),
+  );
   if (emptyField) throw new InvalidRecordError(`${emptyField} is empty`);
-  return format.parseRow(cells);
+  return format.parseRow({ ...defaults, ...position, ...cells });
 }
 
 function listIgnoredColumns({ columns }: TableHeader<unknown>, dataRows: DataRow[]): string[] {
@@ -103,8 +125,9 @@ function collectSheet<TRecord>(
 /** Parses delimited text, or each visible sheet of an XLSX workbook, by the first format that fits. */
 export async function parseTable<TRecord>(
   file: ImportFile,
-  formats: readonly TableFormat<TRecord>[],
+  tableFormats: readonly TableFormat<TRecord>[],
 ): Promise<ParseResult<TRecord>> {
+  const formats = applyDefaults(file, tableFormats);
   const tables = (await readSheets(file, formats)).map((sheet) => {
     const header = sheet.isHidden ? undefined : findHeader(sheet.rows, formats);
     return { sheet, header, dataRows: header ? listDataRows(sheet, header) : [] };

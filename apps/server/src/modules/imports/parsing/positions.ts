@@ -67,6 +67,10 @@ type PositionField = keyof typeof POSITION_HEADERS;
 
 export const POSITION_FIELD_SETS: PositionField[][] = [['lat', 'lon'], ['coordinates'], ['x', 'y']];
 
+export function isPositionField(field: string): boolean {
+  return field in POSITION_HEADERS;
+}
+
 export function isWithinHungaryBounds(position: Coordinates): boolean {
   return containsCoordinates(HUNGARY_BOUNDS, position);
 }

@@ -8,6 +8,8 @@ export interface TableFormat<TRecord, TField extends string = string> {
   headers: Record<TField, readonly string[]>;
   /** A table needs every field of one of these sets. The first that it has must not be empty. */
   requiredFieldSets: readonly (readonly NoInfer<TField>[])[];
+  /** The text of each field for the rows that lack it. `parseTable` sets it from the file. */
+  defaults?: Partial<Record<NoInfer<TField>, string>>;
   /** Starts a comment that runs to the end of the row. */
   commentMarker?: string;
   /** An empty cell is absent from `cells`. */
