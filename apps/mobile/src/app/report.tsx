@@ -1,1 +1,7 @@
-export { ReportScreen as default } from '../features/road-events';
+import { useLocalSearchParams } from 'expo-router';
+import { ReportScreen } from '../features/road-events';
+
+export default function ReportRoute() {
+  const { reportId } = useLocalSearchParams<{ reportId?: string }>();
+  return <ReportScreen key={reportId} reportId={reportId} />;
+}

@@ -37,6 +37,8 @@ export interface OutboxOperation<TPayload> {
   ): Promise<void>;
   /** `sendPayload` also runs without the author's token. If rejected then, the entry stays pending. */
   isSentAfterSignOut?: boolean;
+  /** A guest's entries are stored, and sent by the member who signs in next. */
+  keepsGuestEntries?: boolean;
 }
 
 export interface NewOutboxEntry<TPayload> {
@@ -50,14 +52,14 @@ export interface OutboxEntry<TPayload> extends NewOutboxEntry<TPayload> {
 }
 
 interface OutboxState<TPayload> {
-  /** The entries of the signed-in member, oldest first. */
+  /** The entries of the current owner, oldest first. */
   entries: OutboxEntry<TPayload>[];
   /** The problem code with which the server postponed the latest upload. */
   retryCode: ProblemCode | null;
 }
 
 export interface OutboxTransaction<TPayload> extends OwnerScope {
-  /** Replaces an entry with the same id, unless `conflictAction` is `IGNORE`. Does nothing for a guest. */
+  /** Replaces an entry with the same id, unless `conflictAction` is `IGNORE`. A guest's requires `keepsGuestEntries`. */
   addEntry: (entry: NewOutboxEntry<TPayload>, conflictAction?: 'IGNORE') => Promise<void>;
 }
 
@@ -122,6 +124,7 @@ async function openQueue<TPayload>(
   /** Resolves to `false` when no entry is left. */
   async function uploadOldestEntry(): Promise<boolean> {
     const scope = getScope();
+    if (operation.keepsGuestEntries && scope.ownerId === GUEST_OWNER_ID) return false;
     // A change of owner during the request replaces the array, which discards a later skip.
     const currentSkips = skippedSequences;
     const row = await findOldestPendingRow(scope, operation, currentSkips);
@@ -184,7 +187,7 @@ async function openQueue<TPayload>(
     joinTransaction: (scope) => ({
       ...scope,
       async addEntry({ id, payload }, conflictAction) {
-        if (scope.ownerId === GUEST_OWNER_ID) return;
+        if (scope.ownerId === GUEST_OWNER_ID && !operation.keepsGuestEntries) return;
         const payloadJson = JSON.stringify(payloadSchema.parse(payload));
         await insertRow(scope, { type, id, payloadJson }, conflictAction ?? 'REPLACE');
       },

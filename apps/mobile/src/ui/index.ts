@@ -49,8 +49,8 @@ export {
   type Tone,
 } from './theme';
 export { TileButton } from './controls/tile-button';
-export { ToastProvider, useToast } from './feedback/toast';
+export { ToastOutlet, ToastProvider, useToast } from './feedback/toast';
 export { toggleItem } from './controls/toggle-item';
-export { useAsyncAction } from './feedback/use-async-action';
+export { useAsyncAction, useErrorToast } from './feedback/use-async-action';
 export { useDiscardGuard } from './forms/use-discard-guard';
 export { useEnableLocationAction, useOpenSettingsAction } from './feedback/use-permission-actions';

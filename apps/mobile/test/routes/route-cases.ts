@@ -8,6 +8,7 @@ type RouteCase = [expectedText: string, params?: Record<string, string>];
 export function createRouteCases({
   cardId,
   carParkId,
+  reportId,
   roadEventId,
   sessionId,
   shopId,
@@ -73,7 +74,7 @@ export function createRouteCases({
       ['Listed car park', { id: carParkId }],
     ],
     '/promotions': [['Published promotion']],
-    '/report': [['Send report']],
+    '/report': [['Send report'], ['Own note', { reportId }]],
     '/road-events/[id]': [['One lane is closed', { id: roadEventId }]],
     '/search': [['Pharmacies']],
     '/sign-in': [['Send code'], ['Your session has ended', { reason: 'expired' }]],

@@ -56,6 +56,9 @@ const records = {
   roadEventId: (
     await createRoadEventClient(server).sendReport({ type: 'accident', note: 'One lane is closed' })
   ).id,
+  reportId: (
+    await createRoadEventClient(server).sendReport({ type: 'police', note: 'Own note' }, member)
+  ).id,
   submissionIds: {
     place: await submitContent(member, {
       type: 'place',
@@ -82,7 +85,6 @@ const records = {
     ),
   },
 };
-await createRoadEventClient(server).sendReport({ type: 'police' }, member);
 await server.refreshFeeds();
 
 process.on('message', async () => process.send?.(await server.inbox.readSignInCode(records.email)));

@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Banner, createThemedStyles, IconButton, SPACING } from '../../ui';
+import { Banner, createThemedStyles, IconButton, SPACING, ToastOutlet } from '../../ui';
 import { ALERT_CARD_HEIGHT_DP, AlertCard } from './components/alert-card';
 import { DriveControls } from './components/drive-controls';
 import { DriveMap } from './components/drive-map';
 import { DriveNotices } from './components/drive-notices';
+import { DriveReportNotices } from './components/drive-report-notices';
 import { SpeedPanel } from './components/speed-panel';
 import { StatusBadges } from './components/status-badges';
 import { StreetPlate } from './components/street-plate';
@@ -22,6 +23,7 @@ export function DriveLayout() {
   const { t } = useTranslation(['drive', 'common']);
   const styles = useStyles();
   const { hasFailed, retryStart } = useDriveStart();
+  const isFocused = useIsFocused();
   const [isLandscape, setIsLandscape] = useState(false);
 
   return (
@@ -32,6 +34,8 @@ export function DriveLayout() {
       <View style={styles.fill}>
         <DriveMap alertInsetDp={isLandscape ? 0 : SPACING.sm + ALERT_CARD_HEIGHT_DP} />
         <View style={[styles.overlay, styles.bottomOverlay]}>
+          {/* At the top, a toast would cover the alert's distance. */}
+          {isFocused && <ToastOutlet isInline />}
           <StreetPlate />
         </View>
         <View style={[styles.overlay, styles.topOverlay]}>
@@ -44,6 +48,7 @@ export function DriveLayout() {
           )}
           {!isLandscape && <AlertCard />}
           <DriveNotices />
+          <DriveReportNotices />
           <VotePrompt />
           <IconButton
             isFloating

@@ -9,9 +9,11 @@ import {
   EmptyState,
   MaxFontScaleContext,
   Screen,
+  Section,
   ThemeProvider,
   useEnableLocationAction,
 } from '../../ui';
+import { ReportNotices } from '../road-events';
 import { DriveLayout } from './drive-layout';
 import { useDriveColorScheme } from './use-drive-color-scheme';
 import { useDriveDisplay } from './use-drive-display';
@@ -55,6 +57,9 @@ function TimeoutPrompt({ onResume }: { onResume: () => void }) {
       title={t('title')}
       footer={<Button size="drive" label={t('timeout.resume')} onPress={onResume} />}
     >
+      <Section>
+        <ReportNotices />
+      </Section>
       <EmptyState icon={SquareParking} title={t('timeout.title')} message={t('timeout.message')} />
     </Screen>
   );

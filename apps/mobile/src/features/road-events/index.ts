@@ -1,8 +1,12 @@
 export { RoadEventScreen } from './detail/road-event-screen';
 export { VoteButtons } from './detail/vote-buttons';
+export type { OwnReport } from './event-overlay';
 export { ReportNotices } from './report-notices';
-export { EventTypeGrid } from './report/event-type-grid';
+export { EventTypeGrid, type EventChoice } from './report/event-type-grid';
 export { ReportScreen } from './report/report-screen';
+export { getSideHeading, type RoadSide } from './report/road-side';
+export { SideControl } from './report/side-control';
 export { useReportSubmission } from './report/use-report-submission';
 export { getRoadEventHref } from './road-event-paths';
+export { useHasOwnReport } from './use-has-own-report';
 export { useRoadEventMarkers } from './use-road-event-markers';

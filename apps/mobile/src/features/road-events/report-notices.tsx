@@ -1,26 +1,53 @@
+import { router } from 'expo-router';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useUser } from '../../hooks/use-user';
 import { Banner, useAsyncAction } from '../../ui';
 import { useRoadEventService } from './context';
 
-/** Explains why a report, uploaded after its form had closed, is rejected or delayed. */
-export function ReportNotices() {
+/** Explains why a report, uploaded after its form had closed, is rejected or not sent yet. */
+export function ReportNotices({ isMoving = false }: { isMoving?: boolean }) {
   const { t } = useTranslation(['roadEvents', 'common']);
   const roadEvents = useRoadEventService();
+  const user = useUser();
   const { entries, retryCode } = useStore(roadEvents.reportStore);
   const { run: discardReport } = useAsyncAction(roadEvents.discardReport);
-  const rejectedEntry = entries.find((entry) => entry.rejectionCode !== null);
+  const { run: discardWithdrawal } = useAsyncAction(roadEvents.discardWithdrawal);
+  const rejectedReport = entries.find((entry) => entry.rejectionCode !== null);
+  const rejectedWithdrawal = useStore(roadEvents.withdrawalStore, (state) =>
+    state.entries.find((entry) => entry.rejectionCode !== null),
+  );
+  const rejectedEntry = rejectedReport ?? rejectedWithdrawal;
 
   if (rejectedEntry?.rejectionCode) {
     return (
       <Banner
         tone="danger"
-        title={t('rejections.title', { type: t(`types.${rejectedEntry.payload.type}`) })}
-        message={t(`common:problems.${rejectedEntry.rejectionCode}`)}
+        title={
+          rejectedReport
+            ? t('rejections.title', { type: t(`types.${rejectedReport.payload.type}`) })
+            : t('rejections.withdrawal')
+        }
+        message={
+          rejectedEntry.rejectionCode === 'already-decided'
+            ? t('rejections.alreadyDecided')
+            : t(`common:problems.${rejectedEntry.rejectionCode}`)
+        }
         action={{
           label: t('common:actions.close'),
-          onPress: () => discardReport(rejectedEntry.id),
+          onPress: () => (rejectedReport ? discardReport : discardWithdrawal)(rejectedEntry.id),
         }}
+      />
+    );
+  }
+  if (!user && entries.length > 0 && !isMoving) {
+    return (
+      <Banner
+        tone="warning"
+        icon={Megaphone}
+        message={t('report.signInToSend', { count: entries.length })}
+        action={{ label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') }}
       />
     );
   }

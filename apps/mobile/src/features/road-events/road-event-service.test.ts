@@ -1,3 +1,4 @@
+import { memberRoutes } from '@guide/core/contracts/members';
 import { offsetCoordinates } from '@guide/core/geo';
 import { getRoadEventPhase } from '@guide/core/road-events';
 import { formatTimestamp, HOUR_MS, MINUTE_MS } from '@guide/core/time';
@@ -5,7 +6,7 @@ import { createRoadEventClient, loadSampleDataset, startTestServer } from '@guid
 import { afterAll, expect, test } from 'vitest';
 import { signInDevice } from '../../../test/sign-in-device';
 import { createTestDevice, type TestDevice } from '../../../test/test-device';
-import { OutsideCoverageError } from './road-event-service';
+import { OutsideCoverageError, type ReportInput } from './road-event-service';
 
 const server = await startTestServer();
 await loadSampleDataset(server);
@@ -79,10 +80,10 @@ test('a duplicate confirms the known event and adds no pin', async () => {
   const device = await createMemberDevice();
   const position = offsetCoordinates(event, 90, 50);
 
-  const result = await device.runtime.roadEvents.submitReport({ type: 'police', ...position });
+  const id = await device.runtime.roadEvents.submitReport({ type: 'police', ...position });
   await device.runtime.sync.runAllTasks();
 
-  expect(result).toEqual({ isDuplicate: true });
+  expect(await device.runtime.roadEvents.waitForOutcome(id)).toBe('duplicate');
   expect(findEvents(device, position)).toEqual([]);
   expect(findEvents(device, event)).toMatchObject([{ confirmations: 1 }]);
 });
@@ -153,6 +154,86 @@ test('a report outside the coverage is rejected before it is queued', async () =
     OutsideCoverageError,
   );
 });
+
+async function submitAndWait({ runtime: { roadEvents } }: TestDevice, report: ReportInput) {
+  const id = await roadEvents.submitReport(report);
+  return { id, outcome: await roadEvents.waitForOutcome(id) };
+}
+
+test('a repeat of an own report is named as one, also offline after a restart', async () => {
+  const device = await createMemberDevice();
+  const report = { type: 'police', ...client.createPosition() } as const;
+  expect(await submitAndWait(device, report)).toMatchObject({ outcome: 'sent' });
+  expect(await submitAndWait(device, report)).toMatchObject({ outcome: 'repeat' });
+  await server.refreshFeeds();
+  await device.runtime.sync.runAllTasks();
+
+  device.network.setMode('offline');
+  await device.launchApp();
+  expect(await submitAndWait(device, report)).toMatchObject({ outcome: 'repeat' });
+  expect(await submitAndWait(device, { ...report, type: 'accident' })).toMatchObject({
+    outcome: 'queued',
+  });
+});
+
+test("a suspended member's report is not reported as sent", async () => {
+  const device = await createMemberDevice();
+  const { api } = await server.createMember({ role: 'moderator' });
+  const params = { id: device.runtime.session.requireUserId() };
+  await api.request(memberRoutes.suspendMember, { params, body: { reason: 'Spam' } });
+
+  const { outcome } = await submitAndWait(device, { type: 'police', ...client.createPosition() });
+  expect(outcome).toBe('rejected');
+});
+
+test.each([
+  { delayMs: 20 * MINUTE_MS, isSent: true },
+  { delayMs: 25 * HOUR_MS, isSent: false },
+])(
+  "a guest's report has isSent=$isSent after a sign-in $delayMs ms later",
+  async ({ delayMs, isSent }) => {
+    const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
+    await device.launchApp();
+    const validFrom = client.getTimestamp();
+    const { id, outcome } = await submitAndWait(device, {
+      type: 'accident',
+      ...client.createPosition(),
+    });
+    expect(outcome).toBe('awaitingSignIn');
+
+    server.clock.advanceTime(delayMs);
+    const { roadEvents, sync } = await device.launchApp();
+    await signInDevice(device, server);
+    await sync.runAllTasks();
+
+    expect(roadEvents.reportStore.getState().entries).toEqual([]);
+    expect(roadEvents.store.getState().ownReports).toMatchObject(isSent ? [{ id, validFrom }] : []);
+  },
+);
+
+test.each(['online', 'offline', 'lost-responses'] as const)(
+  'a report that was made %s, then corrected and withdrawn offline, leaves nothing',
+  async (mode) => {
+    const device = await createMemberDevice();
+    const { roadEvents, sync } = device.runtime;
+    const position = client.createPosition();
+    device.network.setMode(mode);
+    const replacesId = await roadEvents.submitReport({ type: 'police', ...position });
+    await sync.runAllTasks();
+
+    device.network.setMode('offline');
+    const id = await roadEvents.submitReport({ type: 'accident', ...position, replacesId });
+    expect(findEvents(device, position)).toMatchObject([{ type: 'accident' }]);
+    await roadEvents.withdrawReport(id);
+    expect(findEvents(device, position)).toEqual([]);
+
+    device.network.setMode('online');
+    await sync.runAllTasks();
+    expect(findEvents(device, position)).toEqual([]);
+    expect(roadEvents.store.getState().ownReports).toEqual([]);
+    expect(await client.findInFeed({ id: replacesId })).toBeUndefined();
+  },
+);
 
 test('drive mode receives a new report in the background, from fixes alone', async () => {
   const device = await createMemberDevice();

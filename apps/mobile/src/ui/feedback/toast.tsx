@@ -30,8 +30,8 @@ const [ToastContext, useToast] =
   createRequiredContext<(options: ToastOptions) => void>('ToastContext');
 
 interface ToastOutlets {
-  toastElement: ReactNode;
-  /** The open modals, from bottom to top. */
+  renderToast: (isInline?: boolean) => ReactNode;
+  /** The mounted outlets, from bottom to top. */
   outletIds: string[];
   setOutletIds: Dispatch<SetStateAction<string[]>>;
 }
@@ -41,7 +41,8 @@ const ToastOutletsContext = createContext<ToastOutlets | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
-  const toastElement = toast && <Toast {...toast} onDismiss={() => setToast(null)} />;
+  const renderToast = (isInline?: boolean) =>
+    toast && <Toast {...toast} isInline={isInline} onDismiss={() => setToast(null)} />;
 
   useEffect(() => {
     if (!toast) return;
@@ -53,33 +54,41 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      <ToastOutletsContext value={{ toastElement, outletIds, setOutletIds }}>
+      <ToastOutletsContext value={{ renderToast, outletIds, setOutletIds }}>
         {children}
       </ToastOutletsContext>
-      {outletIds.length === 0 && toastElement}
+      {outletIds.length === 0 && renderToast()}
     </ToastContext>
   );
 }
 
-/** A modal is a window above the provider's own toast, so the topmost modal shows it instead. */
-export function ModalToastOutlet() {
+/**
+ * The latest mounted outlet shows the toast instead of the provider. A modal needs one, since it is a
+ * window above the provider. With `isInline`, the toast is laid out in place and covers nothing.
+ */
+export function ToastOutlet({ isInline }: { isInline?: boolean }) {
   const outletId = useId();
   const outlets = useContext(ToastOutletsContext);
-  if (!outlets) throw new Error('ModalToastOutlet requires a ToastProvider');
-  const { toastElement, outletIds, setOutletIds } = outlets;
+  if (!outlets) throw new Error('ToastOutlet requires a ToastProvider');
+  const { renderToast, outletIds, setOutletIds } = outlets;
 
   useEffect(() => {
     setOutletIds((ids) => [...ids, outletId]);
     return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
   }, [outletId, setOutletIds]);
 
-  return outletIds.at(-1) === outletId ? toastElement : null;
+  return outletIds.at(-1) === outletId ? renderToast(isInline) : null;
 }
 
 export { useToast };
 
-/** It appears at the top, where neither the keyboard, a sheet nor the main action is. */
-function Toast({ message, action, isError, onDismiss }: ToastOptions & { onDismiss: () => void }) {
+interface ToastProps extends ToastOptions {
+  isInline?: boolean;
+  onDismiss: () => void;
+}
+
+/** By default it floats at the top, where neither the keyboard, a sheet nor the main action is. */
+function Toast({ message, action, isError, isInline, onDismiss }: ToastProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const textColor = isError ? 'onDanger' : 'background';
@@ -88,7 +97,7 @@ function Toast({ message, action, isError, onDismiss }: ToastOptions & { onDismi
       role={isError ? 'alert' : 'status'}
       style={[
         styles.toast,
-        { top: insets.top, left: insets.left, right: insets.right },
+        !isInline && [styles.floating, { top: insets.top, left: insets.left, right: insets.right }],
         { backgroundColor: isError ? colors.danger : colors.text },
       ]}
     >
@@ -114,9 +123,8 @@ function Toast({ message, action, isError, onDismiss }: ToastOptions & { onDismi
 }
 
 const styles = StyleSheet.create({
+  floating: { position: 'absolute', margin: SPACING.sm },
   toast: {
-    position: 'absolute',
-    margin: SPACING.sm,
     flexDirection: 'row',
     minHeight: TOUCH_TARGET.regular,
     borderRadius: RADIUS.control,

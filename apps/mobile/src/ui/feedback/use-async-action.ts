@@ -11,17 +11,31 @@ interface AsyncAction<TArguments extends unknown[]> {
   isRunning: boolean;
 }
 
+/** Replaces the general message for the errors that it knows. */
+type ErrorMessageGetter = (error: unknown) => string | undefined;
+
 /**
- * Runs `action` from an event handler and shows its failure in a toast. `getErrorMessage` can
- * replace the general message for the errors that it knows.
+ * Returns a rejection handler that shows the error in a toast. Use it instead of `useAsyncAction`
+ * where each call is a separate change, which must not be dropped while an earlier one is saved.
  */
-export function useAsyncAction<TArguments extends unknown[]>(
-  action: (...args: TArguments) => Promise<unknown>,
-  getErrorMessage?: (error: unknown) => string | undefined,
-): AsyncAction<TArguments> {
+export function useErrorToast(getErrorMessage?: ErrorMessageGetter): (error: unknown) => void {
   const { t } = useTranslation();
   const { reportError } = useRuntime().platform;
   const showToast = useToast();
+  return (error) => {
+    const message = getErrorMessage?.(error);
+    const isExpected = message || error instanceof ApiError || error instanceof NetworkError;
+    if (!isExpected) reportError(error);
+    showToast({ message: message ?? t(getErrorMessageKey(error)), isError: true });
+  };
+}
+
+/** Runs `action` from an event handler and shows its failure in a toast. */
+export function useAsyncAction<TArguments extends unknown[]>(
+  action: (...args: TArguments) => Promise<unknown>,
+  getErrorMessage?: ErrorMessageGetter,
+): AsyncAction<TArguments> {
+  const showError = useErrorToast(getErrorMessage);
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
@@ -32,10 +46,7 @@ export function useAsyncAction<TArguments extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      const message = getErrorMessage?.(error);
-      const isExpected = message || error instanceof ApiError || error instanceof NetworkError;
-      if (!isExpected) reportError(error);
-      showToast({ message: message ?? t(getErrorMessageKey(error)), isError: true });
+      showError(error);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

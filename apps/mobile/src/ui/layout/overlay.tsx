@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { ModalToastOutlet } from '../feedback/toast';
+import { ToastOutlet } from '../feedback/toast';
 import { MaxFontScaleContext } from '../text';
 import { createThemedStyles } from '../theme';
 
@@ -40,7 +40,7 @@ export function Overlay({ label, onClose, onDismissed, style, children }: Overla
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
       </KeyboardAvoidingView>
-      <ModalToastOutlet />
+      <ToastOutlet />
     </Modal>
   );
 }

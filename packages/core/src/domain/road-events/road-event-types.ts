@@ -19,6 +19,8 @@ interface RoadEventTraits {
   hasReportedSubtype: boolean;
   /** It can last for weeks, and a commuter would otherwise hear it on every drive. */
   isSpokenWeekly: boolean;
+  /** Worth a detour, so it is announced early on a usual route. */
+  isDisruptive: boolean;
 }
 
 const DEFAULTS = {
@@ -29,6 +31,7 @@ const DEFAULTS = {
   isNotePublic: true,
   hasReportedSubtype: false,
   isSpokenWeekly: false,
+  isDisruptive: false,
 } as const;
 
 /** Every rule that differs between the types, in display order. Other code compares no type. */
@@ -37,15 +40,16 @@ export const ROAD_EVENT_TRAITS = {
   superSpeedcam: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isCamera: true, hasSitePriority: true },
   police: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isNotePublic: false },
   authorityCheck: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, isNotePublic: false },
-  accident: { ...DEFAULTS, lifetimeMs: 3 * HOUR_MS },
+  accident: { ...DEFAULTS, lifetimeMs: 3 * HOUR_MS, isDisruptive: true },
   closure: {
     ...DEFAULTS,
     lifetimeMs: 3 * HOUR_MS,
     reportedEnd: 'required',
     maxUnreviewedDurationMs: 7 * DAY_MS,
+    isDisruptive: true,
   },
   roadworks: { ...DEFAULTS, lifetimeMs: DAY_MS, reportedEnd: 'optional', isSpokenWeekly: true },
-  congestion: { ...DEFAULTS, lifetimeMs: 30 * MINUTE_MS },
+  congestion: { ...DEFAULTS, lifetimeMs: 30 * MINUTE_MS, isDisruptive: true },
   hazard: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, hasReportedSubtype: true },
 } satisfies Record<string, RoadEventTraits>;
 
@@ -62,6 +66,13 @@ type CameraType = {
 export const ROAD_EVENT_TYPES = Object.keys(ROAD_EVENT_TRAITS) as readonly RoadEventType[];
 export const roadEventTypeSchema = z.enum(ROAD_EVENT_TYPES);
 export const cameraTypeSchema = z.enum(ROAD_EVENT_TYPES.filter(isCameraType));
+
+/** Returns the entry of a report menu that `type` falls under. The kind of camera is a detail. */
+export function getMenuType(type: RoadEventType): RoadEventType {
+  return isCameraType(type) ? 'speedcam' : type;
+}
+
+export const REPORT_MENU_TYPES = [...new Set(ROAD_EVENT_TYPES.map(getMenuType))];
 
 export function getRoadEventTraits(event: {
   type: RoadEventType;

@@ -3,10 +3,15 @@ import type { RoadEventSubtype, RoadEventType } from '@guide/core/road-events';
 export const roadEventLabels = {
   title: 'Road event',
   unnamedRoad: 'Unnamed road',
+  parts: 'Where and when',
+  pendingEnd:
+    'Reported until {{end}}. It is shown for a shorter time until a moderator approves that.',
+  notFoundHint: 'Its reporter or a moderator has removed it, or the link is wrong.',
 };
 
 export const roadEventFields = {
   type: 'Type of event',
+  subtype: 'What kind of hazard?',
   direction: 'Affected traffic',
   speedLimit: 'Speed limit',
   closedUntil: 'Closed until',
@@ -19,7 +24,31 @@ export const roadEventReport = {
   unknownLimit: 'Unknown',
   isFixedHint: 'It stays on the map once a moderator approves it.',
   submit: 'Send report',
+  superCameraHint: 'A VÉDA gantry, which also checks seat belts and lanes.',
+  otherSubtype: 'Something else',
+  noRoad: 'Move the pin onto a road to choose a direction.',
+  end: {
+    required: {
+      label: roadEventFields.closedUntil,
+      hint: 'Over 7 days needs a moderator’s approval.',
+    },
+    optional: { label: 'Expected end (optional)', hint: 'Without one, it is shown for 24 hours.' },
+  },
   sent: 'Thank you for your report.',
+  repeat: 'You have already reported this. Only others can confirm it.',
+  corrected: 'Your report is corrected.',
+};
+
+export const ownRoadReport = {
+  title: 'Your report',
+  confirmations_zero: 'No confirmations',
+  confirmations_one: 'Confirmed by {{count}} driver',
+  confirmations_other: 'Confirmed by {{count}} drivers',
+  correct: 'Correct report',
+  withdraw: 'Withdraw report',
+  confirmTitle: 'Withdraw your report?',
+  confirmMessage: 'It leaves the map. What others have reported here stays.',
+  confirm: 'Withdraw',
 };
 
 export const roadEventVotes = {

@@ -3,10 +3,15 @@ import type * as en from '../en/road-events';
 export const roadEventLabels: typeof en.roadEventLabels = {
   title: 'Közúti esemény',
   unnamedRoad: 'Névtelen út',
+  parts: 'Hol és mikor',
+  pendingEnd:
+    'A jelzés szerint eddig tart: {{end}}. Amíg egy moderátor jóvá nem hagyja, rövidebb ideig látszik.',
+  notFoundHint: 'A beküldője vagy egy moderátor eltávolította, esetleg hibás a link.',
 };
 
 export const roadEventFields: typeof en.roadEventFields = {
   type: 'Az esemény típusa',
+  subtype: 'Milyen veszély?',
   direction: 'Érintett forgalom',
   speedLimit: 'Sebességhatár',
   closedUntil: 'A lezárás vége',
@@ -18,15 +23,42 @@ export const roadEventFields: typeof en.roadEventFields = {
 export const roadEventReport: typeof en.roadEventReport = {
   unknownLimit: 'Nem tudom',
   isFixedHint: 'Moderátori jóváhagyás után a térképen marad.',
-  submit: 'Bejelentés küldése',
-  sent: 'Köszönjük a bejelentést!',
+  submit: 'Jelzés küldése',
+  superCameraHint: 'VÉDA-kapu, amely az övet és a sávhasználatot is figyeli.',
+  otherSubtype: 'Valami más',
+  noRoad: 'Az irány megadásához tedd a jelölőt egy útra.',
+  end: {
+    required: {
+      label: roadEventFields.closedUntil,
+      hint: '7 nap fölött moderátori jóváhagyás kell.',
+    },
+    optional: {
+      label: 'Várható vége (nem kötelező)',
+      hint: 'Ha nem adod meg, 24 órán át látszik.',
+    },
+  },
+  sent: 'Köszönjük a jelzést!',
+  repeat: 'Ezt már jelezted. Csak mások erősíthetik meg.',
+  corrected: 'Javítottuk a jelzésedet.',
+};
+
+export const ownRoadReport: typeof en.ownRoadReport = {
+  title: 'A jelzésed',
+  confirmations_zero: 'Nincs megerősítés',
+  confirmations_one: '{{count}} autós megerősítette',
+  confirmations_other: '{{count}} autós megerősítette',
+  correct: 'Jelzés javítása',
+  withdraw: 'Jelzés visszavonása',
+  confirmTitle: 'Visszavonod a jelzésedet?',
+  confirmMessage: 'Lekerül a térképről. Amit mások jeleztek itt, az megmarad.',
+  confirm: 'Visszavonom',
 };
 
 export const roadEventVotes: typeof en.roadEventVotes = {
   question: 'Még ott van?',
   confirm: 'Ott van',
   gone: 'Már nincs',
-  ownReport: 'Ezt te jelentetted be, így csak mások erősíthetik meg.',
+  ownReport: 'Ezt te jelezted, így csak mások erősíthetik meg.',
 };
 
 export const roadEventTypes: typeof en.roadEventTypes = {

@@ -11,9 +11,10 @@ import {
   SegmentedControl,
   SwitchRow,
   useAsyncAction,
+  useErrorToast,
 } from '../../../ui';
 import { useDriveService } from '../context';
-import { NIGHT_MODES, type DriveSettings } from '../service/drive-settings';
+import { NIGHT_MODES } from '../service/drive-settings';
 
 const SWITCH_NAMES = [
   'isVoiceEnabled',
@@ -26,9 +27,9 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
   const drive = useDriveService();
   const settings = useStore(drive.settings.store);
   const [testResult, setTestResult] = useState<AnnouncementResult>();
-  const { run: updateSettings } = useAsyncAction((change: Partial<DriveSettings>) =>
-    drive.settings.updateState(change),
-  );
+  const showError = useErrorToast();
+  const updateSettings = (change: Parameters<typeof drive.settings.updateState>[0]) =>
+    void drive.settings.updateState(change).catch(showError);
   const soundTestAction = useAsyncAction(async () => setTestResult(await drive.playSoundTest()));
 
   return (
@@ -39,7 +40,8 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
           title={t(`settings.${name}.title`)}
           subtitle={t(`settings.${name}.hint`)}
           value={settings[name]}
-          onChange={(value) => updateSettings({ [name]: value })}
+          // The rendered value is outdated while an earlier tap is being saved.
+          onChange={() => updateSettings((state) => ({ [name]: !state[name] }))}
         />
       ))}
       <Section title={t('settings.nightMode')}>

@@ -1,4 +1,4 @@
-import type { VoteType } from '@guide/core/road-events';
+import { getEventNameKey, type VoteType } from '@guide/core/road-events';
 import { SECOND_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +14,7 @@ import {
   Text,
   useAsyncAction,
 } from '../../../ui';
-import { VoteButtons } from '../../road-events';
+import { useHasOwnReport, VoteButtons } from '../../road-events';
 import { useRoadEventService } from '../../road-events/context';
 import { useDriveService } from '../context';
 
@@ -32,6 +32,7 @@ export function VotePrompt() {
   const passedReport = useStore(drive.store, (state) =>
     state.driveState?.nextEvent ? null : state.passedReport,
   );
+  const hasOwnReport = useHasOwnReport(passedReport?.event.id);
   const { run: submitVote } = useAsyncAction(async (eventId: string, voteType: VoteType) => {
     await roadEvents.submitVote(eventId, voteType);
     drive.dismissPassedReport();
@@ -39,15 +40,20 @@ export function VotePrompt() {
   if (!user || !passedReport || timeMs - passedReport.passedAtMs > PROMPT_DURATION_MS) return null;
 
   const { id, type } = passedReport.event;
+  const typeName = t(`roadEvents:${getEventNameKey(passedReport.event)}`);
   return (
     <View style={styles.card}>
       <View style={styles.titleRow}>
         <CategoryIcon kind={`event:${type}`} />
         <Text variant="heading" style={styles.title}>
-          {t('votePrompt', { typeName: t(`roadEvents:types.${type}`) })}
+          {t(hasOwnReport ? 'ownReportPrompt' : 'votePrompt', { typeName })}
         </Text>
       </View>
-      <VoteButtons size="drive" onVote={(voteType) => submitVote(id, voteType)} />
+      <VoteButtons
+        size="drive"
+        omittedVote={hasOwnReport ? 'confirm' : undefined}
+        onVote={(voteType) => submitVote(id, voteType)}
+      />
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { getFormatter } from '@guide/core/format';
-import { getEventNameKey, isCameraType } from '@guide/core/road-events';
+import { getEventNameKey, isCameraType, type RoadEvent } from '@guide/core/road-events';
 import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
 import { getAppLanguage } from '../../../i18n/app-language';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
+import type { SpeechHistory } from './speech-history';
 import { formatSpokenStreet } from './spoken-street';
 
 const NOTIFICATION_ID_PREFIX = 'drive-alert-';
@@ -24,7 +25,8 @@ function roundSpokenDistance(distanceMeters: number): number {
 /** Converts the engine's output to speech, vibration and notifications. */
 export function createAnnouncer(
   { i18n, platform }: RuntimeContext,
-  speakSentences: (...sentences: string[]) => Promise<void>,
+  speakSentences: (...sentences: string[]) => Promise<boolean>,
+  speechHistory: SpeechHistory,
 ) {
   const { audio, notifications, reportError } = platform;
 
@@ -41,6 +43,12 @@ export function createAnnouncer(
       : '';
   }
 
+  /** An announcement that a call or the voice setting silenced does not count as spoken. */
+  async function speakIfDue(event: RoadEvent, ...sentences: string[]): Promise<void> {
+    if (speechHistory.isSpeechDue(event) && (await speakSentences(...sentences)))
+      await speechHistory.recordSpeech(event);
+  }
+
   return {
     /** The outputs are independent: during a call the system may silence the audio. */
     async announceAlert({
@@ -51,7 +59,8 @@ export function createAnnouncer(
     }: UpcomingEvent): Promise<void> {
       const typeName = i18n.t(`roadEvents:${getEventNameKey(event)}`);
       const roundedMeters = roundSpokenDistance(distanceMeters);
-      const speech = speakSentences(
+      const speech = speakIfDue(
+        event,
         i18n.t('drive:speech.alert', {
           typeName,
           distance: describeDistance(roundedMeters),

@@ -112,6 +112,24 @@ describe('an idle drive', () => {
   );
 });
 
+test('a permission that is revoked in the background is named, and the last alert is dismissed', async () => {
+  installFakeIntervals();
+  const device = await startDrive();
+  const listVisibleBodies = () =>
+    device.notifications.store.getState().visible.map(({ body }) => body);
+  await driveBetween(device, 400, 700);
+  expect(listVisibleBodies()).toEqual([expect.stringContaining('Minta út')]);
+
+  device.location.store.setState({ permission: 'denied' });
+  await vi.advanceTimersByTimeAsync(5 * SECOND_MS);
+  device.advanceClock(MINUTE_MS);
+  expect(listVisibleBodies()).toEqual([expect.stringContaining('precise location')]);
+
+  device.location.store.setState({ permission: 'granted' });
+  await vi.advanceTimersByTimeAsync(5 * SECOND_MS);
+  expect(listVisibleBodies()).toEqual([]);
+});
+
 describe('with Location switched off', () => {
   test('a drive gets fixes once it is switched on in the quick settings', async () => {
     installFakeIntervals();

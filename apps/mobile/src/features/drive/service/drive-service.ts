@@ -16,7 +16,9 @@ import { createFixClock } from './fix-clock';
 import { createFixWatchdog } from './fix-watchdog';
 import { hasDrivingSpeed, openIdleMonitor } from './idle-monitor';
 import { createOverspeedDetector } from './overspeed-detector';
+import { createPermissionMonitor } from './permission-monitor';
 import { createSpeaker } from './speaker';
+import { openSpeechHistory } from './speech-history';
 import { createThrottle } from './throttle';
 
 const TIMEOUT_NOTIFICATION_ID = 'drive-timeout';
@@ -59,10 +61,17 @@ export async function createDriveService(
   );
   const store = createStore(() => STOPPED_STATE);
   const speaker = createSpeaker(context, () => settings.store.getState().isVoiceEnabled);
-  const announcer = createAnnouncer(context, speaker.speakSentences);
+  const announcer = createAnnouncer(
+    context,
+    speaker.speakSentences,
+    await openSpeechHistory(context),
+  );
   const idleMonitor = await openIdleMonitor(context);
   const fixClock = createFixClock(context);
   const watchdog = createFixWatchdog(context);
+  const permissionMonitor = createPermissionMonitor(context, () =>
+    Promise.all([watchdog.cancelWarning(), announcer.dismissNotifications()]),
+  );
   const enqueueTransition = createSerialQueue();
   const isRefreshDue = createThrottle(clock, POLL_INTERVAL_MS);
   const isAudioReleaseDue = createThrottle(clock, AUDIO_RELEASE_INTERVAL_MS);
@@ -80,6 +89,7 @@ export async function createDriveService(
   function startSession() {
     store.setState({ startedAtMs: clock.getTimeMs(), timedOutAtMs: null });
     restartIdleCheckTimer();
+    permissionMonitor.startMonitoring();
     return {
       events: [] as readonly RoadEvent[],
       detectOverspeed: createOverspeedDetector(),
@@ -102,6 +112,7 @@ export async function createDriveService(
     clearInterval(idleCheckTimer);
     store.setState({ ...STOPPED_STATE, timedOutAtMs });
     await Promise.all([
+      permissionMonitor.stopMonitoring(),
       watchdog.cancelWarning(),
       announcer.dismissNotifications(),
       speaker.stopSpeech(),

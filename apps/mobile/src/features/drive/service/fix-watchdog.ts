@@ -27,7 +27,8 @@ export function createFixWatchdog({ i18n, platform }: RuntimeContext) {
           id: NOTIFICATION_ID,
           channel: 'driveStatus',
           title: i18n.t('drive:paused.title'),
-          body: i18n.t('drive:paused.message'),
+          // Android kills the process when the permission is revoked, so the cause is unknown.
+          body: i18n.t('drive:paused.unknownCause'),
           path: '/drive',
           triggerTimeMs: timeMs + RESCHEDULE_INTERVAL_MS + FIX_TIMEOUT_MS,
         });

@@ -32,9 +32,9 @@ export function createSpeaker({ i18n, platform }: RuntimeContext, isVoiceEnabled
 
   return {
     store,
-    speakSentences: async (...sentences: string[]): Promise<void> => {
-      if (isVoiceEnabled()) await playText(sentences.join(' ').trim());
-    },
+    /** Resolves to whether the sentences were spoken. */
+    speakSentences: async (...sentences: string[]): Promise<boolean> =>
+      isVoiceEnabled() && (await playText(sentences.join(' ').trim())) === 'spoken',
     playSoundTest: () => playText(i18n.t('drive:speech.soundTest')),
     async stopSpeech(): Promise<void> {
       await audio.stopAnnouncements();

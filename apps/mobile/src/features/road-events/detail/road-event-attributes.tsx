@@ -1,7 +1,7 @@
 import {
   getDirectionName,
   getRoadEventPhase,
-  hasReportedEnd,
+  ROAD_EVENT_TRAITS,
   type RoadEvent,
 } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
@@ -33,13 +33,22 @@ export function RoadEventAttributes({ event, timeMs }: { event: RoadEvent; timeM
         value={String(event.confirmations)}
       />
       <ListRow title={t('fields.goneVotes')} value={String(event.goneVotes)} />
-      <ListRow title={t('fields.direction')} value={t(`directions.${getDirectionName(heading)}`)} />
+      {!event.parts && (
+        <ListRow
+          title={t('fields.direction')}
+          value={t(`directions.${getDirectionName(heading)}`)}
+        />
+      )}
       {speedLimit !== undefined && (
         <ListRow title={t('fields.speedLimit')} value={`${speedLimit} km/h`} />
       )}
       {validTo !== undefined && (
         <ListRow
-          title={t(hasReportedEnd(event.type) ? 'fields.closedUntil' : 'fields.expiry')}
+          title={t(
+            ROAD_EVENT_TRAITS[event.type].reportedEnd === 'required'
+              ? 'fields.closedUntil'
+              : 'fields.expiry',
+          )}
           value={formatDeadline(Date.parse(validTo))}
         />
       )}

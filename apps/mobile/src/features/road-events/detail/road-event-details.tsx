@@ -7,10 +7,12 @@ import {
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useStreet } from '../../../hooks/use-street';
 import {
   Badge,
+  Banner,
   IconButton,
   CategoryIcon,
   MapView,
@@ -22,6 +24,8 @@ import {
 } from '../../../ui';
 import type { LocalRoadEvent } from '../event-overlay';
 import { useRoadEventTime } from '../use-road-event-time';
+import { EventParts } from './event-parts';
+import { OwnReportSection } from './own-report-section';
 import { RoadEventAttributes } from './road-event-attributes';
 import { VotePanel } from './vote-panel';
 
@@ -31,9 +35,17 @@ function getBadgeName(event: LocalRoadEvent, timeMs: number, syncedAtMs: number)
   return phase === 'active' && isRoadEventStale(event, timeMs, syncedAtMs) ? 'stale' : phase;
 }
 
-export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {
+/** `requestedId` is that of the event, or of the merged report through which it was opened. */
+export function RoadEventDetails({
+  event,
+  requestedId,
+}: {
+  event: LocalRoadEvent;
+  requestedId: string;
+}) {
   const { t } = useTranslation('roadEvents');
   const { platform } = useRuntime();
+  const { formatDateTime } = useFormatter();
   const { timeMs, syncedAtMs } = useRoadEventTime();
   const nearestStreet = useStreet(event.street ? null : event);
 
@@ -90,9 +102,18 @@ export function RoadEventDetails({ event }: { event: LocalRoadEvent }) {
             <Badge label={t(event.isFixed ? 'badges.fixed' : 'badges.mobile')} />
           )}
         </View>
-        {event.note ? <Text>{event.note}</Text> : null}
+        {event.note && !event.parts ? <Text>{event.note}</Text> : null}
+        {event.pendingValidTo && (
+          <Banner
+            message={t('detail.pendingEnd', {
+              end: formatDateTime(Date.parse(event.pendingValidTo)),
+            })}
+          />
+        )}
       </Section>
+      {event.parts && <EventParts parts={event.parts} />}
       <RoadEventAttributes event={event} timeMs={timeMs} />
+      <OwnReportSection eventId={event.id} reportId={requestedId} timeMs={timeMs} />
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
+import { getProblemCode } from '@guide/core/api';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { useQuery } from '@tanstack/react-query';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { QueryStatus, Screen } from '../../../ui';
+import { EmptyState, QueryStatus, Screen } from '../../../ui';
 import { useRoadEventService } from '../context';
 import { RoadEventDetails } from './road-event-details';
 
@@ -28,10 +30,18 @@ export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
   });
 
   const event = localEvent ?? (query.isError ? undefined : query.data?.event);
-  if (event) return <RoadEventDetails event={event} />;
+  if (event) return <RoadEventDetails event={event} requestedId={requestedId} />;
   return (
     <Screen title={t('detail.title')}>
-      <QueryStatus queries={[query]} />
+      {getProblemCode(query.error) === 'not-found' ? (
+        <EmptyState
+          icon={MapPinOff}
+          title={t('detail.removed')}
+          message={t('detail.notFoundHint')}
+        />
+      ) : (
+        <QueryStatus queries={[query]} />
+      )}
     </Screen>
   );
 }

@@ -14,15 +14,22 @@ const VOTE_OPTIONS = [
 interface VoteButtonsProps {
   selectedVote?: VoteType | null;
   disabledVote?: VoteType;
+  omittedVote?: VoteType;
   size?: 'drive';
   onVote: (voteType: VoteType) => void;
 }
 
-export function VoteButtons({ selectedVote, disabledVote, size, onVote }: VoteButtonsProps) {
+export function VoteButtons({
+  selectedVote,
+  disabledVote,
+  omittedVote,
+  size,
+  onVote,
+}: VoteButtonsProps) {
   const { t } = useTranslation('roadEvents');
   return (
     <View style={styles.row}>
-      {VOTE_OPTIONS.map(({ voteType, icon }) => (
+      {VOTE_OPTIONS.filter(({ voteType }) => voteType !== omittedVote).map(({ voteType, icon }) => (
         <Button
           key={voteType}
           label={t(`votes.${voteType}`)}

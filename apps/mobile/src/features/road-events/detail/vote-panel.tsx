@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useUser } from '../../../hooks/use-user';
-import { Text, useAsyncAction } from '../../../ui';
+import { Text, useErrorToast } from '../../../ui';
 import { useRoadEventService } from '../context';
+import { useHasOwnReport } from '../use-has-own-report';
 import { VoteButtons } from './vote-buttons';
 
 export function VotePanel({ event }: { event: RoadEvent }) {
@@ -32,20 +33,25 @@ function MemberVotePanel({ event }: { event: RoadEvent }) {
     placeholderData: keepPreviousData,
   });
   const [submittedVote, setSubmittedVote] = useState<VoteType>();
-  const { run: submitVote } = useAsyncAction(async (voteType: VoteType) => {
-    await roadEvents.submitVote(eventId, voteType);
-    setSubmittedVote(voteType);
-  });
+  const hasOwnReport = useHasOwnReport(eventId);
+  const showError = useErrorToast();
+
+  function submitVote(voteType: VoteType): void {
+    roadEvents.submitVote(eventId, voteType).then(() => setSubmittedVote(voteType), showError);
+  }
 
   const rejectionCode = queuedEntry?.rejectionCode;
-  const isReporter = storedVote?.isReporter === true;
+  const isReporter = storedVote?.isReporter ?? hasOwnReport;
   const latestVote = submittedVote ?? queuedEntry?.payload.voteType ?? storedVote?.voteType;
   // A reporter's confirmation only withdraws their own `gone` vote.
   const ownVote = rejectionCode || (isReporter && latestVote === 'confirm') ? null : latestVote;
 
   function getCaption(): string {
     if (rejectionCode) return `${t('votes.rejected')} ${t(`common:problems.${rejectionCode}`)}`;
-    if (ownVote) return t('votes.ownVote', { vote: t(`votes.${ownVote}`) });
+    if (ownVote)
+      return t(queuedEntry ? 'votes.pendingVote' : 'votes.ownVote', {
+        vote: t(`votes.${ownVote}`),
+      });
     return t(isReporter ? 'votes.ownReport' : 'votes.question');
   }
 

@@ -1,9 +1,9 @@
 import { COMMON_SPEED_LIMITS_KMH } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { ChipField, Section, SwitchRow } from '../../../ui';
-import type { ReportInput } from '../road-event-service';
+import type { ReportDraft } from './report-draft';
 
-type CameraValues = Pick<ReportInput, 'speedLimit' | 'isFixed'>;
+type CameraValues = Partial<Pick<ReportDraft, 'type' | 'speedLimit' | 'isFixed'>>;
 
 export function CameraFields({
   values,
@@ -26,6 +26,12 @@ export function CameraFields({
           onChange={(speedLimit) => onChange({ speedLimit })}
         />
       </Section>
+      <SwitchRow
+        title={t('types.superSpeedcam')}
+        subtitle={t('report.superCameraHint')}
+        value={values.type === 'superSpeedcam'}
+        onChange={(isSuper) => onChange({ type: isSuper ? 'superSpeedcam' : 'speedcam' })}
+      />
       <SwitchRow
         title={t('report.isFixed')}
         subtitle={t('report.isFixedHint')}

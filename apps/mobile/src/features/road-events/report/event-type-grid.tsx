@@ -1,4 +1,10 @@
-import { ROAD_EVENT_TYPES, type RoadEventType } from '@guide/core/road-events';
+import {
+  getEventNameKey,
+  hazardSubtypeSchema,
+  REPORT_MENU_TYPES,
+  type RoadEventReport,
+  type RoadEventType,
+} from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import {
@@ -15,28 +21,38 @@ const MIN_TILE_WIDTH_DP = 150;
 /** Fits the longest word into a tile, so that a driver sees all types without scrolling. */
 const LABEL_MAX_FONT_SCALE = 1.25;
 
+export type EventChoice = Pick<RoadEventReport, 'type' | 'subtype'>;
+
 interface EventTypeGridProps {
+  /** Offers the subtypes of this type instead of the types. */
+  expandedType?: RoadEventType;
   /** If defined, the grid is a radio group. Otherwise each type is a button. */
   selectedType?: RoadEventType | null;
-  onSelect: (type: RoadEventType) => void;
+  onSelect: (choice: EventChoice) => void;
 }
 
-export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
+export function EventTypeGrid({ expandedType, selectedType, onSelect }: EventTypeGridProps) {
   const { t } = useTranslation('roadEvents');
   const styles = useStyles();
   const isRadioGroup = selectedType !== undefined;
+  const choices: EventChoice[] = expandedType
+    ? [...hazardSubtypeSchema.options, undefined].map((subtype) => ({
+        type: expandedType,
+        subtype,
+      }))
+    : REPORT_MENU_TYPES.map((type) => ({ type }));
   return (
     <View
       role={isRadioGroup ? 'radiogroup' : 'group'}
       aria-label={t('report.type')}
       style={styles.grid}
     >
-      {ROAD_EVENT_TYPES.map((type) => (
+      {choices.map(({ type, subtype }) => (
         <Pressable
-          key={type}
+          key={subtype ?? type}
           role={isRadioGroup ? 'radio' : 'button'}
           aria-checked={isRadioGroup ? type === selectedType : undefined}
-          onPress={() => onSelect(type)}
+          onPress={() => onSelect({ type, subtype })}
           style={({ pressed }) => [
             styles.tile,
             type === selectedType && styles.selectedTile,
@@ -45,7 +61,9 @@ export function EventTypeGrid({ selectedType, onSelect }: EventTypeGridProps) {
         >
           <CategoryIcon kind={`event:${type}`} />
           <Text weight="medium" align="center" maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
-            {t(`types.${type}`)}
+            {t(
+              expandedType && !subtype ? 'report.otherSubtype' : getEventNameKey({ type, subtype }),
+            )}
           </Text>
         </Pressable>
       ))}
@@ -61,9 +79,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexBasis: MIN_TILE_WIDTH_DP,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: 2,
     minHeight: TOUCH_TARGET.drive,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: RADIUS.control,

@@ -1,15 +1,20 @@
 import { BUDAPEST_CENTER } from '@guide/core/geo';
 import {
-  hasReportedEnd,
+  getDirectionName,
+  getMenuType,
+  hazardSubtypeSchema,
   isCameraType,
   isNotePublic,
   MAX_ROAD_EVENT_NOTE_LENGTH,
+  ROAD_EVENT_TRAITS,
 } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
+  ChipField,
   DateTimeField,
+  Field,
   LocationPicker,
   Screen,
   Section,
@@ -18,9 +23,11 @@ import {
 } from '../../../ui';
 import { SuspensionBanner } from '../../account';
 import { CameraFields } from './camera-fields';
-import { DirectionField } from './direction-field';
 import { EventTypeGrid } from './event-type-grid';
 import { parseDraft, type ReportDraft } from './report-draft';
+import { getSideHeading } from './road-side';
+import { SideControl } from './side-control';
+import { useOwnHeading } from './use-own-heading';
 import { useReportSubmission } from './use-report-submission';
 
 interface ReportFormProps {
@@ -34,12 +41,20 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
   const { platform } = useRuntime();
   const submitAction = useReportSubmission(onSubmitted);
   const timeMs = platform.clock.getTimeMs();
-  const result = parseDraft(draft, timeMs);
+  const traits = draft.type && ROAD_EVENT_TRAITS[draft.type];
+  const hasSide = draft.side !== 'both';
+  const heading = getSideHeading(
+    draft.side,
+    useOwnHeading(hasSide ? draft.position : null, draft.travelHeading),
+  );
+  const sideHint =
+    heading === undefined ? t('report.noRoad') : t(`directions.${getDirectionName(heading)}`);
+  const result = parseDraft(draft, heading, timeMs);
   const isIncomplete = typeof result === 'string';
 
   return (
     <Screen
-      title={t('report.title')}
+      title={t(draft.replacesId ? 'ownReport.correct' : 'report.title')}
       footer={
         <>
           {isIncomplete && (
@@ -58,11 +73,25 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
     >
       <SuspensionBanner />
       <Section>
-        <EventTypeGrid selectedType={draft.type} onSelect={(type) => onChange({ type })} />
-        {draft.type && hasReportedEnd(draft.type) && (
+        <EventTypeGrid
+          selectedType={draft.type && getMenuType(draft.type)}
+          onSelect={({ type }) => onChange({ type })}
+        />
+        {traits?.hasReportedSubtype && (
+          <ChipField
+            label={t('fields.subtype')}
+            options={[...hazardSubtypeSchema.options, undefined].map((value) => ({
+              value,
+              label: t(value ? `subtypes.${value}` : 'report.otherSubtype'),
+            }))}
+            value={draft.subtype}
+            onChange={(subtype) => onChange({ subtype })}
+          />
+        )}
+        {traits && traits.reportedEnd !== 'none' && (
           <DateTimeField
-            label={t('fields.closedUntil')}
-            hint={t('report.closureHint')}
+            label={t(`report.end.${traits.reportedEnd}.label`)}
+            hint={t(`report.end.${traits.reportedEnd}.hint`)}
             valueMs={draft.endTimeMs}
             minMs={timeMs}
             onChange={(endTimeMs) => onChange({ endTimeMs })}
@@ -74,7 +103,9 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
           value={draft.position ?? BUDAPEST_CENTER}
           onChange={(position) => onChange({ position })}
         />
-        <DirectionField heading={draft.heading} onChange={(heading) => onChange({ heading })} />
+        <Field label={t('fields.direction')} hint={hasSide ? sideHint : undefined}>
+          <SideControl value={draft.side} onChange={(side) => onChange({ side })} />
+        </Field>
       </Section>
       {draft.type && isCameraType(draft.type) && (
         <CameraFields values={draft} onChange={onChange} />

@@ -1,26 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../hooks/use-runtime';
 import { useAsyncAction, useToast } from '../../../ui';
 import { useRoadEventService } from '../context';
 import { OutsideCoverageError, type ReportInput } from '../road-event-service';
 
-/** Returns the action that queues a report, shows a toast and calls `onSubmitted`. */
+/** Returns the action that queues a report, calls `onSubmitted`, and later shows the outcome. */
 export function useReportSubmission(onSubmitted?: () => void) {
   const { t } = useTranslation(['roadEvents', 'common']);
-  const { connectivity } = useRuntime();
   const roadEvents = useRoadEventService();
   const showToast = useToast();
 
-  function getResultKey() {
-    const { isOffline, isUpdateRequired } = connectivity.store.getState();
-    if (isUpdateRequired) return 'report.queuedUntilUpdate';
-    return isOffline ? 'report.queued' : 'report.sent';
+  async function showOutcome(reportId: string): Promise<void> {
+    const outcome = await roadEvents.waitForOutcome(reportId);
+    // `ReportNotices` shows a rejection, since it can also arrive much later.
+    if (outcome !== 'rejected') showToast({ message: t(`report.${outcome}`) });
   }
 
   return useAsyncAction(
     async (report: ReportInput) => {
-      const { isDuplicate } = await roadEvents.submitReport(report);
-      showToast({ message: t(isDuplicate ? 'report.duplicate' : getResultKey()) });
+      void showOutcome(await roadEvents.submitReport(report));
       onSubmitted?.();
     },
     (error) =>

@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { EmptyState, QueryStatus, Screen, SectionHeading } from '../../../ui';
 import { MemberGate } from '../../account';
+import type { OwnReport } from '../../road-events';
 import type { OwnSubmission } from '../own-submission';
 import { AddPlaceButton } from '../proposal/add-place-button';
 import { useOwnSubmissions } from '../use-own-submissions';
 import { RoadReportRow } from './road-report-row';
 import { SubmissionRow } from './submission-row';
 import { useSubmissionSheet } from './submission-sheet';
-import { useOwnRoadEvents, type OwnRoadEvent } from './use-own-road-events';
+import { useOwnReports } from './use-own-reports';
 
 /** A string is a section heading. */
-type ListItem = string | OwnSubmission | OwnRoadEvent;
+type ListItem = string | OwnSubmission | OwnReport;
 
-function createSectionItems(title: string, items: ListItem[]): ListItem[] {
+function createSectionItems(title: string, items: readonly ListItem[]): ListItem[] {
   return items.length > 0 ? [title, ...items] : [];
 }
 
@@ -41,17 +42,17 @@ function MemberSubmissions() {
   const { t } = useTranslation('submissions');
   const timeMs = useCurrentTimeMs();
   const { submissions, query } = useOwnSubmissions();
-  const { events, query: eventQuery } = useOwnRoadEvents();
+  const { reports, query: reportQuery } = useOwnReports();
   const { sheet, openSheet } = useSubmissionSheet(submissions);
   const items = [
     ...createSectionItems(t('sections.moderated'), submissions),
-    ...createSectionItems(t('sections.roadReports'), events),
+    ...createSectionItems(t('sections.roadReports'), reports),
   ];
 
   function renderItem({ item }: { item: ListItem }) {
     if (typeof item === 'string') return <SectionHeading title={item} />;
     if ('content' in item) return <SubmissionRow submission={item} onSelect={openSheet} />;
-    return <RoadReportRow event={item} timeMs={timeMs} />;
+    return <RoadReportRow report={item} timeMs={timeMs} />;
   }
 
   return (
@@ -61,7 +62,7 @@ function MemberSubmissions() {
       footer={<AddPlaceButton variant="primary" />}
     >
       <QueryStatus
-        queries={[query, eventQuery]}
+        queries={[query, reportQuery]}
         hasContent={items.length > 0}
         emptyState={
           <EmptyState icon={Inbox} title={t('empty.title')} message={t('empty.message')} />

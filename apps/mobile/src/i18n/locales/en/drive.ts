@@ -20,6 +20,9 @@ export const drive = {
   paused: {
     title: 'Alerts paused',
     message: 'There is no GPS signal. Alerts resume when it returns.',
+    unknownCause: 'The app is not getting your position. If this lasts, open it to see why.',
+    denied: 'The app may no longer use your precise location. Tap to allow it again.',
+    disabled: 'Location is off on this phone. Tap to turn it on.',
   },
   timeout: {
     title: 'Drive mode has ended',
@@ -43,9 +46,10 @@ export const drive = {
   },
   notification: { title: 'Drive mode is on', body: 'Watching the road ahead.' },
   votePrompt: '{{typeName}}: still there?',
+  ownReportPrompt: '{{typeName}}: your report',
   quickReport: {
     title: 'What did you see?',
-    hint: 'Placed where you were when you tapped Report, in your direction. A closure is shown for {{hourCount}} hours.',
+    hint: 'Placed where you were when you tapped Report. A closure is shown for {{hourCount}} hours.',
   },
   speech: {
     alert: '{{typeName}} {{distance}}{{street}}.',

@@ -21,6 +21,10 @@ export const drive: typeof en = {
   paused: {
     title: 'A figyelmeztetések szünetelnek',
     message: 'Nincs GPS-jel. Amint visszatér, újra figyelmeztetünk.',
+    unknownCause:
+      'Az alkalmazás nem kapja meg a helyzetedet. Ha ez így marad, nyisd meg, és megmutatja, miért.',
+    denied: 'Az alkalmazás már nem fér hozzá a pontos helyzetedhez. Koppints, és engedélyezd újra.',
+    disabled: 'Ki van kapcsolva a helymeghatározás. Koppints a bekapcsolásához.',
   },
   timeout: {
     title: 'A vezetési mód kikapcsolt',
@@ -48,9 +52,10 @@ export const drive: typeof en = {
     body: 'Figyeljük az előtted lévő utat.',
   },
   votePrompt: '{{typeName}}: még ott van?',
+  ownReportPrompt: '{{typeName}}: te jelezted',
   quickReport: {
     title: 'Mit láttál?',
-    hint: 'Oda kerül, ahol a Bejelentés gombot megnyomtad, a te menetirányodba. A lezárás {{hourCount}} órán át látszik.',
+    hint: 'Oda kerül, ahol a Jelzés gombot megnyomtad. A lezárás {{hourCount}} órán át látszik.',
   },
   speech: {
     alert: '{{typeName}} {{distance}}{{street}}.',

@@ -1,0 +1,30 @@
+import { getDirectionName, type RoadEventPart } from '@guide/core/road-events';
+import { useTranslation } from 'react-i18next';
+import { useCompactDateFormatter } from '../../../hooks/use-formatter';
+import { ListRow, SectionHeading, Text } from '../../../ui';
+
+/** Lists each street, direction and period that the merged reports of an event state. */
+export function EventParts({ parts }: { parts: RoadEventPart[] }) {
+  const { t } = useTranslation('roadEvents');
+  const { formatDeadline } = useCompactDateFormatter();
+  const joinTexts = (...texts: unknown[]) => texts.filter(Boolean).join(' · ');
+  const formatPeriod = ({ validFrom, validTo }: RoadEventPart) =>
+    validTo
+      ? [validFrom, validTo].map((time) => formatDeadline(Date.parse(time))).join(' – ')
+      : t('badges.fixed');
+
+  return (
+    <>
+      <SectionHeading title={t('detail.parts')} />
+      {parts.map((part, index) => (
+        <ListRow
+          key={index}
+          title={joinTexts(part.street, t(`directions.${getDirectionName(part.heading)}`))}
+          subtitle={joinTexts(formatPeriod(part), part.speedLimit && `${part.speedLimit} km/h`)}
+        >
+          {part.note ? <Text>{part.note}</Text> : null}
+        </ListRow>
+      ))}
+    </>
+  );
+}
