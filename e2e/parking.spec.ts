@@ -87,6 +87,8 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
     await expect
       .poll(async () => (await app.getState('links')).openedLinks)
       .toMatchObject([{ target: `${lat},${lon} walking` }]);
+    expect((await app.getState('location')).driveNotification).toBeNull();
+    await pressButton(app, 'Switch to Traffic Guide');
   });
 
   await test.step('drive mode offers to stop the session that the map shows', async () => {

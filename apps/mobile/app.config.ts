@@ -186,6 +186,7 @@ export default function createAppConfig({
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_API_KEY }],
       './plugins/with-config-changes.cjs',
+      './plugins/with-navigator-queries.cjs',
       ['./optional-modules/with-optional-modules.cjs', settings.OPTIONAL_MODULES],
     ],
   };

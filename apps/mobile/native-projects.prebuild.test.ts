@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { NAVIGATOR_LINKS } from './src/platform/links/navigators';
 import {
   ANDROID_MAIN_DIRECTORY,
   generateNativeProjects,
@@ -10,6 +11,10 @@ const { readPlist, readText, readXml, runCommand, deleteProjects } = await gener
   GOOGLE_MAPS_API_KEY: 'maps-key',
 });
 afterAll(deleteProjects);
+
+function listNavigatorSchemes(system: 'android' | 'ios'): string[] {
+  return Object.values(NAVIGATOR_LINKS[system]).map(({ probeUrl }) => probeUrl.split(':')[0]);
+}
 
 describe('the iOS project', async () => {
   const infoPlist = await readPlist(`${IOS_TARGET_DIRECTORY}/Info.plist`);
@@ -46,6 +51,10 @@ describe('the iOS project', async () => {
       CFBundleURLSchemes: expect.arrayContaining(['trafficguide']),
     });
   });
+
+  test('may ask which navigation apps are installed', () => {
+    expect(infoPlist.LSApplicationQueriesSchemes).toEqual(listNavigatorSchemes('ios'));
+  });
 });
 
 describe('the Android project', async () => {
@@ -77,6 +86,11 @@ describe('the Android project', async () => {
     expect(mainActivity['intent-filter'].flatMap(({ data = [] }) => data)).toContainEqual({
       $: { 'android:scheme': 'trafficguide' },
     });
+  });
+
+  test('may ask which navigation apps are installed', () => {
+    const schemes = manifest.queries[0].intent.map(({ data }) => data[0].$['android:scheme']);
+    expect(schemes).toEqual(['https', ...listNavigatorSchemes('android')]);
   });
 
   test('keeps its activity when the font size or the language changes', () => {

@@ -25,7 +25,7 @@ test('pharmacies are sorted by distance, and Call opens the dialer @acceptance-9
   await page.getByRole('searchbox').fill('ORANGYAL ugy');
   await expect(getPlaceRows(page)).toHaveText([/Őrangyal Ügyeleti Gyógyszertár.*Open 24 hours/]);
   await getPlaceRows(page).click();
-  for (const name of ['Call', 'Website', 'E-mail', 'Navigate']) {
+  for (const name of ['Call', 'Website', 'E-mail', 'Navigate', 'Waze']) {
     await page.getByRole('button', { name }).click();
   }
 

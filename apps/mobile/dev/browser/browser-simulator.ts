@@ -66,6 +66,7 @@ export function createBrowserSimulator(
   };
   const resetStates: Record<string, object> = {
     device: { isInForeground: true },
+    links: { openNavigatorId: null },
     screen: stores.screen.getInitialState(),
     sms: { draft: null },
   };

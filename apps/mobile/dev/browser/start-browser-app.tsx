@@ -10,6 +10,7 @@ import { acquireTabLock } from './acquire-tab-lock';
 import { createBrowserDataset } from './browser-dataset';
 import { createBrowserDocumentExchange } from './browser-document-exchange';
 import { createBrowserSimulator, SIMULATOR_READY_MESSAGE } from './browser-simulator';
+import { NavigatorApp } from './navigator-app';
 import { fetchPublicFile } from './public-files';
 import type { SimulatorSettings } from './simulator-settings';
 import { SmsComposer } from './sms-composer';
@@ -51,6 +52,7 @@ export async function startBrowserApp(): Promise<void> {
         mapComponent={mapComponent}
         scannerComponent={scannerComponent}
       />
+      <NavigatorApp services={simulator.services} />
       <SmsComposer gateway={simulator.services.sms} />
     </>
   ));

@@ -1,6 +1,8 @@
 import type { Clock } from '@guide/core/time';
 import { createStore } from 'zustand/vanilla';
 import type { LinkOpener } from '../../src/platform/links/link-opener';
+import type { NavigatorId } from '../../src/platform/links/navigators';
+import type { createFakeDeviceState } from './fake-device-state';
 
 interface OpenedLink {
   kind: 'url' | 'navigation' | 'settings' | 'share';
@@ -9,11 +11,27 @@ interface OpenedLink {
   timeMs: number;
 }
 
-export function createFakeLinkOpener(clock: Clock) {
-  const store = createStore<{ hasHandler: boolean; openedLinks: OpenedLink[] }>(() => ({
+interface FakeLinkState {
+  hasHandler: boolean;
+  installedNavigatorIds: NavigatorId[];
+  /** The navigator that covers the app, until the app returns to the foreground. */
+  openNavigatorId: NavigatorId | null;
+  openedLinks: OpenedLink[];
+}
+
+export function createFakeLinkOpener(
+  clock: Clock,
+  device: ReturnType<typeof createFakeDeviceState>,
+) {
+  const store = createStore<FakeLinkState>(() => ({
     hasHandler: true,
+    installedNavigatorIds: ['waze', 'google'],
+    openNavigatorId: null,
     openedLinks: [],
   }));
+  device.addForegroundListener((isInForeground) => {
+    if (isInForeground) store.setState({ openNavigatorId: null });
+  });
 
   async function openLink(kind: OpenedLink['kind'], target: string): Promise<void> {
     const { hasHandler, openedLinks } = store.getState();
@@ -23,8 +41,15 @@ export function createFakeLinkOpener(clock: Clock) {
 
   const opener: LinkOpener = {
     openUrl: (url) => openLink('url', url),
-    openNavigation: ({ lat, lon }, travelMode) =>
-      openLink('navigation', `${lat},${lon} ${travelMode}`),
+    listNavigators: async () => store.getState().installedNavigatorIds,
+    async openNavigation(navigatorId, { destination: { lat, lon }, travelMode }) {
+      if (!store.getState().installedNavigatorIds.includes(navigatorId)) {
+        throw new Error(`The navigator "${navigatorId}" is not installed`);
+      }
+      await openLink('navigation', `${lat},${lon} ${travelMode}`);
+      device.setForeground(false);
+      store.setState({ openNavigatorId: navigatorId });
+    },
     openAppSettings: () => openLink('settings', 'app-settings:'),
     shareText: (text) => openLink('share', text),
   };

@@ -44,7 +44,7 @@ export function createSimulatedDevice({
     application: { version: '1.1.0', storeUrl: 'https://store.example.com/traffic-guide' },
     audio: createFakeAlertPlayer(clock),
     documents: createFakeDocumentExchange(),
-    links: createFakeLinkOpener(clock),
+    links: createFakeLinkOpener(clock, device),
     location: createFakeLocationProvider(clock, device),
     notifications,
     photos: createFakePhotoPicker(),

@@ -217,3 +217,24 @@
     min-height: 48px;
   }
 }
+
+.navigator-app {
+  display: grid;
+  grid-template-rows: auto auto auto 1fr auto;
+  box-sizing: border-box;
+  width: 100%;
+  max-width: none;
+  height: 100%;
+  max-height: none;
+  padding: 16px;
+  border: none;
+
+  .speed {
+    place-self: center;
+    font-size: 40px;
+    line-height: 2;
+  }
+  button {
+    min-height: 48px;
+  }
+}

@@ -10,6 +10,7 @@ export function StatusBar({ simulator: { services, stores } }: PanelProps) {
   const [timeMs, setTimeMs] = useState(() => clock.getTimeMs());
   const { mode } = useStore(stores.network);
   const { isInForeground } = useStore(stores.device);
+  const { openNavigatorId } = useStore(stores.links);
 
   useEffect(() => {
     const intervalId = setInterval(() => setTimeMs(clock.getTimeMs()), SECOND_MS);
@@ -17,7 +18,7 @@ export function StatusBar({ simulator: { services, stores } }: PanelProps) {
   }, [clock]);
 
   return (
-    <div className="status-bar" data-background={!isInForeground}>
+    <div className="status-bar" data-background={!isInForeground && !openNavigatorId}>
       <time>{formatClockTime(timeMs, 'short')}</time>
       {!isInForeground && <span>The app is in the background</span>}
       <span>{NETWORK_LABELS[mode]}</span>

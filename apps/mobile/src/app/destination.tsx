@@ -1,4 +1,5 @@
-import { DestinationScreen, NavigateButton } from '../features/places';
+import { DestinationScreen } from '../features/places';
+import { NavigateButton } from '../features/trip';
 
 export default function DestinationRoute() {
   return (

@@ -1,7 +1,8 @@
 import { OwnershipRow } from '../../features/business';
-import { NavigateButton, PlaceScreen } from '../../features/places';
+import { PlaceScreen } from '../../features/places';
 import { PlacePromotions } from '../../features/promotions';
 import { WrongInfoRow } from '../../features/submissions';
+import { NavigateButton } from '../../features/trip';
 
 export default function PlaceRoute() {
   return (

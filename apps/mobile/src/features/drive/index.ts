@@ -1,2 +1,3 @@
 export { DriveScreen } from './drive-screen';
+export { useDriveStartFlow } from './use-drive-start';
 export { useIsDriveActive } from './use-is-drive-active';

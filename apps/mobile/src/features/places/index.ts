@@ -1,7 +1,6 @@
 export { CardProgramLogo } from './card-program-logo';
 export type { Destination } from './destination/destination';
 export { DestinationScreen } from './destination/destination-screen';
-export { NavigateButton } from './destination/navigate-button';
 export { PlaceScreen } from './detail/place-screen';
 export { DiscountFigure } from './discount-figure';
 export { useEvents } from './hooks/use-events';

@@ -1,10 +1,18 @@
 import { Linking, Platform, Share } from 'react-native';
 import type { LinkOpener } from './link-opener';
+import { NAVIGATOR_IDS, NAVIGATOR_LINKS, type NavigatorId } from './navigators';
 
 /** Members supply links, and any other scheme could start an action in another app. */
 const ALLOWED_URL_PATTERN = /^(https?|tel|mailto):/i;
 
 export function createExpoLinkOpener(): LinkOpener {
+  const navigatorLinks = NAVIGATOR_LINKS[Platform.OS === 'ios' ? 'ios' : 'android'];
+
+  async function isInstalled(navigatorId: NavigatorId): Promise<boolean> {
+    const link = navigatorLinks[navigatorId];
+    return link !== undefined && (await Linking.canOpenURL(link.probeUrl));
+  }
+
   return {
     async openUrl(url) {
       if (!ALLOWED_URL_PATTERN.test(url)) {
@@ -12,16 +20,14 @@ export function createExpoLinkOpener(): LinkOpener {
       }
       await Linking.openURL(url);
     },
-    async openNavigation({ lat, lon }, travelMode) {
-      const mode = travelMode === 'walking' ? 'w' : 'd';
-      if (Platform.OS === 'ios') {
-        await Linking.openURL(`https://maps.apple.com/?daddr=${lat},${lon}&dirflg=${mode}`);
-        return;
-      }
-      // Every Android map app handles `geo:`, which cannot carry the travel mode.
-      await Linking.openURL(`google.navigation:q=${lat},${lon}&mode=${mode}`).catch(() =>
-        Linking.openURL(`geo:${lat},${lon}?q=${lat},${lon}`),
-      );
+    async listNavigators() {
+      const areInstalled = await Promise.all(NAVIGATOR_IDS.map(isInstalled));
+      return NAVIGATOR_IDS.filter((_, index) => areInstalled[index]);
+    },
+    async openNavigation(navigatorId, request) {
+      const link = navigatorLinks[navigatorId];
+      if (!link) throw new RangeError(`navigatorId "${navigatorId}" has no ${Platform.OS} link`);
+      await Linking.openURL(link.createUrl(request));
     },
     openAppSettings: () => Linking.openSettings(),
     async shareText(message) {

@@ -81,6 +81,20 @@ describe('createDirectSmsGateway', () => {
     },
   );
 
+  it('transmits nothing while canSendUnattended is false, although the permission was granted since', async () => {
+    const { gateway, composer, state } = createGateway({ hasPermission: false });
+    await gateway.sendMessage(MESSAGE);
+    state.hasPermission = true;
+
+    expect(gateway.canSendUnattended).toBe(false);
+    await gateway.sendMessage(MESSAGE);
+    expect(composer.store.getState().sentMessages).toHaveLength(2);
+
+    expect(gateway.canSendUnattended).toBe(true);
+    expect(await gateway.sendMessage(MESSAGE)).toBe('sent');
+    expect(composer.store.getState().sentMessages).toHaveLength(2);
+  });
+
   it.each([
     { hasPermission: false },
     { hasDefaultSubscription: false },

@@ -68,8 +68,12 @@ export function createDirectSmsGateway({
     },
     async sendMessage(message) {
       if (!nativeModule.hasDefaultSubscription()) return composer.sendMessage(message);
+      // A caller that expected the composer has not asked the user, even if the permission is back.
+      const isComposerExpected = isPermissionDenied;
       isPermissionDenied = !(await requestPermission());
-      return isPermissionDenied ? composer.sendMessage(message) : transmitMessage(message);
+      return isComposerExpected || isPermissionDenied
+        ? composer.sendMessage(message)
+        : transmitMessage(message);
     },
     handleAppTouch: () => composer.handleAppTouch(),
     async scheduleMessage(message) {

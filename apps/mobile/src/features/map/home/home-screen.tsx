@@ -1,11 +1,9 @@
-import type { Coordinates } from '@guide/core/geo';
 import { PLACE_CATEGORIES, type PlaceCategory } from '@guide/core/places';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Button,
   Chip,
@@ -19,10 +17,10 @@ import {
   Section,
   SPACING,
   toggleItem,
-  useAsyncAction,
   useIsMapAvailable,
   useTheme,
 } from '../../../ui';
+import { useWalkingNavigation } from '../../parked-car';
 import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
 import { ReportNotices } from '../../road-events';
 import { PlaceMap } from '../place-map';
@@ -106,11 +104,8 @@ function HomeMap() {
 /** Replaces the map in a build that cannot show one. */
 function HomeList() {
   const { t } = useTranslation('map');
-  const { links } = useRuntime().platform;
   const search = usePlaceSearch();
-  const { run: navigateToCar } = useAsyncAction((position: Coordinates) =>
-    links.openNavigation(position, 'walking'),
-  );
+  const navigateToCar = useWalkingNavigation();
   return (
     <Screen
       title={t('nearby')}

@@ -1,10 +1,9 @@
-import type { Coordinates } from '@guide/core/geo';
 import { composeStopMessage, type ParkingSession } from '@guide/core/parking';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../../hooks/use-runtime';
-import { Button, Section, SPACING, useAsyncAction } from '../../../ui';
+import { Button, Section, SPACING } from '../../../ui';
+import { useWalkingNavigation } from '../../parked-car';
 import { MessagePreview } from '../components/message-preview';
 import { ParkingTab } from '../components/parking-tab';
 import { ReminderWarning } from '../components/reminder-warning';
@@ -52,10 +51,9 @@ function SessionDetails({ session }: SessionProps) {
 
 function SessionActions({ session }: SessionProps) {
   const { t } = useTranslation('parking');
-  const { links } = useRuntime().platform;
   const isSendingMessage = useIsSendingMessage();
   const stopAction = useParkingStop();
-  const navigateAction = useAsyncAction((car: Coordinates) => links.openNavigation(car, 'walking'));
+  const navigateToCar = useWalkingNavigation();
   const { carPosition } = session;
   return (
     <>
@@ -66,7 +64,7 @@ function SessionActions({ session }: SessionProps) {
             label={t('active.navigate')}
             icon={Navigation}
             variant="secondary"
-            onPress={() => navigateAction.run(carPosition)}
+            onPress={() => navigateToCar(carPosition)}
             style={styles.button}
           />
         )}

@@ -63,13 +63,11 @@ export const places = {
   contacts: { phone: 'Call', website: shared.fields.website, email: shared.fields.email },
   detail: {
     title: shared.submissionTypes.place,
-    navigate: 'Navigate',
     map: 'Position on the map',
     photo: 'Photo {{number}} of {{total}}',
     ended: 'Ended',
     missing: 'This place is no longer listed',
     missingHint: 'It may have closed or been removed.',
-    noApp: 'No navigation app was found on this phone.',
     noAppForContact: 'No app on this phone can open {{contact}}',
   },
   destination: {

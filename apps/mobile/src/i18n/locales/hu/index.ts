@@ -11,4 +11,5 @@ export { promotions } from './promotions';
 export { roadEvents } from './road-events';
 export { submissions } from './submissions';
 export { system } from './system';
+export { trip } from './trip';
 export { wallet } from './wallet';

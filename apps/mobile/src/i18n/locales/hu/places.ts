@@ -71,13 +71,11 @@ export const places: typeof en = {
   contacts: { phone: 'Hívás', website: shared.fields.website, email: shared.fields.email },
   detail: {
     title: shared.submissionTypes.place,
-    navigate: 'Navigálás',
     map: 'A hely a térképen',
     photo: '{{number}}. fotó, összesen {{total}}',
     ended: 'Véget ért',
     missing: 'Ez a hely már nem szerepel a listán',
     missingHint: 'Lehet, hogy bezárt, vagy törölték.',
-    noApp: 'Nincs navigációs alkalmazás a telefonon.',
     noAppForContact: 'Nincs alkalmazás, amely meg tudná nyitni: {{contact}}',
   },
   destination: {

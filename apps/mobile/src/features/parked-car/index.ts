@@ -1,0 +1,1 @@
+export { useWalkingNavigation } from './use-walking-navigation';
