@@ -30,7 +30,8 @@ test('@acceptance-4 a guest signs in to report, and an offline report persists a
   await page.getByRole('button', { name: 'Sign in' }).click();
 
   await page.getByRole('radio', { name: 'Speed camera', exact: true }).click();
-  await page.getByRole('radio', { name: 'Eastbound' }).click();
+  await page.getByRole('radio', { name: 'Opposite side' }).click();
+  await expect(page.getByText('Eastbound')).toBeVisible();
   await page.getByRole('radio', { name: '40' }).click();
   await page.getByLabel('Note').fill('Grey van');
   await expectNoSeriousAxeViolations(page);
@@ -47,6 +48,25 @@ test('@acceptance-4 a guest signs in to report, and an offline report persists a
   for (const text of ['Rákóczi út, Budapest', 'Grey van', 'Eastbound', '40 km/h']) {
     await expect(page.getByText(text)).toBeVisible();
   }
+
+  await page.getByRole('button', { name: 'Correct report' }).click();
+  await expect(page.getByLabel('Note')).toHaveValue('Grey van');
+  await page.getByRole('switch', { name: 'Super speed camera' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Your report is corrected.')).toBeVisible();
+  const pins = page.getByRole('button', { name: /peed camera, Rákóczi út/ });
+  await expect(pins).toHaveAccessibleName(/^Super/);
+
+  await pins.click();
+  await page.getByRole('button', { name: 'Withdraw report' }).click();
+  const eventPath = new URL(page.url()).pathname;
+  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Drive mode' })).toBeVisible();
+  await expect(pins).toHaveCount(0);
+  await app.synchronizeData();
+  await server.refreshFeeds();
+  await app.launch(eventPath);
+  await expect(page.getByText('This event is no longer on the map')).toBeVisible();
 });
 
 test('@acceptance-5 a report 50 m from the same event confirms it', async ({
@@ -73,7 +93,10 @@ test('@acceptance-5 a report 50 m from the same event confirms it', async ({
   await expect(page.getByText('Your vote: Still there')).toBeVisible();
   await expectNoSeriousAxeViolations(page);
 
+  await app.setNetwork('offline');
   await page.getByRole('button', { name: 'Gone', exact: true }).click();
+  await expect(page.getByText('Your vote: Gone (waiting to be sent)')).toBeVisible();
+  await app.setNetwork('online');
   await expect.poll(() => client.getEvent(event)).toMatchObject({ confirmations: 0, goneVotes: 1 });
   await page.getByRole('button', { name: 'Share' }).click();
   await expect
@@ -169,4 +192,38 @@ test('drive mode takes a vote in one tap, and a report in two, at the position o
     expect(getDistanceMeters(position, firstTapPosition)).toBeLessThan(30);
     expect(getHeadingDifferenceDegrees(heading, headingDegrees)).toBeLessThan(10);
   }
+});
+
+test('a guest reports while driving, and is asked to sign in only after stopping', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { twoWayCamera: camera } = POSITIONS;
+  const member = await server.createMember();
+  const fixes = createStraightDrive(camera, camera.roadBearing, [-200, -100]);
+  await app.launch('/', { position: fixes[0] });
+  await startDriveMode(app);
+  await app.playDrive(fixes);
+
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await page.getByRole('radio', { name: 'Opposite side' }).click();
+  await expectNoSeriousAxeViolations(page);
+  await page.getByRole('button', { name: 'Hazard' }).click();
+  await page.getByRole('button', { name: 'Pothole' }).click();
+
+  const toastBox = await page.getByText('sign in when you have stopped').boundingBox();
+  const alertBox = await page.getByRole('group', { name: 'Next alert' }).boundingBox();
+  expect(toastBox!.y).toBeGreaterThan(alertBox!.y + alertBox!.height);
+  const signInButton = page.getByRole('button', { name: 'Sign in' });
+  await expect(signInButton).toBeHidden();
+
+  await page.getByRole('button', { name: 'End drive mode' }).click();
+  await expect(signInButton).toBeVisible();
+  await app.signIn(member.user.email);
+  await expect
+    .poll(() => member.api.request(roadEventRoutes.listOwnEvents, {}))
+    .toMatchObject({
+      events: [{ subtype: 'pothole', heading: expect.closeTo(camera.roadBearing + 180, -1) }],
+    });
 });

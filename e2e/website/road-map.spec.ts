@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { DAY_MS, formatTimestamp, fromLocalTimeMs, SECOND_MS } from '@guide/core/time';
+import { createRoadEventClient } from '@guide/server/test';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 import { PHONE_OPTIONS } from '../support/browser-options';
 import { dragFromCenter, getEventAttribute, getEventRows, signInOnWebsite } from './website-page';
@@ -125,6 +126,54 @@ test('a past event is recorded at the time that the map shows', async ({ server,
   await expect(getEventAttribute(page, 'Shown until')).toContainText('14:15');
   await page.getByRole('link', { name: 'All events' }).click();
   await expect(getEventRows(page)).toHaveText([/Police check.*12:15/]);
+});
+
+test('a reporter picks a direction along the road, corrects the report and withdraws it', async ({
+  server,
+  openWebsite,
+}) => {
+  const { lat, lon } = POSITIONS.outsideZones;
+  await createRoadEventClient(server).sendReport({ type: 'accident', lat, lon });
+  const page = await openWebsite('/report', {
+    geolocation: { latitude: lat, longitude: lon },
+    permissions: ['geolocation'],
+    reducedMotion: 'reduce',
+  });
+  await signInOnWebsite(page, server, 'witness@example.com');
+  await page.getByRole('radio', { name: 'Hazard' }).click();
+  await page.getByLabel('What kind of hazard?').selectOption('Icy road');
+  await page.getByRole('button', { name: 'My position' }).click();
+  const directionField = page.getByLabel('Affected traffic');
+  await expect(directionField.getByRole('option')).toHaveText([
+    'Both directions',
+    'Eastbound',
+    'Westbound',
+  ]);
+  await directionField.selectOption('Westbound');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByRole('heading', { name: 'Icy road' })).toBeVisible();
+
+  // The picker starts at the current minute, within which the event began.
+  await page.getByRole('link', { name: 'All events' }).click();
+  await page.getByText('Past or planned').click();
+  await expect(getEventRows(page).filter({ hasText: /Icy road.*\d\d:\d\d/ })).toHaveCount(1);
+  await expect(async () => {
+    await page.getByRole('button', { name: 'Zoom in' }).click();
+    for (const name of [/^Icy road, /, /^Accident, /])
+      await page.getByRole('link', { name }).click({ trial: true, timeout: SECOND_MS });
+  }).toPass({ timeout: 20 * SECOND_MS });
+
+  await page.goto('/account');
+  await page.getByRole('link', { name: 'Correct report' }).click();
+  await page.getByLabel('What kind of hazard?').selectOption('Pothole');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByRole('heading', { name: 'Pothole' })).toBeVisible();
+  await expect(getEventAttribute(page, 'Affected traffic')).toContainText('Westbound');
+
+  await page.goto('/account');
+  await page.getByRole('button', { name: 'Withdraw report' }).click();
+  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+  await expect(page.getByText('You have not reported anything yet.')).toBeVisible();
 });
 
 test('the time picker keeps Budapest time across both daylight-saving changes', async ({

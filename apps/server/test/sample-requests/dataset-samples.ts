@@ -14,6 +14,7 @@ function createUploadInput() {
 
 export const DATASET_SAMPLES = [
   defineSample(datasetRoutes.searchSettlements, () => ({ query: { searchText: 'buda' } })),
+  defineSample(datasetRoutes.getRoadBearing, () => ({ query: { lat: 47.507, lon: 19.066 } })),
   // One of the tiles of Budapest, so that repeated requests seldom hit a cache.
   defineSample(datasetRoutes.getTile, () => ({
     params: { zoom: 14, x: randomInt(9054, 9066), y: randomInt(5724, 5736) },

@@ -35,6 +35,17 @@ export const datasetRoutes = {
     query: z.object({ searchText: z.string().max(100) }),
     response: z.object({ settlements: z.array(settlementSchema) }),
   }),
+  getRoadBearing: defineRoute({
+    method: 'GET',
+    path: '/road-bearing',
+    summary: 'Get the axis of the road at a position, from 0 to 179 degrees, or null off the roads',
+    access: 'member',
+    query: z.object({
+      lat: z.coerce.number<number>().pipe(coordinatesSchema.shape.lat),
+      lon: z.coerce.number<number>().pipe(coordinatesSchema.shape.lon),
+    }),
+    response: z.object({ bearingDegrees: z.int().nullable() }),
+  }),
   getTile: defineRoute({
     method: 'GET',
     path: '/tiles/:zoom/:x/:y',

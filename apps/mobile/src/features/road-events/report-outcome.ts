@@ -1,15 +1,13 @@
+import type { classifyReportResponse } from '@guide/core/road-events';
 import { SECOND_MS } from '@guide/core/time';
 import type { Unsubscribe } from '../../platform/subscription';
 
 /** A driver who sees no response for longer would report again. */
 const OUTCOME_TIMEOUT_MS = 3 * SECOND_MS;
 
-/** The first four are the server's answers. The others leave the report in the outbox. */
+/** What became of an accepted report, or why a report is still in the outbox. */
 export type ReportOutcome =
-  | 'sent'
-  | 'duplicate'
-  | 'repeat'
-  | 'corrected'
+  | ReturnType<typeof classifyReportResponse>
   | 'rejected'
   | 'awaitingSignIn'
   | 'queued'

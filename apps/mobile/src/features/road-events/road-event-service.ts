@@ -3,6 +3,7 @@ import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { isWithinCoverage } from '@guide/core/dataset';
 import {
   areOverlapping,
+  classifyReportResponse,
   roadEventReportSchema,
   roadEventVoteSchema,
   type RoadEvent,
@@ -70,10 +71,10 @@ export async function createRoadEventService(context: RuntimeContext) {
     if (report.replacesId) await acknowledgeWithdrawal(report.replacesId, api);
     const value = await fetchOwnReports(api);
     acknowledgeEvent(event);
-    let outcome: ReportOutcome = isRepeat ? 'repeat' : 'duplicate';
-    if (event.id === report.id) outcome = 'sent';
-    if (report.replacesId) outcome = 'corrected';
-    results.set(report.id, { eventId: event.id, outcome });
+    results.set(report.id, {
+      eventId: event.id,
+      outcome: classifyReportResponse(report, { event, isRepeat }),
+    });
     return value;
   }
 

@@ -63,6 +63,22 @@ export async function findNearestStreet(
   return { street: street ?? '', settlement: settlement ?? undefined };
 }
 
+/** Returns the axis of the nearest road in whole degrees below 180, or `null` if none is near. */
+export async function findRoadBearing(
+  executor: SqlExecutor,
+  position: Coordinates,
+): Promise<number | null> {
+  if (!(await isCoveredByDataset(executor, position))) return null;
+  const projectedPoint = sql`ST_Transform(${createPoint(position)}, 3857)`;
+  const radius = STREET_RADIUS_METERS / Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const { rows } = await executor.execute<{ bearing: number | null }>(sql`
+    SELECT degrees(ST_Azimuth(ST_StartPoint(segment.geom), ST_EndPoint(segment.geom)))::integer % 180 AS bearing
+    FROM ${baseMapFeatures}, ST_DumpSegments(geometry) AS segment
+    WHERE layer = 'roads' AND ST_DWithin(geometry, ${projectedPoint}, ${radius})
+    ORDER BY ST_Distance(segment.geom, ${projectedPoint}) LIMIT 1`);
+  return rows[0]?.bearing ?? null;
+}
+
 /** Orders an exact match first, then prefixes, then by population. */
 export function searchSettlements(
   executor: SqlExecutor,

@@ -1,7 +1,7 @@
 import { datasetRoutes } from '@guide/core/contracts/dataset';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { findLoadedManifest, searchSettlements } from './queries';
+import { findLoadedManifest, findRoadBearing, searchSettlements } from './queries';
 
 const CACHE_CONTROL = 'public, max-age=300';
 
@@ -12,6 +12,10 @@ export function registerDatasetRoutes(router: Router, { database }: ServerContex
     reply.header('cache-control', CACHE_CONTROL);
     return manifest;
   });
+
+  router.registerRoute(datasetRoutes.getRoadBearing, async ({ query }) => ({
+    bearingDegrees: await findRoadBearing(database, query),
+  }));
 
   router.registerRoute(datasetRoutes.searchSettlements, async ({ query, reply }) => {
     const settlements = await searchSettlements(database, query.searchText);

@@ -1,4 +1,5 @@
-import type { RoadEvent } from '@guide/core/road-events';
+import { getEventNameKey, type RoadEvent } from '@guide/core/road-events';
+import { spreadCoincidentPins } from '@guide/design/map-style';
 import { UnstyledButton } from '@mantine/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { useEventLocation } from './use-event-location';
 const CLUSTER_RADIUS_PIXELS = 56;
 /** Above this zoom level, no events are clustered. */
 const MAX_CLUSTER_ZOOM = 16;
+const PIN_SPACING_PIXELS = 36;
 const EXPANSION_ZOOM_STEP = 2;
 
 /** Skips the levels far from `zoom`, because the index is rebuilt after each poll. */
@@ -37,7 +39,7 @@ interface EventMarkerProps {
 
 function EventMarker({ event, isStale, hasLink }: EventMarkerProps) {
   const { t } = useTranslation('roadEvents');
-  const label = `${t(`types.${event.type}`)}, ${useEventLocation(event)}`;
+  const label = `${t(getEventNameKey(event))}, ${useEventLocation(event)}`;
   const pin = <CategoryIcon kind={`event:${event.type}`} isStale={isStale} size={32} />;
   return (
     <MapMarker position={event}>
@@ -86,18 +88,15 @@ export function EventMarkers({
     [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
     zoom,
   );
-  return features.map(({ geometry, properties }) => {
-    if ('event' in properties) {
-      const { event } = properties;
-      return (
-        <EventMarker
-          key={event.id}
-          event={event}
-          isStale={isEventStale(event)}
-          hasLink={hasLinks}
-        />
-      );
-    }
+  const singleEvents = spreadCoincidentPins(
+    features.flatMap(({ properties }) => ('event' in properties ? properties.event : [])),
+    map.unproject([PIN_SPACING_PIXELS, 0]).lng - map.unproject([0, 0]).lng,
+  );
+  const pins = singleEvents.map((event) => (
+    <EventMarker key={event.id} event={event} isStale={isEventStale(event)} hasLink={hasLinks} />
+  ));
+  const clusters = features.map(({ geometry, properties }) => {
+    if ('event' in properties) return null;
     const { cluster_id: clusterId, point_count: count } = properties;
     const [lon = 0, lat = 0] = geometry.coordinates;
     const expandCluster = () =>
@@ -114,4 +113,5 @@ export function EventMarkers({
       </MapMarker>
     );
   });
+  return [...pins, ...clusters];
 }

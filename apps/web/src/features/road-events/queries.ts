@@ -2,7 +2,7 @@ import { getProblemCode } from '@guide/core/api';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { fetchFeedChanges, mergeFeedChanges, type FeedCursor } from '@guide/core/feeds';
 import type { RoadEvent } from '@guide/core/road-events';
-import { formatTimestamp, SECOND_MS } from '@guide/core/time';
+import { formatTimestamp, MINUTE_MS, SECOND_MS } from '@guide/core/time';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { api } from '../../api';
 
@@ -26,7 +26,7 @@ async function fetchLiveEvents(previousList: EventList | undefined): Promise<Eve
   };
 }
 
-/** The events at `activeAtMs`, or for `null` the live feed, which includes planned events. */
+/** The events of the minute from `activeAtMs`, or for `null` the live feed, with its planned events. */
 export function createEventListQuery(activeAtMs: number | null) {
   return queryOptions<EventList>({
     queryKey: [...EVENT_LISTS_KEY, activeAtMs],
@@ -34,7 +34,7 @@ export function createEventListQuery(activeAtMs: number | null) {
       activeAtMs === null
         ? fetchLiveEvents(client.getQueryData(queryKey))
         : api.request(roadEventRoutes.listEvents, {
-            query: { activeAt: formatTimestamp(activeAtMs) },
+            query: { activeAt: formatTimestamp(activeAtMs), windowSeconds: MINUTE_MS / SECOND_MS },
           }),
     refetchInterval: activeAtMs === null && POLL_INTERVAL_MS,
     // Merging preserves the identity of unchanged events, so structural sharing is redundant.

@@ -51,6 +51,16 @@ export const roadEventReportSchema = roadEventReportFieldsSchema.refine(
 );
 export type RoadEventReport = z.infer<typeof roadEventReportSchema>;
 
+/** Returns what became of an accepted report, for the message to its reporter. */
+export function classifyReportResponse(
+  { id, replacesId }: RoadEventReport,
+  { event, isRepeat }: { event: { id: string }; isRepeat?: boolean },
+): 'sent' | 'duplicate' | 'repeat' | 'corrected' {
+  if (replacesId) return 'corrected';
+  if (isRepeat) return 'repeat';
+  return event.id === id ? 'sent' : 'duplicate';
+}
+
 export const voteTypeSchema = z.enum(['confirm', 'gone']);
 export type VoteType = z.infer<typeof voteTypeSchema>;
 

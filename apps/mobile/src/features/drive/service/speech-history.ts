@@ -1,9 +1,4 @@
-import { coordinatesSchema, getDistanceMeters } from '@guide/core/geo';
-import {
-  DUPLICATE_RADIUS_METERS,
-  getRoadEventTraits,
-  type RoadEvent,
-} from '@guide/core/road-events';
+import { getRoadEventTraits, type RoadEvent } from '@guide/core/road-events';
 import { DAY_MS } from '@guide/core/time';
 import { z } from 'zod';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
@@ -12,12 +7,12 @@ import { openPersistentStore } from '../../../storage/persistent-store';
 const REPEAT_INTERVAL_MS = 7 * DAY_MS;
 const MAX_ENTRY_COUNT = 500;
 
-const entrySchema = coordinatesSchema.extend({ contentKey: z.string(), spokenAtMs: z.number() });
+const entrySchema = z.object({ contentKey: z.string(), spokenAtMs: z.number() });
 const historySchema = z.object({ entries: z.array(entrySchema).default([]) });
 
 export type SpeechHistory = Awaited<ReturnType<typeof openSpeechHistory>>;
 
-/** Omits the end and the counts, which every confirmation changes. */
+/** Omits the counts, period and position: they differ after each vote, or between an event's parts. */
 function getContentKey({ id, subtype, street, speedLimit, note }: RoadEvent): string {
   return JSON.stringify([id, subtype, street, speedLimit, note]);
 }
@@ -33,24 +28,12 @@ export async function openSpeechHistory({ referenceClock, userDatabase }: Runtim
     isSpeechDue(event: RoadEvent): boolean {
       if (!getRoadEventTraits(event).isSpokenWeekly) return true;
       const contentKey = getContentKey(event);
-      return !history.store
-        .getState()
-        .entries.some(
-          (entry) =>
-            entry.contentKey === contentKey &&
-            isRecent(entry) &&
-            getDistanceMeters(entry, event) <= DUPLICATE_RADIUS_METERS,
-        );
+      const { entries } = history.store.getState();
+      return !entries.some((entry) => entry.contentKey === contentKey && isRecent(entry));
     },
     async recordSpeech(event: RoadEvent): Promise<void> {
       if (!getRoadEventTraits(event).isSpokenWeekly) return;
-      const { lat, lon } = event;
-      const entry = {
-        lat,
-        lon,
-        contentKey: getContentKey(event),
-        spokenAtMs: referenceClock.getTimeMs(),
-      };
+      const entry = { contentKey: getContentKey(event), spokenAtMs: referenceClock.getTimeMs() };
       await history.updateState(({ entries }) => ({
         entries: [...entries.filter(isRecent), entry].slice(-MAX_ENTRY_COUNT),
       }));

@@ -4,6 +4,7 @@ import { createTestPlace, TEST_ORIGIN } from '@guide/replica/test';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { MapMarker, MapRegion } from '../../../platform/map/map-component';
+import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
 import {
   arrangePlacePins,
   arrangeRoadEventPins,
@@ -79,9 +80,13 @@ describe('arrangeRoadEventPins', () => {
     { ...CAMERA_MARKER, id: 'accident', kind: 'event:accident' },
   ];
 
-  it('shows every event in a view of a city', () => {
+  it('shows every event in a view of a city, and those at one position side by side', () => {
+    const spacingDegrees = 44 * getLonDegreesPerDp(12);
     expect(arrangeRoadEventPins(createRegion(12), markers)).toEqual({
-      items: markers,
+      items: markers.map((marker, index) => ({
+        ...marker,
+        lon: marker.lon + (index - 1) * spacingDegrees,
+      })),
       clusters: [],
     });
   });

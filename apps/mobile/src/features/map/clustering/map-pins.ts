@@ -1,5 +1,6 @@
 import { containsCoordinates, getBoundingBox, type BoundingBox } from '@guide/core/geo';
 import type { Place, PlaceCategory } from '@guide/core/places';
+import { spreadCoincidentPins } from '@guide/design/map-style';
 import type { MapCluster, MapMarker, MapRegion } from '../../../platform/map/map-component';
 import { getLonDegreesPerDp, getMetersPerDp } from '../../../platform/map/map-geometry';
 import { MARKER_TOUCH_SIZE_DP } from '../../../platform/map/marker-appearance';
@@ -94,11 +95,10 @@ export function arrangeRoadEventPins(
     markers.map((item) => ({ lat: item.lat, lon: item.lon, count: 1, kind: item.kind, item })),
     region,
   );
-  return createPins(
-    zoom < UNCLUSTERED_EVENT_ZOOM
-      ? clusterPoints(points, zoom, CLUSTER_RADIUS_DP.overview)
-      : points,
-  );
+  if (zoom < UNCLUSTERED_EVENT_ZOOM)
+    return createPins(clusterPoints(points, zoom, CLUSTER_RADIUS_DP.overview));
+  const spacingDegrees = getLonDegreesPerDp(region.zoom) * MARKER_TOUCH_SIZE_DP;
+  return { items: spreadCoincidentPins(createPins(points).items, spacingDegrees), clusters: [] };
 }
 
 /** Omits each cluster without a `kind` that one of `eventPins` would overlap. */

@@ -26,7 +26,9 @@ export function EventAttributes({ event }: { event: RoadEvent }) {
   return (
     <div>
       <Box component="dl" m={0}>
-        <Attribute label={t('fields.direction')} value={t(`directions.${direction}`)} />
+        {!event.parts && (
+          <Attribute label={t('fields.direction')} value={t(`directions.${direction}`)} />
+        )}
         <Attribute
           label={t('fields.speedLimit')}
           value={event.speedLimit && `${event.speedLimit} km/h`}

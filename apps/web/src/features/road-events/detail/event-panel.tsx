@@ -5,7 +5,7 @@ import {
   isRoadEventStale,
   type RoadEvent,
 } from '@guide/core/road-events';
-import { Badge, Box, Group, Stack, Text, Title } from '@mantine/core';
+import { Alert, Badge, Box, Group, Stack, Text, Title } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,7 @@ import { createEventQuery } from '../queries';
 import { useCurrentTimeMs } from '../use-current-time';
 import { useEventLocation } from '../use-event-location';
 import { EventAttributes } from './event-attributes';
+import { EventParts } from './event-parts';
 import { ShareButtons } from './share-buttons';
 import { VoteSection } from './vote-section';
 
@@ -34,7 +35,7 @@ function useEventCamera({ lat, lon }: RoadEvent): void {
 
 function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdatedAtMs: number }) {
   const { t } = useTranslation('roadEvents');
-  const { formatAge } = useFormatter();
+  const { formatAge, formatDateTime } = useFormatter();
   const nowMs = useCurrentTimeMs();
   const phase = getRoadEventPhase(event, nowMs);
   const isActive = phase === 'active';
@@ -70,7 +71,12 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
           </Text>
         )}
       </Group>
-      {event.note && <Text>{event.note}</Text>}
+      {event.pendingValidTo && (
+        <Alert color="neutral" role="status">
+          {t('detail.pendingEnd', { end: formatDateTime(Date.parse(event.pendingValidTo)) })}
+        </Alert>
+      )}
+      {event.parts ? <EventParts parts={event.parts} /> : event.note && <Text>{event.note}</Text>}
       <EventAttributes event={event} />
       {isActive && <VoteSection eventId={event.id} />}
       <ShareButtons eventId={event.id} />

@@ -1,3 +1,4 @@
+import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
 import { Checkbox, SegmentedControl } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, formatLocalDateTime } from '../../../ui';
@@ -37,7 +38,7 @@ export function EventFilters() {
         value={filter.types}
         onChange={(types) => setFilter({ ...filter, types })}
       >
-        <TypeOptions option={Checkbox.Card} />
+        <TypeOptions types={ROAD_EVENT_TYPES} option={Checkbox.Card} />
       </Checkbox.Group>
     </>
   );

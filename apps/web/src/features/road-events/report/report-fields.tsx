@@ -1,15 +1,18 @@
-import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
 import {
   COMMON_SPEED_LIMITS_KMH,
-  hasReportedEnd,
+  getMenuType,
+  hazardSubtypeSchema,
   isCameraType,
   isNotePublic,
+  REPORT_MENU_TYPES,
+  ROAD_EVENT_TRAITS,
 } from '@guide/core/road-events';
 import { Checkbox, NativeSelect, Radio, SegmentedControl, Textarea } from '@mantine/core';
 import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../ui';
 import { TypeOptions } from '../type-options';
+import { DirectionField } from './direction-field';
 import { PositionField } from './position-field';
 import type { ReportFormValues } from './report-form-schema';
 
@@ -18,12 +21,14 @@ export function ReportFields() {
   const {
     control,
     register,
+    setValue,
     formState: { errors },
   } = useFormContext<ReportFormValues>();
   const [type, startMode] = useWatch({ control, name: ['type', 'startMode'] });
-  const directionOptions = COMPASS_POINTS.map((point, index) => ({
-    value: String(index * COMPASS_STEP_DEGREES),
-    label: t(`directions.${point}`),
+  const { hasReportedSubtype, reportedEnd } = ROAD_EVENT_TRAITS[type];
+  const subtypeOptions = hazardSubtypeSchema.options.map((value) => ({
+    value,
+    label: t(`subtypes.${value}`),
   }));
   const speedLimitOptions = COMMON_SPEED_LIMITS_KMH.map((limit) => ({
     value: String(limit),
@@ -36,11 +41,23 @@ export function ReportFields() {
         control={control}
         name="type"
         render={({ field }) => (
-          <Radio.Group {...field} size="md" label={t('fields.type')}>
-            <TypeOptions option={Radio.Card} />
+          <Radio.Group
+            {...field}
+            value={getMenuType(field.value)}
+            size="md"
+            label={t('fields.type')}
+          >
+            <TypeOptions types={REPORT_MENU_TYPES} option={Radio.Card} />
           </Radio.Group>
         )}
       />
+      {hasReportedSubtype && (
+        <NativeSelect
+          {...register('subtype')}
+          label={t('fields.subtype')}
+          data={[...subtypeOptions, { value: '', label: t('report.otherSubtype') }]}
+        />
+      )}
       <PositionField />
       <Controller
         control={control}
@@ -63,25 +80,32 @@ export function ReportFields() {
           error={errors.validFrom && t('report.invalidStart')}
         />
       )}
-      {hasReportedEnd(type) && (
+      {reportedEnd !== 'none' && (
         <DateTimeField
           {...register('validTo')}
-          label={t('fields.closedUntil')}
-          description={t('report.closureHint')}
+          label={t(`report.end.${reportedEnd}.label`)}
+          description={`${t('detail.timeZone')} ${t(`report.end.${reportedEnd}.hint`)}`}
           error={errors.validTo && t('report.invalidEnd')}
         />
       )}
-      <NativeSelect
-        {...register('heading')}
-        label={t('fields.direction')}
-        data={[{ value: '', label: t('directions.both') }, ...directionOptions]}
-      />
+      <DirectionField />
       {isCameraType(type) && (
         <>
           <NativeSelect
             {...register('speedLimit')}
             label={t('fields.speedLimit')}
             data={[{ value: '', label: t('report.unknownLimit') }, ...speedLimitOptions]}
+          />
+          <Checkbox
+            size="md"
+            label={t('types.superSpeedcam')}
+            description={t('report.superCameraHint')}
+            checked={type === 'superSpeedcam'}
+            onChange={({ currentTarget }) =>
+              setValue('type', currentTarget.checked ? 'superSpeedcam' : 'speedcam', {
+                shouldDirty: true,
+              })
+            }
           />
           <Checkbox
             {...register('isFixed')}

@@ -1,6 +1,7 @@
 import { coordinatesSchema } from '@guide/core/geo';
 import {
   clearInapplicableFields,
+  hazardSubtypeSchema,
   listReportPeriodIssues,
   roadEventReportFieldsSchema,
   type RoadEventReport,
@@ -20,8 +21,9 @@ const optionalTimestampSchema = z.string().transform((text) => {
 });
 
 const fieldsSchema = roadEventReportFieldsSchema
-  .pick({ id: true, type: true, note: true, isFixed: true })
+  .pick({ id: true, replacesId: true, type: true, note: true, isFixed: true })
   .extend({
+    subtype: z.string().transform((text) => hazardSubtypeSchema.safeParse(text).data),
     position: coordinatesSchema,
     heading: optionalNumberSchema,
     speedLimit: optionalNumberSchema,

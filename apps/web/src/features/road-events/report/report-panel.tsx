@@ -1,5 +1,9 @@
-import { roadEventRoutes } from '@guide/core/contracts/road-events';
-import type { RoadEventReport } from '@guide/core/road-events';
+import {
+  privateReportSchema,
+  roadEventRoutes,
+  type PrivateReport,
+} from '@guide/core/contracts/road-events';
+import { classifyReportResponse, type RoadEventReport } from '@guide/core/road-events';
 import { systemClock } from '@guide/core/time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Stack, Title } from '@mantine/core';
@@ -8,7 +12,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Navigate } from 'react-router';
+import { Navigate, useLocation } from 'react-router';
 import { api } from '../../../api';
 import { DiscardGuard, ErrorAlert, formatLocalDateTime } from '../../../ui';
 import { RequireSignIn, useUser } from '../../account';
@@ -25,6 +29,7 @@ function createDefaultValues(shownDateTime: string | null): Partial<ReportFormVa
   return {
     id: crypto.randomUUID(),
     type: 'speedcam',
+    subtype: '',
     position: undefined,
     heading: '',
     speedLimit: '',
@@ -36,21 +41,56 @@ function createDefaultValues(shownDateTime: string | null): Partial<ReportFormVa
   };
 }
 
+function createCorrectionValues(report: PrivateReport): ReportFormValues {
+  const {
+    id,
+    type,
+    subtype = '',
+    lat,
+    lon,
+    heading = '',
+    speedLimit = '',
+    isFixed,
+    note = '',
+    requestedValidTo,
+  } = report;
+  return {
+    id: crypto.randomUUID(),
+    replacesId: id,
+    type,
+    subtype,
+    position: { lat, lon },
+    heading: String(heading),
+    speedLimit: String(speedLimit),
+    isFixed,
+    note,
+    startMode: 'chosen',
+    validFrom: formatLocalDateTime(Date.parse(report.validFrom)),
+    validTo: requestedValidTo ? formatLocalDateTime(Date.parse(requestedValidTo)) : '',
+  };
+}
+
+/** A link with an own report as its `state` opens the correction of that report. */
 export function ReportPanel() {
   const { t } = useTranslation('roadEvents');
   const queryClient = useQueryClient();
   const user = useUser();
   const formId = useId();
   const { filter } = useRoadMap();
-  const [defaultValues] = useState(() => createDefaultValues(filter.localDateTime));
+  const location = useLocation();
+  const [defaultValues] = useState(() => {
+    const report = privateReportSchema.safeParse(location.state).data;
+    return report ? createCorrectionValues(report) : createDefaultValues(filter.localDateTime);
+  });
+  const title = t(defaultValues.replacesId ? 'ownReport.correct' : 'report.title');
   // The state is outside `RequireSignIn`, so it persists when the session expires.
   const form = useForm<ReportFormValues, unknown, RoadEventReport>({ resolver, defaultValues });
   const submission = useMutation({
     mutationFn: (body: RoadEventReport) => api.request(roadEventRoutes.createReport, { body }),
-    async onSuccess({ event }, report) {
-      await applyEventChange(queryClient, event);
+    async onSuccess(response, report) {
+      await applyEventChange(queryClient, response.event);
       notifications.show({
-        message: t(event.id === report.id ? 'report.sent' : 'report.duplicate'),
+        message: t(`report.${classifyReportResponse(report, response)}`),
       });
     },
   });
@@ -67,11 +107,11 @@ export function ReportPanel() {
     </Stack>
   );
   return (
-    <Panel title={t('report.title')} mainAction={user && mainAction}>
+    <Panel title={title} mainAction={user && mainAction}>
       <DiscardGuard isDirty={form.formState.isDirty} />
       <BackLink />
       <Stack p="md" pt="xs">
-        <Title>{t('report.title')}</Title>
+        <Title>{title}</Title>
         <RequireSignIn prompt={t('report.signInPrompt')}>
           {() => (
             <FormProvider {...form}>

@@ -11,6 +11,7 @@ export const roadEvents = {
   subtypes: shared.roadEventSubtypes,
   badges: shared.roadEventBadges,
   directions: shared.directions,
+  ownReport: shared.ownRoadReport,
   fields: {
     ...shared.roadEventFields,
     location: shared.fields.location,
@@ -34,12 +35,12 @@ export const roadEvents = {
     truncated: 'There are too many events at this time, so only the latest are shown.',
   },
   detail: {
+    ...shared.roadEventLabels,
     timeZone: 'Times are Budapest time.',
     copyLink: 'Copy link',
     linkCopied: 'Link copied',
     openInApp: 'Open in the app',
     notFound: 'Event not found',
-    notFoundHint: 'The link is wrong, or a moderator has removed the report.',
   },
   votes: {
     ...shared.roadEventVotes,
@@ -59,7 +60,6 @@ export const roadEvents = {
     now: 'Now',
     invalidStart: 'Choose a time within a year of today.',
     invalidEnd: 'Choose a time after the start, within five years.',
-    closureHint: 'Budapest time. Over 7 days needs a moderator’s approval.',
     isFixed: shared.submissionTypes.fixedCamera,
     note: shared.fields.optionalNote,
     publicNoteHint: 'Everyone can see it.',

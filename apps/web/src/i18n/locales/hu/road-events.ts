@@ -2,8 +2,8 @@ import * as shared from '@guide/design/texts/hu';
 import type { roadEvents as en } from '../en/road-events';
 
 export const roadEvents: typeof en = {
-  title: 'Útesemények',
-  mapLabel: 'Az útesemények térképe',
+  title: 'Közúti események',
+  mapLabel: 'A közúti események térképe',
   backToList: 'Összes esemény',
   unnamedRoad: shared.roadEventLabels.unnamedRoad,
   eventCount_one: '{{count}} esemény',
@@ -12,6 +12,7 @@ export const roadEvents: typeof en = {
   subtypes: shared.roadEventSubtypes,
   badges: shared.roadEventBadges,
   directions: shared.directions,
+  ownReport: shared.ownRoadReport,
   fields: {
     ...shared.roadEventFields,
     location: shared.fields.location,
@@ -29,29 +30,28 @@ export const roadEvents: typeof en = {
   list: {
     heading: 'Ezen a térképrészen',
     showMore: 'Továbbiak',
-    emptyArea: 'A térképnek ezen a részén nincs bejelentés.',
+    emptyArea: 'A térképnek ezen a részén nincs jelzés.',
     showAll: 'Minden esemény mutatása',
     empty: 'Nincs ilyen esemény. Próbálj másik időpontot vagy típust.',
     truncated: 'Ekkor túl sok az esemény, ezért csak a legújabbak látszanak.',
   },
   detail: {
+    ...shared.roadEventLabels,
     timeZone: 'Az időpontok budapesti idő szerint értendők.',
     copyLink: 'Link másolása',
     linkCopied: 'Link kimásolva',
     openInApp: 'Megnyitás az appban',
     notFound: 'Az esemény nem található',
-    notFoundHint: 'A link hibás, vagy egy moderátor eltávolította a bejelentést.',
   },
   votes: {
     ...shared.roadEventVotes,
-    signIn: 'Jelentkezz be a szavazáshoz',
+    signIn: 'Lépj be a szavazáshoz',
     signInPrompt: 'Minden tagnak eseményenként egy szavazata van.',
   },
   report: {
     ...shared.roadEventReport,
-    title: 'Esemény bejelentése',
-    signInPrompt:
-      'Jelentkezz be, és figyelmeztesd a többi autóst. Ők sosem látják, ki küldte a bejelentést.',
+    title: 'Esemény jelzése',
+    signInPrompt: 'Lépj be, és figyelmeztesd a többi autóst. Ők sosem látják, ki küldte a jelzést.',
     positionHint: 'Kattints vagy koppints a helyszínre a térképen.',
     positionChosen: '{{coordinates}}. A jelölőt húzva pontosíthatod.',
     useOwnPosition: 'Saját helyzet',
@@ -61,11 +61,10 @@ export const roadEvents: typeof en = {
     now: 'Most',
     invalidStart: 'A mai naptól legfeljebb egy évre eső időpontot válassz.',
     invalidEnd: 'A kezdet utáni, öt éven belüli időpontot válassz.',
-    closureHint: 'Budapesti idő szerint. 7 nap fölött moderátori jóváhagyás kell.',
     isFixed: shared.submissionTypes.fixedCamera,
     note: shared.fields.optionalNote,
     publicNoteHint: 'Mindenki láthatja.',
     privateNoteHint: 'Csak a moderátorok látják.',
-    duplicate: 'Ez az esemény már a térképen van, ezért hozzáadtuk a bejelentésedet.',
+    duplicate: 'Ez az esemény már a térképen van, ezért hozzáadtuk a jelzésedet.',
   },
 };
