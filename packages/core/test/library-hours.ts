@@ -56,7 +56,7 @@ function mergeIntervals(intervals: OpenInterval[]): OpenInterval[] {
  * lets the next day's rule cut off a night, so the nights are evaluated as days of their own.
  */
 export function listLibraryIntervals(text: string, startMs: number, endMs: number): OpenInterval[] {
-  const syntaxText = translateHungarianHours(text);
+  const syntaxText = translateHungarianHours(text) ?? text;
   const canonicalText = new OpeningHoursParser(syntaxText, LOCATION).prettifyValue();
   const dayText = selectRangePart(canonicalText, 'day');
   if (dayText === canonicalText) return mergeIntervals(evaluateText(syntaxText, startMs, endMs));

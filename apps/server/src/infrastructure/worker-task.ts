@@ -1,10 +1,12 @@
 import path from 'node:path';
 import { parentPort, Worker, workerData } from 'node:worker_threads';
+import { MINUTE_MS } from '@guide/core/time';
 
 /** `.js` in the bundle, where scripts/build.ts puts each worker's entry beside the server's. */
 const MODULE_EXTENSION = path.extname(import.meta.url);
 /** A task that exceeds it fails, and the server keeps running. */
 const MAX_HEAP_MEGABYTES = 1024;
+const DEFAULT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** The input and the result are copied by the structured clone algorithm. */
 type WorkerTask = (input: never) => Promise<unknown>;
@@ -32,10 +34,16 @@ function startWorker(entryUrl: URL, input: unknown): Worker {
 export async function runWorkerTask<TTask extends WorkerTask>(
   entryUrl: URL,
   input: Parameters<TTask>[0],
+  { timeoutMs = DEFAULT_TIMEOUT_MS } = {},
 ): Promise<Awaited<ReturnType<TTask>>> {
   const worker = startWorker(entryUrl, input);
+  let timer: NodeJS.Timeout | undefined;
   try {
     return await new Promise<Awaited<ReturnType<TTask>>>((resolve, reject) => {
+      timer = setTimeout(
+        () => reject(new Error(`Worker ${entryUrl.href} exceeded timeoutMs ${timeoutMs}`)),
+        timeoutMs,
+      );
       worker.once('message', resolve);
       worker.on('error', reject);
       worker.once('exit', (exitCode) =>
@@ -43,6 +51,7 @@ export async function runWorkerTask<TTask extends WorkerTask>(
       );
     });
   } finally {
+    clearTimeout(timer);
     await worker.terminate();
   }
 }

@@ -6,6 +6,7 @@ import {
 } from '../domain/dataset';
 import { getBase64Length } from '../lib/schemas';
 import { defineRoute } from './api';
+import { importIssueSchema } from './import-issues';
 
 export const IMPORT_RECORD_TYPES = [
   'parking-zones',
@@ -17,15 +18,6 @@ export type ImportRecordType = (typeof IMPORT_RECORD_TYPES)[number];
 
 export const MAX_IMPORT_FILE_BYTES = 16 * 1024 * 1024;
 const MAX_FILE_BASE64_LENGTH = getBase64Length(MAX_IMPORT_FILE_BYTES);
-
-const importIssueSchema = z.object({
-  /** The record of an `error` is invalid, and a `skipped` one is valid but not imported. */
-  severity: z.enum(['error', 'skipped', 'warning']),
-  /** For example `row 12`. */
-  location: z.string(),
-  message: z.string(),
-});
-export type ImportIssue = z.infer<typeof importIssueSchema>;
 
 const changeCountsSchema = z.object({
   createdCount: z.int(),

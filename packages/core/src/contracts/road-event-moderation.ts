@@ -8,6 +8,7 @@ import {
   roadEventSchema,
   roadEventTypeSchema,
 } from '../domain/road-events';
+import { checkPositionOrder } from '../domain/text-values';
 import { reasonSchema } from '../lib/text';
 import { timestampSchema } from '../lib/time';
 import { defineRoute } from './api';
@@ -24,7 +25,8 @@ export type ModeratedRoadEvent = z.infer<typeof moderatedRoadEventSchema>;
 
 export const fixedCameraSchema = roadEventReportFieldsSchema
   .pick({ lat: true, lon: true, heading: true, speedLimit: true, note: true })
-  .extend({ type: cameraTypeSchema, subtype: cameraSubtypeSchema.optional() });
+  .extend({ type: cameraTypeSchema, subtype: cameraSubtypeSchema.optional() })
+  .superRefine(checkPositionOrder);
 export type FixedCamera = z.infer<typeof fixedCameraSchema>;
 
 const eventFilterSchema = pageQuerySchema

@@ -8,6 +8,7 @@ import {
   type ImportRecordType,
 } from '@guide/core/contracts/imports';
 import { OperatorError } from '@guide/core/errors';
+import { isWithinHungaryBounds } from '@guide/core/text-values';
 import { formatTimestamp, systemClock } from '@guide/core/time';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
@@ -23,7 +24,6 @@ import {
 import { loadDataset } from './load-dataset';
 import { ImportFileError } from './parsing/errors';
 import { checkRecords, type ParseResult } from './parsing/parse-result';
-import { isWithinHungaryBounds } from './parsing/positions';
 
 interface ImportOptions {
   encoding?: string;

@@ -64,9 +64,9 @@ it('requires force to retire a record while the file has an invalid row', async 
 
 it('skips a known camera unless it adds a direction', async () => {
   const rows = [positions.twoWayCamera, positions.oneWayCamera].map(
-    ({ lat, lon }) => `${lat + 0.0001},${lon}`,
+    ({ lat, lon }) => `${lat + 0.0001},${lon},fix`,
   );
-  const body = createUpload('cameras', ['lat,lon', ...rows], 'speed-cameras');
+  const body = createUpload('cameras', ['lat,lon,type', ...rows], 'speed-cameras');
 
   expect(await api.request(importRoutes.applyImport, { body })).toMatchObject({
     changes: { createdCount: 1 },

@@ -1,7 +1,7 @@
+import type { ImportIssue } from '@guide/core/contracts/import-issues';
 import {
   importRoutes,
   type ChangeCounts,
-  type ImportIssue,
   type ImportRecordType,
   type ImportResult,
 } from '@guide/core/contracts/imports';

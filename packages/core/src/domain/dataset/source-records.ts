@@ -24,7 +24,11 @@ export const sourcePlaceSchema = placeSchema
     discountPercent: true,
     carPark: true,
   })
-  .extend({ sourceId: sourceIdSchema });
+  .extend({
+    sourceId: sourceIdSchema,
+    /** The car park is not free, but the source gives no hourly tariff. */
+    hasFee: z.boolean().optional(),
+  });
 export type SourcePlace = z.infer<typeof sourcePlaceSchema>;
 
 export const sourceSpeedCameraSchema = roadEventSchema

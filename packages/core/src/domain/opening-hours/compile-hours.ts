@@ -19,6 +19,7 @@ const COVERS_HOLIDAYS_PATTERN = /\bPH\b|24\/7|^(Mo-Su +)?00:00-24:00/i;
 export function compileOpeningHours(text = ''): CompiledHours | undefined {
   if (text === '' || text.length > MAX_TEXT_LENGTH) return undefined;
   const syntaxText = translateHungarianHours(text.trim());
+  if (syntaxText === undefined) return undefined;
   // The library logs an error for the school holidays of a year that it does not list.
   if (/\bSH\b/.test(syntaxText.replace(COMMENT_PATTERN, ''))) return undefined;
   try {

@@ -100,6 +100,18 @@ describe('parseOpeningHours', () => {
     '2026 Nov-Feb 08:00-16:00',
     'Mo 08:00-',
     'H-Sz 8-16',
+    '04.01-10.31 9-18',
+    '05.15-09.15, 10-18',
+    'H-V 05.01-09.30 10-18',
+    '11.01-03.31 zárva',
+    '10-18 H-P',
+    'H-P 9-5',
+    'V zárva',
+    'Zárva: H, K, Sze-V 10-18',
+    'H-P 8-12, Sze 14-18',
+    'H-P 8-16, Szo 8-14, 12-13 zárva',
+    'H-P 8-16, Szo',
+    'H-P 8-16, nyáron 8-20',
   ])('leaves "%s" as text', (text) => {
     expect(parseOpeningHours(text)).toBeNull();
   });
@@ -113,6 +125,15 @@ describe('parseOpeningHours', () => {
     ['Hétköznap 8-16 hétvégén 10-02', 'Mo-Fr 08:00-16:00, Sa-Su 10:00-02:00'],
     ['minden nap 6-22, vasárnap 8-12, ünnepnap zárva', '06:00-22:00; Su 08:00-12:00; PH off'],
     ['Non-stop', '24/7'],
+    ['Zárva: H, K-V 10-18', 'Tu-Su 10:00-18:00'],
+    ['Nyitva: 10-18, szünnap: hétfő, kedd', 'We-Su 10:00-18:00'],
+    ['8-16 zárva: V', 'Mo-Sa 08:00-16:00'],
+    ['H zárva K-V 10-18', 'Tu-Su 10:00-18:00'],
+    ['H-P 8-16, 12-13 zárva', 'Mo-Fr 08:00-12:00,13:00-16:00'],
+    ['H-P 8-16, 12.00-12.30 zárva, Szo 8-14', 'Mo-Fr 08:00-12:00,12:30-16:00; Sa 08:00-14:00'],
+    ['H-P 8-16, ebédszünet: 12-13', 'Mo-Fr 08:00-12:00,13:00-16:00'],
+    ['H-P 8.30-12.30 13.30-17.00', 'Mo-Fr 08:30-12:30,13:30-17:00'],
+    ['V zárva, Szo 8-12, naponta 8-20', 'Mo-Fr 08:00-20:00; Sa 08:00-12:00'],
   ])('parses "%s" as "%s"', (text, expectedText) => {
     expect(formatWeek(text, '2026-10-19T12:00')).toEqual(
       formatWeek(expectedText, '2026-10-19T12:00'),

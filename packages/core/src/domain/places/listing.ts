@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../../lib/geo';
 import { uuidSchema } from '../../lib/schemas';
+import { checkPositionOrder, isPlausibleTariff } from '../text-values';
 import { eventItemSchema, type Place } from './place';
 import { isAdvertisingAllowed, placeCategorySchema } from './place-categories';
 
@@ -83,7 +84,12 @@ export const placeContentSchema = z
     address: addressSchema,
     carPark: z
       .object({
-        tariffPerHour: z.number().min(0).max(100_000).optional(),
+        tariffPerHour: z
+          .number()
+          .min(0)
+          .max(100_000)
+          .refine(isPlausibleTariff, 'tariffPerHour must be 0 or at least 10')
+          .optional(),
         tariffNote: z.string().trim().max(500).optional(),
         isParkAndRide: z.boolean().optional(),
         capacity: z.int().min(0).max(100_000).optional(),
@@ -91,7 +97,8 @@ export const placeContentSchema = z
       .optional(),
     event: eventItemSchema.superRefine(checkEventPeriod).optional(),
   })
-  .superRefine(checkAdvertising);
+  .superRefine(checkAdvertising)
+  .superRefine(checkPositionOrder);
 export type PlaceContent = z.infer<typeof placeContentSchema>;
 
 /** Returns the form values of `place`. A category and a position alone give an empty form. */

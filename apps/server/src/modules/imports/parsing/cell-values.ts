@@ -1,14 +1,20 @@
-import { InvalidRecordError, quoteValue } from './errors';
+import type { ImportProblem } from '@guide/core/contracts/import-issues';
+import {
+  convertCapacity,
+  convertDecimal,
+  convertQuantity,
+  convertSpeedKmh,
+  convertTariff,
+} from '@guide/core/text-values';
+import { InvalidRecordError, quoteValue, truncateValue } from './errors';
 import { addUnits, createFieldIndex, createLabelKey } from './table-format';
 
-const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?(e[+-]?\d{1,2})?$/i;
-const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,]\d{3})+$/;
-const GROUPED_DECIMAL_PATTERN = /^[1-9]\d{0,2}(?:(\.)\d{3},|(,)\d{3}\.)\d{1,2}$/;
-const FORINT_PATTERN =
-  /^(?:ft|huf)|(?:[.,]- ?)?(?:ft\.?|huf|forint)(?: ?\/ ?(?:[óo](?:ra)?|h(?:our)?))?$|[.,]-$/i;
-const FREE_LABELS = ['ingyenes', 'ingyen', 'dijmentes', 'free'];
-/** A smaller tariff is in euros, or is a `1.200` that a spreadsheet has stored as 1.2. */
-const MIN_PAID_TARIFF = 10;
+const HOUR_UNITS = ['óra', '1 óra', 'megkezdett óra', 'óránként', 'h', 'hour'];
+/** The units that mean forints per hour. */
+export const TARIFF_UNITS = [
+  ...HOUR_UNITS,
+  ...addUnits(['Ft', 'HUF', 'forint', 'bruttó Ft'], HOUR_UNITS),
+];
 
 export const TARIFF_LABELS = addUnits(
   [
@@ -26,10 +32,11 @@ export const TARIFF_LABELS = addUnits(
     'hourly rate',
     'price per hour',
     'price',
+    'charge',
     'fee',
   ],
-  ['Ft', 'HUF', 'óra', 'h', 'Ft/óra', 'Ft/h', 'Ft/hour', 'HUF/óra', 'HUF/h', 'HUF/hour'],
-).concat('Ft/óra');
+  TARIFF_UNITS,
+).concat('Ft/óra', 'Ft/megkezdett óra');
 
 type CellParser<TValue> = (field: string, text: string | undefined) => TValue | undefined;
 
@@ -37,43 +44,38 @@ type CellParser<TValue> = (field: string, text: string | undefined) => TValue | 
 export function createCellParser<TValue>(
   expectation: string,
   convert: (text: string) => TValue | undefined,
+  code: ImportProblem['code'] = 'invalid-value',
 ): CellParser<TValue> {
   return (field, text) => {
     if (text === undefined) return undefined;
     const value = convert(text);
     if (value !== undefined) return value;
-    throw new InvalidRecordError(`${field} must be ${expectation}, received ${quoteValue(text)}`);
+    throw new InvalidRecordError(`${field} must be ${expectation}, received ${quoteValue(text)}`, {
+      code,
+      field,
+      value: truncateValue(text),
+    });
   };
 }
 
-export function convertDecimal(text: string): number | undefined {
-  const digits = text.trim().replace('−', '-');
-  return DECIMAL_PATTERN.test(digits) ? Number(digits.replace(',', '.')) : undefined;
-}
+const NUMBER_EXPECTATION = 'a number such as 1200 or 1 200';
 
-/** `1.200` alone could be a decimal or a grouped number, so it is rejected. */
-function convertQuantity(text: string): number | undefined {
-  const digits = text.replace(/(?<=\d)\s(?=\d{3}(?!\d))/g, '').trim();
-  if (GROUPED_PATTERN.test(digits)) return undefined;
-  return convertDecimal(GROUPED_DECIMAL_PATTERN.test(digits) ? digits.replace(/[.,]/, '') : digits);
-}
-
-export const parseQuantity = createCellParser('a number such as 1200 or 1 200', convertQuantity);
-
-export const parseSpeedKmh = createCellParser('a speed in km/h', (text) =>
-  convertDecimal(text.replace(/km\/(h|ó|óra)$/i, '')),
+export const parseQuantity = createCellParser(
+  NUMBER_EXPECTATION,
+  convertQuantity,
+  'invalid-number',
 );
+export const parseCapacity = createCellParser(
+  NUMBER_EXPECTATION,
+  convertCapacity,
+  'invalid-number',
+);
+export const parseSpeedKmh = createCellParser('a speed in km/h', convertSpeedKmh, 'invalid-number');
 
 export const parseTariff = createCellParser(
   'forints per hour such as 1200 or 1 200 Ft (a bare 1.200 or 1.2 is ambiguous)',
-  (text) => {
-    if (FREE_LABELS.includes(createLabelKey(text))) return 0;
-    const amount = text.replace(FORINT_PATTERN, '').trim();
-    // An amount of forints has no third decimal, so `1.200 Ft` is unambiguous.
-    const isGroupedAmount = amount !== text && GROUPED_PATTERN.test(amount);
-    const tariff = convertQuantity(isGroupedAmount ? amount.replace(/[.,]/g, '') : amount);
-    return tariff && tariff < MIN_PAID_TARIFF ? undefined : tariff;
-  },
+  convertTariff,
+  'invalid-tariff',
 );
 
 export const parsePercent = createCellParser('a percentage such as 15%', (text) => {

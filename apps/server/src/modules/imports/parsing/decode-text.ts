@@ -26,7 +26,7 @@ export function normalizeText(text: string): string {
 }
 
 function createEncodingError(problem: string, cause?: unknown): ImportFileError {
-  return new ImportFileError(`${problem} ${ENCODING_HINT}`, { cause });
+  return new ImportFileError(`${problem} ${ENCODING_HINT}`, { code: 'wrong-encoding', cause });
 }
 
 function createDecoder(encoding: string) {
@@ -46,6 +46,7 @@ export function decodeText({ bytes, encoding = 'utf-8' }: ImportFile): string {
   if (decoder.encoding !== 'utf-8' && isUtf8(bytes) && !isAscii(bytes)) {
     throw new ImportFileError(
       `The file is UTF-8, not ${encoding}. Omit --encoding, which is for files such as Hungarian Excel's windows-1250 CSV.`,
+      { code: 'wrong-encoding' },
     );
   }
 

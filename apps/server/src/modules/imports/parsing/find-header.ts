@@ -1,6 +1,13 @@
+import { createSearchKey } from '@guide/core/text';
 import { ImportFileError, quoteValue } from './errors';
-import type { Cell } from './sheet';
-import { createFieldIndex, createLabelKey, type TableFormat } from './table-format';
+import { isPositionField } from './positions';
+import { removeComment, type Cell } from './sheet';
+import {
+  createFieldIndex,
+  createLabelKey,
+  MAX_LABEL_LENGTH,
+  type TableFormat,
+} from './table-format';
 
 /** Title rows and empty rows may precede the header. */
 export const MAX_HEADER_ROW_NUMBER = 50;
@@ -8,12 +15,18 @@ const MAX_HEADER_COLUMN_COUNT = 1024;
 /** One label alone is a title. */
 const MIN_LABEL_COUNT = 2;
 /** The units on which the meaning of a column depends. */
-const UNIT_PATTERN = /^[([]?(€|(ft|huf|eur|km\/h|mph)\b)/i;
+const UNIT_PATTERN =
+  /^[([]?(€|(ft|huf|eur|km\/h|mph)\b)|^[([/]? ?(nap(i|ijegy|onta)?|heti|hó(nap)?|havi|éves|bérlet|\d+ perc|day|daily|month(ly)?)[)\]]?$/i;
+/** Matches the search key of an upper label that names another period, vehicle or party. */
+const QUALIFIER_PATTERN =
+  /^(napi|heti|havi|eves|berlet|ejszaka|hetveg|potdij|(auto)?busz|teher|motor|lakossagi|mozgas|elektromos|uzemelteto|tulajdonos|szekhely|da(y|ily)|week|month|annual|night|operator|owner)[a-z]*( [a-z]+)?$/;
 
 interface Heading {
   label: string;
   /** The label in the row above that spans this column and others. */
   groupLabel?: string;
+  /** The row above may be a title instead, since the lower row labels every column itself. */
+  mayBeTitled?: boolean;
 }
 
 export interface TableHeader<TRecord> {
@@ -32,6 +45,7 @@ function assertUniqueFields({ columns }: TableHeader<unknown>): void {
     if (firstLabel) {
       throw new ImportFileError(
         `The columns ${quoteValue(firstLabel)} and ${quoteValue(label)} both give ${field}. Remove or rename one.`,
+        { code: 'duplicate-columns', value: [firstLabel, label].map(quoteValue).join(', ') },
       );
     }
     labelByField.set(field, label);
@@ -39,7 +53,7 @@ function assertUniqueFields({ columns }: TableHeader<unknown>): void {
 }
 
 function hasNumber(labels: string[]): boolean {
-  return labels.some((label) => /^\d/.test(label));
+  return labels.some((label) => /^\d/.test(label) && !UNIT_PATTERN.test(label));
 }
 
 /** Returns the headings with the units from the row below, or `null` if that row has none. */
@@ -51,27 +65,41 @@ function appendUnitRow(labels: string[], units: string[]): Heading[] | null {
   });
 }
 
-/** Returns the headings of a two-row header, or `null` unless an upper cell spans several lower. */
-function combineRows(upperLabels: string[], lowerLabels: string[]): Heading[] | null {
-  const isTwoRowHeader =
-    upperLabels.filter(Boolean).length >= MIN_LABEL_COUNT &&
-    lowerLabels.some((label, index) => label && !upperLabels[index]) &&
-    !hasNumber(lowerLabels);
-  if (!isTwoRowHeader) return null;
+function isQualifier(label: string): boolean {
+  return QUALIFIER_PATTERN.test(createSearchKey(label.slice(0, MAX_LABEL_LENGTH)));
+}
 
+/** Returns the headings of a two-row header, or `null` unless an upper cell qualifies a lower one. */
+function combineRows(upperLabels: string[], lowerLabels: string[]): Heading[] | null {
+  const hasSpanningLabel =
+    upperLabels.filter(Boolean).length >= MIN_LABEL_COUNT &&
+    lowerLabels.some((label, index) => label && !upperLabels[index]);
+  // The first cell of a row is where a title stands.
+  const hasQualifier = upperLabels.some(
+    (label, index) => index > 0 && lowerLabels[index] && isQualifier(label),
+  );
+  if (!(hasSpanningLabel || hasQualifier) || hasNumber(lowerLabels)) return null;
+
+  const mayBeTitled = upperLabels.every(
+    (label, index) => !label || (lowerLabels[index] && lowerLabels[index] !== label),
+  );
   let groupLabel = '';
   const columnCount = Math.max(upperLabels.length, lowerLabels.length);
   return Array.from({ length: columnCount }, (_, index) => {
     groupLabel = upperLabels[index] || groupLabel;
     const label = lowerLabels[index];
-    return label ? { label, groupLabel } : { label: upperLabels[index] ?? '' };
+    return label ? { label, groupLabel, mayBeTitled } : { label: upperLabels[index] ?? '' };
   });
 }
 
-function listCandidates(rows: readonly Cell[][]): { rowIndex: number; headings: Heading[] }[] {
+function listCandidates(
+  rows: readonly Cell[][],
+  { commentPattern }: TableFormat<unknown>,
+): { rowIndex: number; headings: Heading[] }[] {
   const labelRows = rows
     .slice(0, MAX_HEADER_ROW_NUMBER)
-    .map((row) => row.slice(0, MAX_HEADER_COLUMN_COUNT).map((cell) => String(cell).trim()));
+    .map((row) => removeComment(row.slice(0, MAX_HEADER_COLUMN_COUNT), commentPattern))
+    .map((row) => row.map((cell) => String(cell).trim()));
   return labelRows.flatMap((labels, rowIndex) => {
     const singleRow = { rowIndex, headings: labels.map((label) => ({ label })) };
     const lowerLabels = labelRows[rowIndex + 1] ?? [];
@@ -80,21 +108,34 @@ function listCandidates(rows: readonly Cell[][]): { rowIndex: number; headings: 
   });
 }
 
+/** A lower label gives its field only if the upper label leaves its meaning unchanged. */
+function createColumnReader({ headers, quantityFields = [] }: TableFormat<unknown>) {
+  const fieldByKey = createFieldIndex(headers);
+  const findField = (label: string) => fieldByKey.get(createLabelKey(label));
+  return ({ label, groupLabel = '', mayBeTitled }: Heading) => {
+    const combinedField = findField(groupLabel + label);
+    const field = combinedField ?? findField(label);
+    if (combinedField || !field || isPositionField(field)) return { label, field };
+    const groupField = findField(groupLabel);
+    const isOtherQuantity = groupField
+      ? groupField !== field && quantityFields.includes(groupField)
+      : !mayBeTitled;
+    return isQualifier(groupLabel) || (quantityFields.includes(field) && isOtherQuantity)
+      ? { label: `${groupLabel} / ${label}`, field: undefined }
+      : { label, field };
+  };
+}
+
 /** Returns the first header that names the required fields of one of `formats`. */
 export function findHeader<TRecord>(
   rows: readonly Cell[][],
   formats: readonly TableFormat<TRecord>[],
 ): TableHeader<TRecord> | undefined {
-  const candidates = listCandidates(rows);
   for (const format of formats) {
-    const fieldByKey = createFieldIndex(format.headers);
-    const findField = (label: string) => fieldByKey.get(createLabelKey(label));
-    const headers = candidates.map(({ rowIndex, headings }) => ({
+    const readColumn = createColumnReader(format);
+    const headers = listCandidates(rows, format).map(({ rowIndex, headings }) => ({
       rowIndex,
-      columns: headings.map(({ label, groupLabel = '' }) => ({
-        label,
-        field: findField(groupLabel + label) ?? findField(label),
-      })),
+      columns: headings.map(readColumn),
     }));
     for (const requiredFields of format.requiredFieldSets) {
       const match = headers.find(({ columns }) => {

@@ -1,4 +1,4 @@
-import type { ImportIssue } from '@guide/core/contracts/imports';
+import type { ImportIssue, ImportProblem } from '@guide/core/contracts/import-issues';
 import { formatSchemaIssues } from '@guide/dataset';
 import { ZodError } from 'zod';
 import { InvalidRecordError, UnsupportedRecordError } from './errors';
@@ -15,6 +15,14 @@ export interface ParseResult<TRecord> {
   issues: ImportIssue[];
 }
 
+function convertToProblem({ issues: [issue] }: ZodError): ImportProblem {
+  const field = issue?.path.findLast((name) => typeof name === 'string');
+  if (issue?.code !== 'too_big' && issue?.code !== 'too_small')
+    return { code: 'invalid-value', field };
+  if (issue.origin !== 'string') return { code: 'out-of-range', field };
+  return { code: issue.code === 'too_big' ? 'too-long' : 'empty-value', field };
+}
+
 /** Adds the record that `parseRecord` returns to `result`, or the reason why there is none. */
 export function collectRecord<TRecord>(
   result: ParseResult<TRecord>,
@@ -25,11 +33,26 @@ export function collectRecord<TRecord>(
     result.entries.push({ location, record: parseRecord() });
   } catch (error) {
     if (error instanceof ZodError) {
-      result.issues.push({ severity: 'error', location, message: formatSchemaIssues(error) });
+      result.issues.push({
+        severity: 'error',
+        location,
+        message: formatSchemaIssues(error),
+        problem: convertToProblem(error),
+      });
     } else if (error instanceof InvalidRecordError) {
-      result.issues.push({ severity: 'error', location, message: error.message });
+      result.issues.push({
+        severity: 'error',
+        location,
+        message: error.message,
+        problem: error.problem,
+      });
     } else if (error instanceof UnsupportedRecordError) {
-      result.issues.push({ severity: 'skipped', location, message: error.message });
+      result.issues.push({
+        severity: 'skipped',
+        location,
+        message: error.message,
+        problem: error.problem,
+      });
     } else {
       throw error;
     }
@@ -57,7 +80,13 @@ export function removeDuplicates<TRecord>(
   const locationByKey = new Map<string, string>();
   return checkRecords(result, ({ location, record }) => {
     const firstLocation = locationByKey.get(getKey(record));
-    if (firstLocation) return { severity: 'skipped', message: `duplicate of ${firstLocation}` };
+    if (firstLocation) {
+      return {
+        severity: 'skipped',
+        message: `duplicate of ${firstLocation}`,
+        problem: { code: 'duplicate-record', otherLocation: firstLocation },
+      };
+    }
     locationByKey.set(getKey(record), location);
     return null;
   });

@@ -1,15 +1,11 @@
 import { sourceSpeedCameraSchema, type SourceSpeedCamera } from '@guide/core/dataset';
+import { convertDecimal } from '@guide/core/text-values';
 import { getSpeedCameraKey } from '@guide/dataset';
 import { z } from 'zod';
-import {
-  convertDecimal,
-  createCellParser,
-  createEnumParser,
-  parseQuantity,
-  parseSpeedKmh,
-} from './cell-values';
+import { parseCameraType } from './camera-types';
+import { createCellParser, parseQuantity, parseSpeedKmh } from './cell-values';
 import type { ImportFile } from './decode-text';
-import { InvalidRecordError, UnsupportedRecordError } from './errors';
+import { ImportFileError, InvalidRecordError, UnsupportedRecordError } from './errors';
 import { removeDuplicates, type ParseResult } from './parse-result';
 import { parseTable } from './parse-table';
 import { parsePosition, POSITION_FIELD_SETS, POSITION_HEADERS } from './positions';
@@ -36,23 +32,12 @@ const COMPASS_LABELS = [
 ];
 const BOTH_DIRECTIONS_PATTERN = /^(mindkét|mindkettő|kétirányú|both)/i;
 
+const IDENTIFYING_FIELDS = ['type', 'speedLimit', 'heading', 'roadNumber', 'kilometer'];
+
 const cameraSchema = sourceSpeedCameraSchema.extend({
   street: z.string().max(200),
   settlement: z.string().max(100).optional(),
   speedLimit: z.int().min(5).max(200).optional(),
-});
-
-const parseCameraType = createEnumParser<SourceSpeedCamera['type']>({
-  speedcam: [
-    'traffipax',
-    'fix traffipax',
-    'trafibox',
-    'sebességmérő',
-    'fix',
-    'fixed',
-    'speed camera',
-  ],
-  superSpeedcam: ['VÉDA', 'szupertraffipax', 'KKEP', 'super', 'super speed camera'],
 });
 
 const parseHeading = createCellParser(
@@ -63,6 +48,7 @@ const parseHeading = createCellParser(
     const degrees = convertDecimal(text.replace(/°$/, ''));
     return degrees === 360 ? 0 : degrees;
   },
+  'invalid-heading',
 );
 
 function parseIgoHeading(cells: { DirType?: string; Direction?: string }): number | undefined {
@@ -71,23 +57,31 @@ function parseIgoHeading(cells: { DirType?: string; Direction?: string }): numbe
     return undefined;
   }
   if (directionType !== IGO_DIRECTION_TYPES.one) {
-    throw new InvalidRecordError(`DirType must be 0, 1 or 2, received ${directionType}`);
+    throw new InvalidRecordError(`DirType must be 0, 1 or 2, received ${directionType}`, {
+      code: 'invalid-value',
+      field: 'DirType',
+    });
   }
   const heading = parseHeading('Direction', cells.Direction);
-  if (heading === undefined) throw new InvalidRecordError('Direction is empty, but DirType is 1');
+  if (heading === undefined)
+    throw new InvalidRecordError('Direction is empty, but DirType is 1', {
+      code: 'empty-value',
+      field: 'Direction',
+    });
   return heading;
 }
 
 const IGO_FORMAT = defineTableFormat({
-  headers: { X: [], Y: [], TYPE: [], SPEED: [], DirType: [], Direction: [] },
+  headers: { IDX: [], X: [], Y: [], TYPE: [], SPEED: [], DirType: [], Direction: [] },
   requiredFieldSets: [['X', 'Y', 'TYPE', 'DirType']],
-  commentMarker: '//',
+  commentPattern: /\/\/|[#;]/,
   parseRow(cells) {
     const type = parseQuantity('TYPE', cells.TYPE);
     if (!SUBTYPE_BY_IGO_TYPE.has(type)) {
       const typeName = type === IGO_MOBILE_TYPE ? 'mobile camera' : 'unknown';
       throw new UnsupportedRecordError(
         `TYPE ${type} (${typeName}) is unsupported; only 1 (fixed), 2 and 3 (red light) and 4 (section) are imported`,
+        { code: 'unsupported-type', value: `TYPE ${type}` },
       );
     }
     return cameraSchema.parse({
@@ -104,9 +98,17 @@ const IGO_FORMAT = defineTableFormat({
 const CAMERA_LIST_FORMAT = defineTableFormat({
   headers: {
     ...POSITION_HEADERS,
-    type: ['típus'],
-    street: ['utca', 'kilométer-szelvény/utca', 'helyszín', 'cím', 'address', 'location'],
+    type: ['típus', 'kamera típusa', 'eszköz típusa'],
+    street: ['utca', 'helyszín', 'cím', 'address', 'location'],
     roadNumber: ['útszám', 'út', 'road'],
+    kilometer: [
+      'km',
+      'km-szelvény',
+      'kilométer-szelvény',
+      'szelvény',
+      'kilométer-szelvény/utca',
+      'kilometre',
+    ],
     settlement: ['település', 'település neve', 'város', 'city'],
     heading: addUnits(['irány', 'haladási irány', 'irányszög', 'direction'], ['fok']),
     speedLimit: addUnits(
@@ -124,11 +126,20 @@ const CAMERA_LIST_FORMAT = defineTableFormat({
     ),
   },
   requiredFieldSets: POSITION_FIELD_SETS,
+  quantityFields: ['speedLimit'],
+  // Otherwise any list of positions would be accepted as cameras.
+  checkFields: (fields) =>
+    fields.some((field) => IDENTIFYING_FIELDS.includes(field))
+      ? undefined
+      : new ImportFileError(
+          `No column identifies a camera: expected one of ${IDENTIFYING_FIELDS.join(', ')}. If each row is a camera, pass --default type=speedcam.`,
+          { code: 'not-cameras' },
+        ),
   parseRow: (cells) =>
     cameraSchema.parse({
-      type: parseCameraType('type', cells.type) ?? 'speedcam',
+      ...parseCameraType(cells.type),
       ...parsePosition(cells),
-      street: [cells.roadNumber, cells.street].filter(Boolean).join(' '),
+      street: [cells.roadNumber, cells.street ?? cells.kilometer].filter(Boolean).join(' '),
       settlement: cells.settlement,
       heading: BOTH_DIRECTIONS_PATTERN.test(cells.heading ?? '')
         ? undefined

@@ -204,7 +204,12 @@ it('reads iGO directions, and names the unsupported types', async () => {
     { ...camera, lon: 19.6, subtype: 'redLight' },
   ]);
   expect(issues).toEqual([
-    { severity: 'skipped', location: 'row 5', message: expect.stringContaining('mobile camera') },
+    {
+      severity: 'skipped',
+      location: 'row 5',
+      message: expect.stringContaining('mobile camera'),
+      problem: { code: 'unsupported-type', value: 'TYPE 5' },
+    },
   ]);
 });
 

@@ -1,13 +1,14 @@
+import type { ImportIssue } from '@guide/core/contracts/import-issues';
 import { decodeText, normalizeText, type ImportFile } from './decode-text';
 import { resolveDefaults } from './defaults';
-import { ImportFileError, InvalidRecordError, quoteValue } from './errors';
+import { createEmptyFieldError, ImportFileError, InvalidRecordError, quoteValue } from './errors';
 import { detectFileType } from './file-type';
 import { findHeader, MAX_HEADER_ROW_NUMBER, type TableHeader } from './find-header';
 import { collectRecord, MAX_RECORD_COUNT, type ParseResult } from './parse-result';
 import { isPositionField } from './positions';
 import { readDelimitedText } from './read-delimited-text';
 import { readWorkbook } from './read-workbook';
-import { isBlankCell, type Cell, type Sheet } from './sheet';
+import { isBlankCell, removeComment, type Cell, type Sheet } from './sheet';
 import { createFieldIndex, describeRequiredColumns, type TableFormat } from './table-format';
 
 const PLACEHOLDER_PATTERN = /^([-–—?]|n\/?a|n\. ?a\.|null|nincs adat)$/i;
@@ -37,6 +38,7 @@ async function readSheets(file: ImportFile, formats: readonly TableFormat<unknow
   if (fileType === 'compoundFile') {
     throw new ImportFileError(
       'The file is an XLS or encrypted workbook. Save it as XLSX without a password.',
+      { code: 'unreadable-workbook' },
     );
   }
   return fileType === 'zip'
@@ -44,19 +46,12 @@ async function readSheets(file: ImportFile, formats: readonly TableFormat<unknow
     : readDelimitedText(decodeText(file), formats);
 }
 
-function removeComment(row: Cell[], marker: string): Cell[] {
-  const index = row.findIndex((cell) => String(cell).includes(marker));
-  if (index < 0) return row;
-  const [text = ''] = String(row[index]).split(marker, 1);
-  return row.slice(0, index).concat(isBlankCell(text) ? [] : text);
-}
-
 /** Omits empty rows, and the repeated headers of a paginated list. */
 function listDataRows({ rows }: Sheet, header: TableHeader<unknown>): DataRow[] {
-  const { commentMarker } = header.format;
-  const headerRow = rows[header.rowIndex] ?? [];
+  const { commentPattern } = header.format;
+  const headerRow = removeComment(rows[header.rowIndex] ?? [], commentPattern);
   return rows.flatMap((fullRow, rowIndex) => {
-    const row = commentMarker ? removeComment(fullRow, commentMarker) : fullRow;
+    const row = removeComment(fullRow, commentPattern);
     const isData =
       rowIndex > header.rowIndex &&
       row.some((cell, index) => !isBlankCell(cell) && cell !== headerRow[index]);
@@ -69,6 +64,7 @@ function parseRow<TRecord>(header: TableHeader<TRecord>, row: Cell[]): TRecord {
   if (row.length > columns.length) {
     throw new InvalidRecordError(
       `has ${row.length} columns, but the header has ${columns.length}; quote a value that contains the separator`,
+      { code: 'excess-columns' },
     );
   }
   const cells: Record<string, string> = {};
@@ -78,6 +74,7 @@ function parseRow<TRecord>(header: TableHeader<TRecord>, row: Cell[]): TRecord {
     if (cell instanceof Date) {
       throw new InvalidRecordError(
         `${field} is a date or time; format the cell as text and retype it`,
+        { code: 'date-cell', field },
       );
     }
     const text = normalizeText(cell);
@@ -89,37 +86,66 @@ function parseRow<TRecord>(header: TableHeader<TRecord>, row: Cell[]): TRecord {
   const emptyField = requiredFields.find(
     (field) => !cells[field] && !(position && isPositionField(field)),
   );
-  if (emptyField) throw new InvalidRecordError(`${emptyField} is empty`);
+  if (emptyField) throw createEmptyFieldError(emptyField);
   return format.parseRow({ ...defaults, ...position, ...cells });
 }
 
-function listIgnoredColumns({ columns }: TableHeader<unknown>, dataRows: DataRow[]): string[] {
+function listIgnoredColumns<TRecord>(
+  { columns, format }: TableHeader<TRecord>,
+  dataRows: DataRow[],
+  records: TRecord[],
+): string[] {
+  const unusedFields = format.listUnusedFields?.(records) ?? [];
   return columns.flatMap(({ label, field }, index) => {
-    if (field) return [];
-    if (label) return quoteValue(label);
-    return dataRows.every(({ row }) => isBlankCell(row[index])) ? [] : `${index + 1} (no header)`;
+    if (field && !unusedFields.includes(field)) return [];
+    if (label && !field) return quoteValue(label);
+    if (dataRows.every(({ row }) => isBlankCell(row[index]))) return [];
+    return label ? quoteValue(label) : `${index + 1} (no header)`;
   });
 }
 
-function collectSheet<TRecord>(
-  result: ParseResult<TRecord>,
+function parseSheet<TRecord>(
   { name }: Sheet,
   header: TableHeader<TRecord>,
   dataRows: DataRow[],
-): void {
+): ParseResult<TRecord> {
   const getLocation = (rowIndex: number) =>
     `${name ? `sheet ${quoteValue(name)}, ` : ''}row ${rowIndex + 1}`;
-  const ignoredColumns = listIgnoredColumns(header, dataRows);
-  if (ignoredColumns.length > 0) {
-    result.issues.push({
-      severity: 'warning',
-      location: getLocation(header.rowIndex),
-      message: `ignored columns: ${ignoredColumns.join(', ')}`,
-    });
-  }
+  const result: ParseResult<TRecord> = { entries: [], issues: [] };
   for (const { rowIndex, row } of dataRows) {
     collectRecord(result, getLocation(rowIndex), () => parseRow(header, row));
   }
+  for (const { problem } of result.issues) {
+    if (problem?.field)
+      problem.column = header.columns.find(({ field }) => field === problem.field)?.label;
+  }
+
+  const records = result.entries.map(({ record }) => record);
+  const value = listIgnoredColumns(header, dataRows, records).join(', ');
+  if (value) {
+    result.issues.unshift({
+      severity: 'warning',
+      location: getLocation(header.rowIndex),
+      message: `ignored columns: ${value}`,
+      problem: { code: 'ignored-columns', value },
+    });
+  }
+  return result;
+}
+
+function ignoreSheet({ name = '', isHidden, rows }: Sheet): ParseResult<never> {
+  const issue: ImportIssue = {
+    severity: 'warning',
+    location: `sheet ${quoteValue(name)}`,
+    message: `ignored: it ${isHidden ? 'is hidden' : 'lacks the required columns'}`,
+    problem: { code: isHidden ? 'hidden-sheet' : 'ignored-sheet' },
+  };
+  return { entries: [], issues: rows.length > 0 ? [issue] : [] };
+}
+
+function checkHeader({ format, columns }: TableHeader<unknown>): ImportFileError | undefined {
+  const columnFields = columns.flatMap(({ field }) => field ?? []);
+  return format.checkFields?.([...columnFields, ...Object.keys(format.defaults ?? {})]);
 }
 
 /** Parses delimited text, or each visible sheet of an XLSX workbook, by the first format that fits. */
@@ -130,28 +156,30 @@ export async function parseTable<TRecord>(
   const formats = applyDefaults(file, tableFormats);
   const tables = (await readSheets(file, formats)).map((sheet) => {
     const header = sheet.isHidden ? undefined : findHeader(sheet.rows, formats);
-    return { sheet, header, dataRows: header ? listDataRows(sheet, header) : [] };
+    const error = header && checkHeader(header);
+    if (!header || error) return { sheet, error, dataRows: [] };
+    return { sheet, header, dataRows: listDataRows(sheet, header) };
   });
   if (!tables.some(({ header }) => header)) {
-    throw new ImportFileError(
-      `No header in the first ${MAX_HEADER_ROW_NUMBER} rows has the required columns. Expected CSV or XLSX with ${formats.map(describeRequiredColumns).join('; or ')}.`,
+    throw (
+      tables.find(({ error }) => error)?.error ??
+      new ImportFileError(
+        `No header in the first ${MAX_HEADER_ROW_NUMBER} rows has the required columns. Expected CSV or XLSX with ${formats.map(describeRequiredColumns).join('; or ')}.`,
+        { code: 'missing-columns' },
+      )
     );
   }
   if (tables.reduce((sum, { dataRows }) => sum + dataRows.length, 0) > MAX_RECORD_COUNT) {
-    throw new ImportFileError(`The file has more than ${MAX_RECORD_COUNT} rows.`);
+    throw new ImportFileError(`The file has more than ${MAX_RECORD_COUNT} rows.`, {
+      code: 'file-too-large',
+    });
   }
 
-  const result: ParseResult<TRecord> = { entries: [], issues: [] };
-  for (const { sheet, header, dataRows } of tables) {
-    if (header) {
-      collectSheet(result, sheet, header, dataRows);
-    } else if (sheet.rows.length > 0) {
-      result.issues.push({
-        severity: 'warning',
-        location: `sheet ${quoteValue(sheet.name ?? '')}`,
-        message: `ignored: it ${sheet.isHidden ? 'is hidden' : 'lacks the required columns'}`,
-      });
-    }
-  }
-  return result;
+  const results = tables.map(({ sheet, header, dataRows }) =>
+    header ? parseSheet(sheet, header, dataRows) : ignoreSheet(sheet),
+  );
+  return {
+    entries: results.flatMap(({ entries }) => entries),
+    issues: results.flatMap(({ issues }) => issues),
+  };
 }

@@ -1,18 +1,17 @@
+import { coordinatesSchema, type Coordinates } from '@guide/core/geo';
 import {
-  containsCoordinates,
-  coordinatesSchema,
-  type BoundingBox,
-  type Coordinates,
-} from '@guide/core/geo';
-import { convertDecimal, createCellParser } from './cell-values';
+  convertDecimal,
+  convertLatitude,
+  convertLongitude,
+  isSwappedPosition,
+  isWithinHungaryBounds,
+} from '@guide/core/text-values';
+import { createCellParser } from './cell-values';
 import { InvalidRecordError } from './errors';
 import { addUnits } from './table-format';
 
-const HUNGARY_BOUNDS: BoundingBox = { minLat: 45.7, minLon: 16.1, maxLat: 48.6, maxLon: 22.9 };
 /** The smallest EOV northing in Hungary is above this many metres. */
 const MIN_PROJECTED_VALUE = 30_000;
-const SEXAGESIMAL_PATTERN =
-  /^(\d{1,3}) ?[°º˚] ?([0-5]?\d(?:[.,]\d+)?) ?(?:['′’](?: ?([0-5]?\d(?:[.,]\d+)?) ?(?:["″”]|['’]{2})?)?)?$/;
 /** In order of preference, since a comma can also be decimal and a space can follow a `°`. */
 const PAIR_SEPARATORS = [/; ?|, /, / /, /,/, /(?<=[NÉ]) (?=\d)/, / (?=[EK])/];
 
@@ -71,31 +70,18 @@ export function isPositionField(field: string): boolean {
   return field in POSITION_HEADERS;
 }
 
-export function isWithinHungaryBounds(position: Coordinates): boolean {
-  return containsCoordinates(HUNGARY_BOUNDS, position);
-}
-
-/** `hemispherePattern` matches the letter of the positive hemisphere, in English or Hungarian. */
-function convertAngle(text: string, hemispherePattern: RegExp): number | undefined {
-  const angle = text.replace(hemispherePattern, '').trim();
-  const match = SEXAGESIMAL_PATTERN.exec(angle);
-  if (!match) return convertDecimal(angle.replace(/°$/, ''));
-  const [degrees = 0, minutes = 0, seconds = 0] = match
-    .slice(1)
-    .map((part: string | undefined) => convertDecimal(part ?? ''));
-  return Number((degrees + minutes / 60 + seconds / 3600).toFixed(7));
-}
-
-const convertLatitude = (text: string) => convertAngle(text, /^[NÉ]|[NÉ]$/);
-const convertLongitude = (text: string) => convertAngle(text, /^[EK]|[EK]$/);
-
-const parseLatitude = createCellParser(`WGS 84 degrees such as 47.5 or 47°30'0"N`, convertLatitude);
+const parseLatitude = createCellParser(
+  `WGS 84 degrees such as 47.5 or 47°30'0"N`,
+  convertLatitude,
+  'invalid-position',
+);
 const parseLongitude = createCellParser(
   `WGS 84 degrees such as 19.05 or 19°3'0"E`,
   convertLongitude,
+  'invalid-position',
 );
 
-const parsePair = createCellParser('a latitude and a longitude such as 47.5, 19.05', (text) => {
+function convertPair(text: string): Coordinates | undefined {
   // `47,5` is one number.
   if (convertDecimal(text) !== undefined) return undefined;
   for (const separator of PAIR_SEPARATORS) {
@@ -104,7 +90,13 @@ const parsePair = createCellParser('a latitude and a longitude such as 47.5, 19.
     if (lat !== undefined && lon !== undefined && excessText === undefined) return { lat, lon };
   }
   return undefined;
-});
+}
+
+const parsePair = createCellParser(
+  'a latitude and a longitude such as 47.5, 19.05',
+  convertPair,
+  'invalid-position',
+);
 
 /** Throws for the errors that have a known hint, and for a value out of range. */
 export function validatePosition({ lat = NaN, lon = NaN }: Partial<Coordinates>): Coordinates {
@@ -112,10 +104,13 @@ export function validatePosition({ lat = NaN, lon = NaN }: Partial<Coordinates>)
   if (Math.min(lat, lon) > MIN_PROJECTED_VALUE) {
     throw new InvalidRecordError(
       `lat ${lat}, lon ${lon} are not degrees: they are projected, as EOV is, or lack the decimal point; export them as WGS 84 (EPSG:4326)`,
+      { code: 'projected-position' },
     );
   }
   if (isWithinHungaryBounds({ lat: lon, lon: lat })) {
-    throw new InvalidRecordError(`lat ${lat} and lon ${lon} are swapped`);
+    throw new InvalidRecordError(`lat ${lat} and lon ${lon} are swapped`, {
+      code: 'swapped-position',
+    });
   }
   return coordinatesSchema.parse({ lat, lon });
 }

@@ -65,6 +65,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     // The reader fails with a TypeError where an expected part or attribute is absent.
     const reason =
       cause instanceof TypeError ? 'a part is missing or damaged' : getErrorMessage(cause);
-    throw new ImportFileError(`Cannot read the file as XLSX: ${reason}`, { cause });
+    throw new ImportFileError(`Cannot read the file as XLSX: ${reason}`, {
+      code: 'unreadable-workbook',
+      cause,
+    });
   }
 }

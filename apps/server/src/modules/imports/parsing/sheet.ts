@@ -11,3 +11,11 @@ export interface Sheet {
 export function isBlankCell(cell: Cell = ''): boolean {
   return typeof cell === 'string' && !/[^\s\p{Cc}]/u.test(cell);
 }
+
+export function removeComment(row: Cell[], commentPattern: RegExp | undefined): Cell[] {
+  if (!commentPattern) return row;
+  const index = row.findIndex((cell) => commentPattern.test(String(cell)));
+  if (index < 0) return row;
+  const [text = ''] = String(row[index]).split(commentPattern, 1);
+  return row.slice(0, index).concat(isBlankCell(text) ? [] : text.trimEnd());
+}

@@ -1,7 +1,8 @@
 import { createSearchKey } from '@guide/core/text';
+import type { ImportFileError } from './errors';
 
 /** Exceeds every known label, and bounds the work on a huge cell. */
-const MAX_LABEL_LENGTH = 200;
+export const MAX_LABEL_LENGTH = 200;
 
 export interface TableFormat<TRecord, TField extends string = string> {
   /** The accepted headers of each field, besides the field's own name. */
@@ -11,7 +12,13 @@ export interface TableFormat<TRecord, TField extends string = string> {
   /** The text of each field for the rows that lack it. `parseTable` sets it from the file. */
   defaults?: Partial<Record<NoInfer<TField>, string>>;
   /** Starts a comment that runs to the end of the row. */
-  commentMarker?: string;
+  commentPattern?: RegExp;
+  /** Under an unknown upper label, as "Ár" under "Napijegy", their column means something else. */
+  quantityFields?: readonly NoInfer<TField>[];
+  /** Returns why a table whose columns and defaults give only `fields` is not of this format. */
+  checkFields?(fields: readonly NoInfer<TField>[]): ImportFileError | undefined;
+  /** Returns the fields that none of a table's `records` has a use for. */
+  listUnusedFields?(records: TRecord[]): readonly NoInfer<TField>[];
   /** An empty cell is absent from `cells`. */
   parseRow(cells: Partial<Record<NoInfer<TField>, string>>): TRecord;
 }

@@ -1,13 +1,6 @@
+import { convertQuantity, convertTariff } from '@guide/core/text-values';
 import { formatTimestamp } from '@guide/core/time';
-import {
-  Checkbox,
-  NativeSelect,
-  NumberInput,
-  Textarea,
-  TextInput,
-  type NumberInputProps,
-  type TextInputProps,
-} from '@mantine/core';
+import { Checkbox, NativeSelect, Textarea, TextInput, type TextInputProps } from '@mantine/core';
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,27 +48,45 @@ export function TextareaField<TValues extends FieldValues>(props: FieldProps<TVa
   return <Textarea autosize minRows={3} {...useInputProps(props)} />;
 }
 
-function parseNumber(draft: string | number): number | null {
-  const value = Number.parseFloat(String(draft));
-  return Number.isNaN(value) ? null : value;
-}
+type NumberFieldProps<TValues extends FieldValues> = FieldProps<TValues> &
+  Pick<TextInputProps, 'placeholder'>;
 
-export function NumberField<TValues extends FieldValues>(
-  props: FieldProps<TValues> & Pick<NumberInputProps, 'placeholder'>,
-) {
-  const { value, onChange, ...inputProps } = useInputProps(props);
+/** Reads its text as an import reads a cell. An unreadable text is the value, so the schema rejects it. */
+export function NumberField<TValues extends FieldValues>({
+  convertText = convertQuantity,
+  unreadableMessage,
+  ...props
+}: NumberFieldProps<TValues> & {
+  convertText?: (text: string) => number | undefined;
+  unreadableMessage?: string;
+}) {
+  const { t } = useTranslation('backOffice');
+  const { value, onChange, error, ...inputProps } = useInputProps(props);
   // Input such as "47.0" must persist across renders, although it parses to 47.
-  const [draft, setDraft] = useState<string | number>('');
+  const [draft, setDraft] = useState('');
+  const parseDraft = (text: string) => (text.trim() === '' ? null : (convertText(text) ?? text));
+  const isUnreadable = error !== undefined && typeof value === 'string';
   return (
-    <NumberInput
-      hideControls
-      allowedDecimalSeparators={['.', ',']}
-      value={parseNumber(draft) === (value ?? null) ? draft : (value ?? '')}
-      onChange={(newDraft) => {
-        setDraft(newDraft);
-        onChange(parseNumber(newDraft));
+    <TextInput
+      inputMode="decimal"
+      value={parseDraft(draft) === (value ?? null) ? draft : (value ?? '')}
+      error={isUnreadable ? (unreadableMessage ?? t('validation.number')) : error}
+      onChange={({ currentTarget }) => {
+        setDraft(currentTarget.value);
+        onChange(parseDraft(currentTarget.value));
       }}
       {...inputProps}
+    />
+  );
+}
+
+export function TariffField<TValues extends FieldValues>(props: NumberFieldProps<TValues>) {
+  const { t } = useTranslation('backOffice');
+  return (
+    <NumberField
+      convertText={convertTariff}
+      unreadableMessage={t('validation.tariff')}
+      {...props}
     />
   );
 }

@@ -2,6 +2,7 @@ export {
   CheckboxField,
   NumberField,
   SelectField,
+  TariffField,
   TextareaField,
   TextField,
   TimestampField,

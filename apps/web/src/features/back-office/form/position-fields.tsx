@@ -1,4 +1,5 @@
 import { coordinatesSchema, type Coordinates } from '@guide/core/geo';
+import { convertLatitude, convertLongitude, isSwappedPosition } from '@guide/core/text-values';
 import type { LegendKind } from '@guide/design/map-style';
 import { SimpleGrid, Text } from '@mantine/core';
 import { useEffect } from 'react';
@@ -56,8 +57,23 @@ export function PositionFields({
         </Text>
       </div>
       <SimpleGrid cols={2}>
-        <NumberField control={control} name="lat" label={t('fields.lat')} />
-        <NumberField control={control} name="lon" label={t('fields.lon')} />
+        <NumberField
+          control={control}
+          name="lat"
+          label={t('fields.lat')}
+          convertText={convertLatitude}
+          unreadableMessage={t('validation.degrees')}
+          invalidMessage={
+            position && isSwappedPosition(position) ? t('validation.swapped') : undefined
+          }
+        />
+        <NumberField
+          control={control}
+          name="lon"
+          label={t('fields.lon')}
+          convertText={convertLongitude}
+          unreadableMessage={t('validation.degrees')}
+        />
       </SimpleGrid>
     </>
   );

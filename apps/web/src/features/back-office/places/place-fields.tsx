@@ -3,6 +3,7 @@ import {
   MAX_LISTING_PHOTO_COUNT,
   type PlaceContent,
 } from '@guide/core/places';
+import { convertCapacity } from '@guide/core/text-values';
 import { Alert, Checkbox, Group, SimpleGrid, Stack } from '@mantine/core';
 import { lazy, Suspense } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
@@ -15,6 +16,7 @@ import {
   PhotosInput,
   PositionFields,
   SelectField,
+  TariffField,
   TextareaField,
   TextField,
   TimestampField,
@@ -51,7 +53,7 @@ function TariffFields({ control }: FieldsProps) {
     <>
       <SectionHeading>{t('places.categories.carpark')}</SectionHeading>
       <SimpleGrid cols={2}>
-        <NumberField
+        <TariffField
           control={control}
           name="carPark.tariffPerHour"
           label={t('fields.tariffPerHour')}
@@ -61,6 +63,7 @@ function TariffFields({ control }: FieldsProps) {
           control={control}
           name="carPark.capacity"
           label={t('fields.capacity')}
+          convertText={convertCapacity}
           placeholder={t('unknown')}
         />
       </SimpleGrid>

@@ -5,6 +5,7 @@ import {
 } from '@guide/core/contracts/road-event-moderation';
 import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
 import { cameraSubtypeSchema, cameraTypeSchema, type RoadEvent } from '@guide/core/road-events';
+import { convertSpeedKmh } from '@guide/core/text-values';
 import { AngleSlider, Group, Stack } from '@mantine/core';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,7 @@ function HeadingField({ control }: { control: Control<FixedCamera> }) {
         thumbSize={typeof field.value === 'number' ? 44 : 0}
         marks={COMPASS_MARKS}
         withLabel={false}
-        value={field.value ?? 0}
+        value={typeof field.value === 'number' ? field.value : 0}
         onChange={field.onChange}
       />
     </Group>
@@ -79,6 +80,7 @@ function CameraFields({ control }: { control: Control<FixedCamera> }) {
           control={control}
           name="speedLimit"
           label={t('fields.speedLimit')}
+          convertText={convertSpeedKmh}
           placeholder={t('unknown')}
         />
         <TextareaField

@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { containsCoordinates, type BoundingBox, type Coordinates } from '../../lib/geo';
+import { convertDecimal } from './quantities';
+
+const HUNGARY_BOUNDS: BoundingBox = { minLat: 45.7, minLon: 16.1, maxLat: 48.6, maxLon: 22.9 };
+const SEXAGESIMAL_PATTERN =
+  /^(\d{1,3}) ?[°º˚] ?([0-5]?\d(?:[.,]\d+)?) ?(?:['′’](?: ?([0-5]?\d(?:[.,]\d+)?) ?(?:["″”]|['’]{2})?)?)?$/;
+
+export function isWithinHungaryBounds(position: Coordinates): boolean {
+  return containsCoordinates(HUNGARY_BOUNDS, position);
+}
+
+export function isSwappedPosition({ lat, lon }: Coordinates): boolean {
+  return isWithinHungaryBounds({ lat: lon, lon: lat });
+}
+
+export function checkPositionOrder(position: Coordinates, context: z.RefinementCtx): void {
+  if (!isSwappedPosition(position)) return;
+  const message = `lat ${position.lat} and lon ${position.lon} are swapped`;
+  context.addIssue({ code: 'custom', path: ['lat'], message });
+}
+
+/** `hemispherePattern` matches the letter of the positive hemisphere, in English or Hungarian. */
+function convertAngle(text: string, hemispherePattern: RegExp): number | undefined {
+  const angle = text.trim().replace(hemispherePattern, '').trim();
+  const match = SEXAGESIMAL_PATTERN.exec(angle);
+  if (!match) return convertDecimal(angle.replace(/°$/, ''));
+  const [degrees = 0, minutes = 0, seconds = 0] = match
+    .slice(1)
+    .map((part: string | undefined) => convertDecimal(part ?? ''));
+  return Number((degrees + minutes / 60 + seconds / 3600).toFixed(7));
+}
+
+export const convertLatitude = (text: string) => convertAngle(text, /^[NÉ]|[NÉ]$/);
+export const convertLongitude = (text: string) => convertAngle(text, /^[EK]|[EK]$/);
