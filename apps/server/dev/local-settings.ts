@@ -9,6 +9,8 @@ const LOCAL_ENVIRONMENT = {
   CARD_ENCRYPTION_KEY: Buffer.alloc(32, 'insecure').toString('base64'),
   PUBLIC_URL: 'http://127.0.0.1',
   DATABASE_POOL_SIZE: '6',
+  // Development and tests load whole datasets through the server's pool.
+  DATABASE_TIMEOUT_SECONDS: '600',
   LOG_LEVEL: 'error',
 };
 

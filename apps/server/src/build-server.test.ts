@@ -102,6 +102,11 @@ describe('client addresses', () => {
     expect(await getStatuses({}, ['192.0.2.1', '192.0.2.2'])).toEqual([200, 429]);
   });
 
+  test('come from a local proxy when PUBLIC_URL is https', async () => {
+    const environment = { PUBLIC_URL: 'https://guide.example.com' };
+    expect(await getStatuses(environment, ['192.0.2.1', '192.0.2.2'])).toEqual([200, 200]);
+  });
+
   test('come from the entry that the trusted proxy added, with one IPv6 /64 as one client', async () => {
     const addresses = [
       '192.0.2.1',

@@ -10,6 +10,9 @@ import { createRouter } from './infrastructure/http/router';
 import { serveWebsite } from './infrastructure/http/serve-website';
 import { registerJobWorker } from './infrastructure/jobs/job-worker';
 import { createLogger } from './infrastructure/logger';
+import { instrumentGateways } from './infrastructure/metrics/instrument-gateways';
+import { createMetrics } from './infrastructure/metrics/metrics';
+import { startMetricsServer } from './infrastructure/metrics/metrics-server';
 import { PUBLIC_FEEDS, SERVER_MODULES } from './module-list';
 import { authenticateRequest } from './modules/accounts';
 import type { ServerContext, ServerGateways } from './server-module';
@@ -32,6 +35,8 @@ export interface Server {
   app: FastifyInstance;
   context: ServerContext;
   routeTable: readonly RouteTableEntry[];
+  /** The origin that serves `/metrics`, if `METRICS_PORT` is set. */
+  metricsUrl: string | undefined;
   /** Loads committed feed changes now instead of within the next second. */
   refreshFeeds: () => Promise<void>;
 }
@@ -48,9 +53,17 @@ export async function buildServer({
 }: ServerOptions): Promise<Server> {
   const database = openDatabase(settings.databaseUrl, {
     poolSize: settings.databasePoolSize,
+    timeoutMs: settings.databaseTimeoutMs,
     logger,
   });
-  const context = { settings, database, clock, logger, gateways, modules: SERVER_MODULES };
+  const metrics = createMetrics();
+  const baseContext = { settings, database, clock, logger, metrics, modules: SERVER_MODULES };
+  const { registerFeedRoutes, refresher } = createPublicFeedServer(PUBLIC_FEEDS, baseContext);
+  const context = {
+    ...baseContext,
+    gateways: instrumentGateways(gateways, metrics),
+    feedStatus: refresher,
+  };
   const app = await createHttpApp(context);
   // Fastify runs `onClose` hooks in reverse order, so the pool closes last.
   app.addHook('onClose', () => closeDatabase(database));
@@ -60,20 +73,20 @@ export async function buildServer({
   for (const feed of PUBLIC_FEEDS) await republishOutdatedRecords(database, feed);
 
   // Polls are most of the traffic, so they stay outside the scope that has per-request hooks.
-  const { registerFeedRoutes, refreshFeeds } = createPublicFeedServer(PUBLIC_FEEDS, context);
   registerFeedRoutes(app);
 
   await app.register(async (scope) => {
-    await registerRequestHooks(scope, settings, corsOrigin);
+    await registerRequestHooks(scope, context, corsOrigin);
     const router = createRouter(scope, context, {
       authenticateRequest: (request) => authenticateRequest(request, context),
-      afterWrite: refreshFeeds,
+      afterWrite: refresher.attemptRefresh,
     });
     const routeGroups = SERVER_MODULES.flatMap((module) => module.routeGroups ?? []);
     for (const registerRoutes of routeGroups) registerRoutes(router, context);
     if (websiteDirectory !== undefined) await serveWebsite(scope, websiteDirectory);
   });
   if (shouldRunJobs) registerJobWorker(app, context);
+  const metricsUrl = await startMetricsServer(app, context);
 
-  return { app, context, routeTable, refreshFeeds };
+  return { app, context, routeTable, metricsUrl, refreshFeeds: refresher.attemptRefresh };
 }

@@ -7,9 +7,11 @@ import {
   type Transaction,
 } from './infrastructure/database';
 import type { PublicFeed } from './infrastructure/feeds';
+import type { FeedRefresher } from './infrastructure/feeds/feed-refresher';
 import type { Router } from './infrastructure/http';
 import type { Job } from './infrastructure/jobs';
 import type { MailGateway } from './infrastructure/mail/mail-gateway';
+import type { Metrics } from './infrastructure/metrics/metrics';
 import type { PushGateway } from './infrastructure/push/push-gateway';
 import type { Settings } from './settings';
 
@@ -19,13 +21,28 @@ export interface ServerGateways {
   push: PushGateway;
 }
 
-export interface ServerContext {
+/** What an operator command has in common with a running server. */
+export interface CommandContext {
   settings: Settings;
   database: Database;
   clock: Clock;
   logger: Logger;
-  gateways: ServerGateways;
   modules: readonly ServerModule[];
+}
+
+export interface ServerContext extends CommandContext {
+  gateways: ServerGateways;
+  metrics: Metrics;
+  feedStatus: Pick<FeedRefresher, 'getAgeMs' | 'isStale'>;
+}
+
+/** A Prometheus gauge that is read at each scrape. */
+export interface ModuleGauge {
+  /** Without the prefix `guide_`. */
+  name: string;
+  help: string;
+  labelName?: string;
+  readValues(context: ServerContext): Promise<{ label?: string; value: number }[]>;
 }
 
 /** What a directory of `modules/` contributes to the server. */
@@ -34,6 +51,7 @@ export interface ServerModule {
   /** Each is served from memory at its route. */
   publicFeeds?: readonly PublicFeed[];
   jobs?: readonly Job[];
+  gauges?: readonly ModuleGauge[];
   /** Returns this module's sections of the member's export. A large one must be an async iterable. */
   exportAccountData?(userId: string, context: ServerContext): Promise<Record<string, unknown>>;
   /** The first lock that the two hooks below take, which orders them. The default is `member`. */
@@ -42,7 +60,7 @@ export interface ServerModule {
   deleteAccountData?(
     transaction: Transaction,
     userId: string,
-    context: ServerContext,
+    context: CommandContext,
   ): Promise<void>;
   /** Runs when a moderator suspends the member. */
   withdrawContributions?(

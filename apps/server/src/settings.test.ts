@@ -32,3 +32,13 @@ test('names every invalid variable without printing its value', () => {
     /^Invalid settings:\n {2}TOKEN_SECRET: must have at least 32 characters\n {2}CARD_ENCRYPTION_KEY: must be 32 bytes in base64$/,
   );
 });
+
+test('an https PUBLIC_URL trusts a local proxy, and requires any other to be listed', () => {
+  const getProxies = (variables: Record<string, string>) =>
+    parseSettings({ ...ENVIRONMENT, ...variables }).trustedProxies;
+
+  expect(getProxies({})).toEqual(['127.0.0.0/8', '::1']);
+  expect(() => getProxies({ HOST: '0.0.0.0' })).toThrow('TRUSTED_PROXIES: must list the proxy');
+  expect(getProxies({ HOST: '0.0.0.0', TRUSTED_PROXIES: '10.0.0.1' })).toEqual(['10.0.0.1']);
+  expect(getProxies({ HOST: '0.0.0.0', PUBLIC_URL: 'http://guide.example.com' })).toBeUndefined();
+});

@@ -9,7 +9,6 @@ import { systemRoutes } from '@guide/core/contracts/system';
 import { MAX_REPORTS_PER_HOUR } from '@guide/core/road-events';
 import { HOUR_MS } from '@guide/core/time';
 import pRetry from 'p-retry';
-import pg from 'pg';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createRecordingPushGateway } from '../dev/recording-push-gateway';
 import type { PushGateway } from '../src/infrastructure/push/push-gateway';
@@ -29,7 +28,7 @@ import { createActiveParkingRecord } from './parking-record';
 import { createRoadEventClient } from './road-event-client';
 import { createCardVersion } from './sample-requests/card-samples';
 import { startServerProcess } from './server-process';
-import { startTcpProxy } from './tcp-proxy';
+import { startDatabaseProxy, startTcpProxy } from './tcp-proxy';
 import { startTestServer } from './test-server';
 
 const WRITER_COUNT = 4;
@@ -39,16 +38,6 @@ const server = await startTestServer();
 afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const roadEvents = createRoadEventClient(server);
-
-async function startDatabaseProxy() {
-  const { host, port, user = '', password, database } = new pg.Client(server.databaseUrl);
-  const proxy = await startTcpProxy(
-    host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
-  );
-  onTestFinished(() => proxy.stop());
-  const credentials = [user, password ?? ''].map(encodeURIComponent).join(':');
-  return { ...proxy, url: `postgresql://${credentials}@127.0.0.1:${proxy.port}/${database}` };
-}
 
 /** Returns one write of each kind that the app's outbox or a form retries, all with the same `id`. */
 function createWrites(id: string): ((api: ApiClient) => Promise<unknown>)[] {
@@ -126,7 +115,8 @@ test(
   'no acknowledged write is lost or duplicated by a kill, a database outage or a restart',
   { timeout: 180_000 },
   async () => {
-    const databaseProxy = await startDatabaseProxy();
+    const databaseProxy = await startDatabaseProxy(server.databaseUrl);
+    onTestFinished(() => databaseProxy.stop());
     const environment = { DATABASE_URL: databaseProxy.url, SMTP_URL: server.inbox.smtpUrl };
     let instance = await startServerProcess(environment);
     onTestFinished(async () => void (await instance.stop('SIGKILL')));
@@ -180,7 +170,8 @@ describe('an instance recovers from an outage of', () => {
   }
 
   test('the database, and serves road events meanwhile', async () => {
-    const proxy = await startDatabaseProxy();
+    const proxy = await startDatabaseProxy(server.databaseUrl);
+    onTestFinished(() => proxy.stop());
     const instance = await startInstance({ DATABASE_URL: proxy.url });
     const checkHealth = () => getProblemCode(instance.api.request(systemRoutes.getHealth, {}));
     const expectedEvents = await listPublicRecords(instance, roadEventRoutes.listChanges);

@@ -6,7 +6,8 @@ import {
   type NetConnectOpts,
   type Socket,
 } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
+import pg from 'pg';
 
 export interface TcpProxy {
   port: number;
@@ -14,14 +15,29 @@ export interface TcpProxy {
   stop(): Promise<void>;
   /** Listens on the same port again. */
   restart(): Promise<void>;
+  /**
+   * The next connection whose client sends `text` stays open at both ends and forwards nothing more,
+   * as after a lost route. Resolves when that happens.
+   */
+  stallConnection(text: string): Promise<void>;
 }
 
 /** Forwards a loopback port to `target`, so that a test can interrupt a service that others share. */
 export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
   const sockets = new Set<Socket>();
+  let pendingStall: { text: string; resolve: () => void } | undefined;
   const server = createServer({ noDelay: true }, (socket) => {
+    const targetSocket = connect(target);
+    const requestFilter = new Transform({
+      transform(chunk: Buffer, _, forwardChunk) {
+        if (!pendingStall || !chunk.includes(pendingStall.text)) return forwardChunk(null, chunk);
+        targetSocket.pause();
+        pendingStall.resolve();
+        pendingStall = undefined;
+      },
+    });
     sockets.add(socket);
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+    pipeline(socket, requestFilter, targetSocket, socket, () => sockets.delete(socket));
   });
 
   async function listenOnPort(port: number): Promise<void> {
@@ -38,5 +54,16 @@ export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
       await closed;
     },
     restart: () => listenOnPort(port),
+    stallConnection: (text) => new Promise((resolve) => (pendingStall = { text, resolve })),
   };
+}
+
+/** `url` reaches the database of `databaseUrl` through the proxy. */
+export async function startDatabaseProxy(databaseUrl: string): Promise<TcpProxy & { url: string }> {
+  const { host, port, user = '', password, database } = new pg.Client(databaseUrl);
+  const proxy = await startTcpProxy(
+    host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
+  );
+  const credentials = [user, password ?? ''].map(encodeURIComponent).join(':');
+  return { ...proxy, url: `postgresql://${credentials}@127.0.0.1:${proxy.port}/${database}` };
 }

@@ -1,13 +1,22 @@
 import { z } from 'zod';
 import { defineRoute } from './api';
 
+const healthSchema = z.object({ status: z.literal('ok') });
+
 export const systemRoutes = {
+  getLiveness: defineRoute({
+    method: 'GET',
+    path: '/health/live',
+    summary: 'Check liveness: this instance responds, with or without its database',
+    access: 'public',
+    response: healthSchema,
+  }),
   getHealth: defineRoute({
     method: 'GET',
     path: '/health',
-    summary: 'Check that this instance reaches its database',
+    summary: 'Check readiness: this instance reaches its database, and its feeds are current',
     access: 'public',
-    response: z.object({ status: z.literal('ok') }),
+    response: healthSchema,
   }),
   getWebsiteSettings: defineRoute({
     method: 'GET',

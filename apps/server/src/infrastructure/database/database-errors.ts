@@ -12,8 +12,8 @@ const HINTS_BY_SQL_STATE: Record<string, string> = {
     'Use a superuser role, or have one create the database for this role and run CREATE EXTENSION postgis in it.',
 };
 
-/** Connection failure, deadlock, exhausted resources and shutdown. */
-const TRANSIENT_SQL_STATE_PATTERN = /^(08|40|53|57)/;
+/** Connection failure, deadlock, exhausted resources, timeout and shutdown. */
+const TRANSIENT_SQL_STATE_PATTERN = /^(08|25P03|40|53|57)/;
 /** `pg` gives these errors no code. */
 const LOST_CONNECTION_PATTERN =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;

@@ -1,11 +1,7 @@
-import { SECOND_MS } from '@guide/core/time';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import pg from 'pg';
-import type { Logger } from 'pino';
+import type pg from 'pg';
+import { createPool, type PoolOptions } from './create-pool';
 
-const CONNECTION_TIMEOUT_MS = 20 * SECOND_MS;
-/** Releases the feed locks of an instance that hangs or disconnects during a transaction. */
-const IDLE_TRANSACTION_TIMEOUT_MS = 60 * SECOND_MS;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -13,25 +9,8 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The parameter type of a function that works both inside and outside a transaction. */
 export type SqlExecutor = Database | Transaction;
 
-/** Connections open on demand. A dropped one fails its current query and is then replaced. */
-export function openDatabase(
-  databaseUrl: string,
-  { poolSize = 2, logger }: { poolSize?: number; logger?: Logger } = {},
-): Database {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    // PostgreSQL overestimates spatial and paged queries, and would compile them for 150 ms or more.
-    options: '-c jit=off',
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-  });
-  // An unhandled `error` event terminates the process. The pool's listener covers idle clients only.
-  const logError = (err: Error) => logger?.warn({ err }, 'Database connection lost');
-  pool.on('error', logError);
-  pool.on('connect', (client) => client.on('error', logError));
-
+export function openDatabase(databaseUrl: string, options: PoolOptions = {}): Database {
+  const pool = createPool(databaseUrl, options);
   const database = drizzle(pool, DRIZZLE_OPTIONS);
   // Drizzle does not release its client when BEGIN fails, so dropped connections would exhaust the pool.
   database.transaction = async (task, config) => {

@@ -1,74 +1,117 @@
-import { isDeepStrictEqual } from 'node:util';
 import { FEED_PAGE_JSON_LENGTH, type FeedQuery } from '@guide/core/feeds';
+import { SECOND_MS } from '@guide/core/time';
 import { LRUCache } from 'lru-cache';
-import { withSnapshot, type Database } from '../database';
-import { isCursorUnknown, isResetRequired, readFeedHead, selectFeedEntries } from './feed-log';
+import type { Transaction } from '../database';
+import { encodePublicJson, type ContentEncoding, type EncodedJson } from '../http/public-json';
+import { createWorkQueue } from '../work-queue';
+import {
+  isResetRequired,
+  readFeedHead,
+  selectFeedEntries,
+  type FeedEntry,
+  type FeedHead,
+} from './feed-log';
 import { advanceFeedState, createFeedState, serializeFeedPage } from './feed-state';
-import { encodePage, type ContentEncoding, type EncodedPage } from './page-encoding';
 
 const MAX_CACHED_JSON_LENGTH = 64 * 1024 * 1024;
+const MAX_CACHED_PAGE_COUNT = 2000;
+const CDN_SECONDS = 2;
+/** Keeps each statement far below its timeout, whatever the size of the feed. */
+const ENTRY_BATCH_SIZE = 20_000;
+/** Two poll intervals. */
+const RECENT_CURSOR_AGE_MS = 30 * SECOND_MS;
+/** About four times the event loop time of a full page. */
+const CATCH_UP_PAUSE_MS = 5;
 
 /** One instance's copy of a public feed, with the encoded pages of its current revision. */
 export interface FeedCache {
-  /** Resolves once the copy includes everything that was committed before the call. */
-  refreshState(): Promise<void>;
-  /** Returns a page that needs neither a query nor compression, if there is one. */
-  findPage(query: FeedQuery, encoding: ContentEncoding): Promise<EncodedPage> | undefined;
-  loadPage(query: FeedQuery, encoding: ContentEncoding): Promise<EncodedPage>;
+  feedName: string;
+  getHead(): FeedHead;
+  /** `snapshot` must come from `withSnapshot`, and calls must not overlap. */
+  loadChanges(snapshot: Transaction): Promise<void>;
+  setStaleSince(timestamp: string | undefined): void;
+  getPage(query: FeedQuery, encoding: ContentEncoding): Promise<EncodedJson>;
 }
 
-export function createFeedCache(database: Database, feedName: string): FeedCache {
-  const pagesByKey = new LRUCache<string, Promise<EncodedPage>>({
+async function readEntries(snapshot: Transaction, feedName: string, sinceRevision: number) {
+  const entries: FeedEntry[] = [];
+  for (;;) {
+    const lastRevision = entries.at(-1)?.revision ?? sinceRevision;
+    const batch = await selectFeedEntries(snapshot, feedName, lastRevision).limit(ENTRY_BATCH_SIZE);
+    entries.push(...batch);
+    if (batch.length < ENTRY_BATCH_SIZE) return entries;
+  }
+}
+
+export function createFeedCache(feedName: string): FeedCache {
+  const pagesByKey = new LRUCache<string, Promise<EncodedJson>>({
+    max: MAX_CACHED_PAGE_COUNT,
     maxSize: MAX_CACHED_JSON_LENGTH,
   });
+  const queuedPagesByKey = new Map<string, Promise<EncodedJson>>();
+  const enqueueTask = createWorkQueue({ concurrency: 1, getPauseMs: () => CATCH_UP_PAUSE_MS });
   let state = createFeedState();
-  let lastRefresh: Promise<unknown> = Promise.resolve();
-  let queuedRefresh: Promise<void> | undefined;
+  let previousHeads: { revision: number; replacedAtMs: number }[] = [];
 
   const getStartRevision = (query: FeedQuery) =>
     isResetRequired(query, state.head) ? 0 : query.sinceRevision;
   const getPageKey = (query: FeedQuery, encoding: ContentEncoding) =>
     `${encoding}:${getStartRevision(query)}`;
+  const isRecent = ({ replacedAtMs }: { replacedAtMs: number }) =>
+    performance.now() - replacedAtMs < RECENT_CURSOR_AGE_MS;
 
-  /** Runs one query when the feed has not changed. */
-  async function loadChanges(): Promise<void> {
-    if (isDeepStrictEqual(await readFeedHead(database, feedName), state.head)) return;
-    await withSnapshot(database, async (transaction) => {
-      const { epoch, revision } = state.head;
-      const head = await readFeedHead(transaction, feedName);
-      const isReset = isResetRequired({ epoch, sinceRevision: revision }, head);
-      const entries = await selectFeedEntries(transaction, feedName, isReset ? 0 : revision);
-      if (isReset) state = createFeedState();
-      advanceFeedState(state, head, entries);
-      pagesByKey.clear();
-    });
+  function buildPage(query: FeedQuery, encoding: ContentEncoding): Promise<EncodedJson> {
+    const json = serializeFeedPage(state, getStartRevision(query), FEED_PAGE_JSON_LENGTH);
+    const page = encodePublicJson(json, encoding, CDN_SECONDS);
+    pagesByKey.set(getPageKey(query, encoding), page, { size: json.length });
+    return page;
   }
 
-  // A running refresh may have read the head before the caller's commit, so callers share the next one.
-  function refreshState(): Promise<void> {
-    queuedRefresh ??= lastRefresh.then(async () => {
-      queuedRefresh = undefined;
-      await loadChanges();
-    });
-    lastRefresh = Promise.allSettled([queuedRefresh]);
-    return queuedRefresh;
+  /** Old cursors are too many to cache, so their pages are built at a bounded rate. */
+  function enqueuePage(query: FeedQuery, encoding: ContentEncoding): Promise<EncodedJson> {
+    const pageKey = getPageKey(query, encoding);
+    // Every client that needs a reset shares this page, so it must stay one if the head advances.
+    const sharedQuery = { ...query, sinceRevision: getStartRevision(query) };
+    const page =
+      queuedPagesByKey.get(pageKey) ??
+      enqueueTask(() => buildPage(sharedQuery, encoding)).finally(() =>
+        queuedPagesByKey.delete(pageKey),
+      );
+    queuedPagesByKey.set(pageKey, page);
+    return page;
+  }
+
+  function clearPages(): void {
+    pagesByKey.clear();
+    queuedPagesByKey.clear();
   }
 
   return {
-    refreshState,
-    findPage: (query, encoding) =>
-      isCursorUnknown(query, state.head) ? undefined : pagesByKey.get(getPageKey(query, encoding)),
-    async loadPage(query, encoding) {
-      // `query` may have a later revision from another instance, which must not cause a reset.
-      if (isCursorUnknown(query, state.head)) await refreshState();
-      const pageKey = getPageKey(query, encoding);
-      let page = pagesByKey.get(pageKey);
-      if (!page) {
-        const json = serializeFeedPage(state, getStartRevision(query), FEED_PAGE_JSON_LENGTH);
-        page = encodePage(json, encoding);
-        pagesByKey.set(pageKey, page, { size: json.length });
-      }
-      return page;
+    feedName,
+    getHead: () => state.head,
+    async loadChanges(snapshot) {
+      const { epoch, revision } = state.head;
+      const head = await readFeedHead(snapshot, feedName);
+      const isReset = isResetRequired({ epoch, sinceRevision: revision }, head);
+      const entries = await readEntries(snapshot, feedName, isReset ? 0 : revision);
+      if (isReset) state = createFeedState();
+      advanceFeedState(state, head, entries);
+      previousHeads = isReset
+        ? []
+        : [...previousHeads.filter(isRecent), { revision, replacedAtMs: performance.now() }];
+      clearPages();
+    },
+    setStaleSince(timestamp) {
+      if (timestamp !== state.staleSince) clearPages();
+      state.staleSince = timestamp;
+    },
+    getPage(query, encoding) {
+      const cachedPage = pagesByKey.get(getPageKey(query, encoding));
+      if (cachedPage) return cachedPage;
+      const oldestRecentHead = previousHeads.find(isRecent) ?? state.head;
+      return getStartRevision(query) >= oldestRecentHead.revision
+        ? buildPage(query, encoding)
+        : enqueuePage(query, encoding);
     },
   };
 }

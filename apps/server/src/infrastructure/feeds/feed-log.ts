@@ -22,13 +22,22 @@ const EPOCH_SQL = sql`left(md5(concat_ws(':',
   (SELECT string_agg(id::text, ',' ORDER BY id) FROM ${feedResets})
 )), 12)`;
 
-export async function readFeedHead(executor: SqlExecutor, feedKey: string): Promise<FeedHead> {
+/** Returns one head for each of `feedKeys`, in the same order. */
+export async function readFeedHeads(
+  executor: SqlExecutor,
+  feedKeys: string[],
+): Promise<FeedHead[]> {
   const { rows } = await executor.execute<Pick<FeedHead, keyof FeedHead>>(sql`
-    SELECT ${EPOCH_SQL} AS epoch,
-      coalesce(max(revision), 0)::float8 AS revision,
-      coalesce(max(pruned_revision), 0)::float8 AS "prunedRevision"
-    FROM ${feedHeads} WHERE feed_key = ${feedKey}`);
-  return getSingleRow(rows);
+    SELECT (SELECT ${EPOCH_SQL}) AS epoch,
+      coalesce(revision, 0)::float8 AS revision,
+      coalesce(pruned_revision, 0)::float8 AS "prunedRevision"
+    FROM unnest(${sql.param(feedKeys)}::text[]) WITH ORDINALITY AS feed (feed_key)
+    LEFT JOIN ${feedHeads} USING (feed_key) ORDER BY ordinality`);
+  return rows;
+}
+
+export async function readFeedHead(executor: SqlExecutor, feedKey: string): Promise<FeedHead> {
+  return getSingleRow(await readFeedHeads(executor, [feedKey]));
 }
 
 /** Selects the entries after `sinceRevision`, in revision order. */
@@ -84,15 +93,25 @@ export async function appendFeedEntries(
     .where(eq(feedHeads.feedKey, feedKey));
 }
 
+/**
+ * Returns the epoch of a snapshot page that ends below `prunedRevision`. Clients send it back, which
+ * distinguishes them from those that missed a pruned tombstone. The next pruning invalidates it.
+ */
+export function getSnapshotEpoch({ epoch, prunedRevision }: FeedHead): string {
+  return `${epoch}.${prunedRevision}`;
+}
+
 /** Whether the cursor comes from another epoch, or from a revision that `head` has not reached. */
 export function isCursorUnknown({ epoch, sinceRevision }: FeedQuery, head: FeedHead): boolean {
-  return (epoch !== undefined && epoch !== head.epoch) || sinceRevision > head.revision;
+  const isEpochKnown =
+    epoch === undefined || epoch === head.epoch || epoch === getSnapshotEpoch(head);
+  return !isEpochKnown || sinceRevision > head.revision;
 }
 
 export function isResetRequired(query: FeedQuery, head: FeedHead): boolean {
   return (
     query.sinceRevision === 0 ||
-    query.sinceRevision < head.prunedRevision ||
+    (query.sinceRevision < head.prunedRevision && query.epoch !== getSnapshotEpoch(head)) ||
     isCursorUnknown(query, head)
   );
 }

@@ -21,7 +21,7 @@ function listRecords(log: FeedEntry[]): { id: string }[] {
   );
 }
 
-test('a client converges from any cursor, with any page size and pruned revision', async () => {
+test('a client converges in bounded pages, from any cursor and with any pruned revision', async () => {
   await fc.assert(
     fc.asyncProperty(
       changesArbitrary,
@@ -48,15 +48,19 @@ test('a client converges from any cursor, with any page size and pruned revision
         advanceFeedState(state, head, []);
         const cursor = { epoch: 'epoch', revision: cursorSeed % (log.length + 1) };
 
-        const feedChanges = await fetchFeedChanges(cursor, async (query) =>
-          JSON.parse(
+        const feedChanges = await fetchFeedChanges(cursor, async (query) => {
+          const page = JSON.parse(
             serializeFeedPage(
               state,
               isResetRequired(query, head) ? 0 : query.sinceRevision,
               pageJsonLength,
             ),
-          ),
-        );
+          );
+          const leadingRecords: object[] = page.upserts.slice(0, -1);
+          const leadingJson = leadingRecords.map((record) => JSON.stringify(record)).join('');
+          expect(leadingJson.length).toBeLessThan(pageJsonLength);
+          return page;
+        });
 
         expect(feedChanges.revision).toBe(head.revision);
         expect(mergeFeedChanges(listRecords(log.slice(0, cursor.revision)), feedChanges)).toEqual(

@@ -1,4 +1,4 @@
-import type { FeedEntry, FeedHead } from './feed-log';
+import { getSnapshotEpoch, type FeedEntry, type FeedHead } from './feed-log';
 
 /** A copy of a public feed. Applying a change or serving a poll does not scan it. */
 export interface FeedState {
@@ -7,6 +7,8 @@ export interface FeedState {
   entries: FeedEntry[];
   /** Also in revision order. */
   latestEntriesById: Map<string, FeedEntry>;
+  /** The time of the last successful refresh, while a later one is overdue. */
+  staleSince?: string;
 }
 
 export function createFeedState(): FeedState {
@@ -39,9 +41,20 @@ export function advanceFeedState(
   state.head = head;
 }
 
+/** Finds the first entry after `sinceRevision` by binary search, and continues from there. */
+function* iterateEntries(entries: readonly FeedEntry[], sinceRevision: number) {
+  let [startIndex, endIndex] = [0, entries.length];
+  while (startIndex < endIndex) {
+    const middleIndex = (startIndex + endIndex) >>> 1;
+    if (entries[middleIndex]!.revision <= sinceRevision) startIndex = middleIndex + 1;
+    else endIndex = middleIndex;
+  }
+  for (let index = startIndex; index < entries.length; index += 1) yield entries[index]!;
+}
+
 /** Returns the JSON of the `FeedPage` after `sinceRevision`, where 0 starts a reset. */
 export function serializeFeedPage(
-  { head, entries, latestEntriesById }: FeedState,
+  { head, entries, latestEntriesById, staleSince }: FeedState,
   sinceRevision: number,
   pageJsonLength: number,
 ): string {
@@ -51,12 +64,9 @@ export function serializeFeedPage(
   let revision = head.revision;
   let jsonLength = 0;
 
-  // Polls start near the head, so the search runs backwards.
-  const startIndex = entries.findLastIndex((entry) => entry.revision <= sinceRevision) + 1;
-  for (const entry of entries.slice(startIndex)) {
+  for (const entry of iterateEntries(entries, sinceRevision)) {
     if (latestEntriesById.get(entry.recordId) !== entry) continue;
-    // A page never ends below `prunedRevision`: its cursor would cause another reset.
-    if (jsonLength >= pageJsonLength && entry.revision > head.prunedRevision) {
+    if (jsonLength >= pageJsonLength) {
       revision = entry.revision - 1;
       break;
     }
@@ -67,10 +77,11 @@ export function serializeFeedPage(
   }
 
   const envelopeJson = JSON.stringify({
-    epoch: head.epoch,
+    epoch: revision < head.prunedRevision ? getSnapshotEpoch(head) : head.epoch,
     revision,
     isReset,
     hasMore: revision < head.revision,
+    staleSince,
     deletedIds,
   });
   return `${envelopeJson.slice(0, -1)},"upserts":[${upsertJsons.join(',')}]}`;

@@ -1,64 +1,45 @@
 import type { FeedQuery } from '@guide/core/feeds';
-import { SECOND_MS } from '@guide/core/time';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../server-module';
+import { preparePublicReply, selectContentEncoding } from '../http/public-json';
 import { createRouteOptions } from '../http/route-table';
-import { createRateLimitError } from '../rate-limits';
-import { createFeedCache, type FeedCache } from './feed-cache';
-import { selectContentEncoding } from './page-encoding';
+import { createFeedCache } from './feed-cache';
+import { isCursorUnknown } from './feed-log';
+import { createFeedRefresher } from './feed-refresher';
 import type { PublicFeed } from './public-feed';
 
-const REFRESH_INTERVAL_MS = SECOND_MS;
-
-function registerFeedRoute(app: FastifyInstance, feed: PublicFeed, cache: FeedCache): void {
-  const checkRateLimit = app.createRateLimit();
-  app.route({
-    ...createRouteOptions(feed.route),
-    // Polls are not logged, so they need no logger of their own.
-    childLoggerFactory: (logger) => logger,
-    async handler(request, reply) {
-      const query = request.query as FeedQuery;
-      const encoding = selectContentEncoding(request.headers['accept-encoding']);
-      let page = cache.findPage(query, encoding);
-      if (!page) {
-        // Only cache misses count, since thousands of clients share one IP address behind carrier NAT.
-        const limit = await checkRateLimit(request);
-        if (!limit.isAllowed && limit.isExceeded) throw createRateLimitError(limit.ttl);
-        page = cache.loadPage(query, encoding);
-      }
-      const { body, headers } = await page;
-      reply.headers(headers);
-      return request.headers['if-none-match']?.includes(headers.etag)
-        ? reply.status(304).send()
-        : body;
-    },
-  });
-}
-
-/** Serves `feeds` from memory. While the database is unreachable, the last known state is served. */
+/**
+ * Serves `feeds` from memory. While the database is unreachable, it serves the last known state with
+ * `staleSince`. Polls have no rate limit, since thousands of clients share one address behind carrier NAT.
+ */
 export function createPublicFeedServer(
   feeds: readonly PublicFeed[],
-  { database, logger }: ServerContext,
+  context: Pick<ServerContext, 'settings' | 'clock' | 'logger' | 'metrics'>,
 ) {
-  const cachedFeeds = feeds.map((feed) => ({ feed, cache: createFeedCache(database, feed.name) }));
-
-  async function refreshCaches(): Promise<void> {
-    for (const { cache } of cachedFeeds) await cache.refreshState();
-  }
-
-  function refreshFeeds(): Promise<void> {
-    return refreshCaches().catch((err: unknown) => logger.warn({ err }, 'Feed refresh failed'));
-  }
+  const cachedFeeds = feeds.map((feed) => ({ feed, cache: createFeedCache(feed.name) }));
+  const caches = cachedFeeds.map(({ cache }) => cache);
+  const refresher = createFeedRefresher(caches, context);
 
   function registerFeedRoutes(app: FastifyInstance): void {
-    for (const { feed, cache } of cachedFeeds) registerFeedRoute(app, feed, cache);
-    let refreshTimer: ReturnType<typeof setInterval> | undefined;
-    app.addHook('onReady', async () => {
-      await refreshCaches();
-      refreshTimer = setInterval(() => void refreshFeeds(), REFRESH_INTERVAL_MS);
-    });
-    app.addHook('onClose', async () => clearInterval(refreshTimer));
+    for (const { feed, cache } of cachedFeeds) {
+      const pollCounter = context.metrics.feedPolls.labels(feed.name);
+      app.route({
+        ...createRouteOptions(feed.route),
+        // Polls are not logged, so they need no logger of their own.
+        childLoggerFactory: (logger) => logger,
+        async handler(request, reply) {
+          pollCounter.inc();
+          const query = request.query as FeedQuery;
+          // `query` may have a later revision from another instance, which must not cause a reset.
+          if (isCursorUnknown(query, cache.getHead())) await refresher.refreshCaches();
+          const page = await cache.getPage(query, selectContentEncoding(request));
+          return preparePublicReply(reply, page);
+        },
+      });
+    }
+    app.addHook('onReady', refresher.startRefreshing);
+    app.addHook('onClose', refresher.stopRefreshing);
   }
 
-  return { registerFeedRoutes, refreshFeeds };
+  return { registerFeedRoutes, refresher };
 }

@@ -1,12 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import { createSerialQueue, type SerialQueue } from '@guide/core/async';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@guide/core/time';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
+import type { ServerContext } from '../../server-module';
 import type { Settings } from '../../settings';
 import { createRateLimitError, getClientKey } from '../rate-limits';
 import { enforceMinAppVersion } from './min-app-version';
@@ -23,6 +26,20 @@ function closeConnectionsOnceIdle(app: FastifyInstance): void {
     timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
   });
   app.addHook('onClose', async () => clearInterval(timer));
+}
+
+/**
+ * Starts one request of each public route per iteration of the event loop. Every waiting poll is
+ * served in between, however many connections request that route.
+ */
+function pacePublicRequests(scope: FastifyInstance): void {
+  const queuesByUrl = new Map<string | undefined, SerialQueue>();
+  scope.addHook('onRequest', async ({ routeOptions: { url, config } }) => {
+    if (config.definition && config.definition.access !== 'public') return;
+    const enqueueTask = queuesByUrl.get(url) ?? createSerialQueue();
+    queuesByUrl.set(url, enqueueTask);
+    await enqueueTask(() => setImmediate());
+  });
 }
 
 /** Creates the root instance. The hooks that a feed poll does not need are in `registerRequestHooks`. */
@@ -75,15 +92,16 @@ export async function createHttpApp({
   return app;
 }
 
-/** Adds security headers, CORS, cookies, the instance's rate limit and the access log to `scope`. */
+/** Adds security headers, CORS, cookies, the instance's limits, the access log and metrics to `scope`. */
 export async function registerRequestHooks(
   scope: FastifyInstance,
-  settings: Settings,
+  { settings, metrics }: ServerContext,
   corsOrigin: RegExp | undefined,
 ): Promise<void> {
   const isHttps = settings.publicUrl.startsWith('https:');
   // An external style loads its tiles, sprites and fonts from hosts that only it names.
   const mapSources = settings.mapStyleUrl ? [new URL(settings.mapStyleUrl).origin, 'https:'] : [];
+  pacePublicRequests(scope);
   await scope.register(helmet, {
     strictTransportSecurity: isHttps,
     crossOriginResourcePolicy: { policy: corsOrigin ? 'cross-origin' : 'same-origin' },
@@ -109,9 +127,14 @@ export async function registerRequestHooks(
     'onResponse',
     async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
       // The route pattern is logged instead of the URL, whose values may be personal data.
+      const route = routeOptions.url ?? 'unmatched';
       log.info(
-        { method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) },
+        { method, route, statusCode, durationMs: Math.round(elapsedTime) },
         'Request completed',
+      );
+      metrics.requestDuration.observe(
+        { method, route, status: statusCode },
+        elapsedTime / SECOND_MS,
       );
     },
   );

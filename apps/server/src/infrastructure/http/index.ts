@@ -1,3 +1,4 @@
+export { createBulkReadHandler } from './bulk-read-handler';
 export { createJsonStream } from './json-stream';
 export { createNotFoundError, ProblemError } from './problems';
 export type { Caller, Router } from './router';

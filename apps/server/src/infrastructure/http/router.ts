@@ -4,10 +4,12 @@ import { getDefaultStatus, type RouteDefinition } from '@guide/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { ServerContext } from '../../server-module';
+import { isTransientDatabaseError } from '../database/database-errors';
 import { consumeRateLimit, getClientKey, type RateLimit } from '../rate-limits';
 import { ProblemError } from './problems';
 import { createRouteOptions } from './route-table';
 import { assertStorableText } from './storable-text';
+import { createUploadAdmission } from './upload-admission';
 
 /** The authenticated member, read from the database when the request arrived. */
 export interface Caller extends User {
@@ -25,7 +27,7 @@ type HandlerInput<TRoute extends RouteDefinition> = {
 };
 
 type HandlerResult<TRoute extends RouteDefinition> = TRoute extends { response: z.ZodType }
-  ? z.output<TRoute['response']> | Readable
+  ? z.output<TRoute['response']> | Readable | Buffer
   : TRoute extends { responseMediaType: string }
     ? Uint8Array | string
     : void;
@@ -71,9 +73,39 @@ export function createRouter(
   hooks: RouterHooks,
 ): Router {
   const callersByRequest = new WeakMap<FastifyRequest, Caller>();
+  const resultsByRequest = new WeakMap<FastifyRequest, Promise<unknown>>();
+  const admitUpload = createUploadAdmission();
+
+  /** A handler can fail in any way if the caller's account is deleted meanwhile. That becomes a 401. */
+  async function rethrowHandlerError(request: FastifyRequest, error: unknown): Promise<never> {
+    if (callersByRequest.has(request) && !isTransientDatabaseError(error))
+      await hooks.authenticateRequest(request);
+    throw error;
+  }
 
   return {
     registerRoute(route, handleRequest, options = {}) {
+      async function runHandler(request: FastifyRequest, reply: FastifyReply) {
+        const values = { params: request.params, query: request.query, body: request.body };
+        for (const name of ['params', 'query', 'body'] as const) {
+          if (route[name] && !options.allowsUnstorableText) assertStorableText(values[name], name);
+        }
+        const caller = callersByRequest.get(request);
+        if (options.rateLimit) {
+          const key = `${route.method} ${route.path} ${caller?.id ?? getClientKey(request.ip)}`;
+          await consumeRateLimit(key, options.rateLimit, context);
+        }
+
+        reply.status(getDefaultStatus(route));
+        // Fastify has replaced each value with the output of the route's schema.
+        const input = { ...values, caller, request, reply } as HandlerInput<typeof route>;
+        const result = await handleRequest(input).catch((error: unknown) =>
+          rethrowHandlerError(request, error),
+        );
+        if (caller && route.method !== 'GET') await hooks.afterWrite();
+        return result;
+      }
+
       app.route({
         ...createRouteOptions(route),
         // Runs before the body is read, so an unauthorized upload is never buffered.
@@ -83,25 +115,12 @@ export function createRouter(
           const caller = await hooks.authenticateRequest(request);
           assertAccess(caller, route, options);
           callersByRequest.set(request, caller);
+          await admitUpload(reply, caller.id, () => resultsByRequest.get(request));
         },
         async handler(request, reply) {
-          const values = { params: request.params, query: request.query, body: request.body };
-          for (const name of ['params', 'query', 'body'] as const) {
-            if (route[name] && !options.allowsUnstorableText)
-              assertStorableText(values[name], name);
-          }
-          const caller = callersByRequest.get(request);
-          if (options.rateLimit) {
-            const key = `${route.method} ${route.path} ${caller?.id ?? getClientKey(request.ip)}`;
-            await consumeRateLimit(key, options.rateLimit, context);
-          }
-
-          reply.status(getDefaultStatus(route));
-          // Fastify has replaced each value with the output of the route's schema.
-          const input = { ...values, caller, request, reply } as HandlerInput<typeof route>;
-          const result = await handleRequest(input);
-          if (caller && route.method !== 'GET') await hooks.afterWrite();
-          return reply.send(result);
+          const result = runHandler(request, reply);
+          resultsByRequest.set(request, result);
+          return reply.send(await result);
         },
       });
     },

@@ -4,7 +4,7 @@ import fastifyStatic from '@fastify/static';
 import { OperatorError } from '@guide/core/errors';
 import type { FastifyInstance } from 'fastify';
 
-const NON_PAGE_URL_PATTERN = /^\/(api|assets)\//;
+const NON_PAGE_URL_PATTERN = /^\/(api|assets|metrics)([/?]|$)/;
 
 /** Serves the single-page website: its hashed assets, and `index.html` for every page URL. */
 export async function serveWebsite(

@@ -3,7 +3,7 @@ import { formatTimestamp } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import type { Database } from '../../infrastructure/database';
-import { sortModulesByLock, type ServerContext } from '../../server-module';
+import { sortModulesByLock, type CommandContext } from '../../server-module';
 import { deletionRecords, users } from './tables';
 import { lockUser } from './users';
 
@@ -13,7 +13,7 @@ function hashUserId(userId: string): string {
 }
 
 /** Erases the member's data, and stores the deletion record by which each device erases its copy. */
-export function deleteAccount(userId: string, context: ServerContext): Promise<void> {
+export function deleteAccount(userId: string, context: CommandContext): Promise<void> {
   return context.database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
     for (const module of sortModulesByLock(context.modules))

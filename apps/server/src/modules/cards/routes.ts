@@ -38,7 +38,7 @@ export function registerCardRoutes(router: Router, context: ServerContext): void
   router.registerRoute(
     cardRoutes.uploadPhoto,
     async ({ caller, params, body }) => {
-      const jpeg = await encodePhoto(Buffer.from(body.imageBase64, 'base64'), 'full');
+      const jpeg = await encodePhoto(Buffer.from(body.imageBase64, 'base64'), caller.id);
       const key = { userId: caller.id, cardId: params.id, photoId: params.photoId };
       await storeCardPhoto(key, jpeg, context);
     },

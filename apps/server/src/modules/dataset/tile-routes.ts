@@ -5,6 +5,7 @@ import { datasetRoutes } from '@guide/core/contracts/dataset';
 import { MINUTE_MS } from '@guide/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Router } from '../../infrastructure/http';
+import { createWorkQueue } from '../../infrastructure/work-queue';
 import type { ServerContext } from '../../server-module';
 import { renderTile, type TileAddress } from './render-tile';
 
@@ -13,10 +14,13 @@ const MAX_CACHED_TILE_COUNT = 10_000;
 /** Also the longest time for which an instance serves a replaced dataset's tiles. */
 const CACHE_TTL_MS = 10 * MINUTE_MS;
 const CACHE_CONTROL = 'public, max-age=3600';
+/** Each render occupies a database connection, and reports need the rest of the pool. */
+const RENDER_CONCURRENCY = 2;
 
 const compressWithGzip = promisify(gzip);
 
 export function registerTileRoutes(router: Router, { database }: ServerContext): void {
+  const enqueueTask = createWorkQueue({ concurrency: RENDER_CONCURRENCY });
   const tileCache = new LRUCache<string, { bytes: Buffer; gzipBytes: Buffer }, TileAddress>({
     max: MAX_CACHED_TILE_COUNT,
     maxSize: MAX_CACHE_BYTES,
@@ -24,7 +28,7 @@ export function registerTileRoutes(router: Router, { database }: ServerContext):
     ttl: CACHE_TTL_MS,
     ignoreFetchAbort: true,
     async fetchMethod(_key, _staleTile, { context: address }) {
-      const bytes = await renderTile(database, address);
+      const bytes = await enqueueTask(() => renderTile(database, address));
       return { bytes, gzipBytes: await compressWithGzip(bytes) };
     },
   });

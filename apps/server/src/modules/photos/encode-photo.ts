@@ -1,14 +1,22 @@
 import { PHOTO_SIZE_PIXELS, type PhotoVariant } from '@guide/core/contracts/photos';
 import sharp from 'sharp';
 import { ProblemError } from '../../infrastructure/http';
+import { createWorkQueue } from '../../infrastructure/work-queue';
 
 const MAX_INPUT_PIXEL_COUNT = 40_000_000;
 /** The first bytes of a JPEG, PNG or WebP file, in hexadecimal. */
 const ACCEPTED_SIGNATURE_PATTERN = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const SIGNATURE_BYTE_COUNT = 12;
 
-/** Returns an upright JPEG without metadata. Rejects with a 422 problem for bad input. */
-export async function encodePhoto(input: Buffer, variant: PhotoVariant): Promise<Buffer> {
+/**
+ * An interlaced image is decoded whole, in up to 8 bytes per pixel. Each image also occupies one of
+ * the process's four libuv threads, which compress the polls too.
+ */
+const enqueueTask = createWorkQueue({ concurrency: 1 });
+// No image is decoded twice, so the cache would only retain memory.
+sharp.cache(false);
+
+async function convertToJpeg(input: Buffer, variant: PhotoVariant): Promise<Buffer> {
   try {
     // sharp would parse any format that it knows, SVG included, just to detect it.
     const signature = input.toString('hex', 0, SIGNATURE_BYTE_COUNT);
@@ -27,7 +35,17 @@ export async function encodePhoto(input: Buffer, variant: PhotoVariant): Promise
   }
 }
 
-export async function encodePhotoVariants(input: Buffer): Promise<Record<PhotoVariant, Buffer>> {
-  const full = await encodePhoto(input, 'full');
-  return { full, thumbnail: await encodePhoto(full, 'thumbnail') };
+/** Returns an upright, full-size JPEG without metadata. Rejects with a 422 problem for bad input. */
+export function encodePhoto(input: Buffer, authorId: string): Promise<Buffer> {
+  return enqueueTask(() => convertToJpeg(input, 'full'), authorId);
+}
+
+export function encodePhotoVariants(
+  input: Buffer,
+  authorId?: string,
+): Promise<Record<PhotoVariant, Buffer>> {
+  return enqueueTask(async () => {
+    const full = await convertToJpeg(input, 'full');
+    return { full, thumbnail: await convertToJpeg(full, 'thumbnail') };
+  }, authorId);
 }

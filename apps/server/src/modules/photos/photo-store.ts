@@ -60,7 +60,7 @@ export async function storePhoto(
 ): Promise<void> {
   // The first check avoids the encoding, and the second makes the limit exact for parallel uploads.
   if ((await checkUpload(database, key, isAttached)).isRetry) return;
-  const variants = await encodePhotoVariants(imageBytes);
+  const variants = await encodePhotoVariants(imageBytes, key.authorId);
   await database.transaction(async (transaction) => {
     await lockUser(transaction, key.authorId);
     if ((await checkUpload(transaction, key, isAttached)).isRetry) return;

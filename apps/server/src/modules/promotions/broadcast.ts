@@ -31,8 +31,7 @@ function createPushContent(promotion: LivePromotion, nowMs: number): PushContent
  */
 async function acquireBroadcastLock(transaction: Transaction): Promise<boolean> {
   const { rows } = await transaction.execute<{ isAcquired: boolean }>(sql`
-    SELECT pg_try_advisory_xact_lock(hashtextextended('promotion-broadcast', 0)) AS "isAcquired",
-      set_config('idle_in_transaction_session_timeout', '3min', true)`);
+    SELECT pg_try_advisory_xact_lock(hashtextextended('promotion-broadcast', 0)) AS "isAcquired"`);
   return rows[0]?.isAcquired === true;
 }
 

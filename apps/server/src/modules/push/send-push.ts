@@ -2,7 +2,7 @@ import { PUSH_ID_PREFIX } from '@guide/core/notifications';
 import type { PromotionCategory } from '@guide/core/promotions';
 import type { Language } from '@guide/core/text';
 import { formatTimestamp } from '@guide/core/time';
-import { and, arrayContains, eq, gt, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, type SqlExecutor, type Transaction } from '../../infrastructure/database';
 import type {
   PushMessage,
@@ -74,6 +74,8 @@ export async function sendPush(
   context: ServerContext,
 ): Promise<void> {
   if (recipients.length === 0) return;
+  // The gateway's retries can outlast the pool's timeout.
+  await transaction.execute(sql`SET LOCAL idle_in_transaction_session_timeout = '3min'`);
   const collapseId = PUSH_ID_PREFIX + options.collapseId;
   const tickets = await context.gateways.push.sendMessages(
     recipients.map(({ pushToken, language }) => ({

@@ -35,6 +35,7 @@ const PROBLEM_CODES = [
   'rate-limited',
   'record-changed',
   'report-limit-reached',
+  'server-busy',
   'submission-limit-reached',
   'unauthorized',
   'unknown',

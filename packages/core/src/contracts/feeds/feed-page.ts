@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timestampSchema } from '../../lib/time';
 import type { PartialResponse } from '../api';
 
 /**
@@ -23,6 +24,8 @@ export interface FeedChanges<TRecord> extends FeedCursor {
   deletedIds: string[];
   /** The records that exist in a form which this build cannot parse. Absent when there are none. */
   skippedIds?: string[];
+  /** The server has not reached its database since this instant, so later changes are missing. */
+  staleSince?: string;
 }
 
 /** Only the first page of a reset has `isReset`. */
@@ -43,5 +46,6 @@ export function createFeedPageSchema<TRecord>(recordSchema: z.ZodType<TRecord>) 
     upserts: z.array(recordSchema),
     deletedIds: z.array(z.string()),
     hasMore: z.boolean(),
+    staleSince: timestampSchema.optional(),
   });
 }

@@ -60,6 +60,7 @@ export async function fetchFeedChanges<TRecord extends { id: string }>(
     upserts: [...upsertsById.values()],
     deletedIds: [...deletedIds],
     ...(skippedIds.size > 0 && { skippedIds: [...skippedIds] }),
+    ...(page.staleSince !== undefined && { staleSince: page.staleSince }),
     ...(isIncomplete && { skippedByVersion: appVersion }),
   };
 }

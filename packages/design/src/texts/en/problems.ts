@@ -42,6 +42,7 @@ export const problems: Record<ProblemCode, string> = {
   'record-changed':
     'Someone changed this meanwhile. The form now has their changes too. Check it and save again.',
   'report-limit-reached': 'You can send 10 reports an hour. Try again later.',
+  'server-busy': 'The service is busy right now. Try again in a minute.',
   'submission-limit-reached':
     'Too many of your submissions are pending. Send this again once some are decided.',
   unauthorized: 'Sign in to continue.',

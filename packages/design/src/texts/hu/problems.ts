@@ -42,6 +42,7 @@ export const problems: typeof en.problems = {
   'record-changed':
     'Ezt közben más is módosította. Az űrlapon már az ő változtatásai is szerepelnek. Nézd át, és mentsd újra.',
   'report-limit-reached': 'Óránként 10 bejelentést küldhetsz. Próbáld újra később.',
+  'server-busy': 'A szolgáltatás most túlterhelt. Próbáld újra egy perc múlva.',
   'submission-limit-reached':
     'Túl sok beküldésed vár jóváhagyásra. Küldd el újra, ha néhányról már döntöttünk.',
   unauthorized: 'A folytatáshoz jelentkezz be.',
