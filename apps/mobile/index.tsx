@@ -17,6 +17,7 @@ const datasetAssets: DatasetAssets = {
   manifest: require('./assets/dataset/manifest.json'),
   publicDatabaseModuleId: require('./assets/dataset/public.db') as number,
   streetFileModuleId: require('./assets/dataset/streets.bin') as number,
+  addressFileModuleId: require('./assets/dataset/addresses.bin') as number,
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 

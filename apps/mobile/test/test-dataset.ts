@@ -5,6 +5,7 @@ import { PUBLIC_FEEDS, writePublicSnapshot, type FeedTable } from '@guide/replic
 import { createLibsqlDriver } from '@guide/replica/node';
 import { createDatabase } from '@guide/replica/sqlite';
 import { createBufferSource } from '@guide/streets';
+import { encodeAddressFile } from '@guide/streets/addresses';
 import type { BundledDataset } from '../src/platform/dataset/bundled-dataset';
 
 type PublicFeeds = typeof PUBLIC_FEEDS;
@@ -20,6 +21,7 @@ export interface TestBundle extends FeedRecords {
   /** A new value simulates an app update. */
   bundleId?: string;
   streetFile?: Uint8Array;
+  addressFile?: Uint8Array;
 }
 
 const COVERAGE: BundleManifest['coverage'] = {
@@ -71,5 +73,7 @@ export function createTestDataset(
       if (!bundle.streetFile) throw new Error('The test bundle has no streetFile');
       return createBufferSource(bundle.streetFile);
     },
+    openAddressFile: async () =>
+      createBufferSource(bundle.addressFile ?? encodeAddressFile([], [])),
   };
 }

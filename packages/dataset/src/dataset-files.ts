@@ -7,6 +7,7 @@ export const DATASET_FORMAT_VERSION = 1;
 export const DATASET_FILE_NAMES = {
   manifest: 'manifest.json',
   streets: 'streets.bin',
+  addresses: 'addresses.bin',
   places: 'places.json',
   speedCameras: 'speed-cameras.json',
   parkingZones: 'parking-zones.json',
@@ -28,6 +29,8 @@ export const datasetManifestSchema = z.object({
     speedCameras: z.int(),
     settlements: z.int(),
     baseMapFeatures: z.int(),
+    /** Absent from a dataset of release 1.0, which has no `addresses.bin`. */
+    houseNumbers: z.int().optional(),
   }),
 });
 export type DatasetManifest = z.infer<typeof datasetManifestSchema>;

@@ -1,5 +1,6 @@
 import { open, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { runSteps } from '@guide/core/async';
 import {
   sourceParkingZoneSchema,
   sourcePlaceSchema,
@@ -9,6 +10,7 @@ import { OperatorError } from '@guide/core/errors';
 import { isAdvertisingAllowed } from '@guide/core/places';
 import { getErrorMessage } from '@guide/core/text';
 import { createBufferSource, openStreetNetwork } from '@guide/streets';
+import { encodeAddressFile, openAddressIndex } from '@guide/streets/addresses';
 import type { z } from 'zod';
 import {
   DATASET_FILE_NAMES,
@@ -100,6 +102,32 @@ export async function readStreetFile(directory: string): Promise<Uint8Array> {
   }
 }
 
+/**
+ * Rejects unless the search index is complete and has a supported format version. For a dataset
+ * that was built without one, returns an index of its settlements.
+ */
+export async function readAddressFile(
+  directory: string,
+  { counts }: Pick<DatasetManifest, 'counts'>,
+): Promise<Uint8Array> {
+  if (counts.houseNumbers === undefined) {
+    const schema = sourceSettlementSchema.array();
+    const settlements = await readDatasetFile(directory, DATASET_FILE_NAMES.settlements, schema);
+    return encodeAddressFile(
+      settlements.map((settlement) => ({ ...settlement, kind: 'settlement', postcodes: [] })),
+      [],
+    );
+  }
+  const filePath = path.join(directory, DATASET_FILE_NAMES.addresses);
+  try {
+    const bytes = await readFile(filePath);
+    runSteps(openAddressIndex(createBufferSource(bytes)));
+    return bytes;
+  } catch (error) {
+    throw createReadError(filePath, error);
+  }
+}
+
 export async function readDataset(directory: string) {
   const readRecords = <TRecord>(fileName: string, schema: z.ZodType<TRecord>) =>
     readDatasetFile(directory, fileName, schema.array());
@@ -109,6 +137,7 @@ export async function readDataset(directory: string) {
   const baseMapPath = path.join(directory, DATASET_FILE_NAMES.baseMap);
   return {
     manifest,
+    addressFile: await readAddressFile(directory, manifest),
     places: await readRecords(DATASET_FILE_NAMES.places, datasetPlaceSchema),
     speedCameras: await readRecords(DATASET_FILE_NAMES.speedCameras, sourceSpeedCameraSchema),
     parkingZones: await readRecords(DATASET_FILE_NAMES.parkingZones, sourceParkingZoneSchema),

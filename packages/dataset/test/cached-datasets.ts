@@ -11,6 +11,7 @@ const INPUT_DIRECTORIES = [
   'data',
   'packages/dataset/src/build',
   'packages/core/src/domain/dataset',
+  'packages/streets/src/addresses/file',
   'packages/streets/src/encoder',
   'packages/streets/src/format',
   'packages/streets/src/network',

@@ -6,7 +6,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { BundleManifest } from '@guide/core/dataset';
 import { OperatorError } from '@guide/core/errors';
 import type { PublicFeedRoute } from '@guide/core/feeds';
-import { readDatasetManifest, readStreetFile, replaceDirectory } from '@guide/dataset';
+import {
+  readAddressFile,
+  readDatasetManifest,
+  readStreetFile,
+  replaceDirectory,
+} from '@guide/dataset';
 import { writePublicSnapshot } from '@guide/replica/feeds';
 import { createLibsqlDriver } from '@guide/replica/node';
 import { createDatabase } from '@guide/replica/sqlite';
@@ -25,6 +30,7 @@ const APP_BUNDLE_DIRECTORY = fileURLToPath(
 const BUNDLE_FILE_NAMES = {
   manifest: 'manifest.json',
   streets: 'streets.bin',
+  addresses: 'addresses.bin',
   database: 'public.db',
 };
 
@@ -69,6 +75,7 @@ export async function writeBundle({
   const { dataDate, isSample, attribution } = datasetManifest;
   if (isSample && !allowSample) throw createSampleError(`${datasetDirectory} is a sample`);
   const streetFile = await readStreetFile(datasetDirectory);
+  const addressFile = await readAddressFile(datasetDirectory, datasetManifest);
   const manifest: BundleManifest = {
     bundleId: randomUUID(),
     createdAt: new Date().toISOString(),
@@ -99,6 +106,7 @@ export async function writeBundle({
         await publicDatabase.closeConnection();
       }
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.streets), streetFile);
+      await writeFile(path.join(directory, BUNDLE_FILE_NAMES.addresses), addressFile);
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.manifest), JSON.stringify(manifest));
     });
   });

@@ -27,5 +27,6 @@ export function createBrowserDataset(): BundledDataset {
       await destDatabase.closeAsync();
     },
     openStreetFile: async () => createBufferSource(await fetchDatasetBytes('streets.bin')),
+    openAddressFile: async () => createBufferSource(await fetchDatasetBytes('addresses.bin')),
   };
 }

@@ -1,6 +1,8 @@
 import type { ApiClient } from '@guide/core/api';
+import { runStepsInSlices } from '@guide/core/async';
 import { deleteValue, type Database } from '@guide/replica/sqlite';
 import { openStreetNetwork, type StreetNetwork } from '@guide/streets';
+import { openAddressIndex, type AddressIndex } from '@guide/streets/addresses';
 import type { i18n as I18n } from 'i18next';
 import type { PlatformServices } from '../platform/platform-services';
 import { openMemberData, type MemberData } from '../session/member-data';
@@ -37,6 +39,8 @@ export interface RuntimeContext {
   location: LocationTracker;
   /** Opens the street file on first use. */
   loadStreetNetwork: () => Promise<StreetNetwork>;
+  /** Loads the search index on first use. Loading pauses in the background on Android. */
+  loadAddressIndex: () => Promise<AddressIndex>;
   /** Registers a cleanup function. They run in reverse order when the runtime is disposed. */
   addDisposer: (dispose: () => void | Promise<void>) => void;
 }
@@ -90,6 +94,9 @@ export async function createRuntimeContext(
     location: await startLocationTracker(platform, addDisposer),
     loadStreetNetwork: createLazyLoader(async () =>
       openStreetNetwork(await platform.dataset.openStreetFile()),
+    ),
+    loadAddressIndex: createLazyLoader(async () =>
+      runStepsInSlices(openAddressIndex(await platform.dataset.openAddressFile())),
     ),
     addDisposer,
   };

@@ -1,5 +1,6 @@
 import { DATASET_FILE_NAMES, type DatasetManifest } from '../dataset-files';
 import { replaceDirectory } from '../replace-directory';
+import { ADDRESS_AREA_TAGS } from './address-collector';
 import { BASE_MAP_AREA_TAGS } from './base-map-tags';
 import { openOsmSource } from './osm-source';
 import { PLACE_AREA_TAGS } from './place-tags';
@@ -7,7 +8,12 @@ import { REGION_AREA_TAGS } from './region-collector';
 import { openSampleSource } from './sample-source';
 import { writeDataset } from './write-dataset';
 
-const AREA_TAGS = [...PLACE_AREA_TAGS, ...REGION_AREA_TAGS, ...BASE_MAP_AREA_TAGS];
+const AREA_TAGS = [
+  ...PLACE_AREA_TAGS,
+  ...REGION_AREA_TAGS,
+  ...BASE_MAP_AREA_TAGS,
+  ...ADDRESS_AREA_TAGS,
+];
 
 interface BuildOptions {
   /** Omitted: the sample in `data/`. */

@@ -47,7 +47,7 @@ async function readEnforcementRelations(osmFile: string): Promise<EnforcementRel
 
 /**
  * Only a closed way with one of `areaTags` (`key` or `key=value,value`) becomes an area, which
- * skips the buildings that make up most of an extract. `osmium tags-filter` would do so too, but its
+ * skips the buildings without an address. `osmium tags-filter` would do so too, but its
  * id bitmaps take 1.8 GB.
  */
 export async function openOsmSource(

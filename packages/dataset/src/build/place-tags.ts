@@ -20,7 +20,8 @@ const CATEGORY_RULES: { key: string; values?: string[]; category: PlaceCategory 
   },
   { key: 'historic', values: ['castle', 'ruins', 'monument'], category: 'attraction' },
   { key: 'amenity', values: ['theatre', 'public_bath'], category: 'attraction' },
-  { key: 'amenity', values: ['fuel', 'marketplace'], category: 'shop' },
+  { key: 'amenity', values: ['fuel'], category: 'fuel' },
+  { key: 'amenity', values: ['marketplace'], category: 'shop' },
   { key: 'shop', category: 'shop' },
 ];
 const PUBLIC_ACCESS_VALUES = new Set(['yes', 'public', 'permissive', 'designated']);
@@ -40,6 +41,12 @@ export const PLACE_AREA_TAGS = [
   ...CATEGORY_RULES.map(({ key, values }) => (values ? `${key}=${values.join(',')}` : key)),
 ];
 
+/** Such a machine pays out no cash from a bank account. Many have only their name to show it. */
+function isCryptoMachine(tags: OsmTags): boolean {
+  const names = [tags.name, tags.brand, tags.operator].join(' ');
+  return tags['currency:XBT'] === 'yes' || /coin|crypto|kripto/i.test(names);
+}
+
 function findCategory(tags: OsmTags): PlaceCategory | undefined {
   const category = CATEGORY_RULES.find(({ key, values }) => {
     const value = tags[key];
@@ -51,6 +58,8 @@ function findCategory(tags: OsmTags): PlaceCategory | undefined {
       const isOpen = PUBLIC_ACCESS_VALUES.has(access) || VISITOR_ACCESS_VALUES.has(access);
       return isOpen && !STREET_PARKING_TYPES.has(tags.parking ?? '') ? category : undefined;
     }
+    case 'atm':
+      return isCryptoMachine(tags) ? undefined : category;
     case 'shop':
       return (tags.name ?? tags.brand) && tags.shop !== 'vacant' ? category : undefined;
     case 'attraction':
@@ -138,7 +147,7 @@ export function extractPlaces({ id, tags, geometry }: OsmFeature): SourcePlace[]
       ...commonFields,
       category,
       sourceId: id,
-      brand: tags.brand,
+      brand: tags.brand ?? (category === 'atm' ? tags.operator : undefined),
       phone: findContact(tags, 'phone') ?? findContact(tags, 'mobile'),
       website: findWebsite(tags),
       email: findContact(tags, 'email'),

@@ -66,6 +66,13 @@ describe('extractPlaces', () => {
     ]);
   });
 
+  it.each<[OsmTags, object]>([
+    [{ amenity: 'fuel', shop: 'convenience' }, { category: 'fuel' }],
+    [{ amenity: 'atm', name: 'ATM', operator: 'OTP' }, { brand: 'OTP' }],
+  ])('reads %o as %o', (tags, expected) => {
+    expect(extractPlaces(createNode(tags))).toMatchObject([expected]);
+  });
+
   it('reads the address and the first of several contacts', () => {
     const [place] = extractPlaces(
       createNode({
@@ -86,6 +93,9 @@ describe('extractPlaces', () => {
 
   it.each<OsmTags>([
     { amenity: 'bank', name: 'Bank' },
+    { amenity: 'atm', name: 'CoinCash - Étterem' },
+    { amenity: 'atm', name: 'Crypto ATM' },
+    { amenity: 'atm', 'currency:XBT': 'yes' },
     { amenity: 'parking', access: 'private' },
     { amenity: 'parking', parking: 'street_side', fee: 'no' },
     { shop: 'vacant', name: 'Closed' },

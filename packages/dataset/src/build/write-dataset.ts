@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { getHeapStatistics } from 'node:v8';
 import { createBufferSource, openStreetNetwork } from '@guide/streets';
+import { encodeAddressFile } from '@guide/streets/addresses';
 import { createStreetFileEncoder } from '@guide/streets/encoder';
 import {
   DATASET_FILE_NAMES,
@@ -11,6 +12,7 @@ import {
   type BaseMapProperties,
   type DatasetManifest,
 } from '../dataset-files';
+import { createAddressCollector } from './address-collector';
 import { classifyArea, classifyPoint, classifyRoad } from './base-map-tags';
 import { createCameraCollector } from './camera-collector';
 import type { DatasetSource } from './dataset-source';
@@ -37,6 +39,7 @@ export async function writeDataset(
   const encoder = createStreetFileEncoder();
   const cameraCollector = createCameraCollector(source.enforcementRelations);
   const regionCollector = createRegionCollector();
+  const addressCollector = createAddressCollector();
   const places = [...(source.places ?? [])];
   const bounds = createEmptyBounds();
   let roadCount = 0;
@@ -45,6 +48,7 @@ export async function writeDataset(
   /** Returns the feature's base map properties, or `null` if the base map omits it. */
   function collectFeature(feature: OsmFeature): BaseMapProperties | null {
     const { tags, geometry } = feature;
+    addressCollector.addFeature(feature);
     if (geometry.type !== 'LineString') {
       places.push(...extractPlaces(feature));
       cameraCollector.addFeature(feature);
@@ -90,6 +94,8 @@ export async function writeDataset(
     .sort(compareInRowOrder)
     .map((place) => addLocationTerms(place, network));
   const settlements = regionCollector.listSettlements();
+  reportProgress('Indexing addresses');
+  const { localities, streets } = addressCollector.listAddresses(settlements);
   const manifest: DatasetManifest = {
     formatVersion: DATASET_FORMAT_VERSION,
     dataDate: source.dataDate,
@@ -101,12 +107,14 @@ export async function writeDataset(
       speedCameras: speedCameras.length,
       settlements: settlements.length,
       baseMapFeatures: baseMapFeatureCount,
+      houseNumbers: streets.reduce((sum, { houses }) => sum + houses.length, 0),
     },
     bounds,
     coverage: regionCollector.findCoverage() ?? createRectangle(bounds),
   };
 
   await writeFile(getPath('streets'), streetFile);
+  await writeFile(getPath('addresses'), encodeAddressFile(localities, streets));
   await writeFile(getPath('places'), JSON.stringify(locatedPlaces));
   await writeFile(getPath('speedCameras'), JSON.stringify(speedCameras));
   await writeFile(getPath('parkingZones'), JSON.stringify(source.parkingZones ?? []));

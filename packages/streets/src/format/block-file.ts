@@ -2,11 +2,22 @@ import type { ByteSource } from '../byte-source';
 import { ByteWriter } from './byte-writer';
 import { StreetFileError } from './street-file-error';
 
-/** "STRT" as a little-endian word. */
-const SIGNATURE = 0x54525453;
-/** Version 2 added conditional limits under a flag that version 1 never sets. */
-const FORMAT_VERSION = 2;
-const MIN_FORMAT_VERSION = 1;
+export interface BlockFileFormat {
+  /** For error messages. */
+  name: string;
+  /** Four letters as a little-endian word. */
+  signature: number;
+  version: number;
+  minVersion: number;
+}
+
+const STREET_FILE_FORMAT: BlockFileFormat = {
+  name: 'street file',
+  signature: 0x54525453, // STRT
+  // Version 2 added conditional limits under a flag that version 1 never sets.
+  version: 2,
+  minVersion: 1,
+};
 const WORD_BYTES = 4;
 /** Signature, format version, file length and root block offset. */
 const FILE_HEADER_BYTES = 4 * WORD_BYTES;
@@ -22,16 +33,16 @@ export interface BlockFileWriter {
 
 interface BlockFileReader {
   rootPayload: Uint8Array;
-  readBlock(offset: number): Uint8Array;
+  readBlock: (offset: number) => Uint8Array;
 }
 
-export function createBlockFileWriter(): BlockFileWriter {
+export function createBlockFileWriter(format = STREET_FILE_FORMAT): BlockFileWriter {
   const writer = new ByteWriter();
   writer.writeBytes(new Uint8Array(FILE_HEADER_BYTES));
 
   function appendBlock(payload: Uint8Array): number {
     const offset = writer.length;
-    writer.writeBytes(encodeWords([payload.length, computeChecksum(payload, FORMAT_VERSION)]));
+    writer.writeBytes(encodeWords([payload.length, computeChecksum(payload, format.version)]));
     writer.writeBytes(payload);
     return offset;
   }
@@ -41,30 +52,35 @@ export function createBlockFileWriter(): BlockFileWriter {
     finishFile(rootPayload) {
       const rootOffset = appendBlock(rootPayload);
       const bytes = writer.copyBytes();
-      bytes.set(encodeWords([SIGNATURE, FORMAT_VERSION, bytes.length, rootOffset]));
+      bytes.set(encodeWords([format.signature, format.version, bytes.length, rootOffset]));
       return bytes;
     },
   };
 }
 
 /** Verifies the header and the root block, which ends the file and so reveals a truncation. */
-export function openBlockFile(source: ByteSource): BlockFileReader {
+export function openBlockFile(source: ByteSource, format = STREET_FILE_FORMAT): BlockFileReader {
+  const { name } = format;
+  const createBlockError = (offset: number, fault: string) =>
+    new StreetFileError(`${name} is damaged: the block at offset ${offset} ${fault}`);
   const [signature, version = 0, fileLength = 0, rootOffset = 0] = decodeWords(
-    readExactBytes(source, 0, FILE_HEADER_BYTES),
+    readExactBytes(source, name, 0, FILE_HEADER_BYTES),
   );
-  if (signature !== SIGNATURE) throw new StreetFileError('not a street file: unknown signature');
-  if (version < MIN_FORMAT_VERSION || version > FORMAT_VERSION) {
+  if (signature !== format.signature) throw new StreetFileError(`not a ${name}: unknown signature`);
+  if (version < format.minVersion || version > format.version) {
     throw new StreetFileError(
-      `street file has format version ${version}, expected ${MIN_FORMAT_VERSION} to ${FORMAT_VERSION}: rebuild the dataset`,
+      `${name} has format version ${version}, expected ${format.minVersion} to ${format.version}: rebuild the dataset`,
     );
   }
 
   function readBlock(offset: number): Uint8Array {
     const payloadOffset = offset + BLOCK_HEADER_BYTES;
     if (payloadOffset > fileLength) throw createBlockError(offset, 'starts past the end');
-    const [length = 0, checksum] = decodeWords(readExactBytes(source, offset, BLOCK_HEADER_BYTES));
+    const [length = 0, checksum] = decodeWords(
+      readExactBytes(source, name, offset, BLOCK_HEADER_BYTES),
+    );
     if (payloadOffset + length > fileLength) throw createBlockError(offset, 'runs past the end');
-    const payload = readExactBytes(source, payloadOffset, length);
+    const payload = readExactBytes(source, name, payloadOffset, length);
     if (computeChecksum(payload, version) !== checksum)
       throw createBlockError(offset, 'fails its checksum');
     return payload;
@@ -77,20 +93,21 @@ export function openBlockFile(source: ByteSource): BlockFileReader {
   return { rootPayload, readBlock };
 }
 
-function createBlockError(offset: number, fault: string): StreetFileError {
-  return new StreetFileError(`street file is damaged: the block at offset ${offset} ${fault}`);
-}
-
-function readExactBytes(source: ByteSource, offset: number, length: number): Uint8Array {
+function readExactBytes(
+  source: ByteSource,
+  name: string,
+  offset: number,
+  length: number,
+): Uint8Array {
   let bytes: Uint8Array;
   try {
     bytes = source.readBytes(offset, length);
   } catch (cause) {
-    throw new StreetFileError(`street file is unreadable at offset ${offset}`, { cause });
+    throw new StreetFileError(`${name} is unreadable at offset ${offset}`, { cause });
   }
   if (bytes.length < length) {
     throw new StreetFileError(
-      `street file is truncated: expected ${length} bytes at offset ${offset}, received ${bytes.length}`,
+      `${name} is truncated: expected ${length} bytes at offset ${offset}, received ${bytes.length}`,
     );
   }
   return bytes;

@@ -13,6 +13,7 @@ const dataset = createExpoBundledDataset({
   manifest: null,
   publicDatabaseModuleId: 1,
   streetFileModuleId: 1,
+  addressFileModuleId: 1,
 });
 
 test('installs the bundled database, and later replaces it along with its journal', async () => {

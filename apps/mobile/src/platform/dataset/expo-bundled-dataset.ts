@@ -1,4 +1,5 @@
 import { bundleManifestSchema } from '@guide/core/dataset';
+import type { ByteSource } from '@guide/streets';
 import { Asset } from 'expo-asset';
 import { Directory, File, FileMode } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
@@ -11,6 +12,7 @@ export interface DatasetAssets {
   manifest: unknown;
   publicDatabaseModuleId: number;
   streetFileModuleId: number;
+  addressFileModuleId: number;
 }
 
 /** Android's packaged assets are not files, so expo-asset first copies them to the cache. */
@@ -21,8 +23,21 @@ async function extractAsset(moduleId: number): Promise<File> {
 }
 
 export function createExpoBundledDataset(assets: DatasetAssets): BundledDataset {
-  // One handle stays open, and so readable, even if the system clears the cache.
-  let streetFileHandle: ReturnType<File['open']> | undefined;
+  // One handle per file stays open, and so readable, even if the system clears the cache.
+  const handleByModuleId: Record<number, ReturnType<File['open']>> = {};
+
+  async function openAsset(moduleId: number): Promise<ByteSource> {
+    const file = await extractAsset(moduleId);
+    const handle = (handleByModuleId[moduleId] ??= file.open(FileMode.ReadOnly));
+    const sizeBytes = handle.size ?? 0;
+    return {
+      readBytes(offset, length) {
+        if (offset >= sizeBytes) return new Uint8Array();
+        handle.offset = offset;
+        return handle.readBytes(Math.min(length, sizeBytes - offset));
+      },
+    };
+  }
 
   return {
     readManifest: async () => bundleManifestSchema.parse(assets.manifest),
@@ -39,17 +54,7 @@ export function createExpoBundledDataset(assets: DatasetAssets): BundledDataset 
       }
       temporaryFile.rename(databaseName);
     },
-    async openStreetFile() {
-      const file = await extractAsset(assets.streetFileModuleId);
-      const handle = (streetFileHandle ??= file.open(FileMode.ReadOnly));
-      const sizeBytes = handle.size ?? 0;
-      return {
-        readBytes(offset, length) {
-          if (offset >= sizeBytes) return new Uint8Array();
-          handle.offset = offset;
-          return handle.readBytes(Math.min(length, sizeBytes - offset));
-        },
-      };
-    },
+    openStreetFile: () => openAsset(assets.streetFileModuleId),
+    openAddressFile: () => openAsset(assets.addressFileModuleId),
   };
 }

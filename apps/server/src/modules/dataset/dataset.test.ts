@@ -10,6 +10,7 @@ import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import positions from '../../../../../data/positions.json';
 import { startTestServer } from '../../../test';
 import { loadDataset } from '../imports';
+import { loadGeocoder } from './geocoder';
 import { findNearestStreet, isCoveredByDataset } from './queries';
 import { baseMapFeatures } from './tables';
 
@@ -37,6 +38,15 @@ it.each([
   expect(settlements.map(({ name }) => name)).toEqual(expectedNames);
 });
 
+it('geocodes an address from the stored index', async () => {
+  const geocodeText = await loadGeocoder(database);
+  expect(geocodeText('Minta Klub, 1065 Budapest, Hajós u. 15.')).toMatchObject({
+    kind: 'house',
+    lat: expect.closeTo(positions.insideZoneZ1.lat, 3),
+    lon: expect.closeTo(positions.insideZoneZ1.lon, 3),
+  });
+});
+
 it('covers the country only', async () => {
   expect(await isCoveredByDataset(database, positions.farFromPlaces)).toBe(true);
   expect(await isCoveredByDataset(database, positions.outsideCoverage)).toBe(false);
@@ -52,6 +62,7 @@ it('names the nearest street and its settlement', async () => {
 
 it.each([
   ['streets.bin', 'is truncated', (text: string) => text.slice(0, -1)],
+  ['addresses.bin', 'is truncated', (text: string) => text.slice(0, -1)],
   ['settlements.json', 'is empty', () => ''],
   ['speed-cameras.json', 'holds other records', () => '[{"name":"Budapest"}]'],
   [

@@ -2,6 +2,7 @@ import type { ServerModule } from '../../server-module';
 import { registerDatasetRoutes } from './routes';
 import { registerTileRoutes } from './tile-routes';
 
+export { loadGeocoder } from './geocoder';
 export { findCoverage, findLoadedManifest, findNearestStreet, isCoveredByDataset } from './queries';
 export { lockDataset, replaceGeography } from './replace-geography';
 

@@ -1,7 +1,7 @@
 import type { BaseMapProperties, DatasetManifest } from '@guide/dataset';
 import { sql } from 'drizzle-orm';
 import { customType, index, integer, jsonb, pgTable, smallint, text } from 'drizzle-orm/pg-core';
-import { coordinateColumns } from '../../infrastructure/database/columns';
+import { bytea, coordinateColumns } from '../../infrastructure/database/columns';
 
 /** Read and written only through PostGIS functions. */
 const postgisGeometry = customType<{ data: string }>({ dataType: () => 'geometry' });
@@ -11,6 +11,12 @@ export const loadedDataset = pgTable('loaded_dataset', {
   manifest: jsonb().$type<Omit<DatasetManifest, 'coverage'>>().notNull(),
   /** WGS 84. */
   coverage: postgisGeometry().notNull(),
+});
+
+/** The dataset's files that are used whole, under their file names. */
+export const datasetFiles = pgTable('dataset_files', {
+  name: text().primaryKey(),
+  content: bytea().notNull(),
 });
 
 export const settlements = pgTable(

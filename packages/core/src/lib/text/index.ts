@@ -2,3 +2,4 @@ export * from './error-message';
 export * from './language';
 export * from './reason';
 export * from './search-key';
+export * from './spelling';

@@ -1,0 +1,122 @@
+import type { Steps } from '@guide/core/async';
+import type { Coordinates } from '@guide/core/geo';
+import type { ByteSource } from '../byte-source';
+import { UNITS_PER_DEGREE } from '../format/grid';
+import { createQueryParser } from './address-query';
+import { getMissingHouseCost, LOCATED_CONTEXT_WEIGHT, MAX_COST_GAP } from './costs';
+import { readAddressTables, type AddressTables } from './file/address-tables';
+import { decodeHouses } from './file/house-codec';
+import { findHouse } from './find-house';
+import { createCandidateRanker, type Candidate } from './rank-candidates';
+
+/** Candidates beyond `limit` replace duplicates, and can rise by having the house number. */
+const SPARE_CANDIDATE_COUNT = 8;
+
+export interface AddressMatch extends Coordinates {
+  /** A locality is a settlement, a district or a quarter. */
+  kind: 'locality' | 'street' | 'house';
+  /** For example "Siófok", "Fő utca" or "Fő utca 24/A". */
+  name: string;
+  /** What contains it, such as "Siófok" or "Budapest, V. kerület". Empty for a settlement. */
+  area: string;
+  /** The typed number of a street that lacks it. The position is that of the nearest number, if any. */
+  missingHouseNumber?: string;
+  /** Whether the text names the settlement, district or postcode. */
+  isLocated: boolean;
+  /** How much the text differs, in `MATCH_COSTS`. */
+  textCost: number;
+  /** Includes `textCost`, distance and importance. */
+  cost: number;
+}
+
+interface SearchOptions {
+  origin: Coordinates;
+  limit: number;
+  /** Set for a text that is not being typed: each word must then match a whole word. */
+  isComplete?: boolean;
+}
+
+export interface AddressIndex {
+  /** Returns the best matches first. A text of over 200 characters or 15 words has none. */
+  searchAddresses(text: string, options: SearchOptions): AddressMatch[];
+}
+
+function formatArea(tables: AddressTables, localityId: number): string {
+  if (localityId < 0) return '';
+  const parentArea = formatArea(tables, tables.localityParents[localityId]!);
+  const name = tables.readName(tables.localityNames[localityId]!);
+  return parentArea ? `${parentArea}, ${name}` : name;
+}
+
+function readPosition(lats: Int32Array, lons: Int32Array, id: number): Coordinates {
+  return { lat: lats[id]! / UNITS_PER_DEGREE, lon: lons[id]! / UNITS_PER_DEGREE };
+}
+
+function readMatch(
+  tables: AddressTables,
+  { localityId, street, ...scores }: Candidate,
+): AddressMatch {
+  if (!street) {
+    return {
+      kind: 'locality',
+      name: tables.readName(tables.localityNames[localityId]!),
+      area: formatArea(tables, tables.localityParents[localityId]!),
+      ...readPosition(tables.localityLats, tables.localityLons, localityId),
+      ...scores,
+    };
+  }
+
+  const match: AddressMatch = {
+    kind: 'street',
+    name: tables.readName(street.nameId),
+    area: formatArea(tables, localityId),
+    ...readPosition(tables.streetLats, tables.streetLons, street.id),
+    ...scores,
+  };
+  if (street.houseNumber === undefined) return match;
+  const offset = tables.streetHouseOffsets[street.id]!;
+  const houses = offset === 0 ? [] : decodeHouses(tables.readBlock(offset), match);
+  const { house, isMatch, difference } = findHouse(houses, street.houseNumber);
+  const { lat, lon } = house ?? match;
+  if (house && isMatch) {
+    return {
+      ...match,
+      kind: 'house',
+      name: `${match.name} ${house.number}${house.suffix}`,
+      lat,
+      lon,
+    };
+  }
+  const contextWeight = match.isLocated ? LOCATED_CONTEXT_WEIGHT : 1;
+  return {
+    ...match,
+    lat,
+    lon,
+    missingHouseNumber: street.houseNumber.replace(/[a-z]$/, '/$&').toUpperCase(),
+    cost: match.cost + contextWeight * getMissingHouseCost(difference),
+  };
+}
+
+/** @throws {StreetFileError} here or from a later search, when the part that it reads is damaged. */
+export function* openAddressIndex(source: ByteSource): Steps<AddressIndex> {
+  const tables = yield* readAddressTables(source);
+  const parseQueries = createQueryParser(tables);
+  const rankCandidates = createCandidateRanker(tables);
+  return {
+    searchAddresses(text, { origin, limit, isComplete = false }) {
+      const queries = parseQueries(text, isComplete);
+      return rankCandidates(queries, origin, limit + SPARE_CANDIDATE_COUNT)
+        .map((candidate) => readMatch(tables, candidate))
+        .sort((first, second) => first.cost - second.cost)
+        .filter(
+          ({ lat, lon, area, cost }, index, matches) =>
+            cost < matches[0]!.cost + MAX_COST_GAP &&
+            index ===
+              matches.findIndex(
+                (other) => other.lat === lat && other.lon === lon && other.area === area,
+              ),
+        )
+        .slice(0, limit);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+// Results are sorted by the sum of these costs. A typing error outweighs the width of the country,
+// and an omitted given name is worth a few kilometres.
+
+export const MATCH_COSTS = {
+  /** The word that is still being typed begins a word of the name. */
+  unfinishedWord: 0.7,
+  /** An earlier word does. */
+  shortenedWord: 1.2,
+  typingError: 3,
+  /** A missing or superfluous space. */
+  spacingError: 1.5,
+  reorderedWord: 0.4,
+  /** "Lajos utca" rarely means Kossuth Lajos utca. */
+  omittedFirstWord: 1.5,
+  omittedWord: 0.6,
+  /** An omitted street type or title, or a typed word that no map holds, such as a floor. */
+  minorWord: 0.1,
+  /** A typed given name or initial that the name lacks. */
+  extraGivenName: 1,
+  wrongStreetType: 1.5,
+  wrongDistrict: 2,
+  /** A quarter has no boundary, so it only suggests the locality around it. */
+  quarter: 0.3,
+};
+
+/** A result that costs this much more than the best one is noise. */
+export const MAX_COST_GAP = 2.5;
+
+/** Scales distance and importance once the query names the locality, so that they only break ties. */
+export const LOCATED_CONTEXT_WEIGHT = 0.25;
+
+/** 0.2 at 1 km, 0.9 at 10 km and 2 at 100 km. */
+export function getDistanceCost(distanceMeters: number): number {
+  return 0.5 * Math.log(1 + distanceMeters / 2000);
+}
+
+/** 0 for the capital, 0.4 for a town and 0.8 for a hamlet. */
+function getPopulationCost(population: number): number {
+  return 0.2 * (6.3 - Math.log10(population + 200));
+}
+
+export function getStreetContextCost(
+  distanceMeters: number,
+  population: number,
+  lengthMeters: number,
+): number {
+  const lengthCost = 0.15 * (4.3 - Math.log10(lengthMeters + 50));
+  return getDistanceCost(distanceMeters) + getPopulationCost(population) + lengthCost;
+}
+
+/** People look up distant towns far more often than distant streets. */
+export function getLocalityContextCost(distanceMeters: number, population: number): number {
+  return 0.35 * getDistanceCost(distanceMeters) + 1.5 * getPopulationCost(population) - 0.9;
+}
+
+/** Prefers the part of a street that has the house number, or else numbers close to it. */
+export function getMissingHouseCost(numberDifference: number): number {
+  return 0.7 + Math.min(0.5, numberDifference / 100);
+}
