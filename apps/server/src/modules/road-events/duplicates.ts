@@ -3,10 +3,10 @@ import {
   addsNote,
   areOverlapping,
   coversPart,
-  DUPLICATE_RADIUS_METERS,
   findDuplicateEvent,
+  MAX_DUPLICATE_DISTANCE_METERS,
 } from '@guide/core/road-events';
-import { and, between, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/database';
 import {
   convertToPrivateRoadEvent,
@@ -25,10 +25,10 @@ export async function findDuplicateRows(
   transaction: Transaction,
   draft: RoadEventRow,
 ): Promise<EventRows | undefined> {
-  // The row whose period overlaps can lie on the far side of the pin.
-  const { minLat, maxLat, minLon, maxLon } = getBoundingBox(draft, 2 * DUPLICATE_RADIUS_METERS);
+  const { minLat, maxLat, minLon, maxLon } = getBoundingBox(draft, MAX_DUPLICATE_DISTANCE_METERS);
   const isCandidate = and(
     sql`${VALIDITY_RANGE} && tstzrange(${draft.validFrom}, ${draft.validTo})`,
+    eq(roadEvents.type, draft.type),
     between(roadEvents.lat, minLat, maxLat),
     between(roadEvents.lon, minLon, maxLon),
     IS_NOT_REMOVED,

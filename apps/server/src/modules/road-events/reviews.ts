@@ -1,5 +1,5 @@
 import { coversPart, getExpiryTimeMs, isApprovalRequired } from '@guide/core/road-events';
-import type { RoadReviewContent, SubmissionType } from '@guide/core/submissions';
+import { isGoneReview, type RoadReviewContent, type SubmissionType } from '@guide/core/submissions';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, eq, or } from 'drizzle-orm';
 import { computeVersion } from '../../infrastructure/content-version';
@@ -34,11 +34,11 @@ export async function requestApprovalIfRequired(
   );
 }
 
-/** Votes arrive during a review, so only the `confirmations` of a `goneCamera` change its version. */
+/** Votes arrive during a review, so only the `confirmations` of a "gone" review change its version. */
 export function getReviewVersion(event: RoadEventRow, reviewType: SubmissionType): string {
   const { type, lat, lon, heading, speedLimit, note, requestedValidTo } = event;
   const content = [type, lat, lon, heading, speedLimit, note, requestedValidTo];
-  return computeVersion([...content, reviewType === 'goneCamera' ? event.confirmations : null]);
+  return computeVersion([...content, isGoneReview(reviewType) ? event.confirmations : null]);
 }
 
 async function approveReport(
@@ -72,16 +72,20 @@ export async function applyRoadReview(
   clock: Clock,
 ): Promise<void> {
   const row = await getEvent(transaction, roadEventId);
-  if (type !== 'goneCamera')
+  if (!isGoneReview(type))
     return (isApproved ? approveReport : rejectReport)(transaction, row, clock);
 
   const eventId = getEventId(row);
   if (isApproved) {
-    const isCurrent = or(eq(roadEvents.id, row.id), eq(roadEvents.status, 'active'));
+    const isActive = eq(roadEvents.status, 'active');
+    const isReviewedRow =
+      type === 'goneCamera'
+        ? and(eq(roadEvents.isFixed, true), or(eq(roadEvents.id, row.id), isActive))
+        : and(eq(roadEvents.isReviewed, true), isActive);
     await transaction
       .update(roadEvents)
       .set({ isReviewed: true, isEdited: true, validTo: formatTimestamp(clock.getTimeMs()) })
-      .where(and(matchEventIds([eventId]), eq(roadEvents.isFixed, true), isCurrent));
+      .where(and(matchEventIds([eventId]), isReviewedRow));
   } else {
     // Otherwise the next single vote would reopen the review.
     await transaction

@@ -64,6 +64,12 @@ export const roadEvents = pgTable(
     removalReason: text(),
     /** The reporter removed the row, or replaced it with a correction. */
     isWithdrawn: boolean().notNull().default(false),
+    /** The publisher of an official event. Only its publications or a moderator end the row. */
+    source: text(),
+    /** Identifies the content that `source` published. Null once that content must be written again. */
+    sourceVersion: text(),
+    extentMeters: integer(),
+    isApproximate: boolean().notNull().default(false),
     ...importColumns,
   },
   (table) => [

@@ -102,11 +102,12 @@ async function recordVote(
   const recountedRows = await getEventRows(transaction, eventId);
 
   const pinRow = selectPinRow(recountedRows);
-  if (vote.voteType === 'gone' && pinRow.isFixed && hasGoneMajority(pinRow)) {
+  const requiresReview = pinRow.isFixed || pinRow.source !== null;
+  if (vote.voteType === 'gone' && requiresReview && hasGoneMajority(pinRow)) {
     await openRoadReview(
       transaction,
       {
-        type: 'goneCamera',
+        type: pinRow.isFixed ? 'goneCamera' : 'goneEvent',
         roadEventId: pinRow.id,
         authorId: null,
         title: formatEventTitle(pinRow),

@@ -3,10 +3,14 @@ import type { RoadEvent } from './road-event';
 import { ROAD_EVENT_TRAITS } from './road-event-types';
 
 export const DUPLICATE_RADIUS_METERS = 100;
+/** Applies along the street of an official event that has an extent or an approximate position. */
+export const MAX_DUPLICATE_DISTANCE_METERS = 1000;
 const MAX_DUPLICATE_HEADING_DIFFERENCE_DEGREES = 45;
 
 type ComparedPart = Pick<RoadEvent, 'heading' | 'validFrom' | 'validTo'>;
-type ComparedEvent = ComparedPart & Pick<RoadEvent, 'type' | 'subtype' | 'lat' | 'lon' | 'parts'>;
+type ComparedEvent = ComparedPart &
+  Pick<RoadEvent, 'type' | 'subtype' | 'lat' | 'lon' | 'parts'> &
+  Partial<Pick<RoadEvent, 'street' | 'source' | 'extentMeters' | 'isApproximate' | 'isReviewed'>>;
 
 function startsBeforeEnd(first: ComparedPart, second: ComparedPart): boolean {
   return second.validTo === undefined || Date.parse(first.validFrom) < Date.parse(second.validTo);
@@ -29,10 +33,21 @@ export function areOverlapping(first: ComparedPart, second: ComparedPart): boole
   );
 }
 
-/**
- * Returns the nearest of `events` into which `report` merges instead of becoming a new event. The
- * distance is that to the pin, so that a chain of reports cannot grow one event along a road.
- */
+/** Measures to the pin or to an official part, so that a chain of reports cannot grow one event. */
+function isWithinReach(report: ComparedEvent, event: ComparedEvent): boolean {
+  if (!event.source) return getDistanceMeters(event, report) <= DUPLICATE_RADIUS_METERS;
+  return (event.parts ?? [event]).some((part) => {
+    const uncertaintyMeters = part.isApproximate ? Infinity : (event.extentMeters ?? 0);
+    const isOnStreet = Boolean(report.street) && report.street === part.street;
+    const reachMeters = DUPLICATE_RADIUS_METERS + (isOnStreet ? uncertaintyMeters : 0);
+    return (
+      part.isReviewed &&
+      getDistanceMeters(part, report) <= Math.min(reachMeters, MAX_DUPLICATE_DISTANCE_METERS)
+    );
+  });
+}
+
+/** Returns the nearest of `events` into which `report` merges instead of becoming a new event. */
 export function findDuplicateEvent<TEvent extends ComparedEvent>(
   report: ComparedEvent,
   events: readonly TEvent[],
@@ -43,7 +58,7 @@ export function findDuplicateEvent<TEvent extends ComparedEvent>(
       (event) =>
         event.type === report.type &&
         (!hasReportedSubtype || event.subtype === report.subtype) &&
-        getDistanceMeters(event, report) <= DUPLICATE_RADIUS_METERS &&
+        isWithinReach(report, event) &&
         (event.parts ?? [event]).some((part) => areOverlapping(part, report)),
     )
     .sort(

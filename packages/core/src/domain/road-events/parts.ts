@@ -8,10 +8,10 @@ const HEADING_TOLERANCE_DEGREES = 20;
 
 /** Sets every property, so that spreading the result also clears those that `part` lacks. */
 function selectPart(part: RoadEventPart): RoadEventPart {
-  const { subtype, lat, lon, street, heading, speedLimit, note } = part;
+  const { subtype, lat, lon, street, heading, speedLimit, note, isApproximate } = part;
   const { isFixed, isReviewed, createdAt, validFrom, validTo } = part;
   const validity = { isFixed, isReviewed, createdAt, validFrom, validTo };
-  return { subtype, lat, lon, street, heading, speedLimit, note, ...validity };
+  return { subtype, lat, lon, street, heading, speedLimit, note, isApproximate, ...validity };
 }
 
 function getEndTimeMs({ validTo }: Pick<RoadEventPart, 'validTo'>): number {

@@ -56,6 +56,8 @@ export const ROAD_EVENT_TRAITS = {
 /** Where a subtype differs from its type. */
 const SUBTYPE_TRAITS: Partial<Record<RoadEventSubtype, Partial<RoadEventTraits>>> = {
   pothole: { lifetimeMs: 14 * DAY_MS, isSpokenWeekly: true },
+  // It also alerts the drivers who stay on the main road.
+  rampClosure: { isSpokenWeekly: true, isDisruptive: false },
 };
 
 export type RoadEventType = keyof typeof ROAD_EVENT_TRAITS;

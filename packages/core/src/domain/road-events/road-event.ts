@@ -20,13 +20,19 @@ const eventFieldsSchema = z.object({
   /** km/h. */
   speedLimit: z.int().positive().optional(),
   note: z.string().optional(),
+  /** The publisher of an official event. */
+  source: z.string().optional(),
+  /** The length of road that the event's parts cover. It alerts once along all of it. */
+  extentMeters: z.int().positive().optional(),
+  /** The source gave only a nearby kilometre post. */
+  isApproximate: z.boolean().optional(),
   /** A permanently installed camera. */
   isFixed: z.boolean(),
   /** Imported, or created or approved by a moderator. */
   isReviewed: z.boolean(),
   createdAt: timestampSchema,
   validFrom: timestampSchema,
-  /** When the event expires unless it is confirmed again. Absent for a reviewed fixed camera. */
+  /** When the event expires unless it is confirmed again. Absent if no end is known. */
   validTo: timestampSchema.optional(),
   /** The reported end, later than `validTo`, while it awaits a moderator's approval. */
   pendingValidTo: timestampSchema.optional(),
@@ -45,6 +51,7 @@ const roadEventPartSchema = eventFieldsSchema.pick({
   heading: true,
   speedLimit: true,
   note: true,
+  isApproximate: true,
   isFixed: true,
   isReviewed: true,
   createdAt: true,

@@ -10,6 +10,9 @@ export const hazardSubtypeSchema = z.enum(['pothole', 'object', 'stoppedVehicle'
 export const roadEventSubtypeSchema = z.enum([
   ...cameraSubtypeSchema.options,
   ...hazardSubtypeSchema.options,
+  // Only official sources state these: of `roadworks`, and of `closure`.
+  'laneClosure',
+  'rampClosure',
 ]);
 export type RoadEventSubtype = z.infer<typeof roadEventSubtypeSchema>;
 

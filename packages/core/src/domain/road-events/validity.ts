@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../lib/time';
+import { formatTimestamp, HOUR_MS } from '../../lib/time';
 import type { RoadEvent } from './road-event';
 import { getRoadEventTraits, hasReportedEnd } from './road-event-types';
 
@@ -66,15 +66,36 @@ export function isApprovalRequired(event: ExpiryInput): boolean {
 }
 
 /**
- * Whether the pin is grey. Fixed cameras and closures need no confirmations, so they are only as
- * old as the client's copy: `lastSyncTimeMs` is its last successful sync, or `null` before the first.
+ * Whether the pin is grey. Fixed cameras, closures and official events need no confirmations, so they
+ * are only as old as the client's copy: `lastSyncTimeMs` is its last sync, or `null` before the first.
  */
 export function isRoadEventStale(
-  event: Pick<RoadEvent, 'type' | 'isFixed' | 'validFrom' | 'lastConfirmedAt'>,
+  event: Pick<RoadEvent, 'type' | 'isFixed' | 'source' | 'validFrom' | 'lastConfirmedAt'>,
   nowMs: number,
   lastSyncTimeMs: number | null,
 ): boolean {
   const knownTimeMs =
-    event.isFixed || hasReportedEnd(event.type) ? lastSyncTimeMs : getLastSeenTimeMs(event);
+    event.isFixed || event.source || hasReportedEnd(event.type)
+      ? lastSyncTimeMs
+      : getLastSeenTimeMs(event);
   return knownTimeMs === null || nowMs - knownTimeMs > STALE_AGE_MS;
+}
+
+/**
+ * Gives each open-ended official incident its type's lifetime, from the client's last sync. An offline
+ * phone would otherwise announce an accident until it next connects.
+ */
+export function limitOpenEnds(
+  events: readonly RoadEvent[],
+  lastSyncTimeMs: number,
+): readonly RoadEvent[] {
+  const isOpenIncident = ({ source, validTo, type }: RoadEvent) =>
+    source !== undefined && validTo === undefined && !hasReportedEnd(type);
+  if (!events.some(isOpenIncident)) return events;
+  return events.map((event) => {
+    if (!isOpenIncident(event)) return event;
+    const validTo = formatTimestamp(lastSyncTimeMs + getRoadEventTraits(event).lifetimeMs);
+    const parts = event.parts?.map((part) => ({ ...part, validTo: part.validTo ?? validTo }));
+    return { ...event, validTo, parts };
+  });
 }

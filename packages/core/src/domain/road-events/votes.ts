@@ -14,6 +14,7 @@ interface CastVote {
 
 interface TalliedReport extends Omit<ExpiryInput, 'lastConfirmedAt'> {
   reporterId: string | null;
+  source?: string | null;
   /** The result of the previous tally. Null if there is none, or for a permanent camera. */
   validTo: string | null;
   status: RoadEvent['status'];
@@ -93,8 +94,8 @@ export function tallyReports<TReport extends TalliedReport>(
       renewalDeadline ? Date.parse(renewalDeadline) : Infinity,
     );
 
-    // Only a moderator or an import ends a reviewed fixed camera.
-    if (report.isFixed && report.isReviewed) tally.validTo = report.validTo;
+    // Only a moderator or an import ends a reviewed fixed camera or an official event.
+    if ((report.isFixed && report.isReviewed) || report.source) tally.validTo = report.validTo;
     // A merged report is its reporter's confirmation, so it ends when they change that vote.
     const retraction = countedVotes.find(
       (vote) => vote.voteType === 'gone' && isCastBy(vote, report),

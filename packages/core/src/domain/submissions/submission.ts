@@ -50,8 +50,13 @@ export const submissionContentSchema = z.discriminatedUnion('type', [
 ]);
 export type SubmissionContent = z.infer<typeof submissionContentSchema>;
 
-/** The server creates these. `goneCamera` is a fixed camera with a majority of "gone" votes. */
-export const ROAD_REVIEW_TYPES = ['fixedCamera', 'goneCamera', 'longClosure'] as const;
+/** The server creates these. */
+export const ROAD_REVIEW_TYPES = ['fixedCamera', 'goneCamera', 'goneEvent', 'longClosure'] as const;
+
+/** Whether `type` reviews a majority of "gone" votes on an event that votes cannot end. */
+export function isGoneReview(type: string): type is 'goneCamera' | 'goneEvent' {
+  return type === 'goneCamera' || type === 'goneEvent';
+}
 
 const roadReviewContentSchema = z.object({
   type: z.enum(ROAD_REVIEW_TYPES),

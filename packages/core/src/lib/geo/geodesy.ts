@@ -14,6 +14,16 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Returns the heading from `from` to `to` on the tangent plane, as `offsetCoordinates` takes it. */
+export function getBearingDegrees(from: Coordinates, to: Coordinates): number {
+  const eastDegrees = (to.lon - from.lon) * Math.cos(from.lat * RADIANS_PER_DEGREE);
+  return (Math.atan2(eastDegrees, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
+}
+
+export function reverseHeading(headingDegrees: number): number {
+  return (headingDegrees + 180) % 360;
+}
+
 /** Returns the smaller angle between two headings, from 0 to 180. */
 export function getHeadingDifferenceDegrees(firstDegrees: number, secondDegrees: number): number {
   const differenceDegrees = Math.abs(firstDegrees - secondDegrees) % 360;

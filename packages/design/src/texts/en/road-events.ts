@@ -14,6 +14,10 @@ export const roadEventFields = {
   subtype: 'What kind of hazard?',
   direction: 'Affected traffic',
   speedLimit: 'Speed limit',
+  source: 'Official source',
+  extent: 'Affected stretch',
+  precision: 'Position',
+  approximate: 'Approximate',
   closedUntil: 'Closed until',
   expiry: 'Shown until',
   confirmations: 'Confirmations',
@@ -79,6 +83,8 @@ export const roadEventSubtypes: Record<RoadEventSubtype, string> = {
   stoppedVehicle: 'Stopped vehicle',
   animal: 'Animal on the road',
   ice: 'Icy road',
+  laneClosure: 'Lane closure',
+  rampClosure: 'Closed slip road',
 };
 
 export const roadEventBadges = {

@@ -14,6 +14,10 @@ export const roadEventFields: typeof en.roadEventFields = {
   subtype: 'Milyen veszély?',
   direction: 'Érintett forgalom',
   speedLimit: 'Sebességhatár',
+  source: 'Hivatalos forrás',
+  extent: 'Érintett szakasz',
+  precision: 'Helyszín',
+  approximate: 'Hozzávetőleges',
   closedUntil: 'A lezárás vége',
   expiry: 'Eddig látható',
   confirmations: 'Megerősítések',
@@ -82,6 +86,8 @@ export const roadEventSubtypes: typeof en.roadEventSubtypes = {
   stoppedVehicle: 'Álló jármű',
   animal: 'Állat az úton',
   ice: 'Jeges út',
+  laneClosure: 'Sávlezárás',
+  rampClosure: 'Lezárt fel- vagy lehajtó',
 };
 
 export const roadEventBadges: typeof en.roadEventBadges = {

@@ -44,6 +44,7 @@ function SubmissionKey({ content }: Pick<OwnSubmission, 'content'>) {
     case 'fixedCamera':
     case 'goneCamera':
       return <CategoryIcon kind="event:speedcam" />;
+    case 'goneEvent':
     case 'longClosure':
       return <CategoryIcon kind="event:closure" />;
   }

@@ -13,6 +13,7 @@ export const submissions = {
     revision: 'Shop changes',
     claim: 'Ownership claim',
     goneCamera: 'Camera gone',
+    goneEvent: 'Road event gone',
   },
   statuses: {
     queued: 'Waiting to send',

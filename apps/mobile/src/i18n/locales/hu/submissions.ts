@@ -14,6 +14,7 @@ export const submissions: typeof en = {
     revision: 'Adatmódosítás',
     claim: 'Üzlet átvétele',
     goneCamera: 'Megszűnt traffipax',
+    goneEvent: 'Megszűnt közúti esemény',
   },
   statuses: {
     queued: 'Küldésre vár',

@@ -3,6 +3,7 @@ import {
   type Decision,
   type QueueItem,
 } from '@guide/core/contracts/moderation-queue';
+import { isGoneReview } from '@guide/core/submissions';
 import { Button, Group } from '@mantine/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,8 +33,8 @@ export function ItemActions({ item }: { item: QueueItem }) {
   const subject = title || t('unnamed');
   const isReport = content.type === 'wrongInfo';
   const translationKey =
-    content.type === 'wrongInfo' || content.type === 'goneCamera' ? content.type : 'default';
-  const isApprovalDestructive = content.type === 'goneCamera';
+    content.type === 'wrongInfo' || isGoneReview(content.type) ? content.type : 'default';
+  const isApprovalDestructive = isGoneReview(content.type);
   const sendDecision = (body: Decision) =>
     api.request(moderationRoutes.decideItem, { params: { id }, body });
   const approval = useAction(

@@ -116,6 +116,7 @@ export const backOffice = {
       revision: 'Shop edit',
       claim: 'Claim',
       goneCamera: 'Camera voted gone',
+      goneEvent: 'Road event voted gone',
     },
     decisions: {
       default: {
@@ -135,6 +136,12 @@ export const backOffice = {
         approved: 'Camera retired: {{subject}}',
         reject: 'Keep the camera',
         rejected: 'Camera kept: {{subject}}',
+      },
+      goneEvent: {
+        approve: 'End the event',
+        approved: 'Event ended: {{subject}}',
+        reject: 'Keep the event',
+        rejected: 'Event kept: {{subject}}',
       },
     },
     shortcuts: {

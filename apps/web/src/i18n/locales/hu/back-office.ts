@@ -118,6 +118,7 @@ export const backOffice: typeof en = {
       revision: 'Módosítás',
       claim: 'Átvételi kérelem',
       goneCamera: 'Megszűnt traffipax',
+      goneEvent: 'Megszűnt közúti esemény',
     },
     decisions: {
       default: {
@@ -133,6 +134,12 @@ export const backOffice: typeof en = {
         rejected: 'Bejelentés elutasítva: {{subject}}',
       },
       goneCamera: {
+        approve: 'Levétel a térképről',
+        approved: 'Levéve a térképről: {{subject}}',
+        reject: 'Megtartás',
+        rejected: 'Megtartva: {{subject}}',
+      },
+      goneEvent: {
         approve: 'Levétel a térképről',
         approved: 'Levéve a térképről: {{subject}}',
         reject: 'Megtartás',
