@@ -12,14 +12,12 @@ type Owner = string | TestDevice;
 /** A `value` of `undefined` is a deletion or an opt-out. */
 type ItemWrite = [id: string, value: string | undefined];
 
-/** Starting a session saves this plate as a vehicle, which the model leaves out. */
-const PARKING_PLATE = 'ZZZ999';
 const TOPICS = ['fashion', 'police'] as const;
 
 /** Each resolves to its write, or to `null` if the device's state does not allow one. */
 const ITEM_WRITERS = {
   async saveVehicle({ runtime }, { vehicles }, index) {
-    const vehicle = vehicles.filter(({ plate }) => plate !== PARKING_PLATE)[index];
+    const vehicle = vehicles[index];
     if (vehicles.length >= MAX_VEHICLE_COUNT / 2) return null;
     const id = vehicle?.id ?? randomUUID();
     const label = randomUUID();
@@ -31,7 +29,7 @@ const ITEM_WRITERS = {
     return [id, label];
   },
   async deleteVehicle({ runtime }, { vehicles }, index) {
-    const vehicle = vehicles.filter(({ plate }) => plate !== PARKING_PLATE)[index];
+    const vehicle = vehicles[index];
     if (!vehicle) return null;
     await runtime.parking.vehicles.deleteVehicle(vehicle.id);
     return [vehicle.id, undefined];
@@ -40,7 +38,7 @@ const ITEM_WRITERS = {
     const { session } = parking.store.getState();
     await (session?.state === 'active'
       ? parking.stopSession(session.id)
-      : parking.startSession(createTestRequest({ plate: PARKING_PLATE })));
+      : parking.startSession(createTestRequest()));
     const { id, state } = parking.store.getState().session!;
     return [id, state];
   },
@@ -73,8 +71,7 @@ export const ITEM_ACTIONS = Object.keys(ITEM_WRITERS) as ItemAction[];
 
 function listItemValues(data: MemberData): Map<string, string> {
   const values = new Map<string, string>();
-  for (const { id, plate, label } of data.vehicles)
-    if (plate !== PARKING_PLATE) values.set(id, label);
+  for (const { id, label } of data.vehicles) values.set(id, label);
   for (const { id, state } of data.history) values.set(id, state);
   for (const { title } of data.submissions) values.set(title, 'submitted');
   for (const category of data.promoCategories) values.set(category, 'enabled');

@@ -15,6 +15,7 @@ export function writeGuestData(runtime: AppRuntime): Promise<void> {
 export async function writeSynchronizedData(runtime: AppRuntime): Promise<string> {
   const { wallet, parking } = runtime;
   await parking.startSession(createTestRequest());
+  await parking.updateSession({ type: 'startReplyReceived' });
   for (const { id } of await parking.listSessions()) await parking.stopSession(id);
   await runtime.notificationPreferences.setTopicEnabled('fashion', true);
   await wallet.addCard({ ...createCardContent({ isFavorite: true }), photoBase64 });
@@ -41,6 +42,7 @@ export async function writeOfflineData(runtime: AppRuntime, roadEventId: string)
   await drive.settings.updateState({ nightMode: 'on' });
   await parking.preferences.updateState({ carrier: '30' });
   await parking.startSession(createTestRequest({ plate: 'AABB123', plannedEndAt }));
+  await parking.updateSession({ type: 'startReplyReceived' });
   await runtime.notificationPreferences.setTopicEnabled('sport', true);
   await roadEvents.submitReport({ type: 'police', ...ZONE_CENTER });
   await roadEvents.submitVote(roadEventId, 'confirm');

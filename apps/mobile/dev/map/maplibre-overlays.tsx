@@ -11,6 +11,7 @@ import {
   getMarkerLayout,
   MARKER_TOUCH_SIZE_DP,
   PENDING_MARKER_OPACITY,
+  TEXT_LABEL_APPEARANCE,
   USER_POSITION_SVG,
   USER_POSITION_Z_INDEXES,
 } from '../../src/platform/map/marker-appearance';
@@ -44,6 +45,15 @@ const COUNT_BADGE_STYLE: CSSProperties = {
   font: `${COUNT_BADGE_APPEARANCE.fontSize}px ${FONT_FAMILIES.bold}`,
 };
 
+const TEXT_LABEL_STYLE: CSSProperties = {
+  padding: `0 ${TEXT_LABEL_APPEARANCE.padding}px`,
+  borderRadius: TEXT_LABEL_APPEARANCE.cornerRadius,
+  background: TEXT_LABEL_APPEARANCE.fill,
+  color: TEXT_LABEL_APPEARANCE.textColor,
+  font: `${TEXT_LABEL_APPEARANCE.fontSize}px/${TEXT_LABEL_APPEARANCE.height}px ${FONT_FAMILIES.bold}`,
+  whiteSpace: 'nowrap',
+};
+
 const FOLLOWED_POSITION_STYLE: CSSProperties = {
   position: 'absolute',
   left: '50%',
@@ -72,6 +82,7 @@ export function MapLibreOverlays({
   isFollowing,
   markers,
   clusters,
+  textLabels,
   userPosition,
   onMarkerPress,
   onClusterPress,
@@ -102,6 +113,11 @@ export function MapLibreOverlays({
           </OverlayMarker>
         );
       })}
+      {textLabels?.map((label) => (
+        <OverlayMarker key={label.id} position={label} zIndex={TEXT_LABEL_APPEARANCE.zIndex}>
+          <span style={TEXT_LABEL_STYLE}>{label.text}</span>
+        </OverlayMarker>
+      ))}
       {markers?.map((marker) => {
         const { size, zIndex } = getMarkerLayout(marker);
         const opacity = marker.appearance === 'pending' ? PENDING_MARKER_OPACITY : 1;

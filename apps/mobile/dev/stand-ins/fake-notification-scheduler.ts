@@ -2,6 +2,7 @@ import type { Clock } from '@guide/core/time';
 import { createStore } from 'zustand/vanilla';
 import {
   hasNotificationSound,
+  isPassiveChannel,
   type ExactAlarmPermission,
   type LocalNotification,
   type NotificationScheduler,
@@ -18,7 +19,7 @@ interface FakeNotificationState {
   scheduled: TimedNotification[];
   /** The notification tray. */
   visible: TimedNotification[];
-  /** Every notification that has appeared, oldest first. */
+  /** Every notification that has appeared as a banner, oldest first. */
   delivered: (TimedNotification & { hasSound: boolean })[];
 }
 
@@ -36,8 +37,13 @@ export function createFakeNotificationScheduler(clock: Clock) {
 
   function showNotification(notification: TimedNotification): void {
     if (store.getState().permission !== 'granted') return;
-    store.setState(({ visible, delivered }) => ({
-      visible: [...visible.filter(({ id }) => id !== notification.id), notification],
+    const others = store.getState().visible.filter(({ id }) => id !== notification.id);
+    if (isPassiveChannel(notification.channel)) {
+      store.setState({ visible: [notification, ...others] });
+      return;
+    }
+    store.setState(({ delivered }) => ({
+      visible: [...others, notification],
       delivered: [
         ...delivered,
         { ...notification, hasSound: hasNotificationSound(notification.channel) },
@@ -96,7 +102,8 @@ export function createFakeNotificationScheduler(clock: Clock) {
       const { visible } = store.getState();
       const notification = visible.find(({ id }) => id === notificationId);
       if (!notification) throw new Error(`No visible notification has id "${notificationId}"`);
-      store.setState({ visible: visible.filter((other) => other !== notification) });
+      if (!notification.isSticky)
+        store.setState({ visible: visible.filter((other) => other !== notification) });
       const path = (target === 'action' && notification.actionPath) || notification.path;
       if (responseListeners.size === 0) launchPath = path;
       responseListeners.forEach((listener) => listener(path));

@@ -2,7 +2,11 @@ import type { SmsAttempt, SmsMessage } from '@guide/core/parking';
 import type { Clock } from '@guide/core/time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { NotificationScheduler } from '../../src/platform/notifications/notification-scheduler';
-import type { ScheduledSms, SmsGateway } from '../../src/platform/sms/sms-gateway';
+import {
+  FAILURE_NOTIFICATION_ID,
+  type ScheduledSms,
+  type SmsGateway,
+} from '../../src/platform/sms/sms-gateway';
 
 export const SMS_GATEWAY_MODES = ['unattended', 'iosComposer', 'androidComposer'] as const;
 export type SmsGatewayMode = (typeof SMS_GATEWAY_MODES)[number];
@@ -101,7 +105,7 @@ export function createFakeSmsGateway(
       if (attempt.result === 'failed') {
         void notifications.scheduleNotification({
           ...message.failureNotification,
-          id: 'scheduled-sms-failure',
+          id: FAILURE_NOTIFICATION_ID,
           channel: 'parking',
           path: '/',
         });

@@ -1,3 +1,4 @@
+import { ParkingNearby } from '../features/parking';
 import { DestinationScreen } from '../features/places';
 import { NavigateButton } from '../features/trip';
 
@@ -5,6 +6,7 @@ export default function DestinationRoute() {
   return (
     <DestinationScreen
       renderNavigation={(destination) => <NavigateButton destination={destination} />}
+      renderParking={(destination) => <ParkingNearby destination={destination} />}
     />
   );
 }

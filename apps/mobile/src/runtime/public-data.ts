@@ -26,6 +26,7 @@ export async function openPublicData(
         roadEvents: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.roadEvents),
         places: await openFeedReplica(context, PUBLIC_FEEDS.places),
         parkingZones: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.parkingZones),
+        parkingRules: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.parkingRules),
         swappedDays: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.swappedDays),
         promotions: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.promotions),
         cardPrograms: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.cardPrograms),

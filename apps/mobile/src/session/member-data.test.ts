@@ -46,6 +46,7 @@ async function completeParking(device: TestDevice, plate: string): Promise<void>
   await device.runtime.parking.startSession(
     createTestRequest({ plate, carPosition: CAR_POSITION }),
   );
+  await device.runtime.parking.updateSession({ type: 'startReplyReceived' });
   await stopParking(device);
 }
 
@@ -240,11 +241,14 @@ describe('signing out', () => {
     const message = server.push.messages.at(-1)!;
     await phone.notifications.scheduleNotification({ ...message, id: message.collapseId });
     const { scheduled, visible } = phone.notifications.store.getState();
-    expect([scheduled.length > 0, visible.length]).toEqual([true, 1]);
+    expect([scheduled.length > 0, visible.length]).toEqual([true, 2]);
 
     await phone.runtime.session.signOut();
 
-    expect(phone.notifications.store.getState()).toMatchObject({ scheduled, visible: [] });
+    expect(phone.notifications.store.getState()).toMatchObject({
+      scheduled,
+      visible: [{ id: 'parking-status' }],
+    });
   });
 });
 

@@ -56,6 +56,8 @@ test('an app update on a full disk starts with the previous dataset, and replace
       installPublicDatabase: () => Promise.reject(DISK_FULL_ERROR),
     },
   };
+  // Release 1.0 has no such feed.
+  await device.runtime.publicData.database.executeScript('DROP TABLE parking_rules');
   await device.killApp();
 
   const runtime = await createAppRuntime(platform);

@@ -20,6 +20,7 @@ import type { PlatformServices } from '../platform/platform-services';
 
 /** Android suspends timers in the background, so a stalled request does not time out by itself. */
 const STALLED_REQUEST_AGE_MS = 40 * SECOND_MS;
+const EMPTY_FEED_STATE: FeedState = { epoch: 'none', revision: 0, syncedAtMs: 0 };
 
 export interface FeedReplica<TState extends FeedState = FeedState> {
   store: StoreApi<TState>;
@@ -117,13 +118,18 @@ export async function openInMemoryFeedReplica<TRecord extends { id: string }>(
 ): Promise<InMemoryFeedReplica<TRecord>> {
   const { database, platform } = context;
   const { table } = feed;
-  const feedState = await readFeedState(database, table.name);
-  const records: readonly TRecord[] = await table.readRecords(database);
+  // On a full disk the previous release's database stays in use, and it lacks the newer feeds.
+  const tableRows = await database.selectRows('SELECT 1 FROM sqlite_master WHERE name = ?', [
+    table.name,
+  ]);
+  const hasTable = tableRows.length > 0;
+  const feedState = hasTable ? await readFeedState(database, table.name) : EMPTY_FEED_STATE;
+  const records: readonly TRecord[] = hasTable ? await table.readRecords(database) : [];
   const store = createStore(() => ({ ...feedState, records }));
 
   // A full disk must not stop alerts. After a failed write only memory advances; the table keeps
   // its older, consistent cursor and is updated from there after the next launch.
-  let isTableCurrent = true;
+  let isTableCurrent = hasTable;
   const synchronizeData = createSynchronizer(
     context,
     feed,

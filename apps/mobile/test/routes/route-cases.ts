@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import type { MemberRecords } from './member-records';
 
 /** `expectedText` is a text, field value or label that no empty, error or sign-in state shows. */
@@ -60,14 +59,7 @@ export function createRouteCases({
       ['Road alerts'],
       ['You hear about new promotions', { firstSection: 'promotions' }],
     ],
-    '/parking': [
-      ['ABC-123'],
-      // Android's composer does not report whether it sent the message.
-      [
-        Platform.OS === 'ios' ? 'Wait for the reply to STOP' : 'Did STOP go out?',
-        { stop: sessionId },
-      ],
-    ],
+    '/parking': [['ABC-123'], ['Did the operator confirm STOP?', { stop: sessionId }]],
     '/parking-history': [['ABC-123']],
     '/places/[id]': [
       ['Published promotion', { id: shopId }],

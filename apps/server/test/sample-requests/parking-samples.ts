@@ -55,6 +55,10 @@ export const PARKING_SAMPLES = [
     await moderator.api.request(parkingModerationRoutes.saveZone, input);
     return { params: input.params };
   }),
+  defineSample(parkingModerationRoutes.saveCalendarYear, () => ({
+    params: { id: '2027' },
+    body: { isComplete: true },
+  })),
   defineSample(parkingModerationRoutes.saveSwappedDay, () => SWAPPED_DAY_INPUT),
   defineSample(parkingModerationRoutes.removeSwappedDay, async ({ moderator }) => {
     await moderator.api.request(parkingModerationRoutes.saveSwappedDay, SWAPPED_DAY_INPUT);

@@ -11,6 +11,7 @@ const auditTargetTypeSchema = z.enum([
   'promotion',
   'parking-zone',
   'swapped-day',
+  'calendar-year',
   'card-request',
   'card-program',
   'import',

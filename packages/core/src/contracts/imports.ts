@@ -4,12 +4,14 @@ import {
   sourcePlaceSchema,
   sourceSpeedCameraSchema,
 } from '../domain/dataset';
+import { parkingRuleContentSchema } from '../domain/parking';
 import { getBase64Length } from '../lib/schemas';
 import { defineRoute } from './api';
 import { importIssueSchema } from './import-issues';
 
 export const IMPORT_RECORD_TYPES = [
   'parking-zones',
+  'parking-rules',
   'car-parks',
   'speed-cameras',
   'places',
@@ -62,7 +64,12 @@ export const importRoutes = {
       requiresForce: z.boolean(),
       /** The first records. */
       records: z.array(
-        z.union([sourcePlaceSchema, sourceSpeedCameraSchema, sourceParkingZoneSchema]),
+        z.union([
+          sourcePlaceSchema,
+          sourceSpeedCameraSchema,
+          sourceParkingZoneSchema,
+          parkingRuleContentSchema,
+        ]),
       ),
     }),
   }),

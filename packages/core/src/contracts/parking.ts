@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { swappedDaySchema } from '../domain/calendar';
+import { calendarEntrySchema, completeYearSchema, swappedDaySchema } from '../domain/calendar';
 import {
   parkingRecordSchema,
+  parkingRuleSchema,
   parkingZoneSchema,
   vehicleSchema,
   parkingZoneInputSchema,
@@ -27,7 +28,8 @@ const parkingUploadSchema = z.object({
 
 export const parkingRoutes = {
   listZoneChanges: defineFeedRoute('parking-zones', 'public', parkingZoneSchema),
-  listSwappedDayChanges: defineFeedRoute('swapped-days', 'public', swappedDaySchema),
+  listRuleChanges: defineFeedRoute('parking-rules', 'public', parkingRuleSchema),
+  listSwappedDayChanges: defineFeedRoute('swapped-days', 'public', calendarEntrySchema),
   listSessionChanges: defineFeedRoute('parking-sessions', 'member', parkingRecordSchema),
   saveSession: defineRoute({
     method: 'POST',
@@ -108,9 +110,13 @@ export const parkingModerationRoutes = {
   listSwappedDays: defineRoute({
     method: 'GET',
     path: '/moderation/swapped-days',
-    summary: 'List the swapped working days and rest days, the latest first',
+    summary:
+      'List the swapped working days and rest days, and the complete years, the latest first',
     access: 'moderator',
-    response: z.object({ swappedDays: z.array(swappedDaySchema) }),
+    response: z.object({
+      swappedDays: z.array(swappedDaySchema),
+      completeYears: z.array(completeYearSchema),
+    }),
   }),
   saveSwappedDay: defineRoute({
     method: 'PUT',
@@ -126,5 +132,13 @@ export const parkingModerationRoutes = {
     summary: 'Return a date to the ordinary calendar',
     access: 'moderator',
     params: dateParamsSchema,
+  }),
+  saveCalendarYear: defineRoute({
+    method: 'PUT',
+    path: '/moderation/calendar-years/:id',
+    summary: 'State whether every swapped day of a year has been entered',
+    access: 'moderator',
+    params: completeYearSchema,
+    body: z.object({ isComplete: z.boolean() }),
   }),
 };

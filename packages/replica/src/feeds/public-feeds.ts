@@ -1,11 +1,11 @@
-import type { SwappedDay } from '@guide/core/calendar';
+import type { CalendarEntry } from '@guide/core/calendar';
 import type { CardProgram } from '@guide/core/club';
 import { cardProgramRoutes } from '@guide/core/contracts/club';
 import { parkingRoutes } from '@guide/core/contracts/parking';
 import { placeRoutes } from '@guide/core/contracts/places';
 import { promotionRoutes } from '@guide/core/contracts/promotions';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
-import type { ParkingZone } from '@guide/core/parking';
+import type { ParkingRule, ParkingZone } from '@guide/core/parking';
 import type { Promotion } from '@guide/core/promotions';
 import type { RoadEvent } from '@guide/core/road-events';
 import { placeTable } from '../places/place-table';
@@ -23,9 +23,13 @@ export const PUBLIC_FEEDS = {
     route: parkingRoutes.listZoneChanges,
     table: defineJsonFeedTable<ParkingZone>('parking_zones'),
   },
+  parkingRules: {
+    route: parkingRoutes.listRuleChanges,
+    table: defineJsonFeedTable<ParkingRule>('parking_rules'),
+  },
   swappedDays: {
     route: parkingRoutes.listSwappedDayChanges,
-    table: defineJsonFeedTable<SwappedDay>('swapped_days'),
+    table: defineJsonFeedTable<CalendarEntry>('swapped_days'),
   },
   promotions: {
     route: promotionRoutes.listChanges,

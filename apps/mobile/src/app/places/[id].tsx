@@ -1,4 +1,5 @@
 import { OwnershipRow } from '../../features/business';
+import { ParkingNearby } from '../../features/parking';
 import { PlaceScreen } from '../../features/places';
 import { PlacePromotions } from '../../features/promotions';
 import { WrongInfoRow } from '../../features/submissions';
@@ -8,6 +9,7 @@ export default function PlaceRoute() {
   return (
     <PlaceScreen
       renderNavigation={(destination) => <NavigateButton destination={destination} />}
+      renderParking={(destination) => <ParkingNearby destination={destination} />}
       renderOffers={(place) => <PlacePromotions place={place} />}
       renderActions={(place) => (
         <>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocationFix } from '../../hooks/use-location';
 import type { MapCluster, MapMarker } from '../../platform/map/map-component';
 import { IconButton, MapView, SPACING } from '../../ui';
+import { useZoneOverlay } from '../parking';
 import { openPlace } from '../places';
 import { getRoadEventHref } from '../road-events';
 import { ClusterSheet } from './cluster-sheet';
@@ -36,6 +37,7 @@ export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
     useMapCamera(fix);
   const [openCluster, setOpenCluster] = useState<MapCluster | null>(null);
   const pins = useMapPins(region, content);
+  const zoneOverlay = useZoneOverlay(content.categories.includes('carpark') ? region : null);
 
   function handleClusterPress(cluster: MapCluster): void {
     if (!region) return;
@@ -50,6 +52,7 @@ export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
     <View style={styles.frame}>
       <MapView
         {...pins}
+        {...zoneOverlay}
         ref={mapRef}
         label={t('label')}
         camera={initialCamera}

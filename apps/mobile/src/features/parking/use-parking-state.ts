@@ -1,5 +1,11 @@
-import type { SwappedDay } from '@guide/core/calendar';
-import { isUnresolved, type ParkingSession, type Vehicle } from '@guide/core/parking';
+import type { SwappedDays } from '@guide/core/calendar';
+import {
+  isUnresolved,
+  type ParkingSession,
+  type RuleIndex,
+  type Vehicle,
+  type ZoneIndex,
+} from '@guide/core/parking';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useParkingService } from './context';
@@ -21,8 +27,18 @@ export function useVehicles(): Vehicle[] {
   return useStore(useParkingService().vehicles.store, (state) => state.vehicles);
 }
 
-export function useSwappedDays(): readonly SwappedDay[] {
+export function useSwappedDays(): SwappedDays {
   return useStore(useRuntime().publicData.swappedDays.store, (state) => state.records);
+}
+
+export function useZoneIndex(): ZoneIndex {
+  const { zones } = useParkingService();
+  return useStore(useRuntime().publicData.parkingZones.store, zones.getZoneIndex);
+}
+
+export function useRuleIndex(): RuleIndex {
+  const { zones } = useParkingService();
+  return useStore(useRuntime().publicData.parkingRules.store, zones.getRuleIndex);
 }
 
 /** The scheduled STOP needs an exact alarm, which Android 14 denies by default. */

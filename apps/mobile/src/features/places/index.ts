@@ -18,5 +18,5 @@ export { SearchButton } from './list/search-button';
 export { SearchScreen } from './list/search-screen';
 export { usePlaceSearch, type PlaceSearch } from './list/use-place-search';
 export { PlaceHeader } from './place-header';
-export { createPlaceMarker, getPlaceName } from './place-labels';
+export { createPlaceMarker, formatCarParkTariff, getPlaceName } from './place-labels';
 export { getPlaceHref, openCategory, openPlace } from './place-routes';

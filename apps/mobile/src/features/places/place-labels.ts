@@ -1,5 +1,5 @@
 import type { Formatter } from '@guide/core/format';
-import type { Place } from '@guide/core/places';
+import { getPricePerHour, type Place } from '@guide/core/places';
 import type { TFunction } from 'i18next';
 import type { MapMarker } from '../../platform/map/map-component';
 
@@ -18,14 +18,26 @@ export function createPlaceMarker(place: Place, t: TFunction<'places'>): MapMark
 }
 
 export function formatPricePerHour(
-  forints: number | undefined,
+  forints: number,
   t: TFunction<'places'>,
   { formatPrice }: Formatter,
 ): string {
-  if (forints === undefined) return t('carPark.unknownTariff');
   return forints === 0
     ? t('carPark.free')
     : t('carPark.pricePerHour', { price: formatPrice(forints) });
+}
+
+/** Returns the hourly price after the discount, or else the most that is known about the tariff. */
+export function formatCarParkTariff(
+  place: Place,
+  t: TFunction<'places'>,
+  formatter: Formatter,
+): string {
+  const price = getPricePerHour(place);
+  if (price !== undefined) return formatPricePerHour(price, t, formatter);
+  return (
+    place.carPark?.tariffNote || t(place.carPark?.hasFee ? 'carPark.paid' : 'carPark.unknownTariff')
+  );
 }
 
 /** Returns the number without the percent sign. */

@@ -40,6 +40,12 @@ export interface MapPolygon {
   isSelected?: boolean;
 }
 
+/** A short text, such as a price. Each is a native view, so a map has at most a few dozen. */
+export interface MapTextLabel extends Coordinates {
+  id: string;
+  text: string;
+}
+
 export interface MapUserPosition extends Coordinates {
   /** While the map follows the user, a heading draws an upward arrow instead of a dot. */
   headingDegrees?: number | null;
@@ -62,6 +68,7 @@ export interface MapComponentProps {
   markers?: readonly MapMarker[];
   clusters?: readonly MapCluster[];
   polygons?: readonly MapPolygon[];
+  textLabels?: readonly MapTextLabel[];
   userPosition?: MapUserPosition | null;
   onPress?: (coordinates: Coordinates) => void;
   onMarkerPress?: (marker: MapMarker) => void;

@@ -12,6 +12,15 @@ export const COUNT_BADGE_APPEARANCE = {
   outline: THEME_COLORS.light.outline,
   textColor: THEME_COLORS.light.text,
 };
+export const TEXT_LABEL_APPEARANCE = {
+  height: 20,
+  padding: 6,
+  cornerRadius: 4,
+  fontSize: 12,
+  fill: THEME_COLORS.light.primary,
+  textColor: THEME_COLORS.light.onPrimary,
+  zIndex: 2,
+};
 /** Each marker has a transparent margin up to this size. */
 export const MARKER_TOUCH_SIZE_DP = 44;
 const USER_POSITION_COLOR = '#1A73E8';

@@ -1,15 +1,16 @@
 import type { Coordinates } from '@guide/core/geo';
 import { MAP_COLORS } from '@guide/design/map-style';
-import { Image, Platform } from 'react-native';
+import { Image, Platform, StyleSheet, Text, View } from 'react-native';
 import { Marker, Polygon, type MapMarkerProps } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../assets/markers';
-import type { MapCluster, MapComponentProps, MapPolygon } from './map-component';
+import type { MapCluster, MapComponentProps, MapPolygon, MapTextLabel } from './map-component';
 import {
   getCountBadgeLayout,
   getMarkerLayout,
   getPolygonAppearance,
   MARKER_TOUCH_SIZE_DP,
   PENDING_MARKER_OPACITY,
+  TEXT_LABEL_APPEARANCE,
   USER_POSITION_Z_INDEXES,
 } from './marker-appearance';
 import {
@@ -80,6 +81,24 @@ function ClusterMarker({ cluster, onPress }: { cluster: MapCluster; onPress: () 
   );
 }
 
+/** Prices have no bundled image. Android draws the child into a bitmap again after each layout. */
+function TextMarker({ label }: { label: MapTextLabel }) {
+  return (
+    <Marker
+      coordinate={toLatLng(label)}
+      anchor={{ x: 0.5, y: 0.5 }}
+      zIndex={TEXT_LABEL_APPEARANCE.zIndex}
+      accessibilityLabel={label.text}
+    >
+      <View collapsable={false} style={styles.label}>
+        <Text allowFontScaling={false} numberOfLines={1} style={styles.labelText}>
+          {label.text}
+        </Text>
+      </View>
+    </Marker>
+  );
+}
+
 function MultiPolygon({ polygon, color }: { polygon: MapPolygon; color: string }) {
   const { fillOpacity, lineWidth } = getPolygonAppearance(polygon);
   const alphaHex = Math.round(fillOpacity * 255)
@@ -108,6 +127,7 @@ export function NativeOverlays({
   markers,
   clusters,
   polygons,
+  textLabels,
   userPosition,
   onMarkerPress,
   onClusterPress,
@@ -116,6 +136,9 @@ export function NativeOverlays({
     <>
       {polygons?.map((polygon) => (
         <MultiPolygon key={polygon.id} polygon={polygon} color={MAP_COLORS[colorScheme].zone} />
+      ))}
+      {textLabels?.map((label) => (
+        <TextMarker key={`${label.id}/${label.text}`} label={label} />
       ))}
       {clusters?.map((cluster) => (
         <ClusterMarker
@@ -145,3 +168,18 @@ export function NativeOverlays({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  label: {
+    justifyContent: 'center',
+    height: TEXT_LABEL_APPEARANCE.height,
+    paddingHorizontal: TEXT_LABEL_APPEARANCE.padding,
+    borderRadius: TEXT_LABEL_APPEARANCE.cornerRadius,
+    backgroundColor: TEXT_LABEL_APPEARANCE.fill,
+  },
+  labelText: {
+    color: TEXT_LABEL_APPEARANCE.textColor,
+    fontSize: TEXT_LABEL_APPEARANCE.fontSize,
+    fontWeight: 'bold',
+  },
+});

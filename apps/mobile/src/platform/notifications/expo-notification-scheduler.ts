@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { readNotificationPath } from './notification-path';
 import {
   hasNotificationSound,
+  isPassiveChannel,
   NOTIFICATION_CHANNELS,
   type NotificationChannel,
   type NotificationScheduler,
@@ -30,11 +31,21 @@ const CHANNEL_OPTIONS: Record<
   Omit<Notifications.NotificationChannelInput, 'name'>
 > = {
   parking: { importance: AndroidImportance.HIGH, enableVibrate: true },
+  parkingStatus: { importance: AndroidImportance.LOW, showBadge: false },
   road: { importance: AndroidImportance.HIGH },
   driveStatus: { importance: AndroidImportance.HIGH, enableVibrate: true },
   promotion: { importance: AndroidImportance.DEFAULT },
   moderation: { importance: AndroidImportance.DEFAULT },
 };
+
+function getAlertOptions(channel: NotificationChannel): Notifications.NotificationContentInput {
+  if (isPassiveChannel(channel)) return { sound: false, interruptionLevel: 'passive' };
+  const { importance } = CHANNEL_OPTIONS[channel];
+  return {
+    ...(hasNotificationSound(channel) ? { sound: true } : SOUNDLESS_CONTENT),
+    interruptionLevel: importance === AndroidImportance.HIGH ? 'timeSensitive' : 'active',
+  };
+}
 
 /** A button belongs to a category, so each label needs its own. Resolves to its identifier. */
 async function registerActionCategory(buttonTitle: string): Promise<string> {
@@ -58,12 +69,15 @@ export function createExpoNotificationScheduler(
 ): NotificationScheduler {
   // Without a handler, nothing appears while the app is in the foreground.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const isPassive = request.content.data?.isPassive === true;
+      return {
+        shouldShowBanner: !isPassive,
+        shouldShowList: true,
+        shouldPlaySound: !isPassive,
+        shouldSetBadge: false,
+      };
+    },
   });
   let handledResponseKey: string | undefined;
 
@@ -96,6 +110,7 @@ export function createExpoNotificationScheduler(
       path,
       actionLabel,
       actionPath = path,
+      isSticky = false,
       triggerTimeMs,
     }) {
       const categoryIdentifier = actionLabel && (await registerActionCategory(actionLabel));
@@ -103,15 +118,14 @@ export function createExpoNotificationScheduler(
       if (triggerTimeMs !== undefined && triggerTimeMs <= Date.now()) {
         return Notifications.cancelScheduledNotificationAsync(id);
       }
-      const { importance } = CHANNEL_OPTIONS[channel];
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
           body,
-          data: { path, actionPath },
-          ...(hasNotificationSound(channel) ? { sound: true } : SOUNDLESS_CONTENT),
-          interruptionLevel: importance === AndroidImportance.HIGH ? 'timeSensitive' : 'active',
+          data: { path, actionPath, isSticky, isPassive: isPassiveChannel(channel) },
+          ...getAlertOptions(channel),
+          ...(isSticky && { sticky: true, autoDismiss: false }),
           ...(categoryIdentifier && { categoryIdentifier }),
         },
         trigger:
@@ -144,10 +158,11 @@ export function createExpoNotificationScheduler(
         if (responseKey === handledResponseKey) return;
         handledResponseKey = responseKey;
         Notifications.clearLastNotificationResponse();
+        const { identifier, content } = notification.request;
         // Android keeps a notification visible after a tap on its button.
-        void Notifications.dismissNotificationAsync(notification.request.identifier);
+        if (!content.data?.isSticky) void Notifications.dismissNotificationAsync(identifier);
         const target = actionIdentifier === ACTION_ID ? 'action' : 'body';
-        const path = readNotificationPath(notification.request.content.data, target);
+        const path = readNotificationPath(content.data, target);
         if (path !== null) listener(path);
       }
 

@@ -7,7 +7,9 @@ import type { LocalNotification } from './notification-scheduler';
 const scheduler = createExpoNotificationScheduler();
 afterEach(() => void jest.useRealTimers());
 
-async function getNativeRequest(fields: Pick<LocalNotification, 'channel' | 'triggerTimeMs'>) {
+async function getNativeRequest(
+  fields: Pick<LocalNotification, 'channel' | 'isSticky' | 'triggerTimeMs'>,
+) {
   await scheduler.scheduleNotification({
     id: 'test',
     title: 'Title',
@@ -26,6 +28,17 @@ test('a change in the status of a drive sounds, in a Focus mode too', async () =
 test('a road alert has no sound, but the vibration without which Android shows no banner', async () => {
   const { content } = await getNativeRequest({ channel: 'road' });
   expect(content).toMatchObject({ sound: false, vibrate: expect.any(Array) });
+});
+
+test('the status of a parking session is sticky, and neither sounds nor interrupts', async () => {
+  const { content } = await getNativeRequest({ channel: 'parkingStatus', isSticky: true });
+  expect(content).toMatchObject({
+    sticky: true,
+    autoDismiss: false,
+    sound: false,
+    interruptionLevel: 'passive',
+  });
+  expect(content).not.toHaveProperty('vibrate');
 });
 
 test('an imminent reminder still lies ahead after iOS has truncated its time', async () => {

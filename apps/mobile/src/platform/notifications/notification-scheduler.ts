@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../subscription';
 
 export const NOTIFICATION_CHANNELS = [
   'parking',
+  'parkingStatus',
   'road',
   'driveStatus',
   'promotion',
@@ -10,9 +11,14 @@ export const NOTIFICATION_CHANNELS = [
 ] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
+/** A passive notification appears in the list only, without a banner or a sound. */
+export function isPassiveChannel(channel: NotificationChannel): boolean {
+  return channel === 'parkingStatus';
+}
+
 /** The alert player makes the sound of a road alert. */
 export function hasNotificationSound(channel: NotificationChannel): boolean {
-  return channel !== 'road';
+  return channel !== 'road' && !isPassiveChannel(channel);
 }
 
 /** `unknown` on Android 12 and later, unless a linked native module can read the permission. */
@@ -30,6 +36,8 @@ export interface LocalNotification {
   actionLabel?: string;
   /** The app route that the action button opens. Omitted: `path`. */
   actionPath?: string;
+  /** Android keeps it after a tap, and before Android 14 also after a swipe. */
+  isSticky?: boolean;
   /** Omitted: shown at once. The system discards a notification whose time has passed. */
   triggerTimeMs?: number;
 }

@@ -1,6 +1,9 @@
 import type { SmsAttempt, SmsMessage, SmsResult } from '@guide/core/parking';
 import type { Unsubscribe } from '../subscription';
 
+/** The id of `failureNotification`, which the native module also has. */
+export const FAILURE_NOTIFICATION_ID = 'scheduled-sms-failure';
+
 export interface ScheduledSms extends SmsMessage {
   id: string;
   dueAtMs: number;

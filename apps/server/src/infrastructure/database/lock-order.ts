@@ -8,11 +8,12 @@ export const LOCK_RANKS = {
   places: 3,
   promotions: 4,
   'parking-zones': 5,
-  'swapped-days': 6,
+  'parking-rules': 6,
+  'swapped-days': 7,
   /** The last feed, so that its lock is held briefly: every report waits for it. */
-  'road-events': 7,
+  'road-events': 8,
   /** Rows that the writers of several feeds update. */
-  submissions: 8,
+  submissions: 9,
 };
 
 export type LockName = keyof typeof LOCK_RANKS;

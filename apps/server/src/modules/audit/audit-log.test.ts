@@ -97,6 +97,11 @@ async function prepareActions() {
       day.params.id,
     ),
     prepareAction(parkingModerationRoutes.removeSwappedDay, day, day.params.id),
+    prepareAction(
+      parkingModerationRoutes.saveCalendarYear,
+      { params: { id: '2027' }, body: { isComplete: true } },
+      '2027',
+    ),
     prepareAction(cardProgramRoutes.saveProgram, { params, body: program }, program.name),
     prepareAction(cardProgramRoutes.deleteProgram, { params }, program.name),
     prepareAction(cardRequestRoutes.exportRequests, { body: {} }, null),

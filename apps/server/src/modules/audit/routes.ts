@@ -22,7 +22,7 @@ const TARGET_NAME = sql<string | null>`CASE
     (SELECT concat_ws(', ', nullif(street, ''), settlement) FROM ${roadEventView} AS target WHERE target.id = ${targetId})
   WHEN ${AUDIT_TARGET_TYPE} = 'parking-zone' THEN
     (SELECT concat_ws(', ', code, city) FROM ${parkingZoneView} AS target WHERE target.id = ${targetId}::uuid)
-  WHEN ${AUDIT_TARGET_TYPE} IN ('import', 'swapped-day') THEN ${targetId}
+  WHEN ${AUDIT_TARGET_TYPE} IN ('import', 'swapped-day', 'calendar-year') THEN ${targetId}
   ELSE ${details} ->> 'name'
 END`;
 

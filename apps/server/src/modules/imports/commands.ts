@@ -15,7 +15,7 @@ import { z } from 'zod';
 import { withMigratedDatabase } from '../../infrastructure/database';
 import { parseDatabaseUrl } from '../../settings';
 import {
-  getRecordPosition,
+  findRecordPosition,
   NO_RECORDS_MESSAGE,
   parseImportFile,
   planFileImport,
@@ -73,8 +73,9 @@ function reportIssues({ entries, issues }: ParseResult<ImportRecord>): void {
 /** Without a database the coverage is unknown, so a position outside Hungary is only a warning. */
 function printDryRun(parsedFile: ParseResult<ImportRecord>): void {
   const result = checkRecords(parsedFile, ({ record }) => {
-    const { lat, lon } = getRecordPosition(record);
-    if (isWithinHungaryBounds({ lat, lon })) return null;
+    const position = findRecordPosition(record);
+    if (!position || isWithinHungaryBounds(position)) return null;
+    const { lat, lon } = position;
     return {
       severity: 'warning',
       message: `lat ${lat}, lon ${lon} is outside Hungary; a Hungarian dataset rejects it`,

@@ -6,20 +6,22 @@ import {
   type SourceSpeedCamera,
 } from '@guide/core/dataset';
 import type { Coordinates } from '@guide/core/geo';
+import type { ParkingRuleContent } from '@guide/core/parking';
 import type { Transaction } from '../../infrastructure/database';
 import type { Importer, ImportPlan } from '../../infrastructure/importer';
 import { findCoverage } from '../dataset';
-import { parkingZoneImporter } from '../parking';
+import { parkingRuleImporter, parkingZoneImporter } from '../parking';
 import { placeImporter } from '../places';
 import { speedCameraImporter } from '../road-events';
 import { skipKnownCameras } from './known-cameras';
 import type { ImportFile } from './parsing/decode-text';
+import { parseParkingRules } from './parsing/parse-parking-rules';
 import { parseParkingZones } from './parsing/parse-parking-zones';
 import { parseCarParks, parsePlaces } from './parsing/parse-places';
 import { checkRecords, type ParseResult } from './parsing/parse-result';
 import { parseSpeedCameras } from './parsing/parse-speed-cameras';
 
-export type ImportRecord = SourcePlace | SourceSpeedCamera | SourceParkingZone;
+export type ImportRecord = SourcePlace | SourceSpeedCamera | SourceParkingZone | ParkingRuleContent;
 
 interface FileFormat<TRecord> {
   importer: Importer<TRecord>;
@@ -33,6 +35,7 @@ interface FileFormat<TRecord> {
 
 const FILE_FORMATS: Record<ImportRecordType, FileFormat<ImportRecord>> = {
   'parking-zones': { importer: parkingZoneImporter, parseFile: parseParkingZones },
+  'parking-rules': { importer: parkingRuleImporter, parseFile: parseParkingRules },
   'car-parks': { importer: placeImporter, parseFile: parseCarParks },
   places: { importer: placeImporter, parseFile: parsePlaces },
   'speed-cameras': {
@@ -44,8 +47,9 @@ const FILE_FORMATS: Record<ImportRecordType, FileFormat<ImportRecord>> = {
 
 export const NO_RECORDS_MESSAGE = 'The file has no record that can be imported.';
 
-export function getRecordPosition(record: ImportRecord): Coordinates {
-  if (!('polygon' in record)) return record;
+/** A parking rule has no position. */
+export function findRecordPosition(record: ImportRecord): Coordinates | null {
+  if (!('polygon' in record)) return 'lat' in record ? record : null;
   const [lon = 0, lat = 0] = record.polygon.coordinates.flat(3);
   return { lat, lon };
 }
@@ -68,8 +72,9 @@ export async function planFileImport(
   const sourceName = `${source.recordType}/${source.sourceName}`;
   const coverage = await findCoverage(transaction);
   const coveredResult = checkRecords(parsedFile, ({ record }) => {
-    const { lat, lon } = getRecordPosition(record);
-    if (!coverage || isWithinCoverage(coverage, { lat, lon })) return null;
+    const position = findRecordPosition(record);
+    if (!position || !coverage || isWithinCoverage(coverage, position)) return null;
+    const { lat, lon } = position;
     return {
       severity: 'error',
       message: `lat ${lat}, lon ${lon} is outside the dataset's coverage`,

@@ -1,10 +1,10 @@
-import type { SwappedDay } from '@guide/core/calendar';
+import type { CalendarEntry } from '@guide/core/calendar';
 import { parkingRoutes } from '@guide/core/contracts/parking';
-import type { ParkingZone } from '@guide/core/parking';
+import type { ParkingRule, ParkingZone } from '@guide/core/parking';
 import { and, not } from 'drizzle-orm';
 import { createReadOnlyView, isAnyOf } from '../../infrastructure/database';
 import type { PublicFeed } from '../../infrastructure/feeds';
-import { parkingZones, swappedDays } from './tables';
+import { completeYears, parkingRules, parkingZones, swappedDays } from './tables';
 
 export const parkingZoneView = createReadOnlyView(parkingZones);
 
@@ -20,7 +20,9 @@ export function convertToParkingZone(row: typeof parkingZones.$inferSelect): Par
     billingIncrementMinutes: row.billingIncrementMinutes ?? undefined,
     minimumMinutes: row.minimumMinutes ?? undefined,
     paidPeriods: row.paidPeriods ?? undefined,
+    unknownDayTypes: row.unknownDayTypes ?? undefined,
     dataDate: row.dataDate ?? undefined,
+    editedFields: row.editedFields ?? undefined,
     isSample: row.isSample || undefined,
   };
 }
@@ -37,9 +39,27 @@ export const parkingZoneFeed: PublicFeed<ParkingZone> = {
   },
 };
 
-export const swappedDayFeed: PublicFeed<SwappedDay> = {
+export const parkingRuleFeed: PublicFeed<ParkingRule> = {
+  name: 'parking-rules',
+  route: parkingRoutes.listRuleChanges,
+  async loadRecords(transaction, ids) {
+    const rows = await transaction
+      .select()
+      .from(parkingRules)
+      .where(and(isAnyOf(parkingRules.id, ids), not(parkingRules.isRemoved)));
+    return rows.map(({ id, content }) => ({ id, ...content }));
+  },
+};
+
+export const swappedDayFeed: PublicFeed<CalendarEntry> = {
   name: 'swapped-days',
   route: parkingRoutes.listSwappedDayChanges,
-  loadRecords: (transaction, ids) =>
-    transaction.select().from(swappedDays).where(isAnyOf(swappedDays.id, ids)),
+  async loadRecords(transaction, ids) {
+    // Both tables have a few rows a year, and PostgreSQL cannot compare a year with a date.
+    const entries = [
+      ...(await transaction.select().from(swappedDays)),
+      ...(await transaction.select().from(completeYears)),
+    ];
+    return entries.filter(({ id }) => ids.includes(id));
+  },
 };

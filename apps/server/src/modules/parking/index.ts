@@ -1,12 +1,14 @@
 import { mergeParkingRecords } from '@guide/core/parking';
 import type { ServerModule } from '../../server-module';
+import { registerCalendarRoutes } from './calendar-routes';
 import { endPushJob } from './end-push';
-import { parkingZoneFeed, swappedDayFeed } from './feeds';
-import { registerSwappedDayRoutes, registerZoneRoutes } from './moderation-routes';
+import { parkingRuleFeed, parkingZoneFeed, swappedDayFeed } from './feeds';
+import { registerZoneRoutes } from './moderation-routes';
 import { listRecords, registerSessionRoutes } from './session-routes';
 import { listVehicles, registerVehicleRoutes } from './vehicle-routes';
 
 export { parkingZoneFeed, parkingZoneView } from './feeds';
+export { parkingRuleImporter } from './rule-importer';
 export { parkingZoneImporter } from './zone-importer';
 
 export const parkingModule: ServerModule = {
@@ -14,9 +16,9 @@ export const parkingModule: ServerModule = {
     registerSessionRoutes,
     registerVehicleRoutes,
     registerZoneRoutes,
-    registerSwappedDayRoutes,
+    registerCalendarRoutes,
   ],
-  publicFeeds: [parkingZoneFeed, swappedDayFeed],
+  publicFeeds: [parkingZoneFeed, parkingRuleFeed, swappedDayFeed],
   jobs: [endPushJob],
   exportAccountData: async (userId, { database }) => ({
     vehicles: await listVehicles(database, userId),

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 import { startTestServer } from '../../../test';
 import { auditEntries } from '../../infrastructure/audit/tables';
+import { parkingZoneImporter } from './zone-importer';
 
 const SNAPSHOT_INPUT = { query: { sinceRevision: 0 } };
 
@@ -29,7 +30,14 @@ it('publishes and audits the creation, replacement and removal of a zone', async
 
   await api.request(routes.saveZone, { params, body: { ...body, maxMinutes: 180 } });
   await api.request(routes.saveZone, { params, body });
-  expect((await readFeed()).upserts).toEqual([{ id, ...body, dataDate: '2027-03-10' }]);
+  expect((await readFeed()).upserts).toEqual([
+    {
+      id,
+      ...body,
+      dataDate: '2027-03-10',
+      editedFields: ['city', 'code', 'maxMinutes', 'polygon', 'smsNumber', 'tariffPerHour'],
+    },
+  ]);
   expect(await Promise.all(['győr', '060', '%'].map(countZones))).toEqual([1, 1, 0]);
 
   await api.request(routes.removeZone, { params });
@@ -43,6 +51,43 @@ it('publishes and audits the creation, replacement and removal of a zone', async
   ]);
 });
 
+it("keeps an imported zone's date until its tariff is edited", async () => {
+  const { id: _, ...zone } = createTestZone({ code: 'OLD', dataDate: '2017-12-08' });
+  await server.database.transaction(async (transaction) => {
+    const source = { sourceName: 'test', isSample: false };
+    const plan = await parkingZoneImporter.planImport(transaction, [zone], source);
+    await plan.applyChanges('2027-03-10T10:00:00Z');
+  });
+  const [{ id }] = (await api.request(routes.listZones, { query: { search: 'OLD' } })).zones;
+  const saveChanges = async (changes: object) =>
+    (await api.request(routes.saveZone, { params: { id }, body: { ...zone, ...changes } })).zone;
+
+  expect(await saveChanges({ maxMinutes: 180 })).toMatchObject({
+    dataDate: '2017-12-08',
+    editedFields: ['maxMinutes'],
+  });
+  expect(await saveChanges({ maxMinutes: 180, tariffPerHour: 800 })).toMatchObject({
+    dataDate: '2027-03-10',
+    editedFields: ['maxMinutes', 'tariffPerHour'],
+  });
+});
+
+it('publishes and audits that the swapped days of a year are complete', async () => {
+  const params = { id: '2027' };
+  const readFeed = () => server.api.request(parkingRoutes.listSwappedDayChanges, SNAPSHOT_INPUT);
+
+  await api.request(routes.saveCalendarYear, { params, body: { isComplete: true } });
+  expect((await readFeed()).upserts).toEqual([params]);
+  expect((await api.request(routes.listSwappedDays, {})).completeYears).toEqual([params]);
+
+  await api.request(routes.saveCalendarYear, { params, body: { isComplete: false } });
+  expect((await readFeed()).upserts).toEqual([]);
+  expect(await listAuditActions('2027')).toEqual([
+    'calendar-year.complete',
+    'calendar-year.reopen',
+  ]);
+});
+
 it('publishes and audits a swapped day and its removal', async () => {
   const params = { id: '2027-12-11' };
   const swappedDays = [{ ...params, isWorkingDay: true }];
@@ -50,7 +95,7 @@ it('publishes and audits a swapped day and its removal', async () => {
 
   await api.request(routes.saveSwappedDay, { params, body: { isWorkingDay: true } });
   expect((await readFeed()).upserts).toEqual(swappedDays);
-  expect(await api.request(routes.listSwappedDays, {})).toEqual({ swappedDays });
+  expect(await api.request(routes.listSwappedDays, {})).toEqual({ swappedDays, completeYears: [] });
 
   await api.request(routes.removeSwappedDay, { params });
   expect((await readFeed()).upserts).toEqual([]);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
 import { formatLocalDate } from '@guide/core/time';
 import { and, desc, eq, not } from 'drizzle-orm';
@@ -9,11 +10,11 @@ import {
   selectPage,
   type Transaction,
 } from '../../infrastructure/database';
-import { writeFeedRows } from '../../infrastructure/feeds';
+import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { convertToParkingZone, parkingZoneFeed, swappedDayFeed } from './feeds';
-import { parkingZones, swappedDays } from './tables';
+import { convertToParkingZone, parkingZoneFeed } from './feeds';
+import { parkingZones } from './tables';
 
 /** Drizzle leaves a column unchanged for `undefined`, but a replacement must clear it. */
 const CLEARED_ZONE_COLUMNS = {
@@ -21,6 +22,7 @@ const CLEARED_ZONE_COLUMNS = {
   billingIncrementMinutes: null,
   minimumMinutes: null,
   paidPeriods: null,
+  unknownDayTypes: null,
 };
 
 async function saveZone(
@@ -29,8 +31,22 @@ async function saveZone(
   { clock }: ServerContext,
 ) {
   const { polygon, ...details } = body;
-  const dataDate = formatLocalDate(clock.getTimeMs());
-  const values = { ...CLEARED_ZONE_COLUMNS, ...body, dataDate, isEdited: true, isRemoved: false };
+  const content = { ...CLEARED_ZONE_COLUMNS, ...body };
+  await lockFeed(transaction, parkingZoneFeed);
+  const [row] = await transaction.select().from(parkingZones).where(eq(parkingZones.id, id));
+  const changedFields = (Object.keys(content) as (keyof typeof content)[]).filter(
+    (field) => !isDeepStrictEqual(content[field], row?.[field] ?? null),
+  );
+  const values = {
+    ...content,
+    // Moving a corner must not make an old tariff read as today's.
+    ...(changedFields.includes('tariffPerHour') && {
+      dataDate: formatLocalDate(clock.getTimeMs()),
+    }),
+    editedFields: [...new Set([...(row?.editedFields ?? []), ...changedFields])].sort(),
+    isEdited: true,
+    isRemoved: false,
+  };
   const upsert = transaction
     .insert(parkingZones)
     .values({ id, ...values })
@@ -47,25 +63,6 @@ async function removeZone(transaction: Transaction, { params: { id } }: Moderato
   const [row] = await writeFeedRows(transaction, parkingZoneFeed, update.returning());
   if (!row) throw createNotFoundError('Parking zone', id);
   return { action: 'parking-zone.remove' };
-}
-
-async function saveSwappedDay(
-  transaction: Transaction,
-  { params: { id }, body }: ModeratorRequest<{ body: { isWorkingDay: boolean } }>,
-) {
-  const upsert = transaction
-    .insert(swappedDays)
-    .values({ id, ...body })
-    .onConflictDoUpdate({ target: swappedDays.id, set: body });
-  await writeFeedRows(transaction, swappedDayFeed, upsert.returning());
-  return { action: 'swapped-day.save', details: body };
-}
-
-async function removeSwappedDay(transaction: Transaction, { params: { id } }: ModeratorRequest) {
-  const deletion = transaction.delete(swappedDays).where(eq(swappedDays.id, id)).returning();
-  const [row] = await writeFeedRows(transaction, swappedDayFeed, deletion);
-  if (!row) throw createNotFoundError('Swapped day', id);
-  return { action: 'swapped-day.remove' };
 }
 
 export function registerZoneRoutes(router: Router, context: ServerContext): void {
@@ -89,12 +86,4 @@ export function registerZoneRoutes(router: Router, context: ServerContext): void
     return { zone: convertToParkingZone(getSingleRow(rows)) };
   });
   router.registerRoute(routes.removeZone, createAuditedHandler(removeZone, context));
-}
-
-export function registerSwappedDayRoutes(router: Router, context: ServerContext): void {
-  router.registerRoute(routes.listSwappedDays, async () => ({
-    swappedDays: await context.database.select().from(swappedDays).orderBy(desc(swappedDays.id)),
-  }));
-  router.registerRoute(routes.saveSwappedDay, createAuditedHandler(saveSwappedDay, context));
-  router.registerRoute(routes.removeSwappedDay, createAuditedHandler(removeSwappedDay, context));
 }

@@ -1,5 +1,6 @@
+import type { DayType } from '@guide/core/calendar';
 import type { MultiPolygon } from '@guide/core/geo';
-import type { PaidPeriod, ParkingRecord } from '@guide/core/parking';
+import type { PaidPeriod, ParkingRecord, ParkingRuleContent } from '@guide/core/parking';
 import {
   boolean,
   date,
@@ -36,9 +37,20 @@ export const parkingZones = pgTable('parking_zones', {
   billingIncrementMinutes: integer(),
   minimumMinutes: integer(),
   paidPeriods: jsonb().$type<PaidPeriod[]>(),
+  unknownDayTypes: jsonb().$type<DayType[]>(),
   dataDate: date(),
+  /** The properties that a moderator has set. */
+  editedFields: text().array(),
   isSample: boolean().notNull().default(false),
   /** The row is kept, so that the next import does not recreate it. */
+  isRemoved: boolean().notNull().default(false),
+  ...importColumns,
+});
+
+export const parkingRules = pgTable('parking_rules', {
+  id: uuid().primaryKey(),
+  /** JSON, because only phones evaluate it, and an absent value differs from `null`. */
+  content: jsonb().$type<ParkingRuleContent>().notNull(),
   isRemoved: boolean().notNull().default(false),
   ...importColumns,
 });
@@ -47,6 +59,9 @@ export const swappedDays = pgTable('swapped_days', {
   id: date().primaryKey(),
   isWorkingDay: boolean().notNull(),
 });
+
+/** The years whose swapped days have all been entered. */
+export const completeYears = pgTable('complete_years', { id: text().primaryKey() });
 
 export const vehicles = pgTable(
   'vehicles',

@@ -1,12 +1,9 @@
 import type { SourceParkingZone } from '@guide/core/dataset';
-import { formatLocalDate } from '@guide/core/time';
 import { getParkingZoneKey } from '@guide/dataset';
 import { not } from 'drizzle-orm';
 import { createImporter } from '../../infrastructure/importer';
 import { parkingZoneFeed } from './feeds';
 import { parkingZones } from './tables';
-
-const getDataDate = (timestamp: string) => formatLocalDate(Date.parse(timestamp));
 
 export const parkingZoneImporter = createImporter<SourceParkingZone, typeof parkingZones>({
   table: parkingZones,
@@ -23,12 +20,10 @@ export const parkingZoneImporter = createImporter<SourceParkingZone, typeof park
     billingIncrementMinutes: zone.billingIncrementMinutes,
     minimumMinutes: zone.minimumMinutes,
     paidPeriods: zone.paidPeriods,
+    unknownDayTypes: zone.unknownDayTypes,
+    dataDate: zone.dataDate,
     isSample,
   }),
-  getInitialColumns: (timestamp, { dataDate = getDataDate(timestamp) }) => ({
-    isRemoved: false,
-    dataDate,
-  }),
-  getUpdatedColumns: (timestamp, { dataDate = getDataDate(timestamp) }) => ({ dataDate }),
+  getInitialColumns: () => ({ isRemoved: false }),
   getRetiredColumns: () => ({ isRemoved: true }),
 });

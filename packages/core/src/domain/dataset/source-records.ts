@@ -42,7 +42,7 @@ export type SourceSpeedCamera = z.infer<typeof sourceSpeedCameraSchema>;
 
 export const sourceParkingZoneSchema = parkingZoneSchema.omit({
   id: true,
-  dataDate: true,
+  editedFields: true,
   isSample: true,
 });
 export type SourceParkingZone = z.infer<typeof sourceParkingZoneSchema>;

@@ -5,6 +5,8 @@ export interface ParkingMonth {
   /** YYYY-MM in Europe/Budapest. */
   month: string;
   totalCost: number;
+  /** Every record's cost is known to equal the operator's bill. */
+  isExact: boolean;
   records: ParkingRecord[];
 }
 
@@ -25,8 +27,9 @@ export function groupRecordsByMonth(records: readonly ParkingRecord[]): ParkingM
   const groupsByMonth = new Map<string, ParkingMonth>();
   for (const record of records) {
     const month = formatLocalDate(Date.parse(record.startAt)).slice(0, 7);
-    const group = groupsByMonth.get(month) ?? { month, totalCost: 0, records: [] };
+    const group = groupsByMonth.get(month) ?? { month, totalCost: 0, isExact: true, records: [] };
     group.totalCost += record.costEstimate;
+    group.isExact &&= record.costAccuracy === 'exact';
     group.records.push(record);
     groupsByMonth.set(month, group);
   }

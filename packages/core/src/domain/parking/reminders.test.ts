@@ -59,6 +59,16 @@ describe('planReminders', () => {
     expect(formatPlan(createPlannedSession(null))).toBe('usualLimitWarning 165');
   });
 
+  it('warns before usualLimit within known paid hours, unless a rule states that there is no limit', () => {
+    const paidPeriods = [{ dayType: 'workingDay', startMinute: 480, endMinute: 1320 } as const];
+    expect(formatPlan(createPlannedSession(null, { paidPeriods }))).toContain(
+      'usualLimitWarning 165',
+    );
+    expect(formatPlan(createPlannedSession(null, { paidPeriods, maxMinutes: null }))).not.toContain(
+      'usualLimitWarning',
+    );
+  });
+
   it('plans no duplicate warning', () => {
     for (let minutes = 1; minutes <= 240; minutes += 1) {
       const session = createPlannedSession(minutes, { maxMinutes: 180 });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../lib/time';
-import type { SwappedDay } from '../calendar';
-import { findOperatorEnd, findPaidInterval } from './paid-time';
+import type { SwappedDays } from '../calendar';
+import { findOperatorEnd } from './operator-end';
+import { findNextPaidTimeMs } from './paid-time';
 import { isRunning, type ParkingRecord, type ParkingSession } from './parking-session';
 
 const END_WARNING_LEAD_MINUTES = 5;
@@ -49,12 +50,10 @@ function createReminder(
   return { key: `${type}:${repetitionIndex}`, type, triggerTimeMs, deadlineMs };
 }
 
-function planZoneReminders(
-  session: ParkingSession,
-  swappedDays: readonly SwappedDay[],
-): Reminder[] {
+function planZoneReminders(session: ParkingSession, swappedDays: SwappedDays): Reminder[] {
   const { tariff, startAt, endAt } = session;
   const operatorEnd = findOperatorEnd(tariff, Date.parse(startAt), swappedDays);
+  if (!operatorEnd) return [];
   // The app advises a STOP after the paid hours, so such a STOP does not imply that the car has
   // left.
   const wasStoppedAfterPaidHours =
@@ -63,13 +62,19 @@ function planZoneReminders(
     Date.parse(endAt) >= operatorEnd.timeMs;
   if (!isRunning(session) && !wasStoppedAfterPaidHours) return [];
 
-  if (operatorEnd.reason === 'usualLimit') {
-    return [createReminder('usualLimitWarning', operatorEnd.timeMs, -LIMIT_WARNING_LEAD_MINUTES)];
-  }
+  const createUsualLimitWarning = (deadlineMs: number) =>
+    createReminder('usualLimitWarning', deadlineMs, -LIMIT_WARNING_LEAD_MINUTES);
+  if (operatorEnd.reason === 'usualLimit') return [createUsualLimitWarning(operatorEnd.timeMs)];
   if (operatorEnd.reason === 'paidPeriodEnd') {
+    const { usualLimitMs } = operatorEnd;
+    const reminders = usualLimitMs === undefined ? [] : [createUsualLimitWarning(usualLimitMs)];
     // The session does not resume in the morning, when the car may still be there.
-    const { startMs } = findPaidInterval(tariff, operatorEnd.timeMs, swappedDays);
-    return [createReminder('paidPeriodWarning', startMs, -PAID_PERIOD_WARNING_LEAD_MINUTES)];
+    const nextPaidMs = findNextPaidTimeMs(tariff, operatorEnd.timeMs, swappedDays);
+    if (nextPaidMs === null) return reminders;
+    return [
+      ...reminders,
+      createReminder('paidPeriodWarning', nextPaidMs, -PAID_PERIOD_WARNING_LEAD_MINUTES),
+    ];
   }
   const leadMinutes = Math.min(LIMIT_WARNING_LEAD_MINUTES, (tariff.maxMinutes ?? Infinity) / 2);
   return [
@@ -79,10 +84,7 @@ function planZoneReminders(
 }
 
 /** Returns the local notifications of `session`, past ones included. */
-export function planReminders(
-  session: ParkingSession,
-  swappedDays: readonly SwappedDay[],
-): Reminder[] {
+export function planReminders(session: ParkingSession, swappedDays: SwappedDays): Reminder[] {
   const zoneReminders = planZoneReminders(session, swappedDays);
   if (session.plannedEndAt === null || session.isClosed) return zoneReminders;
   const endMs = Date.parse(session.plannedEndAt);

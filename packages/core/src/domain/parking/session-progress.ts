@@ -1,20 +1,29 @@
-import type { SwappedDay } from '../calendar';
-import { estimateCost } from './cost';
-import { findOperatorEnd, type OperatorEnd } from './paid-time';
+import { MINUTE_MS } from '../../lib/time';
+import type { SwappedDays } from '../calendar';
+import { quoteSession } from './cost';
+import { findOperatorEnd, getKnownEndMs, type OperatorEnd } from './operator-end';
 import type { ParkingSession } from './parking-session';
+
+export const EXTENSION_MS = 30 * MINUTE_MS;
 
 /** The external inputs of the session rules, which read no clock themselves. */
 export interface SessionContext {
   timeMs: number;
-  swappedDays: readonly SwappedDay[];
+  swappedDays: SwappedDays;
 }
 
 export interface SessionProgress {
   /** Elapsed time changes only this value, never the session's `state`. */
   phase: 'onTime' | 'overdue' | 'probablyEnded';
+  /** Stops growing, as `costEstimate` does, at an end that the zone's data states. */
   elapsedMs: number;
   costEstimate: number;
-  operatorEnd: OperatorEnd;
+  isUpperBound: boolean;
+  operatorEnd: OperatorEnd | null;
+  /** The earlier of the planned end and an end that the zone's data states. */
+  endMs: number | null;
+  /** The planned end after one extension, or `null` if there is none or the zone allows no more. */
+  extendedEndMs: number | null;
 }
 
 export function getSessionProgress(
@@ -23,17 +32,28 @@ export function getSessionProgress(
 ): SessionProgress {
   const startMs = Date.parse(startAt);
   // The minimum fee is due from the first instant, even if the clock was set back since.
-  const endMs = Math.max(timeMs, startMs + 1);
+  const range = { startMs, endMs: Math.max(timeMs, startMs + 1) };
+  const { cost, isUpperBound } = quoteSession(tariff, range, swappedDays);
   const operatorEnd = findOperatorEnd(tariff, startMs, swappedDays);
+  const knownEndMs = getKnownEndMs(operatorEnd);
+  const plannedEndMs = plannedEndAt === null ? Infinity : Date.parse(plannedEndAt);
+  const endMs = Math.min(plannedEndMs, knownEndMs);
+  const extensionStartMs = Math.max(plannedEndMs, timeMs);
 
   let phase: SessionProgress['phase'] = 'onTime';
-  if (timeMs >= operatorEnd.timeMs) phase = 'probablyEnded';
-  else if (plannedEndAt !== null && timeMs >= Date.parse(plannedEndAt)) phase = 'overdue';
+  if (operatorEnd && timeMs >= operatorEnd.timeMs) phase = 'probablyEnded';
+  else if (timeMs >= plannedEndMs) phase = 'overdue';
 
   return {
     phase,
-    elapsedMs: endMs - startMs,
-    costEstimate: estimateCost(tariff, { startMs, endMs }, swappedDays),
+    elapsedMs: Math.min(range.endMs, knownEndMs) - startMs,
+    costEstimate: cost,
+    isUpperBound,
     operatorEnd,
+    endMs: endMs < Infinity ? endMs : null,
+    extendedEndMs:
+      extensionStartMs + MINUTE_MS < knownEndMs
+        ? Math.min(extensionStartMs + EXTENSION_MS, knownEndMs)
+        : null,
   };
 }

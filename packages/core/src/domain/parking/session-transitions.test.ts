@@ -18,6 +18,7 @@ const EVENTS = {
   discard: { type: 'discarded' },
   startReply: { type: 'startReplyReceived' },
   noStartReply: { type: 'startReplyMissing' },
+  rejection: { type: 'startRejected' },
   stopReply: { type: 'stopReplyReceived' },
   automaticStop: {
     type: 'automaticStopAttempted',
@@ -47,12 +48,62 @@ describe('transitionSession', () => {
     [['sent', 'noStartReply'], 'failed'],
     [['sent', 'discard'], 'active'],
     [['failed', 'startReply'], 'active'],
-    [['failed', 'stop', 'sent'], 'ended'],
+    [['failed', 'stop', 'sent'], 'failed'],
+    [['unknown', 'startReply'], 'active'],
+    [['unknown', 'startReply', 'stop', 'unknown', 'stopReply'], 'ended'],
+    [['sent', 'startReply', 'rejection'], 'active'],
     [['failed', 'stop', 'cancelled'], 'failed'],
   ])('applies %j and reaches the state %s', (eventNames, expectedState) => {
     const events = eventNames.map((name) => EVENTS[name]);
     expect(createTestSession(START_MS, {}, events).state).toBe(expectedState);
   });
+
+  it.each<[(keyof typeof EVENTS)[], string]>([
+    [['cancelled', 'stop', 'sent'], 'exact'],
+    [['sent', 'rejection', 'stop', 'sent'], 'exact'],
+    [['unknown', 'stop', 'unknown', 'rejection'], 'exact'],
+    [['sent', 'stop', 'sent', 'rejection'], 'exact'],
+    [['failed', 'stop', 'sent'], 'noReply'],
+    [['sent', 'noStartReply', 'stop', 'unknown', 'verifiedSent'], 'noReply'],
+  ])('books nothing after %j, with the accuracy %s', (eventNames, costAccuracy) => {
+    const events = eventNames.map((name) => EVENTS[name]);
+    expect(createTestSession(START_MS, {}, events)).toMatchObject({
+      state: 'failed',
+      isClosed: true,
+      endAt: null,
+      costEstimate: 0,
+      costAccuracy,
+    });
+  });
+
+  it("ends a session that was forgotten for a day at the zone's limit", () => {
+    const paidPeriods = [{ dayType: 'workingDay', startMinute: 0, endMinute: 1440 } as const];
+    const zone = createTestZone({ maxMinutes: 180, paidPeriods });
+    const stopping = createTestSession(START_MS, { zone }, [EVENTS.sent, EVENTS.stop]);
+    expect(transitionSession(stopping, EVENTS.sent, createContext(24 * HOUR_MS))).toMatchObject({
+      endAt: formatTimestamp(START_MS + 3 * HOUR_MS),
+      costEstimate: 1800,
+      costAccuracy: 'operatorEnd',
+    });
+  });
+
+  it.each([
+    [false, 32],
+    [true, 20],
+  ])(
+    'dates a STOP whose composer was open for 12 minutes, with wasSentEarlier %s',
+    (wasSentEarlier, expectedMinutes) => {
+      let session = createTestSession(START_MS);
+      session = transitionSession(session, EVENTS.stop, createContext(20 * MINUTE_MS));
+      session = transitionSession(session, EVENTS.unknown, createContext(32 * MINUTE_MS));
+      session = transitionSession(
+        session,
+        { ...EVENTS.stopReply, wasSentEarlier },
+        createContext(HOUR_MS),
+      );
+      expect(session.endAt).toBe(formatTimestamp(START_MS + expectedMinutes * MINUTE_MS));
+    },
+  );
 
   it('keeps a failed session unresolved until it is discarded', () => {
     const session = createTestSession(START_MS, {}, [EVENTS.failed]);
@@ -71,7 +122,7 @@ describe('transitionSession', () => {
     });
   });
 
-  it('uses requestedAt as the end time of a STOP that is verified later', () => {
+  it('uses requestedAt as the end time of a STOP whose result a restart lost', () => {
     const session = createTestSession(START_MS);
     const stopping = transitionSession(session, EVENTS.stop, createContext(20 * MINUTE_MS));
     expect(transitionSession(stopping, EVENTS.verifiedSent, createContext(HOUR_MS))).toMatchObject({
@@ -111,6 +162,7 @@ describe('getSessionProgress', () => {
     [20, 'overdue', 300],
     [61, 'overdue', 750],
     [180, 'probablyEnded', 1800],
+    [1444, 'probablyEnded', 1800],
   ])('at %i minutes is %s and costs %i Ft', (minutes, phase, costEstimate) => {
     const session = createTestSession(START_MS, {
       zone: createTestZone({ maxMinutes: 180 }),
@@ -120,5 +172,22 @@ describe('getSessionProgress', () => {
       phase,
       costEstimate,
     });
+  });
+
+  it.each([
+    ['before the planned end', 20, 5, 50],
+    ['after the planned end', 20, 25, 55],
+    ['near the limit', 170, 5, 180],
+    ['at the limit', 180, 5, null],
+  ])('offers an extension %s', (_, plannedMinutes, elapsedMinutes, expectedMinutes) => {
+    const session = createTestSession(START_MS, {
+      zone: createTestZone({ maxMinutes: 180 }),
+      plannedEndAt: formatTimestamp(START_MS + plannedMinutes * MINUTE_MS),
+    });
+    const { extendedEndMs } = getSessionProgress(
+      session,
+      createContext(elapsedMinutes * MINUTE_MS),
+    );
+    expect(extendedEndMs).toBe(expectedMinutes && START_MS + expectedMinutes * MINUTE_MS);
   });
 });

@@ -1,16 +1,19 @@
 import type { Coordinates } from '../../lib/geo';
-import { formatTimestamp, MINUTE_MS } from '../../lib/time';
-import { isRunning, parkingSessionSchema, type ParkingSession } from './parking-session';
-import type { ParkingZone } from './parking-zone';
-import { getSessionProgress, type SessionContext } from './session-progress';
+import { formatTimestamp } from '../../lib/time';
+import {
+  isRunning,
+  parkingSessionSchema,
+  type ParkingSession,
+  type SentStop,
+} from './parking-session';
+import { isTariffCurrent, type ZoneTerms } from './parking-zone';
+import { endSession } from './session-end';
+import type { SessionContext } from './session-progress';
 import { STOP_TEXT, type SmsAttempt, type SmsMessage, type SmsResult } from './sms-message';
-
-/** The timeout of the STOP alarm. After it, the user must send STOP. */
-const MAX_AUTOMATIC_STOP_DELAY_MS = MINUTE_MS;
 
 export interface ParkingRequest {
   plate: string;
-  zone: ParkingZone;
+  zone: ZoneTerms;
   /** The result of `resolveSmsNumber`. */
   smsNumber: string;
   plannedEndAt: string | null;
@@ -23,7 +26,10 @@ export type UserSessionEvent =
   | { type: 'messageVerified'; wasSent: boolean }
   | { type: 'startReplyReceived' }
   | { type: 'startReplyMissing' }
-  | { type: 'stopReplyReceived' }
+  /** The operator replied that the session did not start. */
+  | { type: 'startRejected' }
+  /** With `wasSentEarlier`, the reply dates the STOP at `earliestAt` instead of `sentAt`. */
+  | { type: 'stopReplyReceived'; wasSentEarlier?: boolean }
   | { type: 'stopReplyMissing' }
   | { type: 'discarded' }
   | { type: 'plannedEndChanged'; plannedEndAt: string | null }
@@ -48,6 +54,7 @@ export function createSession(id: string, request: ParkingRequest, timeMs: numbe
     zoneCode: request.zone.code,
     city: request.zone.city,
     tariff: request.zone,
+    isTariffCurrent: isTariffCurrent(request.zone, timeMs),
     startAt: formatTimestamp(timeMs),
     endAt: null,
     costEstimate: 0,
@@ -71,16 +78,6 @@ export function composeStopMessage({ smsNumber }: Pick<ParkingSession, 'smsNumbe
   return { phoneNumber: smsNumber, text: STOP_TEXT };
 }
 
-/** Returns when a gateway that sends unattended must send STOP, or `null` if it must not. */
-export function getAutomaticStopTimeMs(
-  { state, plannedEndAt, isStopAutomatic }: ParkingSession,
-  timeMs: number,
-): number | null {
-  if (plannedEndAt === null || (state !== 'sending' && state !== 'active')) return null;
-  const dueAtMs = Date.parse(plannedEndAt);
-  return timeMs < dueAtMs + (isStopAutomatic ? MAX_AUTOMATIC_STOP_DELAY_MS : 0) ? dueAtMs : null;
-}
-
 function beginStop({ state, pendingStop }: ParkingSession, timeMs: number) {
   return {
     state: 'stopping',
@@ -88,29 +85,59 @@ function beginStop({ state, pendingStop }: ParkingSession, timeMs: number) {
   } satisfies SessionChange;
 }
 
-function endSession(session: ParkingSession, context: SessionContext): SessionChange {
-  return {
-    state: 'ended',
-    pendingStop: null,
-    endAt: formatTimestamp(Math.max(context.timeMs, Date.parse(session.startAt))),
-    costEstimate: getSessionProgress(session, context).costEstimate,
-  };
+/** Returns the times of the STOP that `session` has sent or may have sent, if there is one. */
+export function findSentStop(session: ParkingSession): SentStop | null {
+  const { pendingStop, sentStop } = session;
+  if (pendingStop) {
+    const { requestedAt, completedAt = requestedAt } = pendingStop;
+    return { earliestAt: sentStop?.earliestAt ?? requestedAt, sentAt: completedAt };
+  }
+  // A session of release 1.0 has no `sentStop`.
+  const sentAt = session.endAt ?? session.unansweredStopAt;
+  return sentStop ?? (sentAt === null ? null : { earliestAt: sentAt, sentAt });
 }
 
-/** Applies the result of the pending start or stop message, sent at `context.timeMs`. */
+/** `costAccuracy` is `noReply` if the start SMS may have reached the operator all the same. */
+function failSession(costAccuracy: 'exact' | 'noReply') {
+  return {
+    state: 'failed',
+    isStopAutomatic: false,
+    pendingStop: null,
+    endAt: null,
+    costEstimate: 0,
+    costAccuracy,
+  } satisfies SessionChange;
+}
+
+function completeStop(
+  session: ParkingSession,
+  sentStop: SentStop | null,
+  { swappedDays }: SessionContext,
+): SessionChange {
+  if (!session.pendingStop) return null;
+  const { previousState } = session.pendingStop;
+  if (!sentStop) return { state: previousState, pendingStop: null, isStopAutomatic: false };
+  // The STOP of a failed session is a precaution, and no evidence that the session ran.
+  if (previousState === 'failed') return { state: 'failed', pendingStop: null, isClosed: true };
+  return endSession(session, sentStop, swappedDays);
+}
+
+/** Applies the gateway's result for the pending start or stop message, reported at `context.timeMs`. */
 function completeMessage(
   session: ParkingSession,
-  wasSent: boolean,
+  result: SmsResult,
   context: SessionContext,
 ): SessionChange {
-  if (session.state === 'sending') {
-    return wasSent ? { state: 'active' } : { state: 'failed', isStopAutomatic: false };
+  const { state, startAt, pendingStop, sentStop } = session;
+  // The composer may have been open for minutes, and the message leaves when it closes.
+  const completedAt = formatTimestamp(Math.max(context.timeMs, Date.parse(startAt)));
+  if (result === 'unknown') return pendingStop && { pendingStop: { ...pendingStop, completedAt } };
+  if (state === 'sending') {
+    if (result === 'sent') return { state: 'active', startAt: completedAt };
+    return failSession(result === 'cancelled' ? 'exact' : 'noReply');
   }
-  if (!session.pendingStop) return null;
-  if (!wasSent) {
-    return { state: session.pendingStop.previousState, pendingStop: null, isStopAutomatic: false };
-  }
-  return endSession(session, context);
+  const stop = { earliestAt: sentStop?.earliestAt ?? completedAt, sentAt: completedAt };
+  return completeStop(session, result === 'sent' ? stop : null, context);
 }
 
 function applyStopAttempt(
@@ -123,10 +150,28 @@ function applyStopAttempt(
   if (!isRunning(session) || !(session.isStopAutomatic || isNewStop)) return null;
   const stopChange = beginStop(session, attemptedAtMs);
   if (result === 'unknown') return session.state === 'stopping' ? null : stopChange;
-  return completeMessage({ ...session, ...stopChange }, result === 'sent', {
-    timeMs: attemptedAtMs,
-    swappedDays,
-  });
+  const context = { timeMs: attemptedAtMs, swappedDays };
+  return completeMessage({ ...session, ...stopChange }, result, context);
+}
+
+/** The operator's confirmation of a STOP also proves that the session had started. */
+function confirmStop(
+  session: ParkingSession,
+  wasSentEarlier: boolean,
+  context: SessionContext,
+): SessionChange {
+  const stop = findSentStop(session);
+  if (!stop || session.state === 'failed') return null;
+  const confirmedStop = {
+    earliestAt: stop.earliestAt,
+    sentAt: wasSentEarlier ? stop.earliestAt : stop.sentAt,
+    confirmedAt: formatTimestamp(context.timeMs),
+  };
+  return {
+    ...endSession(session, confirmedStop, context.swappedDays),
+    isStartConfirmed: true,
+    isClosed: true,
+  };
 }
 
 function getSessionChange(
@@ -134,16 +179,14 @@ function getSessionChange(
   event: SessionEvent,
   context: SessionContext,
 ): SessionChange {
-  const { state, pendingStop, unansweredStopAt } = session;
+  const { state, isStartConfirmed } = session;
   switch (event.type) {
     case 'messageCompleted':
-      if (event.result === 'unknown') return null;
-      return completeMessage(session, event.result === 'sent', context);
-    case 'messageVerified': {
-      // The verification can occur hours after the message was sent.
-      const timeMs = pendingStop ? Date.parse(pendingStop.requestedAt) : context.timeMs;
-      return completeMessage(session, event.wasSent, { ...context, timeMs });
-    }
+      return completeMessage(session, event.result, context);
+    case 'messageVerified':
+      // The verification can occur hours after the message was sent, so it changes no time.
+      if (state === 'sending') return event.wasSent ? { state: 'active' } : failSession('exact');
+      return completeStop(session, event.wasSent ? findSentStop(session) : null, context);
     case 'stopRequested':
       // A start that is unverified, or reported as failed, can still have reached the operator.
       if (state === 'stopping' || state === 'ended') return null;
@@ -155,25 +198,28 @@ function getSessionChange(
     case 'automaticStopAttempted':
       return applyStopAttempt(session, event.attempt, context);
     case 'startReplyReceived':
-      if (state !== 'active' && state !== 'failed') return null;
-      return { state: 'active', isStartConfirmed: true };
-    case 'startReplyMissing':
-      if (state !== 'active' || session.isStartConfirmed) return null;
-      return { state: 'failed', isStopAutomatic: false };
-    case 'stopReplyReceived':
-      if (state === 'ended') return { isClosed: true };
-      if (state !== 'active' || unansweredStopAt === null) return null;
+      if (state === 'stopping' || state === 'ended' || isStartConfirmed) return null;
       return {
-        ...endSession(session, { ...context, timeMs: Date.parse(unansweredStopAt) }),
-        isClosed: true,
+        state: 'active',
+        isStartConfirmed: true,
+        startConfirmedAt: formatTimestamp(context.timeMs),
+        costAccuracy: undefined,
       };
+    case 'startReplyMissing':
+      return state === 'active' && !isStartConfirmed ? failSession('noReply') : null;
+    case 'startRejected':
+      if (isStartConfirmed) return null;
+      return { ...failSession('exact'), isClosed: state === 'stopping' || state === 'ended' };
+    case 'stopReplyReceived':
+      return confirmStop(session, event.wasSentEarlier ?? false, context);
     case 'stopReplyMissing':
       if (state !== 'ended') return null;
       return {
         state: 'active',
-        unansweredStopAt: session.endAt,
+        unansweredStopAt: session.sentStop?.sentAt ?? session.endAt,
         endAt: null,
         costEstimate: 0,
+        costAccuracy: undefined,
         isStopAutomatic: false,
       };
     case 'discarded':

@@ -27,6 +27,12 @@ describe('createZoneIndex', () => {
     });
   });
 
+  it('finds the zone at a position, or else the nearest within a radius', () => {
+    expect(index.findNearestZone(ZONE_CENTER, 0)).toEqual({ zone: westZone, distanceMeters: 0 });
+    expect(index.findNearestZone(moveEast(350), 60)?.distanceMeters).toBeCloseTo(50, 0);
+    expect(index.findNearestZone(moveEast(350), 40)).toBeNull();
+  });
+
   it('excludes a hole', () => {
     const rings = [500, 100].flatMap(
       (halfSideMeters) => createSquare(ZONE_CENTER, halfSideMeters).coordinates[0]!,

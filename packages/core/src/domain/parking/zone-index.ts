@@ -24,7 +24,12 @@ export interface ZoneDetection {
 
 export interface ZoneIndex {
   detectZone(position: Coordinates, accuracyMeters: number): ZoneDetection;
-  listZonesInBox(box: BoundingBox): ParkingZone[];
+  /** Returns the zone that contains `position`, or else the nearest one within `radiusMeters`. */
+  findNearestZone(
+    position: Coordinates,
+    radiusMeters: number,
+  ): { zone: ParkingZone; distanceMeters: number } | null;
+  listPolygonsInBox(box: BoundingBox): ZonePolygon[];
   /** Ignores case. Of several zones with the code, returns the one nearest to `position`. */
   findZoneByCode(code: string, position: Coordinates | null): ParkingZone | null;
 }
@@ -64,17 +69,18 @@ function getBoundaryDistanceMeters(rings: Rings, { lat, lon }: Coordinates): num
   return Math.sqrt(minSquaredDistance) * METERS_PER_DEGREE;
 }
 
-/** Returns 0 inside the polygon. */
+function isInsidePolygon(rings: Rings, { lat, lon }: Coordinates): boolean {
+  return booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates: rings });
+}
+
 function getPolygonDistanceMeters(rings: Rings, position: Coordinates): number {
-  const isInside = booleanPointInPolygon([position.lon, position.lat], {
-    type: 'Polygon',
-    coordinates: rings,
-  });
-  return isInside ? 0 : getBoundaryDistanceMeters(rings, position);
+  return isInsidePolygon(rings, position) ? 0 : getBoundaryDistanceMeters(rings, position);
 }
 
 interface ZonePolygon {
   zone: ParkingZone;
+  /** The index of `rings` among the zone's polygons. */
+  partIndex: number;
   rings: Rings;
   box: BoundingBox;
 }
@@ -112,7 +118,12 @@ function createPolygonSearch(
 
 export function createZoneIndex(zones: readonly ParkingZone[]): ZoneIndex {
   const polygons = zones.flatMap((zone) =>
-    zone.polygon.coordinates.map((rings) => ({ zone, rings, box: getRingsBoundingBox(rings) })),
+    zone.polygon.coordinates.map((rings, partIndex) => ({
+      zone,
+      partIndex,
+      rings,
+      box: getRingsBoundingBox(rings),
+    })),
   );
   const searchPolygons = createPolygonSearch(polygons);
 
@@ -129,7 +140,17 @@ export function createZoneIndex(zones: readonly ParkingZone[]): ZoneIndex {
       const zone = matches[0]?.distanceMeters === 0 ? matches[0].zone : null;
       return { zone, neighbors: [...zonesByCode.values()].filter((other) => other !== zone) };
     },
-    listZonesInBox: (box) => [...new Set(searchPolygons(box).map(({ zone }) => zone))],
+    findNearestZone(position, radiusMeters) {
+      const container = searchPolygons(getBoundingBox(position, 0))
+        .sort((first, second) => getExtent(first.box) - getExtent(second.box))
+        .find(({ rings }) => isInsidePolygon(rings, position));
+      if (container) return { zone: container.zone, distanceMeters: 0 };
+      if (radiusMeters === 0) return null;
+      const candidates = searchPolygons(getBoundingBox(position, radiusMeters));
+      const [match] = sortByDistance(candidates, position);
+      return match && match.distanceMeters <= radiusMeters ? match : null;
+    },
+    listPolygonsInBox: searchPolygons,
     findZoneByCode(code, position) {
       const normalizedCode = code.trim().toUpperCase();
       const matches = polygons.filter(({ zone }) => zone.code.toUpperCase() === normalizedCode);

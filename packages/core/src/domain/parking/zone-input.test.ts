@@ -18,13 +18,17 @@ describe('resolveSmsNumber', () => {
 });
 
 describe('parkingZoneInputSchema', () => {
-  it.each(['+36 30 763 0601', '06 (70) 763-0601', '763-0601', '+3630763{code}'])(
-    'converts the national number %s to a carrier template',
-    (smsNumber) => {
-      const zone = parkingZoneInputSchema.parse(createTestZone({ code: '0601', smsNumber }));
-      expect(resolveSmsNumber(zone, '20')).toBe('+36207630601');
-    },
-  );
+  it.each([
+    '+36 30 763 0601',
+    '06 (70) 763-0601',
+    '763-0601',
+    '+3630763{code}',
+    '+36 20/30/70 763 0601',
+    '06 (20, 30, 70) 763-0601',
+  ])('converts the national number %s to a carrier template', (smsNumber) => {
+    const zone = parkingZoneInputSchema.parse(createTestZone({ code: '0601', smsNumber }));
+    expect(resolveSmsNumber(zone, '20')).toBe('+36207630601');
+  });
 
   it.each<Partial<ParkingZone>>([
     { smsNumber: '+12025550101;+12025550102' },
@@ -33,7 +37,9 @@ describe('parkingZoneInputSchema', () => {
     { smsNumber: '+36 30 763 0602', code: '0601' },
     { code: '601', smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE },
     { code: '06 01' },
+    { smsNumber: '+36 20/30/70 344 4805' },
     { tariffPerHour: -1 },
+    { tariffPerHour: 1.2 },
     { paidPeriods: [] },
     { paidPeriods: [{ dayType: 'workingDay', startMinute: 1080, endMinute: 480 }] },
   ])('rejects %j', (overrides) => {

@@ -91,6 +91,7 @@ export const placeContentSchema = z
           .refine(isPlausibleTariff, 'tariffPerHour must be 0 or at least 10')
           .optional(),
         tariffNote: z.string().trim().max(500).optional(),
+        hasFee: z.boolean().optional(),
         isParkAndRide: z.boolean().optional(),
         capacity: z.int().min(0).max(100_000).optional(),
       })

@@ -8,6 +8,8 @@ const carParkSchema = z.object({
   /** Forints. 0 is free; absent is unknown. */
   tariffPerHour: z.number().min(0).optional(),
   tariffNote: z.string().optional(),
+  /** It is not free, although `tariffPerHour` is unknown. */
+  hasFee: z.boolean().optional(),
   isParkAndRide: z.boolean().optional(),
   capacity: z.int().min(0).optional(),
 });

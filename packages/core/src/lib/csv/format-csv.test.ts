@@ -15,6 +15,15 @@ describe('formatCsv', () => {
     expect(parseFirstRow(formatCsv([['a,"b"\nc', -5]], 'en'))).toEqual(['a,"b"\nc', '-5']);
   });
 
+  it('marks digits with a leading zero as text', () => {
+    expect(parseFirstRow(formatCsv([['0601', '3061', '0', 0]], 'en'))).toEqual([
+      "'0601",
+      '3061',
+      '0',
+      '0',
+    ]);
+  });
+
   it.each(['=1+1', '+36', '-1+1', '@SUM(A1)', '\t=1', '  =1', '=1\n+2'])(
     'escapes the formula %j',
     (value) => {

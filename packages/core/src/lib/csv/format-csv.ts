@@ -9,15 +9,18 @@ export const CSV_MEDIA_TYPE = 'text/csv';
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Excel expects the list separator of its locale. */
 const DELIMITERS: Record<Language, string> = { hu: ';', en: ',' };
-/** Papa Parse's default pattern misses values with leading spaces or several lines. */
-const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@])/;
+/**
+ * Matches a formula, or digits whose leading zero a spreadsheet drops even from a quoted value. Papa
+ * Parse's default pattern misses formulas with leading spaces or several lines.
+ */
+const EVALUATED_TEXT_PATTERN = /^(?:[\t\r]|\s*[=+\-@]|0\d+$)/;
 
-/** Formats `rows`, the header first, for a spreadsheet. No text is evaluated as a formula. */
+/** Formats `rows`, the header first, for a spreadsheet. Text is neither evaluated nor shortened. */
 export function formatCsv(rows: (string | number | null)[][], language: Language): string {
   const csv = Papa.unparse(rows, {
     delimiter: DELIMITERS[language],
     quotes: (value: unknown) => typeof value === 'string',
-    escapeFormulae: FORMULA_PATTERN,
+    escapeFormulae: EVALUATED_TEXT_PATTERN,
   });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }

@@ -1,15 +1,16 @@
 import { formatPlate, type ParkingSession } from '@guide/core/parking';
-import { HOUR_MS } from '@guide/core/time';
+import { formatTimestamp, HOUR_MS, SECOND_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../../hooks/use-formatter';
-import { Badge, CodeLabel, SPACING, Text } from '../../../ui';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
+import { Badge, Button, CodeLabel, SPACING, Text, useAsyncAction } from '../../../ui';
+import { useParkingService } from '../context';
 import type { SessionStatus } from './use-session-status';
 
 /** Returns H:MM:SS. */
-function formatElapsedTime(elapsedMs: number): string {
+function formatTimer(durationMs: number): string {
   return (
-    Math.floor(elapsedMs / HOUR_MS) + new Date(elapsedMs % HOUR_MS).toISOString().slice(13, 19)
+    Math.floor(durationMs / HOUR_MS) + new Date(durationMs % HOUR_MS).toISOString().slice(13, 19)
   );
 }
 
@@ -18,9 +19,39 @@ interface SessionSummaryProps {
   status: SessionStatus;
 }
 
+/** Moves the planned end, which needs no SMS: the operator bills until STOP. */
+function ExtensionButton({ session, status }: SessionSummaryProps) {
+  const { t } = useTranslation('parking');
+  const { formatDuration } = useFormatter();
+  const { updateSession } = useParkingService();
+  const extendAction = useAsyncAction((endMs: number) =>
+    updateSession({ type: 'plannedEndChanged', plannedEndAt: formatTimestamp(endMs) }),
+  );
+  const { endMs, extendedEndMs, timeMs } = status;
+  const canExtend = session.state === 'active' && session.unansweredStopAt === null;
+  if (!canExtend || endMs === null || extendedEndMs === null) return null;
+  const duration = formatDuration(extendedEndMs - Math.max(endMs, timeMs));
+  return (
+    <Button
+      label={t('active.extend', { duration })}
+      variant="secondary"
+      onPress={() => extendAction.run(extendedEndMs)}
+    />
+  );
+}
+
 export function SessionSummary({ session, status }: SessionSummaryProps) {
   const { t } = useTranslation('parking');
   const { formatPrice } = useFormatter();
+  const { formatDeadline } = useCompactDateFormatter();
+  const { endMs, timeMs } = status;
+  const timer =
+    endMs !== null && timeMs < endMs
+      ? {
+          label: t('active.remaining', { time: formatDeadline(endMs) }),
+          durationMs: Math.ceil((endMs - timeMs) / SECOND_MS) * SECOND_MS,
+        }
+      : { label: t('active.elapsed'), durationMs: status.elapsedMs };
   return (
     <>
       <View style={styles.row}>
@@ -36,7 +67,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
         <View style={styles.row}>
           <View>
             <Text variant="caption" color="textMuted">
-              {t('active.elapsed')}
+              {timer.label}
             </Text>
             <Text
               role="timer"
@@ -44,12 +75,12 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
               color={status.tone === 'danger' ? 'danger' : 'text'}
               isTabular
             >
-              {formatElapsedTime(status.elapsedMs)}
+              {formatTimer(timer.durationMs)}
             </Text>
           </View>
           <View style={styles.trailing}>
             <Text variant="caption" color="textMuted" align="right">
-              {t('active.cost')}
+              {t(status.isUpperBound ? 'active.maxCost' : 'active.cost')}
             </Text>
             <Text variant="display" align="right" isTabular>
               {formatPrice(status.costEstimate)}
@@ -57,6 +88,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
           </View>
         </View>
       )}
+      <ExtensionButton session={session} status={status} />
     </>
   );
 }

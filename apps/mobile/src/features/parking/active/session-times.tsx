@@ -20,6 +20,7 @@ export function SessionTimes({ session, status }: SessionTimesProps) {
   const { formatDeadline } = useCompactDateFormatter();
   const [isEditing, setIsEditing] = useState(false);
   const { plannedEndAt, isStopAutomatic } = session;
+  const { operatorEnd } = status;
   const canEdit = session.state === 'active';
 
   return (
@@ -32,13 +33,13 @@ export function SessionTimes({ session, status }: SessionTimesProps) {
         trailing={canEdit && <Icon icon={Pencil} color="primary" size={18} />}
         onPress={canEdit ? () => setIsEditing(true) : undefined}
       />
-      <ListRow
-        title={t(`active.${status.operatorEnd.reason}`)}
-        subtitle={
-          status.operatorEnd.reason === 'usualLimit' ? t('active.usualLimitHint') : undefined
-        }
-        value={formatDeadline(status.operatorEnd.timeMs)}
-      />
+      {operatorEnd && (
+        <ListRow
+          title={t(`active.${operatorEnd.reason}`)}
+          subtitle={operatorEnd.reason === 'usualLimit' ? t('active.usualLimitHint') : undefined}
+          value={formatDeadline(operatorEnd.timeMs)}
+        />
+      )}
       {isEditing && canEdit && (
         <PlannedEndSheet session={session} status={status} onClose={() => setIsEditing(false)} />
       )}

@@ -28,7 +28,7 @@ function getStatusName(
 ): SessionStatus['name'] {
   if (state === 'sending' || state === 'stopping' || state === 'failed') return state;
   if (unansweredStopAt !== null) return 'stopUnanswered';
-  if (phase === 'probablyEnded' && operatorEnd.reason === 'usualLimit') return 'possiblyEnded';
+  if (phase === 'probablyEnded' && operatorEnd?.reason === 'usualLimit') return 'possiblyEnded';
   if (phase !== 'onTime') return phase;
   return isStartConfirmed ? 'active' : 'unconfirmed';
 }

@@ -15,7 +15,7 @@ interface PlannedEndFieldsProps {
 }
 
 export function PlannedEndFields({ value, onChange, timeMs, operatorEnd }: PlannedEndFieldsProps) {
-  const { t } = useTranslation(['parking', 'common']);
+  const { t } = useTranslation('parking');
   const { formatDuration } = useFormatter();
   const { formatDeadline } = useCompactDateFormatter();
   const plan = resolvePlan(value, timeMs);
@@ -46,7 +46,7 @@ export function PlannedEndFields({ value, onChange, timeMs, operatorEnd }: Plann
           maxLength={5}
           selectTextOnFocus
           hint={t('plan.endTimeHint')}
-          error={!plan && value.endTimeText ? t('common:dateTime.invalidTime') : undefined}
+          error={!plan && value.endTimeText ? t('plan.invalidEndTime') : undefined}
         />
       )}
       {exceedsLimit && (

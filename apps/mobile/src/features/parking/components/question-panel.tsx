@@ -3,10 +3,15 @@ import { View } from 'react-native';
 import { Button, createThemedStyles, RADIUS, SPACING, Text, useAsyncAction } from '../../../ui';
 import { useParkingService } from '../context';
 
+export interface Answer {
+  label: string;
+  event: UserSessionEvent;
+}
+
 interface QuestionPanelProps {
   title: string;
   message: string;
-  answers: { label: string; event: UserSessionEvent }[];
+  answers: Answer[];
 }
 
 /** Prompts for a result that the app cannot observe. No option is styled as the default. */

@@ -14,6 +14,7 @@ const COLUMN_NAMES = [
   'state',
   'isStartConfirmed',
   'costEstimate',
+  'costAccuracy',
 ] as const;
 
 /** Returns YYYY-MM-DD HH:MM:SS, which spreadsheets read as a date in every locale. */
@@ -32,6 +33,7 @@ export function formatHistoryCsv(records: readonly ParkingRecord[], i18n: I18n):
     endAt: record.endAt && formatLocalTime(record.endAt),
     state: t(`states.${record.state}`),
     isStartConfirmed: t(record.isStartConfirmed ? 'yes' : 'no'),
+    costAccuracy: t(`accuracies.${record.costAccuracy ?? 'estimate'}`),
   }));
   return formatCsv(
     [headers, ...rows].map((row) => COLUMN_NAMES.map((column) => row[column])),

@@ -1,16 +1,19 @@
 import { formatPlate, type ParkingMonth, type ParkingRecord } from '@guide/core/parking';
+import { formatLocalDate } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { Badge, ListRow, SectionHeading, CodeLabel, SPACING, Text } from '../../../ui';
 
-export function MonthHeading({ month: { month, totalCost } }: { month: ParkingMonth }) {
+export function MonthHeading({ month: { month, totalCost, isExact } }: { month: ParkingMonth }) {
+  const { t } = useTranslation('parking');
   const { formatMonth, formatPrice } = useFormatter();
+  const cost = formatPrice(totalCost);
   return (
     <View style={styles.month}>
       <SectionHeading title={formatMonth(Date.parse(`${month}-01`))} />
       <Text weight="bold" isTabular>
-        {formatPrice(totalCost)}
+        {isExact ? cost : t('cost.about', { cost })}
       </Text>
     </View>
   );
@@ -19,30 +22,46 @@ export function MonthHeading({ month: { month, totalCost } }: { month: ParkingMo
 export function RecordRow({ record }: { record: ParkingRecord }) {
   const { t } = useTranslation('parking');
   const { formatDuration, formatPrice, formatShortDate, formatTime } = useFormatter();
+  const formatDayAndTime = (timeMs: number) => `${formatShortDate(timeMs)} ${formatTime(timeMs)}`;
+  const { state, costAccuracy = 'estimate' } = record;
   const startMs = Date.parse(record.startAt);
-  const startText = `${formatShortDate(startMs)} ${formatTime(startMs)}`;
-  const description = `${formatPlate(record.plate)} · ${record.city}`;
-  const codeLabel = <CodeLabel label={record.zoneCode} color="primary" />;
+  const cost = formatPrice(record.costEstimate);
+  const rowProps = {
+    leading: <CodeLabel label={record.zoneCode} color="primary" />,
+    subtitle: [formatPlate(record.plate), record.city].filter(Boolean).join(' · '),
+  };
+  const caveat = costAccuracy !== 'exact' && costAccuracy !== 'estimate' && (
+    <Text variant="caption" color="warning">
+      {t(`history.accuracies.${costAccuracy}`)}
+    </Text>
+  );
 
   if (record.endAt === null) {
     // An unfinished record does not prove that the car is still paid for, so none gets `success`.
-    const tone = record.state === 'failed' ? 'danger' : 'warning';
+    const tone = state === 'failed' ? 'danger' : 'warning';
     return (
-      <ListRow leading={codeLabel} title={startText} subtitle={description}>
-        <Badge label={t(`history.states.${record.state}`)} tone={tone} />
+      <ListRow
+        {...rowProps}
+        title={formatDayAndTime(startMs)}
+        value={costAccuracy === 'exact' ? cost : undefined}
+      >
+        <Badge label={t(`history.states.${state}`)} tone={tone} />
+        {caveat}
       </ListRow>
     );
   }
   const endMs = Date.parse(record.endAt);
+  const isSameDay = formatLocalDate(startMs) === formatLocalDate(endMs);
+  const endText = isSameDay ? `–${formatTime(endMs)}` : ` – ${formatDayAndTime(endMs)}`;
+  const qualifierKey = costAccuracy === 'unknownHours' ? 'cost.atMost' : 'cost.about';
   return (
     <ListRow
-      leading={codeLabel}
-      title={`${startText}–${formatTime(endMs)}`}
-      subtitle={description}
-      value={formatPrice(record.costEstimate)}
+      {...rowProps}
+      title={formatDayAndTime(startMs) + endText}
+      value={costAccuracy === 'exact' ? cost : t(qualifierKey, { cost })}
       secondaryValue={formatDuration(endMs - startMs)}
     >
-      {!record.isStartConfirmed && <Badge label={t('history.unconfirmed')} />}
+      {caveat}
     </ListRow>
   );
 }

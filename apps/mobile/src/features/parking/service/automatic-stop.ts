@@ -1,9 +1,11 @@
 import {
   composeStopMessage,
   getAutomaticStopTimeMs,
+  isRunning,
   type ParkingSession,
   type SmsAttempt,
 } from '@guide/core/parking';
+import { FAILURE_NOTIFICATION_ID } from '../../../platform/sms/sms-gateway';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 
 /** Contains the planned end, so that an attempt cannot be mistaken for that of a later plan. */
@@ -12,18 +14,26 @@ function getMessageId({ id, plannedEndAt }: ParkingSession): string {
 }
 
 /** Wraps the gateway's scheduled STOP. A failing gateway must not block a manual stop. */
-export function createAutomaticStop({ platform, i18n }: RuntimeContext) {
-  const { sms, clock, reportError } = platform;
+export function createAutomaticStop({ platform, publicData, i18n }: RuntimeContext) {
+  const { sms, clock, notifications, reportError } = platform;
   const cancelStop = () => sms.cancelScheduledMessage().catch(reportError);
+
+  async function findAttempt(session: ParkingSession): Promise<SmsAttempt | null> {
+    return (await sms.getScheduledAttempt(getMessageId(session)).catch(reportError)) ?? null;
+  }
 
   return {
     cancelStop,
-    async findAttempt(session: ParkingSession): Promise<SmsAttempt | null> {
-      return (await sms.getScheduledAttempt(getMessageId(session)).catch(reportError)) ?? null;
+    findAttempt,
+    /** The gateway's failure notification applies until `session` ends or gets a new planned end. */
+    async dismissObsoleteFailure(session: ParkingSession | null): Promise<void> {
+      if (session && isRunning(session) && (await findAttempt(session))) return;
+      await notifications.cancelNotifications(FAILURE_NOTIFICATION_ID);
     },
     /** Schedules or cancels the STOP of `session`, and resolves to whether one is scheduled. */
     async updateSchedule(session: ParkingSession): Promise<boolean> {
-      const dueAtMs = getAutomaticStopTimeMs(session, clock.getTimeMs());
+      const swappedDays = publicData.swappedDays.store.getState().records;
+      const dueAtMs = getAutomaticStopTimeMs(session, { timeMs: clock.getTimeMs(), swappedDays });
       const isScheduled =
         dueAtMs !== null &&
         (await sms

@@ -86,6 +86,23 @@ describe('sessions', () => {
     expect(requestBodies.join()).not.toMatch(/47\.123456|19\.654321|Bakery/);
   });
 
+  it("lists a session on the member's other device while it runs", async () => {
+    const [phone, tablet] = [await launchDevice(), await launchDevice()];
+    const listRemotePlates = ({ runtime }: TestDevice) =>
+      runtime.parking.remoteSessionStore.getState().sessions.map(({ record }) => record.plate);
+    const { parking, sync } = phone.runtime;
+    await parking.startSession(createTestRequest());
+    await signInAndSynchronize(phone, 'remote@example.com');
+    await signInAndSynchronize(tablet, 'remote@example.com');
+    await sync.runAllTasks();
+    expect([phone, tablet].map(listRemotePlates)).toEqual([[], ['ABC123']]);
+
+    await parking.stopSession(parking.store.getState().session!.id);
+    await sync.runAllTasks();
+    await tablet.runtime.parking.synchronizeHistory();
+    expect(listRemotePlates(tablet)).toEqual([]);
+  });
+
   it.each(['signOut', 'deleteAccount'] as const)(
     'keeps the running session after %s, and shows no earlier one',
     async (methodName) => {

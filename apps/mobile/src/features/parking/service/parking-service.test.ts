@@ -1,5 +1,5 @@
 import { getSessionProgress } from '@guide/core/parking';
-import { createTestRequest } from '@guide/core/test/parking-fixtures';
+import { createTestRequest, createTestZone, ZONE_CENTER } from '@guide/core/test/parking-fixtures';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { describe, expect, it, vi } from 'vitest';
 import type { SmsGatewayMode } from '../../../../dev/stand-ins/fake-sms-gateway';
@@ -11,6 +11,8 @@ const listSentTexts = (device: TestDevice) =>
   device.sms.store.getState().sentMessages.map(({ text }) => text);
 const listNotificationTitles = (device: TestDevice) =>
   device.notifications.store.getState().delivered.map(({ title }) => title);
+const listVisibleTitles = (device: TestDevice) =>
+  device.notifications.store.getState().visible.map(({ title }) => title);
 const formatTimeAfter = (device: TestDevice, minutes: number) =>
   formatTimestamp(device.clock.getTimeMs() + minutes * MINUTE_MS);
 
@@ -30,11 +32,11 @@ async function completeSend(
   }
 }
 
-async function startPlannedSession(mode: SmsGatewayMode): Promise<TestDevice> {
+async function startPlannedSession(mode: SmsGatewayMode, minutes = 20): Promise<TestDevice> {
   const device = createTestDevice();
   device.sms.store.setState({ mode });
   const { parking } = await device.launchApp();
-  const request = createTestRequest({ plannedEndAt: formatTimeAfter(device, 20) });
+  const request = createTestRequest({ plannedEndAt: formatTimeAfter(device, minutes) });
   await completeSend(device, parking.startSession(request));
   return device;
 }
@@ -79,6 +81,22 @@ describe('with a gateway that sends unattended', () => {
       'STOP could not be sent',
       'Parking is overdue',
     ]);
+
+    await device.runtime.parking.refreshSession();
+    expect(listVisibleTitles(device)).toContain('STOP could not be sent');
+    device.sms.store.setState({ hasService: true });
+    await stopSession(device);
+    expect(listVisibleTitles(device)).toEqual([]);
+  });
+
+  it('sends STOP early enough when the planned end is a billing boundary', async () => {
+    const device = await startPlannedSession('unattended', 30);
+    const { dueAtMs } = device.sms.store.getState().scheduledMessage!;
+    expect(dueAtMs - device.clock.getTimeMs()).toBe(29.5 * MINUTE_MS);
+
+    device.advanceClock(29.5 * MINUTE_MS + 3);
+    await device.runtime.parking.refreshSession();
+    expect(getSession(device)).toMatchObject({ state: 'ended', costEstimate: 300 });
   });
 
   it('falls back to a manual STOP when the system has dropped the alarm', async () => {
@@ -162,6 +180,55 @@ describe.each(['iosComposer', 'androidComposer'] as const)('with the %s', (mode)
   });
 });
 
+it('shows the end time in a sticky notification, which the system replaces at that time', async () => {
+  const device = await startPlannedSession('iosComposer');
+  const findNotification = () =>
+    device.notifications.store
+      .getState()
+      .visible.find(({ channel }) => channel === 'parkingStatus');
+  expect(findNotification()).toMatchObject({
+    title: 'Parking until 10:20',
+    isSticky: true,
+    actionPath: `/parking?stop=${getSession(device).id}`,
+  });
+
+  const plannedEndAt = formatTimeAfter(device, 50);
+  await device.runtime.parking.updateSession({ type: 'plannedEndChanged', plannedEndAt });
+  await device.killApp();
+  device.advanceClock(49 * MINUTE_MS);
+  expect(findNotification()).toMatchObject({ title: 'Parking until 10:50', isSticky: true });
+  device.advanceClock(MINUTE_MS);
+  expect(findNotification()?.title).toBe('Parking time ran out at 10:50');
+  expect(findNotification()?.isSticky).toBeUndefined();
+});
+
+it('saves a plate only once the operator has confirmed it', async () => {
+  const { parking } = await createTestDevice().launchApp();
+  await parking.startSession(createTestRequest({ plate: 'ABC132' }));
+  await parking.updateSession({ type: 'startRejected' });
+  await parking.updateSession({ type: 'discarded' });
+  await parking.startSession(createTestRequest({ plate: 'ABC123' }));
+  expect(parking.vehicles.store.getState().vehicles).toEqual([]);
+
+  await parking.updateSession({ type: 'startReplyReceived' });
+  expect(parking.vehicles.store.getState().vehicles).toMatchObject([{ plate: 'ABC123' }]);
+});
+
+it('finds whether the zone at a position is paid now, with the rules applied', async () => {
+  const paidPeriods = [{ dayType: 'workingDay', startMinute: 480, endMinute: 660 } as const];
+  const parkingRules = [{ id: 'rule', city: 'Budapest', tariffPerHour: 800, paidPeriods }];
+  const device = createTestDevice({ bundle: { parkingZones: [createTestZone()], parkingRules } });
+  const { zones } = (await device.launchApp()).parking;
+
+  expect(zones.findParkingAt(ZONE_CENTER)).toMatchObject({
+    zone: { code: 'Z1', tariffPerHour: 800 },
+    payment: { status: 'paid' },
+  });
+  device.advanceClock(60 * MINUTE_MS);
+  expect(zones.findParkingAt(ZONE_CENTER)?.payment.status).toBe('unpaid');
+  expect(zones.findParkingAt({ lat: 47, lon: 19 })).toBeNull();
+});
+
 describe('when the database cannot be written', () => {
   const setReadOnly = (device: TestDevice, isReadOnly: boolean) =>
     device.runtime.userDatabase.executeScript(`PRAGMA query_only = ${isReadOnly}`);
@@ -204,7 +271,7 @@ describe('formatHistoryCsv', () => {
     const { parking, i18n } = device.runtime;
 
     expect(formatHistoryCsv(await parking.listSessions(), i18n).split('\r\n')[1]).toBe(
-      `"2026-03-10 10:00:00","2026-03-10 10:16:00","ABC123","Z1","Budapest","'+12025550101","Ended","no",300`,
+      `"2026-03-10 10:00:00","2026-03-10 10:16:00","ABC123","Z1","Budapest","'+12025550101","Ended","no",300,"Paid hours unknown: the bill may be lower"`,
     );
   });
 });

@@ -1,11 +1,18 @@
-import { carrierSchema, MAX_VEHICLE_COUNT, type ParkingRequest } from '@guide/core/parking';
+import {
+  carrierSchema,
+  MAX_VEHICLE_COUNT,
+  type ParkingRequest,
+  type UserSessionEvent,
+} from '@guide/core/parking';
 import { z } from 'zod';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { openPersistentStore } from '../../../storage/persistent-store';
 import { createReminderPermissions } from './reminder-permissions';
+import { createRemoteSessions } from './remote-sessions';
 import { createSessionController } from './session-controller';
 import { openSessionRepository } from './session-repository';
 import { createVehicleService } from './vehicle-service';
+import { createZoneDirectory } from './zone-directory';
 
 const preferencesSchema = z.object({
   /** Belongs to the SIM, so it is not synchronized. */
@@ -18,7 +25,10 @@ export async function createParkingService(context: RuntimeContext) {
   const { platform, userDatabase, i18n, addDisposer } = context;
   const preferences = await openPersistentStore(userDatabase, 'parking', preferencesSchema);
   const vehicles = await createVehicleService(context);
-  const repository = await openSessionRepository(context);
+  const zones = createZoneDirectory(context);
+  const remoteSessions = createRemoteSessions(context, zones);
+  const repository = await openSessionRepository(context, remoteSessions.reloadSessions);
+  await remoteSessions.reloadSessions();
   const controller = await createSessionController(context, repository);
   const permissions = createReminderPermissions(platform);
 
@@ -48,6 +58,8 @@ export async function createParkingService(context: RuntimeContext) {
     ...controller,
     preferences,
     vehicles,
+    zones,
+    remoteSessionStore: remoteSessions.store,
     permissionStore: permissions.store,
     listSessions: () => repository.listSessions(),
     listHistory: repository.listHistory,
@@ -55,8 +67,15 @@ export async function createParkingService(context: RuntimeContext) {
     async startSession(request: ParkingRequest): Promise<void> {
       // Before the composer opens, since the user may not return to the app from there.
       await permissions.requestPermission().catch(platform.reportError);
-      await saveNewPlate(request.plate).catch(platform.reportError);
       await controller.startSession(request);
+    },
+    updateSession: async (event: UserSessionEvent): Promise<void> => {
+      const wasConfirmed = controller.store.getState().session?.isStartConfirmed;
+      await controller.updateSession(event);
+      const { session } = controller.store.getState();
+      // A plate that the operator has not accepted may be mistyped.
+      if (wasConfirmed || !session?.isStartConfirmed) return;
+      await saveNewPlate(session.plate).catch(platform.reportError);
     },
   };
 }

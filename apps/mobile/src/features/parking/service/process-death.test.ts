@@ -133,7 +133,9 @@ async function assertInvariants(device: TestDevice, knownSessionIds: Set<string>
     expect(session?.plate).toBe(billedPlate);
     expect(isRunning(session!), 'a billed session shows as running').toBe(true);
     if (Date.parse(session!.plannedEndAt ?? '') > device.clock.getTimeMs()) {
-      expect(device.notifications.store.getState().scheduled).not.toEqual([]);
+      expect(device.notifications.store.getState().scheduled).toContainEqual(
+        expect.objectContaining({ channel: 'parking' }),
+      );
     }
   } else {
     expect(session?.state, 'a stopped session does not show as paid').not.toBe('active');

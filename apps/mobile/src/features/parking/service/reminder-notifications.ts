@@ -11,9 +11,9 @@ import type { i18n as I18n } from 'i18next';
 import { getAppLanguage } from '../../../i18n/app-language';
 import type { LocalNotification } from '../../../platform/notifications/notification-scheduler';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { getStopPath, PARKING_PATH } from '../parking-paths';
 
 const ID_PREFIX = 'parking:';
-const PARKING_PATH = '/parking';
 
 function createNotification(
   i18n: I18n,
@@ -25,7 +25,7 @@ function createNotification(
     zoneCode: session.zoneCode,
     time: getFormatter(getAppLanguage(i18n)).formatTime(deadlineMs),
   };
-  const stopPath = `${PARKING_PATH}?stop=${session.id}`;
+  const stopPath = getStopPath(session.id);
   return {
     id: ID_PREFIX + key,
     channel: 'parking',

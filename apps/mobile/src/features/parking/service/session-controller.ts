@@ -16,6 +16,7 @@ import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { createAutomaticStop } from './automatic-stop';
 import { updateReminders } from './reminder-notifications';
 import type { SessionRepository } from './session-repository';
+import { updateStatusNotification } from './status-notification';
 
 interface SessionState {
   /** The latest session, resolved or not. */
@@ -93,6 +94,8 @@ export async function createSessionController(
     }
     store.setState({ session, isSendingMessage });
     await updateReminders(context, session).catch(reportError);
+    await updateStatusNotification(context, session).catch(reportError);
+    await automaticStop.dismissObsoleteFailure(session).catch(reportError);
   }
 
   /** Runs `changeSession` exclusively, then updates the alarms and `store` to match. */

@@ -19,7 +19,10 @@ const DOWNLOAD_INTERVAL_MS = 15 * MINUTE_MS;
 
 export type SessionRepository = Awaited<ReturnType<typeof openSessionRepository>>;
 
-export async function openSessionRepository(context: RuntimeContext) {
+export async function openSessionRepository(
+  context: RuntimeContext,
+  handleDownload: () => Promise<void>,
+) {
   const { userDatabase, memberData, platform, sync } = context;
   await migrateParkingTables(userDatabase);
   const deviceId = await loadDeviceId(userDatabase, platform.createUuid);
@@ -61,7 +64,10 @@ export async function openSessionRepository(context: RuntimeContext) {
       }
     },
   });
-  const synchronizeHistory = async () => void (await downloadChanges());
+
+  async function synchronizeHistory(): Promise<void> {
+    if (await downloadChanges()) await handleDownload();
+  }
   sync.registerTask({ intervalMs: DOWNLOAD_INTERVAL_MS, synchronizeData: synchronizeHistory });
 
   /** Lists the current owner's sessions that this device started, the latest first. */

@@ -92,6 +92,17 @@ export function readRecords({ sql, ownerId }: OwnerScope): Promise<ParkingRecord
   );
 }
 
+/** Lists the running sessions that other devices started. */
+export function readRemoteRunningRecords({ sql, ownerId }: OwnerScope): Promise<ParkingRecord[]> {
+  return selectJsonArray(
+    sql,
+    `SELECT json_group_array(json(record)) AS items FROM parking_records
+     WHERE owner_id = ? AND record ->> 'state' NOT IN ('ended', 'failed')
+       AND id NOT IN (SELECT id FROM parking_sessions)`,
+    [ownerId],
+  );
+}
+
 /** Keeps a stored record of a higher version, which a restored server has lost. */
 export function writeRecords(
   { sql, ownerId }: OwnerScope,

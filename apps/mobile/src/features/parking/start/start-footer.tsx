@@ -1,14 +1,20 @@
-import { composeStartMessage, estimateCost } from '@guide/core/parking';
+import {
+  composeStartMessage,
+  getKnownEndMs,
+  quoteSession,
+  type OperatorEnd,
+} from '@guide/core/parking';
 import { formatTimestamp } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Button, SPACING, Text, useAsyncAction } from '../../../ui';
 import { MessagePreview } from '../components/message-preview';
 import { resolvePlan, type PlanInput } from '../components/plan-input';
 import { useParkingService } from '../context';
 import { useCanStopAutomatically, useSwappedDays } from '../use-parking-state';
+import { useQuoteFormatter } from '../use-quote-formatter';
 import type { ZoneSelection } from './use-zone-selection';
 
 interface StartFooterProps {
@@ -16,6 +22,7 @@ interface StartFooterProps {
   plate: string | null;
   smsNumber: string | null;
   planInput: PlanInput;
+  operatorEnd: OperatorEnd | null;
   timeMs: number;
 }
 
@@ -26,10 +33,10 @@ function findMissingInput({ zoneSelection, plate, smsNumber }: StartFooterProps)
 }
 
 export function StartFooter(props: StartFooterProps) {
-  const { plate, smsNumber, planInput, timeMs } = props;
-  const { zone, fix, hasAlternatives } = props.zoneSelection;
+  const { plate, smsNumber, planInput, operatorEnd, timeMs } = props;
+  const { zone, payment, fix, hasAlternatives } = props.zoneSelection;
   const { t } = useTranslation('parking');
-  const { formatPrice } = useFormatter();
+  const formatQuote = useQuoteFormatter();
   const { formatDeadline } = useCompactDateFormatter();
   const swappedDays = useSwappedDays();
   const canStopAutomatically = useCanStopAutomatically();
@@ -42,7 +49,7 @@ export function StartFooter(props: StartFooterProps) {
     async () => {
       if (!request) return;
       // `timeMs` is only as recent as the last render.
-      const endMs = resolvePlan(planInput, platform.clock.getTimeMs())?.endMs;
+      const endMs = (resolvePlan(planInput, platform.clock.getTimeMs()) ?? plan)?.endMs;
       await parking.startSession({
         ...request,
         plannedEndAt: endMs ? formatTimestamp(endMs) : null,
@@ -56,21 +63,28 @@ export function StartFooter(props: StartFooterProps) {
     <>
       {zone && plan?.endMs ? (
         <View style={styles.estimate}>
-          <Text weight="medium">{t('plan.until', { time: formatDeadline(plan.endMs) })}</Text>
-          <Text weight="bold" isTabular>
-            {t('start.estimatedCost', {
-              cost: formatPrice(
-                estimateCost(zone, { startMs: timeMs, endMs: plan.endMs }, swappedDays),
-              ),
+          <Text weight="medium">
+            {t('plan.until', {
+              time: formatDeadline(Math.min(plan.endMs, getKnownEndMs(operatorEnd))),
             })}
           </Text>
-          {!canStopAutomatically && (
-            <Text variant="caption" color="warning" align="center" style={styles.notice}>
-              {t('plan.manualStopFooter')}
-            </Text>
-          )}
+          <Text weight="bold" isTabular>
+            {formatQuote(quoteSession(zone, { startMs: timeMs, endMs: plan.endMs }, swappedDays))}
+          </Text>
+          <Text
+            variant="caption"
+            color={canStopAutomatically ? 'textMuted' : 'warning'}
+            style={styles.notice}
+          >
+            {t(canStopAutomatically ? 'plan.automaticStop' : 'plan.manualStop')}
+          </Text>
         </View>
       ) : null}
+      {payment?.status === 'unpaid' && payment.endMs < Infinity && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('start.beforePaidHours')}
+        </Text>
+      )}
       {zone && hasAlternatives && (
         <Text variant="caption" color="warning" weight="bold" align="center">
           {t('start.verifyZone', { zoneCode: zone.code })}
@@ -85,6 +99,7 @@ export function StartFooter(props: StartFooterProps) {
       )}
       <Button
         label={t('start.action')}
+        variant={payment?.status === 'unpaid' ? 'secondary' : 'primary'}
         isDisabled={!request}
         isLoading={startAction.isRunning}
         onPress={startAction.run}

@@ -1,47 +1,49 @@
-import { isUnverifiedSaturday } from '@guide/core/calendar';
-import { findPaidInterval, type PaidPeriod, type ParkingZone } from '@guide/core/parking';
-import { formatLocalDate, MINUTE_MS } from '@guide/core/time';
+import { dayTypeSchema, type DayType } from '@guide/core/calendar';
+import {
+  DEFAULT_BILLING_INCREMENT_MINUTES,
+  DEFAULT_MINIMUM_MINUTES,
+  findDayPeriods,
+  type ZoneTerms,
+} from '@guide/core/parking';
+import { MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
-import { Banner, Section, SPACING, Text } from '../../../ui';
-import { useSwappedDays } from '../use-parking-state';
+import { useFormatter } from '../../../hooks/use-formatter';
+import { Section, SPACING, Text } from '../../../ui';
 
 function formatMinuteOfDay(minuteOfDay: number): string {
   return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
 }
 
-/** Appears outside the zone's paid hours. Its text never states that parking is free. */
-export function PaidHoursNotice({ zone, timeMs }: { zone: ParkingZone; timeMs: number }) {
-  const { t } = useTranslation('parking');
-  const swappedDays = useSwappedDays();
-  const { formatDeadline } = useCompactDateFormatter();
-  const { startMs } = findPaidInterval(zone, timeMs, swappedDays);
-  if (startMs <= timeMs) return null;
-  return (
-    <Section>
-      {isUnverifiedSaturday(formatLocalDate(timeMs), swappedDays) ? (
-        <Banner tone="warning" message={t('tariff.unverifiedSaturday')} />
-      ) : (
-        <Banner message={t('tariff.outsidePaidHours', { time: formatDeadline(startMs) })} />
-      )}
-    </Section>
-  );
-}
-
-export function TariffDetails({ zone }: { zone: ParkingZone }) {
+export function TariffDetails({ zone }: { zone: ZoneTerms }) {
   const { t } = useTranslation('parking');
   const { formatDate, formatDuration } = useFormatter();
+  const formatMinutes = (minutes: number) => formatDuration(minutes * MINUTE_MS);
+  const {
+    maxMinutes,
+    billingIncrementMinutes = DEFAULT_BILLING_INCREMENT_MINUTES,
+    minimumMinutes = DEFAULT_MINIMUM_MINUTES,
+  } = zone;
 
-  const formatPeriod = ({ dayType, startMinute, endMinute }: PaidPeriod) =>
-    `${t(`tariff.dayTypes.${dayType}`)} ${formatMinuteOfDay(startMinute)}–${formatMinuteOfDay(endMinute)}`;
+  function formatHours(dayType: DayType): string | undefined {
+    const periods = findDayPeriods(zone, dayType)?.map(
+      (period) => `${formatMinuteOfDay(period.startMinute)}–${formatMinuteOfDay(period.endMinute)}`,
+    );
+    return periods && (periods.join(', ') || t('cost.free'));
+  }
+
   const dataDate = zone.dataDate && formatDate(Date.parse(zone.dataDate));
   const attributes = [
-    { label: t('tariff.paidHours'), value: zone.paidPeriods?.map(formatPeriod).join('\n') },
+    ...dayTypeSchema.options.map((dayType) => ({
+      label: t(`tariff.dayTypes.${dayType}`),
+      value: formatHours(dayType),
+    })),
     {
       label: t('tariff.maximum'),
-      value: zone.maxMinutes && formatDuration(zone.maxMinutes * MINUTE_MS),
+      value: maxMinutes === null ? t('tariff.noLimit') : maxMinutes && formatMinutes(maxMinutes),
     },
+    { label: t('tariff.billingIncrement'), value: formatMinutes(billingIncrementMinutes) },
+    { label: t('tariff.minimum'), value: formatMinutes(minimumMinutes) },
     { label: t('tariff.dataDate'), value: zone.isSample ? t('tariff.sample') : dataDate },
   ];
 
@@ -49,11 +51,11 @@ export function TariffDetails({ zone }: { zone: ParkingZone }) {
     <Section title={t('tariff.title')}>
       <View style={styles.attributes}>
         {attributes.map(({ label, value }) => (
-          <View key={label} style={styles.fact}>
-            <Text variant="caption" color="textMuted" style={styles.cell}>
+          <View key={label} style={styles.attribute}>
+            <Text color="textMuted" style={styles.cell}>
               {label}
             </Text>
-            <Text variant="caption" weight="medium" align="right" isTabular style={styles.cell}>
+            <Text weight="medium" align="right" isTabular style={styles.cell}>
               {value || t('tariff.unknown')}
             </Text>
           </View>
@@ -65,6 +67,6 @@ export function TariffDetails({ zone }: { zone: ParkingZone }) {
 
 const styles = StyleSheet.create({
   attributes: { gap: SPACING.xs },
-  fact: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
+  attribute: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
   cell: { flexShrink: 1 },
 });

@@ -1,15 +1,17 @@
 import type { LocationFix } from '@guide/core/geo';
 import {
-  createZoneIndex,
   getAccuracyMeters,
+  getPaymentState,
   isManualEntryCurrent,
+  MAX_ZONE_CODE_LENGTH,
   selectZoneFix,
   type ManualZoneEntry,
   type ZoneDetection,
 } from '@guide/core/parking';
-import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useRuleIndex, useSwappedDays, useZoneIndex } from '../use-parking-state';
 
 const NO_DETECTION: ZoneDetection = { zone: null, neighbors: [] };
 
@@ -27,16 +29,37 @@ function useZoneFix(timeMs: number): LocationFix | null {
   return fix;
 }
 
+/** Handles `/parking?zone=<code>`, which the offer on arrival opens. */
+function useZoneLink(selectCode: (code: string) => void): void {
+  const { zone: linkedCode } = useLocalSearchParams<{ zone?: string | string[] }>();
+  // The global router rejects calls during the first render of a cold start.
+  const navigation = useNavigation<{ setParams(params: { zone: undefined }): void }>();
+  const handleLink = useEffectEvent((code: string) => {
+    navigation.setParams({ zone: undefined });
+    selectCode(code.slice(0, MAX_ZONE_CODE_LENGTH));
+  });
+  useEffect(() => {
+    if (typeof linkedCode === 'string') handleLink(linkedCode);
+  }, [linkedCode]);
+}
+
 export type ZoneSelection = ReturnType<typeof useZoneSelection>;
 
 /** The code follows the detected zone, unless `isManualEntryCurrent` accepts a manual entry. */
 export function useZoneSelection(timeMs: number) {
-  const { publicData, platform } = useRuntime();
-  const zones = useStore(publicData.parkingZones.store, (state) => state.records);
+  const { platform } = useRuntime();
+  const index = useZoneIndex();
+  const ruleIndex = useRuleIndex();
+  const swappedDays = useSwappedDays();
   const fix = useZoneFix(timeMs);
   const [manualEntry, setManualEntry] = useState<ManualZoneEntry | null>(null);
 
-  const index = useMemo(() => createZoneIndex(zones), [zones]);
+  function setManualCode(code: string | null): void {
+    const enteredAtMs = platform.clock.getTimeMs();
+    setManualEntry(code === null ? null : { code, position: fix, enteredAtMs });
+  }
+  useZoneLink(setManualCode);
+
   const detection = useMemo(
     () => (fix ? index.detectZone(fix, getAccuracyMeters(fix)) : NO_DETECTION),
     [index, fix],
@@ -45,23 +68,21 @@ export function useZoneSelection(timeMs: number) {
     manualEntry && isManualEntryCurrent(manualEntry, fix, timeMs)
       ? manualEntry.code
       : (detection.zone?.code ?? '');
-  const zone = useMemo(() => index.findZoneByCode(code, fix), [index, code, fix]);
+  const mappedZone = useMemo(() => index.findZoneByCode(code, fix), [index, code, fix]);
+  const zone = mappedZone
+    ? ruleIndex.getTerms(mappedZone, timeMs)
+    : ruleIndex.findTermsByCode(code.trim(), timeMs);
 
   return {
-    index,
     fix,
     detection,
     code,
     zone,
+    payment: zone && getPaymentState(zone, timeMs, swappedDays),
     /** The position allows or suggests another zone. */
     hasAlternatives:
       detection.neighbors.length > 0 ||
       (detection.zone !== null && detection.zone.code !== zone?.code),
-    setManualCode: (manualCode: string | null) =>
-      setManualEntry(
-        manualCode === null
-          ? null
-          : { code: manualCode, position: fix, enteredAtMs: platform.clock.getTimeMs() },
-      ),
+    setManualCode,
   };
 }

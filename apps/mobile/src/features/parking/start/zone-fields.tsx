@@ -1,58 +1,39 @@
 import { MAX_ZONE_CODE_LENGTH } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../../hooks/use-formatter';
-import { useLocationPermission } from '../../../hooks/use-location';
-import { Banner, ChipGroup, CodeField, LocationBanner, Section, SPACING, Text } from '../../../ui';
+import { Banner, ChipField, CodeField, LocationBanner, Section, SPACING, Text } from '../../../ui';
 import type { ZoneSelection } from './use-zone-selection';
-
-function getHintKey({ code, zone, detection, fix }: ZoneSelection, canLocate: boolean) {
-  if (zone) return zone.code === detection.zone?.code ? 'zoneDetected' : 'zoneManual';
-  if (code.trim() !== '') return 'zoneUnknown';
-  if (fix) return detection.zone ? 'zoneEnter' : 'zoneMissing';
-  return canLocate ? 'zoneLocating' : 'zoneEnter';
-}
 
 export function ZoneFields({ selection }: { selection: ZoneSelection }) {
   const { t } = useTranslation('parking');
-  const { formatPrice } = useFormatter();
-  const permission = useLocationPermission();
-  const { code, zone, setManualCode } = selection;
-  const hintKey = getHintKey(selection, permission === 'granted');
-  const isUnknown = hintKey === 'zoneUnknown';
+  const { code, zone, hasAlternatives, setManualCode } = selection;
 
   return (
     <Section>
       <LocationBanner />
-      <View style={styles.field}>
-        <View style={styles.columns}>
-          <View style={styles.code}>
-            <CodeField
-              label={t('start.zoneCode')}
-              value={code}
-              onChangeText={setManualCode}
-              maxLength={MAX_ZONE_CODE_LENGTH}
-              selectTextOnFocus
-            />
-          </View>
-          {zone && (
-            <View style={styles.tariff}>
-              <Text variant="heading" align="right" isTabular>
-                {t('tariff.perHour', { price: formatPrice(zone.tariffPerHour) })}
-              </Text>
-              <Text variant="caption" color="textMuted" align="right">
-                {zone.city}
-              </Text>
-            </View>
+      <View style={styles.columns}>
+        <View style={styles.code}>
+          <CodeField
+            label={t('start.zoneCode')}
+            value={code}
+            onChangeText={setManualCode}
+            maxLength={MAX_ZONE_CODE_LENGTH}
+            selectTextOnFocus
+          />
+        </View>
+        <View style={styles.description}>
+          {zone?.city ? <Text weight="medium">{zone.city}</Text> : null}
+          {zone && !hasAlternatives && (
+            <Text variant="caption" color="textMuted">
+              {t('start.compareCode')}
+            </Text>
+          )}
+          {!zone && code.trim() !== '' && (
+            <Text role="alert" variant="caption" color="danger">
+              {t('start.zoneUnknown')}
+            </Text>
           )}
         </View>
-        <Text
-          role={isUnknown ? 'alert' : undefined}
-          variant="caption"
-          color={isUnknown ? 'danger' : 'textMuted'}
-        >
-          {t(`start.${hintKey}`)}
-        </Text>
       </View>
       <ZoneAlternatives selection={selection} />
     </Section>
@@ -71,26 +52,18 @@ function ZoneAlternatives({ selection }: { selection: ZoneSelection }) {
       .concat(detectedCode ?? [])
       .sort();
     return (
-      <>
-        <Banner
-          tone="warning"
-          title={t('start.neighborsTitle')}
-          message={t('start.neighborsMessage')}
-        />
-        <ChipGroup
-          label={t('start.map')}
-          options={codes.map((zoneCode) => ({ value: zoneCode, label: t('zone', { zoneCode }) }))}
-          value={zone?.code ?? ''}
-          onChange={setManualCode}
-        />
-      </>
+      <ChipField
+        label={t('start.neighbors')}
+        options={codes.map((zoneCode) => ({ value: zoneCode, label: t('zone', { zoneCode }) }))}
+        value={zone?.code ?? ''}
+        onChange={setManualCode}
+      />
     );
   }
   if (!zone || detectedCode === undefined || zone.code === detectedCode) return null;
   return (
     <Banner
       tone="warning"
-      title={t('start.neighborsTitle')}
       message={t('start.zoneMismatch', { zoneCode: detectedCode })}
       action={{
         label: t('start.useZone', { zoneCode: detectedCode }),
@@ -101,8 +74,7 @@ function ZoneAlternatives({ selection }: { selection: ZoneSelection }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.xs },
-  columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.lg },
-  code: { width: '40%' },
-  tariff: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  code: { width: '36%' },
+  description: { flex: 1, paddingBottom: SPACING.sm },
 });

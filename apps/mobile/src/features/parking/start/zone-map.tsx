@@ -1,48 +1,42 @@
-import { BUDAPEST_CENTER, getBoundingBox, type Coordinates } from '@guide/core/geo';
-import type { ParkingZone } from '@guide/core/parking';
-import { useMemo } from 'react';
+import { BUDAPEST_CENTER } from '@guide/core/geo';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLocationPermission } from '../../../hooks/use-location';
+import type { MapRegion } from '../../../platform/map/map-component';
 import { MapView, SPACING, useIsMapAvailable } from '../../../ui';
+import { useZoneOverlay } from '../map/use-zone-overlay';
+import { useZoneIndex } from '../use-parking-state';
 import type { ZoneSelection } from './use-zone-selection';
 
-const ZONE_ZOOM = 14;
-const VISIBLE_RADIUS_METERS = 1500;
+const ZONE_ZOOM = 14.1;
 
-function getFirstVertex(zone: ParkingZone | null): Coordinates | null {
-  const position = zone?.polygon.coordinates[0]?.[0]?.[0];
-  return position ? { lon: position[0], lat: position[1] } : null;
-}
-
-export function ZoneMap({ selection: { index, fix, zone } }: { selection: ZoneSelection }) {
+export function ZoneMap({ selection: { fix, zone } }: { selection: ZoneSelection }) {
   const { t } = useTranslation('parking');
   const isMapAvailable = useIsMapAvailable();
   const permission = useLocationPermission();
-  const { lat, lon } = fix ?? getFirstVertex(zone) ?? BUDAPEST_CENTER;
-  const polygons = useMemo(
-    () =>
-      index
-        .listZonesInBox(getBoundingBox({ lat, lon }, VISIBLE_RADIUS_METERS))
-        .map(({ id, code, polygon }) => ({
-          id,
-          geometry: polygon,
-          isSelected: code === zone?.code,
-        })),
-    [index, lat, lon, zone],
-  );
+  const index = useZoneIndex();
+  const [region, setRegion] = useState<MapRegion | null>(null);
+  const selectedCode = zone?.code;
+  const overlay = useZoneOverlay(region, { selectedCode, excludedPosition: fix ?? undefined });
+  const center = useMemo(() => {
+    if (fix) return { lat: fix.lat, lon: fix.lon };
+    const vertex = index.findZoneByCode(selectedCode ?? '', null)?.polygon.coordinates[0]?.[0]?.[0];
+    return vertex ? { lon: vertex[0], lat: vertex[1] } : BUDAPEST_CENTER;
+  }, [index, fix, selectedCode]);
 
   if (!isMapAvailable || permission !== 'granted') return null;
   return (
     <MapView
+      {...overlay}
       label={t('start.map')}
-      camera={{ center: { lat, lon }, zoom: ZONE_ZOOM }}
+      camera={{ center, zoom: ZONE_ZOOM }}
       isInteractive={false}
-      polygons={polygons}
-      userPosition={fix && { lat, lon }}
+      userPosition={fix && center}
+      onRegionChange={setRegion}
       style={styles.map}
     />
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 128, marginBottom: SPACING.sm } });
+const styles = StyleSheet.create({ map: { height: 150, marginBottom: SPACING.sm } });

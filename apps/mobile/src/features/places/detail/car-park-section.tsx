@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { Banner, Section, Text } from '../../../ui';
-import { formatPricePerHour } from '../place-labels';
+import { formatCarParkTariff, formatPricePerHour } from '../place-labels';
 
 export function CarParkSection({ place }: { place: Place }) {
   const { t } = useTranslation('places');
@@ -12,9 +12,10 @@ export function CarParkSection({ place }: { place: Place }) {
   const { tariffPerHour, tariffNote, capacity } = place.carPark ?? {};
   const price = getPricePerHour(place);
   const notes = [
-    price !== tariffPerHour &&
+    tariffPerHour !== undefined &&
+      price !== tariffPerHour &&
       t('carPark.regularPrice', { price: formatPricePerHour(tariffPerHour, t, formatter) }),
-    tariffNote,
+    price !== undefined && tariffNote,
     capacity !== undefined && t('carPark.capacity', { spaces: formatter.formatNumber(capacity) }),
   ].filter(Boolean);
 
@@ -22,7 +23,7 @@ export function CarParkSection({ place }: { place: Place }) {
     <Section title={t('carPark.tariff')}>
       <View>
         <Text variant={price === undefined ? 'body' : 'title'}>
-          {formatPricePerHour(price, t, formatter)}
+          {formatCarParkTariff(place, t, formatter)}
         </Text>
         {notes.length > 0 && <Text color="textMuted">{notes.join('\n')}</Text>}
       </View>

@@ -7,7 +7,7 @@ import { CategoryIcon, ListRow, SPACING, Text } from '../../../ui';
 import { usePlaceAddress } from '../hooks/use-place-address';
 import { OpeningStatusText } from '../opening-status-text';
 import { PlaceBadges } from '../place-badges';
-import { formatPricePerHour, getPlaceName } from '../place-labels';
+import { formatCarParkTariff, formatPricePerHour, getPlaceName } from '../place-labels';
 import { openPlace } from '../place-routes';
 
 interface PlaceRowProps {
@@ -48,8 +48,8 @@ export const PlaceRow = memo(function PlaceRow({
           </Text>
         )}
         {place.category === 'carpark' && price === undefined && (
-          <Text variant="caption" color="textMuted">
-            {t('carPark.unknownTariff')}
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {formatCarParkTariff(place, t, formatter)}
           </Text>
         )}
         <OpeningStatusText place={place} timeMs={timeMs} variant="caption" />

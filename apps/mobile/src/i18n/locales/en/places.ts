@@ -54,6 +54,7 @@ export const places = {
     tariff: shared.fields.tariff,
     pricePerHour: shared.labels.perHour,
     free: 'Free',
+    paid: 'Paid, price unknown',
     unknownTariff: 'Tariff unknown',
     regularPrice: 'With the discount, instead of {{price}}',
     capacity: 'Spaces: {{spaces}}',

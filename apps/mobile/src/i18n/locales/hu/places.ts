@@ -62,6 +62,7 @@ export const places: typeof en = {
     tariff: shared.fields.tariff,
     pricePerHour: shared.labels.perHour,
     free: 'Ingyenes',
+    paid: 'Fizetős, az árát nem ismerjük',
     unknownTariff: 'A díj nem ismert',
     regularPrice: 'Kedvezménnyel, {{price}} helyett',
     capacity: 'Férőhely: {{spaces}}',

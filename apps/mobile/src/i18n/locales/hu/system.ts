@@ -4,6 +4,7 @@ import type { system as en } from '../en/system';
 export const system: typeof en = {
   channels: {
     parking: 'Parkolási emlékeztetők',
+    parkingStatus: 'Futó parkolás',
     road: 'Közúti figyelmeztetések',
     driveStatus: 'A vezetési mód állapota',
     promotion: shared.placeLabels.promotions,

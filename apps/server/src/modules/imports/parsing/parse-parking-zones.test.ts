@@ -11,7 +11,7 @@ const NATIONAL_RECORD = {
   zoneid: '0601',
   telepules: 'Győr',
   fee: 440,
-  timetable: 'Ma: 08:00 - 18:00',
+  timetable: '',
   geometry: OPEN_RING.map(([lon, lat]) => ({ lat: String(lat), long: String(lon) })),
 };
 const ZONE = {
@@ -27,8 +27,8 @@ function createFeature(properties: object) {
   return { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates } };
 }
 
-function parseDocument(document: unknown) {
-  return parseParkingZones({ bytes: Buffer.from(JSON.stringify(document)) });
+function parseDocument(document: unknown, options = {}) {
+  return parseParkingZones({ ...options, bytes: Buffer.from(JSON.stringify(document)) });
 }
 
 it.each([
@@ -81,6 +81,45 @@ it("reads a zone's own number and rules", async () => {
   expect(entries[0]?.record).toEqual({ ...ZONE, ...rules });
 });
 
+it.each([
+  ['Ma: 08:00 - 20:00', '2017-12-08', 'workingDay', 1200, ['saturday', 'restDay']],
+  ['Ma: 08:00 - 23:59', '2017-12-25', 'restDay', 1440, ['workingDay', 'saturday']],
+  ['2017-12-09: 08:00 - 13:00', '2017-12-08', 'saturday', 780, ['workingDay', 'restDay']],
+  ['2017-12-11: 08:00 - 16:00', undefined, 'workingDay', 960, ['saturday', 'restDay']],
+])(
+  'reads the timetable "%s" with dataDate %s as the hours of a %s only',
+  async (timetable, dataDate, dayType, endMinute, unknownDayTypes) => {
+    const paidPeriods = [{ dayType, startMinute: 480, endMinute }];
+    expect(await parseDocument([{ ...NATIONAL_RECORD, timetable }], { dataDate })).toEqual({
+      entries: [
+        { location: 'record 1', record: { ...ZONE, paidPeriods, unknownDayTypes, dataDate } },
+      ],
+      issues: [],
+    });
+  },
+);
+
+it.each([
+  ['Ma: 08:00 - 20:00', 'without --data-date'],
+  ['2017-02-30: 08:00 - 20:00', 'ignored timetables'],
+  ['Ma: 20:00 - 08:00', 'ignored timetables'],
+])(
+  'keeps a zone whose timetable "%s" gives no hours, and warns',
+  async (timetable, expectedCause) => {
+    const { entries, issues } = await parseDocument([{ ...NATIONAL_RECORD, timetable }]);
+    expect(entries[0]?.record).toEqual(ZONE);
+    expect(issues).toMatchObject([
+      { severity: 'warning', message: expect.stringContaining(expectedCause) },
+    ]);
+  },
+);
+
+it('takes a missing property from the defaults', async () => {
+  const record = { ...NATIONAL_RECORD, telepules: '' };
+  const { entries } = await parseDocument([record], { defaults: { city: 'Győr' } });
+  expect(entries[0]?.record).toEqual(ZONE);
+});
+
 it('merges the polygons of a code, and rejects what could cause a wrong payment', async () => {
   const { entries, issues } = await parseDocument([
     NATIONAL_RECORD,
@@ -88,12 +127,14 @@ it('merges the polygons of a code, and rejects what could cause a wrong payment'
     { ...NATIONAL_RECORD, zoneid: 601 },
     { ...NATIONAL_RECORD, fee: '' },
     { ...NATIONAL_RECORD, fee: 600 },
+    { ...NATIONAL_RECORD, smsNumber: '+12025550101' },
   ]);
   expect(entries.map(({ record }) => record.polygon.coordinates)).toEqual([[[RING], [RING]]]);
   expect(issues).toMatchObject([
     { location: 'record 3', message: expect.stringContaining('leading zeros') },
     { location: 'record 4', message: expect.stringContaining('tariffPerHour') },
     { location: 'record 5', message: 'zone 0601 has another tariff in record 1' },
+    { location: 'record 6', message: 'zone 0601 has another smsNumber in record 1' },
   ]);
 });
 

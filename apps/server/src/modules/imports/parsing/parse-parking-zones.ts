@@ -1,17 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { ImportIssue } from '@guide/core/contracts/import-issues';
 import type { SourceParkingZone } from '@guide/core/dataset';
 import {
   NATIONAL_SMS_NUMBER_TEMPLATE,
   parkingZoneInputSchema,
   tariffSchema,
+  type PaidHours,
 } from '@guide/core/parking';
-import { getErrorMessage } from '@guide/core/text';
+import { createSearchKey, getErrorMessage } from '@guide/core/text';
 import { getParkingZoneKey } from '@guide/dataset';
 import { z } from 'zod';
 import { parseQuantity, parseTariff, TARIFF_LABELS } from './cell-values';
 import { decodeText, normalizeText, type ImportFile } from './decode-text';
+import { resolveDefaults } from './defaults';
 import { ImportFileError, InvalidRecordError, quoteValue } from './errors';
 import { detectFileType } from './file-type';
+import { parseTimetable } from './paid-hours';
 import {
   checkRecords,
   collectRecord,
@@ -38,15 +42,10 @@ const FIELD_BY_KEY = createFieldIndex({
   billingIncrementMinutes: [],
   minimumMinutes: [],
   paidPeriods: [],
+  unknownDayTypes: [],
+  timetable: [],
 });
-const UNUSED_NATIONAL_PROPERTIES = [
-  'color',
-  'description',
-  'distance',
-  'id',
-  'service_na',
-  'timetable',
-];
+const UNUSED_NATIONAL_PROPERTIES = ['color', 'description', 'distance', 'id', 'service_na'];
 
 const propertiesSchema = z.record(z.string(), z.unknown());
 const featureSchema = z.looseObject({ properties: propertiesSchema.nullable() });
@@ -73,22 +72,44 @@ function readFields(properties: Record<string, unknown>, ignoredNames: Set<strin
   return valueByField;
 }
 
-function parseZone(item: unknown, ignoredNames: Set<string>): SourceParkingZone {
+/** The file's options, and what its records have that cannot be used. */
+interface FileContext {
+  dataDate: string | undefined;
+  defaults: Partial<Record<string, string>>;
+  ignoredNames: Set<string>;
+  unusedTimetables: Record<'undated' | 'invalid', string[]>;
+}
+
+function readTimetable(text: string | undefined, context: FileContext): PaidHours {
+  if (!text) return {};
+  const result = parseTimetable(text, context.dataDate);
+  if (typeof result !== 'string') return result;
+  context.unusedTimetables[result].push(text);
+  return {};
+}
+
+function parseZone(item: unknown, context: FileContext): SourceParkingZone {
   const { geometry, ...ownProperties } = propertiesSchema.parse(item);
   const feature = featureSchema.safeParse(item).data;
   const valueByField = readFields(
     feature ? (feature.properties ?? {}) : ownProperties,
-    ignoredNames,
+    context.ignoredNames,
   );
 
   function findText(field: string): string | undefined {
-    if (!valueByField.has(field)) return undefined;
+    if (!valueByField.has(field)) return context.defaults[field];
     const text = scalarTextSchema.safeParse(valueByField.get(field)).data;
     if (text === undefined) throw new InvalidRecordError(`${field} must be text or a number`);
     return normalizeText(text);
   }
   const findQuantity = (field: string) => parseQuantity(field, findText(field));
 
+  const paidHours = valueByField.has('paidPeriods')
+    ? {
+        paidPeriods: valueByField.get('paidPeriods'),
+        unknownDayTypes: valueByField.get('unknownDayTypes'),
+      }
+    : readTimetable(findText('timetable'), context);
   const zone = parkingZoneInputSchema.parse({
     code: findText('code') ?? findText('zone'),
     city: findText('city'),
@@ -97,30 +118,44 @@ function parseZone(item: unknown, ignoredNames: Set<string>): SourceParkingZone 
     maxMinutes: findQuantity('maxMinutes'),
     billingIncrementMinutes: findQuantity('billingIncrementMinutes'),
     minimumMinutes: findQuantity('minimumMinutes'),
-    paidPeriods: valueByField.get('paidPeriods'),
+    ...paidHours,
     polygon: parseZoneGeometry(geometry),
   });
   // The number is part of the zone's key, which must not depend on whether a file states it.
   const isNational = zone.smsNumber === NATIONAL_SMS_NUMBER_TEMPLATE.replace('{code}', zone.code);
-  return isNational ? { ...zone, smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE } : zone;
+  const smsNumber = isNational ? NATIONAL_SMS_NUMBER_TEMPLATE : zone.smsNumber;
+  return { ...zone, smsNumber, dataDate: context.dataDate };
+}
+
+function findConflict(zone: SourceParkingZone, otherZone: SourceParkingZone): string | null {
+  if (zone.smsNumber !== otherZone.smsNumber) return 'smsNumber';
+  return isDeepStrictEqual(tariffSchema.parse(zone), tariffSchema.parse(otherZone))
+    ? null
+    : 'tariff';
 }
 
 /** Sources list each polygon of a zone as a record of its own. */
 function mergeZoneParts(result: ParseResult<SourceParkingZone>): ParseResult<SourceParkingZone> {
   const entryByKey = new Map<string, LocatedRecord<SourceParkingZone>>();
+  const entryByCityCode = new Map<string, LocatedRecord<SourceParkingZone>>();
   const { issues } = checkRecords(result, (entry) => {
     const zone = entry.record;
-    const firstEntry = entryByKey.get(getParkingZoneKey(zone));
+    const cityCode = createSearchKey(`${zone.code}/${zone.city}`);
+    const firstEntry = entryByKey.get(getParkingZoneKey(zone)) ?? entryByCityCode.get(cityCode);
     if (!firstEntry) {
       entryByKey.set(getParkingZoneKey(zone), entry);
-    } else if (isDeepStrictEqual(tariffSchema.parse(zone), tariffSchema.parse(firstEntry.record))) {
-      firstEntry.record.polygon.coordinates.push(...zone.polygon.coordinates);
-    } else {
+      entryByCityCode.set(cityCode, entry);
+      return null;
+    }
+    const conflict = findConflict(zone, firstEntry.record);
+    if (conflict) {
       return {
         severity: 'error',
-        message: `zone ${zone.code} has another tariff in ${firstEntry.location}`,
+        message: `zone ${zone.code} has another ${conflict} in ${firstEntry.location}`,
+        problem: { code: 'conflicting-record', otherLocation: firstEntry.location },
       };
     }
+    firstEntry.record.polygon.coordinates.push(...zone.polygon.coordinates);
     return null;
   });
   return { entries: [...entryByKey.values()], issues };
@@ -148,16 +183,32 @@ function readItems(file: ImportFile): unknown[] {
   return items;
 }
 
+function listFileWarnings({ ignoredNames, unusedTimetables }: FileContext): ImportIssue[] {
+  const { undated, invalid } = unusedTimetables;
+  const formatList = (texts: Iterable<string>) =>
+    [...new Set(texts)].slice(0, MAX_LISTED_PROPERTY_COUNT).map(quoteValue).join(', ');
+  const messages = [
+    ignoredNames.size > 0 && `ignored properties: ${formatList(ignoredNames)}`,
+    undated.length > 0 &&
+      `the timetable of ${undated.length} records is for "Ma" (today), so their paid hours stay unknown without --data-date`,
+    invalid.length > 0 && `ignored timetables: ${formatList(invalid)}`,
+  ];
+  return messages.flatMap((message) =>
+    message ? { severity: 'warning', location: 'file', message } : [],
+  );
+}
+
 export async function parseParkingZones(file: ImportFile): Promise<ParseResult<SourceParkingZone>> {
   const result: ParseResult<SourceParkingZone> = { entries: [], issues: [] };
-  const ignoredNames = new Set<string>();
+  const context: FileContext = {
+    dataDate: file.dataDate,
+    defaults: resolveDefaults(file, FIELD_BY_KEY),
+    ignoredNames: new Set(),
+    unusedTimetables: { undated: [], invalid: [] },
+  };
   for (const [index, item] of readItems(file).entries()) {
-    collectRecord(result, `record ${index + 1}`, () => parseZone(item, ignoredNames));
+    collectRecord(result, `record ${index + 1}`, () => parseZone(item, context));
   }
-  if (ignoredNames.size > 0) {
-    const names = [...ignoredNames].slice(0, MAX_LISTED_PROPERTY_COUNT).map(quoteValue);
-    const message = `ignored properties: ${names.join(', ')}`;
-    result.issues.unshift({ severity: 'warning', location: 'file', message });
-  }
+  result.issues.unshift(...listFileWarnings(context));
   return mergeZoneParts(result);
 }

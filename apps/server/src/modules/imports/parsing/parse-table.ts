@@ -1,4 +1,5 @@
 import type { ImportIssue } from '@guide/core/contracts/import-issues';
+import { formatUtcDate } from '@guide/core/time';
 import { decodeText, normalizeText, type ImportFile } from './decode-text';
 import { resolveDefaults } from './defaults';
 import { createEmptyFieldError, ImportFileError, InvalidRecordError, quoteValue } from './errors';
@@ -71,13 +72,13 @@ function parseRow<TRecord>(header: TableHeader<TRecord>, row: Cell[]): TRecord {
   for (const [columnIndex, cell] of row.entries()) {
     const field = columns[columnIndex]?.field;
     if (!field) continue;
-    if (cell instanceof Date) {
+    if (cell instanceof Date && !(format.dateFields?.includes(field) && cell.getTime())) {
       throw new InvalidRecordError(
         `${field} is a date or time; format the cell as text and retype it`,
         { code: 'date-cell', field },
       );
     }
-    const text = normalizeText(cell);
+    const text = cell instanceof Date ? formatUtcDate(cell.getTime()) : normalizeText(cell);
     if (text && !PLACEHOLDER_PATTERN.test(text)) cells[field] = text;
   }
   // The default position applies as a whole, and only to a row that has no part of its own.
@@ -86,7 +87,7 @@ function parseRow<TRecord>(header: TableHeader<TRecord>, row: Cell[]): TRecord {
   const emptyField = requiredFields.find(
     (field) => !cells[field] && !(position && isPositionField(field)),
   );
-  if (emptyField) throw createEmptyFieldError(emptyField);
+  if (emptyField && !format.allowsEmptyFields) throw createEmptyFieldError(emptyField);
   return format.parseRow({ ...defaults, ...position, ...cells });
 }
 

@@ -9,6 +9,10 @@ export interface TableFormat<TRecord, TField extends string = string> {
   headers: Record<TField, readonly string[]>;
   /** A table needs every field of one of these sets. The first that it has must not be empty. */
   requiredFieldSets: readonly (readonly NoInfer<TField>[])[];
+  /** Makes `requiredFieldSets` apply to the header only, so that `parseRow` checks each row. */
+  allowsEmptyFields?: boolean;
+  /** A workbook's date cell in one of these fields is passed as YYYY-MM-DD. In any other it is an error. */
+  dateFields?: readonly NoInfer<TField>[];
   /** The text of each field for the rows that lack it. `parseTable` sets it from the file. */
   defaults?: Partial<Record<NoInfer<TField>, string>>;
   /** Starts a comment that runs to the end of the row. */

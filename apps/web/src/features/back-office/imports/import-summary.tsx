@@ -77,9 +77,9 @@ export function RecordPreview({ records }: { records: PreviewRecord[] }) {
     forints === undefined ? undefined : t('perHour', { price: formatPrice(forints) });
 
   function describeRecord(record: PreviewRecord) {
-    if ('polygon' in record)
+    if (!('lat' in record))
       return {
-        name: record.code,
+        name: record.code ?? record.city,
         address: record.city,
         detail: formatTariff(record.tariffPerHour),
       };

@@ -1,7 +1,16 @@
-import { dayTypeSchema } from '@guide/core/calendar';
+import { dayTypeSchema, type DayType } from '@guide/core/calendar';
 import type { PaidPeriod, ParkingZoneInput } from '@guide/core/parking';
 import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
-import { ActionIcon, Button, Group, Input, NativeSelect, Stack, TextInput } from '@mantine/core';
+import {
+  ActionIcon,
+  Button,
+  Checkbox,
+  Group,
+  Input,
+  NativeSelect,
+  Stack,
+  TextInput,
+} from '@mantine/core';
 import { X } from 'lucide-react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,10 +40,30 @@ function TimeInput({
 export function PaidPeriodsField({ control }: { control: Control<ParkingZoneInput> }) {
   const { t } = useTranslation('backOffice');
   const { field, fieldState } = useController({ control, name: 'paidPeriods' });
+  const { field: unknownField } = useController({ control, name: 'unknownDayTypes' });
   const periods = field.value ?? [];
+  const unknownDayTypes = unknownField.value ?? [];
+  const dayTypesWithoutPeriods = dayTypeSchema.options.filter((dayType) =>
+    periods.every((period) => period.dayType !== dayType),
+  );
   // An absent `paidPeriods` means unknown hours, whereas `[]` would mean "always free".
   const setPeriods = (newPeriods: PaidPeriod[]) =>
     field.onChange(newPeriods.length > 0 ? newPeriods : null);
+
+  function setUnknown(dayType: DayType, isUnknown: boolean): void {
+    const dayTypes = dayTypesWithoutPeriods.filter((other) =>
+      other === dayType ? isUnknown : unknownDayTypes.includes(other),
+    );
+    unknownField.onChange(dayTypes.length > 0 ? dayTypes : null);
+  }
+
+  function addPeriod(): void {
+    // A day type is free only once a moderator says so.
+    if (periods.length === 0) {
+      unknownField.onChange(dayTypesWithoutPeriods.filter((type) => type !== NEW_PERIOD.dayType));
+    }
+    setPeriods([...periods, NEW_PERIOD]);
+  }
 
   return (
     <Input.Wrapper
@@ -81,9 +110,18 @@ export function PaidPeriodsField({ control }: { control: Control<ParkingZoneInpu
             </Group>
           );
         })}
-        <Button variant="default" size="sm" onClick={() => setPeriods([...periods, NEW_PERIOD])}>
+        <Button variant="default" size="sm" onClick={addPeriod}>
           {t('zones.addPeriod')}
         </Button>
+        {periods.length > 0 &&
+          dayTypesWithoutPeriods.map((dayType) => (
+            <Checkbox
+              key={dayType}
+              label={t('zones.freeDayType', { dayType: t(`zones.dayTypes.${dayType}`) })}
+              checked={!unknownDayTypes.includes(dayType)}
+              onChange={(event) => setUnknown(dayType, !event.currentTarget.checked)}
+            />
+          ))}
       </Stack>
     </Input.Wrapper>
   );

@@ -6,6 +6,7 @@ import { useFormatter } from '../../../i18n/use-language';
 import { QueryState } from '../../../ui';
 import { CheckboxField, FormDialog, TextField } from '../form';
 import { DataTable, DeleteButton, DialogButton, SectionPage, useRouteQuery } from '../shared';
+import { CalendarYears } from './calendar-years';
 
 function SwappedDayDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('backOffice');
@@ -48,29 +49,32 @@ export function SwappedDaysPage() {
       }
     >
       <QueryState query={useRouteQuery(routes.listSwappedDays, {})}>
-        {({ swappedDays }) => (
-          <DataTable
-            rows={swappedDays}
-            columns={[
-              {
-                header: t('swappedDays.date'),
-                renderCell: ({ id }) => formatDate(Date.parse(id)),
-                renderDetail: ({ id }) => formatWeekday(Date.parse(id)),
-              },
-              {
-                header: t('zones.dayType'),
-                renderCell: ({ isWorkingDay }) =>
-                  t(`zones.dayTypes.${isWorkingDay ? 'workingDay' : 'restDay'}`),
-              },
-            ]}
-            renderActions={({ id }) => (
-              <DeleteButton
-                name={formatDate(Date.parse(id))}
-                message={t('swappedDays.deleteMessage')}
-                sendRequest={() => api.request(routes.removeSwappedDay, { params: { id } })}
-              />
-            )}
-          />
+        {(calendar) => (
+          <>
+            <CalendarYears {...calendar} />
+            <DataTable
+              rows={calendar.swappedDays}
+              columns={[
+                {
+                  header: t('swappedDays.date'),
+                  renderCell: ({ id }) => formatDate(Date.parse(id)),
+                  renderDetail: ({ id }) => formatWeekday(Date.parse(id)),
+                },
+                {
+                  header: t('zones.dayType'),
+                  renderCell: ({ isWorkingDay }) =>
+                    t(`zones.dayTypes.${isWorkingDay ? 'workingDay' : 'restDay'}`),
+                },
+              ]}
+              renderActions={({ id }) => (
+                <DeleteButton
+                  name={formatDate(Date.parse(id))}
+                  message={t('swappedDays.deleteMessage')}
+                  sendRequest={() => api.request(routes.removeSwappedDay, { params: { id } })}
+                />
+              )}
+            />
+          </>
         )}
       </QueryState>
     </SectionPage>

@@ -48,8 +48,8 @@ export function NewPlaceDialog({
 
 /** Includes a key for each absent field, so that the form detects a cleared one. */
 function extractContent(place: Place): PlaceContent {
-  const { tariffPerHour, tariffNote, isParkAndRide, capacity } = place.carPark ?? {};
-  const carPark = place.carPark && { tariffPerHour, tariffNote, isParkAndRide, capacity };
+  const { tariffPerHour, tariffNote, hasFee, isParkAndRide, capacity } = place.carPark ?? {};
+  const carPark = place.carPark && { tariffPerHour, tariffNote, hasFee, isParkAndRide, capacity };
   return { ...extractListing(place), carPark, event: place.event };
 }
 

@@ -1,0 +1,74 @@
+import { compileOpeningHours } from '@guide/core/opening-hours';
+import type { Place } from '@guide/core/places';
+import { createTestZone, ZONE_CENTER } from '@guide/core/test/parking-fixtures';
+import { HOUR_MS } from '@guide/core/time';
+import { expect, it } from 'vitest';
+import { findCheapestOption, listParkingOptions, type ParkingOption } from './parking-options';
+
+const STREET = {
+  distanceMeters: 0,
+  zone: createTestZone({
+    maxMinutes: 180,
+    paidPeriods: [{ dayType: 'workingDay', startMinute: 480, endMinute: 1080 }],
+  }),
+};
+
+function createCarPark(name: string, distanceMeters: number, fields: Partial<Place> = {}) {
+  const place = { ...ZONE_CENTER, id: name, name, address: '', ...fields };
+  return { distanceMeters, place: { ...place, category: 'carpark', source: 'provider' } as const };
+}
+
+function compareAt(time: string, hourCount: number, carParks: ReturnType<typeof createCarPark>[]) {
+  const startMs = Date.parse(`2027-01-06T${time}+01:00`);
+  const stay = { startMs, endMs: startMs + hourCount * HOUR_MS };
+  return listParkingOptions({ street: STREET, carParks }, stay, []);
+}
+
+function formatOption(option: ParkingOption): string {
+  const name = 'zone' in option ? option.zone.code : option.place.name;
+  return `${name} ${option.restriction ?? option.quote?.cost ?? '?'} ${option.walkingMinutes}`;
+}
+
+const CAR_PARKS = [
+  createCarPark('Far', 700, { carPark: { tariffPerHour: 300 } }),
+  createCarPark('Club', 100, { carPark: { tariffPerHour: 500 }, discountPercent: 15 }),
+  createCarPark('Unpriced', 50),
+];
+
+it('orders by the cost of the stay and the walk, and finds the cheapest', () => {
+  const options = compareAt('10:00', 2, CAR_PARKS);
+  expect(options.map(formatOption)).toEqual([
+    'Club 850 2',
+    'Z1 1200 0',
+    'Far 600 12',
+    'Unpriced ? 1',
+  ]);
+  expect(findCheapestOption(options)).toBe(options[2]);
+});
+
+it("applies the street's limit only to its paid hours", () => {
+  expect(compareAt('10:00', 4, CAR_PARKS).map(formatOption).at(-1)).toBe('Z1 timeLimit 0');
+  expect(compareAt('17:00', 4, CAR_PARKS).map(formatOption)[0]).toBe('Z1 600 0');
+});
+
+it('does not recommend a car park that closes during the stay', () => {
+  const compiledHours = compileOpeningHours('Mo-Su 06:00-11:00')!;
+  const carPark = createCarPark('Market', 50, { carPark: { tariffPerHour: 0 }, compiledHours });
+  const options = compareAt('10:00', 2, [carPark]);
+  expect(options.map(formatOption)).toEqual(['Z1 1200 0', 'Market closed 1']);
+  expect(findCheapestOption(options)).toBeNull();
+});
+
+it('keeps the nearest car park among many priced ones', () => {
+  const pricedCarParks = [1, 2, 3, 4, 5].map((index) =>
+    createCarPark(`P${index}`, 100 * index, { carPark: { tariffPerHour: 100 } }),
+  );
+  const options = compareAt('10:00', 1, [...pricedCarParks, createCarPark('', 20)]);
+  expect(options.map(formatOption)).toEqual([
+    'P1 100 2',
+    'P2 100 4',
+    'P3 100 5',
+    'Z1 600 0',
+    ' ? 1',
+  ]);
+});

@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { createSearchKey } from '../../lib/text';
+import { formatLocalDate } from '../../lib/time';
+import { createPaidHours, findDayPeriods } from './paid-time';
+import {
+  isNationalZoneCode,
+  NATIONAL_SMS_NUMBER_TEMPLATE,
+  tariffSchema,
+  type ParkingZone,
+  type Tariff,
+  type ZoneTerms,
+} from './parking-zone';
+
+const CITY_WORD_SEPARATOR_PATTERN = /[\s.,]+/;
+
+/** States some of the terms of the zone `code`, or of every zone of `city`. It has no geometry. */
+export const parkingRuleContentSchema = z.object({
+  code: z.string().optional(),
+  city: z.string().optional(),
+  /** The first day on which the rule applies. */
+  startDate: z.iso.date().optional(),
+  ...tariffSchema.partial().shape,
+  /** The day on which the rule was last known to be correct. */
+  dataDate: z.iso.date().optional(),
+});
+export type ParkingRuleContent = z.infer<typeof parkingRuleContentSchema>;
+
+export const parkingRuleSchema = parkingRuleContentSchema.extend({ id: z.string() });
+export type ParkingRule = z.infer<typeof parkingRuleSchema>;
+
+type ZoneRecord = Pick<ParkingZone, 'code' | 'city' | 'smsNumber'> & Partial<ParkingZone>;
+
+export interface RuleIndex {
+  /** Returns the terms of `zone` on the day of `timeMs`. */
+  getTerms(zone: ParkingZone, timeMs: number): ZoneTerms;
+  /** Returns the terms of a national zone that has no polygon, if the rules give its tariff. */
+  findTermsByCode(code: string, timeMs: number): ZoneTerms | null;
+}
+
+function listCityWords(city: string): string[] {
+  return createSearchKey(city).split(CITY_WORD_SEPARATOR_PATTERN).filter(Boolean);
+}
+
+/** A national code is unique in the country, whereas two cities can each have a zone `A`. */
+function getScopeKey(code: string, cityWords: readonly string[]): string {
+  return `${code.toUpperCase()}/${isNationalZoneCode(code) ? '' : cityWords.join(' ')}`;
+}
+
+/** Rule ids are derived from this key, so changing it makes the next import replace every rule. */
+export function getParkingRuleKey({ code = '', city = '', startDate = '' }: ParkingRuleContent) {
+  return `${getScopeKey(code, listCityWords(city))}/${startDate}`;
+}
+
+/** Lists the most specific scope first: the code, then `Budapest V. kerület`, then `Budapest`. */
+function listScopeKeys({ code, city }: ZoneRecord): string[] {
+  const words = listCityWords(city);
+  const cities = words.map((_, index) => words.slice(0, words.length - index));
+  return [
+    ...[...cities, []].map((cityWords) => getScopeKey(code, cityWords)),
+    ...cities.map((cityWords) => getScopeKey('', cityWords)),
+  ];
+}
+
+function isZoneNewer({ dataDate }: ZoneRecord, rule: ParkingRuleContent): boolean {
+  if (!dataDate || !rule.dataDate) return false;
+  return dataDate > rule.dataDate && dataDate > (rule.startDate ?? '');
+}
+
+/**
+ * Takes each value from the first of `rules` that states it. The zone's own value takes precedence
+ * only if a moderator entered it, or if its data is newer than that rule's.
+ */
+function mergeTerms(zone: ZoneRecord, rules: readonly ParkingRuleContent[]): ZoneTerms | null {
+  function findOrigin(
+    field: keyof Tariff,
+    hasValue = (origin: ParkingRuleContent) => origin[field] !== undefined,
+  ): ParkingRuleContent {
+    const rule = rules.find(hasValue);
+    if (!rule) return zone;
+    const hasPrecedence = zone.editedFields?.includes(field) || isZoneNewer(zone, rule);
+    return hasPrecedence && hasValue(zone) ? zone : rule;
+  }
+
+  const { tariffPerHour, dataDate, startDate } = findOrigin('tariffPerHour');
+  if (tariffPerHour === undefined) return null;
+  return {
+    code: zone.code,
+    city: zone.city,
+    smsNumber: zone.smsNumber,
+    isSample: zone.isSample,
+    dataDate: dataDate ?? startDate,
+    tariffPerHour,
+    maxMinutes: findOrigin('maxMinutes').maxMinutes,
+    billingIncrementMinutes: findOrigin('billingIncrementMinutes').billingIncrementMinutes,
+    minimumMinutes: findOrigin('minimumMinutes').minimumMinutes,
+    ...createPaidHours((dayType) => {
+      const hasHours = (origin: ParkingRuleContent) => Boolean(findDayPeriods(origin, dayType));
+      return findDayPeriods(findOrigin('paidPeriods', hasHours), dayType);
+    }),
+  };
+}
+
+export function createRuleIndex(rules: readonly ParkingRuleContent[]): RuleIndex {
+  const rulesByScope = new Map<string, ParkingRuleContent[]>();
+  for (const rule of rules) {
+    const scopeKey = getScopeKey(rule.code ?? '', listCityWords(rule.city ?? ''));
+    const scopeRules = rulesByScope.get(scopeKey);
+    if (scopeRules) scopeRules.push(rule);
+    else rulesByScope.set(scopeKey, [rule]);
+  }
+
+  /** Within a scope, the rule that started last comes first. */
+  function listRulesInForce(scopeKeys: readonly string[], timeMs: number): ParkingRuleContent[] {
+    const date = formatLocalDate(timeMs);
+    return scopeKeys.flatMap((scopeKey) =>
+      (rulesByScope.get(scopeKey) ?? [])
+        .filter(({ startDate = '' }) => startDate <= date)
+        .sort((first, second) => ((first.startDate ?? '') < (second.startDate ?? '') ? 1 : -1)),
+    );
+  }
+
+  const findTerms = (zone: ZoneRecord, timeMs: number) =>
+    mergeTerms(zone, listRulesInForce(listScopeKeys(zone), timeMs));
+
+  return {
+    getTerms: (zone, timeMs) => findTerms(zone, timeMs) ?? zone,
+    findTermsByCode(code, timeMs) {
+      if (!isNationalZoneCode(code)) return null;
+      const codeRules = listRulesInForce([getScopeKey(code, [])], timeMs);
+      const city = codeRules.find((rule) => rule.city)?.city ?? '';
+      return findTerms({ code, city, smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE }, timeMs);
+    },
+  };
+}
