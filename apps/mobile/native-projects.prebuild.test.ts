@@ -12,6 +12,8 @@ const { readPlist, readText, readXml, runCommand, deleteProjects } = await gener
 });
 afterAll(deleteProjects);
 
+const QUICK_ACTIONS_DIRECTORY = '../../node_modules/expo-quick-actions';
+
 function listNavigatorSchemes(system: 'android' | 'ios'): string[] {
   return Object.values(NAVIGATOR_LINKS[system]).map(({ probeUrl }) => probeUrl.split(':')[0]);
 }
@@ -52,6 +54,16 @@ describe('the iOS project', async () => {
     });
   });
 
+  test('links the patched shortcut module, which keeps the shortcut that launches a scene', async () => {
+    const { stdout } = await runCommand`expo-modules-autolinking resolve --platform apple --json`;
+    expect(JSON.parse(stdout).modules).toContainEqual(
+      expect.objectContaining({ appDelegateSubscribers: ['ExpoQuickActionsAppDelegate'] }),
+    );
+    expect(await readText(`${QUICK_ACTIONS_DIRECTORY}/ios/AppDelegate.swift`)).toContain(
+      'initialAction = shortcutItem',
+    );
+  });
+
   test('may ask which navigation apps are installed', () => {
     expect(infoPlist.LSApplicationQueriesSchemes).toEqual(listNavigatorSchemes('ios'));
   });
@@ -61,6 +73,9 @@ describe('the Android project', async () => {
   const { manifest } = await readXml(`${ANDROID_MAIN_DIRECTORY}/AndroidManifest.xml`);
   const [application] = manifest.application;
   const [mainActivity] = application.activity;
+  const { stdout } = await runCommand`expo-modules-autolinking resolve --platform android --json`;
+  const { configuration, modules } = JSON.parse(stdout);
+  const linkedProjects = modules.flatMap(({ projects = [] }) => projects);
 
   test('has the application id and the Maps key', async () => {
     expect(await readText('android/app/build.gradle')).toContain("applicationId 'test.guide'");
@@ -93,6 +108,24 @@ describe('the Android project', async () => {
     expect(schemes).toEqual(['https', ...listNavigatorSchemes('android')]);
   });
 
+  test('hands a link or a shortcut to its one activity', () => {
+    expect(mainActivity.$).toMatchObject({
+      'android:exported': 'true',
+      'android:launchMode': 'singleTask',
+    });
+  });
+
+  test("compiles the patched shortcut module, and has the shortcuts' icon", async () => {
+    const project = linkedProjects.find(({ name }) => name === 'expo-quick-actions');
+    expect(project).not.toHaveProperty('publication');
+    expect(
+      await readText(
+        `${QUICK_ACTIONS_DIRECTORY}/android/src/main/java/expo/modules.quickactions/QuickActionsReactActivityLifecycleListener.kt`,
+      ),
+    ).toContain('handleShortcutIntent');
+    expect(application.$['android:icon']).toBe('@mipmap/ic_launcher');
+  });
+
   test('keeps its activity when the font size or the language changes', () => {
     expect(mainActivity.$['android:configChanges'].split('|')).toEqual(
       expect.arrayContaining(['fontScale', 'locale', 'orientation']),
@@ -100,12 +133,8 @@ describe('the Android project', async () => {
   });
 
   test('compiles the patched expo-speech instead of linking the prebuilt one', async () => {
-    const { stdout } = await runCommand`expo-modules-autolinking resolve --platform android --json`;
-    const { configuration, modules } = JSON.parse(stdout);
     expect(configuration.buildFromSource).toEqual(['expo-speech']);
-    expect(modules.flatMap(({ projects = [] }) => projects)).toContainEqual(
-      expect.objectContaining({ name: 'expo-speech' }),
-    );
+    expect(linkedProjects).toContainEqual(expect.objectContaining({ name: 'expo-speech' }));
     expect(
       await readText(
         '../../node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt',

@@ -42,7 +42,6 @@ export function createTestRequest(overrides: Partial<ParkingRequest> = {}): Park
     zone,
     smsNumber: zone.smsNumber,
     plannedEndAt: null,
-    carPosition: ZONE_CENTER,
     ...overrides,
   };
 }

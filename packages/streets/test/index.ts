@@ -1,3 +1,4 @@
+export * from './drive-legs';
 export * from './fake-street-lookup';
 export * from './run-drive';
 export * from './straightest-route';

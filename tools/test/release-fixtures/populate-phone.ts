@@ -41,6 +41,9 @@ export async function writeOfflineData(runtime: AppRuntime, roadEventId: string)
   await account.setDisplayName('Minta Ödön');
   await drive.settings.updateState({ nightMode: 'on' });
   await parking.preferences.updateState({ carrier: '30' });
+  await runtime.settings.updateState({ navigatorId: 'waze' });
+  await runtime.trip.settings.updateState({ isArrivalOfferEnabled: false });
+  await runtime.parkedCar.saveDraft({ position: ZONE_CENTER, note: '2. szint', photoBase64 });
   await parking.startSession(createTestRequest({ plate: 'AABB123', plannedEndAt }));
   await parking.updateSession({ type: 'startReplyReceived' });
   await runtime.notificationPreferences.setTopicEnabled('sport', true);

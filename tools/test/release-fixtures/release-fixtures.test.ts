@@ -95,6 +95,7 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
       cards: await readCards(runtime),
       conflicts: wallet.store.getState().conflicts,
       sessions: await parking.listSessions(),
+      car: runtime.parkedCar.store.getState().car,
       plates: parking.vehicles.store
         .getState()
         .vehicles.map(({ plate }) => plate)
@@ -108,9 +109,10 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
       cards: EXPECTED_CARDS,
       conflicts: [{ content: { name: 'Klub', note: 'Losing edit' } }],
       sessions: [
-        { plate: 'AABB123', state: 'active', carPosition: { lat: 47.5, lon: 19.05 } },
+        { plate: 'AABB123', state: 'active' },
         { plate: 'ABC123', state: 'ended' },
       ],
+      car: { position: { lat: 47.5, lon: 19.05 } },
       plates: ['AABB123', 'ABC123'],
       carrier: '30',
       nightMode: 'on',
@@ -118,6 +120,24 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
       displayName: 'Minta Ödön',
       language: 'hu',
     });
+  });
+
+  test.runIf(release === '1.0').each([
+    ['and its position', { lat: 47.5, lon: 19.05 }],
+    ['without a position', null],
+  ])("its running session's note on the car %s becomes the parked car", async (_, position) => {
+    const note = 'A "Kék" pékség előtt';
+    const device = createTestDevice();
+    await restoreUserDatabase(device, paths.userDatabase);
+    const connection = await device.databases.openConnection('user.db');
+    await connection.executeScript(
+      `UPDATE parking_sessions SET session =
+       json_set(session, '$.carNote', '${note}', '$.carPosition', json('${JSON.stringify(position)}'))`,
+    );
+    await connection.closeConnection();
+
+    const { parkedCar } = await device.launchApp();
+    expect(parkedCar.store.getState().car).toMatchObject({ note, position });
   });
 
   test('its user database shows vehicles and preferences offline, queued changes included', async () => {

@@ -2,12 +2,15 @@ import { SECOND_MS, systemClock } from '@guide/core/time';
 import { router } from 'expo-router';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PermissionStatus } from '../../src/platform/permission-status';
+import { SHORTCUT_PATHS } from '../../src/platform/shortcuts/shortcut-menu';
 import type { RuntimeLoader } from '../../src/runtime/runtime-loader';
 import { createSimulatedDevice } from '../stand-ins/simulated-device';
 import { loadDemoDrive } from './demo-drive';
+import { createDemoTrip } from './demo-trip';
 import { createDrivePlayer } from './drive-player';
 import { receivePushMessages } from './receive-push-messages';
 import type { SimulatorSettings } from './simulator-settings';
+import { waitForState } from './wait-for-state';
 
 const STATIONARY_FIX_INTERVAL_MS = 5 * SECOND_MS;
 const PUSH_POLL_INTERVAL_MS = 2 * SECOND_MS;
@@ -62,6 +65,7 @@ export function createBrowserSimulator(
     screen: services.screen.store,
     secureStorage: services.secureStorage.store,
     sensors: sensorStore,
+    shortcuts: services.shortcuts.store,
     sms: services.sms.store,
   };
   const resetStates: Record<string, object> = {
@@ -100,24 +104,18 @@ export function createBrowserSimulator(
 
   /** Opens the drive screen as a link would, and resolves once the app receives drive updates. */
   async function openDriveMode(): Promise<void> {
-    if (stores.location.getState().driveNotification) return;
     services.device.setForeground(true);
-    router.navigate('/drive');
-    await new Promise<void>((resolve) => {
-      const unsubscribe = stores.location.subscribe(({ driveNotification }) => {
-        if (!driveNotification) return;
-        unsubscribe();
-        resolve();
-      });
-    });
+    router.navigate(SHORTCUT_PATHS.startDrive);
+    await waitForState(stores.location, ({ driveNotification }) => driveNotification !== null);
   }
 
   async function playDemoDrive(): Promise<void> {
     const fixes = await loadDemoDrive(await loadRuntime(), getPosition());
-    await openDriveMode();
+    if (!stores.location.getState().driveNotification) await openDriveMode();
     await drivePlayer.playDrive(fixes);
   }
 
+  const demoTrip = createDemoTrip({ services, drivePlayer, loadRuntime, openDriveMode });
   const { advanceClock } = simulatedDevice;
-  return { settings, services, stores, drivePlayer, playDemoDrive, advanceClock };
+  return { settings, services, stores, drivePlayer, demoTrip, playDemoDrive, advanceClock };
 }

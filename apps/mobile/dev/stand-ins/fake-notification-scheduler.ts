@@ -1,5 +1,6 @@
 import type { Clock } from '@guide/core/time';
 import { createStore } from 'zustand/vanilla';
+import { createBufferedEmitter } from '../../src/platform/buffered-emitter';
 import {
   hasNotificationSound,
   isPassiveChannel,
@@ -32,8 +33,7 @@ export function createFakeNotificationScheduler(clock: Clock) {
     visible: [],
     delivered: [],
   }));
-  const responseListeners = new Set<(path: string) => void>();
-  let launchPath: string | null = null;
+  const responses = createBufferedEmitter<string>();
 
   function showNotification(notification: TimedNotification): void {
     if (store.getState().permission !== 'granted') return;
@@ -79,12 +79,7 @@ export function createFakeNotificationScheduler(clock: Clock) {
         visible: visible.filter(isRetained),
       }));
     },
-    addResponseListener(listener) {
-      responseListeners.add(listener);
-      if (launchPath !== null) listener(launchPath);
-      launchPath = null;
-      return () => void responseListeners.delete(listener);
-    },
+    addResponseListener: responses.addListener,
   };
 
   return {
@@ -104,9 +99,7 @@ export function createFakeNotificationScheduler(clock: Clock) {
       if (!notification) throw new Error(`No visible notification has id "${notificationId}"`);
       if (!notification.isSticky)
         store.setState({ visible: visible.filter((other) => other !== notification) });
-      const path = (target === 'action' && notification.actionPath) || notification.path;
-      if (responseListeners.size === 0) launchPath = path;
-      responseListeners.forEach((listener) => listener(path));
+      responses.emitEvent((target === 'action' && notification.actionPath) || notification.path);
     },
   };
 }

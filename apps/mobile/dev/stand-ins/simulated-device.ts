@@ -13,6 +13,7 @@ import { createFakePhotoPicker } from './fake-photo-picker';
 import { createFakePushGateway } from './fake-push-gateway';
 import { createFakeScreenController } from './fake-screen-controller';
 import { createFakeSecureStorage } from './fake-secure-storage';
+import { createFakeShortcutMenu } from './fake-shortcut-menu';
 import { createFakeSmsGateway } from './fake-sms-gateway';
 
 interface SimulatedDeviceOptions {
@@ -51,6 +52,7 @@ export function createSimulatedDevice({
     push: createFakePushGateway(network),
     screen: createFakeScreenController(),
     secureStorage: createFakeSecureStorage(),
+    shortcuts: createFakeShortcutMenu(device),
     sms: createFakeSmsGateway(clock, notifications),
   };
 

@@ -17,18 +17,14 @@ export function DriveControls({ simulator }: PanelProps) {
     <Section title="Drive">
       <p className="hint">
         {settings.isSampleDataset
-          ? 'The demo drive starts drive mode, passes a camera and ends in zone Z1. Then end drive mode and tap Park.'
+          ? 'The demo drive starts drive mode, passes a camera and ends in zone Z1.'
           : 'The demo drive starts drive mode and passes the fixed camera nearest to the position.'}
       </p>
       <div className="actions">
         {progress === null ? (
-          <button className="primary" onClick={() => startPlayback(playDemoDrive)}>
-            Play the demo drive
-          </button>
+          <button onClick={() => startPlayback(playDemoDrive)}>Play the demo drive</button>
         ) : (
-          <button className="primary" onClick={drivePlayer.stopDrive}>
-            Stop the drive
-          </button>
+          <button onClick={drivePlayer.stopDrive}>Stop the drive</button>
         )}
         <label className="button">
           Play a GPX file
@@ -47,7 +43,7 @@ export function DriveControls({ simulator }: PanelProps) {
       {errorMessage && <p role="alert">{errorMessage}</p>}
       <Choice<string>
         label="Playback rate"
-        options={{ 1: 'Real time', 2: '2×', 4: '4×', 16: '16×', Infinity: 'Instant' }}
+        options={{ 1: 'Real time', 2: '2×', 4: '4×', 8: '8×', 16: '16×', Infinity: 'Instant' }}
         value={String(playbackRate)}
         onChange={(value) => drivePlayer.store.setState({ playbackRate: Number(value) })}
       />

@@ -11,7 +11,9 @@ import { NotificationTray } from './notification-tray';
 import { PanelHeader } from './panel-header';
 import { PermissionControls } from './permission-controls';
 import { PositionControls } from './position-controls';
+import { ShortcutControls } from './shortcut-controls';
 import { StatusBar } from './status-bar';
+import { TripControls } from './trip-controls';
 import './simulator.css';
 import './workbench.css';
 
@@ -43,6 +45,7 @@ export function Workbench() {
         <aside className="panel" aria-label="Simulator">
           <PanelHeader simulator={simulator} />
           <div>
+            <TripControls simulator={simulator} />
             <DriveControls simulator={simulator} />
             <PositionControls simulator={simulator} />
             <DeviceControls simulator={simulator} />
@@ -61,6 +64,7 @@ export function Workbench() {
                 </button>
               </div>
             </Section>
+            <ShortcutControls simulator={simulator} />
             <PermissionControls simulator={simulator} />
             <NotificationTray simulator={simulator} />
             <ActivityLog simulator={simulator} />

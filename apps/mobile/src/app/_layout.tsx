@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useExpiredSessionPrompt } from '../features/account';
+import { useShortcuts } from '../features/trip';
 import { ScreenErrorBoundary } from '../shell/screen-error-boundary';
 import {
   ConfirmDialogProvider,
@@ -24,6 +25,7 @@ export default function RootLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   useExpiredSessionPrompt();
+  useShortcuts();
   return (
     <NavigationThemeProvider>
       <StatusBar style="auto" />

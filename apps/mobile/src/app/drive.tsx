@@ -1,1 +1,6 @@
-export { DriveScreen as default } from '../features/drive';
+import { DriveScreen } from '../features/drive';
+import { TripOfferCard } from '../features/trip';
+
+export default function DriveRoute() {
+  return <DriveScreen prompts={<TripOfferCard size="drive" />} />;
+}

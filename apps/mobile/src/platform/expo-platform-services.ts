@@ -1,7 +1,9 @@
 import { systemClock } from '@guide/core/time';
 import { randomUUID } from 'expo-crypto';
 import * as Location from 'expo-location';
+import * as QuickActions from 'expo-quick-actions';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { fetch } from 'expo/fetch';
 import { readExpoApplicationInfo } from './application/expo-application-info';
 import { createExpoAlertPlayer } from './audio/expo-alert-player';
@@ -18,6 +20,7 @@ import { createExpoPhotoPicker } from './photos/expo-photo-picker';
 import type { PlatformServices } from './platform-services';
 import { createExpoScreenController } from './screen/expo-screen-controller';
 import { createExpoSecureStorage } from './secure-storage/expo-secure-storage';
+import { createExpoShortcutMenu } from './shortcuts/expo-shortcut-menu';
 import { createExpoSmsGateway, findDirectSmsModule } from './sms/expo-sms-gateway';
 
 /** The properties of `extra` in app.config.ts that the services read. */
@@ -55,6 +58,7 @@ export function createExpoPlatformServices(
     push: createExpoPushGateway(settings.eas?.projectId),
     screen: createExpoScreenController(reportError),
     secureStorage: createExpoSecureStorage(),
+    shortcuts: createExpoShortcutMenu(QuickActions, Platform.OS === 'android'),
     sms: createExpoSmsGateway(directSms),
   };
 }

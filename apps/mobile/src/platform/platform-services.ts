@@ -13,6 +13,7 @@ import type { PushGateway } from './notifications/push-gateway';
 import type { PhotoPicker } from './photos/photo-picker';
 import type { ScreenController } from './screen/screen-controller';
 import type { SecureStorage } from './secure-storage/secure-storage';
+import type { ShortcutMenu } from './shortcuts/shortcut-menu';
 import type { SmsGateway } from './sms/sms-gateway';
 
 /** Everything that the runtime needs from a device. Each entry point passes its own set. */
@@ -37,5 +38,6 @@ export interface PlatformServices {
   push: PushGateway;
   screen: ScreenController;
   secureStorage: SecureStorage;
+  shortcuts: ShortcutMenu;
   sms: SmsGateway;
 }

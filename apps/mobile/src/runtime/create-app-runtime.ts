@@ -4,9 +4,11 @@ import {
   createPreferenceService,
   startPushRegistration,
 } from '../features/notification-preferences/runtime';
+import { createParkedCarService } from '../features/parked-car/runtime';
 import { createParkingService } from '../features/parking/runtime';
 import { createRoadEventService } from '../features/road-events/runtime';
 import { createSubmissionService } from '../features/submissions/runtime';
+import { createTripService } from '../features/trip/runtime';
 import { createWalletService } from '../features/wallet/runtime';
 import type { PlatformServices } from '../platform/platform-services';
 import { createRuntimeContext, type RuntimeContext } from './runtime-context';
@@ -15,11 +17,17 @@ async function createFeatureServices(context: RuntimeContext) {
   await startPushRegistration(context);
   const roadEvents = await createRoadEventService(context);
   const notificationPreferences = await createPreferenceService(context);
+  const drive = await createDriveService(context, roadEvents, notificationPreferences);
+  const parking = await createParkingService(context);
+  // It reads the document that a migration of parking writes.
+  const parkedCar = await createParkedCarService(context);
   return {
     account: await createAccountService(context),
     roadEvents,
-    drive: await createDriveService(context, roadEvents, notificationPreferences),
-    parking: await createParkingService(context),
+    drive,
+    parking,
+    parkedCar,
+    trip: await createTripService(context, { drive, parkedCar, parking }),
     notificationPreferences,
     submissions: await createSubmissionService(context),
     wallet: await createWalletService(context),

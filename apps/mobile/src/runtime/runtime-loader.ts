@@ -11,8 +11,9 @@ export interface RuntimeLoader {
 /** Lets the screens and the background task share a runtime, whichever of them starts first. */
 export function createRuntimeLoader(platform: PlatformServices): RuntimeLoader {
   const loadRuntime = createLazyLoader(() => createAppRuntime(platform));
-  platform.location.defineDriveTask(async (fixes) =>
-    (await loadRuntime()).drive.handleFixes(fixes),
-  );
+  platform.location.defineDriveTask(async (fixes) => {
+    const { drive, trip } = await loadRuntime();
+    await Promise.all([drive.handleFixes(fixes), trip.handleFixes(fixes)]);
+  });
   return { platform, loadRuntime };
 }

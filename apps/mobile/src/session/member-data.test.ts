@@ -43,9 +43,8 @@ function stopParking({ runtime: { parking } }: TestDevice): Promise<void> {
 }
 
 async function completeParking(device: TestDevice, plate: string): Promise<void> {
-  await device.runtime.parking.startSession(
-    createTestRequest({ plate, carPosition: CAR_POSITION }),
-  );
+  await device.runtime.parkedCar.markCar(CAR_POSITION);
+  await device.runtime.parking.startSession(createTestRequest({ plate }));
   await device.runtime.parking.updateSession({ type: 'startReplyReceived' });
   await stopParking(device);
 }

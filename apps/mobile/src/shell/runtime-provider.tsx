@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { AccountContext } from '../features/account/context';
 import { DriveContext } from '../features/drive/context';
 import { PreferenceContext } from '../features/notification-preferences/context';
+import { ParkedCarContext } from '../features/parked-car/context';
 import { ParkingContext } from '../features/parking/context';
 import { RoadEventContext } from '../features/road-events/context';
 import { SubmissionContext } from '../features/submissions/context';
+import { TripContext } from '../features/trip/context';
 import { WalletContext } from '../features/wallet/context';
 import { SharedRuntimeContext } from '../hooks/use-runtime';
 import type { AppRuntime } from '../runtime/create-app-runtime';
@@ -25,7 +27,11 @@ export function RuntimeProvider({
             <ParkingContext value={runtime.parking}>
               <RoadEventContext value={runtime.roadEvents}>
                 <SubmissionContext value={runtime.submissions}>
-                  <WalletContext value={runtime.wallet}>{children}</WalletContext>
+                  <WalletContext value={runtime.wallet}>
+                    <ParkedCarContext value={runtime.parkedCar}>
+                      <TripContext value={runtime.trip}>{children}</TripContext>
+                    </ParkedCarContext>
+                  </WalletContext>
                 </SubmissionContext>
               </RoadEventContext>
             </ParkingContext>

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { createTestRequest, createTestZone } from '@guide/core/test/parking-fixtures';
+import { createTestRequest, createTestZone, ZONE_CENTER } from '@guide/core/test/parking-fixtures';
 import type { AppRuntime } from '../../src/runtime/create-app-runtime';
 import { createCardContent, PNG_BASE64, synchronizeDevices } from '../wallet/wallet-test-support';
 import type { ServerRecords } from './server-entry';
@@ -63,6 +63,11 @@ export async function createMemberRecords(
   const vehicleId = platform.createUuid();
   await parking.vehicles.saveVehicle({ id: vehicleId, plate: 'ABC123', label: 'Own van' });
   const zone = createTestZone({ id: platform.createUuid() });
+  await runtime.parkedCar.saveDraft({
+    position: ZONE_CENTER,
+    note: 'Behind the bakery',
+    photoBase64: 'cGhvdG8=',
+  });
   await parking.startSession(createTestRequest({ zone }));
   await synchronizeDevices({ runtime });
   return { ...records, cardId, vehicleId, sessionId: parking.store.getState().session!.id };

@@ -19,6 +19,7 @@ export function createRouteCases({
     '/+not-found': [['This link leads nowhere']],
     '/account': [['Teszt Elek']],
     '/attractions': [['Published concert']],
+    '/bluetooth-help': [['trafficguide://start-drive']],
     '/business': [['Own shop']],
     '/business/claim': [
       ['Proof of ownership', { placeId: carParkId }],
@@ -36,6 +37,7 @@ export function createRouteCases({
       ['Pending promotion', { placeId: shopId, submissionId: submissionIds.promotion }],
     ],
     '/business/shops/[id]': [['Published promotion', { id: shopId }]],
+    '/car': [['Behind the bakery']],
     '/car-parks': [['Listed car park']],
     '/card-request': [['Postal address']],
     '/cards': [['Own card']],
@@ -55,6 +57,7 @@ export function createRouteCases({
     ],
     '/discover': [['1 offer']],
     '/drive': [['End drive mode']],
+    '/end-drive': [['Drive mode has ended']],
     '/notification-preferences': [
       ['Road alerts'],
       ['You hear about new promotions', { firstSection: 'promotions' }],
@@ -70,12 +73,14 @@ export function createRouteCases({
     '/road-events/[id]': [['One lane is closed', { id: roadEventId }]],
     '/search': [['Pharmacies']],
     '/sign-in': [['Send code'], ['Your session has ended', { reason: 'expired' }]],
+    '/start-drive': [['End drive mode']],
     '/submissions': [['Pending place'], ['Police check']],
     '/submissions/add': [
       ['Send for review', { category: 'cycling' }],
       ['Pending place', { submissionId: submissionIds.place }],
       ['Pending event', { submissionId: submissionIds.event }],
     ],
+    '/trip-settings': [['Remind me to pay']],
     '/vehicles': [['Own van']],
     '/vehicles/edit': [['Licence plate'], ['Own van', { id: vehicleId }]],
     '/wallet/[id]': [['Enlarge', { id: cardId }]],

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Bell from 'lucide-react-native/icons/bell';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Navigation from 'lucide-react-native/icons/navigation';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +18,14 @@ import { MemberActions } from './member-actions';
 import { ProfileSection } from './profile-section';
 
 export function AccountScreen() {
-  const { t } = useTranslation(['account', 'business', 'common', 'notifications', 'submissions']);
+  const { t } = useTranslation([
+    'account',
+    'business',
+    'common',
+    'notifications',
+    'submissions',
+    'trip',
+  ]);
   const { formatDate } = useFormatter();
   const { manifest } = useRuntime().publicData;
   const user = useUser();
@@ -38,6 +47,16 @@ export function AccountScreen() {
         icon={ReceiptText}
         title={t('parkingHistory')}
         onPress={() => router.push('/parking-history')}
+      />
+      <ListRow
+        icon={Navigation}
+        title={t('trip:settings.title')}
+        onPress={() => router.push('/trip-settings')}
+      />
+      <ListRow
+        icon={Bluetooth}
+        title={t('trip:bluetooth.title')}
+        onPress={() => router.push('/bluetooth-help')}
       />
       <ListRow
         icon={Bell}

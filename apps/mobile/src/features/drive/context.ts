@@ -1,5 +1,4 @@
 import { createRequiredContext } from '../../hooks/create-required-context';
-import type { createDriveService } from './service/drive-service';
+import type { DriveService } from './service/drive-service';
 
-export const [DriveContext, useDriveService] =
-  createRequiredContext<Awaited<ReturnType<typeof createDriveService>>>('DriveContext');
+export const [DriveContext, useDriveService] = createRequiredContext<DriveService>('DriveContext');

@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -19,7 +19,12 @@ import { useDriveStart } from './use-drive-start';
 /** Keeps the map provider's logo and the attribution visible. */
 const MAP_FOOTER_HEIGHT_DP = 32;
 
-export function DriveLayout() {
+export interface DriveSlots {
+  /** Lets the route add the prompts of features that depend on this one. */
+  prompts: ReactNode;
+}
+
+export function DriveLayout({ prompts }: DriveSlots) {
   const { t } = useTranslation(['drive', 'common']);
   const styles = useStyles();
   const { hasFailed, retryStart } = useDriveStart();
@@ -50,6 +55,7 @@ export function DriveLayout() {
           <DriveNotices />
           <DriveReportNotices />
           <VotePrompt />
+          {prompts}
           <IconButton
             isFloating
             icon={ChevronDown}

@@ -14,7 +14,7 @@ import {
   useEnableLocationAction,
 } from '../../ui';
 import { ReportNotices } from '../road-events';
-import { DriveLayout } from './drive-layout';
+import { DriveLayout, type DriveSlots } from './drive-layout';
 import { useDriveColorScheme } from './use-drive-color-scheme';
 import { useDriveDisplay } from './use-drive-display';
 import { useDriveStop } from './use-drive-stop';
@@ -24,7 +24,7 @@ import { useIsDriveActive } from './use-is-drive-active';
 /** Limits the font scale, so that the texts do not cover the road ahead on the map. */
 const DRIVE_MAX_FONT_SCALE = 1.2;
 
-export function DriveScreen() {
+export function DriveScreen(slots: DriveSlots) {
   const permission = useLocationPermission();
   const { hasTimedOut, resumeDrive } = useDriveTimeout();
   const isDriving = permission === 'granted' && !hasTimedOut;
@@ -32,19 +32,19 @@ export function DriveScreen() {
   return (
     <>
       <Stack.Screen options={{ headerShown: !isDriving }} />
-      {isDriving ? <ThemedDriveLayout /> : prompt}
+      {isDriving ? <ThemedDriveLayout {...slots} /> : prompt}
     </>
   );
 }
 
-function ThemedDriveLayout() {
+function ThemedDriveLayout(slots: DriveSlots) {
   const colorScheme = useDriveColorScheme();
   const isFocused = useDriveDisplay();
   return (
     <ThemeProvider colorScheme={colorScheme}>
       {isFocused && <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />}
       <MaxFontScaleContext value={DRIVE_MAX_FONT_SCALE}>
-        <DriveLayout />
+        <DriveLayout {...slots} />
       </MaxFontScaleContext>
     </ThemeProvider>
   );

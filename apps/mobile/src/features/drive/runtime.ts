@@ -1,1 +1,1 @@
-export { createDriveService } from './service/drive-service';
+export { createDriveService, type DriveService } from './service/drive-service';

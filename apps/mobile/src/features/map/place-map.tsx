@@ -1,4 +1,3 @@
-import type { Coordinates } from '@guide/core/geo';
 import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
@@ -20,17 +19,17 @@ interface PlaceMapProps extends MapContent {
   /** Floats beside the button that centres the map. */
   status?: ReactNode;
   /** Floats at the bottom. */
-  renderFooter?: (showPosition: (position: Coordinates) => void) => ReactNode;
+  footer?: ReactNode;
 }
 
 function openMarker({ id, kind }: MapMarker): void {
-  if (kind === 'car') router.navigate('/parking');
+  if (kind === 'car') router.push('/car');
   else if (kind.startsWith('place:')) openPlace(id);
   else router.push(getRoadEventHref(id));
 }
 
 /** A map of the user's position and the clustered places around it. */
-export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
+export function PlaceMap({ status, footer, ...content }: PlaceMapProps) {
   const { t } = useTranslation('map');
   const fix = useLocationFix();
   const { mapRef, initialCamera, region, handleRegionChange, followPosition, showPosition } =
@@ -73,7 +72,7 @@ export function PlaceMap({ status, renderFooter, ...content }: PlaceMapProps) {
             />
           )}
         </View>
-        {renderFooter?.(showPosition)}
+        {footer}
       </View>
       {openCluster && (
         <ClusterSheet {...content} cluster={openCluster} onClose={() => setOpenCluster(null)} />

@@ -1,1 +1,5 @@
-export { useWalkingNavigation } from './use-walking-navigation';
+export { CarDetails } from './car-details';
+export { NavigateToCarButton } from './navigate-to-car-button';
+export { ParkedCarButton } from './parked-car-button';
+export { ParkedCarScreen } from './parked-car-screen';
+export { useParkedCarMarker } from './use-parked-car';

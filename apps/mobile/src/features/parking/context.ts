@@ -1,5 +1,5 @@
 import { createRequiredContext } from '../../hooks/create-required-context';
-import type { createParkingService } from './service/parking-service';
+import type { ParkingService } from './service/parking-service';
 
 export const [ParkingContext, useParkingService] =
-  createRequiredContext<Awaited<ReturnType<typeof createParkingService>>>('ParkingContext');
+  createRequiredContext<ParkingService>('ParkingContext');

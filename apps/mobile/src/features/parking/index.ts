@@ -1,5 +1,5 @@
 export { RunningParkingBar } from './active/running-parking-bar';
-export { useParkedCarMarker } from './active/use-parked-car-marker';
+export { useParkedCarMarker } from '../parked-car';
 export { useParkingStopOffer } from './active/use-parking-stop-offer';
 export { ParkingHistoryScreen } from './history/parking-history-screen';
 export { useZoneOverlay } from './map/use-zone-overlay';

@@ -1,1 +1,2 @@
-export { createParkingService } from './service/parking-service';
+export { getStopPath, PARKING_PATH } from './parking-paths';
+export { createParkingService, type ParkingService } from './service/parking-service';

@@ -57,7 +57,7 @@ describe('sessions', () => {
 
     expect(await listRecords(api)).toMatchObject([{ version: 5, state: 'ended' }]);
     const rows = await server.database.select().from(parkingSessions);
-    expect(JSON.stringify(rows)).not.toContain('carPosition');
+    expect(JSON.stringify(rows)).not.toContain('tariffPerHour');
   });
 
   it('does not let another member read or change a session with the same id', async () => {

@@ -1,10 +1,7 @@
 import { z } from 'zod';
-import { coordinatesSchema } from '../../lib/geo';
 import { timestampSchema } from '../../lib/time';
 import { tariffSchema } from './parking-zone';
 import { plateSchema } from './plate';
-
-export const MAX_CAR_NOTE_LENGTH = 200;
 
 const PARKING_STATES = ['sending', 'active', 'stopping', 'ended', 'failed'] as const;
 
@@ -63,8 +60,6 @@ export const parkingSessionSchema = parkingRecordSchema.extend({
   isTariffCurrent: z.boolean().default(false),
   /** When the user confirmed the reply to the start SMS. */
   startConfirmedAt: timestampSchema.optional(),
-  carPosition: coordinatesSchema.nullable(),
-  carNote: z.string().max(MAX_CAR_NOTE_LENGTH),
   /** Set while `stopping`. A stop that is not sent returns to `previousState`. */
   pendingStop: z
     .object({

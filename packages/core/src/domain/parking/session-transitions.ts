@@ -1,4 +1,3 @@
-import type { Coordinates } from '../../lib/geo';
 import { formatTimestamp } from '../../lib/time';
 import {
   isRunning,
@@ -17,7 +16,6 @@ export interface ParkingRequest {
   /** The result of `resolveSmsNumber`. */
   smsNumber: string;
   plannedEndAt: string | null;
-  carPosition: Coordinates | null;
 }
 
 /** The changes that the user can make without an SMS. */
@@ -32,8 +30,7 @@ export type UserSessionEvent =
   | { type: 'stopReplyReceived'; wasSentEarlier?: boolean }
   | { type: 'stopReplyMissing' }
   | { type: 'discarded' }
-  | { type: 'plannedEndChanged'; plannedEndAt: string | null }
-  | { type: 'carChanged'; carPosition: Coordinates | null; carNote: string };
+  | { type: 'plannedEndChanged'; plannedEndAt: string | null };
 
 export type SessionEvent =
   | UserSessionEvent
@@ -60,7 +57,6 @@ export function createSession(id: string, request: ParkingRequest, timeMs: numbe
     costEstimate: 0,
     isStartConfirmed: false,
     isStopAutomatic: false,
-    carNote: '',
     pendingStop: null,
     unansweredStopAt: null,
     isClosed: false,
@@ -227,8 +223,6 @@ function getSessionChange(
     case 'plannedEndChanged':
       if (state !== 'active') return null;
       return { plannedEndAt: event.plannedEndAt, isStopAutomatic: false };
-    case 'carChanged':
-      return { carPosition: event.carPosition, carNote: event.carNote };
   }
 }
 

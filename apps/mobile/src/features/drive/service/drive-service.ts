@@ -46,6 +46,8 @@ const STOPPED_STATE: DriveModeState = {
   passedReport: null,
 };
 
+export type DriveService = Awaited<ReturnType<typeof createDriveService>>;
+
 /** Location fixes trigger its work, because Android suspends JavaScript timers in the background. */
 export async function createDriveService(
   context: RuntimeContext,
@@ -199,6 +201,7 @@ export async function createDriveService(
     settings,
     speechStore: speaker.store,
     playSoundTest: speaker.playSoundTest,
+    speakSentences: speaker.speakSentences,
     /** Requires the foreground. A repeated call restarts updates that the system has stopped. */
     startDrive: () =>
       enqueueTransition(async () => {

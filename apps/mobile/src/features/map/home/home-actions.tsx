@@ -1,4 +1,3 @@
-import type { Coordinates } from '@guide/core/geo';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
@@ -8,18 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button, FLOATING_SHADOW, SPACING, TileButton } from '../../../ui';
 import { useIsDriveActive } from '../../drive';
 import { RunningParkingBar } from '../../parking';
+import { TripOfferCard } from '../../trip';
 
-interface HomeActionsProps {
-  isFloating?: boolean;
-  onShowCar: (position: Coordinates) => void;
-}
-
-export function HomeActions({ isFloating, onShowCar }: HomeActionsProps) {
+export function HomeActions({ isFloating }: { isFloating?: boolean }) {
   const { t } = useTranslation('map');
   const isDriveActive = useIsDriveActive();
   return (
     <>
-      <RunningParkingBar onShowCar={onShowCar} />
+      <TripOfferCard />
+      <RunningParkingBar />
       <View style={styles.row}>
         <TileButton
           label={t('report')}

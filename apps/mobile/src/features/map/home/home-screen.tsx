@@ -20,7 +20,7 @@ import {
   useIsMapAvailable,
   useTheme,
 } from '../../../ui';
-import { useWalkingNavigation } from '../../parked-car';
+import { ParkedCarButton } from '../../parked-car';
 import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
 import { ReportNotices } from '../../road-events';
 import { PlaceMap } from '../place-map';
@@ -84,6 +84,7 @@ function HomeMap() {
         status={
           <>
             <DataStatus />
+            <ParkedCarButton isFloating />
             {onlyCategory && (
               <Button
                 label={t('showList')}
@@ -95,7 +96,7 @@ function HomeMap() {
             )}
           </>
         }
-        renderFooter={(showPosition) => <HomeActions isFloating onShowCar={showPosition} />}
+        footer={<HomeActions isFloating />}
       />
     </View>
   );
@@ -105,13 +106,8 @@ function HomeMap() {
 function HomeList() {
   const { t } = useTranslation('map');
   const search = usePlaceSearch();
-  const navigateToCar = useWalkingNavigation();
   return (
-    <Screen
-      title={t('nearby')}
-      isScrollable={false}
-      footer={<HomeActions onShowCar={navigateToCar} />}
-    >
+    <Screen title={t('nearby')} isScrollable={false} footer={<HomeActions />}>
       <Section>
         <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
           <SearchButton />
@@ -119,6 +115,7 @@ function HomeList() {
           <LocationBanner />
           <ReportNotices />
           <DataStatus />
+          <ParkedCarButton />
         </MaxFontScaleContext>
       </Section>
       <PlaceList search={search} />

@@ -1,14 +1,12 @@
 import { composeStopMessage, type ParkingSession } from '@guide/core/parking';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Section, SPACING } from '../../../ui';
-import { useWalkingNavigation } from '../../parked-car';
+import { Button, Section, SectionHeading, SPACING } from '../../../ui';
+import { CarDetails, NavigateToCarButton } from '../../parked-car';
 import { MessagePreview } from '../components/message-preview';
 import { ParkingTab } from '../components/parking-tab';
 import { ReminderWarning } from '../components/reminder-warning';
 import { useIsSendingMessage } from '../use-parking-state';
-import { CarDetails } from './car-details';
 import { SessionNotices } from './session-notices';
 import { SessionSummary } from './session-summary';
 import { SessionTimes } from './session-times';
@@ -20,14 +18,15 @@ interface SessionProps {
 }
 
 export function ActiveParkingScreen({ session }: SessionProps) {
-  const { t } = useTranslation('parking');
+  const { t } = useTranslation(['parking', 'trip']);
   return (
     <ParkingTab
       title={t(session.state === 'active' ? 'active.title' : 'title')}
       footer={<SessionActions session={session} />}
     >
       <SessionDetails session={session} />
-      <CarDetails session={session} />
+      <SectionHeading title={t('trip:car.title')} />
+      <CarDetails />
     </ParkingTab>
   );
 }
@@ -53,21 +52,11 @@ function SessionActions({ session }: SessionProps) {
   const { t } = useTranslation('parking');
   const isSendingMessage = useIsSendingMessage();
   const stopAction = useParkingStop();
-  const navigateToCar = useWalkingNavigation();
-  const { carPosition } = session;
   return (
     <>
       <MessagePreview message={composeStopMessage(session)} />
       <View style={styles.buttons}>
-        {carPosition && (
-          <Button
-            label={t('active.navigate')}
-            icon={Navigation}
-            variant="secondary"
-            onPress={() => navigateToCar(carPosition)}
-            style={styles.button}
-          />
-        )}
+        <NavigateToCarButton variant="secondary" style={styles.button} />
         <Button
           label={t('active.stop')}
           variant="danger"

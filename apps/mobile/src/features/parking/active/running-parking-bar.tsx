@@ -1,44 +1,46 @@
-import type { Coordinates } from '@guide/core/geo';
 import { formatPlate, type ParkingSession } from '@guide/core/parking';
 import { router } from 'expo-router';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import {
   Badge,
+  Button,
   createThemedStyles,
   getFloatingStyle,
-  IconButton,
   CategoryIcon,
   PRESSED_STYLE,
   RADIUS,
   SPACING,
   Text,
 } from '../../../ui';
+import { getStopPath, PARKING_PATH } from '../parking-paths';
 import { useUnresolvedSession } from '../use-parking-state';
 import { useSessionStatus } from './use-session-status';
 
 /** Floats over the home map while a session is unresolved. */
-export function RunningParkingBar({ onShowCar }: { onShowCar: (position: Coordinates) => void }) {
+export function RunningParkingBar() {
   const { t } = useTranslation('parking');
   const styles = useStyles();
   const session = useUnresolvedSession();
   if (!session) return null;
-  const { carPosition } = session;
 
   return (
     <View style={styles.bar}>
       <Pressable
         role="button"
-        onPress={() => router.navigate('/parking')}
+        onPress={() => router.navigate(PARKING_PATH)}
         style={({ pressed }) => [styles.link, pressed && PRESSED_STYLE]}
       >
         <CategoryIcon kind="car" />
         <SessionLines session={session} />
       </Pressable>
-      {carPosition && (
-        <IconButton icon={MapPinned} label={t('car.show')} onPress={() => onShowCar(carPosition)} />
+      {session.state === 'active' && (
+        <Button
+          label={t('active.stopShort')}
+          variant="dangerText"
+          onPress={() => router.navigate(getStopPath(session.id))}
+        />
       )}
     </View>
   );

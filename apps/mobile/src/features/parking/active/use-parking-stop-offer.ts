@@ -7,9 +7,9 @@ import { useStopConfirmation, useStopRequest } from './use-parking-stop';
 
 /**
  * Returns a function that prompts whether to stop the running session. It resolves when the last
- * dialog has closed, or immediately if no session is running.
+ * dialog has closed, or immediately if no session is running. `isConfirmed` skips the prompt.
  */
-export function useParkingStopOffer(): () => Promise<void> {
+export function useParkingStopOffer() {
   const { t } = useTranslation('parking');
   const { platform } = useRuntime();
   const parking = useParkingService();
@@ -30,11 +30,11 @@ export function useParkingStopOffer(): () => Promise<void> {
     if (wasSent) await parking.updateSession({ type: 'messageVerified', wasSent });
   }
 
-  return async () => {
+  return async ({ isConfirmed = false } = {}): Promise<void> => {
     const session = getSession();
     if (!session || !isRunning(session)) return;
     if (session.state !== 'stopping') {
-      if (!(await confirmStop(session))) return;
+      if (!isConfirmed && !(await confirmStop(session))) return;
       await requestStop(session);
     }
     // A failed write must not block drive mode.

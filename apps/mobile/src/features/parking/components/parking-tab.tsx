@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Screen, SectionHeading } from '../../../ui';
 
 const LINKS = [
+  { titleKey: 'trip:car.title', icon: MapPinned, path: '/car' },
   { titleKey: 'carParks', icon: SquareParking, path: '/car-parks' },
   { titleKey: 'history.title', icon: ReceiptText, path: '/parking-history' },
   { titleKey: 'vehicles.title', icon: CarFront, path: '/vehicles' },
@@ -20,7 +22,7 @@ interface ParkingTabProps {
 
 /** The layout that the start screen and the active parking screen share. */
 export function ParkingTab({ title, footer, children }: ParkingTabProps) {
-  const { t } = useTranslation('parking');
+  const { t } = useTranslation(['parking', 'trip']);
   return (
     <Screen title={title} footer={footer}>
       {children}

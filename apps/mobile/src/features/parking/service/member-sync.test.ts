@@ -74,16 +74,17 @@ describe('sessions', () => {
         return fetch(url, init);
       },
     });
-    const { parking, sync, api } = await device.launchApp();
+    const { parkedCar, parking, sync, api } = await device.launchApp();
     await signInAndSynchronize(device, 'upload@example.com');
-    const carPosition = { lat: 47.123456, lon: 19.654321 };
-    await parking.startSession(createTestRequest({ carPosition }));
-    await parking.updateSession({ type: 'carChanged', carPosition, carNote: 'Bakery' });
+    const position = { lat: 47.123456, lon: 19.654321 };
+    await device.location.emitFixes(position);
+    await parking.startSession(createTestRequest());
+    await parkedCar.saveDraft({ position, note: 'Bakery', photoBase64: 'CarPhoto' });
     await sync.runAllTasks();
 
     const { parkingSessions } = await api.request(accountRoutes.exportAccount, {});
     expect(parkingSessions).toMatchObject([{ plate: 'ABC123', state: 'active' }]);
-    expect(requestBodies.join()).not.toMatch(/47\.123456|19\.654321|Bakery/);
+    expect(requestBodies.join()).not.toMatch(/47\.123456|19\.654321|Bakery|CarPhoto/);
   });
 
   it("lists a session on the member's other device while it runs", async () => {

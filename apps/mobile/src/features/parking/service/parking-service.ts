@@ -21,6 +21,8 @@ const preferencesSchema = z.object({
   hasOpenedAlarmSettings: z.boolean().default(false),
 });
 
+export type ParkingService = Awaited<ReturnType<typeof createParkingService>>;
+
 export async function createParkingService(context: RuntimeContext) {
   const { platform, userDatabase, i18n, addDisposer } = context;
   const preferences = await openPersistentStore(userDatabase, 'parking', preferencesSchema);

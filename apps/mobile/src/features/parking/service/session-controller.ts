@@ -148,7 +148,7 @@ export async function createSessionController(
       }),
     updateSession: (event) =>
       runTransition(async () => {
-        if (!isSendingMessage || event.type === 'carChanged') await applyUserEvent(event);
+        if (!isSendingMessage) await applyUserEvent(event);
       }),
     refreshSession: () => runTransition(applyStopAttempt),
   };

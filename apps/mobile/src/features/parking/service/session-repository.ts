@@ -41,7 +41,7 @@ export async function openSessionRepository(
     route: parkingRoutes.listSessionChanges,
     upload: {
       type: 'parking-session',
-      // This schema drops the car's position and note.
+      // This schema drops the properties that stay on the device.
       payloadSchema: parkingRoutes.saveSession.body,
       isSentAfterSignOut: true,
       sendPayload: (body, { api, userId, isSignedIn }) =>

@@ -26,6 +26,18 @@ const MIGRATIONS = [
   );
   INSERT OR IGNORE INTO accounts (id) SELECT user_id FROM parking_sessions WHERE user_id NOT NULL;
   UPDATE parking_sessions SET user_id = '' WHERE user_id IS NULL`,
+  // The car's position and note move from the session to the parked car's document.
+  `INSERT OR IGNORE INTO key_values (key, value)
+  SELECT 'parked-car', json_object('car', json_object(
+    'position', session -> 'carPosition',
+    'note', session ->> 'carNote',
+    'parkedAt', session ->> 'startAt'
+  )) FROM parking_sessions
+  WHERE CASE WHEN is_unresolved AND json_valid(session)
+    THEN session ->> 'carPosition' NOT NULL OR session ->> 'carNote' <> '' END
+  ORDER BY sequence DESC LIMIT 1;
+  UPDATE parking_sessions SET session = json_remove(session, '$.carPosition', '$.carNote')
+  WHERE json_valid(session)`,
 ];
 
 /** Owns the session of a deleted account until it is resolved, so that no other account gets it. */

@@ -34,7 +34,7 @@ function findMissingInput({ zoneSelection, plate, smsNumber }: StartFooterProps)
 
 export function StartFooter(props: StartFooterProps) {
   const { plate, smsNumber, planInput, operatorEnd, timeMs } = props;
-  const { zone, payment, fix, hasAlternatives } = props.zoneSelection;
+  const { zone, payment, hasAlternatives } = props.zoneSelection;
   const { t } = useTranslation('parking');
   const formatQuote = useQuoteFormatter();
   const { formatDeadline } = useCompactDateFormatter();
@@ -53,7 +53,6 @@ export function StartFooter(props: StartFooterProps) {
       await parking.startSession({
         ...request,
         plannedEndAt: endMs ? formatTimestamp(endMs) : null,
-        carPosition: fix,
       });
     },
     () => t('start.failed'),

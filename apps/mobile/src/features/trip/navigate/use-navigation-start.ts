@@ -5,6 +5,7 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import type { NavigatorId } from '../../../platform/links/navigators';
 import { useConfirm } from '../../../ui';
 import { useDriveStartFlow } from '../../drive';
+import { useTripService } from '../context';
 
 /**
  * Returns a function that starts drive mode and then opens a navigator. The order matters: location
@@ -13,6 +14,7 @@ import { useDriveStartFlow } from '../../drive';
 export function useNavigationStart({ lat, lon }: Coordinates) {
   const { t } = useTranslation(['trip', 'drive']);
   const { location, platform } = useRuntime();
+  const trip = useTripService();
   const runStartFlow = useDriveStartFlow();
   const requestConfirmation = useConfirm();
 
@@ -21,6 +23,7 @@ export function useNavigationStart({ lat, lon }: Coordinates) {
     try {
       if ((await location.requestPermission()) !== 'granted') return t('navigate.noLocation');
       await runStartFlow();
+      trip.expectDeparture();
       return null;
     } catch (error) {
       platform.reportError(error);

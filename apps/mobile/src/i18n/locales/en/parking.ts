@@ -124,7 +124,7 @@ export const parking = {
     usualLimit: 'Possible time limit',
     usualLimitHint: 'Often 3 hours. Check the sign.',
     stop: 'Stop parking',
-    navigate: 'Navigate to car',
+    stopShort: 'Stop',
     overdue: 'The planned end was {{time}}. You pay until you send STOP.',
     probablyEnded: {
       timeLimit:
@@ -188,15 +188,6 @@ export const parking = {
       'Do this only if the SMS was not sent or was refused. If it is running, it stays billed, and sending the plate again can cancel it.',
     uncertainMessage:
       'The car is not paid for. If the SMS went out after all, you may be billed: send STOP before you try again.',
-  },
-  car: {
-    title: 'Your car',
-    map: 'Position of your car',
-    edit: 'Move the pin or add a note',
-    noPosition: 'Mark where you parked',
-    show: 'Show my car',
-    note: shared.fields.note,
-    notePlaceholder: 'Opposite the bakery',
   },
   history: {
     title: 'Parking history',

@@ -128,7 +128,7 @@ export const parking: typeof en = {
     usualLimit: 'Lehetséges időkorlát',
     usualLimitHint: 'Sok zónában 3 óra. Nézd meg a táblát.',
     stop: 'Parkolás leállítása',
-    navigate: 'Irány az autó',
+    stopShort: 'Leállítás',
     overdue: 'A tervezett befejezés {{time}} volt. A STOP elküldéséig fizetsz.',
     probablyEnded: {
       timeLimit:
@@ -193,15 +193,6 @@ export const parking: typeof en = {
       'Csak akkor tedd, ha az SMS nem ment el, vagy elutasították. Ha mégis fut, tovább számlázzák, a rendszám újraküldése pedig leállíthatja.',
     uncertainMessage:
       'A parkolás nincs kifizetve. Ha az SMS mégis elment, kiszámlázhatják: küldj STOP-ot, mielőtt újra próbálod.',
-  },
-  car: {
-    title: 'Az autód',
-    map: 'Az autód helye',
-    edit: 'Hely módosítása vagy megjegyzés',
-    noPosition: 'Jelöld meg, hol parkolsz',
-    show: 'Hol az autóm?',
-    note: shared.fields.note,
-    notePlaceholder: 'A pékséggel szemben',
   },
   history: {
     title: 'Parkolási előzmények',

@@ -1,3 +1,4 @@
+import * as shared from '@guide/design/texts/hu';
 import type { trip as en } from '../en/trip';
 
 export const trip: typeof en = {
@@ -18,5 +19,96 @@ export const trip: typeof en = {
     noLocation:
       'Ehhez be kell kapcsolnod a helymeghatározást, és pontos helyhozzáférést kell adnod.',
     withoutAlerts: 'Navigálás figyelmeztetés nélkül',
+  },
+  arrival: {
+    title: {
+      paid: 'Leparkoltál? Itt fizetni kell',
+      unknown: 'Leparkoltál? Lehet, hogy fizetni kell',
+    },
+    message: '{{zoneCode}} zóna, óránként {{price}}. Nézd meg a táblát.',
+    messageWithEnd: '{{zoneCode}} zóna, {{time}}-ig óránként {{price}}. Nézd meg a táblát.',
+    action: 'Fizetek',
+  },
+  departure: {
+    title: 'Nem állítottad le a parkolást',
+    message: '{{plate}}: küldd el a STOP-ot, amint biztonságos.',
+    speech: 'Nem állítottad le a parkolást. Állítsd le, amint biztonságosan megteheted.',
+  },
+  dismissOffer: 'Most nem',
+  car: {
+    title: 'Az autód',
+    map: 'Az autód helye',
+    noPosition: 'Még nincs helyadat. Egy megjegyzés vagy fotó is elég.',
+    spot: 'Parkolóhely',
+    parkedAt: '{{time}} óta áll itt',
+    mark: 'Jelöld meg, hol parkolsz',
+    edit: 'Hely, megjegyzés és fotó módosítása',
+    navigate: 'Irány az autó',
+    note: shared.fields.note,
+    notePlaceholder: '2. szint, a lift mellett',
+    photo: 'Fotó a parkolóhelyről',
+    removePhoto: 'Fotó törlése',
+    remove: 'Jelölés törlése',
+    removeQuestion: 'Törlöd a jelölést?',
+    removeMessage: 'A megjegyzés és a fotó is törlődik. A fizetős parkolást ez nem állítja le.',
+    emptyTitle: 'Nincs megjelölve az autód',
+    emptyMessage:
+      'Vezetési módban automatikusan megjelöljük, amikor leparkolsz. Fizetés nélkül, kézzel is megjelölheted.',
+    privacy: 'Csak ezen a telefonon tároljuk, amíg vezetési módban újra el nem indulsz.',
+  },
+  settings: {
+    title: 'Navigáció és érkezés',
+    navigator: 'Navigációs alkalmazás',
+    navigatorHint:
+      'A Navigálás gomb elindítja a vezetési módot, majd ezt nyitja meg. A figyelmeztetések közben is szólnak.',
+    arrival: 'Érkezés',
+    arrivalOffer: 'Emlékeztető a fizetésre',
+    arrivalOfferHint: 'Szólunk, ha vezetési módban fizetős zónában parkolsz le.',
+  },
+  shortcuts: {
+    startDrive: 'Vezetés indítása',
+    endDrive: 'Vezetés vége',
+    parking: 'Parkolás',
+    cards: 'Kártyák',
+  },
+  stillMoving: 'Még úton vagy, ezért a vezetési mód bekapcsolva marad.',
+  bluetooth: {
+    title: 'Indítás az autóval',
+    introduction:
+      'A telefonod elindíthatja a vezetési módot, amikor csatlakozik az autó Bluetoothához, és leállíthatja, amikor kiszállsz.',
+    phone: 'A telefonod',
+    iphone: {
+      name: 'iPhone',
+      steps: [
+        'A Parancsok alkalmazásban nyisd meg az Automatizálás lapot, és adj hozzá egy újat.',
+        'Válaszd a Bluetootht vagy a CarPlayt, az autódat és az azonnali futtatást.',
+        'Add hozzá az URL-ek megnyitása műveletet a lenti Vezetés indítása linkkel.',
+        'A kapcsolat bontásához készíts egy másikat a Vezetés vége linkkel.',
+      ],
+    },
+    samsung: {
+      name: 'Samsung',
+      steps: [
+        'A Beállításokban nyisd meg a Módok és rutinok menüt, és adj hozzá egy rutint.',
+        'A Ha részben válaszd a Bluetooth-eszközt, majd az autódat.',
+        'Az Akkor részben válaszd ki ezt az alkalmazást és a Vezetés indítása műveletet.',
+        'A kapcsolat bontásához készíts egy másik rutint a Vezetés vége művelettel.',
+      ],
+    },
+    android: {
+      name: 'Android',
+      steps: [
+        'Telepíts egy automatizáló alkalmazást (például MacroDroid vagy Tasker), és engedd, hogy a többi fölött megjelenjen.',
+        'Eseménynek válaszd az autód Bluetoothához való csatlakozást.',
+        'Műveletnek add meg a lenti Vezetés indítása link megnyitását.',
+        'A kapcsolat bontásához készíts egy másik szabályt a Vezetés vége linkkel.',
+      ],
+    },
+    lockedPhone:
+      'A vezetési mód csak akkor indul el, ha az alkalmazás látszik, ezért indulás előtt oldd fel a telefont.',
+    links: 'Linkek',
+    copyLink: 'Link másolása vagy megosztása: {{title}}',
+    linksHint:
+      'Ugyanezeket eléred, ha hosszan nyomod az alkalmazás ikonját. A linkek sosem küldenek SMS-t.',
   },
 };

@@ -1,15 +1,21 @@
 import type { Coordinates } from '@guide/core/geo';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/use-runtime';
 import { selectWalkingNavigator } from '../../platform/links/navigators';
-import { useAsyncAction, useToast } from '../../ui';
+import { Button, useAsyncAction, useToast } from '../../ui';
+import { useParkedCar } from './use-parked-car';
 
-/** Returns a function that opens a walking route. It does not start drive mode. */
-export function useWalkingNavigation(): (destination: Coordinates) => void {
+/** Opens a walking route to the car. It does not start drive mode. */
+export function NavigateToCarButton(
+  props: Pick<ComponentProps<typeof Button>, 'style' | 'variant'>,
+) {
   const { t } = useTranslation('trip');
   const { location, platform, settings } = useRuntime();
+  const position = useParkedCar()?.position;
   const showToast = useToast();
-  return useAsyncAction(async (destination: Coordinates) => {
+  const { run: openRoute } = useAsyncAction(async (destination: Coordinates) => {
     const navigatorId = selectWalkingNavigator(
       await platform.links.listNavigators(),
       settings.store.getState().navigatorId,
@@ -20,5 +26,15 @@ export function useWalkingNavigation(): (destination: Coordinates) => void {
       origin: location.store.getState().fix,
       travelMode: 'walking',
     });
-  }).run;
+  });
+
+  if (!position) return null;
+  return (
+    <Button
+      {...props}
+      label={t('car.navigate')}
+      icon={Navigation}
+      onPress={() => openRoute(position)}
+    />
+  );
 }

@@ -1,0 +1,1 @@
+export { BluetoothHelpScreen as default } from '../features/trip';

@@ -1,0 +1,1 @@
+export { ParkedCarScreen as default } from '../features/parked-car';

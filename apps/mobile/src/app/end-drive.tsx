@@ -1,0 +1,1 @@
+export { EndDriveLink as default } from '../features/trip';

@@ -1,0 +1,1 @@
+export { StartDriveLink as default } from '../features/trip';

@@ -1,0 +1,1 @@
+export { TripSettingsScreen as default } from '../features/trip';

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import CarFront from 'lucide-react-native/icons/car-front';
+import { useTranslation } from 'react-i18next';
+import { Button, getFloatingStyle, useTheme } from '../../ui';
+import { useCarDistance, useParkedCar } from './use-parked-car';
+
+/** Leads from the home screen to a marked car. */
+export function ParkedCarButton({ isFloating }: { isFloating?: boolean }) {
+  const { t } = useTranslation('trip');
+  const { colors } = useTheme();
+  const car = useParkedCar();
+  const distance = useCarDistance();
+  if (!car) return null;
+  return (
+    <Button
+      label={[t('car.title'), distance].filter(Boolean).join(' · ')}
+      icon={CarFront}
+      variant="secondary"
+      onPress={() => router.push('/car')}
+      style={isFloating && getFloatingStyle(colors)}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { createSerialQueue } from '@guide/core/async';
+import { coordinatesSchema, type Coordinates } from '@guide/core/geo';
+import { formatTimestamp, timestampSchema } from '@guide/core/time';
+import { deleteValue, readValue, writeValue } from '@guide/replica/sqlite';
+import { z } from 'zod';
+import type { RuntimeContext } from '../../runtime/runtime-context';
+import { openPersistentStore } from '../../storage/persistent-store';
+
+export const MAX_CAR_NOTE_LENGTH = 200;
+/** The photo has its own key, so that a launch does not read it. */
+const PHOTO_KEY = 'parked-car-photo';
+
+const parkedCarSchema = z.object({
+  /** `null` for a note or photo that was saved without a fix, as in a garage. */
+  position: coordinatesSchema.nullable(),
+  note: z.string().max(MAX_CAR_NOTE_LENGTH),
+  hasPhoto: z.boolean().default(false),
+  parkedAt: timestampSchema,
+});
+export type ParkedCar = z.infer<typeof parkedCarSchema>;
+
+const stateSchema = z.object({ car: parkedCarSchema.nullable().default(null) });
+
+export interface CarDraft extends Pick<ParkedCar, 'position' | 'note'> {
+  photoBase64: string | null;
+}
+
+export type ParkedCarService = Awaited<ReturnType<typeof createParkedCarService>>;
+
+/** Keeps where the car stands. It belongs to the device, and never leaves it. */
+export async function createParkedCarService({ platform, userDatabase }: RuntimeContext) {
+  const { store, updateState } = await openPersistentStore(userDatabase, 'parked-car', stateSchema);
+  const enqueueTask = createSerialQueue();
+
+  async function writeCar(car: ParkedCar | null, photoBase64: string | null): Promise<void> {
+    if (photoBase64 !== null) await writeValue(userDatabase, PHOTO_KEY, photoBase64);
+    await updateState({ car });
+    if (photoBase64 === null) await deleteValue(userDatabase, PHOTO_KEY);
+  }
+
+  function writeDraft({ position, note, photoBase64 }: CarDraft, parkedAt?: string): Promise<void> {
+    const car = {
+      position: position && { lat: position.lat, lon: position.lon },
+      note,
+      hasPhoto: photoBase64 !== null,
+      parkedAt: parkedAt ?? formatTimestamp(platform.clock.getTimeMs()),
+    };
+    return writeCar(car, photoBase64);
+  }
+
+  return {
+    store,
+    /** Marks a new parking spot, which discards the note and photo of the previous one. */
+    markCar: (position: Coordinates) =>
+      enqueueTask(() => writeDraft({ position, note: '', photoBase64: null })),
+    /** Edits the current parking spot, or marks one. */
+    saveDraft: (draft: CarDraft) =>
+      enqueueTask(() => writeDraft(draft, store.getState().car?.parkedAt)),
+    removeCar: () =>
+      enqueueTask(async () => {
+        if (store.getState().car) await writeCar(null, null);
+      }),
+    readPhoto: async () =>
+      store.getState().car?.hasPhoto ? readValue(userDatabase, PHOTO_KEY) : null,
+  };
+}

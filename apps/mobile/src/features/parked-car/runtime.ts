@@ -1,0 +1,1 @@
+export { createParkedCarService, type ParkedCarService } from './parked-car-service';

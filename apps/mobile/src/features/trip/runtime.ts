@@ -1,0 +1,1 @@
+export { createTripService } from './service/trip-service';

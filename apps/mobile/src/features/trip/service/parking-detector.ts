@@ -1,0 +1,199 @@
+import { getDistanceMeters, type Coordinates, type LocationFix } from '@guide/core/geo';
+import { MINUTE_MS, SECOND_MS } from '@guide/core/time';
+import type { DriveState } from '@guide/streets';
+import { classifyWindow, WINDOW_DURATION_MS, type MotionWindow } from './motion-window';
+
+type RoadClass = DriveState['roadClass'];
+
+/** Longer than the cycle of a traffic light. */
+const MIN_STANDING_DURATION_MS = 3 * MINUTE_MS;
+/** A queue can crawl ahead at walking pace, but never backwards. */
+const MIN_WALKING_DURATION_MS = { backwards: 30 * SECOND_MS, onwards: 90 * SECOND_MS };
+const MIN_WALKING_DISTANCE_METERS = 35;
+/** The walk is within 70° of the direction from which the car came. */
+const MIN_BACKWARDS_COSINE = 0.35;
+/** Extends the durations where a standing car is more likely to be in a queue. */
+const DURATION_FACTORS: Partial<Record<NonNullable<RoadClass>, number>> = {
+  motorway: Infinity,
+  trunk: Infinity,
+  primary: 1.5,
+  secondary: 1.5,
+};
+const QUEUE = { minStopCount: 3, maxStopSpacingMeters: 100, durationFactor: 3 };
+/** Indoors, a position without a speed can jump across a block. */
+const MIN_DEPARTURE_METERS = { withSpeed: 100, withoutSpeed: 300 };
+/** After a walk, a ride that starts farther from the car is a bus, a tram or a taxi. */
+const MAX_BOARDING_DISTANCE_METERS = 75;
+
+export type TripEvent = { type: 'departed' } | { type: 'parked'; position: Coordinates };
+
+/** Consecutive windows with the same motion. */
+interface MotionRun extends MotionWindow {
+  windowCount: number;
+}
+
+interface DrivingPhase {
+  name: 'driving';
+  /** Lies behind the car. */
+  approachFix: LocationFix;
+  /** The first standstill since the car last drove. */
+  stopFix: LocationFix | null;
+  previousStopFix: LocationFix | null;
+  /** The number of closely spaced stops up to `stopFix`. */
+  queueStopCount: number;
+}
+
+interface ParkedPhase {
+  name: 'parked';
+  /** `null` at the start of a drive, where any ride counts as a departure. */
+  carPosition: Coordinates | null;
+  hasWalked: boolean;
+  /** Where the current ride began. */
+  boardingFix: LocationFix | null;
+}
+
+function createParkedPhase(carPosition: Coordinates | null, hasWalked = false): ParkedPhase {
+  return { name: 'parked', carPosition, hasWalked, boardingFix: null };
+}
+
+function getDurationMs({ startFix, endFix }: MotionWindow): number {
+  return endFix.timestampMs - startFix.timestampMs;
+}
+
+function isWalk(run: MotionRun, minDurationMs: number): boolean {
+  return (
+    run.motion === 'slow' &&
+    getDurationMs(run) >= minDurationMs &&
+    getDistanceMeters(run.startFix, run.endFix) >= MIN_WALKING_DISTANCE_METERS
+  );
+}
+
+/** Applies the law of cosines to the angle at `stop`. */
+function isBehindStop(position: Coordinates, stop: Coordinates, approach: Coordinates): boolean {
+  const approachMeters = getDistanceMeters(stop, approach);
+  const walkMeters = getDistanceMeters(stop, position);
+  return (
+    approachMeters ** 2 + walkMeters ** 2 - getDistanceMeters(approach, position) ** 2 >
+    2 * approachMeters * walkMeters * MIN_BACKWARDS_COSINE
+  );
+}
+
+function trackStop(phase: DrivingPhase, window: MotionWindow): void {
+  if (window.motion === 'driving') {
+    phase.approachFix = window.startFix;
+    phase.previousStopFix = phase.stopFix ?? phase.previousStopFix;
+    phase.stopFix = null;
+  }
+  if (phase.stopFix || !window.stopFix) return;
+  const isInQueue =
+    phase.previousStopFix !== null &&
+    getDistanceMeters(phase.previousStopFix, window.stopFix) <= QUEUE.maxStopSpacingMeters;
+  phase.stopFix = window.stopFix;
+  phase.queueStopCount = isInQueue ? phase.queueStopCount + 1 : 1;
+}
+
+function hasParked(phase: DrivingPhase, run: MotionRun, roadClass: RoadClass): boolean {
+  if (!phase.stopFix) return false;
+  const factor =
+    ((roadClass && DURATION_FACTORS[roadClass]) ?? 1) *
+    (phase.queueStopCount >= QUEUE.minStopCount ? QUEUE.durationFactor : 1);
+  if (run.motion === 'standing') return getDurationMs(run) >= MIN_STANDING_DURATION_MS * factor;
+  return isWalk(
+    run,
+    isBehindStop(run.endFix, phase.stopFix, phase.approachFix)
+      ? MIN_WALKING_DURATION_MS.backwards
+      : MIN_WALKING_DURATION_MS.onwards * factor,
+  );
+}
+
+function trackRide(phase: ParkedPhase, run: MotionRun): void {
+  if (isWalk(run, MIN_WALKING_DURATION_MS.backwards)) {
+    phase.hasWalked = true;
+    phase.boardingFix = null;
+  } else if (run.motion === 'driving' && (!phase.boardingFix || isAtCar(phase, run.startFix))) {
+    phase.boardingFix = run.startFix;
+  }
+}
+
+function isAtCar({ carPosition }: ParkedPhase, fix: LocationFix): boolean {
+  return (
+    carPosition !== null && getDistanceMeters(carPosition, fix) <= MAX_BOARDING_DISTANCE_METERS
+  );
+}
+
+function hasDeparted(phase: ParkedPhase, run: MotionRun): boolean {
+  const { carPosition, hasWalked, boardingFix } = phase;
+  if (run.motion !== 'driving' || run.windowCount < 2 || !boardingFix) return false;
+  if (carPosition && hasWalked && !isAtCar(phase, boardingFix)) return false;
+  return (
+    getDistanceMeters(boardingFix, run.endFix) >=
+    MIN_DEPARTURE_METERS[run.isSpeedMeasured ? 'withSpeed' : 'withoutSpeed']
+  );
+}
+
+/**
+ * Detects from one drive's fixes when the car drives off and when it has parked: it stands for longer
+ * than traffic explains, or the phone is carried away from it. All timing comes from the fixes.
+ */
+export function createParkingDetector() {
+  let phase: DrivingPhase | ParkedPhase = createParkedPhase(null);
+  let run: MotionRun | null = null;
+  let windowStartFix: LocationFix | null = null;
+  let windowFixes: LocationFix[] = [];
+
+  function processWindow(window: MotionWindow, roadClass: RoadClass): TripEvent | null {
+    run =
+      run?.motion === window.motion
+        ? { ...window, startFix: run.startFix, windowCount: run.windowCount + 1 }
+        : { ...window, windowCount: 1 };
+
+    if (phase.name === 'parked') {
+      trackRide(phase, run);
+      if (!hasDeparted(phase, run)) return null;
+      phase = {
+        name: 'driving',
+        approachFix: window.startFix,
+        stopFix: window.stopFix,
+        previousStopFix: null,
+        queueStopCount: 0,
+      };
+      return { type: 'departed' };
+    }
+
+    trackStop(phase, window);
+    const { stopFix } = phase;
+    if (!stopFix || !hasParked(phase, run, roadClass)) return null;
+    phase = createParkedPhase(stopFix, run.motion === 'slow');
+    return { type: 'parked', position: stopFix };
+  }
+
+  return {
+    /** Takes the fixes in order. `roadClass` is that of the road under the car, if there is one. */
+    processFix(fix: LocationFix, roadClass: RoadClass): TripEvent | null {
+      windowStartFix ??= fix;
+      windowFixes.push(fix);
+      if (Math.abs(fix.timestampMs - windowStartFix.timestampMs) < WINDOW_DURATION_MS) return null;
+      const window = classifyWindow(windowStartFix, windowFixes);
+      windowStartFix = fix;
+      windowFixes = [];
+      return processWindow(window, roadClass);
+    },
+    assumeParked(carPosition: Coordinates | null): void {
+      phase = createParkedPhase(carPosition, phase.name === 'parked' && phase.hasWalked);
+      if (run?.motion === 'driving') run = null;
+    },
+    /** Lets any ride count as a departure. */
+    forgetCarPosition(): void {
+      if (phase.name === 'parked') phase = createParkedPhase(null);
+    },
+    /**
+     * Returns where the car stopped or, if it was not seen to stop, the last fix. Returns `null` if it
+     * has not driven since it last parked.
+     */
+    finishDrive(): LocationFix | null {
+      if (phase.name === 'parked' || !windowStartFix) return null;
+      if (windowFixes.length > 0) trackStop(phase, classifyWindow(windowStartFix, windowFixes));
+      return phase.stopFix ?? windowFixes.at(-1) ?? windowStartFix;
+    },
+  };
+}
