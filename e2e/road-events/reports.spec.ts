@@ -31,7 +31,7 @@ test('@acceptance-4 a guest signs in to report, and an offline report persists a
 
   await page.getByRole('radio', { name: 'Speed camera', exact: true }).click();
   await page.getByRole('radio', { name: 'Opposite side' }).click();
-  await expect(page.getByText('Eastbound')).toBeVisible();
+  await expect(page.getByText('Heading south-west')).toBeVisible();
   await page.getByRole('radio', { name: '40' }).click();
   await page.getByLabel('Note').fill('Grey van');
   await expectNoSeriousAxeViolations(page);
@@ -45,7 +45,7 @@ test('@acceptance-4 a guest signs in to report, and an offline report persists a
   await app.setNetwork('online');
   await expect(page.getByText('You reported this')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Still there' })).toBeDisabled();
-  for (const text of ['Rákóczi út, Budapest', 'Grey van', 'Eastbound', '40 km/h']) {
+  for (const text of ['Rákóczi út, Budapest', 'Grey van', 'Heading south-west', '40 km/h']) {
     await expect(page.getByText(text)).toBeVisible();
   }
 

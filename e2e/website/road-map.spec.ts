@@ -146,10 +146,10 @@ test('a reporter picks a direction along the road, corrects the report and withd
   const directionField = page.getByLabel('Affected traffic');
   await expect(directionField.getByRole('option')).toHaveText([
     'Both directions',
-    'Eastbound',
-    'Westbound',
+    'Heading north-east',
+    'Heading south-west',
   ]);
-  await directionField.selectOption('Westbound');
+  await directionField.selectOption('Heading south-west');
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByRole('heading', { name: 'Icy road' })).toBeVisible();
 
@@ -168,7 +168,7 @@ test('a reporter picks a direction along the road, corrects the report and withd
   await page.getByLabel('What kind of hazard?').selectOption('Pothole');
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByRole('heading', { name: 'Pothole' })).toBeVisible();
-  await expect(getEventAttribute(page, 'Affected traffic')).toContainText('Westbound');
+  await expect(getEventAttribute(page, 'Affected traffic')).toContainText('Heading south-west');
 
   await page.goto('/account');
   await page.getByRole('button', { name: 'Withdraw report' }).click();

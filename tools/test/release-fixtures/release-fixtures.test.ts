@@ -52,10 +52,15 @@ async function readCards({ wallet }: AppRuntime) {
   );
 }
 
-async function restoreServer({ serverDatabase, serverJobs }: ReturnType<typeof getFixturePaths>) {
+async function restoreServer(
+  { serverDatabase, serverJobs }: ReturnType<typeof getFixturePaths>,
+  extraSql = '',
+) {
   const { url, drop } = await copyDatabase('template1');
   onTestFinished(drop);
-  await withDatabase(url, ({ $client }) => $client.query(readFileSync(serverDatabase, 'utf8')));
+  await withDatabase(url, ({ $client }) =>
+    $client.query(readFileSync(serverDatabase, 'utf8') + extraSql),
+  );
   const server = await withMigratedDatabase(url, () => startTestServer({ databaseUrl: url }));
   onTestFinished(() => server.stopServer());
   await server.database.$client.query(readFileSync(serverJobs, 'utf8'));
@@ -269,4 +274,20 @@ test("a guest's data and a queued road type change of release 1.0 open, and reac
     parkingSessions: [{ plate: 'AABB123' }, { plate: 'ABC123' }, { id: session.id }],
     notificationPreferences: { mutedRoadTypes: ['police', 'closure'] },
   });
+});
+
+test('a closure that a duplicate extended in release 1.0 keeps that end after another vote', async () => {
+  const id = '87c8346d-4e0b-4a03-b585-d997232b675d';
+  const validTo = '2027-03-15T09:00:00.000Z';
+  const server = await restoreServer(
+    getFixturePaths(path.join(RELEASES_DIRECTORY, '1.0')),
+    `INSERT INTO public.road_event_votes (event_id, vote_type, observed_at, reported_valid_to)
+       VALUES ('${id}', 'confirm', '2027-03-10T09:01Z', '${validTo}');
+     UPDATE public.road_events SET valid_to = '${validTo}', confirmations = 1 WHERE id = '${id}'`,
+  );
+  const { api } = await server.createMember();
+
+  expect(
+    await api.request(roadEventRoutes.setVote, { params: { id }, body: { voteType: 'confirm' } }),
+  ).toMatchObject({ event: { id, validTo, confirmations: 2 } });
 });

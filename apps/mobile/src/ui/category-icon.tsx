@@ -5,6 +5,7 @@ import {
   STALE_LEGEND_COLOR,
   type LegendKind,
 } from '@guide/design/map-style';
+import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
 import Camera from 'lucide-react-native/icons/camera';
@@ -52,6 +53,8 @@ const ICONS = {
 
 interface CategoryIconProps {
   kind: LegendKind;
+  /** Replaces the legend's icon. */
+  icon?: LucideIcon;
   size?: number;
   isStale?: boolean;
   /** Adds a white outline, for use on a map or a coloured background. */
@@ -59,8 +62,8 @@ interface CategoryIconProps {
 }
 
 /** A decorative symbol: square for a place, round for a road event. */
-export function CategoryIcon({ kind, size = 36, isStale, isOutlined }: CategoryIconProps) {
-  const Glyph = ICONS[LEGEND[kind].iconName];
+export function CategoryIcon({ kind, icon, size = 36, isStale, isOutlined }: CategoryIconProps) {
+  const Glyph = icon ?? ICONS[LEGEND[kind].iconName];
   const { cornerRadius, outlineWidth, glyphSize } = getCategoryIconGeometry(kind, size);
   return (
     <View

@@ -100,11 +100,11 @@ export const roadEventBadges = {
 export const directions = {
   both: 'Both directions',
   north: 'Northbound',
-  northEast: 'North-east',
+  northEast: 'Heading north-east',
   east: 'Eastbound',
-  southEast: 'South-east',
+  southEast: 'Heading south-east',
   south: 'Southbound',
-  southWest: 'South-west',
+  southWest: 'Heading south-west',
   west: 'Westbound',
-  northWest: 'North-west',
+  northWest: 'Heading north-west',
 };

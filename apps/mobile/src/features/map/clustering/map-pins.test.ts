@@ -95,7 +95,7 @@ describe('arrangeRoadEventPins', () => {
     const region = createRegion(13);
     const visibleClusters = [
       { ...TEST_ORIGIN, count: 2, kind: 'place:atm' as const },
-      { ...offsetCoordinates(TEST_ORIGIN, 90, 500), count: 3 },
+      { ...offsetCoordinates(TEST_ORIGIN, 0, 500), count: 3 },
     ];
     const clusters = [{ ...TEST_ORIGIN, count: 4 }, ...visibleClusters];
 

@@ -5,6 +5,11 @@ import {
   type RoadEventReport,
   type RoadEventType,
 } from '@guide/core/road-events';
+import CarFront from 'lucide-react-native/icons/car-front';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Package from 'lucide-react-native/icons/package';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import {
@@ -20,6 +25,15 @@ import {
 const MIN_TILE_WIDTH_DP = 150;
 /** Fits the longest word into a tile, so that a driver sees all types without scrolling. */
 const LABEL_MAX_FONT_SCALE = 1.25;
+
+/** The subtypes share a pin, but a driver has to tell their tiles apart at a glance. */
+const SUBTYPE_ICONS = {
+  pothole: CircleDashed,
+  object: Package,
+  stoppedVehicle: CarFront,
+  animal: PawPrint,
+  ice: Snowflake,
+};
 
 export type EventChoice = Pick<RoadEventReport, 'type' | 'subtype'>;
 
@@ -59,7 +73,7 @@ export function EventTypeGrid({ expandedType, selectedType, onSelect }: EventTyp
             pressed && PRESSED_STYLE,
           ]}
         >
-          <CategoryIcon kind={`event:${type}`} />
+          <CategoryIcon kind={`event:${type}`} icon={subtype && SUBTYPE_ICONS[subtype]} />
           <Text weight="medium" align="center" maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
             {t(
               expandedType && !subtype ? 'report.otherSubtype' : getEventNameKey({ type, subtype }),

@@ -73,12 +73,12 @@ function EventActions({ event }: { event: ModeratedRoadEvent }) {
 }
 
 /** Links to the event on the public map, which has no page for a removed one. */
-function EventStreet({ id, street, status }: ModeratedRoadEvent) {
+function EventStreet({ id, mergedIntoId = id, street, status }: ModeratedRoadEvent) {
   const { t } = useTranslation('roadEvents');
   const name = street || t('unnamedRoad');
   if (status === 'removed') return name;
   return (
-    <Anchor component={Link} to={`/road-events/${id}`} inherit underline="always">
+    <Anchor component={Link} to={`/road-events/${mergedIntoId}`} inherit underline="always">
       {name}
     </Anchor>
   );
