@@ -87,7 +87,13 @@ test('a search across categories is filtered by opening hours and by the cards i
   await expectNoSeriousAxeViolations(page);
 
   await page.getByRole('checkbox', { name: 'Open now' }).click();
-  await expect(getPlaceRows(page)).toHaveText([/Próba Nonstop.*Near Hajós utca, Budapest/]);
+  await expect(page.getByRole('heading', { name: 'Opening hours unknown' })).toBeVisible();
+  await expect
+    .poll(() => readRowTexts(page))
+    .toEqual([
+      expect.stringMatching(/Próba Nonstop.*Near Hajós utca, Budapest/),
+      expect.stringMatching(/Próba Ismeretlen/),
+    ]);
 
   await page.getByRole('checkbox', { name: 'Open now' }).click();
   await page.evaluate(async () => {

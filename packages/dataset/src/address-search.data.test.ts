@@ -7,7 +7,7 @@ import { getTestDataPath } from '@guide/core/test/test-data';
 import { createBufferSource } from '@guide/streets';
 import { openAddressIndex } from '@guide/streets/addresses';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createStreetQueries, isExpectedMatch } from '../test/address-queries';
+import { createStreetQueries, getFoundShare } from '../test/address-queries';
 import { getDatasetDirectory } from '../test/cached-datasets';
 import { buildDataset } from './build/build-dataset';
 import { getCenter } from './build/geometry';
@@ -29,12 +29,7 @@ describe('in Hungary', async () => {
   ] as const)(
     'lists the street of $minShare of $field in the first $limit',
     ({ field, limit, minShare }) => {
-      const foundQueries = queries.filter((query) =>
-        index
-          .searchAddresses(query[field], { origin: query.origin, limit })
-          .some((match) => isExpectedMatch(query, match)),
-      );
-      expect(foundQueries.length / queries.length).toBeGreaterThanOrEqual(minShare);
+      expect(getFoundShare(index, queries, field, limit)).toBeGreaterThanOrEqual(minShare);
     },
   );
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { offsetCoordinates, type Coordinates, type MultiPolygon } from '@guide/core/geo';
 import { getTestDataPath } from '@guide/core/test/test-data';
 import { createSearchKey } from '@guide/core/text';
-import { ROMAN_NUMERALS, type AddressMatch } from '@guide/streets/addresses';
+import { ROMAN_NUMERALS, type AddressIndex, type AddressMatch } from '@guide/streets/addresses';
 import { execa } from 'execa';
 import fc from 'fast-check';
 import { createAreaIndex } from '../src/build/area-index';
@@ -183,10 +183,25 @@ export async function createStreetQueries(count: number, seed: number): Promise<
   return streets.map((street) => createQuery(street, streets[drawInteger(count)]!, drawInteger));
 }
 
-export function isExpectedMatch(
+function isExpectedMatch(
   { expectedName, expectedArea }: StreetQuery,
   match: AddressMatch,
 ): boolean {
   const streetName = match.kind === 'house' ? match.name.replace(/ \d\S*$/, '') : match.name;
   return streetName === expectedName && `${match.area}, `.startsWith(`${expectedArea}, `);
+}
+
+/** Returns the share of `queries` whose street is among the first `limit` matches of their `field`. */
+export function getFoundShare(
+  index: AddressIndex,
+  queries: readonly StreetQuery[],
+  field: 'text' | 'mistypedText',
+  limit: number,
+): number {
+  const foundQueries = queries.filter((query) =>
+    index
+      .searchAddresses(query[field], { origin: query.origin, limit })
+      .some((match) => isExpectedMatch(query, match)),
+  );
+  return foundQueries.length / queries.length;
 }

@@ -46,6 +46,10 @@ export async function writeOfflineData(runtime: AppRuntime, roadEventId: string)
   await runtime.parkedCar.saveDraft({ position: ZONE_CENTER, note: '2. szint', photoBase64 });
   await parking.startSession(createTestRequest({ plate: 'AABB123', plannedEndAt }));
   await parking.updateSession({ type: 'startReplyReceived' });
+  const home = { name: 'Hajós utca 15', area: 'Budapest', ...ZONE_CENTER };
+  await runtime.search.setFavorite('home', home);
+  await runtime.search.addRecentDestination(home);
+  await runtime.search.setBank('otp');
   await runtime.notificationPreferences.setTopicEnabled('sport', true);
   await roadEvents.submitReport({ type: 'police', ...ZONE_CENTER });
   await roadEvents.submitVote(roadEventId, 'confirm');

@@ -6,6 +6,7 @@ import {
 } from '../features/notification-preferences/runtime';
 import { createParkedCarService } from '../features/parked-car/runtime';
 import { createParkingService } from '../features/parking/runtime';
+import { createSearchService } from '../features/places/runtime';
 import { createRoadEventService } from '../features/road-events/runtime';
 import { createSubmissionService } from '../features/submissions/runtime';
 import { createTripService } from '../features/trip/runtime';
@@ -29,6 +30,7 @@ async function createFeatureServices(context: RuntimeContext) {
     parkedCar,
     trip: await createTripService(context, { drive, parkedCar, parking }),
     notificationPreferences,
+    search: await createSearchService(context),
     submissions: await createSubmissionService(context),
     wallet: await createWalletService(context),
   };

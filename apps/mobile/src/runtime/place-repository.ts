@@ -5,7 +5,9 @@ import {
   readEvents,
   readPlace,
   readPlaces,
+  searchPlaces,
   type PlaceQuery,
+  type PlaceSearchQuery,
   type PlaceCellQuery,
 } from '@guide/replica/places';
 import type { Database } from '@guide/replica/sqlite';
@@ -18,6 +20,7 @@ export function createPlaceRepository(database: Database, clock: Clock) {
     getPlace: (id: string) => readPlace(database, id),
     getPlaces: (ids: readonly string[]) => readPlaces(database, ids),
     findPlaces: (query: PlaceQuery) => findPlaces(database, query),
+    searchPlaces: (query: PlaceSearchQuery) => searchPlaces(database, query),
     listCells: (query: PlaceCellQuery) => readPlaceCells(database, query),
     /** Lists the events and notices that have not ended. */
     listEvents: () => readEvents(database, clock.getTimeMs()),

@@ -4,6 +4,7 @@ import { DriveContext } from '../features/drive/context';
 import { PreferenceContext } from '../features/notification-preferences/context';
 import { ParkedCarContext } from '../features/parked-car/context';
 import { ParkingContext } from '../features/parking/context';
+import { SearchContext } from '../features/places/context';
 import { RoadEventContext } from '../features/road-events/context';
 import { SubmissionContext } from '../features/submissions/context';
 import { TripContext } from '../features/trip/context';
@@ -29,7 +30,9 @@ export function RuntimeProvider({
                 <SubmissionContext value={runtime.submissions}>
                   <WalletContext value={runtime.wallet}>
                     <ParkedCarContext value={runtime.parkedCar}>
-                      <TripContext value={runtime.trip}>{children}</TripContext>
+                      <TripContext value={runtime.trip}>
+                        <SearchContext value={runtime.search}>{children}</SearchContext>
+                      </TripContext>
                     </ParkedCarContext>
                   </WalletContext>
                 </SubmissionContext>

@@ -71,7 +71,11 @@ export function createRouteCases({
     '/promotions': [['Published promotion']],
     '/report': [['Send report'], ['Own note', { reportId }]],
     '/road-events/[id]': [['One lane is closed', { id: roadEventId }]],
-    '/search': [['Pharmacies']],
+    '/search': [
+      ['Pharmacies'],
+      ['Own shop', { q: 'own' }],
+      ['Own shop', { q: 'own', saveAs: 'work' }],
+    ],
     '/sign-in': [['Send code'], ['Your session has ended', { reason: 'expired' }]],
     '/start-drive': [['End drive mode']],
     '/submissions': [['Pending place'], ['Police check']],

@@ -15,7 +15,7 @@ import {
   X_UNITS_PER_DEGREE,
   Y_UNITS_PER_DEGREE,
 } from './place-grid';
-import { findKeywordCategories, getSearchWords } from './search-words';
+import { findKeywordCategories, getSearchWords, NAME_WORD_MARKER } from './search-words';
 
 /** Each circle costs a statement, so the first is large enough for a page of results in a city. */
 const INITIAL_RADIUS_METERS = { withShops: 1000, withoutShops: 4000 };
@@ -27,7 +27,8 @@ const MAX_BANDED_RADIUS_METERS = 600_000;
 const MAX_WORD_MATCH_COUNT = 1500;
 /** The same limit after a circle without a match, as with the name of a distant city. */
 const MAX_DISTANT_WORD_MATCH_COUNT = 6000;
-const LAST_CHARACTER = '\uffff';
+/** `word + LAST_CHARACTER` sorts after every word that starts with `word`. */
+export const LAST_CHARACTER = '\uffff';
 
 export interface PlaceKeyQuery {
   origin: Coordinates;
@@ -38,6 +39,8 @@ export interface PlaceKeyQuery {
   category?: PlaceCategory;
   /** Each word must be a prefix of one of the place's index words, or name its category. */
   searchText?: string;
+  /** Leaves the address and the search terms out of the index words. */
+  isNameSearch?: boolean;
   /** Includes the events that end after this time. Without it no event matches. */
   eventsEndAfterMs?: number;
   /** A flag that is `undefined` matches both values. */
@@ -63,6 +66,10 @@ function formatCategorySql(categories: readonly PlaceCategory[]): string {
   return `category IN (${categories.map((category) => `'${category}'`).join()})`;
 }
 
+function getIndexWord({ isNameSearch }: PlaceKeyQuery, word: string): string {
+  return isNameSearch ? NAME_WORD_MARKER + word : word;
+}
+
 function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondition[] {
   const { eventsEndAfterMs, flags = {} } = query;
   const categories = getCategories(query);
@@ -84,7 +91,7 @@ function createFilterConditions(query: PlaceKeyQuery, words: string[]): SqlCondi
   for (const word of words) {
     const categorySql = formatCategorySql(findKeywordCategories(word));
     // In the JSON array, a quotation mark precedes each word.
-    conditions.push([`(${categorySql} OR instr(words, ?))`, `"${word}`]);
+    conditions.push([`(${categorySql} OR instr(words, ?))`, `"${getIndexWord(query, word)}`]);
   }
   return conditions;
 }
@@ -145,6 +152,8 @@ export async function findPlaceKeys(
   const { origin, limit, order } = query;
   const categories = getCategories(query);
   const words = query.searchText ? getSearchWords(query.searchText) : [];
+  // A text of punctuation alone is still a search.
+  if (words.length === 0 && query.searchText?.trim()) return [];
   const filterConditions = createFilterConditions(query, words);
   const squaredDistanceSql = formatSquaredDistanceSql(origin);
 
@@ -177,9 +186,11 @@ export async function findPlaceKeys(
     );
 
   // The word index does not list the places that a word matches by their category.
-  const requiredWords = words.filter(
-    (word) => !findKeywordCategories(word).some((category) => categories.includes(category)),
-  );
+  const requiredWords = words
+    .filter(
+      (word) => !findKeywordCategories(word).some((category) => categories.includes(category)),
+    )
+    .map((word) => getIndexWord(query, word));
 
   async function selectKeysByWord(maxMatchCount: number): Promise<number[] | null> {
     const word = await findSelectiveWord(executor, requiredWords, maxMatchCount);

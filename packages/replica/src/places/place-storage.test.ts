@@ -110,7 +110,9 @@ describe('findPlaces', () => {
     ['rany', []],
     ['arany orzo', []],
     [`"; DROP TABLE places; --`, []],
-    ['%_\\\0', ['crown', 'guard', 'cafe']],
+    ['%_\\\0', []],
+    ['???', []],
+    [' ', ['crown', 'guard', 'cafe']],
   ])(
     'searches for %j by word prefix, without case and accents',
     async (searchText, expectedIds) => {

@@ -1,5 +1,6 @@
+import { isAlwaysOpen } from '@guide/core/compiled-hours';
 import { PLACE_CATEGORIES, type Place, type PlaceCategory } from '@guide/core/places';
-import { createSearchKey } from '@guide/core/text';
+import { createSearchKey, expandAbbreviation, listSpellingVariants } from '@guide/core/text';
 
 /** Initials such as "K & H" and "P+R" are one word: each letter alone would match almost anything. */
 const INITIALS_PATTERN = /\b([a-z]) ?[&+] ?([a-z])\b/g;
@@ -7,12 +8,15 @@ const INITIALS_PATTERN = /\b([a-z]) ?[&+] ?([a-z])\b/g;
 const WORD_PATTERN = /\b[a-z]&[a-z]\b|[a-z0-9\u00c0-\u1fff\u2070-\ud7ff]+/g;
 const APOSTROPHE_PATTERN = /['’]/g;
 
-const ABBREVIATIONS = new Map([
-  ['krt', 'korut'],
-  ['rkp', 'rakpart'],
-  ['sgt', 'sugarut'],
-  ['szt', 'szent'],
-]);
+/** The index word of a place that never closes, for any of the phrases of `NONSTOP_PATTERN`. */
+export const NONSTOP_WORD = 'nonstop';
+const NONSTOP_PATTERN =
+  /\b(non[ -]stop|00? ?[-–] ?24|24\/7|24[ -]?(h|hours?|oras)|ejjel[ -]?nappali?)\b/g;
+const OPEN_NOW_PATTERN = /\b(open( now)?|(most )?nyitva( tarto| levo)?|nyitott|ugyeletes)\b/g;
+const NEARBY_PATTERN = /\b(near me|nearby|nearest|legkozelebbi|kozeli|(a )?kozel(em)?ben)\b/g;
+
+/** Precedes a second index entry for each word of the name or brand. No typed word contains it. */
+export const NAME_WORD_MARKER = '#';
 
 /**
  * A query can be in either language, independent of the app's. A keyword also matches by its
@@ -32,6 +36,12 @@ const CATEGORY_KEYWORDS: Record<PlaceCategory, string> = {
 };
 /** A shorter word, such as "par", is more likely the prefix of a name. */
 const MIN_KEYWORD_PREFIX_LENGTH = 4;
+const KEYWORD_FORMS = new Set(
+  Object.values(CATEGORY_KEYWORDS)
+    .flatMap((keywords) => keywords.split(' '))
+    .flatMap((keyword) => [keyword, keyword.replace(/[ks]$/, ''), keyword.replace(/[aeo]k$/, '')])
+    .filter((form) => form.length > MIN_KEYWORD_PREFIX_LENGTH),
+);
 
 /** Returns the distinct words of `text`, without case and accents. "Joe's" is the word "joes". */
 export function getSearchWords(text: string): string[] {
@@ -39,15 +49,44 @@ export function getSearchWords(text: string): string[] {
     .replace(APOSTROPHE_PATTERN, '')
     .replace(INITIALS_PATTERN, '$1&$2')
     .match(WORD_PATTERN);
-  return [...new Set(words?.map((word) => ABBREVIATIONS.get(word) ?? word))];
+  return [...new Set(words?.map(expandAbbreviation))];
 }
 
-/** Returns the words that find `place`. "kh" finds "K&H", and "occitane" finds "L'Occitane". */
-export function getIndexWords({ name, brand, address, searchTerms, carPark }: Place): string[] {
-  const nameParts = name.replace(APOSTROPHE_PATTERN, ' ');
-  const texts = [name, nameParts, brand, address, searchTerms, carPark?.isParkAndRide ? 'P+R' : ''];
+/** Separates what to find from phrases such as "open now" and "near me". */
+export function parseSearchText(text: string): { words: string[]; isOpenNow: boolean } {
+  const key = createSearchKey(text)
+    .replace(NONSTOP_PATTERN, NONSTOP_WORD)
+    .replace(NEARBY_PATTERN, '');
+  const subject = key.replace(OPEN_NOW_PATTERN, '');
+  return { words: getSearchWords(subject), isOpenNow: subject !== key };
+}
+
+/** "kh" finds "K&H". */
+function listWordForms(texts: (string | undefined)[]): string[] {
   const words = getSearchWords(texts.join(', '));
   return [...new Set([...words, ...words.map((word) => word.replace('&', ''))])];
+}
+
+/** Returns the words by which people know `place`. "occitane" finds "L'Occitane". */
+export function getNameWords({ name, brand, carPark }: Place): string[] {
+  const nameParts = name.replace(APOSTROPHE_PATTERN, ' ');
+  return listWordForms([name, nameParts, brand, carPark?.isParkAndRide ? 'P+R' : '']);
+}
+
+export function getIndexWords(place: Place): string[] {
+  const nameWords = getNameWords(place);
+  const isNonstop = place.compiledHours
+    ? isAlwaysOpen(place.compiledHours)
+    : createSearchKey(place.name).search(NONSTOP_PATTERN) >= 0;
+  const otherWords = listWordForms([
+    place.address,
+    place.searchTerms,
+    isNonstop ? NONSTOP_WORD : '',
+  ]);
+  return [
+    ...new Set([...nameWords, ...otherWords]),
+    ...nameWords.map((word) => NAME_WORD_MARKER + word),
+  ];
 }
 
 /** Returns the categories that the search word names, such as the pharmacies for "patika". */
@@ -56,4 +95,9 @@ export function findKeywordCategories(word: string): PlaceCategory[] {
   return PLACE_CATEGORIES.filter((category) =>
     ` ${CATEGORY_KEYWORDS[category]} `.includes(pattern),
   );
+}
+
+/** Returns the category keyword that is one typing error away from `word`, apart from a plural ending. */
+export function findSimilarKeyword(word: string): string | undefined {
+  return listSpellingVariants(word).find((variant) => KEYWORD_FORMS.has(variant));
 }

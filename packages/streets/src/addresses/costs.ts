@@ -23,6 +23,8 @@ export const MATCH_COSTS = {
   quarter: 0.3,
 };
 
+/** Allows two typing errors in a distant street. */
+export const MAX_COST = 10;
 /** A result that costs this much more than the best one is noise. */
 export const MAX_COST_GAP = 2.5;
 
@@ -39,13 +41,8 @@ function getPopulationCost(population: number): number {
   return 0.2 * (6.3 - Math.log10(population + 200));
 }
 
-export function getStreetContextCost(
-  distanceMeters: number,
-  population: number,
-  lengthMeters: number,
-): number {
-  const lengthCost = 0.15 * (4.3 - Math.log10(lengthMeters + 50));
-  return getDistanceCost(distanceMeters) + getPopulationCost(population) + lengthCost;
+export function getStreetImportanceCost(population: number, lengthMeters: number): number {
+  return getPopulationCost(population) + 0.15 * Math.max(0, 4.3 - Math.log10(lengthMeters + 50));
 }
 
 /** People look up distant towns far more often than distant streets. */

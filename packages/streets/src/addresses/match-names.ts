@@ -2,7 +2,7 @@ import type { AddressQuery } from './address-query';
 import { MATCH_COSTS } from './costs';
 import { WORD_KINDS, type AddressTables } from './file/address-tables';
 
-/** A shorter prefix begins thousands of street names. */
+/** A shorter prefix begins thousands of names, which are looked up only while it is being typed. */
 const MIN_SELECTIVE_LENGTH = 3;
 
 /** The terms that a name or locality accounts for, and the cost of reading them so. */
@@ -28,6 +28,7 @@ export function findNameHits(tables: AddressTables, { terms }: AddressQuery): Na
   terms.forEach(({ text, wordIds, costs }, termIndex) => {
     for (const wordId of wordIds) {
       const isSelective = text.length >= MIN_SELECTIVE_LENGTH || costs[wordId] === 0;
+      if (!isSelective && termIndex < terms.length - 1) continue;
       const endRow = wordNameStarts[wordId + 1]!;
       for (let row = wordNameStarts[wordId]!; row < endRow; row++) {
         const nameId = wordNames[row]!;

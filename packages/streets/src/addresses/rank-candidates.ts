@@ -2,9 +2,11 @@ import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, type Coordinates } from '@guide/
 import { convertToUnits, UNITS_PER_DEGREE } from '../format/grid';
 import { createTermMask, type AddressQuery } from './address-query';
 import {
+  getDistanceCost,
   getLocalityContextCost,
-  getStreetContextCost,
+  getStreetImportanceCost,
   LOCATED_CONTEXT_WEIGHT,
+  MAX_COST,
   MAX_COST_GAP,
 } from './costs';
 import type { AddressTables } from './file/address-tables';
@@ -35,7 +37,7 @@ export interface Candidate {
 class Ranking {
   readonly candidates: Candidate[] = [];
   /** A candidate must cost less to enter. */
-  maxCost = Infinity;
+  maxCost = MAX_COST;
   private readonly capacity: number;
 
   constructor(capacity: number) {
@@ -50,7 +52,7 @@ class Ranking {
     if (candidates.length > capacity) candidates.pop();
     this.maxCost = Math.min(
       candidates[0]!.cost + MAX_COST_GAP,
-      candidates[capacity - 1]?.cost ?? Infinity,
+      candidates[capacity - 1]?.cost ?? MAX_COST,
     );
   }
 }
@@ -122,12 +124,14 @@ function rankStreets({
 
   function addStreet(id: number, nameId: number, match: TermMatch, isLocated: boolean): void {
     const localityId = streetLocalities[id]!;
-    const contextCost = getStreetContextCost(
-      measureDistanceMeters(streetLats[id]!, streetLons[id]!),
+    const weight = isLocated ? LOCATED_CONTEXT_WEIGHT : 1;
+    const distanceCost = getDistanceCost(measureDistanceMeters(streetLats[id]!, streetLons[id]!));
+    if (match.cost + weight * distanceCost >= ranking.maxCost) return;
+    const importanceCost = getStreetImportanceCost(
       tables.localityPopulations[localityId]!,
       tables.streetLengthsMeters[id]!,
     );
-    const cost = match.cost + contextCost * (isLocated ? LOCATED_CONTEXT_WEIGHT : 1);
+    const cost = match.cost + weight * (distanceCost + importanceCost);
     if (cost >= ranking.maxCost) return;
     const houseTerm = terms.find(
       (term, index) => term.isHouseNumber && !(match.mask & (1 << index)),
@@ -143,12 +147,14 @@ function rankStreets({
       requiredMask & ~(hitMask | streetTypeMask | (givenNameMask & (hitMask << 1)));
     if (missingMask & ~anyLocalityMask) continue;
     const matchesAlone = missingMask === 0 && hits.selectiveFlags[nameId] === 1;
-    if (!matchesAlone && terms.length === 1) continue;
     const unlocatedMatch = matchesAlone ? matchStreet(nameId, NO_LOCALITY) : NO_MATCH;
+    // The name's only term cannot name its locality as well.
+    const spareMask = hitMask & (hitMask - 1) ? anyLocalityMask : anyLocalityMask & ~hitMask;
+    if (spareMask === 0 && unlocatedMatch.cost >= ranking.maxCost) continue;
     const endId = nameStreetStarts[nameId + 1]!;
     for (let id = nameStreetStarts[nameId]!; id < endId; id++) {
       if (unlocatedMatch.cost < ranking.maxCost) addStreet(id, nameId, unlocatedMatch, false);
-      const localityMask = localityMasks[streetLocalities[id]!]!;
+      const localityMask = localityMasks[streetLocalities[id]!]! & spareMask;
       if (localityMask === 0 || missingMask & ~localityMask) continue;
       for (const locality of matchesByLocality.get(streetLocalities[id]!)!) {
         if (missingMask & ~locality.mask) continue;

@@ -1,17 +1,14 @@
 import ArrowUpNarrowWide from 'lucide-react-native/icons/arrow-up-narrow-wide';
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, IconButton, Screen, useIsMapAvailable } from '../../ui';
+import { Chip, Screen } from '../../ui';
 import { PlaceMap } from '../map';
-import { PlaceList, PlaceSearchBar, usePlaceSearch } from '../places';
+import { MapToggleButton, PlaceList, PlaceSearchBar, usePlaceSearch } from '../places';
 
 const MAP_CATEGORIES = ['carpark'] as const;
 
 export function CarParkFinderScreen() {
   const { t } = useTranslation(['discover', 'places']);
-  const isMapAvailable = useIsMapAvailable();
   const [isMapShown, setIsMapShown] = useState(false);
   const [isSortedByPrice, setIsSortedByPrice] = useState(false);
   const search = usePlaceSearch({
@@ -23,15 +20,7 @@ export function CarParkFinderScreen() {
     <Screen
       title={t('places:categories.carpark.plural')}
       isScrollable={false}
-      headerActions={
-        isMapAvailable && (
-          <IconButton
-            icon={isMapShown ? List : MapIcon}
-            label={t(isMapShown ? 'carParks.showList' : 'carParks.showMap')}
-            onPress={() => setIsMapShown(!isMapShown)}
-          />
-        )
-      }
+      headerActions={<MapToggleButton isMapShown={isMapShown} onChange={setIsMapShown} />}
     >
       <PlaceSearchBar
         search={search}

@@ -2,7 +2,15 @@ import { listPlaceCategories, type PlaceCategory } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Screen, Section, SectionHeading } from '../../ui';
-import { CategoryRow, SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
+import {
+  CategoryRow,
+  isBankAtm,
+  SearchButton,
+  useEvents,
+  useOwnBank,
+  usePlaceQuery,
+  useSearchOrigin,
+} from '../places';
 import { PromotionsLink } from '../promotions';
 import { AddPlaceButton } from '../submissions';
 
@@ -41,8 +49,15 @@ export function DiscoverScreen() {
 function NearbyCategoryRow({ category }: { category: PlaceCategory }) {
   const { formatDistance } = useFormatter();
   const { origin, isUserPosition } = useSearchOrigin();
-  const { data: [nearest] = [] } = usePlaceQuery(['nearest', category, origin], (places) =>
-    places.findPlaces({ category, origin, radiusMeters: Infinity, limit: 1 }),
+  const bankId = useOwnBank(category);
+  const { data: [nearest] = [] } = usePlaceQuery(['nearest', category, origin, bankId], (places) =>
+    places.findPlaces({
+      category,
+      origin,
+      radiusMeters: Infinity,
+      limit: 1,
+      predicate: bankId ? (place) => isBankAtm(place, bankId) : undefined,
+    }),
   );
   return (
     <CategoryRow

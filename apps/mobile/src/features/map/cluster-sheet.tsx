@@ -18,9 +18,10 @@ interface ClusterSheetProps extends MapContent {
 export function ClusterSheet({ cluster, categories, search, onClose }: ClusterSheetProps) {
   const { t } = useTranslation('map');
   const timeMs = useCurrentTimeMs();
-  const { data: results } = usePlaceQuery(['cluster', cluster.id, categories], (places) =>
-    places.findPlaces({
+  const { data } = usePlaceQuery(['cluster', cluster.id, categories], (places) =>
+    places.searchPlaces({
       ...search?.criteria,
+      timeMs,
       origin: cluster,
       radiusMeters: CLUSTER_RADIUS_METERS,
       limit: MAX_ROW_COUNT,
@@ -36,8 +37,8 @@ export function ClusterSheet({ cluster, categories, search, onClose }: ClusterSh
   }
 
   return (
-    <BottomSheet isOpen={results !== undefined} title={t('placesHere')} onClose={onClose}>
-      {results?.map(({ place }) => (
+    <BottomSheet isOpen={data !== undefined} title={t('placesHere')} onClose={onClose}>
+      {data?.results.map(({ place }) => (
         <PlaceRow key={place.id} place={place} timeMs={timeMs} onPress={handlePress} />
       ))}
     </BottomSheet>

@@ -37,7 +37,7 @@ function usePlacePoints(region: MapRegion | null, { categories, search }: MapCon
       if (!region) return [];
       if (!search?.isNarrowed) return readPlacePoints(places, region, categories);
       const { center, bounds } = region;
-      const results = await places.findPlaces({
+      const { results } = await places.searchPlaces({
         ...search.criteria,
         order: 'distance',
         origin: center,

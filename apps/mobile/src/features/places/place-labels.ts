@@ -2,6 +2,7 @@ import type { Formatter } from '@guide/core/format';
 import { getPricePerHour, type Place } from '@guide/core/places';
 import type { TFunction } from 'i18next';
 import type { MapMarker } from '../../platform/map/map-component';
+import type { Destination } from './destination/destination';
 
 export function getPlaceType({ category, event }: Place, t: TFunction<'places'>): string {
   return event ? t(`eventKinds.${event.kind}`) : t(`categories.${category}.singular`);
@@ -10,6 +11,11 @@ export function getPlaceType({ category, event }: Place, t: TFunction<'places'>)
 /** Returns `name`, else `brand`, else the label of the place's type. */
 export function getPlaceName(place: Place, t: TFunction<'places'>): string {
   return place.name || place.brand || getPlaceType(place, t);
+}
+
+export function createPlaceDestination(place: Place, t: TFunction<'places'>): Destination {
+  const { id: placeId, address: area, lat, lon } = place;
+  return { name: getPlaceName(place, t), area, lat, lon, placeId };
 }
 
 export function createPlaceMarker(place: Place, t: TFunction<'places'>): MapMarker {

@@ -1,5 +1,5 @@
 import { DAY_MS, fromLocalTimeMs, MINUTE_MS, toLocalTimeMs } from '../../lib/time';
-import type { CompiledHours } from './compiled-hours';
+import { HOLIDAY_BIT, MINUTES_PER_DAY, type CompiledHours } from './compiled-hours';
 import { listIntervals, type OpenInterval } from './list-intervals';
 import { isOnPublicHoliday } from './select-rules';
 
@@ -14,7 +14,8 @@ interface OpeningStatus {
 const UNKNOWN_STATUS: OpeningStatus = { state: 'unknown', changeMs: null };
 
 export interface OpeningHours {
-  isOpen(timestampMs: number): boolean;
+  /** Cheaper than `getStatus`, which looks a week ahead. */
+  getState(timestampMs: number): OpeningStatus['state'];
   getStatus(timestampMs: number): OpeningStatus;
   getIntervals: (startLocalMs: number, endLocalMs: number) => OpenInterval[];
 }
@@ -53,9 +54,11 @@ export function getOpeningHours(place: { compiledHours?: CompiledHours }): Openi
 
   return {
     getIntervals,
-    isOpen(timestampMs) {
+    getState(timestampMs) {
       const localTimeMs = toLocalTimeMs(timestampMs);
-      return getIntervals(localTimeMs, localTimeMs + 1)[0]?.isUncertain === false;
+      const [interval] = getIntervals(localTimeMs, localTimeMs + 1);
+      if (!interval) return 'closed';
+      return interval.isUncertain ? 'unknown' : 'open';
     },
     getStatus(timestampMs) {
       const localTimeMs = toLocalTimeMs(timestampMs);
@@ -63,4 +66,18 @@ export function getOpeningHours(place: { compiledHours?: CompiledHours }): Openi
       return getStatusFromIntervals(intervals, localTimeMs);
     },
   };
+}
+
+/** Whether some rule covers every day of the year, and no rule shortens a day. */
+export function isAlwaysOpen({ rules }: CompiledHours): boolean {
+  const everyWeekday = HOLIDAY_BIT - 1;
+  return (
+    rules.every(
+      ({ state, times }) => !state && times.some(([start, end]) => end - start >= MINUTES_PER_DAY),
+    ) &&
+    rules.some(
+      ({ dates, easterOffsets, weeks, nthWeekdays, days = everyWeekday }) =>
+        !(dates ?? easterOffsets ?? weeks ?? nthWeekdays) && (days & everyWeekday) === everyWeekday,
+    )
+  );
 }

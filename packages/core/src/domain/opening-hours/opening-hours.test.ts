@@ -65,7 +65,7 @@ describe.each(['Europe/Budapest', 'America/Los_Angeles', 'Asia/Tokyo'])(
         state,
         changeMs: changeTime && parseLocalTime(changeTime),
       });
-      expect(hours.isOpen(timestampMs)).toBe(state === 'open');
+      expect(hours.getState(timestampMs)).toBe(state);
     });
 
     it('lists a week from today, with each night under the day on which it starts', () => {
@@ -146,7 +146,9 @@ describe('parseOpeningHours', () => {
       new Date(Date.UTC(2026, 0, 1) + index * DAY_MS).toISOString().slice(0, 10),
     );
 
-    const closedDates = dates.filter((date) => !hours.isOpen(parseLocalTime(`${date}T12:00`)));
+    const closedDates = dates.filter(
+      (date) => hours.getState(parseLocalTime(`${date}T12:00`)) !== 'open',
+    );
 
     expect(closedDates).toEqual(dates.filter(isPublicHoliday));
   });

@@ -85,7 +85,7 @@ it('formatted text round-trips, and evaluates to open at exactly the entered hou
             (offsetMs + weekMs - index * DAY_MS - day.startHour * HOUR_MS) % weekMs <
               day.hourCount * HOUR_MS,
         );
-        expect(openingHours.isOpen(fromLocalTimeMs(MONDAY_MS + offsetMs)), text).toBe(
+        expect(openingHours.getState(fromLocalTimeMs(MONDAY_MS + offsetMs)) === 'open', text).toBe(
           isExpectedOpen,
         );
       }

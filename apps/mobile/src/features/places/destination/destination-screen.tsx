@@ -11,6 +11,7 @@ import {
   SPACING,
   useIsMapAvailable,
 } from '../../../ui';
+import { FavoriteChips } from '../search/favorites';
 import { destinationSchema, type Destination } from './destination';
 import { DestinationHeading } from './destination-heading';
 import type { DestinationSlots } from './destination-slots';
@@ -60,6 +61,7 @@ export function DestinationScreen({ renderNavigation, renderParking }: Destinati
           />
         ) : null}
       </Section>
+      <FavoriteChips destination={destination} />
       {renderParking?.(destination)}
     </Screen>
   );

@@ -12,3 +12,8 @@ export const destinationSchema = z.object({
   placeId: z.string().optional(),
 });
 export type Destination = z.infer<typeof destinationSchema>;
+
+export function isSameDestination(first: Destination, second: Destination): boolean {
+  if (first.placeId ?? second.placeId) return first.placeId === second.placeId;
+  return first.name === second.name && first.lat === second.lat && first.lon === second.lon;
+}

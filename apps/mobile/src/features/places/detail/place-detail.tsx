@@ -13,7 +13,7 @@ import { DiscountFigure } from '../discount-figure';
 import { usePlaceAddress } from '../hooks/use-place-address';
 import { OpeningStatusText } from '../opening-status-text';
 import { PlaceBadges } from '../place-badges';
-import { getPlaceName, getPlaceType } from '../place-labels';
+import { createPlaceDestination, getPlaceType } from '../place-labels';
 import { AcceptedCards } from './accepted-cards';
 import { CarParkSection } from './car-park-section';
 import { ContactActions } from './contact-actions';
@@ -37,9 +37,7 @@ export function PlaceDetail({
 }: PlaceDetailSlots & { place: Place }) {
   const { t } = useTranslation('places');
   const timeMs = useCurrentTimeMs();
-  const area = usePlaceAddress(place);
-  const { id: placeId, lat, lon } = place;
-  const destination = { name: getPlaceName(place, t), area, lat, lon, placeId };
+  const destination = { ...createPlaceDestination(place, t), area: usePlaceAddress(place) };
   const isCarPark = place.category === 'carpark';
 
   return (

@@ -1,4 +1,6 @@
 import { PLACE_CATEGORY_TRAITS, type PlaceCategory } from '@guide/core/places';
+import { BankPicker } from '../banks/bank-picker';
+import { useOwnBank } from '../banks/use-own-bank';
 import { PlaceList } from './place-list';
 import { PlaceSearchBar } from './place-search-bar';
 import { usePlaceSearch, type PlaceFilter } from './use-place-search';
@@ -9,9 +11,11 @@ export function CategoryList({ category }: { category: PlaceCategory }) {
     PLACE_CATEGORY_TRAITS[category].advertising === 'common'
       ? ['openNow', 'discount', 'ownCards']
       : ['openNow'];
+  if (useOwnBank(category)) filters.unshift('ownBank');
   return (
     <>
       <PlaceSearchBar search={search} filters={filters} />
+      {category === 'atm' && <BankPicker />}
       <PlaceList search={search} />
     </>
   );

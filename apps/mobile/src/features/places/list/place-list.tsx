@@ -1,5 +1,4 @@
 import { isCarParkWithoutDetails } from '@guide/core/places';
-import type { PlaceResult } from '@guide/replica/places';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Radar from 'lucide-react-native/icons/radar';
@@ -18,26 +17,33 @@ import {
   Text,
   useEnableLocationAction,
 } from '../../../ui';
-import { usePlaceQuery } from '../hooks/use-place-query';
+import type { Destination } from '../destination/destination';
 import { useSearchOrigin } from '../hooks/use-search-origin';
-import { PlaceRow } from './place-row';
+import { openDestination } from '../place-routes';
+import { ResultRow } from '../search/result-row';
+import { getRowKey, PAGE_SIZE, type SearchRow } from '../search/search-rows';
+import { useSearchRows } from '../search/use-search-rows';
 import type { PlaceSearch } from './use-place-search';
 
-const PAGE_SIZE = 50;
 const DEFAULT_RADIUS_KM = 10;
 const WIDER_RADII_KM = [25, 50, 100, Infinity];
 
 interface PlaceListProps {
   search: PlaceSearch;
   initialRadiusKm?: number;
+  onSelect?: (destination: Destination) => void;
 }
 
 /** The results of `search` around the user, in pages, within a radius that the user can widen. */
-export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: PlaceListProps) {
+export function PlaceList({
+  search,
+  initialRadiusKm = DEFAULT_RADIUS_KM,
+  onSelect = openDestination,
+}: PlaceListProps) {
   const { t } = useTranslation('places');
   const { origin, isUserPosition } = useSearchOrigin();
   const [radiusKm, setRadiusKm] = useState(initialRadiusKm);
-  const listRef = useRef<FlashListRef<PlaceResult>>(null);
+  const listRef = useRef<FlashListRef<SearchRow>>(null);
 
   // A new search resets the scroll offset and the page count.
   const searchId = JSON.stringify([search.searchText, search.activeFilters, search.criteria.order]);
@@ -45,50 +51,43 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
   const limit = paging.searchId === searchId ? paging.limit : PAGE_SIZE;
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchId]);
 
-  const query = usePlaceQuery(
-    ['list', origin, String(radiusKm), limit, ...search.queryKey],
-    (places, signal) =>
-      places.findPlaces({
-        ...search.criteria,
-        origin,
-        radiusMeters: radiusKm * 1000,
-        limit,
-        signal,
-      }),
-  );
-  const { data: results } = query;
+  const query = useSearchRows(search, origin, radiusKm, limit);
+  const { rows, isCorrected, distantMatchMeters } = query.data ?? {};
 
-  if (query.isError || !results || (results.length === 0 && query.isPlaceholderData)) {
+  if (query.isError || !rows || (rows.length === 0 && query.isPlaceholderData)) {
     return <QueryStatus queries={[query]} isLoading />;
   }
 
-  const widerRadiusKm = WIDER_RADII_KM.find((candidate) => candidate > radiusKm);
+  const minRadiusKm = Math.max(radiusKm, (distantMatchMeters ?? 0) / 1000);
+  const widerRadiusKm = WIDER_RADII_KM.find((candidate) => candidate > minRadiusKm);
   const widenAction =
     widerRadiusKm === undefined
       ? null
       : { label: t('list.widenRadius'), onPress: () => setRadiusKm(widerRadiusKm) };
   const originNote = isUserPosition ? undefined : t('list.measuredFromCapital');
 
-  if (results.length === 0) {
-    const emptyState = widenAction ? (
-      <EmptyState
-        icon={Radar}
-        title={t('list.nothingWithin', { radiusKm })}
-        message={originNote}
-        action={widenAction}
-      />
-    ) : (
-      <EmptyState
-        icon={SearchX}
-        title={t('list.nothingFound')}
-        message={search.searchText ? t('list.searchHint') : undefined}
-        action={
-          search.isNarrowed
-            ? { label: t('list.resetSearch'), onPress: search.resetSearch }
-            : undefined
-        }
-      />
-    );
+  if (rows.length === 0) {
+    const isWorthWidening = !search.isNarrowed || distantMatchMeters !== undefined;
+    const emptyState =
+      widenAction && isWorthWidening ? (
+        <EmptyState
+          icon={Radar}
+          title={t('list.nothingWithin', { radiusKm })}
+          message={originNote}
+          action={widenAction}
+        />
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          title={t('list.nothingFound')}
+          message={search.searchText ? t('list.searchHint') : undefined}
+          action={
+            search.isNarrowed
+              ? { label: t('list.resetSearch'), onPress: search.resetSearch }
+              : undefined
+          }
+        />
+      );
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
         {emptyState}
@@ -96,26 +95,38 @@ export function PlaceList({ search, initialRadiusKm = DEFAULT_RADIUS_KM }: Place
     );
   }
 
-  const hasMore = results.length === limit;
-  const firstIndexWithoutDetails = results.findIndex(({ place }) => isCarParkWithoutDetails(place));
+  const hasMore = rows.filter(({ place }) => place).length === limit;
+  const getGroup = (row: SearchRow | undefined) =>
+    row?.hoursGroup ??
+    (search.criteria.category === 'carpark' && row?.place && isCarParkWithoutDetails(row.place)
+      ? 'carParksWithoutDetails'
+      : undefined);
   return (
     <FlashList
       ref={listRef}
-      data={results}
-      keyExtractor={({ place }) => place.id}
-      renderItem={({ item, index }) => (
-        <>
-          {index === firstIndexWithoutDetails && index > 0 && (
-            <SectionHeading title={t('list.carParksWithoutDetails')} />
-          )}
-          <PlaceRow {...item} timeMs={search.timeMs} />
-        </>
-      )}
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={({ item, index }) => {
+        const group = getGroup(item);
+        return (
+          <>
+            {group && group !== getGroup(rows[index - 1]) && (
+              <SectionHeading title={t(`list.groups.${group}`)} />
+            )}
+            <ResultRow row={item} timeMs={search.criteria.timeMs} onSelect={onSelect} />
+          </>
+        );
+      }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       onEndReached={hasMore ? () => setPaging({ searchId, limit: limit + PAGE_SIZE }) : undefined}
-      ListHeaderComponent={originNote ? <OriginNote text={originNote} /> : null}
+      ListHeaderComponent={
+        <>
+          {originNote ? <OriginNote text={originNote} /> : null}
+          {isCorrected && <ListNote text={t('list.corrected')} />}
+        </>
+      }
       ListFooterComponent={
         widenAction && !hasMore && !query.isPlaceholderData ? (
           <>

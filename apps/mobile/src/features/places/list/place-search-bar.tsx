@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Tag from 'lucide-react-native/icons/tag';
 import TramFront from 'lucide-react-native/icons/tram-front';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
@@ -14,6 +15,7 @@ const FILTER_ICONS: Record<PlaceFilter, LucideIcon> = {
   discount: Tag,
   parkAndRide: TramFront,
   ownCards: WalletCards,
+  ownBank: Landmark,
 };
 
 interface PlaceSearchBarProps {

@@ -8,8 +8,6 @@ export const discover = {
   eventCount_other: '{{count}} events',
   carParks: {
     cheapest: 'By price',
-    showMap: 'Show map',
-    showList: 'Show list',
   },
   attraction: { feed: 'Events', places: 'Sights', showPlaces: 'Show sights' },
   cycling: {

@@ -9,8 +9,6 @@ export const discover: typeof en = {
   eventCount_other: '{{count}} program',
   carParks: {
     cheapest: 'Ár szerint',
-    showMap: 'Térképnézet',
-    showList: 'Listanézet',
   },
   attraction: { feed: 'Programok', places: 'Látnivalók', showPlaces: 'Látnivalók mutatása' },
   cycling: {

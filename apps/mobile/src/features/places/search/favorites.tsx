@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import House from 'lucide-react-native/icons/house';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Chip, ChipRow, ListRow, useAsyncAction, useConfirm } from '../../../ui';
+import { useSearchService } from '../context';
+import { isSameDestination, type Destination } from '../destination/destination';
+import { openDestination } from '../place-routes';
+import { favoriteKindSchema, type FavoriteKind } from './search-service';
+
+const FAVORITE_ICONS = { home: House, work: Briefcase };
+
+function formatAddress({ name, area }: Destination): string {
+  return area ? `${name}, ${area}` : name;
+}
+
+/** Opens Home or Work, or asks for its address. */
+export function FavoriteRows() {
+  const { t } = useTranslation('places');
+  const state = useStore(useSearchService().store);
+  return favoriteKindSchema.options.map((kind) => {
+    const favorite = state[kind];
+    return (
+      <ListRow
+        key={kind}
+        icon={FAVORITE_ICONS[kind]}
+        title={t(`favorites.${kind}.name`)}
+        subtitle={favorite ? formatAddress(favorite) : t('favorites.unset')}
+        onPress={() =>
+          favorite
+            ? openDestination(favorite)
+            : router.push({ pathname: '/search', params: { saveAs: kind } })
+        }
+      />
+    );
+  });
+}
+
+/** Saves `destination` as Home or Work, or removes it. */
+export function FavoriteChips({ destination }: { destination: Destination }) {
+  const { t } = useTranslation('places');
+  const { store, setFavorite } = useSearchService();
+  const state = useStore(store);
+  const confirm = useConfirm();
+  const isSaved = (favorite: Destination | null) =>
+    favorite !== null && isSameDestination(favorite, destination);
+
+  const { run: toggleFavorite } = useAsyncAction(async (kind: FavoriteKind) => {
+    const favorite = state[kind];
+    if (isSaved(favorite)) return setFavorite(kind, null);
+    const isConfirmed =
+      !favorite ||
+      (await confirm({
+        title: t(`favorites.${kind}.replace`),
+        message: t('favorites.current', { address: formatAddress(favorite) }),
+        confirmLabel: t('favorites.replace'),
+      }));
+    if (isConfirmed) await setFavorite(kind, destination);
+  });
+
+  return (
+    <ChipRow>
+      {favoriteKindSchema.options.map((kind) => (
+        <Chip
+          key={kind}
+          label={t(`favorites.${kind}.mark`)}
+          icon={FAVORITE_ICONS[kind]}
+          isSelected={isSaved(state[kind])}
+          onPress={() => toggleFavorite(kind)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
