@@ -1,20 +1,28 @@
 import type { LocationFix } from '@guide/core/geo';
 import { ROAD_EVENT_TYPES, type RoadEvent } from '@guide/core/road-events';
-import { createAlertEngine, type AlertEngine, type AlertEngineOptions } from '../src';
+import {
+  createAlertEngine,
+  type AlertEngine,
+  type AlertEngineOptions,
+  type TurnHistory,
+} from '../src';
 
 interface TestEngineOptions extends Omit<AlertEngineOptions, 'settings'> {
   events?: RoadEvent[];
+  history?: TurnHistory;
   isBuiltUpModeEnabled?: boolean;
 }
 
 export function createTestEngine({
   events = [],
+  history,
   isBuiltUpModeEnabled = false,
   ...options
 }: TestEngineOptions): AlertEngine {
   const settings = { isBuiltUpModeEnabled, alertTypes: ROAD_EVENT_TYPES };
   const engine = createAlertEngine({ ...options, settings });
   engine.setEvents(events);
+  engine.setTurnHistory(history ?? null);
   return engine;
 }
 
@@ -26,6 +34,8 @@ export function feedFixes(engine: AlertEngine, fixes: LocationFix[]) {
     states: updates.map(({ state }) => state),
     alerts,
     alertedIds: alerts.map(({ event }) => event.id),
+    notices: updates.flatMap(({ notice }) => notice ?? []),
+    trip: engine.getTrip(),
     passedIds: updates.flatMap(({ passedEvents }) => passedEvents.map(({ id }) => id)),
   };
 }

@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { LocationFix } from '@guide/core/geo';
 import {
   convertToCoordinates,
   createTestRoad,
@@ -14,18 +15,22 @@ import { readEventsFile, readStreetNetwork, readTraceEvents } from './replay-fil
 const ROAD_PATH = '0,0 0,900';
 const FIXES = simulateDrive(ROAD_PATH);
 const STREET_FILE = encodeTestRoads([createTestRoad(ROAD_PATH, { name: 'Fő utca' })]);
-const TRACK_POINTS = FIXES.map(
-  ({ lat, lon, timestampMs }) =>
-    `<trkpt lat="${lat}" lon="${lon}"><time>${new Date(timestampMs).toISOString()}</time></trkpt>`,
-);
 const EVENT = { id: 'e1', type: 'police', ...convertToCoordinates([0, 800]), heading: null };
+
+function formatTrack(fixes: LocationFix[]): string {
+  const points = fixes.map(
+    ({ lat, lon, timestampMs }) =>
+      `<trkpt lat="${lat}" lon="${lon}"><time>${new Date(timestampMs).toISOString()}</time></trkpt>`,
+  );
+  return `<gpx><trk><trkseg>${points.join('')}</trkseg></trk></gpx>`;
+}
 
 async function writeInputFiles(overrides: Record<string, string | Uint8Array> = {}) {
   const directory = await mkdtemp(path.join(tmpdir(), 'replay-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const files = {
     'streets.bin': STREET_FILE,
-    'drive.gpx': `<gpx><trk><trkseg>${TRACK_POINTS.join('')}</trkseg></trk></gpx>`,
+    'drive.gpx': formatTrack(FIXES),
     'drive.events.json': JSON.stringify([EVENT]),
     ...overrides,
   };
@@ -49,6 +54,32 @@ it('prints a match for each fix, and the alerts for the events beside the trace'
   });
   expect(records.filter(({ type }) => type === 'alert')).toMatchObject([
     { eventId: 'e1', street: 'Fő utca' },
+  ]);
+});
+
+it('learns from the earlier tracks with --learn-turns, and prints a notice as its own type', async () => {
+  const { directory, traceFile } = await writeInputFiles({
+    'streets.bin': encodeTestRoads([
+      createTestRoad('0,0 0,600 0,900'),
+      createTestRoad('0,600 250,600'),
+    ]),
+    'drive.gpx': formatTrack(simulateDrive('0,0 0,600 250,600', { speedKmh: 30 })),
+    'drive.events.json': JSON.stringify([
+      { id: 'e1', type: 'accident', ...convertToCoordinates([50, 600]) },
+    ]),
+  });
+  const options = ['--dataset-directory', directory, '--learn-turns'];
+  const { stdout } = await runReplayCommand([...options, traceFile, traceFile, traceFile]);
+  const records = stdout
+    .split('\n')
+    .map((line) => JSON.parse(line))
+    .filter(({ type }) => type !== 'match');
+
+  expect(records.map(({ type, distanceMeters }) => [type, distanceMeters >= 80])).toEqual([
+    ['alert', false],
+    ['alert', true],
+    ['notice', true],
+    ['alert', true],
   ]);
 });
 

@@ -1,26 +1,29 @@
 import type { LocationFix } from '@guide/core/geo';
 import { ROAD_EVENT_TYPES, type RoadEvent } from '@guide/core/road-events';
-import { createAlertEngine, type StreetNetwork } from '@guide/streets';
+import { createAlertEngine, type StreetNetwork, type TurnHistory } from '@guide/streets';
 
 interface ReplayInput {
   traceName: string;
   fixes: LocationFix[];
   events: RoadEvent[];
   network: StreetNetwork;
+  /** Predicts the turns, and receives this trip at its end. */
+  history?: TurnHistory;
   isBuiltUpModeEnabled: boolean;
 }
 
-/** Feeds a new engine one fix at a time, and yields a record for each match and each alert. */
+/** Feeds a new engine one fix at a time, and yields a record for each match, alert and notice. */
 export function* replayTrace(input: ReplayInput) {
-  const { traceName, fixes, events, network, isBuiltUpModeEnabled } = input;
+  const { traceName, fixes, events, network, history, isBuiltUpModeEnabled } = input;
   const settings = { isBuiltUpModeEnabled, alertTypes: ROAD_EVENT_TYPES };
   const engine = createAlertEngine({ network, settings });
   engine.setEvents(events);
+  engine.setTurnHistory(history ?? null);
 
   for (const fix of fixes) {
     const update = engine.processFixes([fix]);
     if (!update) continue;
-    const { state, alerts } = update;
+    const { state, alerts, notice } = update;
     const origin = { trace: traceName, time: formatTime(fix.timestampMs) };
     // The app falls back to the forward cone, which would invalidate a measurement.
     if (state.isStreetDataUnavailable) {
@@ -53,7 +56,19 @@ export function* replayTrace(input: ReplayInput) {
         isLimitAssumed: speedLimit?.isAssumed,
       };
     }
+    if (notice) {
+      yield {
+        type: 'notice',
+        ...origin,
+        eventId: notice.event.id,
+        eventType: notice.event.type,
+        street: notice.streetName,
+        distanceMeters: Math.round(notice.distanceMeters),
+      };
+    }
   }
+  const trip = engine.getTrip();
+  if (trip) history?.addTrip(trip);
 }
 
 function formatTime(timestampMs: number): string {

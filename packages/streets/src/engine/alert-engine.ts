@@ -1,25 +1,28 @@
 import type { LocationFix } from '@guide/core/geo';
 import { getRoadEventPhase, type RoadEvent } from '@guide/core/road-events';
 import { SECOND_MS, type Clock } from '@guide/core/time';
+import { catchStreetFileError } from '../format/street-file-error';
+import type { Trip } from '../habits/trip';
+import type { TurnHistory } from '../habits/turn-history';
 import { describeStreet, type StreetNetwork } from '../network/street-network';
-import { getLeadMeters, getNormalLeadMeters, KMH_PER_MPS } from './alert-rules';
-import type { AlertSettings, DriveState, DriveUpdate, UpcomingEvent } from './drive-state';
-import { createEventDetector, type Detection } from './event-detector';
+import { getLeadMeters, getNormalLeadMeters } from './alert-rules';
+import type { AlertSettings, DriveState, DriveUpdate } from './drive-state';
+import { announceDueEvents } from './due-alerts';
+import { createAnchorFinder } from './event-anchors';
+import { buildLikelyHorizons, detectEvents, type Detection } from './event-detector';
 import { createEventIndex } from './event-index';
-import { describeSite, groupIntoSites, MAX_SITE_GAP_METERS } from './event-sites';
+import { describeSite, findSiteAfter, groupIntoSites, MAX_SITE_GAP_METERS } from './event-sites';
 import { normalizeFixes } from './fix-validation';
+import { createHabitTracker, type HabitTracker } from './habit-tracker';
+import { traceHorizon } from './horizon';
 import { createPassTracker } from './pass-tracker';
-import { getCurrentLimit, getSiteLimit, type LimitContext } from './speed-limits';
+import { getCurrentLimit, type LimitContext } from './speed-limits';
 import { createVehicleTracker, type VehicleState } from './vehicle-tracker';
 
 const MAX_FIX_AGE_MS = 10 * SECOND_MS;
 const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
 /** Covers the rest of a site at the lead, and an announced event when the estimate moves back. */
 const RANGE_MARGIN_METERS = MAX_SITE_GAP_METERS + 50;
-/** The probability that an alert requires. It is lower within `SHORT_LEAD_RATIO` of the lead. */
-const FULL_LEAD_PROBABILITY = 0.95;
-const SHORT_LEAD_PROBABILITY = 0.85;
-const SHORT_LEAD_RATIO = 0.75;
 
 export interface AlertEngineOptions {
   /** Without a network, every alert uses the forward cone. */
@@ -40,6 +43,13 @@ export interface AlertEngine {
   setEvents(events: readonly RoadEvent[]): void;
   setSettings(settings: AlertSettings): void;
   /**
+   * Starts to record a new trip, and to predict its turns from `history`, which must not change
+   * meanwhile. `null` stops both.
+   */
+  setTurnHistory(history: TurnHistory | null): void;
+  /** Returns the turns taken since `setTurnHistory`, or `null` if there are none. */
+  getTrip(): Trip | null;
+  /**
    * Takes a batch in any order, and returns `null` unless it holds a new, usable and current fix.
    * Only the newest fix can alert: the car has already left the positions of the others.
    */
@@ -48,11 +58,15 @@ export interface AlertEngine {
 
 export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   const { network, clock, referenceClock } = options;
-  const detectEvents = createEventDetector(network?.graph);
+  const graph = network?.graph;
+  const findAnchors = createAnchorFinder(graph);
   const passTracker = createPassTracker();
-  let trackVehicle = createVehicleTracker(network?.graph);
+  let trackVehicle = createVehicleTracker(graph);
   let { settings } = options;
-  let eventIndex = createEventIndex([]);
+  let allEvents: readonly RoadEvent[] = [];
+  let eventIndex = createEventIndex(allEvents);
+  let history: TurnHistory | null = null;
+  let habits: HabitTracker | undefined;
   let lastFixTimeMs = -Infinity;
 
   function getAgeMs(timestampMs: number): number {
@@ -63,7 +77,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
   function recoverFromClockJump({ timestampMs }: LocationFix): void {
     const isCurrent = clock !== undefined && Math.abs(getAgeMs(timestampMs)) <= MAX_FIX_AGE_MS;
     if (isCurrent && lastFixTimeMs - timestampMs > 2 * MAX_FIX_AGE_MS) {
-      trackVehicle = createVehicleTracker(network?.graph);
+      trackVehicle = createVehicleTracker(graph);
       lastFixTimeMs = -Infinity;
     }
   }
@@ -78,18 +92,27 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     return passTracker.isAnnounced(event);
   }
 
-  /** Returns the events ahead, nearest first, and those that the car has just passed. */
+  /** Returns the paths ahead, the events on them, nearest first, and the events just passed. */
   function trackEvents(vehicle: VehicleState, timeMs: number) {
-    const { position } = vehicle;
+    const { position, match } = vehicle;
     const leadMeters = getNormalLeadMeters(vehicle);
     const rangeMeters =
       Math.max(leadMeters, passTracker.getMaxDistanceMeters()) + RANGE_MARGIN_METERS;
     const events = eventIndex
       .findEventsNear(position, rangeMeters)
       .filter((event) => isAlertable(event, timeMs));
-    const detections = detectEvents(vehicle, events, rangeMeters);
+    const horizons =
+      graph && match
+        ? catchStreetFileError(() =>
+            buildLikelyHorizons(graph, habits?.predictor, match, rangeMeters),
+          )
+        : undefined;
+    const detections = detectEvents(vehicle, events, horizons, findAnchors);
     const passedIds = passTracker.updatePasses(detections, position);
+    const likelyHorizon = horizons?.[0];
     return {
+      likelyHorizon,
+      roadAhead: likelyHorizon ? traceHorizon(likelyHorizon, rangeMeters) : [],
       detections: detections
         .filter((detection) => passTracker.isAhead(detection))
         .sort((first, second) => first.distanceMeters - second.distanceMeters),
@@ -97,34 +120,14 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     };
   }
 
-  function announceDueEvents(
-    vehicle: VehicleState,
-    detections: Detection[],
-    context: LimitContext,
-  ): UpcomingEvent[] {
-    const ageMs = getAgeMs(vehicle.timestampMs);
-    // Just after the match is lost, the cone only keeps the announced events counting down.
-    const isRoadUncertain = !vehicle.match && !vehicle.isOffRoad;
-    if (isRoadUncertain || vehicle.isDirectionUncertain) return [];
-    const drivenSinceFixMeters = (vehicle.leadSpeedKmh / KMH_PER_MPS) * (ageMs / SECOND_MS);
-
-    const alerts: UpcomingEvent[] = [];
-    const unreached = detections.filter(
-      (detection) => isAnnounced(detection) || detection.distanceMeters > drivenSinceFixMeters,
-    );
-    for (const site of groupIntoSites(unreached)) {
-      if (site.every(isAnnounced)) continue;
-      const alert = describeSite(site, context);
-      if (!isCoveredByAnnouncement(alert, site.filter(isAnnounced), context)) {
-        const leadMeters = getLeadMeters(vehicle, alert.speedLimit, context.isBuiltUpMode);
-        if (!site.some((detection) => isAlertDue(detection, leadMeters))) continue;
-        alerts.push(alert);
-      }
-      for (const detection of site) {
-        if (!isAnnounced(detection)) passTracker.startPass(detection, vehicle.position);
-      }
-    }
-    return alerts;
+  function findNotice(vehicle: VehicleState, { timestampMs, isBuiltUpMode }: LimitContext) {
+    if (!habits) return null;
+    return habits.findNotice({
+      vehicle,
+      events: allEvents,
+      isPending: (event) => isAlertable(event, timestampMs) && !passTracker.isAnnounced(event),
+      minDistanceMeters: getLeadMeters(vehicle, null, isBuiltUpMode) + RANGE_MARGIN_METERS,
+    });
   }
 
   function processFix(fix: LocationFix, canAlert: boolean): DriveUpdate {
@@ -132,13 +135,29 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     const isBuiltUpMode = settings.isBuiltUpModeEnabled && vehicle.isInBuiltUpArea;
     const timestampMs = referenceClock?.getTimeMs() ?? vehicle.timestampMs;
     const context = { timestampMs, isBuiltUpMode };
-    const { detections, passedEvents } = trackEvents(vehicle, timestampMs);
-    const alerts = canAlert ? announceDueEvents(vehicle, detections, context) : [];
+    if (graph && history) {
+      const start = { origin: vehicle.position, startedAtMs: timestampMs };
+      habits ??= createHabitTracker({ graph, history, findAnchors, ...start });
+      habits.observeVehicle(vehicle);
+    }
+    const { likelyHorizon, roadAhead, detections, passedEvents } = trackEvents(
+      vehicle,
+      timestampMs,
+    );
+    const fixAgeMs = getAgeMs(vehicle.timestampMs);
+    const alerts = canAlert
+      ? announceDueEvents(passTracker, vehicle, detections, { ...context, fixAgeMs })
+      : [];
+    const notice = canAlert && alerts.length === 0 ? findNotice(vehicle, context) : null;
+
     const [nextSite] = groupIntoSites(detections.filter(isAnnounced));
     const nextEvent = nextSite && {
       ...describeSite(nextSite, context),
       alertDistanceMeters: passTracker.getAlertDistanceMeters(nextSite[0]),
     };
+    const isWatched = (detection: Detection) =>
+      isAnnounced(detection) || detection.horizons[0] === likelyHorizon;
+    const followingSite = nextSite && findSiteAfter(nextSite, detections.filter(isWatched));
     const state: DriveState = {
       timestampMs: vehicle.timestampMs,
       position: vehicle.position,
@@ -150,9 +169,11 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
       speedLimit: getCurrentLimit(vehicle, nextSite, context),
       isBuiltUpMode,
       nextEvent: nextEvent ?? null,
+      followingEvent: followingSite ? describeSite(followingSite, context) : null,
+      roadAhead,
       isStreetDataUnavailable: vehicle.isStreetDataUnavailable,
     };
-    return { state, alerts, passedEvents };
+    return { state, alerts, notice, passedEvents };
   }
 
   function processBatch(fixes: readonly LocationFix[]): DriveUpdate | null {
@@ -175,6 +196,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
 
   return {
     setEvents(events) {
+      allEvents = events;
       eventIndex = createEventIndex(events);
     },
 
@@ -182,26 +204,16 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
       settings = newSettings;
     },
 
+    setTurnHistory(newHistory) {
+      history = newHistory;
+      habits = undefined;
+    },
+
+    getTrip: () => habits?.getTrip() ?? null,
+
     processFixes(fixes) {
       if (!network || !clock) return processBatch(fixes);
       return network.runWithTimeout(LOOKUP_TIMEOUT_MS, clock, () => processBatch(fixes));
     },
   };
-}
-
-function isAlertDue({ distanceMeters, probability }: Detection, leadMeters: number): boolean {
-  if (distanceMeters > leadMeters) return false;
-  const isLeadShort = distanceMeters < SHORT_LEAD_RATIO * leadMeters;
-  return probability >= (isLeadShort ? SHORT_LEAD_PROBABILITY : FULL_LEAD_PROBABILITY);
-}
-
-/** A camera that joins an announced site is announced again only if it lowers the limit. */
-function isCoveredByAnnouncement(
-  { speedLimit }: UpcomingEvent,
-  announcedDetections: Detection[],
-  context: LimitContext,
-): boolean {
-  if (announcedDetections.length === 0) return false;
-  const announcedKmh = getSiteLimit(announcedDetections, context)?.speedKmh ?? Infinity;
-  return (speedLimit?.speedKmh ?? Infinity) >= announcedKmh;
 }

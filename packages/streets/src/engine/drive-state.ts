@@ -34,6 +34,9 @@ interface AnnouncedEvent extends UpcomingEvent {
   alertDistanceMeters: number;
 }
 
+/** A closure, accident or jam on the rest of the driver's usual route. */
+export type RouteNotice = Pick<UpcomingEvent, 'event' | 'distanceMeters' | 'streetName'>;
+
 export interface DriveState {
   /** The time of the latest accepted fix. */
   timestampMs: number;
@@ -56,6 +59,10 @@ export interface DriveState {
   isBuiltUpMode: boolean;
   /** The nearest announced event that is still ahead. */
   nextEvent: AnnouncedEvent | null;
+  /** The nearest event beyond `nextEvent` that is announced or lies on `roadAhead`. */
+  followingEvent: UpcomingEvent | null;
+  /** The most likely path from the car, as far as it is watched. Empty while alerts use the cone. */
+  roadAhead: Coordinates[];
   /** The street file is missing, unreadable or too slow to read here, so alerts use the forward cone. */
   isStreetDataUnavailable: boolean;
 }
@@ -64,6 +71,8 @@ export interface DriveUpdate {
   state: DriveState;
   /** The events to announce now, nearest first. Each appears once per pass. */
   alerts: UpcomingEvent[];
+  /** To announce now, early enough for a detour. Each event appears once per drive. */
+  notice: RouteNotice | null;
   /** The announced events that the car has just driven past. */
   passedEvents: RoadEvent[];
 }

@@ -1,5 +1,6 @@
 import { getDistanceMeters, getHeadingDifferenceDegrees, type Coordinates } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
+import { createBoundedCache } from '../bounded-cache';
 import {
   areOnSameLevel,
   getCoordinatesAt,
@@ -25,14 +26,29 @@ const JUNCTION_RADIUS_METERS = 12;
 const TIE_MARGIN_METERS = 1;
 /** A camera beside a main road is often nearer to a service road, so the margin grows with rank. */
 const RANK_STEP_MARGIN_METERS = 1.5;
+const HALF_ROAD_WIDTH_METERS = 6;
+const MAX_FORK_ANGLE_DEGREES = 30;
 const MAX_CARRIAGEWAY_GAP_METERS = 35;
 const MIN_OPPOSITE_ANGLE_DEGREES = 150;
+const CACHED_EVENT_COUNT = 512;
 
 /**
  * Returns the positions in the directed graph at which traffic passes `event`, or `null` when no
  * road is near it. The list is empty when no nearby road runs in the event's direction.
  */
-export function findEventAnchors(graph: RoadGraph, event: RoadEvent): EdgePosition[] | null {
+export type AnchorFinder = (event: RoadEvent) => EdgePosition[] | null;
+
+export function createAnchorFinder(graph: RoadGraph | undefined): AnchorFinder {
+  if (!graph) return () => null;
+  const cache = createBoundedCache<string, EdgePosition[] | null>(CACHED_EVENT_COUNT);
+  // Keyed by geometry, so that an entry outlives a refresh of the list but not a moved pin.
+  return (event) =>
+    cache.getOrCreate(`${event.lat},${event.lon},${event.heading}`, () =>
+      findEventAnchors(graph, event),
+    );
+}
+
+function findEventAnchors(graph: RoadGraph, event: RoadEvent): EdgePosition[] | null {
   const projections = graph.findNearbyEdges(event, MAX_ROAD_DISTANCE_METERS);
   if (projections.length === 0) return null;
   const limitKmh = event.isReviewed ? event.speedLimit : undefined;
@@ -50,6 +66,7 @@ export function findEventAnchors(graph: RoadGraph, event: RoadEvent): EdgePositi
   const anchors = aligned.filter(
     (projection) =>
       isEquallyNear(projection, nearest) ||
+      isOverlapping(projection, nearest) ||
       (junction && touchesNode(projection.edge, junction)) ||
       (isOnBothRoads && isExpressway(projection.edge) && isEquallyNear(projection, expressway)),
   );
@@ -63,6 +80,18 @@ function isEquallyNear(projection: EdgeProjection, nearest: EdgeProjection): boo
     : 0;
   const marginMeters = TIE_MARGIN_METERS + rankStepCount * RANK_STEP_MARGIN_METERS;
   return projection.distanceMeters <= nearest.distanceMeters + marginMeters;
+}
+
+/** Where the branches of a fork or a merge overlap, the nearer centre line identifies neither. */
+function isOverlapping(projection: EdgeProjection, nearest: EdgeProjection): boolean {
+  return (
+    projection.distanceMeters <= HALF_ROAD_WIDTH_METERS &&
+    areOnSameLevel(projection.edge, nearest.edge) &&
+    getHeadingDifferenceDegrees(
+      projection.segment.bearingDegrees,
+      nearest.segment.bearingDegrees,
+    ) <= MAX_FORK_ANGLE_DEGREES
+  );
 }
 
 function listNodes({ segments }: Edge): Coordinates[] {

@@ -26,15 +26,26 @@ export function groupIntoSites(detections: readonly Detection[]): Site[] {
   return sites;
 }
 
+/** `detections` is ordered nearest first, and includes those of `site`. */
+export function findSiteAfter(site: Site, detections: readonly Detection[]): Site | undefined {
+  const sites = groupIntoSites(detections);
+  return sites[sites.findIndex((other) => other.includes(site[0])) + 1];
+}
+
 function areOneSite(first: Detection, second: Detection): boolean {
   if (first.event.id === second.event.id) return true;
   if (!isCameraType(first.event.type) || !isCameraType(second.event.type)) return false;
   // In the forward cone, events at an equal distance from the car can be far apart.
-  const gapMeters =
-    first.edge && second.edge
-      ? Math.abs(first.distanceMeters - second.distanceMeters)
-      : getDistanceMeters(first.event, second.event);
-  return gapMeters <= MAX_SITE_GAP_METERS;
+  if (!first.edge || !second.edge) {
+    return getDistanceMeters(first.event, second.event) <= MAX_SITE_GAP_METERS;
+  }
+  // So can events on either side of a predicted turn.
+  const areOnOnePath =
+    (first.continuationProbability > 0 && second.continuationProbability > 0) ||
+    first.horizons.some((horizon) => second.horizons.includes(horizon));
+  return (
+    areOnOnePath && Math.abs(first.distanceMeters - second.distanceMeters) <= MAX_SITE_GAP_METERS
+  );
 }
 
 /** The event with the highest priority names its site. */

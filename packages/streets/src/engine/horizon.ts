@@ -1,30 +1,100 @@
-import type { Edge, EdgePosition } from '../network/edge';
+import type { Coordinates } from '@guide/core/geo';
+import type { RoutePredictor } from '../habits/route-predictor';
+import { getCoordinatesAt, type Edge, type EdgePosition } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 
 /** An event at a junction has anchors on consecutive edges, which the car passes as one. */
 const SAME_PASS_METERS = 30;
 /** The maximum search distance, which also terminates the search on a cycle of tunnel edges. */
 const MAX_TUNNEL_METERS = 3000;
+/** Its inverse bounds the number of paths. */
+const MIN_BRANCH_PROBABILITY = 0.02;
 
-/** By edge key, the distance from the car to the start of each edge ahead. Negative for its own. */
-export type Horizon = Map<number, number>;
+/** One path that the car may take. */
+export interface Horizon {
+  /** By edge key, the distance from the car to the start of each edge. Negative for its own. */
+  startMetersByEdgeKey: Map<number, number>;
+  edges: Edge[];
+  /** The probability that the car is at the path's origin and takes it. */
+  probability: number;
+  /** The same for a driver without habits: 0 unless the path is the road's continuation. */
+  continuationProbability: number;
+  /** The distance to the last junction at which the path leaves a road's continuation, else 0. */
+  turnMeters: number;
+}
 
-/** Follows the road's continuation for `lengthMeters`, or until the driver has to choose. */
-export function buildHorizon(
+/**
+ * Returns the road's continuation, which ends where the driver has to choose, and each path that
+ * `predictor` makes likely. All of them end after `lengthMeters`.
+ */
+export function buildHorizons(
   graph: RoadGraph,
-  origin: EdgePosition,
+  predictor: RoutePredictor | undefined,
+  origin: EdgePosition & { probability: number },
   lengthMeters: number,
-): Horizon {
-  const horizon: Horizon = new Map();
-  let edge: Edge | undefined = origin.edge;
-  let distanceMeters = -origin.offsetMeters;
-  while (edge && !horizon.has(edge.key)) {
-    horizon.set(edge.key, distanceMeters);
-    distanceMeters += edge.lengthMeters;
-    if (distanceMeters > lengthMeters) break;
-    edge = graph.getJunction(edge).continuation;
+): Horizon[] {
+  const horizons: Horizon[] = [];
+
+  function extendHorizon(horizon: Horizon, firstEdge: Edge | undefined, startMeters: number): void {
+    horizons.push(horizon);
+    const { startMetersByEdgeKey, edges } = horizon;
+    let edge = firstEdge;
+    let distanceMeters = startMeters;
+    while (edge && !startMetersByEdgeKey.has(edge.key)) {
+      startMetersByEdgeKey.set(edge.key, distanceMeters);
+      edges.push(edge);
+      distanceMeters += edge.lengthMeters;
+      if (distanceMeters > lengthMeters) break;
+      const entryProbability = horizon.probability;
+      for (const branch of predictor?.listBranches(edge) ?? []) {
+        const probability = entryProbability * branch.probability;
+        if (probability < MIN_BRANCH_PROBABILITY) continue;
+        horizon.probability -= probability;
+        const prefix = { startMetersByEdgeKey: new Map(startMetersByEdgeKey), edges: [...edges] };
+        extendHorizon(
+          { ...prefix, probability, continuationProbability: 0, turnMeters: distanceMeters },
+          branch.edge,
+          distanceMeters,
+        );
+      }
+      edge = graph.getJunction(edge).continuation;
+    }
   }
-  return horizon;
+
+  const { edge, offsetMeters, probability } = origin;
+  extendHorizon(
+    {
+      startMetersByEdgeKey: new Map(),
+      edges: [],
+      probability,
+      continuationProbability: probability,
+      turnMeters: 0,
+    },
+    edge,
+    -offsetMeters,
+  );
+  return horizons;
+}
+
+/** Returns the line of `horizon` from the car, for at most `lengthMeters`. */
+export function traceHorizon(
+  { edges, startMetersByEdgeKey }: Horizon,
+  lengthMeters: number,
+): Coordinates[] {
+  const points: Coordinates[] = [];
+  for (const edge of edges) {
+    const startMeters = startMetersByEdgeKey.get(edge.key)!;
+    if (points.length === 0) points.push(getCoordinatesAt(edge, -startMeters));
+    for (const segment of edge.segments) {
+      const endMeters = startMeters + segment.offsetMeters + segment.lengthMeters;
+      if (endMeters >= lengthMeters) {
+        points.push(getCoordinatesAt(edge, lengthMeters - startMeters));
+        return points;
+      }
+      if (endMeters > 0) points.push(segment.end);
+    }
+  }
+  return points;
 }
 
 /**
@@ -53,7 +123,7 @@ export function measureTunnelAhead(
 export function findAnchorAhead(horizon: Horizon, anchors: EdgePosition[]) {
   const passes: { edge: Edge; distanceMeters: number }[] = [];
   for (const { edge, offsetMeters } of anchors) {
-    const edgeStartMeters = horizon.get(edge.key);
+    const edgeStartMeters = horizon.startMetersByEdgeKey.get(edge.key);
     if (edgeStartMeters === undefined) continue;
     const distanceMeters = edgeStartMeters + offsetMeters;
     if (passes.every((pass) => Math.abs(pass.distanceMeters - distanceMeters) > SAME_PASS_METERS)) {

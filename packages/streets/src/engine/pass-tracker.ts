@@ -1,9 +1,8 @@
 import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import type { RoadEvent } from '@guide/core/road-events';
+import { isPossiblyAhead } from './alert-timing';
 import type { Detection } from './event-detector';
 
-/** An event counts as ahead down to this probability, far below that of an alert. */
-const MIN_AHEAD_PROBABILITY = 0.3;
 /** A pass ends this far beyond the closest approach to its event. No jitter moves a car that far. */
 const PASS_END_METERS = 80;
 /** A car that drove past an event, and did not turn off before it, has it this near its path. */
@@ -25,7 +24,7 @@ interface Pass {
 }
 
 /** Stores each announced event until its pass is complete, so that it alerts once per pass. */
-interface PassTracker {
+export interface PassTracker {
   isAnnounced(event: RoadEvent): boolean;
   /** Whether `detection` is likely enough to be on the car's path, and has not been passed. */
   isAhead(detection: Detection): boolean;
@@ -41,8 +40,8 @@ interface PassTracker {
 export function createPassTracker(): PassTracker {
   const passByEventId = new Map<string, Pass>();
 
-  function isAhead({ event, probability }: Detection): boolean {
-    return probability >= MIN_AHEAD_PROBABILITY && !passByEventId.get(event.id)?.isPassed;
+  function isAhead(detection: Detection): boolean {
+    return isPossiblyAhead(detection) && !passByEventId.get(detection.event.id)?.isPassed;
   }
 
   return {
@@ -108,7 +107,9 @@ function isPassComplete(pass: Pass, distanceMeters: number): boolean {
   if (!pass.isPassed) return distanceMeters > endMeters;
   // Where the road loops back, the event is ahead again while the car is still leaving it.
   const isReturning = distanceMeters < pass.departureMeters - MIN_RETURN_METERS;
-  return distanceMeters > MAX_DEPARTURE_METERS || (isReturning && pass.departureMeters > endMeters);
+  // An event that covers a stretch of road has parts all along it, and alerts only once.
+  const maxMeters = MAX_DEPARTURE_METERS + (pass.detection.event.extentMeters ?? 0);
+  return distanceMeters > maxMeters || (isReturning && pass.departureMeters > endMeters);
 }
 
 function hasDrivenPast(pass: Pass, position: Coordinates): boolean {

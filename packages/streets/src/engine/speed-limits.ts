@@ -1,6 +1,7 @@
 import { toLocalTimeMs } from '@guide/core/time';
 import { getMinuteOfWeek } from '../format/conditional-limit';
 import type { Edge } from '../network/edge';
+import { isOnContinuation } from './alert-timing';
 import type { SpeedLimit } from './drive-state';
 import type { Detection } from './event-detector';
 import type { VehicleState } from './vehicle-tracker';
@@ -86,7 +87,10 @@ export function getCurrentLimit(
   const edge = isOffRoad ? undefined : lastEdge;
   const roadLimit = getRoadLimit(edge, timestampMs);
   const fallbackLimit = roadLimit ?? getDefaultLimit(isBuiltUpMode);
-  const limitSource = nextSite?.find((detection) => getEventLimit(detection, context));
+  // The limit of a camera past a predicted turn is that of another road.
+  const limitSource = nextSite?.find(
+    (detection) => isOnContinuation(detection) && getEventLimit(detection, context),
+  );
   const siteLimit = nextSite && limitSource && getSiteLimit(nextSite, context);
   if (!siteLimit) return fallbackLimit;
 

@@ -13,8 +13,8 @@ export interface Hypothesis {
   weight: number;
 }
 
-export function sumWeights(hypotheses: Hypothesis[]): number {
-  return hypotheses.reduce((sum, { weight }) => sum + weight, 0);
+export function sumWeights(items: readonly { weight: number }[]): number {
+  return items.reduce((sum, { weight }) => sum + weight, 0);
 }
 
 /** Merges the candidates that share a segment, and returns the likely ones, most likely first. */

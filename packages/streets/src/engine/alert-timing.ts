@@ -1,0 +1,97 @@
+import { KMH_PER_MPS } from './alert-rules';
+import type { Detection } from './event-detector';
+import type { VehicleState } from './vehicle-tracker';
+
+/** The probability that an alert requires. It is lower within `SHORT_LEAD_RATIO` of the lead. */
+const FULL_LEAD_PROBABILITY = 0.95;
+const SHORT_LEAD_PROBABILITY = 0.85;
+const SHORT_LEAD_RATIO = 0.75;
+/** A habit postpones an alert for the road straight ahead when turning off is more likely than this. */
+const MAX_TURN_OFF_PROBABILITY = 0.1;
+/** A postponed alert is dropped only if the car has more likely than not begun to turn off. */
+const MIN_POSTPONED_PROBABILITY = 0.5;
+
+/** The shortest adequate warning is 80 m. The rest covers the error of the matched position. */
+const MIN_WARNING_METERS = 88;
+/** On a road that the driver rarely takes, a slow car needs only the room to hear it and stop. */
+const MIN_RARE_WARNING_METERS = 40;
+const MAX_RARE_PROBABILITY = 0.15;
+/** The time to hear an announcement and react. */
+const REACTION_SECONDS = 4;
+const DECELERATION_MPS2 = 3.5;
+/** At the minimum warning distance, for an event just past a turn and for one that far past it. */
+const MIN_TURN_PROBABILITY = 0.1;
+const MAX_TURN_PROBABILITY = 0.35;
+
+/**
+ * The branches of a shallow fork can stay within the position error of each other for hundreds of
+ * meters. An event on either is announced when this little time is left, even if it is the less likely.
+ */
+const FORK_WARNING_SECONDS = 5.5;
+const MIN_FORK_PROBABILITY = 0.2;
+
+export function isOnContinuation({ continuationProbability }: Detection): boolean {
+  return continuationProbability >= MIN_FORK_PROBABILITY;
+}
+
+function isPastPredictedTurn({ probability, continuationProbability }: Detection): boolean {
+  return probability - continuationProbability >= MIN_TURN_PROBABILITY;
+}
+
+/** Whether the event is likely enough to alert at some distance. */
+export function isPossiblyAhead(detection: Detection): boolean {
+  return isOnContinuation(detection) || isPastPredictedTurn(detection);
+}
+
+/**
+ * An uncertain alert waits for the car to resolve the doubt, but only while a useful warning remains
+ * possible. The required probability therefore falls with the distance.
+ */
+export function isAlertDue(
+  detection: Detection,
+  vehicle: VehicleState,
+  leadMeters: number,
+): boolean {
+  const { distanceMeters, probability, continuationProbability } = detection;
+  if (distanceMeters > leadMeters) return false;
+  if (probability >= FULL_LEAD_PROBABILITY) return true;
+
+  const speedMps = vehicle.leadSpeedKmh / KMH_PER_MPS;
+  const nextFixMeters = Math.max(vehicle.tunnelExitMeters, speedMps * vehicle.fixIntervalSeconds);
+  const stoppingMeters = speedMps * REACTION_SECONDS + speedMps ** 2 / (2 * DECELERATION_MPS2);
+  const canWait = (minMeters: number) =>
+    distanceMeters - nextFixMeters > Math.max(minMeters, stoppingMeters);
+
+  if (probability < (1 - MAX_TURN_OFF_PROBABILITY) * continuationProbability) {
+    const minMeters =
+      probability < MAX_RARE_PROBABILITY ? MIN_RARE_WARNING_METERS : MIN_WARNING_METERS;
+    return !canWait(minMeters) && continuationProbability >= MIN_POSTPONED_PROBABILITY;
+  }
+  return (
+    isDueOnContinuation(detection, vehicle, leadMeters) ||
+    (!canWait(MIN_WARNING_METERS) && isDuePastTurn(detection))
+  );
+}
+
+function isDueOnContinuation(
+  { distanceMeters, continuationProbability }: Detection,
+  { leadSpeedKmh, fixIntervalSeconds }: VehicleState,
+  leadMeters: number,
+): boolean {
+  const forkMeters = (leadSpeedKmh / KMH_PER_MPS) * (FORK_WARNING_SECONDS + fixIntervalSeconds);
+  if (distanceMeters <= forkMeters) return continuationProbability >= MIN_FORK_PROBABILITY;
+  const isLeadShort = distanceMeters < SHORT_LEAD_RATIO * leadMeters;
+  return continuationProbability >= (isLeadShort ? SHORT_LEAD_PROBABILITY : FULL_LEAD_PROBABILITY);
+}
+
+/** The less warning the driver would get after the turn, the less likely the turn needs to be. */
+function isDuePastTurn(detection: Detection): boolean {
+  if (!isPastPredictedTurn(detection)) return false;
+  const { distanceMeters, probability, horizons } = detection;
+  const turnMeters = Math.max(...horizons.map((horizon) => horizon.turnMeters));
+  const warningRatio = Math.min(1, (distanceMeters - turnMeters) / MIN_WARNING_METERS);
+  return (
+    probability >=
+    MIN_TURN_PROBABILITY + warningRatio * (MAX_TURN_PROBABILITY - MIN_TURN_PROBABILITY)
+  );
+}
