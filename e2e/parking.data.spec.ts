@@ -11,19 +11,32 @@ test('parking downtown detects an imported zone and composes its SMS', async ({
   page,
   server,
 }) => {
+  const importFile = (...args: string[]) =>
+    execa('npm', ['run', 'data:import', '--', ...args], {
+      cwd: REPOSITORY_DIRECTORY,
+      env: { DATABASE_URL: server.databaseUrl },
+    });
   const zonesFile = getTestDataPath('imports/parking-zones-2018.json');
-  await execa('npm', ['run', 'data:import', '--', 'parking-zones', zonesFile], {
-    cwd: REPOSITORY_DIRECTORY,
-    env: { DATABASE_URL: server.databaseUrl },
-  });
+  await importFile('parking-zones', zonesFile, '--data-date', '2017-12-08');
+  await page.clock.setFixedTime('2027-03-10T10:00+01:00');
   await app.launch('/parking', { position: DOWNTOWN_POSITION, sms: { mode: 'iosComposer' } });
   const startButton = page.getByRole('button', { name: 'Start parking' });
 
   await expect(page.getByLabel('Zone code')).toHaveValue('0501');
+  await expect(page.getByRole('heading', { name: 'Paid zone until 20:00' })).toBeVisible();
+  await expect(page.getByText('Our data is from December 2017')).toBeVisible();
+
+  await importFile('parking-rules', 'docs/budapest-parking-rules.csv');
+  await server.refreshFeeds();
+  await app.synchronizeData();
+  await expect(page.getByRole('heading', { name: 'Paid zone until 22:00' })).toBeVisible();
+  await expect(page.getByText('800 Ft/h · at most 3 h')).toBeVisible();
+
   await page.getByLabel('Licence plate').fill('AA AB-123');
   await expect(page.getByText('Choose your carrier to start.')).toBeVisible();
   await expect(startButton).toBeDisabled();
   await page.getByRole('radio', { name: 'Yettel' }).click();
+  await expect(page.getByRole('radio', { name: 'Yettel' })).toBeHidden();
   await startButton.click();
 
   const composer = page.getByRole('dialog', { name: 'SMS composer' });

@@ -38,8 +38,8 @@ async function startTwentyMinuteSession(
   await app.launch('/parking', { position: POSITIONS.insideZoneZ1, sms: { mode } });
   await app.page.getByLabel('Licence plate').fill('ABC-123');
   await app.page.getByRole('radio', { name: '20 min' }).click();
-  await expect(app.page.getByText('About 300 Ft')).toBeVisible();
-  const notice = mode === 'unattended' ? 'The app sends STOP' : 'cannot send STOP by itself';
+  await expect(app.page.getByText('300 Ft', { exact: true })).toBeVisible();
+  const notice = mode === 'unattended' ? 'The app sends STOP' : 'It does not stop by itself';
   await expect(app.page.getByText(notice)).toBeVisible();
   await pressButton(app, 'Start parking');
 }
@@ -61,6 +61,7 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
   await pressButton(app, 'Park');
 
   await test.step('an invalid plate disables Start', async () => {
+    await expect(page.getByRole('heading', { name: 'Paid around the clock' })).toBeInViewport();
     await expect(page.getByLabel('Zone code')).toHaveValue('Z1');
     await page.getByLabel('Licence plate').fill('12');
     await expect(page.getByRole('alert')).toHaveText('Enter the plate as ABC-123 or AA AB-123.');
@@ -74,13 +75,13 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
     await expect(page.getByRole('heading', { name: 'Active parking' })).toBeVisible();
     await expectSentTexts(app, ['ABC123']);
     await expectNoSeriousAxeViolations(page);
-    await pressButton(app, 'Reply received');
+    await pressButton(app, 'Confirmed');
   });
 
   await test.step('the driver saves a note and navigates to the car', async () => {
-    await pressButton(app, 'Move the pin or add a note');
+    await pressButton(app, 'Move the pin, add a note or a photo');
     await page.getByLabel('Note', { exact: true }).fill('By the kiosk');
-    await pressButton(app, 'Done');
+    await pressButton(app, 'Save');
     await expect(page.getByRole('button', { name: 'By the kiosk' })).toBeVisible();
     await pressButton(app, 'Navigate to car');
     const { lat, lon } = POSITIONS.insideZoneZ1;
@@ -137,7 +138,7 @@ test('a gateway that sends unattended stops at the planned end @acceptance-3', a
   await expectSentTexts(app, ['ABC123']);
   await app.advanceClock(1);
   await expectSentTexts(app, ['ABC123', 'STOP']);
-  await expect(page.getByRole('group', { name: 'Wait for the reply to STOP' })).toContainText(
+  await expect(page.getByRole('group', { name: 'Did the operator confirm STOP?' })).toContainText(
     '300 Ft',
   );
 
@@ -155,7 +156,7 @@ for (const mode of ['iosComposer', 'androidComposer'] as const) {
     async function completeMessage(text: string, action: 'Send' | 'Cancel'): Promise<void> {
       await closeComposer(app, text, action);
       if (mode === 'androidComposer')
-        await pressButton(app, action === 'Send' ? 'Yes, it was sent' : 'No');
+        await pressButton(app, action === 'Send' ? 'Sent, no reply yet' : 'Not sent');
     }
 
     await startTwentyMinuteSession(app, mode);
@@ -176,10 +177,42 @@ for (const mode of ['iosComposer', 'androidComposer'] as const) {
     const overdueReminder = (await app.getState('notifications')).visible.at(-1)!;
     await app.openNotification(overdueReminder.id, 'action');
     await completeMessage('STOP', 'Send');
-    await expect(page.getByRole('group', { name: 'Wait for the reply to STOP' })).toBeVisible();
+    await expect(page.getByRole('group', { name: 'Did the operator confirm STOP?' })).toBeVisible();
     await expectSentTexts(app, ['ABC123', 'STOP']);
   });
 }
+
+test("a session takes five taps with Android's composer, and another phone offers no Start", async ({
+  app,
+  createApp,
+  page,
+}) => {
+  const otherApp = await createApp();
+  await app.launch('/', { position: POSITIONS.insideZoneZ1, sms: { mode: 'androidComposer' } });
+  await app.signIn('driver@example.com');
+
+  await pressButton(app, 'Park');
+  await page.getByLabel('Licence plate').fill('ABC-123');
+  await pressButton(app, 'Start parking');
+  await closeComposer(app, 'ABC123', 'Send');
+  await pressButton(app, 'Confirmed');
+  await expect(page.getByText('Parking is active').filter({ visible: true })).toBeVisible();
+
+  await app.synchronizeData();
+  await otherApp.launch('/parking', { position: POSITIONS.insideZoneZ1 });
+  await otherApp.signIn('driver@example.com');
+  await expect(otherApp.page.getByText('was started on another phone')).toBeVisible();
+  await expect(otherApp.page.getByRole('button', { name: 'Start parking' })).toBeHidden();
+  await expect
+    .poll(async () => (await app.getState('parkingOperator')).replies)
+    .toMatchObject([{ type: 'started' }]);
+
+  await pressButton(app, 'Stop parking');
+  await closeComposer(app, 'STOP', 'Send');
+  await pressButton(app, 'Confirmed');
+  await expect(page.getByRole('button', { name: 'Start parking' })).toBeEnabled();
+  await expect(page.getByRole('button', { name: 'Confirmed' })).toBeHidden();
+});
 
 test('the driver selects the zone at a boundary, outside the zones and without location', async ({
   app,
@@ -246,8 +279,14 @@ test('the app warns when a permission or storage error prevents a STOP or a remi
   await pressButton(app, 'Start parking');
   await expect(page.getByText('Notifications are off')).toBeVisible();
 
+  await test.step('the countdown can be extended', async () => {
+    await expect(page.getByRole('timer')).toHaveText(/^0:(1\d|20):/);
+    await pressButton(app, '+30 min');
+    await expect(page.getByRole('timer')).toHaveText(/^0:(4\d|50):/);
+  });
+
   await test.step('with a full disk, Stop explains how to send the SMS', async () => {
-    await pressButton(app, 'Reply received');
+    await pressButton(app, 'Confirmed');
     await expect(page.getByText('Parking is active')).toBeVisible();
     await setDatabaseReadOnly(app, true);
     await pressButton(app, 'Stop parking');

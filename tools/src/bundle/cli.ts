@@ -18,5 +18,7 @@ await runCommand(async () => {
     throw new OperatorError('Set DATASET_DIRECTORY to the directory that data:load has loaded.');
   const databaseUrl = parseDatabaseUrl(process.env);
   const manifest = await writeBundle({ ...options, datasetDirectory, databaseUrl });
-  console.log(`Wrote bundle ${manifest.bundleId} with street data of ${manifest.dataDate}.`);
+  console.log(
+    `Wrote bundle ${manifest.bundleId} with street data of ${manifest.dataDate ?? 'an unknown date'}.`,
+  );
 });

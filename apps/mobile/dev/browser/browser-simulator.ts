@@ -5,6 +5,7 @@ import type { PermissionStatus } from '../../src/platform/permission-status';
 import { SHORTCUT_PATHS } from '../../src/platform/shortcuts/shortcut-menu';
 import type { RuntimeLoader } from '../../src/runtime/runtime-loader';
 import { createSimulatedDevice } from '../stand-ins/simulated-device';
+import { createSimulatedParkingOperator } from '../stand-ins/simulated-parking-operator';
 import { loadDemoDrive } from './demo-drive';
 import { createDemoTrip } from './demo-trip';
 import { createDrivePlayer } from './drive-player';
@@ -53,6 +54,7 @@ export function createBrowserSimulator(
   const sensorStore = createStore<{ hasGpsSignal: boolean; cameraPermission: PermissionStatus }>(
     () => ({ hasGpsSignal: true, cameraPermission: 'granted' }),
   );
+  const parkingOperator = createSimulatedParkingOperator(services.clock);
   const stores = {
     audio: services.audio.store,
     clock: services.clock.store,
@@ -61,6 +63,7 @@ export function createBrowserSimulator(
     location: services.location.store,
     network: network.store,
     notifications: services.notifications.store,
+    parkingOperator: parkingOperator.store,
     push: services.push.store,
     screen: services.screen.store,
     secureStorage: services.secureStorage.store,
@@ -78,6 +81,15 @@ export function createBrowserSimulator(
     persistStore(name, store as StoreApi<object>, resetStates[name]);
   }
 
+  stores.sms.subscribe(({ sentMessages }, previousState) => {
+    const message = sentMessages[previousState.sentMessages.length];
+    if (!message) return;
+    void loadRuntime().then(({ parking }) => {
+      const { session } = parking.store.getState();
+      if (session) parkingOperator.submitMessage(message, session.tariff);
+    });
+  });
+
   const getPosition = () => stores.location.getState().lastFix ?? settings.initialPosition;
 
   /** A GPS receiver also emits fixes while the device is stationary. */
@@ -91,7 +103,11 @@ export function createBrowserSimulator(
   }
 
   const drivePlayer = createDrivePlayer(simulatedDevice);
-  for (const runTick of [emitStationaryFix, simulatedDevice.runDueAlarms]) {
+  for (const runTick of [
+    emitStationaryFix,
+    simulatedDevice.runDueAlarms,
+    parkingOperator.deliverDueMessages,
+  ]) {
     runTick();
     setInterval(runTick, SECOND_MS);
   }

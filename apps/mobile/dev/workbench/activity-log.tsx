@@ -10,6 +10,7 @@ const speechStore = createStore(() => ({ isAudible: true }));
 function useLogEntries({ stores }: PanelProps['simulator']) {
   const { announcements } = useStore(stores.audio);
   const { sentMessages } = useStore(stores.sms);
+  const { replies } = useStore(stores.parkingOperator);
   const { delivered } = useStore(stores.notifications);
   const { openedLinks } = useStore(stores.links);
   return [
@@ -23,6 +24,12 @@ function useLogEntries({ stores }: PanelProps['simulator']) {
       kind: 'SMS',
       timeMs: sentAtMs,
       title: phoneNumber,
+      text,
+    })),
+    ...replies.map(({ timeMs, phoneNumber, text }) => ({
+      kind: 'SMS',
+      timeMs,
+      title: `from ${phoneNumber}`,
       text,
     })),
     ...delivered.map(({ id, triggerTimeMs, title, body }) => ({

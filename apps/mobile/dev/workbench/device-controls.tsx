@@ -40,6 +40,18 @@ export function DeviceControls({ simulator }: PanelProps) {
           androidComposer: 'Android composer',
         }}
       />
+      <StoreChoice
+        label="Parking operator"
+        store={stores.parkingOperator}
+        field="behavior"
+        options={{
+          confirm: 'Confirms',
+          delay: 'Is 4 min late',
+          reject: 'Rejects a start',
+          loseReply: 'Reply is lost',
+          loseMessage: 'SMS is lost',
+        }}
+      />
       <StoreSwitch label="Mobile signal for SMS" store={stores.sms} field="hasService" />
       <div className="row">
         Clock

@@ -12,6 +12,7 @@ import {
   startTestServer,
   submitContent,
   uploadPhoto,
+  uploadPhoto,
 } from '@guide/server/test';
 
 export type ServerRecords = typeof records;
@@ -78,6 +79,11 @@ const records = {
       type: 'claim',
       placeId: carParkId,
       evidence: 'Pending evidence of ownership',
+    }),
+    tariff: await submitContent(member, {
+      type: 'tariff',
+      placeId: carParkId,
+      tariff: { tariffNote: 'Pending tariff', photoId: await uploadPhoto(member) },
     }),
     promotion: await submitContent(
       member,

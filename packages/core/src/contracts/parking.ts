@@ -90,6 +90,7 @@ export const parkingModerationRoutes = {
     query: pageQuerySchema,
     response: pageSchema.extend({ zones: z.array(parkingZoneSchema) }),
   }),
+  /** Problem code: `zone-code-in-use`. */
   saveZone: defineRoute({
     method: 'PUT',
     path: '/moderation/parking-zones/:id',

@@ -8,7 +8,7 @@ export const SUBMISSION_VERSIONS = { created: 1, withdrawn: 2 };
 
 export const submissionRoutes = {
   /**
-   * A new revision or claim replaces the caller's previous pending or rejected one for that place.
+   * A new revision, claim or tariff replaces the caller's unpublished one for that place.
    * Problem codes: `not-found`, `not-owner`, `already-owner`, `advertising-not-allowed`,
    * `already-ended`, `unknown-photo`, `unknown-card-program`, `submission-limit-reached`,
    * `already-decided`.
@@ -16,7 +16,8 @@ export const submissionRoutes = {
   createSubmission: defineRoute({
     method: 'POST',
     path: '/submissions',
-    summary: 'Send a place, event, listing, revision, claim, promotion or report to moderation',
+    summary:
+      'Send a place, event, listing, revision, claim, promotion, tariff or report to moderation',
     access: 'member',
     body: z.object({
       id: z.uuid(),

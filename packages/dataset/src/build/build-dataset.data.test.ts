@@ -50,6 +50,18 @@ it('reads areas, relations and closed roads', async () => {
   ]);
 });
 
+it.each([
+  ['its newest object', ' t2021-08-17T10:00:00Z', undefined, '2021-08-17'],
+  ['the option', '', '2021-08-01', '2021-08-01'],
+  ['nothing else', '', undefined, undefined],
+])('dates an extract by %s', async (_, metadata, dataDate, expectedDate) => {
+  const options = await createBuildOptions(
+    'extract.opl',
+    FULL_EXTRACT.replace('n3 x', `n3${metadata} x`),
+  );
+  expect((await buildDataset({ ...options, dataDate })).dataDate).toBe(expectedDate);
+});
+
 it('builds and reads a road whose name contains U+2028', async () => {
   const extract = 'n1 x19 y47\nn2 x19.01 y47\nw1 Thighway=primary,name=A%2028%B Nn1,n2\n';
   const options = await createBuildOptions('extract.opl', extract);

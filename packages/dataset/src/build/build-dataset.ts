@@ -18,6 +18,8 @@ const AREA_TAGS = [
 interface BuildOptions {
   /** Omitted: the sample in `data/`. */
   osmFile?: string;
+  /** The day that the extract describes, as YYYY-MM-DD. Omitted: what the extract states. */
+  dataDate?: string;
   outputDirectory: string;
   reportProgress?: (message: string) => void;
 }
@@ -25,6 +27,7 @@ interface BuildOptions {
 /** Builds a dataset. On failure the previous content of `outputDirectory` is unchanged. */
 export function buildDataset({
   osmFile,
+  dataDate,
   outputDirectory,
   reportProgress = () => {},
 }: BuildOptions): Promise<DatasetManifest> {
@@ -37,7 +40,11 @@ export function buildDataset({
         osmFile === undefined
           ? await openSampleSource()
           : await openOsmSource(osmFile, AREA_TAGS, temporaryDirectory);
-      return writeDataset(source, stagingDirectory, reportProgress);
+      return writeDataset(
+        { ...source, dataDate: dataDate ?? source.dataDate },
+        stagingDirectory,
+        reportProgress,
+      );
     },
   );
 }

@@ -1,4 +1,4 @@
-import { stat, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { execa, type Result } from 'execa';
 import { readLines } from '../read-lines';
@@ -18,15 +18,24 @@ function assertSuccess(
   throw new Error(`Cannot read ${osmFile} as an OpenStreetMap extract: ${cause}`);
 }
 
-async function readDataDate(osmFile: string): Promise<string> {
-  const result = await execa(
-    'osmium',
-    ['fileinfo', '--get=header.option.osmosis_replication_timestamp', path.resolve(osmFile)],
-    { reject: false },
-  );
-  assertSuccess(osmFile, result);
-  const timestamp = result.stdout || (await stat(osmFile)).mtime.toISOString();
-  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+/**
+ * Returns the date of the extract's replication, or else of its newest object. The file's modification
+ * time is that of a download or a copy, so it is not used.
+ */
+async function readDataDate(osmFile: string): Promise<string | undefined> {
+  for (const options of [
+    ['--get=header.option.osmosis_replication_timestamp'],
+    ['--extended', '--no-crc', '--get=data.timestamp.last'],
+  ]) {
+    const result = await execa('osmium', ['fileinfo', ...options, path.resolve(osmFile)], {
+      reject: false,
+    });
+    assertSuccess(osmFile, result);
+    const date = result.stdout.slice(0, 'YYYY-MM-DD'.length);
+    // osmium reports the epoch for objects without timestamps.
+    if (date > '1970-01-01') return date;
+  }
+  return undefined;
 }
 
 /** `osmium export` omits relations that are not areas, and nodes without tags. */

@@ -83,8 +83,11 @@ function findTariffPerHour(tags: OsmTags): number | undefined {
 function extractCarPark(tags: OsmTags): CarPark {
   const tariffPerHour = findTariffPerHour(tags);
   const isParkAndRide = tags.park_ride ? tags.park_ride !== 'no' : tags.name?.includes('P+R');
+  // `fee` can also list the paid hours.
+  const hasFee = Boolean(tags.charge) || !['no', 'unknown', 'donation'].includes(tags.fee ?? 'no');
   return {
     tariffPerHour,
+    hasFee: (hasFee && tariffPerHour === undefined) || undefined,
     tariffNote: tariffPerHour === undefined ? tags.charge : undefined,
     isParkAndRide: isParkAndRide || undefined,
     capacity: parseCountTag(tags.capacity),

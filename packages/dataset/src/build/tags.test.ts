@@ -110,7 +110,9 @@ describe('extractPlaces', () => {
     [{ fee: 'no', access: 'customers' }, {}],
     [{ fee: 'no', 'fee:conditional': 'yes @ (Mo-Fr)' }, {}],
     [{ charge: '1 200 HUF/hour' }, { tariffPerHour: 1200 }],
-    [{ charge: '500 HUF/day' }, { tariffNote: '500 HUF/day' }],
+    [{ charge: '500 HUF/day' }, { tariffNote: '500 HUF/day', hasFee: true }],
+    [{ fee: 'yes' }, { hasFee: true }],
+    [{ fee: 'Mo-Fr 08:00-18:00' }, { hasFee: true }],
     [
       { park_ride: 'metro', capacity: '80' },
       { isParkAndRide: true, capacity: 80 },

@@ -2,7 +2,7 @@ import { OwnershipRow } from '../../features/business';
 import { ParkingNearby } from '../../features/parking';
 import { PlaceScreen } from '../../features/places';
 import { PlacePromotions } from '../../features/promotions';
-import { WrongInfoRow } from '../../features/submissions';
+import { TariffRow, WrongInfoRow } from '../../features/submissions';
 import { NavigateButton } from '../../features/trip';
 
 export default function PlaceRoute() {
@@ -10,7 +10,12 @@ export default function PlaceRoute() {
     <PlaceScreen
       renderNavigation={(destination) => <NavigateButton destination={destination} />}
       renderParking={(destination) => <ParkingNearby destination={destination} />}
-      renderOffers={(place) => <PlacePromotions place={place} />}
+      renderOffers={(place) => (
+        <>
+          <TariffRow place={place} />
+          <PlacePromotions place={place} />
+        </>
+      )}
       renderActions={(place) => (
         <>
           <OwnershipRow place={place} />

@@ -90,7 +90,9 @@ export function AccountScreen() {
           {manifest.isSample
             ? t('sampleData')
             : t('mapData', {
-                date: formatDate(Date.parse(manifest.dataDate)),
+                date: manifest.dataDate
+                  ? formatDate(Date.parse(manifest.dataDate))
+                  : t('unknownDate'),
                 attribution: manifest.attribution,
               })}
         </Text>

@@ -1,17 +1,9 @@
-import { placeRoutes, type ManagedPlace } from '@guide/core/contracts/places';
+import type { ManagedPlace } from '@guide/core/contracts/places';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePolledQuery } from '../../hooks/use-polled-query';
 import { EmptyState, QueryStatus, Screen } from '../../ui';
-
-export function useOwnPlaces(options?: { refetchInterval: false; enabled?: boolean }) {
-  return usePolledQuery(
-    ['own-places'],
-    async (api) => (await api.request(placeRoutes.listOwnPlaces, {})).places,
-    options,
-  );
-}
+import { useOwnPlaces } from '../submissions';
 
 interface OwnPlaceLoaderProps {
   placeId: string;

@@ -10,25 +10,37 @@ import { photoView } from '../photos';
 import { convertToPlace, findPlace } from '../places';
 import { listChangedFields } from './rebase-content';
 
-/** Checks that each photo is the author's or already on `place`, and that each programme exists. */
-export async function assertListingReferences(
+interface PhotoOwners {
+  authorId: string;
+  place?: { photos: string[] | null };
+}
+
+async function assertPhotoReferences(
   transaction: Transaction,
-  listing: Listing,
-  { authorId, place }: { authorId: string; place?: { photos: string[] | null } },
+  photos: string[],
+  { authorId, place }: PhotoOwners,
 ): Promise<void> {
-  const newPhotoIds = listing.photos.filter((id) => !place?.photos?.includes(id));
+  const newPhotoIds = photos.filter((id) => !place?.photos?.includes(id));
   const photoCount = await transaction.$count(
     photoView,
     and(isAnyOf(photoView.id, newPhotoIds), eq(photoView.authorId, authorId)),
   );
-  if (photoCount !== newPhotoIds.length || new Set(listing.photos).size !== listing.photos.length) {
+  if (photoCount !== newPhotoIds.length || new Set(photos).size !== photos.length) {
     throw new ProblemError(
       422,
       'unknown-photo',
-      `photos must be distinct ids of the author's uploads, received ${listing.photos.join(', ')}`,
+      `photos must be distinct ids of the author's uploads, received ${photos.join(', ')}`,
     );
   }
+}
 
+/** Checks that each photo is the author's or already on `place`, and that each programme exists. */
+export async function assertListingReferences(
+  transaction: Transaction,
+  listing: Listing,
+  photoOwners: PhotoOwners,
+): Promise<void> {
+  await assertPhotoReferences(transaction, listing.photos, photoOwners);
   const programIds = listing.acceptedCardProgramIds;
   if (
     (await transaction.$count(cardProgramView, isAnyOf(cardProgramView.id, programIds))) !==
@@ -96,6 +108,19 @@ export async function checkContent(
     }
     case 'wrongInfo':
       return { title: (await getLivePlace(transaction, content.placeId)).name };
+    case 'tariff': {
+      const {
+        placeId,
+        tariff: { photoId },
+      } = content;
+      // Only the owner is believed without a photo of the board.
+      const place = await (photoId
+        ? getLivePlace(transaction, placeId)
+        : getOwnedPlace(transaction, placeId, authorId));
+      if (place.category !== 'carpark') throw createNotFoundError('Car park', placeId);
+      if (photoId) await assertPhotoReferences(transaction, [photoId], { authorId });
+      return { title: place.name };
+    }
     case 'promotion': {
       const { category } = await getOwnedPlace(transaction, content.placeId, authorId);
       if (!isAdvertisingAllowed(category)) {

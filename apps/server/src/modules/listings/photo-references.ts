@@ -17,4 +17,5 @@ export const IS_ATTACHED = sql`(EXISTS (${REFERRING_PLACES}) OR ${IS_LOGO})`;
 export const IS_SUBMITTED = sql`EXISTS (
   SELECT FROM ${submissionView}
   WHERE ${submissionView.authorId} = ${photoView.authorId} AND ${IS_UNPUBLISHED}
-    AND ${submissionView.content} -> 'listing' -> 'photos' ? ${photoView.id}::text)`;
+    AND (${submissionView.content} -> 'listing' -> 'photos' ? ${photoView.id}::text
+      OR ${submissionView.content} -> 'tariff' ->> 'photoId' = ${photoView.id}::text))`;

@@ -2,7 +2,7 @@ import type { SubmissionContent } from '@guide/core/submissions';
 import type { Clock } from '@guide/core/time';
 import type { Transaction } from '../../infrastructure/database';
 import { grantBusinessRole } from '../accounts';
-import { createPlace, transferPlace, updatePlace } from '../places';
+import { createPlace, findPlace, transferPlace, updatePlace } from '../places';
 import { createPromotion, endPromotions, republishPromotions } from '../promotions';
 import { checkContent } from './check-content';
 
@@ -43,6 +43,15 @@ export async function publishContent(
       await transferPlace(transaction, { id: content.placeId, ownerId: authorId }, clock);
       await endPromotions(transaction, 'placeId', content.placeId);
       return grantBusinessRole(transaction, authorId);
+    case 'tariff': {
+      const {
+        placeId,
+        tariff: { tariffPerHour, tariffNote },
+      } = content;
+      const { hasFee, ...previous } = (await findPlace(transaction, placeId))?.carPark ?? {};
+      const carPark = { ...previous, tariffPerHour, tariffNote: tariffNote || undefined };
+      return editPlace(transaction, { id: placeId, carPark }, clock);
+    }
     case 'promotion': {
       const { promotion, placeId } = content;
       return createPromotion(transaction, { ...promotion, id, authorId, placeId }, clock);

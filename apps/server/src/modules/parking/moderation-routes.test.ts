@@ -72,6 +72,16 @@ it("keeps an imported zone's date until its tariff is edited", async () => {
   });
 });
 
+it('rejects a second zone with the same code in one city', async () => {
+  function createZone(code: string, city: string, smsNumber: string) {
+    const { id, ...body } = createTestZone({ code, city, smsNumber });
+    return api.request(routes.saveZone, { params: { id }, body });
+  }
+  await createZone('A', 'Pécs', '+12025550111');
+  await createZone('A', 'Eger', '+12025550112');
+  await expect(createZone('a', 'PECS', '+12025550113')).rejects.toThrow('409');
+});
+
 it('publishes and audits that the swapped days of a year are complete', async () => {
   const params = { id: '2027' };
   const readFeed = () => server.api.request(parkingRoutes.listSwappedDayChanges, SNAPSHOT_INPUT);

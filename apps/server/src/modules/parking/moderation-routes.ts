@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
+import type { ParkingZoneInput } from '@guide/core/parking';
+import { createSearchKey } from '@guide/core/text';
 import { formatLocalDate } from '@guide/core/time';
-import { and, desc, eq, not } from 'drizzle-orm';
+import { and, eq, ilike, ne, not } from 'drizzle-orm';
 import type { z } from 'zod';
 import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
 import {
@@ -11,7 +13,7 @@ import {
   type Transaction,
 } from '../../infrastructure/database';
 import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
-import { createNotFoundError, type Router } from '../../infrastructure/http';
+import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { convertToParkingZone, parkingZoneFeed } from './feeds';
 import { parkingZones } from './tables';
@@ -25,6 +27,30 @@ const CLEARED_ZONE_COLUMNS = {
   unknownDayTypes: null,
 };
 
+/** A code identifies one zone in its city, and one among the zones that share an SMS number. */
+async function assertCodeUnused(transaction: Transaction, id: string, zone: ParkingZoneInput) {
+  const rows = await transaction
+    .select({ city: parkingZones.city, smsNumber: parkingZones.smsNumber })
+    .from(parkingZones)
+    .where(
+      and(
+        ilike(parkingZones.code, zone.code),
+        ne(parkingZones.id, id),
+        not(parkingZones.isRemoved),
+      ),
+    );
+  const conflict = rows.find(
+    ({ city, smsNumber }) =>
+      smsNumber === zone.smsNumber || createSearchKey(city) === createSearchKey(zone.city),
+  );
+  if (!conflict) return;
+  throw new ProblemError(
+    409,
+    'zone-code-in-use',
+    `code ${zone.code} is in use in ${conflict.city}`,
+  );
+}
+
 async function saveZone(
   transaction: Transaction,
   { params: { id }, body }: ModeratorRequest<{ body: z.output<typeof routes.saveZone.body> }>,
@@ -37,6 +63,9 @@ async function saveZone(
   const changedFields = (Object.keys(content) as (keyof typeof content)[]).filter(
     (field) => !isDeepStrictEqual(content[field], row?.[field] ?? null),
   );
+  if (changedFields.some((field) => ['code', 'city', 'smsNumber'].includes(field))) {
+    await assertCodeUnused(transaction, id, body);
+  }
   const values = {
     ...content,
     // Moving a corner must not make an old tariff read as today's.

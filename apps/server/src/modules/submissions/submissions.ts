@@ -75,7 +75,7 @@ async function withdrawPredecessors(
   { authorId, content, replacesId }: NewSubmission,
 ): Promise<void> {
   if (replacesId) await withdrawSubmissions(transaction, authorId, eq(submissions.id, replacesId));
-  if (content.type !== 'revision' && content.type !== 'claim') return;
+  if (content.type !== 'revision' && content.type !== 'claim' && content.type !== 'tariff') return;
   const isPredecessor = and(
     eq(submissions.type, content.type),
     eq(submissions.subjectId, content.placeId),

@@ -42,6 +42,7 @@ const PROBLEM_CODES = [
   'unknown-card-program',
   'unknown-photo',
   'vehicle-limit',
+  'zone-code-in-use',
   'wallet-full',
 ] as const;
 

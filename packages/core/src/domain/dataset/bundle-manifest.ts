@@ -3,8 +3,8 @@ import { multiPolygonSchema } from '../../lib/geo';
 import { timestampSchema } from '../../lib/time';
 
 export const datasetMetadataSchema = z.object({
-  /** The date of the street data. */
-  dataDate: z.iso.date(),
+  /** The date of the street data, if the extract or the operator states it. */
+  dataDate: z.iso.date().optional(),
   isSample: z.boolean(),
   attribution: z.string(),
   /** The area in which road events are accepted. */

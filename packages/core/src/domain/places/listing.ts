@@ -74,6 +74,16 @@ export function checkEventPeriod(
   context.addIssue({ code: 'custom', path: ['endAt'], message: 'endAt must be after startAt' });
 }
 
+export const carParkTariffShape = {
+  tariffPerHour: z
+    .number()
+    .min(0)
+    .max(100_000)
+    .refine(isPlausibleTariff, 'tariffPerHour must be 0 or at least 10')
+    .optional(),
+  tariffNote: z.string().trim().max(500).optional(),
+};
+
 /**
  * The properties of a place that a moderator edits. Imported places may lack a name and an address.
  */
@@ -84,13 +94,7 @@ export const placeContentSchema = z
     address: addressSchema,
     carPark: z
       .object({
-        tariffPerHour: z
-          .number()
-          .min(0)
-          .max(100_000)
-          .refine(isPlausibleTariff, 'tariffPerHour must be 0 or at least 10')
-          .optional(),
-        tariffNote: z.string().trim().max(500).optional(),
+        ...carParkTariffShape,
         hasFee: z.boolean().optional(),
         isParkAndRide: z.boolean().optional(),
         capacity: z.int().min(0).max(100_000).optional(),

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../../lib/geo';
+import { uuidSchema } from '../../lib/schemas';
 import { timestampSchema } from '../../lib/time';
 import {
   addressSchema,
+  carParkTariffShape,
   checkEventPeriod,
   descriptionSchema,
   listingSchema,
@@ -34,6 +36,14 @@ export const eventProposalSchema = z
 export const claimSchema = z.object({ evidence: z.string().trim().min(10).max(2000) });
 export const wrongInfoSchema = z.object({ message: z.string().trim().min(3).max(1000) });
 
+/** The tariff of a car park. The photo of its board is evidence for the moderator, and never public. */
+export const tariffProposalSchema = z
+  .object({ ...carParkTariffShape, photoId: uuidSchema.optional() })
+  .refine(({ tariffPerHour, tariffNote }) => tariffPerHour !== undefined || tariffNote, {
+    path: ['tariffPerHour'],
+    error: 'tariffPerHour or tariffNote is required',
+  });
+
 /** The content that a member submits for moderation. */
 export const submissionContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('place'), place: placeProposalSchema }),
@@ -42,6 +52,7 @@ export const submissionContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('revision'), placeId: placeIdSchema, listing: listingSchema }),
   z.object({ type: z.literal('claim'), placeId: placeIdSchema, ...claimSchema.shape }),
   z.object({ type: z.literal('wrongInfo'), placeId: placeIdSchema, ...wrongInfoSchema.shape }),
+  z.object({ type: z.literal('tariff'), placeId: placeIdSchema, tariff: tariffProposalSchema }),
   z.object({
     type: z.literal('promotion'),
     placeId: placeIdSchema,
@@ -87,6 +98,7 @@ export const SUBMISSION_TYPES = [
   'promotion',
   'place',
   'event',
+  'tariff',
   'wrongInfo',
   ...ROAD_REVIEW_TYPES,
 ] as const satisfies SubmissionType[];

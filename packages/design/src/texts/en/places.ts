@@ -30,6 +30,7 @@ export const submissionTypes = {
   event: 'Event',
   listing: 'New shop',
   promotion: 'Promotion',
+  tariff: 'Car park tariff',
   wrongInfo: 'Wrong info',
   fixedCamera: 'Fixed camera',
   longClosure: 'Long closure',

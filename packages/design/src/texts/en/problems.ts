@@ -49,6 +49,7 @@ export const problems: Record<ProblemCode, string> = {
   unknown: errors.unknown,
   'unknown-card-program': 'One of the selected cards no longer exists. Check them and try again.',
   'unknown-photo': 'One of the photos is no longer available. Add it again.',
+  'zone-code-in-use': 'Another zone already has this code. Add the area to that zone instead.',
   'vehicle-limit': 'You cannot save more vehicles. Delete one first.',
   'wallet-full':
     'Your cloud storage is full, so some cards or photos are on this phone only. Delete what you no longer need.',

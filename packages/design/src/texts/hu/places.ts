@@ -29,6 +29,7 @@ export const submissionTypes: typeof en.submissionTypes = {
   event: 'Program',
   listing: 'Új üzlet',
   promotion: 'Akció',
+  tariff: 'Parkolási díj',
   wrongInfo: 'Hibás adat',
   fixedCamera: 'Telepített traffipax',
   longClosure: 'Tartós lezárás',

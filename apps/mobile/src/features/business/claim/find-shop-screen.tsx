@@ -9,8 +9,8 @@ import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { EmptyState, QueryStatus, Screen, SearchBar } from '../../../ui';
 import { MemberGate } from '../../account';
 import { PlaceRow, usePlaceQuery, useSearchOrigin } from '../../places';
+import { useOwnPlaces } from '../../submissions';
 import { getClaimHref, getShopHref } from '../business-paths';
-import { useOwnPlaces } from '../own-places';
 
 const MAX_RESULT_COUNT = 50;
 

@@ -2,30 +2,10 @@ import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../../hooks/use-runtime';
-import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
-import { isTransientError } from '../../../sync/request-errors';
 import { createThemedStyles, Icon, IconButton, RADIUS, SPACING, Text } from '../../../ui';
-import { useSubmissionService } from '../../submissions/context';
-
-/** Returns `null` while the photo is loading, and when its request fails. */
-function usePhotoUri(id: string, pickedBase64: string | undefined): string | null {
-  const { platform } = useRuntime();
-  const submissions = useSubmissionService();
-  const [storedUri, setStoredUri] = useState<string | null>(null);
-
-  useEffect(() => {
-    if (pickedBase64) return;
-    submissions.loadPhotoPreview(id).then(setStoredUri, (error: unknown) => {
-      if (!isTransientError(error)) platform.reportError(error);
-    });
-  }, [id, pickedBase64, platform, submissions]);
-
-  return pickedBase64 ? formatPhotoDataUri(pickedBase64) : storedUri;
-}
+import { usePhotoUri } from '../../submissions';
 
 interface PhotoTileProps {
   id: string;

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ListRow, QueryStatus, Screen, Section } from '../../../ui';
 import { MemberGate } from '../../account';
 import { openPlace } from '../../places';
-import { SubmissionList } from '../../submissions';
+import { SubmissionList, TariffRow } from '../../submissions';
 import { OwnPlaceLoader } from '../own-places';
 import { ShopPromotions } from '../promotion/shop-promotions';
 import { ShopRow } from './shop-row';
@@ -42,7 +42,7 @@ function LiveShop({ shop }: { shop: ManagedPlace }) {
   const { t } = useTranslation(['business', 'submissions']);
   const { openSubmissions, query } = useOpenSubmissions();
   const { id: placeId, category } = shop.place;
-  const listOpenSubmissions = (type: 'revision' | 'promotion') =>
+  const listOpenSubmissions = (type: 'revision' | 'tariff' | 'promotion') =>
     openSubmissions.filter(({ content }) => content.type === type && content.placeId === placeId);
   const revisions = listOpenSubmissions('revision');
 
@@ -67,12 +67,16 @@ function LiveShop({ shop }: { shop: ManagedPlace }) {
       <QueryStatus queries={[query]} hasContent />
       <ShopRow {...shop} />
       <ListRow icon={Pencil} title={t('listing.editTitle')} onPress={openListingForm} />
+      <TariffRow place={shop.place} />
       <ListRow
         icon={Eye}
         title={t('submissions:actions.open')}
         onPress={() => openPlace(placeId)}
       />
-      <SubmissionList title={t('shop.changes')} submissions={revisions} />
+      <SubmissionList
+        title={t('shop.changes')}
+        submissions={[...revisions, ...listOpenSubmissions('tariff')]}
+      />
       {isAdvertisingAllowed(category) ? (
         <ShopPromotions place={shop.place} submissions={listOpenSubmissions('promotion')} />
       ) : (

@@ -187,13 +187,6 @@ it.each(SMS_GATEWAY_MODES)(
     const results = await runSessions(mode, unreliableMessage);
     const mismatches = results.filter(({ session, bill }) => session.costEstimate !== bill);
     const isExact = ({ session }: (typeof results)[number]) => session.costAccuracy === 'exact';
-    console.log(
-      'STATS',
-      mode,
-      mismatches.length,
-      results.filter(isExact).length,
-      results.filter(isExact).filter((r) => r.bill > 0).length,
-    );
 
     expect(mismatches.filter(isExact)).toEqual([]);
     expect(mismatches.length).toBeGreaterThan(0);

@@ -10,6 +10,7 @@ const EDITOR_PATHS: Partial<Record<OwnSubmission['content']['type'], string>> = 
   revision: '/business/listing',
   claim: '/business/claim',
   promotion: '/business/promotion',
+  tariff: '/submissions/tariff',
 };
 
 /** Returns the form in which the author corrects `submission`, if there is one. */
@@ -28,7 +29,7 @@ export function getSubjectHref(
   { id, content, status }: OwnSubmission,
   timeMs: number,
 ): Href | null {
-  const isAboutPublicPlace = content.type === 'claim' || content.type === 'wrongInfo';
+  const isAboutPublicPlace = ['claim', 'tariff', 'wrongInfo'].includes(content.type);
   if (status !== 'approved' && !isAboutPublicPlace) return null;
   if ('placeId' in content) return getPlaceHref(content.placeId);
   if (content.type === 'event' && Date.parse(content.event.endAt) <= timeMs) return null;

@@ -37,6 +37,7 @@ function SubmissionKey({ content }: Pick<OwnSubmission, 'content'>) {
     case 'revision':
       return <CategoryIcon kind={`place:${content.listing.category}`} />;
     case 'claim':
+    case 'tariff':
     case 'wrongInfo':
       return <PlaceKey placeId={content.placeId} />;
     case 'promotion':

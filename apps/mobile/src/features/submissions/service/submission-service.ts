@@ -21,11 +21,12 @@ export interface SubmissionDraft extends Pick<
   QueuedSubmission,
   'content' | 'title' | 'replacesId'
 > {
-  /** The JPEG data, in base64, of the listing's photos that were picked in the form. */
+  /** The JPEG data, in base64, of the photos that were picked in the form. */
   pickedPhotosById?: Readonly<Record<string, string>>;
 }
 
 function listPhotoIds(content: SubmissionContent): string[] {
+  if (content.type === 'tariff' && content.tariff.photoId) return [content.tariff.photoId];
   return 'listing' in content ? content.listing.photos : [];
 }
 

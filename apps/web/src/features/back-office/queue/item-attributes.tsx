@@ -1,12 +1,11 @@
 import type { QueueItem } from '@guide/core/contracts/moderation-queue';
-import { extractListing } from '@guide/core/places';
 import { Anchor, Group, Table, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { useCardPrograms, ZoomablePhoto } from '../shared';
 import {
   listItemAttributes,
-  listListingAttributes,
+  listPreviousAttributes,
   type AttributeName,
   type Attributes,
 } from './list-attributes';
@@ -36,7 +35,7 @@ function AttributeValue({ name, attributes }: { name: AttributeName; attributes:
   );
 }
 
-/** A revision shows its changed fields, before and after. Any other item shows its non-empty ones. */
+/** An edit shows its changed fields, before and after. Any other item shows its non-empty ones. */
 export function ItemAttributes({ item }: { item: QueueItem }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
   const context = {
@@ -45,10 +44,7 @@ export function ItemAttributes({ item }: { item: QueueItem }) {
     programs: useCardPrograms().data?.programs ?? [],
   };
   const attributes = listItemAttributes(item, context);
-  const previousAttributes =
-    item.content.type === 'revision' &&
-    item.place &&
-    listListingAttributes(extractListing(item.place), context);
+  const previousAttributes = listPreviousAttributes(item, context);
   const names = (Object.keys(attributes) as AttributeName[]).filter((name) =>
     previousAttributes
       ? attributes[name] !== previousAttributes[name]

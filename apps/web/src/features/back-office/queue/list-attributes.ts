@@ -2,7 +2,7 @@ import type { CardProgram } from '@guide/core/club';
 import type { QueueItem } from '@guide/core/contracts/moderation-queue';
 import type { Formatter } from '@guide/core/format';
 import type { Coordinates } from '@guide/core/geo';
-import { extractListing, type Listing } from '@guide/core/places';
+import { extractListing, type CarPark, type Listing } from '@guide/core/places';
 import { getDirectionName, getEventNameKey } from '@guide/core/road-events';
 import type { TFunction } from 'i18next';
 import type { backOffice } from '../../../i18n/locales/en/back-office';
@@ -29,10 +29,7 @@ function translateHours(hours: string, t: AttributeContext['t']): string {
   return hours.replace(/\p{L}+/gu, translateWord).replace(/;\s*/g, '\n');
 }
 
-export function listListingAttributes(
-  listing: Listing,
-  { t, programs }: AttributeContext,
-): Attributes {
+function listListingAttributes(listing: Listing, { t, programs }: AttributeContext): Attributes {
   const { name, address, description, phone, website, email, hours, discountText } = listing;
   const getProgramName = (id: string) =>
     programs.find((program) => program.id === id)?.name ?? t('unknown');
@@ -51,6 +48,20 @@ export function listListingAttributes(
     acceptedCards: listing.acceptedCardProgramIds.map(getProgramName).sort().join(', '),
     photos: listing.photos.join(' '),
   };
+}
+
+function listTariffAttributes({ tariffPerHour, tariffNote }: CarPark = {}): Attributes {
+  return { tariffPerHour: tariffPerHour?.toString(), tariffNote: tariffNote || undefined };
+}
+
+/** Lists the published values that an approval of `item` would replace, if it replaces any. */
+export function listPreviousAttributes(
+  { content, place }: QueueItem,
+  context: AttributeContext,
+): Attributes | undefined {
+  if (!place) return undefined;
+  if (content.type === 'revision') return listListingAttributes(extractListing(place), context);
+  return content.type === 'tariff' ? listTariffAttributes(place.carPark) : undefined;
 }
 
 function listRoadEventAttributes(
@@ -96,6 +107,8 @@ export function listItemAttributes(
     case 'claim':
     case 'wrongInfo':
       return place ? listListingAttributes(extractListing(place), context) : {};
+    case 'tariff':
+      return { ...listTariffAttributes(content.tariff), photos: content.tariff.photoId };
     case 'promotion':
       return {
         shop: place?.name,
