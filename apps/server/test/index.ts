@@ -1,6 +1,7 @@
 export * from './business-fixtures';
 export * from './load-sample-dataset';
 export * from './get-problem-code';
+export * from './import-fixtures';
 export * from './interrupted-broadcast';
 export * from './populate-database';
 export * from './road-event-client';

@@ -6,8 +6,8 @@ import sampleZones from '../../../../data/parking-zones.json' with { type: 'json
 import positions from '../../../../data/positions.json' with { type: 'json' };
 import type { Transaction } from '../../src/infrastructure/database';
 import { baseMapFeatures, settlements } from '../../src/modules/dataset/tables';
+import { placeImporter } from '../../src/modules/imports';
 import { parkingZoneImporter } from '../../src/modules/parking';
-import { placeImporter } from '../../src/modules/places';
 import type { ServerContext } from '../../src/server-module';
 
 const DEMO_SOURCE = { sourceName: 'demo', isSample: true };

@@ -37,7 +37,7 @@ export async function runWorkerTask<TTask extends WorkerTask>(
   { timeoutMs = DEFAULT_TIMEOUT_MS } = {},
 ): Promise<Awaited<ReturnType<TTask>>> {
   const worker = startWorker(entryUrl, input);
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     return await new Promise<Awaited<ReturnType<TTask>>>((resolve, reject) => {
       timer = setTimeout(

@@ -1,15 +1,24 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { datasetRoutes } from '@guide/core/contracts/dataset';
 import { importRoutes } from '@guide/core/contracts/imports';
-import { defineSample } from './sample-definition';
+import { updateImportJob } from '../../src/modules/imports/run-import-job';
+import { defineSample, type SampleContext } from './sample-definition';
 
 const CAR_PARK_CSV = 'Név;Szélesség;Hosszúság;Óradíj\nMinta parkoló;47,5;19,05;600 Ft';
 
 function createUploadInput() {
   const fileBase64 = Buffer.from(CAR_PARK_CSV).toString('base64');
   return {
+    params: { id: randomUUID() },
     body: { recordType: 'car-parks' as const, sourceName: `${randomUUID()}.csv`, fileBase64 },
   };
+}
+
+async function createPreviewedImport({ server, moderator }: SampleContext) {
+  const input = createUploadInput();
+  await moderator.api.request(importRoutes.uploadImport, input);
+  await updateImportJob(server.database, input.params.id, { status: 'previewed' });
+  return { params: input.params };
 }
 
 export const DATASET_SAMPLES = [
@@ -19,6 +28,10 @@ export const DATASET_SAMPLES = [
   defineSample(datasetRoutes.getTile, () => ({
     params: { zoom: 14, x: randomInt(9054, 9066), y: randomInt(5724, 5736) },
   })),
-  defineSample(importRoutes.previewImport, createUploadInput),
-  defineSample(importRoutes.applyImport, createUploadInput),
+  defineSample(importRoutes.uploadImport, createUploadInput),
+  defineSample(importRoutes.getImport, createPreviewedImport),
+  defineSample(importRoutes.confirmImport, async (context) => ({
+    ...(await createPreviewedImport(context)),
+    body: { force: false },
+  })),
 ];

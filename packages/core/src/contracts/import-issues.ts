@@ -28,7 +28,9 @@ export const importProblemSchema = z.object({
     'invalid-position',
     'invalid-tariff',
     'invalid-value',
+    'invalid-zone-code',
     'missing-name',
+    'missing-rule',
     'out-of-range',
     'outside-coverage',
     'projected-position',
@@ -43,6 +45,7 @@ export const importProblemSchema = z.object({
     'ignored-sheet',
     'possible-duplicate',
     'removal-kept',
+    'undated-timetable',
     'unlisted-record-kept',
   ]),
   /** The record's property. */

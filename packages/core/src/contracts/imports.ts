@@ -5,7 +5,7 @@ import {
   sourceSpeedCameraSchema,
 } from '../domain/dataset';
 import { parkingRuleContentSchema } from '../domain/parking';
-import { getBase64Length } from '../lib/schemas';
+import { getBase64Length, uuidSchema } from '../lib/schemas';
 import { defineRoute } from './api';
 import { importIssueSchema } from './import-issues';
 
@@ -31,53 +31,81 @@ const changeCountsSchema = z.object({
 });
 export type ChangeCounts = z.infer<typeof changeCountsSchema>;
 
-const importUploadSchema = z.object({
+const importOptionsSchema = z.object({
   recordType: z.enum(IMPORT_RECORD_TYPES),
   /** Records that an earlier import of this source held and this one lacks are retired. */
   sourceName: z.string().trim().min(1).max(200),
-  fileBase64: z.string().min(1).max(MAX_FILE_BASE64_LENGTH),
+  /** The file replaces no source of another name, even if it lists most of that one's records. */
+  isSeparateSource: z.boolean().optional(),
   encoding: z.string().max(40).optional(),
+  /** The day that the file describes. */
+  dataDate: z.iso.date().optional(),
+  /** The text of each field for the records that lack it. */
+  defaults: z.record(z.string().max(100), z.string().max(200)).optional(),
 });
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
 const importResultSchema = z.object({
   changes: changeCountsSchema,
+  /** The records that are retired, or lose values, because the file no longer lists them. */
+  droppedCount: z.int(),
+  requiresForce: z.boolean(),
+  /** The source of which the file is a new edition under another name. */
+  predecessorName: z.string().optional(),
   issueCount: z.int(),
-  /** The first issues. */
+  /** The most severe issues, in the file's order. */
   issues: z.array(importIssueSchema),
+  /** The first records. */
+  records: z.array(
+    z.union([
+      sourcePlaceSchema,
+      sourceSpeedCameraSchema,
+      sourceParkingZoneSchema,
+      parkingRuleContentSchema,
+    ]),
+  ),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 
-const uploadRoute = {
-  method: 'POST',
+const importJobSchema = z.object({
+  status: z.enum(['previewing', 'previewed', 'importing', 'imported', 'failed']),
+  progressPercent: z.int(),
+  /** That of the preview, until the status is `imported`. */
+  result: importResultSchema.optional(),
+  failure: importIssueSchema.pick({ message: true, problem: true }).optional(),
+});
+export type ImportJob = z.infer<typeof importJobSchema>;
+
+/** The statuses that change without a request. */
+export const PENDING_IMPORT_STATUSES: readonly ImportJob['status'][] = ['previewing', 'importing'];
+
+const importRoute = {
+  path: '/imports/:id',
   access: 'moderator',
-  maxBodyBytes: MAX_FILE_BASE64_LENGTH + 4096,
+  params: z.object({ id: uuidSchema }),
+  response: importJobSchema,
 } as const;
 
-/** Problem codes: `invalid-import-file`, `force-required`. */
 export const importRoutes = {
-  previewImport: defineRoute({
-    ...uploadRoute,
-    path: '/imports/preview',
-    summary: 'Show what importing a file would change',
-    body: importUploadSchema,
-    response: importResultSchema.extend({
-      requiresForce: z.boolean(),
-      /** The first records. */
-      records: z.array(
-        z.union([
-          sourcePlaceSchema,
-          sourceSpeedCameraSchema,
-          sourceParkingZoneSchema,
-          parkingRuleContentSchema,
-        ]),
-      ),
-    }),
+  uploadImport: defineRoute({
+    ...importRoute,
+    method: 'PUT',
+    summary: 'Upload a file and start its preview',
+    body: importOptionsSchema.extend({ fileBase64: z.string().min(1).max(MAX_FILE_BASE64_LENGTH) }),
+    maxBodyBytes: MAX_FILE_BASE64_LENGTH + 4096,
+    successStatuses: [202],
   }),
-  applyImport: defineRoute({
-    ...uploadRoute,
-    path: '/imports',
-    summary: 'Import a file in one transaction',
-    body: importUploadSchema.extend({ force: z.boolean().optional() }),
-    response: importResultSchema,
+  getImport: defineRoute({
+    ...importRoute,
+    method: 'GET',
+    summary: 'Get the progress and the result of an import',
+  }),
+  confirmImport: defineRoute({
+    ...importRoute,
+    method: 'PUT',
+    path: '/imports/:id/confirmation',
+    summary: 'Start importing a previewed file. In any other status, nothing changes',
+    body: z.object({ force: z.boolean() }),
+    successStatuses: [202],
   }),
 };

@@ -57,6 +57,23 @@ export async function withAdvisoryLock<TResult>(
   }
 }
 
+/** Like `withAdvisoryLock`, but resolves to `false` at once if another process holds the lock. */
+export async function runUnlessLocked(
+  database: Database,
+  lockName: string,
+  task: () => Promise<void>,
+): Promise<boolean> {
+  const client = await database.$client.connect();
+  try {
+    const query = 'SELECT WHERE pg_try_advisory_lock(hashtextextended($1, 0))';
+    const isLocked = (await client.query(query, [lockName])).rowCount === 1;
+    if (isLocked) await task();
+    return isLocked;
+  } finally {
+    client.release(true);
+  }
+}
+
 /** Runs read-only queries that all see the same committed state. */
 export function withSnapshot<TResult>(
   database: Database,

@@ -20,6 +20,7 @@ import {
   publishListing,
   rejectSubmission,
   requestCard,
+  previewImport,
   startTestServer,
   submitContent,
 } from '../../../test';
@@ -61,7 +62,10 @@ async function prepareActions() {
   const day = { params: { id: '2099-12-12' } };
   const body = { reason: 'Checked' };
   const program = { name: 'Klub', description: '', color: '#14603C' };
-  const fileBase64 = btoa('name,lat,lon\nDepot,47.51,19.06');
+  const importParams = await previewImport(server, moderator.api, 'depots', [
+    'name,lat,lon',
+    'Depot,47.5,19',
+  ]);
 
   return [
     prepareAction(
@@ -111,8 +115,8 @@ async function prepareActions() {
       'Test Member',
     ),
     prepareAction(
-      importRoutes.applyImport,
-      { body: { recordType: 'car-parks', sourceName: 'depots', fileBase64 } },
+      importRoutes.confirmImport,
+      { params: importParams, body: { force: false } },
       'depots',
     ),
     prepareAction(memberRoutes.suspendMember, { params: { id: member.user.id }, body }, email),
@@ -128,7 +132,7 @@ it("records every write in the route table that needs the moderator role, with i
     .filter(({ access, method }) => access === 'moderator' && method !== 'GET')
     .filter((route) => !coveredRoutes.includes(route));
   // A preview changes nothing.
-  expect(uncoveredRoutes.map(({ path }) => path)).toEqual([importRoutes.previewImport.path]);
+  expect(uncoveredRoutes.map(({ path }) => path)).toEqual([importRoutes.uploadImport.path]);
 
   for (const { route, expectedTargetName, sendRequest } of actions) {
     const previousCount = (await listEntries()).length;

@@ -12,15 +12,21 @@ import { isWithinHungaryBounds } from '@guide/core/text-values';
 import { formatTimestamp, systemClock } from '@guide/core/time';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
-import { withMigratedDatabase } from '../../infrastructure/database';
+import {
+  withAdvisoryLock,
+  withMigratedDatabase,
+  type Database,
+} from '../../infrastructure/database';
 import { parseDatabaseUrl } from '../../settings';
 import {
+  createNoRecordsError,
   findRecordPosition,
-  NO_RECORDS_MESSAGE,
+  IMPORT_LOCK_NAME,
   parseImportFile,
   planFileImport,
   type ImportRecord,
 } from './import-file';
+import { sortIssues } from './import-notices';
 import { loadDataset } from './load-dataset';
 import { ImportFileError } from './parsing/errors';
 import { checkRecords, type ParseResult } from './parsing/parse-result';
@@ -62,12 +68,12 @@ async function readImportBytes(filePath: string): Promise<Buffer> {
 
 /** Prints the issues of `result`, errors last, and throws if it has no record. */
 function reportIssues({ entries, issues }: ParseResult<ImportRecord>): void {
-  const sortedIssues = issues.toSorted(
+  const sortedIssues = sortIssues(issues).sort(
     (first, second) => Number(first.severity === 'error') - Number(second.severity === 'error'),
   );
   for (const { location, severity, message } of sortedIssues)
     console.error(`${location}: ${severity}: ${message}`);
-  if (entries.length === 0) throw new ImportFileError(NO_RECORDS_MESSAGE);
+  if (entries.length === 0) throw createNoRecordsError();
 }
 
 /** Without a database the coverage is unknown, so a position outside Hungary is only a warning. */
@@ -85,6 +91,12 @@ function printDryRun(parsedFile: ParseResult<ImportRecord>): void {
   for (const { record } of result.entries) console.log(JSON.stringify(record));
 }
 
+function withImportLock<TResult>(task: (database: Database) => Promise<TResult>): Promise<TResult> {
+  return withMigratedDatabase(parseDatabaseUrl(process.env), (database) =>
+    withAdvisoryLock(database, IMPORT_LOCK_NAME, () => task(database)),
+  );
+}
+
 async function runImport(
   recordType: ImportRecordType,
   filePath: string,
@@ -95,11 +107,20 @@ async function runImport(
   const parsedFile = await parseImportFile(recordType, file);
   if (options.dryRun) return printDryRun(parsedFile);
 
-  const source = { recordType, dataDate, sourceName: options.source ?? path.parse(filePath).name };
-  const changes = await withMigratedDatabase(parseDatabaseUrl(process.env), (database) =>
+  const source = {
+    recordType,
+    sourceName: options.source ?? path.parse(filePath).name,
+    isSeparateSource: options.source !== undefined,
+  };
+  const changes = await withImportLock((database) =>
     database.transaction(async (transaction) => {
       const plan = await planFileImport(transaction, source, parsedFile);
       reportIssues(plan);
+      if (plan.predecessorName) {
+        console.error(
+          `file: warning: it replaces the source "${plan.predecessorName}", as a new edition. To keep both, name this one with --source.`,
+        );
+      }
       if (plan.rejectionReason && !options.force) {
         throw new OperatorError(`${plan.rejectionReason} Pass --force to import it.`);
       }
@@ -148,7 +169,7 @@ export const loadCommand = new Command('data:load')
   .option('--allow-sample', 'accept the sample dataset')
   .option('--force', "retire over 10% of the previous dataset's records")
   .action(async (directory: string, options: { allowSample?: boolean; force?: boolean }) => {
-    const changes = await withMigratedDatabase(parseDatabaseUrl(process.env), (database) =>
+    const changes = await withImportLock((database) =>
       loadDataset(database, directory, { ...options, clock: systemClock }),
     );
     console.log(`Places: ${formatChanges(changes.places)}.`);

@@ -1,4 +1,4 @@
-import type { ImportRecordType } from '@guide/core/contracts/imports';
+import type { ImportOptions, ImportRecordType } from '@guide/core/contracts/imports';
 import {
   isWithinCoverage,
   type SourceParkingZone,
@@ -7,30 +7,26 @@ import {
 } from '@guide/core/dataset';
 import type { Coordinates } from '@guide/core/geo';
 import type { ParkingRuleContent } from '@guide/core/parking';
-import type { Transaction } from '../../infrastructure/database';
-import type { Importer, ImportPlan } from '../../infrastructure/importer';
+import type { SqlExecutor, Transaction } from '../../infrastructure/database';
+import type { Importer, ImportPlan, ImportSource } from '../../infrastructure/importer';
 import { findCoverage } from '../dataset';
 import { parkingRuleImporter, parkingZoneImporter } from '../parking';
-import { placeImporter } from '../places';
 import { speedCameraImporter } from '../road-events';
-import { skipKnownCameras } from './known-cameras';
+import { convertNoticeToIssue } from './import-notices';
 import type { ImportFile } from './parsing/decode-text';
+import { ImportFileError } from './parsing/errors';
 import { parseParkingRules } from './parsing/parse-parking-rules';
 import { parseParkingZones } from './parsing/parse-parking-zones';
 import { parseCarParks, parsePlaces } from './parsing/parse-places';
 import { checkRecords, type ParseResult } from './parsing/parse-result';
 import { parseSpeedCameras } from './parsing/parse-speed-cameras';
+import { placeImporter } from './place-importer';
 
 export type ImportRecord = SourcePlace | SourceSpeedCamera | SourceParkingZone | ParkingRuleContent;
 
 interface FileFormat<TRecord> {
   importer: Importer<TRecord>;
   parseFile(file: ImportFile): Promise<ParseResult<TRecord>>;
-  skipKnownRecords?(
-    transaction: Transaction,
-    result: ParseResult<TRecord>,
-    sourceName: string,
-  ): Promise<ParseResult<TRecord>>;
 }
 
 const FILE_FORMATS: Record<ImportRecordType, FileFormat<ImportRecord>> = {
@@ -38,14 +34,19 @@ const FILE_FORMATS: Record<ImportRecordType, FileFormat<ImportRecord>> = {
   'parking-rules': { importer: parkingRuleImporter, parseFile: parseParkingRules },
   'car-parks': { importer: placeImporter, parseFile: parseCarParks },
   places: { importer: placeImporter, parseFile: parsePlaces },
-  'speed-cameras': {
-    importer: speedCameraImporter,
-    parseFile: parseSpeedCameras,
-    skipKnownRecords: skipKnownCameras,
-  },
+  'speed-cameras': { importer: speedCameraImporter, parseFile: parseSpeedCameras },
 };
 
-export const NO_RECORDS_MESSAGE = 'The file has no record that can be imported.';
+export type FilePlan = ImportPlan<ImportRecord> & ParseResult<ImportRecord>;
+
+/** Imports run one at a time, since each must see the rows that another is still creating. */
+export const IMPORT_LOCK_NAME = 'imports';
+
+export function createNoRecordsError(): ImportFileError {
+  return new ImportFileError('The file has no record that can be imported.', {
+    code: 'no-records',
+  });
+}
 
 /** A parking rule has no position. */
 export function findRecordPosition(record: ImportRecord): Coordinates | null {
@@ -63,36 +64,61 @@ export function parseImportFile(
 }
 
 /** Applies the checks that need the database to a parsed file, and plans its import. */
-export async function planFileImport(
-  transaction: Transaction,
-  source: { recordType: ImportRecordType; sourceName: string; dataDate?: string },
+async function planFile<TPlan extends ImportPlan<ImportRecord>>(
+  executor: SqlExecutor,
+  { recordType, sourceName, isSeparateSource }: ImportOptions,
   parsedFile: ParseResult<ImportRecord>,
-): Promise<ImportPlan & ParseResult<ImportRecord>> {
-  const format = FILE_FORMATS[source.recordType];
-  const sourceName = `${source.recordType}/${source.sourceName}`;
-  const coverage = await findCoverage(transaction);
-  const coveredResult = checkRecords(parsedFile, ({ record }) => {
+  createPlan: (records: ImportRecord[], source: ImportSource) => Promise<TPlan>,
+): Promise<TPlan & FilePlan> {
+  const coverage = await findCoverage(executor);
+  const { entries, issues } = checkRecords(parsedFile, ({ record }) => {
     const position = findRecordPosition(record);
     if (!position || !coverage || isWithinCoverage(coverage, position)) return null;
-    const { lat, lon } = position;
     return {
       severity: 'error',
-      message: `lat ${lat}, lon ${lon} is outside the dataset's coverage`,
+      message: `lat ${position.lat}, lon ${position.lon} is outside the dataset's coverage`,
+      problem: { code: 'outside-coverage' },
     };
   });
-  const { entries, issues } =
-    (await format.skipKnownRecords?.(transaction, coveredResult, sourceName)) ?? coveredResult;
 
-  const records = entries.map(({ record }) => record);
-  const plan = await format.importer.planImport(transaction, records, {
-    sourceName,
+  const prefix = `${recordType}/`;
+  const locationByRecord = new Map(entries.map(({ record, location }) => [record, location]));
+  const plan = await createPlan([...locationByRecord.keys()], {
+    sourceName: prefix + sourceName,
     isSample: false,
-    dataDate: source.dataDate,
+    predecessorPrefix: isSeparateSource ? undefined : prefix,
   });
-  const { retiredCount } = plan.changes;
   // An invalid row must not retire the record that it described in the previous import.
-  if (retiredCount > 0 && issues.some(({ severity }) => severity === 'error')) {
-    plan.rejectionReason ??= `This would retire ${retiredCount} records, which may be the file's invalid rows.`;
+  if (plan.droppedCount > 0 && issues.some(({ severity }) => severity === 'error')) {
+    plan.rejectionReason ??= `This would retire ${plan.droppedCount} records, which may be the file's invalid rows.`;
   }
-  return { ...plan, entries, issues };
+  const noticeIssues = plan.notices.map((notice) =>
+    convertNoticeToIssue(notice, notice.record && locationByRecord.get(notice.record)),
+  );
+  const predecessorName = plan.predecessorName?.slice(prefix.length);
+  return { ...plan, predecessorName, entries, issues: [...issues, ...noticeIssues] };
+}
+
+/** Plans an import that `transaction` writes as a whole. */
+export function planFileImport(
+  transaction: Transaction,
+  options: ImportOptions,
+  parsedFile: ParseResult<ImportRecord>,
+) {
+  const { importer } = FILE_FORMATS[options.recordType];
+  return planFile(transaction, options, parsedFile, (records, source) =>
+    importer.planImport(transaction, records, source),
+  );
+}
+
+/** Plans an import without a lock, for a preview or for one transaction per batch. */
+export function planFileBatches(
+  executor: SqlExecutor,
+  options: ImportOptions,
+  parsedFile: ParseResult<ImportRecord>,
+): Promise<FilePlan> {
+  const { importer } = FILE_FORMATS[options.recordType];
+  return planFile(executor, options, parsedFile, (records, source) =>
+    importer.planBatches(executor, records, source),
+  );
 }

@@ -2,11 +2,11 @@ import { OperatorError } from '@guide/core/errors';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { readDataset } from '@guide/dataset';
 import type { Database } from '../../infrastructure/database';
-import type { Importer } from '../../infrastructure/importer';
+import { DATASET_SOURCE_NAME, type Importer } from '../../infrastructure/importer';
 import { findLoadedManifest, lockDataset, replaceGeography } from '../dataset';
 import { parkingZoneImporter } from '../parking';
-import { placeImporter } from '../places';
 import { speedCameraImporter } from '../road-events';
+import { placeImporter } from './place-importer';
 
 interface LoadOptions {
   clock: Clock;
@@ -39,7 +39,7 @@ export async function loadDataset(
 
     async function loadRecords<TRecord>(importer: Importer<TRecord>, records: TRecord[]) {
       const plan = await importer.planImport(transaction, records, {
-        sourceName: 'dataset',
+        sourceName: DATASET_SOURCE_NAME,
         isSample,
       });
       if (plan.rejectionReason && holdsRealData && !force) {

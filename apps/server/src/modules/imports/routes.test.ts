@@ -1,106 +1,152 @@
-import { importRoutes, type ImportRecordType } from '@guide/core/contracts/imports';
+import { randomUUID } from 'node:crypto';
+import { importRoutes } from '@guide/core/contracts/imports';
 import { placeRoutes } from '@guide/core/contracts/places';
-import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
-import positions from '../../../../../data/positions.json';
-import { loadSampleDataset, startTestServer } from '../../../test';
+import {
+  advanceImport,
+  importLines,
+  listPublicRecords,
+  loadSampleDataset,
+  previewImport,
+  startTestServer,
+} from '../../../test';
+import { auditEntryView } from '../../infrastructure/audit';
 
 const server = await startTestServer();
 afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const { api } = await server.createMember({ role: 'moderator' });
 
-function createUpload(
-  sourceName: string,
-  lines: string[],
-  recordType: ImportRecordType = 'car-parks',
-) {
-  return { recordType, sourceName, fileBase64: Buffer.from(lines.join('\n')).toString('base64') };
-}
-
-function createCarParkLines(name: string, rowCount: number): string[] {
+function createCarParkLines(name: string, rowCount: number, lon: number): string[] {
   return [
     'name,lat,lon',
-    ...Array.from({ length: rowCount }, (_, index) => `${name},47.${10 + index},19`),
+    ...Array.from(
+      { length: rowCount },
+      (_, index) => `${name},${(47.1 + index / 10_000).toFixed(4)},${lon}`,
+    ),
   ];
 }
 
 async function countPublishedPlaces(name: string): Promise<number> {
-  const { upserts } = await api.request(placeRoutes.listChanges, { query: { sinceRevision: 0 } });
-  return upserts.filter((place) => place.name === name).length;
+  await server.refreshFeeds();
+  const places = await listPublicRecords(server, placeRoutes.listChanges);
+  return places.filter((place) => place.name === name).length;
 }
 
-it('previews without writing, then imports idempotently', async () => {
-  const body = createUpload('first', [...createCarParkLines('First', 2), 'First,48.2,16.4']);
+const getImport = (params: { id: string }) => api.request(importRoutes.getImport, { params });
+const confirmImport = (params: { id: string }, force = false) =>
+  api.request(importRoutes.confirmImport, { params, body: { force } });
 
-  expect(await api.request(importRoutes.previewImport, { body })).toMatchObject({
-    changes: { createdCount: 2 },
-    records: [{ name: 'First' }, { name: 'First' }],
-    issues: [{ location: 'row 4', message: expect.stringContaining('coverage') }],
-    requiresForce: false,
+async function completeImport(params: { id: string }, force?: boolean) {
+  await confirmImport(params, force);
+  await advanceImport(server, params);
+  return getImport(params);
+}
+
+it('previews in a worker without writing, and imports once however often it is confirmed', async () => {
+  const params = { id: randomUUID() };
+  const lines = [...createCarParkLines('First', 2, 19), 'First,48.2,16.4', 'First,north,19'];
+  const fileBase64 = Buffer.from(lines.join('\n')).toString('base64');
+  const body = { recordType: 'car-parks', sourceName: 'first', fileBase64 } as const;
+
+  expect(await api.request(importRoutes.uploadImport, { params, body })).toEqual({
+    status: 'previewing',
+    progressPercent: 0,
+  });
+  await server.runDueJobs();
+
+  expect(await getImport(params)).toMatchObject({
+    status: 'previewed',
+    result: {
+      changes: { createdCount: 2 },
+      records: [{ name: 'First' }, { name: 'First' }],
+      issues: [
+        { location: 'row 4', problem: { code: 'outside-coverage' } },
+        { location: 'row 5', problem: { code: 'invalid-position', column: 'lat', value: 'north' } },
+      ],
+      requiresForce: false,
+    },
   });
   expect(await countPublishedPlaces('First')).toBe(0);
 
-  const results = await Promise.all(
-    [body, body, { ...body, sourceName: 'renamed' }].map((body) =>
-      api.request(importRoutes.applyImport, { body }),
-    ),
+  await Promise.all([confirmImport(params), confirmImport(params)]);
+  await advanceImport(server, params);
+
+  expect(await confirmImport(params)).toMatchObject({
+    status: 'imported',
+    progressPercent: 100,
+    result: { changes: { createdCount: 2 } },
+  });
+  expect(await server.database.$count(auditEntryView, eq(auditEntryView.targetId, 'first'))).toBe(
+    1,
   );
-  expect(results.map(({ changes }) => changes.createdCount).sort()).toEqual([0, 0, 2]);
+  for (const sourceName of ['first', 'renamed']) {
+    const { result } = await completeImport(await previewImport(server, api, sourceName, lines));
+    expect(result?.changes).toMatchObject({ createdCount: 0, unchangedCount: 2 });
+  }
   expect(await countPublishedPlaces('First')).toBe(2);
 });
 
 it('requires force to retire a record while the file has an invalid row', async () => {
-  await api.request(importRoutes.applyImport, {
-    body: createUpload('second', createCarParkLines('Second', 20)),
-  });
-  const body = createUpload('second', [...createCarParkLines('Second', 19), 'Second,47.2x,19']);
+  await completeImport(
+    await previewImport(server, api, 'second', createCarParkLines('Second', 20, 19.1)),
+  );
+  const lines = [...createCarParkLines('Second', 19, 19.1), 'Second,47.2x,19.1'];
 
-  await expect(api.request(importRoutes.applyImport, { body })).rejects.toThrow('force-required');
+  const { failure } = await completeImport(await previewImport(server, api, 'second', lines));
+  expect(failure?.message).toContain("the file's invalid rows");
   expect(await countPublishedPlaces('Second')).toBe(20);
-  await api.request(importRoutes.applyImport, { body: { ...body, force: true } });
+  await completeImport(await previewImport(server, api, 'second', lines), true);
   expect(await countPublishedPlaces('Second')).toBe(19);
 });
 
-it('skips a known camera unless it adds a direction', async () => {
-  const rows = [positions.twoWayCamera, positions.oneWayCamera].map(
-    ({ lat, lon }) => `${lat + 0.0001},${lon},fix`,
-  );
-  const body = createUpload('cameras', ['lat,lon,type', ...rows], 'speed-cameras');
+it('retires no more than the preview showed', async () => {
+  const importRows = (rowCount: number) =>
+    importLines(
+      server,
+      { recordType: 'car-parks', sourceName: 'third' },
+      createCarParkLines('Third', rowCount, 19.2),
+    );
+  await importRows(2);
+  const params = await previewImport(server, api, 'third', createCarParkLines('Third', 1, 19.2));
+  await importRows(5);
 
-  expect(await api.request(importRoutes.applyImport, { body })).toMatchObject({
-    changes: { createdCount: 1 },
-    issues: [{ severity: 'skipped', location: 'row 2' }],
+  expect(await completeImport(params, true)).toMatchObject({
+    failure: { problem: { code: 'outdated-preview' } },
   });
+  expect(await countPublishedPlaces('Third')).toBe(5);
 });
 
-it('skips a known camera of another type, and publishes one that adds a subtype', async () => {
-  const { lat, lon } = positions.twoWayCamera;
-  const importCameras = (sourceName: string, ...lines: string[]) =>
-    api.request(importRoutes.applyImport, {
-      body: createUpload(sourceName, lines, 'speed-cameras'),
-    });
-
-  const { issues } = await importCameras(
-    'list',
-    'lat,lon,type',
-    `${lat},${lon},VÉDA`,
-    '47.3,19,fix',
+it('commits in batches, and resumes after an interruption', async () => {
+  const params = await previewImport(
+    server,
+    api,
+    'fourth',
+    createCarParkLines('Fourth', 1001, 19.3),
   );
-  await importCameras('speedcam', 'X,Y,TYPE,SPEED,DirType,Direction', `${lon},${lat},3,0,0,0`);
+  await confirmImport(params);
+  await server.database.execute(sql`ALTER TABLE places ADD CONSTRAINT fault CHECK (lat <> 47.2)`);
 
-  expect(issues).toMatchObject([{ severity: 'skipped', location: 'row 2' }]);
-  const { upserts } = await api.request(roadEventRoutes.listChanges, {
-    query: { sinceRevision: 0 },
+  await expect(advanceImport(server, params)).rejects.toMatchObject({
+    cause: { constraint: 'fault' },
   });
-  expect(upserts.filter(({ subtype }) => subtype)).toMatchObject([
-    { lat, lon, subtype: 'redLight' },
-  ]);
+  expect(await getImport(params)).toMatchObject({ status: 'importing', progressPercent: 60 });
+  expect(await countPublishedPlaces('Fourth')).toBe(1000);
+
+  await server.database.execute(sql`ALTER TABLE places DROP CONSTRAINT fault`);
+  await advanceImport(server, params);
+  expect(await getImport(params)).toMatchObject({ status: 'imported' });
+  expect(await countPublishedPlaces('Fourth')).toBe(1001);
 });
 
-it.each([['no header'], ['name,lat,lon']])('rejects the file %j even with force', async (line) => {
-  const body = { ...createUpload('second', [line]), force: true };
-  await expect(api.request(importRoutes.applyImport, { body })).rejects.toThrow(
-    'invalid-import-file',
-  );
+it.each([
+  ['no header', 'missing-columns'],
+  ['name,lat,lon', 'no-records'],
+])('rejects the file %j even with force', async (line, code) => {
+  const params = await previewImport(server, api, 'second', [line]);
+  expect(await completeImport(params, true)).toMatchObject({
+    status: 'failed',
+    failure: { problem: { code } },
+  });
 });

@@ -1,77 +1,70 @@
-import type { ImportIssue } from '@guide/core/contracts/import-issues';
-import {
-  importRoutes,
-  type ChangeCounts,
-  type ImportRecordType,
-  type ImportResult,
-} from '@guide/core/contracts/imports';
+import { importRoutes, type ImportJob } from '@guide/core/contracts/imports';
 import { formatTimestamp } from '@guide/core/time';
+import { and, eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../../infrastructure/audit';
-import { ProblemError, type Router } from '../../infrastructure/http';
+import type { SqlExecutor } from '../../infrastructure/database';
+import { createNotFoundError, type Router } from '../../infrastructure/http';
+import { enqueueJob } from '../../infrastructure/jobs';
 import type { ServerContext } from '../../server-module';
-import { NO_RECORDS_MESSAGE, parseImportFile, planFileImport } from './import-file';
-import { ImportFileError } from './parsing/errors';
+import { runImportsJob } from './import-queue';
+import { importJobs } from './tables';
 
-const MAX_RETURNED_ISSUE_COUNT = 1000;
-const MAX_PREVIEW_RECORD_COUNT = 50;
-
-async function parseUpload(upload: {
-  recordType: ImportRecordType;
-  fileBase64: string;
-  encoding?: string;
-}) {
-  const file = { bytes: Buffer.from(upload.fileBase64, 'base64'), encoding: upload.encoding };
-  try {
-    return await parseImportFile(upload.recordType, file);
-  } catch (error) {
-    if (!(error instanceof ImportFileError)) throw error;
-    throw new ProblemError(422, 'invalid-import-file', error.message);
-  }
+async function getImportJob(executor: SqlExecutor, id: string): Promise<ImportJob> {
+  const { status, progressPercent, result, failure } = importJobs;
+  const [row] = await executor
+    .select({ status, progressPercent, result, failure })
+    .from(importJobs)
+    .where(eq(importJobs.id, id));
+  if (!row) throw createNotFoundError('Import', id);
+  return { ...row, result: row.result ?? undefined, failure: row.failure ?? undefined };
 }
 
-function createImportResult({
-  changes,
-  issues,
-}: {
-  changes: ChangeCounts;
-  issues: ImportIssue[];
-}): ImportResult {
-  return { changes, issueCount: issues.length, issues: issues.slice(0, MAX_RETURNED_ISSUE_COUNT) };
+function enqueueImports(executor: SqlExecutor): Promise<void> {
+  return enqueueJob(executor, runImportsJob, {}, { jobKey: runImportsJob.name });
 }
 
 export function registerImportRoutes(router: Router, { database, clock }: ServerContext): void {
-  router.registerRoute(importRoutes.previewImport, async ({ body }) => {
-    const parsedFile = await parseUpload(body);
-    const plan = await database.transaction((transaction) =>
-      planFileImport(transaction, body, parsedFile),
-    );
-    return {
-      ...createImportResult(plan),
-      requiresForce: plan.rejectionReason !== null,
-      records: plan.entries.slice(0, MAX_PREVIEW_RECORD_COUNT).map(({ record }) => record),
-    };
-  });
+  router.registerRoute(importRoutes.getImport, ({ params }) => getImportJob(database, params.id));
 
-  router.registerRoute(importRoutes.applyImport, async ({ body, caller }) => {
-    const parsedFile = await parseUpload(body);
-    return database.transaction(async (transaction) => {
-      const plan = await planFileImport(transaction, body, parsedFile);
-      if (plan.entries.length === 0)
-        throw new ProblemError(422, 'invalid-import-file', NO_RECORDS_MESSAGE);
-      if (plan.rejectionReason && !body.force)
-        throw new ProblemError(409, 'force-required', plan.rejectionReason);
-      await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
-      await recordAuditEntry(
-        transaction,
-        {
-          actorId: caller.id,
-          action: 'import.apply',
-          targetId: body.sourceName,
-          details: { recordType: body.recordType, ...plan.changes },
-        },
-        clock,
-      );
-      return createImportResult(plan);
-    });
-  });
+  router.registerRoute(importRoutes.uploadImport, ({ params: { id }, body }) =>
+    database.transaction(async (transaction) => {
+      const { fileBase64, ...options } = body;
+      const fileBytes = Buffer.from(fileBase64, 'base64');
+      const queuedAt = formatTimestamp(clock.getTimeMs());
+      await transaction
+        .insert(importJobs)
+        .values({ id, options, fileBytes, queuedAt })
+        .onConflictDoNothing();
+      await enqueueImports(transaction);
+      return getImportJob(transaction, id);
+    }),
+  );
+
+  router.registerRoute(importRoutes.confirmImport, ({ params: { id }, body, caller }) =>
+    database.transaction(async (transaction) => {
+      const queuedAt = formatTimestamp(clock.getTimeMs());
+      const [job] = await transaction
+        .update(importJobs)
+        .set({
+          status: 'importing',
+          isForced: body.force,
+          attemptCount: 0,
+          progressPercent: 0,
+          queuedAt,
+        })
+        .where(and(eq(importJobs.id, id), eq(importJobs.status, 'previewed')))
+        .returning({ options: importJobs.options, result: importJobs.result });
+      if (job) {
+        const { sourceName, recordType } = job.options;
+        const details = { recordType, ...job.result?.changes };
+        await recordAuditEntry(
+          transaction,
+          { actorId: caller.id, action: 'import.apply', targetId: sourceName, details },
+          clock,
+        );
+        await enqueueImports(transaction);
+      }
+      return getImportJob(transaction, id);
+    }),
+  );
 }

@@ -23,12 +23,9 @@ export const sourcePlaceSchema = placeSchema
     discountText: true,
     discountPercent: true,
     carPark: true,
+    event: true,
   })
-  .extend({
-    sourceId: sourceIdSchema,
-    /** The car park is not free, but the source gives no hourly tariff. */
-    hasFee: z.boolean().optional(),
-  });
+  .extend({ sourceId: sourceIdSchema });
 export type SourcePlace = z.infer<typeof sourcePlaceSchema>;
 
 export const sourceSpeedCameraSchema = roadEventSchema

@@ -20,7 +20,7 @@ const TOKEN_PATTERNS = Object.entries({
   ';': /^nyitva$/,
 });
 const WORD_PATTERN = /minden nap|non[ -]stop|ejjel[ -]nappal|[a-z]+/g;
-const SYNTAX_WORD_PATTERN = /\b(mo|tu|we|th|fr|sa|su|ph|off)\b|"/;
+const SYNTAX_PATTERN = /\b(mo|tu|we|th|fr|sa|su|ph|off)\b|"|^(24\/7|\d\d?:\d\d|[-+,;| ])+$/;
 const TIME_RANGE_PATTERN = /(\d\d?)(?:[.:](\d\d))?-(\d\d?)(?:[.:](\d\d))?/g;
 const DATE_RANGE_PATTERN = /^((0?[1-9]|1[0-2])\.(0[1-9]|[12]\d|3[01])-?){2}$/;
 
@@ -167,7 +167,7 @@ function formatRules(rules: Rule[]): string | undefined {
 export function translateHungarianHours(text: string): string | undefined {
   const key = createSearchKey(text).replace(/ ?[-–—] ?/g, '-');
   const words = key.match(WORD_PATTERN) ?? [];
-  if (key === '24/7' || SYNTAX_WORD_PATTERN.test(key)) return text;
+  if (SYNTAX_PATTERN.test(key)) return text;
   // "h" is also the unit in "8h-16h".
   if (!words.every(findToken))
     return words.some((word) => word !== 'h' && findToken(word)) ? undefined : text;

@@ -68,7 +68,7 @@ describe('a price', () => {
     ['Ár;Egység', '2500;Ft/nap', { tariffNote: '2500 Ft/nap' }, true],
     ['Ár;Pénznem', '12;EUR', { tariffNote: '12 EUR' }, true],
   ])('is read from %s with %s', async (labels, values, expectedCarPark, expectedHasFee) => {
-    const { carPark, hasFee } = (await parseCarPark(labels, values)) ?? {};
+    const { hasFee, ...carPark } = (await parseCarPark(labels, values))?.carPark ?? {};
     expect([carPark, hasFee]).toEqual([expectedCarPark, expectedHasFee]);
   });
 });

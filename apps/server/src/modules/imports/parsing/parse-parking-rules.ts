@@ -117,6 +117,7 @@ function expandCodeRange(text: string): string[] {
   if (length < 1 || length > MAX_RANGE_CODE_COUNT) {
     throw new InvalidRecordError(
       `a range in code must span 1 to ${MAX_RANGE_CODE_COUNT} codes, received ${quoteValue(text)}`,
+      { code: 'out-of-range', field: 'code' },
     );
   }
   return Array.from({ length }, (_, index) => String(Number(first) + index).padStart(4, '0'));
@@ -130,6 +131,7 @@ function parseCodes(text: string): string[] {
   if (codes.length > 0 && !invalidCode) return codes;
   throw new InvalidRecordError(
     `code must have four digits, received ${quoteValue(invalidCode ?? text)}; format the column as text to keep leading zeros`,
+    { code: 'invalid-zone-code' },
   );
 }
 
@@ -145,7 +147,9 @@ function parseRules(cells: Cells, fileDataDate: string | undefined): ParkingRule
     ...createPaidHours((dayType) => parseDayPeriods(dayType, hoursByDayType[dayType])),
   };
   if (Object.values(tariff).every((value) => value === undefined)) {
-    throw new InvalidRecordError('has no tariff, hours, limit or billing increment');
+    throw new InvalidRecordError('has no tariff, hours, limit or billing increment', {
+      code: 'missing-rule',
+    });
   }
   const rule = {
     ...tariff,

@@ -65,7 +65,10 @@ function readFields(properties: Record<string, unknown>, ignoredNames: Set<strin
     if (!field && !UNUSED_NATIONAL_PROPERTIES.includes(name)) ignoredNames.add(name);
     if (!field || value === null || value === '') continue;
     if (valueByField.has(field) && valueByField.get(field) !== value) {
-      throw new InvalidRecordError(`${quoteValue(name)} and another property both give ${field}`);
+      throw new InvalidRecordError(`${quoteValue(name)} and another property both give ${field}`, {
+        code: 'duplicate-columns',
+        value: quoteValue(name),
+      });
     }
     valueByField.set(field, value);
   }
@@ -99,7 +102,11 @@ function parseZone(item: unknown, context: FileContext): SourceParkingZone {
   function findText(field: string): string | undefined {
     if (!valueByField.has(field)) return context.defaults[field];
     const text = scalarTextSchema.safeParse(valueByField.get(field)).data;
-    if (text === undefined) throw new InvalidRecordError(`${field} must be text or a number`);
+    if (text === undefined)
+      throw new InvalidRecordError(`${field} must be text or a number`, {
+        code: 'invalid-value',
+        field,
+      });
     return normalizeText(text);
   }
   const findQuantity = (field: string) => parseQuantity(field, findText(field));
@@ -163,7 +170,9 @@ function mergeZoneParts(result: ParseResult<SourceParkingZone>): ParseResult<Sou
 
 function readItems(file: ImportFile): unknown[] {
   if (detectFileType(file.bytes) !== 'text') {
-    throw new ImportFileError(`The file is a workbook or an archive. ${EXPECTED_FORMAT}`);
+    throw new ImportFileError(`The file is a workbook or an archive. ${EXPECTED_FORMAT}`, {
+      code: 'wrong-format',
+    });
   }
   const text = decodeText(file);
   let document: unknown;
@@ -172,13 +181,15 @@ function readItems(file: ImportFile): unknown[] {
   } catch (cause) {
     throw new ImportFileError(
       `The file is not valid JSON: ${getErrorMessage(cause)}. ${EXPECTED_FORMAT}`,
-      { cause },
+      { code: 'wrong-format', cause },
     );
   }
   const items = documentSchema.safeParse(document).data;
-  if (!items) throw new ImportFileError(EXPECTED_FORMAT);
+  if (!items) throw new ImportFileError(EXPECTED_FORMAT, { code: 'wrong-format' });
   if (items.length > MAX_RECORD_COUNT) {
-    throw new ImportFileError(`The file has more than ${MAX_RECORD_COUNT} records.`);
+    throw new ImportFileError(`The file has more than ${MAX_RECORD_COUNT} records.`, {
+      code: 'file-too-large',
+    });
   }
   return items;
 }
@@ -187,14 +198,22 @@ function listFileWarnings({ ignoredNames, unusedTimetables }: FileContext): Impo
   const { undated, invalid } = unusedTimetables;
   const formatList = (texts: Iterable<string>) =>
     [...new Set(texts)].slice(0, MAX_LISTED_PROPERTY_COUNT).map(quoteValue).join(', ');
-  const messages = [
-    ignoredNames.size > 0 && `ignored properties: ${formatList(ignoredNames)}`,
-    undated.length > 0 &&
-      `the timetable of ${undated.length} records is for "Ma" (today), so their paid hours stay unknown without --data-date`,
-    invalid.length > 0 && `ignored timetables: ${formatList(invalid)}`,
+  const warnings: (Pick<ImportIssue, 'message' | 'problem'> | false)[] = [
+    ignoredNames.size > 0 && {
+      message: `ignored properties: ${formatList(ignoredNames)}`,
+      problem: { code: 'ignored-columns', value: formatList(ignoredNames) },
+    },
+    undated.length > 0 && {
+      message: `the timetable of ${undated.length} records is for "Ma" (today), so their paid hours stay unknown without --data-date`,
+      problem: { code: 'undated-timetable' },
+    },
+    invalid.length > 0 && {
+      message: `ignored timetables: ${formatList(invalid)}`,
+      problem: { code: 'ignored-columns', value: formatList(invalid) },
+    },
   ];
-  return messages.flatMap((message) =>
-    message ? { severity: 'warning', location: 'file', message } : [],
+  return warnings.flatMap((warning) =>
+    warning ? { severity: 'warning', location: 'file', ...warning } : [],
   );
 }
 

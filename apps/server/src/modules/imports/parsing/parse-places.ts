@@ -115,7 +115,7 @@ function parsePrice({ tariffPerHour, fee, tariffUnit, currency, tariffNote }: Ce
   if (!amount) {
     const feeState = texts.map(findFeeState).find(Boolean);
     return {
-      hasFee: feeState === 'yes',
+      hasFee: feeState === 'yes' || undefined,
       tariffPerHour: feeState === 'no' ? 0 : undefined,
       tariffNote,
     };
@@ -123,10 +123,13 @@ function parsePrice({ tariffPerHour, fee, tariffUnit, currency, tariffNote }: Ce
   const units = [currency, tariffUnit].flatMap((unit) => unit ?? []);
   if (units.every((unit) => TARIFF_UNIT_KEYS.includes(createLabelKey(unit)))) {
     const field = amount === tariffPerHour ? 'tariffPerHour' : 'fee';
-    return { hasFee: false, tariffPerHour: parseTariff(field, amount), tariffNote };
+    return { tariffPerHour: parseTariff(field, amount), tariffNote };
   }
   const price = `${amount} ${units.join(' / ')}`;
-  return { hasFee: amount !== '0', tariffNote: tariffNote ? `${price}; ${tariffNote}` : price };
+  return {
+    hasFee: amount !== '0' || undefined,
+    tariffNote: tariffNote ? `${price}; ${tariffNote}` : price,
+  };
 }
 
 function parsePlace(cells: Cells, category: PlaceCategory): SourcePlace {
@@ -146,10 +149,8 @@ function parsePlace(cells: Cells, category: PlaceCategory): SourcePlace {
     discountText: cells.discountText,
   };
   if (category === 'carpark') {
-    const { hasFee, ...price } = parsePrice(cells);
-    place.hasFee = hasFee || undefined;
     place.carPark = {
-      ...price,
+      ...parsePrice(cells),
       isParkAndRide: parseYesOrNo('parkAndRide', cells.parkAndRide) === 'yes' || undefined,
       capacity: parseCapacity('capacity', cells.capacity),
     };

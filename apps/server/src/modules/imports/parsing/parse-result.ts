@@ -17,6 +17,7 @@ export interface ParseResult<TRecord> {
 
 function convertToProblem({ issues: [issue] }: ZodError): ImportProblem {
   const field = issue?.path.findLast((name) => typeof name === 'string');
+  if (field === 'code') return { code: 'invalid-zone-code' };
   if (issue?.code !== 'too_big' && issue?.code !== 'too_small')
     return { code: 'invalid-value', field };
   if (issue.origin !== 'string') return { code: 'out-of-range', field };

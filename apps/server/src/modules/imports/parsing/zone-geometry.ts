@@ -28,6 +28,7 @@ function assertGeometrySize(geometry: unknown): void {
       if (values.push(child) <= MAX_JSON_VALUE_COUNT) continue;
       throw new InvalidRecordError(
         `polygon must have at most ${MAX_ZONE_POSITION_COUNT} positions`,
+        { code: 'invalid-geometry' },
       );
     }
   }
@@ -40,12 +41,14 @@ function listPolygons(geometry: z.infer<typeof geometrySchema>): z.infer<typeof 
 
 function readGeoJsonPolygons(value: unknown): Coordinates[][][] {
   const geometry = geometrySchema.safeParse(value).data;
-  if (!geometry) throw new InvalidRecordError('geometry is missing');
+  if (!geometry) throw new InvalidRecordError('geometry is missing', { code: 'invalid-geometry' });
   // A conversion from KML puts a zone's outline and its label point into a collection.
   const geometries = collectionSchema.safeParse(geometry).data?.geometries ?? [geometry];
   const polygons = geometries.flatMap(listPolygons);
   if (polygons.length === 0) {
-    throw new InvalidRecordError(`geometry of type ${quoteValue(geometry.type)} has no polygon`);
+    throw new InvalidRecordError(`geometry of type ${quoteValue(geometry.type)} has no polygon`, {
+      code: 'invalid-geometry',
+    });
   }
   return polygons.map((rings) =>
     rings.map((ring) => ring.map(([lon, lat]) => validatePosition({ lat, lon }))),
@@ -63,6 +66,7 @@ function assertRingSpan([origin, ...vertices]: Coordinates[]): void {
   if (!outlier) return;
   throw new InvalidRecordError(
     `vertex lat ${outlier.lat}, lon ${outlier.lon} is over ${MAX_RING_SPAN_METERS} m from the first of its ring`,
+    { code: 'invalid-geometry' },
   );
 }
 

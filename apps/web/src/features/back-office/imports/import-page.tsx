@@ -1,171 +1,178 @@
-import { ApiError, getProblemCode } from '@guide/core/api';
 import {
   importRoutes,
-  MAX_IMPORT_FILE_BYTES,
-  type ImportRecordType,
+  PENDING_IMPORT_STATUSES,
+  type ImportJob,
+  type ImportResult,
 } from '@guide/core/contracts/imports';
-import {
-  Button,
-  Checkbox,
-  FileInput,
-  Group,
-  NativeSelect,
-  SimpleGrid,
-  Text,
-  TextInput,
-} from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
+import { Alert, Button, Checkbox, Fieldset, Group, Progress, Stack, Text } from '@mantine/core';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSearchParams } from 'react-router';
 import { api } from '../../../api';
 import { ErrorAlert } from '../../../ui';
-import { listOptions, readBase64, SectionPage, useAction } from '../shared';
-import { ImportSummary, IssueList, RecordPreview } from './import-summary';
+import { readBase64, SectionPage } from '../shared';
+import { hasValidSize, ImportForm, type ImportFormValues } from './import-form';
+import { FailureAlert, IssueList } from './import-issues';
+import { ImportSummary, RecordPreview } from './import-summary';
 
-const ENCODINGS = {
-  'utf-8': 'UTF-8',
-  'windows-1250': 'Windows-1250',
-  'iso-8859-2': 'ISO-8859-2',
-  'utf-16le': 'UTF-16',
-};
+const POLL_INTERVAL_MS = 500;
 
-interface ImportOptions {
-  recordType: ImportRecordType;
-  file: File | null;
-  sourceName: string;
-  encoding?: keyof typeof ENCODINGS;
+const getQueryKey = (id: string | null) => ['import', id];
+
+function isPending(job: ImportJob | undefined): boolean {
+  return job !== undefined && PENDING_IMPORT_STATUSES.includes(job.status);
 }
 
-/** Matches the default of `data:import`, so that either replaces the other's import of a file. */
-function getSourceName(file: File | null): string {
-  return file?.name.replace(/\.[^.]+$/, '') ?? '';
-}
-
-async function requestPreview({ file, ...options }: ImportOptions & { file: File }) {
-  const body = { ...options, fileBase64: await readBase64(file) };
-  return { body, ...(await api.request(importRoutes.previewImport, { body })) };
-}
-
-function ImportError({ error }: { error: Error | null }) {
-  const hasDetail = error instanceof ApiError && getProblemCode(error) === 'invalid-import-file';
-  return (
-    <>
-      <ErrorAlert error={error} />
-      {hasDetail && <Text lang="en">{error.problem.detail}</Text>}
-    </>
-  );
-}
-
-/** Imports the bytes that were previewed, even if the file has changed since. */
-function ImportConfirmation({ preview }: { preview: Awaited<ReturnType<typeof requestPreview>> }) {
+function ImportProgress({ job: { status, progressPercent } }: { job: ImportJob }) {
   const { t } = useTranslation('backOffice');
-  const [force, setForce] = useState(false);
-  const action = useAction(
-    () => api.request(importRoutes.applyImport, { body: { ...preview.body, force } }),
-    t('imports.completed'),
+  const label = t(status === 'importing' ? 'imports.importing' : 'imports.previewing');
+  return (
+    <Stack gap="xs" maw="48rem">
+      <Text role="status">{label}</Text>
+      <Progress animated size="lg" aria-label={label} value={progressPercent} />
+    </Stack>
   );
-  if (action.data) {
-    return (
-      <>
-        <ImportSummary title={t('imports.completed')} changes={action.data.changes} />
-        <IssueList result={action.data} />
-      </>
-    );
-  }
+}
+
+function ImportConfirmation({
+  id,
+  preview,
+  onKeepSeparate,
+}: {
+  id: string;
+  preview: ImportResult;
+  onKeepSeparate?: () => void;
+}) {
+  const { t } = useTranslation('backOffice');
+  const queryClient = useQueryClient();
+  const [force, setForce] = useState(false);
+  const confirmation = useMutation({
+    mutationFn: () => api.request(importRoutes.confirmImport, { params: { id }, body: { force } }),
+    onSuccess: (job) => queryClient.setQueryData(getQueryKey(id), job),
+  });
+  const { predecessorName, requiresForce, droppedCount, records } = preview;
   return (
     <>
       <ImportSummary title={t('imports.preview')} changes={preview.changes} />
-      {preview.requiresForce && (
+      {predecessorName && (
+        <Alert color="warning" maw="48rem">
+          <Group justify="space-between" gap="xs">
+            {t('imports.replacesSource', { predecessorName })}
+            {onKeepSeparate && (
+              <Button variant="default" size="xs" onClick={onKeepSeparate}>
+                {t('imports.keepSeparate')}
+              </Button>
+            )}
+          </Group>
+        </Alert>
+      )}
+      {requiresForce && (
         <Checkbox
           size="md"
-          label={t('imports.force', { retiredCount: preview.changes.retiredCount })}
+          label={t('imports.force', { droppedCount })}
           checked={force}
           onChange={(event) => setForce(event.currentTarget.checked)}
         />
       )}
-      <ImportError error={action.error} />
+      <ErrorAlert error={confirmation.error} />
       <Group>
         <Button
-          disabled={preview.records.length === 0 || (preview.requiresForce && !force)}
-          loading={action.isPending}
-          onClick={() => action.mutate()}
+          disabled={records.length === 0 || (requiresForce && !force)}
+          loading={confirmation.isPending}
+          onClick={() => confirmation.mutate()}
         >
           {t('imports.apply')}
         </Button>
       </Group>
       <IssueList result={preview} />
-      <RecordPreview records={preview.records} />
+      <RecordPreview records={records} />
     </>
   );
 }
 
+/** The job's id is in the URL's query string, so its progress persists across reloads. */
 export function ImportPage() {
   const { t } = useTranslation('backOffice');
-  const [options, setOptions] = useState<ImportOptions>({
+  const queryClient = useQueryClient();
+  const [searchParams, setSearchParams] = useSearchParams();
+  const id = searchParams.get('id');
+  const [values, setValues] = useState<ImportFormValues>({
     recordType: 'car-parks',
     file: null,
     sourceName: '',
   });
-  const { recordType, file, sourceName, encoding } = options;
-  const preview = useMutation({ mutationFn: requestPreview });
-  const hasValidSize = file !== null && file.size > 0 && file.size <= MAX_IMPORT_FILE_BYTES;
+  // Both requests of a double click have this id, so they create one job.
+  const [uploadId, setUploadId] = useState(() => crypto.randomUUID());
 
-  function updateOptions(changes: Partial<ImportOptions>): void {
-    setOptions({ ...options, ...changes });
-    preview.reset();
+  const {
+    data: job,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: getQueryKey(id),
+    queryFn: id ? () => api.request(importRoutes.getImport, { params: { id } }) : skipToken,
+    refetchInterval: ({ state }) => isPending(state.data) && POLL_INTERVAL_MS,
+  });
+  const upload = useMutation({
+    async mutationFn({ file, id, ...options }: ImportFormValues & { file: File; id: string }) {
+      const body = { ...options, fileBase64: await readBase64(file) };
+      return api.request(importRoutes.uploadImport, { params: { id }, body });
+    },
+    onSuccess(newJob, { id }) {
+      queryClient.setQueryData(getQueryKey(id), newJob);
+      setSearchParams({ id }, { replace: true });
+      setUploadId(crypto.randomUUID());
+    },
+  });
+
+  function updateValues(changes: Partial<ImportFormValues>): void {
+    setValues({ ...values, ...changes });
+    setUploadId(crypto.randomUUID());
+    if (id) setSearchParams({}, { replace: true });
+    upload.reset();
   }
+
+  const { file } = values;
+  const requestPreview =
+    hasValidSize(file) && values.sourceName.trim() !== ''
+      ? (changes?: { isSeparateSource: boolean }) =>
+          upload.mutate({ ...values, ...changes, file, id: uploadId })
+      : undefined;
 
   return (
     <SectionPage title={t('imports.title')} description={t('imports.description')}>
-      <SimpleGrid cols={{ base: 1, sm: 2 }} maw="48rem">
-        <NativeSelect
-          label={t('imports.recordType')}
-          data={listOptions(t('imports.recordTypes', { returnObjects: true }))}
-          value={recordType}
-          onChange={(event) =>
-            updateOptions({ recordType: event.currentTarget.value as ImportRecordType })
-          }
-        />
-        <FileInput
-          size="md"
-          label={t('imports.file')}
-          placeholder={t('imports.chooseFile')}
-          value={file}
-          error={file && !hasValidSize && t('imports.invalidSize')}
-          onChange={(newFile) =>
-            updateOptions({ file: newFile, sourceName: getSourceName(newFile) })
-          }
-        />
-        <NativeSelect
-          label={t('imports.encoding')}
-          data={listOptions(ENCODINGS)}
-          value={encoding ?? 'utf-8'}
-          onChange={(event) =>
-            updateOptions({ encoding: event.currentTarget.value as keyof typeof ENCODINGS })
-          }
-        />
-        <TextInput
-          label={t('imports.sourceName')}
-          description={t('imports.sourceNameHint')}
-          inputWrapperOrder={['label', 'input', 'description']}
-          maxLength={200}
-          value={sourceName}
-          onChange={(event) => updateOptions({ sourceName: event.currentTarget.value })}
-        />
-      </SimpleGrid>
-      <ImportError error={preview.error} />
-      {preview.data ? (
-        <ImportConfirmation preview={preview.data} />
-      ) : (
+      <Fieldset variant="unstyled" disabled={upload.isPending || job?.status === 'importing'}>
+        <ImportForm values={values} onChange={updateValues} />
+      </Fieldset>
+      <ErrorAlert error={upload.error} />
+      <ErrorAlert error={error} onRetry={refetch} />
+      {job?.failure && <FailureAlert failure={job.failure} />}
+      {(!job || job.status === 'failed') && (
         <Group>
           <Button
-            disabled={!hasValidSize || sourceName.trim() === ''}
-            loading={preview.isPending}
-            onClick={() => file && preview.mutate({ ...options, file })}
+            disabled={!requestPreview}
+            loading={upload.isPending}
+            onClick={() => requestPreview?.()}
           >
             {t('imports.preview')}
           </Button>
         </Group>
+      )}
+      {job && isPending(job) && <ImportProgress job={job} />}
+      {id && job?.status === 'previewed' && job.result && (
+        <ImportConfirmation
+          key={id}
+          id={id}
+          preview={job.result}
+          onKeepSeparate={requestPreview && (() => requestPreview({ isSeparateSource: true }))}
+        />
+      )}
+      {job?.status === 'imported' && job.result && (
+        <>
+          <ImportSummary title={t('imports.completed')} changes={job.result.changes} />
+          <IssueList result={job.result} />
+        </>
       )}
     </SectionPage>
   );

@@ -1,17 +1,12 @@
-import type { RouteResponse } from '@guide/core/api';
-import type { ChangeCounts, ImportResult, importRoutes } from '@guide/core/contracts/imports';
-import { PAGE_SIZE } from '@guide/core/contracts/paging';
+import type { ChangeCounts, ImportResult } from '@guide/core/contracts/imports';
 import { getEventNameKey } from '@guide/core/road-events';
-import { Badge, Group, Text, Title } from '@mantine/core';
-import { useState } from 'react';
+import { Group, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { SectionHeading } from '../../../ui';
-import { DataTable, Pager } from '../shared';
+import { DataTable } from '../shared';
 
-const SEVERITY_COLORS = { error: 'danger', warning: 'warning', skipped: 'neutral' };
-
-type PreviewRecord = RouteResponse<typeof importRoutes.previewImport>['records'][number];
+type PreviewRecord = ImportResult['records'][number];
 
 export function ImportSummary({ title, changes }: { title: string; changes: ChangeCounts }) {
   const { t } = useTranslation('backOffice');
@@ -31,41 +26,6 @@ export function ImportSummary({ title, changes }: { title: string; changes: Chan
           </div>
         ))}
       </Group>
-    </>
-  );
-}
-
-export function IssueList({ result: { issues, issueCount } }: { result: ImportResult }) {
-  const { t } = useTranslation('backOffice');
-  const [{ offset }, setPage] = useState({ offset: 0 });
-  const rows = issues.slice(offset, offset + PAGE_SIZE);
-  const page = { hasMore: offset + PAGE_SIZE < issues.length, totalCount: issues.length };
-  if (issueCount === 0) return null;
-  return (
-    <>
-      <SectionHeading>
-        {t('imports.issues', { shownCount: issues.length, issueCount })}
-      </SectionHeading>
-      <DataTable
-        rows={rows}
-        columns={[
-          {
-            header: t('imports.location'),
-            renderCell: ({ location }) => <span lang="en">{location}</span>,
-          },
-          {
-            header: t('fields.status'),
-            renderCell: ({ severity }) => (
-              <Badge color={SEVERITY_COLORS[severity]}>{t(`imports.severities.${severity}`)}</Badge>
-            ),
-          },
-          {
-            header: t('imports.cause'),
-            renderCell: ({ message }) => <span lang="en">{message}</span>,
-          },
-        ]}
-      />
-      <Pager offset={offset} rowCount={rows.length} page={page} onChange={setPage} />
     </>
   );
 }

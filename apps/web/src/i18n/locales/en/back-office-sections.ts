@@ -1,4 +1,5 @@
 import * as shared from '@guide/design/texts/en';
+import { importIssues } from './import-issues';
 
 /** The sections other than the queue. */
 export const backOfficeSections = {
@@ -120,7 +121,7 @@ export const backOfficeSections = {
   imports: {
     title: 'Import',
     description:
-      'Nothing changes until you confirm the preview. Records that a moderator or owner has edited stay as they are.',
+      'Nothing changes until you confirm the preview. A row that is already on the map completes its record. What a moderator or owner has edited stays as it is.',
     recordType: 'Content',
     recordTypes: {
       'car-parks': 'Car parks (CSV, XLSX)',
@@ -138,7 +139,20 @@ export const backOfficeSections = {
     preview: 'Preview',
     apply: 'Import',
     completed: 'Import completed',
-    force: 'I understand that this takes {{retiredCount}} records off the map.',
+    force:
+      'I understand that what the file no longer lists is taken off the map. Records affected: {{droppedCount}}.',
+    defaults: {
+      category: 'Category of rows without one',
+      type: 'Type of rows without one',
+      none: 'Not set',
+    },
+    dataDate: 'Date of the data',
+    dataDateHint: 'The day that the file describes.',
+    previewing: 'Reading the file…',
+    importing: 'Importing. It continues if you leave this page.',
+    replacesSource:
+      'This looks like a new edition of “{{predecessorName}}”, so it replaces that import.',
+    keepSeparate: 'Keep both',
     counts: {
       createdCount: 'New',
       updatedCount: 'Updated',
@@ -153,6 +167,7 @@ export const backOfficeSections = {
     firstRecords: 'First records',
     detail: 'Details',
   },
+  importIssues,
   members: {
     title: 'Members',
     showAll: 'Show every member',

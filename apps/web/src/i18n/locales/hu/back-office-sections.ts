@@ -1,5 +1,6 @@
 import * as shared from '@guide/design/texts/hu';
 import type { backOfficeSections as en } from '../en/back-office-sections';
+import { importIssues } from './import-issues';
 
 export const backOfficeSections: typeof en = {
   roadEvents: {
@@ -121,7 +122,7 @@ export const backOfficeSections: typeof en = {
   imports: {
     title: 'Importálás',
     description:
-      'Amíg az előnézetet nem hagyod jóvá, semmi sem változik. A moderátor vagy tulajdonos által szerkesztett tételek változatlanok maradnak.',
+      'Amíg az előnézetet nem hagyod jóvá, semmi sem változik. Ami már rajta van a térképen, azt a fájl kiegészíti. Amit moderátor vagy tulajdonos átírt, az megmarad.',
     recordType: 'Tartalom',
     recordTypes: {
       'car-parks': 'Parkolók (CSV, XLSX)',
@@ -139,7 +140,20 @@ export const backOfficeSections: typeof en = {
     preview: 'Előnézet',
     apply: 'Importálás',
     completed: 'Az importálás befejeződött',
-    force: 'Megértettem, hogy ezzel {{retiredCount}} tétel lekerül a térképről.',
+    force:
+      'Megértettem, hogy ami már nincs a fájlban, az lekerül a térképről. Ez {{droppedCount}} tételt érint.',
+    defaults: {
+      category: 'Kategória, ha a sorban nincs',
+      type: 'Típus, ha a sorban nincs',
+      none: 'Nincs megadva',
+    },
+    dataDate: 'Az adatok dátuma',
+    dataDateHint: 'Az a nap, amelyre a fájl vonatkozik.',
+    previewing: 'A fájl beolvasása…',
+    importing: 'Folyik az importálás. Akkor is folytatódik, ha elhagyod az oldalt.',
+    replacesSource:
+      'Ez egy korábbi lista („{{predecessorName}}”) új kiadásának tűnik, ezért felváltja azt.',
+    keepSeparate: 'Mindkettő maradjon',
     counts: {
       createdCount: 'Új',
       updatedCount: 'Módosított',
@@ -154,6 +168,7 @@ export const backOfficeSections: typeof en = {
     firstRecords: 'Az első tételek',
     detail: 'Részletek',
   },
+  importIssues,
   members: {
     title: 'Tagok',
     showAll: 'Minden tag mutatása',

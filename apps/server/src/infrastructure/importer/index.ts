@@ -1,0 +1,3 @@
+export * from './create-importer';
+export * from './import-target';
+export type { ImportNotice, ImportPlan } from './plan-import';

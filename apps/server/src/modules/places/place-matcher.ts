@@ -1,0 +1,103 @@
+import type { SourcePlace } from '@guide/core/dataset';
+import { createPointIndex } from '@guide/core/geo';
+import { PLACE_CATEGORIES, PLACE_CATEGORY_TRAITS, type PlaceCategory } from '@guide/core/places';
+import { and, isNull } from 'drizzle-orm';
+import { isAnyOf } from '../../infrastructure/database';
+import {
+  MATCH_CONFIDENCES,
+  type MatchCandidate,
+  type RecordMatcher,
+} from '../../infrastructure/importer';
+import {
+  compareNames,
+  getPlaceIdentity,
+  type NameRelation,
+  type PlaceIdentity,
+} from './place-names';
+import { places, type PlaceRow } from './tables';
+
+/** More than a shopping centre has in one category. It bounds the work on coincident positions. */
+const MAX_NEIGHBOR_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 10;
+/** A place with another name this close may be the same one, renamed. */
+const MAX_RENAMED_DISTANCE_METERS = 10;
+const PENALTY_METERS: Record<NameRelation, number> = {
+  same: 0,
+  contained: 40,
+  unknown: 50,
+  different: 300,
+};
+const ADDRESS_PENALTY_METERS = 20;
+
+/** Within half of its radius a match is certain, within the radius probable, and within twice that possible. */
+function comparePlaces(
+  category: PlaceCategory,
+  first: PlaceIdentity,
+  second: PlaceIdentity,
+  distanceMeters: number,
+): Pick<MatchCandidate, 'confidence' | 'penaltyMeters'> | undefined {
+  const relation = compareNames(first, second);
+  if (relation === 'different') {
+    return distanceMeters <= MAX_RENAMED_DISTANCE_METERS
+      ? { confidence: 'possible', penaltyMeters: PENALTY_METERS.different }
+      : undefined;
+  }
+  const [namedMeters, unnamedMeters] = PLACE_CATEGORY_TRAITS[category].matchMeters;
+  const radiusMeters = {
+    same: namedMeters,
+    contained: (namedMeters + unnamedMeters) / 2,
+    unknown: unnamedMeters,
+  }[relation];
+  const distanceLevel = [2, 1, 0.5].findLastIndex(
+    (factor) => distanceMeters <= factor * radiusMeters,
+  );
+  if (distanceLevel < 0) return undefined;
+
+  // A corner shop has two addresses, so a conflict only lowers the confidence.
+  const isSameAddress = first.addressKey === second.addressKey;
+  const addressLevel = first.addressKey && second.addressKey ? Number(isSameAddress) * 2 - 1 : 0;
+  // "Tesco Optika" contains "Tesco".
+  const maxLevel = relation === 'contained' ? 1 : 2;
+  return {
+    confidence: MATCH_CONFIDENCES[Math.min(maxLevel, distanceLevel + addressLevel)] ?? 'possible',
+    penaltyMeters: PENALTY_METERS[relation] + (addressLevel < 0 ? ADDRESS_PENALTY_METERS : 0),
+  };
+}
+
+/** Occurrences of an event share their name and position, so events never match. */
+export const placeMatcher: RecordMatcher<SourcePlace, PlaceRow> = {
+  getRowCondition: (records) =>
+    and(
+      isNull(places.event),
+      isAnyOf(places.category, [...new Set(records.map(({ category }) => category))]),
+    ),
+  createSearch(rows) {
+    const points = rows.map((row) => ({
+      lat: row.lat,
+      lon: row.lon,
+      row,
+      identity: undefined as PlaceIdentity | undefined,
+    }));
+    const searchByCategory = new Map(
+      PLACE_CATEGORIES.map((category) => [
+        category,
+        createPointIndex(points.filter(({ row }) => row.category === category)),
+      ]),
+    );
+    return (record) => {
+      const { category } = record;
+      const radiusMeters = 2 * PLACE_CATEGORY_TRAITS[category].matchMeters[0];
+      const neighbors = searchByCategory.get(category)?.(record, radiusMeters, MAX_NEIGHBOR_COUNT);
+      if (record.event || !neighbors?.length) return [];
+      const identity = getPlaceIdentity(record);
+      const candidates = neighbors.flatMap(({ point, distanceMeters }) => {
+        point.identity ??= getPlaceIdentity(point.row);
+        const match = comparePlaces(category, identity, point.identity, distanceMeters);
+        return match ? { ...match, row: point.row, distanceMeters } : [];
+      });
+      return candidates
+        .sort((first, second) => (first.penaltyMeters ?? 0) - (second.penaltyMeters ?? 0))
+        .slice(0, MAX_CANDIDATE_COUNT);
+    };
+  },
+};
