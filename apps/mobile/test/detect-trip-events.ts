@@ -2,7 +2,7 @@ import type { LocationFix } from '@guide/core/geo';
 import {
   createParkingDetector,
   type TripEvent,
-} from '../../src/features/trip/service/parking-detector';
+} from '../src/features/trip/service/parking-detector';
 
 /** Runs a new detector. Without `roadClass` it applies its shortest durations. */
 export function detectTripEvents(

@@ -175,7 +175,7 @@ test('a damaged parking session is reported, and hides neither the cards nor ano
 
 test.each([
   ['wallet', -1, 'already exists'],
-  ['parking', -1, 'already exists'],
+  ['parking', -2, 'already exists'],
   ['wallet', 1, 'but this app supports'],
 ])(
   'a failed migration of %s, from version offset %i, leaves the user database unchanged',

@@ -132,6 +132,7 @@ describe('arriving', () => {
     await driveTo(device, -200);
     await playLegs(device, simulateMove(-200, 0));
     await device.runtime.drive.stopDrive();
+    device.device.setForeground(true);
     await device.runtime.drive.startDrive();
     expect(getCar(device)).toBeNull();
 
