@@ -15,7 +15,7 @@ export async function followDemoTrip({ page, launch }: AppDriver, trip: DemoTrip
   const navigator = phone.getByRole('dialog', { name: 'Navigation app' });
   const activity = page.getByRole('region', { name: 'Activity' }).getByRole('listitem');
   const speech = activity.filter({ hasText: /^Speech/ });
-  const messages = activity.filter({ hasText: /^SMS/ });
+  const messages = activity.filter({ hasText: /^SMS\+/ });
   const pressButton = (name: string | RegExp) =>
     phone.getByRole('button', { name, exact: true }).click();
 

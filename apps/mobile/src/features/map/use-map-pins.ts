@@ -3,7 +3,7 @@ import type { Place, PlaceCategory } from '@guide/core/places';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapComponentProps, MapRegion } from '../../platform/map/map-component';
-import { useParkedCarMarker } from '../parking';
+import { useParkedCarMarker } from '../parked-car';
 import { createPlaceMarker, useEvents, usePlaceQuery, type PlaceSearch } from '../places';
 import { useRoadEventMarkers } from '../road-events';
 import {

@@ -1,5 +1,4 @@
 export { RunningParkingBar } from './active/running-parking-bar';
-export { useParkedCarMarker } from '../parked-car';
 export { useParkingStopOffer } from './active/use-parking-stop-offer';
 export { ParkingHistoryScreen } from './history/parking-history-screen';
 export { useZoneOverlay } from './map/use-zone-overlay';
