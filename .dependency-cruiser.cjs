@@ -74,6 +74,7 @@ module.exports = {
         'promotions',
         'listings',
         'imports',
+        'sources',
         'moderation',
         'audit',
       ],

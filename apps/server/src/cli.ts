@@ -1,13 +1,15 @@
 import { Command } from 'commander';
 import { resetFeedsCommand } from './infrastructure/feeds/reset-feeds-command';
 import { setRoleCommand } from './modules/accounts';
-import { importCommand, loadCommand } from './modules/imports';
+import { createImportCommand, importEventFile, loadCommand } from './modules/imports';
+import { importRoadEventFile, SOURCE_COMMANDS } from './modules/sources';
 import { runCommand } from './run-command';
 
 const COMMANDS = [
   // Each has an npm script of the same name.
   loadCommand,
-  importCommand,
+  createImportCommand({ 'road-events': importRoadEventFile, events: importEventFile }),
+  ...SOURCE_COMMANDS,
   setRoleCommand,
   resetFeedsCommand,
 ];

@@ -8,5 +8,6 @@ export { readFeedSnapshot, republishOutdatedRecords } from './infrastructure/fee
 export { PUBLIC_FEEDS } from './module-list';
 export { findLoadedManifest } from './modules/dataset';
 export { loadDataset, parseParkingZones } from './modules/imports';
+export { addSubscription } from './modules/sources';
 export { runCommand } from './run-command';
 export { parseDatabaseUrl } from './settings';

@@ -12,6 +12,7 @@ import { placesModule } from './modules/places';
 import { promotionsModule } from './modules/promotions';
 import { pushModule } from './modules/push';
 import { roadEventsModule } from './modules/road-events';
+import { sourcesModule } from './modules/sources';
 import { submissionsModule } from './modules/submissions';
 import { systemModule } from './modules/system';
 import type { ServerModule } from './server-module';
@@ -31,6 +32,7 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   promotionsModule,
   pushModule,
   roadEventsModule,
+  sourcesModule,
   submissionsModule,
   systemModule,
 ];

@@ -1,4 +1,5 @@
 export * from './business-fixtures';
+export * from './datex-fixtures';
 export * from './load-sample-dataset';
 export * from './get-problem-code';
 export * from './import-fixtures';
@@ -6,6 +7,7 @@ export * from './interrupted-broadcast';
 export * from './populate-database';
 export * from './road-event-client';
 export * from './sample-requests';
+export * from './source-server';
 export * from './test-clock';
 export * from './test-database';
 export * from './test-server';

@@ -27,9 +27,17 @@ export function createCompactDateFormatter(formatter: Formatter, timeMs: number)
     formatPeriod: ({ startAt, endAt }: { startAt: string; endAt: string }) => {
       const startMs = Date.parse(startAt);
       const endMs = Date.parse(endAt);
-      return isSameDay(startMs, endMs)
-        ? `${formatDay(startMs)} (${formatWeekday(startMs)}) ${formatTime(startMs)}–${formatTime(endMs)}`
-        : `${formatDayAndTime(startMs)} – ${formatDayAndTime(endMs)}`;
+      const startDay = `${formatDay(startMs)} (${formatWeekday(startMs)})`;
+      // An end at midnight includes the day before it, and states no time.
+      const hasEndTime = isSameDay(endMs - 1, endMs);
+      const isAllDay = !hasEndTime && !isSameDay(startMs - 1, startMs);
+      if (!isSameDay(startMs, endMs - 1)) {
+        return isAllDay
+          ? `${formatDay(startMs)} – ${formatDay(endMs - 1)}`
+          : `${formatDayAndTime(startMs)} – ${formatDayAndTime(endMs)}`;
+      }
+      if (isAllDay) return startDay;
+      return `${startDay} ${formatTime(startMs)}${hasEndTime ? `–${formatTime(endMs)}` : ''}`;
     },
   };
 }

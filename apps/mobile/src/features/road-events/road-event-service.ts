@@ -4,6 +4,7 @@ import { isWithinCoverage } from '@guide/core/dataset';
 import {
   areOverlapping,
   classifyReportResponse,
+  limitOpenEnds,
   roadEventReportSchema,
   roadEventVoteSchema,
   type RoadEvent,
@@ -110,8 +111,9 @@ export async function createRoadEventService(context: RuntimeContext) {
   function computeState() {
     const ownState = ownReports.store.getState();
     const sentAt = getTimestamp();
+    const { records, syncedAtMs } = feedStore.getState();
     const sources = {
-      feedEvents: feedStore.getState().records,
+      feedEvents: limitOpenEnds(records, syncedAtMs + referenceClock.store.getState().offsetMs),
       acknowledgedEvents: acknowledgements.map(({ event }) => event),
       storedReports: ownState.value.events,
       pendingReports: listPendingPayloads(reports.store.getState()).map((report) => ({

@@ -7,3 +7,4 @@ export * from './read-only-view';
 export * from './select-page';
 export * from './single-row';
 export * from './text-search';
+export * from './upsert-rows';

@@ -1,7 +1,5 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgTable } from 'drizzle-orm/pg-core';
-import { isAnyOf, type SqlExecutor, type Transaction } from '../database';
+import { isAnyOf, upsertRows, type SqlExecutor, type Transaction } from '../database';
 import { lockFeed, publishFeedChanges } from '../feeds';
 import type { StorageTarget, Row } from './import-target';
 import { resolveChange, type RowChange, type StoredRow } from './resolve-change';
@@ -47,26 +45,6 @@ export async function readStoredRows(
   ))
     storedById.get(record.rowId)?.sourceRecords.push(record);
   return storedById;
-}
-
-/** Sends the rows as one JSON parameter instead of one parameter per value. */
-async function upsertRows(transaction: Transaction, table: PgTable, keyColumns: SQL, rows: Row[]) {
-  if (rows.length === 0) return;
-  const names = [...new Set(rows.flatMap(Object.keys))].map(
-    (name) => [name, toSnakeCase(name)] as const,
-  );
-  const json = JSON.stringify(
-    rows.map((row) =>
-      Object.fromEntries(names.map(([name, columnName]) => [columnName, row[name]])),
-    ),
-  );
-  const columns = names.map(([, columnName]) => sql.identifier(columnName));
-  const columnList = sql.join(columns, sql`, `);
-  const assignments = columns.map((column) => sql`${column} = excluded.${column}`);
-  await transaction.execute(sql`
-    INSERT INTO ${table} (${columnList})
-    SELECT ${columnList} FROM json_populate_recordset(NULL::${table}, ${json})
-    ON CONFLICT (${keyColumns}) DO UPDATE SET ${sql.join(assignments, sql`, `)}`);
 }
 
 /** Resolves `changes` again under the feed's lock, so that an edit made since the plan is kept. */

@@ -11,7 +11,8 @@ import positions from '../../../../../data/positions.json';
 import { startTestServer } from '../../../test';
 import { loadDataset } from '../imports';
 import { loadGeocoder } from './geocoder';
-import { findNearestStreet, isCoveredByDataset } from './queries';
+import { findNearestStreet } from './nearest-streets';
+import { isCoveredByDataset } from './queries';
 import { baseMapFeatures } from './tables';
 
 const server = await startTestServer();

@@ -2,8 +2,10 @@ import type { ServerModule } from '../../server-module';
 import { registerDatasetRoutes } from './routes';
 import { registerTileRoutes } from './tile-routes';
 
+export { followRoads, type RoadOffset } from './follow-road';
 export { loadGeocoder } from './geocoder';
-export { findCoverage, findLoadedManifest, findNearestStreet, isCoveredByDataset } from './queries';
+export { findNearestStreet, findNearestStreets } from './nearest-streets';
+export { findCoverage, findLoadedManifest, isCoveredByDataset } from './queries';
 export { lockDataset, replaceGeography } from './replace-geography';
 
 export const datasetModule: ServerModule = {

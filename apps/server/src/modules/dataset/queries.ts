@@ -2,12 +2,10 @@ import type { Settlement } from '@guide/core/contracts/dataset';
 import { RADIANS_PER_DEGREE, type Coordinates, type MultiPolygon } from '@guide/core/geo';
 import { createSearchKey } from '@guide/core/text';
 import { desc, sql } from 'drizzle-orm';
-import { getSingleRow, type SqlExecutor } from '../../infrastructure/database';
+import type { SqlExecutor } from '../../infrastructure/database';
+import { STREET_RADIUS_METERS } from './nearest-streets';
 import { baseMapFeatures, loadedDataset, settlements } from './tables';
 
-const STREET_RADIUS_METERS = 60;
-/** Added to the distance of a road that is perpendicular to the heading. */
-const CROSSING_PENALTY_METERS = 30;
 const MAX_SETTLEMENT_RESULT_COUNT = 10;
 
 function createPoint({ lat, lon }: Coordinates) {
@@ -33,34 +31,6 @@ export async function isCoveredByDataset(
 ): Promise<boolean> {
   const isCovered = sql`ST_Intersects(${loadedDataset.coverage}, ${createPoint(position)})`;
   return (await executor.$count(loadedDataset, isCovered)) > 0;
-}
-
-/**
- * `street` is the nearest road's name or number, and empty when no such road is near. With a
- * `heading`, a road along it is preferred to one across it.
- */
-export async function findNearestStreet(
-  executor: SqlExecutor,
-  position: Coordinates & { heading?: number },
-): Promise<{ street: string; settlement?: string }> {
-  const point = createPoint(position);
-  const projectedPoint = sql`ST_Transform(${point}, 3857)`;
-  const unitsPerMeter = 1 / Math.cos(position.lat * RADIANS_PER_DEGREE);
-  const angle = sql`ST_Azimuth(ST_StartPoint(segment.geom), ST_EndPoint(segment.geom))
-    - radians(${position.heading ?? null})`;
-  const penalty = sql`coalesce(sin(${angle}) ^ 2, 0) * ${CROSSING_PENALTY_METERS * unitsPerMeter}`;
-  const { rows } = await executor.execute<{ street: string | null; settlement: string | null }>(sql`
-    SELECT (
-      SELECT coalesce(name, split_part(ref, ';', 1))
-      FROM ${baseMapFeatures}, ST_DumpSegments(geometry) AS segment
-      WHERE layer = 'roads' AND coalesce(name, ref) IS NOT NULL
-        AND ST_DWithin(geometry, ${projectedPoint}, ${STREET_RADIUS_METERS * unitsPerMeter})
-      ORDER BY ST_Distance(segment.geom, ${projectedPoint}) + ${penalty} LIMIT 1
-    ) AS street, (
-      SELECT name FROM ${settlements} WHERE ST_Intersects(boundary, ${point}) LIMIT 1
-    ) AS settlement`);
-  const { street, settlement } = getSingleRow(rows);
-  return { street: street ?? '', settlement: settlement ?? undefined };
 }
 
 /** Returns the axis of the nearest road in whole degrees below 180, or `null` if none is near. */

@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { importCommand } from './commands';
+import { createImportCommand } from './commands';
 
 it('runs without a database when npm has consumed --dry-run, and prints errors last', async () => {
   const directory = await mkdtemp(path.join(tmpdir(), 'import-'));
@@ -19,7 +19,7 @@ it('runs without a database when npm has consumed --dry-run, and prints errors l
   for (const method of ['log', 'error'] as const)
     vi.spyOn(console, method).mockImplementation((line) => outputLines.push(line));
 
-  await importCommand.parseAsync(['car-parks', filePath], { from: 'user' });
+  await createImportCommand().parseAsync(['car-parks', filePath], { from: 'user' });
 
   expect(outputLines).toEqual(
     ['row 4: skipped', 'row 2: error', '"name":"Depot"'].map((text) =>

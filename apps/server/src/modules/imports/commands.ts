@@ -31,7 +31,7 @@ import { loadDataset } from './load-dataset';
 import { ImportFileError } from './parsing/errors';
 import { checkRecords, type ParseResult } from './parsing/parse-result';
 
-interface ImportOptions {
+export interface ImportOptions {
   encoding?: string;
   dataDate?: string;
   default?: Record<string, string>;
@@ -45,17 +45,20 @@ function parseDataDate(text: string): string {
   throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
 }
 
-function addDefault(text: string, defaults: Record<string, string> = {}): Record<string, string> {
+export function addDefault(
+  text: string,
+  defaults: Record<string, string> = {},
+): Record<string, string> {
   const [, field, value] = /^([^=]+)=(.*\S.*)$/.exec(text) ?? [];
   if (!field || !value) throw new InvalidArgumentError('Expected FIELD=VALUE.');
   return { ...defaults, [field]: value };
 }
 
-function formatChanges(changes: ChangeCounts): string {
+export function formatChanges(changes: ChangeCounts): string {
   return `${changes.createdCount} created, ${changes.updatedCount} updated, ${changes.unchangedCount} unchanged, ${changes.retiredCount} retired, ${changes.preservedCount} left as edited`;
 }
 
-async function readImportBytes(filePath: string): Promise<Buffer> {
+export async function readImportBytes(filePath: string): Promise<Buffer> {
   // `end` is inclusive, so an oversized file yields one byte more than the limit.
   const bytes = await buffer(createReadStream(filePath, { end: MAX_IMPORT_FILE_BYTES })).catch(
     (cause: Error) => {
@@ -67,7 +70,7 @@ async function readImportBytes(filePath: string): Promise<Buffer> {
 }
 
 /** Prints the issues of `result`, errors last, and throws if it has no record. */
-function reportIssues({ entries, issues }: ParseResult<ImportRecord>): void {
+export function reportIssues({ entries, issues }: ParseResult<unknown>): void {
   const sortedIssues = sortIssues(issues).sort(
     (first, second) => Number(first.severity === 'error') - Number(second.severity === 'error'),
   );
@@ -131,37 +134,47 @@ async function runImport(
   console.log(`Imported ${recordType} from "${source.sourceName}": ${formatChanges(changes)}.`);
 }
 
-export const importCommand = new Command('data:import')
-  .description('import records from a file into DATABASE_URL')
-  .addArgument(new Argument('<record-type>').choices(IMPORT_RECORD_TYPES))
-  .argument('<file>')
-  .option('--encoding <name>', 'the encoding of a text file, such as windows-1250 (default: utf-8)')
-  .option('--data-date <YYYY-MM-DD>', 'the day that the file describes', parseDataDate)
-  .option(
-    '--default <field=value>',
-    'the value of a field that a record lacks, such as category=pharmacy (repeatable)',
-    addDefault,
-  )
-  .option(
-    '--source <name>',
-    'the source whose records the file replaces (default: the file name without its extension)',
-  )
-  // Without a preceding `--`, npm consumes the flag and only sets this variable.
-  .addOption(
-    new Option('--dry-run', 'print the parsed records as JSON Lines, without a database').env(
-      'npm_config_dry_run',
-    ),
-  )
-  .option('--force', "retire over 10% of the source's records, or retire despite invalid rows")
-  .action(async (recordType: ImportRecordType, filePath: string, options: ImportOptions) => {
-    try {
-      await runImport(recordType, filePath, options);
-    } catch (error) {
-      throw error instanceof ImportFileError
-        ? new OperatorError(`${filePath}: ${error.message}`)
-        : error;
-    }
-  });
+/** `handlers` import the record types that have no entry in `FILE_FORMATS`. */
+export const createImportCommand = (
+  handlers: Record<string, (filePath: string, options: ImportOptions) => Promise<void>> = {},
+) =>
+  new Command('data:import')
+    .description('import records from a file into DATABASE_URL')
+    .addArgument(
+      new Argument('<record-type>').choices([...IMPORT_RECORD_TYPES, ...Object.keys(handlers)]),
+    )
+    .argument('<file>')
+    .option(
+      '--encoding <name>',
+      'the encoding of a text file, such as windows-1250 (default: utf-8)',
+    )
+    .option('--data-date <YYYY-MM-DD>', 'the day that the file describes', parseDataDate)
+    .option(
+      '--default <field=value>',
+      'the value of a field that a record lacks, such as category=pharmacy (repeatable)',
+      addDefault,
+    )
+    .option(
+      '--source <name>',
+      'the source whose records the file replaces (default: the file name without its extension)',
+    )
+    // Without a preceding `--`, npm consumes the flag and only sets this variable.
+    .addOption(
+      new Option('--dry-run', 'print the parsed records as JSON Lines, without a database').env(
+        'npm_config_dry_run',
+      ),
+    )
+    .option('--force', "retire over 10% of the source's records, or retire despite invalid rows")
+    .action(async (recordType: ImportRecordType, filePath: string, options: ImportOptions) => {
+      try {
+        await (handlers[recordType]?.(filePath, options) ??
+          runImport(recordType, filePath, options));
+      } catch (error) {
+        throw error instanceof ImportFileError
+          ? new OperatorError(`${filePath}: ${error.message}`)
+          : error;
+      }
+    });
 
 export const loadCommand = new Command('data:load')
   .description('migrate DATABASE_URL, then load a dataset into it')

@@ -2,8 +2,17 @@ import type { ServerModule } from '../../server-module';
 import { runImportsJob } from './import-queue';
 import { registerImportRoutes } from './routes';
 
-export { importCommand, loadCommand } from './commands';
+export {
+  addDefault,
+  createImportCommand,
+  formatChanges,
+  loadCommand,
+  type ImportOptions,
+} from './commands';
+export { importEventFile } from './events/import-event-file';
+export { parseEventFile, planEventImport } from './events/plan-event-import';
 export { loadDataset } from './load-dataset';
+export { ImportFileError } from './parsing/errors';
 export { parseParkingZones } from './parsing/parse-parking-zones';
 export { placeImporter } from './place-importer';
 

@@ -8,6 +8,7 @@ import { registerRoadEventRoutes } from './routes';
 export { speedCameraImporter } from './camera-importer';
 export { convertToPrivateRoadEvent } from './event-rows';
 export { createEventRow, roadEventView, saveEvent, withEventLock } from './event-store';
+export * from './official-events';
 export { applyRoadReview, getReviewVersion } from './reviews';
 export { roadEventFeed } from './road-event-feed';
 

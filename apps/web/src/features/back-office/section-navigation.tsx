@@ -9,6 +9,7 @@ import classes from './back-office.module.css';
 import { QUEUE_QUERY_OPTIONS } from './queue/queue-query-options';
 import { SECTIONS } from './sections';
 import { useRouteQuery } from './shared';
+import { useStaleSourceNames } from './sources-page';
 
 /** A sidebar, which collapses into a menu in a narrow viewport. */
 export function SectionNavigation() {
@@ -18,6 +19,7 @@ export function SectionNavigation() {
     queue: useRouteQuery(moderationRoutes.listQueue, { query: {} }, QUEUE_QUERY_OPTIONS).data
       ?.totalCount,
     cardRequests: useRouteQuery(cardRequestRoutes.listRequests, { query: {} }).data?.totalCount,
+    sources: useStaleSourceNames().length,
   };
   return (
     <nav aria-label={t('title')} className={classes.navigation}>

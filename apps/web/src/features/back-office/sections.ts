@@ -5,6 +5,7 @@ import {
   Inbox,
   Mail,
   MapPin,
+  Rss,
   ScrollText,
   SquareParking,
   TriangleAlert,
@@ -22,6 +23,7 @@ import { PlacesPage } from './places/places-page';
 import { PromotionsPage } from './places/promotions-page';
 import { QueuePage } from './queue/queue-page';
 import { RoadEventsPage } from './road-events/road-events-page';
+import { SourcesPage } from './sources-page';
 
 export const SECTIONS = [
   { name: 'queue', path: '', Icon: Inbox, Component: QueuePage },
@@ -33,6 +35,7 @@ export const SECTIONS = [
   { name: 'cardRequests', path: '/card-requests', Icon: Mail, Component: CardRequestsPage },
   { name: 'cardPrograms', path: '/card-programs', Icon: CreditCard, Component: CardProgramsPage },
   { name: 'imports', path: '/imports', Icon: Upload, Component: ImportPage },
+  { name: 'sources', path: '/sources', Icon: Rss, Component: SourcesPage },
   { name: 'members', path: '/members', Icon: Users, Component: MembersPage },
   { name: 'auditLog', path: '/audit-log', Icon: ScrollText, Component: AuditLogPage },
 ] as const;

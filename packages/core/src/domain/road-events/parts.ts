@@ -1,5 +1,6 @@
 import { getDistanceMeters, getHeadingDifferenceDegrees } from '../../lib/geo';
 import { formatTimestamp } from '../../lib/time';
+import { getDirectionName } from './name-keys';
 import type { RoadEvent, RoadEventPart } from './road-event';
 
 /** Within these, two reports differ only by the error of a fix. */
@@ -75,4 +76,16 @@ export function combineReports([first, ...others]: readonly [
     goneVotes: Math.max(...reports.map(({ goneVotes }) => goneVotes)),
     parts: parts.length > 1 ? parts : undefined,
   };
+}
+
+/** Leaves out the parts and notes that would read the same, such as the points along one stretch. */
+export function condenseParts(parts: readonly RoadEventPart[]): RoadEventPart[] {
+  const getKey = ({ street, heading, speedLimit, note, validFrom, validTo }: RoadEventPart) =>
+    JSON.stringify([street, getDirectionName(heading), speedLimit, note, validFrom, validTo]);
+  const distinctParts = [...new Map(parts.map((part) => [getKey(part), part])).values()];
+  return distinctParts.map((part, index) =>
+    distinctParts.findIndex(({ note }) => note === part.note) < index
+      ? { ...part, note: undefined }
+      : part,
+  );
 }

@@ -67,6 +67,7 @@ export function createAnnouncer(
           street: formatSpokenStreet(streetName, getAppLanguage(i18n)),
         }),
         isCameraType(event.type) ? describeLimit(speedLimit) : '',
+        event.isApproximate ? i18n.t('drive:speech.approximate') : '',
       );
       const notification = notifications.scheduleNotification({
         id: NOTIFICATION_ID_PREFIX + event.id,

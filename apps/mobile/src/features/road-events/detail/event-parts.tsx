@@ -1,4 +1,4 @@
-import { getDirectionName, type RoadEventPart } from '@guide/core/road-events';
+import { condenseParts, getDirectionName, type RoadEventPart } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { ListRow, SectionHeading, Text } from '../../../ui';
@@ -8,15 +8,15 @@ export function EventParts({ parts }: { parts: RoadEventPart[] }) {
   const { t } = useTranslation('roadEvents');
   const { formatDeadline } = useCompactDateFormatter();
   const joinTexts = (...texts: unknown[]) => texts.filter(Boolean).join(' · ');
-  const formatPeriod = ({ validFrom, validTo }: RoadEventPart) =>
-    validTo
-      ? [validFrom, validTo].map((time) => formatDeadline(Date.parse(time))).join(' – ')
+  const formatPeriod = ({ validFrom, validTo, isFixed }: RoadEventPart) =>
+    validTo || !isFixed
+      ? [validFrom, validTo].map((time) => time && formatDeadline(Date.parse(time))).join(' – ')
       : t('badges.fixed');
 
   return (
     <>
       <SectionHeading title={t('detail.parts')} />
-      {parts.map((part, index) => (
+      {condenseParts(parts).map((part, index) => (
         <ListRow
           key={index}
           title={joinTexts(part.street, t(`directions.${getDirectionName(part.heading)}`))}

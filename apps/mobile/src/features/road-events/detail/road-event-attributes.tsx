@@ -10,12 +10,19 @@ import { ListRow } from '../../../ui';
 
 export function RoadEventAttributes({ event, timeMs }: { event: RoadEvent; timeMs: number }) {
   const { t } = useTranslation('roadEvents');
-  const { formatAge } = useFormatter();
+  const { formatAge, formatDistance } = useFormatter();
   const { formatDeadline } = useCompactDateFormatter();
-  const { heading, speedLimit, lastConfirmedAt, validTo } = event;
+  const { heading, speedLimit, lastConfirmedAt, validTo, source, extentMeters } = event;
   const startTimeMs = Date.parse(event.validFrom);
   return (
     <>
+      {source !== undefined && <ListRow title={t('fields.source')} value={source} />}
+      {event.isApproximate && (
+        <ListRow title={t('fields.precision')} value={t('fields.approximate')} />
+      )}
+      {extentMeters !== undefined && (
+        <ListRow title={t('fields.extent')} value={formatDistance(extentMeters)} />
+      )}
       {getRoadEventPhase(event, timeMs) === 'planned' ? (
         <ListRow title={t('fields.start')} value={formatDeadline(startTimeMs)} />
       ) : (

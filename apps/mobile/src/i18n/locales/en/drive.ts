@@ -57,6 +57,7 @@ export const drive = {
     kilometers_one: 'in one kilometre',
     kilometers_other: 'in {{count}} kilometres',
     limit: 'Speed limit {{speedKmh}}.',
+    approximate: 'The position is approximate.',
     overspeed: 'Watch your speed.',
     timeout: 'Drive mode has ended, because you have not driven for a while.',
     soundTest: 'This is how alerts sound.',

@@ -64,6 +64,7 @@ export const drive: typeof en = {
     kilometers_other: '{{count}} kilométer múlva',
     // A full stop after a number would make the voice read it as an ordinal.
     limit: 'A sebességhatár {{speedKmh}}!',
+    approximate: 'A pontos helye nem ismert.',
     overspeed: 'Figyelj a sebességre!',
     timeout: 'A vezetési mód kikapcsolt, mert egy ideje nem vezetsz.',
     soundTest: 'Így szólnak a figyelmeztetések.',

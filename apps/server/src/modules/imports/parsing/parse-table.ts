@@ -1,5 +1,4 @@
 import type { ImportIssue } from '@guide/core/contracts/import-issues';
-import { formatUtcDate } from '@guide/core/time';
 import { decodeText, normalizeText, type ImportFile } from './decode-text';
 import { resolveDefaults } from './defaults';
 import { createEmptyFieldError, ImportFileError, InvalidRecordError, quoteValue } from './errors';
@@ -9,7 +8,7 @@ import { collectRecord, MAX_RECORD_COUNT, type ParseResult } from './parse-resul
 import { isPositionField } from './positions';
 import { readDelimitedText } from './read-delimited-text';
 import { readWorkbook } from './read-workbook';
-import { isBlankCell, removeComment, type Cell, type Sheet } from './sheet';
+import { formatDateCell, isBlankCell, removeComment, type Cell, type Sheet } from './sheet';
 import { createFieldIndex, describeRequiredColumns, type TableFormat } from './table-format';
 
 const PLACEHOLDER_PATTERN = /^([-–—?]|n\/?a|n\. ?a\.|null|nincs adat)$/i;
@@ -78,7 +77,7 @@ function parseRow<TRecord>(header: TableHeader<TRecord>, row: Cell[]): TRecord {
         { code: 'date-cell', field },
       );
     }
-    const text = cell instanceof Date ? formatUtcDate(cell.getTime()) : normalizeText(cell);
+    const text = cell instanceof Date ? formatDateCell(cell) : normalizeText(cell);
     if (text && !PLACEHOLDER_PATTERN.test(text)) cells[field] = text;
   }
   // The default position applies as a whole, and only to a row that has no part of its own.

@@ -11,7 +11,7 @@ export interface TableFormat<TRecord, TField extends string = string> {
   requiredFieldSets: readonly (readonly NoInfer<TField>[])[];
   /** Makes `requiredFieldSets` apply to the header only, so that `parseRow` checks each row. */
   allowsEmptyFields?: boolean;
-  /** A workbook's date cell in one of these fields is passed as YYYY-MM-DD. In any other it is an error. */
+  /** A workbook's date cell in one of these fields is passed as `formatDateCell` gives it. In any other it is an error. */
   dateFields?: readonly NoInfer<TField>[];
   /** The text of each field for the rows that lack it. `parseTable` sets it from the file. */
   defaults?: Partial<Record<NoInfer<TField>, string>>;

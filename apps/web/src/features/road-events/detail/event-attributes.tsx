@@ -20,12 +20,20 @@ function Attribute({ label, value }: { label: string; value: string | number | u
 
 export function EventAttributes({ event }: { event: RoadEvent }) {
   const { t } = useTranslation('roadEvents');
-  const { formatDateTime } = useFormatter();
+  const { formatDateTime, formatDistance } = useFormatter();
   const formatInstant = (timestamp?: string) => timestamp && formatDateTime(Date.parse(timestamp));
   const direction = getDirectionName(event.heading);
   return (
     <div>
       <Box component="dl" m={0}>
+        <Attribute label={t('fields.source')} value={event.source} />
+        {event.isApproximate && (
+          <Attribute label={t('fields.precision')} value={t('fields.approximate')} />
+        )}
+        <Attribute
+          label={t('fields.extent')}
+          value={event.extentMeters && formatDistance(event.extentMeters)}
+        />
         {!event.parts && (
           <Attribute label={t('fields.direction')} value={t(`directions.${direction}`)} />
         )}

@@ -1,10 +1,18 @@
-import { getDirectionName, type RoadEventPart } from '@guide/core/road-events';
+import { condenseParts, getDirectionName, type RoadEventPart } from '@guide/core/road-events';
 import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { SectionHeading } from '../../../ui';
 
-function EventPart({ street, heading, speedLimit, note, validFrom, validTo }: RoadEventPart) {
+function EventPart({
+  street,
+  heading,
+  speedLimit,
+  note,
+  validFrom,
+  validTo,
+  isFixed,
+}: RoadEventPart) {
   const { t } = useTranslation('roadEvents');
   const { formatDateTime } = useFormatter();
   return (
@@ -15,8 +23,8 @@ function EventPart({ street, heading, speedLimit, note, validFrom, validTo }: Ro
         {speedLimit && ` · ${speedLimit} km/h`}
       </Text>
       <Text size="sm" c="dimmed">
-        {validTo
-          ? `${formatDateTime(Date.parse(validFrom))} – ${formatDateTime(Date.parse(validTo))}`
+        {validTo || !isFixed
+          ? [validFrom, validTo].map((time) => time && formatDateTime(Date.parse(time))).join(' – ')
           : t('badges.fixed')}
       </Text>
       {note && <Text>{note}</Text>}
@@ -30,7 +38,7 @@ export function EventParts({ parts }: { parts: RoadEventPart[] }) {
   return (
     <Stack component="section" gap="xs">
       <SectionHeading>{t('detail.parts')}</SectionHeading>
-      {parts.map((part, index) => (
+      {condenseParts(parts).map((part, index) => (
         <EventPart key={index} {...part} />
       ))}
     </Stack>

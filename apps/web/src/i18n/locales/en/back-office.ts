@@ -1,5 +1,6 @@
 import * as shared from '@guide/design/texts/en';
 import { backOfficeSections } from './back-office-sections';
+import { sources } from './back-office-sources';
 
 export const backOffice = {
   title: 'Back office',
@@ -153,4 +154,5 @@ export const backOffice = {
     },
   },
   ...backOfficeSections,
+  sources,
 };

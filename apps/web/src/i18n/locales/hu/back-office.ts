@@ -1,6 +1,7 @@
 import * as shared from '@guide/design/texts/hu';
 import type { backOffice as en } from '../en/back-office';
 import { backOfficeSections } from './back-office-sections';
+import { sources } from './back-office-sources';
 
 export const backOffice: typeof en = {
   title: 'Moderálás',
@@ -155,4 +156,5 @@ export const backOffice: typeof en = {
     },
   },
   ...backOfficeSections,
+  sources,
 };

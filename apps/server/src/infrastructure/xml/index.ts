@@ -1,0 +1,2 @@
+export * from './read-xml-elements';
+export * from './xml-element';

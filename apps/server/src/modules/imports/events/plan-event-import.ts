@@ -1,0 +1,89 @@
+import { setImmediate } from 'node:timers/promises';
+import { isWithinCoverage } from '@guide/core/dataset';
+import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
+import { SECOND_MS, type Clock } from '@guide/core/time';
+import type { Transaction } from '../../../infrastructure/database';
+import { runWorkerTask } from '../../../infrastructure/worker-task';
+import { findCoverage, loadGeocoder } from '../../dataset';
+import { eventImporter, type SourceEvent } from '../../places';
+import { ImportFileError, quoteValue } from '../parsing/errors';
+import { checkRecords, type ParseResult } from '../parsing/parse-result';
+import { getEventKey } from './event-key';
+import type { EventFile, ParsedEvents, tryParseEvents } from './parse-events';
+
+const PARSE_TIMEOUT_MS = 60 * SECOND_MS;
+/** A default position this near a settlement's centre is taken to be the venue in that settlement. */
+const SAME_SETTLEMENT_METERS = 15_000;
+
+/** Parses in a thread that can be terminated, since some recurrence rules never finish. */
+export async function parseEventFile(file: EventFile): Promise<ParsedEvents> {
+  const workerUrl = new URL('./parse-events.worker', import.meta.url);
+  const result = await runWorkerTask<typeof tryParseEvents>(workerUrl, file, {
+    timeoutMs: PARSE_TIMEOUT_MS,
+  });
+  if ('errorMessage' in result) throw new ImportFileError(result.errorMessage);
+  return result;
+}
+
+async function locateAddresses(
+  transaction: Transaction,
+  addresses: string[],
+  defaultPosition: Coordinates | undefined,
+) {
+  const resultByAddress = new Map<string, { position?: Coordinates; warning?: string }>();
+  if (addresses.length === 0) return resultByAddress;
+  const geocodeText = await loadGeocoder(transaction);
+  for (const address of new Set(addresses)) {
+    const match = address ? geocodeText(address, defaultPosition) : undefined;
+    const isExact = match !== undefined && match.kind !== 'locality';
+    const isElsewhere =
+      match &&
+      (!defaultPosition || getDistanceMeters(match, defaultPosition) > SAME_SETTLEMENT_METERS);
+    const substitute = isElsewhere ? `the centre of ${match.name}` : 'the default position';
+    resultByAddress.set(address, {
+      position: isExact || isElsewhere ? match : defaultPosition,
+      warning:
+        isExact || !address ? undefined : `${quoteValue(address)} is placed at ${substitute}`,
+    });
+    // The server's thread also answers requests.
+    await setImmediate();
+  }
+  return resultByAddress;
+}
+
+/** Locates the events that have not ended, and plans to make them those of `sourceName`. */
+export async function planEventImport(
+  transaction: Transaction,
+  sourceName: string,
+  parsedFile: ParsedEvents,
+  clock: Clock,
+) {
+  const current = checkRecords(parsedFile, ({ record }) =>
+    Date.parse(record.event.endAt) <= clock.getTimeMs()
+      ? { severity: 'skipped', message: 'has ended' }
+      : null,
+  );
+  const addresses = current.entries.flatMap(({ record }) =>
+    record.lat === undefined ? record.address : [],
+  );
+  const resultByAddress = await locateAddresses(transaction, addresses, parsedFile.defaultPosition);
+  const coverage = await findCoverage(transaction);
+
+  const { entries, issues }: ParseResult<SourceEvent> = { entries: [], issues: current.issues };
+  for (const { location, record } of current.entries) {
+    const result = record.lat === undefined ? resultByAddress.get(record.address) : undefined;
+    const { lat, lon } = result?.position ?? record;
+    if (lat === undefined || lon === undefined) {
+      const message = `has no position, and its address ${quoteValue(record.address)} was not found; set a default lat and lon`;
+      issues.push({ location, severity: 'error', message });
+    } else if (coverage && !isWithinCoverage(coverage, { lat, lon })) {
+      issues.push({ location, severity: 'skipped', message: "is outside the dataset's coverage" });
+    } else {
+      if (result?.warning) issues.push({ location, severity: 'warning', message: result.warning });
+      entries.push({ location, record: { ...record, lat, lon, key: getEventKey(record) } });
+    }
+  }
+  const records = entries.map(({ record }) => record);
+  const source = { sourceName: `events/${sourceName}`, isSample: false };
+  return { ...(await eventImporter.planImport(transaction, records, source)), entries, issues };
+}

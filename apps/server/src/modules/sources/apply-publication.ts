@@ -1,0 +1,148 @@
+import { isWithinCoverage } from '@guide/core/dataset';
+import type { MultiPolygon } from '@guide/core/geo';
+import { formatTimestamp, HOUR_MS, type Clock } from '@guide/core/time';
+import { v5 as createNameBasedUuid } from 'uuid';
+import { computeVersion } from '../../infrastructure/content-version';
+import type { Transaction } from '../../infrastructure/database';
+import { findCoverage } from '../dataset';
+import {
+  endOmittedEvents,
+  readOfficialEvents,
+  writeOfficialEvents,
+  type OfficialEvent,
+} from '../road-events';
+import type { Publication } from './datex/publication';
+import { TYPE_PRIORITY, type SituationEvent } from './datex/situation';
+import { locateEvents } from './locate-events';
+import { SourceError } from './source-error';
+import { isSourceCurrent, listSources, recordUpdate, summarizeImport } from './source-store';
+import type { SourceRow } from './tables';
+
+const EVENT_ID_NAMESPACE = 'c1d9a1f4-5b0e-4a57-8f63-7e2b9c40d8a5';
+/** Comparing this many events blocks the event loop for about 10 ms. */
+const BATCH_SIZE = 250;
+/** Exceeds the error of a publisher who labels Hungarian time as UTC. */
+const MAX_CLOCK_LEAD_MS = 3 * HOUR_MS;
+
+/** The id does not depend on the source, so a situation that two sources list is one event. */
+export function getOfficialEventId(
+  { creator }: Publication,
+  { situationId, type }: Pick<SituationEvent, 'situationId' | 'type'>,
+): string {
+  return createNameBasedUuid(JSON.stringify([creator, situationId, type]), EVENT_ID_NAMESPACE);
+}
+
+/** Returns the time that `publication` must exceed. One misdated publication must not block all later ones. */
+function getPreviousTimeMs(source: SourceRow, publication: Publication, nowMs: number): number {
+  const previousMs = source.publishedAt === null ? -Infinity : Date.parse(source.publishedAt);
+  const maxPlausibleMs = nowMs + MAX_CLOCK_LEAD_MS;
+  return previousMs > maxPlausibleMs && publication.publishedAtMs <= maxPlausibleMs
+    ? -Infinity
+    : previousMs;
+}
+
+function hasEnded({ parts }: SituationEvent, nowMs: number): boolean {
+  return parts.every(({ validTo }) => validTo !== undefined && Date.parse(validTo) <= nowMs);
+}
+
+function isCovered({ parts }: SituationEvent, coverage: MultiPolygon | undefined): boolean {
+  return !coverage || parts.some((part) => isWithinCoverage(coverage, part));
+}
+
+/** Compares `publication` with the stored events, and locates the changed ones. It takes no feed lock. */
+async function planChanges(
+  transaction: Transaction,
+  source: SourceRow,
+  publication: Publication,
+  clock: Clock,
+) {
+  const coverage = await findCoverage(transaction);
+  const otherSourceNames = (await listSources(transaction))
+    .filter(
+      (other) =>
+        other.recordType === source.recordType &&
+        other.name !== source.name &&
+        isSourceCurrent(other, clock),
+    )
+    .map(({ name }) => name);
+  const issues = [...publication.issues];
+  const listedIds: string[] = [];
+  const events: OfficialEvent[] = [];
+
+  for (let index = 0; index < publication.events.length; index += BATCH_SIZE) {
+    const batch = publication.events.slice(index, index + BATCH_SIZE).map((event) => ({
+      ...event,
+      id: getOfficialEventId(publication, event),
+      version: computeVersion(event),
+    }));
+    const storedById = await readOfficialEvents(
+      transaction,
+      batch.map(({ id }) => id),
+    );
+    const changedEvents: typeof batch = [];
+    for (const event of batch) {
+      const { id, situationId, version } = event;
+      const stored = storedById.get(id);
+      // Two subscriptions that list one situation would otherwise overwrite each other at every poll.
+      const isKept =
+        stored?.status === 'removed' ||
+        (stored?.source === source.name
+          ? stored.sourceVersion === version
+          : Boolean(stored?.sourceVersion) && otherSourceNames.includes(stored?.source ?? ''));
+      if (hasEnded(event, clock.getTimeMs())) {
+        issues.push({ situationId, severity: 'skipped', message: 'has ended' });
+      } else if (!isKept && !isCovered(event, coverage)) {
+        issues.push({
+          situationId,
+          severity: 'skipped',
+          message: "is outside the dataset's coverage",
+        });
+      } else {
+        listedIds.push(id);
+        if (!isKept) changedEvents.push(event);
+      }
+    }
+    if (changedEvents.length > 0) events.push(...(await locateEvents(transaction, changedEvents)));
+  }
+  return { events, listedIds, issues };
+}
+
+/**
+ * Makes the events of `source` those of `publication`, and resolves to a line for the operator. The
+ * caller has locked `source`. Rejects with `SourceError` if a newer publication is stored.
+ */
+export async function applyPublication(
+  transaction: Transaction,
+  source: SourceRow,
+  publication: Publication,
+  clock: Clock,
+): Promise<string> {
+  const publishedAt = formatTimestamp(publication.publishedAtMs);
+  const previousTimeMs = getPreviousTimeMs(source, publication, clock.getTimeMs());
+  if (publication.publishedAtMs === previousTimeMs)
+    return `no change, since the publication of ${publishedAt} is already stored`;
+  if (publication.publishedAtMs < previousTimeMs)
+    throw new SourceError(
+      'outdated',
+      `publicationTime ${publishedAt} precedes the stored ${source.publishedAt}.`,
+    );
+
+  const { events, listedIds, issues } = await planChanges(transaction, source, publication, clock);
+  // A situation that became unreadable is not omitted, so it stays as it was last understood.
+  const readableIds = new Set(publication.events.map(({ situationId }) => situationId));
+  const unreadableIds = publication.issues
+    .filter(({ severity, situationId }) => severity === 'error' && !readableIds.has(situationId))
+    .flatMap(({ situationId }) =>
+      TYPE_PRIORITY.map((type) => getOfficialEventId(publication, { situationId, type })),
+    );
+
+  await writeOfficialEvents(transaction, { source: source.name, events }, clock);
+  const endedCount = await endOmittedEvents(
+    transaction,
+    { source: source.name, listedIds: [...listedIds, ...unreadableIds] },
+    clock,
+  );
+  const summary = summarizeImport(listedIds.length, issues);
+  await recordUpdate(transaction, source, { summary, publishedAt }, clock);
+  return `${events.length} new or changed, ${listedIds.length - events.length} unchanged, ${endedCount} ended, ${summary.skippedCount} skipped, ${summary.invalidCount} invalid`;
+}

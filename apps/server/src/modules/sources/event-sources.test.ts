@@ -1,0 +1,83 @@
+import { HOUR_MS } from '@guide/core/time';
+import { afterAll, expect, test } from 'vitest';
+import positions from '../../../../../data/positions.json';
+import {
+  loadSampleDataset,
+  runSourcePolls,
+  startSourceServer,
+  startTestServer,
+} from '../../../test';
+import { readFeedSnapshot } from '../../infrastructure/feeds';
+import { placeFeed } from '../places';
+import { listSourceStatuses } from './source-store';
+import { addSubscription, removeSource } from './subscriptions';
+
+const server = await startTestServer();
+const publisher = await startSourceServer();
+afterAll(() => Promise.all([server.stopServer(), publisher.stopServer()]));
+await loadSampleDataset(server);
+
+const EVENTS = [
+  'SUMMARY:A\nDTSTART:20270320T100000\nGEO:47.51;19.04\nLOCATION:Budapest\\, Hajós u. 15.',
+  'SUMMARY:B\nDTSTART:20270320T100000\nLOCATION:Minta Klub\\, 1065 Budapest\\, Hajós u. 15.',
+  'SUMMARY:C\nDTSTART:20270320T100000\nRRULE:FREQ=WEEKLY;COUNT=2\nLOCATION:Nagyterem',
+  'SUMMARY:Ended\nDTSTART:20270301T100000',
+  'SUMMARY:Abroad\nDTSTART:20270320T100000\nGEO:48.2082;16.3738',
+];
+
+function formatCalendar(events: string[]): string {
+  return `BEGIN:VCALENDAR\n${events.map((event) => `BEGIN:VEVENT\n${event}\nEND:VEVENT\n`).join('')}END:VCALENDAR`;
+}
+
+async function readEvents() {
+  const { revision, upserts } = await readFeedSnapshot(server.database, placeFeed);
+  const events = upserts.filter(({ event }) => event);
+  return {
+    revision,
+    events: events.sort((first, second) => first.name.localeCompare(second.name)),
+  };
+}
+
+async function pollContent(content: string) {
+  publisher.setContent(content);
+  server.clock.advanceTime(HOUR_MS);
+  await runSourcePolls(server);
+  return readEvents();
+}
+
+test('a calendar subscription locates, keeps and retires its events', async () => {
+  const source = { recordType: 'events', name: 'Minta Klub' } as const;
+  publisher.setContent(formatCalendar(EVENTS));
+  await addSubscription(
+    { ...source, url: publisher.url, defaults: { kind: 'cycling', lat: '47.49', lon: '19.06' } },
+    server,
+  );
+  const { revision, events } = await readEvents();
+  expect(events).toMatchObject([
+    {
+      name: 'A',
+      category: 'cycling',
+      lat: 47.51,
+      event: { kind: 'cycling', startAt: '2027-03-20T09:00:00.000Z' },
+    },
+    { name: 'B', lat: expect.closeTo(positions.insideZoneZ1.lat, 3) },
+    { name: 'C', lat: 47.49, lon: 19.06 },
+    { name: 'C', lat: 47.49, lon: 19.06 },
+  ]);
+
+  expect(await pollContent(formatCalendar(EVENTS).slice(0, 100))).toEqual({ revision, events });
+  expect(await listSourceStatuses(server.database, server.clock)).toMatchObject([
+    {
+      state: 'failing',
+      summary: { importedCount: 4, skippedCount: 2 },
+      lastFailure: { code: 'invalid-content' },
+    },
+  ]);
+
+  expect(await pollContent(formatCalendar(EVENTS.slice(1)))).toEqual({
+    revision: revision + 1,
+    events: events.slice(1),
+  });
+  await removeSource(source, server);
+  expect((await readEvents()).events).toEqual([]);
+});
