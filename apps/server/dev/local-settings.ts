@@ -3,7 +3,7 @@ import { parseSettings, type Settings } from '../src/settings';
 /** The app's dev entry runs on another port of the same machine. */
 export const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-const LOCAL_ENVIRONMENT = {
+export const LOCAL_ENVIRONMENT = {
   MAIL_FROM: 'Traffic Camera Parking Guide <no-reply@example.com>',
   TOKEN_SECRET: 'insecure-token-secret-for-development',
   CARD_ENCRYPTION_KEY: Buffer.alloc(32, 'insecure').toString('base64'),

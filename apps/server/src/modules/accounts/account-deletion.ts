@@ -13,8 +13,8 @@ function hashUserId(userId: string): string {
 }
 
 /** Erases the member's data, and stores the deletion record by which each device erases its copy. */
-export function deleteAccount(userId: string, context: CommandContext): Promise<void> {
-  return context.database.transaction(async (transaction) => {
+export async function deleteAccount(userId: string, context: CommandContext): Promise<void> {
+  await context.database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId);
     for (const module of sortModulesByLock(context.modules))
       await module.deleteAccountData?.(transaction, userId, context);
@@ -28,6 +28,8 @@ export function deleteAccount(userId: string, context: CommandContext): Promise<
       })
       .onConflictDoNothing();
   });
+  // A restore loses the row, but not the log. `user:apply-deletions` reads this line.
+  context.logger.warn({ deletedUserIdHash: hashUserId(userId) }, 'Account deleted');
 }
 
 export async function hasDeletionRecord(database: Database, userId: string): Promise<boolean> {

@@ -6,6 +6,7 @@ import { pruneCredentialsJob } from './prune-credentials-job';
 import { listSessions } from './sessions';
 
 export { authenticateRequest } from './authenticate-request';
+export { createApplyDeletionsCommand, listDeletionsCommand } from './deletion-commands';
 export { createAppSession, sessionView } from './sessions';
 export { setRoleCommand } from './set-role-command';
 export { findOrCreateUser, grantBusinessRole, lockSession, lockUser, userView } from './users';

@@ -32,7 +32,7 @@ export async function readCardVersions(
     const json =
       encryptedContent &&
       decryptRecord(
-        settings.cardEncryptionKey,
+        settings,
         { kind: 'card', userId, cardId: id },
         encryptedContent,
       );
@@ -77,7 +77,7 @@ export async function storeCardUpload(
   const encryptedContent =
     content &&
     encryptRecord(
-      context.settings.cardEncryptionKey,
+      context.settings,
       { kind: 'card', userId, cardId },
       Buffer.from(JSON.stringify(content)),
     );

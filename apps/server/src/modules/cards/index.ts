@@ -4,6 +4,7 @@ import { readCardPhoto } from './photo-store';
 import { registerCardRoutes } from './routes';
 
 export { addIssuedCard } from './add-issued-card';
+export { rotateKeyCommand } from './key-rotation';
 
 async function* exportCards(userId: string, context: ServerContext) {
   const versions = await readCardVersions(context.database, { userId }, context);

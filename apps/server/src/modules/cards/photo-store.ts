@@ -32,7 +32,7 @@ export async function readCardPhoto(
 ): Promise<Buffer | null> {
   const [row] = await database.select().from(cardPhotos).where(matchPhoto(key));
   if (!row) return null;
-  return decryptRecord(settings.cardEncryptionKey, { kind: 'photo', ...key }, row.encryptedImage);
+  return decryptRecord(settings, { kind: 'photo', ...key }, row.encryptedImage);
 }
 
 /** Discards the photo when a later version of the card no longer refers to it. */
@@ -45,7 +45,7 @@ export function storeCardPhoto(key: PhotoKey, jpeg: Buffer, context: ServerConte
     if (version.content?.photoId !== photoId) return;
 
     const encryptedImage = encryptRecord(
-      context.settings.cardEncryptionKey,
+      context.settings,
       { kind: 'photo', ...key },
       jpeg,
     );

@@ -1,0 +1,2 @@
+export * from './client-error';
+export * from './redact-message';
