@@ -61,6 +61,7 @@ module.exports = {
       'apps/server/src/modules/',
       [
         'system',
+        'client-errors',
         'dataset',
         'accounts',
         'push',

@@ -1,6 +1,12 @@
 import { Command } from 'commander';
 import { resetFeedsCommand } from './infrastructure/feeds/reset-feeds-command';
-import { setRoleCommand } from './modules/accounts';
+import { SERVER_MODULES } from './module-list';
+import {
+  createApplyDeletionsCommand,
+  listDeletionsCommand,
+  setRoleCommand,
+} from './modules/accounts';
+import { rotateKeyCommand } from './modules/cards';
 import { createImportCommand, importEventFile, loadCommand } from './modules/imports';
 import { importRoadEventFile, SOURCE_COMMANDS } from './modules/sources';
 import { runCommand } from './run-command';
@@ -11,6 +17,9 @@ const COMMANDS = [
   createImportCommand({ 'road-events': importRoadEventFile, events: importEventFile }),
   ...SOURCE_COMMANDS,
   setRoleCommand,
+  listDeletionsCommand,
+  createApplyDeletionsCommand(SERVER_MODULES),
+  rotateKeyCommand,
   resetFeedsCommand,
 ];
 

@@ -1,6 +1,7 @@
 import { accountsModule } from './modules/accounts';
 import { auditModule } from './modules/audit';
 import { cardsModule } from './modules/cards';
+import { clientErrorsModule } from './modules/client-errors';
 import { clubModule } from './modules/club';
 import { datasetModule } from './modules/dataset';
 import { importsModule } from './modules/imports';
@@ -21,6 +22,7 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   accountsModule,
   auditModule,
   cardsModule,
+  clientErrorsModule,
   clubModule,
   datasetModule,
   importsModule,

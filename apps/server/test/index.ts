@@ -8,6 +8,7 @@ export * from './populate-database';
 export * from './road-event-client';
 export * from './sample-requests';
 export * from './source-server';
+export * from './tcp-proxy';
 export * from './test-clock';
 export * from './test-database';
 export * from './test-server';

@@ -129,19 +129,22 @@ test('after feeds:reset, no poll from a shared address is rate limited', async (
   expect(await getProblemCode(instance.api.request(systemRoutes.getHealth, {}))).toBeNull();
 });
 
-test.each(['/openapi.json'])('%s is compressed, cacheable and revalidated', async (path) => {
-  const url = API_PREFIX + path;
-  const { headers } = await server.app.inject({ url, headers: { 'accept-encoding': 'gzip' } });
-  const revalidation = await fetch(server.url + url, {
-    headers: { 'if-none-match': headers.etag! },
-  });
+test.each(['/openapi.json', '/road-events?activeAt=2027-03-10T09:00:00.000Z'])(
+  '%s is compressed, cacheable and revalidated',
+  async (path) => {
+    const url = API_PREFIX + path;
+    const { headers } = await server.app.inject({ url, headers: { 'accept-encoding': 'gzip' } });
+    const revalidation = await fetch(server.url + url, {
+      headers: { 'if-none-match': headers.etag! },
+    });
 
-  expect(headers).toMatchObject({
-    'content-encoding': 'gzip',
-    'cache-control': 'public, max-age=0, s-maxage=60',
-  });
-  expect(revalidation.status).toBe(304);
-});
+    expect(headers).toMatchObject({
+      'content-encoding': 'gzip',
+      'cache-control': 'public, max-age=0, s-maxage=60',
+    });
+    expect(revalidation.status).toBe(304);
+  },
+);
 
 test('three large bodies are read at a time, one per member, and a disconnect frees its slot', async () => {
   const body = JSON.stringify({ imageBase64: 'A'.repeat(2_000_000) });

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../src/infrastructure/database';
 import { publishFeedChanges } from '../src/infrastructure/feeds';
 import { PUBLIC_FEEDS } from '../src/module-list';
+import { roadEventFeed } from '../src/modules/road-events';
 import {
   createListing,
   createPromotionContent,
@@ -110,4 +111,18 @@ export async function populateDatabase(server: TestServer<Clock>, scale: number)
   }
   await database.execute(sql`VACUUM ANALYZE`);
   await server.refreshFeeds();
+}
+
+/** Publishes `eventCount` active road events across the country. */
+export async function insertActiveEvents(
+  server: TestServer<Clock>,
+  eventCount: number,
+): Promise<void> {
+  const { database } = server;
+  const { id } = await createRoadEventClient(server).sendReport();
+  const ids = await copyRows(database, 'road_events', `id = '${id}'`, eventCount - 1, {
+    ...NEW_ID,
+    ...RANDOM_POSITION,
+  });
+  await database.transaction((transaction) => publishFeedChanges(transaction, roadEventFeed, ids));
 }

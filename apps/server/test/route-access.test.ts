@@ -60,13 +60,16 @@ describe('the route table', () => {
     ).toEqual([]);
   });
 
-  it('restricts moderation paths to moderators, and public writes to those with credentials of their own', () => {
+  it('restricts moderation paths to moderators, and public writes to error reports and those with credentials of their own', () => {
     const exceptionalRoutes = routes.filter(({ method, path, access }) =>
       path.startsWith('/moderation/')
         ? access !== 'moderator'
         : access === 'public' && method !== 'GET' && !path.startsWith('/auth/'),
     );
-    expect(exceptionalRoutes.map(formatRoute)).toEqual(['POST /parking-sessions/updates']);
+    expect(exceptionalRoutes.map(formatRoute)).toEqual([
+      'POST /client-errors',
+      'POST /parking-sessions/updates',
+    ]);
   });
 
   it('has a request in prepareMemberActivity for every member route with an id or a body', () => {

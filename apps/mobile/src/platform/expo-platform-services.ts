@@ -12,6 +12,7 @@ import { createExpoDatabaseDriver } from './database/expo-database-driver';
 import { createExpoBundledDataset, type DatasetAssets } from './dataset/expo-bundled-dataset';
 import { createExpoDeviceState } from './device/expo-device-state';
 import { createExpoDocumentExchange } from './documents/expo-document-exchange';
+import { startExpoErrorReporter } from './errors/expo-error-reporter';
 import { createExpoLinkOpener } from './links/expo-link-opener';
 import { createExpoLocationProvider } from './location/expo-location-provider';
 import { createExpoNotificationScheduler } from './notifications/expo-notification-scheduler';
@@ -34,20 +35,23 @@ export function createExpoPlatformServices(
   settings: BuildSettings,
   datasetAssets: DatasetAssets,
 ): PlatformServices {
-  const reportError = (error: unknown) => console.error(error);
-  const directSms = findDirectSmsModule();
-  return {
+  const baseServices = {
     apiUrl: settings.apiUrl,
     // React Native's own fetch settles through a timer, which Android suspends in the background.
     fetch,
+    application: readExpoApplicationInfo(),
+    device: createExpoDeviceState(),
+  };
+  const reportError = startExpoErrorReporter(baseServices);
+  const directSms = findDirectSmsModule();
+  return {
+    ...baseServices,
     clock: systemClock,
     createUuid: randomUUID,
     reportError,
-    application: readExpoApplicationInfo(),
     audio: createExpoAlertPlayer(reportError),
     databases: createExpoDatabaseDriver(),
     dataset: createExpoBundledDataset(datasetAssets),
-    device: createExpoDeviceState(),
     documents: createExpoDocumentExchange(),
     links: createExpoLinkOpener(),
     location: createExpoLocationProvider(Location, defineTask),

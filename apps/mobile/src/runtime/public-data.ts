@@ -1,6 +1,7 @@
 import type { ApiClient } from '@guide/core/api';
-import { MINUTE_MS } from '@guide/core/time';
+import { MINUTE_MS, type Clock } from '@guide/core/time';
 import { PUBLIC_FEEDS } from '@guide/replica/feeds';
+import { createStore } from 'zustand/vanilla';
 import type { PlatformServices } from '../platform/platform-services';
 import { openPublicDatabase } from '../storage/public-database';
 import { openFeedReplica, openInMemoryFeedReplica } from '../sync/feed-replica';
@@ -14,13 +15,14 @@ export async function openPublicData(
   platform: PlatformServices,
   api: ApiClient,
   sync: SyncScheduler,
+  referenceClock: Clock,
 ) {
   const manifest = await platform.dataset.readManifest();
   const { database, roadEvents, ...referenceFeeds } = await openPublicDatabase(
     platform,
     manifest.bundleId,
     async (database) => {
-      const context = { api, database, platform };
+      const context = { api, database, platform, referenceClock };
       return {
         database,
         roadEvents: await openInMemoryFeedReplica(context, PUBLIC_FEEDS.roadEvents),
@@ -34,7 +36,16 @@ export async function openPublicData(
     },
   );
 
-  sync.registerTask({ intervalMs: 0, synchronizeData: roadEvents.synchronizeData });
+  // Unlike an age by the present time, this one is not high between a launch and its first poll.
+  const lastPollStore = createStore(() => ({ dataAgeMs: 0 }));
+  const recordPoll = () =>
+    lastPollStore.setState({
+      dataAgeMs: platform.clock.getTimeMs() - roadEvents.store.getState().syncedAtMs,
+    });
+  sync.registerTask({
+    intervalMs: 0,
+    synchronizeData: () => roadEvents.synchronizeData().finally(recordPoll),
+  });
   for (const { synchronizeData } of Object.values(referenceFeeds)) {
     sync.registerTask({ intervalMs: REFERENCE_DATA_INTERVAL_MS, synchronizeData });
   }
@@ -42,5 +53,5 @@ export async function openPublicData(
     [roadEvents, ...Object.values(referenceFeeds)].some(
       ({ store }) => store.getState().skippedByVersion === platform.application.version,
     );
-  return { manifest, database, hasSkippedRecords, roadEvents, ...referenceFeeds };
+  return { manifest, database, hasSkippedRecords, lastPollStore, roadEvents, ...referenceFeeds };
 }

@@ -66,7 +66,7 @@ export async function createRuntimeContext(
       onItemsSkipped: connectivity.markRecordsSkipped,
     },
   });
-  const publicData = await openPublicData(platform, session.api, sync);
+  const publicData = await openPublicData(platform, session.api, sync, referenceClock);
   addDisposer(() => publicData.database.closeConnection());
   if (publicData.hasSkippedRecords()) connectivity.markRecordsSkipped();
   session.addDeletionListener(() => deleteValue(publicData.database, QUERY_CACHE_KEY));

@@ -6,7 +6,7 @@ import {
   type FeedChanges,
   type PublicFeedRoute,
 } from '@guide/core/feeds';
-import { SECOND_MS } from '@guide/core/time';
+import { SECOND_MS, type Clock } from '@guide/core/time';
 import {
   applyFeedChanges,
   readFeedState,
@@ -34,6 +34,7 @@ export interface FeedReplicaContext {
   api: ApiClient;
   database: Database;
   platform: Pick<PlatformServices, 'application' | 'clock' | 'reportError'>;
+  referenceClock: Clock;
 }
 
 interface FeedDefinition<TRecord extends { id: string }, TTable = FeedTable<TRecord>> {
@@ -44,7 +45,7 @@ interface FeedDefinition<TRecord extends { id: string }, TTable = FeedTable<TRec
 }
 
 function createSynchronizer<TRecord extends { id: string }>(
-  { api, platform: { application, clock } }: FeedReplicaContext,
+  { api, platform: { application, clock }, referenceClock }: FeedReplicaContext,
   { route, tracksSyncTime = false }: FeedDefinition<TRecord>,
   getState: () => FeedState,
   applyChanges: (changes: FeedChanges<TRecord>, nextState: FeedState) => Promise<void>,
@@ -59,7 +60,8 @@ function createSynchronizer<TRecord extends { id: string }>(
       (query) => api.request(route, { query }),
       application.version,
     );
-    const { epoch, revision, skippedByVersion } = changes;
+    const { epoch, revision, skippedByVersion, staleSince } = changes;
+    const ageMs = staleSince ? Math.max(0, referenceClock.getTimeMs() - Date.parse(staleSince)) : 0;
     const isCursorUnchanged =
       epoch === baseState.epoch &&
       revision === baseState.revision &&
@@ -72,7 +74,7 @@ function createSynchronizer<TRecord extends { id: string }>(
         epoch,
         revision,
         skippedByVersion,
-        syncedAtMs: clock.getTimeMs(),
+        syncedAtMs: clock.getTimeMs() - ageMs,
       });
     });
   }

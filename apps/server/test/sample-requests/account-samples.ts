@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes, authRoutes, browserSessionRoutes } from '@guide/core/contracts/accounts';
+import { clientErrorRoutes } from '@guide/core/contracts/client-errors';
 import { memberRoutes } from '@guide/core/contracts/members';
 import { notificationRoutes } from '@guide/core/contracts/notifications';
 import { defineSample, REASON, type SampleContext } from './sample-definition';
@@ -24,6 +25,14 @@ export const ACCOUNT_SAMPLES = [
     body: { userId: member.user.id },
   })),
   defineSample(accountRoutes.updateAccount, () => ({ body: { displayName: 'Sofőr' } })),
+  defineSample(clientErrorRoutes.reportError, () => ({
+    body: {
+      appVersion: '1.1.0',
+      platform: 'android' as const,
+      isFatal: false,
+      chain: [{ name: 'Error', message: 'Disk is full', frames: ['save (main.jsbundle:1:20)'] }],
+    },
+  })),
   defineSample(memberRoutes.listMembers, () => ({ query: { search: 'member-12' } })),
   defineSample(memberRoutes.suspendMember, ({ member }) => ({
     params: { id: member.user.id },

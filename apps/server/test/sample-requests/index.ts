@@ -1,4 +1,5 @@
 import { formatRouteUrl, type RouteDefinition } from '@guide/core/api';
+import type { Clock } from '@guide/core/time';
 import { rateLimitWindows } from '../../src/infrastructure/rate-limits/tables';
 import { createRoadEventClient } from '../road-event-client';
 import type { TestServer } from '../test-server';
@@ -36,7 +37,7 @@ function getSamples(route: RouteDefinition): SampleDefinition[] {
 }
 
 /** Returns at least one request for every route of `server`, which must have a dataset. */
-export async function listSampleRequests(server: TestServer): Promise<SampleRequest[]> {
+export async function listSampleRequests(server: TestServer<Clock>): Promise<SampleRequest[]> {
   const moderator = await server.createMember({ role: 'moderator' });
   const roadEvents = createRoadEventClient(server);
   const samples = server.routeTable.flatMap(({ definition }) =>

@@ -50,11 +50,13 @@ export const PARKING_SAMPLES = [
     return { params: input.params, query: {} };
   }),
   defineSample(parkingModerationRoutes.saveZone, createZoneInput),
-  defineSample(parkingModerationRoutes.removeZone, async ({ moderator }) => {
-    const input = createZoneInput();
-    await moderator.api.request(parkingModerationRoutes.saveZone, input);
-    return { params: input.params };
-  }),
+  ...[parkingModerationRoutes.getZone, parkingModerationRoutes.removeZone].map((route) =>
+    defineSample(route, async ({ moderator }) => {
+      const input = createZoneInput();
+      await moderator.api.request(parkingModerationRoutes.saveZone, input);
+      return { params: input.params };
+    }),
+  ),
   defineSample(parkingModerationRoutes.saveCalendarYear, () => ({
     params: { id: '2027' },
     body: { isComplete: true },

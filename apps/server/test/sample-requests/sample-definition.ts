@@ -1,9 +1,10 @@
 import type { RouteDefinition, RouteInput } from '@guide/core/api';
+import type { Clock } from '@guide/core/time';
 import type { createRoadEventClient } from '../road-event-client';
 import type { TestMember, TestServer } from '../test-server';
 
 export interface SampleContext {
-  server: TestServer;
+  server: TestServer<Clock>;
   /** New for each request, so that no limit applies. */
   member: TestMember;
   moderator: TestMember;

@@ -6,7 +6,7 @@ import { pageQuerySchema, pageSchema } from './paging';
 
 export const clientErrorSchema = z.object({
   appVersion: appVersionSchema,
-  platform: z.enum(['android', 'ios', 'web']),
+  platform: z.enum(['android', 'ios']),
   /** The error ended the app's process. */
   isFatal: z.boolean(),
   chain: errorChainSchema,

@@ -6,10 +6,13 @@ import {
   cardRequestDecisionSchema,
   cardRequestSchema,
 } from '../domain/club';
-import { idParamsSchema } from '../lib/schemas';
+import { expectedVersionSchema, idParamsSchema } from '../lib/schemas';
 import { defineRoute } from './api';
 import { defineFeedRoute } from './feeds';
 import { pageQuerySchema, pageSchema } from './paging';
+
+const moderatedProgramSchema = cardProgramSchema.extend({ version: z.string() });
+export type ModeratedCardProgram = z.infer<typeof moderatedProgramSchema>;
 
 export const cardProgramRoutes = {
   listChanges: defineFeedRoute('card-programs', 'public', cardProgramSchema),
@@ -18,15 +21,16 @@ export const cardProgramRoutes = {
     path: '/moderation/card-programs',
     summary: 'List the card programmes by name, without the caching of the feed',
     access: 'moderator',
-    response: z.object({ programs: z.array(cardProgramSchema) }),
+    response: z.object({ programs: z.array(moderatedProgramSchema) }),
   }),
+  /** Problem code: `record-changed`. */
   saveProgram: defineRoute({
     method: 'PUT',
     path: '/moderation/card-programs/:id',
     summary: 'Create or edit a card programme',
     access: 'moderator',
     params: idParamsSchema,
-    body: cardProgramContentSchema,
+    body: cardProgramContentSchema.extend({ expectedVersion: expectedVersionSchema }),
   }),
   deleteProgram: defineRoute({
     method: 'DELETE',

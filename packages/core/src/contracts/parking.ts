@@ -7,7 +7,12 @@ import {
   vehicleSchema,
   parkingZoneInputSchema,
 } from '../domain/parking';
-import { changeVersionSchema, idParamsSchema, itemVersionsSchema } from '../lib/schemas';
+import {
+  changeVersionSchema,
+  expectedVersionSchema,
+  idParamsSchema,
+  itemVersionsSchema,
+} from '../lib/schemas';
 import { defineRoute } from './api';
 import { defineFeedRoute } from './feeds';
 import { pageQuerySchema, pageSchema } from './paging';
@@ -81,6 +86,9 @@ export const vehicleRoutes = {
   }),
 };
 
+const moderatedZoneSchema = parkingZoneSchema.extend({ version: z.string() });
+export type ModeratedZone = z.infer<typeof moderatedZoneSchema>;
+
 export const parkingModerationRoutes = {
   listZones: defineRoute({
     method: 'GET',
@@ -88,16 +96,25 @@ export const parkingModerationRoutes = {
     summary: 'List parking zones by code, optionally filtered by code or city',
     access: 'moderator',
     query: pageQuerySchema,
-    response: pageSchema.extend({ zones: z.array(parkingZoneSchema) }),
+    response: pageSchema.extend({ zones: z.array(moderatedZoneSchema) }),
   }),
   /** Problem code: `zone-code-in-use`. */
+  getZone: defineRoute({
+    method: 'GET',
+    path: '/moderation/parking-zones/:id',
+    summary: 'Get the current version of a parking zone',
+    access: 'moderator',
+    params: idParamsSchema,
+    response: z.object({ zone: moderatedZoneSchema }),
+  }),
+  /** Problem code: `record-changed`. */
   saveZone: defineRoute({
     method: 'PUT',
     path: '/moderation/parking-zones/:id',
     summary: 'Create or replace a parking zone',
     access: 'moderator',
     params: idParamsSchema,
-    body: parkingZoneInputSchema,
+    body: parkingZoneInputSchema.safeExtend({ expectedVersion: expectedVersionSchema }),
     response: z.object({ zone: parkingZoneSchema }),
     maxBodyBytes: 1024 * 1024,
   }),

@@ -9,6 +9,7 @@ import {
   roadEventTypeSchema,
 } from '../domain/road-events';
 import { checkPositionOrder } from '../domain/text-values';
+import { expectedVersionSchema } from '../lib/schemas';
 import { reasonSchema } from '../lib/text';
 import { timestampSchema } from '../lib/time';
 import { defineRoute } from './api';
@@ -20,6 +21,8 @@ export const moderatedRoadEventSchema = privateReportSchema.extend({
   reporter: userSchema.pick({ id: true, email: true, displayName: true }).nullable(),
   /** Its reporter removed or corrected it, so it cannot be restored. */
   isWithdrawn: z.boolean(),
+  /** Changes with the status and the fields that a moderator can edit, but not with a vote. */
+  version: z.string(),
 });
 export type ModeratedRoadEvent = z.infer<typeof moderatedRoadEventSchema>;
 
@@ -78,13 +81,14 @@ export const roadEventModerationRoutes = {
     body: z.object({ reason: reasonSchema }),
     response: eventResponseSchema,
   }),
+  /** Problem codes: `record-changed`, `not-fixed-camera`. */
   saveFixedCamera: defineRoute({
     method: 'PUT',
     path: '/moderation/fixed-cameras/:id',
     summary: 'Create or edit a fixed camera, which also approves it',
     access: 'moderator',
     params: roadEventReportFieldsSchema.pick({ id: true }),
-    body: fixedCameraSchema,
+    body: fixedCameraSchema.safeExtend({ expectedVersion: expectedVersionSchema }),
     response: eventResponseSchema,
   }),
 };

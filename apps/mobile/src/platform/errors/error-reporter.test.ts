@@ -20,14 +20,23 @@ function createInstallation(appVersion: string) {
     localeTags: [],
   });
   let storedText = 'damaged';
-  const storage = { readText: () => storedText, writeText: (text: string) => void (storedText = text) };
+  const storage = {
+    readText: () => storedText,
+    writeText: (text: string) => void (storedText = text),
+  };
   return {
     requests,
     network,
     storage,
     advanceClock,
     launchReporter: () =>
-      createErrorReporter({ ...services, baseUrl: server.url, appVersion, platform: 'android', storage }),
+      createErrorReporter({
+        ...services,
+        baseUrl: server.url,
+        appVersion,
+        platform: 'android',
+        storage,
+      }),
     listErrors: async () =>
       (await moderator.api.request(clientErrorRoutes.listErrors, { query: { appVersion } })).errors,
   };
@@ -47,7 +56,11 @@ test('an offline error and a crash are sent after the next launch, without perso
   await nextProcess.launchReporter().sendPendingReports();
   await nextProcess.launchReporter().sendPendingReports();
 
-  const errors = (await listErrors()).map(({ chain, isFatal, reportCount }) => [chain[0]?.message, isFatal, reportCount]);
+  const errors = (await listErrors()).map(({ chain, isFatal, reportCount }) => [
+    chain[0]?.message,
+    isFatal,
+    reportCount,
+  ]);
   expect(errors.sort()).toEqual([
     ['No zone at … for …', false, 1],
     ['undefined is not a function', true, 1],

@@ -1,14 +1,21 @@
 import { ApiError, createApiClient, type ApiClientOptions } from '@guide/core/api';
 import { createSerialQueue } from '@guide/core/async';
 import { createErrorChain } from '@guide/core/client-errors';
-import { clientErrorRoutes, clientErrorSchema, type ClientError } from '@guide/core/contracts/client-errors';
+import {
+  clientErrorRoutes,
+  clientErrorSchema,
+  type ClientError,
+} from '@guide/core/contracts/client-errors';
 import { HOUR_MS, type Clock } from '@guide/core/time';
 import type { DeviceState } from '../device/device-state';
 
 /** Per hour, and also the most that wait for a connection. */
 export const MAX_REPORT_COUNT = 10;
 
-interface ErrorReporterOptions extends Pick<ApiClientOptions, 'baseUrl' | 'fetch'>, Pick<ClientError, 'appVersion' | 'platform'> {
+interface ErrorReporterOptions
+  extends
+    Pick<ApiClientOptions, 'baseUrl' | 'fetch'>,
+    Pick<ClientError, 'appVersion' | 'platform'> {
   clock: Clock;
   device: DeviceState;
   /** Holds the unsent reports. It is synchronous, because the process ends right after a fatal error. */
@@ -38,7 +45,8 @@ export function createErrorReporter(options: ErrorReporterOptions): ErrorReporte
   const enqueueTask = createSerialQueue();
   let recentReports: { json: string; timeMs: number }[] = [];
   let pendingReports =
-    ignoreFailure(() => clientErrorSchema.array().parse(JSON.parse(storage.readText() ?? '[]'))) ?? [];
+    ignoreFailure(() => clientErrorSchema.array().parse(JSON.parse(storage.readText() ?? '[]'))) ??
+    [];
 
   function setPendingReports(reports: ClientError[]): void {
     pendingReports = reports;
@@ -77,7 +85,9 @@ export function createErrorReporter(options: ErrorReporterOptions): ErrorReporte
 
   return {
     reportError: (error, isFatal = false) =>
-      ignoreFailure(() => addReport({ appVersion, platform, isFatal, chain: createErrorChain(error) })),
+      ignoreFailure(() =>
+        addReport({ appVersion, platform, isFatal, chain: createErrorChain(error) }),
+      ),
     sendPendingReports,
   };
 }

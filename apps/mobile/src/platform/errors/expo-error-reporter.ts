@@ -33,7 +33,10 @@ export function startExpoErrorReporter({
   fetch,
   application,
   device,
-}: Pick<PlatformServices, 'apiUrl' | 'fetch' | 'application' | 'device'>): PlatformServices['reportError'] {
+}: Pick<
+  PlatformServices,
+  'apiUrl' | 'fetch' | 'application' | 'device'
+>): PlatformServices['reportError'] {
   const file = new File(Paths.cache, 'error-reports.json');
   const reporter = createErrorReporter({
     baseUrl: apiUrl,

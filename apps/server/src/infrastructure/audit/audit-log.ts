@@ -1,13 +1,14 @@
 import type { AuditTargetType } from '@guide/core/contracts/audit';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { createReadOnlyView, isAnyOf, type Transaction } from '../database';
-import { auditEntries } from './tables';
+import { auditEntries, INDEXED_EXPRESSIONS } from './tables';
 
 export type NewAuditEntry = Omit<typeof auditEntries.$inferInsert, 'createdAt'>;
 
 export const auditEntryView = createReadOnlyView(auditEntries);
-export const AUDIT_TARGET_TYPE = sql`split_part(${auditEntries.action}, '.', 1)`;
+export const AUDIT_TARGET_TYPE = INDEXED_EXPRESSIONS.targetType;
+export const AUDIT_SEARCH_COLUMNS = INDEXED_EXPRESSIONS.searchColumns;
 
 /** Call it in the transaction of the action, so that neither exists without the other. */
 export async function recordAuditEntry(

@@ -13,12 +13,18 @@ import { deletionRecords, users } from './tables';
 
 const logLines: string[] = [];
 const outputLines: string[] = [];
-const server = await startTestServer({ logger: createLogger('info', { write: (line) => logLines.push(line) }) });
+const server = await startTestServer({
+  logger: createLogger('info', { write: (line) => logLines.push(line) }),
+});
 const moderator = await server.createMember({ role: 'moderator' });
 const directory = await mkdtemp(path.join(tmpdir(), 'deletions-'));
 
 beforeEach(() => {
-  const environment = { ...LOCAL_ENVIRONMENT, DATABASE_URL: server.databaseUrl, SMTP_URL: server.inbox.smtpUrl };
+  const environment = {
+    ...LOCAL_ENVIRONMENT,
+    DATABASE_URL: server.databaseUrl,
+    SMTP_URL: server.inbox.smtpUrl,
+  };
   for (const [name, value] of Object.entries(environment)) vi.stubEnv(name, value);
   vi.spyOn(console, 'log').mockImplementation((line) => outputLines.push(line));
   return () => vi.unstubAllEnvs();
@@ -38,10 +44,14 @@ async function applyDeletions(lines: string[]): Promise<string | undefined> {
 test.each([
   ['the log', async () => logLines],
   ["a collector's copy of the log", async () => logLines.map((log) => JSON.stringify({ log }))],
-  ['user:list-deletions', () => listDeletionsCommand.parseAsync([], { from: 'user' }).then(() => outputLines.splice(0))],
+  [
+    'user:list-deletions',
+    () => listDeletionsCommand.parseAsync([], { from: 'user' }).then(() => outputLines.splice(0)),
+  ],
 ])('after a restore, user:apply-deletions repeats the deletions in %s', async (_, readLines) => {
   const [olderMember, newerMember] = [await server.createMember(), await server.createMember()];
-  for (const { api } of [olderMember, newerMember]) await api.request(accountRoutes.deleteAccount, {});
+  for (const { api } of [olderMember, newerMember])
+    await api.request(accountRoutes.deleteAccount, {});
   const lines = await readLines();
   // The backup has the older account with its shop, and no deletion record.
   await server.database.delete(deletionRecords);
@@ -56,7 +66,9 @@ test.each([
   expect(await server.database.select().from(users)).toMatchObject([{ id: moderator.user.id }]);
   for (const { user } of [olderMember, newerMember]) {
     const body = { userId: user.id };
-    expect(await server.api.request(authRoutes.getDeletionStatus, { body })).toEqual({ isDeleted: true });
+    expect(await server.api.request(authRoutes.getDeletionStatus, { body })).toEqual({
+      isDeleted: true,
+    });
   }
 });
 

@@ -3,7 +3,11 @@ import { OperatorError } from '@guide/core/errors';
 import { formatTimestamp, systemClock } from '@guide/core/time';
 import { Command } from 'commander';
 import { sql } from 'drizzle-orm';
-import { splitIntoBatches, withDatabase, withMigratedDatabase } from '../../infrastructure/database';
+import {
+  splitIntoBatches,
+  withDatabase,
+  withMigratedDatabase,
+} from '../../infrastructure/database';
 import { createLogger } from '../../infrastructure/logger';
 import type { CommandContext } from '../../server-module';
 import { parseDatabaseUrl, parseSettings } from '../../settings';
@@ -17,7 +21,8 @@ async function readLoggedHashes(filePath: string): Promise<string[]> {
   const hashes: string[] = [];
   try {
     for await (const line of (await open(filePath)).readLines()) {
-      if (line.includes('deletedUserIdHash')) hashes.push(...(line.match(LOGGED_HASH_PATTERN) ?? []));
+      if (line.includes('deletedUserIdHash'))
+        hashes.push(...(line.match(LOGGED_HASH_PATTERN) ?? []));
     }
   } catch (error) {
     throw new OperatorError(`Cannot read ${filePath}: ${(error as Error).message}`);
@@ -37,7 +42,10 @@ async function applyDeletions(userIdHashes: string[], context: CommandContext): 
   const restoredUsers = await database
     .select({ id: users.id })
     .from(users)
-    .innerJoin(deletionRecords, sql`${deletionRecords.userIdHash} = encode(sha256(${users.id}::text::bytea), 'hex')`);
+    .innerJoin(
+      deletionRecords,
+      sql`${deletionRecords.userIdHash} = encode(sha256(${users.id}::text::bytea), 'hex')`,
+    );
   for (const { id } of restoredUsers) await deleteAccount(id, context);
   return restoredUsers.length;
 }
@@ -65,7 +73,9 @@ export function createApplyDeletionsCommand(modules: CommandContext['modules']):
       }
       const hashes = hashesByFile.flat();
       if (hashes.length === 0) {
-        throw new OperatorError('No line has a deletedUserIdHash.\nEither no account was deleted, or the files are not uncompressed UTF-8 logs.');
+        throw new OperatorError(
+          'No line has a deletedUserIdHash.\nEither no account was deleted, or the files are not uncompressed UTF-8 logs.',
+        );
       }
       const logger = createLogger('error');
       const deletedCount = await withMigratedDatabase(settings.databaseUrl, (database) =>

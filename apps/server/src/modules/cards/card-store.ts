@@ -31,11 +31,7 @@ export async function readCardVersions(
   return rows.map(({ id, versionId, ancestorIds, updatedAt, encryptedContent }) => {
     const json =
       encryptedContent &&
-      decryptRecord(
-        settings,
-        { kind: 'card', userId, cardId: id },
-        encryptedContent,
-      );
+      decryptRecord(settings, { kind: 'card', userId, cardId: id }, encryptedContent);
     const content = json && cardContentSchema.parse(JSON.parse(json.toString()));
     return { id, versionId, ancestorIds, updatedAt, content };
   });

@@ -15,7 +15,11 @@ const CIPHERTEXT_OFFSET = TAG_OFFSET + TAG_BYTES;
  */
 export const ENCRYPTED_COLUMNS = {
   card: { record: cards.encryptedContent, userId: cards.userId, cardId: cards.id },
-  photo: { record: cardPhotos.encryptedImage, userId: cardPhotos.userId, cardId: cardPhotos.cardId },
+  photo: {
+    record: cardPhotos.encryptedImage,
+    userId: cardPhotos.userId,
+    cardId: cardPhotos.cardId,
+  },
 };
 
 export type CardKeys = Pick<Settings, 'cardEncryptionKey' | 'cardDecryptionKeys'>;
@@ -32,15 +36,25 @@ function encodeIdentity({ kind, userId, cardId }: RecordIdentity): Buffer {
 }
 
 /** Returns the format version, the nonce, the authentication tag and the ciphertext. */
-export function encryptRecord({ cardEncryptionKey }: CardKeys, identity: RecordIdentity, plaintext: Buffer): Buffer {
+export function encryptRecord(
+  { cardEncryptionKey }: CardKeys,
+  identity: RecordIdentity,
+  plaintext: Buffer,
+): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
-  const cipher = createCipheriv(ALGORITHM, cardEncryptionKey, nonce).setAAD(encodeIdentity(identity));
+  const cipher = createCipheriv(ALGORITHM, cardEncryptionKey, nonce).setAAD(
+    encodeIdentity(identity),
+  );
   const ciphertext = Buffer.concat([cipher.update(plaintext), cipher.final()]);
   return Buffer.concat([Buffer.of(FORMAT_VERSION), nonce, cipher.getAuthTag(), ciphertext]);
 }
 
 /** Returns `undefined` unless one of `keys` authenticates `record`. */
-export function findPlaintext(keys: readonly Buffer[], identity: RecordIdentity, record: Buffer): Buffer | undefined {
+export function findPlaintext(
+  keys: readonly Buffer[],
+  identity: RecordIdentity,
+  record: Buffer,
+): Buffer | undefined {
   const nonce = record.subarray(1, TAG_OFFSET);
   for (const key of keys) {
     try {

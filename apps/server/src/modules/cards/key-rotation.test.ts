@@ -51,7 +51,8 @@ test('a rotation beside edits leaves every card and photo readable with the new 
   const versions = Array.from({ length: 30 }, () => createCardVersion(server.clock.getTimeMs()));
   const params = { id: versions[0]!.id, photoId: randomUUID() };
   versions[0]!.content = { ...versions[0]!.content!, photoId: params.photoId };
-  for (const version of versions) await getApi().request(cardRoutes.uploadVersion, { body: { version } });
+  for (const version of versions)
+    await getApi().request(cardRoutes.uploadVersion, { body: { version } });
   const imageBase64 = (await createImage(8, 8).jpeg().toBuffer()).toString('base64');
   await getApi().request(cardRoutes.uploadPhoto, { params, body: { imageBase64 } });
   const photo = await getApi().requestBytes(cardRoutes.getPhoto, { params });
@@ -60,7 +61,9 @@ test('a rotation beside edits leaves every card and photo readable with the new 
   await server.stopServer();
   server = await startInstance(newKey, oldKey);
   await expect
-    .poll(() => countInstancesWithOtherKey(server.database, server.context.settings), { timeout: 20_000 })
+    .poll(() => countInstancesWithOtherKey(server.database, server.context.settings), {
+      timeout: 20_000,
+    })
     .toBe(0);
   expect(await getApi().requestBytes(cardRoutes.getPhoto, { params })).toEqual(photo);
   expect(await rotateKey([])).toEqual({ rotatedCount: 0, unreadableCount: 31 });
@@ -79,8 +82,11 @@ test('a rotation beside edits leaves every card and photo readable with the new 
 
   await server.stopServer();
   server = await startInstance(newKey);
-  const { upserts } = await getApi().request(cardRoutes.listChanges, { query: { sinceRevision: 0 } });
-  const indexContents = (cards: typeof upserts) => new Map(cards.map(({ id, content }) => [id, content]));
+  const { upserts } = await getApi().request(cardRoutes.listChanges, {
+    query: { sinceRevision: 0 },
+  });
+  const indexContents = (cards: typeof upserts) =>
+    new Map(cards.map(({ id, content }) => [id, content]));
   expect(indexContents(upserts)).toEqual(indexContents([...versions, ...edits]));
   expect(await getApi().requestBytes(cardRoutes.getPhoto, { params })).toEqual(photo);
 });

@@ -2,11 +2,22 @@ import { OperatorError } from '@guide/core/errors';
 import { Command } from 'commander';
 import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { isAnyOf, withMigratedDatabase, type Database, type Transaction } from '../../infrastructure/database';
+import {
+  isAnyOf,
+  withMigratedDatabase,
+  type Database,
+  type Transaction,
+} from '../../infrastructure/database';
 import { countInstancesWithOtherKey } from '../../infrastructure/instance-name';
 import { parseSettings } from '../../settings';
 import { userView } from '../accounts';
-import { ENCRYPTED_COLUMNS, encryptRecord, findPlaintext, type CardKeys, type RecordIdentity } from './encryption';
+import {
+  ENCRYPTED_COLUMNS,
+  encryptRecord,
+  findPlaintext,
+  type CardKeys,
+  type RecordIdentity,
+} from './encryption';
 
 /** Bounds the memory for photos. */
 const BATCH_SIZE = 25;
@@ -20,7 +31,10 @@ function updateRecord(transaction: Transaction, column: PgColumn, rowId: string,
   return transaction.update(column.table).set(Object.fromEntries(values)).where(eq(ROW_ID, rowId));
 }
 
-async function* readMemberRecords(transaction: Transaction, { kind, userId }: Omit<RecordIdentity, 'cardId'>) {
+async function* readMemberRecords(
+  transaction: Transaction,
+  { kind, userId }: Omit<RecordIdentity, 'cardId'>,
+) {
   const { record, cardId, userId: userIdColumn } = ENCRYPTED_COLUMNS[kind];
   // The lock of `lockUser`, which every writer of cards takes. A deleted member has no rows left.
   await transaction.select().from(userView).where(eq(userView.id, userId)).for('no key update');
@@ -54,13 +68,21 @@ export async function rotateCardKey(database: Database, keys: CardKeys) {
       .from(columns.record.table);
     for (const { userId } of members) {
       await database.transaction(async (transaction) => {
-        for await (const { rowId, cardId, record } of readMemberRecords(transaction, { kind, userId })) {
+        for await (const { rowId, cardId, record } of readMemberRecords(transaction, {
+          kind,
+          userId,
+        })) {
           const identity = { kind, userId, cardId };
           if (findPlaintext([keys.cardEncryptionKey], identity, record)) continue;
           const plaintext = findPlaintext(keys.cardDecryptionKeys, identity, record);
           counts[plaintext ? 'rotatedCount' : 'unreadableCount'] += 1;
           if (!plaintext) continue;
-          await updateRecord(transaction, columns.record, rowId, encryptRecord(keys, identity, plaintext));
+          await updateRecord(
+            transaction,
+            columns.record,
+            rowId,
+            encryptRecord(keys, identity, plaintext),
+          );
         }
       });
     }
@@ -69,11 +91,14 @@ export async function rotateCardKey(database: Database, keys: CardKeys) {
 }
 
 export const rotateKeyCommand = new Command('cards:rotate-key')
-  .description('encrypt every stored card and photo with CARD_ENCRYPTION_KEY, while the server runs')
+  .description(
+    'encrypt every stored card and photo with CARD_ENCRYPTION_KEY, while the server runs',
+  )
   .action(async () => {
     const settings = parseSettings(process.env);
-    const { rotatedCount, unreadableCount } = await withMigratedDatabase(settings.databaseUrl, (database) =>
-      rotateCardKey(database, settings),
+    const { rotatedCount, unreadableCount } = await withMigratedDatabase(
+      settings.databaseUrl,
+      (database) => rotateCardKey(database, settings),
     );
     console.log(`Records encrypted again: ${rotatedCount}.`);
     if (unreadableCount > 0) {
@@ -81,5 +106,7 @@ export const rotateKeyCommand = new Command('cards:rotate-key')
         `Records that no key decrypts: ${unreadableCount}.\nAdd their key to CARD_DECRYPTION_KEYS and run the command again.`,
       );
     }
-    console.log('Every record uses CARD_ENCRYPTION_KEY. Only older backups still need the other keys.');
+    console.log(
+      'Every record uses CARD_ENCRYPTION_KEY. Only older backups still need the other keys.',
+    );
   });

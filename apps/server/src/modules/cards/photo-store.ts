@@ -44,11 +44,7 @@ export function storeCardPhoto(key: PhotoKey, jpeg: Buffer, context: ServerConte
     if (!version) throw createNotFoundError('Card', cardId);
     if (version.content?.photoId !== photoId) return;
 
-    const encryptedImage = encryptRecord(
-      context.settings,
-      { kind: 'photo', ...key },
-      jpeg,
-    );
+    const encryptedImage = encryptRecord(context.settings, { kind: 'photo', ...key }, jpeg);
     await transaction
       .insert(cardPhotos)
       .values({ ...key, encryptedImage })

@@ -15,9 +15,13 @@ const VERSION_ORDER = desc(sql`string_to_array(${appVersion}, '.')::int[]`);
 export function registerClientErrorRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
 
-  router.registerRoute(clientErrorRoutes.reportError, ({ body }) => storeClientError(body, context), {
-    rateLimit: REPORT_LIMIT_PER_CLIENT,
-  });
+  router.registerRoute(
+    clientErrorRoutes.reportError,
+    ({ body }) => storeClientError(body, context),
+    {
+      rateLimit: REPORT_LIMIT_PER_CLIENT,
+    },
+  );
 
   router.registerRoute(clientErrorRoutes.listErrors, async ({ query }) => {
     const isMatch = and(

@@ -2,6 +2,7 @@ import type { CardProgram } from '@guide/core/club';
 import { cardProgramRoutes as routes } from '@guide/core/contracts/club';
 import { eq } from 'drizzle-orm';
 import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
+import { assertExpectedVersion, computeVersion } from '../../infrastructure/content-version';
 import { createReadOnlyView, isAnyOf, type Transaction } from '../../infrastructure/database';
 import {
   lockFeed,
@@ -48,9 +49,17 @@ export async function saveCardProgram(
 
 async function saveProgram(
   transaction: Transaction,
-  { params: { id }, body }: ModeratorRequest<{ body: Omit<CardProgram, 'id'> }>,
+  {
+    params: { id },
+    body,
+  }: ModeratorRequest<{ body: Omit<CardProgram, 'id'> & { expectedVersion?: string } }>,
 ) {
-  await saveCardProgram(transaction, { id, ...body });
+  const { expectedVersion, ...content } = body;
+  await lockFeed(transaction, cardProgramFeed);
+  const [program] = await cardProgramFeed.loadRecords(transaction, [id]);
+  const version = program && computeVersion(program);
+  assertExpectedVersion(expectedVersion, { name: 'Card programme', id, version });
+  await saveCardProgram(transaction, { id, ...content });
   return { action: 'card-program.save', details: { name: body.name } };
 }
 
@@ -65,7 +74,10 @@ async function deleteProgram(transaction: Transaction, { params: { id } }: Moder
 export function registerCardProgramRoutes(router: Router, context: ServerContext): void {
   router.registerRoute(routes.listPrograms, async () => {
     const rows = await context.database.select().from(cardPrograms).orderBy(cardPrograms.name);
-    return { programs: rows.map(convertToCardProgram) };
+    const programs = rows.map(convertToCardProgram);
+    return {
+      programs: programs.map((program) => ({ ...program, version: computeVersion(program) })),
+    };
   });
   router.registerRoute(routes.saveProgram, createAuditedHandler(saveProgram, context));
   router.registerRoute(routes.deleteProgram, createAuditedHandler(deleteProgram, context));

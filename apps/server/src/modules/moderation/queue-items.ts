@@ -7,7 +7,7 @@ import { userView } from '../accounts';
 import { cardProgramView } from '../club';
 import { rebaseContent } from '../listings';
 import { convertToPlace, getPlaceVersion, placeView } from '../places';
-import { convertToPrivateRoadEvent, getReviewVersion, roadEventView } from '../road-events';
+import { convertToModeratedRoadEvent, getReviewVersion, roadEventView } from '../road-events';
 import { convertToSubmission, IS_PENDING, IS_ROAD_REVIEW, submissionView } from '../submissions';
 
 /** Lists one page of pending items, oldest first. `condition` can refer to the author in `userView`. */
@@ -42,7 +42,7 @@ export async function listQueueItems(
       content,
       author: author ?? undefined,
       place,
-      roadEvent: eventRow ? convertToPrivateRoadEvent(eventRow) : undefined,
+      roadEvent: eventRow ? convertToModeratedRoadEvent(eventRow) : undefined,
       version: computeVersion([
         content,
         placeRow && getPlaceVersion(placeRow),

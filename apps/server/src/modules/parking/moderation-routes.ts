@@ -6,6 +6,7 @@ import { formatLocalDate } from '@guide/core/time';
 import { and, eq, ilike, ne, not } from 'drizzle-orm';
 import type { z } from 'zod';
 import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
+import { assertExpectedVersion, computeVersion } from '../../infrastructure/content-version';
 import {
   getSingleRow,
   matchSearchWords,
@@ -51,15 +52,25 @@ async function assertCodeUnused(transaction: Transaction, id: string, zone: Park
   );
 }
 
+function convertToModeratedZone(row: typeof parkingZones.$inferSelect) {
+  const zone = convertToParkingZone(row);
+  return { ...zone, version: computeVersion(zone) };
+}
+
 async function saveZone(
   transaction: Transaction,
-  { params: { id }, body }: ModeratorRequest<{ body: z.output<typeof routes.saveZone.body> }>,
+  {
+    params: { id },
+    body: { expectedVersion, ...body },
+  }: ModeratorRequest<{ body: z.output<typeof routes.saveZone.body> }>,
   { clock }: ServerContext,
 ) {
   const { polygon, ...details } = body;
   const content = { ...CLEARED_ZONE_COLUMNS, ...body };
   await lockFeed(transaction, parkingZoneFeed);
   const [row] = await transaction.select().from(parkingZones).where(eq(parkingZones.id, id));
+  const version = row && !row.isRemoved ? convertToModeratedZone(row).version : undefined;
+  assertExpectedVersion(expectedVersion, { name: 'Parking zone', id, version });
   const changedFields = (Object.keys(content) as (keyof typeof content)[]).filter(
     (field) => !isDeepStrictEqual(content[field], row?.[field] ?? null),
   );
@@ -105,7 +116,14 @@ export function registerZoneRoutes(router: Router, context: ServerContext): void
     const matches = database.select().from(parkingZones).where(isListed);
     const order = [parkingZones.code, parkingZones.id];
     const { rows, ...page } = await selectPage(database, matches, order, offset);
-    return { ...page, zones: rows.map(convertToParkingZone) };
+    return { ...page, zones: rows.map(convertToModeratedZone) };
+  });
+
+  router.registerRoute(routes.getZone, async ({ params: { id } }) => {
+    const isMatch = and(eq(parkingZones.id, id), not(parkingZones.isRemoved));
+    const [row] = await database.select().from(parkingZones).where(isMatch);
+    if (!row) throw createNotFoundError('Parking zone', id);
+    return { zone: convertToModeratedZone(row) };
   });
 
   router.registerRoute(routes.saveZone, async (request) => {

@@ -5,6 +5,7 @@ import {
   type RoadEvent,
 } from '@guide/core/road-events';
 import { and, ne, sql, type SQL } from 'drizzle-orm';
+import { computeVersion } from '../../infrastructure/content-version';
 import type { SqlExecutor } from '../../infrastructure/database';
 import { EVENT_ID, roadEvents, type RoadEventRow } from './tables';
 
@@ -91,6 +92,12 @@ export function convertToPrivateRoadEvent(row: RoadEventRow) {
     removalReason: row.removalReason ?? undefined,
     isWithdrawn: row.isWithdrawn,
   };
+}
+
+export function convertToModeratedRoadEvent(row: RoadEventRow) {
+  const { type, subtype, lat, lon, heading, speedLimit, note, status } = row;
+  const version = computeVersion([type, subtype, lat, lon, heading, speedLimit, note, status]);
+  return { ...convertToPrivateRoadEvent(row), version };
 }
 
 /** Returns the row that gives an event its pin: the oldest, preferring active and then reviewed ones. */

@@ -6,7 +6,7 @@ import { roadEventFeed } from './road-event-feed';
 import { registerRoadEventRoutes } from './routes';
 
 export { speedCameraImporter } from './camera-importer';
-export { convertToPrivateRoadEvent } from './event-rows';
+export { convertToModeratedRoadEvent } from './event-rows';
 export { createEventRow, roadEventView, saveEvent, withEventLock } from './event-store';
 export * from './official-events';
 export { applyRoadReview, getReviewVersion } from './reviews';

@@ -13,7 +13,7 @@ import { matchSearchWords, selectPage, type Database } from '../../infrastructur
 import { createNotFoundError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
-import { convertToPrivateRoadEvent } from './event-rows';
+import { convertToModeratedRoadEvent } from './event-rows';
 import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions';
 import { EVENT_SEARCH_COLUMNS, roadEvents } from './tables';
 
@@ -49,7 +49,10 @@ async function listEvents(database: Database, condition: SQL | undefined, offset
     .where(condition);
   const order = [desc(roadEvents.createdAt), roadEvents.id];
   const { rows, ...page } = await selectPage(database, matches, order, offset);
-  const events = rows.map(({ event, ...row }) => ({ ...convertToPrivateRoadEvent(event), ...row }));
+  const events = rows.map(({ event, ...row }) => ({
+    ...convertToModeratedRoadEvent(event),
+    ...row,
+  }));
   return { ...page, events };
 }
 

@@ -2,12 +2,18 @@ import type { FixedCamera } from '@guide/core/contracts/road-event-moderation';
 import { formatTimestamp } from '@guide/core/time';
 import { and, eq, not, or, sql } from 'drizzle-orm';
 import type { ModeratorRequest } from '../../infrastructure/audit';
+import { assertExpectedVersion } from '../../infrastructure/content-version';
 import type { Transaction } from '../../infrastructure/database';
 import { lockFeed } from '../../infrastructure/feeds';
 import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { closeRoadReviews, notifyAuthor } from '../submissions';
-import { getEventId, IS_NOT_REMOVED, matchEventIds } from './event-rows';
+import {
+  convertToModeratedRoadEvent,
+  getEventId,
+  IS_NOT_REMOVED,
+  matchEventIds,
+} from './event-rows';
 import {
   createEventRow,
   findEvent,
@@ -91,9 +97,10 @@ export async function restoreEvent(
 
 export async function saveFixedCamera(
   transaction: Transaction,
-  { params: { id }, body: camera }: ModeratorRequest<{ body: FixedCamera }>,
+  { params: { id }, body }: ModeratorRequest<{ body: FixedCamera & { expectedVersion?: string } }>,
   { clock }: ServerContext,
 ) {
+  const { expectedVersion, ...camera } = body;
   const { note, ...details } = camera;
   const values = {
     ...(await locateEvent(transaction, camera)),
@@ -111,6 +118,8 @@ export async function saveFixedCamera(
   const event = await findEvent(transaction, id);
   if (event && !event.isFixed)
     throw new ProblemError(409, 'not-fixed-camera', `Road event ${id} is not a fixed camera`);
+  const version = event && convertToModeratedRoadEvent(event).version;
+  assertExpectedVersion(expectedVersion, { name: 'Road event', id, version });
   const createdAt = formatTimestamp(clock.getTimeMs());
   await saveEvent(transaction, createEventRow({ id, createdAt, ...event, ...values }), clock);
   return { action: event ? 'fixed-camera.update' : 'fixed-camera.create', details };

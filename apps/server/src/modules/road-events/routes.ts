@@ -1,7 +1,7 @@
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { HOUR_MS } from '@guide/core/time';
 import { and, desc, sql } from 'drizzle-orm';
-import type { Router } from '../../infrastructure/http';
+import { createBulkReadHandler, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { convertToRoadEvent, getEventId, groupByEvent, IS_NOT_REMOVED } from './event-rows';
 import { getEventRows } from './event-store';
@@ -29,18 +29,21 @@ function matchActiveRows({
 export function registerRoadEventRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
 
-  router.registerRoute(roadEventRoutes.listEvents, async ({ query }) => {
-    const rows = await database
-      .select()
-      .from(roadEvents)
-      .where(and(matchActiveRows(query), IS_NOT_REMOVED))
-      .orderBy(desc(roadEvents.validFrom))
-      .limit(MAX_HISTORY_EVENT_COUNT + 1);
-    return {
-      events: groupByEvent(rows.slice(0, MAX_HISTORY_EVENT_COUNT)).map(convertToRoadEvent),
-      isTruncated: rows.length > MAX_HISTORY_EVENT_COUNT,
-    };
-  });
+  router.registerRoute(
+    roadEventRoutes.listEvents,
+    createBulkReadHandler(roadEventRoutes.listEvents, async ({ query }) => {
+      const rows = await database
+        .select()
+        .from(roadEvents)
+        .where(and(matchActiveRows(query), IS_NOT_REMOVED))
+        .orderBy(desc(roadEvents.validFrom))
+        .limit(MAX_HISTORY_EVENT_COUNT + 1);
+      return {
+        events: groupByEvent(rows.slice(0, MAX_HISTORY_EVENT_COUNT)).map(convertToRoadEvent),
+        isTruncated: rows.length > MAX_HISTORY_EVENT_COUNT,
+      };
+    }),
+  );
 
   router.registerRoute(roadEventRoutes.getEvent, async ({ params }) => ({
     event: convertToRoadEvent(await getEventRows(database, params.id)),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-language';
 import { FilterSelect, PagedTable, SearchInput, SectionPage, usePagedList } from './shared';
 
-const PLATFORM_NAMES = { android: 'Android', ios: 'iOS', web: 'Web' };
+const PLATFORM_NAMES = { android: 'Android', ios: 'iOS' };
 
 const formatHeading = ({ name, message }: ErrorChain[number]) => `${name}: ${message}`;
 
@@ -46,7 +46,11 @@ export function AppErrorsPage() {
   return (
     <SectionPage title={t('appErrors.title')} description={t('appErrors.description')}>
       <Group>
-        <SearchInput label={t('appErrors.search')} value={list.filter.search} onChange={list.updateFilter} />
+        <SearchInput
+          label={t('appErrors.search')}
+          value={list.filter.search}
+          onChange={list.updateFilter}
+        />
         <FilterSelect
           list={list}
           name="appVersion"
@@ -67,7 +71,11 @@ export function AppErrorsPage() {
             renderCell: ({ appVersion }) => appVersion,
             renderDetail: ({ platform }) => PLATFORM_NAMES[platform],
           },
-          { header: t('appErrors.count'), isNumeric: true, renderCell: ({ reportCount }) => reportCount },
+          {
+            header: t('appErrors.count'),
+            isNumeric: true,
+            renderCell: ({ reportCount }) => reportCount,
+          },
           {
             header: t('appErrors.lastSeen'),
             renderCell: ({ lastReportedAt }) => formatDateTime(Date.parse(lastReportedAt)),

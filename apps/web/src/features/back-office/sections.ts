@@ -1,5 +1,6 @@
 import {
   BadgePercent,
+  Bug,
   CalendarSync,
   CreditCard,
   Inbox,
@@ -12,6 +13,7 @@ import {
   Upload,
   Users,
 } from 'lucide-react';
+import { AppErrorsPage } from './app-errors-page';
 import { AuditLogPage } from './audit-log/audit-log-page';
 import { CardProgramsPage } from './club/card-programs-page';
 import { CardRequestsPage } from './club/card-requests-page';
@@ -38,4 +40,5 @@ export const SECTIONS = [
   { name: 'sources', path: '/sources', Icon: Rss, Component: SourcesPage },
   { name: 'members', path: '/members', Icon: Users, Component: MembersPage },
   { name: 'auditLog', path: '/audit-log', Icon: ScrollText, Component: AuditLogPage },
+  { name: 'appErrors', path: '/app-errors', Icon: Bug, Component: AppErrorsPage },
 ] as const;

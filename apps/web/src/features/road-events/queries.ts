@@ -13,16 +13,18 @@ export interface EventList {
   events: readonly RoadEvent[];
   cursor?: FeedCursor;
   isTruncated?: boolean;
+  staleSince?: string;
 }
 
 async function fetchLiveEvents(previousList: EventList | undefined): Promise<EventList> {
   const changes = await fetchFeedChanges(previousList?.cursor ?? null, (query) =>
     api.request(roadEventRoutes.listChanges, { query }),
   );
-  const { epoch, revision } = changes;
+  const { epoch, revision, staleSince } = changes;
   return {
     events: mergeFeedChanges(previousList?.events ?? [], changes),
     cursor: { epoch, revision },
+    staleSince,
   };
 }
 

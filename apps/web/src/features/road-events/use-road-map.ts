@@ -57,6 +57,7 @@ export function useRoadMapState() {
   const isFilterValid = isLive || activeAtMs !== null;
   const query = useQuery({ ...createEventListQuery(activeAtMs), enabled: isFilterValid });
   const { data, dataUpdatedAt } = query;
+  const syncedAtMs = data?.staleSince ? Date.parse(data.staleSince) : dataUpdatedAt;
   const nowMs = useCurrentTimeMs();
 
   const allEvents = isFilterValid ? data?.events : undefined;
@@ -68,8 +69,7 @@ export function useRoadMapState() {
         .filter((event) => !isLive || getRoadEventPhase(event, nowMs) === 'active'),
     [sortedEvents, filter.types, isLive, nowMs],
   );
-  const isEventStale = (event: RoadEvent) =>
-    isLive && isRoadEventStale(event, nowMs, dataUpdatedAt);
+  const isEventStale = (event: RoadEvent) => isLive && isRoadEventStale(event, nowMs, syncedAtMs);
 
   return { filter, setFilter, isLive, isFilterValid, query, events, isEventStale, nowMs };
 }

@@ -46,9 +46,14 @@ test('a chain has the causes, and Hermes frames without their directories', () =
 
 test('any thrown value gives a valid chain, and no number leaves in a message', () => {
   fc.assert(
-    fc.property(fc.string({ unit: 'binary', maxLength: 900 }), fc.double(), fc.anything(), (text, value, cause) => {
-      const chain = createErrorChain(new Error(`At ${value} ${text}${value}`, { cause }));
-      expect(errorChainSchema.parse(chain)[0]?.message).not.toMatch(/\d/);
-    }),
+    fc.property(
+      fc.string({ unit: 'binary', maxLength: 900 }),
+      fc.double(),
+      fc.anything(),
+      (text, value, cause) => {
+        const chain = createErrorChain(new Error(`At ${value} ${text}${value}`, { cause }));
+        expect(errorChainSchema.parse(chain)[0]?.message).not.toMatch(/\d/);
+      },
+    ),
   );
 });

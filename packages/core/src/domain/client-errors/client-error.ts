@@ -25,7 +25,10 @@ export const errorChainSchema = z
 export type ErrorChain = z.infer<typeof errorChainSchema>;
 
 function parseFrames({ stack = '', message }: Error): string[] {
-  const lines = stack.replace(message, '').split('\n', MAX_FRAME_COUNT + 1).slice(1);
+  const lines = stack
+    .replace(message, '')
+    .split('\n', MAX_FRAME_COUNT + 1)
+    .slice(1);
   return lines.flatMap((line) => {
     const [, functionName = 'anonymous', fileName, position] = STACK_LINE_PATTERN.exec(line) ?? [];
     return frameSchema.safeParse(`${functionName} (${fileName}${position})`).data ?? [];
@@ -35,16 +38,21 @@ function parseFrames({ stack = '', message }: Error): string[] {
 /** Zod's own message is JSON, of which redaction would leave nothing. */
 function getMessage(error: Error): string {
   if (!(error instanceof z.ZodError)) return error.message;
-  const formatPath = (path: PropertyKey[]) => path.filter((key) => typeof key === 'string').join('.');
+  const formatPath = (path: PropertyKey[]) =>
+    path.filter((key) => typeof key === 'string').join('.');
   return error.issues.map(({ code, path }) => `${code} at ${formatPath(path)}`).join(', ');
 }
 
 /** Describes a thrown value without personal data. */
 export function createErrorChain(error: unknown, maxLength = MAX_CHAIN_LENGTH): ErrorChain {
-  if (!(error instanceof Error)) return [{ name: 'ThrownValue', message: typeof error, frames: [] }];
+  if (!(error instanceof Error))
+    return [{ name: 'ThrownValue', message: typeof error, frames: [] }];
   const description = {
     name: nameSchema.safeParse(error.name).data ?? 'Error',
-    message: redactMessage(getMessage(error).slice(0, 2 * MAX_MESSAGE_LENGTH)).slice(0, MAX_MESSAGE_LENGTH),
+    message: redactMessage(getMessage(error).slice(0, 2 * MAX_MESSAGE_LENGTH)).slice(
+      0,
+      MAX_MESSAGE_LENGTH,
+    ),
     frames: parseFrames(error),
   };
   const hasCause = error.cause !== undefined && maxLength > 1;

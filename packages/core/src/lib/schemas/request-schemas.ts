@@ -17,3 +17,6 @@ export function defineImageUpload(maxImageBytes: number) {
     maxBodyBytes: maxLength + 1024,
   };
 }
+
+/** The `version` of the record that an edit started from. A save without it overwrites any version. */
+export const expectedVersionSchema = z.string().max(100).optional();

@@ -1,12 +1,19 @@
 import { CARD_COLORS } from '@guide/core/cards';
-import { cardProgramContentSchema, type CardProgram } from '@guide/core/club';
-import { cardProgramRoutes } from '@guide/core/contracts/club';
+import { cardProgramContentSchema } from '@guide/core/club';
+import { cardProgramRoutes, type ModeratedCardProgram } from '@guide/core/contracts/club';
 import { ColorSwatch } from '@mantine/core';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { QueryState } from '../../../ui';
-import { FormDialog, PhotosInput, TextareaField, TextField, useRecordId } from '../form';
+import {
+  FormDialog,
+  PhotosInput,
+  TextareaField,
+  TextField,
+  useRecordId,
+  useVersionedRecord,
+} from '../form';
 import {
   DataTable,
   DeleteButton,
@@ -16,16 +23,26 @@ import {
   useCardPrograms,
 } from '../shared';
 
-function ProgramDialog({ program, onClose }: { program?: CardProgram; onClose: () => void }) {
+function ProgramDialog(props: { program?: ModeratedCardProgram; onClose: () => void }) {
   const { t } = useTranslation('backOffice');
-  const params = { id: useRecordId(program) };
+  const params = { id: useRecordId(props.program) };
+  const [program, handleSaveError] = useVersionedRecord(props.program, async () => {
+    const { programs } = await api.request(cardProgramRoutes.listPrograms, {});
+    return programs.find(({ id }) => id === params.id);
+  });
+  // The form detects a cleared field only by its key.
+  const storedValues = program && { logoPhotoId: undefined, ...program };
   return (
     <FormDialog
       title={program?.name ?? t('cardPrograms.create')}
       schema={cardProgramContentSchema}
-      defaultValues={program ?? { name: '', description: '', color: CARD_COLORS.green }}
-      sendRequest={(body) => api.request(cardProgramRoutes.saveProgram, { params, body })}
-      onClose={onClose}
+      defaultValues={storedValues ?? { name: '', description: '', color: CARD_COLORS.green }}
+      storedValues={storedValues}
+      sendRequest={(values) => {
+        const body = { ...values, expectedVersion: program?.version };
+        return api.request(cardProgramRoutes.saveProgram, { params, body }).catch(handleSaveError);
+      }}
+      onClose={props.onClose}
     >
       {(control) => (
         <>

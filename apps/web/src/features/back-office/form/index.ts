@@ -12,3 +12,4 @@ export { PhotosInput } from './photos-input';
 export { PositionFields } from './position-fields';
 export { ReasonButton } from './reason-button';
 export { useRecordId } from './use-record-id';
+export { useVersionedRecord } from './use-versioned-record';

@@ -1,35 +1,46 @@
-import { parkingModerationRoutes } from '@guide/core/contracts/parking';
-import {
-  NATIONAL_SMS_NUMBER_TEMPLATE,
-  parkingZoneInputSchema,
-  type ParkingZone,
-} from '@guide/core/parking';
+import { parkingModerationRoutes, type ModeratedZone } from '@guide/core/contracts/parking';
+import { NATIONAL_SMS_NUMBER_TEMPLATE, parkingZoneInputSchema } from '@guide/core/parking';
 import { SimpleGrid, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import classes from '../back-office.module.css';
-import { FormDialog, NumberField, TextField, useRecordId } from '../form';
+import { FormDialog, NumberField, TextField, useRecordId, useVersionedRecord } from '../form';
 import { PaidPeriodsField } from './paid-periods-field';
 import { PolygonField } from './polygon-field';
 
-export function ZoneDialog({ zone, onClose }: { zone?: ParkingZone; onClose: () => void }) {
+/** The form detects a cleared field only by its key. */
+const ABSENT_VALUES = Object.fromEntries(
+  Object.keys(parkingZoneInputSchema.shape).map((name) => [name, undefined]),
+);
+
+export function ZoneDialog(props: { zone?: ModeratedZone; onClose: () => void }) {
   const { t } = useTranslation('backOffice');
-  const params = { id: useRecordId(zone) };
+  const params = { id: useRecordId(props.zone) };
+  const { getZone, saveZone } = parkingModerationRoutes;
+  const [zone, handleSaveError] = useVersionedRecord(
+    props.zone,
+    async () => (await api.request(getZone, { params })).zone,
+  );
+  const storedValues = zone && { ...ABSENT_VALUES, ...zone };
   return (
     <FormDialog
       isWide
       title={zone ? `${zone.code}, ${zone.city}` : t('zones.create')}
       schema={parkingZoneInputSchema}
       defaultValues={
-        zone ?? {
+        storedValues ?? {
           code: '',
           city: '',
           smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE,
           polygon: { type: 'MultiPolygon', coordinates: [] },
         }
       }
-      sendRequest={(body) => api.request(parkingModerationRoutes.saveZone, { params, body })}
-      onClose={onClose}
+      storedValues={storedValues}
+      sendRequest={(values) => {
+        const body = { ...values, expectedVersion: zone?.version };
+        return api.request(saveZone, { params, body }).catch(handleSaveError);
+      }}
+      onClose={props.onClose}
     >
       {(control) => (
         <div className={classes.columns}>
@@ -66,7 +77,8 @@ export function ZoneDialog({ zone, onClose }: { zone?: ParkingZone; onClose: () 
             </SimpleGrid>
             <PaidPeriodsField control={control} />
           </Stack>
-          <PolygonField control={control} />
+          {/* The editor reads the polygon only when it starts. */}
+          <PolygonField key={zone?.version} control={control} />
         </div>
       )}
     </FormDialog>

@@ -2,9 +2,10 @@ import {
   fixedCameraSchema,
   roadEventModerationRoutes,
   type FixedCamera,
+  type ModeratedRoadEvent,
 } from '@guide/core/contracts/road-event-moderation';
 import { COMPASS_POINTS, COMPASS_STEP_DEGREES } from '@guide/core/geo';
-import { cameraSubtypeSchema, cameraTypeSchema, type RoadEvent } from '@guide/core/road-events';
+import { cameraSubtypeSchema, cameraTypeSchema } from '@guide/core/road-events';
 import { convertSpeedKmh } from '@guide/core/text-values';
 import { AngleSlider, Group, Stack } from '@mantine/core';
 import { useController, useWatch, type Control } from 'react-hook-form';
@@ -18,6 +19,7 @@ import {
   SelectField,
   TextareaField,
   useRecordId,
+  useVersionedRecord,
 } from '../form';
 
 const COMPASS_MARKS = COMPASS_POINTS.map((_, index) => ({ value: index * COMPASS_STEP_DEGREES }));
@@ -97,28 +99,49 @@ function CameraFields({ control }: { control: Control<FixedCamera> }) {
   );
 }
 
-export function CameraDialog({ camera, onClose }: { camera?: RoadEvent; onClose: () => void }) {
+type Camera = Omit<ModeratedRoadEvent, 'reporter'>;
+
+function extractValues({
+  type,
+  subtype,
+  lat,
+  lon,
+  heading,
+  speedLimit,
+  note = '',
+}: Camera): FixedCamera {
+  return {
+    type: cameraTypeSchema.catch('speedcam').parse(type),
+    subtype: cameraSubtypeSchema.safeParse(subtype).data,
+    lat,
+    lon,
+    heading,
+    speedLimit,
+    note,
+  };
+}
+
+export function CameraDialog(props: { camera?: Camera; onClose: () => void }) {
   const { t } = useTranslation('backOffice');
-  const params = { id: useRecordId(camera) };
-  const { type, subtype, lat, lon, heading, speedLimit, note = '' } = camera ?? {};
+  const { getEvent, saveFixedCamera } = roadEventModerationRoutes;
+  const params = { id: useRecordId(props.camera) };
+  const [camera, handleSaveError] = useVersionedRecord(
+    props.camera,
+    async () => (await api.request(getEvent, { params })).event,
+  );
+  const storedValues = camera && extractValues(camera);
   return (
     <FormDialog
       isWide
       title={t(camera ? 'roadEvents.editCamera' : 'roadEvents.createCamera')}
       schema={fixedCameraSchema}
-      defaultValues={{
-        type: cameraTypeSchema.catch('speedcam').parse(type),
-        subtype: cameraSubtypeSchema.safeParse(subtype).data,
-        lat,
-        lon,
-        heading,
-        speedLimit,
-        note,
+      defaultValues={storedValues ?? { type: 'speedcam', note: '' }}
+      storedValues={storedValues}
+      sendRequest={(values) => {
+        const body = { ...values, expectedVersion: camera?.version };
+        return api.request(saveFixedCamera, { params, body }).catch(handleSaveError);
       }}
-      sendRequest={(body) =>
-        api.request(roadEventModerationRoutes.saveFixedCamera, { params, body })
-      }
-      onClose={onClose}
+      onClose={props.onClose}
     >
       {(control) => <CameraFields control={control} />}
     </FormDialog>

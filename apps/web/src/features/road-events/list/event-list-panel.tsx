@@ -3,6 +3,7 @@ import { Plus } from 'lucide-react';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
+import { useFormatter } from '../../../i18n/use-language';
 import { SettlementSearch } from '../../../map';
 import { ErrorAlert, LoadingState } from '../../../ui';
 import { Panel } from '../panel';
@@ -12,6 +13,7 @@ import { EventList } from './event-list';
 
 export function EventListPanel() {
   const { t } = useTranslation('roadEvents');
+  const { formatDateTime } = useFormatter();
   const [searchParams, setSearchParams] = useSearchParams();
   const { filter, isFilterValid, query } = useRoadMap();
   const search = formatEventFilter(filter);
@@ -36,6 +38,11 @@ export function EventListPanel() {
         <SettlementSearch />
         <EventFilters />
         <ErrorAlert error={query.error} onRetry={query.refetch} />
+        {query.data?.staleSince && (
+          <Alert color="warning">
+            {t('list.stale', { time: formatDateTime(Date.parse(query.data.staleSince)) })}
+          </Alert>
+        )}
         {query.data?.isTruncated && <Alert color="warning">{t('list.truncated')}</Alert>}
       </Stack>
       {query.isLoading && <LoadingState />}

@@ -50,6 +50,18 @@ export const backOffice = {
     period: 'The end must be after the start.',
     website: 'Enter a full address that starts with https://.',
   },
+  appErrors: {
+    title: 'App errors',
+    description:
+      'What failed on phones in the last 30 days, by app version. Open an error to see its stack trace.',
+    search: 'Message or function',
+    error: 'Error',
+    crash: 'Crash',
+    version: 'Version',
+    count: 'Count',
+    lastSeen: 'Last seen',
+    firstSeen: 'First: {{time}}',
+  },
   problems: { ...shared.problems, ...shared.moderatorProblems },
   fields: {
     ...shared.fields,

@@ -39,6 +39,7 @@ export const legal = {
         items: [
           'The website sets one cookie when you sign in. It lasts 30 days. Your browser also remembers your language and theme.',
           'To limit abuse, we keep keyed hashes of e-mail and IP addresses for about a day. The application’s logs hold no addresses, codes, plates or card numbers.',
+          'When something fails in the app, it sends us its version, the type of phone (Android or iPhone) and a technical description of the error. The report has no position, names or numbers of yours, and no link to you. We delete it 30 days after the error last occurred.',
         ],
       },
       {
@@ -46,7 +47,7 @@ export const legal = {
         items: [
           'On the Account page, here or in the app, you can download your data, correct your profile and delete your account.',
           'Deletion takes effect at once. Your road reports and your votes on past events stay, without notes and with no link to you. Approved places stay on the map.',
-          'We keep the time of the deletion and a hash of the account’s random id. Each phone that you used checks for it, also after you sign out, and erases its copy of your data.',
+          'We keep the time of the deletion and a hash of the account’s random id. Each phone that you used checks for it, also after you sign out, and erases its copy of your data. Our logs have the hash too, so that we can delete the account again if we restore a backup.',
           'After a suspension we keep a keyed hash of the e-mail address for a year, also if the account is deleted. It serves only to apply the suspension to a new account.',
           'You can complain to the Hungarian data protection authority, NAIH.',
         ],

@@ -32,6 +32,7 @@ export const roadEvents = {
     emptyArea: 'Nothing is reported in this part of the map.',
     showAll: 'Show all events',
     empty: 'No event matches. Try another time or type.',
+    stale: 'The map has not been updated since {{time}}. Newer events are missing.',
     truncated: 'There are too many events at this time, so only the latest are shown.',
   },
   detail: {

@@ -51,6 +51,18 @@ export const backOffice: typeof en = {
     period: 'A vége legyen később, mint a kezdete.',
     website: 'Teljes címet adj meg, https:// kezdettel.',
   },
+  appErrors: {
+    title: 'Alkalmazáshibák',
+    description:
+      'A telefonokon az elmúlt 30 napban előfordult hibák, verziónként. A hívási lánchoz nyisd le a hibát.',
+    search: 'Üzenet vagy függvény',
+    error: 'Hiba',
+    crash: 'Összeomlás',
+    version: 'Verzió',
+    count: 'Esetek',
+    lastSeen: 'Utoljára',
+    firstSeen: 'Először: {{time}}',
+  },
   problems: { ...shared.problems, ...shared.moderatorProblems },
   fields: {
     ...shared.fields,

@@ -41,6 +41,7 @@ export const legal: typeof en = {
         items: [
           'A weboldal bejelentkezéskor egyetlen sütit helyez el, amely 30 napig él. A böngésződ a nyelvet és a témát is megjegyzi.',
           'A visszaélések korlátozásához nagyjából egy napig őrizzük az e-mail- és IP-címek kulcsolt lenyomatát. Az alkalmazás naplóiba nem kerül cím, kód, rendszám vagy kártyaszám.',
+          'Ha az alkalmazás hibába ütközik, elküldi nekünk a verziószámát, a telefon fajtáját (Android vagy iPhone) és a hiba műszaki leírását. Ebben nincs helyadat, név vagy azonosító, és nem köthető hozzád. A hiba utolsó előfordulása után 30 nappal töröljük.',
         ],
       },
       {
@@ -48,7 +49,7 @@ export const legal: typeof en = {
         items: [
           'A Fiók oldalon – itt vagy az alkalmazásban – letöltheted az adataidat, javíthatod a profilodat, és törölheted a fiókodat.',
           'A törlés azonnali. A közúti bejelentéseid és a már véget ért eseményekre leadott szavazataid megjegyzés nélkül, hozzád nem köthetően megmaradnak. A jóváhagyott helyek a térképen maradnak.',
-          'Megőrizzük a törlés idejét és a fiók véletlen azonosítójának lenyomatát. Ezt minden telefonod ellenőrzi, kijelentkezés után is, és törli a rajta tárolt adataidat.',
+          'Megőrizzük a törlés idejét és a fiók véletlen azonosítójának lenyomatát. Ezt minden telefonod ellenőrzi, kijelentkezés után is, és törli a rajta tárolt adataidat. A lenyomat a naplóinkba is bekerül, hogy egy biztonsági mentés visszaállítása után újra törölhessük a fiókot.',
           'Felfüggesztés után egy évig megőrizzük az e-mail-cím kulcsolt lenyomatát, akkor is, ha a fiókot törlik. Ez csak arra szolgál, hogy a felfüggesztés az új fiókra is érvényes legyen.',
           'Panasszal a Nemzeti Adatvédelmi és Információszabadság Hatósághoz (NAIH) fordulhatsz.',
         ],

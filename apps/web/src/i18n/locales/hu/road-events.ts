@@ -33,6 +33,7 @@ export const roadEvents: typeof en = {
     emptyArea: 'A térképnek ezen a részén nincs jelzés.',
     showAll: 'Minden esemény mutatása',
     empty: 'Nincs ilyen esemény. Próbálj másik időpontot vagy típust.',
+    stale: 'A térkép {{time}} óta nem frissült, ezért az újabb események hiányoznak.',
     truncated: 'Ekkor túl sok az esemény, ezért csak a legújabbak látszanak.',
   },
   detail: {
