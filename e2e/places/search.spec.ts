@@ -13,7 +13,7 @@ test('an address is found offline, shown on the map, and kept as recent, Home an
   await page
     .getByRole('button', { name: /^Andrássy út Budapest Number 99 is not on the map/ })
     .click();
-  await expect(page.getByRole('button', { name: 'Work Andrássy út, Budapest' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Work Andrássy út 99, Budapest' })).toBeVisible();
 
   await page.getByRole('searchbox').fill('1065 Budapest, Hajós u. 15.');
   await expect(getPlaceRows(page)).toHaveText([/^Hajós utca 15/]);

@@ -30,16 +30,18 @@ const budapest = createLocality('Budapest', 47.5, 19.05, {});
 const district = { kind: 'district', parent: budapest } as const;
 const fifth = createLocality('V. kerület', 47.501, 19.05, { ...district, postcodes: [1052] });
 const fourth = createLocality('IV. kerület', 47.57, 19.09, { ...district, postcodes: [1042] });
+const sixth = createLocality('VI. kerület', 47.502, 19.05, district);
 const ujpest = createLocality('Újpest', 47.56, 19.09, { kind: 'quarter', parent: fourth });
 const siofok = createLocality('Siófok', 46.9, 18.05, { population: 25_000, postcodes: [8600] });
 const baja = createLocality('Baja', 46.18, 18.95, { population: 34_000 });
 const addressFile = encodeAddressFile(
-  [budapest, fifth, fourth, ujpest, siofok, baja],
+  [budapest, fifth, fourth, sixth, ujpest, siofok, baja],
   [
     createStreet('Batthyány Lajos utca', siofok, '3', '24', '24/A', '30-34', '51/B'),
     createStreet('Kossuth Lajos utca', siofok),
     createStreet('Kossuth Lajos utca', fifth),
     createStreet('Kossuth Lajos utca', fourth),
+    createStreet('Kossuth Lajos utca', sixth),
     createStreet('Kossuth Lajos tér', fifth),
     createStreet('Kossuth utca', baja),
     createStreet('Áprily Lajos utca', baja),
@@ -87,6 +89,7 @@ describe('searchAddresses', () => {
     ['siofok k', 'Siófok Kossuth Lajos utca'],
     ['8600 kossuth', 'Siófok Kossuth Lajos utca'],
     ['kossuth u', 'V. Kossuth Lajos utca'],
+    ['vi. kossuth', 'VI. Kossuth Lajos utca'],
     ['kossuth ter', 'V. Kossuth Lajos tér'],
     ['1042 Budapest Kossuth u.', 'IV. Kossuth Lajos utca'],
     ['Bp. IV. Kossuth u.', 'IV. Kossuth Lajos utca'],
@@ -109,7 +112,7 @@ describe('searchAddresses', () => {
     expect(formatMatch(searchAddresses(text)[0])).toBe(expected);
   });
 
-  it('lists the nearest of equal names first, and each once', () => {
+  it('lists the nearest of equal names first, and a street between two districts once', () => {
     expect(searchAddresses('kossuth lajos utca', siofok).map(formatMatch).slice(0, 3)).toEqual([
       'Siófok Kossuth Lajos utca',
       'V. Kossuth Lajos utca',

@@ -1,5 +1,5 @@
 import type { Steps } from '@guide/core/async';
-import type { Coordinates } from '@guide/core/geo';
+import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import type { ByteSource } from '../byte-source';
 import { UNITS_PER_DEGREE } from '../format/grid';
 import { createQueryParser } from './address-query';
@@ -11,6 +11,8 @@ import { createCandidateRanker, type Candidate } from './rank-candidates';
 
 /** Candidates beyond `limit` replace duplicates, and can rise by having the house number. */
 const SPARE_CANDIDATE_COUNT = 8;
+/** A street on the border of two districts has a part in each, about this close together. */
+const MAX_DUPLICATE_DISTANCE_METERS = 600;
 
 export interface AddressMatch extends Coordinates {
   /** A locality is a settlement, a district or a quarter. */
@@ -97,6 +99,23 @@ function readMatch(
   };
 }
 
+interface SearchResult {
+  candidate: Candidate;
+  match: AddressMatch;
+}
+
+function isSameResult({ localityParents }: AddressTables, first: SearchResult, second: SearchResult): boolean {
+  const { localityId, street } = first.candidate;
+  if (street?.nameId !== second.candidate.street?.nameId) return false;
+  if (localityId === second.candidate.localityId) return true;
+  return (
+    street !== undefined &&
+    localityParents[localityId]! >= 0 &&
+    localityParents[localityId] === localityParents[second.candidate.localityId] &&
+    getDistanceMeters(first.match, second.match) <= MAX_DUPLICATE_DISTANCE_METERS
+  );
+}
+
 /** @throws {StreetFileError} here or from a later search, when the part that it reads is damaged. */
 export function* openAddressIndex(source: ByteSource): Steps<AddressIndex> {
   const tables = yield* readAddressTables(source);
@@ -106,17 +125,15 @@ export function* openAddressIndex(source: ByteSource): Steps<AddressIndex> {
     searchAddresses(text, { origin, limit, isComplete = false }) {
       const queries = parseQueries(text, isComplete);
       return rankCandidates(queries, origin, limit + SPARE_CANDIDATE_COUNT)
-        .map((candidate) => readMatch(tables, candidate))
-        .sort((first, second) => first.cost - second.cost)
+        .map((candidate) => ({ candidate, match: readMatch(tables, candidate) }))
+        .sort((first, second) => first.match.cost - second.match.cost)
         .filter(
-          ({ lat, lon, area, cost }, index, matches) =>
-            cost < matches[0]!.cost + MAX_COST_GAP &&
-            index ===
-              matches.findIndex(
-                (other) => other.lat === lat && other.lon === lon && other.area === area,
-              ),
+          (result, index, results) =>
+            result.match.cost < results[0]!.match.cost + MAX_COST_GAP &&
+            index === results.findIndex((other) => isSameResult(tables, result, other)),
         )
-        .slice(0, limit);
+        .slice(0, limit)
+        .map(({ match }) => match);
     },
   };
 }

@@ -11,8 +11,9 @@ import { favoriteKindSchema, type FavoriteKind } from './search-service';
 
 const FAVORITE_ICONS = { home: House, work: Briefcase };
 
-function formatAddress({ name, area }: Destination): string {
-  return area ? `${name}, ${area}` : name;
+function formatAddress({ name, missingHouseNumber, area }: Destination): string {
+  const address = missingHouseNumber ? `${name} ${missingHouseNumber}` : name;
+  return area ? `${address}, ${area}` : address;
 }
 
 /** Opens Home or Work, or asks for its address. */
