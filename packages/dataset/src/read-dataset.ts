@@ -12,6 +12,7 @@ import { getErrorMessage } from '@guide/core/text';
 import { createBufferSource, openStreetNetwork } from '@guide/streets';
 import { encodeAddressFile, openAddressIndex } from '@guide/streets/addresses';
 import type { z } from 'zod';
+import { createSettlementLocality } from './build/locality-collector';
 import {
   DATASET_FILE_NAMES,
   datasetManifestSchema,
@@ -113,10 +114,7 @@ export async function readAddressFile(
   if (counts.houseNumbers === undefined) {
     const schema = sourceSettlementSchema.array();
     const settlements = await readDatasetFile(directory, DATASET_FILE_NAMES.settlements, schema);
-    return encodeAddressFile(
-      settlements.map((settlement) => ({ ...settlement, kind: 'settlement', postcodes: [] })),
-      [],
-    );
+    return encodeAddressFile(settlements.map(createSettlementLocality), []);
   }
   const filePath = path.join(directory, DATASET_FILE_NAMES.addresses);
   try {

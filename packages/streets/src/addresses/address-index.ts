@@ -104,7 +104,11 @@ interface SearchResult {
   match: AddressMatch;
 }
 
-function isSameResult({ localityParents }: AddressTables, first: SearchResult, second: SearchResult): boolean {
+function isSameResult(
+  { localityParents }: AddressTables,
+  first: SearchResult,
+  second: SearchResult,
+): boolean {
   const { localityId, street } = first.candidate;
   if (street?.nameId !== second.candidate.street?.nameId) return false;
   if (localityId === second.candidate.localityId) return true;
