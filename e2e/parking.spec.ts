@@ -196,7 +196,7 @@ test("a session takes five taps with Android's composer, and another phone offer
   await pressButton(app, 'Start parking');
   await closeComposer(app, 'ABC123', 'Send');
   await pressButton(app, 'Confirmed');
-  await expect(page.getByText('Parking is active').filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Active parking' })).toBeVisible();
 
   await app.synchronizeData();
   await otherApp.launch('/parking', { position: POSITIONS.insideZoneZ1 });

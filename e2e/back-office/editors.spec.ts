@@ -98,6 +98,7 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
   await clickMap(page, 80, 200);
   await clickButton(page, 'Undo');
   await clickButton(page, 'Add a period');
+  await page.getByLabel('Rest day: free all day').check();
   await expectNoSeriousAxeViolations(page);
   await submitDialog(page, {
     'Zone code': '0042',
@@ -110,6 +111,7 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
     code: '0042',
     tariffPerHour: 450,
     paidPeriods: [{ dayType: 'workingDay', startMinute: 480, endMinute: 1440 }],
+    unknownDayTypes: ['saturday'],
   });
 
   await test.step('a dragged vertex changes no other vertex, hole or part', async () => {
@@ -143,6 +145,9 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
     id: '2099-12-12',
     isWorkingDay: true,
   });
+  await clickButton(page, 'These are all');
+  await expect(page.getByRole('button', { name: 'Withdraw' })).toBeVisible();
+  await expectPublicRecord(server, parkingRoutes.listSwappedDayChanges, { id: '2099' });
 });
 
 test('a moderator previews and imports car parks, then edits a tariff', async ({

@@ -85,6 +85,10 @@ export function createRouteCases({
       ['Pending event', { submissionId: submissionIds.event }],
     ],
     '/trip-settings': [['Remind me to pay']],
+    '/submissions/tariff': [
+      ['Photo of the price board', { placeId: carParkId }],
+      ['Pending tariff', { placeId: carParkId, submissionId: submissionIds.tariff }],
+    ],
     '/vehicles': [['Own van']],
     '/vehicles/edit': [['Licence plate'], ['Own van', { id: vehicleId }]],
     '/wallet/[id]': [['Enlarge', { id: cardId }]],

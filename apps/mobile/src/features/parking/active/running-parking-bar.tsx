@@ -16,6 +16,7 @@ import {
 } from '../../../ui';
 import { getStopPath, PARKING_PATH } from '../parking-paths';
 import { useUnresolvedSession } from '../use-parking-state';
+import { useQuoteFormatter } from '../use-quote-formatter';
 import { useSessionStatus } from './use-session-status';
 
 /** Floats over the home map while a session is unresolved. */
@@ -48,10 +49,12 @@ export function RunningParkingBar() {
 
 function SessionLines({ session }: { session: ParkingSession }) {
   const { t } = useTranslation('parking');
-  const { formatDuration, formatPrice } = useFormatter();
+  const { formatDuration } = useFormatter();
+  const formatQuote = useQuoteFormatter();
   const styles = useStyles();
-  const { name, tone, elapsedMs, costEstimate } = useSessionStatus(session);
-  const figures = name === 'failed' ? [] : [formatDuration(elapsedMs), formatPrice(costEstimate)];
+  const { name, tone, elapsedMs, costEstimate, isUpperBound } = useSessionStatus(session);
+  const cost = formatQuote({ cost: costEstimate, isUpperBound });
+  const figures = name === 'failed' ? [] : [formatDuration(elapsedMs), cost];
   return (
     <View style={styles.lines}>
       <Text weight="bold" isTabular>

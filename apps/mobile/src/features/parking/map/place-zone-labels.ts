@@ -3,7 +3,7 @@ import type { ParkingZone, ZoneIndex } from '@guide/core/parking';
 import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
 
 /** Larger than a label, so that no two labels overlap. */
-const CELL_WIDTH_DP = 96;
+const CELL_WIDTH_DP = 112;
 const CELL_HEIGHT_DP = 32;
 /** The cosine of Hungary's latitude. A constant keeps the grid fixed while the map pans. */
 const LAT_DEGREES_PER_LON_DEGREE = 0.68;

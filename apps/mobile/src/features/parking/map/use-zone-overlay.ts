@@ -49,11 +49,13 @@ export function useZoneOverlay(
     () =>
       placements.map(({ zone, position }) => {
         const terms = ruleIndex.getTerms(zone, timeMs);
-        const isFree =
-          isTariffCurrent(terms, timeMs) &&
-          getPaymentState(terms, timeMs, swappedDays).status === 'unpaid';
         const price = t('tariff.perHour', { price: formatPrice(terms.tariffPerHour) });
-        return { ...position, id: zone.id, text: isFree ? t('cost.freeNow') : price };
+        const label = { ...position, id: zone.id };
+        if (!isTariffCurrent(terms, timeMs)) {
+          return { ...label, text: `${price} (${terms.dataDate?.slice(0, 4) ?? '?'})` };
+        }
+        const isFree = getPaymentState(terms, timeMs, swappedDays).status === 'unpaid';
+        return { ...label, text: isFree ? t('cost.freeNow') : price };
       }),
     [placements, ruleIndex, swappedDays, timeMs, t, formatPrice],
   );

@@ -84,9 +84,9 @@ export function StartFooter(props: StartFooterProps) {
           {t('start.beforePaidHours')}
         </Text>
       )}
-      {zone && hasAlternatives && (
+      {request && hasAlternatives && (
         <Text variant="caption" color="warning" weight="bold" align="center">
-          {t('start.verifyZone', { zoneCode: zone.code })}
+          {t('start.verifyZone', { zoneCode: request.zone.code })}
         </Text>
       )}
       {request ? (

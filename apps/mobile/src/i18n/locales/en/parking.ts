@@ -21,7 +21,7 @@ export const parking = {
     probablyFreeUntil: 'Probably free until {{time}}',
     alwaysFree: 'No paid hours here',
     unknown: 'You may have to pay now',
-    laterPrice: 'In paid hours {{price}}',
+    laterPrice: 'Otherwise {{price}}',
     limit: 'at most {{duration}}',
     noLimit: 'no time limit',
     unknownToday: 'We do not know today’s paid hours. They are on the sign.',

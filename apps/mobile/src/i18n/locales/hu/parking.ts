@@ -22,7 +22,7 @@ export const parking: typeof en = {
     probablyFreeUntil: 'Valószínűleg ingyenes {{time}}-ig',
     alwaysFree: 'Itt nincs fizetős időszak',
     unknown: 'Lehet, hogy most fizetős',
-    laterPrice: 'Fizetős időben {{price}}',
+    laterPrice: 'Máskor {{price}}',
     limit: 'legfeljebb {{duration}}',
     noLimit: 'nincs időkorlát',
     unknownToday: 'A mai fizetős időszakot nem ismerjük, a táblán megtalálod.',
