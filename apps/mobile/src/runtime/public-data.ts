@@ -40,7 +40,7 @@ export async function openPublicData(
   const lastPollStore = createStore(() => ({ dataAgeMs: 0 }));
   const recordPoll = () =>
     lastPollStore.setState({
-      dataAgeMs: platform.clock.getTimeMs() - roadEvents.store.getState().syncedAtMs,
+      dataAgeMs: Math.abs(platform.clock.getTimeMs() - roadEvents.store.getState().syncedAtMs),
     });
   sync.registerTask({
     intervalMs: 0,

@@ -43,6 +43,8 @@ test("road events are as old as the server's copy while it has no database, also
     return publicData.lastPollStore.getState().dataAgeMs;
   }
 
+  expect(await pollDataAgeMs()).toBe(0);
+
   await proxy.stop();
   server.clock.advanceTime(3 * HOUR_MS);
   await expect.poll(pollDataAgeMs, { timeout: 30_000, interval: 250 }).toBe(3 * HOUR_MS);

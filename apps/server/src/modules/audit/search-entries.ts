@@ -6,30 +6,25 @@ import {
   auditEntryView,
 } from '../../infrastructure/audit';
 import { matchSearchWords } from '../../infrastructure/database';
-import { IS_NAMED_BY_ID, MEMBER_TARGET, STORED_TARGETS, type StoredTarget } from './targets';
+import { userView } from '../accounts';
+import { IS_NAMED_BY_ID, STORED_TARGETS } from './targets';
 
 const { actorId, targetId } = auditEntryView;
 
-function selectTargets({ id, nameColumns, indexedColumns }: StoredTarget, word: string): SQL {
-  const isMatch = and(
-    indexedColumns && matchSearchWords(word, indexedColumns),
-    matchSearchWords(word, nameColumns),
-  );
-  return sql`(SELECT id FROM ${id.table} WHERE ${isMatch}) AS target`;
-}
+/** The actors are few, whereas a word such as `gmail` matches most members. */
+const IS_ACTOR = sql`${userView.id} = any(ARRAY(SELECT DISTINCT actor_id FROM ${auditEntryView}))`;
 
 /** Returns one condition for each table in which `word` can occur. */
 function listWordConditions(word: string): (SQL | undefined)[] {
+  const isMatchingActor = and(IS_ACTOR, matchSearchWords(word, [userView.email]));
   return [
     matchSearchWords(word, AUDIT_SEARCH_COLUMNS),
     and(IS_NAMED_BY_ID, matchSearchWords(word, [targetId])),
-    sql`${actorId} IN (SELECT id FROM ${selectTargets(MEMBER_TARGET, word)})`,
-    ...STORED_TARGETS.map((target) =>
-      and(
-        target.isTarget,
-        sql`${targetId} IN (SELECT id::text FROM ${selectTargets(target, word)})`,
-      ),
-    ),
+    sql`${actorId} = any(ARRAY(SELECT id FROM ${userView} WHERE ${isMatchingActor}))`,
+    ...STORED_TARGETS.map(({ isTarget, id, nameColumns, searchColumns = nameColumns }) => {
+      const isMatch = matchSearchWords(word, searchColumns);
+      return and(isTarget, sql`${targetId} IN (SELECT id::text FROM ${id.table} WHERE ${isMatch})`);
+    }),
   ];
 }
 

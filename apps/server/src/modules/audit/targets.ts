@@ -8,25 +8,23 @@ import { roadEventView } from '../road-events';
 
 const { action, details, targetId } = auditEntryView;
 
-export interface StoredTarget {
+interface StoredTarget {
   /** Selects the entries whose `targetId` is a value of `id`. */
   isTarget: SQL;
   id: PgColumn;
   nameColumns: PgColumn[];
   /** The columns of the table's search index, if it has more than `nameColumns`. */
-  indexedColumns?: PgColumn[];
+  searchColumns?: PgColumn[];
 }
-
-export const MEMBER_TARGET: StoredTarget = {
-  isTarget: eq(AUDIT_TARGET_TYPE, 'member'),
-  id: userView.id,
-  nameColumns: [userView.email],
-  indexedColumns: [userView.email, userView.displayName],
-};
 
 /** An entry stores no member's name or address, so these are read from the target's own row. */
 export const STORED_TARGETS: StoredTarget[] = [
-  MEMBER_TARGET,
+  {
+    isTarget: eq(AUDIT_TARGET_TYPE, 'member'),
+    id: userView.id,
+    nameColumns: [userView.email],
+    searchColumns: [userView.email, userView.displayName],
+  },
   {
     isTarget: inArray(action, ['card-request.send', 'card-request.reject']),
     id: cardRequestView.id,

@@ -84,6 +84,15 @@ describe('photos', () => {
       async () => (await createImage(900, 900).jpeg().toBuffer()).subarray(0, 1500),
     ],
     ['too many pixels', () => createImage(6400, 6400).png({ compressionLevel: 1 }).toBuffer()],
+    [
+      'an interlaced PNG that takes too much memory',
+      () =>
+        createImage(4500, 4500)
+          .ensureAlpha()
+          .toColourspace('rgb16')
+          .png({ progressive: true, compressionLevel: 1 })
+          .toBuffer(),
+    ],
   ])('rejects %s', async (_, createBytes) => {
     expect(await getProblemCode(uploadPhoto(author, await createBytes()))).toBe('invalid-image');
   });
