@@ -81,6 +81,10 @@ test('drive mode keeps the screen awake, allows landscape and applies its settin
   await expect(speed).toHaveCSS('color', 'rgb(20, 33, 26)');
   await page.getByRole('radio', { name: 'On' }).click();
   await expect(speed).toHaveCSS('color', 'rgb(234, 241, 236)');
+  await expect(page.getByRole('switch', { name: 'Learn my routes' })).toBeChecked();
+  await page.getByRole('button', { name: 'Erase learned routes' }).click();
+  await page.getByRole('button', { name: 'Erase', exact: true }).click();
+  await expect(page.getByText('Learned routes erased')).toBeVisible();
   await page.getByRole('button', { name: 'Sound test' }).click();
   await expect(page.getByText('Heard nothing?')).toBeVisible();
   await expectNoSeriousAxeViolations(page);

@@ -1,9 +1,8 @@
-import { readdir } from 'node:fs/promises';
-import path from 'node:path';
 import { getTestDataPath } from '@guide/core/test/test-data';
 import { getDatasetDirectory } from '@guide/dataset/test';
 import { expect, it } from 'vitest';
 import { runReplayCommand } from '../../test/replay-command';
+import { listTraceFiles } from './replay-files';
 
 /** The bounds are the figures in docs/alerts.md, with a margin of about one failure each. */
 const SUITES = [
@@ -16,9 +15,7 @@ it.each(SUITES)(
   'keeps its accuracy on the $suite drives',
   async ({ suite, dataset, ...bounds }) => {
     const suiteDirectory = getTestDataPath(`drives/${suite}`);
-    const traceFiles = (await readdir(suiteDirectory))
-      .filter((name) => name.endsWith('.gpx'))
-      .map((name) => path.join(suiteDirectory, name));
+    const traceFiles = await listTraceFiles(suiteDirectory);
     const options = [
       '--dataset-directory',
       await getDatasetDirectory(dataset),

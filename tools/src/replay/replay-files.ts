@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sourceSpeedCameraSchema } from '@guide/core/dataset';
 import type { LocationFix } from '@guide/core/geo';
@@ -67,6 +67,11 @@ export async function readTraceEvents(
     id: sourceId ?? `camera-${index}`,
     isFixed: true,
   }));
+}
+
+export async function listTraceFiles(directory: string): Promise<string[]> {
+  const fileNames = (await readdir(directory)).filter((name) => name.endsWith('.gpx'));
+  return fileNames.sort().map((name) => path.join(directory, name));
 }
 
 export function readTraceFile(filePath: string): Promise<LocationFix[]> {

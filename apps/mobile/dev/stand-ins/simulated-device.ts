@@ -15,6 +15,7 @@ import { createFakeScreenController } from './fake-screen-controller';
 import { createFakeSecureStorage } from './fake-secure-storage';
 import { createFakeShortcutMenu } from './fake-shortcut-menu';
 import { createFakeSmsGateway } from './fake-sms-gateway';
+import { createWebCipher } from './web-cipher';
 
 interface SimulatedDeviceOptions {
   baseClock: Clock;
@@ -44,6 +45,7 @@ export function createSimulatedDevice({
     createUuid: () => crypto.randomUUID(),
     application: { version: '1.1.0', storeUrl: 'https://store.example.com/traffic-guide' },
     audio: createFakeAlertPlayer(clock),
+    cipher: createWebCipher(),
     documents: createFakeDocumentExchange(),
     links: createFakeLinkOpener(clock, device),
     location: createFakeLocationProvider(clock, device),

@@ -8,6 +8,7 @@ import { fetch } from 'expo/fetch';
 import { readExpoApplicationInfo } from './application/expo-application-info';
 import { createExpoAlertPlayer } from './audio/expo-alert-player';
 import { deleteCacheDirectory } from './cache-directory';
+import { createExpoCipher } from './cipher/expo-cipher';
 import { createExpoDatabaseDriver } from './database/expo-database-driver';
 import { createExpoBundledDataset, type DatasetAssets } from './dataset/expo-bundled-dataset';
 import { createExpoDeviceState } from './device/expo-device-state';
@@ -50,6 +51,7 @@ export function createExpoPlatformServices(
     createUuid: randomUUID,
     reportError,
     audio: createExpoAlertPlayer(reportError),
+    cipher: createExpoCipher(),
     databases: createExpoDatabaseDriver(),
     dataset: createExpoBundledDataset(datasetAssets),
     documents: createExpoDocumentExchange(),

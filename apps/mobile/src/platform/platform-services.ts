@@ -3,6 +3,7 @@ import type { Clock } from '@guide/core/time';
 import type { DatabaseDriver } from '@guide/replica/sqlite';
 import type { ApplicationInfo } from './application/application-info';
 import type { AlertPlayer } from './audio/alert-player';
+import type { Cipher } from './cipher/cipher';
 import type { BundledDataset } from './dataset/bundled-dataset';
 import type { DeviceState } from './device/device-state';
 import type { DocumentExchange } from './documents/document-exchange';
@@ -27,6 +28,7 @@ export interface PlatformServices {
   reportError: (error: unknown) => void;
   application: ApplicationInfo;
   audio: AlertPlayer;
+  cipher: Cipher;
   databases: DatabaseDriver;
   dataset: BundledDataset;
   device: DeviceState;

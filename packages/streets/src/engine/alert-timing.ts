@@ -13,9 +13,6 @@ const MIN_POSTPONED_PROBABILITY = 0.5;
 
 /** The shortest adequate warning is 80 m. The rest covers the error of the matched position. */
 const MIN_WARNING_METERS = 88;
-/** On a road that the driver rarely takes, a slow car needs only the room to hear it and stop. */
-const MIN_RARE_WARNING_METERS = 40;
-const MAX_RARE_PROBABILITY = 0.15;
 /** The time to hear an announcement and react. */
 const REACTION_SECONDS = 4;
 const DECELERATION_MPS2 = 3.5;
@@ -29,6 +26,8 @@ const MAX_TURN_PROBABILITY = 0.35;
  */
 const FORK_WARNING_SECONDS = 5.5;
 const MIN_FORK_PROBABILITY = 0.2;
+/** Nearer than this, the doubt is usually that of an ordinary turn, which the next fix resolves. */
+const MIN_FORK_WARNING_METERS = 50;
 
 export function isOnContinuation({ continuationProbability }: Detection): boolean {
   return continuationProbability >= MIN_FORK_PROBABILITY;
@@ -56,21 +55,24 @@ export function isAlertDue(
   if (distanceMeters > leadMeters) return false;
   if (probability >= FULL_LEAD_PROBABILITY) return true;
 
-  const speedMps = vehicle.leadSpeedKmh / KMH_PER_MPS;
-  const nextFixMeters = Math.max(vehicle.tunnelExitMeters, speedMps * vehicle.fixIntervalSeconds);
-  const stoppingMeters = speedMps * REACTION_SECONDS + speedMps ** 2 / (2 * DECELERATION_MPS2);
-  const canWait = (minMeters: number) =>
-    distanceMeters - nextFixMeters > Math.max(minMeters, stoppingMeters);
-
-  if (probability < (1 - MAX_TURN_OFF_PROBABILITY) * continuationProbability) {
-    const minMeters =
-      probability < MAX_RARE_PROBABILITY ? MIN_RARE_WARNING_METERS : MIN_WARNING_METERS;
-    return !canWait(minMeters) && continuationProbability >= MIN_POSTPONED_PROBABILITY;
-  }
+  const canWait = distanceMeters > getLastAlertMeters(vehicle);
+  const isPostponed = probability < (1 - MAX_TURN_OFF_PROBABILITY) * continuationProbability;
+  if (isPostponed) return !canWait && continuationProbability >= MIN_POSTPONED_PROBABILITY;
   return (
-    isDueOnContinuation(detection, vehicle, leadMeters) ||
-    (!canWait(MIN_WARNING_METERS) && isDuePastTurn(detection))
+    isDueOnContinuation(detection, vehicle, leadMeters) || (!canWait && isDuePastTurn(detection))
   );
+}
+
+/** Returns the distance within which the next fix would be too late to hear an alert and stop. */
+function getLastAlertMeters({
+  leadSpeedKmh,
+  fixIntervalSeconds,
+  tunnelExitMeters,
+}: VehicleState): number {
+  const speedMps = leadSpeedKmh / KMH_PER_MPS;
+  const nextFixMeters = Math.max(tunnelExitMeters, speedMps * fixIntervalSeconds);
+  const stoppingMeters = speedMps * REACTION_SECONDS + speedMps ** 2 / (2 * DECELERATION_MPS2);
+  return nextFixMeters + Math.max(MIN_WARNING_METERS, stoppingMeters);
 }
 
 function isDueOnContinuation(
@@ -79,7 +81,9 @@ function isDueOnContinuation(
   leadMeters: number,
 ): boolean {
   const forkMeters = (leadSpeedKmh / KMH_PER_MPS) * (FORK_WARNING_SECONDS + fixIntervalSeconds);
-  if (distanceMeters <= forkMeters) return continuationProbability >= MIN_FORK_PROBABILITY;
+  if (distanceMeters >= MIN_FORK_WARNING_METERS && distanceMeters <= forkMeters) {
+    return continuationProbability >= MIN_FORK_PROBABILITY;
+  }
   const isLeadShort = distanceMeters < SHORT_LEAD_RATIO * leadMeters;
   return continuationProbability >= (isLeadShort ? SHORT_LEAD_PROBABILITY : FULL_LEAD_PROBABILITY);
 }

@@ -10,6 +10,7 @@ import { DriveControls } from './components/drive-controls';
 import { DriveMap } from './components/drive-map';
 import { DriveNotices } from './components/drive-notices';
 import { DriveReportNotices } from './components/drive-report-notices';
+import { RouteNoticeBanner } from './components/route-notice-banner';
 import { SpeedPanel } from './components/speed-panel';
 import { StatusBadges } from './components/status-badges';
 import { StreetPlate } from './components/street-plate';
@@ -53,6 +54,7 @@ export function DriveLayout({ prompts }: DriveSlots) {
           )}
           {!isLandscape && <AlertCard />}
           <DriveNotices />
+          <RouteNoticeBanner />
           <DriveReportNotices />
           <VotePrompt />
           {prompts}

@@ -15,11 +15,13 @@ import {
 } from '../../../ui';
 import { useDriveService } from '../context';
 import { NIGHT_MODES } from '../service/drive-settings';
+import { EraseHistoryButton } from './erase-history-button';
 
 const SWITCH_NAMES = [
   'isVoiceEnabled',
   'isBuiltUpModeEnabled',
   'isOverspeedWarningEnabled',
+  'isTurnLearningEnabled',
 ] as const;
 
 export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
@@ -44,6 +46,9 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
           onChange={() => updateSettings((state) => ({ [name]: !state[name] }))}
         />
       ))}
+      <Section>
+        <EraseHistoryButton />
+      </Section>
       <Section title={t('settings.nightMode')}>
         <SegmentedControl
           size="drive"

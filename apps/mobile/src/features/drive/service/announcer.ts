@@ -1,12 +1,13 @@
 import { getFormatter } from '@guide/core/format';
 import { getEventNameKey, isCameraType, type RoadEvent } from '@guide/core/road-events';
-import type { SpeedLimit, UpcomingEvent } from '@guide/streets';
+import type { RouteNotice, SpeedLimit, UpcomingEvent } from '@guide/streets';
 import { getAppLanguage } from '../../../i18n/app-language';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import type { SpeechHistory } from './speech-history';
 import { formatSpokenStreet } from './spoken-street';
 
 const NOTIFICATION_ID_PREFIX = 'drive-alert-';
+const NOTICE_ID_PREFIX = 'drive-notice-';
 const METERS_PER_KILOMETER = 1000;
 const DISTANCE_STEPS = [
   { belowMeters: 100, stepMeters: 10 },
@@ -49,38 +50,60 @@ export function createAnnouncer(
       await speechHistory.recordSpeech(event);
   }
 
+  function describeEvent({ event, distanceMeters, streetName }: RouteNotice | UpcomingEvent) {
+    const language = getAppLanguage(i18n);
+    const typeName = i18n.t(`roadEvents:${getEventNameKey(event)}`);
+    const roundedMeters = roundSpokenDistance(distanceMeters);
+    return {
+      typeName,
+      sentence: i18n.t('drive:speech.alert', {
+        typeName,
+        distance: describeDistance(roundedMeters),
+        street: formatSpokenStreet(streetName, language),
+      }),
+      caveat: event.isApproximate ? i18n.t('drive:speech.approximate') : '',
+      body: [getFormatter(language).formatDistance(roundedMeters), streetName]
+        .filter(Boolean)
+        .join(', '),
+    };
+  }
+
+  /** The outputs are independent: during a call the system may silence the audio. */
+  async function accompanySpeech(
+    speech: Promise<unknown>,
+    content: { id: string; title: string; body: string },
+  ): Promise<void> {
+    const notification = notifications.scheduleNotification({
+      ...content,
+      channel: 'road',
+      path: '/drive',
+    });
+    audio.vibrateDevice();
+    await Promise.all([speech.catch(reportError), notification.catch(reportError)]);
+  }
+
   return {
-    /** The outputs are independent: during a call the system may silence the audio. */
-    async announceAlert({
-      event,
-      distanceMeters,
-      streetName,
-      speedLimit,
-    }: UpcomingEvent): Promise<void> {
-      const typeName = i18n.t(`roadEvents:${getEventNameKey(event)}`);
-      const roundedMeters = roundSpokenDistance(distanceMeters);
-      const speech = speakIfDue(
-        event,
-        i18n.t('drive:speech.alert', {
-          typeName,
-          distance: describeDistance(roundedMeters),
-          street: formatSpokenStreet(streetName, getAppLanguage(i18n)),
-        }),
-        isCameraType(event.type) ? describeLimit(speedLimit) : '',
-        event.isApproximate ? i18n.t('drive:speech.approximate') : '',
-      );
-      const notification = notifications.scheduleNotification({
+    async announceAlert(alert: UpcomingEvent): Promise<void> {
+      const { event, speedLimit } = alert;
+      const { typeName, sentence, caveat, body } = describeEvent(alert);
+      const limit = isCameraType(event.type) ? describeLimit(speedLimit) : '';
+      await accompanySpeech(speakIfDue(event, sentence, limit, caveat), {
         id: NOTIFICATION_ID_PREFIX + event.id,
-        channel: 'road',
         title: typeName,
-        body: [getFormatter(getAppLanguage(i18n)).formatDistance(roundedMeters), streetName]
-          .filter(Boolean)
-          .join(', '),
-        path: '/drive',
+        body,
       });
-      audio.vibrateDevice();
-      await Promise.all([speech.catch(reportError), notification.catch(reportError)]);
     },
+    async announceNotice(notice: RouteNotice): Promise<void> {
+      const { typeName, sentence, caveat, body } = describeEvent(notice);
+      await accompanySpeech(speakSentences(i18n.t('drive:speech.usualRoute'), sentence, caveat), {
+        id: NOTICE_ID_PREFIX + notice.event.id,
+        title: i18n.t('drive:routeNotice.notification', { typeName }),
+        body,
+      });
+    },
+    /** Without `eventId`, it dismisses all of them. */
+    dismissNotices: (eventId = '') =>
+      notifications.cancelNotifications(NOTICE_ID_PREFIX + eventId).catch(reportError),
     async announceOverspeed(limit: SpeedLimit | null): Promise<void> {
       audio.vibrateDevice();
       await speakSentences(i18n.t('drive:speech.overspeed'), describeLimit(limit)).catch(

@@ -15,11 +15,13 @@ import { driveSettingsSchema } from './drive-settings';
 import { createFixClock } from './fix-clock';
 import { createFixWatchdog } from './fix-watchdog';
 import { hasDrivingSpeed, openIdleMonitor } from './idle-monitor';
+import { createNoticePresenter } from './notice-presenter';
 import { createOverspeedDetector } from './overspeed-detector';
 import { createPermissionMonitor } from './permission-monitor';
 import { createSpeaker } from './speaker';
 import { openSpeechHistory } from './speech-history';
 import { createThrottle } from './throttle';
+import { createTurnLearning } from './turn-learning';
 
 const TIMEOUT_NOTIFICATION_ID = 'drive-timeout';
 const AUDIO_RELEASE_INTERVAL_MS = 3 * SECOND_MS;
@@ -68,6 +70,11 @@ export async function createDriveService(
     speaker.speakSentences,
     await openSpeechHistory(context),
   );
+  const turnLearning = createTurnLearning(
+    context,
+    () => settings.store.getState().isTurnLearningEnabled,
+  );
+  const notices = createNoticePresenter(context, announcer);
   const idleMonitor = await openIdleMonitor(context);
   const fixClock = createFixClock(context);
   const watchdog = createFixWatchdog(context);
@@ -114,6 +121,8 @@ export async function createDriveService(
     clearInterval(idleCheckTimer);
     store.setState({ ...STOPPED_STATE, timedOutAtMs });
     await Promise.all([
+      turnLearning.endTrip(),
+      notices.dismissNotices(),
       permissionMonitor.stopMonitoring(),
       watchdog.cancelWarning(),
       announcer.dismissNotifications(),
@@ -165,10 +174,8 @@ export async function createDriveService(
       void sync.runTask(publicData.roadEvents.synchronizeData);
   }
 
-  function publishUpdate(
-    { state, alerts, passedEvents }: DriveUpdate,
-    isOverspeedDue: boolean,
-  ): void {
+  function publishUpdate(update: DriveUpdate, isOverspeedDue: boolean): void {
+    const { state, alerts, passedEvents } = update;
     const timeMs = clock.getTimeMs();
     const hasLeftEvent = Boolean(store.getState().driveState?.nextEvent) && !state.nextEvent;
     const passedEvent = passedEvents.findLast((event) => !(event.isFixed && event.isReviewed));
@@ -178,6 +185,7 @@ export async function createDriveService(
       ...(passedEvent && { passedReport: { event: passedEvent, passedAtMs: timeMs } }),
     });
     for (const alert of alerts) announcer.announceAlert(alert).catch(reportError);
+    notices.applyUpdate(update);
     if (isOverspeedDue && settings.store.getState().isOverspeedWarningEnabled)
       announcer.announceOverspeed(state.speedLimit).catch(reportError);
     if (hasLeftEvent) void announcer.dismissNotifications();
@@ -200,6 +208,9 @@ export async function createDriveService(
     store,
     settings,
     speechStore: speaker.store,
+    noticeStore: notices.store,
+    dismissNotices: notices.dismissNotices,
+    eraseTurnHistory: turnLearning.eraseHistory,
     playSoundTest: speaker.playSoundTest,
     speakSentences: speaker.speakSentences,
     /** Requires the foreground. A repeated call restarts updates that the system has stopped. */
@@ -233,6 +244,7 @@ export async function createDriveService(
       const engine = await currentSession.loadEngine();
       if (session !== currentSession) return;
       engine.setSettings(getAlertSettings());
+      turnLearning.updateEngine(engine);
       const { events } = roadEvents.store.getState();
       if (events !== currentSession.events) engine.setEvents(events);
       currentSession.events = events;

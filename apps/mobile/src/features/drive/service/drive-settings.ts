@@ -7,5 +7,6 @@ export const driveSettingsSchema = z.object({
   isBuiltUpModeEnabled: z.boolean().default(true),
   isVoiceEnabled: z.boolean().default(true),
   isOverspeedWarningEnabled: z.boolean().default(false),
+  isTurnLearningEnabled: z.boolean().default(true),
 });
 export type DriveSettings = z.infer<typeof driveSettingsSchema>;

@@ -51,7 +51,12 @@ export const drive = {
     title: 'What did you see?',
     hint: 'Placed where you were when you tapped Report. A closure is shown for {{hourCount}} hours.',
   },
+  routeNotice: {
+    title: 'On your usual route',
+    notification: '{{typeName}} on your usual route',
+  },
   speech: {
+    usualRoute: 'On your usual route:',
     alert: '{{typeName}} {{distance}}{{street}}.',
     meters: 'in {{distanceMeters}} metres',
     kilometers_one: 'in one kilometre',
@@ -75,6 +80,17 @@ export const drive = {
     isOverspeedWarningEnabled: {
       title: 'Overspeed warning',
       hint: 'Warns once when you stay over the speed limit for a few seconds.',
+    },
+    isTurnLearningEnabled: {
+      title: 'Learn my routes',
+      hint: 'Warns about what is past your usual turns, and early about closures, accidents and jams on your usual route. Your routes stay on this phone, encrypted.',
+    },
+    erase: {
+      action: 'Erase learned routes',
+      title: 'Erase learned routes?',
+      message: 'Until the app learns them again, alerts follow the road straight ahead.',
+      confirm: 'Erase',
+      done: 'Learned routes erased',
     },
     nightMode: 'Night mode',
     nightModes: { auto: 'Auto', on: 'On', off: 'Off' },

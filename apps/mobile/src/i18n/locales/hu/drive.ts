@@ -57,7 +57,12 @@ export const drive: typeof en = {
     title: 'Mit láttál?',
     hint: 'Oda kerül, ahol a Jelzés gombot megnyomtad. A lezárás {{hourCount}} órán át látszik.',
   },
+  routeNotice: {
+    title: 'A szokásos útvonaladon',
+    notification: '{{typeName}} a szokásos útvonaladon',
+  },
   speech: {
+    usualRoute: 'A szokásos útvonaladon:',
     alert: '{{typeName}} {{distance}}{{street}}.',
     meters: '{{distanceMeters}} méter múlva',
     kilometers_one: 'egy kilométer múlva',
@@ -82,6 +87,18 @@ export const drive: typeof en = {
     isOverspeedWarningEnabled: {
       title: 'Gyorshajtásjelzés',
       hint: 'Egyszer szól, ha néhány másodpercig a sebességhatár felett haladsz.',
+    },
+    isTurnLearningEnabled: {
+      title: 'Útvonalaim megjegyzése',
+      hint: 'Arra is figyel, amerre kanyarodni szoktál, és előre szól, ha lezárás, baleset vagy dugó van a szokásos útvonaladon. Az útvonalaid titkosítva, csak ezen a telefonon maradnak.',
+    },
+    erase: {
+      action: 'Útvonalak törlése',
+      title: 'Törlöd a megjegyzett útvonalakat?',
+      message:
+        'Amíg az app újra meg nem tanulja őket, csak az egyenesen előtted lévő utat figyeli.',
+      confirm: 'Törlés',
+      done: 'Az útvonalakat töröltük',
     },
     nightMode: 'Éjszakai mód',
     nightModes: { auto: 'Automata', on: 'Be', off: 'Ki' },

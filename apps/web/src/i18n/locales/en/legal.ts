@@ -8,6 +8,7 @@ export const legal = {
         heading: 'What stays on your device',
         items: [
           'Your position and your route. Alerts, nearby places and the parking zone are worked out on the phone. A position reaches us only as part of something that you submit.',
+          'The routes that drive mode has learned. They are encrypted, and you can switch learning off or erase them in the drive settings.',
           'Where your car is parked.',
           'While you are a guest: your cards, vehicles, parking history and settings.',
         ],

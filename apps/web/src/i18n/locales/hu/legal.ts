@@ -10,6 +10,7 @@ export const legal: typeof en = {
         heading: 'Ami az eszközödön marad',
         items: [
           'A helyzeted és az útvonalad. A figyelmeztetéseket, a közeli helyeket és a parkolási zónát a telefon számítja ki. Helyadat csak azzal együtt jut el hozzánk, amit te küldesz be.',
+          'A vezetési módban megjegyzett útvonalaid, titkosítva. A vezetési beállításokban törölheted őket, és a megjegyzésüket is kikapcsolhatod.',
           'Az, hogy hol parkol az autód.',
           'Amíg vendég vagy: a kártyáid, járműveid, parkolási előzményeid és beállításaid.',
         ],

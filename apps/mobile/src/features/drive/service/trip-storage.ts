@@ -1,0 +1,84 @@
+import { createSerialQueue } from '@guide/core/async';
+import { migrateDatabase } from '@guide/replica/sqlite';
+import {
+  createTurnHistory,
+  decodeTrip,
+  encodeTrip,
+  type Trip,
+  type TurnHistory,
+} from '@guide/streets';
+import { createLazyLoader } from '../../../runtime/lazy-loader';
+import type { RuntimeContext } from '../../../runtime/runtime-context';
+
+const KEY_NAME = 'trip-key';
+// The rowid orders the trips, so that not even their times are stored in the clear.
+const MIGRATIONS = ['CREATE TABLE trips (id TEXT PRIMARY KEY, ciphertext BLOB NOT NULL)'];
+
+/**
+ * Stores the trips encrypted. The secure store keeps their key on this device only, so a backup or
+ * a copy of the database reveals no route.
+ */
+export function createTripStorage({ platform, userDatabase }: RuntimeContext) {
+  const { cipher, reportError, secureStorage } = platform;
+  const enqueueTask = createSerialQueue();
+  // On first use, because the app must start on a full disk.
+  const migrateTable = createLazyLoader(() => migrateDatabase(userDatabase, 'trips', MIGRATIONS));
+
+  function runTask<TResult>(task: () => Promise<TResult>): Promise<TResult> {
+    return enqueueTask(() => migrateTable().then(task));
+  }
+
+  /** Trips without a key come from another phone's backup, and nothing can read them. */
+  async function readKey(): Promise<string | null> {
+    const key = await secureStorage.getItem(KEY_NAME);
+    if (key === null) await userDatabase.runStatement('DELETE FROM trips');
+    return key;
+  }
+
+  async function createKey(): Promise<string> {
+    const key = await cipher.generateKey();
+    await secureStorage.setItem(KEY_NAME, key);
+    return key;
+  }
+
+  async function loadHistory(): Promise<TurnHistory> {
+    const history = createTurnHistory();
+    const key = await readKey();
+    if (key === null) return history;
+    const rows = await userDatabase.selectRows<{ rowid: number; ciphertext: Uint8Array }>(
+      'SELECT rowid, ciphertext FROM trips ORDER BY rowid',
+    );
+    const loadedRowIds: number[] = [];
+    // Each decryption lets the event loop run, so a long history delays no alert.
+    for (const { rowid, ciphertext } of rows) {
+      const trip = await cipher.decryptBytes(ciphertext, key).then(decodeTrip).catch(reportError);
+      if (!trip) continue;
+      history.addTrip(trip);
+      loadedRowIds.push(rowid);
+    }
+    // The history has dropped the oldest trips that exceed its limits.
+    await userDatabase.runStatement('DELETE FROM trips WHERE rowid < ?', [
+      loadedRowIds.at(-history.trips.length) ?? 0,
+    ]);
+    return history;
+  }
+
+  return {
+    loadHistory: () => runTask(loadHistory),
+    /** Replaces the earlier version of the trip `id`. */
+    saveTrip: (id: string, trip: Trip) =>
+      runTask(async () => {
+        const key = (await readKey()) ?? (await createKey());
+        await userDatabase.runStatement('REPLACE INTO trips (id, ciphertext) VALUES (?, ?)', [
+          id,
+          await cipher.encryptBytes(encodeTrip(trip), key),
+        ]);
+      }),
+    /** Deleting the key also makes any copy of the trips unreadable. */
+    deleteTrips: () =>
+      runTask(async () => {
+        await secureStorage.removeItem(KEY_NAME);
+        await userDatabase.runStatement('DELETE FROM trips');
+      }),
+  };
+}
