@@ -21,3 +21,12 @@ test.each([
   const { formatPeriod } = createCompactDateFormatter(getFormatter('hu'), TIME_MS);
   expect(formatPeriod({ startAt: '2027-12-31T20:00+01:00', endAt })).toBe(expected);
 });
+
+test.each([
+  ['2027-03-28T00:00+01:00', '2027-03-29T00:00+02:00', 'márc. 28. (vasárnap)'],
+  ['2027-03-27T00:00+01:00', '2027-03-29T00:00+02:00', 'márc. 27. – márc. 28.'],
+  ['2027-03-28T18:00+02:00', '2027-03-29T00:00+02:00', 'márc. 28. (vasárnap) 18:00'],
+])('a period from %s until midnight shows no end time', (startAt, endAt, expected) => {
+  const { formatPeriod } = createCompactDateFormatter(getFormatter('hu'), TIME_MS);
+  expect(formatPeriod({ startAt, endAt })).toBe(expected);
+});

@@ -1,4 +1,9 @@
-import { getBoundingBox, type BoundingBox, type Coordinates } from '@guide/core/geo';
+import {
+  containsCoordinates,
+  getBoundingBox,
+  type BoundingBox,
+  type Coordinates,
+} from '@guide/core/geo';
 import { splitEvent, type RoadEvent } from '@guide/core/road-events';
 
 /** The car drives about this far between two scans of all events. */
@@ -21,9 +26,12 @@ export function createEventIndex(events: readonly RoadEvent[]): EventIndex {
     findEventsNear(position, radiusMeters) {
       const box = getBoundingBox(position, radiusMeters);
       if (!scannedBox || !containsBox(scannedBox, box)) {
-        scannedBox = getBoundingBox(position, radiusMeters + SCAN_MARGIN_METERS);
-        const parts = events.filter((event) => event.parts).flatMap(splitEvent);
-        scannedEvents = filterEventsInBox(events.concat(parts), scannedBox);
+        const wideBox = getBoundingBox(position, radiusMeters + SCAN_MARGIN_METERS);
+        // A national feed has thousands of parts, so only the events that have one nearby are split.
+        const isNearby = (part: Coordinates) => containsCoordinates(wideBox, part);
+        const parts = events.filter((event) => event.parts?.some(isNearby)).flatMap(splitEvent);
+        scannedEvents = filterEventsInBox(events.concat(parts), wideBox);
+        scannedBox = wideBox;
       }
       return filterEventsInBox(scannedEvents, box);
     },

@@ -18,7 +18,7 @@ interface NearestStreet {
   /** The road's name or number. Empty when no road with either is near. */
   street: string;
   roadNumber?: string;
-  /** In either of the road's directions. */
+  /** In either of the road's directions. Only for a query with a `heading`. */
   bearing?: number;
   settlement?: string;
 }
@@ -36,9 +36,9 @@ export async function findNearestStreets(
     number: roadNumber,
     scale: 1 / Math.cos(lat * RADIANS_PER_DEGREE),
   }));
-  const azimuth = sql`ST_Azimuth(ST_StartPoint(segment.geom), ST_EndPoint(segment.geom))`;
-  const penalty = sql`coalesce(sin(${azimuth} - radians(heading)) ^ 2, 0) * ${CROSSING_PENALTY_METERS} * scale`;
+  const penalty = sql`coalesce(sin(azimuth - radians(heading)) ^ 2, 0) * ${CROSSING_PENALTY_METERS} * scale`;
   const hasNumber = sql`(number = ANY(string_to_array(ref, ';'))) IS TRUE`;
+  // Only a query with a heading needs the segments. OFFSET 0 makes the planner skip them for the others.
   const { rows } = await executor.execute<{ result: NearestStreet }>(sql`
     WITH search AS MATERIALIZED (
       SELECT *, ST_Transform(point, 3857) AS projected, ${STREET_RADIUS_METERS} * scale AS radius
@@ -52,11 +52,14 @@ export async function findNearestStreets(
     )) AS result
     FROM search LEFT JOIN LATERAL (
       SELECT name, CASE WHEN ${hasNumber} THEN number ELSE split_part(ref, ';', 1) END AS number,
-        degrees(${azimuth}) AS bearing
-      FROM ${baseMapFeatures}, ST_DumpSegments(geometry) AS segment
+        degrees(azimuth) AS bearing
+      FROM ${baseMapFeatures} LEFT JOIN LATERAL (
+        SELECT ST_Azimuth(ST_StartPoint(geom), ST_EndPoint(geom)) AS azimuth, geom
+        FROM ST_DumpSegments(geometry) WHERE heading IS NOT NULL AND geom && ST_Expand(projected, radius) OFFSET 0
+      ) AS segment ON true
       WHERE layer = 'roads' AND coalesce(name, ref) IS NOT NULL
-        AND ST_DWithin(geometry, projected, radius) AND segment.geom && ST_Expand(projected, radius)
-      ORDER BY ${hasNumber} DESC, ST_Distance(segment.geom, projected) + ${penalty} LIMIT 1
+        AND ST_DWithin(geometry, projected, radius)
+      ORDER BY ${hasNumber} DESC, ST_Distance(coalesce(geom, geometry), projected) + ${penalty} LIMIT 1
     ) AS road ON true
     ORDER BY index`);
   return rows.map(({ result }) => result);

@@ -16,6 +16,7 @@ import {
   withAdvisoryLock,
   withMigratedDatabase,
   type Database,
+  type Transaction,
 } from '../../infrastructure/database';
 import { parseDatabaseUrl } from '../../settings';
 import {
@@ -25,6 +26,7 @@ import {
   parseImportFile,
   planFileImport,
   type ImportRecord,
+  type SourceIdentity,
 } from './import-file';
 import { sortIssues } from './import-notices';
 import { loadDataset } from './load-dataset';
@@ -100,24 +102,22 @@ function withImportLock<TResult>(task: (database: Database) => Promise<TResult>)
   );
 }
 
-async function runImport(
-  recordType: ImportRecordType,
+export async function writeImport(
+  recordType: string,
   filePath: string,
   options: ImportOptions,
+  planImport: (
+    transaction: Transaction,
+    source: SourceIdentity,
+  ) => ReturnType<typeof planFileImport>,
 ): Promise<void> {
-  const { encoding, dataDate, default: defaults } = options;
-  const file = { bytes: await readImportBytes(filePath), encoding, dataDate, defaults };
-  const parsedFile = await parseImportFile(recordType, file);
-  if (options.dryRun) return printDryRun(parsedFile);
-
   const source = {
-    recordType,
     sourceName: options.source ?? path.parse(filePath).name,
     isSeparateSource: options.source !== undefined,
   };
   const changes = await withImportLock((database) =>
     database.transaction(async (transaction) => {
-      const plan = await planFileImport(transaction, source, parsedFile);
+      const plan = await planImport(transaction, source);
       reportIssues(plan);
       if (plan.predecessorName) {
         console.error(
@@ -132,6 +132,20 @@ async function runImport(
     }),
   );
   console.log(`Imported ${recordType} from "${source.sourceName}": ${formatChanges(changes)}.`);
+}
+
+async function runImport(
+  recordType: ImportRecordType,
+  filePath: string,
+  options: ImportOptions,
+): Promise<void> {
+  const { encoding, dataDate, default: defaults } = options;
+  const file = { bytes: await readImportBytes(filePath), encoding, dataDate, defaults };
+  const parsedFile = await parseImportFile(recordType, file);
+  if (options.dryRun) return printDryRun(parsedFile);
+  await writeImport(recordType, filePath, options, (transaction, source) =>
+    planFileImport(transaction, { recordType, ...source }, parsedFile),
+  );
 }
 
 /** `handlers` import the record types that have no entry in `FILE_FORMATS`. */

@@ -37,6 +37,7 @@ const FILE_FORMATS: Record<ImportRecordType, FileFormat<ImportRecord>> = {
   'speed-cameras': { importer: speedCameraImporter, parseFile: parseSpeedCameras },
 };
 
+export type SourceIdentity = Pick<ImportOptions, 'sourceName' | 'isSeparateSource'>;
 export type FilePlan = ImportPlan<ImportRecord> & ParseResult<ImportRecord>;
 
 /** Imports run one at a time, since each must see the rows that another is still creating. */
@@ -64,9 +65,9 @@ export function parseImportFile(
 }
 
 /** Applies the checks that need the database to a parsed file, and plans its import. */
-async function planFile<TPlan extends ImportPlan<ImportRecord>>(
+export async function planFile<TPlan extends ImportPlan<ImportRecord>>(
   executor: SqlExecutor,
-  { recordType, sourceName, isSeparateSource }: ImportOptions,
+  { recordType, sourceName, isSeparateSource }: SourceIdentity & { recordType: string },
   parsedFile: ParseResult<ImportRecord>,
   createPlan: (records: ImportRecord[], source: ImportSource) => Promise<TPlan>,
 ): Promise<TPlan & FilePlan> {

@@ -55,7 +55,12 @@ export const SOURCE_TYPES: Record<SourceRecordType, SourceType> = {
         );
 
       return async (transaction, source) => {
-        const plan = await planEventImport(transaction, source.name, parsedFile, clock);
+        const plan = await planEventImport(
+          transaction,
+          { sourceName: source.name, isSeparateSource: true },
+          parsedFile,
+          clock,
+        );
         await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
         await recordUpdate(
           transaction,
@@ -69,7 +74,7 @@ export const SOURCE_TYPES: Record<SourceRecordType, SourceType> = {
     async removeRecords(transaction, sourceName, clock) {
       const plan = await planEventImport(
         transaction,
-        sourceName,
+        { sourceName },
         { entries: [], issues: [] },
         clock,
       );

@@ -1,11 +1,7 @@
-import path from 'node:path';
-import { OperatorError } from '@guide/core/errors';
-import { formatLocalDate, formatTimestamp, systemClock } from '@guide/core/time';
-import { withMigratedDatabase } from '../../../infrastructure/database';
-import { parseDatabaseUrl } from '../../../settings';
-import { formatChanges, readImportBytes, reportIssues, type ImportOptions } from '../commands';
-import { parseEventFile, planEventImport } from './plan-event-import';
+import { formatLocalDate, systemClock } from '@guide/core/time';
+import { readImportBytes, reportIssues, writeImport, type ImportOptions } from '../commands';
 import type { ParsedEvents } from './parse-events';
+import { parseEventFile, planEventImport } from './plan-event-import';
 
 function printDryRun(parsedFile: ParsedEvents): void {
   reportIssues(parsedFile);
@@ -35,17 +31,7 @@ export async function importEventFile(filePath: string, options: ImportOptions):
     defaults,
   });
   if (options.dryRun) return printDryRun(parsedFile);
-
-  const sourceName = options.source ?? path.parse(filePath).name;
-  const changes = await withMigratedDatabase(parseDatabaseUrl(process.env), (database) =>
-    database.transaction(async (transaction) => {
-      const plan = await planEventImport(transaction, sourceName, parsedFile, systemClock);
-      reportIssues(plan);
-      if (plan.rejectionReason && !options.force)
-        throw new OperatorError(`${plan.rejectionReason} Pass --force to import it.`);
-      await plan.applyChanges(formatTimestamp(systemClock.getTimeMs()));
-      return plan.changes;
-    }),
+  await writeImport('events', filePath, options, (transaction, source) =>
+    planEventImport(transaction, source, parsedFile, systemClock),
   );
-  console.log(`Imported events from "${sourceName}": ${formatChanges(changes)}.`);
 }

@@ -1,13 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
-import { isWithinCoverage } from '@guide/core/dataset';
+import { isWithinCoverage, type SourcePlace } from '@guide/core/dataset';
 import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import type { Transaction } from '../../../infrastructure/database';
 import { runWorkerTask } from '../../../infrastructure/worker-task';
 import { findCoverage, loadGeocoder } from '../../dataset';
-import { eventImporter, type SourceEvent } from '../../places';
+import { planFile, type SourceIdentity } from '../import-file';
 import { ImportFileError, quoteValue } from '../parsing/errors';
 import { checkRecords, type ParseResult } from '../parsing/parse-result';
+import { placeImporter } from '../place-importer';
 import { getEventKey } from './event-key';
 import type { EventFile, ParsedEvents, tryParseEvents } from './parse-events';
 
@@ -51,10 +52,10 @@ async function locateAddresses(
   return resultByAddress;
 }
 
-/** Locates the events that have not ended, and plans to make them those of `sourceName`. */
+/** Locates the events that have not ended, and plans to make them those of `source`. */
 export async function planEventImport(
   transaction: Transaction,
-  sourceName: string,
+  source: SourceIdentity,
   parsedFile: ParsedEvents,
   clock: Clock,
 ) {
@@ -69,7 +70,7 @@ export async function planEventImport(
   const resultByAddress = await locateAddresses(transaction, addresses, parsedFile.defaultPosition);
   const coverage = await findCoverage(transaction);
 
-  const { entries, issues }: ParseResult<SourceEvent> = { entries: [], issues: current.issues };
+  const { entries, issues }: ParseResult<SourcePlace> = { entries: [], issues: current.issues };
   for (const { location, record } of current.entries) {
     const result = record.lat === undefined ? resultByAddress.get(record.address) : undefined;
     const { lat, lon } = result?.position ?? record;
@@ -80,10 +81,14 @@ export async function planEventImport(
       issues.push({ location, severity: 'skipped', message: "is outside the dataset's coverage" });
     } else {
       if (result?.warning) issues.push({ location, severity: 'warning', message: result.warning });
-      entries.push({ location, record: { ...record, lat, lon, key: getEventKey(record) } });
+      entries.push({ location, record: { ...record, lat, lon, sourceId: getEventKey(record) } });
     }
   }
-  const records = entries.map(({ record }) => record);
-  const source = { sourceName: `events/${sourceName}`, isSample: false };
-  return { ...(await eventImporter.planImport(transaction, records, source)), entries, issues };
+  return planFile(
+    transaction,
+    { recordType: 'events', ...source },
+    { entries, issues },
+    (records, importSource) =>
+      placeImporter.planImport(transaction, records as SourcePlace[], importSource),
+  );
 }

@@ -26,7 +26,8 @@ export interface AlertPoint extends Coordinates {
   roadOffset?: RoadOffset;
 }
 
-function estimatePosition({ offset, ...origin }: RoadPoint): Omit<AlertPoint, 'street'> {
+function estimatePosition({ lat, lon, offset }: RoadPoint): Omit<AlertPoint, 'street'> {
+  const origin = { lat, lon };
   if (!offset) return origin;
   const { meters, bearing } = offset;
   const isApproximate = meters > POSITION_TOLERANCE_METERS || undefined;
