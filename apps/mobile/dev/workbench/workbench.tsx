@@ -49,6 +49,7 @@ export function Workbench() {
             <DriveControls simulator={simulator} />
             <PositionControls simulator={simulator} />
             <DeviceControls simulator={simulator} />
+            <PermissionControls simulator={simulator} />
           </div>
           <div>
             <Section title="Phone">
@@ -65,7 +66,6 @@ export function Workbench() {
               </div>
             </Section>
             <ShortcutControls simulator={simulator} />
-            <PermissionControls simulator={simulator} />
             <NotificationTray simulator={simulator} />
             <ActivityLog simulator={simulator} />
           </div>

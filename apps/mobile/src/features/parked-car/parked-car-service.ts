@@ -1,5 +1,5 @@
 import { createSerialQueue } from '@guide/core/async';
-import { coordinatesSchema, type Coordinates } from '@guide/core/geo';
+import { coordinatesSchema, getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import { formatTimestamp, timestampSchema } from '@guide/core/time';
 import { deleteValue, readValue, writeValue } from '@guide/replica/sqlite';
 import { z } from 'zod';
@@ -9,6 +9,8 @@ import { openPersistentStore } from '../../storage/persistent-store';
 export const MAX_CAR_NOTE_LENGTH = 200;
 /** The photo has its own key, so that a launch does not read it. */
 const PHOTO_KEY = 'parked-car-photo';
+/** A pin that moves farther marks a new spot, with a new time. */
+const MAX_CORRECTION_METERS = 200;
 
 const parkedCarSchema = z.object({
   /** `null` for a note or photo that was saved without a fix, as in a garage. */
@@ -55,7 +57,12 @@ export async function createParkedCarService({ platform, userDatabase }: Runtime
       enqueueTask(() => writeDraft({ position, note: '', photoBase64: null })),
     /** Edits the current parking spot, or marks one. */
     saveDraft: (draft: CarDraft) =>
-      enqueueTask(() => writeDraft(draft, store.getState().car?.parkedAt)),
+      enqueueTask(() => {
+        const { car } = store.getState();
+        const movedMeters =
+          car?.position && draft.position ? getDistanceMeters(car.position, draft.position) : 0;
+        return writeDraft(draft, movedMeters > MAX_CORRECTION_METERS ? undefined : car?.parkedAt);
+      }),
     removeCar: () =>
       enqueueTask(async () => {
         if (store.getState().car) await writeCar(null, null);

@@ -21,7 +21,7 @@ import type { TripOffer } from './service/trip-offers';
 
 /** Offers to pay after an arrival, or to send STOP after a departure. */
 export function TripOfferCard({ size = 'regular' }: { size?: keyof typeof TOUCH_TARGET }) {
-  const { t } = useTranslation(['trip', 'parking']);
+  const { t } = useTranslation('trip');
   const styles = useStyles();
   const trip = useTripService();
   const { offer } = useStore(trip.store);
@@ -38,14 +38,14 @@ export function TripOfferCard({ size = 'regular' }: { size?: keyof typeof TOUCH_
   // An alert needs the screen space. One that a parked car never reaches does not.
   if (!offer || timeMs > offer.expiresAtMs || (hasAlert && offer.type === 'stop')) return null;
 
-  const isStop = offer.type === 'stop';
+  const { title, body, actionLabel } = offer.getTexts();
   return (
-    <View role="group" aria-label={offer.title} style={styles.card}>
+    <View role="group" aria-label={title} style={styles.card}>
       <View style={styles.titleRow}>
         <CategoryIcon kind="car" />
         <View style={styles.texts}>
-          <Text weight="bold">{offer.title}</Text>
-          <Text color="textMuted">{offer.body}</Text>
+          <Text weight="bold">{title}</Text>
+          <Text color="textMuted">{body}</Text>
         </View>
       </View>
       <View style={styles.buttons}>
@@ -57,8 +57,8 @@ export function TripOfferCard({ size = 'regular' }: { size?: keyof typeof TOUCH_
           style={styles.button}
         />
         <Button
-          label={isStop ? t('parking:active.sendStop') : offer.actionLabel}
-          variant={isStop ? 'danger' : 'primary'}
+          label={actionLabel}
+          variant={offer.type === 'stop' ? 'danger' : 'primary'}
           size={size}
           isLoading={acceptAction.isRunning}
           onPress={() => acceptAction.run(offer)}

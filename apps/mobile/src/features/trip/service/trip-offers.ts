@@ -13,9 +13,8 @@ const START_OFFER_LIFETIME_MS = HOUR_MS;
 /** An offer only opens the parking screen or asks. It never sends an SMS by itself. */
 export interface TripOffer {
   type: 'start' | 'stop';
-  title: string;
-  body: string;
-  actionLabel: string;
+  /** Returns them in the current language. */
+  getTexts: () => { title: string; body: string; actionLabel: string };
   path: string;
   expiresAtMs: number;
 }
@@ -27,9 +26,12 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
 
   function showOffer(offer: TripOffer): Promise<void> {
     store.setState({ offer });
-    const { type, expiresAtMs, ...content } = offer;
-    const id = NOTIFICATION_ID_PREFIX + type;
-    return notifications.scheduleNotification({ ...content, id, channel: 'parking' });
+    return notifications.scheduleNotification({
+      ...offer.getTexts(),
+      id: NOTIFICATION_ID_PREFIX + offer.type,
+      channel: 'parking',
+      path: offer.path,
+    });
   }
 
   return {
@@ -41,16 +43,21 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
       const { zone, payment, distanceMeters } = match;
       if (payment.status === 'unpaid') return;
       const timeMs = clock.getTimeMs();
-      const { formatPrice, formatTime } = getFormatter(getAppLanguage(i18n));
-      const values = { zoneCode: zone.code, price: formatPrice(zone.tariffPerHour) };
+      const status = distanceMeters > 0 ? 'unknown' : payment.status;
+      const hasEnd = payment.status === 'paid' && payment.nextStatus === 'unpaid' && payment.endMs < timeMs + DAY_MS;
       await showOffer({
         type: 'start',
-        title: i18n.t(`trip:arrival.title.${distanceMeters > 0 ? 'unknown' : payment.status}`),
-        body:
-          payment.status === 'paid' && payment.endMs < timeMs + DAY_MS
-            ? i18n.t('trip:arrival.messageWithEnd', { ...values, time: formatTime(payment.endMs) })
-            : i18n.t('trip:arrival.message', values),
-        actionLabel: i18n.t('trip:arrival.action'),
+        getTexts() {
+          const { formatPrice, formatTime } = getFormatter(getAppLanguage(i18n));
+          const values = { zoneCode: zone.code, price: formatPrice(zone.tariffPerHour) };
+          return {
+            title: i18n.t(`trip:arrival.title.${status}`),
+            body: hasEnd
+              ? i18n.t('trip:arrival.messageWithEnd', { ...values, time: formatTime(payment.endMs) })
+              : i18n.t('trip:arrival.message', values),
+            actionLabel: i18n.t('trip:arrival.action'),
+          };
+        },
         // The driver may have walked into another zone by the time they tap it.
         path: `${PARKING_PATH}?zone=${encodeURIComponent(zone.code)}`,
         expiresAtMs: Math.min(payment.endMs, timeMs + START_OFFER_LIFETIME_MS),
@@ -59,9 +66,11 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
     offerStop: ({ id, plate }: ParkingSession) =>
       showOffer({
         type: 'stop',
+        getTexts: () => ({
         title: i18n.t('trip:departure.title'),
         body: i18n.t('trip:departure.message', { plate: formatPlate(plate) }),
-        actionLabel: i18n.t('parking:active.stop'),
+        actionLabel: i18n.t('parking:active.sendStop'),
+}),
         path: getStopPath(id),
         expiresAtMs: Infinity,
       }),

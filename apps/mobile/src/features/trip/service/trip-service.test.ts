@@ -211,6 +211,19 @@ describe('the pin', () => {
     ).toEqual([]);
   });
 
+  it('keeps its time through a correction, but not through a move to another spot', async () => {
+    const device = await launchDevice();
+    const { parkedCar } = device.runtime;
+    const getAgeMs = () => device.clock.getTimeMs() - Date.parse(getCar(device).parkedAt);
+    await parkedCar.markCar(getPosition(0));
+    device.advanceClock(HOUR_MS);
+
+    await parkedCar.saveDraft({ position: getPosition(30), note: '', photoBase64: null });
+    expect(getAgeMs()).toBe(HOUR_MS);
+    await parkedCar.saveDraft({ position: getPosition(3000), note: '', photoBase64: null });
+    expect(getAgeMs()).toBe(0);
+  });
+
   it.each([
     ['stays when the driver pays from outside its zone', 2000, 0],
     ['moves when the driver pays elsewhere in the zone', 250, 250],
