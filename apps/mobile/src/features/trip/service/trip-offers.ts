@@ -44,7 +44,10 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
       if (payment.status === 'unpaid') return;
       const timeMs = clock.getTimeMs();
       const status = distanceMeters > 0 ? 'unknown' : payment.status;
-      const hasEnd = payment.status === 'paid' && payment.nextStatus === 'unpaid' && payment.endMs < timeMs + DAY_MS;
+      const hasEnd =
+        payment.status === 'paid' &&
+        payment.nextStatus === 'unpaid' &&
+        payment.endMs < timeMs + DAY_MS;
       await showOffer({
         type: 'start',
         getTexts() {
@@ -53,7 +56,10 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
           return {
             title: i18n.t(`trip:arrival.title.${status}`),
             body: hasEnd
-              ? i18n.t('trip:arrival.messageWithEnd', { ...values, time: formatTime(payment.endMs) })
+              ? i18n.t('trip:arrival.messageWithEnd', {
+                  ...values,
+                  time: formatTime(payment.endMs),
+                })
               : i18n.t('trip:arrival.message', values),
             actionLabel: i18n.t('trip:arrival.action'),
           };
@@ -67,10 +73,10 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
       showOffer({
         type: 'stop',
         getTexts: () => ({
-        title: i18n.t('trip:departure.title'),
-        body: i18n.t('trip:departure.message', { plate: formatPlate(plate) }),
-        actionLabel: i18n.t('parking:active.sendStop'),
-}),
+          title: i18n.t('trip:departure.title'),
+          body: i18n.t('trip:departure.message', { plate: formatPlate(plate) }),
+          actionLabel: i18n.t('parking:active.sendStop'),
+        }),
         path: getStopPath(id),
         expiresAtMs: Infinity,
       }),

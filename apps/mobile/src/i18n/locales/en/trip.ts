@@ -54,7 +54,8 @@ export const trip = {
   settings: {
     title: 'Navigation and arrival',
     navigator: 'Navigation app',
-    navigatorHint: 'Navigate starts drive mode and opens the one you choose. Alerts keep running behind it.',
+    navigatorHint:
+      'Navigate starts drive mode and opens the one you choose. Alerts keep running behind it.',
     arrival: 'Arrival',
     arrivalOffer: 'Remind me to pay',
     arrivalOfferHint: 'When drive mode sees that you have parked in a paid zone.',
