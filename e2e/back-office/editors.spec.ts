@@ -169,17 +169,27 @@ test('a moderator previews and imports car parks, then edits a tariff', async ({
     await fileChooser
   ).setFiles({ name: 'car-parks.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
   await clickButton(page, 'Preview');
-  await expect(getRow(page, 'Őrház parkoló')).toContainText('500 Ft/h');
+  // Each step starts a worker thread, which compiles the server's sources.
+  const jobOptions = { timeout: 45_000 };
+  await expect(getRow(page, 'Őrház parkoló')).toContainText('500 Ft/h', jobOptions);
   await expect(getRow(page, 'row 3')).toContainText('Invalid');
+  await expect(getRow(page, 'row 3')).toContainText('lat (“north”): give degrees');
   await expectNoSeriousAxeViolations(page);
   expect(await findCarPark()).toBeUndefined();
-  await clickButton(page, 'Import');
-  await expect(page.getByRole('heading', { name: 'Import completed' })).toBeVisible();
+  await page.getByRole('button', { name: 'Import', exact: true }).dblclick();
+  await expect(page.getByRole('heading', { name: 'Import completed' })).toBeVisible(jobOptions);
+  await expect(page.getByRole('definition').first()).toHaveText('1');
 
   await openSection(page, 'Places');
   await page.getByRole('searchbox').fill('orhaz');
   await clickRowButton(page, 'Őrház parkoló', 'Edit');
-  await fillDialog(page, { 'Tariff (Ft/h)': '650', Spaces: '' });
+  await fillDialog(page, { 'Tariff (Ft/h)': '1.200' });
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Enter forints per hour')).toBeVisible();
+  await fillDialog(page, { 'Tariff (Ft/h)': '650 Ft', Latitude: '19,06', Longitude: '47,51' });
+  await clickButton(page, 'Save');
+  await expect(page.getByText('The latitude and the longitude are swapped.')).toBeVisible();
+  await fillDialog(page, { Latitude: '47.510', Longitude: '19.060', Spaces: '' });
   await page.context().setOffline(true);
   await clickButton(page, 'Save');
   await expect(page.getByText('The server cannot be reached.')).toBeVisible();

@@ -5,9 +5,11 @@ import type {} from '@fastify/swagger';
 
 export { withDatabase, withMigratedDatabase, type Database } from './infrastructure/database';
 export { readFeedSnapshot, republishOutdatedRecords } from './infrastructure/feeds';
+export { assignCandidates } from './infrastructure/importer';
 export { PUBLIC_FEEDS } from './module-list';
 export { findLoadedManifest } from './modules/dataset';
 export { loadDataset, parseParkingZones } from './modules/imports';
 export { addSubscription } from './modules/sources';
+export { createPlaceSearch } from './modules/places';
 export { runCommand } from './run-command';
 export { parseDatabaseUrl } from './settings';

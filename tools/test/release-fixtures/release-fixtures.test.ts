@@ -11,6 +11,7 @@ import { createTestDevice, signInDevice, synchronizeDevices } from '@guide/mobil
 import { loadDataset, withDatabase, withMigratedDatabase } from '@guide/server/data';
 import {
   copyDatabase,
+  importLines,
   listPublicRecords,
   listSampleRequests,
   startTestServer,
@@ -290,4 +291,31 @@ test('a closure that a duplicate extended in release 1.0 keeps that end after an
   expect(
     await api.request(roadEventRoutes.setVote, { params: { id }, body: { voteType: 'confirm' } }),
   ).toMatchObject({ event: { id, validTo, confirmations: 2 } });
+});
+
+test("an import and a load after release 1.0 enrich its places, and keep a moderator's edit", async () => {
+  const paths = getFixturePaths(path.join(RELEASES_DIRECTORY, '1.0'));
+  const server = await restoreServer(
+    paths,
+    `UPDATE public.places SET phone = '+36 1 555 0100', hours = '', is_edited = true WHERE id =
+      (SELECT min(id) FROM public.places WHERE category = 'pharmacy' AND source_name = 'dataset' AND hours <> '')`,
+  );
+  const listPharmacies = async () =>
+    (await listPublicRecords(server, placeRoutes.listChanges))
+      .filter(({ category }) => category === 'pharmacy')
+      .sort((first, second) => first.id.localeCompare(second.id));
+  const pharmacies = await listPharmacies();
+  const editedId = pharmacies.find(({ phone }) => phone === '+36 1 555 0100')?.id;
+
+  await importLines(server, { recordType: 'places', sourceName: 'pharmacies' }, [
+    'category;name;lat;lon;phone',
+    ...pharmacies.map(({ name, lat, lon }) => `pharmacy;${name};${lat};${lon};+36 1 555 0199`),
+  ]);
+  await loadDataset(server.database, paths.dataset, { clock: server.clock, allowSample: true });
+  await server.refreshFeeds();
+
+  expect(editedId).toBeDefined();
+  expect((await listPharmacies()).map(({ id, phone, hours }) => [id, phone, hours])).toEqual(
+    pharmacies.map(({ id, hours }) => (id === editedId ? [id, '+36 1 555 0100', undefined] : [id, '+36 1 555 0199', hours])),
+  );
 });

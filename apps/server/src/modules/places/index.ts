@@ -6,6 +6,7 @@ export * from './event-importer';
 export * from './ownership';
 export { convertToPlace, placeFeed } from './place-feed';
 export * from './place-importer';
+export { createPlaceSearch } from './place-matcher';
 export * from './place-store';
 
 export const placesModule: ServerModule = {

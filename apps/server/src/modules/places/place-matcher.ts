@@ -64,40 +64,35 @@ function comparePlaces(
   };
 }
 
-/** Occurrences of an event share their name and position, so events never match. */
+type MatchedPlace = Pick<SourcePlace, 'category' | 'name' | 'address' | 'lat' | 'lon'> & { brand?: string | null };
+
+/** Returns a search for those of `rows` that may be the same place as a record. */
+export function createPlaceSearch<TRow extends MatchedPlace>(rows: TRow[]) {
+  const identityByRow = new Map<TRow, PlaceIdentity>();
+  const searchByCategory = new Map(
+    PLACE_CATEGORIES.map((category) => [category, createPointIndex(rows.filter((row) => row.category === category))]),
+  );
+  return (record: MatchedPlace): MatchCandidate<TRow>[] => {
+    const { category } = record;
+    const radiusMeters = 2 * PLACE_CATEGORY_TRAITS[category].matchMeters[0];
+    const neighbors = searchByCategory.get(category)?.(record, radiusMeters, MAX_NEIGHBOR_COUNT);
+    if (!neighbors?.length) return [];
+    const identity = getPlaceIdentity(record);
+    const candidates = neighbors.flatMap(({ point: row, distanceMeters }) => {
+      const rowIdentity = identityByRow.get(row) ?? getPlaceIdentity(row);
+      identityByRow.set(row, rowIdentity);
+      const match = comparePlaces(category, identity, rowIdentity, distanceMeters);
+      return match ? { ...match, row, distanceMeters } : [];
+    });
+    return candidates
+      .sort((first, second) => (first.penaltyMeters ?? 0) - (second.penaltyMeters ?? 0))
+      .slice(0, MAX_CANDIDATE_COUNT);
+  };
+}
+
 export const placeMatcher: RecordMatcher<SourcePlace, PlaceRow> = {
+  // An event is not its venue.
   getRowCondition: (records) =>
-    and(
-      isNull(places.event),
-      isAnyOf(places.category, [...new Set(records.map(({ category }) => category))]),
-    ),
-  createSearch(rows) {
-    const points = rows.map((row) => ({
-      lat: row.lat,
-      lon: row.lon,
-      row,
-      identity: undefined as PlaceIdentity | undefined,
-    }));
-    const searchByCategory = new Map(
-      PLACE_CATEGORIES.map((category) => [
-        category,
-        createPointIndex(points.filter(({ row }) => row.category === category)),
-      ]),
-    );
-    return (record) => {
-      const { category } = record;
-      const radiusMeters = 2 * PLACE_CATEGORY_TRAITS[category].matchMeters[0];
-      const neighbors = searchByCategory.get(category)?.(record, radiusMeters, MAX_NEIGHBOR_COUNT);
-      if (record.event || !neighbors?.length) return [];
-      const identity = getPlaceIdentity(record);
-      const candidates = neighbors.flatMap(({ point, distanceMeters }) => {
-        point.identity ??= getPlaceIdentity(point.row);
-        const match = comparePlaces(category, identity, point.identity, distanceMeters);
-        return match ? { ...match, row: point.row, distanceMeters } : [];
-      });
-      return candidates
-        .sort((first, second) => (first.penaltyMeters ?? 0) - (second.penaltyMeters ?? 0))
-        .slice(0, MAX_CANDIDATE_COUNT);
-    };
-  },
+    and(isNull(places.event), isAnyOf(places.category, [...new Set(records.map(({ category }) => category))])),
+  createSearch: createPlaceSearch,
 };

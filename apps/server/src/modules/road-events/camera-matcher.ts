@@ -11,10 +11,12 @@ const MAX_SAME_ROAD_DISTANCE_METERS = 60;
 const MAX_POSSIBLE_DISTANCE_METERS = 100;
 const MAX_HEADING_DIFFERENCE_DEGREES = 45;
 const MAX_CANDIDATE_COUNT = 10;
+/** Lists abbreviate both words as "u.", and confuse them. */
+const STREET_TYPE_PATTERN = /\b(utca|ut)\b/g;
 
 /** A list adds a house number or a kilometre post, as in "M1 17+000". */
 function isOnRoad(camera: SourceSpeedCamera, row: RoadEventRow): boolean {
-  const getWords = (street: string) => `${createSearchKey(street).replace(/\W+/g, ' ').trim()} `;
+  const getWords = (street: string) => `${createSearchKey(street).replace(STREET_TYPE_PATTERN, 'u').replace(/\W+/g, ' ').trim()} `;
   return row.street !== '' && getWords(camera.street).startsWith(getWords(row.street));
 }
 

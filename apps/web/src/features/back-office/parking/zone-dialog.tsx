@@ -4,7 +4,7 @@ import { SimpleGrid, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import classes from '../back-office.module.css';
-import { FormDialog, NumberField, TextField, useRecordId, useVersionedRecord } from '../form';
+import { FormDialog, NumberField, TariffField, TextField, useRecordId, useVersionedRecord } from '../form';
 import { PaidPeriodsField } from './paid-periods-field';
 import { PolygonField } from './polygon-field';
 
@@ -56,7 +56,7 @@ export function ZoneDialog(props: { zone?: ModeratedZone; onClose: () => void })
               description={t('zones.smsNumberHint')}
             />
             <SimpleGrid cols={{ base: 1, xs: 2 }}>
-              <NumberField
+              <TariffField
                 control={control}
                 name="tariffPerHour"
                 label={t('fields.tariffPerHour')}
