@@ -316,6 +316,8 @@ test("an import and a load after release 1.0 enrich its places, and keep a moder
 
   expect(editedId).toBeDefined();
   expect((await listPharmacies()).map(({ id, phone, hours }) => [id, phone, hours])).toEqual(
-    pharmacies.map(({ id, hours }) => (id === editedId ? [id, '+36 1 555 0100', undefined] : [id, '+36 1 555 0199', hours])),
+    pharmacies.map(({ id, hours }) =>
+      id === editedId ? [id, '+36 1 555 0100', undefined] : [id, '+36 1 555 0199', hours],
+    ),
   );
 });

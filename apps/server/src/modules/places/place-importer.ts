@@ -52,7 +52,6 @@ export const placeImportTarget: ImportTarget<SourcePlace, typeof places> = {
     discountText: place.discountText,
     discountPercent: place.discountPercent,
     carPark: place.carPark,
-    event: place.event,
     isSample,
   }),
   nestedColumns: ['carPark'],

@@ -64,13 +64,18 @@ function comparePlaces(
   };
 }
 
-type MatchedPlace = Pick<SourcePlace, 'category' | 'name' | 'address' | 'lat' | 'lon'> & { brand?: string | null };
+type MatchedPlace = Pick<SourcePlace, 'category' | 'name' | 'address' | 'lat' | 'lon'> & {
+  brand?: string | null;
+};
 
 /** Returns a search for those of `rows` that may be the same place as a record. */
 export function createPlaceSearch<TRow extends MatchedPlace>(rows: TRow[]) {
   const identityByRow = new Map<TRow, PlaceIdentity>();
   const searchByCategory = new Map(
-    PLACE_CATEGORIES.map((category) => [category, createPointIndex(rows.filter((row) => row.category === category))]),
+    PLACE_CATEGORIES.map((category) => [
+      category,
+      createPointIndex(rows.filter((row) => row.category === category)),
+    ]),
   );
   return (record: MatchedPlace): MatchCandidate<TRow>[] => {
     const { category } = record;
@@ -93,6 +98,9 @@ export function createPlaceSearch<TRow extends MatchedPlace>(rows: TRow[]) {
 export const placeMatcher: RecordMatcher<SourcePlace, PlaceRow> = {
   // An event is not its venue.
   getRowCondition: (records) =>
-    and(isNull(places.event), isAnyOf(places.category, [...new Set(records.map(({ category }) => category))])),
+    and(
+      isNull(places.event),
+      isAnyOf(places.category, [...new Set(records.map(({ category }) => category))]),
+    ),
   createSearch: createPlaceSearch,
 };

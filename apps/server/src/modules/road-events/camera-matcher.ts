@@ -16,7 +16,8 @@ const STREET_TYPE_PATTERN = /\b(utca|ut)\b/g;
 
 /** A list adds a house number or a kilometre post, as in "M1 17+000". */
 function isOnRoad(camera: SourceSpeedCamera, row: RoadEventRow): boolean {
-  const getWords = (street: string) => `${createSearchKey(street).replace(STREET_TYPE_PATTERN, 'u').replace(/\W+/g, ' ').trim()} `;
+  const getWords = (street: string) =>
+    `${createSearchKey(street).replace(STREET_TYPE_PATTERN, 'u').replace(/\W+/g, ' ').trim()} `;
   return row.street !== '' && getWords(camera.street).startsWith(getWords(row.street));
 }
 

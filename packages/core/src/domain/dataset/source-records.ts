@@ -23,7 +23,6 @@ export const sourcePlaceSchema = placeSchema
     discountText: true,
     discountPercent: true,
     carPark: true,
-    event: true,
   })
   .extend({ sourceId: sourceIdSchema });
 export type SourcePlace = z.infer<typeof sourcePlaceSchema>;

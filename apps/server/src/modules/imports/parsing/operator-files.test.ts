@@ -75,6 +75,7 @@ describe('a price', () => {
 
 it.each([
   ['Település;Cím;Házszám', 'Pintyfalva;Pinty utca;14.', 'Pintyfalva, Pinty utca 14.'],
+  ['Cím;Házszám', 'Pinty utca;14.0', 'Pinty utca 14'],
   ['Cím;Házszám', 'Pinty utca 14.;14', 'Pinty utca 14.'],
   ['Cím;Házszám', 'Október 6. utca;6.', 'Október 6. utca 6.'],
   ['Cím;Utca;Hsz.', 'Pintyfalva;Pinty utca;14/A', 'Pintyfalva, Pinty utca 14/A'],

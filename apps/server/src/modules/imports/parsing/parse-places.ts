@@ -92,7 +92,9 @@ const parseCategory = createEnumParser<PlaceCategory>({
 });
 
 /** Joins the columns of an address, leaving out each that the earlier ones already contain. */
-function formatAddress({ city, address = '', street, streetType, houseNumber }: Cells): string {
+function formatAddress({ city, address = '', street, streetType, ...cells }: Cells): string {
+  // A data frame writes the whole numbers of a column with gaps as 14.0.
+  const houseNumber = cells.houseNumber?.replace(/\.0+$/, '');
   const getWords = (text: string) => ` ${createSearchKey(text).replace(/\W+/g, ' ').trim()} `;
   let text = address;
   if (street && !getWords(text).includes(getWords(street)))

@@ -17,6 +17,8 @@ import { FailureAlert, IssueList } from './import-issues';
 import { ImportSummary, RecordPreview } from './import-summary';
 
 const POLL_INTERVAL_MS = 500;
+/** An empty bar would show no animation. */
+const MIN_SHOWN_PERCENT = 5;
 
 const getQueryKey = (id: string | null) => ['import', id];
 
@@ -30,7 +32,12 @@ function ImportProgress({ job: { status, progressPercent } }: { job: ImportJob }
   return (
     <Stack gap="xs" maw="48rem">
       <Text role="status">{label}</Text>
-      <Progress animated size="lg" aria-label={label} value={progressPercent} />
+      <Progress
+        animated
+        size="lg"
+        aria-label={label}
+        value={Math.max(progressPercent, MIN_SHOWN_PERCENT)}
+      />
     </Stack>
   );
 }

@@ -4,7 +4,14 @@ import { SimpleGrid, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import classes from '../back-office.module.css';
-import { FormDialog, NumberField, TariffField, TextField, useRecordId, useVersionedRecord } from '../form';
+import {
+  FormDialog,
+  NumberField,
+  TariffField,
+  TextField,
+  useRecordId,
+  useVersionedRecord,
+} from '../form';
 import { PaidPeriodsField } from './paid-periods-field';
 import { PolygonField } from './polygon-field';
 
