@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { accountRoutes } from '@guide/core/contracts/accounts';
 import { MAX_VEHICLE_COUNT } from '@guide/core/parking';
-import { createTestRequest } from '@guide/core/test/parking-fixtures';
+import { createTestRequest, ZONE_CENTER } from '@guide/core/test/parking-fixtures';
 import { formatTimestamp, HOUR_MS, MINUTE_MS } from '@guide/core/time';
 import { createListing, publishContent, startTestServer } from '@guide/server/test';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -261,6 +261,7 @@ describe('deleting the account', () => {
       expect(await findStoredTexts(device, texts)).toEqual(texts);
     }
     await signedOutPhone.runtime.session.signOut();
+    await phone.location.emitFixes(ZONE_CENTER);
     await phone.runtime.parking.startSession(createTestRequest({ plate: 'NEW222' }));
     await synchronizeDevices(phone, signedOutPhone);
 
@@ -271,7 +272,8 @@ describe('deleting the account', () => {
       expect(device.runtime.session.store.getState()).toEqual({ user: null, isExpired: false });
       expect(await findStoredTexts(device, texts)).toEqual([]);
     }
-    await phone.launchApp();
+    const { parkedCar } = await phone.launchApp();
+    expect(parkedCar.store.getState().car).toMatchObject({ position: ZONE_CENTER });
     await signInAndSynchronize(phone, email);
     expect(await readMemberData(phone)).toMatchObject({
       history: [{ plate: 'NEW222', state: 'active' }],

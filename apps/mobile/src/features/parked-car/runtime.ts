@@ -1,1 +1,5 @@
-export { createParkedCarService, type ParkedCarService } from './parked-car-service';
+export {
+  createParkedCarService,
+  type ParkedCar,
+  type ParkedCarService,
+} from './parked-car-service';

@@ -4,7 +4,13 @@ import { getDistanceMeters, offsetCoordinates, type LocationFix } from '@guide/c
 import { getTestDataPath } from '@guide/core/test/test-data';
 import { MINUTE_MS } from '@guide/core/time';
 import { parseGpx } from '@guide/streets/gpx';
-import { addPositionNoise, joinLegs, simulateRoute, simulateStandstill } from '@guide/streets/test';
+import {
+  addPositionNoise,
+  joinLegs,
+  removeVelocity,
+  simulateRoute,
+  simulateStandstill,
+} from '@guide/streets/test';
 import { describe, expect, it } from 'vitest';
 import { detectTripEvents } from '../../../../test/detect-trip-events';
 
@@ -31,10 +37,14 @@ describe.each([
       fixes: joinLegs(parseGpx(readFileSync(path.join(directory, fileName), 'utf8'))),
     }));
 
-  it('departs once per drive, and parks at no red light and in no queue', () => {
+  it.each<[string, (fixes: LocationFix[]) => LocationFix[]]>([
+    ['as recorded', (fixes) => fixes],
+    ['without speeds', removeVelocity],
+    ['with every fifth fix', (fixes) => fixes.filter((_, index) => index % 5 === 0)],
+  ])('%s, departs once per drive, and parks at no red light and in no queue', (_, receiveFixes) => {
     expect(drives).toHaveLength(expectedDriveCount);
     const failures = drives
-      .map(({ fileName, fixes }) => ({ fileName, events: detectTripEvents(fixes) }))
+      .map(({ fileName, fixes }) => ({ fileName, events: detectTripEvents(receiveFixes(fixes)) }))
       .filter(({ events }) => events.length !== 1);
     expect(failures).toEqual([]);
   });

@@ -10,6 +10,8 @@ const MIN_STANDING_DURATION_MS = 3 * MINUTE_MS;
 /** A queue can crawl ahead at walking pace, but never backwards. */
 const MIN_WALKING_DURATION_MS = { backwards: 30 * SECOND_MS, onwards: 90 * SECOND_MS };
 const MIN_WALKING_DISTANCE_METERS = 35;
+/** With sparse fixes, one long window can average a stop and a start to walking pace. */
+const MIN_WALKING_WINDOW_COUNT = 3;
 /** The walk is within 70° of the direction from which the car came. */
 const MIN_BACKWARDS_COSINE = 0.35;
 /** Extends the durations where a standing car is more likely to be in a queue. */
@@ -63,6 +65,7 @@ function getDurationMs({ startFix, endFix }: MotionWindow): number {
 function isWalk(run: MotionRun, minDurationMs: number): boolean {
   return (
     run.motion === 'slow' &&
+    run.windowCount >= MIN_WALKING_WINDOW_COUNT &&
     getDurationMs(run) >= minDurationMs &&
     getDistanceMeters(run.startFix, run.endFix) >= MIN_WALKING_DISTANCE_METERS
   );

@@ -2,7 +2,7 @@ import { getDistanceMeters, type Coordinates, type LocationFix } from '@guide/co
 import { getAccuracyMeters, selectZoneFix, type ParkingSession } from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import type { ParkedCarService } from '../../parked-car/runtime';
+import type { ParkedCar, ParkedCarService } from '../../parked-car/runtime';
 import type { ParkingService } from '../../parking/runtime';
 
 const SAME_SPOT_METERS = 50;
@@ -22,23 +22,28 @@ export function createSessionCarMarker(
   let latestFix = location.store.getState().fix;
   addDisposer(location.store.subscribe(({ fix }) => (latestFix = fix ?? latestFix)));
 
-  function isPinCurrent(pin: Coordinates, isRecent: boolean, fix: LocationFix, zoneCode: string) {
-    const isInZone = (position: Coordinates) =>
-      zones.findParkingAt(position)?.zone.code === zoneCode;
+  function isCarCurrent(
+    { position, parkedAt }: ParkedCar,
+    fix: LocationFix | null,
+    zoneCode: string,
+  ) {
+    const isInZone = (point: Coordinates) => zones.findParkingAt(point)?.zone.code === zoneCode;
+    const isRecent = clock.getTimeMs() - Date.parse(parkedAt) <= MAX_WALK_DURATION_MS;
+    if (!position) return isRecent;
+    if (!fix) return isRecent || isInZone(position);
     return (
-      getDistanceMeters(pin, fix) <= SAME_SPOT_METERS + getAccuracyMeters(fix) ||
-      (isInZone(pin) && (isRecent || !isInZone(fix)))
+      getDistanceMeters(position, fix) <= SAME_SPOT_METERS + getAccuracyMeters(fix) ||
+      (isInZone(position) && (isRecent || !isInZone(fix)))
     );
   }
 
   return async ({ zoneCode }: ParkingSession): Promise<void> => {
     const fix = selectZoneFix(null, latestFix, clock.getTimeMs());
-    if (!fix) return;
     const { car } = parkedCar.store.getState();
-    if (!car) return parkedCar.markCar(fix);
-
-    const isRecent = clock.getTimeMs() - Date.parse(car.parkedAt) <= MAX_WALK_DURATION_MS;
-    const isCurrent = car.position ? isPinCurrent(car.position, isRecent, fix, zoneCode) : isRecent;
-    if (!isCurrent) await parkedCar.markCar(fix);
+    if (car && isCarCurrent(car, fix, zoneCode)) return;
+    if (fix) return parkedCar.markCar(fix);
+    // A zone without an outline cannot contradict the pin.
+    if (car?.position && zones.getZoneIndex().findZoneByCode(zoneCode, null))
+      await parkedCar.removeCar();
   };
 }

@@ -224,6 +224,14 @@ describe('the pin', () => {
     expect(getAgeMs()).toBe(0);
   });
 
+  it('is removed when a later session starts in another zone without a fix', async () => {
+    const device = await launchDevice();
+    await device.runtime.parkedCar.markCar(getPosition(2000));
+    device.advanceClock(3 * HOUR_MS);
+    await device.runtime.parking.startSession(createTestRequest());
+    await expect.poll(() => getCar(device)).toBeNull();
+  });
+
   it.each([
     ['stays when the driver pays from outside its zone', 2000, 0],
     ['moves when the driver pays elsewhere in the zone', 250, 250],
