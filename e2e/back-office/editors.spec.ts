@@ -1,4 +1,4 @@
-import { parkingRoutes } from '@guide/core/contracts/parking';
+import { parkingModerationRoutes, parkingRoutes } from '@guide/core/contracts/parking';
 import { placeRoutes } from '@guide/core/contracts/places';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import type { PublicFeedRoute } from '@guide/core/feeds';
@@ -136,6 +136,28 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
     expect(hole).toHaveLength(4);
     expect(hole).toEqual(expect.arrayContaining(ZONE_POLYGONS[0][1].slice(1, 3)));
     expect(hole).not.toContainEqual([19.05, 47.5]);
+  });
+
+  await test.step("a zone edit is merged with another moderator's concurrent change", async () => {
+    const { api } = await server.createMember({ role: 'moderator' });
+    const { listZones, saveZone } = parkingModerationRoutes;
+    const readZone = async () =>
+      (await api.request(listZones, { query: { search: '0042' } })).zones[0];
+    await clickRowButton(page, '0042', 'Edit');
+    await fillDialog(page, { 'Tariff (Ft/h)': '600' });
+    const { paidPeriods, ...zone } = await readZone();
+    const polygon = { ...zone.polygon, coordinates: [ZONE_POLYGONS[1]] };
+    await api.request(saveZone, {
+      params: { id: zone.id },
+      body: { ...zone, polygon, maxMinutes: 180 },
+    });
+
+    await clickButton(page, 'Save');
+    await expect(page.getByText('Someone changed this meanwhile.')).toBeVisible();
+    await submitDialog(page);
+
+    expect(await readZone()).toMatchObject({ tariffPerHour: 600, maxMinutes: 180, polygon });
+    expect(await readZone()).not.toHaveProperty('paidPeriods');
   });
 
   await openSection(page, 'Swapped days');

@@ -14,5 +14,8 @@ export async function runServer(options: ServerOptions): Promise<string> {
     app.log[err ? 'error' : 'info']({ err, signal }, 'Shutting down');
     await app.close();
   });
+  await app.ready();
+  // The first call builds the OpenAPI document, which would block the polls.
+  app.swagger();
   return app.listen({ host, port });
 }

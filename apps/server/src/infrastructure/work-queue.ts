@@ -61,21 +61,34 @@ export function createWorkQueue({
     return new ProblemError(503, 'server-busy', detail, { retryAfterSeconds: 10 });
   }
 
-  return (task, clientKey) =>
-    new Promise((resolve, reject) => {
+  /**
+   * Resolves to the function that frees the slot. p-queue retains finished entries while others wait,
+   * so an entry must not refer to a task, which can hold a request body.
+   */
+  function acquireSlot(clientKey: string | undefined): Promise<() => void> {
+    return new Promise((resolve, reject) => {
       const abortController = new AbortController();
       const { signal } = abortController;
       const timer = setTimeout(() => abortController.abort(createBusyError()), maxWaitMs);
 
-      async function runTask(): Promise<void> {
+      function holdSlot(): Promise<void> {
         clearTimeout(timer);
-        const startMs = performance.now();
-        await task().then(resolve, reject);
-        if (getPauseMs) await pauseWhileBusy(getPauseMs(performance.now() - startMs));
+        return new Promise((releaseSlot) => resolve(releaseSlot));
       }
 
-      const enqueueTask = () => sharedQueue.add(runTask, { signal });
-      if (clientKey === undefined) enqueueTask().catch(reject);
-      else getClientQueue(clientKey).add(enqueueTask, { signal }).catch(reject);
+      const enqueueEntry = () => sharedQueue.add(holdSlot, { signal });
+      if (clientKey === undefined) enqueueEntry().catch(reject);
+      else getClientQueue(clientKey).add(enqueueEntry, { signal }).catch(reject);
     });
+  }
+
+  return async (task, clientKey) => {
+    const releaseSlot = await acquireSlot(clientKey);
+    const startMs = performance.now();
+    try {
+      return await task();
+    } finally {
+      void pauseWhileBusy(getPauseMs?.(performance.now() - startMs) ?? 0).then(releaseSlot);
+    }
+  };
 }

@@ -17,6 +17,7 @@ import { ProblemError, sendProblem } from './problems';
 
 /** A route raises it with `maxBodyBytes`. */
 export const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const ITERATIONS_PER_PUBLIC_REQUEST = 3;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** Node closes only the connections that are idle when shutdown starts. The rest would delay it. */
@@ -29,8 +30,8 @@ function closeConnectionsOnceIdle(app: FastifyInstance): void {
 }
 
 /**
- * Starts one request of each public route per iteration of the event loop. Every waiting poll is
- * served in between, however many connections request that route.
+ * Starts one request of each public route per few iterations of the event loop. Every waiting poll
+ * is served in between, however many connections request that route.
  */
 function pacePublicRequests(scope: FastifyInstance): void {
   const queuesByUrl = new Map<string | undefined, SerialQueue>();
@@ -38,7 +39,9 @@ function pacePublicRequests(scope: FastifyInstance): void {
     if (config.definition && config.definition.access !== 'public') return;
     const enqueueTask = queuesByUrl.get(url) ?? createSerialQueue();
     queuesByUrl.set(url, enqueueTask);
-    await enqueueTask(() => setImmediate());
+    await enqueueTask(async () => {
+      for (let index = 0; index < ITERATIONS_PER_PUBLIC_REQUEST; index += 1) await setImmediate();
+    });
   });
 }
 
