@@ -18,7 +18,7 @@ export const OPERATOR_BEHAVIORS = [
   'loseReply',
   'loseMessage',
 ] as const;
-export type OperatorBehavior = (typeof OPERATOR_BEHAVIORS)[number];
+type OperatorBehavior = (typeof OPERATOR_BEHAVIORS)[number];
 
 /** A session that starts outside the paid hours waits at most this long for them. */
 const MAX_SESSION_MS = 7 * DAY_MS;

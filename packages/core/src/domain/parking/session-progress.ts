@@ -4,7 +4,7 @@ import { quoteSession } from './cost';
 import { findOperatorEnd, getKnownEndMs, type OperatorEnd } from './operator-end';
 import type { ParkingSession } from './parking-session';
 
-export const EXTENSION_MS = 30 * MINUTE_MS;
+const EXTENSION_MS = 30 * MINUTE_MS;
 
 /** The external inputs of the session rules, which read no clock themselves. */
 export interface SessionContext {

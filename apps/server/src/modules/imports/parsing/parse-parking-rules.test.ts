@@ -56,6 +56,7 @@ it('expands lists and ranges of codes, and reads a rule for a city', async () =>
 
 it.each([
   ['601;;800', 'leading zeros'],
+  ['Total;;2250', 'needs a city'],
   ['0603-0601;;800', 'range'],
   [';;800', 'code and city are both empty'],
   ['0601;Győr', 'has no tariff'],

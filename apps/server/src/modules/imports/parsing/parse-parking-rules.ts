@@ -159,6 +159,14 @@ function parseRules(cells: Cells, fileDataDate: string | undefined): ParkingRule
   };
   const codeText = cells.code ?? cells.zone;
   const codes = codeText === undefined ? [undefined] : parseCodes(codeText);
+  // Such a word is more likely a tariff class or the label of a total than a zone.
+  const word = codes.find((code) => code && !/\d/.test(code));
+  if (word && !cells.city) {
+    throw new InvalidRecordError(`code ${quoteValue(word)} has no digit, so it needs a city`, {
+      code: 'empty-value',
+      field: 'city',
+    });
+  }
   return codes.map((code) => parkingRuleInputSchema.parse({ ...rule, code }));
 }
 

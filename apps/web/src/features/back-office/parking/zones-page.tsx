@@ -22,6 +22,7 @@ export function ZonesPage() {
   return (
     <SectionPage
       title={t('zones.title')}
+      description={t('zones.description')}
       actions={
         <DialogButton label={t('zones.create')} variant="filled">
           {(onClose) => <ZoneDialog onClose={onClose} />}

@@ -51,6 +51,8 @@ export const backOfficeSections = {
   },
   zones: {
     ...shared.zones,
+    description:
+      'In the app, imported parking rules override these values, except those that you edit here.',
     search: 'Zone code or city',
     create: 'New zone',
     deleteMessage:

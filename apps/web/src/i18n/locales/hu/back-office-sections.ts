@@ -52,6 +52,8 @@ export const backOfficeSections: typeof en = {
   },
   zones: {
     ...shared.zones,
+    description:
+      'Az alkalmazásban az importált parkolási szabályok felülírják ezeket az értékeket, kivéve azt, amit itt módosítasz.',
     search: 'Zónakód vagy település',
     create: 'Új zóna',
     deleteMessage:
