@@ -126,9 +126,10 @@ it('announces an official accident within 30 s of its poll, and the next poll re
   server.clock.advanceTime(5 * MINUTE_MS);
 
   const device = createTestDevice({ apiUrl: server.url, clock: server.clock, bundle });
-  const { drive, roadEvents } = await device.launchApp();
+  const { drive, roadEvents, sync } = await device.launchApp();
   const listOfficialEvents = () =>
     roadEvents.store.getState().events.filter(({ source }) => source);
+  await sync.runAllTasks();
   await drive.startDrive();
   device.device.setForeground(false);
   // One fix a second on the M7, 35 km from Budapest.

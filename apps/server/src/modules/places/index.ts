@@ -2,7 +2,6 @@ import type { ServerModule } from '../../server-module';
 import { listOwnPlaces, registerPlaceListRoutes } from './list-routes';
 import { placeFeed } from './place-feed';
 
-export * from './event-importer';
 export * from './ownership';
 export { convertToPlace, placeFeed } from './place-feed';
 export * from './place-importer';

@@ -6,7 +6,7 @@ import { useFormatter } from '../../i18n/use-language';
 import { QueryState } from '../../ui';
 import { DataTable, SectionPage, useRouteQuery } from './shared';
 
-const STATE_COLORS = { current: 'success', failing: 'warning', stale: 'danger' } as const;
+const STATE_COLORS = { current: 'primary', failing: 'warning', stale: 'danger' } as const;
 
 function useSources() {
   return useRouteQuery(sourceRoutes.listSources, {}, { refetchInterval: MINUTE_MS });
