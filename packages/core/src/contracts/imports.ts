@@ -68,6 +68,7 @@ const importResultSchema = z.object({
 export type ImportResult = z.infer<typeof importResultSchema>;
 
 const importJobSchema = z.object({
+  sourceName: z.string(),
   status: z.enum(['previewing', 'previewed', 'importing', 'imported', 'failed']),
   progressPercent: z.int(),
   /** That of the preview, until the status is `imported`. */

@@ -51,6 +51,7 @@ it('previews in a worker without writing, and imports once however often it is c
   const body = { recordType: 'car-parks', sourceName: 'first', fileBase64 } as const;
 
   expect(await api.request(importRoutes.uploadImport, { params, body })).toEqual({
+    sourceName: 'first',
     status: 'previewing',
     progressPercent: 0,
   });

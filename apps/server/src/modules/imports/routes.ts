@@ -10,13 +10,19 @@ import { runImportsJob } from './import-queue';
 import { importJobs } from './tables';
 
 async function getImportJob(executor: SqlExecutor, id: string): Promise<ImportJob> {
-  const { status, progressPercent, result, failure } = importJobs;
+  const { options, status, progressPercent, result, failure } = importJobs;
   const [row] = await executor
-    .select({ status, progressPercent, result, failure })
+    .select({ options, status, progressPercent, result, failure })
     .from(importJobs)
     .where(eq(importJobs.id, id));
   if (!row) throw createNotFoundError('Import', id);
-  return { ...row, result: row.result ?? undefined, failure: row.failure ?? undefined };
+  return {
+    sourceName: row.options.sourceName,
+    status: row.status,
+    progressPercent: row.progressPercent,
+    result: row.result ?? undefined,
+    failure: row.failure ?? undefined,
+  };
 }
 
 function enqueueImports(executor: SqlExecutor): Promise<void> {

@@ -154,6 +154,7 @@ export function ImportPage() {
       </Fieldset>
       <ErrorAlert error={upload.error} />
       <ErrorAlert error={error} onRetry={refetch} />
+      {job && !file && <Text fw={600}>{`${t('imports.file')}: ${job.sourceName}`}</Text>}
       {job?.failure && <FailureAlert failure={job.failure} />}
       {(!job || job.status === 'failed') && (
         <Group>
