@@ -74,10 +74,11 @@ export function seedDemoParking({ database, clock }: ServerContext): Promise<voi
   const zone = sourceParkingZoneSchema.parse(sampleZones.find(({ code }) => code === 'Z1'));
   return database.transaction(async (transaction) => {
     const carParks = (await selectSites(transaction)).map(createCarPark);
-    const plans = [
-      await placeImporter.planImport(transaction, carParks, DEMO_SOURCE),
-      await parkingZoneImporter.planImport(transaction, [zone], DEMO_SOURCE),
-    ];
-    for (const plan of plans) await plan.applyChanges(formatTimestamp(clock.getTimeMs()));
+    const timestamp = formatTimestamp(clock.getTimeMs());
+    // Writing places locks the promotions, which precede the zones in the lock order.
+    const placePlan = await placeImporter.planImport(transaction, carParks, DEMO_SOURCE);
+    await placePlan.applyChanges(timestamp);
+    const zonePlan = await parkingZoneImporter.planImport(transaction, [zone], DEMO_SOURCE);
+    await zonePlan.applyChanges(timestamp);
   });
 }
