@@ -21,10 +21,7 @@ interface WorkQueueOptions {
  * Runs `task` when a slot is free, or rejects with a 503 problem after `maxWaitMs`. The tasks of one
  * `clientKey` queue one at a time, so clients alternate and none holds two slots.
  */
-export type WorkQueue = <TResult>(
-  task: () => Promise<TResult>,
-  clientKey?: string,
-) => Promise<TResult>;
+type WorkQueue = <TResult>(task: () => Promise<TResult>, clientKey?: string) => Promise<TResult>;
 
 async function pauseWhileBusy(pauseMs: number): Promise<void> {
   const endMs = performance.now() + Math.min(pauseMs, MAX_PAUSE_MS);

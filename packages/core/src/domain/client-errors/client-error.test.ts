@@ -7,6 +7,7 @@ import { redactMessage } from './redact-message';
 test.each([
   "Cannot read property 'lat' of undefined",
   "Property 'structuredClone' doesn't exist",
+  "Call to function 'ExpoLocation.startLocationUpdatesAsync' has been rejected.",
   'UNIQUE constraint failed: parking_sessions.id',
   'GET /cards/:id/photos/:photoId received no valid response',
   '409 wallet-full: too many cards',

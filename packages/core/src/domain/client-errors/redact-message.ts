@@ -1,9 +1,10 @@
 const PLACEHOLDER = '…';
-/** From the first quotation mark to the last, unless they enclose the name in an engine's TypeError. */
-const QUOTED_TEXT_PATTERN = /([Pp]roperty '[A-Za-z_]+')|\B['"`„“].*['"`”]|\B['"`„“].*/g;
+/** From the first quotation mark to the last, unless they enclose the name of a property or function. */
+const QUOTED_TEXT_PATTERN =
+  /((?:[Pp]roperty|function) '[A-Za-z_.]+')|\B['"`„“].*['"`”]|\B['"`„“].*/g;
 /** A lower-case word, an identifier, a route pattern or a technical acronym, with its punctuation. */
 const TECHNICAL_WORD_PATTERN =
-  /^[('[]?(?:[a-z][A-Za-z_'-]*(?:\.[a-z][A-Za-z_]*)*|(?:[A-Z][a-z]+){2,}|[A-Z]+(?:_[A-Z]+)+|(?:\/:?[a-z][A-Za-z-]*)+|GET|POST|PUT|PATCH|DELETE|JSON|NOT|NULL|SMS|SQL(?:ite)?|UNIQUE|URL|[<>]=?)[)'\]]?[,.:;]?$/;
+  /^[('[]?(?:(?:[a-z][A-Za-z_'-]*|(?:[A-Z][a-z]+){2,})(?:\.[a-z][A-Za-z_]*)*|[A-Z]+(?:_[A-Z]+)+|(?:\/:?[a-z][A-Za-z-]*)+|GET|POST|PUT|PATCH|DELETE|JSON|NOT|NULL|SMS|SQL(?:ite)?|UNIQUE|URL|[<>]=?)[)'\]]?[,.:;]?$/;
 const FIRST_WORD_PATTERN = /^(?:[A-Z][a-z]*|[45]\d\d)$/;
 
 /**
