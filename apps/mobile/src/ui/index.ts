@@ -14,6 +14,7 @@ export { FONT_FAMILIES, useAppFonts } from './fonts';
 export { FormTextField } from './forms/form-text-field';
 export { Icon } from './icon';
 export { IconButton } from './controls/icon-button';
+export { ignoreRepeatedTaps } from './controls/ignore-repeated-taps';
 export { CategoryIcon } from './category-icon';
 export { ListRow } from './layout/list-row';
 export { LocationBanner } from './map/location-banner';

@@ -5,6 +5,7 @@ import {
   defaultVariantColorsResolver,
   type CSSVariablesResolver,
 } from '@mantine/core';
+import type { MouseEvent } from 'react';
 
 /** The values of the `color` prop, with the tokens of their filled and light variants. */
 const TONES = {
@@ -15,6 +16,15 @@ const TONES = {
 } as const;
 
 const INPUT_DEFAULTS = { defaultProps: { size: 'md' } };
+
+/** A double click acts as one, also when its first click moves another control under the pointer. */
+export const SINGLE_CLICK_PROPS = {
+  onClickCapture: (event: MouseEvent) => {
+    if (event.detail < 2) return;
+    event.preventDefault();
+    event.stopPropagation();
+  },
+};
 
 export const THEME = createTheme({
   fontFamily: '"Fira Sans", system-ui, sans-serif',
@@ -49,13 +59,13 @@ export const THEME = createTheme({
     NativeSelect: INPUT_DEFAULTS,
     Select: INPUT_DEFAULTS,
     NumberInput: INPUT_DEFAULTS,
-    Button: INPUT_DEFAULTS,
+    Button: { defaultProps: { ...INPUT_DEFAULTS.defaultProps, ...SINGLE_CLICK_PROPS } },
     SegmentedControl: {
       ...INPUT_DEFAULTS,
       styles: { root: { alignItems: 'center' }, label: { whiteSpace: 'normal' } },
     },
     Badge: { defaultProps: { radius: 'sm', variant: 'light' } },
-    Modal: { defaultProps: { radius: 'lg', centered: true } },
+    Modal: { defaultProps: { radius: 'lg', centered: true, overlayProps: SINGLE_CLICK_PROPS } },
     Notification: { defaultProps: { withBorder: true, withCloseButton: false } },
   },
 });

@@ -8,9 +8,10 @@ export const SHORT_CODE_DIGIT_COUNT = 6;
 /** For an address that has been sent so many codes that a short one might be guessed. */
 export const LONG_CODE_DIGIT_COUNT = 12;
 
+/** Digits may be grouped, as in `352 701`. */
 export const signInCodeSchema = z
   .string()
-  .trim()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^([0-9]{${SHORT_CODE_DIGIT_COUNT}}|[0-9]{${LONG_CODE_DIGIT_COUNT}})$`));
 
 const signInCredentialsSchema = z.object({

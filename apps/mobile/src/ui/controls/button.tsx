@@ -9,6 +9,7 @@ import {
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET, useTheme, type ColorName } from '../theme';
+import { ignoreRepeatedTaps } from './ignore-repeated-taps';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
 
@@ -71,7 +72,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={ignoreRepeatedTaps(onPress)}
       style={({ pressed }) => [
         styles.button,
         { minHeight: TOUCH_TARGET[size] },

@@ -8,6 +8,7 @@ import {
   TOUCH_TARGET,
   type ColorName,
 } from '../theme';
+import { ignoreRepeatedTaps } from './ignore-repeated-taps';
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -19,6 +20,8 @@ interface IconButtonProps {
   /** Adds a background and a shadow, for use over a map. */
   isFloating?: boolean;
   isDisabled?: boolean;
+  /** Counts each tap of a double tap, for a step such as "next month". */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +33,7 @@ export function IconButton({
   size = 'regular',
   isFloating,
   isDisabled,
+  isRepeatable,
   style,
 }: IconButtonProps) {
   const styles = useStyles();
@@ -38,7 +42,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={isRepeatable ? () => onPress() : ignoreRepeatedTaps(onPress)}
       style={({ pressed }) => [
         styles.button,
         { width: TOUCH_TARGET[size], height: TOUCH_TARGET[size] },

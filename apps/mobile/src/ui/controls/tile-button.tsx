@@ -4,6 +4,7 @@ import { Icon } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, getFloatingStyle, RADIUS, SPACING, type ColorName } from '../theme';
 import type { Action } from './button';
+import { ignoreRepeatedTaps } from './ignore-repeated-taps';
 
 interface TileButtonProps extends Action {
   icon: LucideIcon;
@@ -26,7 +27,7 @@ export function TileButton({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={ignoreRepeatedTaps(onPress)}
       style={({ pressed }) => [
         styles.tile,
         isFloating && styles.floating,

@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Action } from '../controls/button';
+import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import {
@@ -64,7 +65,7 @@ export function Banner({
         {action && (
           <Pressable
             role="button"
-            onPress={() => action.onPress()}
+            onPress={ignoreRepeatedTaps(action.onPress)}
             style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
           >
             <Text color={foreground} weight="bold" style={[styles.message, styles.actionLabel]}>

@@ -13,6 +13,7 @@ import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../../hooks/create-required-context';
 import type { Action } from '../controls/button';
+import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Text } from '../text';
 import { FLOATING_SHADOW, PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET, useTheme } from '../theme';
 
@@ -107,10 +108,10 @@ function Toast({ message, action, isError, isInline, onDismiss }: ToastProps) {
       {action && (
         <Pressable
           role="button"
-          onPress={() => {
+          onPress={ignoreRepeatedTaps(() => {
             onDismiss();
             action.onPress();
-          }}
+          })}
           style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
         >
           <Text weight="bold" color={textColor}>

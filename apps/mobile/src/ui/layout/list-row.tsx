@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, SPACING } from '../theme';
@@ -74,7 +75,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={ignoreRepeatedTaps(onPress)}
       style={({ pressed }) => pressed && styles.pressed}
     >
       {content}

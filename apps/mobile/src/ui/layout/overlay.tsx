@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { ToastOutlet } from '../feedback/toast';
 import { MaxFontScaleContext } from '../text';
 import { createThemedStyles } from '../theme';
@@ -37,7 +38,12 @@ export function Overlay({ label, onClose, onDismissed, style, children }: Overla
       onDismiss={onDismissed}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={ignoreRepeatedTaps(onClose)}
+          style={StyleSheet.absoluteFill}
+        />
         <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
       </KeyboardAvoidingView>
       <ToastOutlet />

@@ -1,6 +1,6 @@
 import { authRoutes } from '@guide/core/contracts/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,15 +34,16 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
     handleSubmit,
     reset: resetForm,
   } = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
-  const sessionRequest = useMutation({
-    mutationFn: (code: string) => account.signIn(email, code),
-  });
-  // A callback passed to `mutate` is dropped if the user has left the screen meanwhile.
-  const submitForm = () =>
-    void handleSubmit(({ code }) => sessionRequest.mutate(code, { onSuccess: onSignedIn }))();
+  const [error, setError] = useState<Error | null>(null);
+  const submitAction = useAsyncAction(
+    handleSubmit(async ({ code }) => {
+      setError(null);
+      await account.signIn(email, code).then(onSignedIn, setError);
+    }),
+  );
   const resendAction = useAsyncAction(async () => {
     await account.requestSignInCode(email);
-    sessionRequest.reset();
+    setError(null);
     resetForm();
     showToast({ message: t('signIn.codeResent') });
   });
@@ -53,8 +54,8 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
       footer={
         <Button
           label={t('common:actions.signIn')}
-          isLoading={sessionRequest.isPending}
-          onPress={submitForm}
+          isLoading={submitAction.isRunning}
+          onPress={submitAction.run}
         />
       }
     >
@@ -72,10 +73,10 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          onSubmitEditing={submitForm}
+          onSubmitEditing={() => submitAction.run()}
           style={CODE_INPUT_STYLE}
         />
-        <SignInError error={sessionRequest.error} onRetry={submitForm} />
+        <SignInError error={error} onRetry={submitAction.run} />
         <Button
           variant="secondary"
           label={t('signIn.resendCode')}

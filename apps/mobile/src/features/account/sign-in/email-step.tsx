@@ -1,9 +1,9 @@
 import { authRoutes } from '@guide/core/contracts/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, FormTextField, Screen, Section, Text } from '../../../ui';
+import { Banner, Button, FormTextField, Screen, Section, Text, useAsyncAction } from '../../../ui';
 import { useAccountService } from '../context';
 import { LegalLinks } from '../legal-links';
 import { SignInError } from './sign-in-error';
@@ -23,11 +23,13 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
   });
-  const codeRequest = useMutation({
-    mutationFn: account.requestSignInCode,
-    onSuccess: (_, email) => onCodeSent(email),
-  });
-  const submitForm = () => void handleSubmit(({ email }) => codeRequest.mutate(email))();
+  const [error, setError] = useState<Error | null>(null);
+  const submitAction = useAsyncAction(
+    handleSubmit(async ({ email }) => {
+      setError(null);
+      await account.requestSignInCode(email).then(() => onCodeSent(email), setError);
+    }),
+  );
 
   return (
     <Screen
@@ -35,8 +37,8 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
       footer={
         <Button
           label={t('signIn.sendCode')}
-          isLoading={codeRequest.isPending}
-          onPress={submitForm}
+          isLoading={submitAction.isRunning}
+          onPress={submitAction.run}
         />
       }
     >
@@ -54,9 +56,9 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus
-          onSubmitEditing={submitForm}
+          onSubmitEditing={() => submitAction.run()}
         />
-        <SignInError error={codeRequest.error} onRetry={submitForm} />
+        <SignInError error={error} onRetry={submitAction.run} />
       </Section>
       <LegalLinks />
     </Screen>

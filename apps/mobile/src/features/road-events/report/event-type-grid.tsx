@@ -15,6 +15,7 @@ import { Pressable, View } from 'react-native';
 import {
   createThemedStyles,
   CategoryIcon,
+  ignoreRepeatedTaps,
   PRESSED_STYLE,
   RADIUS,
   SPACING,
@@ -66,7 +67,7 @@ export function EventTypeGrid({ expandedType, selectedType, onSelect }: EventTyp
           key={subtype ?? type}
           role={isRadioGroup ? 'radio' : 'button'}
           aria-checked={isRadioGroup ? type === selectedType : undefined}
-          onPress={() => onSelect({ type, subtype })}
+          onPress={ignoreRepeatedTaps(() => onSelect({ type, subtype }))}
           style={({ pressed }) => [
             styles.tile,
             type === selectedType && styles.selectedTile,

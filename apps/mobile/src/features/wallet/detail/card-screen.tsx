@@ -60,6 +60,7 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
               icon={ChevronLeft}
               label={t('card.previous')}
               isDisabled={!hasPrevious}
+              isRepeatable
               onPress={showPrevious}
             />
             <Text isTabular color="textMuted">{`${index + 1} / ${cards.length}`}</Text>
@@ -67,6 +68,7 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
               icon={ChevronRight}
               label={t('card.next')}
               isDisabled={!hasNext}
+              isRepeatable
               onPress={showNext}
             />
           </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { ignoreRepeatedTaps } from '../../controls/ignore-repeated-taps';
 import { Icon } from '../../icon';
 import { Text } from '../../text';
 import { PRESSED_STYLE, SPACING } from '../../theme';
@@ -43,7 +44,7 @@ export function DateTimeField({
       <Pressable
         role="button"
         aria-label={`${label}: ${valueText}`}
-        onPress={() => setIsOpen(true)}
+        onPress={ignoreRepeatedTaps(() => setIsOpen(true))}
         style={({ pressed }) => [
           fieldStyles.input,
           styles.button,

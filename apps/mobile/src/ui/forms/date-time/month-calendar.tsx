@@ -70,12 +70,14 @@ export function MonthCalendar({ selectedDayMs, minDayMs, onSelect }: MonthCalend
           icon={ChevronLeft}
           label={t('dateTime.previousMonth')}
           isDisabled={monthStartMs <= minDayMs}
+          isRepeatable
           onPress={() => setMonthStartMs(getMonthStartMs(monthStartMs, -1))}
         />
         <Text weight="bold">{formatMonth(fromLocalTimeMs(monthStartMs))}</Text>
         <IconButton
           icon={ChevronRight}
           label={t('dateTime.nextMonth')}
+          isRepeatable
           onPress={() => setMonthStartMs(nextMonthStartMs)}
         />
       </View>

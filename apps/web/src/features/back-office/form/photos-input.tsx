@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ImagePlus, X } from 'lucide-react';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SINGLE_CLICK_PROPS } from '../../../theme/theme';
 import { api } from '../../../api';
 import { ErrorAlert } from '../../../ui';
 import { Photo, readBase64 } from '../shared';
@@ -53,6 +54,7 @@ export function PhotosInput({ label, photoIds, maxCount, error, onChange }: Phot
           <Box key={id} pos="relative">
             <Photo id={id} label={label} h={88} miw={44} />
             <ActionIcon
+              {...SINGLE_CLICK_PROPS}
               variant="default"
               pos="absolute"
               top={4}

@@ -14,6 +14,7 @@ import {
 import { X } from 'lucide-react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SINGLE_CLICK_PROPS } from '../../../theme/theme';
 import { listOptions } from '../shared';
 
 const NEW_PERIOD: PaidPeriod = { dayType: 'workingDay', startMinute: 8 * 60, endMinute: 18 * 60 };
@@ -100,6 +101,7 @@ export function PaidPeriodsField({ control }: { control: Control<ParkingZoneInpu
                 }
               />
               <ActionIcon
+                {...SINGLE_CLICK_PROPS}
                 variant="default"
                 size={42}
                 aria-label={t('zones.removePeriod')}
