@@ -2,6 +2,7 @@ import {
   carrierSchema,
   MAX_VEHICLE_COUNT,
   type ParkingRequest,
+  type ParkingSession,
   type UserSessionEvent,
 } from '@guide/core/parking';
 import { z } from 'zod';
@@ -39,7 +40,8 @@ export async function createParkingService(context: RuntimeContext) {
     controller.refreshSession().catch(platform.reportError);
   }
 
-  async function saveNewPlate(plate: string): Promise<void> {
+  async function saveNewPlate({ id, plate }: ParkingSession): Promise<void> {
+    if (!(await repository.isLatestOwnSession(id))) return;
     const savedPlates = vehicles.store.getState().vehicles.map((vehicle) => vehicle.plate);
     if (savedPlates.includes(plate) || savedPlates.length >= MAX_VEHICLE_COUNT) return;
     await vehicles.saveVehicle({ id: platform.createUuid(), plate, label: '' });
@@ -77,7 +79,7 @@ export async function createParkingService(context: RuntimeContext) {
       const { session } = controller.store.getState();
       // A plate that the operator has not accepted may be mistyped.
       if (wasConfirmed || !session?.isStartConfirmed) return;
-      await saveNewPlate(session.plate).catch(platform.reportError);
+      await saveNewPlate(session).catch(platform.reportError);
     },
   };
 }

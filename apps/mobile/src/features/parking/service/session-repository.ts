@@ -87,6 +87,9 @@ export async function openSessionRepository(
   return {
     listSessions,
     synchronizeHistory,
+    /** False for a session that outlived its member's sign-out or deletion. */
+    isLatestOwnSession: async (sessionId: string) =>
+      (await readSessions(memberData.getScope(), { limit: 1 }))[0]?.id === sessionId,
     /** Adds the sessions of the member's other devices to those of `listSessions`. */
     listHistory: async () =>
       mergeParkingRecords(
