@@ -1,4 +1,5 @@
-import { createSerialQueue } from '@guide/core/async';
+import { createSerialQueue, runSteps } from '@guide/core/async';
+import { decodeBase64, encodeBase64 } from '@guide/core/base64';
 import { migrateDatabase } from '@guide/replica/sqlite';
 import {
   createTurnHistory,
@@ -11,8 +12,9 @@ import { createLazyLoader } from '../../../runtime/lazy-loader';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 
 const KEY_NAME = 'trip-key';
-// The rowid orders the trips, so that not even their times are stored in the clear.
-const MIGRATIONS = ['CREATE TABLE trips (id TEXT PRIMARY KEY, ciphertext BLOB NOT NULL)'];
+// The rowid orders the trips, so that not even their times are stored in the clear. The ciphertext is
+// Base64, because expo-sqlite's web build returns a BLOB as a view that the next row overwrites.
+const MIGRATIONS = ['CREATE TABLE trips (id TEXT PRIMARY KEY, ciphertext TEXT NOT NULL)'];
 
 /**
  * Stores the trips encrypted. The secure store keeps their key on this device only, so a backup or
@@ -45,13 +47,14 @@ export function createTripStorage({ platform, userDatabase }: RuntimeContext) {
     const history = createTurnHistory();
     const key = await readKey();
     if (key === null) return history;
-    const rows = await userDatabase.selectRows<{ rowid: number; ciphertext: Uint8Array }>(
+    const rows = await userDatabase.selectRows<{ rowid: number; ciphertext: string }>(
       'SELECT rowid, ciphertext FROM trips ORDER BY rowid',
     );
     const loadedRowIds: number[] = [];
     // Each decryption lets the event loop run, so a long history delays no alert.
     for (const { rowid, ciphertext } of rows) {
-      const trip = await cipher.decryptBytes(ciphertext, key).then(decodeTrip).catch(reportError);
+      const bytes = runSteps(decodeBase64(ciphertext));
+      const trip = await cipher.decryptBytes(bytes, key).then(decodeTrip).catch(reportError);
       if (!trip) continue;
       history.addTrip(trip);
       loadedRowIds.push(rowid);
@@ -71,7 +74,7 @@ export function createTripStorage({ platform, userDatabase }: RuntimeContext) {
         const key = (await readKey()) ?? (await createKey());
         await userDatabase.runStatement('REPLACE INTO trips (id, ciphertext) VALUES (?, ?)', [
           id,
-          await cipher.encryptBytes(encodeTrip(trip), key),
+          runSteps(encodeBase64(await cipher.encryptBytes(encodeTrip(trip), key))),
         ]);
       }),
     /** Deleting the key also makes any copy of the trips unreadable. */

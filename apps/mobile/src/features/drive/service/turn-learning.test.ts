@@ -46,7 +46,7 @@ async function driveTrip(device: TestDevice): Promise<string[]> {
 }
 
 const selectTrips = (device: TestDevice) =>
-  device.runtime.userDatabase.selectRows<{ ciphertext: Uint8Array }>('SELECT * FROM trips');
+  device.runtime.userDatabase.selectRows<{ ciphertext: string }>('SELECT * FROM trips');
 
 it('warns before a learned turn, also after an update with a new street file', async () => {
   const device = await launchDevice();
@@ -66,7 +66,9 @@ it('keeps the trip of a drive that the system killed', async () => {
     .poll(async () => {
       const [row] = await selectTrips(device);
       const key = device.secureStorage.store.getState().items['trip-key']!;
-      return decodeTrip(await device.cipher.decryptBytes(row!.ciphertext, key)).turns.at(-1);
+      return decodeTrip(
+        await device.cipher.decryptBytes(Buffer.from(row!.ciphertext, 'base64'), key),
+      ).turns.at(-1);
     })
     .toMatchObject({ exitBearingDegrees: 90 });
   await device.launchApp();
