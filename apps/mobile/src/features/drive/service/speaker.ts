@@ -34,7 +34,7 @@ export function createSpeaker({ i18n, platform }: RuntimeContext, isVoiceEnabled
     store,
     /** Resolves to whether the sentences were spoken. */
     speakSentences: async (...sentences: string[]): Promise<boolean> =>
-      isVoiceEnabled() && (await playText(sentences.join(' ').trim())) === 'spoken',
+      isVoiceEnabled() && (await playText(sentences.filter(Boolean).join(' '))) === 'spoken',
     playSoundTest: () => playText(i18n.t('drive:speech.soundTest')),
     async stopSpeech(): Promise<void> {
       await audio.stopAnnouncements();

@@ -8,7 +8,7 @@ import {
 } from '@guide/core/time';
 import { createCellParser } from '../parsing/cell-values';
 import type { ImportFile } from '../parsing/decode-text';
-import { InvalidRecordError } from '../parsing/errors';
+import { createEmptyFieldError, InvalidRecordError } from '../parsing/errors';
 import { parseTable } from '../parsing/parse-table';
 import { isPositionField, parsePosition, POSITION_HEADERS } from '../parsing/positions';
 import { defineTableFormat } from '../parsing/table-format';
@@ -129,6 +129,7 @@ function parsePeriod(cells: Cells): { startMs: number; endMs: number } {
 
 function parseEventRow(cells: Cells, context: EventContext): EventDraft {
   const { venue, city, address, website } = cells;
+  if (Boolean(cells.lat) !== Boolean(cells.lon)) throw createEmptyFieldError(cells.lat ? 'lon' : 'lat');
   return createEventDraft({
     kind: parseEventKind('kind', cells.kind) ?? context.kind,
     name: cells.name,

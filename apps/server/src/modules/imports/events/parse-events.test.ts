@@ -217,6 +217,11 @@ describe('spreadsheets', () => {
     ]);
   });
 
+  it('names the missing half of a position', async () => {
+    const { issues } = await parseContent('Név;Kezdés;lat;lon\nA;2027-05-01;;19');
+    expect(issues).toMatchObject([{ message: 'lat is empty' }]);
+  });
+
   it.each(['01/05/2027', '2027-02-30', '2027-05-01 6 pm', '18:00'])(
     'rejects the start %s',
     async (start) => {
