@@ -129,7 +129,8 @@ function parsePeriod(cells: Cells): { startMs: number; endMs: number } {
 
 function parseEventRow(cells: Cells, context: EventContext): EventDraft {
   const { venue, city, address, website } = cells;
-  if (Boolean(cells.lat) !== Boolean(cells.lon)) throw createEmptyFieldError(cells.lat ? 'lon' : 'lat');
+  if (Boolean(cells.lat) !== Boolean(cells.lon))
+    throw createEmptyFieldError(cells.lat ? 'lon' : 'lat');
   return createEventDraft({
     kind: parseEventKind('kind', cells.kind) ?? context.kind,
     name: cells.name,
