@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { isWithinCoverage, type SourcePlace } from '@guide/core/dataset';
+import { isWithinCoverage } from '@guide/core/dataset';
 import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import type { Transaction } from '../../../infrastructure/database';
@@ -8,7 +8,7 @@ import { findCoverage, loadGeocoder } from '../../dataset';
 import { planFile, type SourceIdentity } from '../import-file';
 import { ImportFileError, quoteValue } from '../parsing/errors';
 import { checkRecords, type ParseResult } from '../parsing/parse-result';
-import { placeImporter } from '../place-importer';
+import { eventImporter, type SourceEvent } from './event-importer';
 import { getEventKey } from './event-key';
 import type { EventFile, ParsedEvents, tryParseEvents } from './parse-events';
 
@@ -70,7 +70,7 @@ export async function planEventImport(
   const resultByAddress = await locateAddresses(transaction, addresses, parsedFile.defaultPosition);
   const coverage = await findCoverage(transaction);
 
-  const { entries, issues }: ParseResult<SourcePlace> = { entries: [], issues: current.issues };
+  const { entries, issues }: ParseResult<SourceEvent> = { entries: [], issues: current.issues };
   for (const { location, record } of current.entries) {
     const result = record.lat === undefined ? resultByAddress.get(record.address) : undefined;
     const { lat, lon } = result?.position ?? record;
@@ -89,6 +89,6 @@ export async function planEventImport(
     { recordType: 'events', ...source },
     { entries, issues },
     (records, importSource) =>
-      placeImporter.planImport(transaction, records as SourcePlace[], importSource),
+      eventImporter.planImport(transaction, records as SourceEvent[], importSource),
   );
 }
