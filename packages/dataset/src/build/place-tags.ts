@@ -3,6 +3,7 @@ import type { CarPark, PlaceCategory } from '@guide/core/places';
 import type { StreetLookup } from '@guide/streets';
 import { getCenter } from './geometry';
 import { getCarAccess, parseCountTag, type OsmFeature, type OsmTags } from './osm-feature';
+import { extractSight } from './sight-tags';
 
 /** The first matching rule gives the category. A rule without `values` matches any value. */
 const CATEGORY_RULES: { key: string; values?: string[]; category: PlaceCategory }[] = [
@@ -156,6 +157,7 @@ export function extractPlaces({ id, tags, geometry }: OsmFeature): SourcePlace[]
       email: findContact(tags, 'email'),
       hours: tags.opening_hours,
       carPark: category === 'carpark' ? extractCarPark(tags) : undefined,
+      sight: category === 'attraction' ? extractSight(tags) : undefined,
     });
   }
   // The hours of a bank do not apply to its ATM.

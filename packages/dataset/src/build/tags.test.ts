@@ -165,3 +165,13 @@ it.each([
     expectedTerms,
   ]);
 });
+
+it.each<[OsmTags, string, number]>([
+  [{ historic: 'monument', 'name:hu': 'Emlékmű' }, 'landmark', 0],
+  [{ historic: 'castle', tourism: 'museum' }, 'castle', 2],
+  [{ amenity: 'theatre', tourism: 'attraction', wikidata: 'Q1', 'name:en': 'Opera' }, 'theatre', 6],
+])('reads the sight %o as a %s of significance %d', (tags, type, significance) => {
+  expect(extractPlaces(createNode({ name: 'Látnivaló', ...tags }))).toMatchObject([
+    { sight: { type, significance } },
+  ]);
+});

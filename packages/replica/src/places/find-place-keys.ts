@@ -30,6 +30,15 @@ const MAX_DISTANT_WORD_MATCH_COUNT = 6000;
 /** `word + LAST_CHARACTER` sorts after every word that starts with `word`. */
 export const LAST_CHARACTER = '\uffff';
 
+/** Within this distance, significance matters more than nearness. */
+export const WALKING_DISTANCE_METERS = 1500;
+const WALKING_DISTANCE_UNITS = (WALKING_DISTANCE_METERS / METERS_PER_DEGREE) * Y_UNITS_PER_DEGREE;
+const ORDER_SQL = {
+  distance: 'squared_distance',
+  price: 'price NULLS LAST, squared_distance',
+  significance: `(squared_distance + ${WALKING_DISTANCE_UNITS ** 2}) / (1 << significance)`,
+};
+
 export interface PlaceKeyQuery {
   origin: Coordinates;
   /** May be `Infinity`. */
@@ -45,8 +54,11 @@ export interface PlaceKeyQuery {
   eventsEndAfterMs?: number;
   /** A flag that is `undefined` matches both values. */
   flags?: Partial<Record<(typeof FLAG_COLUMNS)[number]['flag'], boolean>>;
-  /** `price` puts unknown prices last, and equal prices in order of distance. */
-  order?: 'distance' | 'price';
+  /**
+   * `price` puts unknown prices last, and equal prices in order of distance. `significance` weighs
+   * a sight's distance against its significance.
+   */
+  order?: keyof typeof ORDER_SQL;
 }
 
 const FLAG_COLUMNS = [
@@ -149,7 +161,7 @@ export async function findPlaceKeys(
   executor: SqlExecutor,
   query: PlaceKeyQuery,
 ): Promise<number[]> {
-  const { origin, limit, order } = query;
+  const { origin, limit, order = 'distance' } = query;
   const categories = getCategories(query);
   const words = query.searchText ? getSearchWords(query.searchText) : [];
   // A text of punctuation alone is still a search.
@@ -172,7 +184,7 @@ export async function findPlaceKeys(
       `SELECT json_group_array(key) AS items FROM (
          SELECT key, ${squaredDistanceSql} AS squared_distance FROM places ${indexSql}
          WHERE ${conditions.map(([sql]) => sql).join(' AND ')}
-         ORDER BY ${order === 'price' ? 'price NULLS LAST,' : ''} squared_distance, key
+         ORDER BY ${ORDER_SQL[order]}, key
          LIMIT ${limit})`,
       conditions.flatMap(([, ...parameters]) => parameters),
     );
@@ -201,7 +213,7 @@ export async function findPlaceKeys(
 
   const rareWordKeys = await selectKeysByWord(MAX_WORD_MATCH_COUNT);
   if (rareWordKeys) return rareWordKeys;
-  if (order === 'price') return selectKeysWithin(query.radiusMeters);
+  if (order !== 'distance') return selectKeysWithin(query.radiusMeters);
 
   // A circle that contains `limit` matches contains the nearest ones. Its match count determines
   // the next radius. Matching words makes each row costly, so a text search takes smaller steps.

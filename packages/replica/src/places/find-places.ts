@@ -1,7 +1,7 @@
 import { getDistanceMeters } from '@guide/core/geo';
 import { getPricePerHour, type Place } from '@guide/core/places';
 import type { SqlExecutor } from '../sqlite/database';
-import { findPlaceKeys, type PlaceKeyQuery } from './find-place-keys';
+import { findPlaceKeys, WALKING_DISTANCE_METERS, type PlaceKeyQuery } from './find-place-keys';
 import { readPlacesByKeys } from './read-places';
 
 /** Limits how long a slow predicate blocks the JavaScript thread between two reads. */
@@ -38,20 +38,28 @@ async function readMatchingPlaces(executor: SqlExecutor, query: PlaceQuery): Pro
   }
 }
 
+/** Records are read in no particular order, so these restore that of `findPlaceKeys`. */
+const SORT_KEY_GETTERS = {
+  distance: ({ distanceMeters }) => distanceMeters,
+  price: ({ place }) => getPricePerHour(place) ?? Number.MAX_VALUE,
+  significance: ({ place, distanceMeters }) =>
+    (distanceMeters ** 2 + WALKING_DISTANCE_METERS ** 2) / 2 ** (place.sight?.significance ?? 0),
+} satisfies Record<string, (result: PlaceResult) => number>;
+
 async function findSortedPlaces(executor: SqlExecutor, query: PlaceQuery): Promise<PlaceResult[]> {
   const places = await readMatchingPlaces(executor, query);
-  const results = places
+  const getSortKey = SORT_KEY_GETTERS[query.order ?? 'distance'];
+  return places
     .map((place) => ({ place, distanceMeters: getDistanceMeters(query.origin, place) }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters);
-  if (query.order === 'price') {
-    const getSortPrice = ({ place }: PlaceResult) => getPricePerHour(place) ?? Number.MAX_VALUE;
-    results.sort((first, second) => getSortPrice(first) - getSortPrice(second));
-  }
-  return results.slice(0, query.limit);
+    .sort(
+      (first, second) =>
+        getSortKey(first) - getSortKey(second) || first.distanceMeters - second.distanceMeters,
+    )
+    .slice(0, query.limit);
 }
 
 /**
- * Returns the first `limit` matching places, nearest or cheapest first. A list of car parks puts
+ * Returns the first `limit` matching places, in the requested `order`. A list of car parks puts
  * those without details last, because they outnumber the others.
  */
 export async function findPlaces(executor: SqlExecutor, query: PlaceQuery): Promise<PlaceResult[]> {

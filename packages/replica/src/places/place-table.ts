@@ -46,10 +46,12 @@ const SCHEMA_SQL = `
     is_car_park_without_details INTEGER NOT NULL,
     is_park_and_ride INTEGER NOT NULL,
     price INTEGER,
+    significance INTEGER NOT NULL,
     end_ms INTEGER -- Set for events only.
   );
   CREATE INDEX places_by_position ON places (
-    category, is_car_park_without_details, band, x, y, end_ms, has_discount, has_hours, is_park_and_ride, price, words
+    category, is_car_park_without_details, band, x, y, end_ms, has_discount, has_hours, is_park_and_ride, price,
+    significance, words
   );
   CREATE INDEX places_by_end ON places (end_ms) WHERE end_ms IS NOT NULL;
 
@@ -105,6 +107,7 @@ function createIndexRow(place: Place) {
     isCarParkWithoutDetails: isCarParkWithoutDetails(place),
     isParkAndRide: place.carPark?.isParkAndRide === true,
     price: getPricePerHour(place),
+    significance: place.sight?.significance ?? 0,
     endMs: place.event && Date.parse(place.event.endAt),
   };
 }
@@ -130,7 +133,7 @@ async function insertPlaces(transaction: SqlExecutor, places: readonly Place[]):
        (SELECT record.key FROM place_records AS record WHERE record.id = value ->> 'id'),
        value ->> 'category', (value ->> 'y') >> ${BAND_SHIFT}, value ->> 'x', value ->> 'y',
        value -> 'words', value ->> 'hasDiscount', value ->> 'hasHours', value ->> 'isCarParkWithoutDetails',
-       value ->> 'isParkAndRide', value ->> 'price', value ->> 'endMs'
+       value ->> 'isParkAndRide', value ->> 'price', value ->> 'significance', value ->> 'endMs'
      FROM json_each(?)`,
     [JSON.stringify(places.map(createIndexRow))],
   );

@@ -19,6 +19,18 @@ const PLACES: Place[] = [
   createTestPlace('mall', 500, { category: 'shop', name: 'Siófok Pláza' }),
   createTestPlace('grocer', 600, { category: 'shop', name: 'Éjjel-nappali ABC' }),
   createTestPlace('pump', 700, { category: 'fuel', name: 'MOL', hours: '24/7' }),
+  ...(
+    [
+      ['statue', 100, 0],
+      ['opera', 6000, 7],
+      ['abbey', 90_000, 10],
+    ] as const
+  ).map(([id, distanceMeters, significance]) =>
+    createTestPlace(id, distanceMeters, {
+      category: 'attraction',
+      sight: { type: 'landmark', significance },
+    }),
+  ),
 ];
 const OPEN_PHARMACIES =
   'daytime:open unknown:unknown unreadable:unknown always:open distant:unknown';
@@ -44,6 +56,8 @@ it.each<[Partial<PlaceSearchQuery>, string]>([
   [{ searchText: 'nonstop patika' }, 'unknown:unknown always:open distant:unknown'],
   [{ searchText: '0-24 benzinkút' }, 'pump:open'],
   [{ searchText: 'non-stop bolt' }, 'grocer:open mall:unknown'],
+  [{ category: 'attraction', order: 'significance' }, 'opera statue abbey'],
+  [{ category: 'attraction', order: 'significance', limit: 1 }, 'opera'],
   [{ searchText: 'garage' }, 'lot'],
   [{ searchText: 'mélygarázs' }, 'lot'],
   [{ searchText: 'petrol station near me' }, 'pump'],

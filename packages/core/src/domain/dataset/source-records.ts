@@ -23,6 +23,7 @@ export const sourcePlaceSchema = placeSchema
     discountText: true,
     discountPercent: true,
     carPark: true,
+    sight: true,
   })
   .extend({ sourceId: sourceIdSchema });
 export type SourcePlace = z.infer<typeof sourcePlaceSchema>;

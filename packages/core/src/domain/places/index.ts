@@ -2,3 +2,4 @@ export * from './listing';
 export * from './place';
 export * from './place-attributes';
 export * from './place-categories';
+export * from './sight';

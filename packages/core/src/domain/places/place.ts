@@ -3,6 +3,7 @@ import { coordinatesSchema } from '../../lib/geo';
 import { timestampSchema } from '../../lib/time';
 import { compiledHoursSchema } from '../compiled-hours';
 import { placeCategorySchema } from './place-categories';
+import { sightSchema } from './sight';
 
 const carParkSchema = z.object({
   /** Forints. 0 is free; absent is unknown. */
@@ -49,6 +50,7 @@ export const placeSchema = z.object({
   discountPercent: z.number().gt(0).max(100).optional(),
   acceptedCardProgramIds: z.array(z.string()).optional(),
   carPark: carParkSchema.optional(),
+  sight: sightSchema.optional(),
   event: eventItemSchema.optional(),
   hasOwner: z.boolean().optional(),
   /** Fictional content, which screens label as such. */
