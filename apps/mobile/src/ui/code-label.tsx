@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   codeLabel: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.label,
     borderWidth: 2,
   },
 });

@@ -5,17 +5,10 @@ import { useTheme, type ColorName } from './theme';
 
 export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 40, lineHeight: 44 },
-  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 26, lineHeight: 32 },
+  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.3 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 19, lineHeight: 24 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
-  section: {
-    fontFamily: FONT_FAMILIES.bold,
-    fontSize: 12,
-    lineHeight: 16,
-    letterSpacing: 1.2,
-    textTransform: 'uppercase',
-  },
 });
 
 /** The maximum font scales. As in the system's text styles, larger variants scale less. */
@@ -25,7 +18,6 @@ export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
   heading: 1.7,
   body: 2,
   caption: 2,
-  section: 2,
 };
 
 /**

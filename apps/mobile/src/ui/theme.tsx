@@ -21,12 +21,12 @@ const THEMES: Record<ColorScheme, Theme> = {
 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const RADIUS = { control: 6, sheet: 12 } as const;
+export const RADIUS = { label: 6, control: 12, sheet: 20, pill: 999 } as const;
 export const TOUCH_TARGET = { regular: 48, drive: 72 } as const;
 
 /** Only for controls over a map. The first layer draws an outline where a shadow is invisible. */
 export const FLOATING_SHADOW = {
-  boxShadow: '0 0 0 1px rgba(160, 177, 167, 0.4), 0 2px 8px rgba(8, 14, 11, 0.24)',
+  boxShadow: '0 0 0 1px rgba(160, 177, 167, 0.18), 0 2px 10px rgba(8, 14, 11, 0.2)',
 } as const;
 export const PRESSED_STYLE = { opacity: 0.7 } as const;
 

@@ -30,7 +30,7 @@ export const LEGEND = {
   'event:congestion': { color: '#00696E', iconName: 'Car' },
   'event:hazard': { color: '#A3218B', iconName: 'OctagonAlert' },
   address: { color: '#3A4540', iconName: 'MapPin' },
-  car: { color: '#14603C', iconName: 'CarFront' },
+  car: { color: '#007048', iconName: 'CarFront' },
 } as const satisfies Record<LegendKind, { color: string; iconName: string }>;
 
 /** Replaces the legend colour of a road event that may be out of date. */
@@ -41,7 +41,7 @@ export const LEGEND_GLYPH_COLOR = '#FFFFFF';
 /** Returns the proportions of an icon: round for a road event, like a sign, and otherwise square. */
 export function getCategoryIconGeometry(kind: LegendKind, size: number) {
   return {
-    cornerRadius: kind.startsWith('event:') ? size / 2 : size / 6,
+    cornerRadius: kind.startsWith('event:') ? size / 2 : size * 0.3,
     outlineWidth: size / 16,
     glyphSize: Math.round(size * 0.58),
   };

@@ -2,19 +2,19 @@ export type ColorScheme = 'light' | 'dark';
 
 const LIGHT_COLORS = {
   background: '#FFFFFF',
-  surface: '#F1F5F1',
+  surface: '#F1F4F2',
   /** The background of a control over a map. In the dark theme it is lighter than the map. */
   floating: '#FFFFFF',
   /** The background of a pressed control. */
-  pressed: '#DCE4DE',
-  border: '#D3DCD5',
+  pressed: '#E0E6E2',
+  border: '#E0E6E2',
   /** The outline of an input, which needs a contrast of 3. */
   outline: '#7F8F86',
   text: '#14211A',
   textMuted: '#52625A',
-  primary: '#14603C',
+  primary: '#007048',
   onPrimary: '#FFFFFF',
-  primarySurface: '#E1F0E6',
+  primarySurface: '#DFF4E8',
   danger: '#C0201E',
   onDanger: '#FFFFFF',
   dangerSurface: '#FDECEA',
@@ -27,14 +27,14 @@ export type ColorName = keyof typeof LIGHT_COLORS;
 
 const DARK_COLORS: Record<ColorName, string> = {
   background: '#0F1613',
-  surface: '#19231E',
+  surface: '#1C2722',
   floating: '#28362F',
   pressed: '#37473E',
   border: '#2E3C35',
   outline: '#64766C',
   text: '#EAF1EC',
   textMuted: '#A0B1A7',
-  primary: '#6FD19C',
+  primary: '#5CDB9D',
   onPrimary: '#06210F',
   primarySurface: '#153224',
   danger: '#FF8A80',

@@ -24,7 +24,7 @@ export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number 
           aria-hidden
           style={[styles.tile, { backgroundColor: LEGEND[`place:${place.category}`].color }]}
         >
-          <Text variant="section" allowFontScaling={false} style={styles.tileText}>
+          <Text variant="caption" weight="medium" allowFontScaling={false} style={styles.tileText}>
             {formatter.formatShortMonth(nextDayMs)}
           </Text>
           <Text variant="heading" allowFontScaling={false} style={styles.tileText}>
@@ -71,6 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  tileText: { color: LEGEND_GLYPH_COLOR, letterSpacing: 0 },
+  tileText: { color: LEGEND_GLYPH_COLOR },
   noticeTile: { backgroundColor: colors.warningSurface },
 }));

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET, useTheme, type ColorName } from '../theme';
+import { PRESSED_STYLE, SPACING, TOUCH_TARGET, useTheme, type ColorName } from '../theme';
 import { ignoreRepeatedTaps } from './ignore-repeated-taps';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
@@ -16,12 +16,11 @@ type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
 interface ButtonColors {
   foreground: ColorName;
   background?: ColorName;
-  border?: ColorName;
 }
 
 const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
-  secondary: { foreground: 'primary', background: 'background', border: 'border' },
+  secondary: { foreground: 'primary', background: 'primarySurface' },
   danger: { foreground: 'onDanger', background: 'danger' },
   text: { foreground: 'primary' },
   dangerText: { foreground: 'danger' },
@@ -64,7 +63,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { foreground, background, border } = getButtonColors(variant, isDisabled);
+  const { foreground, background } = getButtonColors(variant, isDisabled);
   const isLarge = size === 'drive';
   return (
     <Pressable
@@ -75,9 +74,8 @@ export function Button({
       onPress={ignoreRepeatedTaps(onPress)}
       style={({ pressed }) => [
         styles.button,
-        { minHeight: TOUCH_TARGET[size] },
+        { minHeight: TOUCH_TARGET[size], borderRadius: TOUCH_TARGET[size] / 2 },
         background && { backgroundColor: colors[background] },
-        border && { borderWidth: 1, borderColor: colors[border] },
         pressed && PRESSED_STYLE,
         style,
       ]}
@@ -86,7 +84,7 @@ export function Button({
       {icon && !isLoading && <Icon icon={icon} color={foreground} size={isLarge ? 28 : 20} />}
       <Text
         variant={isLarge ? 'heading' : 'body'}
-        weight={isLarge ? 'bold' : 'medium'}
+        weight={isLarge || variant === 'primary' ? 'bold' : 'medium'}
         color={foreground}
         align="center"
         style={styles.label}
@@ -105,7 +103,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.control,
   },
   label: { flexShrink: 1 },
 });

@@ -52,7 +52,7 @@ export function Chip({
           isSelected && styles.selected,
         ]}
       >
-        {legendKind && <CategoryIcon kind={legendKind} size={26} isOutlined={isSelected} />}
+        {legendKind && <CategoryIcon kind={legendKind} size={22} isOutlined={isSelected} />}
         {icon && <Icon icon={icon} color={color} size={16} />}
         <Text weight="medium" color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
           {label}
@@ -91,13 +91,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: 38,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.control,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
   },
-  chipWithKey: { paddingLeft: 5 },
+  chipWithKey: { paddingLeft: SPACING.sm, gap: 6 },
   floating: { borderColor: colors.floating, ...getFloatingStyle(colors) },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1, fontSize: 14, lineHeight: 20 },

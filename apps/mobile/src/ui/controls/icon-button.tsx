@@ -57,7 +57,7 @@ export function IconButton({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   floating: getFloatingStyle(colors),
   pressed: { backgroundColor: colors.pressed },
 }));

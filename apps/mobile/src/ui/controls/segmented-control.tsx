@@ -40,7 +40,7 @@ export function SegmentedControl<const TValue>({
               weight="medium"
               align="center"
               maxFontSizeMultiplier={1.3}
-              color={isSelected ? 'primary' : 'textMuted'}
+              color={isSelected ? 'onPrimary' : 'text'}
             >
               {option.label}
             </Text>
@@ -52,14 +52,14 @@ export function SegmentedControl<const TValue>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  group: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.surface },
+  group: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.surface },
   segment: {
     flex: 1,
     justifyContent: 'center',
     padding: SPACING.xs,
-    borderRadius: RADIUS.control,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
+    borderRadius: RADIUS.pill,
+    borderWidth: 3,
+    borderColor: colors.surface,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.background },
+  selected: { backgroundColor: colors.primary },
 }));

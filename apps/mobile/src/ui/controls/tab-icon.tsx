@@ -18,7 +18,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: 54,
     alignItems: 'center',
     paddingVertical: 3,
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.pill,
     backgroundColor: colors.primarySurface,
   },
 }));

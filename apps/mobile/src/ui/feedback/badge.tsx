@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { SPACING, TONE_COLORS, useTheme, type Tone } from '../theme';
+import { RADIUS, SPACING, TONE_COLORS, useTheme, type Tone } from '../theme';
 
 interface BadgeProps {
   label: string;
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 6,
     paddingVertical: 2,
-    borderRadius: 4,
+    borderRadius: RADIUS.label,
   },
   label: { flexShrink: 1 },
 });

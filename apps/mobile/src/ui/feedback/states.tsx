@@ -55,8 +55,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   symbol: {
     marginBottom: SPACING.sm,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.sheet,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.pill,
     backgroundColor: colors.primarySurface,
   },
   action: { marginTop: SPACING.md },

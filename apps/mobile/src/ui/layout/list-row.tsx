@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { createThemedStyles, SPACING } from '../theme';
+import { createThemedStyles, RADIUS, SPACING } from '../theme';
 
 export interface ListRowProps {
   title: string;
@@ -41,7 +41,12 @@ export function ListRow({
   const hasChevron = onPress && !isDestructive && !value;
   const content = (
     <View style={styles.row}>
-      {leading ?? (icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />)}
+      {leading ??
+        (icon && (
+          <View style={[styles.symbol, isDestructive && styles.destructiveSymbol]}>
+            <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} size={20} />
+          </View>
+        ))}
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
@@ -68,6 +73,7 @@ export function ListRow({
         ) : null}
       </View>
       {trailing ?? (hasChevron && <Icon icon={ChevronRight} color="outline" size={20} />)}
+      <View style={styles.separator} />
     </View>
   );
 
@@ -91,9 +97,21 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 56,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
   },
+  separator: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    bottom: 0,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.border,
+  },
+  symbol: {
+    padding: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primarySurface,
+  },
+  destructiveSymbol: { backgroundColor: colors.dangerSurface },
   // The value wraps below the texts when their width would fall below `flexBasis`, as at a large
   // font scale.
   body: {

@@ -5,7 +5,7 @@ import { SPACING } from '../theme';
 
 export function SectionHeading({ title }: { title: string }) {
   return (
-    <Text role="heading" aria-level={2} variant="section" color="primary" style={styles.heading}>
+    <Text role="heading" aria-level={2} variant="heading" style={styles.heading}>
       {title}
     </Text>
   );
