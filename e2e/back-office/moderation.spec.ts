@@ -198,6 +198,38 @@ test('a moderator removes a report, suspends its author and sends a card', async
   expect(upserts).toMatchObject([{ content: { name: 'Teszt Klub', barcodeValue: '00420042' } }]);
 });
 
+test('a moderator sees who voted, restores an event, and undoes a group from the queue', async ({
+  openBackOffice,
+  server,
+}) => {
+  const { sendReport, sendVote, findInFeed } = createRoadEventClient(server);
+  const events = await Promise.all(
+    ['A', 'B', 'C'].map((name) => sendReport({ note: `Check ${name}` })),
+  );
+  for (const index of [1, 2, 3]) {
+    const voter = await server.createMember({ email: `voter-${index}@example.com` });
+    for (const event of events) await sendVote(event, { voteType: 'gone' }, voter);
+  }
+  const page = await openBackOffice();
+
+  await openSection(page, 'Road events');
+  await clickRowButton(page, 'Check A', 'Voters');
+  await expect(page.getByRole('dialog').getByRole('link', { name: /^voter-/ })).toHaveCount(3);
+  await expectNoSeriousAxeViolations(page);
+  await page.keyboard.press('Escape');
+  await clickRowButton(page, 'Check A', 'Restore');
+  await submitDialog(page, { Reason: 'Still there' }, 'Restore');
+  expect(await findInFeed(events[0]!)).toMatchObject({ goneVotes: 0 });
+
+  await openSection(page, 'Queue');
+  await page.getByRole('button', { name: 'Unusual activity' }).click();
+  await page.getByRole('checkbox', { name: 'Select all' }).check();
+  await clickButton(page, 'Undo activity');
+  await submitDialog(page, { Reason: 'False votes' }, 'Undo activity');
+  await expect(page.getByRole('button', { name: 'Unusual activity' })).toBeHidden();
+  for (const event of events) expect(await findInFeed(event)).toEqual(event);
+});
+
 test('a member is denied access to the back office', async ({ openWebsite, server }) => {
   const page = await openWebsite('/back-office');
   await signInOnWebsite(page, server, 'member@example.com');

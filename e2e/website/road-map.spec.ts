@@ -95,6 +95,9 @@ test('a planned closure appears only in its period, in Budapest time from any ti
   const activeAt = formatTimestamp(fromLocalTimeMs(Date.parse(`${date}T08:30Z`)));
   const { events } = await server.api.request(roadEventRoutes.listEvents, { query: { activeAt } });
   expect(events[0]).toMatchObject({ type: 'closure', validFrom: activeAt });
+  await expect(page.getByText(/16:45.*until another driver confirms it/)).toBeVisible();
+  const { type, lat, lon, validFrom, validTo } = events[0]!;
+  await createRoadEventClient(server).sendReport({ type, lat, lon, validFrom, validTo });
 
   await page.getByRole('link', { name: 'All events' }).click();
   await page.getByRole('checkbox', { name: 'Road closure' }).click();

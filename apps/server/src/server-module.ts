@@ -45,6 +45,13 @@ export interface ModuleGauge {
   readValues(context: ServerContext): Promise<{ label?: string; value: number }[]>;
 }
 
+export interface Withdrawal {
+  userIds: string[];
+  /** The mailbox keys of `userIds`, and the random keys of deleted accounts. */
+  contributorKeys: string[];
+  reason: string;
+}
+
 /** What a directory of `modules/` contributes to the server. */
 export interface ServerModule {
   routeGroups?: readonly ((router: Router, context: ServerContext) => void)[];
@@ -62,10 +69,10 @@ export interface ServerModule {
     userId: string,
     context: CommandContext,
   ): Promise<void>;
-  /** Runs when a moderator suspends the member. */
+  /** Runs when a moderator suspends or undoes a group of contributors. */
   withdrawContributions?(
     transaction: Transaction,
-    suspension: { userId: string; reason: string },
+    withdrawal: Withdrawal,
     context: ServerContext,
   ): Promise<void>;
 }

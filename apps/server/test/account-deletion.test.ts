@@ -10,6 +10,7 @@ import { roadEventModerationRoutes } from '@guide/core/contracts/road-event-mode
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
+import { getMailboxKey } from '../src/modules/accounts';
 import { photos } from '../src/modules/photos/tables';
 import {
   createListing,
@@ -86,7 +87,12 @@ describe('account deletion', () => {
       body: { status: 'rejected', reason },
     });
     await server.api.request(authRoutes.createCode, { body: { email: PERSONAL_DATA.email } });
-    const identifiers = [member.user.id, ids.device, ...Object.values(PERSONAL_DATA)];
+    const identifiers = [
+      member.user.id,
+      getMailboxKey(PERSONAL_DATA.email),
+      ids.device,
+      ...Object.values(PERSONAL_DATA),
+    ];
     expect(await findTablesContaining(identifiers)).toEqual(
       expect.arrayContaining([
         'audit_entries',

@@ -1,4 +1,5 @@
 export * from './business-fixtures';
+export * from './community-simulation';
 export * from './datex-fixtures';
 export * from './load-sample-dataset';
 export * from './get-problem-code';

@@ -20,8 +20,9 @@ import { startTestServer } from './test-server';
 async function insertSubscribers(database: Database, deviceCount: number): Promise<void> {
   await database.execute(sql`
     WITH new_users AS (
-      INSERT INTO users (email, created_at)
-      SELECT 'subscriber-' || index || '@example.com', now() FROM generate_series(1, ${deviceCount}) AS index
+      INSERT INTO users (email, mailbox_key, created_at)
+      SELECT 'subscriber-' || index || '@example.com', md5(index::text), now()
+      FROM generate_series(1, ${deviceCount}) AS index
       RETURNING id
     ), new_preferences AS (
       INSERT INTO notification_preferences (user_id, promo_categories, muted_road_types)

@@ -27,6 +27,7 @@ const ROW_COUNTS = {
 };
 const NEW_ID = { id: 'gen_random_uuid()' };
 const MEMBER_ID = `(lpad(to_hex(copy_index), 8, '0') || '-0000-4000-8000-000000000000')::uuid`;
+const MAILBOX_KEY = 'md5(copy_index::text)';
 const RANDOM_POSITION = { lat: '46.3 + 1.5 * random()', lon: '17 + 4.5 * random()' };
 
 /**
@@ -70,6 +71,7 @@ export async function populateDatabase(server: TestServer<Clock>, scale: number)
   const shiftToPast = (column: string) => `${column} - (copy_index + 180) * interval '1 minute'`;
   await copyRow('users', member.user.id, ROW_COUNTS.members, {
     id: MEMBER_ID,
+    mailbox_key: MAILBOX_KEY,
     email: `'member-' || copy_index || '@example.com'`,
   });
   await copyRow('submissions', submissionId, ROW_COUNTS.pendingSubmissions, {
@@ -87,6 +89,7 @@ export async function populateDatabase(server: TestServer<Clock>, scale: number)
     ...RANDOM_POSITION,
     status: `'expired'`,
     reporter_id: MEMBER_ID,
+    reporter_key: MAILBOX_KEY,
     created_at: shiftToPast('created_at'),
     valid_from: shiftToPast('valid_from'),
     valid_to: shiftToPast('valid_to'),
@@ -95,6 +98,7 @@ export async function populateDatabase(server: TestServer<Clock>, scale: number)
     'road-events': await copyRow('road_events', event.id, ROW_COUNTS.activeEvents, {
       ...RANDOM_POSITION,
       reporter_id: MEMBER_ID,
+      reporter_key: MAILBOX_KEY,
     }),
     promotions: await copyRow('promotions', promotionId, ROW_COUNTS.promotions),
     places: await copyRows(database, 'places', 'source_name IS NOT NULL', scale - 1, {

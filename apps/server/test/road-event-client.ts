@@ -3,7 +3,7 @@ import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { fetchFeedChanges } from '@guide/core/feeds';
 import { offsetCoordinates, type Coordinates } from '@guide/core/geo';
 import type { RoadEvent, RoadEventReport, RoadEventVote } from '@guide/core/road-events';
-import { formatTimestamp, type Clock } from '@guide/core/time';
+import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
 import type { TestMember, TestServer } from './test-server';
 
 type Actor = Pick<TestMember, 'api'>;
@@ -28,7 +28,7 @@ export function createRoadEventClient(server: TestServer<Clock>) {
     return offsetCoordinates(rowStart, 90, columnIndex * POSITION_SPACING_METERS);
   }
 
-  return {
+  const client = {
     createPosition,
     getTimestamp: (offsetMs = 0) => formatTimestamp(server.clock.getTimeMs() + offsetMs),
     async sendReport(report: Partial<RoadEventReport> = {}, member?: Actor): Promise<RoadEvent> {
@@ -37,9 +37,20 @@ export function createRoadEventClient(server: TestServer<Clock>) {
       const { api } = member ?? (await server.createMember());
       return (await api.request(roadEventRoutes.createReport, { body })).event;
     },
-    async sendVote({ id }: RoadEvent, body: RoadEventVote, member?: Actor): Promise<RoadEvent> {
+    async sendVote(
+      { id }: Pick<RoadEvent, 'id'>,
+      body: RoadEventVote,
+      member?: Actor,
+    ): Promise<RoadEvent> {
       const { api } = member ?? (await server.createMember());
       return (await api.request(roadEventRoutes.setVote, { params: { id }, body })).event;
+    },
+    /** Returns a member whose closures are not provisional. Their confirmed report has expired. */
+    async createConfirmedReporter(): Promise<TestMember> {
+      const member = await server.createMember();
+      const report = { ...createPosition(), validFrom: client.getTimestamp(-300 * DAY_MS) };
+      for (const reporter of [member, undefined]) await client.sendReport(report, reporter);
+      return member;
     },
     async getEvent({ id }: Pick<RoadEvent, 'id'>): Promise<RoadEvent> {
       return (await server.api.request(roadEventRoutes.getEvent, { params: { id } })).event;
@@ -58,4 +69,5 @@ export function createRoadEventClient(server: TestServer<Clock>) {
       return events.some((event) => event.id === id);
     },
   };
+  return client;
 }

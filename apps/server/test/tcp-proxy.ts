@@ -20,20 +20,35 @@ export interface TcpProxy {
    * as after a lost route. Resolves when that happens.
    */
   stallConnection(text: string): Promise<void>;
+  /** Adds `latencyMs` to every round trip. */
+  setLatency(latencyMs: number): void;
+  /** Counts, over all connections, how often a client has sent data after receiving a response. */
+  getRoundTripCount(): number;
 }
 
 /** Forwards a loopback port to `target`, so that a test can interrupt a service that others share. */
 export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
   const sockets = new Set<Socket>();
   let pendingStall: { text: string; resolve: () => void } | undefined;
+  let addedLatencyMs = 0;
+  let roundTripCount = 0;
   const server = createServer({ noDelay: true }, (socket) => {
-    const targetSocket = connect(target);
+    const targetSocket = connect(target).setNoDelay();
+    let receivedByteCount = -1;
     const requestFilter = new Transform({
       transform(chunk: Buffer, _, forwardChunk) {
-        if (!pendingStall || !chunk.includes(pendingStall.text)) return forwardChunk(null, chunk);
-        targetSocket.pause();
-        pendingStall.resolve();
-        pendingStall = undefined;
+        if (pendingStall && chunk.includes(pendingStall.text)) {
+          targetSocket.pause();
+          pendingStall.resolve();
+          pendingStall = undefined;
+          return;
+        }
+        if (targetSocket.bytesRead !== receivedByteCount) roundTripCount += 1;
+        receivedByteCount = targetSocket.bytesRead;
+        if (addedLatencyMs === 0) return forwardChunk(null, chunk);
+        // The next chunk is accepted at once, as on a long link.
+        setTimeout(() => this.writableFinished || this.push(chunk), addedLatencyMs);
+        forwardChunk();
       },
     });
     sockets.add(socket);
@@ -54,6 +69,8 @@ export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
       await closed;
     },
     restart: () => listenOnPort(port),
+    setLatency: (latencyMs) => void (addedLatencyMs = latencyMs),
+    getRoundTripCount: () => roundTripCount,
     stallConnection: (text) => new Promise((resolve) => (pendingStall = { text, resolve })),
   };
 }

@@ -11,6 +11,7 @@ import { createTestDevice, signInDevice, synchronizeDevices } from '@guide/mobil
 import { loadDataset, withDatabase, withMigratedDatabase } from '@guide/server/data';
 import {
   copyDatabase,
+  createRoadEventClient,
   importLines,
   listPublicRecords,
   listSampleRequests,
@@ -320,4 +321,34 @@ test("an import and a load after release 1.0 enrich its places, and keep a moder
       id === editedId ? [id, '+36 1 555 0100', undefined] : [id, '+36 1 555 0199', hours],
     ),
   );
+});
+
+test('the aliases of release 1.0 share one vote and one suspension, and confirmed reports keep their trust', async () => {
+  const params = { id: '87c8346d-4e0b-4a03-b585-d997232b675d' };
+  const server = await restoreServer(
+    getFixturePaths(path.join(RELEASES_DIRECTORY, '1.0')),
+    `INSERT INTO public.users (email, created_at, suspended_at, suspension_reason) VALUES
+       ('v.oter+1@gmail.com', now(), NULL, NULL), ('voter@googlemail.com', now(), NULL, NULL),
+       ('spam@example.com', now(), now(), 'Spam'), ('spam+1@example.com', now(), NULL, NULL);
+     INSERT INTO public.road_event_votes (event_id, user_id, vote_type, observed_at)
+       SELECT '${params.id}', id, 'gone', '2027-03-10T09:00Z' FROM public.users WHERE email LIKE 'v%';
+     UPDATE public.users SET email = 'confirmed@example.com' WHERE id =
+       (SELECT reporter_id FROM public.road_events WHERE id = '42058787-fe30-4955-93df-c5b4dc37c24a')`,
+  );
+  const { getTimestamp, sendReport, sendVote } = createRoadEventClient(server);
+  const voter = await server.createMember({ email: 'vo.ter+2@gmail.com' });
+
+  expect(await voter.api.request(roadEventRoutes.getVote, { params })).toMatchObject({
+    voteType: 'gone',
+  });
+  expect(await sendVote(params, { voteType: 'gone' })).toMatchObject({
+    status: 'active',
+    goneVotes: 2,
+  });
+  expect((await server.createMember({ email: 'spam+1@example.com' })).user.suspensionReason).toBe(
+    'Spam',
+  );
+  const closure = { type: 'closure', validTo: getTimestamp(DAY_MS) } as const;
+  const reporter = await server.createMember({ email: 'confirmed@example.com' });
+  expect(await sendReport(closure, reporter)).toMatchObject(closure);
 });

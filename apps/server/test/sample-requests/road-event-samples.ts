@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { contributorRoutes } from '@guide/core/contracts/contributors';
 import { roadEventModerationRoutes } from '@guide/core/contracts/road-event-moderation';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { HOUR_MS } from '@guide/core/time';
+import { getMailboxKey } from '../../src/modules/accounts';
 import { defineSample, REASON, type SampleContext } from './sample-definition';
 
 async function createEventInput({ roadEvents }: SampleContext) {
@@ -42,6 +44,14 @@ export const ROAD_EVENT_SAMPLES = [
     const input = { ...(await createEventInput(context)), body: REASON };
     await context.moderator.api.request(roadEventModerationRoutes.removeEvent, input);
     return input;
+  }),
+  defineSample(contributorRoutes.listEventContributors, createEventInput),
+  defineSample(contributorRoutes.acceptActivity, ({ member }) => ({
+    body: { keys: [getMailboxKey(member.user.email)] },
+  })),
+  defineSample(contributorRoutes.undoContributions, async ({ roadEvents, member }) => {
+    await roadEvents.sendReport({}, member);
+    return { body: { memberIds: [member.user.id], shouldSuspend: true, ...REASON } };
   }),
   defineSample(roadEventModerationRoutes.saveFixedCamera, ({ roadEvents }) => ({
     params: { id: randomUUID() },

@@ -22,7 +22,7 @@ export const memberRoutes = {
   suspendMember: defineRoute({
     method: 'POST',
     path: '/moderation/members/:id/suspension',
-    summary: 'Suspend a member and withdraw their unreviewed reports and their votes',
+    summary: "Suspend a member's mailbox, and withdraw its unreviewed reports and its votes",
     access: 'moderator',
     params: idParamsSchema,
     body: z.object({ reason: reasonSchema }),
@@ -31,7 +31,7 @@ export const memberRoutes = {
   reinstateMember: defineRoute({
     method: 'DELETE',
     path: '/moderation/members/:id/suspension',
-    summary: 'Lift the suspension of a member',
+    summary: "Lift the suspension of a member's mailbox",
     access: 'moderator',
     params: idParamsSchema,
     response: memberResponseSchema,

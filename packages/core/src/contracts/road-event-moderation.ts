@@ -13,6 +13,7 @@ import { expectedVersionSchema } from '../lib/schemas';
 import { reasonSchema } from '../lib/text';
 import { timestampSchema } from '../lib/time';
 import { defineRoute } from './api';
+import { contributorKeySchema } from './contributors';
 import { pageQuerySchema, pageSchema } from './paging';
 import { privateReportSchema } from './road-events';
 
@@ -21,6 +22,8 @@ export const moderatedRoadEventSchema = privateReportSchema.extend({
   reporter: userSchema.pick({ id: true, email: true, displayName: true }).nullable(),
   /** Its reporter removed or corrected it, so it cannot be restored. */
   isWithdrawn: z.boolean(),
+  /** "Gone" votes or their review ended it, so it can be restored. */
+  isVotedGone: z.boolean(),
   /** Changes with the status and the fields that a moderator can edit, but not with a vote. */
   version: z.string(),
 });
@@ -34,10 +37,12 @@ export type FixedCamera = z.infer<typeof fixedCameraSchema>;
 
 const eventFilterSchema = pageQuerySchema
   .extend({
-    status: z.enum([...roadEventSchema.shape.status.options, 'planned']),
+    status: z.enum([...roadEventSchema.shape.status.options, 'planned', 'held', 'votedGone']),
     type: roadEventTypeSchema,
     kind: z.enum(['fixed', 'temporary']),
     reporterId: z.uuid(),
+    /** Selects that contributor's reports, and the events on which they voted. */
+    contributorKey: contributorKeySchema,
   })
   .partial();
 export type RoadEventFilter = z.infer<typeof eventFilterSchema>;
@@ -75,7 +80,7 @@ export const roadEventModerationRoutes = {
   restoreEvent: defineRoute({
     method: 'POST',
     path: '/moderation/road-events/:id/restore',
-    summary: 'Undo the removal of a road event',
+    summary: 'Undo the removal of a road event or its end by votes, or publish a held report',
     access: 'moderator',
     params: eventParamsSchema,
     body: z.object({ reason: reasonSchema }),

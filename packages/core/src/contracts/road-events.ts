@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  holdReasonSchema,
   roadEventReportSchema,
   roadEventVoteSchema,
   voteTypeSchema,
@@ -12,6 +13,8 @@ import { defineFeedRoute } from './feeds';
 
 const eventParamsSchema = z.object({ id: roadEventIdSchema });
 const eventResponseSchema = z.object({ event: roadEventSchema });
+/** Present if the report is not public. Its `status` is then `removed`. */
+const optionalHoldReasonSchema = holdReasonSchema.optional().catch(undefined);
 
 /** One report as its reporter and moderators see it, with its own period and, for every type, its note. */
 export const privateReportSchema = roadEventSchema.omit({ parts: true }).extend({
@@ -20,6 +23,7 @@ export const privateReportSchema = roadEventSchema.omit({ parts: true }).extend(
   /** The end that the reporter stated. */
   requestedValidTo: timestampSchema.optional(),
   removalReason: z.string().optional(),
+  holdReason: optionalHoldReasonSchema,
 });
 export type PrivateReport = z.infer<typeof privateReportSchema>;
 
@@ -59,14 +63,15 @@ export const roadEventRoutes = {
     response: eventResponseSchema.extend({
       /** The caller had already reported the event, so this report is no confirmation. */
       isRepeat: z.literal(true).optional(),
+      holdReason: optionalHoldReasonSchema,
     }),
     successStatuses: [201, 200],
   }),
-  /** Problems: `event-not-active` (409). */
+  /** Problems: `event-not-active` (409), `vote-limit-reached` (429). */
   setVote: defineRoute({
     method: 'PUT',
     path: '/road-events/:id/vote',
-    summary: 'Set or change the vote of the caller',
+    summary: "Set or change the vote of the caller's mailbox",
     access: 'member',
     params: eventParamsSchema,
     body: roadEventVoteSchema,

@@ -131,6 +131,39 @@ test('a rejected report keeps its rejectionCode and does not block later reports
   expect(findEvents(device, position)).toHaveLength(1);
 });
 
+test("a newcomer's closure has the outcome provisional, and its continuation is held off the map", async () => {
+  const device = await createMemberDevice();
+  const { roadEvents, sync } = device.runtime;
+  const position = client.createPosition();
+  async function reportClosure(startOffsetMs: number) {
+    const validFrom = client.getTimestamp(startOffsetMs);
+    const validTo = client.getTimestamp(12 * HOUR_MS);
+    const id = await roadEvents.submitReport({ type: 'closure', ...position, validFrom, validTo });
+    await sync.runAllTasks();
+    return roadEvents.waitForOutcome(id);
+  }
+
+  expect(await reportClosure(0)).toBe('provisional');
+  expect(await reportClosure(3 * HOUR_MS)).toBe('chainedReport');
+  expect(findEvents(device, position)).toMatchObject([{ needsConfirmation: true }]);
+});
+
+test('a "gone" vote over the hourly limit is sent in the next hour', async () => {
+  const { roadEvents, sync } = (await createMemberDevice()).runtime;
+  const events = await Promise.all(Array.from({ length: 11 }, () => client.sendReport()));
+  for (const { id } of events) await roadEvents.submitVote(id, 'gone');
+  await sync.runAllTasks();
+  expect(roadEvents.voteStore.getState()).toMatchObject({
+    entries: [{ rejectionCode: null }],
+    retryCode: 'vote-limit-reached',
+  });
+
+  server.clock.advanceTime(61 * MINUTE_MS);
+  await sync.runAllTasks();
+
+  expect(await client.getEvent(events[10]!)).toMatchObject({ goneVotes: 1 });
+});
+
 test('a report over the hourly limit is sent in the next hour', async () => {
   const { roadEvents, sync } = (await createMemberDevice()).runtime;
   for (let reportCount = 0; reportCount < 11; reportCount += 1) {

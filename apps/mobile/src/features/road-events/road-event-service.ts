@@ -66,15 +66,15 @@ export async function createRoadEventService(context: RuntimeContext) {
   }
 
   async function sendReport(report: RoadEventReport, api: ApiClient) {
-    const { event, isRepeat } = await api.request(roadEventRoutes.createReport, {
+    const response = await api.request(roadEventRoutes.createReport, {
       body: { ...report, sentAt: getTimestamp() },
     });
     if (report.replacesId) await acknowledgeWithdrawal(report.replacesId, api);
     const value = await fetchOwnReports(api);
-    acknowledgeEvent(event);
+    acknowledgeEvent(response.event);
     results.set(report.id, {
-      eventId: event.id,
-      outcome: classifyReportResponse(report, { event, isRepeat }),
+      eventId: response.event.id,
+      outcome: classifyReportResponse(report, response),
     });
     return value;
   }

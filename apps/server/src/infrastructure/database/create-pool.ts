@@ -47,6 +47,8 @@ export function createPool(
     max: poolSize,
     application_name: applicationName,
     keepAlive: true,
+    // Concurrent statements of one transaction share a round trip, and run in the order of sending.
+    pipeline: true,
     // PostgreSQL overestimates spatial and paged queries, and would compile them for 150 ms or more.
     options: '-c jit=off',
     connectionTimeoutMillis: Math.min(timeoutMs, MAX_CONNECTION_TIMEOUT_MS),

@@ -2,7 +2,7 @@ import type { Transaction } from './database';
 
 /** Every transaction takes its locks by ascending rank, which rules out deadlocks between them. */
 export const LOCK_RANKS = {
-  /** A `users` row, and the rows that belong to that member alone. */
+  /** The `users` rows of one mailbox, and the rows that belong to those members alone. */
   member: 1,
   'card-programs': 2,
   places: 3,

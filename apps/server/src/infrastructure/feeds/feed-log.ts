@@ -78,7 +78,7 @@ export async function appendFeedEntries(
   entries: readonly Omit<FeedEntry, 'revision'>[],
 ): Promise<void> {
   if (entries.length === 0) return;
-  await transaction.execute(sql`
+  const insertion = transaction.execute(sql`
     INSERT INTO ${feedEntries} (feed_key, record_id, record_json, revision)
     SELECT ${feedKey}, record_id, record_json, ${headRevision} + ordinality
     FROM unnest(
@@ -87,10 +87,11 @@ export async function appendFeedEntries(
     ) WITH ORDINALITY AS entry (record_id, record_json)
     ON CONFLICT (feed_key, record_id)
     DO UPDATE SET record_json = excluded.record_json, revision = excluded.revision`);
-  await transaction
+  const headUpdate = transaction
     .update(feedHeads)
     .set({ revision: headRevision + entries.length })
     .where(eq(feedHeads.feedKey, feedKey));
+  await Promise.all([insertion, headUpdate]);
 }
 
 /**

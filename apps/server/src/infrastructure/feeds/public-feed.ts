@@ -35,6 +35,28 @@ export async function lockFeed(transaction: Transaction, feed: PublicFeed): Prom
   return lockFeedHead(transaction, feed.name);
 }
 
+/** Returns an entry for each of `ids`, which is a tombstone unless `records` has that id. */
+function createEntries(feed: PublicFeed, ids: readonly string[], records: { id: string }[]) {
+  // Clients would skip an invalid record, so it fails the write instead.
+  const validRecords = feed.route.response.shape.upserts.parse(records);
+  const jsonById = new Map(validRecords.map((record) => [record.id, JSON.stringify(record)]));
+  return ids.map((recordId) => ({ recordId, recordJson: jsonById.get(recordId) ?? null }));
+}
+
+/**
+ * Like `publishFeedChanges`, in one round trip, for a caller that has the `records` of the distinct
+ * `changedIds`. `headRevision` is the result of `lockFeed`.
+ */
+export async function publishFeedRecords<TRecord extends { id: string }>(
+  transaction: Transaction,
+  feed: PublicFeed<TRecord>,
+  headRevision: number,
+  { changedIds, records }: { changedIds: readonly string[]; records: TRecord[] },
+): Promise<void> {
+  const entries = createEntries(feed, changedIds, records);
+  await appendFeedEntries(transaction, feed.name, headRevision, entries);
+}
+
 /**
  * Publishes the current state of `ids`, after they were written in `transaction`. An id for which
  * `loadRecords` returns nothing gets a tombstone. An unchanged record keeps its revision.
@@ -44,12 +66,9 @@ export async function publishFeedChanges(
   feed: PublicFeed,
   ids: readonly string[],
 ): Promise<void> {
-  const recordsSchema = feed.route.response.shape.upserts;
   for (const batchIds of splitIntoBatches([...new Set(ids)])) {
     const headRevision = await lockFeed(transaction, feed);
-    // Clients would skip an invalid record, so it fails the write instead.
-    const records = recordsSchema.parse(await feed.loadRecords(transaction, batchIds));
-    const jsonById = new Map(records.map((record) => [record.id, JSON.stringify(record)]));
+    const entries = createEntries(feed, batchIds, await feed.loadRecords(transaction, batchIds));
     const publishedEntries = await transaction
       .select()
       .from(feedEntries)
@@ -57,11 +76,9 @@ export async function publishFeedChanges(
     const publishedJsonById = new Map(
       publishedEntries.map((entry) => [entry.recordId, entry.recordJson]),
     );
-    const changedEntries = batchIds
-      .map((recordId) => ({ recordId, recordJson: jsonById.get(recordId) ?? null }))
-      .filter(
-        ({ recordId, recordJson }) => recordJson !== (publishedJsonById.get(recordId) ?? null),
-      );
+    const changedEntries = entries.filter(
+      ({ recordId, recordJson }) => recordJson !== (publishedJsonById.get(recordId) ?? null),
+    );
     await appendFeedEntries(transaction, feed.name, headRevision, changedEntries);
   }
 }

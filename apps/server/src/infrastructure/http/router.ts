@@ -14,6 +14,8 @@ import { createUploadAdmission } from './upload-admission';
 /** The authenticated member, read from the database when the request arrived. */
 export interface Caller extends User {
   sessionId: string;
+  /** The same for all accounts whose mail reaches one mailbox. Limits count by it. */
+  mailboxKey: string;
   isSuspended: boolean;
 }
 
@@ -33,7 +35,7 @@ type HandlerResult<TRoute extends RouteDefinition> = TRoute extends { response: 
     : void;
 
 interface HandlerOptions {
-  /** Counted across all instances: per member, or per client address on a public route. */
+  /** Counted across all instances: per mailbox, or per client address on a public route. */
   rateLimit?: RateLimit;
   /** Lets a suspended caller write. Set it only if the write affects no other member. */
   allowsSuspendedCaller?: boolean;
@@ -92,7 +94,7 @@ export function createRouter(
         }
         const caller = callersByRequest.get(request);
         if (options.rateLimit) {
-          const key = `${route.method} ${route.path} ${caller?.id ?? getClientKey(request.ip)}`;
+          const key = `${route.method} ${route.path} ${caller?.mailboxKey ?? getClientKey(request.ip)}`;
           await consumeRateLimit(key, options.rateLimit, context);
         }
 
@@ -115,7 +117,7 @@ export function createRouter(
           const caller = await hooks.authenticateRequest(request);
           assertAccess(caller, route, options);
           callersByRequest.set(request, caller);
-          await admitUpload(reply, caller.id, () => resultsByRequest.get(request));
+          await admitUpload(reply, caller.mailboxKey, () => resultsByRequest.get(request));
         },
         async handler(request, reply) {
           const result = runHandler(request, reply);

@@ -38,7 +38,8 @@ export async function findCaller(
       .set({ isGenerationUsed: true })
       .where(and(eq(sessions.id, sessionId), eq(sessions.generation, generation)));
   }
-  return { ...convertToUser(row.user), sessionId, isSuspended: row.user.suspendedAt !== null };
+  const { mailboxKey, suspendedAt } = row.user;
+  return { ...convertToUser(row.user), sessionId, mailboxKey, isSuspended: suspendedAt !== null };
 }
 
 export async function authenticateRequest(

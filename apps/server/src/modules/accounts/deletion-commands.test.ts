@@ -9,6 +9,7 @@ import { findPublicRecord, publishListing, startTestServer } from '../../../test
 import { createLogger } from '../../infrastructure/logger';
 import { SERVER_MODULES } from '../../module-list';
 import { createApplyDeletionsCommand, listDeletionsCommand } from './deletion-commands';
+import { getMailboxKey } from './mailbox';
 import { deletionRecords, users } from './tables';
 
 const logLines: string[] = [];
@@ -55,7 +56,9 @@ test.each([
   const lines = await readLines();
   // The backup has the older account with its shop, and no deletion record.
   await server.database.delete(deletionRecords);
-  await server.database.insert(users).values(olderMember.user);
+  await server.database
+    .insert(users)
+    .values({ ...olderMember.user, mailboxKey: getMailboxKey(olderMember.user.email) });
   const shopId = await publishListing(await server.createMember(olderMember.user), moderator);
 
   expect(await applyDeletions(lines)).toBe('Accounts deleted again: 1.');

@@ -7,9 +7,21 @@ import { listSessions } from './sessions';
 
 export { authenticateRequest } from './authenticate-request';
 export { createApplyDeletionsCommand, listDeletionsCommand } from './deletion-commands';
+export { getMailboxKey } from './mailbox';
 export { createAppSession, sessionView } from './sessions';
 export { setRoleCommand } from './set-role-command';
-export { findOrCreateUser, grantBusinessRole, lockSession, lockUser, userView } from './users';
+export { setSuspension, withdrawContributions } from './suspensions';
+export {
+  convertToUser,
+  findOrCreateUser,
+  grantBusinessRole,
+  lockMailboxes,
+  lockSession,
+  lockUser,
+  matchSameMailbox,
+  userView,
+  type UserRow,
+} from './users';
 
 export const accountsModule: ServerModule = {
   routeGroups: [registerAuthRoutes, registerAccountRoutes, registerMemberRoutes],

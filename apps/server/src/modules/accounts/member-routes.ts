@@ -1,24 +1,25 @@
 import type { User } from '@guide/core/accounts';
 import { memberRoutes } from '@guide/core/contracts/members';
-import { formatTimestamp } from '@guide/core/time';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { recordAuditEntry } from '../../infrastructure/audit';
 import { matchSearchWords, selectPage } from '../../infrastructure/database';
-import { ProblemError, type Router } from '../../infrastructure/http';
-import { sortModulesByLock, type ServerContext } from '../../server-module';
-import { setMailboxSuspension } from './suspended-mailboxes';
+import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
+import type { ServerContext } from '../../server-module';
+import { setSuspension, withdrawContributions } from './suspensions';
 import { USER_SEARCH_COLUMNS, users } from './tables';
-import { convertToUser, lockUser } from './users';
+import { convertToUser, lockMailboxes } from './users';
 
 /** A `null` reason ends the suspension. */
-function setSuspension(
+function changeSuspension(
   { userId, actorId, reason }: { userId: string; actorId: string; reason: string | null },
   context: ServerContext,
 ): Promise<User> {
   const { database, clock } = context;
   const isSuspension = reason !== null;
   return database.transaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
+    const accounts = await lockMailboxes(transaction, { userIds: [userId], mailboxKeys: [] });
+    const user = accounts.find(({ id }) => id === userId);
+    if (!user) throw createNotFoundError('Member', userId);
     if (isSuspension && user.role === 'moderator') {
       throw new ProblemError(409, 'member-is-moderator', `Member ${userId} has the role moderator`);
     }
@@ -26,23 +27,15 @@ function setSuspension(
       throw new ProblemError(409, 'already-decided', `isSuspended is already ${isSuspension}`);
     }
 
-    const changes = {
-      suspendedAt: isSuspension ? formatTimestamp(clock.getTimeMs()) : null,
-      suspensionReason: reason,
-    };
-    await transaction.update(users).set(changes).where(eq(users.id, userId));
-    await setMailboxSuspension(
-      transaction,
-      { email: user.email, isSuspended: isSuspension },
-      context,
-    );
+    await setSuspension(transaction, { accounts, reason }, context);
     if (isSuspension) {
-      for (const module of sortModulesByLock(context.modules))
-        await module.withdrawContributions?.(transaction, { userId, reason }, context);
+      const userIds = accounts.map(({ id }) => id);
+      const contributorKeys = [user.mailboxKey];
+      await withdrawContributions(transaction, { userIds, contributorKeys, reason }, context);
     }
     const action = isSuspension ? 'member.suspend' : 'member.reinstate';
     await recordAuditEntry(transaction, { actorId, action, targetId: userId, reason }, clock);
-    return convertToUser({ ...user, ...changes });
+    return convertToUser({ ...user, suspensionReason: reason });
   });
 }
 
@@ -62,13 +55,16 @@ export function registerMemberRoutes(router: Router, context: ServerContext): vo
   });
 
   router.registerRoute(memberRoutes.suspendMember, async ({ params, body, caller }) => ({
-    member: await setSuspension(
+    member: await changeSuspension(
       { userId: params.id, actorId: caller.id, reason: body.reason },
       context,
     ),
   }));
 
   router.registerRoute(memberRoutes.reinstateMember, async ({ params, caller }) => ({
-    member: await setSuspension({ userId: params.id, actorId: caller.id, reason: null }, context),
+    member: await changeSuspension(
+      { userId: params.id, actorId: caller.id, reason: null },
+      context,
+    ),
   }));
 }

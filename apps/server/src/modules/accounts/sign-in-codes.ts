@@ -12,6 +12,7 @@ import {
   decrementRequestCount,
 } from '../../infrastructure/rate-limits';
 import type { ServerContext } from '../../server-module';
+import { normalizeMailbox } from './mailbox';
 import { composeSignInMail } from './sign-in-mail';
 import { signInCodes } from './tables';
 
@@ -19,12 +20,12 @@ const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 /** Lets a client's IP address change after its request. The other attempts are the requester's. */
 const MAX_OTHER_CLIENT_ATTEMPT_COUNT = 2;
-const CODE_LIMITS_PER_ADDRESS_AND_CLIENT = [
+const CODE_LIMITS_PER_MAILBOX_AND_CLIENT = [
   { maxCount: 5, windowMs: 15 * MINUTE_MS },
   { maxCount: 20, windowMs: DAY_MS },
 ];
-/** Limits the mail to one address. Reaching it takes 10 clients. */
-const CODE_LIMIT_PER_ADDRESS = { maxCount: 50, windowMs: 15 * MINUTE_MS };
+/** Limits the mail to one mailbox. Reaching it takes 10 clients. */
+const CODE_LIMIT_PER_MAILBOX = { maxCount: 50, windowMs: 15 * MINUTE_MS };
 /**
  * Bounds brute force to 100 of the million short codes per address and day. Later codes are long
  * instead of rejected, since a rejection would let anyone lock the owner out.
@@ -49,17 +50,17 @@ function hashCredentials(
   };
 }
 
-/** Counts a code against the limits of its address, and rejects with a 429 problem past one. */
+/** Counts a code against the limits of its mailbox, and rejects with a 429 problem past one. */
 async function reserveCode({ email, clientKey }: CodeRequester, context: ServerContext) {
-  const addressKey = `sign-in-code ${email}`;
-  const dailyKey = `${addressKey} daily`;
+  const sharedKey = `sign-in-code ${normalizeMailbox(email)}`;
+  const dailyKey = `${sharedKey} daily`;
   // The client's own limits come first, so that its rejected requests consume no shared limit.
   const limits = [
-    ...CODE_LIMITS_PER_ADDRESS_AND_CLIENT.map((limit) => ({
-      key: `${addressKey} ${clientKey} ${limit.windowMs}`,
+    ...CODE_LIMITS_PER_MAILBOX_AND_CLIENT.map((limit) => ({
+      key: `${sharedKey} ${clientKey} ${limit.windowMs}`,
       limit,
     })),
-    { key: addressKey, limit: CODE_LIMIT_PER_ADDRESS },
+    { key: sharedKey, limit: CODE_LIMIT_PER_MAILBOX },
   ];
   for (const { key, limit } of limits) await consumeRateLimit(key, limit, context);
   const { requestCount } = await countRequest(dailyKey, DAY_MS, context);
@@ -72,7 +73,7 @@ async function reserveCode({ email, clientKey }: CodeRequester, context: ServerC
 
 /**
  * Replaces this client's earlier code once the mail is accepted. A failed send does not count
- * toward the address's rate limits. It never reads `users`, so it cannot reveal who has an account.
+ * toward the mailbox's rate limits. It never reads `users`, so it cannot reveal who has an account.
  */
 export async function sendSignInCode(
   requester: CodeRequester,

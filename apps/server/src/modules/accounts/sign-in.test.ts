@@ -174,11 +174,13 @@ describe('another client', () => {
   });
 });
 
-test('an address receives at most 50 mails in 15 minutes from any number of clients', async () => {
+test('a mailbox receives at most 50 mails in 15 minutes from any number of clients and aliases', async () => {
   const email = createEmail();
   const problemCodes = await Promise.all(
     Array.from({ length: 52 }, (_, index) =>
-      getProblemCode(createClient(`198.51.100.${index}`).requestCode(email)),
+      getProblemCode(
+        createClient(`198.51.100.${index}`).requestCode(email.replace('@', `+${index % 2}@`)),
+      ),
     ),
   );
 
@@ -223,10 +225,12 @@ describe('registration', () => {
     expect((await registerAccount(email)).user).not.toHaveProperty('suspensionReason');
   });
 
-  test('is limited to 3 a day per address', async () => {
+  test('is limited to 3 a day per mailbox', async () => {
     const email = createEmail();
     for (let index = 0; index < 3; index += 1) await deleteAccount(await registerAccount(email));
 
     expect(await getProblemCode(registerAccount(email))).toBe('rate-limited');
+    const credentials = await requestCode(email.replace('@', '+new@'));
+    expect(await getProblemCode(signIn(credentials))).toBe('rate-limited');
   });
 });

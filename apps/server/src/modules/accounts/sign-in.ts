@@ -5,13 +5,14 @@ import { DAY_MS, formatTimestamp } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { consumeRateLimit } from '../../infrastructure/rate-limits';
 import type { ServerContext } from '../../server-module';
+import { getMailboxKey } from './mailbox';
 import { consumeSignInCode } from './sign-in-codes';
 import { isMailboxSuspended } from './suspended-mailboxes';
 import { users } from './tables';
-import { convertToUser, findOrCreateUser } from './users';
+import { convertToUser, findOrCreateUser, lockMailboxes } from './users';
 
-/** Deleting the account and registering again would otherwise reset every per-member limit at will. */
-const REGISTRATION_LIMIT_PER_ADDRESS = { maxCount: 3, windowMs: DAY_MS };
+/** Bounds the aliases of a mailbox, and how often a deletion can unlink it from its reports. */
+const REGISTRATION_LIMIT_PER_MAILBOX = { maxCount: 3, windowMs: DAY_MS };
 
 const INHERITED_SUSPENSION_REASONS: Record<Language, string> = {
   hu: 'Egy korábbi, ehhez az e-mail-címhez tartozó fiókot felfüggesztettünk.',
@@ -29,10 +30,18 @@ export async function signInUser(
   const [row] = await database.select().from(users).where(eq(users.email, email));
   if (row) return convertToUser(row);
 
-  await consumeRateLimit(`registration ${email}`, REGISTRATION_LIMIT_PER_ADDRESS, context);
-  const suspension = (await isMailboxSuspended(email, context)) && {
-    suspendedAt: formatTimestamp(clock.getTimeMs()),
-    suspensionReason: INHERITED_SUSPENSION_REASONS[language],
-  };
-  return findOrCreateUser(database, { email, language, ...suspension }, clock);
+  const mailboxKey = getMailboxKey(email);
+  await consumeRateLimit(`registration ${mailboxKey}`, REGISTRATION_LIMIT_PER_MAILBOX, context);
+  return database.transaction(async (transaction) => {
+    // The lock orders the registration and a concurrent suspension of an alias.
+    const aliases = await lockMailboxes(transaction, { userIds: [], mailboxKeys: [mailboxKey] });
+    const isSuspended =
+      aliases.some(({ suspendedAt }) => suspendedAt !== null) ||
+      (await isMailboxSuspended(transaction, email, context));
+    const suspension = isSuspended && {
+      suspendedAt: formatTimestamp(clock.getTimeMs()),
+      suspensionReason: INHERITED_SUSPENSION_REASONS[language],
+    };
+    return findOrCreateUser(transaction, { email, language, ...suspension }, clock);
+  });
 }

@@ -1,42 +1,47 @@
 import { DAY_MS, formatTimestamp } from '@guide/core/time';
-import { and, eq, gt } from 'drizzle-orm';
-import type { SqlExecutor } from '../../infrastructure/database';
+import { and, gt, type SQL } from 'drizzle-orm';
+import { isAnyOf, type SqlExecutor } from '../../infrastructure/database';
 import { createKeyedHash } from '../../infrastructure/keyed-hash';
 import type { ServerContext } from '../../server-module';
+import { normalizeMailbox, removeSubaddress } from './mailbox';
 import { suspendedMailboxes } from './tables';
 
 const RETENTION_MS = 365 * DAY_MS;
-/** `name+tag@example.com` is delivered to `name@example.com` (RFC 5233). */
-const SUBADDRESS_PATTERN = /\+[^@]*/;
 
-function hashMailbox(email: string, { settings }: ServerContext): string {
-  const mailbox = email.replace(SUBADDRESS_PATTERN, '');
+function hashMailbox(mailbox: string, { settings }: ServerContext): string {
   return createKeyedHash(settings.tokenSecret, 'suspended-mailbox', mailbox);
+}
+
+function matchMailboxes(emails: readonly string[], context: ServerContext): SQL {
+  // The hashes of release 1.0 kept the dots of a Gmail name, and cannot be migrated.
+  const mailboxes = [...emails.map(normalizeMailbox), ...emails.map(removeSubaddress)];
+  const hashes = mailboxes.map((mailbox) => hashMailbox(mailbox, context));
+  return isAnyOf(suspendedMailboxes.mailboxHash, hashes);
 }
 
 export async function setMailboxSuspension(
   executor: SqlExecutor,
-  { email, isSuspended }: { email: string; isSuspended: boolean },
+  { emails, isSuspended }: { emails: readonly string[]; isSuspended: boolean },
   context: ServerContext,
 ): Promise<void> {
-  const mailboxHash = hashMailbox(email, context);
-  if (!isSuspended) {
-    await executor
-      .delete(suspendedMailboxes)
-      .where(eq(suspendedMailboxes.mailboxHash, mailboxHash));
-    return;
-  }
+  await executor.delete(suspendedMailboxes).where(matchMailboxes(emails, context));
+  if (!isSuspended || emails.length === 0) return;
   const expiresAt = formatTimestamp(context.clock.getTimeMs() + RETENTION_MS);
-  await executor
-    .insert(suspendedMailboxes)
-    .values({ mailboxHash, expiresAt })
-    .onConflictDoUpdate({ target: suspendedMailboxes.mailboxHash, set: { expiresAt } });
+  const rows = [...new Set(emails.map(normalizeMailbox))].map((mailbox) => ({
+    mailboxHash: hashMailbox(mailbox, context),
+    expiresAt,
+  }));
+  await executor.insert(suspendedMailboxes).values(rows);
 }
 
-export async function isMailboxSuspended(email: string, context: ServerContext): Promise<boolean> {
+export async function isMailboxSuspended(
+  executor: SqlExecutor,
+  email: string,
+  context: ServerContext,
+): Promise<boolean> {
   const isMatch = and(
-    eq(suspendedMailboxes.mailboxHash, hashMailbox(email, context)),
+    matchMailboxes([email], context),
     gt(suspendedMailboxes.expiresAt, formatTimestamp(context.clock.getTimeMs())),
   );
-  return (await context.database.$count(suspendedMailboxes, isMatch)) > 0;
+  return (await executor.$count(suspendedMailboxes, isMatch)) > 0;
 }

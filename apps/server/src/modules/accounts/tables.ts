@@ -13,6 +13,8 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     /** Lower case. */
     email: text().notNull().unique(),
+    /** The result of `getMailboxKey(email)`. */
+    mailboxKey: text().notNull(),
     displayName: text().notNull().default(''),
     role: text().$type<UserRole>().notNull().default('member'),
     language: text().$type<Language>().notNull().default('hu'),
@@ -20,7 +22,10 @@ export const users = pgTable(
     suspendedAt: isoTimestamp(),
     suspensionReason: text(),
   },
-  () => [createSearchIndex('users_search_index', USER_SEARCH_COLUMNS)],
+  (table) => [
+    index().on(table.mailboxKey),
+    createSearchIndex('users_search_index', USER_SEARCH_COLUMNS),
+  ],
 );
 
 /** One signed-in device or browser. Signing out deletes the row. */

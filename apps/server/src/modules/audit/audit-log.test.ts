@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { RouteDefinition, RouteInput } from '@guide/core/api';
 import { auditRoutes } from '@guide/core/contracts/audit';
 import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/contracts/club';
+import { contributorRoutes } from '@guide/core/contracts/contributors';
 import { importRoutes } from '@guide/core/contracts/imports';
 import { memberRoutes } from '@guide/core/contracts/members';
 import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
@@ -24,6 +25,7 @@ import {
   startTestServer,
   submitContent,
 } from '../../../test';
+import { getMailboxKey } from '../accounts';
 
 const server = await startTestServer();
 afterAll(() => server.stopServer());
@@ -118,6 +120,16 @@ async function prepareActions() {
       importRoutes.confirmImport,
       { params: importParams, body: { force: false } },
       'depots',
+    ),
+    prepareAction(
+      contributorRoutes.acceptActivity,
+      { body: { keys: [getMailboxKey(email)] } },
+      email,
+    ),
+    prepareAction(
+      contributorRoutes.undoContributions,
+      { body: { memberIds: [member.user.id], shouldSuspend: false, ...body } },
+      email,
     ),
     prepareAction(memberRoutes.suspendMember, { params: { id: member.user.id }, body }, email),
     prepareAction(memberRoutes.reinstateMember, { params: { id: member.user.id } }, email),

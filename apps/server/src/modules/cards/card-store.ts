@@ -10,7 +10,7 @@ import { isAnyOf, type SqlExecutor, type Transaction } from '../../infrastructur
 import { publishUserFeedChanges, type UserFeed } from '../../infrastructure/feeds';
 import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { lockUser } from '../accounts';
+import { lockUser, matchSameMailbox } from '../accounts';
 import { decryptRecord, encryptRecord } from './encryption';
 import { cardPhotos, cards } from './tables';
 
@@ -41,13 +41,13 @@ async function assertWithinLimits(transaction: Transaction, userId: string): Pro
   const [counts] = await transaction
     .select({ recordCount: count(), cardCount: count(cards.encryptedContent) })
     .from(cards)
-    .where(eq(cards.userId, userId));
+    .where(matchSameMailbox(cards.userId, userId));
   const { maxCardCount, maxRecordCount } = CARD_LIMITS;
   if (counts && (counts.cardCount > maxCardCount || counts.recordCount > maxRecordCount)) {
     throw new ProblemError(
       409,
       'wallet-full',
-      `An account holds at most ${maxCardCount} cards, and ${maxRecordCount} with tombstones`,
+      `A mailbox holds at most ${maxCardCount} cards, and ${maxRecordCount} with tombstones`,
     );
   }
 }

@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../infrastructure/database';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { lockUser } from '../accounts';
+import { lockUser, matchSameMailbox } from '../accounts';
 import { readCardVersions } from './card-store';
 import { decryptRecord, encryptRecord } from './encryption';
 import { cardPhotos } from './tables';
@@ -53,12 +53,12 @@ export function storeCardPhoto(key: PhotoKey, jpeg: Buffer, context: ServerConte
     const [usage] = await transaction
       .select({ totalBytes: sql`sum(octet_length(${cardPhotos.encryptedImage}))`.mapWith(Number) })
       .from(cardPhotos)
-      .where(eq(cardPhotos.userId, userId));
+      .where(matchSameMailbox(cardPhotos.userId, userId));
     if (usage && usage.totalBytes > CARD_LIMITS.maxAccountPhotoBytes) {
       throw new ProblemError(
         409,
         'wallet-full',
-        `An account holds at most ${CARD_LIMITS.maxAccountPhotoBytes} bytes of card photos`,
+        `A mailbox holds at most ${CARD_LIMITS.maxAccountPhotoBytes} bytes of card photos`,
       );
     }
   });

@@ -11,7 +11,7 @@ import {
 } from '../../infrastructure/database';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { userView } from '../accounts';
+import { lockUser, matchSameMailbox, userView } from '../accounts';
 import { decideCardRequest } from './decide-card-request';
 import { cardRequests } from './tables';
 
@@ -53,20 +53,27 @@ function convertToModeratedRequest(row: { request: CardRequestRow; email: string
 export function registerCardRequestRoutes(router: Router, context: ServerContext): void {
   const { database, clock } = context;
 
-  router.registerRoute(routes.createRequest, async ({ body, caller }) => {
-    // The conflict is either a retry or the index that allows one open request per member.
-    await database
-      .insert(cardRequests)
-      .values({ ...body, userId: caller.id, createdAt: formatTimestamp(clock.getTimeMs()) })
-      .onConflictDoNothing();
-    const [row] = await database
-      .select()
-      .from(cardRequests)
-      .where(and(eq(cardRequests.id, body.id), eq(cardRequests.userId, caller.id)));
-    if (!row)
-      throw new ProblemError(409, 'card-request-open', `Member ${caller.id} has an open request`);
-    return { request: convertToCardRequest(row) };
-  });
+  router.registerRoute(routes.createRequest, ({ body, caller }) =>
+    database.transaction(async (transaction) => {
+      await lockUser(transaction, caller.id);
+      const { id, userId, status } = cardRequests;
+      const isOpen = and(matchSameMailbox(userId, caller.id), eq(status, 'requested'));
+      if ((await transaction.$count(cardRequests, isOpen)) === 0) {
+        await transaction
+          .insert(cardRequests)
+          .values({ ...body, userId: caller.id, createdAt: formatTimestamp(clock.getTimeMs()) })
+          .onConflictDoNothing();
+      }
+      // A retry finds its row too.
+      const [row] = await transaction
+        .select()
+        .from(cardRequests)
+        .where(and(eq(id, body.id), eq(userId, caller.id)));
+      if (row) return { request: convertToCardRequest(row) };
+      const detail = `The mailbox of member ${caller.id} has an open request`;
+      throw new ProblemError(409, 'card-request-open', detail);
+    }),
+  );
 
   router.registerRoute(routes.listOwnRequests, async ({ caller }) => ({
     requests: await listOwnRequests(database, caller.id),

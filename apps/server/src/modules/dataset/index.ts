@@ -5,7 +5,7 @@ import { registerTileRoutes } from './tile-routes';
 export { followRoads, type RoadOffset } from './follow-road';
 export { loadGeocoder } from './geocoder';
 export { findNearestStreet, findNearestStreets } from './nearest-streets';
-export { findCoverage, findLoadedManifest, isCoveredByDataset } from './queries';
+export { filterCoveredPositions, findCoverage, findLoadedManifest } from './queries';
 export { lockDataset, replaceGeography } from './replace-geography';
 
 export const datasetModule: ServerModule = {

@@ -24,13 +24,26 @@ export async function findCoverage(executor: SqlExecutor): Promise<MultiPolygon 
   return row?.coverage;
 }
 
-/** Nothing is covered until a dataset is loaded. */
+/** Returns those of `positions` that the dataset covers, which is none until one is loaded. */
+export async function filterCoveredPositions<TPosition extends Coordinates>(
+  executor: SqlExecutor,
+  positions: readonly TPosition[],
+): Promise<TPosition[]> {
+  if (positions.length === 0) return [];
+  const inputs = positions.map(({ lat, lon }, index) => ({ index, lat, lon }));
+  const { rows } = await executor.execute<{ index: number }>(sql`
+    SELECT index
+    FROM ${loadedDataset},
+      json_to_recordset(${JSON.stringify(inputs)}) AS input (index int, lat float8, lon float8)
+    WHERE ST_Intersects(coverage, ST_SetSRID(ST_MakePoint(lon, lat), 4326))`);
+  return rows.flatMap(({ index }) => positions[index] ?? []);
+}
+
 export async function isCoveredByDataset(
   executor: SqlExecutor,
   position: Coordinates,
 ): Promise<boolean> {
-  const isCovered = sql`ST_Intersects(${loadedDataset.coverage}, ${createPoint(position)})`;
-  return (await executor.$count(loadedDataset, isCovered)) > 0;
+  return (await filterCoveredPositions(executor, [position])).length > 0;
 }
 
 /** Returns the axis of the nearest road in whole degrees below 180, or `null` if none is near. */

@@ -4,7 +4,7 @@ import { and, eq, not, type SQL } from 'drizzle-orm';
 import { createReadOnlyView, type Database, type SqlExecutor } from '../../infrastructure/database';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { lockUser } from '../accounts';
+import { lockUser, matchSameMailbox } from '../accounts';
 import { encodePhotoVariants } from './encode-photo';
 import { photos } from './tables';
 
@@ -43,9 +43,9 @@ async function checkUpload(
   if (storedPhoto?.authorId === authorId) return { isRetry: true };
   if (storedPhoto) throw new ProblemError(409, 'id-in-use', `Photo id ${id} is in use`);
 
-  const isUnpublished = and(eq(photos.authorId, authorId), not(isAttached));
+  const isUnpublished = and(matchSameMailbox(photos.authorId, authorId), not(isAttached));
   if ((await executor.$count(photos, isUnpublished)) >= MAX_UNPUBLISHED_PHOTO_COUNT) {
-    const detail = `A member can have at most ${MAX_UNPUBLISHED_PHOTO_COUNT} unpublished photos`;
+    const detail = `A mailbox can have at most ${MAX_UNPUBLISHED_PHOTO_COUNT} unpublished photos`;
     throw new ProblemError(409, 'photo-limit-reached', detail);
   }
   return { isRetry: false };

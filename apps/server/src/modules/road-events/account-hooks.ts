@@ -1,30 +1,29 @@
 import { DAY_MS, formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { eraseAuditReasons } from '../../infrastructure/audit';
-import type { Transaction } from '../../infrastructure/database';
+import { isAnyOf, type Transaction } from '../../infrastructure/database';
 import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
 import type { ServerModule } from '../../server-module';
+import { userView } from '../accounts';
 import { closeRoadReviews } from '../submissions';
+import { unlinkContributions } from './contributors/deleted-contributors';
 import { convertToPrivateRoadEvent, IS_NOT_REMOVED } from './event-rows';
 import { recountEvents } from './event-store';
+import { closeObsoleteReviews } from './reviews';
 import { roadEventFeed } from './road-event-feed';
-import { EVENT_ID, roadEvents, roadEventVotes } from './tables';
+import { contributorFlags, EVENT_ID, roadEvents, roadEventVotes } from './tables';
 
-/** Deleting a `gone` vote of up to this age can still reactivate a closure. */
-const VOTE_WITHDRAWAL_PERIOD_MS = 7 * DAY_MS;
+/** Deleting a `gone` vote of up to this age can still reactivate roadworks. */
+const VOTE_WITHDRAWAL_PERIOD_MS = 30 * DAY_MS;
 const IS_ON_ACTIVE_EVENT = sql`${roadEventVotes.eventId} IN (SELECT ${EVENT_ID} FROM ${roadEvents} WHERE status = 'active')`;
 
-/** Deletes the member's votes that match `condition`, and recounts their events. */
+/** Deletes the votes that match `condition`, and recounts their events. */
 async function withdrawVotes(
   transaction: Transaction,
-  userId: string,
   condition: SQL | undefined,
   clock: Clock,
 ): Promise<void> {
-  const votes = await transaction
-    .delete(roadEventVotes)
-    .where(and(eq(roadEventVotes.userId, userId), condition))
-    .returning();
+  const votes = await transaction.delete(roadEventVotes).where(condition).returning();
   await recountEvents(
     transaction,
     votes.map(({ eventId }) => eventId),
@@ -37,6 +36,7 @@ export const accountHooks: ServerModule = {
 
   async exportAccountData(userId, { database }) {
     const { eventId, voteType, observedAt } = roadEventVotes;
+    const { signals, acceptedSignals, flaggedAt } = contributorFlags;
     const events = await database
       .select()
       .from(roadEvents)
@@ -47,14 +47,20 @@ export const accountHooks: ServerModule = {
         .select({ eventId, voteType, observedAt })
         .from(roadEventVotes)
         .where(eq(roadEventVotes.userId, userId)),
+      unusualActivity: await database
+        .select({ signals, acceptedSignals, flaggedAt })
+        .from(contributorFlags)
+        .innerJoin(userView, eq(userView.mailboxKey, contributorFlags.key))
+        .where(eq(userView.id, userId)),
     };
   },
 
   // The events stay. Notes and moderators' reasons are erased, since free text can identify a member.
-  async deleteAccountData(transaction, userId, { clock }) {
+  async deleteAccountData(transaction, userId, context) {
     await lockFeed(transaction, roadEventFeed);
     // Otherwise one person could vote, delete the account and register again, up to a majority.
-    await withdrawVotes(transaction, userId, IS_ON_ACTIVE_EVENT, clock);
+    const isOwnVote = eq(roadEventVotes.userId, userId);
+    await withdrawVotes(transaction, and(isOwnVote, IS_ON_ACTIVE_EVENT), context.clock);
     const { id, reporterId, note, removalReason } = roadEvents;
     const isOwn = eq(reporterId, userId);
     const update = transaction
@@ -64,15 +70,17 @@ export const accountHooks: ServerModule = {
     await writeFeedRows(transaction, roadEventFeed, update.returning({ id: EVENT_ID }));
     const reportedEvents = await transaction.select({ id }).from(roadEvents).where(isOwn);
     await eraseAuditReasons(transaction, 'road-event', reportedEvents);
+    await unlinkContributions(transaction, userId, context);
   },
 
-  async withdrawContributions(transaction, { userId, reason }, { clock }) {
+  async withdrawContributions(transaction, { contributorKeys, reason }, { clock }) {
     await lockFeed(transaction, roadEventFeed);
-    const { id, reporterId, isReviewed } = roadEvents;
+    const { id, reporterKey, isReviewed, holdReason } = roadEvents;
+    const isUndecided = and(not(isReviewed), or(IS_NOT_REMOVED, isNotNull(holdReason)));
     const removedRows = await transaction
       .update(roadEvents)
-      .set({ status: 'removed', removalReason: reason })
-      .where(and(eq(reporterId, userId), eq(isReviewed, false), IS_NOT_REMOVED))
+      .set({ status: 'removed', removalReason: reason, holdReason: null })
+      .where(and(isAnyOf(reporterKey, contributorKeys), isUndecided))
       .returning({ id, eventId: EVENT_ID });
     await recountEvents(
       transaction,
@@ -84,10 +92,14 @@ export const accountHooks: ServerModule = {
       removedRows.map((row) => row.id),
     );
 
-    const isRecent = gt(
-      roadEventVotes.observedAt,
-      formatTimestamp(clock.getTimeMs() - VOTE_WITHDRAWAL_PERIOD_MS),
-    );
-    await withdrawVotes(transaction, userId, or(isRecent, IS_ON_ACTIVE_EVENT), clock);
+    const { voterKey, observedAt } = roadEventVotes;
+    const isRecent = gt(observedAt, formatTimestamp(clock.getTimeMs() - VOTE_WITHDRAWAL_PERIOD_MS));
+    const isWithdrawn = and(isAnyOf(voterKey, contributorKeys), or(isRecent, IS_ON_ACTIVE_EVENT));
+    await withdrawVotes(transaction, isWithdrawn, clock);
+    await closeObsoleteReviews(transaction);
+    await transaction
+      .update(contributorFlags)
+      .set({ signals: [], acceptedSignals: [] })
+      .where(isAnyOf(contributorFlags.key, contributorKeys));
   },
 };

@@ -4,7 +4,7 @@ import { getSpeedCameraKey } from '@guide/dataset';
 import { eq, sql } from 'drizzle-orm';
 import { createImporter } from '../../infrastructure/importer';
 import { cameraMatcher } from './camera-matcher';
-import { formatEventTitle } from './event-store';
+import { formatEventTitle } from './event-rows';
 import { roadEventFeed } from './road-event-feed';
 import { roadEvents } from './tables';
 

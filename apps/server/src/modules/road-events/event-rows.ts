@@ -1,6 +1,8 @@
 import {
   combineReports,
+  hasGoneMajority,
   isApprovalRequired,
+  isConfirmationRequired,
   isNotePublic,
   type RoadEvent,
 } from '@guide/core/road-events';
@@ -22,9 +24,18 @@ export function matchEventIds(eventIds: readonly string[]): SQL {
   return sql`${EVENT_ID} = ANY(${sql.param(eventIds)})`;
 }
 
+/** Returns an SQL array with the id of each event that has a row with one of `conditions`. */
+export function selectEventIds(conditions: readonly (SQL | undefined)[]): SQL {
+  // Unlike OR, a union lets each condition use its own index.
+  const queries = conditions.map(
+    (condition) => sql`SELECT ${EVENT_ID} FROM ${roadEvents} WHERE ${condition}`,
+  );
+  return sql`ARRAY(${sql.join(queries, sql` UNION `)})`;
+}
+
 /** Matches all rows of each event that has a row with `condition`. */
 export function matchEventsWithRow(condition: SQL | undefined): SQL {
-  return sql`${EVENT_ID} = ANY(ARRAY(SELECT ${EVENT_ID} FROM ${roadEvents} WHERE ${condition}))`;
+  return sql`${EVENT_ID} = ANY(${selectEventIds([condition])})`;
 }
 
 /** Orders the events by their first occurrence in `rows`. */
@@ -53,8 +64,9 @@ export async function listEventRows(executor: SqlExecutor, condition: SQL): Prom
 
 /** Returns the public representation of one row, as if no other were merged with it. */
 export function convertToReport(row: RoadEventRow): RoadEvent {
-  const isAwaitingApproval =
-    row.status === 'active' && row.requestedValidTo !== null && isApprovalRequired(row);
+  const hasRequestedEnd = row.status === 'active' && row.requestedValidTo !== null;
+  const needsConfirmation = hasRequestedEnd && isConfirmationRequired(row);
+  const isEndPending = needsConfirmation || (hasRequestedEnd && isApprovalRequired(row));
   return {
     id: row.id,
     type: row.type,
@@ -74,7 +86,8 @@ export function convertToReport(row: RoadEventRow): RoadEvent {
     createdAt: row.createdAt,
     validFrom: row.validFrom,
     validTo: row.validTo ?? undefined,
-    pendingValidTo: (isAwaitingApproval && row.requestedValidTo) || undefined,
+    pendingValidTo: (isEndPending && row.requestedValidTo) || undefined,
+    needsConfirmation: needsConfirmation || undefined,
     lastConfirmedAt: row.lastConfirmedAt ?? undefined,
     confirmations: row.confirmations,
     goneVotes: row.goneVotes,
@@ -90,14 +103,24 @@ export function convertToPrivateRoadEvent(row: RoadEventRow) {
     note: row.note ?? undefined,
     requestedValidTo: row.requestedValidTo ?? undefined,
     removalReason: row.removalReason ?? undefined,
+    holdReason: row.holdReason ?? undefined,
     isWithdrawn: row.isWithdrawn,
   };
+}
+
+/** Whether "gone" votes or their review ended `row`. Only its publisher reactivates an official one. */
+export function isVotedGone(row: RoadEventRow): boolean {
+  return (
+    row.status === 'expired' &&
+    row.source === null &&
+    (row.endedAt !== null || hasGoneMajority(row))
+  );
 }
 
 export function convertToModeratedRoadEvent(row: RoadEventRow) {
   const { type, subtype, lat, lon, heading, speedLimit, note, status } = row;
   const version = computeVersion([type, subtype, lat, lon, heading, speedLimit, note, status]);
-  return { ...convertToPrivateRoadEvent(row), version };
+  return { ...convertToPrivateRoadEvent(row), isVotedGone: isVotedGone(row), version };
 }
 
 /** Returns the row that gives an event its pin: the oldest, preferring active and then reviewed ones. */
@@ -117,4 +140,8 @@ export function convertToRoadEvent(rows: EventRows): RoadEvent {
   );
   const pin = { ...convertToReport(pinRow), id: getEventId(pinRow) };
   return combineReports([pin, ...otherRows.map(convertToReport)]);
+}
+
+export function formatEventTitle({ street, settlement, lat, lon }: RoadEventRow): string {
+  return [street, settlement].filter(Boolean).join(', ') || `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }

@@ -2,6 +2,7 @@ import { formatTimestamp } from '@guide/core/time';
 import { and, eq, lte } from 'drizzle-orm';
 import { writeFeedRows } from '../../infrastructure/feeds';
 import { defineCronJob } from '../../infrastructure/jobs';
+import { closeObsoleteReviews } from './reviews';
 import { roadEventFeed } from './road-event-feed';
 import { EVENT_ID, roadEvents } from './tables';
 
@@ -17,5 +18,6 @@ export const expireEventsJob = defineCronJob(
         .set({ status: 'expired' })
         .where(and(eq(roadEvents.status, 'active'), hasEnded));
       await writeFeedRows(transaction, roadEventFeed, update.returning({ id: EVENT_ID }));
+      await closeObsoleteReviews(transaction);
     }),
 );

@@ -1,5 +1,7 @@
 import type { ServerModule } from '../../server-module';
 import { accountHooks } from './account-hooks';
+import { pruneContributorsJob } from './contributors/deleted-contributors';
+import { registerContributorRoutes } from './contributors/routes';
 import { expireEventsJob } from './expire-events-job';
 import { registerRoadEventModerationRoutes } from './moderation-routes';
 import { roadEventFeed } from './road-event-feed';
@@ -13,8 +15,12 @@ export { applyRoadReview, getReviewVersion } from './reviews';
 export { roadEventFeed } from './road-event-feed';
 
 export const roadEventsModule: ServerModule = {
-  routeGroups: [registerRoadEventRoutes, registerRoadEventModerationRoutes],
+  routeGroups: [
+    registerRoadEventRoutes,
+    registerRoadEventModerationRoutes,
+    registerContributorRoutes,
+  ],
   publicFeeds: [roadEventFeed],
-  jobs: [expireEventsJob],
+  jobs: [expireEventsJob, pruneContributorsJob],
   ...accountHooks,
 };

@@ -22,8 +22,16 @@ const server = await startTestServer();
 afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const moderator = await server.createMember({ role: 'moderator' });
-const { createPosition, getTimestamp, sendReport, sendVote, getEvent, findInFeed, isInHistory } =
-  createRoadEventClient(server);
+const {
+  createConfirmedReporter,
+  createPosition,
+  getTimestamp,
+  sendReport,
+  sendVote,
+  getEvent,
+  findInFeed,
+  isInHistory,
+} = createRoadEventClient(server);
 
 const listOwnReports = async ({ api }: TestMember) =>
   (await api.request(roadEventRoutes.listOwnEvents, {})).events;
@@ -76,7 +84,7 @@ describe('a merged report', () => {
   ] as const)(
     'keeps its period, and has a review that is $status',
     async ({ status, expectedDayCount }) => {
-      const [member, id] = [await server.createMember(), randomUUID()];
+      const [member, id] = [await createConfirmedReporter(), randomUUID()];
       const closure = { type: 'closure', ...createPosition() } as const;
       const event = await sendReport({
         ...closure,
@@ -91,7 +99,8 @@ describe('a merged report', () => {
         validTo: getTimestamp(17 * DAY_MS),
         pendingValidTo: validTo,
       });
-      expect(await listOwnReports(member)).toMatchObject([{ id, mergedIntoId: event.id }]);
+      const ownClosures = (await listOwnReports(member)).filter(({ type }) => type === 'closure');
+      expect(ownClosures).toMatchObject([{ id, mergedIntoId: event.id }]);
       const query = { status: 'planned', reporterId: member.user.id } as const;
       expect(
         await moderator.api.request(roadEventModerationRoutes.listEvents, { query }),
@@ -151,8 +160,11 @@ describe('a merged report', () => {
   test('that is planned outlasts a gone majority on the present', async () => {
     const closure = { type: 'closure', ...createPosition() } as const;
     const plannedPeriod = { validFrom: getTimestamp(DAY_MS), validTo: getTimestamp(3 * DAY_MS) };
-    const event = await sendReport({ ...closure, validTo: getTimestamp(2 * DAY_MS) });
-    await sendReport({ ...closure, ...plannedPeriod });
+    const event = await sendReport(
+      { ...closure, validTo: getTimestamp(2 * DAY_MS) },
+      await createConfirmedReporter(),
+    );
+    await sendReport({ ...closure, ...plannedPeriod }, await createConfirmedReporter());
     for (let index = 0; index < 4; index += 1) await sendVote(event, { voteType: 'gone' });
 
     expect((await findInFeed(event))?.parts).toMatchObject([
@@ -186,6 +198,18 @@ describe('a merged report', () => {
     await sendReport({ ...position, id }, member);
 
     await undoReport(member, id);
+
+    expect(await findInFeed(event)).toEqual(event);
+  });
+
+  test('regains its confirmation when it is restored alone', async () => {
+    const [id, position] = [randomUUID(), createPosition()];
+    await sendReport(position);
+    const event = await sendReport({ ...position, id });
+    const input = { params: { id }, body: { reason: 'Spam' } };
+
+    await moderator.api.request(roadEventModerationRoutes.removeEvent, input);
+    await moderator.api.request(roadEventModerationRoutes.restoreEvent, input);
 
     expect(await findInFeed(event)).toEqual(event);
   });

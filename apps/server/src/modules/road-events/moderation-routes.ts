@@ -2,8 +2,9 @@ import {
   roadEventModerationRoutes as routes,
   type RoadEventFilter,
 } from '@guide/core/contracts/road-event-moderation';
+import { GONE_MAJORITY } from '@guide/core/road-events';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import {
   createAuditedHandler,
   type ModeratorAction,
@@ -15,20 +16,31 @@ import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
 import { convertToModeratedRoadEvent } from './event-rows';
 import { removeEvent, restoreEvent, saveFixedCamera } from './moderator-actions';
-import { EVENT_SEARCH_COLUMNS, roadEvents } from './tables';
+import { EVENT_SEARCH_COLUMNS, roadEvents, roadEventVotes } from './tables';
 
-/** A planned row is stored as `active`. */
-function matchStatus(status: NonNullable<RoadEventFilter['status']>, clock: Clock) {
-  if (status !== 'active' && status !== 'planned') return eq(roadEvents.status, status);
-  const compareStart = status === 'planned' ? gt : lte;
-  return and(
-    eq(roadEvents.status, 'active'),
-    compareStart(roadEvents.validFrom, formatTimestamp(clock.getTimeMs())),
-  );
+/** Each stored status covers two of those that a moderator sees. */
+function matchStatus(filterStatus: NonNullable<RoadEventFilter['status']>, clock: Clock) {
+  const { status, validFrom, holdReason, source, endedAt, goneVotes, confirmations } = roadEvents;
+  const now = formatTimestamp(clock.getTimeMs());
+  const isVotedGone = sql`(${source} IS NULL
+    AND (${endedAt} IS NOT NULL OR ${goneVotes} - ${confirmations} >= ${GONE_MAJORITY}))`;
+  return {
+    active: and(eq(status, 'active'), lte(validFrom, now)),
+    planned: and(eq(status, 'active'), gt(validFrom, now)),
+    expired: and(eq(status, 'expired'), sql`NOT ${isVotedGone}`),
+    votedGone: and(eq(status, 'expired'), isVotedGone),
+    removed: and(eq(status, 'removed'), isNull(holdReason)),
+    held: isNotNull(holdReason),
+  }[filterStatus];
+}
+
+function matchContributions(contributorKey: string): SQL | undefined {
+  const votedIds = sql`ARRAY(SELECT event_id FROM ${roadEventVotes} WHERE voter_key = ${contributorKey})`;
+  return or(eq(roadEvents.reporterKey, contributorKey), sql`${roadEvents.id} = ANY(${votedIds})`);
 }
 
 function matchFilter(
-  { status, type, kind, reporterId, search }: RoadEventFilter,
+  { status, type, kind, reporterId, contributorKey, search }: RoadEventFilter,
   clock: Clock,
 ): SQL | undefined {
   return and(
@@ -36,6 +48,7 @@ function matchFilter(
     type && eq(roadEvents.type, type),
     kind && eq(roadEvents.isFixed, kind === 'fixed'),
     reporterId ? eq(roadEvents.reporterId, reporterId) : undefined,
+    contributorKey ? matchContributions(contributorKey) : undefined,
     matchSearchWords(search, EVENT_SEARCH_COLUMNS),
   );
 }

@@ -14,17 +14,27 @@ import {
   startTestServer,
 } from '../../../test';
 import { auditEntries } from '../../infrastructure/audit/tables';
+import { getMailboxKey } from '../accounts';
 import { submissions } from '../submissions/tables';
 import { withEventLock } from './event-store';
-import { submitReport } from './reports';
+import { createMemberWriter } from './group-commit';
+import { createReportWrite } from './reports';
 import { applyRoadReview } from './reviews';
 
 const server = await startTestServer();
 afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const moderator = await server.createMember({ role: 'moderator' });
-const { createPosition, getTimestamp, sendReport, sendVote, getEvent, findInFeed, isInHistory } =
-  createRoadEventClient(server);
+const {
+  createConfirmedReporter,
+  createPosition,
+  getTimestamp,
+  sendReport,
+  sendVote,
+  getEvent,
+  findInFeed,
+  isInHistory,
+} = createRoadEventClient(server);
 
 /** Decides the event's only review, after checking its type. */
 async function decideReview(
@@ -66,7 +76,10 @@ test.each([
 ])(
   'a 30-day closure lasts $expectedDayCount days when isApproved is $isApproved',
   async ({ isApproved, expectedDayCount }) => {
-    const event = await sendReport({ type: 'closure', validTo: getTimestamp(30 * DAY_MS) });
+    const event = await sendReport(
+      { type: 'closure', validTo: getTimestamp(30 * DAY_MS) },
+      await createConfirmedReporter(),
+    );
     await decideReview(event, 'longClosure', isApproved);
 
     expect(await findInFeed(event)).toMatchObject({
@@ -186,8 +199,10 @@ test('a report that passed the access check before a suspension is rejected', as
     body: { reason: 'Spam' },
   });
   const report = { id: randomUUID(), type: 'police', ...createPosition() } as const;
+  const author = { id: user.id, mailboxKey: getMailboxKey(user.email) };
+  const write = createReportWrite(report, author, server.clock.getTimeMs());
 
-  await expect(submitReport(report, user.id, server.context)).rejects.toMatchObject({
+  await expect(createMemberWriter(server.context)(write)).rejects.toMatchObject({
     code: 'account-suspended',
   });
 });

@@ -1,32 +1,27 @@
 import type { FixedCamera } from '@guide/core/contracts/road-event-moderation';
-import { formatTimestamp } from '@guide/core/time';
-import { and, eq, not, or, sql } from 'drizzle-orm';
+import { formatTimestamp, type Clock } from '@guide/core/time';
+import { and, eq, isNotNull, isNull, not, or, sql } from 'drizzle-orm';
 import type { ModeratorRequest } from '../../infrastructure/audit';
 import { assertExpectedVersion } from '../../infrastructure/content-version';
 import type { Transaction } from '../../infrastructure/database';
 import { lockFeed } from '../../infrastructure/feeds';
 import { ProblemError } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { closeRoadReviews, notifyAuthor } from '../submissions';
+import { closeRoadReviews, notifyAuthor, openRoadReview } from '../submissions';
 import {
   convertToModeratedRoadEvent,
+  formatEventTitle,
   getEventId,
   IS_NOT_REMOVED,
+  isVotedGone,
   matchEventIds,
 } from './event-rows';
-import {
-  createEventRow,
-  findEvent,
-  formatEventTitle,
-  getEvent,
-  locateEvent,
-  recountEvents,
-  saveEvent,
-} from './event-store';
-import { isCoveredByApproval, requestApprovalIfRequired } from './reviews';
+import { createEventRow, findEvent, getEvent, recountEvents, saveEvent } from './event-store';
+import { locatePositions } from './locate-positions';
+import { deleteGoneVotes, findApprovalReview } from './reviews';
 import { roadEventFeed } from './road-event-feed';
-import { roadEvents } from './tables';
-import { deleteConfirmation } from './votes';
+import { roadEvents, type RoadEventRow } from './tables';
+import { addConfirmation, deleteConfirmation } from './votes';
 
 /** Matches a whole event by its id, or one merged report by the report's. */
 function matchTarget(id: string) {
@@ -48,8 +43,9 @@ export async function removeEvent(
     .returning();
   if (rows.length === 0)
     throw new ProblemError(409, 'already-decided', `Road event ${id} is already removed`);
-  await deleteConfirmation(transaction, target);
-  await recountEvents(transaction, [getEventId(target)], clock);
+  await recountEvents(transaction, [getEventId(target)], clock, (events) =>
+    deleteConfirmation(events, target),
+  );
   await closeRoadReviews(
     transaction,
     rows.map((row) => row.id),
@@ -65,7 +61,59 @@ export async function removeEvent(
   return { action: 'road-event.remove', reason };
 }
 
-/** Also restores the reports that were removed with it. One whose `validTo` has passed becomes `expired`. */
+/** Also restores the reports that were removed with `target`, and the confirmations that they gave. */
+async function undoRemoval(
+  transaction: Transaction,
+  target: RoadEventRow,
+  clock: Clock,
+): Promise<void> {
+  const { id, status, isWithdrawn, holdReason, removalReason } = roadEvents;
+  const hasSameRemoval = target.isWithdrawn
+    ? undefined
+    : sql`${removalReason} IS NOT DISTINCT FROM ${target.removalReason}`;
+  const isRestored = or(eq(id, target.id), and(hasSameRemoval, isNull(holdReason)));
+  const rows = await transaction
+    .update(roadEvents)
+    .set({ status: 'active', removalReason: null, holdReason: null })
+    .where(and(matchTarget(target.id), eq(status, 'removed'), not(isWithdrawn), isRestored))
+    .returning();
+  if (rows.length === 0) {
+    const detail = `Road event ${target.id} is not held, removed by a moderator or ended by votes`;
+    throw new ProblemError(409, 'already-decided', detail);
+  }
+  const eventId = getEventId(target);
+  await recountEvents(transaction, [eventId], clock, (events) => {
+    for (const row of rows) {
+      if (row.mergedIntoId && row.reporterKey && !events.findVote(eventId, row.reporterKey))
+        addConfirmation(events, row, Date.parse(row.createdAt));
+    }
+  });
+  for (const review of rows.flatMap((row) => findApprovalReview(row, rows) ?? []))
+    await openRoadReview(transaction, review, clock);
+}
+
+/** Discards the event's "gone" votes, and the approval of their review. */
+async function undoGoneMajority(
+  transaction: Transaction,
+  target: RoadEventRow,
+  clock: Clock,
+): Promise<void> {
+  const eventId = getEventId(target);
+  const { id, isFixed, isReviewed, endedAt, validTo, source } = roadEvents;
+  const isRetiredCamera = and(isFixed, isReviewed, or(eq(id, target.id), isNotNull(endedAt)));
+  await transaction
+    .update(roadEvents)
+    .set({
+      isRestored: true,
+      endedAt: null,
+      validTo: sql`CASE WHEN ${isRetiredCamera} THEN NULL ELSE ${validTo} END`,
+    })
+    .where(and(matchEventIds([eventId]), isNull(source), IS_NOT_REMOVED));
+  await deleteGoneVotes(transaction, eventId);
+  await recountEvents(transaction, [eventId], clock);
+}
+
+/** A restored report whose own end has passed returns to the history only. */
 export async function restoreEvent(
   transaction: Transaction,
   { params: { id }, body: { reason } }: ModeratorRequest<{ body: { reason: string } }>,
@@ -73,25 +121,7 @@ export async function restoreEvent(
 ) {
   await lockFeed(transaction, roadEventFeed);
   const target = await getEvent(transaction, id);
-  const { status, isWithdrawn, removalReason } = roadEvents;
-  const hasSameRemoval = target.isWithdrawn
-    ? undefined
-    : sql`${removalReason} IS NOT DISTINCT FROM ${target.removalReason}`;
-  const rows = await transaction
-    .update(roadEvents)
-    .set({ status: 'active', removalReason: null })
-    .where(and(matchTarget(id), eq(status, 'removed'), not(isWithdrawn), hasSameRemoval))
-    .returning();
-  if (rows.length === 0)
-    throw new ProblemError(
-      409,
-      'already-decided',
-      `Road event ${id} is not removed by a moderator`,
-    );
-  await recountEvents(transaction, [getEventId(target)], clock);
-  for (const row of rows) {
-    if (!isCoveredByApproval(row, rows)) await requestApprovalIfRequired(transaction, row, clock);
-  }
+  await (isVotedGone(target) ? undoGoneMajority : undoRemoval)(transaction, target, clock);
   return { action: 'road-event.restore', reason };
 }
 
@@ -102,14 +132,16 @@ export async function saveFixedCamera(
 ) {
   const { expectedVersion, ...camera } = body;
   const { note, ...details } = camera;
+  const getLocation = await locatePositions(transaction, [camera]);
   const values = {
-    ...(await locateEvent(transaction, camera)),
+    ...getLocation(camera),
     type: camera.type,
     subtype: camera.subtype ?? null,
     heading: camera.heading ?? null,
     speedLimit: camera.speedLimit ?? null,
     note: note || null,
     validTo: null,
+    endedAt: null,
     isFixed: true,
     isReviewed: true,
     isEdited: true,

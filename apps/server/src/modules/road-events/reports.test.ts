@@ -32,8 +32,16 @@ afterAll(async () => {
   await secondServer.stopServer();
   await server.stopServer();
 });
-const { createPosition, getTimestamp, sendReport, sendVote, getEvent, findInFeed, isInHistory } =
-  createRoadEventClient(server);
+const {
+  createConfirmedReporter,
+  createPosition,
+  getTimestamp,
+  sendReport,
+  sendVote,
+  getEvent,
+  findInFeed,
+  isInHistory,
+} = createRoadEventClient(server);
 
 describe('a report', () => {
   test('reaches the feed with the street, and without its reporter', async () => {
@@ -108,7 +116,7 @@ describe('a report', () => {
   });
 
   test('extends the closure that it duplicates, by no more than a closure of its own would last', async () => {
-    const [member, position] = [await server.createMember(), createPosition()];
+    const [member, position] = [await createConfirmedReporter(), createPosition()];
     const reportClosure = (durationMs: number, reporter?: TestMember) =>
       sendReport({ type: 'closure', ...position, validTo: getTimestamp(durationMs) }, reporter);
     const event = await reportClosure(3 * HOUR_MS);
@@ -163,11 +171,14 @@ describe('a report', () => {
   });
 
   test('of a planned closure is listed for exactly its period', async () => {
-    const event = await sendReport({
-      type: 'closure',
-      validFrom: getTimestamp(DAY_MS),
-      validTo: getTimestamp(2 * DAY_MS),
-    });
+    const event = await sendReport(
+      {
+        type: 'closure',
+        validFrom: getTimestamp(DAY_MS),
+        validTo: getTimestamp(2 * DAY_MS),
+      },
+      await createConfirmedReporter(),
+    );
     const offsetsMs = [DAY_MS - 1, DAY_MS, 2 * DAY_MS - 1, 2 * DAY_MS];
 
     expect(

@@ -1,182 +1,177 @@
 import { randomUUID } from 'node:crypto';
 import {
   getReportedValidity,
+  isChainedReport,
   listReportPeriodIssues,
-  MAX_REPORTS_PER_HOUR,
+  ROAD_EVENT_TRAITS,
   tallyVotes,
+  type HoldReason,
+  type ReportResponse,
   type RoadEvent,
   type RoadEventReport,
 } from '@guide/core/road-events';
-import { formatTimestamp, HOUR_MS, SECOND_MS, type Clock } from '@guide/core/time';
-import { and, desc, eq, gt } from 'drizzle-orm';
-import type { Transaction } from '../../infrastructure/database';
-import { ProblemError } from '../../infrastructure/http';
-import type { ServerContext } from '../../server-module';
-import { findDuplicateRows, isRedundantRepeat, listRepeatedRows } from './duplicates';
+import { formatTimestamp } from '@guide/core/time';
+import { inArray, sql } from 'drizzle-orm';
+import { createNotFoundError, ProblemError } from '../../infrastructure/http';
 import {
-  convertToRoadEvent,
-  getEventId,
-  listEventRows,
-  matchEventIds,
-  type EventRows,
-} from './event-rows';
-import {
-  createEventRow,
-  findEvent,
-  getEvent,
-  locateEvent,
-  recountEvents,
-  withMemberEventLock,
-} from './event-store';
+  findDuplicateRows,
+  isRedundantRepeat,
+  listRepeatedRows,
+  matchNearbyRows,
+} from './duplicates';
+import { convertToRoadEvent, getEventId, type EventRows } from './event-rows';
+import type { EventSet } from './event-set';
+import { createEventRow } from './event-store';
+import type { Author, MemberWrite, WriteScope } from './member-write';
 import { findOwnReport, markWithdrawn } from './own-reports';
-import { isCoveredByApproval, requestApprovalIfRequired } from './reviews';
+import { findApprovalReview } from './reviews';
 import { roadEventReports, roadEvents, type RoadEventRow } from './tables';
-import { writeVote } from './votes';
+import { addConfirmation } from './votes';
 
-interface ReportResult {
-  event: RoadEvent;
+interface ReportResult extends ReportResponse {
   isNew: boolean;
-  /** The member had already reported the event. */
-  isRepeat: boolean;
 }
 
+interface ReportRequest {
+  report: RoadEventReport;
+  author: Author;
+  receivedAtMs: number;
+}
+
+/** Its `validTo` is that of a confirmed report, so a provisional one finds the same duplicates. */
 function createDraftRow(
-  report: RoadEventReport,
-  location: Pick<RoadEventRow, 'lat' | 'lon' | 'street' | 'settlement'>,
-  reporterId: string,
-  nowMs: number,
+  { report, author, receivedAtMs }: ReportRequest,
+  replacedRow: RoadEventRow | undefined,
+  { mailbox, getLocation }: WriteScope,
 ): RoadEventRow {
-  const [issue] = listReportPeriodIssues(report, nowMs);
+  const location = getLocation(report);
+  const fields = { ...report, validFrom: report.validFrom ?? replacedRow?.validFrom };
+  const [issue] = listReportPeriodIssues(fields, receivedAtMs);
   if (issue) throw new ProblemError(422, 'invalid-period', issue.message);
-  const { subtype = null, ...validity } = getReportedValidity(report, nowMs);
+  const { subtype = null, ...validity } = getReportedValidity(fields, receivedAtMs);
   const row = createEventRow({
     id: report.id,
     subtype,
     heading: report.heading ?? null,
     speedLimit: report.speedLimit ?? null,
     note: report.note || null,
-    reporterId,
-    createdAt: formatTimestamp(nowMs),
+    reporterId: author.id,
+    reporterKey: author.mailboxKey,
+    createdAt: formatTimestamp(receivedAtMs),
     ...validity,
     ...location,
   });
-  return { ...row, ...tallyVotes(row, []) };
+  const isProvisional = row.requestedValidTo !== null && !mailbox.hasConfirmedReport;
+  const { validTo } = tallyVotes(row, []);
+  const hasEnded = validTo !== null && Date.parse(validTo) <= receivedAtMs;
+  return { ...row, validTo, isProvisional, status: hasEnded ? 'expired' : 'active' };
 }
 
-async function assertBelowHourlyLimit(
-  transaction: Transaction,
-  userId: string,
-  nowMs: number,
-): Promise<void> {
-  const [oldestCountedReport] = await transaction
-    .select()
-    .from(roadEventReports)
-    .where(
-      and(
-        eq(roadEventReports.userId, userId),
-        gt(roadEventReports.createdAt, formatTimestamp(nowMs - HOUR_MS)),
-      ),
-    )
-    .orderBy(desc(roadEventReports.createdAt))
-    .offset(MAX_REPORTS_PER_HOUR - 1)
-    .limit(1);
-  if (!oldestCountedReport) return;
-  throw new ProblemError(
-    429,
-    'report-limit-reached',
-    `A member can send at most ${MAX_REPORTS_PER_HOUR} reports per hour`,
-    {
-      retryAfterSeconds: Math.ceil(
-        (Date.parse(oldestCountedReport.createdAt) + HOUR_MS - nowMs) / SECOND_MS,
-      ),
-    },
-  );
-}
-
-/** Stores `draft` as a row of the event of `rows`, and as its reporter's confirmation. */
-async function mergeReport(
-  transaction: Transaction,
+function createMergedRow(
   draft: RoadEventRow,
-  { rows, userId }: { rows: EventRows; userId: string },
-  clock: Clock,
-): Promise<void> {
-  // The id of a duplicate has to be unique only among its reporter's.
-  const id = (await findEvent(transaction, draft.id)) ? randomUUID() : draft.id;
-  const row = { ...draft, id, mergedIntoId: getEventId(rows[0]) };
-  await transaction.insert(roadEvents).values(row);
-  const observedAt = formatTimestamp(Math.min(clock.getTimeMs(), Date.parse(row.validFrom)));
-  await writeVote(transaction, rows, { userId, voteType: 'confirm', observedAt });
-  if (!isCoveredByApproval(row, rows)) await requestApprovalIfRequired(transaction, row, clock);
+  [firstRow]: EventRows,
+  replacedRow: RoadEventRow | undefined,
+): RoadEventRow {
+  const mergedIntoId = getEventId(firstRow);
+  // Without a previous `validTo`, the tally applies the confirmations that `replacedRow` earned.
+  if (replacedRow && getEventId(replacedRow) === mergedIntoId)
+    return { ...draft, mergedIntoId, createdAt: replacedRow.createdAt, validTo: null };
+  // A report that another instance received later, but committed first, stays the first.
+  const createdAtMs = Math.max(Date.parse(draft.createdAt), Date.parse(firstRow.createdAt));
+  return { ...draft, mergedIntoId, createdAt: formatTimestamp(createdAtMs) };
 }
 
-async function insertEvent(
-  transaction: Transaction,
+function findHoldReason(
   draft: RoadEventRow,
-  clock: Clock,
-): Promise<void> {
-  const { rowCount } = await transaction.insert(roadEvents).values(draft).onConflictDoNothing();
-  if (rowCount === 0)
+  { events, mailbox, nowMs }: WriteScope,
+): HoldReason | undefined {
+  if (mailbox.hasLostReach) return 'lostReach';
+  const isChainedTo = (row: RoadEventRow) =>
+    row.reporterKey === draft.reporterKey &&
+    row.isProvisional &&
+    row.earnedConfirmations === 0 &&
+    // Withdrawing or correcting a planned report frees its period.
+    !(row.isWithdrawn && Date.parse(row.validFrom) > nowMs) &&
+    isChainedReport(draft, row);
+  return draft.isProvisional && events.listRows().some(isChainedTo) ? 'chainedReport' : undefined;
+}
+
+/** Adds `row` with the confirmation that it gives and the review that it needs, unless it is held. */
+function addRow(row: RoadEventRow, scope: WriteScope): HoldReason | undefined {
+  const { events, mailbox, reviews, nowMs } = scope;
+  const holdReason = findHoldReason(row, scope);
+  if (holdReason) {
+    // A moderator who publishes it takes the place of a confirmation.
+    events.setRow({ ...row, status: 'removed', holdReason, isProvisional: false });
+    mailbox.raiseSignal('heldReport');
+    return holdReason;
+  }
+  events.setRow(row);
+  if (row.mergedIntoId) addConfirmation(events, row, nowMs);
+  const review = findApprovalReview(row, events.findEventRows(getEventId(row)) ?? []);
+  if (review) reviews.push(review);
+  return undefined;
+}
+
+/** A held report, and a retry after a removal, get their event with the status `removed`. */
+function readEvent(events: EventSet, eventId: string): RoadEvent {
+  const firstRow = events.findRow(eventId);
+  if (!firstRow) throw createNotFoundError('Road event', eventId);
+  return convertToRoadEvent(events.findEventRows(eventId) ?? [firstRow]);
+}
+
+function applyReport(request: ReportRequest, scope: WriteScope): ReportResult {
+  const { report, author } = request;
+  const { events, mailbox, receipts, nowMs } = scope;
+  const storedRow = events.findRow(report.id);
+  const receipt = receipts.find(({ id, userId }) => id === report.id && userId === author.id);
+  if (receipt) {
+    const holdReason = (storedRow?.reporterId === author.id && storedRow.holdReason) || undefined;
+    return { event: readEvent(events, receipt.eventId), isNew: false, holdReason };
+  }
+
+  const { replacesId } = report;
+  const replacedRow = replacesId ? findOwnReport(events, replacesId, author.id) : undefined;
+  const draft = createDraftRow(request, replacedRow, scope);
+  mailbox.assertBelowHourlyLimit('report');
+  // The search precedes the withdrawal, so that a small correction keeps the event and its votes.
+  const rows = findDuplicateRows(events, draft);
+  if (storedRow && !rows)
     throw new ProblemError(409, 'id-in-use', `id ${draft.id} belongs to another event`);
-  await requestApprovalIfRequired(transaction, draft, clock);
-}
 
-/** A retry gets its event even if that has been removed since. */
-async function readEvent(transaction: Transaction, eventId: string): Promise<RoadEvent> {
-  const [rows] = await listEventRows(transaction, matchEventIds([eventId]));
-  return convertToRoadEvent(rows ?? [await getEvent(transaction, eventId)]);
+  // The id of a duplicate has to be unique only among its reporter's.
+  const id = storedRow ? randomUUID() : draft.id;
+  const row = rows ? createMergedRow({ ...draft, id }, rows, replacedRow) : draft;
+  const eventId = getEventId(row);
+  if (replacedRow) markWithdrawn(events, replacedRow);
+  const repeatedRows = listRepeatedRows(draft, rows ?? []).filter(({ id }) => id !== replacesId);
+  const isRedundant = repeatedRows.some((repeatedRow) => isRedundantRepeat(draft, repeatedRow));
+  const holdReason = isRedundant ? undefined : addRow(row, scope);
+
+  for (const changedId of new Set([eventId, getEventId(replacedRow ?? row)]))
+    events.recountEvent(changedId, nowMs);
+  receipts.push({ userId: author.id, id: report.id, eventId, createdAt: draft.createdAt });
+  mailbox.recordAction('report');
+  if (ROAD_EVENT_TRAITS[report.type].reportedEnd === 'required' && !replacedRow && !isRedundant)
+    mailbox.recordAction('closure');
+  const isRepeat = repeatedRows.length > 0 || undefined;
+  return { event: readEvent(events, eventId), isNew: !rows, isRepeat, holdReason };
 }
 
 /** Creates an event, merges `report` into the one that it duplicates, or repeats the result of a retry. */
-export async function submitReport(
+export function createReportWrite(
   report: RoadEventReport,
-  userId: string,
-  { database, clock }: ServerContext,
-): Promise<ReportResult> {
-  const receivedAtMs = clock.getTimeMs();
-  const location = await locateEvent(database, report);
-
-  return withMemberEventLock(database, userId, async (transaction) => {
-    const [earlierReport] = await transaction
-      .select()
-      .from(roadEventReports)
-      .where(and(eq(roadEventReports.userId, userId), eq(roadEventReports.id, report.id)));
-    if (earlierReport)
-      return {
-        event: await readEvent(transaction, earlierReport.eventId),
-        isNew: false,
-        isRepeat: false,
-      };
-
-    const { replacesId } = report;
-    const replacedRow = replacesId
-      ? await findOwnReport(transaction, replacesId, userId)
-      : undefined;
-    const validFrom = report.validFrom ?? replacedRow?.validFrom;
-    const draft = createDraftRow({ ...report, validFrom }, location, userId, receivedAtMs);
-    await assertBelowHourlyLimit(transaction, userId, clock.getTimeMs());
-
-    // The search precedes the withdrawal, so that a small correction keeps the event and its votes.
-    const rows = await findDuplicateRows(transaction, draft);
-    const eventId = rows ? getEventId(rows[0]) : draft.id;
-    const replacedEventId = replacedRow && getEventId(replacedRow);
-    if (replacedRow) await markWithdrawn(transaction, replacedRow);
-    const repeatedRows = listRepeatedRows(draft, rows ?? []).filter(({ id }) => id !== replacesId);
-
-    if (!rows) await insertEvent(transaction, draft, clock);
-    else if (!repeatedRows.some((row) => isRedundantRepeat(draft, row))) {
-      // Without a previous `validTo`, the tally applies the confirmations that `replacedRow` earned.
-      const inherited = replacedRow &&
-        replacedEventId === eventId && { createdAt: replacedRow.createdAt, validTo: null };
-      await mergeReport(transaction, { ...draft, ...inherited }, { rows, userId }, clock);
-    }
-    await recountEvents(transaction, [eventId, replacedEventId ?? eventId], clock);
-    await transaction
-      .insert(roadEventReports)
-      .values({ userId, id: report.id, eventId, createdAt: draft.createdAt });
-    return {
-      event: await readEvent(transaction, eventId),
-      isNew: !rows,
-      isRepeat: repeatedRows.length > 0,
-    };
-  });
+  author: Author,
+  receivedAtMs: number,
+): MemberWrite<ReportResult> {
+  return {
+    author,
+    report,
+    rowConditions: [
+      inArray(roadEvents.id, [report.id, report.replacesId ?? report.id]),
+      sql`id = (SELECT event_id FROM ${roadEventReports} WHERE user_id = ${author.id} AND id = ${report.id})`,
+      ...matchNearbyRows(report, author.mailboxKey, receivedAtMs),
+    ],
+    applyWrite: (scope) => applyReport({ report, author, receivedAtMs }, scope),
+  };
 }

@@ -1,16 +1,37 @@
-import { coversPart, getExpiryTimeMs, isApprovalRequired } from '@guide/core/road-events';
-import { isGoneReview, type RoadReviewContent, type SubmissionType } from '@guide/core/submissions';
+import {
+  coversPart,
+  getExpiryTimeMs,
+  hasGoneMajority,
+  isApprovalRequired,
+} from '@guide/core/road-events';
+import {
+  isGoneReview,
+  ROAD_REVIEW_TYPES,
+  type RoadReviewContent,
+  type SubmissionType,
+} from '@guide/core/submissions';
 import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, inArray, lte, or } from 'drizzle-orm';
 import { computeVersion } from '../../infrastructure/content-version';
 import type { Transaction } from '../../infrastructure/database';
-import { closeRoadReviews, openRoadReview } from '../submissions';
-import { convertToReport, getEventId, listEventRows, matchEventIds } from './event-rows';
-import { formatEventTitle, getEvent, recountEvents, saveEvent } from './event-store';
+import { closeRoadReviews, IS_PENDING, submissionView, type RoadReview } from '../submissions';
+import {
+  convertToReport,
+  formatEventTitle,
+  getEventId,
+  listEventRows,
+  matchEventIds,
+  matchEventsWithRow,
+  selectPinRow,
+  type EventRows,
+} from './event-rows';
+import { getEvent, recountEvents, saveEvent } from './event-store';
 import { roadEvents, roadEventVotes, type RoadEventRow } from './tables';
 
+const GONE_REVIEW_TYPES = ROAD_REVIEW_TYPES.filter(isGoneReview);
+
 /** Whether one of `rows` is approved for all that an approval of `row` would add. */
-export function isCoveredByApproval(row: RoadEventRow, rows: readonly RoadEventRow[]): boolean {
+function isCoveredByApproval(row: RoadEventRow, rows: readonly RoadEventRow[]): boolean {
   const claim = { ...convertToReport(row), validTo: row.requestedValidTo ?? undefined };
   // Approval changes only the end, so an earlier start needs none.
   return rows.some(
@@ -20,18 +41,44 @@ export function isCoveredByApproval(row: RoadEventRow, rows: readonly RoadEventR
   );
 }
 
-export async function requestApprovalIfRequired(
-  transaction: Transaction,
-  event: RoadEventRow,
-  clock: Clock,
-): Promise<void> {
-  if (!isApprovalRequired(event)) return;
-  const type = event.isFixed ? 'fixedCamera' : 'longClosure';
-  await openRoadReview(
+/** Returns the review that `row` needs beside the other `rows` of its event, if any. */
+export function findApprovalReview(
+  row: RoadEventRow,
+  rows: readonly RoadEventRow[],
+): RoadReview | undefined {
+  if (!isApprovalRequired(row) || isCoveredByApproval(row, rows)) return undefined;
+  const type = row.isFixed ? 'fixedCamera' : 'longClosure';
+  return { type, roadEventId: row.id, authorId: row.reporterId, title: formatEventTitle(row) };
+}
+
+/** Returns the review of a "gone" majority that could not end its event, if there is one. */
+export function findGoneReview(rows: EventRows): RoadReview | undefined {
+  const row = selectPinRow(rows);
+  if (row.status !== 'active' || !hasGoneMajority(row)) return undefined;
+  const type = row.isFixed ? 'goneCamera' : 'goneEvent';
+  return { type, roadEventId: row.id, authorId: null, title: formatEventTitle(row) };
+}
+
+/** Closes each "gone" review whose event has ended or lost that majority. The caller holds the lock. */
+export async function closeObsoleteReviews(transaction: Transaction): Promise<void> {
+  const reviewedIds = transaction
+    .select({ id: submissionView.subjectId })
+    .from(submissionView)
+    .where(and(IS_PENDING, inArray(submissionView.type, GONE_REVIEW_TYPES)));
+  const events = await listEventRows(
     transaction,
-    { type, roadEventId: event.id, authorId: event.reporterId, title: formatEventTitle(event) },
-    clock,
+    matchEventsWithRow(inArray(roadEvents.id, reviewedIds)),
   );
+  const obsoleteIds = events
+    .filter((rows) => !rows.some(hasGoneMajority) || selectPinRow(rows).status !== 'active')
+    .flatMap((rows) => rows.map(({ id }) => id));
+  await closeRoadReviews(transaction, obsoleteIds, GONE_REVIEW_TYPES);
+}
+
+export async function deleteGoneVotes(transaction: Transaction, eventId: string): Promise<void> {
+  await transaction
+    .delete(roadEventVotes)
+    .where(and(eq(roadEventVotes.eventId, eventId), eq(roadEventVotes.voteType, 'gone')));
 }
 
 /** Votes arrive during a review, so only the `confirmations` of a "gone" review change its version. */
@@ -46,7 +93,7 @@ async function approveReport(
   row: RoadEventRow,
   clock: Clock,
 ): Promise<void> {
-  await saveEvent(transaction, { ...row, isReviewed: true, validTo: null }, clock);
+  await saveEvent(transaction, { ...row, isReviewed: true, validTo: null, endedAt: null }, clock);
   const rows = (await listEventRows(transaction, matchEventIds([getEventId(row)]))).flat();
   const coveredRows = rows.filter(
     (other) => isApprovalRequired(other) && isCoveredByApproval(other, rows),
@@ -77,20 +124,19 @@ export async function applyRoadReview(
 
   const eventId = getEventId(row);
   if (isApproved) {
+    const endedAt = formatTimestamp(clock.getTimeMs());
     const isActive = eq(roadEvents.status, 'active');
-    const isReviewedRow =
-      type === 'goneCamera'
-        ? and(eq(roadEvents.isFixed, true), or(eq(roadEvents.id, row.id), isActive))
-        : and(eq(roadEvents.isReviewed, true), isActive);
+    const isCamera = type === 'goneCamera';
+    const isEnded = isCamera
+      ? and(eq(roadEvents.isFixed, true), or(eq(roadEvents.id, row.id), isActive))
+      : and(or(eq(roadEvents.isReviewed, true), lte(roadEvents.validFrom, endedAt)), isActive);
     await transaction
       .update(roadEvents)
-      .set({ isReviewed: true, isEdited: true, validTo: formatTimestamp(clock.getTimeMs()) })
-      .where(and(matchEventIds([eventId]), isReviewedRow));
+      .set({ endedAt, validTo: endedAt, ...(isCamera && { isReviewed: true, isEdited: true }) })
+      .where(and(matchEventIds([eventId]), isEnded));
   } else {
     // Otherwise the next single vote would reopen the review.
-    await transaction
-      .delete(roadEventVotes)
-      .where(and(eq(roadEventVotes.eventId, eventId), eq(roadEventVotes.voteType, 'gone')));
+    await deleteGoneVotes(transaction, eventId);
   }
   await recountEvents(transaction, [eventId], clock);
 }

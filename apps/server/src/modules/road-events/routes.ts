@@ -1,14 +1,15 @@
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { HOUR_MS } from '@guide/core/time';
-import { and, desc, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { createBulkReadHandler, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { convertToRoadEvent, getEventId, groupByEvent, IS_NOT_REMOVED } from './event-rows';
 import { getEventRows } from './event-store';
-import { listOwnReports, withdrawReport } from './own-reports';
-import { submitReport } from './reports';
-import { roadEvents, VALIDITY_RANGE } from './tables';
-import { findVote, submitVote } from './votes';
+import { createMemberWriter } from './group-commit';
+import { createWithdrawalWrite, listOwnReports } from './own-reports';
+import { createReportWrite } from './reports';
+import { roadEvents, roadEventVotes, VALIDITY_RANGE } from './tables';
+import { createVoteWrite } from './votes';
 
 const MAX_HISTORY_EVENT_COUNT = 10_000;
 const WRITE_RATE_LIMIT = { maxCount: 120, windowMs: HOUR_MS };
@@ -27,7 +28,8 @@ function matchActiveRows({
 }
 
 export function registerRoadEventRoutes(router: Router, context: ServerContext): void {
-  const { database } = context;
+  const { database, clock } = context;
+  const commitWrite = createMemberWriter(context);
 
   router.registerRoute(
     roadEventRoutes.listEvents,
@@ -50,25 +52,29 @@ export function registerRoadEventRoutes(router: Router, context: ServerContext):
   }));
 
   router.registerRoute(roadEventRoutes.createReport, async ({ body, caller, reply }) => {
-    const { event, isNew, isRepeat } = await submitReport(body, caller.id, context);
+    const write = createReportWrite(body, caller, clock.getTimeMs());
+    const { isNew, ...response } = await commitWrite(write);
     if (!isNew) reply.status(200);
-    return { event, isRepeat: isRepeat || undefined };
+    return response;
   });
 
   router.registerRoute(
     roadEventRoutes.setVote,
     async ({ params, body, caller }) => ({
-      event: convertToRoadEvent(
-        await submitVote({ eventId: params.id, userId: caller.id }, body, context),
-      ),
+      event: await commitWrite(createVoteWrite({ ...body, ...params }, caller, clock.getTimeMs())),
     }),
     { rateLimit: WRITE_RATE_LIMIT },
   );
 
   router.registerRoute(roadEventRoutes.getVote, async ({ params, caller }) => {
     const [firstRow] = await getEventRows(database, params.id);
-    const vote = await findVote(database, { eventId: getEventId(firstRow), userId: caller.id });
-    return { voteType: vote?.voteType ?? null, isReporter: firstRow.reporterId === caller.id };
+    const { eventId, voterKey, voteType } = roadEventVotes;
+    const [vote] = await database
+      .select({ voteType })
+      .from(roadEventVotes)
+      .where(and(eq(eventId, getEventId(firstRow)), eq(voterKey, caller.mailboxKey)));
+    const isReporter = firstRow.reporterKey === caller.mailboxKey;
+    return { voteType: vote?.voteType ?? null, isReporter };
   });
 
   router.registerRoute(roadEventRoutes.listOwnEvents, async ({ caller }) => ({
@@ -77,7 +83,7 @@ export function registerRoadEventRoutes(router: Router, context: ServerContext):
 
   router.registerRoute(
     roadEventRoutes.withdrawReport,
-    ({ params, caller }) => withdrawReport(params.id, caller.id, context),
+    ({ params, caller }) => commitWrite(createWithdrawalWrite(params.id, caller)),
     { rateLimit: WRITE_RATE_LIMIT },
   );
 }

@@ -1,143 +1,97 @@
+import { randomUUID } from 'node:crypto';
 import {
   getObservationTimeMs,
-  hasGoneMajority,
   isRoadEventActive,
+  type RoadEvent,
   type RoadEventVote,
-  type VoteType,
 } from '@guide/core/road-events';
-import { formatTimestamp, type Clock } from '@guide/core/time';
-import { and, eq, ne, sql } from 'drizzle-orm';
-import type { SqlExecutor, Transaction } from '../../infrastructure/database';
-import { ProblemError } from '../../infrastructure/http';
-import type { ServerContext } from '../../server-module';
-import { openRoadReview } from '../submissions';
-import {
-  convertToRoadEvent,
-  getEventId,
-  IS_NOT_REMOVED,
-  matchEventIds,
-  selectPinRow,
-  type EventRows,
-} from './event-rows';
-import { formatEventTitle, getEventRows, recountEvents, withMemberEventLock } from './event-store';
-import { roadEvents, roadEventVotes, type RoadEventRow } from './tables';
+import { formatTimestamp } from '@guide/core/time';
+import { eq } from 'drizzle-orm';
+import { createNotFoundError, ProblemError } from '../../infrastructure/http';
+import { convertToRoadEvent, getEventId, type EventRows } from './event-rows';
+import type { EventSet } from './event-set';
+import type { Author, MemberWrite, WriteScope } from './member-write';
+import { findGoneReview } from './reviews';
+import { roadEvents, type RoadEventRow, type VoteRow } from './tables';
 
-interface VoteKey {
-  eventId: string;
-  userId: string;
-}
-
-interface NewVote {
-  userId: string;
-  voteType: VoteType;
-  observedAt: string;
-}
-
-function matchVote({ eventId, userId }: VoteKey) {
-  return and(eq(roadEventVotes.eventId, eventId), eq(roadEventVotes.userId, userId));
-}
-
-export async function findVote(executor: SqlExecutor, key: VoteKey) {
-  const [vote] = await executor.select().from(roadEventVotes).where(matchVote(key));
-  return vote;
-}
+type NewVote = Omit<VoteRow, 'id' | 'confirmedAt'> & { voterKey: string };
 
 /**
- * Sets the member's one vote. Repeating it changes nothing, and it extends an event only once. The
+ * Sets the mailbox's one vote. Repeating it changes nothing, and it extends an event only once. The
  * caller recounts the event.
  */
-export async function writeVote(
-  transaction: Transaction,
-  [firstRow]: EventRows,
-  { userId, voteType, observedAt }: NewVote,
-): Promise<void> {
-  const key = { eventId: getEventId(firstRow), userId };
-  if (voteType === 'confirm' && userId === firstRow.reporterId) {
-    // A reporter cannot confirm their own report, but can withdraw a `gone` vote.
-    await transaction.delete(roadEventVotes).where(matchVote(key));
-    return;
-  }
-  await transaction
-    .insert(roadEventVotes)
-    .values({
-      ...key,
-      voteType,
-      observedAt,
-      confirmedAt: voteType === 'confirm' ? observedAt : null,
-    })
-    .onConflictDoUpdate({
-      target: [roadEventVotes.eventId, roadEventVotes.userId],
-      set: {
-        voteType,
-        observedAt,
-        confirmedAt: sql`coalesce(${roadEventVotes.confirmedAt}, excluded.confirmed_at)`,
-      },
-      setWhere: ne(roadEventVotes.voteType, voteType),
-    });
+function writeVote(events: EventSet, vote: NewVote): void {
+  const { eventId, voterKey, voteType, observedAt } = vote;
+  // A reporter cannot confirm their own report, but can withdraw a `gone` vote.
+  if (voteType === 'confirm' && voterKey === events.findEventRows(eventId)?.[0].reporterKey)
+    return events.deleteVote(eventId, voterKey);
+  const storedVote = events.findVote(eventId, voterKey);
+  if (storedVote?.voteType === voteType) return;
+  const confirmedAt = storedVote?.confirmedAt ?? (voteType === 'confirm' ? observedAt : null);
+  events.setVote({ ...vote, id: storedVote?.id ?? randomUUID(), confirmedAt });
 }
 
-/** Deletes the confirmation that the removed `row` gave, unless its reporter has another in the event. */
-export async function deleteConfirmation(
-  transaction: Transaction,
-  row: RoadEventRow,
-): Promise<void> {
-  const [eventId, userId] = [getEventId(row), row.reporterId];
-  if (userId === null) return;
-  const isOwnRow = and(matchEventIds([eventId]), eq(roadEvents.reporterId, userId), IS_NOT_REMOVED);
-  if ((await transaction.$count(roadEvents, isOwnRow)) > 0) return;
-  await transaction
-    .delete(roadEventVotes)
-    .where(and(matchVote({ eventId, userId }), eq(roadEventVotes.voteType, 'confirm')));
+/** Counts the merged `row`, received at `receivedAtMs`, as its reporter's confirmation. */
+export function addConfirmation(events: EventSet, row: RoadEventRow, receivedAtMs: number): void {
+  if (row.reporterKey === null) return;
+  writeVote(events, {
+    eventId: getEventId(row),
+    userId: row.reporterId,
+    voterKey: row.reporterKey,
+    voteType: 'confirm',
+    observedAt: formatTimestamp(Math.min(receivedAtMs, Date.parse(row.validFrom))),
+    isUnusual: false,
+  });
 }
 
-async function recordVote(
-  transaction: Transaction,
-  rows: EventRows,
-  vote: NewVote,
-  clock: Clock,
-): Promise<EventRows> {
-  const eventId = getEventId(rows[0]);
-  await writeVote(transaction, rows, vote);
-  await recountEvents(transaction, [eventId], clock);
-  const recountedRows = await getEventRows(transaction, eventId);
+/** Deletes the confirmation that the removed `row` gave, unless its mailbox has another in the event. */
+export function deleteConfirmation(events: EventSet, row: RoadEventRow): void {
+  const [eventId, voterKey] = [getEventId(row), row.reporterKey];
+  if (voterKey === null || events.findVote(eventId, voterKey)?.voteType !== 'confirm') return;
+  if (!events.findEventRows(eventId)?.some(({ reporterKey }) => reporterKey === voterKey))
+    events.deleteVote(eventId, voterKey);
+}
 
-  const pinRow = selectPinRow(recountedRows);
-  const requiresReview = pinRow.isFixed || pinRow.source !== null;
-  if (vote.voteType === 'gone' && requiresReview && hasGoneMajority(pinRow)) {
-    await openRoadReview(
-      transaction,
-      {
-        type: pinRow.isFixed ? 'goneCamera' : 'goneEvent',
-        roadEventId: pinRow.id,
-        authorId: null,
-        title: formatEventTitle(pinRow),
-      },
-      clock,
-    );
-  }
-  return recountedRows;
+/** `id` is that of the event or of any of its rows. */
+function getVotedRows(events: EventSet, id: string): EventRows {
+  const row = events.findRow(id);
+  const rows = row && events.findEventRows(getEventId(row));
+  if (!rows) throw createNotFoundError('Road event', id);
+  return rows;
 }
 
 /** A vote counts if the event was active at its observation time, however late it is uploaded. */
-export function submitVote(
-  { eventId, userId }: VoteKey,
-  { voteType, ...times }: RoadEventVote,
-  { database, clock }: ServerContext,
-): Promise<EventRows> {
-  const observedAtMs = getObservationTimeMs(times, clock.getTimeMs());
+export function createVoteWrite(
+  { id, voteType, ...times }: RoadEventVote & { id: string },
+  author: Author,
+  receivedAtMs: number,
+): MemberWrite<RoadEvent> {
+  const observedAtMs = getObservationTimeMs(times, receivedAtMs);
   const observedAt = formatTimestamp(observedAtMs);
-  return withMemberEventLock(database, userId, async (transaction) => {
-    const rows = await getEventRows(transaction, eventId);
-    const event = convertToRoadEvent(rows);
+  const { id: userId, mailboxKey: voterKey } = author;
+
+  function applyWrite({ events, mailbox, reviews, nowMs }: WriteScope): RoadEvent {
+    const event = convertToRoadEvent(getVotedRows(events, id));
     // The retry of the vote that ended the event must succeed too.
-    if ((await findVote(transaction, { eventId: event.id, userId }))?.voteType === voteType)
-      return rows;
-    if (isRoadEventActive({ ...event, status: 'active' }, observedAtMs))
-      return recordVote(transaction, rows, { userId, voteType, observedAt }, clock);
-    throw new ProblemError(
-      409,
-      'event-not-active',
-      `Road event ${eventId} is not active at observedAt ${observedAt}`,
-    );
-  });
+    if (events.findVote(event.id, voterKey)?.voteType === voteType) return event;
+    if (!isRoadEventActive({ ...event, status: 'active' }, observedAtMs)) {
+      const detail = `Road event ${id} is not active at observedAt ${observedAt}`;
+      throw new ProblemError(409, 'event-not-active', detail);
+    }
+    const isGone = voteType === 'gone';
+    const isUnusual = isGone && mailbox.isNextGoneVoteUnusual();
+    if (isGone) {
+      mailbox.assertBelowHourlyLimit('goneVote');
+      mailbox.recordAction('goneVote');
+    }
+
+    writeVote(events, { eventId: event.id, userId, voterKey, voteType, observedAt, isUnusual });
+    events.recountEvent(event.id, nowMs);
+    const rows = getVotedRows(events, id);
+    const review = isGone && findGoneReview(rows);
+    if (review) reviews.push(review);
+    return convertToRoadEvent(rows);
+  }
+
+  return { author, rowConditions: [eq(roadEvents.id, id)], applyWrite };
 }

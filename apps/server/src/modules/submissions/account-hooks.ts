@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { anonymizeAuditTargets, eraseAuditReasons } from '../../infrastructure/audit';
+import { isAnyOf } from '../../infrastructure/database';
 import type { ServerModule } from '../../server-module';
 import { IS_ROAD_REVIEW } from './road-reviews';
 import { convertToSubmission, IS_PENDING } from './submissions';
@@ -26,10 +27,10 @@ export const accountHooks: ServerModule = {
         await eraseAuditReasons(transaction, 'place', [{ id: subjectId }], reason);
     }
   },
-  async withdrawContributions(transaction, { userId, reason }) {
+  async withdrawContributions(transaction, { userIds, reason }) {
     await transaction
       .update(submissions)
       .set({ status: 'rejected', reason })
-      .where(and(eq(submissions.authorId, userId), IS_PENDING));
+      .where(and(isAnyOf(submissions.authorId, userIds), IS_PENDING));
   },
 };

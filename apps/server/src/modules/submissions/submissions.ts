@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from '../../infrastructure/database';
 import { ProblemError } from '../../infrastructure/http';
-import { lockUser } from '../accounts';
+import { lockUser, matchSameMailbox } from '../accounts';
 import { submissions, type SubmissionRow } from './tables';
 
 const MAX_PENDING_SUBMISSION_COUNT = 30;
@@ -84,9 +84,9 @@ async function withdrawPredecessors(
 }
 
 async function assertBelowPendingLimit(transaction: Transaction, authorId: string): Promise<void> {
-  const isCounted = and(eq(submissions.authorId, authorId), IS_PENDING);
+  const isCounted = and(matchSameMailbox(submissions.authorId, authorId), IS_PENDING);
   if ((await transaction.$count(submissions, isCounted)) < MAX_PENDING_SUBMISSION_COUNT) return;
-  const detail = `A member can have at most ${MAX_PENDING_SUBMISSION_COUNT} pending submissions`;
+  const detail = `A mailbox can have at most ${MAX_PENDING_SUBMISSION_COUNT} pending submissions`;
   throw new ProblemError(409, 'submission-limit-reached', detail);
 }
 

@@ -56,6 +56,7 @@ export function OwnReportRow({ report, onWithdrawn }: OwnReportProps) {
     validFrom,
     confirmations,
     removalReason,
+    holdReason,
   } = report;
   const title = [t(`roadEvents:${getEventNameKey(report)}`), street].filter(Boolean).join(', ');
   const isRemoved = status === 'removed';
@@ -85,7 +86,8 @@ export function OwnReportRow({ report, onWithdrawn }: OwnReportProps) {
             {t('reports.removed', { reason: removalReason })}
           </Text>
         )}
-        {!isRemoved && !report.isReviewed && (
+        {holdReason && <Text size="sm">{t(`roadEvents:report.${holdReason}`)}</Text>}
+        {(!isRemoved || holdReason) && !report.isReviewed && (
           <ReportActions report={report} onWithdrawn={onWithdrawn} />
         )}
       </Box>

@@ -1,10 +1,12 @@
 import type { User } from '@guide/core/accounts';
 import { memberRoutes } from '@guide/core/contracts/members';
-import { Badge, Button, Group } from '@mantine/core';
+import { Badge, Button, Checkbox, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../api';
 import { useFormatter } from '../../i18n/use-language';
+import { SelectionBar, useSelection } from './contributors/selection';
+import { UndoButton } from './contributors/undo-button';
 import { ReasonButton } from './form';
 import {
   ActionButton,
@@ -56,6 +58,7 @@ export function MembersPage() {
   const { t } = useTranslation('backOffice');
   const { formatDate } = useFormatter();
   const list = usePagedList(memberRoutes.listMembers);
+  const selection = useSelection(list.query.data?.members.map(({ id }) => id) ?? []);
 
   return (
     <SectionPage title={t('members.title')}>
@@ -78,9 +81,15 @@ export function MembersPage() {
           </>
         )}
       </Group>
+      <SelectionBar selection={selection}>
+        <UndoButton group={{ memberIds: selection.selectedIds }} />
+      </SelectionBar>
       <PagedTable
         list={list}
         getRows={({ members }) => members}
+        renderIcon={({ id, email }) => (
+          <Checkbox aria-label={email} {...selection.getCheckboxProps([id])} />
+        )}
         columns={[
           {
             header: t('fields.email'),

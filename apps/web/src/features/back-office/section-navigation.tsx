@@ -6,6 +6,7 @@ import { Menu, X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
 import classes from './back-office.module.css';
+import { useUnusualActivity } from './contributors/unusual-activity';
 import { QUEUE_QUERY_OPTIONS } from './queue/queue-query-options';
 import { SECTIONS } from './sections';
 import { useRouteQuery } from './shared';
@@ -15,9 +16,9 @@ import { useStaleSourceNames } from './sources-page';
 export function SectionNavigation() {
   const { t } = useTranslation('backOffice');
   const [isExpanded, { toggle, close }] = useDisclosure();
+  const queue = useRouteQuery(moderationRoutes.listQueue, { query: {} }, QUEUE_QUERY_OPTIONS).data;
   const openCounts: Record<string, number | undefined> = {
-    queue: useRouteQuery(moderationRoutes.listQueue, { query: {} }, QUEUE_QUERY_OPTIONS).data
-      ?.totalCount,
+    queue: (queue?.totalCount ?? 0) + (useUnusualActivity()?.totalCount ?? 0),
     cardRequests: useRouteQuery(cardRequestRoutes.listRequests, { query: {} }).data?.totalCount,
     sources: useStaleSourceNames().length,
   };

@@ -40,6 +40,7 @@ const PROBLEM_CODES = [
   'unknown-card-program',
   'unknown-photo',
   'vehicle-limit',
+  'vote-limit-reached',
   'zone-code-in-use',
   'wallet-full',
 ] as const;

@@ -6,5 +6,6 @@ export * from './report-validation';
 export * from './road-event';
 export * from './road-event-types';
 export * from './subtypes';
+export * from './trust';
 export * from './validity';
 export * from './votes';

@@ -68,11 +68,14 @@ export function combineReports([first, ...others]: readonly [
   const pendingEndTimeMs = Math.max(
     ...reports.flatMap(({ pendingValidTo }) => (pendingValidTo ? Date.parse(pendingValidTo) : [])),
   );
+  const isEndPending = pendingEndTimeMs > endTimeMs;
   return {
     ...first,
     validFrom: formatTimestamp(Math.min(...parts.map(({ validFrom }) => Date.parse(validFrom)))),
     validTo: endTimeMs === Infinity ? undefined : formatTimestamp(endTimeMs),
-    pendingValidTo: pendingEndTimeMs > endTimeMs ? formatTimestamp(pendingEndTimeMs) : undefined,
+    pendingValidTo: isEndPending ? formatTimestamp(pendingEndTimeMs) : undefined,
+    needsConfirmation:
+      (isEndPending && reports.some((report) => report.needsConfirmation)) || undefined,
     goneVotes: Math.max(...reports.map(({ goneVotes }) => goneVotes)),
     parts: parts.length > 1 ? parts : undefined,
   };

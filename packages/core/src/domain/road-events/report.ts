@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema, headingSchema } from '../../lib/geo';
 import { timestampSchema } from '../../lib/time';
-import { roadEventIdSchema } from './road-event';
+import { roadEventIdSchema, type RoadEvent } from './road-event';
 import { ROAD_EVENT_TRAITS, roadEventTypeSchema } from './road-event-types';
 import { hazardSubtypeSchema } from './subtypes';
 
@@ -51,14 +51,26 @@ export const roadEventReportSchema = roadEventReportFieldsSchema.refine(
 );
 export type RoadEventReport = z.infer<typeof roadEventReportSchema>;
 
+/** Why a report is not public unless a moderator publishes it. See `trust.ts`. */
+export const holdReasonSchema = z.enum(['lostReach', 'chainedReport']);
+export type HoldReason = z.infer<typeof holdReasonSchema>;
+
+export interface ReportResponse {
+  event: RoadEvent;
+  isRepeat?: true;
+  holdReason?: HoldReason;
+}
+
 /** Returns what became of an accepted report, for the message to its reporter. */
 export function classifyReportResponse(
   { id, replacesId }: RoadEventReport,
-  { event, isRepeat }: { event: { id: string }; isRepeat?: boolean },
-): 'sent' | 'duplicate' | 'repeat' | 'corrected' {
+  { event, isRepeat, holdReason }: ReportResponse,
+): 'sent' | 'provisional' | 'duplicate' | 'repeat' | 'corrected' | HoldReason {
+  if (holdReason) return holdReason;
   if (replacesId) return 'corrected';
   if (isRepeat) return 'repeat';
-  return event.id === id ? 'sent' : 'duplicate';
+  if (event.id !== id) return 'duplicate';
+  return event.needsConfirmation ? 'provisional' : 'sent';
 }
 
 export const voteTypeSchema = z.enum(['confirm', 'gone']);

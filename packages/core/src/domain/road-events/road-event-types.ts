@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/time';
 import type { RoadEventSubtype } from './subtypes';
 
 interface RoadEventTraits {
-  /** Counts from the start or the latest confirmation, unless the report states an end. */
+  /** From the start or the latest confirmation. With a stated end, it bounds a provisional report. */
   lifetimeMs: number;
   /** Whether a report states its own `validTo`. Such an event needs no confirmations. */
   reportedEnd: 'none' | 'optional' | 'required';
@@ -48,7 +48,13 @@ export const ROAD_EVENT_TRAITS = {
     maxUnreviewedDurationMs: 7 * DAY_MS,
     isDisruptive: true,
   },
-  roadworks: { ...DEFAULTS, lifetimeMs: DAY_MS, reportedEnd: 'optional', isSpokenWeekly: true },
+  roadworks: {
+    ...DEFAULTS,
+    lifetimeMs: DAY_MS,
+    reportedEnd: 'optional',
+    maxUnreviewedDurationMs: 30 * DAY_MS,
+    isSpokenWeekly: true,
+  },
   congestion: { ...DEFAULTS, lifetimeMs: 30 * MINUTE_MS, isDisruptive: true },
   hazard: { ...DEFAULTS, lifetimeMs: 2 * HOUR_MS, hasReportedSubtype: true },
 } satisfies Record<string, RoadEventTraits>;

@@ -34,8 +34,10 @@ const eventFieldsSchema = z.object({
   validFrom: timestampSchema,
   /** When the event expires unless it is confirmed again. Absent if no end is known. */
   validTo: timestampSchema.optional(),
-  /** The reported end, later than `validTo`, while it awaits a moderator's approval. */
+  /** The reported end, later than `validTo`, while it awaits an approval or a confirmation. */
   pendingValidTo: timestampSchema.optional(),
+  /** Another member's confirmation would extend the event toward `pendingValidTo`. */
+  needsConfirmation: z.boolean().optional(),
   lastConfirmedAt: timestampSchema.optional(),
   confirmations: z.int().min(0),
   goneVotes: z.int().min(0),

@@ -35,6 +35,12 @@ test.each([
   [{ type: 'hazard', subtype: 'pothole' }, 14 * DAY_MS, false],
   [{ type: 'roadworks' }, DAY_MS, false],
   [{ type: 'roadworks', requestedValidTo: getTimestamp(30 * DAY_MS) }, 30 * DAY_MS, false],
+  [{ type: 'roadworks', requestedValidTo: getTimestamp(1830 * DAY_MS) }, 30 * DAY_MS, true],
+  [
+    { type: 'closure', requestedValidTo: getTimestamp(DAY_MS), isProvisional: true },
+    3 * HOUR_MS,
+    false,
+  ],
   [{ lastConfirmedAt: getTimestamp(HOUR_MS) }, 3 * HOUR_MS, false],
   [{ lastConfirmedAt: getTimestamp(-HOUR_MS) }, 2 * HOUR_MS, false],
   [{ isFixed: true }, 2 * HOUR_MS, true],

@@ -12,6 +12,10 @@ export interface ExpiryInput extends Pick<
   lastConfirmedAt?: string | null;
   /** The `validTo` of the report. */
   requestedValidTo?: string | null;
+  /** Its reporter had no confirmed report, so `requestedValidTo` applies only after a confirmation. */
+  isProvisional?: boolean;
+  /** The other mailboxes that confirmed the event while this report was part of it. */
+  earnedConfirmations?: number;
 }
 
 export function isRoadEventActive(
@@ -56,13 +60,22 @@ export function getExpiryTimeMs(event: ExpiryInput): number | null {
   if (!event.requestedValidTo || !hasReportedEnd(event.type))
     return getLastSeenTimeMs(event) + lifetimeMs;
   const requestedMs = Date.parse(event.requestedValidTo);
-  const unreviewedLimitMs = Date.parse(event.validFrom) + maxUnreviewedDurationMs;
+  const isUnconfirmed = event.isProvisional && !event.earnedConfirmations;
+  const unreviewedLimitMs =
+    Date.parse(event.validFrom) + (isUnconfirmed ? lifetimeMs : maxUnreviewedDurationMs);
   return event.isReviewed ? requestedMs : Math.min(requestedMs, unreviewedLimitMs);
 }
 
-/** Whether approval would extend the event: an unreviewed fixed camera, or closure of over 7 days. */
+/** Whether only approval would extend the event: a fixed camera, or a long closure or roadworks. */
 export function isApprovalRequired(event: ExpiryInput): boolean {
-  return getExpiryTimeMs(event) !== getExpiryTimeMs({ ...event, isReviewed: true });
+  return (
+    getExpiryTimeMs({ ...event, isProvisional: false }) !==
+    getExpiryTimeMs({ ...event, isReviewed: true })
+  );
+}
+
+export function isConfirmationRequired(event: ExpiryInput): boolean {
+  return getExpiryTimeMs(event) !== getExpiryTimeMs({ ...event, isProvisional: false });
 }
 
 /**

@@ -33,7 +33,7 @@ export const submissionTypes = {
   tariff: 'Car park tariff',
   wrongInfo: 'Wrong info',
   fixedCamera: 'Fixed camera',
-  longClosure: 'Long closure',
+  longClosure: 'Long restriction',
 };
 
 export const statuses = {

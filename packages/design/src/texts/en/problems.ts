@@ -49,6 +49,7 @@ export const problems: Record<ProblemCode, string> = {
   'unknown-photo': 'One of the photos is no longer available. Add it again.',
   'zone-code-in-use': 'Another zone already has this code. Add the area to that zone instead.',
   'vehicle-limit': 'You cannot save more vehicles. Delete one first.',
+  'vote-limit-reached': 'You can send 10 “Gone” votes an hour. Try again later.',
   'wallet-full':
     'Your cloud storage is full, so some cards or photos are on this phone only. Delete what you no longer need.',
 };

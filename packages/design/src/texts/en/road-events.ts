@@ -6,6 +6,8 @@ export const roadEventLabels = {
   parts: 'Where and when',
   pendingEnd:
     'Reported until {{end}}. It is shown for a shorter time until a moderator approves that.',
+  unconfirmedEnd:
+    'Reported until {{end}}, by a member with no confirmed report yet. It is shown for a shorter time until another driver confirms it.',
   notFoundHint: 'Its reporter or a moderator has removed it, or the link is wrong.',
 };
 
@@ -34,11 +36,17 @@ export const roadEventReport = {
   end: {
     required: {
       label: roadEventFields.closedUntil,
-      hint: 'Over 7 days needs a moderator’s approval.',
+      hint: 'If none of your reports has been confirmed yet, it is shown for 3 hours unless someone confirms it. Over 7 days needs a moderator’s approval.',
     },
-    optional: { label: 'Expected end (optional)', hint: 'Without one, it is shown for 24 hours.' },
+    optional: {
+      label: 'Expected end (optional)',
+      hint: 'Without one, or until one of your reports is confirmed, it is shown for 24 hours. Over 30 days needs a moderator’s approval.',
+    },
   },
   sent: 'Thank you for your report.',
+  provisional: 'Thank you. To stay on the map longer, it needs a confirmation.',
+  lostReach: 'Waiting for a moderator, because several of your reports were removed.',
+  chainedReport: 'Waiting for a moderator, because nobody confirmed your other closure here.',
   repeat: 'You have already reported this. Only others can confirm it.',
   corrected: 'Your report is corrected.',
 };
@@ -92,6 +100,7 @@ export const roadEventBadges = {
   pending: 'Pending',
   stale: 'May be out of date',
   planned: 'Planned',
+  held: 'Held back',
   ended: 'Ended',
   fixed: 'Fixed',
   mobile: 'Mobile',

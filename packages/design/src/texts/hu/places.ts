@@ -32,7 +32,7 @@ export const submissionTypes: typeof en.submissionTypes = {
   tariff: 'Parkolási díj',
   wrongInfo: 'Hibás adat',
   fixedCamera: 'Telepített traffipax',
-  longClosure: 'Tartós lezárás',
+  longClosure: 'Tartós korlátozás',
 };
 
 export const statuses: typeof en.statuses = {

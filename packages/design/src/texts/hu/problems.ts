@@ -49,6 +49,7 @@ export const problems: typeof en.problems = {
   'unknown-photo': 'Az egyik fotó már nem érhető el. Add hozzá újra.',
   'zone-code-in-use': 'Ez a kód már egy másik zónáé. A területet ahhoz a zónához add hozzá.',
   'vehicle-limit': 'Több járművet nem menthetsz. Előbb törölj egyet.',
+  'vote-limit-reached': 'Óránként 10 „Már nincs” szavazatot küldhetsz. Próbáld újra később.',
   'wallet-full':
     'Betelt a felhőtárhelyed, ezért néhány kártya vagy fotó csak ezen a telefonon van meg. Töröld, amire már nincs szükséged.',
 };

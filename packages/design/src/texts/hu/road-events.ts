@@ -6,6 +6,8 @@ export const roadEventLabels: typeof en.roadEventLabels = {
   parts: 'Hol és mikor',
   pendingEnd:
     'A jelzés szerint eddig tart: {{end}}. Amíg egy moderátor jóvá nem hagyja, rövidebb ideig látszik.',
+  unconfirmedEnd:
+    'A jelzés szerint eddig tart: {{end}}. A beküldőjének még nincs megerősített jelzése, ezért rövidebb ideig látszik, amíg más autós meg nem erősíti.',
   notFoundHint: 'A beküldője vagy egy moderátor eltávolította, esetleg hibás a link.',
 };
 
@@ -34,14 +36,17 @@ export const roadEventReport: typeof en.roadEventReport = {
   end: {
     required: {
       label: roadEventFields.closedUntil,
-      hint: '7 nap fölött moderátori jóváhagyás kell.',
+      hint: 'Ha még nincs megerősített jelzésed, 3 órán át látszik, hacsak valaki meg nem erősíti. 7 nap fölött moderátori jóváhagyás kell.',
     },
     optional: {
       label: 'Várható vége (nem kötelező)',
-      hint: 'Ha nem adod meg, 24 órán át látszik.',
+      hint: 'Ha nem adod meg, vagy amíg nincs megerősített jelzésed, 24 órán át látszik. 30 nap fölött moderátori jóváhagyás kell.',
     },
   },
   sent: 'Köszönjük a jelzést!',
+  provisional: 'Köszönjük! Akkor marad fenn tovább, ha más is megerősíti.',
+  lostReach: 'Moderátorra vár, mert több jelzésedet is el kellett távolítani.',
+  chainedReport: 'Moderátorra vár, mert az itteni másik lezárásodat senki sem erősítette meg.',
   repeat: 'Ezt már jelezted. Csak mások erősíthetik meg.',
   corrected: 'Javítottuk a jelzésedet.',
 };
@@ -95,6 +100,7 @@ export const roadEventBadges: typeof en.roadEventBadges = {
   pending: 'Küldésre vár',
   stale: 'Lehet, hogy elavult',
   planned: 'Tervezett',
+  held: 'Visszatartva',
   ended: 'Véget ért',
   fixed: 'Telepített',
   mobile: 'Mobil',

@@ -105,7 +105,7 @@ export function RoadEventDetails({
         {event.note && !event.parts ? <Text>{event.note}</Text> : null}
         {event.pendingValidTo && (
           <Banner
-            message={t('detail.pendingEnd', {
+            message={t(event.needsConfirmation ? 'detail.unconfirmedEnd' : 'detail.pendingEnd', {
               end: formatDateTime(Date.parse(event.pendingValidTo)),
             })}
           />

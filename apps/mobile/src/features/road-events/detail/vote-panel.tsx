@@ -26,6 +26,7 @@ function MemberVotePanel({ event }: { event: RoadEvent }) {
   const queuedEntry = useStore(roadEvents.voteStore, ({ entries }) =>
     entries.find(({ id }) => id === eventId),
   );
+  const retryCode = useStore(roadEvents.voteStore, (state) => state.retryCode);
   const { data: storedVote } = useQuery({
     // A changed count may be the member's own vote, from a duplicate report or another device.
     queryKey: ['road-event-vote', eventId, confirmations, goneVotes],
@@ -48,6 +49,7 @@ function MemberVotePanel({ event }: { event: RoadEvent }) {
 
   function getCaption(): string {
     if (rejectionCode) return `${t('votes.rejected')} ${t(`common:problems.${rejectionCode}`)}`;
+    if (queuedEntry && retryCode === 'vote-limit-reached') return t('votes.limitReached');
     if (ownVote)
       return t(queuedEntry ? 'votes.pendingVote' : 'votes.ownVote', {
         vote: t(`votes.${ownVote}`),

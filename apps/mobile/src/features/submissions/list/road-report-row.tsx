@@ -6,10 +6,34 @@ import { Badge, CategoryIcon, ListRow, Text } from '../../../ui';
 import { getRoadEventHref, type OwnReport } from '../../road-events';
 import { SubmissionStatus } from './submission-status';
 
-export function RoadReportRow({ report, timeMs }: { report: OwnReport; timeMs: number }) {
+interface RoadReportProps {
+  report: OwnReport;
+  timeMs: number;
+}
+
+function ReportStatus({ report, timeMs }: RoadReportProps) {
+  const { t } = useTranslation('roadEvents');
+  const { status, removalReason, holdReason, isPending } = report;
+  if (holdReason) {
+    return (
+      <>
+        <Badge tone="warning" label={t('badges.held')} />
+        <Text variant="caption" color="textMuted">
+          {t(`report.${holdReason}`)}
+        </Text>
+      </>
+    );
+  }
+  if (isPending || status === 'removed')
+    return <SubmissionStatus status={isPending ? 'queued' : 'removed'} reason={removalReason} />;
+  const phase = getRoadEventPhase(report, timeMs);
+  return <Badge tone={phase === 'active' ? 'success' : 'neutral'} label={t(`badges.${phase}`)} />;
+}
+
+export function RoadReportRow({ report, timeMs }: RoadReportProps) {
   const { t } = useTranslation('roadEvents');
   const { formatDayAndTime } = useCompactDateFormatter();
-  const { id, type, street, validFrom, status, removalReason, isPending, confirmations } = report;
+  const { id, type, street, validFrom, status, isPending, confirmations } = report;
   const phase = getRoadEventPhase(report, timeMs);
   const openEvent = () => router.push(getRoadEventHref(id));
   return (
@@ -24,11 +48,7 @@ export function RoadReportRow({ report, timeMs }: { report: OwnReport; timeMs: n
           {t('ownReport.confirmations', { count: confirmations })}
         </Text>
       )}
-      {isPending || status === 'removed' ? (
-        <SubmissionStatus status={isPending ? 'queued' : 'removed'} reason={removalReason} />
-      ) : (
-        <Badge tone={phase === 'active' ? 'success' : 'neutral'} label={t(`badges.${phase}`)} />
-      )}
+      <ReportStatus report={report} timeMs={timeMs} />
     </ListRow>
   );
 }

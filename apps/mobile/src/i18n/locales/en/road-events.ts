@@ -53,5 +53,6 @@ export const roadEvents = {
     ownVote: 'Your vote: {{vote}}',
     pendingVote: 'Your vote: {{vote}} (waiting to be sent)',
     rejected: 'Your vote was not accepted.',
+    limitReached: 'You can send 10 “Gone” votes an hour. This vote will be sent later.',
   },
 };

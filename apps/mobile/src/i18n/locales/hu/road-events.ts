@@ -55,5 +55,6 @@ export const roadEvents: typeof en = {
     ownVote: 'A szavazatod: {{vote}}',
     pendingVote: 'A szavazatod: {{vote}} (küldésre vár)',
     rejected: 'A szavazatodat nem fogadtuk el.',
+    limitReached: 'Óránként 10 „Már nincs” szavazatot küldhetsz. Ezt később küldjük el.',
   },
 };

@@ -21,6 +21,7 @@ const detailsSchema = z
     tariffPerHour: z.number(),
     isWorkingDay: z.boolean(),
     rowCount: z.int(),
+    accountCount: z.int(),
     createdCount: z.int(),
     updatedCount: z.int(),
     retiredCount: z.int(),
@@ -75,6 +76,7 @@ export function formatDetails(entry: AuditEntry, { t, formatter }: FormatContext
     tariffPerHour !== undefined && t('perHour', { price: formatter.formatPrice(tariffPerHour) }),
     isWorkingDay !== undefined && t(`zones.dayTypes.${isWorkingDay ? 'workingDay' : 'restDay'}`),
     formatCount(t('auditLog.rowCount'), details.rowCount),
+    formatCount(t('auditLog.accountCount'), details.accountCount),
     ...(['createdCount', 'updatedCount', 'retiredCount'] as const).map((name) =>
       formatCount(t(`imports.counts.${name}`), details[name]),
     ),

@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { ErrorAlert } from '../../../ui';
+import { VotersButton } from '../contributors/voters-button';
 import { ReasonButton } from '../form';
 import { EditPlaceButton, RemovePlaceButton } from '../places/place-buttons';
 import { CameraDialog } from '../road-events/camera-dialog';
@@ -89,6 +90,7 @@ export function ItemActions({ item }: { item: QueueItem }) {
             {(onClose) => <CameraDialog camera={roadEvent} onClose={onClose} />}
           </DialogButton>
         )}
+        {roadEvent && <VotersButton eventId={roadEvent.id} subject={subject} size="md" />}
       </Group>
       <ErrorAlert error={approval.error} />
     </>

@@ -6,6 +6,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryIcon, QueryState } from '../../../ui';
 import classes from '../back-office.module.css';
+import { UnusualActivity } from '../contributors/unusual-activity';
 import { Pager, SearchInput, SectionPage, usePagedList } from '../shared';
 import { ItemPanel } from './item-panel';
 import { getItemPin } from './item-pin';
@@ -102,6 +103,7 @@ export function QueuePage() {
 
   return (
     <SectionPage title={t('queue.title')} actions={<ShortcutLegend />}>
+      <UnusualActivity />
       <QueryState query={query}>
         {({ items, counts, ...page }) => (
           <>

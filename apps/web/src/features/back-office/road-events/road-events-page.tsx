@@ -10,6 +10,7 @@ import { api } from '../../../api';
 import { useFormatter } from '../../../i18n/use-language';
 import { CategoryIcon } from '../../../ui';
 import { useCurrentTimeMs } from '../../road-events';
+import { VotersButton } from '../contributors/voters-button';
 import { ReasonButton } from '../form';
 import {
   ClearFilterButton,
@@ -27,14 +28,22 @@ const STATUS_COLORS = {
   active: 'primary',
   planned: 'warning',
   expired: 'neutral',
+  votedGone: 'neutral',
+  held: 'warning',
   removed: 'danger',
 };
+
+function getStatus(event: ModeratedRoadEvent, nowMs: number): keyof typeof STATUS_COLORS {
+  if (event.status === 'removed') return event.holdReason ? 'held' : 'removed';
+  if (event.isVotedGone) return 'votedGone';
+  const phase = getRoadEventPhase(event, nowMs);
+  return phase === 'ended' ? 'expired' : phase;
+}
 
 function EventStatus({ event, nowMs }: { event: ModeratedRoadEvent; nowMs: number }) {
   const { t } = useTranslation('backOffice');
   if (event.isWithdrawn) return <Badge color="neutral">{t('roadEvents.withdrawn')}</Badge>;
-  const phase = event.status === 'removed' ? event.status : getRoadEventPhase(event, nowMs);
-  const status = phase === 'ended' ? 'expired' : phase;
+  const status = getStatus(event, nowMs);
   return <Badge color={STATUS_COLORS[status]}>{t(`roadEvents.statuses.${status}`)}</Badge>;
 }
 
@@ -44,30 +53,33 @@ function EventActions({ event }: { event: ModeratedRoadEvent }) {
   const subject = [t(`roadEvents:${getEventNameKey(event)}`), event.street]
     .filter(Boolean)
     .join(', ');
+  const isRemoved = event.status === 'removed';
+  const hasContributors = !event.isReviewed || event.confirmations + event.goneVotes > 0;
   if (event.isWithdrawn) return null;
-  if (event.status === 'removed') {
-    return (
-      <ReasonButton
-        label={t('actions.restore')}
-        subject={subject}
-        color="primary"
-        hint={t('fields.auditReasonHint')}
-        sendRequest={(body) => api.request(routes.restoreEvent, { params, body })}
-      />
-    );
-  }
   return (
     <>
-      {event.isFixed && (
+      {hasContributors && <VotersButton eventId={event.id} subject={subject} />}
+      {event.isFixed && !isRemoved && (
         <DialogButton label={t('actions.edit')}>
           {(onClose) => <CameraDialog camera={event} onClose={onClose} />}
         </DialogButton>
       )}
-      <ReasonButton
-        label={t('actions.remove')}
-        subject={subject}
-        sendRequest={(body) => api.request(routes.removeEvent, { params, body })}
-      />
+      {(isRemoved || event.isVotedGone) && (
+        <ReasonButton
+          label={t(event.holdReason ? 'roadEvents.publish' : 'actions.restore')}
+          subject={subject}
+          color="primary"
+          hint={t(isRemoved ? 'fields.auditReasonHint' : 'roadEvents.restoreHint')}
+          sendRequest={(body) => api.request(routes.restoreEvent, { params, body })}
+        />
+      )}
+      {!isRemoved && (
+        <ReasonButton
+          label={t('actions.remove')}
+          subject={subject}
+          sendRequest={(body) => api.request(routes.removeEvent, { params, body })}
+        />
+      )}
     </>
   );
 }
@@ -124,6 +136,11 @@ export function RoadEventsPage() {
           labelsByValue={t('roadEvents.statuses', { returnObjects: true })}
         />
         <ClearFilterButton list={list} name="reporterId" label={t('roadEvents.clearReporter')} />
+        <ClearFilterButton
+          list={list}
+          name="contributorKey"
+          label={t('roadEvents.clearReporter')}
+        />
       </Group>
       <PagedTable
         list={list}

@@ -73,7 +73,9 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
       </Group>
       {event.pendingValidTo && (
         <Alert color="neutral" role="status">
-          {t('detail.pendingEnd', { end: formatDateTime(Date.parse(event.pendingValidTo)) })}
+          {t(event.needsConfirmation ? 'detail.unconfirmedEnd' : 'detail.pendingEnd', {
+            end: formatDateTime(Date.parse(event.pendingValidTo)),
+          })}
         </Alert>
       )}
       {event.parts ? <EventParts parts={event.parts} /> : event.note && <Text>{event.note}</Text>}

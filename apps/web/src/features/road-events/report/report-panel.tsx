@@ -95,8 +95,11 @@ export function ReportPanel() {
     },
   });
   const submitForm = form.handleSubmit((report) => submission.mutate(report));
-  if (submission.isSuccess)
-    return <Navigate to={`/road-events/${submission.data.event.id}`} replace />;
+  if (submission.isSuccess) {
+    // A held report has no public page, and is listed on the account's.
+    const { event, holdReason } = submission.data;
+    return <Navigate to={holdReason ? '/account' : `/road-events/${event.id}`} replace />;
+  }
 
   const mainAction = (
     <Stack gap="xs">

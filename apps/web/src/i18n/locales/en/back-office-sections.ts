@@ -14,10 +14,14 @@ export const backOfficeSections = {
     kinds: { fixed: shared.roadEventBadges.fixed, temporary: 'Temporary' },
     merged: 'Merged report',
     withdrawn: 'Withdrawn',
+    publish: 'Publish',
+    restoreHint: 'Its “Gone” votes are discarded. The reason goes into the audit log.',
     statuses: {
       active: shared.roadEventBadges.active,
       planned: shared.roadEventBadges.planned,
       expired: 'Expired',
+      votedGone: 'Voted gone',
+      held: shared.roadEventBadges.held,
       removed: shared.statuses.removed,
     },
   },
@@ -179,7 +183,7 @@ export const backOfficeSections = {
     reports: 'Reports',
     suspend: 'Suspend',
     suspendHint:
-      'The member sees the reason. Their live reports and votes are withdrawn, and their pending submissions rejected.',
+      'It applies to every account of this mailbox, and the member sees the reason. Their live reports and votes are withdrawn, and their pending submissions rejected.',
     suspended: 'Suspended',
     reinstate: 'Reinstate',
     roles: { member: 'Member', business: 'Business owner', moderator: 'Moderator' },
@@ -193,6 +197,7 @@ export const backOfficeSections = {
     erased: 'Erased with its account',
     search: 'Moderator, subject or reason',
     rowCount: 'Rows',
+    accountCount: 'Deleted accounts',
     targetTypes: {
       submission: 'Submission',
       'road-event': shared.roadEventLabels.title,
@@ -208,6 +213,7 @@ export const backOfficeSections = {
       member: 'Member',
     },
     verbs: {
+      'accept-activity': 'activity accepted',
       apply: 'applied',
       approve: 'approved',
       complete: 'confirmed',
@@ -224,6 +230,7 @@ export const backOfficeSections = {
       send: 'fulfilled',
       'set-role': 'given a new role',
       suspend: 'suspended',
+      undo: 'activity undone',
       update: 'edited',
     },
   },

@@ -1,4 +1,5 @@
 import * as shared from '@guide/design/texts/en';
+import { contributors } from './back-office-contributors';
 import { backOfficeSections } from './back-office-sections';
 import { sources } from './back-office-sources';
 
@@ -166,5 +167,6 @@ export const backOffice = {
     },
   },
   ...backOfficeSections,
+  contributors,
   sources,
 };

@@ -18,6 +18,7 @@ export const legal = {
         items: [
           'Your e-mail address, display name, language and role, the times of your sessions, and the reason of any suspension.',
           'Your road reports and votes, with their place, time and note.',
+          'A flag for the moderators, if you send unusually many reports or “Gone” votes, or one of your reports is held back. It is deleted 30 days after its last change.',
           'Your cards and their photos, encrypted.',
           'Your vehicles’ plates, and your parking history with zone, times and cost.',
           'Your notification preferences, and the push token of each signed-in phone.',
@@ -28,7 +29,7 @@ export const legal = {
       {
         heading: 'Who sees it',
         items: [
-          'Road reports are public, and stay in the map’s history. Only moderators see who sent one, and the notes of police and authority checks.',
+          'Road reports are public, and stay in the map’s history. Only moderators see who sent one, who voted on it, and the notes of police and authority checks.',
           'Other submissions become public when a moderator approves them.',
           'Our mail provider delivers sign-in codes. Expo, Apple and Google deliver push notifications.',
           'The map provider, which is Apple or Google in the app, learns which area you view. A parking SMS goes from your phone through your carrier to the parking operator.',
@@ -48,6 +49,8 @@ export const legal = {
         items: [
           'On the Account page, here or in the app, you can download your data, correct your profile and delete your account.',
           'Deletion takes effect at once. Your road reports and your votes on past events stay, without notes and with no link to you. Approved places stay on the map.',
+          'For 7 days after a deletion, those reports and votes share a random key, so that a moderator can undo abuse in one step. The key is linked to no name, address or account, and is then erased.',
+          'So that a new account does not reset the limits, we keep a keyed hash of the e-mail address with rounded times: of reports and “Gone” votes for about a day, and of reports that a moderator removed for about 30 days. It holds no place or text.',
           'We keep the time of the deletion and a hash of the account’s random id. Each phone that you used checks for it, also after you sign out, and erases its copy of your data. Our logs have the hash too, so that we can delete the account again if we restore a backup.',
           'After a suspension we keep a keyed hash of the e-mail address for a year, also if the account is deleted. It serves only to apply the suspension to a new account.',
           'You can complain to the Hungarian data protection authority, NAIH.',
@@ -79,6 +82,8 @@ export const legal = {
         heading: 'What you submit',
         items: [
           'Report only what you believe to be true, at most 10 times an hour.',
+          'Limits, votes and suspensions count per mailbox, whichever alias of its address you sign in with.',
+          'If moderators keep removing your reports, your new ones wait for a moderator, for up to 30 days.',
           'Leave out other people’s personal data, and upload only photos that you have the right to use.',
           'You allow us to show your submissions to other users, also after you delete your account.',
           'Moderators can reject or remove content and suspend an account. They always give a reason.',

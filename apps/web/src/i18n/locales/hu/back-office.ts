@@ -1,5 +1,6 @@
 import * as shared from '@guide/design/texts/hu';
 import type { backOffice as en } from '../en/back-office';
+import { contributors } from './back-office-contributors';
 import { backOfficeSections } from './back-office-sections';
 import { sources } from './back-office-sources';
 
@@ -168,5 +169,6 @@ export const backOffice: typeof en = {
     },
   },
   ...backOfficeSections,
+  contributors,
   sources,
 };

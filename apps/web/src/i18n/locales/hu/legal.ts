@@ -19,7 +19,8 @@ export const legal: typeof en = {
         heading: 'Amit a tagokról tárolunk',
         items: [
           'Az e-mail-címedet, megjelenített nevedet, nyelvedet és szerepkörödet, a munkameneteid időpontjait és az esetleges felfüggesztés indokát.',
-          'A közúti bejelentéseidet és szavazataidat, helyszínnel, időponttal és megjegyzéssel.',
+          'A közúti jelzéseidet és szavazataidat, helyszínnel, időponttal és megjegyzéssel.',
+          'Egy moderátoroknak szóló jelölést, ha szokatlanul sok jelzést vagy „Már nincs” szavazatot küldesz, vagy ha visszatartjuk egy jelzésedet. Az utolsó változása után 30 nappal töröljük.',
           'A kártyáidat és a fotóikat, titkosítva.',
           'A járműveid rendszámát és a parkolási előzményeidet, zónával, időpontokkal és díjjal.',
           'Az értesítési beállításaidat és a bejelentkezett telefonok értesítési azonosítóját.',
@@ -30,7 +31,7 @@ export const legal: typeof en = {
       {
         heading: 'Ki látja',
         items: [
-          'A közúti bejelentések nyilvánosak, és megmaradnak a térkép előzményeiben. A beküldőt, valamint a rendőri és hatósági ellenőrzések megjegyzéseit csak a moderátorok látják.',
+          'A közúti jelzések nyilvánosak, és megmaradnak a térkép előzményeiben. A beküldőt, a szavazókat, valamint a rendőri és hatósági ellenőrzések megjegyzéseit csak a moderátorok látják.',
           'A többi beküldött tartalom moderátori jóváhagyás után lesz nyilvános.',
           'A belépési kódokat a levelezési szolgáltatónk, az értesítéseket az Expo, az Apple és a Google kézbesíti.',
           'A térképszolgáltató – az alkalmazásban az Apple vagy a Google – látja, melyik területet nézed. A parkolási SMS a telefonodról, a mobilszolgáltatódon át jut el a parkolás üzemeltetőjéhez.',
@@ -49,7 +50,9 @@ export const legal: typeof en = {
         heading: 'Letöltés és törlés',
         items: [
           'A Fiók oldalon – itt vagy az alkalmazásban – letöltheted az adataidat, javíthatod a profilodat, és törölheted a fiókodat.',
-          'A törlés azonnali. A közúti bejelentéseid és a már véget ért eseményekre leadott szavazataid megjegyzés nélkül, hozzád nem köthetően megmaradnak. A jóváhagyott helyek a térképen maradnak.',
+          'A törlés azonnali. A közúti jelzéseid és a már véget ért eseményekre leadott szavazataid megjegyzés nélkül, hozzád nem köthetően megmaradnak. A jóváhagyott helyek a térképen maradnak.',
+          'Ezeket a jelzéseket és szavazatokat a törlés után 7 napig egy közös, véletlen kulcs köti össze, hogy a moderátorok egy lépésben visszavonhassák a visszaéléseket. A kulcs nem kapcsolódik névhez, címhez vagy fiókhoz, és utána töröljük.',
+          'Hogy új fiókkal ne lehessen megkerülni a korlátokat, megőrizzük az e-mail-cím kulcsolt lenyomatát és kerekített időpontokat: a jelzésekét és a „Már nincs” szavazatokét nagyjából egy napig, a moderátor által eltávolított jelzésekét nagyjából 30 napig. Helyszín vagy szöveg nincs köztük.',
           'Megőrizzük a törlés idejét és a fiók véletlen azonosítójának lenyomatát. Ezt minden telefonod ellenőrzi, kijelentkezés után is, és törli a rajta tárolt adataidat. A lenyomat a naplóinkba is bekerül, hogy egy biztonsági mentés visszaállítása után újra törölhessük a fiókot.',
           'Felfüggesztés után egy évig megőrizzük az e-mail-cím kulcsolt lenyomatát, akkor is, ha a fiókot törlik. Ez csak arra szolgál, hogy a felfüggesztés az új fiókra is érvényes legyen.',
           'Panasszal a Nemzeti Adatvédelmi és Információszabadság Hatósághoz (NAIH) fordulhatsz.',
@@ -59,7 +62,7 @@ export const legal: typeof en = {
   },
   terms: {
     introduction:
-      'A szolgáltatás közösségi bejelentésekre és nyílt adatokra épülő segítség autósoknak. Bármelyik adat lehet hiányos, téves vagy elavult.',
+      'A szolgáltatás közösségi jelzésekre és nyílt adatokra épülő segítség autósoknak. Bármelyik adat lehet hiányos, téves vagy elavult.',
     sections: [
       {
         heading: 'Vezetés',
@@ -80,7 +83,9 @@ export const legal: typeof en = {
       {
         heading: 'Amit beküldesz',
         items: [
-          'Csak azt jelentsd be, amit igaznak tartasz, óránként legfeljebb 10 alkalommal.',
+          'Csak azt jelezd, amit igaznak tartasz, óránként legfeljebb 10 alkalommal.',
+          'A korlátok, a szavazatok és a felfüggesztés postafiókonként számítanak, akármelyik címváltozatával lépsz be.',
+          'Ha a moderátorok rendre eltávolítják a jelzéseidet, az újak legfeljebb 30 napon át moderátorra várnak.',
           'Mások személyes adatait hagyd ki, és csak olyan fotót tölts fel, amelyet jogosan használsz.',
           'Hozzájárulsz, hogy a beküldött tartalmat a fiókod törlése után is megmutassuk a többi felhasználónak.',
           'A moderátorok elutasíthatnak vagy eltávolíthatnak tartalmat, és felfüggeszthetnek fiókot. Ezt mindig megindokolják.',
