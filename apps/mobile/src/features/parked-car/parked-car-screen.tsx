@@ -2,7 +2,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCompactDateFormatter } from '../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../hooks/use-formatter';
 import { useStreet } from '../../hooks/use-street';
 import {
   Button,
@@ -45,6 +45,7 @@ function UnmarkedCarScreen() {
 
 function MarkedCarScreen({ car: { position, parkedAt } }: { car: ParkedCar }) {
   const { t } = useTranslation('trip');
+  const { formatRoadName } = useFormatter();
   const { formatDeadline } = useCompactDateFormatter();
   const parkedCar = useParkedCarService();
   const street = useStreet(position);
@@ -64,7 +65,7 @@ function MarkedCarScreen({ car: { position, parkedAt } }: { car: ParkedCar }) {
     <Screen title={t('car.title')} footer={position && <NavigateToCarButton />}>
       <ListRow
         leading={<CategoryIcon kind="car" />}
-        title={street?.name || t('car.spot')}
+        title={formatRoadName(street?.name ?? '') || t('car.spot')}
         subtitle={t('car.parkedAt', { time: formatDeadline(Date.parse(parkedAt)) })}
         value={distance}
       />

@@ -1,3 +1,4 @@
+import { getFormatter } from '@guide/core/format';
 import {
   combineReports,
   hasGoneMajority,
@@ -142,6 +143,10 @@ export function convertToRoadEvent(rows: EventRows): RoadEvent {
   return combineReports([pin, ...otherRows.map(convertToReport)]);
 }
 
+/** The title is stored, so it is Hungarian for every reader, as street names are. */
 export function formatEventTitle({ street, settlement, lat, lon }: RoadEventRow): string {
-  return [street, settlement].filter(Boolean).join(', ') || `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  return (
+    getFormatter('hu').formatRoadLocation(street, settlement) ||
+    `${lat.toFixed(5)}, ${lon.toFixed(5)}`
+  );
 }

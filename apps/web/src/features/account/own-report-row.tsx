@@ -46,7 +46,7 @@ function ReportActions({ report, onWithdrawn }: OwnReportProps) {
 
 export function OwnReportRow({ report, onWithdrawn }: OwnReportProps) {
   const { t } = useTranslation(['account', 'roadEvents']);
-  const { formatDateTime } = useFormatter();
+  const { formatDateTime, formatRoadName } = useFormatter();
   const {
     id,
     mergedIntoId = id,
@@ -58,7 +58,9 @@ export function OwnReportRow({ report, onWithdrawn }: OwnReportProps) {
     removalReason,
     holdReason,
   } = report;
-  const title = [t(`roadEvents:${getEventNameKey(report)}`), street].filter(Boolean).join(', ');
+  const title = [t(`roadEvents:${getEventNameKey(report)}`), formatRoadName(street)]
+    .filter(Boolean)
+    .join(', ');
   const isRemoved = status === 'removed';
   return (
     <Group

@@ -1,5 +1,6 @@
 import type { Language } from '../text';
 import { DAY_MS, formatUtcTime, HOUR_MS, MINUTE_MS, toLocalTimeMs } from '../time';
+import { createRoadFormatter, type RoadFormatter } from './road-formatter';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -19,7 +20,7 @@ const LOCALES = {
 } satisfies Record<Language, unknown>;
 
 /** Dates and times are always those of Hungary. A no-break space joins a number and its unit. */
-export interface Formatter {
+export interface Formatter extends RoadFormatter {
   /** `19 000`, `2.5` */
   formatNumber: (value: number, fractionDigitCount?: number) => string;
   /** `1 200 Ft` */
@@ -75,6 +76,7 @@ function createFormatter(language: Language): Formatter {
   const formatTime = (timestampMs: number) => formatUtcTime(toLocalTimeMs(timestampMs));
 
   return {
+    ...createRoadFormatter(language),
     formatNumber,
     formatPrice: (forints) => appendUnit(formatNumber(forints), 'Ft'),
     formatDistance(distanceMeters) {

@@ -1,1 +1,2 @@
 export * from './formatter';
+export * from './hungarian-numbers';

@@ -1,3 +1,4 @@
+export * from './capitalize-text';
 export * from './error-message';
 export * from './language';
 export * from './reason';

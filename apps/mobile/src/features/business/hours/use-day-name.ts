@@ -1,7 +1,7 @@
+import { capitalizeText } from '@guide/core/text';
 import { DAY_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { capitalizeText } from '../../../i18n/capitalize-text';
 import { DAYS, type Day } from './weekly-hours';
 
 const REFERENCE_MONDAY_MS = Date.UTC(2024, 0, 1, 12);

@@ -1,6 +1,7 @@
 import { getEventNameKey } from '@guide/core/road-events';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useFormatter } from '../../../hooks/use-formatter';
 import { Banner } from '../../../ui';
 import { useDriveService } from '../context';
 
@@ -8,6 +9,7 @@ const MAX_SHOWN_NOTICE_COUNT = 3;
 
 export function RouteNoticeBanner() {
   const { t } = useTranslation(['drive', 'roadEvents', 'common']);
+  const { formatRoadName } = useFormatter();
   const drive = useDriveService();
   const { notices } = useStore(drive.noticeStore);
   const hasAlert = useStore(drive.store, ({ driveState }) => Boolean(driveState?.nextEvent));
@@ -17,7 +19,9 @@ export function RouteNoticeBanner() {
   const lines = notices
     .slice(-MAX_SHOWN_NOTICE_COUNT)
     .map(({ event, streetName }) =>
-      [t(`roadEvents:${getEventNameKey(event)}`), streetName].filter(Boolean).join(', '),
+      [t(`roadEvents:${getEventNameKey(event)}`), formatRoadName(streetName)]
+        .filter(Boolean)
+        .join(', '),
     );
   return (
     <Banner

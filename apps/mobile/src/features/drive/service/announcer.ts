@@ -54,6 +54,7 @@ export function createAnnouncer(
     const language = getAppLanguage(i18n);
     const typeName = i18n.t(`roadEvents:${getEventNameKey(event)}`);
     const roundedMeters = roundSpokenDistance(distanceMeters);
+    const { formatDistance, formatRoadName } = getFormatter(language);
     return {
       typeName,
       sentence: i18n.t('drive:speech.alert', {
@@ -62,9 +63,7 @@ export function createAnnouncer(
         street: formatSpokenStreet(streetName, language),
       }),
       caveat: event.isApproximate ? i18n.t('drive:speech.approximate') : '',
-      body: [getFormatter(language).formatDistance(roundedMeters), streetName]
-        .filter(Boolean)
-        .join(', '),
+      body: [formatDistance(roundedMeters), formatRoadName(streetName)].filter(Boolean).join(', '),
     };
   }
 

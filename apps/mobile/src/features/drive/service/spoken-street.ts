@@ -1,3 +1,4 @@
+import { getHungarianArticle, getHungarianNumberSuffix } from '@guide/core/format';
 import type { Language } from '@guide/core/text';
 
 const ROAD_NUMBER_PATTERN = /^([A-Z]{0,2})(\d+)$/;
@@ -54,12 +55,6 @@ const LOCATIVE_BY_ENDING = Object.entries({
   telep: 'telepen',
 });
 
-/** The suffix follows the last spoken word: by the units digit, else by the tens digit. */
-const UNIT_SUFFIXES = ['', 'es', 'es', 'as', 'es', 'ös', 'os', 'es', 'as', 'es'];
-const TENS_SUFFIXES = ['', 'es', 'as', 'as', 'es', 'es', 'as', 'es', 'as', 'es'];
-/** A vowel, a letter whose name starts with one, or a number that starts with egy, öt or ezer. */
-const VOWEL_SOUND_PATTERN = /^([aáeéiíoóöőuúüű]|[flmnrsx]\d|5|1(\d{3})?(?!\d))/i;
-
 /**
  * Returns the words that follow the distance in an alert, with their leading space or comma:
  * ` az M7-esen`, ` a Váci úton`, ` on road 8`. Empty for an empty `streetName`,
@@ -74,7 +69,7 @@ export function formatSpokenStreet(streetName: string, language: Language): stri
 
   const locative = digits ? inflectRoadNumber(prefix, Number(digits)) : inflectName(name);
   if (!locative) return `, ${name}`;
-  return ` ${VOWEL_SOUND_PATTERN.test(name) ? 'az' : 'a'} ${locative}`;
+  return ` ${getHungarianArticle(name)} ${locative}`;
 }
 
 function expandAbbreviations(name: string): string {
@@ -94,15 +89,7 @@ function inflectName(name: string): string | undefined {
 function inflectRoadNumber(prefix: string, roadNumber: number): string {
   // The suffix lengthens the last vowel of "nulla", which a digit cannot show.
   if (roadNumber === 0) return `${prefix} nulláson`.trim();
-  const suffix = getNumberSuffix(roadNumber);
+  const suffix = getHungarianNumberSuffix(roadNumber);
   if (!prefix) return `${roadNumber}-${suffix} úton`;
   return `${prefix}${roadNumber}-${suffix}${{ es: 'en', ös: 'ön' }[suffix] ?? 'on'}`;
-}
-
-function getNumberSuffix(roadNumber: number): string {
-  return (
-    UNIT_SUFFIXES[roadNumber % 10] ||
-    TENS_SUFFIXES[(roadNumber % 100) / 10] ||
-    (roadNumber % 1000 === 0 ? 'es' : 'as')
-  );
 }

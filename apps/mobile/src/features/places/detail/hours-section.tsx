@@ -5,11 +5,11 @@ import {
   type OpeningPeriod,
 } from '@guide/core/compiled-hours';
 import type { Place } from '@guide/core/places';
+import { capitalizeText } from '@guide/core/text';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { capitalizeText } from '../../../i18n/capitalize-text';
 import { Badge, Section, SPACING, Text } from '../../../ui';
 
 export function HoursSection({ place, timeMs }: { place: Place; timeMs: number }) {

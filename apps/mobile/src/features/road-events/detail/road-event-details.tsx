@@ -45,15 +45,16 @@ export function RoadEventDetails({
 }) {
   const { t } = useTranslation('roadEvents');
   const { platform } = useRuntime();
-  const { formatDateTime } = useFormatter();
+  const { formatDateTime, formatRoadLocation } = useFormatter();
   const { timeMs, syncedAtMs } = useRoadEventTime();
   const nearestStreet = useStreet(event.street ? null : event);
 
   const typeName = t(getEventNameKey(event));
   const locationName =
-    [event.street || nearestStreet?.name, event.settlement ?? nearestStreet?.settlement]
-      .filter(Boolean)
-      .join(', ') || t('detail.unnamedRoad');
+    formatRoadLocation(
+      event.street || nearestStreet?.name || '',
+      event.settlement ?? nearestStreet?.settlement,
+    ) || t('detail.unnamedRoad');
   const badgeName = getBadgeName(event, timeMs, syncedAtMs);
   const kind = `event:${event.type}` as const;
   const { run: shareEvent } = useAsyncAction(() =>

@@ -3,6 +3,7 @@ import type { PlaceCategory } from '@guide/core/places';
 import { useEffect } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../hooks/use-formatter';
 import { useStreet } from '../../../hooks/use-street';
 import { FormTextField, LocationPicker, Section } from '../../../ui';
 import { useSearchOrigin } from '../../places';
@@ -21,14 +22,14 @@ interface LocationFieldsProps {
 /** Binds `lat`, `lon` and `address` of the enclosing form. */
 export function LocationFields({ category, addressLabel }: LocationFieldsProps) {
   const { t } = useTranslation('submissions');
+  const { formatRoadLocation } = useFormatter();
   const { control, setValue } = useFormContext<Coordinates & { address: string }>();
   const [lat, lon] = useWatch({ control, name: ['lat', 'lon'] });
   const { error } = useController({ control, name: 'lat' }).fieldState;
   const isPinSet = !Number.isNaN(lat);
   const pin = isPinSet ? { lat, lon } : BUDAPEST_CENTER;
   const street = useStreet(isPinSet ? pin : null);
-  const streetName =
-    street && [street.name || street.roadNumber, street.settlement].filter(Boolean).join(', ');
+  const streetName = street && formatRoadLocation(street.name, street.settlement);
 
   // The first location fix can arrive after the form has opened.
   const initialPin = useInitialPin();

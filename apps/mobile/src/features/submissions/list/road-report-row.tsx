@@ -1,7 +1,7 @@
 import { getEventNameKey, getRoadEventPhase } from '@guide/core/road-events';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useCompactDateFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { Badge, CategoryIcon, ListRow, Text } from '../../../ui';
 import { getRoadEventHref, type OwnReport } from '../../road-events';
 import { SubmissionStatus } from './submission-status';
@@ -33,13 +33,16 @@ function ReportStatus({ report, timeMs }: RoadReportProps) {
 export function RoadReportRow({ report, timeMs }: RoadReportProps) {
   const { t } = useTranslation('roadEvents');
   const { formatDayAndTime } = useCompactDateFormatter();
+  const { formatRoadName } = useFormatter();
   const { id, type, street, validFrom, status, isPending, confirmations } = report;
   const phase = getRoadEventPhase(report, timeMs);
   const openEvent = () => router.push(getRoadEventHref(id));
   return (
     <ListRow
       title={t(getEventNameKey(report))}
-      subtitle={[street, formatDayAndTime(Date.parse(validFrom))].filter(Boolean).join(' · ')}
+      subtitle={[formatRoadName(street), formatDayAndTime(Date.parse(validFrom))]
+        .filter(Boolean)
+        .join(' · ')}
       leading={<CategoryIcon kind={`event:${type}`} isStale={phase === 'ended'} />}
       onPress={status === 'removed' ? undefined : openEvent}
     >

@@ -15,8 +15,6 @@ export const places = {
   eventKinds: shared.eventKinds,
   clusters: { places: 'Group of {{count}} places', roadEvents: 'Group of {{count}} road events' },
   sample: 'Sample',
-  nearStreet: 'Near {{street}}',
-  nearStreetInSettlement: 'Near {{street}}, {{settlement}}',
   search: {
     title: 'Search',
     everywhere: 'Search for an address or a place',

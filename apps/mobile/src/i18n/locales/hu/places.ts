@@ -19,8 +19,6 @@ export const places: typeof en = {
     roadEvents: '{{count}} közúti esemény csoportja',
   },
   sample: 'Minta',
-  nearStreet: '{{street}} közelében',
-  nearStreetInSettlement: '{{settlement}}, {{street}} közelében',
   search: {
     title: 'Keresés',
     everywhere: 'Cím vagy hely keresése',

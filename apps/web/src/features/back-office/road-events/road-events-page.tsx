@@ -49,8 +49,9 @@ function EventStatus({ event, nowMs }: { event: ModeratedRoadEvent; nowMs: numbe
 
 function EventActions({ event }: { event: ModeratedRoadEvent }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
+  const { formatRoadName } = useFormatter();
   const params = { id: event.id };
-  const subject = [t(`roadEvents:${getEventNameKey(event)}`), event.street]
+  const subject = [t(`roadEvents:${getEventNameKey(event)}`), formatRoadName(event.street)]
     .filter(Boolean)
     .join(', ');
   const isRemoved = event.status === 'removed';
@@ -87,7 +88,7 @@ function EventActions({ event }: { event: ModeratedRoadEvent }) {
 /** Links to the event on the public map, which has no page for a removed one. */
 function EventStreet({ id, mergedIntoId = id, street, status }: ModeratedRoadEvent) {
   const { t } = useTranslation('roadEvents');
-  const name = street || t('unnamedRoad');
+  const name = useFormatter().formatRoadName(street) || t('unnamedRoad');
   if (status === 'removed') return name;
   return (
     <Anchor component={Link} to={`/road-events/${mergedIntoId}`} inherit underline="always">

@@ -14,11 +14,11 @@ function EventPart({
   isFixed,
 }: RoadEventPart) {
   const { t } = useTranslation('roadEvents');
-  const { formatDateTime } = useFormatter();
+  const { formatDateTime, formatRoadName } = useFormatter();
   return (
     <div>
       <Text fw={500}>
-        {street && `${street} · `}
+        {street && `${formatRoadName(street)} · `}
         {t(`directions.${getDirectionName(heading)}`)}
         {speedLimit && ` · ${speedLimit} km/h`}
       </Text>
