@@ -23,6 +23,7 @@ import type { DemoUsers } from './demo-users';
 const DEMO_ROAD_REVIEWS = [
   { type: 'fixedCamera', lat: 47.48301, lon: 19.06852 },
   { type: 'goneCamera', lat: 47.47689, lon: 19.04101 },
+  { type: 'goneEvent', lat: 47.49848, lon: 19.07655 },
   { type: 'longClosure', lat: 47.48572, lon: 19.05495 },
 ] as const;
 
@@ -116,17 +117,22 @@ function seedRoadReviews({ database, clock }: ServerContext, reporterId: string)
     for (const { type, ...position } of DEMO_ROAD_REVIEWS) {
       const id = `demo-review-${type}`;
       if ((await transaction.$count(roadEvents, eq(roadEvents.id, id))) > 0) continue;
-      const isGone = type === 'goneCamera';
+      const isGone = type === 'goneCamera' || type === 'goneEvent';
       const row = createEventRow({
+        type: 'speedcam',
         ...position,
         ...(await findNearestStreet(transaction, position)),
-        ...(type === 'longClosure'
-          ? {
-              type: 'closure',
-              note: 'Minta: hídfelújítás.',
-              requestedValidTo: formatTimestamp(clock.getTimeMs() + 40 * DAY_MS),
-            }
-          : { type: 'speedcam', isFixed: true, isReviewed: isGone, speedLimit: 50 }),
+        ...(type === 'longClosure' && {
+          type: 'closure',
+          note: 'Minta: hídfelújítás.',
+          requestedValidTo: formatTimestamp(clock.getTimeMs() + 40 * DAY_MS),
+        }),
+        ...(type === 'goneEvent' && {
+          type: 'roadworks',
+          source: 'Minta Útinfó',
+          isReviewed: true,
+        }),
+        ...(type.endsWith('Camera') && { isFixed: true, isReviewed: isGone, speedLimit: 50 }),
         id,
         createdAt,
         reporterId: isGone ? null : reporterId,
