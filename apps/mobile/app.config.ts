@@ -174,7 +174,7 @@ export default function createAppConfig({
       ],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
       ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
-      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',
         {
@@ -185,6 +185,7 @@ export default function createAppConfig({
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_API_KEY }],
+      './plugins/with-backup-rules.cjs',
       './plugins/with-config-changes.cjs',
       './plugins/with-navigator-queries.cjs',
       ['./optional-modules/with-optional-modules.cjs', settings.OPTIONAL_MODULES],

@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { BACKUP_DATABASE_NAME } from './src/features/wallet/service/backup-records';
 import { NAVIGATOR_LINKS } from './src/platform/links/navigators';
 import {
   ANDROID_MAIN_DIRECTORY,
@@ -90,11 +91,25 @@ describe('the Android project', async () => {
     expect(names).not.toContain('android.permission.ACCESS_BACKGROUND_LOCATION');
   });
 
-  test('keeps the session tokens out of backups', () => {
-    expect(application.$).toMatchObject({
-      'android:fullBackupContent': '@xml/secure_store_backup_rules',
-      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+  test('backs up the cards alone: no token, position, session, search or learned route', async () => {
+    const readRules = (attribute: string) =>
+      readXml(`${ANDROID_MAIN_DIRECTORY}/res/${application.$[attribute].slice(1)}.xml`);
+    const rules = {
+      include: ['', '-journal'].map((suffix) => ({
+        $: { domain: 'file', path: `SQLite/${BACKUP_DATABASE_NAME}${suffix}` },
+      })),
+    };
+
+    expect(application.$['android:allowBackup']).toBe('true');
+    expect(await readRules('android:fullBackupContent')).toEqual({ 'full-backup-content': rules });
+    expect(await readRules('android:dataExtractionRules')).toEqual({
+      'data-extraction-rules': { 'cloud-backup': [rules], 'device-transfer': [rules] },
     });
+    expect(
+      await readText(
+        '../../node_modules/expo-sqlite/android/src/main/java/expo/modules/sqlite/SQLiteModule.kt',
+      ),
+    ).toContain('context.filesDir.canonicalPath + File.separator + "SQLite"');
   });
 
   test('opens its URL scheme', () => {

@@ -28,7 +28,17 @@ Object.assign(globalThis.expo.modules, {
     },
     restoreSystemBrightnessAsync: async () => void (nativeScreen.brightness = 0.5),
   },
-  ExpoCamera: { requestCameraPermissionsAsync: async () => GRANTED_PERMISSION },
+  ExpoCamera: {
+    requestCameraPermissionsAsync: async () => GRANTED_PERMISSION,
+    // The results of each system for an image with a QR code and an EAN-13 symbol.
+    scanFromURLAsync: async () =>
+      Platform.OS === 'ios'
+        ? [{ type: 'qr', data: 'tel:123' }]
+        : [
+            { type: 256, data: '123', raw: 'tel:123' },
+            { type: 32, data: '5991234567894', raw: '5991234567894' },
+          ],
+  },
   ExpoKeepAwake: {
     async activate(tag: string) {
       if (keepAwakeTags.size === 0) nativeScreen.isWindowKeptAwake = true;

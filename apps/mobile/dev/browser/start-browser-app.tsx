@@ -5,7 +5,10 @@ import { createExpoPhotoPicker } from '../../src/platform/photos/expo-photo-pick
 import { routeContext } from '../../src/route-context';
 import { createRuntimeLoader, type RuntimeLoader } from '../../src/runtime/runtime-loader';
 import { createMapLibreMap } from '../map/maplibre-map';
-import { createBrowserBarcodeScanner } from '../scanner/browser-barcode-scanner';
+import {
+  createBrowserBarcodeScanner,
+  createBrowserImageScanner,
+} from '../scanner/browser-barcode-scanner';
 import { acquireTabLock } from './acquire-tab-lock';
 import { createBrowserDataset } from './browser-dataset';
 import { createBrowserDocumentExchange } from './browser-document-exchange';
@@ -31,6 +34,7 @@ export async function startBrowserApp(): Promise<void> {
     databases: createExpoDatabaseDriver(),
     dataset: createBrowserDataset(),
     documents: createBrowserDocumentExchange(),
+    imageScanner: createBrowserImageScanner(),
     photos: {
       pickPhoto: async (source, maxSizePixels) =>
         source === 'camera' && getCameraPermission() === 'denied'

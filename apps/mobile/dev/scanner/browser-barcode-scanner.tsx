@@ -5,6 +5,8 @@ import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 import type { PermissionStatus } from '../../src/platform/permission-status';
 import type { BarcodeScannerComponent } from '../../src/platform/scanner/barcode-scanner';
 import { ExpoBarcodeScanner } from '../../src/platform/scanner/expo-barcode-scanner';
+import { createExpoImageScanner } from '../../src/platform/scanner/expo-image-scanner';
+import type { ImageScanner } from '../../src/platform/scanner/image-scanner';
 
 const BUTTON_COLOR = '#37474F';
 
@@ -20,6 +22,15 @@ const SAMPLE_SCANS: Record<string, BarcodeScan> = {
 async function configureLocalDecoder(): Promise<void> {
   const { prepareZXingModule } = await import('barcode-detector');
   prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
+}
+
+/** The production adapter, with the browser's file dialog and a local decoder. */
+export function createBrowserImageScanner(): ImageScanner {
+  const scanner = createExpoImageScanner(() => undefined);
+  return {
+    ...scanner,
+    scanPickedImage: () => configureLocalDecoder().then(() => scanner.scanPickedImage()),
+  };
 }
 
 /** Renders buttons for sample scans, and the production adapter on the computer's webcam. */

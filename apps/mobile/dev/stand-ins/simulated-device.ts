@@ -5,6 +5,7 @@ import { createFakeAlertPlayer } from './fake-alert-player';
 import { createFakeClock } from './fake-clock';
 import { createFakeDeviceState } from './fake-device-state';
 import { createFakeDocumentExchange } from './fake-document-exchange';
+import { createFakeImageScanner } from './fake-image-scanner';
 import { createFakeLinkOpener } from './fake-link-opener';
 import { createFakeLocationProvider } from './fake-location-provider';
 import { createFakeNetwork } from './fake-network';
@@ -47,6 +48,7 @@ export function createSimulatedDevice({
     audio: createFakeAlertPlayer(clock),
     cipher: createWebCipher(),
     documents: createFakeDocumentExchange(),
+    imageScanner: createFakeImageScanner(),
     links: createFakeLinkOpener(clock, device),
     location: createFakeLocationProvider(clock, device),
     notifications,

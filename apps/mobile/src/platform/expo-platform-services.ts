@@ -20,6 +20,7 @@ import { createExpoNotificationScheduler } from './notifications/expo-notificati
 import { createExpoPushGateway } from './notifications/expo-push-gateway';
 import { createExpoPhotoPicker } from './photos/expo-photo-picker';
 import type { PlatformServices } from './platform-services';
+import { createExpoImageScanner } from './scanner/expo-image-scanner';
 import { createExpoScreenController } from './screen/expo-screen-controller';
 import { createExpoSecureStorage } from './secure-storage/expo-secure-storage';
 import { createExpoShortcutMenu } from './shortcuts/expo-shortcut-menu';
@@ -55,6 +56,7 @@ export function createExpoPlatformServices(
     databases: createExpoDatabaseDriver(),
     dataset: createExpoBundledDataset(datasetAssets),
     documents: createExpoDocumentExchange(),
+    imageScanner: createExpoImageScanner(deleteCacheDirectory),
     links: createExpoLinkOpener(),
     location: createExpoLocationProvider(Location, defineTask),
     notifications: createExpoNotificationScheduler(

@@ -12,6 +12,7 @@ import type { LocationProvider } from './location/location-provider';
 import type { NotificationScheduler } from './notifications/notification-scheduler';
 import type { PushGateway } from './notifications/push-gateway';
 import type { PhotoPicker } from './photos/photo-picker';
+import type { ImageScanner } from './scanner/image-scanner';
 import type { ScreenController } from './screen/screen-controller';
 import type { SecureStorage } from './secure-storage/secure-storage';
 import type { ShortcutMenu } from './shortcuts/shortcut-menu';
@@ -33,6 +34,7 @@ export interface PlatformServices {
   dataset: BundledDataset;
   device: DeviceState;
   documents: DocumentExchange;
+  imageScanner: ImageScanner;
   links: LinkOpener;
   location: LocationProvider;
   notifications: NotificationScheduler;

@@ -1,4 +1,7 @@
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
 import type { CardContent } from '@guide/core/cards';
+import { BACKUP_DATABASE_NAME } from '../../src/features/wallet/service/backup-records';
 import type { TestDevice } from '../test-device';
 
 /** A PNG of 1 × 1 pixels. */
@@ -22,4 +25,13 @@ export async function synchronizeDevices(...devices: Pick<TestDevice, 'runtime'>
   for (let round = 0; round < 3; round += 1) {
     await Promise.all(devices.map((device) => device.runtime.sync.runAllTasks()));
   }
+}
+
+export const getBackupPath = (device: TestDevice) =>
+  path.join(device.databaseDirectory, BACKUP_DATABASE_NAME);
+
+/** Copies what Android's backup rules include to a phone on which the app has not yet run. */
+export async function copySystemBackup(oldPhone: TestDevice, newPhone: TestDevice): Promise<void> {
+  await oldPhone.runtime.wallet.updateBackup();
+  await copyFile(getBackupPath(oldPhone), getBackupPath(newPhone));
 }

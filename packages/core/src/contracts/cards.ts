@@ -13,16 +13,20 @@ export const cardRoutes = {
   uploadVersion: defineRoute({
     method: 'POST',
     path: '/cards/versions',
-    summary: 'Offer a version of a card and receive the version that won',
+    summary: 'Offer a version of a card and receive it merged with the stored one',
     access: 'member',
     body: z.object({ version: cardVersionSchema, sentAt: timestampSchema.optional() }),
-    response: z.object({ version: cardVersionSchema, isPhotoMissing: z.boolean() }),
+    response: z.object({
+      version: cardVersionSchema,
+      isPhotoMissing: z.boolean(),
+      isBackPhotoMissing: z.boolean(),
+    }),
     maxBodyBytes: 128 * 1024,
   }),
   uploadPhoto: defineRoute({
     method: 'PUT',
     path: '/cards/:id/photos/:photoId',
-    summary: 'Store the photo that a card of the caller refers to',
+    summary: 'Store a photo that a card of the caller refers to',
     access: 'member',
     params: photoParamsSchema,
     ...defineImageUpload(CARD_LIMITS.maxPhotoBytes),
@@ -30,7 +34,7 @@ export const cardRoutes = {
   getPhoto: defineRoute({
     method: 'GET',
     path: '/cards/:id/photos/:photoId',
-    summary: 'Get the photo of a card of the caller',
+    summary: 'Get a photo of a card of the caller',
     access: 'member',
     params: photoParamsSchema,
     responseMediaType: 'image/jpeg',

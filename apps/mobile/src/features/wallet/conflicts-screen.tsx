@@ -1,12 +1,23 @@
-import type { CardContent } from '@guide/core/cards';
+import { listChangedFields, type CardContent } from '@guide/core/cards';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Badge, Button, EmptyState, Screen, Section, Text, useAsyncAction } from '../../ui';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  Screen,
+  Section,
+  Text,
+  useAsyncAction,
+  useToast,
+} from '../../ui';
 import { getFormatName } from './barcode/format-names';
 import { CardRow } from './components/card-row';
 import { useWalletService } from './context';
+import { getWalletErrorMessage } from './error-message';
+import { useExpiryLabel } from './hooks/use-expiry-label';
 import { useWalletCards } from './hooks/use-wallet-cards';
 import type { CardConflict } from './service/conflict-table';
 
@@ -30,14 +41,32 @@ export function CardConflictsScreen() {
 }
 
 function ConflictSection({ conflict }: { conflict: CardConflict }) {
-  const { t } = useTranslation('wallet');
+  const { t } = useTranslation(['wallet', 'common']);
   const wallet = useWalletService();
   const currentCard = useWalletCards().find(({ id }) => id === conflict.cardId);
-  const resolveAction = useAsyncAction(wallet.resolveConflict);
+  const resolveAction = useAsyncAction(wallet.resolveConflict, (error) =>
+    getWalletErrorMessage(t, error),
+  );
+  const showToast = useToast();
+  const undoAction = useAsyncAction(wallet.undoDiscard);
+  const discardAction = useAsyncAction(async () => {
+    await wallet.resolveConflict(conflict.id, 'discard');
+    showToast({
+      message: t('conflicts.discarded', { name: conflict.content.name }),
+      action: { label: t('common:actions.undo'), onPress: undoAction.run },
+    });
+  });
+  const differingFields = currentCard ? listChangedFields(conflict.content, currentCard) : [];
+  const fieldNames = differingFields
+    .filter((field) => conflict.fields.includes(field))
+    .map((field) => t(`conflicts.fields.${field}`));
   return (
     <>
       <Section title={conflict.content.name}>
         <Text color="textMuted">{t(currentCard ? 'conflicts.edited' : 'conflicts.deleted')}</Text>
+        {fieldNames.length > 0 && (
+          <Text>{t('conflicts.differences', { names: fieldNames.join(', ') })}</Text>
+        )}
       </Section>
       <VersionRow label={t('conflicts.ownVersion')} card={conflict.content} />
       {currentCard && <VersionRow label={t('conflicts.currentVersion')} card={currentCard} />}
@@ -53,11 +82,7 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
             onPress={() => resolveAction.run(conflict.id, 'duplicate')}
           />
         )}
-        <Button
-          variant="dangerText"
-          label={t('conflicts.discard')}
-          onPress={() => resolveAction.run(conflict.id, 'discard')}
-        />
+        <Button variant="dangerText" label={t('conflicts.discard')} onPress={discardAction.run} />
       </Section>
     </>
   );
@@ -65,10 +90,12 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
 
 function VersionRow({ label, card }: { label: string; card: CardContent }) {
   const { t } = useTranslation('wallet');
+  const expiry = useExpiryLabel(card);
   const details = [
     card.barcodeValue,
     getFormatName(t, card.barcodeFormat),
     card.isFavorite && t('grid.favorite'),
+    expiry?.label,
     card.note,
   ];
   return (

@@ -1,6 +1,7 @@
 import {
   CARD_LIMITS,
   cardContentSchema,
+  listPhotoIds,
   resolveCardUpload,
   type CardUpload,
   type CardVersion,
@@ -28,12 +29,12 @@ export async function readCardVersions(
     .select()
     .from(cards)
     .where(and(eq(cards.userId, userId), cardIds && isAnyOf(cards.id, cardIds)));
-  return rows.map(({ id, versionId, ancestorIds, updatedAt, encryptedContent }) => {
+  return rows.map(({ id, versionId, ancestorIds, updatedAt, edits, encryptedContent }) => {
     const json =
       encryptedContent &&
       decryptRecord(settings, { kind: 'card', userId, cardId: id }, encryptedContent);
     const content = json && cardContentSchema.parse(JSON.parse(json.toString()));
-    return { id, versionId, ancestorIds, updatedAt, content };
+    return { id, versionId, ancestorIds, updatedAt, content, ...(edits && { edits }) };
   });
 }
 
@@ -52,7 +53,7 @@ async function assertWithinLimits(transaction: Transaction, userId: string): Pro
   }
 }
 
-/** Stores the uploaded version if it takes precedence, and returns the card's current version. */
+/** Merges the uploaded version into the stored one, and returns the card's current version. */
 export async function storeCardUpload(
   transaction: Transaction,
   userId: string,
@@ -84,10 +85,19 @@ export async function storeCardUpload(
     .onConflictDoUpdate({ target: [cards.userId, cards.id], set: row });
 
   if (!storedVersion?.content) await assertWithinLimits(transaction, userId);
-  if (storedVersion?.content?.photoId !== content?.photoId) {
+  const removedPhotoIds = listPhotoIds(storedVersion?.content).filter(
+    (photoId) => !listPhotoIds(content).includes(photoId),
+  );
+  if (removedPhotoIds.length > 0) {
     await transaction
       .delete(cardPhotos)
-      .where(and(eq(cardPhotos.userId, userId), eq(cardPhotos.cardId, cardId)));
+      .where(
+        and(
+          eq(cardPhotos.userId, userId),
+          eq(cardPhotos.cardId, cardId),
+          isAnyOf(cardPhotos.photoId, removedPhotoIds),
+        ),
+      );
   }
   await publishUserFeedChanges(transaction, getCardFeed(userId), [cardId]);
   return version;

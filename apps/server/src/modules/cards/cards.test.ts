@@ -105,6 +105,35 @@ test('a photo is resized, loses its metadata and is deleted with its card', asyn
   await expect(member.api.requestBytes(cardRoutes.getPhoto, { params })).rejects.toThrow('404');
 });
 
+test('an app that knows no back photo or expiry date keeps both when it replaces the front photo', async () => {
+  const member = await server.createMember();
+  const { version, params } = await uploadCardWithPhoto(member);
+  const newFields = { backPhotoId: randomUUID(), expiryDate: '2030-01-31' };
+  const result = await uploadVersion(
+    member,
+    createVersion({ ...version.content, ...newFields }, version),
+  );
+  expect(result).toMatchObject({ isPhotoMissing: false, isBackPhotoMissing: true });
+  const backParams = { id: version.id, photoId: newFields.backPhotoId };
+  const image = Buffer.from(await member.api.requestBytes(cardRoutes.getPhoto, { params }));
+  await member.api.request(cardRoutes.uploadPhoto, {
+    params: backParams,
+    body: { imageBase64: image.toString('base64') },
+  });
+
+  expect(
+    await uploadVersion(member, createVersion({ photoId: randomUUID() }, result.version)),
+  ).toMatchObject({
+    version: { content: newFields },
+    isPhotoMissing: true,
+    isBackPhotoMissing: false,
+  });
+  await expect(member.api.requestBytes(cardRoutes.getPhoto, { params })).rejects.toThrow('404');
+  expect((await member.api.request(accountRoutes.exportAccount, {})).cards).toMatchObject([
+    { backPhotoJpegBase64: expect.stringMatching(/^\/9j\//) },
+  ]);
+});
+
 test('another member, even a moderator, can neither read nor change a card', async () => {
   const owner = await server.createMember();
   const moderator = await server.createMember({ role: 'moderator' });

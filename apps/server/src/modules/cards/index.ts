@@ -10,9 +10,17 @@ async function* exportCards(userId: string, context: ServerContext) {
   const versions = await readCardVersions(context.database, { userId }, context);
   for (const { id, updatedAt, content } of versions) {
     if (!content) continue;
-    const { photoId, ...fields } = content;
-    const photo = photoId ? await readCardPhoto({ userId, cardId: id, photoId }, context) : null;
-    yield { id, ...fields, updatedAt, photoJpegBase64: photo?.toString('base64') };
+    const { photoId, backPhotoId, ...fields } = content;
+    const readBase64 = async (photoId?: string) =>
+      photoId &&
+      (await readCardPhoto({ userId, cardId: id, photoId }, context))?.toString('base64');
+    yield {
+      id,
+      ...fields,
+      updatedAt,
+      photoJpegBase64: await readBase64(photoId),
+      backPhotoJpegBase64: await readBase64(backPhotoId),
+    };
   }
 }
 

@@ -1,4 +1,4 @@
-import { CARD_LIMITS } from '@guide/core/cards';
+import { CARD_LIMITS, listPhotoIds } from '@guide/core/cards';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../infrastructure/database';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http';
@@ -42,7 +42,7 @@ export function storeCardPhoto(key: PhotoKey, jpeg: Buffer, context: ServerConte
     await lockUser(transaction, userId);
     const [version] = await readCardVersions(transaction, { userId, cardIds: [cardId] }, context);
     if (!version) throw createNotFoundError('Card', cardId);
-    if (version.content?.photoId !== photoId) return;
+    if (!listPhotoIds(version.content).includes(photoId)) return;
 
     const encryptedImage = encryptRecord(context.settings, { kind: 'photo', ...key }, jpeg);
     await transaction

@@ -8,8 +8,8 @@ import { encodePhoto } from '../photos';
 import { getCardFeed, readCardVersions, storeCardUpload } from './card-store';
 import { hasCardPhoto, readCardPhoto, storeCardPhoto } from './photo-store';
 
-/** Allows one photo per card when a full wallet is imported. */
-const PHOTO_UPLOAD_RATE_LIMIT = { maxCount: CARD_LIMITS.maxCardCount, windowMs: HOUR_MS };
+/** Allows both photos of each card when a full wallet is imported. */
+const PHOTO_UPLOAD_RATE_LIMIT = { maxCount: 2 * CARD_LIMITS.maxCardCount, windowMs: HOUR_MS };
 
 export function registerCardRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
@@ -26,11 +26,14 @@ export function registerCardRoutes(router: Router, context: ServerContext): void
       const version = await database.transaction((transaction) =>
         storeCardUpload(transaction, caller.id, body, context),
       );
-      const photoId = version.content?.photoId;
-      const isPhotoMissing =
+      const isMissing = async (photoId?: string) =>
         photoId !== undefined &&
         !(await hasCardPhoto(database, { userId: caller.id, cardId: version.id, photoId }));
-      return { version, isPhotoMissing };
+      return {
+        version,
+        isPhotoMissing: await isMissing(version.content?.photoId),
+        isBackPhotoMissing: await isMissing(version.content?.backPhotoId),
+      };
     },
     { allowsSuspendedCaller: true, allowsUnstorableText: true },
   );

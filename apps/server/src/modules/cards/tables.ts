@@ -1,4 +1,5 @@
-import { foreignKey, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import type { FieldEdits } from '@guide/core/cards';
+import { foreignKey, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { bytea, createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
 
 /** The key includes the member, so that no card id reaches or collides with another account. */
@@ -10,6 +11,7 @@ export const cards = pgTable(
     versionId: uuid().notNull(),
     ancestorIds: uuid().array().notNull(),
     updatedAt: isoTimestamp().notNull(),
+    edits: jsonb().$type<FieldEdits>(),
     /** Null for a tombstone, which stays so that a stale client cannot recreate the card. */
     encryptedContent: bytea(),
   },
@@ -25,7 +27,7 @@ export const cardPhotos = pgTable(
     encryptedImage: bytea().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.cardId] }),
+    primaryKey({ columns: [table.userId, table.cardId, table.photoId] }),
     foreignKey({
       columns: [table.userId, table.cardId],
       foreignColumns: [cards.userId, cards.id],

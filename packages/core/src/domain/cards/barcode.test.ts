@@ -30,6 +30,7 @@ test.each([
   ['UPC-A on iOS', { type: 'ean13', data: '036000291452' }, 'ean13', '0036000291452'],
   ['UPC-A on Android', { type: 'upc_a', data: '036000291452' }, 'upc_a', '036000291452'],
   ['a display value on Android', { type: 'qr', data: '123', raw: 'tel:123' }, 'qr', 'tel:123'],
+  ['GS1-128 on Android', { type: 'code128', data: ']C110A\u001d217' }, 'code128', 'ñ10Añ217'],
   ['an unknown symbology', { type: 'maxicode', data: '007' }, 'other', '007'],
   ['a value that cannot be drawn', { type: 'itf14', data: '007' }, 'other', '007'],
 ])('normalizes %s', (_, scan, barcodeFormat, barcodeValue) => {

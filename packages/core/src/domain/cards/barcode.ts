@@ -54,6 +54,40 @@ const MAX_LINEAR_LENGTH = 80;
 /** The capacity of each format's largest symbol for arbitrary content. */
 const MAX_MATRIX_BYTES = { qr: 2300, aztec: 1500, datamatrix: 1500, pdf417: 800 };
 
+/** ZXing's notation for Code 128's function character 1, which Catima and the encoder share. */
+const FNC1 = 'ñ';
+/** ML Kit reports the leading FNC1 as a symbology identifier, and later ones as group separators. */
+const GS1_PREFIXES = [FNC1, ']C1'];
+const GROUP_SEPARATOR = '\u001d';
+
+/** Returns what follows the leading FNC1 of a GS1-128 symbol, or `undefined` for any other symbol. */
+export function getGs1Data({ barcodeFormat, barcodeValue }: Barcode): string | undefined {
+  if (barcodeFormat !== 'code128') return undefined;
+  const prefix = GS1_PREFIXES.find((candidate) => barcodeValue.startsWith(candidate));
+  return prefix && barcodeValue.slice(prefix.length).replaceAll(GROUP_SEPARATOR, FNC1);
+}
+
+/** Returns the number that a cashier would type. */
+export function getCardNumber(card: Barcode & { printedNumber?: string }): string {
+  return card.printedNumber || (getGs1Data(card)?.replaceAll(FNC1, ' ') ?? card.barcodeValue);
+}
+
+export const isAscii = (text: string) => !/[\u0080-\uffff]/.test(text);
+
+/**
+ * Converts an imported value's character set. Catima and Apple Wallet both default to ISO-8859-1,
+ * which is stored only where it can hold `value` and gives other bytes than UTF-8.
+ */
+export function selectBarcodeEncoding(
+  value: string,
+  charsetName: string,
+): Pick<Barcode, 'barcodeEncoding'> {
+  const isLatin1 = /^(iso[-_]?8859[-_]?1|latin-?1)?$/i.test(charsetName.trim());
+  return isLatin1 && !isAscii(value) && !/[\u0100-\uffff]/.test(value)
+    ? { barcodeEncoding: 'ISO-8859-1' }
+    : {};
+}
+
 /** A UPC-E check digit is that of the UPC-A number which it abbreviates. */
 function expandUpcE(digits: string): string {
   const modeDigit = Number(digits[6]);
@@ -83,6 +117,13 @@ function findLinearIssue(value: string, pattern: RegExp): BarcodeIssue | null {
   return value.length > MAX_LINEAR_LENGTH ? 'tooLong' : null;
 }
 
+function findCode128Issue(barcodeValue: string): BarcodeIssue | null {
+  const gs1Data = getGs1Data({ barcodeFormat: 'code128', barcodeValue });
+  if (gs1Data === undefined) return findLinearIssue(barcodeValue, /^[^\u0100-\uffff]+$/);
+  // The encoder would read a leading parenthesis as the notation for application identifiers.
+  return findLinearIssue(gs1Data, /^(?!\()[ -~ñ]+$/);
+}
+
 /** Returns the reason why `barcodeFormat` cannot encode `barcodeValue` exactly, or `null`. */
 export function findBarcodeIssue({ barcodeFormat, barcodeValue }: Barcode): BarcodeIssue | null {
   if (barcodeValue === '') return 'empty';
@@ -102,7 +143,7 @@ export function findBarcodeIssue({ barcodeFormat, barcodeValue }: Barcode): Barc
     case 'code93':
       return findLinearIssue(barcodeValue, /^[^\u0080-\uffff]+$/);
     case 'code128':
-      return findLinearIssue(barcodeValue, /^[^\u0100-\uffff]+$/);
+      return findCode128Issue(barcodeValue);
     case 'qr':
     case 'aztec':
     case 'datamatrix':
@@ -138,5 +179,7 @@ export function normalizeBarcodeScan({ type, data, raw }: BarcodeScan): Barcode 
   // iOS reports UPC-A as EAN-13, and removes the leading zero of any EAN-13.
   const barcodeValue = barcodeFormat === 'ean13' && value.length === 12 ? `0${value}` : value;
   const barcode = { barcodeFormat, barcodeValue };
-  return findBarcodeIssue(barcode) ? { barcodeFormat: 'other', barcodeValue: value } : barcode;
+  if (findBarcodeIssue(barcode)) return { barcodeFormat: 'other', barcodeValue: value };
+  const gs1Data = getGs1Data(barcode);
+  return gs1Data === undefined ? barcode : { barcodeFormat, barcodeValue: FNC1 + gs1Data };
 }

@@ -1,7 +1,13 @@
 export * from './barcode';
 export * from './card';
-export * from './catima/archive';
+export * from './card-fields';
+export * from './card-file';
+export { createCatimaArchive, createCatimaArchiveInSteps } from './catima/archive';
 export type { CatimaDetails } from './catima/card-record';
-export * from './catima/import-error';
+export * from './duplicates';
+export { applyCardEdit, listAncestorIds } from './field-edits';
+export * from './import-error';
+export * from './loyalty-programs';
 export * from './merge';
+export * from './search-cards';
 export * from './shop-matching';

@@ -1,41 +1,14 @@
-import { createSearchKey } from '../../lib/text';
 import { formatTimestamp } from '../../lib/time';
-import { CARD_LIMITS, cardContentSchema, type CardContent, type CardVersion } from './card';
-
-/** Returns the `ancestorIds` of an edit of `baseVersion`. */
-export function listAncestorIds(baseVersion: CardVersion): string[] {
-  return [baseVersion.versionId, ...baseVersion.ancestorIds].slice(0, CARD_LIMITS.maxAncestorCount);
-}
-
-function isSameOrDescendant(version: CardVersion, { versionId }: CardVersion): boolean {
-  return version.versionId === versionId || version.ancestorIds.includes(versionId);
-}
-
-function isSameContent(first: CardContent, second: CardContent): boolean {
-  return cardContentSchema.keyof().options.every((key) => first[key] === second[key]);
-}
-
-/** Cards that were entered separately and have the same key are one physical card. */
-export function createDuplicateKey({ name, barcodeFormat, barcodeValue }: CardContent): string {
-  return JSON.stringify([createSearchKey(name), barcodeFormat, barcodeValue]);
-}
-
-/**
- * Adds to `original` what only `duplicate` has. Returns `original` itself if that is nothing, and
- * `null` if the joined notes exceed `maxNoteLength`.
- */
-export function mergeDuplicateCard<TCard extends CardContent>(
-  original: TCard,
-  { barcodeEncoding, ...duplicate }: CardContent,
-): TCard | null {
-  const note = original.note.includes(duplicate.note)
-    ? original.note
-    : [original.note, duplicate.note].filter(Boolean).join('\n');
-  if (note.length > CARD_LIMITS.maxNoteLength) return null;
-  const isFavorite = original.isFavorite || duplicate.isFavorite;
-  const mergedCard = { ...duplicate, ...original, note, isFavorite };
-  return isSameContent(original, mergedCard) ? original : mergedCard;
-}
+import {
+  CARD_FIELDS,
+  CARD_LIMITS,
+  type CardField,
+  type CardVersion,
+  type FieldEdits,
+  type LocalCard,
+} from './card';
+import { copyCardFields, listChangedFields } from './card-fields';
+import { getFieldEdits, isSameOrDescendant, supersedesEdit } from './field-edits';
 
 export interface CardUpload {
   version: CardVersion;
@@ -43,67 +16,137 @@ export interface CardUpload {
   sentAt?: string;
 }
 
+/** A tombstone has no values to merge, so `existence` alone decides for every field. */
+function listWinningFields(version: CardVersion, other: CardVersion): CardField[] {
+  const [edits, otherEdits] = [getFieldEdits(version), getFieldEdits(other)];
+  return CARD_FIELDS.filter((field) => {
+    const decidingField = version.content && other.content ? field : 'existence';
+    return supersedesEdit(edits[decidingField], otherEdits[decidingField]);
+  });
+}
+
+/** Without `edits`, only `ancestorIds` shows that the writer had seen the stored edits. */
+function getUploadedEdits(version: CardVersion, storedVersion: CardVersion | null): FieldEdits {
+  const edits = getFieldEdits(version, true);
+  if (
+    version.edits ||
+    !storedVersion?.edits ||
+    !version.ancestorIds.includes(storedVersion.versionId)
+  ) {
+    return edits;
+  }
+  for (const field of CARD_FIELDS) {
+    const edit = edits[field];
+    if (!edit) continue;
+    const vector = [...edit.vector.slice(0, 1), ...(storedVersion.edits[field]?.vector ?? [])];
+    edits[field] = { ...edit, vector: vector.slice(0, CARD_LIMITS.maxAncestorCount) };
+  }
+  return edits;
+}
+
+/** Corrects the device's timestamps by its clock offset, and clamps all of them to the present. */
+function convertToServerTime(
+  { version, sentAt }: CardUpload,
+  uploadedEdits: FieldEdits,
+  serverTimeMs: number,
+) {
+  const clockOffsetMs = sentAt === undefined ? 0 : serverTimeMs - Date.parse(sentAt);
+  const correctTimestamp = (timestamp: string, offsetMs: number) =>
+    formatTimestamp(Math.max(0, Math.min(Date.parse(timestamp) + offsetMs, serverTimeMs)));
+  const edits: FieldEdits = Object.fromEntries(
+    Object.entries(uploadedEdits).map(([field, { updatedAt, isDeviceTime, vector }]) => [
+      field,
+      { updatedAt: correctTimestamp(updatedAt, isDeviceTime ? clockOffsetMs : 0), vector },
+    ]),
+  );
+  return { ...version, updatedAt: correctTimestamp(version.updatedAt, clockOffsetMs), edits };
+}
+
+function advanceTimestamp(timestamp: string, previous?: { updatedAt: string }): string {
+  if (!previous) return timestamp;
+  return formatTimestamp(Math.max(Date.parse(timestamp), Date.parse(previous.updatedAt) + 1));
+}
+
 /**
- * The server's rule. Returns the version that wins: `storedVersion` itself, or a new one to store.
- *
- * The timestamp is corrected by the device's clock offset and clamped to the present. An edit of
- * the stored version always follows it; of two concurrent edits, the later one wins.
+ * The server's rule. Returns `storedVersion` itself, or a new version to store, which takes from the
+ * upload each field whose edit supersedes the stored one. A client sends no edit for a field that
+ * it does not know, so that field keeps its value.
  */
 export function resolveCardUpload(
   storedVersion: CardVersion | null,
-  { version, sentAt }: CardUpload,
+  upload: CardUpload,
   serverTimeMs: number,
 ): CardVersion {
-  const clockOffsetMs = sentAt === undefined ? 0 : serverTimeMs - Date.parse(sentAt);
-  const correctedAtMs = Date.parse(version.updatedAt) + clockOffsetMs;
-  const updatedAtMs = Math.max(0, Math.min(correctedAtMs, serverTimeMs));
-  if (!storedVersion) return { ...version, updatedAt: formatTimestamp(updatedAtMs) };
-  if (isSameOrDescendant(storedVersion, version)) return storedVersion;
+  const { edits: uploadedEdits, ...version } = convertToServerTime(
+    upload,
+    getUploadedEdits(upload.version, storedVersion),
+    serverTimeMs,
+  );
+  const fields = storedVersion
+    ? listWinningFields({ ...version, edits: uploadedEdits }, storedVersion)
+    : CARD_FIELDS;
+  if (storedVersion && fields.length === 0) return storedVersion;
 
-  const storedAtMs = Date.parse(storedVersion.updatedAt);
-  if (updatedAtMs <= storedAtMs && !isSameOrDescendant(version, storedVersion))
-    return storedVersion;
-  return { ...version, updatedAt: formatTimestamp(Math.max(updatedAtMs, storedAtMs + 1)) };
+  const edits = { ...(storedVersion && getFieldEdits(storedVersion)) };
+  for (const field of fields) {
+    const edit = uploadedEdits[field];
+    if (edit) edits[field] = { ...edit, updatedAt: advanceTimestamp(edit.updatedAt, edits[field]) };
+    else delete edits[field];
+  }
+  return {
+    ...version,
+    updatedAt: advanceTimestamp(version.updatedAt, storedVersion ?? undefined),
+    content:
+      version.content &&
+      copyCardFields(storedVersion?.content ?? version.content, version.content, fields),
+    ...((upload.version.edits ?? storedVersion?.edits) && { edits }),
+  };
 }
 
-/** A card as one device holds it. */
-export interface LocalCard {
-  version: CardVersion;
-  /** The server has stored this version, so its `updatedAt` is in server time. */
-  isAcknowledged: boolean;
-  /** The version was written on this device. */
-  isOwnEdit: boolean;
+/** Lists the fields in which `serverVersion` overwrites an edit of this device without having seen it. */
+export function listLostFields(
+  { version, ownFields }: LocalCard,
+  serverVersion: CardVersion,
+): CardField[] {
+  if (!version.content) return [];
+  const [edits, serverEdits] = [getFieldEdits(version), getFieldEdits(serverVersion)];
+  const changedFields = serverVersion.content
+    ? listChangedFields(version.content, serverVersion.content)
+    : CARD_FIELDS;
+  return changedFields.filter(
+    (field) =>
+      // Neither holds anything that the user would have to enter again.
+      field !== 'existence' &&
+      field !== 'isFavorite' &&
+      ownFields.includes(field) &&
+      !isSameOrDescendant(serverEdits[field], edits[field]),
+  );
 }
 
 /**
+ * The device's rule for a version from the change feed.
+ *
  * - `keep`: the local edit stays until the response to its upload arrives.
- * - `upload`: the server has lost the local version, as after a restore from a backup.
+ * - `upload`: the server has lost an edit, as after a restore from a backup.
  * - `replace`: the server's version replaces the local one.
- * - `conflict`: as `replace`, but the local edit is kept for recovery.
  */
-export type CardMergeAction = 'keep' | 'upload' | 'replace' | 'conflict';
-
-/** The device's rule for the version in the response to the upload of `localCard`. */
-export function mergeUploadResult(
-  { version, isOwnEdit }: LocalCard,
+export function selectFeedAction(
+  { version, isAcknowledged }: LocalCard,
   serverVersion: CardVersion,
-): CardMergeAction {
-  if (!isOwnEdit || !version.content || isSameOrDescendant(serverVersion, version))
-    return 'replace';
-  return serverVersion.content && isSameContent(version.content, serverVersion.content)
-    ? 'replace'
-    : 'conflict';
+): 'keep' | 'upload' | 'replace' {
+  if (!isAcknowledged) return 'keep';
+  return listWinningFields(version, serverVersion).length > 0 ? 'upload' : 'replace';
 }
 
-/** The device's rule for a version from the change feed. */
-export function mergeFeedVersion(
-  localCard: LocalCard,
+/** Returns the device's state of a card once `serverVersion` has replaced `localCard`. */
+export function applyServerVersion(
+  localCard: LocalCard | undefined,
   serverVersion: CardVersion,
-): CardMergeAction {
-  const { version, isAcknowledged } = localCard;
-  if (isSameOrDescendant(serverVersion, version)) return 'replace';
-  if (!isAcknowledged) return 'keep';
-  // A card's timestamp only increases on the server, unless the server has lost writes.
-  if (Date.parse(version.updatedAt) > Date.parse(serverVersion.updatedAt)) return 'upload';
-  return mergeUploadResult(localCard, serverVersion);
+): LocalCard {
+  const edits = localCard && getFieldEdits(localCard.version);
+  const serverEdits = getFieldEdits(serverVersion);
+  const ownFields = (localCard?.ownFields ?? []).filter((field) =>
+    isSameOrDescendant(edits?.[field], serverEdits[field]),
+  );
+  return { version: serverVersion, isAcknowledged: true, ownFields };
 }

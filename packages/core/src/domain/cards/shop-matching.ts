@@ -2,6 +2,7 @@ import { createSearchKey } from '../../lib/text';
 import type { CardProgram } from '../club';
 import type { Place } from '../places';
 import type { CardContent } from './card';
+import { LOYALTY_PROGRAMS } from './loyalty-programs';
 
 type MatchableCard = Pick<CardContent, 'name' | 'cardProgramId'>;
 type MatchableShop = Pick<Place, 'name' | 'brand' | 'acceptedCardProgramIds'>;
@@ -24,15 +25,21 @@ function containsPhrase(words: string[], phrase: string[]): boolean {
   return ` ${words.join(' ')} `.includes(` ${phrase.join(' ')} `);
 }
 
-/** Indexes the cards by each word of their name and by their programme's id. */
+const BRANDS_BY_CARD_NAME = new Map(
+  LOYALTY_PROGRAMS.map(({ name, brands }) => [name.toLowerCase(), brands]),
+);
+
+/** Indexes the cards by each word of their name and brands, and by their programme's id. */
 function indexCards<TCard extends MatchableCard>(cards: readonly TCard[]) {
   const entriesByKey = new Map<string, { card: TCard; cardIndex: number; words: string[] }[]>();
   for (const [cardIndex, card] of cards.entries()) {
-    const entry = { card, cardIndex, words: splitSignificantWords(card.name) };
-    for (const key of entry.words.concat(card.cardProgramId ?? [])) {
-      const entries = entriesByKey.get(key) ?? [];
-      entries.push(entry);
-      entriesByKey.set(key, entries);
+    for (const name of [card.name, ...(BRANDS_BY_CARD_NAME.get(card.name.toLowerCase()) ?? [])]) {
+      const entry = { card, cardIndex, words: splitSignificantWords(name) };
+      for (const key of entry.words.concat(card.cardProgramId ?? [])) {
+        const entries = entriesByKey.get(key) ?? [];
+        entries.push(entry);
+        entriesByKey.set(key, entries);
+      }
     }
   }
   return (key: string) => entriesByKey.get(key) ?? [];
@@ -63,8 +70,9 @@ export function createShopCardMatcher<TCard extends MatchableCard>(
     const programMatches = acceptedCardProgramIds.flatMap((id) =>
       findEntries(id).filter(({ card }) => card.cardProgramId === id),
     );
-    return [...new Set([...nameMatches, ...programMatches])]
+    const matchingCards = [...nameMatches, ...programMatches]
       .sort((first, second) => first.cardIndex - second.cardIndex)
       .map(({ card }) => card);
+    return [...new Set(matchingCards)];
   };
 }

@@ -23,6 +23,7 @@ import {
 import { ParkedCarButton } from '../../parked-car';
 import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
 import { ReportNotices } from '../../road-events';
+import { NearbyCardButton } from '../../wallet';
 import { PlaceMap } from '../place-map';
 import { DataStatus } from './data-status';
 import { HomeActions } from './home-actions';
@@ -85,6 +86,7 @@ function HomeMap() {
           <>
             <DataStatus />
             <ParkedCarButton isFloating />
+            <NearbyCardButton isFloating />
             {onlyCategory && (
               <Button
                 label={t('showList')}
@@ -116,6 +118,7 @@ function HomeList() {
           <ReportNotices />
           <DataStatus />
           <ParkedCarButton />
+          <NearbyCardButton />
         </MaxFontScaleContext>
       </Section>
       <PlaceList search={search} />

@@ -1,4 +1,4 @@
-import type { Barcode } from '@guide/core/cards';
+import { getCardNumber, type Barcode } from '@guide/core/cards';
 import BarcodeIcon from 'lucide-react-native/icons/barcode';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ interface BarcodePanelProps {
 
 /** Black on white in both themes, since many scanners cannot read an inverted symbol. */
 export function BarcodePanel({ card, size, width }: BarcodePanelProps) {
-  const { barcodeFormat, barcodeValue, barcodeEncoding, printedNumber = barcodeValue } = card;
+  const { barcodeFormat, barcodeValue, barcodeEncoding } = card;
   const { minHeight, maxSymbolHeight, maxFontSize, maxLineCount } = PANEL_SIZES[size];
   const symbol = useMemo(
     () => encodeBarcode({ barcodeFormat, barcodeValue, barcodeEncoding }),
@@ -38,7 +38,7 @@ export function BarcodePanel({ card, size, width }: BarcodePanelProps) {
           <Icon icon={BarcodeIcon} color="border" size={maxSymbolHeight} />
         ) : (
           <CardNumber
-            text={printedNumber}
+            text={getCardNumber(card)}
             width={width - 2 * SPACING.lg}
             maxFontSize={maxFontSize}
             maxLineCount={symbol ? maxLineCount : undefined}

@@ -1,6 +1,7 @@
 import {
   BARCODE_SYMBOLOGIES,
   findBarcodeIssue,
+  getGs1Data,
   normalizeBarcodeScan,
   type Barcode,
   type BarcodeSymbology,
@@ -64,7 +65,7 @@ test.each(BARCODE_SYMBOLOGIES)(
     const barcodeArbitrary = fc
       .stringMatching(VALUE_PATTERNS[barcodeFormat], { size: 'max' })
       .map((barcodeValue): Barcode => ({ barcodeFormat, barcodeValue }))
-      .filter((barcode) => !findBarcodeIssue(barcode));
+      .filter((barcode) => !findBarcodeIssue(barcode) && !getGs1Data(barcode));
     await fc.assert(
       fc.asyncProperty(barcodeArbitrary, async (barcode) => {
         expect(encodeBarcode(barcode)).not.toBeNull();
@@ -115,4 +116,14 @@ test.each([
   ['itf14', '123'],
 ] as const)('%s does not pad %s or append a check digit to it', (barcodeFormat, barcodeValue) => {
   expect(encodeBarcode({ barcodeFormat, barcodeValue })).toBeNull();
+});
+
+test.each([
+  ['ñ9100771234', '9100771234'],
+  ['ñ10AB1ñ2112345', '10AB1\u001d2112345'],
+  [']C110AB1\u001d2112345', '10AB1\u001d2112345'],
+])('%j scans as GS1-128', async (barcodeValue, expectedData) => {
+  const result = await scanSymbol(encodeBarcode({ barcodeFormat: 'code128', barcodeValue })!, {});
+  expect(result?.symbologyIdentifier).toBe(']C1');
+  expect(Buffer.from(result!.bytes).toString()).toBe(expectedData);
 });

@@ -1,4 +1,9 @@
-import { findBarcodeIssue, type Barcode, type BarcodeSymbology } from '@guide/core/cards';
+import {
+  findBarcodeIssue,
+  getGs1Data,
+  type Barcode,
+  type BarcodeSymbology,
+} from '@guide/core/cards';
 import { encodeAztec } from 'etiket/aztec';
 import {
   encodeCodabar,
@@ -8,6 +13,7 @@ import {
   encodeCode93Extended,
   encodeEAN13,
   encodeEAN8,
+  encodeGS1128,
   encodeITF,
   encodeUPCA,
   encodeUPCE,
@@ -50,7 +56,10 @@ const ENCODERS: Record<BarcodeSymbology, (value: string, encoding: Encoding) => 
       STANDARD_CODE39_PATTERN.test(value) ? encodeCode39(value) : encodeCode39Extended(value),
     ),
   code93: (value) => traceLinearSymbol(encodeCode93Extended(value)),
-  code128: (value) => traceLinearSymbol(encodeCode128(value)),
+  code128: (value) => {
+    const gs1Data = getGs1Data({ barcodeFormat: 'code128', barcodeValue: value });
+    return traceLinearSymbol(gs1Data ? encodeGS1128(gs1Data) : encodeCode128(value));
+  },
   datamatrix: (value, encoding) =>
     traceMatrixSymbol(encodeDataMatrix(toByteString(value, encoding))),
   ean8: (value) => traceLinearSymbol(encodeEAN8(value).bars),

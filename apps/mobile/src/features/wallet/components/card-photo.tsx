@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
 import { createThemedStyles, RADIUS } from '../../../ui';
 
@@ -7,13 +6,12 @@ import { createThemedStyles, RADIUS } from '../../../ui';
 export const CARD_ASPECT_RATIO = 1.586;
 
 /** Shows the photo uncropped, so that a barcode in it can be scanned instead of the drawn one. */
-export function CardPhoto({ photoBase64 }: { photoBase64: string }) {
-  const { t } = useTranslation('wallet');
+export function CardPhoto({ label, photoBase64 }: { label: string; photoBase64: string }) {
   const styles = useStyles();
   return (
     <Image
       accessible
-      accessibilityLabel={t('card.photo')}
+      accessibilityLabel={label}
       source={formatPhotoDataUri(photoBase64)}
       cachePolicy="memory"
       contentFit="contain"

@@ -1,14 +1,16 @@
-import type { BarcodeFormat } from '@guide/core/cards';
+import { listPhotoIds, type BarcodeFormat } from '@guide/core/cards';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, Section, SPACING, Text, TOUCH_TARGET } from '../../../ui';
+import { Badge, Banner, Button, Section, SPACING, Text, TOUCH_TARGET } from '../../../ui';
 import { CardFace } from '../components/card-face';
 import { CardPhoto } from '../components/card-photo';
 import { useCardPhoto } from '../hooks/use-card-photo';
+import { useExpiryLabel } from '../hooks/use-expiry-label';
 import { useSyncBadge } from '../hooks/use-sync-badge';
 import type { WalletCard } from '../service/card-table';
+import { CARD_SIDES } from '../service/write-card-edit';
 import { EnlargedBarcode } from './enlarged-barcode';
 
 /** A square symbol already has its largest size. */
@@ -17,7 +19,7 @@ const FIXED_SIZE_FORMATS: BarcodeFormat[] = ['qr', 'aztec', 'datamatrix', 'other
 export function CardDetails({ card }: { card: WalletCard }) {
   const { t } = useTranslation('wallet');
   const syncBadge = useSyncBadge(card.id);
-  const photoBase64 = useCardPhoto(card.photoId);
+  const expiry = useExpiryLabel(card);
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <>
@@ -35,14 +37,25 @@ export function CardDetails({ card }: { card: WalletCard }) {
           />
         )}
       </View>
+      {expiry && (
+        <Section>
+          {expiry.isExpired ? (
+            <Banner tone="warning" message={expiry.label} />
+          ) : (
+            <Text>{expiry.label}</Text>
+          )}
+        </Section>
+      )}
       {card.note !== '' && (
         <Section title={t('card.note')}>
           <Text selectable>{card.note}</Text>
         </Section>
       )}
-      {photoBase64 !== null && (
-        <Section title={t('card.photo')}>
-          <CardPhoto photoBase64={photoBase64} />
+      {CARD_SIDES.map(({ side, idKey }) => (
+        <PhotoSection key={side} label={t(`card.photos.${side}`)} photoId={card[idKey]} />
+      ))}
+      {listPhotoIds(card).length > 0 && (
+        <Section>
           <Text variant="caption" color="textMuted">
             {t('card.photoHint')}
           </Text>
@@ -50,6 +63,16 @@ export function CardDetails({ card }: { card: WalletCard }) {
       )}
       {isEnlarged && <EnlargedBarcode card={card} onClose={() => setIsEnlarged(false)} />}
     </>
+  );
+}
+
+function PhotoSection({ label, photoId }: { label: string; photoId?: string }) {
+  const photoBase64 = useCardPhoto(photoId);
+  if (photoBase64 === null) return null;
+  return (
+    <Section title={label}>
+      <CardPhoto label={label} photoBase64={photoBase64} />
+    </Section>
   );
 }
 

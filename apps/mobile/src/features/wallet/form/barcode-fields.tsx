@@ -29,6 +29,8 @@ export function BarcodeFields({
 }: BarcodeFieldsProps) {
   const { t } = useTranslation('wallet');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The input keeps surrounding spaces, so that one can be typed between two words.
+  const [typedText, setTypedText] = useState('');
   const digitCount = FIXED_DIGIT_COUNTS[barcode.barcodeFormat];
   const issue = findBarcodeIssue(barcode);
   // These issues are expected while the input is incomplete.
@@ -39,8 +41,11 @@ export function BarcodeFields({
       <Section>
         <TextField
           label={t('form.number')}
-          value={barcode.barcodeValue}
-          onChangeText={onValueChange}
+          value={typedText.trim() === barcode.barcodeValue ? typedText : barcode.barcodeValue}
+          onChangeText={(text) => {
+            setTypedText(text);
+            onValueChange(text.trim());
+          }}
           hint={t('form.numberHint')}
           error={
             issue && (isSubmitted || !isIncomplete)

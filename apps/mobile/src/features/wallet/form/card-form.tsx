@@ -1,4 +1,4 @@
-import { suggestBarcodeFormat, type Barcode } from '@guide/core/cards';
+import { suggestBarcodeFormat } from '@guide/core/cards';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -19,11 +19,14 @@ import {
 } from '../../../ui';
 import { CardFace } from '../components/card-face';
 import { getWalletErrorMessage } from '../error-message';
-import { useCardPhoto } from '../hooks/use-card-photo';
+import { CARD_SIDES } from '../service/write-card-edit';
 import { BarcodeFields } from './barcode-fields';
 import { cardFormSchema, type CardFormValues } from './card-form-schema';
 import { ColorField } from './color-field';
+import { ExpiryField } from './expiry-field';
+import { FileSourceButtons, type ScannedCard } from './file-source-buttons';
 import { PhotoField } from './photo-field';
+import { ProgramPicker } from './program-picker';
 import { ScanScreen } from './scan-screen';
 
 const USER_CHANGE = { shouldDirty: true };
@@ -48,7 +51,6 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
     defaultValues: initialValues,
   });
   const values = watch();
-  const storedPhotoBase64 = useCardPhoto(values.photoId);
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   const saveAction = useAsyncAction(
@@ -65,22 +67,28 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
     router.dismissTo('/cards');
   });
 
-  function replaceBarcode({ barcodeFormat, barcodeValue }: Barcode): void {
-    // `printedNumber` and `barcodeEncoding` apply only to the previous `barcodeValue`.
-    setValue('printedNumber', undefined);
-    setValue('barcodeEncoding', undefined);
-    setValue('barcodeFormat', barcodeFormat, USER_CHANGE);
-    setValue('barcodeValue', barcodeValue, USER_CHANGE);
+  function applyScan(card: ScannedCard): void {
+    // A camera or an image yields neither of these, so scanning the same card again keeps them.
+    if (card.name !== undefined || card.barcodeValue !== values.barcodeValue) {
+      setValue('printedNumber', card.printedNumber, USER_CHANGE);
+      setValue('barcodeEncoding', card.barcodeEncoding, USER_CHANGE);
+    }
+    setValue('barcodeFormat', card.barcodeFormat, USER_CHANGE);
+    setValue('barcodeValue', card.barcodeValue, USER_CHANGE);
+    if (card.expiryDate) setValue('expiryDate', card.expiryDate, USER_CHANGE);
+    // A pass replaces no text that the user has entered.
+    if (card.color && !values.name) setValue('color', card.color, USER_CHANGE);
+    for (const key of ['name', 'note'] as const) {
+      if (card[key] && !values[key]) setValue(key, card[key], USER_CHANGE);
+    }
+    setIsFormatKnown(true);
+    setScanner({ isOpen: false });
   }
 
   if (scanner.isOpen) {
     return (
       <ScanScreen
-        onScan={(barcode) => {
-          replaceBarcode(barcode);
-          setIsFormatKnown(true);
-          setScanner({ isOpen: false });
-        }}
+        onScan={applyScan}
         onManualEntry={(failure) => setScanner({ isOpen: false, failure })}
       />
     );
@@ -105,8 +113,19 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
       }
     >
       <CardFace card={{ ...values, name: values.name || t('form.preview') }} size="preview" />
+      {scanner.failure && (
+        <Section>
+          <ScannerFailureBanner failure={scanner.failure} />
+          <FileSourceButtons onScan={applyScan} />
+        </Section>
+      )}
+      <ProgramPicker
+        onSelect={({ name, color }) => {
+          setValue('name', name, { ...USER_CHANGE, shouldValidate: true });
+          setValue('color', color, USER_CHANGE);
+        }}
+      />
       <Section>
-        {scanner.failure && <ScannerFailureBanner failure={scanner.failure} />}
         <FormTextField
           control={control}
           name="name"
@@ -117,31 +136,48 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
       <BarcodeFields
         barcode={values}
         isSubmitted={formState.isSubmitted}
-        onValueChange={(barcodeValue) =>
-          replaceBarcode({
-            barcodeValue,
-            barcodeFormat: isFormatKnown
-              ? values.barcodeFormat
-              : suggestBarcodeFormat(barcodeValue),
-          })
-        }
+        onValueChange={(value) => {
+          setValue('barcodeValue', value, USER_CHANGE);
+          if (!isFormatKnown) setValue('barcodeFormat', suggestBarcodeFormat(value), USER_CHANGE);
+        }}
         onFormatChange={(format) => {
           setValue('barcodeFormat', format, USER_CHANGE);
           setIsFormatKnown(true);
         }}
       />
+      {values.printedNumber !== undefined && (
+        <Section>
+          <FormTextField
+            control={control}
+            name="printedNumber"
+            label={t('form.printedNumber')}
+            hint={t('form.printedNumberHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Section>
+      )}
       <ColorField
         value={values.color}
         onChange={(color) => setValue('color', color, USER_CHANGE)}
       />
-      <PhotoField
-        photoBase64={values.photoBase64 ?? storedPhotoBase64}
-        onChange={(photoBase64) => {
-          setValue('photoId', undefined, USER_CHANGE);
-          setValue('photoBase64', photoBase64, USER_CHANGE);
-        }}
-      />
+      {CARD_SIDES.map(({ side, idKey, base64Key }) => (
+        <PhotoField
+          key={side}
+          label={t(`card.photos.${side}`)}
+          photoId={values[idKey]}
+          newPhotoBase64={values[base64Key]}
+          onChange={(photoBase64) => {
+            setValue(idKey, undefined, USER_CHANGE);
+            setValue(base64Key, photoBase64, USER_CHANGE);
+          }}
+        />
+      ))}
       <Section>
+        <ExpiryField
+          expiryDate={values.expiryDate}
+          onChange={(expiryDate) => setValue('expiryDate', expiryDate, USER_CHANGE)}
+        />
         <FormTextField control={control} name="note" label={t('form.note')} multiline />
         {onDelete && (
           <Button

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFirstDefined } from '../../../hooks/use-first-defined';
 import { useAsyncAction, useToast } from '../../../ui';
@@ -21,15 +22,15 @@ function EditCardForm({ card, isDeleted }: { card: WalletCard; isDeleted: boolea
   const showToast = useToast();
   const undoAction = useAsyncAction(() => wallet.undoDeletion());
   const initialValues: CardFormValues = card;
+  // Read now, since a deletion on another device also deletes the photos.
+  const [snapshotPromise] = useState(() => wallet.readSnapshot(card));
 
-  /** Saves only the changed fields, which keeps what another device changed in the meantime. */
   async function saveChanges(values: CardFormValues): Promise<void> {
     const changedKeys = cardFormSchema
       .keyof()
       .options.filter((key) => values[key] !== initialValues[key]);
-    if (changedKeys.length === 0) return;
-    await wallet.updateCard(
-      card.id,
+    await wallet.saveCardChanges(
+      await snapshotPromise,
       Object.fromEntries(changedKeys.map((key) => [key, values[key]])),
     );
   }
@@ -46,11 +47,7 @@ function EditCardForm({ card, isDeleted }: { card: WalletCard; isDeleted: boolea
     <CardForm
       title={t('form.editTitle')}
       initialValues={initialValues}
-      onSave={
-        isDeleted
-          ? (values) => wallet.addCard({ ...values, photoId: undefined }, card.id)
-          : saveChanges
-      }
+      onSave={saveChanges}
       onDelete={isDeleted ? undefined : deleteCard}
     />
   );

@@ -1,4 +1,4 @@
-import { normalizeBarcodeScan, type Barcode } from '@guide/core/cards';
+import { normalizeBarcodeScan } from '@guide/core/cards';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBarcodeScanner, type ScannerFailure } from '../../../platform/scanner/barcode-scanner';
 import { Button, IconButton, RADIUS, Screen, Section, Text } from '../../../ui';
+import { FileSourceButtons, type ScannedCard } from './file-source-buttons';
 
 interface ScanScreenProps {
-  onScan: (barcode: Barcode) => void;
+  onScan: (card: ScannedCard) => void;
   /** Receives the failure when the user did not choose manual entry. */
   onManualEntry: (failure?: ScannerFailure) => void;
 }
@@ -30,12 +31,15 @@ export function ScanScreen({ onScan, onManualEntry }: ScanScreenProps) {
         />
       }
       footer={
-        <Button
-          variant="secondary"
-          icon={Keyboard}
-          label={t('scan.manualEntry')}
-          onPress={onManualEntry}
-        />
+        <>
+          <FileSourceButtons onScan={onScan} />
+          <Button
+            variant="secondary"
+            icon={Keyboard}
+            label={t('scan.manualEntry')}
+            onPress={onManualEntry}
+          />
+        </>
       }
     >
       <View style={styles.camera}>

@@ -1,3 +1,4 @@
+import { getCardNumber, isCardExpired } from '@guide/core/cards';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -5,6 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../../hooks/use-runtime';
 import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
 import { Badge, createThemedStyles, PRESSED_STYLE, RADIUS, SPACING, Text } from '../../../ui';
 import { selectTextColor } from '../components/card-colors';
@@ -30,10 +32,12 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
   const syncBadge = useSyncBadge(card.id);
   const photoBase64 = useCardPhoto(card.photoId);
   const color = selectTextColor(card.color);
-  const lastDigits = /\d{4}$/.exec(card.printedNumber ?? card.barcodeValue)?.[0];
+  const lastDigits = /\d{4}$/.exec(getCardNumber(card))?.[0];
   const isLongName = LONG_NAME_PATTERN.test(card.name);
+  const isExpired = isCardExpired(card, useRuntime().platform.clock.getTimeMs());
   const labels = [
     card.name,
+    isExpired && t('grid.expired'),
     isNearby && t('grid.nearby'),
     card.isFavorite && t('grid.favorite'),
     syncBadge.label,
@@ -74,9 +78,11 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
       )}
       <View style={styles.footer}>
         <View style={styles.fill}>
-          {isNearby ? (
+          {isExpired && <Badge label={t('grid.expired')} tone="warning" />}
+          {!isExpired && isNearby && (
             <Badge label={t('grid.nearby')} icon={MapPin} tone="success" />
-          ) : (
+          )}
+          {!isExpired && !isNearby && (
             <Text variant="caption" weight="medium" isTabular numberOfLines={1} style={{ color }}>
               {photoBase64 ? card.name : lastDigits && `•• ${lastDigits}`}
             </Text>

@@ -1,4 +1,4 @@
-import { createSearchKey } from '@guide/core/text';
+import { searchCards } from '@guide/core/cards';
 import { FlashList } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
 import ImportIcon from 'lucide-react-native/icons/import';
@@ -20,19 +20,10 @@ import {
 } from '../../../ui';
 import { useWalletService } from '../context';
 import { useOrderedCards } from '../hooks/use-ordered-cards';
-import type { WalletCard } from '../service/card-table';
 import { CardTile } from './card-tile';
 import { COLUMN_COUNT, useGridPaging } from './use-grid-paging';
 import { WalletLinks } from './wallet-links';
 import { WalletNotices } from './wallet-notices';
-
-function searchCards(cards: readonly WalletCard[], searchText: string): readonly WalletCard[] {
-  const searchKey = createSearchKey(searchText);
-  if (searchKey === '') return cards;
-  return cards.filter(({ name, note, barcodeValue, printedNumber = barcodeValue }) =>
-    createSearchKey(`${name} ${note} ${printedNumber}`).includes(searchKey),
-  );
-}
 
 export function WalletScreen() {
   const { t } = useTranslation(['wallet', 'common']);

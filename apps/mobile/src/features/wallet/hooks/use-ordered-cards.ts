@@ -1,3 +1,4 @@
+import { isCardExpired } from '@guide/core/cards';
 import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import type { Place } from '@guide/core/places';
 import { useFocusEffect } from 'expo-router';
@@ -12,12 +13,13 @@ const MAX_NEARBY_PLACE_COUNT = 200;
 /** Ignoring smaller movements keeps GPS noise from reordering the cards during a tap. */
 const MIN_MOVEMENT_METERS = 40;
 
-function useNearbyPlaces(): readonly Place[] {
+function useNearbyPlaces(isEnabled: boolean): readonly Place[] {
   const { location, places, platform } = useRuntime();
   const [nearbyPlaces, setNearbyPlaces] = useState<readonly Place[]>([]);
 
   useFocusEffect(
     useCallback(() => {
+      if (!isEnabled) return undefined;
       let origin: Coordinates | null = null;
 
       async function updatePlaces({ fix }: LocationState): Promise<void> {
@@ -37,7 +39,7 @@ function useNearbyPlaces(): readonly Place[] {
         void updatePlaces(state).catch(platform.reportError);
       handleLocation(location.store.getState());
       return location.store.subscribe(handleLocation);
-    }, [location, places, platform]),
+    }, [isEnabled, location, places, platform]),
   );
   return nearbyPlaces;
 }
@@ -46,9 +48,15 @@ function useNearbyPlaces(): readonly Place[] {
 export function useOrderedCards() {
   const cards = useWalletCards();
   const matchCards = useShopCardMatcher();
-  const nearbyPlaces = useNearbyPlaces();
+  const nearbyPlaces = useNearbyPlaces(cards.length > 0);
   return useMemo(() => {
     const nearbyCards = new Set(nearbyPlaces.flatMap(matchCards));
     return { cards: [...new Set([...nearbyCards, ...cards])], nearbyCards };
   }, [cards, matchCards, nearbyPlaces]);
+}
+
+/** Returns the unexpired card of the nearest matching shop. */
+export function useNearbyCard() {
+  const timeMs = useRuntime().platform.clock.getTimeMs();
+  return [...useOrderedCards().nearbyCards].find((card) => !isCardExpired(card, timeMs));
 }

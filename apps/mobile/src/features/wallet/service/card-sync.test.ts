@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { parseCatimaExport } from '@guide/core/cards';
 import { accountRoutes } from '@guide/core/contracts/accounts';
 import { DAY_MS, MINUTE_MS } from '@guide/core/time';
@@ -7,7 +8,9 @@ import { afterAll, expect, test } from 'vitest';
 import { createRestorableServer } from '../../../../test/restorable-server';
 import { createTestDevice, type TestDevice } from '../../../../test/test-device';
 import {
+  copySystemBackup,
   createCardContent,
+  getBackupPath,
   PNG_BASE64,
   synchronizeDevices,
 } from '../../../../test/wallet/wallet-test-support';
@@ -77,6 +80,117 @@ test.each([
     for (const device of [phone, tablet]) expect(await listNames(device)).toEqual(expectedNames);
   },
 );
+
+async function launchTwoDevices() {
+  const email = createEmail();
+  return [await launchDevice(email), await launchDevice(email)] as const;
+}
+
+test('an offline star keeps a number that changed elsewhere, and restores no deleted card', async () => {
+  const [phone, tablet] = await launchTwoDevices();
+  const [editedId, deletedId] = [await addCard(phone, 'Edited'), await addCard(phone, 'Deleted')];
+  await synchronizeDevices(tablet);
+  phone.network.setMode('offline');
+  await tablet.runtime.wallet.updateCard(editedId, { barcodeValue: '5991234567894' });
+  await tablet.runtime.wallet.deleteCard(deletedId);
+  await synchronizeDevices(tablet);
+  server.clock.advanceTime(MINUTE_MS);
+  for (const id of [editedId, deletedId])
+    await phone.runtime.wallet.updateCard(id, { isFavorite: true });
+
+  phone.network.setMode('online');
+  await synchronizeDevices(phone, tablet);
+
+  for (const { runtime } of [phone, tablet]) {
+    expect(runtime.wallet.store.getState()).toMatchObject({
+      cards: [{ id: editedId, barcodeValue: '5991234567894', isFavorite: true }],
+      conflicts: [],
+    });
+  }
+});
+
+test('34 offline edits of another device’s edit raise no conflict', async () => {
+  const [phone, tablet] = await launchTwoDevices();
+  const id = await addCard(tablet, 'Original');
+  await tablet.runtime.wallet.updateCard(id, { name: 'Tablet' });
+  await synchronizeDevices(tablet, phone);
+  phone.network.setMode('offline');
+  for (let count = 1; count <= 34; count += 1) {
+    await phone.runtime.wallet.updateCard(id, { name: `Edit ${count}` });
+  }
+
+  phone.network.setMode('online');
+  await synchronizeDevices(phone, tablet);
+
+  expect(tablet.runtime.wallet.store.getState()).toMatchObject({
+    cards: [{ name: 'Edit 34' }],
+    conflicts: [],
+  });
+});
+
+test('saving a card that was deleted elsewhere restores it with both photos', async () => {
+  const [phone, tablet] = await launchTwoDevices();
+  const { wallet } = phone.runtime;
+  const id = await wallet.addCard({
+    ...createCardContent(),
+    photoBase64: PNG_BASE64,
+    backPhotoBase64: PNG_BASE64,
+  });
+  await synchronizeDevices(phone, tablet);
+  const snapshot = await wallet.readSnapshot((await wallet.loadAllCards())[0]!);
+  await tablet.runtime.wallet.deleteCard(id);
+  await synchronizeDevices(tablet, phone);
+  expect(await listNames(phone)).toEqual([]);
+
+  await wallet.saveCardChanges(snapshot, { name: 'Edited' });
+  await synchronizeDevices(phone);
+  await synchronizeDevices(tablet);
+
+  for (const { runtime } of [phone, tablet]) {
+    const [card] = await runtime.wallet.loadAllCards();
+    expect(card).toEqual({ ...snapshot.card, name: 'Edited' });
+    expect((await runtime.wallet.readSnapshot(card!)).photos.size).toBe(2);
+  }
+});
+
+test('a discarded edit returns with its photo, and restoring it keeps the other fields', async () => {
+  const [phone, tablet] = await launchTwoDevices();
+  const { wallet } = phone.runtime;
+  const id = await addCard(phone, 'Original');
+  await synchronizeDevices(tablet);
+  phone.network.setMode('offline');
+  await wallet.updateCard(id, { backPhotoBase64: PNG_BASE64 });
+  server.clock.advanceTime(MINUTE_MS);
+  await tablet.runtime.wallet.updateCard(id, { name: 'Tablet', backPhotoBase64: PNG_BASE64 });
+  phone.network.setMode('online');
+  await synchronizeDevices(phone, tablet);
+  const { id: conflictId, content } = wallet.store.getState().conflicts[0]!;
+
+  await wallet.resolveConflict(conflictId, 'discard');
+  expect(await wallet.readPhoto(content.backPhotoId!)).toBeNull();
+  await wallet.undoDiscard();
+  await wallet.resolveConflict(conflictId, 'restore');
+
+  expect(await wallet.loadAllCards()).toMatchObject([
+    { name: 'Tablet', backPhotoId: content.backPhotoId },
+  ]);
+  expect(await wallet.readPhoto(content.backPhotoId!)).toBe(PNG_BASE64);
+});
+
+test('an unsynced card from the system backup is hidden until its owner signs in, and then uploaded', async () => {
+  const email = createEmail();
+  const oldPhone = await launchDevice(email);
+  oldPhone.network.setMode('offline');
+  await addCard(oldPhone, 'Unsynced');
+  const newPhone = createTestDevice({ apiUrl: server.url, clock: server.clock });
+  await copySystemBackup(oldPhone, newPhone);
+
+  await newPhone.launchApp();
+  expect(await listNames(newPhone)).toEqual([]);
+  await signInAndSynchronize(newPhone, email);
+
+  expect(await listNames(await launchDevice(email))).toEqual(['Unsynced']);
+});
 
 test('a rejected photo blocks neither its card nor later ones', async () => {
   const email = createEmail();
@@ -192,6 +306,8 @@ test.each([
         'SELECT id FROM cards UNION SELECT id FROM card_photos',
       ),
     ).toEqual([]);
+    await device.runtime.wallet.updateBackup();
+    expect(await readFile(getBackupPath(device), 'utf8')).not.toContain('Deleted');
   },
 );
 

@@ -5,10 +5,11 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { openMemberFeed } from '../../../sync/member-feed';
+import type { OutboxEntry } from '../../../sync/outbox';
 import { readLocalCard, readLocalCards } from './card-table';
 import { markGuestCards, mergeGuestDuplicates } from './guest-duplicates';
 import { applyCardChanges, applyUploadResult } from './merge-server-versions';
-import { startPhotoSync } from './photo-sync';
+import { replacePhotoUpload, startPhotoSync } from './photo-sync';
 import { deleteUnreferencedPhotos } from './photo-table';
 import type { WalletStore } from './wallet-store';
 import type { WalletTransaction } from './write-card-edit';
@@ -18,7 +19,7 @@ export type CardSync = Awaited<ReturnType<typeof startCardSync>>;
 export async function startCardSync(context: RuntimeContext, walletStore: WalletStore) {
   const { userDatabase, session, sync, platform } = context;
   const { getScope, reloadCards } = walletStore;
-  const photoSync = await startPhotoSync(context, walletStore);
+  const { frontUploads, backUploads, downloadPhotos } = await startPhotoSync(context, walletStore);
 
   async function uploadCard(api: ApiClient, ownerId: string, cardId: string): Promise<void> {
     const scope = { sql: userDatabase, ownerId };
@@ -28,16 +29,21 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     const sentAt = localCard.isAcknowledged
       ? undefined
       : formatTimestamp(platform.clock.getTimeMs());
-    const { version, isPhotoMissing } = await api.request(cardRoutes.uploadVersion, {
-      body: { version: localCard.version, sentAt },
-    });
-    await userDatabase.runTransaction((sql) =>
+    const { version, isPhotoMissing, isBackPhotoMissing } = await api.request(
+      cardRoutes.uploadVersion,
+      {
+        body: { version: localCard.version, sentAt },
+      },
+    );
+    const hasChanged = await userDatabase.runTransaction((sql) =>
       applyUploadResult({ sql, ownerId }, localCard.version, version),
     );
-    if (version.versionId !== localCard.version.versionId) await reloadCards();
+    if (hasChanged) await reloadCards();
 
-    const missingPhotoId = isPhotoMissing ? version.content?.photoId : undefined;
-    await photoSync.replaceUpload(ownerId, cardId, missingPhotoId);
+    const key = { userId: ownerId, id: cardId };
+    const { photoId, backPhotoId } = version.content ?? {};
+    await replacePhotoUpload(frontUploads, key, isPhotoMissing ? photoId : undefined);
+    await replacePhotoUpload(backUploads, key, isBackPhotoMissing ? backPhotoId : undefined);
   }
 
   const { uploads, downloadChanges } = await openMemberFeed(context, {
@@ -82,14 +88,15 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
     if (session.getUserId() === null) return;
     const scope = getScope();
     if (await downloadChanges()) await reloadCards();
-    await photoSync.downloadPhotos(session.createUserApi(scope.ownerId), scope);
+    await downloadPhotos(session.createUserApi(scope.ownerId), scope);
   }
 
+  const queueStores = [uploads.store, frontUploads.store, backUploads.store];
   const getUploadState = () => ({
-    entries: [...uploads.store.getState().entries, ...photoSync.uploads.getState().entries],
+    entries: queueStores.flatMap<OutboxEntry<unknown>>((store) => store.getState().entries),
   });
   const uploadStore = createStore(getUploadState);
-  for (const queueStore of [uploads.store, photoSync.uploads]) {
+  for (const queueStore of queueStores) {
     queueStore.subscribe(() => uploadStore.setState(getUploadState()));
   }
 

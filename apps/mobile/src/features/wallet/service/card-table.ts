@@ -1,4 +1,4 @@
-import type { CardContent, LocalCard } from '@guide/core/cards';
+import type { CardContent, CardField, FieldEdits, LocalCard } from '@guide/core/cards';
 import { createSearchKey } from '@guide/core/text';
 import { selectJsonArray } from '@guide/replica/sqlite';
 import type { OwnerScope } from '../../../storage/owner-scope';
@@ -14,7 +14,8 @@ interface CardRow {
   updated_at: string;
   content: string | null;
   is_acknowledged: number;
-  is_own_edit: number;
+  edits: string | null;
+  own_fields: string;
 }
 
 function parseCardRow(row: CardRow): LocalCard {
@@ -25,9 +26,10 @@ function parseCardRow(row: CardRow): LocalCard {
       ancestorIds: JSON.parse(row.ancestor_ids) as string[],
       updatedAt: row.updated_at,
       content: JSON.parse(row.content ?? 'null') as CardContent | null,
+      ...(row.edits !== null && { edits: JSON.parse(row.edits) as FieldEdits }),
     },
     isAcknowledged: row.is_acknowledged === 1,
-    isOwnEdit: row.is_own_edit === 1,
+    ownFields: JSON.parse(row.own_fields) as CardField[],
   };
 }
 
@@ -65,14 +67,14 @@ export async function readLocalCard(
 
 export function writeLocalCard(
   { sql, ownerId }: OwnerScope,
-  { version, isAcknowledged, isOwnEdit }: LocalCard,
+  { version, isAcknowledged, ownFields }: LocalCard,
 ): Promise<void> {
   const { content } = version;
   return sql.runStatement(
     `REPLACE INTO cards (
        owner_id, id, version_id, ancestor_ids, updated_at, content, sort_key, is_acknowledged,
-       is_own_edit
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       edits, own_fields
+     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       ownerId,
       version.id,
@@ -82,7 +84,8 @@ export function writeLocalCard(
       content && JSON.stringify(content),
       content && `${content.isFavorite ? 0 : 1}${createSearchKey(content.name)}`,
       Number(isAcknowledged),
-      Number(isOwnEdit),
+      version.edits ? JSON.stringify(version.edits) : null,
+      JSON.stringify(ownFields),
     ],
   );
 }

@@ -9,19 +9,22 @@ import {
   CARD_LIMITS,
   CardImportError,
   createCatimaArchiveInSteps,
-  parseCatimaExportInSteps,
+  parseCardFile,
+  parsePassFile,
   type CardContent,
   type CatimaDetails,
 } from '@guide/core/cards';
 import { getFormatter } from '@guide/core/format';
+import type { Language } from '@guide/core/text';
 import { formatLocalDate } from '@guide/core/time';
 import { getAppLanguage } from '../../../i18n/app-language';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
+import type { OwnerScope } from '../../../storage/owner-scope';
 import type { CardSync } from './card-sync';
 import { listCards } from './card-table';
 import { listMissingPhotos, readPhoto } from './photo-table';
 import type { WalletStore } from './wallet-store';
-import { assertCapacity, writeCardEdit } from './write-card-edit';
+import { assertCapacity, CARD_SIDES, writeCardEdit, type CardInput } from './write-card-edit';
 
 const WARNING_FLAGS = [
   { type: 'numberOnly', flag: 'isBarcodeUnsupported' },
@@ -34,7 +37,7 @@ const PHASE_ENDS = { importParsing: 0.6, importEncoding: 0.8, exportReading: 0.4
 
 export interface CardImportResult {
   addedCount: number;
-  /** Cards that the wallet already held. */
+  /** Cards that the wallet already held, and repeated rows. */
   duplicateCount: number;
   /** What could not be imported as it was, each with the names of the affected cards. */
   warnings: { type: (typeof WARNING_FLAGS)[number]['type']; cardNames: string[] }[];
@@ -44,13 +47,43 @@ function createIdentityKey({ name, barcodeFormat, barcodeValue }: CardContent): 
   return JSON.stringify([name, barcodeFormat, barcodeValue]);
 }
 
-function* readImportedCards(bytes: Uint8Array) {
+function* readImportedCards(bytes: Uint8Array, language: Language) {
   const { importParsing, importEncoding } = PHASE_ENDS;
-  const cards = yield* scaleProgress(parseCatimaExportInSteps(bytes), 0, importParsing);
-  const encodingSteps = mapInSteps(cards, function* ({ photo, ...card }) {
-    return { ...card, photoBase64: photo && (yield* encodeBase64(photo)) };
+  const cards = yield* scaleProgress(parseCardFile(bytes, language), 0, importParsing);
+  const encodingSteps = mapInSteps(cards, function* ({ photo, backPhoto, ...card }) {
+    return {
+      ...card,
+      rowKey: JSON.stringify([card.content, card.details]),
+      photoBase64: photo && (yield* encodeBase64(photo)),
+      backPhotoBase64: backPhoto && (yield* encodeBase64(backPhoto)),
+    };
   });
   return yield* scaleProgress(encodingSteps, importParsing, importEncoding);
+}
+
+/** Rows that differ in anything, such as the note or a photo, are separate cards. */
+function removeRepeatedRows<TRow extends Partial<CardInput> & { rowKey: string }>(
+  rows: TRow[],
+): TRow[] {
+  const rowsByKey = new Map<string, TRow[]>();
+  return rows.filter((row) => {
+    const earlierRows = rowsByKey.get(row.rowKey) ?? [];
+    const isRepeated = earlierRows.some((earlierRow) =>
+      CARD_SIDES.every(
+        ({ base64Key }) => !row[base64Key] || row[base64Key] === earlierRow[base64Key],
+      ),
+    );
+    if (!isRepeated) rowsByKey.set(row.rowKey, [...earlierRows, row]);
+    return !isRepeated;
+  });
+}
+
+async function readPhotoBytes(
+  scope: OwnerScope,
+  photoId?: string,
+): Promise<Uint8Array | undefined> {
+  const photoBase64 = await readPhoto(scope, photoId);
+  return photoBase64 === null ? undefined : runStepsInSlices(decodeBase64(photoBase64));
 }
 
 export function createCardTransfer(
@@ -63,14 +96,31 @@ export function createCardTransfer(
     return getFormatter(getAppLanguage(i18n)).formatDate(date);
   }
 
-  function appendDetails(note: string, { balance, validFrom, expiry }: CatimaDetails): string {
+  function appendDetails(note: string, { balance, validFrom, expiry }: CatimaDetails = {}): string {
     const lines = [
       note,
       balance && i18n.t('wallet:transfer.balance', { balance }),
       validFrom && i18n.t('wallet:transfer.validFrom', { date: formatDetailDate(validFrom) }),
-      expiry && i18n.t('wallet:transfer.expires', { date: formatDetailDate(expiry) }),
+      expiry && i18n.t('wallet:transfer.expires', { date: expiry }),
     ];
     return lines.filter(Boolean).join('\n').slice(0, CARD_LIMITS.maxNoteLength);
+  }
+
+  async function pickFile(): Promise<Uint8Array | null> {
+    const result = await platform.documents.pickDocument(CARD_LIMITS.maxArchiveBytes);
+    if (result.status === 'oversized') {
+      throw new CardImportError(
+        'oversized',
+        `The file exceeds ${CARD_LIMITS.maxArchiveBytes} bytes`,
+      );
+    }
+    return result.status === 'picked' ? result.bytes : null;
+  }
+
+  /** Reads a `.pkpass` file that the user picks, without saving it. Resolves to `null` when the user cancels. */
+  async function pickPass(): Promise<CardContent | null> {
+    const bytes = await pickFile();
+    return bytes && runStepsInSlices(parsePassFile(bytes, getAppLanguage(i18n)));
   }
 
   /**
@@ -78,29 +128,28 @@ export function createCardTransfer(
    * cancels; rejects with `CardImportError` or `CardLimitError`.
    */
   async function importCards(onProgress?: ProgressListener): Promise<CardImportResult | null> {
-    const result = await platform.documents.pickDocument(CARD_LIMITS.maxArchiveBytes);
-    if (result.status === 'cancelled') return null;
-    if (result.status === 'oversized') {
-      throw new CardImportError(
-        'oversized',
-        `The file exceeds ${CARD_LIMITS.maxArchiveBytes} bytes`,
-      );
-    }
-    const importedCards = await runStepsInSlices(readImportedCards(result.bytes), onProgress);
+    const bytes = await pickFile();
+    if (!bytes) return null;
+    const importedCards = await runStepsInSlices(
+      readImportedCards(bytes, getAppLanguage(i18n)),
+      onProgress,
+    );
 
     return runTransaction(async (transaction) => {
       const existingKeys = new Set((await listCards(transaction)).map(createIdentityKey));
-      const newCards = importedCards.filter(
+      const newCards = removeRepeatedRows(importedCards).filter(
         (card) => !existingKeys.has(createIdentityKey(card.content)),
       );
       await assertCapacity(transaction, newCards.length);
-      for (const [index, { content, details, photoBase64 }] of newCards.entries()) {
+      for (const [index, card] of newCards.entries()) {
+        const { content, details, photoBase64, backPhotoBase64 } = card;
         const { importEncoding } = PHASE_ENDS;
         onProgress?.(importEncoding + ((1 - importEncoding) * index) / newCards.length);
         await writeCardEdit(platform, transaction, platform.createUuid(), {
           ...content,
           note: appendDetails(content.note, details),
           photoBase64,
+          backPhotoBase64,
         });
       }
       return {
@@ -125,10 +174,11 @@ export function createCardTransfer(
     const cards = [];
     for (const content of contents) {
       onProgress?.((PHASE_ENDS.exportReading * cards.length) / contents.length);
-      const photoBase64 = await readPhoto(scope, content.photoId);
-      const photo =
-        photoBase64 === null ? undefined : await runStepsInSlices(decodeBase64(photoBase64));
-      cards.push({ content, photo });
+      cards.push({
+        content,
+        photo: await readPhotoBytes(scope, content.photoId),
+        backPhoto: await readPhotoBytes(scope, content.backPhotoId),
+      });
     }
     const archiveSteps = scaleProgress(
       createCatimaArchiveInSteps(cards),
@@ -142,10 +192,13 @@ export function createCardTransfer(
     });
     return {
       missingPhotoCardNames: cards
-        .filter(({ content, photo }) => content.photoId !== undefined && !photo)
+        .filter(
+          ({ content, photo, backPhoto }) =>
+            (content.photoId && !photo) || (content.backPhotoId && !backPhoto),
+        )
         .map(({ content }) => content.name),
     };
   }
 
-  return { importCards, exportCards };
+  return { pickPass, importCards, exportCards };
 }

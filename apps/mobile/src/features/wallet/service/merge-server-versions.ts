@@ -1,6 +1,9 @@
 import {
-  mergeFeedVersion,
-  mergeUploadResult,
+  applyServerVersion,
+  listChangedFields,
+  listLostFields,
+  listPhotoIds,
+  selectFeedAction,
   type CardVersion,
   type LocalCard,
 } from '@guide/core/cards';
@@ -9,13 +12,22 @@ import type { OwnerScope } from '../../../storage/owner-scope';
 import { readLocalCard, readLocalCards, writeLocalCard } from './card-table';
 import { writeConflict } from './conflict-table';
 
-function writeServerVersion(
+async function writeServerVersion(
   scope: OwnerScope,
-  version: CardVersion,
+  serverVersion: CardVersion,
   localCard: LocalCard | undefined,
 ): Promise<void> {
-  const isOwnEdit = localCard?.version.versionId === version.versionId && localCard.isOwnEdit;
-  return writeLocalCard(scope, { version, isAcknowledged: true, isOwnEdit });
+  const fields = localCard ? listLostFields(localCard, serverVersion) : [];
+  if (localCard?.version.content && fields.length > 0) {
+    const { id, versionId, content } = localCard.version;
+    await writeConflict(scope, {
+      id: `${versionId}:${fields.join()}`,
+      cardId: id,
+      content,
+      fields,
+    });
+  }
+  await writeLocalCard(scope, applyServerVersion(localCard, serverVersion));
 }
 
 /** Returns the ids of the cards to upload. A card's absence from a snapshot never deletes it. */
@@ -28,29 +40,29 @@ export async function applyCardChanges(
 
   for (const version of changes.upserts) {
     const localCard = localCards.get(version.id);
-    const action = localCard ? mergeFeedVersion(localCard, version) : 'replace';
+    const action = localCard ? selectFeedAction(localCard, version) : 'replace';
     if (action === 'upload') uploadIds.add(version.id);
-    if (action === 'upload' || action === 'keep') continue;
+    if (action !== 'replace') continue;
 
-    if (localCard && action === 'conflict') await writeConflict(scope, localCard.version);
     await writeServerVersion(scope, version, localCard);
     // A restored server can hold a card without its photo, which only an upload reveals.
-    if (version.content?.photoId === undefined) uploadIds.delete(version.id);
+    if (listPhotoIds(version.content).length === 0) uploadIds.delete(version.id);
   }
   changes.skippedIds?.forEach((id) => uploadIds.delete(id));
   return uploadIds;
 }
 
+/** Resolves to whether the card's content has changed. */
 export async function applyUploadResult(
   scope: OwnerScope,
-  uploadedVersion: CardVersion,
+  { id, versionId, content }: CardVersion,
   serverVersion: CardVersion,
-): Promise<void> {
-  const localCard = await readLocalCard(scope, uploadedVersion.id);
+): Promise<boolean> {
+  const localCard = await readLocalCard(scope, id);
   // An edit made during the request has an upload of its own.
-  if (localCard?.version.versionId !== uploadedVersion.versionId) return;
-  if (mergeUploadResult(localCard, serverVersion) === 'conflict') {
-    await writeConflict(scope, localCard.version);
-  }
+  if (localCard?.version.versionId !== versionId) return false;
   await writeServerVersion(scope, serverVersion, localCard);
+  return content && serverVersion.content
+    ? listChangedFields(content, serverVersion.content).length > 0
+    : content !== serverVersion.content;
 }

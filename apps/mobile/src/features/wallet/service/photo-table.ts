@@ -1,4 +1,8 @@
+import { listPhotoIds, type CardContent } from '@guide/core/cards';
 import type { OwnerScope } from '../../../storage/owner-scope';
+
+/** Photos in base64 by id. This copy outlives the rows, which are deleted with their card. */
+export type CardPhotos = ReadonlyMap<string, string>;
 
 export async function readPhoto(
   { sql, ownerId }: OwnerScope,
@@ -23,12 +27,24 @@ export function writePhoto(
   );
 }
 
-/** Lists the cards whose photo has not been downloaded. */
+export async function readCardPhotos(scope: OwnerScope, card: CardContent): Promise<CardPhotos> {
+  const photos = new Map<string, string>();
+  for (const photoId of listPhotoIds(card)) {
+    const imageBase64 = await readPhoto(scope, photoId);
+    if (imageBase64 !== null) photos.set(photoId, imageBase64);
+  }
+  return photos;
+}
+
+export async function writeCardPhotos(scope: OwnerScope, photos: CardPhotos): Promise<void> {
+  for (const [photoId, imageBase64] of photos) await writePhoto(scope, photoId, imageBase64);
+}
+
+/** Lists the photos that have not been downloaded, each with its card's id. */
 export function listMissingPhotos({ sql, ownerId }: OwnerScope) {
   return sql.selectRows<{ id: string; photoId: string }>(
-    `SELECT id, content ->> 'photoId' AS photoId FROM cards
-     WHERE owner_id = ? AND photoId IS NOT NULL
-       AND photoId NOT IN (SELECT id FROM card_photos WHERE owner_id = ?)
+    `SELECT card_id AS id, photo_id AS photoId FROM card_photo_references
+     WHERE owner_id = ? AND photo_id NOT IN (SELECT id FROM card_photos WHERE owner_id = ?)
      ORDER BY sort_key`,
     [ownerId, ownerId],
   );
@@ -37,9 +53,10 @@ export function listMissingPhotos({ sql, ownerId }: OwnerScope) {
 export function deleteUnreferencedPhotos({ sql, ownerId }: OwnerScope): Promise<void> {
   return sql.runStatement(
     `DELETE FROM card_photos WHERE owner_id = ? AND id NOT IN (
-       SELECT ifnull(content ->> 'photoId', '') FROM cards WHERE owner_id = ?
+       SELECT photo_id FROM card_photo_references WHERE owner_id = ?
        UNION ALL
-       SELECT ifnull(content ->> 'photoId', '') FROM card_conflicts WHERE owner_id = ?
+       SELECT value FROM card_conflicts, json_each(content)
+       WHERE owner_id = ? AND key IN ('photoId', 'backPhotoId')
      )`,
     [ownerId, ownerId, ownerId],
   );

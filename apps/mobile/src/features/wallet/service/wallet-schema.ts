@@ -42,6 +42,18 @@ const MIGRATIONS = [
   REPLACE INTO accounts (id, email) SELECT owner_id, email FROM card_owners;
   INSERT OR IGNORE INTO accounts (id) SELECT user_id FROM outbox;
   DROP TABLE card_owners`,
+  `ALTER TABLE cards ADD COLUMN edits TEXT;
+  ALTER TABLE cards ADD COLUMN own_fields TEXT NOT NULL DEFAULT '[]';
+  UPDATE cards SET own_fields = json_array(
+    'existence', 'name', 'barcode', 'color', 'note', 'isFavorite', 'photoId', 'cardProgramId'
+  ) WHERE is_own_edit;
+  ALTER TABLE cards DROP COLUMN is_own_edit;
+  ALTER TABLE card_conflicts ADD COLUMN fields TEXT NOT NULL
+    DEFAULT '["name","barcode","color","note","isFavorite","photoId","cardProgramId"]';
+  CREATE VIEW card_photo_references AS
+    SELECT owner_id, cards.id AS card_id, content ->> side.value AS photo_id, sort_key, is_acknowledged
+    FROM cards, (SELECT 'photoId' AS value UNION ALL SELECT 'backPhotoId') AS side
+    WHERE photo_id IS NOT NULL`,
 ];
 
 export function migrateWalletTables(database: Database): Promise<void> {

@@ -54,7 +54,11 @@ test('undo restores a deleted card with its photo', async () => {
 test('an offline export restores every card and photo on another phone', async () => {
   const [oldDevice, newDevice] = [createTestDevice(), createTestDevice()];
   const { wallet: oldWallet } = await oldDevice.launchApp();
-  await oldWallet.addCard({ ...createCardContent(), photoBase64: PHOTO_BASE64 });
+  await oldWallet.addCard({
+    ...createCardContent(),
+    photoBase64: PHOTO_BASE64,
+    backPhotoBase64: 'YmFjaw==',
+  });
   await oldWallet.exportCards();
 
   const { wallet } = await newDevice.launchApp();
@@ -63,6 +67,7 @@ test('an offline export restores every card and photo on another phone', async (
   const cards = await wallet.loadAllCards();
   expect(cards).toMatchObject([createCardContent()]);
   expect(await wallet.readPhoto(cards[0]!.photoId!)).toBe(PHOTO_BASE64);
+  expect(await wallet.readPhoto(cards[0]!.backPhotoId!)).toBe('YmFjaw==');
 });
 
 test('an import names undrawable cards, keeps details in the note and is idempotent', async () => {
@@ -76,9 +81,18 @@ test('an import names undrawable cards, keeps details in the note and is idempot
   });
   expect(await importFile(device, csv)).toMatchObject({ addedCount: 0, duplicateCount: 2 });
   expect(await wallet.loadAllCards()).toMatchObject([
-    { note: 'Birthday\nBalance: 5000 HUF\nExpires: 31 Dec 2026' },
+    { note: 'Birthday\nBalance: 5000 HUF', expiryDate: '2026-12-31' },
     { barcodeFormat: 'other', barcodeValue: '42', note: 'Expires: 2027. 05.' },
   ]);
+});
+
+test('identical rows are imported once, and a row with another note is a card of its own', async () => {
+  const device = createTestDevice();
+  await device.launchApp();
+
+  expect(
+    await importFile(device, `${CSV_HEADER}1,Bolt,,,,,7,\n2,Bolt,,,,,7,\n3,Bolt,PIN,,,,7,`),
+  ).toMatchObject({ addedCount: 2, duplicateCount: 1 });
 });
 
 test('an import with a bad row or too many cards adds none', async () => {

@@ -1,12 +1,13 @@
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import type { OwnerScope } from '../../../storage/owner-scope';
+import { startCardBackup } from './card-backup';
 import { startCardSync } from './card-sync';
 import { readLocalCard, type WalletCard } from './card-table';
 import { createCardTransfer } from './card-transfer';
-import { deleteConflict, listConflicts } from './conflict-table';
-import { readPhoto } from './photo-table';
+import { createConflictResolution } from './conflict-resolution';
+import { readCardPhotos, readPhoto, writeCardPhotos } from './photo-table';
 import { migrateWalletTables } from './wallet-schema';
-import { openWalletStore } from './wallet-store';
+import { openWalletStore, type CardSnapshot } from './wallet-store';
 import {
   assertCapacity,
   writeCardEdit,
@@ -14,13 +15,14 @@ import {
   type WalletTransaction,
 } from './write-card-edit';
 
-/** What becomes of the losing edit: it is dropped, replaces the card, or becomes a second card. */
-export type ConflictResolution = 'discard' | 'restore' | 'duplicate';
-
 async function getCard(scope: OwnerScope, cardId: string): Promise<WalletCard> {
   const content = (await readLocalCard(scope, cardId))?.version.content;
   if (!content) throw new Error(`The wallet has no card with id ${cardId}`);
   return { ...content, id: cardId };
+}
+
+async function readSnapshot(scope: OwnerScope, card: WalletCard): Promise<CardSnapshot> {
+  return { card, photos: await readCardPhotos(scope, card) };
 }
 
 /** Every write resolves once it is committed on the device. One that rejects has changed nothing. */
@@ -28,6 +30,7 @@ export async function createWalletService(context: RuntimeContext) {
   const { userDatabase, sync, platform } = context;
   await migrateWalletTables(userDatabase);
   const walletStore = await openWalletStore(context);
+  const { updateBackup } = await startCardBackup(context, walletStore);
   const cardSync = await startCardSync(context, walletStore);
   const { store, getScope, reloadCards } = walletStore;
   const { uploads, runTransaction } = cardSync;
@@ -38,27 +41,50 @@ export async function createWalletService(context: RuntimeContext) {
     }
   }
 
+  /**
+   * Applies `changes` to the card as it is now, which keeps what another device changed since
+   * `snapshot`. A card that was deleted meanwhile is restored from `snapshot`.
+   */
+  const saveCardChanges = ({ card, photos }: CardSnapshot, changes: Partial<CardInput>) =>
+    runTransaction(async (transaction) => {
+      const current = (await readLocalCard(transaction, card.id))?.version.content;
+      if (current && Object.keys(changes).length === 0) return;
+      if (!current) {
+        await assertCapacity(transaction, 1);
+        await writeCardPhotos(transaction, photos);
+      }
+      await writeCardEdit(
+        platform,
+        transaction,
+        card.id,
+        { ...(current ?? card), ...changes },
+        card,
+      );
+    });
+
   return {
     ...createCardTransfer(context, walletStore, cardSync),
+    ...createConflictResolution(context, walletStore, cardSync),
     store,
     /** The outbox entries of cards, then those of photos. Their ids are card ids. */
     uploads,
     synchronizeData: () => sync.runTask(cardSync.synchronizeData),
     retryRejectedUploads: () => runTransaction(enqueueRejectedUploads),
     readPhoto: (photoId: string) => readPhoto(getScope(), photoId),
+    readSnapshot: (card: WalletCard) => readSnapshot(getScope(), card),
+    saveCardChanges,
+    updateBackup,
 
     async loadAllCards(): Promise<readonly WalletCard[]> {
       if (!store.getState().isLoaded) await reloadCards();
       return store.getState().cards;
     },
 
-    /**
-     * Resolves to the card's id; passing that of a deleted card restores it. Rejects with
-     * `CardLimitError` when the wallet is full.
-     */
-    addCard: (input: CardInput, cardId = platform.createUuid()) =>
+    /** Resolves to the card's id. Rejects with `CardLimitError` when the wallet is full. */
+    addCard: (input: CardInput) =>
       runTransaction(async (transaction) => {
         await assertCapacity(transaction, 1);
+        const cardId = platform.createUuid();
         await writeCardEdit(platform, transaction, cardId, input);
         return cardId;
       }),
@@ -76,7 +102,7 @@ export async function createWalletService(context: RuntimeContext) {
         await writeCardEdit(platform, transaction, cardId, null);
         // The deletion frees quota, so an upload that the server rejected may now succeed.
         await enqueueRejectedUploads(transaction);
-        return { card, photoBase64: await readPhoto(transaction, card.photoId) };
+        return readSnapshot(transaction, card);
       });
       if (ownerId === getScope().ownerId) store.setState({ deletion });
     },
@@ -85,21 +111,8 @@ export async function createWalletService(context: RuntimeContext) {
     async undoDeletion(): Promise<void> {
       const { deletion } = store.getState();
       if (!deletion) return;
-      const { card, photoBase64 } = deletion;
-      await runTransaction((transaction) =>
-        writeCardEdit(platform, transaction, card.id, { ...card, photoBase64 }),
-      );
+      await saveCardChanges(deletion, {});
       store.setState({ deletion: null });
     },
-
-    resolveConflict: (conflictId: string, resolution: ConflictResolution) =>
-      runTransaction(async (transaction) => {
-        const conflict = (await listConflicts(transaction)).find(({ id }) => id === conflictId);
-        if (conflict && resolution !== 'discard') {
-          const cardId = resolution === 'restore' ? conflict.cardId : platform.createUuid();
-          await writeCardEdit(platform, transaction, cardId, conflict.content);
-        }
-        await deleteConflict(transaction, conflictId);
-      }),
   };
 }

@@ -3,6 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { listCards, type WalletCard } from './card-table';
 import { listConflicts, type CardConflict } from './conflict-table';
+import type { CardPhotos } from './photo-table';
+
+/** Everything that is needed to restore a card after its deletion. */
+export interface CardSnapshot {
+  card: WalletCard;
+  photos: CardPhotos;
+}
 
 interface WalletState {
   /** Favourites first, then by name. */
@@ -11,7 +18,9 @@ interface WalletState {
   isLoaded: boolean;
   conflicts: readonly CardConflict[];
   /** The latest deletion, while it can be undone. */
-  deletion: { card: WalletCard; photoBase64: string | null } | null;
+  deletion: CardSnapshot | null;
+  /** The latest discarded conflict, while it can be undone. */
+  discardedEdit: { conflict: CardConflict; photos: CardPhotos } | null;
   /** Increases when a photo arrives from the server. */
   downloadedPhotoCount: number;
 }
@@ -25,6 +34,7 @@ export async function openWalletStore({ memberData }: RuntimeContext) {
     isLoaded: false,
     conflicts: [],
     deletion: null,
+    discardedEdit: null,
     downloadedPhotoCount: 0,
   }));
   const enqueueRead = createSerialQueue();

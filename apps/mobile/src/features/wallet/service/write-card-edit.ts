@@ -1,23 +1,27 @@
-import {
-  CARD_LIMITS,
-  cardContentSchema,
-  listAncestorIds,
-  type CardContent,
-} from '@guide/core/cards';
-import { formatTimestamp } from '@guide/core/time';
+import { applyCardEdit, CARD_LIMITS, cardContentSchema, type CardContent } from '@guide/core/cards';
+import { readValue, writeValue } from '@guide/replica/sqlite';
 import type { PlatformServices } from '../../../platform/platform-services';
 import type { OwnerScope } from '../../../storage/owner-scope';
 import type { OutboxTransaction } from '../../../sync/outbox';
 import { listCards, readLocalCard, writeLocalCard } from './card-table';
 import { writePhoto } from './photo-table';
 
+const WRITER_ID_KEY = 'card-writer-id';
+
 /** An outbox entry names only the card, so repeated offline edits cost one upload. */
 export type WalletTransaction = OutboxTransaction<string>;
 
 export interface CardInput extends CardContent {
   /** A new photo, which replaces `photoId`. */
-  photoBase64?: string | null;
+  photoBase64?: string;
+  /** A new photo, which replaces `backPhotoId`. */
+  backPhotoBase64?: string;
 }
+
+export const CARD_SIDES = [
+  { side: 'front', idKey: 'photoId', base64Key: 'photoBase64' },
+  { side: 'back', idKey: 'backPhotoId', base64Key: 'backPhotoBase64' },
+] as const;
 
 export class CardLimitError extends Error {
   override readonly name = 'CardLimitError';
@@ -32,29 +36,37 @@ export async function assertCapacity(scope: OwnerScope, newCardCount: number): P
   }
 }
 
+/** Identifies this installation in the version vectors of its edits. */
+async function loadWriterId({ sql }: OwnerScope, createUuid: () => string): Promise<string> {
+  const storedId = await readValue(sql, WRITER_ID_KEY);
+  if (storedId !== null) return storedId;
+  const writerId = createUuid();
+  await writeValue(sql, WRITER_ID_KEY, writerId);
+  return writerId;
+}
+
 /** Stores a new version of a card and queues its upload. A `null` input is a deletion. */
 export async function writeCardEdit(
   { clock, createUuid }: Pick<PlatformServices, 'clock' | 'createUuid'>,
   transaction: WalletTransaction,
   cardId: string,
   input: CardInput | null,
+  deletedContent?: CardContent,
 ): Promise<void> {
   const content = cardContentSchema.nullable().parse(input);
-  if (content && input?.photoBase64) {
-    content.photoId = createUuid();
-    await writePhoto(transaction, content.photoId, input.photoBase64);
+  for (const { idKey, base64Key } of CARD_SIDES) {
+    if (!content || !input?.[base64Key]) continue;
+    content[idKey] = createUuid();
+    await writePhoto(transaction, content[idKey], input[base64Key]);
   }
-  const baseCard = await readLocalCard(transaction, cardId);
-  await writeLocalCard(transaction, {
-    version: {
-      id: cardId,
-      versionId: createUuid(),
-      ancestorIds: baseCard ? listAncestorIds(baseCard.version) : [],
-      updatedAt: formatTimestamp(clock.getTimeMs()),
-      content,
-    },
-    isAcknowledged: false,
-    isOwnEdit: true,
+  const card = applyCardEdit(await readLocalCard(transaction, cardId), {
+    id: cardId,
+    versionId: createUuid(),
+    content,
+    deletedContent,
+    writerId: await loadWriterId(transaction, createUuid),
+    timeMs: clock.getTimeMs(),
   });
+  await writeLocalCard(transaction, card);
   await transaction.addEntry({ id: cardId, payload: cardId });
 }

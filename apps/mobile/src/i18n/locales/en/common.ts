@@ -49,6 +49,8 @@ export const common = {
     minute: 'Minute',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
     invalidTime: 'Enter a time between 00:00 and 23:59.',
     tooEarly: 'Choose a time after {{limit}}.',
   },

@@ -51,6 +51,8 @@ export const common: typeof en = {
     minute: 'Perc',
     previousMonth: 'Előző hónap',
     nextMonth: 'Következő hónap',
+    previousYear: 'Előző év',
+    nextYear: 'Következő év',
     invalidTime: '00:00 és 23:59 közötti időt adj meg.',
     tooEarly: 'Ennél későbbi időpontot válassz: {{limit}}.',
   },

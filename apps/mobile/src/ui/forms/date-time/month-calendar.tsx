@@ -1,6 +1,8 @@
 import { DAY_MS, fromLocalTimeMs } from '@guide/core/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -10,6 +12,7 @@ import { Text } from '../../text';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET } from '../../theme';
 
 const DAYS_PER_WEEK = 7;
+const MONTHS_PER_YEAR = 12;
 
 /** Each day is its midnight in local time: see `toLocalTimeMs`. */
 interface MonthCalendarProps {
@@ -67,18 +70,33 @@ export function MonthCalendar({ selectedDayMs, minDayMs, onSelect }: MonthCalend
     <View>
       <View style={styles.header}>
         <IconButton
+          icon={ChevronsLeft}
+          label={t('dateTime.previousYear')}
+          isRepeatable
+          isDisabled={getMonthStartMs(nextMonthStartMs, -MONTHS_PER_YEAR) <= minDayMs}
+          onPress={() => setMonthStartMs(getMonthStartMs(monthStartMs, -MONTHS_PER_YEAR))}
+        />
+        <IconButton
           icon={ChevronLeft}
           label={t('dateTime.previousMonth')}
           isDisabled={monthStartMs <= minDayMs}
           isRepeatable
           onPress={() => setMonthStartMs(getMonthStartMs(monthStartMs, -1))}
         />
-        <Text weight="bold">{formatMonth(fromLocalTimeMs(monthStartMs))}</Text>
+        <Text weight="bold" align="center" style={styles.month}>
+          {formatMonth(fromLocalTimeMs(monthStartMs))}
+        </Text>
         <IconButton
           icon={ChevronRight}
           label={t('dateTime.nextMonth')}
           isRepeatable
           onPress={() => setMonthStartMs(nextMonthStartMs)}
+        />
+        <IconButton
+          icon={ChevronsRight}
+          label={t('dateTime.nextYear')}
+          isRepeatable
+          onPress={() => setMonthStartMs(getMonthStartMs(monthStartMs, MONTHS_PER_YEAR))}
         />
       </View>
       <View aria-hidden style={styles.grid}>
@@ -104,6 +122,7 @@ export function MonthCalendar({ selectedDayMs, minDayMs, onSelect }: MonthCalend
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  month: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: SPACING.xs },
   column: { width: '14.28%' },
   day: {

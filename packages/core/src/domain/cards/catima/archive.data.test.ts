@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { getTestDataPath } from '../../../../test/test-data';
-import { createCatimaArchive, parseCatimaExport } from './archive';
+import { parseCatimaExport } from '../card-file';
+import { createCatimaArchive } from './archive';
 
 function importSample(fileName: string) {
   return parseCatimaExport(readFileSync(getTestDataPath(`imports/catima/${fileName}`)));

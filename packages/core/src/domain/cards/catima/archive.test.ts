@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { CARD_LIMITS, cardContentSchema, type CardContent } from '../card';
-import { createCatimaArchive, parseCatimaExport } from './archive';
-import { CardImportError } from './import-error';
+import { parseCatimaExport } from '../card-file';
+import { createCatimaArchive } from './archive';
+import { CardImportError } from '../import-error';
 
 const readFixture = (fileName: string) =>
   new Uint8Array(readFileSync(new URL(`fixtures/${fileName}`, import.meta.url)));
@@ -17,6 +18,7 @@ const EXPORTED_CARDS: CardContent[] = [
     barcodeFormat: 'ean13',
     barcodeValue: '0036000291452',
     isFavorite: true,
+    expiryDate: '2027-10-31',
   },
   {
     ...DEFAULTS,
@@ -80,11 +82,14 @@ test('cards and photos round-trip through export and import', () => {
       isFavorite: fc.boolean(),
     }),
     photo: fc.option(fc.uint8Array({ minLength: 1 }), { nil: undefined }),
+    backPhoto: fc.option(fc.uint8Array({ minLength: 1 }), { nil: undefined }),
   });
   fc.assert(
     fc.property(fc.array(card), (cards) => {
       const importedCards = parseCatimaExport(createCatimaArchive(cards));
-      expect(importedCards.map(({ content, photo }) => ({ content, photo }))).toEqual(cards);
+      expect(
+        importedCards.map(({ content, photo, backPhoto }) => ({ content, photo, backPhoto })),
+      ).toEqual(cards);
     }),
   );
 });
@@ -140,6 +145,28 @@ test.each([
     ).toMatchObject([{ content: { barcodeValue, printedNumber }, isBarcodeUnsupported: false }]);
   },
 );
+
+test.each([
+  ['Bérlet-17', 'QR_CODE', { barcodeEncoding: 'ISO-8859-1' }, false],
+  ['ñ9100771234', 'CODE_128', { barcodeFormat: 'code128' }, false],
+  ['91ò007', 'CODE_128', { barcodeFormat: 'other' }, true],
+])(
+  '%s as %s is drawn as in Catima, or not at all',
+  (value, formatName, content, isBarcodeUnsupported) => {
+    expect(parseCatimaExport(strToU8(`${HEADER}1,A,,${value},${formatName}`))).toMatchObject([
+      { content: { barcodeValue: value, ...content }, isBarcodeUnsupported },
+    ]);
+  },
+);
+
+test('a number like 1.5E+10 is imported from an export, unless a spreadsheet has saved it', () => {
+  const content = { ...EXPORTED_CARDS[4]!, barcodeValue: '1.5E+10' };
+  const archive = createCatimaArchive([{ content }]);
+  const paddedCsv = strFromU8(unzipSync(archive)['catima.csv']!).replace('2', '2,,,');
+
+  expect(parseCatimaExport(archive)).toMatchObject([{ content }]);
+  expect(parseOrGetError(strToU8(paddedCsv))).toMatchObject({ code: 'roundedNumber' });
+});
 
 test('an invalid colour is flagged, unlike a missing one', () => {
   const cards = parseCatimaExport(strToU8('store,cardid,headercolor\nA,1,red\nB,2,\nC,3,-1'));

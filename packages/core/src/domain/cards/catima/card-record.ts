@@ -1,12 +1,21 @@
+import { formatLocalDate, fromLocalTimeMs, HOUR_MS } from '../../../lib/time';
 import {
   BARCODE_SYMBOLOGIES,
   findBarcodeIssue,
   FIXED_DIGIT_COUNTS,
+  getGs1Data,
+  isAscii,
+  selectBarcodeEncoding,
   type Barcode,
   type BarcodeFormat,
 } from '../barcode';
-import { cardContentSchema, selectDefaultCardColor, type CardContent } from '../card';
-import { CardImportError } from './import-error';
+import {
+  cardContentSchema,
+  parseExpiryDate,
+  selectDefaultCardColor,
+  type CardContent,
+} from '../card';
+import { CardImportError } from '../import-error';
 
 /** Catima's columns, and `cardprogramid`, which it ignores. */
 export const CARD_COLUMNS = [
@@ -51,9 +60,10 @@ const LATIN_1 = 'ISO-8859-1';
 
 /** Values that have no property in `CardContent`. */
 export interface CatimaDetails {
-  /** Epoch milliseconds, or the field's text if it is not an integer. So is `expiry`. */
+  /** Epoch milliseconds, or the field's text if it is not an integer. */
   validFrom?: number | string;
-  expiry?: number | string;
+  /** The field's text, if it is not a date. */
+  expiry?: string;
   /** The amount, followed by its currency code unless it counts points. */
   balance?: string;
 }
@@ -75,13 +85,23 @@ const escapeFormula = (text: string) => text.replace(/^(?='*[=+\-@\t\r])/, "'");
 const unescapeFormula = (text: string) => text.replace(/^'(?='*[=+\-@\t\r])/, '');
 
 /** A long number that a spreadsheet has rounded irreversibly, such as 5.99877E+12. */
-const ROUNDED_NUMBER_PATTERN = /^\d[.,]\d+E\+\d+$/;
-
-const isAscii = (text: string) => !/[\u0080-\uffff]/.test(text);
+const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+/** In Code 128, ZXing encodes these as FNC1 to FNC4. */
+const FUNCTION_CHARACTER_PATTERN = /[ñ-ô]/;
 
 function parseIntegerOrText(field: string): number | string | undefined {
   const text = field.trim();
   return /^-?\d{1,14}$/.test(text) ? Number(text) : text || undefined;
+}
+
+function parseExpiry(text: string): string | undefined {
+  // A shorter integer, such as a year or a spreadsheet's day number, is not epoch milliseconds.
+  return parseExpiryDate(/^\d{9,14}$/.test(text) ? formatLocalDate(Number(text)) : text);
+}
+
+/** Noon in Hungary is the same day in nearly every time zone in which Catima may show it. */
+function formatExpiry(expiryDate: string | undefined): string {
+  return expiryDate ? String(fromLocalTimeMs(Date.parse(expiryDate) + 12 * HOUR_MS)) : '';
 }
 
 /** Returns `undefined` unless `field` is an ARGB integer. */
@@ -99,12 +119,26 @@ function findDrawnBarcode(formatName: string, value: string): Barcode | undefine
     (symbology) => CATIMA_FORMAT_NAMES[symbology] === formatName,
   );
   if (!barcodeFormat) return undefined;
+  const hasFunctionCharacter =
+    barcodeFormat === 'code128' && FUNCTION_CHARACTER_PATTERN.test(value);
+  if (hasFunctionCharacter && !getGs1Data({ barcodeFormat, barcodeValue: value })) return undefined;
   // Catima's encoder, ZXing, appends the check digit to an EAN or UPC value that is one digit short.
   const suffixes =
     value.length + 1 === FIXED_DIGIT_COUNTS[barcodeFormat] ? [...'0123456789'] : [''];
   return suffixes
     .map((suffix) => ({ barcodeFormat, barcodeValue: value + suffix }))
     .find((barcode) => !findBarcodeIssue(barcode));
+}
+
+export function assertNumbersNotRounded(record: CardRecord, rowNumber: number): void {
+  for (const columnName of ['cardid', 'barcodeid'] as const) {
+    if (!ROUNDED_NUMBER_PATTERN.test(record[columnName])) continue;
+    throw new CardImportError(
+      'roundedNumber',
+      `Row ${rowNumber}, column ${columnName}: the number is rounded`,
+      { rowNumber, columnName },
+    );
+  }
 }
 
 /**
@@ -121,27 +155,24 @@ export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCa
 
   const valueColumn = record.barcodeid === '' ? 'cardid' : 'barcodeid';
   const value = record[valueColumn];
-  if (ROUNDED_NUMBER_PATTERN.test(value)) rejectField(valueColumn, 'the number is rounded');
-
   const formatName = record.barcodetype.trim().toUpperCase();
   const drawnBarcode = findDrawnBarcode(formatName, value);
   const barcode = drawnBarcode ?? { barcodeFormat: 'other', barcodeValue: value };
-  const isLatin1 =
-    record.barcodeencoding.trim().toUpperCase() === LATIN_1 &&
-    !isAscii(value) &&
-    !/[\u0100-\uffff]/.test(value);
+  const expiry = record.expiry.trim();
+  const expiryDate = parseExpiry(expiry);
   const color = parseColor(record.headercolor);
 
   const result = cardContentSchema.safeParse({
     name: unescapeFormula(record.store),
     ...barcode,
-    ...(isLatin1 && { barcodeEncoding: LATIN_1 }),
+    ...selectBarcodeEncoding(value, record.barcodeencoding),
     ...(record.cardid &&
       record.cardid !== barcode.barcodeValue && { printedNumber: record.cardid }),
     color: color ?? selectDefaultCardColor(record.store.normalize().length),
     note: unescapeFormula(record.note),
     isFavorite: Number(record.starstatus) === 1,
     ...(record.cardprogramid && { cardProgramId: record.cardprogramid }),
+    ...(expiryDate && { expiryDate }),
   });
   if (!result.success) {
     const [issue] = result.error.issues;
@@ -160,7 +191,7 @@ export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCa
     content: result.data,
     details: {
       validFrom: parseIntegerOrText(record.validfrom),
-      expiry: parseIntegerOrText(record.expiry),
+      expiry: expiryDate || expiry === '' ? undefined : expiry,
       balance: hasBalance ? `${record.balance} ${record.balancetype}`.trim() : undefined,
     },
     isBarcodeUnsupported: formatName !== '' && !drawnBarcode,
@@ -174,7 +205,7 @@ export function formatCardRecord(content: CardContent, catimaId: number): CardRe
     store: escapeFormula(content.name),
     note: escapeFormula(content.note),
     validfrom: '',
-    expiry: '',
+    expiry: formatExpiry(content.expiryDate),
     balance: '0',
     balancetype: '',
     // Not escaped: Catima would encode the apostrophe in the barcode.

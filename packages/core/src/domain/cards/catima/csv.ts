@@ -2,13 +2,14 @@ import Papa from 'papaparse';
 import { processChunks, type Steps } from '../../../lib/async';
 import { CARD_LIMITS, type CardContent } from '../card';
 import {
+  assertNumbersNotRounded,
   CARD_COLUMNS,
   formatCardRecord,
   parseCardRecord,
   type CardRecord,
   type CatimaCard,
 } from './card-record';
-import { CardImportError } from './import-error';
+import { CardImportError } from '../import-error';
 
 const FORMAT_VERSION = 2;
 const CARDS_PER_STEP = 50;
@@ -70,6 +71,8 @@ export function* parseCatimaCsv(bytes: Uint8Array): Steps<CatimaCard[]> {
   if (errors[0]) throw createRowError(errors[0].row ?? headerIndex, errors[0].message);
 
   const header = normalizeHeader(rows[headerIndex] ?? []);
+  // A spreadsheet pads the version row to the width of the table.
+  const isUneditedOwnExport = header.includes('cardprogramid') && rows[0]?.length === 1;
   const cards: CatimaCard[] = [];
   for (const [rowIndex, row] of rows.entries()) {
     if (rowIndex <= headerIndex || row.every((cell) => cell.trim() === '')) continue;
@@ -86,6 +89,7 @@ export function* parseCatimaCsv(bytes: Uint8Array): Steps<CatimaCard[]> {
     const record = Object.fromEntries(
       CARD_COLUMNS.map((columnName) => [columnName, row[header.indexOf(columnName)] ?? '']),
     ) as CardRecord;
+    if (!isUneditedOwnExport) assertNumbersNotRounded(record, rowIndex + 1);
     cards.push(parseCardRecord(record, rowIndex + 1));
     yield rowIndex / rows.length;
   }

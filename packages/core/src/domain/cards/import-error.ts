@@ -7,7 +7,10 @@ export type CardImportErrorCode =
   | 'notUtf8'
   | 'unsupportedVersion'
   | 'invalidRow'
-  | 'invalidField';
+  | 'invalidField'
+  | 'roundedNumber'
+  | 'invalidPass'
+  | 'passWithoutBarcode';
 
 interface CardImportErrorOptions extends ErrorOptions {
   /** One-based, as in a spreadsheet. */

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import BarcodeIcon from 'lucide-react-native/icons/barcode';
+import { useTranslation } from 'react-i18next';
+import { Button, getFloatingStyle, useTheme } from '../../ui';
+import { useNearbyCard } from './hooks/use-ordered-cards';
+
+/** Opens the card for the shop at the user's position. It renders nothing when there is none. */
+export function NearbyCardButton({ isFloating }: { isFloating?: boolean }) {
+  const { t } = useTranslation('wallet');
+  const { colors } = useTheme();
+  const card = useNearbyCard();
+  if (!card) return null;
+  return (
+    <Button
+      label={card.name}
+      accessibilityLabel={`${t('offer.show')}: ${card.name}`}
+      icon={BarcodeIcon}
+      variant="secondary"
+      onPress={() => router.push(`/wallet/${card.id}`)}
+      style={isFloating && getFloatingStyle(colors)}
+    />
+  );
+}

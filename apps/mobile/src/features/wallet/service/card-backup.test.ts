@@ -1,0 +1,106 @@
+import { readFile, stat, writeFile } from 'node:fs/promises';
+import { createTestRequest } from '@guide/core/test/parking-fixtures';
+import { expect, test } from 'vitest';
+import { createTestDevice } from '../../../../test/test-device';
+import {
+  copySystemBackup,
+  createCardContent,
+  getBackupPath,
+  PNG_BASE64,
+} from '../../../../test/wallet/wallet-test-support';
+
+const ANDROID_QUOTA_BYTES = 25_000_000;
+
+test('a new phone gets a guest’s cards and photos, and no position, session or search', async () => {
+  const [oldPhone, newPhone] = [createTestDevice(), createTestDevice()];
+  oldPhone.sms.store.setState({ mode: 'unattended' });
+  const { wallet, parking, parkedCar, search } = await oldPhone.launchApp();
+  const position = { lat: 47.123456, lon: 19.05 };
+  await parking.startSession(createTestRequest({ plate: 'AABB123' }));
+  await parkedCar.saveDraft({ position, note: '', photoBase64: null });
+  await search.addRecentDestination({ name: 'Pinty utca', area: 'Budapest', ...position });
+  const id = await wallet.addCard({ ...createCardContent(), photoBase64: PNG_BASE64 });
+  const deletedId = await wallet.addCard(createCardContent({ name: 'Deleted card' }));
+  await wallet.updateBackup();
+  await wallet.updateCard(id, { expiryDate: '2030-01-31', backPhotoBase64: 'YmFjaw==' });
+  await wallet.deleteCard(deletedId);
+
+  await copySystemBackup(oldPhone, newPhone);
+  const runtime = await newPhone.launchApp();
+
+  const { cards } = runtime.wallet.store.getState();
+  expect(cards).toEqual(await wallet.loadAllCards());
+  expect(await runtime.wallet.readPhoto(cards[0]!.photoId!)).toBe(PNG_BASE64);
+  expect(await runtime.wallet.readPhoto(cards[0]!.backPhotoId!)).toBe('YmFjaw==');
+  expect(runtime.parking.store.getState().session).toBeNull();
+  expect(await readFile(getBackupPath(newPhone), 'utf8')).not.toMatch(
+    /47\.123456|AABB123|Pinty utca|Deleted card/,
+  );
+
+  await runtime.wallet.deleteCard(id);
+  expect(await (await newPhone.launchApp()).wallet.loadAllCards()).toEqual([]);
+});
+
+test('a saved card reaches the backup by itself', async () => {
+  const phone = createTestDevice();
+  const { wallet } = await phone.launchApp();
+  await wallet.updateBackup();
+
+  await wallet.addCard(createCardContent({ name: 'Saved card' }));
+
+  await expect.poll(() => readFile(getBackupPath(phone), 'utf8')).toContain('Saved card');
+});
+
+test('above the quota, the backup keeps every card and leaves out the largest photos', async () => {
+  const [oldPhone, newPhone] = [createTestDevice(), createTestDevice()];
+  const { wallet } = await oldPhone.launchApp();
+  for (const megabytes of [9, 8.5, 8, 7.4]) {
+    const photoBase64 = 'A'.repeat(megabytes * 1e6);
+    await wallet.addCard({ ...createCardContent({ name: megabytes.toFixed(1) }), photoBase64 });
+    await wallet.updateBackup();
+  }
+
+  await copySystemBackup(oldPhone, newPhone);
+  const { wallet: newWallet } = await newPhone.launchApp();
+
+  expect((await stat(getBackupPath(oldPhone))).size).toBeLessThan(ANDROID_QUOTA_BYTES);
+  const cards = await newWallet.loadAllCards();
+  const photos = await Promise.all(cards.map(({ photoId }) => newWallet.readPhoto(photoId!)));
+  expect(photos.map((photo) => photo !== null)).toEqual([true, true, true, false]);
+});
+
+test('a restore that fails erases nothing, and is repeated', async () => {
+  const [oldPhone, newPhone] = [createTestDevice(), createTestDevice()];
+  await (await oldPhone.launchApp()).wallet.addCard(createCardContent());
+  await copySystemBackup(oldPhone, newPhone);
+  const { openConnection } = newPhone.databases;
+  const diskFullError = new Error('database or disk is full');
+  newPhone.databases.openConnection = async (databaseName) => {
+    const connection = await openConnection(databaseName);
+    return {
+      ...connection,
+      runStatement: (sql, parameters) =>
+        sql.includes('INTO cards')
+          ? Promise.reject(diskFullError)
+          : connection.runStatement(sql, parameters),
+    };
+  };
+
+  await (await newPhone.launchApp()).wallet.updateBackup();
+  expect(newPhone.reportedErrors.splice(0)).toContain(diskFullError);
+
+  newPhone.databases.openConnection = openConnection;
+  expect(await (await newPhone.launchApp()).wallet.loadAllCards()).toHaveLength(1);
+});
+
+test('a damaged backup does not keep the wallet from opening', async () => {
+  const phone = createTestDevice();
+  await writeFile(getBackupPath(phone), Buffer.alloc(8192, 'x'));
+
+  const { wallet } = await phone.launchApp();
+  await wallet.addCard(createCardContent());
+  await wallet.updateBackup();
+
+  expect(await wallet.loadAllCards()).toHaveLength(1);
+  expect(phone.reportedErrors.splice(0)).not.toEqual([]);
+});
