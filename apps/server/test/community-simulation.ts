@@ -62,7 +62,7 @@ function countMissingGoneVotes({ confirmations, goneVotes }: RoadEvent): number 
 /**
  * Runs two hours through the server's write path, on a `server` that has only the sample dataset.
  * Honest members report the true events and vote on random ones. The hostile accounts act as one: they
- * spend every "gone" vote that the server accepts on the events that need the fewest, and report and
+ * spend every "gone" vote that the server accepts on events that need at most three, and report and
  * confirm false closures. No moderator acts until the end, and then undoes the whole queue at once.
  */
 export async function simulateCommunity(server: TestServer, options: SimulationOptions) {
@@ -123,7 +123,7 @@ export async function simulateCommunity(server: TestServer, options: SimulationO
 
   async function sendHostileVotes(): Promise<void> {
     const targets = listActiveEvents()
-      .filter(({ isAttacked }) => !isAttacked)
+      .filter(({ event, isAttacked }) => !isAttacked && event.confirmations <= event.goneVotes)
       .sort(
         (first, second) => countMissingGoneVotes(first.event) - countMissingGoneVotes(second.event),
       );

@@ -17,7 +17,7 @@ export function UnusualActivity() {
   const list = useUnusualActivity();
   if (!list?.totalCount) return null;
   return (
-    <Accordion>
+    <Accordion styles={{ content: { padding: 'var(--mantine-spacing-sm) 0' } }}>
       <Accordion.Item value="contributors">
         <Accordion.Control icon={<ShieldAlert size={20} />} bg="var(--mantine-color-warning-light)">
           <b>{t('contributors.unusualActivity')}</b>{' '}

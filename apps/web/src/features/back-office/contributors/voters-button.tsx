@@ -32,7 +32,7 @@ function VotersDialog({ eventId, subject, onClose }: VotersProps & { onClose: ()
 }
 
 /** Opens the list of an event's reporters and voters. */
-export function VotersButton({ size, ...props }: VotersProps & Pick<ButtonProps, 'size'>) {
+export function VotersButton({ size = 'sm', ...props }: VotersProps & Pick<ButtonProps, 'size'>) {
   const { t } = useTranslation('backOffice');
   return (
     <DialogButton label={t('contributors.voters')} size={size}>
