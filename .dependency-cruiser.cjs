@@ -45,6 +45,7 @@ module.exports = {
       'notification-preferences',
       'wallet',
       'places',
+      'club',
       'promotions',
       'road-events',
       'submissions',

@@ -43,7 +43,7 @@ test('a member who turns fashion off gets no fashion push @acceptance-11', async
 
   await app.launch('/discover', { notifications: { permission: 'denied' } });
   await getButton(page, 'Promotions').click();
-  await getButton(page, 'Get notified').click();
+  await getButton(page, 'Choose categories').click();
   await expect(getVisibleText(page, 'Notifications are turned off')).toBeVisible();
   await setSwitch('Police check', false);
   await app.signIn('member@example.com');
@@ -70,6 +70,11 @@ test('a member who turns fashion off gets no fashion push @acceptance-11', async
   await app.synchronizeData();
   const rows = getButton(page, 'Fűzfa Divat');
   await expect(rows).toHaveText([/Futócipők/]);
+  await getButton(page, 'Choose categories').click();
+  await setSwitch('Sport', false);
+  await goBack(page);
+  await expect(getVisibleText(page, 'What are you interested in?')).toBeVisible();
+  await expect(rows).toHaveCount(0);
   await page.getByRole('searchbox').fill('oszi KABAT');
   await getButton(page, 'Show all categories').click();
   await expect(rows).toHaveText([/Őszi kabátok/]);

@@ -61,8 +61,10 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     });
 
     await getButton(page, 'Set hours by day').click();
-    await fillFields(page, { Opens: '830', Closes: '18' });
-    await getButton(page, 'Done').click();
+    await fillFields(page, { Opens: '830', Closes: '6' });
+    await getButton(page, 'Done').dblclick();
+    await expect(getButton(page, '08:30 until 06:00 the next day')).toBeVisible();
+    await getButton(page, '08:30–18:00').click();
     await expect(getButton(page, 'Friday')).toContainText('08:30–18:00');
 
     const fileChooser = page.waitForEvent('filechooser');
@@ -71,6 +73,15 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await (await fileChooser).setFiles({ name: 'shop.jpg', mimeType: 'image/jpeg', buffer });
     await expect(getButton(page, 'Remove photo 1')).toBeVisible();
     await expectNoSeriousAxeViolations(page);
+
+    await getButton(page, 'Preview').click();
+    const preview = page.getByRole('dialog');
+    await expect(preview).toContainText(/Nyárfa Butik.*Minden ruhára.*Friday.*08:30–18:00/);
+    await expect(preview.getByRole('img', { name: 'Photo 1' })).toHaveJSProperty(
+      'naturalWidth',
+      64,
+    );
+    await preview.getByRole('button', { name: 'Close' }).click();
     await getButton(page, 'Send for review').click();
     await expect(getButton(page, 'Nyárfa Butik')).toContainText('Waiting to send');
     await owner.setNetwork('online');
@@ -95,7 +106,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
   await test.step('the customer gets the push, and finds the page and the feed', async () => {
     await customer.launch('/promotions', { position: POSITIONS.demoDriveStart });
     await customer.signIn('customer@example.com');
-    await getButton(customer.page, 'Get notified').click();
+    await getButton(customer.page, 'Choose categories').click();
     await customer.page.getByRole('switch', { name: 'Fashion' }).click();
     await expect(customer.page.getByRole('switch', { name: 'Fashion' })).toBeChecked();
     await goBack(customer.page);
@@ -128,7 +139,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await openPushMessage(owner, 'Add a phone number');
     await getButton(page, /Rejected.*Add a phone number/).click();
     await getButton(page, 'Correct and resend').click();
-    await fillFields(page, { Phone: '+1 202 555 0142' });
+    await fillFields(page, { Phone: '+1 202 555 0142 / +1 202 555 0143' });
     await expect(getVisibleText(page, 'Reason: Add a phone number')).toBeVisible();
     await getButton(page, 'Send for review').click();
     await expect(getButton(page, 'Shop changes')).toContainText('Pending');
@@ -142,6 +153,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
   await test.step('the approved edit appears, and an ended promotion disappears', async () => {
     await approveQueueItem('Nyárfa Butik');
     await expectNoSeriousAxeViolations(page);
+    await expect(getVisibleText(page, 'Sent to 1 member')).toBeVisible();
     await getButton(page, 'End promotion: Tavaszi vásár').click();
     await clickButton(page, 'End promotion');
     await expect(getVisibleText(page, 'Nothing is running')).toBeVisible();
@@ -150,5 +162,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await customer.synchronizeData();
     await expect(getVisibleText(customer.page, 'Csak kabátokra')).toBeVisible();
     await expect(getVisibleText(customer.page, 'Tavaszi vásár')).toBeHidden();
+    await getButton(customer.page, 'Call').click();
+    await expect(getButton(customer.page, '+1 202')).toHaveText([/0142$/, /0143$/]);
   });
 });

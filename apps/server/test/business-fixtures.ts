@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { cardRequestRoutes } from '@guide/core/contracts/club';
+import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/contracts/club';
+import type { CardProgram } from '@guide/core/club';
 import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
 import { notificationRoutes } from '@guide/core/contracts/notifications';
 import { photoRoutes } from '@guide/core/contracts/photos';
@@ -77,10 +78,21 @@ export function publishListing(
   return publishContent(owner, moderator, { type: 'listing', listing: createListing(overrides) });
 }
 
+/** Resolves to the id of the new card programme. */
+export async function publishCardProgram(
+  moderator: Client,
+  overrides: Partial<CardProgram> = {},
+): Promise<string> {
+  const id = randomUUID();
+  const body = { name: 'Útitárs Klub', description: '', color: '#14603C', ...overrides };
+  await moderator.api.request(cardProgramRoutes.saveProgram, { params: { id }, body });
+  return id;
+}
+
 /** Resolves to the id of the open request. */
 export async function requestCard(member: Client, id: string = randomUUID()): Promise<string> {
   const body = { id, name: 'Test Member', postalAddress: '1051 Budapest, Fő utca 1.' };
-  return (await member.api.request(cardRequestRoutes.createRequest, { body })).request.id;
+  return (await member.api.request(cardRequestRoutes.createRequest, { body })).request!.id;
 }
 
 export function createImage(width = 64, height = 48) {

@@ -155,6 +155,7 @@ export async function prepareMemberActivity(server: TestServer, moderator: TestM
 
   // These name an id, but apply only to the caller's own rows.
   const callerScopedRequests = [
+    prepareRequest(cardRequestRoutes.cancelRequest, { params: { id: ids.cardRequest }, query: {} }),
     prepareRequest(roadEventRoutes.withdrawReport, { params: { id: ids.report } }),
     prepareRequest(roadEventRoutes.getVote, { params: { id: votedEvent.id } }),
     prepareRequest(vehicleRoutes.deleteVehicle, { params: { id: ids.vehicle }, query: {} }),

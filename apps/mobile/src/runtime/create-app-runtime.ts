@@ -1,4 +1,5 @@
 import { createAccountService } from '../features/account/runtime';
+import { createCardRequestService } from '../features/club/runtime';
 import { createDriveService } from '../features/drive/runtime';
 import {
   createPreferenceService,
@@ -24,6 +25,7 @@ async function createFeatureServices(context: RuntimeContext) {
   const parkedCar = await createParkedCarService(context);
   return {
     account: await createAccountService(context),
+    cardRequests: await createCardRequestService(context),
     roadEvents,
     drive,
     parking,

@@ -1,11 +1,13 @@
 import type { Clock } from '@guide/core/time';
 import {
   findPlaces,
+  readCardPartners,
   readPlaceCells,
   readEvents,
   readPlace,
   readPlaces,
   searchPlaces,
+  type CardPartnerQuery,
   type PlaceQuery,
   type PlaceSearchQuery,
   type PlaceCellQuery,
@@ -21,6 +23,7 @@ export function createPlaceRepository(database: Database, clock: Clock) {
     getPlaces: (ids: readonly string[]) => readPlaces(database, ids),
     findPlaces: (query: PlaceQuery) => findPlaces(database, query),
     searchPlaces: (query: PlaceSearchQuery) => searchPlaces(database, query),
+    listCardPartners: (query: CardPartnerQuery) => readCardPartners(database, query),
     listCells: (query: PlaceCellQuery) => readPlaceCells(database, query),
     /** Lists the events and notices that have not ended. */
     listEvents: () => readEvents(database, clock.getTimeMs()),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccountContext } from '../features/account/context';
+import { CardRequestContext } from '../features/club/context';
 import { DriveContext } from '../features/drive/context';
 import { PreferenceContext } from '../features/notification-preferences/context';
 import { ParkedCarContext } from '../features/parked-car/context';
@@ -31,7 +32,11 @@ export function RuntimeProvider({
                   <WalletContext value={runtime.wallet}>
                     <ParkedCarContext value={runtime.parkedCar}>
                       <TripContext value={runtime.trip}>
-                        <SearchContext value={runtime.search}>{children}</SearchContext>
+                        <SearchContext value={runtime.search}>
+                          <CardRequestContext value={runtime.cardRequests}>
+                            {children}
+                          </CardRequestContext>
+                        </SearchContext>
                       </TripContext>
                     </ParkedCarContext>
                   </WalletContext>

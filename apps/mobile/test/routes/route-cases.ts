@@ -6,6 +6,7 @@ type RouteCase = [expectedText: string, params?: Record<string, string>];
 /** Returns the cases of each file in src/app: at least one, and one for each parameter it reads. */
 export function createRouteCases({
   cardId,
+  cardProgramId,
   carParkId,
   reportId,
   roadEventId,
@@ -39,7 +40,8 @@ export function createRouteCases({
     '/business/shops/[id]': [['Published promotion', { id: shopId }]],
     '/car': [['Behind the bakery']],
     '/car-parks': [['Listed car park']],
-    '/card-request': [['Postal address']],
+    '/card-request': [['Own shop']],
+    '/card-request/form': [['Postal address', { cardProgramId }]],
     '/cards': [['Own card']],
     '/categories/[category]': [['Own shop', { category: 'shop' }]],
     '/cycling': [['Published bike tour']],

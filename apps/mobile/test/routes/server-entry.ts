@@ -7,8 +7,10 @@ import {
   createPromotionContent,
   createRoadEventClient,
   loadSampleDataset,
+  publishCardProgram,
   publishContent,
   publishListing,
+  savePromotionCategories,
   startTestServer,
   submitContent,
   uploadPhoto,
@@ -30,11 +32,14 @@ function createEventContent(kind: 'attraction' | 'cycling', name: string): Submi
   return { type: 'event', event: { ...commonFields, kind, name, startAt, endAt } };
 }
 
+await savePromotionCategories(member, ['fashion']);
+const cardProgramId = await publishCardProgram(moderator);
 const shopId = await publishListing(member, moderator, {
   name: 'Own shop',
   hours: 'Mo-Fr 08:00-18:00',
   phone: '+1 202 555 0150',
   discountPercent: 10,
+  acceptedCardProgramIds: [cardProgramId],
   photos: [await uploadPhoto(member)],
 });
 const carParkId = await publishListing(await server.createMember(), moderator, {
@@ -53,6 +58,7 @@ const records = {
   url: server.url,
   email: member.user.email,
   shopId,
+  cardProgramId,
   carParkId,
   roadEventId: (
     await createRoadEventClient(server).sendReport({ type: 'accident', note: 'One lane is closed' })

@@ -61,6 +61,10 @@ export const CARD_SAMPLES = [
   defineSample(cardRequestRoutes.createRequest, () => ({
     body: { id: randomUUID(), ...REQUEST_CONTENT },
   })),
+  defineSample(cardRequestRoutes.cancelRequest, () => ({
+    params: { id: randomUUID() },
+    query: { version: 1 },
+  })),
   defineSample(cardRequestRoutes.listRequests, () => ({ query: { status: 'sent' as const } })),
   defineSample(cardRequestRoutes.decideRequest, async (context) => {
     const id = randomUUID();

@@ -6,7 +6,13 @@ import {
   cardRequestDecisionSchema,
   cardRequestSchema,
 } from '../domain/club';
-import { expectedVersionSchema, idParamsSchema } from '../lib/schemas';
+import {
+  changeVersionSchema,
+  expectedVersionSchema,
+  idParamsSchema,
+  itemVersionsSchema,
+  uuidSchema,
+} from '../lib/schemas';
 import { defineRoute } from './api';
 import { defineFeedRoute } from './feeds';
 import { pageQuerySchema, pageSchema } from './paging';
@@ -47,25 +53,45 @@ const requestFilterSchema = pageQuerySchema.extend({
 });
 export type CardRequestFilter = z.infer<typeof requestFilterSchema>;
 
-const moderatedRequestSchema = cardRequestSchema.extend({ email: z.string() });
+const moderatedRequestSchema = cardRequestSchema.extend({ email: z.string(), version: z.string() });
 export type ModeratedCardRequest = z.infer<typeof moderatedRequestSchema>;
 
+const ownRequestsSchema = z.object({
+  requests: z.array(cardRequestSchema),
+  versions: itemVersionsSchema,
+});
+
 export const cardRequestRoutes = {
-  /** Problem code: `card-request-open`. */
+  /** Problem codes: `card-request-open`, `already-decided`. */
   createRequest: defineRoute({
     method: 'POST',
     path: '/card-requests',
-    summary: 'Request a discount card',
+    summary: 'Request a discount card, or correct the open request with this id',
     access: 'member',
-    body: cardRequestContentSchema.extend({ id: z.uuid() }),
-    response: z.object({ request: cardRequestSchema }),
+    body: cardRequestContentSchema.extend({ id: uuidSchema, version: changeVersionSchema }),
+    response: ownRequestsSchema.extend({
+      /** Absent only if `version` is older than the cancellation of the request. */
+      request: cardRequestSchema.optional(),
+    }),
+  }),
+  /** Problem code: `already-decided`. */
+  cancelRequest: defineRoute({
+    method: 'DELETE',
+    path: '/card-requests/:id',
+    summary: 'Cancel the open card request of the caller, and erase its address',
+    access: 'member',
+    params: idParamsSchema,
+    query: z.object({
+      version: z.coerce.number<number>().pipe(changeVersionSchema.unwrap()).optional(),
+    }),
+    response: ownRequestsSchema,
   }),
   listOwnRequests: defineRoute({
     method: 'GET',
     path: '/card-requests',
     summary: 'List the card requests of the caller, newest first',
     access: 'member',
-    response: z.object({ requests: z.array(cardRequestSchema) }),
+    response: ownRequestsSchema,
   }),
   listRequests: defineRoute({
     method: 'GET',
@@ -84,7 +110,7 @@ export const cardRequestRoutes = {
     body: requestFilterSchema.omit({ offset: true }),
     response: z.object({ requests: z.array(moderatedRequestSchema) }),
   }),
-  /** Problem code: `already-decided`. */
+  /** Problem codes: `already-decided`, `item-changed`, `card-number-in-use`, `unknown-card-program`. */
   decideRequest: defineRoute({
     method: 'POST',
     path: '/moderation/card-requests/:id/decision',

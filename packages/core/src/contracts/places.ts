@@ -20,4 +20,11 @@ export const placeRoutes = {
     access: 'member',
     response: z.object({ places: z.array(managedPlaceSchema) }),
   }),
+  listFormerPlaces: defineRoute({
+    method: 'GET',
+    path: '/account/former-places',
+    summary: "List the live listings that another member's claim took over from the caller",
+    access: 'member',
+    response: z.object({ places: z.array(placeSchema) }),
+  }),
 };

@@ -8,6 +8,15 @@ import { pageQuerySchema, pageSchema } from './paging';
 
 export const promotionRoutes = {
   listChanges: defineFeedRoute('promotions', 'public', promotionSchema),
+  listRecipientCounts: defineRoute({
+    method: 'GET',
+    path: '/account/promotions',
+    summary: "List how many members each of the caller's announced promotions was sent to",
+    access: 'member',
+    response: z.object({
+      promotions: z.array(z.object({ id: z.string(), recipientCount: z.int().min(0) })),
+    }),
+  }),
   endPromotion: defineRoute({
     method: 'DELETE',
     path: '/promotions/:id',

@@ -29,10 +29,14 @@ const IS_CELL_OF_DELETED_PLACE_SQL = `
     WHERE OLD.end_ms IS NULL
   )`;
 
+/** A query must repeat this condition to use its partial index. */
+export const ACCEPTS_CARDS_SQL = `instr(record, '"acceptedCardProgramIds"') > 0`;
+
 // `places` holds only what queries filter and sort by, so that a scan reads few pages. Triggers
 // derive `place_words` and `place_cells` from it. Events expire, so they are not counted in cells.
 const SCHEMA_SQL = `
   CREATE TABLE place_records (key INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, record TEXT NOT NULL);
+  CREATE INDEX place_records_with_cards ON place_records (key) WHERE ${ACCEPTS_CARDS_SQL};
 
   CREATE TABLE places (
     key INTEGER PRIMARY KEY,

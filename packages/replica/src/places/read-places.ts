@@ -1,7 +1,9 @@
+import { getDistanceMeters, RADIANS_PER_DEGREE, type Coordinates } from '@guide/core/geo';
 import type { EventItem, Place } from '@guide/core/places';
 import type { SqlExecutor } from '../sqlite/database';
 import type { SqlValue } from '../sqlite/database-driver';
 import { selectJsonArray } from '../sqlite/select-json-array';
+import { ACCEPTS_CARDS_SQL } from './place-table';
 
 export type EventPlace = Place & { event: EventItem };
 
@@ -45,5 +47,31 @@ export async function readEvents(executor: SqlExecutor, timeMs: number): Promise
   );
   return events.sort(
     (first, second) => Date.parse(first.event.startAt) - Date.parse(second.event.startAt),
+  );
+}
+
+export interface CardPartnerQuery {
+  programId: string;
+  origin: Coordinates;
+  limit: number;
+}
+
+/** Returns the nearest places that accept the card programme `programId`, nearest first. */
+export async function readCardPartners(
+  executor: SqlExecutor,
+  { programId, origin, limit }: CardPartnerQuery,
+): Promise<Place[]> {
+  const places = await readRecords(
+    executor,
+    `WHERE key IN (
+       SELECT key FROM (
+         SELECT key, (record ->> 'lat') - ? AS north, ((record ->> 'lon') - ?) * ? AS east
+         FROM place_records
+         WHERE ${ACCEPTS_CARDS_SQL} AND ? IN (SELECT value FROM json_each(record, '$.acceptedCardProgramIds')))
+       ORDER BY north * north + east * east LIMIT ?)`,
+    [origin.lat, origin.lon, Math.cos(origin.lat * RADIANS_PER_DEGREE), programId, limit],
+  );
+  return places.sort(
+    (first, second) => getDistanceMeters(origin, first) - getDistanceMeters(origin, second),
   );
 }

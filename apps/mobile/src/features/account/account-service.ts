@@ -31,6 +31,7 @@ export async function createAccountService(context: RuntimeContext) {
 
   return {
     profileStore: profile.store,
+    synchronizeProfile: profile.synchronizeData,
     requestSignInCode: (email: string) =>
       api.request(authRoutes.createCode, { body: { email, language: getAppLanguage(i18n) } }),
     signIn: (email: string, code: string) =>

@@ -12,8 +12,8 @@ export type LeisureCategory = 'attraction' | 'cycling';
 const SECTIONS = ['notices', 'ongoing', 'upcoming'] as const;
 
 function getSection({ event }: EventPlace, timeMs: number): (typeof SECTIONS)[number] {
-  if (event.kind === 'org_notice') return 'notices';
-  return Date.parse(event.startAt) <= timeMs ? 'ongoing' : 'upcoming';
+  if (Date.parse(event.startAt) > timeMs) return 'upcoming';
+  return event.kind === 'org_notice' ? 'notices' : 'ongoing';
 }
 
 interface EventFeedProps {
@@ -50,11 +50,11 @@ export function EventFeed({ category, onShowPlaces }: EventFeedProps) {
     <FlashList
       data={items}
       keyExtractor={({ place }) => place.id}
-      getItemType={({ section }) => section}
+      getItemType={({ place }) => place.event.kind}
       renderItem={({ item: { place, section, isFirstInSection } }) => (
         <>
           {isFirstInSection && <SectionHeading title={t(`feed.${section}`)} />}
-          {section === 'notices' ? (
+          {place.event.kind === 'org_notice' ? (
             <NoticeRow place={place} />
           ) : (
             <EventRow place={place} timeMs={timeMs} />

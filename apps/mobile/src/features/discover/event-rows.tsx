@@ -45,6 +45,7 @@ export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number 
 }
 
 export function NoticeRow({ place }: { place: EventPlace }) {
+  const { formatPeriod } = useCompactDateFormatter();
   const styles = useStyles();
   return (
     <ListRow
@@ -56,6 +57,9 @@ export function NoticeRow({ place }: { place: EventPlace }) {
       }
       onPress={() => openPlace(place.id)}
     >
+      <Text variant="caption" weight="medium" color="primary">
+        {formatPeriod(place.event)}
+      </Text>
       <Text variant="caption" color="textMuted" numberOfLines={3}>
         {place.description}
       </Text>

@@ -7,14 +7,20 @@ describe('getContactLinks', () => {
     [{ phone: '+36 1 234-5678' }, 'tel:+3612345678'],
     [{ phone: '(+36) 30/123 4567' }, 'tel:+36301234567'],
     [{ phone: '+36 (0)1 234 5678' }, 'tel:+3612345678'],
-    [{ phone: '+36 1 234 5678; +36 1 876 5432' }, 'tel:+3612345678'],
-    [{ phone: '06 1 234 5678, 06 1 876 5432' }, 'tel:0612345678'],
     [{ phone: '107' }, 'tel:107'],
     [{ website: 'www.example.com/patika' }, 'https://www.example.com/patika'],
     [{ website: 'HTTP://example.com' }, 'http://example.com'],
     [{ email: 'info@example.com' }, 'mailto:info@example.com'],
   ])('opens %j as %s', (place, expectedUrl) => {
     expect(getContactLinks(place)).toMatchObject([{ url: expectedUrl }]);
+  });
+
+  it.each([
+    ['+36 1 234 5678; +36 1 876 5432', ['tel:+3612345678', 'tel:+3618765432']],
+    ['06 1 234 5678, 06 1 876 5432', ['tel:0612345678', 'tel:0618765432']],
+    ['06 1 234 5678 / 06 30 123 4567', ['tel:0612345678', 'tel:06301234567']],
+  ])('offers each number of %j', (phone, expectedUrls) => {
+    expect(getContactLinks({ phone }).map(({ url }) => url)).toEqual(expectedUrls);
   });
 
   it.each([

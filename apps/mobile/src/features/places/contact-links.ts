@@ -1,7 +1,6 @@
-import type { Place } from '@guide/core/places';
+import { parsePhoneNumbers, type Place } from '@guide/core/places';
 import { z } from 'zod';
 
-const MAX_PHONE_DIGIT_COUNT = 15;
 const webUrlSchema = z.url({ protocol: /^https?$/, hostname: /\./ });
 const emailSchema = z.email();
 
@@ -11,14 +10,6 @@ export interface ContactLink {
   text: string;
   /** Always a tel, http, https or mailto URL. */
   url: string;
-}
-
-function createPhoneUrl(text: string): string | null {
-  const [firstNumber = ''] = /\+?[\d(][\d ()./-]*/.exec(text.replace('(+', '+')) ?? [];
-  const dialString = firstNumber.replace('(0)', '').replace(/[^\d+]/g, '');
-  return dialString.length >= 3 && dialString.length <= MAX_PHONE_DIGIT_COUNT + 1
-    ? `tel:${dialString}`
-    : null;
 }
 
 function createWebUrl(text: string): string | null {
@@ -34,19 +25,22 @@ function createEmailUrl(text: string): string | null {
 }
 
 const URL_FACTORIES = [
-  ['phone', createPhoneUrl],
   ['website', createWebUrl],
   ['email', createEmailUrl],
 ] as const;
 
 /**
- * Returns the contacts that are safe to open. OpenStreetMap separates several values with
- * semicolons; the first is used.
+ * Returns the contacts that are safe to open: every phone number, and the first website and e-mail
+ * address. OpenStreetMap separates several values with semicolons.
  */
 export function getContactLinks(place: Pick<Place, ContactLink['type']>): ContactLink[] {
-  return URL_FACTORIES.flatMap(([type, createUrl]) => {
+  const phoneLinks = parsePhoneNumbers(place.phone ?? '').map(
+    ({ text, dialString }): ContactLink => ({ type: 'phone', text, url: `tel:${dialString}` }),
+  );
+  const otherLinks = URL_FACTORIES.flatMap(([type, createUrl]) => {
     const text = place[type]?.split(';')[0]?.trim();
     const url = text ? createUrl(text) : null;
     return text && url ? [{ type, text, url }] : [];
   });
+  return [...phoneLinks, ...otherLinks];
 }

@@ -3,6 +3,7 @@ export { useOwnBank } from './banks/use-own-bank';
 export { CardProgramLogo } from './card-program-logo';
 export type { Destination } from './destination/destination';
 export { DestinationScreen } from './destination/destination-screen';
+export { PlaceContent } from './detail/place-detail';
 export { PlaceScreen } from './detail/place-screen';
 export { DiscountFigure } from './discount-figure';
 export { useEvents } from './hooks/use-events';

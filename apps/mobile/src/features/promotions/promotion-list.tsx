@@ -1,6 +1,7 @@
 import { PROMOTION_CATEGORIES, type PromotionCategory } from '@guide/core/promotions';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -31,18 +32,14 @@ export function PromotionList({
   const { formatDistance } = useFormatter();
   const refreshAction = useAsyncAction(onRefresh);
 
-  const allOption = {
-    filter: 'all',
-    label: t('filters.all'),
-    categories: PROMOTION_CATEGORIES,
+  const preferredOption = {
+    filter: 'preferred',
+    label: t('filters.preferred'),
+    categories: preferredCategories,
   } as const;
   const options = [
-    {
-      filter: 'preferred',
-      label: t('filters.preferred'),
-      categories: preferredCategories,
-    } as const,
-    allOption,
+    preferredOption,
+    { filter: 'all', label: t('filters.all'), categories: PROMOTION_CATEGORIES } as const,
     ...PROMOTION_CATEGORIES.filter((category) =>
       items.some(({ promotion }) => promotion.category === category),
     ).map((category) => ({
@@ -50,8 +47,8 @@ export function PromotionList({
       label: t(`categories.${category}`),
       categories: [category],
     })),
-  ].filter(({ categories }) => categories.length > 0);
-  const selectedOption = options.find(({ filter }) => filter === selectedFilter) ?? allOption;
+  ];
+  const selectedOption = options.find(({ filter }) => filter === selectedFilter) ?? preferredOption;
   const visibleItems = filterFeedItems(items, selectedOption.categories, searchText);
 
   /** Keeps the search text if it matches in another category. */
@@ -75,8 +72,9 @@ export function PromotionList({
       </SearchBar>
       {visibleItems.length === 0 ? (
         <EmptyState
-          icon={SearchX}
-          title={t('noMatch')}
+          {...(selectedOption.categories.length === 0
+            ? { icon: Tags, title: t('noCategories.title'), message: t('noCategories.message') }
+            : { icon: SearchX, title: t('noMatch') })}
           action={{ label: t('showAll'), onPress: widenSearch }}
         />
       ) : (

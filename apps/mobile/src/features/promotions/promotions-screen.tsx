@@ -46,9 +46,7 @@ export function PromotionsScreen() {
         hasOptedIn && <IconButton icon={Bell} label={t('preferences')} onPress={openPreferences} />
       }
       footer={
-        !hasOptedIn && (
-          <Button variant="secondary" icon={Bell} label={t('optIn')} onPress={openPreferences} />
-        )
+        !hasOptedIn && <Button icon={Bell} label={t('preferences')} onPress={openPreferences} />
       }
     >
       {items.length === 0 ? (

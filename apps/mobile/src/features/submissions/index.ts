@@ -2,7 +2,7 @@ export { CategoryField } from './form/category-field';
 export { LocationFields, useInitialPin } from './form/location-fields';
 export { SubmissionForm } from './form/submission-form';
 export { SubmissionLoader } from './form/submission-loader';
-export { usePhotoUri } from './form/use-photo-uri';
+export { usePhotoUri, usePhotoUris } from './form/use-photo-uris';
 export { SubmissionList } from './list/submission-list';
 export { SubmissionStatus } from './list/submission-status';
 export { SubmissionsScreen } from './list/submissions-screen';

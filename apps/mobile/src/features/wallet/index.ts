@@ -1,4 +1,3 @@
-export { CardRequestScreen } from './card-request/card-request-screen';
 export { CardConflictsScreen } from './conflicts-screen';
 export { CardScreen } from './detail/card-screen';
 export { AddCardScreen } from './form/add-card-screen';

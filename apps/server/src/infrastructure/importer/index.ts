@@ -2,3 +2,4 @@ export * from './create-importer';
 export * from './import-target';
 export type { ImportNotice, ImportPlan } from './plan-import';
 export { assignCandidates } from './match-records';
+export { keepEdits, listDifferences } from './merge-columns';

@@ -3,7 +3,12 @@ import { cardProgramRoutes as routes } from '@guide/core/contracts/club';
 import { eq } from 'drizzle-orm';
 import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
 import { assertExpectedVersion, computeVersion } from '../../infrastructure/content-version';
-import { createReadOnlyView, isAnyOf, type Transaction } from '../../infrastructure/database';
+import {
+  createReadOnlyView,
+  isAnyOf,
+  type SqlExecutor,
+  type Transaction,
+} from '../../infrastructure/database';
 import {
   lockFeed,
   publishFeedChanges,
@@ -19,7 +24,11 @@ import { cardPrograms } from './tables';
 export const cardProgramView = createReadOnlyView(cardPrograms);
 
 function convertToCardProgram(row: typeof cardPrograms.$inferSelect): CardProgram {
-  return { ...row, logoPhotoId: row.logoPhotoId ?? undefined };
+  return {
+    ...row,
+    logoPhotoId: row.logoPhotoId ?? undefined,
+    isExternal: row.isExternal || undefined,
+  };
 }
 
 export const cardProgramFeed: PublicFeed<CardProgram> = {
@@ -31,11 +40,16 @@ export const cardProgramFeed: PublicFeed<CardProgram> = {
   },
 };
 
+export async function listCardProgramIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.select({ id: cardPrograms.id }).from(cardPrograms);
+  return rows.map(({ id }) => id);
+}
+
 export async function saveCardProgram(
   transaction: Transaction,
   program: CardProgram,
 ): Promise<void> {
-  const { logoPhotoId = null } = program;
+  const { logoPhotoId = null, isExternal = false } = program;
   await lockFeed(transaction, cardProgramFeed);
   if (logoPhotoId && (await transaction.$count(photoView, eq(photoView.id, logoPhotoId))) === 0) {
     throw new ProblemError(422, 'unknown-photo', `logoPhotoId ${logoPhotoId} does not exist`);
@@ -43,7 +57,7 @@ export async function saveCardProgram(
   await transaction
     .insert(cardPrograms)
     .values(program)
-    .onConflictDoUpdate({ target: cardPrograms.id, set: { ...program, logoPhotoId } });
+    .onConflictDoUpdate({ target: cardPrograms.id, set: { ...program, logoPhotoId, isExternal } });
   await publishFeedChanges(transaction, cardProgramFeed, [program.id]);
 }
 

@@ -1,6 +1,4 @@
-import type { CardRequest } from '@guide/core/club';
 import { cardRequestRoutes as routes, type CardRequestFilter } from '@guide/core/contracts/club';
-import { formatTimestamp } from '@guide/core/time';
 import { and, asc, desc, eq } from 'drizzle-orm';
 import { createAuditedHandler, recordAuditEntry } from '../../infrastructure/audit';
 import {
@@ -9,31 +7,16 @@ import {
   selectPage,
   type SqlExecutor,
 } from '../../infrastructure/database';
-import { ProblemError, type Router } from '../../infrastructure/http';
+import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { lockUser, matchSameMailbox, userView } from '../accounts';
 import { decideCardRequest } from './decide-card-request';
+import { convertToCardRequest, getContentVersion } from './own-requests';
 import { cardRequests } from './tables';
 
 export const cardRequestView = createReadOnlyView(cardRequests);
 
 type CardRequestRow = typeof cardRequests.$inferSelect;
-
-function convertToCardRequest({ userId, reason, ...row }: CardRequestRow): CardRequest {
-  return { ...row, reason: reason ?? undefined };
-}
-
-export async function listOwnRequests(
-  executor: SqlExecutor,
-  userId: string,
-): Promise<CardRequest[]> {
-  const rows = await executor
-    .select()
-    .from(cardRequests)
-    .where(eq(cardRequests.userId, userId))
-    .orderBy(desc(eq(cardRequests.status, 'requested')), desc(cardRequests.createdAt));
-  return rows.map(convertToCardRequest);
-}
 
 function selectRequests(executor: SqlExecutor, { status, search }: CardRequestFilter) {
   const { id, name, postalAddress, createdAt } = cardRequests;
@@ -47,37 +30,12 @@ function selectRequests(executor: SqlExecutor, { status, search }: CardRequestFi
 }
 
 function convertToModeratedRequest(row: { request: CardRequestRow; email: string }) {
-  return { ...convertToCardRequest(row.request), email: row.email };
+  const request = convertToCardRequest(row.request);
+  return { ...request, email: row.email, version: getContentVersion(request) };
 }
 
 export function registerCardRequestRoutes(router: Router, context: ServerContext): void {
   const { database, clock } = context;
-
-  router.registerRoute(routes.createRequest, ({ body, caller }) =>
-    database.transaction(async (transaction) => {
-      await lockUser(transaction, caller.id);
-      const { id, userId, status } = cardRequests;
-      const isOpen = and(matchSameMailbox(userId, caller.id), eq(status, 'requested'));
-      if ((await transaction.$count(cardRequests, isOpen)) === 0) {
-        await transaction
-          .insert(cardRequests)
-          .values({ ...body, userId: caller.id, createdAt: formatTimestamp(clock.getTimeMs()) })
-          .onConflictDoNothing();
-      }
-      // A retry finds its row too.
-      const [row] = await transaction
-        .select()
-        .from(cardRequests)
-        .where(and(eq(id, body.id), eq(userId, caller.id)));
-      if (row) return { request: convertToCardRequest(row) };
-      const detail = `The mailbox of member ${caller.id} has an open request`;
-      throw new ProblemError(409, 'card-request-open', detail);
-    }),
-  );
-
-  router.registerRoute(routes.listOwnRequests, async ({ caller }) => ({
-    requests: await listOwnRequests(database, caller.id),
-  }));
 
   router.registerRoute(routes.listRequests, async ({ query }) => {
     const { matches, order } = selectRequests(database, query);

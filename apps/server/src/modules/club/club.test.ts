@@ -9,6 +9,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import {
   findPublicRecord,
   getProblemCode,
+  publishCardProgram,
   publishListing,
   registerDevice,
   requestCard,
@@ -20,12 +21,7 @@ const server = await startTestServer();
 afterAll(() => server.stopServer());
 const moderator = await server.createMember({ role: 'moderator' });
 
-async function createProgram(logoPhotoId?: string): Promise<string> {
-  const id = randomUUID();
-  const body = { name: 'Útitárs Klub', description: '', color: '#14603C', logoPhotoId };
-  await moderator.api.request(cardProgramRoutes.saveProgram, { params: { id }, body });
-  return id;
-}
+const createProgram = (logoPhotoId?: string) => publishCardProgram(moderator, { logoPhotoId });
 
 function decideRequest(id: string, body: CardRequestDecision): Promise<void> {
   return moderator.api.request(cardRequestRoutes.decideRequest, { params: { id }, body });
@@ -66,6 +62,61 @@ describe('card requests', () => {
     expect(await member.api.request(cardRequestRoutes.listOwnRequests, {})).toMatchObject({
       requests: [{ status: 'requested' }, { status: 'rejected', reason: 'Incomplete address' }],
     });
+  });
+
+  it('stores a correction, and rejects a decision or a change that did not see the other', async () => {
+    const member = await server.createMember();
+    const id = await requestCard(member);
+    const readRequest = async () => {
+      const query = { search: member.user.email };
+      return (await moderator.api.request(cardRequestRoutes.listRequests, { query })).requests[0]!;
+    };
+    const card = {
+      status: 'sent',
+      cardProgramId: await createProgram(),
+      cardNumber: '1001',
+    } as const;
+    const outdatedVersion = (await readRequest()).version;
+    const body = { id, name: 'Test Member', postalAddress: '6720 Szeged, Kárász utca 2.' };
+
+    await member.api.request(cardRequestRoutes.createRequest, { body });
+
+    const request = await readRequest();
+    expect(request).toMatchObject({ ...body, correctedAt: expect.any(String) });
+    expect(
+      await getProblemCode(decideRequest(id, { ...card, expectedVersion: outdatedVersion })),
+    ).toBe('item-changed');
+    await decideRequest(id, { ...card, expectedVersion: request.version });
+    const lateRequests = [
+      member.api.request(cardRequestRoutes.createRequest, { body }),
+      requestCard(member, id),
+      member.api.request(cardRequestRoutes.cancelRequest, { params: { id }, query: {} }),
+    ];
+    expect(await Promise.all(lateRequests.map(getProblemCode))).toEqual([
+      null,
+      'already-decided',
+      'already-decided',
+    ]);
+  });
+
+  it('gives a number of a programme to one member, who can receive it again', async () => {
+    const members = [await server.createMember(), await server.createMember()];
+    const ids = await Promise.all(members.map((member) => requestCard(member)));
+    const card = {
+      status: 'sent',
+      cardProgramId: await createProgram(),
+      cardNumber: 'AB-1234',
+    } as const;
+
+    const problemCodes = await Promise.all([
+      getProblemCode(decideRequest(ids[0]!, card)),
+      getProblemCode(decideRequest(ids[1]!, { ...card, cardNumber: 'ab1234' })),
+    ]);
+
+    expect(problemCodes.filter(Boolean)).toEqual(['card-number-in-use']);
+    const holderIndex = problemCodes.indexOf(null);
+    await decideRequest(await requestCard(members[holderIndex]!), card);
+    await decideRequest(ids[1 - holderIndex]!, { ...card, cardProgramId: await createProgram() });
   });
 
   it('lists one page of the matching requests, and exports them all', async () => {

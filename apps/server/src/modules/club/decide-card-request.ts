@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { CardRequestDecision } from '@guide/core/club';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { ModeratorRequest } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
 import { ProblemError } from '../../infrastructure/http';
+import { createKeyedHash } from '../../infrastructure/keyed-hash';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { addIssuedCard } from '../cards';
 import { enqueuePush, type PushContent } from '../push';
+import { convertToCardRequest, getContentVersion } from './own-requests';
 import { cardPrograms, cardRequests } from './tables';
 
 function createDecisionPush(decision: CardRequestDecision): Pick<PushContent, 'path' | 'texts'> {
@@ -38,18 +40,32 @@ function createDecisionPush(decision: CardRequestDecision): Pick<PushContent, 'p
 /** The number is stored in the wallet only, where it is encrypted. */
 async function issueCard(
   transaction: Transaction,
-  userId: string,
+  { id, userId }: { id: string; userId: string },
   { cardProgramId, cardNumber }: { cardProgramId: string; cardNumber: string },
   context: ServerContext,
 ): Promise<void> {
+  // The lock serializes the checks of `cardNumber` within a programme.
   const [program] = await transaction
     .select()
     .from(cardPrograms)
-    .where(eq(cardPrograms.id, cardProgramId));
+    .where(eq(cardPrograms.id, cardProgramId))
+    .for('update');
   if (!program) {
     const detail = `cardProgramId ${cardProgramId} does not exist`;
     throw new ProblemError(422, 'unknown-card-program', detail);
   }
+
+  const normalizedNumber = cardNumber.replaceAll('-', '').toUpperCase();
+  const { tokenSecret } = context.settings;
+  const cardNumberHash = createKeyedHash(tokenSecret, 'card-number', program.id, normalizedNumber);
+  const isConflict = and(
+    eq(cardRequests.cardNumberHash, cardNumberHash),
+    ne(cardRequests.userId, userId),
+  );
+  if ((await transaction.$count(cardRequests, isConflict)) > 0)
+    throw new ProblemError(409, 'card-number-in-use', 'cardNumber was sent to another member');
+  await transaction.update(cardRequests).set({ cardNumberHash }).where(eq(cardRequests.id, id));
+
   const { name, color } = program;
   const barcode = { barcodeFormat: 'code128', barcodeValue: cardNumber } as const;
   const card = { id: randomUUID(), userId, cardProgramId, name, color, ...barcode };
@@ -77,7 +93,12 @@ export async function decideCardRequest(
     throw new ProblemError(409, 'already-decided', `Card request ${id} is not open`);
 
   const { userId } = decidedRequest;
-  if (decision.status === 'sent') await issueCard(transaction, userId, decision, context);
+  if (decision.status === 'sent') {
+    const version = getContentVersion(convertToCardRequest(decidedRequest));
+    if ((decision.expectedVersion ?? version) !== version)
+      throw new ProblemError(409, 'item-changed', `expectedVersion of request ${id} is outdated`);
+    await issueCard(transaction, decidedRequest, decision, context);
+  }
   await enqueuePush(
     transaction,
     { userId, channel: 'moderation', ...createDecisionPush(decision) },

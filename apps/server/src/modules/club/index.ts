@@ -1,13 +1,14 @@
 import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import type { ServerModule } from '../../server-module';
 import { cardProgramFeed, registerCardProgramRoutes } from './card-programs';
-import { listOwnRequests, registerCardRequestRoutes } from './card-requests';
+import { registerCardRequestRoutes } from './card-requests';
+import { listOwnRequests, registerOwnRequestRoutes } from './own-requests';
 
-export { cardProgramView } from './card-programs';
+export { cardProgramView, listCardProgramIds } from './card-programs';
 export { cardRequestView } from './card-requests';
 
 export const clubModule: ServerModule = {
-  routeGroups: [registerCardProgramRoutes, registerCardRequestRoutes],
+  routeGroups: [registerCardProgramRoutes, registerOwnRequestRoutes, registerCardRequestRoutes],
   publicFeeds: [cardProgramFeed],
   exportAccountData: async (userId, { database }) => ({
     cardRequests: await listOwnRequests(database, userId),

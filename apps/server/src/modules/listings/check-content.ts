@@ -1,6 +1,11 @@
-import { extractListing, isAdvertisingAllowed, type Listing } from '@guide/core/places';
+import {
+  extractListing,
+  isAdvertisingAllowed,
+  listChangedFields,
+  type Listing,
+} from '@guide/core/places';
 import { isPromotionActive } from '@guide/core/promotions';
-import type { SubmissionContent } from '@guide/core/submissions';
+import { applyRevision, type SubmissionContent } from '@guide/core/submissions';
 import type { Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../../infrastructure/database';
@@ -8,7 +13,6 @@ import { createNotFoundError, ProblemError } from '../../infrastructure/http';
 import { cardProgramView } from '../club';
 import { photoView } from '../photos';
 import { convertToPlace, findPlace } from '../places';
-import { listChangedFields } from './rebase-content';
 
 interface PhotoOwners {
   authorId: string;
@@ -59,7 +63,7 @@ export function assertEventNotEnded({ endAt }: { endAt: string }, clock: Clock):
     throw new ProblemError(422, 'already-ended', `endAt ${endAt} is in the past`);
 }
 
-async function getLivePlace(transaction: Transaction, id: string) {
+export async function getLivePlace(transaction: Transaction, id: string) {
   const place = await findPlace(transaction, id);
   if (place?.status !== 'live') throw createNotFoundError('Place', id);
   return place;
@@ -92,12 +96,10 @@ export async function checkContent(
       return { title: content.listing.name };
     case 'revision': {
       const place = await getOwnedPlace(transaction, content.placeId, authorId);
-      await assertListingReferences(transaction, content.listing, { authorId, place });
       const liveListing = extractListing(convertToPlace(place));
-      return {
-        title: content.listing.name,
-        changedFields: listChangedFields(liveListing, content.listing),
-      };
+      const listing = applyRevision(liveListing, content);
+      await assertListingReferences(transaction, listing, { authorId, place });
+      return { title: listing.name, changedFields: listChangedFields(liveListing, listing) };
     }
     case 'claim': {
       const place = await getLivePlace(transaction, content.placeId);

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { placeModerationRoutes as routes } from '@guide/core/contracts/place-moderation';
-import { extractListing, type PlaceContent } from '@guide/core/places';
+import { extractListing, listChangedFields, type PlaceContent } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
 import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
 import type { SqlExecutor, Transaction } from '../../infrastructure/database';
@@ -11,15 +12,13 @@ import {
   createPlace,
   findPlace,
   getPlaceVersion,
-  isClaimed,
   placeFeed,
-  revertTransfer,
+  recordCorrection,
 } from '../places';
-import { endPromotions } from '../promotions';
 import { recordRemoval, recordRestoration, recordRevocation } from '../submissions';
 import { assertEventNotEnded, assertListingReferences } from './check-content';
 import { editPlace } from './publish-content';
-import { listChangedFields } from './rebase-content';
+import { undoClaim } from './transfer-listing';
 
 async function getPlace(executor: SqlExecutor, id: string) {
   const row = await findPlace(executor, id);
@@ -49,12 +48,14 @@ async function savePlace(
   }
   // An event that ended while it was being extended returns.
   const status = row.status === 'removed' ? row.status : 'live';
-  await editPlace(transaction, { ...values, status }, clock);
+  await editPlace(transaction, { ...values, status, claims: recordCorrection(row, values) }, clock);
   const place = convertToPlace(row);
-  const changedFields = listChangedFields<PlaceContent>(
-    { ...extractListing(place), carPark: place.carPark, event: place.event },
-    content,
-  );
+  const changedFields = [
+    ...listChangedFields(extractListing(place), content),
+    ...(['carPark', 'event'] as const).filter(
+      (field) => !isDeepStrictEqual(place[field], content[field]),
+    ),
+  ];
   return { action: 'place.update', details: { name, changedFields } };
 }
 
@@ -101,12 +102,11 @@ async function revokeClaim(
 ) {
   await lockFeed(transaction, placeFeed);
   const row = await getPlace(transaction, id);
-  if (row.ownerId !== body.ownerId || !isClaimed(row)) {
+  if (row.ownerId !== body.ownerId || !row.claims) {
     const detail = `ownerId ${body.ownerId} has no claim on place ${id}`;
     throw new ProblemError(409, 'already-decided', detail);
   }
-  await endPromotions(transaction, 'placeId', id);
-  await revertTransfer(transaction, row);
+  await undoClaim(transaction, row, body.ownerId, clock);
   await recordRevocation(transaction, { id, title: row.name, ...body }, clock);
   return { action: 'place.revoke-claim', reason: body.reason, details: { name: row.name } };
 }

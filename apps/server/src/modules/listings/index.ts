@@ -2,7 +2,7 @@ import { and, eq, not } from 'drizzle-orm';
 import { lockFeed } from '../../infrastructure/feeds';
 import type { ServerModule } from '../../server-module';
 import { deletePhotos, photoView } from '../photos';
-import { placeFeed, releaseOwnedPlaces } from '../places';
+import { eraseOwner, placeFeed } from '../places';
 import { endPromotions } from '../promotions';
 import { recordErasure } from '../submissions';
 import { registerPlaceEditRoutes } from './edit-routes';
@@ -10,6 +10,7 @@ import { prunePhotosJob, retireEventsJob } from './jobs';
 import { IS_ATTACHED } from './photo-references';
 import { registerPhotoRoutes } from './photo-routes';
 import { registerSubmitRoute } from './submit-content';
+import { undoClaim } from './transfer-listing';
 
 export { publishContent } from './publish-content';
 export { rebaseContent } from './rebase-content';
@@ -20,10 +21,11 @@ export const listingsModule: ServerModule = {
   routeGroups: [registerSubmitRoute, registerPlaceEditRoutes, registerPhotoRoutes],
   jobs: [prunePhotosJob, retireEventsJob],
   accountHookLock: 'places',
-  async deleteAccountData(transaction, userId) {
+  async deleteAccountData(transaction, userId, { clock }) {
     await lockFeed(transaction, placeFeed);
-    await endPromotions(transaction, 'authorId', userId);
-    const deletedPlaces = await releaseOwnedPlaces(transaction, userId);
+    await endPromotions(transaction, { authorId: userId });
+    const { claimedPlaces, deletedPlaces } = await eraseOwner(transaction, userId);
+    for (const row of claimedPlaces) await undoClaim(transaction, row, userId, clock);
     for (const { id } of deletedPlaces) await recordErasure(transaction, id);
     await deletePhotos(transaction, and(eq(photoView.authorId, userId), not(IS_ATTACHED)));
   },

@@ -19,3 +19,8 @@ export const IS_SUBMITTED = sql`EXISTS (
   WHERE ${submissionView.authorId} = ${photoView.authorId} AND ${IS_UNPUBLISHED}
     AND (${submissionView.content} -> 'listing' -> 'photos' ? ${photoView.id}::text
       OR ${submissionView.content} -> 'tariff' ->> 'photoId' = ${photoView.id}::text))`;
+
+/** A claimant has replaced the photo, and undoing the claim brings it back. */
+export const IS_REPLACED = sql`EXISTS (
+  SELECT FROM ${placeView} WHERE ${placeView.claims} @> jsonb_build_array(jsonb_build_object(
+    'replacedValues', jsonb_build_object('photos', jsonb_build_array(${photoView.id})))))`;

@@ -12,6 +12,7 @@ import { formatTimestamp } from '@guide/core/time';
 import fc from 'fast-check';
 import { afterAll, assert, describe, expect, it } from 'vitest';
 import {
+  approveSubmission,
   createListing,
   createPromotionContent,
   findPublicRecord,
@@ -150,13 +151,16 @@ describe('revoking a claim', () => {
   it('restores an imported listing, ends its promotions and gives the claimant the reason', async () => {
     const id = await importPlaces('locksmith', [{ phone: '+36 1 555 0100' }]);
     const importedPlace = await findPlace(id);
-    const claimant = await claimAndRevise(id, { name: 'Renamed', discountPercent: 50 });
+    const claimant = await claimAndRevise(id, {
+      name: 'Renamed',
+      category: 'pharmacy',
+      discountPercent: 50,
+    });
     const promotionId = await publishContent(claimant, moderator, createPromotionContent(id));
 
     await revokeClaim(id, claimant.user.id);
 
-    const { lat, lon } = createListing();
-    expect(await findPlace(id)).toEqual({ ...importedPlace, lat, lon });
+    expect(await findPlace(id)).toEqual(importedPlace);
     expect(
       await findPublicRecord(server, promotionRoutes.listChanges, promotionId),
     ).toBeUndefined();
@@ -179,6 +183,36 @@ describe('revoking a claim', () => {
     expect(places).toMatchObject([{ place: { id } }]);
     expect(await claimant.api.request(placeRoutes.listOwnPlaces, {})).toEqual({ places: [] });
   });
+});
+
+describe("a moderator's correction of the phone number", () => {
+  const [wrongPhone, phone] = ['+36 1 555 0100', '+36 1 555 0199'];
+  const listing = createListing({ phone: wrongPhone, hours: '24/7', description: 'New' });
+
+  it.each(['revision', 'listing', 'changedFields'])(
+    'survives an outdated form that relies on its %s',
+    async (base) => {
+      const owner = await server.createMember();
+      const placeId = await publishListing(owner, moderator, { phone: wrongPhone });
+      const revision = { type: 'revision', placeId, listing } as const;
+      const revisionId = await submitContent(owner, {
+        ...revision,
+        listing: { ...listing, description: '' },
+      });
+      await savePlace(placeId, createListing({ phone }));
+      const body = {
+        revision: { content: revision, replacesId: revisionId },
+        listing: { content: { type: 'listing', listing }, replacesId: placeId },
+        changedFields: { content: { ...revision, changedFields: ['hours', 'description'] } },
+      }[base];
+
+      const id = randomUUID();
+      await owner.api.request(submissionRoutes.createSubmission, { body: { ...body, id } });
+      await approveSubmission(moderator, id);
+
+      expect(await findPlace(placeId)).toMatchObject({ phone, hours: '24/7', description: 'New' });
+    },
+  );
 });
 
 describe('an import', () => {

@@ -2,9 +2,10 @@ import type { SubmissionContent } from '@guide/core/submissions';
 import type { Clock } from '@guide/core/time';
 import type { Transaction } from '../../infrastructure/database';
 import { grantBusinessRole } from '../accounts';
-import { createPlace, findPlace, transferPlace, updatePlace } from '../places';
-import { createPromotion, endPromotions, republishPromotions } from '../promotions';
-import { checkContent } from './check-content';
+import { createPlace, recordCorrection, recordOwnerEdit, updatePlace } from '../places';
+import { createPromotion, republishPromotions } from '../promotions';
+import { checkContent, getLivePlace } from './check-content';
+import { applyClaim } from './transfer-listing';
 
 /** A promotion is public only while its place may advertise, so both feeds change together. */
 export const editPlace: typeof updatePlace = async (transaction, changes, clock) => {
@@ -36,21 +37,29 @@ export async function publishContent(
       return grantBusinessRole(transaction, authorId);
     }
     case 'revision': {
-      const { discountPercent = null, ...listing } = content.listing;
-      return editPlace(transaction, { ...listing, id: content.placeId, discountPercent }, clock);
+      const row = await getLivePlace(transaction, content.placeId);
+      const changes = {
+        ...content.listing,
+        discountPercent: content.listing.discountPercent ?? null,
+      };
+      const claims = recordOwnerEdit(row, changes);
+      return editPlace(transaction, { ...changes, id: row.id, claims }, clock);
     }
-    case 'claim':
-      await transferPlace(transaction, { id: content.placeId, ownerId: authorId }, clock);
-      await endPromotions(transaction, 'placeId', content.placeId);
-      return grantBusinessRole(transaction, authorId);
+    case 'claim': {
+      const row = await getLivePlace(transaction, content.placeId);
+      return applyClaim(transaction, row, authorId, clock);
+    }
     case 'tariff': {
-      const {
-        placeId,
-        tariff: { tariffPerHour, tariffNote },
-      } = content;
-      const { hasFee, ...previous } = (await findPlace(transaction, placeId))?.carPark ?? {};
+      const row = await getLivePlace(transaction, content.placeId);
+      const { tariffPerHour, tariffNote } = content.tariff;
+      const { hasFee, ...previous } = row.carPark ?? {};
       const carPark = { ...previous, tariffPerHour, tariffNote: tariffNote || undefined };
-      return editPlace(transaction, { id: placeId, carPark }, clock);
+      // The moderator has checked another member's tariff against the photo of the board.
+      const origin =
+        row.ownerId === authorId
+          ? { claims: recordOwnerEdit(row, { carPark }) }
+          : { claims: recordCorrection(row, { carPark }), isEditedByModerator: true };
+      return editPlace(transaction, { id: row.id, carPark, ...origin }, clock);
     }
     case 'promotion': {
       const { promotion, placeId } = content;

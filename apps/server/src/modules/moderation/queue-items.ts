@@ -4,7 +4,7 @@ import { and, eq, not, type SQL } from 'drizzle-orm';
 import { computeVersion } from '../../infrastructure/content-version';
 import { getViewColumns, selectPage, type SqlExecutor } from '../../infrastructure/database';
 import { userView } from '../accounts';
-import { cardProgramView } from '../club';
+import { listCardProgramIds } from '../club';
 import { rebaseContent } from '../listings';
 import { convertToPlace, getPlaceVersion, placeView } from '../places';
 import { convertToModeratedRoadEvent, getReviewVersion, roadEventView } from '../road-events';
@@ -29,8 +29,7 @@ export async function listQueueItems(
     .leftJoin(roadEventView, and(eq(roadEventView.id, submissionView.subjectId), IS_ROAD_REVIEW))
     .where(and(IS_PENDING, condition));
   const { rows, ...page } = await selectPage(executor, matches, [submissionView.sequence], offset);
-  const programs = await executor.select({ id: cardProgramView.id }).from(cardProgramView);
-  const programIds = programs.map(({ id }) => id);
+  const programIds = await listCardProgramIds(executor);
 
   const items = rows.map(({ submission, author, placeRow, eventRow }) => {
     const place = placeRow

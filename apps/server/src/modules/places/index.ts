@@ -2,7 +2,8 @@ import type { ServerModule } from '../../server-module';
 import { listOwnPlaces, registerPlaceListRoutes } from './list-routes';
 import { placeFeed } from './place-feed';
 
-export * from './ownership';
+export { recordCorrection, recordOwnerEdit } from './claims';
+export { eraseOwner, revertTransfer, transferPlace } from './ownership';
 export { convertToPlace, placeFeed } from './place-feed';
 export * from './place-importer';
 export { createPlaceSearch } from './place-matcher';

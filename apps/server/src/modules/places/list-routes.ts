@@ -5,7 +5,7 @@ import { matchSearchWords, selectPage, type Database } from '../../infrastructur
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
-import { isClaimed } from './ownership';
+import { matchPreviousOwner } from './ownership';
 import { convertToPlace } from './place-feed';
 import { PLACE_SEARCH_COLUMNS, places, type PlaceRow } from './tables';
 
@@ -33,6 +33,12 @@ export function registerPlaceListRoutes(router: Router, { database }: ServerCont
     places: await listOwnPlaces(database, caller.id),
   }));
 
+  router.registerRoute(placeRoutes.listFormerPlaces, async ({ caller: { id } }) => {
+    const isFormer = and(matchPreviousOwner(id), ne(places.ownerId, id), eq(places.status, 'live'));
+    const rows = await database.select().from(places).where(isFormer).orderBy(places.name);
+    return { places: rows.map(convertToPlace) };
+  });
+
   router.registerRoute(placeModerationRoutes.searchPlaces, async ({ query }) => {
     const { search, category, ownerId, status = 'live', offset } = query;
     const isMatch = and(
@@ -52,7 +58,7 @@ export function registerPlaceListRoutes(router: Router, { database }: ServerCont
       places: rows.map(({ place, owner }) => ({
         ...convertToManagedPlace(place),
         owner,
-        isClaimed: isClaimed(place),
+        isClaimed: place.claims !== null,
       })),
     };
   });

@@ -1,67 +1,76 @@
-import { extractListing } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
-import { eq } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
 import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
-import { convertToPlace, placeFeed, updatePlaceRows } from './place-feed';
-import { findPlace, updatePlace } from './place-store';
-import { places, type OwnerTexts, type PlaceRow } from './tables';
+import { getProhibitedColumns, omitPreviousOwner } from './claims';
+import { placeFeed, updatePlaceRows } from './place-feed';
+import { updatePlace } from './place-store';
+import { places, type PlaceRow } from './tables';
 
-/** Restores `unclaimedTexts`, and clears the owner with their photos and discounts. */
-async function releasePlace(transaction: Transaction, row: PlaceRow): Promise<void> {
-  await updatePlaceRows(transaction, eq(places.id, row.id), {
-    ...row.unclaimedTexts,
-    ownerId: null,
-    previousOwnerId: null,
-    unclaimedTexts: null,
-    photos: null,
-    discountText: null,
-    discountPercent: null,
-    acceptedCardProgramIds: null,
-    removalReason: null,
-    isEdited: row.isEditedByModerator,
-  });
-}
-
-function extractOwnerTexts(row: PlaceRow): OwnerTexts {
-  const listing = extractListing(convertToPlace(row));
-  const { name, address, description, phone, website, email, hours } = listing;
-  return { name, address, description, phone, website, email, hours };
+export function matchPreviousOwner(previousOwnerId: string): SQL {
+  return sql`${places.claims} @> ${JSON.stringify([{ previousOwnerId }])}`;
 }
 
 export async function transferPlace(
   transaction: Transaction,
-  { id, ownerId }: { id: string; ownerId: string },
+  row: PlaceRow,
+  ownerId: string,
   clock: Clock,
 ): Promise<void> {
-  const row = await findPlace(transaction, id);
-  const unclaimedTexts = row?.ownerId === null ? extractOwnerTexts(row) : undefined;
-  await updatePlace(
-    transaction,
-    { id, ownerId, previousOwnerId: row?.ownerId, unclaimedTexts },
-    clock,
-  );
+  const claims = [...(row.claims ?? []), { previousOwnerId: row.ownerId, replacedValues: {} }];
+  await updatePlace(transaction, { id: row.id, ownerId, claims }, clock);
 }
 
-export function isClaimed({ previousOwnerId, unclaimedTexts }: PlaceRow): boolean {
-  return previousOwnerId !== null || unclaimedTexts !== null;
+/**
+ * Undoes the last claim of `row` and its claimant's edits, and resolves to the new `ownerId`.
+ * `cardProgramIds` are the programmes that still exist.
+ */
+export async function revertTransfer(
+  transaction: Transaction,
+  row: PlaceRow,
+  cardProgramIds: string[],
+): Promise<string | null> {
+  const claims = [...(row.claims ?? [])];
+  const { previousOwnerId: ownerId = null, replacedValues } = claims.pop() ?? {};
+  const { category, acceptedCardProgramIds } = { ...row, ...replacedValues };
+  await updatePlaceRows(transaction, eq(places.id, row.id), {
+    ...replacedValues,
+    acceptedCardProgramIds:
+      acceptedCardProgramIds?.filter((id) => cardProgramIds.includes(id)) ?? null,
+    ...getProhibitedColumns(category),
+    ownerId,
+    claims: claims.length > 0 ? claims : null,
+    // It addresses the claimant.
+    removalReason: null,
+    isEdited: ownerId !== null || row.isEditedByModerator,
+  });
+  return ownerId;
 }
 
-/** Transfers a claimed place to its `previousOwnerId`, or releases it if that is null. */
-export async function revertTransfer(transaction: Transaction, row: PlaceRow): Promise<void> {
-  if (!row.previousOwnerId) return releasePlace(transaction, row);
-  const values = { ownerId: row.previousOwnerId, previousOwnerId: null };
-  return updatePlaceRows(transaction, eq(places.id, row.id), values);
-}
-
-/** Deletes the member's places that an owner created, and releases the rest. Resolves to the former. */
-export async function releaseOwnedPlaces(transaction: Transaction, userId: string) {
+/**
+ * Erases a member as a former owner, and deletes the shops that they added and still own. The caller
+ * must revert each of `claimedPlaces`.
+ */
+export async function eraseOwner(transaction: Transaction, userId: string) {
   await lockFeed(transaction, placeFeed);
+  for (const row of await transaction.select().from(places).where(matchPreviousOwner(userId))) {
+    const claims = omitPreviousOwner(row.claims ?? [], userId);
+    await transaction
+      .update(places)
+      .set({ claims: claims.length > 0 ? claims : null })
+      .where(eq(places.id, row.id));
+  }
+
   const isOwned = eq(places.ownerId, userId);
   const rows = await transaction.select().from(places).where(isOwned);
-  for (const row of rows) if (row.source !== 'business') await releasePlace(transaction, row);
   await anonymizeAuditTargets(transaction, 'place', rows);
-  const deletion = transaction.delete(places).where(isOwned).returning({ id: places.id });
-  return writeFeedRows(transaction, placeFeed, deletion);
+  const deletion = transaction
+    .delete(places)
+    .where(sql`${isOwned} AND ${places.claims} IS NULL`)
+    .returning({ id: places.id });
+  return {
+    deletedPlaces: await writeFeedRows(transaction, placeFeed, deletion),
+    claimedPlaces: rows.filter(({ claims }) => claims),
+  };
 }

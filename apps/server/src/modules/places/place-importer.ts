@@ -1,11 +1,12 @@
 import type { SourcePlace } from '@guide/core/dataset';
-import { isAdvertisingAllowed, type CarPark } from '@guide/core/places';
+import type { CarPark } from '@guide/core/places';
 import { getPlaceKey } from '@guide/dataset';
 import { eq } from 'drizzle-orm';
 import type { ImportTarget } from '../../infrastructure/importer';
+import { getProhibitedColumns, PLACE_MERGE_RULES, recordSourceChange } from './claims';
 import { placeFeed } from './place-feed';
 import { placeMatcher } from './place-matcher';
-import { places, type OwnerTexts, type PlaceRow } from './tables';
+import { places } from './tables';
 
 /** Whether a car park charges is one fact, so "paid" replaces the "free" of a lower source. */
 function combineFees(carParks: (CarPark | null | undefined)[], merged: CarPark): CarPark {
@@ -13,18 +14,6 @@ function combineFees(carParks: (CarPark | null | undefined)[], merged: CarPark):
   const { hasFee, tariffPerHour, ...details } = merged;
   const topCarPark = carParks.find((carPark) => carPark?.hasFee || carPark?.tariffPerHour === 0);
   return topCarPark?.hasFee ? { ...details, hasFee } : { ...details, tariffPerHour };
-}
-
-/** The texts that return when the owner leaves follow the sources meanwhile. */
-function updateUnclaimedTexts(
-  texts: OwnerTexts,
-  { previous, next }: Record<'previous' | 'next', Partial<PlaceRow>>,
-): OwnerTexts {
-  const updatedTexts = { ...texts };
-  for (const name of Object.keys(texts) as (keyof OwnerTexts)[]) {
-    if (texts[name] === (previous[name] ?? '')) updatedTexts[name] = next[name] ?? '';
-  }
-  return updatedTexts;
 }
 
 /** Its importer must also republish the places' promotions, so the imports module creates it. */
@@ -54,11 +43,7 @@ export const placeImportTarget: ImportTarget<SourcePlace, typeof places> = {
     carPark: place.carPark,
     isSample,
   }),
-  nestedColumns: ['carPark'],
-  columnGroups: [
-    ['lat', 'lon'],
-    ['discountText', 'discountPercent'],
-  ],
+  ...PLACE_MERGE_RULES,
   combineSources: (sources, { carPark }) =>
     carPark
       ? {
@@ -68,14 +53,9 @@ export const placeImportTarget: ImportTarget<SourcePlace, typeof places> = {
           ),
         }
       : {},
-  getDependentColumns: ({ category, unclaimedTexts }, sourceContent) => ({
-    ...(!isAdvertisingAllowed(category) && {
-      discountText: null,
-      discountPercent: null,
-      photos: null,
-      acceptedCardProgramIds: null,
-    }),
-    unclaimedTexts: unclaimedTexts && updateUnclaimedTexts(unclaimedTexts, sourceContent),
+  getDependentColumns: ({ category, claims }, sourceContent) => ({
+    ...getProhibitedColumns(category),
+    claims: recordSourceChange(claims, sourceContent),
   }),
   getInitialColumns: () => ({ source: 'provider', status: 'live' }),
   getRetiredColumns: () => ({ status: 'retired' }),

@@ -18,11 +18,20 @@ import {
 } from '../../infrastructure/database/columns';
 import { createSearchIndex } from '../../infrastructure/database/text-search';
 
-/** The fields that may contain an owner's personal data. */
-export type OwnerTexts = Pick<
-  Listing,
-  'name' | 'address' | 'description' | 'phone' | 'website' | 'email' | 'hours'
->;
+type OptionalColumnName = Exclude<keyof Listing, RequiredColumnName> | 'carPark';
+type RequiredColumnName = 'category' | 'name' | 'lat' | 'lon' | 'address';
+
+/** The columns that an owner can change. */
+export type OwnerColumns = Pick<Place, RequiredColumnName> & {
+  [TName in OptionalColumnName]: NonNullable<Place[TName]> | null;
+};
+
+/** An approved claim, with what it takes to undo it. */
+export interface Claim {
+  previousOwnerId: string | null;
+  /** The earlier value of each column that the claimant has changed. */
+  replacedValues: Partial<OwnerColumns>;
+}
 
 export const PLACE_SEARCH_COLUMNS = [sql`name`, sql`brand`, sql`address`, sql`search_terms`];
 
@@ -51,10 +60,8 @@ export const places = pgTable(
     event: jsonb().$type<EventItem>(),
     isSample: boolean().notNull().default(false),
     ownerId: createUserReference('set null'),
-    /** Becomes `ownerId` again if the current owner's claim is revoked. */
-    previousOwnerId: createUserReference('set null'),
-    /** The texts before the first claim. They are restored when `ownerId` is cleared. */
-    unclaimedTexts: jsonb().$type<OwnerTexts>(),
+    /** Oldest first, and never empty. The last one is that of `ownerId`. */
+    claims: jsonb().$type<Claim[]>(),
     /** `removed`: by a moderator. `retired`: an ended event, or a record that its import dropped. */
     status: text().$type<'live' | 'removed' | 'retired'>().notNull().default('live'),
     removalReason: text(),
@@ -69,8 +76,8 @@ export const places = pgTable(
       .on(table.ownerId)
       .where(sql`owner_id IS NOT NULL`),
     index()
-      .on(table.previousOwnerId)
-      .where(sql`previous_owner_id IS NOT NULL`),
+      .using('gin', table.claims)
+      .where(sql`claims IS NOT NULL`),
     index()
       .using('gin', table.photos)
       .where(sql`photos IS NOT NULL`),

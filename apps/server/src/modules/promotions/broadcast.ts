@@ -4,9 +4,9 @@ import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/database';
 import { defineCronJob, enqueueJob, type Job } from '../../infrastructure/jobs';
 import type { ServerContext } from '../../server-module';
-import { listSubscribers, sendPush, type PushContent } from '../push';
+import { countNewRecipients, listSubscribers, sendPush, type PushContent } from '../push';
 import { listLivePromotions, type LivePromotion } from './promotion-feed';
-import { promotionBroadcasts } from './tables';
+import { promotionBroadcasts, promotions } from './tables';
 
 /** One request to the push service, and the most messages that a crash can repeat. */
 export const BROADCAST_CHUNK_SIZE = 100;
@@ -35,12 +35,12 @@ async function acquireBroadcastLock(transaction: Transaction): Promise<boolean> 
   return rows[0]?.isAcquired === true;
 }
 
-/** Resolves to the last device of the chunk, or to `undefined` when the broadcast is complete. */
+/** Resolves to the progress after the chunk, or to `undefined` when the broadcast is complete. */
 async function sendChunk(
   transaction: Transaction,
-  { promotionId, lastDeviceId }: typeof promotionBroadcasts.$inferSelect,
+  { promotionId, lastDeviceId, recipientCount }: typeof promotionBroadcasts.$inferSelect,
   context: ServerContext,
-): Promise<string | undefined> {
+) {
   const nowMs = context.clock.getTimeMs();
   const [promotion] = await listLivePromotions(transaction, [promotionId]);
   if (!promotion || !isPromotionActive(promotion, nowMs)) return undefined;
@@ -50,8 +50,13 @@ async function sendChunk(
     afterDeviceId: lastDeviceId,
     maxCount: BROADCAST_CHUNK_SIZE,
   });
-  await sendPush(transaction, recipients, createPushContent(promotion, nowMs), context);
-  return recipients.at(-1)?.deviceId;
+  const lastRecipient = recipients.at(-1);
+  if (!lastRecipient) return undefined;
+
+  const content = createPushContent(promotion, nowMs);
+  const deviceIds = await sendPush(transaction, recipients, content, context);
+  const newCount = await countNewRecipients(transaction, deviceIds, lastDeviceId);
+  return { lastDeviceId: lastRecipient.deviceId, recipientCount: recipientCount + newCount };
 }
 
 /** Sends one chunk of the oldest broadcast. Its cursor and the next job commit together. */
@@ -65,11 +70,18 @@ function advanceBroadcast(context: ServerContext): Promise<void> {
       .limit(1);
     if (!broadcast) return;
 
-    const lastDeviceId = await sendChunk(transaction, broadcast, context);
-    const isCurrent = eq(promotionBroadcasts.promotionId, broadcast.promotionId);
-    if (lastDeviceId)
-      await transaction.update(promotionBroadcasts).set({ lastDeviceId }).where(isCurrent);
-    else await transaction.delete(promotionBroadcasts).where(isCurrent);
+    const { promotionId, recipientCount } = broadcast;
+    const progress = await sendChunk(transaction, broadcast, context);
+    const isCurrent = eq(promotionBroadcasts.promotionId, promotionId);
+    if (progress) {
+      await transaction.update(promotionBroadcasts).set(progress).where(isCurrent);
+    } else {
+      await transaction.delete(promotionBroadcasts).where(isCurrent);
+      await transaction
+        .update(promotions)
+        .set({ recipientCount })
+        .where(eq(promotions.id, promotionId));
+    }
     await enqueueJob(transaction, broadcastJob, {});
   });
 }

@@ -11,9 +11,10 @@ const ADVERTISING_CATEGORIES = PLACE_CATEGORIES.filter(isAdvertisingAllowed);
 
 export type LivePromotion = Promotion & { placeName: string };
 
-/** A promotion is live while its place is live and may advertise. */
+/** A promotion is live while its place is live, may advertise and is owned by its author. */
 const IS_LIVE = and(
   eq(placeView.status, 'live'),
+  eq(placeView.ownerId, promotions.authorId),
   isAnyOf(placeView.category, ADVERTISING_CATEGORIES),
 );
 
@@ -27,7 +28,7 @@ export function selectLivePromotions(executor: SqlExecutor, condition: SQL | und
 }
 
 export function convertToPromotion(row: typeof promotions.$inferSelect & { placeName: string }) {
-  const { authorId, discountPercent, ...promotion } = row;
+  const { authorId, recipientCount, discountPercent, ...promotion } = row;
   return { ...promotion, discountPercent: discountPercent ?? undefined };
 }
 

@@ -1,5 +1,5 @@
 import { formatLocalDate, type Clock } from '@guide/core/time';
-import { eq, lt, type SQL } from 'drizzle-orm';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Transaction } from '../../infrastructure/database';
 import { writeFeedRows } from '../../infrastructure/feeds';
 import { defineCronJob } from '../../infrastructure/jobs';
@@ -25,13 +25,13 @@ export function deletePromotions(transaction: Transaction, condition: SQL | unde
 
 export async function endPromotions(
   transaction: Transaction,
-  columnName: 'placeId' | 'authorId',
-  value: string,
+  { authorId, placeId }: { authorId: string; placeId?: string },
 ): Promise<void> {
-  await deletePromotions(transaction, eq(promotions[columnName], value));
+  const isAtPlace = placeId === undefined ? undefined : eq(promotions.placeId, placeId);
+  await deletePromotions(transaction, and(eq(promotions.authorId, authorId), isAtPlace));
 }
 
-/** Publishes or unpublishes the promotions of places whose status or category may have changed. */
+/** Publishes or unpublishes the promotions of places whose status, category or owner may have changed. */
 export async function republishPromotions(
   transaction: Transaction,
   placeIds: readonly string[],

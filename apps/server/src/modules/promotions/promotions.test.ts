@@ -57,6 +57,30 @@ describe('promotions', () => {
     });
   });
 
+  it('tells only its author how many members it was sent to, counting each once', async () => {
+    const subscribers = await Promise.all(
+      Array.from({ length: 30 }, () => createSubscriber(['dining'])),
+    );
+    // 120 devices, so some members have one in each chunk.
+    for (let index = 0; index < 3; index += 1)
+      await Promise.all(
+        subscribers.map(async ({ user: { email } }) =>
+          registerDevice(await server.createMember({ email })),
+        ),
+      );
+    const id = await publishPromotion({ category: 'dining' });
+    const findCount = async ({ api }: typeof owner) =>
+      (await api.request(promotionRoutes.listRecipientCounts, {})).promotions.find(
+        (promotion) => promotion.id === id,
+      )?.recipientCount;
+    expect(await findCount(owner)).toBeUndefined();
+
+    await server.runDueJobs();
+
+    expect(server.push.messages.length).toBeGreaterThan(BROADCAST_CHUNK_SIZE);
+    expect([await findCount(owner), await findCount(moderator)]).toEqual([30, undefined]);
+  });
+
   it('broadcasts no promotion that its owner ended or a moderator removed', async () => {
     await createSubscriber(['home']);
     const endedId = await publishPromotion({ category: 'home' });

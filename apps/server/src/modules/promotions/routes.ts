@@ -6,7 +6,7 @@ import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { placeView } from '../places';
 import { recordRemoval } from '../submissions';
-import { convertToPromotion, selectLivePromotions } from './promotion-feed';
+import { convertToPromotion, listOwnPromotions, selectLivePromotions } from './promotion-feed';
 import { deletePromotions } from './promotion-writes';
 import { promotions } from './tables';
 
@@ -24,6 +24,12 @@ async function removePromotion(
 
 export function registerPromotionRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
+
+  router.registerRoute(routes.listRecipientCounts, async ({ caller }) => ({
+    promotions: (await listOwnPromotions(database, caller.id)).flatMap(({ id, recipientCount }) =>
+      recipientCount === null ? [] : { id, recipientCount },
+    ),
+  }));
 
   router.registerRoute(
     routes.endPromotion,

@@ -1,5 +1,5 @@
 import type { PromotionCategory } from '@guide/core/promotions';
-import { date, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { NIL as NIL_UUID } from 'uuid';
 import { createUserReference, isoTimestamp } from '../../infrastructure/database/columns';
 import { placeView } from '../places';
@@ -17,6 +17,8 @@ export const promotions = pgTable(
     category: text().$type<PromotionCategory>().notNull(),
     discountPercent: doublePrecision(),
     validTo: date().notNull(),
+    /** The members that it was sent to. Null until its broadcast has ended. */
+    recipientCount: integer(),
   },
   (table) => [index().on(table.placeId), index().on(table.authorId)],
 );
@@ -29,5 +31,6 @@ export const promotionBroadcasts = pgTable('promotion_broadcasts', {
   promotionId: uuid().primaryKey(),
   /** Every subscriber up to this device has been sent the message. */
   lastDeviceId: uuid().notNull().default(NIL_UUID),
+  recipientCount: integer().notNull().default(0),
   createdAt: isoTimestamp().notNull(),
 });

@@ -5,7 +5,13 @@ import { readReceiptsJob } from './read-receipts-job';
 import { registerPushRoutes } from './routes';
 
 export { enqueuePush } from './push-queue';
-export { listSubscribers, sendPush, sendPushToDevice, type PushContent } from './send-push';
+export {
+  countNewRecipients,
+  listSubscribers,
+  sendPush,
+  sendPushToDevice,
+  type PushContent,
+} from './send-push';
 
 export const pushModule: ServerModule = {
   routeGroups: [registerPushRoutes],

@@ -2,7 +2,7 @@ import { PUSH_ID_PREFIX } from '@guide/core/notifications';
 import type { PromotionCategory } from '@guide/core/promotions';
 import type { Language } from '@guide/core/text';
 import { formatTimestamp } from '@guide/core/time';
-import { and, arrayContains, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, type SqlExecutor, type Transaction } from '../../infrastructure/database';
 import type {
   PushMessage,
@@ -44,6 +44,23 @@ export function listSubscribers(
     .limit(page.maxCount);
 }
 
+/** Counts the members of `deviceIds` who have no device in the pages up to `afterDeviceId`. */
+export async function countNewRecipients(
+  executor: SqlExecutor,
+  deviceIds: string[],
+  afterDeviceId: string,
+): Promise<number> {
+  const { id, userId } = devices;
+  const userIds = executor.select({ userId }).from(devices).where(isAnyOf(id, deviceIds));
+  const rows = await executor
+    .select({ userId })
+    .from(devices)
+    .where(inArray(userId, userIds))
+    .groupBy(userId)
+    .having(sql`bool_and(${gt(id, afterDeviceId)})`);
+  return rows.length;
+}
+
 /** Deletes the registrations that the gateway reports as invalid, and logs the other failures. */
 export async function handlePushFailures(
   executor: SqlExecutor,
@@ -67,13 +84,14 @@ export async function handlePushFailures(
   }
 }
 
+/** Resolves to the devices whose message the gateway accepted. */
 export async function sendPush(
   transaction: Transaction,
   recipients: readonly Recipient[],
   { texts, ...options }: PushContent,
   context: ServerContext,
-): Promise<void> {
-  if (recipients.length === 0) return;
+): Promise<string[]> {
+  if (recipients.length === 0) return [];
   // The gateway's retries can outlast the pool's timeout.
   await transaction.execute(sql`SET LOCAL idle_in_transaction_session_timeout = '3min'`);
   const collapseId = PUSH_ID_PREFIX + options.collapseId;
@@ -107,6 +125,7 @@ export async function sendPush(
       : [],
   );
   if (ticketRows.length > 0) await transaction.insert(pushTickets).values(ticketRows);
+  return ticketRows.map(({ deviceId }) => deviceId);
 }
 
 /** Sends at once, for a caller that is itself a job. An unregistered device receives nothing. */

@@ -1,3 +1,4 @@
+import { listChangedFields, type Listing } from '@guide/core/places';
 import type { Submission, SubmissionContent } from '@guide/core/submissions';
 import { formatTimestamp, type Clock } from '@guide/core/time';
 import { and, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
@@ -90,26 +91,47 @@ async function assertBelowPendingLimit(transaction: Transaction, authorId: strin
   throw new ProblemError(409, 'submission-limit-reached', detail);
 }
 
+/**
+ * Without `changedFields`, a correction starts from the listing of `original`. A value that it merely
+ * repeats from there is no edit, even if the live listing differs by now.
+ */
+function inheritChangedFields(
+  content: SubmissionContent,
+  original: Submission['content'],
+): SubmissionContent {
+  if (content.type !== 'revision' || content.changedFields || !('listing' in original))
+    return content;
+  const changedFields = listChangedFields(original.listing, content.listing);
+  if (original.type === 'revision') changedFields.push(...(original.changedFields ?? []));
+  return { ...content, changedFields };
+}
+
 /** A correction that arrives after the approval of its original must not publish a second copy. */
 async function resolveCorrection(
   transaction: Transaction,
   { authorId, content, replacesId }: NewSubmission,
 ): Promise<SubmissionContent> {
   if (!replacesId) return content;
-  const isPublishedOriginal = and(
-    eq(submissions.id, replacesId),
-    eq(submissions.authorId, authorId),
-    inArray(submissions.type, ['listing', 'place', 'event', 'promotion']),
-    eq(submissions.status, 'approved'),
+  const [original] = await transaction
+    .select()
+    .from(submissions)
+    .where(and(eq(submissions.id, replacesId), eq(submissions.authorId, authorId)));
+  if (!original) return content;
+  const hasCreatedRecord =
+    original.status === 'approved' &&
+    ['listing', 'place', 'event', 'promotion'].includes(original.type);
+  if (!hasCreatedRecord) return inheritChangedFields(content, original.content);
+  if (content.type !== 'listing')
+    throw new ProblemError(409, 'already-decided', `replacesId ${replacesId} is already published`);
+  return inheritChangedFields(
+    { ...content, type: 'revision', placeId: original.id },
+    original.content,
   );
-  if ((await transaction.$count(submissions, isPublishedOriginal)) === 0) return content;
-  if (content.type === 'listing') return { ...content, type: 'revision', placeId: replacesId };
-  throw new ProblemError(409, 'already-decided', `replacesId ${replacesId} is already published`);
 }
 
 type ContentCheck = (
   content: SubmissionContent,
-) => Promise<Pick<typeof submissions.$inferInsert, 'title' | 'changedFields'>>;
+) => Promise<{ title: string; changedFields?: (keyof Listing)[] }>;
 
 /** A repeated `id` resolves to the stored submission, without a change or a call of `checkContent`. */
 export async function createSubmission(
@@ -137,8 +159,7 @@ export async function createSubmission(
       authorId,
       type: content.type,
       subjectId: 'placeId' in content ? content.placeId : null,
-      content,
-      changedFields,
+      content: content.type === 'revision' ? { ...content, changedFields } : content,
       title,
       createdAt: formatTimestamp(clock.getTimeMs()),
     })

@@ -1,4 +1,3 @@
-import type { Listing } from '@guide/core/places';
 import type { Submission, SubmissionType } from '@guide/core/submissions';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -16,8 +15,6 @@ export const submissions = pgTable(
     /** The existing place or road event that `content` refers to. */
     subjectId: text(),
     content: jsonb().$type<Submission['content']>().notNull(),
-    /** The fields in which a revision differed from the live listing when it arrived. */
-    changedFields: text().array().$type<(keyof Listing)[]>(),
     title: text().notNull(),
     status: text().$type<Submission['status']>().notNull().default('pending'),
     reason: text(),

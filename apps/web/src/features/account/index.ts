@@ -1,2 +1,2 @@
 export { AccountPage } from './account-page';
-export { RequireSignIn, useUser } from './session';
+export { RequireSignIn, SuspensionAlert, useUser } from './session';

@@ -2,7 +2,7 @@ import type { User } from '@guide/core/accounts';
 import { accountRoutes, browserSessionRoutes } from '@guide/core/contracts/accounts';
 import { LANGUAGES } from '@guide/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Alert, Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import { Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -11,6 +11,7 @@ import type { z } from 'zod';
 import { api, setSessionUser } from '../../api';
 import { LANGUAGE_NAMES } from '../../i18n/use-language';
 import { DiscardGuard, ErrorAlert, SectionHeading } from '../../ui';
+import { SuspensionAlert } from './session';
 
 const profileSchema = accountRoutes.updateAccount.body;
 
@@ -39,11 +40,7 @@ export function ProfileSection({ user }: { user: User }) {
   return (
     <Stack component="form" onSubmit={(event) => void submitForm(event)}>
       <DiscardGuard isDirty={form.formState.isDirty} />
-      {user.suspensionReason && (
-        <Alert color="warning" title={t('common:problems.account-suspended')}>
-          {user.suspensionReason}
-        </Alert>
-      )}
+      {user.suspensionReason && <SuspensionAlert reason={user.suspensionReason} />}
       <SectionHeading>{t('profile.title')}</SectionHeading>
       <Text>{t('profile.signedInAs', { email: user.email })}</Text>
       <TextInput

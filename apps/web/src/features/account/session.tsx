@@ -1,6 +1,8 @@
 import type { User } from '@guide/core/accounts';
+import { Alert } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { sessionQuery } from '../../api';
 import { QueryState } from '../../ui';
 import { SignInForm } from './sign-in-form';
@@ -22,5 +24,14 @@ export function RequireSignIn({ prompt, children }: RequireSignInProps) {
     <QueryState query={useQuery(sessionQuery)}>
       {(user) => (user ? children(user) : <SignInForm prompt={prompt} />)}
     </QueryState>
+  );
+}
+
+export function SuspensionAlert({ reason }: { reason: string }) {
+  const { t } = useTranslation();
+  return (
+    <Alert color="warning" title={t('problems.account-suspended')}>
+      {reason}
+    </Alert>
   );
 }

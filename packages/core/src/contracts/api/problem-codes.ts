@@ -9,6 +9,7 @@ const PROBLEM_CODES = [
   'already-owner',
   'app-update-required',
   'body-too-large',
+  'card-number-in-use',
   'card-request-open',
   'cross-origin-request',
   'database-unavailable',

@@ -5,6 +5,8 @@ export const cardProgramContentSchema = z.object({
   description: z.string().trim().max(500),
   color: z.string().regex(/^#[0-9a-fA-F]{6}$/),
   logoPhotoId: z.uuid().optional(),
+  /** Another company issues the card, so members cannot request it. */
+  isExternal: z.boolean().optional(),
 });
 
 /** A kind of discount card that listings can accept. */

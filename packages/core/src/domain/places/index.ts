@@ -1,4 +1,5 @@
 export * from './listing';
+export * from './phone-numbers';
 export * from './place';
 export * from './place-attributes';
 export * from './place-categories';

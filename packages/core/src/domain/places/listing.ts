@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { coordinatesSchema } from '../../lib/geo';
 import { uuidSchema } from '../../lib/schemas';
 import { checkPositionOrder, isPlausibleTariff } from '../text-values';
+import { parsePhoneNumbers } from './phone-numbers';
 import { eventItemSchema, type Place } from './place';
 import { isAdvertisingAllowed, placeCategorySchema } from './place-categories';
 
@@ -41,6 +42,14 @@ const listingShape = {
 /** The properties of a place that its owner edits. An empty text or list means "none". */
 export type Listing = z.infer<z.ZodObject<typeof listingShape>>;
 
+export const listingFieldSchema = z.object(listingShape).keyof();
+
+export function listChangedFields(previous: Listing, listing: Listing): (keyof Listing)[] {
+  return listingFieldSchema.options.filter(
+    (field) => JSON.stringify(previous[field]) !== JSON.stringify(listing[field]),
+  );
+}
+
 /** The offer fields of a listing whose category fails `isAdvertisingAllowed`. */
 export const NO_ADVERTISING = {
   photos: [],
@@ -65,6 +74,12 @@ function checkAdvertising(listing: Listing, context: z.RefinementCtx): void {
 }
 
 export const listingSchema = z.object(listingShape).superRefine(checkAdvertising);
+
+/** For new input. It is no part of `listingSchema`, which also reads stored submissions. */
+export function checkPhone({ phone }: Pick<Listing, 'phone'>, context: z.RefinementCtx): void {
+  if (phone === '' || parsePhoneNumbers(phone).length > 0) return;
+  context.addIssue({ code: 'custom', path: ['phone'], message: 'phone has no dialable number' });
+}
 
 export function checkEventPeriod(
   { startAt, endAt }: { startAt: string; endAt: string },
@@ -103,6 +118,7 @@ export const placeContentSchema = z
     event: eventItemSchema.superRefine(checkEventPeriod).optional(),
   })
   .superRefine(checkAdvertising)
+  .superRefine(checkPhone)
   .superRefine(checkPositionOrder);
 export type PlaceContent = z.infer<typeof placeContentSchema>;
 

@@ -7,10 +7,12 @@ import {
   carParkTariffShape,
   checkEventPeriod,
   descriptionSchema,
+  listingFieldSchema,
   listingSchema,
   placeIdSchema,
   placeCategorySchema,
   placeNameSchema,
+  type Listing,
 } from '../places';
 import { promotionContentSchema } from '../promotions';
 
@@ -44,12 +46,31 @@ export const tariffProposalSchema = z
     error: 'tariffPerHour or tariffNote is required',
   });
 
+const revisionSchema = z.object({
+  type: z.literal('revision'),
+  placeId: placeIdSchema,
+  listing: listingSchema,
+  /** The fields that the author edited; the others may be outdated. Omitted: all of them. */
+  changedFields: z.array(listingFieldSchema).max(listingFieldSchema.options.length).optional(),
+});
+
+/** Returns `liveListing` with the author's edits, so that a revision undoes no later correction. */
+export function applyRevision(
+  liveListing: Listing,
+  { listing, changedFields = listingFieldSchema.options }: z.infer<typeof revisionSchema>,
+): Listing {
+  return {
+    ...liveListing,
+    ...Object.fromEntries(changedFields.map((field) => [field, listing[field]])),
+  };
+}
+
 /** The content that a member submits for moderation. */
 export const submissionContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('place'), place: placeProposalSchema }),
   z.object({ type: z.literal('event'), event: eventProposalSchema }),
   z.object({ type: z.literal('listing'), listing: listingSchema }),
-  z.object({ type: z.literal('revision'), placeId: placeIdSchema, listing: listingSchema }),
+  revisionSchema,
   z.object({ type: z.literal('claim'), placeId: placeIdSchema, ...claimSchema.shape }),
   z.object({ type: z.literal('wrongInfo'), placeId: placeIdSchema, ...wrongInfoSchema.shape }),
   z.object({ type: z.literal('tariff'), placeId: placeIdSchema, tariff: tariffProposalSchema }),

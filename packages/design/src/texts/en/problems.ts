@@ -14,6 +14,7 @@ export const problems: Record<ProblemCode, string> = {
   'already-owner': 'You already manage this shop.',
   'app-update-required': 'Update the app to do this.',
   'body-too-large': 'This is too large to send.',
+  'card-number-in-use': 'Another member already has this card number.',
   'card-request-open': 'Your earlier card request is still open.',
   'cross-origin-request': 'Open the website at its own address and try again.',
   'database-unavailable': 'The service is unavailable right now. Try again in a minute.',

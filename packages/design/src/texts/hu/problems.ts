@@ -14,6 +14,7 @@ export const problems: typeof en.problems = {
   'already-owner': 'Ezt az üzletet már te kezeled.',
   'app-update-required': 'Ehhez frissítened kell az alkalmazást.',
   'body-too-large': 'Ez túl nagy, nem küldhető el.',
+  'card-number-in-use': 'Ezt a kártyaszámot már egy másik tag kapta meg.',
   'card-request-open': 'A korábbi kártyaigénylésed még folyamatban van.',
   'cross-origin-request': 'Nyisd meg a weboldalt a saját címén, és próbáld újra.',
   'database-unavailable': 'A szolgáltatás most nem érhető el. Próbáld újra egy perc múlva.',

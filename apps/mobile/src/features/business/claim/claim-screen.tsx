@@ -7,7 +7,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, FormTextField, QueryStatus, Screen, Section, Text } from '../../../ui';
-import { MemberGate } from '../../account';
+import { ContributorGate } from '../../account';
 import { getPlaceName, PlaceHeader, usePlace } from '../../places';
 import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
 
@@ -18,7 +18,7 @@ export function ClaimScreen() {
   const { data: place } = query;
   const title = t('claim.title');
   return (
-    <MemberGate title={title} icon={Store} message={t('signIn')}>
+    <ContributorGate title={title} icon={Store} message={t('signIn')}>
       {place ? (
         <SubmissionLoader title={title}>
           {(original) => <ClaimForm place={place} original={original} />}
@@ -31,7 +31,7 @@ export function ClaimScreen() {
           />
         </Screen>
       )}
-    </MemberGate>
+    </ContributorGate>
   );
 }
 

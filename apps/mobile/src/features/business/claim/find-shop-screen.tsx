@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { EmptyState, QueryStatus, Screen, SearchBar } from '../../../ui';
-import { MemberGate } from '../../account';
+import { ContributorGate } from '../../account';
 import { PlaceRow, usePlaceQuery, useSearchOrigin } from '../../places';
 import { useOwnPlaces } from '../../submissions';
 import { getClaimHref, getShopHref } from '../business-paths';
@@ -17,9 +17,9 @@ const MAX_RESULT_COUNT = 50;
 export function FindShopScreen() {
   const { t } = useTranslation('business');
   return (
-    <MemberGate title={t('claim.find')} icon={Store} message={t('signIn')}>
+    <ContributorGate title={t('claim.find')} icon={Store} message={t('signIn')}>
       <ShopSearch />
-    </MemberGate>
+    </ContributorGate>
   );
 }
 

@@ -12,9 +12,17 @@ import {
   SPACING,
   toggleItem,
 } from '../../../ui';
+import { AmbiguousHoursQuestion } from './ambiguous-hours-question';
 import { PeriodFields } from './period-fields';
 import { useDayName } from './use-day-name';
-import { DAYS, parsePeriod, type Day, type Period, type WeeklyHours } from './weekly-hours';
+import {
+  convertToAfternoon,
+  DAYS,
+  parsePeriod,
+  type Day,
+  type Period,
+  type WeeklyHours,
+} from './weekly-hours';
 
 const DEFAULT_PERIOD: Period = { startTime: '09:00', endTime: '17:00' };
 const WHOLE_DAY: Period = { startTime: '00:00', endTime: '24:00' };
@@ -54,12 +62,19 @@ export function HoursSheet({ initialSelection, onConfirm, onClose }: HoursSheetP
     wholeDay: [WHOLE_DAY],
     closed: [],
   }[mode];
-  const validPeriods = periods.filter((period) => period !== null);
+  const validPeriods = periods.flatMap((period) => period ?? []);
   const isValid = validPeriods.length === periods.length;
+  const afternoonPeriods = convertToAfternoon(validPeriods);
+  const isAmbiguous =
+    isValid && days.length > 0 && JSON.stringify(afternoonPeriods) !== JSON.stringify(validPeriods);
+
+  function confirmPeriods(dayPeriods: Period[]): void {
+    onConfirm(Object.fromEntries(days.map((day) => [day, dayPeriods])));
+  }
 
   function confirmHours(): void {
     setIsSubmitted(true);
-    if (isValid) onConfirm(Object.fromEntries(days.map((day) => [day, validPeriods])));
+    if (isValid && !isAmbiguous) confirmPeriods(validPeriods);
   }
 
   return (
@@ -69,14 +84,21 @@ export function HoursSheet({ initialSelection, onConfirm, onClose }: HoursSheetP
       hasUnsavedInput={JSON.stringify(periods) !== JSON.stringify(initialPeriods)}
       onClose={onClose}
       footer={
-        <>
-          {isSubmitted && !isValid && <ErrorText message={t('hours.invalid')} />}
-          <Button
-            label={t('common:actions.done')}
-            isDisabled={days.length === 0}
-            onPress={confirmHours}
+        isSubmitted && isAmbiguous ? (
+          <AmbiguousHoursQuestion
+            options={[afternoonPeriods, validPeriods]}
+            onSelect={confirmPeriods}
           />
-        </>
+        ) : (
+          <>
+            {isSubmitted && !isValid && <ErrorText message={t('hours.invalid')} />}
+            <Button
+              label={t('common:actions.done')}
+              isDisabled={days.length === 0}
+              onPress={confirmHours}
+            />
+          </>
+        )
       }
     >
       <Section>

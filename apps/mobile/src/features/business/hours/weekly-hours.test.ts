@@ -1,8 +1,11 @@
+import { getOpeningHours } from '@guide/core/compiled-hours';
 import { parseOpeningHours } from '@guide/core/opening-hours';
 import { DAY_MS, fromLocalTimeMs, HOUR_MS } from '@guide/core/time';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
+  compileWeeklyHours,
+  convertToAfternoon,
   formatWeeklyHours,
   parsePeriod,
   parseTime,
@@ -46,6 +49,30 @@ it.each([
   'Hívjon minket',
 ])('rejects %j as a weekly schedule', (text) => {
   expect(parseWeeklyHours(text)).toBeNull();
+});
+
+it.each([
+  ['9:00-5:00', '09:00-17:00'],
+  ['8:30-1:30', '08:30-13:30'],
+  ['9:00-12:00,1:00-5:00', '09:00-12:00,13:00-17:00'],
+  ['18:00-12:00', '18:00-24:00'],
+  ['18:00-2:00', '18:00-02:00'],
+  ['3:00-11:00', '03:00-11:00'],
+])('reads %s on a 12-hour clock as %s', (text, expected) => {
+  const Mo = convertToAfternoon(parseWeeklyHours(`Mo ${text}`)!.Mo!);
+  expect(formatWeeklyHours({ Mo })).toBe(`Mo ${expected}`);
+});
+
+it.each([
+  'Mo-Fr 08:00-12:00,13:00-17:00; Sa 10:00-14:00',
+  'Mo-Th 18:00-02:00, Fr-Su 20:00-05:00; PH off',
+  'Mo-Su 00:00-24:00; PH 10:00-14:00',
+])('compiles %j as the server does, for a whole year', (text) => {
+  const range = [MONDAY_MS, MONDAY_MS + 365 * DAY_MS] as const;
+  const compiledHours = compileWeeklyHours(parseWeeklyHours(text)!);
+  expect(getOpeningHours({ compiledHours })!.getIntervals(...range)).toEqual(
+    parseOpeningHours(text)!.getIntervals(...range),
+  );
 });
 
 it('formatted text round-trips, and evaluates to open at exactly the entered hours', () => {

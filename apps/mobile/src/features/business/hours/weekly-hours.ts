@@ -1,3 +1,5 @@
+import { MINUTES_PER_DAY, type CompiledHours, type HoursRule } from '@guide/core/compiled-hours';
+
 export const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'] as const;
 /** `PH` stands for public holidays. */
 export const DAYS = [...WEEKDAYS, 'PH'] as const;
@@ -27,6 +29,25 @@ export function parsePeriod(startText: string, endText: string): Period | null {
   const endTime = parseTime(endText)?.replace('00:00', END_OF_DAY);
   if (!startTime || !endTime || startTime === endTime || startTime === END_OF_DAY) return null;
   return { startTime, endTime };
+}
+
+/**
+ * Reads each time that steps backwards as p.m., where that restores the order: 9–5 becomes 9–17, and
+ * 9–12, 1–5 becomes 9–12, 13–17. It leaves a night such as 18–2 unchanged.
+ */
+export function convertToAfternoon(periods: Period[]): Period[] {
+  let previousTime = '00:00';
+  function convertTime(time: string): string {
+    const afternoonTime = `${Number(time.slice(0, 2)) + 12}${time.slice(2)}`;
+    const isAfternoon =
+      time < previousTime && previousTime < afternoonTime && afternoonTime <= END_OF_DAY;
+    previousTime = isAfternoon ? afternoonTime : time;
+    return previousTime;
+  }
+  return periods.map(({ startTime, endTime }) => ({
+    startTime: convertTime(startTime),
+    endTime: convertTime(endTime),
+  }));
 }
 
 function parseDayRange(text: string): Day[] | null {
@@ -94,4 +115,22 @@ export function formatWeeklyHours(hours: WeeklyHours): string {
   const holidayText = hours.PH && `PH ${formatPeriods(hours.PH) || 'off'}`;
   if (!weekText && !hours.PH?.length) return '';
   return [weekText, holidayText].filter(Boolean).join('; ');
+}
+
+function getMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Equivalent to what the server compiles from `formatWeeklyHours(hours)`, whose parser the app lacks. */
+export function compileWeeklyHours(hours: WeeklyHours): CompiledHours {
+  const rules = DAYS.flatMap((day, dayIndex): HoursRule[] => {
+    const times = hours[day]?.map(({ startTime, endTime }): [number, number] => [
+      getMinutes(startTime),
+      getMinutes(endTime) + (endTime < startTime ? MINUTES_PER_DAY : 0),
+    ]);
+    return times
+      ? [{ days: 1 << dayIndex, times, mode: day === 'PH' ? undefined : 'overlay' }]
+      : [];
+  });
+  return { rules, coversHolidays: hours.PH && true };
 }

@@ -29,6 +29,7 @@ it.each([
   ['discountPercent', '1e1'],
   ['website', 'javascript:window.close()'],
   ['website', 'a boltom'],
+  ['phone', '061234567806301234567'],
 ])('reports %s %j at its field', (name, text) => {
   expect(parseValues({ [name]: text }).error?.issues).toMatchObject([{ path: [name] }]);
 });

@@ -1,4 +1,5 @@
 import {
+  checkPhone,
   isAdvertisingAllowed,
   listingSchema,
   NO_ADVERTISING,
@@ -22,4 +23,4 @@ export const listingFormSchema = z
     discountPercent: parsePercentText(values.discountPercent),
     ...(!isAdvertisingAllowed(values.category) && NO_ADVERTISING),
   }))
-  .pipe(listingSchema);
+  .pipe(listingSchema.superRefine(checkPhone));

@@ -1,4 +1,11 @@
-import { isAdvertisingAllowed, listPlaceCategories, type Listing } from '@guide/core/places';
+import {
+  extractListing,
+  isAdvertisingAllowed,
+  listChangedFields,
+  listPlaceCategories,
+  type Listing,
+  type Place,
+} from '@guide/core/places';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -19,19 +26,24 @@ import { convertPercentToText } from '../percent-text';
 import { AcceptedCardsField } from './accepted-cards-field';
 import { ContactFields } from './contact-fields';
 import { listingFormSchema } from './listing-form-schema';
+import { ListingPreview } from './listing-preview';
 import { PhotosField } from './photos-field';
 
 interface ListingFormProps {
   initialListing: Listing;
   /** The live place that the form revises. Omitted for a new shop. */
-  placeId?: string;
-  original?: OwnSubmission | null;
+  initialPlace?: Place;
+  original: OwnSubmission | null;
 }
 
-export function ListingForm({ initialListing, placeId, original = null }: ListingFormProps) {
+export function ListingForm({ initialListing, initialPlace, original }: ListingFormProps) {
   const { t } = useTranslation(['business', 'submissions']);
   const programs = useCardPrograms();
   const [pickedPhotosById, setPickedPhotosById] = useState<Record<string, string>>({});
+  // Edits are relative to the place that the form started from, which a poll can replace.
+  const [place] = useState(initialPlace);
+  const placeId = place?.id;
+  const [previewListing, setPreviewListing] = useState<Listing | null>(null);
   const form = useForm({
     resolver: zodResolver(listingFormSchema),
     defaultValues: convertPercentToText(initialListing),
@@ -46,7 +58,14 @@ export function ListingForm({ initialListing, placeId, original = null }: Listin
     );
     const listing = { ...values, acceptedCardProgramIds };
     return {
-      content: placeId ? { type: 'revision', placeId, listing } : { type: 'listing', listing },
+      content: place
+        ? {
+            type: 'revision',
+            placeId: place.id,
+            listing,
+            changedFields: listChangedFields(extractListing(place), listing),
+          }
+        : { type: 'listing', listing },
       title: listing.name,
       pickedPhotosById,
     };
@@ -60,6 +79,7 @@ export function ListingForm({ initialListing, placeId, original = null }: Listin
       createDraft={createDraft}
       statusHref={placeId ? getShopHref(placeId) : '/business'}
       requiresChange={Boolean(placeId) && !original}
+      onPreview={(listing) => setPreviewListing(listing)}
     >
       <Section>
         <Text variant="caption" color="textMuted">
@@ -103,6 +123,14 @@ export function ListingForm({ initialListing, placeId, original = null }: Listin
           </Section>
           <AcceptedCardsField programs={programs} />
         </>
+      )}
+      {previewListing && (
+        <ListingPreview
+          listing={previewListing}
+          livePlace={place}
+          pickedPhotosById={pickedPhotosById}
+          onClose={() => setPreviewListing(null)}
+        />
       )}
     </SubmissionForm>
   );

@@ -1,8 +1,9 @@
 import { extractListing } from '@guide/core/places';
+import { applyRevision } from '@guide/core/submissions';
 import { useLocalSearchParams } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { MemberGate } from '../../account';
+import { ContributorGate } from '../../account';
 import { SubmissionLoader, useInitialPin, type OwnSubmission } from '../../submissions';
 import { OwnPlaceLoader } from '../own-places';
 import { ListingForm } from './listing-form';
@@ -14,28 +15,29 @@ export function ListingScreen() {
   const initialPin = useInitialPin();
 
   function renderForm(original: OwnSubmission | null) {
-    if (original && 'listing' in original.content) {
-      return (
-        <ListingForm
-          initialListing={original.content.listing}
-          placeId={placeId}
-          original={original}
-        />
-      );
-    }
+    const content = original?.content;
     if (!placeId) {
-      return <ListingForm initialListing={extractListing({ category: 'shop', ...initialPin })} />;
+      const listing =
+        content?.type === 'listing'
+          ? content.listing
+          : extractListing({ category: 'shop', ...initialPin });
+      return <ListingForm initialListing={listing} original={original} />;
     }
     return (
       <OwnPlaceLoader placeId={placeId}>
-        {({ place }) => <ListingForm initialListing={extractListing(place)} placeId={placeId} />}
+        {({ place }) => {
+          const liveListing = extractListing(place);
+          const listing =
+            content?.type === 'revision' ? applyRevision(liveListing, content) : liveListing;
+          return <ListingForm initialListing={listing} initialPlace={place} original={original} />;
+        }}
       </OwnPlaceLoader>
     );
   }
 
   return (
-    <MemberGate title={t('title')} icon={Store} message={t('signIn')}>
+    <ContributorGate title={t('title')} icon={Store} message={t('signIn')}>
       <SubmissionLoader title={t('title')}>{renderForm}</SubmissionLoader>
-    </MemberGate>
+    </ContributorGate>
   );
 }

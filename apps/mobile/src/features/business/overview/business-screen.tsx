@@ -1,12 +1,15 @@
+import { placeRoutes } from '@guide/core/contracts/places';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
+import { usePolledQuery } from '../../../hooks/use-polled-query';
 import { Button, EmptyState, ListRow, QueryStatus, Screen, SectionHeading } from '../../../ui';
 import { MemberGate } from '../../account';
 import { SubmissionList, useOwnPlaces } from '../../submissions';
 import { getShopHref } from '../business-paths';
+import { FormerShops } from './former-shops';
 import { ShopRow } from './shop-row';
 import { useOpenSubmissions } from './use-open-submissions';
 
@@ -24,6 +27,10 @@ function BusinessOverview() {
   const placeQuery = useOwnPlaces();
   const { openSubmissions, query } = useOpenSubmissions();
   const shops = placeQuery.data ?? [];
+  const { data: formerPlaces = [] } = usePolledQuery(
+    ['former-places'],
+    async (api) => (await api.request(placeRoutes.listFormerPlaces, {})).places,
+  );
   const actions = [
     {
       icon: Search,
@@ -46,7 +53,7 @@ function BusinessOverview() {
     >
       <QueryStatus
         queries={[placeQuery, query]}
-        hasContent={shops.length + openSubmissions.length > 0}
+        hasContent={shops.length + formerPlaces.length + openSubmissions.length > 0}
         emptyState={
           <EmptyState icon={Store} title={t('empty.title')} message={t('empty.message')} />
         }
@@ -59,6 +66,7 @@ function BusinessOverview() {
           onPress={() => router.push(getShopHref(shop.place.id))}
         />
       ))}
+      <FormerShops places={formerPlaces} />
       <SubmissionList title={t('sections.unpublished')} submissions={openSubmissions} />
       {shops.length > 0 && (
         <>

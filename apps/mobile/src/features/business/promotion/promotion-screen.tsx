@@ -7,7 +7,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { ChipField, DateTimeField, FormTextField, Section } from '../../../ui';
-import { MemberGate } from '../../account';
+import { ContributorGate } from '../../account';
 import { PlaceHeader, usePlace } from '../../places';
 import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
 import { getShopHref } from '../business-paths';
@@ -21,11 +21,11 @@ const EMPTY_VALUES = { title: '', description: '', discountPercent: '', validTo:
 export function PromotionScreen() {
   const { t } = useTranslation('business');
   return (
-    <MemberGate title={t('promotion.title')} icon={Tag} message={t('signIn')}>
+    <ContributorGate title={t('promotion.title')} icon={Tag} message={t('signIn')}>
       <SubmissionLoader title={t('promotion.title')}>
         {(original) => <PromotionForm original={original} />}
       </SubmissionLoader>
-    </MemberGate>
+    </ContributorGate>
   );
 }
 

@@ -4,6 +4,7 @@ import type { Promotion } from '@guide/core/promotions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePolledQuery } from '../../../hooks/use-polled-query';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
   Badge,
@@ -31,6 +32,11 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
   // The public feed is cached, so it can list an ended promotion for some seconds longer.
   const [endedIds, setEndedIds] = useState<string[]>([]);
   const promotions = usePlacePromotions(place).filter(({ id }) => !endedIds.includes(id));
+  const { data: broadcasts } = usePolledQuery(
+    ['promotion-recipients'],
+    (userApi) => userApi.request(promotionRoutes.listRecipientCounts, {}),
+    { enabled: promotions.length > 0 },
+  );
 
   const endAction = useAsyncAction(async ({ id, title }: Promotion) => {
     const isConfirmed = await requestConfirmation({
@@ -51,6 +57,9 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
       <SubmissionList submissions={submissions} />
       {promotions.map((promotion) => (
         <PromotionRow key={promotion.id} promotion={promotion}>
+          <RecipientCount
+            count={broadcasts?.promotions.find(({ id }) => id === promotion.id)?.recipientCount}
+          />
           <View style={styles.footer}>
             <View>
               <Badge tone="success" label={t('shop.live')} />
@@ -70,6 +79,16 @@ export function ShopPromotions({ place, submissions }: ShopPromotionsProps) {
         </Section>
       )}
     </>
+  );
+}
+
+function RecipientCount({ count }: { count: number | undefined }) {
+  const { t } = useTranslation('business');
+  if (count === undefined) return null;
+  return (
+    <Text variant="caption" color="textMuted">
+      {count > 0 ? t('promotion.recipientCount', { count }) : t('promotion.noRecipients')}
+    </Text>
   );
 }
 

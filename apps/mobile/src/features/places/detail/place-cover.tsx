@@ -13,15 +13,23 @@ const PHOTO_GAP_DP = 2;
 /** Leaves part of the next photo visible. */
 const GALLERY_PHOTO_WIDTH_RATIO = 0.86;
 
+export interface PlaceCoverProps {
+  place: Place;
+  /** Replaces the public URL of each listed photo. A photo whose URI is `undefined` is omitted. */
+  photoUrisById?: Readonly<Record<string, string | undefined>>;
+}
+
 /** The place's photos, or its position on a map when none can be shown. */
-export function PlaceCover({ place }: { place: Place }) {
+export function PlaceCover({ place, photoUrisById = {} }: PlaceCoverProps) {
   const { t } = useTranslation('places');
   const { apiUrl } = useRuntime().platform;
   const styles = useStyles();
   const isMapAvailable = useIsMapAvailable();
   const [width, setWidth] = useState(0);
   const [failedIds, setFailedIds] = useState<string[]>([]);
-  const photoIds = place.photos?.filter((id) => !failedIds.includes(id)) ?? [];
+  const getPhotoUri = (id: string) =>
+    id in photoUrisById ? photoUrisById[id] : formatPhotoUrl(apiUrl, id, 'full');
+  const photoIds = place.photos?.filter((id) => getPhotoUri(id) && !failedIds.includes(id)) ?? [];
 
   if (photoIds.length === 0) {
     const center = { lat: place.lat, lon: place.lon };
@@ -53,7 +61,7 @@ export function PlaceCover({ place }: { place: Place }) {
       {photoIds.map((id, index) => (
         <Image
           key={id}
-          source={formatPhotoUrl(apiUrl, id, 'full')}
+          source={getPhotoUri(id)}
           accessibilityLabel={t('detail.photo', { number: index + 1, total: photoIds.length })}
           accessible
           onError={() => setFailedIds((previous) => [...previous, id])}

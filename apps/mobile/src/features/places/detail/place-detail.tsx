@@ -18,7 +18,7 @@ import { AcceptedCards } from './accepted-cards';
 import { CarParkSection } from './car-park-section';
 import { ContactActions } from './contact-actions';
 import { HoursSection } from './hours-section';
-import { PlaceCover } from './place-cover';
+import { PlaceCover, type PlaceCoverProps } from './place-cover';
 
 /** Lets the route add the sections of features that depend on this one. */
 export interface PlaceDetailSlots extends DestinationSlots {
@@ -36,13 +36,43 @@ export function PlaceDetail({
   renderActions,
 }: PlaceDetailSlots & { place: Place }) {
   const { t } = useTranslation('places');
-  const timeMs = useCurrentTimeMs();
-  const destination = { ...createPlaceDestination(place, t), area: usePlaceAddress(place) };
-  const isCarPark = place.category === 'carpark';
+  const destination = usePlaceDestination(place);
+  const offers = (
+    <>
+      {renderOffers(place)}
+      <PlaceCardOffer place={place} />
+    </>
+  );
 
   return (
     <Screen title={getPlaceType(place, t)} footer={renderNavigation(destination)}>
-      <PlaceCover place={place} />
+      <PlaceContent place={place} offers={offers} />
+      {renderParking?.(destination)}
+      <View style={styles.actions}>{renderActions(place)}</View>
+      <SourceNote place={place} />
+    </Screen>
+  );
+}
+
+function usePlaceDestination(place: Place) {
+  const { t } = useTranslation('places');
+  return { ...createPlaceDestination(place, t), area: usePlaceAddress(place) };
+}
+
+/** The part of the page that an owner's listing fills. */
+export function PlaceContent({
+  place,
+  photoUrisById,
+  offers,
+}: PlaceCoverProps & { offers: ReactNode }) {
+  const { t } = useTranslation('places');
+  const timeMs = useCurrentTimeMs();
+  const destination = usePlaceDestination(place);
+  const isCarPark = place.category === 'carpark';
+
+  return (
+    <>
+      <PlaceCover place={place} photoUrisById={photoUrisById} />
       <Section style={styles.summary}>
         <DestinationHeading destination={destination}>
           <PlaceAttributes place={place} timeMs={timeMs} />
@@ -57,14 +87,10 @@ export function PlaceDetail({
           <DiscountFigure percent={place.discountPercent} />
         </Section>
       ) : null}
-      {renderOffers(place)}
-      <PlaceCardOffer place={place} />
+      {offers}
       <AcceptedCards place={place} />
       {!place.event && <HoursSection place={place} timeMs={timeMs} />}
-      {renderParking?.(destination)}
-      <View style={styles.actions}>{renderActions(place)}</View>
-      <SourceNote place={place} />
-    </Screen>
+    </>
   );
 }
 

@@ -21,7 +21,6 @@ import {
   Text,
   TextField,
 } from '../../../ui';
-import { SuspensionBanner } from '../../account';
 import { CameraFields } from './camera-fields';
 import { EventTypeGrid } from './event-type-grid';
 import { parseDraft, type ReportDraft } from './report-draft';
@@ -71,7 +70,6 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
         </>
       }
     >
-      <SuspensionBanner />
       <Section>
         <EventTypeGrid
           selectedType={draft.type && getMenuType(draft.type)}

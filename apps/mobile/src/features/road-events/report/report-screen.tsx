@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useDiscardGuard } from '../../../ui';
-import { MemberGate } from '../../account';
+import { ContributorGate } from '../../account';
 import { useRoadEventService } from '../context';
 import { createCorrectionDraft, EMPTY_DRAFT, type ReportDraft } from './report-draft';
 import { ReportForm } from './report-form';
@@ -14,7 +14,7 @@ import { ReportForm } from './report-form';
 const MIN_HEADING_SPEED_MPS = 2.8;
 
 /**
- * With `reportId`, it corrects that report. The draft is outside `MemberGate`, so it survives a
+ * With `reportId`, it corrects that report. The draft is outside `ContributorGate`, so it survives a
  * session that ends mid-report.
  */
 export function ReportScreen({ reportId }: { reportId?: string }) {
@@ -49,8 +49,8 @@ export function ReportScreen({ reportId }: { reportId?: string }) {
   }
 
   return (
-    <MemberGate title={t('report.title')} icon={Megaphone} message={t('report.signIn')}>
+    <ContributorGate title={t('report.title')} icon={Megaphone} message={t('report.signIn')}>
       <ReportForm draft={draft} onChange={updateDraft} onSubmitted={returnToMap} />
-    </MemberGate>
+    </ContributorGate>
   );
 }

@@ -2,9 +2,17 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Button, Screen, Section, Text, useAsyncAction, useDiscardGuard } from '../../../ui';
-import { SuspensionBanner } from '../../account';
+import {
+  Button,
+  Screen,
+  Section,
+  SPACING,
+  Text,
+  useAsyncAction,
+  useDiscardGuard,
+} from '../../../ui';
 import { useSubmissionService } from '../context';
 import { SubmissionStatus } from '../list/submission-status';
 import type { OwnSubmission } from '../own-submission';
@@ -20,6 +28,8 @@ interface SubmissionFormProps<TValues extends FieldValues, TOutput> {
   statusHref: Href;
   /** The initial values are already published, so sending them again would change nothing. */
   requiresChange?: boolean;
+  /** Offers a preview of the valid values. */
+  onPreview?: (values: TOutput) => void;
   children: ReactNode;
 }
 
@@ -31,6 +41,7 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
   createDraft,
   statusHref,
   requiresChange,
+  onPreview,
   children,
 }: SubmissionFormProps<TValues, TOutput>) {
   const { t } = useTranslation('submissions');
@@ -61,16 +72,26 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
               {t('form.invalid')}
             </Text>
           )}
-          <Button
-            label={t('form.submit')}
-            isDisabled={requiresChange && !isDirty}
-            isLoading={submitAction.isRunning}
-            onPress={submitAction.run}
-          />
+          <View style={styles.actions}>
+            {onPreview && (
+              <Button
+                variant="secondary"
+                label={t('form.preview')}
+                onPress={() => void form.handleSubmit(onPreview)()}
+                style={styles.preview}
+              />
+            )}
+            <Button
+              label={t('form.submit')}
+              isDisabled={requiresChange && !isDirty}
+              isLoading={submitAction.isRunning}
+              onPress={submitAction.run}
+              style={styles.submit}
+            />
+          </View>
         </>
       }
     >
-      <SuspensionBanner />
       {original && (
         <Section>
           <SubmissionStatus {...original} />
@@ -80,3 +101,9 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  preview: { flexGrow: 1 },
+  submit: { flexGrow: 3 },
+});

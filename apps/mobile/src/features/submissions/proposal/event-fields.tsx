@@ -1,11 +1,9 @@
 import { eventProposalSchema } from '@guide/core/submissions';
-import { formatTimestamp, HOUR_MS } from '@guide/core/time';
+import { formatTimestamp } from '@guide/core/time';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField, DateTimeField } from '../../../ui';
-import type { ProposalFormValues } from './proposal-form-values';
-
-const DEFAULT_DURATION_MS = 2 * HOUR_MS;
+import { getMovedEndMs, type ProposalFormValues } from './proposal-form-values';
 
 export function EventFields({ timeMs }: { timeMs: number }) {
   const { t } = useTranslation('submissions');
@@ -17,9 +15,7 @@ export function EventFields({ timeMs }: { timeMs: number }) {
 
   function changeStart(nextStartMs: number): void {
     start.field.onChange(formatTimestamp(nextStartMs));
-    if (endMs === null || endMs <= nextStartMs) {
-      end.field.onChange(formatTimestamp(Math.max(nextStartMs, timeMs) + DEFAULT_DURATION_MS));
-    }
+    end.field.onChange(formatTimestamp(getMovedEndMs({ startMs, endMs }, nextStartMs, timeMs)));
   }
 
   return (

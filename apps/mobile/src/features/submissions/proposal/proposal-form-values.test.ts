@@ -1,7 +1,9 @@
+import { HOUR_MS } from '@guide/core/time';
 import { expect, it } from 'vitest';
 import {
   createProposalFormSchema,
   createProposalFormValues,
+  getMovedEndMs,
   type ProposalFormValues,
 } from './proposal-form-values';
 
@@ -29,3 +31,18 @@ it.each([
 it('rejects a pin that was never set', () => {
   expect(listInvalidFields({ lat: NaN, lon: NaN })).toEqual(['lat', 'lon']);
 });
+
+it.each([
+  [50, 53, 26, 29],
+  [50, 53, 51, 54],
+  [50, 98, 200, 248],
+  [null, 53, 50, 53],
+  [null, 40, 50, 52],
+  [null, null, 50, 52],
+])(
+  'an event of hours %j to %j that moves to hour %j ends at hour %j',
+  (start, end, nextStart, expectedEnd) => {
+    const period = { startMs: start && start * HOUR_MS, endMs: end && end * HOUR_MS };
+    expect(getMovedEndMs(period, nextStart * HOUR_MS, 0)).toBe(expectedEnd * HOUR_MS);
+  },
+);

@@ -6,7 +6,10 @@ import {
   type Submission,
   type SubmissionContent,
 } from '@guide/core/submissions';
+import { HOUR_MS } from '@guide/core/time';
 import { z } from 'zod';
+
+const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 
 /** Holds the fields of both types, so that switching between them loses nothing. */
 export type ProposalFormValues = { type: 'place' | 'event' } & z.input<typeof placeProposalSchema> &
@@ -50,4 +53,16 @@ export function createProposalFormValues(
     ...(original?.type === 'place' && original.place),
     ...(original?.type === 'event' && { ...original.event, type: 'event' }),
   };
+}
+
+/** Moving the start keeps the duration. The first start keeps an end that was chosen before it. */
+export function getMovedEndMs(
+  { startMs, endMs }: Record<'startMs' | 'endMs', number | null>,
+  nextStartMs: number,
+  timeMs: number,
+): number {
+  const durationMs = endMs === null ? 0 : endMs - (startMs ?? nextStartMs);
+  return durationMs > 0
+    ? nextStartMs + durationMs
+    : Math.max(nextStartMs, timeMs) + DEFAULT_DURATION_MS;
 }

@@ -6,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { FormTextField, Section, SegmentedControl } from '../../../ui';
-import { MemberGate } from '../../account';
+import { ContributorGate } from '../../account';
 import { CategoryField } from '../form/category-field';
 import { LocationFields, useInitialPin } from '../form/location-fields';
 import { SubmissionForm } from '../form/submission-form';
@@ -24,11 +24,11 @@ const CATEGORIES = [
 export function ProposalScreen() {
   const { t } = useTranslation('submissions');
   return (
-    <MemberGate title={t('proposal.title')} icon={MapPinPlus} message={t('proposal.signIn')}>
+    <ContributorGate title={t('proposal.title')} icon={MapPinPlus} message={t('proposal.signIn')}>
       <SubmissionLoader title={t('proposal.title')}>
         {(original) => <ProposalForm original={original} />}
       </SubmissionLoader>
-    </MemberGate>
+    </ContributorGate>
   );
 }
 

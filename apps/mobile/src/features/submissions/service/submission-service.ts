@@ -120,11 +120,13 @@ export async function createSubmissionService(context: RuntimeContext) {
     );
   }
 
+  async function discardVersion({ id, content }: QueuedSubmission): Promise<void> {
+    await document.discardChange(id);
+    await releasePhotos(content);
+  }
+
   async function discardVersions(id: string | undefined): Promise<void> {
-    for (const version of listQueuedVersions(id)) {
-      await document.discardChange(version.id);
-      await releasePhotos(version.content);
-    }
+    for (const version of listQueuedVersions(id)) await discardVersion(version);
   }
 
   return {
@@ -133,14 +135,14 @@ export async function createSubmissionService(context: RuntimeContext) {
 
     async submitDraft({ pickedPhotosById = {}, ...draft }: SubmissionDraft): Promise<void> {
       const userId = session.requireUserId();
-      // The server has not stored a rejected entry, so its correction overwrites it. A pending entry
-      // may have arrived without a response, so it is sent and then replaced like any other.
+      // A pending entry is sent and then replaced like any other, and a rejected one is discarded. An
+      // earlier attempt of either may have been stored, so the correction never reuses its id.
       const original = findEntry(draft.replacesId);
       const rejected = original?.rejectionCode ? original.payload : null;
       const payload: QueuedSubmission = {
         ...draft,
-        id: rejected?.id ?? platform.createUuid(),
-        replacesId: (rejected ?? draft).replacesId,
+        id: platform.createUuid(),
+        replacesId: rejected?.replacesId ?? draft.replacesId,
         createdAt: formatTimestamp(platform.clock.getTimeMs()),
       };
       await document.runTransaction(async ({ sql, addEntry }) => {
@@ -150,7 +152,7 @@ export async function createSubmissionService(context: RuntimeContext) {
         }
         await addEntry({ id: payload.id, payload });
       });
-      if (rejected) await releasePhotos(rejected.content);
+      if (rejected) await discardVersion(rejected);
     },
 
     /** Needs a connection unless the submission is still on the device. */

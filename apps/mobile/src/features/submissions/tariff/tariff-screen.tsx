@@ -19,11 +19,11 @@ import {
   Screen,
   Section,
 } from '../../../ui';
-import { MemberGate } from '../../account';
+import { ContributorGate } from '../../account';
 import { getPlaceName, PlaceHeader, usePlace } from '../../places';
 import { SubmissionForm } from '../form/submission-form';
 import { SubmissionLoader } from '../form/submission-loader';
-import { usePhotoUri } from '../form/use-photo-uri';
+import { usePhotoUri } from '../form/use-photo-uris';
 import type { OwnSubmission } from '../own-submission';
 import { useIsOwner } from '../use-own-places';
 import { createTariffFormSchema } from './tariff-form-schema';
@@ -35,7 +35,7 @@ export function TariffScreen() {
   const { data: place } = query;
   const title = t('types.tariff');
   return (
-    <MemberGate title={title} icon={Coins} message={t('tariff.signIn')}>
+    <ContributorGate title={title} icon={Coins} message={t('tariff.signIn')}>
       {place?.category === 'carpark' ? (
         <SubmissionLoader title={title}>
           {(original) => <TariffForm place={place} original={original} />}
@@ -48,7 +48,7 @@ export function TariffScreen() {
           />
         </Screen>
       )}
-    </MemberGate>
+    </ContributorGate>
   );
 }
 

@@ -14,7 +14,7 @@ import {
   useDiscardGuard,
   useToast,
 } from '../../../ui';
-import { MemberGate } from '../../account';
+import { ContributorGate } from '../../account';
 import { PlaceHeader, usePlace } from '../../places';
 import { useSubmissionService } from '../context';
 import { useQueuedWrongInfo } from './use-queued-wrong-info';
@@ -23,9 +23,9 @@ export function WrongInfoScreen() {
   const { t } = useTranslation('places');
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
   return (
-    <MemberGate title={t('wrongInfo.title')} icon={Flag} message={t('wrongInfo.signIn')}>
+    <ContributorGate title={t('wrongInfo.title')} icon={Flag} message={t('wrongInfo.signIn')}>
       <WrongInfoForm placeId={placeId} />
-    </MemberGate>
+    </ContributorGate>
   );
 }
 

@@ -12,6 +12,7 @@ export const account = {
   displayNameHint: shared.profile.displayNameHint,
   addDisplayName: 'Add a display name',
   suspended: 'Your account is suspended',
+  suspendedHint: 'You cannot send anything until the suspension is lifted.\nReason: {{reason}}',
   language: { title: 'Language', device: 'System' },
   terms: shared.navigation.terms,
   privacy: 'Privacy notice',

@@ -6,6 +6,7 @@ export const business = {
   sections: {
     shops: shared.placeLabels.shops,
     unpublished: 'Not published',
+    formerShops: 'Former shops',
     anotherShop: 'Another shop',
   },
   empty: {
@@ -20,6 +21,9 @@ export const business = {
     live: shared.statuses.live,
     changes: 'Unpublished changes',
     notOwned: 'You do not manage this shop',
+    transferred: 'Managed by someone else',
+    transferredHint:
+      'We approved another member’s claim, so your promotions are hidden. If this is a mistake, tap to claim it back.',
     removedHint:
       'Customers cannot see this shop. It can be edited again if a moderator restores it.',
   },
@@ -28,6 +32,7 @@ export const business = {
     createTitle: shared.submissionTypes.listing,
     createHint:
       'Only the name and the address are required. The shop appears once a moderator approves it.',
+    previewTitle: 'As customers will see it',
     editTitle: 'Edit details',
     editHint: 'Customers see the current details until a moderator approves your changes.',
     address: shared.fields.address,
@@ -55,6 +60,8 @@ export const business = {
     startTime: 'Opens',
     endTime: 'Closes',
     addPeriod: 'Add hours after a break',
+    ambiguous: 'Which hours do you mean?',
+    overnight: '{{startTime}} until {{endTime}} the next day',
     removePeriod: 'Remove these hours',
     invalid: 'Enter two different times, such as 8:30 and 17:00.',
   },
@@ -97,6 +104,9 @@ export const business = {
     validTo: 'Last day',
     validToRequired: 'Choose today or a later day.',
     terms: 'Details and terms (optional)',
+    recipientCount_one: 'Sent to {{count}} member',
+    recipientCount_other: 'Sent to {{count}} members',
+    noRecipients: 'No member was notified. It is in the feed and on your page.',
     end: 'End promotion',
     endQuestion: 'End this promotion now?',
     endMessage: '“{{title}}” disappears from the feed and from your page.',

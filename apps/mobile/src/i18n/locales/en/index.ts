@@ -1,5 +1,6 @@
 export { account } from './account';
 export { business } from './business';
+export { club } from './club';
 export { common } from './common';
 export { discover } from './discover';
 export { drive } from './drive';

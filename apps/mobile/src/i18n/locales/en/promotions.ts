@@ -9,7 +9,10 @@ export const promotions = {
   filters: { preferred: 'For you', all: 'All' },
   validTo: 'Until {{date}}',
   preferences: 'Choose categories',
-  optIn: 'Get notified of new promotions',
+  noCategories: {
+    title: 'What are you interested in?',
+    message: 'Choose categories to see their promotions here and hear about new ones.',
+  },
   noMatch: 'No matching promotions',
   showAll: 'Show all categories',
   empty: {

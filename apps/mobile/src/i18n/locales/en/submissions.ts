@@ -57,6 +57,7 @@ export const submissions = {
     pinStreet: 'The pin is near {{street}}.',
     addressHint: 'Town, street and number',
     invalid: 'Check the marked fields.',
+    preview: 'Preview',
     submit: 'Send for review',
   },
   proposal: {

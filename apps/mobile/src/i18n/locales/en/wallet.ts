@@ -178,17 +178,5 @@ export const wallet = {
   request: {
     open: 'Request a discount card',
     openHint: 'Join the club and pay less at partner shops.',
-    title: 'Discount card',
-    introduction:
-      'We post the club card to you and add it to your wallet. Show it wherever you see its logo.',
-    name: 'Full name',
-    address: shared.fields.postalAddress,
-    addressHint: 'Enter the postcode, town, street and house number.',
-    submit: 'Send request',
-    received: 'We have your request',
-    receivedHint:
-      'The card appears in your wallet as soon as it is posted. You can have one open request at a time.',
-    history: 'Your requests',
-    statuses: { requested: 'Requested', sent: 'Sent', rejected: shared.statuses.rejected },
   },
 };

@@ -12,6 +12,7 @@ export const account: typeof en = {
   displayNameHint: shared.profile.displayNameHint,
   addDisplayName: 'Add meg a neved',
   suspended: 'A fiókodat felfüggesztettük',
+  suspendedHint: 'Amíg a felfüggesztés tart, nem küldhetsz be semmit.\nIndoklás: {{reason}}',
   language: { title: 'Nyelv', device: 'Rendszer' },
   terms: shared.navigation.terms,
   privacy: 'Adatkezelési tájékoztató',

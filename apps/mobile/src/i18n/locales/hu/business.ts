@@ -7,6 +7,7 @@ export const business: typeof en = {
   sections: {
     shops: shared.placeLabels.shops,
     unpublished: 'Nem nyilvános',
+    formerShops: 'Korábbi üzleteid',
     anotherShop: 'További üzlet',
   },
   empty: {
@@ -21,6 +22,9 @@ export const business: typeof en = {
     live: shared.statuses.live,
     changes: 'Még nem látható módosítások',
     notOwned: 'Ezt az üzletet nem te kezeled',
+    transferred: 'Más kezeli',
+    transferredHint:
+      'Jóváhagytuk egy másik tag átvételi kérését, ezért az akcióid nem látszanak. Ha ez tévedés, koppints ide, és kérd vissza.',
     removedHint:
       'A vásárlók nem látják ezt az üzletet. Akkor szerkesztheted újra, ha egy moderátor visszaállítja.',
   },
@@ -28,6 +32,7 @@ export const business: typeof en = {
     create: 'Új üzlet felvétele',
     createTitle: shared.submissionTypes.listing,
     createHint: 'Csak a név és a cím kötelező. Az üzlet moderátori jóváhagyás után jelenik meg.',
+    previewTitle: 'Így látják majd a vásárlók',
     editTitle: 'Adatok szerkesztése',
     editHint:
       'A vásárlók a mostani adatokat látják, amíg egy moderátor jóvá nem hagyja a módosítást.',
@@ -56,6 +61,8 @@ export const business: typeof en = {
     startTime: 'Nyitás',
     endTime: 'Zárás',
     addPeriod: 'Szünet utáni idősáv',
+    ambiguous: 'Melyikre gondoltál?',
+    overnight: '{{startTime}} – másnap {{endTime}}',
     removePeriod: 'Idősáv törlése',
     invalid: 'Két különböző időpontot adj meg, például 8:30 és 17:00.',
   },
@@ -101,6 +108,9 @@ export const business: typeof en = {
     validTo: 'Utolsó nap',
     validToRequired: 'Válaszd a mai vagy egy későbbi napot.',
     terms: 'Részletek és feltételek (nem kötelező)',
+    recipientCount_one: '{{count}} tagnak küldtük el',
+    recipientCount_other: '{{count}} tagnak küldtük el',
+    noRecipients: 'Értesítést senki sem kapott róla. A listában és az oldaladon látható.',
     end: 'Akció lezárása',
     endQuestion: 'Lezárod most az akciót?',
     endMessage: 'Eltűnik az akciók közül és az oldaladról: „{{title}}”.',

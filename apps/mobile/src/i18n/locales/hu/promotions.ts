@@ -10,7 +10,10 @@ export const promotions: typeof en = {
   filters: { preferred: 'Neked', all: 'Összes' },
   validTo: 'Utolsó nap: {{date}}',
   preferences: 'Kategóriák kiválasztása',
-  optIn: 'Értesítést kérek',
+  noCategories: {
+    title: 'Mi érdekel?',
+    message: 'Válassz kategóriákat: itt látod majd az akcióikat, és szólunk az újakról.',
+  },
   noMatch: 'Nincs ilyen akció',
   showAll: 'Minden kategória mutatása',
   empty: {

@@ -62,6 +62,7 @@ export const submissions: typeof en = {
     pinStreet: 'A jelölő itt áll: {{street}}.',
     addressHint: 'Település, utca, házszám',
     invalid: 'Ellenőrizd a megjelölt mezőket.',
+    preview: 'Előnézet',
     submit: 'Beküldés jóváhagyásra',
   },
   proposal: {

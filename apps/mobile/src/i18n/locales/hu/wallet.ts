@@ -181,17 +181,5 @@ export const wallet: typeof en = {
   request: {
     open: 'Kedvezménykártya igénylése',
     openHint: 'Csatlakozz a klubhoz, és fizess kevesebbet a partnerüzletekben.',
-    title: 'Kedvezménykártya',
-    introduction:
-      'A klubkártyát postán küldjük, és a tárcádba is betesszük. Mutasd fel mindenhol, ahol a logóját látod.',
-    name: 'Teljes név',
-    address: shared.fields.postalAddress,
-    addressHint: 'Add meg az irányítószámot, a települést, az utcát és a házszámot.',
-    submit: 'Igénylés küldése',
-    received: 'Megkaptuk az igénylésedet',
-    receivedHint:
-      'A kártya megjelenik a tárcádban, amint postára adjuk. Egyszerre egy nyitott igénylésed lehet.',
-    history: 'Igényléseid',
-    statuses: { requested: 'Igényelve', sent: 'Elküldve', rejected: shared.statuses.rejected },
   },
 };

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { QueryState } from '../../../ui';
 import {
+  CheckboxField,
   FormDialog,
   PhotosInput,
   TextareaField,
@@ -31,7 +32,7 @@ function ProgramDialog(props: { program?: ModeratedCardProgram; onClose: () => v
     return programs.find(({ id }) => id === params.id);
   });
   // The form detects a cleared field only by its key.
-  const storedValues = program && { logoPhotoId: undefined, ...program };
+  const storedValues = program && { logoPhotoId: undefined, isExternal: undefined, ...program };
   return (
     <FormDialog
       title={program?.name ?? t('cardPrograms.create')}
@@ -52,7 +53,18 @@ function ProgramDialog(props: { program?: ModeratedCardProgram; onClose: () => v
             label={t('fields.name')}
             description={t('cardPrograms.nameHint')}
           />
-          <TextareaField control={control} name="description" label={t('fields.description')} />
+          <TextareaField
+            control={control}
+            name="description"
+            label={t('fields.description')}
+            description={t('cardPrograms.descriptionHint')}
+          />
+          <CheckboxField
+            control={control}
+            name="isExternal"
+            label={t('cardPrograms.isExternal')}
+            description={t('cardPrograms.isExternalHint')}
+          />
           <TextField control={control} name="color" type="color" label={t('cardPrograms.color')} />
           <Controller
             control={control}

@@ -1,12 +1,7 @@
-import {
-  issuedCardSchema,
-  type CardProgram,
-  type CardRequest,
-  type CardRequestDecision,
-} from '@guide/core/club';
+import { issuedCardSchema, type CardProgram, type CardRequestDecision } from '@guide/core/club';
 import { cardRequestRoutes, type ModeratedCardRequest } from '@guide/core/contracts/club';
 import { CSV_MEDIA_TYPE, formatCsv } from '@guide/core/csv';
-import { Alert, Anchor, Button, Group } from '@mantine/core';
+import { Alert, Anchor, Button, Group, Text } from '@mantine/core';
 import { Download } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -34,13 +29,14 @@ function downloadCsv(fileName: string, csv: string): void {
 }
 
 function RequestActions({
-  request: { id, name },
+  request: { id, name, postalAddress, cardProgramId, version },
   programs,
 }: {
-  request: CardRequest;
+  request: ModeratedCardRequest;
   programs: CardProgram[];
 }) {
   const { t } = useTranslation('backOffice');
+  const requestedProgram = programs.find((program) => program.id === cardProgramId) ?? programs[0];
   const sendDecision = (body: CardRequestDecision) =>
     api.request(cardRequestRoutes.decideRequest, { params: { id }, body });
   return (
@@ -50,13 +46,16 @@ function RequestActions({
           <FormDialog
             title={name}
             schema={issuedCardSchema}
-            defaultValues={{ cardProgramId: programs[0]?.id, cardNumber: '' }}
+            defaultValues={{ cardProgramId: requestedProgram?.id, cardNumber: '' }}
             submitLabel={t('cardRequests.markSent')}
-            sendRequest={(card) => sendDecision({ status: 'sent', ...card })}
+            sendRequest={(card) =>
+              sendDecision({ status: 'sent', ...card, expectedVersion: version })
+            }
             onClose={onClose}
           >
             {(control) => (
               <>
+                <Text>{postalAddress}</Text>
                 <TextField
                   control={control}
                   name="cardNumber"
@@ -91,17 +90,29 @@ export function CardRequestsPage() {
   const { formatDateTime } = useFormatter();
   const list = usePagedList(cardRequestRoutes.listRequests);
   const { status, search } = list.filter;
-  const programs = useCardPrograms().data?.programs;
+  const programs = useCardPrograms().data?.programs.filter(({ isExternal }) => !isExternal);
   const columns: {
     header: string;
     renderCell: (request: ModeratedCardRequest) => string;
+    renderDetail?: (request: ModeratedCardRequest) => string | undefined;
   }[] = [
     { header: t('fields.name'), renderCell: ({ name }) => name },
-    { header: t('cardRequests.postalAddress'), renderCell: ({ postalAddress }) => postalAddress },
+    {
+      header: t('cardRequests.postalAddress'),
+      renderCell: ({ postalAddress }) => postalAddress,
+      renderDetail: ({ correctedAt }) =>
+        correctedAt &&
+        t('cardRequests.correctedAt', { time: formatDateTime(Date.parse(correctedAt)) }),
+    },
     { header: t('fields.email'), renderCell: ({ email }) => email },
     {
       header: t('fields.createdAt'),
       renderCell: ({ createdAt }) => formatDateTime(Date.parse(createdAt)),
+    },
+    {
+      header: t('cardRequests.program'),
+      renderCell: ({ cardProgramId }) =>
+        programs?.find(({ id }) => id === cardProgramId)?.name ?? '',
     },
   ];
 

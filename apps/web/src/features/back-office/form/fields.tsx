@@ -118,7 +118,11 @@ function parseTimestamp(draft: string): string {
 }
 
 /** Edits an ISO 8601 instant as Hungarian time. */
-export function TimestampField<TValues extends FieldValues>(props: FieldProps<TValues>) {
+export function TimestampField<TValues extends FieldValues>({
+  onTimestampChange,
+  ...props
+}: FieldProps<TValues> &
+  Pick<TextInputProps, 'onFocus'> & { onTimestampChange?: (timestamp: string) => void }) {
   const { value, onChange, ...inputProps } = useInputProps(props);
   const [draft, setDraft] = useState('');
   return (
@@ -128,7 +132,9 @@ export function TimestampField<TValues extends FieldValues>(props: FieldProps<TV
       }
       onChange={({ currentTarget }) => {
         setDraft(currentTarget.value);
-        onChange(parseTimestamp(currentTarget.value));
+        const timestamp = parseTimestamp(currentTarget.value);
+        onChange(timestamp);
+        if (timestamp) onTimestampChange?.(timestamp);
       }}
       {...inputProps}
     />

@@ -4,9 +4,10 @@ import {
   type PlaceContent,
 } from '@guide/core/places';
 import { convertCapacity } from '@guide/core/text-values';
+import { formatTimestamp } from '@guide/core/time';
 import { Alert, Checkbox, Group, SimpleGrid, Stack } from '@mantine/core';
-import { lazy, Suspense } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { lazy, Suspense, useState } from 'react';
+import { useController, useFormContext, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../../ui';
 import classes from '../back-office.module.css';
@@ -34,9 +35,30 @@ interface FieldsProps {
 
 function EventFields({ control }: FieldsProps) {
   const { t } = useTranslation('backOffice');
+  const { getValues, setValue } = useFormContext<PlaceContent>();
+  // Read on focus, because the start is incomplete while it is being typed.
+  const [durationMs, setDurationMs] = useState(NaN);
+  const readDuration = () =>
+    setDurationMs(
+      Date.parse(getValues('event.endAt') ?? '') - Date.parse(getValues('event.startAt') ?? ''),
+    );
+
+  function moveEnd(startAt: string): void {
+    if (durationMs > 0)
+      setValue('event.endAt', formatTimestamp(Date.parse(startAt) + durationMs), {
+        shouldDirty: true,
+      });
+  }
+
   return (
     <SimpleGrid cols={{ base: 1, sm: 2 }}>
-      <TimestampField control={control} name="event.startAt" label={t('fields.startAt')} />
+      <TimestampField
+        control={control}
+        name="event.startAt"
+        label={t('fields.startAt')}
+        onFocus={readDuration}
+        onTimestampChange={moveEnd}
+      />
       <TimestampField
         control={control}
         name="event.endAt"

@@ -1,1 +1,0 @@
-export { CardRequestScreen as default } from '../features/wallet';

@@ -1,0 +1,1 @@
+export { CardRequestScreen as default } from '../../features/club';

@@ -1,0 +1,2 @@
+export { CardRequestScreen } from './card-request-screen';
+export { ClubScreen } from './club-screen';

@@ -1,0 +1,1 @@
+export { createCardRequestService } from './card-request-service';
