@@ -26,6 +26,7 @@ export async function startBackend({ datasetName, hasDemoContent }: BackendOptio
   const server = await startTestServer({
     clock: systemClock,
     shouldRunJobs: true,
+    environment: { PLAY_STORE_URL: 'https://store.example.com/traffic-guide' },
     websiteDirectory: existsSync(WEBSITE_BUILD_DIRECTORY) ? WEBSITE_BUILD_DIRECTORY : undefined,
   });
   await loadDataset(server.database, datasetDirectory, { clock: systemClock, allowSample: true });

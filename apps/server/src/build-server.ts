@@ -83,7 +83,11 @@ export async function buildServer({
     });
     const routeGroups = SERVER_MODULES.flatMap((module) => module.routeGroups ?? []);
     for (const registerRoutes of routeGroups) registerRoutes(router, context);
-    if (websiteDirectory !== undefined) await serveWebsite(scope, websiteDirectory);
+    if (websiteDirectory === undefined) return;
+    const previewRoutes = SERVER_MODULES.flatMap((module) => module.linkPreviews ?? []).map(
+      (createRoute) => createRoute(context),
+    );
+    await serveWebsite(scope, websiteDirectory, previewRoutes);
   });
   if (shouldRunJobs) registerJobWorker(app, context);
   const metricsUrl = await startMetricsServer(app, context);

@@ -8,7 +8,7 @@ import {
 } from './infrastructure/database';
 import type { PublicFeed } from './infrastructure/feeds';
 import type { FeedRefresher } from './infrastructure/feeds/feed-refresher';
-import type { Router } from './infrastructure/http';
+import type { LinkPreviewRoute, Router } from './infrastructure/http';
 import type { Job } from './infrastructure/jobs';
 import type { MailGateway } from './infrastructure/mail/mail-gateway';
 import type { Metrics } from './infrastructure/metrics/metrics';
@@ -55,6 +55,7 @@ export interface Withdrawal {
 /** What a directory of `modules/` contributes to the server. */
 export interface ServerModule {
   routeGroups?: readonly ((router: Router, context: ServerContext) => void)[];
+  linkPreviews?: readonly ((context: ServerContext) => LinkPreviewRoute)[];
   /** Each is served from memory at its route. */
   publicFeeds?: readonly PublicFeed[];
   jobs?: readonly Job[];

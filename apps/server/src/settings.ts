@@ -46,6 +46,8 @@ const settingsSchema = databaseEnvironmentSchema
     METRICS_HOST: z.string().default('127.0.0.1'),
     METRICS_PORT: portSchema.optional(),
     MAP_STYLE_URL: httpUrlSchema.optional(),
+    APP_STORE_URL: httpUrlSchema.optional(),
+    PLAY_STORE_URL: httpUrlSchema.optional(),
     OPERATOR_CONTACT: z.string().optional(),
     EXPO_ACCESS_TOKEN: z.string().optional(),
     TRUSTED_PROXIES: listSchema
@@ -81,6 +83,8 @@ const settingsSchema = databaseEnvironmentSchema
     metricsHost: variables.METRICS_HOST,
     metricsPort: variables.METRICS_PORT,
     mapStyleUrl: variables.MAP_STYLE_URL,
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
     operatorContact: variables.OPERATOR_CONTACT,
     expoAccessToken: variables.EXPO_ACCESS_TOKEN,
     trustedProxies:

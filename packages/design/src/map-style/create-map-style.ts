@@ -5,6 +5,7 @@ import type {
   LineLayerSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
+  VariableAnchorOffsetCollectionSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import { MAP_COLORS, type MapColors } from './map-colors';
 
@@ -28,6 +29,9 @@ const SETTLEMENT_CLASSES = [
   { kind: 'town', textSize: 13, maxZoom: 14 },
   { kind: 'city', textSize: 15, maxZoom: 12 },
 ] as const;
+
+/** A name that collides with a marker or another name moves this far to a free side. */
+const LABEL_OFFSET_PIXELS = 24;
 
 interface MapStyleOptions {
   /** The origin that serves the vector tiles. */
@@ -80,6 +84,18 @@ function createRoadLayers(colors: MapColors, part: 'casing' | 'fill'): LineLayer
   }));
 }
 
+function createAnchorOffsets(textSize: number): VariableAnchorOffsetCollectionSpecification {
+  const ems = LABEL_OFFSET_PIXELS / textSize;
+  const diagonalEms = ems * Math.SQRT1_2;
+  // prettier-ignore
+  return [
+    'center', [0, 0],
+    'top', [0, ems], 'bottom', [0, -ems], 'left', [ems, 0], 'right', [-ems, 0],
+    'top-left', [diagonalEms, diagonalEms], 'top-right', [-diagonalEms, diagonalEms],
+    'bottom-left', [diagonalEms, -diagonalEms], 'bottom-right', [-diagonalEms, -diagonalEms],
+  ];
+}
+
 function createLabelLayers(colors: MapColors, fontFamily: string): SymbolLayerSpecification[] {
   const halo = { 'text-halo-color': colors.labelHalo, 'text-halo-width': 1.4 };
   const roadLabels: SymbolLayerSpecification = {
@@ -109,6 +125,7 @@ function createLabelLayers(colors: MapColors, fontFamily: string): SymbolLayerSp
         'text-field': ['get', 'name'],
         'text-font': [fontFamily],
         'text-size': textSize,
+        'text-variable-anchor-offset': createAnchorOffsets(textSize),
         ...(kind === 'district' && { 'text-transform': 'uppercase', 'text-letter-spacing': 0.12 }),
       },
       paint: { 'text-color': kind === 'district' ? colors.minorLabel : colors.label, ...halo },

@@ -3,6 +3,7 @@ import { accountHooks } from './account-hooks';
 import { pruneContributorsJob } from './contributors/deleted-contributors';
 import { registerContributorRoutes } from './contributors/routes';
 import { expireEventsJob } from './expire-events-job';
+import { createEventPreviewRoute } from './link-preview';
 import { registerRoadEventModerationRoutes } from './moderation-routes';
 import { roadEventFeed } from './road-event-feed';
 import { registerRoadEventRoutes } from './routes';
@@ -20,6 +21,7 @@ export const roadEventsModule: ServerModule = {
     registerRoadEventModerationRoutes,
     registerContributorRoutes,
   ],
+  linkPreviews: [createEventPreviewRoute],
   publicFeeds: [roadEventFeed],
   jobs: [expireEventsJob, pruneContributorsJob],
   ...accountHooks,

@@ -21,6 +21,8 @@ export function registerSystemRoutes(
   router.registerRoute(systemRoutes.getWebsiteSettings, async () => ({
     mapStyleUrl: settings.mapStyleUrl,
     operatorContact: settings.operatorContact,
+    appStoreUrl: settings.appStoreUrl,
+    playStoreUrl: settings.playStoreUrl,
   }));
 
   router.registerRoute(

@@ -5,12 +5,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Supercluster from 'supercluster';
-import { MapMarker, useMap, useViewport } from '../../map';
+import { MapMarker, MarkerCollisionLayer, useMap, useViewport } from '../../map';
 import { CategoryIcon } from '../../ui';
 import classes from './road-events.module.css';
 import { useEventLocation } from './use-event-location';
 
-const CLUSTER_RADIUS_PIXELS = 56;
+const CLUSTER_RADIUS_PIXELS = 72;
 /** Above this zoom level, no events are clustered. */
 const MAX_CLUSTER_ZOOM = 16;
 const PIN_SPACING_PIXELS = 36;
@@ -113,5 +113,11 @@ export function EventMarkers({
       </MapMarker>
     );
   });
-  return [...pins, ...clusters];
+  return (
+    <>
+      <MarkerCollisionLayer points={features.map(({ geometry }) => geometry.coordinates)} />
+      {pins}
+      {clusters}
+    </>
+  );
 }

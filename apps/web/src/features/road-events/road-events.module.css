@@ -109,13 +109,19 @@
   border-bottom: var(--hairline);
 }
 
+.appSection {
+  padding: var(--mantine-spacing-md);
+  border-radius: var(--mantine-radius-md);
+  background: var(--mantine-color-primary-light);
+}
+
 /* In pixels, like the cluster radius, so that large text does not make clusters overlap. */
 .cluster {
-  min-width: 40px;
-  height: 40px;
+  min-width: 32px;
+  height: 32px;
   padding: 0 4px;
-  border-radius: 20px;
-  font-size: 16px;
+  border-radius: 16px;
+  font-size: 13px;
   background: var(--mantine-color-primary-filled);
   color: var(--mantine-color-primary-contrast);
   font-weight: 700;

@@ -1,3 +1,9 @@
+export const product = {
+  name: 'Traffic Guide',
+  summary:
+    'Speaks up before speed cameras and accidents, even behind Waze, and helps you pay for parking by SMS. No ads, no account needed, and it works offline.',
+};
+
 export const actions = {
   cancel: 'Cancel',
   close: 'Close',

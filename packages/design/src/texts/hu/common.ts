@@ -1,5 +1,11 @@
 import type * as en from '../en/common';
 
+export const product: typeof en.product = {
+  name: 'Traffi Kalauz',
+  summary:
+    'Szól a traffipaxok és a balesetek előtt, a Waze mellett is, és segít az SMS-parkolásban. Reklám és regisztráció nélkül, offline is.',
+};
+
 export const actions: typeof en.actions = {
   cancel: 'Mégse',
   close: 'Bezárás',

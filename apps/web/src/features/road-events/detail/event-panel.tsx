@@ -17,9 +17,10 @@ import { BackLink, Panel } from '../panel';
 import { createEventQuery } from '../queries';
 import { useCurrentTimeMs } from '../use-current-time';
 import { useEventLocation } from '../use-event-location';
+import { AppSection } from './app-section';
+import { CopyLinkButton } from './copy-link-button';
 import { EventAttributes } from './event-attributes';
 import { EventParts } from './event-parts';
-import { ShareButtons } from './share-buttons';
 import { VoteSection } from './vote-section';
 
 /** Centres the map on the event, and restores the previous camera on unmount. */
@@ -81,7 +82,7 @@ function EventDetail({ event, dataUpdatedAtMs }: { event: RoadEvent; dataUpdated
       {event.parts ? <EventParts parts={event.parts} /> : event.note && <Text>{event.note}</Text>}
       <EventAttributes event={event} />
       {isActive && <VoteSection eventId={event.id} />}
-      <ShareButtons eventId={event.id} />
+      <CopyLinkButton path={`/road-events/${event.id}`} />
     </>
   );
 }
@@ -106,6 +107,7 @@ export function EventPanel() {
             )
           }
         </QueryState>
+        {query.isFetched && <AppSection path={query.data ? `/road-events/${query.data.id}` : '/'} />}
       </Stack>
     </Panel>
   );

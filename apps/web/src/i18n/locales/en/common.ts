@@ -1,7 +1,8 @@
 import * as shared from '@guide/design/texts/en';
 
 export const common = {
-  appName: 'Traffic Guide',
+  appName: shared.product.name,
+  appSummary: shared.product.summary,
   navigation: {
     ...shared.navigation,
     backOffice: 'Back office',

@@ -2,7 +2,8 @@ import * as shared from '@guide/design/texts/hu';
 import type { common as en } from '../en/common';
 
 export const common: typeof en = {
-  appName: 'Traffi Kalauz',
+  appName: shared.product.name,
+  appSummary: shared.product.summary,
   navigation: {
     ...shared.navigation,
     backOffice: 'Moderálás',

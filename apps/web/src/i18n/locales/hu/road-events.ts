@@ -41,7 +41,10 @@ export const roadEvents: typeof en = {
     timeZone: 'Az időpontok budapesti idő szerint értendők.',
     copyLink: 'Link másolása',
     linkCopied: 'Link kimásolva',
-    openInApp: 'Megnyitás az appban',
+    appTitle: `A ${shared.product.name} alkalmazás útközben figyelmeztet`,
+    appStoreUrl: 'Letöltés az App Store-ból',
+    playStoreUrl: 'Letöltés a Google Playről',
+    openInApp: 'Megnyitás az alkalmazásban',
     notFound: 'Az esemény nem található',
   },
   votes: {
