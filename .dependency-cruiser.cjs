@@ -56,6 +56,8 @@ module.exports = {
       'trip',
       'map',
       'discover',
+      'onboarding',
+      'help',
     ]),
     ...createLayerRules('apps/web/src/features/', ['account', 'road-events', 'back-office']),
     ...createLayerRules(

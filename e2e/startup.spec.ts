@@ -6,7 +6,7 @@ test('a failed start shows its cause, and a retry opens the app', async ({
   pageErrors,
 }) => {
   await page.route('**/dataset/public.db', (route) => route.abort(), { times: 1 });
-  await app.launch('/discover');
+  await app.launch('/discover', { shouldKeepOnboarding: true });
   await expect(page.getByRole('heading', { name: 'The app could not start' })).toBeVisible();
   await expect(page.getByText('Failed to fetch')).toBeVisible();
 

@@ -11,7 +11,11 @@ type StoreState<TName extends StoreName> = ReturnType<
 >;
 
 /** The device's state at launch, by stand-in. Permissions are granted unless it says otherwise. */
-type LaunchOptions = { position?: Coordinates } & {
+type LaunchOptions = {
+  position?: Coordinates;
+  /** By default, the first launch stores the onboarding as completed. */
+  shouldKeepOnboarding?: boolean;
+} & {
   [TName in StoreName]?: Partial<StoreState<TName>>;
 };
 
@@ -27,10 +31,26 @@ export function createAppDriver(page: Page, { server, getAppUrl }: Backend) {
     );
   }
 
+  let isOnboardingCompleted = false;
+
+  async function completeOnboarding(): Promise<void> {
+    // In the workbench, the app runs in a frame.
+    const runtimeLoader = await page.waitForFunction(
+      () => window.runtimeLoader ?? window.frames[0]?.runtimeLoader,
+    );
+    await runtimeLoader.evaluate(async (loader) =>
+      (await loader!.loadRuntime()).onboarding.completeOnboarding(),
+    );
+    isOnboardingCompleted = true;
+  }
+
   return {
     page,
     /** Starts the app at `path`. A second call kills it first; the device keeps its state. */
-    async launch(path = '/', { position, ...states }: LaunchOptions = {}): Promise<void> {
+    async launch(
+      path = '/',
+      { position, shouldKeepOnboarding, ...states }: LaunchOptions = {},
+    ): Promise<void> {
       const appUrl = await getAppUrl();
       if (position) {
         // The simulator replaces a fix whose `timestampMs` is 0 with a current one.
@@ -47,6 +67,7 @@ export function createAppDriver(page: Page, { server, getAppUrl }: Backend) {
       }, Object.entries(states));
       await page.goto(appUrl + path);
       await page.locator('#root > *').first().waitFor({ state: 'attached' });
+      if (!shouldKeepOnboarding && !isOnboardingCompleted) await completeOnboarding();
     },
     getState: <TName extends StoreName>(name: TName) =>
       page.evaluate(

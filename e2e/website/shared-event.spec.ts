@@ -31,7 +31,10 @@ test('a shared event has a link preview in which a note stays text, and introduc
   const page = await openWebsite(`/road-events/${accident.id}`, PHONE_OPTIONS);
   const getLink = (name: string) => page.getByRole('link', { name });
   await expect(page.getByText('even behind Waze')).toBeVisible();
-  await expect(getLink('Google Play')).toHaveAttribute('href', server.context.settings.playStoreUrl!);
+  await expect(getLink('Google Play')).toHaveAttribute(
+    'href',
+    server.context.settings.playStoreUrl!,
+  );
   await expect(getLink('App Store')).toHaveCount(0);
   await expect(getLink('Open in the app')).toHaveAttribute(
     'href',

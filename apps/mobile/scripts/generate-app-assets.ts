@@ -53,7 +53,12 @@ const IMAGES = [
   { fileName: 'monochrome-icon.png', shapes: MONOCHROME_EMBLEM, scale: ADAPTIVE_SCALE },
   { fileName: 'notification-icon.png', shapes: MONOCHROME_EMBLEM, scale: 1.28, sizePixels: 96 },
   // For the website's event page and its link preview.
-  { fileName: '../../web/public/assets/app-icon.png', shapes: ATLAS_SHEET + EMBLEM, sizePixels: 320, isOpaque: true },
+  {
+    fileName: '../../web/public/assets/app-icon.png',
+    shapes: ATLAS_SHEET + EMBLEM,
+    sizePixels: 320,
+    isOpaque: true,
+  },
 ];
 
 async function writeImages(): Promise<void> {

@@ -6,7 +6,15 @@ import { runInThisContext } from 'node:vm';
 import { HOUR_MS } from '@guide/core/time';
 import { createTestRoad, encodeTestRoads } from '@guide/streets/test';
 import { afterAll, afterEach, beforeAll, describe, expect, jest, test } from '@jest/globals';
-import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import {
   getAllScheduledNotificationsAsync,
   getNotificationCategoriesAsync,
@@ -137,7 +145,7 @@ describe('on the production services', () => {
   beforeAll(async () => {
     // Jest compiles on demand, which would otherwise count against the timeouts of the queries.
     routeContext.keys().forEach(routeContext);
-    await runtimeLoader.loadRuntime();
+    await (await runtimeLoader.loadRuntime()).onboarding.completeOnboarding();
   });
 
   afterAll(async () => {
@@ -145,7 +153,7 @@ describe('on the production services', () => {
     rmSync(databaseDirectory, { recursive: true });
   });
 
-  async function renderApp(context = routeContext): Promise<void> {
+  async function renderApp(context = routeContext, expectedText = 'Discover'): Promise<void> {
     render(
       <AppRoot
         runtimeLoader={runtimeLoader}
@@ -154,7 +162,7 @@ describe('on the production services', () => {
         scannerComponent={ExpoBarcodeScanner}
       />,
     );
-    await screen.findByText('Discover');
+    await screen.findByText(expectedText);
   }
 
   /** A string outside <Text> renders in a browser, but not in React Native. */
@@ -187,6 +195,18 @@ describe('on the production services', () => {
     expect(await screen.findByRole('heading', { name })).toBeVisible();
     expect(findStringsOutsideText()).toEqual([]);
   }
+
+  test('the first launch leads through three steps to the map', async () => {
+    const { onboarding } = await runtimeLoader.loadRuntime();
+    onboarding.store.setState(onboarding.store.getInitialState());
+    await renderApp(routeContext, 'Traffic Guide');
+    for (const [index, name] of ['Continue', 'Continue', 'Let’s go'].entries()) {
+      await screen.findByLabelText(`Step ${index + 1} of 3`);
+      expect(findStringsOutsideText()).toEqual([]);
+      await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+    }
+    expect(await screen.findByRole('button', { name: 'Drive mode' })).toBeVisible();
+  });
 
   test('every tab opens', async () => {
     await renderApp();

@@ -14,6 +14,7 @@ export function writeGuestData(runtime: AppRuntime): Promise<void> {
 /** Resolves to the id of a card. */
 export async function writeSynchronizedData(runtime: AppRuntime): Promise<string> {
   const { wallet, parking } = runtime;
+  await runtime.onboarding.completeOnboarding();
   await parking.startSession(createTestRequest());
   await parking.updateSession({ type: 'startReplyReceived' });
   for (const { id } of await parking.listSessions()) await parking.stopSession(id);

@@ -95,6 +95,7 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
     await synchronizeDevices(device);
 
     const { parking, wallet } = runtime;
+    expect(runtime.onboarding.store.getState().isVisible).toBe(false);
     for (const rowSource of ['outbox', "key_values WHERE key LIKE 'unreadable:%'"]) {
       expect(await runtime.userDatabase.selectRows(`SELECT * FROM ${rowSource}`)).toEqual([]);
     }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useExpiredSessionPrompt } from '../features/account';
+import { OnboardingGuard } from '../features/onboarding';
 import { useShortcuts } from '../features/trip';
 import { ScreenErrorBoundary } from '../shell/screen-error-boundary';
 import {
@@ -29,6 +30,7 @@ export default function RootLayout() {
   return (
     <NavigationThemeProvider>
       <StatusBar style="auto" />
+      <OnboardingGuard />
       <ToastProvider>
         <ConfirmDialogProvider>
           <Stack

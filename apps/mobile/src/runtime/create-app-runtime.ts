@@ -5,6 +5,7 @@ import {
   createPreferenceService,
   startPushRegistration,
 } from '../features/notification-preferences/runtime';
+import { createOnboardingService } from '../features/onboarding/runtime';
 import { createParkedCarService } from '../features/parked-car/runtime';
 import { createParkingService } from '../features/parking/runtime';
 import { createSearchService } from '../features/places/runtime';
@@ -16,6 +17,7 @@ import type { PlatformServices } from '../platform/platform-services';
 import { createRuntimeContext, type RuntimeContext } from './runtime-context';
 
 async function createFeatureServices(context: RuntimeContext) {
+  const onboarding = await createOnboardingService(context);
   await startPushRegistration(context);
   const roadEvents = await createRoadEventService(context);
   const notificationPreferences = await createPreferenceService(context);
@@ -26,6 +28,7 @@ async function createFeatureServices(context: RuntimeContext) {
   return {
     account: await createAccountService(context),
     cardRequests: await createCardRequestService(context),
+    onboarding,
     roadEvents,
     drive,
     parking,

@@ -3,6 +3,7 @@ import { AccountContext } from '../features/account/context';
 import { CardRequestContext } from '../features/club/context';
 import { DriveContext } from '../features/drive/context';
 import { PreferenceContext } from '../features/notification-preferences/context';
+import { OnboardingContext } from '../features/onboarding/context';
 import { ParkedCarContext } from '../features/parked-car/context';
 import { ParkingContext } from '../features/parking/context';
 import { SearchContext } from '../features/places/context';

@@ -11,6 +11,7 @@ export { getErrorMessageKey } from './feedback/error-message';
 export { ErrorText } from './feedback/error-text';
 export { Field } from './forms/field';
 export { FONT_FAMILIES, useAppFonts } from './fonts';
+export { FormScrollView } from './forms/form-scroll-view';
 export { FormTextField } from './forms/form-text-field';
 export { Icon } from './icon';
 export { IconButton } from './controls/icon-button';

@@ -23,7 +23,14 @@ export const systemRoutes = {
     path: '/website-settings',
     summary: 'Get the settings that the website needs',
     access: 'public',
-    response: z.object({ mapStyleUrl: z.string(), operatorContact: z.string(), appStoreUrl: z.string(), playStoreUrl: z.string() }).partial(),
+    response: z
+      .object({
+        mapStyleUrl: z.string(),
+        operatorContact: z.string(),
+        appStoreUrl: z.string(),
+        playStoreUrl: z.string(),
+      })
+      .partial(),
   }),
   getOpenApiDocument: defineRoute({
     method: 'GET',

@@ -6,6 +6,7 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnboardingVisible } from '../../features/onboarding';
 import { FONT_FAMILIES, TabIcon, useTheme } from '../../ui';
 
 const TAB_BAR_HEIGHT_DP = 62;
@@ -22,6 +23,7 @@ export default function TabLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isOnboardingVisible = useIsOnboardingVisible();
   return (
     <Tabs
       screenOptions={{
@@ -39,6 +41,7 @@ export default function TabLayout() {
           name={name}
           options={{
             title: t(titleKey),
+            ...(name === 'index' && isOnboardingVisible && { tabBarStyle: { display: 'none' } }),
             tabBarIcon: ({ focused }) => <TabIcon icon={icon} isSelected={focused} />,
           }}
         />

@@ -1,1 +1,6 @@
-export { HomeScreen as default } from '../../features/map';
+import { HomeScreen } from '../../features/map';
+import { OnboardingScreen, useIsOnboardingVisible } from '../../features/onboarding';
+
+export default function HomeRoute() {
+  return useIsOnboardingVisible() ? <OnboardingScreen /> : <HomeScreen />;
+}

@@ -1,3 +1,4 @@
+export { SoundTest } from './components/sound-test';
 export { DriveScreen } from './drive-screen';
 export { useDriveStartFlow } from './use-drive-start';
 export { useIsDriveActive } from './use-is-drive-active';

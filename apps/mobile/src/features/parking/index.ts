@@ -1,8 +1,11 @@
 export { RunningParkingBar } from './active/running-parking-bar';
 export { useParkingStopOffer } from './active/use-parking-stop-offer';
+export { createPlateInput, PlateFields } from './components/plate-fields';
 export { ParkingHistoryScreen } from './history/parking-history-screen';
 export { useZoneOverlay } from './map/use-zone-overlay';
 export { ParkingNearby } from './nearby/parking-nearby';
 export { ParkingScreen } from './parking-screen';
+export { CarrierChips } from './start/carrier-field';
+export { useUnresolvedSession } from './use-parking-state';
 export { VehicleFormScreen } from './vehicles/vehicle-form-screen';
 export { VehiclesScreen } from './vehicles/vehicles-screen';

@@ -30,7 +30,11 @@ function formatDescription(event: RoadEvent, nowMs: number): string {
     .join(' · ');
 }
 
-export function createEventPreviewRoute({ clock, database, settings }: ServerContext): LinkPreviewRoute {
+export function createEventPreviewRoute({
+  clock,
+  database,
+  settings,
+}: ServerContext): LinkPreviewRoute {
   return {
     path: '/road-events/:id',
     async findPreview(params) {

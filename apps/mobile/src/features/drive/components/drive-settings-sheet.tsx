@@ -1,21 +1,10 @@
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { AnnouncementResult } from '../../../platform/audio/alert-player';
-import {
-  Banner,
-  BottomSheet,
-  Button,
-  Section,
-  SegmentedControl,
-  SwitchRow,
-  useAsyncAction,
-  useErrorToast,
-} from '../../../ui';
+import { BottomSheet, Section, SegmentedControl, SwitchRow, useErrorToast } from '../../../ui';
 import { useDriveService } from '../context';
 import { NIGHT_MODES } from '../service/drive-settings';
 import { EraseHistoryButton } from './erase-history-button';
+import { SoundTest } from './sound-test';
 
 const SWITCH_NAMES = [
   'isVoiceEnabled',
@@ -28,11 +17,9 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('drive');
   const drive = useDriveService();
   const settings = useStore(drive.settings.store);
-  const [testResult, setTestResult] = useState<AnnouncementResult>();
   const showError = useErrorToast();
   const updateSettings = (change: Parameters<typeof drive.settings.updateState>[0]) =>
     void drive.settings.updateState(change).catch(showError);
-  const soundTestAction = useAsyncAction(async () => setTestResult(await drive.playSoundTest()));
 
   return (
     <BottomSheet isOpen title={t('settings.title')} onClose={onClose}>
@@ -60,20 +47,7 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
           value={settings.nightMode}
           onChange={(nightMode) => updateSettings({ nightMode })}
         />
-        {testResult && (
-          <Banner
-            tone={testResult === 'spoken' ? 'neutral' : 'warning'}
-            message={t(`settings.soundTestResults.${testResult}`)}
-          />
-        )}
-        <Button
-          variant="secondary"
-          size="drive"
-          icon={Volume2}
-          label={t('settings.soundTest')}
-          isLoading={soundTestAction.isRunning}
-          onPress={soundTestAction.run}
-        />
+        <SoundTest size="drive" />
       </Section>
     </BottomSheet>
   );

@@ -14,7 +14,7 @@ interface CarrierChipsProps {
   onSaved?: () => void;
 }
 
-function CarrierChips({ carrier, onSaved }: CarrierChipsProps) {
+export function CarrierChips({ carrier, onSaved }: CarrierChipsProps) {
   const { t } = useTranslation('parking');
   const { preferences } = useParkingService();
   const saveAction = useAsyncAction(async (carrier: Carrier | null) => {

@@ -6,6 +6,7 @@ export { discover } from './discover';
 export { drive } from './drive';
 export { map } from './map';
 export { notifications } from './notifications';
+export { onboarding } from './onboarding';
 export { parking } from './parking';
 export { places } from './places';
 export { promotions } from './promotions';

@@ -25,7 +25,12 @@ export function AppSection({ path }: { path: string }) {
       {STORE_SETTING_NAMES.map(
         (name) =>
           settings?.[name] && (
-            <Button key={name} component="a" href={settings[name]} leftSection={<Download size={18} />}>
+            <Button
+              key={name}
+              component="a"
+              href={settings[name]}
+              leftSection={<Download size={18} />}
+            >
               {t(`detail.${name}`)}
             </Button>
           ),

@@ -107,7 +107,9 @@ export function EventPanel() {
             )
           }
         </QueryState>
-        {query.isFetched && <AppSection path={query.data ? `/road-events/${query.data.id}` : '/'} />}
+        {query.isFetched && (
+          <AppSection path={query.data ? `/road-events/${query.data.id}` : '/'} />
+        )}
       </Stack>
     </Panel>
   );

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, G, Path, Text, type TextProps } from 'react-native-svg';
+import { FONT_FAMILIES, useTheme } from '../../../ui';
+
+const WIDTH = 360;
+
+/** Objects keep their colours in both themes. Only the sky and the land change. */
+export const OBJECT_COLORS = {
+  white: '#FFFFFF',
+  black: '#14211A',
+  asphalt: '#34423B',
+  steel: '#7F8F86',
+  yellow: '#FFC93C',
+  red: '#D92D20',
+  blue: '#1668C7',
+};
+
+export function SceneText(props: TextProps) {
+  return (
+    <Text
+      fontFamily={FONT_FAMILIES.bold}
+      textAnchor="middle"
+      fill={OBJECT_COLORS.black}
+      {...props}
+    />
+  );
+}
+
+/**
+ * The landscape behind each illustration. `children` draw from x = 0 to 360, and from y = 0 at the
+ * bottom up to `-minHeight`. A taller screen shows more sky.
+ */
+export function Scene({ minHeight, children }: { minHeight: number; children: ReactNode }) {
+  const { colors, colorScheme } = useTheme();
+  const scale = useWindowDimensions().width / WIDTH;
+  const isNight = colorScheme === 'dark';
+  return (
+    <View
+      aria-hidden
+      style={{ flexGrow: 1, minHeight: minHeight * scale, backgroundColor: colors.primarySurface }}
+    >
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 -600 ${WIDTH} 600`}
+        preserveAspectRatio="xMidYMax slice"
+        style={StyleSheet.absoluteFill}
+      >
+        <Circle cx={296} cy={-232} r={20} fill={isNight ? colors.text : OBJECT_COLORS.yellow} />
+        {isNight && <Circle cx={286} cy={-239} r={18} fill={colors.primarySurface} />}
+        <Path
+          d="M40-196a11 11 0 0 1 2-22a19 19 0 0 1 36-4a13 13 0 0 1 6 26ZM176-262a8 8 0 0 1 2-16a14 14 0 0 1 26-3a10 10 0 0 1 4 19Z"
+          fill={OBJECT_COLORS.white}
+          opacity={isNight ? 0.1 : 0.9}
+        />
+        <G fill={colors.primary} fillOpacity={0.16}>
+          <Path d="M0-92Q60-136 130-104T260-108T360-118V0H0Z" />
+          <Path d="M0-64Q90-96 180-84T360-72V0H0Z" />
+        </G>
+        {children}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { OnboardingScreen } from './onboarding-screen';
+export { OnboardingGuard, useIsOnboardingVisible } from './onboarding-visibility';

@@ -1,0 +1,1 @@
+export { createOnboardingService } from './onboarding-service';
