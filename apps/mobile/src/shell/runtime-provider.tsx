@@ -35,7 +35,9 @@ export function RuntimeProvider({
                       <TripContext value={runtime.trip}>
                         <SearchContext value={runtime.search}>
                           <CardRequestContext value={runtime.cardRequests}>
-                            {children}
+                            <OnboardingContext value={runtime.onboarding}>
+                              {children}
+                            </OnboardingContext>
                           </CardRequestContext>
                         </SearchContext>
                       </TripContext>
