@@ -1,5 +1,7 @@
+import { runSteps } from '@guide/core/async';
+import { createZip } from '@guide/core/zip';
 import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
-import { decodeScreen, getButton, importCards } from './wallet-page';
+import { chooseFile, decodeScreen, getButton, importCards } from './wallet-page';
 
 /** ZXing reports UPC as the equivalent 13-digit number. */
 const BARCODES = [
@@ -70,7 +72,7 @@ test('scanned values are unchanged after synchronization to another device', asy
   }
 });
 
-test('the production scanner reads a card from a video stream, with a local decoder', async ({
+test('the production scanner reads a card from a video stream and a screenshot, with a local decoder', async ({
   app,
   page,
 }) => {
@@ -99,5 +101,48 @@ test('the production scanner reads a card from a video stream, with a local deco
   await getButton(page, 'Use the webcam').click();
 
   await expect(page.getByLabel('Card number')).toHaveValue('5991234567894');
+
+  await page.getByLabel('Card number').fill('');
+  await getButton(page, 'Scan a card').click();
+  const file = { name: 'screenshot.png', mimeType: 'image/png' };
+  await chooseFile(page, 'Screenshot', { ...file, buffer: await getButton(page, 'Enter manually').screenshot() });
+  await expect(page.getByText('No code was found')).toBeVisible();
+  await chooseFile(page, 'Screenshot', { ...file, buffer: picture });
+  await expect(page.getByLabel('Card number')).toHaveValue('5991234567894');
+  await expect(page.getByRole('button', { name: /^Barcode type/ })).toContainText('EAN-13');
   expect([...hostnames].filter(Boolean)).toEqual(['127.0.0.1']);
+});
+
+test('a pass fills in the form, and a typed number loses its outer spaces and nothing else', async ({ app, page }) => {
+  const pass = {
+    organizationName: 'Pinty Uszoda',
+    expirationDate: '2020-12-31T23:59:59Z',
+    barcodes: [{ format: 'PKBarcodeFormatCode128', message: 'HU1', altText: 'No. 17' }],
+  };
+  const archive = runSteps(createZip([{ path: 'pass.json', bytes: Buffer.from(JSON.stringify(pass)) }]));
+  await app.launch('/cards');
+  await getButton(page, 'Add card').click();
+  await chooseFile(page, '.pkpass file', { name: 'card.pkpass', mimeType: 'application/vnd.apple.pkpass', buffer: Buffer.from(archive) });
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Pinty Uszoda');
+
+  await page.getByRole('button', { name: /^Popular cards/ }).click();
+  await expectNoSeriousAxeViolations(page);
+  await getButton(page, 'Tesco Clubcard').click();
+  await page.getByLabel('Card number').fill(' ');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Enter the card number.')).toBeVisible();
+  await page.getByLabel('Card number').fill('HU12345678 ');
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Tesco Clubcard, Expired, On this phone only').click();
+  await expect.poll(() => decodeScreen(page)).toEqual([{ format: 'Code128', text: 'HU12345678' }]);
+  await expect(page.getByText('No. 17')).toBeVisible();
+  await expect(page.getByText(/^Expired on 31.Dec.2020/)).toBeVisible();
+
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Printed number').fill('');
+  await getButton(page, 'Remove the expiry date').click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Enlarge')).toBeVisible();
+  await expect(page.getByText(/^Expired on|No\. 17/)).toHaveCount(0);
 });

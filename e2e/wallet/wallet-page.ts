@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 const decoderFile = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
@@ -15,7 +15,7 @@ export async function decodeScreen(page: Page): Promise<{ format: string; text: 
   return results.map(({ format, text }) => ({ format, text }));
 }
 
-export function getButton(page: Page, name: string) {
+export function getButton(page: Page | Locator, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
@@ -23,9 +23,10 @@ export async function chooseFile(
   page: Page,
   buttonName: string,
   file: { name: string; mimeType: string; buffer: Buffer },
+  container: Page | Locator = page,
 ): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
+  await getButton(container, buttonName).click();
   await (await fileChooser).setFiles(file);
 }
 

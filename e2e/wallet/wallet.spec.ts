@@ -7,6 +7,7 @@ import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
 import { chooseFile, decodeScreen, getButton, importCards } from './wallet-page';
 
 const EMAIL = 'member@example.com';
+const PHOTO_LABELS = ['Front photo', 'Back photo'];
 const KOSAR_SHOP_POSITION = { lat: 47.50582, lon: 19.05957 };
 
 test('a card added offline syncs at sign-in and is restored after a reinstall @acceptance-8', async ({
@@ -31,8 +32,11 @@ test('a card added offline syncs at sign-in and is restored after a reinstall @a
   })
     .png()
     .toBuffer();
-  await chooseFile(page, 'Choose photo', { name: 'card.png', mimeType: 'image/png', buffer });
-  await expect(page.getByRole('img', { name: 'Front photo' })).toBeVisible();
+  for (const name of PHOTO_LABELS) {
+    const file = { name: 'card.png', mimeType: 'image/png', buffer };
+    await chooseFile(page, 'Choose photo', file, page.getByRole('group', { name }));
+    await expect(page.getByRole('img', { name })).toBeVisible();
+  }
   await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Kőrösi, On this phone only')).toBeVisible();
@@ -51,10 +55,9 @@ test('a card added offline syncs at sign-in and is restored after a reinstall @a
   await expect
     .poll(() => decodeScreen(reinstalledApp.page))
     .toMatchObject([{ text: '5991234567894' }]);
-  await expect(reinstalledApp.page.getByRole('img', { name: 'Front photo' })).toHaveJSProperty(
-    'naturalWidth',
-    640,
-  );
+  for (const name of PHOTO_LABELS) {
+    await expect(reinstalledApp.page.getByRole('img', { name })).toHaveJSProperty('naturalWidth', 640);
+  }
 });
 
 test('a nearby shop’s card is sorted first, and brightness is at maximum only while it is visible', async ({
@@ -87,6 +90,10 @@ test('a nearby shop’s card is sorted first, and brightness is at maximum only 
   }
   await page.goBack();
   await expectBrightScreen(false);
+
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await getButton(page, 'Show barcode: Kosar Plus').click();
+  await expect.poll(() => decodeScreen(page)).toMatchObject([{ text: '2222' }]);
 
   await app.launch('/categories/shop');
   await page.getByRole('button', { name: /^Kosár ABC/ }).click();
@@ -158,12 +165,17 @@ test('an edit is retained when another device deletes the card', async ({ app, p
   await importCards(page, [['Aranyhal', '1111', 'CODE_128']]);
   await getButton(page, 'Aranyhal, Synced').click();
   await getButton(page, 'Edit').click();
+  await page.getByLabel('Note').fill('Double points');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Edit').click();
+  await app.synchronizeData();
   await page.getByLabel('Name', { exact: true }).fill('Ezüsthal');
 
   const { upserts } = await api.request(cardRoutes.listChanges, { query: { sinceRevision: 0 } });
+  const { id } = upserts[0]!;
   const updatedAt = new Date().toISOString();
   await api.request(cardRoutes.uploadVersion, {
-    body: { version: { ...upserts[0]!, versionId: randomUUID(), updatedAt, content: null } },
+    body: { version: { id, versionId: randomUUID(), ancestorIds: [], updatedAt, content: null } },
   });
   await app.synchronizeData();
   await getButton(page, 'Save').click();
@@ -173,6 +185,9 @@ test('an edit is retained when another device deletes the card', async ({ app, p
   await getButton(page, 'Review').click();
   await expect(page.getByText('Your edit')).toBeVisible();
   await expectNoSeriousAxeViolations(page);
+  await getButton(page, 'Discard my edit').click();
+  await expect(page.getByText('No conflicting edits')).toBeVisible();
+  await getButton(page, 'Undo').click();
   await getButton(page, 'Keep both').click();
   await getButton(page, 'Show my cards').click();
   for (const name of ['Aranyhal', 'Ezüsthal']) {
