@@ -55,10 +55,8 @@ export const cardContentSchema = barcodeSchema.extend({
 });
 export type CardContent = z.infer<typeof cardContentSchema>;
 
-export const PHOTO_ID_KEYS = ['photoId', 'backPhotoId'] as const;
-
 export function listPhotoIds(content: CardContent | null | undefined): string[] {
-  return PHOTO_ID_KEYS.flatMap((key) => content?.[key] ?? []);
+  return [content?.photoId, content?.backPhotoId].filter((photoId) => photoId !== undefined);
 }
 
 /** Returns `undefined` unless `text` is a date in the form YYYY-MM-DD. */

@@ -54,7 +54,9 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
         pressed && PRESSED_STYLE,
       ]}
     >
-      {photoBase64 ? (
+      <ContourLines color={color} />
+      <View style={styles.artwork}>
+{photoBase64 ? (
         <Image
           accessibilityLabel=""
           source={formatPhotoDataUri(photoBase64)}
@@ -63,8 +65,6 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
           style={styles.fill}
         />
       ) : (
-        <>
-          <ContourLines color={color} />
           <Text
             variant={isLongName ? 'caption' : 'heading'}
             weight="bold"
@@ -74,8 +74,8 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
           >
             {card.name}
           </Text>
-        </>
       )}
+      </View>
       <View style={styles.footer}>
         <View style={styles.fill}>
           {isExpired && <Badge label={t('grid.expired')} tone="warning" />}
@@ -105,6 +105,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
+  // A press that starts on the name would be lost when the photo replaces it.
+  artwork: { flexGrow: 1, pointerEvents: 'none' },
   fill: { flex: 1 },
   name: { marginHorizontal: SPACING.md, marginTop: SPACING.md },
   footer: {
