@@ -174,7 +174,7 @@ test('a damaged parking session is reported, and hides neither the cards nor ano
 });
 
 test.each([
-  ['wallet', -1, 'already exists'],
+  ['wallet', -1, 'duplicate column name'],
   ['parking', -2, 'already exists'],
   ['wallet', 1, 'but this app supports'],
 ])(
