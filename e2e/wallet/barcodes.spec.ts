@@ -105,7 +105,10 @@ test('the production scanner reads a card from a video stream and a screenshot, 
   await page.getByLabel('Card number').fill('');
   await getButton(page, 'Scan a card').click();
   const file = { name: 'screenshot.png', mimeType: 'image/png' };
-  await chooseFile(page, 'Screenshot', { ...file, buffer: await getButton(page, 'Enter manually').screenshot() });
+  await chooseFile(page, 'Screenshot', {
+    ...file,
+    buffer: await getButton(page, 'Enter manually').screenshot(),
+  });
   await expect(page.getByText('No code was found')).toBeVisible();
   await chooseFile(page, 'Screenshot', { ...file, buffer: picture });
   await expect(page.getByLabel('Card number')).toHaveValue('5991234567894');
@@ -113,16 +116,25 @@ test('the production scanner reads a card from a video stream and a screenshot, 
   expect([...hostnames].filter(Boolean)).toEqual(['127.0.0.1']);
 });
 
-test('a pass fills in the form, and a typed number loses its outer spaces and nothing else', async ({ app, page }) => {
+test('a pass fills in the form, and a typed number loses its outer spaces and nothing else', async ({
+  app,
+  page,
+}) => {
   const pass = {
     organizationName: 'Pinty Uszoda',
     expirationDate: '2020-12-31T23:59:59Z',
     barcodes: [{ format: 'PKBarcodeFormatCode128', message: 'HU1', altText: 'No. 17' }],
   };
-  const archive = runSteps(createZip([{ path: 'pass.json', bytes: Buffer.from(JSON.stringify(pass)) }]));
+  const archive = runSteps(
+    createZip([{ path: 'pass.json', bytes: Buffer.from(JSON.stringify(pass)) }]),
+  );
   await app.launch('/cards');
   await getButton(page, 'Add card').click();
-  await chooseFile(page, '.pkpass file', { name: 'card.pkpass', mimeType: 'application/vnd.apple.pkpass', buffer: Buffer.from(archive) });
+  await chooseFile(page, '.pkpass file', {
+    name: 'card.pkpass',
+    mimeType: 'application/vnd.apple.pkpass',
+    buffer: Buffer.from(archive),
+  });
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Pinty Uszoda');
 
   await page.getByRole('button', { name: /^Popular cards/ }).click();

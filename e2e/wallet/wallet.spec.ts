@@ -56,7 +56,10 @@ test('a card added offline syncs at sign-in and is restored after a reinstall @a
     .poll(() => decodeScreen(reinstalledApp.page))
     .toMatchObject([{ text: '5991234567894' }]);
   for (const name of PHOTO_LABELS) {
-    await expect(reinstalledApp.page.getByRole('img', { name })).toHaveJSProperty('naturalWidth', 640);
+    await expect(reinstalledApp.page.getByRole('img', { name })).toHaveJSProperty(
+      'naturalWidth',
+      640,
+    );
   }
 });
 

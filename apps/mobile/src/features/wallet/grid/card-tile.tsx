@@ -56,15 +56,15 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
     >
       <ContourLines color={color} />
       <View style={styles.artwork}>
-{photoBase64 ? (
-        <Image
-          accessibilityLabel=""
-          source={formatPhotoDataUri(photoBase64)}
-          recyclingKey={card.photoId}
-          cachePolicy="memory"
-          style={styles.fill}
-        />
-      ) : (
+        {photoBase64 ? (
+          <Image
+            accessibilityLabel=""
+            source={formatPhotoDataUri(photoBase64)}
+            recyclingKey={card.photoId}
+            cachePolicy="memory"
+            style={styles.fill}
+          />
+        ) : (
           <Text
             variant={isLongName ? 'caption' : 'heading'}
             weight="bold"
@@ -74,7 +74,7 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
           >
             {card.name}
           </Text>
-      )}
+        )}
       </View>
       <View style={styles.footer}>
         <View style={styles.fill}>
