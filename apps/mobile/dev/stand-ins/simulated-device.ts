@@ -6,6 +6,7 @@ import { createFakeClock } from './fake-clock';
 import { createFakeDeviceState } from './fake-device-state';
 import { createFakeDocumentExchange } from './fake-document-exchange';
 import { createFakeImageScanner } from './fake-image-scanner';
+import { createFakeHaptics } from './fake-haptics';
 import { createFakeLinkOpener } from './fake-link-opener';
 import { createFakeLocationProvider } from './fake-location-provider';
 import { createFakeNetwork } from './fake-network';
@@ -49,6 +50,7 @@ export function createSimulatedDevice({
     cipher: createWebCipher(),
     documents: createFakeDocumentExchange(),
     imageScanner: createFakeImageScanner(),
+    haptics: createFakeHaptics(),
     links: createFakeLinkOpener(clock, device),
     location: createFakeLocationProvider(clock, device),
     notifications,

@@ -14,6 +14,7 @@ import { createExpoBundledDataset, type DatasetAssets } from './dataset/expo-bun
 import { createExpoDeviceState } from './device/expo-device-state';
 import { createExpoDocumentExchange } from './documents/expo-document-exchange';
 import { startExpoErrorReporter } from './errors/expo-error-reporter';
+import { createExpoHaptics } from './haptics/expo-haptics';
 import { createExpoLinkOpener } from './links/expo-link-opener';
 import { createExpoLocationProvider } from './location/expo-location-provider';
 import { createExpoNotificationScheduler } from './notifications/expo-notification-scheduler';
@@ -57,6 +58,7 @@ export function createExpoPlatformServices(
     dataset: createExpoBundledDataset(datasetAssets),
     documents: createExpoDocumentExchange(),
     imageScanner: createExpoImageScanner(deleteCacheDirectory),
+    haptics: createExpoHaptics(reportError),
     links: createExpoLinkOpener(),
     location: createExpoLocationProvider(Location, defineTask),
     notifications: createExpoNotificationScheduler(

@@ -7,6 +7,7 @@ import type { Cipher } from './cipher/cipher';
 import type { BundledDataset } from './dataset/bundled-dataset';
 import type { DeviceState } from './device/device-state';
 import type { DocumentExchange } from './documents/document-exchange';
+import type { Haptics } from './haptics/haptics';
 import type { LinkOpener } from './links/link-opener';
 import type { LocationProvider } from './location/location-provider';
 import type { NotificationScheduler } from './notifications/notification-scheduler';
@@ -35,6 +36,7 @@ export interface PlatformServices {
   device: DeviceState;
   documents: DocumentExchange;
   imageScanner: ImageScanner;
+  haptics: Haptics;
   links: LinkOpener;
   location: LocationProvider;
   notifications: NotificationScheduler;
