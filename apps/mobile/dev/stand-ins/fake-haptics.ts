@@ -7,7 +7,9 @@ export function createFakeHaptics() {
   const store = createStore<{ playedFeedback: HapticFeedback[] }>(() => ({ playedFeedback: [] }));
   const haptics: Haptics = {
     playFeedback: (feedback) =>
-      store.setState(({ playedFeedback }) => ({ playedFeedback: [...playedFeedback, feedback].slice(-MAX_RECORD_COUNT) })),
+      store.setState(({ playedFeedback }) => ({
+        playedFeedback: [...playedFeedback, feedback].slice(-MAX_RECORD_COUNT),
+      })),
   };
   return { ...haptics, store };
 }

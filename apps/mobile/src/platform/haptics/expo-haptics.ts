@@ -1,4 +1,10 @@
-import { AndroidHaptics, NotificationFeedbackType, notificationAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  NotificationFeedbackType,
+  notificationAsync,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 import { Platform } from 'react-native';
 import type { HapticFeedback, Haptics } from './haptics';
 
@@ -18,13 +24,18 @@ function playAndroidFeedback(feedback: HapticFeedback, apiLevel: number): Promis
 
 function playIosFeedback(feedback: HapticFeedback): Promise<void> {
   if (feedback === 'selection') return selectionAsync();
-  return notificationAsync(feedback === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error);
+  return notificationAsync(
+    feedback === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
+  );
 }
 
 export function createExpoHaptics(reportError: (error: unknown) => void): Haptics {
   return {
     playFeedback(feedback) {
-      const playback = Platform.OS === 'android' ? playAndroidFeedback(feedback, Platform.Version) : playIosFeedback(feedback);
+      const playback =
+        Platform.OS === 'android'
+          ? playAndroidFeedback(feedback, Platform.Version)
+          : playIosFeedback(feedback);
       playback.catch(reportError);
     },
   };

@@ -35,6 +35,7 @@ export function convertToPlace(row: PlaceRow): Place {
     discountPercent: row.discountPercent ?? undefined,
     acceptedCardProgramIds: omitEmpty(row.acceptedCardProgramIds),
     carPark: row.category === 'carpark' ? (row.carPark ?? undefined) : undefined,
+    sight: row.category === 'attraction' ? (row.sight ?? undefined) : undefined,
     event: row.event ?? undefined,
     hasOwner: row.ownerId !== null || undefined,
     isSample: row.isSample || undefined,

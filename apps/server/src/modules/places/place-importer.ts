@@ -41,6 +41,7 @@ export const placeImportTarget: ImportTarget<SourcePlace, typeof places> = {
     discountText: place.discountText,
     discountPercent: place.discountPercent,
     carPark: place.carPark,
+    sight: place.sight,
     isSample,
   }),
   ...PLACE_MERGE_RULES,

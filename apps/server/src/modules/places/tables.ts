@@ -1,4 +1,4 @@
-import type { CarPark, EventItem, Listing, Place, PlaceCategory } from '@guide/core/places';
+import type { CarPark, EventItem, Listing, Place, PlaceCategory, Sight } from '@guide/core/places';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -57,6 +57,7 @@ export const places = pgTable(
     discountPercent: doublePrecision(),
     acceptedCardProgramIds: uuid().array(),
     carPark: jsonb().$type<CarPark>(),
+    sight: jsonb().$type<Sight>(),
     event: jsonb().$type<EventItem>(),
     isSample: boolean().notNull().default(false),
     ownerId: createUserReference('set null'),
