@@ -54,6 +54,7 @@ module.exports = {
       'parking',
       'drive',
       'trip',
+      'map-update',
       'map',
       'discover',
       'onboarding',

@@ -28,6 +28,7 @@ test('a stale source is flagged, and its accident shows the source', async ({
   await openSection(page, 'Sources');
   await expect(page.getByRole('alert')).toContainText('Out of date: Útinform');
   await expect(getRow(page, 'Útinform')).toContainText(/2\d\smin.*0 skipped.*could not be reached/);
+  await expect(page.getByText(/^Map data: .*2027 \(.+\)$/)).toBeVisible();
   await expectNoSeriousAxeViolations(page);
 
   await page.goto('/');

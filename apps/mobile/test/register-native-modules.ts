@@ -49,7 +49,7 @@ Object.assign(globalThis.expo.modules, {
         nativeScreen.isWindowKeptAwake = false;
     },
   },
-  ExpoNetwork: {},
+  ExpoNetwork: { getNetworkStateAsync: async () => ({ type: 'CELLULAR', isConnected: true }) },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
   ExpoNotificationCategoriesModule: {

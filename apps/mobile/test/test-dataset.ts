@@ -20,6 +20,7 @@ type FeedRecords = {
 export interface TestBundle extends FeedRecords {
   /** A new value simulates an app update. */
   bundleId?: string;
+  manifest?: Partial<BundleManifest>;
   streetFile?: Uint8Array;
   addressFile?: Uint8Array;
 }
@@ -43,6 +44,7 @@ export function createTestDataset(
     isSample: true,
     attribution: 'Test data',
     coverage: COVERAGE,
+    ...bundle.manifest,
   };
   const recordsByRoute = new Map<unknown, unknown[] | undefined>(
     Object.entries(PUBLIC_FEEDS).map(([name, { route }]) => [

@@ -130,12 +130,13 @@ export async function readDataset(directory: string) {
   const readRecords = <TRecord>(fileName: string, schema: z.ZodType<TRecord>) =>
     readDatasetFile(directory, fileName, schema.array());
   const manifest = await readDatasetManifest(directory);
-  // Only `data:bundle` uses the street file, but it accepts no dataset other than the loaded one.
-  await readStreetFile(directory);
   const baseMapPath = path.join(directory, DATASET_FILE_NAMES.baseMap);
   return {
     manifest,
-    addressFile: await readAddressFile(directory, manifest),
+    mapFiles: {
+      streets: await readStreetFile(directory),
+      addresses: await readAddressFile(directory, manifest),
+    },
     places: await readRecords(DATASET_FILE_NAMES.places, datasetPlaceSchema),
     speedCameras: await readRecords(DATASET_FILE_NAMES.speedCameras, sourceSpeedCameraSchema),
     parkingZones: await readRecords(DATASET_FILE_NAMES.parkingZones, sourceParkingZoneSchema),

@@ -17,9 +17,11 @@ import { createLibsqlDriver } from '@guide/replica/node';
 import { createDatabase } from '@guide/replica/sqlite';
 import {
   findLoadedManifest,
+  IMPORT_LOCK_NAME,
   PUBLIC_FEEDS,
   readFeedSnapshot,
   republishOutdatedRecords,
+  withAdvisoryLock,
   withDatabase,
   type Database,
 } from '@guide/server/data';
@@ -76,22 +78,22 @@ export async function writeBundle({
   if (isSample && !allowSample) throw createSampleError(`${datasetDirectory} is a sample`);
   const streetFile = await readStreetFile(datasetDirectory);
   const addressFile = await readAddressFile(datasetDirectory, datasetManifest);
-  const manifest: BundleManifest = {
-    bundleId: randomUUID(),
-    createdAt: new Date().toISOString(),
-    isPublishable: !allowSample,
-    dataDate,
-    isSample,
-    attribution,
-    coverage,
-  };
 
-  await withDatabase(databaseUrl, async (database) => {
+  async function writeFiles(database: Database): Promise<BundleManifest> {
     if (!isDeepStrictEqual(await findLoadedManifest(database), datasetManifest)) {
       throw new OperatorError(
         `The database does not hold ${datasetDirectory}. Run data:load first.`,
       );
     }
+    const manifest: BundleManifest = {
+      bundleId: randomUUID(),
+      createdAt: new Date().toISOString(),
+      isPublishable: !allowSample,
+      dataDate,
+      isSample,
+      attribution,
+      coverage,
+    };
     await replaceDirectory(outputDirectory, Object.values(BUNDLE_FILE_NAMES), async (directory) => {
       const connection = await createLibsqlDriver(directory).openConnection(
         BUNDLE_FILE_NAMES.database,
@@ -109,6 +111,11 @@ export async function writeBundle({
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.addresses), addressFile);
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.manifest), JSON.stringify(manifest));
     });
-  });
-  return manifest;
+    return manifest;
+  }
+
+  // Phones treat every map release before `createdAt` as bundled, so no load may be in progress.
+  return withDatabase(databaseUrl, (database) =>
+    withAdvisoryLock(database, IMPORT_LOCK_NAME, () => writeFiles(database)),
+  );
 }

@@ -62,7 +62,7 @@ export async function loadDemoDrive(
   runtime: AppRuntime,
   position: Coordinates,
 ): Promise<LocationFix[]> {
-  if (runtime.publicData.manifest.isSample) {
+  if (runtime.installedMap.store.getState().isSample) {
     return parseGpx(await (await fetchPublicFile('demo-drive.gpx')).text());
   }
   const network = await runtime.loadStreetNetwork();

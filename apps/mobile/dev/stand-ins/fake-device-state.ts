@@ -4,6 +4,8 @@ import type { FakeNetwork } from './fake-network';
 
 export function createFakeDeviceState(network: FakeNetwork, localeTags: readonly string[]) {
   const store = createStore(() => ({ isInForeground: true, localeTags: [...localeTags] }));
+  const isWifiConnected = ({ mode, isOnWifi } = network.store.getState()) =>
+    isOnWifi && mode !== 'offline';
 
   const deviceState: DeviceState = {
     getLocaleTags: () => store.getState().localeTags,
@@ -11,6 +13,12 @@ export function createFakeDeviceState(network: FakeNetwork, localeTags: readonly
     addForegroundListener: (listener) =>
       store.subscribe(({ isInForeground }, previousState) => {
         if (isInForeground !== previousState.isInForeground) listener(isInForeground);
+      }),
+    isOnWifi: async () => isWifiConnected(),
+    addWifiListener: (listener) =>
+      network.store.subscribe((state, previousState) => {
+        const isOnWifi = isWifiConnected(state);
+        if (isOnWifi !== isWifiConnected(previousState)) listener(isOnWifi);
       }),
     addConnectivityListener: (listener) =>
       network.store.subscribe(({ mode }, previousState) => {

@@ -8,7 +8,10 @@ export type NetworkMode = (typeof NETWORK_MODES)[number];
 export type FakeNetwork = ReturnType<typeof createFakeNetwork>;
 
 export function createFakeNetwork(baseFetch: ApiClientOptions['fetch']) {
-  const store = createStore<{ mode: NetworkMode }>(() => ({ mode: 'online' }));
+  const store = createStore<{ mode: NetworkMode; isOnWifi: boolean }>(() => ({
+    mode: 'online',
+    isOnWifi: false,
+  }));
 
   const fetch: ApiClientOptions['fetch'] = async (url, init) => {
     const { mode } = store.getState();

@@ -9,6 +9,7 @@ import { createFakeImageScanner } from './fake-image-scanner';
 import { createFakeHaptics } from './fake-haptics';
 import { createFakeLinkOpener } from './fake-link-opener';
 import { createFakeLocationProvider } from './fake-location-provider';
+import { createFakeMapStorage } from './fake-map-storage';
 import { createFakeNetwork } from './fake-network';
 import { createFakeNotificationScheduler } from './fake-notification-scheduler';
 import { createFakePhotoPicker } from './fake-photo-picker';
@@ -53,6 +54,7 @@ export function createSimulatedDevice({
     haptics: createFakeHaptics(),
     links: createFakeLinkOpener(clock, device),
     location: createFakeLocationProvider(clock, device),
+    mapStorage: createFakeMapStorage(),
     notifications,
     photos: createFakePhotoPicker(),
     push: createFakePushGateway(network),

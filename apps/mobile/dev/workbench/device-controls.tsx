@@ -18,6 +18,7 @@ export function DeviceControls({ simulator }: PanelProps) {
       <StoreSwitch label="App in the foreground" store={stores.device} field="isInForeground" />
       <StoreSwitch label="Location switched on" store={stores.location} field="isLocationEnabled" />
       <StoreChoice label="Network" store={stores.network} field="mode" options={NETWORK_LABELS} />
+      <StoreSwitch label="On Wi-Fi" store={stores.network} field="isOnWifi" />
       <StoreChoice
         label="Audio"
         store={stores.audio}

@@ -11,6 +11,7 @@ import { deleteCacheDirectory } from './cache-directory';
 import { createExpoCipher } from './cipher/expo-cipher';
 import { createExpoDatabaseDriver } from './database/expo-database-driver';
 import { createExpoBundledDataset, type DatasetAssets } from './dataset/expo-bundled-dataset';
+import { createExpoMapStorage } from './dataset/expo-map-storage';
 import { createExpoDeviceState } from './device/expo-device-state';
 import { createExpoDocumentExchange } from './documents/expo-document-exchange';
 import { startExpoErrorReporter } from './errors/expo-error-reporter';
@@ -61,6 +62,7 @@ export function createExpoPlatformServices(
     haptics: createExpoHaptics(reportError),
     links: createExpoLinkOpener(),
     location: createExpoLocationProvider(Location, defineTask),
+    mapStorage: createExpoMapStorage(),
     notifications: createExpoNotificationScheduler(
       directSms ? () => directSms.canScheduleExactAlarms() : undefined,
     ),

@@ -5,6 +5,7 @@ import type { ApplicationInfo } from './application/application-info';
 import type { AlertPlayer } from './audio/alert-player';
 import type { Cipher } from './cipher/cipher';
 import type { BundledDataset } from './dataset/bundled-dataset';
+import type { MapStorage } from './dataset/map-storage';
 import type { DeviceState } from './device/device-state';
 import type { DocumentExchange } from './documents/document-exchange';
 import type { Haptics } from './haptics/haptics';
@@ -39,6 +40,7 @@ export interface PlatformServices {
   haptics: Haptics;
   links: LinkOpener;
   location: LocationProvider;
+  mapStorage: MapStorage;
   notifications: NotificationScheduler;
   photos: PhotoPicker;
   push: PushGateway;

@@ -1,6 +1,7 @@
 import { createAccountService } from '../features/account/runtime';
 import { createCardRequestService } from '../features/club/runtime';
 import { createDriveService } from '../features/drive/runtime';
+import { createMapUpdateService } from '../features/map-update/runtime';
 import {
   createPreferenceService,
   startPushRegistration,
@@ -34,6 +35,7 @@ async function createFeatureServices(context: RuntimeContext) {
     parking,
     parkedCar,
     trip: await createTripService(context, { drive, parkedCar, parking }),
+    mapUpdate: await createMapUpdateService(context, drive),
     notificationPreferences,
     search: await createSearchService(context),
     submissions: await createSubmissionService(context),

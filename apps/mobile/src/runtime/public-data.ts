@@ -16,11 +16,11 @@ export async function openPublicData(
   api: ApiClient,
   sync: SyncScheduler,
   referenceClock: Clock,
+  bundleId: string,
 ) {
-  const manifest = await platform.dataset.readManifest();
   const { database, roadEvents, ...referenceFeeds } = await openPublicDatabase(
     platform,
-    manifest.bundleId,
+    bundleId,
     async (database) => {
       const context = { api, database, platform, referenceClock };
       return {
@@ -53,5 +53,5 @@ export async function openPublicData(
     [roadEvents, ...Object.values(referenceFeeds)].some(
       ({ store }) => store.getState().skippedByVersion === platform.application.version,
     );
-  return { manifest, database, hasSkippedRecords, lastPollStore, roadEvents, ...referenceFeeds };
+  return { database, hasSkippedRecords, lastPollStore, roadEvents, ...referenceFeeds };
 }

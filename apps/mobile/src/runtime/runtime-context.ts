@@ -1,8 +1,7 @@
 import type { ApiClient } from '@guide/core/api';
-import { runStepsInSlices } from '@guide/core/async';
 import { deleteValue, type Database } from '@guide/replica/sqlite';
-import { openStreetNetwork, type StreetNetwork } from '@guide/streets';
-import { openAddressIndex, type AddressIndex } from '@guide/streets/addresses';
+import type { StreetNetwork } from '@guide/streets';
+import type { AddressIndex } from '@guide/streets/addresses';
 import type { i18n as I18n } from 'i18next';
 import type { PlatformServices } from '../platform/platform-services';
 import { openMemberData, type MemberData } from '../session/member-data';
@@ -13,7 +12,7 @@ import { openUserDatabase } from '../storage/user-database';
 import { createConnectivityMonitor, type ConnectivityMonitor } from '../sync/connectivity-monitor';
 import { openOutbox, type Outbox } from '../sync/outbox';
 import { createSyncScheduler, type SyncScheduler } from '../sync/sync-scheduler';
-import { createLazyLoader } from './lazy-loader';
+import { openInstalledMap, type InstalledMap } from './installed-map';
 import { startLocalization } from './localization';
 import { startLocationTracker, type LocationTracker } from './location-tracker';
 import { createPlaceRepository, type PlaceRepository } from './place-repository';
@@ -37,9 +36,10 @@ export interface RuntimeContext {
   sync: SyncScheduler;
   outbox: Outbox;
   location: LocationTracker;
-  /** Opens the street file on first use. */
+  installedMap: InstalledMap;
+  /** Opens the installed map's street file on first use. */
   loadStreetNetwork: () => Promise<StreetNetwork>;
-  /** Loads the search index on first use. Loading pauses in the background on Android. */
+  /** Loads its search index on first use. Loading pauses in the background on Android. */
   loadAddressIndex: () => Promise<AddressIndex>;
   /** Registers a cleanup function. They run in reverse order when the runtime is disposed. */
   addDisposer: (dispose: () => void | Promise<void>) => void;
@@ -66,7 +66,15 @@ export async function createRuntimeContext(
       onItemsSkipped: connectivity.markRecordsSkipped,
     },
   });
-  const publicData = await openPublicData(platform, session.api, sync, referenceClock);
+  const manifest = await platform.dataset.readManifest();
+  const installedMap = await openInstalledMap(platform, userDatabase, manifest);
+  const publicData = await openPublicData(
+    platform,
+    session.api,
+    sync,
+    referenceClock,
+    manifest.bundleId,
+  );
   addDisposer(() => publicData.database.closeConnection());
   if (publicData.hasSkippedRecords()) connectivity.markRecordsSkipped();
   session.addDeletionListener(() => deleteValue(publicData.database, QUERY_CACHE_KEY));
@@ -92,12 +100,9 @@ export async function createRuntimeContext(
     sync,
     outbox: await openOutbox({ userDatabase, session, memberData, sync }),
     location: await startLocationTracker(platform, addDisposer),
-    loadStreetNetwork: createLazyLoader(async () =>
-      openStreetNetwork(await platform.dataset.openStreetFile()),
-    ),
-    loadAddressIndex: createLazyLoader(async () =>
-      runStepsInSlices(openAddressIndex(await platform.dataset.openAddressFile())),
-    ),
+    installedMap,
+    loadStreetNetwork: installedMap.loadStreetNetwork,
+    loadAddressIndex: installedMap.loadAddressIndex,
     addDisposer,
   };
 }

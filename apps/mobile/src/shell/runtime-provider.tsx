@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AccountContext } from '../features/account/context';
 import { CardRequestContext } from '../features/club/context';
 import { DriveContext } from '../features/drive/context';
+import { MapUpdateContext } from '../features/map-update/context';
 import { PreferenceContext } from '../features/notification-preferences/context';
 import { OnboardingContext } from '../features/onboarding/context';
 import { ParkedCarContext } from '../features/parked-car/context';
@@ -36,7 +37,9 @@ export function RuntimeProvider({
                         <SearchContext value={runtime.search}>
                           <CardRequestContext value={runtime.cardRequests}>
                             <OnboardingContext value={runtime.onboarding}>
-                              {children}
+                              <MapUpdateContext value={runtime.mapUpdate}>
+                                {children}
+                              </MapUpdateContext>
                             </OnboardingContext>
                           </CardRequestContext>
                         </SearchContext>

@@ -1,6 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { datasetRoutes } from '@guide/core/contracts/dataset';
 import { importRoutes } from '@guide/core/contracts/imports';
+import { mapReleaseRoutes } from '@guide/core/contracts/map-release';
+import { findMapRelease } from '../../src/modules/dataset';
 import { updateImportJob } from '../../src/modules/imports/run-import-job';
 import { defineSample, type SampleContext } from './sample-definition';
 
@@ -28,6 +30,13 @@ export const DATASET_SAMPLES = [
   defineSample(datasetRoutes.getTile, () => ({
     params: { zoom: 14, x: randomInt(9054, 9066), y: randomInt(5724, 5736) },
   })),
+  defineSample(mapReleaseRoutes.getRelease, () => ({
+    query: { publishedAfter: '2020-01-01T00:00:00.000Z' },
+  })),
+  defineSample(mapReleaseRoutes.getChunk, async ({ server }) => {
+    const { files } = (await findMapRelease(server.database))!;
+    return { params: { sha256: files.streets.chunks[0]!.sha256 } };
+  }),
   defineSample(importRoutes.uploadImport, createUploadInput),
   defineSample(importRoutes.getImport, createPreviewedImport),
   defineSample(importRoutes.confirmImport, async (context) => ({

@@ -1,1 +1,6 @@
-export { AccountScreen as default } from '../../features/account';
+import { AccountScreen } from '../../features/account';
+import { MapUpdateRow } from '../../features/map-update';
+
+export default function AccountRoute() {
+  return <AccountScreen mapRow={<MapUpdateRow />} />;
+}

@@ -7,8 +7,9 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Navigation from 'lucide-react-native/icons/navigation';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/use-formatter';
+import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useUser } from '../../hooks/use-user';
 import { Button, ListRow, Screen, Section, SectionHeading, Text } from '../../ui';
@@ -17,7 +18,7 @@ import { LegalLinks } from './legal-links';
 import { MemberActions } from './member-actions';
 import { ProfileSection } from './profile-section';
 
-export function AccountScreen() {
+export function AccountScreen({ mapRow }: { mapRow: ReactNode }) {
   const { t } = useTranslation([
     'account',
     'business',
@@ -26,8 +27,7 @@ export function AccountScreen() {
     'submissions',
     'trip',
   ]);
-  const { formatDate } = useFormatter();
-  const { manifest } = useRuntime().publicData;
+  const { isSample, attribution } = useStore(useRuntime().installedMap.store);
   const user = useUser();
 
   return (
@@ -82,19 +82,13 @@ export function AccountScreen() {
       </Section>
 
       <SectionHeading title={t('sections.data')} />
+      {mapRow}
       <LegalLinks />
       {user && <MemberActions />}
 
       <Section>
         <Text variant="caption" color="textMuted">
-          {manifest.isSample
-            ? t('sampleData')
-            : t('mapData', {
-                date: manifest.dataDate
-                  ? formatDate(Date.parse(manifest.dataDate))
-                  : t('unknownDate'),
-                attribution: manifest.attribution,
-              })}
+          {isSample ? t('sampleData') : attribution}
         </Text>
       </Section>
     </Screen>

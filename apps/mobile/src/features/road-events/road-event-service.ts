@@ -179,7 +179,7 @@ export async function createRoadEventService(context: RuntimeContext) {
     synchronizeOwnReports: ownReports.synchronizeData,
     /** Stores the report for upload, a guest's until they sign in, and resolves to its id. */
     async submitReport(input: ReportInput): Promise<string> {
-      if (!isWithinCoverage(publicData.manifest.coverage, input)) {
+      if (!isWithinCoverage(context.installedMap.store.getState().coverage, input)) {
         throw new OutsideCoverageError(
           `lat and lon must be within the dataset's coverage, received ${input.lat}, ${input.lon}`,
         );

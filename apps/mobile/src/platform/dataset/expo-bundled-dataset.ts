@@ -1,9 +1,10 @@
 import { bundleManifestSchema } from '@guide/core/dataset';
 import type { ByteSource } from '@guide/streets';
 import { Asset } from 'expo-asset';
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 import type { BundledDataset } from './bundled-dataset';
+import { openFileSource } from './expo-file-source';
 
 const SQLITE_FILE_SUFFIXES = ['-journal', '-wal', '-shm', ''];
 
@@ -22,23 +23,11 @@ async function extractAsset(moduleId: number): Promise<File> {
   return new File(localUri);
 }
 
+async function openAsset(moduleId: number): Promise<ByteSource> {
+  return openFileSource(await extractAsset(moduleId));
+}
+
 export function createExpoBundledDataset(assets: DatasetAssets): BundledDataset {
-  // One handle per file stays open, and so readable, even if the system clears the cache.
-  const handleByModuleId: Record<number, ReturnType<File['open']>> = {};
-
-  async function openAsset(moduleId: number): Promise<ByteSource> {
-    const file = await extractAsset(moduleId);
-    const handle = (handleByModuleId[moduleId] ??= file.open(FileMode.ReadOnly));
-    const sizeBytes = handle.size ?? 0;
-    return {
-      readBytes(offset, length) {
-        if (offset >= sizeBytes) return new Uint8Array();
-        handle.offset = offset;
-        return handle.readBytes(Math.min(length, sizeBytes - offset));
-      },
-    };
-  }
-
   return {
     readManifest: async () => bundleManifestSchema.parse(assets.manifest),
     async installPublicDatabase(databaseName) {

@@ -6,4 +6,7 @@ export interface DeviceState {
   isInForeground(): boolean;
   addForegroundListener(listener: (isInForeground: boolean) => void): Unsubscribe;
   addConnectivityListener(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** Whether requests currently use Wi-Fi. */
+  isOnWifi(): Promise<boolean>;
+  addWifiListener(listener: (isOnWifi: boolean) => void): Unsubscribe;
 }

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { AppState } from 'react-native';
 import type { DeviceState } from './device-state';
 
@@ -26,6 +26,14 @@ export function createExpoDeviceState(): DeviceState {
       const emitChange = skipDuplicates(listener, isInForeground());
       const subscription = AppState.addEventListener('change', (state) =>
         emitChange(state !== 'background'),
+      );
+      return () => subscription.remove();
+    },
+    isOnWifi: async () => (await getNetworkStateAsync()).type === NetworkStateType.WIFI,
+    addWifiListener(listener) {
+      const emitChange = skipDuplicates(listener);
+      const subscription = addNetworkStateListener(({ type }) =>
+        emitChange(type === NetworkStateType.WIFI),
       );
       return () => subscription.remove();
     },

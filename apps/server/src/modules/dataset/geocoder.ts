@@ -1,11 +1,9 @@
 import { runSteps } from '@guide/core/async';
 import type { Coordinates } from '@guide/core/geo';
-import { DATASET_FILE_NAMES } from '@guide/dataset';
 import { createBufferSource } from '@guide/streets';
 import { geocodeAddress, openAddressIndex, type AddressMatch } from '@guide/streets/addresses';
-import { eq } from 'drizzle-orm';
 import type { SqlExecutor } from '../../infrastructure/database';
-import { datasetFiles } from './tables';
+import { findMapFile } from './map-release';
 
 /**
  * Returns `geocodeAddress` on the loaded dataset, which finds nothing before the first `data:load`.
@@ -14,10 +12,7 @@ import { datasetFiles } from './tables';
 export async function loadGeocoder(
   executor: SqlExecutor,
 ): Promise<(text: string, near?: Coordinates) => AddressMatch | undefined> {
-  const [file] = await executor
-    .select({ content: datasetFiles.content })
-    .from(datasetFiles)
-    .where(eq(datasetFiles.name, DATASET_FILE_NAMES.addresses));
-  const index = file && runSteps(openAddressIndex(createBufferSource(file.content)));
+  const bytes = await findMapFile(executor, 'addresses');
+  const index = bytes && runSteps(openAddressIndex(createBufferSource(bytes)));
   return (text, near) => index && geocodeAddress(index, text, near);
 }

@@ -1,21 +1,10 @@
 import { MAX_TILE_ZOOM } from '@guide/core/contracts/dataset';
 import { createSearchKey } from '@guide/core/text';
-import {
-  createDatasetError,
-  DATASET_FILE_NAMES,
-  type BaseMapProperties,
-  type Dataset,
-} from '@guide/dataset';
+import { createDatasetError, type BaseMapProperties, type Dataset } from '@guide/dataset';
 import { sql } from 'drizzle-orm';
 import { splitIntoBatches, type Transaction } from '../../infrastructure/database';
 import { findPostgresError } from '../../infrastructure/database/database-errors';
-import {
-  baseMapFeatures,
-  datasetFiles,
-  loadedDataset,
-  MIN_DETAIL_ZOOM,
-  settlements,
-} from './tables';
+import { baseMapFeatures, loadedDataset, MIN_DETAIL_ZOOM, settlements } from './tables';
 
 const MIN_ZOOM_BY_KIND: Record<BaseMapProperties['kind'], number> = {
   country: 0,
@@ -96,7 +85,7 @@ export async function lockDataset(transaction: Transaction): Promise<void> {
 }
 
 /**
- * Replaces the manifest, the files, the settlements and the base map. It deletes instead of truncating, so
+ * Replaces the manifest, the settlements and the base map. It deletes instead of truncating, so
  * tiles are served from the previous dataset until the transaction commits.
  */
 export async function replaceGeography(transaction: Transaction, dataset: Dataset): Promise<void> {
@@ -105,11 +94,6 @@ export async function replaceGeography(transaction: Transaction, dataset: Datase
   await transaction
     .insert(loadedDataset)
     .values({ manifest, coverage: convertToGeometry(coverage) });
-
-  await transaction.delete(datasetFiles);
-  await transaction
-    .insert(datasetFiles)
-    .values({ name: DATASET_FILE_NAMES.addresses, content: Buffer.from(dataset.addressFile) });
 
   await transaction.delete(settlements);
   for (const batch of splitIntoBatches(dataset.settlements)) {

@@ -1,7 +1,17 @@
+import type { MapFileType, MapRelease } from '@guide/core/contracts/map-release';
 import type { BaseMapProperties, DatasetManifest } from '@guide/dataset';
 import { sql } from 'drizzle-orm';
-import { customType, index, integer, jsonb, pgTable, smallint, text } from 'drizzle-orm/pg-core';
-import { bytea, coordinateColumns } from '../../infrastructure/database/columns';
+import {
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+} from 'drizzle-orm/pg-core';
+import { bytea, coordinateColumns, isoTimestamp } from '../../infrastructure/database/columns';
 
 /** Read and written only through PostGIS functions. */
 const postgisGeometry = customType<{ data: string }>({ dataType: () => 'geometry' });
@@ -13,11 +23,26 @@ export const loadedDataset = pgTable('loaded_dataset', {
   coverage: postgisGeometry().notNull(),
 });
 
-/** The dataset's files that are used whole, under their file names. */
-export const datasetFiles = pgTable('dataset_files', {
-  name: text().primaryKey(),
-  content: bytea().notNull(),
+/** Has at most one row. A dataset that release 1.0 loaded has none. */
+export const mapRelease = pgTable('map_release', {
+  publishedAt: isoTimestamp().notNull(),
+  content: jsonb().$type<Omit<MapRelease, 'publishedAt'>>().notNull(),
 });
+
+/** The content of the files in `mapRelease`. */
+export const mapChunks = pgTable(
+  'map_chunks',
+  {
+    fileType: text().$type<MapFileType>().notNull(),
+    chunkIndex: integer().notNull(),
+    sha256: text().notNull(),
+    content: bytea().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.fileType, table.chunkIndex] }),
+    index().on(table.sha256),
+  ],
+);
 
 export const settlements = pgTable(
   'settlements',

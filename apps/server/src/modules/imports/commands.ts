@@ -190,6 +190,14 @@ export const createImportCommand = (
       }
     });
 
+export function formatDatasetChanges(changes: Awaited<ReturnType<typeof loadDataset>>): string {
+  return [
+    `Places: ${formatChanges(changes.places)}.`,
+    `Speed cameras: ${formatChanges(changes.speedCameras)}.`,
+    `Parking zones: ${formatChanges(changes.parkingZones)}.`,
+  ].join('\n');
+}
+
 export const loadCommand = new Command('data:load')
   .description('migrate DATABASE_URL, then load a dataset into it')
   .argument('<directory>', 'a directory that data:build wrote')
@@ -199,7 +207,5 @@ export const loadCommand = new Command('data:load')
     const changes = await withImportLock((database) =>
       loadDataset(database, directory, { ...options, clock: systemClock }),
     );
-    console.log(`Places: ${formatChanges(changes.places)}.`);
-    console.log(`Speed cameras: ${formatChanges(changes.speedCameras)}.`);
-    console.log(`Parking zones: ${formatChanges(changes.parkingZones)}.`);
+    console.log(formatDatasetChanges(changes));
   });

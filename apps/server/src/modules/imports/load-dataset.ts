@@ -3,15 +3,17 @@ import { formatTimestamp, type Clock } from '@guide/core/time';
 import { readDataset } from '@guide/dataset';
 import type { Database } from '../../infrastructure/database';
 import { DATASET_SOURCE_NAME, type Importer } from '../../infrastructure/importer';
-import { findLoadedManifest, lockDataset, replaceGeography } from '../dataset';
+import { findLoadedManifest, lockDataset, publishMap, replaceGeography } from '../dataset';
 import { parkingZoneImporter } from '../parking';
 import { speedCameraImporter } from '../road-events';
 import { placeImporter } from './place-importer';
 
+const MIN_KEPT_ROAD_FRACTION = 0.9;
+
 interface LoadOptions {
   clock: Clock;
   allowSample?: boolean;
-  /** Allows retiring over 10% of the previous dataset's records. */
+  /** Allows retiring over 10% of the previous dataset's records or roads. */
   force?: boolean;
 }
 
@@ -22,7 +24,7 @@ export async function loadDataset(
   { clock, allowSample, force }: LoadOptions,
 ) {
   const dataset = await readDataset(directory);
-  const { isSample } = dataset.manifest;
+  const { isSample, counts } = dataset.manifest;
   if (isSample && !allowSample) {
     throw new OperatorError(`${directory} is a sample. Pass --allow-sample to load it.`);
   }
@@ -34,6 +36,13 @@ export async function loadDataset(
     if (isSample && holdsRealData) {
       throw new OperatorError(
         `${directory} is a sample, which never replaces real data. Use another database.`,
+      );
+    }
+
+    const previousRoadCount = holdsRealData ? previousManifest.counts.roads : 0;
+    if (counts.roads < MIN_KEPT_ROAD_FRACTION * previousRoadCount && !force) {
+      throw new OperatorError(
+        `The dataset has ${counts.roads} roads, and the loaded one ${previousRoadCount}. Pass --force to load it.`,
       );
     }
 
@@ -50,6 +59,7 @@ export async function loadDataset(
     }
 
     await replaceGeography(transaction, dataset);
+    await publishMap(transaction, dataset, clock);
     return {
       places: await loadRecords(placeImporter, dataset.places),
       parkingZones: await loadRecords(parkingZoneImporter, dataset.parkingZones),

@@ -2,7 +2,9 @@ import type { ServerModule } from '../../server-module';
 import { pollSourcesJob } from './poll-sources';
 import { registerSourceRoutes, sourceAgeGauge } from './status-routes';
 
+export { readContent } from './byte-streams';
 export { SOURCE_COMMANDS } from './commands';
+export { downloadSource } from './download-source';
 export { importRoadEventFile } from './import-road-events';
 export { addSubscription } from './subscriptions';
 

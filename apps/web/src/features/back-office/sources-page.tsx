@@ -4,6 +4,7 @@ import { Alert, Badge, List, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-language';
 import { QueryState } from '../../ui';
+import { MapAge } from './map-age';
 import { DataTable, SectionPage, useRouteQuery } from './shared';
 
 const STATE_COLORS = { current: 'primary', failing: 'warning', stale: 'danger' } as const;
@@ -98,6 +99,7 @@ export function SourcesPage() {
           {t('sources.staleMessage')}
         </Alert>
       )}
+      <MapAge />
       <QueryState query={useSources()}>
         {({ sources }) =>
           sources.length === 0 ? (

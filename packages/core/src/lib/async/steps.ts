@@ -26,6 +26,11 @@ export function runSteps<TResult>(steps: Steps<TResult>): TResult {
   }
 }
 
+/** On Android, it does not resolve while the app is in the background. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /**
  * Lets the event loop run after each slice of time. Android suspends timers in the background, so
  * the work pauses there: never await it within a transaction, or on the way to an alert.
@@ -40,7 +45,7 @@ export async function runStepsInSlices<TResult>(
     if (step.done) return step.value;
     if (performance.now() - sliceStartMs < SLICE_DURATION_MS) continue;
     onProgress?.(step.value);
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     sliceStartMs = performance.now();
   }
 }

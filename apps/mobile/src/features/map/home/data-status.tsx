@@ -13,7 +13,8 @@ import { Badge, SPACING } from '../../../ui';
 /** Shows a badge for each reason why the map's data is not real, current or complete. */
 export function DataStatus() {
   const { t } = useTranslation(['map', 'drive']);
-  const { connectivity, publicData } = useRuntime();
+  const { connectivity, installedMap, publicData } = useRuntime();
+  const isSample = useStore(installedMap.store, (map) => map.isSample);
   const isOffline = useStore(connectivity.store, (state) => state.isOffline);
   const { formatAge } = useFormatter();
   const staleAgeMs = useStore(publicData.lastPollStore, ({ dataAgeMs }) =>
@@ -25,9 +26,7 @@ export function DataStatus() {
   );
   return (
     <View role="status" style={styles.row}>
-      {publicData.manifest.isSample && (
-        <Badge tone="warning" icon={FlaskConical} label={t('sampleData')} />
-      )}
+      {isSample && <Badge tone="warning" icon={FlaskConical} label={t('sampleData')} />}
       {isOffline && <Badge tone="warning" icon={CloudOff} label={t('offline')} />}
       {!isOffline && staleAgeMs !== null && (
         <Badge

@@ -2,6 +2,7 @@ import type { Place } from '@guide/core/places';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -116,7 +117,7 @@ function PlaceAttributes({ place, timeMs }: { place: Place; timeMs: number }) {
 
 function SourceNote({ place }: { place: Place }) {
   const { t } = useTranslation('places');
-  const { attribution } = useRuntime().publicData.manifest;
+  const { attribution } = useStore(useRuntime().installedMap.store);
   return (
     <Section style={styles.summary}>
       <Text variant="caption" color="textMuted">

@@ -17,8 +17,6 @@ export const account = {
   terms: shared.navigation.terms,
   privacy: 'Privacy notice',
   exportData: shared.profile.exportData,
-  unknownDate: 'date unknown',
-  mapData: 'Map data: {{date}}\n{{attribution}}',
   sampleData: 'This build contains fictional sample data.',
   signIn: {
     ...shared.signIn,

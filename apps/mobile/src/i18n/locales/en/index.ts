@@ -5,6 +5,7 @@ export { common } from './common';
 export { discover } from './discover';
 export { drive } from './drive';
 export { map } from './map';
+export { mapUpdate } from './map-update';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { parking } from './parking';

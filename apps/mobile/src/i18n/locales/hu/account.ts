@@ -17,8 +17,6 @@ export const account: typeof en = {
   terms: shared.navigation.terms,
   privacy: 'Adatkezelési tájékoztató',
   exportData: shared.profile.exportData,
-  unknownDate: 'a dátumuk nem ismert',
-  mapData: 'Térképadatok: {{date}}\n{{attribution}}',
   sampleData: 'Ez a változat kitalált mintaadatokat tartalmaz.',
   signIn: {
     ...shared.signIn,

@@ -7,6 +7,14 @@ export const sources = {
   staleTitle: 'Out of date: {{names}}',
   staleMessage:
     'Nothing new arrives from there, and its road events without an end time expire. Tell the server’s operator.',
+  map: {
+    title: 'Map data: {{date}} ({{age}})',
+    undatedTitle: 'Map data of an unknown date, loaded {{age}}',
+    published: 'Published on {{time}}. Phones download it on Wi-Fi.',
+    stale:
+      'The map is out of date, so newer roads and speed limits are missing. Tell the server’s operator.',
+    missing: 'Phones have no map to download yet. Ask the server’s operator to refresh the map.',
+  },
   name: 'Source',
   recordTypes: { 'road-events': 'Road events', events: 'Events and notices' },
   state: 'State',

@@ -9,6 +9,15 @@ export const sources: typeof en.sources = {
   staleTitle: 'Elavult: {{names}}',
   staleMessage:
     'Innen nem érkezik új adat, a végidőpont nélküli közúti eseményei pedig lejárnak. Szólj a szerver üzemeltetőjének.',
+  map: {
+    title: 'Térképadatok: {{date}} ({{age}})',
+    undatedTitle: 'Ismeretlen dátumú térképadatok, betöltve: {{age}}',
+    published: 'Közzétéve: {{time}}. A telefonok wifin töltik le.',
+    stale:
+      'A térkép elavult, így hiányoznak róla az újabb utak és sebességhatárok. Szólj a szerver üzemeltetőjének.',
+    missing:
+      'A telefonok még nem tudnak térképet letölteni. Kérd meg az üzemeltetőt, hogy frissítse a térképet.',
+  },
   name: 'Forrás',
   recordTypes: { 'road-events': 'Közúti események', events: 'Programok és közlemények' },
   state: 'Állapot',

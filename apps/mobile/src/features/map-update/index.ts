@@ -1,0 +1,1 @@
+export { MapUpdateRow } from './map-update-row';

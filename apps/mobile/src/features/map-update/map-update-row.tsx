@@ -1,0 +1,36 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useRuntime } from '../../hooks/use-runtime';
+import { ListRow } from '../../ui';
+import { useMapUpdateService } from './context';
+
+const MEGABYTE_BYTES = 1e6;
+
+export function MapUpdateRow() {
+  const { t } = useTranslation('mapUpdate');
+  const { formatDate } = useFormatter();
+  const dataDate = useStore(useRuntime().installedMap.store, (map) => map.dataDate);
+  const state = useStore(useMapUpdateService().store);
+
+  function formatStatus(): string {
+    switch (state.status) {
+      case 'downloading':
+      case 'paused':
+        return t(state.status, { percent: Math.floor(state.progress * 100) });
+      case 'diskFull':
+        return t('diskFull', { megabytes: Math.ceil(state.missingBytes / MEGABYTE_BYTES) });
+      default:
+        return t(state.status);
+    }
+  }
+
+  return (
+    <ListRow
+      icon={MapIcon}
+      title={dataDate ? t('datedTitle', { date: formatDate(Date.parse(dataDate)) }) : t('title')}
+      subtitle={formatStatus()}
+    />
+  );
+}

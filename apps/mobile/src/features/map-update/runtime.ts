@@ -1,0 +1,1 @@
+export { createMapUpdateService } from './map-update-service';

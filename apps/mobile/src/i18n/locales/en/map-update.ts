@@ -1,0 +1,10 @@
+export const mapUpdate = {
+  title: 'Map data',
+  datedTitle: 'Map data: {{date}}',
+  idle: 'Updates automatically on Wi-Fi.',
+  downloading: 'Downloading a newer map: {{percent}}%',
+  paused: 'Update paused at {{percent}}%. It continues on Wi-Fi when you are not driving.',
+  failed: 'The update was interrupted. It continues later on Wi-Fi.',
+  diskFull: 'Free up {{megabytes}} MB on your phone to get the newer map.',
+  appOutdated: 'Update the app to get the newer map.',
+};

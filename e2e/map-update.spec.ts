@@ -1,0 +1,17 @@
+import { readDataset } from '@guide/dataset';
+import { getDatasetDirectory } from '@guide/dataset/test';
+import { publishTestMap } from '@guide/server/test';
+import { expect, test } from './fixtures';
+
+test('the account tab follows a map that arrives on Wi-Fi', async ({ app, page, server }) => {
+  await app.launch('/account');
+  await expect(page.getByText(/^Map data: .*Jan.*2027$/)).toBeVisible();
+  const { mapFiles } = await readDataset(await getDatasetDirectory('sample'));
+  await publishTestMap(server, mapFiles, { dataDate: '2027-02-03', attribution: 'Newer source' });
+
+  await page.evaluate(() => window.simulator!.stores.network.setState({ isOnWifi: true }));
+
+  await expect(page.getByText(/^Map data: .*Feb.*2027$/)).toBeVisible();
+  await expect(page.getByText('Newer source')).toBeVisible();
+  await expect(page.getByText('Updates automatically on Wi-Fi.')).toBeVisible();
+});
