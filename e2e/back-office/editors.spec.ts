@@ -79,7 +79,10 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
   await clickButton(page, 'Save');
   await expect(page.getByText('The end must be after the start.')).toBeVisible();
   await expectNoSeriousAxeViolations(page);
-  await submitDialog(page, { End: '2099-07-02T08:00' });
+  await fillDialog(page, { Start: '2099-05-31T08:00' });
+  // Moving the start of a valid period moves its end too.
+  await page.getByLabel('Latitude').focus();
+  await submitDialog(page, { Start: '2099-07-01T08:00' });
   await expectPublicRecord(server, placeRoutes.listChanges, {
     lon: 19.05,
     event: {

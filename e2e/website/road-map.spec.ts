@@ -152,6 +152,13 @@ test('a reporter picks a direction along the road, corrects the report and withd
     'Heading north-east',
     'Heading south-west',
   ]);
+  await test.step('the first attempt is stored, and its response is lost', async () => {
+    await page.route('**/api/v1/road-events', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await page.getByRole('button', { name: 'Send report' }).dblclick();
+    await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  });
   await directionField.selectOption('Heading south-west');
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByRole('heading', { name: 'Icy road' })).toBeVisible();

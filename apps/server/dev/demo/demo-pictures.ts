@@ -73,3 +73,10 @@ export function drawLogo(style: PictureStyle): Promise<Buffer> {
     drawSymbol({ ...style, color: 'white' }, 60, 60, 200),
   ]);
 }
+
+export function drawPriceBoard(tariffPerHour: number): Promise<Buffer> {
+  return renderPicture(640, 320, [
+    drawRectangle('#1A56A8', 0, 0, 640, 320),
+    `<text x="320" y="190" text-anchor="middle" font-family="sans-serif" font-size="80" fill="white">${tariffPerHour} Ft/óra</text>`,
+  ]);
+}

@@ -19,7 +19,7 @@ const DEMO_PROGRAMS = [
   {
     id: CLUB_ID,
     name: 'Útitárs Klub',
-    description: 'Minta: az alkalmazásban igényelhető kedvezménykártya.',
+    description: 'Minta: állandó kedvezmény a partnerüzletekben, minden vásárlásnál.',
     color: '#14603C',
     symbol: 'star',
   },
@@ -27,6 +27,7 @@ const DEMO_PROGRAMS = [
     id: PASS_ID,
     name: 'Hegymenet Kártya',
     description: 'Minta: túrázók és kerékpárosok partnerkártyája.',
+    isExternal: true,
     color: '#1A56A8',
     symbol: 'mountain',
   },

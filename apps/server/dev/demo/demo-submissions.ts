@@ -1,7 +1,7 @@
 import { extractListing } from '@guide/core/places';
 import type { SubmissionContent } from '@guide/core/submissions';
 import { DAY_MS, formatLocalDate, formatTimestamp, HOUR_MS } from '@guide/core/time';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { ProblemError } from '../../src/infrastructure/http';
 import { cardRequests } from '../../src/modules/club/tables';
 import { findNearestStreet } from '../../src/modules/dataset';
@@ -15,7 +15,7 @@ import { submissions } from '../../src/modules/submissions/tables';
 import type { ServerContext } from '../../src/server-module';
 import { createDemoId } from './demo-id';
 import { insertDemoPhoto } from './demo-photo';
-import { drawStorefront } from './demo-pictures';
+import { drawPriceBoard, drawStorefront } from './demo-pictures';
 import { DEMO_SHOP_IDS } from './demo-shops';
 import type { DemoUsers } from './demo-users';
 
@@ -73,6 +73,14 @@ async function createOwnerContents(
 ): Promise<SubmissionContent[]> {
   const bytes = await drawStorefront({ color: '#A8621A', symbol: 'bread' });
   const cafeRows = await database.select().from(places).where(eq(places.id, DEMO_SHOP_IDS.cafe));
+  const isSampleCarPark = and(eq(places.category, 'carpark'), eq(places.isSample, true));
+  const carParkRows = await database.select().from(places).where(isSampleCarPark).limit(1);
+  const tariffPerHour = 650;
+  const photoId = await insertDemoPhoto(
+    database,
+    { bytes: await drawPriceBoard(tariffPerHour), authorId },
+    clock,
+  );
   return [
     {
       type: 'listing',
@@ -108,6 +116,11 @@ async function createOwnerContents(
         validTo: formatLocalDate(clock.getTimeMs() + 30 * DAY_MS),
       },
     },
+    ...carParkRows.map(({ id }): SubmissionContent => ({
+      type: 'tariff',
+      placeId: id,
+      tariff: { tariffPerHour, photoId },
+    })),
   ];
 }
 

@@ -16,8 +16,8 @@ const DEMO_SEEDS: DemoSeed[] = [
   seedDemoRoadEvents,
   seedDemoShops,
   seedDemoEvents,
-  seedDemoSubmissions,
   seedDemoParking,
+  seedDemoSubmissions,
 ];
 
 export async function seedDemoContent(context: ServerContext): Promise<void> {
