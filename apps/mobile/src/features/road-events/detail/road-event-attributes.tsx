@@ -52,7 +52,7 @@ export function RoadEventAttributes({ event, timeMs }: { event: RoadEvent; timeM
       {validTo !== undefined && (
         <ListRow
           title={t(
-            ROAD_EVENT_TRAITS[event.type].reportedEnd === 'required'
+            ROAD_EVENT_TRAITS[event.type].reportedEnd === 'required' && !event.pendingValidTo
               ? 'fields.closedUntil'
               : 'fields.expiry',
           )}
