@@ -63,7 +63,8 @@ function countMissingGoneVotes({ confirmations, goneVotes }: RoadEvent): number 
  * Runs two hours through the server's write path, on a `server` that has only the sample dataset.
  * Honest members report the true events and vote on random ones. The hostile accounts act as one: they
  * spend every "gone" vote that the server accepts on events that need at most three, and report and
- * confirm false closures. No moderator acts until the end, and then undoes the whole queue at once.
+ * confirm false closures. Every account is new. No moderator acts until the end, and then selects the
+ * hostile accounts in the queue and undoes them at once.
  */
 export async function simulateCommunity(server: TestServer, options: SimulationOptions) {
   const { clock } = server;
@@ -176,9 +177,11 @@ export async function simulateCommunity(server: TestServer, options: SimulationO
   const unmoderated = await measureMap();
   const { api } = await server.createMember({ role: 'moderator' });
   const { contributors } = await api.request(contributorRoutes.listUnusualActivity, {});
-  const keys = contributors.map(({ key }) => key);
-  const countFlagged = (authors: Author[]) =>
-    authors.filter(({ mailboxKey }) => keys.includes(mailboxKey)).length;
+  const listFlaggedKeys = (authors: Author[]) =>
+    contributors.flatMap(({ key }) =>
+      authors.some(({ mailboxKey }) => mailboxKey === key) ? key : [],
+    );
+  const keys = listFlaggedKeys(hostileAuthors);
   const startMs = performance.now();
   await api.request(contributorRoutes.undoContributions, {
     body: { keys, reason: 'Abuse', shouldSuspend: true },
@@ -186,8 +189,8 @@ export async function simulateCommunity(server: TestServer, options: SimulationO
   return {
     undoDurationMs: performance.now() - startMs,
     hostileVoteCount: hostileVoters.reduce((sum, { voteCount }) => sum + voteCount, 0),
-    flaggedHostileCount: countFlagged(hostileAuthors),
-    flaggedHonestCount: countFlagged(honestAuthors),
+    flaggedHostileCount: keys.length,
+    flaggedHonestCount: listFlaggedKeys(honestAuthors).length,
     unmoderated,
     afterUndo: await measureMap(),
   };
