@@ -1,4 +1,4 @@
-import { listChangedFields, type CardContent } from '@guide/core/cards';
+import { getCardNumber, listChangedFields, type CardContent } from '@guide/core/cards';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
@@ -92,7 +92,7 @@ function VersionRow({ label, card }: { label: string; card: CardContent }) {
   const { t } = useTranslation('wallet');
   const expiry = useExpiryLabel(card);
   const details = [
-    card.barcodeValue,
+    getCardNumber({ ...card, printedNumber: undefined }),
     getFormatName(t, card.barcodeFormat),
     card.isFavorite && t('grid.favorite'),
     expiry?.label,

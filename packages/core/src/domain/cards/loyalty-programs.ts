@@ -16,7 +16,7 @@ export const LOYALTY_PROGRAMS: readonly LoyaltyProgram[] = [
   { name: 'dm active beauty', color: '#002878', brands: ['dm'] },
   { name: 'Douglas', color: '#9BDCD2' },
   { name: 'Fressnapf', color: '#00652D' },
-  { name: 'Gyöngy Patikák', color: '#00867D' },
+  { name: 'Gyöngy Patikák', color: '#007A72' },
   { name: 'H&M', color: '#E50010' },
   { name: 'heyOBI', color: '#FF7E21', brands: ['OBI'] },
   { name: 'IKEA Family', color: '#0058A3', brands: ['IKEA'] },

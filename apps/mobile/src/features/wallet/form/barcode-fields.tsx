@@ -2,6 +2,7 @@ import {
   barcodeFormatSchema,
   findBarcodeIssue,
   FIXED_DIGIT_COUNTS,
+  getGs1Data,
   type Barcode,
   type BarcodeFormat,
 } from '@guide/core/cards';
@@ -46,7 +47,7 @@ export function BarcodeFields({
             setTypedText(text);
             onValueChange(text.trim());
           }}
-          hint={t('form.numberHint')}
+          hint={t(getGs1Data(barcode) ? 'form.gs1Hint' : 'form.numberHint')}
           error={
             issue && (isSubmitted || !isIncomplete)
               ? t(`barcodeIssues.${issue}`, { digitCount })

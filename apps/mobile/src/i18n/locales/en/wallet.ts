@@ -63,6 +63,7 @@ export const wallet = {
     nameHint: 'Use the shop’s name, and the card comes first when you are there.',
     number: shared.fields.cardNumber,
     numberHint: 'As printed under the barcode, without spaces.',
+    gs1Hint: 'Keep the “ñ”: it is not printed on the card, but the till needs it.',
     hasSpaces: 'Barcodes rarely contain spaces, and with them the till may not recognise the card.',
     removeSpaces: 'Remove spaces',
     format: 'Barcode type',

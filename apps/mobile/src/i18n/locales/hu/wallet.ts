@@ -65,6 +65,7 @@ export const wallet: typeof en = {
     nameHint: 'Ha az üzlet nevét adod meg, ott ez a kártya kerül előre.',
     number: shared.fields.cardNumber,
     numberHint: 'Ahogy a vonalkód alatt áll, szóközök nélkül.',
+    gs1Hint: 'Az „ñ” jelet ne töröld: a kártyán nem látszik, de a kasszának szüksége van rá.',
     hasSpaces: 'A vonalkódban ritkán van szóköz, így a kassza talán nem ismeri fel a kártyát.',
     removeSpaces: 'Szóközök törlése',
     format: 'Vonalkód típusa',
