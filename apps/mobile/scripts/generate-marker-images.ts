@@ -2,7 +2,6 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
 import {
   getCategoryIconGeometry,
   LEGEND,
@@ -16,14 +15,16 @@ import { renderToStaticMarkup } from 'react-dom/server';
 import sharp from 'sharp';
 import {
   CLUSTER_COUNT_STEPS,
-  COUNT_BADGE_APPEARANCE,
+  COUNT_LABEL_APPEARANCE,
   formatClusterCount,
-  getCountBadgeWidth,
+  getCountLabelWidth,
   getMarkerLayout,
   MARKER_TOUCH_SIZE_DP,
+  SELECTION_SVG,
+  UNDERLAY_SIZE_DP,
   USER_POSITION_SVG,
 } from '../src/platform/map/marker-appearance';
-import { getClusterImageName, getMarkerImageName } from '../src/platform/map/marker-image-names';
+import { getClusterImageName, getMarkerImageName, SELECTION_IMAGE_NAME } from '../src/platform/map/marker-image-names';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/markers');
 const FONT_FILE = createRequire(import.meta.url).resolve(
@@ -35,7 +36,7 @@ const SCALES = [1, 3];
 interface MarkerImage {
   name: string;
   svg: string;
-  text?: string;
+  label?: { text: string; centerX: number };
 }
 
 function createShapeSvg(
@@ -47,13 +48,13 @@ function createShapeSvg(
     fill: string;
     outline: string;
   },
+  { size, left }: { size: number; left: number },
   content = '',
 ): string {
   const { width, height, cornerRadius, outlineWidth, fill, outline } = shape;
   const inset = outlineWidth / 2;
-  const size = MARKER_TOUCH_SIZE_DP;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}"
-    viewBox="${(width - size) / 2} ${(height - size) / 2} ${size} ${size}">
+    viewBox="${-left} ${(height - size) / 2} ${size} ${size}">
     <rect x="${inset}" y="${inset}" width="${width - outlineWidth}" height="${height - outlineWidth}"
       rx="${cornerRadius}" fill="${fill}" stroke="${outline}" stroke-width="${outlineWidth}"/>
     ${content}
@@ -72,29 +73,34 @@ function createLegendImage(kind: LegendKind, appearance?: 'stale'): MarkerImage 
     name: getMarkerImageName({ kind, appearance }),
     svg: createShapeSvg(
       { width: size, height: size, ...geometry, fill, outline: LEGEND_GLYPH_COLOR },
+      { size: MARKER_TOUCH_SIZE_DP, left: (MARKER_TOUCH_SIZE_DP - size) / 2 },
       `<g transform="translate(${glyphOffset} ${glyphOffset})">${glyph}</g>`,
     ),
   };
 }
 
 function createClusterImage(count: number): MarkerImage {
+  const width = getCountLabelWidth(count);
   return {
     name: getClusterImageName(count),
-    svg: createShapeSvg({ ...COUNT_BADGE_APPEARANCE, width: getCountBadgeWidth(count) }),
-    text: formatClusterCount(count),
+    svg: createShapeSvg({ ...COUNT_LABEL_APPEARANCE, width }, { size: UNDERLAY_SIZE_DP, left: 0 }),
+    label: { text: formatClusterCount(count), centerX: (COUNT_LABEL_APPEARANCE.coveredWidth + width) / 2 },
   };
 }
 
-async function writeImage({ name, svg, text }: MarkerImage, scale: number): Promise<void> {
+async function writeImage({ name, svg, label }: MarkerImage, scale: number): Promise<void> {
   const dpi = BASE_DPI * scale;
   const image = sharp(Buffer.from(svg), { density: dpi });
-  if (text) {
-    const { textColor, fontSize } = COUNT_BADGE_APPEARANCE;
-    const markup = `<span foreground="${textColor}">${text}</span>`;
+  if (label) {
+    const { textColor, fontSize } = COUNT_LABEL_APPEARANCE;
+    const markup = `<span foreground="${textColor}">${label.text}</span>`;
     const font = `Fira Sans Bold ${fontSize}`;
-    image.composite([
-      { input: { text: { text: markup, font, fontfile: FONT_FILE, dpi, rgba: true } } },
-    ]);
+    const { data, info } = await sharp({ text: { text: markup, font, fontfile: FONT_FILE, dpi, rgba: true } })
+      .png()
+      .toBuffer({ resolveWithObject: true });
+    const left = Math.round(label.centerX * scale - info.width / 2);
+    const top = Math.round((UNDERLAY_SIZE_DP * scale - info.height) / 2);
+    image.composite([{ input: data, left, top }]);
   }
   const fileName = scale === 1 ? `${name}.png` : `${name}@${scale}x.png`;
   await image.png({ palette: true }).toFile(path.join(OUTPUT_DIRECTORY, fileName));
@@ -115,9 +121,11 @@ function formatIndexModule(images: MarkerImage[]): string {
 }
 
 async function generateMarkerImages(): Promise<void> {
+  const kinds = Object.keys(LEGEND) as LegendKind[];
   const images = [
-    ...(Object.keys(LEGEND) as LegendKind[]).map((kind) => createLegendImage(kind)),
-    ...ROAD_EVENT_TYPES.map((type) => createLegendImage(`event:${type}`, 'stale')),
+    ...kinds.map((kind) => createLegendImage(kind)),
+    ...kinds.filter((kind) => kind.startsWith('event:')).map((kind) => createLegendImage(kind, 'stale')),
+    { name: SELECTION_IMAGE_NAME, svg: SELECTION_SVG },
     ...CLUSTER_COUNT_STEPS.map(createClusterImage),
     ...Object.entries(USER_POSITION_SVG).map(([name, svg]) => ({ name, svg })),
   ];

@@ -15,7 +15,7 @@ import { NotificationRouter } from './shell/notification-router';
 import { RuntimeProvider } from './shell/runtime-provider';
 import { StartupErrorScreen } from './shell/startup-error-screen';
 import { useStartup } from './shell/use-startup';
-import { MapProvider, ThemeProvider, useAppFonts } from './ui';
+import { FeedbackProvider, MapProvider, ThemeProvider, useAppFonts } from './ui';
 
 interface AppRootProps {
   runtimeLoader: RuntimeLoader;
@@ -61,7 +61,7 @@ export function AppRoot({
                   style={styles.root}
                   onTouchStart={() => runtimeLoader.platform.sms.handleAppTouch()}
                 >
-                  <ExpoRoot context={routeContext} wrapper={NotificationRouter} />
+                  <FeedbackProvider><ExpoRoot context={routeContext} wrapper={NotificationRouter} /></FeedbackProvider>
                 </View>
               </ThemeProvider>
             </BarcodeScannerContext>

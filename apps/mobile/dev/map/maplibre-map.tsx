@@ -11,12 +11,13 @@ import type {
 } from '../../src/platform/map/map-component';
 import {
   FOLLOW_DURATION_MS,
-  FOLLOW_TOP_PADDING_RATIO,
+  FOLLOW_PITCH_DEGREES,
+  getMapPadding,
   MAX_MAP_ZOOM,
   MIN_MAP_ZOOM,
   MOVE_DURATION_MS,
 } from '../../src/platform/map/map-geometry';
-import { getPolygonAppearance } from '../../src/platform/map/marker-appearance';
+import { getPolygonAppearance, WATCHED_ROAD_LINES } from '../../src/platform/map/marker-appearance';
 import { FONT_FAMILIES } from '../../src/ui';
 import { MapLibreOverlays } from './maplibre-overlays';
 
@@ -38,7 +39,24 @@ function Polygons({ polygons, colorScheme }: MapComponentProps) {
   return (
     <Source type="geojson" data={{ type: 'FeatureCollection', features }}>
       <Layer type="fill" paint={{ 'fill-color': color, 'fill-opacity': ['get', 'fillOpacity'] }} />
-      <Layer type="line" paint={{ 'line-color': color, 'line-width': ['get', 'lineWidth'] }} />
+      <Layer type="line" paint={{ 'line-color': color, 'line-width': ['get', 'lineWidth'], 'line-opacity': ['get', 'lineOpacity'] }} />
+    </Source>
+  );
+}
+
+function WatchedRoad({ watchedRoad = [], colorScheme }: MapComponentProps) {
+  const color = MAP_COLORS[colorScheme].watchedRoad;
+  const coordinates = watchedRoad.map(({ lat, lon }) => [lon, lat]);
+  return (
+    <Source type="geojson" data={{ type: 'MultiLineString', coordinates: coordinates.length > 1 ? [coordinates] : [] }}>
+      {WATCHED_ROAD_LINES.map(({ width, opacity }) => (
+        <Layer
+          key={width}
+          type="line"
+          layout={{ 'line-cap': 'round', 'line-join': 'round' }}
+          paint={{ 'line-color': color, 'line-width': width, 'line-opacity': opacity }}
+        />
+      ))}
     </Source>
   );
 }
@@ -72,13 +90,13 @@ function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverU
   );
 
   function toCameraOptions({ center, zoom, headingDegrees = 0 }: MapCamera) {
-    const height = map?.getContainer().clientHeight ?? 0;
-    const top = isFollowing ? height * FOLLOW_TOP_PADDING_RATIO : 0;
+    const height = (map?.getContainer().clientHeight ?? 0) - (props.bottomInsetDp ?? 0);
     return {
       center,
       zoom,
       bearing: headingDegrees,
-      padding: { top, right: 0, bottom: 0, left: 0 },
+      pitch: isFollowing ? FOLLOW_PITCH_DEGREES : 0,
+      padding: getMapPadding(props, Math.max(0, height)),
     };
   }
 
@@ -98,8 +116,8 @@ function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverU
     moveCamera(camera) {
       const animation = isFollowing
         ? { duration: FOLLOW_DURATION_MS, easing: (progress: number) => progress }
-        : { duration: MOVE_DURATION_MS };
-      map?.easeTo({ ...toCameraOptions(camera), ...animation });
+        : { duration: props.isMotionReduced ? 0 : MOVE_DURATION_MS };
+      map?.easeTo({ ...toCameraOptions(camera), ...animation, essential: true });
     },
   }));
 
@@ -114,7 +132,7 @@ function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverU
       initialViewState={{ latitude: center.lat, longitude: center.lon, zoom }}
       minZoom={MIN_MAP_ZOOM}
       maxZoom={MAX_MAP_ZOOM}
-      maxPitch={0}
+      maxPitch={isFollowing ? FOLLOW_PITCH_DEGREES : 0}
       interactive={isInteractive}
       dragRotate={false}
       attributionControl={false}
@@ -131,6 +149,7 @@ function MapLibreMap({ ref, serverUrl, ...props }: MapComponentProps & { serverU
       }}
     >
       {props.polygons && <Polygons {...props} />}
+      {props.watchedRoad && <WatchedRoad {...props} />}
       <MapLibreOverlays {...props} />
     </MapLibre>
   );

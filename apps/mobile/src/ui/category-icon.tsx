@@ -17,6 +17,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Construction from 'lucide-react-native/icons/construction';
 import Cross from 'lucide-react-native/icons/cross';
 import Fuel from 'lucide-react-native/icons/fuel';
+import Hand from 'lucide-react-native/icons/hand';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
@@ -24,6 +25,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Siren from 'lucide-react-native/icons/siren';
 import SquareParking from 'lucide-react-native/icons/square-parking';
+import Timer from 'lucide-react-native/icons/timer';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
@@ -40,6 +42,7 @@ const ICONS = {
   Construction,
   Cross,
   Fuel,
+  Hand,
   Landmark,
   MapPin,
   OctagonAlert,
@@ -47,6 +50,7 @@ const ICONS = {
   ShoppingBag,
   Siren,
   SquareParking,
+  Timer,
   TrafficCone,
   TriangleAlert,
 };

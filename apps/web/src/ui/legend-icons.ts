@@ -11,6 +11,7 @@ export {
   Construction,
   Cross,
   Fuel,
+  Hand,
   Landmark,
   MapPin,
   OctagonAlert,
@@ -18,6 +19,7 @@ export {
   ShoppingBag,
   Siren,
   SquareParking,
+  Timer,
   TrafficCone,
   TriangleAlert,
 } from 'lucide-react';

@@ -106,6 +106,7 @@ function createLabelLayers(colors: MapColors, fontFamily: string): SymbolLayerSp
     minzoom: 12,
     layout: {
       'symbol-placement': 'line',
+      'text-pitch-alignment': 'viewport',
       'text-field': ['coalesce', ['get', 'name'], ['get', 'ref'], ''],
       'text-font': [fontFamily],
       'text-size': ['interpolate', ['linear'], ['zoom'], 13, 10, 18, 14],

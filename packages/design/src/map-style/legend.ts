@@ -1,10 +1,10 @@
 import type { PlaceCategory } from '@guide/core/places';
-import type { RoadEventType } from '@guide/core/road-events';
+import type { RoadEvent, RoadEventType } from '@guide/core/road-events';
 
 /**
  * The prefix distinguishes a police station from a police check. `car` is the user's parked car.
  */
-export type LegendKind = `place:${PlaceCategory}` | `event:${RoadEventType}` | 'car' | 'address';
+export type LegendKind = `place:${PlaceCategory}` | `event:${RoadEventType | 'averageSpeed' | 'redLight'}` | 'car' | 'address';
 
 /**
  * `color` is the same in both themes, and has a contrast of at least 4.5 with white. `iconName` is a
@@ -22,6 +22,8 @@ export const LEGEND = {
   'place:cycling': { color: '#5E7410', iconName: 'Bike' },
   'event:speedcam': { color: '#C0201E', iconName: 'Camera' },
   'event:superSpeedcam': { color: '#7E1037', iconName: 'Cctv' },
+  'event:averageSpeed': { color: '#7E1037', iconName: 'Timer' },
+  'event:redLight': { color: '#C0201E', iconName: 'Hand' },
   'event:police': { color: '#1F4FC4', iconName: 'Siren' },
   'event:authorityCheck': { color: '#5B3FA0', iconName: 'ClipboardCheck' },
   'event:accident': { color: '#B85200', iconName: 'TriangleAlert' },
@@ -32,6 +34,12 @@ export const LEGEND = {
   address: { color: '#3A4540', iconName: 'MapPin' },
   car: { color: '#007048', iconName: 'CarFront' },
 } as const satisfies Record<LegendKind, { color: string; iconName: string }>;
+
+/** A camera that enforces more than the speed at one point has a key of its own. */
+export function getEventLegendKind({ type, subtype }: Pick<RoadEvent, 'type' | 'subtype'>): LegendKind {
+  if (subtype === 'averageSpeed') return 'event:averageSpeed';
+  return subtype === 'redLight' || subtype === 'speedAndRedLight' ? 'event:redLight' : `event:${type}`;
+}
 
 /** Replaces the legend colour of a road event that may be out of date. */
 export const STALE_LEGEND_COLOR = '#6B7671';

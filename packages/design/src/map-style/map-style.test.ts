@@ -1,7 +1,7 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { describe, expect, it } from 'vitest';
 import { createMapStyle } from './create-map-style';
-import { LEGEND, STALE_LEGEND_COLOR } from './legend';
+import { getEventLegendKind, LEGEND, STALE_LEGEND_COLOR } from './legend';
 
 /** The WCAG 2 contrast ratio between `#RRGGBB` and white. */
 function getContrastWithWhite(color: string): number {
@@ -22,6 +22,15 @@ describe('createMapStyle', () => {
 
     expect(validateStyleMin(style)).toEqual([]);
   });
+});
+
+it.each([
+  ['speedcam', undefined, 'event:speedcam'],
+  ['speedcam', 'averageSpeed', 'event:averageSpeed'],
+  ['speedcam', 'speedAndRedLight', 'event:redLight'],
+  ['hazard', 'pothole', 'event:hazard'],
+] as const)('a %s with subtype %s has the legend kind %s', (type, subtype, expectedKind) => {
+  expect(getEventLegendKind({ type, subtype })).toBe(expectedKind);
 });
 
 describe('legend colours', () => {

@@ -15,6 +15,9 @@ const LIGHT_COLORS = {
   primary: '#007048',
   onPrimary: '#FFFFFF',
   primarySurface: '#DFF4E8',
+  /** Marks reporting, and nothing else. */
+  accent: '#FFC53D',
+  onAccent: '#2B1D00',
   danger: '#C0201E',
   onDanger: '#FFFFFF',
   dangerSurface: '#FDECEA',
@@ -37,6 +40,8 @@ const DARK_COLORS: Record<ColorName, string> = {
   primary: '#5CDB9D',
   onPrimary: '#06210F',
   primarySurface: '#153224',
+  accent: '#FFC53D',
+  onAccent: '#2B1D00',
   danger: '#FF8A80',
   onDanger: '#2B0504',
   dangerSurface: '#3A1714',

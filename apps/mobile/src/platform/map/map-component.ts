@@ -21,6 +21,8 @@ export interface MapMarker extends Coordinates {
   kind: LegendKind;
   /** The accessible name. */
   label: string;
+  /** A name that is drawn below the pin. Each is a native view, like a `MapTextLabel`. */
+  caption?: string;
   /** `stale` is grey. `pending` is translucent. */
   appearance?: 'stale' | 'pending';
 }
@@ -28,8 +30,8 @@ export interface MapMarker extends Coordinates {
 export interface MapCluster extends Coordinates {
   id: string;
   count: number;
-  /** The category icon drawn under the count badge. If omitted, only the badge is drawn. */
-  kind?: LegendKind;
+  /** The icon beside the count. */
+  kind: LegendKind;
   /** The accessible name. */
   label: string;
 }
@@ -60,15 +62,23 @@ export interface MapComponentProps {
   /** The accessible name. */
   label: string;
   initialCamera: MapCamera;
-  /** Moves linearly between cameras a second apart, with the centre in the lower part of the view. */
+  /** Tilts the view, puts its centre in the lower part, and moves linearly between cameras a second apart. */
   isFollowing?: boolean;
   /** Whether the user can pan and zoom. */
   isInteractive: boolean;
+  /** Makes the camera jump, unless `isFollowing`. */
+  isMotionReduced?: boolean;
+  /** The height that a panel covers. The region, the centre and the provider's logo lie above it. */
+  bottomInsetDp?: number;
   colorScheme: 'light' | 'dark';
   markers?: readonly MapMarker[];
   clusters?: readonly MapCluster[];
   polygons?: readonly MapPolygon[];
   textLabels?: readonly MapTextLabel[];
+  /** Highlights the pin at this position. */
+  selectedPosition?: Coordinates;
+  /** The road on which drive mode looks for events. */
+  watchedRoad?: readonly Coordinates[];
   userPosition?: MapUserPosition | null;
   onPress?: (coordinates: Coordinates) => void;
   onMarkerPress?: (marker: MapMarker) => void;

@@ -1,28 +1,38 @@
 import { THEME_COLORS } from '@guide/design/theme';
-import type { MapCluster, MapMarker, MapPolygon } from './map-component';
+import type { MapMarker, MapPolygon } from './map-component';
 
 /** The appearance that the bundled marker images and the browser's map share. Sizes are in dp. */
-export const COUNT_BADGE_APPEARANCE = {
-  height: 18,
+export const COUNT_LABEL_APPEARANCE = {
+  height: 22,
   // Round, since a number in a rectangle reads as a road number.
-  cornerRadius: 9,
+  cornerRadius: 11,
   outlineWidth: 1,
-  fontSize: 11,
+  /** The label starts at the centre of the cluster's icon, which covers this much of it. */
+  coveredWidth: 14,
+  fontSize: 12,
   fill: THEME_COLORS.light.background,
-  outline: THEME_COLORS.light.outline,
+  outline: '#C5CEC8',
   textColor: THEME_COLORS.light.text,
 };
 export const TEXT_LABEL_APPEARANCE = {
-  height: 20,
-  padding: 6,
-  cornerRadius: 4,
+  height: 22,
+  padding: 8,
+  cornerRadius: 11,
+  outlineWidth: 1,
   fontSize: 12,
-  fill: THEME_COLORS.light.primary,
-  textColor: THEME_COLORS.light.onPrimary,
   zIndex: 2,
 };
+/** Up to two centred lines, which start `offset` below the position. */
+export const CAPTION_APPEARANCE = { width: 100, offset: 16, fontSize: 12, lineHeight: 14, zIndex: 0 };
+/** Both have one colour, because Apple Maps draws lines in the order of their last update. */
+export const WATCHED_ROAD_LINES = [
+  { width: 22, opacity: 0.22 },
+  { width: 9, opacity: 1 },
+];
 /** Each marker has a transparent margin up to this size. */
 export const MARKER_TOUCH_SIZE_DP = 44;
+/** The size of the images that lie below a pin and extend beyond it. */
+export const UNDERLAY_SIZE_DP = 60;
 const USER_POSITION_COLOR = '#1A73E8';
 /** The dot lies below road events, or it would hide the one that the user has just reported. */
 export const USER_POSITION_Z_INDEXES = { dot: 3, arrow: 6 };
@@ -41,8 +51,8 @@ export function formatClusterCount(count: number): string {
   return step < 1000 ? `${step}+` : `${step / 1000}k+`;
 }
 
-export function getCountBadgeWidth(count: number): number {
-  return 12 + 6 * formatClusterCount(count).length;
+export function getCountLabelWidth(count: number): number {
+  return COUNT_LABEL_APPEARANCE.coveredWidth + 14 + 7 * formatClusterCount(count).length;
 }
 
 /** Road events are larger than places and lie above them. The parked car also covers the user. */
@@ -50,19 +60,12 @@ export function getMarkerLayout({ kind }: Pick<MapMarker, 'kind'>): {
   size: number;
   zIndex: number;
 } {
-  if (kind === 'car') return { size: 38, zIndex: USER_POSITION_Z_INDEXES.arrow + 1 };
-  return kind.startsWith('place:') ? { size: 28, zIndex: 1 } : { size: 38, zIndex: 4 };
-}
-
-/** The count is offset right and up by `offsetDp`, onto the corner of the cluster's icon. */
-export function getCountBadgeLayout({ kind }: MapCluster): { offsetDp: number; zIndex: number } {
-  return kind
-    ? { offsetDp: 13, zIndex: getMarkerLayout({ kind }).zIndex + 1 }
-    : { offsetDp: 0, zIndex: 0 };
+  if (kind === 'car') return { size: 34, zIndex: USER_POSITION_Z_INDEXES.arrow + 1 };
+  return kind.startsWith('place:') ? { size: 28, zIndex: 1 } : { size: 34, zIndex: 5 };
 }
 
 export function getPolygonAppearance({ isSelected }: MapPolygon) {
-  return isSelected ? { fillOpacity: 0.2, lineWidth: 2.5 } : { fillOpacity: 0.06, lineWidth: 1 };
+  return isSelected ? { fillOpacity: 0.16, lineOpacity: 1, lineWidth: 2 } : { fillOpacity: 0.05, lineOpacity: 0.35, lineWidth: 1 };
 }
 
 /** 44 dp square SVG documents. */
@@ -76,3 +79,8 @@ export const USER_POSITION_SVG = {
     <path d="M22 10 31 31 22 26 13 31Z" fill="white"/>
   </svg>`,
 };
+
+export const SELECTION_SVG = `<svg xmlns="http://www.w3.org/2000/svg"
+  width="${UNDERLAY_SIZE_DP}" height="${UNDERLAY_SIZE_DP}" viewBox="0 0 60 60">
+  <circle cx="30" cy="30" r="28" fill="#FFC53D" fill-opacity="0.4" stroke="#E8A200" stroke-width="2"/>
+</svg>`;

@@ -3,6 +3,8 @@ import { roundClusterCount } from './marker-appearance';
 
 // The names of the files in assets/markers, which `npm run generate:markers` writes.
 
+export const SELECTION_IMAGE_NAME = 'selection';
+
 export function getMarkerImageName({
   kind,
   appearance,

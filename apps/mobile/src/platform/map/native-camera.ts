@@ -2,13 +2,12 @@ import { RADIANS_PER_DEGREE, type Coordinates } from '@guide/core/geo';
 import type { Camera, LatLng, Region } from 'react-native-maps';
 import type { MapCamera, MapRegion } from './map-component';
 import {
+  getCameraDistanceDp,
   getLonDegreesPerDp,
   getMetersPerDp,
   getVisibleRegion,
   type ViewSize,
 } from './map-geometry';
-
-const APPLE_MAPS_FIELD_OF_VIEW_DEGREES = 30;
 
 export function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
@@ -34,14 +33,14 @@ export function fromNativeRegion(region: Region, size: ViewSize): MapRegion {
   return getVisibleRegion({ center: fromLatLng(region), zoom: Math.max(0, zoom) }, size);
 }
 
-/** Google Maps reads `zoom`, for a world of 256 dp. Apple Maps reads `altitude`. */
-export function toNativeCamera(camera: MapCamera, size: ViewSize): Camera {
-  const halfAngleRadians = (APPLE_MAPS_FIELD_OF_VIEW_DEGREES / 2) * RADIANS_PER_DEGREE;
+/** Google Maps reads `zoom`, for a world of 256 dp. Apple Maps reads `altitude`, above the ground. */
+export function toNativeCamera(camera: MapCamera, size: ViewSize, pitchDegrees: number): Camera {
+  const distanceMeters = getCameraDistanceDp(size.height) * getMetersPerDp(camera);
   return {
     center: toLatLng(camera.center),
     heading: camera.headingDegrees ?? 0,
-    pitch: 0,
+    pitch: pitchDegrees,
     zoom: camera.zoom + 1,
-    altitude: (size.height * getMetersPerDp(camera)) / 2 / Math.tan(halfAngleRadians),
+    altitude: distanceMeters * Math.cos(pitchDegrees * RADIANS_PER_DEGREE),
   };
 }

@@ -3,7 +3,7 @@ import { expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Image, Platform } from 'react-native';
-import MapView, { Marker } from 'react-native-maps';
+import MapView, { Marker, Polyline } from 'react-native-maps';
 import type { MapComponentProps, MapHandle } from './map-component';
 import { NativeMap } from './native-map';
 import { NativeOverlays } from './native-overlays';
@@ -27,7 +27,27 @@ test('a marker has its image as a child on iOS, and as a prop on Android', () =>
   expect(marker.props.image === undefined).toBe(IS_IOS);
 });
 
-test('a following map takes a second to turn, by the shorter way', () => {
+test('a caption hangs below its position on both providers, and opens its marker', () => {
+  const marker = { ...BUDAPEST_CENTER, id: '1', kind: 'place:shop', label: 'Bolt', caption: 'Bolt' } as const;
+  const onMarkerPress = jest.fn();
+  render(<NativeOverlays {...MAP_PROPS} markers={[marker]} onMarkerPress={onMarkerPress} />);
+
+  const [caption] = screen.UNSAFE_getAllByType(Marker);
+  fireEvent(caption, 'press');
+
+  expect(caption.props).toMatchObject({ anchor: { x: 0.5, y: 0 }, centerOffset: { x: 0, y: 23 } });
+  expect(onMarkerPress).toHaveBeenCalledWith(marker);
+});
+
+test('the watched road is drawn only when it has a segment', () => {
+  render(<NativeOverlays {...MAP_PROPS} watchedRoad={[BUDAPEST_CENTER]} />);
+  expect(screen.UNSAFE_queryAllByType(Polyline)).toHaveLength(0);
+
+  screen.rerender(<NativeOverlays {...MAP_PROPS} watchedRoad={[BUDAPEST_CENTER, { lat: 47.6, lon: 19 }]} />);
+  expect(screen.UNSAFE_getAllByType(Polyline)[0].props.coordinates[1]).toEqual({ latitude: 47.6, longitude: 19 });
+});
+
+test('a following map is tilted, and takes a second to turn, by the shorter way', () => {
   const setCamera = jest.spyOn(MapView.prototype, 'setCamera').mockReturnValue();
   const animateCamera = jest.spyOn(MapView.prototype, 'animateCamera').mockReturnValue();
   const mapRef = createRef<MapHandle>();
@@ -37,13 +57,13 @@ test('a following map takes a second to turn, by the shorter way', () => {
 
   mapRef.current?.moveCamera({ ...MAP_PROPS.initialCamera, headingDegrees: 30 });
 
-  expect(screen.UNSAFE_getByType(MapView).props.rotateEnabled).toBe(true);
+  expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({ rotateEnabled: true, pitchEnabled: true });
   if (IS_IOS) {
     jest.advanceTimersByTime(500);
     expect(setCamera.mock.lastCall?.[0].heading).toBeCloseTo(10, 0);
     jest.advanceTimersByTime(600);
-    expect(setCamera.mock.lastCall?.[0].heading).toBe(30);
+    expect(setCamera.mock.lastCall?.[0]).toMatchObject({ heading: 30, pitch: 50 });
   } else {
-    expect(animateCamera.mock.lastCall).toMatchObject([{ heading: 30 }, { duration: 1000 }]);
+    expect(animateCamera.mock.lastCall).toMatchObject([{ heading: 30, pitch: 50 }, { duration: 1000 }]);
   }
 });

@@ -3,8 +3,8 @@ import { BUDAPEST_CENTER } from '@guide/core/geo';
 import { LEGEND, type LegendKind } from '@guide/design/map-style';
 import { describe, expect, it } from 'vitest';
 import { CLUSTER_COUNT_STEPS, formatClusterCount, USER_POSITION_SVG } from './marker-appearance';
-import { getClusterImageName, getMarkerImageName } from './marker-image-names';
-import { fromNativeRegion, toNativeRegion } from './native-camera';
+import { getClusterImageName, getMarkerImageName, SELECTION_IMAGE_NAME } from './marker-image-names';
+import { fromNativeRegion, toNativeCamera, toNativeRegion } from './native-camera';
 
 const VIEW_SIZE = { width: 390, height: 700 };
 
@@ -28,6 +28,17 @@ describe('native regions', () => {
   );
 });
 
+it('a tilted camera keeps its distance from the centre', () => {
+  const camera = { center: BUDAPEST_CENTER, zoom: 15 };
+  const flatCamera = toNativeCamera(camera, VIEW_SIZE, 0);
+
+  expect(toNativeCamera(camera, VIEW_SIZE, 60)).toEqual({
+    ...flatCamera,
+    pitch: 60,
+    altitude: expect.closeTo(flatCamera.altitude / 2),
+  });
+});
+
 describe('marker images', () => {
   it('exist for every marker, cluster and position, and for nothing else', () => {
     const expectedNames = [
@@ -38,6 +49,7 @@ describe('marker images', () => {
       ),
       ...CLUSTER_COUNT_STEPS.map(getClusterImageName),
       ...Object.keys(USER_POSITION_SVG),
+      SELECTION_IMAGE_NAME,
     ];
 
     const names = readdirSync(new URL('../../../assets/markers', import.meta.url))

@@ -7,7 +7,8 @@ import { GOOGLE_MAP_STYLES } from './google-map-style';
 import type { MapComponent, MapComponentProps } from './map-component';
 import {
   FOLLOW_DURATION_MS,
-  FOLLOW_TOP_PADDING_RATIO,
+  FOLLOW_PITCH_DEGREES,
+  getMapPadding,
   getVisibleRegion,
   MOVE_DURATION_MS,
   type ViewSize,
@@ -37,19 +38,21 @@ export function NativeMap({ ref, ...props }: MapComponentProps) {
 
   function showRequestedCamera(viewSize: ViewSize): void {
     const camera = requestedCameraRef.current;
+    const pitchDegrees = isFollowing ? FOLLOW_PITCH_DEGREES : 0;
+    const moveDurationMs = props.isMotionReduced ? 0 : MOVE_DURATION_MS;
     if (Platform.OS === 'ios' && isFollowing) {
       // iOS keeps delivering frames in the background, where drive mode runs for hours.
       const durationMs = AppState.currentState === 'background' ? 0 : FOLLOW_DURATION_MS;
       animator.animateCamera(camera, durationMs, (frameCamera) =>
-        mapRef.current?.setCamera(toNativeCamera(frameCamera, viewSize)),
+        mapRef.current?.setCamera(toNativeCamera(frameCamera, viewSize, pitchDegrees)),
       );
     } else if (Platform.OS === 'android' || camera.headingDegrees !== undefined) {
-      mapRef.current?.animateCamera(toNativeCamera(camera, viewSize), {
-        duration: isFollowing ? FOLLOW_DURATION_MS : MOVE_DURATION_MS,
+      mapRef.current?.animateCamera(toNativeCamera(camera, viewSize, pitchDegrees), {
+        duration: isFollowing ? FOLLOW_DURATION_MS : moveDurationMs,
       });
     } else {
       // Apple Maps has no zoom. A region gives it the exact scale, but has no heading.
-      mapRef.current?.animateToRegion(toNativeRegion(camera, viewSize), MOVE_DURATION_MS);
+      mapRef.current?.animateToRegion(toNativeRegion(camera, viewSize), moveDurationMs);
     }
   }
 
@@ -72,11 +75,12 @@ export function NativeMap({ ref, ...props }: MapComponentProps) {
   }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width === 0 || layout.height === 0) return;
-    setSize(layout);
-    // Apple Maps reports no region until it has started to render.
-    if (!isReady) reportRequestedRegion(layout);
-    else if (isFollowing) showRequestedCamera(layout);
+    const viewSize = { width: layout.width, height: layout.height - (props.bottomInsetDp ?? 0) };
+    if (viewSize.width <= 0 || viewSize.height <= 0) return;
+    setSize(viewSize);
+    if (isReady && isFollowing) showRequestedCamera(viewSize);
+    // A map reports no region before it is ready, nor for a resize that leaves its camera in place.
+    else reportRequestedRegion(viewSize);
   }
 
   return (
@@ -88,16 +92,16 @@ export function NativeMap({ ref, ...props }: MapComponentProps) {
           accessibilityLabel={label}
           initialRegion={toNativeRegion(initialCamera, size)}
           // Android applies padding only to a map that is ready.
-          mapPadding={
-            isFollowing && isReady
-              ? { top: size.height * FOLLOW_TOP_PADDING_RATIO, right: 0, bottom: 0, left: 0 }
-              : undefined
-          }
+          mapPadding={isReady ? getMapPadding(props, size.height) : undefined}
+          // Apple Maps takes no custom style.
+          mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
           userInterfaceStyle={colorScheme}
           customMapStyle={GOOGLE_MAP_STYLES[colorScheme]}
-          // Apple Maps ignores the camera's heading without it. An inert map gets no gesture.
+          // Apple Maps ignores the camera's heading and pitch without these. An inert map gets no gesture.
           rotateEnabled={!isInteractive}
-          pitchEnabled={false}
+          pitchEnabled={!isInteractive}
+          // In a tilted view they would hide the road.
+          showsBuildings={!isFollowing}
           showsCompass={false}
           showsIndoors={false}
           showsPointsOfInterests={false}

@@ -11,7 +11,7 @@ import { Text } from '../text';
 import { PRESSED_STYLE, SPACING, TOUCH_TARGET, useTheme, type ColorName } from '../theme';
 import { ignoreRepeatedTaps } from './ignore-repeated-taps';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
+type ButtonVariant = 'primary' | 'secondary' | 'accent' | 'danger' | 'text' | 'dangerText';
 
 interface ButtonColors {
   foreground: ColorName;
@@ -21,6 +21,7 @@ interface ButtonColors {
 const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'primary', background: 'primarySurface' },
+  accent: { foreground: 'onAccent', background: 'accent' },
   danger: { foreground: 'onDanger', background: 'danger' },
   text: { foreground: 'primary' },
   dangerText: { foreground: 'danger' },

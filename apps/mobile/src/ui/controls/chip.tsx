@@ -2,6 +2,7 @@ import type { LegendKind } from '@guide/design/map-style';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useHaptics } from '../feedback/feedback-provider';
 import { Icon } from '../icon';
 import { CategoryIcon } from '../category-icon';
 import { Text } from '../text';
@@ -36,12 +37,16 @@ export function Chip({
   isFloating,
 }: ChipProps) {
   const styles = useStyles();
+  const { playFeedback } = useHaptics();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Pressable
       role={role}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={() => {
+playFeedback('selection');
+onPress();
+}}
       style={({ pressed }) => [styles.touchTarget, pressed && PRESSED_STYLE]}
     >
       <View

@@ -47,8 +47,8 @@ export function IconButton({
         styles.button,
         { width: TOUCH_TARGET[size], height: TOUCH_TARGET[size] },
         isFloating && styles.floating,
-        pressed && styles.pressed,
         style,
+        pressed && styles.pressed,
       ]}
     >
       <Icon icon={icon} color={isDisabled ? 'outline' : color} size={size === 'drive' ? 32 : 22} />

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useHaptics } from '../feedback/feedback-provider';
 import { Text } from '../text';
 import { createThemedStyles, PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET } from '../theme';
 
@@ -19,6 +20,7 @@ export function SegmentedControl<const TValue>({
   size = 'regular',
 }: SegmentedControlProps<TValue>) {
   const styles = useStyles();
+  const { playFeedback } = useHaptics();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -28,7 +30,10 @@ export function SegmentedControl<const TValue>({
             key={option.label}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+playFeedback('selection');
+onChange(option.value);
+}}
             style={({ pressed }) => [
               styles.segment,
               { minHeight: TOUCH_TARGET[size] },

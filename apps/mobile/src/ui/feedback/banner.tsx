@@ -3,8 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Action } from '../controls/button';
+import { IconButton } from '../controls/icon-button';
 import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Icon } from '../icon';
 import { Text } from '../text';
@@ -31,7 +33,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
-
+  /** Shown as a cross. */
+  dismissAction?: Action;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,7 +44,7 @@ export function Banner({
   tone = 'neutral',
   icon,
   action,
-
+  dismissAction,
   style,
 }: BannerProps) {
   const { colors } = useTheme();
@@ -74,6 +77,7 @@ export function Banner({
           </Pressable>
         )}
       </View>
+      {dismissAction && <IconButton {...dismissAction} icon={X} color={foreground} style={styles.dismissButton} />}
     </View>
   );
 }
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   texts: { flex: 1 },
+  dismissButton: { margin: -SPACING.md },
   message: { fontSize: 14, lineHeight: 20 },
   action: {
     justifyContent: 'center',

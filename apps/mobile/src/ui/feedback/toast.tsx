@@ -16,6 +16,8 @@ import type { Action } from '../controls/button';
 import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Text } from '../text';
 import { FLOATING_SHADOW, PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET, useTheme } from '../theme';
+import { useHaptics } from './feedback-provider';
+import { SlideIn } from './motion';
 
 const SHORT_DURATION_MS = 4 * SECOND_MS;
 const LONG_DURATION_MS = 8 * SECOND_MS;
@@ -42,16 +44,18 @@ const ToastOutletsContext = createContext<ToastOutlets | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
+  const { playFeedback } = useHaptics();
   const renderToast = (isInline?: boolean) =>
     toast && <Toast {...toast} isInline={isInline} onDismiss={() => setToast(null)} />;
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
+    playFeedback(toast.isError ? 'error' : 'success');
     const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, playFeedback]);
 
   return (
     <ToastContext value={setToast}>
@@ -94,7 +98,8 @@ function Toast({ message, action, isError, isInline, onDismiss }: ToastProps) {
   const insets = useSafeAreaInsets();
   const textColor = isError ? 'onDanger' : 'background';
   return (
-    <View
+    <SlideIn
+      from={isInline ? 'bottom' : 'top'}
       role={isError ? 'alert' : 'status'}
       style={[
         styles.toast,
@@ -119,7 +124,7 @@ function Toast({ message, action, isError, isInline, onDismiss }: ToastProps) {
           </Text>
         </Pressable>
       )}
-    </View>
+    </SlideIn>
   );
 }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
 import { ConfirmDialog, ConfirmDialogProvider } from '../feedback/confirm-dialog';
+import { SlideIn } from '../feedback/motion';
 import { FormScrollView } from '../forms/form-scroll-view';
 import { useDiscardConfirmOptions } from '../forms/use-discard-guard';
 import { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from '../text';
@@ -52,7 +53,7 @@ export function BottomSheet({
     >
       {/* iOS presents a second modal only from inside the first. */}
       <ConfirmDialogProvider>
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}>
+        <SlideIn from="bottom" style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}>
           <View style={styles.header}>
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}
@@ -70,7 +71,7 @@ export function BottomSheet({
               <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
             </View>
           ) : null}
-        </View>
+        </SlideIn>
       </ConfirmDialogProvider>
       {isConfirmingDiscard && (
         <ConfirmDialog {...discardConfirmOptions} onResult={handleDiscardResult} />

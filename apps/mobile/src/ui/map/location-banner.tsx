@@ -1,13 +1,13 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useLocationPermission } from '../../hooks/use-location';
 import { Banner } from '../feedback/banner';
 import { useEnableLocationAction } from '../feedback/use-permission-actions';
 
 /** Explains what is unavailable without precise location, and how to allow it. */
-export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+export function LocationBanner(props: Pick<ComponentProps<typeof Banner>, 'dismissAction' | 'style'>) {
   const { t } = useTranslation('map');
   const permission = useLocationPermission();
   const enableAction = useEnableLocationAction();
@@ -19,8 +19,7 @@ export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       icon={canRequest ? LocateFixed : LocateOff}
       message={t(`location.${permission}`)}
       action={enableAction}
-
-      style={style}
+      {...props}
     />
   );
 }

@@ -9,6 +9,7 @@ import type {
   MapRegion,
 } from '../../platform/map/map-component';
 import { isSameCamera } from '../../platform/map/map-geometry';
+import { useIsMotionReduced } from '../feedback/feedback-provider';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, SPACING, useTheme } from '../theme';
@@ -17,7 +18,7 @@ import { MapContext } from './map-provider';
 
 interface MapViewProps extends Omit<
   MapComponentProps,
-  'initialCamera' | 'colorScheme' | 'isInteractive'
+  'initialCamera' | 'colorScheme' | 'isInteractive' | 'isMotionReduced'
 > {
   /** The map starts at this camera and moves to it whenever one of its values changes. */
   camera: MapCamera;
@@ -38,6 +39,7 @@ export function MapView({
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
   const styles = useStyles();
+  const isMotionReduced = useIsMotionReduced();
   const { PlatformMap, disableMap } = useContext(MapContext);
   const mapRef = useRef<MapHandle>(null);
   const currentCameraRef = useRef(camera);
@@ -82,13 +84,14 @@ export function MapView({
         <PlatformMap
           {...mapProps}
           isInteractive={isInteractive}
+          isMotionReduced={isMotionReduced}
           ref={mapRef}
           initialCamera={camera}
           colorScheme={colorScheme}
           onRegionChange={handleRegionChange}
         />
       </MapErrorBoundary>
-      <Text color="textMuted" maxFontSizeMultiplier={1.2} style={styles.attribution}>
+      <Text color="textMuted" maxFontSizeMultiplier={1.2} style={[styles.attribution, { bottom: mapProps.bottomInsetDp ?? 0 }]}>
         {t('map.attribution')}
       </Text>
     </View>
@@ -107,9 +110,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   attribution: {
     position: 'absolute',
     right: 0,
-    bottom: 0,
+    margin: 2,
     paddingHorizontal: SPACING.xs,
-    borderTopLeftRadius: 4,
+    borderRadius: 4,
     backgroundColor: colors.background,
     fontSize: 10,
     lineHeight: 14,
