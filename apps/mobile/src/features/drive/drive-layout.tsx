@@ -3,17 +3,17 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { Banner, createThemedStyles, IconButton, SPACING, ToastOutlet } from '../../ui';
-import { ALERT_CARD_HEIGHT_DP, AlertCard } from './components/alert-card';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner, createThemedStyles, IconButton, MAP_PANEL_OVERLAP_DP, MapPanel, SPACING, ToastOutlet } from '../../ui';
+import { AlertCard } from './components/alert-card';
 import { DriveControls } from './components/drive-controls';
 import { DriveMap } from './components/drive-map';
 import { DriveNotices } from './components/drive-notices';
 import { DriveReportNotices } from './components/drive-report-notices';
+import { QuickReportButton } from './components/quick-report-button';
 import { RouteNoticeBanner } from './components/route-notice-banner';
 import { SpeedPanel } from './components/speed-panel';
 import { StatusBadges } from './components/status-badges';
-import { StreetPlate } from './components/street-plate';
 import { VotePrompt } from './components/vote-prompt';
 import { useDriveStart } from './use-drive-start';
 
@@ -31,52 +31,73 @@ export function DriveLayout({ prompts }: DriveSlots) {
   const { hasFailed, retryStart } = useDriveStart();
   const isFocused = useIsFocused();
   const [isLandscape, setIsLandscape] = useState(false);
+  const [alertHeightDp, setAlertHeightDp] = useState(0);
+  const insets = useSafeAreaInsets();
+  const topDp = insets.top + SPACING.sm;
+  const bottomInsetDp = isLandscape ? insets.bottom : MAP_PANEL_OVERLAP_DP;
+
+  const messages = (
+    <>
+      <View onLayout={({ nativeEvent }) => setAlertHeightDp(nativeEvent.layout.height)}>
+        <AlertCard />
+      </View>
+      {hasFailed && (
+        <Banner
+          tone="danger"
+          message={t('startFailed')}
+          action={{ label: t('common:actions.retry'), onPress: retryStart }}
+        />
+      )}
+      <DriveNotices />
+      <RouteNoticeBanner />
+      <DriveReportNotices />
+      <VotePrompt />
+      {prompts}
+      {/* In its usual place, a toast would cover the alert's distance. */}
+      {isFocused && <ToastOutlet isInline />}
+      <StatusBadges />
+    </>
+  );
 
   return (
-    <SafeAreaView
+    <View
       style={[styles.screen, isLandscape && styles.row]}
       onLayout={({ nativeEvent: { layout } }) => setIsLandscape(layout.width > layout.height)}
     >
       <View style={styles.fill}>
-        <DriveMap alertInsetDp={isLandscape ? 0 : SPACING.sm + ALERT_CARD_HEIGHT_DP} />
-        <View style={[styles.overlay, styles.bottomOverlay]}>
-          {/* At the top, a toast would cover the alert's distance. */}
-          {isFocused && <ToastOutlet isInline />}
-          <StreetPlate />
-        </View>
-        <View style={[styles.overlay, styles.topOverlay]}>
-          {hasFailed && (
-            <Banner
-              tone="danger"
-              message={t('startFailed')}
-              action={{ label: t('common:actions.retry'), onPress: retryStart }}
-            />
-          )}
-          {!isLandscape && <AlertCard />}
-          <DriveNotices />
-          <RouteNoticeBanner />
-          <DriveReportNotices />
-          <VotePrompt />
-          {prompts}
-          <IconButton
-            isFloating
-            icon={ChevronDown}
-            size="drive"
-            color="textMuted"
-            label={t('minimize')}
-            onPress={() => router.dismissTo('/')}
-          />
-        </View>
-      </View>
-      <View style={[styles.panel, isLandscape && styles.sidePanel]}>
-        <ScrollView contentContainerStyle={styles.readouts} alwaysBounceVertical={false}>
-          {isLandscape && <AlertCard />}
+        <DriveMap alertInsetDp={topDp + (isLandscape ? 0 : alertHeightDp)} bottomInsetDp={bottomInsetDp} />
+        <View style={[styles.overlay, styles.instruments, { marginLeft: insets.left, marginBottom: bottomInsetDp }]}>
           <SpeedPanel />
-          <StatusBadges />
-        </ScrollView>
-        <DriveControls />
+          <View style={styles.buttons}>
+            <IconButton
+              isFloating
+              icon={ChevronDown}
+              size="drive"
+              color="textMuted"
+              label={t('minimize')}
+              onPress={() => router.dismissTo('/')}
+            />
+            <QuickReportButton />
+          </View>
+        </View>
+        {!isLandscape && <View style={[styles.overlay, { top: topDp }]}>{messages}</View>}
       </View>
-    </SafeAreaView>
+      <MapPanel
+        style={[
+          { paddingBottom: insets.bottom },
+          isLandscape && [styles.sidePanel, { paddingTop: insets.top, marginRight: insets.right }],
+        ]}
+      >
+        {isLandscape && (
+          <ScrollView contentContainerStyle={styles.padded} alwaysBounceVertical={false}>
+            {messages}
+          </ScrollView>
+        )}
+        <View style={styles.padded}>
+          <DriveControls />
+        </View>
+      </MapPanel>
+    </View>
   );
 }
 
@@ -84,10 +105,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, gap: SPACING.sm },
-  topOverlay: { top: SPACING.sm },
-  bottomOverlay: { bottom: MAP_FOOTER_HEIGHT_DP },
-  panel: { gap: SPACING.sm, padding: SPACING.sm },
-  sidePanel: { width: 352 },
-  readouts: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, gap: SPACING.sm, pointerEvents: 'box-none' },
+  instruments: {
+    bottom: MAP_FOOTER_HEIGHT_DP,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  buttons: { alignItems: 'center', gap: SPACING.md },
+  padded: { gap: SPACING.sm, padding: SPACING.sm },
+  sidePanel: { width: 340, marginTop: 0, boxShadow: 'none' },
 }));

@@ -1,6 +1,6 @@
 import { createTestEvent, runDrive, simulateDrive } from '@guide/streets/test';
 import { expect, test } from 'vitest';
-import { getMetersPerDp } from '../../platform/map/map-geometry';
+import { getCameraDistanceDp, getMetersPerDp } from '../../platform/map/map-geometry';
 import { getFollowZoom } from './follow-zoom';
 
 test.each([30, 50, 130])(
@@ -16,9 +16,11 @@ test.each([30, 50, 130])(
 
     const pinTops = states.flatMap((state) => {
       const camera = { center: state.position, zoom: getFollowZoom(state, frame) };
-      return state.nextEvent
-        ? carTop - state.nextEvent.distanceMeters / getMetersPerDp(camera)
-        : [];
+      if (!state.nextEvent) return [];
+      // The perspective projection at a pitch of 30°.
+      const groundDp = state.nextEvent.distanceMeters / getMetersPerDp(camera);
+      const depthRatio = 1 + groundDp / 2 / getCameraDistanceDp(frame.heightDp);
+      return carTop - (groundDp * Math.cos(Math.PI / 6)) / depthRatio;
     });
 
     expect(Math.min(...pinTops)).toBeGreaterThan(frame.alertInsetDp + 18);

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { createThemedStyles, IconButton, SPACING } from '../../../ui';
 import { useDriveStop } from '../use-drive-stop';
 import { DriveSettingsSheet } from './drive-settings-sheet';
-import { QuickReportButton } from './quick-report-button';
+import { CurrentStreet } from './current-street';
 
 export function DriveControls() {
   const { t } = useTranslation('drive');
@@ -22,15 +22,16 @@ export function DriveControls() {
         color="danger"
         label={t('stop')}
         onPress={stopDrive}
-        style={styles.outlined}
+        style={styles.stopButton}
       />
-      <QuickReportButton />
+      <CurrentStreet />
       <IconButton
         icon={SlidersHorizontal}
         size="drive"
         label={t('settings.title')}
         onPress={() => setIsSettingsOpen(true)}
-        style={styles.outlined}
+        color="text"
+        style={styles.settingsButton}
       />
       {isSettingsOpen && <DriveSettingsSheet onClose={() => setIsSettingsOpen(false)} />}
     </View>
@@ -39,5 +40,6 @@ export function DriveControls() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  outlined: { borderWidth: 1, borderColor: colors.border },
+  stopButton: { backgroundColor: colors.dangerSurface },
+  settingsButton: { backgroundColor: colors.surface },
 }));

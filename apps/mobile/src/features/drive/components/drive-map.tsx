@@ -8,15 +8,23 @@ import { MapView } from '../../../ui';
 import { useRoadEventMarkers } from '../../road-events';
 import { useDriveService } from '../context';
 import { getFollowZoom } from '../follow-zoom';
+import { useLiveDriveState } from '../use-live-drive-state';
 
 const MARKER_RADIUS_METERS = 4000;
 
-export function DriveMap({ alertInsetDp }: { alertInsetDp: number }) {
+interface DriveMapProps {
+  alertInsetDp: number;
+  bottomInsetDp: number;
+}
+
+export function DriveMap({ alertInsetDp, bottomInsetDp }: DriveMapProps) {
   const { t } = useTranslation('drive');
   const { location } = useRuntime();
   const drive = useDriveService();
   const driveState = useStore(drive.store, (state) => state.driveState);
   const position = useStore(location.store, ({ fix }) => driveState?.position ?? fix);
+  // Nothing is watched while alerts are paused.
+  const watchedRoad = useLiveDriveState().driveState?.roadAhead;
   const [heightDp, setHeightDp] = useState(0);
   const center = position ?? BUDAPEST_CENTER;
   const headingDegrees = driveState?.headingDegrees ?? undefined;
@@ -37,12 +45,14 @@ export function DriveMap({ alertInsetDp }: { alertInsetDp: number }) {
         label={t('map')}
         camera={{
           center,
-          zoom: getFollowZoom(driveState, { heightDp, alertInsetDp }),
+          zoom: getFollowZoom(driveState, { heightDp: heightDp - bottomInsetDp, alertInsetDp }),
           headingDegrees,
         }}
         isFollowing
         isInteractive={false}
+        bottomInsetDp={bottomInsetDp}
         markers={markers}
+        watchedRoad={watchedRoad}
         userPosition={position && { lat: position.lat, lon: position.lon, headingDegrees }}
       />
     </View>

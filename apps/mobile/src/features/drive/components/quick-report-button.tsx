@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Button, SPACING } from '../../../ui';
+import { Button, FLOATING_SHADOW, RADIUS } from '../../../ui';
 import { useLiveDriveState } from '../use-live-drive-state';
 import { QuickReportSheet, type Observation } from './quick-report-sheet';
 
@@ -31,6 +31,7 @@ export function QuickReportButton() {
       <Button
         icon={Megaphone}
         size="drive"
+        variant="accent"
         label={t('report.title')}
         isDisabled={!driveState}
         onPress={startReport}
@@ -43,4 +44,5 @@ export function QuickReportButton() {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({ button: {
+flexDirection: 'column', gap: 0, width: 92, height: 92, paddingHorizontal: 0, borderRadius: RADIUS.pill, ...FLOATING_SHADOW } });

@@ -35,7 +35,7 @@ export function SpeedLimitSign({ limit: { speedKmh, isAssumed }, size }: SpeedLi
         </Text>
       </View>
       {isAssumed && (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" allowFontScaling={false} style={styles.note}>
           {t('limit.assumed')}
         </Text>
       )}
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     backgroundColor: '#FFFFFF',
   },
   assumedSign: { borderColor: '#7F8F86' },
+  note: { fontSize: 12 },
   digits: { color: '#000000' },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, RADIUS, SPACING, Text } from '../../../ui';
+import { createThemedStyles, getFloatingStyle, RADIUS, SPACING, Text } from '../../../ui';
 import { isOverSpeedLimit } from '../service/overspeed-detector';
 import { useLiveDriveState } from '../use-live-drive-state';
 import { SpeedLimitSign } from './speed-limit-sign';
@@ -14,6 +14,7 @@ export function SpeedPanel() {
 
   return (
     <View style={styles.panel}>
+      {limit && <SpeedLimitSign limit={limit} size={limit.isAssumed ? 64 : 84} />}
       <View
         role="group"
         aria-label={t('speed')}
@@ -28,22 +29,15 @@ export function SpeedPanel() {
         >
           {driveState?.speedKmh?.toFixed(0) ?? '–'}
         </Text>
-        <Text color={isOverLimit ? 'onDanger' : 'textMuted'}>km/h</Text>
+        <Text variant="caption" allowFontScaling={false} color={isOverLimit ? 'onDanger' : 'textMuted'}>km/h</Text>
       </View>
-      {limit && <SpeedLimitSign limit={limit} size={limit.isAssumed ? 58 : 76} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  speed: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADIUS.sheet,
-  },
+  panel: { alignItems: 'center', gap: 2, padding: SPACING.xs, borderRadius: RADIUS.pill, ...getFloatingStyle(colors) },
+  speed: { width: 84, height: 84, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   overLimit: { backgroundColor: colors.danger },
-  speedDigits: { fontSize: 72, lineHeight: 80 },
+  speedDigits: { marginBottom: -SPACING.xs, letterSpacing: -1 },
 }));

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@guide/core/time';
-import Building from 'lucide-react-native/icons/building';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Satellite from 'lucide-react-native/icons/satellite';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -13,27 +12,22 @@ import { useDriveService } from '../context';
 import { useLiveDriveState } from '../use-live-drive-state';
 
 const OUTDATED_DATA_AGE_MS = 5 * MINUTE_MS;
-const GPS_TONES = { searching: 'warning', active: 'neutral', lost: 'danger' } as const;
 
+/** Shows only what is wrong. A lost GPS signal has a banner instead. */
 export function StatusBadges() {
   const { t } = useTranslation('drive');
   const { formatAge } = useFormatter();
   const { publicData } = useRuntime();
   const drive = useDriveService();
-  const { gpsStatus, driveState, timeMs } = useLiveDriveState();
+  const { gpsStatus, timeMs } = useLiveDriveState();
   const dataAgeMs = timeMs - useStore(publicData.roadEvents.store, (state) => state.syncedAtMs);
   const isVoiceEnabled = useStore(drive.settings.store, (state) => state.isVoiceEnabled);
 
   return (
     <View style={styles.badges}>
-      <Badge icon={Satellite} label={t(`gps.${gpsStatus}`)} tone={GPS_TONES[gpsStatus]} />
-      <Badge
-        icon={RefreshCw}
-        label={t('dataAge', { age: formatAge(dataAgeMs) })}
-        tone={dataAgeMs > OUTDATED_DATA_AGE_MS ? 'warning' : 'neutral'}
-      />
-      {driveState?.isBuiltUpMode && (
-        <Badge icon={Building} label={t('builtUpArea')} tone="success" />
+      {gpsStatus === 'searching' && <Badge icon={Satellite} label={t('searchingForGps')} tone="warning" />}
+      {dataAgeMs > OUTDATED_DATA_AGE_MS && (
+        <Badge icon={RefreshCw} label={t('dataAge', { age: formatAge(dataAgeMs) })} tone="warning" />
       )}
       {!isVoiceEnabled && <Badge icon={VolumeX} label={t('voiceOff')} tone="warning" />}
     </View>

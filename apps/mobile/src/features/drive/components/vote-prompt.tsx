@@ -1,5 +1,6 @@
 import { getEventNameKey, type VoteType } from '@guide/core/road-events';
 import { SECOND_MS } from '@guide/core/time';
+import { getEventLegendKind } from '@guide/design/map-style';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,9 +11,11 @@ import {
   getFloatingStyle,
   CategoryIcon,
   RADIUS,
+  SlideIn,
   SPACING,
   Text,
   useAsyncAction,
+  useHaptics,
 } from '../../../ui';
 import { useHasOwnReport, VoteButtons } from '../../road-events';
 import { useRoadEventService } from '../../road-events/context';
@@ -26,6 +29,7 @@ export function VotePrompt() {
   const styles = useStyles();
   const drive = useDriveService();
   const roadEvents = useRoadEventService();
+  const { playFeedback } = useHaptics();
   const user = useUser();
   const timeMs = useCurrentTimeMs(SECOND_MS);
   // An active alert takes priority over the prompt.
@@ -35,16 +39,17 @@ export function VotePrompt() {
   const hasOwnReport = useHasOwnReport(passedReport?.event.id);
   const { run: submitVote } = useAsyncAction(async (eventId: string, voteType: VoteType) => {
     await roadEvents.submitVote(eventId, voteType);
+    playFeedback('success');
     drive.dismissPassedReport();
   });
   if (!user || !passedReport || timeMs - passedReport.passedAtMs > PROMPT_DURATION_MS) return null;
 
-  const { id, type } = passedReport.event;
+  const { id } = passedReport.event;
   const typeName = t(`roadEvents:${getEventNameKey(passedReport.event)}`);
   return (
-    <View style={styles.card}>
+    <SlideIn from="top" style={styles.card}>
       <View style={styles.titleRow}>
-        <CategoryIcon kind={`event:${type}`} />
+        <CategoryIcon kind={getEventLegendKind(passedReport.event)} />
         <Text variant="heading" style={styles.title}>
           {t(hasOwnReport ? 'ownReportPrompt' : 'votePrompt', { typeName })}
         </Text>
@@ -54,7 +59,7 @@ export function VotePrompt() {
         omittedVote={hasOwnReport ? 'confirm' : undefined}
         onVote={(voteType) => submitVote(id, voteType)}
       />
-    </View>
+    </SlideIn>
   );
 }
 

@@ -11,7 +11,9 @@ export const drive = {
   builtUpArea: 'Built-up area',
   voiceOff: 'Voice off',
   dataAge: 'Data: {{age}}',
-  gps: { searching: 'Searching for GPS', active: 'GPS OK', lost: 'No GPS' },
+  searchingForGps: 'Searching for GPS',
+  followingAlert: 'Then',
+  nearSettlement: 'Near {{settlement}}',
   limit: {
     label: 'Speed limit {{speedKmh}}',
     assumedLabel: 'Assumed speed limit {{speedKmh}}',

@@ -12,7 +12,9 @@ export const drive: typeof en = {
   builtUpArea: 'Lakott terület',
   voiceOff: 'Némítva',
   dataAge: 'Útinfó: {{age}}',
-  gps: { searching: 'GPS keresése', active: 'GPS OK', lost: 'Nincs GPS' },
+  searchingForGps: 'GPS-jel keresése',
+  followingAlert: 'Utána',
+  nearSettlement: '{{settlement}} térsége',
   limit: {
     label: 'Sebességhatár: {{speedKmh}}',
     assumedLabel: 'Feltételezett sebességhatár: {{speedKmh}}',
