@@ -1,3 +1,4 @@
+import { offsetCoordinates } from '@guide/core/geo';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 import { expectRowsSortedByDistance, publishPlaces, readOpenedLinks } from './place-helpers';
 
@@ -15,11 +16,50 @@ test('pins and lists work on a first launch without the server or its tiles', as
   await expect(cameraPin).toBeInViewport();
   await expectNoSeriousAxeViolations(page);
 
+  await cameraPin.click();
+  const sheet = page.getByRole('group', { name: 'Speed camera, Andrássy út' });
+  await expect(sheet).toContainText('50 km/h');
+  await expect(cameraPin).toBeInViewport();
+  await expectNoSeriousAxeViolations(page);
+  await sheet.getByRole('button', { name: 'Close' }).click();
+
   await page.getByRole('checkbox', { name: 'Pharmacies' }).click();
   await expect(cameraPin).toBeHidden();
   await page.getByRole('button', { name: 'Show list' }).click();
 
   await expectRowsSortedByDistance(page);
+});
+
+test("home shows the zone and car parks, and the ATMs of the user's bank by chip", async ({
+  app,
+  page,
+  server,
+}) => {
+  const position = POSITIONS.insideZoneZ1;
+  await publishPlaces(server, [
+    { ...offsetCoordinates(position, 0, 120), category: 'carpark', name: 'Próba garázs' },
+    { ...offsetCoordinates(position, 90, 150), category: 'atm', name: 'K&H bankautomata' },
+    { ...offsetCoordinates(position, 270, 150), category: 'atm', name: 'OTP bankautomata' },
+  ]);
+  await app.launch('/', { position });
+  const atmPins = page.getByRole('button', { name: /^\S+ bankautomata$/ });
+  await expect(page.getByRole('button', { name: 'Where to?' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Parking here' })).toContainText('Z1');
+  await expect(page.getByText('Próba garázs')).toBeVisible();
+  await expect(atmPins).toHaveCount(0);
+
+  await page.getByRole('checkbox', { name: 'ATMs' }).click();
+  await expect(atmPins).toHaveCount(2);
+  await page.evaluate(async () => (await window.runtimeLoader!.loadRuntime()).search.setBank('kh'));
+  await expect(atmPins).toHaveCount(1);
+
+  await atmPins.click();
+  await page
+    .getByRole('group', { name: 'K&H bankautomata' })
+    .getByRole('button', { name: 'Navigate' })
+    .click();
+  await page.getByRole('button', { name: 'Waze' }).click();
+  await expect.poll(() => readOpenedLinks(app)).toEqual([expect.stringMatching(/ driving$/)]);
 });
 
 test('the home screen lists nearby places when no map can be shown', async ({
@@ -47,6 +87,8 @@ test('a cluster zooms in, and lists the places that share one position', async (
     { ...position, category: 'pharmacy', name: 'Emeleti patika' },
   ]);
   await app.launch('/', { position });
+  for (const name of ['Pharmacies', 'Shops'])
+    await page.getByRole('checkbox', { name, exact: true }).click();
 
   await expect(async () => {
     await page.getByRole('button', { name: 'Group of 2 places' }).click();
@@ -74,6 +116,9 @@ test('without precise location, the map shows Budapest; with it, the map tracks 
   await expect(downtownPin).toBeInViewport();
   await page.getByRole('button', { name: 'Open settings' }).click();
   await expect.poll(() => readOpenedLinks(app)).toEqual(['app-settings:']);
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(banner).toBeHidden();
 
   await changePermissionInSettings('approximate');
   await expect(banner).toContainText('only approximate');

@@ -24,7 +24,11 @@ import {
   UNDERLAY_SIZE_DP,
   USER_POSITION_SVG,
 } from '../src/platform/map/marker-appearance';
-import { getClusterImageName, getMarkerImageName, SELECTION_IMAGE_NAME } from '../src/platform/map/marker-image-names';
+import {
+  getClusterImageName,
+  getMarkerImageName,
+  SELECTION_IMAGE_NAME,
+} from '../src/platform/map/marker-image-names';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/markers');
 const FONT_FILE = createRequire(import.meta.url).resolve(
@@ -84,7 +88,10 @@ function createClusterImage(count: number): MarkerImage {
   return {
     name: getClusterImageName(count),
     svg: createShapeSvg({ ...COUNT_LABEL_APPEARANCE, width }, { size: UNDERLAY_SIZE_DP, left: 0 }),
-    label: { text: formatClusterCount(count), centerX: (COUNT_LABEL_APPEARANCE.coveredWidth + width) / 2 },
+    label: {
+      text: formatClusterCount(count),
+      centerX: (COUNT_LABEL_APPEARANCE.coveredWidth + width) / 2,
+    },
   };
 }
 
@@ -95,7 +102,9 @@ async function writeImage({ name, svg, label }: MarkerImage, scale: number): Pro
     const { textColor, fontSize } = COUNT_LABEL_APPEARANCE;
     const markup = `<span foreground="${textColor}">${label.text}</span>`;
     const font = `Fira Sans Bold ${fontSize}`;
-    const { data, info } = await sharp({ text: { text: markup, font, fontfile: FONT_FILE, dpi, rgba: true } })
+    const { data, info } = await sharp({
+      text: { text: markup, font, fontfile: FONT_FILE, dpi, rgba: true },
+    })
       .png()
       .toBuffer({ resolveWithObject: true });
     const left = Math.round(label.centerX * scale - info.width / 2);
@@ -124,7 +133,9 @@ async function generateMarkerImages(): Promise<void> {
   const kinds = Object.keys(LEGEND) as LegendKind[];
   const images = [
     ...kinds.map((kind) => createLegendImage(kind)),
-    ...kinds.filter((kind) => kind.startsWith('event:')).map((kind) => createLegendImage(kind, 'stale')),
+    ...kinds
+      .filter((kind) => kind.startsWith('event:'))
+      .map((kind) => createLegendImage(kind, 'stale')),
     { name: SELECTION_IMAGE_NAME, svg: SELECTION_SVG },
     ...CLUSTER_COUNT_STEPS.map(createClusterImage),
     ...Object.entries(USER_POSITION_SVG).map(([name, svg]) => ({ name, svg })),

@@ -61,7 +61,9 @@ export function AppRoot({
                   style={styles.root}
                   onTouchStart={() => runtimeLoader.platform.sms.handleAppTouch()}
                 >
-                  <FeedbackProvider><ExpoRoot context={routeContext} wrapper={NotificationRouter} /></FeedbackProvider>
+                  <FeedbackProvider>
+                    <ExpoRoot context={routeContext} wrapper={NotificationRouter} />
+                  </FeedbackProvider>
                 </View>
               </ThemeProvider>
             </BarcodeScannerContext>

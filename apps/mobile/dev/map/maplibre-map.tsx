@@ -39,7 +39,14 @@ function Polygons({ polygons, colorScheme }: MapComponentProps) {
   return (
     <Source type="geojson" data={{ type: 'FeatureCollection', features }}>
       <Layer type="fill" paint={{ 'fill-color': color, 'fill-opacity': ['get', 'fillOpacity'] }} />
-      <Layer type="line" paint={{ 'line-color': color, 'line-width': ['get', 'lineWidth'], 'line-opacity': ['get', 'lineOpacity'] }} />
+      <Layer
+        type="line"
+        paint={{
+          'line-color': color,
+          'line-width': ['get', 'lineWidth'],
+          'line-opacity': ['get', 'lineOpacity'],
+        }}
+      />
     </Source>
   );
 }
@@ -48,7 +55,10 @@ function WatchedRoad({ watchedRoad = [], colorScheme }: MapComponentProps) {
   const color = MAP_COLORS[colorScheme].watchedRoad;
   const coordinates = watchedRoad.map(({ lat, lon }) => [lon, lat]);
   return (
-    <Source type="geojson" data={{ type: 'MultiLineString', coordinates: coordinates.length > 1 ? [coordinates] : [] }}>
+    <Source
+      type="geojson"
+      data={{ type: 'MultiLineString', coordinates: coordinates.length > 1 ? [coordinates] : [] }}
+    >
       {WATCHED_ROAD_LINES.map(({ width, opacity }) => (
         <Layer
           key={width}

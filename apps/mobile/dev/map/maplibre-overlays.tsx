@@ -121,7 +121,11 @@ export function MapLibreOverlays(props: MapComponentProps) {
         const { size, zIndex } = getMarkerLayout(cluster);
         return (
           <OverlayMarker key={id} position={cluster} zIndex={zIndex}>
-            <button aria-label={label} style={BUTTON_STYLE} onClick={() => onClusterPress?.(cluster)}>
+            <button
+              aria-label={label}
+              style={BUTTON_STYLE}
+              onClick={() => onClusterPress?.(cluster)}
+            >
               <span style={{ ...COUNT_LABEL_STYLE, width: getCountLabelWidth(count) }}>
                 {formatClusterCount(count)}
               </span>
@@ -181,7 +185,8 @@ function UserPosition({ userPosition, isFollowing, bottomInsetDp = 0 }: MapCompo
   const imageName = getUserPositionImageName(userPosition, isFollowing);
   const source = formatSvgUri(USER_POSITION_SVG[imageName]);
   // A marker would jump ahead at each fix while the camera glides after it.
-  if (isFollowing) return <img alt="" src={source} style={getFollowedPositionStyle(bottomInsetDp)} />;
+  if (isFollowing)
+    return <img alt="" src={source} style={getFollowedPositionStyle(bottomInsetDp)} />;
   return (
     <OverlayMarker position={userPosition} zIndex={USER_POSITION_Z_INDEXES[imageName]}>
       <img alt="" src={source} />

@@ -8,5 +8,7 @@ export const settingsSchema = z.object({
   language: languageSchema.nullable().default(null),
   /** `null` until the user has chosen a navigation app. */
   navigatorId: z.enum(NAVIGATOR_IDS).nullable().default(null),
+  /** The state of the location permission whose banner the user has closed. */
+  dismissedLocationPermission: z.string().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -4,7 +4,11 @@ import type { RoadEvent, RoadEventType } from '@guide/core/road-events';
 /**
  * The prefix distinguishes a police station from a police check. `car` is the user's parked car.
  */
-export type LegendKind = `place:${PlaceCategory}` | `event:${RoadEventType | 'averageSpeed' | 'redLight'}` | 'car' | 'address';
+export type LegendKind =
+  | `place:${PlaceCategory}`
+  | `event:${RoadEventType | 'averageSpeed' | 'redLight'}`
+  | 'car'
+  | 'address';
 
 /**
  * `color` is the same in both themes, and has a contrast of at least 4.5 with white. `iconName` is a
@@ -36,9 +40,14 @@ export const LEGEND = {
 } as const satisfies Record<LegendKind, { color: string; iconName: string }>;
 
 /** A camera that enforces more than the speed at one point has a key of its own. */
-export function getEventLegendKind({ type, subtype }: Pick<RoadEvent, 'type' | 'subtype'>): LegendKind {
+export function getEventLegendKind({
+  type,
+  subtype,
+}: Pick<RoadEvent, 'type' | 'subtype'>): LegendKind {
   if (subtype === 'averageSpeed') return 'event:averageSpeed';
-  return subtype === 'redLight' || subtype === 'speedAndRedLight' ? 'event:redLight' : `event:${type}`;
+  return subtype === 'redLight' || subtype === 'speedAndRedLight'
+    ? 'event:redLight'
+    : `event:${type}`;
 }
 
 /** Replaces the legend colour of a road event that may be out of date. */

@@ -46,7 +46,10 @@ export default function TabLayout() {
             {children}
           </Text>
         ),
-        tabBarStyle: { height: ICON_AREA_HEIGHT_DP + LABEL_HEIGHT_DP * fontScale + insets.bottom, paddingTop: 2 },
+        tabBarStyle: {
+          height: ICON_AREA_HEIGHT_DP + LABEL_HEIGHT_DP * fontScale + insets.bottom,
+          paddingTop: 2,
+        },
       }}
     >
       {TABS.map(({ name, titleKey, icon }) => (
@@ -67,5 +70,11 @@ export default function TabLayout() {
 
 const styles = StyleSheet.create({
   // The margin gives the label the tab's own padding.
-  label: { alignSelf: 'stretch', maxWidth: '200%', marginHorizontal: -5, fontSize: 12, lineHeight: LABEL_HEIGHT_DP },
+  label: {
+    alignSelf: 'stretch',
+    maxWidth: '200%',
+    marginHorizontal: -5,
+    fontSize: 12,
+    lineHeight: LABEL_HEIGHT_DP,
+  },
 });

@@ -1,43 +1,29 @@
-import { listPlaceCategories, type PlaceCategory } from '@guide/core/places';
+import { getDistanceMeters } from '@guide/core/geo';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/use-formatter';
 import { Screen, Section, SectionHeading } from '../../ui';
-import {
-  CategoryRow,
-  isBankAtm,
-  SearchButton,
-  useEvents,
-  useOwnBank,
-  usePlaceQuery,
-  useSearchOrigin,
-} from '../places';
+import { SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
 import { PromotionsLink } from '../promotions';
 import { AddPlaceButton } from '../submissions';
+import { CategoryGrid } from './category-grid';
+import { PlaceCarousel } from './place-carousel';
+
+const MAX_CARD_COUNT = 8;
+/** About an hour's drive. */
+const EVENT_RADIUS_METERS = 60_000;
 
 export function DiscoverScreen() {
   const { t } = useTranslation('discover');
-  const { data: events = [] } = useEvents();
   return (
     <Screen title={t('title')}>
       <Section>
         <SearchButton />
       </Section>
-      <PromotionsLink />
+      <EventCarousel />
+      <SightCarousel />
       <SectionHeading title={t('nearby')} />
-      {listPlaceCategories(({ group }) => group === 'nearby').map((category) => (
-        <NearbyCategoryRow key={category} category={category} />
-      ))}
-      <SectionHeading title={t('leisure')} />
-      {listPlaceCategories(({ group }) => group === 'leisure').map((category) => {
-        const count = events.filter(({ event }) => event.kind === category).length;
-        return (
-          <CategoryRow
-            key={category}
-            category={category}
-            value={count > 0 ? t('eventCount', { count }) : undefined}
-          />
-        );
-      })}
+      <CategoryGrid />
+      <PromotionsLink />
       <Section>
         <AddPlaceButton />
       </Section>
@@ -45,24 +31,50 @@ export function DiscoverScreen() {
   );
 }
 
-/** Shows the distance to the first result in the list of `category`. */
-function NearbyCategoryRow({ category }: { category: PlaceCategory }) {
-  const { formatDistance } = useFormatter();
+function EventCarousel() {
+  const { t } = useTranslation('discover');
   const { origin, isUserPosition } = useSearchOrigin();
-  const bankId = useOwnBank(category);
-  const { data: [nearest] = [] } = usePlaceQuery(['nearest', category, origin, bankId], (places) =>
+  const { data: events } = useEvents();
+  const results = useMemo(
+    () =>
+      (events ?? [])
+        .filter(({ event }) => event.kind !== 'org_notice')
+        .map((place) => ({ place, distanceMeters: getDistanceMeters(origin, place) }))
+        .filter(({ distanceMeters }) => distanceMeters <= EVENT_RADIUS_METERS)
+        .slice(0, MAX_CARD_COUNT),
+    [events, origin],
+  );
+  if (results.length === 0) return null;
+  return (
+    <PlaceCarousel
+      title={t('events')}
+      results={results}
+      showsDistance={isUserPosition}
+      listHref={
+        results.every(({ place }) => place.category === 'cycling') ? '/cycling' : '/attractions'
+      }
+    />
+  );
+}
+
+function SightCarousel() {
+  const { t } = useTranslation('discover');
+  const { origin, isUserPosition } = useSearchOrigin();
+  const { data: results = [] } = usePlaceQuery(['sights', origin], (places) =>
     places.findPlaces({
-      category,
+      category: 'attraction',
+      order: 'significance',
       origin,
       radiusMeters: Infinity,
-      limit: 1,
-      predicate: bankId ? (place) => isBankAtm(place, bankId) : undefined,
+      limit: MAX_CARD_COUNT,
     }),
   );
   return (
-    <CategoryRow
-      category={category}
-      value={nearest && isUserPosition ? formatDistance(nearest.distanceMeters) : undefined}
+    <PlaceCarousel
+      title={t('sights')}
+      results={results}
+      showsDistance={isUserPosition}
+      listHref="/attractions?view=places"
     />
   );
 }

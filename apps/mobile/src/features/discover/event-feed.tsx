@@ -16,6 +16,11 @@ function getSection({ event }: EventPlace, timeMs: number): (typeof SECTIONS)[nu
   return event.kind === 'org_notice' ? 'notices' : 'ongoing';
 }
 
+/** Notices come from cycling organisations. */
+export function isInFeed({ event }: EventPlace, category: LeisureCategory): boolean {
+  return (event.kind === 'attraction') === (category === 'attraction');
+}
+
 interface EventFeedProps {
   category: LeisureCategory;
   onShowPlaces: () => void;
@@ -27,10 +32,7 @@ export function EventFeed({ category, onShowPlaces }: EventFeedProps) {
   const query = useEvents();
   if (query.isError || !query.data) return <QueryStatus queries={[query]} />;
 
-  // Notices come from cycling organisations.
-  const events = query.data.filter(
-    ({ event }) => (event.kind === 'attraction') === (category === 'attraction'),
-  );
+  const events = query.data.filter((place) => isInFeed(place, category));
   const items = SECTIONS.flatMap((section) =>
     events
       .filter((place) => getSection(place, timeMs) === section)

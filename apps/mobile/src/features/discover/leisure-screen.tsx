@@ -1,32 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFirstDefined } from '../../hooks/use-first-defined';
 import { Screen, Section, SegmentedControl } from '../../ui';
-import { CategoryList } from '../places';
-import { EventFeed, type LeisureCategory } from './event-feed';
+import { CategoryList, useEvents } from '../places';
+import { EventFeed, isInFeed, type LeisureCategory } from './event-feed';
 
 interface LeisureScreenProps {
   category: LeisureCategory;
   footer?: ReactNode;
 }
 
-/** A category that has dated events as well as places. */
+/** A category that has dated events as well as places. Without an event, it shows only its places. */
 export function LeisureScreen({ category, footer }: LeisureScreenProps) {
   const { t } = useTranslation(['discover', 'places']);
-  const [view, setView] = useState<'feed' | 'places'>('feed');
+  const params = useLocalSearchParams<{ view?: string }>();
+  const hasEvents = useFirstDefined(useEvents().data)?.some((place) => isInFeed(place, category));
+  const [chosenView, setView] = useState<'feed' | 'places'>();
+  const view = chosenView ?? (params.view === 'places' || hasEvents === false ? 'places' : 'feed');
   const title = t(`places:categories.${category}.plural`);
   return (
-    <Screen title={title} isScrollable={false} footer={footer}>
-      <Section>
-        <SegmentedControl
-          label={title}
-          options={[
-            { value: 'feed', label: t(`${category}.feed`) },
-            { value: 'places', label: t(`${category}.places`) },
-          ]}
-          value={view}
-          onChange={setView}
-        />
-      </Section>
+    <Screen title={title} isScrollable={false} footer={(view === 'feed' || !hasEvents) && footer}>
+      {hasEvents && (
+        <Section>
+          <SegmentedControl
+            label={title}
+            options={[
+              { value: 'feed', label: t(`${category}.feed`) },
+              { value: 'places', label: t(`${category}.places`) },
+            ]}
+            value={view}
+            onChange={setView}
+          />
+        </Section>
+      )}
       {view === 'feed' ? (
         <EventFeed category={category} onShowPlaces={() => setView('places')} />
       ) : (

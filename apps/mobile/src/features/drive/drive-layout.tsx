@@ -4,7 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, createThemedStyles, IconButton, MAP_PANEL_OVERLAP_DP, MapPanel, SPACING, ToastOutlet } from '../../ui';
+import {
+  Banner,
+  createThemedStyles,
+  IconButton,
+  MAP_PANEL_OVERLAP_DP,
+  MapPanel,
+  SPACING,
+  ToastOutlet,
+} from '../../ui';
 import { AlertCard } from './components/alert-card';
 import { DriveControls } from './components/drive-controls';
 import { DriveMap } from './components/drive-map';
@@ -65,8 +73,17 @@ export function DriveLayout({ prompts }: DriveSlots) {
       onLayout={({ nativeEvent: { layout } }) => setIsLandscape(layout.width > layout.height)}
     >
       <View style={styles.fill}>
-        <DriveMap alertInsetDp={topDp + (isLandscape ? 0 : alertHeightDp)} bottomInsetDp={bottomInsetDp} />
-        <View style={[styles.overlay, styles.instruments, { marginLeft: insets.left, marginBottom: bottomInsetDp }]}>
+        <DriveMap
+          alertInsetDp={topDp + (isLandscape ? 0 : alertHeightDp)}
+          bottomInsetDp={bottomInsetDp}
+        />
+        <View
+          style={[
+            styles.overlay,
+            styles.instruments,
+            { marginLeft: insets.left, marginBottom: bottomInsetDp },
+          ]}
+        >
           <SpeedPanel />
           <View style={styles.buttons}>
             <IconButton
@@ -105,7 +122,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, gap: SPACING.sm, pointerEvents: 'box-none' },
+  overlay: {
+    position: 'absolute',
+    left: SPACING.sm,
+    right: SPACING.sm,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
   instruments: {
     bottom: MAP_FOOTER_HEIGHT_DP,
     flexDirection: 'row',

@@ -1,6 +1,10 @@
 import { RADIANS_PER_DEGREE } from '@guide/core/geo';
 import type { DriveState } from '@guide/streets';
-import { FOLLOW_TOP_PADDING_RATIO, getCameraDistanceDp, getMetersPerDp } from '../../platform/map/map-geometry';
+import {
+  FOLLOW_TOP_PADDING_RATIO,
+  getCameraDistanceDp,
+  getMetersPerDp,
+} from '../../platform/map/map-geometry';
 
 const TOWN_ZOOM = 16.2;
 const TOWN_SPEED_KMH = 50;
@@ -19,7 +23,9 @@ interface MapFrame {
 /** Returns the length of road that `screenDp` above the car show, at the scale of the car's position. */
 function getGroundDistanceDp(screenDp: number, heightDp: number): number {
   const cameraDp = getCameraDistanceDp(Math.max(screenDp, heightDp));
-  return screenDp / (Math.cos(MIN_PITCH_RADIANS) - (screenDp / cameraDp) * Math.sin(MIN_PITCH_RADIANS));
+  return (
+    screenDp / (Math.cos(MIN_PITCH_RADIANS) - (screenDp / cameraDp) * Math.sin(MIN_PITCH_RADIANS))
+  );
 }
 
 /** Zooms out with speed, and further while that is needed to show the announced event. */
@@ -31,7 +37,9 @@ export function getFollowZoom(
   if (!driveState?.nextEvent) return zoom;
   const carTop = (heightDp * (1 + FOLLOW_TOP_PADDING_RATIO)) / 2;
   const visibleMeters =
-    getGroundDistanceDp(Math.max(MIN_VIEW_AHEAD_DP, carTop - alertInsetDp - PIN_MARGIN_DP), heightDp) *
-    getMetersPerDp({ center: driveState.position, zoom });
+    getGroundDistanceDp(
+      Math.max(MIN_VIEW_AHEAD_DP, carTop - alertInsetDp - PIN_MARGIN_DP),
+      heightDp,
+    ) * getMetersPerDp({ center: driveState.position, zoom });
   return zoom - Math.log2(Math.max(1, driveState.nextEvent.distanceMeters / visibleMeters));
 }

@@ -3,7 +3,7 @@ import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import type { MapCluster } from '../../platform/map/map-component';
 import { BottomSheet } from '../../ui';
 import { openPlace, PlaceRow, usePlaceQuery } from '../places';
-import { hasPin, type MapContent } from './use-map-pins';
+import { hasPin, type MapContent } from './use-map-places';
 
 /** The extent of a cluster at the maximum expansion zoom. */
 const CLUSTER_RADIUS_METERS = 40;
@@ -15,10 +15,11 @@ interface ClusterSheetProps extends MapContent {
 }
 
 /** Lists the places that zooming cannot separate, such as the shops of one building. */
-export function ClusterSheet({ cluster, categories, search, onClose }: ClusterSheetProps) {
+export function ClusterSheet({ cluster, onClose, ...content }: ClusterSheetProps) {
+  const { categories, search, bankId } = content;
   const { t } = useTranslation('map');
   const timeMs = useCurrentTimeMs();
-  const { data } = usePlaceQuery(['cluster', cluster.id, categories], (places) =>
+  const { data } = usePlaceQuery(['cluster', cluster.id, categories, bankId], (places) =>
     places.searchPlaces({
       ...search?.criteria,
       timeMs,
@@ -26,8 +27,7 @@ export function ClusterSheet({ cluster, categories, search, onClose }: ClusterSh
       radiusMeters: CLUSTER_RADIUS_METERS,
       limit: MAX_ROW_COUNT,
       eventsEndAfterMs: timeMs,
-      predicate: (place) =>
-        hasPin(place, categories) && (search?.criteria.predicate?.(place) ?? true),
+      predicate: (place) => hasPin(place, content) && (search?.criteria.predicate?.(place) ?? true),
     }),
   );
 

@@ -1,42 +1,72 @@
-import { router } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useState, type ReactNode } from 'react';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useLocationFix } from '../../hooks/use-location';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLocationFix, useLocationPermission } from '../../hooks/use-location';
 import type { MapCluster, MapMarker } from '../../platform/map/map-component';
-import { IconButton, MapView, SPACING } from '../../ui';
+import {
+  IconButton,
+  MAP_PANEL_OVERLAP_DP,
+  MapPanel,
+  MapView,
+  SPACING,
+  useEnableLocationAction,
+  useHaptics,
+} from '../../ui';
 import { useZoneOverlay } from '../parking';
-import { openPlace } from '../places';
-import { getRoadEventHref } from '../road-events';
+import { useSearchOrigin } from '../places';
 import { ClusterSheet } from './cluster-sheet';
+import { listOccupiedPositions } from './clustering/captions';
+import { PinSheet } from './pin-sheet/pin-sheet';
 import { useMapCamera } from './use-map-camera';
-import { useMapPins, type MapContent } from './use-map-pins';
+import { useMapPins } from './use-map-pins';
+import type { MapContent } from './use-map-places';
 
 const MAX_EXPANSION_ZOOM = 17.1;
 
 interface PlaceMapProps extends MapContent {
   /** Floats beside the button that centres the map. */
   status?: ReactNode;
-  /** Floats at the bottom. */
-  footer?: ReactNode;
+  /** Float at the bottom while no pin is selected. */
+  actions?: ReactNode;
+  /** Is docked below the map while no pin is selected. */
+  panel?: ReactNode;
 }
 
-function openMarker({ id, kind }: MapMarker): void {
-  if (kind === 'car') router.push('/car');
-  else if (kind.startsWith('place:')) openPlace(id);
-  else router.push(getRoadEventHref(id));
-}
-
-/** A map of the user's position and the clustered places around it. */
-export function PlaceMap({ status, footer, ...content }: PlaceMapProps) {
+/** A map of the user's position and the places around it. A pin opens a sheet. */
+export function PlaceMap({ status, actions, panel, ...content }: PlaceMapProps) {
   const { t } = useTranslation('map');
+  const { playFeedback } = useHaptics();
   const fix = useLocationFix();
+  const hasPermission = useLocationPermission() === 'granted';
+  const enableLocationAction = useEnableLocationAction();
+  const { origin } = useSearchOrigin();
   const { mapRef, initialCamera, region, handleRegionChange, followPosition, showPosition } =
     useMapCamera(fix);
   const [openCluster, setOpenCluster] = useState<MapCluster | null>(null);
-  const pins = useMapPins(region, content);
-  const zoneOverlay = useZoneOverlay(content.categories.includes('carpark') ? region : null);
+  const [selectedMarker, setSelectedMarker] = useState<MapMarker | null>(null);
+  const pins = useMapPins(region, content, selectedMarker);
+  const zoneRegion =
+    content.showsDefaultPlaces || content.categories.includes('carpark') ? region : null;
+  const excludedPositions = useMemo(
+    () =>
+      zoneRegion
+        ? listOccupiedPositions(zoneRegion, [origin, ...pins.markers, ...pins.clusters])
+        : [],
+    [zoneRegion, origin, pins],
+  );
+  const zoneOverlay = useZoneOverlay(zoneRegion, { excludedPositions });
+  const clearSelection = useCallback(() => setSelectedMarker(null), []);
+  // On the user's return, an old sheet must not hide a running session in `panel`.
+  useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
+
+  function selectMarker(marker: MapMarker): void {
+    playFeedback('selection');
+    setSelectedMarker(marker);
+    showPosition(marker, region?.zoom);
+  }
 
   function handleClusterPress(cluster: MapCluster): void {
     if (!region) return;
@@ -47,33 +77,48 @@ export function PlaceMap({ status, footer, ...content }: PlaceMapProps) {
     showPosition(cluster, Math.min(region.zoom + 2, MAX_EXPANSION_ZOOM));
   }
 
+  const panelContent = selectedMarker ? (
+    <PinSheet key={selectedMarker.id} marker={selectedMarker} onClose={clearSelection} />
+  ) : (
+    panel
+  );
+  const bottomInsetDp = panelContent ? MAP_PANEL_OVERLAP_DP : 0;
   return (
-    <View style={styles.frame}>
-      <MapView
-        {...pins}
-        {...zoneOverlay}
-        ref={mapRef}
-        label={t('label')}
-        camera={initialCamera}
-        userPosition={fix}
-        onRegionChange={handleRegionChange}
-        onMarkerPress={openMarker}
-        onClusterPress={handleClusterPress}
-      />
-      <View style={styles.overlay}>
-        <View style={styles.statusRow}>
-          <View style={styles.status}>{status}</View>
-          {fix && (
+    <View style={styles.fill}>
+      <View style={styles.fill}>
+        <MapView
+          {...pins}
+          {...zoneOverlay}
+          ref={mapRef}
+          label={t('label')}
+          camera={initialCamera}
+          bottomInsetDp={bottomInsetDp}
+          userPosition={fix}
+          selectedPosition={pins.markers.find(({ id }) => id === selectedMarker?.id)}
+          onRegionChange={handleRegionChange}
+          onPress={clearSelection}
+          onMarkerPress={selectMarker}
+          onClusterPress={handleClusterPress}
+        />
+        <View style={[styles.overlay, { marginBottom: bottomInsetDp }]}>
+          <View style={styles.statusRow}>
+            <View style={styles.status}>{status}</View>
             <IconButton
-              icon={LocateFixed}
+              icon={hasPermission ? LocateFixed : LocateOff}
               label={t('centerOnUser')}
               isFloating
-              onPress={() => followPosition(fix)}
+              isDisabled={hasPermission && !fix}
+              onPress={fix ? () => followPosition(fix) : enableLocationAction.onPress}
             />
-          )}
+          </View>
+          {!selectedMarker && actions}
         </View>
-        {footer}
       </View>
+      {panelContent ? (
+        <MapPanel style={styles.panel}>
+          <ScrollView alwaysBounceVertical={false}>{panelContent}</ScrollView>
+        </MapPanel>
+      ) : null}
       {openCluster && (
         <ClusterSheet {...content} cluster={openCluster} onClose={() => setOpenCluster(null)} />
       )}
@@ -82,13 +127,14 @@ export function PlaceMap({ status, footer, ...content }: PlaceMapProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  fill: { flex: 1 },
+  panel: { maxHeight: '50%' },
   overlay: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: SPACING.md,
+    right: SPACING.md,
     // The map provider's logo and the attribution stay visible below.
-    bottom: SPACING.xxl,
+    bottom: 28,
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
@@ -98,5 +144,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  status: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'box-none' },
+  status: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs, pointerEvents: 'box-none' },
 });

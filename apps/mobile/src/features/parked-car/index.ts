@@ -2,4 +2,4 @@ export { CarDetails } from './car-details';
 export { NavigateToCarButton } from './navigate-to-car-button';
 export { ParkedCarButton } from './parked-car-button';
 export { ParkedCarScreen } from './parked-car-screen';
-export { useParkedCarMarker } from './use-parked-car';
+export { useCarDistance, useParkedCarMarker } from './use-parked-car';

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useTranslation } from 'react-i18next';
-import { Button, getFloatingStyle, useTheme } from '../../ui';
+import { Button } from '../../ui';
 import { useCarDistance, useParkedCar } from './use-parked-car';
 
 /** Leads from the home screen to a marked car. */
-export function ParkedCarButton({ isFloating }: { isFloating?: boolean }) {
+export function ParkedCarButton() {
   const { t } = useTranslation('trip');
-  const { colors } = useTheme();
   const car = useParkedCar();
   const distance = useCarDistance();
   if (!car) return null;
@@ -17,7 +16,6 @@ export function ParkedCarButton({ isFloating }: { isFloating?: boolean }) {
       icon={CarFront}
       variant="secondary"
       onPress={() => router.push('/car')}
-      style={isFloating && getFloatingStyle(colors)}
     />
   );
 }

@@ -2,6 +2,7 @@ export { RunningParkingBar } from './active/running-parking-bar';
 export { useParkingStopOffer } from './active/use-parking-stop-offer';
 export { createPlateInput, PlateFields } from './components/plate-fields';
 export { ParkingHistoryScreen } from './history/parking-history-screen';
+export { CurrentZoneBar } from './map/current-zone-bar';
 export { useZoneOverlay } from './map/use-zone-overlay';
 export { ParkingNearby } from './nearby/parking-nearby';
 export { ParkingScreen } from './parking-screen';

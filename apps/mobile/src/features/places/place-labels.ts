@@ -4,7 +4,8 @@ import type { TFunction } from 'i18next';
 import type { MapMarker } from '../../platform/map/map-component';
 import type { Destination } from './destination/destination';
 
-export function getPlaceType({ category, event }: Place, t: TFunction<'places'>): string {
+export function getPlaceType({ category, event, sight }: Place, t: TFunction<'places'>): string {
+  if (sight && sight.type !== 'landmark') return t(`sightTypes.${sight.type}`);
   return event ? t(`eventKinds.${event.kind}`) : t(`categories.${category}.singular`);
 }
 

@@ -9,4 +9,6 @@ export { SideControl } from './report/side-control';
 export { useReportSubmission } from './report/use-report-submission';
 export { getRoadEventHref } from './road-event-paths';
 export { useHasOwnReport } from './use-has-own-report';
+export { useLocalRoadEvent } from './use-local-road-event';
 export { useRoadEventMarkers } from './use-road-event-markers';
+export { useRoadEventTime } from './use-road-event-time';

@@ -1,3 +1,4 @@
+import type { Formatter } from '@guide/core/format';
 import { containsCoordinates, type BoundingBox } from '@guide/core/geo';
 import {
   getEventNameKey,
@@ -5,6 +6,7 @@ import {
   isRoadEventStale,
   type RoadEvent,
 } from '@guide/core/road-events';
+import { getEventLegendKind } from '@guide/design/map-style';
 import type { TFunction } from 'i18next';
 import type { MapMarker } from '../../platform/map/map-component';
 
@@ -13,12 +15,13 @@ interface MarkerOptions {
   timeMs: number;
   syncedAtMs: Parameters<typeof isRoadEventStale>[2];
   t: TFunction<'roadEvents'>;
+  formatter: Formatter;
 }
 
 /** Returns a marker for each active event within `bounds`. Its `id` is the event's. */
 export function createRoadEventMarkers(
   events: readonly (RoadEvent & { isPending?: boolean })[],
-  { bounds, timeMs, syncedAtMs, t }: MarkerOptions,
+  { bounds, timeMs, syncedAtMs, t, formatter }: MarkerOptions,
 ): MapMarker[] {
   // A call of `t` takes 0.1 ms on Hermes, and every pan can show hundreds of events.
   const namesByKey: Record<string, string> = {};
@@ -40,8 +43,10 @@ export function createRoadEventMarkers(
         id: event.id,
         lat: event.lat,
         lon: event.lon,
-        kind: `event:${event.type}`,
-        label: [name, event.street, appearance && badges[appearance]].filter(Boolean).join(', '),
+        kind: getEventLegendKind(event),
+        label: [name, formatter.formatRoadName(event.street), appearance && badges[appearance]]
+          .filter(Boolean)
+          .join(', '),
         appearance,
       };
     });

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,8 +20,14 @@ import { useParkingStopOffer } from '../parking';
 import { useTripService } from './context';
 import type { TripOffer } from './service/trip-offers';
 
+interface TripOfferCardProps {
+  size?: keyof typeof TOUCH_TARGET;
+  /** Shown while there is no offer. */
+  fallback?: ReactNode;
+}
+
 /** Offers to pay after an arrival, or to send STOP after a departure. */
-export function TripOfferCard({ size = 'regular' }: { size?: keyof typeof TOUCH_TARGET }) {
+export function TripOfferCard({ size = 'regular', fallback = null }: TripOfferCardProps) {
   const { t } = useTranslation('trip');
   const styles = useStyles();
   const trip = useTripService();
@@ -36,7 +43,7 @@ export function TripOfferCard({ size = 'regular' }: { size?: keyof typeof TOUCH_
     else router.navigate(path);
   });
   // An alert needs the screen space. One that a parked car never reaches does not.
-  if (!offer || timeMs > offer.expiresAtMs || (hasAlert && offer.type === 'stop')) return null;
+  if (!offer || timeMs > offer.expiresAtMs || (hasAlert && offer.type === 'stop')) return fallback;
 
   const { title, body, actionLabel } = offer.getTexts();
   return (

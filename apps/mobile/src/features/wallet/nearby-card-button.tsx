@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import BarcodeIcon from 'lucide-react-native/icons/barcode';
 import { useTranslation } from 'react-i18next';
-import { Button, getFloatingStyle, useTheme } from '../../ui';
+import { Button } from '../../ui';
 import { useNearbyCard } from './hooks/use-ordered-cards';
 
 /** Opens the card for the shop at the user's position. It renders nothing when there is none. */
-export function NearbyCardButton({ isFloating }: { isFloating?: boolean }) {
+export function NearbyCardButton() {
   const { t } = useTranslation('wallet');
-  const { colors } = useTheme();
   const card = useNearbyCard();
   if (!card) return null;
   return (
@@ -17,7 +16,6 @@ export function NearbyCardButton({ isFloating }: { isFloating?: boolean }) {
       icon={BarcodeIcon}
       variant="secondary"
       onPress={() => router.push(`/wallet/${card.id}`)}
-      style={isFloating && getFloatingStyle(colors)}
     />
   );
 }

@@ -23,7 +23,13 @@ export const TEXT_LABEL_APPEARANCE = {
   zIndex: 2,
 };
 /** Up to two centred lines, which start `offset` below the position. */
-export const CAPTION_APPEARANCE = { width: 100, offset: 16, fontSize: 12, lineHeight: 14, zIndex: 0 };
+export const CAPTION_APPEARANCE = {
+  width: 100,
+  offset: 16,
+  fontSize: 12,
+  lineHeight: 14,
+  zIndex: 0,
+};
 /** Both have one colour, because Apple Maps draws lines in the order of their last update. */
 export const WATCHED_ROAD_LINES = [
   { width: 22, opacity: 0.22 },
@@ -65,7 +71,9 @@ export function getMarkerLayout({ kind }: Pick<MapMarker, 'kind'>): {
 }
 
 export function getPolygonAppearance({ isSelected }: MapPolygon) {
-  return isSelected ? { fillOpacity: 0.16, lineOpacity: 1, lineWidth: 2 } : { fillOpacity: 0.05, lineOpacity: 0.35, lineWidth: 1 };
+  return isSelected
+    ? { fillOpacity: 0.16, lineOpacity: 1, lineWidth: 2 }
+    : { fillOpacity: 0.05, lineOpacity: 0.35, lineWidth: 1 };
 }
 
 /** 44 dp square SVG documents. */

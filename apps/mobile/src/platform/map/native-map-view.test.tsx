@@ -28,7 +28,13 @@ test('a marker has its image as a child on iOS, and as a prop on Android', () =>
 });
 
 test('a caption hangs below its position on both providers, and opens its marker', () => {
-  const marker = { ...BUDAPEST_CENTER, id: '1', kind: 'place:shop', label: 'Bolt', caption: 'Bolt' } as const;
+  const marker = {
+    ...BUDAPEST_CENTER,
+    id: '1',
+    kind: 'place:shop',
+    label: 'Bolt',
+    caption: 'Bolt',
+  } as const;
   const onMarkerPress = jest.fn();
   render(<NativeOverlays {...MAP_PROPS} markers={[marker]} onMarkerPress={onMarkerPress} />);
 
@@ -43,8 +49,13 @@ test('the watched road is drawn only when it has a segment', () => {
   render(<NativeOverlays {...MAP_PROPS} watchedRoad={[BUDAPEST_CENTER]} />);
   expect(screen.UNSAFE_queryAllByType(Polyline)).toHaveLength(0);
 
-  screen.rerender(<NativeOverlays {...MAP_PROPS} watchedRoad={[BUDAPEST_CENTER, { lat: 47.6, lon: 19 }]} />);
-  expect(screen.UNSAFE_getAllByType(Polyline)[0].props.coordinates[1]).toEqual({ latitude: 47.6, longitude: 19 });
+  screen.rerender(
+    <NativeOverlays {...MAP_PROPS} watchedRoad={[BUDAPEST_CENTER, { lat: 47.6, lon: 19 }]} />,
+  );
+  expect(screen.UNSAFE_getAllByType(Polyline)[0].props.coordinates[1]).toEqual({
+    latitude: 47.6,
+    longitude: 19,
+  });
 });
 
 test('a following map is tilted, and takes a second to turn, by the shorter way', () => {
@@ -57,13 +68,19 @@ test('a following map is tilted, and takes a second to turn, by the shorter way'
 
   mapRef.current?.moveCamera({ ...MAP_PROPS.initialCamera, headingDegrees: 30 });
 
-  expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({ rotateEnabled: true, pitchEnabled: true });
+  expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({
+    rotateEnabled: true,
+    pitchEnabled: true,
+  });
   if (IS_IOS) {
     jest.advanceTimersByTime(500);
     expect(setCamera.mock.lastCall?.[0].heading).toBeCloseTo(10, 0);
     jest.advanceTimersByTime(600);
     expect(setCamera.mock.lastCall?.[0]).toMatchObject({ heading: 30, pitch: 50 });
   } else {
-    expect(animateCamera.mock.lastCall).toMatchObject([{ heading: 30, pitch: 50 }, { duration: 1000 }]);
+    expect(animateCamera.mock.lastCall).toMatchObject([
+      { heading: 30, pitch: 50 },
+      { duration: 1000 },
+    ]);
   }
 });

@@ -3,7 +3,11 @@ import { BUDAPEST_CENTER } from '@guide/core/geo';
 import { LEGEND, type LegendKind } from '@guide/design/map-style';
 import { describe, expect, it } from 'vitest';
 import { CLUSTER_COUNT_STEPS, formatClusterCount, USER_POSITION_SVG } from './marker-appearance';
-import { getClusterImageName, getMarkerImageName, SELECTION_IMAGE_NAME } from './marker-image-names';
+import {
+  getClusterImageName,
+  getMarkerImageName,
+  SELECTION_IMAGE_NAME,
+} from './marker-image-names';
 import { fromNativeRegion, toNativeCamera, toNativeRegion } from './native-camera';
 
 const VIEW_SIZE = { width: 390, height: 700 };

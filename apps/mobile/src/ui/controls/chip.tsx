@@ -44,9 +44,9 @@ export function Chip({
       role={role}
       aria-checked={isSelected}
       onPress={() => {
-playFeedback('selection');
-onPress();
-}}
+        playFeedback('selection');
+        onPress();
+      }}
       style={({ pressed }) => [styles.touchTarget, pressed && PRESSED_STYLE]}
     >
       <View

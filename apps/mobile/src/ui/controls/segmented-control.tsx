@@ -31,9 +31,9 @@ export function SegmentedControl<const TValue>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => {
-playFeedback('selection');
-onChange(option.value);
-}}
+              playFeedback('selection');
+              onChange(option.value);
+            }}
             style={({ pressed }) => [
               styles.segment,
               { minHeight: TOUCH_TARGET[size] },

@@ -23,9 +23,9 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       accessibilityHint={rowProps.subtitle}
       aria-checked={value}
       onPress={() => {
-playFeedback('selection');
-onChange(!value);
-}}
+        playFeedback('selection');
+        onChange(!value);
+      }}
       style={({ pressed }) => pressed && styles.pressed}
     >
       <ListRow

@@ -77,7 +77,9 @@ export function Banner({
           </Pressable>
         )}
       </View>
-      {dismissAction && <IconButton {...dismissAction} icon={X} color={foreground} style={styles.dismissButton} />}
+      {dismissAction && (
+        <IconButton {...dismissAction} icon={X} color={foreground} style={styles.dismissButton} />
+      )}
     </View>
   );
 }

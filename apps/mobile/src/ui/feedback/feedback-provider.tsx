@@ -22,7 +22,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced, reportError);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
     return () => subscription.remove();
   }, [reportError]);
 

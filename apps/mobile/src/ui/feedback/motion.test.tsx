@@ -27,14 +27,20 @@ async function renderWithFeedback(children: ReactNode, isMotionReduced: boolean)
 test.each([
   [false, 24],
   [true, 0],
-])('with isMotionReduced %s, a view starts %d dp from its place', async (isMotionReduced, translateY) => {
-  await renderWithFeedback(<SlideIn from="bottom" aria-label="Sheet" />, isMotionReduced);
+])(
+  'with isMotionReduced %s, a view starts %d dp from its place',
+  async (isMotionReduced, translateY) => {
+    await renderWithFeedback(<SlideIn from="bottom" aria-label="Sheet" />, isMotionReduced);
 
-  expect(screen.getByLabelText('Sheet')).toHaveStyle({ transform: [{ translateY }] });
-});
+    expect(screen.getByLabelText('Sheet')).toHaveStyle({ transform: [{ translateY }] });
+  },
+);
 
 test('a switch confirms a tap with haptic feedback', async () => {
-  const store = await renderWithFeedback(<SwitchRow title="Voice" value onChange={jest.fn()} />, true);
+  const store = await renderWithFeedback(
+    <SwitchRow title="Voice" value onChange={jest.fn()} />,
+    true,
+  );
 
   fireEvent.press(screen.getByRole('switch'));
 

@@ -53,7 +53,10 @@ export function BottomSheet({
     >
       {/* iOS presents a second modal only from inside the first. */}
       <ConfirmDialogProvider>
-        <SlideIn from="bottom" style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}>
+        <SlideIn
+          from="bottom"
+          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
+        >
           <View style={styles.header}>
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}

@@ -91,7 +91,11 @@ export function MapView({
           onRegionChange={handleRegionChange}
         />
       </MapErrorBoundary>
-      <Text color="textMuted" maxFontSizeMultiplier={1.2} style={[styles.attribution, { bottom: mapProps.bottomInsetDp ?? 0 }]}>
+      <Text
+        color="textMuted"
+        maxFontSizeMultiplier={1.2}
+        style={[styles.attribution, { bottom: mapProps.bottomInsetDp ?? 0 }]}
+      >
         {t('map.attribution')}
       </Text>
     </View>

@@ -10,7 +10,9 @@ import { getClaimHref, getShopHref } from '../business-paths';
 export function OwnershipRow({ place }: { place: Place }) {
   const { t } = useTranslation('business');
   const isOwner = useIsOwner(place);
-  if (isOwner === null || (!isOwner && !isClaimable(place))) return null;
+  // Few sights are businesses. The operator of one finds it through My business.
+  const invitesClaim = isClaimable(place) && place.category !== 'attraction';
+  if (isOwner === null || (!isOwner && !invitesClaim)) return null;
   return (
     <ListRow
       icon={Store}

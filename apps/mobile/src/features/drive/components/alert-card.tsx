@@ -25,7 +25,11 @@ export function AlertCard() {
   const limit = findDifferingLimit(driveState.nextEvent, driveState.speedLimit);
   const kind = getEventLegendKind(event);
   return (
-    <SlideIn key={event.id} from="top" style={[styles.card, { backgroundColor: LEGEND[kind].color }]}>
+    <SlideIn
+      key={event.id}
+      from="top"
+      style={[styles.card, { backgroundColor: LEGEND[kind].color }]}
+    >
       <View role="group" aria-label={t('nextAlert')} style={styles.alert}>
         <View style={styles.row}>
           <CategoryIcon kind={kind} size={56} isOutlined />
@@ -35,7 +39,9 @@ export function AlertCard() {
             </Text>
             <Text variant="heading" numberOfLines={2} style={styles.text}>
               {t(`roadEvents:${getEventNameKey(event)}`)}
-              {streetName ? <Text style={styles.text}>{` · ${formatRoadName(streetName)}`}</Text> : null}
+              {streetName ? (
+                <Text style={styles.text}>{` · ${formatRoadName(streetName)}`}</Text>
+              ) : null}
             </Text>
           </View>
           {limit && <SpeedLimitSign limit={limit} size={52} />}

@@ -11,12 +11,19 @@ export function CurrentStreet() {
   const { t } = useTranslation('drive');
   const { formatRoadName } = useFormatter();
   const { store } = useDriveService();
-  const street = useStore(store, useShallow(({ driveState }) => driveState?.street));
+  const street = useStore(
+    store,
+    useShallow(({ driveState }) => driveState?.street),
+  );
   const isBuiltUpMode = useStore(store, ({ driveState }) => driveState?.isBuiltUpMode);
   const { name, roadNumber, settlement } = street ?? { name: t('title') };
-  const area = isBuiltUpMode ? (settlement ?? t('builtUpArea')) : settlement && t('nearSettlement', { settlement });
+  const area = isBuiltUpMode
+    ? (settlement ?? t('builtUpArea'))
+    : settlement && t('nearSettlement', { settlement });
   const hasOnlyNumber = name === roadNumber;
-  const caption = [!hasOnlyNumber && roadNumber && formatRoadName(roadNumber), area].filter(Boolean).join(' · ');
+  const caption = [!hasOnlyNumber && roadNumber && formatRoadName(roadNumber), area]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View accessible role="heading" style={styles.street}>

@@ -44,5 +44,14 @@ export function QuickReportButton() {
   );
 }
 
-const styles = StyleSheet.create({ button: {
-flexDirection: 'column', gap: 0, width: 92, height: 92, paddingHorizontal: 0, borderRadius: RADIUS.pill, ...FLOATING_SHADOW } });
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'column',
+    gap: 0,
+    width: 92,
+    height: 92,
+    paddingHorizontal: 0,
+    borderRadius: RADIUS.pill,
+    ...FLOATING_SHADOW,
+  },
+});

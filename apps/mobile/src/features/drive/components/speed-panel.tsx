@@ -29,15 +29,33 @@ export function SpeedPanel() {
         >
           {driveState?.speedKmh?.toFixed(0) ?? '–'}
         </Text>
-        <Text variant="caption" allowFontScaling={false} color={isOverLimit ? 'onDanger' : 'textMuted'}>km/h</Text>
+        <Text
+          variant="caption"
+          allowFontScaling={false}
+          color={isOverLimit ? 'onDanger' : 'textMuted'}
+        >
+          km/h
+        </Text>
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { alignItems: 'center', gap: 2, padding: SPACING.xs, borderRadius: RADIUS.pill, ...getFloatingStyle(colors) },
-  speed: { width: 84, height: 84, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  panel: {
+    alignItems: 'center',
+    gap: 2,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    ...getFloatingStyle(colors),
+  },
+  speed: {
+    width: 84,
+    height: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   overLimit: { backgroundColor: colors.danger },
   speedDigits: { marginBottom: -SPACING.xs, letterSpacing: -1 },
 }));

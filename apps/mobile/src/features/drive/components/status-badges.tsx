@@ -25,9 +25,15 @@ export function StatusBadges() {
 
   return (
     <View style={styles.badges}>
-      {gpsStatus === 'searching' && <Badge icon={Satellite} label={t('searchingForGps')} tone="warning" />}
+      {gpsStatus === 'searching' && (
+        <Badge icon={Satellite} label={t('searchingForGps')} tone="warning" />
+      )}
       {dataAgeMs > OUTDATED_DATA_AGE_MS && (
-        <Badge icon={RefreshCw} label={t('dataAge', { age: formatAge(dataAgeMs) })} tone="warning" />
+        <Badge
+          icon={RefreshCw}
+          label={t('dataAge', { age: formatAge(dataAgeMs) })}
+          tone="warning"
+        />
       )}
       {!isVoiceEnabled && <Badge icon={VolumeX} label={t('voiceOff')} tone="warning" />}
     </View>

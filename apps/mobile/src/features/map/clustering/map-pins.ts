@@ -1,8 +1,8 @@
-import { containsCoordinates, getBoundingBox, type BoundingBox } from '@guide/core/geo';
+import { containsCoordinates, type BoundingBox } from '@guide/core/geo';
 import type { Place, PlaceCategory } from '@guide/core/places';
 import { spreadCoincidentPins } from '@guide/design/map-style';
 import type { MapCluster, MapMarker, MapRegion } from '../../../platform/map/map-component';
-import { getLonDegreesPerDp, getMetersPerDp } from '../../../platform/map/map-geometry';
+import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
 import { MARKER_TOUCH_SIZE_DP } from '../../../platform/map/marker-appearance';
 import type { PlaceRepository } from '../../../runtime/place-repository';
 import { clusterPoints, type WeightedPoint } from './cluster-points';
@@ -11,8 +11,7 @@ import { clusterPoints, type WeightedPoint } from './cluster-points';
 export const STREET_ZOOM = 15;
 /** From this zoom on, every road event has a pin of its own. */
 const UNCLUSTERED_EVENT_ZOOM = 12;
-const CLUSTER_RADIUS_DP = { street: MARKER_TOUCH_SIZE_DP, overview: 72 };
-const EVENT_CLEARANCE_DP = 34;
+const CLUSTER_RADIUS_DP = { street: MARKER_TOUCH_SIZE_DP, overview: 84 };
 /** Extends the bounds, so that pins are already rendered when a pan reveals them. */
 const VIEW_MARGIN_DP = 48;
 
@@ -57,23 +56,19 @@ function selectPointsNearView<TItem>(points: readonly WeightedPoint<TItem>[], re
   return points.filter((point) => containsCoordinates(bounds, point));
 }
 
-function createPins<TItem>(points: WeightedPoint<TItem>[], hasClusterIcons = true): MapPins<TItem> {
+function createPins<TItem>(points: WeightedPoint<TItem>[]): MapPins<TItem> {
   const pins: MapPins<TItem> = { items: [], clusters: [] };
   for (const { item, lat, lon, count, kind } of points) {
     if (item) pins.items.push(item);
-    else pins.clusters.push({ lat, lon, count, kind: hasClusterIcons ? kind : undefined });
+    else pins.clusters.push({ lat, lon, count, kind });
   }
   return pins;
 }
 
-/**
- * Splits the `placePoints` in and around `region` into single pins and clusters. Below
- * `STREET_ZOOM`, clusters of several `categories` have no `kind`, since no one icon describes them.
- */
+/** Splits the `placePoints` in and around `region` into single pins and clusters. */
 export function arrangePlacePins(
   region: MapRegion,
   placePoints: readonly WeightedPoint<Place>[],
-  categories: readonly PlaceCategory[],
 ): MapPins<Place> {
   const zoom = Math.floor(region.zoom);
   const isStreetLevel = zoom >= STREET_ZOOM;
@@ -82,7 +77,7 @@ export function arrangePlacePins(
     zoom,
     isStreetLevel ? CLUSTER_RADIUS_DP.street : CLUSTER_RADIUS_DP.overview,
   );
-  return createPins(points, isStreetLevel || categories.length === 1);
+  return createPins(points);
 }
 
 /** Road events merge only with each other, so that a cluster of places never hides a camera. */
@@ -99,19 +94,4 @@ export function arrangeRoadEventPins(
     return createPins(clusterPoints(points, zoom, CLUSTER_RADIUS_DP.overview));
   const spacingDegrees = getLonDegreesPerDp(region.zoom) * MARKER_TOUCH_SIZE_DP;
   return { items: spreadCoincidentPins(createPins(points).items, spacingDegrees), clusters: [] };
-}
-
-/** Omits each cluster without a `kind` that one of `eventPins` would overlap. */
-export function omitCoveredCounts(
-  region: MapRegion,
-  clusters: MapPins<Place>['clusters'],
-  eventPins: MapPins<MapMarker>,
-): MapPins<Place>['clusters'] {
-  const eventPositions = [...eventPins.items, ...eventPins.clusters];
-  const clearanceMeters = getMetersPerDp(region) * EVENT_CLEARANCE_DP;
-  return clusters.filter((cluster) => {
-    if (cluster.kind) return true;
-    const bounds = getBoundingBox(cluster, clearanceMeters);
-    return !eventPositions.some((position) => containsCoordinates(bounds, position));
-  });
 }

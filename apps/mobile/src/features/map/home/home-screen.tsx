@@ -2,7 +2,7 @@ import { PLACE_CATEGORIES, type PlaceCategory } from '@guide/core/places';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
@@ -10,23 +10,18 @@ import {
   ChipRow,
   FIXED_TEXT_MAX_FONT_SCALE,
   FLOATING_SHADOW,
-  getFloatingStyle,
-  LocationBanner,
   MaxFontScaleContext,
   Screen,
-  Section,
   SPACING,
   toggleItem,
   useIsMapAvailable,
-  useTheme,
 } from '../../../ui';
-import { ParkedCarButton } from '../../parked-car';
-import { openCategory, PlaceList, SearchButton, usePlaceSearch } from '../../places';
+import { openCategory, PlaceList, useOwnBank, usePlaceSearch } from '../../places';
 import { ReportNotices } from '../../road-events';
-import { NearbyCardButton } from '../../wallet';
 import { PlaceMap } from '../place-map';
 import { DataStatus } from './data-status';
 import { HomeActions } from './home-actions';
+import { HomePanel } from './home-panel';
 import { UpdateBanner } from './update-banner';
 
 type MapLayer = PlaceCategory | 'roadEvents';
@@ -44,23 +39,21 @@ export function HomeScreen() {
 }
 
 function HomeMap() {
-  const { t } = useTranslation('map');
-  const { colors } = useTheme();
+  const { t } = useTranslation(['map', 'places']);
   const insets = useSafeAreaInsets();
   const [selectedLayers, setSelectedLayers] = useState<MapLayer[]>([]);
-  const visibleLayers = selectedLayers.length === 0 ? MAP_LAYERS : selectedLayers;
+  const isDefaultView = selectedLayers.length === 0;
+  const ownBankId = useOwnBank('atm');
+  const [isBankFilterActive, setIsBankFilterActive] = useState(true);
   const categories = useMemo(
-    () => PLACE_CATEGORIES.filter((category) => visibleLayers.includes(category)),
-    [visibleLayers],
+    () => PLACE_CATEGORIES.filter((category) => selectedLayers.includes(category)),
+    [selectedLayers],
   );
   const onlyCategory = categories.length === 1 ? categories[0] : undefined;
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.header, { top: insets.top + SPACING.md }]}>
-        <View style={styles.inset}>
-          <SearchButton isFloating />
-        </View>
+      <View style={[styles.header, { top: insets.top + SPACING.xs }]}>
         <ChipRow>
           {MAP_LAYERS.map((layer) => (
             <Chip
@@ -75,30 +68,38 @@ function HomeMap() {
         </ChipRow>
         <View style={styles.inset}>
           <UpdateBanner style={FLOATING_SHADOW} />
-          <LocationBanner style={FLOATING_SHADOW} />
           <ReportNotices />
         </View>
       </View>
       <PlaceMap
         categories={categories}
-        showsRoadEvents={visibleLayers.includes('roadEvents')}
+        bankId={isBankFilterActive ? ownBankId : null}
+        showsDefaultPlaces={isDefaultView}
+        showsRoadEvents={isDefaultView || selectedLayers.includes('roadEvents')}
         status={
           <>
             <DataStatus />
-            <ParkedCarButton isFloating />
-            <NearbyCardButton isFloating />
+            {ownBankId && categories.includes('atm') && (
+              <Chip
+                label={t('places:filters.ownBank')}
+                isSelected={isBankFilterActive}
+                isFloating
+                onPress={() => setIsBankFilterActive(!isBankFilterActive)}
+              />
+            )}
             {onlyCategory && (
               <Button
                 label={t('showList')}
                 icon={List}
                 variant="secondary"
                 onPress={() => openCategory(onlyCategory)}
-                style={getFloatingStyle(colors)}
+                style={FLOATING_SHADOW}
               />
             )}
           </>
         }
-        footer={<HomeActions isFloating />}
+        actions={<HomeActions isFloating />}
+        panel={<HomePanel />}
       />
     </View>
   );
@@ -110,17 +111,16 @@ function HomeList() {
   const search = usePlaceSearch();
   return (
     <Screen title={t('nearby')} isScrollable={false} footer={<HomeActions />}>
-      <Section>
-        <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
-          <SearchButton />
-          <UpdateBanner />
-          <LocationBanner />
-          <ReportNotices />
-          <DataStatus />
-          <ParkedCarButton />
-          <NearbyCardButton />
-        </MaxFontScaleContext>
-      </Section>
+      <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+        <ScrollView alwaysBounceVertical={false} style={styles.listHeader}>
+          <HomePanel />
+          <View style={styles.inset}>
+            <UpdateBanner />
+            <ReportNotices />
+            <DataStatus />
+          </View>
+        </ScrollView>
+      </MaxFontScaleContext>
       <PlaceList search={search} />
     </Screen>
   );
@@ -129,5 +129,6 @@ function HomeList() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  listHeader: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   inset: { gap: SPACING.sm, marginHorizontal: SPACING.lg },
 });

@@ -7,8 +7,6 @@ import {
   Badge,
   Button,
   createThemedStyles,
-  getFloatingStyle,
-  CategoryIcon,
   PRESSED_STYLE,
   RADIUS,
   SPACING,
@@ -19,7 +17,7 @@ import { useUnresolvedSession } from '../use-parking-state';
 import { useQuoteFormatter } from '../use-quote-formatter';
 import { useSessionStatus } from './use-session-status';
 
-/** Floats over the home map while a session is unresolved. */
+/** Shows an unresolved session on the home screen. */
 export function RunningParkingBar() {
   const { t } = useTranslation('parking');
   const styles = useStyles();
@@ -33,7 +31,6 @@ export function RunningParkingBar() {
         onPress={() => router.navigate(PARKING_PATH)}
         style={({ pressed }) => [styles.link, pressed && PRESSED_STYLE]}
       >
-        <CategoryIcon kind="car" />
         <SessionLines session={session} />
       </Pressable>
       {session.state === 'active' && (
@@ -69,17 +66,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: SPACING.xs,
-    borderRadius: RADIUS.control,
-    ...getFloatingStyle(colors),
+    borderRadius: RADIUS.sheet,
+    borderWidth: 2,
+    borderColor: colors.primary,
   },
   link: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  lines: { flex: 1, gap: 2 },
+  lines: { gap: 2 },
 }));

@@ -13,8 +13,13 @@ it('labels each visible zone inside its own area, also one that surrounds anothe
   ]);
   const region = getVisibleRegion({ center: ZONE_CENTER, zoom: 14 }, { width: 390, height: 600 });
 
-  const labels = placeZoneLabels(index, region, ZONE_CENTER);
+  const labels = placeZoneLabels(index, region, [ZONE_CENTER]);
 
   expect(labels.map(({ zone }) => zone.code).sort()).toEqual(['INNER', 'OUTER']);
   for (const { zone, position } of labels) expect(index.detectZone(position, 0).zone).toBe(zone);
+
+  const pins = labels.map(({ position }) => position);
+  const movedLabels = placeZoneLabels(index, region, pins);
+  expect(movedLabels).toHaveLength(2);
+  for (const { position } of movedLabels) expect(pins).not.toContainEqual(position);
 });

@@ -26,24 +26,26 @@ function findCentralPoint(points: readonly Coordinates[]): Coordinates {
 }
 
 /**
- * Returns a position in the visible part of each zone, clear of `excludedPosition`. A centroid can lie
+ * Returns a position in the visible part of each zone, clear of `excludedPositions`. A centroid can lie
  * off the screen, or in another zone. A zone that contains no grid point gets no label.
  */
 export function placeZoneLabels(
   index: ZoneIndex,
   { bounds, zoom }: { bounds: BoundingBox; zoom: number },
-  excludedPosition?: Coordinates,
+  excludedPositions: readonly Coordinates[] = [],
 ): { zone: ParkingZone; position: Coordinates }[] {
   const lonDegreesPerDp = getLonDegreesPerDp(Math.floor(zoom));
   const lonStep = CELL_WIDTH_DP * lonDegreesPerDp;
   const latStep = CELL_HEIGHT_DP * lonDegreesPerDp * LAT_DEGREES_PER_LON_DEGREE;
   const pointsByZone = new Map<ParkingZone, Coordinates[]>();
   for (const lat of listGridLines(bounds.minLat, bounds.maxLat, latStep)) {
+    const rowPositions = excludedPositions.filter(
+      (position) => Math.abs(lat - position.lat) < latStep * 0.9,
+    );
     for (const lon of listGridLines(bounds.minLon, bounds.maxLon, lonStep)) {
-      const isExcluded =
-        excludedPosition &&
-        Math.abs(lat - excludedPosition.lat) < latStep * 0.75 &&
-        Math.abs(lon - excludedPosition.lon) < lonStep * 0.6;
+      const isExcluded = rowPositions.some(
+        (position) => Math.abs(lon - position.lon) < lonStep * 0.7,
+      );
       const zone = isExcluded ? null : index.findNearestZone({ lat, lon }, 0)?.zone;
       if (zone) pointsByZone.set(zone, [...(pointsByZone.get(zone) ?? []), { lat, lon }]);
     }

@@ -13,14 +13,14 @@ const MIN_ZONE_ZOOM = 13;
 
 interface ZoneOverlayOptions {
   selectedCode?: string;
-  /** No label covers it. */
-  excludedPosition?: Coordinates;
+  /** No label covers a pin at one of these. */
+  excludedPositions?: readonly Coordinates[];
 }
 
 /** Returns the map properties that draw the zones in `region`, with what each costs now. */
 export function useZoneOverlay(
   region: MapRegion | null,
-  { selectedCode, excludedPosition }: ZoneOverlayOptions = {},
+  { selectedCode, excludedPositions }: ZoneOverlayOptions = {},
 ): Pick<MapComponentProps, 'polygons' | 'textLabels'> {
   const { t } = useTranslation('parking');
   const { formatPrice } = useFormatter();
@@ -42,8 +42,8 @@ export function useZoneOverlay(
     [zoneIndex, zoneRegion, selectedCode],
   );
   const placements = useMemo(
-    () => (zoneRegion ? placeZoneLabels(zoneIndex, zoneRegion, excludedPosition) : []),
-    [zoneIndex, zoneRegion, excludedPosition],
+    () => (zoneRegion ? placeZoneLabels(zoneIndex, zoneRegion, excludedPositions) : []),
+    [zoneIndex, zoneRegion, excludedPositions],
   );
   const textLabels = useMemo(
     () =>

@@ -18,7 +18,8 @@ export function ZoneMap({ selection: { fix, zone } }: { selection: ZoneSelection
   const index = useZoneIndex();
   const [region, setRegion] = useState<MapRegion | null>(null);
   const selectedCode = zone?.code;
-  const overlay = useZoneOverlay(region, { selectedCode, excludedPosition: fix ?? undefined });
+  const excludedPositions = useMemo(() => (fix ? [fix] : []), [fix]);
+  const overlay = useZoneOverlay(region, { selectedCode, excludedPositions });
   const center = useMemo(() => {
     if (fix) return { lat: fix.lat, lon: fix.lon };
     const vertex = index.findZoneByCode(selectedCode ?? '', null)?.polygon.coordinates[0]?.[0]?.[0];

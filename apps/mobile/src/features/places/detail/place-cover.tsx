@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { createThemedStyles, MapView, useIsMapAvailable } from '../../../ui';
+import { createThemedStyles, MapView, RADIUS, SPACING, useIsMapAvailable } from '../../../ui';
 import { createPlaceMarker } from '../place-labels';
 
 const PHOTO_HEIGHT_DP = 220;
@@ -73,7 +73,7 @@ export function PlaceCover({ place, photoUrisById = {} }: PlaceCoverProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  map: { height: 168 },
+  map: { height: 168, marginHorizontal: SPACING.lg, borderRadius: RADIUS.control },
   gallery: { flexGrow: 0, height: PHOTO_HEIGHT_DP, backgroundColor: colors.surface },
   photos: { gap: PHOTO_GAP_DP },
 }));

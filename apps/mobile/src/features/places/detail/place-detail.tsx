@@ -4,21 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Badge, Screen, Section, SPACING, Text } from '../../../ui';
+import { Screen, Section, SPACING, Text } from '../../../ui';
 import { PlaceCardOffer } from '../../wallet';
 import { DestinationHeading } from '../destination/destination-heading';
 import type { DestinationSlots } from '../destination/destination-slots';
 import { DiscountFigure } from '../discount-figure';
 import { usePlaceAddress } from '../hooks/use-place-address';
-import { OpeningStatusText } from '../opening-status-text';
-import { PlaceBadges } from '../place-badges';
 import { createPlaceDestination, getPlaceType } from '../place-labels';
 import { AcceptedCards } from './accepted-cards';
 import { CarParkSection } from './car-park-section';
 import { ContactActions } from './contact-actions';
 import { HoursSection } from './hours-section';
+import { PlaceAttributes } from './place-attributes';
 import { PlaceCover, type PlaceCoverProps } from './place-cover';
 
 /** Lets the route add the sections of features that depend on this one. */
@@ -95,26 +93,6 @@ export function PlaceContent({
   );
 }
 
-function PlaceAttributes({ place, timeMs }: { place: Place; timeMs: number }) {
-  const { t } = useTranslation('places');
-  const { formatPeriod } = useCompactDateFormatter();
-  const { event } = place;
-  return (
-    <View style={styles.attributes}>
-      {event && (
-        <Text weight="medium" color="primary">
-          {formatPeriod(event)}
-        </Text>
-      )}
-      {event && Date.parse(event.endAt) <= timeMs && (
-        <Badge tone="danger" label={t('detail.ended')} />
-      )}
-      <OpeningStatusText place={place} timeMs={timeMs} variant="body" />
-      <PlaceBadges place={place} />
-    </View>
-  );
-}
-
 function SourceNote({ place }: { place: Place }) {
   const { t } = useTranslation('places');
   const { attribution } = useStore(useRuntime().installedMap.store);
@@ -129,9 +107,7 @@ function SourceNote({ place }: { place: Place }) {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.lg, paddingTop: SPACING.lg },
-  texts: { gap: SPACING.xs },
   figureRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   fill: { flex: 1 },
-  attributes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   actions: { marginTop: SPACING.lg },
 });

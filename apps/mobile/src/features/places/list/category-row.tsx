@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { CategoryIcon, ListRow } from '../../../ui';
 import { openCategory } from '../place-routes';
 
-export function CategoryRow({ category, value }: { category: PlaceCategory; value?: string }) {
+export function CategoryRow({ category }: { category: PlaceCategory }) {
   const { t } = useTranslation('places');
   return (
     <ListRow
       title={t(`categories.${category}.plural`)}
       leading={<CategoryIcon kind={`place:${category}`} />}
-      value={value}
       onPress={() => openCategory(category)}
     />
   );

@@ -6,6 +6,7 @@ import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-format
 import { CategoryIcon, ListRow, SPACING, Text } from '../../../ui';
 import { usePlaceAddress } from '../hooks/use-place-address';
 import { OpeningStatusText } from '../opening-status-text';
+import { PlacePicture } from '../picture/place-picture';
 import { PlaceBadges } from '../place-badges';
 import { formatCarParkTariff, formatPricePerHour, getPlaceName } from '../place-labels';
 import { openPlace } from '../place-routes';
@@ -36,7 +37,13 @@ export const PlaceRow = memo(function PlaceRow({
     <ListRow
       title={getPlaceName(place, t)}
       subtitle={address}
-      leading={<CategoryIcon kind={`place:${place.category}`} />}
+      leading={
+        place.category === 'attraction' ? (
+          <PlacePicture place={place} style={styles.picture} />
+        ) : (
+          <CategoryIcon kind={`place:${place.category}`} />
+        )
+      }
       value={priceText ?? distanceText}
       secondaryValue={priceText && distanceText}
       onPress={() => onPress(place.id)}
@@ -60,6 +67,7 @@ export const PlaceRow = memo(function PlaceRow({
 });
 
 const styles = StyleSheet.create({
+  picture: { width: 60, height: 60 },
   attributes: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,7 +3,15 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Chip, ChipRow, ListRow, useAsyncAction, useConfirm } from '../../../ui';
+import {
+  Chip,
+  ChipRow,
+  IconButton,
+  ListRow,
+  useAsyncAction,
+  useConfirm,
+  useTheme,
+} from '../../../ui';
 import { useSearchService } from '../context';
 import { isSameDestination, type Destination } from '../destination/destination';
 import { openDestination } from '../place-routes';
@@ -17,6 +25,27 @@ function formatAddress({ name, missingHouseNumber, area }: Destination): string 
 }
 
 /** Opens Home or Work, or asks for its address. */
+function openFavorite(kind: FavoriteKind, favorite: Destination | null): void {
+  if (favorite) openDestination(favorite);
+  else router.push({ pathname: '/search', params: { saveAs: kind } });
+}
+
+export function FavoriteButtons() {
+  const { t } = useTranslation('places');
+  const { colors } = useTheme();
+  const state = useStore(useSearchService().store);
+  return favoriteKindSchema.options.map((kind) => (
+    <IconButton
+      key={kind}
+      icon={FAVORITE_ICONS[kind]}
+      label={t(`favorites.${kind}.name`)}
+      color={state[kind] ? 'primary' : 'textMuted'}
+      onPress={() => openFavorite(kind, state[kind])}
+      style={{ backgroundColor: state[kind] ? colors.primarySurface : colors.surface }}
+    />
+  ));
+}
+
 export function FavoriteRows() {
   const { t } = useTranslation('places');
   const state = useStore(useSearchService().store);
@@ -28,11 +57,7 @@ export function FavoriteRows() {
         icon={FAVORITE_ICONS[kind]}
         title={t(`favorites.${kind}.name`)}
         subtitle={favorite ? formatAddress(favorite) : t('favorites.unset')}
-        onPress={() =>
-          favorite
-            ? openDestination(favorite)
-            : router.push({ pathname: '/search', params: { saveAs: kind } })
-        }
+        onPress={() => openFavorite(kind, favorite)}
       />
     );
   });

@@ -4,30 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import {
   createThemedStyles,
-  getFloatingStyle,
   Icon,
+  ignoreRepeatedTaps,
   RADIUS,
   SPACING,
   Text,
   TOUCH_TARGET,
 } from '../../../ui';
 
-/** Looks like a search field and opens the search screen. */
-export function SearchButton({ isFloating }: { isFloating?: boolean }) {
+/** Looks like a search field and opens the search screen. A `prompt` makes it the screen's lead. */
+export function SearchButton({ prompt }: { prompt?: string }) {
   const { t } = useTranslation('places');
   const styles = useStyles();
   return (
     <Pressable
       role="button"
-      onPress={() => router.push('/search')}
+      accessibilityHint={prompt && t('search.everywhere')}
+      onPress={ignoreRepeatedTaps(() => router.push('/search'))}
       style={({ pressed }) => [
         styles.button,
-        isFloating && styles.floating,
+        prompt !== undefined && styles.lead,
         pressed && styles.pressed,
       ]}
     >
-      <Icon icon={Search} color="textMuted" size={20} />
-      <Text color="textMuted">{t('search.everywhere')}</Text>
+      <Icon icon={Search} color={prompt ? 'primary' : 'textMuted'} size={prompt ? 24 : 20} />
+      <Text
+        variant={prompt ? 'heading' : 'body'}
+        color={prompt ? 'text' : 'textMuted'}
+        style={styles.label}
+      >
+        {prompt ?? t('search.everywhere')}
+      </Text>
     </Pressable>
   );
 }
@@ -38,10 +45,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: TOUCH_TARGET.regular,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.control,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
-  floating: getFloatingStyle(colors),
+  lead: { minHeight: 52 },
+  label: { flexShrink: 1 },
   pressed: { backgroundColor: colors.pressed },
 }));

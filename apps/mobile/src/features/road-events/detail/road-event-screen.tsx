@@ -3,24 +3,15 @@ import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { useQuery } from '@tanstack/react-query';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { EmptyState, QueryStatus, Screen } from '../../../ui';
-import { useRoadEventService } from '../context';
+import { useLocalRoadEvent } from '../use-local-road-event';
 import { RoadEventDetails } from './road-event-details';
 
 export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
   const { t } = useTranslation('roadEvents');
   const { api } = useRuntime();
-  const roadEvents = useRoadEventService();
-  // The server can merge a pending report into another event while this screen is open.
-  const eventId = useStore(
-    roadEvents.store,
-    ({ eventIdsByReportId }) => eventIdsByReportId.get(requestedId) ?? requestedId,
-  );
-  const localEvent = useStore(roadEvents.store, ({ events }) =>
-    events.find(({ id }) => id === eventId),
-  );
+  const { eventId, event: localEvent } = useLocalRoadEvent(requestedId);
   // The id in a shared link can belong to an ended event, or be newer than the replica.
   const query = useQuery({
     queryKey: ['road-event', eventId],

@@ -3,9 +3,9 @@ import * as shared from '@guide/design/texts/en';
 export const discover = {
   title: 'Discover',
   nearby: 'Nearby',
-  leisure: 'Out and about',
-  eventCount_one: '{{count}} event',
-  eventCount_other: '{{count}} events',
+  events: 'What’s on',
+  sights: 'Worth a visit',
+  showAll: 'See all',
   carParks: {
     cheapest: 'By price',
   },

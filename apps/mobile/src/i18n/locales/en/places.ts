@@ -13,6 +13,15 @@ export const places = {
     cycling: { singular: shared.placeCategories.cycling, plural: 'Cycling' },
   },
   eventKinds: shared.eventKinds,
+  sightTypes: {
+    castle: 'Castle',
+    museum: 'Museum',
+    theatre: 'Theatre',
+    church: 'Place of worship',
+    bath: 'Baths',
+    viewpoint: 'Viewpoint',
+    zoo: 'Zoo',
+  },
   clusters: { places: 'Group of {{count}} places', roadEvents: 'Group of {{count}} road events' },
   sample: 'Sample',
   search: {
@@ -58,6 +67,7 @@ export const places = {
     searchHint: 'Check the spelling, or try fewer words.',
     resetSearch: 'Clear search and filters',
     measuredFromCapital: 'Your position is unknown. Distances are from the centre of Budapest.',
+    nearestFirst: 'Nearest first',
     showMap: 'Show map',
     showList: 'Show list',
     corrected: 'No exact match. These have a similar name.',

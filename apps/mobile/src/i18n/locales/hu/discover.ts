@@ -4,9 +4,9 @@ import type { discover as en } from '../en/discover';
 export const discover: typeof en = {
   title: 'Felfedezés',
   nearby: 'A közelben',
-  leisure: 'Szabadidő',
-  eventCount_one: '{{count}} program',
-  eventCount_other: '{{count}} program',
+  events: 'Programok',
+  sights: 'Érdemes megnézni',
+  showAll: 'Összes',
   carParks: {
     cheapest: 'Ár szerint',
   },

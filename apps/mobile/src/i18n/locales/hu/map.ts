@@ -4,8 +4,11 @@ import type { map as en } from '../en/map';
 export const map: typeof en = {
   label: 'Helyek térképe',
   nearby: 'A közelben',
-  report: 'Bejelentés',
-  park: 'Parkolás',
+  report: 'Jelzés',
+  whereTo: 'Hová mész?',
+  currentZone: 'Parkolás ezen a helyen',
+  park: 'Parkolok',
+  details: 'Részletek',
   driveMode: 'Vezetési mód',
   resumeDrive: 'Vezetés aktív',
   centerOnUser: 'Jelenlegi helyzetem mutatása',

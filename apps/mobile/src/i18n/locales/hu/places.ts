@@ -14,6 +14,15 @@ export const places: typeof en = {
     cycling: { singular: shared.placeCategories.cycling, plural: 'Kerékpározás' },
   },
   eventKinds: shared.eventKinds,
+  sightTypes: {
+    castle: 'Vár, kastély',
+    museum: 'Múzeum',
+    theatre: 'Színház',
+    church: 'Templom',
+    bath: 'Fürdő',
+    viewpoint: 'Kilátó',
+    zoo: 'Állatkert',
+  },
   clusters: {
     places: '{{count}} hely csoportja',
     roadEvents: '{{count}} közúti esemény csoportja',
@@ -62,6 +71,7 @@ export const places: typeof en = {
     searchHint: 'Ellenőrizd, jól írtad-e, vagy próbáld kevesebb szóval.',
     resetSearch: 'Keresés és szűrők törlése',
     measuredFromCapital: 'A helyzeted nem ismert. A távolságokat Budapest központjától mérjük.',
+    nearestFirst: 'Távolság szerint',
     showMap: 'Térképnézet',
     showList: 'Listanézet',
     corrected: 'Nincs pontos találat. Ezeknek hasonló a nevük.',
