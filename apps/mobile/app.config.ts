@@ -12,6 +12,7 @@ const buildSettingsSchema = z.object({
   APPLICATION_ID: z.string().default('com.example.trafficguide'),
   EXPO_PUBLIC_API_URL: z.url({ protocol: /^https?$/ }).default('http://127.0.0.1:3000'),
   APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  SUPPORT_EMAIL: z.email().optional(),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   GOOGLE_SERVICES_FILE: z.string().optional(),
   EAS_PROJECT_ID: z.uuid().optional(),
@@ -106,6 +107,7 @@ export default function createAppConfig({
     extra: {
       apiUrl: settings.EXPO_PUBLIC_API_URL.replace(/\/$/, ''),
       hasGoogleMapsKey: Boolean(settings.GOOGLE_MAPS_API_KEY),
+      supportEmail: settings.SUPPORT_EMAIL,
       eas: { projectId: settings.EAS_PROJECT_ID },
     },
     android: {

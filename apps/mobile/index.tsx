@@ -18,6 +18,7 @@ const datasetAssets: DatasetAssets = {
   publicDatabaseModuleId: require('./assets/dataset/public.db') as number,
   streetFileModuleId: require('./assets/dataset/streets.bin') as number,
   addressFileModuleId: require('./assets/dataset/addresses.bin') as number,
+  licenseFileModuleId: require('./assets/dataset/licenses.jsonl') as number,
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 

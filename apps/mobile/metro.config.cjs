@@ -1,8 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The street file.
-config.resolver.assetExts.push('bin');
+// The street file and the licences.
+config.resolver.assetExts.push('bin', 'jsonl');
 
 // A module is evaluated at its first use, so a start for a location update alone loads no screen.
 // A module that is needed only for its side effects must be imported without bindings.

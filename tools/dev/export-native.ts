@@ -72,7 +72,7 @@ async function checkExport(platform: Platform): Promise<void> {
     [],
   );
 
-  for (const fileName of ['public.db', 'streets.bin', 'addresses.bin']) {
+  for (const fileName of ['public.db', 'streets.bin', 'addresses.bin', 'licenses.jsonl']) {
     // Metro names each exported asset after the MD5 hash of its content.
     const assetName = hash(
       'md5',

@@ -63,7 +63,13 @@ const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'guide-device-'));
 const reportedErrors: unknown[] = [];
 const productionServices = createExpoPlatformServices(
   { apiUrl: API_URL },
-  { manifest: null, publicDatabaseModuleId: 0, streetFileModuleId: 0, addressFileModuleId: 0 },
+  {
+    manifest: null,
+    publicDatabaseModuleId: 0,
+    streetFileModuleId: 0,
+    addressFileModuleId: 0,
+    licenseFileModuleId: 0,
+  },
 );
 /** Node's own, which jest-expo replaces inside the sandbox. */
 const nodeFetch: typeof fetch = runInThisContext('fetch');

@@ -51,7 +51,10 @@ Object.assign(globalThis.expo.modules, {
   },
   ExpoNetwork: { getNetworkStateAsync: async () => ({ type: 'CELLULAR', isConnected: true }) },
   ExpoNotificationChannelGroupManager: {},
-  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+  ExpoNotificationChannelManager: {
+    getNotificationChannelAsync: async () => null,
+    setNotificationChannelAsync: async () => null,
+  },
   ExpoNotificationCategoriesModule: {
     getNotificationCategoriesAsync: async () => [...categoriesById.values()],
     setNotificationCategoryAsync: async (identifier: string, actions: object[]) =>
@@ -75,6 +78,7 @@ Object.assign(globalThis.expo.modules, {
   ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, removeListeners() {} },
   // The phone is offline, where iOS never answers.
   ExpoPushTokenManager: { getDevicePushTokenAsync: () => new Promise(() => undefined) },
+  ExpoSpeech: { getVoices: async () => [{ language: 'en-US' }], stop: async () => undefined },
   ExpoSQLite: { defaultDatabaseDirectory: '/mock/document/SQLite' },
   // The app runs in its own build, never in Expo Go.
   ExpoGo: false,

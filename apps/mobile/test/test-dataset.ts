@@ -75,6 +75,13 @@ export function createTestDataset(
       if (!bundle.streetFile) throw new Error('The test bundle has no streetFile');
       return createBufferSource(bundle.streetFile);
     },
+    readLicenseFile: async () =>
+      JSON.stringify({
+        name: 'test-library',
+        version: '1.0.0',
+        license: 'MIT',
+        text: 'Test terms',
+      }),
     openAddressFile: async () =>
       createBufferSource(bundle.addressFile ?? encodeAddressFile([], [])),
   };

@@ -31,6 +31,7 @@ const manifest = await writeBundle({ ...options, allowSample: true });
 it('writes a snapshot from which the first sync is empty', async () => {
   expect(await readdir(outputDirectory)).toEqual([
     'addresses.bin',
+    'licenses.jsonl',
     'manifest.json',
     'public.db',
     'streets.bin',

@@ -25,6 +25,7 @@ import {
   withDatabase,
   type Database,
 } from '@guide/server/data';
+import { listAppLicenses } from './list-app-licenses';
 
 const APP_BUNDLE_DIRECTORY = fileURLToPath(
   new URL('../../../apps/mobile/assets/dataset', import.meta.url),
@@ -34,6 +35,7 @@ const BUNDLE_FILE_NAMES = {
   streets: 'streets.bin',
   addresses: 'addresses.bin',
   database: 'public.db',
+  licenses: 'licenses.jsonl',
 };
 
 interface BundleOptions {
@@ -110,6 +112,8 @@ export async function writeBundle({
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.streets), streetFile);
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.addresses), addressFile);
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.manifest), JSON.stringify(manifest));
+      const licenseLines = listAppLicenses().map((license) => JSON.stringify(license));
+      await writeFile(path.join(directory, BUNDLE_FILE_NAMES.licenses), licenseLines.join('\n'));
     });
     return manifest;
   }

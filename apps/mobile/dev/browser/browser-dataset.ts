@@ -28,5 +28,6 @@ export function createBrowserDataset(): BundledDataset {
     },
     openStreetFile: async () => createBufferSource(await fetchDatasetBytes('streets.bin')),
     openAddressFile: async () => createBufferSource(await fetchDatasetBytes('addresses.bin')),
+    readLicenseFile: async () => (await fetchPublicFile('dataset/licenses.jsonl')).text(),
   };
 }

@@ -59,6 +59,7 @@ export function createBrowserSimulator(
     audio: services.audio.store,
     clock: services.clock.store,
     device: services.device.store,
+    diagnostics: services.diagnostics.store,
     links: services.links.store,
     location: services.location.store,
     network: network.store,

@@ -33,6 +33,10 @@ export async function startBrowserApp(): Promise<void> {
     reportError: (error) => window.reportError(error),
     databases: createExpoDatabaseDriver(),
     dataset: createBrowserDataset(),
+    diagnostics: {
+      ...simulator.services.diagnostics,
+      isCameraBlocked: async () => getCameraPermission() === 'denied',
+    },
     documents: createBrowserDocumentExchange(),
     imageScanner: createBrowserImageScanner(),
     photos: {

@@ -3,6 +3,7 @@ import type { LocationFix } from '@guide/core/geo';
 import { SECOND_MS, type Clock } from '@guide/core/time';
 import { createFakeAlertPlayer } from './fake-alert-player';
 import { createFakeClock } from './fake-clock';
+import { createFakeDeviceDiagnostics } from './fake-device-diagnostics';
 import { createFakeDeviceState } from './fake-device-state';
 import { createFakeDocumentExchange } from './fake-document-exchange';
 import { createFakeImageScanner } from './fake-image-scanner';
@@ -46,9 +47,14 @@ export function createSimulatedDevice({
     device,
     fetch: network.fetch,
     createUuid: () => crypto.randomUUID(),
-    application: { version: '1.1.0', storeUrl: 'https://store.example.com/traffic-guide' },
+    application: {
+      version: '1.1.0',
+      storeUrl: 'https://store.example.com/traffic-guide',
+      supportEmail: 'support@example.com',
+    },
     audio: createFakeAlertPlayer(clock),
     cipher: createWebCipher(),
+    diagnostics: createFakeDeviceDiagnostics(),
     documents: createFakeDocumentExchange(),
     imageScanner: createFakeImageScanner(),
     haptics: createFakeHaptics(),

@@ -13,6 +13,7 @@ import { createExpoDatabaseDriver } from './database/expo-database-driver';
 import { createExpoBundledDataset, type DatasetAssets } from './dataset/expo-bundled-dataset';
 import { createExpoMapStorage } from './dataset/expo-map-storage';
 import { createExpoDeviceState } from './device/expo-device-state';
+import { createExpoDeviceDiagnostics } from './diagnostics/expo-device-diagnostics';
 import { createExpoDocumentExchange } from './documents/expo-document-exchange';
 import { startExpoErrorReporter } from './errors/expo-error-reporter';
 import { createExpoHaptics } from './haptics/expo-haptics';
@@ -57,6 +58,7 @@ export function createExpoPlatformServices(
     cipher: createExpoCipher(),
     databases: createExpoDatabaseDriver(),
     dataset: createExpoBundledDataset(datasetAssets),
+    diagnostics: createExpoDeviceDiagnostics(),
     documents: createExpoDocumentExchange(),
     imageScanner: createExpoImageScanner(deleteCacheDirectory),
     haptics: createExpoHaptics(reportError),

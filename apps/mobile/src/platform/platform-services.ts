@@ -7,6 +7,7 @@ import type { Cipher } from './cipher/cipher';
 import type { BundledDataset } from './dataset/bundled-dataset';
 import type { MapStorage } from './dataset/map-storage';
 import type { DeviceState } from './device/device-state';
+import type { DeviceDiagnostics } from './diagnostics/device-diagnostics';
 import type { DocumentExchange } from './documents/document-exchange';
 import type { Haptics } from './haptics/haptics';
 import type { LinkOpener } from './links/link-opener';
@@ -35,6 +36,7 @@ export interface PlatformServices {
   databases: DatabaseDriver;
   dataset: BundledDataset;
   device: DeviceState;
+  diagnostics: DeviceDiagnostics;
   documents: DocumentExchange;
   imageScanner: ImageScanner;
   haptics: Haptics;

@@ -60,6 +60,9 @@ export function createRouteCases({
     '/discover': [['1 offer']],
     '/drive': [['End drive mode']],
     '/end-drive': [['Drive mode has ended']],
+    '/help': [['Send feedback']],
+    '/help/licenses': [['test-library']],
+    '/help/self-check': [['Location access']],
     '/notification-preferences': [
       ['Road alerts'],
       ['You hear about new promotions', { firstSection: 'promotions' }],

@@ -3,6 +3,7 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Bell from 'lucide-react-native/icons/bell';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import CarFront from 'lucide-react-native/icons/car-front';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Navigation from 'lucide-react-native/icons/navigation';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -23,6 +24,7 @@ export function AccountScreen({ mapRow }: { mapRow: ReactNode }) {
     'account',
     'business',
     'common',
+    'help',
     'notifications',
     'submissions',
     'trip',
@@ -62,6 +64,12 @@ export function AccountScreen({ mapRow }: { mapRow: ReactNode }) {
         icon={Bell}
         title={t('notifications:title')}
         onPress={() => router.push('/notification-preferences')}
+      />
+      <ListRow
+        icon={CircleQuestionMark}
+        title={t('help:title')}
+        subtitle={t('help:summary')}
+        onPress={() => router.push('/help')}
       />
 
       <SectionHeading title={t('sections.community')} />

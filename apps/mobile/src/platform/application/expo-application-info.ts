@@ -7,5 +7,6 @@ export function readExpoApplicationInfo(): ApplicationInfo {
   return {
     version: config?.version ?? '0',
     storeUrl: Platform.OS === 'ios' ? config?.ios?.appStoreUrl : config?.android?.playStoreUrl,
+    supportEmail: config?.extra?.supportEmail as string | undefined,
   };
 }

@@ -8,4 +8,6 @@ export interface BundledDataset {
   installPublicDatabase(databaseName: string): Promise<void>;
   openStreetFile(): Promise<ByteSource>;
   openAddressFile(): Promise<ByteSource>;
+  /** One `PackageLicense` per line, as JSON. */
+  readLicenseFile(): Promise<string>;
 }

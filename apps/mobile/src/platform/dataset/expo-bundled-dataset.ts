@@ -14,6 +14,7 @@ export interface DatasetAssets {
   publicDatabaseModuleId: number;
   streetFileModuleId: number;
   addressFileModuleId: number;
+  licenseFileModuleId: number;
 }
 
 /** Android's packaged assets are not files, so expo-asset first copies them to the cache. */
@@ -45,5 +46,6 @@ export function createExpoBundledDataset(assets: DatasetAssets): BundledDataset 
     },
     openStreetFile: () => openAsset(assets.streetFileModuleId),
     openAddressFile: () => openAsset(assets.addressFileModuleId),
+    readLicenseFile: async () => (await extractAsset(assets.licenseFileModuleId)).text(),
   };
 }

@@ -21,3 +21,13 @@ export const bundleManifestSchema = datasetMetadataSchema.extend({
   isPublishable: z.boolean().optional(),
 });
 export type BundleManifest = z.infer<typeof bundleManifestSchema>;
+
+/** One line of the bundle's `licenses.jsonl`. */
+export interface PackageLicense {
+  name: string;
+  version: string;
+  /** An SPDX expression. */
+  license?: string;
+  /** The package's licence and notice files, one paragraph per line. Empty if it has none. */
+  text: string;
+}

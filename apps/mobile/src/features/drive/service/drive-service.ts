@@ -11,6 +11,7 @@ import { POLL_INTERVAL_MS } from '../../../sync/sync-scheduler';
 import type { PreferenceService } from '../../notification-preferences/runtime';
 import type { RoadEventService } from '../../road-events/runtime';
 import { createAnnouncer } from './announcer';
+import { openBackgroundMonitor } from './background-monitor';
 import { driveSettingsSchema } from './drive-settings';
 import { createFixClock } from './fix-clock';
 import { createFixWatchdog } from './fix-watchdog';
@@ -76,6 +77,7 @@ export async function createDriveService(
   );
   const notices = createNoticePresenter(context, announcer);
   const idleMonitor = await openIdleMonitor(context);
+  const backgroundMonitor = await openBackgroundMonitor(context);
   const fixClock = createFixClock(context);
   const watchdog = createFixWatchdog(context);
   const permissionMonitor = createPermissionMonitor(context, () =>
@@ -122,6 +124,7 @@ export async function createDriveService(
     store.setState({ ...STOPPED_STATE, timedOutAtMs });
     await Promise.all([
       turnLearning.endTrip(),
+      backgroundMonitor.endDrive(),
       notices.dismissNotices(),
       permissionMonitor.stopMonitoring(),
       watchdog.cancelWarning(),
@@ -208,6 +211,7 @@ export async function createDriveService(
     store,
     settings,
     speechStore: speaker.store,
+    backgroundStore: backgroundMonitor.store,
     noticeStore: notices.store,
     dismissNotices: notices.dismissNotices,
     eraseTurnHistory: turnLearning.eraseHistory,
@@ -250,6 +254,7 @@ export async function createDriveService(
       currentSession.events = events;
       const update = engine.processFixes(fixes);
       if (!update) return;
+      backgroundMonitor.observeFix(newestFix);
       idleMonitor.observeRoad(update.state);
       publishUpdate(update, currentSession.detectOverspeed(update.state));
       await watchdog.postponeWarning();

@@ -47,10 +47,10 @@ export function Scene({ minHeight, children }: { minHeight: number; children: Re
         preserveAspectRatio="xMidYMax slice"
         style={StyleSheet.absoluteFill}
       >
-        <Circle cx={296} cy={-232} r={20} fill={isNight ? colors.text : OBJECT_COLORS.yellow} />
-        {isNight && <Circle cx={286} cy={-239} r={18} fill={colors.primarySurface} />}
+        <Circle cx={296} cy={-202} r={20} fill={isNight ? colors.text : OBJECT_COLORS.yellow} />
+        {isNight && <Circle cx={286} cy={-209} r={18} fill={colors.primarySurface} />}
         <Path
-          d="M40-196a11 11 0 0 1 2-22a19 19 0 0 1 36-4a13 13 0 0 1 6 26ZM176-262a8 8 0 0 1 2-16a14 14 0 0 1 26-3a10 10 0 0 1 4 19Z"
+          d="M32-180a11 11 0 0 1 2-22a19 19 0 0 1 36-4a13 13 0 0 1 6 26ZM160-252a8 8 0 0 1 2-16a14 14 0 0 1 26-3a10 10 0 0 1 4 19Z"
           fill={OBJECT_COLORS.white}
           opacity={isNight ? 0.1 : 0.9}
         />

@@ -49,13 +49,15 @@ export function StepLayout({ stepName, illustration, mainAction, children }: Ste
       </View>
       <FormScrollView>
         {illustration}
-        <Section style={styles.introduction}>
-          <Text role="heading" variant="title">
-            {t(`${stepName}.title`)}
-          </Text>
-          <Text color="textMuted">{t(`${stepName}.message`)}</Text>
-        </Section>
-        {children}
+        <View style={styles.content}>
+          <Section style={styles.introduction}>
+            <Text role="heading" variant="title">
+              {t(`${stepName}.title`)}
+            </Text>
+            <Text color="textMuted">{t(`${stepName}.message`)}</Text>
+          </Section>
+          {children}
+        </View>
       </FormScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
         <View
@@ -85,6 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primarySurface,
   },
   appName: { flex: 1 },
+  content: { flexGrow: 0.5, justifyContent: 'center' },
   introduction: { gap: SPACING.sm, paddingTop: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   progress: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm, padding: SPACING.xs },

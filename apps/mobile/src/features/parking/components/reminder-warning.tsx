@@ -14,11 +14,9 @@ export function ReminderWarning({ hasPrompted = false }: { hasPrompted?: boolean
   const { hasOpenedAlarmSettings } = useStore(parking.preferences.store);
   // After one rejection Android can prompt again, so the permission is still undetermined.
   const isBlocked = hasPrompted ? notifications !== 'granted' : notifications === 'denied';
-  const openSettingsAction = useAsyncAction(async () => {
-    if (isBlocked) return platform.links.openAppSettings();
-    await platform.notifications.openExactAlarmSettings();
-    await parking.preferences.updateState({ hasOpenedAlarmSettings: true });
-  });
+  const openSettingsAction = useAsyncAction(() =>
+    isBlocked ? platform.links.openAppSettings() : parking.openAlarmSettings(),
+  );
 
   const canBeLate =
     exactAlarms === 'denied' || (exactAlarms === 'unknown' && !hasOpenedAlarmSettings);

@@ -65,6 +65,10 @@ export async function createParkingService(context: RuntimeContext) {
     zones,
     remoteSessionStore: remoteSessions.store,
     permissionStore: permissions.store,
+    openAlarmSettings: async (): Promise<void> => {
+      await platform.notifications.openExactAlarmSettings();
+      await preferences.updateState({ hasOpenedAlarmSettings: true });
+    },
     listSessions: () => repository.listSessions(),
     listHistory: repository.listHistory,
     synchronizeHistory: repository.synchronizeHistory,

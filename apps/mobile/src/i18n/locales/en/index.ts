@@ -4,6 +4,7 @@ export { club } from './club';
 export { common } from './common';
 export { discover } from './discover';
 export { drive } from './drive';
+export { help } from './help';
 export { map } from './map';
 export { mapUpdate } from './map-update';
 export { notifications } from './notifications';

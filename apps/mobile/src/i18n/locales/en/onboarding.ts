@@ -7,7 +7,7 @@ export const onboarding = {
   finish: 'Let’s go',
   progress: 'Step {{stepNumber}} of {{stepCount}}',
   welcome: {
-    title: 'Hear it before the camera',
+    title: 'Know what’s ahead',
     message: 'Speed cameras, accidents and parking, all over Hungary.',
     noAds: 'No ads, and no account needed',
     offline: 'Works offline',

@@ -20,7 +20,7 @@ export const onboarding: typeof en = {
     message:
       'Csak vezetési módban figyelmeztetünk. Ha bekapcsolod, a Waze vagy a Google Térkép mellett is szólunk, akár lezárt képernyővel is.',
     exampleType: shared.roadEventTypes.speedcam,
-    hint: 'Értesítésben is szólunk, a parkolás lejártáról is.',
+    hint: 'Értesítést is küldünk, például ha lejár a parkolásod.',
   },
   parking: {
     title: 'Parkolj gépelés nélkül',

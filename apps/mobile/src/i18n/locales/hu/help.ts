@@ -1,0 +1,144 @@
+import type { help as en } from '../en/help';
+
+export const help: typeof en = {
+  title: 'Súgó',
+  summary: 'Önellenőrzés, visszajelzés, licencek',
+  questions: {
+    title: 'Gyakori kérdések',
+    alerts: {
+      question: 'Mikor kapok figyelmeztetést?',
+      answer:
+        'Csak vezetési módban. Kapcsold be indulás előtt, utána megnyithatod a Waze-t, vagy lezárhatod a telefont.',
+    },
+    offline: {
+      question: 'Mi működik internet nélkül?',
+      answer:
+        'A telepített traffipaxok jelzése, a keresés, a parkolás és a kártyáid. A friss jelzésekhez internet kell.',
+    },
+    parking: {
+      question: 'Honnan tudom, hogy elindult a parkolás?',
+      answer: 'Csak a válasz-SMS igazolja. Várd meg indításkor és leállításkor is.',
+    },
+  },
+  feedback: {
+    title: 'Írj nekünk',
+    operator: 'Az üzemeltető elérhetőségei',
+    noMailApp: 'Nem nyílt meg a levelező. Ide írhatsz: {{email}}',
+  },
+  licenses: {
+    title: 'Források és licencek',
+    data: 'Adatok',
+    mapData: 'Utcák, címek, helyek és traffipaxok az Open Database License (ODbL) szerint',
+    officialEvents: 'Hivatalos közúti események',
+    software: 'Nyílt forráskódú szoftverek',
+  },
+  selfCheck: {
+    title: 'Önellenőrzés',
+    summary: 'Megszólalnak-e a figyelmeztetések és az emlékeztetők ezen a telefonon?',
+    problems: 'Teendők',
+    tests: 'Próbáld ki',
+    unknown: 'Ezeket neked kell megnézned',
+    passed: 'Rendben',
+    share: 'Eredmény megosztása',
+    shareHint: 'Nincs benne a helyzeted, a rendszámod és a fiókod.',
+  },
+  verdicts: {
+    remedyHint: 'Lent látod, mi a teendő.',
+    alerts: {
+      passed: 'A figyelmeztetések rendben vannak',
+      warning: 'Kimaradhat egy-egy figyelmeztetés',
+      failed: 'A figyelmeztetések nem szólalnak meg',
+      hint: 'Indulás előtt kapcsold be a vezetési módot.',
+    },
+    reminders: {
+      passed: 'A parkolási emlékeztetők rendben vannak',
+      warning: 'A parkolási emlékeztető késhet, vagy néma maradhat',
+      failed: 'A parkolási emlékeztetők nem szólalnak meg',
+      hint: 'Akkor is megjönnek, ha nincs megnyitva az alkalmazás.',
+    },
+  },
+  reminderTest: {
+    action: 'Próbaemlékeztető küldése',
+    hint: 'Most zárd le a telefont. Ha {{seconds}} másodperc múlva nem szól, nézd meg a néma és a Ne zavarjanak módot, és az alkalmazás értesítéseit.',
+    title: 'Próbaemlékeztető',
+    body: 'Így szólunk, mielőtt lejár a parkolásod.',
+  },
+  remedies: {
+    allow: 'Engedélyezés',
+    enable: 'Bekapcsolás',
+    update: 'Frissítés',
+  },
+  checks: {
+    location: 'Helyhozzáférés',
+    gps: 'GPS-jel',
+    voice: 'Hangos figyelmeztetés',
+    eventTypes: 'Figyelmeztetések típusai',
+    banners: 'Figyelmeztetés más alkalmazások fölött',
+    powerSaver: 'Energiatakarékos mód',
+    batteryOptimization: 'Futás a háttérben',
+    background: 'Legutóbbi út a háttérben',
+    streets: 'Offline térkép',
+    events: 'Friss közúti események',
+    notifications: 'Értesítések',
+    doNotDisturb: 'Ne zavarjanak mód',
+    exactAlarms: 'Pontos emlékeztetők',
+    clock: 'A telefon órája',
+    sms: 'SMS-küldés',
+    navigator: 'Navigációs alkalmazás',
+    camera: 'Kamera',
+    storage: 'Szabad tárhely',
+  },
+  findings: {
+    passed: 'Rendben.',
+    unreadable: 'A telefon nem válaszolt. Ha ez így marad, indítsd újra.',
+    locationDisabled: 'Ki van kapcsolva a helymeghatározás. Kapcsold be.',
+    locationDenied: 'Engedélyezd az alkalmazásnak a pontos helyhozzáférést.',
+    locationApproximate:
+      'Az alkalmazás csak a hozzávetőleges helyzetedet kapja meg. Kapcsold be a pontos helyet.',
+    gpsPrecise: 'Pontosság: {{meters}} m.',
+    gpsCoarse: 'A pontosság most csak {{meters}} m. Nézd meg újra a szabad ég alatt.',
+    gpsMissing: 'Még nincs jel. Nézd meg újra a szabad ég alatt, bekapcsolt helyhozzáféréssel.',
+    voiceDisabled: 'Kikapcsoltad, ezért a figyelmeztetések némák.',
+    voiceMissing:
+      'Nincs magyar beszédhang a telefonon. Tölts le egyet a szövegfelolvasó beállításaiban.',
+    typesMuted:
+      'Néhány közúti eseményt kikapcsoltál. Kapcsold vissza, amelyikről hallani szeretnél.',
+    powerSaver: 'Lezárt képernyőnél leállíthatja a GPS-t. Az út idejére kapcsold ki.',
+    batteryOptimized:
+      'A telefon útközben leállíthatja az alkalmazást. Kapcsold ki nála az akkumulátoroptimalizálást.',
+    backgroundUntested:
+      'Vezess pár percet vezetési módban, lezárt képernyővel, aztán nézz vissza ide.',
+    backgroundSteady:
+      'Mért idő: {{duration}}. A GPS legfeljebb {{gapSeconds}} másodpercre maradt ki.',
+    backgroundGap:
+      'A GPS {{gapSeconds}} másodpercre kimaradt. Ha nem alagútban vagy garázsban jártál, oldd fel az alkalmazás akkumulátorkorlátozását.',
+    streetsUnreadable:
+      'Az utcaadatok nem olvashatók, ezért a figyelmeztetések pontatlanabbak. Szabadíts fel tárhelyet, és indítsd újra az alkalmazást.',
+    sampleData:
+      'Ez a változat kitalált mintaadatokat tartalmaz. Telepítsd az alkalmazást az áruházból.',
+    eventsOutdated:
+      'Nem érkeznek friss jelzések. Ellenőrizd az internetkapcsolatot. A telepített traffipaxok előtt így is szólunk.',
+    updateRequired: 'Ez a verzió már nem kap meg minden eseményt. Frissítsd az alkalmazást.',
+    notificationsUndetermined: 'Engedélyezd az értesítéseket.',
+    notificationsDenied: 'Engedélyezd az értesítéseket az alkalmazás beállításaiban.',
+    remindersMuted: 'A parkolási emlékeztetők rejtettek vagy némák. Kapcsold be őket hanggal.',
+    bannersMuted:
+      'A navigáció fölött nem jelenik meg a figyelmeztetés, és arról sem értesülsz, ha szünetel. Kapcsold be az alkalmazás értesítéseit.',
+    doNotDisturb:
+      'Be van kapcsolva, és elnémíthatja az emlékeztetőket. Kapcsold ki, vagy vedd fel az alkalmazást a kivételek közé.',
+    focusUnknown:
+      'A Fókusz módot az alkalmazás nem látja. Engedélyezd az időérzékeny értesítéseit.',
+    alarmsDenied:
+      'Engedélyezd az alkalmazásnak az „Ébresztések és emlékeztetők” használatát, különben az emlékeztető késhet.',
+    alarmsUnknown:
+      'Ezt a beállítást az alkalmazás nem látja. Nézd meg, be van-e kapcsolva az „Ébresztések és emlékeztetők”.',
+    clockWrong:
+      'Nem jár pontosan, így a parkolási idők is elcsúsznak. Kapcsold be az automatikus dátumot és időt.',
+    smsUnavailable:
+      'Ez a készülék nem tud SMS-t küldeni. Ellenőrizd a SIM-kártyát, vagy fizess a parkolóautomatánál.',
+    navigatorMissing:
+      'Nincs a telefonon. Az útvonaltervezéshez telepítsd a Waze-t vagy a Google Térképet.',
+    cameraBlocked: 'A kártyák beolvasásához engedélyezd a kamerát.',
+    storageLow: 'Majdnem megtelt a telefon, ezért a mentés meghiúsulhat. Szabadíts fel tárhelyet.',
+  },
+};
