@@ -6,7 +6,7 @@ import {
 import { convertCapacity } from '@guide/core/text-values';
 import { formatTimestamp } from '@guide/core/time';
 import { Alert, Checkbox, Group, SimpleGrid, Stack } from '@mantine/core';
-import { lazy, Suspense, useState } from 'react';
+import { lazy, Suspense, useRef } from 'react';
 import { useController, useFormContext, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../../ui';
@@ -37,13 +37,15 @@ function EventFields({ control }: FieldsProps) {
   const { t } = useTranslation('backOffice');
   const { getValues, setValue } = useFormContext<PlaceContent>();
   // Read on focus, because the start is incomplete while it is being typed.
-  const [durationMs, setDurationMs] = useState(NaN);
-  const readDuration = () =>
-    setDurationMs(
-      Date.parse(getValues('event.endAt') ?? '') - Date.parse(getValues('event.startAt') ?? ''),
-    );
+  const durationMsRef = useRef(NaN);
+
+  function readDuration(): void {
+    const { startAt = '', endAt = '' } = getValues('event') ?? {};
+    durationMsRef.current = Date.parse(endAt) - Date.parse(startAt);
+  }
 
   function moveEnd(startAt: string): void {
+    const durationMs = durationMsRef.current;
     if (durationMs > 0)
       setValue('event.endAt', formatTimestamp(Date.parse(startAt) + durationMs), {
         shouldDirty: true,
