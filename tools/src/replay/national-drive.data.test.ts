@@ -61,8 +61,8 @@ it.each([
     language: 'en',
     seed: 1,
     expectedTexts: [
-      'Speed camera in 800 metres on the M1. Speed limit 100.',
-      'Speed camera in 800 metres on the M1. Speed limit 100.',
+      'Speed camera in 800 metres on the M1 and M7. Speed limit 100.',
+      'Speed camera in 800 metres on the M1 and M7. Speed limit 100.',
       'Speed camera in 800 metres on the M7. Speed limit 130.',
     ],
   },
@@ -70,8 +70,8 @@ it.each([
     language: 'hu',
     seed: 2,
     expectedTexts: [
-      'Traffipax 800 méter múlva az M1-esen. A sebességhatár 100!',
-      'Traffipax 800 méter múlva az M1-esen. A sebességhatár 100!',
+      'Traffipax 800 méter múlva az M1-es és M7-es közös szakaszán. A sebességhatár 100!',
+      'Traffipax 800 méter múlva az M1-es és M7-es közös szakaszán. A sebességhatár 100!',
       'Traffipax 800 méter múlva az M7-esen. A sebességhatár 130!',
     ],
   },

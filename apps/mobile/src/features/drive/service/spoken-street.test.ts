@@ -21,7 +21,10 @@ test.each([
   ['M0', ' az M nulláson'],
   ['M3', ' az M3-ason'],
   ['M5', ' az M5-ösön'],
-  ['M1, M7', ' az M1-esen'],
+  ['M1, M7', ' az M1-es és M7-es közös szakaszán'],
+  ['M0;M31', ' az M nullás és M31-es közös szakaszán'],
+  ['6, 56, 63', ' a 6-os és 56-os közös szakaszán'],
+  ['7, 71101', ' a 7-es úton'],
   ['M70', ' az M70-esen'],
   ['1', ' az 1-es úton'],
   ['6', ' a 6-os úton'],
@@ -39,6 +42,8 @@ test.each([
   ['Fő u.', ', Fő utca'],
   ['M7', ' on the M7'],
   ['8', ' on road 8'],
+  ['M1, M7', ' on the M1 and M7'],
+  ['6, 56', ' on roads 6 and 56'],
 ])('says "%s" in English as "%s"', (streetName, expected) => {
   expect(formatSpokenStreet(streetName, 'en')).toBe(expected);
 });

@@ -2,6 +2,8 @@ import { getHungarianArticle, getHungarianNumberSuffix } from '@guide/core/forma
 import type { Language } from '@guide/core/text';
 
 const ROAD_NUMBER_PATTERN = /^([A-Z]{0,2})(\d+)$/;
+/** The first two of the roads that share a carriageway, such as `M1, M7`. */
+const CONCURRENT_ROADS_PATTERN = /^([A-Z]{0,2}\d{1,4})[,;] ?([A-Z]{0,2}\d{1,4})(?:[,;]|$)/;
 /** Excludes the five-digit numbers of access roads, which lengthen the announcement. */
 const MAX_ROAD_NUMBER_LENGTH = 4;
 
@@ -61,13 +63,16 @@ const LOCATIVE_BY_ENDING = Object.entries({
  * and for a road number longer than `MAX_ROAD_NUMBER_LENGTH`.
  */
 export function formatSpokenStreet(streetName: string, language: Language): string {
-  // Drops a second name, a second number and a remark in parentheses.
+  const [, firstNumber, secondNumber] = CONCURRENT_ROADS_PATTERN.exec(streetName) ?? [];
+  if (firstNumber && secondNumber) return formatConcurrentRoads(firstNumber, secondNumber, language);
+
+  // Drops a second name, an access road's number and a remark in parentheses.
   const name = expandAbbreviations(streetName.replace(/([,;(]|\/ ?[^\d\s]{2}).*/, ''));
   const [, prefix = '', digits] = ROAD_NUMBER_PATTERN.exec(name) ?? [];
   if (name === '' || (digits && digits.length > MAX_ROAD_NUMBER_LENGTH)) return '';
   if (language === 'en') return digits ? ` on ${prefix ? 'the' : 'road'} ${name}` : `, ${name}`;
 
-  const locative = digits ? inflectRoadNumber(prefix, Number(digits)) : inflectName(name);
+  const locative = digits ? inflectRoadNumber(name) : inflectName(name);
   if (!locative) return `, ${name}`;
   return ` ${getHungarianArticle(name)} ${locative}`;
 }
@@ -86,10 +91,27 @@ function inflectName(name: string): string | undefined {
   return ending && `${name.slice(0, -ending.length)}${locative}`;
 }
 
-function inflectRoadNumber(prefix: string, roadNumber: number): string {
+function hasLetterPrefix(roadNumber: string): boolean {
+  return /^\D/.test(roadNumber);
+}
+
+/** `M7-es`, `6-os`, `M nullás` */
+function formatRoadAdjective(roadNumber: string): string {
+  const [, prefix = '', digits] = ROAD_NUMBER_PATTERN.exec(roadNumber) ?? [];
   // The suffix lengthens the last vowel of "nulla", which a digit cannot show.
-  if (roadNumber === 0) return `${prefix} nulláson`.trim();
-  const suffix = getHungarianNumberSuffix(roadNumber);
-  if (!prefix) return `${roadNumber}-${suffix} úton`;
-  return `${prefix}${roadNumber}-${suffix}${{ es: 'en', ös: 'ön' }[suffix] ?? 'on'}`;
+  if (digits === '0') return `${prefix} nullás`.trim();
+  return `${roadNumber}-${getHungarianNumberSuffix(Number(digits))}`;
+}
+
+function inflectRoadNumber(roadNumber: string): string {
+  const adjective = formatRoadAdjective(roadNumber);
+  if (!hasLetterPrefix(roadNumber)) return `${adjective} úton`;
+  return adjective + ({ es: 'en', ös: 'ön' }[adjective.slice(-2)] ?? 'on');
+}
+
+/** Names both, since a driver who follows one of the roads would ignore an alert for the other. */
+function formatConcurrentRoads(first: string, second: string, language: Language): string {
+  if (language === 'en') return ` on ${hasLetterPrefix(first) ? 'the' : 'roads'} ${first} and ${second}`;
+  const adjectives = [first, second].map(formatRoadAdjective).join(' és ');
+  return ` ${getHungarianArticle(first)} ${adjectives} közös szakaszán`;
 }
