@@ -229,7 +229,7 @@ describe('on the production services', () => {
   test('every other route renders for an offline guest', async () => {
     const routePaths = routeContext
       .keys()
-      .filter((fileName) => !/\(tabs\)|_layout/.test(fileName))
+      .filter((fileName) => !/\(tabs\)|_layout|native-intent/.test(fileName))
       .map((fileName) => fileName.replace(/^\.|(\/index)?\.tsx$/g, ''))
       .map((pattern) => pattern.replace('[category]', 'pharmacy').replace('[id]', PLACE.id));
     await renderApp();
@@ -313,7 +313,7 @@ describe('on the production services', () => {
     test('every route has a case in route-cases.ts', () => {
       const routePatterns = routeContext
         .keys()
-        .filter((fileName) => !fileName.includes('_layout'))
+        .filter((fileName) => !/_layout|native-intent/.test(fileName))
         .map((fileName) => fileName.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
       expect(Object.keys(createRouteCases(records)).sort()).toEqual(routePatterns.sort());
     });

@@ -1,0 +1,1 @@
+export { resolveIncomingLink as redirectSystemPath } from '../platform/links/expo-incoming-link';
