@@ -1,7 +1,9 @@
 import { accountRoutes } from '@guide/core/contracts/accounts';
 import { memberRoutes } from '@guide/core/contracts/members';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
+import { getFormatter } from '@guide/core/format';
 import { getDistanceMeters, getHeadingDifferenceDegrees, offsetCoordinates } from '@guide/core/geo';
+import { DAY_MS } from '@guide/core/time';
 import { createRoadEventClient } from '@guide/server/test';
 import { createStraightDrive, startDriveMode } from '../drive/drive-page';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
@@ -134,6 +136,37 @@ test('a draft persists after its session is revoked, and its pending pin opens t
 
   await expect(page.getByText('The first report')).toBeVisible();
   await expect(page.getByText('Your vote: Still there')).toBeVisible();
+});
+
+test('a wrong device clock neither limits the end of a report nor lists it as ended', async ({
+  app,
+  page,
+  server,
+}) => {
+  // Unlike a phone, a browser hides the Date header of another origin.
+  await page.route(`${server.url}/api/**`, async (route) => {
+    const response = await route.fetch();
+    const headers = { ...response.headers(), 'access-control-expose-headers': 'date' };
+    await route.fulfill({ response, headers });
+  });
+  await app.launch('/report', {
+    position: POSITIONS.outsideZones,
+    clock: { offsetMs: 3 * DAY_MS },
+  });
+  await app.signIn('driver@example.com');
+  const today = getFormatter('en').formatDate(server.clock.getTimeMs());
+
+  await page.getByRole('radio', { name: 'Road closure' }).click();
+  await page.getByRole('button', { name: 'Closed until' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('button', { name: 'Closed until' })).toContainText(today);
+
+  await page.getByRole('radio', { name: 'Accident' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Thank you for your report.')).toBeVisible();
+  await app.launch('/submissions');
+  await expect(page.getByText('Active', { exact: true })).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a rejected report is shown with its cause', async ({ app, page, server }) => {

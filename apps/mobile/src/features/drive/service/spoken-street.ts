@@ -64,7 +64,8 @@ const LOCATIVE_BY_ENDING = Object.entries({
  */
 export function formatSpokenStreet(streetName: string, language: Language): string {
   const [, firstNumber, secondNumber] = CONCURRENT_ROADS_PATTERN.exec(streetName) ?? [];
-  if (firstNumber && secondNumber) return formatConcurrentRoads(firstNumber, secondNumber, language);
+  if (firstNumber && secondNumber)
+    return formatConcurrentRoads(firstNumber, secondNumber, language);
 
   // Drops a second name, an access road's number and a remark in parentheses.
   const name = expandAbbreviations(streetName.replace(/([,;(]|\/ ?[^\d\s]{2}).*/, ''));
@@ -111,7 +112,8 @@ function inflectRoadNumber(roadNumber: string): string {
 
 /** Names both, since a driver who follows one of the roads would ignore an alert for the other. */
 function formatConcurrentRoads(first: string, second: string, language: Language): string {
-  if (language === 'en') return ` on ${hasLetterPrefix(first) ? 'the' : 'roads'} ${first} and ${second}`;
+  if (language === 'en')
+    return ` on ${hasLetterPrefix(first) ? 'the' : 'roads'} ${first} and ${second}`;
   const adjectives = [first, second].map(formatRoadAdjective).join(' és ');
   return ` ${getHungarianArticle(first)} ${adjectives} közös szakaszán`;
 }

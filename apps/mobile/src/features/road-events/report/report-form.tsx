@@ -37,9 +37,9 @@ interface ReportFormProps {
 
 export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
   const { t } = useTranslation('roadEvents');
-  const { platform } = useRuntime();
+  const { referenceClock } = useRuntime();
   const submitAction = useReportSubmission(onSubmitted);
-  const timeMs = platform.clock.getTimeMs();
+  const timeMs = referenceClock.getTimeMs();
   const traits = draft.type && ROAD_EVENT_TRAITS[draft.type];
   const hasSide = draft.side !== 'both';
   const heading = getSideHeading(

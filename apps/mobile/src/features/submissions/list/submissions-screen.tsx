@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
-import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { EmptyState, QueryStatus, Screen, SectionHeading } from '../../../ui';
 import { MemberGate } from '../../account';
-import type { OwnReport } from '../../road-events';
+import { useRoadEventTime, type OwnReport } from '../../road-events';
 import type { OwnSubmission } from '../own-submission';
 import { AddPlaceButton } from '../proposal/add-place-button';
 import { useOwnSubmissions } from '../use-own-submissions';
@@ -40,7 +39,7 @@ export function SubmissionsScreen() {
 
 function MemberSubmissions() {
   const { t } = useTranslation('submissions');
-  const timeMs = useCurrentTimeMs();
+  const { timeMs } = useRoadEventTime();
   const { submissions, query } = useOwnSubmissions();
   const { reports, query: reportQuery } = useOwnReports();
   const { sheet, openSheet } = useSubmissionSheet(submissions);

@@ -27,7 +27,7 @@ export function DateTimeField({
   ...options
 }: DateTimeFieldProps) {
   const { t } = useTranslation();
-  const { clock } = useRuntime().platform;
+  const { referenceClock } = useRuntime();
   const { formatDate, formatDateTime } = useFormatter();
   const fieldStyles = useFieldStyles();
   const [isOpen, setIsOpen] = useState(false);
@@ -35,7 +35,7 @@ export function DateTimeField({
   const valueText = valueMs === null ? t('dateTime.choose') : formatValue(valueMs);
 
   function getDefaultMs(): number {
-    const earliestMs = Math.max(clock.getTimeMs(), options.minMs ?? -Infinity);
+    const earliestMs = Math.max(referenceClock.getTimeMs(), options.minMs ?? -Infinity);
     return Math.ceil(earliestMs / MINUTE_MS) * MINUTE_MS;
   }
 
