@@ -44,6 +44,17 @@ const TEXTS = {
   },
 };
 
+/** Android's. On iOS the app publishes them itself, from `trip:shortcuts`. */
+const SHORTCUTS = [
+  { route: 'start-drive', en: 'Start drive', hu: 'Vezetés indítása' },
+  { route: 'end-drive', en: 'End drive', hu: 'Vezetés vége' },
+  { route: 'parking', en: 'Parking', hu: 'Parkolás' },
+  { route: 'cards', en: 'Cards', hu: 'Kártyák' },
+].map((shortcut) => ({
+  ...shortcut,
+  resourceName: `shortcut_${shortcut.route.replace('-', '_')}`,
+}));
+
 function readBuildSettings(): BuildSettings {
   const { data, error } = buildSettingsSchema.safeParse(process.env);
   if (error) throw new Error(`Invalid build settings:\n${z.prettifyError(error)}`);
@@ -70,9 +81,11 @@ function assertStoreRequirements(settings: BuildSettings, projectRoot: string): 
   }
 }
 
-function createLocale({ name, location, camera, photos, motion }: typeof TEXTS.en) {
+function createLocale(language: keyof typeof TEXTS) {
+  const { name, location, camera, photos, motion } = TEXTS[language];
+  const shortcutTitles = SHORTCUTS.map((shortcut) => [shortcut.resourceName, shortcut[language]]);
   return {
-    android: { app_name: name },
+    android: { app_name: name, ...Object.fromEntries(shortcutTitles) },
     ios: {
       CFBundleDisplayName: name,
       NSLocationWhenInUseUsageDescription: location,
@@ -103,7 +116,7 @@ export default function createAppConfig({
     userInterfaceStyle: 'automatic',
     primaryColor: BRAND_COLOR,
     icon: './assets/icon.png',
-    locales: { en: createLocale(TEXTS.en), hu: createLocale(TEXTS.hu) },
+    locales: { en: createLocale('en'), hu: createLocale('hu') },
     extra: {
       apiUrl: settings.EXPO_PUBLIC_API_URL.replace(/\/$/, ''),
       hasGoogleMapsKey: Boolean(settings.GOOGLE_MAPS_API_KEY),
@@ -187,6 +200,10 @@ export default function createAppConfig({
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_API_KEY }],
+      [
+        './plugins/with-android-shortcuts.cjs',
+        SHORTCUTS.map(({ route, resourceName, en }) => ({ route, resourceName, title: en })),
+      ],
       './plugins/with-backup-rules.cjs',
       './plugins/with-config-changes.cjs',
       './plugins/with-navigator-queries.cjs',

@@ -1,6 +1,9 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { BACKUP_DATABASE_NAME } from './src/features/wallet/service/backup-records';
+import { trip as englishTexts } from './src/i18n/locales/en/trip';
+import { trip as hungarianTexts } from './src/i18n/locales/hu/trip';
 import { NAVIGATOR_LINKS } from './src/platform/links/navigators';
+import { SHORTCUT_IDS, SHORTCUT_PATHS } from './src/platform/shortcuts/shortcut-menu';
 import {
   ANDROID_MAIN_DIRECTORY,
   generateNativeProjects,
@@ -12,8 +15,6 @@ const { readPlist, readText, readXml, runCommand, deleteProjects } = await gener
   GOOGLE_MAPS_API_KEY: 'maps-key',
 });
 afterAll(deleteProjects);
-
-const QUICK_ACTIONS_DIRECTORY = '../../node_modules/expo-quick-actions';
 
 function listNavigatorSchemes(system: 'android' | 'ios'): string[] {
   return Object.values(NAVIGATOR_LINKS[system]).map(({ probeUrl }) => probeUrl.split(':')[0]);
@@ -60,7 +61,7 @@ describe('the iOS project', async () => {
     expect(JSON.parse(stdout).modules).toContainEqual(
       expect.objectContaining({ appDelegateSubscribers: ['ExpoQuickActionsAppDelegate'] }),
     );
-    expect(await readText(`${QUICK_ACTIONS_DIRECTORY}/ios/AppDelegate.swift`)).toContain(
+    expect(await readText('../../node_modules/expo-quick-actions/ios/AppDelegate.swift')).toContain(
       'initialAction = shortcutItem',
     );
   });
@@ -130,16 +131,49 @@ describe('the Android project', async () => {
     });
   });
 
-  test("compiles the patched shortcut module, and has the shortcuts' icon", async () => {
-    const project = linkedProjects.find(({ name }) => name === 'expo-quick-actions');
-    expect(project).not.toHaveProperty('publication');
-    expect(
-      await readText(
-        `${QUICK_ACTIONS_DIRECTORY}/android/src/main/java/expo/modules.quickactions/QuickActionsReactActivityLifecycleListener.kt`,
-      ),
-    ).toContain('handleShortcutIntent');
-    expect(application.$['android:icon']).toBe('@mipmap/ic_launcher');
+  test('does not link the shortcut module, which loses a shortcut that recreates the activity', () => {
+    expect(linkedProjects.map(({ name }) => name)).not.toContain('expo-quick-actions');
   });
+
+  test.each(SHORTCUT_IDS)(
+    'opens the link of the shortcut %s from a task of its own',
+    async (id) => {
+      const findByName = (elements, name: string) =>
+        elements.find(({ $ }) => ($['android:name'] ?? $.name) === name);
+      const readResource = (name: string) => readXml(`${ANDROID_MAIN_DIRECTORY}/res/${name}.xml`);
+      const readMetadata = (component, name: string) =>
+        readResource(findByName(component['meta-data'], name).$['android:resource'].slice(1));
+
+      const { shortcuts } = await readMetadata(mainActivity, 'android.app.shortcuts');
+      const shortcut = shortcuts.shortcut[SHORTCUT_IDS.indexOf(id)];
+      const { $: target } = shortcut.intent[0];
+      const alias = findByName(application['activity-alias'], target['android:targetClass']);
+
+      expect(target['android:targetPackage']).toBe('test.guide');
+      expect(findByName(application.activity, alias.$['android:targetActivity']).$).toMatchObject({
+        'android:name': 'android.app.AliasActivity',
+        'android:taskAffinity': '',
+      });
+      // Android rejects an alias that precedes its target.
+      expect(Object.keys(application).filter((name) => name.startsWith('activity'))).toEqual([
+        'activity',
+        'activity-alias',
+      ]);
+      expect((await readMetadata(alias, 'android.app.alias')).alias.intent[0].$).toEqual({
+        'android:action': 'android.intent.action.VIEW',
+        'android:data': `trafficguide:/${SHORTCUT_PATHS[id]}`,
+        'android:targetPackage': 'test.guide',
+        'android:targetClass': `test.guide${mainActivity.$['android:name']}`,
+      });
+      expect(shortcut.$['android:icon']).toBe(application.$['android:icon']);
+
+      const labelName = shortcut.$['android:shortcutShortLabel'].replace('@string/', '');
+      const readLabel = async (directory: string) =>
+        findByName((await readResource(`${directory}/strings`)).resources.string, labelName)._;
+      expect(await readLabel('values')).toBe(englishTexts.shortcuts[id]);
+      expect(await readLabel('values-b+hu')).toBe(`"${hungarianTexts.shortcuts[id]}"`);
+    },
+  );
 
   test('keeps its activity when the font size or the language changes', () => {
     expect(mainActivity.$['android:configChanges'].split('|')).toEqual(
