@@ -44,6 +44,7 @@ test('@acceptance-4 a guest signs in to report, and an offline report persists a
 
   await app.launch('/');
   await pendingPin.click();
+  await page.getByRole('button', { name: 'Details' }).click();
   await app.setNetwork('online');
   await expect(page.getByText('You reported this')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Still there' })).toBeDisabled();
@@ -60,6 +61,7 @@ test('@acceptance-4 a guest signs in to report, and an offline report persists a
   await expect(pins).toHaveAccessibleName(/^Super/);
 
   await pins.click();
+  await page.getByRole('button', { name: 'Details' }).click();
   await page.getByRole('button', { name: 'Withdraw report' }).click();
   const eventPath = new URL(page.url()).pathname;
   await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
@@ -92,6 +94,7 @@ test('@acceptance-5 a report 50 m from the same event confirms it', async ({
   const pins = page.getByRole('button', { name: /^Police check/ });
   await expect(pins).toHaveCount(1);
   await pins.click();
+  await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByText('Your vote: Still there')).toBeVisible();
   await expectNoSeriousAxeViolations(page);
 
@@ -127,6 +130,7 @@ test('a draft persists after its session is revoked, and its pending pin opens t
   await app.setNetwork('offline');
   await page.getByRole('button', { name: 'Send report' }).click();
   await page.getByRole('button', { name: 'Accident, Pending' }).click();
+  await page.getByRole('button', { name: 'Details' }).click();
   await createRoadEventClient(server).sendReport({
     type: 'accident',
     note: 'The first report',
