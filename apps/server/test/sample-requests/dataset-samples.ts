@@ -2,8 +2,11 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { datasetRoutes } from '@guide/core/contracts/dataset';
 import { importRoutes } from '@guide/core/contracts/imports';
 import { mapReleaseRoutes } from '@guide/core/contracts/map-release';
+import { readDataset } from '@guide/dataset';
+import { getDatasetDirectory } from '@guide/dataset/test';
 import { findMapRelease } from '../../src/modules/dataset';
 import { updateImportJob } from '../../src/modules/imports/run-import-job';
+import { publishTestMap } from '../load-sample-dataset';
 import { defineSample, type SampleContext } from './sample-definition';
 
 const CAR_PARK_CSV = 'Név;Szélesség;Hosszúság;Óradíj\nMinta parkoló;47,5;19,05;600 Ft';
@@ -34,7 +37,13 @@ export const DATASET_SAMPLES = [
     query: { publishedAfter: '2020-01-01T00:00:00.000Z' },
   })),
   defineSample(mapReleaseRoutes.getChunk, async ({ server }) => {
-    const { files } = (await findMapRelease(server.database))!;
+    // A database of release 1.0 has no map release before its next data:load.
+    const { files } =
+      (await findMapRelease(server.database)) ??
+      (await publishTestMap(
+        server,
+        (await readDataset(await getDatasetDirectory('sample'))).mapFiles,
+      ));
     return { params: { sha256: files.streets.chunks[0]!.sha256 } };
   }),
   defineSample(importRoutes.uploadImport, createUploadInput),

@@ -29,7 +29,9 @@ export function MapUpdateRow() {
   return (
     <ListRow
       icon={MapIcon}
-      title={dataDate ? t('datedTitle', { date: formatDate(Date.parse(dataDate)) }) : t('title')}
+      title={
+        dataDate ? t('datedTitle', { date: formatDate(Date.parse(dataDate)) }) : t('undatedTitle')
+      }
       subtitle={formatStatus()}
     />
   );

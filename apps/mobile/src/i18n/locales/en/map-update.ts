@@ -1,5 +1,5 @@
 export const mapUpdate = {
-  title: 'Map data',
+  undatedTitle: 'Map data: date unknown',
   datedTitle: 'Map data: {{date}}',
   idle: 'Updates automatically on Wi-Fi.',
   downloading: 'Downloading a newer map: {{percent}}%',

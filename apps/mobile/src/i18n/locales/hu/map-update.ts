@@ -1,7 +1,7 @@
 import type { mapUpdate as en } from '../en/map-update';
 
 export const mapUpdate: typeof en = {
-  title: 'Térképadatok',
+  undatedTitle: 'Térképadatok: ismeretlen dátum',
   datedTitle: 'Térképadatok: {{date}}',
   idle: 'Wifin automatikusan frissül.',
   downloading: 'Frissebb térkép letöltése: {{percent}}%',
