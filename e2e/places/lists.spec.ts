@@ -154,3 +154,25 @@ test('cycling and attractions each show their own events until they end', async 
   await expect(page.getByRole('button', { name: 'Lezárt kerékpárút' })).toBeHidden();
   await expectNoSeriousAxeViolations(page);
 });
+
+test('without events, Discover and Attractions show sights, which ask for no owner', async ({
+  app,
+  page,
+  server,
+}) => {
+  await publishPlaces(server, [{ category: 'attraction', name: 'Próba-kút' }]);
+  await app.launch('/discover', { position });
+  await expect(page.getByRole('group', { name: 'Worth a visit' })).toContainText(/Museum · \d/);
+  await expect(page.getByRole('group', { name: 'What’s on' })).toBeHidden();
+
+  await app.launch('/attractions');
+  await expect
+    .poll(async () => (await readRowTexts(page)).findIndex((text) => text.includes('Próba-kút')))
+    .toBeGreaterThan(0);
+  await page.getByRole('checkbox', { name: 'Nearest first' }).click();
+  await expect.poll(async () => (await readRowTexts(page))[0]).toContain('Próba-kút');
+
+  await page.getByRole('button', { name: 'Próba-kút' }).click();
+  await expect(page.getByRole('button', { name: 'Report wrong info' })).toBeVisible();
+  await expect(page.getByText('Is this your business?')).toBeHidden();
+});

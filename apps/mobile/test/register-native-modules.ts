@@ -39,6 +39,11 @@ Object.assign(globalThis.expo.modules, {
             { type: 32, data: '5991234567894', raw: '5991234567894' },
           ],
   },
+  ExpoHaptics: {
+    selectionAsync: async () => undefined,
+    notificationAsync: async () => undefined,
+    performHapticsAsync: async () => undefined,
+  },
   ExpoKeepAwake: {
     async activate(tag: string) {
       if (keepAwakeTags.size === 0) nativeScreen.isWindowKeptAwake = true;

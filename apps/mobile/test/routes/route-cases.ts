@@ -19,7 +19,7 @@ export function createRouteCases({
     '/': [['Drive mode']],
     '/+not-found': [['This link leads nowhere']],
     '/account': [['Teszt Elek']],
-    '/attractions': [['Published concert']],
+    '/attractions': [['Published concert'], ['Nearest first', { view: 'places' }]],
     '/bluetooth-help': [['trafficguide://start-drive']],
     '/business': [['Own shop']],
     '/business/claim': [

@@ -135,7 +135,7 @@ function createLabelLayers(colors: MapColors, fontFamily: string): SymbolLayerSp
   return [roadLabels, ...settlementLabels];
 }
 
-/** Returns the road atlas style for the server's vector tiles. */
+/** Returns the map style for the server's vector tiles. */
 export function createMapStyle({
   serverUrl,
   colorScheme,

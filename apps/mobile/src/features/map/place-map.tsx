@@ -82,7 +82,6 @@ export function PlaceMap({ status, actions, panel, ...content }: PlaceMapProps) 
   ) : (
     panel
   );
-  const bottomInsetDp = panelContent ? MAP_PANEL_OVERLAP_DP : 0;
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
@@ -92,7 +91,8 @@ export function PlaceMap({ status, actions, panel, ...content }: PlaceMapProps) 
           ref={mapRef}
           label={t('label')}
           camera={initialCamera}
-          bottomInsetDp={bottomInsetDp}
+          // Also without a panel, since on Android a new inset cancels the move to a selected pin.
+          bottomInsetDp={MAP_PANEL_OVERLAP_DP}
           userPosition={fix}
           selectedPosition={pins.markers.find(({ id }) => id === selectedMarker?.id)}
           onRegionChange={handleRegionChange}
@@ -100,7 +100,7 @@ export function PlaceMap({ status, actions, panel, ...content }: PlaceMapProps) 
           onMarkerPress={selectMarker}
           onClusterPress={handleClusterPress}
         />
-        <View style={[styles.overlay, { marginBottom: bottomInsetDp }]}>
+        <View style={styles.overlay}>
           <View style={styles.statusRow}>
             <View style={styles.status}>{status}</View>
             <IconButton
@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     left: SPACING.md,
     right: SPACING.md,
     // The map provider's logo and the attribution stay visible below.
-    bottom: 28,
+    bottom: MAP_PANEL_OVERLAP_DP + 28,
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },

@@ -65,6 +65,8 @@ test('a following map is tilted, and takes a second to turn, by the shorter way'
   render(<NativeMap {...MAP_PROPS} ref={mapRef} />);
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
   fireEvent(screen.UNSAFE_getByType(MapView), 'mapReady');
+  expect(setCamera.mock.lastCall?.[0]).toMatchObject({ heading: 350, pitch: 50 });
+  expect(animateCamera).not.toHaveBeenCalled();
 
   mapRef.current?.moveCamera({ ...MAP_PROPS.initialCamera, headingDegrees: 30 });
 

@@ -36,23 +36,28 @@ export function NativeMap({ ref, ...props }: MapComponentProps) {
     onRegionChange?.(getVisibleRegion(requestedCameraRef.current, viewSize));
   }
 
-  function showRequestedCamera(viewSize: ViewSize): void {
+  function showRequestedCamera(viewSize: ViewSize, isAnimated: boolean): void {
     const camera = requestedCameraRef.current;
     const pitchDegrees = isFollowing ? FOLLOW_PITCH_DEGREES : 0;
-    const moveDurationMs = props.isMotionReduced ? 0 : MOVE_DURATION_MS;
     if (Platform.OS === 'ios' && isFollowing) {
       // iOS keeps delivering frames in the background, where drive mode runs for hours.
-      const durationMs = AppState.currentState === 'background' ? 0 : FOLLOW_DURATION_MS;
+      const durationMs =
+        isAnimated && AppState.currentState !== 'background' ? FOLLOW_DURATION_MS : 0;
       animator.animateCamera(camera, durationMs, (frameCamera) =>
         mapRef.current?.setCamera(toNativeCamera(frameCamera, viewSize, pitchDegrees)),
       );
     } else if (Platform.OS === 'android' || camera.headingDegrees !== undefined) {
-      mapRef.current?.animateCamera(toNativeCamera(camera, viewSize, pitchDegrees), {
-        duration: isFollowing ? FOLLOW_DURATION_MS : moveDurationMs,
-      });
+      const nativeCamera = toNativeCamera(camera, viewSize, pitchDegrees);
+      const duration = isFollowing ? FOLLOW_DURATION_MS : MOVE_DURATION_MS;
+      // `animateCamera` replaces a duration of 0 with 500.
+      if (isAnimated) mapRef.current?.animateCamera(nativeCamera, { duration });
+      else mapRef.current?.setCamera(nativeCamera);
     } else {
       // Apple Maps has no zoom. A region gives it the exact scale, but has no heading.
-      mapRef.current?.animateToRegion(toNativeRegion(camera, viewSize), moveDurationMs);
+      mapRef.current?.animateToRegion(
+        toNativeRegion(camera, viewSize),
+        isAnimated ? MOVE_DURATION_MS : 0,
+      );
     }
   }
 
@@ -60,7 +65,7 @@ export function NativeMap({ ref, ...props }: MapComponentProps) {
     moveCamera(camera) {
       requestedCameraRef.current = camera;
       if (!size) return;
-      if (isReady) showRequestedCamera(size);
+      if (isReady) showRequestedCamera(size, isFollowing || !props.isMotionReduced);
       else reportRequestedRegion(size);
     },
   }));
@@ -78,7 +83,7 @@ export function NativeMap({ ref, ...props }: MapComponentProps) {
     const viewSize = { width: layout.width, height: layout.height - (props.bottomInsetDp ?? 0) };
     if (viewSize.width <= 0 || viewSize.height <= 0) return;
     setSize(viewSize);
-    if (isReady && isFollowing) showRequestedCamera(viewSize);
+    if (isReady && isFollowing) showRequestedCamera(viewSize, false);
     // A map reports no region before it is ready, nor for a resize that leaves its camera in place.
     else reportRequestedRegion(viewSize);
   }
@@ -109,7 +114,8 @@ export function NativeMap({ ref, ...props }: MapComponentProps) {
           moveOnMarkerPress={false}
           onMapReady={() => {
             setIsReady(true);
-            showRequestedCamera(size);
+            // On Android, the padding that follows would cancel an animation.
+            showRequestedCamera(size, false);
           }}
           onRegionChangeComplete={(region) => handleRegionChange(region, size)}
           onPress={({ nativeEvent }) => {

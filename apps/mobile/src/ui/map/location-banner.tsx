@@ -7,9 +7,7 @@ import { Banner } from '../feedback/banner';
 import { useEnableLocationAction } from '../feedback/use-permission-actions';
 
 /** Explains what is unavailable without precise location, and how to allow it. */
-export function LocationBanner(
-  props: Pick<ComponentProps<typeof Banner>, 'dismissAction' | 'style'>,
-) {
+export function LocationBanner(props: Pick<ComponentProps<typeof Banner>, 'dismissAction'>) {
   const { t } = useTranslation('map');
   const permission = useLocationPermission();
   const enableAction = useEnableLocationAction();

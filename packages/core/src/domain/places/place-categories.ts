@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 interface PlaceCategoryTraits {
-  /** The section of Discover. A `leisure` category has dated events as well as places. */
+  /** A `leisure` category has dated events as well as places. */
   group: 'nearby' | 'leisure';
   /** Whether the app offers an owner to list or claim such a place. */
   isClaimable: boolean;

@@ -4,6 +4,7 @@ import {
   isCameraType,
   isRoadEventStale,
 } from '@guide/core/road-events';
+import { getEventLegendKind } from '@guide/design/map-style';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +57,7 @@ export function RoadEventDetails({
       event.settlement ?? nearestStreet?.settlement,
     ) || t('detail.unnamedRoad');
   const badgeName = getBadgeName(event, timeMs, syncedAtMs);
-  const kind = `event:${event.type}` as const;
+  const kind = getEventLegendKind(event);
   const { run: shareEvent } = useAsyncAction(() =>
     platform.links.shareText(
       `${typeName}: ${locationName}\n${platform.apiUrl}/road-events/${encodeURIComponent(event.id)}`,
