@@ -14,6 +14,12 @@ class AudioRecorder {
 
 /** The display. Android's flag belongs to a window, while the module's tags outlive it. */
 export const nativeScreen = { brightness: 0.5, isWindowKeptAwake: false };
+/** What the user has chosen in the system settings. */
+export const nativeSettings = {
+  notificationDetails: {},
+  notificationChannel: null as object | null,
+  voices: [{ language: 'en-US' }],
+};
 const keepAwakeTags = new Set<string>();
 const requestsById = new Map<string, object>();
 const categoriesById = new Map<string, object>();
@@ -57,7 +63,7 @@ Object.assign(globalThis.expo.modules, {
   ExpoNetwork: { getNetworkStateAsync: async () => ({ type: 'CELLULAR', isConnected: true }) },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {
-    getNotificationChannelAsync: async () => null,
+    getNotificationChannelAsync: async () => nativeSettings.notificationChannel,
     setNotificationChannelAsync: async () => null,
   },
   ExpoNotificationCategoriesModule: {
@@ -66,7 +72,10 @@ Object.assign(globalThis.expo.modules, {
       void categoriesById.set(identifier, { identifier, actions }),
   },
   ExpoNotificationPermissionsModule: {
-    getPermissionsAsync: async () => GRANTED_PERMISSION,
+    getPermissionsAsync: async () => ({
+      ...GRANTED_PERMISSION,
+      [Platform.OS]: nativeSettings.notificationDetails,
+    }),
     requestPermissionsAsync: async () => GRANTED_PERMISSION,
   },
   ExpoNotificationPresenter: { getPresentedNotificationsAsync: async () => [] },
@@ -83,7 +92,7 @@ Object.assign(globalThis.expo.modules, {
   ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, removeListeners() {} },
   // The phone is offline, where iOS never answers.
   ExpoPushTokenManager: { getDevicePushTokenAsync: () => new Promise(() => undefined) },
-  ExpoSpeech: { getVoices: async () => [{ language: 'en-US' }], stop: async () => undefined },
+  ExpoSpeech: { getVoices: async () => nativeSettings.voices, stop: async () => undefined },
   ExpoSQLite: { defaultDatabaseDirectory: '/mock/document/SQLite' },
   // The app runs in its own build, never in Expo Go.
   ExpoGo: false,

@@ -1,21 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
-import { requireNativeModule } from 'expo';
 import { AndroidImportance } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { nativeSettings } from '../../../test/register-native-modules';
 import { createExpoDeviceDiagnostics } from './expo-device-diagnostics';
 
 const isAndroid = Platform.OS === 'android';
 const diagnostics = createExpoDeviceDiagnostics();
-
-function setNativeResult(moduleName: string, functionName: string, result: unknown): void {
-  requireNativeModule(moduleName)[functionName] = async () => result;
-}
-
-function setPermissionDetails(details: object): void {
-  setNativeResult('ExpoNotificationPermissionsModule', 'getPermissionsAsync', {
-    [Platform.OS]: details,
-  });
-}
 
 test.each([
   { isShown: true, hasSound: true, expected: [false, false] },
@@ -24,11 +14,13 @@ test.each([
 ])(
   'a reminder needs a banner and a sound, and a road alert only a banner: %j',
   async ({ isShown, hasSound, expected }) => {
-    setPermissionDetails(isAndroid ? {} : { allowsAlert: isShown, allowsSound: hasSound });
-    setNativeResult('ExpoNotificationChannelManager', 'getNotificationChannelAsync', {
+    nativeSettings.notificationDetails = isAndroid
+      ? {}
+      : { allowsAlert: isShown, allowsSound: hasSound };
+    nativeSettings.notificationChannel = {
       importance: isShown ? AndroidImportance.HIGH : AndroidImportance.LOW,
       sound: hasSound ? 'default' : null,
-    });
+    };
 
     expect([
       await diagnostics.isChannelMuted('parking'),
@@ -43,12 +35,12 @@ test.each([
   [2, true],
   [4, true],
 ])('only Android discloses the interruption filter %d', async (interruptionFilter, expected) => {
-  setPermissionDetails({ interruptionFilter });
+  nativeSettings.notificationDetails = { interruptionFilter };
   expect(await diagnostics.isDoNotDisturbEnabled()).toBe(isAndroid ? expected : null);
 });
 
 test('a voice matches by its whole language subtag', async () => {
-  setNativeResult('ExpoSpeech', 'getVoices', [{ language: 'en-US' }, { language: 'hur' }]);
+  nativeSettings.voices = [{ language: 'en-US' }, { language: 'hur' }];
   expect([await diagnostics.hasVoice('en'), await diagnostics.hasVoice('hu')]).toEqual([
     true,
     false,

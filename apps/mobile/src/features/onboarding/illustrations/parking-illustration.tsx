@@ -9,7 +9,7 @@ const { asphalt, blue, steel, white } = OBJECT_COLORS;
 export function ParkingIllustration({ plate }: { plate: string }) {
   const { colors } = useTheme();
   return (
-    <Scene minHeight={104}>
+    <Scene minHeight={122}>
       <Path d="M66-10v-44M292-10v-54" stroke={steel} strokeWidth={5} />
       <Circle cx={66} cy={-66} r={26} fill={colors.primary} />
       <Rect x={272} y={-100} width={40} height={40} rx={8} fill={blue} />

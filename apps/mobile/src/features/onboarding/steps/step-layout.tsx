@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primarySurface,
   },
   appName: { flex: 1 },
-  content: { flexGrow: 0.5, justifyContent: 'center' },
+  content: { flexGrow: 0.4, justifyContent: 'center' },
   introduction: { gap: SPACING.sm, paddingTop: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   progress: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm, padding: SPACING.xs },
