@@ -7,18 +7,18 @@ const FULL_LEAD_PROBABILITY = 0.95;
 const SHORT_LEAD_PROBABILITY = 0.85;
 const SHORT_LEAD_RATIO = 0.75;
 /** A habit postpones an alert for the road straight ahead when turning off is more likely than this. */
-const MAX_TURN_OFF_PROBABILITY = 0.1;
+const MAX_TURN_OFF_PROBABILITY = 1 - FULL_LEAD_PROBABILITY;
 /** A postponed alert is dropped only if the car has more likely than not begun to turn off. */
 const MIN_POSTPONED_PROBABILITY = 0.5;
 
 /** The shortest adequate warning is 80 m. The rest covers the error of the matched position. */
-const MIN_WARNING_METERS = 88;
+const MIN_WARNING_METERS = 85;
 /** The time to hear an announcement and react. */
 const REACTION_SECONDS = 4;
 const DECELERATION_MPS2 = 3.5;
 /** At the minimum warning distance, for an event just past a turn and for one that far past it. */
 const MIN_TURN_PROBABILITY = 0.1;
-const MAX_TURN_PROBABILITY = 0.35;
+const MAX_TURN_PROBABILITY = 0.45;
 
 /**
  * The branches of a shallow fork can stay within the position error of each other for hundreds of
@@ -57,9 +57,11 @@ export function isAlertDue(
 
   const canWait = distanceMeters > getLastAlertMeters(vehicle);
   const isPostponed = probability < (1 - MAX_TURN_OFF_PROBABILITY) * continuationProbability;
-  if (isPostponed) return !canWait && continuationProbability >= MIN_POSTPONED_PROBABILITY;
+  const isDueWithoutHabits = isDueOnContinuation(detection, vehicle, leadMeters);
+  if (canWait) return isDueWithoutHabits && !isPostponed;
   return (
-    isDueOnContinuation(detection, vehicle, leadMeters) || (!canWait && isDuePastTurn(detection))
+    isDueWithoutHabits ||
+    (isPostponed ? continuationProbability >= MIN_POSTPONED_PROBABILITY : isDuePastTurn(detection))
   );
 }
 
@@ -92,7 +94,10 @@ function isDueOnContinuation(
 function isDuePastTurn(detection: Detection): boolean {
   if (!isPastPredictedTurn(detection)) return false;
   const { distanceMeters, probability, horizons } = detection;
-  const turnMeters = Math.max(...horizons.map((horizon) => horizon.turnMeters));
+  // A path that branches beyond the event leads to it too.
+  const turnMeters = Math.max(
+    ...horizons.map((horizon) => (horizon.turnMeters <= distanceMeters ? horizon.turnMeters : 0)),
+  );
   const warningRatio = Math.min(1, (distanceMeters - turnMeters) / MIN_WARNING_METERS);
   return (
     probability >=

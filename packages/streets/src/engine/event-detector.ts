@@ -3,6 +3,7 @@ import type { RoadEvent } from '@guide/core/road-events';
 import { catchStreetFileError } from '../format/street-file-error';
 import { getBearingDegrees, getDisplacement, getLengthMeters } from '../geometry';
 import type { RoutePredictor } from '../habits/route-predictor';
+import { sumWeights } from '../matching/hypothesis';
 import type { RoadMatch } from '../matching/map-matcher';
 import type { Edge, EdgePosition } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
@@ -35,11 +36,19 @@ export function buildLikelyHorizons(
   match: RoadMatch,
   lengthMeters: number,
 ): Horizon[] {
-  return match.hypotheses
-    .filter(({ weight }) => weight >= MIN_HORIZON_PROBABILITY)
-    .flatMap(({ edge, estimate: { offsetMeters }, weight }) =>
-      buildHorizons(graph, predictor, { edge, offsetMeters, probability: weight }, lengthMeters),
-    )
+  const { speedMps } = match;
+  const hypotheses = match.hypotheses.filter(({ weight }) => weight >= MIN_HORIZON_PROBABILITY);
+  // The matcher ignores habits, so just past the usual exit it still favours the road straight on.
+  const habitWeights = hypotheses.map(({ edge, weight }) => ({
+    weight: weight * (predictor?.getEdgeOdds(edge) ?? 1),
+  }));
+  const scale = sumWeights(hypotheses) / sumWeights(habitWeights);
+  return hypotheses
+    .flatMap(({ edge, estimate: { offsetMeters }, weight: continuationProbability }, index) => {
+      const probability = scale * habitWeights[index]!.weight;
+      const origin = { edge, offsetMeters, speedMps, probability, continuationProbability };
+      return buildHorizons(graph, predictor, origin, lengthMeters);
+    })
     .sort((first, second) => second.probability - first.probability);
 }
 

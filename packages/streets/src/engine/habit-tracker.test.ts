@@ -11,6 +11,7 @@ import {
   createTestRoad,
   feedFixes,
   insertStop,
+  removeVelocity,
   runDrive,
   simulateDrive,
 } from '../../test';
@@ -18,7 +19,10 @@ import { createTurnHistory, type TurnHistory } from '../habits/turn-history';
 
 const network = createTestNetwork([
   createTestRoad('0,0 0,500 0,2000 0,3000', { name: 'Fő út' }),
-  createTestRoad('0,2000 900,2000', { name: 'Kert utca' }),
+  createTestRoad('0,2000 150,2000 900,2000', { name: 'Kert utca' }),
+  createTestRoad('150,2000 150,1500'),
+  createTestRoad('5000,0 5000,1000 5000,2000', { isOneWay: true }),
+  createTestRoad('5000,1000 5010,1100 5010,1500 5300,1800', { isOneWay: true }),
   createTestRoad('-1500,500 0,500', { name: 'Rét utca' }),
 ]);
 const TURNING_PATH = '0,0 0,2000 900,2000';
@@ -103,6 +107,50 @@ describe('the learned horizon', () => {
     expect(drivePath(sidePath, [eventPastTurn], history).alerts).toEqual([]);
     const [alert] = drivePath(TURNING_PATH, [eventPastTurn], history).alerts;
     expect(alert!.distanceMeters).toBeGreaterThan(80);
+  });
+
+  it('does not expect a sharp turn of a car that is too fast to take it', () => {
+    const history = learnPaths([STRAIGHT_PATH, TURNING_PATH, TURNING_PATH]);
+    const events = [createTestEvent([80, 2000], { heading: 90 })];
+    expect(drivePath(STRAIGHT_PATH, events, history, 54).alerts).toEqual([]);
+    expect(drivePath(TURNING_PATH, events, history, 20).alerts[0]!.distanceMeters).toBeGreaterThan(80);
+  });
+
+  it('waits for a rare turn that leaves room, although its road branches beyond the event', () => {
+    const rarePath = '0,0 0,2000 150,2000 150,1500';
+    const history = learnPaths([...repeatPath(STRAIGHT_PATH, 4), rarePath]);
+    const events = [createTestEvent([80, 2000], { heading: 90 })];
+    expect(drivePath(STRAIGHT_PATH, events, history, 20).alerts).toEqual([]);
+  });
+
+  it('expects a first return trip to go back the way it came', () => {
+    const events = [
+      createTestEvent([0, 1950], { id: 'south', heading: 180 }),
+      createTestEvent([0, 2050], { id: 'north', heading: 0 }),
+    ];
+    const { alerts } = drivePath('900,2000 0,2000 0,0', events, learnPaths([TURNING_PATH]), 30);
+    expect(alerts).toMatchObject([{ event: { id: 'south' } }]);
+    expect(alerts[0]!.distanceMeters).toBeGreaterThan(80);
+  });
+
+  describe('while the fixes fit both branches of a shallow fork', () => {
+    const simulateForkDrive = (path: string) => removeVelocity(simulateDrive(path, { speedKmh: 90 }));
+
+    it('keeps postponing an event beyond the usual exit', () => {
+      const history = learnPaths(repeatPath('5000,0 5000,1000 5010,1100 5010,1500 5300,1800', 6));
+      const fixes = simulateForkDrive('5000,0 5000,1000 5004,1100 5004,1490 5300,1800');
+      const events = [createTestEvent([5000, 1900], { heading: 0 })];
+      expect(runDrive({ network, events, fixes }).alerts).toHaveLength(1);
+      expect(runDrive({ network, events, fixes, history }).alerts).toEqual([]);
+    });
+
+    it('still announces an event on the unusual branch', () => {
+      const history = learnPaths(repeatPath('5000,0 5000,2000', 6));
+      const fixes = simulateForkDrive('5000,0 5000,1000 5005.2,1100 5005.2,1450');
+      const events = [createTestEvent([5010, 1400], { heading: 0 })];
+      const { alerts } = runDrive({ network, events, fixes, history });
+      expect(alerts[0]!.distanceMeters).toBeGreaterThan(125);
+    });
   });
 
   it('learns a new habit from two trips, and forgets the old one after twelve', () => {

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@guide/core/geo';
-import type { RoutePredictor } from '../habits/route-predictor';
+import type { Branch, RoutePredictor } from '../habits/route-predictor';
+import { getTurnFeasibility } from '../matching/transition-model';
 import { getCoordinatesAt, type Edge, type EdgePosition } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
 
@@ -9,6 +10,9 @@ const SAME_PASS_METERS = 30;
 const MAX_TUNNEL_METERS = 3000;
 /** Its inverse bounds the number of paths. */
 const MIN_BRANCH_PROBABILITY = 0.02;
+/** A driver need not slow down for a shallower turn. */
+const MIN_BRAKING_TURN_DEGREES = 60;
+const COMFORTABLE_DECELERATION_MPS2 = 1.5;
 
 /** One path that the car may take. */
 export interface Horizon {
@@ -23,6 +27,12 @@ export interface Horizon {
   turnMeters: number;
 }
 
+interface HorizonOrigin
+  extends EdgePosition,
+    Pick<Horizon, 'probability' | 'continuationProbability'> {
+  speedMps: number;
+}
+
 /**
  * Returns the road's continuation, which ends where the driver has to choose, and each path that
  * `predictor` makes likely. All of them end after `lengthMeters`.
@@ -30,7 +40,7 @@ export interface Horizon {
 export function buildHorizons(
   graph: RoadGraph,
   predictor: RoutePredictor | undefined,
-  origin: EdgePosition & { probability: number },
+  origin: HorizonOrigin,
   lengthMeters: number,
 ): Horizon[] {
   const horizons: Horizon[] = [];
@@ -46,7 +56,8 @@ export function buildHorizons(
       distanceMeters += edge.lengthMeters;
       if (distanceMeters > lengthMeters) break;
       const entryProbability = horizon.probability;
-      for (const branch of predictor?.listBranches(edge) ?? []) {
+      const branches = predictor?.listBranches(edge) ?? [];
+      for (const branch of weighBranchesBySpeed(branches, origin.speedMps, distanceMeters)) {
         const probability = entryProbability * branch.probability;
         if (probability < MIN_BRANCH_PROBABILITY) continue;
         horizon.probability -= probability;
@@ -61,19 +72,41 @@ export function buildHorizons(
     }
   }
 
-  const { edge, offsetMeters, probability } = origin;
+  const { edge, offsetMeters, probability, continuationProbability } = origin;
   extendHorizon(
     {
       startMetersByEdgeKey: new Map(),
       edges: [],
       probability,
-      continuationProbability: probability,
+      continuationProbability,
       turnMeters: 0,
     },
     edge,
     -offsetMeters,
   );
   return horizons;
+}
+
+/** A car that has not slowed down enough for a sharp turn at `distanceMeters` is unlikely to take it. */
+function weighBranchesBySpeed(
+  branches: Branch[],
+  speedMps: number,
+  distanceMeters: number,
+): Branch[] {
+  const squaredTurnSpeed =
+    speedMps ** 2 - 2 * COMFORTABLE_DECELERATION_MPS2 * Math.max(0, distanceMeters);
+  if (branches.length === 0 || squaredTurnSpeed <= 0) return branches;
+  let totalWeight = 1;
+  const weights = branches.map(({ turnDegrees, probability }) => {
+    if (turnDegrees < MIN_BRAKING_TURN_DEGREES) return probability;
+    const weight = probability * getTurnFeasibility(turnDegrees, Math.sqrt(squaredTurnSpeed));
+    totalWeight -= probability - weight;
+    return weight;
+  });
+  return branches.map((branch, index) => ({
+    ...branch,
+    probability: weights[index]! / totalWeight,
+  }));
 }
 
 /** Returns the line of `horizon` from the car, for at most `lengthMeters`. */

@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@guide/core/time';
+import { getDisplacement, type Vector } from '../geometry';
 import { sumWeights } from '../matching/hypothesis';
-import { getReverseKey, type Edge } from '../network/edge';
-import type { Junction } from '../network/junction';
+import type { Edge } from '../network/edge';
 import type { RoadGraph } from '../network/road-graph';
+import { computeExitPriors } from './exit-priors';
 import type { HistoryTrip, HistoryTurn, TurnHistory } from './turn-history';
-import { createTurnLocator, type TurnLocator } from './turn-locator';
+import { createTurnLocator, type LocatedTurn, type TurnLocator } from './turn-locator';
 
 /** The road driven this far back counts 1/e as much toward an overlap as the current one. */
 const OVERLAP_DECAY_METERS = 3000;
@@ -17,12 +18,12 @@ const MAX_COMPARED_TRIP_COUNT = 24;
 const AGE_HALF_LIFE_MS = 90 * DAY_MS;
 const START_TIME_SIGMA_HOURS = 2.5;
 const OTHER_HOUR_WEIGHT = 0.4;
-/** The weight of the road's continuation, in trips that match this drive fully. */
+/** The weight of the exit priors, in trips that match this drive fully. */
 const PRIOR_TRIP_WEIGHT = 0.15;
-/** Where no earlier trip came this way, the probability of a turn onto a road that one drove. */
-const FAMILIAR_EXIT_PROBABILITY = 0.45;
-/** A sharper turn is a U-turn onto the other carriageway. */
-const MAX_FAMILIAR_TURN_DEGREES = 120;
+/** The odds of being on an edge grow by this for each trip that drove it. */
+const EDGE_ODDS_PER_TRIP = 2;
+/** Low enough that a few fixes on another road outweigh any habit. */
+const MAX_EDGE_ODDS = 9;
 
 /** An earlier trip that the car may be repeating from `turn` on. */
 interface TripCandidate {
@@ -34,9 +35,10 @@ export interface WeightedCandidate extends TripCandidate {
   weight: number;
 }
 
-interface Branch {
+export interface Branch {
   /** Absent when the drive ends before the junction. */
   edge: Edge | undefined;
+  turnDegrees: number;
   probability: number;
 }
 
@@ -49,6 +51,8 @@ export interface RoutePredictor {
   weighCandidates: <T extends TripCandidate>(candidates: T[]) => (T & WeightedCandidate)[];
   /** Returns the alternatives to the continuation of `edge`, which has the remaining probability. */
   listBranches(edge: Edge): Branch[];
+  /** Returns how much more likely the car is on `edge` than on a new road that fits the fixes as well. */
+  getEdgeOdds(edge: Edge): number;
 }
 
 export function listLatestTrips(turn: HistoryTurn): HistoryTrip[] {
@@ -62,9 +66,10 @@ export function createRoutePredictor(
 ): RoutePredictor {
   const locator = createTurnLocator(graph, history);
   const branchesByEdgeKey = new Map<number, Branch[]>();
-  // Both distances decay as the car drives on.
+  // These three sums decay as the car drives on.
   const sharedMetersByTrip = new Map<HistoryTrip, number>();
   let drivenMeters = 0;
+  let travel: Vector = { east: 0, north: 0 };
   let lastEdgeKey: number | undefined;
 
   function getOverlapWeight(trip: HistoryTrip): number {
@@ -88,17 +93,16 @@ export function createRoutePredictor(
 
   function computeBranches(entry: Edge): Branch[] {
     const { exits, continuation } = graph.getJunction(entry);
-    const otherExits = exits.filter(({ edge }) => edge.key !== continuation?.key);
+    const junctionTurns = locator.findTurnsAtEnd(entry);
     const turns = locator.findTurnsFrom(entry);
     const endings = locator.findTurnsOnto(entry).flatMap(({ turn }) =>
       listLatestTrips(turn)
         .filter((trip) => trip.turns.at(-1) === turn)
         .map((trip) => ({ trip, turn, exitKey: undefined })),
     );
-    if (endings.length === 0) {
-      if (turns.length === 0) return listFamiliarBranches(entry, otherExits);
-      if (turns.every(({ exitKey }) => exitKey === continuation?.key)) return [];
-    }
+    const isAlwaysStraight =
+      turns.length > 0 && turns.every(({ exitKey }) => exitKey === continuation?.key);
+    if (endings.length === 0 && (junctionTurns.length === 0 || isAlwaysStraight)) return [];
 
     const candidates = weighCandidates([
       ...endings,
@@ -107,27 +111,18 @@ export function createRoutePredictor(
       ),
     ]);
     const totalWeight = PRIOR_TRIP_WEIGHT + sumWeights(candidates);
-    return [undefined, ...otherExits.map(({ edge }) => edge)].map((edge) => ({
-      edge,
-      probability:
-        sumWeights(candidates.filter(({ exitKey }) => exitKey === edge?.key)) / totalWeight,
-    }));
-  }
-
-  /** A driver on a new road tends to join a known one, or to return the way that they came. */
-  function listFamiliarBranches(entry: Edge, exits: Junction['exits']): Branch[] {
-    const turns = locator.findTurnsAtEnd(entry);
-    const familiarExits = exits.filter(
-      ({ edge, turnDegrees }) =>
-        turnDegrees <= MAX_FAMILIAR_TURN_DEGREES &&
-        turns.some(
-          ({ entryKey, exitKey }) =>
-            exitKey === edge.key ||
-            (entryKey === getReverseKey(edge) && exitKey === getReverseKey(entry)),
-        ),
-    );
-    const probability = FAMILIAR_EXIT_PROBABILITY / familiarExits.length;
-    return familiarExits.map(({ edge }) => ({ edge, probability }));
+    const getTripWeight = (key: number | undefined) =>
+      sumWeights(candidates.filter(({ exitKey }) => exitKey === key));
+    return [
+      { edge: undefined, turnDegrees: 0, probability: getTripWeight(undefined) / totalWeight },
+      ...computeExitPriors(exits, junctionTurns, travel)
+        .filter(({ edge }) => edge.key !== continuation?.key)
+        .map(({ edge, turnDegrees, probability }) => ({
+          edge,
+          turnDegrees,
+          probability: (getTripWeight(edge.key) + PRIOR_TRIP_WEIGHT * probability) / totalWeight,
+        })),
+    ];
   }
 
   return {
@@ -144,6 +139,8 @@ export function createRoutePredictor(
         sharedMetersByTrip.set(trip, (sharedMetersByTrip.get(trip) ?? 0) + edge.lengthMeters);
       }
       drivenMeters = decay * drivenMeters + edge.lengthMeters;
+      const { east, north } = getDisplacement(edge.segments[0]!.start, edge.segments.at(-1)!.end);
+      travel = { east: decay * travel.east + east, north: decay * travel.north + north };
       lastEdgeKey = edge.key;
       branchesByEdgeKey.clear();
     },
@@ -153,7 +150,20 @@ export function createRoutePredictor(
       branchesByEdgeKey.set(edge.key, branches);
       return branches;
     },
+
+    getEdgeOdds(edge) {
+      // The first edge of a trip has no turn onto it, and the last has none from it.
+      const tripCount = Math.max(
+        countTrips(locator.findTurnsOnto(edge)),
+        countTrips(locator.findTurnsFrom(edge)),
+      );
+      return Math.min(MAX_EDGE_ODDS, 1 + EDGE_ODDS_PER_TRIP * tripCount);
+    },
   };
+}
+
+function countTrips(turns: LocatedTurn[]): number {
+  return turns.reduce((sum, { turn }) => sum + turn.trips.length, 0);
 }
 
 /** Favours recent trips, and those that started at this time of day. */

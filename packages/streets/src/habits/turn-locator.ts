@@ -13,7 +13,7 @@ const CACHED_TURN_COUNT = 1024;
 const CACHED_EDGE_COUNT = 512;
 
 /** A stored turn, with the keys of the edges that it joins in the current street file. */
-interface LocatedTurn {
+export interface LocatedTurn {
   turn: HistoryTurn;
   entryKey: number;
   exitKey: number;

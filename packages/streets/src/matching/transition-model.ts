@@ -164,7 +164,7 @@ function listReachableSegments(graph: RoadGraph, origin: Hypothesis): Hypothesis
 }
 
 /** Returns a weight that falls from 1 to 0 as the turn's lateral acceleration at `speedMps` grows. */
-function getTurnFeasibility(turnDegrees: number, speedMps: number): number {
+export function getTurnFeasibility(turnDegrees: number, speedMps: number): number {
   const accelerationMps2 = (speedMps ** 2 * turnDegrees * RADIANS_PER_DEGREE) / TURN_LENGTH_METERS;
   return Math.max(
     MIN_TURN_FEASIBILITY,
