@@ -37,7 +37,9 @@ export function createFakeNotificationScheduler(clock: Clock) {
 
   function showNotification(notification: TimedNotification): void {
     if (store.getState().permission !== 'granted') return;
-    const others = store.getState().visible.filter(({ id }) => id !== notification.id);
+    const others = store
+      .getState()
+      .visible.filter(({ id }) => id !== notification.id && id !== notification.replacesId);
     if (isPassiveChannel(notification.channel)) {
       store.setState({ visible: [notification, ...others] });
       return;

@@ -74,6 +74,8 @@ export interface OutboxQueue<TPayload> {
   /** Adds entries for the owner of `scope`, within the caller's transaction. */
   joinTransaction(scope: OwnerScope): OutboxTransaction<TPayload>;
   removeEntry: (id: string) => Promise<void>;
+  /** Keeps the entry unsent, as if the server had rejected it with `code`. */
+  rejectEntry: (id: string, code: ProblemCode) => Promise<void>;
 }
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
@@ -193,6 +195,11 @@ async function openQueue<TPayload>(
       },
     }),
     removeEntry: (id) => deleteRowById(getScope(), type, id).then(reloadEntries),
+    async rejectEntry(id, code) {
+      const row = (await listRows(getScope(), type)).find((other) => other.id === id);
+      if (row) await markRowRejected(userDatabase, row.sequence, code);
+      await reloadEntries();
+    },
   };
 
   await reloadEntries();

@@ -113,7 +113,9 @@ describe('the learned horizon', () => {
     const history = learnPaths([STRAIGHT_PATH, TURNING_PATH, TURNING_PATH]);
     const events = [createTestEvent([80, 2000], { heading: 90 })];
     expect(drivePath(STRAIGHT_PATH, events, history, 54).alerts).toEqual([]);
-    expect(drivePath(TURNING_PATH, events, history, 20).alerts[0]!.distanceMeters).toBeGreaterThan(80);
+    expect(drivePath(TURNING_PATH, events, history, 20).alerts[0]!.distanceMeters).toBeGreaterThan(
+      80,
+    );
   });
 
   it('waits for a rare turn that leaves room, although its road branches beyond the event', () => {
@@ -134,7 +136,8 @@ describe('the learned horizon', () => {
   });
 
   describe('while the fixes fit both branches of a shallow fork', () => {
-    const simulateForkDrive = (path: string) => removeVelocity(simulateDrive(path, { speedKmh: 90 }));
+    const simulateForkDrive = (path: string) =>
+      removeVelocity(simulateDrive(path, { speedKmh: 90 }));
 
     it('keeps postponing an event beyond the usual exit', () => {
       const history = learnPaths(repeatPath('5000,0 5000,1000 5010,1100 5010,1500 5300,1800', 6));

@@ -28,8 +28,7 @@ export interface Horizon {
 }
 
 interface HorizonOrigin
-  extends EdgePosition,
-    Pick<Horizon, 'probability' | 'continuationProbability'> {
+  extends EdgePosition, Pick<Horizon, 'probability' | 'continuationProbability'> {
   speedMps: number;
 }
 

@@ -19,7 +19,7 @@ import { LegalLinks } from './legal-links';
 import { MemberActions } from './member-actions';
 import { ProfileSection } from './profile-section';
 
-export function AccountScreen({ mapRow }: { mapRow: ReactNode }) {
+export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRow: ReactNode }) {
   const { t } = useTranslation([
     'account',
     'business',
@@ -50,6 +50,7 @@ export function AccountScreen({ mapRow }: { mapRow: ReactNode }) {
         title={t('parkingHistory')}
         onPress={() => router.push('/parking-history')}
       />
+      {driveRow}
       <ListRow
         icon={Navigation}
         title={t('trip:settings.title')}

@@ -20,6 +20,18 @@ export function ReportNotices({ isMoving = false }: { isMoving?: boolean }) {
   );
   const rejectedEntry = rejectedReport ?? rejectedWithdrawal;
 
+  if (rejectedReport?.rejectionCode === 'event-not-active') {
+    return (
+      <Banner
+        title={t('rejections.expiredTitle', { type: t(`types.${rejectedReport.payload.type}`) })}
+        message={t('rejections.expired')}
+        action={{
+          label: t('common:actions.close'),
+          onPress: () => discardReport(rejectedReport.id),
+        }}
+      />
+    );
+  }
   if (rejectedEntry?.rejectionCode) {
     return (
       <Banner

@@ -220,16 +220,18 @@ test("a suspended member's report is not reported as sent", async () => {
 });
 
 test.each([
-  { delayMs: 20 * MINUTE_MS, isSent: true },
-  { delayMs: 25 * HOUR_MS, isSent: false },
-])(
-  "a guest's report has isSent=$isSent after a sign-in $delayMs ms later",
-  async ({ delayMs, isSent }) => {
+  { type: 'accident', subtype: undefined, delayMs: 20 * MINUTE_MS, isSent: true },
+  { type: 'accident', subtype: undefined, delayMs: 25 * HOUR_MS, isSent: false },
+  { type: 'hazard', subtype: 'pothole', delayMs: 25 * HOUR_MS, isSent: true },
+] as const)(
+  "a guest's report of $type has isSent=$isSent after a sign-in $delayMs ms later",
+  async ({ type, subtype, delayMs, isSent }) => {
     const device = createTestDevice({ apiUrl: server.url, clock: server.clock });
     await device.launchApp();
     const validFrom = client.getTimestamp();
     const { id, outcome } = await submitAndWait(device, {
-      type: 'accident',
+      type,
+      subtype,
       ...client.createPosition(),
     });
     expect(outcome).toBe('awaitingSignIn');
@@ -239,7 +241,9 @@ test.each([
     await signInDevice(device, server);
     await sync.runAllTasks();
 
-    expect(roadEvents.reportStore.getState().entries).toEqual([]);
+    expect(roadEvents.reportStore.getState().entries).toMatchObject(
+      isSent ? [] : [{ id, rejectionCode: 'event-not-active' }],
+    );
     expect(roadEvents.store.getState().ownReports).toMatchObject(isSent ? [{ id, validFrom }] : []);
   },
 );

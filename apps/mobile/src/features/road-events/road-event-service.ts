@@ -4,6 +4,7 @@ import { isWithinCoverage } from '@guide/core/dataset';
 import {
   areOverlapping,
   classifyReportResponse,
+  getRoadEventPhase,
   limitOpenEnds,
   roadEventReportSchema,
   roadEventVoteSchema,
@@ -23,7 +24,7 @@ import { waitForOutcome, type ReportOutcome } from './report-outcome';
 
 /** Server memory and a CDN can serve a feed page that predates a write for this long. */
 const MAX_FEED_DELAY_MS = 10 * SECOND_MS;
-/** Whoever signs in later than this would not expect old positions to be sent in their name. */
+/** An older report that has ended warns nobody, so its position is not sent to an account. */
 const MAX_GUEST_REPORT_AGE_MS = DAY_MS;
 
 const queuedVoteSchema = roadEventVoteSchema.extend({ eventId: z.string() });
@@ -103,10 +104,6 @@ export async function createRoadEventService(context: RuntimeContext) {
   // A vote's rejection is shown only on the screen that submitted it, so it is dropped at launch.
   for (const { id, rejectionCode } of votes.store.getState().entries)
     if (rejectionCode !== null) votes.removeEntry(id).catch(platform.reportError);
-  for (const { id, payload } of session.getUserId() ? [] : reports.store.getState().entries) {
-    const ageMs = clock.getTimeMs() - Date.parse(payload.observedAt ?? '');
-    if (ageMs > MAX_GUEST_REPORT_AGE_MS) await reports.removeEntry(id).catch(platform.reportError);
-  }
 
   function computeState() {
     const ownState = ownReports.store.getState();
@@ -138,6 +135,13 @@ export async function createRoadEventService(context: RuntimeContext) {
     );
     updateState();
   });
+
+  for (const report of session.getUserId() ? [] : store.getState().ownReports) {
+    const timeMs = referenceClock.getTimeMs();
+    const isOld = timeMs - Date.parse(report.createdAt) > MAX_GUEST_REPORT_AGE_MS;
+    if (isOld && getRoadEventPhase(report, timeMs) === 'ended')
+      await reports.rejectEntry(report.id, 'event-not-active').catch(platform.reportError);
+  }
 
   const findEntry = (id: string) =>
     reports.store.getState().entries.find((entry) => entry.id === id);

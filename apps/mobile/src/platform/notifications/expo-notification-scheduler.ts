@@ -57,6 +57,12 @@ async function registerActionCategory(buttonTitle: string): Promise<string> {
   return identifier;
 }
 
+/** The identifier of a request with `replacesId` is that of the notification that it replaces. */
+function getNotificationId({ identifier, content }: Notifications.NotificationRequest): string {
+  const localId = content.data?.localId;
+  return typeof localId === 'string' ? localId : identifier.replace(FOREIGN_ID_PREFIX, '');
+}
+
 /** Android 13 reports `denied` before its first prompt too. */
 function convertPermission({ status, canAskAgain }: Notifications.NotificationPermissionsStatus) {
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
@@ -104,6 +110,7 @@ export function createExpoNotificationScheduler(
       Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
     async scheduleNotification({
       id,
+      replacesId = id,
       channel,
       title,
       body,
@@ -114,16 +121,18 @@ export function createExpoNotificationScheduler(
       triggerTimeMs,
     }) {
       const categoryIdentifier = actionLabel && (await registerActionCategory(actionLabel));
+      // Android stores scheduled and visible notifications apart. On iOS, one would cancel the other.
+      const identifier = Platform.OS === 'android' ? replacesId : id;
       // Android discards a past date, but iOS rejects it.
       if (triggerTimeMs !== undefined && triggerTimeMs <= Date.now()) {
-        return Notifications.cancelScheduledNotificationAsync(id);
+        return Notifications.cancelScheduledNotificationAsync(identifier);
       }
       await Notifications.scheduleNotificationAsync({
-        identifier: id,
+        identifier,
         content: {
           title,
           body,
-          data: { path, actionPath, isSticky, isPassive: isPassiveChannel(channel) },
+          data: { localId: id, path, actionPath, isSticky, isPassive: isPassiveChannel(channel) },
           ...getAlertOptions(channel),
           ...(isSticky && { sticky: true, autoDismiss: false }),
           ...(categoryIdentifier && { categoryIdentifier }),
@@ -139,12 +148,12 @@ export function createExpoNotificationScheduler(
       });
     },
     async cancelNotifications(idPrefix) {
-      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-        if (identifier.startsWith(idPrefix))
-          await Notifications.cancelScheduledNotificationAsync(identifier);
+      for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+        if (getNotificationId(request).startsWith(idPrefix))
+          await Notifications.cancelScheduledNotificationAsync(request.identifier);
       }
       for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-        if (request.identifier.replace(FOREIGN_ID_PREFIX, '').startsWith(idPrefix))
+        if (getNotificationId(request).startsWith(idPrefix))
           await Notifications.dismissNotificationAsync(request.identifier);
       }
     },

@@ -1,5 +1,6 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
+import { Platform } from 'react-native';
 import { createExpoNotificationScheduler } from './expo-notification-scheduler';
 import { createExpoPushGateway } from './expo-push-gateway';
 import type { LocalNotification } from './notification-scheduler';
@@ -8,7 +9,7 @@ const scheduler = createExpoNotificationScheduler();
 afterEach(() => void jest.useRealTimers());
 
 async function getNativeRequest(
-  fields: Pick<LocalNotification, 'channel' | 'isSticky' | 'triggerTimeMs'>,
+  fields: Pick<LocalNotification, 'channel' | 'isSticky' | 'replacesId' | 'triggerTimeMs'>,
 ) {
   await scheduler.scheduleNotification({
     id: 'test',
@@ -45,6 +46,22 @@ test('an imminent reminder still lies ahead after iOS has truncated its time', a
   jest.useFakeTimers({ now: 5100 });
   const { trigger } = await getNativeRequest({ channel: 'parking', triggerTimeMs: 5900 });
   expect(Math.floor(trigger.timestamp / 1000) * 1000).toBeGreaterThan(Date.now());
+});
+
+test('a replacement has the identifier of its target on Android, and is cancelled by its own id', async () => {
+  const listIdentifiers = async () =>
+    (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+  await scheduler.cancelNotifications('');
+  await getNativeRequest({
+    channel: 'driveStatus',
+    replacesId: 'alert',
+    triggerTimeMs: Date.now() + 30_000,
+  });
+
+  await scheduler.cancelNotifications('alert');
+  expect(await listIdentifiers()).toEqual([Platform.OS === 'android' ? 'alert' : 'test']);
+  await scheduler.cancelNotifications('test');
+  expect(await listIdentifiers()).toEqual([]);
 });
 
 test('a request for a push token that the system never answers rejects', async () => {

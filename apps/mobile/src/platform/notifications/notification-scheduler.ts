@@ -27,6 +27,8 @@ export type ExactAlarmPermission = 'granted' | 'denied' | 'unknown';
 export interface LocalNotification {
   /** Replaces a scheduled or visible notification with the same id. */
   id: string;
+  /** The id of another notification that this one replaces when it appears. Only Android can. */
+  replacesId?: string;
   channel: NotificationChannel;
   title: string;
   body: string;

@@ -23,6 +23,10 @@ function roundSpokenDistance(distanceMeters: number): number {
   return Math.max(stepMeters, Math.round(distanceMeters / stepMeters) * stepMeters);
 }
 
+export function getAlertNotificationId({ event }: UpcomingEvent): string {
+  return NOTIFICATION_ID_PREFIX + event.id;
+}
+
 /** Converts the engine's output to speech, vibration and notifications. */
 export function createAnnouncer(
   { i18n, platform }: RuntimeContext,
@@ -87,7 +91,7 @@ export function createAnnouncer(
       const { typeName, sentence, caveat, body } = describeEvent(alert);
       const limit = isCameraType(event.type) ? describeLimit(speedLimit) : '';
       await accompanySpeech(speakIfDue(event, sentence, limit, caveat), {
-        id: NOTIFICATION_ID_PREFIX + event.id,
+        id: getAlertNotificationId(alert),
         title: typeName,
         body,
       });

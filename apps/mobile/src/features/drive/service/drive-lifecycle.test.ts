@@ -130,6 +130,30 @@ test('a permission that is revoked in the background is named, and the last aler
   expect(listVisibleBodies()).toEqual([]);
 });
 
+describe('a process that is killed during an alert', () => {
+  async function killDuringAlert() {
+    const device = await startDrive();
+    const listVisibleBodies = () =>
+      device.notifications.store.getState().visible.map(({ body }) => body);
+    await driveBetween(device, 400, 600);
+    await device.killApp();
+    expect(listVisibleBodies()).toEqual([expect.stringContaining('Minta út')]);
+    return { device, listVisibleBodies };
+  }
+
+  test('has the alert replaced by a warning that names location access', async () => {
+    const { device, listVisibleBodies } = await killDuringAlert();
+    device.advanceClock(MINUTE_MS);
+    expect(listVisibleBodies()).toEqual([expect.stringContaining('location access')]);
+  });
+
+  test('has the alert dismissed by the next launch', async () => {
+    const { device, listVisibleBodies } = await killDuringAlert();
+    await device.launchApp();
+    expect(listVisibleBodies()).toEqual([]);
+  });
+});
+
 describe('with Location switched off', () => {
   test('a drive gets fixes once it is switched on in the quick settings', async () => {
     installFakeIntervals();

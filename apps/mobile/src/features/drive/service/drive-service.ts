@@ -194,6 +194,8 @@ export async function createDriveService(
     if (hasLeftEvent) void announcer.dismissNotifications();
   }
 
+  // A killed process leaves its notifications, whose distances are outdated.
+  void Promise.all([announcer.dismissNotifications(), announcer.dismissNotices()]);
   // The system can restart the process for the background task alone, even days after a reboot.
   if (await location.hasDriveUpdates().catch(reportError)) {
     if (idleMonitor.hasTimedOut()) await endSession(null).catch(reportError);
@@ -257,7 +259,7 @@ export async function createDriveService(
       backgroundMonitor.observeFix(newestFix);
       idleMonitor.observeRoad(update.state);
       publishUpdate(update, currentSession.detectOverspeed(update.state));
-      await watchdog.postponeWarning();
+      await watchdog.postponeWarning(update.alerts.at(-1));
     },
     dismissPassedReport: () => store.setState({ passedReport: null }),
   };

@@ -1,7 +1,8 @@
 import { createSerialQueue } from '@guide/core/async';
 import { SECOND_MS } from '@guide/core/time';
-import { FIX_TIMEOUT_MS } from '@guide/streets';
+import { FIX_TIMEOUT_MS, type UpcomingEvent } from '@guide/streets';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { getAlertNotificationId } from './announcer';
 import { createThrottle } from './throttle';
 
 const NOTIFICATION_ID = 'drive-paused';
@@ -15,16 +16,20 @@ export function createFixWatchdog({ i18n, platform }: RuntimeContext) {
   const { clock, notifications, reportError } = platform;
   const enqueueTask = createSerialQueue();
   let isRescheduleDue = createThrottle(clock, RESCHEDULE_INTERVAL_MS);
+  let replacesId: string | undefined;
 
   return {
-    async postponeWarning(): Promise<void> {
-      if (!isRescheduleDue()) return;
+    /** The warning replaces the latest alert's notification, which a killed process cannot dismiss. */
+    async postponeWarning(newAlert?: UpcomingEvent): Promise<void> {
+      if (newAlert) replacesId = getAlertNotificationId(newAlert);
+      else if (!isRescheduleDue()) return;
       const timeMs = clock.getTimeMs();
       await enqueueTask(async () => {
         // This also dismisses a warning that was delivered in a tunnel.
         await notifications.cancelNotifications(NOTIFICATION_ID);
         await notifications.scheduleNotification({
           id: NOTIFICATION_ID,
+          replacesId,
           channel: 'driveStatus',
           title: i18n.t('drive:paused.title'),
           // Android kills the process when the permission is revoked, so the cause is unknown.

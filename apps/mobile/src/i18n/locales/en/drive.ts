@@ -22,7 +22,8 @@ export const drive = {
   paused: {
     title: 'Alerts paused',
     message: 'There is no GPS signal. Alerts resume when it returns.',
-    unknownCause: 'The app is not getting your position. If this lasts, open it to see why.',
+    unknownCause:
+      'There is no GPS signal, or the app has lost location access or been closed. Tap to check.',
     denied: 'The app may no longer use your precise location. Tap to allow it again.',
     disabled: 'Location is off on this phone. Tap to turn it on.',
   },
@@ -71,6 +72,7 @@ export const drive = {
   },
   settings: {
     title: 'Drive settings',
+    summary: 'Voice, learned routes and night mode',
     isVoiceEnabled: {
       title: 'Voice',
       hint: 'Speaks each alert on the current audio output, hands-free kits included.',

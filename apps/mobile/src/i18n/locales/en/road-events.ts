@@ -39,8 +39,10 @@ export const roadEvents = {
   },
   rejections: {
     title: 'Report not accepted: {{type}}',
+    expiredTitle: 'Report not sent: {{type}}',
     withdrawal: 'Report not withdrawn',
     alreadyDecided: 'A moderator has already approved or removed the report.',
+    expired: 'It expired before it could be sent.',
     limitReached: 'You can send 10 reports an hour. The rest will be sent later.',
   },
   detail: {

@@ -24,7 +24,7 @@ export const drive: typeof en = {
     title: 'A figyelmeztetések szünetelnek',
     message: 'Nincs GPS-jel. Amint visszatér, újra figyelmeztetünk.',
     unknownCause:
-      'Az alkalmazás nem kapja meg a helyzetedet. Ha ez így marad, nyisd meg, és megmutatja, miért.',
+      'Nincs GPS-jel, leállt az alkalmazás, vagy már nem fér hozzá a helyzetedhez. Koppints, és kiderül.',
     denied: 'Az alkalmazás már nem fér hozzá a pontos helyzetedhez. Koppints, és engedélyezd újra.',
     disabled: 'Ki van kapcsolva a helymeghatározás. Koppints a bekapcsolásához.',
   },
@@ -78,6 +78,7 @@ export const drive: typeof en = {
   },
   settings: {
     title: 'Vezetési beállítások',
+    summary: 'Hang, megjegyzett útvonalak, éjszakai mód',
     isVoiceEnabled: {
       title: 'Hangos figyelmeztetés',
       hint: 'Az aktuális hangkimeneten szól, autós kihangosítón is.',

@@ -41,8 +41,10 @@ export const roadEvents: typeof en = {
   },
   rejections: {
     title: 'Elutasított jelzés: {{type}}',
+    expiredTitle: 'El nem küldött jelzés: {{type}}',
     withdrawal: 'A jelzést nem sikerült visszavonni',
     alreadyDecided: 'Egy moderátor már jóváhagyta vagy eltávolította a jelzést.',
+    expired: 'Lejárt, mielőtt elküldhettük volna.',
     limitReached: 'Óránként 10 jelzést küldhetsz. A többit később küldjük el.',
   },
   detail: {
