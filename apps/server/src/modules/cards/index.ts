@@ -3,7 +3,7 @@ import { readCardVersions } from './card-store';
 import { readCardPhoto } from './photo-store';
 import { registerCardRoutes } from './routes';
 
-export { addIssuedCard } from './add-issued-card';
+export { addIssuedCard, listIssuedCards } from './issued-cards';
 export { rotateKeyCommand } from './key-rotation';
 
 async function* exportCards(userId: string, context: ServerContext) {

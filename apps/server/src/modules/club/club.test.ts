@@ -5,6 +5,7 @@ import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/contracts/club
 import { PAGE_SIZE } from '@guide/core/contracts/paging';
 import { formatPhotoUrl } from '@guide/core/contracts/photos';
 import { placeRoutes } from '@guide/core/contracts/places';
+import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
   findPublicRecord,
@@ -16,6 +17,7 @@ import {
   startTestServer,
   uploadPhoto,
 } from '../../../test';
+import { cardRequests } from './tables';
 
 const server = await startTestServer();
 afterAll(() => server.stopServer());
@@ -117,6 +119,20 @@ describe('card requests', () => {
     const holderIndex = problemCodes.indexOf(null);
     await decideRequest(await requestCard(members[holderIndex]!), card);
     await decideRequest(ids[1 - holderIndex]!, { ...card, cardProgramId: await createProgram() });
+  });
+
+  it.each([
+    ['by release 1.0', null],
+    ['under another TOKEN_SECRET', 'hash-of-another-key'],
+  ])('rejects a number that was sent %s', async (_, cardNumberHash) => {
+    const sentId = await requestCard(await server.createMember());
+    const openId = await requestCard(await server.createMember());
+    const card = { status: 'sent', cardProgramId: await createProgram(), cardNumber: '7001' } as const;
+    await decideRequest(sentId, card);
+    await server.database.update(cardRequests).set({ cardNumberHash }).where(eq(cardRequests.id, sentId));
+
+    expect(await getProblemCode(decideRequest(openId, card))).toBe('card-number-in-use');
+    await decideRequest(openId, { ...card, cardNumber: '7002' });
   });
 
   it('lists one page of the matching requests, and exports them all', async () => {

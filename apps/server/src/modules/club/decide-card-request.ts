@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { CardRequestDecision } from '@guide/core/club';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { ModeratorRequest } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
 import { ProblemError } from '../../infrastructure/http';
-import { createKeyedHash } from '../../infrastructure/keyed-hash';
 import type { ServerContext } from '../../server-module';
 import { lockUser } from '../accounts';
 import { addIssuedCard } from '../cards';
 import { enqueuePush, type PushContent } from '../push';
+import { reserveCardNumber } from './card-numbers';
 import { convertToCardRequest, getContentVersion } from './own-requests';
 import { cardPrograms, cardRequests } from './tables';
 
@@ -55,17 +55,7 @@ async function issueCard(
     throw new ProblemError(422, 'unknown-card-program', detail);
   }
 
-  const normalizedNumber = cardNumber.replaceAll('-', '').toUpperCase();
-  const { tokenSecret } = context.settings;
-  const cardNumberHash = createKeyedHash(tokenSecret, 'card-number', program.id, normalizedNumber);
-  const isConflict = and(
-    eq(cardRequests.cardNumberHash, cardNumberHash),
-    ne(cardRequests.userId, userId),
-  );
-  if ((await transaction.$count(cardRequests, isConflict)) > 0)
-    throw new ProblemError(409, 'card-number-in-use', 'cardNumber was sent to another member');
-  await transaction.update(cardRequests).set({ cardNumberHash }).where(eq(cardRequests.id, id));
-
+  await reserveCardNumber(transaction, { id, userId }, { cardProgramId, cardNumber }, context);
   const { name, color } = program;
   const barcode = { barcodeFormat: 'code128', barcodeValue: cardNumber } as const;
   const card = { id: randomUUID(), userId, cardProgramId, name, color, ...barcode };

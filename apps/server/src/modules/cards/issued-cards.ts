@@ -2,7 +2,7 @@ import { cardContentSchema, type CardContent } from '@guide/core/cards';
 import { formatTimestamp } from '@guide/core/time';
 import type { Transaction } from '../../infrastructure/database';
 import type { ServerContext } from '../../server-module';
-import { storeCardUpload } from './card-store';
+import { readCardVersions, storeCardUpload } from './card-store';
 
 interface IssuedCard extends Pick<
   CardContent,
@@ -26,4 +26,16 @@ export async function addIssuedCard(
     content: cardContentSchema.parse({ ...card, note: '', isFavorite: false }),
   };
   await storeCardUpload(transaction, userId, { version }, context);
+}
+
+/** Lists the cards of `addIssuedCard` that the member still has. Only their first `versionId` is their `id`. */
+export async function listIssuedCards(
+  transaction: Transaction,
+  userId: string,
+  context: ServerContext,
+): Promise<CardContent[]> {
+  const versions = await readCardVersions(transaction, { userId }, context);
+  return versions
+    .filter(({ id, versionId, ancestorIds }) => [versionId, ...ancestorIds].includes(id))
+    .flatMap(({ content }) => content ?? []);
 }
