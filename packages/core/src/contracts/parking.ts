@@ -45,7 +45,8 @@ export const parkingRoutes = {
   }),
   /**
    * A running session outlives a sign-out. The credential is the combination of `record.id`,
-   * `deviceId` and `userId`, all random. Problem code: `not-found` unless a stored session has them.
+   * `deviceId` and `userId`, all random. Problem code: `not-found` unless a stored session has them,
+   * has the same plate, zone and SMS number, and is running or ended less than a day ago.
    */
   updateSessionAfterSignOut: defineRoute({
     method: 'POST',

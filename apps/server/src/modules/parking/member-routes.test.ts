@@ -4,7 +4,7 @@ import { parkingRoutes, vehicleRoutes } from '@guide/core/contracts/parking';
 import { fetchFeedChanges } from '@guide/core/feeds';
 import { MAX_VEHICLE_COUNT, type ParkingRecord } from '@guide/core/parking';
 import { createTestSession } from '@guide/core/test/parking-fixtures';
-import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
+import { DAY_MS, formatTimestamp, MINUTE_MS } from '@guide/core/time';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { registerDevice, startTestServer } from '../../../test';
@@ -108,9 +108,9 @@ describe('sessions', () => {
     expect((await listRecords(api)).map(({ id }) => id)).toEqual(ids);
   });
 
-  it('accepts an update without a token only with the ids of a stored session', async () => {
+  it('accepts an update without a token only for the same session, until a day after its end', async () => {
     const { api, user, deviceId, session } = await startMemberSession();
-    const record = { ...session, version: 9, state: 'ended' as const };
+    const record = { ...session, version: 9, state: 'ended' as const, endAt: formatTimeAfter(0) };
     const sendUpdate = (overrides: object) =>
       server.api.request(parkingRoutes.updateSessionAfterSignOut, {
         body: { userId: user.id, deviceId, record, ...overrides },
@@ -120,6 +120,8 @@ describe('sessions', () => {
       { userId: (await server.createMember()).user.id },
       { deviceId: randomUUID() },
       { record: { ...record, id: randomUUID() } },
+      { record: { ...record, plate: 'ZZZ999' } },
+      { record: { ...record, smsNumber: '+12025550199' } },
     ]) {
       await expect(sendUpdate(overrides)).rejects.toThrow('404');
     }
@@ -127,6 +129,9 @@ describe('sessions', () => {
     expect(await listRecords(api)).toMatchObject([{ state: 'active' }]);
 
     await sendUpdate({});
+    await sendUpdate({ record: { ...record, version: 10 } });
+    server.clock.advanceTime(DAY_MS);
+    await expect(sendUpdate({ record: { ...session, version: 11 } })).rejects.toThrow('404');
     expect(await listRecords(api)).toMatchObject([{ state: 'ended' }]);
   });
 });

@@ -1,7 +1,7 @@
 import type { RouteInput } from '@guide/core/api';
 import { parkingRoutes } from '@guide/core/contracts/parking';
 import type { ParkingRecord } from '@guide/core/parking';
-import { HOUR_MS, type Clock } from '@guide/core/time';
+import { DAY_MS, HOUR_MS, type Clock } from '@guide/core/time';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { isAnyOf, type SqlExecutor, type Transaction } from '../../infrastructure/database';
 import {
@@ -18,6 +18,8 @@ import { parkingSessions } from './tables';
 
 export const MAX_STORED_SESSION_COUNT = 10_000;
 const UPLOAD_RATE_LIMIT = { maxCount: 300, windowMs: HOUR_MS };
+/** An ended session still changes when the operator's reply to STOP is confirmed or missing. */
+const UPDATE_PERIOD_AFTER_END_MS = DAY_MS;
 
 type SessionUpload = RouteInput<typeof parkingRoutes.saveSession>['body'] & { userId: string };
 
@@ -79,6 +81,15 @@ async function storeSession(
   await deleteExcessSessions(transaction, userId);
 }
 
+/** Without a token, a device can finish its session, and cannot rewrite the member's history. */
+function isUpdateAllowed(stored: ParkingRecord, update: ParkingRecord, clock: Clock): boolean {
+  const elapsedMs = stored.endAt === null ? 0 : clock.getTimeMs() - Date.parse(stored.endAt);
+  return (
+    elapsedMs < UPDATE_PERIOD_AFTER_END_MS &&
+    (['plate', 'zoneCode', 'city', 'smsNumber'] as const).every((key) => stored[key] === update[key])
+  );
+}
+
 export function registerSessionRoutes(router: Router, { database, clock }: ServerContext): void {
   router.registerRoute(parkingRoutes.listSessionChanges, ({ caller, query }) =>
     readUserFeedPage(database, getSessionFeed(caller.id), query, (transaction, ids) =>
@@ -103,7 +114,8 @@ export function registerSessionRoutes(router: Router, { database, clock }: Serve
         eq(parkingSessions.id, body.record.id),
         eq(parkingSessions.deviceId, body.deviceId),
       );
-      if ((await database.$count(parkingSessions, isMatch)) === 0) {
+      const [row] = await database.select().from(parkingSessions).where(isMatch);
+      if (!row || !isUpdateAllowed(row.record, body.record, clock)) {
         throw createNotFoundError('Parking session', body.record.id);
       }
       await database.transaction((transaction) => storeSession(transaction, body, clock));
