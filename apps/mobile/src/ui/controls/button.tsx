@@ -47,6 +47,8 @@ interface ButtonProps extends Action {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
+  /** Counts each tap of a double tap, for a step such as "+30 min". */
+  isRepeatable?: boolean;
   /** Replaces `label` as the accessible name. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -60,6 +62,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isRepeatable,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
@@ -72,7 +75,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={ignoreRepeatedTaps(onPress)}
+      onPress={ignoreRepeatedTaps(onPress, { isRepeatable })}
       style={({ pressed }) => [
         styles.button,
         { minHeight: TOUCH_TARGET[size], borderRadius: TOUCH_TARGET[size] / 2 },

@@ -20,7 +20,7 @@ interface IconButtonProps {
   /** Adds a background and a shadow, for use over a map. */
   isFloating?: boolean;
   isDisabled?: boolean;
-  /** Counts each tap of a double tap, for a step such as "next month". */
+  /** Counts each tap of a double tap, for a toggle or a step such as "next month". */
   isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -42,7 +42,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={isRepeatable ? () => onPress() : ignoreRepeatedTaps(onPress)}
+      onPress={ignoreRepeatedTaps(onPress, { isRepeatable })}
       style={({ pressed }) => [
         styles.button,
         { width: TOUCH_TARGET[size], height: TOUCH_TARGET[size] },

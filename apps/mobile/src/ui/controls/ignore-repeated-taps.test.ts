@@ -6,7 +6,7 @@ let pressedLabels: string[] = [];
 
 function tapControl(label: string, delayMs: number, pageY = 700): void {
   timestamp += delayMs;
-  ignoreRepeatedTaps(() => pressedLabels.push(label))({
+  ignoreRepeatedTaps(() => pressedLabels.push(label), { isRepeatable: label === '+30 min' })({
     nativeEvent: { pageX: 180, pageY, timestamp },
   });
 }
@@ -26,6 +26,16 @@ test('the second tap does not press the control that replaced the first', () => 
   tapControl('Discard first', 0);
   tapControl('Discard second', 150, 710);
   expect(pressedLabels).toEqual(['Discard first']);
+});
+
+test('a repeatable control counts every tap, and the control that replaces it none', () => {
+  for (const label of ['+30 min', '+30 min', '+30 min', 'Stop']) tapControl(label, 150);
+  expect(pressedLabels).toEqual(['+30 min', '+30 min', '+30 min']);
+});
+
+test('a triple tap does not press a repeatable control that replaced the first', () => {
+  for (const label of ['Start', '+30 min', '+30 min']) tapControl(label, 150);
+  expect(pressedLabels).toEqual(['Start']);
 });
 
 test('a quick tap at another position presses', () => {

@@ -13,6 +13,7 @@ type Tap = Partial<Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>> & {
 // Shared by all controls: the first tap often moves another control under the finger, such as the
 // next row of a list, the next screen's button or a dialog's backdrop.
 let previousTap: Tap = {};
+let hasPressedRepeatable = false;
 
 function isRepeatedTap(tap: Tap): boolean {
   if (tap.detail) return tap.detail > 1;
@@ -23,12 +24,19 @@ function isRepeatedTap(tap: Tap): boolean {
   );
 }
 
-/** Wraps the `onPress` of a `Pressable`, so that a double tap acts as one tap. */
-export function ignoreRepeatedTaps(onPress: () => void): (event?: { nativeEvent: Tap }) => void {
+/**
+ * Wraps the `onPress` of a `Pressable`, so that a double tap acts as one tap. With `isRepeatable`,
+ * as for a stepper or a toggle, every tap counts unless the sequence began on an ordinary control.
+ */
+export function ignoreRepeatedTaps(
+  onPress: () => void,
+  { isRepeatable = false } = {},
+): (event?: { nativeEvent: Tap }) => void {
   return (event) => {
     const tap = event?.nativeEvent ?? {};
-    const isRepeated = isRepeatedTap(tap);
+    const isPress = !isRepeatedTap(tap) || (isRepeatable && hasPressedRepeatable);
     previousTap = tap;
-    if (!isRepeated) onPress();
+    hasPressedRepeatable = isPress && isRepeatable;
+    if (isPress) onPress();
   };
 }

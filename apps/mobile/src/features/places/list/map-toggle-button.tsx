@@ -17,6 +17,7 @@ export function MapToggleButton({ isMapShown, onChange }: MapToggleButtonProps) 
     <IconButton
       icon={isMapShown ? List : MapIcon}
       label={t(isMapShown ? 'list.showList' : 'list.showMap')}
+      isRepeatable
       onPress={() => {
         Keyboard.dismiss();
         onChange(!isMapShown);

@@ -44,6 +44,7 @@ export function CardScreen({ initialCardId }: { initialCardId: string }) {
           <IconButton
             icon={card.isFavorite ? (FilledStar as LucideIcon) : Star}
             label={t(card.isFavorite ? 'card.removeFavorite' : 'card.addFavorite')}
+            isRepeatable
             onPress={() => updateAction.run(cardId, { isFavorite: !card.isFavorite })}
           />
           <IconButton

@@ -27,6 +27,7 @@ export function ScanScreen({ onScan, onManualEntry }: ScanScreenProps) {
         <IconButton
           icon={isTorchEnabled ? FlashlightOff : Flashlight}
           label={t(isTorchEnabled ? 'scan.torchOff' : 'scan.torchOn')}
+          isRepeatable
           onPress={() => setIsTorchEnabled(!isTorchEnabled)}
         />
       }
