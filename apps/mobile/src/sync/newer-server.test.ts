@@ -2,10 +2,11 @@ import { APP_VERSION_HEADER, NetworkError, type ApiClientOptions } from '@guide/
 import { accountRoutes } from '@guide/core/contracts/accounts';
 import { MINUTE_MS } from '@guide/core/time';
 import { createRoadEventClient, loadSampleDataset, startTestServer } from '@guide/server/test';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { signInDevice } from '../../test/sign-in-device';
 import { createTestDevice, type TestDevice } from '../../test/test-device';
 import { createCardContent, synchronizeDevices } from '../../test/wallet/wallet-test-support';
+import { POLL_INTERVAL_MS } from './sync-scheduler';
 
 const [OLD_VERSION, NEW_VERSION] = ['1.9.0', '1.10.0'];
 
@@ -88,7 +89,8 @@ describe('below MIN_APP_VERSION', () => {
     await synchronizeDevices(device);
     serverUrl = upgradedServer.url;
     clock.advanceTime(30 * MINUTE_MS);
-    return { device, email, statusesByPath };
+    const removeMinimumVersion = () => void (serverUrl = server.url);
+    return { device, email, statusesByPath, removeMinimumVersion };
   }
 
   test('the session, stored events and queued writes are kept until the update', async () => {
@@ -118,6 +120,24 @@ describe('below MIN_APP_VERSION', () => {
     expect(otherDevice.runtime.publicData.roadEvents.store.getState().records).toContainEqual(
       expect.objectContaining(position),
     );
+  });
+
+  test('no task runs by its interval until the server accepts the version again', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const { device, removeMinimumVersion } = await createRejectedDevice();
+    const synchronizeData = vi.fn(() => Promise.resolve());
+    device.runtime.sync.registerTask({ intervalMs: 0, synchronizeData });
+
+    async function countPolls(): Promise<number> {
+      await synchronizeDevices(device);
+      synchronizeData.mockClear();
+      vi.advanceTimersByTime(POLL_INTERVAL_MS);
+      return synchronizeData.mock.calls.length;
+    }
+    expect(await countPolls()).toBe(0);
+    removeMinimumVersion();
+    expect(await countPolls()).toBe(1);
   });
 
   test('signing out still revokes the session', async () => {

@@ -1,3 +1,4 @@
+import { memberRoutes } from '@guide/core/contracts/members';
 import { submissionRoutes } from '@guide/core/contracts/submissions';
 import type { Listing } from '@guide/core/places';
 import {
@@ -117,6 +118,26 @@ it('keeps a rejected correction with its photos until it is corrected in turn', 
 
   expect(await listSubmissions()).toMatchObject([{ title: 'Corrected', status: 'pending' }]);
   expect(await listStoredPhotos()).toEqual([]);
+});
+
+it('stores the correction of a submission whose response was lost and whose retry was rejected', async () => {
+  const { device, submitListing, listSubmissions } = await createAuthor();
+  const { api } = await server.createMember({ role: 'moderator' });
+  const params = { id: device.runtime.session.requireUserId() };
+  device.network.setMode('lost-responses');
+  await submitListing({ name: 'Original' });
+  await listSubmissions();
+  await api.request(memberRoutes.suspendMember, { params, body: { reason: 'Spam' } });
+  device.network.setMode('online');
+  const [original] = await listSubmissions();
+  expect(device.runtime.submissions.store.getState().entries).toMatchObject([
+    { id: original?.id, rejectionCode: expect.any(String) },
+  ]);
+  await api.request(memberRoutes.reinstateMember, { params });
+
+  await submitListing({ name: 'Corrected' }, { replacesId: original?.id });
+
+  expect(await listSubmissions()).toMatchObject([{ title: 'Corrected', status: 'pending' }]);
 });
 
 it.each(['offline', 'lost-responses'] as const)(
