@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
+import { useUser } from '../../../hooks/use-user';
 import { Banner, Section, useAsyncAction } from '../../../ui';
 import { useWalletService } from '../context';
 
-/** Shows the synchronization problems that need the user's decision. */
+/** Shows the synchronization and backup problems that need the user's decision. */
 export function WalletNotices() {
   const { t } = useTranslation(['wallet', 'common']);
   const wallet = useWalletService();
@@ -14,8 +16,11 @@ export function WalletNotices() {
     ({ entries }) => entries.find((entry) => entry.rejectionCode)?.rejectionCode,
   );
   const retryAction = useAsyncAction(wallet.retryRejectedUploads);
+  const count = useStore(wallet.backupStore, (state) => state.omittedPhotoCount);
+  // iOS backs up `user.db` itself, without a quota.
+  const isBackupIncomplete = useUser() === null && count > 0 && Platform.OS !== 'ios';
 
-  if (!hasConflicts && !rejectionCode) return null;
+  if (!hasConflicts && !rejectionCode && !isBackupIncomplete) return null;
   return (
     <Section>
       {hasConflicts && (
@@ -23,6 +28,13 @@ export function WalletNotices() {
           tone="warning"
           message={t('conflicts.notice')}
           action={{ label: t('conflicts.review'), onPress: () => router.push('/wallet/conflicts') }}
+        />
+      )}
+      {isBackupIncomplete && (
+        <Banner
+          tone="warning"
+          message={t('grid.omittedPhotos', { count })}
+          action={{ label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') }}
         />
       )}
       {rejectionCode ? (

@@ -47,18 +47,21 @@ const SELECT_CANDIDATES_SQL = `
     ORDER BY kind, is_acknowledged, size, key
   )`;
 
-async function listRecordsWithinQuota(userDatabase: SqlExecutor): Promise<BackupRecord[]> {
+export async function selectRecordsWithinQuota(userDatabase: SqlExecutor) {
   const candidates = await selectJsonArray<BackupRecord & { sizeBytes: number }>(
     userDatabase,
     SELECT_CANDIDATES_SQL,
     [],
   );
   let remainingBytes = MAX_BACKUP_BYTES;
-  return candidates.filter(({ sizeBytes }) => {
-    if (sizeBytes > remainingBytes) return false;
-    remainingBytes -= sizeBytes;
-    return true;
-  });
+  const records: BackupRecord[] = [];
+  const omittedRecords: BackupRecord[] = [];
+  for (const candidate of candidates) {
+    const isWithinQuota = candidate.sizeBytes <= remainingBytes;
+    if (isWithinQuota) remainingBytes -= candidate.sizeBytes;
+    (isWithinQuota ? records : omittedRecords).push(candidate);
+  }
+  return { records, omittedRecords };
 }
 
 export function listBackupRecords(backup: SqlExecutor): Promise<BackupRecord[]> {
@@ -77,8 +80,8 @@ export async function readBackupValue(backup: SqlExecutor, key: string): Promise
 export async function updateBackupRecords(
   backup: Database,
   userDatabase: SqlExecutor,
+  records: BackupRecord[],
 ): Promise<void> {
-  const records = await listRecordsWithinQuota(userDatabase);
   const staleKeys = new Set(
     await selectJsonArray<string>(backup, 'SELECT json_group_array(key) AS items FROM records', []),
   );

@@ -51,7 +51,7 @@ test('a saved card reaches the backup by itself', async () => {
   await expect.poll(() => readFile(getBackupPath(phone), 'utf8')).toContain('Saved card');
 });
 
-test('above the quota, the backup keeps every card and leaves out the largest photos', async () => {
+test('above the quota, the backup keeps every card and counts the largest photos as omitted', async () => {
   const [oldPhone, newPhone] = [createTestDevice(), createTestDevice()];
   const { wallet } = await oldPhone.launchApp();
   for (const megabytes of [9, 8.5, 8, 7.4]) {
@@ -64,6 +64,7 @@ test('above the quota, the backup keeps every card and leaves out the largest ph
   const { wallet: newWallet } = await newPhone.launchApp();
 
   expect((await stat(getBackupPath(oldPhone))).size).toBeLessThan(ANDROID_QUOTA_BYTES);
+  expect(wallet.backupStore.getState()).toEqual({ omittedPhotoCount: 1 });
   const cards = await newWallet.loadAllCards();
   const photos = await Promise.all(cards.map(({ photoId }) => newWallet.readPhoto(photoId!)));
   expect(photos.map((photo) => photo !== null)).toEqual([true, true, true, false]);

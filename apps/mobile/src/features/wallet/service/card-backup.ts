@@ -8,6 +8,7 @@ import {
   type Database,
   type SqlExecutor,
 } from '@guide/replica/sqlite';
+import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { GUEST_OWNER_ID } from '../../../storage/owner-scope';
 import { parseStoredJson } from '../../../storage/stored-json';
@@ -16,6 +17,7 @@ import {
   BACKUP_MIGRATIONS,
   listBackupRecords,
   readBackupValue,
+  selectRecordsWithinQuota,
   updateBackupRecords,
 } from './backup-records';
 import { writeLocalCard } from './card-table';
@@ -55,6 +57,8 @@ export async function startCardBackup(
   { store, reloadCards }: WalletStore,
 ) {
   const enqueueTask = createSerialQueue();
+  // The server has a member's photos, so only the guest's count.
+  const backupStore = createStore(() => ({ omittedPhotoCount: 0 }));
   let isRestored = (await readValue(userDatabase, RESTORED_KEY)) !== null;
   let isDisposed = false;
   let queuedUpdate: Promise<void> | null = null;
@@ -90,7 +94,10 @@ export async function startCardBackup(
       return withBackup(async (backup) => {
         // After a failed restore, an update would erase the only copy.
         await restoreOnce(backup);
-        await updateBackupRecords(backup, userDatabase);
+        const { records, omittedRecords } = await selectRecordsWithinQuota(userDatabase);
+        await updateBackupRecords(backup, userDatabase, records);
+        const guestRecords = omittedRecords.filter(({ ownerId }) => ownerId === GUEST_OWNER_ID);
+        backupStore.setState({ omittedPhotoCount: guestRecords.length });
       });
     });
     return queuedUpdate;
@@ -100,5 +107,5 @@ export async function startCardBackup(
   addDisposer(() => void (isDisposed = true));
   store.subscribe(() => void updateBackup());
   void updateBackup();
-  return { updateBackup };
+  return { backupStore, updateBackup };
 }

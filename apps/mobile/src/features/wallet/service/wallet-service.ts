@@ -30,7 +30,7 @@ export async function createWalletService(context: RuntimeContext) {
   const { userDatabase, sync, platform } = context;
   await migrateWalletTables(userDatabase);
   const walletStore = await openWalletStore(context);
-  const { updateBackup } = await startCardBackup(context, walletStore);
+  const cardBackup = await startCardBackup(context, walletStore);
   const cardSync = await startCardSync(context, walletStore);
   const { store, getScope, reloadCards } = walletStore;
   const { uploads, runTransaction } = cardSync;
@@ -63,6 +63,7 @@ export async function createWalletService(context: RuntimeContext) {
     });
 
   return {
+    ...cardBackup,
     ...createCardTransfer(context, walletStore, cardSync),
     ...createConflictResolution(context, walletStore, cardSync),
     store,
@@ -73,7 +74,6 @@ export async function createWalletService(context: RuntimeContext) {
     readPhoto: (photoId: string) => readPhoto(getScope(), photoId),
     readSnapshot: (card: WalletCard) => readSnapshot(getScope(), card),
     saveCardChanges,
-    updateBackup,
 
     async loadAllCards(): Promise<readonly WalletCard[]> {
       if (!store.getState().isLoaded) await reloadCards();

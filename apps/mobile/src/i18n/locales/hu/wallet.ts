@@ -14,9 +14,11 @@ export const wallet: typeof en = {
     noMatch: 'Nincs ilyen kártya',
     noMatchHint: 'Keress a név, a megjegyzés vagy a szám egy részére.',
     backUp: 'Mentsd a kártyáidat a felhőbe',
-    backUpHint: 'Jelentkezz be, és új telefonon is meglesznek.',
+    backUpHint: 'Lépj be, és új telefonon is meglesznek.',
+    omittedPhotos_one: '{{count}} kártyafotó nem fér bele a telefon biztonsági mentésébe. Lépj be, hogy új telefonon is meglegyen.',
+    omittedPhotos_other: '{{count}} kártyafotó nem fér bele a telefon biztonsági mentésébe. Lépj be, hogy új telefonon is meglegyenek.',
     restore: 'Vannak már mentett kártyáid?',
-    restoreHint: 'Jelentkezz be, és visszakapod őket.',
+    restoreHint: 'Lépj be, és visszakapod őket.',
   },
   syncStates: {
     local: 'Csak ezen a telefonon',

@@ -9,8 +9,9 @@ export const legal = {
         items: [
           'Your position and your route. Alerts, nearby places and the parking zone are worked out on the phone. A position reaches us only as part of something that you submit.',
           'The routes that drive mode has learned. They are encrypted, and you can switch learning off or erase them in the drive settings.',
-          'Where your car is parked.',
+          'Where your car is parked, and your Home, Work and recent searches.',
           'While you are a guest: your cards, vehicles, parking history and settings.',
+          'If your phone’s own backup is on, it saves a copy to your Google or Apple account. On Android that is your cards and their photos, and on an iPhone the app’s stored data, with the above. We cannot read or delete that copy. Deleted data leaves it with the next backup.',
         ],
       },
       {

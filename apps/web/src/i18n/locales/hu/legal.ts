@@ -11,8 +11,9 @@ export const legal: typeof en = {
         items: [
           'A helyzeted és az útvonalad. A figyelmeztetéseket, a közeli helyeket és a parkolási zónát a telefon számítja ki. Helyadat csak azzal együtt jut el hozzánk, amit te küldesz be.',
           'A vezetési módban megjegyzett útvonalaid, titkosítva. A vezetési beállításokban törölheted őket, és a megjegyzésüket is kikapcsolhatod.',
-          'Az, hogy hol parkol az autód.',
+          'Az, hogy hol parkol az autód, az otthonod és a munkahelyed címe, valamint a legutóbbi kereséseid.',
           'Amíg vendég vagy: a kártyáid, járműveid, parkolási előzményeid és beállításaid.',
+          'Ha a telefonod biztonsági mentése be van kapcsolva, másolatot készít a Google- vagy Apple-fiókodba: Androidon a kártyáidról és a fotóikról, iPhone-on az alkalmazás tárolt adatairól, köztük a fentiekről. Ezt a másolatot nem látjuk, és törölni sem tudjuk. A törölt adatok a következő mentéskor kerülnek ki belőle.',
         ],
       },
       {
