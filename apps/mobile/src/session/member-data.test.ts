@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { accountRoutes } from '@guide/core/contracts/accounts';
 import { MAX_VEHICLE_COUNT } from '@guide/core/parking';
@@ -31,11 +31,13 @@ const EMPTY_DATA = {
   submissions: [],
 };
 const CAR_POSITION = { lat: 47.123456, lon: 19.654321 };
+const CARD_REQUEST = { name: 'Private name', postalAddress: '6720 Szeged, Private utca 2.' };
 /** What `writeEveryKind` stores. */
 const PRIVATE_TEXTS = ['Private', 'OLD111', String(CAR_POSITION.lat), PNG_BASE64, 'fashion'];
 
 const createEmail = () => `${randomUUID()}@example.com`;
 const createVehicle = (plate: string, label = '') => ({ id: randomUUID(), plate, label });
+const createDestination = (name: string) => ({ name, area: 'Budapest', ...CAR_POSITION });
 
 function stopParking({ runtime: { parking } }: TestDevice): Promise<void> {
   server.clock.advanceTime(MINUTE_MS);
@@ -57,7 +59,8 @@ function submitListing({ runtime }: TestDevice, name: string): Promise<void> {
 }
 
 async function writeEveryKind(device: TestDevice): Promise<void> {
-  const { account, notificationPreferences, wallet } = device.runtime;
+  const { account, notificationPreferences, search, wallet } = device.runtime;
+  await search.setFavorite('home', createDestination('Private street'));
   await wallet.addCard({ ...createCardContent({ name: 'Private card' }), photoBase64: PNG_BASE64 });
   await completeParking(device, 'OLD111');
   await notificationPreferences.setTopicEnabled('fashion', true);
@@ -66,9 +69,13 @@ async function writeEveryKind(device: TestDevice): Promise<void> {
   await synchronizeDevices(device);
 }
 
-/** Searches the bytes of `user.db`, free pages included. */
+/** Searches the bytes of every database, the card backup and free pages included. */
 async function findStoredTexts(device: TestDevice, texts: string[]): Promise<string[]> {
-  const bytes = await readFile(path.join(device.databaseDirectory, 'user.db'));
+  await device.runtime.wallet.updateBackup();
+  const fileNames = (await readdir(device.databaseDirectory)).filter((name) => name.endsWith('.db'));
+  const bytes = Buffer.concat(
+    await Promise.all(fileNames.map((name) => readFile(path.join(device.databaseDirectory, name)))),
+  );
   return texts.filter((text) => bytes.includes(text));
 }
 
@@ -138,6 +145,29 @@ describe('signing in', () => {
     }
   });
 
+  it("keeps the photo and expiry date of a guest's duplicate as a conflict", async () => {
+    const email = createEmail();
+    const [tablet, phone] = [await launchDevice(email), await launchDevice()];
+    const card = { ...createCardContent(), photoBase64: PNG_BASE64 };
+    const id = await tablet.runtime.wallet.addCard({ ...card, expiryDate: '2030-01-31' });
+    await synchronizeDevices(tablet);
+    const { wallet } = phone.runtime;
+    await wallet.addCard({ ...card, expiryDate: '2032-01-31' });
+    const { photoId } = (await wallet.loadAllCards())[0]!;
+
+    await signInAndSynchronize(phone, email);
+    const { cards, conflicts } = wallet.store.getState();
+    expect(cards).toMatchObject([{ id, expiryDate: '2030-01-31' }]);
+    expect(conflicts).toMatchObject([{ cardId: id, fields: ['photoId', 'expiryDate'] }]);
+
+    await wallet.resolveConflict(conflicts[0]!.id, 'restore');
+    await synchronizeDevices(phone, tablet);
+    expect(await tablet.runtime.wallet.loadAllCards()).toMatchObject([
+      { id, photoId, expiryDate: '2032-01-31' },
+    ]);
+    expect(await tablet.runtime.wallet.readPhoto(photoId!)).not.toBeNull();
+  });
+
   it("keeps a guest's card whose duplicate was deleted while the device was signed out", async () => {
     const email = createEmail();
     const [phone, tablet] = [await launchDevice(email), await launchDevice(email)];
@@ -178,6 +208,30 @@ describe('signing in', () => {
 });
 
 describe('signing out', () => {
+  it('hides Home, recent searches and card requests until their member returns', async () => {
+    const email = createEmail();
+    const phone = await launchDevice();
+    const { cardRequests, search, session } = phone.runtime;
+    const [home, clinic] = [createDestination('Home'), { ...createDestination('Clinic'), lat: 47 }];
+    await search.setFavorite('home', home);
+    await signInAndSynchronize(phone, email);
+    await search.addRecentDestination(clinic);
+    await cardRequests.saveRequest(randomUUID(), CARD_REQUEST);
+    await synchronizeDevices(phone);
+
+    await session.signOut();
+    expect(search.store.getState()).toMatchObject({ home: null, recentDestinations: [] });
+    await signInAndSynchronize(phone, createEmail());
+    expect(search.store.getState()).toMatchObject({ home: null, recentDestinations: [] });
+    expect(cardRequests.store.getState().requests).toEqual([]);
+
+    await session.signOut();
+    await search.addRecentDestination(home);
+    await signInAndSynchronize(phone, email);
+    expect(search.store.getState()).toMatchObject({ home, recentDestinations: [home, clinic] });
+    expect(cardRequests.store.getState().requests).toMatchObject([CARD_REQUEST]);
+  });
+
   it('counts unsent cards, reports and opt-outs for the warning', async () => {
     const phone = await launchDevice(createEmail());
     const { notificationPreferences, outbox, roadEvents, wallet } = phone.runtime;
@@ -256,6 +310,7 @@ describe('deleting the account', () => {
     const email = createEmail();
     const [phone, signedOutPhone] = [await launchDevice(email), await launchDevice(email)];
     const texts = [...PRIVATE_TEXTS, email, phone.runtime.session.requireUserId()];
+    await phone.runtime.cardRequests.saveRequest(randomUUID(), CARD_REQUEST);
     for (const device of [phone, signedOutPhone]) {
       await writeEveryKind(device);
       expect(await findStoredTexts(device, texts)).toEqual(texts);

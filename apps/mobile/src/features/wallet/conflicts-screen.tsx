@@ -1,4 +1,4 @@
-import { getCardNumber, listChangedFields, type CardContent } from '@guide/core/cards';
+import { getCardNumber, listChangedFields, type CardContent, type CardField } from '@guide/core/cards';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
@@ -14,12 +14,15 @@ import {
   useToast,
 } from '../../ui';
 import { getFormatName } from './barcode/format-names';
+import { CardPhoto } from './components/card-photo';
 import { CardRow } from './components/card-row';
 import { useWalletService } from './context';
 import { getWalletErrorMessage } from './error-message';
+import { useCardPhoto } from './hooks/use-card-photo';
 import { useExpiryLabel } from './hooks/use-expiry-label';
 import { useWalletCards } from './hooks/use-wallet-cards';
 import type { CardConflict } from './service/conflict-table';
+import { CARD_SIDES } from './service/write-card-edit';
 
 export function CardConflictsScreen() {
   const { t } = useTranslation('wallet');
@@ -57,9 +60,8 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
     });
   });
   const differingFields = currentCard ? listChangedFields(conflict.content, currentCard) : [];
-  const fieldNames = differingFields
-    .filter((field) => conflict.fields.includes(field))
-    .map((field) => t(`conflicts.fields.${field}`));
+  const fields = differingFields.filter((field) => conflict.fields.includes(field));
+  const fieldNames = fields.map((field) => t(`conflicts.fields.${field}`));
   return (
     <>
       <Section title={conflict.content.name}>
@@ -68,8 +70,8 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
           <Text>{t('conflicts.differences', { names: fieldNames.join(', ') })}</Text>
         )}
       </Section>
-      <VersionRow label={t('conflicts.ownVersion')} card={conflict.content} />
-      {currentCard && <VersionRow label={t('conflicts.currentVersion')} card={currentCard} />}
+      <VersionRow label={t('conflicts.ownVersion')} card={conflict.content} fields={fields} />
+      {currentCard && <VersionRow label={t('conflicts.currentVersion')} card={currentCard} fields={fields} />}
       <Section>
         <Button
           label={t('conflicts.restore')}
@@ -88,7 +90,24 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
   );
 }
 
-function VersionRow({ label, card }: { label: string; card: CardContent }) {
+function VersionPhoto({ label, photoId }: { label: string; photoId?: string }) {
+  const photoBase64 = useCardPhoto(photoId);
+  if (photoBase64 === null) return null;
+  return (
+    <Section>
+      <CardPhoto label={label} photoBase64={photoBase64} />
+    </Section>
+  );
+}
+
+interface VersionRowProps {
+  label: string;
+  card: CardContent;
+  /** The fields in which the two versions differ. */
+  fields: CardField[];
+}
+
+function VersionRow({ label, card, fields }: VersionRowProps) {
   const { t } = useTranslation('wallet');
   const expiry = useExpiryLabel(card);
   const details = [
@@ -99,10 +118,15 @@ function VersionRow({ label, card }: { label: string; card: CardContent }) {
     card.note,
   ];
   return (
-    <CardRow
+    <>
+<CardRow
       card={card}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={<Badge label={label} />}
     />
+{CARD_SIDES.filter(({ idKey }) => fields.includes(idKey)).map(({ side, idKey }) => (
+<VersionPhoto key={side} label={t(`card.photos.${side}`)} photoId={card[idKey]} />
+))}
+</>
   );
 }

@@ -1,5 +1,5 @@
 import { createSearchKey } from '../../lib/text';
-import { CARD_LIMITS, type CardContent } from './card';
+import { CARD_LIMITS, type CardContent, type CardField } from './card';
 import { listChangedFields } from './card-fields';
 
 /** Cards that were entered separately and have the same key are one physical card. */
@@ -22,4 +22,12 @@ export function mergeDuplicateCard<TCard extends CardContent>(
   const isFavorite = original.isFavorite || duplicate.isFavorite;
   const mergedCard = { ...duplicate, ...original, note, isFavorite };
   return listChangedFields(original, mergedCard).length === 0 ? original : mergedCard;
+}
+
+/** Lists the fields in which `mergedCard` has replaced a value that only the physical card can restore. */
+export function listReplacedFields(mergedCard: CardContent, duplicate: CardContent): CardField[] {
+  const combinedCard = { ...mergedCard, ...duplicate };
+  const { photoId, backPhotoId, expiryDate, printedNumber } = combinedCard;
+  const values = { photoId, backPhotoId, expiryDate, printedNumber };
+  return listChangedFields(mergedCard, { ...mergedCard, ...values });
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { openPersistentStore } from '../../../storage/persistent-store';
+import { createDocumentStorage } from '../../../storage/document-table';
+import type { OwnerScope } from '../../../storage/owner-scope';
 import { bankIdSchema, type BankId } from '../banks/banks';
 import { destinationSchema, isSameDestination, type Destination } from '../destination/destination';
 
@@ -16,27 +18,72 @@ const searchStateSchema = z.object({
   recentDestinations: z.array(destinationSchema).default([]),
   bankId: bankIdSchema.nullable().catch(null),
 });
+type SearchState = z.infer<typeof searchStateSchema>;
 
-/** Holds what search remembers. It reveals where the user lives, so it never leaves the device. */
-export async function createSearchService({ userDatabase }: RuntimeContext) {
-  const { store, updateState } = await openPersistentStore(
-    userDatabase,
-    'search',
-    searchStateSchema,
-  );
+const EMPTY_STATE: SearchState = { home: null, work: null, recentDestinations: [], bankId: null };
+const storage = createDocumentStorage('search', searchStateSchema);
+const readState = async (scope: OwnerScope) => (await storage.readDocument(scope)) ?? EMPTY_STATE;
+
+function mergeDestinations(newer: Destination[], older: Destination[]): Destination[] {
+  const isDistinct = (destination: Destination) =>
+    !newer.some((other) => isSameDestination(other, destination));
+  return [...newer, ...older.filter(isDistinct)].slice(0, MAX_RECENT_COUNT);
+}
+
+async function transferState(source: OwnerScope, userId: string): Promise<void> {
+  const sourceState = await storage.readDocument(source);
+  if (!sourceState) return;
+  const target = { sql: source.sql, ownerId: userId };
+  const { home, work, recentDestinations, bankId } = await readState(target);
+  await storage.writeDocument(target, {
+    home: sourceState.home ?? home,
+    work: sourceState.work ?? work,
+    recentDestinations: mergeDestinations(sourceState.recentDestinations, recentDestinations),
+    bankId: sourceState.bankId ?? bankId,
+  });
+  await storage.deleteDocument(source);
+}
+
+/**
+ * Holds what search remembers. It reveals where its owner lives, so it never leaves the device, and
+ * is hidden and erased like member data.
+ */
+export async function createSearchService({ memberData, userDatabase }: RuntimeContext) {
+  const { getScope } = memberData;
+  const store = createStore(() => EMPTY_STATE);
+
+  async function reloadState(): Promise<void> {
+    const scope = getScope();
+    const state = await readState(scope);
+    if (scope.ownerId === getScope().ownerId) store.setState(state);
+  }
+
+  async function updateState(getChange: (state: SearchState) => Partial<SearchState>) {
+    await userDatabase.runTransaction(async (sql) => {
+      const scope = getScope(sql);
+      const state = await readState(scope);
+      await storage.writeDocument(scope, { ...state, ...getChange(state) });
+    });
+    await reloadState();
+  }
+
+  memberData.registerTables({
+    prepareTransfer: transferState,
+    prepareErasure: storage.deleteDocument,
+  });
+  memberData.addOwnerChangeListener(() => store.setState(EMPTY_STATE));
+  memberData.addReloadListener(reloadState);
+  await reloadState();
   return {
     store,
     addRecentDestination: (destination: Destination) =>
       updateState(({ recentDestinations }) => ({
-        recentDestinations: [
-          destination,
-          ...recentDestinations.filter((other) => !isSameDestination(other, destination)),
-        ].slice(0, MAX_RECENT_COUNT),
+        recentDestinations: mergeDestinations([destination], recentDestinations),
       })),
-    clearRecentDestinations: () => updateState({ recentDestinations: [] }),
+    clearRecentDestinations: () => updateState(() => ({ recentDestinations: [] })),
     /** A place is stored as an address, which outlives its listing. */
     setFavorite: (kind: FavoriteKind, destination: Destination | null) =>
-      updateState({ [kind]: destination && { ...destination, placeId: undefined } }),
-    setBank: (bankId: BankId | null) => updateState({ bankId }),
+      updateState(() => ({ [kind]: destination && { ...destination, placeId: undefined } })),
+    setBank: (bankId: BankId | null) => updateState(() => ({ bankId })),
   };
 }

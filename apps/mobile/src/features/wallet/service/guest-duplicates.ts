@@ -1,7 +1,8 @@
-import { createDuplicateKey, mergeDuplicateCard, type CardVersion } from '@guide/core/cards';
+import { createDuplicateKey, listReplacedFields, mergeDuplicateCard, type CardVersion } from '@guide/core/cards';
 import type { PlatformServices } from '../../../platform/platform-services';
 import { GUEST_OWNER_ID, type OwnerScope } from '../../../storage/owner-scope';
 import { listCards, type WalletCard } from './card-table';
+import { writeConflict } from './conflict-table';
 import { writeCardEdit, type WalletTransaction } from './write-card-edit';
 
 /** Records the versions that a sign-in transfers, for `mergeGuestDuplicates`. */
@@ -15,7 +16,8 @@ export async function markGuestCards({ sql, ownerId }: OwnerScope): Promise<void
 
 /**
  * Merges each transferred, unedited card into a duplicate that precedes it in the feed. All devices
- * see the same feed order, so two that sign in at once never both delete their copy.
+ * see the same feed order, so two that sign in at once never both delete their copy. A photo or
+ * other value that the merge replaces stays recoverable as a conflict.
  */
 export async function mergeGuestDuplicates(
   platform: PlatformServices,
@@ -47,7 +49,11 @@ export async function mergeGuestDuplicates(
     if (!mergedCard) continue;
     if (mergedCard !== original)
       await writeCardEdit(platform, transaction, original.id, mergedCard);
-    await writeCardEdit(platform, transaction, card.id, null);
+    const { id, ...content } = card;
+    const fields = listReplacedFields(mergedCard, content);
+    if (fields.length > 0)
+      await writeConflict(transaction, { id, cardId: original.id, content, fields });
+    await writeCardEdit(platform, transaction, id, null);
     originalsByKey.set(key, mergedCard);
   }
 }
