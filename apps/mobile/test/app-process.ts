@@ -20,12 +20,12 @@ export function createAppProcess(deviceServices: PlatformServices) {
   function bindService<TService extends object>(service: TService): TService {
     return new Proxy(service, {
       get(target, key) {
-        const member: unknown = Reflect.get(target, key);
-        if (typeof member === 'object' && member !== null) return bindService(member);
-        if (typeof member !== 'function') return member;
+        const property: unknown = Reflect.get(target, key);
+        if (typeof property === 'object' && property !== null) return bindService(property);
+        if (typeof property !== 'function') return property;
         return (...parameters: unknown[]) => {
           if (isKilled) return suspendForever();
-          const result: unknown = member.apply(target, parameters);
+          const result: unknown = property.apply(target, parameters);
           if (!(result instanceof Promise)) return trackSubscription(result);
           return result.then(trackSubscription).finally(() => isKilled && suspendForever());
         };

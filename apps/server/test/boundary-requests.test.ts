@@ -13,6 +13,7 @@ import { startTestServer } from './test-server';
 
 /** The samples' e-mail and postal addresses, access and push tokens, plate and card number. */
 const PERSONAL_DATA_PATTERN = /@example\.com|Minta utca|eyJ|PushToken|ABC123|\b0012345\b/;
+const BATCH_SIZE = 8;
 
 const logLines: string[] = [];
 const server = await startTestServer({
@@ -22,8 +23,9 @@ afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const samples = await listSampleRequests(server);
 
+/** Omits each mutation that gives the same request as `input` or an earlier mutation. */
 function listRouteMutations(route: RouteDefinition, input: SampleInput): Mutation[] {
-  return (['params', 'query', 'body'] as const).flatMap((name) => {
+  const mutations = (['params', 'query', 'body'] as const).flatMap((name) => {
     const schema = route[name];
     if (!schema) return [];
     const jsonSchema = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
@@ -31,6 +33,13 @@ function listRouteMutations(route: RouteDefinition, input: SampleInput): Mutatio
     return listMutations(jsonSchema, input[name], [name]).filter(
       ({ path }) => name === 'body' || path.length > 1,
     );
+  });
+  const formatRequest = (value: SampleInput) =>
+    formatRouteUrl(server.url, route, value) + JSON.stringify(value.body);
+  const requests = new Set([formatRequest(input)]);
+  return mutations.filter((mutation) => {
+    const requestText = formatRequest(applyMutation(input, mutation));
+    return !requests.has(requestText) && requests.add(requestText);
   });
 }
 
@@ -41,25 +50,43 @@ function isInputInvalid(route: RouteDefinition, input: SampleInput): boolean {
   return results.some((result) => result?.success === false);
 }
 
+async function assertNoServerError(response: Response, mutation: Mutation, isInvalid: boolean) {
+  const text = await response.text();
+  const description = `${mutation.path.join('.')} = ${JSON.stringify(mutation.value)?.slice(0, 60)}`;
+  expect.soft(response.status, description).toBeLessThan(500);
+  if (isInvalid) expect.soft(response.status, description).toBe(400);
+  if (!response.ok)
+    expect.soft(problemSchema.safeParse(JSON.parse(text)).error, description).toBeUndefined();
+}
+
 describe('a valid request succeeds, and no boundary value causes a server error', () => {
-  test.each(samples)('$route.method $route.path', async ({ route, prepareRequest }) => {
-    const firstRequest = await prepareRequest();
-    const firstResponse = await firstRequest.sendRequest(firstRequest.input);
+  test.each(samples)('$route.method $route.path', async ({ route, prepareRequest, renewInput }) => {
+    let prepared = await prepareRequest();
+    const firstResponse = await prepared.sendRequest(prepared.input);
     expect(firstResponse.ok, await firstResponse.text()).toBe(true);
 
-    for (const mutation of listRouteMutations(route, firstRequest.input)) {
-      const isInvalid = isInputInvalid(route, applyMutation(firstRequest.input, mutation));
-      // Only a request that may reach the handler needs records of its own.
-      const { input, sendRequest } =
-        isInvalid || route.method === 'GET' ? firstRequest : await prepareRequest();
-      const response = await sendRequest(applyMutation(input, mutation));
-      const text = await response.text();
+    async function sendMutation(mutation: Mutation, input = prepared.input): Promise<boolean> {
+      const mutatedInput = applyMutation(input, mutation);
+      const response = await prepared.sendRequest(mutatedInput);
+      await assertNoServerError(response, mutation, isInputInvalid(route, mutatedInput));
+      return response.ok;
+    }
 
-      const description = `${mutation.path.join('.')} = ${JSON.stringify(mutation.value)?.slice(0, 60)}`;
-      expect.soft(response.status, description).toBeLessThan(500);
-      if (isInvalid) expect.soft(response.status, description).toBe(400);
-      if (!response.ok)
-        expect.soft(problemSchema.safeParse(JSON.parse(text)).error, description).toBeUndefined();
+    const mutations = listRouteMutations(route, prepared.input);
+    const writes = mutations.filter(
+      (mutation) =>
+        route.method !== 'GET' && !isInputInvalid(route, applyMutation(prepared.input, mutation)),
+    );
+    const readOnlyMutations = mutations.filter((mutation) => !writes.includes(mutation));
+    while (readOnlyMutations.length > 0) {
+      const batch = readOnlyMutations.splice(0, BATCH_SIZE);
+      await Promise.all(batch.map((mutation) => sendMutation(mutation)));
+    }
+    for (const mutation of writes) {
+      // A limit can reject a request on reused records, so it is then repeated on new ones.
+      if (renewInput && (await sendMutation(mutation, renewInput(prepared.input)))) continue;
+      prepared = await prepareRequest();
+      await sendMutation(mutation);
     }
   });
 });

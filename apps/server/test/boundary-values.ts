@@ -66,7 +66,7 @@ function matchesConstants(
   );
 }
 
-function listMemberSchemas(schema: JsonSchema): [string | number, unknown][] {
+function listPropertySchemas(schema: JsonSchema): [string | number, unknown][] {
   if (schema.properties) return Object.entries(schema.properties);
   return [...(schema.prefixItems ?? [schema.items]).entries()];
 }
@@ -86,15 +86,15 @@ export function listMutations(
   if (typeof validValue !== 'object' || validValue === null) return mutations;
 
   const validObject = validValue as Record<string, unknown>;
-  const memberMutations = alternatives
+  const propertyMutations = alternatives
     .filter((alternative) => matchesConstants(alternative, validObject))
-    .flatMap(listMemberSchemas)
+    .flatMap(listPropertySchemas)
     .flatMap(([key, propertySchema]) =>
       propertySchema
         ? listMutations(propertySchema as JsonSchema, validObject[key], [...path, key])
         : [],
     );
-  return [...mutations, ...memberMutations];
+  return [...mutations, ...propertyMutations];
 }
 
 /** Returns a copy of `target` with `mutation` applied. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@guide/core/time';
+import { PUBLIC_FEEDS } from '@guide/replica/feeds';
 import { startTestServer } from '@guide/server/test';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -9,10 +10,12 @@ import { readMemberData } from '../../test/read-member-data';
 import { createRestorableServer } from '../../test/restorable-server';
 import { signInDevice } from '../../test/sign-in-device';
 import { createTestDevice, type TestDevice } from '../../test/test-device';
-import { createCardContent, synchronizeDevices } from '../../test/wallet/wallet-test-support';
+import { createCardContent } from '../../test/wallet/wallet-test-support';
 
 const CLOCK_OFFSETS_MS = [0, 3 * DAY_MS, -2 * HOUR_MS];
 const STEP_COUNT = 50;
+/** They hold no member data, and would be a third of all requests. */
+const BLOCKED_PATHS = Object.values(PUBLIC_FEEDS).map(({ route }) => route.path);
 
 const server = await startTestServer();
 afterAll(() => server.stopServer());
@@ -63,14 +66,19 @@ function createModel() {
   const cards = new Map<string, ModelCard>();
   const items = createItemModel(getOwner);
   const requests: Promise<unknown>[] = [];
+  let uploadCount = 0;
   const devices = CLOCK_OFFSETS_MS.map((offsetMs) =>
     createTestDevice({
       apiUrl: server.url,
       clock: { getTimeMs: () => server.clock.getTimeMs() + offsetMs },
       fetch(url, init) {
+        if (BLOCKED_PATHS.some((path) => url.includes(path)))
+          return Promise.reject(new TypeError('Network request failed'));
         const request = fetchFromActiveServer(url, init);
         requests.push(request);
-        return request;
+        return request.finally(() => {
+          if (init.method !== 'GET' && !url.includes('/auth/')) uploadCount += 1;
+        });
       },
     }),
   );
@@ -90,6 +98,17 @@ function createModel() {
     await signInDevice(device, getActiveServer(), email);
     items.transferGuestItems(device);
     for (const card of cards.values()) if (card.owner === device) card.owner = email;
+  }
+
+  async function synchronizeUntilIdle(): Promise<void> {
+    do {
+      uploadCount = 0;
+      await Promise.all(devices.map(({ runtime }) => runtime.sync.runAllTasks()));
+      // A download can queue an upload that has not started yet.
+      for (const { runtime } of devices) {
+        if ((await runtime.outbox.countUnsentWrites()) > 0) uploadCount += 1;
+      }
+    } while (uploadCount > 0);
   }
 
   async function runStep({
@@ -146,10 +165,11 @@ function createModel() {
       if (device.runtime.parking.store.getState().session?.state === 'active') {
         await items.runAction(device, 'toggleParking', 0);
       }
-      await switchAccount(device, email);
+      device.network.setMode('online');
+      if (getOwner(device) !== email) await switchAccount(device, email);
       await device.runtime.sync.runAllTasks();
     }
-    await synchronizeDevices(...devices);
+    await synchronizeUntilIdle();
 
     const data = await readMemberData(devices[0]!);
     for (const device of devices) {

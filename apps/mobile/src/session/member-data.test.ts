@@ -72,7 +72,9 @@ async function writeEveryKind(device: TestDevice): Promise<void> {
 /** Searches the bytes of every database, the card backup and free pages included. */
 async function findStoredTexts(device: TestDevice, texts: string[]): Promise<string[]> {
   await device.runtime.wallet.updateBackup();
-  const fileNames = (await readdir(device.databaseDirectory)).filter((name) => name.endsWith('.db'));
+  const fileNames = (await readdir(device.databaseDirectory)).filter((name) =>
+    name.endsWith('.db'),
+  );
   const bytes = Buffer.concat(
     await Promise.all(fileNames.map((name) => readFile(path.join(device.databaseDirectory, name)))),
   );

@@ -17,7 +17,12 @@ import {
   submitContent,
   uploadPhoto,
 } from '../business-fixtures';
-import { defineSample, REASON, type SampleContext } from './sample-definition';
+import {
+  defineSample,
+  REASON,
+  type SampleContext,
+  type SampleDefinition,
+} from './sample-definition';
 
 export async function createImageBody() {
   return { imageBase64: (await createImage().jpeg().toBuffer()).toString('base64') };
@@ -34,10 +39,13 @@ async function publishPromotion(context: SampleContext): Promise<string> {
 
 function defineSubmissionSample(
   createContent: (context: SampleContext) => Promise<SubmissionContent>,
-) {
-  return defineSample(submissionRoutes.createSubmission, async (context) => ({
-    body: { id: randomUUID(), content: await createContent(context) },
-  }));
+): SampleDefinition {
+  return {
+    ...defineSample(submissionRoutes.createSubmission, async (context) => ({
+      body: { id: randomUUID(), content: await createContent(context) },
+    })),
+    renewInput: ({ body }) => ({ body: { ...(body as object), id: randomUUID() } }),
+  };
 }
 
 export const BUSINESS_SAMPLES = [

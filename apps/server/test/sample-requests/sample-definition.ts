@@ -21,6 +21,8 @@ export interface SampleInput {
 export interface SampleDefinition {
   route: RouteDefinition;
   createInput(context: SampleContext): SampleInput | Promise<SampleInput>;
+  /** Returns the input of a further write, where the records of `createInput` are costly. */
+  renewInput?: (input: SampleInput) => SampleInput;
 }
 
 export function defineSample<TRoute extends RouteDefinition>(

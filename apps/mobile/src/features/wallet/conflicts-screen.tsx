@@ -1,4 +1,9 @@
-import { getCardNumber, listChangedFields, type CardContent, type CardField } from '@guide/core/cards';
+import {
+  getCardNumber,
+  listChangedFields,
+  type CardContent,
+  type CardField,
+} from '@guide/core/cards';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
@@ -71,7 +76,9 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
         )}
       </Section>
       <VersionRow label={t('conflicts.ownVersion')} card={conflict.content} fields={fields} />
-      {currentCard && <VersionRow label={t('conflicts.currentVersion')} card={currentCard} fields={fields} />}
+      {currentCard && (
+        <VersionRow label={t('conflicts.currentVersion')} card={currentCard} fields={fields} />
+      )}
       <Section>
         <Button
           label={t('conflicts.restore')}
@@ -119,14 +126,14 @@ function VersionRow({ label, card, fields }: VersionRowProps) {
   ];
   return (
     <>
-<CardRow
-      card={card}
-      subtitle={details.filter(Boolean).join(' · ')}
-      trailing={<Badge label={label} />}
-    />
-{CARD_SIDES.filter(({ idKey }) => fields.includes(idKey)).map(({ side, idKey }) => (
-<VersionPhoto key={side} label={t(`card.photos.${side}`)} photoId={card[idKey]} />
-))}
-</>
+      <CardRow
+        card={card}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={<Badge label={label} />}
+      />
+      {CARD_SIDES.filter(({ idKey }) => fields.includes(idKey)).map(({ side, idKey }) => (
+        <VersionPhoto key={side} label={t(`card.photos.${side}`)} photoId={card[idKey]} />
+      ))}
+    </>
   );
 }

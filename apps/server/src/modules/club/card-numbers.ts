@@ -14,7 +14,9 @@ function getKeyId({ settings }: ServerContext): string {
 
 function hashCardNumber(cardProgramId: string, cardNumber: string, context: ServerContext): string {
   const values = [cardProgramId.toLowerCase(), cardNumber.replaceAll('-', '').toUpperCase()];
-  return getKeyId(context) + createKeyedHash(context.settings.tokenSecret, 'card-number', ...values);
+  return (
+    getKeyId(context) + createKeyedHash(context.settings.tokenSecret, 'card-number', ...values)
+  );
 }
 
 /** Reads from their wallets the numbers that were sent by release 1.0 or under another `TOKEN_SECRET`. */
@@ -29,7 +31,8 @@ async function updateOutdatedHashes(transaction: Transaction, context: ServerCon
     .orderBy(cardRequests.id);
   const cardsByUserId = new Map<string, CardContent[]>();
   for (const { id, userId } of requests) {
-    const cards = cardsByUserId.get(userId) ?? (await listIssuedCards(transaction, userId, context));
+    const cards =
+      cardsByUserId.get(userId) ?? (await listIssuedCards(transaction, userId, context));
     const [card, ...remainingCards] = cards;
     cardsByUserId.set(userId, remainingCards);
     const cardNumberHash = card?.cardProgramId

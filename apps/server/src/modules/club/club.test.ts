@@ -127,9 +127,16 @@ describe('card requests', () => {
   ])('rejects a number that was sent %s', async (_, cardNumberHash) => {
     const sentId = await requestCard(await server.createMember());
     const openId = await requestCard(await server.createMember());
-    const card = { status: 'sent', cardProgramId: await createProgram(), cardNumber: '7001' } as const;
+    const card = {
+      status: 'sent',
+      cardProgramId: await createProgram(),
+      cardNumber: '7001',
+    } as const;
     await decideRequest(sentId, card);
-    await server.database.update(cardRequests).set({ cardNumberHash }).where(eq(cardRequests.id, sentId));
+    await server.database
+      .update(cardRequests)
+      .set({ cardNumberHash })
+      .where(eq(cardRequests.id, sentId));
 
     expect(await getProblemCode(decideRequest(openId, card))).toBe('card-number-in-use');
     await decideRequest(openId, { ...card, cardNumber: '7002' });

@@ -86,7 +86,9 @@ function isUpdateAllowed(stored: ParkingRecord, update: ParkingRecord, clock: Cl
   const elapsedMs = stored.endAt === null ? 0 : clock.getTimeMs() - Date.parse(stored.endAt);
   return (
     elapsedMs < UPDATE_PERIOD_AFTER_END_MS &&
-    (['plate', 'zoneCode', 'city', 'smsNumber'] as const).every((key) => stored[key] === update[key])
+    (['plate', 'zoneCode', 'city', 'smsNumber'] as const).every(
+      (key) => stored[key] === update[key],
+    )
   );
 }
 

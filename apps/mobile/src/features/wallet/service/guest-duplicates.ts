@@ -1,4 +1,9 @@
-import { createDuplicateKey, listReplacedFields, mergeDuplicateCard, type CardVersion } from '@guide/core/cards';
+import {
+  createDuplicateKey,
+  listReplacedFields,
+  mergeDuplicateCard,
+  type CardVersion,
+} from '@guide/core/cards';
 import type { PlatformServices } from '../../../platform/platform-services';
 import { GUEST_OWNER_ID, type OwnerScope } from '../../../storage/owner-scope';
 import { listCards, type WalletCard } from './card-table';

@@ -13,8 +13,10 @@ export const wallet = {
     noMatchHint: 'Try a part of its name, note or number.',
     backUp: 'Back up your cards',
     backUpHint: 'Sign in, and they follow you to a new phone.',
-    omittedPhotos_one: '{{count}} card photo does not fit in the phone’s backup. Sign in to have it on a new phone too.',
-    omittedPhotos_other: '{{count}} card photos do not fit in the phone’s backup. Sign in to have them on a new phone too.',
+    omittedPhotos_one:
+      '{{count}} card photo does not fit in the phone’s backup. Sign in to have it on a new phone too.',
+    omittedPhotos_other:
+      '{{count}} card photos do not fit in the phone’s backup. Sign in to have them on a new phone too.',
     restore: 'Already saved your cards?',
     restoreHint: 'Sign in to get them back.',
   },

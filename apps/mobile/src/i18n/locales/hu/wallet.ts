@@ -15,8 +15,10 @@ export const wallet: typeof en = {
     noMatchHint: 'Keress a név, a megjegyzés vagy a szám egy részére.',
     backUp: 'Mentsd a kártyáidat a felhőbe',
     backUpHint: 'Lépj be, és új telefonon is meglesznek.',
-    omittedPhotos_one: '{{count}} kártyafotó nem fér bele a telefon biztonsági mentésébe. Lépj be, hogy új telefonon is meglegyen.',
-    omittedPhotos_other: '{{count}} kártyafotó nem fér bele a telefon biztonsági mentésébe. Lépj be, hogy új telefonon is meglegyenek.',
+    omittedPhotos_one:
+      '{{count}} kártyafotó nem fér bele a telefon biztonsági mentésébe. Lépj be, hogy új telefonon is meglegyen.',
+    omittedPhotos_other:
+      '{{count}} kártyafotó nem fér bele a telefon biztonsági mentésébe. Lépj be, hogy új telefonon is meglegyenek.',
     restore: 'Vannak már mentett kártyáid?',
     restoreHint: 'Lépj be, és visszakapod őket.',
   },
