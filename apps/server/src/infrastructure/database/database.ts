@@ -9,6 +9,21 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The parameter type of a function that works both inside and outside a transaction. */
 export type SqlExecutor = Database | Transaction;
 
+/**
+ * Rejects a statement that follows COMMIT or ROLLBACK. When one branch of a `Promise.all` fails, the
+ * others continue, and would autocommit or join the next transaction of the pooled connection.
+ */
+function restrictToTransaction(client: pg.PoolClient): pg.PoolClient {
+  let hasEnded = false;
+  function sendQuery(config: pg.QueryConfig, values: unknown[]) {
+    const isEnd = config.text === 'commit' || config.text === 'rollback';
+    if (hasEnded && !isEnd) return Promise.reject(new Error('The transaction has already ended'));
+    hasEnded = isEnd;
+    return client.query(config, values);
+  }
+  return { query: sendQuery } as pg.PoolClient;
+}
+
 export function openDatabase(databaseUrl: string, options: PoolOptions = {}): Database {
   const pool = createPool(databaseUrl, options);
   const database = drizzle(pool, DRIZZLE_OPTIONS);
@@ -16,7 +31,8 @@ export function openDatabase(databaseUrl: string, options: PoolOptions = {}): Da
   database.transaction = async (task, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(task, config);
+      const session = drizzle({ client: restrictToTransaction(client), ...DRIZZLE_OPTIONS });
+      return await session.transaction(task, config);
     } finally {
       client.release();
     }
