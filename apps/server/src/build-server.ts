@@ -13,6 +13,7 @@ import { createLogger } from './infrastructure/logger';
 import { instrumentGateways } from './infrastructure/metrics/instrument-gateways';
 import { createMetrics } from './infrastructure/metrics/metrics';
 import { startMetricsServer } from './infrastructure/metrics/metrics-server';
+import { createRejectionCache } from './infrastructure/rate-limits';
 import { PUBLIC_FEEDS, SERVER_MODULES } from './module-list';
 import { authenticateRequest } from './modules/accounts';
 import type { ServerContext, ServerGateways } from './server-module';
@@ -62,6 +63,7 @@ export async function buildServer({
   const context = {
     ...baseContext,
     gateways: instrumentGateways(gateways, metrics),
+    rejectionCache: createRejectionCache(),
     feedStatus: refresher,
   };
   const app = await createHttpApp(context);

@@ -13,6 +13,7 @@ import type { Job } from './infrastructure/jobs';
 import type { MailGateway } from './infrastructure/mail/mail-gateway';
 import type { Metrics } from './infrastructure/metrics/metrics';
 import type { PushGateway } from './infrastructure/push/push-gateway';
+import type { RejectionCache } from './infrastructure/rate-limits';
 import type { Settings } from './settings';
 
 /** The external services. Each entry point passes its own implementations. */
@@ -33,6 +34,7 @@ export interface CommandContext {
 export interface ServerContext extends CommandContext {
   gateways: ServerGateways;
   metrics: Metrics;
+  rejectionCache: RejectionCache;
   feedStatus: Pick<FeedRefresher, 'getAgeMs' | 'isStale'>;
 }
 

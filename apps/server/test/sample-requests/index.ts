@@ -49,6 +49,7 @@ export async function listSampleRequests(server: TestServer<Clock>): Promise<Sam
     async prepareRequest() {
       // All requests come from one client address.
       await server.database.delete(rateLimitWindows);
+      server.context.rejectionCache.clear();
       const member = await server.createMember();
       const { accessToken } = route.access === 'moderator' ? moderator : member;
       return {

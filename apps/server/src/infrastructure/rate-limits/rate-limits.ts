@@ -1,6 +1,7 @@
 import { formatTimestamp, SECOND_MS } from '@guide/core/time';
 import { eq, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
+import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../../server-module';
 import { getSingleRow } from '../database';
 import { ProblemError } from '../http/problems';
@@ -8,9 +9,20 @@ import { defineCronJob } from '../jobs';
 import { createKeyedHash } from '../keyed-hash';
 import { rateLimitWindows } from './tables';
 
+const MAX_CACHED_REJECTION_COUNT = 10_000;
+/** Short, since another instance can decrement the count. */
+const REJECTION_CACHE_TTL_MS = 5 * SECOND_MS;
+
 export interface RateLimit {
   maxCount: number;
   windowMs: number;
+}
+
+/** Holds the end of each exceeded window, by its key, so that a flood does not reach the database. */
+export type RejectionCache = LRUCache<string, number>;
+
+export function createRejectionCache(): RejectionCache {
+  return new LRUCache({ max: MAX_CACHED_REJECTION_COUNT, ttl: REJECTION_CACHE_TTL_MS });
 }
 
 /** Identifies a client by its IPv4 address or its IPv6 /64, which one subscriber holds whole. */
@@ -67,19 +79,27 @@ export async function consumeRateLimit(
   { maxCount, windowMs }: RateLimit,
   context: ServerContext,
 ): Promise<void> {
+  const { clock, rejectionCache } = context;
+  const nowMs = clock.getTimeMs();
+  const cachedEndMs = rejectionCache.get(key) ?? nowMs;
+  if (cachedEndMs > nowMs) throw createRateLimitError(cachedEndMs - nowMs);
+
   const { requestCount, remainingMs } = await countRequest(key, windowMs, context);
-  if (requestCount > maxCount) throw createRateLimitError(remainingMs);
+  if (requestCount <= maxCount) return;
+  rejectionCache.set(key, nowMs + remainingMs);
+  throw createRateLimitError(remainingMs);
 }
 
 /** Decrements the count of `key` after a request failed on the server side. */
 export async function decrementRequestCount(
   key: string,
-  { database, settings }: ServerContext,
+  { database, rejectionCache, settings }: ServerContext,
 ): Promise<void> {
   await database
     .update(rateLimitWindows)
     .set({ requestCount: sql`greatest(${rateLimitWindows.requestCount} - 1, 0)` })
     .where(eq(rateLimitWindows.keyHash, hashKey(key, settings)));
+  rejectionCache.delete(key);
 }
 
 export const pruneRateLimitsJob = defineCronJob(
