@@ -91,9 +91,13 @@ export function createFeedCache(feedName: string): FeedCache {
     getHead: () => state.head,
     async loadChanges(snapshot) {
       const { epoch, revision } = state.head;
-      const head = await readFeedHead(snapshot, feedName);
+      // Every write waits for a refresh, so the usual case takes one round trip.
+      const [head, newEntries] = await Promise.all([
+        readFeedHead(snapshot, feedName),
+        readEntries(snapshot, feedName, revision),
+      ]);
       const isReset = isResetRequired({ epoch, sinceRevision: revision }, head);
-      const entries = await readEntries(snapshot, feedName, isReset ? 0 : revision);
+      const entries = isReset && revision > 0 ? await readEntries(snapshot, feedName, 0) : newEntries;
       if (isReset) state = createFeedState();
       advanceFeedState(state, head, entries);
       previousHeads = isReset
