@@ -5,7 +5,7 @@ import { fastify } from 'fastify';
 import { expect, onTestFinished, test } from 'vitest';
 import { serveWebsite } from './serve-website';
 
-test('index.html answers page URLs, even if their preview fails, but not those of the API or the metrics', async () => {
+test('index.html answers page URLs, even if their preview fails, but not those of the API or of monitoring', async () => {
   const directory = await mkdtemp(path.join(tmpdir(), 'website-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   await writeFile(path.join(directory, 'index.html'), '<!doctype html>');
@@ -15,8 +15,8 @@ test('index.html answers page URLs, even if their preview fails, but not those o
   ]);
 
   const responses = await Promise.all(
-    ['/account', '/failing/1', '/metrics', '/api/v1/missing'].map((url) => app.inject(url)),
+    ['/account', '/failing/1', '/metrics', '/health', '/api/v1/missing'].map((url) => app.inject(url)),
   );
 
-  expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 200, 404, 404]);
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 200, 404, 404, 404]);
 });

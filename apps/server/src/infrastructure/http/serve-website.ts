@@ -6,7 +6,8 @@ import { OperatorError } from '@guide/core/errors';
 import type { FastifyInstance } from 'fastify';
 import { insertLinkPreview, type LinkPreviewRoute } from './link-preview';
 
-const NON_PAGE_URL_PATTERN = /^\/(api|assets|metrics)([/?]|$)/;
+/** Includes `/health`, since a probe that omits the API prefix would otherwise always succeed. */
+const NON_PAGE_URL_PATTERN = /^\/(api|assets|health|metrics)([/?]|$)/;
 
 /** Serves the single-page website: its hashed assets, and `index.html` for every page URL. */
 export async function serveWebsite(
