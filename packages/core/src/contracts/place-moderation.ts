@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../domain/accounts';
 import { placeCategorySchema, placeContentSchema, placeIdSchema } from '../domain/places';
+import { expectedVersionSchema } from '../lib/schemas';
 import { reasonSchema } from '../lib/text';
 import { defineRoute } from './api';
 import { pageQuerySchema, pageSchema } from './paging';
@@ -45,10 +46,7 @@ export const placeModerationRoutes = {
     summary: 'Create or edit a place, a car park tariff, an event or a cycling notice',
     access: 'moderator',
     params: placeParamsSchema,
-    body: placeContentSchema.safeExtend({
-      /** The `version` of the place that the edit started from. */
-      expectedVersion: z.string().max(100).optional(),
-    }),
+    body: placeContentSchema.safeExtend({ expectedVersion: expectedVersionSchema }),
   }),
   /** Problem code: `already-decided`. */
   removePlace: defineRoute({

@@ -3,6 +3,7 @@ import { placeModerationRoutes as routes } from '@guide/core/contracts/place-mod
 import { extractListing, listChangedFields, type PlaceContent } from '@guide/core/places';
 import type { Clock } from '@guide/core/time';
 import { createAuditedHandler, type ModeratorRequest } from '../../infrastructure/audit';
+import { assertExpectedVersion } from '../../infrastructure/content-version';
 import type { SqlExecutor, Transaction } from '../../infrastructure/database';
 import { lockFeed } from '../../infrastructure/feeds';
 import { createNotFoundError, ProblemError, type Router } from '../../infrastructure/http';
@@ -34,9 +35,8 @@ async function savePlace(
   const { id } = request.params;
   const { expectedVersion, ...content } = request.body;
   await lockFeed(transaction, placeFeed);
-  const row = await (expectedVersion ? getPlace : findPlace)(transaction, id);
-  if (row && expectedVersion && expectedVersion !== getPlaceVersion(row))
-    throw new ProblemError(409, 'record-changed', `expectedVersion of place ${id} is outdated`);
+  const row = await findPlace(transaction, id);
+  assertExpectedVersion(expectedVersion, { name: 'Place', id, version: row && getPlaceVersion(row) });
   if (content.event) assertEventNotEnded(content.event, clock);
   await assertListingReferences(transaction, content, { authorId: request.caller.id, place: row });
 

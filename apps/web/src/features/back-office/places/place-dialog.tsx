@@ -1,4 +1,4 @@
-import { getProblemCode } from '@guide/core/api';
+import type { RouteResponse } from '@guide/core/api';
 import { placeModerationRoutes as routes } from '@guide/core/contracts/place-moderation';
 import {
   extractListing,
@@ -11,7 +11,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { ErrorAlert, LoadingState } from '../../../ui';
-import { FormDialog, useRecordId } from '../form';
+import { FormDialog, useRecordId, useVersionedRecord } from '../form';
 import { MemberText } from '../shared';
 import { PlaceFields } from './place-fields';
 
@@ -59,39 +59,18 @@ interface EditDialogProps extends DialogProps {
   reportText?: string;
 }
 
-/** Initializes the form from the stored place, and merges a concurrent change into it. */
-export function EditPlaceDialog({ id, reportText, ...dialogProps }: EditDialogProps) {
+function LoadedPlaceDialog({
+  id,
+  initialRecord,
+  reportText,
+  ...dialogProps
+}: EditDialogProps & { initialRecord: RouteResponse<typeof routes.getPlace> }) {
   const { t } = useTranslation('backOffice');
   const params = { id };
-  const { data, error, refetch } = useQuery({
-    queryKey: ['edited-place', id],
-    queryFn: () => api.request(routes.getPlace, { params }),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-  if (!data) {
-    return (
-      <Modal {...dialogProps} opened withCloseButton={false}>
-        {error ? <ErrorAlert error={error} onRetry={refetch} /> : <LoadingState />}
-      </Modal>
-    );
-  }
-
-  const { place, version } = data;
+  const [{ place, version }, handleSaveError] = useVersionedRecord(initialRecord, () =>
+    api.request(routes.getPlace, { params }),
+  );
   const storedValues = extractContent(place);
-
-  async function savePlace(content: PlaceContent): Promise<void> {
-    try {
-      await api.request(routes.savePlace, {
-        params,
-        body: { ...content, expectedVersion: version },
-      });
-    } catch (saveError) {
-      if (getProblemCode(saveError) === 'record-changed') await refetch();
-      throw saveError;
-    }
-  }
-
   return (
     <FormDialog
       {...dialogProps}
@@ -99,7 +78,10 @@ export function EditPlaceDialog({ id, reportText, ...dialogProps }: EditDialogPr
       schema={placeContentSchema}
       defaultValues={storedValues}
       storedValues={storedValues}
-      sendRequest={savePlace}
+      sendRequest={(content) => {
+        const body = { ...content, expectedVersion: version };
+        return api.request(routes.savePlace, { params, body }).catch(handleSaveError);
+      }}
     >
       {(control) => (
         <>
@@ -108,5 +90,22 @@ export function EditPlaceDialog({ id, reportText, ...dialogProps }: EditDialogPr
         </>
       )}
     </FormDialog>
+  );
+}
+
+/** Initializes the form from the stored place, and merges a concurrent change into it. */
+export function EditPlaceDialog(props: EditDialogProps) {
+  const { id, title, onClose } = props;
+  const { data, error, refetch } = useQuery({
+    queryKey: ['edited-place', id],
+    queryFn: () => api.request(routes.getPlace, { params: { id } }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  if (data) return <LoadedPlaceDialog {...props} initialRecord={data} />;
+  return (
+    <Modal title={title} opened withCloseButton={false} onClose={onClose}>
+      {error ? <ErrorAlert error={error} onRetry={refetch} /> : <LoadingState />}
+    </Modal>
   );
 }
