@@ -1,3 +1,4 @@
+import { getProblemCode } from '@guide/core/api';
 import { MAX_PHOTO_BYTES, photoRoutes } from '@guide/core/contracts/photos';
 import { ActionIcon, Box, Button, FileButton, Group, Input } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
@@ -8,6 +9,8 @@ import { SINGLE_CLICK_PROPS } from '../../../theme/theme';
 import { api } from '../../../api';
 import { ErrorAlert } from '../../../ui';
 import { Photo, readBase64 } from '../shared';
+
+const MAX_RETRY_COUNT = 3;
 
 interface PhotosInputProps {
   label: string;
@@ -32,6 +35,8 @@ export function PhotosInput({ label, photoIds, maxCount, error, onChange }: Phot
   const [isOversized, setIsOversized] = useState(false);
   const upload = useMutation({
     mutationFn: uploadPhoto,
+    retry: (retryCount, uploadError) =>
+      retryCount < MAX_RETRY_COUNT && getProblemCode(uploadError) === 'server-busy',
     onSuccess: (id) => onChange([...photoIds, id]),
   });
 
