@@ -16,6 +16,7 @@ test('95% of the true events outlast two hours of hostile votes, and one undo re
   // The attack is effective: any three of the mailboxes end 10 events.
   expect(unmoderated.survivalPercent).toBeLessThanOrEqual(97.5);
   expect(result.hostileVoteCount).toBeGreaterThan(75);
+  expect(unmoderated.falseEventCount).toBe(5 * options.hostileCount);
   // An honest member can also report three closures on their first day.
   expect(result.flaggedHonestCount).toBeLessThanOrEqual(0.01 * options.honestCount);
   expect(result).toMatchObject({

@@ -150,7 +150,7 @@ export async function simulateCommunity(server: TestServer, options: SimulationO
   async function sendFalseClosure(author: Author, index: number): Promise<void> {
     const event = await sendReport(author, 'closure', 7 * DAY_MS);
     falseEventIds.push(event.id);
-    await sendVote(hostileAuthors.at(index - 1)!, event, 'confirm');
+    if (event.status === 'active') await sendVote(hostileAuthors.at(index - 1)!, event, 'confirm');
   }
 
   async function measureMap() {

@@ -81,11 +81,19 @@ function createMergedRow(
   return { ...draft, mergedIntoId, createdAt: formatTimestamp(createdAtMs) };
 }
 
+/** A correction adds one too, unless the report that it replaces is a live closure. */
+function isAdditionalClosure(row: RoadEventRow, replacedRow: RoadEventRow | undefined): boolean {
+  const isReplacement = replacedRow?.type === row.type && replacedRow.status === 'active';
+  return ROAD_EVENT_TRAITS[row.type].reportedEnd === 'required' && !isReplacement;
+}
+
 function findHoldReason(
   draft: RoadEventRow,
+  replacedRow: RoadEventRow | undefined,
   { events, mailbox, nowMs }: WriteScope,
 ): HoldReason | undefined {
   if (mailbox.hasLostReach) return 'lostReach';
+  if (isAdditionalClosure(draft, replacedRow) && mailbox.isNextClosureUnusual()) return 'manyClosures';
   const isChainedTo = (row: RoadEventRow) =>
     row.reporterKey === draft.reporterKey &&
     row.isProvisional &&
@@ -97,9 +105,9 @@ function findHoldReason(
 }
 
 /** Adds `row` with the confirmation that it gives and the review that it needs, unless it is held. */
-function addRow(row: RoadEventRow, scope: WriteScope): HoldReason | undefined {
+function addRow(row: RoadEventRow, replacedRow: RoadEventRow | undefined, scope: WriteScope): HoldReason | undefined {
   const { events, mailbox, reviews, nowMs } = scope;
-  const holdReason = findHoldReason(row, scope);
+  const holdReason = findHoldReason(row, replacedRow, scope);
   if (holdReason) {
     // A moderator who publishes it takes the place of a confirmation.
     events.setRow({ ...row, status: 'removed', holdReason, isProvisional: false });
@@ -146,13 +154,13 @@ function applyReport(request: ReportRequest, scope: WriteScope): ReportResult {
   if (replacedRow) markWithdrawn(events, replacedRow);
   const repeatedRows = listRepeatedRows(draft, rows ?? []).filter(({ id }) => id !== replacesId);
   const isRedundant = repeatedRows.some((repeatedRow) => isRedundantRepeat(draft, repeatedRow));
-  const holdReason = isRedundant ? undefined : addRow(row, scope);
+  const holdReason = isRedundant ? undefined : addRow(row, replacedRow, scope);
 
   for (const changedId of new Set([eventId, getEventId(replacedRow ?? row)]))
     events.recountEvent(changedId, nowMs);
   receipts.push({ userId: author.id, id: report.id, eventId, createdAt: draft.createdAt });
   mailbox.recordAction('report');
-  if (ROAD_EVENT_TRAITS[report.type].reportedEnd === 'required' && !replacedRow && !isRedundant)
+  if (isAdditionalClosure(row, replacedRow) && !isRedundant)
     mailbox.recordAction('closure');
   const isRepeat = repeatedRows.length > 0 || undefined;
   return { event: readEvent(events, eventId), isNew: !rows, isRepeat, holdReason };

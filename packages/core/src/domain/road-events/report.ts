@@ -52,7 +52,7 @@ export const roadEventReportSchema = roadEventReportFieldsSchema.refine(
 export type RoadEventReport = z.infer<typeof roadEventReportSchema>;
 
 /** Why a report is not public unless a moderator publishes it. See `trust.ts`. */
-export const holdReasonSchema = z.enum(['lostReach', 'chainedReport']);
+export const holdReasonSchema = z.enum(['lostReach', 'chainedReport', 'manyClosures']);
 export type HoldReason = z.infer<typeof holdReasonSchema>;
 
 export interface ReportResponse {

@@ -12,7 +12,13 @@ export const MAX_GONE_VOTES_PER_HOUR = 10;
  * 20 mailboxes would end 66 events in every hour.
  */
 const USUAL_DAILY_GONE_VOTE_COUNT = 10;
-const UNUSUAL_DAILY_CLOSURE_COUNT = 5;
+/**
+ * Further closures of that day are held. Two mailboxes can confirm each other, and with the hourly
+ * limit alone each would then close 240 roads a day, for a week.
+ */
+const USUAL_DAILY_CLOSURE_COUNT = 5;
+/** Detects a mailbox that stays just below the hourly limit. */
+const UNUSUAL_DAILY_REPORT_COUNT = 30;
 /** Of closures and "gone" votes together, on an account's first day. */
 const UNUSUAL_FIRST_DAY_COUNT = 3;
 const MIN_REMOVAL_COUNT = 3;
@@ -21,7 +27,7 @@ const CONFIRMATIONS_PER_REMOVAL = 3;
 
 /** How long each kind of action counts against its mailbox. */
 export const ACTION_RETENTION_MS = {
-  report: HOUR_MS,
+  report: DAY_MS,
   closure: DAY_MS,
   goneVote: DAY_MS,
   removal: 30 * DAY_MS,
@@ -71,16 +77,20 @@ export function hasUsedDailyGoneVotes(actions: readonly MailboxAction[], nowMs: 
   return countActions(actions, 'goneVote', nowMs) >= USUAL_DAILY_GONE_VOTE_COUNT;
 }
 
+export function hasUsedDailyClosures(actions: readonly MailboxAction[], nowMs: number): boolean {
+  return countActions(actions, 'closure', nowMs) >= USUAL_DAILY_CLOSURE_COUNT;
+}
+
 export function listActivitySignals(
   actions: readonly MailboxAction[],
   accountAgeMs: number,
   nowMs: number,
 ): ActivitySignal[] {
-  const closureCount = countActions(actions, 'closure', nowMs);
-  const disruptiveCount = closureCount + countActions(actions, 'goneVote', nowMs);
+  const disruptiveCount = countActions(actions, 'closure', nowMs) + countActions(actions, 'goneVote', nowMs);
   const isRaised: Partial<Record<ActivitySignal, boolean>> = {
-    manyReports: countActions(actions, 'report', nowMs) >= MAX_REPORTS_PER_HOUR,
-    manyClosures: closureCount >= UNUSUAL_DAILY_CLOSURE_COUNT,
+    manyReports: getHourlyLimitDelayMs(actions, { kind: 'report', maxCount: MAX_REPORTS_PER_HOUR }, nowMs) > 0 ||
+      countActions(actions, 'report', nowMs) >= UNUSUAL_DAILY_REPORT_COUNT,
+    manyClosures: hasUsedDailyClosures(actions, nowMs),
     manyGoneVotes: hasUsedDailyGoneVotes(actions, nowMs),
     newAccount: accountAgeMs < DAY_MS && disruptiveCount >= UNUSUAL_FIRST_DAY_COUNT,
   };

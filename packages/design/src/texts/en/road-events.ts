@@ -47,6 +47,7 @@ export const roadEventReport = {
   provisional: 'Thank you. To stay on the map longer, it needs a confirmation.',
   lostReach: 'Waiting for a moderator, because several of your reports were removed.',
   chainedReport: 'Waiting for a moderator, because nobody confirmed your other closure here.',
+  manyClosures: 'Waiting for a moderator, because you reported many closures in one day.',
   repeat: 'You have already reported this. Only others can confirm it.',
   corrected: 'Your report is corrected.',
 };

@@ -47,6 +47,7 @@ export const roadEventReport: typeof en.roadEventReport = {
   provisional: 'Köszönjük! Akkor marad fenn tovább, ha más is megerősíti.',
   lostReach: 'Moderátorra vár, mert több jelzésedet is el kellett távolítani.',
   chainedReport: 'Moderátorra vár, mert az itteni másik lezárásodat senki sem erősítette meg.',
+  manyClosures: 'Moderátorra vár, mert egy nap alatt sok lezárást jeleztél.',
   repeat: 'Ezt már jelezted. Csak mások erősíthetik meg.',
   corrected: 'Javítottuk a jelzésedet.',
 };

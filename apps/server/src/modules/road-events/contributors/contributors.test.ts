@@ -152,6 +152,55 @@ describe('a member without a confirmed report', () => {
   });
 });
 
+describe('after five closures in a day', () => {
+  async function useDailyClosures(member: TestMember): Promise<RoadEvent[]> {
+    const events = await repeatTask(5, () => reportClosure(member));
+    expect(events).toMatchObject(Array(5).fill({ status: 'active' }));
+    return events;
+  }
+
+  test('a confirmed reporter can correct those, but any other closure is held for 24 hours', async () => {
+    const member = await createConfirmedReporter();
+    const [liveEvent] = await useDailyClosures(member);
+    await advanceTime(HOUR_MS);
+    const [heldEvent, policeEvent] = [await reportClosure(member), await sendReport({}, member)];
+
+    const corrections = await Promise.all(
+      [liveEvent, heldEvent, policeEvent].map(({ id }) => reportClosure(member, { replacesId: id })),
+    );
+
+    expect(heldEvent.status).toBe('removed');
+    expect(corrections.map(({ status }) => status)).toEqual(['active', 'removed', 'removed']);
+    expect(await listEvents({ status: 'held', reporterId: member.user.id })).toMatchObject(
+      Array(2).fill({ holdReason: 'manyClosures' }),
+    );
+    await advanceTime(DAY_MS);
+    expect(await reportClosure(member)).toMatchObject({ status: 'active' });
+  });
+
+  test('a moderator can report more, and so can a member whose activity is accepted', async () => {
+    const member = await server.createMember();
+    for (const reporter of [moderator, member]) await useDailyClosures(reporter);
+
+    const keys = (await listFlagged()).flatMap(({ key, members }) => members[0].id === member.user.id ? key : []);
+    await moderator.api.request(contributorRoutes.acceptActivity, { body: { keys } });
+
+    for (const reporter of [moderator, member])
+      expect(await reportClosure(reporter)).toMatchObject({ status: 'active' });
+  });
+});
+
+test('a mailbox that stays below the hourly limit is in the queue after 30 reports in a day', async () => {
+  const member = await server.createMember();
+  for (let hourIndex = 0; hourIndex < 5; hourIndex += 1) {
+    expect(await listFlagged()).toEqual([]);
+    await repeatTask(6, () => sendReport({}, member));
+    await advanceTime(HOUR_MS);
+  }
+
+  expect(await listFlagged()).toMatchObject([{ signals: ['manyReports'] }]);
+});
+
 describe('after three removed reports', () => {
   async function removeReports(member: TestMember): Promise<RoadEvent[]> {
     const events = await repeatTask(3, () => sendReport({}, member));

@@ -3,6 +3,7 @@ import {
   countActions,
   getHourlyLimitDelayMs,
   hasLostReach,
+  hasUsedDailyClosures,
   hasUsedDailyGoneVotes,
   listActivitySignals,
   MAX_GONE_VOTES_PER_HOUR,
@@ -110,6 +111,10 @@ export async function loadMailboxSet(
       isNextGoneVoteUnusual: () =>
         hasUsedDailyGoneVotes(getActions(), nowMs) &&
         !flag?.acceptedSignals.includes('manyGoneVotes'),
+      isNextClosureUnusual: () =>
+        hasUsedDailyClosures(getActions(), nowMs) &&
+        account.role !== 'moderator' &&
+        !flag?.acceptedSignals.includes('manyClosures'),
       raiseSignal,
       recordAction,
       assertBelowHourlyLimit,

@@ -25,7 +25,7 @@ export const contributors = {
     gone: shared.roadEventVotes.gone,
   },
   signals: {
-    manyReports: '10 reports in an hour',
+    manyReports: '10 reports in an hour or 30 in a day',
     manyClosures: '5 closures in a day',
     manyGoneVotes: '10 “Gone” votes in a day',
     newAccount: 'Closures or “Gone” votes on its first day',

@@ -27,7 +27,7 @@ export const contributors: typeof en.contributors = {
     gone: shared.roadEventVotes.gone,
   },
   signals: {
-    manyReports: '10 jelzés egy óra alatt',
+    manyReports: '10 jelzés egy óra vagy 30 egy nap alatt',
     manyClosures: '5 lezárás egy nap alatt',
     manyGoneVotes: '10 „Már nincs” szavazat egy nap alatt',
     newAccount: 'Lezárások vagy „Már nincs” szavazatok az első napon',
