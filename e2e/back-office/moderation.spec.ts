@@ -171,7 +171,13 @@ test('a moderator removes a report, suspends its author and sends a card', async
 
   await openSection(page, 'Card programmes');
   await clickButton(page, 'New programme');
-  const busyProblem = { type: 'about:blank', title: 'Service Unavailable', status: 503, code: 'server-busy', detail: '' };
+  const busyProblem = {
+    type: 'about:blank',
+    title: 'Service Unavailable',
+    status: 503,
+    code: 'server-busy',
+    detail: '',
+  };
   await page.route(/\/photos\//, (route) => route.fulfill({ status: 503, json: busyProblem }), {
     times: 1,
   });

@@ -173,6 +173,25 @@ test('a wrong device clock neither limits the end of a report nor lists it as en
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
+test('a held report shows its cause, and can be withdrawn', async ({ app, page, server }) => {
+  const member = await server.createMember();
+  const { getTimestamp, sendReport } = createRoadEventClient(server);
+  for (let closureCount = 0; closureCount < 6; closureCount += 1)
+    await sendReport({ type: 'closure', validTo: getTimestamp(DAY_MS) }, member);
+  await app.launch('/submissions');
+  await app.signIn(member.user.email);
+  const holdNotice = page.getByText('because you reported many closures');
+  await expect(holdNotice).toBeVisible();
+
+  await page.getByRole('button', { name: 'Withdraw report' }).click();
+  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+
+  await expect(holdNotice).toBeHidden();
+  await app.synchronizeData();
+  const { events } = await member.api.request(roadEventRoutes.listOwnEvents, {});
+  expect(events).toMatchObject(Array(5).fill({ status: 'active' }));
+});
+
 test('a rejected report is shown with its cause', async ({ app, page, server }) => {
   const [{ user }, moderator] = [
     await server.createMember(),

@@ -10,5 +10,6 @@ export { useReportSubmission } from './report/use-report-submission';
 export { getRoadEventHref } from './road-event-paths';
 export { useHasOwnReport } from './use-has-own-report';
 export { useLocalRoadEvent } from './use-local-road-event';
+export { useReportWithdrawal } from './use-report-withdrawal';
 export { useRoadEventMarkers } from './use-road-event-markers';
 export { useRoadEventTime } from './use-road-event-time';

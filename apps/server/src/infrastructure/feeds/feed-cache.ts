@@ -97,7 +97,8 @@ export function createFeedCache(feedName: string): FeedCache {
         readEntries(snapshot, feedName, revision),
       ]);
       const isReset = isResetRequired({ epoch, sinceRevision: revision }, head);
-      const entries = isReset && revision > 0 ? await readEntries(snapshot, feedName, 0) : newEntries;
+      const entries =
+        isReset && revision > 0 ? await readEntries(snapshot, feedName, 0) : newEntries;
       if (isReset) state = createFeedState();
       advanceFeedState(state, head, entries);
       previousHeads = isReset

@@ -15,7 +15,9 @@ test('index.html answers page URLs, even if their preview fails, but not those o
   ]);
 
   const responses = await Promise.all(
-    ['/account', '/failing/1', '/metrics', '/health', '/api/v1/missing'].map((url) => app.inject(url)),
+    ['/account', '/failing/1', '/metrics', '/health', '/api/v1/missing'].map((url) =>
+      app.inject(url),
+    ),
   );
 
   expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 200, 404, 404, 404]);

@@ -36,7 +36,11 @@ async function savePlace(
   const { expectedVersion, ...content } = request.body;
   await lockFeed(transaction, placeFeed);
   const row = await findPlace(transaction, id);
-  assertExpectedVersion(expectedVersion, { name: 'Place', id, version: row && getPlaceVersion(row) });
+  assertExpectedVersion(expectedVersion, {
+    name: 'Place',
+    id,
+    version: row && getPlaceVersion(row),
+  });
   if (content.event) assertEventNotEnded(content.event, clock);
   await assertListingReferences(transaction, content, { authorId: request.caller.id, place: row });
 

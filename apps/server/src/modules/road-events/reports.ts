@@ -93,7 +93,8 @@ function findHoldReason(
   { events, mailbox, nowMs }: WriteScope,
 ): HoldReason | undefined {
   if (mailbox.hasLostReach) return 'lostReach';
-  if (isAdditionalClosure(draft, replacedRow) && mailbox.isNextClosureUnusual()) return 'manyClosures';
+  if (isAdditionalClosure(draft, replacedRow) && mailbox.isNextClosureUnusual())
+    return 'manyClosures';
   const isChainedTo = (row: RoadEventRow) =>
     row.reporterKey === draft.reporterKey &&
     row.isProvisional &&
@@ -105,7 +106,11 @@ function findHoldReason(
 }
 
 /** Adds `row` with the confirmation that it gives and the review that it needs, unless it is held. */
-function addRow(row: RoadEventRow, replacedRow: RoadEventRow | undefined, scope: WriteScope): HoldReason | undefined {
+function addRow(
+  row: RoadEventRow,
+  replacedRow: RoadEventRow | undefined,
+  scope: WriteScope,
+): HoldReason | undefined {
   const { events, mailbox, reviews, nowMs } = scope;
   const holdReason = findHoldReason(row, replacedRow, scope);
   if (holdReason) {
@@ -160,8 +165,7 @@ function applyReport(request: ReportRequest, scope: WriteScope): ReportResult {
     events.recountEvent(changedId, nowMs);
   receipts.push({ userId: author.id, id: report.id, eventId, createdAt: draft.createdAt });
   mailbox.recordAction('report');
-  if (isAdditionalClosure(row, replacedRow) && !isRedundant)
-    mailbox.recordAction('closure');
+  if (isAdditionalClosure(row, replacedRow) && !isRedundant) mailbox.recordAction('closure');
   const isRepeat = repeatedRows.length > 0 || undefined;
   return { event: readEvent(events, eventId), isNew: !rows, isRepeat, holdReason };
 }

@@ -86,10 +86,12 @@ export function listActivitySignals(
   accountAgeMs: number,
   nowMs: number,
 ): ActivitySignal[] {
-  const disruptiveCount = countActions(actions, 'closure', nowMs) + countActions(actions, 'goneVote', nowMs);
+  const disruptiveCount =
+    countActions(actions, 'closure', nowMs) + countActions(actions, 'goneVote', nowMs);
   const isRaised: Partial<Record<ActivitySignal, boolean>> = {
-    manyReports: getHourlyLimitDelayMs(actions, { kind: 'report', maxCount: MAX_REPORTS_PER_HOUR }, nowMs) > 0 ||
-      countActions(actions, 'report', nowMs) >= UNUSUAL_DAILY_REPORT_COUNT,
+    manyReports:
+      getHourlyLimitDelayMs(actions, { kind: 'report', maxCount: MAX_REPORTS_PER_HOUR }, nowMs) >
+        0 || countActions(actions, 'report', nowMs) >= UNUSUAL_DAILY_REPORT_COUNT,
     manyClosures: hasUsedDailyClosures(actions, nowMs),
     manyGoneVotes: hasUsedDailyGoneVotes(actions, nowMs),
     newAccount: accountAgeMs < DAY_MS && disruptiveCount >= UNUSUAL_FIRST_DAY_COUNT,

@@ -4,8 +4,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ListRow, SectionHeading, useAsyncAction, useConfirm } from '../../../ui';
+import { ListRow, SectionHeading } from '../../../ui';
 import { useRoadEventService } from '../context';
+import { useReportWithdrawal } from '../use-report-withdrawal';
 
 interface OwnReportSectionProps {
   eventId: string;
@@ -18,19 +19,10 @@ interface OwnReportSectionProps {
 export function OwnReportSection({ eventId, reportId, timeMs }: OwnReportSectionProps) {
   const { t } = useTranslation('roadEvents');
   const roadEvents = useRoadEventService();
-  const requestConfirmation = useConfirm();
   const reports = useStore(roadEvents.store, (state) => state.ownReports).filter(
     (report) => report.eventId === eventId && !report.isReviewed && report.status !== 'removed',
   );
-  const { run: withdrawReport } = useAsyncAction(async (id: string) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('ownReport.confirmTitle'),
-      message: t('ownReport.confirmMessage'),
-      confirmLabel: t('ownReport.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await roadEvents.withdrawReport(id);
+  const withdrawReport = useReportWithdrawal(() => {
     if (router.canGoBack()) router.back();
   });
   const report = reports.find(({ id }) => id === reportId) ?? reports[0];

@@ -2,8 +2,8 @@ import { getEventNameKey, getRoadEventPhase } from '@guide/core/road-events';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
-import { Badge, CategoryIcon, ListRow, Text } from '../../../ui';
-import { getRoadEventHref, type OwnReport } from '../../road-events';
+import { Badge, Button, CategoryIcon, ListRow, Text } from '../../../ui';
+import { getRoadEventHref, useReportWithdrawal, type OwnReport } from '../../road-events';
 import { SubmissionStatus } from './submission-status';
 
 interface RoadReportProps {
@@ -34,6 +34,7 @@ export function RoadReportRow({ report, timeMs }: RoadReportProps) {
   const { t } = useTranslation('roadEvents');
   const { formatDayAndTime } = useCompactDateFormatter();
   const { formatRoadName } = useFormatter();
+  const withdrawReport = useReportWithdrawal();
   const { id, type, street, validFrom, status, isPending, confirmations } = report;
   const phase = getRoadEventPhase(report, timeMs);
   const openEvent = () => router.push(getRoadEventHref(id));
@@ -52,6 +53,14 @@ export function RoadReportRow({ report, timeMs }: RoadReportProps) {
         </Text>
       )}
       <ReportStatus report={report} timeMs={timeMs} />
+      {/* A held report has no event page, which is where the others are withdrawn. */}
+      {report.holdReason && (
+        <Button
+          variant="dangerText"
+          label={t('ownReport.withdraw')}
+          onPress={() => withdrawReport(id)}
+        />
+      )}
     </ListRow>
   );
 }

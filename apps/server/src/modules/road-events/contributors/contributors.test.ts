@@ -166,7 +166,9 @@ describe('after five closures in a day', () => {
     const [heldEvent, policeEvent] = [await reportClosure(member), await sendReport({}, member)];
 
     const corrections = await Promise.all(
-      [liveEvent, heldEvent, policeEvent].map(({ id }) => reportClosure(member, { replacesId: id })),
+      [liveEvent, heldEvent, policeEvent].map(({ id }) =>
+        reportClosure(member, { replacesId: id }),
+      ),
     );
 
     expect(heldEvent.status).toBe('removed');
@@ -182,7 +184,9 @@ describe('after five closures in a day', () => {
     const member = await server.createMember();
     for (const reporter of [moderator, member]) await useDailyClosures(reporter);
 
-    const keys = (await listFlagged()).flatMap(({ key, members }) => members[0].id === member.user.id ? key : []);
+    const keys = (await listFlagged()).flatMap(({ key, members }) =>
+      members[0].id === member.user.id ? key : [],
+    );
     await moderator.api.request(contributorRoutes.acceptActivity, { body: { keys } });
 
     for (const reporter of [moderator, member])
