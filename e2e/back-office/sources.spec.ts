@@ -20,7 +20,7 @@ test('a stale source is flagged, and its accident shows the source', async ({
   );
   await addSubscription(
     { recordType: 'road-events', name: 'Útinform', url: publisher.url },
-    { ...server, clock: { getTimeMs: () => Date.now() - 20 * MINUTE_MS } },
+    { ...server.context, clock: { getTimeMs: () => Date.now() - 20 * MINUTE_MS } },
   ).finally(publisher.stopServer);
   await runSourcePolls(server);
 

@@ -6,9 +6,9 @@ import {
   listDeletionsCommand,
   setRoleCommand,
 } from './modules/accounts';
-import { rotateKeyCommand } from './modules/cards';
+import { createRotateKeyCommand } from './modules/cards';
 import { createImportCommand, importEventFile, loadCommand } from './modules/imports';
-import { importRoadEventFile, SOURCE_COMMANDS } from './modules/sources';
+import { importRoadEventFile, rotateUrlKey, SOURCE_COMMANDS } from './modules/sources';
 import { runCommand } from './run-command';
 
 const COMMANDS = [
@@ -19,7 +19,7 @@ const COMMANDS = [
   setRoleCommand,
   listDeletionsCommand,
   createApplyDeletionsCommand(SERVER_MODULES),
-  rotateKeyCommand,
+  createRotateKeyCommand([rotateUrlKey]),
   resetFeedsCommand,
 ];
 

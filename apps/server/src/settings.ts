@@ -30,7 +30,20 @@ const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
 });
 
-const settingsSchema = databaseEnvironmentSchema
+const keyEnvironmentSchema = databaseEnvironmentSchema.extend({
+  CARD_ENCRYPTION_KEY: cardKeySchema,
+  CARD_DECRYPTION_KEYS: listSchema.pipe(z.array(cardKeySchema)).optional(),
+});
+
+function convertKeyVariables(variables: z.output<typeof keyEnvironmentSchema>) {
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    cardEncryptionKey: variables.CARD_ENCRYPTION_KEY,
+    cardDecryptionKeys: variables.CARD_DECRYPTION_KEYS ?? [],
+  };
+}
+
+const settingsSchema = keyEnvironmentSchema
   .extend({
     // Jobs can hold five connections while the push service hangs.
     DATABASE_POOL_SIZE: z.coerce.number().int().min(6).default(10),
@@ -38,8 +51,6 @@ const settingsSchema = databaseEnvironmentSchema
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s) URL' }),
     MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
     TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
-    CARD_ENCRYPTION_KEY: cardKeySchema,
-    CARD_DECRYPTION_KEYS: listSchema.pipe(z.array(cardKeySchema)).optional(),
     PUBLIC_URL: httpUrlSchema,
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(3000),
@@ -69,14 +80,12 @@ const settingsSchema = databaseEnvironmentSchema
     error: 'must list the proxy, because PUBLIC_URL is https and HOST is not a loopback address',
   })
   .transform((variables) => ({
-    databaseUrl: variables.DATABASE_URL,
+    ...convertKeyVariables(variables),
     databasePoolSize: variables.DATABASE_POOL_SIZE,
     databaseTimeoutMs: variables.DATABASE_TIMEOUT_SECONDS * SECOND_MS,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     tokenSecret: variables.TOKEN_SECRET,
-    cardEncryptionKey: variables.CARD_ENCRYPTION_KEY,
-    cardDecryptionKeys: variables.CARD_DECRYPTION_KEYS ?? [],
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     host: variables.HOST,
     port: variables.PORT,
@@ -116,4 +125,9 @@ export function parseSettings(environment: Environment): Settings {
 /** For commands that need no setting other than `DATABASE_URL`. */
 export function parseDatabaseUrl(environment: Environment): string {
   return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
+}
+
+/** For commands that need only `DATABASE_URL` and the encryption keys. */
+export function parseKeySettings(environment: Environment) {
+  return convertKeyVariables(parseEnvironment(keyEnvironmentSchema, environment));
 }

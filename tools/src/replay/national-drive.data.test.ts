@@ -121,7 +121,7 @@ it('announces an official accident within 30 s of its poll, and the next poll re
   setSituations();
   await addSubscription(
     { recordType: 'road-events', name: 'Útinform', url: publisher.url },
-    server,
+    server.context,
   );
   server.clock.advanceTime(5 * MINUTE_MS);
 

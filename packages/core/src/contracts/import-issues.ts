@@ -1,5 +1,12 @@
 import { z } from 'zod';
 
+/** A record of a file, and the stored row that may describe the same object. */
+export const recordMatchSchema = z.object({
+  recordId: z.string().max(100),
+  rowId: z.string().max(100),
+});
+export type RecordMatch = z.infer<typeof recordMatchSchema>;
+
 /** The cause of an issue, or of a file's rejection, from which the back office builds its text. */
 export const importProblemSchema = z.object({
   code: z.enum([
@@ -56,6 +63,8 @@ export const importProblemSchema = z.object({
   /** The location of the record that this one repeats or contradicts. */
   otherLocation: z.string().optional(),
   distanceMeters: z.int().optional(),
+  /** Present if a moderator can decide the match. */
+  match: recordMatchSchema.optional(),
 });
 export type ImportProblem = z.infer<typeof importProblemSchema>;
 

@@ -7,7 +7,7 @@ import {
 import { parkingRuleContentSchema } from '../domain/parking';
 import { getBase64Length, uuidSchema } from '../lib/schemas';
 import { defineRoute } from './api';
-import { importIssueSchema } from './import-issues';
+import { importIssueSchema, recordMatchSchema } from './import-issues';
 
 export const IMPORT_RECORD_TYPES = [
   'parking-zones',
@@ -20,6 +20,11 @@ export type ImportRecordType = (typeof IMPORT_RECORD_TYPES)[number];
 
 export const MAX_IMPORT_FILE_BYTES = 16 * 1024 * 1024;
 const MAX_FILE_BASE64_LENGTH = getBase64Length(MAX_IMPORT_FILE_BYTES);
+
+export const MAX_RETURNED_ISSUE_COUNT = 1000;
+
+const matchDecisionSchema = recordMatchSchema.extend({ isSame: z.boolean() });
+export type MatchDecision = z.infer<typeof matchDecisionSchema>;
 
 const changeCountsSchema = z.object({
   createdCount: z.int(),
@@ -106,7 +111,10 @@ export const importRoutes = {
     method: 'PUT',
     path: '/imports/:id/confirmation',
     summary: 'Start importing a previewed file. In any other status, nothing changes',
-    body: z.object({ force: z.boolean() }),
+    body: z.object({
+      force: z.boolean(),
+      matchDecisions: z.array(matchDecisionSchema).max(MAX_RETURNED_ISSUE_COUNT).optional(),
+    }),
     successStatuses: [202],
   }),
 };

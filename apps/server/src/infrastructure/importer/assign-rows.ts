@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { MatchDecision } from '@guide/core/contracts/imports';
 import { and, eq, isNotNull, not, or } from 'drizzle-orm';
 import { isAnyOf, type SqlExecutor } from '../database';
 import { findPredecessorRecords } from './find-predecessor';
@@ -12,7 +13,7 @@ import {
 import { assignCandidates } from './match-records';
 import { hasUserChanges, type StoredRow } from './resolve-change';
 import { readStoredRows, selectRows, selectSourceRecords } from './row-store';
-import { sourceRecords } from './tables';
+import { sourceRecords, type SourceRecord } from './tables';
 
 /** Ranks a removed row behind every live one: it may have been removed as that one's duplicate. */
 const REMOVED_PENALTY_METERS = 10_000;
@@ -59,10 +60,41 @@ async function matchEntries<TRecord>(
         return [];
       if (!isRemoved) return candidate;
       return candidate.confidence === 'certain'
-        ? { ...candidate, penaltyMeters: REMOVED_PENALTY_METERS }
+        ? { ...candidate, penaltyMeters: REMOVED_PENALTY_METERS, isPositionOnly: false }
         : [];
     }),
   );
+}
+
+/**
+ * Overrides the matcher with `decisions`. A record that an earlier import kept apart stays so: its
+ * alternatives may have gone to other records since, which would make a repeated import merge it.
+ */
+function applyDecisions<TRecord>(
+  candidateByEntry: Map<ImportEntry<TRecord>, MatchCandidate>,
+  decisions: readonly MatchDecision[],
+  ownRecords: SourceRecord[],
+): void {
+  const separateIds = new Set(
+    [
+      ...ownRecords.filter(({ isKeptApart }) => isKeptApart),
+      ...decisions.filter(({ isSame }) => !isSame),
+    ].map(({ recordId }) => recordId),
+  );
+  const mergedRows = new Set<Row>();
+  for (const [{ recordId }, candidate] of candidateByEntry) {
+    if (separateIds.has(recordId)) candidate.confidence = 'possible';
+    if (candidate.confidence !== 'possible') mergedRows.add(candidate.row);
+  }
+
+  const decisionById = new Map(decisions.map((decision) => [decision.recordId, decision]));
+  for (const [{ recordId }, candidate] of candidateByEntry) {
+    const decision = decisionById.get(recordId);
+    if (!decision?.isSame || decision.rowId !== candidate.row.id || mergedRows.has(candidate.row))
+      continue;
+    candidate.confidence = 'certain';
+    mergedRows.add(candidate.row);
+  }
 }
 
 /** Gives each entry a row of its own: the one that its key names, else a matching one, else a new one. */
@@ -70,7 +102,7 @@ export async function assignRows<TRecord>(
   executor: SqlExecutor,
   target: ImportTarget<TRecord>,
   entries: ImportEntry<TRecord>[],
-  { sourceName, isSample, predecessorPrefix }: ImportSource,
+  { sourceName, isSample, predecessorPrefix, matchDecisions = [] }: ImportSource,
 ) {
   const entryById = new Map(entries.map((entry) => [entry.recordId, entry]));
   let ownRecords = await selectSourceRecords(
@@ -127,6 +159,7 @@ export async function assignRows<TRecord>(
     rowIdByEntry,
     ownRowIds,
   });
+  applyDecisions(candidateByEntry, matchDecisions, ownRecords);
   for (const [entry, { row, confidence }] of candidateByEntry) {
     if (confidence === 'possible') continue;
     rowIdByEntry.set(entry, String(row.id));

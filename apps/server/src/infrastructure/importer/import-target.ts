@@ -1,3 +1,4 @@
+import type { MatchDecision } from '@guide/core/contracts/imports';
 import type { SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../database';
@@ -14,6 +15,7 @@ export interface ImportSource {
   isSample: boolean;
   /** Lets a new source replace one whose name starts with this, and of which it is an edition. */
   predecessorPrefix?: string;
+  matchDecisions?: readonly MatchDecision[];
 }
 
 /** A `possible` match is only reported, and a `probable` one is both merged and reported. */
@@ -26,6 +28,8 @@ export interface MatchCandidate<TRow = Row> {
   distanceMeters: number;
   /** Added to the distance when candidates are ranked, for weaker evidence. */
   penaltyMeters?: number;
+  /** Nothing but the distance distinguishes this row from its neighbours. */
+  isPositionOnly?: boolean;
 }
 
 export interface RecordMatcher<TRecord, TRow> {

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { RecordMatch } from '@guide/core/contracts/import-issues';
 import type { ChangeCounts } from '@guide/core/contracts/imports';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { splitIntoBatches, type SqlExecutor, type Transaction } from '../database';
@@ -12,7 +13,7 @@ const MAX_DROPPED_PERCENT = 10;
 
 /** What the operator should check. `label` names the stored row. */
 export type ImportNotice<TRecord> = { label: string; record?: TRecord } & (
-  | { code: 'doubtful-match' | 'possible-duplicate'; distanceMeters: number }
+  | { code: 'doubtful-match' | 'possible-duplicate'; distanceMeters: number; match?: RecordMatch }
   | { code: 'edit-kept'; field: string }
   | { code: 'removal-kept' | 'unlisted-record-kept' }
 );
@@ -85,13 +86,21 @@ export async function planBatches<TRecord>(
     return { ...outcome, stored };
   }
 
+  const listedRowIds = new Set(assignments.map(({ rowId }) => rowId));
   for (const { record, recordId, content, rowId, candidate } of assignments) {
-    const { kind, stored, overriddenFields = [] } = planChange(rowId, { recordId, content });
+    const isKeptApart = candidate?.confidence === 'possible';
+    const {
+      kind,
+      stored,
+      overriddenFields = [],
+    } = planChange(rowId, { recordId, content, isKeptApart });
     counts[`${kind}Count`]++;
     if (candidate && candidate.confidence !== 'certain') {
-      const code = candidate.confidence === 'probable' ? 'doubtful-match' : 'possible-duplicate';
+      const match = { recordId, rowId: String(candidate.row.id) };
       notices.push({
-        code,
+        code: isKeptApart ? 'possible-duplicate' : 'doubtful-match',
+        // Two records of one source cannot share a row.
+        match: isKeptApart && listedRowIds.has(match.rowId) ? undefined : match,
         record,
         label: getLabel(candidate.row),
         distanceMeters: Math.round(candidate.distanceMeters),
@@ -110,7 +119,6 @@ export async function planBatches<TRecord>(
       );
   }
 
-  const listedRowIds = new Set(assignments.map(({ rowId }) => rowId));
   let droppedCount = 0;
   for (const { rowId, recordId } of ownRecords) {
     if (listedRowIds.has(rowId)) continue;

@@ -15,7 +15,7 @@ export interface RowChange {
   sourceName: string;
   /** Differs from `sourceName` when the source has been renamed. */
   storedSourceName: string;
-  record?: { recordId: string; content: Row };
+  record?: { recordId: string; content: Row; isKeptApart: boolean };
 }
 
 export interface RowOutcome {
@@ -78,8 +78,9 @@ export function resolveChange(
   const own = stored?.sourceRecords.find(isOwn);
   const others = stored?.sourceRecords.filter((candidate) => !isOwn(candidate)) ?? [];
   const rank = getRank(change, own, others);
+  const isKeptApart = [own, record].some((version) => version?.isKeptApart);
   const ownRecords = record
-    ? [{ feedKey: target.feed.name, rowId, sourceName, rank, ...record }]
+    ? [{ feedKey: target.feed.name, rowId, sourceName, rank, ...record, isKeptApart }]
     : [];
 
   if (!stored || !(stored.isLive || hasUserChanges(stored.row))) {

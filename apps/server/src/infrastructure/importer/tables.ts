@@ -1,4 +1,4 @@
-import { index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 /** What each source states about a row. The row holds the merge of these, and of its users' edits. */
 export const sourceRecords = pgTable(
@@ -12,6 +12,8 @@ export const sourceRecords = pgTable(
     recordId: text().notNull(),
     /** The highest wins. It is 0 for the dataset, and rises with each import that changes a record. */
     rank: integer().notNull(),
+    /** The record was not merged into a similar row, and only a moderator's decision changes that. */
+    isKeptApart: boolean().notNull().default(false),
     /** By column. Null for a row that a user had edited before this table existed. */
     content: jsonb().$type<Record<string, unknown>>(),
   },

@@ -4,7 +4,7 @@ import { readCardPhoto } from './photo-store';
 import { registerCardRoutes } from './routes';
 
 export { addIssuedCard, listIssuedCards } from './issued-cards';
-export { rotateKeyCommand } from './key-rotation';
+export { createRotateKeyCommand } from './key-rotation';
 
 async function* exportCards(userId: string, context: ServerContext) {
   const versions = await readCardVersions(context.database, { userId }, context);

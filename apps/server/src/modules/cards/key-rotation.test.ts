@@ -25,11 +25,11 @@ function startInstance(encryptionKey: Buffer, decryptionKey = Buffer.of()) {
 
 function rotateKey(cardDecryptionKeys: Buffer[]) {
   return withDatabase(testDatabase.url, (database) =>
-    rotateCardKey(database, { cardEncryptionKey: newKey, cardDecryptionKeys }),
+    rotateCardKey(database, { cardEncryptionKey: newKey, cardDecryptionKeys }, []),
   );
 }
 
-test('ENCRYPTED_COLUMNS lists every binary column of the card tables, and every encrypted one', async () => {
+test('a rotation covers every binary column of the card tables, and every encrypted one', async () => {
   const { rows } = await withDatabase(testDatabase.url, (database) =>
     database.execute<{ name: string }>(sql`
       SELECT table_name || '.' || column_name AS name FROM information_schema.columns
@@ -40,7 +40,9 @@ test('ENCRYPTED_COLUMNS lists every binary column of the card tables, and every 
     ({ record }) => `${getTableName(record.table)}.${toSnakeCase(record.name)}`,
   );
 
-  expect(listedNames.sort()).toEqual(rows.map(({ name }) => name).sort());
+  expect([...listedNames, 'sources.encrypted_url'].sort()).toEqual(
+    rows.map(({ name }) => name).sort(),
+  );
 });
 
 test('a rotation beside edits leaves every card and photo readable with the new key alone', async () => {

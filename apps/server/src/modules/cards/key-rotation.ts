@@ -8,21 +8,19 @@ import {
   type Database,
   type Transaction,
 } from '../../infrastructure/database';
+import type { EncryptionKeys, RotationCounts } from '../../infrastructure/encryption';
 import { countInstancesWithOtherKey } from '../../infrastructure/instance-name';
-import { parseSettings } from '../../settings';
+import { parseKeySettings } from '../../settings';
 import { userView } from '../accounts';
-import {
-  ENCRYPTED_COLUMNS,
-  encryptRecord,
-  findPlaintext,
-  type CardKeys,
-  type RecordIdentity,
-} from './encryption';
+import { ENCRYPTED_COLUMNS, encryptRecord, findPlaintext, type RecordIdentity } from './encryption';
 
 /** Bounds the memory for photos. */
 const BATCH_SIZE = 25;
 /** Identifies a row of any table, for as long as the member's lock prevents its update. */
 const ROW_ID = sql<string>`ctid`;
+
+/** Encrypts another module's secrets with the current key. */
+type KeyRotation = (database: Database, keys: EncryptionKeys) => Promise<RotationCounts>;
 
 function updateRecord(transaction: Transaction, column: PgColumn, rowId: string, record: Buffer) {
   const values = Object.entries(getTableColumns(column.table))
@@ -52,7 +50,11 @@ async function* readMemberRecords(
 }
 
 /** Encrypts every record with `cardEncryptionKey`, one member at a time. It can be interrupted and repeated. */
-export async function rotateCardKey(database: Database, keys: CardKeys) {
+export async function rotateCardKey(
+  database: Database,
+  keys: EncryptionKeys,
+  otherRotations: readonly KeyRotation[],
+): Promise<RotationCounts> {
   const otherInstanceCount = await countInstancesWithOtherKey(database, keys);
   if (otherInstanceCount > 0) {
     throw new OperatorError(
@@ -87,26 +89,32 @@ export async function rotateCardKey(database: Database, keys: CardKeys) {
       });
     }
   }
+  for (const rotateKey of otherRotations) {
+    const { rotatedCount, unreadableCount } = await rotateKey(database, keys);
+    counts.rotatedCount += rotatedCount;
+    counts.unreadableCount += unreadableCount;
+  }
   return counts;
 }
 
-export const rotateKeyCommand = new Command('cards:rotate-key')
-  .description(
-    'encrypt every stored card and photo with CARD_ENCRYPTION_KEY, while the server runs',
-  )
-  .action(async () => {
-    const settings = parseSettings(process.env);
-    const { rotatedCount, unreadableCount } = await withMigratedDatabase(
-      settings.databaseUrl,
-      (database) => rotateCardKey(database, settings),
-    );
-    console.log(`Records encrypted again: ${rotatedCount}.`);
-    if (unreadableCount > 0) {
-      throw new OperatorError(
-        `Records that no key decrypts: ${unreadableCount}.\nAdd their key to CARD_DECRYPTION_KEYS and run the command again.`,
+export const createRotateKeyCommand = (otherRotations: readonly KeyRotation[]) =>
+  new Command('cards:rotate-key')
+    .description(
+      'encrypt every stored card, photo and source address with CARD_ENCRYPTION_KEY, while the server runs',
+    )
+    .action(async () => {
+      const settings = parseKeySettings(process.env);
+      const { rotatedCount, unreadableCount } = await withMigratedDatabase(
+        settings.databaseUrl,
+        (database) => rotateCardKey(database, settings, otherRotations),
       );
-    }
-    console.log(
-      'Every record uses CARD_ENCRYPTION_KEY. Only older backups still need the other keys.',
-    );
-  });
+      console.log(`Records encrypted again: ${rotatedCount}.`);
+      if (unreadableCount > 0) {
+        throw new OperatorError(
+          `Records that no key decrypts: ${unreadableCount}.\nAdd their key to CARD_DECRYPTION_KEYS and run the command again.`,
+        );
+      }
+      console.log(
+        'Every record uses CARD_ENCRYPTION_KEY. Only older backups still need the other keys.',
+      );
+    });

@@ -38,6 +38,7 @@ const FILE_FORMATS: Record<ImportRecordType, FileFormat<ImportRecord>> = {
 };
 
 export type SourceIdentity = Pick<ImportOptions, 'sourceName' | 'isSeparateSource'>;
+type PlanOptions = SourceIdentity & Pick<ImportSource, 'matchDecisions'>;
 export type FilePlan = ImportPlan<ImportRecord> & ParseResult<ImportRecord>;
 
 /** Imports run one at a time, since each must see the rows that another is still creating. */
@@ -67,7 +68,12 @@ export function parseImportFile(
 /** Applies the checks that need the database to a parsed file, and plans its import. */
 export async function planFile<TPlan extends ImportPlan<ImportRecord>>(
   executor: SqlExecutor,
-  { recordType, sourceName, isSeparateSource }: SourceIdentity & { recordType: string },
+  {
+    recordType,
+    sourceName,
+    isSeparateSource,
+    matchDecisions,
+  }: PlanOptions & { recordType: string },
   parsedFile: ParseResult<ImportRecord>,
   createPlan: (records: ImportRecord[], source: ImportSource) => Promise<TPlan>,
 ): Promise<TPlan & FilePlan> {
@@ -88,6 +94,7 @@ export async function planFile<TPlan extends ImportPlan<ImportRecord>>(
     sourceName: prefix + sourceName,
     isSample: false,
     predecessorPrefix: isSeparateSource ? undefined : prefix,
+    matchDecisions,
   });
   // An invalid row must not retire the record that it described in the previous import.
   if (plan.droppedCount > 0 && issues.some(({ severity }) => severity === 'error')) {
@@ -115,7 +122,7 @@ export function planFileImport(
 /** Plans an import without a lock, for a preview or for one transaction per batch. */
 export function planFileBatches(
   executor: SqlExecutor,
-  options: ImportOptions,
+  options: ImportOptions & PlanOptions,
   parsedFile: ParseResult<ImportRecord>,
 ): Promise<FilePlan> {
   const { importer } = FILE_FORMATS[options.recordType];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ImportRecordType } from '@guide/core/contracts/imports';
+import { importRoutes, type ImportRecordType } from '@guide/core/contracts/imports';
 import { parkingModerationRoutes, parkingRoutes } from '@guide/core/contracts/parking';
 import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
 import { placeRoutes } from '@guide/core/contracts/places';
@@ -12,10 +12,12 @@ import { formatTimestamp } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import {
+  advanceImport,
   createPromotionContent,
   findPublicRecord,
   importLines,
   listPublicRecords,
+  previewImport,
   publishContent,
   startTestServer,
 } from '../../../test';
@@ -193,6 +195,33 @@ describe('a place', () => {
     ]);
   });
 
+  it.each([
+    [3, 80, [500, undefined], undefined],
+    [3, 30, [500, undefined], 'doubtful-match'],
+    [8, 20, [undefined, 500, undefined], 'possible-duplicate'],
+  ])(
+    'without a name, a row %i m away and a neighbour %i m away give the tariffs %j',
+    async (rowMeters, neighborMeters, expectedTariffs, expectedCode) => {
+      await loadPlaces(createPlace(0, { name: '' }), createPlace(neighborMeters, { name: '' }));
+      const { issues } = await importRows('car-parks', 'list', 'name,fee', [
+        rowMeters,
+        'Pinty,500',
+      ]);
+      expect(issues[0]?.problem?.code).toBe(expectedCode);
+      expect((await listPlaces()).map(({ carPark }) => carPark?.tariffPerHour)).toEqual(
+        expectedTariffs,
+      );
+    },
+  );
+
+  it('that was kept apart stays so when its file is imported again', async () => {
+    await loadPlaces(createPlace(0, { name: '' }), createPlace(20, { name: '' }));
+    const importList = () => importRows('car-parks', 'list', 'name', [0, 'Pinty'], [13, 'Cinke']);
+    expect((await importList()).changes).toMatchObject({ createdCount: 1, updatedCount: 1 });
+    expect((await importList()).changes).toMatchObject({ unchangedCount: 2 });
+    expect(await listPlaces()).toHaveLength(3);
+  });
+
   it('that was imported as a duplicate is merged by the next import', async () => {
     await loadPlaces(createPlace(0));
     const unmatchingImporter = createImporter({ ...placeImportTarget, matcher: undefined });
@@ -284,6 +313,34 @@ describe("a moderator's", () => {
       { phone: '+36 1 555 0100', carPark: { tariffPerHour: 500, capacity: 80 } },
       { name: 'Cinke' },
     ]);
+  });
+
+  it('decisions in the preview reverse its matches, also for the next import', async () => {
+    await loadPlaces(createPlace(0, { name: '' }), createPlace(500, { name: 'Régi' }));
+    const rows: [number, string][] = [
+      [20, 'Pinty'],
+      [503, 'Cinke'],
+    ];
+    const params = await previewImport(server, moderator.api, `${origin.lat} list`, [
+      'lat,lon,name',
+      ...rows.map(([eastMeters, name]) => `${formatPosition(eastMeters)},${name}`),
+    ]);
+    const { result } = await moderator.api.request(importRoutes.getImport, { params });
+    const problems = result!.issues.map(({ problem }) => problem!);
+    expect(problems.map(({ code }) => code)).toEqual(['doubtful-match', 'possible-duplicate']);
+
+    const matchDecisions = problems.map(({ code, match }) => ({
+      ...match!,
+      isSame: code === 'possible-duplicate',
+    }));
+    await moderator.api.request(importRoutes.confirmImport, {
+      params,
+      body: { force: false, matchDecisions },
+    });
+    await advanceImport(server, params);
+
+    expect((await importRows('car-parks', 'list', 'name', ...rows)).changes.unchangedCount).toBe(2);
+    expect((await listPlaces()).map(({ name }) => name)).toEqual(['', 'Pinty', 'Cinke']);
   });
 
   it('removal holds against another source', async () => {

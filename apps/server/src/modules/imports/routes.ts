@@ -54,6 +54,7 @@ export function registerImportRoutes(router: Router, { database, clock }: Server
         .set({
           status: 'importing',
           isForced: body.force,
+          matchDecisions: body.matchDecisions,
           attemptCount: 0,
           progressPercent: 0,
           queuedAt,

@@ -1,4 +1,4 @@
-import type { ImportResult } from '@guide/core/contracts/imports';
+import { MAX_RETURNED_ISSUE_COUNT, type ImportResult } from '@guide/core/contracts/imports';
 import { eq } from 'drizzle-orm';
 import { withDatabase, type Database, type SqlExecutor } from '../../infrastructure/database';
 import {
@@ -11,7 +11,6 @@ import { sortIssues } from './import-notices';
 import { ImportFileError } from './parsing/errors';
 import { importJobs } from './tables';
 
-const MAX_RETURNED_ISSUE_COUNT = 1000;
 const MAX_PREVIEW_RECORD_COUNT = 50;
 const SEVERITIES_BY_IMPORTANCE = ['error', 'warning', 'skipped'];
 /** The approximate share of each status's duration that has passed after parsing, and after planning. */
@@ -46,12 +45,12 @@ function createResult({ changes, droppedCount, entries, issues, ...plan }: FileP
 }
 
 async function advanceJob(database: Database, job: ImportJobRow, timestamp: string): Promise<void> {
-  const { id, status, options, fileBytes } = job;
+  const { id, status, options, fileBytes, matchDecisions } = job;
   if (!fileBytes || (status !== 'previewing' && status !== 'importing')) return;
   const { parsed, planned } = PROGRESS_PERCENTS[status];
   const parsedFile = await parseImportFile(options.recordType, { ...options, bytes: fileBytes });
   await updateImportJob(database, id, { progressPercent: parsed });
-  const plan = await planFileBatches(database, options, parsedFile);
+  const plan = await planFileBatches(database, { ...options, matchDecisions }, parsedFile);
   const result = createResult(plan);
   if (status === 'previewing')
     return updateImportJob(database, id, { status: 'previewed', progressPercent: planned, result });

@@ -1,4 +1,4 @@
-import type { ImportJob, ImportOptions } from '@guide/core/contracts/imports';
+import type { ImportJob, ImportOptions, MatchDecision } from '@guide/core/contracts/imports';
 import { boolean, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytea, isoTimestamp } from '../../infrastructure/database/columns';
 
@@ -11,6 +11,7 @@ export const importJobs = pgTable('import_jobs', {
   status: text().$type<ImportJob['status']>().notNull().default('previewing'),
   /** The moderator accepted the preview's `droppedCount`. */
   isForced: boolean().notNull().default(false),
+  matchDecisions: json().$type<MatchDecision[]>().notNull().default([]),
   /** The runs that have started in the current status. */
   attemptCount: integer().notNull().default(0),
   progressPercent: integer().notNull().default(0),

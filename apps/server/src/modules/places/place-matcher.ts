@@ -35,7 +35,7 @@ function comparePlaces(
   first: PlaceIdentity,
   second: PlaceIdentity,
   distanceMeters: number,
-): Pick<MatchCandidate, 'confidence' | 'penaltyMeters'> | undefined {
+): Pick<MatchCandidate, 'confidence' | 'penaltyMeters' | 'isPositionOnly'> | undefined {
   const relation = compareNames(first, second);
   if (relation === 'different') {
     return distanceMeters <= MAX_RENAMED_DISTANCE_METERS
@@ -61,6 +61,7 @@ function comparePlaces(
   return {
     confidence: MATCH_CONFIDENCES[Math.min(maxLevel, distanceLevel + addressLevel)] ?? 'possible',
     penaltyMeters: PENALTY_METERS[relation] + (addressLevel < 0 ? ADDRESS_PENALTY_METERS : 0),
+    isPositionOnly: relation === 'unknown' && addressLevel <= 0,
   };
 }
 

@@ -24,8 +24,6 @@ import { createEventRow, recountEvents } from './event-store';
 import { roadEventFeed } from './road-event-feed';
 import { EVENT_ID, roadEvents } from './tables';
 
-/** Converting this many events blocks the event loop for about 10 ms. */
-const BATCH_SIZE = 200;
 /** The id of an official event's first row. Its other rows have a suffix. */
 const OFFICIAL_ID = sql<string>`split_part(${roadEvents.id}, '_', 1)`;
 const IS_ACTIVE = eq(roadEvents.status, 'active');
@@ -122,36 +120,27 @@ export async function writeOfficialEvents(
   await lockFeed(transaction, roadEventFeed);
   const reportedEvents = await listReportedEvents(transaction);
   const nowMs = clock.getTimeMs();
-
-  for (let index = 0; index < events.length; index += BATCH_SIZE) {
-    const batch = events.slice(index, index + BATCH_SIZE);
-    const storedById = await readOfficialEvents(
-      transaction,
-      batch.map(({ id }) => id),
-    );
-    const [newEventIds, existingEventIds]: [string[], string[]] = [[], []];
-    const rows = batch.flatMap((event) => {
-      const stored = storedById.get(event.id);
-      if (stored?.status === 'removed') return [];
-      const eventRows = createRows(
-        event,
-        source,
-        stored?.createdAt ?? formatTimestamp(nowMs),
-        nowMs,
-      );
-      const eventId =
-        (stored ? stored.mergedIntoId : takeReportedEventId(eventRows, reportedEvents)) ?? event.id;
-      (stored || eventId !== event.id ? existingEventIds : newEventIds).push(eventId);
-      for (const row of eventRows) row.mergedIntoId = row.id === eventId ? null : eventId;
-      return eventRows;
-    });
-    // The new content can have fewer parts than the rows that it overwrites.
-    if (storedById.size > 0)
-      await endRows(transaction, isAnyOf(OFFICIAL_ID, [...storedById.keys()]), clock);
-    await upsertRows(transaction, roadEvents, sql`id`, rows);
-    await recountEvents(transaction, existingEventIds, clock);
-    await publishFeedChanges(transaction, roadEventFeed, newEventIds);
-  }
+  const storedById = await readOfficialEvents(
+    transaction,
+    events.map(({ id }) => id),
+  );
+  const [newEventIds, existingEventIds]: [string[], string[]] = [[], []];
+  const rows = events.flatMap((event) => {
+    const stored = storedById.get(event.id);
+    if (stored?.status === 'removed') return [];
+    const eventRows = createRows(event, source, stored?.createdAt ?? formatTimestamp(nowMs), nowMs);
+    const eventId =
+      (stored ? stored.mergedIntoId : takeReportedEventId(eventRows, reportedEvents)) ?? event.id;
+    (stored || eventId !== event.id ? existingEventIds : newEventIds).push(eventId);
+    for (const row of eventRows) row.mergedIntoId = row.id === eventId ? null : eventId;
+    return eventRows;
+  });
+  // The new content can have fewer parts than the rows that it overwrites.
+  if (storedById.size > 0)
+    await endRows(transaction, isAnyOf(OFFICIAL_ID, [...storedById.keys()]), clock);
+  await upsertRows(transaction, roadEvents, sql`id`, rows);
+  await recountEvents(transaction, existingEventIds, clock);
+  await publishFeedChanges(transaction, roadEventFeed, newEventIds);
 }
 
 /** Resolves to the number of ended events. Unlike one that a moderator ended, each can return unchanged. */

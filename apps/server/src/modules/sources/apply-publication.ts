@@ -3,7 +3,7 @@ import type { MultiPolygon } from '@guide/core/geo';
 import { formatTimestamp, HOUR_MS, type Clock } from '@guide/core/time';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { computeVersion } from '../../infrastructure/content-version';
-import type { Transaction } from '../../infrastructure/database';
+import type { Database, Transaction } from '../../infrastructure/database';
 import { findCoverage } from '../dataset';
 import {
   endOmittedEvents,
@@ -15,12 +15,18 @@ import type { Publication } from './datex/publication';
 import { TYPE_PRIORITY, type SituationEvent } from './datex/situation';
 import { locateEvents } from './locate-events';
 import { SourceError } from './source-error';
-import { isSourceCurrent, listSources, recordUpdate, summarizeImport } from './source-store';
+import {
+  isSourceCurrent,
+  listSources,
+  recordUpdate,
+  summarizeImport,
+  withSourceLock,
+} from './source-store';
 import type { SourceRow } from './tables';
 
 const EVENT_ID_NAMESPACE = 'c1d9a1f4-5b0e-4a57-8f63-7e2b9c40d8a5';
-/** Comparing this many events blocks the event loop for about 10 ms. */
-const BATCH_SIZE = 250;
+/** Comparing or converting this many events blocks the event loop for about 10 ms. */
+const BATCH_SIZE = 200;
 /** Exceeds the error of a publisher who labels Hungarian time as UTC. */
 const MAX_CLOCK_LEAD_MS = 3 * HOUR_MS;
 
@@ -51,13 +57,13 @@ function isCovered({ parts }: SituationEvent, coverage: MultiPolygon | undefined
 
 /** Compares `publication` with the stored events, and locates the changed ones. It takes no feed lock. */
 async function planChanges(
-  transaction: Transaction,
+  database: Database,
   source: SourceRow,
   publication: Publication,
   clock: Clock,
 ) {
-  const coverage = await findCoverage(transaction);
-  const otherSourceNames = (await listSources(transaction))
+  const coverage = await findCoverage(database);
+  const otherSourceNames = (await listSources(database))
     .filter(
       (other) =>
         other.recordType === source.recordType &&
@@ -76,7 +82,7 @@ async function planChanges(
       version: computeVersion(event),
     }));
     const storedById = await readOfficialEvents(
-      transaction,
+      database,
       batch.map(({ id }) => id),
     );
     const changedEvents: typeof batch = [];
@@ -102,17 +108,20 @@ async function planChanges(
         if (!isKept) changedEvents.push(event);
       }
     }
-    if (changedEvents.length > 0) events.push(...(await locateEvents(transaction, changedEvents)));
+    if (changedEvents.length > 0) events.push(...(await locateEvents(database, changedEvents)));
   }
   return { events, listedIds, issues };
 }
 
 /**
- * Makes the events of `source` those of `publication`, and resolves to a line for the operator. The
- * caller has locked `source`. Rejects with `SourceError` if a newer publication is stored.
+ * Makes the events of `source` those of `publication`, and resolves to a line for the operator.
+ * Rejects with `SourceError` if a newer publication is stored.
+ *
+ * Members' reports wait for the feed's lock, so each batch of changes is a transaction of its own.
+ * Only the last one records the publication, so the next poll completes an interrupted run.
  */
 export async function applyPublication(
-  transaction: Transaction,
+  database: Database,
   source: SourceRow,
   publication: Publication,
   clock: Clock,
@@ -127,7 +136,7 @@ export async function applyPublication(
       `publicationTime ${publishedAt} precedes the stored ${source.publishedAt}.`,
     );
 
-  const { events, listedIds, issues } = await planChanges(transaction, source, publication, clock);
+  const { events, listedIds, issues } = await planChanges(database, source, publication, clock);
   // A situation that became unreadable is not omitted, so it stays as it was last understood.
   const readableIds = new Set(publication.events.map(({ situationId }) => situationId));
   const unreadableIds = publication.issues
@@ -136,13 +145,23 @@ export async function applyPublication(
       TYPE_PRIORITY.map((type) => getOfficialEventId(publication, { situationId, type })),
     );
 
-  await writeOfficialEvents(transaction, { source: source.name, events }, clock);
-  const endedCount = await endOmittedEvents(
-    transaction,
-    { source: source.name, listedIds: [...listedIds, ...unreadableIds] },
-    clock,
-  );
   const summary = summarizeImport(listedIds.length, issues);
-  await recordUpdate(transaction, source, { summary, publishedAt }, clock);
+  const pendingEvents = [...events];
+  const writeNextBatch = (transaction: Transaction) =>
+    writeOfficialEvents(
+      transaction,
+      { source: source.name, events: pendingEvents.splice(0, BATCH_SIZE) },
+      clock,
+    );
+  while (pendingEvents.length > BATCH_SIZE) await withSourceLock(database, source, writeNextBatch);
+  const endedCount = await withSourceLock(database, source, async (transaction) => {
+    await recordUpdate(transaction, source, { summary, publishedAt }, clock);
+    await writeNextBatch(transaction);
+    return endOmittedEvents(
+      transaction,
+      { source: source.name, listedIds: [...listedIds, ...unreadableIds] },
+      clock,
+    );
+  });
   return `${events.length} new or changed, ${listedIds.length - events.length} unchanged, ${endedCount} ended, ${summary.skippedCount} skipped, ${summary.invalidCount} invalid`;
 }

@@ -8,7 +8,7 @@ import { OperatorError } from '@guide/core/errors';
 import { systemClock } from '@guide/core/time';
 import { Argument, Command } from 'commander';
 import { withMigratedDatabase, type Database } from '../../infrastructure/database';
-import { parseDatabaseUrl } from '../../settings';
+import { parseDatabaseUrl, parseKeySettings } from '../../settings';
 import { addDefault } from '../imports';
 import { SourceError } from './source-error';
 import { listSourceStatuses } from './source-store';
@@ -85,16 +85,16 @@ const addCommand = createSourceCommand('source:add')
       name: string,
       { default: defaults, ...options }: AddOptions,
     ) => {
+      const settings = parseKeySettings(process.env);
       const subscription = { recordType, name, defaults, ...options, url: await readUrl() };
-      await withSourceDatabase(async (database) => {
-        const changes = await addSubscription(subscription, { database, clock: systemClock }).catch(
-          (error: unknown) => {
-            if (!(error instanceof SourceError)) throw error;
-            throw new OperatorError(
-              `The subscription is saved, but its first poll failed. ${error.message}`,
-            );
-          },
-        );
+      await withMigratedDatabase(settings.databaseUrl, async (database) => {
+        const context = { database, settings, clock: systemClock };
+        const changes = await addSubscription(subscription, context).catch((error: unknown) => {
+          if (!(error instanceof SourceError)) throw error;
+          throw new OperatorError(
+            `The subscription is saved, but its first poll failed. ${error.message}`,
+          );
+        });
         console.log(`Subscribed to "${name}": ${changes}.`);
         for (const status of await listSourceStatuses(database, systemClock))
           if (status.name === name) console.log(formatStatus(status));

@@ -50,7 +50,7 @@ test('a calendar subscription locates, keeps and retires its events', async () =
   publisher.setContent(formatCalendar(EVENTS));
   await addSubscription(
     { ...source, url: publisher.url, defaults: { kind: 'cycling', lat: '47.49', lon: '19.06' } },
-    server,
+    server.context,
   );
   const { revision, events } = await readEvents();
   expect(events).toMatchObject([

@@ -101,13 +101,11 @@ async function runImport(filePath: string, options: ImportOptions): Promise<void
   console.error(formatSummary(publication));
   if (options.dryRun) return;
 
-  const changes = await withMigratedDatabase(parseDatabaseUrl(process.env), (database) =>
-    database.transaction(async (transaction) => {
-      const source = await saveSource(transaction, { recordType: 'road-events', name });
-      if (options.force) source.publishedAt = null;
-      return applyPublication(transaction, source, publication, systemClock);
-    }),
-  );
+  const changes = await withMigratedDatabase(parseDatabaseUrl(process.env), async (database) => {
+    const source = await saveSource(database, { recordType: 'road-events', name });
+    if (options.force) source.publishedAt = null;
+    return applyPublication(database, source, publication, systemClock);
+  });
   console.log(`Imported road-events from "${name}": ${changes}.`);
 }
 

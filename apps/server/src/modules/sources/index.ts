@@ -6,6 +6,7 @@ export { readContent } from './byte-streams';
 export { SOURCE_COMMANDS } from './commands';
 export { downloadSource } from './download-source';
 export { importRoadEventFile } from './import-road-events';
+export { rotateUrlKey } from './source-urls';
 export { addSubscription } from './subscriptions';
 
 export const sourcesModule: ServerModule = {

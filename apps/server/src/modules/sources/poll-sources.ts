@@ -1,19 +1,21 @@
 import { SOURCE_RECORD_TYPES, type SourceRecordType } from '@guide/core/contracts/sources';
 import { formatTimestamp, SECOND_MS } from '@guide/core/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
+import type { EncryptionKeys } from '../../infrastructure/encryption';
 import { defineCronJob } from '../../infrastructure/jobs';
 import type { CommandContext } from '../../server-module';
 import { endUnconfirmedEvents } from '../road-events';
 import { downloadSource } from './download-source';
-import { SourceError } from './source-error';
+import { SourceConflictError, SourceError } from './source-error';
 import {
   getSourceAgeMs,
   isSourceCurrent,
   listSources,
-  lockSource,
   recordPollResult,
+  withSourceLock,
 } from './source-store';
 import { SOURCE_TYPES } from './source-types';
+import { decryptUrl } from './source-urls';
 import { sources, type SourceRow } from './tables';
 
 /** A run starts no poll after this, so that slow sources cannot occupy every job worker. */
@@ -21,24 +23,18 @@ const RUN_DEADLINE_MS = 30 * SECOND_MS;
 /** Without it, a run that starts a moment earlier in its minute would postpone the poll to the next. */
 const SCHEDULE_TOLERANCE_MS = 30 * SECOND_MS;
 
-type PollContext = Pick<CommandContext, 'database' | 'clock'>;
+export type PollContext = Pick<CommandContext, 'database' | 'clock'> & { settings: EncryptionKeys };
 
-/** Updates a subscription, and resolves to a line for the operator. A failure is stored, and changes nothing else. */
-export async function pollSource(
-  source: SourceRow,
-  { database, clock }: PollContext,
-): Promise<string> {
+/** Updates a subscription, and resolves to a line for the operator. A failure is stored. */
+export async function pollSource(source: SourceRow, context: PollContext): Promise<string> {
+  const { database, clock, settings } = context;
   try {
-    const chunks = downloadSource(source.url ?? '');
-    const writeContent = await SOURCE_TYPES[source.recordType].parseContent(chunks, source, clock);
-    return await database.transaction(async (transaction) => {
-      const lockedSource = await lockSource(transaction, source);
-      if (lockedSource?.url !== source.url)
-        return 'no change, since the source was replaced or removed during the download';
-      await recordPollResult(transaction, source);
-      return writeContent(transaction, lockedSource);
-    });
+    const chunks = downloadSource(decryptUrl(settings, source));
+    const changes = await SOURCE_TYPES[source.recordType].importContent(chunks, source, context);
+    await recordPollResult(database, source);
+    return changes;
   } catch (error) {
+    if (error instanceof SourceConflictError) throw error;
     const { code, message } =
       error instanceof SourceError
         ? error
@@ -91,16 +87,13 @@ async function pollDueSources(
 }
 
 async function expireUnconfirmedEvents({ database, clock }: PollContext): Promise<void> {
-  for (const key of await listSources(database)) {
-    if (key.recordType !== 'road-events' || isSourceCurrent(key, clock)) continue;
-    await database.transaction(async (transaction) => {
-      const source = await lockSource(transaction, key);
-      if (source)
-        await endUnconfirmedEvents(
-          transaction,
-          { source: source.name, ageMs: getSourceAgeMs(source, clock) },
-          clock,
-        );
+  for (const source of await listSources(database)) {
+    if (source.recordType !== 'road-events' || isSourceCurrent(source, clock)) continue;
+    const ageMs = getSourceAgeMs(source, clock);
+    await withSourceLock(database, source, (transaction) =>
+      endUnconfirmedEvents(transaction, { source: source.name, ageMs }, clock),
+    ).catch((error: unknown) => {
+      if (!(error instanceof SourceConflictError)) throw error;
     });
   }
 }

@@ -1,9 +1,11 @@
+import { randomBytes } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
 import { roadEventModerationRoutes } from '@guide/core/contracts/road-event-moderation';
 import { sourceRoutes } from '@guide/core/contracts/sources';
 import { getDistanceMeters, offsetCoordinates } from '@guide/core/geo';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@guide/core/time';
+import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import positions from '../../../../../data/positions.json';
 import {
@@ -21,7 +23,9 @@ import {
 import { readFeedSnapshot } from '../../infrastructure/feeds';
 import { createLogger } from '../../infrastructure/logger';
 import { roadEventFeed } from '../road-events';
+import { pollSource } from './poll-sources';
 import { listSources } from './source-store';
+import { rotateUrlKey } from './source-urls';
 import { addSubscription, removeSource } from './subscriptions';
 
 type Situations = Parameters<typeof formatPublication>[1];
@@ -53,7 +57,7 @@ function formatSituations(situations: Situations, publishedAt = getTimestamp()):
 
 function subscribe(situations: Situations, name = 'Útinform') {
   publisher.setContent(gzipSync(formatSituations(situations)));
-  return addSubscription({ recordType: 'road-events', name, url: publisher.url }, server);
+  return addSubscription({ recordType: 'road-events', name, url: publisher.url }, server.context);
 }
 
 async function pollContent(
@@ -179,6 +183,57 @@ test('a failed, truncated or older publication changes nothing, and never reveal
   await publish({ accident: { ...accident, start: 'unreadable' } });
   expect(await getStatus()).toMatchObject({ state: 'current', summary: { invalidCount: 1 } });
   expect(await readFeed()).toEqual(feed);
+});
+
+test('the address is stored encrypted, and follows a rotation of the key', async () => {
+  await subscribe({ accident });
+  const readSource = async () => (await listSources(server.database))[0];
+  expect((await readSource()).encryptedUrl.includes('secret-token')).toBe(false);
+  const settings = { cardEncryptionKey: randomBytes(32), cardDecryptionKeys: [] };
+  const context = { ...server.context, settings };
+  await expect(pollSource(await readSource(), context)).rejects.toThrow('another key');
+  await expect(
+    addSubscription({ recordType: 'events', name: 'Klub', url: publisher.url }, context),
+  ).rejects.toThrow('CARD_ENCRYPTION_KEY differs');
+  expect(await rotateUrlKey(server.database, settings)).toEqual({
+    rotatedCount: 0,
+    unreadableCount: 1,
+  });
+
+  const cardDecryptionKeys = [server.context.settings.cardEncryptionKey];
+  await rotateUrlKey(server.database, { ...settings, cardDecryptionKeys });
+
+  expect(await pollSource(await readSource(), context)).toContain('already stored');
+});
+
+test('a source that is removed during its download gets no events', async () => {
+  await subscribe({});
+  const [source] = await listSources(server.database);
+  await pollContent(async (_request, response) => {
+    await removeSource(source, server);
+    response.end(formatSituations({ accident }));
+  });
+  expect(await listEvents()).toEqual([]);
+});
+
+test('a large publication commits in batches, and the next poll completes an interrupted one', async () => {
+  await subscribe({});
+  const situations = Object.fromEntries(
+    Array.from({ length: 200 }, (_, index) => [`accident${index}`, accident]),
+  );
+  const content = formatSituations(
+    { ...situations, last: { location: formatPoint({ ...POSITION, lat: 47.505 }) } },
+    getTimestamp(MINUTE_MS),
+  );
+  await server.database.execute(
+    sql`ALTER TABLE road_events ADD CONSTRAINT fault CHECK (lat <> 47.505)`,
+  );
+  await pollContent(content);
+  await server.database.execute(sql`ALTER TABLE road_events DROP CONSTRAINT fault`);
+  expect(await listEvents()).toHaveLength(200);
+
+  await pollContent(content);
+  expect(await listEvents()).toHaveLength(201);
 });
 
 test('one publication from the future does not block the next', async () => {

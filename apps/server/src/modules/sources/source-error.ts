@@ -10,3 +10,6 @@ export class SourceError extends OperatorError {
     super(message);
   }
 }
+
+/** Not a failure of the source, so it is not stored. */
+export class SourceConflictError extends OperatorError {}

@@ -1,7 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { SourceFailure, SourceStatus, SourceSummary } from '@guide/core/contracts/sources';
 import { formatTimestamp, MINUTE_MS, SECOND_MS, type Clock } from '@guide/core/time';
 import { and, eq } from 'drizzle-orm';
-import { getSingleRow, type SqlExecutor, type Transaction } from '../../infrastructure/database';
+import {
+  getSingleRow,
+  type Database,
+  type SqlExecutor,
+  type Transaction,
+} from '../../infrastructure/database';
+import { SourceConflictError } from './source-error';
 import { sources, type SourceRow } from './tables';
 
 const STALE_INTERVAL_COUNT = 3;
@@ -13,7 +20,6 @@ export function matchSource({ recordType, name }: SourceKey) {
   return and(eq(sources.recordType, recordType), eq(sources.name, name));
 }
 
-/** Creates or updates a source, and locks it until the transaction ends. */
 export async function saveSource(
   executor: SqlExecutor,
   values: typeof sources.$inferInsert,
@@ -25,13 +31,28 @@ export async function saveSource(
   return getSingleRow(await upsert.returning());
 }
 
-/** Serializes the updates of one source. Call it before locking a feed. */
-export async function lockSource(
-  transaction: Transaction,
-  key: SourceKey,
-): Promise<SourceRow | undefined> {
-  const [source] = await transaction.select().from(sources).where(matchSource(key)).for('update');
-  return source;
+/**
+ * Runs `task` in a transaction that serializes the writers of `source`. Rejects with
+ * `SourceConflictError` if another has updated, replaced or removed it since it was read.
+ */
+export function withSourceLock<TResult>(
+  database: Database,
+  source: SourceRow,
+  task: (transaction: Transaction) => Promise<TResult>,
+): Promise<TResult> {
+  const getVersion = (row?: SourceRow) => [row?.updatedAt, row?.encryptedUrl];
+  return database.transaction(async (transaction) => {
+    const [stored] = await transaction
+      .select()
+      .from(sources)
+      .where(matchSource(source))
+      .for('update');
+    if (!isDeepStrictEqual(getVersion(stored), getVersion(source)))
+      throw new SourceConflictError(
+        `Another process updated, replaced or removed the source "${source.name}" meanwhile.`,
+      );
+    return task(transaction);
+  });
 }
 
 export function summarizeImport(
@@ -96,7 +117,7 @@ export async function listSourceStatuses(
   clock: Clock,
 ): Promise<SourceStatus[]> {
   return (await listSources(executor)).map((source) => {
-    const isStale = source.url !== null && !isSourceCurrent(source, clock);
+    const isStale = source.encryptedUrl !== null && !isSourceCurrent(source, clock);
     const pollState = source.isFailing ? 'failing' : 'current';
     return {
       recordType: source.recordType,

@@ -3,32 +3,33 @@ import { MAX_IMPORT_FILE_BYTES } from '@guide/core/contracts/imports';
 import type { SourceRecordType } from '@guide/core/contracts/sources';
 import { formatLocalDate, formatTimestamp, type Clock } from '@guide/core/time';
 import type { Transaction } from '../../infrastructure/database';
+import type { CommandContext } from '../../server-module';
 import { formatChanges, ImportFileError, parseEventFile, planEventImport } from '../imports';
 import { endOmittedEvents } from '../road-events';
 import { applyPublication } from './apply-publication';
 import { readContent, type ByteStream } from './byte-streams';
 import { parsePublication } from './datex/publication';
 import { SourceError } from './source-error';
-import { recordUpdate, summarizeImport } from './source-store';
+import { recordUpdate, summarizeImport, withSourceLock } from './source-store';
 import type { SourceRow } from './tables';
-
-/** Stores parsed content for a source that the caller has locked, and resolves to a line for the operator. */
-type ContentWriter = (transaction: Transaction, source: SourceRow) => Promise<string>;
 
 interface SourceType {
   defaultIntervalMinutes: number;
-  /** Needs no database, so a slow download holds no connection. */
-  parseContent(chunks: ByteStream, source: SourceRow, clock: Clock): Promise<ContentWriter>;
+  /** Resolves to a line for the operator. It holds no connection until `chunks` have ended. */
+  importContent(
+    chunks: ByteStream,
+    source: SourceRow,
+    context: Pick<CommandContext, 'database' | 'clock'>,
+  ): Promise<string>;
   removeRecords(transaction: Transaction, sourceName: string, clock: Clock): Promise<unknown>;
 }
 
 export const SOURCE_TYPES: Record<SourceRecordType, SourceType> = {
   'road-events': {
     defaultIntervalMinutes: 5,
-    async parseContent(chunks, { encoding }, clock) {
-      const options = { encoding: encoding ?? undefined, dataTimeMs: clock.getTimeMs() };
-      const publication = await parsePublication(chunks, options);
-      return (transaction, source) => applyPublication(transaction, source, publication, clock);
+    async importContent(chunks, source, { database, clock }) {
+      const options = { encoding: source.encoding ?? undefined, dataTimeMs: clock.getTimeMs() };
+      return applyPublication(database, source, await parsePublication(chunks, options), clock);
     },
     removeRecords: (transaction, source, clock) =>
       endOmittedEvents(transaction, { source, listedIds: [] }, clock),
@@ -36,11 +37,11 @@ export const SOURCE_TYPES: Record<SourceRecordType, SourceType> = {
 
   events: {
     defaultIntervalMinutes: 60,
-    async parseContent(chunks, { encoding, defaults }, clock) {
+    async importContent(chunks, source, { database, clock }) {
       const parsedFile = await parseEventFile({
         bytes: await buffer(readContent(chunks, MAX_IMPORT_FILE_BYTES)),
-        encoding: encoding ?? undefined,
-        defaults: defaults ?? undefined,
+        encoding: source.encoding ?? undefined,
+        defaults: source.defaults ?? undefined,
         dataDate: formatLocalDate(clock.getTimeMs()),
       }).catch((error: unknown) => {
         throw error instanceof ImportFileError
@@ -54,7 +55,7 @@ export const SOURCE_TYPES: Record<SourceRecordType, SourceType> = {
           `No record is readable: ${firstError.location}: ${firstError.message}.`,
         );
 
-      return async (transaction, source) => {
+      return withSourceLock(database, source, async (transaction) => {
         const plan = await planEventImport(
           transaction,
           { sourceName: source.name, isSeparateSource: true },
@@ -69,7 +70,7 @@ export const SOURCE_TYPES: Record<SourceRecordType, SourceType> = {
           clock,
         );
         return formatChanges(plan.changes);
-      };
+      });
     },
     async removeRecords(transaction, sourceName, clock) {
       const plan = await planEventImport(

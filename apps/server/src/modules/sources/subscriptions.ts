@@ -1,11 +1,12 @@
 import { OperatorError } from '@guide/core/errors';
 import { formatTimestamp, MINUTE_MS } from '@guide/core/time';
-import { DrizzleQueryError } from 'drizzle-orm';
 import { z } from 'zod';
+import { countInstancesWithOtherKey } from '../../infrastructure/instance-name';
 import type { CommandContext } from '../../server-module';
-import { pollSource } from './poll-sources';
+import { pollSource, type PollContext } from './poll-sources';
 import { matchSource, saveSource, type SourceKey } from './source-store';
 import { SOURCE_TYPES } from './source-types';
+import { encryptUrl } from './source-urls';
 import { sources } from './tables';
 
 const MAX_INTERVAL_MINUTES = 24 * 60;
@@ -21,8 +22,6 @@ const subscriptionSchema = z.object({
   defaults: z.record(z.string(), z.string()).nullable().default(null),
 });
 
-type Context = Pick<CommandContext, 'database' | 'clock'>;
-
 /**
  * Creates or replaces a subscription, and polls it at once. It rejects with `SourceError` if that poll
  * fails, and the subscription is then kept.
@@ -33,28 +32,34 @@ export async function addSubscription(
     intervalMinutes,
     ...input
   }: SourceKey & Partial<z.input<typeof subscriptionSchema>>,
-  context: Context,
+  context: PollContext,
 ): Promise<string> {
   const { data, error } = subscriptionSchema.safeParse({
     ...input,
     intervalMinutes: intervalMinutes ?? SOURCE_TYPES[recordType].defaultIntervalMinutes,
   });
   if (error) throw new OperatorError(z.prettifyError(error));
-  const nextPollAt = formatTimestamp(context.clock.getTimeMs() + data.intervalMinutes * MINUTE_MS);
-  const source = await saveSource(context.database, {
+  const { database, clock, settings } = context;
+  if ((await countInstancesWithOtherKey(database, settings)) > 0)
+    throw new OperatorError(
+      'CARD_ENCRYPTION_KEY differs from that of a running server, which could not decrypt the address.',
+    );
+  const { url, ...options } = data;
+  const source = await saveSource(database, {
     recordType,
-    ...data,
-    nextPollAt,
+    ...options,
+    encryptedUrl: encryptUrl(settings, { recordType, name: data.name }, url),
+    nextPollAt: formatTimestamp(clock.getTimeMs() + data.intervalMinutes * MINUTE_MS),
     publishedAt: null,
-  }).catch((cause: unknown) => {
-    // Drizzle's error lists the statement's parameters, and so the URL.
-    throw cause instanceof DrizzleQueryError ? cause.cause : cause;
   });
   return pollSource(source, context);
 }
 
 /** Deletes a source, and ends its records. */
-export function removeSource(key: SourceKey, { database, clock }: Context): Promise<void> {
+export function removeSource(
+  key: SourceKey,
+  { database, clock }: Pick<CommandContext, 'database' | 'clock'>,
+): Promise<void> {
   return database.transaction(async (transaction) => {
     const { rowCount } = await transaction.delete(sources).where(matchSource(key));
     if (rowCount === 0)

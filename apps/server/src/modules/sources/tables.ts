@@ -1,6 +1,6 @@
 import type { SourceFailure, SourceRecordType, SourceSummary } from '@guide/core/contracts/sources';
 import { boolean, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { isoTimestamp } from '../../infrastructure/database/columns';
+import { bytea, isoTimestamp } from '../../infrastructure/database/columns';
 
 /** Each subscription, and each source of road events that was imported from a file. */
 export const sources = pgTable(
@@ -9,8 +9,8 @@ export const sources = pgTable(
     recordType: text().$type<SourceRecordType>().notNull(),
     /** Users see it as the source of a road event. */
     name: text().notNull(),
-    /** May be a secret. Null for a source that is not polled, as are the next four columns. */
-    url: text(),
+    /** Null for a source that is not polled, as are the next four columns. */
+    encryptedUrl: bytea(),
     intervalMinutes: integer(),
     nextPollAt: isoTimestamp(),
     encoding: text(),

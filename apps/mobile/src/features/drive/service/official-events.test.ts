@@ -19,7 +19,10 @@ const server = await startTestServer();
 const publisher = await startSourceServer();
 afterAll(() => Promise.all([server.stopServer(), publisher.stopServer()]));
 publisher.setContent(formatPublication(formatTimestamp(server.clock.getTimeMs()), {}));
-await addSubscription({ recordType: 'road-events', name: 'Útinform', url: publisher.url }, server);
+await addSubscription(
+  { recordType: 'road-events', name: 'Útinform', url: publisher.url },
+  server.context,
+);
 
 const getPosition = (meters: number) => offsetCoordinates({ lat: 47.2, lon: 19.5 }, 0, meters);
 

@@ -1,7 +1,7 @@
 import { parseIssueLocation, type ImportIssue } from '@guide/core/contracts/import-issues';
-import type { ImportResult } from '@guide/core/contracts/imports';
+import type { ImportResult, MatchDecision } from '@guide/core/contracts/imports';
 import { PAGE_SIZE } from '@guide/core/contracts/paging';
-import { Alert, Badge } from '@mantine/core';
+import { Alert, Badge, Button } from '@mantine/core';
 import type { TFunction } from 'i18next';
 import { CircleAlert } from 'lucide-react';
 import { useState } from 'react';
@@ -60,12 +60,56 @@ export function FailureAlert({ failure }: { failure: Cause }) {
   );
 }
 
-export function IssueList({ result: { issues, issueCount } }: { result: ImportResult }) {
+/** Returns `issue` as it stands after the moderator's decision on its match. */
+function applyDecision(issue: ImportIssue, decisions: MatchDecision[]): ImportIssue {
+  const decision = decisions.find(({ recordId }) => recordId === issue.problem?.match?.recordId);
+  if (!decision) return issue;
+  const code = decision.isSame ? 'doubtful-match' : 'possible-duplicate';
+  return { ...issue, problem: { ...issue.problem, code } };
+}
+
+/** A stored row takes one record of a file, so a merge also replaces an earlier one into that row. */
+function addDecision(decisions: MatchDecision[], decision: MatchDecision): MatchDecision[] {
+  const isReplaced = ({ recordId, rowId, isSame }: MatchDecision) =>
+    recordId === decision.recordId || (rowId === decision.rowId && isSame && decision.isSame);
+  return [...decisions.filter((other) => !isReplaced(other)), decision];
+}
+
+interface IssueListProps {
+  result: ImportResult;
+  decisions?: MatchDecision[];
+  /** Without it, the matches cannot be changed. */
+  onDecisionsChange?: (decisions: MatchDecision[]) => void;
+}
+
+export function IssueList({
+  result: { issues, issueCount },
+  decisions = [],
+  onDecisionsChange,
+}: IssueListProps) {
   const { t } = useTranslation('backOffice');
   const [{ offset }, setPage] = useState({ offset: 0 });
-  const rows = issues.slice(offset, offset + PAGE_SIZE);
+  const rows = issues
+    .slice(offset, offset + PAGE_SIZE)
+    .map((issue) => applyDecision(issue, decisions));
   const page = { hasMore: offset + PAGE_SIZE < issues.length, totalCount: issues.length };
   if (issueCount === 0) return null;
+
+  function renderMatchButton({ problem }: ImportIssue) {
+    if (!problem?.match) return null;
+    const decision = { ...problem.match, isSame: problem.code === 'possible-duplicate' };
+    return (
+      <Button
+        variant="default"
+        size="xs"
+        onClick={() => onDecisionsChange?.(addDecision(decisions, decision))}
+      >
+        {t(decision.isSame ? 'importIssues.merge' : 'importIssues.keepApart')}
+      </Button>
+    );
+  }
+
+  const canDecide = onDecisionsChange && rows.some(({ problem }) => problem?.match);
   return (
     <>
       <SectionHeading>
@@ -73,6 +117,7 @@ export function IssueList({ result: { issues, issueCount } }: { result: ImportRe
       </SectionHeading>
       <DataTable
         rows={rows}
+        renderActions={canDecide ? renderMatchButton : undefined}
         columns={[
           {
             header: t('imports.location'),

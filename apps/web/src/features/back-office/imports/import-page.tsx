@@ -3,6 +3,7 @@ import {
   PENDING_IMPORT_STATUSES,
   type ImportJob,
   type ImportResult,
+  type MatchDecision,
 } from '@guide/core/contracts/imports';
 import { Alert, Button, Checkbox, Fieldset, Group, Progress, Stack, Text } from '@mantine/core';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
@@ -54,8 +55,10 @@ function ImportConfirmation({
   const { t } = useTranslation('backOffice');
   const queryClient = useQueryClient();
   const [force, setForce] = useState(false);
+  const [matchDecisions, setMatchDecisions] = useState<MatchDecision[]>([]);
   const confirmation = useMutation({
-    mutationFn: () => api.request(importRoutes.confirmImport, { params: { id }, body: { force } }),
+    mutationFn: () =>
+      api.request(importRoutes.confirmImport, { params: { id }, body: { force, matchDecisions } }),
     onSuccess: (job) => queryClient.setQueryData(getQueryKey(id), job),
   });
   const { predecessorName, requiresForce, droppedCount, records } = preview;
@@ -92,7 +95,11 @@ function ImportConfirmation({
           {t('imports.apply')}
         </Button>
       </Group>
-      <IssueList result={preview} />
+      <IssueList
+        result={preview}
+        decisions={matchDecisions}
+        onDecisionsChange={setMatchDecisions}
+      />
       <RecordPreview records={records} />
     </>
   );

@@ -64,5 +64,7 @@ export const importIssues = {
     record: 'record {{number}}',
   },
   fieldValue: '{{field}} (“{{value}}”)',
+  merge: 'Merge',
+  keepApart: 'Keep apart',
   invalidFile: 'This file cannot be imported.',
 };

@@ -65,5 +65,7 @@ export const importIssues: typeof en = {
     record: '{{number}}. tétel',
   },
   fieldValue: '{{field}} („{{value}}”)',
+  merge: 'Összevonás',
+  keepApart: 'Maradjon külön',
   invalidFile: 'Ez a fájl nem importálható.',
 };
