@@ -7,6 +7,9 @@ import { findKeywordCategories, findSimilarKeyword } from './search-words';
 /** A shorter word is one letter away from too many others. */
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,}$/;
 
+/** As in "Szegeden", "Győrben" and "Pécsett". */
+const LOCATIVE_SUFFIX_PATTERN = /(b[ae]n|[eo]n|[eo]tt)$/;
+
 /** A word this long is no name that merely resembles a keyword. */
 const MIN_CERTAIN_KEYWORD_LENGTH = 9;
 
@@ -19,7 +22,8 @@ export function correctLongKeyword(word: string): string {
 
 /**
  * Replaces the one word that begins no index word of `category` by the most frequent word that is one
- * typing error away. Returns `null` unless there is exactly one such word and it has a replacement.
+ * typing error or a locative suffix away. Returns `null` unless there is exactly one such word and it
+ * has a replacement.
  */
 export async function correctSpelling(
   executor: SqlExecutor,
@@ -39,7 +43,7 @@ export async function correctSpelling(
   );
   if (!unknown || otherUnknowns.length > 0) return null;
 
-  const variants = listSpellingVariants(unknown.value);
+  const variants = [...listSpellingVariants(unknown.value), unknown.value.replace(LOCATIVE_SUFFIX_PATTERN, '')];
   const [mostFrequent] = await executor.selectRows<{ word: string }>(
     `SELECT word FROM ${entriesSql} WHERE word IN (SELECT value FROM json_each(?))
      GROUP BY word ORDER BY count(*) DESC LIMIT 1`,

@@ -19,6 +19,7 @@ const PLACES: Place[] = [
   createTestPlace('mall', 500, { category: 'shop', name: 'Siófok Pláza' }),
   createTestPlace('grocer', 600, { category: 'shop', name: 'Éjjel-nappali ABC' }),
   createTestPlace('pump', 700, { category: 'fuel', name: 'MOL', hours: '24/7' }),
+  createTestPlace('dock', 50, { category: 'cycling', name: 'MOL Bubi' }),
   ...(
     [
       ['statue', 100, 0],
@@ -63,6 +64,9 @@ it.each<[Partial<PlaceSearchQuery>, string]>([
   [{ searchText: 'petrol station near me' }, 'pump'],
   [{ searchText: 'siofok' }, 'lot mall'],
   [{ searchText: 'siofok', prefersNames: true }, 'mall lot'],
+  [{ searchText: 'mol', prefersNames: true, limit: 1 }, 'pump'],
+  [{ searchText: 'mol', prefersNames: true }, 'pump dock'],
+  [{ searchText: 'parkoló Siófokon' }, 'lot corrected'],
   [{ searchText: '???' }, ''],
   [{ searchText: 'bneu', category: 'pharmacy' }, 'daytime corrected'],
   [{ searchText: 'patkia benu' }, 'daytime corrected'],

@@ -1,11 +1,13 @@
 import { getOpeningHours } from '@guide/core/compiled-hours';
 import type { SqlExecutor } from '../sqlite/database';
+import { selectJsonArray } from '../sqlite/select-json-array';
 import { correctLongKeyword, correctSpelling } from './correct-spelling';
 import { findPlaces, type PlaceQuery, type PlaceResult } from './find-places';
-import { getSearchWords, NONSTOP_WORD, parseSearchText } from './search-words';
+import { findKeywordCategories, getNameWords, getSearchWords, NONSTOP_WORD, parseSearchText } from './search-words';
 
 /** Up to this distance, a place that is known to be open is worth more than a nearer one that may be. */
 const NEARBY_METERS = 10_000;
+const BRAND_STATION_COUNT = 5;
 
 export interface PlaceSearchQuery extends PlaceQuery {
   timeMs: number;
@@ -18,6 +20,8 @@ export interface PlaceSearchQuery extends PlaceQuery {
 export interface PlaceSearchResult extends PlaceResult {
   /** Set when the search asks for open or nonstop places. */
   hoursGroup?: 'open' | 'unknown';
+  /** With `prefersNames` and several words: none is a mere prefix, as Győr is of Győri út. */
+  hasWholeWords?: boolean;
 }
 
 export interface PlaceSearchResponse {
@@ -33,11 +37,43 @@ function omitListed(results: PlaceResult[], listedResults: PlaceResult[]): Place
   return results.filter(({ place }) => !listedIds.has(place.id));
 }
 
-async function findByNameFirst(executor: SqlExecutor, query: PlaceQuery): Promise<PlaceResult[]> {
-  const nameResults = await findPlaces(executor, { ...query, isNameSearch: true });
-  if (nameResults.length === query.limit) return nameResults;
-  const otherResults = omitListed(await findPlaces(executor, query), nameResults);
-  return [...nameResults, ...otherResults].slice(0, query.limit);
+/** In central Budapest, a whole page of MOL's bicycle docks is nearer than its first fuel station. */
+async function findBrandStations(executor: SqlExecutor, query: PlaceQuery): Promise<PlaceResult[]> {
+  const { category, searchText = '' } = query;
+  if (category || searchText.includes(' ')) return [];
+  const results = await findPlaces(executor, { ...query, category: 'fuel', limit: BRAND_STATION_COUNT });
+  return results.filter(({ place }) => getNameWords(place).includes(searchText));
+}
+
+/** A record lacks its street and settlement, which only the index holds. */
+async function markWholeWordMatches(
+  executor: SqlExecutor,
+  results: PlaceResult[],
+  words: string[],
+): Promise<PlaceSearchResult[]> {
+  if (words.length < 2 || results.length === 0) return results;
+  const ids = await selectJsonArray<string>(
+    executor,
+    `SELECT json_group_array(id) AS items FROM place_records AS records
+     WHERE id IN (SELECT value FROM json_each(?)) AND NOT EXISTS (
+       SELECT 1 FROM json_each(?) WHERE NOT EXISTS (
+         SELECT 1 FROM place_words WHERE word = value AND place_words.key = records.key))`,
+    [
+      JSON.stringify(results.map(({ place }) => place.id)),
+      JSON.stringify(words.filter((word) => findKeywordCategories(word).length === 0)),
+    ],
+  );
+  return results.map((result) => ({ ...result, hasWholeWords: ids.includes(result.place.id) }));
+}
+
+async function findByNameFirst(executor: SqlExecutor, query: PlaceQuery): Promise<PlaceSearchResult[]> {
+  const nameQuery = { ...query, isNameSearch: true };
+  const results = await findBrandStations(executor, nameQuery);
+  for (const nextQuery of [nameQuery, query]) {
+    if (results.length >= query.limit) break;
+    results.push(...omitListed(await findPlaces(executor, nextQuery), results));
+  }
+  return markWholeWordMatches(executor, results.slice(0, query.limit), getSearchWords(query.searchText ?? ''));
 }
 
 /**

@@ -34,8 +34,9 @@ const sixth = createLocality('VI. kerület', 47.502, 19.05, district);
 const ujpest = createLocality('Újpest', 47.56, 19.09, { kind: 'quarter', parent: fourth });
 const siofok = createLocality('Siófok', 46.9, 18.05, { population: 25_000, postcodes: [8600] });
 const baja = createLocality('Baja', 46.18, 18.95, { population: 34_000 });
+const bajansenye = createLocality('Bajánsenye', 46.8, 16.38, { population: 500 });
 const addressFile = encodeAddressFile(
-  [budapest, fifth, fourth, sixth, ujpest, siofok, baja],
+  [budapest, fifth, fourth, sixth, ujpest, siofok, baja, bajansenye],
   [
     createStreet('Batthyány Lajos utca', siofok, '3', '24', '24/A', '30-34', '51/B'),
     createStreet('Kossuth Lajos utca', siofok),
@@ -46,6 +47,9 @@ const addressFile = encodeAddressFile(
     createStreet('Kossuth utca', baja),
     createStreet('Áprily Lajos utca', baja),
     createStreet('Kassák Lajos utca', baja),
+    createStreet('Kassák út', bajansenye),
+    createStreet('Wesselényi utca', sixth),
+    createStreet('Thököly út', sixth),
     createStreet('Siófoki út', fifth),
     createStreet('Baja utca', fourth),
     createStreet('Október 6. utca', fifth, '6'),
@@ -104,6 +108,10 @@ describe('searchAddresses', () => {
     ['Budapest Váci út 102', 'IV. Váci út 102'],
     ['soifok kossuth', 'Siófok Kossuth Lajos utca'],
     ['battyany utac', 'Siófok Batthyány Lajos utca'],
+    ['siofok batyani 24', 'Siófok Batthyány Lajos utca 24'],
+    ['veselényi utca', 'VI. Wesselényi utca'],
+    ['tököli', 'VI. Thököly út'],
+    ['baja kassak ut', 'Baja Kassák Lajos utca'],
     ['Siófok Váci út', undefined],
     ['utca', undefined],
     ['???', undefined],

@@ -7,6 +7,8 @@ export const MATCH_COSTS = {
   /** An earlier word does. */
   shortenedWord: 1.2,
   typingError: 3,
+  /** A name that is typed as it sounds. */
+  homophone: 1.5,
   /** A missing or superfluous space. */
   spacingError: 1.5,
   reorderedWord: 0.4,
@@ -19,6 +21,8 @@ export const MATCH_COSTS = {
   extraGivenName: 1,
   wrongStreetType: 1.5,
   wrongDistrict: 2,
+  /** Győrzámoly in an address that says Győr. */
+  otherSettlement: 1,
   /** A quarter has no boundary, so it only suggests the locality around it. */
   quarter: 0.3,
 };

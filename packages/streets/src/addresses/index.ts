@@ -1,5 +1,5 @@
 export { openAddressIndex, type AddressIndex, type AddressMatch } from './address-index';
-export { getDistanceCost, MATCH_COSTS, MAX_COST_GAP } from './costs';
+export { getDistanceCost, LOCATED_CONTEXT_WEIGHT, MATCH_COSTS, MAX_COST_GAP } from './costs';
 export * from './file/address-file-encoder';
 export { ROMAN_NUMERALS, splitAddressWords } from './file/address-words';
 export type { House } from './file/house-codec';

@@ -62,7 +62,13 @@ export function createLocalityMatcher(tables: AddressTables) {
     }
 
     const [settlements, districts, quarters] = listSingleMatches(query, hits);
-    for (const match of settlements) addMatch(match.localityId, match);
+    // A single term also suggests the settlements that it begins.
+    const exactMatches = query.terms.length > 1 ? settlements.filter(({ cost }) => cost === 0) : [];
+    for (const match of settlements) {
+      const isOther = match.cost > 0 && exactMatches.some(({ mask }) => mask === match.mask);
+      if (isOther) match.cost += MATCH_COSTS.otherSettlement;
+      addMatch(match.localityId, match);
+    }
     for (const districtId of districtIds) {
       const parentId = localityParents[districtId]!;
       matchesByLocality.set(districtId, matchesByLocality.get(parentId) ?? []);

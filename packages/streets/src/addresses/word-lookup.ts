@@ -2,6 +2,7 @@ import { listSpellingVariants } from '@guide/core/text';
 import { createBoundedCache } from '../bounded-cache';
 import { MATCH_COSTS } from './costs';
 import { ROMAN_NUMERALS, STREET_TYPES } from './file/address-words';
+import { listHomophones } from './homophones';
 
 const CACHED_WORD_COUNT = 16;
 const MIN_CORRECTED_LENGTH = { word: 3, prefix: 5 };
@@ -71,6 +72,10 @@ export function createWordLookup(words: readonly string[]) {
     return words[wordId] === text ? wordId : -1;
   }
 
+  function isKnownPrefix(text: string): boolean {
+    return words[findLowerBound(text)]?.startsWith(text) ?? false;
+  }
+
   function matchWord(text: string, state: WordState): WordMatches {
     const costs = new Float32Array(words.length).fill(Infinity);
     const wordIds: number[] = [];
@@ -90,8 +95,13 @@ export function createWordLookup(words: readonly string[]) {
     EXPANSIONS.get(text)?.forEach((word, index) => addMatches(word, index * LATER_EXPANSION_COST));
     if (!isNumeral && text.length >= MIN_CORRECTED_LENGTH.word) {
       const isPrefix = state === 'unfinished' && text.length >= MIN_CORRECTED_LENGTH.prefix;
+      const prefixCost = isPrefix ? PREFIX_COSTS[state] : Infinity;
       for (const variant of listSpellingVariants(text)) {
-        addMatches(variant, MATCH_COSTS.typingError, isPrefix ? PREFIX_COSTS[state] : Infinity);
+        addMatches(variant, MATCH_COSTS.typingError, prefixCost);
+      }
+      // Nobody checks the result for a `whole` word, and Kis utca is not Kiss utca.
+      for (const variant of state === 'whole' ? [] : listHomophones(text, isKnownPrefix)) {
+        addMatches(variant, MATCH_COSTS.homophone, prefixCost);
       }
     }
     return { costs, wordIds };

@@ -9,6 +9,7 @@ import {
 } from '@guide/replica/places';
 import {
   getDistanceCost,
+  LOCATED_CONTEXT_WEIGHT,
   MATCH_COSTS,
   MAX_COST_GAP,
   type AddressIndex,
@@ -38,19 +39,23 @@ export type SearchRow =
 
 function createPlaceCostFunction({ words, isCorrected }: PlaceSearchResponse) {
   const terms = words.map((word) => ({ word, categories: findKeywordCategories(word) }));
-  return ({ place, distanceMeters }: PlaceSearchResult): number => {
-    const distanceWeight = place.category === 'attraction' ? ATTRACTION_DISTANCE_WEIGHT : 1;
-    let cost = PLACE_COSTS.base + distanceWeight * getDistanceCost(distanceMeters);
+  return ({ place, distanceMeters, hasWholeWords }: PlaceSearchResult): number => {
+    let cost = PLACE_COSTS.base;
     if (isCorrected) cost += MATCH_COSTS.typingError;
     if (isCarParkWithoutDetails(place)) cost += PLACE_COSTS.withoutName;
     if (PLACE_CATEGORY_TRAITS[place.category].group === 'leisure') cost += PLACE_COSTS.leisure;
     const nameWords = getNameWords(place);
+    let addressWordCount = 0;
     for (const { word, categories } of terms) {
       if (nameWords.includes(word) || categories.includes(place.category)) continue;
       const isNamePrefix = nameWords.some((nameWord) => nameWord.startsWith(word));
       cost += isNamePrefix ? MATCH_COSTS.unfinishedWord : PLACE_COSTS.addressWord;
+      if (!isNamePrefix) addressWordCount++;
     }
-    return cost;
+    // As in "Lidl Siófok".
+    const isLocated = hasWholeWords && addressWordCount > 0 && addressWordCount < words.length;
+    const distanceWeight = place.category === 'attraction' ? ATTRACTION_DISTANCE_WEIGHT : 1;
+    return cost + (isLocated ? LOCATED_CONTEXT_WEIGHT : distanceWeight) * getDistanceCost(distanceMeters);
   };
 }
 

@@ -14,7 +14,7 @@ const SIOFOK: Locality = {
 };
 
 it('ranks addresses and places in one list', async () => {
-  const streets = ['Patika utca', 'Spartacus utca', 'Petőfi sétány'].map((name, index) => ({
+  const streets = ['Patika utca', 'Spartacus utca', 'Petőfi sétány', 'Benő utca'].map((name, index) => ({
     name,
     locality: SIOFOK,
     lat: 46.91 + index / 100,
@@ -55,6 +55,7 @@ it('ranks addresses and places in one list', async () => {
   }
   expect(await findNames('patika', SIOFOK)).toEqual(['Benu', 'Patika utca']);
   expect(await findNames('spar', SIOFOK)).toEqual(['Spar', 'Spartacus utca']);
+  expect((await findNames('benu siofok'))[0]).toBe('Benu');
   expect(await findNames('sapr siofok')).toEqual(['Spar']);
   expect((await findNames('petofi stny 3'))[0]).toBe('Petőfi sétány');
 });
