@@ -63,6 +63,14 @@ test('links and shortcuts start and end a drive, and send no SMS', async ({ app,
     await pressButton(app, 'Keep parking');
     expect((await app.getState('sms')).sentMessages).toMatchObject([{ text: 'ABC123' }]);
   });
+
+  await test.step('an end link that launches the app during a drive asks first', async () => {
+    await app.launch('/end-drive');
+    await expect(page.getByText('End drive mode?')).toBeVisible();
+    await expectDriveMode(app, true);
+    await pressButton(app, 'End drive');
+    await expectDriveMode(app, false);
+  });
 });
 
 test('the car is marked without paying, and only Save moves its pin', async ({ app, page }) => {

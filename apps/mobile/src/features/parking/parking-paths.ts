@@ -4,3 +4,8 @@ export const PARKING_PATH = '/parking';
 export function getStopPath(sessionId: string): string {
   return `${PARKING_PATH}?stop=${sessionId}`;
 }
+
+/** Names the car's zone, since the driver may have walked into another one. */
+export function getZonePath(zoneCode: string): string {
+  return `${PARKING_PATH}?zone=${encodeURIComponent(zoneCode)}`;
+}

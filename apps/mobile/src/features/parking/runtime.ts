@@ -1,2 +1,2 @@
-export { getStopPath, PARKING_PATH } from './parking-paths';
+export { getStopPath, getZonePath } from './parking-paths';
 export { createParkingService, type ParkingService } from './service/parking-service';

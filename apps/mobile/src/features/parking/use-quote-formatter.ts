@@ -2,9 +2,13 @@ import type { Quote } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 
-export function useQuoteFormatter(): (quote: Quote) => string {
+/** A quote from an old tariff is neither exact nor an upper bound. */
+export function useQuoteFormatter(): (quote: Quote, isTariffCurrent: boolean) => string {
   const { t } = useTranslation('parking');
   const { formatPrice } = useFormatter();
-  return ({ cost, isUpperBound }) =>
-    isUpperBound ? t('cost.atMost', { cost: formatPrice(cost) }) : formatPrice(cost);
+  return (quote, isTariffCurrent) => {
+    const cost = formatPrice(quote.cost);
+    if (!isTariffCurrent) return t('cost.about', { cost });
+    return quote.isUpperBound ? t('cost.atMost', { cost }) : cost;
+  };
 }

@@ -65,6 +65,16 @@ describe('getTerms', () => {
     expect(isTariffCurrent(terms, TIME_MS)).toBe(false);
   });
 
+  it.each<[string, Partial<ParkingZone>, string | undefined]>([
+    ['no hours', { paidPeriods: undefined }, '2027-01-08'],
+    ['old hours', {}, '2017-12-08'],
+    ['undated hours', { dataDate: undefined }, undefined],
+    ["a moderator's hours", { editedFields: ['paidPeriods'] }, '2027-01-08'],
+  ])('dates a new price for a zone with %s', (_, zone, expectedDate) => {
+    const rule = { code: '0701', tariffPerHour: 800, dataDate: '2027-01-08' };
+    expect(getTerms([rule], { paidPeriods: [WORKING_DAY], ...zone }).dataDate).toBe(expectedDate);
+  });
+
   it.each<[string, Partial<ParkingZone>, number]>([
     ['older data', {}, 800],
     ['undated data', { dataDate: undefined }, 800],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createSearchKey } from '../../lib/text';
 import { formatLocalDate } from '../../lib/time';
+import { dayTypeSchema, type DayType } from '../calendar';
 import { createPaidHours, findDayPeriods } from './paid-time';
 import {
   isNationalZoneCode,
@@ -66,6 +67,12 @@ function isZoneNewer({ dataDate }: ZoneRecord, rule: ParkingRuleContent): boolea
   return dataDate > rule.dataDate && dataDate > (rule.startDate ?? '');
 }
 
+/** Returns `undefined` if one of `origins` has no date. */
+function findOldestDate(origins: readonly ParkingRuleContent[]): string | undefined {
+  const [date] = origins.map(({ dataDate, startDate }) => dataDate ?? startDate ?? '').sort();
+  return date === '' ? undefined : date;
+}
+
 /**
  * Takes each value from the first of `rules` that states it. The zone's own value takes precedence
  * only if a moderator entered it, or if its data is newer than that rule's.
@@ -81,22 +88,29 @@ function mergeTerms(zone: ZoneRecord, rules: readonly ParkingRuleContent[]): Zon
     return hasPrecedence && hasValue(zone) ? zone : rule;
   }
 
-  const { tariffPerHour, dataDate, startDate } = findOrigin('tariffPerHour');
+  const findHoursOrigin = (dayType: DayType) =>
+    findOrigin('paidPeriods', (origin) => Boolean(findDayPeriods(origin, dayType)));
+
+  const tariffOrigin = findOrigin('tariffPerHour');
+  const { tariffPerHour } = tariffOrigin;
   if (tariffPerHour === undefined) return null;
+  const importedHoursOrigins = dayTypeSchema.options.flatMap((dayType) => {
+    const origin = findHoursOrigin(dayType);
+    const isEdited = origin === zone && zone.editedFields?.includes('paidPeriods');
+    return findDayPeriods(origin, dayType) && !isEdited ? origin : [];
+  });
   return {
     code: zone.code,
     city: zone.city,
     smsNumber: zone.smsNumber,
     isSample: zone.isSample,
-    dataDate: dataDate ?? startDate,
+    // A new price must not make old hours read as today's.
+    dataDate: findOldestDate([tariffOrigin, ...importedHoursOrigins]),
     tariffPerHour,
     maxMinutes: findOrigin('maxMinutes').maxMinutes,
     billingIncrementMinutes: findOrigin('billingIncrementMinutes').billingIncrementMinutes,
     minimumMinutes: findOrigin('minimumMinutes').minimumMinutes,
-    ...createPaidHours((dayType) => {
-      const hasHours = (origin: ParkingRuleContent) => Boolean(findDayPeriods(origin, dayType));
-      return findDayPeriods(findOrigin('paidPeriods', hasHours), dayType);
-    }),
+    ...createPaidHours((dayType) => findDayPeriods(findHoursOrigin(dayType), dayType)),
   };
 }
 

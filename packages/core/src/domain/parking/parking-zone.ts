@@ -18,6 +18,14 @@ export const paidPeriodSchema = z.object({
 });
 export type PaidPeriod = z.infer<typeof paidPeriodSchema>;
 
+function formatMinuteOfDay(minuteOfDay: number): string {
+  return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
+}
+
+export function formatPaidPeriod({ startMinute, endMinute }: PaidPeriod): string {
+  return `${formatMinuteOfDay(startMinute)}–${formatMinuteOfDay(endMinute)}`;
+}
+
 export const parkingZoneSchema = z.object({
   id: z.string(),
   /** As on the street sign, leading zeros included. */

@@ -3,6 +3,7 @@ import type { SwappedDays } from '../calendar';
 import { findOperatorEnd } from './operator-end';
 import { findNextPaidTimeMs } from './paid-time';
 import { isRunning, type ParkingRecord, type ParkingSession } from './parking-session';
+import type { PaidHours } from './parking-zone';
 
 const END_WARNING_LEAD_MINUTES = 5;
 /** The lead time allows for the walk back to the car. */
@@ -48,6 +49,21 @@ function createReminder(
 ): Reminder {
   const triggerTimeMs = deadlineMs + offsetMinutes * MINUTE_MS;
   return { key: `${type}:${repetitionIndex}`, type, triggerTimeMs, deadlineMs };
+}
+
+/**
+ * Returns the reminder for a car that is parked without a session at `timeMs`, or `null` if that is
+ * within the paid hours or none are known.
+ */
+export function planPaidHoursReminder(
+  hours: PaidHours,
+  timeMs: number,
+  swappedDays: SwappedDays,
+): Reminder | null {
+  const nextPaidMs = findNextPaidTimeMs(hours, timeMs, swappedDays);
+  if (nextPaidMs === null || nextPaidMs === timeMs) return null;
+  const reminder = createReminder('paidPeriodWarning', nextPaidMs, -PAID_PERIOD_WARNING_LEAD_MINUTES);
+  return reminder.triggerTimeMs > timeMs ? reminder : { ...reminder, triggerTimeMs: nextPaidMs };
 }
 
 function planZoneReminders(session: ParkingSession, swappedDays: SwappedDays): Reminder[] {

@@ -18,6 +18,7 @@ export interface SessionProgress {
   /** Stops growing, as `costEstimate` does, at an end that the zone's data states. */
   elapsedMs: number;
   costEstimate: number;
+  /** Never set for an old tariff, which may have risen. */
   isUpperBound: boolean;
   operatorEnd: OperatorEnd | null;
   /** The earlier of the planned end and an end that the zone's data states. */
@@ -27,7 +28,7 @@ export interface SessionProgress {
 }
 
 export function getSessionProgress(
-  { tariff, startAt, plannedEndAt }: ParkingSession,
+  { tariff, isTariffCurrent, startAt, plannedEndAt }: ParkingSession,
   { timeMs, swappedDays }: SessionContext,
 ): SessionProgress {
   const startMs = Date.parse(startAt);
@@ -48,7 +49,7 @@ export function getSessionProgress(
     phase,
     elapsedMs: Math.min(range.endMs, knownEndMs) - startMs,
     costEstimate: cost,
-    isUpperBound,
+    isUpperBound: isUpperBound && isTariffCurrent,
     operatorEnd,
     endMs: endMs < Infinity ? endMs : null,
     extendedEndMs:

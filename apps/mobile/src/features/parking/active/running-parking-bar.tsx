@@ -50,7 +50,7 @@ function SessionLines({ session }: { session: ParkingSession }) {
   const formatQuote = useQuoteFormatter();
   const styles = useStyles();
   const { name, tone, elapsedMs, costEstimate, isUpperBound } = useSessionStatus(session);
-  const cost = formatQuote({ cost: costEstimate, isUpperBound });
+  const cost = formatQuote({ cost: costEstimate, isUpperBound }, session.isTariffCurrent);
   const figures = name === 'failed' ? [] : [formatDuration(elapsedMs), cost];
   return (
     <View style={styles.lines}>

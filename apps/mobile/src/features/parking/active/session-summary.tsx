@@ -45,6 +45,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
   const { formatPrice } = useFormatter();
   const { formatDeadline } = useCompactDateFormatter();
   const { endMs, timeMs } = status;
+  const costKey = status.isUpperBound ? 'active.maxCost' : 'active.cost';
   const timer =
     endMs !== null && timeMs < endMs
       ? {
@@ -80,7 +81,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
           </View>
           <View style={styles.trailing}>
             <Text variant="caption" color="textMuted" align="right">
-              {t(status.isUpperBound ? 'active.maxCost' : 'active.cost')}
+              {t(session.isTariffCurrent ? costKey : 'active.estimatedCost')}
             </Text>
             <Text variant="display" align="right" isTabular>
               {formatPrice(status.costEstimate)}

@@ -66,7 +66,7 @@ export function StopQuestion({ session }: { session: ParkingSession }) {
         cost: formatQuote({
           cost: session.costEstimate,
           isUpperBound: session.costAccuracy === 'unknownHours',
-        }),
+        }, session.isTariffCurrent),
       })}
       answers={[
         ...confirmations,

@@ -75,10 +75,11 @@ interface ParkingOptionRowProps {
 export function ParkingOptionRow({ option, isCheapest, timeMs }: ParkingOptionRowProps) {
   const { t } = useTranslation('parking');
   const formatQuote = useQuoteFormatter();
-  const { walkingMinutes, restriction } = option;
+  const { walkingMinutes, restriction, isOutdated } = option;
   const quote = restriction ? null : option.quote;
   const walk = t(walkingMinutes === 0 ? 'nearby.noWalk' : 'nearby.walk', { walkingMinutes });
-  const cost = quote && (quote.cost === 0 ? t('cost.free') : formatQuote(quote));
+  const freeText = t(isOutdated ? 'cost.probablyFree' : 'cost.free');
+  const cost = quote && (quote.cost === 0 ? freeText : formatQuote(quote, !isOutdated));
   const comparison = {
     value: cost ?? walk,
     secondaryValue: cost ? walk : undefined,

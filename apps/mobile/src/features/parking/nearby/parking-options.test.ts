@@ -46,6 +46,19 @@ it('orders by the cost of the stay and the walk, and finds the cheapest', () => 
   expect(findCheapestOption(options)).toBe(options[2]);
 });
 
+it.each([
+  ['2026-07-01', true],
+  ['2017-12-08', false],
+  [undefined, false],
+])('calls a street tariff dated %s the cheapest: %s', (dataDate, isCheapest) => {
+  const startMs = Date.parse('2027-01-06T19:00+01:00');
+  const street = { ...STREET, zone: { ...STREET.zone, dataDate } };
+  const stay = { startMs, endMs: startMs + HOUR_MS };
+  const options = listParkingOptions({ street, carParks: CAR_PARKS }, stay, []);
+  expect(formatOption(options[0])).toBe('Z1 0 0');
+  expect(findCheapestOption(options)).toBe(isCheapest ? options[0] : null);
+});
+
 it("applies the street's limit only to its paid hours", () => {
   expect(compareAt('10:00', 4, CAR_PARKS).map(formatOption).at(-1)).toBe('Z1 timeLimit 0');
   expect(compareAt('17:00', 4, CAR_PARKS).map(formatOption)[0]).toBe('Z1 600 0');

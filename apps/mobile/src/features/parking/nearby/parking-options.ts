@@ -1,6 +1,7 @@
 import type { SwappedDays } from '@guide/core/calendar';
 import { getOpeningHours } from '@guide/core/compiled-hours';
 import {
+  isTariffCurrent,
   iterateBillableIntervals,
   quoteStay,
   type Quote,
@@ -21,6 +22,8 @@ interface Comparison {
   walkingMinutes: number;
   /** `null` when the tariff is unknown. */
   quote: Quote | null;
+  /** The tariff is old or undated, and may have risen. */
+  isOutdated?: boolean;
   /** Why the car cannot stay there for the whole time. */
   restriction: 'timeLimit' | 'closed' | null;
 }
@@ -49,6 +52,7 @@ function createStreetOption(
     zone,
     walkingMinutes: getWalkingMinutes(distanceMeters),
     quote: quoteStay(zone, stay, swappedDays),
+    isOutdated: !isTariffCurrent(zone, stay.startMs),
     restriction: exceedsLimit ? 'timeLimit' : null,
   };
 }
@@ -105,12 +109,13 @@ export function listParkingOptions(
     .sort(compareOptions);
 }
 
-/** Returns the option that costs less than every other priced one, if there is such a choice. */
+/** Returns the option that is known to cost less than every other priced one, if there is one. */
 export function findCheapestOption(options: readonly ParkingOption[]): ParkingOption | null {
   const [first, second] = options
     .flatMap((option) =>
       option.quote && !option.restriction ? { option, cost: option.quote.cost } : [],
     )
     .sort((one, other) => one.cost - other.cost);
-  return first && second && first.cost < second.cost ? first.option : null;
+  if (!first || !second || first.option.isOutdated) return null;
+  return first.cost < second.cost ? first.option : null;
 }

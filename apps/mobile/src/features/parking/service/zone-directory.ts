@@ -3,7 +3,6 @@ import {
   createRuleIndex,
   createZoneIndex,
   getPaymentState,
-  NEIGHBOR_MARGIN_METERS,
   type PaymentState,
   type ZoneTerms,
 } from '@guide/core/parking';
@@ -12,8 +11,7 @@ import type { RuntimeContext } from '../../../runtime/runtime-context';
 
 interface ZoneAtPosition {
   zone: ZoneTerms;
-  /** 0 inside the zone. */
-  distanceMeters: number;
+  isInside: boolean;
   payment: PaymentState;
 }
 
@@ -47,18 +45,20 @@ export function createZoneDirectory({ publicData, platform: { clock } }: Runtime
         ? getRuleIndex().getTerms(zone, clock.getTimeMs())
         : getRuleIndex().findTermsByCode(code.trim(), clock.getTimeMs());
     },
-    /** Returns the zone at `position`, or else the nearest, and whether it must be paid for now. */
-    findParkingAt(
-      position: Coordinates,
-      radiusMeters = NEIGHBOR_MARGIN_METERS,
-    ): ZoneAtPosition | null {
-      const match = getZoneIndex().findNearestZone(position, radiusMeters);
-      if (!match) return null;
+    /**
+     * Returns the zone at or beside `position`, and whether it must be paid for now. On a boundary the
+     * position may be on the wrong side, so a zone that may charge precedes a free one.
+     */
+    findParkingAt(position: Coordinates): ZoneAtPosition | null {
       const timeMs = clock.getTimeMs();
-      const zone = getRuleIndex().getTerms(match.zone, timeMs);
       const swappedDays = publicData.swappedDays.store.getState().records;
-      const payment = getPaymentState(zone, timeMs, swappedDays);
-      return { zone, distanceMeters: match.distanceMeters, payment };
+      const { zone: containingZone, neighbors } = getZoneIndex().detectZone(position, 0);
+      const matches = (containingZone ? [containingZone, ...neighbors] : neighbors).map((record) => {
+        const zone = getRuleIndex().getTerms(record, timeMs);
+        const payment = getPaymentState(zone, timeMs, swappedDays);
+        return { zone, isInside: record === containingZone, payment };
+      });
+      return matches.find(({ payment }) => payment.status !== 'unpaid') ?? matches[0] ?? null;
     },
   };
 }

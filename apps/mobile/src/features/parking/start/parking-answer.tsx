@@ -6,6 +6,7 @@ import { useZoneAnswer, type ZoneAnswerProps } from '../use-zone-answer';
 import type { ZoneSelection } from './use-zone-selection';
 
 function ZoneAnswer(props: ZoneAnswerProps) {
+  const { t } = useTranslation('parking');
   const { headline, isFree, terms, caveat } = useZoneAnswer(props);
   return (
     <>
@@ -20,6 +21,11 @@ function ZoneAnswer(props: ZoneAnswerProps) {
       {caveat !== null && (
         <Text variant="caption" weight="medium" color="warning">
           {caveat}
+        </Text>
+      )}
+      {isFree && caveat === null && (
+        <Text variant="caption" color="textMuted">
+          {t('answer.reservedSpaces')}
         </Text>
       )}
     </>

@@ -1,6 +1,7 @@
 import {
   composeStartMessage,
   getKnownEndMs,
+  isTariffCurrent,
   quoteSession,
   type OperatorEnd,
 } from '@guide/core/parking';
@@ -68,7 +69,7 @@ export function StartFooter(props: StartFooterProps) {
             })}
           </Text>
           <Text weight="bold" isTabular>
-            {formatQuote(quoteSession(zone, { startMs: timeMs, endMs: plan.endMs }, swappedDays))}
+            {formatQuote(quoteSession(zone, { startMs: timeMs, endMs: plan.endMs }, swappedDays), isTariffCurrent(zone, timeMs))}
           </Text>
           <Text
             variant="caption"

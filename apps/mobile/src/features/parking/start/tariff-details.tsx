@@ -3,6 +3,7 @@ import {
   DEFAULT_BILLING_INCREMENT_MINUTES,
   DEFAULT_MINIMUM_MINUTES,
   findDayPeriods,
+  formatPaidPeriod,
   type ZoneTerms,
 } from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
@@ -10,10 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { Section, SPACING, Text } from '../../../ui';
-
-function formatMinuteOfDay(minuteOfDay: number): string {
-  return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
-}
 
 export function TariffDetails({ zone }: { zone: ZoneTerms }) {
   const { t } = useTranslation('parking');
@@ -26,9 +23,7 @@ export function TariffDetails({ zone }: { zone: ZoneTerms }) {
   } = zone;
 
   function formatHours(dayType: DayType): string | undefined {
-    const periods = findDayPeriods(zone, dayType)?.map(
-      (period) => `${formatMinuteOfDay(period.startMinute)}–${formatMinuteOfDay(period.endMinute)}`,
-    );
+    const periods = findDayPeriods(zone, dayType)?.map(formatPaidPeriod);
     return periods && (periods.join(', ') || t('cost.free'));
   }
 

@@ -1,10 +1,10 @@
 import { areAlertsPaused } from '@guide/streets';
-import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { router, useNavigationContainerRef } from 'expo-router';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsNavigationReady } from '../../../hooks/use-is-navigation-ready';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { useAsyncAction, useToast } from '../../../ui';
+import { useAsyncAction, useConfirm, useToast } from '../../../ui';
 import { useDriveService } from '../../drive/context';
 import { useTripService } from '../context';
 
@@ -43,14 +43,24 @@ export function EndDriveLink() {
   const { clock } = useRuntime().platform;
   const drive = useDriveService();
   const showToast = useToast();
+  const requestConfirmation = useConfirm();
+  const navigation = useNavigationContainerRef();
+  // Android repeats the link that created the task whenever it recreates the activity, as from Recents.
+  const [isLaunchLink] = useState(() => !navigation.isReady());
   return useLinkHandler(async () => {
-    const { driveState, updatedAtMs } = drive.store.getState();
+    const { driveState, startedAtMs, updatedAtMs } = drive.store.getState();
     const isMoving =
       updatedAtMs !== null &&
       !areAlertsPaused(updatedAtMs, clock.getTimeMs()) &&
       (driveState?.speedKmh ?? 0) > MAX_END_SPEED_KMH;
-    router.dismissTo(isMoving ? '/drive' : '/');
-    if (!isMoving) await drive.stopDrive();
-    showToast({ message: t(isMoving ? 'stillMoving' : 'drive:timeout.title') });
+    if (isMoving) showToast({ message: t('stillMoving') });
+    const needsConfirmation = isLaunchLink && startedAtMs !== null;
+    const shouldEnd =
+      !isMoving &&
+      (!needsConfirmation || (await requestConfirmation(t('endQuestion', { returnObjects: true }))));
+    router.dismissTo(shouldEnd ? '/' : '/drive');
+    if (!shouldEnd) return;
+    await drive.stopDrive();
+    showToast({ message: t('drive:timeout.title') });
   });
 }

@@ -1,11 +1,12 @@
 import { getFormatter } from '@guide/core/format';
 import type { Coordinates } from '@guide/core/geo';
-import { formatPlate, type ParkingSession } from '@guide/core/parking';
+import { formatPlate, isTariffCurrent, type ParkingSession } from '@guide/core/parking';
 import { DAY_MS, HOUR_MS } from '@guide/core/time';
+import type { i18n as I18n } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import { getAppLanguage } from '../../../i18n/app-language';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
-import { getStopPath, PARKING_PATH, type ParkingService } from '../../parking/runtime';
+import { getStopPath, getZonePath, type ParkingService } from '../../parking/runtime';
 
 const NOTIFICATION_ID_PREFIX = 'trip-offer-';
 const START_OFFER_LIFETIME_MS = HOUR_MS;
@@ -17,6 +18,28 @@ export interface TripOffer {
   getTexts: () => { title: string; body: string; actionLabel: string };
   path: string;
   expiresAtMs: number;
+}
+
+type ZoneMatch = NonNullable<ReturnType<ParkingService['zones']['findParkingAt']>>;
+
+function getArrivalStatus({ zone, payment, isInside }: ZoneMatch, timeMs: number) {
+  if (!isInside) return 'unknown';
+  if (payment.status !== 'unpaid') return payment.status;
+  // Paid hours tend to grow, so old data cannot show that they have not begun.
+  return payment.nextStatus === 'paid' && isTariffCurrent(zone, timeMs) ? 'paidSoon' : 'unknown';
+}
+
+function formatArrivalMessage(i18n: I18n, { zone, payment }: ZoneMatch, timeMs: number): string {
+  const zoneCode = zone.code;
+  if (!isTariffCurrent(zone, timeMs)) return i18n.t('trip:arrival.oldDataMessage', { zoneCode });
+  const { formatPrice, formatTime } = getFormatter(getAppLanguage(i18n));
+  const price = formatPrice(zone.tariffPerHour);
+  const { status, nextStatus, endMs } = payment;
+  if (status === 'unknown' || nextStatus === 'unknown' || endMs >= timeMs + DAY_MS) {
+    return i18n.t('trip:arrival.message', { zoneCode, price });
+  }
+  const key = status === 'paid' ? 'messageWithEnd' : 'messageWithStart';
+  return i18n.t(`trip:arrival.${key}`, { zoneCode, price, time: formatTime(endMs) });
 }
 
 /** Keeps the current offer in `store` for the screens, and in a notification for the background. */
@@ -36,37 +59,24 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
 
   return {
     store,
-    /** Does nothing outside the zones, or when the zone is known to be free of charge now. */
+    /** Does nothing outside the zones, or when the zone is known to be free for the next hour. */
     async offerStart(carPosition: Coordinates): Promise<void> {
       const match = zones.findParkingAt(carPosition);
       if (!match) return;
-      const { zone, payment, distanceMeters } = match;
-      if (payment.status === 'unpaid') return;
+      const { zone, payment } = match;
       const timeMs = clock.getTimeMs();
-      const status = distanceMeters > 0 ? 'unknown' : payment.status;
-      const hasEnd =
-        payment.status === 'paid' &&
-        payment.nextStatus === 'unpaid' &&
-        payment.endMs < timeMs + DAY_MS;
+      const maxExpiryMs = timeMs + START_OFFER_LIFETIME_MS;
+      const isFree = payment.status === 'unpaid' && payment.endMs > maxExpiryMs;
+      if (isFree && isTariffCurrent(zone, timeMs)) return;
       await showOffer({
         type: 'start',
-        getTexts() {
-          const { formatPrice, formatTime } = getFormatter(getAppLanguage(i18n));
-          const values = { zoneCode: zone.code, price: formatPrice(zone.tariffPerHour) };
-          return {
-            title: i18n.t(`trip:arrival.title.${status}`),
-            body: hasEnd
-              ? i18n.t('trip:arrival.messageWithEnd', {
-                  ...values,
-                  time: formatTime(payment.endMs),
-                })
-              : i18n.t('trip:arrival.message', values),
-            actionLabel: i18n.t('trip:arrival.action'),
-          };
-        },
-        // The driver may have walked into another zone by the time they tap it.
-        path: `${PARKING_PATH}?zone=${encodeURIComponent(zone.code)}`,
-        expiresAtMs: Math.min(payment.endMs, timeMs + START_OFFER_LIFETIME_MS),
+        getTexts: () => ({
+          title: i18n.t(`trip:arrival.title.${getArrivalStatus(match, timeMs)}`),
+          body: formatArrivalMessage(i18n, match, timeMs),
+          actionLabel: i18n.t('trip:arrival.action'),
+        }),
+        path: getZonePath(zone.code),
+        expiresAtMs: Math.min(payment.nextStatus === 'unpaid' ? payment.endMs : Infinity, maxExpiryMs),
       });
     },
     offerStop: ({ id, plate }: ParkingSession) =>

@@ -28,12 +28,14 @@ const playLegs = (device: TestDevice, ...legs: LocationFix[][]) =>
 const getCar = ({ runtime }: TestDevice) => runtime.parkedCar.store.getState().car;
 const listOffers = ({ notifications }: TestDevice) =>
   notifications.store.getState().visible.filter(({ id }) => id.startsWith('trip-offer'));
+const listReminders = ({ notifications }: TestDevice) =>
+  notifications.store.getState().scheduled.filter(({ id }) => id === 'trip-paid-hours');
 const listSentTexts = ({ sms }: TestDevice) =>
   sms.store.getState().sentMessages.map(({ text }) => text);
 
 async function launchDevice(zone: Partial<ParkingZone> = {}): Promise<TestDevice> {
   const polygon = createSquare(ZONE_CENTER, 300);
-  const parkingZones = [createTestZone({ polygon, paidPeriods: PAID_UNTIL_EVENING, ...zone })];
+  const parkingZones = [createTestZone({ polygon, dataDate: '2026-03-01', paidPeriods: PAID_UNTIL_EVENING, ...zone })];
   const device = createTestDevice({ bundle: { streetFile, parkingZones } });
   await device.launchApp();
   return device;
@@ -107,6 +109,60 @@ describe('arriving', () => {
       expect(listOffers(device).map(({ title }) => title)).toEqual(expectedTitles);
     },
   );
+
+  it.each([
+    ['within', PAID_UNTIL_EVENING, 'Parked? You have to pay here'],
+    ['outside', PAID_FROM_NOON, 'Parked? You may have to pay here'],
+  ])('%s the paid hours of old data, offers to pay and quotes no price', async (_, paidPeriods, title) => {
+    const device = await launchDevice({ paidPeriods, dataDate: '2017-12-08' });
+    await parkAt(device, 0);
+    expect(listOffers(device)).toMatchObject([
+      { title, body: 'Zone Z1. Check the sign for today’s price and hours.' },
+    ]);
+  });
+
+  it('in a free zone beside a paid one, offers to pay, since the pin may be across the street', async () => {
+    const fields = { dataDate: '2026-03-01', paidPeriods: PAID_FROM_NOON };
+    const polygon = createSquare(getPosition(200), 100);
+    const parkingZones = [
+      createTestZone(fields),
+      createTestZone({ ...fields, code: 'Z2', polygon, paidPeriods: PAID_UNTIL_EVENING }),
+    ];
+    const device = createTestDevice({ bundle: { streetFile, parkingZones } });
+    await device.launchApp();
+    await parkAt(device, 90);
+    expect(listOffers(device)).toMatchObject([{ title: 'Parked? You may have to pay here', path: '/parking?zone=Z2' }]);
+  });
+
+  it('just before the paid hours, offers to pay, and reminds when they start', async () => {
+    const paidPeriods = [{ ...PAID_FROM_NOON[0], startMinute: 10 * 60 + 10 }];
+    const device = await launchDevice({ paidPeriods });
+    const paidStartMs = device.clock.getTimeMs() + 10 * MINUTE_MS;
+    await parkAt(device, 0);
+    expect(listOffers(device)).toMatchObject([
+      { title: 'Parked? Paid hours start soon', body: expect.stringContaining('from 10:10') },
+    ]);
+    expect(device.runtime.trip.store.getState().offer.expiresAtMs).toBeGreaterThan(paidStartMs);
+
+    await device.runtime.trip.dismissOffer('start');
+    await expect.poll(() => listReminders(device)).toMatchObject([{ triggerTimeMs: paidStartMs }]);
+  });
+
+  it.each<[string, (device: TestDevice) => Promise<unknown>]>([
+    ['drives away', (device) => playLegs(device, simulateMove(-80, 0, 5), simulateMove(0, 500))],
+    ['pays', (device) => payFrom(device, 0)],
+    ['switches it off', ({ runtime }) => runtime.trip.settings.updateState({ isArrivalOfferEnabled: false })],
+  ])('hours before the paid hours, schedules a reminder until the driver %s', async (_, runAction) => {
+    const device = await launchDevice({ paidPeriods: PAID_FROM_NOON });
+    const triggerTimeMs = device.clock.getTimeMs() + 105 * MINUTE_MS;
+    await parkAt(device, 0);
+    await expect
+      .poll(() => listReminders(device))
+      .toMatchObject([{ title: 'Paid hours start at 12:00', path: '/parking?zone=Z1', triggerTimeMs }]);
+
+    await runAction(device);
+    await expect.poll(() => listReminders(device)).toEqual([]);
+  });
 
   it('offers nothing to a driver who has switched the offer off', async () => {
     const device = await launchDevice();

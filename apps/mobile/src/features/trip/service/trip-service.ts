@@ -8,6 +8,7 @@ import { openPersistentStore } from '../../../storage/persistent-store';
 import type { DriveService } from '../../drive/runtime';
 import type { ParkedCarService } from '../../parked-car/runtime';
 import type { ParkingService } from '../../parking/runtime';
+import { updatePaidHoursReminder } from './paid-hours-reminder';
 import { createParkingDetector } from './parking-detector';
 import { createSessionCarMarker } from './session-car-marker';
 import { createTripOffers } from './trip-offers';
@@ -40,6 +41,13 @@ export async function createTripService(
   function getRunningSession(): ParkingSession | null {
     const { session } = parking.store.getState();
     return session && isRunning(session) ? session : null;
+  }
+
+  /** A running session has reminders of its own. */
+  function updateReminder(): Promise<void> {
+    const isEnabled = settings.store.getState().isArrivalOfferEnabled && !getRunningSession();
+    const carPosition = parkedCar.store.getState().car?.position ?? null;
+    return updatePaidHoursReminder(context, parking, isEnabled ? carPosition : null);
   }
 
   async function handleDeparture(): Promise<void> {
@@ -82,6 +90,7 @@ export async function createTripService(
     await markSessionCar(session).catch(reportError);
     assumeParked();
     await offers.withdrawOffer('start');
+    await updateReminder();
   }
 
   // The system can restart the process during a drive.
@@ -94,10 +103,13 @@ export async function createTripService(
   addDisposer(
     parkedCar.store.subscribe(({ car }) => {
       if (car) assumeParked();
+      void runTask(updateReminder);
     }),
   );
+  addDisposer(settings.store.subscribe(() => void runTask(updateReminder)));
   addDisposer(
-    parking.store.subscribe((_, { session: previousSession }) => {
+    parking.store.subscribe((state, { session: previousSession }) => {
+      if (state.session?.state === 'failed') void runTask(updateReminder);
       const session = getRunningSession();
       if (!session) void runTask(() => offers.withdrawOffer('stop'));
       else if (session.id !== previousSession?.id) void runTask(() => handleSessionStart(session));

@@ -19,9 +19,12 @@ export const trip = {
     withoutAlerts: 'Navigate without alerts',
   },
   arrival: {
-    title: { paid: 'Parked? You have to pay here', unknown: 'Parked? You may have to pay here' },
+    title: { paid: 'Parked? You have to pay here', paidSoon: 'Parked? Paid hours start soon', unknown: 'Parked? You may have to pay here' },
     message: 'Zone {{zoneCode}}, {{price}} an hour. Check the sign.',
     messageWithEnd: 'Zone {{zoneCode}}, {{price}} an hour until {{time}}. Check the sign.',
+    messageWithStart: 'Zone {{zoneCode}}, {{price}} an hour from {{time}}. Check the sign.',
+    oldDataMessage: 'Zone {{zoneCode}}. Check the sign for today’s price and hours.',
+    reminder: 'If your car is still in zone {{zoneCode}}, start parking.',
     action: 'Pay for parking',
   },
   departure: {
@@ -58,7 +61,7 @@ export const trip = {
       'Navigate starts drive mode and opens the one you choose. Alerts keep running behind it.',
     arrival: 'Arrival',
     arrivalOffer: 'Remind me to pay',
-    arrivalOfferHint: 'When drive mode sees that you have parked in a paid zone.',
+    arrivalOfferHint: 'When drive mode sees that you have parked in a paid zone, and before its paid hours start.',
   },
   shortcuts: {
     startDrive: 'Start drive',
@@ -67,6 +70,7 @@ export const trip = {
     cards: 'Cards',
   },
   stillMoving: 'You are still moving, so drive mode stays on.',
+  endQuestion: { title: 'End drive mode?', confirmLabel: 'End drive', cancelLabel: 'Keep driving' },
   bluetooth: {
     title: 'Start with your car',
     introduction:

@@ -25,6 +25,7 @@ export const parking: typeof en = {
     laterPrice: 'Máskor {{price}}',
     limit: 'legfeljebb {{duration}}',
     noLimit: 'nincs időkorlát',
+    reservedSpaces: 'A lakosoknak fenntartott helyekre ilyenkor sem állhatsz.',
     unknownToday: 'A mai fizetős időszakot nem ismerjük, a táblán megtalálod.',
     unknownLater: 'Hogy utána fizetős-e, azt a táblán találod meg.',
     unverifiedSaturday: 'Ha ez a szombat munkanap, a munkanapi díj érvényes.',
@@ -42,6 +43,7 @@ export const parking: typeof en = {
   cost: {
     free: 'Ingyenes',
     freeNow: 'Most ingyenes',
+    probablyFree: 'Talán ingyenes',
     about: 'kb. {{cost}}',
     atMost: 'legfeljebb {{cost}}',
   },
@@ -149,6 +151,7 @@ export const parking: typeof en = {
       'Az alkalmazás nem tud menteni, valószínűleg megtelt a telefon tárhelye. Szabadíts fel helyet, és próbáld újra, vagy küldd el te a STOP szót erre a számra: {{phoneNumber}}.',
     keepParking: 'Fusson tovább',
     remaining: 'Hátravan {{time}}-ig',
+    estimatedCost: 'Eddigi díj, becsült',
     maxCost: 'Eddigi díj, legfeljebb',
     extend: '+{{duration}}',
   },

@@ -23,10 +23,14 @@ export const trip: typeof en = {
   arrival: {
     title: {
       paid: 'Leparkoltál? Itt fizetni kell',
+      paidSoon: 'Leparkoltál? Hamarosan fizetni kell',
       unknown: 'Leparkoltál? Lehet, hogy fizetni kell',
     },
     message: '{{zoneCode}} zóna, óránként {{price}}. Nézd meg a táblát.',
     messageWithEnd: '{{zoneCode}} zóna, {{time}}-ig óránként {{price}}. Nézd meg a táblát.',
+    messageWithStart: '{{zoneCode}} zóna, {{time}} után óránként {{price}}. Nézd meg a táblát.',
+    oldDataMessage: '{{zoneCode}} zóna. A mai díjat és a fizetős időszakot nézd meg a táblán.',
+    reminder: 'Ha az autód még a zónában áll ({{zoneCode}}), indítsd el a parkolást.',
     action: 'Fizetek',
   },
   departure: {
@@ -63,7 +67,7 @@ export const trip: typeof en = {
       'A Navigálás gomb elindítja a vezetési módot, majd ezt nyitja meg. A figyelmeztetések közben is szólnak.',
     arrival: 'Érkezés',
     arrivalOffer: 'Emlékeztető a fizetésre',
-    arrivalOfferHint: 'Szólunk, ha vezetési módban fizetős zónában parkolsz le.',
+    arrivalOfferHint: 'Ha vezetési módban fizetős zónában parkolsz le, és mielőtt ott elkezdődik a fizetős időszak.',
   },
   shortcuts: {
     startDrive: 'Vezetés indítása',
@@ -72,6 +76,7 @@ export const trip: typeof en = {
     cards: 'Kártyák',
   },
   stillMoving: 'Még úton vagy, ezért a vezetési mód bekapcsolva marad.',
+  endQuestion: { title: 'Befejezed a vezetést?', confirmLabel: 'Befejezem', cancelLabel: 'Vezetek tovább' },
   bluetooth: {
     title: 'Indítás az autóval',
     introduction:

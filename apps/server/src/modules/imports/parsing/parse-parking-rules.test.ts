@@ -108,6 +108,19 @@ describe("Budapest's rules file", async () => {
     expect(quoteSession(index.getTerms(zone, sundayMs), range, []).cost).toBe(0);
   });
 
+  it('charges until 22:00 in a former zone of district V, and keeps its date', () => {
+    const zone = createTestZone({
+      code: '0503',
+      city: 'Budapest V. kerület',
+      dataDate: '2017-12-08',
+      paidPeriods: [{ dayType: 'workingDay', startMinute: 480, endMinute: 1200 }],
+    });
+    const eveningMs = Date.parse('2027-01-11T21:00+01:00');
+    const terms = index.getTerms(zone, eveningMs);
+    expect(getPaymentState(terms, eveningMs, []).status).toBe('paid');
+    expect(terms.dataDate).toBe('2017-12-08');
+  });
+
   it('leaves the rest days of the Castle district unknown', () => {
     const zone = index.findTermsByCode('3011', sundayMs)!;
     expect(zone).toMatchObject({ tariffPerHour: 800, maxMinutes: 180 });
