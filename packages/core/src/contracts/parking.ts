@@ -99,7 +99,6 @@ export const parkingModerationRoutes = {
     query: pageQuerySchema,
     response: pageSchema.extend({ zones: z.array(moderatedZoneSchema) }),
   }),
-  /** Problem code: `zone-code-in-use`. */
   getZone: defineRoute({
     method: 'GET',
     path: '/moderation/parking-zones/:id',
@@ -108,7 +107,7 @@ export const parkingModerationRoutes = {
     params: idParamsSchema,
     response: z.object({ zone: moderatedZoneSchema }),
   }),
-  /** Problem code: `record-changed`. */
+  /** Problem codes: `record-changed`, `zone-code-in-use`. */
   saveZone: defineRoute({
     method: 'PUT',
     path: '/moderation/parking-zones/:id',
@@ -125,6 +124,14 @@ export const parkingModerationRoutes = {
     summary: 'Remove a parking zone',
     access: 'moderator',
     params: idParamsSchema,
+  }),
+  listRules: defineRoute({
+    method: 'GET',
+    path: '/moderation/parking-rules',
+    summary: 'List the imported parking rules by code, optionally filtered by code or city',
+    access: 'moderator',
+    query: pageQuerySchema,
+    response: pageSchema.extend({ rules: z.array(parkingRuleSchema) }),
   }),
   listSwappedDays: defineRoute({
     method: 'GET',

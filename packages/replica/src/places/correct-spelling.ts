@@ -43,7 +43,10 @@ export async function correctSpelling(
   );
   if (!unknown || otherUnknowns.length > 0) return null;
 
-  const variants = [...listSpellingVariants(unknown.value), unknown.value.replace(LOCATIVE_SUFFIX_PATTERN, '')];
+  const variants = [
+    ...listSpellingVariants(unknown.value),
+    unknown.value.replace(LOCATIVE_SUFFIX_PATTERN, ''),
+  ];
   const [mostFrequent] = await executor.selectRows<{ word: string }>(
     `SELECT word FROM ${entriesSql} WHERE word IN (SELECT value FROM json_each(?))
      GROUP BY word ORDER BY count(*) DESC LIMIT 1`,

@@ -3,7 +3,13 @@ import type { SqlExecutor } from '../sqlite/database';
 import { selectJsonArray } from '../sqlite/select-json-array';
 import { correctLongKeyword, correctSpelling } from './correct-spelling';
 import { findPlaces, type PlaceQuery, type PlaceResult } from './find-places';
-import { findKeywordCategories, getNameWords, getSearchWords, NONSTOP_WORD, parseSearchText } from './search-words';
+import {
+  findKeywordCategories,
+  getNameWords,
+  getSearchWords,
+  NONSTOP_WORD,
+  parseSearchText,
+} from './search-words';
 
 /** Up to this distance, a place that is known to be open is worth more than a nearer one that may be. */
 const NEARBY_METERS = 10_000;
@@ -41,7 +47,11 @@ function omitListed(results: PlaceResult[], listedResults: PlaceResult[]): Place
 async function findBrandStations(executor: SqlExecutor, query: PlaceQuery): Promise<PlaceResult[]> {
   const { category, searchText = '' } = query;
   if (category || searchText.includes(' ')) return [];
-  const results = await findPlaces(executor, { ...query, category: 'fuel', limit: BRAND_STATION_COUNT });
+  const results = await findPlaces(executor, {
+    ...query,
+    category: 'fuel',
+    limit: BRAND_STATION_COUNT,
+  });
   return results.filter(({ place }) => getNameWords(place).includes(searchText));
 }
 
@@ -66,14 +76,21 @@ async function markWholeWordMatches(
   return results.map((result) => ({ ...result, hasWholeWords: ids.includes(result.place.id) }));
 }
 
-async function findByNameFirst(executor: SqlExecutor, query: PlaceQuery): Promise<PlaceSearchResult[]> {
+async function findByNameFirst(
+  executor: SqlExecutor,
+  query: PlaceQuery,
+): Promise<PlaceSearchResult[]> {
   const nameQuery = { ...query, isNameSearch: true };
   const results = await findBrandStations(executor, nameQuery);
   for (const nextQuery of [nameQuery, query]) {
     if (results.length >= query.limit) break;
     results.push(...omitListed(await findPlaces(executor, nextQuery), results));
   }
-  return markWholeWordMatches(executor, results.slice(0, query.limit), getSearchWords(query.searchText ?? ''));
+  return markWholeWordMatches(
+    executor,
+    results.slice(0, query.limit),
+    getSearchWords(query.searchText ?? ''),
+  );
 }
 
 /**

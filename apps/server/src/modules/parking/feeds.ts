@@ -39,6 +39,13 @@ export const parkingZoneFeed: PublicFeed<ParkingZone> = {
   },
 };
 
+export function convertToParkingRule({
+  id,
+  content,
+}: typeof parkingRules.$inferSelect): ParkingRule {
+  return { id, ...content };
+}
+
 export const parkingRuleFeed: PublicFeed<ParkingRule> = {
   name: 'parking-rules',
   route: parkingRoutes.listRuleChanges,
@@ -47,7 +54,7 @@ export const parkingRuleFeed: PublicFeed<ParkingRule> = {
       .select()
       .from(parkingRules)
       .where(and(isAnyOf(parkingRules.id, ids), not(parkingRules.isRemoved)));
-    return rows.map(({ id, content }) => ({ id, ...content }));
+    return rows.map(convertToParkingRule);
   },
 };
 

@@ -4,6 +4,7 @@ import { registerCalendarRoutes } from './calendar-routes';
 import { endPushJob } from './end-push';
 import { parkingRuleFeed, parkingZoneFeed, swappedDayFeed } from './feeds';
 import { registerZoneRoutes } from './moderation-routes';
+import { registerRuleRoutes } from './rule-routes';
 import { listRecords, registerSessionRoutes } from './session-routes';
 import { listVehicles, registerVehicleRoutes } from './vehicle-routes';
 
@@ -16,6 +17,7 @@ export const parkingModule: ServerModule = {
     registerSessionRoutes,
     registerVehicleRoutes,
     registerZoneRoutes,
+    registerRuleRoutes,
     registerCalendarRoutes,
   ],
   publicFeeds: [parkingZoneFeed, parkingRuleFeed, swappedDayFeed],

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 import { startTestServer } from '../../../test';
 import { auditEntries } from '../../infrastructure/audit/tables';
+import { parkingRuleImporter } from './rule-importer';
 import { parkingZoneImporter } from './zone-importer';
 
 const SNAPSHOT_INPUT = { query: { sinceRevision: 0 } };
@@ -70,6 +71,27 @@ it("keeps an imported zone's date until its tariff is edited", async () => {
     dataDate: '2027-03-10',
     editedFields: ['maxMinutes', 'tariffPerHour'],
   });
+});
+
+it('lists the rules of the latest import by code, and searches their codes and cities', async () => {
+  const rules = [
+    { code: '0501', city: 'Budapest', tariffPerHour: 800 },
+    { code: '0908', maxMinutes: null },
+    { city: 'Győr', minimumMinutes: 30 },
+  ];
+  for (const edition of [[{ code: '0503', tariffPerHour: 440 }], rules.toReversed()]) {
+    await server.database.transaction(async (transaction) => {
+      const source = { sourceName: 'rules', isSample: false };
+      const plan = await parkingRuleImporter.planImport(transaction, edition, source);
+      await plan.applyChanges('2027-03-10T10:00:00Z');
+    });
+  }
+  const listRules = async (search: string) =>
+    (await api.request(routes.listRules, { query: { search } })).rules;
+
+  expect(await listRules('')).toMatchObject(rules);
+  expect(await listRules('050')).toMatchObject([rules[0]]);
+  expect(await listRules('gyor')).toMatchObject([rules[2]]);
 });
 
 it('rejects a second zone with the same code in one city', async () => {

@@ -6,6 +6,7 @@ import {
   Inbox,
   Mail,
   MapPin,
+  ReceiptText,
   Rss,
   ScrollText,
   SquareParking,
@@ -19,6 +20,7 @@ import { CardProgramsPage } from './club/card-programs-page';
 import { CardRequestsPage } from './club/card-requests-page';
 import { ImportPage } from './imports/import-page';
 import { MembersPage } from './members-page';
+import { RulesPage } from './parking/rules-page';
 import { SwappedDaysPage } from './parking/swapped-days-page';
 import { ZonesPage } from './parking/zones-page';
 import { PlacesPage } from './places/places-page';
@@ -33,6 +35,7 @@ export const SECTIONS = [
   { name: 'places', path: '/places', Icon: MapPin, Component: PlacesPage },
   { name: 'promotions', path: '/promotions', Icon: BadgePercent, Component: PromotionsPage },
   { name: 'zones', path: '/parking-zones', Icon: SquareParking, Component: ZonesPage },
+  { name: 'parkingRules', path: '/parking-rules', Icon: ReceiptText, Component: RulesPage },
   { name: 'swappedDays', path: '/swapped-days', Icon: CalendarSync, Component: SwappedDaysPage },
   { name: 'cardRequests', path: '/card-requests', Icon: Mail, Component: CardRequestsPage },
   { name: 'cardPrograms', path: '/card-programs', Icon: CreditCard, Component: CardProgramsPage },

@@ -62,7 +62,11 @@ export function planPaidHoursReminder(
 ): Reminder | null {
   const nextPaidMs = findNextPaidTimeMs(hours, timeMs, swappedDays);
   if (nextPaidMs === null || nextPaidMs === timeMs) return null;
-  const reminder = createReminder('paidPeriodWarning', nextPaidMs, -PAID_PERIOD_WARNING_LEAD_MINUTES);
+  const reminder = createReminder(
+    'paidPeriodWarning',
+    nextPaidMs,
+    -PAID_PERIOD_WARNING_LEAD_MINUTES,
+  );
   return reminder.triggerTimeMs > timeMs ? reminder : { ...reminder, triggerTimeMs: nextPaidMs };
 }
 

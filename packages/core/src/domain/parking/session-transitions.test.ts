@@ -195,9 +195,17 @@ describe('getSessionProgress', () => {
 it.each([
   ['2026-07-01', true, 'unknownHours'],
   ['2017-12-08', false, 'estimate'],
-])('with unknown hours, a tariff dated %s is an upper bound: %s', (dataDate, isUpperBound, costAccuracy) => {
-  const request = { zone: createTestZone({ dataDate }) };
-  const session = createTestSession(START_MS, request, [EVENTS.sent, EVENTS.stop, EVENTS.sent, EVENTS.stopReply]);
-  expect(getSessionProgress(session, createContext(0))).toMatchObject({ isUpperBound });
-  expect(session).toMatchObject({ costAccuracy });
-});
+])(
+  'with unknown hours, a tariff dated %s is an upper bound: %s',
+  (dataDate, isUpperBound, costAccuracy) => {
+    const request = { zone: createTestZone({ dataDate }) };
+    const session = createTestSession(START_MS, request, [
+      EVENTS.sent,
+      EVENTS.stop,
+      EVENTS.sent,
+      EVENTS.stopReply,
+    ]);
+    expect(getSessionProgress(session, createContext(0))).toMatchObject({ isUpperBound });
+    expect(session).toMatchObject({ costAccuracy });
+  },
+);

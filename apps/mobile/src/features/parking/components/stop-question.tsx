@@ -63,10 +63,13 @@ export function StopQuestion({ session }: { session: ParkingSession }) {
       message={t('stopReply.message', {
         plate: formatPlate(session.plate),
         duration: formatDuration(Date.parse(session.endAt) - Date.parse(session.startAt)),
-        cost: formatQuote({
-          cost: session.costEstimate,
-          isUpperBound: session.costAccuracy === 'unknownHours',
-        }, session.isTariffCurrent),
+        cost: formatQuote(
+          {
+            cost: session.costEstimate,
+            isUpperBound: session.costAccuracy === 'unknownHours',
+          },
+          session.isTariffCurrent,
+        ),
       })}
       answers={[
         ...confirmations,

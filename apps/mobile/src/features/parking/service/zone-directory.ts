@@ -53,11 +53,13 @@ export function createZoneDirectory({ publicData, platform: { clock } }: Runtime
       const timeMs = clock.getTimeMs();
       const swappedDays = publicData.swappedDays.store.getState().records;
       const { zone: containingZone, neighbors } = getZoneIndex().detectZone(position, 0);
-      const matches = (containingZone ? [containingZone, ...neighbors] : neighbors).map((record) => {
-        const zone = getRuleIndex().getTerms(record, timeMs);
-        const payment = getPaymentState(zone, timeMs, swappedDays);
-        return { zone, isInside: record === containingZone, payment };
-      });
+      const matches = (containingZone ? [containingZone, ...neighbors] : neighbors).map(
+        (record) => {
+          const zone = getRuleIndex().getTerms(record, timeMs);
+          const payment = getPaymentState(zone, timeMs, swappedDays);
+          return { zone, isInside: record === containingZone, payment };
+        },
+      );
       return matches.find(({ payment }) => payment.status !== 'unpaid') ?? matches[0] ?? null;
     },
   };

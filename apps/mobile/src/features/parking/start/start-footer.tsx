@@ -69,7 +69,10 @@ export function StartFooter(props: StartFooterProps) {
             })}
           </Text>
           <Text weight="bold" isTabular>
-            {formatQuote(quoteSession(zone, { startMs: timeMs, endMs: plan.endMs }, swappedDays), isTariffCurrent(zone, timeMs))}
+            {formatQuote(
+              quoteSession(zone, { startMs: timeMs, endMs: plan.endMs }, swappedDays),
+              isTariffCurrent(zone, timeMs),
+            )}
           </Text>
           <Text
             variant="caption"

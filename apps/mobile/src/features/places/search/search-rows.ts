@@ -55,7 +55,9 @@ function createPlaceCostFunction({ words, isCorrected }: PlaceSearchResponse) {
     // As in "Lidl Siófok".
     const isLocated = hasWholeWords && addressWordCount > 0 && addressWordCount < words.length;
     const distanceWeight = place.category === 'attraction' ? ATTRACTION_DISTANCE_WEIGHT : 1;
-    return cost + (isLocated ? LOCATED_CONTEXT_WEIGHT : distanceWeight) * getDistanceCost(distanceMeters);
+    return (
+      cost + (isLocated ? LOCATED_CONTEXT_WEIGHT : distanceWeight) * getDistanceCost(distanceMeters)
+    );
   };
 }
 

@@ -14,14 +14,16 @@ const SIOFOK: Locality = {
 };
 
 it('ranks addresses and places in one list', async () => {
-  const streets = ['Patika utca', 'Spartacus utca', 'Petőfi sétány', 'Benő utca'].map((name, index) => ({
-    name,
-    locality: SIOFOK,
-    lat: 46.91 + index / 100,
-    lon: 18.05,
-    lengthMeters: 800,
-    houses: [],
-  }));
+  const streets = ['Patika utca', 'Spartacus utca', 'Petőfi sétány', 'Benő utca'].map(
+    (name, index) => ({
+      name,
+      locality: SIOFOK,
+      lat: 46.91 + index / 100,
+      lon: 18.05,
+      lengthMeters: 800,
+      houses: [],
+    }),
+  );
   const inSiofok = { lat: 46.899, lon: 18.05, address: 'Siófok, Petőfi sétány 3' };
   const places = [
     createTestPlace('car park', 0, { ...inSiofok, category: 'carpark', name: '' }),

@@ -57,7 +57,8 @@ export function EndDriveLink() {
     const needsConfirmation = isLaunchLink && startedAtMs !== null;
     const shouldEnd =
       !isMoving &&
-      (!needsConfirmation || (await requestConfirmation(t('endQuestion', { returnObjects: true }))));
+      (!needsConfirmation ||
+        (await requestConfirmation(t('endQuestion', { returnObjects: true }))));
     router.dismissTo(shouldEnd ? '/' : '/drive');
     if (!shouldEnd) return;
     await drive.stopDrive();

@@ -76,7 +76,10 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
           actionLabel: i18n.t('trip:arrival.action'),
         }),
         path: getZonePath(zone.code),
-        expiresAtMs: Math.min(payment.nextStatus === 'unpaid' ? payment.endMs : Infinity, maxExpiryMs),
+        expiresAtMs: Math.min(
+          payment.nextStatus === 'unpaid' ? payment.endMs : Infinity,
+          maxExpiryMs,
+        ),
       });
     },
     offerStop: ({ id, plate }: ParkingSession) =>

@@ -35,7 +35,9 @@ const listSentTexts = ({ sms }: TestDevice) =>
 
 async function launchDevice(zone: Partial<ParkingZone> = {}): Promise<TestDevice> {
   const polygon = createSquare(ZONE_CENTER, 300);
-  const parkingZones = [createTestZone({ polygon, dataDate: '2026-03-01', paidPeriods: PAID_UNTIL_EVENING, ...zone })];
+  const parkingZones = [
+    createTestZone({ polygon, dataDate: '2026-03-01', paidPeriods: PAID_UNTIL_EVENING, ...zone }),
+  ];
   const device = createTestDevice({ bundle: { streetFile, parkingZones } });
   await device.launchApp();
   return device;
@@ -113,13 +115,16 @@ describe('arriving', () => {
   it.each([
     ['within', PAID_UNTIL_EVENING, 'Parked? You have to pay here'],
     ['outside', PAID_FROM_NOON, 'Parked? You may have to pay here'],
-  ])('%s the paid hours of old data, offers to pay and quotes no price', async (_, paidPeriods, title) => {
-    const device = await launchDevice({ paidPeriods, dataDate: '2017-12-08' });
-    await parkAt(device, 0);
-    expect(listOffers(device)).toMatchObject([
-      { title, body: 'Zone Z1. Check the sign for today’s price and hours.' },
-    ]);
-  });
+  ])(
+    '%s the paid hours of old data, offers to pay and quotes no price',
+    async (_, paidPeriods, title) => {
+      const device = await launchDevice({ paidPeriods, dataDate: '2017-12-08' });
+      await parkAt(device, 0);
+      expect(listOffers(device)).toMatchObject([
+        { title, body: 'Zone Z1. Check the sign for today’s price and hours.' },
+      ]);
+    },
+  );
 
   it('in a free zone beside a paid one, offers to pay, since the pin may be across the street', async () => {
     const fields = { dataDate: '2026-03-01', paidPeriods: PAID_FROM_NOON };
@@ -131,7 +136,9 @@ describe('arriving', () => {
     const device = createTestDevice({ bundle: { streetFile, parkingZones } });
     await device.launchApp();
     await parkAt(device, 90);
-    expect(listOffers(device)).toMatchObject([{ title: 'Parked? You may have to pay here', path: '/parking?zone=Z2' }]);
+    expect(listOffers(device)).toMatchObject([
+      { title: 'Parked? You may have to pay here', path: '/parking?zone=Z2' },
+    ]);
   });
 
   it('just before the paid hours, offers to pay, and reminds when they start', async () => {
@@ -151,18 +158,26 @@ describe('arriving', () => {
   it.each<[string, (device: TestDevice) => Promise<unknown>]>([
     ['drives away', (device) => playLegs(device, simulateMove(-80, 0, 5), simulateMove(0, 500))],
     ['pays', (device) => payFrom(device, 0)],
-    ['switches it off', ({ runtime }) => runtime.trip.settings.updateState({ isArrivalOfferEnabled: false })],
-  ])('hours before the paid hours, schedules a reminder until the driver %s', async (_, runAction) => {
-    const device = await launchDevice({ paidPeriods: PAID_FROM_NOON });
-    const triggerTimeMs = device.clock.getTimeMs() + 105 * MINUTE_MS;
-    await parkAt(device, 0);
-    await expect
-      .poll(() => listReminders(device))
-      .toMatchObject([{ title: 'Paid hours start at 12:00', path: '/parking?zone=Z1', triggerTimeMs }]);
+    [
+      'switches it off',
+      ({ runtime }) => runtime.trip.settings.updateState({ isArrivalOfferEnabled: false }),
+    ],
+  ])(
+    'hours before the paid hours, schedules a reminder until the driver %s',
+    async (_, runAction) => {
+      const device = await launchDevice({ paidPeriods: PAID_FROM_NOON });
+      const triggerTimeMs = device.clock.getTimeMs() + 105 * MINUTE_MS;
+      await parkAt(device, 0);
+      await expect
+        .poll(() => listReminders(device))
+        .toMatchObject([
+          { title: 'Paid hours start at 12:00', path: '/parking?zone=Z1', triggerTimeMs },
+        ]);
 
-    await runAction(device);
-    await expect.poll(() => listReminders(device)).toEqual([]);
-  });
+      await runAction(device);
+      await expect.poll(() => listReminders(device)).toEqual([]);
+    },
+  );
 
   it('offers nothing to a driver who has switched the offer off', async () => {
     const device = await launchDevice();

@@ -42,7 +42,13 @@ export const parking = {
     },
     enter: { title: 'Which zone are you in?', message: 'Enter the code from the sign.' },
   },
-  cost: { free: 'Free', freeNow: 'Free now', probablyFree: 'Probably free', about: 'about {{cost}}', atMost: 'at most {{cost}}' },
+  cost: {
+    free: 'Free',
+    freeNow: 'Free now',
+    probablyFree: 'Probably free',
+    about: 'about {{cost}}',
+    atMost: 'at most {{cost}}',
+  },
   start: {
     action: 'Start parking',
     map: shared.zones.title,

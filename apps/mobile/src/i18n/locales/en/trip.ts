@@ -19,7 +19,11 @@ export const trip = {
     withoutAlerts: 'Navigate without alerts',
   },
   arrival: {
-    title: { paid: 'Parked? You have to pay here', paidSoon: 'Parked? Paid hours start soon', unknown: 'Parked? You may have to pay here' },
+    title: {
+      paid: 'Parked? You have to pay here',
+      paidSoon: 'Parked? Paid hours start soon',
+      unknown: 'Parked? You may have to pay here',
+    },
     message: 'Zone {{zoneCode}}, {{price}} an hour. Check the sign.',
     messageWithEnd: 'Zone {{zoneCode}}, {{price}} an hour until {{time}}. Check the sign.',
     messageWithStart: 'Zone {{zoneCode}}, {{price}} an hour from {{time}}. Check the sign.',
@@ -61,7 +65,8 @@ export const trip = {
       'Navigate starts drive mode and opens the one you choose. Alerts keep running behind it.',
     arrival: 'Arrival',
     arrivalOffer: 'Remind me to pay',
-    arrivalOfferHint: 'When drive mode sees that you have parked in a paid zone, and before its paid hours start.',
+    arrivalOfferHint:
+      'When drive mode sees that you have parked in a paid zone, and before its paid hours start.',
   },
   shortcuts: {
     startDrive: 'Start drive',

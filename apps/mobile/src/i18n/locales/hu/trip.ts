@@ -67,7 +67,8 @@ export const trip: typeof en = {
       'A Navigálás gomb elindítja a vezetési módot, majd ezt nyitja meg. A figyelmeztetések közben is szólnak.',
     arrival: 'Érkezés',
     arrivalOffer: 'Emlékeztető a fizetésre',
-    arrivalOfferHint: 'Ha vezetési módban fizetős zónában parkolsz le, és mielőtt ott elkezdődik a fizetős időszak.',
+    arrivalOfferHint:
+      'Ha vezetési módban fizetős zónában parkolsz le, és mielőtt ott elkezdődik a fizetős időszak.',
   },
   shortcuts: {
     startDrive: 'Vezetés indítása',
@@ -76,7 +77,11 @@ export const trip: typeof en = {
     cards: 'Kártyák',
   },
   stillMoving: 'Még úton vagy, ezért a vezetési mód bekapcsolva marad.',
-  endQuestion: { title: 'Befejezed a vezetést?', confirmLabel: 'Befejezem', cancelLabel: 'Vezetek tovább' },
+  endQuestion: {
+    title: 'Befejezed a vezetést?',
+    confirmLabel: 'Befejezem',
+    cancelLabel: 'Vezetek tovább',
+  },
   bluetooth: {
     title: 'Indítás az autóval',
     introduction:

@@ -85,6 +85,17 @@ export const backOfficeSections = {
     geometry: 'Or paste GeoJSON',
     invalidGeometry: 'Paste a Polygon or MultiPolygon geometry.',
   },
+  parkingRules: {
+    title: 'Parking rules',
+    description:
+      'A code’s rule comes before its city’s, and an empty cell states nothing. To change a rule, import its file again.',
+    everyZone: 'Every zone',
+    free: 'Free',
+    noLimit: 'No time limit',
+    billing: 'Billing unit',
+    minimum: 'At least {{duration}}',
+    startDate: 'In force from {{date}}',
+  },
   swappedDays: {
     title: 'Swapped days',
     description:

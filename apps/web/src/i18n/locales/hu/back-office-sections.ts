@@ -86,6 +86,17 @@ export const backOfficeSections: typeof en = {
     geometry: 'Vagy illessz be GeoJSON-t',
     invalidGeometry: 'Polygon vagy MultiPolygon geometriát illessz be.',
   },
+  parkingRules: {
+    title: 'Parkolási szabályok',
+    description:
+      'A zónakód szabálya megelőzi a települését, az üres cella pedig nem ír elő semmit. Módosításhoz importáld újra a fájlt.',
+    everyZone: 'Minden zóna',
+    free: 'Ingyenes',
+    noLimit: 'Nincs időkorlát',
+    billing: 'Számlázási egység',
+    minimum: 'Legalább {{duration}}',
+    startDate: 'Hatálybalépés: {{date}}',
+  },
   swappedDays: {
     title: 'Áthelyezett napok',
     description:
