@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import * as Location from 'expo-location';
 import * as QuickActions from 'expo-quick-actions';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
 import { fetch } from 'expo/fetch';
 import { readExpoApplicationInfo } from './application/expo-application-info';
 import { createExpoAlertPlayer } from './audio/expo-alert-player';
@@ -72,7 +71,7 @@ export function createExpoPlatformServices(
     push: createExpoPushGateway(settings.eas?.projectId),
     screen: createExpoScreenController(reportError),
     secureStorage: createExpoSecureStorage(),
-    shortcuts: createExpoShortcutMenu(QuickActions, Platform.OS === 'android'),
+    shortcuts: createExpoShortcutMenu(QuickActions),
     sms: createExpoSmsGateway(directSms),
   };
 }

@@ -4,17 +4,14 @@ import { createExpoShortcutMenu } from './expo-shortcut-menu';
 
 function createMenu(initialId?: string) {
   let emitAction: (action: Action) => void = expect.unreachable;
-  const menu = createExpoShortcutMenu(
-    {
-      initial: initialId ? { id: initialId, title: '' } : undefined,
-      setItems: async () => undefined,
-      addListener(listener) {
-        emitAction = listener;
-        return { remove: () => undefined };
-      },
+  const menu = createExpoShortcutMenu({
+    initial: initialId ? { id: initialId, title: '' } : undefined,
+    setItems: async () => undefined,
+    addListener(listener) {
+      emitAction = listener;
+      return { remove: () => undefined };
     },
-    true,
-  );
+  });
   const selectedIds: string[] = [];
   return {
     selectedIds,

@@ -8,13 +8,13 @@ const IOS_ICONS: Record<ShortcutId, QuickActions.Action['icon']> = {
   parking: 'symbol:parkingsign',
   cards: 'symbol:barcode',
 };
-/** The app's own icon, a resource that prebuild generates. */
-const ANDROID_ICON = 'ic_launcher';
 
-/** The package's patch makes a launch by shortcut arrive as `initial` or as an event. */
+/**
+ * The menu of iOS, where the package's patch makes a launch by shortcut arrive as `initial`. Android
+ * has the static shortcuts of app.config.ts and does not link the package, which then does nothing.
+ */
 export function createExpoShortcutMenu(
   quickActions: Pick<typeof QuickActions, 'addListener' | 'initial' | 'setItems'>,
-  isAndroid: boolean,
 ): ShortcutMenu {
   const selections = createBufferedEmitter<ShortcutId>();
 
@@ -33,7 +33,7 @@ export function createExpoShortcutMenu(
         SHORTCUT_IDS.map((id) => ({
           id,
           title: titles[id],
-          icon: isAndroid ? ANDROID_ICON : IOS_ICONS[id],
+          icon: IOS_ICONS[id],
         })),
       ),
     addSelectionListener: selections.addListener,

@@ -13,7 +13,6 @@ export const SHORTCUT_IDS = Object.keys(SHORTCUT_PATHS) as ShortcutId[];
 
 /** The menu that a long press on the app's icon opens. */
 export interface ShortcutMenu {
-  /** On Android it requires an activity, so a headless start must not call it. */
   setTitles(titles: Record<ShortcutId, string>): Promise<void>;
   /** Also reports, once, the shortcut that launched the app. */
   addSelectionListener(listener: (shortcutId: ShortcutId) => void): Unsubscribe;
