@@ -29,6 +29,7 @@ module.exports = {
   forbidden: [
     ...createLayerRules('(?:apps/|packages/|(?=(?:tools|e2e|bench)/))', [
       'core',
+      'barcode-encoders',
       'design',
       'streets',
       'replica',

@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?react-native',
   '@shopify/flash-list',
-  'etiket',
   'flatbush',
   'flatqueue',
   'kdbush',

@@ -1,25 +1,25 @@
 import {
-  findBarcodeIssue,
-  getGs1Data,
-  type Barcode,
-  type BarcodeSymbology,
-} from '@guide/core/cards';
-import { encodeAztec } from 'etiket/aztec';
-import {
+  encodeAztec,
   encodeCodabar,
   encodeCode128,
   encodeCode39,
   encodeCode39Extended,
   encodeCode93Extended,
+  encodeDataMatrix,
   encodeEAN13,
   encodeEAN8,
   encodeGS1128,
   encodeITF,
+  encodePDF417,
   encodeUPCA,
   encodeUPCE,
-} from 'etiket/barcode';
-import { encodeDataMatrix } from 'etiket/datamatrix';
-import { encodePDF417 } from 'etiket/pdf417';
+} from '@guide/barcode-encoders';
+import {
+  findBarcodeIssue,
+  getGs1Data,
+  type Barcode,
+  type BarcodeSymbology,
+} from '@guide/core/cards';
 import { toQR } from 'toqr';
 import { traceLinearSymbol, traceMatrixSymbol, type EncodedBarcode } from './trace-symbol';
 
