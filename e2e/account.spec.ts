@@ -18,12 +18,12 @@ test('a member edits, exports and deletes their account', async ({ app, page, se
   await expectNoSeriousAxeViolations(page);
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Adataim exportálása' }).click();
+  await page.getByRole('button', { name: 'Adataim letöltése' }).click();
   expect(await text(await (await download).createReadStream())).toContain(member.user.email);
 
   await page.getByRole('button', { name: 'Fiók törlése' }).click();
   await page.getByRole('button', { name: 'Végleges törlés' }).click();
-  await expect(page.getByRole('button', { name: 'Bejelentkezés' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Belépés' })).toBeVisible();
   await expect(getAccount()).rejects.toThrow('401');
 });
 

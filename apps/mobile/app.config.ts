@@ -36,7 +36,7 @@ const TEXTS = {
   hu: {
     name: 'Traffi Kalauz',
     location:
-      'A helyzetedet ezen a telefonon használjuk az útfigyelmeztetésekhez, a közeli helyekhez és a parkolási zónához.',
+      'Így tudunk figyelmeztetni az úton, és megmutatni a közeli helyeket és a parkolási zónát. A helyzeted a telefonodon marad.',
     camera: 'A kamerával vonalkódot olvashatsz be, és lefotózhatod a kártyádat vagy az üzletedet.',
     photos: 'Fotót választhatsz a kártyádhoz vagy az üzletedhez.',
     motion:

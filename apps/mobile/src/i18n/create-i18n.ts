@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
+import { getHungarianNumberSuffix } from '@guide/core/format';
 import type { Language } from '@guide/core/text';
 import { createInstance, type i18n as I18n } from 'i18next';
 import * as en from './locales/en';
@@ -10,6 +11,11 @@ declare module 'i18next' {
     defaultNS: 'common';
     resources: typeof en;
   }
+}
+
+/** Hungarian inflects a number that names something: `3065-ös zóna`. Other codes are unchanged. */
+function formatNumberAdjective(code: string): string {
+  return /^\d{1,6}$/.test(code) ? `${code}-${getHungarianNumberSuffix(Number(code))}` : code;
 }
 
 export async function createI18n(language: Language): Promise<I18n> {
@@ -23,5 +29,6 @@ export async function createI18n(language: Language): Promise<I18n> {
     interpolation: { escapeValue: false },
     showSupportNotice: false,
   });
+  i18n.services.formatter?.add('numberAdjective', formatNumberAdjective);
   return i18n;
 }

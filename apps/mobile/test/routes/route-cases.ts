@@ -57,7 +57,7 @@ export function createRouteCases({
         },
       ],
     ],
-    '/discover': [['1 offer']],
+    '/discover': [['1 promotion']],
     '/drive': [['End drive mode']],
     '/end-drive': [['Drive mode has ended']],
     '/help': [['Send feedback']],

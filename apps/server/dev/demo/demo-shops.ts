@@ -64,7 +64,7 @@ const DEMO_SHOPS = [
       },
       {
         title: 'Második ing féláron',
-        description: 'Az olcsóbb darab árából.',
+        description: 'A kedvezmény az olcsóbb darabra jár.',
         category: 'fashion',
       },
     ],
@@ -108,7 +108,7 @@ const DEMO_SHOPS = [
     offers: [
       {
         title: 'Bakancscsere',
-        description: 'Hozd be a régit, és olcsóbb az új.',
+        description: 'Hozd be a régit, és olcsóbban adjuk az újat.',
         category: 'sport',
         discountPercent: 20,
       },

@@ -27,7 +27,7 @@ function createDecisionPush(decision: CardRequestDecision): Pick<PushContent, 'p
     texts: {
       hu: {
         title: 'Postáztuk a kedvezménykártyádat',
-        body: 'A kártyáid között már most használhatod.',
+        body: 'A tárcádból már most használhatod.',
       },
       en: {
         title: 'Your discount card is in the post',

@@ -23,7 +23,7 @@ function createTexts(plannedEndAt: string): PushContent['texts'] {
     },
     hu: {
       title: 'Leállítottad a parkolást?',
-      body: `${time}-ig tervezted, és nem tudunk róla, hogy elment volna a STOP.`,
+      body: `${time}-ig terveztél parkolni, és nem tudunk róla, hogy elment volna a STOP.`,
     },
   };
 }

@@ -7,12 +7,12 @@ const TITLES = {
   hu: {
     approved: 'Jóváhagytuk a beküldésedet',
     rejected: 'Elutasítottuk a beküldésedet',
-    removed: 'Eltávolítottuk a bejegyzésedet',
+    removed: 'Eltávolítottuk a beküldésedet',
   },
   en: {
     approved: 'Your submission was approved',
     rejected: 'Your submission was rejected',
-    removed: 'Your entry was removed',
+    removed: 'Your submission was removed',
   },
 };
 

@@ -7,8 +7,7 @@ export const errors = {
 
 export const problems: Record<ProblemCode, string> = {
   'account-suspended': 'Your account is suspended.',
-  'advertising-not-allowed':
-    'By law, a tobacco shop cannot have pictures, discounts or promotions.',
+  'advertising-not-allowed': 'By law, a tobacco shop cannot have photos, discounts or promotions.',
   'already-decided': 'A moderator has already decided on this, so it can no longer be changed.',
   'already-ended': 'Its end has passed. Choose a later date.',
   'already-owner': 'You already manage this shop.',

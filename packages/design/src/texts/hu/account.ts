@@ -2,10 +2,10 @@ import type * as en from '../en/account';
 
 export const profile: typeof en.profile = {
   title: 'Profil',
-  displayName: 'Megjelenített név',
+  displayName: 'Becenév',
   displayNameHint: 'Csak a moderátorok látják.',
-  signOut: 'Kijelentkezés',
-  exportData: 'Adataim exportálása',
+  signOut: 'Kilépés a fiókból',
+  exportData: 'Adataim letöltése',
 };
 
 export const signIn: typeof en.signIn = {

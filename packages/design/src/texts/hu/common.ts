@@ -13,7 +13,7 @@ export const actions: typeof en.actions = {
   edit: 'Szerkesztés',
   retry: 'Újrapróbálom',
   save: 'Mentés',
-  signIn: 'Bejelentkezés',
+  signIn: 'Belépés',
 };
 
 export const discard: typeof en.discard = {

@@ -14,24 +14,24 @@ export const roadEventLabels: typeof en.roadEventLabels = {
 export const roadEventFields: typeof en.roadEventFields = {
   type: 'Az esemény típusa',
   subtype: 'Milyen veszély?',
-  direction: 'Érintett forgalom',
+  direction: 'Érintett irány',
   speedLimit: 'Sebességhatár',
   source: 'Hivatalos forrás',
   extent: 'Érintett szakasz',
   precision: 'Helyszín',
   approximate: 'Hozzávetőleges',
   closedUntil: 'A lezárás vége',
-  expiry: 'Eddig látható',
+  expiry: 'Lejárat',
   confirmations: 'Megerősítések',
   goneVotes: '„Már nincs” szavazatok',
 };
 
 export const roadEventReport: typeof en.roadEventReport = {
   unknownLimit: 'Nem tudom',
-  isFixedHint: 'Moderátori jóváhagyás után a térképen marad.',
+  isFixedHint: 'Ha egy moderátor jóváhagyja, a térképen marad.',
   submit: 'Jelzés küldése',
   superCameraHint: 'VÉDA-kapu, amely az övet és a sávhasználatot is figyeli.',
-  otherSubtype: 'Valami más',
+  otherSubtype: 'Egyéb',
   noRoad: 'Az irány megadásához tedd a jelölőt egy útra.',
   end: {
     required: {
@@ -44,7 +44,7 @@ export const roadEventReport: typeof en.roadEventReport = {
     },
   },
   sent: 'Köszönjük a jelzést!',
-  provisional: 'Köszönjük! Akkor marad fenn tovább, ha más is megerősíti.',
+  provisional: 'Köszönjük! Akkor marad fent tovább, ha más is megerősíti.',
   lostReach: 'Moderátorra vár, mert több jelzésedet is el kellett távolítani.',
   chainedReport: 'Moderátorra vár, mert az itteni másik lezárásodat senki sem erősítette meg.',
   manyClosures: 'Moderátorra vár, mert egy nap alatt sok lezárást jeleztél.',

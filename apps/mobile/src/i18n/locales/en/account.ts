@@ -17,7 +17,7 @@ export const account = {
   terms: shared.navigation.terms,
   privacy: 'Privacy notice',
   exportData: shared.profile.exportData,
-  sampleData: 'This build contains fictional sample data.',
+  sampleData: 'This version contains fictional sample data.',
   signIn: {
     ...shared.signIn,
     title: shared.actions.signIn,

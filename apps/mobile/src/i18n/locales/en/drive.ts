@@ -10,7 +10,7 @@ export const drive = {
   unnamedRoad: shared.roadEventLabels.unnamedRoad,
   builtUpArea: 'Built-up area',
   voiceOff: 'Voice off',
-  dataAge: 'Data: {{age}}',
+  dataAge: 'Updated {{age}}',
   searchingForGps: 'Searching for GPS',
   followingAlert: 'Then',
   nearSettlement: 'Near {{settlement}}',
@@ -38,7 +38,7 @@ export const drive = {
       'The tone still plays. When you have stopped, check the text-to-speech settings or restart the phone.',
   },
   noStreetData: 'The street data cannot be read here, so alerts are less precise.',
-  startFailed: 'Drive mode could not start. Check that location services are on.',
+  startFailed: 'Drive mode could not start. Check that Location is on.',
   location: {
     title: 'Alerts need your precise location',
     message: 'It lets the app warn you before you reach a camera, and it stays on this phone.',

@@ -109,7 +109,7 @@ export const help = {
       'GPS stopped for {{gapSeconds}} s. Unless you were in a tunnel or garage, lift the app’s battery restrictions.',
     streetsUnreadable:
       'The streets cannot be read, so alerts are less precise. Free some storage and restart the app.',
-    sampleData: 'This version holds invented sample data. Install the app from the store.',
+    sampleData: 'This version contains fictional sample data. Install the app from the store.',
     eventsOutdated:
       'No fresh reports are arriving. Check your connection. Fixed cameras alert without one too.',
     updateRequired: 'This version does not receive every event. Update the app.',

@@ -76,7 +76,7 @@ export const parking = {
   tariff: {
     title: 'Zone rules',
     perHour: shared.labels.perHour,
-    maximum: 'Maximum stay',
+    maximum: 'Time limit',
     unknown: 'Unknown',
     dataDate: 'Date of the data',
     sample: 'Sample, fictional number',
@@ -106,9 +106,9 @@ export const parking = {
     notificationsTitle: 'Notifications are off',
     notificationsMessage: 'You get no reminder before your parking ends.',
     alarmsTitle: 'Reminders can be late',
-    alarmsDenied: 'Allow “Alarms and reminders”, or Android can delay them by up to an hour.',
+    alarmsDenied: 'Allow “Alarms & reminders”, or Android can delay them by up to an hour.',
     alarmsUnknown:
-      'Check that “Alarms and reminders” is allowed, or Android can delay them by up to an hour.',
+      'Check that “Alarms & reminders” is allowed, or Android can delay them by up to an hour.',
   },
   status: {
     sending: 'Start SMS not confirmed',

@@ -3,8 +3,8 @@ import * as shared from '@guide/design/texts/en';
 export const promotions = {
   title: shared.placeLabels.promotions,
   categories: shared.promotionCategories,
-  offerCount_one: '{{count}} offer',
-  offerCount_other: '{{count}} offers',
+  offerCount_one: '{{count}} promotion',
+  offerCount_other: '{{count}} promotions',
   search: 'Search promotions and shops',
   filters: { preferred: 'For you', all: 'All' },
   validTo: 'Until {{date}}',
@@ -17,6 +17,6 @@ export const promotions = {
   showAll: 'Show all categories',
   empty: {
     title: 'No promotions right now',
-    message: 'Offers appear here as soon as shops publish them.',
+    message: 'Promotions appear here as soon as shops publish them.',
   },
 };

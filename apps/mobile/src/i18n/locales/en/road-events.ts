@@ -22,8 +22,8 @@ export const roadEvents = {
     type: shared.roadEventFields.type,
     isFixed: shared.submissionTypes.fixedCamera,
     note: shared.fields.optionalNote,
-    publicNoteHint: 'Everyone can read it.',
-    privateNoteHint: 'Only moderators can read it.',
+    publicNoteHint: 'Everyone can see it.',
+    privateNoteHint: 'Only moderators can see it.',
     missing: {
       type: 'Choose what you saw.',
       position: 'Move the pin to where it is.',

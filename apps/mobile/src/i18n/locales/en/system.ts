@@ -3,7 +3,7 @@ import * as shared from '@guide/design/texts/en';
 export const system = {
   channels: {
     parking: 'Parking reminders',
-    parkingStatus: 'Running parking',
+    parkingStatus: 'Active parking',
     road: 'Road alerts',
     driveStatus: 'Drive mode status',
     promotion: shared.placeLabels.promotions,

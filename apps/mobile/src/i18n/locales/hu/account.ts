@@ -2,7 +2,8 @@ import * as shared from '@guide/design/texts/hu';
 import type { account as en } from '../en/account';
 
 export const account: typeof en = {
-  guestIntroduction: 'Fiókkal te is küldhetsz útinfót, és a kártyáid új telefonon is meglesznek.',
+  guestIntroduction:
+    'Ha belépsz, te is küldhetsz jelzést, és a kártyáid új telefonon is meglesznek.',
   sections: { driving: 'Autózás', community: 'Közösség', data: 'Adatok és adatvédelem' },
   vehicles: 'Járművek',
   parkingHistory: 'Parkolási előzmények',
@@ -10,22 +11,22 @@ export const account: typeof en = {
   profile: shared.profile.title,
   displayName: shared.profile.displayName,
   displayNameHint: shared.profile.displayNameHint,
-  addDisplayName: 'Add meg a neved',
+  addDisplayName: 'Adj meg egy becenevet',
   suspended: 'A fiókodat felfüggesztettük',
   suspendedHint: 'Amíg a felfüggesztés tart, nem küldhetsz be semmit.\nIndoklás: {{reason}}',
   language: { title: 'Nyelv', device: 'Rendszer' },
   terms: shared.navigation.terms,
   privacy: 'Adatkezelési tájékoztató',
   exportData: shared.profile.exportData,
-  sampleData: 'Ez a változat kitalált mintaadatokat tartalmaz.',
+  sampleData: 'Ez a verzió kitalált mintaadatokat tartalmaz.',
   signIn: {
     ...shared.signIn,
     title: shared.actions.signIn,
-    required: 'A folytatáshoz jelentkezz be',
+    required: 'A folytatáshoz lépj be',
     introduction: 'E-mailben küldünk egy belépési kódot. Ha még nincs fiókod, most létrehozzuk.',
-    expired: 'A bejelentkezésed lejárt. Jelentkezz be újra, hogy lásd a kártyáidat.',
+    expired: 'Lejárt a belépésed. Lépj be újra, hogy lásd a kártyáidat.',
     invalidEmail: 'Így add meg: nev@example.com.',
-    consent: 'A bejelentkezéssel elfogadod a felhasználási feltételeket.',
+    consent: 'A belépéssel elfogadod a felhasználási feltételeket.',
     codeSent: 'Elküldtük a kódot erre a címre:',
     codeHint: 'A kód 10 percig érvényes.',
     codeResent: 'Elküldtük az új kódot.',
@@ -33,17 +34,16 @@ export const account: typeof en = {
   },
   signOut: {
     action: shared.profile.signOut,
-    question: 'Kijelentkezel?',
-    consequence:
-      'A kártyáid a következő bejelentkezésig nem látszanak. A futó parkolás folytatódik.',
+    question: 'Kilépsz a fiókodból?',
+    consequence: 'A kártyáid a következő belépésig nem látszanak. A futó parkolás folytatódik.',
     unsent_one:
-      '{{count}} módosítást még nem küldtünk el (például kártyát, bejelentést vagy értesítési beállítást). Ha most kijelentkezel, csak akkor küldjük el, amikor újra belépsz ezen a telefonon.',
+      '{{count}} módosítást még nem küldtünk el (például kártyát, jelzést vagy értesítési beállítást). Ha most kilépsz, csak akkor küldjük el, amikor újra belépsz ezen a telefonon.',
     unsent_other:
-      '{{count}} módosítást még nem küldtünk el (például kártyát, bejelentést vagy értesítési beállítást). Ha most kijelentkezel, csak akkor küldjük el, amikor újra belépsz ezen a telefonon.',
+      '{{count}} módosítást még nem küldtünk el (például kártyát, jelzést vagy értesítési beállítást). Ha most kilépsz, csak akkor küldjük el, amikor újra belépsz ezen a telefonon.',
   },
   deletion: {
     ...shared.deletion,
     consequence:
-      'A kártyáid, járműveid, parkolási előzményeid és beállításaid végleg törlődnek. A bejelentéseid név nélkül megmaradnak. Ha megtartanád az adataidat, előbb exportáld őket.',
+      'A kártyáid, járműveid, parkolási előzményeid és beállításaid végleg törlődnek. A jelzéseid név nélkül megmaradnak. Ha megtartanád az adataidat, előbb töltsd le őket.',
   },
 };

@@ -3,12 +3,12 @@ import type { business as en } from '../en/business';
 
 export const business: typeof en = {
   title: 'Vállalkozásom',
-  signIn: 'Tagként felveheted az üzletedet, és kezelheted az adatait és az akcióit.',
+  signIn: 'Belépés után felveheted az üzletedet, és kezelheted az adatait és az akcióit.',
   sections: {
     shops: shared.placeLabels.shops,
     unpublished: 'Nem nyilvános',
     formerShops: 'Korábbi üzleteid',
-    anotherShop: 'További üzlet',
+    anotherShop: 'Van másik üzleted is?',
   },
   empty: {
     title: 'Tedd fel az üzletedet a térképre',
@@ -31,7 +31,8 @@ export const business: typeof en = {
   listing: {
     create: 'Új üzlet felvétele',
     createTitle: shared.submissionTypes.listing,
-    createHint: 'Csak a név és a cím kötelező. Az üzlet moderátori jóváhagyás után jelenik meg.',
+    createHint:
+      'Csak a név és a cím kötelező. Az üzlet akkor jelenik meg, ha egy moderátor jóváhagyja.',
     previewTitle: 'Így látják majd a vásárlók',
     editTitle: 'Adatok szerkesztése',
     editHint:
@@ -46,14 +47,14 @@ export const business: typeof en = {
   },
   hours: {
     title: shared.fields.hours,
-    editDays: 'Megadás naponként',
+    editDays: 'Naponként adom meg',
     dayHint: 'A módosításhoz koppints egy napra.',
-    editText: 'Megadás szöveggel',
+    editText: 'Szöveggel írom le',
     clear: 'Összes törlése',
     cleared: 'Nyitvatartás törölve.',
-    text: 'Nyitvatartás a saját szavaiddal',
+    text: 'Mikor vagytok nyitva?',
     textHint:
-      'Szezonális vagy változó nyitvatartáshoz. Szabad szöveggel az üzlet nem jelenik meg a most nyitva tartók között.',
+      'Szezonális vagy változó nyitvatartáshoz. Így az üzlet nem kerül be a „Most nyitva” listába.',
     days: 'Napok',
     publicHolidays: 'Ünnepnapok',
     unknown: 'Nincs megadva',
@@ -87,9 +88,9 @@ export const business: typeof en = {
   claim: {
     find: 'Üzletem megkeresése',
     notListed: 'Ha az üzleted még nincs fent, vedd fel.',
-    prompt: 'A te vállalkozásod?',
+    prompt: 'Tiéd ez az üzlet?',
     title: 'Üzlet átvétele',
-    evidenceTitle: 'Jogosultság igazolása',
+    evidenceTitle: 'Igazold, hogy a tiéd',
     introduction: 'Miután egy moderátor ellenőrizte, hogy a tiéd, szerkesztheted az adatlapot.',
     hasOwner: 'Ezt az adatlapot már kezeli valaki. Ha jóváhagyjuk a kérésed, te veszed át.',
     evidence: 'Hogyan ellenőrizhetjük, hogy a tiéd?',
@@ -101,7 +102,7 @@ export const business: typeof en = {
     create: 'Új akció',
     empty:
       'Most nem fut akció. Az akció megjelenik a listában és az oldaladon, a kategória követői pedig értesítést kapnak róla.',
-    headline: 'Megnevezés',
+    headline: 'Az akció neve',
     headlineHint: 'Ezt látják a vásárlók az értesítésben.',
     categoryHint: 'Csak a kategória követői kapnak értesítést.',
     categoryRequired: 'Válassz kategóriát.',
@@ -113,6 +114,6 @@ export const business: typeof en = {
     noRecipients: 'Értesítést senki sem kapott róla. A listában és az oldaladon látható.',
     end: 'Akció lezárása',
     endQuestion: 'Lezárod most az akciót?',
-    endMessage: 'Eltűnik az akciók közül és az oldaladról: „{{title}}”.',
+    endMessage: 'Az akció („{{title}}”) eltűnik a listából és az oldaladról.',
   },
 };

@@ -22,7 +22,7 @@ export const club: typeof en = {
   },
   form: {
     title: 'Kártyaigénylés',
-    signIn: 'Tagként postán kérheted a kártyát.',
+    signIn: 'Belépés után igényelheted a kártyát, és postán elküldjük.',
     name: 'Teljes név',
     address: shared.fields.postalAddress,
     addressHint: 'Add meg az irányítószámot, a települést, az utcát és a házszámot.',
@@ -33,11 +33,11 @@ export const club: typeof en = {
   statuses: {
     queued: {
       title: 'Küldésre vár',
-      message: 'Elmentettük a telefonodra. Elküldjük, amint elérhető a szerver.',
+      message: 'Elmentettük a telefonodra. Elküldjük, amint lesz kapcsolat.',
     },
     cancelling: {
       title: 'Visszavonásra vár',
-      message: 'Visszavonjuk az igénylést, amint elérhető a szerver.',
+      message: 'Visszavonjuk az igénylést, amint lesz kapcsolat.',
     },
     requested: {
       title: 'Megkaptuk az igénylésedet',
@@ -52,7 +52,7 @@ export const club: typeof en = {
     keep: 'Megtartom',
   },
   rejections: {
-    content: 'Nem mentettük: {{address}}',
+    content: 'Nem sikerült elmenteni: {{address}}',
     cancellation: 'Az igénylést nem sikerült visszavonni',
   },
   history: { title: 'Korábbi igénylések', sent: 'Postázva', rejected: shared.statuses.rejected },

@@ -29,7 +29,7 @@ export const common: typeof en = {
   errors: {
     ...shared.errors,
     responseSchema:
-      'Az alkalmazás nem tudta értelmezni a szerver válaszát. Frissítsd, és próbáld újra.',
+      'Nem sikerült betölteni az adatokat. Frissítsd az alkalmazást, és próbáld újra.',
     storageFull: 'Megtelt a telefon tárhelye. Szabadíts fel helyet, és próbáld újra.',
     screen: 'Ezt a képernyőt nem sikerült megjeleníteni. A kártyáid és a parkolásod megmaradtak.',
   },
@@ -37,7 +37,7 @@ export const common: typeof en = {
     required: 'Töltsd ki ezt a mezőt.',
     tooShort: 'Ez túl rövid.',
     tooLong: shared.labels.tooLong,
-    invalid: 'Ellenőrizd ezt az értéket.',
+    invalid: 'Ellenőrizd, jól írtad-e be.',
   },
   discard: {
     ...shared.discard,
@@ -56,16 +56,20 @@ export const common: typeof en = {
     invalidTime: '00:00 és 23:59 közötti időt adj meg.',
     tooEarly: 'Ennél későbbi időpontot válassz: {{limit}}.',
   },
-  photo: { take: 'Fotózás', choose: 'Galéria', denied: 'Az alkalmazásnak nincs ehhez engedélye.' },
+  photo: {
+    take: 'Fotózás',
+    choose: 'Galéria',
+    denied: 'Ezt előbb engedélyezd a telefon beállításaiban.',
+  },
   map: {
     attribution: shared.labels.attribution,
     unavailable: 'A térkép nem érhető el.',
     pickerHint: 'Húzd a térképet, vagy koppints a helyszínre.',
-    useMyPosition: 'Jelenlegi helyzetem használata',
+    useMyPosition: 'Ahol most vagyok',
   },
   notFound: {
     title: 'Nem található',
-    message: 'Ez a hivatkozás nem vezet sehová',
+    message: 'Ez a link hibás vagy elavult',
     openMap: shared.navigation.openMap,
   },
 };

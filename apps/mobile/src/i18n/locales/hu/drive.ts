@@ -4,14 +4,14 @@ import type { drive as en } from '../en/drive';
 export const drive: typeof en = {
   title: 'Vezetési mód',
   map: 'Az előtted lévő út',
-  stop: 'Vezetési mód befejezése',
-  minimize: 'Vissza a térképre, a figyelmeztetés bekapcsolva marad',
+  stop: 'Vezetési mód kikapcsolása',
+  minimize: 'Vissza a térképre, a vezetési mód bekapcsolva marad',
   speed: 'Sebesség',
   nextAlert: 'Következő figyelmeztetés',
   unnamedRoad: shared.roadEventLabels.unnamedRoad,
   builtUpArea: 'Lakott terület',
   voiceOff: 'Némítva',
-  dataAge: 'Útinfó: {{age}}',
+  dataAge: 'Frissítve: {{age}}',
   searchingForGps: 'GPS-jel keresése',
   followingAlert: 'Utána',
   nearSettlement: '{{settlement}} térsége',
@@ -24,9 +24,9 @@ export const drive: typeof en = {
     title: 'A figyelmeztetések szünetelnek',
     message: 'Nincs GPS-jel. Amint visszatér, újra figyelmeztetünk.',
     unknownCause:
-      'Nincs GPS-jel, leállt az alkalmazás, vagy már nem fér hozzá a helyzetedhez. Koppints, és kiderül.',
+      'Nincs GPS-jel, leállt az alkalmazás, vagy már nem fér hozzá a helyzetedhez. Koppints, és nézd meg, mi történt.',
     denied: 'Az alkalmazás már nem fér hozzá a pontos helyzetedhez. Koppints, és engedélyezd újra.',
-    disabled: 'Ki van kapcsolva a helymeghatározás. Koppints a bekapcsolásához.',
+    disabled: 'Ki van kapcsolva a helymeghatározás. Koppints, és kapcsold be.',
   },
   timeout: {
     title: 'A vezetési mód kikapcsolt',
@@ -39,10 +39,10 @@ export const drive: typeof en = {
     message:
       'A jelzőhang továbbra is szól. Ha megálltál, nézd meg a szövegfelolvasó beállításait, vagy indítsd újra a telefont.',
   },
-  noStreetData: 'Az utcaadatok itt nem olvashatók, ezért a figyelmeztetések pontatlanabbak.',
+  noStreetData: 'Itt nem sikerült betölteni a térképet, ezért a figyelmeztetések pontatlanabbak.',
   startFailed: 'A vezetési mód nem indult el. Ellenőrizd, be van-e kapcsolva a helymeghatározás.',
   location: {
-    title: 'Pontos helyadatok szükségesek',
+    title: 'Engedélyezd a pontos helyhozzáférést',
     message: 'Így tudunk szólni, mielőtt traffipaxhoz érsz. A helyzeted a telefonodon marad.',
   },
   locationDisabled: {
@@ -81,38 +81,38 @@ export const drive: typeof en = {
     summary: 'Hang, megjegyzett útvonalak, éjszakai mód',
     isVoiceEnabled: {
       title: 'Hangos figyelmeztetés',
-      hint: 'Az aktuális hangkimeneten szól, autós kihangosítón is.',
+      hint: 'Ott szól, ahol a zene: a telefonon vagy az autó hangszóróin.',
     },
     isBuiltUpModeEnabled: {
       title: 'Lakott terület felismerése',
-      hint: 'Településen csak 100 méterről figyelmeztet, ha betartod a sebességhatárt.',
+      hint: 'Ha betartod a sebességhatárt, lakott területen csak 100 méterrel előbb szól.',
     },
     isOverspeedWarningEnabled: {
-      title: 'Gyorshajtásjelzés',
+      title: 'Figyelmeztetés gyorshajtásra',
       hint: 'Egyszer szól, ha néhány másodpercig a sebességhatár felett haladsz.',
     },
     isTurnLearningEnabled: {
       title: 'Útvonalaim megjegyzése',
-      hint: 'Arra is figyel, amerre kanyarodni szoktál, és előre szól, ha lezárás, baleset vagy dugó van a szokásos útvonaladon. Az útvonalaid titkosítva, csak ezen a telefonon maradnak.',
+      hint: 'Arra is figyel, amerre kanyarodni szoktál, és előre szól, ha lezárás, baleset vagy torlódás van a szokásos útvonaladon. Az útvonalaidat csak ezen a telefonon tároljuk, titkosítva.',
     },
     erase: {
       action: 'Útvonalak törlése',
       title: 'Törlöd a megjegyzett útvonalakat?',
       message:
-        'Amíg az app újra meg nem tanulja őket, csak az egyenesen előtted lévő utat figyeli.',
+        'Amíg az alkalmazás újra meg nem tanulja őket, csak az egyenesen előtted lévő utat figyeli.',
       confirm: 'Törlés',
       done: 'Az útvonalakat töröltük',
     },
     nightMode: 'Éjszakai mód',
-    nightModes: { auto: 'Automata', on: 'Be', off: 'Ki' },
+    nightModes: { auto: 'Automatikus', on: 'Be', off: 'Ki' },
     soundTest: 'Hangpróba',
     soundTestResults: {
-      spoken: 'Nem hallottad? Növeld a médiahangerőt, és állítsd az autórádiót Bluetoothra.',
+      spoken: 'Nem hallottad? Növeld a médiahangerőt, és állítsd az autórádiót Bluetooth-ra.',
       tone: 'Csak a jelzőhang szólt. Fejezd be a hívást, és próbáld újra.',
       speechFailed: 'Csak a jelzőhang szólt. Ellenőrizd, van-e telepítve magyar beszédhang.',
       suppressed:
-        'Egy hívás vagy másik alkalmazás foglalja a hangot. Rezgést és értesítést így is kapsz.',
-      failed: 'A hangot nem sikerült lejátszani. Rezgést és értesítést így is kapsz.',
+        'Hívás vagy egy másik alkalmazás miatt most nincs hang. A telefon így is rezeg és értesít.',
+      failed: 'A hangot nem sikerült lejátszani. A telefon így is rezeg és értesít.',
     },
   },
 };

@@ -13,7 +13,7 @@ export const help: typeof en = {
     offline: {
       question: 'Mi működik internet nélkül?',
       answer:
-        'A telepített traffipaxok jelzése, a keresés, a parkolás és a kártyáid. A friss jelzésekhez internet kell.',
+        'A keresés, a parkolás és a kártyáid, és a telepített traffipaxok előtt is szólunk. A friss jelzésekhez internet kell.',
     },
     parking: {
       question: 'Honnan tudom, hogy elindult a parkolás?',
@@ -90,11 +90,11 @@ export const help: typeof en = {
   },
   findings: {
     passed: 'Rendben.',
-    unreadable: 'A telefon nem válaszolt. Ha ez így marad, indítsd újra.',
+    unreadable: 'Ezt most nem sikerült ellenőrizni. Ha később sem megy, indítsd újra a telefont.',
     locationDisabled: 'Ki van kapcsolva a helymeghatározás. Kapcsold be.',
     locationDenied: 'Engedélyezd az alkalmazásnak a pontos helyhozzáférést.',
     locationApproximate:
-      'Az alkalmazás csak a hozzávetőleges helyzetedet kapja meg. Kapcsold be a pontos helyet.',
+      'Az alkalmazás csak nagyjából tudja, hol vagy. Engedélyezd a pontos helyhozzáférést.',
     gpsPrecise: 'Pontosság: {{meters}} m.',
     gpsCoarse: 'A pontosság most csak {{meters}} m. Nézd meg újra a szabad ég alatt.',
     gpsMissing: 'Még nincs jel. Nézd meg újra a szabad ég alatt, bekapcsolt helyhozzáféréssel.',
@@ -102,36 +102,37 @@ export const help: typeof en = {
     voiceMissing:
       'Nincs magyar beszédhang a telefonon. Tölts le egyet a szövegfelolvasó beállításaiban.',
     typesMuted:
-      'Néhány közúti eseményt kikapcsoltál. Kapcsold vissza, amelyikről hallani szeretnél.',
+      'Néhány típust kikapcsoltál. Kapcsold vissza azokat, amelyekre figyelmeztetést kérsz.',
     powerSaver: 'Lezárt képernyőnél leállíthatja a GPS-t. Az út idejére kapcsold ki.',
     batteryOptimized:
-      'A telefon útközben leállíthatja az alkalmazást. Kapcsold ki nála az akkumulátoroptimalizálást.',
+      'A telefon útközben leállíthatja az alkalmazást. Vedd ki az akkumulátoroptimalizálás alól.',
     backgroundUntested:
       'Vezess pár percet vezetési módban, lezárt képernyővel, aztán nézz vissza ide.',
     backgroundSteady:
       'Mért idő: {{duration}}. A GPS legfeljebb {{gapSeconds}} másodpercre maradt ki.',
     backgroundGap:
-      'A GPS {{gapSeconds}} másodpercre kimaradt. Ha nem alagútban vagy garázsban jártál, oldd fel az alkalmazás akkumulátorkorlátozását.',
+      'A GPS {{gapSeconds}} másodpercre kimaradt. Ha nem alagútban vagy garázsban jártál, vedd ki az alkalmazást az akkumulátoroptimalizálás alól.',
     streetsUnreadable:
-      'Az utcaadatok nem olvashatók, ezért a figyelmeztetések pontatlanabbak. Szabadíts fel tárhelyet, és indítsd újra az alkalmazást.',
+      'Nem sikerült betölteni a térképet, ezért a figyelmeztetések pontatlanabbak. Szabadíts fel tárhelyet, és indítsd újra az alkalmazást.',
     sampleData:
-      'Ez a változat kitalált mintaadatokat tartalmaz. Telepítsd az alkalmazást az áruházból.',
+      'Ez a verzió kitalált mintaadatokat tartalmaz. Telepítsd az alkalmazást az áruházból.',
     eventsOutdated:
       'Nem érkeznek friss jelzések. Ellenőrizd az internetkapcsolatot. A telepített traffipaxok előtt így is szólunk.',
     updateRequired: 'Ez a verzió már nem kap meg minden eseményt. Frissítsd az alkalmazást.',
     notificationsUndetermined: 'Engedélyezd az értesítéseket.',
     notificationsDenied: 'Engedélyezd az értesítéseket az alkalmazás beállításaiban.',
-    remindersMuted: 'A parkolási emlékeztetők rejtettek vagy némák. Kapcsold be őket hanggal.',
+    remindersMuted:
+      'A parkolási emlékeztetők le vannak tiltva vagy némítva. Kapcsold be őket, hanggal együtt.',
     bannersMuted:
       'A navigáció fölött nem jelenik meg a figyelmeztetés, és arról sem értesülsz, ha szünetel. Kapcsold be az alkalmazás értesítéseit.',
     doNotDisturb:
       'Be van kapcsolva, és elnémíthatja az emlékeztetőket. Kapcsold ki, vagy vedd fel az alkalmazást a kivételek közé.',
     focusUnknown:
-      'A Fókusz módot az alkalmazás nem látja. Engedélyezd az időérzékeny értesítéseit.',
+      'A Fókusz módot nem tudjuk ellenőrizni. Engedélyezd az alkalmazás időérzékeny értesítéseit.',
     alarmsDenied:
       'Engedélyezd az alkalmazásnak az „Ébresztések és emlékeztetők” használatát, különben az emlékeztető késhet.',
     alarmsUnknown:
-      'Ezt a beállítást az alkalmazás nem látja. Nézd meg, be van-e kapcsolva az „Ébresztések és emlékeztetők”.',
+      'Ezt nem tudjuk ellenőrizni. Nézd meg, be van-e kapcsolva az „Ébresztések és emlékeztetők”.',
     clockWrong:
       'Nem jár pontosan, így a parkolási idők is elcsúsznak. Kapcsold be az automatikus dátumot és időt.',
     smsUnavailable:
@@ -139,6 +140,7 @@ export const help: typeof en = {
     navigatorMissing:
       'Nincs a telefonon. Az útvonaltervezéshez telepítsd a Waze-t vagy a Google Térképet.',
     cameraBlocked: 'A kártyák beolvasásához engedélyezd a kamerát.',
-    storageLow: 'Majdnem megtelt a telefon, ezért a mentés meghiúsulhat. Szabadíts fel tárhelyet.',
+    storageLow:
+      'Majdnem megtelt a telefon, ezért lehet, hogy nem tudunk menteni. Szabadíts fel tárhelyet.',
   },
 };

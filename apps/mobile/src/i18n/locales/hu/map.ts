@@ -10,8 +10,8 @@ export const map: typeof en = {
   park: 'Parkolok',
   details: 'Részletek',
   driveMode: 'Vezetési mód',
-  resumeDrive: 'Vezetés aktív',
-  centerOnUser: 'Jelenlegi helyzetem mutatása',
+  resumeDrive: 'Vezetés folytatása',
+  centerOnUser: 'Mutasd, hol vagyok',
   showList: 'Lista',
   placesHere: 'Helyek ezen a ponton',
   sampleData: shared.labels.sampleData,
@@ -19,13 +19,13 @@ export const map: typeof en = {
   update: {
     required: 'Frissítsd az alkalmazást',
     requiredHint:
-      'Ez a verzió már nem küld és nem fogad bejelentéseket és módosításokat. A kártyáid, a parkolás és a tárolt figyelmeztetések továbbra is működnek.',
-    skippedRecords: 'Frissítsd az appot, hogy mindent láss',
+      'Ez a verzió már nem küld és nem fogad jelzéseket és módosításokat. A kártyáid és a parkolás továbbra is működnek, és a már letöltött eseményekre is figyelmeztetünk.',
+    skippedRecords: 'Frissíts, hogy mindent láss',
     action: 'Frissítés',
   },
   layers: {
-    roadEvents: 'Útinfó',
-    atm: 'ATM',
+    roadEvents: 'Közúti esemény',
+    atm: 'Bankautomata',
     tobacco: 'Dohánybolt',
     pharmacy: 'Gyógyszertár',
     police: 'Rendőrség',
@@ -37,12 +37,12 @@ export const map: typeof en = {
   },
   location: {
     undetermined:
-      'A traffipaxjelzéshez és a parkolási zóna felismeréséhez kell a helyzeted. Ez az adat a telefonodon marad.',
+      'Így tudunk szólni a traffipaxok előtt, és felismerni a parkolási zónát. A helyzeted a telefonodon marad.',
     disabled:
-      'A telefonodon ki van kapcsolva a helymeghatározás, ezért a traffipaxjelzés és a zónafelismerés nem működik.',
+      'Helymeghatározás nélkül nem tudunk szólni a traffipaxok előtt, és a parkolási zónát sem ismerjük fel.',
     denied:
-      'A helyhozzáférés ki van kapcsolva, ezért a traffipaxjelzés és a zónafelismerés nem működik.',
+      'Helyhozzáférés nélkül nem tudunk szólni a traffipaxok előtt, és a parkolási zónát sem ismerjük fel.',
     approximate:
-      'A helyzeted csak hozzávetőleges, ezért a traffipaxjelzés és a zónafelismerés nem működik. Kapcsold be a pontos helymeghatározást.',
+      'Engedélyezd a pontos helyhozzáférést, különben nem tudunk szólni a traffipaxok előtt, és a parkolási zónát sem ismerjük fel.',
   },
 };

@@ -3,12 +3,12 @@ import type { notifications as en } from '../en/notifications';
 export const notifications: typeof en = {
   title: 'Értesítési beállítások',
   denied: {
-    title: 'Az értesítések le vannak tiltva',
+    title: 'Az értesítések ki vannak kapcsolva',
     message:
       'Amit itt beállítasz, megmarad, de értesítést csak akkor kapsz, ha a telefon beállításaiban engedélyezed.',
   },
   undetermined: {
-    message: 'Az értesítések megjelenítéséhez az engedélyedre van szükség.',
+    message: 'Értesítést csak akkor tudunk küldeni, ha engedélyezed.',
     action: 'Értesítések engedélyezése',
   },
   road: {
@@ -17,7 +17,6 @@ export const notifications: typeof en = {
   },
   promotionHint: 'Csak a bekapcsolt kategóriák új akcióiról szólunk. Más reklámot nem küldünk.',
   promotionGuestHint:
-    'Jelentkezz be, és szólunk a kedvenc kategóriáid új akcióiról. Más reklámot nem küldünk.',
-  unsent:
-    'Elmentettük a telefonon. Az akciós értesítések akkor módosulnak, amikor a szerver elérhető.',
+    'Lépj be, és szólunk a kedvenc kategóriáid új akcióiról. Más reklámot nem küldünk.',
+  unsent: 'Elmentettük a telefonodra. Az akcióknál akkor lép életbe, amikor lesz kapcsolat.',
 };

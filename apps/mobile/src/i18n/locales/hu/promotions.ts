@@ -4,8 +4,8 @@ import type { promotions as en } from '../en/promotions';
 export const promotions: typeof en = {
   title: shared.placeLabels.promotions,
   categories: shared.promotionCategories,
-  offerCount_one: '{{count}} ajánlat',
-  offerCount_other: '{{count}} ajánlat',
+  offerCount_one: '{{count}} akció',
+  offerCount_other: '{{count}} akció',
   search: 'Akció vagy üzlet neve',
   filters: { preferred: 'Neked', all: 'Összes' },
   validTo: 'Utolsó nap: {{date}}',
@@ -18,6 +18,6 @@ export const promotions: typeof en = {
   showAll: 'Minden kategória mutatása',
   empty: {
     title: 'Most nincs akció',
-    message: 'Az ajánlatok itt jelennek meg, amint az üzletek közzéteszik őket.',
+    message: 'Az akciók itt jelennek meg, amint az üzletek közzéteszik őket.',
   },
 };

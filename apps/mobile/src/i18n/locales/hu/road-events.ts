@@ -6,7 +6,7 @@ export const roadEvents: typeof en = {
   subtypes: shared.roadEventSubtypes,
   badges: shared.roadEventBadges,
   directions: shared.directions,
-  sides: { own: 'Az én oldalamon', opposite: 'Szemben', both: 'Mindkét irányban' },
+  sides: { own: 'Saját irány', opposite: 'Szemben', both: 'Mindkettő' },
   ownReport: shared.ownRoadReport,
   fields: {
     ...shared.roadEventFields,
@@ -20,7 +20,7 @@ export const roadEvents: typeof en = {
     ...shared.roadEventReport,
     title: 'Jelzés',
     signIn:
-      'Tagként figyelmeztetheted a többi autóst a traffipaxokra, balesetekre, torlódásokra és más veszélyekre.',
+      'Belépés után figyelmeztetheted a többi autóst a traffipaxokra, balesetekre, torlódásokra és más veszélyekre.',
     type: shared.roadEventFields.type,
     isFixed: shared.submissionTypes.fixedCamera,
     note: shared.fields.optionalNote,
@@ -31,7 +31,7 @@ export const roadEvents: typeof en = {
       position: 'Jelöld meg a helyszínt a térképen.',
       endTime: 'Add meg, meddig tart.',
     },
-    queued: 'Elmentettük. Elküldjük, amint lesz internet.',
+    queued: 'Elmentettük. Elküldjük, amint lesz kapcsolat.',
     queuedUntilUpdate: 'Elmentettük. Az alkalmazás frissítése után küldjük el.',
     delayed: 'Elmentettük. Elküldjük, amint lehet.',
     awaitingSignIn: 'Elmentettük. Ha megálltál, lépj be, és elküldjük.',
@@ -41,7 +41,7 @@ export const roadEvents: typeof en = {
   },
   rejections: {
     title: 'Elutasított jelzés: {{type}}',
-    expiredTitle: 'El nem küldött jelzés: {{type}}',
+    expiredTitle: 'Nem ment el a jelzés: {{type}}',
     withdrawal: 'A jelzést nem sikerült visszavonni',
     alreadyDecided: 'Egy moderátor már jóváhagyta vagy eltávolította a jelzést.',
     expired: 'Lejárt, mielőtt elküldhettük volna.',

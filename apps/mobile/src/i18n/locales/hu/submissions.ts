@@ -3,11 +3,11 @@ import type { submissions as en } from '../en/submissions';
 
 export const submissions: typeof en = {
   title: 'Beküldéseim',
-  signIn: 'Tagként követheted a beküldött helyeket, programokat és közúti bejelentéseket.',
-  sections: { moderated: 'Jóváhagyásra beküldve', roadReports: 'Közúti bejelentések' },
+  signIn: 'Belépés után itt látod, mi lett a beküldött helyekkel, programokkal és jelzésekkel.',
+  sections: { moderated: 'Jóváhagyásra beküldve', roadReports: 'Közúti jelzések' },
   empty: {
     title: 'Még nem küldtél be semmit',
-    message: 'Itt látod majd a beküldött helyek, programok és közúti bejelentések állapotát.',
+    message: 'Itt látod majd, mi lett a beküldött helyekkel, programokkal és jelzésekkel.',
   },
   types: {
     ...shared.submissionTypes,
@@ -26,7 +26,7 @@ export const submissions: typeof en = {
     note: 'További díjak',
     noteHint: 'Például: napijegy 4 000 Ft, az első óra ingyenes.',
     photo: 'Fotó a díjtábláról',
-    photoHint: 'Csak a moderátor látja.',
+    photoHint: 'Csak a moderátorok látják.',
     photoMissing: 'Csatolj fotót, hogy ellenőrizni tudjuk az árakat.',
   },
   statuses: {
@@ -38,19 +38,19 @@ export const submissions: typeof en = {
     removed: shared.statuses.removed,
   },
   statusHints: {
-    queued: 'Elmentettük a telefonon. Elküldjük, amint a szerver elérhető.',
+    queued: 'Elmentettük a telefonodra. Elküldjük, amint lesz kapcsolat.',
     pending: 'Csak te és a moderátorok látjátok. A döntésről értesítünk.',
-    liveReport: 'A bejelentésed már megjelent a térképen. Jóváhagyás után tovább marad fent.',
+    liveReport: 'A jelzésed már megjelent a térképen. Jóváhagyás után tovább marad fent.',
   },
   reason: 'Indoklás: {{reason}}',
   actions: {
     correct: 'Javítás és újraküldés',
-    open: 'Nyilvános oldal megtekintése',
+    open: 'Nyilvános oldal megnyitása',
     withdraw: 'Visszavonás',
   },
   withdrawal: {
     title: 'Törlöd ezt a beküldést?',
-    message: 'A megadott adatokat nem lehet visszaállítani.',
+    message: 'Amit megadtál, végleg elvész.',
   },
   form: {
     name: shared.fields.name,
@@ -67,13 +67,13 @@ export const submissions: typeof en = {
   },
   proposal: {
     title: 'Új hely vagy program',
-    signIn: 'Tagként felveheted a hiányzó helyeket és programokat.',
+    signIn: 'Belépés után felveheted a hiányzó helyeket és programokat.',
     type: 'Mit szeretnél felvenni?',
     kinds: { attraction: 'Kultúra, szabadidő', cycling: 'Kerékpáros' },
     address: 'Cím (nem kötelező)',
     start: 'Kezdete',
     end: 'Vége',
     startRequired: 'Add meg, mikor kezdődik.',
-    endInvalid: 'A vége a kezdés utáni, jövőbeli időpont legyen.',
+    endInvalid: 'A vége nem lehet a kezdete előtt, sem a múltban.',
   },
 };

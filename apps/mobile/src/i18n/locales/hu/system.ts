@@ -8,12 +8,12 @@ export const system: typeof en = {
     road: 'Közúti figyelmeztetések',
     driveStatus: 'A vezetési mód állapota',
     promotion: shared.placeLabels.promotions,
-    moderation: 'Beküldéseid',
+    moderation: 'Döntések a beküldéseidről',
   },
   startupError: {
     title: 'Az alkalmazás nem indult el',
     message:
-      'Semmit sem töröltünk. Nézd meg, van-e szabad tárhely a telefonodon, majd próbáld újra. Ha éppen parkolsz, az SMS-alkalmazásodból STOP válasszal leállíthatod.',
+      'Semmit sem töröltünk. Nézd meg, van-e szabad tárhely a telefonodon, majd próbáld újra. Ha éppen parkolsz, a leállításhoz válaszolj STOP-pal a parkolási SMS-re.',
     retry: 'Újrapróbálom',
   },
 };

@@ -16,8 +16,7 @@ export const trip: typeof en = {
     chooseHint: 'A figyelmeztetések közben is szólnak. A Fiók lapon később másikat választhatsz.',
     noApp: 'Nincs navigációs alkalmazás a telefonon.',
     alertsOff: 'Nem kapsz figyelmeztetést',
-    noLocation:
-      'Ehhez be kell kapcsolnod a helymeghatározást, és pontos helyhozzáférést kell adnod.',
+    noLocation: 'Kapcsold be a helymeghatározást, és engedélyezd a pontos helyhozzáférést.',
     withoutAlerts: 'Navigálás figyelmeztetés nélkül',
   },
   arrival: {
@@ -26,23 +25,26 @@ export const trip: typeof en = {
       paidSoon: 'Leparkoltál? Hamarosan fizetni kell',
       unknown: 'Leparkoltál? Lehet, hogy fizetni kell',
     },
-    message: '{{zoneCode}} zóna, óránként {{price}}. Nézd meg a táblát.',
-    messageWithEnd: '{{zoneCode}} zóna, {{time}}-ig óránként {{price}}. Nézd meg a táblát.',
-    messageWithStart: '{{zoneCode}} zóna, {{time}} után óránként {{price}}. Nézd meg a táblát.',
-    oldDataMessage: '{{zoneCode}} zóna. A mai díjat és a fizetős időszakot nézd meg a táblán.',
+    message: '{{zoneCode, numberAdjective}} zóna, óránként {{price}}. Nézd meg a táblát.',
+    messageWithEnd:
+      '{{zoneCode, numberAdjective}} zóna, {{time}}-ig óránként {{price}}. Nézd meg a táblát.',
+    messageWithStart:
+      '{{zoneCode, numberAdjective}} zóna, {{time}} után óránként {{price}}. Nézd meg a táblát.',
+    oldDataMessage:
+      '{{zoneCode, numberAdjective}} zóna. A mai díjat és a fizetős időszakot nézd meg a táblán.',
     reminder: 'Ha az autód még a zónában áll ({{zoneCode}}), indítsd el a parkolást.',
     action: 'Fizetek',
   },
   departure: {
     title: 'Nem állítottad le a parkolást',
-    message: '{{plate}}: küldd el a STOP-ot, amint biztonságos.',
-    speech: 'Nem állítottad le a parkolást. Állítsd le, amint biztonságosan megteheted.',
+    message: '{{plate}}: ha megálltál, küldd el a STOP-ot.',
+    speech: 'Nem állítottad le a parkolást. Állítsd le, amint félre tudsz állni.',
   },
   dismissOffer: 'Most nem',
   car: {
     title: 'Az autód',
     map: 'Az autód helye',
-    noPosition: 'Még nincs helyadat. Egy megjegyzés vagy fotó is elég.',
+    noPosition: 'Még nem tudjuk, hol áll. Egy megjegyzés vagy fotó is elég.',
     spot: 'Parkolóhely',
     parkedAt: '{{time}} óta áll itt',
     mark: 'Jelöld meg, hol parkolsz',
@@ -57,7 +59,7 @@ export const trip: typeof en = {
     removeMessage: 'A megjegyzés és a fotó is törlődik. A fizetős parkolást ez nem állítja le.',
     emptyTitle: 'Nincs megjelölve az autód',
     emptyMessage:
-      'Vezetési módban automatikusan megjelöljük, amikor leparkolsz. Fizetés nélkül, kézzel is megjelölheted.',
+      'Vezetési módban automatikusan megjelöljük, amikor leparkolsz. Te is megjelölheted, akkor is, ha nem fizetsz.',
     privacy: 'Csak ezen a telefonon tároljuk, amíg vezetési módban újra el nem indulsz.',
   },
   settings: {
@@ -68,7 +70,7 @@ export const trip: typeof en = {
     arrival: 'Érkezés',
     arrivalOffer: 'Emlékeztető a fizetésre',
     arrivalOfferHint:
-      'Ha vezetési módban fizetős zónában parkolsz le, és mielőtt ott elkezdődik a fizetős időszak.',
+      'Szólunk, ha vezetési módban fizetős zónában parkolsz le, és a fizetős időszak kezdete előtt is.',
   },
   shortcuts: {
     startDrive: 'Vezetés indítása',
@@ -85,33 +87,33 @@ export const trip: typeof en = {
   bluetooth: {
     title: 'Indítás az autóval',
     introduction:
-      'A telefonod elindíthatja a vezetési módot, amikor csatlakozik az autó Bluetoothához, és leállíthatja, amikor kiszállsz.',
+      'A telefonod elindíthatja a vezetési módot, amikor Bluetooth-on csatlakozik az autóhoz, és leállíthatja, amikor kiszállsz.',
     phone: 'A telefonod',
     iphone: {
       name: 'iPhone',
       steps: [
         'A Parancsok alkalmazásban nyisd meg az Automatizálás lapot, és adj hozzá egy újat.',
-        'Válaszd a Bluetootht vagy a CarPlayt, az autódat és az azonnali futtatást.',
-        'Add hozzá az URL-ek megnyitása műveletet a lenti Vezetés indítása linkkel.',
-        'A kapcsolat bontásához készíts egy másikat a Vezetés vége linkkel.',
+        'Válaszd a Bluetooth vagy a CarPlay lehetőséget, majd az autódat és az azonnali futtatást.',
+        'Add hozzá az „URL-ek megnyitása” műveletet a lenti „Vezetés indítása” linkkel.',
+        'A kapcsolat bontásához készíts egy másikat a „Vezetés vége” linkkel.',
       ],
     },
     samsung: {
       name: 'Samsung',
       steps: [
-        'A Beállításokban nyisd meg a Módok és rutinok menüt, és adj hozzá egy rutint.',
-        'A Ha részben válaszd a Bluetooth-eszközt, majd az autódat.',
-        'Az Akkor részben válaszd ki ezt az alkalmazást és a Vezetés indítása műveletet.',
-        'A kapcsolat bontásához készíts egy másik rutint a Vezetés vége művelettel.',
+        'A Beállításokban nyisd meg a „Módok és rutinok” menüt, és adj hozzá egy rutint.',
+        'A „Ha” részben válaszd a Bluetooth-eszközt, majd az autódat.',
+        'Az „Akkor” részben válaszd ki ezt az alkalmazást és a „Vezetés indítása” műveletet.',
+        'A kapcsolat bontásához készíts egy másik rutint a „Vezetés vége” művelettel.',
       ],
     },
     android: {
       name: 'Android',
       steps: [
         'Telepíts egy automatizáló alkalmazást (például MacroDroid vagy Tasker), és engedd, hogy a többi fölött megjelenjen.',
-        'Eseménynek válaszd az autód Bluetoothához való csatlakozást.',
-        'Műveletnek add meg a lenti Vezetés indítása link megnyitását.',
-        'A kapcsolat bontásához készíts egy másik szabályt a Vezetés vége linkkel.',
+        'Állítsd be, hogy akkor induljon, amikor a telefon Bluetooth-on csatlakozik az autódhoz.',
+        'Műveletnek add meg a lenti „Vezetés indítása” link megnyitását.',
+        'A kapcsolat bontásához készíts egy másik szabályt a „Vezetés vége” linkkel.',
       ],
     },
     lockedPhone:

@@ -13,7 +13,7 @@ export const wallet: typeof en = {
       'Olvasd be a hűség- vagy kedvezménykártyádat, és a kasszánál internet nélkül is felmutathatod.',
     noMatch: 'Nincs ilyen kártya',
     noMatchHint: 'Keress a név, a megjegyzés vagy a szám egy részére.',
-    backUp: 'Mentsd a kártyáidat a felhőbe',
+    backUp: 'Mentsd a kártyáidat a fiókodba',
     backUpHint: 'Lépj be, és új telefonon is meglesznek.',
     omittedPhotos_one:
       '{{count}} kártyafotó nem fér bele a telefon biztonsági mentésébe. Lépj be, hogy új telefonon is meglegyen.',
@@ -24,10 +24,10 @@ export const wallet: typeof en = {
   },
   syncStates: {
     local: 'Csak ezen a telefonon',
-    pending: 'Szinkronizálásra vár',
-    synced: 'Szinkronizálva',
-    conflict: 'Ütköző módosítás',
-    rejected: 'A mentés nem sikerült',
+    pending: 'Feltöltésre vár',
+    synced: 'A fiókodba mentve',
+    conflict: 'Eltérő változatok',
+    rejected: 'A feltöltés nem sikerült',
   },
   card: {
     title: 'Kártya',
@@ -49,8 +49,8 @@ export const wallet: typeof en = {
   offer: { title: 'Itt használható kártyáid', show: 'Vonalkód megnyitása' },
   scan: {
     title: 'Kártya beolvasása',
-    hint: 'Tartsd a vonalkódot vagy a QR-kódot a keretbe.',
-    manualEntry: 'Megadás kézzel',
+    hint: 'Igazítsd a vonalkódot vagy a QR-kódot a keretbe.',
+    manualEntry: 'Beírom kézzel',
     fromImage: 'Képernyőkép',
     fromPass: '.pkpass-fájl',
     chooseBarcode: 'Melyik a kártya kódja?',
@@ -82,7 +82,7 @@ export const wallet: typeof en = {
     preview: 'Előnézet',
     color: 'Szín',
     note: shared.fields.optionalNote,
-    removePhoto: 'Fotó eltávolítása',
+    removePhoto: 'Fotó törlése',
     delete: 'Kártya törlése',
     deleted: 'Törölve: {{name}}',
   },
@@ -101,20 +101,20 @@ export const wallet: typeof en = {
   barcodeIssues: {
     empty: 'Add meg a kártyaszámot.',
     tooLong: 'Ez túl hosszú ehhez a vonalkódtípushoz.',
-    invalidCharacters: 'Ez a vonalkódtípus nem tudja tárolni ezt az értéket.',
+    invalidCharacters: 'Olyan karakter van benne, amelyet ez a vonalkódtípus nem ismer.',
     digitsOnly: 'Ez a vonalkódtípus csak számjegyekből állhat, szóközök nélkül.',
     digitCount: 'Ehhez a vonalkódtípushoz pontosan {{digitCount}} számjegy kell.',
     oddDigitCount: 'Ehhez a vonalkódtípushoz páros számú számjegy kell.',
     checkDigit:
-      'Az ellenőrző számjegy hibás. Keresd meg az elírást, vagy válassz másik vonalkódtípust.',
+      'Az ellenőrző számjegy hibás. Nézd meg, nem írtad-e el, vagy válassz másik vonalkódtípust.',
   },
   conflicts: {
-    title: 'Ütköző módosítások',
-    notice: 'Egy másik eszköz későbbi módosítása felülírta azt, amit itt szerkesztettél.',
+    title: 'Eltérő változatok',
+    notice: 'Amit itt módosítottál, azt később egy másik telefonon felülírták.',
     review: 'Megnézem',
-    empty: 'Nincs ütköző módosítás',
-    edited: 'Ez a kártya később megváltozott egy másik eszközön.',
-    deleted: 'Ezt a kártyát később törölték egy másik eszközön.',
+    empty: 'Nincsenek eltérő változatok',
+    edited: 'Ez a kártya később megváltozott egy másik telefonon.',
+    deleted: 'Ezt a kártyát később törölték egy másik telefonon.',
     ownVersion: 'Saját',
     currentVersion: 'Jelenlegi',
     restore: 'Saját változat visszaállítása',
@@ -127,7 +127,7 @@ export const wallet: typeof en = {
       barcode: 'kártyaszám',
       color: 'szín',
       note: 'megjegyzés',
-      isFavorite: 'csillag',
+      isFavorite: 'kedvenc',
       photoId: 'az előlap fotója',
       backPhotoId: 'a hátlap fotója',
       expiryDate: 'lejárat',
@@ -145,13 +145,13 @@ export const wallet: typeof en = {
       'Mentsd az összes kártyát és fotót egy ZIP-fájlba, amelyet a Catima is megnyit. Nem védi jelszó, ezért tartsd biztonságos helyen.',
     export: 'Kártyák exportálása',
     missingPhotos:
-      'Az exportból hiányzik ezeknek a kártyáknak a fotója, mert még nincs meg ezen a telefonon: {{names}}. Exportálj újra, miután ez a telefon és a fotót hozzáadó készülék is csatlakozott az internethez.',
+      'Az exportból hiányzik ezeknek a kártyáknak a fotója, mert még nincs meg ezen a telefonon: {{names}}. Exportálj újra, miután ez a telefon és az is, amelyiken a fotót hozzáadtad, csatlakozott az internethez.',
     failed: 'Semmit nem importáltunk',
     added_one: '{{count}} kártya importálva.',
     added_other: '{{count}} kártya importálva.',
     duplicates_one: '{{count}} kártya már a tárcádban volt.',
     duplicates_other: '{{count}} kártya már a tárcádban volt.',
-    numberOnly: 'Számként mentettük, mert a vonalkód nem rajzolható meg: {{names}}',
+    numberOnly: 'Csak a számot mentettük, mert a vonalkódot nem tudjuk megjeleníteni: {{names}}',
     skippedPhotos: 'A túl nagy fotók kimaradtak: {{names}}',
     defaultColor: 'A színt nem tudtuk beolvasni, ezért másikat választottunk: {{names}}',
     balance: 'Egyenleg: {{balance}}',
@@ -168,7 +168,7 @@ export const wallet: typeof en = {
     notCatima: 'Ez nem Catima-export. Válaszd a Catima által mentett ZIP- vagy CSV-fájlt.',
     notUtf8:
       'Ez nem ZIP-fájl, és nem is UTF-8 kódolású CSV. Válaszd az eredeti exportot, vagy mentsd „CSV UTF-8” formátumban.',
-    unsupportedVersion: 'Ez az export újabb formátumú, mint amit az alkalmazás olvasni tud.',
+    unsupportedVersion: 'Ezt az újabb fájlformátumot az alkalmazás még nem ismeri.',
     invalidRow:
       '{{rowNumber}}. sor: hiányzik vagy fölösleges egy mező vagy idézőjel. Javítsd ki, vagy exportálj újra.',
     invalidField:
@@ -181,7 +181,7 @@ export const wallet: typeof en = {
   errors: {
     walletFull: 'A tárcába legfeljebb {{limit}} kártya fér. Előbb törölj néhányat.',
     uploadRejected:
-      'A szerver nem fogadta el egy kártya fotóját vagy adatait. Ezen a telefonon megmaradt. Cseréld le a fotót, vagy próbáld újra.',
+      'Az egyik kártya fotóját vagy adatait nem tudtuk a fiókodba menteni. Ezen a telefonon megmaradt. Cseréld le a fotót, vagy próbáld újra.',
   },
   request: {
     open: 'Kedvezménykártya igénylése',

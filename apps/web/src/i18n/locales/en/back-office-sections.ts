@@ -37,7 +37,7 @@ export const backOfficeSections = {
       'The claimant’s changes are undone and their promotions end. The place returns to its previous owner, if it had one. {{email}} sees this reason.',
     unparsedHours: 'The app will show this as text, without “open now”.',
     contacts: 'Contacts and hours',
-    offers: 'Pictures and discount',
+    offers: 'Photos and discount',
     create: {
       place: 'New place',
       event: 'New event',
@@ -66,7 +66,7 @@ export const backOfficeSections = {
     dataDate: 'Date of the data',
     tariff: shared.fields.tariff,
     maximum: 'At most {{duration}}',
-    maxMinutes: 'Longest stay (min)',
+    maxMinutes: 'Time limit (min)',
     billingIncrementMinutes: 'Billing unit (min)',
     minimumMinutes: 'Minimum charge (min)',
     paidPeriodsHint:

@@ -11,7 +11,7 @@ export const backOffice = {
   unnamed: 'Unnamed',
   unknown: 'Unknown',
   perHour: shared.labels.perHour,
-  photoNumber: 'Picture {{number}}',
+  photoNumber: 'Photo {{number}}',
   hoursTerms: {
     Mo: 'Mon',
     Tu: 'Tue',
@@ -75,7 +75,7 @@ export const backOffice = {
     lat: 'Latitude',
     lon: 'Longitude',
     hoursHint: 'For example: Mo-Fr 08:00-18:00; Sa 09:00-13:00; PH off',
-    photos: 'Pictures',
+    photos: 'Photos',
     discountPercent: shared.fields.discount,
     discountText: 'Discount terms',
     tariffPerHour: 'Tariff (Ft/h)',
@@ -113,7 +113,7 @@ export const backOffice = {
       hasOwner: 'This place already has an owner. Approving transfers it and ends its promotions.',
       notLive: 'This place is no longer public.',
       removesAdvertisingBan:
-        'This is a tobacco shop now. In its new category it could show pictures, discounts and promotions.',
+        'This is a tobacco shop now. In its new category it could show photos, discounts and promotions.',
     },
     commonReasons: {
       duplicate: 'This is already listed.',

@@ -11,7 +11,7 @@ export const common = {
   colorSchemes: { light: 'Light theme', dark: 'Dark theme' },
   actions: shared.actions,
   loading: shared.labels.loading,
-  timeZone: 'Budapest time.',
+  timeZone: 'Hungarian time.',
   validation: { tooLong: shared.labels.tooLong, dateTime: 'Enter a full date and time.' },
   errors: {
     ...shared.errors,

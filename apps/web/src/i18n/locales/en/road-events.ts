@@ -37,7 +37,7 @@ export const roadEvents = {
   },
   detail: {
     ...shared.roadEventLabels,
-    timeZone: 'Times are Budapest time.',
+    timeZone: 'Times are in Hungarian time.',
     copyLink: 'Copy link',
     linkCopied: 'Link copied',
     appTitle: `Get alerts like this in the ${shared.product.name} app`,

@@ -6,11 +6,11 @@ export const account: typeof en = {
   signIn: {
     ...shared.signIn,
     prompt:
-      'Bejelentkezés után eseményt jelenthetsz be, szavazhatsz, letöltheted az adataidat vagy törölheted a fiókodat.',
+      'Belépés után jelzést küldhetsz, szavazhatsz, letöltheted az adataidat vagy törölheted a fiókodat.',
     emailHint: 'Küldünk egy kódot. Nem kell jelszó, sem külön regisztráció.',
     invalidEmail: 'Érvényes e-mail-címet adj meg.',
     consent:
-      'A bejelentkezéssel elfogadod a <terms>felhasználási feltételeket</terms>. Nézd meg, <privacy>mit tárolunk</privacy>.',
+      'A belépéssel elfogadod a <terms>felhasználási feltételeket</terms>. Nézd meg, <privacy>mit tárolunk</privacy>.',
     codeSent: 'Elküldtük a kódot ide: {{email}}. A kód 10 percig érvényes.',
     invalidCode: shared.signIn.malformedCode,
     codeResent: 'Új kódot küldtünk.',
@@ -18,13 +18,13 @@ export const account: typeof en = {
   },
   profile: {
     ...shared.profile,
-    signedInAs: 'Bejelentkezve: {{email}}',
+    signedInAs: 'Ezzel a címmel léptél be: {{email}}',
     language: 'Az értesítések nyelve',
     saved: 'Elmentettük a profilodat.',
   },
   reports: {
-    title: 'Bejelentéseim',
-    empty: 'Még nincs bejelentésed.',
+    title: 'Jelzéseim',
+    empty: 'Még nem küldtél jelzést.',
     removed: 'Eltávolítva: {{reason}}',
   },
   data: {
@@ -34,7 +34,7 @@ export const account: typeof en = {
     delete: shared.deletion.action,
     confirmTitle: shared.deletion.question,
     confirmMessage:
-      'Töröljük a kártyáidat, privát fotóidat, járműveidet, parkolási előzményeidet, kártyaigényléseidet és beállításaidat, és minden eszközön kijelentkeztetünk. A közúti bejelentéseid név és megjegyzés nélkül megmaradnak. A törlés nem vonható vissza.',
+      'Töröljük a kártyáidat, privát fotóidat, járműveidet, parkolási előzményeidet, kártyaigényléseidet és beállításaidat, és minden eszközön kiléptetünk. A közúti jelzéseid név és megjegyzés nélkül megmaradnak. A törlés nem vonható vissza.',
     confirm: shared.deletion.confirm,
     deleted: shared.deletion.done,
   },

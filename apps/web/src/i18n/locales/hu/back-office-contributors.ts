@@ -12,22 +12,22 @@ export const contributors: typeof en.contributors = {
   lastWeek: 'Elmúlt 7 nap',
   reports: 'Jelzések: {{reportCount}}',
   events: 'Események',
-  selectAll: 'Mind kijelölése',
+  selectAll: 'Összes kijelölése',
   selected: '{{selectedCount}} kijelölve',
   truncated:
-    '{{totalCount}} közül {{shownCount}} látszik. A többi ezek elbírálása után jelenik meg.',
+    '{{totalCount}} közül {{shownCount}} látszik. A többi akkor jelenik meg, ha ezekről döntöttél.',
   accept: 'Rendben van',
   undo: 'Tevékenység visszavonása',
   undoHint:
-    'Visszavonjuk a szavazataikat, a jóvá nem hagyott jelzéseiket és a függő beküldéseiket. Az általuk leszavazott események visszakerülnek. Az indoklást látni fogják.',
-  shouldSuspend: 'A még létező fiókok felfüggesztése is',
+    'Visszavonjuk a szavazataikat, a jóvá nem hagyott jelzéseiket és a jóváhagyásra váró beküldéseiket. Az általuk leszavazott események visszakerülnek. Az indoklást látni fogják.',
+  shouldSuspend: 'A még létező fiókokat is felfüggesztem',
   contributions: {
     report: 'Ő jelezte',
     confirm: shared.roadEventVotes.confirm,
     gone: shared.roadEventVotes.gone,
   },
   signals: {
-    manyReports: '10 jelzés egy óra vagy 30 egy nap alatt',
+    manyReports: 'Egy óra alatt 10, vagy egy nap alatt 30 jelzés',
     manyClosures: '5 lezárás egy nap alatt',
     manyGoneVotes: '10 „Már nincs” szavazat egy nap alatt',
     newAccount: 'Lezárások vagy „Már nincs” szavazatok az első napon',

@@ -8,7 +8,7 @@ export const sources: typeof en.sources = {
     'Még nincs forrás, így az autósok csak a tagok jelzéseit látják. Kérd meg az üzemeltetőt, hogy vegyen fel egyet.',
   staleTitle: 'Elavult: {{names}}',
   staleMessage:
-    'Innen nem érkezik új adat, a végidőpont nélküli közúti eseményei pedig lejárnak. Szólj a szerver üzemeltetőjének.',
+    'Innen nem érkezik új adat, és lejárnak azok a közúti eseményei, amelyeknek nincs megadva a vége. Szólj a szerver üzemeltetőjének.',
   map: {
     title: 'Térképadatok: {{date}} ({{age}})',
     undatedTitle: 'Ismeretlen dátumú térképadatok, betöltve: {{age}}',

@@ -7,12 +7,12 @@ import { sources } from './back-office-sources';
 export const backOffice: typeof en = {
   title: 'Moderálás',
   menu: 'Menü',
-  moderatorsOnly: 'Ez a felület a moderátoroké. Jelentkezz be moderátori címmel.',
+  moderatorsOnly: 'Ez a felület a moderátoroké. Lépj be moderátori címmel.',
   saved: 'Elmentve',
   unnamed: 'Névtelen',
   unknown: 'Ismeretlen',
   perHour: shared.labels.perHour,
-  photoNumber: '{{number}}. kép',
+  photoNumber: '{{number}}. fotó',
   hoursTerms: {
     Mo: 'H',
     Tu: 'K',
@@ -33,9 +33,9 @@ export const backOffice: typeof en = {
   },
   discard: shared.discard,
   table: {
-    all: 'Mind',
+    all: 'Összes',
     actions: 'Műveletek',
-    empty: 'Nincs megjeleníthető tétel.',
+    empty: 'A lista üres.',
     range: '{{range}} / {{totalCount}}',
     previous: 'Előző oldal',
     next: 'Következő oldal',
@@ -43,7 +43,7 @@ export const backOffice: typeof en = {
   validation: {
     required: 'Töltsd ki ezt a mezőt.',
     tooLong: shared.labels.tooLong,
-    outOfRange: 'Ez a szám kívül esik a megengedett tartományon.',
+    outOfRange: 'Ez a szám túl kicsi vagy túl nagy.',
     invalid: 'Ellenőrizd a formátumot.',
     number: 'Számot írj be, ezres elválasztó nélkül, például 1200.',
     tariff: 'Az óradíjat forintban add meg, például 1200 vagy 1 200 Ft. Ha ingyenes, írj 0-t.',
@@ -76,7 +76,7 @@ export const backOffice: typeof en = {
     lat: 'Szélesség',
     lon: 'Hosszúság',
     hoursHint: 'Például: Mo-Fr 08:00-18:00; Sa 09:00-13:00; PH off',
-    photos: 'Képek',
+    photos: 'Fotók',
     discountPercent: shared.fields.discount,
     discountText: 'A kedvezmény feltételei',
     tariffPerHour: 'Díj (Ft/óra)',
@@ -89,7 +89,7 @@ export const backOffice: typeof en = {
     createdAt: 'Beérkezett',
     shop: shared.placeCategories.shop,
     evidence: 'Igazolás',
-    message: 'Bejelentés',
+    message: 'Jelzés',
     votes: 'Szavazatok',
     direction: shared.roadEventFields.direction,
     subtype: 'Az ellenőrzés módja',
@@ -105,8 +105,8 @@ export const backOffice: typeof en = {
     event: 'Időpont',
   },
   queue: {
-    title: 'Elbírálásra vár',
-    empty: 'Nincs elbírálásra váró tétel. Az újak maguktól megjelennek.',
+    title: 'Jóváhagyásra vár',
+    empty: 'Most semmi sem vár jóváhagyásra. Az új beküldések maguktól megjelennek.',
     selectedItem: 'Kijelölt tétel',
     search: 'Név vagy beküldő',
     removePlace: 'Hely eltávolítása',
@@ -115,7 +115,7 @@ export const backOffice: typeof en = {
         'Ennek a helynek már van tulajdonosa. A jóváhagyással gazdát cserél, az akciói pedig véget érnek.',
       notLive: 'Ez a hely már nem nyilvános.',
       removesAdvertisingBan:
-        'Ez jelenleg dohánybolt. Az új kategóriában képei, kedvezményei és akciói is lehetnének.',
+        'Ez jelenleg dohánybolt. Az új kategóriában fotói, kedvezményei és akciói is lehetnének.',
     },
     commonReasons: {
       duplicate: 'Ez már szerepel nálunk.',
@@ -129,8 +129,8 @@ export const backOffice: typeof en = {
     noChanges: 'Ez a módosítás semmin sem változtat.',
     types: {
       ...shared.submissionTypes,
-      revision: 'Módosítás',
-      claim: 'Átvételi kérelem',
+      revision: 'Adatmódosítás',
+      claim: 'Üzlet átvétele',
       goneCamera: 'Megszűnt traffipax',
       goneEvent: 'Megszűnt közúti esemény',
     },
@@ -145,7 +145,7 @@ export const backOffice: typeof en = {
         approve: 'Kijavítottam',
         approved: 'Kijavítva: {{subject}}',
         reject: 'Elutasítás',
-        rejected: 'Bejelentés elutasítva: {{subject}}',
+        rejected: 'Jelzés elutasítva: {{subject}}',
       },
       goneCamera: {
         approve: 'Levétel a térképről',

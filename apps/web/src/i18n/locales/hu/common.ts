@@ -12,7 +12,7 @@ export const common: typeof en = {
   colorSchemes: { light: 'Világos téma', dark: 'Sötét téma' },
   actions: shared.actions,
   loading: shared.labels.loading,
-  timeZone: 'Budapesti idő szerint.',
+  timeZone: 'Magyar idő szerint.',
   validation: { tooLong: shared.labels.tooLong, dateTime: 'Add meg a teljes dátumot és az időt.' },
   errors: {
     ...shared.errors,

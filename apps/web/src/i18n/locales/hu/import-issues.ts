@@ -6,7 +6,7 @@ export const importIssues: typeof en = {
       'Két oszlop ugyanazt az adatot tartalmazza: {{value}}. Töröld vagy nevezd át az egyiket.',
     'file-too-large':
       'A fájlban túl sok a sor. Bontsd részekre, és adj mindegyiknek külön forrásnevet.',
-    'missing-category': 'A fájlban nincs kategória oszlop. Válaszd ki fent a sorok kategóriáját.',
+    'missing-category': 'A fájlban nincs Kategória oszlop. Válaszd ki fent a sorok kategóriáját.',
     'missing-columns':
       'Nincs olyan fejléc, amelyben megvannak a szükséges oszlopok. Ellenőrizd, hogy a megfelelő tartalmat választottad-e. A helyek listájához Szélesség és Hosszúság oszlop kell.',
     'no-records': 'A fájlban nincs importálható sor.',
@@ -38,7 +38,7 @@ export const importIssues: typeof en = {
       'Az országos zónakód négyjegyű. Állítsd szövegre, hogy a kezdő nulla megmaradjon.',
     'missing-rule': 'Nincs benne díj, fizetős időszak vagy időkorlát.',
     'missing-name': 'Se neve, se címe nincs.',
-    'out-of-range': '{{field}}: az érték kívül esik a megengedett tartományon.',
+    'out-of-range': '{{field}}: az érték túl kicsi vagy túl nagy.',
     'outside-coverage': 'A hely a térképen kívül esik.',
     'projected-position': 'A koordináták nem fokban vannak. EOV helyett WGS 84-ben exportáld őket.',
     'swapped-position': 'A szélesség és a hosszúság fel van cserélve.',
