@@ -7,7 +7,7 @@ import type { SqlExecutor, Transaction } from '../../infrastructure/database';
 import { advanceItemVersion, readItemVersions } from '../../infrastructure/feeds';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { lockUser } from '../accounts';
+import { lockUser, matchSameMailbox } from '../accounts';
 import { cardRequests } from './tables';
 
 const DOCUMENT_NAME = 'card-requests';
@@ -65,8 +65,13 @@ async function writeChange(
       .insert(cardRequests)
       .values({ ...content, id, userId, createdAt: timestamp })
       .onConflictDoNothing();
-    if (rowCount) return;
-    throw new ProblemError(409, 'card-request-open', `Member ${userId} has an open request`);
+    const isOpen = and(
+      matchSameMailbox(cardRequests.userId, userId),
+      eq(cardRequests.status, 'requested'),
+    );
+    if (rowCount && (await transaction.$count(cardRequests, isOpen)) === 1) return;
+    const detail = `The mailbox of member ${userId} has an open request`;
+    throw new ProblemError(409, 'card-request-open', detail);
   }
 
   if (content && getContentVersion(content) === getContentVersion(convertToCardRequest(row)))
