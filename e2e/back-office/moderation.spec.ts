@@ -42,7 +42,7 @@ test.describe('with the demo content', () => {
       });
       return upserts.find((place) => place.name === name);
     };
-    await expect(page.getByRole('button', { name: 'All 10' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'All 12' })).toBeVisible();
     await expect(item.getByRole('region', { name: 'Map of the location' })).toBeVisible();
 
     await page.keyboard.press('j');
@@ -59,6 +59,8 @@ test.describe('with the demo content', () => {
     // A shortcut does nothing while a dialog is open.
     await page.getByRole('button', { name: 'Cancel' }).press('a');
     await submitDialog(page, { Reason: 'The terms are missing' }, 'Reject');
+    await expect(item.getByRole('heading')).toHaveText('Budaörsi úti P+R');
+    await page.keyboard.press('j');
     await expect(item.getByRole('heading')).toHaveText('Boglárka Virágbolt');
 
     const otherModerator = await server.createMember({ role: 'moderator' });
@@ -68,7 +70,7 @@ test.describe('with the demo content', () => {
     for (const { id } of items) await approveSubmission(otherModerator, id);
     await approveByKeyboard(page);
     await expect(page.getByText('Someone has already decided')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'All 7' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'All 9' })).toBeVisible();
 
     await page.getByRole('button', { name: 'Wrong info 1' }).click();
     await expect(item.getByRole('heading')).toHaveText('Kaptató Túrabolt');
