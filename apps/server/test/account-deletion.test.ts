@@ -11,6 +11,7 @@ import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { getMailboxKey } from '../src/modules/accounts';
+import { deletionRecords } from '../src/modules/accounts/tables';
 import { photos } from '../src/modules/photos/tables';
 import {
   createListing,
@@ -109,6 +110,10 @@ describe('account deletion', () => {
 
     expect(await findTablesContaining(identifiers)).toEqual([]);
     expect(await server.database.$count(photos)).toBe(0);
+    // A time would link the account's hash to the random key of its reports.
+    expect(await server.database.select().from(deletionRecords)).toEqual([
+      { userIdHash: expect.any(String) },
+    ]);
     expect(await findPublicRecord(server, placeRoutes.listChanges, shopId)).toBeUndefined();
     expect(
       await findPublicRecord(server, placeRoutes.listChanges, claimedPlaceId),

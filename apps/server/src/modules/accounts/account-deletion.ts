@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { formatTimestamp } from '@guide/core/time';
 import { eq } from 'drizzle-orm';
 import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import type { Database } from '../../infrastructure/database';
@@ -22,10 +21,7 @@ export async function deleteAccount(userId: string, context: CommandContext): Pr
     await transaction.delete(users).where(eq(users.id, userId));
     await transaction
       .insert(deletionRecords)
-      .values({
-        userIdHash: hashUserId(userId),
-        deletedAt: formatTimestamp(context.clock.getTimeMs()),
-      })
+      .values({ userIdHash: hashUserId(userId) })
       .onConflictDoNothing();
   });
   // A restore loses the row, but not the log. `user:apply-deletions` reads this line.

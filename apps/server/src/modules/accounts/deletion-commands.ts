@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises';
 import { OperatorError } from '@guide/core/errors';
-import { formatTimestamp, systemClock } from '@guide/core/time';
+import { systemClock } from '@guide/core/time';
 import { Command } from 'commander';
 import { sql } from 'drizzle-orm';
 import {
@@ -32,11 +32,10 @@ async function readLoggedHashes(filePath: string): Promise<string[]> {
 
 /** Restores the deletion records, and deletes each account that has one. Resolves to their count. */
 async function applyDeletions(userIdHashes: string[], context: CommandContext): Promise<number> {
-  const { database, clock } = context;
-  const deletedAt = formatTimestamp(clock.getTimeMs());
+  const { database } = context;
   // An account that is newer than the backup needs its record too, for its devices to erase their copies.
   for (const batch of splitIntoBatches(userIdHashes)) {
-    const records = batch.map((userIdHash) => ({ userIdHash, deletedAt }));
+    const records = batch.map((userIdHash) => ({ userIdHash }));
     await database.insert(deletionRecords).values(records).onConflictDoNothing();
   }
   const restoredUsers = await database

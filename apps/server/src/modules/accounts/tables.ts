@@ -63,9 +63,11 @@ export const suspendedMailboxes = pgTable('suspended_mailboxes', {
   expiresAt: isoTimestamp().notNull(),
 });
 
-/** Proves that an account was deleted, and not lost in a restore. The rows are never pruned. */
+/**
+ * Proves that an account was deleted, and not lost in a restore. The rows are never pruned. They hold
+ * no time, which would match that of the random key of the account's reports.
+ */
 export const deletionRecords = pgTable('deletion_records', {
   /** The SHA-256 of the account's id, in hexadecimal. */
   userIdHash: text().primaryKey(),
-  deletedAt: isoTimestamp().notNull(),
 });

@@ -52,7 +52,7 @@ export const legal = {
           'Deletion takes effect at once. Your road reports and your votes on past events stay, without notes and with no link to you. Approved places stay on the map.',
           'For 7 days after a deletion, those reports and votes share a random key, so that a moderator can undo abuse in one step. The key is linked to no name, address or account, and is then erased.',
           'So that a new account does not reset the limits, we keep a keyed hash of the e-mail address with rounded times: of reports and “Gone” votes for about a day, and of reports that a moderator removed for about 30 days. It holds no place or text.',
-          'We keep the time of the deletion and a hash of the account’s random id. Each phone that you used checks for it, also after you sign out, and erases its copy of your data. Our logs have the hash too, so that we can delete the account again if we restore a backup.',
+          'We keep a hash of the account’s random id. Each phone that you used checks for it, also after you sign out, and erases its copy of your data. Our logs have the hash too, so that we can delete the account again if we restore a backup.',
           'After a suspension we keep a keyed hash of the e-mail address for a year, also if the account is deleted. It serves only to apply the suspension to a new account.',
           'You can complain to the Hungarian data protection authority, NAIH.',
         ],

@@ -54,7 +54,7 @@ export const legal: typeof en = {
           'A törlés azonnali. A közúti jelzéseid és a már véget ért eseményekre leadott szavazataid megjegyzés nélkül, hozzád nem köthetően megmaradnak. A jóváhagyott helyek a térképen maradnak.',
           'Ezeket a jelzéseket és szavazatokat a törlés után 7 napig egy közös, véletlen kulcs köti össze, hogy a moderátorok egy lépésben visszavonhassák a visszaéléseket. A kulcs nem kapcsolódik névhez, címhez vagy fiókhoz, és utána töröljük.',
           'Hogy új fiókkal ne lehessen megkerülni a korlátokat, megőrizzük az e-mail-cím kulcsolt lenyomatát és kerekített időpontokat: a jelzésekét és a „Már nincs” szavazatokét nagyjából egy napig, a moderátor által eltávolított jelzésekét nagyjából 30 napig. Helyszín vagy szöveg nincs köztük.',
-          'Megőrizzük a törlés idejét és a fiók véletlen azonosítójának lenyomatát. Ezt minden telefonod ellenőrzi, akkor is, ha már kiléptél rajta, és törli a rajta tárolt adataidat. A lenyomat a naplóinkba is bekerül, hogy egy biztonsági mentés visszaállítása után újra törölhessük a fiókot.',
+          'Megőrizzük a fiók véletlen azonosítójának lenyomatát. Ezt minden telefonod ellenőrzi, akkor is, ha már kiléptél rajta, és törli a rajta tárolt adataidat. A lenyomat a naplóinkba is bekerül, hogy egy biztonsági mentés visszaállítása után újra törölhessük a fiókot.',
           'Felfüggesztés után egy évig megőrizzük az e-mail-cím kulcsolt lenyomatát, akkor is, ha a fiókot törlik. Ez csak arra szolgál, hogy a felfüggesztés az új fiókra is érvényes legyen.',
           'Panasszal a Nemzeti Adatvédelmi és Információszabadság Hatósághoz (NAIH) fordulhatsz.',
         ],

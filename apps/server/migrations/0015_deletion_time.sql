@@ -1,0 +1,1 @@
+ALTER TABLE "deletion_records" DROP COLUMN "deleted_at";
