@@ -283,6 +283,10 @@ test('the app warns when a permission or storage error prevents a STOP or a remi
     await expect(page.getByRole('timer')).toHaveText(/^0:(1\d|20):/);
     await pressButton(app, '+30 min');
     await expect(page.getByRole('timer')).toHaveText(/^0:(4\d|50):/);
+    // The second click of a double click, at the same position.
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+    await expect(page.getByRole('timer')).toHaveText(/^1:(1\d|20):/);
   });
 
   await test.step('with a full disk, Stop explains how to send the SMS', async () => {

@@ -3,7 +3,7 @@ import { formatTimestamp, HOUR_MS, SECOND_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
-import { Badge, Button, CodeLabel, SPACING, Text, useAsyncAction } from '../../../ui';
+import { Badge, Button, CodeLabel, SPACING, Text, useErrorToast } from '../../../ui';
 import { useParkingService } from '../context';
 import type { SessionStatus } from './use-session-status';
 
@@ -24,9 +24,7 @@ function ExtensionButton({ session, status }: SessionSummaryProps) {
   const { t } = useTranslation('parking');
   const { formatDuration } = useFormatter();
   const { updateSession } = useParkingService();
-  const extendAction = useAsyncAction((endMs: number) =>
-    updateSession({ type: 'plannedEndChanged', plannedEndAt: formatTimestamp(endMs) }),
-  );
+  const showError = useErrorToast();
   const { endMs, extendedEndMs, timeMs } = status;
   const canExtend = session.state === 'active' && session.unansweredStopAt === null;
   if (!canExtend || endMs === null || extendedEndMs === null) return null;
@@ -35,7 +33,11 @@ function ExtensionButton({ session, status }: SessionSummaryProps) {
     <Button
       label={t('active.extend', { duration })}
       variant="secondary"
-      onPress={() => extendAction.run(extendedEndMs)}
+      isRepeatable
+      onPress={() => {
+        const plannedEndAt = formatTimestamp(extendedEndMs);
+        updateSession({ type: 'plannedEndChanged', plannedEndAt }).catch(showError);
+      }}
     />
   );
 }
