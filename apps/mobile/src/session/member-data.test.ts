@@ -343,6 +343,21 @@ describe('deleting the account', () => {
     expect(await findStoredTexts(phone, ['NEW222'])).toEqual([]);
   });
 
+  it("keeps the parked car of the phone's next member", async () => {
+    const email = createEmail();
+    const phone = await launchDevice(email);
+    const userId = phone.runtime.session.requireUserId();
+    await phone.runtime.session.signOut();
+    await signInAndSynchronize(phone, createEmail());
+    await phone.runtime.parkedCar.markCar(CAR_POSITION);
+
+    await deleteAccountElsewhere(email);
+    await synchronizeDevices(phone);
+
+    expect(await findStoredTexts(phone, [userId])).toEqual([]);
+    expect(phone.runtime.parkedCar.store.getState().car).toMatchObject({ position: CAR_POSITION });
+  });
+
   it.each([
     ['the next synchronization', synchronizeDevices],
     ['a second attempt', (device: TestDevice) => device.runtime.session.deleteAccount()],

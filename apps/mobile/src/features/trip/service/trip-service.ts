@@ -117,7 +117,8 @@ export async function createTripService(
   );
   // A running session outlives its account, and so does the way back to the car.
   context.session.addDeletionListener(async () => {
-    if (!getRunningSession()) await parkedCar.removeCar();
+    const isOtherMemberSignedIn = context.session.getUserId() !== null;
+    if (!getRunningSession() && !isOtherMemberSignedIn) await parkedCar.removeCar();
   });
 
   return {
