@@ -14,6 +14,9 @@ import { startTestServer } from './test-server';
 /** The samples' e-mail and postal addresses, access and push tokens, plate and card number. */
 const PERSONAL_DATA_PATTERN = /@example\.com|Minta utca|eyJ|PushToken|ABC123|\b0012345\b/;
 const BATCH_SIZE = 8;
+const NO_EFFECT_STATUSES = [400, 404];
+
+type RouteMutation = Mutation & { isInvalid: boolean };
 
 const logLines: string[] = [];
 const server = await startTestServer({
@@ -23,8 +26,18 @@ afterAll(() => server.stopServer());
 await loadSampleDataset(server);
 const samples = await listSampleRequests(server);
 
-/** Omits each mutation that gives the same request as `input` or an earlier mutation. */
-function listRouteMutations(route: RouteDefinition, input: SampleInput): Mutation[] {
+/** Checks the body, and the query as the server reads it from the URL. */
+function listSchemaIssues(route: RouteDefinition, input: SampleInput): z.core.$ZodIssue[] {
+  const query = Object.fromEntries(new URL(formatRouteUrl(server.url, route, input)).searchParams);
+  const results = [route.body?.safeParse(input.body), route.query?.safeParse(query)];
+  return results.flatMap((result) => result?.error?.issues ?? []);
+}
+
+/**
+ * Omits what the server cannot tell from `input` or an earlier mutation: an identical request, or
+ * one with identical schema issues, which alone determine its response.
+ */
+function listRouteMutations(route: RouteDefinition, input: SampleInput): RouteMutation[] {
   const mutations = (['params', 'query', 'body'] as const).flatMap((name) => {
     const schema = route[name];
     if (!schema) return [];
@@ -36,27 +49,18 @@ function listRouteMutations(route: RouteDefinition, input: SampleInput): Mutatio
   });
   const formatRequest = (value: SampleInput) =>
     formatRouteUrl(server.url, route, value) + JSON.stringify(value.body);
-  const requests = new Set([formatRequest(input)]);
-  return mutations.filter((mutation) => {
-    const requestText = formatRequest(applyMutation(input, mutation));
-    return !requests.has(requestText) && requests.add(requestText);
+  const keys = new Set([formatRequest(input)]);
+  return mutations.flatMap((mutation) => {
+    const mutatedInput = applyMutation(input, mutation);
+    const issues = listSchemaIssues(route, mutatedInput);
+    const isInvalid = issues.length > 0;
+    // The body parser sees the type of the whole body before the schema does.
+    const key =
+      isInvalid && mutation.path.length > 1 ? JSON.stringify(issues) : formatRequest(mutatedInput);
+    if (keys.has(key)) return [];
+    keys.add(key);
+    return { ...mutation, isInvalid };
   });
-}
-
-/** Checks the body, and the query as the server reads it from the URL. */
-function isInputInvalid(route: RouteDefinition, input: SampleInput): boolean {
-  const query = Object.fromEntries(new URL(formatRouteUrl(server.url, route, input)).searchParams);
-  const results = [route.body?.safeParse(input.body), route.query?.safeParse(query)];
-  return results.some((result) => result?.success === false);
-}
-
-async function assertNoServerError(response: Response, mutation: Mutation, isInvalid: boolean) {
-  const text = await response.text();
-  const description = `${mutation.path.join('.')} = ${JSON.stringify(mutation.value)?.slice(0, 60)}`;
-  expect.soft(response.status, description).toBeLessThan(500);
-  if (isInvalid) expect.soft(response.status, description).toBe(400);
-  if (!response.ok)
-    expect.soft(problemSchema.safeParse(JSON.parse(text)).error, description).toBeUndefined();
 }
 
 describe('a valid request succeeds, and no boundary value causes a server error', () => {
@@ -65,28 +69,35 @@ describe('a valid request succeeds, and no boundary value causes a server error'
     const firstResponse = await prepared.sendRequest(prepared.input);
     expect(firstResponse.ok, await firstResponse.text()).toBe(true);
 
-    async function sendMutation(mutation: Mutation, input = prepared.input): Promise<boolean> {
-      const mutatedInput = applyMutation(input, mutation);
-      const response = await prepared.sendRequest(mutatedInput);
-      await assertNoServerError(response, mutation, isInputInvalid(route, mutatedInput));
-      return response.ok;
+    async function sendMutation(mutation: RouteMutation, input = prepared.input) {
+      const response = await prepared.sendRequest(applyMutation(input, mutation));
+      const text = await response.text();
+
+      const description = `${mutation.path.join('.')} = ${JSON.stringify(mutation.value)?.slice(0, 60)}`;
+      expect.soft(response.status, description).toBeLessThan(500);
+      if (mutation.isInvalid) expect.soft(response.status, description).toBe(400);
+      if (!response.ok)
+        expect.soft(problemSchema.safeParse(JSON.parse(text)).error, description).toBeUndefined();
+      return response;
     }
 
     const mutations = listRouteMutations(route, prepared.input);
-    const writes = mutations.filter(
-      (mutation) =>
-        route.method !== 'GET' && !isInputInvalid(route, applyMutation(prepared.input, mutation)),
-    );
+    const writes = mutations.filter(({ isInvalid }) => !isInvalid && route.method !== 'GET');
     const readOnlyMutations = mutations.filter((mutation) => !writes.includes(mutation));
     while (readOnlyMutations.length > 0) {
       const batch = readOnlyMutations.splice(0, BATCH_SIZE);
       await Promise.all(batch.map((mutation) => sendMutation(mutation)));
     }
+
+    let hasUnusedRecords = false;
     for (const mutation of writes) {
-      // A limit can reject a request on reused records, so it is then repeated on new ones.
-      if (renewInput && (await sendMutation(mutation, renewInput(prepared.input)))) continue;
-      prepared = await prepareRequest();
-      await sendMutation(mutation);
+      if (renewInput && !hasUnusedRecords) {
+        const { ok, status } = await sendMutation(mutation, renewInput(prepared.input));
+        // Any other status can come from a limit, so the request is repeated on new records.
+        if (ok || NO_EFFECT_STATUSES.includes(status)) continue;
+      }
+      if (!hasUnusedRecords) prepared = await prepareRequest();
+      hasUnusedRecords = NO_EFFECT_STATUSES.includes((await sendMutation(mutation)).status);
     }
   });
 });

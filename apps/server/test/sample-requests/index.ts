@@ -2,7 +2,7 @@ import { formatRouteUrl, type RouteDefinition } from '@guide/core/api';
 import type { Clock } from '@guide/core/time';
 import { rateLimitWindows } from '../../src/infrastructure/rate-limits/tables';
 import { createRoadEventClient } from '../road-event-client';
-import type { TestServer } from '../test-server';
+import type { TestMember, TestServer } from '../test-server';
 import { ACCOUNT_SAMPLES } from './account-samples';
 import { BUSINESS_SAMPLES } from './business-samples';
 import { CARD_SAMPLES } from './card-samples';
@@ -20,8 +20,7 @@ const SAMPLES = [
   ...ROAD_EVENT_SAMPLES,
 ];
 
-export interface SampleRequest {
-  route: RouteDefinition;
+export interface SampleRequest extends Pick<SampleDefinition, 'route' | 'renewInput'> {
   /** Creates a caller and the records for one successful request. */
   prepareRequest: () => Promise<{
     input: SampleInput;
@@ -43,17 +42,28 @@ export async function listSampleRequests(server: TestServer<Clock>): Promise<Sam
   const samples = server.routeTable.flatMap(({ definition }) =>
     definition ? getSamples(definition) : [],
   );
+  let unusedMember: TestMember | undefined;
 
-  return samples.map(({ route, createInput }) => ({
+  return samples.map(({ route, createInput, renewInput }) => ({
     route,
+    renewInput,
     async prepareRequest() {
       // All requests come from one client address.
       await server.database.delete(rateLimitWindows);
       server.context.rejectionCache.clear();
-      const member = await server.createMember();
-      const { accessToken } = route.access === 'moderator' ? moderator : member;
+      const member = (unusedMember ??= await server.createMember());
+      const context = {
+        server,
+        moderator,
+        roadEvents,
+        get member() {
+          unusedMember = undefined;
+          return member;
+        },
+      };
+      const { accessToken } = route.access === 'member' ? context.member : moderator;
       return {
-        input: await createInput({ server, member, moderator, roadEvents }),
+        input: await createInput(context),
         sendRequest: (input) =>
           fetch(formatRouteUrl(server.url, route, input), {
             method: route.method,
