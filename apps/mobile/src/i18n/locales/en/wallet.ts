@@ -110,7 +110,7 @@ export const wallet = {
     notice: 'A later change on another device replaced an edit that you made here.',
     review: 'Review',
     empty: 'No conflicting edits',
-    edited: 'This card was changed later on another device.',
+    edited: 'This card was saved differently on another device.',
     deleted: 'This card was deleted later on another device.',
     ownVersion: 'Your edit',
     currentVersion: 'Current',
