@@ -20,6 +20,8 @@ export const nativeSettings = {
   notificationChannel: null as object | null,
   voices: [{ language: 'en-US' }],
 };
+export const playedHapticPatterns: string[] = [];
+const playHapticPattern = async (pattern = 'selection') => void playedHapticPatterns.push(pattern);
 const keepAwakeTags = new Set<string>();
 const requestsById = new Map<string, object>();
 const categoriesById = new Map<string, object>();
@@ -46,9 +48,9 @@ Object.assign(globalThis.expo.modules, {
           ],
   },
   ExpoHaptics: {
-    selectionAsync: async () => undefined,
-    notificationAsync: async () => undefined,
-    performHapticsAsync: async () => undefined,
+    selectionAsync: playHapticPattern,
+    notificationAsync: playHapticPattern,
+    performHapticsAsync: playHapticPattern,
   },
   ExpoKeepAwake: {
     async activate(tag: string) {

@@ -1,8 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
 import { Platform } from 'react-native';
+import { playedHapticPatterns } from '../../../test/register-native-modules';
 import { createExpoHaptics } from './expo-haptics';
 
-const nativeModule = globalThis.expo.modules.ExpoHaptics;
 const IS_ANDROID = Platform.OS === 'android';
 
 test.each(
@@ -14,12 +14,8 @@ test.each(
     : [['18.0', 'success']],
 )('a success on system version %s plays the pattern %s', (version, expectedPattern) => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
-  const playPattern = jest.spyOn(
-    nativeModule,
-    IS_ANDROID ? 'performHapticsAsync' : 'notificationAsync',
-  );
 
   createExpoHaptics(jest.fn()).playFeedback('success');
 
-  expect(playPattern).toHaveBeenLastCalledWith(expectedPattern);
+  expect(playedHapticPatterns.splice(0)).toEqual([expectedPattern]);
 });
