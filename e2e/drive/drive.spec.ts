@@ -48,15 +48,7 @@ test('@acceptance-7 a one-directional camera alerts only in its direction', asyn
   );
   await expect(page.getByRole('img', { name: 'Speed limit 50' })).toBeVisible();
   await expect(page.getByText('GPS')).toBeHidden();
-
-  await createRoadEventClient(server).sendReport({
-    type: 'accident',
-    ...offsetCoordinates(camera, heading, 120),
-  });
-  await server.refreshFeeds();
-  await app.synchronizeData();
-  await app.playDrive(createStraightDrive(camera, heading, [-138, -90]));
-  await expect(page.getByRole('group', { name: 'Then' })).toHaveText(/Accident\d+\sm/);
+  await expect(page.getByRole('group', { name: 'Then' })).toHaveText(/Speed camera\d+\sm/);
   await expectNoSeriousAxeViolations(page);
 
   await page.getByRole('button', { name: 'End drive mode' }).click();

@@ -65,6 +65,7 @@ test('the car park finder sorts by price, filters and explains a discount', asyn
 
   await page.getByRole('button', { name: 'Show map' }).click();
   await page.getByRole('button', { name: 'Operanegyed Parkolóház', exact: true }).click();
+  await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByText('With the discount, instead of 900 Ft/h')).toBeVisible();
   await expect(page.getByText('Fizetéskor mutasd fel a klubkártyádat.')).toBeVisible();
 });
@@ -160,15 +161,19 @@ test('without events, Discover and Attractions show sights, which ask for no own
   page,
   server,
 }) => {
-  await publishPlaces(server, [{ category: 'attraction', name: 'Próba-kút' }]);
+  const museum = { lat: position.lat + 0.01, category: 'attraction', name: 'Nagy Képtár' } as const;
+  const [id] = await publishPlaces(server, [museum, { category: 'attraction', name: 'Próba-kút' }]);
+  // Only OpenStreetMap's sights have a rating. The second save publishes this one.
+  await server.database.execute(
+    `UPDATE places SET sight = '{"type": "museum", "significance": 9}' WHERE id = '${id}'`,
+  );
+  await publishPlaces(server, [{ ...museum, id }]);
   await app.launch('/discover', { position });
-  await expect(page.getByRole('group', { name: 'Worth a visit' })).toContainText(/Museum · \d/);
+  await expect(page.getByRole('group', { name: 'Worth a visit' })).toContainText('Nagy KéptárMuseum');
   await expect(page.getByRole('group', { name: 'What’s on' })).toBeHidden();
 
   await app.launch('/attractions');
-  await expect
-    .poll(async () => (await readRowTexts(page)).findIndex((text) => text.includes('Próba-kút')))
-    .toBeGreaterThan(0);
+  await expect.poll(async () => (await readRowTexts(page))[0]).toContain('Nagy Képtár');
   await page.getByRole('checkbox', { name: 'Nearest first' }).click();
   await expect.poll(async () => (await readRowTexts(page))[0]).toContain('Próba-kút');
 

@@ -37,13 +37,12 @@ export async function readOpenedLinks(app: AppDriver): Promise<string[]> {
 /** Publishes places as a moderator, by default in zone Z1, and returns their ids. */
 export async function publishPlaces(
   server: Backend['server'],
-  places: (Pick<PlaceContent, 'category' | 'name'> & Partial<PlaceContent>)[],
+  places: (Pick<PlaceContent, 'category' | 'name'> & Partial<PlaceContent & { id: string }>)[],
 ): Promise<string[]> {
   const { api } = await server.createMember({ role: 'moderator' });
   const { lat, lon } = POSITIONS.insideZoneZ1;
   return Promise.all(
-    places.map(async (place) => {
-      const id = randomUUID();
+    places.map(async ({ id = randomUUID(), ...place }) => {
       const body = { ...extractListing({ category: place.category, lat, lon }), ...place };
       await api.request(placeModerationRoutes.savePlace, { params: { id }, body });
       return id;

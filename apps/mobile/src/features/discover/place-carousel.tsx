@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useCompactDateFormatter, useFormatter } from '../../hooks/use-formatter';
-import { Button, ignoreRepeatedTaps, PRESSED_STYLE, RADIUS, SPACING, Text } from '../../ui';
+import { Badge, Button, ignoreRepeatedTaps, PRESSED_STYLE, RADIUS, SPACING, Text } from '../../ui';
 import { getPlaceName, getPlaceType, openPlace, PlacePicture } from '../places';
 
 const CARD_WIDTH_DP = 180;
@@ -52,10 +52,6 @@ function PlaceCard({
   const { t } = useTranslation('places');
   const { formatDistance } = useFormatter();
   const { formatPeriod } = useCompactDateFormatter();
-  const details = [
-    place.event ? formatPeriod(place.event) : getPlaceType(place, t),
-    showsDistance && formatDistance(distanceMeters),
-  ];
   return (
     <Pressable
       role="button"
@@ -67,8 +63,9 @@ function PlaceCard({
         {getPlaceName(place, t)}
       </Text>
       <Text variant="caption" color={place.event ? 'primary' : 'textMuted'}>
-        {details.filter(Boolean).join(' · ')}
+        {place.event ? formatPeriod(place.event) : getPlaceType(place, t)}
       </Text>
+      {showsDistance && (<View style={styles.distance}><Badge label={formatDistance(distanceMeters)} /></View>)}
     </Pressable>
   );
 }
@@ -83,5 +80,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   cards: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   card: { width: CARD_WIDTH_DP },
+  distance: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
   picture: { height: 116, marginBottom: SPACING.sm, borderRadius: RADIUS.sheet },
 });

@@ -7,6 +7,8 @@ import { createPlacePoint, readPlacePoints } from './clustering/map-pins';
 import { getSearchCircle, readDefaultPlaces } from './read-map-places';
 
 const MAX_SEARCH_RESULT_COUNT = 300;
+/** More than any bank has in the country. */
+const MAX_BANK_ATM_COUNT = 3000;
 
 export interface MapContent {
   /** Every place of these is shown, or counted in a cluster. */
@@ -56,6 +58,7 @@ async function readCategoryPoints(
   const atms = await places.findPlaces({
     ...nearestQuery,
     category: 'atm',
+    limit: MAX_BANK_ATM_COUNT,
     predicate: (place) => matchesBank(place, bankId),
   });
   return [...points, ...atms.map(({ place }) => createPlacePoint(place))];

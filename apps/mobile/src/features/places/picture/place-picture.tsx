@@ -8,9 +8,14 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { RADIUS } from '../../../ui';
 import { LANDSCAPE, PALETTES, SCENES, type SceneName } from './scenes';
 
+/** A lesser sight of unknown type is as likely a statue or a spring as a building. */
+const MIN_LANDMARK_SIGNIFICANCE = 4;
+
 function getSceneName({ category, event, sight }: Place): SceneName {
   if (category === 'cycling') return 'cycling';
-  return event ? 'event' : (sight?.type ?? 'landmark');
+  if (event) return 'event';
+  if (!sight || (sight.type === 'landmark' && sight.significance < MIN_LANDMARK_SIGNIFICANCE)) return 'signpost';
+  return sight.type;
 }
 
 /** Draws the type of `place`. Its name selects the variant, so that neighbours differ. */

@@ -1,6 +1,6 @@
 import type { Sight } from '@guide/core/places';
 
-export type SceneName = Sight['type'] | 'event' | 'cycling';
+export type SceneName = Sight['type'] | 'signpost' | 'event' | 'cycling';
 
 /** SVG paths in a 160 × 100 view. The subject fits the central square, for thumbnails. */
 export const SCENES: Record<SceneName, { body?: string; openings?: string; lines?: string }> = {
@@ -42,6 +42,10 @@ export const SCENES: Record<SceneName, { body?: string; openings?: string; lines
     body: 'M50 90V62q0-6 6-7l14-3 10-26-1-6 4 4 10 5-1 4-7-1-6 28v30h-3l-2-22H57l-3 22ZM108 90V60H94q0-12 16-12t16 12h-14v30Z',
     openings:
       'M56 61a2 2 0 1 0 4 0a2 2 0 1 0-4 0ZM64 59a2 2 0 1 0 4 0a2 2 0 1 0-4 0ZM71 62a2 2 0 1 0 4 0a2 2 0 1 0-4 0ZM76 47a1 1 0 1 0 2 0a1 1 0 1 0-2 0ZM79 39a1 1 0 1 0 2 0a1 1 0 1 0-2 0Z',
+  },
+  signpost: {
+    body: 'M78 90V64H60l-7-7 7-7h18v-4H66V32h12v-6h4v6h20l7 7-7 7H82v4h12v14H82v26ZM36 90v-8h-8l10-26 10 26h-8v8ZM120 90v-9a10 10 0 1 1 4 0v9Z',
+    openings: 'M71 38h27v2H71ZM63 56h26v2H63Z',
   },
   event: {
     body: 'M45 90l5-30h-6q26-10 35-28V18l13 5-11 4v5q9 18 35 28h-6l5 30Z',
