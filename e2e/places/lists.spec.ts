@@ -169,7 +169,9 @@ test('without events, Discover and Attractions show sights, which ask for no own
   );
   await publishPlaces(server, [{ ...museum, id }]);
   await app.launch('/discover', { position });
-  await expect(page.getByRole('group', { name: 'Worth a visit' })).toContainText('Nagy KéptárMuseum');
+  await expect(page.getByRole('group', { name: 'Worth a visit' })).toContainText(
+    'Nagy KéptárMuseum',
+  );
   await expect(page.getByRole('group', { name: 'What’s on' })).toBeHidden();
 
   await app.launch('/attractions');

@@ -65,7 +65,11 @@ function PlaceCard({
       <Text variant="caption" color={place.event ? 'primary' : 'textMuted'}>
         {place.event ? formatPeriod(place.event) : getPlaceType(place, t)}
       </Text>
-      {showsDistance && (<View style={styles.distance}><Badge label={formatDistance(distanceMeters)} /></View>)}
+      {showsDistance && (
+        <View style={styles.distance}>
+          <Badge label={formatDistance(distanceMeters)} />
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -14,7 +14,8 @@ const MIN_LANDMARK_SIGNIFICANCE = 4;
 function getSceneName({ category, event, sight }: Place): SceneName {
   if (category === 'cycling') return 'cycling';
   if (event) return 'event';
-  if (!sight || (sight.type === 'landmark' && sight.significance < MIN_LANDMARK_SIGNIFICANCE)) return 'signpost';
+  if (!sight || (sight.type === 'landmark' && sight.significance < MIN_LANDMARK_SIGNIFICANCE))
+    return 'signpost';
   return sight.type;
 }
 
