@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { runReplayCommand } from '../../test/replay-command';
 import { listTraceFiles } from './replay-files';
 
-/** The bounds are the figures in docs/alerts.md, with a margin of about one failure each. */
+/** The bounds are the figures in docs/figures.md, with a margin of about one failure each. */
 const SUITES = [
   { suite: 'city', dataset: 'budapest', maxFalsePer100Km: 0.15, maxWrongRoadPercent: 0.1 },
   { suite: 'country', dataset: 'hungary', maxFalsePer100Km: 0.1, maxWrongRoadPercent: 0.02 },

@@ -17,6 +17,7 @@ const ROAD_CLASS_BY_HIGHWAY = new Map<string, RoadClass>([
   ['road', 'unclassified'],
   ['residential', 'residential'],
   ['living_street', 'livingStreet'],
+  // Without these, a car in a car park would be matched to the road beside it.
   ['service', 'service'],
 ]);
 /** `no` is not among them: it often marks roadworks, which end before the dataset is replaced. */

@@ -34,6 +34,7 @@ export const ACCEPTS_CARDS_SQL = `instr(record, '"acceptedCardProgramIds"') > 0`
 
 // `places` holds only what queries filter and sort by, so that a scan reads few pages. Triggers
 // derive `place_words` and `place_cells` from it. Events expire, so they are not counted in cells.
+// `place_words` is an ordinary table, because the browser's SQLite has no FTS5.
 const SCHEMA_SQL = `
   CREATE TABLE place_records (key INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, record TEXT NOT NULL);
   CREATE INDEX place_records_with_cards ON place_records (key) WHERE ${ACCEPTS_CARDS_SQL};

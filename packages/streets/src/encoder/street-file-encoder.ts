@@ -19,6 +19,20 @@ export interface StreetFileEncoder {
   encodeFile(settlementLookup?: SettlementLookup): Uint8Array;
 }
 
+/**
+ * The street file holds a directed road graph. Its roads do not connect across the antimeridian.
+ *
+ * - Header: four little-endian 32-bit words, which are `STRT`, the format version, the file length
+ *   and the root directory's offset. Everything after it is a block.
+ * - Block: the payload's length, its FNV-1a checksum, and the payload, whose integers are varints.
+ * - Text block: a name, road number or settlement in UTF-8, stored once and referred to by offset.
+ * - Tile block: the road records, then the edges, that touch a 0.01° square. Each such tile holds a
+ *   copy of an edge, so one tile has every exit of its junctions. Edges connect where their ends
+ *   have equal coordinates.
+ * - Row directory: tile offsets by column. Root directory: row directory offsets by row.
+ *
+ * Edge ids, vertices and the offsets in directories are delta-coded.
+ */
 export function createStreetFileEncoder(): StreetFileEncoder {
   const roads: { attributes: RoadAttributes; vertices: number[] }[] = [];
 

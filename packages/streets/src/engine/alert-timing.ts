@@ -23,6 +23,7 @@ const MAX_TURN_PROBABILITY = 0.45;
 /**
  * The branches of a shallow fork can stay within the position error of each other for hundreds of
  * meters. An event on either is announced when this little time is left, even if it is the less likely.
+ * An unneeded alert costs less than a missed camera.
  */
 const FORK_WARNING_SECONDS = 5.5;
 const MIN_FORK_PROBABILITY = 0.2;

@@ -6,7 +6,7 @@ import type { RoadEventRow } from './tables';
 
 type EventPosition = Coordinates & { heading?: number };
 
-/** Throws a 422 problem for a position outside the coverage. */
+/** Throws a 422 problem outside the coverage, since camera warnings are illegal in some countries. */
 export type LocationLookup = (
   position: EventPosition,
 ) => Pick<RoadEventRow, 'lat' | 'lon' | 'street' | 'settlement'>;

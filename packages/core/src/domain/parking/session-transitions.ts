@@ -226,7 +226,11 @@ function getSessionChange(
   }
 }
 
-/** Returns the next session, or `session` itself when `event` does not apply to its state. */
+/**
+ * Returns the next session, or `session` itself when `event` does not apply to its state. The usual
+ * path is `sending`, `active`, `stopping`, `ended`. Time alone causes no transition, because the
+ * zone's limit and paid hours may be out of date.
+ */
 export function transitionSession(
   session: ParkingSession,
   event: SessionEvent,

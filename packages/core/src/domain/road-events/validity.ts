@@ -45,7 +45,10 @@ export function getRoadEventPhase(
   return event.status === 'active' && startsLater ? 'planned' : 'ended';
 }
 
-/** Returns the start or the latest confirmation, whichever is later. */
+/**
+ * Returns the start or the latest confirmation, whichever is later, so that a fresh duplicate does
+ * not expire with the old report.
+ */
 function getLastSeenTimeMs({
   validFrom,
   lastConfirmedAt,

@@ -8,7 +8,7 @@ export const GONE_MAJORITY = 3;
 interface CastVote {
   voteType: VoteType;
   observedAt: string;
-  /** The mailbox's first confirmation. A later change of the vote does not update it. */
+  /** The mailbox's first confirmation, so that toggling a vote cannot keep an event active. */
   confirmedAt: string | null;
   /** A "gone" vote beyond its mailbox's usual number. It is counted, but cannot end a report. */
   isUnusual?: boolean;
