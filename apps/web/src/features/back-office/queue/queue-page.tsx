@@ -42,6 +42,8 @@ function ItemList({ items, selectedId, onSelect }: ItemListProps) {
             aria-current={isSelected}
             label={item.title || t('unnamed')}
             description={t(`queue.types.${item.content.type}`)}
+            // Mantine dims it in the selected item, to a contrast below 4.5.
+            styles={{ description: { opacity: 1 } }}
             leftSection={pin && <CategoryIcon kind={pin.kind} />}
             onClick={() => onSelect(index)}
           />
