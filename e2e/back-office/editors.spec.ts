@@ -5,6 +5,7 @@ import type { PublicFeedRoute } from '@guide/core/feeds';
 import {
   createListing,
   findPublicRecord,
+  importLines,
   listPublicRecords,
   publishContent,
   publishListing,
@@ -186,6 +187,7 @@ test('a moderator previews and imports car parks, then edits a tariff', async ({
     );
   const csv =
     'name,lat,lon,tariff,capacity\nŐrház parkoló,47.51,19.06,500,80\nBroken,north,19.06,500,1';
+  await importLines(server, { recordType: 'car-parks', sourceName: 'earlier' }, ['name,lat,lon', 'Régi parkoló,47.51003,19.06']);
 
   await openSection(page, 'Import');
   const fileChooser = page.waitForEvent('filechooser');
@@ -199,11 +201,14 @@ test('a moderator previews and imports car parks, then edits a tariff', async ({
   await expect(getRow(page, 'Őrház parkoló')).toContainText('500 Ft/h', jobOptions);
   await expect(getRow(page, 'row 3')).toContainText('Invalid');
   await expect(getRow(page, 'row 3')).toContainText('lat (“north”): give degrees');
+  await expect(getRow(page, 'row 2')).toContainText('Kept apart from “Régi parkoló');
+  await clickRowButton(page, 'row 2', 'Merge');
+  await expect(getRow(page, 'row 2')).toContainText('Merged with “Régi parkoló');
   await expectNoSeriousAxeViolations(page);
   expect(await findCarPark()).toBeUndefined();
   await page.getByRole('button', { name: 'Import', exact: true }).dblclick();
   await expect(page.getByRole('heading', { name: 'Import completed' })).toBeVisible(jobOptions);
-  await expect(page.getByRole('definition').first()).toHaveText('1');
+  await expect(page.getByRole('definition')).toHaveText(['0', '1', '0', '0', '0']);
 
   await openSection(page, 'Places');
   await page.getByRole('searchbox').fill('orhaz');

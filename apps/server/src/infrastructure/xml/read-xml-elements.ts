@@ -73,7 +73,7 @@ function createSliceDecoder(encoding: string) {
       // Templates often leave an empty line before the declaration.
       return decoder.decode(slice, { stream: true }).trimStart();
     } catch (cause) {
-      throw new XmlError(`The XML is not valid text in the encoding ${encoding}.`, { cause });
+      throw new XmlError(`The XML is not valid text in the encoding ${encoding}. Name its encoding with --encoding.`, { cause });
     }
   };
 }
@@ -97,8 +97,11 @@ export async function* readXmlElements(
   for await (const chunk of chunks) {
     for (let offset = 0; offset < chunk.length; offset += SLICE_BYTES) {
       const slice = chunk.subarray(offset, offset + SLICE_BYTES);
+      const isFirstSlice = !decodeSlice;
       decodeSlice ??= createSliceDecoder(options.encoding ?? getDeclaredEncoding(slice));
-      parser.write(decodeSlice(slice));
+      const text = decodeSlice(slice);
+      if (isFirstSlice && /^[^<]/.test(text)) throw new XmlError('The content is not XML.');
+      parser.write(text);
       elementBytes = elements.length > 0 ? 0 : elementBytes + slice.length;
       if (elementBytes > MAX_ELEMENT_BYTES)
         throw new XmlError(`The XML has no complete record in ${MAX_ELEMENT_BYTES} bytes.`);

@@ -12,7 +12,7 @@ import {
   type SqlExecutor,
   type Transaction,
 } from '../../infrastructure/database';
-import { lockFeed, publishFeedChanges } from '../../infrastructure/feeds';
+import { lockFeed, publishFeedRecords } from '../../infrastructure/feeds';
 import { closeRoadReviews } from '../submissions';
 import {
   convertToRoadEvent,
@@ -117,30 +117,34 @@ export async function writeOfficialEvents(
   clock: Clock,
 ): Promise<void> {
   if (events.length === 0) return;
-  await lockFeed(transaction, roadEventFeed);
+  const headRevision = await lockFeed(transaction, roadEventFeed);
   const reportedEvents = await listReportedEvents(transaction);
   const nowMs = clock.getTimeMs();
   const storedById = await readOfficialEvents(
     transaction,
     events.map(({ id }) => id),
   );
-  const [newEventIds, existingEventIds]: [string[], string[]] = [[], []];
+  const newEvents: RoadEvent[] = [];
+  const existingEventIds: string[] = [];
   const rows = events.flatMap((event) => {
     const stored = storedById.get(event.id);
     if (stored?.status === 'removed') return [];
     const eventRows = createRows(event, source, stored?.createdAt ?? formatTimestamp(nowMs), nowMs);
     const eventId =
       (stored ? stored.mergedIntoId : takeReportedEventId(eventRows, reportedEvents)) ?? event.id;
-    (stored || eventId !== event.id ? existingEventIds : newEventIds).push(eventId);
     for (const row of eventRows) row.mergedIntoId = row.id === eventId ? null : eventId;
+    if (stored || eventId !== event.id) existingEventIds.push(eventId);
+    else newEvents.push(convertToRoadEvent(eventRows));
     return eventRows;
   });
   // The new content can have fewer parts than the rows that it overwrites.
   if (storedById.size > 0)
     await endRows(transaction, isAnyOf(OFFICIAL_ID, [...storedById.keys()]), clock);
   await upsertRows(transaction, roadEvents, sql`id`, rows);
+  const records = newEvents.filter(({ status }) => status === 'active');
+  const changedIds = records.map(({ id }) => id);
+  await publishFeedRecords(transaction, roadEventFeed, headRevision, { changedIds, records });
   await recountEvents(transaction, existingEventIds, clock);
-  await publishFeedChanges(transaction, roadEventFeed, newEventIds);
 }
 
 /** Resolves to the number of ended events. Unlike one that a moderator ended, each can return unchanged. */

@@ -55,7 +55,7 @@ function isCovered({ parts }: SituationEvent, coverage: MultiPolygon | undefined
   return !coverage || parts.some((part) => isWithinCoverage(coverage, part));
 }
 
-/** Compares `publication` with the stored events, and locates the changed ones. It takes no feed lock. */
+/** Compares `publication` with the stored events. It takes no lock. */
 async function planChanges(
   database: Database,
   source: SourceRow,
@@ -73,7 +73,7 @@ async function planChanges(
     .map(({ name }) => name);
   const issues = [...publication.issues];
   const listedIds: string[] = [];
-  const events: OfficialEvent[] = [];
+  const events: (SituationEvent & Pick<OfficialEvent, 'id' | 'version'>)[] = [];
 
   for (let index = 0; index < publication.events.length; index += BATCH_SIZE) {
     const batch = publication.events.slice(index, index + BATCH_SIZE).map((event) => ({
@@ -85,7 +85,6 @@ async function planChanges(
       database,
       batch.map(({ id }) => id),
     );
-    const changedEvents: typeof batch = [];
     for (const event of batch) {
       const { id, situationId, version } = event;
       const stored = storedById.get(id);
@@ -105,10 +104,9 @@ async function planChanges(
         });
       } else {
         listedIds.push(id);
-        if (!isKept) changedEvents.push(event);
+        if (!isKept) events.push(event);
       }
     }
-    if (changedEvents.length > 0) events.push(...(await locateEvents(database, changedEvents)));
   }
   return { events, listedIds, issues };
 }
@@ -147,16 +145,17 @@ export async function applyPublication(
 
   const summary = summarizeImport(listedIds.length, issues);
   const pendingEvents = [...events];
-  const writeNextBatch = (transaction: Transaction) =>
-    writeOfficialEvents(
-      transaction,
-      { source: source.name, events: pendingEvents.splice(0, BATCH_SIZE) },
-      clock,
-    );
-  while (pendingEvents.length > BATCH_SIZE) await withSourceLock(database, source, writeNextBatch);
+  const locateNextBatch = () => locateEvents(database, pendingEvents.splice(0, BATCH_SIZE));
+  let batch = await locateNextBatch();
+  const writeBatch = (transaction: Transaction) =>
+    writeOfficialEvents(transaction, { source: source.name, events: batch }, clock);
+  while (pendingEvents.length > 0) {
+    // Locating is mostly PostgreSQL's work, so it overlaps the conversion of the previous batch.
+    [batch] = await Promise.all([locateNextBatch(), withSourceLock(database, source, writeBatch)]);
+  }
   const endedCount = await withSourceLock(database, source, async (transaction) => {
     await recordUpdate(transaction, source, { summary, publishedAt }, clock);
-    await writeNextBatch(transaction);
+    await writeBatch(transaction);
     return endOmittedEvents(
       transaction,
       { source: source.name, listedIds: [...listedIds, ...unreadableIds] },

@@ -15,10 +15,10 @@ const UNTYPED_DATE_PATTERN =
   /^(DTSTART|DTEND|EXDATE|RECURRENCE-ID)(?=(;TZID=[^:;]+)?:\d{8}(,|\s*$))/gm;
 
 function readComponents(text: string): ICAL.Component[] {
+  // The library would read "VEVENT " as an unknown component, and the calendar as an empty one.
+  const lines = text.split(/\r\n?|\n/).map((line) => line.trimEnd());
   try {
-    const data = ICAL.parse(
-      text.replace(/\r\n?/g, '\n').replace(UNTYPED_DATE_PATTERN, '$1;VALUE=DATE'),
-    ) as unknown[];
+    const data = ICAL.parse(lines.join('\n').replace(UNTYPED_DATE_PATTERN, '$1;VALUE=DATE')) as unknown[];
     const calendars = (typeof data[0] === 'string' ? [data] : data) as unknown[][];
     return calendars.flatMap((calendar) =>
       new ICAL.Component(calendar).getAllSubcomponents('vevent'),

@@ -31,6 +31,11 @@ async function listPeriods(content: string | Buffer): Promise<string[]> {
 describe('iCalendar', () => {
   const weekly = 'DTSTART;TZID=Europe/Budapest:20200104T100000 DURATION:PT2H RRULE:FREQ=WEEKLY';
 
+  it('ignores white space at the end of a line', async () => {
+    const content = formatCalendar('DTSTART:20270321T180000').replaceAll('\r\n', ' \t\r\n');
+    expect(await listPeriods(content)).toEqual(['03-21T18:00 03-22T00:00']);
+  });
+
   it.each([
     ['UTC', ['DTSTART:20270701T160000Z DTEND:20270701T180000Z'], ['07-01T18:00 07-01T20:00']],
     [

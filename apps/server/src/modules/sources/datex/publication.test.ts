@@ -355,6 +355,8 @@ describe('documents', () => {
       ),
       'full snapshots',
     ],
+    ['JSON', '[{"id": 1}]', 'not XML'],
+    ['UTF-16', Buffer.from(`\ufeff${ACCIDENT_XML}`, 'utf16le'), '--encoding'],
     ['deep nesting', '<a>'.repeat(100), '64 levels'],
     ['an endless element', gzipSync(`<a>${' '.repeat(5_000_000)}`), 'no complete record'],
   ])('rejects %s', async (_, content, text) => {
