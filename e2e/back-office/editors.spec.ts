@@ -187,7 +187,10 @@ test('a moderator previews and imports car parks, then edits a tariff', async ({
     );
   const csv =
     'name,lat,lon,tariff,capacity\nŐrház parkoló,47.51,19.06,500,80\nBroken,north,19.06,500,1';
-  await importLines(server, { recordType: 'car-parks', sourceName: 'earlier' }, ['name,lat,lon', 'Régi parkoló,47.51003,19.06']);
+  await importLines(server, { recordType: 'car-parks', sourceName: 'earlier' }, [
+    'name,lat,lon',
+    'Régi parkoló,47.51003,19.06',
+  ]);
 
   await openSection(page, 'Import');
   const fileChooser = page.waitForEvent('filechooser');

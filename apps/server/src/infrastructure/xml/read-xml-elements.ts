@@ -73,7 +73,10 @@ function createSliceDecoder(encoding: string) {
       // Templates often leave an empty line before the declaration.
       return decoder.decode(slice, { stream: true }).trimStart();
     } catch (cause) {
-      throw new XmlError(`The XML is not valid text in the encoding ${encoding}. Name its encoding with --encoding.`, { cause });
+      throw new XmlError(
+        `The XML is not valid text in the encoding ${encoding}. Name its encoding with --encoding.`,
+        { cause },
+      );
     }
   };
 }

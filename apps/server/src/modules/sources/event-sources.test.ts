@@ -21,6 +21,7 @@ const EVENTS = [
   'SUMMARY:A\nDTSTART:20270320T100000\nGEO:47.51;19.04\nLOCATION:Budapest\\, Hajós u. 15.',
   'SUMMARY:B\nDTSTART:20270320T100000\nLOCATION:Minta Klub\\, 1065 Budapest\\, Hajós u. 15.',
   'SUMMARY:C\nDTSTART:20270320T100000\nRRULE:FREQ=WEEKLY;COUNT=2\nLOCATION:Nagyterem',
+  'SUMMARY:D\nDTSTART:20270320T100000\nLOCATION:Budapest\\, Országház',
   'SUMMARY:Ended\nDTSTART:20270301T100000',
   'SUMMARY:Abroad\nDTSTART:20270320T100000\nGEO:48.2082;16.3738',
 ];
@@ -63,13 +64,14 @@ test('a calendar subscription locates, keeps and retires its events', async () =
     { name: 'B', lat: expect.closeTo(positions.insideZoneZ1.lat, 3) },
     { name: 'C', lat: 47.49, lon: 19.06 },
     { name: 'C', lat: 47.49, lon: 19.06 },
+    { name: 'D', lat: 47.5071, lon: 19.046 },
   ]);
 
   expect(await pollContent(formatCalendar(EVENTS).slice(0, 100))).toEqual({ revision, events });
   expect(await listSourceStatuses(server.database, server.clock)).toMatchObject([
     {
       state: 'failing',
-      summary: { importedCount: 4, skippedCount: 2 },
+      summary: { importedCount: 5, skippedCount: 2 },
       lastFailure: { code: 'invalid-content' },
     },
   ]);

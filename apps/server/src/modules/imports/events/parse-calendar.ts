@@ -18,7 +18,9 @@ function readComponents(text: string): ICAL.Component[] {
   // The library would read "VEVENT " as an unknown component, and the calendar as an empty one.
   const lines = text.split(/\r\n?|\n/).map((line) => line.trimEnd());
   try {
-    const data = ICAL.parse(lines.join('\n').replace(UNTYPED_DATE_PATTERN, '$1;VALUE=DATE')) as unknown[];
+    const data = ICAL.parse(
+      lines.join('\n').replace(UNTYPED_DATE_PATTERN, '$1;VALUE=DATE'),
+    ) as unknown[];
     const calendars = (typeof data[0] === 'string' ? [data] : data) as unknown[][];
     return calendars.flatMap((calendar) =>
       new ICAL.Component(calendar).getAllSubcomponents('vevent'),

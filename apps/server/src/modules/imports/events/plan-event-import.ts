@@ -11,6 +11,7 @@ import { checkRecords, type ParseResult } from '../parsing/parse-result';
 import { eventImporter, type SourceEvent } from './event-importer';
 import { getEventKey } from './event-key';
 import type { EventFile, ParsedEvents, tryParseEvents } from './parse-events';
+import { loadVenueSearch } from './venue-search';
 
 const PARSE_TIMEOUT_MS = 60 * SECOND_MS;
 /** A default position this near a settlement's centre is taken to be the venue in that settlement. */
@@ -34,17 +35,18 @@ async function locateAddresses(
   const resultByAddress = new Map<string, { position?: Coordinates; warning?: string }>();
   if (addresses.length === 0) return resultByAddress;
   const geocodeText = await loadGeocoder(transaction);
+  const findVenue = await loadVenueSearch(transaction);
   for (const address of new Set(addresses)) {
     const match = address ? geocodeText(address, defaultPosition) : undefined;
-    const isExact = match !== undefined && match.kind !== 'locality';
+    const exactPosition = match?.kind === 'locality' ? await findVenue(address, match) : match;
     const isElsewhere =
       match &&
       (!defaultPosition || getDistanceMeters(match, defaultPosition) > SAME_SETTLEMENT_METERS);
     const substitute = isElsewhere ? `the centre of ${match.name}` : 'the default position';
     resultByAddress.set(address, {
-      position: isExact || isElsewhere ? match : defaultPosition,
+      position: exactPosition ?? (isElsewhere ? match : defaultPosition),
       warning:
-        isExact || !address ? undefined : `${quoteValue(address)} is placed at ${substitute}`,
+        exactPosition || !address ? undefined : `${quoteValue(address)} is placed at ${substitute}`,
     });
     // The server's thread also answers requests.
     await setImmediate();
