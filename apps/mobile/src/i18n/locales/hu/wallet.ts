@@ -113,7 +113,7 @@ export const wallet: typeof en = {
     notice: 'Amit itt módosítottál, azt később egy másik telefonon felülírták.',
     review: 'Megnézem',
     empty: 'Nincsenek eltérő változatok',
-    edited: 'Ezt a kártyát egy másik eszközön másképp mentetted el.',
+    edited: 'Ezt a kártyát egy másik telefonon másképp mentetted el.',
     deleted: 'Ezt a kártyát később törölték egy másik telefonon.',
     ownVersion: 'Saját',
     currentVersion: 'Jelenlegi',
