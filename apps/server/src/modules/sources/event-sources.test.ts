@@ -24,6 +24,7 @@ const EVENTS = [
   'SUMMARY:D\nDTSTART:20270320T100000\nLOCATION:Budapest\\, Országház',
   'SUMMARY:Ended\nDTSTART:20270301T100000',
   'SUMMARY:Abroad\nDTSTART:20270320T100000\nGEO:48.2082;16.3738',
+  'SUMMARY:Foreign address\nDTSTART:20270320T100000\nLOCATION:Bécs\\, Ausztria',
 ];
 
 function formatCalendar(events: string[]): string {
@@ -71,7 +72,7 @@ test('a calendar subscription locates, keeps and retires its events', async () =
   expect(await listSourceStatuses(server.database, server.clock)).toMatchObject([
     {
       state: 'failing',
-      summary: { importedCount: 5, skippedCount: 2 },
+      summary: { importedCount: 5, skippedCount: 3 },
       lastFailure: { code: 'invalid-content' },
     },
   ]);

@@ -10,6 +10,7 @@ import { ImportFileError, quoteValue } from '../parsing/errors';
 import { checkRecords, type ParseResult } from '../parsing/parse-result';
 import { eventImporter, type SourceEvent } from './event-importer';
 import { getEventKey } from './event-key';
+import { isForeignAddress } from './foreign-address';
 import type { EventFile, ParsedEvents, tryParseEvents } from './parse-events';
 import { loadVenueSearch } from './venue-search';
 
@@ -61,11 +62,14 @@ export async function planEventImport(
   parsedFile: ParsedEvents,
   clock: Clock,
 ) {
-  const current = checkRecords(parsedFile, ({ record }) =>
-    Date.parse(record.event.endAt) <= clock.getTimeMs()
-      ? { severity: 'skipped', message: 'has ended' }
-      : null,
-  );
+  const current = checkRecords(parsedFile, ({ record }) => {
+    if (Date.parse(record.event.endAt) <= clock.getTimeMs())
+      return { severity: 'skipped', message: 'has ended' };
+    // It would get the default position, or that of a Hungarian street with the same name.
+    return record.lat === undefined && isForeignAddress(record.address)
+      ? { severity: 'skipped', message: 'has an address outside Hungary' }
+      : null;
+  });
   const addresses = current.entries.flatMap(({ record }) =>
     record.lat === undefined ? record.address : [],
   );
