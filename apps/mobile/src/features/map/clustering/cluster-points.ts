@@ -6,8 +6,10 @@ import { getLonDegreesPerDp } from '../../../platform/map/map-geometry';
 /** One item, or `count` items at their centroid. */
 export interface WeightedPoint<TItem> extends Coordinates {
   count: number;
-  /** The kind of the largest part that was merged into the point. */
+  /** The kind of the majority of the items, if there is one: the Boyer–Moore vote finds it. */
   kind: LegendKind;
+  /** The counter of that vote. The default is `count`. */
+  voteCount?: number;
   /** Present when `count` is 1. */
   item?: TItem;
 }
@@ -33,11 +35,15 @@ function mergePoints<TItem>(
   second: WeightedPoint<TItem>,
 ): WeightedPoint<TItem> {
   const count = first.count + second.count;
+  const voteBalance =
+    (first.voteCount ?? first.count) +
+    (first.kind === second.kind ? 1 : -1) * (second.voteCount ?? second.count);
   return {
     lat: (first.lat * first.count + second.lat * second.count) / count,
     lon: (first.lon * first.count + second.lon * second.count) / count,
     count,
-    kind: first.count >= second.count ? first.kind : second.kind,
+    kind: voteBalance >= 0 ? first.kind : second.kind,
+    voteCount: Math.abs(voteBalance),
   };
 }
 

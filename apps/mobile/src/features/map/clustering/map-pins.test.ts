@@ -67,6 +67,17 @@ describe('arrangeRoadEventPins', () => {
     { ...CAMERA_MARKER, id: 'accident', kind: 'event:accident' },
   ];
 
+  it('gives a cluster the kind of most of its events, not that of the first', () => {
+    const roadworks = ['a', 'b'].map((id): MapMarker => ({
+      ...CAMERA_MARKER,
+      id,
+      kind: 'event:roadworks',
+    }));
+    expect(
+      arrangeRoadEventPins(createRegion(7), [CAMERA_MARKER, ...roadworks]).clusters,
+    ).toMatchObject([{ count: 3, kind: 'event:roadworks' }]);
+  });
+
   it('shows every event in a view of a city, and those at one position side by side', () => {
     const spacingDegrees = 44 * getLonDegreesPerDp(12);
     expect(arrangeRoadEventPins(createRegion(12), markers)).toEqual({
