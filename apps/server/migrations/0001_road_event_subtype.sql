@@ -1,1 +1,0 @@
-ALTER TABLE "road_events" ADD COLUMN "subtype" text;

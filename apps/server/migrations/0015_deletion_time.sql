@@ -1,1 +1,0 @@
-ALTER TABLE "deletion_records" DROP COLUMN "deleted_at";
