@@ -29,7 +29,7 @@ test('names every invalid variable without printing its value', () => {
   expect(() =>
     parseSettings({ ...ENVIRONMENT, TOKEN_SECRET: 'hunter2', CARD_ENCRYPTION_KEY: 'c2hvcnQ=' }),
   ).toThrow(
-    /^Invalid settings:\n {2}TOKEN_SECRET: must have at least 32 characters\n {2}CARD_ENCRYPTION_KEY: must be 32 bytes in base64$/,
+    /^Invalid settings:\n {2}CARD_ENCRYPTION_KEY: must be 32 bytes in base64\n {2}TOKEN_SECRET: must have at least 32 characters$/,
   );
 });
 

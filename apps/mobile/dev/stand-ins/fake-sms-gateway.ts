@@ -11,7 +11,7 @@ import {
 export const SMS_GATEWAY_MODES = ['unattended', 'iosComposer', 'androidComposer'] as const;
 export type SmsGatewayMode = (typeof SMS_GATEWAY_MODES)[number];
 
-export interface FakeSmsGatewayState {
+interface FakeSmsGatewayState {
   mode: SmsGatewayMode;
   /** Without service every send fails, which Android's composer does not report. */
   hasService: boolean;

@@ -5,7 +5,7 @@ import { isTransientError } from './request-errors';
 
 export const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
-export interface SyncTask {
+interface SyncTask {
   /** The minimum time between two polls; 0 runs the task at every poll. */
   intervalMs: number;
   synchronizeData: () => Promise<void>;

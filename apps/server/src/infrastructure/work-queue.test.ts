@@ -21,7 +21,7 @@ test('clients alternate, and a failed task frees its slot', async () => {
 
 test('maxWaitMs rejects a waiting task without running it, and spares a running one', async () => {
   const enqueueTask = createWorkQueue({ concurrency: 1, maxWaitMs: 5 });
-  let finishTask = (_: string) => {};
+  let finishTask: (result: string) => void = () => {};
   const runningTask = enqueueTask(() => new Promise((resolve) => (finishTask = resolve)), 'a');
   const waitingTask = vi.fn(async () => {});
 

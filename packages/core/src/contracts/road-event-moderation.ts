@@ -11,7 +11,6 @@ import {
 import { checkPositionOrder } from '../domain/text-values';
 import { expectedVersionSchema } from '../lib/schemas';
 import { reasonSchema } from '../lib/text';
-import { timestampSchema } from '../lib/time';
 import { defineRoute } from './api';
 import { contributorKeySchema } from './contributors';
 import { pageQuerySchema, pageSchema } from './paging';

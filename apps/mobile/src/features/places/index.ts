@@ -1,7 +1,6 @@
 export { isBankAtm, type BankId } from './banks/banks';
 export { useOwnBank } from './banks/use-own-bank';
 export { CardProgramLogo } from './card-program-logo';
-export type { Destination } from './destination/destination';
 export { DestinationScreen } from './destination/destination-screen';
 export { PlaceContent } from './detail/place-detail';
 export { PlaceAttributes } from './detail/place-attributes';

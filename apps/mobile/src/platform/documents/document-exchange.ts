@@ -1,4 +1,4 @@
-export type DocumentPickResult =
+type DocumentPickResult =
   { status: 'picked'; bytes: Uint8Array } | { status: 'cancelled' } | { status: 'oversized' };
 
 export interface SharedDocument {

@@ -43,7 +43,7 @@ export interface MapPolygon {
 }
 
 /** A short text, such as a price. Each is a native view, so a map has at most a few dozen. */
-export interface MapTextLabel extends Coordinates {
+interface MapTextLabel extends Coordinates {
   id: string;
   text: string;
 }

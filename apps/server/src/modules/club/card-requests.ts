@@ -9,7 +9,7 @@ import {
 } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
-import { lockUser, matchSameMailbox, userView } from '../accounts';
+import { userView } from '../accounts';
 import { decideCardRequest } from './decide-card-request';
 import { convertToCardRequest, getContentVersion } from './own-requests';
 import { cardRequests } from './tables';

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { CardRequestDecision } from '@guide/core/club';
 import { cardRoutes } from '@guide/core/contracts/cards';
 import { cardProgramRoutes, cardRequestRoutes } from '@guide/core/contracts/club';

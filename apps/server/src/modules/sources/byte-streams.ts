@@ -35,7 +35,10 @@ export async function* readContent(chunks: ByteStream, maxBytes: number): ByteSt
       await iterator.return?.();
     }
   }
-  if (head[0] !== 0x1f || head[1] !== 0x8b) return yield* readFromStart();
+  if (head[0] !== 0x1f || head[1] !== 0x8b) {
+    yield* readFromStart();
+    return;
+  }
 
   try {
     // An error of either stream is thrown by the iteration.

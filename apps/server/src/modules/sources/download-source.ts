@@ -32,7 +32,10 @@ async function* readResponse(initialUrl: URL, signal: AbortSignal): ByteStream {
       signal,
       reset: true,
     });
-    if (statusCode === 200) return yield* body;
+    if (statusCode === 200) {
+      yield* body;
+      return;
+    }
     await body.dump();
     if (!REDIRECT_STATUSES.includes(statusCode) || typeof headers.location !== 'string')
       throw new SourceError('http-status', `The server answered with HTTP status ${statusCode}.`);

@@ -9,4 +9,3 @@ export const driveSettingsSchema = z.object({
   isOverspeedWarningEnabled: z.boolean().default(false),
   isTurnLearningEnabled: z.boolean().default(true),
 });
-export type DriveSettings = z.infer<typeof driveSettingsSchema>;

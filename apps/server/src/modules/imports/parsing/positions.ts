@@ -3,7 +3,6 @@ import {
   convertDecimal,
   convertLatitude,
   convertLongitude,
-  isSwappedPosition,
   isWithinHungaryBounds,
 } from '@guide/core/text-values';
 import { createCellParser } from './cell-values';
