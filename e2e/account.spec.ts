@@ -32,7 +32,7 @@ test('a revoked session opens the sign-in screen', async ({ app, page, server })
   await app.launch('/discover');
   await app.signIn(member.user.email);
 
-  await member.api.request(accountRoutes.deleteAccount, {});
+  await server.database.execute('DELETE FROM sessions');
   await app.synchronizeData();
 
   await expect(page.getByText('Your session has ended')).toBeVisible();

@@ -112,6 +112,7 @@ test('a cycling event is published, and a removed road report shows its reason',
   await expect(getVisibleText(page, 'Reason: Nobody was there')).toBeVisible();
   await expect(getButton(page, 'Esti kör')).toContainText('Approved');
   await goBack(page);
+  await page.getByRole('radio', { name: 'Events and notices' }).click();
   await expect(getVisibleText(page, 'Coming up')).toBeVisible();
   await expect(getButton(page, 'Esti kör')).toBeVisible();
 });

@@ -15,9 +15,12 @@ interface LeisureScreenProps {
 export function LeisureScreen({ category, footer }: LeisureScreenProps) {
   const { t } = useTranslation(['discover', 'places']);
   const params = useLocalSearchParams<{ view?: string }>();
-  const hasEvents = useFirstDefined(useEvents().data)?.some((place) => isInFeed(place, category));
+  const hasEvents = useEvents().data?.some((place) => isInFeed(place, category));
+  // An event that arrives later adds the control, and does not replace the visible list.
+  const hadEventsOnMount = useFirstDefined(hasEvents);
   const [chosenView, setView] = useState<'feed' | 'places'>();
-  const view = chosenView ?? (params.view === 'places' || hasEvents === false ? 'places' : 'feed');
+  const view =
+    chosenView ?? (params.view === 'places' || hadEventsOnMount === false ? 'places' : 'feed');
   const title = t(`places:categories.${category}.plural`);
   return (
     <Screen title={title} isScrollable={false} footer={(view === 'feed' || !hasEvents) && footer}>
