@@ -3,7 +3,7 @@ import { getRoadEventPhase } from '@guide/core/road-events';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@guide/core/time';
 import { createRoadEventClient, loadSampleDataset, startTestServer } from '@guide/server/test';
 import { simulateRoute } from '@guide/streets/test';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import {
   getNotificationTitles,
   getSpokenTexts,
@@ -144,4 +144,36 @@ test('a stalled poll holds no location job, and a later one refreshes the events
   await emitFixes(device, fixes.slice(65));
 
   expect(getSpokenTexts(device)).toHaveLength(1);
+});
+
+test('a report that is published during a poll arrives with the next poll, and alerts', async () => {
+  const police = await reportPolice();
+  const beforeResponse = vi.fn<() => Promise<void>>();
+  const device = await startDrive(0, {
+    fetch: (url, init) => fetch(url, init).finally(beforeResponse),
+  });
+  const { drive, publicData, roadEvents } = device.runtime;
+  const listEventTypes = () => roadEvents.store.getState().events.map(({ type }) => type);
+  // Only the device's clock advances with the fixes, as in the simulator's fast playback.
+  const fixes = createApproach(police, device.clock.getTimeMs());
+  await emitFixes(device, fixes.slice(0, 10));
+
+  beforeResponse.mockImplementationOnce(async () => {
+    await client.sendReport({ type: 'accident', ...offsetCoordinates(police, 0, 100) });
+    await server.refreshFeeds();
+  });
+  await publicData.roadEvents.synchronizeData();
+  expect(listEventTypes()).not.toContain('accident');
+  await emitFixes(device, fixes.slice(10, 45));
+  await expect.poll(listEventTypes).toContain('accident');
+  await emitFixes(device, fixes.slice(45, 70));
+
+  expect(drive.store.getState().driveState).toMatchObject({
+    nextEvent: { event: { type: 'police' } },
+    followingEvent: { event: { type: 'accident' } },
+  });
+  expect(getSpokenTexts(device)).toEqual([
+    expect.stringMatching(/^Police/),
+    expect.stringMatching(/^Accident/),
+  ]);
 });
