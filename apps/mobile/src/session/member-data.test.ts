@@ -343,6 +343,20 @@ describe('deleting the account', () => {
     expect(await findStoredTexts(phone, ['NEW222'])).toEqual([]);
   });
 
+  it('erases the learned routes and their key', async () => {
+    const phone = await launchDevice(createEmail());
+    const { drive, session, userDatabase } = phone.runtime;
+    // The first use of the trip storage creates its table.
+    await drive.eraseTurnHistory();
+    await phone.secureStorage.setItem('trip-key', 'key');
+    await userDatabase.runStatement("INSERT INTO trips VALUES ('trip', 'ciphertext')");
+
+    await session.deleteAccount();
+
+    expect(await userDatabase.selectRows('SELECT id FROM trips')).toEqual([]);
+    expect(await phone.secureStorage.getItem('trip-key')).toBeNull();
+  });
+
   it("keeps the parked car of the phone's next member", async () => {
     const email = createEmail();
     const phone = await launchDevice(email);

@@ -77,11 +77,13 @@ export function createTripStorage({ platform, userDatabase }: RuntimeContext) {
           runSteps(encodeBase64(await cipher.encryptBytes(encodeTrip(trip), key))),
         ]);
       }),
-    /** Deleting the key also makes any copy of the trips unreadable. */
+    /** Deleting the key also makes any copy of the trips unreadable. Either deletion suffices. */
     deleteTrips: () =>
       runTask(async () => {
-        await secureStorage.removeItem(KEY_NAME);
-        await userDatabase.runStatement('DELETE FROM trips');
+        await Promise.all([
+          secureStorage.removeItem(KEY_NAME),
+          userDatabase.runStatement('DELETE FROM trips'),
+        ]);
       }),
   };
 }

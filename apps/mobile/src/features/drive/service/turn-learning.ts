@@ -36,6 +36,15 @@ export function createTurnLearning(context: RuntimeContext, isEnabled: () => boo
     await storage.saveTrip(recording.tripId, trip).catch(reportError);
   }
 
+  /** Includes the current trip so far. */
+  function eraseHistory(): Promise<void> {
+    stopRecording();
+    return storage.deleteTrips();
+  }
+
+  // A trip has no owner, so any of them can be the deleted member's.
+  context.session.addDeletionListener(() => eraseHistory().catch(reportError));
+
   return {
     /** Call before each batch of fixes. */
     updateEngine(engine: AlertEngine): void {
@@ -48,10 +57,6 @@ export function createTurnLearning(context: RuntimeContext, isEnabled: () => boo
       stopRecording();
       return pendingSave;
     },
-    /** Includes the current trip so far. */
-    eraseHistory: (): Promise<void> => {
-      stopRecording();
-      return storage.deleteTrips();
-    },
+    eraseHistory,
   };
 }
