@@ -42,7 +42,10 @@ export function createAppProcess(deviceServices: PlatformServices) {
   }
 
   const platformServices: PlatformServices = {
-    ...bindService({ ...deviceServices, databases: { openConnection } }),
+    ...bindService({
+      ...deviceServices,
+      databases: { ...deviceServices.databases, openConnection },
+    }),
     clock: deviceServices.clock,
   };
 

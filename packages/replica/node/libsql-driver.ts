@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import Libsql from 'libsql';
 import type { DatabaseDriver, SqlValue } from '../src/sqlite';
@@ -32,5 +33,6 @@ export function createLibsqlDriver(directory: string): DatabaseDriver {
         },
       };
     },
+    deleteDatabase: (databaseName) => rm(path.join(directory, databaseName)),
   };
 }

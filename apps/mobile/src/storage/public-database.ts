@@ -1,18 +1,16 @@
 import { BUNDLE_ID_KEY } from '@guide/replica/feeds';
 import { createDatabase, deleteValue, readValue, type Database } from '@guide/replica/sqlite';
 import type { PlatformServices } from '../platform/platform-services';
+import { isCorruptionError } from './database-corruption';
 
 const DATABASE_NAME = 'public.db';
 
 export const QUERY_CACHE_KEY = 'query-cache';
 
-/** The text of SQLITE_CORRUPT. The drivers have no error code in common. */
-const CORRUPTION_MESSAGE = 'database disk image is malformed';
-
 /** A launch reads few pages. Damage that a later query finds makes the next one replace the file. */
 function invalidateOnCorruption(database: Database): Database {
   async function handleError(error: unknown): Promise<never> {
-    if (String(error).includes(CORRUPTION_MESSAGE)) await deleteValue(database, BUNDLE_ID_KEY);
+    if (isCorruptionError(error)) await deleteValue(database, BUNDLE_ID_KEY);
     throw error;
   }
   return {

@@ -12,4 +12,6 @@ export interface DatabaseConnection {
 export interface DatabaseDriver {
   /** Creates the database if it does not exist. */
   openConnection(databaseName: string): Promise<DatabaseConnection>;
+  /** The database must exist and have no open connection. */
+  deleteDatabase(databaseName: string): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import type { DatabaseDriver } from '@guide/replica/sqlite';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 export function createExpoDatabaseDriver(): DatabaseDriver {
   return {
@@ -15,5 +15,6 @@ export function createExpoDatabaseDriver(): DatabaseDriver {
         closeConnection: () => database.closeAsync(),
       };
     },
+    deleteDatabase: (databaseName) => deleteDatabaseAsync(databaseName),
   };
 }

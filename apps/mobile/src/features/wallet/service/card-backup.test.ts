@@ -1,7 +1,7 @@
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import { createTestRequest } from '@guide/core/test/parking-fixtures';
-import { expect, test } from 'vitest';
-import { createTestDevice } from '../../../../test/test-device';
+import { expect, test, vi } from 'vitest';
+import { createTestDevice, type TestDevice } from '../../../../test/test-device';
 import {
   copySystemBackup,
   createCardContent,
@@ -10,6 +10,12 @@ import {
 } from '../../../../test/wallet/wallet-test-support';
 
 const ANDROID_QUOTA_BYTES = 25_000_000;
+
+async function restoreCards(oldPhone: TestDevice) {
+  const newPhone = createTestDevice();
+  await copySystemBackup(oldPhone, newPhone);
+  return (await newPhone.launchApp()).wallet.loadAllCards();
+}
 
 test('a new phone gets a guest’s cards and photos, and no position, session or search', async () => {
   const [oldPhone, newPhone] = [createTestDevice(), createTestDevice()];
@@ -94,7 +100,7 @@ test('a restore that fails erases nothing, and is repeated', async () => {
   expect(await (await newPhone.launchApp()).wallet.loadAllCards()).toHaveLength(1);
 });
 
-test('a damaged backup does not keep the wallet from opening', async () => {
+test('a corrupt backup does not keep the wallet from opening, and is recreated', async () => {
   const phone = createTestDevice();
   await writeFile(getBackupPath(phone), Buffer.alloc(8192, 'x'));
 
@@ -104,4 +110,44 @@ test('a damaged backup does not keep the wallet from opening', async () => {
 
   expect(await wallet.loadAllCards()).toHaveLength(1);
   expect(phone.reportedErrors.splice(0)).not.toEqual([]);
+  expect(await restoreCards(phone)).toHaveLength(1);
+});
+
+test('a backup whose pages become corrupt is rebuilt from the stored cards', async () => {
+  const phone = createTestDevice();
+  const { wallet } = await phone.launchApp();
+  await wallet.addCard(createCardContent());
+  await wallet.updateBackup();
+  await writeFile(getBackupPath(phone), (await readFile(getBackupPath(phone))).fill('x', 4096));
+
+  await wallet.updateBackup();
+
+  expect(phone.reportedErrors.splice(0)).toHaveLength(1);
+  expect(await restoreCards(phone)).toHaveLength(1);
+});
+
+test('a corrupt photo does not prevent the restore of its card', async () => {
+  const [oldPhone, newPhone] = [createTestDevice(), createTestDevice()];
+  const { wallet } = await oldPhone.launchApp();
+  await wallet.addCard({ ...createCardContent(), photoBase64: 'A'.repeat(100_000) });
+  await copySystemBackup(oldPhone, newPhone);
+  const bytes = await readFile(getBackupPath(newPhone));
+  await writeFile(getBackupPath(newPhone), bytes.fill('x', 60_000, 70_000));
+
+  expect(await (await newPhone.launchApp()).wallet.loadAllCards()).toHaveLength(1);
+});
+
+test('a corrupt user database does not erase the backup', async () => {
+  const phone = createTestDevice();
+  const { wallet, userDatabase } = await phone.launchApp();
+  await wallet.addCard(createCardContent({ name: 'Saved card' }));
+  await wallet.updateBackup();
+  const error = new Error('database disk image is malformed');
+  const selectRows = vi.spyOn(userDatabase, 'selectRows').mockRejectedValue(error);
+
+  await wallet.updateBackup();
+  selectRows.mockRestore();
+
+  expect(phone.reportedErrors.splice(0)).toContain(error);
+  expect(await readFile(getBackupPath(phone), 'utf8')).toContain('Saved card');
 });

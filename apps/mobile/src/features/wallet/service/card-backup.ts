@@ -10,6 +10,7 @@ import {
 } from '@guide/replica/sqlite';
 import { createStore } from 'zustand/vanilla';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
+import { isCorruptionError, isDatabaseCorrupt } from '../../../storage/database-corruption';
 import { GUEST_OWNER_ID } from '../../../storage/owner-scope';
 import { parseStoredJson } from '../../../storage/stored-json';
 import {
@@ -27,6 +28,8 @@ import type { WalletStore } from './wallet-store';
 /** The system backup omits `user.db`, so a new phone lacks this key. */
 const RESTORED_KEY = 'card-backup-restored';
 
+type BackupTask = (backup: Database) => Promise<void>;
+
 /** A member's cards stay hidden until they sign in. The first feed read then uploads what the server lacks. */
 async function restoreRecords(backup: SqlExecutor, sql: SqlExecutor): Promise<void> {
   const storedRows = await sql.selectRows<{ key: string }>(
@@ -35,7 +38,11 @@ async function restoreRecords(backup: SqlExecutor, sql: SqlExecutor): Promise<vo
   const storedKeys = new Set(storedRows.map(({ key }) => key));
   for (const { key, kind, ownerId, id } of await listBackupRecords(backup)) {
     if (storedKeys.has(ownerId + id)) continue;
-    const value = await readBackupValue(backup, key);
+    const value = await readBackupValue(backup, key).catch((error: unknown) => {
+      // One corrupt record must not prevent the restore of the others.
+      if (isCorruptionError(error)) return null;
+      throw error;
+    });
     const card = kind === 'card' && parseStoredJson(localCardSchema, value);
     if (card) await writeLocalCard({ sql, ownerId }, card);
     if (kind === 'photo' && value !== null) await writePhoto({ sql, ownerId }, id, value);
@@ -63,17 +70,31 @@ export async function startCardBackup(
   let isDisposed = false;
   let queuedUpdate: Promise<void> | null = null;
 
-  async function withBackup(task: (backup: Database) => Promise<void>): Promise<void> {
+  /** Resolves to whether `task` failed on a corrupt backup. Any other failure rejects. */
+  async function runBackupTask(task: BackupTask): Promise<{ isCorrupt: boolean }> {
+    const backup = createDatabase(await platform.databases.openConnection(BACKUP_DATABASE_NAME));
+    try {
+      await backup.executeScript('PRAGMA secure_delete = ON');
+      await migrateDatabase(backup, 'backup', BACKUP_MIGRATIONS);
+      await task(backup);
+      return { isCorrupt: false };
+    } catch (error) {
+      // If the error comes from `userDatabase`, the backup is the only intact copy.
+      if (!isCorruptionError(error) || !(await isDatabaseCorrupt(backup))) throw error;
+      platform.reportError(error);
+      return { isCorrupt: true };
+    } finally {
+      await backup.closeConnection();
+    }
+  }
+
+  async function withBackup(task: BackupTask): Promise<void> {
     if (isDisposed) return;
     try {
-      const backup = createDatabase(await platform.databases.openConnection(BACKUP_DATABASE_NAME));
-      try {
-        await backup.executeScript('PRAGMA secure_delete = ON');
-        await migrateDatabase(backup, 'backup', BACKUP_MIGRATIONS);
-        await task(backup);
-      } finally {
-        await backup.closeConnection();
-      }
+      const { isCorrupt } = await runBackupTask(task);
+      if (!isCorrupt) return;
+      await platform.databases.deleteDatabase(BACKUP_DATABASE_NAME);
+      await runBackupTask(task);
     } catch (error) {
       // Disposal closes `userDatabase` without waiting for an update.
       if (!isDisposed) platform.reportError(error);
