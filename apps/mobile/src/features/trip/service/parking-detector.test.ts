@@ -81,7 +81,7 @@ describe.each(Object.entries(RECEIVERS))('with %s', (_, receiveFixes) => {
     );
   });
 
-  it('departs when the driver returns to the car, and not on a tram', () => {
+  it('departs when the driver returns to the car, and only boards on a tram', () => {
     const tramTrip = [
       simulateStop(0, 15),
       simulateMove(0, -200, 5),
@@ -90,10 +90,11 @@ describe.each(Object.entries(RECEIVERS))('with %s', (_, receiveFixes) => {
       simulateMove(-2000, -200, 35),
       simulateMove(-200, 0, 5),
     ];
-    expect(detectTypes(tramTrip)).toEqual(['departed', 'parked']);
+    expect(detectTypes(tramTrip)).toEqual(['departed', 'parked', 'boarded']);
     expect(detectTypes([...tramTrip, simulateStop(0, 20), simulateMove(0, 500, 40)])).toEqual([
       'departed',
       'parked',
+      'boarded',
       'departed',
     ]);
   });

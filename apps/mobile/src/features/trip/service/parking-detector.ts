@@ -24,10 +24,12 @@ const DURATION_FACTORS: Partial<Record<NonNullable<RoadClass>, number>> = {
 const QUEUE = { minStopCount: 3, maxStopSpacingMeters: 100, durationFactor: 3 };
 /** Indoors, a position without a speed can jump across a block. */
 const MIN_DEPARTURE_METERS = { withSpeed: 100, withoutSpeed: 300 };
-/** After a walk, a ride that starts farther from the car is a bus, a tram or a taxi. */
+/** After a walk, a ride that starts farther from the car may be a bus, a tram or a taxi. */
 const MAX_BOARDING_DISTANCE_METERS = 75;
 
-export type TripEvent = { type: 'departed' } | { type: 'parked'; position: Coordinates };
+/** `boarded` is a ride that began away from the car: public transport, or a garage's distant exit. */
+export type TripEvent =
+  { type: 'departed' | 'boarded' } | { type: 'parked'; position: Coordinates };
 
 /** Consecutive windows with the same motion. */
 interface MotionRun extends MotionWindow {
@@ -52,10 +54,12 @@ interface ParkedPhase {
   hasWalked: boolean;
   /** Where the current ride began. */
   boardingFix: LocationFix | null;
+  /** Whether `boarded` was emitted for the current ride. */
+  hasBoarded: boolean;
 }
 
 function createParkedPhase(carPosition: Coordinates | null, hasWalked = false): ParkedPhase {
-  return { name: 'parked', carPosition, hasWalked, boardingFix: null };
+  return { name: 'parked', carPosition, hasWalked, boardingFix: null, hasBoarded: false };
 }
 
 function getDurationMs({ startFix, endFix }: MotionWindow): number {
@@ -113,6 +117,7 @@ function trackRide(phase: ParkedPhase, run: MotionRun): void {
   if (isWalk(run, MIN_WALKING_DURATION_MS.backwards)) {
     phase.hasWalked = true;
     phase.boardingFix = null;
+    phase.hasBoarded = false;
   } else if (run.motion === 'driving' && (!phase.boardingFix || isAtCar(phase, run.startFix))) {
     phase.boardingFix = run.startFix;
   }
@@ -124,14 +129,12 @@ function isAtCar({ carPosition }: ParkedPhase, fix: LocationFix): boolean {
   );
 }
 
-function hasDeparted(phase: ParkedPhase, run: MotionRun): boolean {
+function classifyRide(phase: ParkedPhase, run: MotionRun): 'none' | 'car' | 'unknownVehicle' {
   const { carPosition, hasWalked, boardingFix } = phase;
-  if (run.motion !== 'driving' || run.windowCount < 2 || !boardingFix) return false;
-  if (carPosition && hasWalked && !isAtCar(phase, boardingFix)) return false;
-  return (
-    getDistanceMeters(boardingFix, run.endFix) >=
-    MIN_DEPARTURE_METERS[run.isSpeedMeasured ? 'withSpeed' : 'withoutSpeed']
-  );
+  if (run.motion !== 'driving' || run.windowCount < 2 || !boardingFix) return 'none';
+  const minMeters = MIN_DEPARTURE_METERS[run.isSpeedMeasured ? 'withSpeed' : 'withoutSpeed'];
+  if (getDistanceMeters(boardingFix, run.endFix) < minMeters) return 'none';
+  return carPosition && hasWalked && !isAtCar(phase, boardingFix) ? 'unknownVehicle' : 'car';
 }
 
 /**
@@ -152,7 +155,12 @@ export function createParkingDetector() {
 
     if (phase.name === 'parked') {
       trackRide(phase, run);
-      if (!hasDeparted(phase, run)) return null;
+      const ride = classifyRide(phase, run);
+      if (ride === 'unknownVehicle' && !phase.hasBoarded) {
+        phase.hasBoarded = true;
+        return { type: 'boarded' };
+      }
+      if (ride !== 'car') return null;
       phase = {
         name: 'driving',
         approachFix: window.startFix,

@@ -245,18 +245,29 @@ describe('driving away', () => {
     expect([listOffers(device), getSpokenTexts(device)]).toEqual([[], []]);
   });
 
-  it('is not assumed on a tram, until the user starts another trip', async () => {
+  it('far from the pin offers STOP, and keeps the pin until the user starts another trip', async () => {
     const device = await launchDevice();
     await parkAt(device, 0);
     await payFrom(device, -80);
 
     await playLegs(device, simulateMove(-80, -200, 5), simulateMove(-200, -1000));
-    expect(getSpokenTexts(device)).toEqual([]);
+    expect(getSpokenTexts(device)).toHaveLength(1);
+    expect(listOffers(device)).toMatchObject([{ path: expect.stringContaining('?stop=') }]);
+    expect(listSentTexts(device)).toEqual(['ABC123']);
     await expectCarAt(device, 0);
 
     device.runtime.trip.expectDeparture();
     await playLegs(device, simulateMove(-1000, -1500));
-    expect(getSpokenTexts(device)).toHaveLength(1);
+    expect(getSpokenTexts(device)).toHaveLength(2);
+    expect(getCar(device)).toBeNull();
+  });
+
+  it('far from the pin is silent without a session', async () => {
+    const device = await launchDevice();
+    await parkAt(device, 0);
+    await playLegs(device, simulateMove(-80, -200, 5), simulateMove(-200, -1000));
+    expect(getSpokenTexts(device)).toEqual([]);
+    await expectCarAt(device, 0);
   });
 });
 

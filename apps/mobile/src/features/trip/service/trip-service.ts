@@ -9,7 +9,7 @@ import type { DriveService } from '../../drive/runtime';
 import type { ParkedCarService } from '../../parked-car/runtime';
 import type { ParkingService } from '../../parking/runtime';
 import { updatePaidHoursReminder } from './paid-hours-reminder';
-import { createParkingDetector } from './parking-detector';
+import { createParkingDetector, type TripEvent } from './parking-detector';
 import { createSessionCarMarker } from './session-car-marker';
 import { createTripOffers } from './trip-offers';
 
@@ -50,13 +50,17 @@ export async function createTripService(
     return updatePaidHoursReminder(context, parking, isEnabled ? carPosition : null);
   }
 
-  async function handleDeparture(): Promise<void> {
-    await parkedCar.removeCar().catch(reportError);
-    await offers.withdrawOffer('start');
+  async function announceRunningSession(): Promise<void> {
     const session = getRunningSession();
     if (!session) return;
     drive.speakSentences(i18n.t('trip:departure.speech')).catch(reportError);
     await offers.offerStop(session);
+  }
+
+  async function handleDeparture(): Promise<void> {
+    await parkedCar.removeCar().catch(reportError);
+    await offers.withdrawOffer('start');
+    await announceRunningSession();
   }
 
   async function handleArrival(position: Coordinates): Promise<void> {
@@ -65,6 +69,12 @@ export async function createTripService(
     const session = getRunningSession();
     if (session) await offers.offerStop(session);
     else if (settings.store.getState().isArrivalOfferEnabled) await offers.offerStart(position);
+  }
+
+  function handleTripEvent(event: TripEvent): Promise<void> {
+    if (event.type === 'parked') return handleArrival(event.position);
+    // In an unknown vehicle the pin stays, but a missing STOP offer would cost money.
+    return event.type === 'boarded' ? announceRunningSession() : handleDeparture();
   }
 
   function handleDriveEnd({ driveState, updatedAtMs }: ReturnType<typeof drive.store.getState>) {
@@ -135,11 +145,7 @@ export async function createTripService(
       const events = [...fixes]
         .sort((first, second) => first.timestampMs - second.timestampMs)
         .flatMap((fix) => detector.processFix(fix, roadClass) ?? []);
-      for (const event of events) {
-        await runTask(
-          event.type === 'parked' ? () => handleArrival(event.position) : handleDeparture,
-        );
-      }
+      for (const event of events) await runTask(() => handleTripEvent(event));
     },
   };
 }
