@@ -14,7 +14,8 @@ import { parsePass, PASS_FILE_NAME } from './pkpass/parse-pass';
 type Files = Map<string, Uint8Array>;
 
 const PASS_PATH_PATTERN = /(^|\/)pass\.(json|strings)$/;
-const CARD_PATH_PATTERN = /(^|\/)(catima\.csv|card_\d+_(front|back)\.png|pass\.(json|strings))$/;
+const CARD_PATH_PATTERN =
+  /(^|\/)(catima\.csv|card_\d+_(front|back|icon)\.png|pass\.(json|strings))$/;
 
 function* extractFiles(archive: Uint8Array, pathPattern: RegExp): Steps<Files> {
   try {

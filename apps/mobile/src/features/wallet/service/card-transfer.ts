@@ -30,6 +30,11 @@ const WARNING_FLAGS = [
   { type: 'numberOnly', flag: 'isBarcodeUnsupported' },
   { type: 'skippedPhotos', flag: 'hasSkippedPhoto' },
   { type: 'defaultColor', flag: 'isColorInvalid' },
+  { type: 'truncatedNote', flag: 'isNoteTruncated' },
+  { type: 'skippedGroups', flag: 'hasGroup' },
+  { type: 'skippedIcons', flag: 'hasIcon' },
+  { type: 'unarchived', flag: 'isArchived' },
+  { type: 'skippedLastUse', flag: 'hasLastUsedTime' },
 ] as const;
 
 /** The progress at the end of each phase, by its usual share of the time. */
@@ -103,7 +108,7 @@ export function createCardTransfer(
       validFrom && i18n.t('wallet:transfer.validFrom', { date: formatDetailDate(validFrom) }),
       expiry && i18n.t('wallet:transfer.expires', { date: expiry }),
     ];
-    return lines.filter(Boolean).join('\n').slice(0, CARD_LIMITS.maxNoteLength);
+    return lines.filter(Boolean).join('\n');
   }
 
   async function pickFile(): Promise<Uint8Array | null> {
@@ -137,17 +142,20 @@ export function createCardTransfer(
 
     return runTransaction(async (transaction) => {
       const existingKeys = new Set((await listCards(transaction)).map(createIdentityKey));
-      const newCards = removeRepeatedRows(importedCards).filter(
-        (card) => !existingKeys.has(createIdentityKey(card.content)),
-      );
+      const newCards = removeRepeatedRows(importedCards)
+        .filter((card) => !existingKeys.has(createIdentityKey(card.content)))
+        .map((card) => {
+          const note = appendDetails(card.content.note, card.details);
+          return { ...card, note, isNoteTruncated: note.length > CARD_LIMITS.maxNoteLength };
+        });
       await assertCapacity(transaction, newCards.length);
       for (const [index, card] of newCards.entries()) {
-        const { content, details, photoBase64, backPhotoBase64 } = card;
+        const { content, note, photoBase64, backPhotoBase64 } = card;
         const { importEncoding } = PHASE_ENDS;
         onProgress?.(importEncoding + ((1 - importEncoding) * index) / newCards.length);
         await writeCardEdit(platform, transaction, platform.createUuid(), {
           ...content,
-          note: appendDetails(content.note, details),
+          note: note.slice(0, CARD_LIMITS.maxNoteLength),
           photoBase64,
           backPhotoBase64,
         });

@@ -86,6 +86,30 @@ test('an import names undrawable cards, keeps details in the note and is idempot
   ]);
 });
 
+test('an import names the cards whose group, archive flag, last use or balance it omits', async () => {
+  const device = createTestDevice();
+  await device.launchApp();
+  const csv = [
+    '2\n\n_id\nFood\n',
+    '_id,store,note,balance,cardid,lastused,archive',
+    '1,Plain,,0,001,0,0',
+    '2,Grouped,,0,002,0,0',
+    '3,Archived,,0,003,1798718400,1',
+    `4,Long note,${'a'.repeat(CARD_LIMITS.maxNoteLength)},500,004,0,0`,
+    '\ncardId,groupId\n2,Food',
+  ].join('\n');
+
+  expect(await importFile(device, csv)).toMatchObject({
+    addedCount: 4,
+    warnings: [
+      { type: 'truncatedNote', cardNames: ['Long note'] },
+      { type: 'skippedGroups', cardNames: ['Grouped'] },
+      { type: 'unarchived', cardNames: ['Archived'] },
+      { type: 'skippedLastUse', cardNames: ['Archived'] },
+    ],
+  });
+});
+
 test('identical rows are imported once, and a row with another note is a card of its own', async () => {
   const device = createTestDevice();
   await device.launchApp();

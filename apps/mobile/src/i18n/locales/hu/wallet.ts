@@ -154,6 +154,12 @@ export const wallet: typeof en = {
     numberOnly: 'Csak a számot mentettük, mert a vonalkódot nem tudjuk megjeleníteni: {{names}}',
     skippedPhotos: 'A túl nagy fotók kimaradtak: {{names}}',
     defaultColor: 'A színt nem tudtuk beolvasni, ezért másikat választottunk: {{names}}',
+    truncatedNote: 'Az egyenleg vagy a dátumok nem fértek bele a megjegyzésbe: {{names}}',
+    skippedGroups:
+      'Itt nincsenek csoportok, ezért ezek a kártyák csoport nélkül kerültek át: {{names}}',
+    skippedIcons: 'Az egyéni ikonok kimaradtak: {{names}}',
+    unarchived: 'Itt nincs archívum, ezért ezeket a többi kártyád között találod: {{names}}',
+    skippedLastUse: 'A kártyák utolsó használatának idejét nem vettük át.',
     balance: 'Egyenleg: {{balance}}',
     validFrom: 'Érvényesség kezdete: {{date}}',
     expires: 'Lejárat: {{date}}',

@@ -66,6 +66,14 @@ test('parses a streamed archive', () => {
   ]);
 });
 
+test('flags a card that has an icon', () => {
+  const archive = zipSync({
+    'catima.csv': strToU8(`${HEADER}1,First,,001,\n2,Second,,002,`),
+    'card_2_icon.png': strToU8('icon'),
+  });
+  expect(parseCatimaExport(archive).map((card) => card.hasIcon)).toEqual([false, true]);
+});
+
 test('an export contains every field of a card', () => {
   expect(parseCatimaExport(ARCHIVE).map((card) => card.content)).toEqual(EXPORTED_CARDS);
 });

@@ -18,6 +18,8 @@ interface ExportedCard {
 export interface ImportedCard extends ExportedCard, Partial<Omit<CatimaCard, 'content'>> {
   /** The card has a photo above the size limit. */
   hasSkippedPhoto?: boolean;
+  /** The archive has an icon for the card, which is not imported. */
+  hasIcon?: boolean;
 }
 
 /** Catima accepts only this extension, and Android detects an image's type from its content. */
@@ -37,7 +39,8 @@ export function* parseCatimaFiles(files: Map<string, Uint8Array>): Steps<Importe
     const [photo, backPhoto] = images.map((image) =>
       isOversized(image) || image?.length === 0 ? undefined : image,
     );
-    return { ...card, photo, backPhoto, hasSkippedPhoto: images.some(isOversized) };
+    const hasIcon = files.has(`card_${card.catimaId}_icon.png`);
+    return { ...card, photo, backPhoto, hasIcon, hasSkippedPhoto: images.some(isOversized) };
   });
 }
 

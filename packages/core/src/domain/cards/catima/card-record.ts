@@ -77,6 +77,10 @@ export interface CatimaCard {
   isBarcodeUnsupported: boolean;
   /** The export's colour is not an integer, so the card has a default one. */
   isColorInvalid: boolean;
+  // The wallet has no equivalent of these values.
+  isArchived: boolean;
+  hasLastUsedTime: boolean;
+  hasGroup: boolean;
 }
 
 // A spreadsheet evaluates a cell with one of these prefixes as a formula, unless an apostrophe
@@ -145,7 +149,10 @@ export function assertNumbersNotRounded(record: CardRecord, rowNumber: number): 
  * Only the name, note and number can make a record invalid: an invalid colour or date does not
  * reject it.
  */
-export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCard {
+export function parseCardRecord(
+  record: CardRecord,
+  rowNumber: number,
+): Omit<CatimaCard, 'hasGroup'> {
   function rejectField(columnName: ColumnName, reason: string): never {
     throw new CardImportError('invalidField', `Row ${rowNumber}, column ${columnName}: ${reason}`, {
       rowNumber,
@@ -196,6 +203,8 @@ export function parseCardRecord(record: CardRecord, rowNumber: number): CatimaCa
     },
     isBarcodeUnsupported: formatName !== '' && !drawnBarcode,
     isColorInvalid: record.headercolor.trim() !== '' && !color,
+    isArchived: Number(record.archive) === 1,
+    hasLastUsedTime: Number(record.lastused) > 0,
   };
 }
 

@@ -50,6 +50,12 @@ function createRowError(rowIndex: number, reason: string): CardImportError {
   return new CardImportError('invalidRow', `Row ${rowNumber}: ${reason}`, { rowNumber });
 }
 
+/** `rows` is the table of group memberships, with its header. */
+function readGroupedCardIds([header = [], ...rows]: string[][]): Set<string> {
+  const columnIndex = normalizeHeader(header).indexOf('cardid');
+  return new Set(rows.flatMap((row) => row[columnIndex]?.trim() || []));
+}
+
 /**
  * Version 1 is the card table alone. Version 2 is the version number, then the tables of groups,
  * cards and group memberships. Tables are found by their headers, since a note can hold blank lines.
@@ -73,10 +79,14 @@ export function* parseCatimaCsv(bytes: Uint8Array): Steps<CatimaCard[]> {
   const header = normalizeHeader(rows[headerIndex] ?? []);
   // A spreadsheet pads the version row to the width of the table.
   const isUneditedOwnExport = header.includes('cardprogramid') && rows[0]?.length === 1;
+  const membershipIndex = rows.findIndex(
+    (row, rowIndex) => rowIndex > headerIndex && hasColumns(row, ['cardid', 'groupid']),
+  );
+  const groupedIds = readGroupedCardIds(membershipIndex === -1 ? [] : rows.slice(membershipIndex));
   const cards: CatimaCard[] = [];
   for (const [rowIndex, row] of rows.entries()) {
     if (rowIndex <= headerIndex || row.every((cell) => cell.trim() === '')) continue;
-    if (hasColumns(row, ['cardid', 'groupid'])) break;
+    if (rowIndex === membershipIndex) break;
     if (row.length !== header.length) {
       throw createRowError(rowIndex, `expected ${header.length} fields, received ${row.length}`);
     }
@@ -90,7 +100,8 @@ export function* parseCatimaCsv(bytes: Uint8Array): Steps<CatimaCard[]> {
       CARD_COLUMNS.map((columnName) => [columnName, row[header.indexOf(columnName)] ?? '']),
     ) as CardRecord;
     if (!isUneditedOwnExport) assertNumbersNotRounded(record, rowIndex + 1);
-    cards.push(parseCardRecord(record, rowIndex + 1));
+    const card = parseCardRecord(record, rowIndex + 1);
+    cards.push({ ...card, hasGroup: groupedIds.has(card.catimaId) });
     yield rowIndex / rows.length;
   }
   return cards;
