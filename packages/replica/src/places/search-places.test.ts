@@ -20,6 +20,11 @@ const PLACES: Place[] = [
   createTestPlace('grocer', 600, { category: 'shop', name: 'Éjjel-nappali ABC' }),
   createTestPlace('pump', 700, { category: 'fuel', name: 'MOL', hours: '24/7' }),
   createTestPlace('dock', 50, { category: 'cycling', name: 'MOL Bubi' }),
+  createTestPlace('terminus', 800, {
+    category: 'cycling',
+    name: 'Budapest-Keleti',
+    address: 'Siófoki út',
+  }),
   ...(
     [
       ['statue', 100, 0],
@@ -62,11 +67,13 @@ it.each<[Partial<PlaceSearchQuery>, string]>([
   [{ searchText: 'garage' }, 'lot'],
   [{ searchText: 'mélygarázs' }, 'lot'],
   [{ searchText: 'petrol station near me' }, 'pump'],
-  [{ searchText: 'siofok' }, 'lot mall'],
-  [{ searchText: 'siofok', prefersNames: true }, 'mall lot'],
+  [{ searchText: 'siofok' }, 'lot mall terminus'],
+  [{ searchText: 'siofok', prefersNames: true }, 'mall lot terminus'],
   [{ searchText: 'mol', prefersNames: true, limit: 1 }, 'pump'],
   [{ searchText: 'mol', prefersNames: true }, 'pump dock'],
   [{ searchText: 'parkoló Siófokon' }, 'lot corrected'],
+  [{ searchText: 'siófoki parkoló' }, 'lot corrected'],
+  [{ searchText: 'keleti pályaudvar' }, 'terminus corrected'],
   [{ searchText: '???' }, ''],
   [{ searchText: 'bneu', category: 'pharmacy' }, 'daytime corrected'],
   [{ searchText: 'patkia benu' }, 'daytime corrected'],

@@ -3,6 +3,7 @@ import type { SqlExecutor } from '../sqlite/database';
 import { selectJsonArray } from '../sqlite/select-json-array';
 import { correctLongKeyword, correctSpelling } from './correct-spelling';
 import { findPlaces, type PlaceQuery, type PlaceResult } from './find-places';
+import { generalizeWords } from './generalize-words';
 import {
   findKeywordCategories,
   getNameWords,
@@ -34,7 +35,7 @@ export interface PlaceSearchResponse {
   results: PlaceSearchResult[];
   /** The words that the results match. */
   words: string[];
-  /** Whether one of `words` replaces a mistyped one. */
+  /** Whether `words` were corrected or generalized. */
   isCorrected: boolean;
 }
 
@@ -138,7 +139,7 @@ async function findByHours(
 
 /**
  * Finds places for a text as a user types it. A larger `limit` only appends results. If nothing
- * matches, one mistyped word is corrected.
+ * matches, one mistyped word is corrected, or else the query is generalized.
  */
 export async function searchPlaces(
   executor: SqlExecutor,
@@ -164,7 +165,8 @@ export async function searchPlaces(
 
   const results = await findResults(typedWords);
   const words =
-    results.length === 0 && (await correctSpelling(executor, typedWords, query.category));
+    results.length === 0 &&
+    ((await correctSpelling(executor, typedWords, query.category)) ?? generalizeWords(typedWords));
   return words
     ? { results: await findResults(words), words, isCorrected: true }
     : { results, words: typedWords, isCorrected: false };

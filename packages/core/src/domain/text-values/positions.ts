@@ -5,6 +5,8 @@ import { convertDecimal } from './quantities';
 const HUNGARY_BOUNDS: BoundingBox = { minLat: 45.7, minLon: 16.1, maxLat: 48.6, maxLon: 22.9 };
 const SEXAGESIMAL_PATTERN =
   /^(\d{1,3}) ?[°º˚] ?([0-5]?\d(?:[.,]\d+)?) ?(?:['′’](?: ?([0-5]?\d(?:[.,]\d+)?) ?(?:["″”]|['’]{2})?)?)?$/;
+/** In order of preference, since a comma can also be decimal and a space can follow a `°`. */
+const PAIR_SEPARATORS = [/; ?|, /, / /, /,/, /(?<=[NÉ]) (?=\d)/, / (?=[EK])/];
 
 export function isWithinHungaryBounds(position: Coordinates): boolean {
   return containsCoordinates(HUNGARY_BOUNDS, position);
@@ -33,3 +35,15 @@ function convertAngle(text: string, hemispherePattern: RegExp): number | undefin
 
 export const convertLatitude = (text: string) => convertAngle(text, /^[NÉ]|[NÉ]$/);
 export const convertLongitude = (text: string) => convertAngle(text, /^[EK]|[EK]$/);
+
+/** Converts a latitude followed by a longitude. */
+export function convertPosition(text: string): Coordinates | undefined {
+  // `47,5` is one number.
+  if (convertDecimal(text) !== undefined) return undefined;
+  for (const separator of PAIR_SEPARATORS) {
+    const [latText = '', lonText = '', excessText] = text.split(separator, 3);
+    const [lat, lon] = [convertLatitude(latText), convertLongitude(lonText)];
+    if (lat !== undefined && lon !== undefined && excessText === undefined) return { lat, lon };
+  }
+  return undefined;
+}

@@ -1,5 +1,6 @@
-import { getDistanceMeters } from '@guide/core/geo';
+import { coordinatesSchema, getDistanceMeters } from '@guide/core/geo';
 import { isCarParkWithoutDetails, PLACE_CATEGORY_TRAITS } from '@guide/core/places';
+import { convertPosition, isSwappedPosition } from '@guide/core/text-values';
 import {
   findKeywordCategories,
   getNameWords,
@@ -32,6 +33,8 @@ const PLACE_COSTS = {
 };
 /** People look up a sight from further away than a shop. */
 const ATTRACTION_DISTANCE_WEIGHT = 0.5;
+/** Both angles need a fraction or a degree sign, since "47 19" can be part of an address. */
+const POSITION_PATTERN = /^[(NÉ -]{0,3}\d{1,2}([.,]\d| ?[°º˚]).{1,40}\d([.,]\d| ?[°º˚]).{0,30}$/;
 
 export type SearchRow =
   | (PlaceSearchResult & { address?: undefined })
@@ -61,9 +64,20 @@ function createPlaceCostFunction({ words, isCorrected }: PlaceSearchResponse) {
   };
 }
 
+function parsePositionText(text: string): Destination | undefined {
+  if (!POSITION_PATTERN.test(text)) return undefined;
+  const position = coordinatesSchema.safeParse(convertPosition(text.replace(/[()]/g, ''))).data;
+  if (!position) return undefined;
+  const { lat, lon } = isSwappedPosition(position)
+    ? { lat: position.lon, lon: position.lat }
+    : position;
+  return { name: `${lat.toFixed(5)}, ${lon.toFixed(5)}`, area: '', lat, lon };
+}
+
 /**
  * Returns the places of `query`. With an `addressIndex`, the first page also has settlements, streets
  * and houses, and is sorted by match, importance and distance. Later pages only append places.
+ * Coordinates count as an address, and are then the only row.
  */
 export async function findSearchRows(
   places: Pick<PlaceRepository, 'searchPlaces'>,
@@ -71,6 +85,11 @@ export async function findSearchRows(
   query: PlaceSearchQuery,
 ): Promise<{ rows: SearchRow[]; isCorrected: boolean }> {
   const { origin, searchText = '', signal } = query;
+  const point = addressIndex && parsePositionText(searchText.trim());
+  if (point) {
+    const row = { address: point, distanceMeters: getDistanceMeters(origin, point) };
+    return { rows: [row], isCorrected: false };
+  }
   const response = await places.searchPlaces(query);
   const { results, isCorrected } = response;
   if (!addressIndex || signal?.aborted) return { rows: results, isCorrected };

@@ -60,6 +60,17 @@ it('ranks addresses and places in one list', async () => {
   expect((await findNames('benu siofok'))[0]).toBe('Benu');
   expect(await findNames('sapr siofok')).toEqual(['Spar']);
   expect((await findNames('petofi stny 3'))[0]).toBe('Petőfi sétány');
+  for (const text of [
+    '47.5, 19.05 ',
+    '(47.5,19.05)',
+    '47,5 19,05',
+    `47°30'0"N 19°3'0"E`,
+    '19.05, 47.5',
+  ]) {
+    expect(await findNames(text), text).toEqual(['47.50000, 19.05000']);
+  }
+  expect(await findNames('47 19')).toEqual([]);
+  expect(await findNames('97.5, 19.05')).toEqual([]);
 });
 
 it('keeps the latest destinations, Home and the bank across a restart', async () => {

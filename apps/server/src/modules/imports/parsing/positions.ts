@@ -1,8 +1,8 @@
 import { coordinatesSchema, type Coordinates } from '@guide/core/geo';
 import {
-  convertDecimal,
   convertLatitude,
   convertLongitude,
+  convertPosition,
   isWithinHungaryBounds,
 } from '@guide/core/text-values';
 import { createCellParser } from './cell-values';
@@ -11,8 +11,6 @@ import { addUnits } from './table-format';
 
 /** The smallest EOV northing in Hungary is above this many metres. */
 const MIN_PROJECTED_VALUE = 30_000;
-/** In order of preference, since a comma can also be decimal and a space can follow a `°`. */
-const PAIR_SEPARATORS = [/; ?|, /, / /, /,/, /(?<=[NÉ]) (?=\d)/, / (?=[EK])/];
 
 const DEGREE_UNITS = ['fok', 'WGS84'];
 
@@ -80,20 +78,9 @@ const parseLongitude = createCellParser(
   'invalid-position',
 );
 
-function convertPair(text: string): Coordinates | undefined {
-  // `47,5` is one number.
-  if (convertDecimal(text) !== undefined) return undefined;
-  for (const separator of PAIR_SEPARATORS) {
-    const [latText = '', lonText = '', excessText] = text.split(separator, 3);
-    const [lat, lon] = [convertLatitude(latText), convertLongitude(lonText)];
-    if (lat !== undefined && lon !== undefined && excessText === undefined) return { lat, lon };
-  }
-  return undefined;
-}
-
 const parsePair = createCellParser(
   'a latitude and a longitude such as 47.5, 19.05',
-  convertPair,
+  convertPosition,
   'invalid-position',
 );
 
