@@ -6,7 +6,7 @@ import type { createFakeDeviceState } from './fake-device-state';
 
 interface OpenedLink {
   kind: 'url' | 'navigation' | 'settings' | 'share';
-  /** The URL, the shared text, or `lat,lon travelMode` for navigation. */
+  /** The URL, the shared text, or for navigation `searchText` or `lat,lon travelMode`. */
   target: string;
   timeMs: number;
 }
@@ -42,11 +42,11 @@ export function createFakeLinkOpener(
   const opener: LinkOpener = {
     openUrl: (url) => openLink('url', url),
     listNavigators: async () => store.getState().installedNavigatorIds,
-    async openNavigation(navigatorId, { destination: { lat, lon }, travelMode }) {
+    async openNavigation(navigatorId, { destination: { lat, lon, searchText }, travelMode }) {
       if (!store.getState().installedNavigatorIds.includes(navigatorId)) {
         throw new Error(`The navigator "${navigatorId}" is not installed`);
       }
-      await openLink('navigation', `${lat},${lon} ${travelMode}`);
+      await openLink('navigation', searchText ?? `${lat},${lon} ${travelMode}`);
       device.setForeground(false);
       store.setState({ openNavigatorId: navigatorId });
     },

@@ -33,7 +33,9 @@ export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number 
         </View>
       }
       value={
-        isUserPosition ? formatter.formatDistance(getDistanceMeters(origin, place)) : undefined
+        isUserPosition && !place.event.isPositionApproximate
+          ? formatter.formatDistance(getDistanceMeters(origin, place))
+          : undefined
       }
       onPress={() => openPlace(place.id)}
     >

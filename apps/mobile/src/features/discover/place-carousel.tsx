@@ -65,7 +65,7 @@ function PlaceCard({
       <Text variant="caption" color={place.event ? 'primary' : 'textMuted'}>
         {place.event ? formatPeriod(place.event) : getPlaceType(place, t)}
       </Text>
-      {showsDistance && (
+      {showsDistance && !place.event?.isPositionApproximate && (
         <View style={styles.distance}>
           <Badge label={formatDistance(distanceMeters)} />
         </View>

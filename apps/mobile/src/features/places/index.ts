@@ -20,7 +20,13 @@ export { PlaceSearchBar } from './list/place-search-bar';
 export { usePlaceSearch, type PlaceSearch } from './list/use-place-search';
 export { PlacePicture } from './picture/place-picture';
 export { PlaceHeader } from './place-header';
-export { createPlaceMarker, formatCarParkTariff, getPlaceName, getPlaceType } from './place-labels';
+export {
+  createPlaceDestination,
+  createPlaceMarker,
+  formatCarParkTariff,
+  getPlaceName,
+  getPlaceType,
+} from './place-labels';
 export { getPlaceHref, openCategory, openPlace } from './place-routes';
 export { FavoriteButtons } from './search/favorites';
 export { SearchButton } from './search/search-button';

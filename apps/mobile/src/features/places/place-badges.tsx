@@ -19,6 +19,9 @@ export function PlaceBadges({ place }: { place: Place }) {
     <>
       {hasDiscount(place) && <Badge tone="success" icon={Tag} label={discountLabel} />}
       {place.carPark?.isParkAndRide && <Badge label={t('filters.parkAndRide')} />}
+      {place.event?.isPositionApproximate && (
+        <Badge tone="warning" label={t('approximatePosition')} />
+      )}
       {place.isSample && <Badge label={t('sample')} />}
     </>
   );

@@ -16,7 +16,8 @@ export function getPlaceName(place: Place, t: TFunction<'places'>): string {
 
 export function createPlaceDestination(place: Place, t: TFunction<'places'>): Destination {
   const { id: placeId, address: area, lat, lon } = place;
-  return { name: getPlaceName(place, t), area, lat, lon, placeId };
+  const searchText = place.event?.isPositionApproximate ? area : undefined;
+  return { name: getPlaceName(place, t), area, lat, lon, searchText, placeId };
 }
 
 export function createPlaceMarker(place: Place, t: TFunction<'places'>): MapMarker {

@@ -1,6 +1,11 @@
 import { Linking, Platform, Share } from 'react-native';
 import type { LinkOpener } from './link-opener';
-import { NAVIGATOR_IDS, NAVIGATOR_LINKS, type NavigatorId } from './navigators';
+import {
+  createNavigationUrl,
+  NAVIGATOR_IDS,
+  NAVIGATOR_LINKS,
+  type NavigatorId,
+} from './navigators';
 
 /** Members supply links, and any other scheme could start an action in another app. */
 const ALLOWED_URL_PATTERN = /^(https?|tel|mailto):/i;
@@ -27,7 +32,7 @@ export function createExpoLinkOpener(): LinkOpener {
     async openNavigation(navigatorId, request) {
       const link = navigatorLinks[navigatorId];
       if (!link) throw new RangeError(`navigatorId "${navigatorId}" has no ${Platform.OS} link`);
-      await Linking.openURL(link.createUrl(request));
+      await Linking.openURL(createNavigationUrl(link, request));
     },
     openAppSettings: () => Linking.openSettings(),
     async shareText(message) {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { NAVIGATOR_LINKS, selectWalkingNavigator } from './navigators';
+import { createNavigationUrl, NAVIGATOR_LINKS, selectWalkingNavigator } from './navigators';
 
 const destination = { lat: 47.5, lon: 19.05 };
 const origin = { lat: 46.9, lon: 18.04 };
@@ -33,6 +33,20 @@ describe('NAVIGATOR_LINKS', () => {
   it('shows the destination in Organic Maps when there is no origin for a route', () => {
     const request = { destination, origin: null, travelMode: 'driving' } as const;
     expect(NAVIGATOR_LINKS.ios.organicMaps?.createUrl(request)).toBe('om://map?v=1&ll=47.5,19.05');
+  });
+});
+
+describe('createNavigationUrl', () => {
+  it.each([
+    [undefined, 'waze://?ll=47.5,19.05&navigate=yes'],
+    ['Milánó, B&B', 'waze://?q=Mil%C3%A1n%C3%B3%2C%20B%26B'],
+  ])('with searchText %j returns %s', (searchText, expectedUrl) => {
+    const request = {
+      destination: { ...destination, searchText },
+      origin,
+      travelMode: 'driving',
+    } as const;
+    expect(createNavigationUrl(NAVIGATOR_LINKS.ios.waze!, request)).toBe(expectedUrl);
   });
 });
 

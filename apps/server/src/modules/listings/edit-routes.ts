@@ -43,6 +43,9 @@ async function savePlace(
   });
   if (content.event) assertEventNotEnded(content.event, clock);
   await assertListingReferences(transaction, content, { authorId: request.caller.id, place: row });
+  // A moderator who moves the pin has located the venue.
+  if (row?.lat !== content.lat || row.lon !== content.lon)
+    delete content.event?.isPositionApproximate;
 
   const { name, discountPercent = null, carPark = null, event = null } = content;
   const values = { ...content, id, discountPercent, carPark, event, isEditedByModerator: true };

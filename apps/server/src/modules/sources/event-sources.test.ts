@@ -1,3 +1,5 @@
+import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
+import { extractListing, type Place } from '@guide/core/places';
 import { HOUR_MS } from '@guide/core/time';
 import { afterAll, expect, test } from 'vitest';
 import positions from '../../../../../data/positions.json';
@@ -40,6 +42,10 @@ async function readEvents() {
   };
 }
 
+function listApproximateAddresses(places: Place[]): string[] {
+  return places.filter(({ event }) => event?.isPositionApproximate).map(({ address }) => address);
+}
+
 async function pollContent(content: string) {
   publisher.setContent(content);
   server.clock.advanceTime(HOUR_MS);
@@ -67,6 +73,7 @@ test('a calendar subscription locates, keeps and retires its events', async () =
     { name: 'C', lat: 47.49, lon: 19.06 },
     { name: 'D', lat: 47.5071, lon: 19.046 },
   ]);
+  expect(listApproximateAddresses(events)).toEqual(['Nagyterem', 'Nagyterem']);
 
   expect(await pollContent(formatCalendar(EVENTS).slice(0, 100))).toEqual({ revision, events });
   expect(await listSourceStatuses(server.database, server.clock)).toMatchObject([
@@ -83,4 +90,40 @@ test('a calendar subscription locates, keeps and retires its events', async () =
   });
   await removeSource(source, server);
   expect((await readEvents()).events).toEqual([]);
+});
+
+test('an event at an unknown venue is approximate, until a moderator moves it', async () => {
+  publisher.setContent(
+    formatCalendar([
+      'SUMMARY:Away\nDTSTART:20270320T100000\nLOCATION:Milánó\\, San Siro',
+      'SUMMARY:Home\nDTSTART:20270320T100000\nLOCATION:Budapest\\, Groupama Aréna',
+    ]),
+  );
+  await addSubscription(
+    {
+      recordType: 'events',
+      name: 'Matches',
+      url: publisher.url,
+      defaults: { lat: '47.49', lon: '19.06' },
+    },
+    server.context,
+  );
+  const { events } = await readEvents();
+  expect(listApproximateAddresses(events)).toEqual([
+    'Milánó, San Siro',
+    'Budapest, Groupama Aréna',
+  ]);
+
+  const moderator = await server.createMember({ role: 'moderator' });
+  for (const place of events) {
+    await moderator.api.request(placeModerationRoutes.savePlace, {
+      params: { id: place.id },
+      body: {
+        ...extractListing(place),
+        event: place.event,
+        ...(place.name === 'Home' && { lat: 47.5 }),
+      },
+    });
+  }
+  expect(listApproximateAddresses((await readEvents()).events)).toEqual(['Milánó, San Siro']);
 });

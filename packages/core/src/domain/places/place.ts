@@ -20,6 +20,8 @@ export const eventItemSchema = z.object({
   kind: z.enum(['attraction', 'cycling', 'org_notice']),
   startAt: timestampSchema,
   endAt: timestampSchema,
+  /** The venue in `address` was not found: the position is its street, its settlement or a default. */
+  isPositionApproximate: z.boolean().optional(),
 });
 export type EventItem = z.infer<typeof eventItemSchema>;
 

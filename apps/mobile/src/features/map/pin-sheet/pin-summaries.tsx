@@ -12,6 +12,7 @@ import type { MapMarker } from '../../../platform/map/map-component';
 import { Badge, Button, CategoryIcon, SPACING, Text } from '../../../ui';
 import { NavigateToCarButton, useCarDistance } from '../../parked-car';
 import {
+  createPlaceDestination,
   formatCarParkTariff,
   getPlaceHref,
   PlaceAttributes,
@@ -84,13 +85,15 @@ function PlaceLines({ place }: { place: Place }) {
 }
 
 export function PlaceSummary({ marker: { id, kind, label, lat, lon } }: { marker: MapMarker }) {
+  const { t } = useTranslation('places');
   const { data: place } = usePlace(id);
+  const destination = place ? createPlaceDestination(place, t) : { lat, lon };
   return (
     <Summary
       kind={kind}
       title={label}
       detailsHref={getPlaceHref(id)}
-      mainAction={<NavigateButton destination={{ lat, lon }} />}
+      mainAction={<NavigateButton destination={destination} />}
     >
       {place && <PlaceLines place={place} />}
     </Summary>

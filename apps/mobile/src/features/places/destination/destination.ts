@@ -9,6 +9,8 @@ export const destinationSchema = z.object({
   ...coordinatesSchema.shape,
   /** A requested house number that the map lacks. The position is then only on its street. */
   missingHouseNumber: z.string().optional(),
+  /** The text of a venue that the map lacks. A navigator gets it instead of the approximate position. */
+  searchText: z.string().optional(),
   placeId: z.string().optional(),
 });
 export type Destination = z.infer<typeof destinationSchema>;

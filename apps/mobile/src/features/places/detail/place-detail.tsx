@@ -46,7 +46,7 @@ export function PlaceDetail({
   return (
     <Screen title={getPlaceType(place, t)} footer={renderNavigation(destination)}>
       <PlaceContent place={place} offers={offers} />
-      {renderParking?.(destination)}
+      {!place.event?.isPositionApproximate && renderParking?.(destination)}
       <View style={styles.actions}>{renderActions(place)}</View>
       <SourceNote place={place} />
     </Screen>

@@ -1,14 +1,13 @@
-import type { Coordinates } from '@guide/core/geo';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
-import type { NavigatorId } from '../../../platform/links/navigators';
+import type { NavigationDestination, NavigatorId } from '../../../platform/links/navigators';
 import { BottomSheet, Button, ListRow, Section, Text, useAsyncAction, useToast } from '../../../ui';
 import { useNavigationStart } from './use-navigation-start';
 
 /** Starts drive mode and opens the user's navigator, for which it asks on first use. */
-export function NavigateButton({ destination }: { destination: Coordinates }) {
+export function NavigateButton({ destination }: { destination: NavigationDestination }) {
   const { t } = useTranslation('trip');
   const { platform, settings } = useRuntime();
   const showToast = useToast();
@@ -47,7 +46,7 @@ export function NavigateButton({ destination }: { destination: Coordinates }) {
 
 interface NavigatorRowsProps {
   navigatorIds: NavigatorId[];
-  destination: Coordinates;
+  destination: NavigationDestination;
   onDone: () => void;
 }
 

@@ -1,8 +1,7 @@
-import type { Coordinates } from '@guide/core/geo';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
-import type { NavigatorId } from '../../../platform/links/navigators';
+import type { NavigationDestination, NavigatorId } from '../../../platform/links/navigators';
 import { useConfirm } from '../../../ui';
 import { useDriveStartFlow } from '../../drive';
 import { useTripService } from '../context';
@@ -11,7 +10,7 @@ import { useTripService } from '../context';
  * Returns a function that starts drive mode and then opens a navigator. The order matters: location
  * updates can start only in the foreground.
  */
-export function useNavigationStart({ lat, lon }: Coordinates) {
+export function useNavigationStart({ lat, lon, searchText }: NavigationDestination) {
   const { t } = useTranslation(['trip', 'drive']);
   const { location, platform } = useRuntime();
   const trip = useTripService();
@@ -43,7 +42,7 @@ export function useNavigationStart({ lat, lon }: Coordinates) {
     if (!shouldOpen) return;
     if (failureMessage === null) router.navigate('/drive');
     await platform.links.openNavigation(navigatorId, {
-      destination: { lat, lon },
+      destination: { lat, lon, searchText },
       origin: location.store.getState().fix,
       travelMode: 'driving',
     });

@@ -23,6 +23,7 @@ export const places = {
     zoo: 'Zoo',
   },
   clusters: { places: 'Group of {{count}} places', roadEvents: 'Group of {{count}} road events' },
+  approximatePosition: 'Approximate location',
   sample: 'Sample',
   search: {
     title: 'Search',

@@ -27,6 +27,7 @@ export const places: typeof en = {
     places: '{{count}} hely egy csoportban',
     roadEvents: '{{count}} közúti esemény egy csoportban',
   },
+  approximatePosition: 'Hozzávetőleges hely',
   sample: 'Minta',
   search: {
     title: 'Keresés',

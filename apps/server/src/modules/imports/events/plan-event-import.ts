@@ -28,12 +28,18 @@ export async function parseEventFile(file: EventFile): Promise<ParsedEvents> {
   return result;
 }
 
+interface AddressResult {
+  position?: Coordinates;
+  isApproximate: boolean;
+  warning?: string;
+}
+
 async function locateAddresses(
   transaction: Transaction,
   addresses: string[],
   defaultPosition: Coordinates | undefined,
 ) {
-  const resultByAddress = new Map<string, { position?: Coordinates; warning?: string }>();
+  const resultByAddress = new Map<string, AddressResult>();
   if (addresses.length === 0) return resultByAddress;
   const geocodeText = await loadGeocoder(transaction);
   const findVenue = await loadVenueSearch(transaction);
@@ -46,6 +52,7 @@ async function locateAddresses(
     const substitute = isElsewhere ? `the centre of ${match.name}` : 'the default position';
     resultByAddress.set(address, {
       position: exactPosition ?? (isElsewhere ? match : defaultPosition),
+      isApproximate: address !== '' && (!exactPosition || match?.kind === 'street'),
       warning:
         exactPosition || !address ? undefined : `${quoteValue(address)} is placed at ${substitute}`,
     });
@@ -87,7 +94,14 @@ export async function planEventImport(
       issues.push({ location, severity: 'skipped', message: "is outside the dataset's coverage" });
     } else {
       if (result?.warning) issues.push({ location, severity: 'warning', message: result.warning });
-      entries.push({ location, record: { ...record, lat, lon, sourceId: getEventKey(record) } });
+      const event = {
+        ...record.event,
+        ...(result?.isApproximate && { isPositionApproximate: true }),
+      };
+      entries.push({
+        location,
+        record: { ...record, lat, lon, event, sourceId: getEventKey(record) },
+      });
     }
   }
   return planFile(
