@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 
-const BRAND_COLOR = '#14603C';
+const BRAND_COLOR = '#007048';
 
 /** docs/phones.md describes each setting. */
 const buildSettingsSchema = z.object({

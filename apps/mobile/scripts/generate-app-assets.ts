@@ -1,14 +1,14 @@
-// Writes the icons, the splash image and the alert tone to assets/. The output is committed.
+// Writes the app's icons and alert tone, and the website's logo. The output is committed.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { THEME_COLORS } from '@guide/design/theme';
 import sharp from 'sharp';
 import wavefile from 'wavefile';
 import { TONE_FILE } from '../src/platform/audio/tone-and-speech-output';
 
 const ASSET_DIRECTORY = path.join(import.meta.dirname, '../assets');
-const GREEN = '#14603C';
-const RED = '#C0201E';
-const WHITE = '#FFFFFF';
+const WEBSITE_LOGO_FILE = path.join(import.meta.dirname, '../../web/src/layout/logo.svg');
+const { primary: GREEN, accent: AMBER, danger: RED, onPrimary: WHITE } = THEME_COLORS.light;
 const SAMPLE_RATE_HZ = 8000;
 const NOTE_FREQUENCIES_HZ = [880, 1320];
 
@@ -18,11 +18,8 @@ const PIN_PATH = 'M0 372C-70 290-272 120-272-84a272 272 0 0 1 544 0C272 120 70 2
 const LETTER_PATH = 'M-112-246H22a122 122 0 0 1 0 244H-36V116H-112Z';
 const LENS_CENTER = 'cx="22" cy="-124"';
 
-const ATLAS_SHEET = `
-  <g fill="none" stroke="${WHITE}">
-    <path stroke-opacity="0.1" stroke-width="18" d="M-800-300 800-470M-800 56 800-146M-418-800-262 800M302-800 458 800"/>
-  </g>
-  <path fill="none" stroke="#FBDD7E" stroke-width="52" d="M-820 610-540 470C-260 330-120 400 60 372S380 250 540 130L820-80"/>`;
+const ROAD = `
+  <path fill="none" stroke="${AMBER}" stroke-width="96" d="M-820 610-540 470C-260 330-120 400 60 372S380 250 540 130L820-80"/>`;
 
 const EMBLEM = `
   <path d="${PIN_PATH}" fill="${WHITE}"/>
@@ -42,11 +39,11 @@ const MONOCHROME_EMBLEM = `
 const ADAPTIVE_SCALE = 0.68;
 
 const IMAGES = [
-  { fileName: 'icon.png', shapes: ATLAS_SHEET + EMBLEM, isOpaque: true },
+  { fileName: 'icon.png', shapes: ROAD + EMBLEM, isOpaque: true },
   { fileName: 'adaptive-icon.png', shapes: EMBLEM, scale: ADAPTIVE_SCALE },
   {
     fileName: 'adaptive-icon-background.png',
-    shapes: ATLAS_SHEET,
+    shapes: ROAD,
     scale: ADAPTIVE_SCALE,
     isOpaque: true,
   },
@@ -55,17 +52,25 @@ const IMAGES = [
   // For the website's event page and its link preview.
   {
     fileName: '../../web/public/assets/app-icon.png',
-    shapes: ATLAS_SHEET + EMBLEM,
+    shapes: ROAD + EMBLEM,
     sizePixels: 320,
     isOpaque: true,
   },
 ];
 
+function createSvg(shapes: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">${shapes}\n</svg>\n`;
+}
+
+function writeWebsiteLogo(): Promise<void> {
+  const tile = `<rect x="-512" y="-512" width="1024" height="1024" rx="230" fill="${GREEN}"/>`;
+  const shapes = `<clipPath id="tile">${tile}</clipPath>${tile}<g clip-path="url(#tile)">${ROAD}</g>`;
+  return writeFile(WEBSITE_LOGO_FILE, createSvg(shapes + EMBLEM));
+}
+
 async function writeImages(): Promise<void> {
   for (const { fileName, shapes, scale = 1, sizePixels = 1024, isOpaque = false } of IMAGES) {
-    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">
-      <g transform="scale(${scale})">${shapes}</g>
-    </svg>`;
+    const svg = createSvg(`<g transform="scale(${scale})">${shapes}</g>`);
     await sharp(Buffer.from(svg))
       .resize(sizePixels)
       .flatten(isOpaque && { background: GREEN })
@@ -93,4 +98,4 @@ async function writeAlertTone(): Promise<void> {
   await writeFile(path.join(ASSET_DIRECTORY, 'alert-tone.wav'), waveFile.toBuffer());
 }
 
-await Promise.all([writeImages(), writeAlertTone()]);
+await Promise.all([writeImages(), writeWebsiteLogo(), writeAlertTone()]);

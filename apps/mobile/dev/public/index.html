@@ -30,7 +30,7 @@
         flex: 1;
         place-content: center;
         padding: 24px;
-        background: #14603c;
+        background: #007048;
         color: #ffffff;
         font:
           16px/28px system-ui,

@@ -1,10 +1,10 @@
 .simulator {
   --background: #ffffff;
-  --surface: #f1f5f1;
+  --surface: #f1f4f2;
   --border: #d3dcd5;
   --text: #14211a;
   --text-muted: #52625a;
-  --primary: #14603c;
+  --primary: #007048;
   --on-primary: #ffffff;
   --danger: #c0201e;
   color-scheme: light dark;
@@ -19,11 +19,11 @@
 
   @media (prefers-color-scheme: dark) {
     --background: #0f1613;
-    --surface: #19231e;
+    --surface: #1c2722;
     --border: #2e3c35;
     --text: #eaf1ec;
     --text-muted: #a0b1a7;
-    --primary: #6fd19c;
+    --primary: #5cdb9d;
     --on-primary: #06210f;
     --danger: #ff8a80;
   }
@@ -185,7 +185,7 @@
       background: #c0201e;
     }
     &[data-kind='SMS'] {
-      background: #14603c;
+      background: #007048;
     }
     &[data-kind='Link'] {
       background: #1d5a9e;
