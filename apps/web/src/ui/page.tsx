@@ -37,9 +37,5 @@ export function Page({ title, children }: { title: string; children: ReactNode }
 }
 
 export function SectionHeading({ children }: { children: ReactNode }) {
-  return (
-    <Title order={2} c="primary" fz="xs" lh="1rem" lts="0.08em" tt="uppercase">
-      {children}
-    </Title>
-  );
+  return <Title order={2}>{children}</Title>;
 }

@@ -36,7 +36,7 @@ export function AccountDataSection() {
           {t('data.export')}
         </Button>
         <Button
-          variant="outline"
+          variant="light"
           color="danger"
           leftSection={<Trash2 size={18} />}
           onClick={dialog.open}

@@ -9,7 +9,7 @@ export const backOfficeSections = {
     createCamera: 'New fixed camera',
     editCamera: 'Edit the fixed camera',
     clearReporter: 'Show every reporter',
-    votes: 'Still there: {{confirmations}} · Gone: {{goneVotes}}',
+    votes: 'Still there:\u00a0{{confirmations}} · Gone:\u00a0{{goneVotes}}',
     kind: 'Duration',
     kinds: { fixed: shared.roadEventBadges.fixed, temporary: 'Temporary' },
     merged: 'Merged report',

@@ -9,7 +9,7 @@ export const backOfficeSections: typeof en = {
     createCamera: 'Új telepített traffipax',
     editCamera: 'Telepített traffipax szerkesztése',
     clearReporter: 'Minden beküldő mutatása',
-    votes: 'Még ott van: {{confirmations}} · Már nincs: {{goneVotes}}',
+    votes: 'Még ott van:\u00a0{{confirmations}} · Már\u00a0nincs:\u00a0{{goneVotes}}',
     kind: 'Jelleg',
     kinds: { fixed: shared.roadEventBadges.fixed, temporary: 'Átmeneti' },
     merged: 'Összevont jelzés',
