@@ -38,6 +38,7 @@ test('@acceptance-7 a one-directional camera alerts only in its direction', asyn
 
   await app.playDrive(oppositeDrive);
   await expect(page.getByRole('heading', { name: street })).toBeVisible();
+  await expect(page.getByText('Near Budapest')).toBeHidden();
   expect(await getSpokenTexts(app)).toEqual([]);
 
   await app.advanceClock(20_000);

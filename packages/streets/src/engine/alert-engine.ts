@@ -166,6 +166,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
       headingDegrees: vehicle.headingDegrees,
       street: vehicle.lastEdge ? describeStreet(vehicle.lastEdge) : null,
       roadClass: vehicle.lastEdge?.road.roadClass ?? null,
+      isOnBuiltUpRoad: vehicle.lastEdge?.road.isBuiltUp ?? false,
       speedLimit: getCurrentLimit(vehicle, nextSite, context),
       isBuiltUpMode,
       nextEvent: nextEvent ?? null,

@@ -107,6 +107,11 @@ describe('built-up mode', () => {
     expect(runScenario({ speedKmh: 61 }).states.some((state) => state.isBuiltUpMode)).toBe(false);
   });
 
+  it.each([true, false])('is not needed to report that the road is built up: %s', (isBuiltUp) => {
+    const { states } = runScenario({ isBuiltUp, speedKmh: 70, isBuiltUpModeEnabled: false });
+    expect(states.at(-1)).toMatchObject({ isBuiltUpMode: false, isOnBuiltUpRoad: isBuiltUp });
+  });
+
   it.each([true, false])(
     'stays %s, with the previous street, while there is no match',
     (isBuiltUp) => {

@@ -51,6 +51,8 @@ export interface DriveState {
   street: Street | null;
   /** The class of `street`. */
   roadClass: RoadClass | null;
+  /** Whether `street` is in a built-up area, at any speed and with any settings. */
+  isOnBuiltUpRoad: boolean;
   /**
    * The limit that `nextEvent` states, else the road's, else that of built-up mode. A higher limit
    * of an event applies only once the car is in the event's zone.

@@ -15,9 +15,9 @@ export function CurrentStreet() {
     store,
     useShallow(({ driveState }) => driveState?.street),
   );
-  const isBuiltUpMode = useStore(store, ({ driveState }) => driveState?.isBuiltUpMode);
+  const isOnBuiltUpRoad = useStore(store, ({ driveState }) => driveState?.isOnBuiltUpRoad);
   const { name, roadNumber, settlement } = street ?? { name: t('title') };
-  const area = isBuiltUpMode
+  const area = isOnBuiltUpRoad
     ? (settlement ?? t('builtUpArea'))
     : settlement && t('nearSettlement', { settlement });
   const hasOnlyNumber = name === roadNumber;
