@@ -34,6 +34,7 @@ export { SearchBar } from './controls/search-bar';
 export { SearchField } from './controls/search-field';
 export { Section, SectionHeading } from './layout/section';
 export { SegmentedControl } from './controls/segmented-control';
+export { selectTextColor } from './select-text-color';
 export { CodeLabel } from './code-label';
 export { EmptyState, LoadingState } from './feedback/states';
 export { SlideIn } from './feedback/motion';

@@ -59,11 +59,17 @@ export const THEME = createTheme({
     NativeSelect: INPUT_DEFAULTS,
     Select: INPUT_DEFAULTS,
     NumberInput: INPUT_DEFAULTS,
-    Button: { defaultProps: { ...INPUT_DEFAULTS.defaultProps, ...SINGLE_CLICK_PROPS, radius: 'xl' } },
+    Button: {
+      defaultProps: { ...INPUT_DEFAULTS.defaultProps, ...SINGLE_CLICK_PROPS, radius: 'xl' },
+    },
     Checkbox: { defaultProps: { radius: 'sm' } },
     SegmentedControl: {
       defaultProps: { ...INPUT_DEFAULTS.defaultProps, radius: 'xl' },
-      styles: { root: { alignItems: 'center' }, control: { flexBasis: 'auto' }, label: { whiteSpace: 'normal' } },
+      styles: {
+        root: { alignItems: 'center' },
+        control: { flexBasis: 'auto' },
+        label: { whiteSpace: 'normal' },
+      },
     },
     Badge: { defaultProps: { radius: 'sm', variant: 'light', tt: 'none', fz: 'xs' } },
     Modal: { defaultProps: { radius: 'lg', centered: true, overlayProps: SINGLE_CLICK_PROPS } },

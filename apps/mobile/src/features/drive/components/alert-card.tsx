@@ -37,12 +37,16 @@ export function AlertCard() {
             <Text variant="display" isTabular allowFontScaling={false} style={styles.text}>
               {formatDistance(distanceMeters)}
             </Text>
-            <Text variant="heading" numberOfLines={2} style={styles.text}>
-              {t(`roadEvents:${getEventNameKey(event)}`)}
+            <View style={styles.names}>
+              <Text variant="heading" numberOfLines={2} style={styles.text}>
+                {t(`roadEvents:${getEventNameKey(event)}`)}
+              </Text>
               {streetName ? (
-                <Text style={styles.text}>{` · ${formatRoadName(streetName)}`}</Text>
+                <Text numberOfLines={1} style={styles.text}>
+                  {formatRoadName(streetName)}
+                </Text>
               ) : null}
-            </Text>
+            </View>
           </View>
           {limit && <SpeedLimitSign limit={limit} size={52} />}
         </View>
@@ -79,6 +83,8 @@ const styles = StyleSheet.create({
   alert: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
+  // The street moves to the next line as a whole.
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   text: { color: LEGEND_GLYPH_COLOR },
   track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: SHADE_COLOR },
   remainder: { flex: 1, borderRadius: 3, backgroundColor: LEGEND_GLYPH_COLOR },

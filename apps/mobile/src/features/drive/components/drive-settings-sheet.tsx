@@ -23,19 +23,6 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <BottomSheet isOpen title={t('settings.title')} onClose={onClose}>
-      {SWITCH_NAMES.map((name) => (
-        <SwitchRow
-          key={name}
-          title={t(`settings.${name}.title`)}
-          subtitle={t(`settings.${name}.hint`)}
-          value={settings[name]}
-          // The rendered value is outdated while an earlier tap is being saved.
-          onChange={() => updateSettings((state) => ({ [name]: !state[name] }))}
-        />
-      ))}
-      <Section>
-        <EraseHistoryButton />
-      </Section>
       <Section title={t('settings.nightMode')}>
         <SegmentedControl
           size="drive"
@@ -47,7 +34,20 @@ export function DriveSettingsSheet({ onClose }: { onClose: () => void }) {
           value={settings.nightMode}
           onChange={(nightMode) => updateSettings({ nightMode })}
         />
+      </Section>
+      {SWITCH_NAMES.map((name) => (
+        <SwitchRow
+          key={name}
+          title={t(`settings.${name}.title`)}
+          subtitle={t(`settings.${name}.hint`)}
+          value={settings[name]}
+          // The rendered value is outdated while an earlier tap is being saved.
+          onChange={() => updateSettings((state) => ({ [name]: !state[name] }))}
+        />
+      ))}
+      <Section>
         <SoundTest size="drive" />
+        <EraseHistoryButton />
       </Section>
     </BottomSheet>
   );

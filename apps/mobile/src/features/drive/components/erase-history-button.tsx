@@ -20,7 +20,7 @@ export function EraseHistoryButton() {
   });
   return (
     <Button
-      variant="secondary"
+      variant="dangerText"
       size="drive"
       label={t('settings.erase.action')}
       onPress={eraseAction.run}

@@ -101,6 +101,7 @@ export function PlaceList({
     (search.criteria.category === 'carpark' && row?.place && isCarParkWithoutDetails(row.place)
       ? 'carParksWithoutDetails'
       : undefined);
+  const hasOnlySights = rows.every(({ place }) => place?.category === 'attraction');
   return (
     <FlashList
       ref={listRef}
@@ -113,7 +114,12 @@ export function PlaceList({
             {group && group !== getGroup(rows[index - 1]) && (
               <SectionHeading title={t(`list.groups.${group}`)} />
             )}
-            <ResultRow row={item} timeMs={search.criteria.timeMs} onSelect={onSelect} />
+            <ResultRow
+              row={item}
+              timeMs={search.criteria.timeMs}
+              hasPicture={hasOnlySights}
+              onSelect={onSelect}
+            />
           </>
         );
       }}

@@ -15,6 +15,8 @@ interface PlaceRowProps {
   place: Place;
   distanceMeters?: number;
   timeMs: number;
+  /** A picture is wider than a legend key, so all rows of a list need the same value. */
+  hasPicture?: boolean;
   /** Defaults to `openPlace`. */
   onPress?: (placeId: string) => void;
 }
@@ -23,6 +25,7 @@ export const PlaceRow = memo(function PlaceRow({
   place,
   distanceMeters,
   timeMs,
+  hasPicture,
   onPress = openPlace,
 }: PlaceRowProps) {
   const { t } = useTranslation('places');
@@ -38,7 +41,7 @@ export const PlaceRow = memo(function PlaceRow({
       title={getPlaceName(place, t)}
       subtitle={address}
       leading={
-        place.category === 'attraction' ? (
+        hasPicture ? (
           <PlacePicture place={place} style={styles.picture} />
         ) : (
           <CategoryIcon kind={`place:${place.category}`} />

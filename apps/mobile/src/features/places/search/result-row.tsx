@@ -9,10 +9,16 @@ import type { SearchRow } from './search-rows';
 interface ResultRowProps {
   row: SearchRow;
   timeMs: number;
+  hasPicture?: boolean;
   onSelect: (destination: Destination) => void;
 }
 
-export const ResultRow = memo(function ResultRow({ row, timeMs, onSelect }: ResultRowProps) {
+export const ResultRow = memo(function ResultRow({
+  row,
+  timeMs,
+  hasPicture,
+  onSelect,
+}: ResultRowProps) {
   const { t } = useTranslation('places');
   const { place, address, distanceMeters } = row;
   return place ? (
@@ -20,6 +26,7 @@ export const ResultRow = memo(function ResultRow({ row, timeMs, onSelect }: Resu
       place={place}
       distanceMeters={distanceMeters}
       timeMs={timeMs}
+      hasPicture={hasPicture}
       onPress={() => onSelect(createPlaceDestination(place, t))}
     />
   ) : (

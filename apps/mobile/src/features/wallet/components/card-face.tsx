@@ -1,8 +1,7 @@
 import type { CardContent } from '@guide/core/cards';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADIUS, SPACING, Text } from '../../../ui';
+import { RADIUS, selectTextColor, SPACING, Text } from '../../../ui';
 import { BarcodePanel, type PanelSize } from '../barcode/barcode-panel';
-import { selectTextColor } from './card-colors';
 import { ContourLines } from './contour-lines';
 
 const MAX_WIDTH_DP = 600;

@@ -4,9 +4,8 @@ import BarcodeIcon from 'lucide-react-native/icons/barcode';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
-import { ListRow, RADIUS } from '../../../ui';
+import { ListRow, RADIUS, selectTextColor } from '../../../ui';
 import { useCardPhoto } from '../hooks/use-card-photo';
-import { selectTextColor } from './card-colors';
 
 interface CardRowProps extends Pick<
   ComponentProps<typeof ListRow>,

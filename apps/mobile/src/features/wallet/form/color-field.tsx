@@ -7,10 +7,10 @@ import {
   PRESSED_STYLE,
   RADIUS,
   Section,
+  selectTextColor,
   SPACING,
   TOUCH_TARGET,
 } from '../../../ui';
-import { selectTextColor } from '../components/card-colors';
 
 const COLOR_NAMES = Object.keys(CARD_COLORS) as (keyof typeof CARD_COLORS)[];
 

@@ -11,10 +11,10 @@ import {
   PRESSED_STYLE,
   RADIUS,
   Section,
+  selectTextColor,
   SPACING,
   Text,
 } from '../../../ui';
-import { selectTextColor } from '../components/card-colors';
 
 export function ProgramPicker({ onSelect }: { onSelect: (program: LoyaltyProgram) => void }) {
   const { t } = useTranslation('wallet');

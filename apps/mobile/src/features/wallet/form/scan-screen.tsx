@@ -1,7 +1,7 @@
 import { normalizeBarcodeScan } from '@guide/core/cards';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,7 @@ export function ScanScreen({ onScan, onManualEntry }: ScanScreenProps) {
       isScrollable={false}
       headerActions={
         <IconButton
-          icon={isTorchEnabled ? FlashlightOff : Flashlight}
+          icon={isTorchEnabled ? ZapOff : Zap}
           label={t(isTorchEnabled ? 'scan.torchOff' : 'scan.torchOn')}
           isRepeatable
           onPress={() => setIsTorchEnabled(!isTorchEnabled)}

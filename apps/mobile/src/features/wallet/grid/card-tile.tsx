@@ -8,8 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
-import { Badge, createThemedStyles, PRESSED_STYLE, RADIUS, SPACING, Text } from '../../../ui';
-import { selectTextColor } from '../components/card-colors';
+import {
+  Badge,
+  createThemedStyles,
+  PRESSED_STYLE,
+  RADIUS,
+  selectTextColor,
+  SPACING,
+  Text,
+} from '../../../ui';
 import { ContourLines } from '../components/contour-lines';
 import { useCardPhoto } from '../hooks/use-card-photo';
 import { useSyncBadge } from '../hooks/use-sync-badge';

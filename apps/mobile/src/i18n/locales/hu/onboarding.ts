@@ -24,6 +24,6 @@ export const onboarding: typeof en = {
   },
   parking: {
     title: 'Parkolj gépelés nélkül',
-    message: 'Mi megírjuk a parkolási SMS-t, te csak elküldöd. Az adatokat később is megadhatod.',
+    message: 'Mi megírjuk a parkolási SMS-t, te csak elküldöd. Később is kitöltheted.',
   },
 };
