@@ -19,7 +19,7 @@ test('clients alternate, and a failed task frees its slot', async () => {
   expect(results.filter(({ status }) => status === 'rejected')).toHaveLength(3);
 });
 
-test('maxWaitMs rejects a waiting task without running it, and spares a running one', async () => {
+test('maxWaitMs rejects a waiting task without running it, and does not affect a running one', async () => {
   const enqueueTask = createWorkQueue({ concurrency: 1, maxWaitMs: 5 });
   let finishTask: (result: string) => void = () => {};
   const runningTask = enqueueTask(() => new Promise((resolve) => (finishTask = resolve)), 'a');

@@ -21,7 +21,7 @@ const sourceFailureSchema = z.object({
 export type SourceFailure = z.infer<typeof sourceFailureSchema>;
 export type SourceErrorCode = SourceFailure['code'];
 
-/** What became of the content that a source last delivered. */
+/** The import result of the content that a source last delivered. */
 const sourceSummarySchema = z.object({
   importedCount: z.int(),
   skippedCount: z.int(),

@@ -13,7 +13,7 @@ const LOCATIVE_SUFFIX_PATTERN = /(b[ae]n|[eo]n|[eo]tt)$/;
 /** A word this long is no name that merely resembles a keyword. */
 const MIN_CERTAIN_KEYWORD_LENGTH = 9;
 
-/** Corrects "gyogyszetar" without a look at the index, in which a mapper has made the same mistake. */
+/** Corrects "gyogyszetar" without an index lookup, in which a mapper has made the same mistake. */
 export function correctLongKeyword(word: string): string {
   const isCandidate =
     word.length >= MIN_CERTAIN_KEYWORD_LENGTH && findKeywordCategories(word).length === 0;

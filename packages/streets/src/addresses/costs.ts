@@ -1,4 +1,4 @@
-// Results are sorted by the sum of these costs. A typing error outweighs the width of the country,
+// Results are sorted by the sum of these costs. A typing error costs more than any domestic distance,
 // and an omitted given name is worth a few kilometres.
 
 export const MATCH_COSTS = {

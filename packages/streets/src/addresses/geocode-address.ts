@@ -12,7 +12,7 @@ const MAX_TEXT_LENGTH = 1000;
 const MAX_UNLOCATED_DISTANCE_METERS = 15_000;
 
 /**
- * Locates an address that nobody will check, such as "Kulturális Központ (Siófok, Fő tér 2.)". The
+ * Geocodes an address without user review, such as "Kulturális Központ (Siófok, Fő tér 2.)". The
  * parts of `text` before and after it are ignored, unless they name a settlement. Returns `undefined`
  * rather than a guess: a street needs its type or a house number, and
  * either its settlement or a position `near` it.

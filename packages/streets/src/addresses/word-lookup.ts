@@ -99,7 +99,7 @@ export function createWordLookup(words: readonly string[]) {
       for (const variant of listSpellingVariants(text)) {
         addMatches(variant, MATCH_COSTS.typingError, prefixCost);
       }
-      // Nobody checks the result for a `whole` word, and Kis utca is not Kiss utca.
+      // No user reviews the result for a `whole` word, and Kis utca is not Kiss utca.
       for (const variant of state === 'whole' ? [] : listHomophones(text, isKnownPrefix)) {
         addMatches(variant, MATCH_COSTS.homophone, prefixCost);
       }

@@ -30,7 +30,7 @@ it('places an event on both branches where they overlap', () => {
   expect(alerts[0]!.distanceMeters).toBeGreaterThan(430);
 });
 
-it('is silent about the branch that the fixes rule out', () => {
+it('does not alert for the branch that the fixes rule out', () => {
   const events = [createTestEvent([10, 1400], { heading: 0 })];
   const fixes = removeVelocity(simulateDrive('0,0 0,2000', { speedKmh: 90 }));
   expect(runDrive({ network, events, fixes }).alerts).toEqual([]);

@@ -75,11 +75,11 @@ describe('the learned horizon', () => {
     expect(runDrive({ network, events, fixes, history })).toMatchObject({ states, alerts });
   });
 
-  it('is silent about an event that the driver always turns off before', () => {
+  it('does not alert for an event that the driver always turns off before', () => {
     expect(drivePath(TURNING_PATH, [createTestEvent([0, 2200])]).alerts).toEqual([]);
   });
 
-  it('is silent about an event beyond the usual destination', () => {
+  it('does not alert for an event beyond the usual destination', () => {
     const history = learnPaths(repeatPath('0,0 0,1950', 3));
     expect(drivePath('0,0 0,1950', [createTestEvent([0, 2200])], history).alerts).toEqual([]);
   });

@@ -77,7 +77,7 @@ it('shows where the card went when a correction arrives too late', async () => {
   });
 });
 
-it("does not pass off another device's request as this one", async () => {
+it("does not report another device's request as its own", async () => {
   const { id, member, service, runChange } = await createRequester();
   const otherId = await requestCard(member);
 

@@ -130,7 +130,7 @@ it('never replaces real data with a sample', async () => {
 });
 
 describe('an interrupted download keeps the old map, and resumes', () => {
-  it('when Wi-Fi gives way to mobile data', async () => {
+  it('when the connection changes from Wi-Fi to mobile data', async () => {
     const { chunkUrls, interceptChunkRequest, setWifi, runUpdate, expectMap } = await launchPhone();
     await publishMap();
     interceptChunkRequest(1, () => setWifi(false));

@@ -16,7 +16,7 @@ export function getSearchCircle({ center, bounds }: MapRegion) {
   return { origin: center, radiusMeters };
 }
 
-/** A lower rank wins a contested spot: well-known sights, then the categories in their order. */
+/** Of overlapping pins, the lower rank is kept: well-known sights, then the categories in their order. */
 function getRank(place: Place): number {
   if (isCarParkWithoutDetails(place)) return PLACE_CATEGORIES.length;
   return PLACE_CATEGORIES.indexOf(place.category) - 2 * (place.sight?.significance ?? 0);

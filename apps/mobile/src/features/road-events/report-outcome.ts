@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../../platform/subscription';
 /** A driver who sees no response for longer would report again. */
 const OUTCOME_TIMEOUT_MS = 3 * SECOND_MS;
 
-/** What became of an accepted report, or why a report is still in the outbox. */
+/** The outcome of an accepted report, or why a report is still in the outbox. */
 export type ReportOutcome =
   | ReturnType<typeof classifyReportResponse>
   | 'rejected'

@@ -46,7 +46,7 @@ async function matchEntries<TRecord>(
     target,
     and(
       matcher.getRowCondition(entries.map(({ record }) => record)),
-      // A second source must not bring back what a moderator removed.
+      // A second source must not restore a row that a moderator removed.
       or(target.isLive, and(eq(table.isEdited, true), isNotNull(table.sourceName))),
       not(isAnyOf(table.id, [...rowIdByEntry.values()])),
     ),

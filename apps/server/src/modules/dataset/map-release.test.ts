@@ -36,7 +36,7 @@ it('serves each file as chunks that are named by their hashes', async () => {
   expect(Buffer.from(await getChunk(files.addresses.sha256))).toEqual(mapFiles.addresses);
 });
 
-it('creates a later release only for a changed map, even if the clock stands still', async () => {
+it('creates a later release only for a changed map, even if the clock has not advanced', async () => {
   const { publishedAt } = await publishTestMap(server, mapFiles);
   await publishTestMap(server, mapFiles);
   expect(await getRelease(publishedAt)).toBeNull();

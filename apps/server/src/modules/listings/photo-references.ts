@@ -20,7 +20,7 @@ export const IS_SUBMITTED = sql`EXISTS (
     AND (${submissionView.content} -> 'listing' -> 'photos' ? ${photoView.id}::text
       OR ${submissionView.content} -> 'tariff' ->> 'photoId' = ${photoView.id}::text))`;
 
-/** A claimant has replaced the photo, and undoing the claim brings it back. */
+/** A claimant has replaced the photo, and undoing the claim restores it. */
 export const IS_REPLACED = sql`EXISTS (
   SELECT FROM ${placeView} WHERE ${placeView.claims} @> jsonb_build_array(jsonb_build_object(
     'replacedValues', jsonb_build_object('photos', jsonb_build_array(${photoView.id})))))`;

@@ -53,7 +53,7 @@ async function claimAndRevise(placeId: string, changes: Partial<Listing>): Promi
 it.each([
   ['revoked', revokeClaim],
   ['deleted with its account', deleteAccount],
-])('gives the first owner everything back when a claim is %s', async (_, endClaim) => {
+])('restores the data of the first owner when a claim is %s', async (_, endClaim) => {
   const owner = await server.createMember({ language: 'en' });
   const photoId = await uploadPhoto(owner);
   const id = await publishListing(owner, moderator, { photos: [photoId], discountPercent: 5 });

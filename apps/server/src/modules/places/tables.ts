@@ -26,7 +26,7 @@ export type OwnerColumns = Pick<Place, RequiredColumnName> & {
   [TName in OptionalColumnName]: NonNullable<Place[TName]> | null;
 };
 
-/** An approved claim, with what it takes to undo it. */
+/** An approved claim, with the values that undoing it restores. */
 export interface Claim {
   previousOwnerId: string | null;
   /** The earlier value of each column that the claimant has changed. */

@@ -55,7 +55,7 @@ function listEditedFields(base: CardContent | null, content: CardContent | null)
   if (!content) return ['existence'];
   if (!base) return [...CARD_FIELDS];
   const fields = listChangedFields(base, content);
-  // A star is not worth restoring a card that another device has deleted.
+  // An edit of `isFavorite` alone does not restore a card that another device has deleted.
   return fields.length === 1 && fields[0] === 'isFavorite' ? fields : [...fields, 'existence'];
 }
 

@@ -61,7 +61,7 @@ export interface ReportResponse {
   holdReason?: HoldReason;
 }
 
-/** Returns what became of an accepted report, for the message to its reporter. */
+/** Returns the outcome of an accepted report, for the message to its reporter. */
 export function classifyReportResponse(
   { id, replacesId }: RoadEventReport,
   { event, isRepeat, holdReason }: ReportResponse,

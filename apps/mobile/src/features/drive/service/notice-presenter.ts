@@ -7,7 +7,7 @@ import type { createAnnouncer } from './announcer';
 /** After this, the stated distance is outdated. */
 const DISPLAY_DURATION_MS = 3 * MINUTE_MS;
 
-/** Announces each notice, and shows it until its event alerts or its time is up. */
+/** Announces each notice, and shows it until its event alerts or the notice expires. */
 export function createNoticePresenter(
   { platform }: RuntimeContext,
   announcer: ReturnType<typeof createAnnouncer>,

@@ -26,7 +26,7 @@ async function launchDevice(localeTags = ['en']): Promise<TestDevice> {
   return device;
 }
 
-/** Starts the next day's drive, and waits for its history, which a replay would otherwise outrun. */
+/** Starts the next day's drive, and waits for its history, which loads more slowly than a replay runs. */
 async function startTrip(device: TestDevice): Promise<void> {
   device.advanceClock(DAY_MS);
   device.audio.store.setState({ announcements: [] });
@@ -126,7 +126,7 @@ it('erases the stored trips, their key and the current trip', async () => {
   expect(await driveTrip(device)).toEqual([LATE_ALERT]);
 });
 
-it('starts afresh from a backup restored on another phone', async () => {
+it('starts with an empty history after a restore on another phone', async () => {
   const device = await launchDevice();
   await driveTrip(device);
   device.secureStorage.store.setState({ items: {} });

@@ -17,7 +17,7 @@ function createMarker(id: string, southwardOffsetDp: number): MapMarker {
 
 const MARKERS = [createMarker('first', 0), createMarker('below', 40), createMarker('apart', 200)];
 
-it('drops a marker that would crowd an earlier one or another pin', () => {
+it('drops a marker that is too close to an earlier one or another pin', () => {
   expect(selectUncrowdedMarkers(REGION, MARKERS, [])).toMatchObject([
     { id: 'first' },
     { id: 'apart' },

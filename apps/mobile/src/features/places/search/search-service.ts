@@ -45,7 +45,7 @@ async function transferState(source: OwnerScope, userId: string): Promise<void> 
 }
 
 /**
- * Holds what search remembers. It reveals where its owner lives, so it never leaves the device, and
+ * Holds the stored search state. It reveals where its owner lives, so it never leaves the device, and
  * is hidden and erased like member data.
  */
 export async function createSearchService({ memberData, userDatabase }: RuntimeContext) {

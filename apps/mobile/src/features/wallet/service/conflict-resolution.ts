@@ -7,7 +7,7 @@ import { readCardPhotos, writeCardPhotos } from './photo-table';
 import type { WalletStore } from './wallet-store';
 import { assertCapacity, writeCardEdit, type WalletTransaction } from './write-card-edit';
 
-/** What becomes of the losing edit: it is dropped, returns to the card, or becomes a second card. */
+/** The resolution of the losing edit: it is dropped, returns to the card, or becomes a second card. */
 type ConflictResolution = 'discard' | 'restore' | 'duplicate';
 
 export function createConflictResolution(
