@@ -1,5 +1,6 @@
 export { CategoryField } from './form/category-field';
 export { LocationFields, useInitialPin } from './form/location-fields';
+export { PlaceSubmissionLoader } from './form/place-submission-loader';
 export { SubmissionForm } from './form/submission-form';
 export { SubmissionLoader } from './form/submission-loader';
 export { usePhotoUri, usePhotoUris } from './form/use-photo-uris';

@@ -1,36 +1,22 @@
 import type { Place } from '@guide/core/places';
 import { claimSchema } from '@guide/core/submissions';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Store from 'lucide-react-native/icons/store';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, FormTextField, QueryStatus, Screen, Section, Text } from '../../../ui';
+import { Banner, FormTextField, Section, Text } from '../../../ui';
 import { ContributorGate } from '../../account';
-import { getPlaceName, PlaceHeader, usePlace } from '../../places';
-import { SubmissionForm, SubmissionLoader, type OwnSubmission } from '../../submissions';
+import { getPlaceName, PlaceHeader } from '../../places';
+import { SubmissionForm, PlaceSubmissionLoader, type OwnSubmission } from '../../submissions';
 
 export function ClaimScreen() {
-  const { t } = useTranslation(['business', 'places']);
-  const { placeId } = useLocalSearchParams<{ placeId: string }>();
-  const query = usePlace(placeId);
-  const { data: place } = query;
+  const { t } = useTranslation('business');
   const title = t('claim.title');
   return (
     <ContributorGate title={title} icon={Store} message={t('signIn')}>
-      {place ? (
-        <SubmissionLoader title={title}>
-          {(original) => <ClaimForm place={place} original={original} />}
-        </SubmissionLoader>
-      ) : (
-        <Screen title={title}>
-          <QueryStatus
-            queries={[query]}
-            emptyState={<EmptyState icon={MapPinOff} title={t('places:detail.missing')} />}
-          />
-        </Screen>
-      )}
+      <PlaceSubmissionLoader title={title}>
+        {(place, original) => <ClaimForm place={place} original={original} />}
+      </PlaceSubmissionLoader>
     </ContributorGate>
   );
 }

@@ -1,53 +1,30 @@
 import type { Place } from '@guide/core/places';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Image } from 'expo-image';
-import { useLocalSearchParams } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
-import {
-  EmptyState,
-  Field,
-  FormTextField,
-  PhotoButtons,
-  QueryStatus,
-  RADIUS,
-  Screen,
-  Section,
-} from '../../../ui';
+import { Field, FormTextField, PhotoButtons, RADIUS, Section } from '../../../ui';
 import { ContributorGate } from '../../account';
-import { getPlaceName, PlaceHeader, usePlace } from '../../places';
+import { getPlaceName, PlaceHeader } from '../../places';
 import { SubmissionForm } from '../form/submission-form';
-import { SubmissionLoader } from '../form/submission-loader';
+import { PlaceSubmissionLoader } from '../form/place-submission-loader';
 import { usePhotoUri } from '../form/use-photo-uris';
 import type { OwnSubmission } from '../own-submission';
 import { useIsOwner } from '../use-own-places';
 import { createTariffFormSchema } from './tariff-form-schema';
 
 export function TariffScreen() {
-  const { t } = useTranslation(['submissions', 'places']);
-  const { placeId } = useLocalSearchParams<{ placeId: string }>();
-  const query = usePlace(placeId);
-  const { data: place } = query;
+  const { t } = useTranslation('submissions');
   const title = t('types.tariff');
   return (
     <ContributorGate title={title} icon={Coins} message={t('tariff.signIn')}>
-      {place?.category === 'carpark' ? (
-        <SubmissionLoader title={title}>
-          {(original) => <TariffForm place={place} original={original} />}
-        </SubmissionLoader>
-      ) : (
-        <Screen title={title}>
-          <QueryStatus
-            queries={[query]}
-            emptyState={<EmptyState icon={MapPinOff} title={t('places:detail.missing')} />}
-          />
-        </Screen>
-      )}
+      <PlaceSubmissionLoader title={title} category="carpark">
+        {(place, original) => <TariffForm place={place} original={original} />}
+      </PlaceSubmissionLoader>
     </ContributorGate>
   );
 }
