@@ -115,7 +115,7 @@ export async function checkContent(
         placeId,
         tariff: { photoId },
       } = content;
-      // Only the owner is believed without a photo of the board.
+      // Only the owner may omit the photo of the board.
       const place = await (photoId
         ? getLivePlace(transaction, placeId)
         : getOwnedPlace(transaction, placeId, authorId));

@@ -8,7 +8,7 @@ interface TariffFormValues {
   photoId?: string;
 }
 
-/** Only the owner is believed without a photo of the board. */
+/** Only the owner may omit the photo of the board. */
 export function createTariffFormSchema({ isOwner }: { isOwner: boolean }) {
   return z
     .transform((values: TariffFormValues): z.input<typeof tariffProposalSchema> => ({
