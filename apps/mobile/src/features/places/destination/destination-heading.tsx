@@ -21,7 +21,7 @@ export function DestinationHeading({ destination, children }: DestinationHeading
         <Text role="heading" aria-level={2} variant="title" style={styles.title}>
           {destination.name}
         </Text>
-        {isUserPosition && (
+        {isUserPosition && !destination.searchText && (
           <Text variant="heading" weight="medium" color="textMuted" isTabular>
             {formatDistance(getDistanceMeters(origin, destination))}
           </Text>
