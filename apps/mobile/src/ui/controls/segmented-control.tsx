@@ -59,7 +59,9 @@ export function SegmentedControl<const TValue>({
 const useStyles = createThemedStyles(({ colors }) => ({
   group: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.surface },
   segment: {
-    flex: 1,
+    // Unlike `flex: 1`, this gives a longer label a wider segment.
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderRadius: RADIUS.pill,

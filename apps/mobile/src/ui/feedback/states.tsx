@@ -59,5 +59,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primarySurface,
   },
-  action: { marginTop: SPACING.md },
+  action: { minWidth: 144, marginTop: SPACING.md },
 }));
