@@ -23,6 +23,7 @@ export function ReportNotices({ isMoving = false }: { isMoving?: boolean }) {
   if (rejectedReport?.rejectionCode === 'event-not-active') {
     return (
       <Banner
+        tone="warning"
         title={t('rejections.expiredTitle', { type: t(`types.${rejectedReport.payload.type}`) })}
         message={t('rejections.expired')}
         action={{
