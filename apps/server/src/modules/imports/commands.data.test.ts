@@ -36,7 +36,7 @@ beforeAll(async () => {
 
 it("imports the national operator's zones idempotently", async () => {
   const { records, stderr } = await runDryRun('parking-zones', ZONES_FILE);
-  expect(stderr).toMatch(/^file: warning: .* stay unknown without --data-date$/);
+  expect(stderr).toMatch(/^file: warning: .* stay unknown without --data-date\n$/);
   expect(records.filter((zone) => zone.paidPeriods)).toHaveLength(17);
   expect(records.flatMap((zone) => zone.polygon.coordinates)).toHaveLength(584);
 
