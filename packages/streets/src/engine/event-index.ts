@@ -28,9 +28,7 @@ export function createEventIndex(events: readonly RoadEvent[]): EventIndex {
       if (!scannedBox || !containsBox(scannedBox, box)) {
         const wideBox = getBoundingBox(position, radiusMeters + SCAN_MARGIN_METERS);
         // A national feed has thousands of parts, so only the events that have one nearby are split.
-        const isNearby = (part: Coordinates) => containsCoordinates(wideBox, part);
-        const parts = events.filter((event) => event.parts?.some(isNearby)).flatMap(splitEvent);
-        scannedEvents = filterEventsInBox(events.concat(parts), wideBox);
+        scannedEvents = filterEventsInBox(events, wideBox).flatMap(splitEvent);
         scannedBox = wideBox;
       }
       return filterEventsInBox(scannedEvents, box);
@@ -40,9 +38,10 @@ export function createEventIndex(events: readonly RoadEvent[]): EventIndex {
 
 function filterEventsInBox(events: readonly RoadEvent[], box: BoundingBox): RoadEvent[] {
   const { minLat, minLon, maxLat, maxLon } = box;
-  return events.filter(
-    ({ lat, lon, parts }) =>
-      !parts && lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon,
+  return events.filter(({ lat, lon, parts }) =>
+    parts
+      ? parts.some((part) => containsCoordinates(box, part))
+      : lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon,
   );
 }
 
