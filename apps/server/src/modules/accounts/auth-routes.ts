@@ -1,7 +1,12 @@
-import { authRoutes, browserSessionRoutes } from '@guide/core/contracts/accounts';
+import {
+  authRoutes,
+  browserSessionRoutes,
+  type SignInCredentials,
+} from '@guide/core/contracts/accounts';
 import { HOUR_MS } from '@guide/core/time';
 import { ProblemError, type Router } from '../../infrastructure/http';
 import { getClientKey } from '../../infrastructure/rate-limits';
+import { createWorkQueue } from '../../infrastructure/work-queue';
 import type { ServerContext } from '../../server-module';
 import { findCaller } from './authenticate-request';
 import { assertSameOrigin, clearSessionCookie, setSessionCookie } from './session-cookie';
@@ -18,9 +23,16 @@ import { verifyRefreshToken } from './tokens';
 // The limits are high, because many clients share one IP address behind carrier NAT.
 const CODE_LIMIT_PER_CLIENT = { maxCount: 100, windowMs: HOUR_MS };
 const SIGN_IN_LIMIT_PER_CLIENT = { maxCount: 300, windowMs: HOUR_MS };
+const SIGN_IN_CONCURRENCY = 8;
 
 export function registerAuthRoutes(router: Router, context: ServerContext): void {
   const { database, settings } = context;
+  const enqueueTask = createWorkQueue({ concurrency: SIGN_IN_CONCURRENCY });
+
+  /** A client's attempts run one at a time, so that a burst up to its rate limit does not delay polls. */
+  function enqueueSignIn(credentials: SignInCredentials, clientKey: string) {
+    return enqueueTask(() => signInUser(credentials, clientKey, context), clientKey);
+  }
 
   router.registerRoute(
     authRoutes.createCode,
@@ -32,7 +44,7 @@ export function registerAuthRoutes(router: Router, context: ServerContext): void
   router.registerRoute(
     authRoutes.createSession,
     async ({ body, request }) =>
-      createAppSession(await signInUser(body, getClientKey(request.ip), context), context),
+      createAppSession(await enqueueSignIn(body, getClientKey(request.ip)), context),
     { rateLimit: SIGN_IN_LIMIT_PER_CLIENT },
   );
 
@@ -56,7 +68,7 @@ export function registerAuthRoutes(router: Router, context: ServerContext): void
     browserSessionRoutes.createSession,
     async ({ body, request, reply }) => {
       assertSameOrigin(request, settings);
-      const user = await signInUser(body, getClientKey(request.ip), context);
+      const user = await enqueueSignIn(body, getClientKey(request.ip));
       setSessionCookie(reply, await createBrowserSession(user, context), settings);
       return { user };
     },
