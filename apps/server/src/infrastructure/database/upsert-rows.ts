@@ -11,13 +11,17 @@ export async function upsertRows(
   rows: Record<string, unknown>[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const names = [...new Set(rows.flatMap(Object.keys))].map(
-    (name) => [name, toSnakeCase(name)] as const,
-  );
+  const propertyNames = new Set<string>();
+  for (const row of rows) for (const name of Object.keys(row)) propertyNames.add(name);
+  const names = Array.from(propertyNames, (name) => [name, toSnakeCase(name)] as const);
+  // An omitted property is read as NULL, so nulls are not sent.
   const json = JSON.stringify(
-    rows.map((row) =>
-      Object.fromEntries(names.map(([name, columnName]) => [columnName, row[name]])),
-    ),
+    rows.map((row) => {
+      const values: Record<string, unknown> = {};
+      for (const [name, columnName] of names)
+        if (row[name] !== null) values[columnName] = row[name];
+      return values;
+    }),
   );
   const columns = names.map(([, columnName]) => sql.identifier(columnName));
   const columnList = sql.join(columns, sql`, `);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   findDuplicateEvent,
   ROAD_EVENT_TRAITS,
@@ -118,12 +119,12 @@ export async function writeOfficialEvents(
 ): Promise<void> {
   if (events.length === 0) return;
   const headRevision = await lockFeed(transaction, roadEventFeed);
-  const reportedEvents = await listReportedEvents(transaction);
+  const ids = events.map(({ id }) => id);
+  const [reportedEvents, storedById] = await Promise.all([
+    listReportedEvents(transaction),
+    readOfficialEvents(transaction, ids),
+  ]);
   const nowMs = clock.getTimeMs();
-  const storedById = await readOfficialEvents(
-    transaction,
-    events.map(({ id }) => id),
-  );
   const newEvents: RoadEvent[] = [];
   const existingEventIds: string[] = [];
   const rows = events.flatMap((event) => {
@@ -140,10 +141,15 @@ export async function writeOfficialEvents(
   // The new content can have fewer parts than the rows that it overwrites.
   if (storedById.size > 0)
     await endRows(transaction, isAnyOf(OFFICIAL_ID, [...storedById.keys()]), clock);
-  await upsertRows(transaction, roadEvents, sql`id`, rows);
   const records = newEvents.filter(({ status }) => status === 'active');
   const changedIds = records.map(({ id }) => id);
-  await publishFeedRecords(transaction, roadEventFeed, headRevision, { changedIds, records });
+  // The records are validated and serialized while PostgreSQL inserts the rows.
+  await Promise.all([
+    upsertRows(transaction, roadEvents, sql`id`, rows),
+    setImmediate().then(() =>
+      publishFeedRecords(transaction, roadEventFeed, headRevision, { changedIds, records }),
+    ),
+  ]);
   await recountEvents(transaction, existingEventIds, clock);
 }
 

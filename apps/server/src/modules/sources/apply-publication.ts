@@ -27,8 +27,12 @@ import type { SourceRow } from './tables';
 const EVENT_ID_NAMESPACE = 'c1d9a1f4-5b0e-4a57-8f63-7e2b9c40d8a5';
 /** Comparing or converting this many events blocks the event loop for about 10 ms. */
 const BATCH_SIZE = 200;
+/** Locating a batch takes about twice as long as writing it. Each one occupies a pooled connection. */
+const PREFETCH_BATCH_COUNT = 2;
 /** Exceeds the error of a publisher who labels Hungarian time as UTC. */
 const MAX_CLOCK_LEAD_MS = 3 * HOUR_MS;
+
+type ChangedEvent = SituationEvent & Pick<OfficialEvent, 'id' | 'version'>;
 
 /** The id does not depend on the source, so a situation that two sources list is one event. */
 export function getOfficialEventId(
@@ -73,7 +77,7 @@ async function planChanges(
     .map(({ name }) => name);
   const issues = [...publication.issues];
   const listedIds: string[] = [];
-  const events: (SituationEvent & Pick<OfficialEvent, 'id' | 'version'>)[] = [];
+  const events: ChangedEvent[] = [];
 
   for (let index = 0; index < publication.events.length; index += BATCH_SIZE) {
     const batch = publication.events.slice(index, index + BATCH_SIZE).map((event) => ({
@@ -111,6 +115,22 @@ async function planChanges(
   return { events, listedIds, issues };
 }
 
+/** Yields `events` in order. PostgreSQL locates the next batches while the caller writes one. */
+async function* locateBatches(
+  database: Database,
+  events: readonly ChangedEvent[],
+): AsyncGenerator<OfficialEvent[]> {
+  const pendingBatches: Promise<OfficialEvent[]>[] = [];
+  for (let index = 0; index < events.length; index += BATCH_SIZE) {
+    const batch = locateEvents(database, events.slice(index, index + BATCH_SIZE));
+    // A rejection is thrown when its batch is yielded, and must not count as unhandled until then.
+    batch.catch(() => {});
+    pendingBatches.push(batch);
+    if (pendingBatches.length > PREFETCH_BATCH_COUNT) yield* pendingBatches.splice(0, 1);
+  }
+  yield* pendingBatches;
+}
+
 /**
  * Makes the events of `source` those of `publication`, and resolves to a line for the operator.
  * Rejects with `SourceError` if a newer publication is stored.
@@ -144,14 +164,13 @@ export async function applyPublication(
     );
 
   const summary = summarizeImport(listedIds.length, issues);
-  const pendingEvents = [...events];
-  const locateNextBatch = () => locateEvents(database, pendingEvents.splice(0, BATCH_SIZE));
-  let batch = await locateNextBatch();
+  let batch: OfficialEvent[] = [];
+  let remainingCount = events.length;
   const writeBatch = (transaction: Transaction) =>
     writeOfficialEvents(transaction, { source: source.name, events: batch }, clock);
-  while (pendingEvents.length > 0) {
-    // Locating is mostly PostgreSQL's work, so it overlaps the conversion of the previous batch.
-    [batch] = await Promise.all([locateNextBatch(), withSourceLock(database, source, writeBatch)]);
+  for await (batch of locateBatches(database, events)) {
+    remainingCount -= batch.length;
+    if (remainingCount > 0) await withSourceLock(database, source, writeBatch);
   }
   const endedCount = await withSourceLock(database, source, async (transaction) => {
     await recordUpdate(transaction, source, { summary, publishedAt }, clock);
