@@ -13,17 +13,21 @@ interface HermesGlobal {
   };
 }
 
+function logAndReportError(reporter: ErrorReporter, error: unknown): void {
+  console.error(error);
+  reporter.reportError(error);
+}
+
 function reportUncaughtErrors(reporter: ErrorReporter): void {
   const defaultHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
     reporter.reportError(error, isFatal);
     defaultHandler(error, isFatal);
   });
-  // Hermes has one tracker, which React Native uses for LogBox and leaves off in a release build.
-  if (__DEV__) return;
+  // Hermes has one tracker, so this replaces React Native's. `console.error` still reaches LogBox.
   (globalThis as HermesGlobal).HermesInternal?.enablePromiseRejectionTracker?.({
     allRejections: true,
-    onUnhandled: (_, error) => reporter.reportError(error),
+    onUnhandled: (_, error) => logAndReportError(reporter, error),
   });
 }
 
@@ -51,8 +55,5 @@ export function startExpoErrorReporter({
     },
   });
   reportUncaughtErrors(reporter);
-  return (error) => {
-    console.error(error);
-    reporter.reportError(error);
-  };
+  return (error) => logAndReportError(reporter, error);
 }
