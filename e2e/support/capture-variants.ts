@@ -1,42 +1,20 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { AppDriver } from './app-driver';
+import { scaleFonts } from './scale-fonts';
 
 const VARIANTS = [
   { colorScheme: 'light', language: 'en', fontScale: 1 },
   { colorScheme: 'light', language: 'hu', fontScale: 1 },
-  { colorScheme: 'light', language: 'hu', fontScale: 1.5 },
+  { colorScheme: 'light', language: 'hu', fontScale: 2 },
   { colorScheme: 'dark', language: 'hu', fontScale: 1 },
   { colorScheme: 'dark', language: 'en', fontScale: 1 },
 ] as const;
 /** The delay for tile loading and CSS transitions before each screenshot. */
 const RENDER_DELAY_MS = 1200;
 
-/**
- * Scales font sizes and line heights as a phone's text size setting does; react-native-web has no
- * such setting. Returns the function that restores them.
- */
-async function scaleFonts(page: Page, fontScale: number): Promise<() => Promise<void>> {
-  const animations = await page.evaluateHandle((scale) => {
-    const elements = [...document.querySelectorAll('#root :is([dir="auto"], input, textarea)')];
-    const keyframes = elements.map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return {
-        fontSize: `calc(${fontSize} * ${scale})`,
-        lineHeight: lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`,
-      };
-    });
-    // A filling animation overrides the styles without changing what React has rendered.
-    return elements.map((element, index) =>
-      element.animate(keyframes[index] ?? null, { fill: 'forwards' }),
-    );
-  }, fontScale);
-  return () => animations.evaluate((list) => list.forEach((animation) => animation.cancel()));
-}
-
-/** Writes one image of the current screen in both themes, both languages and with large text. */
+/** Writes one image of the current screen in both themes, both languages and with the largest text. */
 export async function captureVariants(
   { page, setLanguage }: AppDriver,
   outputFile: string,
