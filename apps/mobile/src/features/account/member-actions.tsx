@@ -38,7 +38,12 @@ export function MemberActions() {
 
   return (
     <>
-      <ListRow icon={Download} title={t('exportData')} onPress={exportAction.run} />
+      <ListRow
+        icon={Download}
+        title={t('exportData')}
+        isLoading={exportAction.isRunning}
+        onPress={exportAction.run}
+      />
       <ListRow icon={LogOut} title={t('signOut.action')} onPress={signOutAction.run} />
       <ListRow
         icon={UserRoundX}

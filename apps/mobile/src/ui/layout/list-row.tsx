@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Icon } from '../icon';
-import { Text } from '../text';
-import { createThemedStyles, RADIUS, SPACING } from '../theme';
+import { MAX_FONT_SCALES, Text } from '../text';
+import { createThemedStyles, RADIUS, SPACING, useTheme } from '../theme';
 
 export interface ListRowProps {
   title: string;
@@ -22,6 +22,8 @@ export interface ListRowProps {
   /** Further lines below the subtitle. */
   children?: ReactNode;
   isDestructive?: boolean;
+  /** Replaces the chevron with a spinner. */
+  isLoading?: boolean;
   onPress?: () => void;
 }
 
@@ -35,10 +37,12 @@ export function ListRow({
   trailing,
   children,
   isDestructive,
+  isLoading,
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
-  const hasChevron = onPress && !isDestructive && !value;
+  const { colors } = useTheme();
+  const hasChevron = onPress && !isDestructive && !isLoading && !value;
   const content = (
     <View style={styles.row}>
       {leading ??
@@ -49,7 +53,12 @@ export function ListRow({
         ))}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
+          {/* At a larger scale, a word of 15 letters would not fit between an icon and a switch. */}
+          <Text
+            weight="medium"
+            color={isDestructive ? 'danger' : 'text'}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+          >
             {title}
           </Text>
           {subtitle ? (
@@ -73,6 +82,7 @@ export function ListRow({
         ) : null}
       </View>
       {trailing ?? (hasChevron && <Icon icon={ChevronRight} color="outline" size={20} />)}
+      {isLoading && <ActivityIndicator aria-hidden color={colors.primary} />}
       <View style={styles.separator} />
     </View>
   );
@@ -81,6 +91,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      aria-busy={isLoading}
       onPress={ignoreRepeatedTaps(onPress)}
       style={({ pressed }) => pressed && styles.pressed}
     >
