@@ -61,6 +61,10 @@ test('scanned values are unchanged after synchronization to another device', asy
     await getButton(page, 'Save').click();
     await expect(getButton(page, `${name}, Synced`)).toBeVisible();
   }
+  await getButton(page, 'Add card').click();
+  await getButton(page, 'Simulate binary Aztec on Android').click();
+  await expect(page.getByText('Add a photo of this code')).toBeVisible();
+  await expect(page.getByLabel('Card number')).toHaveValue('');
 
   const otherApp = await createApp();
   await otherApp.launch('/cards');

@@ -16,6 +16,7 @@ const SAMPLE_SCANS: Record<string, BarcodeScan> = {
   'Simulate UPC-A on iOS': { type: 'ean13', data: '036000291452' },
   'Simulate Code 39 on iOS': { type: 'org.iso.Code39', data: 'CLUB-4012345' },
   'Simulate QR on Android': { type: 'qr', data: 'Tűrő Ödön', raw: 'MECARD:N:Tűrő Ödön;;' },
+  'Simulate binary Aztec on Android': { type: 'aztec', data: null, raw: '\u0002\ufffd7\ufffd' },
 };
 
 /** expo-camera would otherwise request its decoder from a CDN. */

@@ -33,8 +33,6 @@ export function createExpoImageScanner(deleteCacheDirectory: (name: string) => v
         return scans.map((scan) => ({
           ...scan,
           type: SYMBOLOGIES_BY_ML_KIT_FORMAT[scan.type] ?? String(scan.type),
-          // A symbol with binary content is reported without a value.
-          data: scan.data ?? '',
         }));
       } finally {
         deleteCacheDirectory('ImagePicker');

@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { findBarcodeIssue, normalizeBarcodeScan, suggestBarcodeFormat } from './barcode';
+import {
+  findBarcodeIssue,
+  normalizeBarcodeScan,
+  suggestBarcodeFormat,
+  type BarcodeScan,
+} from './barcode';
 
 test.each([
   ['ean13', '5991234567894', null],
@@ -54,4 +59,33 @@ test.each([
     barcodeFormat,
     barcodeValue: '4012345',
   });
+});
+
+test.each([
+  ['bytes that are not UTF-8 on Android', { type: 'qr', data: 'Bérlet', raw: 'B\ufffdrlet' }],
+  ["ML Kit's placeholder", { type: 'datamatrix', data: '', raw: 'Unknown encoding' }],
+  ['only a display value on Android', { type: 'qr', data: 'Ä', raw: '' }],
+  ['no value', { type: 'qr', data: null }],
+  ['binary content on iOS', { type: 'org.iso.PDF417', data: '78\u0002¡+r\u0090' }],
+  ['GS1 Data Matrix', { type: 'datamatrix', data: '10A', raw: '\u001d10A' }],
+])('a scan with %s yields neither a symbol nor a number', (_, scan) => {
+  expect(normalizeBarcodeScan(scan)).toEqual({ barcodeFormat: 'other', barcodeValue: '' });
+});
+
+test.each([
+  [{ type: 'qr', data: 'Tűrő\r\nÖdön\u001d7' }, undefined],
+  [{ type: 'aztec', data: '', raw: '7\u0002é' }, undefined],
+  [{ type: 'org.iso.PDF417', data: 'Bérlet' }, 'ISO-8859-1'],
+])('the scan %j is redrawn with the encoding %s', (scan: BarcodeScan, barcodeEncoding) => {
+  expect(normalizeBarcodeScan(scan)).toEqual({
+    barcodeFormat: expect.not.stringMatching('other'),
+    barcodeValue: scan.raw ?? scan.data,
+    barcodeEncoding,
+  });
+});
+
+test('a stored value that has lost bytes is not drawn', () => {
+  expect(findBarcodeIssue({ barcodeFormat: 'qr', barcodeValue: 'B\ufffdrlet' })).toBe(
+    'invalidCharacters',
+  );
 });

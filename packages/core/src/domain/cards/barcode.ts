@@ -59,6 +59,8 @@ const FNC1 = 'ñ';
 /** ML Kit reports the leading FNC1 as a symbology identifier, and later ones as group separators. */
 const GS1_PREFIXES = [FNC1, ']C1'];
 const GROUP_SEPARATOR = '\u001d';
+/** A decoder writes it for bytes that are invalid in its character set, which loses them. */
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Returns what follows the leading FNC1 of a GS1-128 symbol, or `undefined` for any other symbol. */
 export function getGs1Data({ barcodeFormat, barcodeValue }: Barcode): string | undefined {
@@ -148,6 +150,7 @@ export function findBarcodeIssue({ barcodeFormat, barcodeValue }: Barcode): Barc
     case 'aztec':
     case 'datamatrix':
     case 'pdf417':
+      if (barcodeValue.includes(REPLACEMENT_CHARACTER)) return 'invalidCharacters';
       return new TextEncoder().encode(barcodeValue).length > MAX_MATRIX_BYTES[barcodeFormat]
         ? 'tooLong'
         : null;
@@ -166,20 +169,44 @@ export function suggestBarcodeFormat(barcodeValue: string): BarcodeFormat {
 export interface BarcodeScan {
   type: string;
   /** On Android this is a display value, which can omit parts of the content. */
-  data: string;
+  data: string | null;
+  /** Android's content, decoded as UTF-8. */
   raw?: string | null;
 }
 
-/** A value that its scanned format cannot encode gets the format `other`. */
-export function normalizeBarcodeScan({ type, data, raw }: BarcodeScan): Barcode {
+/** The value that ML Kit can report for content that is not UTF-8. */
+const ML_KIT_PLACEHOLDER = 'Unknown encoding';
+/** Line breaks, and the separators of ISO 15434 and GS1. */
+const TEXT_CONTROL_CHARACTERS = '\t\n\r\u0004\u001c\u001d\u001e\u001f';
+
+/** expo-camera reports text and never bytes. Returns '' if the text cannot reproduce the symbol. */
+function readScannedValue({ type, data, raw }: BarcodeScan): string {
+  const value = raw ?? data ?? '';
+  // iOS has no `raw`. It decodes binary content in a character set that it does not name.
+  const isBinary =
+    !raw &&
+    value
+      .match(/[^ -~\u00a0-\uffff]/g)
+      ?.some((character) => !TEXT_CONTROL_CHARACTERS.includes(character));
+  // The leading separator stands for FNC1, which the Data Matrix encoder cannot write.
+  const isGs1DataMatrix = type === 'datamatrix' && value.startsWith(GROUP_SEPARATOR);
+  const hasLostBytes = value === ML_KIT_PLACEHOLDER || value.includes(REPLACEMENT_CHARACTER);
+  return isBinary || isGs1DataMatrix || hasLostBytes ? '' : value;
+}
+
+/** A symbol that cannot be redrawn gets the format `other`, and binary content an empty value. */
+export function normalizeBarcodeScan(scan: BarcodeScan): Barcode {
   // iOS reports three formats by its own names: `org.iso.Code39`, `org.iso.PDF417` and `Codabar`.
-  const formatName = type.replace('org.iso.', '').toLowerCase();
+  const formatName = scan.type.replace('org.iso.', '').toLowerCase();
   const barcodeFormat = barcodeFormatSchema.catch('other').parse(formatName);
-  const value = raw ?? data;
+  const value = readScannedValue(scan);
   // iOS reports UPC-A as EAN-13, and removes the leading zero of any EAN-13.
   const barcodeValue = barcodeFormat === 'ean13' && value.length === 12 ? `0${value}` : value;
   const barcode = { barcodeFormat, barcodeValue };
   if (findBarcodeIssue(barcode)) return { barcodeFormat: 'other', barcodeValue: value };
+  // iOS reads this format with ZXing, which yields one character for each byte.
+  if (scan.type === 'org.iso.PDF417')
+    return { ...barcode, ...selectBarcodeEncoding(value, 'ISO-8859-1') };
   const gs1Data = getGs1Data(barcode);
   return gs1Data === undefined ? barcode : { barcodeFormat, barcodeValue: FNC1 + gs1Data };
 }

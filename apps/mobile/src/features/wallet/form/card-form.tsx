@@ -42,7 +42,11 @@ interface CardFormProps {
 export function CardForm({ title, initialValues, onSave, onDelete }: CardFormProps) {
   const { t } = useTranslation(['wallet', 'common']);
   const isNewCard = initialValues.barcodeValue === '';
-  const [scanner, setScanner] = useState<{ isOpen: boolean; failure?: ScannerFailure }>({
+  const [scanner, setScanner] = useState<{
+    isOpen: boolean;
+    failure?: ScannerFailure;
+    needsPhoto?: boolean;
+  }>({
     isOpen: isNewCard,
   });
   const [isFormatKnown, setIsFormatKnown] = useState(!isNewCard);
@@ -82,7 +86,7 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
       if (card[key] && !values[key]) setValue(key, card[key], USER_CHANGE);
     }
     setIsFormatKnown(true);
-    setScanner({ isOpen: false });
+    setScanner({ isOpen: false, needsPhoto: card.barcodeFormat === 'other' });
   }
 
   if (scanner.isOpen) {
@@ -93,6 +97,19 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
       />
     );
   }
+
+  const photoFields = CARD_SIDES.map(({ side, idKey, base64Key }) => (
+    <PhotoField
+      key={side}
+      label={t(`card.photos.${side}`)}
+      photoId={values[idKey]}
+      newPhotoBase64={values[base64Key]}
+      onChange={(photoBase64) => {
+        setValue(idKey, undefined, USER_CHANGE);
+        setValue(base64Key, photoBase64, USER_CHANGE);
+      }}
+    />
+  ));
 
   return (
     <Screen
@@ -112,7 +129,16 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
         />
       }
     >
-      <CardFace card={{ ...values, name: values.name || t('form.preview') }} size="preview" />
+      {scanner.needsPhoto ? (
+        <>
+          <Section>
+            <Banner tone="warning" {...t('scan.needsPhoto', { returnObjects: true })} />
+          </Section>
+          {photoFields}
+        </>
+      ) : (
+        <CardFace card={{ ...values, name: values.name || t('form.preview') }} size="preview" />
+      )}
       {scanner.failure && (
         <Section>
           <ScannerFailureBanner failure={scanner.failure} />
@@ -161,18 +187,7 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
         value={values.color}
         onChange={(color) => setValue('color', color, USER_CHANGE)}
       />
-      {CARD_SIDES.map(({ side, idKey, base64Key }) => (
-        <PhotoField
-          key={side}
-          label={t(`card.photos.${side}`)}
-          photoId={values[idKey]}
-          newPhotoBase64={values[base64Key]}
-          onChange={(photoBase64) => {
-            setValue(idKey, undefined, USER_CHANGE);
-            setValue(base64Key, photoBase64, USER_CHANGE);
-          }}
-        />
-      ))}
+      {!scanner.needsPhoto && photoFields}
       <Section>
         <ExpiryField
           expiryDate={values.expiryDate}

@@ -27,7 +27,7 @@ export function FileSourceButtons({ onScan }: { onScan: (card: ScannedCard) => v
 
   const imageAction = useAsyncAction(async () => {
     const scans = await imageScanner.scanPickedImage();
-    const results = scans?.map(normalizeBarcodeScan).filter(({ barcodeValue }) => barcodeValue);
+    const results = scans?.map(normalizeBarcodeScan);
     if (results?.[0] && results.length === 1) selectBarcode(results[0]);
     else setBarcodes(results ?? null);
   });
@@ -71,8 +71,8 @@ export function FileSourceButtons({ onScan }: { onScan: (card: ScannedCard) => v
         {barcodes?.map((barcode, index) => (
           <ListRow
             key={index}
-            title={barcode.barcodeValue}
-            subtitle={getFormatName(t, barcode.barcodeFormat)}
+            title={barcode.barcodeValue || t('scan.binaryCode')}
+            subtitle={barcode.barcodeValue && getFormatName(t, barcode.barcodeFormat)}
             onPress={() => selectBarcode(barcode)}
           />
         ))}

@@ -46,10 +46,7 @@ export function ScanScreen({ onScan, onManualEntry }: ScanScreenProps) {
       <View style={styles.camera}>
         <BarcodeScanner
           isTorchEnabled={isTorchEnabled}
-          onScan={(scan) => {
-            // A symbol with binary content is reported without a value.
-            if (scan.raw ?? scan.data) onScan(normalizeBarcodeScan(scan));
-          }}
+          onScan={(scan) => onScan(normalizeBarcodeScan(scan))}
           onFailure={onManualEntry}
         />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>

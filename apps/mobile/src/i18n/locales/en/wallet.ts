@@ -55,6 +55,12 @@ export const wallet = {
     noBarcode: 'No code was found in this picture. Crop it to the code, or type the number.',
     noQrCode:
       'No QR code was found in this picture. An iPhone cannot read other barcodes from a picture, so type the number.',
+    binaryCode: 'A code without readable text',
+    needsPhoto: {
+      title: 'Add a photo of this code',
+      message:
+        'We cannot redraw it exactly, so show the photo at the till. Enter the card’s number too.',
+    },
     torchOn: 'Turn the light on',
     torchOff: 'Turn the light off',
     denied: 'The app is not allowed to use the camera. Type the number from the card instead.',

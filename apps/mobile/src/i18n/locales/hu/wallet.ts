@@ -57,6 +57,12 @@ export const wallet: typeof en = {
     noBarcode: 'Ezen a képen nem találtunk kódot. Vágd körbe a kódot, vagy írd be a számot.',
     noQrCode:
       'Ezen a képen nem találtunk QR-kódot. Az iPhone más vonalkódot nem olvas be képről, ezért írd be a számot.',
+    binaryCode: 'Kód olvasható szöveg nélkül',
+    needsPhoto: {
+      title: 'Fotózd le ezt a kódot',
+      message:
+        'Nem tudjuk pontosan újrarajzolni, ezért a pénztárnál a fotót mutasd meg. Add meg a kártya számát is.',
+    },
     torchOn: 'Lámpa bekapcsolása',
     torchOff: 'Lámpa kikapcsolása',
     denied: 'Az alkalmazás nem használhatja a kamerát. Írd be a számot a kártyáról.',

@@ -75,6 +75,20 @@ test('a UTF-8 message keeps its encoding', () => {
   expect(parseFile(bytes)).not.toHaveProperty('barcodeEncoding');
 });
 
+test.each([
+  ['Tűrő', 'iso-8859-2', 'other'],
+  ['Bérlet', 'windows-1250', 'other'],
+  ['4012345', 'utf-16', 'other'],
+  ['4012345', 'windows-1250', 'qr'],
+  ['Tűrő', 'UTF8', 'qr'],
+])('the message %s in %s gets the format %s', (message, messageEncoding, barcodeFormat) => {
+  const barcodes = [{ format: 'PKBarcodeFormatQR', message, messageEncoding }];
+  expect(parseFile(createPassFile({ barcodes }))).toMatchObject({
+    barcodeFormat,
+    barcodeValue: message,
+  });
+});
+
 test.each(['utf8', 'utf16le'] as const)('translates with a strings file in %s', (encoding) => {
   const bytes = createPassFile(
     { organizationName: 'NAME' },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Language } from '../../../lib/text';
-import { findBarcodeIssue, selectBarcodeEncoding, type BarcodeFormat } from '../barcode';
+import { findBarcodeIssue, isAscii, selectBarcodeEncoding, type BarcodeFormat } from '../barcode';
 import {
   CARD_LIMITS,
   cardContentSchema,
@@ -69,12 +69,21 @@ function parseColor(text: string): string | undefined {
   return digits && `#${digits.join('').toUpperCase()}`;
 }
 
+/** The wallet draws UTF-8 and ISO-8859-1. Most other character sets agree with them only on ASCII. */
+function isEncodingSupported(message: string, charsetName: string): boolean {
+  const name = charsetName.toLowerCase().replace(/[^a-z\d]/g, '');
+  return (
+    /^(utf8|iso88591|latin1)?$/.test(name) || (isAscii(message) && !/^(utf(16|32)|ucs)/.test(name))
+  );
+}
+
 /** Returns the first barcode that can be drawn, or else the first one's value with the format `other`. */
 function selectBarcode({ barcodes, barcode }: Pass) {
   const candidates = [...(barcodes ?? []), ...(barcode ? [barcode] : [])]
     .filter(({ message }) => message !== '')
     .map(({ format, message, messageEncoding, altText }) => ({
-      barcodeFormat: BARCODE_FORMATS.get(format) ?? 'other',
+      barcodeFormat:
+        (isEncodingSupported(message, messageEncoding) && BARCODE_FORMATS.get(format)) || 'other',
       barcodeValue: message,
       ...selectBarcodeEncoding(message, messageEncoding),
       ...(altText.trim() !== '' && altText !== message && { printedNumber: altText }),
