@@ -60,7 +60,7 @@ async function matchEntries<TRecord>(
         return [];
       if (!isRemoved) return candidate;
       return candidate.confidence === 'certain'
-        ? { ...candidate, penaltyMeters: REMOVED_PENALTY_METERS, isPositionOnly: false }
+        ? { ...candidate, penaltyMeters: REMOVED_PENALTY_METERS, clearance: undefined }
         : [];
     }),
   );

@@ -28,8 +28,20 @@ export interface MatchCandidate<TRow = Row> {
   distanceMeters: number;
   /** Added to the distance when candidates are ranked, for weaker evidence. */
   penaltyMeters?: number;
-  /** Nothing but the distance distinguishes this row from its neighbours. */
-  isPositionOnly?: boolean;
+  /**
+   * How far the alternatives must be: the other candidates of the record or the row that have this
+   * field. An alternative is equal if its penalty is no higher.
+   */
+  clearance?: {
+    /** Any nearer alternative makes the match `possible`. */
+    anyMeters: number;
+    /** So does a nearer equal one. */
+    equalMeters: number;
+    /** A nearer equal one makes it `probable`. */
+    certainMeters: number;
+  };
+  /** Too distant to be merged or reported, but near enough to make another match ambiguous. */
+  isAlternativeOnly?: boolean;
 }
 
 export interface RecordMatcher<TRecord, TRow> {

@@ -2,49 +2,58 @@ import type { MatchCandidate } from './import-target';
 
 /** Positions in two sources differ by this much, so a smaller lead does not identify the nearer row. */
 const POSITION_ERROR_METERS = 10;
-/** A match by position alone needs every alternative to be this many times as far, plus the margin. */
-const MIN_DISTANCE_RATIO = 3;
-const DISTANCE_MARGIN_METERS = 5;
-/** Such a match is reported if it has an alternative this near. */
-const MAX_REPORTED_ALTERNATIVE_METERS = 50;
+/** Per item and per row. It bounds the work on coincident positions. */
+const MAX_ALTERNATIVE_COUNT = 10;
 
 interface Pair<TItem, TRow> {
   item: TItem;
   candidate: MatchCandidate<TRow>;
+  /** Whether only an alternative made the candidate `possible`. */
+  isAmbiguous?: boolean;
 }
 
 function getCost({ distanceMeters, penaltyMeters = 0 }: MatchCandidate<unknown>): number {
   return distanceMeters + penaltyMeters;
 }
 
-/** Lowers the confidence of each match by position alone whose item or row has another such match. */
+function getMinDistanceMeters(candidates: MatchCandidate<unknown>[]): number {
+  return Math.min(...candidates.map(({ distanceMeters }) => distanceMeters));
+}
+
+/** Lowers the confidence of each match that has an alternative within its `clearance`. */
 function downgradeAmbiguousPairs<TItem, TRow>(pairs: Pair<TItem, TRow>[]): Pair<TItem, TRow>[] {
-  const nearestTwoByEndpoint = new Map<TItem | TRow, MatchCandidate<TRow>[]>();
-  const positionOnlyPairs = pairs
-    .filter(({ candidate }) => candidate.isPositionOnly)
+  const nearestByEndpoint = new Map<TItem | TRow, MatchCandidate<TRow>[]>();
+  const alternativePairs = pairs
+    .filter(({ candidate }) => candidate.clearance)
     .sort((first, second) => first.candidate.distanceMeters - second.candidate.distanceMeters);
-  for (const { item, candidate } of positionOnlyPairs) {
+  for (const { item, candidate } of alternativePairs) {
     for (const endpoint of [item, candidate.row]) {
-      const nearest = nearestTwoByEndpoint.get(endpoint) ?? [];
-      if (nearest.length < 2) nearestTwoByEndpoint.set(endpoint, [...nearest, candidate]);
+      const nearest = nearestByEndpoint.get(endpoint) ?? [];
+      if (nearest.length < MAX_ALTERNATIVE_COUNT)
+        nearestByEndpoint.set(endpoint, [...nearest, candidate]);
     }
   }
 
-  return pairs.map(({ item, candidate }) => {
-    if (!candidate.isPositionOnly || candidate.confidence === 'possible')
+  return pairs
+    .filter(({ candidate }) => !candidate.isAlternativeOnly)
+    .map(({ item, candidate }) => {
+      const { clearance, penaltyMeters = 0 } = candidate;
+      if (!clearance || candidate.confidence === 'possible') return { item, candidate };
+      const alternatives = [item, candidate.row]
+        .flatMap((endpoint) => nearestByEndpoint.get(endpoint) ?? [])
+        .filter((other) => other !== candidate);
+      const equalMeters = getMinDistanceMeters(
+        alternatives.filter((other) => (other.penaltyMeters ?? 0) <= penaltyMeters),
+      );
+      if (
+        equalMeters < clearance.equalMeters ||
+        getMinDistanceMeters(alternatives) < clearance.anyMeters
+      )
+        return { item, candidate: { ...candidate, confidence: 'possible' }, isAmbiguous: true };
+      if (equalMeters < clearance.certainMeters)
+        return { item, candidate: { ...candidate, confidence: 'probable' } };
       return { item, candidate };
-    const alternativeMeters = Math.min(
-      ...[item, candidate.row]
-        .flatMap((endpoint) => nearestTwoByEndpoint.get(endpoint) ?? [])
-        .filter((other) => other !== candidate)
-        .map(({ distanceMeters }) => distanceMeters),
-    );
-    if (alternativeMeters < MIN_DISTANCE_RATIO * candidate.distanceMeters + DISTANCE_MARGIN_METERS)
-      return { item, candidate: { ...candidate, confidence: 'possible' } };
-    if (alternativeMeters <= MAX_REPORTED_ALTERNATIVE_METERS)
-      return { item, candidate: { ...candidate, confidence: 'probable' } };
-    return { item, candidate };
-  });
+    });
 }
 
 /**
@@ -71,11 +80,11 @@ export function assignCandidates<TItem, TRow>(
     matchedRows.add(candidate.row);
   }
 
-  for (const { item, candidate } of pairs) {
+  for (const { item, candidate, isAmbiguous = false } of pairs) {
     const best = candidateByItem.get(item);
     const isAvailable = !matchedRows.has(candidate.row);
     const isPlausible = candidate.confidence !== 'possible';
-    if (!best && (isAvailable || isPlausible)) {
+    if (!best && (isAvailable || isPlausible || isAmbiguous)) {
       candidateByItem.set(item, { ...candidate, confidence: 'possible' });
     } else if (
       best?.confidence === 'certain' &&

@@ -192,13 +192,14 @@ describe('a place', () => {
     expect((await listPlaces()).map(({ hours }) => hours)).toEqual(['24/7', undefined]);
     expect(issues).toMatchObject([
       { location: 'row 2', problem: { code: 'possible-duplicate', distanceMeters: 20 } },
+      { location: 'row 3', problem: { code: 'doubtful-match', distanceMeters: 2 } },
     ]);
   });
 
   it.each([
-    [3, 80, [500, undefined], undefined],
-    [3, 30, [500, undefined], 'doubtful-match'],
-    [8, 20, [undefined, 500, undefined], 'possible-duplicate'],
+    [3, 180, [500, undefined], undefined],
+    [3, 80, [500, undefined], 'doubtful-match'],
+    [8, 50, [undefined, 500, undefined], 'possible-duplicate'],
   ])(
     'without a name, a row %i m away and a neighbour %i m away give the tariffs %j',
     async (rowMeters, neighborMeters, expectedTariffs, expectedCode) => {

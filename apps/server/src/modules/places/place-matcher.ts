@@ -29,13 +29,43 @@ const PENALTY_METERS: Record<NameRelation, number> = {
 };
 const ADDRESS_PENALTY_METERS = 20;
 
+/**
+ * A match by position needs each alternative to be `distanceRatio` times as far, plus the margin, and
+ * is reported if one lies within `certainMeters`.
+ */
+const AMBIGUITY_RULES = {
+  default: { distanceRatio: 3, certainMeters: 50 },
+  // Unnamed car parks come in clusters, so a known neighbour suggests others that one source lacks.
+  // The record may be one of those, and a wrong merge would put its tariff on the neighbour.
+  unnamedCarPark: { distanceRatio: 10, certainMeters: 150 },
+};
+const DISTANCE_MARGIN_METERS = 5;
+
+/** Returns `undefined` if the name identifies the place. */
+function getClearance(
+  category: PlaceCategory,
+  relation: NameRelation,
+  distanceMeters: number,
+): MatchCandidate['clearance'] {
+  const isCarPark = category === 'carpark';
+  const isNamed = relation !== 'unknown';
+  if (isNamed && !isCarPark) return undefined;
+  const { distanceRatio, certainMeters } =
+    AMBIGUITY_RULES[isCarPark && !isNamed ? 'unnamedCarPark' : 'default'];
+  const equalMeters = distanceRatio * distanceMeters + DISTANCE_MARGIN_METERS;
+  if (!isNamed) return { anyMeters: equalMeters, equalMeters, certainMeters };
+  // The car parks around a business share its name, so a distant namesake may be another of them.
+  const isDistant = distanceMeters > PLACE_CATEGORY_TRAITS[category].matchMeters[1];
+  return { anyMeters: isDistant ? distanceMeters : 0, equalMeters, certainMeters };
+}
+
 /** Within half of its radius a match is certain, within the radius probable, and within twice that possible. */
 function comparePlaces(
   category: PlaceCategory,
   first: PlaceIdentity,
   second: PlaceIdentity,
   distanceMeters: number,
-): Pick<MatchCandidate, 'confidence' | 'penaltyMeters' | 'isPositionOnly'> | undefined {
+): Omit<MatchCandidate, 'row' | 'distanceMeters'> | undefined {
   const relation = compareNames(first, second);
   if (relation === 'different') {
     return distanceMeters <= MAX_RENAMED_DISTANCE_METERS
@@ -51,17 +81,21 @@ function comparePlaces(
   const distanceLevel = [2, 1, 0.5].findLastIndex(
     (factor) => distanceMeters <= factor * radiusMeters,
   );
-  if (distanceLevel < 0) return undefined;
+  const isAlternativeOnly = distanceLevel < 0;
+  if (isAlternativeOnly && category !== 'carpark') return undefined;
 
   // A corner shop has two addresses, so a conflict only lowers the confidence.
   const isSameAddress = first.addressKey === second.addressKey;
   const addressLevel = first.addressKey && second.addressKey ? Number(isSameAddress) * 2 - 1 : 0;
+  const clearance = addressLevel > 0 ? undefined : getClearance(category, relation, distanceMeters);
   // "Tesco Optika" contains "Tesco".
-  const maxLevel = relation === 'contained' ? 1 : 2;
+  const maxLevel =
+    relation === 'contained' || (clearance && distanceMeters > unnamedMeters) ? 1 : 2;
   return {
     confidence: MATCH_CONFIDENCES[Math.min(maxLevel, distanceLevel + addressLevel)] ?? 'possible',
     penaltyMeters: PENALTY_METERS[relation] + (addressLevel < 0 ? ADDRESS_PENALTY_METERS : 0),
-    isPositionOnly: relation === 'unknown' && addressLevel <= 0,
+    clearance,
+    isAlternativeOnly,
   };
 }
 
