@@ -9,7 +9,10 @@ test('the account tab follows a map that arrives on Wi-Fi', async ({ app, page, 
   const { mapFiles } = await readDataset(await getDatasetDirectory('sample'));
   await publishTestMap(server, mapFiles, { dataDate: '2027-02-03', attribution: 'Newer source' });
 
-  await page.evaluate(() => window.simulator!.stores.network.setState({ isOnWifi: true }));
+  await page.evaluate(() =>
+    window.simulator!.stores.network.setState({ isOnWifi: true, wifiAddress: '172.20.10.2' }),
+  );
+  await page.getByText('Tap to download the newer map (1 MB).').click();
 
   await expect(page.getByText(/^Map data: .*Feb.*2027$/)).toBeVisible();
   await expect(page.getByText('Newer source')).toBeVisible();

@@ -14,7 +14,7 @@ export function createFakeDeviceState(network: FakeNetwork, localeTags: readonly
       store.subscribe(({ isInForeground }, previousState) => {
         if (isInForeground !== previousState.isInForeground) listener(isInForeground);
       }),
-    isOnWifi: async () => isWifiConnected(),
+    getWifiAddress: async () => (isWifiConnected() ? network.store.getState().wifiAddress : null),
     addWifiListener: (listener) =>
       network.store.subscribe((state, previousState) => {
         const isOnWifi = isWifiConnected(state);

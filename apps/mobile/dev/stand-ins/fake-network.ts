@@ -8,9 +8,10 @@ export type NetworkMode = (typeof NETWORK_MODES)[number];
 export type FakeNetwork = ReturnType<typeof createFakeNetwork>;
 
 export function createFakeNetwork(baseFetch: ApiClientOptions['fetch']) {
-  const store = createStore<{ mode: NetworkMode; isOnWifi: boolean }>(() => ({
+  const store = createStore<{ mode: NetworkMode; isOnWifi: boolean; wifiAddress: string }>(() => ({
     mode: 'online',
     isOnWifi: false,
+    wifiAddress: '192.168.1.20',
   }));
 
   const fetch: ApiClientOptions['fetch'] = async (url, init) => {

@@ -20,6 +20,12 @@ export function DeviceControls({ simulator }: PanelProps) {
       <StoreChoice label="Network" store={stores.network} field="mode" options={NETWORK_LABELS} />
       <StoreSwitch label="On Wi-Fi" store={stores.network} field="isOnWifi" />
       <StoreChoice
+        label="Wi-Fi source"
+        store={stores.network}
+        field="wifiAddress"
+        options={{ '192.168.1.20': 'Router', '172.20.10.2': 'Hotspot' }}
+      />
+      <StoreChoice
         label="Audio"
         store={stores.audio}
         field="result"

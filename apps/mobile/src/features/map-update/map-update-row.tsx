@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useRuntime } from '../../hooks/use-runtime';
-import { ListRow } from '../../ui';
+import { ListRow, useAsyncAction } from '../../ui';
 import { useMapUpdateService } from './context';
 
 const MEGABYTE_BYTES = 1e6;
@@ -12,13 +12,17 @@ export function MapUpdateRow() {
   const { t } = useTranslation('mapUpdate');
   const { formatDate } = useFormatter();
   const dataDate = useStore(useRuntime().installedMap.store, (map) => map.dataDate);
-  const state = useStore(useMapUpdateService().store);
+  const mapUpdate = useMapUpdateService();
+  const state = useStore(mapUpdate.store);
+  const downloadAction = useAsyncAction(mapUpdate.approveDownload);
 
   function formatStatus(): string {
     switch (state.status) {
       case 'downloading':
       case 'paused':
         return t(state.status, { percent: Math.floor(state.progress * 100) });
+      case 'available':
+        return t('available', { megabytes: Math.ceil(state.sizeBytes / MEGABYTE_BYTES) });
       case 'diskFull':
         return t('diskFull', { megabytes: Math.ceil(state.missingBytes / MEGABYTE_BYTES) });
       default:
@@ -33,6 +37,7 @@ export function MapUpdateRow() {
         dataDate ? t('datedTitle', { date: formatDate(Date.parse(dataDate)) }) : t('undatedTitle')
       }
       subtitle={formatStatus()}
+      onPress={state.status === 'available' ? downloadAction.run : undefined}
     />
   );
 }

@@ -107,6 +107,31 @@ it('installs a newer map on Wi-Fi only, and keeps it across an offline restart',
   expect(installedMap.store.getState()).toMatchObject({ dataDate, coverage });
 });
 
+it.each(['172.20.10.2', '192.168.43.7', '192.168.170.125', '10.84.3.9', '0.0.0.0'])(
+  'downloads nothing unasked at the address %s, which may be on a hotspot',
+  async (wifiAddress) => {
+    const { device, chunkUrls, runUpdate } = await launchPhone();
+    const { files } = await publishMap();
+    device.network.store.setState({ wifiAddress });
+
+    const sizeBytes = files.streets.sizeBytes + files.addresses.sizeBytes;
+    expect([await runUpdate(), chunkUrls]).toEqual([{ status: 'available', sizeBytes }, []]);
+  },
+);
+
+it('an approved download continues only on the network of the approval', async () => {
+  const { device, chunkUrls, interceptChunkRequest, getState, expectMap } = await launchPhone();
+  const { store } = device.network;
+  await publishMap();
+  store.setState({ isOnWifi: true, wifiAddress: '192.168.178.20' });
+  interceptChunkRequest(1, () => store.setState({ wifiAddress: '172.20.10.2' }));
+
+  await device.runtime.mapUpdate.approveDownload();
+  expect([getState().status, chunkUrls.length]).toEqual(['available', 1]);
+  await device.runtime.mapUpdate.approveDownload();
+  await expectMap('Newer');
+});
+
 it('checks at launch, downloads only the changed file, and deletes the replaced one', async () => {
   const { device, chunkUrls, runUpdate } = await launchPhone();
   await publishMap();

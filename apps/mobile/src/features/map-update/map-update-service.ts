@@ -13,11 +13,17 @@ import { downloadChunk, findMissingChunks, sumSizeBytes } from './map-chunks';
 const CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 /** A download leaves this much of the disk to cards, parking sessions and the feeds. */
 const RESERVED_BYTES = 50e6;
+/**
+ * The default subnets of home routers, since expo-network does not say whether a network is metered.
+ * An iPhone's hotspot uses 172.20.10.x, and Android's 192.168.43.x or a random subnet.
+ */
+const ROUTER_ADDRESS_PATTERN = /^192\.168\.(0|1|100)\./;
 
 /** Every status but `idle` means that a newer map exists. `progress` is from 0 to 1. */
 type MapUpdateState =
   | { status: 'idle' | 'failed' | 'appOutdated' }
   | { status: 'downloading' | 'paused'; progress: number }
+  | { status: 'available'; sizeBytes: number }
   | { status: 'diskFull'; missingBytes: number };
 
 const unreadableReleaseSchema = z.object({
@@ -27,7 +33,7 @@ const unreadableReleaseSchema = z.object({
 
 export type MapUpdateService = Awaited<ReturnType<typeof createMapUpdateService>>;
 
-/** Downloads and installs a newer map, on Wi-Fi and while drive mode is off. */
+/** Downloads and installs a newer map, on Wi-Fi that is not a hotspot and while drive mode is off. */
 export async function createMapUpdateService(context: RuntimeContext, drive: DriveService) {
   const { api, installedMap } = context;
   const { application, device, mapStorage, reportError } = context.platform;
@@ -39,10 +45,17 @@ export async function createMapUpdateService(context: RuntimeContext, drive: Dri
   const store = createStore<MapUpdateState>(() => ({ status: 'idle' }));
   const enqueueTask = createSerialQueue();
   let isDisposed = false;
+  let approvedAddress: string | null = null;
 
   /** A drive also pauses the download: alerts need the thread, and a car's Wi-Fi is mobile data. */
   async function isUpdateAllowed(): Promise<boolean> {
-    return (await device.isOnWifi()) && !isDisposed && drive.store.getState().startedAtMs === null;
+    const isOnWifi = (await device.getWifiAddress()) !== null;
+    return isOnWifi && !isDisposed && drive.store.getState().startedAtMs === null;
+  }
+
+  async function needsApproval(): Promise<boolean> {
+    const address = await device.getWifiAddress();
+    return address !== null && address !== approvedAddress && !ROUTER_ADDRESS_PATTERN.test(address);
   }
 
   async function deleteUnusedFiles(pendingFiles: readonly MapFile[] = []): Promise<void> {
@@ -69,7 +82,9 @@ export async function createMapUpdateService(context: RuntimeContext, drive: Dri
     const files = Object.values(release.files);
     const missingChunks = await findMissingChunks(mapStorage, files);
     for (const [index, chunk] of missingChunks.entries()) {
-      const progress = 1 - sumSizeBytes(missingChunks.slice(index)) / sumSizeBytes(files);
+      const sizeBytes = sumSizeBytes(missingChunks.slice(index));
+      const progress = 1 - sizeBytes / sumSizeBytes(files);
+      if (await needsApproval()) return { status: 'available', sizeBytes };
       if (!(await isUpdateAllowed())) return { status: 'paused', progress };
       store.setState({ status: 'downloading', progress }, true);
       await downloadChunk(api, mapStorage, chunk);
@@ -112,7 +127,10 @@ export async function createMapUpdateService(context: RuntimeContext, drive: Dri
   }
 
   async function runUpdate(): Promise<void> {
-    if (!(await isUpdateAllowed())) return;
+    if (!(await isUpdateAllowed())) {
+      if (store.getState().status === 'available') store.setState({ status: 'idle' }, true);
+      return;
+    }
     const { publishedAt, isSample } = installedMap.store.getState();
     const { release } = await api.request(mapReleaseRoutes.getRelease, {
       query: { publishedAfter: publishedAt },
@@ -137,16 +155,20 @@ export async function createMapUpdateService(context: RuntimeContext, drive: Dri
     synchronizeData: async () => void updateMap(),
   });
   context.addDisposer(() => void (isDisposed = true));
-  context.addDisposer(
-    device.addWifiListener((isOnWifi) => {
-      if (isOnWifi) void updateMap();
-    }),
-  );
+  context.addDisposer(device.addWifiListener(() => void updateMap()));
   context.addDisposer(
     drive.store.subscribe(({ startedAtMs }, previousState) => {
-      if (startedAtMs === null && previousState.startedAtMs !== null) void updateMap();
+      if (startedAtMs !== previousState.startedAtMs) void updateMap();
     }),
   );
 
-  return { store, updateMap };
+  return {
+    store,
+    updateMap,
+    /** Allows downloads on the current Wi-Fi, until the process ends. */
+    approveDownload: async (): Promise<void> => {
+      approvedAddress = await device.getWifiAddress();
+      await updateMap();
+    },
+  };
 }

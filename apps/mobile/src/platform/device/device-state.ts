@@ -6,7 +6,7 @@ export interface DeviceState {
   isInForeground(): boolean;
   addForegroundListener(listener: (isInForeground: boolean) => void): Unsubscribe;
   addConnectivityListener(listener: (isConnected: boolean) => void): Unsubscribe;
-  /** Whether requests currently use Wi-Fi. */
-  isOnWifi(): Promise<boolean>;
+  /** The phone's IPv4 address, or `0.0.0.0` if unknown. `null` unless requests use Wi-Fi. */
+  getWifiAddress(): Promise<string | null>;
   addWifiListener(listener: (isOnWifi: boolean) => void): Unsubscribe;
 }

@@ -1,5 +1,10 @@
 import { getLocales } from 'expo-localization';
-import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getIpAddressAsync,
+  getNetworkStateAsync,
+  NetworkStateType,
+} from 'expo-network';
 import { AppState } from 'react-native';
 import type { DeviceState } from './device-state';
 
@@ -29,7 +34,8 @@ export function createExpoDeviceState(): DeviceState {
       );
       return () => subscription.remove();
     },
-    isOnWifi: async () => (await getNetworkStateAsync()).type === NetworkStateType.WIFI,
+    getWifiAddress: async () =>
+      (await getNetworkStateAsync()).type === NetworkStateType.WIFI ? getIpAddressAsync() : null,
     addWifiListener(listener) {
       const emitChange = skipDuplicates(listener);
       const subscription = addNetworkStateListener(({ type }) =>

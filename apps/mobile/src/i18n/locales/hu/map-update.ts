@@ -4,6 +4,8 @@ export const mapUpdate: typeof en = {
   undatedTitle: 'A térképadatok dátuma nem ismert',
   datedTitle: 'Térképadatok: {{date}}',
   idle: 'Wifin automatikusan frissül.',
+  available:
+    'Koppints az új térkép letöltéséhez ({{megabytes}} MB). Lehet, hogy ez a wifi mobilnetet használ.',
   downloading: 'Új térkép letöltése: {{percent}}%',
   paused: 'A frissítés {{percent}}%-nál szünetel. Wifin folytatódik, amikor nem vezetsz.',
   failed: 'A frissítés megszakadt. Később wifin folytatódik.',
