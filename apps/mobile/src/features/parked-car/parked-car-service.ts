@@ -21,7 +21,11 @@ const parkedCarSchema = z.object({
 });
 export type ParkedCar = z.infer<typeof parkedCarSchema>;
 
-const stateSchema = z.object({ car: parkedCarSchema.nullable().default(null) });
+const stateSchema = z.object({
+  car: parkedCarSchema.nullable().default(null),
+  /** Replaces `car` while its member is signed out. */
+  hiddenCar: z.object({ car: parkedCarSchema, userId: z.string() }).nullable().default(null),
+});
 
 export interface CarDraft extends Pick<ParkedCar, 'position' | 'note'> {
   photoBase64: string | null;
@@ -29,14 +33,14 @@ export interface CarDraft extends Pick<ParkedCar, 'position' | 'note'> {
 
 export type ParkedCarService = Awaited<ReturnType<typeof createParkedCarService>>;
 
-/** Keeps where the car stands. It belongs to the device, and never leaves it. */
-export async function createParkedCarService({ platform, userDatabase }: RuntimeContext) {
+/** Keeps where the car stands. It never leaves the device. */
+export async function createParkedCarService({ platform, session, userDatabase }: RuntimeContext) {
   const { store, updateState } = await openPersistentStore(userDatabase, 'parked-car', stateSchema);
   const enqueueTask = createSerialQueue();
 
   async function writeCar(car: ParkedCar | null, photoBase64: string | null): Promise<void> {
     if (photoBase64 !== null) await writeValue(userDatabase, PHOTO_KEY, photoBase64);
-    await updateState({ car });
+    await updateState({ car, hiddenCar: null });
     if (photoBase64 === null) await deleteValue(userDatabase, PHOTO_KEY);
   }
 
@@ -50,8 +54,26 @@ export async function createParkedCarService({ platform, userDatabase }: Runtime
     return writeCar(car, photoBase64);
   }
 
+  session.addUserListener((userId) =>
+    enqueueTask(async () => {
+      const { hiddenCar } = store.getState();
+      if (hiddenCar?.userId === userId) await updateState({ car: hiddenCar.car, hiddenCar: null });
+    }).catch(platform.reportError),
+  );
+  session.addDeletionListener((userId) =>
+    enqueueTask(async () => {
+      if (store.getState().hiddenCar?.userId === userId) await writeCar(null, null);
+    }),
+  );
+
   return {
     store,
+    /** A pin can reveal where `userId` lives. It returns with them, unless the car has moved since. */
+    hideCar: (userId: string) =>
+      enqueueTask(async () => {
+        const { car } = store.getState();
+        if (car) await updateState({ car: null, hiddenCar: { car, userId } });
+      }),
     /** Marks a new parking spot, which discards the note and photo of the previous one. */
     markCar: (position: Coordinates) =>
       enqueueTask(() => writeDraft({ position, note: '', photoBase64: null })),
@@ -65,7 +87,8 @@ export async function createParkedCarService({ platform, userDatabase }: Runtime
       }),
     removeCar: () =>
       enqueueTask(async () => {
-        if (store.getState().car) await writeCar(null, null);
+        const { car, hiddenCar } = store.getState();
+        if (car ?? hiddenCar) await writeCar(null, null);
       }),
     readPhoto: async () =>
       store.getState().car?.hasPhoto ? readValue(userDatabase, PHOTO_KEY) : null,

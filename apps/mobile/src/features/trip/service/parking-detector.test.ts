@@ -81,6 +81,21 @@ describe.each(Object.entries(RECEIVERS))('with %s', (_, receiveFixes) => {
     );
   });
 
+  it.each([
+    ['gathers speed', [], ['departed', 'parked']],
+    ['stops once more, as for a tram', [simulateStop(150, 30)], ['boarded', 'alighted']],
+  ])('finds the arrival after a level crossing whose queue crawls and %s', (_, legs, types) => {
+    const events = detectEvents([
+      simulateStop(0, 400),
+      simulateMove(0, 150, 5),
+      ...legs,
+      simulateMove(150, 2000, 40),
+      simulateStop(2000, 205),
+    ]);
+    expect(events.map(({ type }) => type)).toEqual(['departed', 'parked', ...types]);
+    expect(getDistanceMeters(events[3].position, getPosition(2000))).toBeLessThan(15);
+  });
+
   it('departs when the driver returns to the car, and only boards on a tram', () => {
     const tramTrip = [
       simulateStop(0, 15),

@@ -14,6 +14,8 @@ const MIN_WALKING_DISTANCE_METERS = 35;
 const MIN_WALKING_WINDOW_COUNT = 3;
 /** The walk is within 70° of the direction from which the car came. */
 const MIN_BACKWARDS_COSINE = 0.35;
+/** A queue starts to crawl within 45° of the car's direction. */
+const MAX_QUEUE_COSINE = -0.7;
 /** Extends the durations where a standing car is more likely to be in a queue. */
 const DURATION_FACTORS: Partial<Record<NonNullable<RoadClass>, number>> = {
   motorway: Infinity,
@@ -27,9 +29,14 @@ const MIN_DEPARTURE_METERS = { withSpeed: 100, withoutSpeed: 300 };
 /** After a walk, a ride that starts farther from the car may be a bus, a tram or a taxi. */
 const MAX_BOARDING_DISTANCE_METERS = 75;
 
+/** `alighted` ends a `boarded` ride that may have been the car itself, leaving a queue. */
+export interface Arrival {
+  type: 'parked' | 'alighted';
+  position: Coordinates;
+}
+
 /** `boarded` is a ride that began away from the car: public transport, or a garage's distant exit. */
-export type TripEvent =
-  { type: 'departed' | 'boarded' } | { type: 'parked'; position: Coordinates };
+export type TripEvent = { type: 'departed' | 'boarded' } | Arrival;
 
 /** Consecutive windows with the same motion. */
 interface MotionRun extends MotionWindow {
@@ -56,6 +63,20 @@ interface ParkedPhase {
   boardingFix: LocationFix | null;
   /** Whether `boarded` was emitted for the current ride. */
   hasBoarded: boolean;
+  /** Lies behind the car, for as long as a queue could explain the stop and the walk. */
+  queueApproachFix?: LocationFix;
+  /** Follows a `boarded` ride that may be that queue. */
+  ride?: DrivingPhase;
+}
+
+function createDrivingPhase({ startFix, stopFix }: MotionWindow): DrivingPhase {
+  return {
+    name: 'driving',
+    approachFix: startFix,
+    stopFix,
+    previousStopFix: null,
+    queueStopCount: 0,
+  };
 }
 
 function createParkedPhase(carPosition: Coordinates | null, hasWalked = false): ParkedPhase {
@@ -75,13 +96,13 @@ function isWalk(run: MotionRun, minDurationMs: number): boolean {
   );
 }
 
-/** Applies the law of cosines to the angle at `stop`. */
-function isBehindStop(position: Coordinates, stop: Coordinates, approach: Coordinates): boolean {
+/** Returns the cosine of the angle at `stop`: 1 straight behind the car, and -1 straight ahead. */
+function getWalkCosine(position: Coordinates, stop: Coordinates, approach: Coordinates): number {
   const approachMeters = getDistanceMeters(stop, approach);
   const walkMeters = getDistanceMeters(stop, position);
   return (
-    approachMeters ** 2 + walkMeters ** 2 - getDistanceMeters(approach, position) ** 2 >
-    2 * approachMeters * walkMeters * MIN_BACKWARDS_COSINE
+    (approachMeters ** 2 + walkMeters ** 2 - getDistanceMeters(approach, position) ** 2) /
+    (2 * approachMeters * walkMeters)
   );
 }
 
@@ -107,7 +128,7 @@ function hasParked(phase: DrivingPhase, run: MotionRun, roadClass: RoadClass): b
   if (run.motion === 'standing') return getDurationMs(run) >= MIN_STANDING_DURATION_MS * factor;
   return isWalk(
     run,
-    isBehindStop(run.endFix, phase.stopFix, phase.approachFix)
+    getWalkCosine(run.endFix, phase.stopFix, phase.approachFix) > MIN_BACKWARDS_COSINE
       ? MIN_WALKING_DURATION_MS.backwards
       : MIN_WALKING_DURATION_MS.onwards * factor,
   );
@@ -115,6 +136,14 @@ function hasParked(phase: DrivingPhase, run: MotionRun, roadClass: RoadClass): b
 
 function trackRide(phase: ParkedPhase, run: MotionRun): void {
   if (isWalk(run, MIN_WALKING_DURATION_MS.backwards)) {
+    const { carPosition, hasWalked, queueApproachFix } = phase;
+    if (
+      !hasWalked &&
+      carPosition &&
+      queueApproachFix &&
+      getWalkCosine(run.endFix, carPosition, queueApproachFix) > MAX_QUEUE_COSINE
+    )
+      phase.queueApproachFix = undefined;
     phase.hasWalked = true;
     phase.boardingFix = null;
     phase.hasBoarded = false;
@@ -148,33 +177,43 @@ export function createParkingDetector() {
   let windowFixes: LocationFix[] = [];
 
   function processWindow(window: MotionWindow, roadClass: RoadClass): TripEvent | null {
+    // Boarding a vehicle takes a standstill, so a walk that turns into a ride without one was a crawl.
+    const hasGatheredSpeed =
+      window.motion === 'driving' &&
+      run !== null &&
+      !run.stopFix &&
+      isWalk(run, MIN_WALKING_DURATION_MS.backwards);
     run =
       run?.motion === window.motion
         ? { ...window, startFix: run.startFix, windowCount: run.windowCount + 1 }
         : { ...window, windowCount: 1 };
 
     if (phase.name === 'parked') {
+      if (phase.ride) {
+        trackStop(phase.ride, window);
+        const { stopFix } = phase.ride;
+        if (stopFix && hasParked(phase.ride, run, roadClass)) {
+          phase = { ...phase, queueApproachFix: undefined, ride: undefined };
+          return { type: 'alighted', position: stopFix };
+        }
+      } else if (phase.queueApproachFix && hasGatheredSpeed) phase.hasWalked = false;
       trackRide(phase, run);
       const ride = classifyRide(phase, run);
       if (ride === 'unknownVehicle' && !phase.hasBoarded) {
         phase.hasBoarded = true;
+        if (phase.queueApproachFix) phase.ride ??= createDrivingPhase(window);
         return { type: 'boarded' };
       }
       if (ride !== 'car') return null;
-      phase = {
-        name: 'driving',
-        approachFix: window.startFix,
-        stopFix: window.stopFix,
-        previousStopFix: null,
-        queueStopCount: 0,
-      };
+      phase = createDrivingPhase(window);
       return { type: 'departed' };
     }
 
     trackStop(phase, window);
     const { stopFix } = phase;
     if (!stopFix || !hasParked(phase, run, roadClass)) return null;
-    phase = createParkedPhase(stopFix, run.motion === 'slow');
+    phase = { ...createParkedPhase(stopFix), queueApproachFix: phase.approachFix };
+    trackRide(phase, run);
     return { type: 'parked', position: stopFix };
   }
 
@@ -201,10 +240,12 @@ export function createParkingDetector() {
      * Returns where the car stopped or, if it was not seen to stop, the last fix. Returns `null` if it
      * has not driven since it last parked.
      */
-    finishDrive(): LocationFix | null {
-      if (phase.name === 'parked' || !windowStartFix) return null;
-      if (windowFixes.length > 0) trackStop(phase, classifyWindow(windowStartFix, windowFixes));
-      return phase.stopFix ?? windowFixes.at(-1) ?? windowStartFix;
+    finishDrive(): Arrival | null {
+      const ride = phase.name === 'driving' ? phase : phase.ride;
+      if (!ride || !windowStartFix) return null;
+      if (windowFixes.length > 0) trackStop(ride, classifyWindow(windowStartFix, windowFixes));
+      const position = ride.stopFix ?? windowFixes.at(-1) ?? windowStartFix;
+      return { type: ride === phase ? 'parked' : 'alighted', position };
     },
   };
 }

@@ -198,6 +198,15 @@ describe('arriving', () => {
     await expect.poll(() => listOffers(device)).toHaveLength(1);
   });
 
+  it('offers to pay after a ride that may be a tram or a queue, and keeps the pin', async () => {
+    const device = await launchDevice();
+    await driveTo(device, -900);
+    await playLegs(device, simulateMove(-900, -700, 5), simulateStop(-700, 30));
+    await playLegs(device, simulateMove(-700, 0), simulateStop(0, 15), simulateMove(0, -80, 5));
+    expect(listOffers(device)).toMatchObject([{ path: '/parking?zone=Z1' }]);
+    await expectCarAt(device, -900);
+  });
+
   it('marks nothing when drive mode ends on the move, and the entrance of a garage without an offer', async () => {
     const device = await launchDevice();
     await driveTo(device, -200);

@@ -1,5 +1,5 @@
 import { createSerialQueue } from '@guide/core/async';
-import type { Coordinates, LocationFix } from '@guide/core/geo';
+import type { LocationFix } from '@guide/core/geo';
 import { isRunning, type ParkingSession } from '@guide/core/parking';
 import { areAlertsPaused } from '@guide/streets';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import type { DriveService } from '../../drive/runtime';
 import type { ParkedCarService } from '../../parked-car/runtime';
 import type { ParkingService } from '../../parking/runtime';
 import { updatePaidHoursReminder } from './paid-hours-reminder';
-import { createParkingDetector, type TripEvent } from './parking-detector';
+import { createParkingDetector, type Arrival, type TripEvent } from './parking-detector';
 import { createSessionCarMarker } from './session-car-marker';
 import { createTripOffers } from './trip-offers';
 
@@ -37,6 +37,8 @@ export async function createTripService(
   const enqueueTask = createSerialQueue();
   const runTask = (task: () => Promise<unknown>) => enqueueTask(task).catch(reportError);
   let detector = createParkingDetector();
+  let isMarkingArrival = false;
+  let userId = context.session.getUserId();
 
   function getRunningSession(): ParkingSession | null {
     const { session } = parking.store.getState();
@@ -46,7 +48,9 @@ export async function createTripService(
   /** A running session has reminders of its own. */
   function updateReminder(): Promise<void> {
     const isEnabled = settings.store.getState().isArrivalOfferEnabled && !getRunningSession();
-    const carPosition = parkedCar.store.getState().car?.position ?? null;
+    const { car, hiddenCar } = parkedCar.store.getState();
+    // A session can expire unnoticed, which must not cost a fine.
+    const carPosition = (car ?? hiddenCar?.car)?.position ?? null;
     return updatePaidHoursReminder(context, parking, isEnabled ? carPosition : null);
   }
 
@@ -63,8 +67,12 @@ export async function createTripService(
     await announceRunningSession();
   }
 
-  async function handleArrival(position: Coordinates): Promise<void> {
-    await parkedCar.markCar(position).catch(reportError);
+  async function handleArrival({ type, position }: Arrival): Promise<void> {
+    if (type === 'parked') {
+      isMarkingArrival = true;
+      await parkedCar.markCar(position).catch(reportError);
+      isMarkingArrival = false;
+    }
     // A session that survived the drive pays for the previous spot, and blocks a new one.
     const session = getRunningSession();
     if (session) await offers.offerStop(session);
@@ -72,21 +80,21 @@ export async function createTripService(
   }
 
   function handleTripEvent(event: TripEvent): Promise<void> {
-    if (event.type === 'parked') return handleArrival(event.position);
-    // In an unknown vehicle the pin stays, but a missing STOP offer would cost money.
+    // In an unknown vehicle the pin stays, but a missing offer to pay or to stop would cost money.
+    if ('position' in event) return handleArrival(event);
     return event.type === 'boarded' ? announceRunningSession() : handleDeparture();
   }
 
   function handleDriveEnd({ driveState, updatedAtMs }: ReturnType<typeof drive.store.getState>) {
-    const position = detector.finishDrive();
+    const arrival = detector.finishDrive();
     detector = createParkingDetector();
-    if (!position || updatedAtMs === null) return;
+    if (!arrival || updatedAtMs === null) return;
     const speedKmh = driveState?.speedKmh ?? 0;
     if (!areAlertsPaused(updatedAtMs, clock.getTimeMs())) {
-      if (speedKmh <= MAX_FINAL_SPEED_KMH.withSignal) void runTask(() => handleArrival(position));
-    } else if (speedKmh <= MAX_FINAL_SPEED_KMH.beforeSignalLoss) {
+      if (speedKmh <= MAX_FINAL_SPEED_KMH.withSignal) void runTask(() => handleArrival(arrival));
+    } else if (arrival.type === 'parked' && speedKmh <= MAX_FINAL_SPEED_KMH.beforeSignalLoss) {
       // The car has entered a garage, where the street's fee does not apply.
-      void runTask(() => parkedCar.markCar(position));
+      void runTask(() => parkedCar.markCar(arrival.position));
     }
   }
 
@@ -112,7 +120,7 @@ export async function createTripService(
   );
   addDisposer(
     parkedCar.store.subscribe(({ car }) => {
-      if (car) assumeParked();
+      if (car && !isMarkingArrival) assumeParked();
       void runTask(updateReminder);
     }),
   );
@@ -126,9 +134,11 @@ export async function createTripService(
     }),
   );
   // A running session outlives its account, and so does the way back to the car.
-  context.session.addDeletionListener(async () => {
-    const isOtherMemberSignedIn = context.session.getUserId() !== null;
-    if (!getRunningSession() && !isOtherMemberSignedIn) await parkedCar.removeCar();
+  context.session.addUserListener(async (nextUserId) => {
+    const previousUserId = userId;
+    userId = nextUserId;
+    if (previousUserId !== null && previousUserId !== nextUserId && !getRunningSession())
+      await parkedCar.hideCar(previousUserId).catch(reportError);
   });
 
   return {
