@@ -345,11 +345,11 @@ describe('deleting the account', () => {
 
   it('erases the learned routes and their key', async () => {
     const phone = await launchDevice(createEmail());
-    const { drive, session, userDatabase } = phone.runtime;
-    // The first use of the trip storage creates its table.
-    await drive.eraseTurnHistory();
+    const { session, userDatabase } = phone.runtime;
     await phone.secureStorage.setItem('trip-key', 'key');
-    await userDatabase.runStatement("INSERT INTO trips VALUES ('trip', 'ciphertext')");
+    await userDatabase.runStatement("INSERT INTO trips VALUES ('trip', 'ciphertext', ?)", [
+      session.requireUserId(),
+    ]);
 
     await session.deleteAccount();
 

@@ -22,7 +22,7 @@ import { createPermissionMonitor } from './permission-monitor';
 import { createSpeaker } from './speaker';
 import { openSpeechHistory } from './speech-history';
 import { createThrottle } from './throttle';
-import { createTurnLearning } from './turn-learning';
+import { openTurnLearning } from './turn-learning';
 
 const TIMEOUT_NOTIFICATION_ID = 'drive-timeout';
 const AUDIO_RELEASE_INTERVAL_MS = 3 * SECOND_MS;
@@ -71,7 +71,7 @@ export async function createDriveService(
     speaker.speakSentences,
     await openSpeechHistory(context),
   );
-  const turnLearning = createTurnLearning(
+  const turnLearning = await openTurnLearning(
     context,
     () => settings.store.getState().isTurnLearningEnabled,
   );

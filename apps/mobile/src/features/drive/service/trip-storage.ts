@@ -14,17 +14,24 @@ import type { RuntimeContext } from '../../../runtime/runtime-context';
 const KEY_NAME = 'trip-key';
 // The rowid orders the trips, so that not even their times are stored in the clear. The ciphertext is
 // Base64, because expo-sqlite's web build returns a BLOB as a view that the next row overwrites.
-const MIGRATIONS = ['CREATE TABLE trips (id TEXT PRIMARY KEY, ciphertext TEXT NOT NULL)'];
+const MIGRATIONS = [
+  'CREATE TABLE trips (id TEXT PRIMARY KEY, ciphertext TEXT NOT NULL)',
+  "ALTER TABLE trips ADD COLUMN owner_id TEXT NOT NULL DEFAULT ''",
+];
 
 /**
- * Stores the trips encrypted. The secure store keeps their key on this device only, so a backup or
- * a copy of the database reveals no route.
+ * Stores each owner's trips encrypted. The secure store keeps their key on this device only, so a
+ * backup or a copy of the database reveals no route.
  */
-export function createTripStorage({ platform, userDatabase }: RuntimeContext) {
+export async function openTripStorage({ memberData, platform, userDatabase }: RuntimeContext) {
   const { cipher, reportError, secureStorage } = platform;
   const enqueueTask = createSerialQueue();
-  // On first use, because the app must start on a full disk.
-  const migrateTable = createLazyLoader(() => migrateDatabase(userDatabase, 'trips', MIGRATIONS));
+  const migrateTable = createLazyLoader(async () => {
+    await migrateDatabase(userDatabase, 'trips', MIGRATIONS);
+    memberData.registerTables({ ownerColumns: { trips: 'owner_id' } });
+  });
+  // The app must start on a full disk, so each use retries.
+  await migrateTable().catch(reportError);
 
   function runTask<TResult>(task: () => Promise<TResult>): Promise<TResult> {
     return enqueueTask(() => migrateTable().then(task));
@@ -43,12 +50,13 @@ export function createTripStorage({ platform, userDatabase }: RuntimeContext) {
     return key;
   }
 
-  async function loadHistory(): Promise<TurnHistory> {
+  async function loadHistory(ownerId: string): Promise<TurnHistory> {
     const history = createTurnHistory();
     const key = await readKey();
     if (key === null) return history;
     const rows = await userDatabase.selectRows<{ rowid: number; ciphertext: string }>(
-      'SELECT rowid, ciphertext FROM trips ORDER BY rowid',
+      'SELECT rowid, ciphertext FROM trips WHERE owner_id = ? ORDER BY rowid',
+      [ownerId],
     );
     const loadedRowIds: number[] = [];
     // Each decryption lets the event loop run, so a long history delays no alert.
@@ -60,22 +68,29 @@ export function createTripStorage({ platform, userDatabase }: RuntimeContext) {
       loadedRowIds.push(rowid);
     }
     // The history has dropped the oldest trips that exceed its limits.
-    await userDatabase.runStatement('DELETE FROM trips WHERE rowid < ?', [
+    await userDatabase.runStatement('DELETE FROM trips WHERE owner_id = ? AND rowid < ?', [
+      ownerId,
       loadedRowIds.at(-history.trips.length) ?? 0,
     ]);
     return history;
   }
 
   return {
-    loadHistory: () => runTask(loadHistory),
+    loadHistory: (ownerId: string) => runTask(() => loadHistory(ownerId)),
     /** Replaces the earlier version of the trip `id`. */
-    saveTrip: (id: string, trip: Trip) =>
+    saveTrip: (ownerId: string, id: string, trip: Trip) =>
       runTask(async () => {
         const key = (await readKey()) ?? (await createKey());
-        await userDatabase.runStatement('REPLACE INTO trips (id, ciphertext) VALUES (?, ?)', [
-          id,
-          runSteps(encodeBase64(await cipher.encryptBytes(encodeTrip(trip), key))),
-        ]);
+        await userDatabase.runStatement(
+          'REPLACE INTO trips (owner_id, id, ciphertext) VALUES (?, ?, ?)',
+          [ownerId, id, runSteps(encodeBase64(await cipher.encryptBytes(encodeTrip(trip), key)))],
+        );
+      }),
+    deleteOwnerTrips: (ownerId: string) =>
+      runTask(async () => {
+        await userDatabase.runStatement('DELETE FROM trips WHERE owner_id = ?', [ownerId]);
+        const otherRows = await userDatabase.selectRows('SELECT 1 FROM trips LIMIT 1');
+        if (otherRows.length === 0) await secureStorage.removeItem(KEY_NAME);
       }),
     /** Deleting the key also makes any copy of the trips unreadable. Either deletion suffices. */
     deleteTrips: () =>

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { DAY_MS } from '@guide/core/time';
 import { decodeTrip } from '@guide/streets';
 import {
@@ -9,6 +8,7 @@ import {
 } from '@guide/streets/test';
 import { expect, it, vi } from 'vitest';
 import { getSpokenTexts } from '../../../../test/drive/drive-test-support';
+import { waitForTurnHistory } from '../../../../test/drive/wait-for-turn-history';
 import { createTestDevice, type TestDevice } from '../../../../test/test-device';
 
 const MAIN_ROAD = createTestRoad('0,0 0,200 0,1000 0,1500', { name: 'Fő út' });
@@ -26,15 +26,13 @@ async function launchDevice(localeTags = ['en']): Promise<TestDevice> {
   return device;
 }
 
-/** Starts the next day's drive, and waits for its history, which loads more slowly than a replay runs. */
+/** Starts the next day's drive, and waits for its history. */
 async function startTrip(device: TestDevice): Promise<void> {
   device.advanceClock(DAY_MS);
   device.audio.store.setState({ announcements: [] });
   await device.runtime.drive.startDrive();
   await device.playDrive(FIXES.slice(0, 1));
-  const { mock } = vi.mocked(device.cipher.decryptBytes);
-  do await setTimeout();
-  while (mock.settledResults.some(({ type }) => type === 'incomplete'));
+  await waitForTurnHistory(device);
 }
 
 /** Resolves to the spoken texts. */

@@ -2,23 +2,29 @@ import { SECOND_MS } from '@guide/core/time';
 import type { AlertEngine } from '@guide/streets';
 import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { createThrottle } from './throttle';
-import { createTripStorage } from './trip-storage';
+import { openTripStorage } from './trip-storage';
 
 /** The system can end the process at any time during a drive. */
 const SAVE_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Gives the engine the stored trips, and stores the current one. Only a drive holds them in memory. */
-export function createTurnLearning(context: RuntimeContext, isEnabled: () => boolean) {
+export async function openTurnLearning(context: RuntimeContext, isEnabled: () => boolean) {
   const { clock, createUuid, reportError } = context.platform;
-  const storage = createTripStorage(context);
+  const storage = await openTripStorage(context);
   const isSaveDue = createThrottle(clock, SAVE_INTERVAL_MS);
-  let recording: { engine: AlertEngine; tripId: string; savedTurnCount: number } | null = null;
+  let recording: {
+    engine: AlertEngine;
+    ownerId: string;
+    tripId: string;
+    savedTurnCount: number;
+  } | null = null;
 
   function startRecording(engine: AlertEngine): void {
     const tripId = createUuid();
-    recording = { engine, tripId, savedTurnCount: 0 };
+    const { ownerId } = context.memberData.getScope();
+    recording = { engine, ownerId, tripId, savedTurnCount: 0 };
     // Alerts follow the road straight on until the history has loaded, and also if it cannot.
-    storage.loadHistory().then((history) => {
+    storage.loadHistory(ownerId).then((history) => {
       if (recording?.tripId === tripId) engine.setTurnHistory(history);
     }, reportError);
   }
@@ -33,17 +39,19 @@ export function createTurnLearning(context: RuntimeContext, isEnabled: () => boo
     const trip = recording.engine.getTrip();
     if (!trip || trip.turns.length === recording.savedTurnCount) return;
     recording.savedTurnCount = trip.turns.length;
-    await storage.saveTrip(recording.tripId, trip).catch(reportError);
+    await storage.saveTrip(recording.ownerId, recording.tripId, trip).catch(reportError);
   }
 
-  /** Includes the current trip so far. */
+  /** Erases the trips of every owner, and the current trip so far. */
   function eraseHistory(): Promise<void> {
     stopRecording();
     return storage.deleteTrips();
   }
 
-  // A trip has no owner, so any of them can be the deleted member's.
-  context.session.addDeletionListener(() => eraseHistory().catch(reportError));
+  context.memberData.addReloadListener(async () => stopRecording());
+  context.session.addDeletionListener((userId) =>
+    storage.deleteOwnerTrips(userId).catch(reportError),
+  );
 
   return {
     /** Call before each batch of fixes. */
