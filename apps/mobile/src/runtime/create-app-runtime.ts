@@ -2,10 +2,7 @@ import { createAccountService } from '../features/account/runtime';
 import { createCardRequestService } from '../features/club/runtime';
 import { createDriveService } from '../features/drive/runtime';
 import { createMapUpdateService } from '../features/map-update/runtime';
-import {
-  createPreferenceService,
-  startPushRegistration,
-} from '../features/notification-preferences/runtime';
+import { createPreferenceService } from '../features/notification-preferences/runtime';
 import { createOnboardingService } from '../features/onboarding/runtime';
 import { createParkedCarService } from '../features/parked-car/runtime';
 import { createParkingService } from '../features/parking/runtime';
@@ -19,7 +16,6 @@ import { createRuntimeContext, type RuntimeContext } from './runtime-context';
 
 async function createFeatureServices(context: RuntimeContext) {
   const onboarding = await createOnboardingService(context);
-  await startPushRegistration(context);
   const roadEvents = await createRoadEventService(context);
   const notificationPreferences = await createPreferenceService(context);
   const drive = await createDriveService(context, roadEvents, notificationPreferences);

@@ -172,8 +172,10 @@ it('receives push messages during each session and none after an offline sign-ou
 
   await signInDevice(device, server, member.user.email);
   await approveListing('First session');
+  expect(device.runtime.notificationPreferences.getPushStatus()).toBe('registered');
   device.network.setMode('offline');
   await device.runtime.session.signOut();
+  expect(device.runtime.notificationPreferences.getPushStatus()).toBe('pending');
   await device.launchApp();
   device.network.setMode('online');
   await approveListing('Signed out');

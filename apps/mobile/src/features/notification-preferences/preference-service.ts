@@ -12,6 +12,7 @@ import type { RuntimeContext } from '../../runtime/runtime-context';
 import { createDerivedStore } from '../../storage/derived-store';
 import { loadDeviceId } from '../../storage/device-id';
 import { openMemberDocument } from '../../sync/member-document';
+import { startPushRegistration } from './push-registration';
 
 const MIGRATIONS = [
   // Release 1.0 stored which of its six road event types were allowed.
@@ -36,6 +37,7 @@ export type PreferenceService = Awaited<ReturnType<typeof createPreferenceServic
 
 export async function createPreferenceService(context: RuntimeContext) {
   const { platform, session, userDatabase } = context;
+  const { getPushStatus } = await startPushRegistration(context);
   await migrateDatabase(userDatabase, 'preferences', MIGRATIONS);
   const deviceId = await loadDeviceId(userDatabase, platform.createUuid);
   const document = await openMemberDocument(context, {
@@ -63,6 +65,7 @@ export async function createPreferenceService(context: RuntimeContext) {
       hasUnsentChanges,
     })),
     synchronizeData: document.synchronizeData,
+    getPushStatus,
     /** Throws for a guest unless `topic` is a road event type. */
     async setTopicEnabled(topic: NotificationTopic, isEnabled: boolean): Promise<void> {
       if (!roadEventTypeSchema.safeParse(topic).success) session.requireUserId();

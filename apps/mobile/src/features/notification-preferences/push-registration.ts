@@ -5,16 +5,20 @@ import { DAY_MS } from '@guide/core/time';
 import type { RuntimeContext } from '../../runtime/runtime-context';
 import { loadDeviceId } from '../../storage/device-id';
 
+/** `unsupported` means that the build has no push configuration. */
+type PushStatus = 'pending' | 'registered' | 'unsupported';
+
 /** Keeps this device registered for the push messages of the signed-in member. */
 export async function startPushRegistration({
   platform,
   session,
   sync,
   userDatabase,
-}: RuntimeContext): Promise<void> {
+}: RuntimeContext): Promise<{ getPushStatus: () => PushStatus }> {
   const deviceId = await loadDeviceId(userDatabase, platform.createUuid);
   let sessionSequence = 0;
   let registeredKey: string | null = null;
+  let status: PushStatus = 'pending';
 
   /**
    * The server deletes a registration with its session, and when the push service rejects its
@@ -41,12 +45,15 @@ export async function startPushRegistration({
       });
     }
     registeredKey = key;
+    if (userId === session.getUserId()) status = pushToken === null ? 'unsupported' : 'registered';
   }
 
   session.addUserListener(async () => {
     sessionSequence += 1;
+    status = 'pending';
     // The tray holds the messages of the previous member.
     await platform.notifications.cancelNotifications(PUSH_ID_PREFIX).catch(platform.reportError);
   });
   sync.registerTask({ intervalMs: 0, synchronizeData: registerDevice });
+  return { getPushStatus: () => status };
 }

@@ -1,2 +1,1 @@
 export { createPreferenceService, type PreferenceService } from './preference-service';
-export { startPushRegistration } from './push-registration';

@@ -18,6 +18,7 @@ export interface CheckContext extends RuntimeContext {
   drive: DriveService;
   notificationPreferences: PreferenceService;
   parking: ParkingService;
+  isMapAvailable: boolean;
 }
 
 /** Users share `values`, so none may hold a position, a time of day or an identifier. */
@@ -34,6 +35,12 @@ const LOCATION_FINDINGS = {
   denied: 'locationDenied',
   approximate: 'locationApproximate',
   disabled: 'locationDisabled',
+} as const;
+
+const PUSH_FINDINGS = {
+  registered: 'passed',
+  pending: 'pushPending',
+  unsupported: 'pushUnsupported',
 } as const;
 
 const ALERT_CHECKS = {
@@ -113,6 +120,11 @@ const REMINDER_CHECKS = {
 const OTHER_CHECKS = {
   sms: async ({ platform }) =>
     (await platform.diagnostics.canSendSms()) ? 'passed' : 'smsUnavailable',
+  push: async ({ notificationPreferences, platform }) =>
+    (await platform.notifications.getPermission()) === 'granted'
+      ? PUSH_FINDINGS[notificationPreferences.getPushStatus()]
+      : 'pushBlocked',
+  map: async ({ isMapAvailable }) => (isMapAvailable ? 'passed' : 'mapUnavailable'),
   navigator: async ({ platform }) =>
     (await platform.links.listNavigators()).length > 0 ? 'passed' : 'navigatorMissing',
   camera: async ({ platform }) =>

@@ -27,12 +27,16 @@ async function launchDevice(): Promise<TestDevice> {
   return device;
 }
 
+function checkRuntime(runtime: TestDevice['runtime']) {
+  return runSelfCheck({ ...runtime, isMapAvailable: true });
+}
+
 async function getResult(device: TestDevice, checkName: CheckName) {
-  return (await runSelfCheck(device.runtime)).find(({ name }) => name === checkName);
+  return (await checkRuntime(device.runtime)).find(({ name }) => name === checkName);
 }
 
 async function listProblems(device: TestDevice): Promise<FindingCode[]> {
-  const results = await runSelfCheck(device.runtime);
+  const results = await checkRuntime(device.runtime);
   return results.flatMap(({ status, code }) =>
     ['failed', 'warning'].includes(status) ? code : [],
   );
@@ -42,7 +46,7 @@ test('a working phone passes, except for what only a drive can show', async () =
   const device = await launchDevice();
   await device.location.emitFixes({ ...POSITION, accuracyMeters: 8 });
 
-  const results = await runSelfCheck(device.runtime);
+  const results = await checkRuntime(device.runtime);
 
   expect(results.filter(({ status }) => status !== 'passed')).toMatchObject([
     { code: 'backgroundUntested' },
@@ -115,6 +119,23 @@ test('finds a missing street file, and sample data', async () => {
   expect(await getResult(device, 'streets')).toMatchObject({ code: 'sampleData' });
 });
 
+test('finds that no map can be drawn, which does not affect the alerts', async () => {
+  const { runtime } = await launchDevice();
+  const results = await runSelfCheck({ ...runtime, isMapAvailable: false });
+  expect(results[0]).toMatchObject({ name: 'map', code: 'mapUnavailable' });
+  expect(getVerdict(results, 'alerts')).toBe('passed');
+});
+
+test("checks a member's push registration, and omits it for a guest", async () => {
+  const device = await launchDevice();
+  expect(await getResult(device, 'push')).toBeUndefined();
+
+  device.runtime.session.getUserId = () => 'unregistered-member';
+  expect(await listProblems(device)).toEqual(['pushPending']);
+  device.notifications.store.setState({ permission: 'denied' });
+  expect(await getResult(device, 'push')).toMatchObject({ code: 'pushBlocked' });
+});
+
 test('a check that rejects or hangs is a warning, and the others complete', async () => {
   const { runtime, diagnostics } = await launchDevice();
   await runtime.loadStreetNetwork();
@@ -123,7 +144,7 @@ test('a check that rejects or hangs is a warning, and the others complete', asyn
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   onTestFinished(() => void vi.useRealTimers());
 
-  const results = runSelfCheck(runtime);
+  const results = checkRuntime(runtime);
   await vi.advanceTimersByTimeAsync(5 * SECOND_MS);
 
   expect((await results).filter(({ status }) => status === 'warning')).toMatchObject([
@@ -178,7 +199,7 @@ test('the shared text has the verdicts and remedies, and neither the position no
   await location.emitFixes({ ...POSITION, accuracyMeters: 8 });
   notifications.store.setState({ permission: 'denied' });
 
-  const text = formatResults(await runSelfCheck(runtime), runtime.i18n.getFixedT('en', 'help'));
+  const text = formatResults(await checkRuntime(runtime), runtime.i18n.getFixedT('en', 'help'));
 
   expect(text.split('\n').slice(0, 4)).toEqual([
     'You may miss some alerts',

@@ -40,7 +40,9 @@ async function runCheck(name: CheckName, context: CheckContext): Promise<CheckRe
 
 /** Resolves to every check's result, the worst first. It sends no request and never rejects. */
 export async function runSelfCheck(context: CheckContext): Promise<CheckResult[]> {
-  const names = Object.keys(CHECKS) as CheckName[];
+  // Only members receive push messages.
+  const isMember = context.session.getUserId() !== null;
+  const names = (Object.keys(CHECKS) as CheckName[]).filter((name) => isMember || name !== 'push');
   const results = await Promise.all(names.map((name) => runCheck(name, context)));
   return STATUSES.flatMap((status) => results.filter((result) => result.status === status));
 }

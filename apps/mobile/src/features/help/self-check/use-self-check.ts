@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useLocationPermission } from '../../../hooks/use-location';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useIsMapAvailable } from '../../../ui';
 import { useDriveService } from '../../drive/context';
 import { usePreferenceService } from '../../notification-preferences/context';
 import { useParkingService } from '../../parking/context';
@@ -17,9 +18,11 @@ export function useSelfCheck() {
   const drive = useDriveService();
   const notificationPreferences = usePreferenceService();
   const parking = useParkingService();
+  const isMapAvailable = useIsMapAvailable();
   return useQuery({
     queryKey: [
       'self-check',
+      isMapAvailable,
       useTranslation().i18n.language,
       useLocationPermission(),
       useStore(runtime.location.store, ({ fix }) => fix !== null),
@@ -27,7 +30,8 @@ export function useSelfCheck() {
       useStore(runtime.publicData.lastPollStore),
       useStore(notificationPreferences.store, (state) => state.mutedRoadTypes.length),
     ],
-    queryFn: () => runSelfCheck({ ...runtime, drive, notificationPreferences, parking }),
+    queryFn: () =>
+      runSelfCheck({ ...runtime, drive, notificationPreferences, parking, isMapAvailable }),
     placeholderData: keepPreviousData,
     // The quick settings change some inputs without taking the app out of the foreground.
     refetchInterval: REFRESH_INTERVAL_MS,

@@ -84,6 +84,8 @@ export const help: typeof en = {
     exactAlarms: 'Pontos emlékeztetők',
     clock: 'A telefon órája',
     sms: 'SMS-küldés',
+    push: 'A fiókod értesítései',
+    map: 'A térkép megjelenítése',
     navigator: 'Navigációs alkalmazás',
     camera: 'Kamera',
     storage: 'Szabad tárhely',
@@ -137,6 +139,11 @@ export const help: typeof en = {
       'Nem jár pontosan, így a parkolási idők is elcsúsznak. Kapcsold be az automatikus dátumot és időt.',
     smsUnavailable:
       'Ez a készülék nem tud SMS-t küldeni. Ellenőrizd a SIM-kártyát, vagy fizess a parkolóautomatánál.',
+    pushBlocked: 'Engedélyezd az értesítéseket, hogy szólhassunk az akciókról és a beküldéseidről.',
+    pushPending: 'Erre a telefonra még nem érkeznek meg. Ellenőrizd az internetkapcsolatot.',
+    pushUnsupported: 'Ez a verzió nem tudja fogadni őket. Frissítsd az alkalmazást az áruházból.',
+    mapUnavailable:
+      'A térkép nem jelenik meg, de a listák és a figyelmeztetések működnek. Indítsd újra vagy frissítsd az alkalmazást.',
     navigatorMissing:
       'Nincs a telefonon. Az útvonaltervezéshez telepítsd a Waze-t vagy a Google Térképet.',
     cameraBlocked: 'A kártyák beolvasásához engedélyezd a kamerát.',
