@@ -5,6 +5,8 @@ import { expect, test } from './fixtures';
 
 /** Szabadság tér, in district V. */
 const DOWNTOWN_POSITION = { lat: 47.5045, lon: 19.0505 };
+/** Markó utca, whose code 0502 is missing from the rules of 2026. */
+const RETIRED_ZONE_POSITION = { lat: 47.51003, lon: 19.04975 };
 
 test('parking downtown detects an imported zone and composes its SMS', async ({
   app,
@@ -37,6 +39,15 @@ test('parking downtown detects an imported zone and composes its SMS', async ({
   await expect(startButton).toBeDisabled();
   await page.getByRole('radio', { name: 'Yettel' }).click();
   await expect(page.getByRole('radio', { name: 'Yettel' })).toBeHidden();
+
+  await app.setPosition(RETIRED_ZONE_POSITION);
+  await expect(page.getByLabel('Zone code')).toHaveValue('0502');
+  await startButton.click();
+  await expect(page.getByRole('heading', { name: 'Does the sign say 0502?' })).toBeVisible();
+  await page.getByRole('button', { name: 'Enter another code' }).click();
+  await expect(page.getByLabel('Zone code')).toBeFocused();
+  await page.getByLabel('Zone code').fill('0501');
+  await expect(page.getByRole('button', { name: 'Use zone 0502' })).toBeHidden();
   await startButton.click();
 
   const composer = page.getByRole('dialog', { name: 'SMS composer' });

@@ -114,3 +114,27 @@ describe('findTermsByCode', () => {
     expect(index.findTermsByCode(code, TIME_MS)).toBeNull();
   });
 });
+
+describe('isCodeCurrent', () => {
+  const OLD = { dataDate: '2017-12-08' };
+  const RECENT = { dataDate: '2026-06-01' };
+  const OWN_RULE = { code: '0503', city: 'Budapest', dataDate: '2027-01-08' };
+  const OTHER_RULE = { ...OWN_RULE, code: '0501' };
+
+  it.each<[boolean, string, Partial<ParkingZone>, ParkingRuleContent[]]>([
+    [true, 'a recent zone', RECENT, []],
+    [true, 'a sample zone', { isSample: true }, [OTHER_RULE]],
+    [false, 'an old zone', OLD, []],
+    [false, 'an undated zone', {}, []],
+    [true, 'an old zone that a recent rule names', OLD, [OWN_RULE, OTHER_RULE]],
+    [false, 'an old zone that an old rule names', OLD, [{ ...OWN_RULE, dataDate: '2025-01-01' }]],
+    [false, "an old zone with its city's recent rule", OLD, [{ ...OWN_RULE, code: undefined }]],
+    [false, 'a recent zone that newer rules omit', RECENT, [OTHER_RULE]],
+    [true, 'a zone that earlier rules omit', RECENT, [{ ...OTHER_RULE, startDate: '2026-01-01' }]],
+    [true, 'a zone that future rules omit', RECENT, [{ ...OTHER_RULE, startDate: '2027-02-01' }]],
+    [true, "a zone that another city's rules omit", RECENT, [{ ...OTHER_RULE, city: 'Győr' }]],
+  ])('returns %s for %s', (expected, _, overrides, rules) => {
+    const zone = createTestZone({ code: '0503', city: 'Budapest V. kerület', ...overrides });
+    expect(createRuleIndex(rules).isCodeCurrent(zone, TIME_MS)).toBe(expected);
+  });
+});

@@ -4,6 +4,7 @@ import { formatLocalDate } from '../../lib/time';
 import { dayTypeSchema, type DayType } from '../calendar';
 import { createPaidHours, findDayPeriods } from './paid-time';
 import {
+  isDataDateCurrent,
   isNationalZoneCode,
   NATIONAL_SMS_NUMBER_TEMPLATE,
   tariffSchema,
@@ -13,6 +14,8 @@ import {
 } from './parking-zone';
 
 const CITY_WORD_SEPARATOR_PATTERN = /[\s.,]+/;
+/** The scope of this code holds each rule of a city that names a code. */
+const ANY_CODE = '*';
 
 /** States some of the terms of the zone `code`, or of every zone of `city`. It has no geometry. */
 export const parkingRuleContentSchema = z.object({
@@ -36,6 +39,11 @@ export interface RuleIndex {
   getTerms(zone: ParkingZone, timeMs: number): ZoneTerms;
   /** Returns the terms of a national zone that has no polygon, if the rules give its tariff. */
   findTermsByCode(code: string, timeMs: number): ZoneTerms | null;
+  /**
+   * Returns `false` if the code of `zone` may have been retired: no recent rule names it, and the
+   * zone is undated, old, or older than rules that list other codes of its city.
+   */
+  isCodeCurrent(zone: ZoneTerms, timeMs: number): boolean;
 }
 
 function listCityWords(city: string): string[] {
@@ -52,10 +60,15 @@ export function getParkingRuleKey({ code = '', city = '', startDate = '' }: Park
   return `${getScopeKey(code, listCityWords(city))}/${startDate}`;
 }
 
-/** Lists the most specific scope first: the code, then `Budapest V. kerület`, then `Budapest`. */
-function listScopeKeys({ code, city }: ZoneRecord): string[] {
+/** Lists the words of `Budapest V. kerület`, then of each shorter prefix down to `Budapest`. */
+function listCityPrefixes(city: string): string[][] {
   const words = listCityWords(city);
-  const cities = words.map((_, index) => words.slice(0, words.length - index));
+  return words.map((_, index) => words.slice(0, words.length - index));
+}
+
+/** Lists the most specific scope first: the code, then the district, then the city. */
+function listScopeKeys({ code, city }: Pick<ParkingZone, 'code' | 'city'>): string[] {
+  const cities = listCityPrefixes(city);
   return [
     ...[...cities, []].map((cityWords) => getScopeKey(code, cityWords)),
     ...cities.map((cityWords) => getScopeKey('', cityWords)),
@@ -117,10 +130,13 @@ function mergeTerms(zone: ZoneRecord, rules: readonly ParkingRuleContent[]): Zon
 export function createRuleIndex(rules: readonly ParkingRuleContent[]): RuleIndex {
   const rulesByScope = new Map<string, ParkingRuleContent[]>();
   for (const rule of rules) {
-    const scopeKey = getScopeKey(rule.code ?? '', listCityWords(rule.city ?? ''));
-    const scopeRules = rulesByScope.get(scopeKey);
-    if (scopeRules) scopeRules.push(rule);
-    else rulesByScope.set(scopeKey, [rule]);
+    const cityWords = listCityWords(rule.city ?? '');
+    for (const code of rule.code ? [rule.code, ANY_CODE] : ['']) {
+      const scopeKey = getScopeKey(code, cityWords);
+      const scopeRules = rulesByScope.get(scopeKey);
+      if (scopeRules) scopeRules.push(rule);
+      else rulesByScope.set(scopeKey, [rule]);
+    }
   }
 
   /** Within a scope, the rule that started last comes first. */
@@ -143,6 +159,18 @@ export function createRuleIndex(rules: readonly ParkingRuleContent[]): RuleIndex
       const codeRules = listRulesInForce([getScopeKey(code, [])], timeMs);
       const city = codeRules.find((rule) => rule.city)?.city ?? '';
       return findTerms({ code, city, smsNumber: NATIONAL_SMS_NUMBER_TEMPLATE }, timeMs);
+    },
+    isCodeCurrent(zone, timeMs) {
+      const hasRecentRule = listRulesInForce(listScopeKeys(zone), timeMs).some(
+        ({ code, dataDate, startDate }) => code && isDataDateCurrent(dataDate ?? startDate, timeMs),
+      );
+      if (zone.isSample || hasRecentRule) return true;
+      const cityKeys = listCityPrefixes(zone.city).map((words) => getScopeKey(ANY_CODE, words));
+      // A rule that was already in force on the zone's date says nothing about its retirement.
+      const isOmitted = listRulesInForce(cityKeys, timeMs).some(
+        ({ dataDate = '', startDate = dataDate }) => startDate > (zone.dataDate ?? ''),
+      );
+      return !isOmitted && isDataDateCurrent(zone.dataDate, timeMs);
     },
   };
 }

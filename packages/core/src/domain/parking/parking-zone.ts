@@ -5,8 +5,8 @@ import { dayTypeSchema } from '../calendar';
 
 export const MINUTES_PER_DAY = 1440;
 const NATIONAL_CODE_PATTERN = /^\d{4}$/;
-/** Councils revise their tariffs about once a year. */
-const MAX_TARIFF_AGE_MS = 366 * DAY_MS;
+/** Councils revise their zones and tariffs about once a year. */
+const MAX_DATA_AGE_MS = 366 * DAY_MS;
 
 const minuteOfDaySchema = z.int().min(0).max(MINUTES_PER_DAY);
 
@@ -77,7 +77,10 @@ export type PaidHours = Pick<Tariff, 'paidPeriods' | 'unknownDayTypes'>;
 export type ZoneTerms = Tariff &
   Pick<ParkingZone, 'code' | 'city' | 'smsNumber' | 'dataDate' | 'isSample'>;
 
+export function isDataDateCurrent(dataDate: string | undefined, timeMs: number): boolean {
+  return dataDate !== undefined && timeMs - Date.parse(dataDate) <= MAX_DATA_AGE_MS;
+}
+
 export function isTariffCurrent({ dataDate, isSample }: ZoneTerms, timeMs: number): boolean {
-  if (isSample) return true;
-  return dataDate !== undefined && timeMs - Date.parse(dataDate) <= MAX_TARIFF_AGE_MS;
+  return isSample === true || isDataDateCurrent(dataDate, timeMs);
 }

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Screen, SectionHeading } from '../../../ui';
 
+const CAR_LINK = { titleKey: 'trip:car.title', icon: MapPinned, path: '/car' } as const;
 const LINKS = [
-  { titleKey: 'trip:car.title', icon: MapPinned, path: '/car' },
   { titleKey: 'carParks', icon: SquareParking, path: '/car-parks' },
   { titleKey: 'history.title', icon: ReceiptText, path: '/parking-history' },
   { titleKey: 'vehicles.title', icon: CarFront, path: '/vehicles' },
@@ -17,17 +17,18 @@ const LINKS = [
 interface ParkingTabProps {
   title: string;
   footer: ReactNode;
+  hasCarLink?: boolean;
   children: ReactNode;
 }
 
 /** The layout that the start screen and the active parking screen share. */
-export function ParkingTab({ title, footer, children }: ParkingTabProps) {
+export function ParkingTab({ title, footer, hasCarLink, children }: ParkingTabProps) {
   const { t } = useTranslation(['parking', 'trip']);
   return (
     <Screen title={title} footer={footer}>
       {children}
       <SectionHeading title={t('more')} />
-      {LINKS.map(({ titleKey, icon, path }) => (
+      {(hasCarLink ? [CAR_LINK, ...LINKS] : LINKS).map(({ titleKey, icon, path }) => (
         <ListRow key={path} title={t(titleKey)} icon={icon} onPress={() => router.push(path)} />
       ))}
     </Screen>

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { Button, SPACING, Text, useAsyncAction } from '../../../ui';
+import { Button, SPACING, Text, useAsyncAction, useConfirm } from '../../../ui';
 import { MessagePreview } from '../components/message-preview';
 import { resolvePlan, type PlanInput } from '../components/plan-input';
 import { useParkingService } from '../context';
@@ -25,6 +25,7 @@ interface StartFooterProps {
   planInput: PlanInput;
   operatorEnd: OperatorEnd | null;
   timeMs: number;
+  onEditCode: () => void;
 }
 
 function findMissingInput({ zoneSelection, plate, smsNumber }: StartFooterProps) {
@@ -34,8 +35,8 @@ function findMissingInput({ zoneSelection, plate, smsNumber }: StartFooterProps)
 }
 
 export function StartFooter(props: StartFooterProps) {
-  const { plate, smsNumber, planInput, operatorEnd, timeMs } = props;
-  const { zone, payment, hasAlternatives } = props.zoneSelection;
+  const { plate, smsNumber, planInput, operatorEnd, timeMs, onEditCode } = props;
+  const { zone, payment, hasAlternatives, isCodeUnverified } = props.zoneSelection;
   const { t } = useTranslation('parking');
   const formatQuote = useQuoteFormatter();
   const { formatDeadline } = useCompactDateFormatter();
@@ -43,12 +44,21 @@ export function StartFooter(props: StartFooterProps) {
   const canStopAutomatically = useCanStopAutomatically();
   const { platform } = useRuntime();
   const parking = useParkingService();
+  const requestConfirmation = useConfirm();
   const plan = resolvePlan(planInput, timeMs);
   const request = zone && plate && smsNumber && plan ? { zone, plate, smsNumber } : null;
 
+  const confirmCode = (zoneCode: string) =>
+    requestConfirmation({
+      title: t('codeQuestion.title', { zoneCode }),
+      message: t('codeQuestion.message'),
+      confirmLabel: t('codeQuestion.confirm'),
+      cancelLabel: t('codeQuestion.edit'),
+    });
   const startAction = useAsyncAction(
     async () => {
       if (!request) return;
+      if (isCodeUnverified && !(await confirmCode(request.zone.code))) return onEditCode();
       // `timeMs` is only as recent as the last render.
       const endMs = (resolvePlan(planInput, platform.clock.getTimeMs()) ?? plan)?.endMs;
       await parking.startSession({

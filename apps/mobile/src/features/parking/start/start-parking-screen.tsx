@@ -5,8 +5,9 @@ import {
   resolveSmsNumber,
 } from '@guide/core/parking';
 import { HOUR_MS, SECOND_MS } from '@guide/core/time';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { Section } from '../../../ui';
@@ -50,6 +51,7 @@ export function StartParkingScreen() {
   const swappedDays = useSwappedDays();
   const carrier = useStore(parking.preferences.store, (state) => state.carrier);
   const zoneSelection = useZoneSelection(timeMs);
+  const codeInputRef = useRef<TextInput>(null);
   const plateSelection = usePlateSelection();
   const [planInput, setPlanInput] = useState(OPEN_PLAN);
   const remoteSession = useRemoteSession(plateSelection.plate, timeMs);
@@ -59,6 +61,7 @@ export function StartParkingScreen() {
   return (
     <ParkingTab
       title={t('title')}
+      hasCarLink
       footer={
         remoteSession ? (
           <RemoteSessionFooter
@@ -73,6 +76,7 @@ export function StartParkingScreen() {
             planInput={planInput}
             operatorEnd={operatorEnd}
             timeMs={timeMs}
+            onEditCode={() => codeInputRef.current?.focus()}
           />
         )
       }
@@ -80,7 +84,7 @@ export function StartParkingScreen() {
       <PreviousStopQuestion timeMs={timeMs} />
       <ParkingAnswer selection={zoneSelection} timeMs={timeMs} />
       <ZoneMap selection={zoneSelection} />
-      <ZoneFields selection={zoneSelection} />
+      <ZoneFields selection={zoneSelection} codeInputRef={codeInputRef} />
       <VehicleFields selection={plateSelection} />
       {carrier === null && zone && requiresCarrier(zone) && <CarrierField />}
       <Section title={t('plan.question')}>

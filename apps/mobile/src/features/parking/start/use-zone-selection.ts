@@ -15,6 +15,11 @@ import { useRuleIndex, useSwappedDays, useZoneIndex } from '../use-parking-state
 
 const NO_DETECTION: ZoneDetection = { zone: null, neighbors: [] };
 
+interface ZoneEntry extends ManualZoneEntry {
+  /** The user reads a code from the sign, whereas a link carries a detected one. */
+  source: 'user' | 'link';
+}
+
 function useZoneFix(timeMs: number): LocationFix | null {
   const { store } = useRuntime().location;
   const [fix, setFix] = useState(() => selectZoneFix(null, store.getState().fix, timeMs));
@@ -52,26 +57,28 @@ export function useZoneSelection(timeMs: number) {
   const ruleIndex = useRuleIndex();
   const swappedDays = useSwappedDays();
   const fix = useZoneFix(timeMs);
-  const [manualEntry, setManualEntry] = useState<ManualZoneEntry | null>(null);
+  const [latestEntry, setLatestEntry] = useState<ZoneEntry | null>(null);
 
-  function setManualCode(code: string | null): void {
+  function enterCode(code: string | null, source: ZoneEntry['source']): void {
     const enteredAtMs = platform.clock.getTimeMs();
-    setManualEntry(code === null ? null : { code, position: fix, enteredAtMs });
+    setLatestEntry(code === null ? null : { code, source, position: fix, enteredAtMs });
   }
-  useZoneLink(setManualCode);
+  useZoneLink((code) => enterCode(code, 'link'));
 
   const detection = useMemo(
     () => (fix ? index.detectZone(fix, getAccuracyMeters(fix)) : NO_DETECTION),
     [index, fix],
   );
-  const code =
-    manualEntry && isManualEntryCurrent(manualEntry, fix, timeMs)
-      ? manualEntry.code
-      : (detection.zone?.code ?? '');
+  const entry = latestEntry && isManualEntryCurrent(latestEntry, fix, timeMs) ? latestEntry : null;
+  const code = entry?.code ?? detection.zone?.code ?? '';
   const mappedZone = useMemo(() => index.findZoneByCode(code, fix), [index, code, fix]);
   const zone = mappedZone
     ? ruleIndex.getTerms(mappedZone, timeMs)
     : ruleIndex.findTermsByCode(code.trim(), timeMs);
+  const otherZone = zone && detection.zone?.code !== zone.code ? detection.zone : null;
+  // A code that may have been retired must not contradict the sign.
+  const suggestedCode =
+    otherZone && ruleIndex.isCodeCurrent(otherZone, timeMs) ? otherZone.code : null;
 
   return {
     fix,
@@ -79,10 +86,15 @@ export function useZoneSelection(timeMs: number) {
     code,
     zone,
     payment: zone && getPaymentState(zone, timeMs, swappedDays),
+    /** The code at the user's position, if it differs from the selected one. */
+    suggestedCode,
     /** The position allows or suggests another zone. */
-    hasAlternatives:
-      detection.neighbors.length > 0 ||
-      (detection.zone !== null && detection.zone.code !== zone?.code),
-    setManualCode,
+    hasAlternatives: detection.neighbors.length > 0 || otherZone !== null,
+    /** The code may have been retired, and the user has not read it from the sign. */
+    isCodeUnverified:
+      zone !== null &&
+      entry?.source !== 'user' &&
+      !ruleIndex.isCodeCurrent(mappedZone ?? zone, timeMs),
+    setManualCode: (code: string | null) => enterCode(code, 'user'),
   };
 }

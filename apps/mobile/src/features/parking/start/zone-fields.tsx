@@ -1,12 +1,31 @@
 import { MAX_ZONE_CODE_LENGTH } from '@guide/core/parking';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Banner, ChipField, CodeField, LocationBanner, Section, SPACING, Text } from '../../../ui';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import {
+  Banner,
+  ChipField,
+  CodeField,
+  ErrorText,
+  LocationBanner,
+  Section,
+  SPACING,
+  Text,
+} from '../../../ui';
 import type { ZoneSelection } from './use-zone-selection';
 
-export function ZoneFields({ selection }: { selection: ZoneSelection }) {
+const UNFINISHED_CODE_PATTERN = /^\d{0,3}$/;
+
+interface ZoneFieldsProps {
+  selection: ZoneSelection;
+  codeInputRef: Ref<TextInput>;
+}
+
+export function ZoneFields({ selection, codeInputRef }: ZoneFieldsProps) {
   const { t } = useTranslation('parking');
   const { code, zone, hasAlternatives, setManualCode } = selection;
+  const [isFocused, setIsFocused] = useState(false);
+  const isUnfinished = isFocused ? UNFINISHED_CODE_PATTERN.test(code.trim()) : code.trim() === '';
 
   return (
     <Section>
@@ -14,9 +33,12 @@ export function ZoneFields({ selection }: { selection: ZoneSelection }) {
       <View style={styles.columns}>
         <View style={styles.code}>
           <CodeField
+            ref={codeInputRef}
             label={t('start.zoneCode')}
             value={code}
             onChangeText={setManualCode}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             maxLength={MAX_ZONE_CODE_LENGTH}
             selectTextOnFocus
           />
@@ -28,11 +50,7 @@ export function ZoneFields({ selection }: { selection: ZoneSelection }) {
               {t('start.compareCode')}
             </Text>
           )}
-          {!zone && code.trim() !== '' && (
-            <Text role="alert" variant="caption" color="danger">
-              {t('start.zoneUnknown')}
-            </Text>
-          )}
+          {!zone && !isUnfinished && <ErrorText message={t('start.zoneUnknown')} />}
         </View>
       </View>
       <ZoneAlternatives selection={selection} />
@@ -42,14 +60,13 @@ export function ZoneFields({ selection }: { selection: ZoneSelection }) {
 
 function ZoneAlternatives({ selection }: { selection: ZoneSelection }) {
   const { t } = useTranslation('parking');
-  const { zone, detection, setManualCode } = selection;
-  const detectedCode = detection.zone?.code;
+  const { zone, detection, suggestedCode, setManualCode } = selection;
 
   if (detection.neighbors.length > 0) {
     // Sorted by code, so that a new fix does not reorder the chips during a tap.
     const codes = detection.neighbors
       .map(({ code }) => code)
-      .concat(detectedCode ?? [])
+      .concat(detection.zone?.code ?? [])
       .sort();
     return (
       <ChipField
@@ -60,13 +77,13 @@ function ZoneAlternatives({ selection }: { selection: ZoneSelection }) {
       />
     );
   }
-  if (!zone || detectedCode === undefined || zone.code === detectedCode) return null;
+  if (suggestedCode === null) return null;
   return (
     <Banner
       tone="warning"
-      message={t('start.zoneMismatch', { zoneCode: detectedCode })}
+      message={t('start.zoneMismatch', { zoneCode: suggestedCode })}
       action={{
-        label: t('start.useZone', { zoneCode: detectedCode }),
+        label: t('start.useZone', { zoneCode: suggestedCode }),
         onPress: () => setManualCode(null),
       }}
     />
@@ -74,7 +91,13 @@ function ZoneAlternatives({ selection }: { selection: ZoneSelection }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
-  code: { width: '36%' },
-  description: { flex: 1, paddingBottom: SPACING.sm },
+  // The description wraps below the field unless each of its lines fits beside it.
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  code: { width: 128 },
+  description: { maxWidth: '100%', paddingVertical: SPACING.xs },
 });

@@ -7,10 +7,11 @@ export const parking = {
   carParks: 'Car park finder',
   plate: {
     label: 'Licence plate',
+    placeholder: 'For example, ABC-123',
     invalid: 'Enter the plate as ABC-123 or AA AB-123.',
     invalidSpecial: 'Enter 3 to 10 letters or digits, without accents.',
     special: 'Special or foreign plate',
-    specialHint: 'Custom, temporary, diplomatic or foreign',
+    specialHint: 'Such as custom, temporary or diplomatic',
     specialWarning: 'Check that the operator’s reply shows this plate correctly.',
   },
   answer: {
@@ -73,6 +74,12 @@ export const parking = {
     neighbors: 'Near a zone boundary. Which code is on the sign?',
     beforePaidHours: 'An SMS sent now may buy time in the next paid hours.',
   },
+  codeQuestion: {
+    title: 'Does the sign say {{zoneCode}}?',
+    message: 'This zone may have a new code by now. Paying for the wrong one can cost you a fine.',
+    confirm: 'Yes, start',
+    edit: 'Enter another code',
+  },
   tariff: {
     title: 'Zone rules',
     perHour: shared.labels.perHour,
@@ -111,7 +118,7 @@ export const parking = {
       'Check that “Alarms & reminders” is allowed, or Android can delay them by up to an hour.',
   },
   status: {
-    sending: 'Start SMS not confirmed',
+    sending: 'May not have started',
     unconfirmed: 'Waiting for the reply',
     active: 'Parking is active',
     overdue: 'Overdue',
@@ -123,6 +130,7 @@ export const parking = {
   },
   active: {
     title: 'Active parking',
+    confirmed: 'Reply received',
     elapsed: 'Elapsed time',
     cost: 'Cost so far',
     startedAt: 'Started',

@@ -8,10 +8,11 @@ export const parking: typeof en = {
   carParks: 'Parkolókereső',
   plate: {
     label: 'Rendszám',
+    placeholder: 'Például ABC-123',
     invalid: 'Így add meg: ABC-123 vagy AA AB-123.',
     invalidSpecial: '3–10 ékezet nélküli betűt vagy számjegyet adj meg.',
     special: 'Különleges vagy külföldi rendszám',
-    specialHint: 'Egyedi, ideiglenes, diplomata vagy külföldi',
+    specialHint: 'Például egyedi, ideiglenes vagy diplomata',
     specialWarning: 'Ellenőrizd, hogy a válasz-SMS-ben helyesen szerepel-e a rendszám.',
   },
   answer: {
@@ -23,13 +24,13 @@ export const parking: typeof en = {
     alwaysFree: 'Itt nincs fizetős időszak',
     unknown: 'Lehet, hogy most fizetős',
     laterPrice: 'Máskor {{price}}',
-    limit: 'legfeljebb {{duration}}',
+    limit: 'legfeljebb\u00a0{{duration}}',
     noLimit: 'nincs időkorlát',
     reservedSpaces: 'A lakosoknak fenntartott helyekre ilyenkor sem állhatsz.',
     unknownToday: 'A mai fizetős időszakot nem ismerjük, a táblán megtalálod.',
     unknownLater: 'Hogy utána fizetős-e, azt a táblán találod meg.',
     unverifiedSaturday: 'Ha ez a szombat munkanap, a munkanapi díj érvényes.',
-    oldData: 'Az adataink régiek ({{month}}), azóta változhattak.',
+    oldData: 'Régi adat ({{month}}), azóta változhatott.',
     undatedData: 'Nem tudjuk, mikoriak az adataink, így elavultak lehetnek.',
   },
   noZone: {
@@ -70,6 +71,12 @@ export const parking: typeof en = {
     compareCode: 'Vesd össze a táblával.',
     neighbors: 'Zónahatáron vagy. Melyik kód áll a táblán?',
     beforePaidHours: 'A most küldött SMS a következő fizetős időszakra szólhat.',
+  },
+  codeQuestion: {
+    title: 'A táblán is {{zoneCode}} áll?',
+    message: 'Lehet, hogy a zóna új kódot kapott. Ha rossz kódra fizetsz, pótdíjat kaphatsz.',
+    confirm: 'Igen, indulhat',
+    edit: 'Másik kódot írok be',
   },
   tariff: {
     title: 'A zóna szabályai',
@@ -122,6 +129,7 @@ export const parking: typeof en = {
   },
   active: {
     title: 'Futó parkolás',
+    confirmed: 'Visszaigazolva',
     elapsed: 'Eltelt idő',
     cost: 'Eddigi díj',
     startedAt: 'Kezdete',
