@@ -291,7 +291,7 @@ test('the app warns when a permission or storage error prevents a STOP or a remi
 
   await test.step('with a full disk, Stop explains how to send the SMS', async () => {
     await pressButton(app, 'Confirmed');
-    await expect(page.getByText('Parking is active')).toBeVisible();
+    await expect(page.getByText('Reply received')).toBeVisible();
     await setDatabaseReadOnly(app, true);
     await pressButton(app, 'Stop parking');
     await pressButton(app, 'Send STOP');

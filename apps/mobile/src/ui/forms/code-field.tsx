@@ -12,7 +12,8 @@ export function CodeField(props: TextFieldProps) {
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="done"
-      style={CODE_INPUT_STYLE}
+      // A bold placeholder would read as a value.
+      style={props.value ? CODE_INPUT_STYLE : undefined}
       {...props}
     />
   );

@@ -1,12 +1,13 @@
-import { composeStopMessage, type ParkingSession } from '@guide/core/parking';
+import { composeStopMessage, getSessionProgress, type ParkingSession } from '@guide/core/parking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { Button, Section, SectionHeading, SPACING } from '../../../ui';
 import { CarDetails, NavigateToCarButton } from '../../parked-car';
 import { MessagePreview } from '../components/message-preview';
 import { ParkingTab } from '../components/parking-tab';
 import { ReminderWarning } from '../components/reminder-warning';
-import { useIsSendingMessage } from '../use-parking-state';
+import { useIsSendingMessage, useSwappedDays } from '../use-parking-state';
 import { SessionNotices } from './session-notices';
 import { SessionSummary } from './session-summary';
 import { SessionTimes } from './session-times';
@@ -19,9 +20,13 @@ interface SessionProps {
 
 export function ActiveParkingScreen({ session }: SessionProps) {
   const { t } = useTranslation(['parking', 'trip']);
+  const timeMs = useCurrentTimeMs();
+  const { phase } = getSessionProgress(session, { timeMs, swappedDays: useSwappedDays() });
+  const isRunning =
+    session.state === 'active' && session.unansweredStopAt === null && phase !== 'probablyEnded';
   return (
     <ParkingTab
-      title={t(session.state === 'active' ? 'active.title' : 'title')}
+      title={t(isRunning ? 'active.title' : 'title')}
       footer={<SessionActions session={session} />}
     >
       <SessionDetails session={session} />
@@ -58,7 +63,8 @@ function SessionActions({ session }: SessionProps) {
       <View style={styles.buttons}>
         <NavigateToCarButton variant="secondary" style={styles.button} />
         <Button
-          label={t('active.stop')}
+          label={t('active.stopShort')}
+          accessibilityLabel={t('active.stop')}
           variant="danger"
           isDisabled={session.state === 'stopping' || isSendingMessage}
           isLoading={isSendingMessage}
@@ -72,5 +78,5 @@ function SessionActions({ session }: SessionProps) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: SPACING.sm },
 });

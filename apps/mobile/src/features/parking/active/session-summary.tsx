@@ -3,9 +3,21 @@ import { formatTimestamp, HOUR_MS, SECOND_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
-import { Badge, Button, CodeLabel, SPACING, Text, useErrorToast } from '../../../ui';
+import {
+  Badge,
+  Button,
+  CodeLabel,
+  FIXED_TEXT_MAX_FONT_SCALE,
+  MaxFontScaleContext,
+  SPACING,
+  Text,
+  useErrorToast,
+} from '../../../ui';
 import { useParkingService } from '../context';
 import type { SessionStatus } from './use-session-status';
+
+/** The figures exceed the largest body text already, and must fit side by side. */
+const FIGURE_MAX_FONT_SCALE = 1;
 
 /** Returns H:MM:SS. */
 function formatTimer(durationMs: number): string {
@@ -56,14 +68,17 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
         }
       : { label: t('active.elapsed'), durationMs: status.elapsedMs };
   return (
-    <>
+    <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
       <View style={styles.row}>
         <View style={styles.codeLabels}>
           <CodeLabel label={formatPlate(session.plate)} variant="heading" />
           <CodeLabel label={session.zoneCode} variant="heading" color="primary" />
         </View>
         <View>
-          <Badge label={t(`status.${status.name}`)} tone={status.tone} />
+          <Badge
+            label={t(status.name === 'active' ? 'active.confirmed' : `status.${status.name}`)}
+            tone={status.tone}
+          />
         </View>
       </View>
       {session.state !== 'failed' && (
@@ -75,6 +90,7 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
             <Text
               role="timer"
               variant="display"
+              maxFontSizeMultiplier={FIGURE_MAX_FONT_SCALE}
               color={status.tone === 'danger' ? 'danger' : 'text'}
               isTabular
             >
@@ -85,14 +101,19 @@ export function SessionSummary({ session, status }: SessionSummaryProps) {
             <Text variant="caption" color="textMuted" align="right">
               {t(session.isTariffCurrent ? costKey : 'active.estimatedCost')}
             </Text>
-            <Text variant="display" align="right" isTabular>
+            <Text
+              variant="display"
+              maxFontSizeMultiplier={FIGURE_MAX_FONT_SCALE}
+              align="right"
+              isTabular
+            >
               {formatPrice(status.costEstimate)}
             </Text>
           </View>
         </View>
       )}
       <ExtensionButton session={session} status={status} />
-    </>
+    </MaxFontScaleContext>
   );
 }
 

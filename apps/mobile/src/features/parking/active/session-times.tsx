@@ -1,5 +1,7 @@
-import type { ParkingSession } from '@guide/core/parking';
+import { getKnownEndMs, type ParkingSession } from '@guide/core/parking';
 import { formatTimestamp } from '@guide/core/time';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,20 +23,26 @@ export function SessionTimes({ session, status }: SessionTimesProps) {
   const [isEditing, setIsEditing] = useState(false);
   const { plannedEndAt, isStopAutomatic } = session;
   const { operatorEnd } = status;
+  const stopHintKey = isStopAutomatic ? 'plan.automaticStopShort' : 'plan.manualStopShort';
   const canEdit = session.state === 'active';
 
   return (
     <>
-      <ListRow title={t('active.startedAt')} value={formatDeadline(Date.parse(session.startAt))} />
       <ListRow
+        leading={<Icon icon={Clock} color="textMuted" size={20} />}
+        title={t('active.startedAt')}
+        value={formatDeadline(Date.parse(session.startAt))}
+      />
+      <ListRow
+        leading={<Icon icon={Pencil} color={canEdit ? 'primary' : 'textMuted'} size={20} />}
         title={t('plan.title')}
-        subtitle={t(isStopAutomatic ? 'plan.automaticStopShort' : 'plan.manualStopShort')}
+        subtitle={status.phase === 'onTime' ? t(stopHintKey) : undefined}
         value={plannedEndAt ? formatDeadline(Date.parse(plannedEndAt)) : t('plan.open')}
-        trailing={canEdit && <Icon icon={Pencil} color="primary" size={18} />}
         onPress={canEdit ? () => setIsEditing(true) : undefined}
       />
       {operatorEnd && (
         <ListRow
+          leading={<Icon icon={Hourglass} color="textMuted" size={20} />}
           title={t(`active.${operatorEnd.reason}`)}
           subtitle={operatorEnd.reason === 'usualLimit' ? t('active.usualLimitHint') : undefined}
           value={formatDeadline(operatorEnd.timeMs)}
@@ -87,7 +95,11 @@ function PlannedEndSheet({
           operatorEnd={status.operatorEnd}
         />
         {plan?.endMs ? (
-          <Text weight="medium">{t('plan.until', { time: formatDeadline(plan.endMs) })}</Text>
+          <Text weight="medium">
+            {t('plan.until', {
+              time: formatDeadline(Math.min(plan.endMs, getKnownEndMs(status.operatorEnd))),
+            })}
+          </Text>
         ) : null}
       </Section>
     </BottomSheet>

@@ -37,6 +37,7 @@ export function PlateFields({ value, onChange, error }: PlateFieldsProps) {
       <Section>
         <CodeField
           label={t('plate.label')}
+          placeholder={value.isSpecial ? undefined : t('plate.placeholder')}
           value={value.text}
           onChangeText={(text) => onChange({ ...value, text })}
           onFocus={() => setIsFocused(true)}

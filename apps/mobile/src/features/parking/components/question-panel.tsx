@@ -49,5 +49,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   message: { fontSize: 14, lineHeight: 20 },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
-  answer: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
+  answer: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    backgroundColor: colors.background,
+  },
 }));

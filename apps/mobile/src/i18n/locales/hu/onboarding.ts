@@ -9,7 +9,7 @@ export const onboarding: typeof en = {
   progress: '{{stepNumber}}. lépés, összesen {{stepCount}}',
   welcome: {
     title: 'Szólunk a traffipax előtt',
-    message: 'Traffipaxok, balesetek és parkolás az egész országban.',
+    message: 'Balesetre és lezárásra is figyelmeztetünk, és a parkolásban is segítünk.',
     noAds: 'Nincs reklám, és fiók sem kell',
     offline: 'Internet nélkül is működik',
     privacy: 'A helyzeted a telefonodon marad',
@@ -24,6 +24,6 @@ export const onboarding: typeof en = {
   },
   parking: {
     title: 'Parkolj gépelés nélkül',
-    message: 'Mi megírjuk a parkolási SMS-t, te csak elküldöd. Később is kitöltheted.',
+    message: 'Mi megírjuk a parkolási SMS-t, te csak elküldöd. A rendszám később is ráér.',
   },
 };
