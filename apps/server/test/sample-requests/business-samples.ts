@@ -4,6 +4,7 @@ import { cardRequestRoutes } from '@guide/core/contracts/club';
 import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
 import { photoRoutes } from '@guide/core/contracts/photos';
 import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
+import { placeRoutes } from '@guide/core/contracts/places';
 import { promotionRoutes } from '@guide/core/contracts/promotions';
 import { submissionRoutes } from '@guide/core/contracts/submissions';
 import type { SubmissionContent } from '@guide/core/submissions';
@@ -116,6 +117,15 @@ export const BUSINESS_SAMPLES = [
     const placeId = await publishListing(moderator, moderator);
     await publishContent(member, moderator, { type: 'claim', placeId, evidence: 'Tax number 123' });
     return { params: { id: placeId }, body: { ...REASON, ownerId: member.user.id } };
+  }),
+  defineSample(placeRoutes.dismissFormerPlace, async ({ member, moderator }) => {
+    const placeId = await publishListing(member, moderator);
+    await publishContent(moderator, moderator, {
+      type: 'claim',
+      placeId,
+      evidence: 'Tax number 123',
+    });
+    return { params: { id: placeId } };
   }),
   defineSample(promotionRoutes.endPromotion, async (context) => ({
     params: { id: await publishPromotion(context) },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { placeSchema } from '../domain/places';
+import { placeIdSchema, placeSchema } from '../domain/places';
 import { defineRoute } from './api';
 import { defineFeedRoute } from './feeds';
 
@@ -26,5 +26,12 @@ export const placeRoutes = {
     summary: "List the live listings that another member's claim took over from the caller",
     access: 'member',
     response: z.object({ places: z.array(placeSchema) }),
+  }),
+  dismissFormerPlace: defineRoute({
+    method: 'DELETE',
+    path: '/account/former-places/:id',
+    summary: 'Stop listing a former place. Revoking its claim still returns it to the caller',
+    access: 'member',
+    params: z.object({ id: placeIdSchema }),
   }),
 };

@@ -148,6 +148,25 @@ describe('revoking a claim', () => {
   });
 });
 
+it('hides a dismissed former shop from that owner only, until the next takeover', async () => {
+  const owner = await server.createMember();
+  const id = await publishListing(owner, moderator);
+  const countFormerPlaces = async ({ api }: TestMember) =>
+    (await api.request(placeRoutes.listFormerPlaces, {})).places.length;
+  const firstClaimant = await claimAndRevise(id, { name: 'First' });
+  const secondClaimant = await claimAndRevise(id, { name: 'Second' });
+
+  await owner.api.request(placeRoutes.dismissFormerPlace, { params: { id } });
+  expect(await countFormerPlaces(owner)).toBe(0);
+  expect(await countFormerPlaces(firstClaimant)).toBe(1);
+
+  await revokeClaim(secondClaimant, id);
+  await revokeClaim(firstClaimant, id);
+  expect((await owner.api.request(placeRoutes.listOwnPlaces, {})).places).toHaveLength(1);
+  await claimAndRevise(id, { name: 'Third' });
+  expect(await countFormerPlaces(owner)).toBe(1);
+});
+
 it('skips the former owners who deleted their accounts, and deletes a shop with its last owner', async () => {
   const founder = await server.createMember();
   const id = await publishListing(founder, moderator);

@@ -5,7 +5,7 @@ import { matchSearchWords, selectPage, type Database } from '../../infrastructur
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
-import { matchPreviousOwner } from './ownership';
+import { dismissTransfers, matchPreviousOwner } from './ownership';
 import { convertToPlace } from './place-feed';
 import { PLACE_SEARCH_COLUMNS, places, type PlaceRow } from './tables';
 
@@ -36,8 +36,15 @@ export function registerPlaceListRoutes(router: Router, { database }: ServerCont
   router.registerRoute(placeRoutes.listFormerPlaces, async ({ caller: { id } }) => {
     const isFormer = and(matchPreviousOwner(id), ne(places.ownerId, id), eq(places.status, 'live'));
     const rows = await database.select().from(places).where(isFormer).orderBy(places.name);
-    return { places: rows.map(convertToPlace) };
+    const listedRows = rows.filter(({ claims }) =>
+      claims?.some((claim) => claim.previousOwnerId === id && !claim.isDismissed),
+    );
+    return { places: listedRows.map(convertToPlace) };
   });
+
+  router.registerRoute(placeRoutes.dismissFormerPlace, ({ caller, params }) =>
+    database.transaction((transaction) => dismissTransfers(transaction, params.id, caller.id)),
+  );
 
   router.registerRoute(placeModerationRoutes.searchPlaces, async ({ query }) => {
     const { search, category, ownerId, status = 'live', offset } = query;

@@ -1,5 +1,5 @@
 import type { Clock } from '@guide/core/time';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { anonymizeAuditTargets } from '../../infrastructure/audit';
 import type { Transaction } from '../../infrastructure/database';
 import { lockFeed, writeFeedRows } from '../../infrastructure/feeds';
@@ -20,6 +20,20 @@ export async function transferPlace(
 ): Promise<void> {
   const claims = [...(row.claims ?? []), { previousOwnerId: row.ownerId, replacedValues: {} }];
   await updatePlace(transaction, { id: row.id, ownerId, claims }, clock);
+}
+
+export async function dismissTransfers(
+  transaction: Transaction,
+  id: string,
+  previousOwnerId: string,
+): Promise<void> {
+  await lockFeed(transaction, placeFeed);
+  const isMatch = and(eq(places.id, id), matchPreviousOwner(previousOwnerId));
+  const [row] = await transaction.select().from(places).where(isMatch);
+  const claims = row?.claims?.map((claim) =>
+    claim.previousOwnerId === previousOwnerId ? { ...claim, isDismissed: true } : claim,
+  );
+  if (claims) await transaction.update(places).set({ claims }).where(isMatch);
 }
 
 /**

@@ -29,6 +29,8 @@ export type OwnerColumns = Pick<Place, RequiredColumnName> & {
 /** An approved claim, with the values that undoing it restores. */
 export interface Claim {
   previousOwnerId: string | null;
+  /** The previous owner has removed the place from their list of former places. */
+  isDismissed?: boolean;
   /** The earlier value of each column that the claimant has changed. */
   replacedValues: Partial<OwnerColumns>;
 }

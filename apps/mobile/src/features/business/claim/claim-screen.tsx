@@ -41,9 +41,9 @@ function ClaimForm({ place, original }: { place: Place; original: OwnSubmission 
       statusHref="/business"
     >
       <PlaceHeader place={place} />
-      <Section title={t('business:claim.evidenceTitle')}>
-        <Text color="textMuted">{t('business:claim.introduction')}</Text>
+      <Section>
         {place.hasOwner && <Banner tone="warning" message={t('business:claim.hasOwner')} />}
+        <Text>{t('business:claim.introduction')}</Text>
         <FormTextField
           control={form.control}
           name="evidence"

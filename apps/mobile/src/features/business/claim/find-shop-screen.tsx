@@ -1,4 +1,4 @@
-import { isClaimable } from '@guide/core/places';
+import { isClaimable, type PlaceCategory } from '@guide/core/places';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -6,13 +6,15 @@ import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { EmptyState, QueryStatus, Screen, SearchBar } from '../../../ui';
+import { EmptyState, FormScrollView, QueryStatus, Screen, SearchBar } from '../../../ui';
 import { ContributorGate } from '../../account';
 import { PlaceRow, usePlaceQuery, useSearchOrigin } from '../../places';
 import { useOwnPlaces } from '../../submissions';
 import { getClaimHref, getShopHref } from '../business-paths';
 
 const MAX_RESULT_COUNT = 50;
+/** Unstaffed car parks and bicycle docks would crowd out the shops nearby. */
+const SEARCH_ONLY_CATEGORIES: readonly PlaceCategory[] = ['carpark', 'cycling'];
 
 export function FindShopScreen() {
   const { t } = useTranslation('business');
@@ -34,9 +36,9 @@ function ShopSearch() {
       searchText,
       radiusMeters: Infinity,
       limit: MAX_RESULT_COUNT,
-      // Car parks outnumber the shops nearby, so they appear only in a search.
       predicate: (place) =>
-        isClaimable(place) && (searchText !== '' || place.category !== 'carpark'),
+        isClaimable(place) &&
+        (searchText !== '' || !SEARCH_ONLY_CATEGORIES.includes(place.category)),
       signal,
     }),
   );
@@ -50,20 +52,22 @@ function ShopSearch() {
   function renderResults() {
     if (query.isError || !query.data?.length) {
       return (
-        <QueryStatus
-          queries={[query]}
-          emptyState={
-            <EmptyState
-              icon={SearchX}
-              title={t('places:list.nothingFound')}
-              message={t('claim.notListed')}
-              action={{
-                label: t('listing.create'),
-                onPress: () => router.replace('/business/listing'),
-              }}
-            />
-          }
-        />
+        <FormScrollView>
+          <QueryStatus
+            queries={[query]}
+            emptyState={
+              <EmptyState
+                icon={SearchX}
+                title={t('places:list.nothingFound')}
+                message={t('claim.notListed')}
+                action={{
+                  label: t('listing.create'),
+                  onPress: () => router.replace('/business/listing'),
+                }}
+              />
+            }
+          />
+        </FormScrollView>
       );
     }
     return (

@@ -10,8 +10,8 @@ import { getClaimHref, getShopHref } from '../business-paths';
 export function OwnershipRow({ place }: { place: Place }) {
   const { t } = useTranslation('business');
   const isOwner = useIsOwner(place);
-  // Few sights are businesses. The operator of one finds it through My business.
-  const invitesClaim = isClaimable(place) && place.category !== 'attraction';
+  // Few sights are businesses, and few takeovers are justified. Both start from My business.
+  const invitesClaim = isClaimable(place) && place.category !== 'attraction' && !place.hasOwner;
   if (isOwner === null || (!isOwner && !invitesClaim)) return null;
   return (
     <ListRow

@@ -48,6 +48,9 @@ export function HoursField() {
     });
   }
 
+  const textModeButton = (
+    <Button variant="text" label={t('hours.editText')} onPress={() => setIsTextMode(true)} />
+  );
   return (
     <>
       <SectionHeading title={t('hours.title')} />
@@ -62,11 +65,7 @@ export function HoursField() {
             <DayRow key={day} day={day} hours={hours} onSelect={setSelection} />
           ))}
           <Section style={styles.actions}>
-            <Button
-              variant="text"
-              label={t('hours.editText')}
-              onPress={() => setIsTextMode(true)}
-            />
+            {textModeButton}
             <Button variant="text" label={t('hours.clear')} onPress={() => clearHours(hours)} />
           </Section>
         </>
@@ -87,6 +86,7 @@ export function HoursField() {
             label={t('hours.editDays')}
             onPress={() => (hours ? setIsTextMode(false) : setSelection(WORKING_DAYS))}
           />
+          {!isTextMode && textModeButton}
         </Section>
       )}
       {selection && (

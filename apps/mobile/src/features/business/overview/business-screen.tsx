@@ -27,7 +27,7 @@ function BusinessOverview() {
   const placeQuery = useOwnPlaces();
   const { openSubmissions, query } = useOpenSubmissions();
   const shops = placeQuery.data ?? [];
-  const { data: formerPlaces = [] } = usePolledQuery(
+  const { data: formerPlaces = [], refetch: refetchFormerPlaces } = usePolledQuery(
     ['former-places'],
     async (api) => (await api.request(placeRoutes.listFormerPlaces, {})).places,
   );
@@ -66,7 +66,7 @@ function BusinessOverview() {
           onPress={() => router.push(getShopHref(shop.place.id))}
         />
       ))}
-      <FormerShops places={formerPlaces} />
+      <FormerShops places={formerPlaces} onDismiss={refetchFormerPlaces} />
       <SubmissionList title={t('sections.unpublished')} submissions={openSubmissions} />
       {shops.length > 0 && (
         <>

@@ -1,13 +1,36 @@
+import { placeRoutes } from '@guide/core/contracts/places';
 import type { Place } from '@guide/core/places';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Badge, CategoryIcon, ListRow, SectionHeading, Text } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../../hooks/use-runtime';
+import {
+  Badge,
+  Button,
+  CategoryIcon,
+  ListRow,
+  SectionHeading,
+  SPACING,
+  Text,
+  useAsyncAction,
+} from '../../../ui';
 import { getPlaceName } from '../../places';
 import { getClaimHref } from '../business-paths';
 
+interface FormerShopsProps {
+  places: Place[];
+  /** Reloads `places`. */
+  onDismiss: () => Promise<unknown>;
+}
+
 /** The shops that another member's claim took over. */
-export function FormerShops({ places }: { places: Place[] }) {
+export function FormerShops({ places, onDismiss }: FormerShopsProps) {
   const { t } = useTranslation(['places', 'business']);
+  const { api } = useRuntime();
+  const dismissAction = useAsyncAction(async (id: string) => {
+    await api.request(placeRoutes.dismissFormerPlace, { params: { id } });
+    await onDismiss();
+  });
   if (places.length === 0) return null;
   return (
     <>
@@ -17,12 +40,27 @@ export function FormerShops({ places }: { places: Place[] }) {
           key={place.id}
           title={getPlaceName(place, t)}
           leading={<CategoryIcon kind={`place:${place.category}`} isStale />}
-          onPress={() => router.push(getClaimHref(place.id))}
         >
           <Badge tone="warning" label={t('business:shop.transferred')} />
           <Text variant="caption">{t('business:shop.transferredHint')}</Text>
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              label={t('business:shop.reclaim')}
+              onPress={() => router.push(getClaimHref(place.id))}
+            />
+            <Button
+              variant="text"
+              label={t('business:shop.dismiss')}
+              onPress={() => dismissAction.run(place.id)}
+            />
+          </View>
         </ListRow>
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.sm },
+});

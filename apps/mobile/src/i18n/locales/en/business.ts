@@ -22,8 +22,9 @@ export const business = {
     changes: 'Unpublished changes',
     notOwned: 'You do not manage this shop',
     transferred: 'Managed by someone else',
-    transferredHint:
-      'We approved another member’s claim, so your promotions are hidden. If this is a mistake, tap to claim it back.',
+    transferredHint: 'We approved another member’s claim, so your promotions are hidden.',
+    reclaim: 'Claim it back',
+    dismiss: 'Dismiss',
     removedHint:
       'Customers cannot see this shop. It can be edited again if a moderator restores it.',
   },
@@ -85,12 +86,11 @@ export const business = {
     notListed: 'If your shop is not listed yet, add it.',
     prompt: 'Is this your business?',
     title: 'Claim this shop',
-    evidenceTitle: 'Proof of ownership',
-    introduction: 'Once a moderator has checked that it is yours, you can edit this listing.',
+    introduction:
+      'Tell us, for example, your role, the tax number and the shop’s phone number. After approval you can edit this listing.',
     hasOwner: 'Someone already manages this listing. If your claim is approved, you take it over.',
     evidence: 'How can we check that it is yours?',
-    evidenceHint:
-      'For example your role, the tax number and a phone number of the shop. Only moderators see this.',
+    evidenceHint: 'Only moderators see this.',
   },
   promotion: {
     title: shared.submissionTypes.promotion,

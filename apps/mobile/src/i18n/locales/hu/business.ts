@@ -23,8 +23,9 @@ export const business: typeof en = {
     changes: 'Még nem látható módosítások',
     notOwned: 'Ezt az üzletet nem te kezeled',
     transferred: 'Más kezeli',
-    transferredHint:
-      'Jóváhagytuk egy másik tag átvételi kérését, ezért az akcióid nem látszanak. Ha ez tévedés, koppints ide, és kérd vissza.',
+    transferredHint: 'Jóváhagytuk egy másik tag átvételi kérését, ezért az akcióid nem látszanak.',
+    reclaim: 'Visszakérem',
+    dismiss: 'Elrejtés',
     removedHint:
       'A vásárlók nem látják ezt az üzletet. Akkor szerkesztheted újra, ha egy moderátor visszaállítja.',
   },
@@ -90,12 +91,11 @@ export const business: typeof en = {
     notListed: 'Ha az üzleted még nincs fent, vedd fel.',
     prompt: 'Tiéd ez az üzlet?',
     title: 'Üzlet átvétele',
-    evidenceTitle: 'Igazold, hogy a tiéd',
-    introduction: 'Miután egy moderátor ellenőrizte, hogy a tiéd, szerkesztheted az adatlapot.',
+    introduction:
+      'Írd meg például a beosztásodat, az adószámot és az üzlet telefonszámát. Jóváhagyás után te szerkesztheted az adatlapot.',
     hasOwner: 'Ezt az adatlapot már kezeli valaki. Ha jóváhagyjuk a kérésed, te veszed át.',
     evidence: 'Hogyan ellenőrizhetjük, hogy a tiéd?',
-    evidenceHint:
-      'Például a beosztásod, az adószám és az üzlet telefonszáma. Csak a moderátorok látják.',
+    evidenceHint: 'Csak a moderátorok látják.',
   },
   promotion: {
     title: shared.submissionTypes.promotion,
