@@ -1,6 +1,5 @@
 import { LeisureScreen } from '../features/discover';
-import { AddPlaceButton } from '../features/submissions';
 
 export default function AttractionsRoute() {
-  return <LeisureScreen category="attraction" footer={<AddPlaceButton category="attraction" />} />;
+  return <LeisureScreen category="attraction" />;
 }

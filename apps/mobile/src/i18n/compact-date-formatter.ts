@@ -23,11 +23,14 @@ export function createCompactDateFormatter(formatter: Formatter, timeMs: number)
     /** `08:05`, with the day unless it is today. */
     formatDeadline: (timestampMs: number) =>
       isSameDay(timestampMs, timeMs) ? formatTime(timestampMs) : formatDayAndTime(timestampMs),
-    /** `15 Mar (Monday) 08:00–12:00`, `15 Mar 08:00 – 17 Mar 12:00` */
-    formatPeriod: ({ startAt, endAt }: { startAt: string; endAt: string }) => {
+    /**
+     * `15 Mar (Monday) 08:00–12:00`, `15 Mar 08:00 – 17 Mar 12:00`. `dayName` replaces the date of a
+     * period within one day.
+     */
+    formatPeriod: ({ startAt, endAt }: { startAt: string; endAt: string }, dayName?: string) => {
       const startMs = Date.parse(startAt);
       const endMs = Date.parse(endAt);
-      const startDay = `${formatDay(startMs)} (${formatWeekday(startMs)})`;
+      const startDay = dayName ?? `${formatDay(startMs)} (${formatWeekday(startMs)})`;
       // An end at midnight includes the day before it, and states no time.
       const hasEndTime = isSameDay(endMs - 1, endMs);
       const isAllDay = !hasEndTime && !isSameDay(startMs - 1, startMs);

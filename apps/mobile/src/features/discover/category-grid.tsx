@@ -1,12 +1,14 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
 import { CategoryIcon, ignoreRepeatedTaps, PRESSED_STYLE, SPACING, Text } from '../../ui';
 import { isBankAtm, openCategory, useOwnBank, usePlaceQuery, useSearchOrigin } from '../places';
 
 /** Attractions have carousels instead. */
 const GRID_CATEGORIES = PLACE_CATEGORIES.filter((category) => category !== 'attraction');
+/** The width of the longest label at the default text size. */
+const LABEL_WIDTH_DP = 86;
 
 export function CategoryGrid() {
   return (
@@ -23,6 +25,8 @@ function CategoryTile({ category }: { category: PlaceCategory }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormatter();
   const { origin, isUserPosition } = useSearchOrigin();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width < 4 * LABEL_WIDTH_DP * fontScale;
   const bankId = useOwnBank(category);
   const { data: [nearest] = [] } = usePlaceQuery(['nearest', category, origin, bankId], (places) =>
     places.findPlaces({
@@ -37,7 +41,11 @@ function CategoryTile({ category }: { category: PlaceCategory }) {
     <Pressable
       role="button"
       onPress={ignoreRepeatedTaps(() => openCategory(category))}
-      style={({ pressed }) => [styles.tile, pressed && PRESSED_STYLE]}
+      style={({ pressed }) => [
+        styles.tile,
+        hasTwoColumns && styles.wideTile,
+        pressed && PRESSED_STYLE,
+      ]}
     >
       <CategoryIcon kind={`place:${category}`} size={48} />
       <Text variant="caption" weight="medium" style={styles.label}>
@@ -54,7 +62,6 @@ function CategoryTile({ category }: { category: PlaceCategory }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.xs },
-  // With large text, a label widens its tile and the grid has fewer columns.
   tile: {
     flexGrow: 1,
     minWidth: '24.9%',
@@ -62,6 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
   },
+  wideTile: { minWidth: '49.9%' },
   label: { marginTop: SPACING.xs, fontSize: 12 },
   distance: { fontSize: 12, lineHeight: 16 },
 });

@@ -6,11 +6,10 @@ import { SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../plac
 import { PromotionsLink } from '../promotions';
 import { AddPlaceButton } from '../submissions';
 import { CategoryGrid } from './category-grid';
+import { isEventNearby } from './nearby-events';
 import { PlaceCarousel } from './place-carousel';
 
 const MAX_CARD_COUNT = 8;
-/** About an hour's drive. */
-const EVENT_RADIUS_METERS = 60_000;
 
 export function DiscoverScreen() {
   const { t } = useTranslation('discover');
@@ -38,10 +37,9 @@ function EventCarousel() {
   const results = useMemo(
     () =>
       (events ?? [])
-        .filter(({ event }) => event.kind !== 'org_notice')
-        .map((place) => ({ place, distanceMeters: getDistanceMeters(origin, place) }))
-        .filter(({ distanceMeters }) => distanceMeters <= EVENT_RADIUS_METERS)
-        .slice(0, MAX_CARD_COUNT),
+        .filter((place) => place.event.kind !== 'org_notice' && isEventNearby(place, origin))
+        .slice(0, MAX_CARD_COUNT)
+        .map((place) => ({ place, distanceMeters: getDistanceMeters(origin, place) })),
     [events, origin],
   );
   if (results.length === 0) return null;

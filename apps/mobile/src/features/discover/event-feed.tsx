@@ -1,17 +1,27 @@
+import type { Coordinates } from '@guide/core/geo';
 import type { EventPlace } from '@guide/replica/places';
 import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import { EmptyState, QueryStatus, SectionHeading } from '../../ui';
-import { useEvents } from '../places';
+import { useEvents, useSearchOrigin } from '../places';
 import { EventRow, NoticeRow } from './event-rows';
+import { isEventNearby } from './nearby-events';
 
 export type LeisureCategory = 'attraction' | 'cycling';
 
-const SECTIONS = ['notices', 'ongoing', 'upcoming'] as const;
+const SECTIONS = ['notices', 'ongoing', 'upcoming', 'distant'] as const;
 
-function getSection({ event }: EventPlace, timeMs: number): (typeof SECTIONS)[number] {
+/** Without a `userPosition`, no event is distant. */
+function getSection(
+  place: EventPlace,
+  timeMs: number,
+  userPosition: Coordinates | null,
+): (typeof SECTIONS)[number] {
+  const { event } = place;
+  if (event.kind !== 'org_notice' && userPosition && !isEventNearby(place, userPosition))
+    return 'distant';
   if (Date.parse(event.startAt) > timeMs) return 'upcoming';
   return event.kind === 'org_notice' ? 'notices' : 'ongoing';
 }
@@ -29,14 +39,20 @@ interface EventFeedProps {
 export function EventFeed({ category, onShowPlaces }: EventFeedProps) {
   const { t } = useTranslation('discover');
   const timeMs = useCurrentTimeMs();
+  const { origin, isUserPosition } = useSearchOrigin();
   const query = useEvents();
   if (query.isError || !query.data) return <QueryStatus queries={[query]} />;
 
-  const events = query.data.filter((place) => isInFeed(place, category));
+  const events = query.data
+    .filter((place) => isInFeed(place, category))
+    .map((place) => ({
+      place,
+      section: getSection(place, timeMs, isUserPosition ? origin : null),
+    }));
   const items = SECTIONS.flatMap((section) =>
     events
-      .filter((place) => getSection(place, timeMs) === section)
-      .map((place, index) => ({ place, section, isFirstInSection: index === 0 })),
+      .filter((item) => item.section === section)
+      .map(({ place }, index) => ({ place, section, isFirstInSection: index === 0 })),
   );
 
   if (items.length === 0) {

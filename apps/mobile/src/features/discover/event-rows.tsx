@@ -4,13 +4,13 @@ import { LEGEND, LEGEND_GLYPH_COLOR } from '@guide/design/map-style';
 import type { EventPlace } from '@guide/replica/places';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
-import { useCompactDateFormatter, useFormatter } from '../../hooks/use-formatter';
+import { useFormatter } from '../../hooks/use-formatter';
 import { createThemedStyles, Icon, ListRow, RADIUS, Text } from '../../ui';
-import { openPlace, usePlaceAddress, useSearchOrigin } from '../places';
+import { openPlace, useEventDateFormatter, usePlaceAddress, useSearchOrigin } from '../places';
 
 export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number }) {
   const formatter = useFormatter();
-  const { formatPeriod } = useCompactDateFormatter();
+  const { summarizeEventPeriod } = useEventDateFormatter();
   const styles = useStyles();
   const address = usePlaceAddress(place);
   const { origin, isUserPosition } = useSearchOrigin();
@@ -20,14 +20,11 @@ export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number 
       title={place.name}
       subtitle={address}
       leading={
-        <View
-          aria-hidden
-          style={[styles.tile, { backgroundColor: LEGEND[`place:${place.category}`].color }]}
-        >
-          <Text variant="caption" weight="medium" allowFontScaling={false} style={styles.tileText}>
+        <View style={[styles.tile, { backgroundColor: LEGEND[`place:${place.category}`].color }]}>
+          <Text variant="caption" weight="medium" maxFontSizeMultiplier={1} style={styles.tileText}>
             {formatter.formatShortMonth(nextDayMs)}
           </Text>
-          <Text variant="heading" allowFontScaling={false} style={styles.tileText}>
+          <Text variant="heading" maxFontSizeMultiplier={1} style={styles.tileText}>
             {new Date(toLocalTimeMs(nextDayMs)).getUTCDate()}
           </Text>
         </View>
@@ -40,14 +37,14 @@ export function EventRow({ place, timeMs }: { place: EventPlace; timeMs: number 
       onPress={() => openPlace(place.id)}
     >
       <Text variant="caption" weight="medium" color="primary">
-        {formatPeriod(place.event)}
+        {summarizeEventPeriod(place.event, { omitsDate: true })}
       </Text>
     </ListRow>
   );
 }
 
 export function NoticeRow({ place }: { place: EventPlace }) {
-  const { formatPeriod } = useCompactDateFormatter();
+  const { summarizeEventPeriod } = useEventDateFormatter();
   const styles = useStyles();
   return (
     <ListRow
@@ -60,7 +57,7 @@ export function NoticeRow({ place }: { place: EventPlace }) {
       onPress={() => openPlace(place.id)}
     >
       <Text variant="caption" weight="medium" color="primary">
-        {formatPeriod(place.event)}
+        {summarizeEventPeriod(place.event)}
       </Text>
       <Text variant="caption" color="textMuted" numberOfLines={3}>
         {place.description}

@@ -2,9 +2,25 @@ import type { PlaceResult } from '@guide/replica/places';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useCompactDateFormatter, useFormatter } from '../../hooks/use-formatter';
-import { Badge, Button, ignoreRepeatedTaps, PRESSED_STYLE, RADIUS, SPACING, Text } from '../../ui';
-import { getPlaceName, getPlaceType, openPlace, PlacePicture } from '../places';
+import { useFormatter } from '../../hooks/use-formatter';
+import {
+  Badge,
+  Button,
+  FIXED_TEXT_MAX_FONT_SCALE,
+  ignoreRepeatedTaps,
+  MaxFontScaleContext,
+  PRESSED_STYLE,
+  RADIUS,
+  SPACING,
+  Text,
+} from '../../ui';
+import {
+  getPlaceName,
+  getPlaceType,
+  openPlace,
+  PlacePicture,
+  useEventDateFormatter,
+} from '../places';
 
 const CARD_WIDTH_DP = 180;
 
@@ -36,9 +52,11 @@ export function PlaceCarousel({ title, results, showsDistance, listHref }: Place
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.cards}
       >
-        {results.map((result) => (
-          <PlaceCard key={result.place.id} {...result} showsDistance={showsDistance} />
-        ))}
+        <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+          {results.map((result) => (
+            <PlaceCard key={result.place.id} {...result} showsDistance={showsDistance} />
+          ))}
+        </MaxFontScaleContext>
       </ScrollView>
     </View>
   );
@@ -51,7 +69,7 @@ function PlaceCard({
 }: PlaceResult & { showsDistance: boolean }) {
   const { t } = useTranslation('places');
   const { formatDistance } = useFormatter();
-  const { formatPeriod } = useCompactDateFormatter();
+  const { summarizeEventPeriod } = useEventDateFormatter();
   return (
     <Pressable
       role="button"
@@ -59,11 +77,11 @@ function PlaceCard({
       style={({ pressed }) => [styles.card, pressed && PRESSED_STYLE]}
     >
       <PlacePicture place={place} style={styles.picture} />
-      <Text weight="medium" numberOfLines={2}>
+      <Text weight="medium" numberOfLines={3}>
         {getPlaceName(place, t)}
       </Text>
       <Text variant="caption" color={place.event ? 'primary' : 'textMuted'}>
-        {place.event ? formatPeriod(place.event) : getPlaceType(place, t)}
+        {place.event ? summarizeEventPeriod(place.event) : getPlaceType(place, t)}
       </Text>
       {showsDistance && !place.event?.isPositionApproximate && (
         <View style={styles.distance}>

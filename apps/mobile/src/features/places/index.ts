@@ -6,6 +6,7 @@ export { PlaceContent } from './detail/place-detail';
 export { PlaceAttributes } from './detail/place-attributes';
 export { PlaceScreen } from './detail/place-screen';
 export { DiscountFigure } from './discount-figure';
+export { useEventDateFormatter } from './hooks/use-event-date-formatter';
 export { useEvents } from './hooks/use-events';
 export { usePlace } from './hooks/use-place';
 export { usePlaceAddress } from './hooks/use-place-address';

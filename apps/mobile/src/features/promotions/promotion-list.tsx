@@ -5,7 +5,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
-import { Chip, EmptyState, SearchBar, useAsyncAction } from '../../ui';
+import { Chip, EmptyState, FormScrollView, SearchBar, useAsyncAction } from '../../ui';
 import { openPlace } from '../places';
 import { filterFeedItems, type FeedItem } from './promotion-feed';
 import { PromotionRow } from './promotion-row';
@@ -71,12 +71,14 @@ export function PromotionList({
         ))}
       </SearchBar>
       {visibleItems.length === 0 ? (
-        <EmptyState
-          {...(selectedOption.categories.length === 0
-            ? { icon: Tags, title: t('noCategories.title'), message: t('noCategories.message') }
-            : { icon: SearchX, title: t('noMatch') })}
-          action={{ label: t('showAll'), onPress: widenSearch }}
-        />
+        <FormScrollView>
+          <EmptyState
+            {...(selectedOption.categories.length === 0
+              ? { icon: Tags, title: t('noCategories.title'), message: t('noCategories.message') }
+              : { icon: SearchX, title: t('noMatch') })}
+            action={{ label: t('showAll'), onPress: widenSearch }}
+          />
+        </FormScrollView>
       ) : (
         <FlashList
           key={selectedOption.filter}

@@ -1,9 +1,7 @@
 import { getPromotionEndMs, type PromotionContent } from '@guide/core/promotions';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useCompactDateFormatter } from '../../hooks/use-formatter';
 import { ListRow, PromotionIcon, Text } from '../../ui';
-import { DiscountFigure } from '../places';
+import { DiscountFigure, useEventDateFormatter } from '../places';
 
 interface PromotionRowProps {
   promotion: PromotionContent;
@@ -22,8 +20,7 @@ export function PromotionRow({
   children,
   onPress,
 }: PromotionRowProps) {
-  const { t } = useTranslation('promotions');
-  const { formatDay } = useCompactDateFormatter();
+  const { formatLastDay } = useEventDateFormatter();
   const { title, description, category, discountPercent } = promotion;
   return (
     <ListRow
@@ -43,7 +40,7 @@ export function PromotionRow({
         </Text>
       ) : null}
       <Text variant="caption" weight="medium" color="primary">
-        {t('validTo', { date: formatDay(getPromotionEndMs(promotion) - 1) })}
+        {formatLastDay(getPromotionEndMs(promotion))}
       </Text>
       {children}
     </ListRow>

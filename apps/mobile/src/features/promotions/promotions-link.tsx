@@ -10,7 +10,7 @@ export function PromotionsLink() {
     <ListRow
       title={t('title')}
       leading={<PromotionIcon />}
-      value={count > 0 ? t('offerCount', { count }) : undefined}
+      subtitle={count > 0 ? t('offerCount', { count }) : undefined}
       onPress={() => router.push('/promotions')}
     />
   );

@@ -54,7 +54,11 @@ export function PromotionsScreen() {
           queries={[placeQuery, feedQuery]}
           isLoading={placeQuery.isFetching || !feedQuery.isFetchedAfterMount}
           emptyState={
-            <EmptyState icon={Tag} title={t('empty.title')} message={t('empty.message')} />
+            <EmptyState
+              icon={Tag}
+              title={t('empty.title')}
+              message={t(hasOptedIn ? 'empty.message' : 'noCategories.message')}
+            />
           }
         />
       ) : (

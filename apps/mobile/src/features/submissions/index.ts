@@ -8,7 +8,7 @@ export { SubmissionList } from './list/submission-list';
 export { SubmissionStatus } from './list/submission-status';
 export { SubmissionsScreen } from './list/submissions-screen';
 export type { OwnSubmission } from './own-submission';
-export { AddPlaceButton } from './proposal/add-place-button';
+export { AddPlaceButton, openProposalForm } from './proposal/add-place-button';
 export { ProposalScreen } from './proposal/proposal-screen';
 export { TariffRow } from './tariff/tariff-row';
 export { TariffScreen } from './tariff/tariff-screen';

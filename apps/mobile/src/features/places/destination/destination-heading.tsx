@@ -6,6 +6,9 @@ import { SPACING, Text } from '../../../ui';
 import { useSearchOrigin } from '../hooks/use-search-origin';
 import type { Destination } from './destination';
 
+/** A longer name would take more than three lines of a small phone as a `title`. */
+const MAX_TITLE_LENGTH = 50;
+
 interface DestinationHeadingProps {
   destination: Destination;
   /** Further lines below the area. */
@@ -15,23 +18,26 @@ interface DestinationHeadingProps {
 export function DestinationHeading({ destination, children }: DestinationHeadingProps) {
   const { formatDistance } = useFormatter();
   const { origin, isUserPosition } = useSearchOrigin();
+  const { name, area, searchText } = destination;
   return (
     <View style={styles.texts}>
-      <View style={styles.titleRow}>
-        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
-          {destination.name}
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+      >
+        {name}
+      </Text>
+      <View style={styles.areaRow}>
+        <Text color="textMuted" selectable style={styles.area}>
+          {area}
         </Text>
-        {isUserPosition && !destination.searchText && (
-          <Text variant="heading" weight="medium" color="textMuted" isTabular>
+        {isUserPosition && !searchText && (
+          <Text weight="medium" isTabular>
             {formatDistance(getDistanceMeters(origin, destination))}
           </Text>
         )}
       </View>
-      {destination.area ? (
-        <Text color="textMuted" selectable>
-          {destination.area}
-        </Text>
-      ) : null}
       {children}
     </View>
   );
@@ -39,6 +45,6 @@ export function DestinationHeading({ destination, children }: DestinationHeading
 
 const styles = StyleSheet.create({
   texts: { gap: SPACING.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  title: { flex: 1 },
+  areaRow: { flexDirection: 'row', gap: SPACING.md },
+  area: { flex: 1 },
 });

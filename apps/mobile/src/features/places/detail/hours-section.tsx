@@ -11,13 +11,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { Badge, Section, SPACING, Text } from '../../../ui';
+import { formatHoursText } from './hours-text';
 
 export function HoursSection({ place, timeMs }: { place: Place; timeMs: number }) {
   const { t } = useTranslation('places');
+  const formatter = useFormatter();
   const schedule = useMemo(() => {
     const hours = getOpeningHours(place);
     return hours && getWeeklySchedule(hours, timeMs);
   }, [place, timeMs]);
+  if (!place.hours) return null;
 
   // When all seven days are closed, as outside a season, `place.hours` is more informative.
   const hasOpenDay = schedule?.some(({ periods }) => periods.length > 0);
@@ -26,7 +29,7 @@ export function HoursSection({ place, timeMs }: { place: Place; timeMs: number }
       {schedule && hasOpenDay ? (
         <ScheduleRows schedule={schedule} />
       ) : (
-        <Text color={place.hours ? 'text' : 'textMuted'}>{place.hours || t('hours.unknown')}</Text>
+        <Text>{formatHoursText(place.hours, t, formatter)}</Text>
       )}
     </Section>
   );
@@ -81,6 +84,6 @@ function DayRow({ day, label, weight }: DayRowProps) {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  day: { flexDirection: 'row', gap: SPACING.sm },
-  periods: { flex: 1 },
+  day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  periods: { flexGrow: 1 },
 });

@@ -1,20 +1,20 @@
 import type { Place } from '@guide/core/places';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCompactDateFormatter } from '../../../hooks/use-formatter';
 import { Badge, SPACING, Text } from '../../../ui';
+import { useEventDateFormatter } from '../hooks/use-event-date-formatter';
 import { OpeningStatusText } from '../opening-status-text';
 import { PlaceBadges } from '../place-badges';
 
 export function PlaceAttributes({ place, timeMs }: { place: Place; timeMs: number }) {
   const { t } = useTranslation('places');
-  const { formatPeriod } = useCompactDateFormatter();
+  const { formatEventPeriod } = useEventDateFormatter();
   const { event } = place;
   return (
     <View style={styles.attributes}>
       {event && (
         <Text weight="medium" color="primary">
-          {formatPeriod(event)}
+          {formatEventPeriod(event)}
         </Text>
       )}
       {event && Date.parse(event.endAt) <= timeMs && (

@@ -75,6 +75,11 @@ export function PlaceContent({
       <Section style={styles.summary}>
         <DestinationHeading destination={destination}>
           <PlaceAttributes place={place} timeMs={timeMs} />
+          {!place.event && !place.hours && (
+            <Text variant="caption" color="textMuted">
+              {t('list.groups.unknown')}
+            </Text>
+          )}
         </DestinationHeading>
         <ContactActions place={place} />
         {place.description ? <Text>{place.description}</Text> : null}

@@ -5,11 +5,12 @@ import Radar from 'lucide-react-native/icons/radar';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useLocationPermission } from '../../../hooks/use-location';
 import {
   Button,
   EmptyState,
+  FormScrollView,
   ListRow,
   QueryStatus,
   Section,
@@ -68,12 +69,17 @@ export function PlaceList({
 
   if (rows.length === 0) {
     const isWorthWidening = !search.isNarrowed || distantMatchMeters !== undefined;
+    // Rounding up keeps the distance from appearing to lie within the radius.
+    const distanceNote =
+      distantMatchMeters === undefined
+        ? undefined
+        : t('list.nearestMatch', { distanceKm: Math.ceil(minRadiusKm) });
     const emptyState =
       widenAction && isWorthWidening ? (
         <EmptyState
           icon={Radar}
           title={t('list.nothingWithin', { radiusKm })}
-          message={originNote}
+          message={originNote ?? distanceNote}
           action={widenAction}
         />
       ) : (
@@ -88,11 +94,7 @@ export function PlaceList({
           }
         />
       );
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
-        {emptyState}
-      </ScrollView>
-    );
+    return <FormScrollView>{emptyState}</FormScrollView>;
   }
 
   const hasMore = rows.filter(({ place }) => place).length === limit;
@@ -169,5 +171,3 @@ function ListNote({ text }: { text: string }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

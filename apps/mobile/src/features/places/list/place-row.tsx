@@ -2,14 +2,18 @@ import { getPricePerHour, type Place } from '@guide/core/places';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
+import { useFormatter } from '../../../hooks/use-formatter';
 import { CategoryIcon, ListRow, SPACING, Text } from '../../../ui';
+import { useEventDateFormatter } from '../hooks/use-event-date-formatter';
 import { usePlaceAddress } from '../hooks/use-place-address';
 import { OpeningStatusText } from '../opening-status-text';
 import { PlacePicture } from '../picture/place-picture';
 import { PlaceBadges } from '../place-badges';
 import { formatCarParkTariff, formatPricePerHour, getPlaceName } from '../place-labels';
 import { openPlace } from '../place-routes';
+
+/** Without its postcode, an address usually fits one line of a row. */
+const POSTCODE_PATTERN = /^\d{4},? (?=[A-ZÁÉÍÓÖŐÚÜŰ])/;
 
 interface PlaceRowProps {
   place: Place;
@@ -30,7 +34,7 @@ export const PlaceRow = memo(function PlaceRow({
 }: PlaceRowProps) {
   const { t } = useTranslation('places');
   const formatter = useFormatter();
-  const { formatPeriod } = useCompactDateFormatter();
+  const { summarizeEventPeriod } = useEventDateFormatter();
   const address = usePlaceAddress(place);
   const price = getPricePerHour(place);
   const priceText = price === undefined ? undefined : formatPricePerHour(price, t, formatter);
@@ -39,7 +43,7 @@ export const PlaceRow = memo(function PlaceRow({
   return (
     <ListRow
       title={getPlaceName(place, t)}
-      subtitle={address}
+      subtitle={address.replace(POSTCODE_PATTERN, '')}
       leading={
         hasPicture ? (
           <PlacePicture place={place} style={styles.picture} />
@@ -54,7 +58,7 @@ export const PlaceRow = memo(function PlaceRow({
       <View style={styles.attributes}>
         {place.event && (
           <Text variant="caption" weight="medium" color="primary">
-            {formatPeriod(place.event)}
+            {summarizeEventPeriod(place.event)}
           </Text>
         )}
         {place.category === 'carpark' && price === undefined && (

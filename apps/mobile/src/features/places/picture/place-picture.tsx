@@ -10,10 +10,17 @@ import { LANDSCAPE, PALETTES, SCENES, type SceneName } from './scenes';
 
 /** A lesser sight of unknown type is as likely a statue or a spring as a building. */
 const MIN_LANDMARK_SIGNIFICANCE = 4;
+/** Each pattern is tested on an event's name and venue. */
+const EVENT_SCENES: [RegExp, SceneName][] = [
+  [/koncert|hangverseny|színház|opera/i, 'theatre'],
+  [/kiállítás|tárlat|múzeum/i, 'museum'],
+  [/stadion|aréna/i, 'stadium'],
+];
 
-function getSceneName({ category, event, sight }: Place): SceneName {
+function getSceneName({ category, event, sight, name, address }: Place): SceneName {
   if (category === 'cycling') return 'cycling';
-  if (event) return 'event';
+  if (event)
+    return EVENT_SCENES.find(([pattern]) => pattern.test(`${name} ${address}`))?.[1] ?? 'event';
   if (!sight || (sight.type === 'landmark' && sight.significance < MIN_LANDMARK_SIGNIFICANCE))
     return 'signpost';
   return sight.type;

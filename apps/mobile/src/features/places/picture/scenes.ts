@@ -1,6 +1,6 @@
 import type { Sight } from '@guide/core/places';
 
-export type SceneName = Sight['type'] | 'signpost' | 'event' | 'cycling';
+export type SceneName = Sight['type'] | 'signpost' | 'event' | 'stadium' | 'cycling';
 
 /** SVG paths in a 160 × 100 view. The subject fits the central square, for thumbnails. */
 export const SCENES: Record<SceneName, { body?: string; openings?: string; lines?: string }> = {
@@ -43,6 +43,19 @@ export const SCENES: Record<SceneName, { body?: string; openings?: string; lines
     openings:
       'M56 61a2 2 0 1 0 4 0a2 2 0 1 0-4 0ZM64 59a2 2 0 1 0 4 0a2 2 0 1 0-4 0ZM71 62a2 2 0 1 0 4 0a2 2 0 1 0-4 0ZM76 47a1 1 0 1 0 2 0a1 1 0 1 0-2 0ZM79 39a1 1 0 1 0 2 0a1 1 0 1 0-2 0Z',
   },
+  ruins: {
+    body: 'M46 90V44l5-3v-7l7 2 4-6 6 9v9h8l3 5h9l3 8h7l2 13h5V57l4-3 4 5v31Z',
+    openings: 'M54 56v-8a3 3 0 0 1 6 0v8ZM56 88V73a6 6 0 0 1 12 0v15ZM76 88V73a6 6 0 0 1 12 0v15Z',
+  },
+  monument: {
+    body: 'M56 90v-9h7v-5h7V63h3l3-38 4-7 4 7 3 38h3v13h7v5h7v9ZM43 90v-7q-8-6 1-26 9 20 1 26v7ZM115 90v-7q-8-6 1-26 9 20 1 26v7Z',
+    openings: 'M74 67h12v8H74ZM78 50a2 2 0 1 0 4 0a2 2 0 1 0-4 0Z',
+  },
+  house: {
+    body: 'M48 90V62h-5l19-24h26v-7h6v7h8l15 24h-5v28Z',
+    openings:
+      'M53 67h6v9h-6ZM64 67h6v9h-6ZM59 52a3 3 0 1 0 6 0a3 3 0 1 0-6 0ZM78 86V70a4 4 0 0 1 8 0v16ZM89 78v-8a4 4 0 0 1 8 0v8ZM100 78v-8a4 4 0 0 1 8 0v8Z',
+  },
   signpost: {
     body: 'M78 90V64H60l-7-7 7-7h18v-4H66V32h12v-6h4v6h20l7 7-7 7H82v4h12v14H82v26ZM36 90v-8h-8l10-26 10 26h-8v8ZM120 90v-9a10 10 0 1 1 4 0v9Z',
     openings: 'M71 38h27v2H71ZM63 56h26v2H63Z',
@@ -51,6 +64,11 @@ export const SCENES: Record<SceneName, { body?: string; openings?: string; lines
     body: 'M45 90l5-30h-6q26-10 35-28V18l13 5-11 4v5q9 18 35 28h-6l5 30Z',
     openings:
       'M80 63q-3 16-11 25h22q-8-9-11-25ZM78 39q-6 12-18 19h9q7-9 9-19ZM82 39q6 12 18 19h-9q-7-9-9-19Z',
+  },
+  stadium: {
+    body: 'M44 90l-6-30 10-3V38h-6V28h14v10h-6v19q30-6 60 0V38h-6V28h14v10h-6v19l10 3-6 30Z',
+    openings:
+      'M44 30h10v6H44ZM106 30h10v6h-10ZM48 62q32-8 64 0-32 9-64 0ZM56 82v-8h6v8ZM70 84v-8h6v8ZM84 84v-8h6v8ZM98 82v-8h6v8Z',
   },
   cycling: {
     lines:
@@ -61,7 +79,7 @@ export const SCENES: Record<SceneName, { body?: string; openings?: string; lines
 export const LANDSCAPE = {
   hills: 'M0 66q22-18 46-4t52-2 62-6v46H0Z',
   ground: 'M0 88q80-7 160 0v12H0Z',
-  cloud: 'M16 32a5 5 0 0 1 5-6 8 8 0 0 1 15-1 5 5 0 0 1 6 7Z',
+  cloud: 'M12 44a5 5 0 0 1 5-6 8 8 0 0 1 15-1 5 5 0 0 1 6 7Z',
 };
 
 /** The pictures keep their colours in both themes, as photos do. */

@@ -4,20 +4,19 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui';
 
-interface AddPlaceButtonProps {
-  /** Preselected in the form. */
-  category?: PlaceCategory;
-  variant?: 'primary' | 'secondary';
+/** `category` is preselected in the form. */
+export function openProposalForm(category?: PlaceCategory): void {
+  router.push({ pathname: '/submissions/add', params: { category } });
 }
 
-export function AddPlaceButton({ category, variant = 'secondary' }: AddPlaceButtonProps) {
+export function AddPlaceButton({ variant = 'secondary' }: { variant?: 'primary' | 'secondary' }) {
   const { t } = useTranslation('submissions');
   return (
     <Button
       variant={variant}
       icon={MapPinPlus}
       label={t('proposal.title')}
-      onPress={() => router.push({ pathname: '/submissions/add', params: { category } })}
+      onPress={() => openProposalForm()}
     />
   );
 }

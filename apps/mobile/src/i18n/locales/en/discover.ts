@@ -19,6 +19,7 @@ export const discover = {
     notices: 'Notices',
     ongoing: 'On now',
     upcoming: 'Coming up',
+    distant: 'Further away',
     empty: 'No upcoming events',
   },
 };

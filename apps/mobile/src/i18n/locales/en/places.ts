@@ -17,14 +17,18 @@ export const places = {
     castle: 'Castle',
     museum: 'Museum',
     theatre: 'Theatre',
-    church: 'Place of worship',
+    church: 'Church',
     bath: 'Baths',
     viewpoint: 'Viewpoint',
     zoo: 'Zoo',
+    ruins: 'Ruins',
+    monument: 'Monument',
+    house: 'Building',
   },
   clusters: { places: 'Group of {{count}} places', roadEvents: 'Group of {{count}} road events' },
   approximatePosition: 'Approximate location',
   sample: 'Sample',
+  dates: { today: 'today', tomorrow: 'tomorrow', lastDay: 'Ends {{date}}' },
   search: {
     title: 'Search',
     everywhere: 'Search for an address or a place',
@@ -62,6 +66,7 @@ export const places = {
   },
   list: {
     nothingWithin: 'Nothing within {{radiusKm}} km – widen radius',
+    nearestMatch: 'The nearest is {{distanceKm}} km away.',
     allWithin: 'That is everything within {{radiusKm}} km.',
     widenRadius: 'Widen radius',
     nothingFound: 'No results',
@@ -86,7 +91,6 @@ export const places = {
     closed: 'Closed',
     opensAt: 'opens {{time}}',
     uncertain: 'may be open',
-    unknown: 'Not known',
     publicHoliday: 'Holiday',
   },
   discount: {
@@ -136,6 +140,6 @@ export const places = {
     send: 'Send report',
     thanks: 'Thank you. A moderator will check your report.',
     queued: 'Your report is waiting for a connection.',
-    rejected: 'The server did not accept your report. Tap to send it again.',
+    rejected: 'We could not accept your report. Tap to send it again.',
   },
 };

@@ -3,11 +3,10 @@ import * as shared from '@guide/design/texts/en';
 export const promotions = {
   title: shared.placeLabels.promotions,
   categories: shared.promotionCategories,
-  offerCount_one: '{{count}} promotion',
-  offerCount_other: '{{count}} promotions',
+  offerCount_one: '{{count}} on now',
+  offerCount_other: '{{count}} on now',
   search: 'Search promotions and shops',
   filters: { preferred: 'For you', all: 'All' },
-  validTo: 'Until {{date}}',
   preferences: 'Choose categories',
   noCategories: {
     title: 'What are you interested in?',

@@ -37,7 +37,7 @@ export const submissions = {
     removed: shared.statuses.removed,
   },
   statusHints: {
-    queued: 'Saved on this phone. It is sent as soon as the server can be reached.',
+    queued: 'Saved on this phone. It is sent as soon as there is a connection.',
     pending: 'Only you and the moderators can see this. We will notify you of the decision.',
     liveReport: 'Your report has already been published. Approval keeps it on the map for longer.',
   },

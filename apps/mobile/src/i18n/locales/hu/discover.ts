@@ -19,7 +19,8 @@ export const discover: typeof en = {
   feed: {
     notices: 'Közlemények',
     ongoing: 'Most zajlik',
-    upcoming: 'Hamarosan',
+    upcoming: 'Közelgő',
+    distant: 'Távolabb',
     empty: 'Nincs közelgő program',
   },
 };

@@ -22,6 +22,9 @@ export const places: typeof en = {
     bath: 'Fürdő',
     viewpoint: 'Kilátó',
     zoo: 'Állatkert',
+    ruins: 'Rom',
+    monument: 'Emlékmű',
+    house: 'Épület',
   },
   clusters: {
     places: '{{count}} hely egy csoportban',
@@ -29,6 +32,7 @@ export const places: typeof en = {
   },
   approximatePosition: 'Hozzávetőleges hely',
   sample: 'Minta',
+  dates: { today: 'ma', tomorrow: 'holnap', lastDay: 'Utolsó nap: {{date}}' },
   search: {
     title: 'Keresés',
     everywhere: 'Cím vagy hely keresése',
@@ -66,6 +70,7 @@ export const places: typeof en = {
   },
   list: {
     nothingWithin: 'Nincs találat {{radiusKm}} km-en belül',
+    nearestMatch: 'A legközelebbi {{distanceKm}} km-re van.',
     allWithin: 'Nincs több találat {{radiusKm}} km-en belül.',
     widenRadius: 'Keresés távolabb',
     nothingFound: 'Nincs találat',
@@ -90,7 +95,6 @@ export const places: typeof en = {
     closed: 'Zárva',
     opensAt: 'nyitás: {{time}}',
     uncertain: 'nem biztos',
-    unknown: 'Nem ismert',
     publicHoliday: 'Ünnep',
   },
   discount: {
