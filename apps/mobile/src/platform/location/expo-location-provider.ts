@@ -7,6 +7,8 @@ import type { LocationPermission, LocationProvider } from './location-provider';
 import { normalizeLocation } from './normalize-location';
 
 const DRIVE_TASK_NAME = 'drive-location-updates';
+/** A fix that is older than the task's newest by more than this means that the clock was set back. */
+const MAX_FIX_REORDERING_MS = 5 * SECOND_MS;
 
 function convertLocation(location: Location.LocationObject): LocationFix {
   return normalizeLocation(location, Platform.OS === 'android');
@@ -30,6 +32,41 @@ export function createExpoLocationProvider(
 ): LocationProvider {
   let isRuntimeRetained = Platform.OS !== 'android';
   let releaseRuntime: (() => void) | undefined;
+  let handleDriveFixes: ((fixes: LocationFix[]) => Promise<void>) | undefined;
+  let newestTaskFixMs = 0;
+  let isPolling = false;
+
+  const hasDriveUpdates = () => expoLocation.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME);
+  const isDroppedByTask = ({ timestamp }: Location.LocationObject) =>
+    timestamp < newestTaskFixMs - MAX_FIX_REORDERING_MS;
+
+  /**
+   * On Android the task drops every fix that is older than its newest. That time is static, so it
+   * outlives a restart of the task. Single requests have no such filter, and need no timer.
+   */
+  async function pollDroppedFixes(): Promise<void> {
+    if (Platform.OS !== 'android' || newestTaskFixMs === 0 || isPolling) return;
+    isPolling = true;
+    try {
+      while (await hasDriveUpdates()) {
+        const requestedAtMs = performance.now();
+        // The interval is the maximum age of a cached fix, so each request waits for a new one.
+        const location = await expoLocation
+          .getCurrentPositionAsync({
+            accuracy: expoLocation.Accuracy.BestForNavigation,
+            timeInterval: 0,
+            mayShowUserSettingsDialog: false,
+          })
+          .catch(() => null);
+        // A request times out in a tunnel, but fails at once without location access.
+        if (!location && performance.now() - requestedAtMs >= SECOND_MS) continue;
+        if (!location || !isDroppedByTask(location)) return;
+        await handleDriveFixes?.([convertLocation(location)]);
+      }
+    } finally {
+      isPolling = false;
+    }
+  }
 
   /**
    * If Android starts the process for a task, expo-task-manager destroys the JavaScript runtime 2 s
@@ -70,16 +107,24 @@ export function createExpoLocationProvider(
           // The dialog pauses the activity, so declining it would restart the watch and ask again.
           mayShowUserSettingsDialog: false,
         },
-        (location) => listener(convertLocation(location)),
+        (location) => {
+          if (isDroppedByTask(location)) void pollDroppedFixes();
+          listener(convertLocation(location));
+        },
       );
       return () => subscription.remove();
     },
     defineDriveTask(handleFixes) {
+      handleDriveFixes = handleFixes;
       defineTask<{ locations: Location.LocationObject[] }>(
         DRIVE_TASK_NAME,
         async ({ data, error }) => {
           if (error)
             throw new Error(`Location updates failed with ${error.code}: ${error.message}`);
+          newestTaskFixMs = Math.max(
+            newestTaskFixMs,
+            ...data.locations.map(({ timestamp }) => timestamp),
+          );
           await Promise.all([retainRuntime(), handleFixes(data.locations.map(convertLocation))]);
         },
       );
@@ -98,14 +143,13 @@ export function createExpoLocationProvider(
         showsBackgroundLocationIndicator: true,
         foregroundService: { notificationTitle: title, notificationBody: body },
       });
+      void pollDroppedFixes();
     },
     async stopDriveUpdates() {
       // Stopping rejects unless the updates have started.
-      if (await expoLocation.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME)) {
-        await expoLocation.stopLocationUpdatesAsync(DRIVE_TASK_NAME);
-      }
+      if (await hasDriveUpdates()) await expoLocation.stopLocationUpdatesAsync(DRIVE_TASK_NAME);
       releaseRuntime?.();
     },
-    hasDriveUpdates: () => expoLocation.hasStartedLocationUpdatesAsync(DRIVE_TASK_NAME),
+    hasDriveUpdates,
   };
 }
