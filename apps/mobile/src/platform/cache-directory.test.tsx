@@ -1,6 +1,6 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { Directory, Paths } from 'expo-file-system';
-import { launchCameraAsync } from 'expo-image-picker';
+import * as ImagePicker from 'expo-image-picker';
 import { deleteCacheDirectory } from './cache-directory';
 import { createExpoDocumentExchange } from './documents/expo-document-exchange';
 import { createExpoPhotoPicker } from './photos/expo-photo-picker';
@@ -12,7 +12,7 @@ function listFileNames(directory: Directory): string[] {
 }
 
 test('picking a photo deletes its cached copies, and those of an interrupted pick', async () => {
-  await launchCameraAsync();
+  await ImagePicker.launchCameraAsync();
   expect(listFileNames(Paths.cache)).toEqual(['camera.jpg', 'copy.jpg']);
 
   const result = await createExpoPhotoPicker(deleteCacheDirectory).pickPhoto('camera', 1600);
@@ -26,6 +26,19 @@ test('a photo that cannot be decoded leaves no file in the cache', async () => {
     createExpoPhotoPicker(deleteCacheDirectory).pickPhoto('library', 1600),
   ).rejects.toThrow('Cannot decode');
 
+  expect(listFileNames(Paths.cache)).toEqual([]);
+});
+
+test('after Android has recreated the activity, the file chooser replaces the photo picker', async () => {
+  jest
+    .spyOn(jest.requireActual<typeof ImagePicker>('expo-image-picker'), 'launchImageLibraryAsync')
+    .mockRejectedValueOnce(
+      new Error('Attempting to launch an unregistered ActivityResultLauncher with contract'),
+    );
+
+  const result = await createExpoPhotoPicker(deleteCacheDirectory).pickPhoto('library', 1600);
+
+  expect(result).toEqual({ status: 'picked', jpegBase64: 'anBlZw==' });
   expect(listFileNames(Paths.cache)).toEqual([]);
 });
 

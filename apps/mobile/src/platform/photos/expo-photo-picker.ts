@@ -1,17 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { PICKER_DIRECTORY_NAMES, pickImageUri } from './expo-image-source';
 import type { PhotoPicker } from './photo-picker';
 
 const JPEG_QUALITY = 0.8;
-/**
- * The libraries leave copies of a private photo here. Deleting the returned URIs would not suffice:
- * on Android the camera writes a further file, whose URI the picker does not return.
- */
-const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+const CACHE_DIRECTORY_NAMES = [...PICKER_DIRECTORY_NAMES, 'ImageManipulator'];
 
 async function encodeJpegBase64(uri: string, maxSizePixels: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -43,11 +36,10 @@ export function createExpoPhotoPicker(deleteCacheDirectory: (name: string) => vo
       if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
         return { status: 'denied' };
       }
-      const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       try {
-        const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-        if (!asset) return { status: 'cancelled' };
-        return { status: 'picked', jpegBase64: await encodeJpegBase64(asset.uri, maxSizePixels) };
+        const uri = await pickImageUri(source);
+        if (!uri) return { status: 'cancelled' };
+        return { status: 'picked', jpegBase64: await encodeJpegBase64(uri, maxSizePixels) };
       } finally {
         CACHE_DIRECTORY_NAMES.forEach(deleteCacheDirectory);
       }

@@ -1,7 +1,7 @@
 import { BARCODE_SYMBOLOGIES, type BarcodeSymbology } from '@guide/core/cards';
 import { scanFromURLAsync } from 'expo-camera';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { PICKER_DIRECTORY_NAMES, pickImageUri } from '../photos/expo-image-source';
 import type { ImageScanner } from './image-scanner';
 
 /** Unlike the camera, and despite its declared type, Android reports ML Kit's numeric format here. */
@@ -27,15 +27,15 @@ export function createExpoImageScanner(deleteCacheDirectory: (name: string) => v
     async scanPickedImage() {
       try {
         // `PhotoPicker` would shrink and compress the image, which merges narrow bars.
-        const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
-        if (!asset) return null;
-        const scans = await scanFromURLAsync(asset.uri, [...BARCODE_SYMBOLOGIES]);
+        const uri = await pickImageUri('library');
+        if (!uri) return null;
+        const scans = await scanFromURLAsync(uri, [...BARCODE_SYMBOLOGIES]);
         return scans.map((scan) => ({
           ...scan,
           type: SYMBOLOGIES_BY_ML_KIT_FORMAT[scan.type] ?? String(scan.type),
         }));
       } finally {
-        deleteCacheDirectory('ImagePicker');
+        PICKER_DIRECTORY_NAMES.forEach(deleteCacheDirectory);
       }
     },
   };
