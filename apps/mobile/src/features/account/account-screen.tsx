@@ -13,7 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useUser } from '../../hooks/use-user';
-import { Button, ListRow, Screen, Section, SectionHeading, Text } from '../../ui';
+import { ListRow, Screen, Section, SectionHeading, Text } from '../../ui';
+import { GuestCard } from './guest-card';
 import { LanguageControl } from './language-control';
 import { LegalLinks } from './legal-links';
 import { MemberActions } from './member-actions';
@@ -34,14 +35,7 @@ export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRo
 
   return (
     <Screen title={t('common:tabs.account')}>
-      {user ? (
-        <ProfileSection user={user} />
-      ) : (
-        <Section>
-          <Text color="textMuted">{t('guestIntroduction')}</Text>
-          <Button label={t('common:actions.signIn')} onPress={() => router.push('/sign-in')} />
-        </Section>
-      )}
+      {user ? <ProfileSection user={user} /> : <GuestCard />}
 
       <SectionHeading title={t('sections.driving')} />
       <ListRow icon={CarFront} title={t('vehicles')} onPress={() => router.push('/vehicles')} />
@@ -61,6 +55,8 @@ export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRo
         title={t('trip:bluetooth.title')}
         onPress={() => router.push('/bluetooth-help')}
       />
+
+      <SectionHeading title={t('sections.app')} />
       <ListRow
         icon={Bell}
         title={t('notifications:title')}
@@ -72,6 +68,7 @@ export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRo
         subtitle={t('help:summary')}
         onPress={() => router.push('/help')}
       />
+      {mapRow}
 
       <SectionHeading title={t('sections.community')} />
       <ListRow
@@ -91,7 +88,6 @@ export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRo
       </Section>
 
       <SectionHeading title={t('sections.data')} />
-      {mapRow}
       <LegalLinks />
       {user && <MemberActions />}
 

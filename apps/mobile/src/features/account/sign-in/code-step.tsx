@@ -1,3 +1,4 @@
+import { getProblemCode } from '@guide/core/api';
 import { authRoutes } from '@guide/core/contracts/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
@@ -31,14 +32,20 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
   const showToast = useToast();
   const {
     control,
+    formState,
     handleSubmit,
     reset: resetForm,
+    setError: setFieldError,
   } = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
   const [error, setError] = useState<Error | null>(null);
   const submitAction = useAsyncAction(
     handleSubmit(async ({ code }) => {
       setError(null);
-      await account.signIn(email, code).then(onSignedIn, setError);
+      await account.signIn(email, code).then(onSignedIn, (signInError: Error) => {
+        if (getProblemCode(signInError) === 'invalid-code')
+          setFieldError('code', { type: 'invalid-code' }, { shouldFocus: true });
+        else setError(signInError);
+      });
     }),
   );
   const resendAction = useAsyncAction(async () => {
@@ -61,6 +68,9 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
     >
       <Section>
         <View>
+          <Text role="heading" aria-level={2} variant="title">
+            {t('signIn.codeHeading')}
+          </Text>
           <Text color="textMuted">{t('signIn.codeSent')}</Text>
           <Text weight="medium">{email}</Text>
         </View>
@@ -69,7 +79,11 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
           name="code"
           label={t('signIn.code')}
           hint={t('signIn.codeHint')}
-          invalidMessage={t('signIn.malformedCode')}
+          invalidMessage={t(
+            formState.errors.code?.type === 'invalid-code'
+              ? 'common:problems.invalid-code'
+              : 'signIn.malformedCode',
+          )}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner, Button, FormTextField, Screen, Section, Text, useAsyncAction } from '../../../ui';
 import { useAccountService } from '../context';
 import { LegalLinks } from '../legal-links';
@@ -44,7 +45,12 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
     >
       <Section>
         {isSessionExpired && <Banner tone="warning" message={t('signIn.expired')} />}
-        <Text color="textMuted">{t('signIn.introduction')}</Text>
+        <View>
+          <Text role="heading" aria-level={2} variant="title">
+            {t('signIn.emailHeading')}
+          </Text>
+          <Text color="textMuted">{t('signIn.introduction')}</Text>
+        </View>
         <FormTextField
           control={control}
           name="email"

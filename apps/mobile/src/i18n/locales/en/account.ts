@@ -1,9 +1,10 @@
 import * as shared from '@guide/design/texts/en';
 
 export const account = {
+  guestTitle: 'Help other drivers',
   guestIntroduction:
     'With an account you can report road events, and your cards follow you to a new phone.',
-  sections: { driving: 'Driving', community: 'Community', data: 'Data and privacy' },
+  sections: { driving: 'Driving', app: 'App', community: 'Community', data: 'Data and privacy' },
   vehicles: 'Vehicles',
   parkingHistory: 'Parking history',
   cardRequest: 'Request a discount card',
@@ -22,12 +23,14 @@ export const account = {
     ...shared.signIn,
     title: shared.actions.signIn,
     required: 'Sign in to continue',
+    emailHeading: 'No password needed',
     introduction: 'We will e-mail you a code. If you are new here, this creates your account.',
     expired: 'Your session has ended. Sign in again to see your cards.',
     invalidEmail: 'Enter an address such as name@example.com.',
     consent: 'By signing in you accept the terms of use.',
-    codeSent: 'We sent a code to this address:',
-    codeHint: 'It is valid for 10 minutes.',
+    codeHeading: 'Check your inbox',
+    codeSent: 'We sent a 6-digit code to:',
+    codeHint: 'It is valid for 10 minutes. If you cannot find it, look in your spam folder.',
     codeResent: 'A new code is on its way.',
     changeEmail: 'Use another address',
   },

@@ -32,11 +32,11 @@ export const club = {
   statuses: {
     queued: {
       title: 'Waiting to send',
-      message: 'Saved on this phone. It is sent as soon as the server can be reached.',
+      message: 'Saved on this phone. It is sent as soon as there is a connection.',
     },
     cancelling: {
       title: 'Waiting to cancel',
-      message: 'The request is cancelled as soon as the server can be reached.',
+      message: 'The request is cancelled as soon as there is a connection.',
     },
     requested: {
       title: 'We have your request',

@@ -17,5 +17,5 @@ export const notifications = {
     'You hear about new promotions only in the categories that you turn on. We send no other advertising.',
   promotionGuestHint:
     'Sign in to hear about new promotions in the categories that you choose. We send no other advertising.',
-  unsent: 'Saved on this phone. Promotion notifications change once the server can be reached.',
+  unsent: 'Saved on this phone. Promotion notifications change once there is a connection.',
 };

@@ -2,9 +2,14 @@ import * as shared from '@guide/design/texts/hu';
 import type { account as en } from '../en/account';
 
 export const account: typeof en = {
-  guestIntroduction:
-    'Ha belépsz, te is küldhetsz jelzést, és a kártyáid új telefonon is meglesznek.',
-  sections: { driving: 'Autózás', community: 'Közösség', data: 'Adatok és adatvédelem' },
+  guestTitle: 'Jelezz te is a többieknek',
+  guestIntroduction: 'Ha belépsz, küldhetsz jelzést, és a kártyáid új telefonon is meglesznek.',
+  sections: {
+    driving: 'Autózás',
+    app: 'Alkalmazás',
+    community: 'Közösség',
+    data: 'Adatok és adatvédelem',
+  },
   vehicles: 'Járművek',
   parkingHistory: 'Parkolási előzmények',
   cardRequest: 'Kedvezménykártya igénylése',
@@ -23,12 +28,14 @@ export const account: typeof en = {
     ...shared.signIn,
     title: shared.actions.signIn,
     required: 'A folytatáshoz lépj be',
+    emailHeading: 'Nem kell jelszó',
     introduction: 'E-mailben küldünk egy belépési kódot. Ha még nincs fiókod, most létrehozzuk.',
     expired: 'Lejárt a belépésed. Lépj be újra, hogy lásd a kártyáidat.',
     invalidEmail: 'Így add meg: nev@example.com.',
     consent: 'A belépéssel elfogadod a felhasználási feltételeket.',
-    codeSent: 'Elküldtük a kódot erre a címre:',
-    codeHint: 'A kód 10 percig érvényes.',
+    codeHeading: 'Nézd meg a leveleidet',
+    codeSent: 'Ide küldtük a 6 jegyű kódot:',
+    codeHint: '10 percig érvényes. Ha nem találod, nézd meg a levélszemét között is.',
     codeResent: 'Elküldtük az új kódot.',
     changeEmail: 'Másik címet adok meg',
   },
