@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, type Action } from '../controls/button';
@@ -17,21 +18,24 @@ export function LoadingState() {
   );
 }
 
-interface EmptyStateProps {
-  icon: LucideIcon;
+type EmptyStateProps = ({ icon: LucideIcon } | { picture: ReactNode }) & {
   title: string;
   /** Describes the user's next step. */
   message?: string;
   action?: Action;
-}
+};
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({ title, message, action, ...artwork }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      <View style={styles.symbol}>
-        <Icon icon={icon} color="primary" size={32} />
-      </View>
+      {'picture' in artwork ? (
+        artwork.picture
+      ) : (
+        <View style={styles.symbol}>
+          <Icon icon={artwork.icon} color="primary" size={32} />
+        </View>
+      )}
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>

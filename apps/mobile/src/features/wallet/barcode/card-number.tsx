@@ -3,7 +3,9 @@ import { Text } from '../../../ui';
 
 const GROUPED_NUMBER_PATTERN = /^\d{1,26}$/;
 const DIGIT_WIDTH_EM = 0.6;
+const CAPITAL_WIDTH_EM = 0.66;
 const GROUP_GAP_EM = 0.35;
+const MIN_FONT_SIZE = 16;
 
 /** EAN-13 is grouped as it is printed on a card. */
 function splitDigitGroups(digits: string): string[] {
@@ -22,9 +24,18 @@ interface CardNumberProps {
 export function CardNumber({ text, width, maxFontSize, maxLineCount }: CardNumberProps) {
   const textProps = { selectable: true, align: 'center', weight: 'medium' } as const;
   if (!GROUPED_NUMBER_PATTERN.test(text)) {
-    const variant = text.length * maxFontSize * DIGIT_WIDTH_EM < width ? 'heading' : 'body';
+    const fontSize = Math.min(
+      Math.max(Math.floor(width / (text.length * CAPITAL_WIDTH_EM)), MIN_FONT_SIZE),
+      maxFontSize,
+    );
     return (
-      <Text {...textProps} variant={variant} numberOfLines={maxLineCount} style={{ width }}>
+      <Text
+        {...textProps}
+        numberOfLines={maxLineCount}
+        // A text above the minimum size already fills its line.
+        maxFontSizeMultiplier={fontSize > MIN_FONT_SIZE ? 1 : undefined}
+        style={{ width, fontSize, lineHeight: 1.25 * fontSize }}
+      >
         {text}
       </Text>
     );
@@ -37,7 +48,7 @@ export function CardNumber({ text, width, maxFontSize, maxLineCount }: CardNumbe
     <Text
       {...textProps}
       isTabular
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       style={{ width, fontSize, lineHeight: 1.25 * fontSize }}
     >
       {groups.map((group, index) => (

@@ -1,7 +1,16 @@
 import type { CardContent } from '@guide/core/cards';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADIUS, selectTextColor, SPACING, Text } from '../../../ui';
+import {
+  Badge,
+  FIXED_TEXT_MAX_FONT_SCALE,
+  MaxFontScaleContext,
+  RADIUS,
+  selectTextColor,
+  SPACING,
+  Text,
+} from '../../../ui';
 import { BarcodePanel, type PanelSize } from '../barcode/barcode-panel';
+import { useExpiryLabel } from '../hooks/use-expiry-label';
 import { ContourLines } from './contour-lines';
 
 const MAX_WIDTH_DP = 600;
@@ -12,14 +21,28 @@ const MAX_TITLE_LENGTH = 22;
 export function CardFace({ card, size }: { card: CardContent; size: PanelSize }) {
   const width = Math.min(useWindowDimensions().width, MAX_WIDTH_DP) - 2 * MARGINS[size];
   const color = selectTextColor(card.color);
+  const expiry = useExpiryLabel(card);
   const isTitle = size === 'full' && card.name.length <= MAX_TITLE_LENGTH;
   return (
     <View style={[styles.card, { width, backgroundColor: card.color }]}>
       <View style={styles.header}>
         <ContourLines color={color} />
-        <Text variant={isTitle ? 'title' : 'heading'} numberOfLines={2} style={{ color }}>
-          {card.name}
-        </Text>
+        {/* Larger text would push the barcode off a small screen. */}
+        <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+          <Text
+            variant={isTitle ? 'title' : 'heading'}
+            numberOfLines={size === 'full' ? 4 : 1}
+            style={{ color }}
+          >
+            {card.name}
+          </Text>
+          {expiry?.isExpired && <Badge tone="warning" label={expiry.label} />}
+          {expiry?.isExpired === false && (
+            <Text variant="caption" weight="medium" style={{ color }}>
+              {expiry.label}
+            </Text>
+          )}
+        </MaxFontScaleContext>
       </View>
       <BarcodePanel card={card} size={size} width={width - 2 * FRAME_WIDTH_DP} />
     </View>
@@ -35,5 +58,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
   },
-  header: { alignSelf: 'stretch', padding: SPACING.lg, overflow: 'hidden' },
+  header: { alignSelf: 'stretch', gap: SPACING.xs, padding: SPACING.lg, overflow: 'hidden' },
 });

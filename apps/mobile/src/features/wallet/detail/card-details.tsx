@@ -3,11 +3,10 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Banner, Button, Section, SPACING, Text, TOUCH_TARGET } from '../../../ui';
+import { Badge, Button, Section, SPACING, Text, TOUCH_TARGET } from '../../../ui';
 import { CardFace } from '../components/card-face';
 import { CardPhoto } from '../components/card-photo';
 import { useCardPhoto } from '../hooks/use-card-photo';
-import { useExpiryLabel } from '../hooks/use-expiry-label';
 import { useSyncBadge } from '../hooks/use-sync-badge';
 import type { WalletCard } from '../service/card-table';
 import { CARD_SIDES } from '../service/write-card-edit';
@@ -19,7 +18,6 @@ const FIXED_SIZE_FORMATS: BarcodeFormat[] = ['qr', 'aztec', 'datamatrix', 'other
 export function CardDetails({ card }: { card: WalletCard }) {
   const { t } = useTranslation('wallet');
   const syncBadge = useSyncBadge(card.id);
-  const expiry = useExpiryLabel(card);
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <>
@@ -37,15 +35,6 @@ export function CardDetails({ card }: { card: WalletCard }) {
           />
         )}
       </View>
-      {expiry && (
-        <Section>
-          {expiry.isExpired ? (
-            <Banner tone="warning" message={expiry.label} />
-          ) : (
-            <Text>{expiry.label}</Text>
-          )}
-        </Section>
-      )}
       {card.note !== '' && (
         <Section title={t('card.note')}>
           <Text selectable>{card.note}</Text>

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
   createThemedStyles,
+  Field,
   PRESSED_STYLE,
   RADIUS,
   Section,
   selectTextColor,
   SPACING,
   TOUCH_TARGET,
+  useHaptics,
 } from '../../../ui';
 
 const COLOR_NAMES = Object.keys(CARD_COLORS) as (keyof typeof CARD_COLORS)[];
@@ -23,29 +25,35 @@ export function ColorField({
 }) {
   const { t } = useTranslation('wallet');
   const styles = useStyles();
+  const { playFeedback } = useHaptics();
   return (
-    <Section title={t('form.color')}>
-      <View role="radiogroup" aria-label={t('form.color')} style={styles.swatches}>
-        {COLOR_NAMES.map((colorName) => {
-          const color = CARD_COLORS[colorName];
-          return (
-            <Pressable
-              key={colorName}
-              role="radio"
-              aria-label={t(`colors.${colorName}`)}
-              aria-checked={color === value}
-              onPress={() => onChange(color)}
-              style={({ pressed }) => [
-                styles.swatch,
-                { backgroundColor: color },
-                pressed && PRESSED_STYLE,
-              ]}
-            >
-              {color === value && <Check aria-hidden color={selectTextColor(color)} />}
-            </Pressable>
-          );
-        })}
-      </View>
+    <Section>
+      <Field label={t('form.color')}>
+        <View role="radiogroup" aria-label={t('form.color')} style={styles.swatches}>
+          {COLOR_NAMES.map((colorName) => {
+            const color = CARD_COLORS[colorName];
+            return (
+              <Pressable
+                key={colorName}
+                role="radio"
+                aria-label={t(`colors.${colorName}`)}
+                aria-checked={color === value}
+                onPress={() => {
+                  playFeedback('selection');
+                  onChange(color);
+                }}
+                style={({ pressed }) => [
+                  styles.swatch,
+                  { backgroundColor: color },
+                  pressed && PRESSED_STYLE,
+                ]}
+              >
+                {color === value && <Check aria-hidden color={selectTextColor(color)} />}
+              </Pressable>
+            );
+          })}
+        </View>
+      </Field>
     </Section>
   );
 }

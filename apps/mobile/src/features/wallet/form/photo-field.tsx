@@ -1,6 +1,7 @@
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, PhotoButtons, Section } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Field, IconButton, PhotoButtons, Section, SPACING } from '../../../ui';
 import { CardPhoto } from '../components/card-photo';
 import { useCardPhoto } from '../hooks/use-card-photo';
 
@@ -19,13 +20,28 @@ export function PhotoField({ label, photoId, newPhotoBase64, onChange }: PhotoFi
   const photoBase64 = newPhotoBase64 ?? storedPhotoBase64;
   return (
     <View role="group" aria-label={label}>
-      <Section title={label}>
-        {photoBase64 !== null && <CardPhoto label={label} photoBase64={photoBase64} />}
-        <PhotoButtons onPick={onChange} />
-        {photoBase64 !== null && (
-          <Button variant="text" label={t('form.removePhoto')} onPress={() => onChange()} />
-        )}
+      <Section>
+        <Field label={label}>
+          {photoBase64 === null ? (
+            <PhotoButtons onPick={onChange} />
+          ) : (
+            <View>
+              <CardPhoto label={label} photoBase64={photoBase64} />
+              <IconButton
+                icon={X}
+                label={t('form.removePhoto')}
+                isFloating
+                onPress={() => onChange()}
+                style={styles.removeButton}
+              />
+            </View>
+          )}
+        </Field>
       </Section>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

@@ -11,6 +11,8 @@ import { formatPhotoDataUri } from '../../../platform/photos/photo-data-uri';
 import {
   Badge,
   createThemedStyles,
+  FIXED_TEXT_MAX_FONT_SCALE,
+  ignoreRepeatedTaps,
   PRESSED_STYLE,
   RADIUS,
   selectTextColor,
@@ -23,8 +25,18 @@ import { useSyncBadge } from '../hooks/use-sync-badge';
 import type { WalletCard } from '../service/card-table';
 
 const ICON_SIZE_DP = 16;
-/** Matches a word or a name that the heading style would truncate. */
-const LONG_NAME_PATTERN = /\S{13}|.{23}/;
+
+/** Selects the largest style in which a tile on a 360 dp screen breaks no word of `name`. */
+function selectNameProps(name: string) {
+  if (/\S{15}|.{29}/.test(name))
+    return { variant: 'caption', numberOfLines: 3, maxFontSizeMultiplier: 1.2 } as const;
+  const variant = /\S{13}|.{23}/.test(name) ? 'body' : 'heading';
+  return {
+    variant,
+    numberOfLines: variant === 'body' ? 3 : 2,
+    maxFontSizeMultiplier: 1.15,
+  } as const;
+}
 
 interface CardTileProps {
   card: WalletCard;
@@ -40,7 +52,6 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
   const photoBase64 = useCardPhoto(card.photoId);
   const color = selectTextColor(card.color);
   const lastDigits = /\d{4}$/.exec(getCardNumber(card))?.[0];
-  const isLongName = LONG_NAME_PATTERN.test(card.name);
   const isExpired = isCardExpired(card, useRuntime().platform.clock.getTimeMs());
   const labels = [
     card.name,
@@ -54,7 +65,7 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
     <Pressable
       role="button"
       aria-label={labels.filter(Boolean).join(', ')}
-      onPress={() => router.push(`/wallet/${card.id}`)}
+      onPress={ignoreRepeatedTaps(() => router.push(`/wallet/${card.id}`))}
       style={({ pressed }) => [
         styles.tile,
         { minHeight: rowHeight - 2 * SPACING.xs, backgroundColor: card.color },
@@ -72,13 +83,7 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
             style={styles.fill}
           />
         ) : (
-          <Text
-            variant={isLongName ? 'caption' : 'heading'}
-            weight="bold"
-            numberOfLines={isLongName ? 3 : 2}
-            maxFontSizeMultiplier={isLongName ? 1.5 : 1.15}
-            style={[styles.name, { color }]}
-          >
+          <Text {...selectNameProps(card.name)} weight="bold" style={[styles.name, { color }]}>
             {card.name}
           </Text>
         )}
@@ -90,7 +95,14 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
             <Badge label={t('grid.nearby')} icon={MapPin} tone="success" />
           )}
           {!isExpired && !isNearby && (
-            <Text variant="caption" weight="medium" isTabular numberOfLines={1} style={{ color }}>
+            <Text
+              variant="caption"
+              weight="medium"
+              isTabular
+              numberOfLines={1}
+              maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
+              style={{ color }}
+            >
               {photoBase64 ? card.name : lastDigits && `•• ${lastDigits}`}
             </Text>
           )}

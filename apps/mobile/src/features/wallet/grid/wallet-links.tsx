@@ -3,12 +3,14 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
+import { useCardPrograms } from '../../../hooks/use-card-programs';
 import { useUser } from '../../../hooks/use-user';
 import { ListRow } from '../../../ui';
 
 export function WalletLinks({ hasCards }: { hasCards: boolean }) {
   const { t } = useTranslation('wallet');
   const isGuest = useUser() === null;
+  const hasClubCard = useCardPrograms().some(({ isExternal }) => !isExternal);
   return (
     <>
       {isGuest && (
@@ -19,12 +21,14 @@ export function WalletLinks({ hasCards }: { hasCards: boolean }) {
           onPress={() => router.push('/sign-in')}
         />
       )}
-      <ListRow
-        icon={BadgePercent}
-        title={t('request.open')}
-        subtitle={t('request.openHint')}
-        onPress={() => router.push('/card-request')}
-      />
+      {hasClubCard && (
+        <ListRow
+          icon={BadgePercent}
+          title={t('request.open')}
+          subtitle={t('request.openHint')}
+          onPress={() => router.push('/card-request')}
+        />
+      )}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { router, useFocusEffect } from 'expo-router';
 import ImportIcon from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,6 +19,7 @@ import {
 } from '../../../ui';
 import { useWalletService } from '../context';
 import { useOrderedCards } from '../hooks/use-ordered-cards';
+import { CardFan } from './card-fan';
 import { CardTile } from './card-tile';
 import { COLUMN_COUNT, useGridPaging } from './use-grid-paging';
 import { WalletLinks } from './wallet-links';
@@ -60,7 +60,7 @@ export function WalletScreen() {
         />
       }
     >
-      {cards.length > 0 && (
+      {(cards.length > 0 || searchText !== '') && (
         <Section>
           <SearchField label={t('grid.search')} value={searchText} onChangeText={setSearchText} />
         </Section>
@@ -83,14 +83,20 @@ export function WalletScreen() {
         ListHeaderComponent={WalletNotices}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
-          matchingCards.length > maxCardCount ? null : <WalletLinks hasCards={cards.length > 0} />
+          searchText !== '' || matchingCards.length > maxCardCount ? null : (
+            <WalletLinks hasCards={cards.length > 0} />
+          )
         }
         ListFooterComponentStyle={styles.footer}
         ListEmptyComponent={
           cards.length > 0 ? (
             <EmptyState icon={SearchX} title={t('grid.noMatch')} message={t('grid.noMatchHint')} />
           ) : (
-            <EmptyState icon={WalletCards} title={t('grid.empty')} message={t('grid.emptyHint')} />
+            <EmptyState
+              picture={<CardFan />}
+              title={t('grid.empty')}
+              message={t('grid.emptyHint')}
+            />
           )
         }
       />

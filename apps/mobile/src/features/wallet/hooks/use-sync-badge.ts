@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -11,7 +11,7 @@ import type { Tone } from '../../../ui';
 import { useWalletService } from '../context';
 
 const SYNC_BADGES = {
-  local: { icon: Smartphone, tone: 'neutral' },
+  local: { icon: CloudOff, tone: 'neutral' },
   pending: { icon: CloudUpload, tone: 'neutral' },
   synced: { icon: CloudCheck, tone: 'success' },
   conflict: { icon: TriangleAlert, tone: 'warning' },
