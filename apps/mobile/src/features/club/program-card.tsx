@@ -1,36 +1,41 @@
 import type { CardProgram } from '@guide/core/club';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createThemedStyles, RADIUS, SPACING, Text } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, selectTextColor, SPACING, Text } from '../../ui';
 import { CardProgramLogo } from '../places';
 
 export function ProgramCard({ program }: { program: CardProgram }) {
   const { t } = useTranslation('club');
-  const styles = useStyles();
+  const color = selectTextColor(program.color);
   return (
-    <View style={styles.card}>
-      <View style={styles.header}>
-        <CardProgramLogo program={program} />
-        <Text role="heading" aria-level={2} variant="heading" style={styles.name}>
-          {program.name}
-        </Text>
+    <>
+      <View style={[styles.card, { backgroundColor: program.color }]}>
+        <View style={styles.header}>
+          <CardProgramLogo program={program} />
+          <Text role="heading" aria-level={2} variant="title" style={[styles.name, { color }]}>
+            {program.name}
+          </Text>
+        </View>
+        {program.description ? (
+          <Text weight="medium" style={{ color }}>
+            {program.description}
+          </Text>
+        ) : null}
       </View>
-      {program.description ? <Text>{program.description}</Text> : null}
-      <Text variant="caption" color="textMuted">
-        {t('introduction')}
-      </Text>
-    </View>
+      <Text color="textMuted">{t('introduction')}</Text>
+    </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: {
+    justifyContent: 'space-between',
     gap: SPACING.sm,
+    minHeight: 160,
     marginTop: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },
-}));
+});

@@ -89,7 +89,7 @@ export function RejectedChanges() {
               : t('rejections.cancellation')
           }
           message={t(`common:problems.${rejectionCode}`)}
-          action={{ label: t('common:actions.close'), onPress: () => discardAction.run(id) }}
+          dismissAction={{ label: t('common:actions.close'), onPress: () => discardAction.run(id) }}
         />
       </Section>
     ),
@@ -100,12 +100,8 @@ export function EarlierRequests({ requests }: { requests: OwnCardRequest[] }) {
   const { t } = useTranslation('club');
   const rows = requests.flatMap(({ id, name, postalAddress, status, reason }) =>
     status === 'sent' || status === 'rejected' ? (
-      <ListRow
-        key={id}
-        title={name}
-        subtitle={postalAddress}
-        trailing={<Badge label={t(`history.${status}`)} tone={STATUS_TONES[status]} />}
-      >
+      <ListRow key={id} title={name} subtitle={postalAddress}>
+        <Badge label={t(`history.${status}`)} tone={STATUS_TONES[status]} />
         {reason !== undefined && <Text variant="caption">{reason}</Text>}
       </ListRow>
     ) : (
