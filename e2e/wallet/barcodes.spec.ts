@@ -134,7 +134,7 @@ test('a pass fills in the form, and a typed number loses its outer spaces and no
   );
   await app.launch('/cards');
   await getButton(page, 'Add card').click();
-  await chooseFile(page, '.pkpass file', {
+  await chooseFile(page, 'Wallet pass', {
     name: 'card.pkpass',
     mimeType: 'application/vnd.apple.pkpass',
     buffer: Buffer.from(archive),
@@ -161,4 +161,10 @@ test('a pass fills in the form, and a typed number loses its outer spaces and no
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Enlarge')).toBeVisible();
   await expect(page.getByText(/^Expired on|No\. 17/)).toHaveCount(0);
+
+  await page.goBack();
+  await getButton(page, 'Add card').click();
+  await getButton(page, 'Enter manually').click();
+  await page.getByLabel('Card number').fill('HU12345678');
+  await expect(page.getByText('a card with this number: Tesco Clubcard')).toBeVisible();
 });

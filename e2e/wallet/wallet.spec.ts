@@ -19,12 +19,15 @@ test('a card added offline syncs at sign-in and is restored after a reinstall @a
     network: { mode: 'offline' },
     sensors: { cameraPermission: 'denied' },
   });
+  await expect(page.getByText('Already saved your cards?')).toBeVisible();
+  await expect(page.getByText('Request a discount card')).toBeHidden();
   await getButton(page, 'Add card').click();
   await expect(page.getByText('not allowed to use the camera')).toBeVisible();
   await page.getByLabel('Name', { exact: true }).fill('Kőrösi');
   await page.getByLabel('Card number').fill('5991234567895');
   await getButton(page, 'Save').click();
   await expect(page.getByText('The check digit does not match')).toBeVisible();
+  await expect(page.getByLabel('Card number')).toBeFocused();
   await page.getByLabel('Card number').fill('5 991234 567894');
   await getButton(page, 'Remove spaces').click();
   const buffer = await sharp({
@@ -186,9 +189,9 @@ test('an edit is retained when another device deletes the card', async ({ app, p
   await page.goBack();
 
   await getButton(page, 'Review').click();
-  await expect(page.getByText('Your edit')).toBeVisible();
+  await expect(page.getByText('Ezüsthal').filter({ visible: true })).toBeVisible();
   await expectNoSeriousAxeViolations(page);
-  await getButton(page, 'Discard my edit').click();
+  await getButton(page, 'Keep this one: The current version').click();
   await expect(page.getByText('No conflicting edits')).toBeVisible();
   await getButton(page, 'Undo').click();
   await getButton(page, 'Keep both').click();

@@ -1,4 +1,4 @@
-export { CardConflictsScreen } from './conflicts-screen';
+export { CardConflictsScreen } from './conflicts/conflicts-screen';
 export { CardScreen } from './detail/card-screen';
 export { AddCardScreen } from './form/add-card-screen';
 export { EditCardScreen } from './form/edit-card-screen';

@@ -1,4 +1,5 @@
 import type { ProgressListener } from '@guide/core/async';
+import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -8,6 +9,13 @@ import { useWalletService } from './context';
 import { getWalletErrorMessage } from './error-message';
 import { useWalletCards } from './hooks/use-wallet-cards';
 import type { CardImportResult } from './service/card-transfer';
+
+/** These lose something that the user may need at a till. The others lose only organization or looks. */
+const SEVERE_WARNING_TYPES: CardImportResult['warnings'][number]['type'][] = [
+  'numberOnly',
+  'skippedPhotos',
+  'truncatedNote',
+];
 
 /** `percent` is `null` until the tracked operation reports progress, and after it has settled. */
 function useProgress() {
@@ -50,7 +58,7 @@ export function CardTransferScreen() {
   return (
     <Screen title={t('transfer.title')}>
       <Section title={t('transfer.importHeading')}>
-        <Text>{t('transfer.importHint')}</Text>
+        <Text color="textMuted">{t('transfer.importHint')}</Text>
         <Button
           icon={FileDown}
           label={t('transfer.import')}
@@ -66,7 +74,7 @@ export function CardTransferScreen() {
         )}
       </Section>
       <Section title={t('transfer.exportHeading')}>
-        <Text>{t('transfer.exportHint')}</Text>
+        <Text color="textMuted">{t('transfer.exportHint')}</Text>
         <Button
           variant="secondary"
           icon={Share}
@@ -94,17 +102,24 @@ function ImportSummary({ result }: { result: CardImportResult }) {
   const { addedCount, duplicateCount, warnings } = result;
   return (
     <>
-      <Banner tone="success" message={t('transfer.added', { count: addedCount })} />
-      {duplicateCount > 0 && (
-        <Banner message={t('transfer.duplicates', { count: duplicateCount })} />
-      )}
-      {warnings.map(({ type, cardNames }) => (
-        <Banner
-          key={type}
-          tone="warning"
-          message={t(`transfer.${type}`, { names: cardNames.join(', ') })}
-        />
-      ))}
+      <Banner
+        tone={addedCount > 0 ? 'success' : 'neutral'}
+        title={
+          addedCount > 0 ? t('transfer.added', { count: addedCount }) : t('transfer.nothingNew')
+        }
+        message={duplicateCount > 0 ? t('transfer.duplicates', { count: duplicateCount }) : ''}
+        action={{ label: t('card.showAll'), onPress: () => router.dismissTo('/cards') }}
+      />
+      {warnings.map(({ type, cardNames }) => {
+        const message = t(`transfer.${type}`, { names: cardNames.join(', ') });
+        return SEVERE_WARNING_TYPES.includes(type) ? (
+          <Banner key={type} tone="warning" message={message} />
+        ) : (
+          <Text key={type} variant="caption" color="textMuted">
+            {message}
+          </Text>
+        );
+      })}
     </>
   );
 }

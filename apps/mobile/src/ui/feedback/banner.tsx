@@ -62,9 +62,11 @@ export function Banner({
             {title}
           </Text>
         ) : null}
-        <Text color={foreground} style={styles.message}>
-          {message}
-        </Text>
+        {message ? (
+          <Text color={foreground} style={styles.message}>
+            {message}
+          </Text>
+        ) : null}
         {action && (
           <Pressable
             role="button"

@@ -7,8 +7,9 @@ import {
   type BarcodeFormat,
 } from '@guide/core/cards';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Banner, BottomSheet, ChipGroup, ListRow, Section, TextField } from '../../../ui';
 import { getFormatName } from '../barcode/format-names';
 
@@ -17,6 +18,7 @@ const SPACED_DIGITS_PATTERN = /^(?=.*\s)\s*\d[\d\s]*$/;
 
 interface BarcodeFieldsProps {
   barcode: Barcode;
+  inputRef: Ref<TextInput>;
   isSubmitted: boolean;
   onValueChange: (value: string) => void;
   onFormatChange: (format: BarcodeFormat) => void;
@@ -24,6 +26,7 @@ interface BarcodeFieldsProps {
 
 export function BarcodeFields({
   barcode,
+  inputRef,
   isSubmitted,
   onValueChange,
   onFormatChange,
@@ -41,6 +44,7 @@ export function BarcodeFields({
     <>
       <Section>
         <TextField
+          ref={inputRef}
           label={t('form.number')}
           value={typedText.trim() === barcode.barcodeValue ? typedText : barcode.barcodeValue}
           onChangeText={(text) => {

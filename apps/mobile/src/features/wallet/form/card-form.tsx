@@ -1,9 +1,9 @@
-import { suggestBarcodeFormat } from '@guide/core/cards';
+import { suggestBarcodeFormat, type CardContent } from '@guide/core/cards';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScannerFailure } from '../../../platform/scanner/barcode-scanner';
 import {
@@ -15,6 +15,7 @@ import {
   Section,
   useAsyncAction,
   useDiscardGuard,
+  useHaptics,
   useOpenSettingsAction,
 } from '../../../ui';
 import { CardFace } from '../components/card-face';
@@ -35,11 +36,19 @@ interface CardFormProps {
   title: string;
   /** Without a `barcodeValue`, the form starts with the camera. */
   initialValues: CardFormValues;
+  /** The form warns when one of these has the entered number. */
+  otherCards?: readonly CardContent[];
   onSave: (values: CardFormValues) => Promise<unknown>;
   onDelete?: () => Promise<void>;
 }
 
-export function CardForm({ title, initialValues, onSave, onDelete }: CardFormProps) {
+export function CardForm({
+  title,
+  initialValues,
+  otherCards = [],
+  onSave,
+  onDelete,
+}: CardFormProps) {
   const { t } = useTranslation(['wallet', 'common']);
   const isNewCard = initialValues.barcodeValue === '';
   const [scanner, setScanner] = useState<{
@@ -55,6 +64,10 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
     defaultValues: initialValues,
   });
   const values = watch();
+  // Registering the input lets a failed validation focus it, which scrolls its error into view.
+  const { ref: barcodeInputRef } = useController({ control, name: 'barcodeValue' }).field;
+  const { playFeedback } = useHaptics();
+  const duplicateCard = otherCards.find((card) => card.barcodeValue === values.barcodeValue);
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   const saveAction = useAsyncAction(
@@ -85,6 +98,7 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
     for (const key of ['name', 'note'] as const) {
       if (card[key] && !values[key]) setValue(key, card[key], USER_CHANGE);
     }
+    playFeedback('success');
     setIsFormatKnown(true);
     setScanner({ isOpen: false, needsPhoto: card.barcodeFormat === 'other' });
   }
@@ -122,11 +136,16 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
         />
       }
       footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={saveAction.isRunning}
-          onPress={saveAction.run}
-        />
+        <>
+          {duplicateCard && (
+            <Banner tone="warning" message={t('form.duplicate', { name: duplicateCard.name })} />
+          )}
+          <Button
+            label={t('common:actions.save')}
+            isLoading={saveAction.isRunning}
+            onPress={saveAction.run}
+          />
+        </>
       }
     >
       {scanner.needsPhoto ? (
@@ -161,6 +180,7 @@ export function CardForm({ title, initialValues, onSave, onDelete }: CardFormPro
       </Section>
       <BarcodeFields
         barcode={values}
+        inputRef={barcodeInputRef}
         isSubmitted={formState.isSubmitted}
         onValueChange={(value) => {
           setValue('barcodeValue', value, USER_CHANGE);

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBarcodeScanner, type ScannerFailure } from '../../../platform/scanner/barcode-scanner';
-import { Button, IconButton, RADIUS, Screen, Section, Text } from '../../../ui';
+import { Button, IconButton, RADIUS, Screen, Text } from '../../../ui';
 import { FileSourceButtons, type ScannedCard } from './file-source-buttons';
 
 interface ScanScreenProps {
@@ -33,6 +33,9 @@ export function ScanScreen({ onScan, onManualEntry }: ScanScreenProps) {
       }
       footer={
         <>
+          <Text align="center" weight="medium">
+            {t('scan.hint')}
+          </Text>
           <FileSourceButtons onScan={onScan} />
           <Button
             variant="secondary"
@@ -53,11 +56,6 @@ export function ScanScreen({ onScan, onManualEntry }: ScanScreenProps) {
           <View style={styles.viewfinder} />
         </View>
       </View>
-      <Section>
-        <Text align="center" color="textMuted">
-          {t('scan.hint')}
-        </Text>
-      </Section>
     </Screen>
   );
 }
