@@ -5,6 +5,11 @@ import { deleteCacheDirectory } from './cache-directory';
 import { createExpoDocumentExchange } from './documents/expo-document-exchange';
 import { createExpoPhotoPicker } from './photos/expo-photo-picker';
 
+jest.mock('expo-image-picker', () => {
+  const picker = jest.requireActual<typeof ImagePicker>('expo-image-picker');
+  return { ...picker, launchImageLibraryAsync: jest.fn(picker.launchImageLibraryAsync) };
+});
+
 function listFileNames(directory: Directory): string[] {
   return directory
     .list()
@@ -31,7 +36,7 @@ test('a photo that cannot be decoded leaves no file in the cache', async () => {
 
 test('after Android has recreated the activity, the file chooser replaces the photo picker', async () => {
   jest
-    .spyOn(jest.requireActual<typeof ImagePicker>('expo-image-picker'), 'launchImageLibraryAsync')
+    .mocked(ImagePicker.launchImageLibraryAsync)
     .mockRejectedValueOnce(
       new Error('Attempting to launch an unregistered ActivityResultLauncher with contract'),
     );
