@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { Button } from '../controls/button';
 import { Overlay } from '../layout/overlay';
-import { Text } from '../text';
+import { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from '../text';
 import {
   createThemedStyles,
   RADIUS,
@@ -94,24 +94,28 @@ export function ConfirmDialog({
       onDismissed={onDismissed}
       style={styles.overlay}
     >
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <Text role="heading" aria-level={2} variant="heading">
-          {title}
-        </Text>
-        {message ? <Text color="textMuted">{message}</Text> : null}
+      <View style={styles.dialog}>
+        <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {message ? <Text color="textMuted">{message}</Text> : null}
+        </ScrollView>
         <View style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => onResult(true)}
-          />
-          <Button
-            label={cancelLabel ?? t('actions.cancel')}
-            variant="secondary"
-            onPress={() => onResult(false)}
-          />
+          <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => onResult(true)}
+            />
+            <Button
+              label={cancelLabel ?? t('actions.cancel')}
+              variant="secondary"
+              onPress={() => onResult(false)}
+            />
+          </MaxFontScaleContext>
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
@@ -119,7 +123,7 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
   dialog: {
-    flexGrow: 0,
+    paddingVertical: SPACING.xl,
     width: '100%',
     maxWidth: 360,
     maxHeight: '85%',
@@ -128,6 +132,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xl },
-  actions: { gap: SPACING.sm, marginTop: SPACING.md },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+  actions: { gap: SPACING.sm, marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
 }));

@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../../hooks/create-required-context';
 import type { Action } from '../controls/button';
 import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
-import { Text } from '../text';
+import { FIXED_TEXT_MAX_FONT_SCALE, Text } from '../text';
 import { FLOATING_SHADOW, PRESSED_STYLE, RADIUS, SPACING, TOUCH_TARGET, useTheme } from '../theme';
 import { useHaptics } from './feedback-provider';
 import { SlideIn } from './motion';
@@ -96,7 +96,10 @@ interface ToastProps extends ToastOptions {
 function Toast({ message, action, isError, isInline, onDismiss }: ToastProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const textColor = isError ? 'onDanger' : 'background';
+  const textProps = {
+    color: isError ? 'onDanger' : 'background',
+    maxFontSizeMultiplier: FIXED_TEXT_MAX_FONT_SCALE,
+  } as const;
   return (
     <SlideIn
       from={isInline ? 'bottom' : 'top'}
@@ -108,7 +111,7 @@ function Toast({ message, action, isError, isInline, onDismiss }: ToastProps) {
       ]}
     >
       <View style={styles.message}>
-        <Text color={textColor}>{message}</Text>
+        <Text {...textProps}>{message}</Text>
       </View>
       {action && (
         <Pressable
@@ -119,7 +122,7 @@ function Toast({ message, action, isError, isInline, onDismiss }: ToastProps) {
           })}
           style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
         >
-          <Text weight="bold" color={textColor}>
+          <Text weight="bold" {...textProps}>
             {action.label}
           </Text>
         </Pressable>
