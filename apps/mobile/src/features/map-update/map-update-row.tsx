@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useRuntime } from '../../hooks/use-runtime';
-import { ListRow, useAsyncAction } from '../../ui';
+import { ListRow, ProgressBar, Text, useAsyncAction } from '../../ui';
 import { useMapUpdateService } from './context';
 
 const MEGABYTE_BYTES = 1e6;
@@ -15,12 +15,12 @@ export function MapUpdateRow() {
   const mapUpdate = useMapUpdateService();
   const state = useStore(mapUpdate.store);
   const downloadAction = useAsyncAction(mapUpdate.approveDownload);
+  const needsUserAction = ['available', 'diskFull', 'appOutdated'].includes(state.status);
 
   function formatStatus(): string {
     switch (state.status) {
-      case 'downloading':
       case 'paused':
-        return t(state.status, { percent: Math.floor(state.progress * 100) });
+        return t('paused', { percent: Math.floor(state.progress * 100) });
       case 'available':
         return t('available', { megabytes: Math.ceil(state.sizeBytes / MEGABYTE_BYTES) });
       case 'diskFull':
@@ -36,8 +36,19 @@ export function MapUpdateRow() {
       title={
         dataDate ? t('datedTitle', { date: formatDate(Date.parse(dataDate)) }) : t('undatedTitle')
       }
-      subtitle={formatStatus()}
       onPress={state.status === 'available' ? downloadAction.run : undefined}
-    />
+    >
+      {state.status === 'downloading' ? (
+        <ProgressBar label={formatStatus()} percent={Math.floor(state.progress * 100)} />
+      ) : (
+        <Text
+          variant="caption"
+          weight={needsUserAction ? 'medium' : 'regular'}
+          color={needsUserAction ? 'warning' : 'textMuted'}
+        >
+          {formatStatus()}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -1,12 +1,12 @@
 import type { mapUpdate as en } from '../en/map-update';
 
 export const mapUpdate: typeof en = {
-  undatedTitle: 'A térképadatok dátuma nem ismert',
+  undatedTitle: 'Térképadatok',
   datedTitle: 'Térképadatok: {{date}}',
-  idle: 'Wifin automatikusan frissül.',
+  idle: 'Wifin automatikusan frissülnek.',
   available:
     'Koppints az új térkép letöltéséhez ({{megabytes}} MB). Lehet, hogy ez a wifi mobilnetet használ.',
-  downloading: 'Új térkép letöltése: {{percent}}%',
+  downloading: 'Új térkép letöltése',
   paused: 'A frissítés {{percent}}%-nál szünetel. Wifin folytatódik, amikor nem vezetsz.',
   failed: 'A frissítés megszakadt. Később wifin folytatódik.',
   diskFull: 'Az új térképhez szabadíts fel {{megabytes}} MB helyet a telefonodon.',
