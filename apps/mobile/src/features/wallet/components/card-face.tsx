@@ -1,4 +1,5 @@
 import type { CardContent } from '@guide/core/cards';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Badge,
@@ -18,7 +19,14 @@ const FRAME_WIDTH_DP = 6;
 const MARGINS: Record<PanelSize, number> = { preview: SPACING.lg, full: SPACING.sm };
 const MAX_TITLE_LENGTH = 22;
 
-export function CardFace({ card, size }: { card: CardContent; size: PanelSize }) {
+interface CardFaceProps {
+  card: CardContent;
+  size: PanelSize;
+  /** Takes the barcode's position, above a smaller panel. */
+  photos?: ReactNode;
+}
+
+export function CardFace({ card, size, photos }: CardFaceProps) {
   const width = Math.min(useWindowDimensions().width, MAX_WIDTH_DP) - 2 * MARGINS[size];
   const color = selectTextColor(card.color);
   const expiry = useExpiryLabel(card);
@@ -44,7 +52,12 @@ export function CardFace({ card, size }: { card: CardContent; size: PanelSize })
           )}
         </MaxFontScaleContext>
       </View>
-      <BarcodePanel card={card} size={size} width={width - 2 * FRAME_WIDTH_DP} />
+      {photos ? <View style={styles.photos}>{photos}</View> : null}
+      <BarcodePanel
+        card={card}
+        size={photos ? 'preview' : size}
+        width={width - 2 * FRAME_WIDTH_DP}
+      />
     </View>
   );
 }
@@ -58,5 +71,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
   },
+  photos: { alignSelf: 'stretch', gap: FRAME_WIDTH_DP, padding: FRAME_WIDTH_DP, paddingTop: 0 },
   header: { alignSelf: 'stretch', gap: SPACING.xs, padding: SPACING.lg, overflow: 'hidden' },
 });

@@ -3,7 +3,16 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, Section, SPACING, Text, TOUCH_TARGET } from '../../../ui';
+import {
+  Badge,
+  Button,
+  FIXED_TEXT_MAX_FONT_SCALE,
+  MaxFontScaleContext,
+  Section,
+  SPACING,
+  Text,
+  TOUCH_TARGET,
+} from '../../../ui';
 import { CardFace } from '../components/card-face';
 import { CardPhoto } from '../components/card-photo';
 import { useCardPhoto } from '../hooks/use-card-photo';
@@ -19,35 +28,41 @@ export function CardDetails({ card }: { card: WalletCard }) {
   const { t } = useTranslation('wallet');
   const syncBadge = useSyncBadge(card.id);
   const [isEnlarged, setIsEnlarged] = useState(false);
+  const hasPhotos = listPhotoIds(card).length > 0;
+  // Without a drawn barcode, the till scans the photo.
+  const arePhotosOnFace = hasPhotos && card.barcodeFormat === 'other';
+  const photos = CARD_SIDES.map(({ side, idKey }) => (
+    <StoredPhoto key={side} label={t(`card.photos.${side}`)} photoId={card[idKey]} />
+  ));
   return (
     <>
-      <CardFace card={card} size="full" />
-      <View style={styles.statusRow}>
-        <View>
-          <Badge {...syncBadge} />
+      <CardFace card={card} size="full" photos={arePhotosOnFace && photos} />
+      <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+        <View style={styles.statusRow}>
+          <View>
+            <Badge {...syncBadge} />
+          </View>
+          {!FIXED_SIZE_FORMATS.includes(card.barcodeFormat) && (
+            <Button
+              variant="text"
+              icon={Maximize}
+              label={t('card.enlarge')}
+              onPress={() => setIsEnlarged(true)}
+            />
+          )}
         </View>
-        {!FIXED_SIZE_FORMATS.includes(card.barcodeFormat) && (
-          <Button
-            variant="text"
-            icon={Maximize}
-            label={t('card.enlarge')}
-            onPress={() => setIsEnlarged(true)}
-          />
-        )}
-      </View>
+      </MaxFontScaleContext>
       {card.note !== '' && (
         <Section title={t('card.note')}>
           <Text selectable>{card.note}</Text>
         </Section>
       )}
-      {CARD_SIDES.map(({ side, idKey }) => (
-        <PhotoSection key={side} label={t(`card.photos.${side}`)} photoId={card[idKey]} />
-      ))}
-      {listPhotoIds(card).length > 0 && (
-        <Section>
+      {hasPhotos && !arePhotosOnFace && (
+        <Section title={t('card.photoTitle')}>
           <Text variant="caption" color="textMuted">
             {t('card.photoHint')}
           </Text>
+          {photos}
         </Section>
       )}
       {isEnlarged && <EnlargedBarcode card={card} onClose={() => setIsEnlarged(false)} />}
@@ -55,14 +70,9 @@ export function CardDetails({ card }: { card: WalletCard }) {
   );
 }
 
-function PhotoSection({ label, photoId }: { label: string; photoId?: string }) {
+function StoredPhoto({ label, photoId }: { label: string; photoId?: string }) {
   const photoBase64 = useCardPhoto(photoId);
-  if (photoBase64 === null) return null;
-  return (
-    <Section title={label}>
-      <CardPhoto label={label} photoBase64={photoBase64} />
-    </Section>
-  );
+  return photoBase64 !== null && <CardPhoto label={label} photoBase64={photoBase64} isFullWidth />;
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,16 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Banner, BottomSheet, ChipGroup, ListRow, Section, TextField } from '../../../ui';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  ChipGroup,
+  ListRow,
+  Section,
+  Text,
+  TextField,
+} from '../../../ui';
 import { getFormatName } from '../barcode/format-names';
 
 /** Digits typed or pasted in the groups in which a card prints them. */
@@ -39,6 +48,14 @@ export function BarcodeFields({
   const issue = findBarcodeIssue(barcode);
   // These issues are expected while the input is incomplete.
   const isIncomplete = issue === 'empty' || issue === 'digitCount' || issue === 'oddDigitCount';
+  const isTyped = typedText.trim() === barcode.barcodeValue;
+  const hasSymbol = barcode.barcodeFormat !== 'other';
+  // A scanned value can differ from the printed number, and must not be corrected to match it.
+  const hintKey = isTyped || !hasSymbol ? 'form.numberHint' : 'form.encodedHint';
+  const removeSpacesAction = {
+    label: t('form.removeSpaces'),
+    onPress: () => onValueChange(barcode.barcodeValue.replace(/\s/g, '')),
+  };
 
   return (
     <>
@@ -46,12 +63,12 @@ export function BarcodeFields({
         <TextField
           ref={inputRef}
           label={t('form.number')}
-          value={typedText.trim() === barcode.barcodeValue ? typedText : barcode.barcodeValue}
+          value={isTyped ? typedText : barcode.barcodeValue}
           onChangeText={(text) => {
             setTypedText(text);
             onValueChange(text.trim());
           }}
-          hint={t(getGs1Data(barcode) ? 'form.gs1Hint' : 'form.numberHint')}
+          hint={t(getGs1Data(barcode) ? 'form.gs1Hint' : hintKey)}
           error={
             issue && (isSubmitted || !isIncomplete)
               ? t(`barcodeIssues.${issue}`, { digitCount })
@@ -62,16 +79,13 @@ export function BarcodeFields({
           autoComplete="off"
           autoCorrect={false}
         />
-        {barcode.barcodeFormat !== 'other' && SPACED_DIGITS_PATTERN.test(barcode.barcodeValue) && (
-          <Banner
-            tone="warning"
-            message={t('form.hasSpaces')}
-            action={{
-              label: t('form.removeSpaces'),
-              onPress: () => onValueChange(barcode.barcodeValue.replace(/\s/g, '')),
-            }}
-          />
-        )}
+        {hasSymbol &&
+          SPACED_DIGITS_PATTERN.test(barcode.barcodeValue) &&
+          (issue ? (
+            <Button variant="secondary" {...removeSpacesAction} />
+          ) : (
+            <Banner tone="warning" message={t('form.hasSpaces')} action={removeSpacesAction} />
+          ))}
       </Section>
       <ListRow
         icon={ScanBarcode}
@@ -85,6 +99,7 @@ export function BarcodeFields({
         onClose={() => setIsSheetOpen(false)}
       >
         <Section>
+          <Text color="textMuted">{t('form.formatHint')}</Text>
           <ChipGroup
             label={t('form.format')}
             options={barcodeFormatSchema.options.map((value) => ({

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
-import { BottomSheet, Button, ErrorText, ListRow, SPACING, useAsyncAction } from '../../../ui';
+import { Banner, BottomSheet, Button, ListRow, SPACING, useAsyncAction } from '../../../ui';
 import { getFormatName } from '../barcode/format-names';
 import { useWalletService } from '../context';
 import { getWalletErrorMessage } from '../error-message';
@@ -43,7 +43,10 @@ export function FileSourceButtons({ onScan }: { onScan: (card: ScannedCard) => v
   return (
     <>
       {barcodes?.length === 0 && (
-        <ErrorText message={t(imageScanner.isQrOnly ? 'scan.noQrCode' : 'scan.noBarcode')} />
+        <Banner
+          tone="danger"
+          message={t(imageScanner.isQrOnly ? 'scan.noQrCode' : 'scan.noBarcode')}
+        />
       )}
       <View style={styles.buttons}>
         <Button

@@ -46,7 +46,7 @@ export function ProgramPicker({ onSelect }: { onSelect: (program: LoyaltyProgram
             >
               <Text
                 weight="bold"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.2}
                 style={{ color: selectTextColor(program.color) }}
               >
                 {program.name}

@@ -10,7 +10,11 @@ import { useWalletService } from '../context';
 export function WalletNotices() {
   const { t } = useTranslation(['wallet', 'common']);
   const wallet = useWalletService();
-  const hasConflicts = useStore(wallet.store, ({ conflicts }) => conflicts.length > 0);
+  const conflictingCardCount = useStore(
+    wallet.store,
+    ({ conflicts }) => new Set(conflicts.map(({ cardId }) => cardId)).size,
+  );
+  const hasConflicts = conflictingCardCount > 0;
   const rejectionCode = useStore(
     wallet.uploads,
     ({ entries }) => entries.find((entry) => entry.rejectionCode)?.rejectionCode,
@@ -26,7 +30,7 @@ export function WalletNotices() {
       {hasConflicts && (
         <Banner
           tone="warning"
-          message={t('conflicts.notice')}
+          message={t('conflicts.notice', { count: conflictingCardCount })}
           action={{ label: t('conflicts.review'), onPress: () => router.push('/wallet/conflicts') }}
         />
       )}

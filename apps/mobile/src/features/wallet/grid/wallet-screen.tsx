@@ -30,6 +30,7 @@ export function WalletScreen() {
   const wallet = useWalletService();
   const { cards, nearbyCards } = useOrderedCards();
   const [searchText, setSearchText] = useState('');
+  const isSearching = searchText !== '';
   const matchingCards = useMemo(() => searchCards(cards, searchText), [cards, searchText]);
   const { rowHeight, maxCardCount, handleScroll } = useGridPaging();
   const refreshAction = useAsyncAction(wallet.synchronizeData);
@@ -60,7 +61,7 @@ export function WalletScreen() {
         />
       }
     >
-      {(cards.length > 0 || searchText !== '') && (
+      {(cards.length > 0 || isSearching) && (
         <Section>
           <SearchField label={t('grid.search')} value={searchText} onChangeText={setSearchText} />
         </Section>
@@ -80,10 +81,10 @@ export function WalletScreen() {
         refreshing={refreshAction.isRunning}
         onRefresh={refreshAction.run}
         contentContainerStyle={styles.grid}
-        ListHeaderComponent={WalletNotices}
+        ListHeaderComponent={isSearching ? null : WalletNotices}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
-          searchText !== '' || matchingCards.length > maxCardCount ? null : (
+          isSearching || matchingCards.length > maxCardCount ? null : (
             <WalletLinks hasCards={cards.length > 0} />
           )
         }
