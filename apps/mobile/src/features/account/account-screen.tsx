@@ -70,6 +70,10 @@ export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRo
       />
       {mapRow}
 
+      <Section title={t('language.title')}>
+        <LanguageControl />
+      </Section>
+
       <SectionHeading title={t('sections.community')} />
       <ListRow
         icon={BadgePercent}
@@ -82,10 +86,6 @@ export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRo
         onPress={() => router.push('/submissions')}
       />
       <ListRow icon={Store} title={t('business:title')} onPress={() => router.push('/business')} />
-
-      <Section title={t('language.title')}>
-        <LanguageControl />
-      </Section>
 
       <SectionHeading title={t('sections.data')} />
       <LegalLinks />

@@ -17,7 +17,7 @@ export function ProfileSection({ user }: { user: User }) {
   return (
     <>
       <ListRow
-        leading={<Icon icon={CircleUserRound} color="primary" size={40} />}
+        leading={<Icon icon={CircleUserRound} color="primary" size={36} />}
         title={displayName || t('addDisplayName')}
         subtitle={user.email}
         trailing={<Icon icon={Pencil} color="primary" size={18} />}

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useCardPrograms } from '../../hooks/use-card-programs';
 import { usePolledQuery } from '../../hooks/use-polled-query';
 import { useRuntime } from '../../hooks/use-runtime';
-import { Button, ChipGroup, EmptyState, QueryStatus, Screen, Section } from '../../ui';
+import { Button, ChipGroup, EmptyState, QueryStatus, Screen, Section, Text } from '../../ui';
 import { isOpenRequest, type OwnCardRequest } from './card-request-service';
 import { useCardRequestService } from './context';
 import { PartnerList } from './partner-list';
@@ -33,6 +33,8 @@ export function ClubScreen() {
   const programs = useCardPrograms().filter(({ isExternal }) => !isExternal);
   const [selectedId = latestRequest?.cardProgramId, setSelectedId] = useState<string>();
   const program = programs.find(({ id }) => id === selectedId) ?? programs[0];
+  // These statuses already say that the connection is missing.
+  const isWaiting = latestRequest?.status === 'queued' || latestRequest?.status === 'cancelling';
 
   return (
     <Screen
@@ -46,7 +48,7 @@ export function ClubScreen() {
       }
     >
       <QueryStatus
-        queries={[query]}
+        queries={isWaiting ? [] : [query]}
         hasContent={Boolean(latestRequest ?? program)}
         emptyState={
           <EmptyState icon={BadgePercent} title={t('empty.title')} message={t('empty.message')} />
@@ -66,6 +68,7 @@ export function ClubScreen() {
               />
             )}
             <ProgramCard program={program} />
+            {!latestRequest && <Text color="textMuted">{t('introduction')}</Text>}
           </Section>
           <PartnerList key={program.id} programId={program.id} />
         </>

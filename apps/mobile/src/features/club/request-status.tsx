@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -42,7 +43,7 @@ export function LatestRequest({ request }: { request: OwnCardRequest }) {
           action={status === 'sent' ? walletAction : undefined}
         />
       </Section>
-      <ListRow title={name} subtitle={postalAddress} />
+      <ListRow icon={Mail} title={name} subtitle={postalAddress} />
     </>
   );
 }

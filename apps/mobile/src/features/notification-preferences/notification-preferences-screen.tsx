@@ -35,7 +35,7 @@ export function NotificationPreferencesScreen() {
   return (
     <Screen
       title={t('title')}
-      footer={isUploadDelayed && <Banner tone="warning" icon={CloudOff} message={t('unsent')} />}
+      footer={isUploadDelayed && <Banner icon={CloudOff} message={t('unsent')} />}
     >
       {permission === 'denied' && (
         <Section>

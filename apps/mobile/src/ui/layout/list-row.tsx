@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Icon } from '../icon';
-import { MAX_FONT_SCALES, Text } from '../text';
+import { FIXED_TEXT_MAX_FONT_SCALE, MAX_FONT_SCALES, Text } from '../text';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../theme';
 
 export interface ListRowProps {
@@ -70,11 +70,21 @@ export function ListRow({
         </View>
         {value ? (
           <View style={styles.values}>
-            <Text isTabular align="right" weight={secondaryValue ? 'bold' : 'regular'}>
+            <Text
+              isTabular
+              align="right"
+              maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
+              weight={secondaryValue ? 'bold' : 'regular'}
+            >
               {value}
             </Text>
             {secondaryValue ? (
-              <Text isTabular align="right" color="textMuted">
+              <Text
+                isTabular
+                align="right"
+                maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
+                color="textMuted"
+              >
                 {secondaryValue}
               </Text>
             ) : null}

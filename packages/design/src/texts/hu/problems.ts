@@ -1,7 +1,7 @@
 import type * as en from '../en/problems';
 
 export const errors: typeof en.errors = {
-  network: 'Nem sikerült kapcsolódni. Nézd meg, van-e internet, és próbáld újra.',
+  network: 'Nem sikerült kapcsolódni. Ellenőrizd az internetet, és próbáld újra.',
   unknown: 'Ez nem sikerült. Próbáld újra.',
 };
 

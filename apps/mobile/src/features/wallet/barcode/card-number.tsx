@@ -7,10 +7,10 @@ const CAPITAL_WIDTH_EM = 0.66;
 const GROUP_GAP_EM = 0.35;
 const MIN_FONT_SIZE = 16;
 
-/** EAN-13 is grouped as it is printed on a card. */
+/** EAN-13 is grouped as it is printed on a card. No other number ends in a group of one. */
 function splitDigitGroups(digits: string): string[] {
   if (digits.length === 13) return [digits.slice(0, 1), digits.slice(1, 7), digits.slice(7)];
-  return digits.length <= 6 ? [digits] : (digits.match(/.{1,4}/g) ?? []);
+  return digits.length <= 6 ? [digits] : (digits.match(/.{4}(?=..)|.+/g) ?? []);
 }
 
 interface CardNumberProps {

@@ -2,8 +2,7 @@ export const notifications = {
   title: 'Notification preferences',
   denied: {
     title: 'Notifications are turned off',
-    message:
-      'Your choices are kept, but this phone shows no notifications until you allow them in its settings.',
+    message: 'Without them we cannot tell you when parking ends, or about promotions.',
   },
   undetermined: {
     message: 'This phone needs your permission to show notifications.',

@@ -44,9 +44,9 @@ export const account: typeof en = {
     question: 'Kilépsz a fiókodból?',
     consequence: 'A kártyáid a következő belépésig nem látszanak. A futó parkolás folytatódik.',
     unsent_one:
-      '{{count}} módosítást még nem küldtünk el (például kártyát, jelzést vagy értesítési beállítást). Ha most kilépsz, csak akkor küldjük el, amikor újra belépsz ezen a telefonon.',
+      '{{count}} módosítást (például kártyát vagy jelzést) még nem küldtünk el. Csak akkor megy el, ha újra belépsz ezen a telefonon.',
     unsent_other:
-      '{{count}} módosítást még nem küldtünk el (például kártyát, jelzést vagy értesítési beállítást). Ha most kilépsz, csak akkor küldjük el, amikor újra belépsz ezen a telefonon.',
+      '{{count}} módosítást (például kártyát vagy jelzést) még nem küldtünk el. Csak akkor megy el, ha újra belépsz ezen a telefonon.',
   },
   deletion: {
     ...shared.deletion,

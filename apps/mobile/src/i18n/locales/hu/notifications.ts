@@ -4,8 +4,7 @@ export const notifications: typeof en = {
   title: 'Értesítési beállítások',
   denied: {
     title: 'Az értesítések ki vannak kapcsolva',
-    message:
-      'Amit itt beállítasz, megmarad, de értesítést csak akkor kapsz, ha a telefon beállításaiban engedélyezed.',
+    message: 'Így a parkolás végéről és az akciókról sem tudunk szólni.',
   },
   undetermined: {
     message: 'Értesítést csak akkor tudunk küldeni, ha engedélyezed.',
