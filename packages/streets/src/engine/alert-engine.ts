@@ -82,10 +82,8 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     }
   }
 
-  function isAlertable(event: RoadEvent, timeMs: number): boolean {
-    return (
-      settings.alertTypes.includes(event.type) && getRoadEventPhase(event, timeMs) === 'active'
-    );
+  function hasAlertType({ type }: RoadEvent): boolean {
+    return settings.alertTypes.includes(type);
   }
 
   function isAnnounced({ event }: Detection): boolean {
@@ -98,9 +96,7 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     const leadMeters = getNormalLeadMeters(vehicle);
     const rangeMeters =
       Math.max(leadMeters, passTracker.getMaxDistanceMeters()) + RANGE_MARGIN_METERS;
-    const events = eventIndex
-      .findEventsNear(position, rangeMeters)
-      .filter((event) => isAlertable(event, timeMs));
+    const events = eventIndex.findActiveEvents(position, rangeMeters, timeMs).filter(hasAlertType);
     const horizons =
       graph && match
         ? catchStreetFileError(() =>
@@ -125,7 +121,10 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     return habits.findNotice({
       vehicle,
       events: allEvents,
-      isPending: (event) => isAlertable(event, timestampMs) && !passTracker.isAnnounced(event),
+      isPending: (event) =>
+        hasAlertType(event) &&
+        getRoadEventPhase(event, timestampMs) === 'active' &&
+        !passTracker.isAnnounced(event),
       minDistanceMeters: getLeadMeters(vehicle, null, isBuiltUpMode) + RANGE_MARGIN_METERS,
     });
   }
@@ -146,14 +145,14 @@ export function createAlertEngine(options: AlertEngineOptions): AlertEngine {
     );
     const fixAgeMs = getAgeMs(vehicle.timestampMs);
     const alerts = canAlert
-      ? announceDueEvents(passTracker, vehicle, detections, { ...context, fixAgeMs })
+      ? announceDueEvents(passTracker, vehicle, detections, context, fixAgeMs)
       : [];
     const notice = canAlert && alerts.length === 0 ? findNotice(vehicle, context) : null;
 
     const [nextSite] = groupIntoSites(detections.filter(isAnnounced));
     const nextEvent = nextSite && {
-      ...describeSite(nextSite, context),
       alertDistanceMeters: passTracker.getAlertDistanceMeters(nextSite[0]),
+      ...describeSite(nextSite, context),
     };
     const isWatched = (detection: Detection) =>
       isAnnounced(detection) || detection.horizons[0] === likelyHorizon;

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@guide/core/time';
 import { getLeadMeters, KMH_PER_MPS } from './alert-rules';
 import { isAlertDue } from './alert-timing';
-import type { UpcomingEvent } from './drive-state';
+import type { SpeedLimit, UpcomingEvent } from './drive-state';
 import type { Detection } from './event-detector';
 import { describeSite, groupIntoSites } from './event-sites';
 import type { PassTracker } from './pass-tracker';
@@ -13,13 +13,13 @@ export function announceDueEvents(
   passTracker: PassTracker,
   vehicle: VehicleState,
   detections: Detection[],
-  context: LimitContext & { fixAgeMs: number },
+  context: LimitContext,
+  fixAgeMs: number,
 ): UpcomingEvent[] {
   // Just after the match is lost, the cone only keeps the announced events counting down.
   const isRoadUncertain = !vehicle.match && !vehicle.isOffRoad;
   if (isRoadUncertain || vehicle.isDirectionUncertain) return [];
-  const drivenSinceFixMeters =
-    (vehicle.leadSpeedKmh / KMH_PER_MPS) * (context.fixAgeMs / SECOND_MS);
+  const drivenSinceFixMeters = (vehicle.leadSpeedKmh / KMH_PER_MPS) * (fixAgeMs / SECOND_MS);
   const isAnnounced = ({ event }: Detection) => passTracker.isAnnounced(event);
 
   const alerts: UpcomingEvent[] = [];
@@ -28,11 +28,11 @@ export function announceDueEvents(
   );
   for (const site of groupIntoSites(unreached)) {
     if (site.every(isAnnounced)) continue;
-    const alert = describeSite(site, context);
-    if (!isCoveredByAnnouncement(alert, site.filter(isAnnounced), context)) {
-      const leadMeters = getLeadMeters(vehicle, alert.speedLimit, context.isBuiltUpMode);
+    const speedLimit = getSiteLimit(site, context);
+    if (!isCoveredByAnnouncement(speedLimit, site.filter(isAnnounced), context)) {
+      const leadMeters = getLeadMeters(vehicle, speedLimit, context.isBuiltUpMode);
       if (!site.some((detection) => isAlertDue(detection, vehicle, leadMeters))) continue;
-      alerts.push(alert);
+      alerts.push(describeSite(site, context));
     }
     for (const detection of site) {
       if (!isAnnounced(detection)) passTracker.startPass(detection, vehicle.position);
@@ -43,7 +43,7 @@ export function announceDueEvents(
 
 /** A camera that joins an announced site is announced again only if it lowers the limit. */
 function isCoveredByAnnouncement(
-  { speedLimit }: UpcomingEvent,
+  speedLimit: SpeedLimit | null,
   announcedDetections: Detection[],
   context: LimitContext,
 ): boolean {

@@ -40,11 +40,15 @@ export type AnchorFinder = (event: RoadEvent) => EdgePosition[] | null;
 
 export function createAnchorFinder(graph: RoadGraph | undefined): AnchorFinder {
   if (!graph) return () => null;
-  const cache = createBoundedCache<string, EdgePosition[] | null>(CACHED_EVENT_COUNT);
   // Keyed by geometry, so that an entry outlives a refresh of the list but not a moved pin.
+  const geometryCache = createBoundedCache<string, EdgePosition[] | null>(CACHED_EVENT_COUNT);
+  // Formatting that key costs more than the rest of an event's detection.
+  const objectCache = createBoundedCache<RoadEvent, EdgePosition[] | null>(CACHED_EVENT_COUNT);
   return (event) =>
-    cache.getOrCreate(`${event.lat},${event.lon},${event.heading}`, () =>
-      findEventAnchors(graph, event),
+    objectCache.getOrCreate(event, () =>
+      geometryCache.getOrCreate(`${event.lat},${event.lon},${event.heading}`, () =>
+        findEventAnchors(graph, event),
+      ),
     );
 }
 

@@ -43,13 +43,15 @@ export function buildLikelyHorizons(
     weight: weight * (predictor?.getEdgeOdds(edge) ?? 1),
   }));
   const scale = sumWeights(hypotheses) / sumWeights(habitWeights);
-  return hypotheses
-    .flatMap(({ edge, estimate: { offsetMeters }, weight: continuationProbability }, index) => {
+  const horizons: Horizon[] = [];
+  hypotheses.forEach(
+    ({ edge, estimate: { offsetMeters }, weight: continuationProbability }, index) => {
       const probability = scale * habitWeights[index]!.weight;
       const origin = { edge, offsetMeters, speedMps, probability, continuationProbability };
-      return buildHorizons(graph, predictor, origin, lengthMeters);
-    })
-    .sort((first, second) => second.probability - first.probability);
+      horizons.push(...buildHorizons(graph, predictor, origin, lengthMeters));
+    },
+  );
+  return horizons.sort((first, second) => second.probability - first.probability);
 }
 
 /** Finds which of `events` lie ahead. Without `horizons`, it uses the forward cone. */
@@ -62,15 +64,14 @@ export function detectEvents(
   const detections =
     horizons &&
     catchStreetFileError(() =>
-      events.flatMap((event) => {
+      events.map((event) => {
         const anchors = findAnchors(event);
-        return (
-          (anchors ? detectOnHorizons(horizons, event, anchors) : detectInCone(vehicle, event)) ??
-          []
-        );
+        return anchors ? detectOnHorizons(horizons, event, anchors) : detectInCone(vehicle, event);
       }),
     );
-  return detections ?? events.flatMap((event) => detectInCone(vehicle, event) ?? []);
+  return (detections ?? events.map((event) => detectInCone(vehicle, event))).filter(
+    (detection) => detection !== undefined,
+  );
 }
 
 /** The distance is that on the most likely horizon that holds the event. */
@@ -83,7 +84,15 @@ function detectOnHorizons(
   for (const horizon of horizons) {
     const anchor = findAnchorAhead(horizon, anchors);
     if (!anchor) continue;
-    detection ??= { event, ...anchor, probability: 0, continuationProbability: 0, horizons: [] };
+    const { edge, distanceMeters } = anchor;
+    detection ??= {
+      event,
+      distanceMeters,
+      probability: 0,
+      continuationProbability: 0,
+      edge,
+      horizons: [],
+    };
     detection.probability += horizon.probability;
     detection.continuationProbability += horizon.continuationProbability;
     detection.horizons.push(horizon);

@@ -4,14 +4,26 @@ import {
   type BoundingBox,
   type Coordinates,
 } from '@guide/core/geo';
-import { splitEvent, type RoadEvent } from '@guide/core/road-events';
+import {
+  isInActivePeriod,
+  listActivePeriods,
+  splitEvent,
+  type ActivePeriod,
+  type RoadEvent,
+} from '@guide/core/road-events';
 
 /** The car drives about this far between two scans of all events. */
 const SCAN_MARGIN_METERS = 1000;
 
 interface EventIndex {
-  /** Returns the events in the bounding box of the circle. The parts of one are listed with its id. */
-  findEventsNear(position: Coordinates, radiusMeters: number): RoadEvent[];
+  /** Searches the bounding box of the circle. The parts of an event are listed with its id. */
+  findActiveEvents(position: Coordinates, radiusMeters: number, timeMs: number): RoadEvent[];
+}
+
+interface ScannedEvent {
+  event: RoadEvent;
+  /** Parsed when the event first comes within range. */
+  periods: ActivePeriod[] | undefined;
 }
 
 /**
@@ -20,18 +32,26 @@ interface EventIndex {
  */
 export function createEventIndex(events: readonly RoadEvent[]): EventIndex {
   let scannedBox: BoundingBox | undefined;
-  let scannedEvents: RoadEvent[] = [];
+  let scannedEvents: ScannedEvent[] = [];
 
   return {
-    findEventsNear(position, radiusMeters) {
+    findActiveEvents(position, radiusMeters, timeMs) {
       const box = getBoundingBox(position, radiusMeters);
       if (!scannedBox || !containsBox(scannedBox, box)) {
         const wideBox = getBoundingBox(position, radiusMeters + SCAN_MARGIN_METERS);
         // A national feed has thousands of parts, so only the events that have one nearby are split.
-        scannedEvents = filterEventsInBox(events, wideBox).flatMap(splitEvent);
+        scannedEvents = filterEventsInBox(events, wideBox)
+          .flatMap(splitEvent)
+          .map((event) => ({ event, periods: undefined }));
         scannedBox = wideBox;
       }
-      return filterEventsInBox(scannedEvents, box);
+      const activeEvents: RoadEvent[] = [];
+      for (const scanned of scannedEvents) {
+        if (!containsCoordinates(box, scanned.event)) continue;
+        scanned.periods ??= listActivePeriods(scanned.event);
+        if (isInActivePeriod(scanned.periods, timeMs)) activeEvents.push(scanned.event);
+      }
+      return activeEvents;
     },
   };
 }

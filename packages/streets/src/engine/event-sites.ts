@@ -58,12 +58,15 @@ export function describeSite(site: Site, context: LimitContext): UpcomingEvent {
     getPriority(next.event) > getPriority(best.event) ? next : best,
   );
   const events = site.map((detection) => detection.event);
+  const mergedEventIds: string[] = [];
+  for (const { id } of events)
+    if (id !== event.id && !mergedEventIds.includes(id)) mergedEventIds.push(id);
   return {
     event:
       site.length === 1 || !isCameraType(event.type)
         ? event
         : { ...event, subtype: combineCameraSubtypes(events.map(({ subtype }) => subtype)) },
-    mergedEventIds: [...new Set(events.map(({ id }) => id))].filter((id) => id !== event.id),
+    mergedEventIds,
     distanceMeters: site[0].distanceMeters,
     streetName: event.street || (edge ? describeStreet(edge).name : ''),
     speedLimit: getSiteLimit(site, context),

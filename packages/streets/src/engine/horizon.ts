@@ -16,9 +16,11 @@ const COMFORTABLE_DECELERATION_MPS2 = 1.5;
 
 /** One path that the car may take. */
 export interface Horizon {
-  /** By edge key, the distance from the car to the start of each edge. Negative for its own. */
-  startMetersByEdgeKey: Map<number, number>;
   edges: Edge[];
+  /** The key of each edge. A path has so few that searching them is faster than building a map. */
+  edgeKeys: number[];
+  /** The distance from the car to the start of each edge. Negative for its own. */
+  edgeStartsMeters: number[];
   /** The probability that the car is at the path's origin and takes it. */
   probability: number;
   /** The same for a driver without habits: 0 unless the path is the road's continuation. */
@@ -46,12 +48,13 @@ export function buildHorizons(
 
   function extendHorizon(horizon: Horizon, firstEdge: Edge | undefined, startMeters: number): void {
     horizons.push(horizon);
-    const { startMetersByEdgeKey, edges } = horizon;
+    const { edges, edgeKeys, edgeStartsMeters } = horizon;
     let edge = firstEdge;
     let distanceMeters = startMeters;
-    while (edge && !startMetersByEdgeKey.has(edge.key)) {
-      startMetersByEdgeKey.set(edge.key, distanceMeters);
+    while (edge && !edgeKeys.includes(edge.key)) {
       edges.push(edge);
+      edgeKeys.push(edge.key);
+      edgeStartsMeters.push(distanceMeters);
       distanceMeters += edge.lengthMeters;
       if (distanceMeters > lengthMeters) break;
       const entryProbability = horizon.probability;
@@ -60,9 +63,15 @@ export function buildHorizons(
         const probability = entryProbability * branch.probability;
         if (probability < MIN_BRANCH_PROBABILITY) continue;
         horizon.probability -= probability;
-        const prefix = { startMetersByEdgeKey: new Map(startMetersByEdgeKey), edges: [...edges] };
         extendHorizon(
-          { ...prefix, probability, continuationProbability: 0, turnMeters: distanceMeters },
+          {
+            edges: [...edges],
+            edgeKeys: [...edgeKeys],
+            edgeStartsMeters: [...edgeStartsMeters],
+            probability,
+            continuationProbability: 0,
+            turnMeters: distanceMeters,
+          },
           branch.edge,
           distanceMeters,
         );
@@ -74,8 +83,9 @@ export function buildHorizons(
   const { edge, offsetMeters, probability, continuationProbability } = origin;
   extendHorizon(
     {
-      startMetersByEdgeKey: new Map(),
       edges: [],
+      edgeKeys: [],
+      edgeStartsMeters: [],
       probability,
       continuationProbability,
       turnMeters: 0,
@@ -110,12 +120,13 @@ function weighBranchesBySpeed(
 
 /** Returns the line of `horizon` from the car, for at most `lengthMeters`. */
 export function traceHorizon(
-  { edges, startMetersByEdgeKey }: Horizon,
+  { edges, edgeStartsMeters }: Horizon,
   lengthMeters: number,
 ): Coordinates[] {
   const points: Coordinates[] = [];
-  for (const edge of edges) {
-    const startMeters = startMetersByEdgeKey.get(edge.key)!;
+  for (let index = 0; index < edges.length; index++) {
+    const edge = edges[index]!;
+    const startMeters = edgeStartsMeters[index]!;
     if (points.length === 0) points.push(getCoordinatesAt(edge, -startMeters));
     for (const segment of edge.segments) {
       const endMeters = startMeters + segment.offsetMeters + segment.lengthMeters;
@@ -153,16 +164,17 @@ export function measureTunnelAhead(
 
 /** Returns where `horizon` next passes an event. `anchors` lists those nearest to the event first. */
 export function findAnchorAhead(horizon: Horizon, anchors: EdgePosition[]) {
-  const passes: { edge: Edge; distanceMeters: number }[] = [];
+  const passesMeters: number[] = [];
+  let next: { edge: Edge; distanceMeters: number } | undefined;
   for (const { edge, offsetMeters } of anchors) {
-    const edgeStartMeters = horizon.startMetersByEdgeKey.get(edge.key);
-    if (edgeStartMeters === undefined) continue;
-    const distanceMeters = edgeStartMeters + offsetMeters;
-    if (passes.every((pass) => Math.abs(pass.distanceMeters - distanceMeters) > SAME_PASS_METERS)) {
-      passes.push({ edge, distanceMeters });
-    }
+    const edgeIndex = horizon.edgeKeys.indexOf(edge.key);
+    if (edgeIndex < 0) continue;
+    const distanceMeters = horizon.edgeStartsMeters[edgeIndex]! + offsetMeters;
+    if (passesMeters.some((meters) => Math.abs(meters - distanceMeters) <= SAME_PASS_METERS))
+      continue;
+    passesMeters.push(distanceMeters);
+    if (distanceMeters > 0 && (!next || distanceMeters < next.distanceMeters))
+      next = { edge, distanceMeters };
   }
-  return passes
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .find(({ distanceMeters }) => distanceMeters > 0);
+  return next;
 }

@@ -78,10 +78,10 @@ export function createPassTracker(): PassTracker {
     },
 
     getMaxDistanceMeters() {
-      return Math.max(
-        0,
-        ...Array.from(passByEventId.values(), (pass) => pass.detection.distanceMeters),
-      );
+      let maxMeters = 0;
+      for (const { detection } of passByEventId.values())
+        maxMeters = Math.max(maxMeters, detection.distanceMeters);
+      return maxMeters;
     },
   };
 }

@@ -19,12 +19,11 @@ export interface LimitContext {
 
 /** Of two equal limits, the one that is not assumed wins. */
 function findLowestLimit(limits: (SpeedLimit | null)[]): SpeedLimit | null {
-  const [lowest = null] = limits
-    .filter((limit) => limit !== null)
-    .sort(
-      (first, second) =>
-        first.speedKmh - second.speedKmh || Number(first.isAssumed) - Number(second.isAssumed),
-    );
+  let lowest: SpeedLimit | null = null;
+  for (const limit of limits) {
+    if (!limit || (lowest && limit.speedKmh > lowest.speedKmh)) continue;
+    if (!lowest || limit.speedKmh < lowest.speedKmh || lowest.isAssumed) lowest = limit;
+  }
   return lowest;
 }
 

@@ -7,6 +7,7 @@ const SPEED = 1;
 const EAST_BIAS = 2;
 const NORTH_BIAS = 3;
 const DIMENSION = 4;
+const ZERO_COVARIANCE = Array.from({ length: DIMENSION * DIMENSION }, () => 0);
 
 /** Beyond this many standard deviations, a bound has no measurable effect. */
 const NEGLIGIBLE_TAIL_SIGMAS = 4;
@@ -40,7 +41,7 @@ export class MotionEstimate {
     speedVariance: number;
     biasVariance: number;
   }): MotionEstimate {
-    const covariance = Array.from({ length: DIMENSION * DIMENSION }, () => 0);
+    const covariance = ZERO_COVARIANCE.slice();
     covariance[OFFSET * DIMENSION + OFFSET] = prior.offsetVariance;
     covariance[SPEED * DIMENSION + SPEED] = prior.speedVariance;
     const estimate = new MotionEstimate([prior.offsetMeters, prior.speedMps, 0, 0], covariance);
@@ -209,12 +210,19 @@ export class MotionEstimate {
     covarianceGain: number,
   ): void {
     const { mean, covariance } = this;
+    // The columns are unrolled, since an interpreter spends more on the inner loop than on its body.
+    const offset = crossCovariances[OFFSET]!;
+    const speed = crossCovariances[SPEED]!;
+    const eastBias = crossCovariances[EAST_BIAS]!;
+    const northBias = crossCovariances[NORTH_BIAS]!;
     for (let row = 0; row < DIMENSION; row++) {
       mean[row]! += meanGain * crossCovariances[row]!;
       const rowGain = covarianceGain * crossCovariances[row]!;
-      for (let column = 0; column < DIMENSION; column++) {
-        covariance[row * DIMENSION + column]! -= rowGain * crossCovariances[column]!;
-      }
+      const rowStart = row * DIMENSION;
+      covariance[rowStart + OFFSET]! -= rowGain * offset;
+      covariance[rowStart + SPEED]! -= rowGain * speed;
+      covariance[rowStart + EAST_BIAS]! -= rowGain * eastBias;
+      covariance[rowStart + NORTH_BIAS]! -= rowGain * northBias;
     }
   }
 }

@@ -31,18 +31,42 @@ export function isRoadEventActive(
   );
 }
 
+type ValidityFields = Pick<RoadEvent, 'status' | 'createdAt' | 'validFrom' | 'validTo' | 'parts'>;
+
+/** Includes `startMs`, and excludes `endMs`. */
+export interface ActivePeriod {
+  startMs: number;
+  endMs: number;
+}
+
 /**
- * Classifies an event by a client's clock. A clock that is behind the event's creation is slow, and
- * must not classify an active report as planned.
+ * Returns when `event` is active by a client's clock. A clock that is behind the event's creation is
+ * slow, so every time up to the creation counts as past.
  */
+export function listActivePeriods(event: ValidityFields): ActivePeriod[] {
+  if (event.status !== 'active') return [];
+  const createdAtMs = Date.parse(event.createdAt);
+  const parseBound = (timestamp: string) => {
+    const timeMs = Date.parse(timestamp);
+    return timeMs <= createdAtMs ? -Infinity : timeMs;
+  };
+  return (event.parts ?? [event]).map(({ validFrom, validTo }) => ({
+    startMs: parseBound(validFrom),
+    endMs: validTo === undefined ? Infinity : parseBound(validTo),
+  }));
+}
+
+export function isInActivePeriod(periods: readonly ActivePeriod[], timeMs: number): boolean {
+  return periods.some(({ startMs, endMs }) => startMs <= timeMs && timeMs < endMs);
+}
+
 export function getRoadEventPhase(
-  event: Pick<RoadEvent, 'status' | 'createdAt' | 'validFrom' | 'validTo' | 'parts'>,
+  event: ValidityFields,
   clientTimeMs: number,
 ): 'planned' | 'active' | 'ended' {
-  const timeMs = Math.max(clientTimeMs, Date.parse(event.createdAt));
-  if (isRoadEventActive(event, timeMs)) return 'active';
-  const startsLater = (event.parts ?? [event]).some((part) => timeMs < Date.parse(part.validFrom));
-  return event.status === 'active' && startsLater ? 'planned' : 'ended';
+  const periods = listActivePeriods(event);
+  if (isInActivePeriod(periods, clientTimeMs)) return 'active';
+  return periods.some(({ startMs }) => clientTimeMs < startMs) ? 'planned' : 'ended';
 }
 
 /**
