@@ -41,6 +41,11 @@ export async function writeOfflineData(runtime: AppRuntime, roadEventId: string)
   await account.setLanguage('hu');
   await account.setDisplayName('Minta Ödön');
   await drive.settings.updateState({ nightMode: 'on' });
+  // The fixtures omit the secure store with the trips' key, so only the row's shape matters.
+  await runtime.userDatabase.runStatement(
+    'INSERT INTO trips (id, owner_id, ciphertext) VALUES (?, ?, ?)',
+    [randomUUID(), runtime.session.requireUserId(), btoa('trip')],
+  );
   await parking.preferences.updateState({ carrier: '30' });
   await runtime.settings.updateState({ navigatorId: 'waze' });
   await runtime.trip.settings.updateState({ isArrivalOfferEnabled: false });
