@@ -6,13 +6,12 @@ import {
   type Locality,
 } from '@guide/streets/addresses';
 import type { SourceSettlement } from '../dataset-files';
+import { DESTINATION_AREA_TAGS, getDestinationName, getMentionedStreet } from './address-tags';
 import { getCenter } from './geometry';
 import { createLocalityCollector, DISTRICT_AREA_TAGS } from './locality-collector';
-import type { OsmFeature, OsmGeometry, OsmTags } from './osm-feature';
+import type { OsmFeature, OsmGeometry, OsmTags, Position } from './osm-feature';
+import { addShortNames } from './short-names';
 
-/** The ways whose name can be an address, whether or not the public may drive on them. */
-const ADDRESS_HIGHWAY_PATTERN =
-  /^(trunk|primary|secondary|tertiary|unclassified|road|residential|living_street|service|pedestrian|track|footway|steps)$/;
 const HOUSE_NUMBER_PATTERN = /^(\d{1,5})(\D.{0,9})?$/;
 const POSTCODE_PATTERN = /^[1-9]\d{3}$/;
 /** Below this share of both a postcode's and a locality's addresses, their pairing is a tagging error. */
@@ -21,9 +20,13 @@ const MIN_POSTCODE_SHARE = 0.1;
 const DISTRICT_MARGIN_METERS = 20;
 const MARGIN_HEADINGS_DEGREES = [0, 90, 180, 270];
 
-export const ADDRESS_AREA_TAGS = ['addr:housenumber', 'highway=pedestrian', ...DISTRICT_AREA_TAGS];
+export const ADDRESS_AREA_TAGS = [
+  'addr:housenumber',
+  ...DESTINATION_AREA_TAGS,
+  ...DISTRICT_AREA_TAGS,
+];
 
-/** A point in the middle of a way. */
+/** A point in the middle of a way or an area. An area's length is that of its outline. */
 interface WayPoint extends Coordinates {
   lengthMeters: number;
 }
@@ -31,6 +34,13 @@ interface WayPoint extends Coordinates {
 interface StreetParts {
   ways: WayPoint[];
   houses: (House & { postcode?: number })[];
+  /** The objects that only refer to the street. */
+  mentions: Coordinates[];
+}
+
+interface LocatedParts extends StreetParts {
+  name: string;
+  locality: Locality;
 }
 
 function getOrCreate<TKey, TValue>(map: Map<TKey, TValue>, key: TKey, createValue: () => TValue) {
@@ -39,18 +49,29 @@ function getOrCreate<TKey, TValue>(map: Map<TKey, TValue>, key: TKey, createValu
 }
 
 function createStreetParts(): StreetParts {
-  return { ways: [], houses: [] };
+  return { ways: [], houses: [], mentions: [] };
+}
+
+function measureLengthMeters(positions: readonly Position[]): number {
+  const points = positions.map(([lon, lat]) => ({ lat, lon }));
+  return points
+    .slice(1)
+    .reduce((sum, point, index) => sum + getDistanceMeters(points[index]!, point), 0);
 }
 
 function createWayPoint(geometry: OsmGeometry): WayPoint {
-  if (geometry.type !== 'LineString') return { ...getCenter(geometry), lengthMeters: 0 };
-  const points = geometry.coordinates.map(([lon, lat]) => ({ lat, lon }));
-  const start = points[(points.length - 1) >> 1]!;
-  const end = points[points.length >> 1]!;
-  const lengthMeters = points
-    .slice(1)
-    .reduce((sum, point, index) => sum + getDistanceMeters(points[index]!, point), 0);
-  return { lat: (start.lat + end.lat) / 2, lon: (start.lon + end.lon) / 2, lengthMeters };
+  if (geometry.type !== 'LineString') {
+    const outline = geometry.type === 'Point' ? [] : (geometry.coordinates[0]?.[0] ?? []);
+    return { ...getCenter(geometry), lengthMeters: measureLengthMeters(outline) };
+  }
+  const { coordinates } = geometry;
+  const [startLon, startLat] = coordinates[(coordinates.length - 1) >> 1]!;
+  const [endLon, endLat] = coordinates[coordinates.length >> 1]!;
+  return {
+    lat: (startLat + endLat) / 2,
+    lon: (startLon + endLon) / 2,
+    lengthMeters: measureLengthMeters(coordinates),
+  };
 }
 
 function extractHouses(tags: OsmTags, { lat, lon }: Coordinates): StreetParts['houses'] {
@@ -75,7 +96,18 @@ function findCentralPoint(points: readonly Coordinates[]): Coordinates {
   return { lat, lon };
 }
 
-function assignPostcodes(streets: readonly (StreetParts & { locality: Locality })[]): void {
+/** A stop named "Kossuth tér" adds no street to a settlement that has a Kossuth Lajos tér. */
+function omitRedundantMentions(streets: readonly LocatedParts[]): LocatedParts[] {
+  const isMapped = ({ ways, houses }: StreetParts) => ways.length + houses.length > 0;
+  function getKey({ name, locality }: LocatedParts): string {
+    const words = splitAddressWords(name.replace(/ u\.?$/, ' utca'));
+    return [(locality.parent ?? locality).name, words[0], words.at(-1)].join();
+  }
+  const mappedKeys = new Set(streets.filter(isMapped).map(getKey));
+  return streets.filter((street) => isMapped(street) || !mappedKeys.has(getKey(street)));
+}
+
+function assignPostcodes(streets: readonly LocatedParts[]): void {
   const countsByLocality = new Map<Locality, Map<number, number>>();
   const totals = new Map<Locality | number, number>();
   for (const { locality, houses } of streets) {
@@ -110,10 +142,11 @@ export function createAddressCollector() {
         .filter(([, { ways }]) => ways.length > 0)
         .map(([name, parts]) => [getKey(name), parts]),
     );
-    for (const [name, { ways, houses }] of namedParts) {
+    for (const [name, { ways, houses, mentions }] of namedParts) {
       const target = ways.length === 0 && partsByKey.get(getKey(name));
       if (!target) continue;
       target.houses = target.houses.concat(houses);
+      target.mentions = target.mentions.concat(mentions);
       partsByName.delete(name);
     }
   }
@@ -122,11 +155,13 @@ export function createAddressCollector() {
     addFeature(feature: OsmFeature): void {
       const { tags, geometry } = feature;
       localityCollector.addFeature(feature);
-      if (tags.name && ADDRESS_HIGHWAY_PATTERN.test(tags.highway ?? '')) {
-        getParts(tags.name).ways.push(createWayPoint(geometry));
-      }
+      const name = getDestinationName(tags);
+      if (name) getParts(name).ways.push(createWayPoint(geometry));
+      if (geometry.type === 'LineString') return;
+      const mentionedName = getMentionedStreet(tags);
+      if (mentionedName) getParts(mentionedName).mentions.push(getCenter(geometry));
       const streetName = tags['addr:street'] ?? tags['addr:place'];
-      if (streetName && tags['addr:housenumber'] && geometry.type !== 'LineString') {
+      if (streetName && tags['addr:housenumber']) {
         getParts(streetName).houses.push(...extractHouses(tags, getCenter(geometry)));
       }
     },
@@ -147,7 +182,7 @@ export function createAddressCollector() {
       }
 
       mergeSpellings();
-      const locatedParts = [...partsByName].flatMap(([name, { ways, houses }]) => {
+      const locatedParts = [...partsByName].flatMap(([name, { ways, houses, mentions }]) => {
         const partsByLocality = new Map<Locality, StreetParts>();
         const getLocalParts = (key: Locality) =>
           getOrCreate(partsByLocality, key, createStreetParts);
@@ -155,18 +190,24 @@ export function createAddressCollector() {
           for (const locality of listWayLocalities(way)) getLocalParts(locality).ways.push(way);
         }
         for (const house of houses) getLocalParts(findLocality(house)).houses.push(house);
+        for (const point of mentions) getLocalParts(findLocality(point)).mentions.push(point);
         return [...partsByLocality].map(([locality, parts]) => ({ name, locality, ...parts }));
       });
       assignPostcodes(locatedParts);
 
-      const streets = locatedParts.map(({ name, locality, ways, houses }) => ({
-        name,
-        locality,
-        ...findCentralPoint(ways.length > 0 ? ways : houses),
-        lengthMeters: Math.round(ways.reduce((sum, way) => sum + way.lengthMeters, 0)),
-        // The shops of a building repeat its number. Areas come last, so the building itself wins.
-        houses: [...new Map(houses.map((house) => [house.number + house.suffix, house])).values()],
-      }));
+      const streets = omitRedundantMentions(locatedParts).map(
+        ({ name, locality, ways, houses, mentions }) => ({
+          name,
+          locality,
+          ...findCentralPoint([ways, houses].find(({ length }) => length > 0) ?? mentions),
+          lengthMeters: Math.round(ways.reduce((sum, way) => sum + way.lengthMeters, 0)),
+          // The shops of a building repeat its number. Areas come last, so the building itself wins.
+          houses: [
+            ...new Map(houses.map((house) => [house.number + house.suffix, house])).values(),
+          ],
+        }),
+      );
+      addShortNames(localities, streets);
       return { localities, streets };
     },
   };

@@ -3,13 +3,18 @@ import { ROMAN_NUMERALS, splitAddressWords, type Locality } from '@guide/streets
 import type { SourceSettlement } from '../dataset-files';
 import { createAreaIndex } from './area-index';
 import { getCenter } from './geometry';
-import { parseCountTag, type OsmFeature } from './osm-feature';
+import { extractAliases, parseCountTag, type OsmFeature } from './osm-feature';
 
 const DISTRICT_ADMIN_LEVEL = '9';
 const SETTLEMENT_PLACES = ['city', 'town', 'village'];
 const QUARTER_PLACES = ['borough', 'suburb', 'quarter', 'neighbourhood', 'hamlet'];
 /** An extract that cuts a settlement has only its centre. Streets this close to it belong to it. */
 const UNBOUNDED_SETTLEMENT_RADIUS_METERS = 5000;
+/** Buda and Pest are no administrative units. Each is located at its central district. */
+const CITY_SIDE_BY_DISTRICT = new Map([
+  [1, 'Buda'],
+  [5, 'Pest'],
+]);
 
 export const DISTRICT_AREA_TAGS = [`admin_level=${DISTRICT_ADMIN_LEVEL}`];
 
@@ -29,14 +34,15 @@ export function createSettlementLocality({
   lat,
   lon,
   population,
-}: Omit<SourceSettlement, 'boundary'>): Locality {
-  return { name, lat, lon, population, kind: 'settlement', postcodes: [] };
+  aliases,
+}: Omit<SourceSettlement, 'boundary'> & Pick<Locality, 'aliases'>): Locality {
+  return { name, lat, lon, population, aliases, kind: 'settlement', postcodes: [] };
 }
 
 /** Collects the districts and quarters that an address can name besides its settlement. */
 export function createLocalityCollector() {
   const districtAreas: { name: string; boundary: MultiPolygon }[] = [];
-  const points: (Omit<SourceSettlement, 'boundary'> & { place: string })[] = [];
+  const points: (Omit<SourceSettlement, 'boundary'> & { place: string; aliases: string[] })[] = [];
 
   return {
     addFeature({ tags, geometry }: OsmFeature): void {
@@ -45,7 +51,13 @@ export function createLocalityCollector() {
       if (geometry.type === 'Point') {
         if (!SETTLEMENT_PLACES.includes(place) && !QUARTER_PLACES.includes(place)) return;
         const population = parseCountTag(tags.population) ?? 0;
-        points.push({ name, place, population, ...getCenter(geometry) });
+        points.push({
+          name,
+          place,
+          population,
+          aliases: extractAliases(tags),
+          ...getCenter(geometry),
+        });
       } else if (geometry.type === 'MultiPolygon' && tags.admin_level === DISTRICT_ADMIN_LEVEL) {
         if (parseDistrictNumber(name) > 0) districtAreas.push({ name, boundary: geometry });
       }
@@ -90,6 +102,16 @@ export function createLocalityCollector() {
       const findLocality = (position: Coordinates) =>
         districts[findDistrictIndex(position) ?? -1] ?? findSettlement(position);
 
+      for (const point of points) {
+        const settlement = findSettlement(point);
+        if (point.name === settlement.name) settlement.aliases = point.aliases;
+      }
+      const citySides = districts.flatMap((district) => {
+        const name = CITY_SIDE_BY_DISTRICT.get(parseDistrictNumber(district.name));
+        return name && district.parent?.name === 'Budapest'
+          ? { ...district, name, postcodes: [] }
+          : [];
+      });
       const quarters = points
         .filter((point) => point.name !== findSettlement(point).name)
         .map((point): Locality => ({
@@ -102,6 +124,7 @@ export function createLocalityCollector() {
         unboundedSettlements,
         unnamedSettlement,
         districts,
+        citySides,
         quarters,
       ];
       return { localities: localities.flat(), findLocality };

@@ -30,6 +30,12 @@ export function parseCountTag(value: string | undefined): number | undefined {
   return value !== undefined && /^\d{1,9}$/.test(value) ? Number(value) : undefined;
 }
 
+export function extractAliases(tags: OsmTags): string[] {
+  return ['alt_name', 'short_name', 'loc_name']
+    .flatMap((key) => tags[key]?.split(';') ?? [])
+    .map((alias) => alias.trim());
+}
+
 /** Returns the access value that applies to a car: the most specific key wins. */
 export function getCarAccess(tags: OsmTags): string {
   return tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access ?? 'yes';

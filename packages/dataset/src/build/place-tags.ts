@@ -2,7 +2,13 @@ import type { SourcePlace } from '@guide/core/dataset';
 import type { CarPark, PlaceCategory } from '@guide/core/places';
 import type { StreetLookup } from '@guide/streets';
 import { getCenter } from './geometry';
-import { getCarAccess, parseCountTag, type OsmFeature, type OsmTags } from './osm-feature';
+import {
+  extractAliases,
+  getCarAccess,
+  parseCountTag,
+  type OsmFeature,
+  type OsmTags,
+} from './osm-feature';
 import { extractSight } from './sight-tags';
 
 /** The first matching rule gives the category. A rule without `values` matches any value. */
@@ -142,7 +148,9 @@ export function extractPlaces({ id, tags, geometry }: OsmFeature): SourcePlace[]
     ...getCenter(geometry),
     address: formatAddress(tags),
     searchTerms: joinSearchTerms(
-      [tags['name:en'], tags.alt_name].filter((name) => name !== tags.name),
+      [tags['name:en'], tags.old_name, ...extractAliases(tags)].filter(
+        (name) => name !== tags.name,
+      ),
     ),
   };
   const places: SourcePlace[] = [];

@@ -1,14 +1,11 @@
 import type { PlaceCategory } from '@guide/core/places';
-import { listSpellingVariants } from '@guide/core/text';
+import { listLocativeStems, listSpellingVariants } from '@guide/core/text';
 import type { SqlExecutor } from '../sqlite/database';
 import { LAST_CHARACTER } from './find-place-keys';
 import { findKeywordCategories, findSimilarKeyword } from './search-words';
 
 /** A shorter word is one letter away from too many others. */
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,}$/;
-
-/** As in "Szegeden", "Győrben" and "Pécsett". */
-const LOCATIVE_SUFFIX_PATTERN = /(b[ae]n|[eo]n|[eo]tt)$/;
 
 /** A word this long is no name that merely resembles a keyword. */
 const MIN_CERTAIN_KEYWORD_LENGTH = 9;
@@ -43,10 +40,7 @@ export async function correctSpelling(
   );
   if (!unknown || otherUnknowns.length > 0) return null;
 
-  const variants = [
-    ...listSpellingVariants(unknown.value),
-    unknown.value.replace(LOCATIVE_SUFFIX_PATTERN, ''),
-  ];
+  const variants = [...listSpellingVariants(unknown.value), ...listLocativeStems(unknown.value)];
   const [mostFrequent] = await executor.selectRows<{ word: string }>(
     `SELECT word FROM ${entriesSql} WHERE word IN (SELECT value FROM json_each(?))
      GROUP BY word ORDER BY count(*) DESC LIMIT 1`,

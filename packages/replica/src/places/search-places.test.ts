@@ -19,6 +19,11 @@ const PLACES: Place[] = [
   createTestPlace('mall', 500, { category: 'shop', name: 'Siófok Pláza' }),
   createTestPlace('grocer', 600, { category: 'shop', name: 'Éjjel-nappali ABC' }),
   createTestPlace('pump', 700, { category: 'fuel', name: 'MOL', hours: '24/7' }),
+  createTestPlace('market', 650, {
+    category: 'shop',
+    name: 'Pinty Vásárcsarnok',
+    hours: '06:00-14:00',
+  }),
   createTestPlace('dock', 50, { category: 'cycling', name: 'MOL Bubi' }),
   createTestPlace('terminus', 800, {
     category: 'cycling',
@@ -74,6 +79,9 @@ it.each<[Partial<PlaceSearchQuery>, string]>([
   [{ searchText: 'parkoló Siófokon' }, 'lot corrected'],
   [{ searchText: 'siófoki parkoló' }, 'lot corrected'],
   [{ searchText: 'keleti pályaudvar' }, 'terminus corrected'],
+  [{ searchText: 'keleti a Siófoki úton' }, 'terminus'],
+  [{ searchText: 'OTP automata' }, 'cash'],
+  [{ searchText: 'pinty csarnok' }, 'market'],
   [{ searchText: '???' }, ''],
   [{ searchText: 'bneu', category: 'pharmacy' }, 'daytime corrected'],
   [{ searchText: 'patkia benu' }, 'daytime corrected'],

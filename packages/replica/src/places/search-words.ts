@@ -13,7 +13,12 @@ export const NONSTOP_WORD = 'nonstop';
 const NONSTOP_PATTERN =
   /\b(non[ -]stop|00? ?[-–] ?24|24\/7|24[ -]?(h|hours?|oras)|ejjel[ -]?nappali?)\b/g;
 const OPEN_NOW_PATTERN = /\b(open( now)?|(most )?nyitva( tarto| levo)?|nyitott|ugyeletes)\b/g;
-const NEARBY_PATTERN = /\b(near me|nearby|nearest|legkozelebbi|kozeli|(a )?kozel(em)?ben)\b/g;
+const NEARBY_PATTERN =
+  /\b(near me|nearby|nearest|legkozelebbi|kozeli|kozel(em|e)?ben|kornyeken|mellett)\b|(^| )az?(?= \S)/g;
+/** As in "Váci úti" and "Deák téren". */
+const INFLECTED_STREET_PATTERN = / (utca|ut|korut|ter)(i|[eo]?n|ban?|r[ae]|n[ae]l)\b/g;
+/** People call Széchenyi Gyógyfürdő "Széchenyi fürdő". */
+const COMPOUND_PATTERN = /(fürdő|múzeum|templom|színház|kastély|csarnok|állatkert)/g;
 
 /** Precedes a second index entry for each word of the name or brand. No typed word contains it. */
 export const NAME_WORD_MARKER = '#';
@@ -24,7 +29,7 @@ export const NAME_WORD_MARKER = '#';
  */
 const CATEGORY_KEYWORDS: Record<PlaceCategory, string> = {
   atm: 'atm atms bankautomatak penzautomatak keszpenz cash cashpoint machine',
-  tobacco: 'nemzeti dohanyboltok trafik tobacconist shop',
+  tobacco: 'nemzeti dohanyboltok trafik cigi cigaretta tobacconist shop',
   pharmacy: 'gyogyszertarak patikak pharmacy pharmacies chemist',
   police: 'rendorsegek rendorkapitanysag rendorors police station',
   shop: 'uzletek boltok shops stores',
@@ -56,7 +61,10 @@ export function getSearchWords(text: string): string[] {
 export function parseSearchText(text: string): { words: string[]; isOpenNow: boolean } {
   const key = createSearchKey(text)
     .replace(NONSTOP_PATTERN, NONSTOP_WORD)
-    .replace(NEARBY_PATTERN, '');
+    .replace(NEARBY_PATTERN, '')
+    .replace(INFLECTED_STREET_PATTERN, ' $1')
+    // As a keyword, it would also match by the prefix "autó".
+    .replace(/\bautomata\b/, 'atm');
   const subject = key.replace(OPEN_NOW_PATTERN, '');
   return { words: getSearchWords(subject), isOpenNow: subject !== key };
 }
@@ -70,7 +78,14 @@ function listWordForms(texts: (string | undefined)[]): string[] {
 /** Returns the words by which people know `place`. "occitane" finds "L'Occitane". */
 export function getNameWords({ name, brand, carPark }: Place): string[] {
   const nameParts = name.replace(APOSTROPHE_PATTERN, ' ');
-  return listWordForms([name, nameParts, brand, carPark?.isParkAndRide ? 'P+R' : '']);
+  const compoundHeads = name.match(COMPOUND_PATTERN) ?? [];
+  return listWordForms([
+    name,
+    nameParts,
+    ...compoundHeads,
+    brand,
+    carPark?.isParkAndRide ? 'P+R' : '',
+  ]);
 }
 
 export function getIndexWords(place: Place): string[] {

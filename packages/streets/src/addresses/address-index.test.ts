@@ -26,7 +26,7 @@ function createStreet(name: string, locality: Locality, ...houseNumbers: string[
   return { name, locality, lat, lon: lon + name.length / 1e4, lengthMeters: 500, houses };
 }
 
-const budapest = createLocality('Budapest', 47.5, 19.05, {});
+const budapest = createLocality('Budapest', 47.5, 19.05, { aliases: ['Pest'] });
 const district = { kind: 'district', parent: budapest } as const;
 const fifth = createLocality('V. kerület', 47.501, 19.05, { ...district, postcodes: [1052] });
 const fourth = createLocality('IV. kerület', 47.57, 19.09, { ...district, postcodes: [1042] });
@@ -49,6 +49,8 @@ const addressFile = encodeAddressFile(
     createStreet('Kassák Lajos utca', baja),
     createStreet('Kassák út', bajansenye),
     createStreet('Wesselényi utca', sixth),
+    createStreet('József Attila utca', fifth),
+    createStreet('József utca', fourth),
     createStreet('Thököly út', sixth),
     createStreet('Siófoki út', fifth),
     createStreet('Baja utca', fourth),
@@ -112,6 +114,14 @@ describe('searchAddresses', () => {
     ['veselényi utca', 'VI. Wesselényi utca'],
     ['tököli', 'VI. Thököly út'],
     ['baja kassak ut', 'Baja Kassák Lajos utca'],
+    ['József A. u.', 'V. József Attila utca'],
+    ['Siófokra', 'Siófok'],
+    ['Baján a Kossuth utcában', 'Baja Kossuth utca'],
+    ['siófoki Kossuth utca', 'Siófok Kossuth Lajos utca'],
+    ['Siófoki úton', 'V. Siófoki út'],
+    ['Siófok belváros', 'Siófok'],
+    ['Pest', 'Budapest'],
+    ['Pest Thököly út', 'VI. Thököly út'],
     ['Siófok Váci út', undefined],
     ['utca', undefined],
     ['???', undefined],
@@ -163,9 +173,27 @@ it.each<[string, Coordinates | undefined, string | undefined]>([
   ['Siófok, Váci út 2.', budapest, 'Siófok'],
   ['Budapest, Aranykéz', budapest, 'Budapest'],
   ['Siófok Battyány utca 24', siofok, undefined],
+  ['Pest', budapest, undefined],
   ['Online', budapest, undefined],
 ])('geocodeAddress locates %j near %o as %j', (text, near, expected) => {
   expect(formatMatch(geocodeAddress(index, text, near))).toBe(expected);
+});
+
+it.each<[string, Coordinates, Locality | undefined, string?]>([
+  ['K&H Siófokon', budapest, siofok, 'K&H'],
+  ['bajai 0-24 patika', budapest, baja, '0-24 patika'],
+  ['parkoló Siófok belváros', budapest, siofok, 'parkoló'],
+  ['pesti patika', siofok, budapest, 'patika'],
+  ['patika a 4. kerületben', budapest, fourth, 'patika'],
+  ['újpesti patika', budapest, ujpest, 'patika'],
+  ['Budapest Újpest patika', siofok, ujpest, 'patika'],
+  ['patika Siófoki úton', budapest, undefined],
+  ['patika siófoki', budapest, undefined],
+  ['patika sió', budapest, undefined],
+])('findNamedLocality reads %j', (text, origin, locality, subject) => {
+  expect(index.findNamedLocality(text, origin)).toEqual(
+    locality && expect.objectContaining({ lat: expect.closeTo(locality.lat, 4), subject }),
+  );
 });
 
 it('rejects a truncated file', () => {

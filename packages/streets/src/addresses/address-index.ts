@@ -1,18 +1,20 @@
 import type { Steps } from '@guide/core/async';
 import { getDistanceMeters, type Coordinates } from '@guide/core/geo';
 import type { ByteSource } from '../byte-source';
-import { UNITS_PER_DEGREE } from '../format/grid';
 import { createQueryParser } from './address-query';
 import { getMissingHouseCost, LOCATED_CONTEXT_WEIGHT, MAX_COST_GAP } from './costs';
-import { readAddressTables, type AddressTables } from './file/address-tables';
+import { readAddressTables, readPosition, type AddressTables } from './file/address-tables';
 import { decodeHouses } from './file/house-codec';
 import { findHouse } from './find-house';
+import { createLocalityFinder, type NamedLocality } from './find-named-locality';
 import { createCandidateRanker, type Candidate } from './rank-candidates';
 
 /** Candidates beyond `limit` replace duplicates, and can rise by having the house number. */
 const SPARE_CANDIDATE_COUNT = 8;
 /** A street on the border of two districts has a part in each, about this close together. */
 const MAX_DUPLICATE_DISTANCE_METERS = 600;
+/** Keeps "K&H", "P+R" and "0-24" whole. */
+const TOKEN_PATTERN = /[^\s,.]+/g;
 
 export interface AddressMatch extends Coordinates {
   /** A locality is a settlement, a district or a quarter. */
@@ -41,6 +43,8 @@ interface SearchOptions {
 export interface AddressIndex {
   /** Returns the best matches first. A text of over 200 characters or 15 words has none. */
   searchAddresses(text: string, options: SearchOptions): AddressMatch[];
+  /** Returns the locality in a text such as "patika Szegeden". A street address has none. */
+  findNamedLocality(text: string, origin: Coordinates): NamedLocality | undefined;
 }
 
 function formatArea(tables: AddressTables, localityId: number): string {
@@ -48,10 +52,6 @@ function formatArea(tables: AddressTables, localityId: number): string {
   const parentArea = formatArea(tables, tables.localityParents[localityId]!);
   const name = tables.readName(tables.localityNames[localityId]!);
   return parentArea ? `${parentArea}, ${name}` : name;
-}
-
-function readPosition(lats: Int32Array, lons: Int32Array, id: number): Coordinates {
-  return { lat: lats[id]! / UNITS_PER_DEGREE, lon: lons[id]! / UNITS_PER_DEGREE };
 }
 
 function readMatch(
@@ -123,9 +123,15 @@ function isSameResult(
 /** @throws {StreetFileError} here or from a later search, when the part that it reads is damaged. */
 export function* openAddressIndex(source: ByteSource): Steps<AddressIndex> {
   const tables = yield* readAddressTables(source);
-  const parseQueries = createQueryParser(tables);
+  const { parseQueries, parseLocatedQuery } = createQueryParser(tables);
   const rankCandidates = createCandidateRanker(tables);
+  const findLocality = createLocalityFinder(tables);
   return {
+    findNamedLocality(text, origin) {
+      const tokens = text.match(TOKEN_PATTERN) ?? [];
+      const query = parseLocatedQuery(tokens);
+      return query && findLocality(tokens, query, origin);
+    },
     searchAddresses(text, { origin, limit, isComplete = false }) {
       const queries = parseQueries(text, isComplete);
       return rankCandidates(queries, origin, limit + SPARE_CANDIDATE_COUNT)

@@ -1,3 +1,4 @@
+import { createSearchKey } from '@guide/core/text';
 import { MATCH_COSTS } from './costs';
 import { WORD_KINDS, type AddressTables } from './file/address-tables';
 import { ROMAN_NUMERALS, splitAddressWords, STREET_TYPES } from './file/address-words';
@@ -16,13 +17,19 @@ const MAX_TERM_COUNT = 15;
 const MAX_READING_COUNT = 3;
 const MIN_SPLIT_LENGTH = 5;
 const POSTCODE_PATTERN = /^[1-9]\d{3}$/;
+const STREET_TYPE_FORM_PATTERN = new RegExp(
+  `^(u|${STREET_TYPES.join('|')})(i|[eo]?n|ban?|r[ae])?$`,
+);
+/** "Keleti pu" is not a street of Püspökladány. */
+const STATION_PATTERN = / pu(?=$|[\s.,])/i;
 const FINISHED_TEXT_PATTERN = /[\s.,]$/;
-/** Parts of a postal address that the index lacks. */
+/** The parts of a postal address that the index lacks, and words such as "centre" and "near". */
 const MINOR_WORDS = new Set(
-  'em emelet ajto fsz fszt foldszint lph lepcsohaz ep epulet sz szam kerulet h hu magyarorszag hungary'.split(
+  'em emelet ajto fsz fszt foldszint lph lepcsohaz ep epulet sz szam kerulet h hu magyarorszag hungary belvaros belvarosaban centrum kozpont kozpontjaban kornyeken kozeleben mellett'.split(
     ' ',
   ),
 );
+const ARTICLES = ['a', 'az'];
 
 interface QueryTerm extends WordMatches {
   text: string;
@@ -30,6 +37,7 @@ interface QueryTerm extends WordMatches {
   unmatchedCost: number;
   /** A given name or an initial, which may follow a surname that the map has without it. */
   isGivenName: boolean;
+  isArticle: boolean;
   isStreetType: boolean;
   isHouseNumber: boolean;
   /** The localities that have this term as a postcode. */
@@ -43,15 +51,26 @@ export interface AddressQuery {
   baseCost: number;
   /** The terms that can stand for a street type. */
   streetTypeMask: number;
+  /** Whether a locality matches by its everyday names too. */
+  allowsAliases: boolean;
 }
 
 /** Reads the number in "11. kerület" and "Budapest 11" as the district "XI". */
 function convertDistrictNumber(word: string, index: number, words: string[]): string {
   const nextWord = expandWord(words[index + 1] ?? '');
   const isDistrict =
-    (nextWord.length >= 3 && 'kerulet'.startsWith(nextWord)) ||
+    (nextWord.length >= 3 && 'keruletben'.startsWith(nextWord)) ||
     (index === 1 && expandWord(words[0]!) === 'budapest' && !isStreetType(nextWord));
   return (isDistrict && ROMAN_NUMERALS[Number(word) - 1]) || word;
+}
+
+/** "Szegedi patika" is in Szeged, unlike "Szegedi út" and "Tesco Szegedi". */
+function isAttribute(word: string, nextWord = ''): boolean {
+  return (
+    word.endsWith('i') &&
+    !STREET_TYPE_FORM_PATTERN.test(nextWord) &&
+    !STREET_TYPES.some((type) => type.startsWith(expandWord(nextWord)))
+  );
 }
 
 function getUnmatchedCost(text: string, isKnownPostcode: boolean): number {
@@ -76,16 +95,17 @@ export function createQueryParser(tables: AddressTables) {
     return localityIds;
   }
 
-  function createTerm(text: string, state: WordState): QueryTerm {
+  function createTerm(text: string, state: WordState, nextWord?: string): QueryTerm {
     const isPostcode = POSTCODE_PATTERN.test(text);
     const postcodeLocalityIds = isPostcode ? listPostcodeLocalities(Number(text)) : [];
     return {
-      ...matchWord(text, state),
+      ...matchWord(text, state, isAttribute(text, nextWord)),
       text,
       unmatchedCost: getUnmatchedCost(text, postcodeLocalityIds.length > 0),
       isGivenName:
         (text.length === 1 && !isStreetType(text)) ||
         wordKinds[findWordId(text)] === WORD_KINDS.givenName,
+      isArticle: state !== 'unfinished' && ARTICLES.includes(text),
       isStreetType: isStreetType(text),
       isHouseNumber: isNumber(text) && !isPostcode,
       postcodeLocalityIds,
@@ -111,9 +131,11 @@ export function createQueryParser(tables: AddressTables) {
   }
 
   /** Returns the readings of `text`. With `isComplete`, no word matches as a prefix. */
-  return function parseQueries(text: string, isComplete: boolean): AddressQuery[] {
+  function parseQueries(text: string, isComplete: boolean): AddressQuery[] {
     if (text.length > MAX_TEXT_LENGTH) return [];
-    const typedWords = splitAddressWords(text).map(convertDistrictNumber);
+    const typedWords = splitAddressWords(text.replace(STATION_PATTERN, ' pályaudvar')).map(
+      convertDistrictNumber,
+    );
     const earlierState = isComplete ? 'whole' : 'finished';
     const lastState = isComplete || FINISHED_TEXT_PATTERN.test(text) ? earlierState : 'unfinished';
     return [typedWords, ...listRespacings(typedWords)]
@@ -121,7 +143,7 @@ export function createQueryParser(tables: AddressTables) {
       .filter((words) => words.length <= MAX_TERM_COUNT)
       .map((words) => {
         const terms = words.map((word, index) =>
-          createTerm(word, index === words.length - 1 ? lastState : earlierState),
+          createTerm(word, index === words.length - 1 ? lastState : earlierState, words[index + 1]),
         );
         return {
           terms,
@@ -129,9 +151,24 @@ export function createQueryParser(tables: AddressTables) {
           streetTypeMask: createTermMask(terms, ({ costs }) =>
             streetTypeIds.some((wordId) => costs[wordId] !== Infinity),
           ),
+          allowsAliases: !isComplete,
         };
       });
-  };
+  }
+
+  /**
+   * Reads `tokens` as a subject and a locality, with a term for each. Returns `undefined` for one token,
+   * or for a street.
+   */
+  function parseLocatedQuery(tokens: string[]): AddressQuery | undefined {
+    if (tokens.length < 2 || tokens.length > MAX_TERM_COUNT) return undefined;
+    const words = tokens.map(createSearchKey).map(convertDistrictNumber);
+    if (words.some((word) => STREET_TYPE_FORM_PATTERN.test(word))) return undefined;
+    const terms = words.map((word, index) => createTerm(word, 'inflected', words[index + 1]));
+    return { terms, baseCost: 0, streetTypeMask: 0, allowsAliases: true };
+  }
+
+  return { parseQueries, parseLocatedQuery };
 }
 
 export function createTermMask(

@@ -7,6 +7,10 @@ export const MATCH_COSTS = {
   /** An earlier word does. */
   shortenedWord: 1.2,
   typingError: 3,
+  /** "Szegeden" or "szegedi" for Szeged. */
+  suffix: 0.3,
+  /** "Fehérvár" for Székesfehérvár. */
+  alias: 0.3,
   /** A name that is typed as it sounds. */
   homophone: 1.5,
   /** A missing or superfluous space. */
@@ -14,7 +18,7 @@ export const MATCH_COSTS = {
   reorderedWord: 0.4,
   /** "Lajos utca" rarely means Kossuth Lajos utca. */
   omittedFirstWord: 1.5,
-  omittedWord: 0.6,
+  omittedWord: 0.45,
   /** An omitted street type or title, or a typed word that no map holds, such as a floor. */
   minorWord: 0.1,
   /** A typed given name or initial that the name lacks. */

@@ -21,7 +21,8 @@ export interface LocalityMatches {
 }
 
 export function createLocalityMatcher(tables: AddressTables) {
-  const { localityKinds, localityParents, nameLocalityStarts, nameLocalities } = tables;
+  const { localityKinds, localityNames, localityParents, nameLocalityStarts, nameLocalities } =
+    tables;
   const districtIds = [...localityKinds.keys()].filter(
     (id) => localityKinds[id] === LOCALITY_KINDS.district,
   );
@@ -34,7 +35,11 @@ export function createLocalityMatcher(tables: AddressTables) {
     for (const nameId of nameIds) {
       const endRow = nameLocalityStarts[nameId + 1]!;
       for (let row = nameLocalityStarts[nameId]!; row < endRow; row++) {
-        addMatch(nameLocalities[row]!, matchName(tables, query, nameId, 0));
+        const localityId = nameLocalities[row]!;
+        const isAlias = localityNames[localityId] !== nameId;
+        if (isAlias && !query.allowsAliases) continue;
+        const { mask, cost } = matchName(tables, query, nameId, 0);
+        addMatch(localityId, { mask, cost: isAlias ? cost + MATCH_COSTS.alias : cost });
       }
     }
     query.terms.forEach(({ postcodeLocalityIds }, index) => {

@@ -86,9 +86,10 @@ export function getRemainderCost(
   let cost = baseCost;
   for (let index = 0; index < terms.length; index++) {
     if ((streetMask | localityMask) & (1 << index)) continue;
-    const { isGivenName, unmatchedCost } = terms[index]!;
+    const { isGivenName, isArticle, unmatchedCost } = terms[index]!;
     const followsSurname = isGivenName && (streetMask << 1) & (1 << index);
-    cost += followsSurname ? Math.min(MATCH_COSTS.extraGivenName, unmatchedCost) : unmatchedCost;
+    if (followsSurname) cost += Math.min(MATCH_COSTS.extraGivenName, unmatchedCost);
+    else cost += isArticle ? MATCH_COSTS.minorWord : unmatchedCost;
   }
   return cost;
 }

@@ -1,15 +1,16 @@
-import { listSpellingVariants } from '@guide/core/text';
+import { listLocativeStems, listSpellingVariants } from '@guide/core/text';
 import { createBoundedCache } from '../bounded-cache';
 import { MATCH_COSTS } from './costs';
 import { ROMAN_NUMERALS, STREET_TYPES } from './file/address-words';
 import { listHomophones } from './homophones';
 
-const CACHED_WORD_COUNT = 16;
+const CACHED_WORD_COUNT = 24;
 const MIN_CORRECTED_LENGTH = { word: 3, prefix: 5 };
 const PREFIX_COSTS = {
   unfinished: MATCH_COSTS.unfinishedWord,
   finished: MATCH_COSTS.shortenedWord,
   whole: Infinity,
+  inflected: Infinity,
 };
 
 /** Each is also matched as it is typed. A later expansion is less likely than the first. */
@@ -18,6 +19,7 @@ const EXPANSIONS = new Map([
   ['ut', ['ut', 'utja']],
   ['ter', ['ter', 'tere']],
   ['ker', ['kerulet']],
+  ['palyaudvar', ['palyaudvar', 'vasutallomas']],
   ['bp', ['budapest']],
   ['bpest', ['budapest']],
   ['street', ['utca', 'ut']],
@@ -28,7 +30,10 @@ const EXPANSIONS = new Map([
 ]);
 const LATER_EXPANSION_COST = 0.2;
 
-/** `unfinished` is still being typed, `finished` may be shortened, and `whole` is not. */
+/**
+ * `unfinished` is still being typed, `finished` may be shortened, and `whole` is neither shortened nor
+ * inflected. `inflected` may have a suffix, but no typing error.
+ */
 export type WordState = keyof typeof PREFIX_COSTS;
 
 export interface WordMatches {
@@ -48,6 +53,17 @@ export function isStreetType(text: string): boolean {
 
 export function isNumber(text: string): boolean {
   return text[0]! <= '9';
+}
+
+/** Lists the names whose adjective `text` can be, as szegedi, nyíregyházi and egri are. */
+function listAdjectiveStems(text: string): string[] {
+  if (text.length < 4 || !text.endsWith('i')) return [];
+  const stem = text.slice(0, -1);
+  return [
+    stem,
+    `${stem}a`,
+    ...['e', 'o'].map((vowel) => stem.slice(0, -1) + vowel + stem.slice(-1)),
+  ];
 }
 
 /** `words` is sorted. */
@@ -76,7 +92,7 @@ export function createWordLookup(words: readonly string[]) {
     return words[findLowerBound(text)]?.startsWith(text) ?? false;
   }
 
-  function matchWord(text: string, state: WordState): WordMatches {
+  function matchWord(text: string, state: WordState, isAttribute: boolean): WordMatches {
     const costs = new Float32Array(words.length).fill(Infinity);
     const wordIds: number[] = [];
 
@@ -93,7 +109,16 @@ export function createWordLookup(words: readonly string[]) {
     const isNumeral = isNumber(text) || (state !== 'unfinished' && ROMAN_NUMERALS.includes(text));
     addMatches(text, 0, isNumeral ? Infinity : PREFIX_COSTS[state]);
     EXPANSIONS.get(text)?.forEach((word, index) => addMatches(word, index * LATER_EXPANSION_COST));
-    if (!isNumeral && text.length >= MIN_CORRECTED_LENGTH.word) {
+    if (!isNumeral && state !== 'whole') {
+      // "Kisba" more likely begins Kisbajcs than it inflects "kis".
+      const prefixCost = state === 'unfinished' && isKnownPrefix(text) ? PREFIX_COSTS[state] : 0;
+      for (const stem of listLocativeStems(text).concat(
+        isAttribute ? listAdjectiveStems(text) : [],
+      )) {
+        addMatches(stem, MATCH_COSTS.suffix + prefixCost);
+      }
+    }
+    if (!isNumeral && state !== 'inflected' && text.length >= MIN_CORRECTED_LENGTH.word) {
       const isPrefix = state === 'unfinished' && text.length >= MIN_CORRECTED_LENGTH.prefix;
       const prefixCost = isPrefix ? PREFIX_COSTS[state] : Infinity;
       for (const variant of listSpellingVariants(text)) {
@@ -109,7 +134,10 @@ export function createWordLookup(words: readonly string[]) {
 
   return {
     findWordId,
-    matchWord: (text: string, state: WordState) =>
-      cache.getOrCreate(`${state} ${text}`, () => matchWord(text, state)),
+    /** With `isAttribute`, `text` can also be the adjective of a name. */
+    matchWord: (text: string, state: WordState, isAttribute: boolean) =>
+      cache.getOrCreate(`${state} ${isAttribute} ${text}`, () =>
+        matchWord(text, state, isAttribute),
+      ),
   };
 }

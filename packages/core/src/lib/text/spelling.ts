@@ -11,6 +11,16 @@ const ABBREVIATIONS = new Map([
   ['szt', 'szent'],
 ]);
 
+/** The Hungarian suffixes for "in", "at" and "to", without accents. */
+const LOCATIVE_SUFFIXES = 'n en on ett ott ban ben ba be ra re nal nel hoz hez ig'.split(' ');
+
+/** Lists what the search key `word` can be without a suffix of place: "szeged" for "szegeden". */
+export function listLocativeStems(word: string): string[] {
+  return LOCATIVE_SUFFIXES.filter(
+    (suffix) => word.length >= Math.max(4, suffix.length + 2) && word.endsWith(suffix),
+  ).map((suffix) => word.slice(0, -suffix.length));
+}
+
 /** Returns the word that the search key `word` abbreviates in an address, or else `word`. */
 export function expandAbbreviation(word: string): string {
   return ABBREVIATIONS.get(word) ?? word;

@@ -23,6 +23,8 @@ const MIN_GIVEN_NAME_COUNT = 5;
 export interface Locality extends Coordinates {
   /** Empty for the streets that lie in no settlement. */
   name: string;
+  /** Other names that find it, but are not shown. */
+  aliases?: string[];
   kind: keyof typeof LOCALITY_KINDS;
   /** The settlement of a district, and the district or settlement of a quarter. */
   parent?: Locality;
@@ -37,6 +39,12 @@ export interface AddressStreet extends Coordinates {
   locality: Locality;
   lengthMeters: number;
   houses: House[];
+}
+
+type NamedItem = Pick<Locality, 'name' | 'aliases'>;
+
+function listNames({ name, aliases = [] }: NamedItem): string[] {
+  return [...new Set([name, ...aliases])];
 }
 
 function createIdLookup<TItem>(items: readonly TItem[]): (item: TItem) => number {
@@ -86,13 +94,15 @@ export function encodeAddressFile(
 ): Uint8Array {
   const file = createBlockFileWriter(ADDRESS_FILE_FORMAT);
   const textEncoder = new TextEncoder();
-  const names = [...new Set([...localities, ...unsortedStreets].map(({ name }) => name))].sort();
+  const names = [...new Set([...localities, ...unsortedStreets].flatMap(listNames))].sort();
   const getNameId = createIdLookup(names);
   const getLocalityId = createIdLookup(localities);
 
-  function groupByName<TItem extends { name: string }>(items: readonly TItem[]): TItem[][] {
+  function groupByName<TItem extends NamedItem>(items: readonly TItem[]): TItem[][] {
     const groups = names.map((): TItem[] => []);
-    for (const item of items) groups[getNameId(item.name)]!.push(item);
+    for (const item of items) {
+      for (const name of listNames(item)) groups[getNameId(name)]!.push(item);
+    }
     return groups;
   }
 

@@ -1,7 +1,9 @@
 import type { Steps } from '@guide/core/async';
+import type { Coordinates } from '@guide/core/geo';
 import type { ByteSource } from '../../byte-source';
 import { openBlockFile, type BlockFileFormat } from '../../format/block-file';
 import { ByteReader } from '../../format/byte-reader';
+import { UNITS_PER_DEGREE } from '../../format/grid';
 
 // The root block lists the blocks of the vocabulary, then those of each column. They are held in
 // memory. A name's text and a street's houses are blocks of their own, read only for a result.
@@ -25,6 +27,7 @@ export const COLUMN_NAMES = [
   'nameTextOffsets',
   'nameWordStarts',
   'nameWords',
+  // The localities that have each name, as their own or as an alias.
   'nameLocalityStarts',
   'nameLocalities',
   // Streets are sorted by name, so these are street ids.
@@ -56,6 +59,10 @@ export interface AddressTables extends Record<ColumnName, Int32Array> {
   words: string[];
   readBlock: (offset: number) => Uint8Array;
   readName: (nameId: number) => string;
+}
+
+export function readPosition(lats: Int32Array, lons: Int32Array, id: number): Coordinates {
+  return { lat: lats[id]! / UNITS_PER_DEGREE, lon: lons[id]! / UNITS_PER_DEGREE };
 }
 
 export function* readAddressTables(source: ByteSource): Steps<AddressTables> {

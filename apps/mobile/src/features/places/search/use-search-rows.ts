@@ -16,11 +16,11 @@ export function useSearchRows(
     ['list', origin, String(radiusKm), limit, ...search.queryKey],
     async (places, signal) => {
       // Places stay searchable when the index cannot be read.
-      const addressIndex = search.includesAddresses
+      const addressIndex = search.criteria.prefersNames
         ? await loadAddressIndex().catch((error: unknown) => void platform.reportError(error))
         : undefined;
       const query = { ...search.criteria, origin, radiusMeters: radiusKm * 1000, limit, signal };
-      const response = await findSearchRows(places, addressIndex, query);
+      const response = await findSearchRows(places, addressIndex, query, search.includesAddresses);
       const distantResponse =
         response.rows.length === 0 && radiusKm < Infinity
           ? await places.searchPlaces({
