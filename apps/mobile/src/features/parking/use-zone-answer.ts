@@ -5,9 +5,11 @@ import {
   type PaymentState,
   type ZoneTerms,
 } from '@guide/core/parking';
+import { capitalizeText } from '@guide/core/text';
 import { DAY_MS, formatLocalDate, MINUTE_MS, toLocalTimeMs } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
+import { formatOldPrice } from './format-old-price';
 import { useSwappedDays } from './use-parking-state';
 
 const MAX_WEEKDAY_DISTANCE_MS = 6 * DAY_MS;
@@ -64,7 +66,12 @@ export function useZoneAnswer(props: ZoneAnswerProps) {
     return payment.nextStatus === 'unknown' ? getUnknownText('unknownLater') : null;
   }
 
-  const price = t('tariff.perHour', { price: formatter.formatPrice(zone.tariffPerHour) });
+  const rate = t('tariff.perHour', { price: formatter.formatPrice(zone.tariffPerHour) });
+  // Unknown hours displace the caveat about old data.
+  const price =
+    payment.status === 'unknown' && !isTariffCurrent(zone, timeMs)
+      ? formatOldPrice(rate, zone)
+      : rate;
   const terms = [
     payment.status === 'unpaid' ? t('answer.laterPrice', { price }) : price,
     maxMinutes && t('answer.limit', { duration: formatter.formatDuration(maxMinutes * MINUTE_MS) }),
@@ -73,7 +80,7 @@ export function useZoneAnswer(props: ZoneAnswerProps) {
   const headlineKey = getHeadlineKey(props);
   const time = payment.endMs === Infinity ? '' : formatEnd(payment.endMs);
   return {
-    headline: t(`answer.${headlineKey}`, { time }),
+    headline: capitalizeText(t(`answer.${headlineKey}`, { time })),
     isFree: headlineKey === 'freeUntil',
     terms: headlineKey === 'alwaysFree' ? null : terms.filter(Boolean).join(' · '),
     caveat: findCaveat(),

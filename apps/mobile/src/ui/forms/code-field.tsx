@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from './text-field';
 export const CODE_INPUT_STYLE = { fontFamily: FONT_FAMILIES.bold, fontSize: 19, letterSpacing: 1 };
 
 /** A field for a plate or a zone code, with autocorrection disabled. */
-export function CodeField(props: TextFieldProps) {
+export function CodeField({ style, ...props }: TextFieldProps) {
   return (
     <TextField
       autoCapitalize="characters"
@@ -13,7 +13,7 @@ export function CodeField(props: TextFieldProps) {
       autoCorrect={false}
       returnKeyType="done"
       // A bold placeholder would read as a value.
-      style={props.value ? CODE_INPUT_STYLE : undefined}
+      style={[Boolean(props.value) && CODE_INPUT_STYLE, style]}
       {...props}
     />
   );

@@ -86,6 +86,7 @@ function FailureNotice({ mayBeBilled }: { mayBeBilled: boolean }) {
     <>
       <Banner
         tone="danger"
+        title={t('failed.title')}
         message={t(mayBeBilled ? 'failed.uncertainMessage' : 'failed.message')}
       />
       <Button label={t('failed.startOver')} variant="secondary" onPress={discardAction.run} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { useFormatter } from '../../../hooks/use-formatter';
 import type { MapComponentProps, MapRegion } from '../../../platform/map/map-component';
+import { formatOldPrice } from '../format-old-price';
 import { useRuleIndex, useSwappedDays, useZoneIndex } from '../use-parking-state';
 import { placeZoneLabels } from './place-zone-labels';
 
@@ -52,7 +53,7 @@ export function useZoneOverlay(
         const price = t('tariff.perHour', { price: formatPrice(terms.tariffPerHour) });
         const label = { ...position, id: zone.id };
         if (!isTariffCurrent(terms, timeMs)) {
-          return { ...label, text: `${price} (${terms.dataDate?.slice(0, 4) ?? '?'})` };
+          return { ...label, text: formatOldPrice(price, terms) };
         }
         const isFree = getPaymentState(terms, timeMs, swappedDays).status === 'unpaid';
         return { ...label, text: isFree ? t('cost.freeNow') : price };

@@ -29,7 +29,7 @@ interface StartFooterProps {
 }
 
 function findMissingInput({ zoneSelection, plate, smsNumber }: StartFooterProps) {
-  if (!zoneSelection.zone) return 'zone';
+  if (!zoneSelection.zone) return zoneSelection.code.trim() ? 'knownZone' : 'zone';
   if (!plate) return 'plate';
   return smsNumber ? 'endTime' : 'carrier';
 }
@@ -87,6 +87,7 @@ export function StartFooter(props: StartFooterProps) {
           <Text
             variant="caption"
             color={canStopAutomatically ? 'textMuted' : 'warning'}
+            align="center"
             style={styles.notice}
           >
             {t(canStopAutomatically ? 'plan.automaticStop' : 'plan.manualStop')}

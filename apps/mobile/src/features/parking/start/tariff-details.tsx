@@ -1,11 +1,5 @@
 import { dayTypeSchema, type DayType } from '@guide/core/calendar';
-import {
-  DEFAULT_BILLING_INCREMENT_MINUTES,
-  DEFAULT_MINIMUM_MINUTES,
-  findDayPeriods,
-  formatPaidPeriod,
-  type ZoneTerms,
-} from '@guide/core/parking';
+import { findDayPeriods, formatPaidPeriod, type ZoneTerms } from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,12 +9,9 @@ import { Section, SPACING, Text } from '../../../ui';
 export function TariffDetails({ zone }: { zone: ZoneTerms }) {
   const { t } = useTranslation('parking');
   const { formatDate, formatDuration } = useFormatter();
-  const formatMinutes = (minutes: number) => formatDuration(minutes * MINUTE_MS);
-  const {
-    maxMinutes,
-    billingIncrementMinutes = DEFAULT_BILLING_INCREMENT_MINUTES,
-    minimumMinutes = DEFAULT_MINIMUM_MINUTES,
-  } = zone;
+  const formatMinutes = (minutes: number | undefined) =>
+    minutes === undefined ? undefined : formatDuration(minutes * MINUTE_MS);
+  const { maxMinutes, billingIncrementMinutes, minimumMinutes } = zone;
 
   function formatHours(dayType: DayType): string | undefined {
     const periods = findDayPeriods(zone, dayType)?.map(formatPaidPeriod);
@@ -35,7 +26,7 @@ export function TariffDetails({ zone }: { zone: ZoneTerms }) {
     })),
     {
       label: t('tariff.maximum'),
-      value: maxMinutes === null ? t('tariff.noLimit') : maxMinutes && formatMinutes(maxMinutes),
+      value: maxMinutes === null ? t('tariff.noLimit') : formatMinutes(maxMinutes),
     },
     { label: t('tariff.billingIncrement'), value: formatMinutes(billingIncrementMinutes) },
     { label: t('tariff.minimum'), value: formatMinutes(minimumMinutes) },
@@ -47,11 +38,11 @@ export function TariffDetails({ zone }: { zone: ZoneTerms }) {
       <View style={styles.attributes}>
         {attributes.map(({ label, value }) => (
           <View key={label} style={styles.attribute}>
-            <Text color="textMuted" style={styles.cell}>
+            <Text color="textMuted" style={styles.label}>
               {label}
             </Text>
-            <Text weight="medium" align="right" isTabular style={styles.cell}>
-              {value || t('tariff.unknown')}
+            <Text weight="medium" align="right" isTabular style={styles.value}>
+              {value ?? t('tariff.unknown')}
             </Text>
           </View>
         ))}
@@ -62,6 +53,7 @@ export function TariffDetails({ zone }: { zone: ZoneTerms }) {
 
 const styles = StyleSheet.create({
   attributes: { gap: SPACING.xs },
-  attribute: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
-  cell: { flexShrink: 1 },
+  attribute: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  label: { flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });

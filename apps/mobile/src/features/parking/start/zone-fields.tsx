@@ -2,16 +2,7 @@ import { MAX_ZONE_CODE_LENGTH } from '@guide/core/parking';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import {
-  Banner,
-  ChipField,
-  CodeField,
-  ErrorText,
-  LocationBanner,
-  Section,
-  SPACING,
-  Text,
-} from '../../../ui';
+import { Banner, ChipField, CodeField, LocationBanner, Section, SPACING, Text } from '../../../ui';
 import type { ZoneSelection } from './use-zone-selection';
 
 const UNFINISHED_CODE_PATTERN = /^\d{0,3}$/;
@@ -29,30 +20,29 @@ export function ZoneFields({ selection, codeInputRef }: ZoneFieldsProps) {
 
   return (
     <Section>
+      <CodeField
+        ref={codeInputRef}
+        label={t('start.zoneCode')}
+        value={code}
+        onChangeText={setManualCode}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        maxLength={MAX_ZONE_CODE_LENGTH}
+        selectTextOnFocus
+        error={zone || isUnfinished ? undefined : t('start.zoneUnknown')}
+        trailing={
+          <View style={styles.description}>
+            {zone?.city ? <Text weight="medium">{zone.city}</Text> : null}
+            {zone && !hasAlternatives && (
+              <Text variant="caption" color="textMuted">
+                {t('start.compareCode')}
+              </Text>
+            )}
+          </View>
+        }
+        style={styles.code}
+      />
       <LocationBanner />
-      <View style={styles.columns}>
-        <View style={styles.code}>
-          <CodeField
-            ref={codeInputRef}
-            label={t('start.zoneCode')}
-            value={code}
-            onChangeText={setManualCode}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            maxLength={MAX_ZONE_CODE_LENGTH}
-            selectTextOnFocus
-          />
-        </View>
-        <View style={styles.description}>
-          {zone?.city ? <Text weight="medium">{zone.city}</Text> : null}
-          {zone && !hasAlternatives && (
-            <Text variant="caption" color="textMuted">
-              {t('start.compareCode')}
-            </Text>
-          )}
-          {!zone && !isUnfinished && <ErrorText message={t('start.zoneUnknown')} />}
-        </View>
-      </View>
       <ZoneAlternatives selection={selection} />
     </Section>
   );
@@ -90,14 +80,4 @@ function ZoneAlternatives({ selection }: { selection: ZoneSelection }) {
   );
 }
 
-const styles = StyleSheet.create({
-  // The description wraps below the field unless each of its lines fits beside it.
-  columns: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: SPACING.md,
-  },
-  code: { width: 128 },
-  description: { maxWidth: '100%', paddingVertical: SPACING.xs },
-});
+const styles = StyleSheet.create({ code: { width: 128 }, description: { maxWidth: '100%' } });

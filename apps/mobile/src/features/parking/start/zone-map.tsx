@@ -1,7 +1,7 @@
 import { BUDAPEST_CENTER } from '@guide/core/geo';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useLocationPermission } from '../../../hooks/use-location';
 import type { MapRegion } from '../../../platform/map/map-component';
 import { MapView, SPACING, useIsMapAvailable } from '../../../ui';
@@ -10,11 +10,14 @@ import { useZoneIndex } from '../use-parking-state';
 import type { ZoneSelection } from './use-zone-selection';
 
 const ZONE_ZOOM = 14.1;
+/** Of the window's height. It leaves the zone code above the footer on a small phone. */
+const MAP_HEIGHT_RATIO = 0.18;
 
 export function ZoneMap({ selection: { fix, zone } }: { selection: ZoneSelection }) {
   const { t } = useTranslation('parking');
   const isMapAvailable = useIsMapAvailable();
   const permission = useLocationPermission();
+  const { height } = useWindowDimensions();
   const index = useZoneIndex();
   const [region, setRegion] = useState<MapRegion | null>(null);
   const selectedCode = zone?.code;
@@ -35,9 +38,7 @@ export function ZoneMap({ selection: { fix, zone } }: { selection: ZoneSelection
       isInteractive={false}
       userPosition={fix && center}
       onRegionChange={setRegion}
-      style={styles.map}
+      style={{ height: Math.round(height * MAP_HEIGHT_RATIO), marginBottom: SPACING.sm }}
     />
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 150, marginBottom: SPACING.sm } });

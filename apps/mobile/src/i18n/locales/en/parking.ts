@@ -26,7 +26,7 @@ export const parking = {
     limit: 'at most {{duration}}',
     noLimit: 'no time limit',
     reservedSpaces: 'Signs may still reserve spaces for residents.',
-    unknownToday: 'We do not know today’s paid hours. They are on the sign.',
+    unknownToday: 'Check today’s paid hours on the sign.',
     unknownLater: 'We do not know the hours after that. They are on the sign.',
     unverifiedSaturday: 'This Saturday may be a working day, with a working day’s fees.',
     oldData: 'Our data is from {{month}} and may have changed.',
@@ -64,6 +64,7 @@ export const parking = {
     carrierHint: 'The SMS number depends on the carrier of your SIM.',
     missing: {
       zone: 'Enter the zone code to start.',
+      knownZone: 'Enter a code that we know to start.',
       plate: 'Enter your plate to start.',
       carrier: 'Choose your carrier to start.',
       endTime: 'Enter the end time to start.',
@@ -195,7 +196,8 @@ export const parking = {
     received: 'The reply has arrived',
   },
   failed: {
-    message: 'The car is not paid for.',
+    title: 'The car is not paid for',
+    message: 'Start over, or pay as the sign says.',
     replyReceived: 'The operator confirmed it',
     startOver: 'Start over',
     discard: 'Discard',
@@ -203,7 +205,7 @@ export const parking = {
     discardMessage:
       'Do this only if the SMS was not sent or was refused. If it is running, it stays billed, and sending the plate again can cancel it.',
     uncertainMessage:
-      'The car is not paid for. If the SMS went out after all, you may be billed: send STOP before you try again.',
+      'If the SMS went out after all, you may be billed: send STOP before you try again.',
   },
   history: {
     title: 'Parking history',
