@@ -9,7 +9,7 @@ export function SuspensionBanner() {
   if (reason === undefined) return null;
   return (
     <Section>
-      <Banner tone="danger" title={t('suspended')} message={reason} />
+      <Banner tone="danger" title={t('suspended')} message={t('suspendedHint', { reason })} />
     </Section>
   );
 }

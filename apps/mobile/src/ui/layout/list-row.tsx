@@ -4,8 +4,11 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { ignoreRepeatedTaps } from '../controls/ignore-repeated-taps';
 import { Icon } from '../icon';
-import { FIXED_TEXT_MAX_FONT_SCALE, MAX_FONT_SCALES, Text } from '../text';
+import { MAX_FONT_SCALES, Text } from '../text';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../theme';
+
+/** Leaves the title a word of 15 letters beside a distance. A longer value wraps. */
+const VALUE_MAX_FONT_SCALE = 1.6;
 
 export interface ListRowProps {
   title: string;
@@ -73,7 +76,7 @@ export function ListRow({
             <Text
               isTabular
               align="right"
-              maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={VALUE_MAX_FONT_SCALE}
               weight={secondaryValue ? 'bold' : 'regular'}
             >
               {value}
@@ -82,7 +85,7 @@ export function ListRow({
               <Text
                 isTabular
                 align="right"
-                maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={VALUE_MAX_FONT_SCALE}
                 color="textMuted"
               >
                 {secondaryValue}

@@ -112,6 +112,9 @@ export function CardForm({
     );
   }
 
+  const preview = (
+    <CardFace card={{ ...values, name: values.name || t('form.preview') }} size="preview" />
+  );
   const photoFields = CARD_SIDES.map(({ side, idKey, base64Key }) => (
     <PhotoField
       key={side}
@@ -156,7 +159,7 @@ export function CardForm({
           {photoFields}
         </>
       ) : (
-        <CardFace card={{ ...values, name: values.name || t('form.preview') }} size="preview" />
+        !scanner.failure && preview
       )}
       {scanner.failure && (
         <Section>
@@ -203,6 +206,8 @@ export function CardForm({
           />
         </Section>
       )}
+      {/* Above the failure's banner, it would push the inputs off a small screen. */}
+      {scanner.failure && preview}
       <ColorField
         value={values.color}
         onChange={(color) => setValue('color', color, USER_CHANGE)}

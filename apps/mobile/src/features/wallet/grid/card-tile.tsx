@@ -60,6 +60,11 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
     card.isFavorite && t('grid.favorite'),
     syncBadge.label,
   ];
+  const badge = isExpired ? (
+    <Badge label={t('grid.expired')} tone="warning" />
+  ) : (
+    isNearby && <Badge label={t('grid.nearby')} icon={MapPin} tone="success" />
+  );
 
   return (
     <Pressable
@@ -87,14 +92,13 @@ export const CardTile = memo(function CardTile({ card, isNearby, rowHeight }: Ca
             {card.name}
           </Text>
         )}
+        {photoBase64 !== null && badge && <View style={styles.photoBadge}>{badge}</View>}
       </View>
       <View style={styles.footer}>
         <View style={styles.fill}>
-          {isExpired && <Badge label={t('grid.expired')} tone="warning" />}
-          {!isExpired && isNearby && (
-            <Badge label={t('grid.nearby')} icon={MapPin} tone="success" />
-          )}
-          {!isExpired && !isNearby && (
+          {badge && photoBase64 === null ? (
+            badge
+          ) : (
             <Text
               variant="caption"
               weight="medium"
@@ -126,6 +130,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // A press that starts on the name would be lost when the photo replaces it.
   artwork: { flexGrow: 1, pointerEvents: 'none' },
+  photoBadge: { position: 'absolute', top: SPACING.sm, left: SPACING.md },
   fill: { flex: 1 },
   name: { marginHorizontal: SPACING.md, marginTop: SPACING.md },
   footer: {

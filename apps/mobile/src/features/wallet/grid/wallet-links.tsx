@@ -1,3 +1,4 @@
+import type { CardContent } from '@guide/core/cards';
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -7,10 +8,13 @@ import { useCardPrograms } from '../../../hooks/use-card-programs';
 import { useUser } from '../../../hooks/use-user';
 import { ListRow } from '../../../ui';
 
-export function WalletLinks({ hasCards }: { hasCards: boolean }) {
+export function WalletLinks({ cards }: { cards: readonly CardContent[] }) {
   const { t } = useTranslation('wallet');
   const isGuest = useUser() === null;
-  const hasClubCard = useCardPrograms().some(({ isExternal }) => !isExternal);
+  const hasCards = cards.length > 0;
+  const canJoinClub =
+    useCardPrograms().some(({ isExternal }) => !isExternal) &&
+    !cards.some(({ cardProgramId }) => cardProgramId);
   return (
     <>
       {isGuest && (
@@ -21,7 +25,7 @@ export function WalletLinks({ hasCards }: { hasCards: boolean }) {
           onPress={() => router.push('/sign-in')}
         />
       )}
-      {hasClubCard && (
+      {canJoinClub && (
         <ListRow
           icon={BadgePercent}
           title={t('request.open')}

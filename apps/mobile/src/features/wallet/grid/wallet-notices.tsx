@@ -15,16 +15,19 @@ export function WalletNotices() {
     ({ conflicts }) => new Set(conflicts.map(({ cardId }) => cardId)).size,
   );
   const hasConflicts = conflictingCardCount > 0;
-  const rejectionCode = useStore(
-    wallet.uploads,
-    ({ entries }) => entries.find((entry) => entry.rejectionCode)?.rejectionCode,
+  const rejectedUpload = useStore(wallet.uploads, ({ entries }) =>
+    entries.find((entry) => entry.rejectionCode),
+  );
+  const rejectedCard = useStore(
+    wallet.store,
+    ({ cards }) => rejectedUpload && cards.find(({ id }) => id === rejectedUpload.id),
   );
   const retryAction = useAsyncAction(wallet.retryRejectedUploads);
   const count = useStore(wallet.backupStore, (state) => state.omittedPhotoCount);
   // iOS backs up `user.db` itself, without a quota.
   const isBackupIncomplete = useUser() === null && count > 0 && Platform.OS !== 'ios';
 
-  if (!hasConflicts && !rejectionCode && !isBackupIncomplete) return null;
+  if (!hasConflicts && !rejectedUpload && !isBackupIncomplete) return null;
   return (
     <Section>
       {hasConflicts && (
@@ -41,17 +44,15 @@ export function WalletNotices() {
           action={{ label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') }}
         />
       )}
-      {rejectionCode ? (
+      {rejectedUpload && (
         <Banner
           tone="danger"
-          message={t(
-            rejectionCode === 'wallet-full'
-              ? 'common:problems.wallet-full'
-              : 'errors.uploadRejected',
-          )}
+          {...(rejectedUpload.rejectionCode === 'wallet-full'
+            ? { message: t('common:problems.wallet-full') }
+            : { title: rejectedCard?.name, message: t('errors.uploadRejected') })}
           action={{ label: t('common:actions.retry'), onPress: retryAction.run }}
         />
-      ) : null}
+      )}
     </Section>
   );
 }

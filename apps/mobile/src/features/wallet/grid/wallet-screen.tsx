@@ -84,9 +84,7 @@ export function WalletScreen() {
         ListHeaderComponent={isSearching ? null : WalletNotices}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
-          isSearching || matchingCards.length > maxCardCount ? null : (
-            <WalletLinks hasCards={cards.length > 0} />
-          )
+          isSearching || matchingCards.length > maxCardCount ? null : <WalletLinks cards={cards} />
         }
         ListFooterComponentStyle={styles.footer}
         ListEmptyComponent={

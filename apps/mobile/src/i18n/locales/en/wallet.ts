@@ -196,7 +196,7 @@ export const wallet = {
   errors: {
     walletFull: 'The wallet holds at most {{limit}} cards. Delete some first.',
     uploadRejected:
-      'A card’s photo or data could not be backed up. It is safe on this phone. Replace the photo or try again.',
+      'It could not be backed up, but is safe on this phone. If it has a photo, replace that.',
   },
   request: {
     open: 'Request a discount card',

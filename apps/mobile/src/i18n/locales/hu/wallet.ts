@@ -200,7 +200,7 @@ export const wallet: typeof en = {
   errors: {
     walletFull: 'A tárcába legfeljebb {{limit}} kártya fér. Előbb törölj néhányat.',
     uploadRejected:
-      'Az egyik kártya fotóját vagy adatait nem tudtuk a fiókodba menteni. Ezen a telefonon megmaradt. Cseréld le a fotót, vagy próbáld újra.',
+      'Nem tudtuk a fiókodba menteni, de ezen a telefonon megvan. Ha van fotója, cseréld le.',
   },
   request: {
     open: 'Kedvezménykártya igénylése',
