@@ -39,7 +39,7 @@ test("the ATM list remembers the user's bank, and tolerates a typing error", asy
   await publishPlaces(server, [{ category: 'atm', name: 'K&H bankautomata' }]);
   await app.launch('/categories/atm', { position });
   await page.getByRole('button', { name: 'Choose your bank' }).click();
-  await page.getByRole('button', { name: 'K&H', exact: true }).click();
+  await page.getByRole('radio', { name: 'K&H', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Your bank: K&H' })).toBeVisible();
 
   await app.launch('/categories/atm');

@@ -1,6 +1,8 @@
 import { getDistanceMeters } from '@guide/core/geo';
+import { DAY_MS } from '@guide/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import { Screen, Section, SectionHeading } from '../../ui';
 import { SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
 import { PromotionsLink } from '../promotions';
@@ -10,6 +12,8 @@ import { isEventNearby } from './nearby-events';
 import { PlaceCarousel } from './place-carousel';
 
 const MAX_CARD_COUNT = 8;
+/** A later event is not worth the top of the screen. The full list has it. */
+const MAX_EVENT_LEAD_MS = 31 * DAY_MS;
 
 export function DiscoverScreen() {
   const { t } = useTranslation('discover');
@@ -33,14 +37,16 @@ export function DiscoverScreen() {
 function EventCarousel() {
   const { t } = useTranslation('discover');
   const { origin, isUserPosition } = useSearchOrigin();
+  const timeMs = useCurrentTimeMs();
   const { data: events } = useEvents();
   const results = useMemo(
     () =>
       (events ?? [])
         .filter((place) => place.event.kind !== 'org_notice' && isEventNearby(place, origin))
+        .filter(({ event }) => Date.parse(event.startAt) < timeMs + MAX_EVENT_LEAD_MS)
         .slice(0, MAX_CARD_COUNT)
         .map((place) => ({ place, distanceMeters: getDistanceMeters(origin, place) })),
-    [events, origin],
+    [events, origin, timeMs],
   );
   if (results.length === 0) return null;
   return (

@@ -22,7 +22,7 @@ import {
   useEventDateFormatter,
 } from '../places';
 
-const CARD_WIDTH_DP = 180;
+const CARD_WIDTH_DP = 200;
 
 interface PlaceCarouselProps {
   title: string;
@@ -34,10 +34,14 @@ interface PlaceCarouselProps {
 
 export function PlaceCarousel({ title, results, showsDistance, listHref }: PlaceCarouselProps) {
   const { t } = useTranslation('discover');
+  const isSingle = results.length === 1;
+  const cards = results.map((result) => (
+    <PlaceCard key={result.place.id} {...result} showsDistance={showsDistance} isWide={isSingle} />
+  ));
   return (
     <View role="group" aria-label={title}>
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+        <Text role="heading" aria-level={2} variant="heading" style={styles.fill}>
           {title}
         </Text>
         <Button
@@ -47,26 +51,30 @@ export function PlaceCarousel({ title, results, showsDistance, listHref }: Place
           onPress={() => router.push(listHref)}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.cards}
-      >
-        <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
-          {results.map((result) => (
-            <PlaceCard key={result.place.id} {...result} showsDistance={showsDistance} />
-          ))}
-        </MaxFontScaleContext>
-      </ScrollView>
+      <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+        {isSingle ? (
+          cards
+        ) : (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.cards}
+          >
+            {cards}
+          </ScrollView>
+        )}
+      </MaxFontScaleContext>
     </View>
   );
 }
 
-function PlaceCard({
-  place,
-  distanceMeters,
-  showsDistance,
-}: PlaceResult & { showsDistance: boolean }) {
+interface PlaceCardProps extends PlaceResult {
+  showsDistance: boolean;
+  /** Fills the screen's width, with the texts beside the picture. */
+  isWide: boolean;
+}
+
+function PlaceCard({ place, distanceMeters, showsDistance, isWide }: PlaceCardProps) {
   const { t } = useTranslation('places');
   const { formatDistance } = useFormatter();
   const { summarizeEventPeriod } = useEventDateFormatter();
@@ -74,15 +82,18 @@ function PlaceCard({
     <Pressable
       role="button"
       onPress={ignoreRepeatedTaps(() => openPlace(place.id))}
-      style={({ pressed }) => [styles.card, pressed && PRESSED_STYLE]}
+      style={({ pressed }) => [isWide ? styles.wideCard : styles.card, pressed && PRESSED_STYLE]}
     >
-      <PlacePicture place={place} style={styles.picture} />
-      <Text weight="medium" numberOfLines={3}>
-        {getPlaceName(place, t)}
-      </Text>
-      <Text variant="caption" color={place.event ? 'primary' : 'textMuted'}>
-        {place.event ? summarizeEventPeriod(place.event) : getPlaceType(place, t)}
-      </Text>
+      <PlacePicture place={place} style={[styles.picture, isWide && styles.fill]} />
+      <View style={isWide && styles.fill}>
+        {' '}
+        <Text weight="medium" numberOfLines={3}>
+          {getPlaceName(place, t)}
+        </Text>
+        <Text variant="caption" color={place.event ? 'primary' : 'textMuted'}>
+          {place.event ? summarizeEventPeriod(place.event) : getPlaceType(place, t)}
+        </Text>
+      </View>
       {showsDistance && !place.event?.isPositionApproximate && (
         <View style={styles.distance}>
           <Badge label={formatDistance(distanceMeters)} />
@@ -99,9 +110,15 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   cards: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  card: { width: CARD_WIDTH_DP },
+  card: { width: CARD_WIDTH_DP, gap: SPACING.sm },
+  wideCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.lg,
+  },
   distance: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
-  picture: { height: 116, marginBottom: SPACING.sm, borderRadius: RADIUS.sheet },
+  picture: { height: 124, borderRadius: RADIUS.sheet },
 });

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from '../icon';
-import { MAX_FONT_SCALES, TEXT_STYLES } from '../text';
+import { FIXED_TEXT_MAX_FONT_SCALE, TEXT_STYLES } from '../text';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET, useTheme } from '../theme';
 import { IconButton } from './icon-button';
 
@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_TEXT_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+        maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

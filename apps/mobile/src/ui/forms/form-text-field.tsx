@@ -10,6 +10,8 @@ interface FormTextFieldProps<TValues extends FieldValues, TOutput> extends Omit<
   name: FieldPath<TValues>;
   /** Replaces the general message for a value that is neither empty nor too long. */
   invalidMessage?: string;
+  /** Replaces the general message for an empty value. */
+  requiredMessage?: string;
 }
 
 /**
@@ -20,6 +22,7 @@ export function FormTextField<TValues extends FieldValues, TOutput>({
   control,
   name,
   invalidMessage,
+  requiredMessage,
   ...fieldProps
 }: FormTextFieldProps<TValues, TOutput>) {
   const { t } = useTranslation();
@@ -28,7 +31,7 @@ export function FormTextField<TValues extends FieldValues, TOutput>({
 
   function getErrorMessage(): string | undefined {
     if (!fieldState.error) return undefined;
-    if (text.trim() === '') return t('validation.required');
+    if (text.trim() === '') return requiredMessage ?? t('validation.required');
     if (fieldState.error.type === 'too_big') return t('validation.tooLong');
     const isTooShort = fieldState.error.type === 'too_small';
     return invalidMessage ?? t(isTooShort ? 'validation.tooShort' : 'validation.invalid');

@@ -13,10 +13,13 @@ export function OwnershipRow({ place }: { place: Place }) {
   // Few sights are businesses, and few takeovers are justified. Both start from My business.
   const invitesClaim = isClaimable(place) && place.category !== 'attraction' && !place.hasOwner;
   if (isOwner === null || (!isOwner && !invitesClaim)) return null;
+  const promptKey = ['carpark', 'cycling'].includes(place.category)
+    ? 'claim.operatorPrompt'
+    : 'claim.prompt';
   return (
     <ListRow
       icon={Store}
-      title={t(isOwner ? 'shop.title' : 'claim.prompt')}
+      title={t(isOwner ? 'shop.title' : promptKey)}
       onPress={() => router.push(isOwner ? getShopHref(place.id) : getClaimHref(place.id))}
     />
   );

@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, ListRow, useAsyncAction } from '../../../ui';
+import { BottomSheet, ChipGroup, ListRow, Section, Text, useAsyncAction } from '../../../ui';
 import { useSearchService } from '../context';
 import { BANK_IDS, BANKS, type BankId } from './banks';
 import { useOwnBank } from './use-own-bank';
@@ -23,10 +23,18 @@ export function BankPicker() {
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet isOpen={isOpen} title={t('bank.choose')} onClose={() => setIsOpen(false)}>
-        {BANK_IDS.map((bankId) => (
-          <ListRow key={bankId} title={BANKS[bankId].name} onPress={() => selectBank(bankId)} />
-        ))}
-        <ListRow title={t('bank.other')} onPress={() => selectBank(null)} />
+        <Section>
+          <Text color="textMuted">{t('bank.hint')}</Text>
+          <ChipGroup
+            label={t('bank.choose')}
+            options={[
+              ...BANK_IDS.map((value) => ({ value, label: BANKS[value].name })),
+              { value: null, label: t('bank.any') },
+            ]}
+            value={ownBankId}
+            onChange={selectBank}
+          />
+        </Section>
       </BottomSheet>
     </>
   );

@@ -29,9 +29,11 @@ export function DestinationHeading({ destination, children }: DestinationHeading
         {name}
       </Text>
       <View style={styles.areaRow}>
-        <Text color="textMuted" selectable style={styles.area}>
-          {area}
-        </Text>
+        {area ? (
+          <Text color="textMuted" selectable style={styles.area}>
+            {area}
+          </Text>
+        ) : null}
         {isUserPosition && !searchText && (
           <Text weight="medium" isTabular>
             {formatDistance(getDistanceMeters(origin, destination))}

@@ -20,7 +20,8 @@ export function HoursSection({ place, timeMs }: { place: Place; timeMs: number }
     const hours = getOpeningHours(place);
     return hours && getWeeklySchedule(hours, timeMs);
   }, [place, timeMs]);
-  if (!place.hours) return null;
+  // The opening status says all there is to `24/7`.
+  if (!place.hours || place.hours === '24/7') return null;
 
   // When all seven days are closed, as outside a season, `place.hours` is more informative.
   const hasOpenDay = schedule?.some(({ periods }) => periods.length > 0);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import {
   createThemedStyles,
+  FIXED_TEXT_MAX_FONT_SCALE,
   Icon,
   ignoreRepeatedTaps,
   RADIUS,
@@ -31,6 +32,7 @@ export function SearchButton({ prompt }: { prompt?: string }) {
       <Text
         variant={prompt ? 'heading' : 'body'}
         color={prompt ? 'text' : 'textMuted'}
+        maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
         style={styles.label}
       >
         {prompt ?? t('search.everywhere')}

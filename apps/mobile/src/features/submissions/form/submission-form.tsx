@@ -94,7 +94,7 @@ export function SubmissionForm<TValues extends FieldValues, TOutput>({
     >
       {original && (
         <Section>
-          <SubmissionStatus {...original} />
+          <SubmissionStatus {...original} isProminent />
         </Section>
       )}
       <FormProvider {...form}>{children}</FormProvider>

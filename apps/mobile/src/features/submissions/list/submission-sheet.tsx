@@ -73,7 +73,7 @@ function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
       }
     >
       <Section>
-        <SubmissionStatus {...submission} />
+        <SubmissionStatus {...submission} isProminent />
         {isWaiting && (
           <Text variant="caption" color="textMuted">
             {t(`statusHints.${isLiveReport ? 'liveReport' : status}`)}

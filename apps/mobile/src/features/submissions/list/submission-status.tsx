@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, SPACING, Text, type Tone } from '../../../ui';
+import { Badge, Banner, SPACING, Text, type Tone } from '../../../ui';
 import type { OwnSubmission } from '../own-submission';
 
 const STATUS_TONES: Record<OwnSubmission['status'], Tone> = {
@@ -12,19 +12,28 @@ const STATUS_TONES: Record<OwnSubmission['status'], Tone> = {
   removed: 'danger',
 };
 
+interface SubmissionStatusProps extends Pick<OwnSubmission, 'status' | 'reason' | 'rejectionCode'> {
+  /** Shows the reason as a banner, for the screens on which the author acts on it. */
+  isProminent?: boolean;
+}
+
 /** Shows `status`, with the reason for a rejection or removal. */
 export function SubmissionStatus({
   status,
   reason,
   rejectionCode,
-}: Pick<OwnSubmission, 'status' | 'reason' | 'rejectionCode'>) {
+  isProminent,
+}: SubmissionStatusProps) {
   const { t } = useTranslation(['submissions', 'common']);
   const explanation = rejectionCode
     ? t(`common:problems.${rejectionCode}`)
     : reason && t('reason', { reason });
+  const label = t(`statuses.${status}`);
+  if (isProminent && explanation)
+    return <Banner tone="warning" title={label} message={explanation} />;
   return (
     <View style={styles.status}>
-      <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+      <Badge tone={STATUS_TONES[status]} label={label} />
       {explanation ? <Text variant="caption">{explanation}</Text> : null}
     </View>
   );

@@ -54,25 +54,28 @@ function MemberSubmissions() {
     return <RoadReportRow report={item} timeMs={timeMs} />;
   }
 
+  const queryStatus = (
+    <QueryStatus
+      queries={[query, reportQuery]}
+      hasContent={items.length > 0}
+      emptyState={<EmptyState icon={Inbox} title={t('empty.title')} message={t('empty.message')} />}
+    />
+  );
   return (
     <Screen
       title={t('title')}
       isScrollable={items.length === 0}
       footer={<AddPlaceButton variant="primary" />}
     >
-      <QueryStatus
-        queries={[query, reportQuery]}
-        hasContent={items.length > 0}
-        emptyState={
-          <EmptyState icon={Inbox} title={t('empty.title')} message={t('empty.message')} />
-        }
-      />
-      {items.length > 0 && (
+      {items.length === 0 ? (
+        queryStatus
+      ) : (
         <FlashList
           data={items}
           keyExtractor={getItemKey}
           getItemType={getItemType}
           renderItem={renderItem}
+          ListHeaderComponent={queryStatus}
           maintainVisibleContentPosition={{ disabled: true }}
         />
       )}

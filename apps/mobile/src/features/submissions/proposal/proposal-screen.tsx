@@ -48,7 +48,7 @@ function ProposalForm({ original }: { original: OwnSubmission | null }) {
 
   return (
     <SubmissionForm
-      title={t('proposal.title')}
+      title={t(original ? 'proposal.editTitle' : 'proposal.title')}
       form={form}
       original={original}
       createDraft={(content) => ({ content, title: form.getValues('name') })}

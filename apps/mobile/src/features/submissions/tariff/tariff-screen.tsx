@@ -88,6 +88,7 @@ function TariffForm({ place, original }: { place: Place; original: OwnSubmission
           label={t('submissions:tariff.perHour')}
           hint={t('submissions:tariff.perHourHint')}
           invalidMessage={t('submissions:tariff.invalid')}
+          requiredMessage={t('submissions:tariff.required')}
           inputMode="numeric"
         />
         <FormTextField

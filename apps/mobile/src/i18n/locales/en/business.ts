@@ -85,6 +85,7 @@ export const business = {
     find: 'Find your shop',
     notListed: 'If your shop is not listed yet, add it.',
     prompt: 'Is this your business?',
+    operatorPrompt: 'Do you run this place?',
     title: 'Claim this shop',
     introduction:
       'Tell us, for example, your role, the tax number and the shop’s phone number. After approval you can edit this listing.',

@@ -56,7 +56,12 @@ export const places = {
     current: 'Saved now: {{address}}',
     replace: 'Replace',
   },
-  bank: { choose: 'Choose your bank', current: 'Your bank: {{bank}}', other: 'Another bank' },
+  bank: {
+    choose: 'Choose your bank',
+    current: 'Your bank: {{bank}}',
+    hint: 'You then see only your own bank’s ATMs.',
+    any: 'Any bank',
+  },
   filters: {
     openNow: 'Open now',
     discount: shared.fields.discount,

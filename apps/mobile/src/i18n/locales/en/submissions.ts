@@ -22,6 +22,7 @@ export const submissions = {
     perHour: 'Forints per hour',
     perHourHint: '0 if it is free. Leave it empty if there is no hourly rate.',
     invalid: 'Enter forints, such as 1200.',
+    required: 'Enter the hourly rate or the other rates.',
     note: 'Other rates',
     noteHint: 'For example: 4 000 Ft a day, first hour free.',
     photo: 'Photo of the price board',
@@ -62,6 +63,7 @@ export const submissions = {
   },
   proposal: {
     title: 'Add place or event',
+    editTitle: 'Edit submission',
     signIn: 'As a member you can add a place or an event that is missing.',
     type: 'What are you adding?',
     kinds: { attraction: 'Culture and leisure', cycling: 'Cycling' },

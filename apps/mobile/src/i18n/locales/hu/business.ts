@@ -90,6 +90,7 @@ export const business: typeof en = {
     find: 'Üzletem megkeresése',
     notListed: 'Ha az üzleted még nincs fent, vedd fel.',
     prompt: 'Tiéd ez az üzlet?',
+    operatorPrompt: 'Te üzemelteted?',
     title: 'Üzlet átvétele',
     introduction:
       'Írd meg például a beosztásodat, az adószámot és az üzlet telefonszámát. Jóváhagyás után te szerkesztheted az adatlapot.',

@@ -60,7 +60,12 @@ export const places: typeof en = {
     current: 'A mostani cím: {{address}}',
     replace: 'Csere',
   },
-  bank: { choose: 'Válaszd ki a bankodat', current: 'A bankod: {{bank}}', other: 'Másik bank' },
+  bank: {
+    choose: 'Válaszd ki a bankodat',
+    current: 'A bankod: {{bank}}',
+    hint: 'Így csak a saját bankod automatáit látod.',
+    any: 'Bármelyik bank',
+  },
   filters: {
     openNow: 'Most nyitva',
     discount: shared.fields.discount,

@@ -23,6 +23,7 @@ export const submissions: typeof en = {
     perHour: 'Óradíj forintban',
     perHourHint: '0, ha ingyenes. Hagyd üresen, ha nincs óradíj.',
     invalid: 'Forintban add meg, például 1200.',
+    required: 'Add meg az óradíjat vagy a további díjakat.',
     note: 'További díjak',
     noteHint: 'Például: napijegy 4 000 Ft, az első óra ingyenes.',
     photo: 'Fotó a díjtábláról',
@@ -67,6 +68,7 @@ export const submissions: typeof en = {
   },
   proposal: {
     title: 'Új hely vagy program',
+    editTitle: 'Beküldés javítása',
     signIn: 'Belépés után felveheted a hiányzó helyeket és programokat.',
     type: 'Mit szeretnél felvenni?',
     kinds: { attraction: 'Kultúra, szabadidő', cycling: 'Kerékpáros' },
