@@ -67,7 +67,7 @@ const ALERT_CHECKS = {
     return isMuted ? 'bannersMuted' : 'passed';
   },
   powerSaver: async ({ platform }) =>
-    (await platform.diagnostics.isPowerSaverEnabled()) ? 'powerSaver' : 'passed',
+    (await platform.diagnostics.isPowerSaverEnabled()) ? 'powerSaver' : 'disabled',
   batteryOptimization: async ({ platform }) =>
     (await platform.diagnostics.isBatteryOptimized()) ? 'batteryOptimized' : 'passed',
   async background({ drive, i18n }) {
@@ -104,7 +104,7 @@ const REMINDER_CHECKS = {
   async doNotDisturb({ platform }) {
     const isEnabled = await platform.diagnostics.isDoNotDisturbEnabled();
     if (isEnabled === null) return 'focusUnknown';
-    return isEnabled ? 'doNotDisturb' : 'passed';
+    return isEnabled ? 'doNotDisturb' : 'disabled';
   },
   async exactAlarms({ parking, platform }) {
     const permission = await platform.notifications.getExactAlarmPermission();

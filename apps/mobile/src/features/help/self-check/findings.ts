@@ -27,6 +27,7 @@ function createSettingsWarning(page: SettingsPage) {
 
 const FINDINGS = {
   passed: { status: 'passed' },
+  disabled: { status: 'passed' },
   unreadable: { status: 'warning' },
   locationDisabled: { status: 'failed', remedy: LOCATION_ACCESS },
   locationDenied: { status: 'failed', remedy: LOCATION_ACCESS },

@@ -47,10 +47,18 @@ export async function runSelfCheck(context: CheckContext): Promise<CheckResult[]
   return STATUSES.flatMap((status) => results.filter((result) => result.status === status));
 }
 
-/** Returns the worst status of a group. A setting that the app cannot read does not lower it. */
+/** Lists the results that lower a group's verdict. A setting that the app cannot read does not. */
+export function listGroupProblems(results: CheckResult[], groupName: GroupName) {
+  return results.flatMap(({ name, status }) =>
+    name in CHECK_GROUPS[groupName] && (status === 'failed' || status === 'warning')
+      ? { name, status }
+      : [],
+  );
+}
+
+/** Returns the worst status of a group. */
 export function getVerdict(results: CheckResult[], groupName: GroupName) {
-  const status = results.find(({ name }) => name in CHECK_GROUPS[groupName])?.status;
-  return status === 'failed' || status === 'warning' ? status : 'passed';
+  return listGroupProblems(results, groupName).at(0)?.status ?? 'passed';
 }
 
 export function formatFinding({ code, values }: Finding, t: TFunction<'help'>): string {

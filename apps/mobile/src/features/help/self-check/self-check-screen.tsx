@@ -16,7 +16,13 @@ import { useBuildDescription } from '../use-build-description';
 import { CheckRow } from './check-row';
 import type { Status } from './findings';
 import { ReminderTest } from './reminder-test';
-import { formatResults, getVerdict, GROUP_NAMES, type CheckResult } from './run-self-check';
+import {
+  formatResults,
+  getVerdict,
+  GROUP_NAMES,
+  listGroupProblems,
+  type CheckResult,
+} from './run-self-check';
 import { useSelfCheck } from './use-self-check';
 
 const VERDICT_TONES = { failed: 'danger', warning: 'warning', passed: 'success' } as const;
@@ -50,12 +56,15 @@ function ResultList({ results, onRemedied }: { results: CheckResult[]; onRemedie
       <Section>
         {GROUP_NAMES.map((name) => {
           const verdict = getVerdict(results, name);
+          const problems = listGroupProblems(results, name).map((problem) =>
+            t(`checks.${problem.name}`),
+          );
           return (
             <Banner
               key={name}
               tone={VERDICT_TONES[verdict]}
               title={t(`verdicts.${name}.${verdict}`)}
-              message={t(verdict === 'passed' ? `verdicts.${name}.hint` : 'verdicts.remedyHint')}
+              message={problems.join(' · ') || t(`verdicts.${name}.hint`)}
             />
           );
         })}

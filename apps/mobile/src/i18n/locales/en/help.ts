@@ -40,7 +40,6 @@ export const help = {
     shareHint: 'They hold no position, plate or account.',
   },
   verdicts: {
-    remedyHint: 'See below for what to do.',
     alerts: {
       passed: 'Alerts are ready',
       warning: 'You may miss some alerts',
@@ -89,6 +88,7 @@ export const help = {
   },
   findings: {
     passed: 'In order.',
+    disabled: 'Off.',
     unreadable: 'The phone did not answer. If this stays so, restart it.',
     locationDisabled: 'Location is off on this phone. Turn it on.',
     locationDenied: 'Allow the app to use your precise location.',

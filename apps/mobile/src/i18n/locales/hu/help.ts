@@ -13,7 +13,7 @@ export const help: typeof en = {
     offline: {
       question: 'Mi működik internet nélkül?',
       answer:
-        'A keresés, a parkolás és a kártyáid, és a telepített traffipaxok előtt is szólunk. A friss jelzésekhez internet kell.',
+        'A keresés, a parkolás és a kártyáid. A telepített traffipaxok előtt is szólunk, de a friss jelzésekhez internet kell.',
     },
     parking: {
       question: 'Honnan tudom, hogy elindult a parkolás?',
@@ -43,17 +43,16 @@ export const help: typeof en = {
     shareHint: 'Nincs benne a helyzeted, a rendszámod és a fiókod.',
   },
   verdicts: {
-    remedyHint: 'Lent látod, mi a teendő.',
     alerts: {
       passed: 'A figyelmeztetések rendben vannak',
       warning: 'Kimaradhat egy-egy figyelmeztetés',
-      failed: 'A figyelmeztetések nem szólalnak meg',
+      failed: 'Nem szól a figyelmeztetés',
       hint: 'Indulás előtt kapcsold be a vezetési módot.',
     },
     reminders: {
       passed: 'A parkolási emlékeztetők rendben vannak',
       warning: 'A parkolási emlékeztető késhet, vagy néma maradhat',
-      failed: 'A parkolási emlékeztetők nem szólalnak meg',
+      failed: 'Nem szól a parkolási emlékeztető',
       hint: 'Akkor is megjönnek, ha nincs megnyitva az alkalmazás.',
     },
   },
@@ -92,6 +91,7 @@ export const help: typeof en = {
   },
   findings: {
     passed: 'Rendben.',
+    disabled: 'Kikapcsolva.',
     unreadable: 'Ezt most nem sikerült ellenőrizni. Ha később sem megy, indítsd újra a telefont.',
     locationDisabled: 'Ki van kapcsolva a helymeghatározás. Kapcsold be.',
     locationDenied: 'Engedélyezd az alkalmazásnak a pontos helyhozzáférést.',
@@ -107,13 +107,13 @@ export const help: typeof en = {
       'Néhány típust kikapcsoltál. Kapcsold vissza azokat, amelyekre figyelmeztetést kérsz.',
     powerSaver: 'Lezárt képernyőnél leállíthatja a GPS-t. Az út idejére kapcsold ki.',
     batteryOptimized:
-      'A telefon útközben leállíthatja az alkalmazást. Vedd ki az akkumulátoroptimalizálás alól.',
+      'A telefon útközben leállíthatja az alkalmazást. Engedélyezd neki a korlátlan akkuhasználatot.',
     backgroundUntested:
       'Vezess pár percet vezetési módban, lezárt képernyővel, aztán nézz vissza ide.',
     backgroundSteady:
       'Mért idő: {{duration}}. A GPS legfeljebb {{gapSeconds}} másodpercre maradt ki.',
     backgroundGap:
-      'A GPS {{gapSeconds}} másodpercre kimaradt. Ha nem alagútban vagy garázsban jártál, vedd ki az alkalmazást az akkumulátoroptimalizálás alól.',
+      'A GPS {{gapSeconds}} másodpercre kimaradt. Ha nem alagútban vagy garázsban jártál, engedélyezd az alkalmazásnak a korlátlan akkuhasználatot.',
     streetsUnreadable:
       'Nem sikerült betölteni a térképet, ezért a figyelmeztetések pontatlanabbak. Szabadíts fel tárhelyet, és indítsd újra az alkalmazást.',
     sampleData:
