@@ -75,14 +75,15 @@ interface ParkingOptionRowProps {
 export function ParkingOptionRow({ option, isCheapest, timeMs }: ParkingOptionRowProps) {
   const { t } = useTranslation('parking');
   const formatQuote = useQuoteFormatter();
-  const { walkingMinutes, restriction, isOutdated } = option;
+  const { formatDistance } = useFormatter();
+  const { distanceMeters, restriction, isOutdated } = option;
   const quote = restriction ? null : option.quote;
-  const walk = t(walkingMinutes === 0 ? 'nearby.noWalk' : 'nearby.walk', { walkingMinutes });
+  const distance = distanceMeters === 0 ? t('nearby.noWalk') : formatDistance(distanceMeters);
   const freeText = t(isOutdated ? 'cost.probablyFree' : 'cost.free');
   const cost = quote && (quote.cost === 0 ? freeText : formatQuote(quote, !isOutdated));
   const comparison = {
-    value: cost ?? walk,
-    secondaryValue: cost ? walk : undefined,
+    value: cost ?? distance,
+    secondaryValue: cost ? distance : undefined,
     children: (
       <>
         {isCheapest && <Badge tone="success" label={t('nearby.cheapest')} />}

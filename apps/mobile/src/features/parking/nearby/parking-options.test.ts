@@ -26,7 +26,7 @@ function compareAt(time: string, hourCount: number, carParks: ReturnType<typeof 
 
 function formatOption(option: ParkingOption): string {
   const name = 'zone' in option ? option.zone.code : option.place.name;
-  return `${name} ${option.restriction ?? option.quote?.cost ?? '?'} ${option.walkingMinutes}`;
+  return `${name} ${option.restriction ?? option.quote?.cost ?? '?'} ${option.distanceMeters}`;
 }
 
 const CAR_PARKS = [
@@ -38,10 +38,10 @@ const CAR_PARKS = [
 it('orders by the cost of the stay and the walk, and finds the cheapest', () => {
   const options = compareAt('10:00', 2, CAR_PARKS);
   expect(options.map(formatOption)).toEqual([
-    'Club 850 2',
+    'Club 850 100',
     'Z1 1200 0',
-    'Far 600 12',
-    'Unpriced ? 1',
+    'Far 600 700',
+    'Unpriced ? 50',
   ]);
   expect(findCheapestOption(options)).toBe(options[2]);
 });
@@ -68,7 +68,7 @@ it('does not recommend a car park that closes during the stay', () => {
   const compiledHours = compileOpeningHours('Mo-Su 06:00-11:00')!;
   const carPark = createCarPark('Market', 50, { carPark: { tariffPerHour: 0 }, compiledHours });
   const options = compareAt('10:00', 2, [carPark]);
-  expect(options.map(formatOption)).toEqual(['Z1 1200 0', 'Market closed 1']);
+  expect(options.map(formatOption)).toEqual(['Z1 1200 0', 'Market closed 50']);
   expect(findCheapestOption(options)).toBeNull();
 });
 
@@ -78,10 +78,10 @@ it('keeps the nearest car park among many priced ones', () => {
   );
   const options = compareAt('10:00', 1, [...pricedCarParks, createCarPark('', 20)]);
   expect(options.map(formatOption)).toEqual([
-    'P1 100 2',
-    'P2 100 4',
-    'P3 100 5',
+    'P1 100 100',
+    'P2 100 200',
+    'P3 100 300',
     'Z1 600 0',
-    ' ? 1',
+    ' ? 20',
   ]);
 });

@@ -11,15 +11,13 @@ import {
 import { getPricePerHour, isCarParkWithoutDetails, type Place } from '@guide/core/places';
 import { HOUR_MS, MINUTE_MS } from '@guide/core/time';
 
-/** Streets make a walk about this much longer than the straight line. */
-const DETOUR_FACTOR = 1.3;
-const WALKING_METERS_PER_MINUTE = 80;
-/** What a minute's walk each way is taken to be worth, in forints. It only orders the options. */
-const WALKING_MINUTE_COST = 80;
+/** What a metre of distance is taken to be worth, in forints. It only orders the options. */
+const COST_PER_METER = 1.3;
 const MAX_CAR_PARK_COUNT = 4;
 
 interface Comparison {
-  walkingMinutes: number;
+  /** In a straight line: the phone's map has no rivers or footpaths to derive a walking time from. */
+  distanceMeters: number;
   /** `null` when the tariff is unknown. */
   quote: Quote | null;
   /** The tariff is old or undated, and may have risen. */
@@ -35,10 +33,6 @@ interface ParkingCandidates {
   carParks: readonly { place: Place; distanceMeters: number }[];
 }
 
-function getWalkingMinutes(distanceMeters: number): number {
-  return Math.ceil((distanceMeters * DETOUR_FACTOR) / WALKING_METERS_PER_MINUTE);
-}
-
 function createStreetOption(
   { zone, distanceMeters }: NonNullable<ParkingCandidates['street']>,
   stay: TimeInterval,
@@ -50,7 +44,7 @@ function createStreetOption(
   );
   return {
     zone,
-    walkingMinutes: getWalkingMinutes(distanceMeters),
+    distanceMeters,
     quote: quoteStay(zone, stay, swappedDays),
     isOutdated: !isTariffCurrent(zone, stay.startMs),
     restriction: exceedsLimit ? 'timeLimit' : null,
@@ -69,7 +63,7 @@ function createCarParkOption(
     status?.state === 'closed' || (status?.state === 'open' && (status.changeMs ?? endMs) < endMs);
   return {
     place,
-    walkingMinutes: getWalkingMinutes(distanceMeters),
+    distanceMeters,
     quote:
       pricePerHour === undefined ? null : { cost: pricePerHour * hourCount, isUpperBound: false },
     restriction: isClosed ? 'closed' : null,
@@ -84,8 +78,8 @@ function getRank(option: ParkingOption): number {
 }
 
 function compareOptions(first: ParkingOption, second: ParkingOption): number {
-  const getScore = ({ quote, walkingMinutes }: ParkingOption) =>
-    (quote?.cost ?? 0) + walkingMinutes * WALKING_MINUTE_COST;
+  const getScore = ({ quote, distanceMeters }: ParkingOption) =>
+    (quote?.cost ?? 0) + distanceMeters * COST_PER_METER;
   return getRank(first) - getRank(second) || getScore(first) - getScore(second);
 }
 

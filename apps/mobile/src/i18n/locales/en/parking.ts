@@ -270,7 +270,6 @@ export const parking = {
     title: 'Parking nearby',
     stay: 'Cost from now, for',
     street: 'Street, zone {{zoneCode}}',
-    walk: '{{walkingMinutes}} min walk',
     noWalk: 'Right there',
     cheapest: 'Cheapest',
     withDiscount: 'with the discount',
