@@ -3,7 +3,7 @@ import { formatLocalDate } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { Badge, ListRow, SectionHeading, CodeLabel, SPACING, Text } from '../../../ui';
+import { Badge, ListRow, SectionHeading, SPACING, Text } from '../../../ui';
 
 export function MonthHeading({ month: { month, totalCost, isExact } }: { month: ParkingMonth }) {
   const { t } = useTranslation('parking');
@@ -12,7 +12,7 @@ export function MonthHeading({ month: { month, totalCost, isExact } }: { month: 
   return (
     <View style={styles.month}>
       <SectionHeading title={formatMonth(Date.parse(`${month}-01`))} />
-      <Text weight="bold" isTabular>
+      <Text weight="bold" isTabular style={styles.total}>
         {isExact ? cost : t('cost.about', { cost })}
       </Text>
     </View>
@@ -23,13 +23,10 @@ export function RecordRow({ record }: { record: ParkingRecord }) {
   const { t } = useTranslation('parking');
   const { formatDuration, formatPrice, formatShortDate, formatTime } = useFormatter();
   const formatDayAndTime = (timeMs: number) => `${formatShortDate(timeMs)} ${formatTime(timeMs)}`;
-  const { state, costAccuracy = 'estimate' } = record;
+  const { plate, zoneCode, city, state, costAccuracy = 'estimate' } = record;
   const startMs = Date.parse(record.startAt);
   const cost = formatPrice(record.costEstimate);
-  const rowProps = {
-    leading: <CodeLabel label={record.zoneCode} color="primary" />,
-    subtitle: [formatPlate(record.plate), record.city].filter(Boolean).join(' · '),
-  };
+  const subtitle = `${formatPlate(plate)} · ${t('zone', { zoneCode })}\n${city}`.trim();
   const caveat = costAccuracy !== 'exact' && costAccuracy !== 'estimate' && (
     <Text variant="caption" color="warning">
       {t(`history.accuracies.${costAccuracy}`)}
@@ -41,8 +38,8 @@ export function RecordRow({ record }: { record: ParkingRecord }) {
     const tone = state === 'failed' ? 'danger' : 'warning';
     return (
       <ListRow
-        {...rowProps}
         title={formatDayAndTime(startMs)}
+        subtitle={subtitle}
         value={costAccuracy === 'exact' ? cost : undefined}
       >
         <Badge label={t(`history.states.${state}`)} tone={tone} />
@@ -56,8 +53,8 @@ export function RecordRow({ record }: { record: ParkingRecord }) {
   const qualifierKey = costAccuracy === 'unknownHours' ? 'cost.atMost' : 'cost.about';
   return (
     <ListRow
-      {...rowProps}
       title={formatDayAndTime(startMs) + endText}
+      subtitle={subtitle}
       value={costAccuracy === 'exact' ? cost : t(qualifierKey, { cost })}
       secondaryValue={formatDuration(endMs - startMs)}
     >
@@ -72,6 +69,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    paddingRight: SPACING.lg,
   },
+  total: { paddingHorizontal: SPACING.lg },
 });
