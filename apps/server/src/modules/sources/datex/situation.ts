@@ -87,11 +87,12 @@ function parseRecord(element: XmlElement, context: PublicationContext): ParsedRe
     ...element,
     children: element.children.filter(({ name }) => name !== 'alternativeRoute'),
   };
-  const kind = classifyRecord(record, context.country);
+  const { type, subtype } = classifyRecord(record, context.country);
   const periods = parseValidity(record, context);
   const locations = parseLocations(record).map(selectAlertPoints);
   return {
-    ...kind,
+    type,
+    subtype,
     note: findNote(record),
     periods,
     points: locations.flatMap(({ points }) => points),
@@ -120,7 +121,9 @@ function listParts(records: ParsedRecord[]): SituationPart[] {
     }
   }
   return sites
-    .flatMap(({ periods, ...site }) => periods.map((period) => ({ ...site, ...period })))
+    .flatMap(({ point, subtype, periods }) =>
+      periods.map((period) => ({ point, subtype, ...period })),
+    )
     .sort((first, second) => first.startMs - second.startMs)
     .slice(0, MAX_PART_COUNT)
     .map(({ point, subtype, startMs, endMs }) => ({
@@ -153,6 +156,7 @@ function combineRecords(
   const events: SituationEvent[] = [];
   let usedPeriods: Period[] = [];
   for (const type of TYPE_PRIORITY) {
+    if (!records.some((record) => record.type === type)) continue;
     const ownRecords = records
       .filter((record) => record.type === type)
       .map((record) => ({
