@@ -23,6 +23,7 @@ module.exports = {
     rootDir: __dirname,
     roots: ['src'],
     setupFilesAfterEnv: [
+      './test/reduce-render-overhead.ts',
       './test/register-native-modules.ts',
       './test/register-member-modules.ts',
       './test/register-picker-modules.ts',
