@@ -27,6 +27,8 @@ export function runExpo(
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Babel allocates heavily, and Node's default young generation is collected too often for it.
+      NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
       STORE_BUILD: process.env.STORE_BUILD ?? 'false',
       ...environment,
     },
