@@ -18,7 +18,8 @@ const SHARED_OPTIONS = {
 
 export default defineConfig({
   test: {
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    // The extra worker runs while another waits for a commit, an SMTP greeting or a timeout.
+    maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
     projects: [
       {
         test: {

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { MINUTE_MS } from '@guide/core/time';
-import { copyDatabase, startTestServer, type TestServer } from '@guide/server/test';
+import { createPostgisDatabase, startTestServer, type TestServer } from '@guide/server/test';
 import { onTestFinished } from 'vitest';
 import { signInDevice } from './sign-in-device';
 import { createTestDevice, type TestDevice } from './test-device';
@@ -13,7 +13,7 @@ export function createRestorableServer(server: TestServer) {
     fetch(url.replace(server.url, activeServer.url), init);
 
   async function restoreBackup(backup: Buffer): Promise<void> {
-    const database = await copyDatabase('template1');
+    const database = await createPostgisDatabase();
     onTestFinished(() => database.drop());
     execFileSync('psql', ['--quiet', '--set=ON_ERROR_STOP=1', database.url], { input: backup });
     const restoredServer = await startTestServer({

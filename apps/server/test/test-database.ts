@@ -6,7 +6,7 @@ import {
   hasDatabase,
   withMaintenanceDatabase,
 } from '../dev/local-database';
-import { migrateDatabase, withAdvisoryLock } from '../src/infrastructure/database';
+import { migrateDatabase, withAdvisoryLock, withDatabase } from '../src/infrastructure/database';
 
 export interface TestDatabase {
   name: string;
@@ -33,15 +33,19 @@ export async function copyDatabase(templateName: string): Promise<TestDatabase> 
   };
 }
 
-async function prepareTemplate(): Promise<string> {
-  const templateName = `guide_template_${hash('sha256', listMigrationIds().join()).slice(0, 12)}`;
+/** Copies the template `templateId`, which `populateTemplate` fills at its first use. */
+async function copyTemplate(
+  templateId: string,
+  populateTemplate: (databaseUrl: string) => Promise<unknown>,
+): Promise<TestDatabase> {
+  const templateName = `guide_template_${templateId}`;
   await withMaintenanceDatabase((database) =>
     withAdvisoryLock(database, templateName, async () => {
       if (await hasDatabase(database, templateName)) return;
       // The rename comes last, so an interrupted run leaves no incomplete template.
       const draft = await copyDatabase('template1');
       try {
-        await migrateDatabase(draft.url);
+        await populateTemplate(draft.url);
         await database.execute(
           sql`ALTER DATABASE ${sql.identifier(draft.name)} RENAME TO ${sql.identifier(templateName)}`,
         );
@@ -50,10 +54,17 @@ async function prepareTemplate(): Promise<string> {
       }
     }),
   );
-  return templateName;
+  return copyDatabase(templateName);
 }
 
 /** Creates a migrated database without rows. */
-export async function createTestDatabase(): Promise<TestDatabase> {
-  return copyDatabase(await prepareTemplate());
+export function createTestDatabase(): Promise<TestDatabase> {
+  return copyTemplate(hash('sha256', listMigrationIds().join()).slice(0, 12), migrateDatabase);
+}
+
+/** Creates a database that has only PostGIS, whose installation would dominate a restore's time. */
+export function createPostgisDatabase(): Promise<TestDatabase> {
+  return copyTemplate('postgis', (databaseUrl) =>
+    withDatabase(databaseUrl, (database) => database.execute(sql`CREATE EXTENSION postgis`)),
+  );
 }

@@ -10,7 +10,7 @@ import type { AppRuntime } from '@guide/mobile/runtime';
 import { createTestDevice, signInDevice, synchronizeDevices } from '@guide/mobile/test';
 import { loadDataset, withDatabase, withMigratedDatabase } from '@guide/server/data';
 import {
-  copyDatabase,
+  createPostgisDatabase,
   createRoadEventClient,
   importLines,
   listPublicRecords,
@@ -58,7 +58,7 @@ async function restoreServer(
   { serverDatabase, serverJobs }: ReturnType<typeof getFixturePaths>,
   extraSql = '',
 ) {
-  const { url, drop } = await copyDatabase('template1');
+  const { url, drop } = await createPostgisDatabase();
   onTestFinished(drop);
   await withDatabase(url, ({ $client }) =>
     $client.query(readFileSync(serverDatabase, 'utf8') + extraSql),
