@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import {
   test as base,
   expect,
@@ -11,6 +10,7 @@ import { startBackend, type Backend, type BackendOptions } from './support/backe
 import { DESKTOP_OPTIONS } from './support/browser-options';
 
 export { expect };
+export { expectNoSeriousAxeViolations } from './support/check-accessibility';
 export { DEMO_DRIVE, POSITIONS } from './support/sample-data';
 export type { AppDriver };
 
@@ -80,28 +80,3 @@ export const test = base.extend<TestOptions & TestFixtures>({
       return page;
     }),
 });
-
-function countFiniteAnimations(): number {
-  return document
-    .getAnimations()
-    .filter(
-      ({ playState, effect }) =>
-        playState === 'running' && effect?.getTiming().iterations !== Infinity,
-    ).length;
-}
-
-export async function expectNoSeriousAxeViolations(page: Page): Promise<void> {
-  // A colour in mid-transition would fail the contrast rule.
-  await expect.poll(() => page.evaluate(countFiniteAnimations), { intervals: [50] }).toBe(0);
-  // The default mode opens a second page, to reach cross-origin frames, of which there are none.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    // The slowest rule, whose impact of `moderate` is filtered out below.
-    .disableRules('region')
-    .analyze();
-  const seriousViolations = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect(seriousViolations).toEqual([]);
-}

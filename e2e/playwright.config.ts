@@ -4,6 +4,15 @@ import type { TestOptions } from './fixtures';
 import { getLaunchOptions, PHONE_OPTIONS } from './support/browser-options';
 
 const DATA_TEST_PATTERN = '**/*.data.spec.ts';
+/** A test's page closes before optimizing its code or compacting its heap pays off. */
+const V8_FLAGS = [
+  '--no-turbofan',
+  '--no-maglev',
+  '--no-wasm-tier-up',
+  '--no-wasm-dynamic-tiering',
+  '--min-semi-space-size=32',
+  '--initial-old-space-size=256',
+];
 
 export default defineConfig<TestOptions>({
   globalSetup: './support/build-clients.ts',
@@ -15,7 +24,7 @@ export default defineConfig<TestOptions>({
   expect: { timeout: 20 * SECOND_MS },
   use: {
     ...PHONE_OPTIONS,
-    launchOptions: getLaunchOptions(),
+    launchOptions: getLaunchOptions([`--js-flags=${V8_FLAGS.join(' ')}`]),
     actionTimeout: 20 * SECOND_MS,
     screenshot: 'only-on-failure',
     // Each frame of a map animation is drawn in software.

@@ -43,13 +43,14 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
       `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
       // Without a GPU, compositing in software is faster than emulating one. WebGL still works.
       '--disable-gpu-compositing',
+      ...extraArguments,
     ],
   };
 }

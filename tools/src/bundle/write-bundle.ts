@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { isDeepStrictEqual } from 'node:util';
-import type { BundleManifest } from '@guide/core/dataset';
+import type { BundleManifest, PackageLicense } from '@guide/core/dataset';
 import { OperatorError } from '@guide/core/errors';
 import type { PublicFeedRoute } from '@guide/core/feeds';
 import {
@@ -37,6 +37,9 @@ const BUNDLE_FILE_NAMES = {
   database: 'public.db',
   licenses: 'licenses.jsonl',
 };
+
+/** The installed packages do not change while a process runs, and listing them takes 0.2 s. */
+let appLicenses: PackageLicense[] | undefined;
 
 interface BundleOptions {
   datasetDirectory: string;
@@ -112,7 +115,8 @@ export async function writeBundle({
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.streets), streetFile);
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.addresses), addressFile);
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.manifest), JSON.stringify(manifest));
-      const licenseLines = listAppLicenses().map((license) => JSON.stringify(license));
+      appLicenses ??= listAppLicenses();
+      const licenseLines = appLicenses.map((license) => JSON.stringify(license));
       await writeFile(path.join(directory, BUNDLE_FILE_NAMES.licenses), licenseLines.join('\n'));
     });
     return manifest;
