@@ -59,11 +59,14 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
     <Screen
       title={t('signIn.title')}
       footer={
-        <Button
-          label={t('common:actions.signIn')}
-          isLoading={submitAction.isRunning}
-          onPress={submitAction.run}
-        />
+        <>
+          <SignInError error={error} onRetry={submitAction.run} />
+          <Button
+            label={t('common:actions.signIn')}
+            isLoading={submitAction.isRunning}
+            onPress={submitAction.run}
+          />
+        </>
       }
     >
       <Section>
@@ -90,7 +93,6 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
           onSubmitEditing={() => submitAction.run()}
           style={CODE_INPUT_STYLE}
         />
-        <SignInError error={error} onRetry={submitAction.run} />
         <Button
           variant="secondary"
           label={t('signIn.resendCode')}

@@ -36,11 +36,14 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
     <Screen
       title={t('signIn.title')}
       footer={
-        <Button
-          label={t('signIn.sendCode')}
-          isLoading={submitAction.isRunning}
-          onPress={submitAction.run}
-        />
+        <>
+          <SignInError error={error} onRetry={submitAction.run} />
+          <Button
+            label={t('signIn.sendCode')}
+            isLoading={submitAction.isRunning}
+            onPress={submitAction.run}
+          />
+        </>
       }
     >
       <Section>
@@ -64,7 +67,6 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
           autoFocus
           onSubmitEditing={() => submitAction.run()}
         />
-        <SignInError error={error} onRetry={submitAction.run} />
       </Section>
       <LegalLinks />
     </Screen>

@@ -66,7 +66,7 @@ function FieldValue({ card, field }: { card: CardContent; field: ContentField })
         return card.expiryDate && formatDate(Date.parse(card.expiryDate));
       case 'photoId':
       case 'backPhotoId':
-        return card[field] && t('conflicts.values.missingPhoto');
+        return card[field] && t('card.missingPhoto');
       default:
         return t(card[field] ? 'conflicts.values.yes' : 'conflicts.values.no');
     }

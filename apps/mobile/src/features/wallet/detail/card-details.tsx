@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Badge,
+  Banner,
   Button,
   FIXED_TEXT_MAX_FONT_SCALE,
   MaxFontScaleContext,
@@ -71,8 +72,11 @@ export function CardDetails({ card }: { card: WalletCard }) {
 }
 
 function StoredPhoto({ label, photoId }: { label: string; photoId?: string }) {
+  const { t } = useTranslation('wallet');
   const photoBase64 = useCardPhoto(photoId);
-  return photoBase64 !== null && <CardPhoto label={label} photoBase64={photoBase64} isFullWidth />;
+  if (photoId === undefined) return null;
+  if (photoBase64 === null) return <Banner message={t('card.missingPhoto')} />;
+  return <CardPhoto label={label} photoBase64={photoBase64} isFullWidth />;
 }
 
 const styles = StyleSheet.create({

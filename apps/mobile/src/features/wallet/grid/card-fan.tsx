@@ -7,8 +7,8 @@ import { ContourLines } from '../components/contour-lines';
 
 /** From back to front. */
 const CARDS = [
-  { color: CARD_COLORS.blue, transform: [{ translateX: -48 }, { rotate: '-14deg' }] },
-  { color: CARD_COLORS.yellow, transform: [{ translateX: 48 }, { rotate: '14deg' }] },
+  { color: CARD_COLORS.blue, transform: [{ translateX: -56 }, { rotate: '-14deg' }] },
+  { color: CARD_COLORS.yellow, transform: [{ translateX: 56 }, { rotate: '14deg' }] },
   { color: CARD_COLORS.green, transform: [{ translateY: 12 }], hasBarcode: true },
 ];
 /** Alternating widths of bars and spaces, which repeat along the path. */

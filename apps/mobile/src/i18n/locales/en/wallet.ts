@@ -35,6 +35,7 @@ export const wallet = {
     numberOnly: 'Number only',
     photos: { front: 'Front photo', back: 'Back photo' },
     photoTitle: 'Photos',
+    missingPhoto: 'The photo has not loaded yet.',
     photoHint: 'If the till cannot read the code, show its photo.',
     validUntil: 'Valid until {{date}}',
     expiredOn: 'Expired on {{date}}',
@@ -141,7 +142,7 @@ export const wallet = {
       expiryDate: 'Expiry date',
       cardProgramId: 'Club card',
     },
-    values: { yes: 'Yes', no: 'No', none: 'None', missingPhoto: 'Not downloaded yet' },
+    values: { yes: 'Yes', no: 'No', none: 'None' },
   },
   transfer: {
     title: 'Import and export',

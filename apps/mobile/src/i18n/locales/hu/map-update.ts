@@ -5,7 +5,7 @@ export const mapUpdate: typeof en = {
   datedTitle: 'Térképadatok: {{date}}',
   idle: 'Wifin automatikusan frissülnek.',
   available:
-    'Koppints az új térkép letöltéséhez ({{megabytes}} MB). Lehet, hogy ez a wifi mobilnetet használ.',
+    'Új térkép ({{megabytes}} MB): koppints a letöltéshez. Lehet, hogy ez a wifi mobilnetet használ.',
   downloading: 'Új térkép letöltése',
   paused: 'A frissítés {{percent}}%-nál szünetel. Wifin folytatódik, amikor nem vezetsz.',
   failed: 'A frissítés megszakadt. Később wifin folytatódik.',

@@ -36,6 +36,7 @@ export const wallet: typeof en = {
     numberOnly: 'Csak szám',
     photos: { front: 'Az előlap fotója', back: 'A hátlap fotója' },
     photoTitle: 'Fotók',
+    missingPhoto: 'A fotó még nem töltődött be.',
     photoHint: 'Ha a kassza nem olvassa be a kódot, mutasd a fotóját.',
     validUntil: 'Lejárat: {{date}}',
     expiredOn: 'Lejárt: {{date}}',
@@ -143,7 +144,7 @@ export const wallet: typeof en = {
       expiryDate: 'Lejárat',
       cardProgramId: 'Klubkártya',
     },
-    values: { yes: 'Igen', no: 'Nem', none: 'Nincs', missingPhoto: 'Még nem töltődött le' },
+    values: { yes: 'Igen', no: 'Nem', none: 'Nincs' },
   },
   transfer: {
     title: 'Importálás és exportálás',
@@ -156,7 +157,7 @@ export const wallet: typeof en = {
       'Mentsd az összes kártyát és fotót egy ZIP-fájlba, amelyet a Catima is megnyit. Nem védi jelszó, ezért tartsd biztonságos helyen.',
     export: 'Kártyák exportálása',
     missingPhotos:
-      'Az exportból hiányzik ezeknek a kártyáknak a fotója, mert még nincs meg ezen a telefonon: {{names}}. Exportálj újra, miután ez a telefon és az is, amelyiken a fotót hozzáadtad, csatlakozott az internethez.',
+      'Ezeknek a fotója kimaradt, mert még nem érkezett meg a másik telefonodról: {{names}}. Exportálj újra, miután mindkét telefonon volt internet.',
     failed: 'Semmit nem importáltunk',
     added_one: '{{count}} kártyát importáltunk',
     added_other: '{{count}} kártyát importáltunk',
