@@ -7,7 +7,7 @@ interface ReactFiber {
 }
 
 function applyFontScale(fontScale: number): Animation[] {
-  const elements = [...document.querySelectorAll('#root :is([dir="auto"], input, textarea)')];
+  const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')];
   const keyframes = elements.map((element) => {
     // react-native-web does not render `maxFontSizeMultiplier`, so only the props have it.
     let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1] as
