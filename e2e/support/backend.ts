@@ -20,16 +20,24 @@ export interface BackendOptions {
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
-/** Starts the real server on a database of its own, and a host for the app's web export. */
-export async function startBackend({ datasetName, hasDemoContent }: BackendOptions) {
+/**
+ * Starts the real server, and a host for the app's web export. The server gets a database of its own,
+ * unless `databaseUrl` names one that already holds the dataset.
+ */
+export async function startBackend(
+  { datasetName, hasDemoContent }: BackendOptions,
+  databaseUrl?: string,
+) {
   const datasetDirectory = await getDatasetDirectory(datasetName);
   const server = await startTestServer({
+    databaseUrl,
     clock: systemClock,
     shouldRunJobs: true,
     environment: { PLAY_STORE_URL: 'https://store.example.com/traffic-guide' },
     websiteDirectory: existsSync(WEBSITE_BUILD_DIRECTORY) ? WEBSITE_BUILD_DIRECTORY : undefined,
   });
-  await loadDataset(server.database, datasetDirectory, { clock: systemClock, allowSample: true });
+  if (!databaseUrl)
+    await loadDataset(server.database, datasetDirectory, { clock: systemClock, allowSample: true });
   if (hasDemoContent) await seedDemoContent(server.context);
   await server.refreshFeeds();
 
