@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 /** The fields of React's per-element node that lead to the props of the enclosing components. */
 interface ReactFiber {
-  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
   return: ReactFiber | null;
 }
 
@@ -13,7 +13,9 @@ function applyFontScale(fontScale: number): Animation[] {
     let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1] as
       ReactFiber | null | undefined;
     while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-    const scale = Math.min(fontScale, fiber?.memoizedProps?.maxFontSizeMultiplier ?? Infinity);
+    const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } =
+      fiber?.memoizedProps ?? {};
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
     const { fontSize, lineHeight } = getComputedStyle(element);
     return {
       fontSize: `calc(${fontSize} * ${scale})`,
