@@ -46,7 +46,7 @@ function SessionDetails({ session }: SessionProps) {
       <Section>
         <SessionSummary session={session} status={status} />
         {!isSendingMessage && <SessionNotices session={session} status={status} />}
-        {!isFailed && <ReminderWarning hasPrompted />}
+        {!isFailed && session.state !== 'stopping' && <ReminderWarning hasPrompted />}
       </Section>
       {!isFailed && <SessionTimes session={session} status={status} />}
     </>

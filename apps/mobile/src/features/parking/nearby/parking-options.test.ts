@@ -85,3 +85,11 @@ it('keeps the nearest car park among many priced ones', () => {
     ' ? 20',
   ]);
 });
+
+it('lists only the nearest of the unnamed car parks with the same terms', () => {
+  const options = compareAt('10:00', 1, [
+    ...[300, 100, 200].map((distanceMeters) => createCarPark('', distanceMeters)),
+    createCarPark('', 400, { carPark: { tariffPerHour: 0 } }),
+  ]);
+  expect(options.map(formatOption)).toEqual([' 0 400', 'Z1 600 0', ' ? 100']);
+});

@@ -83,6 +83,16 @@ function compareOptions(first: ParkingOption, second: ParkingOption): number {
   return getRank(first) - getRank(second) || getScore(first) - getScore(second);
 }
 
+/** Unnamed car parks with the same terms differ only in their distance, so the first one stays. */
+function removeEquivalentOptions(options: readonly ParkingOption[]): ParkingOption[] {
+  const termKeys = new Set<string>();
+  return options.filter((option) => {
+    if (!('place' in option && isCarParkWithoutDetails(option.place))) return true;
+    const termKey = `${option.quote?.cost}/${option.restriction}`;
+    return !termKeys.has(termKey) && termKeys.add(termKey);
+  });
+}
+
 /**
  * Returns the street zone and the best car parks for `stay`, the best first. The nearest open car park
  * is always among them, since most tariffs are unknown.
@@ -92,9 +102,11 @@ export function listParkingOptions(
   stay: TimeInterval,
   swappedDays: SwappedDays,
 ): ParkingOption[] {
-  const options = [...carParks]
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .map((carPark) => createCarParkOption(carPark, stay));
+  const options = removeEquivalentOptions(
+    [...carParks]
+      .sort((first, second) => first.distanceMeters - second.distanceMeters)
+      .map((carPark) => createCarParkOption(carPark, stay)),
+  );
   const nearest = options.filter(({ restriction }) => !restriction).slice(0, 1);
   const selection = [...new Set([...nearest, ...options.sort(compareOptions)])];
   return selection
