@@ -28,6 +28,7 @@ export function CarSheet({ savedDraft, onClose }: CarSheetProps) {
   const [position, setPosition] = useState(savedDraft.position ?? location.store.getState().fix);
   const [note, setNote] = useState(savedDraft.note);
   const [photoBase64, setPhotoBase64] = useState(savedDraft.photoBase64);
+  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const saveAction = useAsyncAction(async () => {
     await parkedCar.saveDraft({ position, note: note.trim(), photoBase64 });
     onClose();
@@ -42,7 +43,7 @@ export function CarSheet({ savedDraft, onClose }: CarSheetProps) {
       footer={
         <Button
           label={t('common:actions.save')}
-          isDisabled={!position && !note.trim() && photoBase64 === null}
+          isDisabled={isPickingPhoto || (!position && !note.trim() && photoBase64 === null)}
           isLoading={saveAction.isRunning}
           onPress={saveAction.run}
         />
@@ -63,7 +64,7 @@ export function CarSheet({ savedDraft, onClose }: CarSheetProps) {
           maxLength={MAX_CAR_NOTE_LENGTH}
         />
         {photoBase64 === null ? (
-          <PhotoButtons onPick={setPhotoBase64} />
+          <PhotoButtons onPick={setPhotoBase64} onPickingChange={setIsPickingPhoto} />
         ) : (
           <>
             <CarPhoto photoBase64={photoBase64} />

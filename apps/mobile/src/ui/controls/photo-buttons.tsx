@@ -1,6 +1,7 @@
 import { PHOTO_SIZE_PIXELS } from '@guide/core/contracts/photos';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../hooks/use-runtime';
@@ -10,14 +11,32 @@ import { useOpenSettingsAction } from '../feedback/use-permission-actions';
 import { SPACING } from '../theme';
 import { Button } from './button';
 
+type PhotoSource = 'camera' | 'library';
+
+interface PhotoButtonsProps {
+  onPick: (jpegBase64: string) => void;
+  /** Picking lasts until the photo is resized, which is after the system's picker has closed. */
+  onPickingChange?: (isPicking: boolean) => void;
+}
+
 /** Takes a photo, or chooses one from the library. */
-export function PhotoButtons({ onPick }: { onPick: (jpegBase64: string) => void }) {
+export function PhotoButtons({ onPick, onPickingChange }: PhotoButtonsProps) {
   const { t } = useTranslation();
   const { photos } = useRuntime().platform;
   const showToast = useToast();
   const openSettingsAction = useOpenSettingsAction();
-  const pickAction = useAsyncAction(async (source: 'camera' | 'library') => {
-    const result = await photos.pickPhoto(source, PHOTO_SIZE_PIXELS.full);
+  const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
+
+  function changeSource(source: PhotoSource | null): void {
+    setActiveSource(source);
+    onPickingChange?.(source !== null);
+  }
+
+  const pickAction = useAsyncAction(async (source: PhotoSource) => {
+    changeSource(source);
+    const result = await photos
+      .pickPhoto(source, PHOTO_SIZE_PIXELS.full)
+      .finally(() => changeSource(null));
     if (result.status === 'picked') onPick(result.jpegBase64);
     if (result.status === 'denied') {
       showToast({ message: t('photo.denied'), action: openSettingsAction });
@@ -30,6 +49,7 @@ export function PhotoButtons({ onPick }: { onPick: (jpegBase64: string) => void 
         variant="secondary"
         icon={Camera}
         label={t('photo.take')}
+        isLoading={activeSource === 'camera'}
         onPress={() => pickAction.run('camera')}
         style={styles.button}
       />
@@ -37,6 +57,7 @@ export function PhotoButtons({ onPick }: { onPick: (jpegBase64: string) => void 
         variant="secondary"
         icon={Images}
         label={t('photo.choose')}
+        isLoading={activeSource === 'library'}
         onPress={() => pickAction.run('library')}
         style={styles.button}
       />

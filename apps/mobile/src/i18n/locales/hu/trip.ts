@@ -58,8 +58,7 @@ export const trip: typeof en = {
     removeQuestion: 'Törlöd a jelölést?',
     removeMessage: 'A megjegyzés és a fotó is törlődik. A fizetős parkolást ez nem állítja le.',
     emptyTitle: 'Nincs megjelölve az autód',
-    emptyMessage:
-      'Vezetési módban automatikusan megjelöljük, amikor leparkolsz. Te is megjelölheted, akkor is, ha nem fizetsz.',
+    emptyMessage: 'Vezetési módban megjegyezzük, hol parkoltál le. Máskor te is megjelölheted.',
     privacy: 'Csak ezen a telefonon tároljuk, amíg vezetési módban újra el nem indulsz.',
   },
   settings: {
