@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -22,12 +22,23 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** Tells the enclosing overlay whether a nested one covers it. */
+const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 /** A modal layer that closes on a press outside its content and on Android's back button. */
 export function Overlay({ label, onClose, onDismissed, style, children }: OverlayProps) {
   const styles = useStyles();
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = useContext(CoverContext);
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   return (
     <Modal
       aria-label={label}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -44,7 +55,9 @@ export function Overlay({ label, onClose, onDismissed, style, children }: Overla
           onPress={ignoreRepeatedTaps(onClose)}
           style={StyleSheet.absoluteFill}
         />
-        <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
+        <CoverContext value={setIsCovered}>
+          <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
+        </CoverContext>
       </KeyboardAvoidingView>
       <ToastOutlet />
     </Modal>
