@@ -2,5 +2,7 @@ import { DriveScreen } from '../features/drive';
 import { TripOfferCard } from '../features/trip';
 
 export default function DriveRoute() {
-  return <DriveScreen prompts={<TripOfferCard size="drive" />} />;
+  return (
+    <DriveScreen renderOffer={(fallback) => <TripOfferCard size="drive" fallback={fallback} />} />
+  );
 }

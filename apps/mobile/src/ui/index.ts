@@ -21,6 +21,7 @@ export { CategoryIcon } from './category-icon';
 export { ListRow } from './layout/list-row';
 export { LocationBanner } from './map/location-banner';
 export { LocationPicker } from './map/location-picker';
+export { MapCard } from './map/map-card';
 export { MAP_PANEL_OVERLAP_DP, MapPanel } from './map/map-panel';
 export { MapProvider, useIsMapAvailable } from './map/map-provider';
 export { MapView } from './map/map-view';

@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,24 +16,16 @@ import {
 import { AlertCard } from './components/alert-card';
 import { DriveControls } from './components/drive-controls';
 import { DriveMap } from './components/drive-map';
-import { DriveNotices } from './components/drive-notices';
-import { DriveReportNotices } from './components/drive-report-notices';
+import { DriveMessages, type DriveSlots } from './components/drive-messages';
 import { QuickReportButton } from './components/quick-report-button';
-import { RouteNoticeBanner } from './components/route-notice-banner';
 import { SpeedPanel } from './components/speed-panel';
 import { StatusBadges } from './components/status-badges';
-import { VotePrompt } from './components/vote-prompt';
 import { useDriveStart } from './use-drive-start';
 
 /** Keeps the map provider's logo and the attribution visible. */
 const MAP_FOOTER_HEIGHT_DP = 32;
 
-export interface DriveSlots {
-  /** Lets the route add the prompts of features that depend on this one. */
-  prompts: ReactNode;
-}
-
-export function DriveLayout({ prompts }: DriveSlots) {
+export function DriveLayout({ renderOffer }: DriveSlots) {
   const { t } = useTranslation(['drive', 'common']);
   const styles = useStyles();
   const { hasFailed, retryStart } = useDriveStart();
@@ -56,14 +48,10 @@ export function DriveLayout({ prompts }: DriveSlots) {
           action={{ label: t('common:actions.retry'), onPress: retryStart }}
         />
       )}
-      <DriveNotices />
-      <RouteNoticeBanner />
-      <DriveReportNotices />
-      <VotePrompt />
-      {prompts}
+      <DriveMessages renderOffer={renderOffer} />
       {/* In its usual place, a toast would cover the alert's distance. */}
       {isFocused && <ToastOutlet isInline />}
-      <StatusBadges />
+      {!hasFailed && <StatusBadges />}
     </>
   );
 

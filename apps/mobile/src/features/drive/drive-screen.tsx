@@ -14,7 +14,8 @@ import {
   useEnableLocationAction,
 } from '../../ui';
 import { ReportNotices } from '../road-events';
-import { DriveLayout, type DriveSlots } from './drive-layout';
+import type { DriveSlots } from './components/drive-messages';
+import { DriveLayout } from './drive-layout';
 import { useDriveColorScheme } from './use-drive-color-scheme';
 import { useDriveDisplay } from './use-drive-display';
 import { useDriveStop } from './use-drive-stop';

@@ -21,7 +21,7 @@ export function useDriveStartFlow(): () => Promise<void> {
 
 /** Starts drive mode when its screen opens. */
 export function useDriveStart() {
-  const { device } = useRuntime().platform;
+  const { device, reportError } = useRuntime().platform;
   const drive = useDriveService();
   const runStartFlow = useDriveStartFlow();
   const [hasFailed, setHasFailed] = useState(false);
@@ -32,7 +32,7 @@ export function useDriveStart() {
       // The screen can mount behind a navigator, where running updates cannot be restarted.
       if (drive.store.getState().startedAtMs !== null && !device.isInForeground()) return;
       setHasFailed(true);
-      throw error;
+      reportError(error);
     });
   });
 

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,9 +7,9 @@ import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import {
   Button,
-  CategoryIcon,
   createThemedStyles,
-  getFloatingStyle,
+  IconButton,
+  MapCard,
   RADIUS,
   SPACING,
   Text,
@@ -46,45 +47,65 @@ export function TripOfferCard({ size = 'regular', fallback = null }: TripOfferCa
   if (!offer || timeMs > offer.expiresAtMs || (hasAlert && offer.type === 'stop')) return fallback;
 
   const { title, body, actionLabel } = offer.getTexts();
-  return (
-    <View role="group" aria-label={title} style={styles.card}>
-      <View style={styles.titleRow}>
-        <CategoryIcon kind="car" />
+  const dismissButtonProps = {
+    label: t('dismissOffer'),
+    onPress: () => dismissAction.run(offer.type),
+  };
+  const acceptButton = (
+    <Button
+      label={actionLabel}
+      variant={offer.type === 'stop' ? 'danger' : 'primary'}
+      size={size}
+      isLoading={acceptAction.isRunning}
+      onPress={() => acceptAction.run(offer)}
+      style={size === 'drive' ? styles.fill : styles.compactButton}
+    />
+  );
+  if (size === 'drive') {
+    return (
+      <MapCard role="group" aria-label={title}>
         <View style={styles.texts}>
           <Text weight="bold">{title}</Text>
-          <Text color="textMuted">{body}</Text>
+          <Text variant="caption" color="textMuted">
+            {body}
+          </Text>
         </View>
+        <View style={styles.row}>
+          <Button {...dismissButtonProps} variant="secondary" size={size} />
+          {acceptButton}
+        </View>
+      </MapCard>
+    );
+  }
+  return (
+    <View role="group" aria-label={title} style={styles.compactCard}>
+      <View style={styles.row}>
+        <Text weight="bold" style={styles.fill}>
+          {title}
+        </Text>
+        <IconButton {...dismissButtonProps} icon={X} color="textMuted" style={styles.closeButton} />
       </View>
-      <View style={styles.buttons}>
-        <Button
-          label={t('dismissOffer')}
-          variant="secondary"
-          size={size}
-          onPress={() => dismissAction.run(offer.type)}
-          style={styles.button}
-        />
-        <Button
-          label={actionLabel}
-          variant={offer.type === 'stop' ? 'danger' : 'primary'}
-          size={size}
-          isLoading={acceptAction.isRunning}
-          onPress={() => acceptAction.run(offer)}
-          style={styles.button}
-        />
+      <View style={styles.row}>
+        <Text variant="caption" color="textMuted" style={styles.fill}>
+          {body}
+        </Text>
+        {acceptButton}
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    gap: SPACING.sm,
-    padding: SPACING.md,
+  compactCard: {
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
     borderRadius: RADIUS.sheet,
-    ...getFloatingStyle(colors),
+    backgroundColor: colors.surface,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+  texts: { paddingHorizontal: SPACING.xs },
+  compactButton: { maxWidth: '55%', paddingHorizontal: SPACING.md },
+  closeButton: { margin: -SPACING.sm },
 }));

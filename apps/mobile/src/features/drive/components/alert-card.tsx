@@ -34,9 +34,17 @@ export function AlertCard() {
         <View style={styles.row}>
           <CategoryIcon kind={kind} size={56} isOutlined />
           <View style={styles.texts}>
-            <Text variant="display" isTabular allowFontScaling={false} style={styles.text}>
-              {formatDistance(distanceMeters)}
-            </Text>
+            <View style={styles.row}>
+              <Text
+                variant="display"
+                isTabular
+                allowFontScaling={false}
+                style={[styles.text, styles.texts]}
+              >
+                {formatDistance(distanceMeters)}
+              </Text>
+              {limit && <SpeedLimitSign limit={limit} size={48} />}
+            </View>
             <View style={styles.names}>
               <Text variant="heading" numberOfLines={2} style={styles.text}>
                 {t(`roadEvents:${getEventNameKey(event)}`)}
@@ -48,7 +56,6 @@ export function AlertCard() {
               ) : null}
             </View>
           </View>
-          {limit && <SpeedLimitSign limit={limit} size={52} />}
         </View>
         <View style={styles.track}>
           <View style={[styles.remainder, { width: `${remainingPercent}%` }]} />
@@ -66,7 +73,7 @@ function FollowingEvent({ event, distanceMeters }: UpcomingEvent) {
     <View role="group" aria-label={t('followingAlert')} style={styles.following}>
       <Text style={styles.text}>{t('followingAlert')}</Text>
       <CategoryIcon kind={getEventLegendKind(event)} size={28} isOutlined />
-      <Text weight="medium" numberOfLines={1} style={[styles.text, styles.texts]}>
+      <Text weight="medium" numberOfLines={2} style={[styles.text, styles.texts]}>
         {t(`roadEvents:${getEventNameKey(event)}`)}
       </Text>
       <Text weight="bold" isTabular style={styles.text}>

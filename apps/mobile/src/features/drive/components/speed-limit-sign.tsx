@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderColor: '#C0201E',
     backgroundColor: '#FFFFFF',
+    // Separates the red ring from a camera's red card.
+    boxShadow: '0 0 0 2px #FFFFFF',
   },
   assumedSign: { borderColor: '#7F8F86' },
   note: { fontSize: 12 },

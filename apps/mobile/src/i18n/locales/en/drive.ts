@@ -78,7 +78,7 @@ export const drive = {
       hint: 'Speaks each alert on the current audio output, hands-free kits included.',
     },
     isBuiltUpModeEnabled: {
-      title: 'Built-up area auto mode',
+      title: 'Detect built-up areas',
       hint: 'In towns, alerts come 100 m ahead unless you are over the limit.',
     },
     isOverspeedWarningEnabled: {

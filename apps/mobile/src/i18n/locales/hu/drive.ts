@@ -53,8 +53,8 @@ export const drive: typeof en = {
     title: 'A vezetési mód be van kapcsolva',
     body: 'Figyeljük az előtted lévő utat.',
   },
-  votePrompt: '{{typeName}}: még ott van?',
-  ownReportPrompt: '{{typeName}}: te jelezted',
+  votePrompt: '{{typeName}}: még\u00a0ott\u00a0van?',
+  ownReportPrompt: '{{typeName}}: te\u00a0jelezted',
   quickReport: {
     title: 'Mit láttál?',
     hint: 'Oda kerül, ahol a Jelzés gombot megnyomtad. A lezárás {{hourCount}} órán át látszik.',
