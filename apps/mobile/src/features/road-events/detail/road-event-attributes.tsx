@@ -8,57 +8,61 @@ import { useTranslation } from 'react-i18next';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { ListRow } from '../../../ui';
 
+function getEndFieldName({ type, pendingValidTo, source }: RoadEvent) {
+  if (ROAD_EVENT_TRAITS[type].reportedEnd === 'required' && !pendingValidTo) return 'closedUntil';
+  return source ? 'expectedEnd' : 'expiry';
+}
+
+/** Lists what affects a driver, and then how far the event can be trusted. */
 export function RoadEventAttributes({ event, timeMs }: { event: RoadEvent; timeMs: number }) {
   const { t } = useTranslation('roadEvents');
-  const { formatAge, formatDistance } = useFormatter();
+  const { formatAge, formatDateTime, formatDistance } = useFormatter();
   const { formatDeadline } = useCompactDateFormatter();
   const { heading, speedLimit, lastConfirmedAt, validTo, source, extentMeters } = event;
+  // Official works last for years, where an end without a year would read as that of the start.
+  const formatTime = source ? formatDateTime : formatDeadline;
   const startTimeMs = Date.parse(event.validFrom);
   return (
     <>
-      {source !== undefined && <ListRow title={t('fields.source')} value={source} />}
-      {event.isApproximate && (
-        <ListRow title={t('fields.precision')} value={t('fields.approximate')} />
+      {speedLimit !== undefined && (
+        <ListRow title={t('fields.speedLimit')} value={`${speedLimit} km/h`} />
       )}
-      {extentMeters !== undefined && (
-        <ListRow title={t('fields.extent')} value={formatDistance(extentMeters)} />
-      )}
-      {getRoadEventPhase(event, timeMs) === 'planned' ? (
-        <ListRow title={t('fields.start')} value={formatDeadline(startTimeMs)} />
+      {source || getRoadEventPhase(event, timeMs) === 'planned' ? (
+        <ListRow title={t('fields.start')} value={formatTime(startTimeMs)} />
       ) : (
         <ListRow
           title={t(event.isFixed ? 'fields.added' : 'fields.reported')}
           value={formatAge(timeMs - startTimeMs)}
         />
       )}
-      <ListRow
-        title={t('fields.confirmations')}
-        subtitle={
-          lastConfirmedAt &&
-          t('fields.lastConfirmed', { age: formatAge(timeMs - Date.parse(lastConfirmedAt)) })
-        }
-        value={String(event.confirmations)}
-      />
-      <ListRow title={t('fields.goneVotes')} value={String(event.goneVotes)} />
+      {validTo !== undefined && (
+        <ListRow
+          title={t(`fields.${getEndFieldName(event)}`)}
+          value={formatTime(Date.parse(validTo))}
+        />
+      )}
       {!event.parts && (
         <ListRow
           title={t('fields.direction')}
           value={t(`directions.${getDirectionName(heading)}`)}
         />
       )}
-      {speedLimit !== undefined && (
-        <ListRow title={t('fields.speedLimit')} value={`${speedLimit} km/h`} />
+      {extentMeters !== undefined && (
+        <ListRow title={t('fields.extent')} value={formatDistance(extentMeters)} />
       )}
-      {validTo !== undefined && (
-        <ListRow
-          title={t(
-            ROAD_EVENT_TRAITS[event.type].reportedEnd === 'required' && !event.pendingValidTo
-              ? 'fields.closedUntil'
-              : 'fields.expiry',
-          )}
-          value={formatDeadline(Date.parse(validTo))}
-        />
+      {event.isApproximate && (
+        <ListRow title={t('fields.precision')} value={t('fields.approximate')} />
       )}
+      {source !== undefined && <ListRow title={t('fields.source')} value={source} />}
+      <ListRow
+        title={t('fields.votes')}
+        subtitle={
+          lastConfirmedAt &&
+          t('fields.lastConfirmed', { age: formatAge(timeMs - Date.parse(lastConfirmedAt)) })
+        }
+        value={`${t('votes.confirm')}: ${event.confirmations}`}
+        secondaryValue={`${t('votes.gone')}: ${event.goneVotes}`}
+      />
     </>
   );
 }

@@ -58,6 +58,8 @@ export function RoadEventDetails({
     ) || t('detail.unnamedRoad');
   const badgeName = getBadgeName(event, timeMs, syncedAtMs);
   const kind = getEventLegendKind(event);
+  const isStale = badgeName === 'stale' || badgeName === 'ended';
+  const { id, lat, lon } = event;
   const { run: shareEvent } = useAsyncAction(() =>
     platform.links.shareText(
       `${typeName}: ${locationName}\n${platform.apiUrl}/road-events/${encodeURIComponent(event.id)}`,
@@ -78,16 +80,14 @@ export function RoadEventDetails({
         label={locationName}
         camera={{ center: event, zoom: 15 }}
         isInteractive={false}
-        markers={[{ id: event.id, lat: event.lat, lon: event.lon, kind, label: typeName }]}
+        markers={[
+          { id, lat, lon, kind, label: typeName, appearance: isStale ? 'stale' : undefined },
+        ]}
         style={styles.map}
       />
       <Section style={styles.summary}>
         <View style={styles.titleRow}>
-          <CategoryIcon
-            kind={kind}
-            size={48}
-            isStale={badgeName === 'stale' || badgeName === 'ended'}
-          />
+          <CategoryIcon kind={kind} size={48} isStale={isStale} />
           <View style={styles.titles}>
             <Text role="heading" aria-level={2} variant="title">
               {typeName}

@@ -1,6 +1,7 @@
 import { getProblemCode } from '@guide/core/api';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -9,7 +10,7 @@ import { useLocalRoadEvent } from '../use-local-road-event';
 import { RoadEventDetails } from './road-event-details';
 
 export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
-  const { t } = useTranslation('roadEvents');
+  const { t } = useTranslation(['roadEvents', 'common']);
   const { api } = useRuntime();
   const { eventId, event: localEvent } = useLocalRoadEvent(requestedId);
   // The id in a shared link can belong to an ended event, or be newer than the replica.
@@ -29,6 +30,7 @@ export function RoadEventScreen({ eventId: requestedId }: { eventId: string }) {
           icon={MapPinOff}
           title={t('detail.removed')}
           message={t('detail.notFoundHint')}
+          action={{ label: t('common:notFound.openMap'), onPress: () => router.dismissTo('/') }}
         />
       ) : (
         <QueryStatus queries={[query]} />

@@ -11,7 +11,7 @@ import Package from 'lucide-react-native/icons/package';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
   CategoryIcon,
@@ -23,7 +23,6 @@ import {
   TOUCH_TARGET,
 } from '../../../ui';
 
-const MIN_TILE_WIDTH_DP = 150;
 /** Fits the longest word into a tile, so that a driver sees all types without scrolling. */
 const LABEL_MAX_FONT_SCALE = 1.25;
 
@@ -49,6 +48,7 @@ interface EventTypeGridProps {
 export function EventTypeGrid({ expandedType, selectedType, onSelect }: EventTypeGridProps) {
   const { t } = useTranslation('roadEvents');
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
   const isRadioGroup = selectedType !== undefined;
   const choices: EventChoice[] = expandedType
     ? [...hazardSubtypeSchema.options, undefined].map((subtype) => ({
@@ -70,6 +70,7 @@ export function EventTypeGrid({ expandedType, selectedType, onSelect }: EventTyp
           onPress={ignoreRepeatedTaps(() => onSelect({ type, subtype }))}
           style={({ pressed }) => [
             styles.tile,
+            width > height && styles.landscapeTile,
             type === selectedType && styles.selectedTile,
             pressed && PRESSED_STYLE,
           ]}
@@ -91,9 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_TILE_WIDTH_DP,
+    flexBasis: '40%',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     minHeight: TOUCH_TARGET.drive,
     paddingVertical: SPACING.xs,
@@ -102,5 +102,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
+  landscapeTile: { flexBasis: '20%' },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primarySurface },
 }));

@@ -8,6 +8,7 @@ import {
   MAX_ROAD_EVENT_NOTE_LENGTH,
   ROAD_EVENT_TRAITS,
 } from '@guide/core/road-events';
+import { HOUR_MS } from '@guide/core/time';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../hooks/use-runtime';
 import {
@@ -91,6 +92,7 @@ export function ReportForm({ draft, onChange, onSubmitted }: ReportFormProps) {
             label={t(`report.end.${traits.reportedEnd}.label`)}
             hint={t(`report.end.${traits.reportedEnd}.hint`)}
             valueMs={draft.endTimeMs}
+            proposedMs={Math.floor((timeMs + traits.lifetimeMs) / HOUR_MS) * HOUR_MS}
             minMs={timeMs}
             onChange={(endTimeMs) => onChange({ endTimeMs })}
           />

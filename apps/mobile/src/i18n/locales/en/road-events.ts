@@ -10,10 +10,12 @@ export const roadEvents = {
   fields: {
     ...shared.roadEventFields,
     location: shared.fields.location,
-    start: 'Starts',
+    start: 'Start',
+    expectedEnd: 'Expected end',
     reported: 'Reported',
     added: 'Added to the map',
-    lastConfirmed: 'Latest: {{age}}',
+    votes: 'Votes',
+    lastConfirmed: 'Confirmed {{age}}',
   },
   report: {
     ...shared.roadEventReport,

@@ -12,9 +12,11 @@ export const roadEvents: typeof en = {
     ...shared.roadEventFields,
     location: shared.fields.location,
     start: 'Kezdete',
+    expectedEnd: 'Várható vége',
     reported: 'Jelezték',
     added: 'Térképre került',
-    lastConfirmed: 'Legutóbb: {{age}}',
+    votes: 'Szavazatok',
+    lastConfirmed: 'Megerősítve: {{age}}',
   },
   report: {
     ...shared.roadEventReport,

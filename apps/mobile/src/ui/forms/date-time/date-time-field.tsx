@@ -14,6 +14,8 @@ import { DateTimeSheet, type DateTimeOptions } from './date-time-sheet';
 
 interface DateTimeFieldProps extends FieldProps, DateTimeOptions {
   valueMs: number | null;
+  /** What the sheet proposes while `valueMs` is `null`. The default is the earliest time. */
+  proposedMs?: number;
   onChange: (timestampMs: number) => void;
 }
 
@@ -23,6 +25,7 @@ export function DateTimeField({
   hint,
   error,
   valueMs,
+  proposedMs,
   onChange,
   ...options
 }: DateTimeFieldProps) {
@@ -61,7 +64,7 @@ export function DateTimeField({
         <DateTimeSheet
           {...options}
           title={label}
-          initialMs={valueMs ?? getDefaultMs()}
+          initialMs={valueMs ?? proposedMs ?? getDefaultMs()}
           onClose={() => setIsOpen(false)}
           onConfirm={(timestampMs) => {
             setIsOpen(false);

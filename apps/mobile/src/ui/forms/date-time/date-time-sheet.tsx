@@ -13,7 +13,7 @@ import { Button } from '../../controls/button';
 import { ErrorText } from '../../feedback/error-text';
 import { BottomSheet } from '../../layout/bottom-sheet';
 import { Section } from '../../layout/section';
-import { TEXT_STYLES } from '../../text';
+import { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, TEXT_STYLES } from '../../text';
 import { SPACING } from '../../theme';
 import { TextField } from '../text-field';
 import { MonthCalendar } from './month-calendar';
@@ -89,11 +89,13 @@ export function DateTimeSheet({
       }
     >
       <Section>
-        <MonthCalendar
-          selectedDayMs={dayMs}
-          minDayMs={minMs === undefined ? -Infinity : getLocalDayMs(minMs)}
-          onSelect={setDayMs}
-        />
+        <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>
+          <MonthCalendar
+            selectedDayMs={dayMs}
+            minDayMs={minMs === undefined ? -Infinity : getLocalDayMs(minMs)}
+            onSelect={setDayMs}
+          />
+        </MaxFontScaleContext>
         {hasTime && (
           <View style={styles.timeInputs}>
             {timeInputs.map((input) => (
