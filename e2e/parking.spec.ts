@@ -95,7 +95,7 @@ test('a driver parks offline on a fresh install @acceptance-1 @acceptance-2', as
   await test.step('drive mode offers to stop the session that the map shows', async () => {
     await app.advanceClock(16 * MINUTE_MS);
     await page.getByRole('tab', { name: 'Map' }).click();
-    await expect(page.getByRole('button', { name: /ABC-123.*300\sFt/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /300\sFt ABC-123/ })).toBeVisible();
     await pressButton(app, 'Drive mode');
     await pressButton(app, 'Send STOP');
     await expect(page.getByText('STOP sent.')).toBeVisible();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
-import type { MapCluster } from '../../platform/map/map-component';
+import type { MapCluster, MapMarker } from '../../platform/map/map-component';
 import { BottomSheet } from '../../ui';
 import { openPlace, PlaceRow, usePlaceQuery } from '../places';
 import { hasPin, type MapContent } from './use-map-places';
@@ -11,11 +11,13 @@ const MAX_ROW_COUNT = 100;
 
 interface ClusterSheetProps extends MapContent {
   cluster: MapCluster;
+  /** The map's single pins, which can lie within the cluster's radius. */
+  markers: MapMarker[];
   onClose: () => void;
 }
 
 /** Lists the places that zooming cannot separate, such as the shops of one building. */
-export function ClusterSheet({ cluster, onClose, ...content }: ClusterSheetProps) {
+export function ClusterSheet({ cluster, markers, onClose, ...content }: ClusterSheetProps) {
   const { categories, search, bankId } = content;
   const { t } = useTranslation('map');
   const timeMs = useCurrentTimeMs();
@@ -38,9 +40,11 @@ export function ClusterSheet({ cluster, onClose, ...content }: ClusterSheetProps
 
   return (
     <BottomSheet isOpen={data !== undefined} title={t('placesHere')} onClose={onClose}>
-      {data?.results.map(({ place }) => (
-        <PlaceRow key={place.id} place={place} timeMs={timeMs} onPress={handlePress} />
-      ))}
+      {data?.results
+        .filter(({ place }) => !markers.some(({ id }) => id === place.id))
+        .map(({ place }) => (
+          <PlaceRow key={place.id} place={place} timeMs={timeMs} onPress={handlePress} />
+        ))}
     </BottomSheet>
   );
 }

@@ -19,7 +19,7 @@ import { useZoneOverlay } from '../parking';
 import { useSearchOrigin } from '../places';
 import { ClusterSheet } from './cluster-sheet';
 import { listOccupiedPositions } from './clustering/captions';
-import { PinSheet } from './pin-sheet/pin-sheet';
+import { PinSheet, type PinSelection } from './pin-sheet/pin-sheet';
 import { useMapCamera } from './use-map-camera';
 import { useMapPins } from './use-map-pins';
 import type { MapContent } from './use-map-places';
@@ -46,25 +46,23 @@ export function PlaceMap({ status, actions, panel, ...content }: PlaceMapProps) 
   const { mapRef, initialCamera, region, handleRegionChange, followPosition, showPosition } =
     useMapCamera(fix);
   const [openCluster, setOpenCluster] = useState<MapCluster | null>(null);
-  const [selectedMarker, setSelectedMarker] = useState<MapMarker | null>(null);
-  const pins = useMapPins(region, content, selectedMarker);
+  const [selection, setSelection] = useState<PinSelection | null>(null);
+  const { markers, clusters, places } = useMapPins(region, content, selection?.marker ?? null);
   const zoneRegion =
     content.showsDefaultPlaces || content.categories.includes('carpark') ? region : null;
   const excludedPositions = useMemo(
-    () =>
-      zoneRegion
-        ? listOccupiedPositions(zoneRegion, [origin, ...pins.markers, ...pins.clusters])
-        : [],
-    [zoneRegion, origin, pins],
+    () => (zoneRegion ? listOccupiedPositions(zoneRegion, [origin, ...markers, ...clusters]) : []),
+    [zoneRegion, origin, markers, clusters],
   );
   const zoneOverlay = useZoneOverlay(zoneRegion, { excludedPositions });
-  const clearSelection = useCallback(() => setSelectedMarker(null), []);
+  const clearSelection = useCallback(() => setSelection(null), []);
   // On the user's return, an old sheet must not hide a running session in `panel`.
   useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
 
   function selectMarker(marker: MapMarker): void {
     playFeedback('selection');
-    setSelectedMarker(marker);
+    if (marker.id !== selection?.marker.id)
+      setSelection({ marker, place: places.find(({ id }) => id === marker.id) });
     showPosition(marker, region?.zoom);
   }
 
@@ -77,24 +75,20 @@ export function PlaceMap({ status, actions, panel, ...content }: PlaceMapProps) 
     showPosition(cluster, Math.min(region.zoom + 2, MAX_EXPANSION_ZOOM));
   }
 
-  const panelContent = selectedMarker ? (
-    <PinSheet key={selectedMarker.id} marker={selectedMarker} onClose={clearSelection} />
-  ) : (
-    panel
-  );
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
         <MapView
-          {...pins}
           {...zoneOverlay}
+          markers={markers}
+          clusters={clusters}
           ref={mapRef}
           label={t('label')}
           camera={initialCamera}
           // Also without a panel, since on Android a new inset cancels the move to a selected pin.
           bottomInsetDp={MAP_PANEL_OVERLAP_DP}
           userPosition={fix}
-          selectedPosition={pins.markers.find(({ id }) => id === selectedMarker?.id)}
+          selectedPosition={markers.find(({ id }) => id === selection?.marker.id)}
           onRegionChange={handleRegionChange}
           onPress={clearSelection}
           onMarkerPress={selectMarker}
@@ -111,16 +105,27 @@ export function PlaceMap({ status, actions, panel, ...content }: PlaceMapProps) 
               onPress={fix ? () => followPosition(fix) : enableLocationAction.onPress}
             />
           </View>
-          {!selectedMarker && actions}
+          {!selection && actions}
         </View>
       </View>
-      {panelContent ? (
+      {selection || panel ? (
         <MapPanel style={styles.panel}>
-          <ScrollView alwaysBounceVertical={false}>{panelContent}</ScrollView>
+          <ScrollView alwaysBounceVertical={false}>
+            {selection && (
+              <PinSheet key={selection.marker.id} {...selection} onClose={clearSelection} />
+            )}
+            {/* It stays mounted, so that its rows do not load again when the sheet closes. */}
+            <View style={selection && styles.hidden}>{panel}</View>
+          </ScrollView>
         </MapPanel>
       ) : null}
       {openCluster && (
-        <ClusterSheet {...content} cluster={openCluster} onClose={() => setOpenCluster(null)} />
+        <ClusterSheet
+          {...content}
+          cluster={openCluster}
+          markers={markers}
+          onClose={() => setOpenCluster(null)}
+        />
       )}
     </View>
   );
@@ -129,6 +134,7 @@ export function PlaceMap({ status, actions, panel, ...content }: PlaceMapProps) 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panel: { maxHeight: '50%' },
+  hidden: { display: 'none' },
   overlay: {
     position: 'absolute',
     left: SPACING.md,
@@ -144,5 +150,12 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  status: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs, pointerEvents: 'box-none' },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
 });

@@ -9,21 +9,27 @@ import { omitCrowdedCaptions, selectUncrowdedMarkers } from './clustering/captio
 import { arrangePlacePins, arrangeRoadEventPins, getPaddedBounds } from './clustering/map-pins';
 import { useMapPlaces, type MapContent } from './use-map-places';
 
+/** Farther out, the default view shows only current events, which the many fixed cameras would hide. */
+const FIXED_CAMERA_MIN_ZOOM = 10;
+
+/** `places` holds the place of every pin, so that a pin's sheet opens without a query. */
 export function useMapPins(
   region: MapRegion | null,
   content: MapContent,
   selectedMarker: MapMarker | null,
-): { markers: MapMarker[]; clusters: MapCluster[] } {
+): { markers: MapMarker[]; clusters: MapCluster[]; places: Place[] } {
   const { t } = useTranslation('places');
   const { points, defaultPlaces } = useMapPlaces(region, content);
   const bounds = useMemo(() => region && getPaddedBounds(region), [region]);
-  const roadEventMarkers = useRoadEventMarkers(content.showsRoadEvents ? bounds : null);
+  const roadEventMarkers = useRoadEventMarkers(content.showsRoadEvents ? bounds : null, {
+    omitsFixedCameras: content.showsDefaultPlaces && (region?.zoom ?? 0) < FIXED_CAMERA_MIN_ZOOM,
+  });
   const carMarker = useParkedCarMarker();
   // A selected place keeps its pin at every zoom.
   const selectedPlaceMarker = selectedMarker?.kind.startsWith('place:') ? selectedMarker : null;
 
   return useMemo(() => {
-    if (!region) return { markers: [], clusters: [] };
+    if (!region) return { markers: [], clusters: [], places: [] };
     const placePins = arrangePlacePins(region, points);
     const eventPins = arrangeRoadEventPins(region, roadEventMarkers);
     const layers = [
@@ -38,9 +44,11 @@ export function useMapPins(
       })),
     );
 
-    const fixedMarkers = [...eventPins.items, carMarker, selectedPlaceMarker].filter(
-      (marker) => marker !== null,
-    );
+    const fixedMarkers = [
+      ...eventPins.items,
+      carMarker && { ...carMarker, caption: carMarker.label },
+      selectedPlaceMarker,
+    ].filter((marker) => marker !== null);
     const fixedPins = [...fixedMarkers, ...clusters];
     const createMarkers = (places: Place[]) =>
       places
@@ -54,6 +62,7 @@ export function useMapPins(
         ...fixedMarkers,
       ],
       clusters,
+      places: [...placePins.items, ...defaultPlaces],
     };
   }, [region, points, defaultPlaces, roadEventMarkers, carMarker, selectedPlaceMarker, t]);
 }

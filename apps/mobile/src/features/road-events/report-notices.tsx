@@ -1,13 +1,21 @@
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useUser } from '../../hooks/use-user';
 import { Banner, useAsyncAction } from '../../ui';
 import { useRoadEventService } from './context';
 
+interface ReportNoticesProps {
+  /** A guest is asked to sign in only while the car stands. */
+  isMoving?: boolean;
+  /** Shown while there is no notice. */
+  fallback?: ReactNode;
+}
+
 /** Explains why a report, uploaded after its form had closed, is rejected or not sent yet. */
-export function ReportNotices({ isMoving = false }: { isMoving?: boolean }) {
+export function ReportNotices({ isMoving = false, fallback }: ReportNoticesProps) {
   const { t } = useTranslation(['roadEvents', 'common']);
   const roadEvents = useRoadEventService();
   const user = useUser();
@@ -26,7 +34,7 @@ export function ReportNotices({ isMoving = false }: { isMoving?: boolean }) {
         tone="warning"
         title={t('rejections.expiredTitle', { type: t(`types.${rejectedReport.payload.type}`) })}
         message={t('rejections.expired')}
-        action={{
+        dismissAction={{
           label: t('common:actions.close'),
           onPress: () => discardReport(rejectedReport.id),
         }}
@@ -47,7 +55,7 @@ export function ReportNotices({ isMoving = false }: { isMoving?: boolean }) {
             ? t('rejections.alreadyDecided')
             : t(`common:problems.${rejectedEntry.rejectionCode}`)
         }
-        action={{
+        dismissAction={{
           label: t('common:actions.close'),
           onPress: () => (rejectedReport ? discardReport : discardWithdrawal)(rejectedEntry.id),
         }}
@@ -64,9 +72,6 @@ export function ReportNotices({ isMoving = false }: { isMoving?: boolean }) {
       />
     );
   }
-  return (
-    retryCode === 'report-limit-reached' && (
-      <Banner tone="warning" message={t('rejections.limitReached')} />
-    )
-  );
+  if (retryCode !== 'report-limit-reached') return fallback;
+  return <Banner tone="warning" message={t('rejections.limitReached')} />;
 }

@@ -12,6 +12,7 @@ import type { MapMarker } from '../../platform/map/map-component';
 
 interface MarkerOptions {
   bounds: BoundingBox;
+  omitsFixedCameras?: boolean;
   timeMs: number;
   syncedAtMs: Parameters<typeof isRoadEventStale>[2];
   t: TFunction<'roadEvents'>;
@@ -21,7 +22,7 @@ interface MarkerOptions {
 /** Returns a marker for each active event within `bounds`. Its `id` is the event's. */
 export function createRoadEventMarkers(
   events: readonly (RoadEvent & { isPending?: boolean })[],
-  { bounds, timeMs, syncedAtMs, t, formatter }: MarkerOptions,
+  { bounds, omitsFixedCameras, timeMs, syncedAtMs, t, formatter }: MarkerOptions,
 ): MapMarker[] {
   // A call of `t` takes 0.1 ms on Hermes, and every pan can show hundreds of events.
   const namesByKey: Record<string, string> = {};
@@ -30,7 +31,9 @@ export function createRoadEventMarkers(
   return events
     .filter(
       (event) =>
-        containsCoordinates(bounds, event) && getRoadEventPhase(event, timeMs) === 'active',
+        !(omitsFixedCameras && event.isFixed) &&
+        containsCoordinates(bounds, event) &&
+        getRoadEventPhase(event, timeMs) === 'active',
     )
     .map((event) => {
       const acknowledgedAppearance = isRoadEventStale(event, timeMs, syncedAtMs)

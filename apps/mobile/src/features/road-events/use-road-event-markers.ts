@@ -8,7 +8,10 @@ import { useRoadEventService } from './context';
 import { createRoadEventMarkers } from './road-event-markers';
 import { useRoadEventTime } from './use-road-event-time';
 
-export function useRoadEventMarkers(bounds: BoundingBox | null | undefined): MapMarker[] {
+export function useRoadEventMarkers(
+  bounds: BoundingBox | null | undefined,
+  { omitsFixedCameras = false } = {},
+): MapMarker[] {
   const { t } = useTranslation('roadEvents');
   const formatter = useFormatter();
   const roadEvents = useRoadEventService();
@@ -17,7 +20,16 @@ export function useRoadEventMarkers(bounds: BoundingBox | null | undefined): Map
 
   return useMemo(
     () =>
-      bounds ? createRoadEventMarkers(events, { bounds, timeMs, syncedAtMs, t, formatter }) : [],
-    [bounds, events, formatter, syncedAtMs, t, timeMs],
+      bounds
+        ? createRoadEventMarkers(events, {
+            bounds,
+            omitsFixedCameras,
+            timeMs,
+            syncedAtMs,
+            t,
+            formatter,
+          })
+        : [],
+    [bounds, events, formatter, omitsFixedCameras, syncedAtMs, t, timeMs],
   );
 }

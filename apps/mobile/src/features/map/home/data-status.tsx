@@ -43,5 +43,5 @@ export function DataStatus() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, width: '100%' },
 });

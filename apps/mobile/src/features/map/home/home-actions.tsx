@@ -32,6 +32,7 @@ export function HomeActions({ isFloating }: { isFloating?: boolean }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: SPACING.sm,
     pointerEvents: 'box-none',

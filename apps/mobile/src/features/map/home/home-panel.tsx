@@ -7,8 +7,10 @@ import { LocationBanner, SPACING, useAsyncAction } from '../../../ui';
 import { ParkedCarButton } from '../../parked-car';
 import { CurrentZoneBar, RunningParkingBar } from '../../parking';
 import { FavoriteButtons, SearchButton } from '../../places';
+import { ReportNotices } from '../../road-events';
 import { TripOfferCard } from '../../trip';
 import { NearbyCardButton } from '../../wallet';
+import { UpdateBanner } from './update-banner';
 
 /** "Where to?", followed by what matters at this place and time, most urgent first. */
 export function HomePanel() {
@@ -21,10 +23,20 @@ export function HomePanel() {
         </View>
         <FavoriteButtons />
       </View>
-      <TripOfferCard fallback={<CurrentZoneBar />} />
-      <RunningParkingBar />
-      <NearbyCardButton />
-      <ParkedCarButton />
+      <TripOfferCard
+        fallback={
+          <>
+            <CurrentZoneBar />
+            <RunningParkingBar />
+          </>
+        }
+      />
+      <ReportNotices />
+      <View style={styles.shortcuts}>
+        <NearbyCardButton style={styles.shortcut} />
+        <ParkedCarButton style={styles.shortcut} />
+      </View>
+      <UpdateBanner />
       <DismissibleLocationBanner />
     </View>
   );
@@ -50,4 +62,12 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.sm, padding: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
+  // The margins cancel the panel's gap while the row is empty.
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.sm,
+  },
+  shortcut: { flexGrow: 1, maxWidth: '100%', marginTop: SPACING.sm },
 });

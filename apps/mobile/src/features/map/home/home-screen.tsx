@@ -17,12 +17,10 @@ import {
   useIsMapAvailable,
 } from '../../../ui';
 import { openCategory, PlaceList, useOwnBank, usePlaceSearch } from '../../places';
-import { ReportNotices } from '../../road-events';
 import { PlaceMap } from '../place-map';
 import { DataStatus } from './data-status';
 import { HomeActions } from './home-actions';
 import { HomePanel } from './home-panel';
-import { UpdateBanner } from './update-banner';
 
 type MapLayer = PlaceCategory | 'roadEvents';
 
@@ -66,10 +64,6 @@ function HomeMap() {
             />
           ))}
         </ChipRow>
-        <View style={styles.inset}>
-          <UpdateBanner style={FLOATING_SHADOW} />
-          <ReportNotices />
-        </View>
       </View>
       <PlaceMap
         categories={categories}
@@ -115,8 +109,6 @@ function HomeList() {
         <ScrollView alwaysBounceVertical={false} style={styles.listHeader}>
           <HomePanel />
           <View style={styles.inset}>
-            <UpdateBanner />
-            <ReportNotices />
             <DataStatus />
           </View>
         </ScrollView>
@@ -130,5 +122,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   listHeader: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  inset: { gap: SPACING.sm, marginHorizontal: SPACING.lg },
+  inset: { marginHorizontal: SPACING.lg },
 });

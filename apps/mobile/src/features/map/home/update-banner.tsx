@@ -1,12 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { Banner, useAsyncAction } from '../../../ui';
 
 /** Blocks no screen, since the user may need a card or the STOP button before they can update. */
-export function UpdateBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+export function UpdateBanner() {
   const { t } = useTranslation('map');
   const { connectivity, platform } = useRuntime();
   const isUpdateRequired = useStore(connectivity.store, (state) => state.isUpdateRequired);
@@ -23,7 +22,6 @@ export function UpdateBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       action={
         storeUrl ? { label: t('update.action'), onPress: () => openUrl(storeUrl) } : undefined
       }
-      style={style}
     />
   );
 }

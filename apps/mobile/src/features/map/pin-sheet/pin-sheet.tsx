@@ -1,3 +1,4 @@
+import type { Place } from '@guide/core/places';
 import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
@@ -7,8 +8,14 @@ import type { MapMarker } from '../../../platform/map/map-component';
 import { IconButton, SlideIn, SPACING } from '../../../ui';
 import { CarSummary, PlaceSummary, RoadEventSummary } from './pin-summaries';
 
+export interface PinSelection {
+  marker: MapMarker;
+  /** Absent for a road event and for the car. */
+  place?: Place;
+}
+
 /** Summarizes a pin and offers its main action. Unlike a `BottomSheet`, it leaves the map usable. */
-export function PinSheet({ marker, onClose }: { marker: MapMarker; onClose: () => void }) {
+export function PinSheet({ marker, place, onClose }: PinSelection & { onClose: () => void }) {
   const { t } = useTranslation();
   useFocusEffect(
     useCallback(() => {
@@ -30,7 +37,7 @@ export function PinSheet({ marker, onClose }: { marker: MapMarker; onClose: () =
       style={styles.sheet}
     >
       {marker.kind === 'car' && <CarSummary title={marker.label} />}
-      {marker.kind.startsWith('place:') && <PlaceSummary marker={marker} />}
+      {place && <PlaceSummary marker={marker} place={place} />}
       {marker.kind.startsWith('event:') && <RoadEventSummary marker={marker} />}
       <IconButton
         icon={X}

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
-import { useFormatter } from '../../../hooks/use-formatter';
+import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import type { MapMarker } from '../../../platform/map/map-component';
 import { Badge, Button, CategoryIcon, SPACING, Text } from '../../../ui';
 import { NavigateToCarButton, useCarDistance } from '../../parked-car';
@@ -16,7 +16,6 @@ import {
   formatCarParkTariff,
   getPlaceHref,
   PlaceAttributes,
-  usePlace,
   usePlaceAddress,
   useSearchOrigin,
 } from '../../places';
@@ -68,34 +67,23 @@ function LocationLine({ position, address }: { position: Coordinates; address: s
   );
 }
 
-function PlaceLines({ place }: { place: Place }) {
+export function PlaceSummary({ marker, place }: { marker: MapMarker; place: Place }) {
   const { t } = useTranslation('places');
   const formatter = useFormatter();
   const timeMs = useCurrentTimeMs();
   const address = usePlaceAddress(place);
   return (
-    <>
+    <Summary
+      kind={marker.kind}
+      title={marker.label}
+      detailsHref={getPlaceHref(place.id)}
+      mainAction={<NavigateButton destination={createPlaceDestination(place, t)} />}
+    >
       <LocationLine position={place} address={address} />
       {place.category === 'carpark' && (
         <Text weight="medium">{formatCarParkTariff(place, t, formatter)}</Text>
       )}
       <PlaceAttributes place={place} timeMs={timeMs} />
-    </>
-  );
-}
-
-export function PlaceSummary({ marker: { id, kind, label, lat, lon } }: { marker: MapMarker }) {
-  const { t } = useTranslation('places');
-  const { data: place } = usePlace(id);
-  const destination = place ? createPlaceDestination(place, t) : { lat, lon };
-  return (
-    <Summary
-      kind={kind}
-      title={label}
-      detailsHref={getPlaceHref(id)}
-      mainAction={<NavigateButton destination={destination} />}
-    >
-      {place && <PlaceLines place={place} />}
     </Summary>
   );
 }
@@ -103,18 +91,25 @@ export function PlaceSummary({ marker: { id, kind, label, lat, lon } }: { marker
 function RoadEventLines({ event }: { event: RoadEvent & { isPending?: boolean } }) {
   const { t } = useTranslation('roadEvents');
   const { formatAge, formatRoadLocation } = useFormatter();
+  const { formatDeadline } = useCompactDateFormatter();
   const { timeMs } = useRoadEventTime();
-  const { street, settlement, speedLimit, isFixed, isPending, lastConfirmedAt, validFrom } = event;
+  const { street, settlement, speedLimit, isFixed, isPending, source, validTo } = event;
+  const ageMs = timeMs - Date.parse(event.lastConfirmedAt ?? event.validFrom);
   return (
     <>
       <LocationLine position={event} address={formatRoadLocation(street, settlement)} />
+      {source && validTo ? (
+        <Text weight="medium">
+          {t('fields.expectedEnd')}: {formatDeadline(Date.parse(validTo))}
+        </Text>
+      ) : null}
       <View style={styles.wrappingRow}>
         {isPending && <Badge tone="warning" label={t('badges.pending')} />}
         {speedLimit !== undefined && <Badge tone="danger" label={`${speedLimit} km/h`} />}
         {isCameraType(event.type) && (
           <Badge label={t(isFixed ? 'badges.fixed' : 'badges.mobile')} />
         )}
-        {!isFixed && <Badge label={formatAge(timeMs - Date.parse(lastConfirmedAt ?? validFrom))} />}
+        {!isFixed && <Badge label={source ?? formatAge(ageMs)} />}
       </View>
     </>
   );

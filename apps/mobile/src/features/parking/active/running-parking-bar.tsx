@@ -51,11 +51,15 @@ function SessionLines({ session }: { session: ParkingSession }) {
   const styles = useStyles();
   const { name, tone, elapsedMs, costEstimate, isUpperBound } = useSessionStatus(session);
   const cost = formatQuote({ cost: costEstimate, isUpperBound }, session.isTariffCurrent);
-  const figures = name === 'failed' ? [] : [formatDuration(elapsedMs), cost];
   return (
     <View style={styles.lines}>
-      <Text weight="bold" isTabular>
-        {[formatPlate(session.plate), ...figures].join(' · ')}
+      {name !== 'failed' && (
+        <Text weight="bold" isTabular style={styles.figures}>
+          {formatDuration(elapsedMs)} · {cost}
+        </Text>
+      )}
+      <Text variant="caption" color="textMuted">
+        {formatPlate(session.plate)}
       </Text>
       <Badge label={t(`status.${name}`)} tone={tone} />
     </View>
@@ -75,5 +79,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  lines: { gap: 2 },
+  lines: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  figures: { width: '100%' },
 }));

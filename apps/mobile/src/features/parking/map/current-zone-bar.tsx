@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
 import { useLocationFix } from '../../../hooks/use-location';
-import { Badge, Button, createThemedStyles, RADIUS, SPACING, Text } from '../../../ui';
+import { Button, createThemedStyles, RADIUS, SPACING, Text } from '../../../ui';
 import { useParkingService } from '../context';
 import { PARKING_PATH } from '../parking-paths';
 import { useRuleIndex, useUnresolvedSession, useZoneIndex } from '../use-parking-state';
@@ -23,30 +23,35 @@ export function CurrentZoneBar() {
 }
 
 function ZoneBar(props: ZoneAnswerProps) {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'parking']);
   const styles = useStyles();
   const { headline, isFree, terms, caveat } = useZoneAnswer(props);
+  // The line wraps only after a separator.
+  const details = [t('parking:zone', { zoneCode: props.zone.code }), terms]
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/([^·]) /g, '$1\u00a0');
   return (
     <View role="group" aria-label={t('currentZone')} style={styles.bar}>
       <View style={styles.lines}>
-        <View style={styles.headline}>
-          <Text weight="bold" color={isFree ? 'primary' : 'text'}>
-            {headline}
-          </Text>
-          <Badge label={props.zone.code} />
-        </View>
-        {terms !== null && (
-          <Text variant="caption" color="textMuted" isTabular>
-            {terms}
-          </Text>
-        )}
+        <Text weight="bold" color={isFree ? 'primary' : 'text'}>
+          {headline}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {details}
+        </Text>
         {caveat !== null && (
           <Text variant="caption" color="warning">
             {caveat}
           </Text>
         )}
       </View>
-      <Button label={t('park')} variant="secondary" onPress={() => router.navigate(PARKING_PATH)} />
+      <Button
+        label={t('park')}
+        variant="secondary"
+        onPress={() => router.navigate(PARKING_PATH)}
+        style={styles.button}
+      />
     </View>
   );
 }
@@ -63,5 +68,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   lines: { flex: 1 },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  button: { paddingHorizontal: SPACING.md },
 }));

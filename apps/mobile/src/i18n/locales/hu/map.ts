@@ -10,7 +10,7 @@ export const map: typeof en = {
   park: 'Parkolok',
   details: 'Részletek',
   driveMode: 'Vezetési mód',
-  resumeDrive: 'Vezetés folytatása',
+  resumeDrive: 'Vissza az útra',
   centerOnUser: 'Mutasd, hol vagyok',
   showList: 'Lista',
   placesHere: 'Helyek ezen a ponton',
@@ -20,7 +20,7 @@ export const map: typeof en = {
     required: 'Frissítsd az alkalmazást',
     requiredHint:
       'Ez a verzió már nem küld és nem fogad jelzéseket és módosításokat. A kártyáid és a parkolás továbbra is működnek, és a már letöltött eseményekre is figyelmeztetünk.',
-    skippedRecords: 'Frissíts, hogy mindent láss',
+    skippedRecords: 'Frissítsd az alkalmazást, hogy mindent láss',
     action: 'Frissítés',
   },
   layers: {
@@ -37,12 +37,12 @@ export const map: typeof en = {
   },
   location: {
     undetermined:
-      'Így tudunk szólni a traffipaxok előtt, és felismerni a parkolási zónát. A helyzeted a telefonodon marad.',
+      'A figyelmeztetésekhez és a parkolási zóna felismeréséhez helyhozzáférés kell. A helyzeted a telefonodon marad.',
     disabled:
       'Helymeghatározás nélkül nem tudunk szólni a traffipaxok előtt, és a parkolási zónát sem ismerjük fel.',
     denied:
       'Helyhozzáférés nélkül nem tudunk szólni a traffipaxok előtt, és a parkolási zónát sem ismerjük fel.',
     approximate:
-      'Engedélyezd a pontos helyhozzáférést, különben nem tudunk szólni a traffipaxok előtt, és a parkolási zónát sem ismerjük fel.',
+      'Pontos helyhozzáférés nélkül nem tudunk szólni a traffipaxok előtt, és a parkolási zónát sem ismerjük fel.',
   },
 };
