@@ -10,6 +10,7 @@ import {
 } from '../../../platform/shortcuts/shortcut-menu';
 import {
   CodeLabel,
+  FIXED_TEXT_MAX_FONT_SCALE,
   IconButton,
   ListRow,
   Screen,
@@ -74,7 +75,7 @@ function LinkRow({ shortcutId }: { shortcutId: ShortcutId }) {
         <IconButton icon={Share2} label={t('bluetooth.copyLink', { title })} onPress={shareUrl} />
       }
     >
-      <Text color="textMuted" selectable>
+      <Text color="textMuted" maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE} selectable>
         {url}
       </Text>
     </ListRow>

@@ -13,11 +13,11 @@ export const trip: typeof en = {
   navigate: {
     action: 'Navigálás',
     choose: 'Mivel navigálsz?',
-    chooseHint: 'A figyelmeztetések közben is szólnak. A Fiók lapon később másikat választhatsz.',
+    chooseHint: 'Navigálás közben is figyelmeztetünk. A Fiók lapon később másikat választhatsz.',
     noApp: 'Nincs navigációs alkalmazás a telefonon.',
     alertsOff: 'Nem kapsz figyelmeztetést',
     noLocation: 'Kapcsold be a helymeghatározást, és engedélyezd a pontos helyhozzáférést.',
-    withoutAlerts: 'Navigálás figyelmeztetés nélkül',
+    withoutAlerts: 'Navigálás így is',
   },
   arrival: {
     title: {
@@ -65,7 +65,7 @@ export const trip: typeof en = {
     title: 'Navigáció és érkezés',
     navigator: 'Navigációs alkalmazás',
     navigatorHint:
-      'A Navigálás gomb elindítja a vezetési módot, majd ezt nyitja meg. A figyelmeztetések közben is szólnak.',
+      'A Navigálás gomb elindítja a vezetési módot, majd megnyitja a választott alkalmazást. Navigálás közben is figyelmeztetünk.',
     arrival: 'Érkezés',
     arrivalOffer: 'Emlékeztető a fizetésre',
     arrivalOfferHint:
