@@ -103,6 +103,8 @@ test('drive mode keeps the screen awake, allows landscape and applies its settin
   await expect(speed).toHaveCSS('color', 'rgb(234, 241, 236)');
   await expect(page.getByRole('switch', { name: 'Learn my routes' })).toBeChecked();
   await page.getByRole('button', { name: 'Erase learned routes' }).click();
+  await page.getByRole('dialog', { name: 'Erase learned routes?' }).waitFor();
+  await expect(page.getByRole('switch')).toHaveCount(0);
   await page.getByRole('button', { name: 'Erase', exact: true }).click();
   await expect(page.getByText('Learned routes erased')).toBeVisible();
   await page.getByRole('button', { name: 'Sound test' }).click();

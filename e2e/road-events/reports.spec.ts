@@ -3,7 +3,8 @@ import { memberRoutes } from '@guide/core/contracts/members';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { getFormatter } from '@guide/core/format';
 import { getDistanceMeters, getHeadingDifferenceDegrees, offsetCoordinates } from '@guide/core/geo';
-import { DAY_MS } from '@guide/core/time';
+import { createTestRequest } from '@guide/core/test/parking-fixtures';
+import { DAY_MS, HOUR_MS } from '@guide/core/time';
 import { createRoadEventClient } from '@guide/server/test';
 import { createStraightDrive, startDriveMode } from '../drive/drive-page';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
@@ -158,12 +159,14 @@ test('a wrong device clock neither limits the end of a report nor lists it as en
     clock: { offsetMs: 3 * DAY_MS },
   });
   await app.signIn('driver@example.com');
-  const today = getFormatter('en').formatDate(server.clock.getTimeMs());
+  const endDate = getFormatter('en').formatDate(server.clock.getTimeMs() + 3 * HOUR_MS);
 
   await page.getByRole('radio', { name: 'Road closure' }).click();
   await page.getByRole('button', { name: 'Closed until' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
-  await expect(page.getByRole('button', { name: 'Closed until' })).toContainText(today);
+  await expect(page.getByRole('button', { name: 'Closed until' })).toHaveText(
+    new RegExp(`^${endDate}.+:00$`),
+  );
 
   await page.getByRole('radio', { name: 'Accident' }).click();
   await page.getByRole('button', { name: 'Send report' }).click();
@@ -231,13 +234,22 @@ test('drive mode takes a vote in one tap, and a report in two, at the position o
     type: 'police',
     ...offsetCoordinates(POSITIONS.twoWayCamera, headingDegrees, 200),
   });
-  const fixes = createStraightDrive(event, headingDegrees, [-150, 120]);
+  const fixes = createStraightDrive(event, headingDegrees, [-450, 120]);
   await app.launch('/', { position: fixes[0] });
   await app.signIn(member.user.email);
   await startDriveMode(app);
+  await page.evaluate(
+    async (request) => (await window.runtimeLoader!.loadRuntime()).parking.startSession(request),
+    createTestRequest(),
+  );
   await app.playDrive(fixes);
 
-  await page.getByRole('button', { name: 'Still there' }).click();
+  // Both prompts together would cover the road ahead.
+  const voteButton = page.getByRole('button', { name: 'Still there' });
+  await expect(page.getByRole('button', { name: 'Send STOP' })).toBeVisible();
+  await expect(voteButton).toBeHidden();
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await voteButton.click();
   await expect.poll(async () => (await client.getEvent(event)).confirmations).toBe(1);
 
   await page.getByRole('button', { name: 'Report', exact: true }).click();
