@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTimeMs } from '../../hooks/use-current-time';
 import { Screen, Section, SectionHeading } from '../../ui';
-import { SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
+import { OriginNote, SearchButton, useEvents, usePlaceQuery, useSearchOrigin } from '../places';
 import { PromotionsLink } from '../promotions';
 import { AddPlaceButton } from '../submissions';
 import { CategoryGrid } from './category-grid';
@@ -17,11 +17,13 @@ const MAX_EVENT_LEAD_MS = 31 * DAY_MS;
 
 export function DiscoverScreen() {
   const { t } = useTranslation('discover');
+  const { isUserPosition } = useSearchOrigin();
   return (
     <Screen title={t('title')}>
       <Section>
         <SearchButton />
       </Section>
+      {!isUserPosition && <OriginNote text={t('capitalNote')} />}
       <EventCarousel />
       <SightCarousel />
       <SectionHeading title={t('nearby')} />

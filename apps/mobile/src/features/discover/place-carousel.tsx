@@ -22,7 +22,7 @@ import {
   useEventDateFormatter,
 } from '../places';
 
-const CARD_WIDTH_DP = 200;
+const CARD_WIDTH_DP = 188;
 
 interface PlaceCarouselProps {
   title: string;
@@ -120,5 +120,5 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.lg,
   },
   distance: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
-  picture: { height: 124, borderRadius: RADIUS.sheet },
+  picture: { height: 118, borderRadius: RADIUS.sheet },
 });

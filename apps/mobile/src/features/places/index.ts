@@ -15,7 +15,7 @@ export { useSearchOrigin } from './hooks/use-search-origin';
 export { CategoryList } from './list/category-list';
 export { CategoryScreen } from './list/category-screen';
 export { MapToggleButton } from './list/map-toggle-button';
-export { PlaceList } from './list/place-list';
+export { OriginNote, PlaceList } from './list/place-list';
 export { PlaceRow } from './list/place-row';
 export { PlaceSearchBar } from './list/place-search-bar';
 export { usePlaceSearch, type PlaceSearch } from './list/use-place-search';

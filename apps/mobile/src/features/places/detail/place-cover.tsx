@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { createThemedStyles, MapView, RADIUS, SPACING, useIsMapAvailable } from '../../../ui';
+import { PlacePicture } from '../picture/place-picture';
 import { createPlaceMarker } from '../place-labels';
 
 const PHOTO_HEIGHT_DP = 220;
@@ -32,6 +33,9 @@ export function PlaceCover({ place, photoUrisById = {} }: PlaceCoverProps) {
   const photoIds = place.photos?.filter((id) => getPhotoUri(id) && !failedIds.includes(id)) ?? [];
 
   if (photoIds.length === 0) {
+    // A pin would pass the centre of the settlement off as the venue.
+    if (place.event?.isPositionApproximate)
+      return <PlacePicture place={place} style={styles.picture} />;
     const center = { lat: place.lat, lon: place.lon };
     return (
       isMapAvailable && (
@@ -74,6 +78,7 @@ export function PlaceCover({ place, photoUrisById = {} }: PlaceCoverProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   map: { height: 168, marginHorizontal: SPACING.lg, borderRadius: RADIUS.control },
+  picture: { aspectRatio: 1.8, marginHorizontal: SPACING.lg },
   gallery: { flexGrow: 0, height: PHOTO_HEIGHT_DP, backgroundColor: colors.surface },
   photos: { gap: PHOTO_GAP_DP },
 }));

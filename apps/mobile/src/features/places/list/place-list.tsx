@@ -69,11 +69,11 @@ export function PlaceList({
 
   if (rows.length === 0) {
     const isWorthWidening = !search.isNarrowed || distantMatchMeters !== undefined;
-    // Rounding up keeps the distance from appearing to lie within the radius.
+    // The rounded distance must not appear to lie within the radius.
     const distanceNote =
       distantMatchMeters === undefined
         ? undefined
-        : t('list.nearestMatch', { distanceKm: Math.ceil(minRadiusKm) });
+        : t('list.nearestMatch', { distanceKm: Math.max(radiusKm + 1, Math.round(minRadiusKm)) });
     const emptyState =
       widenAction && isWorthWidening ? (
         <EmptyState
@@ -147,7 +147,8 @@ export function PlaceList({
   );
 }
 
-function OriginNote({ text }: { text: string }) {
+/** Explains results that are not around the user, and offers the location permission if it is missing. */
+export function OriginNote({ text }: { text: string }) {
   const { t } = useTranslation();
   const permission = useLocationPermission();
   const { onPress } = useEnableLocationAction();

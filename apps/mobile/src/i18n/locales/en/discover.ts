@@ -3,6 +3,7 @@ import * as shared from '@guide/design/texts/en';
 export const discover = {
   title: 'Discover',
   nearby: 'Nearby',
+  capitalNote: 'Until we know where you are, we show Budapest.',
   events: 'What’s on',
   sights: 'Worth a visit',
   showAll: 'See all',

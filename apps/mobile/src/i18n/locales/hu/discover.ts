@@ -4,6 +4,7 @@ import type { discover as en } from '../en/discover';
 export const discover: typeof en = {
   title: 'Felfedezés',
   nearby: 'A közelben',
+  capitalNote: 'Amíg nem tudjuk, hol vagy, Budapestet mutatjuk.',
   events: 'Programok',
   sights: 'Érdemes megnézni',
   showAll: 'Összes',
