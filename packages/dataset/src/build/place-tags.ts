@@ -70,7 +70,8 @@ function findCategory(tags: OsmTags): PlaceCategory | undefined {
     case 'shop':
       return (tags.name ?? tags.brand) && tags.shop !== 'vacant' ? category : undefined;
     case 'attraction':
-      return tags.name ? category : undefined;
+      // An `animal` is an enclosure in a zoo.
+      return tags.name && tags.attraction !== 'animal' ? category : undefined;
     default:
       return category;
   }

@@ -100,6 +100,7 @@ describe('extractPlaces', () => {
     { amenity: 'parking', parking: 'street_side', fee: 'no' },
     { shop: 'vacant', name: 'Closed' },
     { tourism: 'viewpoint' },
+    { tourism: 'attraction', attraction: 'animal', name: 'Kecske' },
   ])('omits %o', (tags) => {
     expect(extractPlaces(createNode(tags))).toEqual([]);
   });
@@ -167,7 +168,7 @@ it.each([
 });
 
 it.each<[OsmTags, string, number]>([
-  [{ historic: 'monument', 'name:hu': 'Emlékmű' }, 'landmark', 0],
+  [{ historic: 'monument', 'name:hu': 'Emlékmű' }, 'monument', 0],
   [{ historic: 'castle', tourism: 'museum' }, 'castle', 2],
   [{ amenity: 'theatre', tourism: 'attraction', wikidata: 'Q1', 'name:en': 'Opera' }, 'theatre', 6],
 ])('reads the sight %o as a %s of significance %d', (tags, type, significance) => {
