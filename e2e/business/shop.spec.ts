@@ -1,4 +1,4 @@
-import { createImage } from '@guide/server/test';
+import { createImage, publishContent } from '@guide/server/test';
 import { clickButton, submitDialog, test } from '../back-office/back-office-page';
 import { expect, expectNoSeriousAxeViolations, POSITIONS } from '../fixtures';
 import {
@@ -164,5 +164,18 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await expect(getVisibleText(customer.page, 'Tavaszi vásár')).toBeHidden();
     await getButton(customer.page, 'Call').click();
     await expect(getButton(customer.page, '+1 202')).toHaveText([/0142$/, /0143$/]);
+  });
+
+  await test.step('the owner dismisses the shop after another member has taken it over', async () => {
+    const claimant = await server.createMember({ role: 'moderator' });
+    const placeId = new URL(page.url()).pathname.split('/').at(-1)!;
+    await publishContent(claimant, claimant, {
+      type: 'claim',
+      placeId,
+      evidence: 'Tax number 123',
+    });
+    await openPushMessage(owner, 'Someone else now manages');
+    await getButton(page, 'Dismiss').click();
+    await expect(getVisibleText(page, 'Put your shop on the map')).toBeVisible();
   });
 });

@@ -4,7 +4,15 @@ import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles, Icon, IconButton, RADIUS, SPACING, Text } from '../../../ui';
+import {
+  createThemedStyles,
+  FIXED_TEXT_MAX_FONT_SCALE,
+  Icon,
+  IconButton,
+  RADIUS,
+  SPACING,
+  Text,
+} from '../../../ui';
 import { usePhotoUri } from '../../submissions';
 
 interface PhotoTileProps {
@@ -36,7 +44,13 @@ export function PhotoTile({ id, index, pickedBase64, onMakeCover, onRemove }: Ph
       </View>
       <View style={styles.actions}>
         {index === 0 ? (
-          <Text variant="caption" weight="medium" color="primary" style={styles.coverLabel}>
+          <Text
+            variant="caption"
+            weight="medium"
+            color="primary"
+            maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
+            style={styles.coverLabel}
+          >
             {t('photos.cover')}
           </Text>
         ) : (

@@ -36,6 +36,7 @@ export function PlaceDetail({
 }: PlaceDetailSlots & { place: Place }) {
   const { t } = useTranslation('places');
   const destination = usePlaceDestination(place);
+  const needsParking = !place.event?.isPositionApproximate && place.event?.kind !== 'org_notice';
   const offers = (
     <>
       {renderOffers(place)}
@@ -46,7 +47,7 @@ export function PlaceDetail({
   return (
     <Screen title={getPlaceType(place, t)} footer={renderNavigation(destination)}>
       <PlaceContent place={place} offers={offers} />
-      {!place.event?.isPositionApproximate && renderParking?.(destination)}
+      {needsParking && renderParking?.(destination)}
       <View style={styles.actions}>{renderActions(place)}</View>
       <SourceNote place={place} />
     </Screen>
