@@ -6,6 +6,7 @@ import { cardRequestRoutes } from '@guide/core/contracts/club';
 import { notificationRoutes } from '@guide/core/contracts/notifications';
 import { parkingRoutes, vehicleRoutes } from '@guide/core/contracts/parking';
 import { photoRoutes } from '@guide/core/contracts/photos';
+import { placeRoutes } from '@guide/core/contracts/places';
 import { promotionRoutes } from '@guide/core/contracts/promotions';
 import { roadEventRoutes } from '@guide/core/contracts/road-events';
 import { submissionRoutes } from '@guide/core/contracts/submissions';
@@ -156,6 +157,7 @@ export async function prepareMemberActivity(server: TestServer, moderator: TestM
   // These name an id, but apply only to the caller's own rows.
   const callerScopedRequests = [
     prepareRequest(cardRequestRoutes.cancelRequest, { params: { id: ids.cardRequest }, query: {} }),
+    prepareRequest(placeRoutes.dismissFormerPlace, { params: { id: shopId } }),
     prepareRequest(roadEventRoutes.withdrawReport, { params: { id: ids.report } }),
     prepareRequest(roadEventRoutes.getVote, { params: { id: votedEvent.id } }),
     prepareRequest(vehicleRoutes.deleteVehicle, { params: { id: ids.vehicle }, query: {} }),
