@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { parseCatimaExport } from '@guide/core/cards';
+import { parseCatimaExport, type CardContent } from '@guide/core/cards';
 import { cardRoutes } from '@guide/core/contracts/cards';
 import sharp from 'sharp';
 import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
@@ -178,18 +178,23 @@ test('an edit is retained when another device deletes the card', async ({ app, p
   await page.getByLabel('Name', { exact: true }).fill('Ezüsthal');
 
   const { upserts } = await api.request(cardRoutes.listChanges, { query: { sinceRevision: 0 } });
-  const { id } = upserts[0]!;
-  const updatedAt = new Date().toISOString();
-  await api.request(cardRoutes.uploadVersion, {
-    body: { version: { id, versionId: randomUUID(), ancestorIds: [], updatedAt, content: null } },
-  });
-  await app.synchronizeData();
+  const { id, content } = upserts[0]!;
+  async function uploadContent(content: CardContent | null): Promise<void> {
+    const updatedAt = new Date().toISOString();
+    await api.request(cardRoutes.uploadVersion, {
+      body: { version: { id, versionId: randomUUID(), ancestorIds: [], updatedAt, content } },
+    });
+    await app.synchronizeData();
+  }
+  await uploadContent(null);
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Edit')).toBeVisible();
   await page.goBack();
+  await expect(getButton(page, 'Ezüsthal, Synced')).toBeVisible();
 
+  await uploadContent(content);
   await getButton(page, 'Review').click();
-  await expect(page.getByText('Ezüsthal').filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('Aranyhal').filter({ visible: true })).toBeVisible();
   await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Keep this one: The current version').click();
   await expect(page.getByText('No conflicting edits')).toBeVisible();

@@ -1,4 +1,3 @@
-import { listChangedFields } from '@guide/core/cards';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { Button, EmptyState, Screen, Section, Text, useAsyncAction, useToast } f
 import { useWalletService } from '../context';
 import { getWalletErrorMessage } from '../error-message';
 import { useWalletCards } from '../hooks/use-wallet-cards';
-import type { CardConflict } from '../service/conflict-table';
+import { listUnresolvedFields, type CardConflict } from '../service/conflict-table';
 import { VersionCard } from './version-card';
 
 export function CardConflictsScreen() {
@@ -46,12 +45,8 @@ function ConflictSection({ conflict }: { conflict: CardConflict }) {
     });
   });
   const restoreEdit = () => resolveAction.run(conflict.id, 'restore');
-  const differingFields = listChangedFields(
-    conflict.content,
-    currentCard ?? conflict.content,
-  ).filter((field) => conflict.fields.includes(field));
-  // Without a difference to show, the number identifies the card.
-  const fields = differingFields.length > 0 ? differingFields : (['barcode'] as const);
+  // The number identifies a deleted card.
+  const fields = currentCard ? listUnresolvedFields(conflict, currentCard) : (['barcode'] as const);
   return (
     <Section title={conflict.content.name}>
       <Text color="textMuted">{t(currentCard ? 'conflicts.edited' : 'conflicts.deleted')}</Text>

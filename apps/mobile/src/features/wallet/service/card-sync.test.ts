@@ -86,6 +86,29 @@ async function launchTwoDevices() {
   return [await launchDevice(email), await launchDevice(email)] as const;
 }
 
+test('a conflict ends when either device gives the card the overwritten value', async () => {
+  const [phone, tablet] = await launchTwoDevices();
+  const id = await addCard(phone, 'Original');
+  await synchronizeDevices(tablet);
+  const { wallet } = phone.runtime;
+
+  for (const [index, device] of [phone, tablet].entries()) {
+    const note = `Earlier ${index}`;
+    phone.network.setMode('offline');
+    await wallet.updateCard(id, { note });
+    server.clock.advanceTime(MINUTE_MS);
+    await tablet.runtime.wallet.updateCard(id, { note: 'Later' });
+    phone.network.setMode('online');
+    await synchronizeDevices(phone, tablet);
+    expect(wallet.store.getState().conflicts).toHaveLength(1);
+
+    await device.runtime.wallet.updateCard(id, { note });
+    await synchronizeDevices(phone, tablet);
+
+    expect(wallet.store.getState().conflicts).toEqual([]);
+  }
+});
+
 test('an offline star keeps a number that changed elsewhere, and restores no deleted card', async () => {
   const [phone, tablet] = await launchTwoDevices();
   const [editedId, deletedId] = [await addCard(phone, 'Edited'), await addCard(phone, 'Deleted')];

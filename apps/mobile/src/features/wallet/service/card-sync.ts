@@ -7,6 +7,7 @@ import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { openMemberFeed } from '../../../sync/member-feed';
 import type { OutboxEntry } from '../../../sync/outbox';
 import { readLocalCard, readLocalCards } from './card-table';
+import { deleteResolvedConflicts } from './conflict-table';
 import { markGuestCards, mergeGuestDuplicates } from './guest-duplicates';
 import { applyCardChanges, applyUploadResult } from './merge-server-versions';
 import { replacePhotoUpload, startPhotoSync } from './photo-sync';
@@ -67,6 +68,7 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
         await transaction.addEntry({ id, payload: id });
       }
       await mergeGuestDuplicates(platform, transaction, changes.upserts);
+      await deleteResolvedConflicts(transaction);
       await deleteUnreferencedPhotos(transaction);
     },
   });
@@ -77,6 +79,7 @@ export async function startCardSync(context: RuntimeContext, walletStore: Wallet
   ): Promise<TResult> {
     const result = await uploads.runTransaction(async (transaction) => {
       const taskResult = await task(transaction);
+      await deleteResolvedConflicts(transaction);
       await deleteUnreferencedPhotos(transaction);
       return taskResult;
     });

@@ -1,5 +1,6 @@
-import type { CardContent, CardField } from '@guide/core/cards';
+import { listChangedFields, type CardContent, type CardField } from '@guide/core/cards';
 import type { OwnerScope } from '../../../storage/owner-scope';
+import { readLocalCard } from './card-table';
 
 /** An edit of this device that lost to a later edit or deletion from another device. */
 export interface CardConflict {
@@ -8,6 +9,11 @@ export interface CardConflict {
   content: CardContent;
   /** The fields of `content` that were overwritten. */
   fields: CardField[];
+}
+
+/** Lists the overwritten fields in which `card` still differs from the losing edit. */
+export function listUnresolvedFields({ content, fields }: CardConflict, card: CardContent) {
+  return listChangedFields(content, card).filter((field) => fields.includes(field));
 }
 
 export async function listConflicts({ sql, ownerId }: OwnerScope): Promise<CardConflict[]> {
@@ -37,4 +43,13 @@ export function deleteConflict({ sql, ownerId }: OwnerScope, conflictId: string)
     ownerId,
     conflictId,
   ]);
+}
+
+/** Deletes each conflict whose card has regained all the overwritten values. */
+export async function deleteResolvedConflicts(scope: OwnerScope): Promise<void> {
+  for (const conflict of await listConflicts(scope)) {
+    const card = (await readLocalCard(scope, conflict.cardId))?.version.content;
+    if (card && listUnresolvedFields(conflict, card).length === 0)
+      await deleteConflict(scope, conflict.id);
+  }
 }
