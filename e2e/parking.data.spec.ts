@@ -56,4 +56,11 @@ test('parking downtown detects an imported zone and composes its SMS', async ({
   expect((await app.getState('sms')).sentMessages).toMatchObject([
     { phoneNumber: '+36207630501', text: 'AAAB123' },
   ]);
+
+  await expect(page.getByText('Your car', { exact: true })).toHaveCount(1);
+  await page.getByRole('button', { name: 'Vehicles' }).scrollIntoViewIfNeeded();
+  await app.setState('sms', { mode: 'androidComposer' });
+  await page.getByRole('button', { name: 'Stop parking' }).click();
+  await composer.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByText('Did the operator confirm STOP?')).toBeInViewport();
 });

@@ -6,8 +6,5 @@ import { useUnresolvedSession } from './use-parking-state';
 export function ParkingScreen() {
   const session = useUnresolvedSession();
   useStopLink();
-  if (!session) return <StartParkingScreen />;
-  // A new key resets the scroll offset, so that the question of these states is in view.
-  const isBlocked = session.state === 'stopping' || session.state === 'failed';
-  return <ActiveParkingScreen key={isBlocked ? session.state : 'running'} session={session} />;
+  return session ? <ActiveParkingScreen session={session} /> : <StartParkingScreen />;
 }

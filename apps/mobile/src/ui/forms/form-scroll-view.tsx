@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useEffect,
   useRef,
   useState,
   type ReactNode,
@@ -26,6 +27,8 @@ export const FocusedFieldContext = createContext<((fieldRef: FieldRef | null) =>
 
 interface FormScrollViewProps {
   contentStyle?: StyleProp<ViewStyle>;
+  /** Each change of this value scrolls to the top. */
+  scrollResetKey?: string;
   children: ReactNode;
 }
 
@@ -33,7 +36,7 @@ interface FormScrollViewProps {
  * Keeps the focused field and its hint or error in view when the keyboard shrinks the viewport.
  * By default, iOS would leave it under the footer, and Android would reveal only the cursor.
  */
-export function FormScrollView({ contentStyle, children }: FormScrollViewProps) {
+export function FormScrollView({ contentStyle, scrollResetKey, children }: FormScrollViewProps) {
   const styles = useStyles();
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -43,6 +46,10 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps) 
   const setFocusedField = useCallback((fieldRef: FieldRef | null) => {
     focusedFieldRef.current = fieldRef;
   }, []);
+
+  useEffect(() => {
+    if (offsetRef.current > 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const field = focusedFieldRef.current?.current;

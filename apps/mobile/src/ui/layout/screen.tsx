@@ -17,6 +17,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass `false` when a child, such as a list or a map, fills the screen. */
   isScrollable?: boolean;
+  /** Each change of this value scrolls to the top. */
+  scrollResetKey?: string;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Screen({
   headerActions,
   footer,
   isScrollable = true,
+  scrollResetKey,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -64,7 +67,10 @@ export function Screen({
         />
       )}
       {isScrollable ? (
-        <FormScrollView contentStyle={{ paddingBottom: contentInset + SPACING.lg }}>
+        <FormScrollView
+          scrollResetKey={scrollResetKey}
+          contentStyle={{ paddingBottom: contentInset + SPACING.lg }}
+        >
           {children}
         </FormScrollView>
       ) : (

@@ -28,6 +28,8 @@ export function ActiveParkingScreen({ session }: SessionProps) {
     <ParkingTab
       title={t(isRunning ? 'active.title' : 'title')}
       footer={<SessionActions session={session} />}
+      // The question of each state stands at the top.
+      scrollResetKey={session.state}
     >
       <SessionDetails session={session} />
       <SectionHeading title={t('trip:car.title')} />

@@ -3,7 +3,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Screen, SectionHeading } from '../../../ui';
 
@@ -14,18 +14,15 @@ const LINKS = [
   { titleKey: 'vehicles.title', icon: CarFront, path: '/vehicles' },
 ] as const;
 
-interface ParkingTabProps {
-  title: string;
-  footer: ReactNode;
+interface ParkingTabProps extends ComponentProps<typeof Screen> {
   hasCarLink?: boolean;
-  children: ReactNode;
 }
 
 /** The layout that the start screen and the active parking screen share. */
-export function ParkingTab({ title, footer, hasCarLink, children }: ParkingTabProps) {
+export function ParkingTab({ hasCarLink, children, ...screenProps }: ParkingTabProps) {
   const { t } = useTranslation(['parking', 'trip']);
   return (
-    <Screen title={title} footer={footer}>
+    <Screen {...screenProps}>
       {children}
       <SectionHeading title={t('more')} />
       {(hasCarLink ? [CAR_LINK, ...LINKS] : LINKS).map(({ titleKey, icon, path }) => (
