@@ -64,7 +64,11 @@ function ResultList({ results, onRemedied }: { results: CheckResult[]; onRemedie
               key={name}
               tone={VERDICT_TONES[verdict]}
               title={t(`verdicts.${name}.${verdict}`)}
-              message={problems.join(' · ') || t(`verdicts.${name}.hint`)}
+              message={
+                verdict === 'passed'
+                  ? t(`verdicts.${name}.hint`)
+                  : t('verdicts.remedyHint', { checks: problems.join(', ') })
+              }
             />
           );
         })}

@@ -40,6 +40,7 @@ export const help = {
     shareHint: 'They hold no position, plate or account.',
   },
   verdicts: {
+    remedyHint: 'Check: {{checks}}.',
     alerts: {
       passed: 'Alerts are ready',
       warning: 'You may miss some alerts',

@@ -43,6 +43,7 @@ export const help: typeof en = {
     shareHint: 'Nincs benne a helyzeted, a rendszámod és a fiókod.',
   },
   verdicts: {
+    remedyHint: 'Ellenőrizd: {{checks}}.',
     alerts: {
       passed: 'A figyelmeztetések rendben vannak',
       warning: 'Kimaradhat egy-egy figyelmeztetés',

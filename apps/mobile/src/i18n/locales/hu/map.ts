@@ -19,7 +19,7 @@ export const map: typeof en = {
   update: {
     required: 'Frissítsd az alkalmazást',
     requiredHint:
-      'Ez a verzió már nem küld és nem fogad jelzéseket és módosításokat. A kártyáid és a parkolás továbbra is működnek, és a már letöltött eseményekre is figyelmeztetünk.',
+      'Ez a verzió már nem küld és nem kap friss adatokat. Ami internet nélkül is megy, az továbbra is működik.',
     skippedRecords: 'Frissítsd az alkalmazást, hogy mindent láss',
     action: 'Frissítés',
   },
