@@ -4,8 +4,8 @@ import { listSessionIntervals } from './operator-end';
 import { iterateBillableIntervals, type BillableInterval, type TimeInterval } from './paid-time';
 import type { Tariff } from './parking-zone';
 
-export const DEFAULT_BILLING_INCREMENT_MINUTES = 15;
-export const DEFAULT_MINIMUM_MINUTES = 15;
+const DEFAULT_BILLING_INCREMENT_MINUTES = 15;
+const DEFAULT_MINIMUM_MINUTES = 15;
 /** Bounds the iteration count when the clock has jumped by years. */
 const MAX_ESTIMATED_DURATION_MS = 31 * DAY_MS;
 

@@ -2,7 +2,7 @@ import { MAX_ZONE_CODE_LENGTH } from '@guide/core/parking';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { Banner, ChipField, CodeField, LocationBanner, Section, SPACING, Text } from '../../../ui';
+import { Banner, ChipField, CodeField, LocationBanner, Section, Text } from '../../../ui';
 import type { ZoneSelection } from './use-zone-selection';
 
 const UNFINISHED_CODE_PATTERN = /^\d{0,3}$/;
