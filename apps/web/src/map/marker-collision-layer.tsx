@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Layer, Source } from '@vis.gl/react-maplibre';
 import { websiteSettingsQuery } from '../api';
+import { MARKER_COLLISION_LAYER } from './marker-collision';
 
 /**
  * Markers are HTML, which label placement ignores. An invisible symbol of the same size at each of
@@ -11,18 +12,7 @@ export function MarkerCollisionLayer({ points }: { points: number[][] }) {
   if (useQuery(websiteSettingsQuery).data?.mapStyleUrl) return null;
   return (
     <Source type="geojson" data={{ type: 'MultiPoint', coordinates: points }}>
-      <Layer
-        type="symbol"
-        layout={{
-          'text-field': '00',
-          'text-font': ['Fira Sans'],
-          'text-size': 27,
-          'text-line-height': 1,
-          'text-padding': 0,
-          'text-allow-overlap': true,
-        }}
-        paint={{ 'text-opacity': 0 }}
-      />
+      <Layer {...MARKER_COLLISION_LAYER} />
     </Source>
   );
 }

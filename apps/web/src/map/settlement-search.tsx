@@ -34,6 +34,7 @@ export function SettlementSearch() {
       aria-label={t('map.searchSettlement')}
       placeholder={t('map.searchSettlement')}
       size="md"
+      radius="xl"
       leftSection={<Search size={18} />}
       maxLength={100}
       disabled={!map}

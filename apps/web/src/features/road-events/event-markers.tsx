@@ -5,7 +5,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Supercluster from 'supercluster';
-import { MapMarker, MarkerCollisionLayer, useMap, useViewport } from '../../map';
+import {
+  MapMarker,
+  MARKER_SIZE_PIXELS,
+  MarkerCollisionLayer,
+  useMap,
+  useViewport,
+} from '../../map';
 import { CategoryIcon } from '../../ui';
 import classes from './road-events.module.css';
 import { useEventLocation } from './use-event-location';
@@ -40,7 +46,9 @@ interface EventMarkerProps {
 function EventMarker({ event, isStale, hasLink }: EventMarkerProps) {
   const { t } = useTranslation('roadEvents');
   const label = `${t(getEventNameKey(event))}, ${useEventLocation(event)}`;
-  const pin = <CategoryIcon kind={`event:${event.type}`} isStale={isStale} size={32} />;
+  const pin = (
+    <CategoryIcon kind={`event:${event.type}`} isStale={isStale} size={MARKER_SIZE_PIXELS} />
+  );
   return (
     <MapMarker position={event}>
       {hasLink ? (
@@ -71,7 +79,8 @@ export function EventMarkers({
   const { t } = useTranslation('roadEvents');
   const map = useMap();
   const viewport = useViewport();
-  const zoom = Math.round(viewport?.zoom ?? 0);
+  // Rounding up would draw clusters closer than their radius, and leave no room for names.
+  const zoom = Math.floor(viewport?.zoom ?? 0);
   const clusterZoom = Math.min(zoom, MAX_CLUSTER_ZOOM);
   const clusterIndex = useMemo(
     () =>
@@ -105,6 +114,7 @@ export function EventMarkers({
       <MapMarker key={clusterId} position={{ lat, lon }}>
         <UnstyledButton
           className={classes.cluster}
+          style={{ width: MARKER_SIZE_PIXELS, height: MARKER_SIZE_PIXELS }}
           aria-label={t('eventCount', { count })}
           onClick={expandCluster}
         >

@@ -84,6 +84,13 @@
   background: var(--mantine-color-default-hover);
 }
 
+.typeGrid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(9.5rem, 100%), 1fr));
+  gap: var(--mantine-spacing-xs);
+  margin-top: 4px;
+}
+
 .typeOption {
   display: flex;
   align-items: center;
@@ -99,6 +106,34 @@
   border-color: var(--mantine-color-primary-filled);
   background: var(--mantine-color-primary-light);
   box-shadow: inset 0 0 0 1px var(--mantine-color-primary-filled);
+}
+
+/* The padding prevents `overflow-x` from clipping the focus ring. */
+.typeChips {
+  display: flex;
+  gap: 6px;
+  margin: -4px calc(-1 * var(--mantine-spacing-md));
+  padding: 4px var(--mantine-spacing-md);
+  overflow-x: auto;
+}
+
+.typeChips .typeOption {
+  flex: none;
+  width: auto;
+  padding-right: var(--mantine-spacing-sm);
+  border-radius: var(--mantine-radius-xl);
+}
+
+@media (width >= 48em) {
+  .typeChips {
+    flex-wrap: wrap;
+  }
+
+  .typeChips .typeOption {
+    gap: 6px;
+    min-height: 0;
+    padding: 2px 10px 2px 2px;
+  }
 }
 
 .fact {
@@ -117,10 +152,7 @@
 
 /* In pixels, like the cluster radius, so that large text does not make clusters overlap. */
 .cluster {
-  min-width: 32px;
-  height: 32px;
-  padding: 0 4px;
-  border-radius: 16px;
+  border-radius: 50%;
   font-size: 13px;
   background: var(--mantine-color-primary-filled);
   color: var(--mantine-color-primary-contrast);

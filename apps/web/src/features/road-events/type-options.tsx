@@ -1,5 +1,5 @@
 import type { RoadEventType } from '@guide/core/road-events';
-import { SimpleGrid, type Checkbox, type Radio } from '@mantine/core';
+import type { Checkbox, Radio } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { CategoryIcon } from '../../ui';
 import classes from './road-events.module.css';
@@ -8,19 +8,21 @@ import classes from './road-events.module.css';
 export function TypeOptions({
   types,
   option: Option,
+  layout,
 }: {
   types: readonly RoadEventType[];
   option: typeof Checkbox.Card | typeof Radio.Card;
+  layout: 'grid' | 'chips';
 }) {
   const { t } = useTranslation('roadEvents');
   return (
-    <SimpleGrid minColWidth="9.5rem" spacing="xs" mt={4}>
+    <div className={layout === 'grid' ? classes.typeGrid : classes.typeChips}>
       {types.map((type) => (
         <Option key={type} value={type} className={classes.typeOption}>
           <CategoryIcon kind={`event:${type}`} size={28} />
           {t(`types.${type}`)}
         </Option>
       ))}
-    </SimpleGrid>
+    </div>
   );
 }

@@ -1,5 +1,5 @@
 import { ROAD_EVENT_TYPES } from '@guide/core/road-events';
-import { Checkbox, SegmentedControl } from '@mantine/core';
+import { Checkbox, SegmentedControl, VisuallyHidden } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, formatLocalDateTime } from '../../../ui';
 import { TypeOptions } from '../type-options';
@@ -33,12 +33,12 @@ export function EventFilters() {
         />
       )}
       <Checkbox.Group
-        size="md"
-        label={t('filter.types')}
+        label={<VisuallyHidden>{t('filter.types')}</VisuallyHidden>}
+        labelProps={{ display: 'block' }}
         value={filter.types}
         onChange={(types) => setFilter({ ...filter, types })}
       >
-        <TypeOptions types={ROAD_EVENT_TYPES} option={Checkbox.Card} />
+        <TypeOptions types={ROAD_EVENT_TYPES} option={Checkbox.Card} layout="chips" />
       </Checkbox.Group>
     </>
   );

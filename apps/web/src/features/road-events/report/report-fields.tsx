@@ -47,7 +47,7 @@ export function ReportFields() {
             size="md"
             label={t('fields.type')}
           >
-            <TypeOptions types={REPORT_MENU_TYPES} option={Radio.Card} />
+            <TypeOptions types={REPORT_MENU_TYPES} option={Radio.Card} layout="grid" />
           </Radio.Group>
         )}
       />
