@@ -171,7 +171,7 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
     id: '2099-12-12',
     isWorkingDay: true,
   });
-  await clickButton(page, 'These are all');
+  await clickButton(page, 'Confirm the year');
   await expect(page.getByRole('button', { name: 'Withdraw' })).toBeVisible();
   await expectPublicRecord(server, parkingRoutes.listSwappedDayChanges, { id: '2099' });
 });

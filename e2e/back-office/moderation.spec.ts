@@ -77,7 +77,7 @@ test.describe('with the demo content', () => {
     await page.keyboard.press('e');
     await submitDialog(page, { 'Opening hours': 'Mo-Sa 09:00-14:00' });
     await clickButton(page, 'Mark as corrected');
-    await expect(page.getByText('Nothing is waiting.')).toBeVisible();
+    await expect(page.getByText('Nothing of this type is waiting.')).toBeVisible();
     expect(await findPlace('Kaptató Túrabolt')).toMatchObject({
       hours: 'Mo-Sa 09:00-14:00',
       discountPercent: 5,
@@ -245,5 +245,5 @@ test('a moderator sees who voted, restores an event, and undoes a group from the
 test('a member is denied access to the back office', async ({ openWebsite, server }) => {
   const page = await openWebsite('/back-office');
   await signInOnWebsite(page, server, 'member@example.com');
-  await expect(page.getByText('The back office is for moderators.')).toBeVisible();
+  await expect(page.getByText('for moderators. You are signed in as member@')).toBeVisible();
 });

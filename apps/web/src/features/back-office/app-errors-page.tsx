@@ -60,6 +60,7 @@ export function AppErrorsPage() {
       </Group>
       <PagedTable
         list={list}
+        emptyMessage={t('appErrors.empty')}
         getRows={({ errors }) => errors}
         columns={[
           {

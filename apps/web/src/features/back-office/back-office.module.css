@@ -105,19 +105,25 @@
   }
 
   .dataTable tr {
-    display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
+    display: flex;
+    flex-wrap: wrap;
     gap: var(--mantine-spacing-xs);
     padding-block: var(--mantine-spacing-sm);
   }
 
   .dataTable td {
+    flex: 1 1 9rem;
     max-width: none;
     padding: 0;
   }
 
   .dataTable td:not([data-label]) {
-    grid-column: 1 / -1;
+    flex-basis: 100%;
+  }
+
+  .dataTable td:has(.cellValue:empty),
+  .rowActions:has(> :empty) {
+    display: none;
   }
 
   .dataTable td[data-label]::before {

@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@guide/core/text';
-import { Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import type { i18n as I18n } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Route, Routes } from 'react-router';
+import { Link, Route, Routes } from 'react-router';
 import { backOffice as en } from '../../i18n/locales/en/back-office';
 import { backOffice as hu } from '../../i18n/locales/hu/back-office';
 import { NotFoundPage, Page } from '../../ui';
@@ -42,7 +42,16 @@ export function BackOffice() {
   return (
     <Page title={t('title')}>
       <RequireSignIn prompt={t('moderatorsOnly')}>
-        {() => <Text>{t('moderatorsOnly')}</Text>}
+        {({ email }) => (
+          <>
+            <Text>{t('missingRole', { email })}</Text>
+            <Group>
+              <Button component={Link} to="/account">
+                {t('openAccount')}
+              </Button>
+            </Group>
+          </>
+        )}
       </RequireSignIn>
     </Page>
   );

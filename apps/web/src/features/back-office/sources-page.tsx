@@ -1,11 +1,11 @@
 import { sourceRoutes, type SourceStatus } from '@guide/core/contracts/sources';
 import { MINUTE_MS, SECOND_MS } from '@guide/core/time';
-import { Alert, Badge, List, Text } from '@mantine/core';
+import { Alert, Badge, List } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-language';
 import { QueryState } from '../../ui';
 import { MapAge } from './map-age';
-import { DataTable, SectionPage, useRouteQuery } from './shared';
+import { DataTable, EmptyState, SectionPage, useRouteQuery } from './shared';
 
 const STATE_COLORS = { current: 'primary', failing: 'warning', stale: 'danger' } as const;
 
@@ -103,7 +103,7 @@ export function SourcesPage() {
       <QueryState query={useSources()}>
         {({ sources }) =>
           sources.length === 0 ? (
-            <Text>{t('sources.empty')}</Text>
+            <EmptyState message={t('sources.empty')} />
           ) : (
             <>
               <SourceTable sources={sources} />

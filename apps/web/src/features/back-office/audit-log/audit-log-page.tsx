@@ -28,6 +28,7 @@ export function AuditLogPage() {
       </Group>
       <PagedTable
         list={list}
+        emptyMessage={t('auditLog.empty')}
         getRows={({ entries }) => entries}
         columns={[
           {

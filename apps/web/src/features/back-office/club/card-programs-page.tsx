@@ -19,6 +19,7 @@ import {
   DataTable,
   DeleteButton,
   DialogButton,
+  EmptyState,
   Photo,
   SectionPage,
   useCardPrograms,
@@ -100,6 +101,7 @@ export function CardProgramsPage() {
         {({ programs }) => (
           <DataTable
             rows={programs}
+            emptyState={<EmptyState message={t('cardPrograms.empty')} />}
             renderIcon={({ logoPhotoId, color }) =>
               logoPhotoId ? (
                 <Photo id={logoPhotoId} label={t('cardPrograms.logo')} w={36} h={36} />

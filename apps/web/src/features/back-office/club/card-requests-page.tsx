@@ -166,6 +166,7 @@ export function CardRequestsPage() {
       )}
       <PagedTable
         list={list}
+        emptyMessage={t('cardRequests.empty')}
         getRows={({ requests }) => requests}
         columns={
           status === 'rejected'

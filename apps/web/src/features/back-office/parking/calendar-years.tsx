@@ -1,5 +1,6 @@
 import type { RouteResponse } from '@guide/core/api';
 import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
+import { Badge } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
@@ -27,12 +28,19 @@ export function CalendarYears({
     <DataTable
       rows={rows}
       columns={[
-        { header: t('swappedDays.year'), renderCell: ({ id }) => <b>{id}</b> },
+        {
+          header: t('swappedDays.year'),
+          renderCell: ({ id }) => <b>{id}</b>,
+          renderDetail: ({ dayCount }) => t('swappedDays.dayCount', { dayCount }),
+        },
         {
           header: t('fields.status'),
-          renderCell: ({ isComplete }) =>
-            t(isComplete ? 'swappedDays.complete' : 'swappedDays.incomplete'),
-          renderDetail: ({ dayCount }) => t('swappedDays.dayCount', { dayCount }),
+          renderCell: ({ isComplete }) => (
+            <Badge color={isComplete ? 'primary' : 'warning'}>
+              {t(isComplete ? 'swappedDays.complete' : 'swappedDays.incomplete')}
+            </Badge>
+          ),
+          renderDetail: ({ isComplete }) => !isComplete && t('swappedDays.incompleteHint'),
         },
       ]}
       renderActions={({ id, dayCount, isComplete }) => {

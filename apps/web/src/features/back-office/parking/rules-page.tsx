@@ -29,6 +29,7 @@ export function RulesPage() {
       </Group>
       <PagedTable
         list={list}
+        emptyMessage={t('parkingRules.empty')}
         getRows={({ rules }) => rules}
         columns={[
           {

@@ -38,6 +38,7 @@ export function ZonesPage() {
       </Group>
       <PagedTable
         list={list}
+        emptyMessage={t('zones.empty')}
         getRows={({ zones }) => zones}
         columns={[
           {

@@ -124,6 +124,7 @@ export function PlacesPage() {
       </Group>
       <PagedTable
         list={list}
+        emptyMessage={t('places.empty')}
         getRows={({ places }) => places.map((row) => ({ ...row, id: row.place.id }))}
         renderIcon={({ place }) => <CategoryIcon kind={`place:${place.category}`} />}
         columns={[

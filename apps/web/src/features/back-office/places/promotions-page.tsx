@@ -21,6 +21,7 @@ export function PromotionsPage() {
       </Group>
       <PagedTable
         list={list}
+        emptyMessage={t('promotions.empty')}
         getRows={({ promotions }) => promotions}
         columns={[
           {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { CategoryIcon, QueryState } from '../../../ui';
 import classes from '../back-office.module.css';
 import { UnusualActivity } from '../contributors/unusual-activity';
-import { Pager, SearchInput, SectionPage, usePagedList } from '../shared';
+import { EmptyState, NoMatchState, Pager, SearchInput, SectionPage, usePagedList } from '../shared';
 import { ItemPanel } from './item-panel';
 import { getItemPin } from './item-pin';
 import { QUEUE_QUERY_OPTIONS } from './queue-query-options';
@@ -62,9 +62,10 @@ interface TypeFilterProps {
 function TypeFilter({ counts, value, onChange }: TypeFilterProps) {
   const { t } = useTranslation('backOffice');
   const totalCount = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  const types = SUBMISSION_TYPES.filter((type) => type === value || counts[type]);
   return (
     <div role="group" aria-label={t('fields.type')} className={classes.typeFilter}>
-      {[undefined, ...SUBMISSION_TYPES].map((type) => (
+      {[undefined, ...types].map((type) => (
         <Button
           key={type ?? 'all'}
           size="sm"
@@ -92,11 +93,17 @@ function ShortcutLegend() {
 
 export function QueuePage() {
   const { t } = useTranslation('backOffice');
-  const { filter, updateFilter, query } = usePagedList(
+  const { filter, isFiltered, updateFilter, query } = usePagedList(
     moderationRoutes.listQueue,
     QUEUE_QUERY_OPTIONS,
   );
   const [selectedItem, selectIndex] = useItemSelection(query.data?.items ?? []);
+  const filteredEmptyState =
+    filter.search || filter.offset ? (
+      <NoMatchState />
+    ) : (
+      <EmptyState icon={CircleCheckBig} message={t('queue.emptyType')} />
+    );
 
   function changeFilter(changes: typeof filter): void {
     selectIndex(0);
@@ -104,47 +111,44 @@ export function QueuePage() {
   }
 
   return (
-    <SectionPage title={t('queue.title')} actions={<ShortcutLegend />}>
+    <SectionPage title={t('queue.title')} actions={selectedItem && <ShortcutLegend />}>
       <UnusualActivity />
       <QueryState query={query}>
-        {({ items, counts, ...page }) => (
-          <>
-            <TypeFilter
-              counts={counts}
-              value={filter.type}
-              onChange={(type) => changeFilter({ type })}
-            />
-            <div className={classes.queue}>
-              <Stack gap="xs">
-                <Group>
-                  <SearchInput
-                    isCompact
-                    label={t('queue.search')}
-                    value={filter.search}
+        {({ items, counts, ...page }) =>
+          !selectedItem && !isFiltered ? (
+            <EmptyState icon={CircleCheckBig} message={t('queue.empty')} />
+          ) : (
+            <>
+              <TypeFilter
+                counts={counts}
+                value={filter.type}
+                onChange={(type) => changeFilter({ type })}
+              />
+              <div className={classes.queue}>
+                <Stack gap="xs">
+                  <Group>
+                    <SearchInput
+                      isCompact
+                      label={t('queue.search')}
+                      value={filter.search}
+                      onChange={changeFilter}
+                    />
+                  </Group>
+                  {selectedItem && (
+                    <ItemList items={items} selectedId={selectedItem.id} onSelect={selectIndex} />
+                  )}
+                  <Pager
+                    offset={filter.offset}
+                    rowCount={items.length}
+                    page={page}
                     onChange={changeFilter}
                   />
-                </Group>
-                {selectedItem && (
-                  <ItemList items={items} selectedId={selectedItem.id} onSelect={selectIndex} />
-                )}
-                <Pager
-                  offset={filter.offset}
-                  rowCount={items.length}
-                  page={page}
-                  onChange={changeFilter}
-                />
-              </Stack>
-              {selectedItem ? (
-                <ItemPanel item={selectedItem} />
-              ) : (
-                <Stack align="center" ta="center" py="xl" c="dimmed">
-                  <CircleCheckBig size={40} />
-                  {t(filter.search || page.totalCount !== 0 ? 'table.empty' : 'queue.empty')}
                 </Stack>
-              )}
-            </div>
-          </>
-        )}
+                {selectedItem ? <ItemPanel item={selectedItem} /> : filteredEmptyState}
+              </div>
+            </>
+          )
+        }
       </QueryState>
     </SectionPage>
   );

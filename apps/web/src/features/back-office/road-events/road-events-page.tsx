@@ -145,6 +145,7 @@ export function RoadEventsPage() {
       </Group>
       <PagedTable
         list={list}
+        emptyMessage={t('roadEvents.empty')}
         getRows={({ events }) => events}
         renderIcon={({ type }) => <CategoryIcon kind={`event:${type}`} />}
         columns={[

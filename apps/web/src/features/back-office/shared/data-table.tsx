@@ -17,6 +17,16 @@ export interface DataTableProps<TRow> {
   /** Precedes the first cell. */
   renderIcon?: (row: TRow) => ReactNode;
   renderActions?: (row: TRow) => ReactNode;
+  /** Replaces a table without rows. */
+  emptyState?: ReactNode;
+}
+
+function CellDetail({ children }: { children: ReactNode }) {
+  return children ? (
+    <Text size="sm" c="dimmed">
+      {children}
+    </Text>
+  ) : null;
 }
 
 export function DataTable<TRow extends object>({
@@ -24,14 +34,10 @@ export function DataTable<TRow extends object>({
   columns,
   renderIcon,
   renderActions,
+  emptyState,
 }: DataTableProps<TRow>) {
   const { t } = useTranslation('backOffice');
-  if (rows.length === 0)
-    return (
-      <Text c="dimmed" py="lg">
-        {t('table.empty')}
-      </Text>
-    );
+  if (rows.length === 0) return emptyState;
   return (
     <Table verticalSpacing="xs" className={classes.dataTable}>
       <Table.Thead>
@@ -59,13 +65,14 @@ export function DataTable<TRow extends object>({
               >
                 <Group gap="sm" wrap="nowrap">
                   {columnIndex === 0 && renderIcon?.(row)}
-                  <Box flex={1} miw={0} fw={columnIndex === 0 ? 500 : undefined}>
+                  <Box
+                    className={classes.cellValue}
+                    flex={1}
+                    miw={0}
+                    fw={columnIndex === 0 ? 500 : undefined}
+                  >
                     {renderCell(row)}
-                    {renderDetail && (
-                      <Text size="sm" c="dimmed">
-                        {renderDetail(row)}
-                      </Text>
-                    )}
+                    <CellDetail>{renderDetail?.(row)}</CellDetail>
                   </Box>
                 </Group>
               </Table.Td>

@@ -32,6 +32,7 @@ export function SearchInput({ label, value = '', onChange, isCompact }: SearchIn
       ref={inputRef}
       type="search"
       {...(isCompact ? { 'aria-label': label, placeholder: label } : { label })}
+      radius="xl"
       maxLength={100}
       flex="100 1 13rem"
       leftSection={<Search size={18} />}

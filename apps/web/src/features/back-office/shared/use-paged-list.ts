@@ -7,6 +7,8 @@ type ListFilter = Record<string, string | number | undefined>;
 
 export interface FilteredList<TFilter> {
   filter: TFilter;
+  /** `filter` differs from the route's defaults. */
+  isFiltered: boolean;
   /** Returns to the first page, unless `changes` sets `offset`. */
   updateFilter: (changes: Partial<TFilter>) => void;
 }
@@ -30,5 +32,10 @@ export function usePagedList<TRoute extends RouteDefinition, TFilter extends Lis
     setSearchParams(entries, { replace: true, preventScrollReset: !('offset' in changes) });
   }
 
-  return { filter, updateFilter, query };
+  return {
+    filter,
+    isFiltered: validFilter !== undefined && searchParams.size > 0,
+    updateFilter,
+    query,
+  };
 }

@@ -5,6 +5,7 @@ import { importIssues } from './import-issues';
 export const backOfficeSections = {
   roadEvents: {
     title: 'Road events',
+    empty: 'There is no road event yet. Reports and imported cameras appear here.',
     search: 'Street or settlement',
     createCamera: 'New fixed camera',
     editCamera: 'Edit the fixed camera',
@@ -27,6 +28,7 @@ export const backOfficeSections = {
   },
   places: {
     title: shared.placeLabels.places,
+    empty: 'There is no place yet. Add one, or load a file under Import.',
     search: 'Name or address',
     showAll: 'Show every place',
     events: 'Events and notices',
@@ -49,12 +51,16 @@ export const backOfficeSections = {
   },
   promotions: {
     title: shared.placeLabels.promotions,
+    empty:
+      'No promotion is running. Owners send them from the app, and they appear here once approved.',
     description: 'The live promotions. Removing one also stops its unsent notifications.',
     search: 'Promotion or shop',
     categories: shared.promotionCategories,
   },
   zones: {
     ...shared.zones,
+    empty:
+      'There is no zone yet, so drivers must type the code from the sign. Load a zone file under Import, or draw a zone.',
     description:
       'In the app, imported parking rules override these values, except those that you edit here.',
     search: 'Zone code or city',
@@ -87,6 +93,7 @@ export const backOfficeSections = {
   },
   parkingRules: {
     title: 'Parking rules',
+    empty: 'There is no rule yet, so each zone uses its own values. Load a rule file under Import.',
     description:
       'A code’s rule comes before its city’s, and an empty cell states nothing. To change a rule, import its file again.',
     everyZone: 'Every zone',
@@ -102,10 +109,11 @@ export const backOfficeSections = {
       'Enter both days of each swap in the yearly decree, then confirm the year. Parking costs follow this calendar; public holidays are built in.',
     year: 'Year',
     complete: 'Confirmed',
-    incomplete: 'Drivers are warned that any Saturday may be a working day',
+    incomplete: 'Not confirmed',
+    incompleteHint: 'Drivers are warned that any Saturday may be a working day',
     dayCount: 'Swapped days entered: {{dayCount}}',
-    markWithoutDays: 'It has no swapped days',
-    markComplete: 'These are all',
+    markWithoutDays: 'Confirm without swaps',
+    markComplete: 'Confirm the year',
     reopen: 'Withdraw',
     create: 'New swapped day',
     date: 'Date',
@@ -114,6 +122,7 @@ export const backOfficeSections = {
   },
   cardRequests: {
     title: 'Card requests',
+    empty: 'No card is waiting to be sent. Members request cards in the app.',
     open: 'Open',
     statuses: { sent: 'Sent', rejected: shared.statuses.rejected },
     export: 'Export CSV',
@@ -129,6 +138,8 @@ export const backOfficeSections = {
   },
   cardPrograms: {
     title: 'Card programmes',
+    empty:
+      'There is no programme yet. Create one, so that shops can accept its card and members can request it.',
     description: 'Owners select the cards that they accept from this list.',
     create: 'New programme',
     nameHint: 'Shoppers’ cards are matched by this name.',
@@ -205,6 +216,7 @@ export const backOfficeSections = {
   },
   auditLog: {
     title: 'Audit log',
+    empty: 'Nothing has happened yet. Every decision and edit of a moderator is recorded here.',
     time: 'Time',
     action: 'Action',
     target: 'Subject',

@@ -7,6 +7,9 @@ export const backOffice = {
   title: 'Back office',
   menu: 'Menu',
   moderatorsOnly: 'The back office is for moderators. Sign in with a moderator’s address.',
+  missingRole:
+    'The back office is for moderators. You are signed in as {{email}}. Ask the operator for the role, or sign out and use another address.',
+  openAccount: 'Open my account',
   saved: 'Saved',
   unnamed: 'Unnamed',
   unknown: 'Unknown',
@@ -34,7 +37,7 @@ export const backOffice = {
   table: {
     all: 'All',
     actions: 'Actions',
-    empty: 'There is nothing to show here.',
+    noMatch: 'Nothing matches. Change the search or the filters.',
     range: '{{range}} of {{totalCount}}',
     previous: 'Previous page',
     next: 'Next page',
@@ -53,6 +56,7 @@ export const backOffice = {
   },
   appErrors: {
     title: 'App errors',
+    empty: 'No phone has reported an error in the last 30 days.',
     description:
       'What failed on phones in the last 30 days, by app version. Open an error to see its stack trace.',
     search: 'Message or function',
@@ -106,6 +110,7 @@ export const backOffice = {
   queue: {
     title: 'Queue',
     empty: 'Nothing is waiting. New items appear here by themselves.',
+    emptyType: 'Nothing of this type is waiting.',
     selectedItem: 'Selected item',
     search: 'Name or author',
     removePlace: 'Remove the place',

@@ -5,6 +5,7 @@ import { importIssues } from './import-issues';
 export const backOfficeSections: typeof en = {
   roadEvents: {
     title: 'Közúti események',
+    empty: 'Még nincs közúti esemény. Itt jelennek meg a jelzések és az importált traffipaxok.',
     search: 'Utca vagy település',
     createCamera: 'Új telepített traffipax',
     editCamera: 'Telepített traffipax szerkesztése',
@@ -27,6 +28,7 @@ export const backOfficeSections: typeof en = {
   },
   places: {
     title: shared.placeLabels.places,
+    empty: 'Még nincs hely. Vegyél fel egyet, vagy tölts be egy fájlt az Importálás oldalon.',
     search: 'Név vagy cím',
     showAll: 'Minden hely mutatása',
     events: 'Programok, közlemények',
@@ -49,6 +51,8 @@ export const backOfficeSections: typeof en = {
   },
   promotions: {
     title: shared.placeLabels.promotions,
+    empty:
+      'Most nem fut akció. A tulajdonosok az alkalmazásból küldik be őket, és jóváhagyás után kerülnek ide.',
     description:
       'A futó akciók. Ha eltávolítasz egyet, a még ki nem küldött értesítései sem mennek ki.',
     search: 'Akció vagy üzlet',
@@ -56,6 +60,8 @@ export const backOfficeSections: typeof en = {
   },
   zones: {
     ...shared.zones,
+    empty:
+      'Még nincs zóna, így az autósoknak a tábláról kell beírniuk a kódot. Tölts be egy zónafájlt az Importálás oldalon, vagy rajzolj egy zónát.',
     description:
       'Az alkalmazásban az importált parkolási szabályok felülírják ezeket az értékeket, kivéve azt, amit itt módosítasz.',
     search: 'Zónakód vagy település',
@@ -88,6 +94,8 @@ export const backOfficeSections: typeof en = {
   },
   parkingRules: {
     title: 'Parkolási szabályok',
+    empty:
+      'Még nincs szabály, így minden zónában a saját adatai érvényesek. Szabályokat az Importálás oldalon tölthetsz be.',
     description:
       'A zóna saját szabálya felülírja a települését, az üres cella pedig semmit sem módosít. Módosításhoz importáld újra a fájlt.',
     everyZone: 'Minden zóna',
@@ -103,10 +111,11 @@ export const backOfficeSections: typeof en = {
       'Add meg az éves munkarend összes áthelyezett munka- és pihenőnapját, majd zárd le az évet. A parkolási díj ezt a naptárt követi; az ünnepnapokat az alkalmazás ismeri.',
     year: 'Év',
     complete: 'Lezárva',
-    incomplete: 'Az autósokat figyelmeztetjük, hogy bármelyik szombat munkanap lehet',
+    incomplete: 'Nincs lezárva',
+    incompleteHint: 'Az autósokat figyelmeztetjük, hogy bármelyik szombat munkanap lehet',
     dayCount: 'Megadott áthelyezett napok: {{dayCount}}',
-    markWithoutDays: 'Nincs áthelyezett nap',
-    markComplete: 'Nincs több',
+    markWithoutDays: 'Lezárás áthelyezés nélkül',
+    markComplete: 'Év lezárása',
     reopen: 'Újranyitás',
     create: 'Új áthelyezett nap',
     date: 'Dátum',
@@ -115,6 +124,7 @@ export const backOfficeSections: typeof en = {
   },
   cardRequests: {
     title: 'Kártyaigénylések',
+    empty: 'Most nincs postázásra váró kártya. A tagok az alkalmazásban igényelhetnek kártyát.',
     open: 'Nyitott',
     statuses: { sent: 'Postázva', rejected: shared.statuses.rejected },
     export: 'CSV letöltése',
@@ -130,6 +140,8 @@ export const backOfficeSections: typeof en = {
   },
   cardPrograms: {
     title: 'Kártyaprogramok',
+    empty:
+      'Még nincs kártyaprogram. Hozz létre egyet, hogy az üzletek elfogadhassák, a tagok pedig igényelhessék a kártyát.',
     description: 'A tulajdonosok ebből a listából választják ki, melyik kártyákat fogadják el.',
     create: 'Új kártyaprogram',
     nameHint: 'A vásárlók kártyáit e név alapján ismerjük fel.',
@@ -206,6 +218,7 @@ export const backOfficeSections: typeof en = {
   },
   auditLog: {
     title: 'Napló',
+    empty: 'Még nincs bejegyzés. Ide kerül a moderátorok minden döntése és módosítása.',
     time: 'Időpont',
     action: 'Művelet',
     target: 'Tárgy',

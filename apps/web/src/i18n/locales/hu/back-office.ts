@@ -8,6 +8,9 @@ export const backOffice: typeof en = {
   title: 'Moderálás',
   menu: 'Menü',
   moderatorsOnly: 'Ez a felület a moderátoroké. Lépj be moderátori címmel.',
+  missingRole:
+    'Ez a felület a moderátoroké. Ezzel a címmel léptél be: {{email}}. Kérj jogosultságot az üzemeltetőtől, vagy lépj ki, és használj másik címet.',
+  openAccount: 'Fiókom megnyitása',
   saved: 'Elmentve',
   unnamed: 'Névtelen',
   unknown: 'Ismeretlen',
@@ -35,7 +38,7 @@ export const backOffice: typeof en = {
   table: {
     all: 'Összes',
     actions: 'Műveletek',
-    empty: 'A lista üres.',
+    noMatch: 'Nincs találat. Módosítsd a keresést vagy a szűrőket.',
     range: '{{range}} / {{totalCount}}',
     previous: 'Előző oldal',
     next: 'Következő oldal',
@@ -54,6 +57,7 @@ export const backOffice: typeof en = {
   },
   appErrors: {
     title: 'Alkalmazáshibák',
+    empty: 'Az elmúlt 30 napban egy telefonról sem érkezett hiba.',
     description:
       'A telefonokon az elmúlt 30 napban előfordult hibák, verziónként. A hívási lánchoz nyisd le a hibát.',
     search: 'Üzenet vagy függvény',
@@ -107,6 +111,7 @@ export const backOffice: typeof en = {
   queue: {
     title: 'Jóváhagyásra vár',
     empty: 'Most semmi sem vár jóváhagyásra. Az új beküldések maguktól megjelennek.',
+    emptyType: 'Ebből a típusból semmi sem vár jóváhagyásra.',
     selectedItem: 'Kijelölt tétel',
     search: 'Név vagy beküldő',
     removePlace: 'Hely eltávolítása',
