@@ -59,6 +59,9 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
   await clickMap(page, 240, 170);
   await page.getByRole('dialog').getByLabel('Type').selectOption('Super speed camera');
   await page.getByRole('dialog').getByLabel('Enforcement').selectOption('Average speed camera');
+  await fillDialog(page, { 'Heading (degrees)': '400' });
+  await clickButton(page, 'Save');
+  await expect(page.getByText(/^Enter .* 360\.$/)).toBeVisible();
   await submitDialog(page, { 'Heading (degrees)': '135', 'Speed limit (km/h)': '70' });
   await expectPublicRecord(server, roadEventRoutes.listChanges, {
     type: 'superSpeedcam',
@@ -93,6 +96,11 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
     },
   });
 
+  await importLines(server, { recordType: 'parking-rules', sourceName: 'rules' }, [
+    'code,maxMinutes',
+    '0042,120',
+  ]);
+  await server.refreshFeeds();
   await openSection(page, 'Parking zones');
   await clickButton(page, 'New zone');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeEnabled();
@@ -117,6 +125,7 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
     paidPeriods: [{ dayType: 'workingDay', startMinute: 480, endMinute: 1440 }],
     unknownDayTypes: ['saturday'],
   });
+  await expect(getRow(page, '0042')).toContainText('At most 2 h');
 
   await test.step('a dragged vertex changes no other vertex, hole or part', async () => {
     async function readPolygons() {
@@ -254,6 +263,8 @@ test("a place edit is merged with an owner's concurrent change", async ({
   await clickButton(page, 'Save');
   await expect(page.getByText('Someone changed this meanwhile.')).toBeVisible();
   await expect(page.getByLabel('Phone')).toHaveValue(listing.phone);
+  await expect(page.getByLabel('Phone')).toHaveAccessibleDescription('Changed by someone else');
+  await expect(page.getByText('Changed by someone else')).toHaveCount(2);
   await expect(page.getByLabel('Discount (%)')).toHaveValue('');
   await submitDialog(page);
 

@@ -101,7 +101,7 @@ test.describe('with the demo content', () => {
     await expect(navigation).toBeVisible();
 
     for (const link of await navigation.getByRole('link', { includeHidden: true }).all()) {
-      await clickButton(page, 'Menu');
+      await page.getByRole('button', { name: 'Menu 13' }).click();
       await link.click();
       await expect(link).toHaveAttribute('aria-current', 'page');
       await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
@@ -172,6 +172,7 @@ test('a moderator removes a report, suspends its author and sends a card', async
   expect(await roadEvents.findInFeed(event)).toBeUndefined();
 
   await openSection(page, 'Card programmes');
+  await expect(page.getByText('There is no programme yet.')).toBeVisible();
   await clickButton(page, 'New programme');
   const busyProblem = {
     type: 'about:blank',

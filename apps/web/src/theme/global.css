@@ -17,3 +17,21 @@ body {
 .mantine-Radio-icon {
   color: var(--mantine-color-primary-contrast);
 }
+
+.mantine-Table-table {
+  --table-border-color: var(--mantine-color-default-border);
+}
+
+.mantine-Modal-title {
+  font-size: var(--mantine-h2-font-size);
+  font-weight: 700;
+  line-height: var(--mantine-h2-line-height);
+  overflow-wrap: anywhere;
+}
+
+.mantine-Modal-content {
+  /* In the dark theme, the overlay has almost the colour of the dialog. */
+  box-shadow: 0 0 0 1px var(--mantine-color-default-border);
+  /* Keeps the label and the error of a focused field clear of the sticky header and footer. */
+  scroll-padding-block: 9rem 7rem;
+}

@@ -1,5 +1,6 @@
-import { Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { Button, Modal, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { DialogActions } from './dialog-actions';
 import { ErrorAlert } from './states';
 
 interface ConfirmDialogProps {
@@ -25,18 +26,18 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
-    <Modal opened={isOpen} onClose={onCancel} title={<b>{title}</b>} withCloseButton={false}>
+    <Modal opened={isOpen} onClose={onCancel} title={title} withCloseButton={false}>
       <Stack>
         <Text>{message}</Text>
         {request && <ErrorAlert error={request.error} />}
-        <Group justify="flex-end" gap="xs">
+        <DialogActions>
           <Button variant="default" onClick={onCancel}>
             {t('actions.cancel')}
           </Button>
           <Button color="danger" loading={request?.isPending} onClick={onConfirm}>
             {confirmLabel}
           </Button>
-        </Group>
+        </DialogActions>
       </Stack>
     </Modal>
   );

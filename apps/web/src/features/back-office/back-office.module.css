@@ -11,10 +11,6 @@
   align-items: start;
 }
 
-.workspace table {
-  --table-border-color: var(--mantine-color-default-border);
-}
-
 .navigation {
   border-bottom: var(--hairline);
 }
@@ -51,8 +47,8 @@
   display: flex;
   gap: var(--mantine-spacing-xs);
   /* Prevents `overflow-x` from clipping the focus ring. */
-  margin: -4px;
-  padding: 4px;
+  margin: -4px calc(-1 * var(--mantine-spacing-md));
+  padding: 4px var(--mantine-spacing-md);
   overflow-x: auto;
 }
 
@@ -88,14 +84,25 @@
   background: var(--mantine-color-body);
 }
 
+.concurrentChange {
+  padding-inline: 4px;
+  border-radius: 4px;
+  background: var(--mantine-color-warning-light);
+  color: var(--mantine-color-warning-light-color);
+  box-decoration-break: clone;
+}
+
 .dataTable td {
-  max-width: 24rem;
   overflow-wrap: anywhere;
 }
 
 .rowActions > div {
   display: flex;
   gap: var(--mantine-spacing-xs);
+}
+
+.rowActions :is(a, button) {
+  padding-inline: var(--mantine-spacing-sm);
 }
 
 /* In a narrow viewport, each row becomes a block of labelled values above its actions. */
@@ -107,13 +114,12 @@
   .dataTable tr {
     display: flex;
     flex-wrap: wrap;
-    gap: var(--mantine-spacing-xs);
+    gap: var(--mantine-spacing-xs) var(--mantine-spacing-md);
     padding-block: var(--mantine-spacing-sm);
   }
 
   .dataTable td {
     flex: 1 1 9rem;
-    max-width: none;
     padding: 0;
   }
 
@@ -141,13 +147,32 @@
   }
 }
 
+/* In a narrow viewport, the buttons would otherwise push what they decide below the fold. */
+@media (width < 48em) {
+  .itemActions {
+    position: sticky;
+    bottom: 0;
+    order: 1;
+    margin: 0 calc(-1 * var(--mantine-spacing-md)) calc(-1 * var(--mantine-spacing-md));
+    padding: var(--mantine-spacing-xs) var(--mantine-spacing-md);
+    border-top: var(--hairline);
+    background: var(--mantine-color-body);
+  }
+
+  .itemActions button {
+    flex: auto;
+    padding-inline: var(--mantine-spacing-sm);
+  }
+}
+
 @media (min-width: 48em) {
   .dataTable tbody tr:hover {
     background: var(--mantine-color-default-hover);
   }
 
-  .dataTable td {
+  .dataTable td:not(.rowActions) {
     min-width: 7rem;
+    max-width: 24rem;
   }
 
   .dataTable [data-numeric] {

@@ -11,6 +11,7 @@ import { ReasonButton } from './form';
 import {
   ActionButton,
   ClearFilterButton,
+  EmailText,
   FilterSelect,
   PagedTable,
   SearchInput,
@@ -93,7 +94,7 @@ export function MembersPage() {
         columns={[
           {
             header: t('fields.email'),
-            renderCell: ({ email }) => email,
+            renderCell: ({ email }) => <EmailText email={email} />,
             renderDetail: ({ displayName }) => displayName,
           },
           {

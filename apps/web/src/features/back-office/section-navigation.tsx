@@ -12,6 +12,10 @@ import { SECTIONS } from './sections';
 import { useRouteQuery } from './shared';
 import { useStaleSourceNames } from './sources-page';
 
+function renderCount(count = 0) {
+  return count > 0 && <Badge variant="filled">{count}</Badge>;
+}
+
 /** A sidebar, which collapses into a menu in a narrow viewport. */
 export function SectionNavigation() {
   const { t } = useTranslation('backOffice');
@@ -22,6 +26,7 @@ export function SectionNavigation() {
     cardRequests: useRouteQuery(cardRequestRoutes.listRequests, { query: {} }).data?.totalCount,
     sources: useStaleSourceNames().length,
   };
+  const totalCount = Object.values(openCounts).reduce((sum = 0, count = 0) => sum + count);
   return (
     <nav aria-label={t('title')} className={classes.navigation}>
       <MantineNavLink
@@ -30,6 +35,7 @@ export function SectionNavigation() {
         aria-expanded={isExpanded}
         label={t('menu')}
         leftSection={isExpanded ? <X size={18} /> : <Menu size={18} />}
+        rightSection={!isExpanded && renderCount(totalCount)}
         onClick={toggle}
       />
       <div className={classes.sectionLinks} data-expanded={isExpanded}>
@@ -41,9 +47,7 @@ export function SectionNavigation() {
             to={`/back-office${path}`}
             label={t(`${name}.title`)}
             leftSection={<Icon size={18} />}
-            rightSection={
-              Boolean(openCounts[name]) && <Badge variant="filled">{openCounts[name]}</Badge>
-            }
+            rightSection={renderCount(openCounts[name])}
             onClick={close}
           />
         ))}

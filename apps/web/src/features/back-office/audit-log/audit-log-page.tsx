@@ -2,7 +2,14 @@ import { auditRoutes } from '@guide/core/contracts/audit';
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
-import { FilterSelect, PagedTable, SearchInput, SectionPage, usePagedList } from '../shared';
+import {
+  EmailText,
+  FilterSelect,
+  PagedTable,
+  SearchInput,
+  SectionPage,
+  usePagedList,
+} from '../shared';
 import { formatAction, formatDetails, formatTarget } from './format-entry';
 
 export function AuditLogPage() {
@@ -44,7 +51,8 @@ export function AuditLogPage() {
           {
             header: t('auditLog.time'),
             renderCell: ({ createdAt }) => formatter.formatDateTime(Date.parse(createdAt)),
-            renderDetail: ({ actorEmail }) => actorEmail ?? t('auditLog.noActor'),
+            renderDetail: ({ actorEmail }) =>
+              actorEmail ? <EmailText email={actorEmail} /> : t('auditLog.noActor'),
           },
         ]}
       />

@@ -115,6 +115,11 @@ export function CardProgramsPage() {
                 renderCell: ({ name }) => name,
                 renderDetail: ({ description }) => description,
               },
+              {
+                header: t('cardPrograms.issuer'),
+                renderCell: ({ isExternal }) =>
+                  t(isExternal ? 'cardPrograms.external' : 'cardPrograms.own'),
+              },
             ]}
             renderActions={(program) => (
               <>

@@ -3,6 +3,7 @@ import { cardRequestRoutes, type ModeratedCardRequest } from '@guide/core/contra
 import { CSV_MEDIA_TYPE, formatCsv } from '@guide/core/csv';
 import { Alert, Anchor, Button, Group, Text } from '@mantine/core';
 import { Download } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../../api';
@@ -11,6 +12,7 @@ import { ErrorAlert } from '../../../ui';
 import { FormDialog, ReasonButton, SelectField, TextField } from '../form';
 import {
   DialogButton,
+  EmailText,
   FilterSelect,
   PagedTable,
   SearchInput,
@@ -91,37 +93,42 @@ export function CardRequestsPage() {
   const list = usePagedList(cardRequestRoutes.listRequests);
   const { status, search } = list.filter;
   const programs = useCardPrograms().data?.programs.filter(({ isExternal }) => !isExternal);
-  const columns: {
+  const fields: {
     header: string;
-    renderCell: (request: ModeratedCardRequest) => string;
+    getText: (request: ModeratedCardRequest) => string;
+    renderCell?: (request: ModeratedCardRequest) => ReactNode;
     renderDetail?: (request: ModeratedCardRequest) => string | undefined;
   }[] = [
-    { header: t('fields.name'), renderCell: ({ name }) => name },
+    { header: t('fields.name'), getText: ({ name }) => name },
     {
       header: t('cardRequests.postalAddress'),
-      renderCell: ({ postalAddress }) => postalAddress,
+      getText: ({ postalAddress }) => postalAddress,
       renderDetail: ({ correctedAt }) =>
         correctedAt &&
         t('cardRequests.correctedAt', { time: formatDateTime(Date.parse(correctedAt)) }),
     },
-    { header: t('fields.email'), renderCell: ({ email }) => email },
+    {
+      header: t('fields.email'),
+      getText: ({ email }) => email,
+      renderCell: ({ email }) => <EmailText email={email} />,
+    },
     {
       header: t('fields.createdAt'),
-      renderCell: ({ createdAt }) => formatDateTime(Date.parse(createdAt)),
+      getText: ({ createdAt }) => formatDateTime(Date.parse(createdAt)),
     },
     {
       header: t('cardRequests.program'),
-      renderCell: ({ cardProgramId }) =>
-        programs?.find(({ id }) => id === cardProgramId)?.name ?? '',
+      getText: ({ cardProgramId }) => programs?.find(({ id }) => id === cardProgramId)?.name ?? '',
     },
   ];
+  const columns = fields.map((field) => ({ renderCell: field.getText, ...field }));
 
   const csvExport = useAction(async () => {
     const { requests } = await api.request(cardRequestRoutes.exportRequests, {
       body: { status, search },
     });
-    const rows = requests.map((request) => columns.map(({ renderCell }) => renderCell(request)));
-    const csv = formatCsv([columns.map(({ header }) => header), ...rows], language);
+    const rows = requests.map((request) => fields.map(({ getText }) => getText(request)));
+    const csv = formatCsv([fields.map(({ header }) => header), ...rows], language);
     downloadCsv(`card-requests-${status ?? 'open'}.csv`, csv);
   }, t('cardRequests.exported'));
 

@@ -17,11 +17,17 @@ export function UnusualActivity() {
   const list = useUnusualActivity();
   if (!list?.totalCount) return null;
   return (
-    <Accordion styles={{ content: { padding: 'var(--mantine-spacing-sm) 0' } }}>
+    <Accordion
+      styles={{ item: { border: 0 }, content: { padding: 'var(--mantine-spacing-sm) 0' } }}
+    >
       <Accordion.Item value="contributors">
-        <Accordion.Control icon={<ShieldAlert size={20} />} bg="var(--mantine-color-warning-light)">
+        <Accordion.Control
+          icon={<ShieldAlert size={20} />}
+          bg="var(--mantine-color-warning-light)"
+          bdrs="md"
+        >
           <b>{t('contributors.unusualActivity')}</b>{' '}
-          <Badge component="span" variant="filled" ml="xs">
+          <Badge component="span" variant="filled" color="warning" ml="xs">
             {list.totalCount}
           </Badge>
         </Accordion.Control>

@@ -20,8 +20,8 @@ function VotersDialog({ eventId, subject, onClose }: VotersProps & { onClose: ()
     <Modal
       opened
       size="64rem"
-      title={<b>{`${t('contributors.voters')}: ${subject}`}</b>}
-      closeButtonProps={{ 'aria-label': t('actions.close') }}
+      title={`${t('contributors.voters')}: ${subject}`}
+      closeButtonProps={{ 'aria-label': t('actions.close'), size: 'xl' }}
       onClose={closeIfTopmost}
     >
       <QueryState query={query}>

@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, formatLocalDateTime, parseLocalDateTime } from '../../../ui';
+import classes from '../back-office.module.css';
 import { listOptions } from '../shared';
+import { useConcurrentChange } from './concurrent-changes';
 
 interface FieldProps<TValues extends FieldValues> {
   control: Control<TValues>;
@@ -25,16 +27,26 @@ function useInputProps<TValues extends FieldValues, TProps>({
 }: FieldProps<TValues> & TProps) {
   const { t } = useTranslation('backOffice');
   const { field, fieldState } = useController({ control, name });
+  const concurrentChange = useConcurrentChange(name, field.value);
+  const changeProps = concurrentChange && {
+    description: (
+      <mark className={classes.concurrentChange}>{t(`concurrentChanges.${concurrentChange}`)}</mark>
+    ),
+  };
 
   function getErrorMessage(): string | undefined {
     if (!fieldState.error) return undefined;
     if (String(field.value ?? '').trim() === '') return t('validation.required');
     if (invalidMessage) return invalidMessage;
-    if (typeof field.value === 'number') return t('validation.outOfRange');
+    // `formatNumberIssue` has translated every message except that of a refinement.
+    if (typeof field.value === 'number')
+      return fieldState.error.type === 'custom'
+        ? t('validation.outOfRange')
+        : fieldState.error.message;
     return t(fieldState.error.type === 'too_big' ? 'validation.tooLong' : 'validation.invalid');
   }
 
-  return { ...field, error: getErrorMessage(), ...inputProps };
+  return { ...field, error: getErrorMessage(), ...inputProps, ...changeProps };
 }
 
 export function TextField<TValues extends FieldValues>(

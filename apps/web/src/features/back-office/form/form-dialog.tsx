@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, Group, Modal, Stack, useMatches } from '@mantine/core';
+import { Button, Modal, Stack, useMatches } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
 import { useIsMutating } from '@tanstack/react-query';
 import { startTransition, useState, type ReactNode } from 'react';
@@ -12,9 +12,11 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { ConfirmDialog, DiscardGuard, ErrorAlert } from '../../../ui';
+import { ConfirmDialog, DialogActions, DiscardGuard, ErrorAlert } from '../../../ui';
 import classes from '../back-office.module.css';
 import { useAction } from '../shared';
+import { StoredVersionsContext } from './concurrent-changes';
+import { formatNumberIssue } from './format-number-issue';
 
 interface FormDialogProps<TValues extends FieldValues> {
   title: string;
@@ -55,8 +57,9 @@ export function FormDialog<TValues extends FieldValues>({
   onClose,
   children,
 }: FormDialogProps<TValues>) {
-  const { t } = useTranslation(['common', 'backOffice']);
+  const { t } = useTranslation(['backOffice', 'common']);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const [initialValues] = useState(storedValues);
   const action = useAction(sendRequest, successMessage);
   // Includes a pending photo upload, whose id the submitted values must contain.
   const isWriting = useIsMutating() > 0;
@@ -66,7 +69,11 @@ export function FormDialog<TValues extends FieldValues>({
     values: storedValues && replaceUndefinedWithNull(storedValues),
     resetOptions: { keepDirtyValues: true },
     resolver: (values, context, options) =>
-      zodResolver(schema)(omitNullValues(values), context, options),
+      zodResolver(schema, { error: (issue) => formatNumberIssue(issue, t) })(
+        omitNullValues(values),
+        context,
+        options,
+      ),
   });
   const isDirty = form.formState.isDirty || Object.keys(form.formState.dirtyFields).length > 0;
   const submitForm = form.handleSubmit(
@@ -80,7 +87,7 @@ export function FormDialog<TValues extends FieldValues>({
     <>
       <Modal
         opened
-        title={<b>{title}</b>}
+        title={title}
         size={isWide ? '64rem' : 'md'}
         fullScreen={isWide && isPhone}
         withCloseButton={false}
@@ -94,17 +101,19 @@ export function FormDialog<TValues extends FieldValues>({
             onKeyDown={getHotkeyHandler([['mod+Enter', () => void submitForm()]])}
           >
             <Stack>
-              {children(form.control)}
+              <StoredVersionsContext value={{ initial: initialValues, latest: storedValues }}>
+                {children(form.control)}
+              </StoredVersionsContext>
               <Stack gap="xs" className={classes.dialogFooter}>
                 <ErrorAlert error={action.error} />
-                <Group justify="flex-end" gap="xs">
+                <DialogActions>
                   <Button variant="default" onClick={requestClose}>
                     {t('actions.cancel')}
                   </Button>
                   <Button type="submit" color={submitColor} loading={isWriting}>
                     {submitLabel ?? t('actions.save')}
                   </Button>
-                </Group>
+                </DialogActions>
               </Stack>
             </Stack>
           </form>
@@ -113,9 +122,9 @@ export function FormDialog<TValues extends FieldValues>({
       <DiscardGuard isDirty={isDirty} />
       <ConfirmDialog
         isOpen={isConfirmingClose}
-        title={t('backOffice:discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('backOffice:discard.confirm')}
+        title={t('discard.title')}
+        message={t('common:discard.message')}
+        confirmLabel={t('discard.confirm')}
         onConfirm={onClose}
         onCancel={() => showConfirmation(false)}
       />

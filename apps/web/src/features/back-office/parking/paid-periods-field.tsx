@@ -12,6 +12,7 @@ import {
   TextInput,
 } from '@mantine/core';
 import { X } from 'lucide-react';
+import type { ComponentProps } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SINGLE_CLICK_PROPS } from '../../../theme/theme';
@@ -23,13 +24,15 @@ function TimeInput({
   label,
   minute,
   onChange,
-}: {
+  ...inputProps
+}: Pick<ComponentProps<typeof TextInput>, 'ref' | 'error'> & {
   label: string;
   minute: number;
   onChange: (minute: number) => void;
 }) {
   return (
     <TextInput
+      {...inputProps}
       type="time"
       aria-label={label}
       value={Number.isNaN(minute) ? '' : formatTimestamp(minute * MINUTE_MS).slice(11, 16)}
@@ -78,6 +81,7 @@ export function PaidPeriodsField({ control }: { control: Control<ParkingZoneInpu
         {periods.map((period, index) => {
           const updatePeriod = (changes: Partial<PaidPeriod>) =>
             setPeriods(periods.with(index, { ...period, ...changes }));
+          const isValid = period.startMinute < period.endMinute;
           return (
             <Group key={index} gap="xs">
               <NativeSelect
@@ -88,27 +92,31 @@ export function PaidPeriodsField({ control }: { control: Control<ParkingZoneInpu
                   updatePeriod({ dayType: dayTypeSchema.parse(event.currentTarget.value) })
                 }
               />
-              <TimeInput
-                label={t('fields.startAt')}
-                minute={period.startMinute}
-                onChange={(startMinute) => updatePeriod({ startMinute })}
-              />
-              <TimeInput
-                label={t('fields.endAt')}
-                minute={period.endMinute}
-                onChange={(minute) =>
-                  updatePeriod({ endMinute: minute === 0 ? DAY_MS / MINUTE_MS : minute })
-                }
-              />
-              <ActionIcon
-                {...SINGLE_CLICK_PROPS}
-                variant="default"
-                size={42}
-                aria-label={t('zones.removePeriod')}
-                onClick={() => setPeriods(periods.toSpliced(index, 1))}
-              >
-                <X size={18} />
-              </ActionIcon>
+              <Group gap="xs" wrap="nowrap">
+                <TimeInput
+                  label={t('fields.startAt')}
+                  minute={period.startMinute}
+                  onChange={(startMinute) => updatePeriod({ startMinute })}
+                />
+                <TimeInput
+                  ref={isValid ? undefined : field.ref}
+                  error={fieldState.invalid && !isValid}
+                  label={t('fields.endAt')}
+                  minute={period.endMinute}
+                  onChange={(minute) =>
+                    updatePeriod({ endMinute: minute === 0 ? DAY_MS / MINUTE_MS : minute })
+                  }
+                />
+                <ActionIcon
+                  {...SINGLE_CLICK_PROPS}
+                  variant="default"
+                  size={42}
+                  aria-label={t('zones.removePeriod')}
+                  onClick={() => setPeriods(periods.toSpliced(index, 1))}
+                >
+                  <X size={18} />
+                </ActionIcon>
+              </Group>
             </Group>
           );
         })}

@@ -86,7 +86,7 @@ export function PolygonField({ control }: { control: Control<ParkingZoneInput> }
         </MapFrame>
       </Input.Wrapper>
       <Group gap="xs">
-        <Button {...buttonProps} onClick={() => replacePolygons([], '')}>
+        <Button {...buttonProps} ref={field.ref} onClick={() => replacePolygons([], '')}>
           {t('zones.redraw')}
         </Button>
         <Button {...buttonProps} onClick={() => editor?.undo()}>

@@ -1,22 +1,18 @@
-import { dayTypeSchema, type DayType } from '@guide/core/calendar';
+import { dayTypeSchema } from '@guide/core/calendar';
 import { parkingModerationRoutes as routes } from '@guide/core/contracts/parking';
-import { findDayPeriods, formatPaidPeriod, type ParkingRule } from '@guide/core/parking';
+import type { ParkingRule } from '@guide/core/parking';
 import { MINUTE_MS } from '@guide/core/time';
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { PagedTable, SearchInput, SectionPage, usePagedList } from '../shared';
+import { formatDayHours } from './format-day-hours';
 
 export function RulesPage() {
   const { t } = useTranslation('backOffice');
   const { formatPrice, formatDuration, formatDate } = useFormatter();
   const list = usePagedList(routes.listRules);
   const formatMinutes = (minutes: number) => formatDuration(minutes * MINUTE_MS);
-
-  function formatHours(rule: ParkingRule, dayType: DayType): string | undefined {
-    const periods = findDayPeriods(rule, dayType);
-    return periods && (periods.map(formatPaidPeriod).join(', ') || t('parkingRules.free'));
-  }
 
   return (
     <SectionPage title={t('parkingRules.title')} description={t('parkingRules.description')}>
@@ -39,7 +35,7 @@ export function RulesPage() {
           },
           ...dayTypeSchema.options.map((dayType) => ({
             header: t(`zones.dayTypes.${dayType}`),
-            renderCell: (rule: ParkingRule) => formatHours(rule, dayType),
+            renderCell: (rule: ParkingRule) => formatDayHours(rule, dayType, t),
           })),
           {
             header: t('parkingRules.billing'),

@@ -108,7 +108,13 @@ function ContactFields({ control }: FieldsProps) {
     <>
       <SectionHeading>{t('places.contacts')}</SectionHeading>
       <SimpleGrid cols={{ base: 1, sm: 2 }}>
-        <TextField control={control} name="phone" type="tel" label={t('fields.phone')} />
+        <TextField
+          control={control}
+          name="phone"
+          type="tel"
+          label={t('fields.phone')}
+          invalidMessage={t('validation.phone')}
+        />
         <TextField control={control} name="email" type="email" label={t('fields.email')} />
       </SimpleGrid>
       <TextField

@@ -71,9 +71,12 @@ function PlaceActions({ place, status, owner, isClaimed }: ModeratedPlace) {
 
 function PlaceDetail({ place: { event, carPark }, owner }: ModeratedPlace) {
   const { t } = useTranslation('backOffice');
-  const { formatDateTime, formatPrice } = useFormatter();
-  if (event)
-    return `${formatDateTime(Date.parse(event.startAt))} – ${formatDateTime(Date.parse(event.endAt))}`;
+  const { formatDate, formatDateTime, formatPrice, formatTime } = useFormatter();
+  if (event) {
+    const [startMs, endMs] = [Date.parse(event.startAt), Date.parse(event.endAt)];
+    const formatEnd = formatDate(startMs) === formatDate(endMs) ? formatTime : formatDateTime;
+    return `${formatDateTime(startMs)} – ${formatEnd(endMs)}`;
+  }
   if (carPark?.tariffPerHour !== undefined)
     return t('perHour', { price: formatPrice(carPark.tariffPerHour) });
   return owner && <MemberLink member={owner} />;

@@ -4,11 +4,12 @@ import {
   type QueueItem,
 } from '@guide/core/contracts/moderation-queue';
 import { isGoneReview } from '@guide/core/submissions';
-import { Button, Group } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { ErrorAlert } from '../../../ui';
+import classes from '../back-office.module.css';
 import { VotersButton } from '../contributors/voters-button';
 import { ReasonButton } from '../form';
 import { EditPlaceButton, RemovePlaceButton } from '../places/place-buttons';
@@ -48,7 +49,7 @@ export function ItemActions({ item }: { item: QueueItem }) {
   useShortcut(SHORTCUT_KEYS.approve, approveItem);
 
   return (
-    <>
+    <Stack gap="xs" className={classes.itemActions}>
       <Group gap="xs">
         <Button
           color={isApprovalDestructive ? 'danger' : 'primary'}
@@ -93,6 +94,6 @@ export function ItemActions({ item }: { item: QueueItem }) {
         {roadEvent && <VotersButton eventId={roadEvent.id} subject={subject} size="md" />}
       </Group>
       <ErrorAlert error={approval.error} />
-    </>
+    </Stack>
   );
 }

@@ -66,7 +66,7 @@ export function ItemAttributes({ item }: { item: QueueItem }) {
       <Table.Tbody>
         {names.map((name) => (
           <Table.Tr key={name}>
-            <Table.Th scope="row" w="32%" fw={400} c="dimmed">
+            <Table.Th scope="row" w="38%" fw={400} c="dimmed">
               {t(`fields.${name}`)}
             </Table.Th>
             {previousAttributes && (

@@ -170,13 +170,16 @@ export function RoadEventsPage() {
           {
             header: t('fields.createdAt'),
             renderCell: ({ createdAt }) => formatDateTime(Date.parse(createdAt)),
-            renderDetail: ({ reporter }) => reporter && <MemberLink member={reporter} />,
+            renderDetail: ({ reporter, source }) =>
+              reporter ? <MemberLink member={reporter} /> : source,
           },
           {
             header: t('fields.status'),
             renderCell: (event) => <EventStatus event={event} nowMs={nowMs} />,
             renderDetail: ({ removalReason, confirmations, goneVotes }) =>
-              removalReason ?? t('roadEvents.votes', { confirmations, goneVotes }),
+              removalReason ??
+              (confirmations + goneVotes > 0 &&
+                t('roadEvents.votes', { confirmations, goneVotes })),
           },
         ]}
         renderActions={(event) => <EventActions event={event} />}

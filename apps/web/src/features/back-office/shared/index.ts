@@ -1,6 +1,7 @@
 export { ActionButton } from './action-button';
 export { DataTable } from './data-table';
 export { DeleteButton, DialogButton, type DialogButtonProps } from './dialog-button';
+export { EmailText } from './email-text';
 export { EmptyState, NoMatchState } from './empty-state';
 export { ClearFilterButton, FilterSelect, listOptions, SearchInput } from './filters';
 export { HeadingArrow, MapFocus, MapFrame, MapSearch } from './map-parts';

@@ -1,6 +1,7 @@
 import type { User } from '@guide/core/accounts';
 import { Anchor } from '@mantine/core';
 import { Link } from 'react-router';
+import { EmailText } from './email-text';
 
 export function MemberLink({ member }: { member: Pick<User, 'id' | 'email'> }) {
   return (
@@ -10,7 +11,7 @@ export function MemberLink({ member }: { member: Pick<User, 'id' | 'email'> }) {
       inherit
       underline="always"
     >
-      {member.email}
+      <EmailText email={member.email} />
     </Anchor>
   );
 }

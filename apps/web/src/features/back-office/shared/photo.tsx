@@ -47,7 +47,7 @@ export function ZoomablePhoto({ id, label }: Pick<PhotoProps, 'id' | 'label'>) {
       </UnstyledButton>
       <Modal
         opened={isOpen}
-        title={<b>{label}</b>}
+        title={label}
         size="auto"
         closeButtonProps={{ 'aria-label': t('actions.close'), size: 'xl' }}
         onClose={close}

@@ -47,8 +47,12 @@ export function EventAttributes({ event }: { event: RoadEvent }) {
         />
         <Attribute label={t('fields.expiry')} value={formatInstant(event.validTo)} />
         <Attribute label={t('fields.lastConfirmed')} value={formatInstant(event.lastConfirmedAt)} />
-        <Attribute label={t('fields.confirmations')} value={event.confirmations} />
-        <Attribute label={t('fields.goneVotes')} value={event.goneVotes} />
+        {event.confirmations + event.goneVotes > 0 && (
+          <>
+            <Attribute label={t('fields.confirmations')} value={event.confirmations} />
+            <Attribute label={t('fields.goneVotes')} value={event.goneVotes} />
+          </>
+        )}
       </Box>
       <Text size="sm" c="dimmed" mt="xs">
         {t('detail.timeZone')}

@@ -65,7 +65,9 @@ export function VoteSection({ eventId }: { eventId: string }) {
           {() => <VoteButtons eventId={eventId} />}
         </RequireSignIn>
       ) : (
-        <Button onClick={() => setIsSigningIn(true)}>{t('votes.signIn')}</Button>
+        <Button variant="light" onClick={() => setIsSigningIn(true)}>
+          {t('votes.signIn')}
+        </Button>
       )}
     </Stack>
   );

@@ -37,6 +37,7 @@ export function ReportFields() {
 
   return (
     <>
+      <PositionField />
       <Controller
         control={control}
         name="type"
@@ -58,7 +59,6 @@ export function ReportFields() {
           data={[...subtypeOptions, { value: '', label: t('report.otherSubtype') }]}
         />
       )}
-      <PositionField />
       <Controller
         control={control}
         name="startMode"

@@ -62,7 +62,10 @@ export const backOfficeSections = {
     empty:
       'There is no zone yet, so drivers must type the code from the sign. Load a zone file under Import, or draw a zone.',
     description:
-      'In the app, imported parking rules override these values, except those that you edit here.',
+      'The list shows what the app uses today. Your edit comes first, then the imported parking rules, then the zone file.',
+    overrides: 'The app uses these values of the parking rules, until you change them below',
+    invalidCode: 'Use letters and digits only. A national code has four digits.',
+    invalidSmsNumber: 'Enter one phone number. A national one must end with the zone code.',
     search: 'Zone code or city',
     create: 'New zone',
     deleteMessage:
@@ -144,6 +147,9 @@ export const backOfficeSections = {
     create: 'New programme',
     nameHint: 'Shoppers’ cards are matched by this name.',
     descriptionHint: 'What the card gives. Members read this before they request it.',
+    issuer: 'Issuer',
+    own: 'You',
+    external: 'Another company',
     isExternal: 'Another company issues this card',
     isExternalHint: 'Shops can accept it, but members cannot request it from you.',
     color: 'Card colour',

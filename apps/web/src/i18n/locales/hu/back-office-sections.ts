@@ -63,7 +63,10 @@ export const backOfficeSections: typeof en = {
     empty:
       'Még nincs zóna, így az autósoknak a tábláról kell beírniuk a kódot. Tölts be egy zónafájlt az Importálás oldalon, vagy rajzolj egy zónát.',
     description:
-      'Az alkalmazásban az importált parkolási szabályok felülírják ezeket az értékeket, kivéve azt, amit itt módosítasz.',
+      'Ma ezekkel az adatokkal számol az alkalmazás. Első a te módosításod, utána jönnek az importált parkolási szabályok, végül a zónafájl.',
+    overrides: 'Amíg lent át nem írod, a parkolási szabályok értékei érvényesek',
+    invalidCode: 'Csak betű és szám lehet. Az országos kód négyjegyű.',
+    invalidSmsNumber: 'Egyetlen telefonszámot adj meg. Az országos szám a zónakódra végződjön.',
     search: 'Zónakód vagy település',
     create: 'Új zóna',
     deleteMessage:
@@ -75,7 +78,7 @@ export const backOfficeSections: typeof en = {
     maximum: 'Legfeljebb {{duration}}',
     maxMinutes: 'Időkorlát (perc)',
     billingIncrementMinutes: 'Számlázási egység (perc)',
-    minimumMinutes: 'Legrövidebb fizetendő idő (perc)',
+    minimumMinutes: 'Minimális idő (perc)',
     paidPeriodsHint:
       'A megadott időszakokon kívül ingyenes a parkolás. Amelyik naphoz nem adsz meg időszakot, az ismeretlen marad, amíg ingyenesnek nem jelölöd.',
     freeDayType: '{{dayType}}: egész nap ingyenes',
@@ -146,8 +149,11 @@ export const backOfficeSections: typeof en = {
     create: 'Új kártyaprogram',
     nameHint: 'A vásárlók kártyáit e név alapján ismerjük fel.',
     descriptionHint: 'Mire jó a kártya? A tagok ezt olvassák igénylés előtt.',
+    issuer: 'Kibocsátó',
+    own: 'Saját kártya',
+    external: 'Más cég',
     isExternal: 'Más cég adja ki a kártyát',
-    isExternalHint: 'Az üzletek elfogadhatják, de a tagok nem igényelhetik tőletek.',
+    isExternalHint: 'Az üzletek elfogadhatják, de a tagok az alkalmazásban nem igényelhetik.',
     color: 'A kártya színe',
     logo: 'Logó',
     deleteMessage: 'Minden elfogadóhelyről lekerül. A tagok kártyái megmaradnak.',

@@ -35,6 +35,10 @@ export const backOffice: typeof en = {
     removePhoto: 'Kép eltávolítása',
   },
   discard: shared.discard,
+  concurrentChanges: {
+    kept: 'Közben más módosította',
+    overwritten: 'Ezt más is módosította. A mentéssel felülírod.',
+  },
   table: {
     all: 'Összes',
     actions: 'Műveletek',
@@ -47,9 +51,16 @@ export const backOffice: typeof en = {
     required: 'Töltsd ki ezt a mezőt.',
     tooLong: shared.labels.tooLong,
     outOfRange: 'Ez a szám túl kicsi vagy túl nagy.',
+    atLeast: 'Legalább {{bound}} legyen.',
+    atMost: 'Legfeljebb {{bound}} lehet.',
+    above: 'Legyen több, mint {{bound}}.',
+    below: 'Legyen kevesebb, mint {{bound}}.',
+    integer: 'Egész számot írj be.',
+    phone: 'Telefonszámot adj meg, például: +36 1 234 5678.',
     invalid: 'Ellenőrizd a formátumot.',
     number: 'Számot írj be, ezres elválasztó nélkül, például 1200.',
-    tariff: 'Az óradíjat forintban add meg, például 1200 vagy 1 200 Ft. Ha ingyenes, írj 0-t.',
+    tariff:
+      'Az óradíjat forintban add meg, például 1200 vagy 1\u00a0200\u00a0Ft. Ha ingyenes, írj 0-t.',
     degrees: 'Fokban add meg, például 47,4979.',
     swapped: 'A szélesség és a hosszúság fel van cserélve.',
     period: 'A vége legyen később, mint a kezdete.',
