@@ -72,6 +72,11 @@ test.describe('with the demo content', () => {
     await expect(page.getByText('Someone has already decided')).toBeVisible();
     await expect(page.getByRole('button', { name: 'All 9' })).toBeVisible();
 
+    await clickButton(page, 'Event 1');
+    await expect(getRow(page, 'Category')).toContainText('Cycling event');
+    await clickButton(page, 'Road event voted gone 1');
+    await expect(getRow(page, 'Official source')).toContainText('Minta');
+
     await page.getByRole('button', { name: 'Wrong info 1' }).click();
     await expect(item.getByRole('heading')).toHaveText('Kaptató Túrabolt');
     await page.keyboard.press('e');

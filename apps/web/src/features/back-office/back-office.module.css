@@ -152,6 +152,7 @@
   .itemActions {
     position: sticky;
     bottom: 0;
+    z-index: 1;
     order: 1;
     margin: 0 calc(-1 * var(--mantine-spacing-md)) calc(-1 * var(--mantine-spacing-md));
     padding: var(--mantine-spacing-xs) var(--mantine-spacing-md);

@@ -1,7 +1,7 @@
 import { parseIssueLocation, type ImportIssue } from '@guide/core/contracts/import-issues';
 import type { ImportResult, MatchDecision } from '@guide/core/contracts/imports';
 import { PAGE_SIZE } from '@guide/core/contracts/paging';
-import { Alert, Badge, Button } from '@mantine/core';
+import { Alert, Badge, Button, Group } from '@mantine/core';
 import type { TFunction } from 'i18next';
 import { CircleAlert } from 'lucide-react';
 import { useState } from 'react';
@@ -113,7 +113,10 @@ export function IssueList({
   return (
     <>
       <SectionHeading>
-        {t('imports.issues', { shownCount: issues.length, issueCount })}
+        {t(issues.length < issueCount ? 'imports.truncatedIssues' : 'imports.issues', {
+          shownCount: issues.length,
+          issueCount,
+        })}
       </SectionHeading>
       <DataTable
         rows={rows}
@@ -121,12 +124,13 @@ export function IssueList({
         columns={[
           {
             header: t('imports.location'),
-            renderCell: ({ location }) => formatLocation(location, t),
-          },
-          {
-            header: t('fields.status'),
-            renderCell: ({ severity }) => (
-              <Badge color={SEVERITY_COLORS[severity]}>{t(`imports.severities.${severity}`)}</Badge>
+            renderCell: ({ location, severity }) => (
+              <Group justify="space-between" gap="xs">
+                {formatLocation(location, t)}
+                <Badge color={SEVERITY_COLORS[severity]}>
+                  {t(`imports.severities.${severity}`)}
+                </Badge>
+              </Group>
             ),
           },
           { header: t('imports.cause'), renderCell: (issue) => <CauseText {...issue} /> },

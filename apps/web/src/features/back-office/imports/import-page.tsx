@@ -21,6 +21,9 @@ const POLL_INTERVAL_MS = 500;
 /** An empty bar would show no animation. */
 const MIN_SHOWN_PERCENT = 5;
 
+/** The progress appears below the form, so the page must not scroll to its top. */
+const NAVIGATE_OPTIONS = { replace: true, preventScrollReset: true };
+
 const getQueryKey = (id: string | null) => ['import', id];
 
 function isPending(job: ImportJob | undefined): boolean {
@@ -64,7 +67,7 @@ function ImportConfirmation({
   const { predecessorName, requiresForce, droppedCount, records } = preview;
   return (
     <>
-      <ImportSummary title={t('imports.preview')} changes={preview.changes} />
+      <ImportSummary changes={preview.changes} />
       {predecessorName && (
         <Alert color="warning" maw="48rem">
           <Group justify="space-between" gap="xs">
@@ -135,7 +138,7 @@ export function ImportPage() {
     },
     onSuccess(newJob, { id }) {
       queryClient.setQueryData(getQueryKey(id), newJob);
-      setSearchParams({ id }, { replace: true });
+      setSearchParams({ id }, NAVIGATE_OPTIONS);
       setUploadId(crypto.randomUUID());
     },
   });
@@ -143,7 +146,7 @@ export function ImportPage() {
   function updateValues(changes: Partial<ImportFormValues>): void {
     setValues({ ...values, ...changes });
     setUploadId(crypto.randomUUID());
-    if (id) setSearchParams({}, { replace: true });
+    if (id) setSearchParams({}, NAVIGATE_OPTIONS);
     upload.reset();
   }
 
@@ -156,7 +159,7 @@ export function ImportPage() {
 
   return (
     <SectionPage title={t('imports.title')} description={t('imports.description')}>
-      <Fieldset variant="unstyled" disabled={upload.isPending || job?.status === 'importing'}>
+      <Fieldset variant="unstyled" m={0} disabled={upload.isPending || job?.status === 'importing'}>
         <ImportForm values={values} onChange={updateValues} />
       </Fieldset>
       <ErrorAlert error={upload.error} />
@@ -185,7 +188,7 @@ export function ImportPage() {
       )}
       {job?.status === 'imported' && job.result && (
         <>
-          <ImportSummary title={t('imports.completed')} changes={job.result.changes} />
+          <ImportSummary isCompleted changes={job.result.changes} />
           <IssueList result={job.result} />
         </>
       )}

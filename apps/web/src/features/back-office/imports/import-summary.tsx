@@ -1,6 +1,6 @@
 import type { ChangeCounts, ImportResult } from '@guide/core/contracts/imports';
 import { getEventNameKey } from '@guide/core/road-events';
-import { Group, Text, Title } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n/use-language';
 import { SectionHeading } from '../../../ui';
@@ -8,13 +8,25 @@ import { DataTable } from '../shared';
 
 type PreviewRecord = ImportResult['records'][number];
 
-export function ImportSummary({ title, changes }: { title: string; changes: ChangeCounts }) {
+export function ImportSummary({
+  isCompleted = false,
+  changes,
+}: {
+  isCompleted?: boolean;
+  changes: ChangeCounts;
+}) {
   const { t } = useTranslation('backOffice');
   const { formatNumber } = useFormatter();
   return (
-    <>
-      <Title order={2}>{title}</Title>
-      <Group component="dl" gap="xl" m={0}>
+    <Stack
+      gap="xs"
+      p="md"
+      maw="48rem"
+      bdrs="md"
+      bg={`var(--mantine-color-${isCompleted ? 'primary' : 'neutral'}-light)`}
+    >
+      <SectionHeading>{t(isCompleted ? 'imports.completed' : 'imports.preview')}</SectionHeading>
+      <Group component="dl" gap="0.5rem 2rem" m={0}>
         {(Object.keys(changes) as (keyof ChangeCounts)[]).map((name) => (
           <div key={name}>
             <Text component="dt" size="sm" c="dimmed">
@@ -26,13 +38,13 @@ export function ImportSummary({ title, changes }: { title: string; changes: Chan
           </div>
         ))}
       </Group>
-    </>
+    </Stack>
   );
 }
 
 export function RecordPreview({ records }: { records: PreviewRecord[] }) {
   const { t } = useTranslation(['backOffice', 'roadEvents']);
-  const { formatPrice } = useFormatter();
+  const { formatPrice, formatRoadName } = useFormatter();
   const formatTariff = (forints?: number) =>
     forints === undefined ? undefined : t('perHour', { price: formatPrice(forints) });
 
@@ -51,7 +63,7 @@ export function RecordPreview({ records }: { records: PreviewRecord[] }) {
     }
     return {
       name: t(`roadEvents:${getEventNameKey(record)}`),
-      address: record.street,
+      address: record.street && formatRoadName(record.street),
       position,
       detail: record.speedLimit && `${record.speedLimit} km/h`,
     };

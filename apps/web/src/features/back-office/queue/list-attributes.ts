@@ -71,6 +71,7 @@ function listRoadEventAttributes(
   const { heading, speedLimit, requestedValidTo } = event;
   return {
     type: t(`roadEvents:${getEventNameKey(event)}`),
+    source: event.source,
     direction: t(`roadEvents:directions.${getDirectionName(heading)}`),
     speedLimit: speedLimit?.toString(),
     startAt: formatter.formatDateTime(Date.parse(event.validFrom)),
@@ -101,6 +102,7 @@ export function listItemAttributes(
           extractListing({ ...content.event, category: content.event.kind }),
           context,
         ),
+        category: t(`places.eventKinds.${content.event.kind}`),
         startAt: formatter.formatDateTime(Date.parse(content.event.startAt)),
         endAt: formatter.formatDateTime(Date.parse(content.event.endAt)),
       };

@@ -59,7 +59,7 @@ export function DataTable<TRow extends object>({
           <Table.Tr key={'id' in row ? String(row.id) : index}>
             {columns.map(({ header, renderCell, renderDetail, isNumeric }, columnIndex) => (
               <Table.Td
-                key={header}
+                key={columnIndex}
                 data-numeric={isNumeric}
                 data-label={columnIndex > 0 ? header : undefined}
               >

@@ -8,6 +8,7 @@ export function MemberLink({ member }: { member: Pick<User, 'id' | 'email'> }) {
     <Anchor
       component={Link}
       to={`/back-office/members?memberId=${member.id}`}
+      display="inline-block"
       inherit
       underline="always"
     >

@@ -62,7 +62,7 @@ export const backOfficeSections = {
     empty:
       'There is no zone yet, so drivers must type the code from the sign. Load a zone file under Import, or draw a zone.',
     description:
-      'The list shows what the app uses today. Your edit comes first, then the imported parking rules, then the zone file.',
+      'The list shows what the app uses today, with the parking rules applied. A value that you edit overrides every import.',
     overrides: 'The app uses these values of the parking rules, until you change them below',
     invalidCode: 'Use letters and digits only. A national code has four digits.',
     invalidSmsNumber: 'Enter one phone number. A national one must end with the zone code.',
@@ -198,7 +198,8 @@ export const backOfficeSections = {
       preservedCount: 'Kept as edited',
       retiredCount: 'Retired',
     },
-    issues: 'Rows with a problem ({{shownCount}} of {{issueCount}})',
+    issues: 'Rows with a problem ({{issueCount}})',
+    truncatedIssues: 'Rows with a problem ({{shownCount}} of {{issueCount}})',
     severities: { error: 'Invalid', skipped: 'Skipped', warning: 'Warning' },
     location: 'Row',
     cause: 'Cause',

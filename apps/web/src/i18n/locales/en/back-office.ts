@@ -104,6 +104,7 @@ export const backOffice = {
     evidence: 'Evidence',
     message: 'Report',
     votes: 'Votes',
+    source: shared.roadEventFields.source,
     direction: shared.roadEventFields.direction,
     subtype: 'Enforcement',
     noSubtype: 'Speed at one point',

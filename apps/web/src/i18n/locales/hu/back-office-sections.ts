@@ -63,7 +63,7 @@ export const backOfficeSections: typeof en = {
     empty:
       'Még nincs zóna, így az autósoknak a tábláról kell beírniuk a kódot. Tölts be egy zónafájlt az Importálás oldalon, vagy rajzolj egy zónát.',
     description:
-      'Ma ezekkel az adatokkal számol az alkalmazás. Első a te módosításod, utána jönnek az importált parkolási szabályok, végül a zónafájl.',
+      'Ma ezekkel az adatokkal számol az alkalmazás, a parkolási szabályokat is beleértve. Amit itt átírsz, az felülír minden importált értéket.',
     overrides: 'Amíg lent át nem írod, a parkolási szabályok értékei érvényesek',
     invalidCode: 'Csak betű és szám lehet. Az országos kód négyjegyű.',
     invalidSmsNumber: 'Egyetlen telefonszámot adj meg. Az országos szám a zónakódra végződjön.',
@@ -200,7 +200,8 @@ export const backOfficeSections: typeof en = {
       preservedCount: 'Kézzel szerkesztett',
       retiredCount: 'Megszűnt',
     },
-    issues: 'Problémás sorok ({{shownCount}}/{{issueCount}})',
+    issues: 'Problémás sorok ({{issueCount}})',
+    truncatedIssues: 'Problémás sorok ({{shownCount}}/{{issueCount}})',
     severities: { error: 'Hibás', skipped: 'Kihagyva', warning: 'Figyelmeztetés' },
     location: 'Sor',
     cause: 'Ok',

@@ -106,6 +106,7 @@ export const backOffice: typeof en = {
     evidence: 'Igazolás',
     message: 'Jelzés',
     votes: 'Szavazatok',
+    source: shared.roadEventFields.source,
     direction: shared.roadEventFields.direction,
     subtype: 'Az ellenőrzés módja',
     noSubtype: 'Pillanatnyi sebesség mérése',

@@ -45,13 +45,13 @@ export const importIssues: typeof en = {
     'too-long': '{{field}}: túl hosszú a szöveg.',
     'unsupported-type': 'Az ilyen sorokat itt nem importáljuk: „{{value}}”.',
     'doubtful-match':
-      'Összevonjuk ezzel: „{{value}}” ({{distanceMeters}} m-re van). Ellenőrizd, hogy ugyanaz-e.',
+      'Összevonva ezzel: „{{value}}” ({{distanceMeters}} m-re van). Ellenőrizd, hogy ugyanaz-e.',
     'edit-kept': '„{{value}}” – {{field}}: marad, amit a moderátor vagy a tulajdonos beírt.',
     'hidden-sheet': 'A munkalap rejtett, ezért kimarad.',
     'ignored-columns': 'Ezeket nem importáljuk: {{value}}.',
     'ignored-sheet': 'A munkalapról hiányoznak a szükséges oszlopok, ezért kimarad.',
     'possible-duplicate':
-      'Nem vonjuk össze ezzel: „{{value}}” ({{distanceMeters}} m-re van). Ellenőrizd, hogy tényleg más-e.',
+      'Nincs összevonva ezzel: „{{value}}” ({{distanceMeters}} m-re van). Ellenőrizd, hogy tényleg más-e.',
     'removal-kept': '„{{value}}”: egy moderátor eltávolította, ezért nem kerül vissza a térképre.',
     'undated-timetable':
       'A fizetős időszak a „mai” napra szól. Az importálásához add meg fent az adatok dátumát.',
