@@ -12,6 +12,11 @@ test('a visitor receives a new report by polling, filters the map, and votes', a
 }) => {
   const page = await openWebsite('/terms', { reducedMotion: 'reduce' });
   await page.clock.install();
+  await page.route('**/tiles/**', (route) => route.abort(), { times: 1 });
+  const failedTileRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().includes('/tiles/'),
+  );
+  const tileError = page.waitForEvent('console', (message) => message.text().includes('/tiles/'));
   await page.goto('/');
   await expect(getEventRows(page).first()).toContainText('camera');
 
@@ -20,7 +25,10 @@ test('a visitor receives a new report by polling, filters the map, and votes', a
   await api.request(roadEventRoutes.createReport, {
     body: { id: randomUUID(), type: 'accident', note, ...POSITIONS.outsideZones },
   });
+  await tileError;
+  const retriedTileResponse = page.waitForResponse((await failedTileRequest).url());
   await page.clock.fastForward(15 * SECOND_MS);
+  expect((await retriedTileResponse).ok()).toBe(true);
   await page.getByRole('checkbox', { name: 'Accident' }).click();
   await expect(getEventRows(page)).toHaveText([/Accident.*Rákóczi út/]);
   await expect(page).toHaveURL('/?type=accident');

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { datasetQuery, websiteSettingsQuery } from '../api';
 import { PortalChildrenContext } from './map-portal';
 import classes from './map.module.css';
+import { TileRetry } from './tile-retry';
 import { convertToLngLatBounds, STREET_ZOOM, useMap } from './viewport';
 
 const HUNGARY_BOUNDS = { minLat: 45.7, minLon: 16.1, maxLat: 48.6, maxLon: 22.9 };
@@ -91,6 +92,7 @@ export function BaseMap({ label, initialCenter, onStyleData, children }: BaseMap
           if (!target) setIsUnsupported(true);
         }}
       >
+        <TileRetry />
         <ZoomButtons />
         {children}
         {use(PortalChildrenContext)}

@@ -22,7 +22,9 @@ export function SettlementSearch() {
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
-  const hasNoMatch = searchText !== '' && data?.settlements.length === 0;
+  const error = isError
+    ? t('errors.network')
+    : data?.settlements.length === 0 && t('map.noSettlement');
 
   function showSettlement(name: string): void {
     const bounds = data?.settlements.find((settlement) => settlement.name === name)?.bounds;
@@ -42,7 +44,7 @@ export function SettlementSearch() {
       // The server has filtered already, and it ignores accents.
       filter={(input) => input.options}
       selectFirstOptionOnChange
-      error={isError ? t('errors.network') : hasNoMatch && t('map.noSettlement')}
+      error={searchText !== '' && error}
       value={typedText}
       onChange={setTypedText}
       onOptionSubmit={showSettlement}

@@ -35,3 +35,7 @@ body {
   /* Keeps the label and the error of a focused field clear of the sticky header and footer. */
   scroll-padding-block: 9rem 7rem;
 }
+
+.mantine-Notification-root {
+  box-shadow: var(--floating-shadow);
+}

@@ -33,6 +33,13 @@ const SETTLEMENT_CLASSES = [
 /** A name that collides with a marker or another name moves this far to a free side. */
 const LABEL_OFFSET_PIXELS = 24;
 
+/** Below zoom 6 that offset is over 20 km, so a crowd of names would stand on the wrong cities. */
+const HAS_LABEL_AT_ZOOM: ExpressionSpecification = [
+  'any',
+  ['>=', ['zoom'], 6],
+  ['>=', ['to-number', ['get', 'population']], 120_000],
+];
+
 interface MapStyleOptions {
   /** The origin that serves the vector tiles. */
   serverUrl: string;
@@ -120,7 +127,7 @@ function createLabelLayers(colors: MapColors, fontFamily: string): SymbolLayerSp
       source: SOURCE_ID,
       'source-layer': 'settlements',
       maxzoom: maxZoom,
-      filter: matchKinds([kind]),
+      filter: ['all', matchKinds([kind]), HAS_LABEL_AT_ZOOM],
       layout: {
         'symbol-sort-key': ['-', ['get', 'population']],
         'text-field': ['get', 'name'],

@@ -50,7 +50,8 @@
 .mainAction {
   position: sticky;
   bottom: 0;
-  z-index: 1;
+  /* The labels of a `SegmentedControl` have `z-index: 2`. */
+  z-index: 3;
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
   border-top: var(--hairline);
   background: var(--mantine-color-body);

@@ -43,11 +43,12 @@ function EventRow({ event }: { event: RoadEvent }) {
 /** The filtered events within the viewport. Without a map, it lists all of them. */
 export function EventList() {
   const { t } = useTranslation('roadEvents');
-  const { events } = useRoadMap();
+  const { events, filter } = useRoadMap();
   const map = useMap();
   const viewport = useViewport();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const visibleEvents = events.filter((event) => viewport?.bounds.contains(event) ?? true);
+  const emptyAreaKey = filter.types.length > 0 ? 'list.emptyFilteredArea' : 'list.emptyArea';
 
   return (
     <section>
@@ -75,7 +76,7 @@ export function EventList() {
       {visibleEvents.length === 0 && (
         <Stack align="center" p="lg" gap="sm">
           <Text c="dimmed" ta="center">
-            {t(events.length > 0 ? 'list.emptyArea' : 'list.empty')}
+            {t(events.length > 0 ? emptyAreaKey : 'list.empty')}
           </Text>
           {map && events.length > 0 && (
             <Button

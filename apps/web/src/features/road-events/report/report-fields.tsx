@@ -24,7 +24,7 @@ export function ReportFields() {
     setValue,
     formState: { errors },
   } = useFormContext<ReportFormValues>();
-  const [type, startMode] = useWatch({ control, name: ['type', 'startMode'] });
+  const [type, startMode, validTo] = useWatch({ control, name: ['type', 'startMode', 'validTo'] });
   const { hasReportedSubtype, reportedEnd } = ROAD_EVENT_TRAITS[type];
   const subtypeOptions = hazardSubtypeSchema.options.map((value) => ({
     value,
@@ -84,8 +84,8 @@ export function ReportFields() {
         <DateTimeField
           {...register('validTo')}
           label={t(`report.end.${reportedEnd}.label`)}
-          description={`${t('detail.timeZone')} ${t(`report.end.${reportedEnd}.hint`)}`}
-          error={errors.validTo && t('report.invalidEnd')}
+          description={`${t('common:timeZone')} ${t(`report.end.${reportedEnd}.hint`)}`}
+          error={errors.validTo && t(validTo ? 'report.invalidEnd' : 'common:validation.dateTime')}
         />
       )}
       <DirectionField />

@@ -31,6 +31,7 @@ export const roadEvents: typeof en = {
     heading: 'Ezen a térképrészen',
     showMore: 'Továbbiak',
     emptyArea: 'A térképnek ezen a részén nincs jelzés.',
+    emptyFilteredArea: 'A térképnek ezen a részén nincs ilyen típusú esemény.',
     showAll: 'Minden esemény mutatása',
     empty: 'Nincs ilyen esemény. Próbálj másik időpontot vagy típust.',
     stale: 'A térkép {{time}} óta nem frissült, ezért az újabb események hiányoznak.',
