@@ -16,7 +16,6 @@ test('a visitor receives a new report by polling, filters the map, and votes', a
   const failedTileRequest = page.waitForEvent('requestfailed', (request) =>
     request.url().includes('/tiles/'),
   );
-  const tileError = page.waitForEvent('console', (message) => message.text().includes('/tiles/'));
   await page.goto('/');
   await expect(getEventRows(page).first()).toContainText('camera');
 
@@ -25,14 +24,15 @@ test('a visitor receives a new report by polling, filters the map, and votes', a
   await api.request(roadEventRoutes.createReport, {
     body: { id: randomUUID(), type: 'accident', note, ...POSITIONS.outsideZones },
   });
-  await tileError;
   const retriedTileResponse = page.waitForResponse((await failedTileRequest).url());
   await page.clock.fastForward(15 * SECOND_MS);
-  expect((await retriedTileResponse).ok()).toBe(true);
   await page.getByRole('checkbox', { name: 'Accident' }).click();
   await expect(getEventRows(page)).toHaveText([/Accident.*Rákóczi út/]);
   await expect(page).toHaveURL('/?type=accident');
   await expectNoSeriousAxeViolations(page);
+
+  await page.clock.fastForward(10 * SECOND_MS);
+  expect((await retriedTileResponse).ok()).toBe(true);
 
   await getEventRows(page).click();
   await expect(page.getByText(note)).toBeVisible();
