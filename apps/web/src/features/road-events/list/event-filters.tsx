@@ -7,7 +7,7 @@ import { useRoadMap } from '../use-road-map';
 
 export function EventFilters() {
   const { t } = useTranslation(['roadEvents', 'common']);
-  const { filter, setFilter, isLive, isFilterValid, nowMs } = useRoadMap();
+  const { filter, setFilter, isLive, isFilterValid } = useRoadMap();
   return (
     <>
       <SegmentedControl
@@ -20,7 +20,7 @@ export function EventFilters() {
         onChange={(value) =>
           setFilter({
             ...filter,
-            localDateTime: value === 'live' ? null : formatLocalDateTime(nowMs),
+            localDateTime: value === 'live' ? null : formatLocalDateTime(Date.now()),
           })
         }
       />
