@@ -174,7 +174,8 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
       placeId,
       evidence: 'Tax number 123',
     });
-    await openPushMessage(owner, 'Someone else now manages');
+    // An account that `signIn` creates has the default language.
+    await openPushMessage(owner, 'mostantól más kezeli');
     await getButton(page, 'Dismiss').click();
     await expect(getVisibleText(page, 'Put your shop on the map')).toBeVisible();
   });
