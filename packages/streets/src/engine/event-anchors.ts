@@ -40,16 +40,26 @@ export type AnchorFinder = (event: RoadEvent) => EdgePosition[] | null;
 
 export function createAnchorFinder(graph: RoadGraph | undefined): AnchorFinder {
   if (!graph) return () => null;
-  // Keyed by geometry, so that an entry outlives a refresh of the list but not a moved pin.
-  const geometryCache = createBoundedCache<string, EdgePosition[] | null>(CACHED_EVENT_COUNT);
+  // An entry outlives a refresh of the list, but not an edit that can select another road.
+  const contentCache = createBoundedCache<string, EdgePosition[] | null>(CACHED_EVENT_COUNT);
   // Formatting that key costs more than the rest of an event's detection.
   const objectCache = createBoundedCache<RoadEvent, EdgePosition[] | null>(CACHED_EVENT_COUNT);
   return (event) =>
     objectCache.getOrCreate(event, () =>
-      geometryCache.getOrCreate(`${event.lat},${event.lon},${event.heading}`, () =>
-        findEventAnchors(graph, event),
-      ),
+      contentCache.getOrCreate(formatAnchorKey(event), () => findEventAnchors(graph, event)),
     );
+}
+
+/** Holds every field that `findEventAnchors` reads. */
+function formatAnchorKey({
+  lat,
+  lon,
+  heading,
+  isFixed,
+  isReviewed,
+  speedLimit,
+}: RoadEvent): string {
+  return [lat, lon, heading, isFixed, isReviewed, speedLimit].join();
 }
 
 function findEventAnchors(graph: RoadGraph, event: RoadEvent): EdgePosition[] | null {

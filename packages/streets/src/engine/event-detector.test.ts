@@ -1,9 +1,11 @@
 import type { RoadEvent } from '@guide/core/road-events';
 import { describe, expect, it } from 'vitest';
 import {
+  createTestEngine,
   createTestEvent,
   createTestNetwork,
   createTestRoad,
+  feedFixes,
   runDrive,
   simulateDrive,
 } from '../../test';
@@ -244,4 +246,19 @@ describe('the forward cone', () => {
     expect(alertedIds).toEqual(['ahead']);
     expect(states[0]).toMatchObject({ street: null, isStreetDataUnavailable: true });
   });
+});
+
+it('finds the road of a camera again when a moderator corrects its limit', () => {
+  const network = createTestNetwork([
+    MAIN_ROAD,
+    createTestRoad('12,0 12,2000', { roadClass: 'motorway', isOneWay: true }),
+  ]);
+  const createEvents = (speedLimit: number) => [createTestEvent([0, 1500], { speedLimit })];
+  const engine = createTestEngine({ network, events: createEvents(130) });
+  const fixes = simulateDrive(SOUTHBOUND);
+  expect(feedFixes(engine, fixes.slice(0, 15)).alertedIds).toEqual([]);
+
+  engine.setEvents(createEvents(70));
+
+  expect(feedFixes(engine, fixes.slice(15)).alertedIds).toEqual(['camera']);
 });
