@@ -48,6 +48,8 @@ const addressFile = encodeAddressFile(
     createStreet('Áprily Lajos utca', baja),
     createStreet('Kassák Lajos utca', baja),
     createStreet('Kassák út', bajansenye),
+    createStreet('Aulich Lajos utca', fifth),
+    createStreet('Aulich utca', fourth),
     createStreet('Wesselényi utca', sixth),
     createStreet('József Attila utca', fifth),
     createStreet('József utca', fourth),
@@ -136,6 +138,12 @@ describe('searchAddresses', () => {
       'V. Kossuth Lajos utca',
       'IV. Kossuth Lajos utca',
     ]);
+  });
+
+  it('ranks a surname alone by distance, but prefers the exact name with a street type', () => {
+    const origin = { lat: 47.52, lon: 19.06 };
+    expect(formatMatch(searchAddresses('aulich', origin)[0])).toBe('V. Aulich Lajos utca');
+    expect(formatMatch(searchAddresses('aulich utca', origin)[0])).toBe('IV. Aulich utca');
   });
 
   it('returns the street for a missing number, at the nearest number on that side', () => {

@@ -1,5 +1,5 @@
 // Results are sorted by the sum of these costs. A typing error costs more than any domestic distance,
-// and an omitted given name is worth a few kilometres.
+// and an omitted word is worth a few kilometres.
 
 export const MATCH_COSTS = {
   /** The word that is still being typed begins a word of the name. */

@@ -44,7 +44,7 @@ export function findNameHits(tables: AddressTables, { terms }: AddressQuery): Na
 /** Assigns to each word of the name its cheapest unused term outside `excludedMask`. */
 export function matchName(
   { nameWordStarts, nameWords, wordKinds }: AddressTables,
-  { terms }: AddressQuery,
+  { terms, streetTypeMask }: AddressQuery,
   nameId: number,
   excludedMask: number,
 ): TermMatch {
@@ -72,7 +72,13 @@ export function matchName(
       previousIndex = bestIndex;
     } else if (kind === WORD_KINDS.streetType || kind === WORD_KINDS.title) {
       cost += MATCH_COSTS.minorWord;
-    } else cost += mask === 0 ? MATCH_COSTS.omittedFirstWord : MATCH_COSTS.omittedWord;
+    } else if (mask === 0) {
+      cost += MATCH_COSTS.omittedFirstWord;
+    } else {
+      // "Kossuth utca" can be a whole name, whereas "Kossuth" fits Kossuth Lajos tér just as well.
+      const isMinor = kind === WORD_KINDS.givenName && streetTypeMask === 0;
+      cost += isMinor ? MATCH_COSTS.minorWord : MATCH_COSTS.omittedWord;
+    }
   }
   return { mask, cost };
 }
