@@ -11,6 +11,9 @@ it.each<[OsmTags, string]>([
   [{ name: 'Árokfői templomrom' }, 'ruins'],
   [{ name: 'Monostori erőd, Komárom' }, 'landmark'],
   [{ name: 'Hősök temploma', amenity: 'place_of_worship', religion: 'jewish' }, 'landmark'],
+  [{ name: 'Óbudai zsinagóga', amenity: 'place_of_worship' }, 'landmark'],
+  [{ name: 'Szegedi dóm' }, 'church'],
+  [{ name: 'Biodóm' }, 'landmark'],
   [{ name: 'Huszár szobor' }, 'monument'],
   [{ name: 'Kódisállásos ház Bagladon' }, 'house'],
   [{ name: 'Országház' }, 'landmark'],
@@ -19,8 +22,15 @@ it.each<[OsmTags, string]>([
 });
 
 it('ranks attractions without other tags by what their names say', () => {
-  const names = ['Pécsi Székesegyház', 'Pálos templom', 'Lakatfal'];
+  const names = ['Pécsi Székesegyház', 'Pálos templom', 'Reök-palota', 'Lakatfal'];
   expect(names.map((name) => extractSight({ tourism: 'attraction', name }).significance)).toEqual([
-    3, 1, 0,
+    3, 1, 1, 0,
   ]);
+});
+
+it('ranks a basilica above another place of worship', () => {
+  const significances = ['Szent István-bazilika', 'Teréz-templom'].map(
+    (name) => extractSight({ amenity: 'place_of_worship', name }).significance,
+  );
+  expect(significances).toEqual([2, 0]);
 });

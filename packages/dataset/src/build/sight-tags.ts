@@ -9,6 +9,8 @@ interface TypeRule {
   type: Sight['type'];
   /** Favours the types that are worth a trip. */
   points: number;
+  /** The name can refine this tag, as it does a place of worship to a basilica or a synagogue. */
+  isGeneric?: boolean;
 }
 
 /** The first rule that matches a tag gives the type, or else the first that matches the name. */
@@ -45,7 +47,7 @@ const TYPE_RULES: TypeRule[] = [
   {
     key: 'building',
     values: ['cathedral'],
-    namePattern: /(bazilika|székesegyház|apátság)a?$/i,
+    namePattern: /(bazilika|székesegyház|apátság|[ -]dóm)a?$/i,
     type: 'church',
     points: 2,
   },
@@ -55,6 +57,7 @@ const TYPE_RULES: TypeRule[] = [
     namePattern: /(templom|kápolna)a?$/i,
     type: 'church',
     points: 0,
+    isGeneric: true,
   },
   {
     key: 'tourism',
@@ -91,6 +94,14 @@ const TYPE_RULES: TypeRule[] = [
     type: 'monument',
     points: 0,
   },
+  // Most are town houses, which a castle's points would overrate.
+  {
+    key: 'building',
+    values: ['palace'],
+    namePattern: /[ -]palota$/i,
+    type: 'landmark',
+    points: 0,
+  },
   // Village houses are often named with their village: "Császár ház Szentgyörgyvölgyön".
   {
     key: 'building',
@@ -106,9 +117,9 @@ const TRANSLATION_COUNT_STEPS = [1, 4, 12];
 
 /** OpenStreetMap has no popularity, so significance measures how widely a sight is documented. */
 export function extractSight(tags: OsmTags): Sight {
-  const rule =
-    TYPE_RULES.find(({ key, values }) => values.includes(tags[key] ?? '')) ??
-    TYPE_RULES.find(({ namePattern }) => namePattern.test(tags.name ?? ''));
+  const tagRule = TYPE_RULES.find(({ key, values }) => values.includes(tags[key] ?? ''));
+  const nameRule = TYPE_RULES.find(({ namePattern }) => namePattern.test(tags.name ?? ''));
+  const rule = tagRule && !tagRule.isGeneric ? tagRule : (nameRule ?? tagRule);
   const translationCount = Object.keys(tags).filter((key) =>
     /^name:(?!hu$)[a-z]{2}$/.test(key),
   ).length;
