@@ -75,12 +75,21 @@ test.each([
 test.each([
   [{ type: 'qr', data: 'Tűrő\r\nÖdön\u001d7' }, undefined],
   [{ type: 'aztec', data: '', raw: '7\u0002é' }, undefined],
+  [{ type: 'code128', data: '\u00024012345\u0003' }, undefined],
   [{ type: 'org.iso.PDF417', data: 'Bérlet' }, 'ISO-8859-1'],
 ])('the scan %j is redrawn with the encoding %s', (scan: BarcodeScan, barcodeEncoding) => {
   expect(normalizeBarcodeScan(scan)).toEqual({
     barcodeFormat: expect.not.stringMatching('other'),
     barcodeValue: scan.raw ?? scan.data,
     barcodeEncoding,
+  });
+});
+
+test.each(['Győri bérlet', 'Bérlet'])('an iPhone reads %s from a PDF417 in UTF-8', (text) => {
+  const data = String.fromCharCode(...new TextEncoder().encode(text));
+  expect(normalizeBarcodeScan({ type: 'org.iso.PDF417', data })).toEqual({
+    barcodeFormat: 'pdf417',
+    barcodeValue: text,
   });
 });
 

@@ -179,17 +179,26 @@ const ML_KIT_PLACEHOLDER = 'Unknown encoding';
 /** Line breaks, and the separators of ISO 15434 and GS1. */
 const TEXT_CONTROL_CHARACTERS = '\t\n\r\u0004\u001c\u001d\u001e\u001f';
 
+/** Takes one character for each byte. Returns `undefined` unless those bytes are UTF-8. */
+function decodeUtf8(byteString: string): string | undefined {
+  if (/[\u0100-\uffff]/.test(byteString)) return undefined;
+  const bytes = Uint8Array.from(byteString, (character) => character.charCodeAt(0));
+  const text = new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes);
+  return text.includes(REPLACEMENT_CHARACTER) ? undefined : text;
+}
+
 /** expo-camera reports text and never bytes. Returns '' if the text cannot reproduce the symbol. */
-function readScannedValue({ type, data, raw }: BarcodeScan): string {
+function readScannedValue(format: BarcodeFormat, { data, raw }: Omit<BarcodeScan, 'type'>): string {
   const value = raw ?? data ?? '';
-  // iOS has no `raw`. It decodes binary content in a character set that it does not name.
+  // iOS has no `raw`. It decodes a matrix symbol's bytes in a character set that it does not name.
   const isBinary =
     !raw &&
+    format in MAX_MATRIX_BYTES &&
     value
       .match(/[^ -~\u00a0-\uffff]/g)
       ?.some((character) => !TEXT_CONTROL_CHARACTERS.includes(character));
   // The leading separator stands for FNC1, which the Data Matrix encoder cannot write.
-  const isGs1DataMatrix = type === 'datamatrix' && value.startsWith(GROUP_SEPARATOR);
+  const isGs1DataMatrix = format === 'datamatrix' && value.startsWith(GROUP_SEPARATOR);
   const hasLostBytes = value === ML_KIT_PLACEHOLDER || value.includes(REPLACEMENT_CHARACTER);
   return isBinary || isGs1DataMatrix || hasLostBytes ? '' : value;
 }
@@ -199,13 +208,15 @@ export function normalizeBarcodeScan(scan: BarcodeScan): Barcode {
   // iOS reports three formats by its own names: `org.iso.Code39`, `org.iso.PDF417` and `Codabar`.
   const formatName = scan.type.replace('org.iso.', '').toLowerCase();
   const barcodeFormat = barcodeFormatSchema.catch('other').parse(formatName);
-  const value = readScannedValue(scan);
+  // iOS reads this format with ZXing, which yields one character for each byte.
+  const isByteString = scan.type === 'org.iso.PDF417';
+  const utf8Text = isByteString ? decodeUtf8(scan.data ?? '') : undefined;
+  const value = readScannedValue(barcodeFormat, utf8Text ? { data: utf8Text } : scan);
   // iOS reports UPC-A as EAN-13, and removes the leading zero of any EAN-13.
   const barcodeValue = barcodeFormat === 'ean13' && value.length === 12 ? `0${value}` : value;
   const barcode = { barcodeFormat, barcodeValue };
   if (findBarcodeIssue(barcode)) return { barcodeFormat: 'other', barcodeValue: value };
-  // iOS reads this format with ZXing, which yields one character for each byte.
-  if (scan.type === 'org.iso.PDF417')
+  if (isByteString && !utf8Text)
     return { ...barcode, ...selectBarcodeEncoding(value, 'ISO-8859-1') };
   const gs1Data = getGs1Data(barcode);
   return gs1Data === undefined ? barcode : { barcodeFormat, barcodeValue: FNC1 + gs1Data };
