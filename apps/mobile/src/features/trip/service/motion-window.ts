@@ -3,7 +3,7 @@ import { SECOND_MS } from '@guide/core/time';
 
 export const WINDOW_DURATION_MS = 10 * SECOND_MS;
 /** A longer window spans a signal loss, during which nothing was observed. */
-const MAX_WINDOW_DURATION_MS = 45 * SECOND_MS;
+export const MAX_WINDOW_DURATION_MS = 45 * SECOND_MS;
 const MIN_WALKING_SPEED_MPS = 0.6;
 /** 9 km/h on average, or 14 km/h in two fixes, which covers a short move in a queue. */
 const MIN_DRIVING_SPEED_MPS = { mean: 2.5, peak: 4 };

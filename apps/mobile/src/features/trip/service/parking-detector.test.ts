@@ -96,6 +96,17 @@ describe.each(Object.entries(RECEIVERS))('with %s', (_, receiveFixes) => {
     expect(getDistanceMeters(events[3].position, getPosition(2000))).toBeLessThan(15);
   });
 
+  it('keeps the car when the driver walks on, and then runs for a tram', () => {
+    const types = detectTypes([
+      simulateStop(0, 15),
+      simulateMove(0, 300, 5),
+      simulateMove(300, 380, 12),
+      simulateStop(380, 25),
+      simulateMove(380, 2000, 35),
+    ]);
+    expect(types).toEqual(['departed', 'parked', 'boarded']);
+  });
+
   it('departs when the driver returns to the car, and only boards on a tram', () => {
     const tramTrip = [
       simulateStop(0, 15),
@@ -125,4 +136,12 @@ it('takes neither a walk nor the position jumps of a phone indoors for a departu
 it('does not count a signal loss as a standstill', () => {
   const tunnelFixes = simulateStop(0, 600).filter((_, index) => index < 30 || index > 570);
   expect(detectTripEvents(joinLegs(APPROACH, tunnelFixes))).toMatchObject([{ type: 'departed' }]);
+});
+
+it('keeps the car when a walk leads through a signal loss into the metro', () => {
+  const walkFixes = joinLegs(APPROACH, simulateStop(0, 15), simulateMove(0, 300, 5));
+  const fixes = joinLegs(walkFixes, simulateStop(300, 60), simulateMove(300, 4000, 40)).filter(
+    (_, index) => index < walkFixes.length || index > walkFixes.length + 180,
+  );
+  expect(detectTripEvents(removeVelocity(fixes)).at(-1)).toMatchObject({ type: 'boarded' });
 });

@@ -1,7 +1,12 @@
 import { getDistanceMeters, type Coordinates, type LocationFix } from '@guide/core/geo';
 import { MINUTE_MS, SECOND_MS } from '@guide/core/time';
 import type { DriveState } from '@guide/streets';
-import { classifyWindow, WINDOW_DURATION_MS, type MotionWindow } from './motion-window';
+import {
+  classifyWindow,
+  MAX_WINDOW_DURATION_MS,
+  WINDOW_DURATION_MS,
+  type MotionWindow,
+} from './motion-window';
 
 type RoadClass = DriveState['roadClass'];
 
@@ -41,6 +46,8 @@ export type TripEvent = { type: 'departed' | 'boarded' } | Arrival;
 /** Consecutive windows with the same motion. */
 interface MotionRun extends MotionWindow {
   windowCount: number;
+  /** The run follows a walk with neither a standstill nor a signal loss between them. */
+  continuesWalk: boolean;
 }
 
 interface DrivingPhase {
@@ -94,6 +101,16 @@ function isWalk(run: MotionRun, minDurationMs: number): boolean {
     getDurationMs(run) >= minDurationMs &&
     getDistanceMeters(run.startFix, run.endFix) >= MIN_WALKING_DISTANCE_METERS
   );
+}
+
+function appendWindow(run: MotionRun | null, window: MotionWindow): MotionRun {
+  if (run?.motion === window.motion)
+    return { ...run, ...window, startFix: run.startFix, windowCount: run.windowCount + 1 };
+  const continuesWalk =
+    run?.stopFix === null &&
+    isWalk(run, MIN_WALKING_DURATION_MS.backwards) &&
+    getDurationMs(window) <= MAX_WINDOW_DURATION_MS;
+  return { ...window, windowCount: 1, continuesWalk };
 }
 
 /** Returns the cosine of the angle at `stop`: 1 straight behind the car, and -1 straight ahead. */
@@ -163,6 +180,8 @@ function classifyRide(phase: ParkedPhase, run: MotionRun): 'none' | 'car' | 'unk
   if (run.motion !== 'driving' || run.windowCount < 2 || !boardingFix) return 'none';
   const minMeters = MIN_DEPARTURE_METERS[run.isSpeedMeasured ? 'withSpeed' : 'withoutSpeed'];
   if (getDistanceMeters(boardingFix, run.endFix) < minMeters) return 'none';
+  // Boarding a vehicle takes a standstill, so a walk that turns into a ride without one was a crawl.
+  if (run.continuesWalk && phase.queueApproachFix && !phase.ride) return 'car';
   return carPosition && hasWalked && !isAtCar(phase, boardingFix) ? 'unknownVehicle' : 'car';
 }
 
@@ -177,17 +196,7 @@ export function createParkingDetector() {
   let windowFixes: LocationFix[] = [];
 
   function processWindow(window: MotionWindow, roadClass: RoadClass): TripEvent | null {
-    // Boarding a vehicle takes a standstill, so a walk that turns into a ride without one was a crawl.
-    const hasGatheredSpeed =
-      window.motion === 'driving' &&
-      run !== null &&
-      !run.stopFix &&
-      isWalk(run, MIN_WALKING_DURATION_MS.backwards);
-    run =
-      run?.motion === window.motion
-        ? { ...window, startFix: run.startFix, windowCount: run.windowCount + 1 }
-        : { ...window, windowCount: 1 };
-
+    run = appendWindow(run, window);
     if (phase.name === 'parked') {
       if (phase.ride) {
         trackStop(phase.ride, window);
@@ -196,7 +205,7 @@ export function createParkingDetector() {
           phase = { ...phase, queueApproachFix: undefined, ride: undefined };
           return { type: 'alighted', position: stopFix };
         }
-      } else if (phase.queueApproachFix && hasGatheredSpeed) phase.hasWalked = false;
+      }
       trackRide(phase, run);
       const ride = classifyRide(phase, run);
       if (ride === 'unknownVehicle' && !phase.hasBoarded) {
