@@ -210,10 +210,10 @@ test('a moderator previews and imports car parks, then edits a tariff', async ({
   await clickButton(page, 'Preview');
   // Each step starts a worker thread, which compiles the server's sources.
   const jobOptions = { timeout: 45_000 };
-  await expect(getRow(page, 'Őrház parkoló')).toContainText('500 Ft/h', jobOptions);
+  await expect(getRow(page, '500 Ft/h')).toContainText('Őrház parkoló', jobOptions);
   await expect(getRow(page, 'row 3')).toContainText('Invalid');
   await expect(getRow(page, 'row 3')).toContainText('lat (“north”): give degrees');
-  await expect(getRow(page, 'row 2')).toContainText('Kept apart from “Régi parkoló');
+  await expect(getRow(page, 'row 2')).toContainText(/Őrház parkoló.*Kept apart from “Régi parkoló/);
   await clickRowButton(page, 'row 2', 'Merge');
   await expect(getRow(page, 'row 2')).toContainText('Merged with “Régi parkoló');
   await expectNoSeriousAxeViolations(page);

@@ -62,6 +62,8 @@ export const importProblemSchema = z.object({
   value: z.string().optional(),
   /** The location of the record that this one repeats or contradicts. */
   otherLocation: z.string().optional(),
+  /** Names the file's record in a match, whose stored row `value` names. */
+  recordLabel: z.string().optional(),
   distanceMeters: z.int().optional(),
   /** Present if a moderator can decide the match. */
   match: recordMatchSchema.optional(),

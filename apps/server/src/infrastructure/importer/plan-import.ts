@@ -11,9 +11,14 @@ import { writeChanges } from './row-store';
 const RECORD_ID_NAMESPACE = '6f0c7d52-93b1-4c8e-b7a4-2d5e81f3a960';
 const MAX_DROPPED_PERCENT = 10;
 
-/** What the operator should check. `label` names the stored row. */
+/** What the operator should check. `label` names the stored row, and `recordLabel` the source's. */
 export type ImportNotice<TRecord> = { label: string; record?: TRecord } & (
-  | { code: 'doubtful-match' | 'possible-duplicate'; distanceMeters: number; match?: RecordMatch }
+  | {
+      code: 'doubtful-match' | 'possible-duplicate';
+      recordLabel: string;
+      distanceMeters: number;
+      match?: RecordMatch;
+    }
   | { code: 'edit-kept'; field: string }
   | { code: 'removal-kept' | 'unlisted-record-kept' }
 );
@@ -103,6 +108,7 @@ export async function planBatches<TRecord>(
         match: isKeptApart && listedRowIds.has(match.rowId) ? undefined : match,
         record,
         label: getLabel(candidate.row),
+        recordLabel: getLabel({ ...content, id: recordId }),
         distanceMeters: Math.round(candidate.distanceMeters),
       });
     }

@@ -6,9 +6,9 @@ function formatNotice(notice: ImportNotice<unknown>): string {
   const label = quoteValue(notice.label);
   switch (notice.code) {
     case 'doubtful-match':
-      return `doubtful match: merged into ${label}, ${notice.distanceMeters} m away`;
+      return `doubtful match: ${quoteValue(notice.recordLabel)} merged into ${label}, ${notice.distanceMeters} m away`;
     case 'possible-duplicate':
-      return `possible duplicate: kept apart from ${label}, ${notice.distanceMeters} m away`;
+      return `possible duplicate: ${quoteValue(notice.recordLabel)} kept apart from ${label}, ${notice.distanceMeters} m away`;
     case 'edit-kept':
       return `${notice.field} of ${label} stays as a moderator or owner edited it`;
     case 'removal-kept':
@@ -23,6 +23,7 @@ export function convertNoticeToIssue(
   location = 'file',
 ): ImportIssue {
   const { label, record, ...problem } = notice;
+  if ('recordLabel' in problem) problem.recordLabel = truncateValue(problem.recordLabel);
   return {
     severity: 'warning',
     location,

@@ -196,6 +196,16 @@ describe('a place', () => {
     ]);
   });
 
+  it('names both records of an uncertain match', async () => {
+    await loadPlaces(createPlace(0, { category: 'pharmacy', name: 'Pinty Patika' }));
+    const { issues } = await importRows('places', 'list', 'category,name', [
+      3,
+      'pharmacy,Cinke Patika',
+    ]);
+    expect(issues[0]?.message).toMatch(/Cinke Patika.* kept apart from .*Pinty Patika/);
+    expect(issues[0]?.problem?.recordLabel).toMatch(/^Cinke Patika/);
+  });
+
   it.each([
     [3, 180, [500, undefined], undefined],
     [3, 80, [500, undefined], 'doubtful-match'],

@@ -132,6 +132,7 @@ export function IssueList({
                 </Badge>
               </Group>
             ),
+            renderDetail: ({ problem }) => problem?.recordLabel,
           },
           { header: t('imports.cause'), renderCell: (issue) => <CauseText {...issue} /> },
         ]}
