@@ -30,7 +30,7 @@ export const placeRoutes = {
   dismissFormerPlace: defineRoute({
     method: 'DELETE',
     path: '/account/former-places/:id',
-    summary: 'Stop listing a former place. Revoking its claim still returns it to the caller',
+    summary: 'Stop listing a removed or taken-over place, until it returns to the caller',
     access: 'member',
     params: z.object({ id: placeIdSchema }),
   }),

@@ -78,7 +78,8 @@ async function setRemovalReason(
   const row = await getPlace(transaction, id);
   if (row.status === status || row.status === 'retired')
     throw new ProblemError(409, 'already-decided', `Place ${id} is already ${row.status}`);
-  await editPlace(transaction, { id, status, removalReason, isEditedByModerator: true }, clock);
+  const changes = { removalReason, isRemovalDismissed: false, isEditedByModerator: true };
+  await editPlace(transaction, { ...changes, id, status }, clock);
   return row;
 }
 

@@ -167,6 +167,32 @@ it('hides a dismissed former shop from that owner only, until the next takeover'
   expect(await countFormerPlaces(owner)).toBe(1);
 });
 
+it('hides a dismissed removed shop from its owner, until a moderator restores it', async () => {
+  const owner = await server.createMember();
+  const params = { id: await publishListing(owner, moderator) };
+  const listStatuses = async () =>
+    (await owner.api.request(placeRoutes.listOwnPlaces, {})).places.map(({ status }) => status);
+  const removePlace = () =>
+    moderator.api.request(placeModerationRoutes.removePlace, {
+      params,
+      body: { reason: 'Closed' },
+    });
+
+  await owner.api.request(placeRoutes.dismissFormerPlace, { params });
+  expect(await listStatuses()).toEqual(['live']);
+  await removePlace();
+  await moderator.api.request(placeRoutes.dismissFormerPlace, { params });
+  expect(await listStatuses()).toEqual(['removed']);
+
+  await owner.api.request(placeRoutes.dismissFormerPlace, { params });
+  expect(await listStatuses()).toEqual([]);
+
+  await moderator.api.request(placeModerationRoutes.restorePlace, { params });
+  expect(await listStatuses()).toEqual(['live']);
+  await removePlace();
+  expect(await listStatuses()).toEqual(['removed']);
+});
+
 it('skips the former owners who deleted their accounts, and deletes a shop with its last owner', async () => {
   const founder = await server.createMember();
   const id = await publishListing(founder, moderator);

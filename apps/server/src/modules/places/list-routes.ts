@@ -1,11 +1,11 @@
 import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
 import { placeRoutes, type ManagedPlace } from '@guide/core/contracts/places';
-import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import { matchSearchWords, selectPage, type Database } from '../../infrastructure/database';
 import type { Router } from '../../infrastructure/http';
 import type { ServerContext } from '../../server-module';
 import { userView } from '../accounts';
-import { dismissTransfers, matchPreviousOwner } from './ownership';
+import { dismissPlace, matchPreviousOwner } from './ownership';
 import { convertToPlace } from './place-feed';
 import { PLACE_SEARCH_COLUMNS, places, type PlaceRow } from './tables';
 
@@ -19,18 +19,22 @@ function convertToManagedPlace(row: PlaceRow): ManagedPlace {
   };
 }
 
-export async function listOwnPlaces(database: Database, userId: string): Promise<ManagedPlace[]> {
+export async function listOwnPlaces(
+  database: Database,
+  userId: string,
+  condition?: SQL,
+): Promise<ManagedPlace[]> {
   const rows = await database
     .select()
     .from(places)
-    .where(and(eq(places.ownerId, userId), ne(places.status, 'retired')))
+    .where(and(eq(places.ownerId, userId), ne(places.status, 'retired'), condition))
     .orderBy(places.name);
   return rows.map(convertToManagedPlace);
 }
 
 export function registerPlaceListRoutes(router: Router, { database }: ServerContext): void {
   router.registerRoute(placeRoutes.listOwnPlaces, async ({ caller }) => ({
-    places: await listOwnPlaces(database, caller.id),
+    places: await listOwnPlaces(database, caller.id, eq(places.isRemovalDismissed, false)),
   }));
 
   router.registerRoute(placeRoutes.listFormerPlaces, async ({ caller: { id } }) => {
@@ -43,7 +47,7 @@ export function registerPlaceListRoutes(router: Router, { database }: ServerCont
   });
 
   router.registerRoute(placeRoutes.dismissFormerPlace, ({ caller, params }) =>
-    database.transaction((transaction) => dismissTransfers(transaction, params.id, caller.id)),
+    database.transaction((transaction) => dismissPlace(transaction, params.id, caller.id)),
   );
 
   router.registerRoute(placeModerationRoutes.searchPlaces, async ({ query }) => {

@@ -22,16 +22,21 @@ export async function transferPlace(
   await updatePlace(transaction, { id: row.id, ownerId, claims }, clock);
 }
 
-export async function dismissTransfers(
+/** Hides a place that `userId` has lost, to a removal or to a claim, from that member's lists. */
+export async function dismissPlace(
   transaction: Transaction,
   id: string,
-  previousOwnerId: string,
+  userId: string,
 ): Promise<void> {
   await lockFeed(transaction, placeFeed);
-  const isMatch = and(eq(places.id, id), matchPreviousOwner(previousOwnerId));
+  await transaction
+    .update(places)
+    .set({ isRemovalDismissed: true })
+    .where(and(eq(places.id, id), eq(places.ownerId, userId), eq(places.status, 'removed')));
+  const isMatch = and(eq(places.id, id), matchPreviousOwner(userId));
   const [row] = await transaction.select().from(places).where(isMatch);
   const claims = row?.claims?.map((claim) =>
-    claim.previousOwnerId === previousOwnerId ? { ...claim, isDismissed: true } : claim,
+    claim.previousOwnerId === userId ? { ...claim, isDismissed: true } : claim,
   );
   if (claims) await transaction.update(places).set({ claims }).where(isMatch);
 }
@@ -57,6 +62,7 @@ export async function revertTransfer(
     claims: claims.length > 0 ? claims : null,
     // It addresses the claimant.
     removalReason: null,
+    isRemovalDismissed: false,
     isEdited: ownerId !== null || row.isEditedByModerator,
   });
   return ownerId;

@@ -68,6 +68,8 @@ export const places = pgTable(
     /** `removed`: by a moderator. `retired`: an ended event, or a record that its import dropped. */
     status: text().$type<'live' | 'removed' | 'retired'>().notNull().default('live'),
     removalReason: text(),
+    /** `ownerId` has taken the removed place off their list. */
+    isRemovalDismissed: boolean().notNull().default(false),
     /** The time of the last edit by a user. */
     editedAt: isoTimestamp(),
     /** Unlike an owner's, a moderator's edit keeps `isEdited` set after `ownerId` is cleared. */

@@ -1,21 +1,11 @@
-import { placeRoutes } from '@guide/core/contracts/places';
 import type { Place } from '@guide/core/places';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../../hooks/use-runtime';
-import {
-  Badge,
-  Button,
-  CategoryIcon,
-  ListRow,
-  SectionHeading,
-  SPACING,
-  Text,
-  useAsyncAction,
-} from '../../../ui';
+import { Badge, Button, CategoryIcon, ListRow, SectionHeading, SPACING, Text } from '../../../ui';
 import { getPlaceName } from '../../places';
 import { getClaimHref } from '../business-paths';
+import { DismissButton } from './dismiss-button';
 
 interface FormerShopsProps {
   places: Place[];
@@ -26,11 +16,6 @@ interface FormerShopsProps {
 /** The shops that another member's claim took over. */
 export function FormerShops({ places, onDismiss }: FormerShopsProps) {
   const { t } = useTranslation(['places', 'business']);
-  const { api } = useRuntime();
-  const dismissAction = useAsyncAction(async (id: string) => {
-    await api.request(placeRoutes.dismissFormerPlace, { params: { id } });
-    await onDismiss();
-  });
   if (places.length === 0) return null;
   return (
     <>
@@ -49,11 +34,7 @@ export function FormerShops({ places, onDismiss }: FormerShopsProps) {
               label={t('business:shop.reclaim')}
               onPress={() => router.push(getClaimHref(place.id))}
             />
-            <Button
-              variant="text"
-              label={t('business:shop.dismiss')}
-              onPress={() => dismissAction.run(place.id)}
-            />
+            <DismissButton variant="text" placeId={place.id} onDismiss={onDismiss} />
           </View>
         </ListRow>
       ))}

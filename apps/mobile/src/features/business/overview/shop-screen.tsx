@@ -9,9 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ListRow, QueryStatus, Screen, Section } from '../../../ui';
 import { MemberGate } from '../../account';
 import { openPlace } from '../../places';
-import { SubmissionList, TariffRow } from '../../submissions';
+import { SubmissionList, TariffRow, useOwnPlaces } from '../../submissions';
 import { OwnPlaceLoader } from '../own-places';
 import { ShopPromotions } from '../promotion/shop-promotions';
+import { DismissButton } from './dismiss-button';
 import { ShopRow } from './shop-row';
 import { useOpenSubmissions } from './use-open-submissions';
 
@@ -22,19 +23,32 @@ export function ShopScreen() {
     <MemberGate title={t('shop.title')} icon={Store} message={t('signIn')}>
       <OwnPlaceLoader placeId={id}>
         {(shop) =>
-          shop.status === 'live' ? (
-            <LiveShop shop={shop} />
-          ) : (
-            <Screen title={t('shop.title')}>
-              <ShopRow {...shop} />
-              <Section>
-                <Banner message={t('shop.removedHint')} />
-              </Section>
-            </Screen>
-          )
+          shop.status === 'live' ? <LiveShop shop={shop} /> : <RemovedShop shop={shop} />
         }
       </OwnPlaceLoader>
     </MemberGate>
+  );
+}
+
+function RemovedShop({ shop }: { shop: ManagedPlace }) {
+  const { t } = useTranslation('business');
+  const { refetch: refetchShops } = useOwnPlaces({ refetchInterval: false });
+
+  function closeScreen(): Promise<unknown> {
+    router.dismissTo('/business');
+    return refetchShops();
+  }
+
+  return (
+    <Screen
+      title={t('shop.title')}
+      footer={<DismissButton variant="secondary" placeId={shop.place.id} onDismiss={closeScreen} />}
+    >
+      <ShopRow {...shop} />
+      <Section>
+        <Banner message={t('shop.removedHint')} />
+      </Section>
+    </Screen>
   );
 }
 

@@ -1,0 +1,1 @@
+ALTER TABLE "places" ADD COLUMN "is_removal_dismissed" boolean DEFAULT false NOT NULL;
