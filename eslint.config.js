@@ -43,6 +43,19 @@ export default defineConfig(
     rules: { 'no-restricted-properties': ['error', ...HERMES_UNSUPPORTED_PROPERTIES] },
   },
   {
+    files: ['apps/mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          message: 'React Native rejects a string outside <Text>, which react-native-web renders.',
+        },
+      ],
+    },
+  },
+  {
     // These files are outside every tsconfig project.
     files: [
       '**/*.{js,cjs,mjs}',

@@ -86,7 +86,6 @@ function PlaceCard({ place, distanceMeters, showsDistance, isWide }: PlaceCardPr
     >
       <PlacePicture place={place} style={[styles.picture, isWide && styles.fill]} />
       <View style={isWide && styles.fill}>
-        {' '}
         <Text weight="medium" numberOfLines={3}>
           {getPlaceName(place, t)}
         </Text>
