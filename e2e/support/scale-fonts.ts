@@ -7,7 +7,9 @@ interface ReactFiber {
 }
 
 function applyFontScale(fontScale: number): Animation[] {
-  const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')];
+  // Only the stack header's title has this `aria-level`, and it keeps its size on a phone.
+  const selector = '[dir="auto"]:not([aria-level="1"]), input, textarea';
+  const elements = [...document.querySelectorAll(selector)];
   const keyframes = elements.map((element) => {
     // react-native-web does not render `maxFontSizeMultiplier`, so only the props have it.
     let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1] as

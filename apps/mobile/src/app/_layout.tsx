@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useExpiredSessionPrompt } from '../features/account';
 import { OnboardingGuard } from '../features/onboarding';
 import { useShortcuts } from '../features/trip';
@@ -12,6 +13,8 @@ import {
   ToastProvider,
   useTheme,
 } from '../ui';
+
+const HEADER_TITLE_SIZE_DP = 19;
 
 export const ErrorBoundary = ScreenErrorBoundary;
 
@@ -25,6 +28,9 @@ export const unstable_settings = {
 export default function RootLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // A header has one line. iOS keeps its title's size, but Android would scale and truncate it.
+  const titleScale = Platform.OS === 'android' ? Math.max(1, fontScale) : 1;
   useExpiredSessionPrompt();
   useShortcuts();
   return (
@@ -43,7 +49,7 @@ export default function RootLayout() {
               headerTitleStyle: {
                 color: colors.text,
                 fontFamily: FONT_FAMILIES.bold,
-                fontSize: 19,
+                fontSize: Math.round(HEADER_TITLE_SIZE_DP / titleScale),
               },
             }}
           >
