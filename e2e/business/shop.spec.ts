@@ -69,6 +69,7 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
 
     const fileChooser = page.waitForEvent('filechooser');
     await getButton(page, 'Choose photo').click();
+    await expect(getButton(page, 'Send for review')).toBeDisabled();
     const buffer = await createImage().jpeg().toBuffer();
     await (await fileChooser).setFiles({ name: 'shop.jpg', mimeType: 'image/jpeg', buffer });
     await expect(getButton(page, 'Remove photo 1')).toBeVisible();

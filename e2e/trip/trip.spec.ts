@@ -81,6 +81,7 @@ test('the car is marked without paying, and only Save moves its pin', async ({ a
   await page.getByLabel('Note', { exact: true }).fill('Level 2');
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(app, 'Choose photo');
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeDisabled();
   const buffer = await createImage().jpeg().toBuffer();
   await (await fileChooser).setFiles({ name: 'spot.jpg', mimeType: 'image/jpeg', buffer });
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();

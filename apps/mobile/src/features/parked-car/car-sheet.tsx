@@ -28,7 +28,6 @@ export function CarSheet({ savedDraft, onClose }: CarSheetProps) {
   const [position, setPosition] = useState(savedDraft.position ?? location.store.getState().fix);
   const [note, setNote] = useState(savedDraft.note);
   const [photoBase64, setPhotoBase64] = useState(savedDraft.photoBase64);
-  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const saveAction = useAsyncAction(async () => {
     await parkedCar.saveDraft({ position, note: note.trim(), photoBase64 });
     onClose();
@@ -43,7 +42,7 @@ export function CarSheet({ savedDraft, onClose }: CarSheetProps) {
       footer={
         <Button
           label={t('common:actions.save')}
-          isDisabled={isPickingPhoto || (!position && !note.trim() && photoBase64 === null)}
+          isDisabled={!position && !note.trim() && photoBase64 === null}
           isLoading={saveAction.isRunning}
           onPress={saveAction.run}
         />
@@ -64,7 +63,7 @@ export function CarSheet({ savedDraft, onClose }: CarSheetProps) {
           maxLength={MAX_CAR_NOTE_LENGTH}
         />
         {photoBase64 === null ? (
-          <PhotoButtons onPick={setPhotoBase64} onPickingChange={setIsPickingPhoto} />
+          <PhotoButtons onPick={setPhotoBase64} />
         ) : (
           <>
             <CarPhoto photoBase64={photoBase64} />

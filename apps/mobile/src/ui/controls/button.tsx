@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { createContext, useContext } from 'react';
 import {
   ActivityIndicator,
   Pressable,
@@ -34,6 +35,9 @@ function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonCol
     : colors;
 }
 
+/** Disables every descendant `Button`. */
+export const DisabledButtonsContext = createContext(false);
+
 /** A labelled command that a banner, toast or message offers. */
 export interface Action {
   label: string;
@@ -60,13 +64,14 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
-  isDisabled = false,
+  isDisabled: isDisabledByProp = false,
   isLoading = false,
   isRepeatable,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isDisabled = useContext(DisabledButtonsContext) || isDisabledByProp;
   const { foreground, background } = getButtonColors(variant, isDisabled);
   const isLarge = size === 'drive';
   return (

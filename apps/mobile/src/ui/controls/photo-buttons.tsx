@@ -8,40 +8,32 @@ import { useRuntime } from '../../hooks/use-runtime';
 import { useToast } from '../feedback/toast';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { useOpenSettingsAction } from '../feedback/use-permission-actions';
+import { usePendingInput } from '../forms/pending-input';
 import { SPACING } from '../theme';
 import { Button } from './button';
 
 type PhotoSource = 'camera' | 'library';
 
-interface PhotoButtonsProps {
-  onPick: (jpegBase64: string) => void;
-  /** Picking lasts until the photo is resized, which is after the system's picker has closed. */
-  onPickingChange?: (isPicking: boolean) => void;
-}
-
 /** Takes a photo, or chooses one from the library. */
-export function PhotoButtons({ onPick, onPickingChange }: PhotoButtonsProps) {
+export function PhotoButtons({ onPick }: { onPick: (jpegBase64: string) => void }) {
   const { t } = useTranslation();
   const { photos } = useRuntime().platform;
   const showToast = useToast();
   const openSettingsAction = useOpenSettingsAction();
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
 
-  function changeSource(source: PhotoSource | null): void {
-    setActiveSource(source);
-    onPickingChange?.(source !== null);
-  }
-
   const pickAction = useAsyncAction(async (source: PhotoSource) => {
-    changeSource(source);
+    setActiveSource(source);
     const result = await photos
       .pickPhoto(source, PHOTO_SIZE_PIXELS.full)
-      .finally(() => changeSource(null));
+      .finally(() => setActiveSource(null));
     if (result.status === 'picked') onPick(result.jpegBase64);
     if (result.status === 'denied') {
-      showToast({ message: t('photo.denied'), action: openSettingsAction });
+      showToast({ message: t('photo.denied'), action: openSettingsAction, isError: true });
     }
   });
+  // Picking lasts until the photo is resized, which is after the system's picker has closed.
+  usePendingInput(pickAction.isRunning);
 
   return (
     <View style={styles.buttons}>

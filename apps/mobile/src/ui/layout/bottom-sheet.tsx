@@ -7,9 +7,11 @@ import { IconButton } from '../controls/icon-button';
 import { ConfirmDialog, ConfirmDialogProvider } from '../feedback/confirm-dialog';
 import { SlideIn } from '../feedback/motion';
 import { FormScrollView } from '../forms/form-scroll-view';
+import { PendingInputProvider } from '../forms/pending-input';
 import { useDiscardConfirmOptions } from '../forms/use-discard-guard';
-import { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from '../text';
+import { Text } from '../text';
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
+import { FooterContent } from './footer-content';
 import { Overlay } from './overlay';
 
 interface BottomSheetProps {
@@ -68,12 +70,14 @@ export function BottomSheet({
               onPress={requestClose}
             />
           </View>
-          <FormScrollView>{children}</FormScrollView>
-          {footer ? (
-            <View style={styles.footer}>
-              <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
-            </View>
-          ) : null}
+          <PendingInputProvider>
+            <FormScrollView>{children}</FormScrollView>
+            {footer ? (
+              <View style={styles.footer}>
+                <FooterContent>{footer}</FooterContent>
+              </View>
+            ) : null}
+          </PendingInputProvider>
         </SlideIn>
       </ConfirmDialogProvider>
       {isConfirmingDiscard && (

@@ -5,8 +5,10 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/form-scroll-view';
-import { FIXED_TEXT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from '../text';
+import { PendingInputProvider } from '../forms/pending-input';
+import { Text } from '../text';
 import { createThemedStyles, SPACING } from '../theme';
+import { FooterContent } from './footer-content';
 
 interface ScreenProps {
   /** A large title on a tab, and the header's title on any other screen. */
@@ -66,21 +68,23 @@ export function Screen({
           }}
         />
       )}
-      {isScrollable ? (
-        <FormScrollView
-          scrollResetKey={scrollResetKey}
-          contentStyle={{ paddingBottom: contentInset + SPACING.lg }}
-        >
-          {children}
-        </FormScrollView>
-      ) : (
-        <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
-      )}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
-          <MaxFontScaleContext value={FIXED_TEXT_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
-        </View>
-      ) : null}
+      <PendingInputProvider>
+        {isScrollable ? (
+          <FormScrollView
+            scrollResetKey={scrollResetKey}
+            contentStyle={{ paddingBottom: contentInset + SPACING.lg }}
+          >
+            {children}
+          </FormScrollView>
+        ) : (
+          <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
+            <FooterContent>{footer}</FooterContent>
+          </View>
+        ) : null}
+      </PendingInputProvider>
     </KeyboardAvoidingView>
   );
 }

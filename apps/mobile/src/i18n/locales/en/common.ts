@@ -57,7 +57,7 @@ export const common = {
   photo: {
     take: 'Take photo',
     choose: 'Choose photo',
-    denied: 'The app has no permission for this.',
+    denied: 'Allow the camera first.',
   },
   map: {
     attribution: shared.labels.attribution,

@@ -59,7 +59,7 @@ export const common: typeof en = {
   photo: {
     take: 'Fotózás',
     choose: 'Galéria',
-    denied: 'Ezt előbb engedélyezd a telefon beállításaiban.',
+    denied: 'Engedélyezd a kamerát.',
   },
   map: {
     attribution: shared.labels.attribution,
