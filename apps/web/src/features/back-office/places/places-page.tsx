@@ -5,6 +5,7 @@ import {
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
+import { formatPeriod } from '../../../i18n/format-period';
 import { useFormatter } from '../../../i18n/use-language';
 import { CategoryIcon } from '../../../ui';
 import { ReasonButton } from '../form';
@@ -71,14 +72,10 @@ function PlaceActions({ place, status, owner, isClaimed }: ModeratedPlace) {
 
 function PlaceDetail({ place: { event, carPark }, owner }: ModeratedPlace) {
   const { t } = useTranslation('backOffice');
-  const { formatDate, formatDateTime, formatPrice, formatTime } = useFormatter();
-  if (event) {
-    const [startMs, endMs] = [Date.parse(event.startAt), Date.parse(event.endAt)];
-    const formatEnd = formatDate(startMs) === formatDate(endMs) ? formatTime : formatDateTime;
-    return `${formatDateTime(startMs)} – ${formatEnd(endMs)}`;
-  }
+  const formatter = useFormatter();
+  if (event) return formatPeriod(formatter, event.startAt, event.endAt);
   if (carPark?.tariffPerHour !== undefined)
-    return t('perHour', { price: formatPrice(carPark.tariffPerHour) });
+    return t('perHour', { price: formatter.formatPrice(carPark.tariffPerHour) });
   return owner && <MemberLink member={owner} />;
 }
 

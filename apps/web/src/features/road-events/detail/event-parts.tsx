@@ -1,6 +1,7 @@
 import { condenseParts, getDirectionName, type RoadEventPart } from '@guide/core/road-events';
 import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { formatPeriod } from '../../../i18n/format-period';
 import { useFormatter } from '../../../i18n/use-language';
 import { SectionHeading } from '../../../ui';
 
@@ -14,18 +15,16 @@ function EventPart({
   isFixed,
 }: RoadEventPart) {
   const { t } = useTranslation('roadEvents');
-  const { formatDateTime, formatRoadName } = useFormatter();
+  const formatter = useFormatter();
   return (
     <div>
       <Text fw={500}>
-        {street && `${formatRoadName(street)} · `}
+        {street && `${formatter.formatRoadName(street)} · `}
         {t(`directions.${getDirectionName(heading)}`)}
         {speedLimit && ` · ${speedLimit} km/h`}
       </Text>
       <Text size="sm" c="dimmed">
-        {validTo || !isFixed
-          ? [validFrom, validTo].map((time) => time && formatDateTime(Date.parse(time))).join(' – ')
-          : t('badges.fixed')}
+        {validTo || !isFixed ? formatPeriod(formatter, validFrom, validTo) : t('badges.fixed')}
       </Text>
       {note && <Text>{note}</Text>}
     </div>

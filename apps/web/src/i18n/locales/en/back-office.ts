@@ -126,7 +126,7 @@ export const backOffice = {
     search: 'Name or author',
     removePlace: 'Remove the place',
     warnings: {
-      hasOwner: 'This place already has an owner. Approving transfers it and ends its promotions.',
+      hasOwner: 'This place already has an owner. Approving transfers it and hides its promotions.',
       notLive: 'This place is no longer public.',
       removesAdvertisingBan:
         'This is a tobacco shop now. In its new category it could show photos, discounts and promotions.',

@@ -129,7 +129,7 @@ export const backOffice: typeof en = {
     removePlace: 'Hely eltávolítása',
     warnings: {
       hasOwner:
-        'Ennek a helynek már van tulajdonosa. A jóváhagyással gazdát cserél, az akciói pedig véget érnek.',
+        'Ennek a helynek már van tulajdonosa. A jóváhagyással gazdát cserél, az eddigi akciói pedig eltűnnek.',
       notLive: 'Ez a hely már nem nyilvános.',
       removesAdvertisingBan:
         'Ez jelenleg dohánybolt. Az új kategóriában fotói, kedvezményei és akciói is lehetnének.',
