@@ -12,8 +12,13 @@ test('the account tab follows a map that arrives on Wi-Fi', async ({ app, page, 
   await page.evaluate(() =>
     window.simulator!.stores.network.setState({ isOnWifi: true, wifiAddress: '172.20.10.2' }),
   );
-  await page.getByText('Tap to download the newer map (1 MB).').click();
+  await expect(page.getByText('Tap to download the newer map (1 MB).')).toBeVisible();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  const downloadButton = page.getByRole('button', { name: 'Download (1 MB)' });
+  await downloadButton.click();
+  await expect(downloadButton).toBeHidden();
 
+  await page.getByRole('tab', { name: 'Account' }).click();
   await expect(page.getByText(/^Map data: .*Feb.*2027$/)).toBeVisible();
   await expect(page.getByText('Newer source')).toBeVisible();
   await expect(page.getByText('Updates automatically on Wi-Fi.')).toBeVisible();

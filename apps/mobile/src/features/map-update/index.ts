@@ -1,1 +1,2 @@
+export { MapUpdateBanner } from './map-update-banner';
 export { MapUpdateRow } from './map-update-row';

@@ -5,8 +5,7 @@ import { useFormatter } from '../../hooks/use-formatter';
 import { useRuntime } from '../../hooks/use-runtime';
 import { ListRow, ProgressBar, Text, useAsyncAction } from '../../ui';
 import { useMapUpdateService } from './context';
-
-const MEGABYTE_BYTES = 1e6;
+import { convertToMegabytes } from './megabytes';
 
 export function MapUpdateRow() {
   const { t } = useTranslation('mapUpdate');
@@ -22,9 +21,9 @@ export function MapUpdateRow() {
       case 'paused':
         return t('paused', { percent: Math.floor(state.progress * 100) });
       case 'available':
-        return t('available', { megabytes: Math.ceil(state.sizeBytes / MEGABYTE_BYTES) });
+        return t('available', { megabytes: convertToMegabytes(state.sizeBytes) });
       case 'diskFull':
-        return t('diskFull', { megabytes: Math.ceil(state.missingBytes / MEGABYTE_BYTES) });
+        return t('diskFull', { megabytes: convertToMegabytes(state.missingBytes) });
       default:
         return t(state.status);
     }

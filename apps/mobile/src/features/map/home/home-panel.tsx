@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useLocationPermission } from '../../../hooks/use-location';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { LocationBanner, SPACING, useAsyncAction } from '../../../ui';
+import { MapUpdateBanner } from '../../map-update';
 import { ParkedCarButton } from '../../parked-car';
 import { CurrentZoneBar, RunningParkingBar } from '../../parking';
 import { FavoriteButtons, SearchButton } from '../../places';
@@ -38,6 +39,7 @@ export function HomePanel() {
       </View>
       <UpdateBanner />
       <DismissibleLocationBanner />
+      <MapUpdateBanner />
     </View>
   );
 }

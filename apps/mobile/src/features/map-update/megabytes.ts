@@ -1,0 +1,1 @@
+export const convertToMegabytes = (sizeBytes: number) => Math.ceil(sizeBytes / 1e6);
