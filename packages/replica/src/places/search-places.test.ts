@@ -19,6 +19,7 @@ const PLACES: Place[] = [
   createTestPlace('mall', 500, { category: 'shop', name: 'Siófok Pláza' }),
   createTestPlace('grocer', 600, { category: 'shop', name: 'Éjjel-nappali ABC' }),
   createTestPlace('pump', 700, { category: 'fuel', name: 'MOL', hours: '24/7' }),
+  createTestPlace('vending', 750, { category: 'cycling', name: 'Belsőgumi automata' }),
   createTestPlace('market', 650, {
     category: 'shop',
     name: 'Pinty Vásárcsarnok',
@@ -81,6 +82,8 @@ it.each<[Partial<PlaceSearchQuery>, string]>([
   [{ searchText: 'keleti pályaudvar' }, 'terminus corrected'],
   [{ searchText: 'keleti a Siófoki úton' }, 'terminus'],
   [{ searchText: 'OTP automata' }, 'cash'],
+  [{ searchText: 'belsőgumi automata' }, 'vending'],
+  [{ searchText: 'autó' }, 'vending'],
   [{ searchText: 'pinty csarnok' }, 'market'],
   [{ searchText: '???' }, ''],
   [{ searchText: 'bneu', category: 'pharmacy' }, 'daytime corrected'],

@@ -62,9 +62,7 @@ export function parseSearchText(text: string): { words: string[]; isOpenNow: boo
   const key = createSearchKey(text)
     .replace(NONSTOP_PATTERN, NONSTOP_WORD)
     .replace(NEARBY_PATTERN, '')
-    .replace(INFLECTED_STREET_PATTERN, ' $1')
-    // As a keyword, it would also match by the prefix "autó".
-    .replace(/\bautomata\b/, 'atm');
+    .replace(INFLECTED_STREET_PATTERN, ' $1');
   const subject = key.replace(OPEN_NOW_PATTERN, '');
   return { words: getSearchWords(subject), isOpenNow: subject !== key };
 }
@@ -106,6 +104,8 @@ export function getIndexWords(place: Place): string[] {
 
 /** Returns the categories that the search word names, such as the pharmacies for "patika". */
 export function findKeywordCategories(word: string): PlaceCategory[] {
+  // Among `CATEGORY_KEYWORDS`, it would also match by the prefix "autó".
+  if (word === 'automata') return ['atm'];
   const pattern = word.length < MIN_KEYWORD_PREFIX_LENGTH ? ` ${word} ` : ` ${word}`;
   return PLACE_CATEGORIES.filter((category) =>
     ` ${CATEGORY_KEYWORDS[category]} `.includes(pattern),
