@@ -1,5 +1,5 @@
 export * from './create-importer';
 export * from './import-target';
-export type { ImportNotice, ImportPlan } from './plan-import';
+export { describeDroppedRows, type ImportNotice, type ImportPlan } from './plan-import';
 export { assignCandidates } from './match-records';
 export { keepEdits, listDifferences } from './merge-columns';

@@ -36,6 +36,15 @@ export interface ImportPlan<TRecord> {
   batches: ((transaction: Transaction, timestamp: string) => Promise<void>)[];
 }
 
+/** A dropped row that another source lists is not retired. */
+export function describeDroppedRows({
+  changes: { retiredCount },
+  droppedCount,
+}: Pick<ImportPlan<unknown>, 'changes' | 'droppedCount'>): string {
+  const reducedCount = droppedCount - retiredCount;
+  return `retire ${retiredCount}${reducedCount > 0 ? ` and remove values from ${reducedCount}` : ''}`;
+}
+
 /** The id does not depend on the source, so a file imported under two names adds its records once. */
 function createEntry<TRecord>(
   target: ImportTarget<TRecord>,
@@ -145,7 +154,7 @@ export async function planBatches<TRecord>(
     droppedCount,
     rejectionReason:
       droppedCount * 100 > liveCount * MAX_DROPPED_PERCENT
-        ? `This would retire ${droppedCount} of the ${liveCount} ${target.feed.name} of "${storedSourceName}", which is over ${MAX_DROPPED_PERCENT}%.`
+        ? `This would ${describeDroppedRows({ changes: counts, droppedCount })} of the ${liveCount} ${target.feed.name} of "${storedSourceName}", which is over ${MAX_DROPPED_PERCENT}%.`
         : null,
     predecessorName: storedSourceName === sourceName ? undefined : storedSourceName,
     notices,

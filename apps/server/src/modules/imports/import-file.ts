@@ -8,7 +8,12 @@ import {
 import type { Coordinates } from '@guide/core/geo';
 import type { ParkingRuleContent } from '@guide/core/parking';
 import type { SqlExecutor, Transaction } from '../../infrastructure/database';
-import type { Importer, ImportPlan, ImportSource } from '../../infrastructure/importer';
+import {
+  describeDroppedRows,
+  type Importer,
+  type ImportPlan,
+  type ImportSource,
+} from '../../infrastructure/importer';
 import { findCoverage } from '../dataset';
 import { parkingRuleImporter, parkingZoneImporter } from '../parking';
 import { speedCameraImporter } from '../road-events';
@@ -98,7 +103,7 @@ export async function planFile<TPlan extends ImportPlan<ImportRecord>>(
   });
   // An invalid row must not retire the record that it described in the previous import.
   if (plan.droppedCount > 0 && issues.some(({ severity }) => severity === 'error')) {
-    plan.rejectionReason ??= `This would retire ${plan.droppedCount} records, which may be the file's invalid rows.`;
+    plan.rejectionReason ??= `This would ${describeDroppedRows(plan)} records, which may be the file's invalid rows.`;
   }
   const noticeIssues = plan.notices.map((notice) =>
     convertNoticeToIssue(notice, notice.record && locationByRecord.get(notice.record)),

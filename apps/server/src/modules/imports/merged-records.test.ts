@@ -138,7 +138,7 @@ describe('a place', () => {
       900,
       'Cinke,400',
     ]);
-    expect(rejectionReason).toContain('1 of the 2');
+    expect(rejectionReason).toContain('retire 0 and remove values from 1 of the 2');
     expect(await listPlaces()).toMatchObject([
       { id, name: '', carPark: { tariffPerHour: 350 } },
       { name: 'Cinke' },

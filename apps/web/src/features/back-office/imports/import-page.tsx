@@ -65,6 +65,13 @@ function ImportConfirmation({
     onSuccess: (job) => queryClient.setQueryData(getQueryKey(id), job),
   });
   const { predecessorName, requiresForce, droppedCount, records } = preview;
+  const { retiredCount } = preview.changes;
+  const reducedCount = droppedCount - retiredCount;
+  const forceSentences = [
+    t('imports.force.confirmation'),
+    retiredCount > 0 && t('imports.force.retired', { recordCount: retiredCount }),
+    reducedCount > 0 && t('imports.force.reduced', { recordCount: reducedCount }),
+  ];
   return (
     <>
       <ImportSummary changes={preview.changes} />
@@ -83,7 +90,7 @@ function ImportConfirmation({
       {requiresForce && (
         <Checkbox
           size="md"
-          label={t('imports.force', { droppedCount })}
+          label={forceSentences.filter(Boolean).join(' ')}
           checked={force}
           onChange={(event) => setForce(event.currentTarget.checked)}
         />

@@ -177,8 +177,11 @@ export const backOfficeSections = {
     preview: 'Preview',
     apply: 'Import',
     completed: 'Import completed',
-    force:
-      'I understand that what the file no longer lists is taken off the map. Records affected: {{droppedCount}}.',
+    force: {
+      confirmation: 'I understand that the file no longer lists some records.',
+      retired: 'Taken off the map: {{recordCount}}.',
+      reduced: "Kept by another source, but without this file's data: {{recordCount}}.",
+    },
     defaults: {
       category: 'Category of rows without one',
       type: 'Type of rows without one',

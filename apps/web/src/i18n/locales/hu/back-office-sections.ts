@@ -179,8 +179,12 @@ export const backOfficeSections: typeof en = {
     preview: 'Előnézet',
     apply: 'Importálás',
     completed: 'Az importálás befejeződött',
-    force:
-      'Megértettem, hogy ami már nincs a fájlban, az lekerül a térképről. Ez {{droppedCount}} tételt érint.',
+    force: {
+      confirmation: 'Megértettem, hogy egyes tételek már nincsenek a fájlban.',
+      retired: '{{recordCount}} tétel lekerül a térképről.',
+      reduced:
+        '{{recordCount}} tétel más forrásból megmarad, de elveszíti a fájlból kapott adatait.',
+    },
     defaults: {
       category: 'Kategória, ha a sorban nincs',
       type: 'Típus, ha a sorban nincs',
