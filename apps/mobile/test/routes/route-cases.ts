@@ -18,12 +18,11 @@ export function createRouteCases({
   return {
     '/': [['Drive mode']],
     '/+not-found': [['This link leads nowhere']],
-    '/account': [['Teszt Elek']],
     '/attractions': [['Published concert'], ['Nearest first', { view: 'places' }]],
     '/bluetooth-help': [['trafficguide://start-drive']],
     '/business': [['Own shop']],
     '/business/claim': [
-      ['Proof of ownership', { placeId: carParkId }],
+      ['How can we check that it is yours?', { placeId: carParkId }],
       ['Pending evidence', { placeId: carParkId, submissionId: submissionIds.claim }],
     ],
     '/business/find': [['Own shop']],
@@ -42,7 +41,6 @@ export function createRouteCases({
     '/car-parks': [['Listed car park']],
     '/card-request': [['Own shop']],
     '/card-request/form': [['Postal address', { cardProgramId }]],
-    '/cards': [['Own card']],
     '/categories/[category]': [['Own shop', { category: 'shop' }]],
     '/cycling': [['Published bike tour']],
     '/destination': [
@@ -57,7 +55,6 @@ export function createRouteCases({
         },
       ],
     ],
-    '/discover': [['1 promotion']],
     '/drive': [['End drive mode']],
     '/end-drive': [['Drive mode has ended']],
     '/help': [['Send feedback']],
@@ -67,7 +64,6 @@ export function createRouteCases({
       ['Road alerts'],
       ['You hear about new promotions', { firstSection: 'promotions' }],
     ],
-    '/parking': [['ABC-123'], ['Did the operator confirm STOP?', { stop: sessionId }]],
     '/parking-history': [['ABC-123']],
     '/places/[id]': [
       ['Published promotion', { id: shopId }],
@@ -102,5 +98,10 @@ export function createRouteCases({
     '/wallet/conflicts': [['Conflicting card']],
     '/wallet/transfer': [['Export cards']],
     '/wrong-info': [['Listed car park', { placeId: carParkId }]],
+    // A tab stays mounted, and would slow down every later route.
+    '/account': [['Teszt Elek']],
+    '/cards': [['Own card']],
+    '/discover': [['1 promotion']],
+    '/parking': [['ABC-123'], ['Did the operator confirm STOP?', { stop: sessionId }]],
   };
 }
