@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const DATA_TEST_PATTERN = '**/*.data.test.ts';
+const EXTENDED_TEST_PATTERN = '**/*.extended.test.ts';
 const PREBUILD_TEST_PATTERN = '**/*.prebuild.test.ts';
 /** More workers could exhaust PostgreSQL's default of 100 connections. */
 const MAX_WORKER_COUNT = 4;
@@ -18,15 +19,19 @@ const SHARED_OPTIONS = {
 
 export default defineConfig({
   test: {
-    // The extra worker runs while another waits for a commit, an SMTP greeting or a timeout.
-    maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       {
         test: {
           ...SHARED_OPTIONS,
           name: 'default',
           include: ['**/*.test.ts'],
-          exclude: [...defaultExclude, DATA_TEST_PATTERN, PREBUILD_TEST_PATTERN],
+          exclude: [
+            ...defaultExclude,
+            DATA_TEST_PATTERN,
+            EXTENDED_TEST_PATTERN,
+            PREBUILD_TEST_PATTERN,
+          ],
         },
       },
       {
@@ -38,6 +43,7 @@ export default defineConfig({
           hookTimeout: 600_000,
         },
       },
+      { test: { ...SHARED_OPTIONS, name: 'extended', include: [EXTENDED_TEST_PATTERN] } },
       { test: { ...SHARED_OPTIONS, name: 'prebuild', include: [PREBUILD_TEST_PATTERN] } },
     ],
   },

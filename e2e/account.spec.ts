@@ -27,7 +27,7 @@ test('a member edits, exports and deletes their account', async ({ app, page, se
   await expect(getAccount()).rejects.toThrow('401');
 });
 
-test('a revoked session opens the sign-in screen', async ({ app, page, server }) => {
+test('a revoked session opens the sign-in screen @extended', async ({ app, page, server }) => {
   const member = await server.createMember();
   await app.launch('/discover');
   await app.signIn(member.user.email);
@@ -39,7 +39,10 @@ test('a revoked session opens the sign-in screen', async ({ app, page, server })
   await expect(page.getByLabel('E-mail address')).toBeVisible();
 });
 
-test('a rejected vehicle and unsent changes are shown to the member', async ({ app, page }) => {
+test('a rejected vehicle and unsent changes are shown to the member @extended', async ({
+  app,
+  page,
+}) => {
   await app.launch('/account');
   await page.evaluate(async () => {
     const { parking } = await window.runtimeLoader!.loadRuntime();

@@ -22,7 +22,7 @@ async function addUnknownEventToFeed(page: Page): Promise<void> {
   );
 }
 
-test('the app asks for an update after a skipped record and below the minimum version', async ({
+test('the app asks for an update after a skipped record and below the minimum version @extended', async ({
   app,
   page,
 }) => {
@@ -47,7 +47,9 @@ test('the app asks for an update after a skipped record and below the minimum ve
   await expect(page.getByRole('button', { name: 'Start parking' })).toBeVisible();
 });
 
-test('the website lists the known events and asks for a reload', async ({ openWebsite }) => {
+test('the website lists the known events and asks for a reload @extended', async ({
+  openWebsite,
+}) => {
   const page = await openWebsite('/terms');
   await addUnknownEventToFeed(page);
   await page.goto('/');

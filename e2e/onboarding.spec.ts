@@ -37,7 +37,7 @@ test('the first launch asks for each permission, tests the sound and saves the p
   await expect(page.getByText('XYZ-789')).toBeVisible();
 });
 
-test('a link or a shortcut postpones the onboarding, and one tap skips it for good', async ({
+test('a link or a shortcut postpones the onboarding, and one tap skips it for good @extended', async ({
   app,
   page,
 }) => {

@@ -182,7 +182,7 @@ for (const mode of ['iosComposer', 'androidComposer'] as const) {
   });
 }
 
-test("a session takes five taps with Android's composer, and another phone offers no Start", async ({
+test("a session takes five taps with Android's composer, and another phone offers no Start @extended", async ({
   app,
   createApp,
   page,
@@ -253,7 +253,7 @@ test('the driver selects the zone at a boundary, outside the zones and without l
   });
 });
 
-test('the app warns when a permission or storage error prevents a STOP or a reminder', async ({
+test('the app warns when a permission or storage error prevents a STOP or a reminder @extended', async ({
   app,
   page,
 }) => {

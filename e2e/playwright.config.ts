@@ -4,6 +4,9 @@ import type { TestOptions } from './fixtures';
 import { getLaunchOptions, PHONE_OPTIONS } from './support/browser-options';
 
 const DATA_TEST_PATTERN = '**/*.data.spec.ts';
+const SAMPLE_TEST_FILES = { testMatch: '**/*.spec.ts', testIgnore: DATA_TEST_PATTERN };
+const EXTENDED_TAG_PATTERN = /@extended/;
+
 /** A test's page closes before optimizing its code or compacting its heap pays off. */
 const V8_FLAGS = [
   '--no-turbofan',
@@ -31,7 +34,8 @@ export default defineConfig<TestOptions>({
     contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
-    { name: 'default', testMatch: '**/*.spec.ts', testIgnore: DATA_TEST_PATTERN },
+    { name: 'default', ...SAMPLE_TEST_FILES, grepInvert: EXTENDED_TAG_PATTERN },
+    { name: 'extended', ...SAMPLE_TEST_FILES, grep: EXTENDED_TAG_PATTERN },
     {
       name: 'data',
       testMatch: DATA_TEST_PATTERN,

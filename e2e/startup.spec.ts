@@ -42,7 +42,7 @@ test('an unknown link offers the map, and a tapped push opens its screen', async
   await expect(page.getByRole('heading', { name: 'Cards', exact: true })).toBeVisible();
 });
 
-test('the first screen opens while the street file and API requests are pending', async ({
+test('the first screen opens while the street file and API requests are pending @extended', async ({
   app,
   page,
 }) => {
@@ -51,7 +51,10 @@ test('the first screen opens while the street file and API requests are pending'
   await expect(page.getByRole('button', { name: 'Drive mode' })).toBeVisible();
 });
 
-test('a second tab acquires the database lock when the first one closes', async ({ app, page }) => {
+test('a second tab acquires the database lock when the first one closes @extended', async ({
+  app,
+  page,
+}) => {
   await app.launch('/discover');
   await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
   const secondPage = await page.context().newPage();

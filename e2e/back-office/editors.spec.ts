@@ -48,7 +48,7 @@ async function expectPublicRecord<TRecord extends { id: string }>(
   );
 }
 
-test('a moderator creates a camera, a cycling notice, a zone and a swapped day', async ({
+test('a moderator creates a camera, a cycling notice, a zone and a swapped day @extended', async ({
   openBackOffice,
   server,
 }) => {
@@ -185,7 +185,7 @@ test('a moderator creates a camera, a cycling notice, a zone and a swapped day',
   await expectPublicRecord(server, parkingRoutes.listSwappedDayChanges, { id: '2099' });
 });
 
-test('a moderator previews and imports car parks, then edits a tariff', async ({
+test('a moderator previews and imports car parks, then edits a tariff @extended', async ({
   openBackOffice,
   server,
 }) => {

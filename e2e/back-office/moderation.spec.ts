@@ -95,7 +95,7 @@ test.describe('with the demo content', () => {
     await expect(getRow(page, 'Beküldés jóváhagyva')).toHaveCount(3);
   });
 
-  test('every section fits a 360 px viewport, and a list keeps its page after a reload', async ({
+  test('every section fits a 360 px viewport, and a list keeps its page after a reload @extended', async ({
     openBackOffice,
   }) => {
     const page = await openBackOffice({
@@ -122,7 +122,7 @@ test.describe('with the demo content', () => {
   });
 });
 
-test('the second click of a double click does not approve the next item', async ({
+test('the second click of a double click does not approve the next item @extended', async ({
   openBackOffice,
   server,
 }) => {
@@ -216,7 +216,7 @@ test('a moderator removes a report, suspends its author and sends a card', async
   expect(upserts).toMatchObject([{ content: { name: 'Teszt Klub', barcodeValue: '00420042' } }]);
 });
 
-test('a moderator sees who voted, restores an event, and undoes a group from the queue', async ({
+test('a moderator sees who voted, restores an event, and undoes a group from the queue @extended', async ({
   openBackOffice,
   server,
 }) => {

@@ -10,7 +10,7 @@ import {
   pickDayOfNextMonth,
 } from './business-page';
 
-test('a shop reaches a customer after approval, and its edit stays hidden until approved', async ({
+test('a shop reaches a customer after approval, and its edit stays hidden until approved @extended', async ({
   app: owner,
   page,
   server,

@@ -76,7 +76,7 @@ test('a submitted attraction is pending for its author and not public @acceptanc
   });
 });
 
-test('a cycling event is published, and a removed road report shows its reason', async ({
+test('a cycling event is published, and a removed road report shows its reason @extended', async ({
   app,
   page,
   server,

@@ -74,7 +74,7 @@ test('the alert card also shows the event after the next', async ({ app, page, s
   await expect(page.getByRole('group', { name: 'Then' })).toHaveText(/Accident\d+\sm/);
 });
 
-test('drive mode keeps the screen awake, allows landscape and applies its settings', async ({
+test('drive mode keeps the screen awake, allows landscape and applies its settings @extended', async ({
   app,
   page,
 }) => {
@@ -130,7 +130,10 @@ test('drive mode keeps the screen awake, allows landscape and applies its settin
   expect((await app.getState('location')).driveNotification).not.toBeNull();
 });
 
-test('a drive can be ended after the location has become approximate', async ({ app, page }) => {
+test('a drive can be ended after the location has become approximate @extended', async ({
+  app,
+  page,
+}) => {
   const driveNotification = { title: 'Drive mode is on', body: '' };
   await app.launch('/drive', { location: { permission: 'approximate', driveNotification } });
 
@@ -140,7 +143,7 @@ test('a drive can be ended after the location has become approximate', async ({ 
   await expect.poll(() => app.getState('location')).toMatchObject({ driveNotification: null });
 });
 
-test('a drive starts once Location is on, ends when parked and resumes with one tap', async ({
+test('a drive starts once Location is on, ends when parked and resumes with one tap @extended', async ({
   app,
   page,
 }) => {

@@ -62,7 +62,7 @@ test("home shows the zone and car parks, and the ATMs of the user's bank by chip
   await expect.poll(() => readOpenedLinks(app)).toEqual([expect.stringMatching(/ driving$/)]);
 });
 
-test('the home screen lists nearby places when no map can be shown', async ({
+test('the home screen lists nearby places when no map can be shown @extended', async ({
   app,
   page,
   pageErrors,
@@ -76,7 +76,7 @@ test('the home screen lists nearby places when no map can be shown', async ({
   expect(pageErrors.splice(0)).toContainEqual(expect.stringContaining('WebGL'));
 });
 
-test('a cluster zooms in, and lists the places that share one position', async ({
+test('a cluster zooms in, and lists the places that share one position @extended', async ({
   app,
   page,
   server,
@@ -101,7 +101,7 @@ test('a cluster zooms in, and lists the places that share one position', async (
   await expect(page.getByRole('heading', { name: 'Emeleti patika' })).toBeVisible();
 });
 
-test('without precise location, the map shows Budapest; with it, the map tracks the position', async ({
+test('without precise location, the map shows Budapest; with it, the map tracks the position @extended', async ({
   app,
   page,
 }) => {

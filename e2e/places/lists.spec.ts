@@ -71,7 +71,7 @@ test('the car park finder sorts by price, filters and explains a discount', asyn
   await expect(page.getByText('Fizetéskor mutasd fel a klubkártyádat.')).toBeVisible();
 });
 
-test('a search across categories is filtered by opening hours and by the cards in the wallet', async ({
+test('a search across categories is filtered by opening hours and by the cards in the wallet @extended', async ({
   app,
   page,
   server,
@@ -113,7 +113,7 @@ test('a search across categories is filtered by opening hours and by the cards i
   await expect(getPlaceRows(page)).toHaveText([/Próba Tulipán/]);
 });
 
-test('cycling and attractions each show their own events until they end', async ({
+test('cycling and attractions each show their own events until they end @extended', async ({
   app,
   page,
   server,

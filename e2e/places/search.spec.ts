@@ -31,7 +31,7 @@ test('an address is found offline, shown on the map, and kept as recent, Home an
   await expect(getPlaceRows(page)).toHaveCount(0);
 });
 
-test("the ATM list remembers the user's bank, and tolerates a typing error", async ({
+test("the ATM list remembers the user's bank, and tolerates a typing error @extended", async ({
   app,
   page,
   server,

@@ -2,7 +2,7 @@ import { moderationRoutes } from '@guide/core/contracts/moderation-queue';
 import { expect, expectNoSeriousAxeViolations, test } from '../fixtures';
 import { publishPlaces } from './place-helpers';
 
-test('a wrong info report written offline reaches the moderators', async ({
+test('a wrong info report written offline reaches the moderators @extended', async ({
   app,
   page,
   server,

@@ -110,7 +110,7 @@ test('@acceptance-5 a report 50 m from the same event confirms it', async ({
     .toContain(`${server.url}/road-events/${event.id}`);
 });
 
-test('a draft persists after its session is revoked, and its pending pin opens the event that it duplicates', async ({
+test('a draft persists after its session is revoked, and its pending pin opens the event that it duplicates @extended', async ({
   app,
   page,
   server,
@@ -143,7 +143,7 @@ test('a draft persists after its session is revoked, and its pending pin opens t
   await expect(page.getByText('Your vote: Still there')).toBeVisible();
 });
 
-test('a wrong device clock neither limits the end of a report nor lists it as ended', async ({
+test('a wrong device clock neither limits the end of a report nor lists it as ended @extended', async ({
   app,
   page,
   server,
@@ -176,7 +176,11 @@ test('a wrong device clock neither limits the end of a report nor lists it as en
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('a held report shows its cause, and can be withdrawn', async ({ app, page, server }) => {
+test('a held report shows its cause, and can be withdrawn @extended', async ({
+  app,
+  page,
+  server,
+}) => {
   const member = await server.createMember();
   const { getTimestamp, sendReport } = createRoadEventClient(server);
   for (let closureCount = 0; closureCount < 6; closureCount += 1)
@@ -195,7 +199,7 @@ test('a held report shows its cause, and can be withdrawn', async ({ app, page, 
   expect(events).toMatchObject(Array(5).fill({ status: 'active' }));
 });
 
-test('a rejected report is shown with its cause', async ({ app, page, server }) => {
+test('a rejected report is shown with its cause @extended', async ({ app, page, server }) => {
   const [{ user }, moderator] = [
     await server.createMember(),
     await server.createMember({ role: 'moderator' }),
@@ -266,7 +270,7 @@ test('drive mode takes a vote in one tap, and a report in two, at the position o
   }
 });
 
-test('a guest reports while driving, and is asked to sign in only after stopping', async ({
+test('a guest reports while driving, and is asked to sign in only after stopping @extended', async ({
   app,
   page,
   server,

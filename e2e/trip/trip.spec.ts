@@ -29,7 +29,10 @@ function readCar({ page }: AppDriver) {
   );
 }
 
-test('links and shortcuts start and end a drive, and send no SMS', async ({ app, page }) => {
+test('links and shortcuts start and end a drive, and send no SMS @extended', async ({
+  app,
+  page,
+}) => {
   await app.launch('/start-drive', { position: DEMO_DRIVE[0], sms: { mode: 'unattended' } });
   await expectDriveMode(app, true);
 
@@ -73,7 +76,10 @@ test('links and shortcuts start and end a drive, and send no SMS', async ({ app,
   });
 });
 
-test('the car is marked without paying, and only Save moves its pin', async ({ app, page }) => {
+test('the car is marked without paying, and only Save moves its pin @extended', async ({
+  app,
+  page,
+}) => {
   await app.launch('/parking', { position: POSITIONS.outsideZones });
   const { lat, lon } = POSITIONS.outsideZones;
   await pressButton(app, 'Your car');

@@ -43,7 +43,7 @@ test('an independent decoder reads all 13 formats in the dark theme', async ({ a
   await expect(enlargedSymbol).toBeHidden();
 });
 
-test('scanned values are unchanged after synchronization to another device', async ({
+test('scanned values are unchanged after synchronization to another device @extended', async ({
   app,
   page,
   createApp,
@@ -120,7 +120,7 @@ test('the production scanner reads a card from a video stream and a screenshot, 
   expect([...hostnames].filter(Boolean)).toEqual(['127.0.0.1']);
 });
 
-test('a pass fills in the form, and a typed number loses its outer spaces and nothing else', async ({
+test('a pass fills in the form, and a typed number loses its outer spaces and nothing else @extended', async ({
   app,
   page,
 }) => {

@@ -145,7 +145,7 @@ test('a card is found, edited, deleted, restored and exported', async ({ app, pa
   await expectNoSeriousAxeViolations(page);
 });
 
-test('a large wallet renders one screen of cards, and scrolls to its last', async ({
+test('a large wallet renders one screen of cards, and scrolls to its last @extended', async ({
   app,
   page,
 }) => {
@@ -164,7 +164,11 @@ test('a large wallet renders one screen of cards, and scrolls to its last', asyn
   }).toPass({ intervals: [0] });
 });
 
-test('an edit is retained when another device deletes the card', async ({ app, page, server }) => {
+test('an edit is retained when another device deletes the card @extended', async ({
+  app,
+  page,
+  server,
+}) => {
   const { api } = await server.createMember({ email: EMAIL });
   await app.launch('/cards');
   await app.signIn(EMAIL);

@@ -59,7 +59,7 @@ test('a visitor receives a new report by polling, filters the map, and votes', a
   await expect(getEventRows(page)).toHaveCount(1);
 });
 
-test('a planned closure appears only in its period, in Budapest time from any time zone', async ({
+test('a planned closure appears only in its period, in Budapest time from any time zone @extended', async ({
   server,
   openWebsite,
 }) => {
@@ -117,7 +117,10 @@ test('a planned closure appears only in its period, in Budapest time from any ti
   await expect(page.getByText('No event matches.')).toBeVisible();
 });
 
-test('a past event is recorded at the time that the map shows', async ({ server, openWebsite }) => {
+test('a past event is recorded at the time that the map shows @extended', async ({
+  server,
+  openWebsite,
+}) => {
   const date = formatTimestamp(Date.now() - 30 * DAY_MS).slice(0, 10);
   const page = await openWebsite(`/?at=${date}T12:15`, { reducedMotion: 'reduce' });
   await page.getByRole('link', { name: 'Report an event' }).click();
@@ -139,7 +142,7 @@ test('a past event is recorded at the time that the map shows', async ({ server,
   await expect(getEventRows(page)).toHaveText([/Police check.*12:15/]);
 });
 
-test('a reporter picks a direction along the road, corrects the report and withdraws it', async ({
+test('a reporter picks a direction along the road, corrects the report and withdraws it @extended', async ({
   server,
   openWebsite,
 }) => {
@@ -194,7 +197,7 @@ test('a reporter picks a direction along the road, corrects the report and withd
   await expect(page.getByText('You have not reported anything yet.')).toBeVisible();
 });
 
-test('the time picker keeps Budapest time across both daylight-saving changes', async ({
+test('the time picker keeps Budapest time across both daylight-saving changes @extended', async ({
   openWebsite,
 }) => {
   const page = await openWebsite('/?at=2026-01-01T00:00', { timezoneId: 'America/New_York' });
