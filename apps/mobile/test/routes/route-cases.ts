@@ -101,7 +101,7 @@ export function createRouteCases({
     // A tab stays mounted, and would slow down every later route.
     '/account': [['Teszt Elek']],
     '/cards': [['Own card']],
-    '/discover': [['1 promotion']],
+    '/discover': [['1 on now']],
     '/parking': [['ABC-123'], ['Did the operator confirm STOP?', { stop: sessionId }]],
   };
 }
