@@ -2,7 +2,5 @@ import { DriveScreen } from '../features/drive';
 import { TripOfferCard } from '../features/trip';
 
 export default function DriveRoute() {
-  return (
-    <DriveScreen renderOffer={(fallback) => <TripOfferCard size="drive" fallback={fallback} />} />
-  );
+  return <DriveScreen renderOffer={(props) => <TripOfferCard {...props} size="drive" />} />;
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS, SECOND_MS } from '@guide/core/time';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -16,35 +17,34 @@ import {
   useAsyncAction,
   type TOUCH_TARGET,
 } from '../../ui';
-import { useDriveService } from '../drive/context';
 import { useParkingStopOffer } from '../parking';
 import { useTripService } from './context';
-import type { TripOffer } from './service/trip-offers';
+import { isOfferVisible, type DriveConditions, type TripOffer } from './service/trip-offers';
 
-interface TripOfferCardProps {
+interface TripOfferCardProps extends DriveConditions {
   size?: keyof typeof TOUCH_TARGET;
   /** Shown while there is no offer. */
   fallback?: ReactNode;
 }
 
 /** Offers to pay after an arrival, or to send STOP after a departure. */
-export function TripOfferCard({ size = 'regular', fallback = null }: TripOfferCardProps) {
+export function TripOfferCard({
+  size = 'regular',
+  fallback = null,
+  ...conditions
+}: TripOfferCardProps) {
   const { t } = useTranslation('trip');
   const styles = useStyles();
   const trip = useTripService();
   const { offer } = useStore(trip.store);
-  const hasAlert = useStore(useDriveService().store, (state) =>
-    Boolean(state.driveState?.nextEvent),
-  );
-  const timeMs = useCurrentTimeMs();
+  const timeMs = useCurrentTimeMs(offer && conditions.isMoving ? SECOND_MS : MINUTE_MS);
   const offerParkingStop = useParkingStopOffer();
   const dismissAction = useAsyncAction(trip.dismissOffer);
   const acceptAction = useAsyncAction(async ({ type, path }: TripOffer) => {
     if (type === 'stop') await offerParkingStop({ isConfirmed: true });
     else router.navigate(path);
   });
-  // An alert needs the screen space. One that a parked car never reaches does not.
-  if (!offer || timeMs > offer.expiresAtMs || (hasAlert && offer.type === 'stop')) return fallback;
+  if (!offer || !isOfferVisible(offer, timeMs, conditions)) return fallback;
 
   const { title, body, actionLabel } = offer.getTexts();
   const dismissButtonProps = {

@@ -12,7 +12,7 @@ const MAX_STANDING_SPEED_KMH = 2;
 
 export interface DriveSlots {
   /** Renders the offer of a feature that depends on this one, or `fallback` if it has none. */
-  renderOffer: (fallback: ReactNode) => ReactNode;
+  renderOffer: (props: { hasAlert: boolean; isMoving: boolean; fallback: ReactNode }) => ReactNode;
 }
 
 /** Shows only the message with the highest priority, since a second one would cover the road ahead. */
@@ -20,13 +20,19 @@ export function DriveMessages({ renderOffer }: DriveSlots) {
   const { t } = useTranslation('drive');
   const { gpsStatus, driveState } = useLiveDriveState();
   const isPaused = gpsStatus === 'lost';
+  const hasAlert = Boolean(driveState?.nextEvent);
   const isMoving = (driveState?.speedKmh ?? Infinity) > MAX_STANDING_SPEED_KMH;
   const reportNotice = <ReportNotices isMoving={isMoving} fallback={<FailureBanner />} />;
   const message = <VotePrompt fallback={<RouteNoticeCard fallback={reportNotice} />} />;
   return (
     <>
       {isPaused && <Banner tone="danger" title={t('paused.title')} message={t('paused.message')} />}
-      {renderOffer(!isPaused && !driveState?.nextEvent && message)}
+      {renderOffer({
+        hasAlert,
+        // Without a signal, the car may stand in a garage.
+        isMoving: isMoving && !isPaused,
+        fallback: !isPaused && !hasAlert && message,
+      })}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { getFormatter } from '@guide/core/format';
 import type { Coordinates } from '@guide/core/geo';
 import { formatPlate, isTariffCurrent, type ParkingSession } from '@guide/core/parking';
-import { DAY_MS, HOUR_MS } from '@guide/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@guide/core/time';
 import type { i18n as I18n } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import { getAppLanguage } from '../../../i18n/app-language';
@@ -9,7 +9,9 @@ import type { RuntimeContext } from '../../../runtime/runtime-context';
 import { getStopPath, getZonePath, type ParkingService } from '../../parking/runtime';
 
 const NOTIFICATION_ID_PREFIX = 'trip-offer-';
-const START_OFFER_LIFETIME_MS = HOUR_MS;
+const OFFER_LIFETIME_MS = HOUR_MS;
+/** The STOP offer displaces drive mode's other prompts, and a driver on the move cannot dismiss it. */
+const MAX_MOVING_DURATION_MS = MINUTE_MS;
 
 /** An offer only opens the parking screen or asks. It never sends an SMS by itself. */
 export interface TripOffer {
@@ -17,7 +19,25 @@ export interface TripOffer {
   /** Returns them in the current language. */
   getTexts: () => { title: string; body: string; actionLabel: string };
   path: string;
+  createdAtMs: number;
   expiresAtMs: number;
+}
+
+/** Absent outside drive mode's screen. */
+export interface DriveConditions {
+  hasAlert?: boolean;
+  isMoving?: boolean;
+}
+
+/** A hidden STOP offer returns whenever the car stands, which is when it is safe to accept. */
+export function isOfferVisible(
+  { type, createdAtMs, expiresAtMs }: Pick<TripOffer, 'type' | 'createdAtMs' | 'expiresAtMs'>,
+  timeMs: number,
+  { hasAlert, isMoving }: DriveConditions,
+): boolean {
+  if (timeMs > expiresAtMs) return false;
+  if (type === 'start' || !isMoving) return true;
+  return !hasAlert && timeMs - createdAtMs < MAX_MOVING_DURATION_MS;
 }
 
 type ZoneMatch = NonNullable<ReturnType<ParkingService['zones']['findParkingAt']>>;
@@ -65,7 +85,7 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
       if (!match) return;
       const { zone, payment } = match;
       const timeMs = clock.getTimeMs();
-      const maxExpiryMs = timeMs + START_OFFER_LIFETIME_MS;
+      const maxExpiryMs = timeMs + OFFER_LIFETIME_MS;
       const isFree = payment.status === 'unpaid' && payment.endMs > maxExpiryMs;
       if (isFree && isTariffCurrent(zone, timeMs)) return;
       await showOffer({
@@ -76,6 +96,7 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
           actionLabel: i18n.t('trip:arrival.action'),
         }),
         path: getZonePath(zone.code),
+        createdAtMs: timeMs,
         expiresAtMs: Math.min(
           payment.nextStatus === 'unpaid' ? payment.endMs : Infinity,
           maxExpiryMs,
@@ -91,7 +112,9 @@ export function createTripOffers({ i18n, platform }: RuntimeContext, { zones }: 
           actionLabel: i18n.t('parking:active.sendStop'),
         }),
         path: getStopPath(id),
-        expiresAtMs: Infinity,
+        createdAtMs: clock.getTimeMs(),
+        // Home then shows the session again, with its state and its own Stop button.
+        expiresAtMs: clock.getTimeMs() + OFFER_LIFETIME_MS,
       }),
     /** Also withdraws the notification of an earlier process. */
     withdrawOffer: (type: TripOffer['type']): Promise<void> => {
