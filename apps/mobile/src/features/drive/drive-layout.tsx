@@ -94,7 +94,11 @@ export function DriveLayout({ renderOffer }: DriveSlots) {
         ]}
       >
         {isLandscape && (
-          <ScrollView contentContainerStyle={styles.padded} alwaysBounceVertical={false}>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={styles.padded}
+            alwaysBounceVertical={false}
+          >
             {messages}
           </ScrollView>
         )}

@@ -81,7 +81,7 @@ export function useZoneAnswer(props: ZoneAnswerProps) {
   const time = payment.endMs === Infinity ? '' : formatEnd(payment.endMs);
   return {
     headline: capitalizeText(t(`answer.${headlineKey}`, { time })),
-    isFree: headlineKey === 'freeUntil',
+    isFree: payment.status === 'unpaid' && isTariffCurrent(zone, timeMs),
     terms: headlineKey === 'alwaysFree' ? null : terms.filter(Boolean).join(' · '),
     caveat: findCaveat(),
   };

@@ -55,6 +55,8 @@ export function ParkingHistoryScreen() {
     return (
       <FlashList
         data={items}
+        // No row is focusable, so a keyboard could not scroll the list otherwise.
+        tabIndex={0}
         keyExtractor={(item) => ('month' in item ? item.month : item.id)}
         getItemType={(item) => ('month' in item ? 'month' : 'record')}
         renderItem={({ item }) =>

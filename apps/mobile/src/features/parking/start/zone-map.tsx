@@ -22,12 +22,16 @@ export function ZoneMap({ selection: { fix, zone } }: { selection: ZoneSelection
   const [region, setRegion] = useState<MapRegion | null>(null);
   const selectedCode = zone?.code;
   const excludedPositions = useMemo(() => (fix ? [fix] : []), [fix]);
-  const overlay = useZoneOverlay(region, { selectedCode, excludedPositions });
   const center = useMemo(() => {
     if (fix) return { lat: fix.lat, lon: fix.lon };
     const vertex = index.findZoneByCode(selectedCode ?? '', null)?.polygon.coordinates[0]?.[0]?.[0];
     return vertex ? { lon: vertex[0], lat: vertex[1] } : BUDAPEST_CENTER;
   }, [index, fix, selectedCode]);
+  // The prices around the default centre would read as those at the user's position.
+  const overlay = useZoneOverlay(center === BUDAPEST_CENTER ? null : region, {
+    selectedCode,
+    excludedPositions,
+  });
 
   if (!isMapAvailable || permission !== 'granted') return null;
   return (

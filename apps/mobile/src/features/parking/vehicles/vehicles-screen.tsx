@@ -31,12 +31,19 @@ export function VehiclesScreen() {
     <Screen
       title={t('vehicles.title')}
       footer={
-        <Button
-          label={isFull ? limitText : t('vehicles.add')}
-          icon={Plus}
-          isDisabled={isFull}
-          onPress={() => router.push('/vehicles/edit')}
-        />
+        <>
+          {isFull && (
+            <Text variant="caption" color="textMuted" align="center">
+              {limitText}
+            </Text>
+          )}
+          <Button
+            label={t('vehicles.add')}
+            icon={Plus}
+            isDisabled={isFull}
+            onPress={() => router.push('/vehicles/edit')}
+          />
+        </>
       }
     >
       {rejections.map(({ id, plate, rejectionCode }) => (
@@ -45,7 +52,10 @@ export function VehiclesScreen() {
             tone="danger"
             title={t('vehicles.rejected', { plate: formatPlate(plate) })}
             message={rejectionCode === 'vehicle-limit' ? limitText : t('common:errors.unknown')}
-            action={{ label: t('common:actions.close'), onPress: () => discardAction.run(id) }}
+            dismissAction={{
+              label: t('common:actions.close'),
+              onPress: () => discardAction.run(id),
+            }}
           />
         </Section>
       ))}

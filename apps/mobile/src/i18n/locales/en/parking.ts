@@ -27,7 +27,7 @@ export const parking = {
     noLimit: 'no time limit',
     reservedSpaces: 'Signs may still reserve spaces for residents.',
     unknownToday: 'Check today’s paid hours on the sign.',
-    unknownLater: 'We do not know the hours after that. They are on the sign.',
+    unknownLater: 'Check the later hours on the sign.',
     unverifiedSaturday: 'This Saturday may be a working day, with a working day’s fees.',
     oldData: 'Our data is from {{month}} and may have changed.',
     undatedData: 'Our data has no date and may have changed.',
@@ -64,7 +64,7 @@ export const parking = {
     carrierHint: 'The SMS number depends on the carrier of your SIM.',
     missing: {
       zone: 'Enter the zone code to start.',
-      knownZone: 'Enter a code that we know to start.',
+      knownZone: 'Enter a known zone code to start.',
       plate: 'Enter your plate to start.',
       carrier: 'Choose your carrier to start.',
       endTime: 'Enter the end time to start.',
