@@ -22,8 +22,8 @@ export function DriveMessages({ renderOffer }: DriveSlots) {
   const isPaused = gpsStatus === 'lost';
   const hasAlert = Boolean(driveState?.nextEvent);
   const isMoving = (driveState?.speedKmh ?? Infinity) > MAX_STANDING_SPEED_KMH;
-  const reportNotice = <ReportNotices isMoving={isMoving} fallback={<FailureBanner />} />;
-  const message = <VotePrompt fallback={<RouteNoticeCard fallback={reportNotice} />} />;
+  const failureBanner = <FailureBanner isMoving={isMoving} />;
+  const message = <VotePrompt fallback={<RouteNoticeCard fallback={failureBanner} />} />;
   return (
     <>
       {isPaused && <Banner tone="danger" title={t('paused.title')} message={t('paused.message')} />}
@@ -37,7 +37,8 @@ export function DriveMessages({ renderOffer }: DriveSlots) {
   );
 }
 
-function FailureBanner() {
+/** A report's notice stays until it is closed, so it must not displace the speech failure. */
+function FailureBanner({ isMoving }: { isMoving: boolean }) {
   const { t } = useTranslation('drive');
   const drive = useDriveService();
   const { hasSpeechFailed } = useStore(drive.speechStore);
@@ -47,5 +48,6 @@ function FailureBanner() {
   );
   if (hasSpeechFailed)
     return <Banner tone="warning" {...t('speechFailure', { returnObjects: true })} />;
-  return hasNoStreetData && <Banner tone="warning" message={t('noStreetData')} />;
+  const streetDataBanner = hasNoStreetData && <Banner tone="warning" message={t('noStreetData')} />;
+  return <ReportNotices isMoving={isMoving} fallback={streetDataBanner} />;
 }

@@ -121,14 +121,10 @@ export function RoadEventSummary({ marker }: { marker: MapMarker }) {
   return (
     <Summary
       kind={marker.kind}
-      title={event ? t(getEventNameKey(event)) : marker.label}
+      title={t(event ? getEventNameKey(event) : 'detail.removed')}
       detailsHref={getRoadEventHref(marker.id)}
     >
-      {event ? (
-        <RoadEventLines event={event} />
-      ) : (
-        <Badge tone="warning" label={t('badges.ended')} />
-      )}
+      {event && <RoadEventLines event={event} />}
     </Summary>
   );
 }

@@ -62,7 +62,7 @@ export function ParkingNearby({ destination: { lat, lon, placeId } }: ParkingNea
             onChange={setHourCount}
           />
         )}
-        {!match && !query.isPending && (
+        {!match && query.isSuccess && (
           <Text color="textMuted">{t(options.length > 0 ? 'nearby.noZone' : 'nearby.empty')}</Text>
         )}
         {query.isError && (

@@ -9,6 +9,9 @@ import { formatCarParkTariff, getPlaceName, openPlace, usePlaceAddress } from '.
 import { useQuoteFormatter } from '../use-quote-formatter';
 import type { ParkingOption } from './parking-options';
 
+/** `formatDistance` rounds a shorter distance to 0 m. */
+const MIN_DISTANCE_METERS = 5;
+
 type ComparisonProps = Pick<
   ComponentProps<typeof ListRow>,
   'value' | 'secondaryValue' | 'children'
@@ -78,7 +81,8 @@ export function ParkingOptionRow({ option, isCheapest, timeMs }: ParkingOptionRo
   const { formatDistance } = useFormatter();
   const { distanceMeters, restriction, isOutdated } = option;
   const quote = restriction ? null : option.quote;
-  const distance = distanceMeters === 0 ? t('nearby.noWalk') : formatDistance(distanceMeters);
+  const distance =
+    distanceMeters < MIN_DISTANCE_METERS ? t('nearby.noWalk') : formatDistance(distanceMeters);
   const freeText = t(isOutdated ? 'cost.probablyFree' : 'cost.free');
   const cost = quote && (quote.cost === 0 ? freeText : formatQuote(quote, !isOutdated));
   const comparison = {

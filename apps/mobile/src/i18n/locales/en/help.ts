@@ -37,7 +37,7 @@ export const help = {
     unknown: 'Check it yourself',
     passed: 'In order',
     share: 'Share the results',
-    shareHint: 'They hold no position, plate or account.',
+    shareHint: 'The results hold no position, plate or account.',
   },
   verdicts: {
     remedyHint: 'Check: {{checks}}.',

@@ -47,7 +47,7 @@ export const trip = {
     edit: 'Move the pin, add a note or a photo',
     navigate: 'Navigate to car',
     note: shared.fields.note,
-    notePlaceholder: 'Level 2, by the lift',
+    notePlaceholder: 'For example, level 2',
     photo: 'Photo of the parking spot',
     removePhoto: 'Remove photo',
     remove: 'Remove the pin',

@@ -51,7 +51,7 @@ export const trip: typeof en = {
     edit: 'Hely, megjegyzés és fotó módosítása',
     navigate: 'Irány az autó',
     note: shared.fields.note,
-    notePlaceholder: '2. szint, a lift mellett',
+    notePlaceholder: 'Például 2. szint',
     photo: 'Fotó a parkolóhelyről',
     removePhoto: 'Fotó törlése',
     remove: 'Jelölés törlése',
