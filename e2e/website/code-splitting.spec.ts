@@ -21,6 +21,12 @@ test("the public pages load none of the back office's code", async ({ createPage
   }
   expect(await listLoadedTexts()).toEqual([]);
 
+  // A chunk that fails to load must leave a way to load it again.
+  await page.route('**/back-office-*.js', (route) => route.abort());
   await page.goto('/back-office');
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Reload' }).click();
+  await expect(page.getByText('The back office is for moderators')).toBeVisible();
   await expect.poll(listLoadedTexts).toEqual(BACK_OFFICE_TEXTS);
 });

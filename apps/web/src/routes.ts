@@ -6,21 +6,22 @@ import { RouteErrorPage, LoadingState, NotFoundPage } from './ui';
 
 const loadRoadEvents = () => import('./features/road-events');
 
+// With the object form of `lazy`, a failed import renders a blank page instead of `ErrorBoundary`.
 const PAGE_ROUTES: RouteObject[] = [
   {
-    lazy: { Component: async () => (await loadRoadEvents()).RoadMapLayout },
+    lazy: async () => ({ Component: (await loadRoadEvents()).RoadMapLayout }),
     children: [
-      { index: true, lazy: { Component: async () => (await loadRoadEvents()).EventListPanel } },
+      { index: true, lazy: async () => ({ Component: (await loadRoadEvents()).EventListPanel }) },
       {
         path: 'road-events/:id',
-        lazy: { Component: async () => (await loadRoadEvents()).EventPanel },
+        lazy: async () => ({ Component: (await loadRoadEvents()).EventPanel }),
       },
-      { path: 'report', lazy: { Component: async () => (await loadRoadEvents()).ReportPanel } },
+      { path: 'report', lazy: async () => ({ Component: (await loadRoadEvents()).ReportPanel }) },
     ],
   },
   {
     path: 'back-office/*',
-    lazy: { Component: async () => (await import('./features/back-office')).BackOffice },
+    lazy: async () => ({ Component: (await import('./features/back-office')).BackOffice }),
   },
   { path: 'account', Component: AccountPage },
   { path: 'privacy', Component: PrivacyPage },

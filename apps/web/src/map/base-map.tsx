@@ -59,7 +59,7 @@ export function BaseMap({ label, initialCenter, onStyleData, children }: BaseMap
 
   if (isUnsupported || !dataset.isFetched || !settings.isFetched) {
     return (
-      <Center className={classes.frame} p="md" c="dimmed">
+      <Center className={classes.frame} p="md" c="dimmed" ta="center">
         {isUnsupported && t('map.unavailable')}
       </Center>
     );
