@@ -1,3 +1,4 @@
+import { placeModerationRoutes } from '@guide/core/contracts/place-moderation';
 import { createImage, publishContent } from '@guide/server/test';
 import { clickButton, submitDialog, test } from '../back-office/back-office-page';
 import { expect, expectNoSeriousAxeViolations, POSITIONS } from '../fixtures';
@@ -167,10 +168,23 @@ test('a shop reaches a customer after approval, and its edit stays hidden until 
     await expect(getButton(customer.page, '+1 202')).toHaveText([/0142$/, /0143$/]);
   });
 
+  const moderator = await server.createMember({ role: 'moderator' });
+  const placeId = new URL(page.url()).pathname.split('/').at(-1)!;
+
+  await test.step('the owner dismisses the shop after a moderator has removed it', async () => {
+    const params = { id: placeId };
+    const body = { reason: 'Closed for good' };
+    await moderator.api.request(placeModerationRoutes.removePlace, { params, body });
+    await openPushMessage(owner, body.reason);
+    await getButton(page, /Nyárfa Butik.*Removed/).click();
+    await getButton(page, 'Dismiss').click();
+    await expect(getVisibleText(page, 'Put your shop on the map')).toBeVisible();
+    await goBack(page);
+    await moderator.api.request(placeModerationRoutes.restorePlace, { params });
+  });
+
   await test.step('the owner dismisses the shop after another member has taken it over', async () => {
-    const claimant = await server.createMember({ role: 'moderator' });
-    const placeId = new URL(page.url()).pathname.split('/').at(-1)!;
-    await publishContent(claimant, claimant, {
+    await publishContent(moderator, moderator, {
       type: 'claim',
       placeId,
       evidence: 'Tax number 123',

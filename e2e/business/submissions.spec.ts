@@ -24,10 +24,7 @@ async function approveItems(server: Backend['server'], type: 'event' | 'claim'):
 
 async function withdrawSubmission(page: Page): Promise<void> {
   await getButton(page, 'Withdraw').click();
-  await page
-    .getByLabel('Delete this submission?')
-    .getByRole('button', { name: 'Withdraw' })
-    .click();
+  await page.getByLabel('Delete this submission?').getByRole('button', { name: 'Delete' }).click();
 }
 
 test('a submitted attraction is pending for its author and not public @acceptance-12', async ({

@@ -1,4 +1,5 @@
 import type { ManagedPlace } from '@guide/core/contracts/places';
+import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,13 @@ export function OwnPlaceLoader({ placeId, children }: OwnPlaceLoaderProps) {
     <Screen title={t('title')}>
       <QueryStatus
         queries={[query]}
-        emptyState={<EmptyState icon={Store} title={t('shop.notOwned')} />}
+        emptyState={
+          <EmptyState
+            icon={Store}
+            title={t('shop.notOwned')}
+            action={{ label: t('title'), onPress: () => router.dismissTo('/business') }}
+          />
+        }
       />
     </Screen>
   );

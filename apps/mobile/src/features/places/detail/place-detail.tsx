@@ -36,7 +36,10 @@ export function PlaceDetail({
 }: PlaceDetailSlots & { place: Place }) {
   const { t } = useTranslation('places');
   const destination = usePlaceDestination(place);
-  const needsParking = !place.event?.isPositionApproximate && place.event?.kind !== 'org_notice';
+  const needsParking =
+    place.category !== 'fuel' &&
+    !place.event?.isPositionApproximate &&
+    place.event?.kind !== 'org_notice';
   const offers = (
     <>
       {renderOffers(place)}

@@ -1,6 +1,7 @@
 import { getEventNameKey, getRoadEventPhase } from '@guide/core/road-events';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useCompactDateFormatter, useFormatter } from '../../../hooks/use-formatter';
 import { Badge, Button, CategoryIcon, ListRow, Text } from '../../../ui';
 import { getRoadEventHref, useReportWithdrawal, type OwnReport } from '../../road-events';
@@ -59,8 +60,13 @@ export function RoadReportRow({ report, timeMs }: RoadReportProps) {
           variant="dangerText"
           label={t('ownReport.withdraw')}
           onPress={() => withdrawReport(id)}
+          style={styles.withdrawButton}
         />
       )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  withdrawButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+});

@@ -86,14 +86,14 @@ function SubmissionSheet({ submission, onClose }: SubmissionSheetProps) {
 }
 
 function WithdrawButton({ id, label }: { id: string; label: string }) {
-  const { t } = useTranslation('submissions');
+  const { t } = useTranslation(['submissions', 'common']);
   const submissions = useSubmissionService();
   const requestConfirmation = useConfirm();
   const withdrawAction = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('withdrawal.title'),
       message: t('withdrawal.message'),
-      confirmLabel: label,
+      confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
     if (isConfirmed) await submissions.withdrawSubmission(id);
