@@ -1,3 +1,4 @@
+import { ResponseSchemaError } from '@guide/core/api';
 import { getRequestErrorKey } from '@guide/design/texts';
 import { Alert, Button, Center, Group, Loader } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -18,13 +19,19 @@ export function LoadingState() {
 export function ErrorAlert({ error, onRetry }: { error: Error | null; onRetry?: () => unknown }) {
   const { t } = useTranslation();
   if (!error) return null;
+  // A retry would parse the response with the same outdated schema.
+  const needsReload = error instanceof ResponseSchemaError;
   return (
     <Alert color="danger" icon={<CircleAlert />}>
       <Group justify="space-between" gap="xs">
         {t(getRequestErrorKey(error))}
         {onRetry && (
-          <Button variant="default" size="xs" onClick={() => onRetry()}>
-            {t('actions.retry')}
+          <Button
+            variant="default"
+            size="xs"
+            onClick={() => (needsReload ? window.location.reload() : onRetry())}
+          >
+            {t(needsReload ? 'crash.reload' : 'actions.retry')}
           </Button>
         )}
       </Group>
