@@ -1,7 +1,5 @@
-import { getTestDataPath } from '@guide/core/test/test-data';
-import { REPOSITORY_DIRECTORY } from '@guide/tools/dev';
-import { execa } from 'execa';
 import { expect, test } from './fixtures';
+import { importBudapestRules, importOperatorZones } from './support/import-files';
 
 /** Szabadság tér, in district V. */
 const DOWNTOWN_POSITION = { lat: 47.5045, lon: 19.0505 };
@@ -13,13 +11,7 @@ test('parking downtown detects an imported zone and composes its SMS', async ({
   page,
   server,
 }) => {
-  const importFile = (...args: string[]) =>
-    execa('npm', ['run', 'data:import', '--', ...args], {
-      cwd: REPOSITORY_DIRECTORY,
-      env: { DATABASE_URL: server.databaseUrl },
-    });
-  const zonesFile = getTestDataPath('imports/parking-zones-2018.json');
-  await importFile('parking-zones', zonesFile, '--data-date', '2017-12-08');
+  await importOperatorZones(server);
   await page.clock.setFixedTime('2027-03-10T10:00+01:00');
   await app.launch('/parking', { position: DOWNTOWN_POSITION, sms: { mode: 'iosComposer' } });
   const startButton = page.getByRole('button', { name: 'Start parking' });
@@ -28,7 +20,7 @@ test('parking downtown detects an imported zone and composes its SMS', async ({
   await expect(page.getByRole('heading', { name: 'Paid zone until 20:00' })).toBeVisible();
   await expect(page.getByText('Our data is from December 2017')).toBeVisible();
 
-  await importFile('parking-rules', 'docs/budapest-parking-rules.csv');
+  await importBudapestRules(server);
   await server.refreshFeeds();
   await app.synchronizeData();
   await expect(page.getByRole('heading', { name: 'Paid zone until 22:00' })).toBeVisible();
