@@ -60,7 +60,14 @@ test('links and shortcuts start and end a drive, and send no SMS @extended', asy
     await app.setForeground(false);
     await selectShortcut(app, 'startDrive');
     await pressButton(app, 'Keep parking');
-    await app.playDrive(createStraightDrive(POSITIONS.insideZoneZ1, 315, [0, 600]));
+    const fixes = createStraightDrive(POSITIONS.insideZoneZ1, 315, [0, 1700]);
+    const stopOffer = page.getByRole('group', { name: 'Parking has not been stopped' });
+    await app.playDrive(fixes);
+    await expect(stopOffer).toBeHidden();
+    await app.playDrive(
+      fixes.slice(0, 5).map(({ timestampMs }) => ({ ...fixes.at(-1)!, timestampMs, speedMps: 0 })),
+    );
+    await expect(stopOffer).toBeVisible();
     const { visible } = await app.getState('notifications');
     await app.launch(visible.find(({ id }) => id === 'trip-offer-stop')!.path);
     await pressButton(app, 'Keep parking');
