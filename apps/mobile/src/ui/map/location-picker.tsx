@@ -17,6 +17,7 @@ import { CategoryIcon } from '../category-icon';
 import { IconButton } from '../controls/icon-button';
 import { Field, type FieldProps } from '../forms/field';
 import { RADIUS, SPACING } from '../theme';
+import { LocationBanner } from './location-banner';
 import { useIsMapAvailable } from './map-provider';
 import { MapView } from './map-view';
 
@@ -50,6 +51,7 @@ export function LocationPicker({ label, error, value, onChange, kind }: Location
 
   return (
     <Field label={label} hint={hint} error={error}>
+      {!isMapAvailable && <LocationBanner />}
       <View style={styles.frame}>
         <MapView
           label={label}

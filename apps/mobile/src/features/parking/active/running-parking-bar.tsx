@@ -19,19 +19,31 @@ import { useSessionStatus } from './use-session-status';
 
 /** Shows an unresolved session on the home screen. */
 export function RunningParkingBar() {
-  const { t } = useTranslation('parking');
-  const styles = useStyles();
   const session = useUnresolvedSession();
-  if (!session) return null;
+  return session && <SessionBar session={session} />;
+}
 
+function SessionBar({ session }: { session: ParkingSession }) {
+  const { t } = useTranslation('parking');
+  const { formatDuration } = useFormatter();
+  const formatQuote = useQuoteFormatter();
+  const styles = useStyles();
+  const { name, tone, elapsedMs, costEstimate, isUpperBound } = useSessionStatus(session);
+  const cost = formatQuote({ cost: costEstimate, isUpperBound }, session.isTariffCurrent);
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, tone === 'danger' && styles.dangerBar]}>
       <Pressable
         role="button"
         onPress={() => router.navigate(PARKING_PATH)}
         style={({ pressed }) => [styles.link, pressed && PRESSED_STYLE]}
       >
-        <SessionLines session={session} />
+        <Text weight="bold" isTabular style={styles.headline}>
+          {name === 'failed' ? t('failed.title') : `${formatDuration(elapsedMs)} · ${cost}`}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {formatPlate(session.plate)}
+        </Text>
+        <Badge label={t(`status.${name}`)} tone={tone} />
       </Pressable>
       {session.state === 'active' && (
         <Button
@@ -44,28 +56,6 @@ export function RunningParkingBar() {
   );
 }
 
-function SessionLines({ session }: { session: ParkingSession }) {
-  const { t } = useTranslation('parking');
-  const { formatDuration } = useFormatter();
-  const formatQuote = useQuoteFormatter();
-  const styles = useStyles();
-  const { name, tone, elapsedMs, costEstimate, isUpperBound } = useSessionStatus(session);
-  const cost = formatQuote({ cost: costEstimate, isUpperBound }, session.isTariffCurrent);
-  return (
-    <View style={styles.lines}>
-      {name !== 'failed' && (
-        <Text weight="bold" isTabular style={styles.figures}>
-          {formatDuration(elapsedMs)} · {cost}
-        </Text>
-      )}
-      <Text variant="caption" color="textMuted">
-        {formatPlate(session.plate)}
-      </Text>
-      <Badge label={t(`status.${name}`)} tone={tone} />
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
@@ -74,17 +64,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.primary,
   },
+  dangerBar: { borderColor: colors.danger },
   link: {
     flex: 1,
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.sm,
-  },
-  lines: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
     rowGap: 2,
   },
-  figures: { width: '100%' },
+  headline: { width: '100%' },
 }));
