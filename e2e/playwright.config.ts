@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { MINUTE_MS, SECOND_MS } from '@guide/core/time';
 import { defineConfig } from '@playwright/test';
 import type { TestOptions } from './fixtures';
@@ -20,7 +21,8 @@ const V8_FLAGS = [
 export default defineConfig<TestOptions>({
   globalSetup: './support/build-clients.ts',
   fullyParallel: true,
-  workers: 2,
+  // A test keeps about one core busy. More servers could exhaust PostgreSQL's 100 connections.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 2 * MINUTE_MS,
