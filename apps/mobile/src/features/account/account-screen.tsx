@@ -30,7 +30,7 @@ export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRo
     'submissions',
     'trip',
   ]);
-  const { isSample } = useStore(useRuntime().installedMap.store);
+  const { isSample, attribution } = useStore(useRuntime().installedMap.store);
   const user = useUser();
 
   return (
@@ -93,7 +93,7 @@ export function AccountScreen({ driveRow, mapRow }: { driveRow: ReactNode; mapRo
 
       <Section>
         <Text variant="caption" color="textMuted">
-          {isSample ? t('sampleData') : t('common:map.attribution')}
+          {isSample ? t('sampleData') : attribution}
         </Text>
       </Section>
     </Screen>

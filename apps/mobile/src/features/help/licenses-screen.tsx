@@ -73,7 +73,7 @@ export function LicensesScreen() {
 }
 
 function DataCredits() {
-  const { t } = useTranslation(['help', 'account', 'common']);
+  const { t } = useTranslation(['help', 'account']);
   const { installedMap, platform, publicData } = useRuntime();
   const { attribution, isSample } = useStore(installedMap.store);
   const events = useStore(publicData.roadEvents.store, (state) => state.records);
@@ -83,7 +83,7 @@ function DataCredits() {
     <>
       <SectionHeading title={t('licenses.data')} />
       <ListRow
-        title={isSample ? attribution : t('common:map.attribution')}
+        title={attribution}
         subtitle={t(isSample ? 'account:sampleData' : 'licenses.mapData')}
         onPress={isSample ? undefined : openAction.run}
       />

@@ -2,7 +2,9 @@ import type { Place } from '@guide/core/places';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useCurrentTimeMs } from '../../../hooks/use-current-time';
+import { useRuntime } from '../../../hooks/use-runtime';
 import { Screen, Section, SPACING, Text } from '../../../ui';
 import { PlaceCardOffer } from '../../wallet';
 import { DestinationHeading } from '../destination/destination-heading';
@@ -101,8 +103,8 @@ export function PlaceContent({
 }
 
 function SourceNote({ place }: { place: Place }) {
-  const { t } = useTranslation(['places', 'common']);
-  const attribution = t('common:map.attribution');
+  const { t } = useTranslation('places');
+  const { attribution } = useStore(useRuntime().installedMap.store);
   return (
     <Section style={styles.summary}>
       <Text variant="caption" color="textMuted">
