@@ -12,6 +12,7 @@ const SHARED_OPTIONS = {
   setupFiles: ['./vitest.setup.ts'],
   // No test mocks a module, so files can share a worker's imports.
   isolate: false,
+  execArgv: ['--max-semi-space-size=64'],
   restoreMocks: true,
   testTimeout: 60_000,
   hookTimeout: 120_000,

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@guide/core/time';
 import { expect, expectNoSeriousAxeViolations, test } from './fixtures';
 
-test('Help sends feedback, lists the licences, and its self-check applies remedies', async ({
+test('Help sends feedback, lists the licences, and its self-check applies remedies @extended', async ({
   app,
   page,
 }) => {

@@ -3,7 +3,11 @@ import { getDatasetDirectory } from '@guide/dataset/test';
 import { publishTestMap } from '@guide/server/test';
 import { expect, test } from './fixtures';
 
-test('the account tab follows a map that arrives on Wi-Fi', async ({ app, page, server }) => {
+test('the account tab follows a map that arrives on Wi-Fi @extended', async ({
+  app,
+  page,
+  server,
+}) => {
   await app.launch('/account');
   await expect(page.getByText(/^Map data: .*Jan.*2027$/)).toBeVisible();
   const { mapFiles } = await readDataset(await getDatasetDirectory('sample'));

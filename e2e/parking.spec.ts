@@ -214,7 +214,7 @@ test("a session takes five taps with Android's composer, and another phone offer
   await expect(page.getByRole('button', { name: 'Confirmed' })).toBeHidden();
 });
 
-test('the driver selects the zone at a boundary, outside the zones and without location', async ({
+test('the driver selects the zone at a boundary, outside the zones and without location @extended', async ({
   app,
   page,
 }) => {

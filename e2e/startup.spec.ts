@@ -1,6 +1,6 @@
 import { expect, expectNoSeriousAxeViolations, test } from './fixtures';
 
-test('a failed start shows its cause, and a retry opens the app', async ({
+test('a failed start shows its cause, and a retry opens the app @extended', async ({
   app,
   page,
   pageErrors,
@@ -16,7 +16,7 @@ test('a failed start shows its cause, and a retry opens the app', async ({
   expect(pageErrors.splice(0)).toEqual([expect.stringContaining('Failed to fetch')]);
 });
 
-test('an unknown link offers the map, and a tapped push opens its screen', async ({
+test('an unknown link offers the map, and a tapped push opens its screen @extended', async ({
   app,
   page,
   server,

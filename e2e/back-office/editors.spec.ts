@@ -241,7 +241,7 @@ test('a moderator previews and imports car parks, then edits a tariff @extended'
   expect((await findCarPark())?.carPark).toEqual({ tariffPerHour: 650 });
 });
 
-test("a place edit is merged with an owner's concurrent change", async ({
+test("a place edit is merged with an owner's concurrent change @extended", async ({
   openBackOffice,
   server,
 }) => {

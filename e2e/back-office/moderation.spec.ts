@@ -143,7 +143,7 @@ test('the second click of a double click does not approve the next item @extende
   expect((await owner.api.request(placeRoutes.listOwnPlaces, {})).places).toHaveLength(1);
 });
 
-test('a moderator removes a report, suspends its author and sends a card', async ({
+test('a moderator removes a report, suspends its author and sends a card @extended', async ({
   openBackOffice,
   server,
 }) => {

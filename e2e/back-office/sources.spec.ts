@@ -9,7 +9,7 @@ import {
 import { expect, expectNoSeriousAxeViolations, POSITIONS } from '../fixtures';
 import { getRow, openSection, test } from './back-office-page';
 
-test('a stale source is flagged, and its accident shows the source', async ({
+test('a stale source is flagged, and its accident shows the source @extended', async ({
   openBackOffice,
   server,
 }) => {

@@ -4,7 +4,7 @@ import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtur
 import { decodeScreen } from '../wallet/wallet-page';
 import { fillFields, getButton, getVisibleText } from './business-page';
 
-test('a guest sees the club, signs in and corrects a request, and the card arrives in the wallet', async ({
+test('a guest sees the club, signs in and corrects a request, and the card arrives in the wallet @extended', async ({
   app,
   page,
   server,

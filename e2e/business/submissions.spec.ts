@@ -114,7 +114,7 @@ test('a cycling event is published, and a removed road report shows its reason @
   await expect(getButton(page, 'Esti kör')).toBeVisible();
 });
 
-test('a claimed tobacco shop offers no advertising, and only its owner manages it', async ({
+test('a claimed tobacco shop offers no advertising, and only its owner manages it @extended', async ({
   app,
   page,
   server,

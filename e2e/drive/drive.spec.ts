@@ -56,7 +56,11 @@ test('@acceptance-7 a one-directional camera alerts only in its direction', asyn
   expect((await app.getState('location')).driveNotification).toBeNull();
 });
 
-test('the alert card also shows the event after the next', async ({ app, page, server }) => {
+test('the alert card also shows the event after the next @extended', async ({
+  app,
+  page,
+  server,
+}) => {
   const camera = POSITIONS.twoWayCamera;
   const heading = camera.roadBearing;
   await createRoadEventClient(server).sendReport({

@@ -2,7 +2,7 @@ import { offsetCoordinates } from '@guide/core/geo';
 import { expect, expectNoSeriousAxeViolations, POSITIONS, test } from '../fixtures';
 import { expectRowsSortedByDistance, publishPlaces, readOpenedLinks } from './place-helpers';
 
-test('pins and lists work on a first launch without the server or its tiles', async ({
+test('pins and lists work on a first launch without the server or its tiles @extended', async ({
   app,
   page,
   server,

@@ -50,7 +50,7 @@ test('an empty category offers to widen the radius @acceptance-10', async ({ app
   await expectRowsSortedByDistance(page);
 });
 
-test('the car park finder sorts by price, filters and explains a discount', async ({
+test('the car park finder sorts by price, filters and explains a discount @extended', async ({
   app,
   page,
 }) => {
@@ -159,7 +159,7 @@ test('cycling and attractions each show their own events until they end @extende
   await expectNoSeriousAxeViolations(page);
 });
 
-test('without events, Discover and Attractions show sights, which ask for no owner', async ({
+test('without events, Discover and Attractions show sights, which ask for no owner @extended', async ({
   app,
   page,
   server,

@@ -226,7 +226,7 @@ test('a rejected report is shown with its cause @extended', async ({ app, page, 
   await expect(page.getByRole('button', { name: 'Send report' })).toBeHidden();
 });
 
-test('drive mode takes a vote in one tap, and a report in two, at the position of the first tap', async ({
+test('drive mode takes a vote in one tap, and a report in two, at the position of the first tap @extended', async ({
   app,
   page,
   server,

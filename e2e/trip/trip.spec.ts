@@ -116,7 +116,7 @@ test('the car is marked without paying, and only Save moves its pin @extended', 
   expect((await app.getState('sms')).sentMessages).toEqual([]);
 });
 
-test('Navigate remembers the navigator, and warns when alerts cannot start', async ({
+test('Navigate remembers the navigator, and warns when alerts cannot start @extended', async ({
   app,
   page,
 }) => {

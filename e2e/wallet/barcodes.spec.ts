@@ -76,7 +76,7 @@ test('scanned values are unchanged after synchronization to another device @exte
   }
 });
 
-test('the production scanner reads a card from a video stream and a screenshot, with a local decoder', async ({
+test('the production scanner reads a card from a video stream and a screenshot, with a local decoder @extended', async ({
   app,
   page,
 }) => {

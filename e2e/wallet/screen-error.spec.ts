@@ -2,7 +2,7 @@ import { createTestRequest } from '@guide/core/test/parking-fixtures';
 import { expect, test } from '../fixtures';
 import { importCards } from './wallet-page';
 
-test('a screen that throws loses neither a card nor the parking session', async ({
+test('a screen that throws loses neither a card nor the parking session @extended', async ({
   app,
   page,
   pageErrors,

@@ -66,7 +66,7 @@ test('a card added offline syncs at sign-in and is restored after a reinstall @a
   }
 });
 
-test('a nearby shop’s card is sorted first, and brightness is at maximum only while it is visible', async ({
+test('a nearby shop’s card is sorted first, and brightness is at maximum only while it is visible @extended', async ({
   app,
   page,
 }) => {
@@ -107,7 +107,7 @@ test('a nearby shop’s card is sorted first, and brightness is at maximum only 
   await expect.poll(() => decodeScreen(page)).toMatchObject([{ text: '2222' }]);
 });
 
-test('a card is found, edited, deleted, restored and exported', async ({ app, page }) => {
+test('a card is found, edited, deleted, restored and exported @extended', async ({ app, page }) => {
   await app.launch('/cards', { network: { mode: 'offline' } });
   await importCards(page, [
     ['Aranyhal', '1111', 'CODE_128'],

@@ -3,7 +3,10 @@ import { expect, test } from '../fixtures';
 /** A translation, and a translation key, which only the back office's components use. */
 const BACK_OFFICE_TEXTS = ['The back office is for moderators', 'auditLog.'];
 
-test("the public pages load none of the back office's code", async ({ createPage, server }) => {
+test("the public pages load none of the back office's code @extended", async ({
+  createPage,
+  server,
+}) => {
   const page = await createPage({ baseURL: server.url });
   const scriptUrls = new Set<string>();
   page.on('request', (request) => request.url().endsWith('.js') && scriptUrls.add(request.url()));
