@@ -1,5 +1,5 @@
 export { Badge } from './feedback/badge';
-export { Banner } from './feedback/banner';
+export { Banner, BannerButtonSizeContext } from './feedback/banner';
 export { BottomSheet } from './layout/bottom-sheet';
 export { Button } from './controls/button';
 export { Chip, ChipRow } from './controls/chip';

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Banner,
+  BannerButtonSizeContext,
   createThemedStyles,
   IconButton,
   MAP_PANEL_OVERLAP_DP,
@@ -37,7 +38,7 @@ export function DriveLayout({ renderOffer }: DriveSlots) {
   const bottomInsetDp = isLandscape ? insets.bottom : MAP_PANEL_OVERLAP_DP;
 
   const messages = (
-    <>
+    <BannerButtonSizeContext value="drive">
       <View onLayout={({ nativeEvent }) => setAlertHeightDp(nativeEvent.layout.height)}>
         <AlertCard />
       </View>
@@ -52,7 +53,7 @@ export function DriveLayout({ renderOffer }: DriveSlots) {
       {/* In its usual place, a toast would cover the alert's distance. */}
       {isFocused && <ToastOutlet isInline />}
       {!hasFailed && <StatusBadges />}
-    </>
+    </BannerButtonSizeContext>
   );
 
   return (

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
+import { createContext, useContext } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Action } from '../controls/button';
 import { IconButton } from '../controls/icon-button';
@@ -27,6 +28,9 @@ const TONE_ICONS: Record<Tone, LucideIcon> = {
   danger: CircleAlert,
 };
 
+/** The size of the buttons of every descendant `Banner`. */
+export const BannerButtonSizeContext = createContext<keyof typeof TOUCH_TARGET>('regular');
+
 interface BannerProps {
   message: string;
   title?: string;
@@ -48,6 +52,7 @@ export function Banner({
   style,
 }: BannerProps) {
   const { colors } = useTheme();
+  const buttonSize = useContext(BannerButtonSizeContext);
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
@@ -71,7 +76,11 @@ export function Banner({
           <Pressable
             role="button"
             onPress={ignoreRepeatedTaps(action.onPress)}
-            style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
+            style={({ pressed }) => [
+              styles.action,
+              { minHeight: TOUCH_TARGET[buttonSize] },
+              pressed && PRESSED_STYLE,
+            ]}
           >
             <Text color={foreground} weight="bold" style={[styles.message, styles.actionLabel]}>
               {action.label}
@@ -80,7 +89,13 @@ export function Banner({
         )}
       </View>
       {dismissAction && (
-        <IconButton {...dismissAction} icon={X} color={foreground} style={styles.dismissButton} />
+        <IconButton
+          {...dismissAction}
+          icon={X}
+          size={buttonSize}
+          color={foreground}
+          style={styles.dismissButton}
+        />
       )}
     </View>
   );
@@ -98,7 +113,6 @@ const styles = StyleSheet.create({
   message: { fontSize: 14, lineHeight: 20 },
   action: {
     justifyContent: 'center',
-    minHeight: TOUCH_TARGET.regular,
     paddingVertical: SPACING.sm,
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.md,
